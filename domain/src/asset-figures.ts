@@ -1,0 +1,33 @@
+import type { FieldErrors } from './schemas/error.ts';
+import type { CalendarDate } from './time.ts';
+
+interface Figures {
+  costCents?: number | null;
+  salvageCents?: number;
+  purchaseDate?: CalendarDate | null;
+}
+
+/** The checks that need more than one field, or today's date. Empty when all is well. */
+export function checkAssetFigures(asset: Figures, today: CalendarDate): FieldErrors {
+  const { costCents = null, salvageCents = 0, purchaseDate = null } = asset;
+  const errors: FieldErrors = {};
+  if (costCents !== null && salvageCents > costCents) {
+    errors.salvageCents = 'Salvage value cannot be more than the cost.';
+  }
+  if (purchaseDate !== null && purchaseDate > today) {
+    errors.purchaseDate = 'The purchase date cannot be in the future.';
+  }
+  return errors;
+}
+
+export function checkDisposalDate(
+  disposedOn: CalendarDate,
+  purchaseDate: CalendarDate | null,
+  today: CalendarDate,
+): FieldErrors {
+  if (disposedOn > today) return { disposedOn: 'The date cannot be in the future.' };
+  if (purchaseDate !== null && disposedOn < purchaseDate) {
+    return { disposedOn: 'The date cannot be before the purchase date.' };
+  }
+  return {};
+}

@@ -1,0 +1,59 @@
+export interface Point {
+  lat: number;
+  lng: number;
+}
+
+/** A scan or a location, either of which may lack coordinates. */
+export interface MaybePoint {
+  lat: number | null;
+  lng: number | null;
+}
+
+/** What measuring needs to know about a location. */
+export interface Place extends MaybePoint {
+  isVehicle: boolean;
+}
+
+const EARTH_RADIUS_M = 6_371_008.8;
+const GOOD_FIX_M = 100;
+
+const meters = new Intl.NumberFormat(undefined, { maximumFractionDigits: 0 });
+const kilometers = new Intl.NumberFormat(undefined, {
+  minimumFractionDigits: 1,
+  maximumFractionDigits: 1,
+});
+
+export function pointOf({ lat, lng }: MaybePoint): Point | null {
+  return lat === null || lng === null ? null : { lat, lng };
+}
+
+export function metersBetween(from: Point, to: Point): number {
+  const northSouth = Math.sin(radians(to.lat - from.lat) / 2) ** 2;
+  const eastWest = Math.sin(radians(to.lng - from.lng) / 2) ** 2;
+  const haversine = northSouth + Math.cos(radians(from.lat)) * Math.cos(radians(to.lat)) * eastWest;
+  // Between opposite points, rounding can push the haversine just past 1.
+  return 2 * EARTH_RADIUS_M * Math.asin(Math.sqrt(Math.min(haversine, 1)));
+}
+
+/** Null when the scan has no position or the place no pin. A vehicle is wherever the scan is. */
+export function metersFromPlace(position: MaybePoint, place: Place): number | null {
+  const point = pointOf(position);
+  if (point === null) return null;
+  if (place.isVehicle) return 0;
+  const pin = pointOf(place);
+  return pin === null ? null : metersBetween(point, pin);
+}
+
+/** Phones report an accuracy that they do not know as zero or as a negative number. */
+export function isGoodFix(accuracyM: number | null): boolean {
+  return accuracyM !== null && accuracyM > 0 && accuracyM <= GOOD_FIX_M;
+}
+
+export function formatDistance(distanceM: number): string {
+  if (Math.round(distanceM) < 1000) return `${meters.format(distanceM)} m`;
+  return `${kilometers.format(distanceM / 1000)} km`;
+}
+
+function radians(degrees: number): number {
+  return (degrees * Math.PI) / 180;
+}

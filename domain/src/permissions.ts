@@ -1,0 +1,34 @@
+import type { Grants } from './schemas/member.ts';
+import type { ScanKind } from './schemas/scan.ts';
+
+type Grant = Exclude<keyof Grants, 'role'>;
+
+/**
+ * Each action, with the grants of which any one allows it. An administrator may do them all.
+ * Every member may scan, mark non-working, report not found, and see assets, lights and history.
+ */
+const ALLOWED_BY = {
+  seeCost: ['canAddLocations', 'canModifyAssets', 'canEdit'],
+  moveAssets: ['canAddLocations', 'canModifyAssets'],
+  addLocations: ['canAddLocations'],
+  editLocations: ['canAddLocations', 'canEdit'],
+  editAssets: ['canModifyAssets'],
+  editAccounts: ['canEdit'],
+  seeRevenue: ['canEdit'],
+  administer: [],
+} satisfies Record<string, Grant[]>;
+
+export type Action = keyof typeof ALLOWED_BY;
+
+export function can(member: Grants, action: Action): boolean {
+  const grants: Grant[] = ALLOWED_BY[action];
+  return member.role === 'admin' || grants.some((grant) => member[grant]);
+}
+
+export function canRecord(
+  member: Grants,
+  scan: { kind: ScanKind; working: boolean | null },
+): boolean {
+  if (scan.kind === 'move' && !can(member, 'moveAssets')) return false;
+  return scan.working !== true || can(member, 'editAssets');
+}

@@ -1,0 +1,30 @@
+import { z } from 'zod';
+import { cents, flag, optionalText, requiredText, text, version } from './fields.ts';
+import { pageQuery } from './page.ts';
+
+export const accountSchema = z.object({
+  id: z.guid(),
+  version: z.int(),
+  name: z.string(),
+  customerNumber: z.string().nullable(),
+  /** Null when unknown, and absent for a member who may not see revenue. */
+  annualRevenueCents: z.int().nullable().optional(),
+  active: z.boolean(),
+});
+export type Account = z.output<typeof accountSchema>;
+
+export const newAccountSchema = z.object({
+  name: requiredText(200),
+  customerNumber: optionalText(64).optional(),
+  annualRevenueCents: cents(1e13).nullable().optional(),
+});
+export type NewAccount = z.output<typeof newAccountSchema>;
+
+export const accountEditSchema = newAccountSchema
+  .extend({ active: flag })
+  .partial()
+  .extend({ version });
+export type AccountEdit = z.output<typeof accountEditSchema>;
+
+export const accountQuerySchema = pageQuery.extend({ q: text(200).optional() });
+export type AccountQuery = z.output<typeof accountQuerySchema>;

@@ -1,0 +1,101 @@
+import { z } from 'zod';
+import { codeKey } from '../code.ts';
+import {
+  calendarDate,
+  cents,
+  flag,
+  id,
+  optionalText,
+  requiredText,
+  text,
+  version,
+  wholeNumber,
+} from './fields.ts';
+import { pageQuery } from './page.ts';
+import { scannedCode } from './scan.ts';
+import { lightSchema, statusSchema, trackingSchema } from './tracking.ts';
+
+// Low enough that the total of 900,000 such assets is still an exact JavaScript number.
+const assetCents = cents(1e10);
+
+const deleteReason = z.enum(
+  ['mistake', 'sold', 'scrapped', 'lost', 'other'],
+  'Choose mistake, sold, scrapped, lost or other.',
+);
+
+/** An asset as it is stored, and as the phone keeps it. */
+export const assetSchema = trackingSchema.extend({
+  id: z.guid(),
+  version: z.int(),
+  code: z.string(),
+  name: z.string(),
+  category: z.string().nullable(),
+  serial: z.string().nullable(),
+  purchaseDate: z.iso.date().nullable(),
+  usefulLifeYears: z.int().nullable(),
+  /** Null when unknown. Absent, like the salvage value, for a member who may not see cost. */
+  costCents: z.int().nullable().optional(),
+  salvageCents: z.int().optional(),
+  /** Absent for all but administrators. */
+  useTaxPaid: z.boolean().optional(),
+  createdAt: z.iso.datetime(),
+  deletedAt: z.iso.datetime().nullable(),
+  deleteReason: deleteReason.nullable(),
+  disposedOn: z.iso.date().nullable(),
+});
+export type Asset = z.output<typeof assetSchema>;
+
+/** An asset as screens show it: with its light, and the names of where it is assigned. */
+export const litAssetSchema = assetSchema.extend({
+  ...lightSchema.shape,
+  locationName: z.string(),
+  accountId: z.guid().nullable(),
+  accountName: z.string().nullable(),
+});
+export type LitAsset = z.output<typeof litAssetSchema>;
+
+const assetFields = z.object({
+  code: text(64).refine((code) => codeKey(code).length >= 3, 'Use at least 3 characters.'),
+  name: requiredText(200),
+  locationId: z.guid('Choose a location.').toLowerCase(),
+  category: optionalText(100).optional(),
+  serial: optionalText(100).optional(),
+  purchaseDate: calendarDate.nullable().optional(),
+  usefulLifeYears: wholeNumber(1, 40).nullable().optional(),
+  costCents: assetCents.nullable().optional(),
+  salvageCents: assetCents.optional(),
+  working: flag.optional(),
+  useTaxPaid: flag.optional(),
+});
+
+export const newAssetSchema = assetFields.extend({
+  /** The `clientId` of the scan that the asset is made from. The scan may arrive later. */
+  scanClientId: id.optional(),
+});
+export type NewAsset = z.output<typeof newAssetSchema>;
+
+export const assetEditSchema = assetFields.partial().extend({ version });
+export type AssetEdit = z.output<typeof assetEditSchema>;
+
+export const assetDeletionSchema = z.object({
+  reason: deleteReason.optional(),
+  disposedOn: calendarDate.optional(),
+});
+export type AssetDeletion = z.output<typeof assetDeletionSchema>;
+
+export const assetFilterSchema = z.object({
+  q: text(200).optional(),
+  code: scannedCode.optional(),
+  accountId: id.optional(),
+  locationId: id.optional(),
+});
+export type AssetFilter = z.output<typeof assetFilterSchema>;
+
+export const assetQuerySchema = pageQuery.extend({
+  ...assetFilterSchema.shape,
+  status: statusSchema.optional(),
+});
+export type AssetQuery = z.output<typeof assetQuerySchema>;
+
+export const statusCountsSchema = z.record(statusSchema, z.int());
+export type StatusCounts = z.output<typeof statusCountsSchema>;

@@ -1,0 +1,29 @@
+const ACCENTS = /[\u0300-\u036f]/g;
+
+// A phone's keyboard types curly apostrophes, and a desk's keyboard straight ones.
+const CURLY_APOSTROPHES = /[‘’]/g;
+
+type Part = string | null | undefined;
+
+/** Text as searches compare it, so that "joe's cafe" finds "Joe’s Café". */
+export function searchText(text: string): string {
+  const plain = text.trim().toLowerCase().normalize('NFD');
+  return plain.replace(ACCENTS, '').replace(CURLY_APOSTROPHES, "'");
+}
+
+export function assetSearchText(asset: { name: string; code: string; serial?: Part }): string {
+  return searchTextOf([asset.name, asset.code, asset.serial]);
+}
+
+export function accountSearchText(account: { name: string; customerNumber?: Part }): string {
+  return searchTextOf([account.name, account.customerNumber]);
+}
+
+export function locationSearchText(location: { name: string; address?: Part }): string {
+  return searchTextOf([location.name, location.address]);
+}
+
+/** One part a line, so that no search matches across two of them. */
+function searchTextOf(parts: Part[]): string {
+  return searchText(parts.filter(Boolean).join('\n'));
+}

@@ -1,0 +1,36 @@
+/** A moment as `Date.toISOString` writes it. Two of them compare as plain strings. */
+export type Instant = string;
+
+/** A calendar date, `YYYY-MM-DD`. It passes through no time zone. */
+export type CalendarDate = string;
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+/** A day is always 24 hours here, also across a change of daylight saving time. */
+export function addDays(instant: Instant, days: number): Instant {
+  return new Date(Date.parse(instant) + days * DAY_MS).toISOString();
+}
+
+export function wholeDaysBetween(from: Instant, to: Instant): number {
+  return Math.floor((Date.parse(to) - Date.parse(from)) / DAY_MS);
+}
+
+export function dateIn(timeZone: string, instant: Instant): CalendarDate {
+  const [month, day, year] = new Date(instant)
+    .toLocaleDateString('en-US', { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' })
+    .split('/');
+  return `${year}-${month}-${day}`;
+}
+
+export function isTimeZone(name: string): boolean {
+  try {
+    new Intl.DateTimeFormat('en-US', { timeZone: name });
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+export function earliest(instants: Instant[]): Instant {
+  return instants.reduce((first, instant) => (instant < first ? instant : first));
+}
