@@ -1,0 +1,36 @@
+import axios, { AxiosError, type AxiosInstance, type AxiosResponse } from 'axios';
+import { failureOf } from './api-failure.ts';
+
+const TIMEOUT_MS = 10_000;
+
+interface ApiClientOptions {
+  /** The server's address, without `/api`. Empty for the page's own origin. */
+  serverUrl: string;
+  token?: string;
+  /** Called when the server no longer accepts the token. */
+  onSignedOut?: () => void;
+}
+
+/** A client holds one token for life, so a call can never go out as whoever signs in next. */
+export function createApiClient({
+  serverUrl,
+  token,
+  onSignedOut,
+}: ApiClientOptions): AxiosInstance {
+  const client = axios.create({
+    baseURL: `${serverUrl}/api`,
+    timeout: TIMEOUT_MS,
+    headers: token === undefined ? {} : { Authorization: `Bearer ${token}` },
+  });
+  client.interceptors.response.use(requireJson, (error: unknown) => {
+    if (failureOf(error).code === 'signed_out') onSignedOut?.();
+    throw error;
+  });
+  return client;
+}
+
+/** A Wi-Fi sign-in page answers 200 too, but with HTML. */
+function requireJson(response: AxiosResponse<unknown>): AxiosResponse<unknown> {
+  if (response.status === 204 || typeof response.data === 'object') return response;
+  throw new AxiosError('The reply is not from the API.', AxiosError.ERR_BAD_RESPONSE);
+}

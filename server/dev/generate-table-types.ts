@@ -1,0 +1,25 @@
+import path from 'node:path';
+import { generate, PostgresDialect } from 'kysely-codegen';
+import { openDatabase } from '../src/db/database.ts';
+import { migrate } from '../src/db/migrate.ts';
+import { runCommand } from '../src/startup/setup-error.ts';
+import { createScratchDatabase } from './databases.ts';
+
+await runCommand(async () => {
+  const scratch = await createScratchDatabase();
+  const db = await openDatabase(scratch.url);
+  try {
+    await migrate(db);
+    await generate({
+      db: db.withoutPlugins(),
+      dialect: new PostgresDialect(),
+      camelCase: true,
+      // What the type parsers in database.ts give.
+      typeMapping: { date: 'string', timestamptz: 'string', int8: 'number', numeric: 'number' },
+      outFile: path.join(import.meta.dirname, '../src/db/tables.ts'),
+    });
+  } finally {
+    await db.destroy();
+    await scratch.drop();
+  }
+});

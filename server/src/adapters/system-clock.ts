@@ -1,0 +1,3 @@
+import type { Clock } from '../services.ts';
+
+export const systemClock: Clock = { now: () => new Date().toISOString() };

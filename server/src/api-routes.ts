@@ -1,0 +1,39 @@
+import { sql } from 'kysely';
+import { errors } from './errors.ts';
+import { accountRoutes } from './features/accounts/account-routes.ts';
+import { assetRoutes } from './features/assets/asset-routes.ts';
+import { authRoutes } from './features/auth/auth-routes.ts';
+import { findCaller } from './features/auth/sessions.ts';
+import { locationRoutes } from './features/locations/location-routes.ts';
+import { memberRoutes } from './features/members/member-routes.ts';
+import { scanRoutes } from './features/scans/scan-routes.ts';
+import { settingsRoutes } from './features/settings/settings-routes.ts';
+import { syncRoutes } from './features/sync/sync-routes.ts';
+import { guardRoutes } from './http/access.ts';
+import { validateWithSchemas, type Api } from './http/api.ts';
+import type { Services } from './services.ts';
+
+export function apiRoutes(api: Api, { services }: { services: Services }): void {
+  validateWithSchemas(api);
+  guardRoutes(api, (token) => findCaller(services, token));
+  api.addHook('onRequest', async (_request, reply) => {
+    reply.header('Cache-Control', 'no-store');
+  });
+  api.setNotFoundHandler(() => {
+    throw errors.notFound('address in the API');
+  });
+
+  api.get('/health', { config: { access: 'public' } }, async () => {
+    await sql`select 1`.execute(services.db);
+    return { status: 'ok' };
+  });
+
+  authRoutes(api, services);
+  memberRoutes(api, services);
+  settingsRoutes(api, services);
+  accountRoutes(api, services);
+  locationRoutes(api, services);
+  assetRoutes(api, services);
+  scanRoutes(api, services);
+  syncRoutes(api, services);
+}

@@ -1,0 +1,54 @@
+import type { ChangeAction, RecordType } from './tables.ts';
+import type { Write } from './write.ts';
+
+export interface Change {
+  recordType: RecordType;
+  recordId: string;
+  action: ChangeAction;
+  /** The record as it was. Left out for a new one. */
+  before?: object;
+  /** The fields that were set. Those that are as before are not logged. */
+  after: object;
+}
+
+export async function logCreation(
+  write: Write,
+  recordType: RecordType,
+  recordId: string,
+  fields: object,
+): Promise<void> {
+  await logChanges(write, [{ recordType, recordId, action: 'created', after: fields }]);
+}
+
+export async function logEdit(
+  write: Write,
+  recordType: RecordType,
+  before: { id: string },
+  after: object,
+): Promise<void> {
+  await logChanges(write, [{ recordType, recordId: before.id, action: 'edited', before, after }]);
+}
+
+export async function logChanges(write: Write, changes: Change[]): Promise<void> {
+  const rows = changes
+    .map(({ before = {}, after, ...change }) => ({ ...change, fields: differences(before, after) }))
+    .filter(({ fields }) => Object.keys(fields).length > 0)
+    .map(({ fields, ...change }) => ({
+      ...change,
+      companyId: write.companyId,
+      memberId: write.memberId,
+      changedAt: write.now,
+      fields: JSON.stringify(fields),
+    }));
+  if (rows.length > 0) await write.db.insertInto('changes').values(rows).execute();
+}
+
+function differences(before: object, after: object): Record<string, unknown> {
+  const oldValues = new Map<string, unknown>(Object.entries(before));
+  const fields: Record<string, unknown> = {};
+  for (const [field, to] of Object.entries<unknown>({ ...after })) {
+    const from = oldValues.get(field) ?? null;
+    if (to !== undefined && to !== from) fields[field] = { from, to };
+  }
+  return fields;
+}

@@ -1,0 +1,38 @@
+import os from 'node:os';
+import { CamelCasePlugin, Kysely, PostgresDialect, sql } from 'kysely';
+import pg from 'pg';
+import { explainConnectionFailure } from './connection-failure.ts';
+import type { DB } from './tables.ts';
+
+export type Database = Kysely<DB>;
+
+const { DATE, INT8, NUMERIC, TIMESTAMPTZ } = pg.types.builtins;
+
+// Rows come back in the domain's own types. Every bigint that we store fits a number.
+const types = new pg.TypeOverrides();
+types.setTypeParser(INT8, Number);
+types.setTypeParser(NUMERIC, Number);
+types.setTypeParser(DATE, (date) => date);
+types.setTypeParser(TIMESTAMPTZ, (time) => new Date(time).toISOString());
+
+// pg reads $USER, which services and containers often leave unset.
+pg.defaults.user ??= os.userInfo().username;
+
+export async function openDatabase(url: string): Promise<Database> {
+  const pool = new pg.Pool({ connectionString: url, types, connectionTimeoutMillis: 10_000 });
+  // A cut connection fails its query and is replaced. Unheard, its event would end the process.
+  pool.on('error', () => {});
+  pool.on('connect', (client) => client.on('error', () => {}));
+
+  const db = new Kysely<DB>({
+    dialect: new PostgresDialect({ pool }),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  });
+  try {
+    await sql`select 1`.execute(db);
+  } catch (error) {
+    await db.destroy();
+    throw explainConnectionFailure(error);
+  }
+  return db;
+}

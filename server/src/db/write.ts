@@ -1,0 +1,52 @@
+import type { Instant } from '@tracking/domain/time';
+import { sql, type RawBuilder, type Transaction } from 'kysely';
+import type { Services } from '../services.ts';
+import type { DB } from './tables.ts';
+
+/** Who writes: a member, or the operator, who has no member id. */
+interface Author {
+  companyId: string;
+  id: string | null;
+}
+
+export interface Write {
+  db: Transaction<DB>;
+  companyId: string;
+  memberId: string | null;
+  /** Goes into `changeSeq` of every account, location and asset that this write changes. */
+  seq: number;
+  now: Instant;
+}
+
+export const nextVersion: RawBuilder<number> = sql`version + 1`;
+
+/**
+ * Every change to a company's data goes through here. Bumping the counter locks it until the
+ * commit, so a company's writes run one at a time and commit in the order of their numbers.
+ * That is why a check made inside `work` still holds at the commit, and why a sync cursor misses
+ * nothing. It also makes all other writers wait: keep `work` under half a second.
+ */
+export async function writeCompany<Result>(
+  { db, clock }: Pick<Services, 'db' | 'clock'>,
+  author: Author,
+  work: (write: Write) => Promise<Result>,
+): Promise<Result> {
+  return db.transaction().execute(async (transaction) => {
+    return work(await beginWrite(transaction, clock, author));
+  });
+}
+
+/** Only for creating a company, whose counter is made in the same transaction. */
+export async function beginWrite(
+  db: Transaction<DB>,
+  clock: Services['clock'],
+  { companyId, id: memberId }: Author,
+): Promise<Write> {
+  const counter = await db
+    .updateTable('companyCounters')
+    .set((eb) => ({ changeSeq: eb('changeSeq', '+', 1) }))
+    .where('companyId', '=', companyId)
+    .returning('changeSeq')
+    .executeTakeFirstOrThrow();
+  return { db, companyId, memberId, seq: counter.changeSeq, now: clock.now() };
+}

@@ -1,0 +1,59 @@
+import type { ErrorBody, FieldErrors } from '@tracking/domain/schemas/error';
+import type { ZodError } from 'zod';
+
+export class ApiError extends Error {
+  readonly status: number;
+  readonly body: ErrorBody;
+
+  constructor(status: number, code: string, message: string, fields?: FieldErrors) {
+    super(message);
+    this.status = status;
+    this.body = { code, message, fields };
+  }
+}
+
+/** Every refusal that the API gives. */
+export const errors = {
+  invalid: (fields: FieldErrors) => new ApiError(400, 'invalid', summarise(fields), fields),
+  inviteNotValid: () =>
+    new ApiError(
+      400,
+      'invite_not_valid',
+      'This invite has expired or was already used. Ask your administrator for a new one.',
+    ),
+  signedOut: () => new ApiError(401, 'signed_out', 'Sign in to continue.'),
+  wrongCredentials: () => new ApiError(401, 'wrong_credentials', 'Wrong e-mail or password'),
+  noCompany: () => new ApiError(403, 'no_company', 'Ask your administrator for access.'),
+  forbidden: () =>
+    new ApiError(403, 'forbidden', 'You do not have permission for this. Ask your administrator.'),
+  notFound: (what: string) => new ApiError(404, 'not_found', `There is no such ${what}.`),
+  unknownReference: (field: string, what: string) =>
+    new ApiError(404, 'not_found', `There is no such ${what}.`, {
+      [field]: `There is no such ${what}.`,
+    }),
+  conflict: (field: string, message: string) =>
+    new ApiError(409, 'conflict', message, { [field]: message }),
+  assetDeleted: () => new ApiError(409, 'asset_deleted', 'This asset has been deleted.'),
+  staleEdit: () =>
+    new ApiError(409, 'stale_edit', 'Someone changed this record after you opened it.'),
+  internal: () => new ApiError(500, 'internal', 'Something went wrong on the server. Try again.'),
+};
+
+/** The first message for each field. A problem with the input as a whole goes under `wholeName`. */
+export function fieldErrorsOf(error: ZodError, wholeName: string): FieldErrors {
+  const fields: FieldErrors = {};
+  for (const issue of error.issues) {
+    fields[issue.path.join('.') || wholeName] ??= issue.message;
+  }
+  return fields;
+}
+
+export function refuseIfAny(fields: FieldErrors): void {
+  if (Object.keys(fields).length > 0) throw errors.invalid(fields);
+}
+
+function summarise(fields: FieldErrors): string {
+  return Object.entries(fields)
+    .map(([field, message]) => `${field}: ${message}`)
+    .join(' ');
+}

@@ -1,0 +1,47 @@
+import {
+  accountEditSchema,
+  accountQuerySchema,
+  accountSchema,
+  newAccountSchema,
+} from '@tracking/domain/schemas/account';
+import { idParams } from '@tracking/domain/schemas/fields';
+import { pageOf } from '@tracking/domain/schemas/page';
+import { writeCompany } from '../../db/write.ts';
+import type { Api } from '../../http/api.ts';
+import type { Services } from '../../services.ts';
+import { getAccount, listAccounts } from './read-accounts.ts';
+import { createAccount, editAccount } from './save-account.ts';
+
+export function accountRoutes(api: Api, services: Services): void {
+  api.get('/accounts', {
+    config: { access: 'member' },
+    schema: { querystring: accountQuerySchema, response: { 200: pageOf(accountSchema) } },
+    handler: ({ caller, query }) => listAccounts(services.db, caller.member, query),
+  });
+
+  api.get('/accounts/:id', {
+    config: { access: 'member' },
+    schema: { params: idParams, response: { 200: accountSchema } },
+    handler: ({ caller, params }) => getAccount(services.db, caller.member, params.id),
+  });
+
+  api.post('/accounts', {
+    config: { access: 'editAccounts' },
+    schema: { body: newAccountSchema, response: { 200: accountSchema } },
+    handler: ({ caller, body }) =>
+      writeCompany(services, caller.member, async (write) => {
+        const id = await createAccount(write, body);
+        return getAccount(write.db, caller.member, id);
+      }),
+  });
+
+  api.put('/accounts/:id', {
+    config: { access: 'editAccounts' },
+    schema: { params: idParams, body: accountEditSchema, response: { 200: accountSchema } },
+    handler: ({ caller, params, body }) =>
+      writeCompany(services, caller.member, async (write) => {
+        await editAccount(write, params.id, body);
+        return getAccount(write.db, caller.member, params.id);
+      }),
+  });
+}

@@ -1,0 +1,46 @@
+import type { AccountEdit, NewAccount } from '@tracking/domain/schemas/account';
+import { accountSearchText } from '@tracking/domain/search';
+import { nameKey } from '@tracking/domain/text';
+import { logCreation, logEdit } from '../../db/change-log.ts';
+import { changesOf } from '../../db/edits.ts';
+import { nextVersion, type Write } from '../../db/write.ts';
+import { errors } from '../../errors.ts';
+import { holdsAssets } from '../assets/filter-assets.ts';
+import { setLocationsActive } from '../locations/follow-account.ts';
+
+export async function createAccount(write: Write, account: NewAccount): Promise<string> {
+  const { id } = await write.db
+    .insertInto('accounts')
+    .values({ ...account, ...keysOf(account), companyId: write.companyId, changeSeq: write.seq })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  await logCreation(write, 'account', id, account);
+  return id;
+}
+
+export async function editAccount(write: Write, id: string, edit: AccountEdit): Promise<void> {
+  const before = await write.db
+    .selectFrom('accounts')
+    .selectAll()
+    .where('companyId', '=', write.companyId)
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(() => errors.notFound('account'));
+  const changes = changesOf(before, edit);
+  if (changes.active === false && (await holdsAssets(write, { accountId: id }))) {
+    throw errors.conflict('active', 'This account still holds assets. Move them first.');
+  }
+
+  await write.db
+    .updateTable('accounts')
+    .set({ ...changes, ...keysOf({ ...before, ...changes }) })
+    .set({ version: nextVersion, changeSeq: write.seq })
+    .where('companyId', '=', write.companyId)
+    .where('id', '=', id)
+    .execute();
+  await logEdit(write, 'account', before, changes);
+  if (changes.active !== undefined) await setLocationsActive(write, id, changes.active);
+}
+
+function keysOf(account: NewAccount): { nameKey: string; searchText: string } {
+  return { nameKey: nameKey(account.name), searchText: accountSearchText(account) };
+}

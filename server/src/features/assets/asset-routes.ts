@@ -1,0 +1,92 @@
+import { lightLimits, type LightLimits } from '@tracking/domain/light';
+import {
+  assetDeletionSchema,
+  assetEditSchema,
+  assetFilterSchema,
+  assetQuerySchema,
+  litAssetSchema,
+  newAssetSchema,
+  statusCountsSchema,
+} from '@tracking/domain/schemas/asset';
+import { idParams } from '@tracking/domain/schemas/fields';
+import { pageOf } from '@tracking/domain/schemas/page';
+import { writeCompany } from '../../db/write.ts';
+import type { Caller } from '../../http/access.ts';
+import type { Api } from '../../http/api.ts';
+import type { Services } from '../../services.ts';
+import { countByStatus } from './count-assets.ts';
+import { createAsset } from './create-asset.ts';
+import { deleteAsset, restoreAsset } from './delete-asset.ts';
+import { editAsset } from './edit-asset.ts';
+import { listAssets } from './list-assets.ts';
+import { getAsset } from './read-assets.ts';
+
+export function assetRoutes(api: Api, services: Services): void {
+  const { db, clock } = services;
+
+  function limitsFor(caller: Caller): LightLimits {
+    return lightLimits(caller.company, clock.now());
+  }
+
+  api.get('/assets', {
+    config: { access: 'member' },
+    schema: { querystring: assetQuerySchema, response: { 200: pageOf(litAssetSchema) } },
+    handler: ({ caller, query }) => listAssets(db, caller.member, limitsFor(caller), query),
+  });
+
+  api.get('/assets/counts', {
+    config: { access: 'member' },
+    schema: { querystring: assetFilterSchema, response: { 200: statusCountsSchema } },
+    handler: ({ caller, query }) => countByStatus(db, caller.company.id, limitsFor(caller), query),
+  });
+
+  api.get('/assets/:id', {
+    config: { access: 'member' },
+    schema: { params: idParams, response: { 200: litAssetSchema } },
+    handler: ({ caller, params }) => getAsset(db, caller.member, limitsFor(caller), params.id),
+  });
+
+  api.post('/assets', {
+    config: { access: 'editAssets' },
+    schema: { body: newAssetSchema, response: { 200: litAssetSchema } },
+    handler: ({ caller, body }) =>
+      writeCompany(services, caller.member, async (write) => {
+        const id = await createAsset(write, caller, body);
+        return getAsset(write.db, caller.member, limitsFor(caller), id);
+      }),
+  });
+
+  api.put('/assets/:id', {
+    config: { access: 'moveAssets' },
+    schema: { params: idParams, body: assetEditSchema, response: { 200: litAssetSchema } },
+    handler: ({ caller, params, body }) =>
+      writeCompany(services, caller.member, async (write) => {
+        await editAsset(write, caller, params.id, body);
+        return getAsset(write.db, caller.member, limitsFor(caller), params.id);
+      }),
+  });
+
+  api.delete('/assets/:id', {
+    config: { access: 'editAssets' },
+    schema: {
+      params: idParams,
+      body: assetDeletionSchema.nullish(),
+      response: { 200: litAssetSchema },
+    },
+    handler: ({ caller, params, body }) =>
+      writeCompany(services, caller.member, async (write) => {
+        await deleteAsset(write, caller.company, params.id, body ?? {});
+        return getAsset(write.db, caller.member, limitsFor(caller), params.id);
+      }),
+  });
+
+  api.post('/assets/:id/restore', {
+    config: { access: 'editAssets' },
+    schema: { params: idParams, response: { 200: litAssetSchema } },
+    handler: ({ caller, params }) =>
+      writeCompany(services, caller.member, async (write) => {
+        await restoreAsset(write, params.id);
+        return getAsset(write.db, caller.member, limitsFor(caller), params.id);
+      }),
+  });
+}

@@ -1,0 +1,24 @@
+import type { LightLimits } from '@tracking/domain/light';
+import type { AssetFilter, StatusCounts } from '@tracking/domain/schemas/asset';
+import type { Database } from '../../db/database.ts';
+import { matchesFilter, searchConditions } from './filter-assets.ts';
+import { statusSql } from './status-sql.ts';
+
+export async function countByStatus(
+  db: Database,
+  companyId: string,
+  limits: LightLimits,
+  { q, ...filter }: AssetFilter,
+): Promise<StatusCounts> {
+  let assets = db.selectFrom('assets').where(matchesFilter(companyId, filter));
+  if (q) assets = assets.where((eb) => eb.or(searchConditions(companyId, q)));
+
+  const { all, green, red } = await assets
+    .select(({ fn }) => [
+      fn.countAll<number>().as('all'),
+      fn.countAll<number>().filterWhere(statusSql(limits), '=', 'green').as('green'),
+      fn.countAll<number>().filterWhere(statusSql(limits), '=', 'red').as('red'),
+    ])
+    .executeTakeFirstOrThrow();
+  return { green, yellow: all - green - red, red };
+}

@@ -1,0 +1,63 @@
+import { lightOf, type LightLimits } from '@tracking/domain/light';
+import { can } from '@tracking/domain/permissions';
+import type { Asset, LitAsset } from '@tracking/domain/schemas/asset';
+import type { Member } from '@tracking/domain/schemas/member';
+import type { Selectable, SelectQueryBuilder } from 'kysely';
+import type { Database } from '../../db/database.ts';
+import { nameOf } from '../../db/names.ts';
+import type { Assets, DB } from '../../db/tables.ts';
+import type { Write } from '../../db/write.ts';
+import { errors } from '../../errors.ts';
+import { TRACKING_COLUMNS } from '../tracking/tracked-assets.ts';
+
+type AssetsQuery = SelectQueryBuilder<DB, 'assets', Asset>;
+
+/** The assets of the member's company, deleted ones too, with the fields the member may see. */
+export function selectAssets(db: Database, member: Member): AssetsQuery {
+  return db
+    .selectFrom('assets')
+    .select(['assets.id', 'assets.version', 'assets.name', 'assets.createdAt'])
+    .select(['code', 'category', 'serial', 'purchaseDate', 'usefulLifeYears'])
+    .select(['deletedAt', 'deleteReason', 'disposedOn'])
+    .select(TRACKING_COLUMNS)
+    .$if(can(member, 'seeCost'), (query) => query.select(['costCents', 'salvageCents']))
+    .$if(can(member, 'administer'), (query) => query.select('useTaxPaid'))
+    .where('assets.companyId', '=', member.companyId);
+}
+
+/** Runs a query from `selectAssets`, and adds each asset's light and where it is assigned. */
+export async function fetchLit(
+  assets: AssetsQuery,
+  companyId: string,
+  limits: LightLimits,
+): Promise<LitAsset[]> {
+  const rows = await assets
+    .innerJoin('locations', 'locations.id', 'assets.locationId')
+    .where('locations.companyId', '=', companyId)
+    .select(['locations.name as locationName', 'locations.accountId'])
+    .select(nameOf('accounts', companyId, 'locations.accountId').as('accountName'))
+    .execute();
+  return rows.map((asset) => ({ ...asset, ...lightOf(asset, limits) }));
+}
+
+export async function getAsset(
+  db: Database,
+  member: Member,
+  limits: LightLimits,
+  id: string,
+): Promise<LitAsset> {
+  const query = selectAssets(db, member).where('assets.id', '=', id);
+  const [asset] = await fetchLit(query, member.companyId, limits);
+  if (asset === undefined) throw errors.notFound('asset');
+  return asset;
+}
+
+/** The whole row, for changing it. It is never sent to a member. */
+export async function getStoredAsset(write: Write, id: string): Promise<Selectable<Assets>> {
+  return write.db
+    .selectFrom('assets')
+    .selectAll()
+    .where('companyId', '=', write.companyId)
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(() => errors.notFound('asset'));
+}

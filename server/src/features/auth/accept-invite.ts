@@ -1,0 +1,82 @@
+import type { Acceptance, OpenInvite, Session } from '@tracking/domain/schemas/auth';
+import type { Selectable } from 'kysely';
+import { logEdit } from '../../db/change-log.ts';
+import type { Logins } from '../../db/tables.ts';
+import { nextVersion, writeCompany, type Write } from '../../db/write.ts';
+import { errors } from '../../errors.ts';
+import type { Services } from '../../services.ts';
+import { MEMBER_COLUMNS } from '../members/read-members.ts';
+import { hashLinkToken } from './link-tokens.ts';
+import { findLogin } from './log-in.ts';
+import { hashNewPassword, isPasswordOf } from './passwords.ts';
+import { startSession } from './sessions.ts';
+
+interface InvitedMember {
+  id: string;
+  companyId: string;
+  companyName: string;
+  email: string;
+}
+
+export async function describeInvite(services: Services, token: string): Promise<OpenInvite> {
+  const { email, companyName } = await getInvitedMember(services, token);
+  const login = await findLogin(services.db, email);
+  return { email, companyName, hasLogin: login !== undefined };
+}
+
+export async function acceptInvite(
+  services: Services,
+  { token, name, password }: Acceptance,
+): Promise<Session> {
+  const invited = await getInvitedMember(services, token);
+
+  // An administrator can copy an invite link, so it must never be a way into an existing login.
+  const existingLogin = await findLogin(services.db, invited.email);
+  if (existingLogin && !(await isPasswordOf(existingLogin, password))) {
+    throw errors.invalid({ password: 'This address already has a login. Enter its password.' });
+  }
+  const login = existingLogin ?? (await newLogin(invited.email, password));
+
+  const member = await writeCompany(services, invited, async (write) => {
+    await spendInvite(write, token);
+    if (!existingLogin) await write.db.insertInto('logins').values(login).execute();
+    await logEdit(write, 'member', invited, { name });
+    return write.db
+      .updateTable('members')
+      .set({ name, authUserId: login.id, version: nextVersion })
+      .where('companyId', '=', write.companyId)
+      .where('id', '=', invited.id)
+      .returning(MEMBER_COLUMNS)
+      .executeTakeFirstOrThrow();
+  });
+  return startSession(services, member, login.id);
+}
+
+async function newLogin(email: string, password: string): Promise<Selectable<Logins>> {
+  return { id: crypto.randomUUID(), email, passwordHash: await hashNewPassword(password) };
+}
+
+async function getInvitedMember({ db, clock }: Services, token: string): Promise<InvitedMember> {
+  return db
+    .selectFrom('invites')
+    .innerJoin('members', (join) =>
+      join
+        .onRef('members.companyId', '=', 'invites.companyId')
+        .onRef('members.id', '=', 'invites.memberId'),
+    )
+    .innerJoin('companies', 'companies.id', 'invites.companyId')
+    .select(['members.id', 'members.companyId', 'members.email', 'companies.name as companyName'])
+    .where('tokenHash', '=', hashLinkToken(token))
+    .where('expiresAt', '>', clock.now())
+    .where('members.active', '=', true)
+    .executeTakeFirstOrThrow(errors.inviteNotValid);
+}
+
+/** Of two requests with one token, only the first finds a row to delete. */
+async function spendInvite(write: Write, token: string): Promise<void> {
+  await write.db
+    .deleteFrom('invites')
+    .where('tokenHash', '=', hashLinkToken(token))
+    .returning('memberId')
+    .executeTakeFirstOrThrow(errors.inviteNotValid);
+}

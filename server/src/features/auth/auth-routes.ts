@@ -1,0 +1,57 @@
+import {
+  acceptanceSchema,
+  identitySchema,
+  inviteSchema,
+  inviteTokenSchema,
+  loginSchema,
+  openInviteSchema,
+  sentInviteSchema,
+  sessionSchema,
+} from '@tracking/domain/schemas/auth';
+import type { Api } from '../../http/api.ts';
+import type { Services } from '../../services.ts';
+import { acceptInvite, describeInvite } from './accept-invite.ts';
+import { inviteMember } from './invite-member.ts';
+import { logIn } from './log-in.ts';
+import { endSession } from './sessions.ts';
+
+export function authRoutes(api: Api, services: Services): void {
+  api.post('/auth/login', {
+    config: { access: 'public' },
+    schema: { body: loginSchema, response: { 200: sessionSchema } },
+    handler: ({ body }) => logIn(services, body),
+  });
+
+  api.post('/auth/logout', {
+    config: { access: 'member' },
+    handler: async ({ caller }, reply) => {
+      await endSession(services.db, caller.sessionId);
+      return reply.status(204).send();
+    },
+  });
+
+  api.post('/auth/invite', {
+    config: { access: 'administer' },
+    schema: { body: inviteSchema, response: { 200: sentInviteSchema } },
+    handler: ({ caller, body }) => inviteMember(services, caller, body),
+  });
+
+  // A POST, to keep the token out of the address.
+  api.post('/auth/invite/describe', {
+    config: { access: 'public' },
+    schema: { body: inviteTokenSchema, response: { 200: openInviteSchema } },
+    handler: ({ body }) => describeInvite(services, body.token),
+  });
+
+  api.post('/auth/accept', {
+    config: { access: 'public' },
+    schema: { body: acceptanceSchema, response: { 200: sessionSchema } },
+    handler: ({ body }) => acceptInvite(services, body),
+  });
+
+  api.get('/me', {
+    config: { access: 'member' },
+    schema: { response: { 200: identitySchema } },
+    handler: ({ caller }) => ({ member: caller.member, company: caller.company }),
+  });
+}

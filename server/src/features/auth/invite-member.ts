@@ -1,0 +1,88 @@
+import type { Identity, Invite, SentInvite } from '@tracking/domain/schemas/auth';
+import type { Member } from '@tracking/domain/schemas/member';
+import { addDays } from '@tracking/domain/time';
+import { logCreation, logEdit } from '../../db/change-log.ts';
+import { writeCompany, type Write } from '../../db/write.ts';
+import { errors } from '../../errors.ts';
+import type { Mail, Services } from '../../services.ts';
+import { MEMBER_COLUMNS, selectMembers } from '../members/read-members.ts';
+import { hashLinkToken, newLinkToken } from './link-tokens.ts';
+
+const INVITE_DAYS = 7;
+
+export async function inviteMember(
+  services: Services,
+  inviter: Identity,
+  invite: Invite,
+): Promise<SentInvite> {
+  const { config, mailQueue } = services;
+
+  return writeCompany(services, inviter.member, async (write) => {
+    const { member, link } = await createInvite(write, invite, config.publicUrl);
+    if (mailQueue === null) {
+      const message = 'No mail server is set, so nothing was sent. Copy the link and pass it on.';
+      return { member, link, mailed: false, message };
+    }
+
+    await mailQueue.add(write.db, inviteMail(inviter, member, link));
+    return { member, link, mailed: true, message: `The invite is on its way to ${member.email}.` };
+  });
+}
+
+/** Inviting an address again replaces its permissions and cancels its earlier link. */
+export async function createInvite(
+  write: Write,
+  invite: Invite,
+  publicUrl: string,
+): Promise<{ member: Member; link: string }> {
+  const member = await saveInvitedMember(write, invite);
+  const token = newLinkToken();
+  const validity = { tokenHash: hashLinkToken(token), expiresAt: addDays(write.now, INVITE_DAYS) };
+
+  await write.db
+    .insertInto('invites')
+    .values({ companyId: write.companyId, memberId: member.id, ...validity })
+    .onConflict((conflict) => conflict.columns(['companyId', 'memberId']).doUpdateSet(validity))
+    .execute();
+
+  // Browsers keep the fragment to themselves, so the token reaches no server's log.
+  return { member, link: `${publicUrl}/invite#token=${token}` };
+}
+
+async function saveInvitedMember(write: Write, invite: Invite): Promise<Member> {
+  const earlier = await selectMembers(write.db, write.companyId)
+    .where('email', '=', invite.email)
+    .executeTakeFirst();
+  if (earlier?.authUserId) {
+    const advice = earlier.active ? '' : ' Reactivate them instead.';
+    throw errors.conflict('email', `This person is already a member.${advice}`);
+  }
+
+  const invited = { ...invite, active: true };
+  const member = await write.db
+    .insertInto('members')
+    .values({ ...invited, companyId: write.companyId })
+    .onConflict((conflict) =>
+      conflict
+        .columns(['companyId', 'email'])
+        .doUpdateSet((eb) => ({ ...invited, version: eb('members.version', '+', 1) })),
+    )
+    .returning(MEMBER_COLUMNS)
+    .executeTakeFirstOrThrow();
+
+  if (earlier) await logEdit(write, 'member', earlier, invited);
+  else await logCreation(write, 'member', member.id, invited);
+  return member;
+}
+
+function inviteMail({ member: inviter, company }: Identity, member: Member, link: string): Mail {
+  return {
+    to: member.email,
+    subject: `Join ${company.name} on Equipment Asset Tracking`,
+    text: [
+      `${inviter.name ?? inviter.email} has invited you to track the equipment of ${company.name}.`,
+      `Open this link to join. It works once, and for ${INVITE_DAYS} days:`,
+      link,
+    ].join('\n\n'),
+  };
+}

@@ -1,0 +1,28 @@
+import type { NewLocation } from '@tracking/domain/schemas/location';
+import { locationSearchText } from '@tracking/domain/search';
+import { nameKey } from '@tracking/domain/text';
+import { logCreation } from '../../db/change-log.ts';
+import type { Write } from '../../db/write.ts';
+import { requireActive } from './require-active.ts';
+
+export async function createLocation(write: Write, location: NewLocation): Promise<string> {
+  if (location.accountId) await requireActive(write, 'account', location.accountId);
+
+  const { id } = await write.db
+    .insertInto('locations')
+    .values({
+      ...location,
+      ...locationKeys(location),
+      companyId: write.companyId,
+      changeSeq: write.seq,
+      createdAt: write.now,
+    })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  await logCreation(write, 'location', id, location);
+  return id;
+}
+
+export function locationKeys(location: NewLocation): { nameKey: string; searchText: string } {
+  return { nameKey: nameKey(location.name), searchText: locationSearchText(location) };
+}

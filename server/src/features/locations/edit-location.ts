@@ -1,0 +1,47 @@
+import type { LocationEdit } from '@tracking/domain/schemas/location';
+import { logEdit } from '../../db/change-log.ts';
+import { changesOf } from '../../db/edits.ts';
+import { nextVersion, type Write } from '../../db/write.ts';
+import { errors } from '../../errors.ts';
+import { holdsAssets } from '../assets/filter-assets.ts';
+import { remeasureAssetsAt } from '../tracking/remeasure.ts';
+import { locationKeys } from './create-location.ts';
+import { requireActive } from './require-active.ts';
+
+export async function editLocation(write: Write, id: string, edit: LocationEdit): Promise<void> {
+  const before = await write.db
+    .selectFrom('locations')
+    .selectAll()
+    .where('companyId', '=', write.companyId)
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(() => errors.notFound('location'));
+  const changes = changesOf(before, edit);
+  const after = { ...before, ...changes };
+
+  if (changes.accountId !== undefined) {
+    throw errors.invalid({
+      accountId: 'A location stays with its account. Add a new one instead.',
+    });
+  }
+  if (changes.lat === null) {
+    throw errors.invalid({ lat: 'A pin can be corrected, but not removed.' });
+  }
+  if (changes.active === false && (await holdsAssets(write, { locationId: id }))) {
+    throw errors.conflict('active', 'This location still holds assets. Move them first.');
+  }
+  if (changes.active === true && before.accountId !== null) {
+    await requireActive(write, 'account', before.accountId);
+  }
+
+  await write.db
+    .updateTable('locations')
+    .set({ ...changes, ...locationKeys(after), version: nextVersion, changeSeq: write.seq })
+    .where('companyId', '=', write.companyId)
+    .where('id', '=', id)
+    .execute();
+  await logEdit(write, 'location', before, changes);
+
+  if ('lat' in changes || 'lng' in changes || 'isVehicle' in changes) {
+    await remeasureAssetsAt(write, id, after);
+  }
+}

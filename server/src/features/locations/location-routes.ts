@@ -1,0 +1,53 @@
+import { idParams } from '@tracking/domain/schemas/fields';
+import {
+  locationEditSchema,
+  locationQuerySchema,
+  locationSchema,
+  newLocationSchema,
+} from '@tracking/domain/schemas/location';
+import { pageOf } from '@tracking/domain/schemas/page';
+import { writeCompany } from '../../db/write.ts';
+import { requirePermission } from '../../http/access.ts';
+import type { Api } from '../../http/api.ts';
+import type { Services } from '../../services.ts';
+import { createLocation } from './create-location.ts';
+import { editLocation } from './edit-location.ts';
+import { getLocation, listLocations } from './read-locations.ts';
+
+export function locationRoutes(api: Api, services: Services): void {
+  api.get('/locations', {
+    config: { access: 'member' },
+    schema: { querystring: locationQuerySchema, response: { 200: pageOf(locationSchema) } },
+    handler: ({ caller, query }) => listLocations(services.db, caller.member, query),
+  });
+
+  api.get('/locations/:id', {
+    config: { access: 'member' },
+    schema: { params: idParams, response: { 200: locationSchema } },
+    handler: ({ caller, params }) => getLocation(services.db, caller.member, params.id),
+  });
+
+  api.post('/locations', {
+    config: { access: 'addLocations' },
+    schema: { body: newLocationSchema, response: { 200: locationSchema } },
+    handler: ({ caller, body }) => {
+      if (typeof body.useTaxRate === 'number') requirePermission(caller.member, 'administer');
+      return writeCompany(services, caller.member, async (write) => {
+        const id = await createLocation(write, body);
+        return getLocation(write.db, caller.member, id);
+      });
+    },
+  });
+
+  api.put('/locations/:id', {
+    config: { access: 'editLocations' },
+    schema: { params: idParams, body: locationEditSchema, response: { 200: locationSchema } },
+    handler: ({ caller, params, body }) => {
+      if (body.useTaxRate !== undefined) requirePermission(caller.member, 'administer');
+      return writeCompany(services, caller.member, async (write) => {
+        await editLocation(write, params.id, body);
+        return getLocation(write.db, caller.member, params.id);
+      });
+    },
+  });
+}

@@ -1,0 +1,55 @@
+import { can } from '@tracking/domain/permissions';
+import { id } from '@tracking/domain/schemas/fields';
+import type { Location, LocationQuery } from '@tracking/domain/schemas/location';
+import type { Member } from '@tracking/domain/schemas/member';
+import type { Page } from '@tracking/domain/schemas/page';
+import { nameKey } from '@tracking/domain/text';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import { z } from 'zod';
+import { containing } from '../../db/conditions.ts';
+import type { Database } from '../../db/database.ts';
+import type { DB } from '../../db/tables.ts';
+import { errors } from '../../errors.ts';
+import { decodeCursor, sortKey, toPage } from '../../http/cursor.ts';
+
+const positionSchema = z.object({ nameKey: sortKey, id });
+
+/** The locations of the member's company, with the fields that the member may see. */
+export function selectLocations(
+  db: Database,
+  member: Member,
+): SelectQueryBuilder<DB, 'locations', Location> {
+  return db
+    .selectFrom('locations')
+    .select(['id', 'version', 'accountId', 'name', 'address', 'route', 'notes'])
+    .select(['isVehicle', 'lat', 'lng', 'active'])
+    .$if(can(member, 'administer'), (query) => query.select('useTaxRate'))
+    .where('companyId', '=', member.companyId);
+}
+
+export async function getLocation(db: Database, member: Member, id: string): Promise<Location> {
+  return selectLocations(db, member)
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(() => errors.notFound('location'));
+}
+
+export async function listLocations(
+  db: Database,
+  member: Member,
+  { accountId, q, cursor, limit }: LocationQuery,
+): Promise<Page<Location>> {
+  let locations = selectLocations(db, member);
+  if (accountId) locations = locations.where('accountId', '=', accountId);
+  if (q) locations = locations.where('searchText', 'like', containing(q));
+  if (cursor) {
+    const after = decodeCursor(cursor, positionSchema);
+    locations = locations.where(sql<boolean>`(name_key, id) > (${after.nameKey}, ${after.id})`);
+  }
+
+  const rows = await locations
+    .orderBy('nameKey')
+    .orderBy('id')
+    .limit(limit + 1)
+    .execute();
+  return toPage(rows, limit, (location) => ({ nameKey: nameKey(location.name), id: location.id }));
+}

@@ -1,0 +1,19 @@
+import type { Write } from '../../db/write.ts';
+import { errors } from '../../errors.ts';
+
+const TABLE_OF = { account: 'accounts', location: 'locations' } as const;
+
+/** Refuses an `accountId` or a `locationId` that nothing new may be put under. */
+export async function requireActive(
+  write: Write,
+  kind: 'account' | 'location',
+  id: string,
+): Promise<void> {
+  const record = await write.db
+    .selectFrom(TABLE_OF[kind])
+    .select('active')
+    .where('companyId', '=', write.companyId)
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(() => errors.unknownReference(`${kind}Id`, kind));
+  if (!record.active) throw errors.conflict(`${kind}Id`, `This ${kind} is deactivated.`);
+}

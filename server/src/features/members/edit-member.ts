@@ -1,0 +1,41 @@
+import type { Member, MemberEdit } from '@tracking/domain/schemas/member';
+import { logEdit } from '../../db/change-log.ts';
+import { changesOf } from '../../db/edits.ts';
+import { nextVersion, type Write } from '../../db/write.ts';
+import { errors } from '../../errors.ts';
+import { endSessionsOf } from '../auth/sessions.ts';
+import { MEMBER_COLUMNS, selectMembers } from './read-members.ts';
+
+export async function editMember(write: Write, id: string, edit: MemberEdit): Promise<Member> {
+  const before = await selectMembers(write.db, write.companyId)
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(() => errors.notFound('member'));
+  const changes = changesOf(before, edit);
+
+  const member = await write.db
+    .updateTable('members')
+    .set({ ...changes, version: nextVersion })
+    .where('companyId', '=', write.companyId)
+    .where('id', '=', id)
+    .returning(MEMBER_COLUMNS)
+    .executeTakeFirstOrThrow();
+
+  if (!(await hasAdministrator(write))) {
+    const field = member.active ? 'role' : 'active';
+    throw errors.conflict(field, 'This is the last administrator. Appoint another one first.');
+  }
+  if (!member.active) await endSessionsOf(write.db, member);
+
+  await logEdit(write, 'member', before, changes);
+  return member;
+}
+
+/** An administrator who is only invited does not count: they may never accept. */
+async function hasAdministrator(write: Write): Promise<boolean> {
+  const administrator = await selectMembers(write.db, write.companyId)
+    .where('role', '=', 'admin')
+    .where('active', '=', true)
+    .where('authUserId', 'is not', null)
+    .executeTakeFirst();
+  return administrator !== undefined;
+}

@@ -1,0 +1,58 @@
+import { canRecord } from '@tracking/domain/permissions';
+import type { Member } from '@tracking/domain/schemas/member';
+import { newScanSchema, type NewScan, type ScanResult } from '@tracking/domain/schemas/scan';
+import { z } from 'zod';
+import { anyOf } from '../../db/conditions.ts';
+import { writeCompany, type Write } from '../../db/write.ts';
+import { errors, fieldErrorsOf } from '../../errors.ts';
+import type { Services } from '../../services.ts';
+import { recordScans } from './record-scans.ts';
+
+const namedSchema = z.object({ clientId: z.string() });
+
+/** Answers a batch scan by scan, in its order, and records those that are valid, allowed and new. */
+export async function receiveScans(
+  services: Services,
+  member: Member,
+  batch: unknown[],
+): Promise<ScanResult[]> {
+  const entries = batch.map((input) => ({
+    clientId: namedSchema.safeParse(input).data?.clientId ?? null,
+    parsed: newScanSchema.safeParse(input),
+  }));
+  const validIds = entries.flatMap(({ parsed }) => parsed.data?.clientId ?? []);
+
+  return writeCompany(services, member, async (write) => {
+    const knownIds = await findStoredIds(write, validIds);
+    const accepted: NewScan[] = [];
+    const results: ScanResult[] = [];
+
+    for (const { clientId, parsed } of entries) {
+      if (!parsed.success) {
+        const error = errors.invalid(fieldErrorsOf(parsed.error, 'scan')).body;
+        results.push({ clientId, outcome: 'rejected', error });
+      } else if (knownIds.has(parsed.data.clientId)) {
+        results.push({ clientId, outcome: 'duplicate' });
+      } else if (!canRecord(member, parsed.data)) {
+        results.push({ clientId, outcome: 'rejected', error: errors.forbidden().body });
+      } else {
+        knownIds.add(parsed.data.clientId);
+        accepted.push(parsed.data);
+        results.push({ clientId, outcome: 'saved' });
+      }
+    }
+
+    if (accepted.length > 0) await recordScans(write, member, accepted);
+    return results;
+  });
+}
+
+async function findStoredIds(write: Write, ids: string[]): Promise<Set<string>> {
+  const stored = await write.db
+    .selectFrom('scans')
+    .select('id')
+    .where('companyId', '=', write.companyId)
+    .where('id', '=', anyOf(ids))
+    .execute();
+  return new Set(stored.map((scan) => scan.id));
+}

@@ -1,0 +1,77 @@
+import { codeKey } from '@tracking/domain/code';
+import type { Member } from '@tracking/domain/schemas/member';
+import type { NewScan } from '@tracking/domain/schemas/scan';
+import { earliest } from '@tracking/domain/time';
+import type { Write } from '../../db/write.ts';
+import { addPlacements, bringUpToDate, filingOf, loadPlacements } from '../tracking/placements.ts';
+import { refileScans } from '../tracking/refile-scans.ts';
+import { setMissingPins } from '../tracking/set-missing-pins.ts';
+import { saveTracking } from '../tracking/tracked-assets.ts';
+import { resolveScans, type ResolvedScan } from './resolve-scans.ts';
+
+type AssetScan = ResolvedScan & { assetId: string };
+type Move = AssetScan & { movedToLocationId: string };
+
+/** Stores scans that the company does not have yet, and applies them to their assets. */
+export async function recordScans(
+  write: Write,
+  member: Member,
+  newScans: NewScan[],
+): Promise<void> {
+  const { scans, assets } = await resolveScans(write, newScans);
+  const assetIds = assets.map((asset) => asset.id);
+  const assetScans = scans.filter(hasAsset);
+  const unknownTags = scans.filter((scan) => !hasAsset(scan));
+  const moves = assetScans.filter(isMove);
+
+  // Placements and pins come first, because they decide how each scan is filed and measured.
+  await addPlacements(
+    write,
+    moves.map((move) => ({
+      assetId: move.assetId,
+      locationId: move.movedToLocationId,
+      at: move.scannedAt,
+      scanId: move.id,
+    })),
+  );
+  let placements = await loadPlacements(write, assetIds);
+  const pinCandidates = assetScans.filter((scan) => !scan.madeElsewhere);
+  if (await setMissingPins(write, pinCandidates, placements)) {
+    placements = await loadPlacements(write, assetIds);
+  }
+
+  const filed = assetScans.map((scan) => ({ ...scan, ...filingOf(placements, scan) }));
+  await insertScans(write, member, [...filed, ...unknownTags]);
+
+  const scansByAsset = Map.groupBy(filed, (scan) => scan.assetId);
+  const updates = assets.map((before) => ({
+    before,
+    after: bringUpToDate(before, scansByAsset.get(before.id) ?? [], placements),
+  }));
+  await saveTracking(write, updates);
+
+  // A move that arrives late changes where the scans after it belong.
+  if (moves.length > 0) {
+    const movedAssetIds = moves.map((move) => move.assetId);
+    await refileScans(write, movedAssetIds, earliest(moves.map((move) => move.scannedAt)));
+  }
+}
+
+async function insertScans(write: Write, member: Member, scans: ResolvedScan[]): Promise<void> {
+  const rows = scans.map(({ movedToLocationId, madeElsewhere, ...scan }) => ({
+    ...scan,
+    companyId: write.companyId,
+    memberId: member.id,
+    receivedAt: write.now,
+    codeKey: codeKey(scan.rawCode),
+  }));
+  await write.db.insertInto('scans').values(rows).execute();
+}
+
+function hasAsset(scan: ResolvedScan): scan is AssetScan {
+  return scan.assetId !== null;
+}
+
+function isMove(scan: AssetScan): scan is Move {
+  return scan.movedToLocationId !== null;
+}

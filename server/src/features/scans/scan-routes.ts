@@ -1,0 +1,40 @@
+import { errorSchema } from '@tracking/domain/schemas/error';
+import { pageOf } from '@tracking/domain/schemas/page';
+import {
+  scanBatchSchema,
+  scanQuerySchema,
+  scanResultsSchema,
+  scanSchema,
+} from '@tracking/domain/schemas/scan';
+import { errors } from '../../errors.ts';
+import type { Api } from '../../http/api.ts';
+import type { Services } from '../../services.ts';
+import { listScans } from './list-scans.ts';
+import { receiveScans } from './receive-scans.ts';
+
+// Room for a full batch of the longest barcodes.
+const BATCH_BYTES = 8 * 1024 * 1024;
+
+export function scanRoutes(api: Api, services: Services): void {
+  api.get('/scans', {
+    config: { access: 'member' },
+    schema: { querystring: scanQuerySchema, response: { 200: pageOf(scanSchema) } },
+    handler: ({ caller, query }) => listScans(services.db, caller.company.id, query),
+  });
+
+  api.post('/scans', {
+    config: { access: 'member' },
+    bodyLimit: BATCH_BYTES,
+    schema: {
+      body: scanBatchSchema,
+      response: { 200: scanResultsSchema, 403: errorSchema.extend(scanResultsSchema.shape) },
+    },
+    handler: async ({ caller, body }, reply) => {
+      const results = await receiveScans(services, caller.member, body);
+      const allForbidden =
+        results.length > 0 && results.every((result) => result.error?.code === 'forbidden');
+      if (allForbidden) return reply.status(403).send({ ...errors.forbidden().body, results });
+      return { results };
+    },
+  });
+}

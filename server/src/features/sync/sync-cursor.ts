@@ -1,0 +1,39 @@
+import { id } from '@tracking/domain/schemas/fields';
+import type { Member } from '@tracking/domain/schemas/member';
+import { z } from 'zod';
+import { decodeCursor } from '../../http/cursor.ts';
+
+/** The last row sent from one table. One write can stamp many rows, so the id is part of it. */
+const positionSchema = z.object({ changeSeq: z.int(), id });
+export type Position = z.output<typeof positionSchema>;
+
+const syncCursorSchema = z.object({
+  /** Whose copy this is. A copy made for anyone or anything else is void. */
+  scope: z.string(),
+  accounts: positionSchema,
+  locations: positionSchema,
+  assets: positionSchema,
+});
+type SyncCursor = z.output<typeof syncCursorSchema>;
+
+const START: Position = { changeSeq: 0, id: '00000000-0000-0000-0000-000000000000' };
+
+/** Where to go on from. `reset` says that the client's cursor was void, and this is the start. */
+export function resumeFrom(
+  given: string | undefined,
+  member: Member,
+  counter: { syncEpoch: string; changeSeq: number },
+): { cursor: SyncCursor; reset: boolean } {
+  const { role, canEdit, canAddLocations, canModifyAssets } = member;
+  const scope = [counter.syncEpoch, role, canEdit, canAddLocations, canModifyAssets].join();
+  const start = { scope, accounts: START, locations: START, assets: START };
+  if (!given) return { cursor: start, reset: false };
+
+  const cursor = decodeCursor(given, syncCursorSchema);
+  // Only a database put back to an earlier state is behind a cursor that it gave out.
+  const isAhead = [cursor.accounts, cursor.locations, cursor.assets].some(
+    (position) => position.changeSeq > counter.changeSeq,
+  );
+  const reset = cursor.scope !== scope || isAhead;
+  return { cursor: reset ? start : cursor, reset };
+}

@@ -1,0 +1,15 @@
+import { syncPageSchema, syncQuerySchema } from '@tracking/domain/schemas/sync';
+import type { Api } from '../../http/api.ts';
+import type { Services } from '../../services.ts';
+import { readChanges } from './read-changes.ts';
+
+export function syncRoutes(api: Api, { db, clock }: Services): void {
+  api.get('/sync', {
+    config: { access: 'member' },
+    schema: { querystring: syncQuerySchema, response: { 200: syncPageSchema } },
+    handler: async ({ caller: { member, company }, query }) => {
+      const changes = await readChanges(db, member, query);
+      return { ...changes, member, company, serverTime: clock.now() };
+    },
+  });
+}

@@ -1,0 +1,27 @@
+import { codeKey } from '@tracking/domain/code';
+import { earliest } from '@tracking/domain/time';
+import type { Write } from '../../db/write.ts';
+import { loadPlacements } from './placements.ts';
+import { refileScans } from './refile-scans.ts';
+import { setMissingPins } from './set-missing-pins.ts';
+
+/** An asset that takes a code takes the scans that were made while the code was unknown. */
+export async function adoptUnknownScans(
+  write: Write,
+  assetId: string,
+  code: string,
+): Promise<void> {
+  const scans = await write.db
+    .updateTable('scans')
+    .set({ assetId })
+    .where('companyId', '=', write.companyId)
+    .where('assetId', 'is', null)
+    .where('codeKey', '=', codeKey(code))
+    .returningAll()
+    .$narrowType<{ assetId: string }>()
+    .execute();
+  if (scans.length === 0) return;
+
+  await setMissingPins(write, scans, await loadPlacements(write, [assetId]));
+  await refileScans(write, [assetId], earliest(scans.map((scan) => scan.scannedAt)));
+}

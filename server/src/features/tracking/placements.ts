@@ -1,0 +1,84 @@
+import { metersFromPlace, type Place } from '@tracking/domain/distance';
+import {
+  applyPlacement,
+  applyScan,
+  isAfter,
+  measure,
+  momentOf,
+  type FiledScan,
+  type Placement,
+} from '@tracking/domain/tracking';
+import { anyOf } from '../../db/conditions.ts';
+import type { Write } from '../../db/write.ts';
+import type { TrackedAsset } from './tracked-assets.ts';
+
+/** A placement, with what filing a scan needs to know about its location. */
+interface LocatedPlacement extends Placement, Place {
+  accountId: string | null;
+}
+
+/** Each asset's placements, oldest first, by the asset's id. */
+export type Placements = Map<string, LocatedPlacement[]>;
+
+export type UnfiledScan = Omit<FiledScan, 'locationId'> & { assetId: string };
+
+export interface Filing {
+  locationId: string;
+  accountId: string | null;
+  distanceM: number | null;
+}
+
+export async function addPlacements(
+  write: Write,
+  placements: (Placement & { assetId: string })[],
+): Promise<void> {
+  if (placements.length === 0) return;
+  const rows = placements.map(({ at, ...placement }) => ({
+    ...placement,
+    companyId: write.companyId,
+    placedAt: at,
+  }));
+  await write.db.insertInto('placements').values(rows).execute();
+}
+
+export async function loadPlacements(write: Write, assetIds: string[]): Promise<Placements> {
+  const rows = await write.db
+    .selectFrom('placements')
+    .innerJoin('locations', 'locations.id', 'placements.locationId')
+    .select(['assetId', 'locationId', 'placedAt as at', 'scanId'])
+    .select(['accountId', 'lat', 'lng', 'isVehicle'])
+    .where('placements.companyId', '=', write.companyId)
+    .where('locations.companyId', '=', write.companyId)
+    .where('assetId', '=', anyOf(assetIds))
+    .orderBy('placedAt', (order) => order.asc().nullsFirst())
+    .orderBy('scanId', (order) => order.asc().nullsFirst())
+    .orderBy('placements.id')
+    .execute();
+  return Map.groupBy(rows, (row) => row.assetId);
+}
+
+/** Where the scan's asset was assigned when the scan was made. */
+export function placementAt(placements: Placements, scan: UnfiledScan): LocatedPlacement {
+  const placement = placements.get(scan.assetId)?.findLast((p) => !isAfter(p, momentOf(scan)));
+  if (placement === undefined) throw new Error(`Asset ${scan.assetId} has no first placement.`);
+  return placement;
+}
+
+export function filingOf(placements: Placements, scan: UnfiledScan): Filing {
+  const placement = placementAt(placements, scan);
+  const { locationId, accountId } = placement;
+  if (scan.kind === 'missing') return { locationId, accountId, distanceM: null };
+  if (scan.id === placement.scanId) return { locationId, accountId, distanceM: 0 };
+  return { locationId, accountId, distanceM: metersFromPlace(scan, placement) };
+}
+
+/** The asset after these scans, at its newest placement, and measured against that. */
+export function bringUpToDate(
+  asset: TrackedAsset,
+  scans: FiledScan[],
+  placements: Placements,
+): TrackedAsset {
+  const newest = placements.get(asset.id)?.at(-1);
+  if (newest === undefined) throw new Error(`Asset ${asset.id} has no placement.`);
+  return measure(applyPlacement(scans.reduce(applyScan, asset), newest), newest);
+}

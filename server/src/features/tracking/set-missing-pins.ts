@@ -1,0 +1,41 @@
+import type { Point } from '@tracking/domain/distance';
+import { confirmsLocation, isAfter, missingPinFrom, momentOf } from '@tracking/domain/tracking';
+import { logEdit } from '../../db/change-log.ts';
+import { nextVersion, type Write } from '../../db/write.ts';
+import { placementAt, type Placements, type UnfiledScan } from './placements.ts';
+import { remeasureAssetsAt } from './remeasure.ts';
+
+/** Pins each location that has none to its first fitting scan. Says whether any pin was set. */
+export async function setMissingPins(
+  write: Write,
+  scans: UnfiledScan[],
+  placements: Placements,
+): Promise<boolean> {
+  const oldestFirst = scans.toSorted((a, b) => (isAfter(momentOf(a), momentOf(b)) ? 1 : -1));
+  const pinned = new Set<string>();
+
+  for (const scan of oldestFirst) {
+    const placement = placementAt(placements, scan);
+    const { locationId } = placement;
+    const pin = missingPinFrom(scan, placement);
+    if (pin === null || pinned.has(locationId)) continue;
+
+    const createdTheAsset = placement.at === null && placement.scanId === scan.id;
+    if (createdTheAsset || confirmsLocation({ ...scan, locationId })) {
+      await setPin(write, locationId, pin);
+      pinned.add(locationId);
+    }
+  }
+  return pinned.size > 0;
+}
+
+async function setPin(write: Write, id: string, pin: Point): Promise<void> {
+  await write.db
+    .updateTable('locations')
+    .set({ ...pin, version: nextVersion, changeSeq: write.seq })
+    .where('companyId', '=', write.companyId)
+    .where('id', '=', id)
+    .execute();
+  await logEdit(write, 'location', { id }, pin);
+  await remeasureAssetsAt(write, id, { ...pin, isVehicle: false });
+}

@@ -1,0 +1,39 @@
+import { can, type Action } from '@tracking/domain/permissions';
+import type { Identity } from '@tracking/domain/schemas/auth';
+import type { Grants } from '@tracking/domain/schemas/member';
+import { errors } from '../errors.ts';
+import type { Api } from './api.ts';
+
+export interface Caller extends Identity {
+  sessionId: string;
+}
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    /** Who may call the route: anyone, any member, or members allowed that action. */
+    access?: 'public' | 'member' | Action;
+  }
+  interface FastifyRequest {
+    /** Set on every route that is not public. */
+    caller: Caller;
+  }
+}
+
+/** Checks each request before its body is read. A route that says nothing is for administrators. */
+export function guardRoutes(api: Api, findCaller: (token: string) => Promise<Caller | null>): void {
+  api.decorateRequest('caller');
+  api.addHook('onRequest', async (request) => {
+    const { access = 'administer' } = request.routeOptions.config;
+    if (access === 'public' || request.is404) return;
+
+    const token = request.headers.authorization?.match(/^Bearer (.+)$/i)?.[1];
+    const caller = token === undefined ? null : await findCaller(token);
+    if (caller === null) throw errors.signedOut();
+    if (access !== 'member') requirePermission(caller.member, access);
+    request.caller = caller;
+  });
+}
+
+export function requirePermission(member: Grants, action: Action): void {
+  if (!can(member, action)) throw errors.forbidden();
+}

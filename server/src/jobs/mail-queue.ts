@@ -1,0 +1,41 @@
+import { EncryptJWT, jwtDecrypt } from 'jose';
+import type { Transaction } from 'kysely';
+import { fromKysely, type PgBoss } from 'pg-boss';
+import type { DB } from '../db/tables.ts';
+import { deriveKey } from '../keys.ts';
+import type { Mail, Mailer } from '../services.ts';
+
+const QUEUE = 'mail';
+
+// After the first few, a retry each hour for a week, which is as long as an invite lasts.
+const RETRIES = { retryLimit: 180, retryDelay: 5, retryBackoff: true, retryDelayMax: 3600 };
+
+export interface MailQueue {
+  start(): Promise<void>;
+  /** The mail goes out only if the transaction commits. */
+  add(transaction: Transaction<DB>, mail: Mail): Promise<void>;
+}
+
+/** Waiting mail is encrypted, or a database dump would give away the invite links in it. */
+export function createMailQueue(jobs: PgBoss, mailer: Mailer, secret: string): MailQueue {
+  const key = deriveKey(secret, 'queued mail');
+
+  return {
+    async start() {
+      await jobs.createQueue(QUEUE, RETRIES);
+      await jobs.work<{ sealed: string }>(QUEUE, { pollingIntervalSeconds: 1 }, async (batch) => {
+        for (const job of batch) {
+          const { payload } = await jwtDecrypt<{ mail: Mail }>(job.data.sealed, key);
+          await mailer.send(payload.mail);
+        }
+      });
+    },
+
+    async add(transaction, mail) {
+      const sealed = await new EncryptJWT({ mail })
+        .setProtectedHeader({ alg: 'dir', enc: 'A256GCM' })
+        .encrypt(key);
+      await jobs.send(QUEUE, { sealed }, { db: fromKysely(transaction.withoutPlugins()) });
+    },
+  };
+}

@@ -1,0 +1,61 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+import { z } from 'zod';
+import { SetupError } from './setup-error.ts';
+
+export const PROJECT_ROOT = path.resolve(import.meta.dirname, '../../..');
+
+export interface Config {
+  databaseUrl: string;
+  host: string;
+  port: number;
+  /** Where people reach the back office, without a slash at the end. Links start with it. */
+  publicUrl: string;
+  sessionSecret: string;
+  smtpUrl: string | null;
+  mailFrom: string;
+}
+
+const settingsSchema = z.object({
+  SESSION_SECRET: z
+    .string('32 or more random characters, such as the output of `openssl rand -hex 32`')
+    .min(32),
+  DATABASE_URL: z
+    .string('an address such as postgresql://USER:PASSWORD@localhost/equipment_tracking')
+    .regex(/^postgres(ql)?:\/\//),
+  HOST: z.string().default('127.0.0.1'),
+  PORT: z.coerce.number('a number from 1 to 65535').int().min(1).max(65535).default(3000),
+  PUBLIC_URL: z
+    .url({ protocol: /^https?$/, error: 'an address such as https://assets.example.com' })
+    .optional(),
+  SMTP_URL: z
+    .url({ protocol: /^smtps?$/, error: 'an address such as smtps://USER:PASSWORD@example.com' })
+    .optional(),
+  MAIL_FROM: z.string().optional(),
+});
+
+/** The environment, with `.env` filling in what it lacks. A blank setting counts as not set. */
+export function readEnvironment(): NodeJS.ProcessEnv {
+  const envFile = path.join(PROJECT_ROOT, '.env');
+  if (existsSync(envFile)) process.loadEnvFile(envFile);
+  return Object.fromEntries(Object.entries(process.env).filter(([, value]) => value !== ''));
+}
+
+export function parseConfig(environment: NodeJS.ProcessEnv): Config {
+  const { data: settings, error } = settingsSchema.safeParse(environment);
+  if (error) {
+    const advice = error.issues.map((issue) => `Set ${issue.path.join()} to ${issue.message}.`);
+    throw new SetupError(advice.join('\n'));
+  }
+
+  const publicUrl = new URL(settings.PUBLIC_URL ?? `http://localhost:${settings.PORT}`);
+  return {
+    databaseUrl: settings.DATABASE_URL,
+    host: settings.HOST,
+    port: settings.PORT,
+    publicUrl: publicUrl.origin,
+    sessionSecret: settings.SESSION_SECRET,
+    smtpUrl: settings.SMTP_URL ?? null,
+    mailFrom: settings.MAIL_FROM ?? `Equipment Asset Tracking <no-reply@${publicUrl.hostname}>`,
+  };
+}

@@ -1,0 +1,69 @@
+import { randomBytes } from 'node:crypto';
+import { addDays } from '@tracking/domain/time';
+import { createScratchDatabase } from '../dev/databases.ts';
+import { createSmtpMailer } from '../src/adapters/smtp-mailer.ts';
+import { systemClock } from '../src/adapters/system-clock.ts';
+import { createServer } from '../src/create-server.ts';
+import { openDatabase, type Database } from '../src/db/database.ts';
+import { migrate } from '../src/db/migrate.ts';
+import { createCompany, type NewCompany } from '../src/features/companies/create-company.ts';
+import { officePages } from '../src/http/office-pages.ts';
+import type { Clock } from '../src/services.ts';
+import { parseConfig, type Config } from '../src/startup/config.ts';
+import { startInbox, type Inbox } from './inbox.ts';
+
+export interface TestServer {
+  url: string;
+  config: Config;
+  db: Database;
+  inbox: Inbox;
+  /** The real time, moved on by `daysAhead`. */
+  clock: Clock & { daysAhead: number };
+  /** Each route of the API, as `GET /assets/:id`. */
+  routes: string[];
+  stop(): Promise<void>;
+}
+
+/** The real server, on a scratch database and a free port, with a real SMTP server to mail to. */
+export async function startServer({ hasMailServer = true } = {}): Promise<TestServer> {
+  const scratch = await createScratchDatabase();
+  const db = await openDatabase(scratch.url);
+  await migrate(db);
+
+  const inbox = await startInbox();
+  const config = parseConfig({
+    DATABASE_URL: scratch.url,
+    SESSION_SECRET: randomBytes(32).toString('hex'),
+  });
+  const mailer = hasMailServer ? createSmtpMailer(inbox.smtpUrl, config.mailFrom) : null;
+  const clock: TestServer['clock'] = {
+    daysAhead: 0,
+    now: () => addDays(systemClock.now(), clock.daysAhead),
+  };
+  const server = createServer({ db, mailer, clock, config, logLevel: 'error' });
+  server.register(officePages);
+
+  // For tests that run in another process.
+  server.post<{ Body: NewCompany }>('/test/companies', async (request) => {
+    return { link: await createCompany({ db, clock, config }, request.body) };
+  });
+  server.get<{ Querystring: { to: string } }>('/test/mail', (request) => {
+    return inbox.mailTo(request.query.to);
+  });
+
+  const routes: string[] = [];
+  server.addHook('onRoute', ({ method, routePath, prefix }) => {
+    if (prefix === '/api' && method !== 'HEAD') routes.push(`${String(method)} ${routePath}`);
+  });
+
+  const url = await server.listen({ host: '127.0.0.1', port: 0 });
+  config.publicUrl = url;
+
+  async function stop(): Promise<void> {
+    await server.close();
+    await inbox.stop();
+    await db.destroy();
+    await scratch.drop();
+  }
+  return { url, config, db, inbox, clock, routes, stop };
+}
