@@ -1,0 +1,33 @@
+export const COMPANY = {
+  name: 'Rainshadow Coffee Supply',
+  timeZone: 'America/Los_Angeles',
+  targetReturnPercent: 120,
+};
+
+export const DEMO_PASSWORD = 'demo-coffee-rounds';
+
+export const STAFF = {
+  admin: { email: 'admin@demo.example', name: 'Dana Whitfield' },
+  editor: { email: 'editor@demo.example', name: 'Tomás Herrera' },
+  scanner: { email: 'scanner@demo.example', name: 'Mei Okafor' },
+};
+export type StaffRole = keyof typeof STAFF;
+
+/** Percentages near the real ones, for illustration only. Null is a rate nobody has entered. */
+export const USE_TAX_RATES = {
+  Bellevue: 10.2,
+  Bothell: 10.2,
+  Burien: null,
+  Edmonds: 10.5,
+  Issaquah: null,
+  Kent: 10.2,
+  Kirkland: 10.3,
+  Lynnwood: 10.6,
+  Redmond: 10.3,
+  Renton: 10.3,
+  SeaTac: 10.2,
+  Seattle: 10.35,
+  Shoreline: 10.4,
+  Tukwila: 10.2,
+};
+export type City = keyof typeof USE_TAX_RATES;

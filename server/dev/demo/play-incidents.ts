@@ -1,0 +1,59 @@
+import type { Asset } from '@tracking/domain/schemas/asset';
+import { addAsset } from './add-assets.ts';
+import { INCIDENTS, type Incident } from './data/incidents.ts';
+import { assetAt, siteOf, takeAsset, type Demo, type DemoAsset, type Site } from './demo.ts';
+import { scanAt, sendScans } from './scans.ts';
+
+const SECONDS_BETWEEN_INCIDENTS = 25 * 60;
+
+export async function playIncidents(demo: Demo, workdaysAgo: number): Promise<void> {
+  for (const [day, incident] of INCIDENTS) {
+    if (day !== workdaysAgo) continue;
+    demo.clock.pass(SECONDS_BETWEEN_INCIDENTS);
+    await play(demo, incident);
+  }
+}
+
+async function play(demo: Demo, incident: Incident): Promise<void> {
+  const { admin, editor, scanner } = demo.staff;
+
+  switch (incident.kind) {
+    case 'purchase':
+      for (const category of incident.categories) {
+        await addAsset(demo, siteOf(demo, incident.for), category);
+      }
+      return;
+    case 'fieldMove':
+      return moveInField(demo, takeAsset(demo, ...incident.asset), siteOf(demo, incident.to));
+    case 'deskMove':
+      return moveAtDesk(demo, takeAsset(demo, ...incident.asset), siteOf(demo, incident.to));
+    case 'seenElsewhere': {
+      const { code } = assetAt(demo, ...incident.asset);
+      return sendScans(scanner, [scanAt(demo, siteOf(demo, incident.at), code)]);
+    }
+    case 'unknownTag': {
+      const scan = scanAt(demo, siteOf(demo, incident.at), incident.code);
+      return sendScans(scanner, [{ ...scan, kind: 'unknown' }]);
+    }
+    case 'repair': {
+      const [site, category] = incident.asset;
+      const scan = scanAt(demo, siteOf(demo, site), assetAt(demo, site, category).code);
+      return sendScans(editor, [{ ...scan, kind: 'confirm', working: true, note: incident.note }]);
+    }
+    case 'disposal': {
+      const { id } = takeAsset(demo, ...incident.asset);
+      return admin.call('DELETE', `/assets/${id}`, { reason: incident.reason });
+    }
+  }
+}
+
+async function moveInField(demo: Demo, asset: DemoAsset, to: Site): Promise<void> {
+  await sendScans(demo.staff.editor, [{ ...scanAt(demo, to, asset.code), kind: 'move' }]);
+  to.assets.push(asset);
+}
+
+async function moveAtDesk({ staff }: Demo, asset: DemoAsset, to: Site): Promise<void> {
+  const { version } = await staff.admin.call<Asset>('GET', `/assets/${asset.id}`);
+  await staff.admin.call('PUT', `/assets/${asset.id}`, { version, locationId: to.locationId });
+  to.assets.push(asset);
+}

@@ -1,0 +1,40 @@
+import type { FastifyInstance } from 'fastify';
+import { createSmtpMailer } from '../src/adapters/smtp-mailer.ts';
+import { systemClock } from '../src/adapters/system-clock.ts';
+import { createServer } from '../src/create-server.ts';
+import type { Database } from '../src/db/database.ts';
+import type { Mailer } from '../src/services.ts';
+import type { DevSettings } from './settings.ts';
+
+const printingMailer: Mailer = {
+  send({ to, subject, text }) {
+    console.log(`\nMail to ${to}: ${subject}\n\n${text}\n`);
+    return Promise.resolve();
+  },
+};
+
+/** The real API, open to the pages of the two bundlers. It prints mail that it cannot send. */
+export function createDevServer(db: Database, settings: DevSettings): FastifyInstance {
+  const { config, office, preview } = settings;
+  const mailer =
+    config.smtpUrl === null ? printingMailer : createSmtpMailer(config.smtpUrl, config.mailFrom);
+  const server = createServer({ db, mailer, clock: systemClock, config, logLevel: 'error' });
+  allowOrigins(server, [office.origin, preview.origin]);
+  return server;
+}
+
+/**
+ * Not @fastify/cors: added here, it would run after the API's guard. A 401 would then lack its
+ * header, and a page would take an ended session for a lost connection.
+ */
+function allowOrigins(server: FastifyInstance, origins: string[]): void {
+  server.options('/api/*', (_request, reply) => reply.status(204).send());
+  server.addHook('onSend', async ({ headers: { origin } }, reply) => {
+    if (origin === undefined || !origins.includes(origin)) return;
+    reply.headers({
+      'Access-Control-Allow-Origin': origin,
+      'Access-Control-Allow-Methods': 'GET, POST, PUT, DELETE',
+      'Access-Control-Allow-Headers': 'Authorization, Content-Type',
+    });
+  });
+}

@@ -1,0 +1,24 @@
+import { COMPANY, DEMO_PASSWORD, STAFF } from './demo/data/company.ts';
+import type { DevSettings } from './settings.ts';
+
+export function welcome({ api, office, preview, servesLan }: DevSettings): string {
+  const reach = servesLan
+    ? 'Anyone on this network can reach these addresses.'
+    : 'To serve a phone on your network: npm run dev -- --lan';
+
+  return `
+  Back office     ${office.origin}
+  Phone preview   ${preview.origin}
+  Phone bundler   ${office.origin} (for a development build)
+  API             ${api.origin}/api
+
+  Sign in to ${COMPANY.name}, the demo company:
+  Administrator   ${STAFF.admin.email}
+  Field editor    ${STAFF.editor.email}
+  Scanner only    ${STAFF.scanner.email}
+  Password        ${DEMO_PASSWORD}
+
+  ${reach}
+  Ctrl-C stops everything.
+`;
+}
