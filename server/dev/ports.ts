@@ -12,7 +12,7 @@ export async function requireFreePorts(addresses: Address[]): Promise<void> {
 }
 
 /** Connects as a browser would. Binding 127.0.0.1 can succeed while another program holds ::1. */
-async function isListening(port: number): Promise<boolean> {
+export async function isListening(port: number): Promise<boolean> {
   const socket = net.connect(port, 'localhost');
   try {
     await once(socket, 'connect');

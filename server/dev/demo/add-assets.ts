@@ -16,16 +16,19 @@ const UNKNOWN_FIGURES: Partial<NewAsset> = {
 /** Enters what the company already owned on its first day, bought over the five years before. */
 export async function addOpeningAssets(demo: Demo): Promise<void> {
   for (const site of demo.sites) {
-    for (const [index, category] of KITS[site.kit].entries()) {
-      const key = `${site.key} ${index}`;
-      const figures = {
-        purchaseDate: demo.clock.dateDaysAgo(wholeBetween(1, 5 * 365, `age of ${key}`)),
-        useTaxPaid: !isOneIn(12, `tax on ${key}`),
-      };
-      const lacksInvoice = isOneIn(50, `invoice of ${key}`);
-      await addAsset(demo, site, category, lacksInvoice ? UNKNOWN_FIGURES : figures);
-    }
+    const additions = KITS[site.kit].map((category, index) =>
+      addAsset(demo, site, category, olderFigures(demo, `${site.key} ${index}`)),
+    );
+    site.assets = await Promise.all(additions);
   }
+}
+
+function olderFigures({ clock }: Demo, key: string): Partial<NewAsset> {
+  if (isOneIn(50, `lost invoice of ${key}`)) return UNKNOWN_FIGURES;
+  return {
+    purchaseDate: clock.dateDaysAgo(wholeBetween(1, 5 * 365, `age of ${key}`)),
+    useTaxPaid: !isOneIn(12, `tax on ${key}`),
+  };
 }
 
 /** Bought on the clock's day with its use tax unpaid, unless `figures` says otherwise. */
@@ -34,14 +37,14 @@ export async function addAsset(
   site: Site,
   category: Category,
   figures: Partial<NewAsset> = {},
-): Promise<void> {
+): Promise<Asset> {
   const code = `RC-${FIRST_STICKER + demo.stickersUsed}`;
   demo.stickersUsed += 1;
 
   const [name, serialPrefix, dollars, usefulLifeYears] = oneOf(CATALOGUE[category], code);
   const centsPaidPerDollar = wholeBetween(86, 100, `price of ${code}`);
   const salvageCentsPerDollar = dollars >= RESALE_FROM_DOLLARS ? 10 : 0;
-  const asset = await demo.staff.admin.call<Asset>('POST', '/assets', {
+  return demo.staff.admin.call('POST', '/assets', {
     code,
     name,
     category,
@@ -53,5 +56,4 @@ export async function addAsset(
     usefulLifeYears,
     ...figures,
   } satisfies NewAsset);
-  site.assets.push(asset);
 }

@@ -1,5 +1,6 @@
 import type { Asset } from '@tracking/domain/schemas/asset';
 import { addAsset } from './add-assets.ts';
+import type { Category } from './data/catalogue.ts';
 import { INCIDENTS, type Incident } from './data/incidents.ts';
 import { assetAt, siteOf, takeAsset, type Demo, type DemoAsset, type Site } from './demo.ts';
 import { scanAt, sendScans } from './scans.ts';
@@ -19,10 +20,7 @@ async function play(demo: Demo, incident: Incident): Promise<void> {
 
   switch (incident.kind) {
     case 'purchase':
-      for (const category of incident.categories) {
-        await addAsset(demo, siteOf(demo, incident.for), category);
-      }
-      return;
+      return purchase(demo, incident.categories, siteOf(demo, incident.for));
     case 'fieldMove':
       return moveInField(demo, takeAsset(demo, ...incident.asset), siteOf(demo, incident.to));
     case 'deskMove':
@@ -45,6 +43,10 @@ async function play(demo: Demo, incident: Incident): Promise<void> {
       return admin.call('DELETE', `/assets/${id}`, { reason: incident.reason });
     }
   }
+}
+
+async function purchase(demo: Demo, categories: Category[], site: Site): Promise<void> {
+  for (const category of categories) site.assets.push(await addAsset(demo, site, category));
 }
 
 async function moveInField(demo: Demo, asset: DemoAsset, to: Site): Promise<void> {

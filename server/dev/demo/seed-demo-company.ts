@@ -16,6 +16,7 @@ import { playIncidents } from './play-incidents.ts';
 import { signUpStaff } from './staff.ts';
 
 const WORKDAYS_IN_A_YEAR = 261;
+const WORKDAYS_IN_A_MONTH = 21;
 
 /** The company gets its real name last, so one that has this name was cut short. */
 const UNFINISHED_NAME = `${COMPANY.name} (unfinished demo)`;
@@ -67,7 +68,7 @@ async function playYear(demo: Demo): Promise<void> {
   for (let workdaysAgo = WORKDAYS_IN_A_YEAR; workdaysAgo >= 1; workdaysAgo--) {
     demo.clock.startWorkday(workdaysAgo);
     // The administrator drives no round, and an unused session would expire.
-    await demo.staff.admin.call('GET', '/me');
+    if (workdaysAgo % WORKDAYS_IN_A_MONTH === 0) await demo.staff.admin.call('GET', '/me');
     await driveRounds(demo, workdaysAgo);
     await playIncidents(demo, workdaysAgo);
   }

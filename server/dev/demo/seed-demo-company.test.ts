@@ -1,0 +1,108 @@
+import type { Account } from '@tracking/domain/schemas/account';
+import type { LitAsset } from '@tracking/domain/schemas/asset';
+import type { Session } from '@tracking/domain/schemas/auth';
+import type { Page } from '@tracking/domain/schemas/page';
+import type { SyncPage } from '@tracking/domain/schemas/sync';
+import { lightSchema } from '@tracking/domain/schemas/tracking';
+import { beforeAll, expect, test } from 'vitest';
+import { callApi } from '../../testing/call-api.ts';
+import { Person } from '../../testing/person.ts';
+import { server } from '../../testing/server-of-this-file.ts';
+import { seedDemoCompany } from './seed-demo-company.ts';
+
+const SEED_TIMEOUT_MS = 300_000;
+
+let admin: Person;
+let assets: LitAsset[];
+
+beforeAll(async () => {
+  await seed();
+  admin = await signIn('admin@demo.example');
+  assets = await assetsFrom('');
+}, SEED_TIMEOUT_MS);
+
+async function seed() {
+  await seedDemoCompany(server.db, server.config, server.clock.now());
+}
+
+async function signIn(email: string) {
+  const body = { email, password: 'demo-coffee-rounds' };
+  const reply = await callApi<Session>('POST', '/auth/login', { body });
+  return new Person(reply.body);
+}
+
+async function assetsFrom(cursor: string): Promise<LitAsset[]> {
+  const page = await admin.get<Page<LitAsset>>(`/assets?limit=200&cursor=${cursor}`);
+  const rest = page.nextCursor === null ? [] : await assetsFrom(page.nextCursor);
+  return [...page.items, ...rest];
+}
+
+function loanedCents(account: Account) {
+  const held = assets.filter((asset) => asset.accountId === account.id);
+  return held.reduce((sum, asset) => sum + (asset.costCents ?? 0), 0);
+}
+
+test.each([
+  ['admin@demo.example', { role: 'admin' }],
+  [
+    'editor@demo.example',
+    { role: 'member', canEdit: true, canAddLocations: true, canModifyAssets: true },
+  ],
+  [
+    'scanner@demo.example',
+    { role: 'member', canEdit: false, canAddLocations: false, canModifyAssets: false },
+  ],
+])('%s signs in with the permissions of that role', async (email, grants) => {
+  const { member } = await signIn(email);
+
+  expect(member).toMatchObject(grants);
+});
+
+test.each(lightSchema.shape.reason.options)('some light has the reason %s', (reason) => {
+  expect(assets.map((asset) => asset.reason)).toContain(reason);
+});
+
+test('most lights are green', () => {
+  const green = assets.filter((asset) => asset.status === 'green');
+
+  expect(green.length / assets.length).toBeGreaterThan(0.8);
+});
+
+test('some assets stand idle in storage', () => {
+  expect(assets).toContainEqual(expect.objectContaining({ accountId: null, status: 'green' }));
+});
+
+test('some assets are broken', () => {
+  expect(assets).toContainEqual(expect.objectContaining({ working: false }));
+});
+
+test('an unknown tag is among the latest scans', async () => {
+  const scans = await admin.allScans();
+
+  expect(scans).toContainEqual(expect.objectContaining({ kind: 'unknown', assetId: null }));
+});
+
+test('an asset has been sold', async () => {
+  const copy = await admin.get<SyncPage>('/sync');
+
+  expect(copy.assets).toContainEqual(expect.objectContaining({ deleteReason: 'sold' }));
+});
+
+test('some account earns less than the target return', async () => {
+  const accounts = await admin.list<Account>('/accounts?limit=200');
+
+  const returns = accounts.map(
+    (account) => (100 * (account.annualRevenueCents ?? Infinity)) / loanedCents(account),
+  );
+
+  expect(Math.min(...returns)).toBeLessThan(admin.company.targetReturnPercent);
+});
+
+test('seeding again adds nothing', async () => {
+  const counters = server.db.selectFrom('companyCounters').selectAll();
+  const before = await counters.execute();
+
+  await seed();
+
+  expect(await counters.execute()).toEqual(before);
+});
