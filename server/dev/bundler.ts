@@ -25,6 +25,8 @@ const ROUTINE_LINES = [
   /^(Starting|Skipping|Waiting on|Logs for your project|Networking has been disabled)/,
   /^\S+ Bundled \d+ms/,
   /[▓░]/,
+  /Download the React DevTools|Running application "main"/,
+  /^(Development-level warnings|Performance optimizations)/,
   /The 'NO_COLOR' env is ignored|Use `node --trace-warnings/,
 ];
 

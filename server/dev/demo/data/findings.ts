@@ -28,7 +28,7 @@ export const FINDINGS: Finding[] = [
   { site: 'sandbar/Alki', visitsAgo: [0], scan: 'skipped' },
   { site: 'helix/Staff commons', visitsAgo: [0], scan: 'skipped' },
   { site: 'totem/Waiting room', visitsAgo: [0], scan: 'skipped' },
-  { site: 'meridian/Lobby bar', category: 'Brewer', visitsAgo: [0], scan: 'skipped' },
+  { site: 'meridian/Lobby bar', category: 'Brewer', visitsAgo: [0, 1], scan: 'skipped' },
   { site: 'lanes/Snack bar', visitsAgo: [0, 1, 2], scan: 'skipped' },
 
   // Passed over at home, and then seen at another customer: see the incidents.
