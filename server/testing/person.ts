@@ -1,6 +1,6 @@
 import type { Account, NewAccount } from '@tracking/domain/schemas/account';
 import type { LitAsset, NewAsset } from '@tracking/domain/schemas/asset';
-import type { Invite, SentInvite, Session } from '@tracking/domain/schemas/auth';
+import type { Identity, Invite, SentInvite, Session } from '@tracking/domain/schemas/auth';
 import type { Company } from '@tracking/domain/schemas/company';
 import type { Location, NewLocation } from '@tracking/domain/schemas/location';
 import type { Member } from '@tracking/domain/schemas/member';
@@ -27,6 +27,10 @@ export class Person {
     return new Person(bodyOf(await callApi<Session>('POST', '/auth/accept', { body })));
   }
 
+  async reread(): Promise<Person> {
+    return new Person({ token: this.token, ...(await this.get<Identity>('/me')) });
+  }
+
   async attempt(method: Method, path: string, body?: unknown): Promise<Reply> {
     return callApi(method, path, { body, token: this.token });
   }
@@ -42,6 +46,18 @@ export class Person {
   async list<Item>(path: string): Promise<Item[]> {
     const page = await this.get<Page<Item>>(path);
     return page.items;
+  }
+
+  /** `path` must already have a query. */
+  async listAllPages<Item>(path: string): Promise<Item[]> {
+    const items: Item[] = [];
+    let cursor: string | null = '';
+    while (cursor !== null) {
+      const page: Page<Item> = await this.get(`${path}&cursor=${cursor}`);
+      items.push(...page.items);
+      cursor = page.nextCursor;
+    }
+    return items;
   }
 
   /** Opens the record at `path` and saves it with these changes, as a form would. */
@@ -62,6 +78,10 @@ export class Person {
   async addEditor(): Promise<Person> {
     const grants = { canEdit: true, canAddLocations: true, canModifyAssets: true };
     return this.addMember(grants, 'Eddie Editor');
+  }
+
+  async editMember(member: Member, changes: Partial<Member>): Promise<Member> {
+    return this.call('PUT', `/members/${member.id}`, { ...member, ...changes });
   }
 
   async addAccount(account: Partial<NewAccount> = {}): Promise<Account> {

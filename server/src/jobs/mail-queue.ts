@@ -10,6 +10,9 @@ const QUEUE = 'mail';
 // After the first few, a retry each hour for a week, which is as long as an invite lasts.
 const RETRIES = { retryLimit: 180, retryDelay: 5, retryBackoff: true, retryDelayMax: 3600 };
 
+// Each worker sends one mail at a time, so that a failure repeats no other mail.
+const WORKERS = { localConcurrency: 4, batchSize: 1, pollingIntervalSeconds: 1 };
+
 export interface MailQueue {
   start(): Promise<void>;
   /** The mail goes out only if the transaction commits. */
@@ -23,7 +26,7 @@ export function createMailQueue(jobs: PgBoss, mailer: Mailer, secret: string): M
   return {
     async start() {
       await jobs.createQueue(QUEUE, RETRIES);
-      await jobs.work<{ sealed: string }>(QUEUE, { pollingIntervalSeconds: 1 }, async (batch) => {
+      await jobs.work<{ sealed: string }>(QUEUE, WORKERS, async (batch) => {
         for (const job of batch) {
           const { payload } = await jwtDecrypt<{ mail: Mail }>(job.data.sealed, key);
           await mailer.send(payload.mail);

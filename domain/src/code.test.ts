@@ -1,0 +1,33 @@
+import * as fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { codeKey } from './code.ts';
+
+test.each([
+  ['UPC-A read as EAN-13', '012345678905', '0012345678905'],
+  ['case, spaces and a line ending', ' br-001 ', 'BR-001\r\n'],
+  ['a symbology prefix', '8004123', ']C18004123'],
+  ['a group separator and a NUL', '10AB21CD', '10AB\u001d21CD\0'],
+])('a code is the same despite %s', (_difference, stored, scanned) => {
+  expect(codeKey(scanned)).toBe(codeKey(stored));
+});
+
+test.each([
+  ['one is the start of the other', 'URN1', 'URN11'],
+  ['one has leading zeros', '420', '000420'],
+  ['one has a space inside', 'BR 1', 'BR1'],
+])('two codes differ when %s', (_difference, one, other) => {
+  expect(codeKey(one)).not.toBe(codeKey(other));
+});
+
+test('what a scanner puts around any printed code does not change its key', async () => {
+  const printedCode = fc.stringMatching(/^[A-Za-z0-9][A-Za-z0-9 ./-]{2,30}$/);
+  const prefix = fc.constantFrom('', ' ', ']C1', ']Q1', ']d2', '\u0002');
+  const suffix = fc.constantFrom('', ' ', '\t', '\r\n', '\0');
+
+  await fc.assert(
+    fc.property(prefix, printedCode, suffix, (before, code, after) => {
+      expect(codeKey(before + code + after)).toBe(codeKey(code));
+    }),
+    { seed: 1 },
+  );
+});

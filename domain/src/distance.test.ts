@@ -1,0 +1,34 @@
+import { expect, test } from 'vitest';
+import { isGoodFix, metersBetween, metersFromPlace } from './distance.ts';
+
+test.each([
+  [{ lat: 45.7597, lng: 4.8422 }, { lat: 48.8567, lng: 2.3508 }, 392_217.26],
+  [{ lat: 51.509865, lng: -0.118092 }, { lat: 40.7033962, lng: -74.2351462 }, 5_586_484.474],
+  [{ lat: 0, lng: 179.999 }, { lat: 0, lng: -179.999 }, 222.39],
+  [{ lat: 40, lng: -74 }, { lat: 40.00269, lng: -74 }, 299.115],
+  [{ lat: 40, lng: -74 }, { lat: 40.0027, lng: -74 }, 300.227],
+])('from %o to %o is %d m', (from, to, meters) => {
+  expect(metersBetween(from, to)).toBeCloseTo(meters, 2);
+});
+
+test('opposite points are half the globe apart', () => {
+  expect(metersBetween({ lat: 8, lng: 0 }, { lat: -8, lng: 180 })).toBeCloseTo(20_015_114, -1);
+});
+
+test('any position is at distance 0 from a vehicle', () => {
+  expect(metersFromPlace({ lat: 1, lng: 2 }, { lat: null, lng: null, isVehicle: true })).toBe(0);
+});
+
+test('there is no distance to a location without a pin', () => {
+  expect(
+    metersFromPlace({ lat: 1, lng: 2 }, { lat: null, lng: null, isVehicle: false }),
+  ).toBeNull();
+});
+
+test.each([0.5, 100])('an accuracy of %d m is a good fix', (accuracyM) => {
+  expect(isGoodFix(accuracyM)).toBe(true);
+});
+
+test.each([100.1, 0, -1, null])('an accuracy of %s is a poor fix', (accuracyM) => {
+  expect(isGoodFix(accuracyM)).toBe(false);
+});

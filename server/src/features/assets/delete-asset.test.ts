@@ -1,0 +1,44 @@
+import { expect, test } from 'vitest';
+import { companyWithOneAsset } from '../../../testing/companies.ts';
+
+test('a deleted asset leaves the list', async () => {
+  const { admin, asset } = await companyWithOneAsset();
+
+  await admin.call('DELETE', `/assets/${asset.id}`);
+
+  expect(await admin.list('/assets')).toEqual([]);
+});
+
+test("a deleted asset's history stays apart from the asset that reuses its code", async () => {
+  const { admin, asset, location } = await companyWithOneAsset();
+  await admin.scan(asset);
+  await admin.call('DELETE', `/assets/${asset.id}`);
+
+  await admin.addAsset(location, { code: asset.code });
+
+  expect(await admin.allScans()).toMatchObject([{ assetId: asset.id }]);
+});
+
+test('a deleted asset cannot be restored once its code is taken', async () => {
+  const { admin, asset, location } = await companyWithOneAsset();
+  await admin.call('DELETE', `/assets/${asset.id}`);
+  await admin.addAsset(location, { code: asset.code });
+
+  expect(await admin.attempt('POST', `/assets/${asset.id}/restore`)).toMatchObject({ status: 409 });
+});
+
+test('an asset entered by mistake gets no disposal date', async () => {
+  const { admin, asset } = await companyWithOneAsset();
+
+  await admin.call('DELETE', `/assets/${asset.id}`, { reason: 'mistake' });
+
+  expect(await admin.read(asset)).toMatchObject({ deleteReason: 'mistake', disposedOn: null });
+});
+
+test('a disposal cannot be dated before the purchase', async () => {
+  const { admin, asset } = await companyWithOneAsset({ asset: { purchaseDate: '2025-01-01' } });
+
+  const deletion = admin.call('DELETE', `/assets/${asset.id}`, { disposedOn: '2024-12-31' });
+
+  await expect(deletion).rejects.toThrow('before the purchase');
+});

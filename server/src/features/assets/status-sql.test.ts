@@ -1,0 +1,28 @@
+import { lightLimits, lightOf } from '@tracking/domain/light';
+import { anyLightFacts } from '@tracking/domain/testing/tracking';
+import * as fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { companyWithOneAsset } from '../../../testing/companies.ts';
+import { server } from '../../../testing/server-of-this-file.ts';
+import { statusSql } from './status-sql.ts';
+
+const NOW = '2026-06-01T12:00:00.000Z';
+
+test("SQL gives every asset the colour of the domain's light", async () => {
+  const { admin, asset } = await companyWithOneAsset();
+  const limits = lightLimits(admin.company, NOW);
+
+  await fc.assert(
+    fc.asyncProperty(anyLightFacts(NOW), async (facts) => {
+      const { status } = await server.db
+        .updateTable('assets')
+        .set(facts)
+        .where('id', '=', asset.id)
+        .returning(statusSql(limits).as('status'))
+        .executeTakeFirstOrThrow();
+
+      expect(status).toBe(lightOf({ ...asset, ...facts }, limits).status);
+    }),
+    { seed: 1, numRuns: 500 },
+  );
+});

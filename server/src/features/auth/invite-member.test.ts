@@ -1,0 +1,167 @@
+import type { OpenInvite, Session } from '@tracking/domain/schemas/auth';
+import { sql } from 'kysely';
+import { describe, expect, onTestFinished, test } from 'vitest';
+import { callApi } from '../../../testing/call-api.ts';
+import { emptyCompany } from '../../../testing/companies.ts';
+import { server } from '../../../testing/server-of-this-file.ts';
+import { startServer } from '../../../testing/start-server.ts';
+import { PASSWORD, tokenOf } from '../../../testing/values.ts';
+
+function accept(link: string, password = PASSWORD) {
+  const body = { token: tokenOf(link), name: 'Nia', password };
+  return callApi<Session>('POST', '/auth/accept', { body });
+}
+
+describe('inviting', () => {
+  test('mails the link over SMTP', async () => {
+    const { admin } = await emptyCompany();
+
+    const { member, link } = await admin.invite();
+
+    await expect
+      .poll(() => server.inbox.mailTo(member.email))
+      .toMatchObject([{ text: expect.stringContaining(link) }]);
+  });
+
+  test('while the mail server is down, mails the link once it is back', async () => {
+    const { admin, scanner } = await emptyCompany();
+    await expect.poll(() => server.inbox.mailTo(scanner.member.email)).toHaveLength(1);
+    server.inbox.isDown = true;
+
+    const { member } = await admin.invite();
+    await expect.poll(() => server.inbox.refusals).toBeGreaterThan(0);
+    server.inbox.isDown = false;
+
+    await expect.poll(() => server.inbox.mailTo(member.email)).toHaveLength(1);
+  });
+
+  test('with no mail server set says so, and gives the link to copy', async () => {
+    const withoutMail = await startServer({ hasMailServer: false });
+    process.env.TEST_SERVER_URL = withoutMail.url;
+    onTestFinished(async () => {
+      process.env.TEST_SERVER_URL = server.url;
+      await withoutMail.stop();
+    });
+    const { admin } = await emptyCompany();
+
+    expect(await admin.invite()).toMatchObject({
+      mailed: false,
+      message: expect.stringContaining('No mail server'),
+      link: expect.stringContaining('/invite#token='),
+    });
+  });
+
+  test('leaves the token readable neither with the invite nor in the mail queue', async () => {
+    const { admin } = await emptyCompany();
+
+    const { link } = await admin.invite();
+
+    const stored = sql`select invites::text from invites union all select data::text from pgboss.job`;
+    const { rows } = await stored.execute(server.db);
+    expect(JSON.stringify(rows)).not.toContain(tokenOf(link));
+  });
+
+  test('someone who is already a member is refused, in any case of the address', async () => {
+    const { admin, scanner } = await emptyCompany();
+
+    const email = scanner.member.email.toUpperCase();
+    const reply = await admin.attempt('POST', '/auth/invite', { email, role: 'admin' });
+
+    expect(reply.status).toBe(409);
+  });
+
+  test('again cancels the earlier link', async () => {
+    const { admin } = await emptyCompany();
+    const first = await admin.invite();
+
+    await admin.invite({ email: first.member.email });
+
+    expect(await accept(first.link)).toMatchObject({ body: { code: 'invite_not_valid' } });
+  });
+
+  test('again after the invite expired gives a link that works', async () => {
+    const { admin } = await emptyCompany();
+    const { member } = await admin.invite();
+    server.clock.daysAhead = 8;
+
+    const { link } = await admin.invite({ email: member.email });
+
+    expect(await accept(link)).toMatchObject({ status: 200 });
+  });
+});
+
+describe('an invite link', () => {
+  test('tells whose it is before it is used', async () => {
+    const { admin } = await emptyCompany();
+    const { member, link } = await admin.invite();
+
+    const { body } = await callApi<OpenInvite>('POST', '/auth/invite/describe', {
+      body: { token: tokenOf(link) },
+    });
+
+    expect(body).toEqual({ email: member.email, companyName: admin.company.name, hasLogin: false });
+  });
+
+  test('signs its holder in with the permissions that were granted', async () => {
+    const { admin } = await emptyCompany();
+    const { link } = await admin.invite({ canEdit: true });
+
+    const { body } = await accept(link);
+
+    expect(body.member).toMatchObject({ name: 'Nia', canEdit: true, canModifyAssets: false });
+  });
+
+  test('works only once, even for two requests at the same time', async () => {
+    const { admin } = await emptyCompany();
+    const { link } = await admin.invite();
+
+    const replies = await Promise.all([accept(link), accept(link)]);
+
+    expect(replies.map((reply) => reply.status).toSorted()).toEqual([200, 400]);
+  });
+
+  test('expires after 7 days', async () => {
+    const { admin } = await emptyCompany();
+    const { link } = await admin.invite();
+
+    server.clock.daysAhead = 7;
+
+    expect(await accept(link)).toMatchObject({ body: { code: 'invite_not_valid' } });
+  });
+
+  test('refuses a common password', async () => {
+    const { admin } = await emptyCompany();
+    const { link } = await admin.invite();
+
+    expect(await accept(link, 'Password1')).toMatchObject({
+      body: { fields: { password: expect.stringContaining('too common') } },
+    });
+  });
+});
+
+describe('an invite for an address that has a login', () => {
+  async function invitedElsewhere({ stillActive }: { stillActive: boolean }) {
+    const { admin, scanner } = await emptyCompany();
+    const member = await admin.editMember(scanner.member, { active: stillActive });
+    const other = await emptyCompany();
+    return other.admin.invite({ email: member.email });
+  }
+
+  test("is accepted with that login's password", async () => {
+    const { link } = await invitedElsewhere({ stillActive: false });
+
+    expect(await accept(link, PASSWORD)).toMatchObject({ status: 200 });
+  });
+
+  test('cannot set a new password', async () => {
+    const { link } = await invitedElsewhere({ stillActive: false });
+
+    expect(await accept(link, 'another password')).toMatchObject({ status: 400 });
+  });
+
+  test('is refused while the login is active in another company', async () => {
+    const { link } = await invitedElsewhere({ stillActive: true });
+
+    expect(await accept(link, PASSWORD)).toMatchObject({ status: 409 });
+  });
+});

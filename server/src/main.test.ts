@@ -1,0 +1,71 @@
+import { execFile } from 'node:child_process';
+import path from 'node:path';
+import { describe, expect, test } from 'vitest';
+import { Person } from '../testing/person.ts';
+import { server } from '../testing/server-of-this-file.ts';
+
+/** Runs a command to its end, with settings that are right but for those given. */
+function run(file: string, settings: NodeJS.ProcessEnv = {}, args: string[] = []) {
+  const env = {
+    DATABASE_URL: server.config.databaseUrl,
+    SESSION_SECRET: server.config.sessionSecret,
+    HOST: '127.0.0.1',
+    ...settings,
+  };
+  return new Promise<{ failed: boolean; stdout: string; stderr: string }>((resolve) => {
+    const command = [path.join(import.meta.dirname, file), ...args];
+    execFile(process.execPath, command, { env }, (error, stdout, stderr) => {
+      resolve({ failed: error !== null, stdout: stdout.trim(), stderr: stderr.trim() });
+    });
+  });
+}
+
+function databaseUrlWith(parameter: string, value: string) {
+  const url = new URL(server.config.databaseUrl);
+  url.searchParams.set(parameter, value);
+  return url.href;
+}
+
+describe('the server refuses to start, in one sentence,', () => {
+  test.each([
+    ['without a secret', { SESSION_SECRET: '' }, /^Set SESSION_SECRET to .*$/],
+    ['with a short secret', { SESSION_SECRET: 'changeme' }, /^Set SESSION_SECRET to .*$/],
+    ['on a taken port', { PORT: new URL(server.url).port }, /^Port \d+ is taken.*$/],
+    [
+      'when PostgreSQL is not there',
+      { DATABASE_URL: databaseUrlWith('host', import.meta.dirname) },
+      /^Can't reach PostgreSQL.*$/,
+    ],
+    [
+      'when PostgreSQL refuses the login',
+      { DATABASE_URL: databaseUrlWith('user', 'no_such_role') },
+      /^PostgreSQL refused the login.*$/,
+    ],
+  ])('%s', async (_situation, settings, sentence) => {
+    expect(await run('main.ts', settings)).toMatchObject({
+      failed: true,
+      stderr: expect.stringMatching(sentence),
+    });
+  });
+});
+
+describe('company:create', () => {
+  test("prints, as its last line, a link that makes the company's administrator", async () => {
+    const args = ['--name', 'Cascade Coffee', '--admin', 'Ada@Example.com'];
+    const { stdout } = await run('commands/create-company.ts', {}, args);
+
+    const admin = await Person.fromInvite(stdout.split('\n').at(-1) ?? '', 'Ada');
+
+    expect(admin).toMatchObject({
+      member: { role: 'admin', email: 'ada@example.com' },
+      company: { name: 'Cascade Coffee', scanIntervalDays: 30, radiusMeters: 300 },
+    });
+  });
+
+  test('without an address says how it is used', async () => {
+    expect(await run('commands/create-company.ts', {}, ['--name', 'Cascade'])).toMatchObject({
+      failed: true,
+      stderr: expect.stringContaining('Usage:'),
+    });
+  });
+});

@@ -1,0 +1,38 @@
+import { sql } from 'kysely';
+import type { Database } from '../src/db/database.ts';
+import { callApi, type Method, type Reply } from './call-api.ts';
+import { ROUTES, type Fixture } from './route-table.ts';
+
+export interface RouteRequest {
+  method: Method;
+  path: string;
+  id?: string;
+  query?: Record<string, string>;
+  body?: unknown;
+}
+
+/** The route table's request for a route, about the fixture's records. */
+export function requestFor(route: string, fixture: Fixture): RouteRequest {
+  const [method, path] = route.split(' ') as [Method, string];
+  const { record, query, body } = ROUTES[route] ?? {};
+  return { method, path, id: record?.(fixture).id, query: query?.(fixture), body: body?.(fixture) };
+}
+
+export async function sendRequest(request: RouteRequest, token?: string): Promise<Reply> {
+  const path = request.path.replace(':id', encodeURIComponent((request.id ?? '').toWellFormed()));
+  const query = new URLSearchParams(request.query).toString();
+  return callApi(request.method, `${path}?${query}`, { body: request.body, token });
+}
+
+/** Every row that the database holds for a company, but for its counter, which any write bumps. */
+export async function storedRowsOf(db: Database, companyId: string): Promise<unknown> {
+  const rowsByTable: Record<string, unknown[]> = {};
+  for (const { name, columns } of await db.introspection.getTables()) {
+    const isCompanyData = columns.some((column) => column.name === 'company_id');
+    if (!isCompanyData || name === 'company_counters') continue;
+
+    const rows = sql`select t::text from ${sql.table(name)} as t where company_id = ${companyId} order by 1`;
+    rowsByTable[name] = (await rows.execute(db)).rows;
+  }
+  return rowsByTable;
+}
