@@ -1,0 +1,46 @@
+import type { StatusCounts } from '@tracking/domain/schemas/asset';
+import type { Status } from '@tracking/domain/schemas/tracking';
+import type { ReactNode } from 'react';
+import type { Address } from '../../store/use-address.ts';
+import { STATUS_NAMES, StatusShape } from '../../ui/light.tsx';
+import { Link } from '../../ui/link.tsx';
+import type { AssetView } from './asset-view.ts';
+import classes from './light-filter.module.css';
+
+const CHOICES = [undefined, 'green', 'yellow', 'red'] as const;
+
+interface LightFilterProps {
+  address: Address<AssetView>;
+  counts: StatusCounts | undefined;
+}
+
+/** How many assets show each light under the other filters. Each count links to its rows. */
+export function LightFilter({ address, counts }: LightFilterProps): ReactNode {
+  return (
+    <nav aria-label="Filter by light" className={classes.choices}>
+      {CHOICES.map((status) => (
+        <Link
+          key={status ?? 'all'}
+          href={address.hrefWith({ status })}
+          className={classes.choice}
+          aria-current={status === address.view.status}
+        >
+          <span className={classes.name}>
+            {status && <StatusShape status={status} />}
+            {status ? STATUS_NAMES[status] : 'All'}
+          </span>
+          <span className={classes.count}>{countFor(status, counts)?.toLocaleString() ?? '–'}</span>
+        </Link>
+      ))}
+    </nav>
+  );
+}
+
+/** With no status, the count of all three. */
+export function countFor(
+  status: Status | undefined,
+  counts: StatusCounts | undefined,
+): number | undefined {
+  if (counts === undefined) return undefined;
+  return status ? counts[status] : counts.green + counts.yellow + counts.red;
+}

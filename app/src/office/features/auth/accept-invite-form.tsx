@@ -1,0 +1,84 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { Button, PasswordInput, Stack, TextInput } from '@mantine/core';
+import {
+  acceptanceSchema,
+  type Acceptance,
+  type OpenInvite,
+  type Session,
+} from '@tracking/domain/schemas/auth';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { showFailure } from '../../../common/form-errors.ts';
+import { usePublicApi } from '../../store/server.ts';
+import { PageHeader } from '../../ui/page-header.tsx';
+import { Problem } from '../../ui/problem.tsx';
+
+const NEW_PASSWORD = {
+  label: 'Choose a password',
+  description: 'At least 8 characters.',
+  autoComplete: 'new-password',
+};
+
+const EXISTING_PASSWORD = {
+  label: 'Your current password',
+  description: 'You have signed in with this address before.',
+  autoComplete: 'current-password',
+};
+
+interface AcceptInviteFormProps {
+  token: string;
+  invite: OpenInvite;
+  onAccepted: (session: Session) => void;
+}
+
+export function AcceptInviteForm({ token, invite, onAccepted }: AcceptInviteFormProps): ReactNode {
+  const api = usePublicApi();
+  const form = useForm<Acceptance>({
+    resolver: zodResolver(acceptanceSchema),
+    defaultValues: { token, name: '', password: '' },
+  });
+  const { errors, isSubmitting } = form.formState;
+
+  async function accept(acceptance: Acceptance): Promise<void> {
+    try {
+      const reply = await api.post<Session>('/auth/accept', acceptance);
+      onAccepted(reply.data);
+    } catch (error) {
+      showFailure(form, error);
+    }
+  }
+
+  return (
+    <form noValidate onSubmit={(event) => void form.handleSubmit(accept)(event)}>
+      <PageHeader
+        title={`Join ${invite.companyName}`}
+        description="One sign-in works here and in the phone app."
+      />
+      <Stack gap="lg">
+        <TextInput
+          label="E-mail"
+          autoComplete="username"
+          variant="filled"
+          value={invite.email}
+          readOnly
+        />
+        <TextInput
+          label="Your name"
+          autoComplete="name"
+          autoFocus
+          error={errors.name?.message}
+          {...form.register('name')}
+        />
+        <PasswordInput
+          {...(invite.hasLogin ? EXISTING_PASSWORD : NEW_PASSWORD)}
+          error={errors.password?.message}
+          {...form.register('password')}
+        />
+        <Problem message={errors.root?.message} />
+        <Button type="submit" loading={isSubmitting}>
+          Accept invite
+        </Button>
+      </Stack>
+    </form>
+  );
+}

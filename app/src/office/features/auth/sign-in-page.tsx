@@ -1,0 +1,86 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { Button, PasswordInput, Stack, Text, TextInput } from '@mantine/core';
+import { loginSchema, type Login, type Session } from '@tracking/domain/schemas/auth';
+import { Redirect } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+import { failureOf } from '../../../common/api-failure.ts';
+import { showFailure } from '../../../common/form-errors.ts';
+import { usePublicApi } from '../../store/server.ts';
+import { keepSession, useSessionStore } from '../../store/session.ts';
+import { useAddress } from '../../store/use-address.ts';
+import { CardPage } from '../../ui/card-page.tsx';
+import { PageHeader } from '../../ui/page-header.tsx';
+import { Problem } from '../../ui/problem.tsx';
+
+// A link must not be able to send whoever signs in on to another site, as `//example.com` would.
+const PAGE_OF_OURS = /^\/[a-z]/;
+
+const signInViewSchema = z.object({ next: z.string().regex(PAGE_OF_OURS).catch('/') });
+
+export default function SignInPage(): ReactNode {
+  const { session, wasEndedByServer } = useSessionStore();
+  const { view } = useAddress(signInViewSchema);
+  if (session !== null) return <Redirect href={view.next} />;
+
+  return (
+    <CardPage>
+      <PageHeader
+        title="Sign in"
+        description={wasEndedByServer ? 'Your session has ended. Sign in to continue.' : undefined}
+      />
+      <SignInForm />
+      <Text size="sm" c="dimmed" mt="xl">
+        New here? Ask your administrator for an invite.
+      </Text>
+    </CardPage>
+  );
+}
+
+function SignInForm(): ReactNode {
+  const api = usePublicApi();
+  const form = useForm<Login>({
+    resolver: zodResolver(loginSchema),
+    defaultValues: { email: '', password: '' },
+  });
+  const { errors, isSubmitting } = form.formState;
+
+  async function signIn(login: Login): Promise<void> {
+    try {
+      const reply = await api.post<Session>('/auth/login', login);
+      keepSession(reply.data);
+    } catch (error) {
+      if (failureOf(error).code === 'unreachable') {
+        form.setError('root', { message: "Can't reach sign-in, retry" });
+      } else {
+        showFailure(form, error);
+      }
+    }
+  }
+
+  return (
+    <form noValidate onSubmit={(event) => void form.handleSubmit(signIn)(event)}>
+      <Stack gap="lg">
+        <TextInput
+          label="E-mail"
+          type="email"
+          autoComplete="username"
+          autoFocus
+          error={errors.email?.message}
+          {...form.register('email')}
+        />
+        <PasswordInput
+          label="Password"
+          autoComplete="current-password"
+          error={errors.password?.message}
+          {...form.register('password')}
+        />
+        <Problem message={errors.root?.message} />
+        <Button type="submit" loading={isSubmitting}>
+          Sign in
+        </Button>
+      </Stack>
+    </form>
+  );
+}

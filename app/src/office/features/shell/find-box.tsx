@@ -1,0 +1,67 @@
+import { Box, Kbd, TextInput } from '@mantine/core';
+import { useHotkeys } from '@mantine/hooks';
+import { useMutation } from '@tanstack/react-query';
+import type { LitAsset } from '@tracking/domain/schemas/asset';
+import type { Page } from '@tracking/domain/schemas/page';
+import { router } from 'expo-router';
+import ScanBarcode from 'lucide-react/icons/scan-barcode';
+import { useRef, useState, type ReactNode, type SyntheticEvent } from 'react';
+import { useSignedIn } from '../../store/signed-in.tsx';
+import { hrefOf } from '../../store/use-address.ts';
+import { LONGEST_SEARCH } from '../../ui/search-field.tsx';
+
+/** On Enter, which a USB scanner sends too, a code leads to its asset and other text to a search. */
+export function FindBox(): ReactNode {
+  const { api } = useSignedIn();
+  const [text, setText] = useState('');
+  const input = useRef<HTMLInputElement>(null);
+
+  // Many keyboards, such as the German one, type a slash with Shift.
+  useHotkeys([
+    ['/', () => input.current?.focus()],
+    ['shift+/', () => input.current?.focus()],
+  ]);
+
+  // Of several calls in a row, a mutation reports on the last only, so the last scan wins.
+  const lookUp = useMutation({
+    mutationFn: async (code: string) => {
+      const reply = await api.get<Page<LitAsset>>('/assets', { params: { code } });
+      return reply.data.items[0];
+    },
+  });
+
+  function find(event: SyntheticEvent): void {
+    event.preventDefault();
+    const q = text.trim();
+    if (q === '') return;
+    // Emptied at once, or the next scan would be typed onto the end of this one.
+    setText('');
+    lookUp.mutate(q, {
+      onSettled: (asset) =>
+        router.navigate(hrefOf('/assets', asset ? { code: asset.code } : { q })),
+    });
+  }
+
+  return (
+    <Box component="form" role="search" flex="0 1 20rem" onSubmit={find}>
+      <TextInput
+        ref={input}
+        aria-label="Find or scan an asset"
+        aria-keyshortcuts="/"
+        placeholder="Find or scan an asset"
+        variant="filled"
+        autoComplete="off"
+        enterKeyHint="search"
+        maxLength={LONGEST_SEARCH}
+        leftSection={<ScanBarcode size={16} />}
+        rightSection={
+          <Kbd size="xs" visibleFrom="sm" aria-hidden>
+            /
+          </Kbd>
+        }
+        value={text}
+        onChange={({ target }) => setText(target.value)}
+      />
+    </Box>
+  );
+}

@@ -1,0 +1,45 @@
+import { Avatar, Menu, Text, UnstyledButton, VisuallyHidden } from '@mantine/core';
+import ChevronDown from 'lucide-react/icons/chevron-down';
+import LogOut from 'lucide-react/icons/log-out';
+import type { ReactNode } from 'react';
+import { useIdentity } from '../../store/use-identity.ts';
+import { useSignOut } from '../auth/use-sign-out.ts';
+import classes from './shell.module.css';
+
+export function MemberMenu(): ReactNode {
+  const { member } = useIdentity();
+  const signOut = useSignOut();
+  const name = member.name ?? member.email;
+
+  return (
+    <Menu
+      position="bottom-end"
+      width={240}
+      shadow="md"
+      withinPortal={false}
+      withInitialFocusPlaceholder={false}
+    >
+      <Menu.Target>
+        <UnstyledButton className={classes.member}>
+          <VisuallyHidden>Signed in as {name}</VisuallyHidden>
+          <Avatar name={name} color="accent" size={28} aria-hidden />
+          <Text span size="sm" fw={500} maw={180} truncate visibleFrom="sm" aria-hidden>
+            {name}
+          </Text>
+          <ChevronDown size={14} color="var(--text-muted)" />
+        </UnstyledButton>
+      </Menu.Target>
+      <Menu.Dropdown>
+        <Menu.Label>{member.email}</Menu.Label>
+        <Menu.Item
+          leftSection={<LogOut size={14} />}
+          closeMenuOnClick={false}
+          disabled={signOut.isPending}
+          onClick={() => signOut.mutate()}
+        >
+          {signOut.isPending ? 'Signing out…' : 'Sign out'}
+        </Menu.Item>
+      </Menu.Dropdown>
+    </Menu>
+  );
+}

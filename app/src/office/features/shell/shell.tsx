@@ -1,0 +1,50 @@
+import { Burger, Button, Drawer } from '@mantine/core';
+import { useDidUpdate, useDisclosure } from '@mantine/hooks';
+import { usePathname } from 'expo-router';
+import { useRef, type ReactNode } from 'react';
+import { FindBox } from './find-box.tsx';
+import { MemberMenu } from './member-menu.tsx';
+import classes from './shell.module.css';
+import { CompanyName, SectionLinks } from './sidebar.tsx';
+
+export function Shell({ children }: { children: ReactNode }): ReactNode {
+  const [isDrawerOpen, drawer] = useDisclosure();
+  const main = useRef<HTMLElement>(null);
+
+  // The router leaves the window scrolled to where the last page was.
+  const pathname = usePathname();
+  useDidUpdate(() => {
+    window.scrollTo(0, 0);
+  }, [pathname]);
+
+  return (
+    <div className={classes.shell}>
+      <aside className={classes.sidebar}>
+        <Button
+          className={classes.skip}
+          onClick={() => main.current?.focus({ preventScroll: true })}
+        >
+          Skip to content
+        </Button>
+        <div className={classes.company}>
+          <CompanyName />
+        </div>
+        <SectionLinks />
+      </aside>
+      <Drawer opened={isDrawerOpen} onClose={drawer.close} size={280} title={<CompanyName />}>
+        <SectionLinks onFollow={drawer.close} />
+      </Drawer>
+
+      <div className={classes.content}>
+        <header className={classes.topBar}>
+          <Burger aria-label="Open the menu" size="sm" hiddenFrom="sm" onClick={drawer.open} />
+          <FindBox />
+          <MemberMenu />
+        </header>
+        <main ref={main} tabIndex={-1} className={classes.main}>
+          {children}
+        </main>
+      </div>
+    </div>
+  );
+}

@@ -1,0 +1,41 @@
+import type { Session } from '@tracking/domain/schemas/auth';
+import type { AxiosInstance } from 'axios';
+import { createContext, use, useState, type ReactNode } from 'react';
+import { createApiClient } from '../../common/api-client.ts';
+import { QueryCache } from './query-cache.tsx';
+import { ServerUrlContext } from './server.ts';
+import { forgetRefusedSession } from './session.ts';
+
+interface SignedIn {
+  session: Session;
+  api: AxiosInstance;
+}
+
+const SignedInContext = createContext<SignedIn | null>(null);
+
+interface SignedInProviderProps {
+  session: Session;
+  children: ReactNode;
+}
+
+/** One person's API client and cache. Key it by the token, so that the next person gets new ones. */
+export function SignedInProvider({ session, children }: SignedInProviderProps): ReactNode {
+  const serverUrl = use(ServerUrlContext);
+  const [signedIn] = useState(() => {
+    const { token } = session;
+    const onSignedOut = (): void => forgetRefusedSession(token);
+    return { session, api: createApiClient({ serverUrl, token, onSignedOut }) };
+  });
+
+  return (
+    <SignedInContext value={signedIn}>
+      <QueryCache>{children}</QueryCache>
+    </SignedInContext>
+  );
+}
+
+export function useSignedIn(): SignedIn {
+  const signedIn = use(SignedInContext);
+  if (signedIn === null) throw new Error('This page belongs under the signed-in layout.');
+  return signedIn;
+}

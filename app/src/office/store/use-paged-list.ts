@@ -1,0 +1,52 @@
+import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
+import type { Page } from '@tracking/domain/schemas/page';
+import { z } from 'zod';
+import { useAddress } from './use-address.ts';
+import { useApiQuery } from './use-api-query.ts';
+
+const PAGE_SIZE = 50;
+
+const param = z
+  .union([z.string(), z.array(z.string())])
+  .optional()
+  .catch(undefined);
+
+// The API pages only forwards. To go back, the address keeps the cursor of each page passed.
+const pagingSchema = z.object({ after: param }).catchall(param);
+
+export interface PagedList<Row> {
+  query: UseQueryResult<Page<Row>>;
+  /** The server has answered, and the whole list has no rows. */
+  isEmpty: boolean;
+  /** How many rows come before this page. */
+  offset: number;
+  firstHref: string;
+  previousHref: string | null;
+  nextHref: string | null;
+}
+
+/** The page of a list that the address names. The last page shown stays until the next is in. */
+export function usePagedList<Row>(path: string, filter: object): PagedList<Row> {
+  const { view, hrefWith } = useAddress(pagingSchema);
+  const cursors = [view.after ?? []].flat();
+  const query = useApiQuery<Page<Row>>(path, {
+    params: { ...filter, limit: PAGE_SIZE, cursor: cursors.at(-1) },
+    placeholderData: keepPreviousData,
+  });
+
+  function nextHref(): string | null {
+    if (!query.data?.nextCursor) return null;
+    // The cursor of the outgoing page must not be followed a second time.
+    if (query.isPlaceholderData) return hrefWith({ after: cursors });
+    return hrefWith({ after: [...cursors, query.data.nextCursor] });
+  }
+
+  return {
+    query,
+    isEmpty: cursors.length === 0 && !query.isPlaceholderData && query.data?.items.length === 0,
+    offset: cursors.length * PAGE_SIZE,
+    firstHref: hrefWith({ after: [] }),
+    previousHref: cursors.length === 0 ? null : hrefWith({ after: cursors.slice(0, -1) }),
+    nextHref: nextHref(),
+  };
+}

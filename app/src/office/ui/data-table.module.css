@@ -1,0 +1,51 @@
+.table {
+  table-layout: fixed;
+  font-variant-numeric: tabular-nums;
+}
+
+/* The delay keeps a quick reply from flickering. */
+.table[aria-busy='true'] tbody {
+  opacity: 0.6;
+  transition: opacity 100ms 200ms;
+}
+
+.table thead tr {
+  border: 0;
+}
+
+.table th {
+  position: sticky;
+  top: var(--top-bar-height);
+  z-index: 1;
+  background: var(--surface);
+  box-shadow: inset 0 -1px var(--border);
+  color: var(--text-muted);
+  font-size: var(--mantine-font-size-xs);
+  font-weight: 500;
+}
+
+.table :is(th, td) {
+  padding: var(--mantine-spacing-sm);
+  line-height: 1.25rem;
+  vertical-align: top;
+}
+
+.table [data-figure='true'] {
+  text-align: end;
+}
+
+@media (hover: hover) {
+  .table tbody tr:hover {
+    background: var(--background);
+  }
+}
+
+@media (width < 48em) {
+  .table :is(th, td):first-child {
+    padding-inline-start: 0;
+  }
+
+  .table :is(th, td):last-child {
+    padding-inline: 0;
+  }
+}

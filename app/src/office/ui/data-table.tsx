@@ -1,0 +1,79 @@
+import { Skeleton, Table } from '@mantine/core';
+import { useMediaQuery } from '@mantine/hooks';
+import type { ReactNode } from 'react';
+import classes from './data-table.module.css';
+
+const SKELETON_ROWS = 8;
+
+export interface Column<Row> {
+  header: string;
+  cell: (row: Row) => ReactNode;
+  /** Columns without one share what is left. */
+  width?: number | string;
+  /** Figures are right-aligned. */
+  isFigure?: boolean;
+}
+
+export interface TableLayout<Row> {
+  /** What the rows are, such as "Assets". */
+  label: string;
+  columns: Column<Row>[];
+  /** The same facts stacked into two or so columns, for a small window. */
+  narrowColumns: Column<Row>[];
+}
+
+interface DataTableProps<Row> extends TableLayout<Row> {
+  /** Undefined until the first rows are in. */
+  rows: Row[] | undefined;
+  /** Other rows are on their way to replace these. */
+  isOutdated?: boolean;
+}
+
+export function DataTable<Row extends { id: string }>({
+  label,
+  columns: wideColumns,
+  narrowColumns,
+  rows,
+  isOutdated = false,
+}: DataTableProps<Row>): ReactNode {
+  const isWide = useMediaQuery('(min-width: 75em)', undefined, { getInitialValueInEffect: false });
+  const columns = isWide ? wideColumns : narrowColumns;
+
+  return (
+    <Table className={classes.table} aria-label={label} aria-busy={isOutdated || !rows}>
+      <Table.Thead>
+        <Table.Tr>
+          {columns.map(({ header, width, isFigure }) => (
+            <Table.Th key={header} scope="col" w={width} data-figure={isFigure}>
+              {header}
+            </Table.Th>
+          ))}
+        </Table.Tr>
+      </Table.Thead>
+      <Table.Tbody>
+        {rows === undefined && <SkeletonRows headers={columns.map(({ header }) => header)} />}
+        {rows?.map((row) => (
+          <Table.Tr key={row.id}>
+            {columns.map(({ header, cell, isFigure }) => (
+              <Table.Td key={header} data-figure={isFigure}>
+                {cell(row)}
+              </Table.Td>
+            ))}
+          </Table.Tr>
+        ))}
+      </Table.Tbody>
+    </Table>
+  );
+}
+
+function SkeletonRows({ headers }: { headers: string[] }): ReactNode {
+  return Array.from({ length: SKELETON_ROWS }, (_, index) => (
+    <Table.Tr key={index} aria-hidden>
+      {headers.map((header) => (
+        <Table.Td key={header}>
+          <Skeleton height={10} my={5} />
+        </Table.Td>
+      ))}
+    </Table.Tr>
+  ));
+}

@@ -1,0 +1,33 @@
+import { VisuallyHidden } from '@mantine/core';
+import { describeLight } from '@tracking/domain/light';
+import type { LitAsset } from '@tracking/domain/schemas/asset';
+import type { Status } from '@tracking/domain/schemas/tracking';
+import Check from 'lucide-react/icons/check';
+import Clock from 'lucide-react/icons/clock';
+import TriangleAlert from 'lucide-react/icons/triangle-alert';
+import type { ReactNode } from 'react';
+import { Tag } from './tag.tsx';
+
+export const STATUS_NAMES: Record<Status, string> = {
+  green: 'Green',
+  yellow: 'Yellow',
+  red: 'Red',
+};
+
+const SHAPES = { green: Check, yellow: Clock, red: TriangleAlert };
+
+/** A colour, a shape and the reason in words, so that it reads without any one of them. */
+export function Light({ asset }: { asset: LitAsset }): ReactNode {
+  return (
+    <Tag status={asset.status}>
+      <StatusShape status={asset.status} />
+      <VisuallyHidden>{STATUS_NAMES[asset.status]}: </VisuallyHidden>
+      {describeLight(asset)}
+    </Tag>
+  );
+}
+
+export function StatusShape({ status }: { status: Status }): ReactNode {
+  const Shape = SHAPES[status];
+  return <Shape size={13} strokeWidth={2.5} color={`var(--${status})`} />;
+}

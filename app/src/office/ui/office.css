@@ -1,0 +1,31 @@
+/* Mantine's styles sit in a layer, so ours win whatever order the files load in. */
+
+body {
+  overflow-wrap: break-word;
+}
+
+a:focus-visible {
+  outline: 2px solid var(--accent);
+  outline-offset: 2px;
+}
+
+h1 {
+  letter-spacing: -0.01em;
+}
+
+.mantine-Input-wrapper[data-variant='default']:not([data-error]) {
+  --input-bd: var(--border-strong);
+}
+
+.mantine-InputWrapper-description,
+.mantine-InputWrapper-error {
+  font-size: var(--mantine-font-size-xs);
+}
+
+/* Safari on a phone zooms the page in on a field with smaller text. */
+@media (pointer: coarse) {
+  input,
+  textarea {
+    font-size: 16px;
+  }
+}

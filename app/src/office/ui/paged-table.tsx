@@ -1,0 +1,58 @@
+import { Button } from '@mantine/core';
+import ListEnd from 'lucide-react/icons/list-end';
+import type { ReactNode } from 'react';
+import { failureOf } from '../../common/api-failure.ts';
+import type { PagedList } from '../store/use-paged-list.ts';
+import { DataTable, type TableLayout } from './data-table.tsx';
+import { Link } from './link.tsx';
+import { Pager } from './pager.tsx';
+import { Problem } from './problem.tsx';
+import { Empty, Failed } from './states.tsx';
+
+interface PagedTableProps<Row> extends TableLayout<Row> {
+  list: PagedList<Row>;
+  /** The number of rows on all pages, where it is known. */
+  total?: number;
+  /** Stands in for a list with no rows: an `Empty` or a `NoMatch`. */
+  empty: ReactNode;
+}
+
+/** A list that the server pages, in whichever state it is. */
+export function PagedTable<Row extends { id: string }>({
+  list,
+  total,
+  empty,
+  ...layout
+}: PagedTableProps<Row>): ReactNode {
+  const { data, error, isPlaceholderData } = list.query;
+  const hasNoRows = data?.items.length === 0;
+
+  if (error && !data) {
+    if (failureOf(error).fields?.cursor) return <NoSuchPage firstHref={list.firstHref} />;
+    return <Failed title={`${layout.label} did not load`} error={error} />;
+  }
+  if (!data || (hasNoRows && isPlaceholderData)) return <DataTable {...layout} rows={undefined} />;
+  if (hasNoRows) return list.isEmpty ? empty : <NoSuchPage firstHref={list.firstHref} />;
+
+  return (
+    <div>
+      {error && <Problem message={`This list may be out of date. ${failureOf(error).message}`} />}
+      <DataTable {...layout} rows={data.items} isOutdated={isPlaceholderData} />
+      <Pager list={list} rowCount={data.items.length} total={total} />
+    </div>
+  );
+}
+
+function NoSuchPage({ firstHref }: { firstHref: string }): ReactNode {
+  return (
+    <Empty
+      icon={ListEnd}
+      title="Nothing on this page"
+      description="The list has changed, or the link was cut short."
+    >
+      <Button component={Link} href={firstHref} variant="default">
+        Go to the first page
+      </Button>
+    </Empty>
+  );
+}

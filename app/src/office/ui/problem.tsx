@@ -1,0 +1,25 @@
+import { Group, Text } from '@mantine/core';
+import CircleAlert from 'lucide-react/icons/circle-alert';
+import type { ReactNode } from 'react';
+
+/** A failure beside what is still usable, such as a form's `root` error. Nothing without one. */
+export function Problem({ message }: { message: string | undefined }): ReactNode {
+  if (message === undefined) return null;
+  return (
+    <Group
+      role="alert"
+      gap="sm"
+      wrap="nowrap"
+      px="md"
+      py="sm"
+      bdrs="sm"
+      bg="var(--red-soft)"
+      c="var(--red)"
+    >
+      <CircleAlert size={16} />
+      <Text size="sm" flex={1}>
+        {message}
+      </Text>
+    </Group>
+  );
+}

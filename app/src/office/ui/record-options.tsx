@@ -1,0 +1,85 @@
+import { Combobox, Text } from '@mantine/core';
+import { useDebouncedValue } from '@mantine/hooks';
+import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
+import type { Page } from '@tracking/domain/schemas/page';
+import { useEffect, useState, type ReactNode } from 'react';
+import { failureOf } from '../../common/api-failure.ts';
+import { useApiQuery } from '../store/use-api-query.ts';
+import classes from './filters.module.css';
+import { LONGEST_SEARCH, TYPING_PAUSE_MS } from './search-field.tsx';
+
+const OPTIONS_SHOWN = 8;
+
+export interface NamedRecord {
+  id: string;
+  name: string;
+}
+
+export interface RecordSource<Item> {
+  /** What one record is, such as "Account". */
+  label: string;
+  /** A list of the API that takes `q`. */
+  path: string;
+  params?: object;
+  /** A second line that tells records of the same name apart. */
+  detailOf: (item: Item) => ReactNode;
+}
+
+interface RecordOptionsProps<Item> extends RecordSource<Item> {
+  onListChange: () => void;
+}
+
+/** The inside of a combobox's dropdown: a search field, and the server's first few matches. */
+export function RecordOptions<Item extends NamedRecord>({
+  label,
+  path,
+  params,
+  detailOf,
+  onListChange,
+}: RecordOptionsProps<Item>): ReactNode {
+  const [text, setText] = useState('');
+  const [q] = useDebouncedValue(text, TYPING_PAUSE_MS);
+  const matches = useApiQuery<Page<Item>>(path, {
+    params: { ...params, q, limit: OPTIONS_SHOWN },
+    placeholderData: keepPreviousData,
+  });
+  useEffect(onListChange, [onListChange, matches.data]);
+
+  const prompt = `Search ${label.toLowerCase()}s`;
+  const note = noteOn(matches);
+  return (
+    <>
+      <Combobox.Search
+        aria-label={prompt}
+        placeholder={prompt}
+        maxLength={LONGEST_SEARCH}
+        value={text}
+        onChange={({ target }) => setText(target.value)}
+      />
+      <Combobox.Options aria-label={`${label}s`}>
+        {matches.data?.items.map((item) => (
+          <Combobox.Option key={item.id} value={item.id} className={classes.option}>
+            <Text size="sm" truncate>
+              {item.name}
+            </Text>
+            <Text size="xs" truncate className={classes.detail}>
+              {detailOf(item)}
+            </Text>
+          </Combobox.Option>
+        ))}
+      </Combobox.Options>
+      {note && (
+        <Text role="status" size="xs" c="dimmed" px={10} py={6}>
+          {note}
+        </Text>
+      )}
+    </>
+  );
+}
+
+function noteOn({ data, error }: UseQueryResult<Page<unknown>>): string | null {
+  if (error) return failureOf(error).message;
+  if (!data) return 'Loading…';
+  if (data.items.length === 0) return 'Nothing matches.';
+  return data.nextCursor === null ? null : 'There are more. Type to narrow them down.';
+}

@@ -1,0 +1,21 @@
+import { Button, Loader } from '@mantine/core';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import RefreshCw from 'lucide-react/icons/refresh-cw';
+import type { ReactNode } from 'react';
+
+/** Loads everything on the page again. It is never disabled, which would cost it the focus. */
+export function RefreshButton({ label = 'Refresh' }: { label?: string }): ReactNode {
+  const queryClient = useQueryClient();
+  const refresh = useMutation({ mutationFn: () => queryClient.invalidateQueries() });
+
+  return (
+    <Button
+      variant="default"
+      size="xs"
+      leftSection={refresh.isPending ? <Loader size={13} /> : <RefreshCw size={13} />}
+      onClick={() => refresh.mutate()}
+    >
+      {label}
+    </Button>
+  );
+}

@@ -1,0 +1,61 @@
+import { expect, type Page } from '@playwright/test';
+import { companyWithAssets } from './support/companies.ts';
+import { button, link, openAs, rows } from './support/office.ts';
+import { test } from './support/test.ts';
+
+async function openSecondPage(page: Page, assetCount: number) {
+  const { admin } = await companyWithAssets(assetCount);
+  await openAs(page, admin);
+  await link(page, 'Next').click();
+  await expect(rows(page).first()).toContainText('BR-051');
+}
+
+test('the last page says where it is in the list, and has no Next', async ({ page }) => {
+  await openSecondPage(page, 52);
+
+  await expect(page.getByText('51–52 of 52')).toBeVisible();
+  await expect(button(page, 'Next')).toBeDisabled();
+});
+
+test('Previous works from a link to the third page, pasted into a new tab', async ({
+  page,
+  context,
+}) => {
+  await openSecondPage(page, 101);
+  await link(page, 'Next').click();
+  await expect(rows(page)).toHaveText([/BR-101/]);
+  const newTab = await context.newPage();
+  await newTab.goto(page.url());
+
+  await link(newTab, 'Previous').click();
+
+  await expect(rows(newTab).first()).toContainText('BR-051');
+  await expect(newTab.getByText('51–100 of 101')).toBeVisible();
+});
+
+test('the next page keeps the filter', async ({ page }) => {
+  const { admin, location } = await companyWithAssets(51);
+  await admin.addAsset(location, { code: 'UR-001', name: 'Urn' });
+  await openAs(page, admin, '/assets?q=brewer');
+
+  await link(page, 'Next').click();
+
+  await expect(rows(page)).toHaveText([/BR-051/]);
+});
+
+test('a search starts again from the first page', async ({ page }) => {
+  await openSecondPage(page, 51);
+
+  await page.getByLabel('Search this list').fill('BR-001');
+
+  await expect(rows(page)).toHaveText([/BR-001/]);
+});
+
+test('a link with a broken cursor offers the first page', async ({ page }) => {
+  const { admin } = await companyWithAssets(1);
+  await openAs(page, admin, '/assets?after=broken');
+
+  await link(page, 'Go to the first page').click();
+
+  await expect(rows(page)).toHaveText([/BR-001/]);
+});

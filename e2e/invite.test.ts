@@ -1,0 +1,108 @@
+import { expect, type APIRequestContext, type Page } from '@playwright/test';
+import type { Mail } from '../server/src/services.ts';
+import { serverUrl } from '../server/testing/call-api.ts';
+import { emptyCompany, newCompanyLink } from '../server/testing/companies.ts';
+import { Person } from '../server/testing/person.ts';
+import { PASSWORD } from '../server/testing/values.ts';
+import { button, heading, link, MARKUP_NAME, memberMenu } from './support/office.ts';
+import { test } from './support/test.ts';
+
+async function accept(page: Page, password = PASSWORD) {
+  await page.getByLabel('Your name').fill('Nia Newcomer');
+  await page.getByLabel('Choose a password').fill(password);
+  await button(page, 'Accept invite').click();
+}
+
+async function linkMailedTo(request: APIRequestContext, to: string) {
+  async function readInbox() {
+    const reply = await request.get('/test/mail', { params: { to } });
+    return (await reply.json()) as Mail[];
+  }
+  await expect.poll(readInbox, { timeout: 90_000 }).toHaveLength(1);
+  const [mail] = await readInbox();
+  return String(mail?.text.match(/http\S+/));
+}
+
+test("a new company's administrator accepts and lands in the office", async ({ page }) => {
+  await page.goto(await newCompanyLink());
+
+  await accept(page);
+
+  await expect(memberMenu(page)).toHaveAccessibleName('Signed in as Nia Newcomer');
+});
+
+test('a scanner invited by mail learns the server address for the phone', async ({
+  page,
+  request,
+}) => {
+  const { admin } = await emptyCompany();
+  const { member } = await admin.invite();
+  await page.goto(await linkMailedTo(request, member.email));
+
+  await accept(page);
+
+  await expect(heading(page, 'Welcome to Cascade Coffee')).toBeVisible();
+  await expect(page.getByRole('listitem')).toContainText([serverUrl(), member.email]);
+});
+
+test('a new scanner can continue in the browser without signing in again', async ({ page }) => {
+  const { admin } = await emptyCompany();
+  await page.goto((await admin.invite()).link);
+  await accept(page);
+
+  await link(page, 'Continue in the browser').click();
+
+  await expect(heading(page, 'Assets')).toBeVisible();
+});
+
+test('an invite names its company as plain text, and the address invited', async ({ page }) => {
+  await page.goto(await newCompanyLink(MARKUP_NAME, 'joe@example.com'));
+
+  await expect(heading(page, `Join ${MARKUP_NAME}`)).toBeVisible();
+  await expect(page.getByLabel('E-mail')).toHaveValue('joe@example.com');
+});
+
+test('a common password is refused at its field, and the name stays typed', async ({ page }) => {
+  await page.goto(await newCompanyLink());
+
+  await accept(page, 'password');
+
+  await expect(page.getByLabel('Choose a password')).toHaveAccessibleDescription(/too common/);
+  await expect(page.getByLabel('Your name')).toHaveValue('Nia Newcomer');
+});
+
+test("an address that has a login accepts with that login's password", async ({ page }) => {
+  const { admin, scanner } = await emptyCompany();
+  await admin.call('PUT', `/members/${scanner.member.id}`, { ...scanner.member, active: false });
+  await page.goto(await newCompanyLink('Second Roasters', scanner.member.email));
+
+  await page.getByLabel('Your name').fill('Sam Scanner');
+  await page.getByLabel('Your current password').fill(PASSWORD);
+  await button(page, 'Accept invite').click();
+
+  await expect(page.getByRole('complementary')).toContainText('Second Roasters');
+});
+
+test('a used invite says so', async ({ page }) => {
+  const inviteLink = await newCompanyLink();
+  await Person.fromInvite(inviteLink, 'Ada Admin');
+
+  await page.goto(inviteLink);
+
+  await expect(page.getByText('This invite has expired or was already used.')).toBeVisible();
+});
+
+test('an invite link without its token says that it is incomplete', async ({ page }) => {
+  await page.goto('/invite');
+
+  await expect(page.getByText('The link is incomplete.')).toBeVisible();
+});
+
+test('a new invite link works when pasted over a dead one', async ({ page }) => {
+  await page.goto('/invite#token=dead');
+  await expect(heading(page, "Can't open this invite")).toBeVisible();
+
+  await page.goto(await newCompanyLink());
+
+  await expect(heading(page, 'Join Cascade Coffee')).toBeVisible();
+});

@@ -1,0 +1,74 @@
+import { expect, type Page } from '@playwright/test';
+import { companyWithOneAsset } from '../server/testing/companies.ts';
+import { companyWithEachLight } from './support/companies.ts';
+import { button, heading, link, openAs, PHONE_WINDOW, rows } from './support/office.ts';
+import { test } from './support/test.ts';
+
+/** As a USB scanner does it, into whatever has the focus. */
+async function typeAndEnter(page: Page, text: string) {
+  await page.keyboard.type(text);
+  await page.keyboard.press('Enter');
+}
+
+test('after the slash key, a scanned code finds its asset and no other', async ({ page }) => {
+  const { admin, location } = await companyWithOneAsset({ asset: { code: 'URN11' } });
+  await admin.addAsset(location, { code: 'URN1', name: 'Small urn' });
+  await openAs(page, admin);
+
+  await page.keyboard.press('/');
+  await typeAndEnter(page, 'urn1');
+
+  await expect(rows(page)).toHaveText([/Small urn/]);
+});
+
+test('a second scan needs no key or click in between', async ({ page }) => {
+  const { admin } = await companyWithEachLight();
+  await openAs(page, admin);
+  await page.keyboard.press('/');
+
+  await typeAndEnter(page, 'BR-001');
+  await typeAndEnter(page, ']C1GR-001');
+
+  await expect(rows(page)).toHaveText([/Grinder/]);
+});
+
+test('text that is no code searches all assets, whatever the filter was', async ({ page }) => {
+  const { admin } = await companyWithEachLight();
+  await openAs(page, admin, '/assets?status=red');
+
+  await page.keyboard.press('/');
+  await typeAndEnter(page, 'pine diner');
+
+  await expect(rows(page)).toHaveText([/Urn/]);
+});
+
+test('in a narrow window the sections are behind a menu button', async ({ page }) => {
+  const { admin } = await companyWithEachLight();
+  await page.setViewportSize(PHONE_WINDOW);
+  await openAs(page, admin, '/assets?status=red');
+
+  await button(page, 'Open the menu').click();
+  await link(page, 'Assets').click();
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(rows(page)).toHaveCount(3);
+});
+
+test('a long name and code do not make a narrow window scroll sideways', async ({ page }) => {
+  const asset = { name: 'W'.repeat(200), code: '8'.repeat(64) };
+  const { admin } = await companyWithOneAsset({ asset });
+  await page.setViewportSize(PHONE_WINDOW);
+
+  await openAs(page, admin, `/assets?code=${asset.code}`);
+
+  await expect(rows(page)).toHaveCount(1);
+  await expect(page.locator('html')).toHaveJSProperty('scrollWidth', PHONE_WINDOW.width);
+});
+
+test('an address that is no page leads back to the start', async ({ page }) => {
+  await page.goto('/nowhere');
+
+  await link(page, 'Go to the start page').click();
+
+  await expect(heading(page, 'Sign in')).toBeVisible();
+});

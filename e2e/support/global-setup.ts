@@ -1,0 +1,1 @@
+export { forkServer as default } from '../../server/testing/fork-server.ts';

@@ -1,0 +1,28 @@
+import { spawnSync } from 'node:child_process';
+import { globSync, readFileSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+import process from 'node:process';
+import { brotliCompressSync, gzipSync } from 'node:zlib';
+
+const APP = path.join(import.meta.dirname, '../app');
+
+const { status } = spawnSync('npx', ['expo', 'export', '--platform', 'web'], {
+  cwd: APP,
+  stdio: 'inherit',
+  env: {
+    ...process.env,
+    EXPO_OFFLINE: '1',
+    EXPO_NO_TELEMETRY: '1',
+    // The built pages always call the server that serves them.
+    EXPO_PUBLIC_OFFICE_API_URL: '',
+  },
+});
+if (status !== 0) process.exit(status ?? 1);
+
+// The server sends these as they are, so it compresses nothing for each request.
+for (const name of globSync('dist/**/*.{js,css}', { cwd: APP })) {
+  const file = path.join(APP, name);
+  const content = readFileSync(file);
+  writeFileSync(`${file}.br`, brotliCompressSync(content));
+  writeFileSync(`${file}.gz`, gzipSync(content, { level: 9 }));
+}
