@@ -1,4 +1,9 @@
-import axios, { AxiosError, type AxiosInstance, type AxiosResponse } from 'axios';
+import axios, {
+  AxiosError,
+  type AxiosAdapter,
+  type AxiosInstance,
+  type AxiosResponse,
+} from 'axios';
 import { failureOf } from './api-failure.ts';
 
 const TIMEOUT_MS = 10_000;
@@ -9,6 +14,8 @@ interface ApiClientOptions {
   token?: string;
   /** Called when the server no longer accepts the token. */
   onSignedOut?: () => void;
+  /** What carries the requests. By default, the platform's own. */
+  transport?: AxiosAdapter;
 }
 
 /** A client holds one token for life, so a call can never go out as whoever signs in next. */
@@ -16,10 +23,12 @@ export function createApiClient({
   serverUrl,
   token,
   onSignedOut,
+  transport,
 }: ApiClientOptions): AxiosInstance {
   const client = axios.create({
     baseURL: `${serverUrl}/api`,
     timeout: TIMEOUT_MS,
+    adapter: transport,
     headers: token === undefined ? {} : { Authorization: `Bearer ${token}` },
   });
   client.interceptors.response.use(requireJson, (error: unknown) => {

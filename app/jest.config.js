@@ -1,0 +1,28 @@
+/* global module, process, require */
+
+// Expo otherwise swaps in a native fetch, which gives empty replies under Jest.
+process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
+
+function project(platform) {
+  const { transform } = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    preset: `jest-expo/${platform}`,
+    displayName: platform,
+    roots: ['<rootDir>/src/phone'],
+    setupFilesAfterEnv: ['<rootDir>/testing/jest-setup.ts'],
+    // lucide, dinero.js and fast-check ship ES modules, which the preset leaves as they are.
+    transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
+    transformIgnorePatterns: [
+      '/node_modules/(?!(@?react-native|@?expo|standard-navigation|lucide-react-native|dinero|fast-check|pure-rand))',
+      '/node_modules/@react-native/babel-preset/',
+    ],
+  };
+}
+
+module.exports = {
+  projects: [project('ios'), project('android')],
+  globalSetup: '<rootDir>/testing/start-server.mjs',
+  globalTeardown: '<rootDir>/testing/stop-server.mjs',
+  testTimeout: 180_000,
+  maxWorkers: 2,
+};

@@ -1,0 +1,40 @@
+import { registerRootComponent } from 'expo';
+import { randomUUID } from 'expo-crypto';
+import { camera } from './phone/adapters/camera.tsx';
+import { gps } from './phone/adapters/gps.ts';
+import { vibrate } from './phone/adapters/haptics.ts';
+import { keychain } from './phone/adapters/keychain.ts';
+import { network } from './phone/adapters/network.ts';
+import { openSqlite } from './phone/adapters/sqlite.ts';
+import { systemClock } from './phone/adapters/system-clock.ts';
+import {
+  announce,
+  confirm,
+  keepAwake,
+  onForeground,
+  openSettings,
+} from './phone/adapters/system.ts';
+import type { Device } from './phone/device/device.ts';
+import { PhoneApp } from './phone/phone-app.tsx';
+import { startAuth } from './phone/store/auth.ts';
+
+const device: Device = {
+  camera,
+  gps,
+  cacheDb: openSqlite('cache.sqlite'),
+  queueDb: openSqlite('queue.sqlite'),
+  keychain,
+  network,
+  clock: systemClock,
+  newId: randomUUID,
+  onForeground,
+  vibrate,
+  announce,
+  keepAwake,
+  confirm,
+  openSettings,
+};
+const auth = startAuth(device, process.env.EXPO_PUBLIC_SERVER_URL ?? '');
+const routes = require.context('./phone/routes');
+
+registerRootComponent(() => <PhoneApp device={device} auth={auth} routes={routes} />);

@@ -1,0 +1,33 @@
+import { codeOf, fixOf, isOnline, locationAccessOf } from './readings.ts';
+
+test("a code is the barcode's payload, not Android's display text", () => {
+  expect(codeOf({ data: '555 0100', raw: 'tel:555 0100' })).toBe('tel:555 0100');
+});
+
+test('a code is the data on iOS, which gives no payload', () => {
+  expect(codeOf({ data: 'BR-001' })).toBe('BR-001');
+});
+
+test('a fix keeps the time at which it was taken', () => {
+  const fix = fixOf({ latitude: 47, longitude: -122, accuracy: 8 }, Date.UTC(2026, 2, 1));
+
+  expect(fix).toEqual({ lat: 47, lng: -122, accuracyM: 8, takenAt: '2026-03-01T00:00:00.000Z' });
+});
+
+test.each([
+  [{ granted: true, ios: { scope: 'whenInUse', accuracy: 'full' } }, 'precise'],
+  [{ granted: true, ios: { scope: 'whenInUse', accuracy: 'reduced' } }, 'approximate'],
+  [{ granted: true, android: { accuracy: 'fine' } }, 'precise'],
+  [{ granted: true, android: { accuracy: 'coarse' } }, 'approximate'],
+  [{ granted: false }, 'denied'],
+] as const)('the location permission %j is %s', (permission, access) => {
+  expect(locationAccessOf(permission, true)).toBe(access);
+});
+
+test('location that is switched off is reported as such, though it is granted', () => {
+  expect(locationAccessOf({ granted: true }, false)).toBe('switchedOff');
+});
+
+test('a network with no internet still counts as a connection', () => {
+  expect(isOnline({ isConnected: true, isInternetReachable: false })).toBe(true);
+});

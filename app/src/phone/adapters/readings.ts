@@ -1,0 +1,38 @@
+import type { BarcodeScanningResult } from 'expo-camera';
+import type { LocationObjectCoords, LocationPermissionResponse } from 'expo-location';
+import type { NetworkState } from 'expo-network';
+import type { Fix, LocationAccess } from '../device/device.ts';
+
+/** On Android `data` is text for display, and `raw` is what the barcode holds. */
+export function codeOf({ raw, data }: Pick<BarcodeScanningResult, 'raw' | 'data'>): string {
+  return raw ?? data;
+}
+
+export function fixOf(
+  coords: Pick<LocationObjectCoords, 'latitude' | 'longitude' | 'accuracy'>,
+  timestamp: number,
+): Fix {
+  return {
+    lat: coords.latitude,
+    lng: coords.longitude,
+    accuracyM: coords.accuracy,
+    takenAt: new Date(timestamp).toISOString(),
+  };
+}
+
+/** Approximate location counts as granted, though it can be kilometres off. */
+export function locationAccessOf(
+  permission: Pick<LocationPermissionResponse, 'granted' | 'ios' | 'android'>,
+  isSwitchedOn: boolean,
+): LocationAccess {
+  if (!isSwitchedOn) return 'switchedOff';
+  if (!permission.granted) return 'denied';
+  const isApproximate =
+    permission.ios?.accuracy === 'reduced' || permission.android?.accuracy === 'coarse';
+  return isApproximate ? 'approximate' : 'precise';
+}
+
+/** Not `isInternetReachable`: a company's server may be on a network with no internet. */
+export function isOnline(state: NetworkState): boolean {
+  return state.isConnected !== false;
+}

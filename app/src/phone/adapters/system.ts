@@ -1,0 +1,32 @@
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { AccessibilityInfo, Alert, AppState, Linking } from 'react-native';
+import type { Question, Stop } from '../device/device.ts';
+
+export function onForeground(listener: () => void): Stop {
+  const subscription = AppState.addEventListener('change', (state) => {
+    if (state === 'active') listener();
+  });
+  return () => subscription.remove();
+}
+
+export function announce(words: string): void {
+  AccessibilityInfo.announceForAccessibility(words);
+}
+
+export function keepAwake(): Stop {
+  void activateKeepAwakeAsync();
+  return () => void deactivateKeepAwake();
+}
+
+export function confirm({ title, message, confirmLabel }: Question): Promise<boolean> {
+  return new Promise((resolve) => {
+    Alert.alert(title, message, [
+      { text: 'Cancel', style: 'cancel', onPress: () => resolve(false) },
+      { text: confirmLabel, style: 'destructive', onPress: () => resolve(true) },
+    ]);
+  });
+}
+
+export function openSettings(): void {
+  void Linking.openSettings();
+}

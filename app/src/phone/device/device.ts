@@ -1,0 +1,88 @@
+import type { Point } from '@tracking/domain/distance';
+import type { Instant } from '@tracking/domain/time';
+import type { AxiosAdapter } from 'axios';
+import type { ComponentType } from 'react';
+import type { Sql } from './sql.ts';
+
+/** Ends a subscription, a timer or a hold. */
+export type Stop = () => void;
+
+/** Everything that the app takes from the phone. The entry point hands it in. */
+export interface Device {
+  camera: Camera;
+  gps: Gps;
+  /** The copy of the company's lists. It can be thrown away and downloaded again. */
+  cacheDb: Sql;
+  /** The scans made on this phone, in a file of their own so that nothing else can touch them. */
+  queueDb: Sql;
+  keychain: Keychain;
+  network: Network;
+  clock: Clock;
+  newId: () => string;
+  onForeground: (listener: () => void) => Stop;
+  vibrate: (vibration: Vibration) => void;
+  /** Has the screen reader say this, if one is on. */
+  announce: (words: string) => void;
+  keepAwake: () => Stop;
+  /** Asks before something destructive. True when the user agrees. */
+  confirm: (question: Question) => Promise<boolean>;
+  openSettings: () => void;
+}
+
+export interface Permission<Access> {
+  readAccess(): Promise<Access>;
+  /** Shows the system's prompt, if the system still allows one. */
+  requestAccess(): Promise<Access>;
+}
+
+export type CameraAccess = 'granted' | 'denied';
+
+export interface CameraViewProps {
+  torch: boolean;
+  /** Fires many times a second while a code is in view. */
+  onCode: (code: string) => void;
+  onFailure: () => void;
+}
+
+export interface Camera extends Permission<CameraAccess> {
+  /** Fills its parent. */
+  View: ComponentType<CameraViewProps>;
+}
+
+export type LocationAccess = 'precise' | 'approximate' | 'denied' | 'switchedOff';
+
+export interface Fix extends Point {
+  accuracyM: number | null;
+  takenAt: Instant;
+}
+
+export interface Gps extends Permission<LocationAccess> {
+  /** Never prompts. It may give an old fix first, or none at all. */
+  watch(onFix: (fix: Fix) => void): Stop;
+}
+
+export interface Keychain {
+  /** Rejects while the phone is locked. */
+  readToken(): Promise<string | null>;
+  saveToken(token: string): Promise<void>;
+  deleteToken(): Promise<void>;
+}
+
+export interface Network {
+  transport: AxiosAdapter;
+  /** Reports whether the phone has a connection: once soon after the call, then on each change. */
+  watch(listener: (isOnline: boolean) => void): Stop;
+}
+
+export interface Clock {
+  now(): Instant;
+  after(ms: number, callback: () => void): Stop;
+}
+
+export type Vibration = 'inPlace' | 'wrongPlace' | 'unknown' | 'saved';
+
+export interface Question {
+  title: string;
+  message: string;
+  confirmLabel: string;
+}

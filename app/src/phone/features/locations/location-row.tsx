@@ -1,0 +1,23 @@
+import { formatDistance, metersBetween, pointOf, type Point } from '@tracking/domain/distance';
+import type { ReactNode } from 'react';
+import type { NamedLocation } from '../../store/cache/read-locations.ts';
+import { ListRow } from '../../ui/list-row.tsx';
+import { placeName } from '../../ui/place-name.ts';
+
+interface LocationRowProps {
+  location: NamedLocation;
+  from: Point | null;
+  onPress: (location: NamedLocation) => void;
+}
+
+export function LocationRow({ location, from, onPress }: LocationRowProps): ReactNode {
+  const pin = pointOf(location);
+  return (
+    <ListRow
+      title={placeName(location.accountName, location.name)}
+      subtitle={location.address}
+      detail={from && pin && formatDistance(metersBetween(from, pin))}
+      onPress={() => onPress(location)}
+    />
+  );
+}

@@ -1,0 +1,39 @@
+import { countOf } from '@tracking/domain/text';
+import type { ReactNode } from 'react';
+import { Badge, BadgeRow } from '../../ui/badge.tsx';
+import { Button } from '../../ui/button.tsx';
+import { Screen } from '../../ui/screen.tsx';
+import { Text } from '../../ui/text.tsx';
+import { useOutcomes } from '../scanner/use-outcomes.ts';
+import { VERDICT_LOOKS } from '../scanner/verdict-looks.ts';
+import { DataStatus } from '../sync/data-status.tsx';
+import { OutcomeList } from './outcome-list.tsx';
+
+interface QuickScanSummaryProps {
+  scanIds: string[];
+  onClose: () => void;
+}
+
+export function QuickScanSummary({ scanIds, onClose }: QuickScanSummaryProps): ReactNode {
+  const outcomes = useOutcomes(scanIds);
+  const tallies = Object.entries(VERDICT_LOOKS).flatMap(([verdict, look]) => {
+    const count = outcomes.data?.filter((outcome) => outcome.verdict === verdict).length ?? 0;
+    return count === 0 ? [] : { ...look, label: `${look.label}: ${count}` };
+  });
+
+  return (
+    <Screen footer={<Button label="Back to Home" large onPress={onClose} />}>
+      <OutcomeList outcomes={outcomes}>
+        <Text variant="title" role="heading">
+          {countOf(scanIds.length, 'scan')} saved
+        </Text>
+        <BadgeRow>
+          {tallies.map((tally) => (
+            <Badge key={tally.label} {...tally} />
+          ))}
+        </BadgeRow>
+        <DataStatus />
+      </OutcomeList>
+    </Screen>
+  );
+}

@@ -1,0 +1,84 @@
+import { formatDistance, isGoodFix, metersFromPlace } from '@tracking/domain/distance';
+import { lightOf } from '@tracking/domain/light';
+import Wrench from 'lucide-react-native/icons/wrench';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { formatTimeAgo } from '../../../common/format-time.ts';
+import { space } from '../../../common/tokens.ts';
+import type { Fix } from '../../device/device.ts';
+import type { Position } from '../../hooks/use-position.ts';
+import { useSession } from '../../hooks/use-session.ts';
+import { foldScans } from '../../store/cache/fold-scans.ts';
+import { currentLimits } from '../../store/cache/read-assets.ts';
+import type { NamedLocation } from '../../store/cache/read-locations.ts';
+import { completeScan } from '../../store/record-scan.ts';
+import { Badge, BadgeRow } from '../../ui/badge.tsx';
+import { Light } from '../../ui/light.tsx';
+import { Notice } from '../../ui/notice.tsx';
+import { placeName } from '../../ui/place-name.ts';
+import { Text } from '../../ui/text.tsx';
+import { VERDICT_LOOKS } from '../scanner/verdict-looks.ts';
+import type { Match } from './use-single-scan.ts';
+
+/** Shows the light that Confirm would give, worked out just as it will be once the scan is saved. */
+export function AssetFacts({ match, position }: { match: Match; position: Position }): ReactNode {
+  const session = useSession();
+  const { asset, location } = match;
+  const site = placeName(location.accountName, location.name);
+
+  const scan = completeScan(session.device, { kind: 'confirm', rawCode: asset.code }, position.fix);
+  const changed = foldScans({ assets: [asset], locations: [location] }, [scan]);
+  const [confirmed = asset] = changed.assets;
+  const setsPin = changed.locations.length > 0;
+
+  return (
+    <>
+      <BadgeRow>
+        {position.isSearching ? (
+          <Badge {...VERDICT_LOOKS.locating} />
+        ) : (
+          <Light of={{ ...confirmed, ...lightOf(confirmed, currentLimits(session)) }} />
+        )}
+        {!asset.working && <Badge tone="neutral" icon={Wrench} label="Not working" />}
+      </BadgeRow>
+      <View style={styles.facts}>
+        <Fact name="Assigned to" value={site} />
+        <Fact name="Distance" value={describeDistance(position.fix, location)} />
+        <Fact
+          name="Last seen"
+          value={
+            asset.lastScannedAt === null
+              ? 'Never'
+              : formatTimeAgo(asset.lastScannedAt, scan.scannedAt)
+          }
+        />
+      </View>
+      {setsPin && (
+        <Notice tone="neutral" title={`Confirming sets the pin of ${site} to where you stand.`} />
+      )}
+    </>
+  );
+}
+
+function describeDistance(fix: Fix | null, location: NamedLocation): string {
+  if (fix === null) return 'Not known';
+  const distanceM = metersFromPlace(fix, location);
+  if (distanceM === null) return 'No pin yet';
+  const distance = formatDistance(distanceM);
+  return isGoodFix(fix.accuracyM) ? distance : `About ${distance}, low accuracy`;
+}
+
+function Fact({ name, value }: { name: string; value: string }): ReactNode {
+  return (
+    <View accessible aria-label={`${name}: ${value}`} style={styles.fact}>
+      <Text muted>{name}</Text>
+      <Text style={styles.value}>{value}</Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  facts: { gap: space.xs },
+  fact: { flexDirection: 'row', gap: space.lg },
+  value: { flex: 1, textAlign: 'right', fontVariant: ['tabular-nums'] },
+});

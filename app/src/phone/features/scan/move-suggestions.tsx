@@ -1,0 +1,53 @@
+import { isGoodFix } from '@tracking/domain/distance';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../../common/tokens.ts';
+import type { Fix } from '../../device/device.ts';
+import { useLocalQuery } from '../../hooks/use-local-query.ts';
+import { listLocationsAt, type NamedLocation } from '../../store/cache/read-locations.ts';
+import { Button } from '../../ui/button.tsx';
+import { placeName } from '../../ui/place-name.ts';
+import { Text } from '../../ui/text.tsx';
+import { LocationRow } from '../locations/location-row.tsx';
+import { useFirstPoint } from '../locations/use-first-point.ts';
+
+interface MoveSuggestionsProps {
+  fix: Fix | null;
+  assignedId: string;
+  onMove: (location: NamedLocation) => void;
+}
+
+/** Offers the other locations that the phone stands at, unless the assigned one is nearest of all. */
+export function MoveSuggestions({ fix, assignedId, onMove }: MoveSuggestionsProps): ReactNode {
+  const here = useFirstPoint(fix && isGoodFix(fix.accuracyM) ? fix : null);
+  const { data: inRange = [] } = useLocalQuery(['locationsAt', here], async (session) =>
+    here ? listLocationsAt(session, here) : [],
+  );
+  const [nearest] = inRange;
+  if (nearest === undefined || nearest.id === assignedId) return null;
+
+  const others = inRange.filter((location) => location.id !== assignedId);
+  if (others.length === 1) {
+    return (
+      <Button
+        label={`Move to ${placeName(nearest.accountName, nearest.name)}`}
+        variant="secondary"
+        onPress={() => onMove(nearest)}
+      />
+    );
+  }
+  return (
+    <View>
+      <Text variant="label" muted role="heading">
+        Move to a location near you
+      </Text>
+      <View style={styles.rows}>
+        {others.map((location) => (
+          <LocationRow key={location.id} location={location} from={here} onPress={onMove} />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ rows: { marginHorizontal: -space.lg } });

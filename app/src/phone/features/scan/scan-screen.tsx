@@ -1,0 +1,66 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { radius, space } from '../../../common/tokens.ts';
+import { Screen } from '../../ui/screen.tsx';
+import { Text } from '../../ui/text.tsx';
+import { usePalette } from '../../ui/theme.ts';
+import { OutcomeRow } from '../scanner/outcome-row.tsx';
+import { LocationNotice, NotSavedNotice } from '../scanner/scanner-notices.tsx';
+import { useOutcomes } from '../scanner/use-outcomes.ts';
+import { useSensors } from '../scanner/use-sensors.ts';
+import { Viewfinder } from '../scanner/viewfinder.tsx';
+import { AssetCard } from './asset-card.tsx';
+import { UnknownTagCard } from './unknown-tag-card.tsx';
+import { useSingleScan } from './use-single-scan.ts';
+
+export function ScanScreen(): ReactNode {
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+  const { cameraAccess, position } = useSensors();
+  const { card, lastScanId, hasSaveFailed, read, decide, dismiss } = useSingleScan(position.fix);
+  const outcomes = useOutcomes(lastScanId === null ? [] : [lastScanId]);
+  const lastOutcome = outcomes.data?.find(({ scan }) => scan.clientId === lastScanId);
+
+  return (
+    <Screen edges={[]}>
+      <View style={[styles.notices, cameraAccess !== 'denied' && styles.overPicture]}>
+        <LocationNotice access={position.access} />
+        {card === null && hasSaveFailed && <NotSavedNotice />}
+        {card === null && lastOutcome && (
+          <View style={[styles.saved, { backgroundColor: palette.surfaceMuted }]}>
+            <Text variant="label" muted style={styles.savedTitle}>
+              Saved
+            </Text>
+            <OutcomeRow outcome={lastOutcome} />
+          </View>
+        )}
+      </View>
+      <Viewfinder
+        access={cameraAccess}
+        onReading={read}
+        isCovered={card !== null}
+        bottomInset={insets.bottom}
+      />
+      {card?.match && (
+        <AssetCard
+          match={card.match}
+          position={position}
+          hasSaveFailed={hasSaveFailed}
+          onDecide={decide}
+          onClose={dismiss}
+        />
+      )}
+      {card?.match === null && (
+        <UnknownTagCard code={card.reading.rawCode} outcome={lastOutcome} onClose={dismiss} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  notices: { gap: space.sm, padding: space.lg },
+  overPicture: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1 },
+  saved: { borderRadius: radius.md, overflow: 'hidden' },
+  savedTitle: { paddingHorizontal: space.lg, paddingVertical: space.xs },
+});

@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import type { ScanOutcome } from '../../store/scan-outcomes.ts';
+import { Button } from '../../ui/button.tsx';
+import { Text } from '../../ui/text.tsx';
+import { Card } from './card.tsx';
+
+interface UnknownTagCardProps {
+  code: string;
+  outcome: ScanOutcome | undefined;
+  onClose: () => void;
+}
+
+/** For a code that was not in the phone's list. A download may yet bring its asset. */
+export function UnknownTagCard({ code, outcome, onClose }: UnknownTagCardProps): ReactNode {
+  const { title, message } = describe(outcome);
+  return (
+    <Card
+      title={title}
+      code={code}
+      onClose={onClose}
+      actions={<Button label="Scan next" large onPress={onClose} />}
+    >
+      <Text>{message}</Text>
+    </Card>
+  );
+}
+
+function describe(outcome: ScanOutcome | undefined): { title: string; message: string } {
+  if (outcome?.verdict === 'unknown') {
+    return {
+      title: 'Unknown tag, reported to admin',
+      message:
+        'No asset in your list has this code. The scan is saved for the office to look into.',
+    };
+  }
+  if (outcome?.verdict === 'unmatched') {
+    return {
+      title: 'Saved, not matched yet',
+      message: 'Your list has not finished downloading. The scan is matched when it has.',
+    };
+  }
+  return { title: outcome?.asset?.name ?? 'Saved', message: 'The scan is saved.' };
+}

@@ -1,0 +1,97 @@
+import type { LitAsset } from '@tracking/domain/schemas/asset';
+import { useRef, useState } from 'react';
+import type { Fix } from '../../device/device.ts';
+import { useSession } from '../../hooks/use-session.ts';
+import { findAssetByCode } from '../../store/cache/read-assets.ts';
+import { getLocation, type NamedLocation } from '../../store/cache/read-locations.ts';
+import type { ScanDraft } from '../../store/record-scan.ts';
+import { createIgnoredCodes, DUPLICATE_MS } from '../scanner/ignored-codes.ts';
+import { saveScan } from '../scanner/save-scan.ts';
+import type { Reading } from '../scanner/viewfinder.tsx';
+
+// Long enough to turn the camera away from a sticker whose card was closed without saving.
+const LOOK_AWAY_MS = 2000;
+
+export interface Match {
+  asset: LitAsset;
+  location: NamedLocation;
+}
+
+/** What the user chose on the card. */
+export type Decision = Pick<ScanDraft, 'kind' | 'locationId' | 'working' | 'note'>;
+
+interface Card {
+  reading: Reading;
+  /** Null for a code that the phone does not know. Its scan has been saved already. */
+  match: Match | null;
+}
+
+interface SingleScan {
+  card: Card | null;
+  lastScanId: string | null;
+  hasSaveFailed: boolean;
+  read: (reading: Reading) => void;
+  decide: (decision: Decision) => void;
+  dismiss: () => void;
+}
+
+/** One code at a time: a reading opens its card, and a decision saves the scan and closes it. */
+export function useSingleScan(fix: Fix | null): SingleScan {
+  const session = useSession();
+  const [ignored] = useState(() => createIgnoredCodes(session.device.clock));
+  const [card, setCard] = useState<Card | null>(null);
+  const [lastScanId, setLastScanId] = useState<string | null>(null);
+  const [hasSaveFailed, setHasSaveFailed] = useState(false);
+  // A ref, since the camera's next frame or a double tap comes sooner than the next render.
+  const step = useRef<'aiming' | 'busy' | 'deciding'>('aiming');
+
+  async function read(reading: Reading): Promise<void> {
+    if (step.current !== 'aiming' || (!reading.typed && ignored.has(reading.rawCode))) return;
+    step.current = 'busy';
+    try {
+      const asset = await findAssetByCode(session, reading.rawCode);
+      const match = asset && { asset, location: await getLocation(session, asset.locationId) };
+      // The server has the last word on whether a tag is unknown: its list may be newer.
+      if (match === null) await save({ ...reading, kind: 'confirm' });
+      else session.device.announce(`Found ${match.asset.name}`);
+      setCard({ reading, match });
+      setHasSaveFailed(false);
+      step.current = 'deciding';
+    } catch {
+      setHasSaveFailed(true);
+      step.current = 'aiming';
+    }
+  }
+
+  async function decide(decision: Decision): Promise<void> {
+    if (step.current !== 'deciding' || !card?.match) return;
+    step.current = 'busy';
+    try {
+      await save({ ...card.reading, ...decision, assetId: card.match.asset.id });
+      close(DUPLICATE_MS);
+    } catch {
+      setHasSaveFailed(true);
+      step.current = 'deciding';
+    }
+  }
+
+  async function save(draft: ScanDraft): Promise<void> {
+    setLastScanId(await saveScan(session, draft, fix));
+  }
+
+  function close(ignoreForMs: number): void {
+    if (card) ignored.add(card.reading.rawCode, ignoreForMs);
+    setCard(null);
+    setHasSaveFailed(false);
+    step.current = 'aiming';
+  }
+
+  return {
+    card,
+    lastScanId,
+    hasSaveFailed,
+    read: (reading) => void read(reading),
+    decide: (decision) => void decide(decision),
+    dismiss: () => close(card?.match ? LOOK_AWAY_MS : DUPLICATE_MS),
+  };
+}

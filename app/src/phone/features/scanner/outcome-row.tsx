@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+import type { ScanOutcome } from '../../store/scan-outcomes.ts';
+import { Badge } from '../../ui/badge.tsx';
+import { Light } from '../../ui/light.tsx';
+import { ListRow } from '../../ui/list-row.tsx';
+import { placeName } from '../../ui/place-name.ts';
+import { VERDICT_LOOKS } from './verdict-looks.ts';
+
+export function OutcomeRow({
+  outcome: { scan, asset, verdict },
+}: {
+  outcome: ScanOutcome;
+}): ReactNode {
+  const look = VERDICT_LOOKS[verdict];
+  return (
+    <ListRow
+      title={asset?.name ?? scan.rawCode}
+      detail={asset?.code}
+      subtitle={asset && placeName(asset.accountName, asset.locationName)}
+    >
+      {asset && look.showsLight ? <Light of={asset} /> : <Badge {...look} />}
+    </ListRow>
+  );
+}

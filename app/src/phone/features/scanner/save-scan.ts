@@ -1,0 +1,41 @@
+import { describeLight } from '@tracking/domain/light';
+import type { Fix, Vibration } from '../../device/device.ts';
+import { recordScan, type RecordedScan, type ScanDraft } from '../../store/record-scan.ts';
+import { readOutcomes, type ScanOutcome, type Verdict } from '../../store/scan-outcomes.ts';
+import type { Session } from '../../store/session.ts';
+import { VERDICT_LOOKS } from './verdict-looks.ts';
+
+const VIBRATIONS: Partial<Record<Verdict, Vibration>> = {
+  inPlace: 'inPlace',
+  wrongPlace: 'wrongPlace',
+  unknown: 'unknown',
+};
+
+/** Stores a scan, and only then lets the hand and the ear know. Gives the scan's id. */
+export async function saveScan(
+  session: Session,
+  draft: ScanDraft,
+  fix: Fix | null,
+): Promise<string> {
+  const recorded = await recordScan(session, draft, fix);
+  void signalOutcome(session, recorded);
+  return recorded.id;
+}
+
+async function signalOutcome(session: Session, { id, locating }: RecordedScan): Promise<void> {
+  const [outcome] = await readOutcomes(session, [id]);
+  if (outcome) signal(session, outcome);
+  if (outcome?.verdict !== 'locating') return;
+
+  // The driver has looked away by the time a late fix comes, so only bad news calls them back.
+  await locating;
+  const [located] = await readOutcomes(session, [id]);
+  if (located?.verdict === 'wrongPlace') signal(session, located);
+}
+
+function signal({ device }: Session, { asset, verdict }: ScanOutcome): void {
+  const { label, showsLight } = VERDICT_LOOKS[verdict];
+  const result = asset && showsLight ? describeLight(asset) : label;
+  device.vibrate(VIBRATIONS[verdict] ?? 'saved');
+  device.announce(asset ? `Saved ${asset.name}. ${result}` : result);
+}

@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { useDevice } from '../../device/device-context.ts';
+import type { LocationAccess } from '../../device/device.ts';
+import { Button } from '../../ui/button.tsx';
+import { Notice } from '../../ui/notice.tsx';
+
+const WITHOUT_POSITION = 'Scans are saved with no position, so their light is yellow.';
+
+export function LocationNotice({ access }: { access: LocationAccess | null }): ReactNode {
+  const { openSettings } = useDevice();
+  const settings = <Button label="Location settings" variant="plain" onPress={openSettings} />;
+
+  switch (access) {
+    case null:
+    case 'precise':
+      return null;
+    case 'denied':
+      return (
+        <Notice tone="yellow" title="Location is not allowed" message={WITHOUT_POSITION}>
+          {settings}
+        </Notice>
+      );
+    case 'approximate':
+      return (
+        <Notice
+          tone="yellow"
+          title="Precise location is off"
+          message="Scans are saved, but cannot show that an asset is in place."
+        >
+          {settings}
+        </Notice>
+      );
+    // This switch is not on the app's own page of Settings, which is all that an app can open.
+    case 'switchedOff':
+      return (
+        <Notice tone="yellow" title="Turn on the phone's location" message={WITHOUT_POSITION} />
+      );
+  }
+}
+
+export function NotSavedNotice(): ReactNode {
+  return (
+    <Notice
+      tone="red"
+      title="That scan was not saved"
+      message="Check that the phone has free space, then try again."
+    />
+  );
+}

@@ -1,0 +1,132 @@
+import { useIsFocused } from 'expo-router';
+import CameraOff from 'lucide-react-native/icons/camera-off';
+import Flashlight from 'lucide-react-native/icons/flashlight';
+import FlashlightOff from 'lucide-react-native/icons/flashlight-off';
+import Keyboard from 'lucide-react-native/icons/keyboard';
+import { useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { radius, space } from '../../../common/tokens.ts';
+import { useDevice } from '../../device/device-context.ts';
+import type { CameraAccess } from '../../device/device.ts';
+import { Button, ButtonRow } from '../../ui/button.tsx';
+import { EmptyState } from '../../ui/empty-state.tsx';
+import { cameraColors } from '../../ui/theme.ts';
+import { TypeCodeSheet } from './type-code-sheet.tsx';
+
+export interface Reading {
+  rawCode: string;
+  typed: boolean;
+}
+
+interface ViewfinderProps {
+  access: CameraAccess | null;
+  onReading: (reading: Reading) => void;
+  /** Hides the frame and the buttons while a card lies over them. */
+  isCovered?: boolean;
+  /** Keeps the buttons above the home bar where the picture runs under it. */
+  bottomInset?: number;
+}
+
+/** The ways to give a code: the camera with its torch, or typing, which works without a camera. */
+export function Viewfinder({
+  access,
+  onReading,
+  isCovered,
+  bottomInset = 0,
+}: ViewfinderProps): ReactNode {
+  const { camera, openSettings } = useDevice();
+  const isFocused = useIsFocused();
+  const [torch, setTorch] = useState(false);
+  const [isTyping, setIsTyping] = useState(false);
+  const [hasFailed, setHasFailed] = useState(false);
+
+  function readFromCamera(rawCode: string): void {
+    if (!isTyping) onReading({ rawCode, typed: false });
+  }
+
+  function readTyped(rawCode: string): void {
+    setIsTyping(false);
+    onReading({ rawCode, typed: true });
+  }
+
+  const typeInstead = (
+    <Button label="Type code" variant="plain" onPress={() => setIsTyping(true)} />
+  );
+  return (
+    <>
+      {access === 'denied' && (
+        <NoCamera
+          title="Allow the camera to scan"
+          message="The app needs the camera to read the barcode stickers on equipment. It takes no pictures."
+        >
+          <Button label="Open Settings" onPress={openSettings} />
+          {typeInstead}
+        </NoCamera>
+      )}
+      {access !== 'denied' && hasFailed && (
+        <NoCamera title="The camera did not start" message="Another app may be using it.">
+          <Button label="Try again" onPress={() => setHasFailed(false)} />
+          {typeInstead}
+        </NoCamera>
+      )}
+      {access !== 'denied' && !hasFailed && (
+        <View style={[styles.picture, { paddingBottom: bottomInset + space.lg }]}>
+          {/* Only one camera preview can run at a time. */}
+          {access === 'granted' && isFocused && (
+            <camera.View
+              torch={torch}
+              onCode={readFromCamera}
+              onFailure={() => setHasFailed(true)}
+            />
+          )}
+          {!isCovered && (
+            <>
+              <View style={styles.aim}>
+                <View style={styles.frame} />
+              </View>
+              <ButtonRow>
+                <Button
+                  label={torch ? 'Torch off' : 'Torch'}
+                  icon={torch ? FlashlightOff : Flashlight}
+                  variant="overlay"
+                  grows
+                  onPress={() => setTorch(!torch)}
+                />
+                <Button
+                  label="Type code"
+                  icon={Keyboard}
+                  variant="overlay"
+                  grows
+                  onPress={() => setIsTyping(true)}
+                />
+              </ButtonRow>
+            </>
+          )}
+        </View>
+      )}
+      {isTyping && <TypeCodeSheet onCode={readTyped} onCancel={() => setIsTyping(false)} />}
+    </>
+  );
+}
+
+function NoCamera(props: { title: string; message: string; children: ReactNode }): ReactNode {
+  return (
+    <ScrollView contentContainerStyle={styles.explanation}>
+      <EmptyState icon={CameraOff} {...props} />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  picture: { flex: 1, gap: space.lg, padding: space.lg, backgroundColor: cameraColors.background },
+  aim: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  frame: {
+    flex: 1,
+    width: '80%',
+    maxHeight: 200,
+    borderWidth: 2,
+    borderRadius: radius.lg,
+    borderColor: cameraColors.text,
+  },
+  explanation: { flexGrow: 1 },
+});

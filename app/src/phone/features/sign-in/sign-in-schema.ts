@@ -1,0 +1,14 @@
+import { loginSchema } from '@tracking/domain/schemas/auth';
+import { z } from 'zod';
+
+const HAS_SCHEME = /^[a-z]+:\/\//i;
+
+/** Scans are filed by their server's address, so each way of typing one must give the same text. */
+const serverUrl = z
+  .string()
+  .trim()
+  .transform((address) => (HAS_SCHEME.test(address) ? address : `https://${address}`))
+  .pipe(z.url({ protocol: /^https?$/, error: 'Enter an address such as assets.example.com.' }))
+  .transform((address) => new URL(address).origin);
+
+export const signInSchema = loginSchema.extend({ serverUrl });

@@ -1,0 +1,109 @@
+import { screen } from '@testing-library/react-native';
+import { serverUrl } from '../../../../../server/testing/call-api.ts';
+import { companyWithOneAsset, emptyCompany } from '../../../../../server/testing/companies.ts';
+import { PASSWORD } from '../../../../../server/testing/values.ts';
+import { unavailable, wifiSignInPage } from '../../../../testing/faults.ts';
+import { newPhone, phoneOf, type Phone } from '../../../../testing/phone.tsx';
+import { signInSchema } from './sign-in-schema.ts';
+
+async function submit(phone: Phone, email: string, password = PASSWORD) {
+  await phone.type('E-mail', email);
+  await phone.type('Password', password);
+  await phone.tap('Sign in');
+}
+
+test("signing in leads to Home, with the company's list", async () => {
+  const { scanner } = await companyWithOneAsset();
+  const phone = await newPhone();
+
+  await submit(phone, scanner.member.email);
+
+  expect(await screen.findByText('BR-001')).toBeVisible();
+});
+
+test('a wrong password is refused, and what was typed is kept', async () => {
+  const { scanner } = await emptyCompany();
+  const phone = await newPhone();
+
+  await submit(phone, scanner.member.email, 'not the password');
+
+  expect(await screen.findByText('Wrong e-mail or password')).toBeVisible();
+  expect(screen.getByLabelText('E-mail')).toHaveDisplayValue(scanner.member.email);
+});
+
+test('someone who belongs to no company is told to ask for access', async () => {
+  const { admin, scanner } = await emptyCompany();
+  await admin.editMember(scanner.member, { active: false });
+  const phone = await newPhone();
+
+  await submit(phone, scanner.member.email);
+
+  expect(await screen.findByText('Ask your administrator for access.')).toBeVisible();
+});
+
+test.each([
+  ['a server that is down', unavailable],
+  ['a Wi-Fi sign-in page', wifiSignInPage],
+])('%s is reported as out of reach', async (_name, fault) => {
+  const phone = await newPhone();
+  phone.faults.set('/auth/login', fault);
+
+  await submit(phone, 'sam@example.com');
+
+  expect(await screen.findByText("Can't reach sign-in, retry")).toBeVisible();
+});
+
+test('each field that is wrong says so', async () => {
+  const phone = await newPhone();
+  await phone.tap('Change server');
+  await phone.type('Server address', '');
+
+  await submit(phone, 'sam', '');
+
+  expect(await screen.findByText('Enter an e-mail address.')).toBeVisible();
+  expect(screen.getByText('Enter your password.')).toBeVisible();
+  expect(screen.getByText('Enter an address such as assets.example.com.')).toBeVisible();
+});
+
+test('a changed server address is used, and offered the next time', async () => {
+  const { scanner } = await emptyCompany();
+  const address = serverUrl().replace('127.0.0.1', 'localhost');
+  const phone = await newPhone();
+  await phone.tap('Change server');
+  await phone.type('Server address', address);
+  await submit(phone, scanner.member.email);
+
+  await phone.tap('Sign out');
+  await phone.tap('Change server');
+
+  expect(screen.getByLabelText('Server address')).toHaveDisplayValue(address);
+});
+
+test.each(['assets.example.com', ' HTTPS://Assets.Example.com/ ', 'assets.example.com/api'])(
+  'the address %j is read as https://assets.example.com',
+  (typed) => {
+    expect(signInSchema.shape.serverUrl.parse(typed)).toBe('https://assets.example.com');
+  },
+);
+
+test('a deactivated member is sent to sign-in, which says whose scans are waiting', async () => {
+  const { admin, scanner } = await companyWithOneAsset();
+  const phone = await phoneOf(scanner);
+  await phone.tap('Quick scan');
+  await admin.editMember(scanner.member, { active: false });
+
+  await phone.showCode('BR-001');
+
+  expect(await screen.findByText('Sam Scanner has 1 scan waiting')).toBeVisible();
+});
+
+test('signing out says how many scans are unsent', async () => {
+  const { scanner, asset } = await companyWithOneAsset();
+  const phone = await phoneOf(scanner);
+  await phone.goOffline();
+  await phone.scan(asset);
+
+  await phone.tap('Sign out');
+
+  expect(phone.questions).toMatchObject([{ message: expect.stringContaining('1 unsent scan') }]);
+});

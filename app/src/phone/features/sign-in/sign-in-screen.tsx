@@ -1,0 +1,49 @@
+import { countOf } from '@tracking/domain/text';
+import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { radius, space } from '../../../common/tokens.ts';
+import { useAuthState } from '../../hooks/use-auth.ts';
+import { Notice } from '../../ui/notice.tsx';
+import { Screen } from '../../ui/screen.tsx';
+import { Text } from '../../ui/text.tsx';
+import { usePalette } from '../../ui/theme.ts';
+import { SignInForm } from './sign-in-form.tsx';
+
+export function SignInScreen(): ReactNode {
+  const auth = useAuthState();
+  const palette = usePalette();
+  if (auth.status !== 'signedOut') return null;
+
+  return (
+    <Screen scrolls edges={['top', 'bottom']}>
+      <View style={[styles.mark, { backgroundColor: palette.accent }]}>
+        <ScanBarcode color={palette.onAccent} size={28} />
+      </View>
+      <View>
+        <Text variant="title" role="heading">
+          Asset Tracking
+        </Text>
+        <Text muted>Sign in with the address you were invited at.</Text>
+      </View>
+      {auth.ownersWithUnsent.map(({ serverUrl, memberId, memberName, unsentCount }) => (
+        <Notice
+          key={`${serverUrl} ${memberId}`}
+          tone="neutral"
+          title={`${memberName} has ${countOf(unsentCount, 'scan')} waiting`}
+          message={`Kept on this phone until they sign in to ${new URL(serverUrl).host} again.`}
+        />
+      ))}
+      <SignInForm lastServerUrl={auth.serverUrl} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  mark: {
+    alignSelf: 'flex-start',
+    marginTop: space.lg,
+    padding: space.md,
+    borderRadius: radius.lg,
+  },
+});

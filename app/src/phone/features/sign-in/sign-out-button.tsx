@@ -1,0 +1,25 @@
+import { countOf } from '@tracking/domain/text';
+import type { ReactNode } from 'react';
+import { useAuth } from '../../hooks/use-auth.ts';
+import { useSession } from '../../hooks/use-session.ts';
+import { Button } from '../../ui/button.tsx';
+
+export function SignOutButton(): ReactNode {
+  const { signOut } = useAuth();
+  const session = useSession();
+
+  async function confirmSignOut(): Promise<void> {
+    const { unsentCount } = session.state.getState();
+    const isAgreed = await session.device.confirm({
+      title: `Sign out ${session.owner.memberName}?`,
+      message:
+        unsentCount > 0
+          ? `${countOf(unsentCount, 'unsent scan')} will wait on this phone until you sign in again.`
+          : 'You will need a connection to sign in again.',
+      confirmLabel: 'Sign out',
+    });
+    if (isAgreed) await signOut(session);
+  }
+
+  return <Button label="Sign out" variant="plain" onPress={() => void confirmSignOut()} />;
+}

@@ -1,0 +1,22 @@
+import { ExpoRoot } from 'expo-router';
+import type { ComponentProps, ReactNode } from 'react';
+import { DeviceContext } from './device/device-context.ts';
+import type { Device } from './device/device.ts';
+import { AuthContext } from './hooks/use-auth.ts';
+import type { Auth } from './store/auth.ts';
+
+interface PhoneAppProps {
+  device: Device;
+  auth: Auth;
+  routes: ComponentProps<typeof ExpoRoot>['context'];
+}
+
+export function PhoneApp({ device, auth, routes }: PhoneAppProps): ReactNode {
+  return (
+    <DeviceContext value={device}>
+      <AuthContext value={auth}>
+        <ExpoRoot context={routes} />
+      </AuthContext>
+    </DeviceContext>
+  );
+}

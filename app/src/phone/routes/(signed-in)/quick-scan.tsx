@@ -1,0 +1,1 @@
+export { QuickScanScreen as default } from '../../features/quick-scan/quick-scan-screen.tsx';

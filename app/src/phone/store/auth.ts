@@ -1,0 +1,106 @@
+import { sessionSchema, type Login } from '@tracking/domain/schemas/auth';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { createApiClient } from '../../common/api-client.ts';
+import type { Device } from '../device/device.ts';
+import { cacheMigrations } from './cache/cache-migrations.ts';
+import { readValue } from './cache/saved-values.ts';
+import { migrate } from './migrate.ts';
+import { openSession } from './open-session.ts';
+import { queueMigrations } from './queue/queue-migrations.ts';
+import type { Owner } from './queue/queued-scan.ts';
+import { listOwnersWithUnsent, type OwnerWithUnsent } from './queue/read-queue.ts';
+import { markSentToSendAgain } from './queue/write-queue.ts';
+import { forgetSignIn, readSignIn, saveSignIn, type SavedSignIn } from './saved-sign-in.ts';
+import type { Session } from './session.ts';
+
+export type AuthState =
+  | { status: 'launching' }
+  | { status: 'storageFailed' }
+  | { status: 'signedOut'; serverUrl: string; ownersWithUnsent: OwnerWithUnsent[] }
+  | { status: 'signedIn'; session: Session };
+
+export interface Auth {
+  state: StoreApi<AuthState>;
+  /** Tries again after the phone's storage failed. */
+  relaunch: () => void;
+  signIn: (serverUrl: string, login: Login) => Promise<void>;
+  signOut: (session: Session) => Promise<void>;
+}
+
+/** The root of the store. It opens the databases, and a session for whoever is signed in. */
+export function startAuth(device: Device, defaultServerUrl: string): Auth {
+  const { transport } = device.network;
+  const state = createStore<AuthState>(() => ({ status: 'launching' }));
+
+  function become(next: AuthState): void {
+    state.setState(next, true);
+  }
+
+  function showStorageFailed(): void {
+    become({ status: 'storageFailed' });
+  }
+
+  async function launch(): Promise<void> {
+    await migrate(device.queueDb, queueMigrations);
+    await migrate(device.cacheDb, cacheMigrations);
+    const saved = await readSignIn(device);
+    await (saved ? becomeSignedIn(saved) : becomeSignedOut());
+  }
+
+  function relaunch(): void {
+    if (state.getState().status !== 'storageFailed') return;
+    become({ status: 'launching' });
+    launch().catch(showStorageFailed);
+  }
+
+  async function signIn(serverUrl: string, login: Login): Promise<void> {
+    const reply = await createApiClient({ serverUrl, transport }).post<unknown>(
+      '/auth/login',
+      login,
+    );
+    const { token, ...identity } = sessionSchema.parse(reply.data);
+    const saved = { serverUrl, token, identity };
+
+    await markSentToSendAgain(device.queueDb, ownerOf(saved));
+    await saveSignIn(device, saved);
+    await becomeSignedIn(saved);
+  }
+
+  async function signOut(session: Session): Promise<void> {
+    // Signing out must work with no signal. The server's session then ends by going unused.
+    session.api.post('/auth/logout', {}).catch(() => {});
+    await endSession(session);
+  }
+
+  async function endSession(session: Session): Promise<void> {
+    // A late 401 for an earlier session must not sign out whoever came after.
+    if (session.isClosed) return;
+    session.close();
+    await becomeSignedOut().catch(showStorageFailed);
+  }
+
+  async function becomeSignedIn(saved: SavedSignIn): Promise<void> {
+    const { serverUrl, token, identity } = saved;
+    const onSignedOut = (): void => void endSession(session);
+    const api = createApiClient({ serverUrl, token, transport, onSignedOut });
+    const session = await openSession(device, { api, owner: ownerOf(saved), identity });
+    become({ status: 'signedIn', session });
+  }
+
+  async function becomeSignedOut(): Promise<void> {
+    await forgetSignIn(device);
+    become({
+      status: 'signedOut',
+      serverUrl: (await readValue(device.cacheDb, 'serverUrl')) ?? defaultServerUrl,
+      ownersWithUnsent: await listOwnersWithUnsent(device.queueDb),
+    });
+  }
+
+  launch().catch(showStorageFailed);
+  device.onForeground(relaunch);
+  return { state, relaunch, signIn, signOut };
+}
+
+function ownerOf({ serverUrl, identity: { member } }: SavedSignIn): Owner {
+  return { serverUrl, memberId: member.id, memberName: member.name ?? member.email };
+}

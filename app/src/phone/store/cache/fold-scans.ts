@@ -1,0 +1,64 @@
+import type { Point } from '@tracking/domain/distance';
+import type { Asset } from '@tracking/domain/schemas/asset';
+import type { Location } from '@tracking/domain/schemas/location';
+import type { NewScan } from '@tracking/domain/schemas/scan';
+import {
+  applyScan,
+  confirmsLocation,
+  measure,
+  missingPinFrom,
+  type FiledScan,
+} from '@tracking/domain/tracking';
+import { assetMatcher } from './match-scans.ts';
+
+interface Records {
+  assets: Asset[];
+  locations: Location[];
+}
+
+/** What the server will make of these scans, taken oldest first: the records that they change. */
+export function foldScans({ assets, locations }: Records, scans: NewScan[]): Records {
+  const assetOf = assetMatcher(assets);
+  const places = new Map(locations.map((location) => [location.id, location]));
+  const scanned = new Map<string, Asset>();
+  const pinned: Location[] = [];
+
+  for (const scan of scans) {
+    const original = assetOf(scan);
+    if (original === null) continue;
+    const asset = scanned.get(original.id) ?? original;
+    const filed = fileScan(scan, asset, places);
+    scanned.set(asset.id, applyScan(asset, filed));
+
+    const place = places.get(filed.locationId);
+    const pin = place && pinFrom(filed, asset, place);
+    if (pin) {
+      places.set(place.id, { ...place, ...pin });
+      pinned.push({ ...place, ...pin });
+    }
+  }
+
+  const measured = [...scanned.values()].map((asset) => {
+    const place = places.get(asset.locationId);
+    return place ? measure(asset, place) : asset;
+  });
+  return { assets: measured, locations: pinned };
+}
+
+function fileScan(scan: NewScan, asset: Asset, places: Map<string, Location>): FiledScan {
+  const filed = {
+    ...scan,
+    id: scan.clientId,
+    locationId: asset.locationId,
+    visitedLocationId: null,
+  };
+  if (scan.kind !== 'move') return { ...filed, visitedLocationId: scan.locationId };
+
+  const target = places.get(scan.locationId ?? '');
+  return target?.active ? { ...filed, locationId: target.id } : { ...filed, kind: 'confirm' };
+}
+
+function pinFrom(scan: FiledScan, asset: Asset, place: Location): Point | null {
+  const wasAssignedThere = asset.assignedAt === null || asset.assignedAt <= scan.scannedAt;
+  return wasAssignedThere && confirmsLocation(scan) ? missingPinFrom(scan, place) : null;
+}

@@ -1,0 +1,73 @@
+import { metersBetween, pointOf, type Point } from '@tracking/domain/distance';
+import type { Location } from '@tracking/domain/schemas/location';
+import { searchText } from '@tracking/domain/search';
+import type { SqlValue } from '../../device/sql.ts';
+import type { Session } from '../session.ts';
+
+export interface NamedLocation extends Location {
+  accountName: string | null;
+}
+
+// A little under the true figure, so that a band of latitude made with it is never too narrow.
+const METERS_PER_DEGREE = 111_000;
+
+// Orders by distance on a flat map around the point of `pointParams`. SQLite may lack trigonometry.
+const NEAREST_FIRST = '(lat - ?1) * (lat - ?1) + (lng - ?2) * (lng - ?2) * ?3 nulls last';
+
+export async function getLocation(session: Session, id: string): Promise<NamedLocation> {
+  const [location] = await selectLocations(session, 'where locations.id = ?', [id]);
+  if (location === undefined) throw new Error(`Location ${id} is not on this phone.`);
+  return location;
+}
+
+/** The locations whose pin is within the company's radius of a point, nearest first. */
+export async function listLocationsAt(session: Session, point: Point): Promise<NamedLocation[]> {
+  const { radiusMeters } = session.state.getState().company;
+  const inBand = await selectLocations(
+    session,
+    `where active and lat between ?1 - ?4 and ?1 + ?4 order by ${NEAREST_FIRST}`,
+    [...pointParams(point), radiusMeters / METERS_PER_DEGREE],
+  );
+  return inBand.filter((location) => {
+    const pin = pointOf(location);
+    return pin !== null && metersBetween(point, pin) <= radiusMeters;
+  });
+}
+
+/** Nearest first. Without a point, and for locations with no pin, by name. */
+export async function searchLocations(
+  session: Session,
+  { text, near, limit }: { text: string; near: Point | null; limit: number },
+): Promise<NamedLocation[]> {
+  return selectLocations(
+    session,
+    `where active and (instr(locations.search_text, ?4) or instr(accounts.search_text, ?4))
+     order by ${NEAREST_FIRST}, accounts.search_text, locations.search_text
+     limit ?5`,
+    [...pointParams(near), searchText(text), limit],
+  );
+}
+
+function pointParams(point: Point | null): SqlValue[] {
+  if (point === null) return [null, null, null];
+  const eastWestScale = Math.cos((point.lat * Math.PI) / 180) ** 2;
+  return [point.lat, point.lng, eastWestScale];
+}
+
+async function selectLocations(
+  session: Session,
+  clauses: string,
+  params: SqlValue[],
+): Promise<NamedLocation[]> {
+  const rows = await session.device.cacheDb.read<{ record: string; accountName: string | null }>(
+    `select locations.record, accounts.name as accountName
+     from locations
+     left join accounts on accounts.id = locations.account_id
+     ${clauses}`,
+    params,
+  );
+  return rows.map(({ record, accountName }) => ({
+    ...(JSON.parse(record) as Location),
+    accountName,
+  }));
+}

@@ -1,0 +1,28 @@
+import type { Identity } from '@tracking/domain/schemas/auth';
+import type { Instant } from '@tracking/domain/time';
+import type { Sql, Statement } from '../../device/sql.ts';
+
+/** The single values that outlive a restart. All but the server's address go at sign-out. */
+interface SavedValues {
+  serverUrl: string;
+  identity: Identity;
+  cursor: string;
+  /** When a download last reached its end. Null while the copy is incomplete. */
+  updatedAt: Instant | null;
+}
+
+export async function readValue<Name extends keyof SavedValues>(
+  db: Sql,
+  name: Name,
+): Promise<SavedValues[Name] | null> {
+  const sql = 'select value from saved_values where name = ?';
+  const [row] = await db.read<{ value: string }>(sql, [name]);
+  return row ? (JSON.parse(row.value) as SavedValues[Name]) : null;
+}
+
+export function valueStatement<Name extends keyof SavedValues>(
+  name: Name,
+  value: SavedValues[Name],
+): Statement {
+  return ['replace into saved_values (name, value) values (?, ?)', [name, JSON.stringify(value)]];
+}

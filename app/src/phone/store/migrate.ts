@@ -1,0 +1,13 @@
+import type { Sql, Statement } from '../device/sql.ts';
+
+/** The statements that take a database one version on. A released migration never changes. */
+export type Migration = string[];
+
+export async function migrate(db: Sql, migrations: Migration[]): Promise<void> {
+  const [row] = await db.read<{ user_version: number }>('pragma user_version');
+  const pending = migrations.slice(row?.user_version ?? 0).flat();
+  if (pending.length === 0) return;
+
+  const statements = pending.map((sql): Statement => [sql]);
+  await db.write([...statements, [`pragma user_version = ${migrations.length}`]]);
+}

@@ -1,0 +1,21 @@
+import type { Migration } from '../migrate.ts';
+
+export const queueMigrations: Migration[] = [
+  [
+    `create table scans (
+      id text primary key,
+      server_url text not null,
+      member_id text not null,
+      member_name text not null,
+      scanned_at text not null,
+      scan text not null,
+      stage text not null,
+      attempts integer not null default 0,
+      rejection text,
+      sent_at text,
+      send_again integer not null default 0
+    )`,
+    'create index scans_by_stage on scans (server_url, member_id, stage)',
+    'create index scans_by_sent_at on scans (sent_at)',
+  ],
+];

@@ -1,0 +1,38 @@
+import type { Identity } from '@tracking/domain/schemas/auth';
+import type { Device } from '../device/device.ts';
+import { readValue, valueStatement } from './cache/saved-values.ts';
+import { clearCache } from './cache/write-cache.ts';
+
+export interface SavedSignIn {
+  serverUrl: string;
+  token: string;
+  identity: Identity;
+}
+
+/** Rejects when the keychain cannot be read, as on a locked phone. That is not a sign-out. */
+export async function readSignIn({ cacheDb, keychain }: Device): Promise<SavedSignIn | null> {
+  const serverUrl = await readValue(cacheDb, 'serverUrl');
+  const identity = await readValue(cacheDb, 'identity');
+  // An iPhone's keychain outlives an uninstall, so a token alone signs nobody in.
+  if (serverUrl === null || identity === null) return null;
+
+  const token = await keychain.readToken();
+  return token === null ? null : { serverUrl, token, identity };
+}
+
+export async function saveSignIn(
+  { cacheDb, keychain }: Device,
+  signIn: SavedSignIn,
+): Promise<void> {
+  await keychain.saveToken(signIn.token);
+  await cacheDb.write([
+    valueStatement('serverUrl', signIn.serverUrl),
+    valueStatement('identity', signIn.identity),
+  ]);
+}
+
+/** Clears the cached lists too. The queue is left alone. */
+export async function forgetSignIn({ cacheDb, keychain }: Device): Promise<void> {
+  await clearCache(cacheDb);
+  await keychain.deleteToken();
+}

@@ -1,0 +1,41 @@
+import type { LitAsset } from '@tracking/domain/schemas/asset';
+import type { Status } from '@tracking/domain/schemas/tracking';
+import { assetMatcher } from './cache/match-scans.ts';
+import { listScannedAssets } from './cache/read-assets.ts';
+import type { QueuedScan, Stage } from './queue/queued-scan.ts';
+import { listByIds } from './queue/read-queue.ts';
+import type { Session } from './session.ts';
+
+/** `unmatched` is a code that may yet turn up, because the list is still downloading. */
+export type Verdict =
+  'inPlace' | 'wrongPlace' | 'unconfirmed' | 'locating' | 'unknown' | 'unmatched' | 'rejected';
+
+export interface ScanOutcome extends QueuedScan {
+  asset: LitAsset | null;
+  verdict: Verdict;
+}
+
+const VERDICT_OF: Record<Status, Verdict> = {
+  green: 'inPlace',
+  yellow: 'unconfirmed',
+  red: 'wrongPlace',
+};
+
+/** What has come of scans that were just made, newest first. */
+export async function readOutcomes(session: Session, scanIds: string[]): Promise<ScanOutcome[]> {
+  const hasWholeList = session.state.getState().updatedAt !== null;
+  const queued = await listByIds(session.device.queueDb, scanIds);
+  const scans = queued.map(({ scan }) => scan);
+  const assetOf = assetMatcher(await listScannedAssets(session, scans));
+
+  return queued.map((entry) => {
+    const asset = assetOf(entry.scan);
+    return { ...entry, asset, verdict: verdictOf(entry.stage, asset, hasWholeList) };
+  });
+}
+
+function verdictOf(stage: Stage, asset: LitAsset | null, hasWholeList: boolean): Verdict {
+  if (stage === 'rejected') return 'rejected';
+  if (asset === null) return hasWholeList ? 'unknown' : 'unmatched';
+  return stage === 'locating' ? 'locating' : VERDICT_OF[asset.status];
+}

@@ -1,0 +1,241 @@
+import { serverUrl } from '../../../../server/testing/call-api.ts';
+import { companyWithOneAsset } from '../../../../server/testing/companies.ts';
+import { answering, lostReply, unavailable, wifiSignInPage } from '../../../testing/faults.ts';
+import { handsetOf } from '../../../testing/handset.ts';
+import { discardRejected, retryRejected } from './rejected-scans.ts';
+
+const DAY_MS = 24 * 60 * 60_000;
+
+async function phoneWithFailedScan(fault = unavailable) {
+  const company = await companyWithOneAsset();
+  const phone = await handsetOf(company.scanner);
+  phone.faults.set('/scans', fault);
+  await phone.scan(company.asset);
+  return { ...company, phone };
+}
+
+async function phoneWithSentScan() {
+  const company = await companyWithOneAsset();
+  const phone = await handsetOf(company.scanner);
+  await phone.scan(company.asset);
+  return { ...company, phone };
+}
+
+async function phoneWithRefusedMove() {
+  const company = await companyWithOneAsset();
+  const depot = await company.admin.addLocation();
+  const phone = await handsetOf(company.scanner);
+  const move = await phone.scan(company.asset, { kind: 'move', locationId: depot.id });
+  return { ...company, phone, depot, move };
+}
+
+test('scans go oldest first, in as many batches as it takes', async () => {
+  const { scanner, asset } = await companyWithOneAsset();
+  const phone = await handsetOf(scanner);
+  await phone.goOffline();
+  const ids = [];
+  for (let count = 0; count < 120; count += 1) ids.push((await phone.scan(asset)).id);
+
+  await phone.goOnline();
+
+  expect(phone.postedScans.map((scan) => scan.clientId)).toEqual(ids);
+  expect(await scanner.allScans()).toHaveLength(120);
+});
+
+describe.each([
+  ['a 503', unavailable],
+  ['a lost reply', lostReply],
+  ['a Wi-Fi sign-in page', wifiSignInPage],
+  ['a 200 that names no scan', answering({ results: [] })],
+])('after %s', (_name, fault) => {
+  test('the scan is still waiting', async () => {
+    const { phone } = await phoneWithFailedScan(fault);
+
+    expect(phone.state.unsentCount).toBe(1);
+  });
+
+  test('the timer sends it again, and the server has it once', async () => {
+    const { phone, admin } = await phoneWithFailedScan(fault);
+    phone.faults.clear();
+
+    await phone.passTime(5000);
+
+    expect(phone.state.unsentCount).toBe(0);
+    expect(await admin.allScans()).toHaveLength(1);
+  });
+});
+
+test('the wait between tries grows', async () => {
+  const { phone } = await phoneWithFailedScan();
+  const triesSoFar = [];
+
+  for (let step = 0; step < 3; step += 1) {
+    await phone.passTime(5000);
+    triesSoFar.push(phone.postedScans.length);
+  }
+
+  expect(triesSoFar).toEqual([2, 2, 3]);
+});
+
+test('sending starts at launch', async () => {
+  const { phone, admin } = await phoneWithFailedScan();
+  phone.faults.clear();
+
+  await phone.restart();
+
+  expect(await admin.allScans()).toHaveLength(1);
+});
+
+test('sending starts on return to the foreground', async () => {
+  const { phone, admin } = await phoneWithFailedScan();
+  phone.faults.clear();
+
+  await phone.leaveAndReturn();
+
+  expect(await admin.allScans()).toHaveLength(1);
+});
+
+test('working in airplane mode raises no warning', async () => {
+  const { scanner, asset } = await companyWithOneAsset();
+  const phone = await handsetOf(scanner);
+  await phone.goOffline();
+
+  for (let count = 0; count < 6; count += 1) await phone.scan(asset);
+
+  expect(phone.state).toMatchObject({ unsentCount: 6, isSendingStuck: false });
+});
+
+describe('a scan that the server rejects', () => {
+  test('keeps its reason, across a restart too, though the reply was a 403', async () => {
+    const { phone } = await phoneWithRefusedMove();
+
+    await phone.restart();
+
+    expect(phone.state.rejected).toMatchObject([
+      { rejection: expect.stringMatching(/permission/) },
+    ]);
+    expect(phone.postedScans).toHaveLength(1);
+  });
+
+  test('blocks no other scan of its batch', async () => {
+    const { admin, scanner, asset, location } = await companyWithOneAsset();
+    const phone = await handsetOf(scanner);
+    await phone.goOffline();
+    await phone.scan(asset, { kind: 'move', locationId: location.id });
+    const allowed = await phone.scan(asset);
+
+    await phone.goOnline();
+
+    expect(await admin.allScans()).toMatchObject([{ id: allowed.id }]);
+  });
+
+  test('no longer shows on the asset', async () => {
+    const { phone, asset, location } = await phoneWithRefusedMove();
+
+    expect(await phone.read(asset)).toMatchObject({
+      locationId: location.id,
+      reason: 'neverScanned',
+    });
+  });
+
+  test('goes through when it is retried with the permission granted', async () => {
+    const { phone, admin, scanner, asset, depot, move } = await phoneWithRefusedMove();
+    await admin.editMember(scanner.member, { canModifyAssets: true });
+
+    await retryRejected(phone.session, move.id);
+
+    expect(await admin.read(asset)).toMatchObject({ locationId: depot.id });
+  });
+
+  test('is gone once it is discarded', async () => {
+    const { phone, move } = await phoneWithRefusedMove();
+
+    await discardRejected(phone.session, move.id);
+
+    expect(phone.state.rejected).toEqual([]);
+  });
+});
+
+describe('an unsent scan', () => {
+  test('is not sent by the next member to sign in, nor shown to them', async () => {
+    const { phone, admin, asset } = await phoneWithFailedScan();
+    await phone.signOut();
+    phone.faults.clear();
+
+    await phone.signIn(admin);
+
+    expect(await admin.allScans()).toEqual([]);
+    expect(await phone.read(asset)).toMatchObject({ reason: 'neverScanned' });
+  });
+
+  test('is not sent to another server address', async () => {
+    const { phone, admin, scanner } = await phoneWithFailedScan();
+    await phone.signOut();
+    phone.faults.clear();
+
+    await phone.signIn(scanner, serverUrl().replace('127.0.0.1', 'localhost'));
+
+    expect(await admin.allScans()).toEqual([]);
+  });
+
+  test('goes out as its maker when they sign in again, however much later', async () => {
+    const { phone, admin, scanner } = await phoneWithFailedScan();
+    await phone.signOut();
+    phone.faults.clear();
+    await phone.passTime(90 * DAY_MS);
+
+    await phone.signIn(scanner);
+
+    expect(await admin.allScans()).toMatchObject([{ memberId: scanner.member.id }]);
+  });
+});
+
+describe('a sent scan', () => {
+  test('is not sent again by a refresh', async () => {
+    const { phone } = await phoneWithSentScan();
+
+    await phone.refresh();
+
+    expect(phone.postedScans).toHaveLength(1);
+  });
+
+  test('is sent again, unchanged, after a sign-in within 14 days', async () => {
+    const { phone, scanner } = await phoneWithSentScan();
+    const [first] = phone.postedScans;
+    await phone.signOut();
+    await phone.passTime(14 * DAY_MS);
+
+    await phone.signIn(scanner);
+
+    expect(phone.postedScans).toEqual([first, first]);
+  });
+
+  test('is forgotten after 14 days', async () => {
+    const { phone, scanner } = await phoneWithSentScan();
+    await phone.signOut();
+    await phone.passTime(14 * DAY_MS + 1);
+
+    await phone.signIn(scanner);
+
+    expect(phone.postedScans).toHaveLength(1);
+  });
+
+  test('is sent again after a sync reset', async () => {
+    const { phone, admin, scanner } = await phoneWithSentScan();
+    await admin.editMember(scanner.member, { canEdit: true });
+
+    await phone.refresh();
+
+    expect(phone.postedScans).toHaveLength(2);
+  });
+
+  test('does not count as waiting while it is due to be sent again', async () => {
+    const { phone, scanner } = await phoneWithSentScan();
+    await phone.signOut();
+    phone.faults.set('/scans', unavailable);
+
+    await phone.signIn(scanner);
+
+    expect(phone.state.unsentCount).toBe(0);
+  });
+});

@@ -1,0 +1,41 @@
+import { scanResultsSchema, type NewScan } from '@tracking/domain/schemas/scan';
+import { listSendable } from './queue/read-queue.ts';
+import { countFailure, forgetOldSent, saveResults } from './queue/write-queue.ts';
+import type { Session } from './session.ts';
+
+// Small enough to go up on a weak signal within the client's timeout.
+const BATCH_SIZE = 100;
+
+/** Sends until the member has no sendable scan left. Throws at the first batch that fails. */
+export async function sendScans(session: Session): Promise<void> {
+  const { device, owner, state } = session;
+  await forgetOldSent(device.queueDb, device.clock.now());
+
+  while (!session.isClosed) {
+    const batch = await listSendable(device.queueDb, owner, BATCH_SIZE);
+    if (batch.length === 0) return;
+    try {
+      await sendBatch(session, batch);
+    } catch (error) {
+      // A phone can be wrong about being offline, so it tries anyway. That is no cause for alarm.
+      if (state.getState().isOnline) await countFailure(device.queueDb, owner);
+      throw error;
+    } finally {
+      await session.showChanges();
+    }
+  }
+}
+
+async function sendBatch({ api, device }: Session, batch: NewScan[]): Promise<void> {
+  // The status is 403 when every scan is forbidden, and the reply still answers each of them.
+  const reply = await api.post<unknown>('/scans', batch, {
+    validateStatus: (status) => status === 200 || status === 403,
+  });
+  const { results } = scanResultsSchema.parse(reply.data);
+
+  const answers = batch.flatMap(
+    (scan) => results.find((result) => result.clientId === scan.clientId) ?? [],
+  );
+  if (answers.length > 0) await saveResults(device.queueDb, answers, device.clock.now());
+  if (answers.length < batch.length) throw new Error('The reply did not name every scan.');
+}

@@ -1,0 +1,34 @@
+import type { Identity } from '@tracking/domain/schemas/auth';
+import type { Instant } from '@tracking/domain/time';
+import type { AxiosInstance } from 'axios';
+import type { StoreApi } from 'zustand/vanilla';
+import type { Device } from '../device/device.ts';
+import type { Owner, QueuedScan } from './queue/queued-scan.ts';
+
+export interface SessionState extends Identity {
+  /** Goes up whenever what screens read from SQLite may have changed. */
+  revision: number;
+  isOnline: boolean;
+  activity: 'refreshing' | 'failed' | 'idle';
+  /** Null until the phone has the whole list. Until then, it cannot call a code unknown. */
+  updatedAt: Instant | null;
+  isClockWrong: boolean;
+  unsentCount: number;
+  /** Sending has failed often enough to tell the user. It goes on all the same. */
+  isSendingStuck: boolean;
+  rejected: QueuedScan[];
+}
+
+/** One member's time signed in on this phone. The store's functions take it first. */
+export interface Session {
+  device: Device;
+  api: AxiosInstance;
+  owner: Owner;
+  state: StoreApi<SessionState>;
+  isClosed: boolean;
+  /** Sends, then downloads. It never rejects: a failure shows in `activity` and is retried. */
+  refresh: () => Promise<void>;
+  /** To be called after any write to the queue or the cache. */
+  showChanges: () => Promise<void>;
+  close: () => void;
+}

@@ -1,0 +1,21 @@
+import { applyOwnScans } from './cache/apply-own-scans.ts';
+import { listUnsynced } from './queue/read-queue.ts';
+import type { Session } from './session.ts';
+
+const FAILURES_BEFORE_WARNING = 5;
+
+/** Lays the queue over the cache, and tells the screens to read again. */
+export async function showChanges({ device, owner, state }: Session): Promise<void> {
+  const unsynced = await listUnsynced(device.queueDb, owner);
+  const standing = unsynced.filter(({ stage }) => stage !== 'rejected');
+  const unsent = standing.filter(({ stage }) => stage !== 'sent');
+  const scans = standing.map(({ scan }) => scan);
+  await applyOwnScans(device.cacheDb, scans);
+
+  state.setState(({ revision }) => ({
+    revision: revision + 1,
+    unsentCount: unsent.length,
+    isSendingStuck: unsent.some(({ attempts }) => attempts >= FAILURES_BEFORE_WARNING),
+    rejected: unsynced.filter(({ stage }) => stage === 'rejected'),
+  }));
+}

@@ -1,0 +1,33 @@
+import { describeLight } from '@tracking/domain/light';
+import type { Light as LightFacts, Status, Tracking } from '@tracking/domain/schemas/tracking';
+import type { LucideIcon } from 'lucide-react-native';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Clock from 'lucide-react-native/icons/clock';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+import { Badge } from './badge.tsx';
+
+export const STATUS_ICONS: Record<Status, LucideIcon> = {
+  green: CircleCheck,
+  yellow: Clock,
+  red: TriangleAlert,
+};
+
+export const STATUS_NAMES: Record<Status, string> = {
+  green: 'Green',
+  yellow: 'Yellow',
+  red: 'Red',
+};
+
+/** A colour, a shape and the reason in words. */
+export function Light({ of }: { of: LightFacts & Pick<Tracking, 'distanceM'> }): ReactNode {
+  const reason = describeLight(of);
+  return (
+    <Badge
+      tone={of.status}
+      icon={STATUS_ICONS[of.status]}
+      label={reason}
+      spokenLabel={`${STATUS_NAMES[of.status]}: ${reason}`}
+    />
+  );
+}

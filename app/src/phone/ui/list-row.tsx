@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { space } from '../../common/tokens.ts';
+import { Text } from './text.tsx';
+import { TOUCH_TARGET, usePalette } from './theme.ts';
+
+interface ListRowProps {
+  title: string;
+  subtitle?: string | null;
+  /** A short fact at the right, such as a code or a distance. */
+  detail?: string | null;
+  /** Goes under the words, such as a light. */
+  children?: ReactNode;
+  onPress?: () => void;
+}
+
+export function ListRow({ title, subtitle, detail, children, onPress }: ListRowProps): ReactNode {
+  const palette = usePalette();
+  const style = [styles.row, { backgroundColor: palette.surface, borderColor: palette.border }];
+  const content = (
+    <>
+      <View style={styles.heading}>
+        <Text variant="strong" numberOfLines={2} style={styles.title}>
+          {title}
+        </Text>
+        <Text variant="small" muted numberOfLines={1} style={styles.detail}>
+          {detail}
+        </Text>
+      </View>
+      {subtitle ? (
+        <Text variant="small" muted numberOfLines={2}>
+          {subtitle}
+        </Text>
+      ) : null}
+      {children ? <View style={styles.extra}>{children}</View> : null}
+    </>
+  );
+
+  if (onPress === undefined) {
+    return (
+      <View accessible style={style}>
+        {content}
+      </View>
+    );
+  }
+  return (
+    <Pressable
+      role="button"
+      onPress={onPress}
+      style={({ pressed }) => [style, pressed && { backgroundColor: palette.surfaceMuted }]}
+    >
+      {content}
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: TOUCH_TARGET,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+  },
+  heading: { flexDirection: 'row', alignItems: 'baseline', gap: space.md },
+  title: { flex: 1 },
+  detail: { maxWidth: '40%', fontVariant: ['tabular-nums'] },
+  extra: { marginTop: space.xs },
+});

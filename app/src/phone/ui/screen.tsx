@@ -1,0 +1,68 @@
+import { useState, type ReactNode } from 'react';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { space } from '../../common/tokens.ts';
+import { usePalette } from './theme.ts';
+
+interface ScreenProps {
+  children: ReactNode;
+  /** The main actions. They stay under the thumb and above the keyboard. */
+  footer?: ReactNode;
+  /** Pads the content and lets it scroll. Leave it out where the content is a list. */
+  scrolls?: boolean;
+  /** The system bars to keep clear of. A header already clears the top one. */
+  edges?: ('top' | 'bottom')[];
+}
+
+/** The one place that deals with safe areas and the keyboard. */
+export function Screen({ children, footer, scrolls, edges = ['bottom'] }: ScreenProps): ReactNode {
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+  const window = useWindowDimensions();
+  const [height, setHeight] = useState(window.height);
+  const top = edges.includes('top') ? insets.top : 0;
+  const bottom = edges.includes('bottom') ? insets.bottom : 0;
+  const footerColors = { backgroundColor: palette.surface, borderColor: palette.border };
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      // What the screen lacks of the window's height is above it: a header, or the gap over a sheet.
+      keyboardVerticalOffset={window.height - height - bottom}
+      onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
+      style={[styles.fill, { backgroundColor: palette.background, paddingTop: top }]}
+    >
+      {scrolls ? (
+        <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={styles.fill}>{children}</View>
+      )}
+      {footer ? (
+        <View style={[styles.footer, footerColors, { paddingBottom: bottom + space.md }]}>
+          {footer}
+        </View>
+      ) : (
+        <View style={{ height: bottom }} />
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: { flexGrow: 1, padding: space.lg, gap: space.lg },
+  footer: {
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingTop: space.md,
+    borderTopWidth: StyleSheet.hairlineWidth,
+  },
+});

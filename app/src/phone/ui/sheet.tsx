@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { Modal, Platform, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { space } from '../../common/tokens.ts';
+import { Button } from './button.tsx';
+import { Text } from './text.tsx';
+import { usePalette } from './theme.ts';
+
+interface SheetProps {
+  title: string;
+  /** Called for Cancel, Android's back button and the downward swipe on iOS. */
+  onCancel: () => void;
+  /** A `Screen`. */
+  children: ReactNode;
+}
+
+/** The system's sheet, for a short task that hands a value back to the screen under it. */
+export function Sheet({ title, onCancel, children }: SheetProps): ReactNode {
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+  // On iOS a sheet starts below the status bar. On Android it fills the display.
+  const paddingTop = Platform.OS === 'ios' ? space.xs : insets.top;
+
+  return (
+    <Modal animationType="slide" presentationStyle="pageSheet" onRequestClose={onCancel}>
+      <View
+        style={[
+          styles.header,
+          { paddingTop, backgroundColor: palette.surface, borderColor: palette.border },
+        ]}
+      >
+        <Text variant="strong" role="heading" style={styles.title}>
+          {title}
+        </Text>
+        <Button label="Cancel" variant="plain" onPress={onCancel} />
+      </View>
+      {children}
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: space.lg,
+    paddingBottom: space.xs,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+  },
+  title: { flex: 1 },
+});

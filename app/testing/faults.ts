@@ -1,0 +1,52 @@
+import { AxiosError, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
+
+type Request = InternalAxiosRequestConfig;
+
+/** Something between the phone and the server. `deliver` passes the request on to the server. */
+export type Fault = (
+  request: Request,
+  deliver: (request: Request) => Promise<AxiosResponse>,
+) => Promise<AxiosResponse>;
+
+export const unavailable: Fault = (request) => {
+  const reply = replyTo(request, 503, 'Service Unavailable');
+  return Promise.reject(new AxiosError('503', AxiosError.ERR_BAD_RESPONSE, request, null, reply));
+};
+
+export const lostReply: Fault = async (request, deliver) => {
+  await deliver(request);
+  throw new AxiosError('timeout exceeded', AxiosError.ECONNABORTED, request);
+};
+
+export const wifiSignInPage = answering('<html>Accept our terms to go online</html>');
+
+/** A 200 that does not come from the server. */
+export function answering(body: unknown): Fault {
+  return (request) => Promise.resolve(replyTo(request, 200, body));
+}
+
+/** Lets this many sync pages of one record each through, and then fails. */
+export function cutAfterRecords(count: number): Fault {
+  let left = count;
+  return (request, deliver) => {
+    left -= 1;
+    if (left < 0) return unavailable(request, deliver);
+    return deliver({ ...request, params: { ...(request.params as object), limit: 1 } });
+  };
+}
+
+/** The server answers, but its reply reaches the phone only on `release`. */
+export function heldReply(): { fault: Fault; answered: Promise<void>; release: () => void } {
+  const answered = Promise.withResolvers<void>();
+  const released = Promise.withResolvers<void>();
+  const fault: Fault = (request, deliver) =>
+    deliver(request).finally(() => {
+      answered.resolve();
+      return released.promise;
+    });
+  return { fault, answered: answered.promise, release: released.resolve };
+}
+
+function replyTo(config: Request, status: number, data: unknown): AxiosResponse {
+  return { config, status, data, statusText: '', headers: {} };
+}

@@ -1,0 +1,66 @@
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { getMockContext } from 'expo-router/testing-library';
+import { join } from 'node:path';
+import type { Person } from '../../server/testing/person.ts';
+import { PhoneApp } from '../src/phone/phone-app.tsx';
+import { Handset } from './handset.ts';
+import { showToCamera } from './stand-ins/camera.ts';
+
+// Despite its name, this loads the app's real route files.
+const routes = getMockContext(join(__dirname, '../src/phone/routes'));
+
+/** A handset with the real screens on it, used as a person would use them. */
+export class Phone extends Handset {
+  async open(): Promise<void> {
+    await render(<PhoneApp {...this.app} routes={routes} />);
+  }
+
+  override async restart(): Promise<void> {
+    await screen.unmount();
+    await super.restart();
+    await this.open();
+  }
+
+  async tap(name: string | RegExp): Promise<void> {
+    await fireEvent.press(await screen.findByRole('button', { name }));
+    await this.catchUp();
+  }
+
+  async type(label: string, text: string): Promise<void> {
+    await fireEvent.changeText(await screen.findByLabelText(label), text);
+  }
+
+  async stopsShowing(text: string): Promise<void> {
+    await waitFor(() => expect(screen.queryByText(text)).not.toBeOnTheScreen());
+  }
+
+  async pullToRefresh(): Promise<void> {
+    const [control] = screen.container.queryAll(({ type }) => /Refresh/.test(type));
+    if (control === undefined) throw new Error('Nothing on the screen can be pulled.');
+    await fireEvent(control, 'refresh');
+    await this.settle();
+  }
+
+  /** Holds a sticker in front of the camera, a moment after the last. */
+  async showCode(code: string): Promise<void> {
+    await waitFor(() => expect(this.world.getState().runningCamera).not.toBeNull());
+    this.clock.skip(1);
+    await act(() => showToCamera(this.world, code));
+    await this.catchUp();
+  }
+}
+
+/** Signed in and on Home, with the company's list downloaded. */
+export async function phoneOf(person: Person): Promise<Phone> {
+  const phone = new Phone();
+  await phone.signIn(person);
+  await phone.open();
+  return phone;
+}
+
+/** Just installed, and on the sign-in screen. */
+export async function newPhone(): Promise<Phone> {
+  const phone = new Phone();
+  await phone.open();
+  return phone;
+}

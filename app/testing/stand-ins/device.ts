@@ -1,0 +1,41 @@
+import type { AxiosAdapter } from 'axios';
+import type { Device } from '../../src/phone/device/device.ts';
+import { standInCamera } from './camera.ts';
+import { standInGps } from './gps.ts';
+import { standInNetwork } from './network.ts';
+import type { World } from './world.ts';
+
+/** The parts that Node and a browser each provide in their own way. */
+interface HostParts extends Pick<
+  Device,
+  'cacheDb' | 'queueDb' | 'keychain' | 'clock' | 'confirm' | 'newId'
+> {
+  transport: AxiosAdapter;
+}
+
+export function standInDevice(world: World, { transport, ...parts }: HostParts): Device {
+  return {
+    ...parts,
+    camera: standInCamera(world),
+    gps: standInGps(world, parts.clock),
+    network: standInNetwork(world, transport),
+    onForeground(listener) {
+      return world.subscribe((now, before) => {
+        if (now.isInForeground && !before.isInForeground) listener();
+      });
+    },
+    vibrate(vibration) {
+      world.setState(({ vibrations }) => ({ vibrations: [...vibrations, vibration] }));
+    },
+    announce(words) {
+      world.setState(({ announcements }) => ({ announcements: [...announcements, words] }));
+    },
+    keepAwake() {
+      world.setState({ isKeptAwake: true });
+      return () => world.setState({ isKeptAwake: false });
+    },
+    openSettings() {
+      world.setState({ hasOpenedSettings: true });
+    },
+  };
+}

@@ -1,0 +1,54 @@
+import type { Point } from '@tracking/domain/distance';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type {
+  CameraAccess,
+  CameraViewProps,
+  LocationAccess,
+  Vibration,
+} from '../../src/phone/device/device.ts';
+
+/** The phone's surroundings. A test or the preview's panel sets them, and the stand-ins obey. */
+export interface Surroundings {
+  isOnline: boolean;
+  isInForeground: boolean;
+  cameraAccess: CameraAccess;
+  locationAccess: LocationAccess;
+  position: Point;
+  accuracyM: number;
+  isGpsHanging: boolean;
+}
+
+/** What the app has done to the phone. */
+interface Effects {
+  /** The props of the camera's view, while one is on screen. */
+  runningCamera: CameraViewProps | null;
+  isKeptAwake: boolean;
+  hasOpenedSettings: boolean;
+  vibrations: Vibration[];
+  announcements: string[];
+}
+
+export type World = StoreApi<Surroundings & Effects>;
+
+export function createWorld(surroundings: Partial<Surroundings> & { position: Point }): World {
+  return createStore<Surroundings & Effects>(() => ({
+    isOnline: true,
+    isInForeground: true,
+    cameraAccess: 'granted',
+    locationAccess: 'precise',
+    accuracyM: 10,
+    isGpsHanging: false,
+    ...surroundings,
+    runningCamera: null,
+    isKeptAwake: false,
+    hasOpenedSettings: false,
+    vibrations: [],
+    announcements: [],
+  }));
+}
+
+/** The user leaves the app, perhaps changes something in Settings, and comes back. */
+export function leaveAndReturn(world: World, changes: Partial<Surroundings> = {}): void {
+  world.setState({ ...changes, isInForeground: false });
+  world.setState({ isInForeground: true, hasOpenedSettings: false });
+}
