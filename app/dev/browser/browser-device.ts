@@ -1,0 +1,24 @@
+import axios from 'axios';
+import { systemClock } from '../../src/phone/adapters/system-clock.ts';
+import type { Device, Keychain } from '../../src/phone/device/device.ts';
+import { standInDevice } from '../../testing/stand-ins/device.ts';
+import type { World } from '../../testing/stand-ins/world.ts';
+import { openBrowserSqlite } from './browser-sqlite.ts';
+
+const keychain: Keychain = {
+  readToken: () => Promise.resolve(localStorage.getItem('token')),
+  saveToken: (token) => Promise.resolve(localStorage.setItem('token', token)),
+  deleteToken: () => Promise.resolve(localStorage.removeItem('token')),
+};
+
+export async function openBrowserDevice(world: World): Promise<Device> {
+  return standInDevice(world, {
+    cacheDb: await openBrowserSqlite('cache'),
+    queueDb: await openBrowserSqlite('queue'),
+    keychain,
+    clock: systemClock,
+    newId: () => crypto.randomUUID(),
+    transport: axios.getAdapter('xhr'),
+    confirm: ({ title, message }) => Promise.resolve(window.confirm(`${title}\n\n${message}`)),
+  });
+}
