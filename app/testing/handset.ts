@@ -8,7 +8,7 @@ import { serverUrl } from '../../server/testing/call-api.ts';
 import type { Person } from '../../server/testing/person.ts';
 import { PASSWORD, PIN } from '../../server/testing/values.ts';
 import type { Device, Question } from '../src/phone/device/device.ts';
-import { startAuth, type Auth } from '../src/phone/store/auth.ts';
+import { startAuth, type Auth, type AuthState } from '../src/phone/store/auth.ts';
 import { findAssetByCode } from '../src/phone/store/cache/read-assets.ts';
 import { recordScan, type RecordedScan, type ScanDraft } from '../src/phone/store/record-scan.ts';
 import type { Session, SessionState } from '../src/phone/store/session.ts';
@@ -36,7 +36,7 @@ export class Handset {
   world: World = createWorld({ position: PIN });
   protected app = this.launch();
 
-  get status(): string {
+  get status(): AuthState['status'] {
     return this.app.auth.state.getState().status;
   }
 

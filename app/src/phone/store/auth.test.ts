@@ -81,3 +81,15 @@ test('two companies that use one code on one phone each find their own asset', a
 
   expect(await phone.read({ code: '0001' })).toMatchObject({ id: second.asset.id });
 });
+
+test('signing in twice leaves nothing that downloads after the sign-out', async () => {
+  const { scanner } = await companyWithOneAsset();
+  const phone = await handsetOf(scanner);
+  const firstSession = phone.session;
+  await phone.signIn(scanner);
+  await phone.signOut();
+
+  await firstSession.refresh();
+
+  expect(await phone.cacheDb.read('select id from assets')).toHaveLength(0);
+});

@@ -33,6 +33,9 @@ export function startAuth(device: Device, defaultServerUrl: string): Auth {
   const state = createStore<AuthState>(() => ({ status: 'launching' }));
 
   function become(next: AuthState): void {
+    // A form submitted twice signs in twice, and only one session may write to the cache.
+    const current = state.getState();
+    if (current.status === 'signedIn') current.session.close();
     state.setState(next, true);
   }
 

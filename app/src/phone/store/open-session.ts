@@ -65,6 +65,7 @@ export async function openSession(
   }
 
   function close(): void {
+    if (session.isClosed) return;
     session.isClosed = true;
     retry.reset();
     stopWatchingForeground();

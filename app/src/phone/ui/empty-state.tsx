@@ -26,7 +26,7 @@ export function EmptyState({ icon: Icon, title, message, children }: EmptyStateP
           {message}
         </Text>
       )}
-      {children}
+      {children ? <View style={styles.actions}>{children}</View> : null}
     </View>
   );
 }
@@ -39,5 +39,6 @@ const styles = StyleSheet.create({
     gap: space.sm,
     padding: space.lg,
   },
+  actions: { marginTop: space.sm },
   words: { textAlign: 'center', maxWidth: 320 },
 });

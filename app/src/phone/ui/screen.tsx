@@ -25,7 +25,7 @@ export function Screen({ children, footer, scrolls, edges = ['bottom'] }: Screen
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const window = useWindowDimensions();
-  const [height, setHeight] = useState(window.height);
+  const [bottomEdge, setBottomEdge] = useState(window.height);
   const top = edges.includes('top') ? insets.top : 0;
   const bottom = edges.includes('bottom') ? insets.bottom : 0;
   const footerColors = { backgroundColor: palette.surface, borderColor: palette.border };
@@ -33,9 +33,9 @@ export function Screen({ children, footer, scrolls, edges = ['bottom'] }: Screen
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      // What the screen lacks of the window's height is above it: a header, or the gap over a sheet.
-      keyboardVerticalOffset={window.height - height - bottom}
-      onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
+      // The parent starts below any header or gap over a sheet, and the keyboard hides the inset.
+      keyboardVerticalOffset={window.height - bottomEdge - bottom}
+      onLayout={({ nativeEvent: { layout } }) => setBottomEdge(layout.y + layout.height)}
       style={[styles.fill, { backgroundColor: palette.background, paddingTop: top }]}
     >
       {scrolls ? (

@@ -20,7 +20,8 @@ export function OutcomeList({ outcomes, children }: OutcomeListProps): ReactNode
       data={outcomes.data}
       keyExtractor={({ scan }) => scan.clientId}
       renderItem={({ item }) => <OutcomeRow outcome={item} />}
-      contentContainerStyle={styles.list}
+      style={styles.list}
+      contentContainerStyle={styles.content}
       ListHeaderComponent={<View style={styles.header}>{children}</View>}
       ListEmptyComponent={
         <QueryFallback query={outcomes}>
@@ -36,6 +37,7 @@ export function OutcomeList({ outcomes, children }: OutcomeListProps): ReactNode
 }
 
 const styles = StyleSheet.create({
-  list: { flexGrow: 1 },
+  list: { flex: 1 },
+  content: { flexGrow: 1 },
   header: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md },
 });

@@ -32,6 +32,7 @@ function Scanning({ onDone }: { onDone: (scanIds: string[]) => void }): ReactNod
   const { cameraAccess, position } = useSensors();
   const { scanIds, hasSaveFailed, read } = useQuickScan(position.fix);
   const outcomes = useOutcomes(scanIds);
+  const isDenied = cameraAccess === 'denied';
   useEffect(() => keepAwake(), [keepAwake]);
 
   return (
@@ -43,19 +44,24 @@ function Scanning({ onDone }: { onDone: (scanIds: string[]) => void }): ReactNod
         </>
       }
     >
-      <View style={styles.camera}>
+      <View style={isDenied ? styles.explanation : styles.camera}>
         <Viewfinder access={cameraAccess} onReading={(reading) => void read(reading)} />
       </View>
-      <OutcomeList outcomes={outcomes}>
-        <LocationNotice access={position.access} />
-        {scanIds.length > 0 && (
-          <Text variant="label" muted role="heading">
-            {countOf(scanIds.length, 'scan')} saved
-          </Text>
-        )}
-      </OutcomeList>
+      {(!isDenied || scanIds.length > 0) && (
+        <OutcomeList outcomes={outcomes}>
+          <LocationNotice access={position.access} />
+          {scanIds.length > 0 && (
+            <Text variant="label" muted role="heading">
+              {countOf(scanIds.length, 'scan')} saved
+            </Text>
+          )}
+        </OutcomeList>
+      )}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ camera: { height: '45%' } });
+const styles = StyleSheet.create({
+  camera: { height: '45%' },
+  explanation: { flex: 3 },
+});

@@ -15,7 +15,7 @@ async function cardOpenedUptown(person: Person) {
 }
 
 async function shopsInOrder() {
-  const names = await screen.findAllByText(/ shop$/);
+  const names = await screen.findAllByText(/ shop/);
   return names.flatMap((name) => name.children);
 }
 
@@ -81,7 +81,7 @@ test('where several locations are in range, they are listed nearest first and no
 
   await cardOpenedUptown(admin);
 
-  expect(await shopsInOrder()).toEqual(['Tea shop', 'Book shop']);
+  expect(await shopsInOrder()).toEqual(['Tea shop (20 m)', 'Book shop (200 m)']);
   expect(screen.queryByRole('button', { name: /^Move to/ })).toBeNull();
 });
 

@@ -64,7 +64,6 @@ const styles = StyleSheet.create({
     left: 0,
     right: 0,
     bottom: 0,
-    zIndex: 2,
     maxHeight: '96%',
     borderTopLeftRadius: radius.lg,
     borderTopRightRadius: radius.lg,

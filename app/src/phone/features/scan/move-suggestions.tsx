@@ -1,4 +1,4 @@
-import { isGoodFix } from '@tracking/domain/distance';
+import { formatDistance, isGoodFix } from '@tracking/domain/distance';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../../common/tokens.ts';
@@ -8,7 +8,6 @@ import { listLocationsAt, type NamedLocation } from '../../store/cache/read-loca
 import { Button } from '../../ui/button.tsx';
 import { placeName } from '../../ui/place-name.ts';
 import { Text } from '../../ui/text.tsx';
-import { LocationRow } from '../locations/location-row.tsx';
 import { useFirstPoint } from '../locations/use-first-point.ts';
 
 interface MoveSuggestionsProps {
@@ -37,17 +36,20 @@ export function MoveSuggestions({ fix, assignedId, onMove }: MoveSuggestionsProp
     );
   }
   return (
-    <View>
+    <View style={styles.choices}>
       <Text variant="label" muted role="heading">
-        Move to a location near you
+        Move to one of {others.length} locations near you
       </Text>
-      <View style={styles.rows}>
-        {others.map((location) => (
-          <LocationRow key={location.id} location={location} from={here} onPress={onMove} />
-        ))}
-      </View>
+      {others.map((location) => (
+        <Button
+          key={location.id}
+          label={`${placeName(location.accountName, location.name)} (${formatDistance(location.distanceM)})`}
+          variant="secondary"
+          onPress={() => onMove(location)}
+        />
+      ))}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ rows: { marginHorizontal: -space.lg } });
+const styles = StyleSheet.create({ choices: { gap: space.sm } });

@@ -24,7 +24,12 @@ export function ScanScreen(): ReactNode {
 
   return (
     <Screen edges={[]}>
-      <View style={[styles.notices, cameraAccess !== 'denied' && styles.overPicture]}>
+      <Viewfinder
+        access={cameraAccess}
+        onReading={read}
+        isCovered={card !== null}
+        bottomInset={insets.bottom}
+      >
         <LocationNotice access={position.access} />
         {card === null && hasSaveFailed && <NotSavedNotice />}
         {card === null && lastOutcome && (
@@ -35,13 +40,7 @@ export function ScanScreen(): ReactNode {
             <OutcomeRow outcome={lastOutcome} />
           </View>
         )}
-      </View>
-      <Viewfinder
-        access={cameraAccess}
-        onReading={read}
-        isCovered={card !== null}
-        bottomInset={insets.bottom}
-      />
+      </Viewfinder>
       {card?.match && (
         <AssetCard
           match={card.match}
@@ -59,8 +58,6 @@ export function ScanScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  notices: { gap: space.sm, padding: space.lg },
-  overPicture: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1 },
   saved: { borderRadius: radius.md, overflow: 'hidden' },
   savedTitle: { paddingHorizontal: space.lg, paddingVertical: space.xs },
 });

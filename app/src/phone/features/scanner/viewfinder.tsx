@@ -25,6 +25,8 @@ interface ViewfinderProps {
   isCovered?: boolean;
   /** Keeps the buttons above the home bar where the picture runs under it. */
   bottomInset?: number;
+  /** Shown at the top of the picture. */
+  children?: ReactNode;
 }
 
 /** The ways to give a code: the camera with its torch, or typing, which works without a camera. */
@@ -33,6 +35,7 @@ export function Viewfinder({
   onReading,
   isCovered,
   bottomInset = 0,
+  children,
 }: ViewfinderProps): ReactNode {
   const { camera, openSettings } = useDevice();
   const isFocused = useIsFocused();
@@ -56,6 +59,7 @@ export function Viewfinder({
     <>
       {access === 'denied' && (
         <NoCamera
+          notices={children}
           title="Allow the camera to scan"
           message="The app needs the camera to read the barcode stickers on equipment. It takes no pictures."
         >
@@ -64,7 +68,11 @@ export function Viewfinder({
         </NoCamera>
       )}
       {access !== 'denied' && hasFailed && (
-        <NoCamera title="The camera did not start" message="Another app may be using it.">
+        <NoCamera
+          notices={children}
+          title="The camera did not start"
+          message="Another app may be using it."
+        >
           <Button label="Try again" onPress={() => setHasFailed(false)} />
           {typeInstead}
         </NoCamera>
@@ -79,6 +87,7 @@ export function Viewfinder({
               onFailure={() => setHasFailed(true)}
             />
           )}
+          {children}
           {!isCovered && (
             <>
               <View style={styles.aim}>
@@ -109,10 +118,18 @@ export function Viewfinder({
   );
 }
 
-function NoCamera(props: { title: string; message: string; children: ReactNode }): ReactNode {
+interface NoCameraProps {
+  notices: ReactNode;
+  title: string;
+  message: string;
+  children: ReactNode;
+}
+
+function NoCamera({ notices, ...explanation }: NoCameraProps): ReactNode {
   return (
     <ScrollView contentContainerStyle={styles.explanation}>
-      <EmptyState icon={CameraOff} {...props} />
+      {notices}
+      <EmptyState icon={CameraOff} {...explanation} />
     </ScrollView>
   );
 }
@@ -128,5 +145,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.lg,
     borderColor: cameraColors.text,
   },
-  explanation: { flexGrow: 1 },
+  explanation: { flexGrow: 1, gap: space.sm, padding: space.lg },
 });

@@ -24,7 +24,7 @@ export function SignInScreen(): ReactNode {
         <Text variant="title" role="heading">
           Asset Tracking
         </Text>
-        <Text muted>Sign in with the address you were invited at.</Text>
+        <Text muted>Sign in to scan your equipment.</Text>
       </View>
       {auth.ownersWithUnsent.map(({ serverUrl, memberId, memberName, unsentCount }) => (
         <Notice

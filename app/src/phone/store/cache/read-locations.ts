@@ -1,4 +1,4 @@
-import { metersBetween, pointOf, type Point } from '@tracking/domain/distance';
+import { metersFromPlace, type Point } from '@tracking/domain/distance';
 import type { Location } from '@tracking/domain/schemas/location';
 import { searchText } from '@tracking/domain/search';
 import type { SqlValue } from '../../device/sql.ts';
@@ -6,6 +6,10 @@ import type { Session } from '../session.ts';
 
 export interface NamedLocation extends Location {
   accountName: string | null;
+}
+
+interface NearbyLocation extends NamedLocation {
+  distanceM: number;
 }
 
 // A little under the true figure, so that a band of latitude made with it is never too narrow.
@@ -21,17 +25,16 @@ export async function getLocation(session: Session, id: string): Promise<NamedLo
 }
 
 /** The locations whose pin is within the company's radius of a point, nearest first. */
-export async function listLocationsAt(session: Session, point: Point): Promise<NamedLocation[]> {
+export async function listLocationsAt(session: Session, point: Point): Promise<NearbyLocation[]> {
   const { radiusMeters } = session.state.getState().company;
   const inBand = await selectLocations(
     session,
     `where active and lat between ?1 - ?4 and ?1 + ?4 order by ${NEAREST_FIRST}`,
     [...pointParams(point), radiusMeters / METERS_PER_DEGREE],
   );
-  return inBand.filter((location) => {
-    const pin = pointOf(location);
-    return pin !== null && metersBetween(point, pin) <= radiusMeters;
-  });
+  return inBand
+    .map((location) => ({ ...location, distanceM: metersFromPlace(point, location) ?? Infinity }))
+    .filter(({ distanceM }) => distanceM <= radiusMeters);
 }
 
 /** Nearest first. Without a point, and for locations with no pin, by name. */
