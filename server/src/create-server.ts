@@ -37,8 +37,12 @@ export function createServer({ db, mailer, clock, config, logLevel }: Parts): Fa
 
   server.setErrorHandler(replyWithError);
   server.register(helmet, securityHeaders(config));
-  // The lightest level already shrinks a page of JSON several times over.
-  server.register(compress, { encodings: ['gzip'], zlibOptions: { level: 1 }, threshold: 4096 });
+  // For a phone's download. The lightest level already shrinks JSON several times over.
+  server.register(compress, {
+    encodings: ['gzip'],
+    zlibOptions: { level: 1 },
+    threshold: 64 * 1024,
+  });
   server.register(apiRoutes, { prefix: '/api', services: { db, clock, config, mailQueue } });
   return server;
 }

@@ -19,7 +19,13 @@ types.setTypeParser(TIMESTAMPTZ, (time) => new Date(time).toISOString());
 pg.defaults.user ??= os.userInfo().username;
 
 export async function openDatabase(url: string): Promise<Database> {
-  const pool = new pg.Pool({ connectionString: url, types, connectionTimeoutMillis: 10_000 });
+  const pool = new pg.Pool({
+    connectionString: url,
+    types,
+    connectionTimeoutMillis: 10_000,
+    // Compiling a query takes PostgreSQL longer than running any of ours.
+    options: '-c jit=off',
+  });
   // A cut connection fails its query and is replaced. Unheard, its event would end the process.
   pool.on('error', () => {});
   pool.on('connect', (client) => client.on('error', () => {}));

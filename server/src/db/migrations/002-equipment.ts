@@ -33,7 +33,11 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       account_id uuid,
       name text not null,
       name_key text collate "C" not null,
-      search_text text collate "C" not null,
+      -- A location is also found by its account's name. With a copy of it, one index serves both.
+      own_search_text text not null,
+      account_search_text text,
+      search_text text collate "C" not null
+        generated always as (own_search_text || chr(10) || coalesce(account_search_text, '')) stored,
       address text,
       route text,
       notes text,

@@ -6,7 +6,7 @@ import { changesOf } from '../../db/edits.ts';
 import { nextVersion, type Write } from '../../db/write.ts';
 import { errors } from '../../errors.ts';
 import { holdsAssets } from '../assets/filter-assets.ts';
-import { setLocationsActive } from '../locations/follow-account.ts';
+import { copyAccountSearchText, setLocationsActive } from '../locations/follow-account.ts';
 
 export async function createAccount(write: Write, account: NewAccount): Promise<string> {
   const { id } = await write.db
@@ -30,14 +30,17 @@ export async function editAccount(write: Write, id: string, edit: AccountEdit): 
     throw errors.conflict('active', 'This account still holds assets. Move them first.');
   }
 
+  const keys = keysOf({ ...before, ...changes });
   await write.db
     .updateTable('accounts')
-    .set({ ...changes, ...keysOf({ ...before, ...changes }) })
-    .set({ version: nextVersion, changeSeq: write.seq })
+    .set({ ...changes, ...keys, version: nextVersion, changeSeq: write.seq })
     .where('companyId', '=', write.companyId)
     .where('id', '=', id)
     .execute();
   await logEdit(write, 'account', before, changes);
+
+  if (keys.searchText !== before.searchText)
+    await copyAccountSearchText(write, id, keys.searchText);
   if (changes.active !== undefined) await setLocationsActive(write, id, changes.active);
 }
 

@@ -1,6 +1,6 @@
 import { codeKey } from '@tracking/domain/code';
 import type { AssetFilter } from '@tracking/domain/schemas/asset';
-import { expressionBuilder, sql, type Expression, type SqlBool } from 'kysely';
+import { expressionBuilder, type Expression, type SqlBool } from 'kysely';
 import { containing } from '../../db/conditions.ts';
 import type { DB } from '../../db/tables.ts';
 import type { Write } from '../../db/write.ts';
@@ -28,13 +28,11 @@ export function matchesFilter(companyId: string, filter: Omit<AssetFilter, 'q'>)
 /** The two ways in which a search finds an asset: by its own text, or by where it is assigned. */
 export function searchConditions(companyId: string, q: string): [Condition, Condition] {
   const pattern = containing(q);
-  const matchingLocations = sql<string>`(
-    select id from locations where company_id = ${companyId} and search_text like ${pattern}
-    union
-    select id from locations where company_id = ${companyId} and account_id in (
-      select id from accounts where company_id = ${companyId} and search_text like ${pattern}
-    )
-  )`;
+  const matchingLocations = eb
+    .selectFrom('locations')
+    .select('locations.id')
+    .where('locations.companyId', '=', companyId)
+    .where('locations.searchText', 'like', pattern);
   return [
     eb('assets.searchText', 'like', pattern).or('assets.codeKey', '=', codeKey(q)),
     eb('assets.locationId', 'in', matchingLocations),

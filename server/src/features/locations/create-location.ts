@@ -13,6 +13,11 @@ export async function createLocation(write: Write, location: NewLocation): Promi
     .values({
       ...location,
       ...locationKeys(location),
+      accountSearchText: write.db
+        .selectFrom('accounts')
+        .select('searchText')
+        .where('companyId', '=', write.companyId)
+        .where('id', '=', location.accountId ?? null),
       companyId: write.companyId,
       changeSeq: write.seq,
       createdAt: write.now,
@@ -23,6 +28,6 @@ export async function createLocation(write: Write, location: NewLocation): Promi
   return id;
 }
 
-export function locationKeys(location: NewLocation): { nameKey: string; searchText: string } {
-  return { nameKey: nameKey(location.name), searchText: locationSearchText(location) };
+export function locationKeys(location: NewLocation): { nameKey: string; ownSearchText: string } {
+  return { nameKey: nameKey(location.name), ownSearchText: locationSearchText(location) };
 }

@@ -1,6 +1,19 @@
 import { logChanges } from '../../db/change-log.ts';
 import { nextVersion, type Write } from '../../db/write.ts';
 
+export async function copyAccountSearchText(
+  write: Write,
+  accountId: string,
+  accountSearchText: string,
+): Promise<void> {
+  await write.db
+    .updateTable('locations')
+    .set({ accountSearchText })
+    .where('companyId', '=', write.companyId)
+    .where('accountId', '=', accountId)
+    .execute();
+}
+
 /** An account's locations are deactivated and reactivated with it. */
 export async function setLocationsActive(
   write: Write,

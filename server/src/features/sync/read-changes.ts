@@ -6,31 +6,57 @@ import { encodeCursor } from '../../http/cursor.ts';
 import { selectAccounts } from '../accounts/read-accounts.ts';
 import { selectAssets } from '../assets/read-assets.ts';
 import { selectLocations } from '../locations/read-locations.ts';
-import { resumeFrom, type Position } from './sync-cursor.ts';
+import { resumeFrom, type Position, type SyncCursor } from './sync-cursor.ts';
 
 type Changes = Omit<SyncPage, 'member' | 'company' | 'serverTime'>;
 
+type ChangedRows = {
+  [Table in 'accounts' | 'locations' | 'assets']: (SyncPage[Table][number] & Position)[];
+};
+
+const NO_ROWS: ChangedRows = { accounts: [], locations: [], assets: [] };
 const CHANGE_ORDER = sql`change_seq, id`;
+
+export async function readChanges(
+  db: Database,
+  member: Member,
+  { cursor: given, limit }: SyncQuery,
+): Promise<Changes> {
+  // Read before the rows, so that they hold at least every write up to this number.
+  const counter = await db
+    .selectFrom('companyCounters')
+    .select(['syncEpoch', 'changeSeq'])
+    .where('companyId', '=', member.companyId)
+    .executeTakeFirstOrThrow();
+  const { cursor, reset } = resumeFrom(given, member, counter);
+
+  const hasNews = cursor.completeAt !== counter.changeSeq;
+  const rows = hasNews ? await readChangedRows(db, member, cursor, limit) : NO_ROWS;
+  const hasMore = rows.accounts.length + rows.locations.length + rows.assets.length === limit;
+
+  const next: SyncCursor = {
+    scope: cursor.scope,
+    completeAt: hasMore ? null : counter.changeSeq,
+    accounts: positionAfter(rows.accounts, cursor.accounts),
+    locations: positionAfter(rows.locations, cursor.locations),
+    assets: positionAfter(rows.assets, cursor.assets),
+  };
+  return { ...rows, cursor: encodeCursor(next), hasMore, reset };
+}
 
 /**
  * A page fills with accounts, then locations, then assets. Read from one snapshot, that puts no
  * record in an earlier page than the records it refers to.
  */
-export async function readChanges(
+async function readChangedRows(
   database: Database,
   member: Member,
-  { cursor: given, limit }: SyncQuery,
-): Promise<Changes> {
+  cursor: SyncCursor,
+  limit: number,
+): Promise<ChangedRows> {
   const snapshot = database.transaction().setIsolationLevel('repeatable read');
 
   return snapshot.execute(async (db) => {
-    const counter = await db
-      .selectFrom('companyCounters')
-      .select(['syncEpoch', 'changeSeq'])
-      .where('companyId', '=', member.companyId)
-      .executeTakeFirstOrThrow();
-    const { cursor, reset } = resumeFrom(given, member, counter);
-
     const accounts = await selectAccounts(db, member)
       .select('changeSeq')
       .where(changedAfter(cursor.accounts))
@@ -49,15 +75,7 @@ export async function readChanges(
       .orderBy(CHANGE_ORDER)
       .limit(limit - accounts.length - locations.length)
       .execute();
-
-    const nextCursor = encodeCursor({
-      scope: cursor.scope,
-      accounts: positionAfter(accounts, cursor.accounts),
-      locations: positionAfter(locations, cursor.locations),
-      assets: positionAfter(assets, cursor.assets),
-    });
-    const hasMore = accounts.length + locations.length + assets.length === limit;
-    return { accounts, locations, assets, cursor: nextCursor, hasMore, reset };
+    return { accounts, locations, assets };
   });
 }
 

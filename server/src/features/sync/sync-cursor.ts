@@ -10,11 +10,13 @@ export type Position = z.output<typeof positionSchema>;
 const syncCursorSchema = z.object({
   /** Whose copy this is. A copy made for anyone or anything else is void. */
   scope: z.string(),
+  /** The company's counter when the copy was last complete. */
+  completeAt: z.int().nullable(),
   accounts: positionSchema,
   locations: positionSchema,
   assets: positionSchema,
 });
-type SyncCursor = z.output<typeof syncCursorSchema>;
+export type SyncCursor = z.output<typeof syncCursorSchema>;
 
 const START: Position = { changeSeq: 0, id: '00000000-0000-0000-0000-000000000000' };
 
@@ -26,7 +28,7 @@ export function resumeFrom(
 ): { cursor: SyncCursor; reset: boolean } {
   const { role, canEdit, canAddLocations, canModifyAssets } = member;
   const scope = [counter.syncEpoch, role, canEdit, canAddLocations, canModifyAssets].join();
-  const start = { scope, accounts: START, locations: START, assets: START };
+  const start = { scope, completeAt: null, accounts: START, locations: START, assets: START };
   if (!given) return { cursor: start, reset: false };
 
   const cursor = decodeCursor(given, syncCursorSchema);
