@@ -60,7 +60,7 @@ const VIEWS: Record<string, (page: Page) => Promise<void>> = {
   },
   'an open filter over a list with no match': async (page) => {
     const { admin, account } = await companyWithEachLight();
-    await openAs(page, admin, `/assets?q=samovar&accountId=${account.id}`);
+    await openAs(page, admin, `/equipment?q=samovar&accountId=${account.id}`);
     await button(page, 'Location').click();
     await expect(page.getByRole('option')).toHaveCount(2);
     await page.keyboard.press('ArrowDown');

@@ -120,7 +120,13 @@ test('clearing the account filter brings all assets back', async ({ page }) => {
 });
 
 test('a mangled link still opens, with the filters that make sense', async ({ page }) => {
-  await page.goto('/assets?status=purple&accountId=12&q=urn');
+  await page.goto('/equipment?status=purple&accountId=12&q=urn');
 
   await expect(rows(page)).toHaveText([/Urn/]);
+});
+
+test('the address /assets leads to the list, with its filters', async ({ page }) => {
+  await page.goto('/assets?status=red');
+
+  await expect(rows(page)).toHaveText([/Grinder/]);
 });

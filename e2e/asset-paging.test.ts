@@ -36,7 +36,7 @@ test('Previous works from a link to the third page, pasted into a new tab', asyn
 test('the next page keeps the filter', async ({ page }) => {
   const { admin, location } = await companyWithAssets(51);
   await admin.addAsset(location, { code: 'UR-001', name: 'Urn' });
-  await openAs(page, admin, '/assets?q=brewer');
+  await openAs(page, admin, '/equipment?q=brewer');
 
   await link(page, 'Next').click();
 
@@ -53,7 +53,7 @@ test('a search starts again from the first page', async ({ page }) => {
 
 test('a link with a broken cursor offers the first page', async ({ page }) => {
   const { admin } = await companyWithAssets(1);
-  await openAs(page, admin, '/assets?after=broken');
+  await openAs(page, admin, '/equipment?after=broken');
 
   await link(page, 'Go to the first page').click();
 

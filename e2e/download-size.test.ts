@@ -25,7 +25,7 @@ test('sign-in and the asset list take under 700 kB of JavaScript', async ({ page
 test('a second visit downloads no JavaScript', async ({ page }) => {
   expect(await bytesOfJavaScript(page)).toBeGreaterThan(0);
 
-  await page.goto('/assets');
+  await page.goto('/equipment');
 
   expect(await bytesOfJavaScript(page)).toBe(0);
 });

@@ -34,7 +34,7 @@ test('a second scan needs no key or click in between', async ({ page }) => {
 
 test('text that is no code searches all assets, whatever the filter was', async ({ page }) => {
   const { admin } = await companyWithEachLight();
-  await openAs(page, admin, '/assets?status=red');
+  await openAs(page, admin, '/equipment?status=red');
 
   await page.keyboard.press('/');
   await typeAndEnter(page, 'pine diner');
@@ -45,7 +45,7 @@ test('text that is no code searches all assets, whatever the filter was', async 
 test('in a narrow window the sections are behind a menu button', async ({ page }) => {
   const { admin } = await companyWithEachLight();
   await page.setViewportSize(PHONE_WINDOW);
-  await openAs(page, admin, '/assets?status=red');
+  await openAs(page, admin, '/equipment?status=red');
 
   await button(page, 'Open the menu').click();
   await link(page, 'Assets').click();
@@ -59,7 +59,7 @@ test('a long name and code do not make a narrow window scroll sideways', async (
   const { admin } = await companyWithOneAsset({ asset });
   await page.setViewportSize(PHONE_WINDOW);
 
-  await openAs(page, admin, `/assets?code=${asset.code}`);
+  await openAs(page, admin, `/equipment?code=${asset.code}`);
 
   await expect(rows(page)).toHaveCount(1);
   await expect(page.locator('html')).toHaveJSProperty('scrollWidth', PHONE_WINDOW.width);

@@ -65,7 +65,7 @@ test('after the server ends a session, signing in returns to the wanted page', a
   await expect(page.getByText('Your session has ended.')).toBeVisible();
   await submitSignIn(page, scanner.member.email);
 
-  await expect(page).toHaveURL('/assets?status=yellow');
+  await expect(page).toHaveURL('/equipment?status=yellow');
 });
 
 test('a sign-in link leads on only to a path, never to a host', async ({ page }) => {
@@ -73,7 +73,7 @@ test('a sign-in link leads on only to a path, never to a host', async ({ page })
 
   await openAs(page, scanner, `/sign-in?next=//${new URL(serverUrl()).host}/api/health`);
 
-  await expect(page).toHaveURL('/assets');
+  await expect(page).toHaveURL('/equipment');
 });
 
 test('signing out ends the session on the server', async ({ page, request }) => {
@@ -92,7 +92,7 @@ test('signing out in one tab signs out the others', async ({ page, context }) =>
   const { admin } = await companyWithOneAsset();
   await openAs(page, admin);
   const otherTab = await context.newPage();
-  await otherTab.goto('/assets');
+  await otherTab.goto('/equipment');
   await expect(rows(otherTab)).toHaveCount(1);
   // So that the other tab cannot learn it from the server.
   await otherTab.route('**/api/**', (route) => route.abort());

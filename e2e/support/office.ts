@@ -13,7 +13,7 @@ export async function submitSignIn(page: Page, email: string, password = PASSWOR
 }
 
 /** Opens the address, and signs in when the office asks for it. */
-export async function openAs(page: Page, person: Person, address = '/assets'): Promise<void> {
+export async function openAs(page: Page, person: Person, address = '/equipment'): Promise<void> {
   await page.goto(address);
   await submitSignIn(page, person.member.email);
   await expect(memberMenu(page)).toBeVisible();

@@ -12,6 +12,7 @@ import { RefreshButton } from '../../ui/refresh-button.tsx';
 import { NoMatch } from '../../ui/states.tsx';
 import { assetTableFor } from './asset-columns.tsx';
 import { AssetFilters } from './asset-filters.tsx';
+import { ASSET_LIST_PATH } from './asset-list-path.ts';
 import { assetViewSchema } from './asset-view.ts';
 import { countFor, LightFilter } from './light-filter.tsx';
 import { NoAssetsYet } from './no-assets-yet.tsx';
@@ -45,7 +46,7 @@ export default function AssetListPage(): ReactNode {
             {...assetTableFor(member)}
             list={list}
             total={counts.isPlaceholderData ? undefined : countFor(status, counts.data)}
-            empty={<NoMatch things="assets" clearHref="/assets" />}
+            empty={<NoMatch things="assets" clearHref={ASSET_LIST_PATH} />}
           />
         </Stack>
       )}

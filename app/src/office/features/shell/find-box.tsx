@@ -9,6 +9,7 @@ import { useRef, useState, type ReactNode, type SyntheticEvent } from 'react';
 import { useSignedIn } from '../../store/signed-in.tsx';
 import { hrefOf } from '../../store/use-address.ts';
 import { LONGEST_SEARCH } from '../../ui/search-field.tsx';
+import { ASSET_LIST_PATH } from '../assets/asset-list-path.ts';
 
 /** On Enter, which a USB scanner sends too, a code leads to its asset and other text to a search. */
 export function FindBox(): ReactNode {
@@ -38,7 +39,7 @@ export function FindBox(): ReactNode {
     setText('');
     lookUp.mutate(q, {
       onSettled: (asset) =>
-        router.navigate(hrefOf('/assets', asset ? { code: asset.code } : { q })),
+        router.navigate(hrefOf(ASSET_LIST_PATH, asset ? { code: asset.code } : { q })),
     });
   }
 

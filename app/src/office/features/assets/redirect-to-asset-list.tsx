@@ -1,0 +1,11 @@
+import { Redirect } from 'expo-router';
+import type { ReactNode } from 'react';
+import { hrefOf, useAddress } from '../../store/use-address.ts';
+import { ASSET_LIST_PATH } from './asset-list-path.ts';
+import { assetViewSchema } from './asset-view.ts';
+
+/** For `/assets`, the address that one would guess from the sidebar and the API. */
+export function RedirectToAssetList(): ReactNode {
+  const { view } = useAddress(assetViewSchema);
+  return <Redirect href={hrefOf(ASSET_LIST_PATH, view)} />;
+}

@@ -1,0 +1,1 @@
+export { RedirectToAssetList as default } from '../../features/assets/redirect-to-asset-list.tsx';
