@@ -21,14 +21,15 @@ await runCommand(async () => {
   await createDatabaseIfMissing(config.databaseUrl);
   const db = await openDatabase(config.databaseUrl);
   await migrate(db);
-  await seedDemoCompany(db, config, systemClock.now());
+  console.log('Starting. The first run also makes the demo company, which takes a moment.');
+  const hasDemo = await seedDemoCompany(db, config, systemClock.now());
 
   const server = createDevServer(db, settings);
   await listen(server, config);
 
   const bundlers = startBundlers(settings);
   try {
-    await Promise.race([untilInterrupted(), serve(settings, bundlers)]);
+    await Promise.race([untilInterrupted(), serve(bundlers, welcome(settings, hasDemo))]);
   } finally {
     await Promise.all(bundlers.map((bundler) => bundler.stop()));
     await server.close();
@@ -56,9 +57,9 @@ function startBundlers({ api, office, preview, servesLan }: DevSettings): Bundle
 }
 
 /** Ends only by rejecting, when a bundler stops. */
-async function serve(settings: DevSettings, bundlers: Bundler[]): Promise<void> {
+async function serve(bundlers: Bundler[], greeting: string): Promise<void> {
   await Promise.all(bundlers.map((bundler) => bundler.ready));
-  console.log(welcome(settings));
+  console.log(greeting);
   await Promise.race(bundlers.map((bundler) => bundler.failure));
 }
 

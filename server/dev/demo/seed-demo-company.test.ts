@@ -1,7 +1,6 @@
 import type { Account } from '@tracking/domain/schemas/account';
 import type { LitAsset } from '@tracking/domain/schemas/asset';
 import type { Session } from '@tracking/domain/schemas/auth';
-import type { Page } from '@tracking/domain/schemas/page';
 import type { SyncPage } from '@tracking/domain/schemas/sync';
 import { lightSchema } from '@tracking/domain/schemas/tracking';
 import { beforeAll, expect, test } from 'vitest';
@@ -18,7 +17,7 @@ let assets: LitAsset[];
 beforeAll(async () => {
   await seed();
   admin = await signIn('admin@demo.example');
-  assets = await assetsFrom('');
+  assets = await admin.listAllPages('/assets?limit=200');
 }, SEED_TIMEOUT_MS);
 
 async function seed() {
@@ -29,12 +28,6 @@ async function signIn(email: string) {
   const body = { email, password: 'demo-coffee-rounds' };
   const reply = await callApi<Session>('POST', '/auth/login', { body });
   return new Person(reply.body);
-}
-
-async function assetsFrom(cursor: string): Promise<LitAsset[]> {
-  const page = await admin.get<Page<LitAsset>>(`/assets?limit=200&cursor=${cursor}`);
-  const rest = page.nextCursor === null ? [] : await assetsFrom(page.nextCursor);
-  return [...page.items, ...rest];
 }
 
 function loanedCents(account: Account) {

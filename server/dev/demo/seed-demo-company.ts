@@ -21,16 +21,27 @@ const WORKDAYS_IN_A_MONTH = 21;
 /** The company gets its real name last, so one that has this name was cut short. */
 const UNFINISHED_NAME = `${COMPANY.name} (unfinished demo)`;
 
-/** Makes the demo company, with a year of history up to `now`, unless it is there already. */
-export async function seedDemoCompany(db: Database, config: Config, now: Instant): Promise<void> {
-  await db.transaction().execute(async (lock) => {
+/**
+ * Makes the demo company, with a year of history up to `now`, and says whether it is there.
+ * Its password is public, so it is never added to a database that holds another company.
+ */
+export async function seedDemoCompany(
+  db: Database,
+  config: Config,
+  now: Instant,
+): Promise<boolean> {
+  return db.transaction().execute(async (lock) => {
     // A second run on this database waits here, or it would erase the company being made.
     await sql`select pg_advisory_xact_lock(hashtext('demo company'))`.execute(lock);
 
     const existing = await findDemoCompany(db);
-    if (existing && existing.name !== UNFINISHED_NAME) return;
+    if (existing && existing.name !== UNFINISHED_NAME) return true;
     if (existing) await eraseCompany(db, existing.id);
+
+    const otherCompany = await db.selectFrom('companies').select('id').executeTakeFirst();
+    if (otherCompany) return false;
     await makeDemoCompany(db, config, now);
+    return true;
   });
 }
 
