@@ -31,6 +31,10 @@ export const locationSchema = z.object({
 });
 export type Location = z.output<typeof locationSchema>;
 
+/** Many accounts have a "Front counter", so screens show a location with its account's name. */
+export const namedLocationSchema = locationSchema.extend({ accountName: z.string().nullable() });
+export type NamedLocation = z.output<typeof namedLocationSchema>;
+
 const useTaxRate = numberBetween(0, 100).refine(
   (rate) => Number(rate.toFixed(4)) === rate,
   'Use at most four decimals.',

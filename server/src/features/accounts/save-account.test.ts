@@ -50,3 +50,13 @@ test("a deactivated account's locations take no new asset", async () => {
 
   await expect(admin.addAsset(location)).rejects.toThrow('deactivated');
 });
+
+test("a location is found by its account's new name", async () => {
+  const { admin, account, location } = await companyWithOneAsset();
+
+  await admin.edit(`/accounts/${account.id}`, { name: 'Pier Diner' });
+
+  expect(await admin.list('/locations?q=pier')).toMatchObject([
+    { id: location.id, accountName: 'Pier Diner' },
+  ]);
+});

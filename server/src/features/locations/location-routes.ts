@@ -2,7 +2,7 @@ import { idParams } from '@tracking/domain/schemas/fields';
 import {
   locationEditSchema,
   locationQuerySchema,
-  locationSchema,
+  namedLocationSchema,
   newLocationSchema,
 } from '@tracking/domain/schemas/location';
 import { pageOf } from '@tracking/domain/schemas/page';
@@ -17,19 +17,19 @@ import { getLocation, listLocations } from './read-locations.ts';
 export function locationRoutes(api: Api, services: Services): void {
   api.get('/locations', {
     config: { access: 'member' },
-    schema: { querystring: locationQuerySchema, response: { 200: pageOf(locationSchema) } },
+    schema: { querystring: locationQuerySchema, response: { 200: pageOf(namedLocationSchema) } },
     handler: ({ caller, query }) => listLocations(services.db, caller.member, query),
   });
 
   api.get('/locations/:id', {
     config: { access: 'member' },
-    schema: { params: idParams, response: { 200: locationSchema } },
+    schema: { params: idParams, response: { 200: namedLocationSchema } },
     handler: ({ caller, params }) => getLocation(services.db, caller.member, params.id),
   });
 
   api.post('/locations', {
     config: { access: 'addLocations' },
-    schema: { body: newLocationSchema, response: { 200: locationSchema } },
+    schema: { body: newLocationSchema, response: { 200: namedLocationSchema } },
     handler: ({ caller, body }) => {
       if (typeof body.useTaxRate === 'number') requirePermission(caller.member, 'administer');
       return writeCompany(services, caller.member, async (write) => {
@@ -41,7 +41,7 @@ export function locationRoutes(api: Api, services: Services): void {
 
   api.put('/locations/:id', {
     config: { access: 'editLocations' },
-    schema: { params: idParams, body: locationEditSchema, response: { 200: locationSchema } },
+    schema: { params: idParams, body: locationEditSchema, response: { 200: namedLocationSchema } },
     handler: ({ caller, params, body }) => {
       if (body.useTaxRate !== undefined) requirePermission(caller.member, 'administer');
       return writeCompany(services, caller.member, async (write) => {

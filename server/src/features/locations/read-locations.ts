@@ -1,6 +1,6 @@
 import { can } from '@tracking/domain/permissions';
 import { id } from '@tracking/domain/schemas/fields';
-import type { Location, LocationQuery } from '@tracking/domain/schemas/location';
+import type { Location, LocationQuery, NamedLocation } from '@tracking/domain/schemas/location';
 import type { Member } from '@tracking/domain/schemas/member';
 import type { Page } from '@tracking/domain/schemas/page';
 import { nameKey } from '@tracking/domain/text';
@@ -8,6 +8,7 @@ import { sql, type SelectQueryBuilder } from 'kysely';
 import { z } from 'zod';
 import { containing } from '../../db/conditions.ts';
 import type { Database } from '../../db/database.ts';
+import { nameOf } from '../../db/names.ts';
 import type { DB } from '../../db/tables.ts';
 import { errors } from '../../errors.ts';
 import { decodeCursor, sortKey, toPage } from '../../http/cursor.ts';
@@ -27,8 +28,20 @@ export function selectLocations(
     .where('companyId', '=', member.companyId);
 }
 
-export async function getLocation(db: Database, member: Member, id: string): Promise<Location> {
-  return selectLocations(db, member)
+function selectNamedLocations(
+  db: Database,
+  member: Member,
+): SelectQueryBuilder<DB, 'locations', NamedLocation> {
+  const accountName = nameOf('accounts', member.companyId, 'locations.accountId');
+  return selectLocations(db, member).select(accountName.as('accountName'));
+}
+
+export async function getLocation(
+  db: Database,
+  member: Member,
+  id: string,
+): Promise<NamedLocation> {
+  return selectNamedLocations(db, member)
     .where('id', '=', id)
     .executeTakeFirstOrThrow(() => errors.notFound('location'));
 }
@@ -37,8 +50,8 @@ export async function listLocations(
   db: Database,
   member: Member,
   { accountId, q, cursor, limit }: LocationQuery,
-): Promise<Page<Location>> {
-  let locations = selectLocations(db, member);
+): Promise<Page<NamedLocation>> {
+  let locations = selectNamedLocations(db, member);
   if (accountId) locations = locations.where('accountId', '=', accountId);
   if (q) locations = locations.where('searchText', 'like', containing(q));
   if (cursor) {

@@ -1,9 +1,8 @@
 import { Group, Text } from '@mantine/core';
 import type { Account } from '@tracking/domain/schemas/account';
-import type { Location } from '@tracking/domain/schemas/location';
+import type { NamedLocation } from '@tracking/domain/schemas/location';
 import type { ReactNode } from 'react';
 import type { Address } from '../../store/use-address.ts';
-import { useApiQuery } from '../../store/use-api-query.ts';
 import { FilterChip } from '../../ui/filter-chip.tsx';
 import { RecordFilter } from '../../ui/record-filter.tsx';
 import { SearchField } from '../../ui/search-field.tsx';
@@ -27,11 +26,11 @@ export function AssetFilters({ address }: { address: Address<AssetView> }): Reac
         value={view.accountId}
         onChange={(accountId) => go({ accountId, locationId: undefined })}
       />
-      <RecordFilter<Location>
+      <RecordFilter<NamedLocation>
         label="Location"
         path="/locations"
         params={{ accountId: view.accountId }}
-        detailOf={({ accountId }) => (accountId ? <AccountName id={accountId} /> : 'Storage')}
+        detailOf={(location) => location.accountName ?? 'Storage'}
         value={view.locationId}
         onChange={(locationId) => go({ locationId })}
       />
@@ -42,10 +41,4 @@ export function AssetFilters({ address }: { address: Address<AssetView> }): Reac
       )}
     </Group>
   );
-}
-
-// Many accounts have a "Front counter", and a location comes without its account's name.
-function AccountName({ id }: { id: string }): ReactNode {
-  const account = useApiQuery<Account>(`/accounts/${id}`, { refetchOnMount: false });
-  return account.data?.name ?? '…';
 }
