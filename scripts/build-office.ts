@@ -1,7 +1,6 @@
 import { spawnSync } from 'node:child_process';
 import { globSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import process from 'node:process';
 import { brotliCompressSync, gzipSync } from 'node:zlib';
 
 const APP = path.join(import.meta.dirname, '../app');
