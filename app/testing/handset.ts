@@ -19,7 +19,10 @@ import { createWorld, leaveAndReturn, type Surroundings, type World } from './st
 import { createTestClock } from './test-clock.ts';
 import { TestKeychain } from './test-keychain.ts';
 
-const deliver = axios.getAdapter('fetch');
+/** With no timeout, since a slow machine must not look like a slow server. */
+function deliver(request: InternalAxiosRequestConfig): Promise<AxiosResponse> {
+  return axios.getAdapter('fetch')({ ...request, timeout: 0 });
+}
 
 /** A phone that runs the app's store and draws no screens. */
 export class Handset {

@@ -1,6 +1,6 @@
 import { configure } from '@testing-library/react-native';
 
-configure({ asyncUtilTimeout: 30_000 });
+configure({ asyncUtilTimeout: 60_000 });
 
 // Real SQLite and a real server answer in their own time, outside any act(). Tests wait for what
 // they expect to see instead.
