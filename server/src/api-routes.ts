@@ -10,10 +10,11 @@ import { scanRoutes } from './features/scans/scan-routes.ts';
 import { settingsRoutes } from './features/settings/settings-routes.ts';
 import { syncRoutes } from './features/sync/sync-routes.ts';
 import { guardRoutes } from './http/access.ts';
-import { validateWithSchemas, type Api } from './http/api.ts';
+import { allowEmptyJson, validateWithSchemas, type Api } from './http/api.ts';
 import type { Services } from './services.ts';
 
 export function apiRoutes(api: Api, { services }: { services: Services }): void {
+  allowEmptyJson(api);
   validateWithSchemas(api);
   guardRoutes(api, (token) => findCaller(services, token));
   api.addHook('onRequest', async (_request, reply) => {

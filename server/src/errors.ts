@@ -54,6 +54,15 @@ export function refuseIfAny(fields: FieldErrors): void {
 
 function summarise(fields: FieldErrors): string {
   return Object.entries(fields)
-    .map(([field, message]) => `${field}: ${message}`)
+    .map(([field, message]) => `${labelOf(field)}: ${message}`)
     .join(' ');
+}
+
+/** `usefulLifeYears` reads "Useful life years", and `costCents` "Cost". */
+function labelOf(field: string): string {
+  const words = field
+    .replace(/(Cents|Id)$/, '')
+    .replace(/[A-Z]/g, ' $&')
+    .toLowerCase();
+  return words.charAt(0).toUpperCase() + words.slice(1);
 }

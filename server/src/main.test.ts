@@ -30,6 +30,7 @@ describe('the server refuses to start, in one sentence,', () => {
   test.each([
     ['without a secret', { SESSION_SECRET: '' }, /^Set SESSION_SECRET to .*$/],
     ['with a short secret', { SESSION_SECRET: 'changeme' }, /^Set SESSION_SECRET to .*$/],
+    ['with a made-up secret', { SESSION_SECRET: 'a'.repeat(32) }, /^Set SESSION_SECRET to .*$/],
     ['on a taken port', { PORT: new URL(server.url).port }, /^Port \d+ is taken.*$/],
     [
       'when PostgreSQL is not there',

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Database } from '../src/db/database.ts';
+import { getCompany } from '../src/features/settings/read-company.ts';
 import { callApi, type Method, type Reply } from './call-api.ts';
 import { ROUTES, type Fixture } from './route-table.ts';
 
@@ -26,7 +27,7 @@ export async function sendRequest(request: RouteRequest, token?: string): Promis
 
 /** Every row that the database holds for a company, but for its counter, which any write bumps. */
 export async function storedRowsOf(db: Database, companyId: string): Promise<unknown> {
-  const rowsByTable: Record<string, unknown[]> = {};
+  const rowsByTable: Record<string, unknown[]> = { companies: [await getCompany(db, companyId)] };
   for (const { name, columns } of await db.introspection.getTables()) {
     const isCompanyData = columns.some((column) => column.name === 'company_id');
     if (!isCompanyData || name === 'company_counters') continue;

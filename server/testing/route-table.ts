@@ -6,6 +6,7 @@ import { newEmail, PASSWORD, scanOf, tokenOf, unique } from './values.ts';
 /** A company with one of each kind of record. */
 export interface Fixture extends CompanyWithOneAsset {
   inviteToken: string;
+  deletedAsset: { id: string };
 }
 
 export interface RouteCase {
@@ -23,7 +24,9 @@ export async function createFixture(): Promise<Fixture> {
   const company = await companyWithOneAsset({ asset: { costCents: 120_000 } });
   await company.scanner.scan(company.asset);
   const { link } = await company.admin.invite();
-  return { ...company, inviteToken: tokenOf(link) };
+  const deletedAsset = await company.admin.addAsset(company.location);
+  await company.admin.call('DELETE', `/assets/${deletedAsset.id}`);
+  return { ...company, deletedAsset, inviteToken: tokenOf(link) };
 }
 
 /** The same records at their current versions, so that the next edit is not refused as stale. */
@@ -131,10 +134,15 @@ export const ROUTES: Record<string, RouteCase> = {
   'DELETE /assets/:id': {
     access: 'editAssets',
     record: ({ asset }) => asset,
-    body: () => ({ reason: 'scrapped', disposedOn: '2026-01-15' }),
+    body: () => ({ deleteReason: 'scrapped', disposedOn: '2026-01-15' }),
     usesUpFixture: true,
   },
-  'POST /assets/:id/restore': { access: 'editAssets', record: ({ asset }) => asset },
+  'POST /assets/:id/restore': {
+    access: 'editAssets',
+    record: ({ deletedAsset }) => deletedAsset,
+    body: ({ location }) => ({ locationId: location.id }),
+    usesUpFixture: true,
+  },
 
   'GET /scans': {
     access: 'member',

@@ -77,11 +77,14 @@ export type NewAsset = z.output<typeof newAssetSchema>;
 export const assetEditSchema = assetFields.partial().extend({ version });
 export type AssetEdit = z.output<typeof assetEditSchema>;
 
-export const assetDeletionSchema = z.object({
-  reason: deleteReason.optional(),
+// Strict, because a misspelt reason would otherwise become a disposal in the tax report.
+export const assetDeletionSchema = z.strictObject({
+  deleteReason: deleteReason.optional(),
   disposedOn: calendarDate.optional(),
 });
 export type AssetDeletion = z.output<typeof assetDeletionSchema>;
+
+export const assetRestorationSchema = z.object({ locationId: id.optional() });
 
 export const assetFilterSchema = z.object({
   q: text(200).optional(),

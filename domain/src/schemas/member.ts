@@ -23,8 +23,13 @@ export const memberSchema = grantsSchema.extend({
 });
 export type Member = z.output<typeof memberSchema>;
 
+// An invited member's record comes back with a null name. That erases nothing.
+const nameIfGiven = requiredText(200)
+  .nullable()
+  .transform((name) => name ?? undefined);
+
 export const memberEditSchema = grantsSchema
-  .extend({ name: requiredText(200).nullable(), active: flag })
+  .extend({ name: nameIfGiven, active: flag })
   .partial()
   .extend({ version });
 export type MemberEdit = z.output<typeof memberEditSchema>;

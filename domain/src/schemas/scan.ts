@@ -12,7 +12,7 @@ import {
 } from './fields.ts';
 import { pageQuery } from './page.ts';
 
-export const MAX_SCANS_PER_BATCH = 500;
+const MAX_SCANS_PER_BATCH = 500;
 
 const scanKind = z.enum(
   ['confirm', 'quick', 'move', 'unknown', 'missing'],

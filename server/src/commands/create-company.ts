@@ -39,6 +39,19 @@ await runCommand(async () => {
   const db = await openDatabase(config.databaseUrl);
   await migrate(db);
 
+  const activeMember = await db
+    .selectFrom('members')
+    .select('id')
+    .where('email', '=', company.adminEmail)
+    .where('authUserId', 'is not', null)
+    .where('active', '=', true)
+    .executeTakeFirst();
+  if (activeMember) {
+    throw new SetupError(
+      `${company.adminEmail} is active in a company already: use another address.`,
+    );
+  }
+
   const link = await createCompany({ db, clock: systemClock, config }, company);
   await db.destroy();
 

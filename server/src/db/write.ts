@@ -1,5 +1,6 @@
 import type { Instant } from '@tracking/domain/time';
 import { sql, type RawBuilder, type Transaction } from 'kysely';
+import pLimit, { type LimitFunction } from 'p-limit';
 import type { Services } from '../services.ts';
 import type { DB } from './tables.ts';
 
@@ -20,6 +21,11 @@ export interface Write {
 
 export const nextVersion: RawBuilder<number> = sql`version + 1`;
 
+// One write runs and the next stands ready. The rest wait in line without a connection, or a busy
+// company would take the whole pool from readers and from other companies.
+const CONNECTIONS_PER_COMPANY = 2;
+const lines = new Map<string, LimitFunction>();
+
 /**
  * Every change to a company's data goes through here. Bumping the counter locks it until the
  * commit, so a company's writes run one at a time and commit in the order of their numbers.
@@ -31,9 +37,14 @@ export async function writeCompany<Result>(
   author: Author,
   work: (write: Write) => Promise<Result>,
 ): Promise<Result> {
-  return db.transaction().execute(async (transaction) => {
-    return work(await beginWrite(transaction, clock, author));
-  });
+  const line = lines.get(author.companyId) ?? pLimit(CONNECTIONS_PER_COMPANY);
+  lines.set(author.companyId, line);
+
+  return line(() =>
+    db.transaction().execute(async (transaction) => {
+      return work(await beginWrite(transaction, clock, author));
+    }),
+  );
 }
 
 /** Only for creating a company, whose counter is made in the same transaction. */

@@ -25,6 +25,19 @@ export function validateWithSchemas(api: Api): void {
       return error ? { error: errors.invalid(fieldErrorsOf(error, httpPart)) } : { value: data };
     };
   });
-  // The compiler holds each reply to its schema, so no time is spent checking it again.
+  // A reply's schema gives its type, and strips nothing: a query must select only what may be sent.
   api.setSerializerCompiler(() => (reply) => JSON.stringify(reply));
+}
+
+/** Many clients call every request JSON, even a sign-out, which has no body. */
+export function allowEmptyJson(api: Api): void {
+  const parseJson = api.getDefaultJsonParser('error', 'error');
+  api.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, body, done) => {
+      if (body === '') done(null);
+      else void parseJson(request, body, done);
+    },
+  );
 }

@@ -16,10 +16,12 @@ export interface Config {
   mailFrom: string;
 }
 
+const REAL_SECRET = '32 or more random characters, such as the output of `openssl rand -hex 32`';
+
 const settingsSchema = z.object({
   SESSION_SECRET: z
-    .string('32 or more random characters, such as the output of `openssl rand -hex 32`')
-    .min(32),
+    .string(REAL_SECRET)
+    .refine((secret) => secret.length >= 32 && new Set(secret).size > 4, REAL_SECRET),
   DATABASE_URL: z
     .string('an address such as postgresql://USER:PASSWORD@localhost/equipment_tracking')
     .regex(/^postgres(ql)?:\/\//),
@@ -27,6 +29,7 @@ const settingsSchema = z.object({
   PORT: z.coerce.number('a number from 1 to 65535').int().min(1).max(65535).default(3000),
   PUBLIC_URL: z
     .url({ protocol: /^https?$/, error: 'an address such as https://assets.example.com' })
+    .regex(/^https?:\/\/[^/]+\/?$/, 'an address with no path after the host')
     .optional(),
   SMTP_URL: z
     .url({ protocol: /^smtps?$/, error: 'an address such as smtps://USER:PASSWORD@example.com' })

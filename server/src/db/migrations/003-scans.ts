@@ -21,8 +21,9 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       working boolean,
       note text,
       visited_location_id uuid,
+      moved_to_location_id uuid,
 
-      -- Null for an unknown tag.
+      -- Null for an unknown tag. Its kind is kept as sent, for the asset that may take it over.
       asset_id uuid,
       -- Where the asset was assigned at scanned_at, and how far from there it was seen.
       location_id uuid,
@@ -35,6 +36,8 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       foreign key (company_id, location_id) references locations,
       foreign key (company_id, account_id) references accounts,
       foreign key (company_id, visited_location_id) references locations,
+      foreign key (company_id, moved_to_location_id) references locations,
+      check ((kind = 'move') = (moved_to_location_id is not null)),
       check ((lat is null) = (lng is null))
     );
     create index scans_by_time on scans (company_id, scanned_at, id);

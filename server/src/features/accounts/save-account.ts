@@ -6,7 +6,7 @@ import { changesOf } from '../../db/edits.ts';
 import { nextVersion, type Write } from '../../db/write.ts';
 import { errors } from '../../errors.ts';
 import { holdsAssets } from '../assets/filter-assets.ts';
-import { copyAccountSearchText, setLocationsActive } from '../locations/follow-account.ts';
+import { setActive } from '../locations/active.ts';
 
 export async function createAccount(write: Write, account: NewAccount): Promise<string> {
   const { id } = await write.db
@@ -26,6 +26,7 @@ export async function editAccount(write: Write, id: string, edit: AccountEdit): 
     .where('id', '=', id)
     .executeTakeFirstOrThrow(() => errors.notFound('account'));
   const changes = changesOf(before, edit);
+  if (Object.keys(changes).length === 0) return;
   if (changes.active === false && (await holdsAssets(write, { accountId: id }))) {
     throw errors.conflict('active', 'This account still holds assets. Move them first.');
   }
@@ -41,9 +42,22 @@ export async function editAccount(write: Write, id: string, edit: AccountEdit): 
 
   if (keys.searchText !== before.searchText)
     await copyAccountSearchText(write, id, keys.searchText);
-  if (changes.active !== undefined) await setLocationsActive(write, id, changes.active);
+  if (changes.active === false) await setActive(write, 'location', { accountId: id }, false);
 }
 
 function keysOf(account: NewAccount): { nameKey: string; searchText: string } {
   return { nameKey: nameKey(account.name), searchText: accountSearchText(account) };
+}
+
+async function copyAccountSearchText(
+  write: Write,
+  accountId: string,
+  accountSearchText: string,
+): Promise<void> {
+  await write.db
+    .updateTable('locations')
+    .set({ accountSearchText })
+    .where('companyId', '=', write.companyId)
+    .where('accountId', '=', accountId)
+    .execute();
 }

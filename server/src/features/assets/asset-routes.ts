@@ -4,6 +4,7 @@ import {
   assetEditSchema,
   assetFilterSchema,
   assetQuerySchema,
+  assetRestorationSchema,
   litAssetSchema,
   newAssetSchema,
   statusCountsSchema,
@@ -82,10 +83,14 @@ export function assetRoutes(api: Api, services: Services): void {
 
   api.post('/assets/:id/restore', {
     config: { access: 'editAssets' },
-    schema: { params: idParams, response: { 200: litAssetSchema } },
-    handler: ({ caller, params }) =>
+    schema: {
+      params: idParams,
+      body: assetRestorationSchema.nullish(),
+      response: { 200: litAssetSchema },
+    },
+    handler: ({ caller, params, body }) =>
       writeCompany(services, caller.member, async (write) => {
-        await restoreAsset(write, params.id);
+        await restoreAsset(write, params.id, body?.locationId);
         return getAsset(write.db, caller.member, limitsFor(caller), params.id);
       }),
   });

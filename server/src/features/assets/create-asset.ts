@@ -8,7 +8,7 @@ import { logCreation } from '../../db/change-log.ts';
 import type { Write } from '../../db/write.ts';
 import { refuseIfAny } from '../../errors.ts';
 import { requirePermission } from '../../http/access.ts';
-import { requireActive } from '../locations/require-active.ts';
+import { requireActive } from '../locations/active.ts';
 import { adoptUnknownScans } from '../tracking/adopt-unknown-scans.ts';
 import { addPlacements } from '../tracking/placements.ts';
 
@@ -38,6 +38,6 @@ export async function createAsset(
 
   await addPlacements(write, [{ assetId: id, locationId: asset.locationId, at: null, scanId }]);
   await logCreation(write, 'asset', id, asset);
-  await adoptUnknownScans(write, id, asset.code);
+  await adoptUnknownScans(write, id, asset.code, scanId);
   return id;
 }

@@ -30,7 +30,7 @@ test('a deleted asset cannot be restored once its code is taken', async () => {
 test('an asset entered by mistake gets no disposal date', async () => {
   const { admin, asset } = await companyWithOneAsset();
 
-  await admin.call('DELETE', `/assets/${asset.id}`, { reason: 'mistake' });
+  await admin.call('DELETE', `/assets/${asset.id}`, { deleteReason: 'mistake' });
 
   expect(await admin.read(asset)).toMatchObject({ deleteReason: 'mistake', disposedOn: null });
 });
@@ -41,4 +41,23 @@ test('a disposal cannot be dated before the purchase', async () => {
   const deletion = admin.call('DELETE', `/assets/${asset.id}`, { disposedOn: '2024-12-31' });
 
   await expect(deletion).rejects.toThrow('before the purchase');
+});
+
+test('a misspelt reason is refused, and not taken for a disposal', async () => {
+  const { admin, asset } = await companyWithOneAsset();
+
+  const reply = await admin.attempt('DELETE', `/assets/${asset.id}`, { reason: 'mistake' });
+
+  expect(reply.status).toBe(400);
+});
+
+test('an asset of a former customer can be restored to another location', async () => {
+  const { admin, account, asset } = await companyWithOneAsset();
+  const depot = await admin.addLocation();
+  await admin.call('DELETE', `/assets/${asset.id}`);
+  await admin.edit(`/accounts/${account.id}`, { active: false });
+
+  await admin.call('POST', `/assets/${asset.id}/restore`, { locationId: depot.id });
+
+  expect(await admin.read(asset)).toMatchObject({ deletedAt: null, locationId: depot.id });
 });

@@ -5,8 +5,9 @@ import { dateIn } from '@tracking/domain/time';
 import { logChanges } from '../../db/change-log.ts';
 import { nextVersion, type Write } from '../../db/write.ts';
 import { errors, refuseIfAny } from '../../errors.ts';
-import { requireActive } from '../locations/require-active.ts';
+import { requireActive } from '../locations/active.ts';
 import { adoptUnknownScans } from '../tracking/adopt-unknown-scans.ts';
+import { reassignAssets } from '../tracking/reassign-assets.ts';
 import { getStoredAsset } from './read-assets.ts';
 
 type Deletion = Pick<Asset, 'deletedAt' | 'deleteReason' | 'disposedOn'>;
@@ -16,24 +17,29 @@ export async function deleteAsset(
   write: Write,
   company: Company,
   id: string,
-  { reason = 'other', disposedOn: givenDate }: AssetDeletion,
+  { deleteReason = 'other', disposedOn: givenDate }: AssetDeletion,
 ): Promise<void> {
   const asset = await getStoredAsset(write, id);
   if (asset.deletedAt !== null) throw errors.assetDeleted();
 
   // What was entered by mistake was never held, so it is not disposed of either.
   const today = dateIn(company.timeZone, write.now);
-  const disposedOn = reason === 'mistake' ? null : (givenDate ?? today);
+  const disposedOn = deleteReason === 'mistake' ? null : (givenDate ?? today);
   if (disposedOn !== null) refuseIfAny(checkDisposalDate(disposedOn, asset.purchaseDate, today));
 
-  await saveDeletion(write, asset, { deletedAt: write.now, deleteReason: reason, disposedOn });
+  await saveDeletion(write, asset, { deletedAt: write.now, deleteReason, disposedOn });
 }
 
-export async function restoreAsset(write: Write, id: string): Promise<void> {
+/** It goes back to where it was, unless another location is given. */
+export async function restoreAsset(write: Write, id: string, locationId?: string): Promise<void> {
   const asset = await getStoredAsset(write, id);
   if (asset.deletedAt === null) return;
 
-  await requireActive(write, 'location', asset.locationId);
+  if (locationId === undefined || locationId === asset.locationId) {
+    await requireActive(write, 'location', asset.locationId);
+  } else {
+    await reassignAssets(write, [id], locationId, write.now);
+  }
   await saveDeletion(write, asset, { deletedAt: null, deleteReason: null, disposedOn: null });
   await adoptUnknownScans(write, id, asset.code);
 }

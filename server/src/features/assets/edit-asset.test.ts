@@ -80,3 +80,9 @@ test('the change log holds who changed which field, from what to what', async ()
     { memberId: admin.member.id, fields: { name: { from: 'Brewer', to: 'Urn' } } },
   ]);
 });
+
+test("a save that changes nothing does not make a colleague's open form stale", async () => {
+  const { admin, asset } = await companyWithOneAsset();
+
+  expect(await admin.edit(`/assets/${asset.id}`, {})).toMatchObject({ version: asset.version });
+});

@@ -1,6 +1,6 @@
 import { checkAssetFigures } from '@tracking/domain/asset-figures';
 import { codeKey } from '@tracking/domain/code';
-import type { AssetEdit } from '@tracking/domain/schemas/asset';
+import type { Asset, AssetEdit } from '@tracking/domain/schemas/asset';
 import type { Identity } from '@tracking/domain/schemas/auth';
 import { assetSearchText } from '@tracking/domain/search';
 import { dateIn } from '@tracking/domain/time';
@@ -9,10 +9,8 @@ import { changesOf } from '../../db/edits.ts';
 import { nextVersion, type Write } from '../../db/write.ts';
 import { errors, refuseIfAny } from '../../errors.ts';
 import { requirePermission } from '../../http/access.ts';
-import { requireActive } from '../locations/require-active.ts';
 import { adoptUnknownScans } from '../tracking/adopt-unknown-scans.ts';
-import { addPlacements } from '../tracking/placements.ts';
-import { refileScans } from '../tracking/refile-scans.ts';
+import { reassignAssets } from '../tracking/reassign-assets.ts';
 import { getStoredAsset } from './read-assets.ts';
 
 /** A member who may move assets, but not edit them, can change the location alone. */
@@ -24,15 +22,25 @@ export async function editAsset(
 ): Promise<void> {
   const before = await getStoredAsset(write, id);
   if (before.deletedAt !== null) throw errors.assetDeleted();
-  const changes = changesOf(before, edit);
-  const after = { ...before, ...changes };
-  const { locationId, ...otherChanges } = changes;
-
-  if (Object.keys(otherChanges).length > 0) requirePermission(member, 'editAssets');
+  const { locationId, ...changes } = changesOf(before, edit);
+  // Refused even when unchanged, or the answer would give the hidden value away.
   if (edit.useTaxPaid !== undefined) requirePermission(member, 'administer');
-  refuseIfAny(checkAssetFigures(after, dateIn(company.timeZone, write.now)));
-  if (locationId !== undefined) await requireActive(write, 'location', locationId);
 
+  if (Object.keys(changes).length > 0) {
+    requirePermission(member, 'editAssets');
+    refuseIfAny(checkAssetFigures({ ...before, ...changes }, dateIn(company.timeZone, write.now)));
+    await saveChanges(write, before, changes);
+  }
+  if (locationId !== undefined) await reassignAssets(write, [id], locationId, write.now);
+  if (changes.code !== undefined) await adoptUnknownScans(write, id, changes.code);
+}
+
+async function saveChanges(
+  write: Write,
+  before: Asset,
+  changes: Partial<AssetEdit>,
+): Promise<void> {
+  const after = { ...before, ...changes };
   await write.db
     .updateTable('assets')
     .set({ ...changes, codeKey: codeKey(after.code), searchText: assetSearchText(after) })
@@ -41,13 +49,7 @@ export async function editAsset(
       update.set({ workingSetAt: write.now, workingSetByScanId: null }),
     )
     .where('companyId', '=', write.companyId)
-    .where('id', '=', id)
+    .where('id', '=', before.id)
     .execute();
   await logEdit(write, 'asset', before, changes);
-
-  if (locationId !== undefined) {
-    await addPlacements(write, [{ assetId: id, locationId, at: write.now, scanId: null }]);
-    await refileScans(write, [id], write.now);
-  }
-  if (changes.code !== undefined) await adoptUnknownScans(write, id, changes.code);
 }

@@ -88,3 +88,14 @@ test('a session in regular use goes on past 60 days', async () => {
 
   expect(await scanner.attempt('GET', '/me')).toMatchObject({ status: 200 });
 });
+
+test('a client that calls every request JSON can sign out with no body', async () => {
+  const { scanner } = await emptyCompany();
+
+  const response = await fetch(`${server.url}/api/auth/logout`, {
+    method: 'POST',
+    headers: { Authorization: `Bearer ${scanner.token}`, 'Content-Type': 'application/json' },
+  });
+
+  expect(response.status).toBe(204);
+});

@@ -3,7 +3,7 @@ import { locationSearchText } from '@tracking/domain/search';
 import { nameKey } from '@tracking/domain/text';
 import { logCreation } from '../../db/change-log.ts';
 import type { Write } from '../../db/write.ts';
-import { requireActive } from './require-active.ts';
+import { requireActive } from './active.ts';
 
 export async function createLocation(write: Write, location: NewLocation): Promise<string> {
   if (location.accountId) await requireActive(write, 'account', location.accountId);

@@ -80,3 +80,12 @@ test('a location that holds an asset cannot be deactivated', async () => {
 
   await expect(deactivation).rejects.toThrow('still holds assets');
 });
+
+test('storage that turns out to be a vehicle loses its pin', async () => {
+  const { admin } = await emptyCompany();
+  const van = await admin.addLocation();
+
+  const edited = await admin.edit(`/locations/${van.id}`, { isVehicle: true });
+
+  expect(edited).toMatchObject({ isVehicle: true, lat: null });
+});

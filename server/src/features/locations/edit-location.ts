@@ -6,7 +6,7 @@ import { errors } from '../../errors.ts';
 import { holdsAssets } from '../assets/filter-assets.ts';
 import { remeasureAssetsAt } from '../tracking/remeasure.ts';
 import { locationKeys } from './create-location.ts';
-import { requireActive } from './require-active.ts';
+import { requireActive } from './active.ts';
 
 export async function editLocation(write: Write, id: string, edit: LocationEdit): Promise<void> {
   const before = await write.db
@@ -15,7 +15,9 @@ export async function editLocation(write: Write, id: string, edit: LocationEdit)
     .where('companyId', '=', write.companyId)
     .where('id', '=', id)
     .executeTakeFirstOrThrow(() => errors.notFound('location'));
-  const changes = changesOf(before, edit);
+  const becomesVehicle = edit.isVehicle === true && !before.isVehicle;
+  const changes = changesOf(before, becomesVehicle ? { ...edit, lat: null, lng: null } : edit);
+  if (Object.keys(changes).length === 0) return;
   const after = { ...before, ...changes };
 
   if (changes.accountId !== undefined) {
@@ -23,7 +25,7 @@ export async function editLocation(write: Write, id: string, edit: LocationEdit)
       accountId: 'A location stays with its account. Add a new one instead.',
     });
   }
-  if (changes.lat === null) {
+  if (changes.lat === null && !becomesVehicle) {
     throw errors.invalid({ lat: 'A pin can be corrected, but not removed.' });
   }
   if (changes.active === false && (await holdsAssets(write, { locationId: id }))) {

@@ -1,6 +1,7 @@
 import type { Member } from '@tracking/domain/schemas/member';
 import { expect, test } from 'vitest';
 import { emptyCompany } from '../../../testing/companies.ts';
+import { Person } from '../../../testing/person.ts';
 
 test('a deactivated member is signed out at the next request', async () => {
   const { admin, scanner } = await emptyCompany();
@@ -44,4 +45,13 @@ test('an administrator can step down once there is another', async () => {
   expect(await admin.editMember(admin.member, { role: 'member' })).toMatchObject({
     role: 'member',
   });
+});
+
+test('deactivating an invited member ends their link for good', async () => {
+  const { admin } = await emptyCompany();
+  const { member, link } = await admin.invite();
+
+  await admin.editMember(await admin.editMember(member, { active: false }), { active: true });
+
+  await expect(Person.fromInvite(link, 'Nia')).rejects.toThrow('invite_not_valid');
 });

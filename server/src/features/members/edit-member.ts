@@ -3,6 +3,7 @@ import { logEdit } from '../../db/change-log.ts';
 import { changesOf } from '../../db/edits.ts';
 import { nextVersion, type Write } from '../../db/write.ts';
 import { errors } from '../../errors.ts';
+import { cancelInvite } from '../auth/invite-member.ts';
 import { endSessionsOf } from '../auth/sessions.ts';
 import { MEMBER_COLUMNS, selectMembers } from './read-members.ts';
 
@@ -24,7 +25,10 @@ export async function editMember(write: Write, id: string, edit: MemberEdit): Pr
     const field = member.active ? 'role' : 'active';
     throw errors.conflict(field, 'This is the last administrator. Appoint another one first.');
   }
-  if (!member.active) await endSessionsOf(write.db, member);
+  if (!member.active) {
+    await endSessionsOf(write.db, member);
+    await cancelInvite(write, id);
+  }
 
   await logEdit(write, 'member', before, changes);
   return member;

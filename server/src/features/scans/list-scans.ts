@@ -43,6 +43,7 @@ export async function listScans(
     .execute();
   const marked = rows.map((scan) => ({
     ...scan,
+    kind: scan.assetId === null && scan.kind !== 'missing' ? 'unknown' : scan.kind,
     lowAccuracy: scan.lat !== null && !isGoodFix(scan.accuracyM),
   }));
   return toPage(marked, limit, (scan) => ({ scannedAt: scan.scannedAt, id: scan.id }));

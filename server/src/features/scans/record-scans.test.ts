@@ -1,7 +1,7 @@
 import type { Scan } from '@tracking/domain/schemas/scan';
 import { describe, expect, test } from 'vitest';
 import { companyWithOneAsset } from '../../../testing/companies.ts';
-import { daysAgo, metersNorthOf } from '../../../testing/values.ts';
+import { daysAgo, metersNorthOf, scanOf } from '../../../testing/values.ts';
 
 describe('a confirming scan', () => {
   test('at the assigned location turns the light green', async () => {
@@ -141,6 +141,28 @@ describe('a move', () => {
     await admin.scan(asset, { kind: 'move', locationId: depot.id, scannedAt: daysAgo(1) });
 
     expect(await admin.read(asset)).toMatchObject({ locationId: workshop.id });
+  });
+
+  test('from a phone whose clock is ahead still comes after its earlier move', async () => {
+    const { admin, asset, depot, location } = await companyWithSecondSite();
+    const [smallId, greatId] = [crypto.randomUUID(), crypto.randomUUID()].toSorted();
+
+    await admin.send([
+      scanOf(asset, {
+        kind: 'move',
+        locationId: location.id,
+        scannedAt: daysAgo(-1),
+        clientId: greatId,
+      }),
+      scanOf(asset, {
+        kind: 'move',
+        locationId: depot.id,
+        scannedAt: daysAgo(-2),
+        clientId: smallId,
+      }),
+    ]);
+
+    expect(await admin.read(asset)).toMatchObject({ locationId: depot.id });
   });
 
   test('to a location that the server lacks is kept as a plain scan', async () => {

@@ -3,14 +3,19 @@ import type { Member } from '@tracking/domain/schemas/member';
 import type { NewScan } from '@tracking/domain/schemas/scan';
 import { earliest } from '@tracking/domain/time';
 import type { Write } from '../../db/write.ts';
-import { addPlacements, bringUpToDate, filingOf, loadPlacements } from '../tracking/placements.ts';
+import {
+  addPlacements,
+  bringUpToDate,
+  filingOf,
+  loadPlacements,
+  placementsMadeBy,
+} from '../tracking/placements.ts';
 import { refileScans } from '../tracking/refile-scans.ts';
 import { setMissingPins } from '../tracking/set-missing-pins.ts';
 import { saveTracking } from '../tracking/tracked-assets.ts';
 import { resolveScans, type ResolvedScan } from './resolve-scans.ts';
 
 type AssetScan = ResolvedScan & { assetId: string };
-type Move = AssetScan & { movedToLocationId: string };
 
 /** Stores scans that the company does not have yet, and applies them to their assets. */
 export async function recordScans(
@@ -22,20 +27,12 @@ export async function recordScans(
   const assetIds = assets.map((asset) => asset.id);
   const assetScans = scans.filter(hasAsset);
   const unknownTags = scans.filter((scan) => !hasAsset(scan));
-  const moves = assetScans.filter(isMove);
+  const moves = assetScans.filter((scan) => scan.kind === 'move');
 
   // Placements and pins come first, because they decide how each scan is filed and measured.
-  await addPlacements(
-    write,
-    moves.map((move) => ({
-      assetId: move.assetId,
-      locationId: move.movedToLocationId,
-      at: move.scannedAt,
-      scanId: move.id,
-    })),
-  );
+  await addPlacements(write, placementsMadeBy(moves));
   let placements = await loadPlacements(write, assetIds);
-  const pinCandidates = assetScans.filter((scan) => !scan.madeElsewhere);
+  const pinCandidates = assetScans.filter((scan) => !scan.namedUnknownLocation);
   if (await setMissingPins(write, pinCandidates, placements)) {
     placements = await loadPlacements(write, assetIds);
   }
@@ -58,7 +55,7 @@ export async function recordScans(
 }
 
 async function insertScans(write: Write, member: Member, scans: ResolvedScan[]): Promise<void> {
-  const rows = scans.map(({ movedToLocationId, madeElsewhere, ...scan }) => ({
+  const rows = scans.map(({ namedUnknownLocation, ...scan }) => ({
     ...scan,
     companyId: write.companyId,
     memberId: member.id,
@@ -70,8 +67,4 @@ async function insertScans(write: Write, member: Member, scans: ResolvedScan[]):
 
 function hasAsset(scan: ResolvedScan): scan is AssetScan {
   return scan.assetId !== null;
-}
-
-function isMove(scan: AssetScan): scan is Move {
-  return scan.movedToLocationId !== null;
 }

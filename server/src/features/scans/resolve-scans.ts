@@ -1,6 +1,6 @@
 import { codeKey } from '@tracking/domain/code';
-import type { NewScan, ScanKind } from '@tracking/domain/schemas/scan';
-import { earliest, type Instant } from '@tracking/domain/time';
+import type { NewScan } from '@tracking/domain/schemas/scan';
+import type { Instant } from '@tracking/domain/time';
 import { anyOf } from '../../db/conditions.ts';
 import type { Write } from '../../db/write.ts';
 import { selectTrackedAssets, type TrackedAsset } from '../tracking/tracked-assets.ts';
@@ -10,8 +10,7 @@ export interface ResolvedScan extends Omit<NewScan, 'clientId' | 'locationId'> {
   id: string;
   movedToLocationId: string | null;
   visitedLocationId: string | null;
-  /** The scan named a location that we cannot use, so it was made somewhere unknown. */
-  madeElsewhere: boolean;
+  namedUnknownLocation: boolean;
 }
 
 interface Candidate extends TrackedAsset {
@@ -28,26 +27,27 @@ export async function resolveScans(
   const byId = new Map(candidates.map((asset) => [asset.id, asset]));
   const live = candidates.filter((asset) => asset.deletedAt === null);
   const liveByCode = new Map(live.map((asset) => [asset.codeKey, asset]));
-  const activeLocationIds = await findActiveLocationIds(write, newScans);
+  const locationIds = await findLocationIds(write, newScans);
+  const corrected = correctedTimes(newScans, write.now);
 
   const assets = new Set<TrackedAsset>();
   const scans = newScans.map(({ clientId, locationId: namedLocationId, ...scan }) => {
-    const scannedAt = earliest([scan.scannedAt, write.now]);
+    const scannedAt = corrected.get(scan.scannedAt) ?? scan.scannedAt;
     const named = byId.get(scan.assetId ?? '');
     const asset = wasLive(named, scannedAt) ? named : liveByCode.get(codeKey(scan.rawCode));
     if (asset) assets.add(asset);
 
-    const locationId = activeLocationIds.has(namedLocationId) ? namedLocationId : null;
-    const kind = kindToStore(scan.kind, asset !== undefined, locationId !== null);
+    const locationId = locationIds.has(namedLocationId) ? namedLocationId : null;
+    const isMove = scan.kind === 'move';
     return {
       ...scan,
       id: clientId,
-      kind,
+      kind: isMove && locationId === null ? 'confirm' : scan.kind,
       scannedAt,
       assetId: asset?.id ?? null,
-      movedToLocationId: kind === 'move' ? locationId : null,
-      visitedLocationId: scan.kind === 'move' ? null : locationId,
-      madeElsewhere: locationId !== namedLocationId,
+      movedToLocationId: isMove ? locationId : null,
+      visitedLocationId: isMove ? null : locationId,
+      namedUnknownLocation: locationId !== namedLocationId,
     };
   });
   return { scans, assets: [...assets] };
@@ -57,10 +57,13 @@ function wasLive(asset: Candidate | undefined, at: Instant): boolean {
   return asset !== undefined && (asset.deletedAt === null || asset.deletedAt > at);
 }
 
-function kindToStore(kind: ScanKind, hasAsset: boolean, hasLocation: boolean): ScanKind {
-  if (kind === 'missing') return kind;
-  if (!hasAsset) return 'unknown';
-  return kind === 'move' && !hasLocation ? 'confirm' : kind;
+/** Times ahead of ours become the time of arrival, a millisecond apart to keep their order. */
+function correctedTimes(scans: NewScan[], now: Instant): Map<Instant, Instant> {
+  const future = new Set(scans.map((scan) => scan.scannedAt).filter((time) => time > now));
+  const latestFirst = [...future].toSorted().toReversed();
+  return new Map(
+    latestFirst.map((time, index) => [time, new Date(Date.parse(now) - index).toISOString()]),
+  );
 }
 
 async function findCandidates(write: Write, scans: NewScan[]): Promise<Candidate[]> {
@@ -77,7 +80,7 @@ async function findCandidates(write: Write, scans: NewScan[]): Promise<Candidate
     .execute();
 }
 
-async function findActiveLocationIds(write: Write, scans: NewScan[]): Promise<Set<string | null>> {
+async function findLocationIds(write: Write, scans: NewScan[]): Promise<Set<string | null>> {
   const ids = scans.flatMap((scan) => scan.locationId ?? []);
   if (ids.length === 0) return new Set();
 
@@ -86,7 +89,6 @@ async function findActiveLocationIds(write: Write, scans: NewScan[]): Promise<Se
     .select('id')
     .where('companyId', '=', write.companyId)
     .where('id', '=', anyOf(ids))
-    .where('active', '=', true)
     .execute();
   return new Set(locations.map((location) => location.id));
 }

@@ -31,7 +31,10 @@ export function resumeFrom(
   const start = { scope, completeAt: null, accounts: START, locations: START, assets: START };
   if (!given) return { cursor: start, reset: false };
 
-  const cursor = decodeCursor(given, syncCursorSchema);
+  const cursor = decodeCursor(given, syncCursorSchema.nullable().catch(null));
+  // A phone may have kept its cursor since a release that wrote another shape.
+  if (cursor === null) return { cursor: start, reset: true };
+
   // Only a database put back to an earlier state is behind a cursor that it gave out.
   const isAhead = [cursor.accounts, cursor.locations, cursor.assets].some(
     (position) => position.changeSeq > counter.changeSeq,

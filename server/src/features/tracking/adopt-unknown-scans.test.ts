@@ -63,3 +63,24 @@ test("another company's unknown scans of the code are left alone", async () => {
 
   expect(await theirs.admin.allScans()).toMatchObject([{ assetId: null }]);
 });
+
+test('an asset takes the scan it was created from, though the code was mistyped', async () => {
+  const { admin, location } = await companyWithOneAsset();
+  const scan = scanOf({ code: 'NEW-O1' }, { typed: true });
+  await admin.send([scan]);
+
+  const asset = await admin.addAsset(location, { code: 'NEW-01', scanClientId: scan.clientId });
+
+  expect(asset.status).toBe('green');
+});
+
+test('a move made while the code was unknown takes effect once an asset has the code', async () => {
+  const { admin, asset } = await companyWithOneAsset();
+  const depot = await admin.addLocation();
+  await admin.call('DELETE', `/assets/${asset.id}`);
+  await admin.scan(asset, { kind: 'move', locationId: depot.id });
+
+  await admin.call('POST', `/assets/${asset.id}/restore`);
+
+  expect(await admin.read(asset)).toMatchObject({ locationId: depot.id });
+});

@@ -20,6 +20,8 @@ interface LocatedPlacement extends Placement, Place {
 /** Each asset's placements, oldest first, by the asset's id. */
 export type Placements = Map<string, LocatedPlacement[]>;
 
+type AssetPlacement = Placement & { assetId: string };
+
 export type UnfiledScan = Omit<FiledScan, 'locationId'> & { assetId: string };
 
 export interface Filing {
@@ -28,10 +30,16 @@ export interface Filing {
   distanceM: number | null;
 }
 
-export async function addPlacements(
-  write: Write,
-  placements: (Placement & { assetId: string })[],
-): Promise<void> {
+export function placementsMadeBy(
+  scans: (UnfiledScan & { movedToLocationId: string | null })[],
+): AssetPlacement[] {
+  return scans.flatMap(({ assetId, movedToLocationId, ...scan }) => {
+    if (movedToLocationId === null) return [];
+    return { assetId, locationId: movedToLocationId, ...momentOf(scan) };
+  });
+}
+
+export async function addPlacements(write: Write, placements: AssetPlacement[]): Promise<void> {
   if (placements.length === 0) return;
   const rows = placements.map(({ at, ...placement }) => ({
     ...placement,
@@ -50,6 +58,7 @@ export async function loadPlacements(write: Write, assetIds: string[]): Promise<
     .where('placements.companyId', '=', write.companyId)
     .where('locations.companyId', '=', write.companyId)
     .where('assetId', '=', anyOf(assetIds))
+    // The order of `isAfter`.
     .orderBy('placedAt', (order) => order.asc().nullsFirst())
     .orderBy('scanId', (order) => order.asc().nullsFirst())
     .orderBy('placements.id')

@@ -9,6 +9,7 @@ import {
   type Filing,
   type UnfiledScan,
 } from './placements.ts';
+import { reactivateHolders } from './reactivate-holders.ts';
 import { saveTracking, selectTrackedAssets } from './tracked-assets.ts';
 
 /**
@@ -32,6 +33,7 @@ export async function refileScans(write: Write, assetIds: string[], since: Insta
     return { before, after: bringUpToDate(cleared, scansByAsset.get(before.id) ?? [], placements) };
   });
   await saveTracking(write, updates);
+  await reactivateHolders(write, assetIds);
 }
 
 /** Reaches back at least to each asset's last sighting, to get every not-found report after it. */

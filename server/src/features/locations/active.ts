@@ -1,0 +1,38 @@
+import { logEdit } from '../../db/change-log.ts';
+import { nextVersion, type Write } from '../../db/write.ts';
+import { errors } from '../../errors.ts';
+
+const TABLE_OF = { account: 'accounts', location: 'locations' } as const;
+
+/** Refuses an `accountId` or a `locationId` that nothing new may be put under. */
+export async function requireActive(
+  write: Write,
+  kind: 'account' | 'location',
+  id: string,
+): Promise<void> {
+  const record = await write.db
+    .selectFrom(TABLE_OF[kind])
+    .select('active')
+    .where('companyId', '=', write.companyId)
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(() => errors.unknownReference(`${kind}Id`, kind));
+  if (!record.active) throw errors.conflict(`${kind}Id`, `This ${kind} is deactivated.`);
+}
+
+export async function setActive(
+  write: Write,
+  kind: 'account' | 'location',
+  which: { id: string } | { accountId: string },
+  active: boolean,
+): Promise<void> {
+  const changed = await write.db
+    .updateTable(TABLE_OF[kind])
+    .set({ active, version: nextVersion, changeSeq: write.seq })
+    .where((eb) => eb.and({ ...which, companyId: write.companyId, active: !active }))
+    .returning('id')
+    .execute();
+  for (const { id } of changed) {
+    const before = { id, active: !active };
+    await logEdit(write, kind, before, { active });
+  }
+}

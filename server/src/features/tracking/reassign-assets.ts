@@ -1,0 +1,20 @@
+import type { Instant } from '@tracking/domain/time';
+import type { Write } from '../../db/write.ts';
+import { requireActive } from '../locations/active.ts';
+import { addPlacements } from './placements.ts';
+import { refileScans } from './refile-scans.ts';
+
+/** A move made from the desk, with no scan. */
+export async function reassignAssets(
+  write: Write,
+  assetIds: string[],
+  locationId: string,
+  at: Instant,
+): Promise<void> {
+  await requireActive(write, 'location', locationId);
+  await addPlacements(
+    write,
+    assetIds.map((assetId) => ({ assetId, locationId, at, scanId: null })),
+  );
+  await refileScans(write, assetIds, at);
+}
