@@ -5,6 +5,7 @@ import { assetRoutes } from './features/assets/asset-routes.ts';
 import { authRoutes } from './features/auth/auth-routes.ts';
 import { findCaller } from './features/auth/sessions.ts';
 import { locationRoutes } from './features/locations/location-routes.ts';
+import { mapRoutes } from './features/maps/map-routes.ts';
 import { memberRoutes } from './features/members/member-routes.ts';
 import { scanRoutes } from './features/scans/scan-routes.ts';
 import { settingsRoutes } from './features/settings/settings-routes.ts';
@@ -37,4 +38,5 @@ export function apiRoutes(api: Api, { services }: { services: Services }): void 
   assetRoutes(api, services);
   scanRoutes(api, services);
   syncRoutes(api, services);
+  mapRoutes(api, services);
 }

@@ -161,4 +161,6 @@ export const ROUTES: Record<string, RouteCase> = {
   },
 
   'GET /sync': { access: 'member', query: () => page },
+
+  'GET /map/settings': { access: 'member' },
 };

@@ -40,7 +40,7 @@ async function play(demo: Demo, incident: Incident): Promise<void> {
     }
     case 'disposal': {
       const { id } = takeAsset(demo, ...incident.asset);
-      return admin.call('DELETE', `/assets/${id}`, { reason: incident.reason });
+      return admin.call('DELETE', `/assets/${id}`, { deleteReason: incident.deleteReason });
     }
   }
 }

@@ -14,6 +14,7 @@ export interface Config {
   sessionSecret: string;
   smtpUrl: string | null;
   mailFrom: string;
+  mapboxToken: string | null;
 }
 
 const REAL_SECRET = '32 or more random characters, such as the output of `openssl rand -hex 32`';
@@ -35,6 +36,11 @@ const settingsSchema = z.object({
     .url({ protocol: /^smtps?$/, error: 'an address such as smtps://USER:PASSWORD@example.com' })
     .optional(),
   MAIL_FROM: z.string().optional(),
+  // Every member is sent this token, so it must not be a secret one.
+  MAPBOX_TOKEN: z
+    .string('a public Mapbox token, which starts with pk')
+    .startsWith('pk.')
+    .optional(),
 });
 
 /** The environment, with `.env` filling in what it lacks. A blank setting counts as not set. */
@@ -58,6 +64,7 @@ export function parseConfig(environment: NodeJS.ProcessEnv): Config {
     port: settings.PORT,
     publicUrl: publicUrl.origin,
     sessionSecret: settings.SESSION_SECRET,
+    mapboxToken: settings.MAPBOX_TOKEN ?? null,
     smtpUrl: settings.SMTP_URL ?? null,
     mailFrom: settings.MAIL_FROM ?? `Equipment Asset Tracking <no-reply@${publicUrl.hostname}>`,
   };

@@ -11,7 +11,7 @@ export type Incident =
   | { kind: 'seenElsewhere'; asset: AssetAt; at: SiteKey }
   | { kind: 'unknownTag'; code: string; at: SiteKey }
   | { kind: 'repair'; asset: AssetAt; note: string }
-  | { kind: 'disposal'; asset: AssetAt; reason: AssetDeletion['reason'] };
+  | { kind: 'disposal'; asset: AssetAt; deleteReason: AssetDeletion['deleteReason'] };
 
 /** What happened besides the regular visits. */
 export const INCIDENTS: [workdaysAgo: number, incident: Incident][] = [
@@ -20,13 +20,13 @@ export const INCIDENTS: [workdaysAgo: number, incident: Incident][] = [
   [176, { kind: 'purchase', categories: ['Bean-to-cup'], for: 'glasswing/Redmond campus' }],
   [154, { kind: 'fieldMove', asset: ['rivet/Park Avenue', 'Brewer'], to: 'warehouse' }],
   [133, { kind: 'purchase', categories: ['Cold drinks', 'Grinder'], for: 'ferry/Main Street' }],
-  [118, { kind: 'disposal', asset: ['warehouse', 'Bean-to-cup'], reason: 'sold' }],
+  [118, { kind: 'disposal', asset: ['warehouse', 'Bean-to-cup'], deleteReason: 'sold' }],
   [99, { kind: 'repair', asset: ['stitch/East Pine', 'Espresso machine'], note: 'New pump.' }],
   [76, { kind: 'fieldMove', asset: ['marginalia/15th Avenue', 'Grinder'], to: 'gull/Broadway' }],
   [58, { kind: 'purchase', categories: ['Brewer', 'Brewer'], for: 'layover/Breakfast bar' }],
   [37, { kind: 'fieldMove', asset: ['van', 'Grinder'], to: 'soren/Market Street' }],
   [36, { kind: 'fieldMove', asset: ['warehouse', 'Grinder'], to: 'van' }],
-  [32, { kind: 'disposal', asset: ['warehouse', 'Cold drinks'], reason: 'scrapped' }],
+  [32, { kind: 'disposal', asset: ['warehouse', 'Cold drinks'], deleteReason: 'scrapped' }],
   [24, { kind: 'unknownTag', code: 'RC-0417', at: 'netshed/Ballard Avenue' }],
   [7, { kind: 'unknownTag', code: '072504118306', at: 'larkspur/Lobby café' }],
   [4, { kind: 'unknownTag', code: 'RC-0417', at: 'netshed/Ballard Avenue' }],

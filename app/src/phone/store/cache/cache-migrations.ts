@@ -23,10 +23,12 @@ export const cacheMigrations: Migration[] = [
       record text as (coalesce(local_record, server_record)),
       account_id text as (record ->> 'accountId') stored,
       name text as (record ->> 'name') stored,
+      route text as (record ->> 'route') stored,
       lat real as (record ->> 'lat') stored,
       lng real as (record ->> 'lng') stored,
       active integer as (record ->> 'active') stored
     )`,
+    'create index locations_by_account on locations (account_id)',
     'create index locations_by_lat on locations (lat)',
     'create index locations_changed_locally on locations (id) where local_record is not null',
 
@@ -49,6 +51,9 @@ export const cacheMigrations: Migration[] = [
     'create index assets_by_code on assets (code_key)',
     `create index assets_by_light on assets (
       last_scanned_at, created_at, last_lat, distance_m, distance_is_reliable, not_found_at
+    )`,
+    `create index assets_by_location on assets (
+      location_id, last_scanned_at, created_at, last_lat, distance_m, distance_is_reliable, not_found_at
     )`,
     'create index assets_changed_locally on assets (id) where local_record is not null',
   ],

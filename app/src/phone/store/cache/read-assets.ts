@@ -19,7 +19,7 @@ const STATUS = `case
   else 'yellow'
 end`;
 
-const PASSES: Record<LightFilter, string> = {
+export const PASSES: Record<LightFilter, string> = {
   green: `${STATUS} = 'green'`,
   yellow: `${STATUS} = 'yellow'`,
   red: `${STATUS} = 'red'`,
@@ -73,14 +73,14 @@ export function currentLimits({ state, device }: Session): LightLimits {
   return lightLimits(state.getState().company, device.clock.now());
 }
 
-function limitParams(session: Session): SqlValue[] {
+export function limitParams(session: Session): SqlValue[] {
   const { radiusMeters, overdueBefore, longOverdueBefore } = currentLimits(session);
   return [radiusMeters, overdueBefore, longOverdueBefore];
 }
 
 type AssetRow = { record: string } & Pick<LitAsset, 'locationName' | 'accountId' | 'accountName'>;
 
-async function selectLitAssets(
+export async function selectLitAssets(
   session: Session,
   clauses: string,
   params: SqlValue[],

@@ -9,6 +9,8 @@ interface SavedValues {
   cursor: string;
   /** When a download last reached its end. Null while the copy is incomplete. */
   updatedAt: Instant | null;
+  /** Of the last asset created on this phone, to start the next form with. */
+  lastTagged: { locationId: string; category: string | null };
 }
 
 export async function readValue<Name extends keyof SavedValues>(
