@@ -2,6 +2,7 @@ import os from 'node:os';
 import { CamelCasePlugin, Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
 import { explainConnectionFailure } from './connection-failure.ts';
+import { withKeptPlans } from './keep-plan.ts';
 import type { DB } from './tables.ts';
 
 export type Database = Kysely<DB>;
@@ -31,7 +32,7 @@ export async function openDatabase(url: string): Promise<Database> {
   pool.on('connect', (client) => client.on('error', () => {}));
 
   const db = new Kysely<DB>({
-    dialect: new PostgresDialect({ pool }),
+    dialect: new PostgresDialect({ pool: withKeptPlans(pool) }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
   try {

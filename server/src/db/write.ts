@@ -2,6 +2,7 @@ import type { Instant } from '@tracking/domain/time';
 import { sql, type RawBuilder, type Transaction } from 'kysely';
 import pLimit, { type LimitFunction } from 'p-limit';
 import type { Services } from '../services.ts';
+import { keepPlan } from './keep-plan.ts';
 import type { DB } from './tables.ts';
 
 /** Who writes: a member, or the operator, who has no member id. */
@@ -58,6 +59,7 @@ export async function beginWrite(
     .set((eb) => ({ changeSeq: eb('changeSeq', '+', 1) }))
     .where('companyId', '=', companyId)
     .returning('changeSeq')
+    .modifyEnd(keepPlan)
     .executeTakeFirstOrThrow();
   return { db, companyId, memberId, seq: counter.changeSeq, now: clock.now() };
 }

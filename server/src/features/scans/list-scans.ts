@@ -5,6 +5,7 @@ import type { Scan, ScanQuery } from '@tracking/domain/schemas/scan';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Database } from '../../db/database.ts';
+import { keepPlan } from '../../db/keep-plan.ts';
 import { nameOf } from '../../db/names.ts';
 import { decodeCursor, toPage } from '../../http/cursor.ts';
 
@@ -40,6 +41,7 @@ export async function listScans(
     .orderBy('scannedAt', 'desc')
     .orderBy('id', 'desc')
     .limit(limit + 1)
+    .modifyEnd(keepPlan)
     .execute();
   const marked = rows.map((scan) => ({
     ...scan,
