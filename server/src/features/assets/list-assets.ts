@@ -3,7 +3,7 @@ import type { LightLimits } from '@tracking/domain/light';
 import type { AssetQuery, LitAsset } from '@tracking/domain/schemas/asset';
 import type { Member } from '@tracking/domain/schemas/member';
 import type { Page } from '@tracking/domain/schemas/page';
-import { sql, type Expression } from 'kysely';
+import { sql } from 'kysely';
 import type { Database } from '../../db/database.ts';
 import { decodeCursor, sortKey, toPage } from '../../http/cursor.ts';
 import { matchesFilter, searchConditions } from './filter-assets.ts';
@@ -15,33 +15,26 @@ export async function listAssets(
   db: Database,
   member: Member,
   limits: LightLimits,
-  query: AssetQuery,
-): Promise<Page<LitAsset>> {
-  const assets = selectAssets(db, member)
-    .where('assets.id', 'in', idsOfPage(db, member.companyId, limits, query))
-    .orderBy('codeKey')
-    .limit(query.limit + 1);
-  const rows = await fetchLit(assets, member.companyId, limits);
-  return toPage(rows, query.limit, (asset) => codeKey(asset.code));
-}
-
-function idsOfPage(
-  db: Database,
-  companyId: string,
-  limits: LightLimits,
   { q, status, cursor, limit, ...filter }: AssetQuery,
-): Expression<string> {
-  let ids = db
-    .selectFrom('assets')
-    .select('id')
-    .where(matchesFilter(companyId, filter))
+): Promise<Page<LitAsset>> {
+  let assets = selectAssets(db, member)
+    .where(matchesFilter(member.companyId, filter))
     .orderBy('codeKey')
     .limit(limit + 1);
-  if (status) ids = ids.where(statusSql(limits), '=', status);
-  if (cursor) ids = ids.where('codeKey', '>', decodeCursor(cursor, sortKey));
-  if (!q) return ids.$asScalar();
+  if (status) assets = assets.where(statusSql(limits), '=', status);
+  if (cursor) assets = assets.where('codeKey', '>', decodeCursor(cursor, sortKey));
 
-  // A page from each way of matching can use that way's index. An `or` of the two could not.
-  const [byOwnText, byPlace] = searchConditions(companyId, q);
-  return sql`(${ids.where(byOwnText)} union ${ids.where(byPlace)})`;
+  if (q) {
+    // A page from each way of matching can use that way's index. An `or` of the two could not.
+    const [byOwnText, byPlace] = searchConditions(member.companyId, q);
+    const ids = assets.clearSelect().select('id');
+    const found = sql<string>`(${ids.where(byOwnText)} union ${ids.where(byPlace)})`;
+    assets = selectAssets(db, member)
+      .where('assets.id', 'in', found)
+      .orderBy('codeKey')
+      .limit(limit + 1);
+  }
+
+  const rows = await fetchLit(assets, member.companyId, limits);
+  return toPage(rows, limit, (asset) => codeKey(asset.code));
 }
