@@ -14,7 +14,7 @@ export default defineConfig({
           expect: { poll: { timeout: 60_000 } },
         },
       },
-      { test: { name: 'bundles', include: ['scripts/bundles.test.ts'], hookTimeout: 1_200_000 } },
+      { test: { name: 'bundles', include: ['scripts/*.test.ts'], hookTimeout: 1_200_000 } },
     ],
   },
 });
