@@ -1,7 +1,7 @@
 import { waitFor } from '@testing-library/react-native';
 import { callApi } from '../../../../server/testing/call-api.ts';
 import { companyWithOneAsset, emptyCompany } from '../../../../server/testing/companies.ts';
-import { heldReply } from '../../../testing/faults.ts';
+import { heldReply, unavailable } from '../../../testing/faults.ts';
 import { Handset, handsetOf } from '../../../testing/handset.ts';
 
 test('a locked keychain is not a sign-out: the session is back once the phone is unlocked', async () => {
@@ -40,16 +40,44 @@ test('signing out ends the session on the server', async () => {
   });
 });
 
-test('a scan that meets an ended session is sent after the next sign-in', async () => {
-  const { admin, scanner, asset } = await companyWithOneAsset();
+test('a sign-out holds even when the phone is too full to clear its lists', async () => {
+  const { scanner } = await emptyCompany();
   const phone = await handsetOf(scanner);
-  await callApi('POST', '/auth/logout', { token: String(phone.keychain.token) });
-  await phone.scan(asset);
+  await phone.goOffline();
+  phone.cacheDb.isFull = true;
+  await phone.signOut();
+
+  phone.cacheDb.isFull = false;
+  await phone.restart();
+
   expect(phone.status).toBe('signedOut');
+});
 
-  await phone.signIn(scanner);
+describe("a sign-in that is answered after another member's", () => {
+  test("shows none of that member's lists", async () => {
+    const { admin, scanner, asset } = await companyWithOneAsset();
+    const phone = await handsetOf(admin);
+    phone.faults.set('/sync', unavailable);
 
-  expect(await admin.allScans()).toHaveLength(1);
+    await phone.signIn(scanner);
+
+    expect(await phone.read(asset)).toBeNull();
+  });
+
+  test("and is only half saved sends none of that member's scans", async () => {
+    const { admin, scanner, asset } = await companyWithOneAsset();
+    const phone = await handsetOf(scanner);
+    phone.faults.set('/scans', unavailable);
+    await phone.scan(asset);
+    phone.faults.clear();
+    phone.cacheDb.isFull = true;
+    await expect(phone.signIn(admin)).rejects.toThrow('full');
+
+    phone.cacheDb.isFull = false;
+    await phone.restart();
+
+    expect(await admin.allScans()).toEqual([]);
+  });
 });
 
 test("a late 401 for one member's session leaves the next member signed in", async () => {

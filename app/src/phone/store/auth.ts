@@ -64,6 +64,10 @@ export function startAuth(device: Device, defaultServerUrl: string): Auth {
     const { token, ...identity } = sessionSchema.parse(reply.data);
     const saved = { serverUrl, token, identity };
 
+    // On a slow signal, another sign-in may have been answered first.
+    const current = state.getState();
+    if (current.status === 'signedIn') await endSession(current.session);
+
     await markSentToSendAgain(device.queueDb, ownerOf(saved));
     await saveSignIn(device, saved);
     await becomeSignedIn(saved);

@@ -19,12 +19,16 @@ export function positionOf(fix: Fix | null): Pick<NewScan, 'lat' | 'lng' | 'accu
   return { lat: fix.lat, lng: fix.lng, accuracyM: fix.accuracyM };
 }
 
+export function msLeftToLocate(scannedAt: Instant, now: Instant): number {
+  return Date.parse(scannedAt) + WAIT_FOR_FIX_MS - Date.parse(now);
+}
+
 /**
  * The first fresh fix within 5 s of a scan, or null. It has a watch of its own, since the user
  * may leave the camera in that time.
  */
 export async function waitForFix({ gps, clock }: Device, scannedAt: Instant): Promise<Fix | null> {
-  const msLeft = (): number => Date.parse(scannedAt) + WAIT_FOR_FIX_MS - Date.parse(clock.now());
+  const msLeft = (): number => msLeftToLocate(scannedAt, clock.now());
   // More time is left than there ever was when the phone's clock has been put back.
   if (msLeft() <= 0 || msLeft() > WAIT_FOR_FIX_MS) return null;
 

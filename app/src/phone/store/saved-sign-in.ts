@@ -24,6 +24,8 @@ export async function saveSignIn(
   { cacheDb, keychain }: Device,
   signIn: SavedSignIn,
 ): Promise<void> {
+  // Cleared first, so that no failure below leaves this token beside another member's identity.
+  await clearCache(cacheDb);
   await keychain.saveToken(signIn.token);
   await cacheDb.write([
     valueStatement('serverUrl', signIn.serverUrl),
@@ -33,6 +35,6 @@ export async function saveSignIn(
 
 /** Clears the cached lists too. The queue is left alone. */
 export async function forgetSignIn({ cacheDb, keychain }: Device): Promise<void> {
-  await clearCache(cacheDb);
-  await keychain.deleteToken();
+  // Either one signs the member out, so neither waits for the other to succeed.
+  await Promise.all([clearCache(cacheDb), keychain.deleteToken()]);
 }

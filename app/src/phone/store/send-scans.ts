@@ -1,6 +1,7 @@
 import { scanResultsSchema, type NewScan } from '@tracking/domain/schemas/scan';
-import { listSendable } from './queue/read-queue.ts';
-import { countFailure, forgetOldSent, saveResults } from './queue/write-queue.ts';
+import { msLeftToLocate } from './fixes.ts';
+import { listSendable, listUnsynced } from './queue/read-queue.ts';
+import { countFailure, forgetOldSent, markSendable, saveResults } from './queue/write-queue.ts';
 import type { Session } from './session.ts';
 
 // Small enough to go up on a weak signal within the client's timeout.
@@ -10,6 +11,7 @@ const BATCH_SIZE = 100;
 export async function sendScans(session: Session): Promise<void> {
   const { device, owner, state } = session;
   await forgetOldSent(device.queueDb, device.clock.now());
+  await releaseOverdue(session);
 
   while (!session.isClosed) {
     const batch = await listSendable(device.queueDb, owner, BATCH_SIZE);
@@ -23,6 +25,14 @@ export async function sendScans(session: Session): Promise<void> {
     } finally {
       await session.showChanges();
     }
+  }
+}
+
+/** A scan is left locating when the write that should have made it sendable has failed. */
+async function releaseOverdue({ device: { queueDb, clock }, owner }: Session): Promise<void> {
+  for (const { scan, stage } of await listUnsynced(queueDb, owner)) {
+    const isOverdue = stage === 'locating' && msLeftToLocate(scan.scannedAt, clock.now()) < 0;
+    if (isOverdue) await markSendable(queueDb, scan);
   }
 }
 

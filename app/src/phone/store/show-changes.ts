@@ -1,16 +1,21 @@
 import { applyOwnScans } from './cache/apply-own-scans.ts';
 import { listUnsynced } from './queue/read-queue.ts';
+import { closeTakenTags } from './queue/unknown-tags.ts';
 import type { Session } from './session.ts';
 
 const FAILURES_BEFORE_WARNING = 5;
 
 /** Lays the queue over the cache, and tells the screens to read again. */
-export async function showChanges({ device, owner, state }: Session): Promise<void> {
+export async function showChanges({ device, owner, state, isClosed }: Session): Promise<void> {
+  // A reply can come after a sign-out, when the cache may be someone else's.
+  if (isClosed) return;
+
   const unsynced = await listUnsynced(device.queueDb, owner);
   const standing = unsynced.filter(({ stage }) => stage !== 'rejected');
   const unsent = standing.filter(({ stage }) => stage !== 'sent');
   const scans = standing.map(({ scan }) => scan);
   await applyOwnScans(device.cacheDb, scans);
+  await closeTakenTags(device, owner);
 
   state.setState(({ revision }) => ({
     revision: revision + 1,
