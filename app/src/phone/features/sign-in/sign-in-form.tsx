@@ -7,7 +7,7 @@ import { useAuth } from '../../hooks/use-auth.ts';
 import { Button } from '../../ui/button.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { FormField } from '../../ui/text-field.tsx';
-import { signInSchema } from './sign-in-schema.ts';
+import { releaseSignInSchema, signInSchema } from './sign-in-schema.ts';
 
 export function SignInForm({ lastServerUrl }: { lastServerUrl: string }): ReactNode {
   const { signIn } = useAuth();
@@ -15,7 +15,7 @@ export function SignInForm({ lastServerUrl }: { lastServerUrl: string }): ReactN
     () => !signInSchema.shape.serverUrl.safeParse(lastServerUrl).success,
   );
   const form = useForm({
-    resolver: zodResolver(signInSchema),
+    resolver: zodResolver(__DEV__ ? signInSchema : releaseSignInSchema),
     defaultValues: { email: '', password: '', serverUrl: lastServerUrl },
   });
   const { errors, isSubmitting } = form.formState;

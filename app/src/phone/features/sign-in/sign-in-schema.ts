@@ -12,3 +12,13 @@ const serverUrl = z
   .transform((address) => new URL(address).origin);
 
 export const signInSchema = loginSchema.extend({ serverUrl });
+
+/** iOS lets any build use plain http on a local network, where a password could be read. */
+export const releaseSignInSchema = loginSchema.extend({
+  serverUrl: serverUrl.pipe(z.string().refine(isSecure, 'Use an address that starts with https.')),
+});
+
+function isSecure(address: string): boolean {
+  const { protocol, hostname } = new URL(address);
+  return protocol === 'https:' || hostname === 'localhost';
+}

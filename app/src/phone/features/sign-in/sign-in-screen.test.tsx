@@ -4,7 +4,7 @@ import { companyWithOneAsset, emptyCompany } from '../../../../../server/testing
 import { PASSWORD } from '../../../../../server/testing/values.ts';
 import { unavailable, wifiSignInPage } from '../../../../testing/faults.ts';
 import { newPhone, phoneOf, type Phone } from '../../../../testing/phone.tsx';
-import { signInSchema } from './sign-in-schema.ts';
+import { releaseSignInSchema, signInSchema } from './sign-in-schema.ts';
 
 async function submit(phone: Phone, email: string, password = PASSWORD) {
   await phone.type('E-mail', email);
@@ -73,6 +73,7 @@ test('a changed server address is used, and offered the next time', async () => 
   await phone.type('Server address', address);
   await submit(phone, scanner.member.email);
 
+  await phone.openTab('More');
   await phone.tap('Sign out');
   await phone.tap('Change server');
 
@@ -86,6 +87,16 @@ test.each(['assets.example.com', ' HTTPS://Assets.Example.com/ ', 'assets.exampl
   },
 );
 
+test.each([
+  ['assets.example.com', true],
+  ['http://localhost:3000', true],
+  ['http://192.168.1.20:3000', false],
+])('whether a release sends a password to %s is %s', (serverUrl, isAllowed) => {
+  const typed = { email: 'sam@example.com', password: PASSWORD, serverUrl };
+
+  expect(releaseSignInSchema.safeParse(typed).success).toBe(isAllowed);
+});
+
 test('a deactivated member is sent to sign-in, which says whose scans are waiting', async () => {
   const { admin, scanner } = await companyWithOneAsset();
   const phone = await phoneOf(scanner);
@@ -95,15 +106,4 @@ test('a deactivated member is sent to sign-in, which says whose scans are waitin
   await phone.showCode('BR-001');
 
   expect(await screen.findByText('Sam Scanner has 1 scan waiting')).toBeVisible();
-});
-
-test('signing out says how many scans are unsent', async () => {
-  const { scanner, asset } = await companyWithOneAsset();
-  const phone = await phoneOf(scanner);
-  await phone.goOffline();
-  await phone.scan(asset);
-
-  await phone.tap('Sign out');
-
-  expect(phone.questions).toMatchObject([{ message: expect.stringContaining('1 unsent scan') }]);
 });

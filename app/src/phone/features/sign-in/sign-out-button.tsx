@@ -9,17 +9,18 @@ export function SignOutButton(): ReactNode {
   const session = useSession();
 
   async function confirmSignOut(): Promise<void> {
-    const { unsentCount } = session.state.getState();
+    const { unsentCount, rejected } = session.state.getState();
+    const count = unsentCount + rejected.length;
     const isAgreed = await session.device.confirm({
       title: `Sign out ${session.owner.memberName}?`,
       message:
-        unsentCount > 0
-          ? `${countOf(unsentCount, 'unsent scan')} will wait on this phone until you sign in again.`
+        count > 0
+          ? `${countOf(count, 'unsent scan')} will wait on this phone until you sign in again.`
           : 'You will need a connection to sign in again.',
       confirmLabel: 'Sign out',
     });
     if (isAgreed) await signOut(session);
   }
 
-  return <Button label="Sign out" variant="plain" onPress={() => void confirmSignOut()} />;
+  return <Button label="Sign out" variant="secondary" onPress={() => void confirmSignOut()} />;
 }

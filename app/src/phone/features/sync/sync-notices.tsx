@@ -1,28 +1,30 @@
+import { countOf } from '@tracking/domain/text';
+import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useSession, useSessionState } from '../../hooks/use-session.ts';
+import { useSessionState } from '../../hooks/use-session.ts';
 import { Button } from '../../ui/button.tsx';
 import { Notice } from '../../ui/notice.tsx';
-import { RejectedScan } from './rejected-scan.tsx';
 
 /** Whatever about sending needs the user's attention. Usually nothing. */
 export function SyncNotices(): ReactNode {
-  const { refresh } = useSession();
-  const { activity, isSendingStuck, isClockWrong, rejected } = useSessionState((state) => state);
+  const router = useRouter();
+  const { isSendingStuck, isClockWrong, rejected } = useSessionState((state) => state);
+  const openOutbox = (): void => router.navigate('/outbox');
 
   return (
     <>
+      {rejected.length > 0 && (
+        <Notice tone="red" title={`The server refused ${countOf(rejected.length, 'scan')}`}>
+          <Button label="See why" variant="plain" onPress={openOutbox} />
+        </Notice>
+      )}
       {isSendingStuck && (
         <Notice
           tone="yellow"
           title="Some scans not sent"
           message="They are safe on this phone, which keeps trying."
         >
-          <Button
-            label="Send now"
-            variant="plain"
-            busy={activity === 'refreshing'}
-            onPress={() => void refresh()}
-          />
+          <Button label="See waiting scans" variant="plain" onPress={openOutbox} />
         </Notice>
       )}
       {isClockWrong && (
@@ -32,9 +34,6 @@ export function SyncNotices(): ReactNode {
           message="It is over 5 minutes off, so scans get the wrong time. Set the date and time to automatic."
         />
       )}
-      {rejected.map((queued) => (
-        <RejectedScan key={queued.scan.clientId} queued={queued} />
-      ))}
     </>
   );
 }

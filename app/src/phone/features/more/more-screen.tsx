@@ -1,0 +1,84 @@
+import { useRouter } from 'expo-router';
+import Check from 'lucide-react-native/icons/check';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { space } from '../../../common/tokens.ts';
+import { useCan, useSession, useSessionState } from '../../hooks/use-session.ts';
+import type { SessionState } from '../../store/session.ts';
+import { Fact } from '../../ui/fact.tsx';
+import { LinkRow } from '../../ui/link-row.tsx';
+import { Screen } from '../../ui/screen.tsx';
+import { Section, SectionHeading } from '../../ui/section.tsx';
+import { Text } from '../../ui/text.tsx';
+import { usePalette } from '../../ui/theme.ts';
+import { SignOutButton } from '../sign-in/sign-out-button.tsx';
+import { abilitiesOf } from './abilities.ts';
+
+export function MoreScreen(): ReactNode {
+  const router = useRouter();
+  const { owner } = useSession();
+  const member = useSessionState((state) => state.member);
+  const company = useSessionState((state) => state.company);
+  const outboxSummary = useSessionState(describeOutbox);
+  const canTag = useCan('editAssets');
+
+  return (
+    <Screen edges={[]}>
+      <ScrollView>
+        <Section>
+          <View accessible>
+            <Text variant="title">{member.name}</Text>
+            <Text muted>{member.email}</Text>
+          </View>
+          <Fact name="Company" value={company.name} />
+          <Fact name="Server" value={new URL(owner.serverUrl).host} />
+        </Section>
+        <SectionHeading>On this phone</SectionHeading>
+        <LinkRow
+          name="Waiting scans"
+          value={outboxSummary}
+          onPress={() => router.navigate('/outbox')}
+        />
+        {canTag && (
+          <LinkRow
+            name="Unknown tags"
+            value="Stickers with no asset yet"
+            onPress={() => router.navigate('/unknown-tags')}
+          />
+        )}
+        <SectionHeading>What you can do</SectionHeading>
+        <Checklist lines={abilitiesOf(member)} />
+        <View style={styles.signOut}>
+          <SignOutButton />
+        </View>
+      </ScrollView>
+    </Screen>
+  );
+}
+
+function describeOutbox({ unsentCount, rejected }: SessionState): string {
+  const parts: string[] = [];
+  if (unsentCount > 0) parts.push(`${unsentCount.toLocaleString()} waiting`);
+  if (rejected.length > 0) parts.push(`${rejected.length.toLocaleString()} refused`);
+  return parts.length > 0 ? parts.join(', ') : 'All sent';
+}
+
+function Checklist({ lines }: { lines: string[] }): ReactNode {
+  const palette = usePalette();
+  return (
+    <Section>
+      {lines.map((line) => (
+        <View key={line} style={styles.line}>
+          <Check color={palette.accent} size={20} />
+          <Text style={styles.words}>{line}</Text>
+        </View>
+      ))}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  signOut: { padding: space.lg },
+  line: { flexDirection: 'row', gap: space.sm },
+  words: { flex: 1 },
+});
