@@ -8,7 +8,7 @@ function project(platform) {
   return {
     preset: `jest-expo/${platform}`,
     displayName: platform,
-    roots: ['<rootDir>/src/phone'],
+    roots: ['<rootDir>/src/phone', '<rootDir>/src/common'],
     setupFilesAfterEnv: ['<rootDir>/testing/jest-setup.ts'],
     // lucide, dinero.js and fast-check ship ES modules, which the preset leaves as they are.
     transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },

@@ -1,0 +1,71 @@
+import { checkAssetFigures } from '@tracking/domain/asset-figures';
+import { newAssetSchema, type LitAsset } from '@tracking/domain/schemas/asset';
+import type { CalendarDate } from '@tracking/domain/time';
+import type { Control, FieldValues } from 'react-hook-form';
+import { z } from 'zod';
+import { moneyText, typedMoney, typedWholeNumber } from './typed-numbers.ts';
+import type { FormRules } from './use-record-form.ts';
+
+/** Named as the API names them, so that its refusals find their fields. Numbers are as typed. */
+export interface AssetValues {
+  code: string;
+  name: string;
+  locationId: string;
+  category: string | null;
+  serial: string | null;
+  working: boolean;
+  purchaseDate: CalendarDate | null;
+  costCents: string;
+  salvageCents: string;
+  usefulLifeYears: string;
+}
+
+export type AssetControl = Control<AssetValues, unknown, FieldValues>;
+
+/** Whoever may edit an asset may see its cost. The use-tax flag is no part of this form. */
+export function assetFormRules(
+  today: CalendarDate,
+  locale?: string,
+): FormRules<AssetValues, LitAsset> {
+  const { shape } = newAssetSchema;
+  const fields = z.object({
+    code: shape.code,
+    name: shape.name,
+    locationId: shape.locationId,
+    category: shape.category.unwrap(),
+    serial: shape.serial.unwrap(),
+    working: shape.working.unwrap(),
+    purchaseDate: shape.purchaseDate.unwrap(),
+    costCents: typedMoney(locale).pipe(shape.costCents.unwrap()),
+    salvageCents: typedMoney(locale)
+      .transform((cents) => cents ?? 0)
+      .pipe(shape.salvageCents.unwrap()),
+    usefulLifeYears: typedWholeNumber.pipe(shape.usefulLifeYears.unwrap()),
+  });
+
+  return {
+    endpoint: { path: '/assets', queryFor: ({ code }) => ({ code }) },
+    schema: fields.superRefine((asset, context) => {
+      for (const [field, message] of Object.entries(checkAssetFigures(asset, today))) {
+        context.addIssue({ code: 'custom', path: [field], message });
+      }
+    }),
+    valuesOf: (asset) => assetValues(asset, locale),
+    givesWay: { locationId: 'The asset was moved here while you were editing.' },
+  };
+}
+
+function assetValues(asset: LitAsset | null, locale: string | undefined): AssetValues {
+  return {
+    code: asset?.code ?? '',
+    name: asset?.name ?? '',
+    locationId: asset?.locationId ?? '',
+    category: asset?.category ?? '',
+    serial: asset?.serial ?? '',
+    working: asset?.working ?? true,
+    purchaseDate: asset?.purchaseDate ?? null,
+    costCents: moneyText(asset?.costCents, locale),
+    salvageCents: asset?.salvageCents ? moneyText(asset.salvageCents, locale) : '',
+    usefulLifeYears: String(asset?.usefulLifeYears ?? ''),
+  };
+}

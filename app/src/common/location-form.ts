@@ -1,0 +1,47 @@
+import { newLocationSchema, type NamedLocation } from '@tracking/domain/schemas/location';
+import type { Control, FieldValues } from 'react-hook-form';
+import { z } from 'zod';
+import type { FormRules } from './use-record-form.ts';
+
+const { shape } = newLocationSchema;
+
+const schema = z.object({
+  /** Null is company storage, and blank is not chosen yet. */
+  accountId: z.guid('Choose an account, or company storage.').nullable(),
+  name: shape.name,
+  address: shape.address.unwrap(),
+  route: shape.route.unwrap(),
+  notes: shape.notes.unwrap(),
+  isVehicle: shape.isVehicle.unwrap(),
+  lat: shape.lat.unwrap(),
+  lng: shape.lng.unwrap(),
+});
+export type LocationValues = z.input<typeof schema>;
+export type LocationControl = Control<LocationValues, unknown, FieldValues>;
+
+/** The use-tax rate, which only administrators see, is no part of this form. */
+export const locationFormRules: FormRules<LocationValues, NamedLocation> = {
+  endpoint: {
+    path: '/locations',
+    queryFor: ({ accountId, name }) => ({ accountId, q: name }),
+    alwaysSent: ['lat', 'lng'],
+  },
+  // The form hides the vehicle switch for a customer's site, and the pin for a vehicle.
+  schema: schema.transform((location) =>
+    isVehicle(location) ? { ...location, lat: null, lng: null } : { ...location, isVehicle: false },
+  ),
+  valuesOf: (location) => ({
+    accountId: location ? location.accountId : '',
+    name: location?.name ?? '',
+    address: location?.address ?? '',
+    route: location?.route ?? '',
+    notes: location?.notes ?? '',
+    isVehicle: location?.isVehicle ?? false,
+    lat: location?.lat ?? null,
+    lng: location?.lng ?? null,
+  }),
+};
+
+export function isVehicle(values: Pick<LocationValues, 'accountId' | 'isVehicle'>): boolean {
+  return values.accountId === null && values.isVehicle;
+}

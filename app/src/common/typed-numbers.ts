@@ -1,0 +1,24 @@
+import { moneyForEditing, parseMoney } from '@tracking/domain/money';
+import { z } from 'zod';
+
+/** A typed amount as cents. A blank one is unknown, which is not 0. */
+export function typedMoney(locale?: string): z.ZodType<number | null, string> {
+  return z.string().transform((text, context) => {
+    if (text.trim() === '') return null;
+    const amount = parseMoney(text, locale);
+    if ('cents' in amount) return amount.cents;
+    context.addIssue({ code: 'custom', message: amount.problem });
+    return z.NEVER;
+  });
+}
+
+export function moneyText(cents: number | null | undefined, locale?: string): string {
+  return typeof cents === 'number' ? moneyForEditing(cents, locale) : '';
+}
+
+/** Anything but digits becomes NaN, for the field's own rule to refuse in its own words. */
+export const typedWholeNumber = z.string().transform((typed) => {
+  const text = typed.trim();
+  if (text === '') return null;
+  return /^\d+$/.test(text) ? Number(text) : NaN;
+});
