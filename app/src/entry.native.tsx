@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { randomUUID } from 'expo-crypto';
 import { camera } from './phone/adapters/camera.tsx';
+import { DatePicker } from './phone/adapters/date-picker.tsx';
 import { gps } from './phone/adapters/gps.ts';
 import { vibrate } from './phone/adapters/haptics.ts';
 import { keychain } from './phone/adapters/keychain.ts';
@@ -12,6 +13,7 @@ import {
   confirm,
   keepAwake,
   onForeground,
+  openDirections,
   openSettings,
 } from './phone/adapters/system.ts';
 import type { Device } from './phone/device/device.ts';
@@ -33,6 +35,8 @@ const device: Device = {
   keepAwake,
   confirm,
   openSettings,
+  openDirections,
+  DatePicker,
 };
 const auth = startAuth(device, process.env.EXPO_PUBLIC_SERVER_URL ?? '');
 const routes = require.context('./phone/routes');

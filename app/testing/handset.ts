@@ -2,7 +2,7 @@ import type { Point } from '@tracking/domain/distance';
 import type { LitAsset } from '@tracking/domain/schemas/asset';
 import type { NewScan } from '@tracking/domain/schemas/scan';
 import { waitFor } from '@testing-library/react-native';
-import axios, { type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
+import type { AxiosResponse, InternalAxiosRequestConfig } from 'axios';
 import { randomUUID } from 'node:crypto';
 import { serverUrl } from '../../server/testing/call-api.ts';
 import type { Person } from '../../server/testing/person.ts';
@@ -12,17 +12,13 @@ import { startAuth, type Auth, type AuthState } from '../src/phone/store/auth.ts
 import { findAssetByCode } from '../src/phone/store/cache/read-assets.ts';
 import { recordScan, type RecordedScan, type ScanDraft } from '../src/phone/store/record-scan.ts';
 import type { Session, SessionState } from '../src/phone/store/session.ts';
+import { deliver } from './deliver.ts';
 import type { Fault } from './faults.ts';
 import { openNodeSqlite } from './node-sqlite.ts';
 import { standInDevice } from './stand-ins/device.ts';
 import { createWorld, leaveAndReturn, type Surroundings, type World } from './stand-ins/world.ts';
 import { createTestClock } from './test-clock.ts';
 import { TestKeychain } from './test-keychain.ts';
-
-/** With no timeout, since a slow machine must not look like a slow server. */
-function deliver(request: InternalAxiosRequestConfig): Promise<AxiosResponse> {
-  return axios.getAdapter('fetch')({ ...request, timeout: 0 });
-}
 
 /** A phone that runs the app's store and draws no screens. */
 export class Handset {
@@ -34,8 +30,9 @@ export class Handset {
   readonly faults = new Map<string, Fault>();
   /** Every scan that has left the phone, once for each time that it did. */
   readonly postedScans: NewScan[] = [];
-  /** The user agrees to each of them. */
   readonly questions: Question[] = [];
+  /** How the user answers each question. */
+  agrees = true;
   world: World = createWorld({ position: PIN });
   protected app = this.launch();
 
@@ -150,7 +147,7 @@ export class Handset {
       transport: (request) => this.carry(request),
       confirm: (question) => {
         this.questions.push(question);
-        return Promise.resolve(true);
+        return Promise.resolve(this.agrees);
       },
     });
     return { device, auth: startAuth(device, serverUrl()) };

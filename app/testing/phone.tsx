@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
 import { join } from 'node:path';
 import type { Person } from '../../server/testing/person.ts';
@@ -26,8 +27,38 @@ export class Phone extends Handset {
     await this.catchUp();
   }
 
+  /** iOS calls a tab a button, and adds its position to its name. */
+  async openTab(title: string): Promise<void> {
+    const name = new RegExp(`^${title}(, tab|$)`);
+    await fireEvent.press(await screen.findByRole(/^(tab|button)$/, { name }));
+    await this.catchUp();
+  }
+
   async type(label: string, text: string): Promise<void> {
     await fireEvent.changeText(await screen.findByLabelText(label), text);
+  }
+
+  /** Opens the date field with this label, and picks a `YYYY-MM-DD` in the system's picker. */
+  async pickDate(label: string, date: string): Promise<void> {
+    await this.tap(new RegExp(`^${label}:`));
+    await waitFor(() => expect(this.world.getState().openDatePicker).not.toBeNull());
+    await act(() => this.world.getState().openDatePicker?.onPick(date));
+  }
+
+  async follow(link: string): Promise<void> {
+    await act(() => router.push(link));
+    await this.catchUp();
+  }
+
+  async goBack(): Promise<void> {
+    await act(() => router.back());
+    await this.catchUp();
+  }
+
+  /** Taps Save, and waits for the form to close. */
+  async saveForm(): Promise<void> {
+    await this.tap('Save');
+    await this.stopsShowing('Save');
   }
 
   async stopsShowing(text: string): Promise<void> {

@@ -1,6 +1,7 @@
 import type { AxiosAdapter } from 'axios';
 import type { Device } from '../../src/phone/device/device.ts';
 import { standInCamera } from './camera.ts';
+import { standInDatePicker } from './date-picker.ts';
 import { standInGps } from './gps.ts';
 import { standInNetwork } from './network.ts';
 import type { World } from './world.ts';
@@ -17,6 +18,7 @@ export function standInDevice(world: World, { transport, ...parts }: HostParts):
   return {
     ...parts,
     camera: standInCamera(world),
+    DatePicker: standInDatePicker(world),
     gps: standInGps(world, parts.clock),
     network: standInNetwork(world, transport),
     onForeground(listener) {
@@ -33,6 +35,9 @@ export function standInDevice(world: World, { transport, ...parts }: HostParts):
     keepAwake() {
       world.setState({ isKeptAwake: true });
       return () => world.setState({ isKeptAwake: false });
+    },
+    openDirections(destination) {
+      world.setState({ directionsTo: destination });
     },
     openSettings() {
       world.setState({ hasOpenedSettings: true });

@@ -3,6 +3,8 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type {
   CameraAccess,
   CameraViewProps,
+  DatePickerProps,
+  Destination,
   LocationAccess,
   Vibration,
 } from '../../src/phone/device/device.ts';
@@ -22,7 +24,12 @@ export interface Surroundings {
 interface Effects {
   /** The props of the camera's view, while one is on screen. */
   runningCamera: CameraViewProps | null;
+  openDatePicker: DatePickerProps | null;
+  /** Where the map app was last asked to lead. */
+  directionsTo: Destination | null;
   isKeptAwake: boolean;
+  hasAskedForLocation: boolean;
+  gpsWatchCount: number;
   hasOpenedSettings: boolean;
   vibrations: Vibration[];
   announcements: string[];
@@ -40,7 +47,11 @@ export function createWorld(surroundings: Partial<Surroundings> & { position: Po
     isGpsHanging: false,
     ...surroundings,
     runningCamera: null,
+    openDatePicker: null,
+    directionsTo: null,
     isKeptAwake: false,
+    hasAskedForLocation: false,
+    gpsWatchCount: 0,
     hasOpenedSettings: false,
     vibrations: [],
     announcements: [],

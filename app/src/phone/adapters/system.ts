@@ -1,6 +1,7 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { AccessibilityInfo, Alert, AppState, Linking } from 'react-native';
-import type { Question, Stop } from '../device/device.ts';
+import { AccessibilityInfo, Alert, AppState, Linking, Platform } from 'react-native';
+import type { Destination, Question, Stop } from '../device/device.ts';
+import { directionsUrl } from './directions-url.ts';
 
 export function onForeground(listener: () => void): Stop {
   const subscription = AppState.addEventListener('change', (state) => {
@@ -29,4 +30,10 @@ export function confirm({ title, message, confirmLabel }: Question): Promise<boo
 
 export function openSettings(): void {
   void Linking.openSettings();
+}
+
+export function openDirections(destination: Destination): void {
+  Linking.openURL(directionsUrl(destination, Platform.OS)).catch(() => {
+    Alert.alert('No map app', 'Install a map app or a browser to get directions.');
+  });
 }

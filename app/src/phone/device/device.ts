@@ -1,5 +1,5 @@
-import type { Point } from '@tracking/domain/distance';
-import type { Instant } from '@tracking/domain/time';
+import type { MaybePoint, Point } from '@tracking/domain/distance';
+import type { CalendarDate, Instant } from '@tracking/domain/time';
 import type { AxiosAdapter } from 'axios';
 import type { ComponentType } from 'react';
 import type { Sql } from './sql.ts';
@@ -27,6 +27,10 @@ export interface Device {
   /** Asks before something destructive. True when the user agrees. */
   confirm: (question: Question) => Promise<boolean>;
   openSettings: () => void;
+  /** Hands over to the phone's own map app. */
+  openDirections: (destination: Destination) => void;
+  /** The system's date picker, open for as long as it is mounted. */
+  DatePicker: ComponentType<DatePickerProps>;
 }
 
 export interface Permission<Access> {
@@ -85,4 +89,17 @@ export interface Question {
   title: string;
   message: string;
   confirmLabel: string;
+}
+
+export interface Destination extends MaybePoint {
+  name: string;
+  address: string | null;
+}
+
+export interface DatePickerProps {
+  initial: CalendarDate;
+  min?: CalendarDate | null;
+  max: CalendarDate;
+  onPick: (date: CalendarDate) => void;
+  onCancel: () => void;
 }

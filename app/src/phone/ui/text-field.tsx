@@ -5,42 +5,25 @@ import {
   type FieldPathByValue,
   type FieldValues,
 } from 'react-hook-form';
-import { StyleSheet, TextInput, View } from 'react-native';
-import { radius, space } from '../../common/tokens.ts';
-import { Text } from './text.tsx';
+import { StyleSheet, TextInput } from 'react-native';
+import { Field, useFieldBox, type FieldProps } from './field.tsx';
 import { TOUCH_TARGET, usePalette } from './theme.ts';
 
-interface TextFieldProps extends ComponentProps<typeof TextInput> {
-  label: string;
-  error?: string;
-}
+interface TextFieldProps extends ComponentProps<typeof TextInput>, FieldProps {}
 
-export function TextField({ label, error, ...input }: TextFieldProps): ReactNode {
+export function TextField({ label, hint, error, ...input }: TextFieldProps): ReactNode {
   const palette = usePalette();
-  const errorColor = palette.status.red.strong;
-  const colors = {
-    color: palette.text,
-    backgroundColor: palette.surface,
-    borderColor: error === undefined ? palette.borderStrong : errorColor,
-  };
+  const box = useFieldBox(error);
 
   return (
-    <View style={styles.field}>
-      <Text variant="label" aria-hidden>
-        {label}
-      </Text>
+    <Field label={label} hint={hint} error={error}>
       <TextInput
         aria-label={label}
         placeholderTextColor={palette.textMuted}
-        style={[styles.input, input.multiline && styles.multiline, colors]}
+        style={[box, styles.input, input.multiline && styles.multiline, { color: palette.text }]}
         {...input}
       />
-      {error !== undefined && (
-        <Text variant="small" role="alert" color={errorColor}>
-          {error}
-        </Text>
-      )}
-    </View>
+    </Field>
   );
 }
 
@@ -71,13 +54,6 @@ export function FormField<Values extends FieldValues>({
 }
 
 const styles = StyleSheet.create({
-  field: { gap: space.xs },
-  input: {
-    minHeight: TOUCH_TARGET,
-    padding: space.md,
-    borderWidth: 1,
-    borderRadius: radius.md,
-    fontSize: 16,
-  },
+  input: { fontSize: 16 },
   multiline: { minHeight: 2 * TOUCH_TARGET, textAlignVertical: 'top' },
 });

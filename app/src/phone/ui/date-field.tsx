@@ -1,0 +1,59 @@
+import type { CalendarDate } from '@tracking/domain/time';
+import Calendar from 'lucide-react-native/icons/calendar';
+import { useState, type ReactNode } from 'react';
+import { formatCalendarDate } from '../../common/calendar-date.ts';
+import { useDevice } from '../device/device-context.ts';
+import { Button } from './button.tsx';
+import type { FieldProps } from './field.tsx';
+import { PickerField } from './picker-field.tsx';
+
+interface DateFieldProps extends FieldProps {
+  value: CalendarDate | null;
+  min?: CalendarDate | null;
+  /** Also where the picker starts while there is no value. */
+  max: CalendarDate;
+  onChange: (date: CalendarDate) => void;
+  /** For a date that may be unknown. */
+  onClear?: () => void;
+}
+
+export function DateField({
+  value,
+  min,
+  max,
+  onChange,
+  onClear,
+  ...field
+}: DateFieldProps): ReactNode {
+  const { DatePicker } = useDevice();
+  const [isPicking, setIsPicking] = useState(false);
+
+  function pick(date: CalendarDate): void {
+    setIsPicking(false);
+    onChange(date);
+  }
+
+  return (
+    <>
+      <PickerField
+        {...field}
+        value={value && formatCalendarDate(value)}
+        placeholder="Unknown"
+        icon={Calendar}
+        action={
+          value !== null && onClear && <Button label="Clear" variant="plain" onPress={onClear} />
+        }
+        onPress={() => setIsPicking(!isPicking)}
+      />
+      {isPicking && (
+        <DatePicker
+          initial={value ?? max}
+          min={min}
+          max={max}
+          onPick={pick}
+          onCancel={() => setIsPicking(false)}
+        />
+      )}
+    </>
+  );
+}
