@@ -1,19 +1,9 @@
 import type { Point } from '@tracking/domain/distance';
-import Search from 'lucide-react-native/icons/search';
-import { useState, type ReactNode } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
-import { space } from '../../../common/tokens.ts';
-import { useLocalQuery } from '../../hooks/use-local-query.ts';
+import type { ReactNode } from 'react';
 import { searchLocations, type NamedLocation } from '../../store/cache/read-locations.ts';
-import { EmptyState } from '../../ui/empty-state.tsx';
-import { QueryFallback } from '../../ui/query-fallback.tsx';
-import { Screen } from '../../ui/screen.tsx';
-import { Sheet } from '../../ui/sheet.tsx';
-import { TextField } from '../../ui/text-field.tsx';
+import { SearchSheet } from '../forms/search-sheet.tsx';
 import { LocationRow } from './location-row.tsx';
 import { useFirstPoint } from './use-first-point.ts';
-
-const PAGE_SIZE = 50;
 
 interface LocationPickerProps {
   title: string;
@@ -32,50 +22,23 @@ export function LocationPicker({
   onCancel,
 }: LocationPickerProps): ReactNode {
   const here = useFirstPoint(near);
-  const [text, setText] = useState('');
-  const [limit, setLimit] = useState(PAGE_SIZE);
-  const search = { text, near: here, limit };
-  const locations = useLocalQuery(['locations', search], (session) =>
-    searchLocations(session, search),
-  );
-
-  function showMore(): void {
-    if (locations.data?.length === limit) setLimit(limit + PAGE_SIZE);
-  }
-
   return (
-    <Sheet title={title} onCancel={onCancel}>
-      <Screen>
-        <View style={styles.search}>
-          <TextField
-            label="Search locations"
-            placeholder="Account, location or address"
-            value={text}
-            onChangeText={setText}
-            inputMode="search"
-            autoCorrect={false}
-            clearButtonMode="while-editing"
-          />
-        </View>
-        <FlatList
-          data={locations.data?.filter((location) => location.id !== exceptId)}
-          renderItem={({ item }) => <LocationRow location={item} from={here} onPress={onPick} />}
-          onEndReached={showMore}
-          keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="on-drag"
-          ListEmptyComponent={
-            <QueryFallback query={locations}>
-              <EmptyState
-                icon={Search}
-                title="No other location found"
-                message="Try part of an account's name or of an address."
-              />
-            </QueryFallback>
-          }
-        />
-      </Screen>
-    </Sheet>
+    <SearchSheet
+      title={title}
+      label="Search locations"
+      placeholder="Account, location or address"
+      noMatch={{
+        title: 'No location found',
+        message: "Try part of an account's name or of an address.",
+      }}
+      queryKey={['locationPicker', here]}
+      search={(session, text, limit) => searchLocations(session, { text, near: here, limit })}
+      row={(location) =>
+        location.id === exceptId ? null : (
+          <LocationRow location={location} from={here} onPress={onPick} />
+        )
+      }
+      onCancel={onCancel}
+    />
   );
 }
-
-const styles = StyleSheet.create({ search: { padding: space.lg } });

@@ -19,6 +19,17 @@ async function shopsInOrder() {
   return names.flatMap((name) => name.children);
 }
 
+test('confirming one asset takes two taps from Home', async () => {
+  const { scanner, asset } = await companyWithOneAsset();
+  const phone = await phoneOf(scanner);
+
+  await phone.tap('Scan');
+  await phone.showCode('BR-001');
+  await phone.tap('Confirm');
+
+  expect(await scanner.lightOf(asset)).toBe('green');
+});
+
 test('Mark non-working travels as a scan, with its note', async () => {
   const { scanner, asset } = await companyWithOneAsset();
   const phone = await cardOpenedUptown(scanner);

@@ -13,10 +13,10 @@ import { currentLimits } from '../../store/cache/read-assets.ts';
 import type { NamedLocation } from '../../store/cache/read-locations.ts';
 import { completeScan } from '../../store/record-scan.ts';
 import { Badge, BadgeRow } from '../../ui/badge.tsx';
+import { Fact } from '../../ui/fact.tsx';
 import { Light } from '../../ui/light.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { placeName } from '../../ui/place-name.ts';
-import { Text } from '../../ui/text.tsx';
 import { VERDICT_LOOKS } from '../scanner/verdict-looks.ts';
 import type { Match } from './use-single-scan.ts';
 
@@ -68,17 +68,6 @@ function describeDistance(fix: Fix | null, location: NamedLocation): string {
   return isGoodFix(fix.accuracyM) ? distance : `About ${distance}, low accuracy`;
 }
 
-function Fact({ name, value }: { name: string; value: string }): ReactNode {
-  return (
-    <View accessible aria-label={`${name}: ${value}`} style={styles.fact}>
-      <Text muted>{name}</Text>
-      <Text style={styles.value}>{value}</Text>
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   facts: { gap: space.xs },
-  fact: { flexDirection: 'row', gap: space.lg },
-  value: { flex: 1, textAlign: 'right', fontVariant: ['tabular-nums'] },
 });

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useCan } from '../../hooks/use-session.ts';
 import type { ScanOutcome } from '../../store/scan-outcomes.ts';
 import { Button } from '../../ui/button.tsx';
 import { Text } from '../../ui/text.tsx';
@@ -12,7 +13,7 @@ interface UnknownTagCardProps {
 
 /** For a code that was not in the phone's list. A download may yet bring its asset. */
 export function UnknownTagCard({ code, outcome, onClose }: UnknownTagCardProps): ReactNode {
-  const { title, message } = describe(outcome);
+  const { title, message } = describe(outcome, useCan('editAssets'));
   return (
     <Card
       title={title}
@@ -25,7 +26,16 @@ export function UnknownTagCard({ code, outcome, onClose }: UnknownTagCardProps):
   );
 }
 
-function describe(outcome: ScanOutcome | undefined): { title: string; message: string } {
+function describe(
+  outcome: ScanOutcome | undefined,
+  canFinish: boolean,
+): { title: string; message: string } {
+  if (outcome?.verdict === 'unknown' && canFinish) {
+    return {
+      title: 'Unknown tag, saved for later',
+      message: 'Adding an asset needs a connection. Once you have one, tap Finish tagging on Home.',
+    };
+  }
   if (outcome?.verdict === 'unknown') {
     return {
       title: 'Unknown tag, reported to admin',

@@ -1,10 +1,13 @@
+import { can } from '@tracking/domain/permissions';
 import type { LitAsset } from '@tracking/domain/schemas/asset';
-import { useRef, useState } from 'react';
+import { useFocusEffect, useRouter } from 'expo-router';
+import { useCallback, useRef, useState } from 'react';
 import type { Fix } from '../../device/device.ts';
 import { useSession } from '../../hooks/use-session.ts';
 import { findAssetByCode } from '../../store/cache/read-assets.ts';
 import { getLocation, type NamedLocation } from '../../store/cache/read-locations.ts';
 import type { ScanDraft } from '../../store/record-scan.ts';
+import type { SessionState } from '../../store/session.ts';
 import { createIgnoredCodes, DUPLICATE_MS } from '../scanner/ignored-codes.ts';
 import { saveScan } from '../scanner/save-scan.ts';
 import type { Reading } from '../scanner/viewfinder.tsx';
@@ -38,12 +41,24 @@ interface SingleScan {
 /** One code at a time: a reading opens its card, and a decision saves the scan and closes it. */
 export function useSingleScan(fix: Fix | null): SingleScan {
   const session = useSession();
+  const router = useRouter();
   const [ignored] = useState(() => createIgnoredCodes(session.device.clock));
   const [card, setCard] = useState<Card | null>(null);
   const [lastScanId, setLastScanId] = useState<string | null>(null);
   const [hasSaveFailed, setHasSaveFailed] = useState(false);
   // A ref, since the camera's next frame or a double tap comes sooner than the next render.
   const step = useRef<'aiming' | 'busy' | 'deciding'>('aiming');
+  const codeInForm = useRef<string | null>(null);
+
+  // On return from the asset form, its sticker may still be in front of the camera.
+  useFocusEffect(
+    useCallback(() => {
+      if (codeInForm.current === null) return;
+      ignored.add(codeInForm.current, DUPLICATE_MS);
+      codeInForm.current = null;
+      step.current = 'aiming';
+    }, [ignored]),
+  );
 
   async function read(reading: Reading): Promise<void> {
     if (step.current !== 'aiming' || (!reading.typed && ignored.has(reading.rawCode))) return;
@@ -51,11 +66,13 @@ export function useSingleScan(fix: Fix | null): SingleScan {
     try {
       const asset = await findAssetByCode(session, reading.rawCode);
       const match = asset && { asset, location: await getLocation(session, asset.locationId) };
+      if (match) session.device.announce(`Found ${match.asset.name}`);
       // The server has the last word on whether a tag is unknown: its list may be newer.
-      if (match === null) await save({ ...reading, kind: 'confirm' });
-      else session.device.announce(`Found ${match.asset.name}`);
-      setCard({ reading, match });
+      const scanId = match ? null : await save({ ...reading, kind: 'confirm' });
       setHasSaveFailed(false);
+      if (scanId !== null && canTagNow(session.state.getState())) return openForm(reading, scanId);
+
+      setCard({ reading, match });
       step.current = 'deciding';
     } catch {
       setHasSaveFailed(true);
@@ -75,8 +92,15 @@ export function useSingleScan(fix: Fix | null): SingleScan {
     }
   }
 
-  async function save(draft: ScanDraft): Promise<void> {
-    setLastScanId(await saveScan(session, draft, fix));
+  async function save(draft: ScanDraft): Promise<string> {
+    const scanId = await saveScan(session, draft, fix);
+    setLastScanId(scanId);
+    return scanId;
+  }
+
+  function openForm({ rawCode }: Reading, scanId: string): void {
+    codeInForm.current = rawCode;
+    router.push({ pathname: '/asset-form', params: { scanId } });
   }
 
   function close(ignoreForMs: number): void {
@@ -94,4 +118,9 @@ export function useSingleScan(fix: Fix | null): SingleScan {
     decide: (decision) => void decide(decision),
     dismiss: () => close(card?.match ? LOOK_AWAY_MS : DUPLICATE_MS),
   };
+}
+
+/** Making an asset needs a connection, and the whole list to tell that there is none already. */
+function canTagNow({ member, isOnline, updatedAt }: SessionState): boolean {
+  return can(member, 'editAssets') && isOnline && updatedAt !== null;
 }

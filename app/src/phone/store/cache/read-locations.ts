@@ -15,12 +15,21 @@ interface NearbyLocation extends NamedLocation {
 // A little under the true figure, so that a band of latitude made with it is never too narrow.
 const METERS_PER_DEGREE = 111_000;
 
-// Orders by distance on a flat map around the point of `pointParams`. SQLite may lack trigonometry.
-const NEAREST_FIRST = '(lat - ?1) * (lat - ?1) + (lng - ?2) * (lng - ?2) * ?3 nulls last';
+const NEAREST_FIRST = nearestFirst('?1', '?2', '?3');
+
+/** Orders by distance on a flat map, given where `pointParams` are. SQLite may lack trigonometry. */
+export function nearestFirst(lat: string, lng: string, scale: string): string {
+  return `(lat - ${lat}) * (lat - ${lat}) + (lng - ${lng}) * (lng - ${lng}) * ${scale} nulls last`;
+}
+
+export async function findLocation(session: Session, id: string): Promise<NamedLocation | null> {
+  const [location] = await selectLocations(session, 'where locations.id = ?', [id]);
+  return location ?? null;
+}
 
 export async function getLocation(session: Session, id: string): Promise<NamedLocation> {
-  const [location] = await selectLocations(session, 'where locations.id = ?', [id]);
-  if (location === undefined) throw new Error(`Location ${id} is not on this phone.`);
+  const location = await findLocation(session, id);
+  if (location === null) throw new Error(`Location ${id} is not on this phone.`);
   return location;
 }
 
@@ -51,7 +60,7 @@ export async function searchLocations(
   );
 }
 
-function pointParams(point: Point | null): SqlValue[] {
+export function pointParams(point: Point | null): SqlValue[] {
   if (point === null) return [null, null, null];
   const eastWestScale = Math.cos((point.lat * Math.PI) / 180) ** 2;
   return [point.lat, point.lng, eastWestScale];

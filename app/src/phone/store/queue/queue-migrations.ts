@@ -13,9 +13,20 @@ export const queueMigrations: Migration[] = [
       attempts integer not null default 0,
       rejection text,
       sent_at text,
-      send_again integer not null default 0
+      send_again integer not null default 0,
+      open_tag text
     )`,
     'create index scans_by_stage on scans (server_url, member_id, stage)',
     'create index scans_by_sent_at on scans (sent_at)',
+    `create index scans_of_open_tags on scans (server_url, member_id, open_tag)
+     where open_tag is not null`,
+
+    `create table visits (
+      server_url text not null,
+      member_id text not null,
+      location_id text not null,
+      started_at text not null,
+      primary key (server_url, member_id)
+    )`,
   ],
 ];

@@ -1,3 +1,4 @@
+import { codeKey } from '@tracking/domain/code';
 import type { NewScan, ScanResult } from '@tracking/domain/schemas/scan';
 import { addDays, type Instant } from '@tracking/domain/time';
 import type { Sql, Statement } from '../../device/sql.ts';
@@ -6,12 +7,14 @@ import type { Owner, Stage } from './queued-scan.ts';
 const KEEP_SENT_DAYS = 14;
 
 export async function addScan(db: Sql, owner: Owner, scan: NewScan, stage: Stage): Promise<void> {
-  const sql = `insert into scans (id, server_url, member_id, member_name, scanned_at, scan, stage)
-    values (?, ?, ?, ?, ?, ?, ?)`;
+  const sql = `insert into scans
+    (id, server_url, member_id, member_name, scanned_at, scan, stage, open_tag)
+    values (?, ?, ?, ?, ?, ?, ?, ?)`;
   const { serverUrl, memberId, memberName } = owner;
   const json = JSON.stringify(scan);
+  const openTag = scan.assetId === null ? codeKey(scan.rawCode) : null;
   await db.write([
-    [sql, [scan.clientId, serverUrl, memberId, memberName, scan.scannedAt, json, stage]],
+    [sql, [scan.clientId, serverUrl, memberId, memberName, scan.scannedAt, json, stage, openTag]],
   ]);
 }
 
@@ -45,8 +48,10 @@ export async function markSentToSendAgain(db: Sql, owner: Owner): Promise<void> 
   await db.write([[sql, [owner.serverUrl, owner.memberId]]]);
 }
 
+/** The scan of an unknown tag stays until the tag is finished or dismissed. */
 export async function forgetOldSent(db: Sql, now: Instant): Promise<void> {
-  await db.write([['delete from scans where sent_at < ?', [addDays(now, -KEEP_SENT_DAYS)]]]);
+  const sql = 'delete from scans where sent_at < ? and open_tag is null';
+  await db.write([[sql, [addDays(now, -KEEP_SENT_DAYS)]]]);
 }
 
 export async function requeueRejected(db: Sql, id: string): Promise<void> {

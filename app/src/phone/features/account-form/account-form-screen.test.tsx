@@ -1,0 +1,25 @@
+import { screen } from '@testing-library/react-native';
+import { companyWithOneAsset } from '../../../../../server/testing/companies.ts';
+import { phoneOf } from '../../../../testing/phone.tsx';
+
+test("an account's revenue is saved to the cent", async () => {
+  const { admin, account } = await companyWithOneAsset();
+  const phone = await phoneOf(await admin.addMember({ canEdit: true }));
+  await phone.follow(`/account-form?id=${account.id}`);
+
+  await phone.type('Annual revenue (USD)', '10,000.10');
+  await phone.saveForm();
+
+  expect(await admin.list('/accounts')).toMatchObject([{ annualRevenueCents: 1_000_010 }]);
+});
+
+test('a new account with a name that is taken is refused', async () => {
+  const { admin } = await companyWithOneAsset();
+  const phone = await phoneOf(admin);
+  await phone.follow('/account-form');
+
+  await phone.type('Account name', 'Harbor Café');
+  await phone.tap('Save');
+
+  expect(await screen.findByText('Another account has this name.')).toBeVisible();
+});

@@ -1,0 +1,44 @@
+import type { Account } from '@tracking/domain/schemas/account';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { accountFormRules } from '../../../common/account-form.ts';
+import { useRecordForm } from '../../../common/use-record-form.ts';
+import { useSession } from '../../hooks/use-session.ts';
+import { findAccount } from '../../store/cache/browse-accounts.ts';
+import type { Session } from '../../store/session.ts';
+import { FormBody } from '../forms/form-body.tsx';
+import { FormRoute } from '../forms/form-route.tsx';
+import { useLeaveGuard } from '../forms/use-leave-guard.ts';
+import { AccountFields } from './account-fields.tsx';
+
+interface Start {
+  opened: Account | null;
+}
+
+export function AccountFormScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id?: string }>();
+
+  async function read(session: Session): Promise<Start | null> {
+    if (!id) return { opened: null };
+    const opened = await findAccount(session, id);
+    return opened && { opened };
+  }
+
+  return (
+    <FormRoute title={id ? 'Edit account' : 'New account'} needs="editAccounts" read={read}>
+      {(start) => <AccountForm {...start} />}
+    </FormRoute>
+  );
+}
+
+function AccountForm({ opened }: Start): ReactNode {
+  const { api } = useSession();
+  const { form, save } = useRecordForm(accountFormRules, { api, opened });
+  const leave = useLeaveGuard(form.formState.isDirty);
+
+  return (
+    <FormBody form={form} save={save} onSaved={leave}>
+      <AccountFields control={form.control} />
+    </FormBody>
+  );
+}

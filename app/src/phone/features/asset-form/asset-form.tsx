@@ -1,0 +1,89 @@
+import type { LitAsset } from '@tracking/domain/schemas/asset';
+import { dateIn } from '@tracking/domain/time';
+import { useEffect, type ReactNode } from 'react';
+import { assetFormRules } from '../../../common/asset-form.ts';
+import { useRecordForm } from '../../../common/use-record-form.ts';
+import { useLocalQuery } from '../../hooks/use-local-query.ts';
+import { usePosition } from '../../hooks/use-position.ts';
+import { useSession, useSessionState } from '../../hooks/use-session.ts';
+import { positionOf } from '../../store/fixes.ts';
+import { closeTag } from '../../store/queue/unknown-tags.ts';
+import { SwitchField } from '../../ui/switch-field.tsx';
+import { FormField } from '../../ui/text-field.tsx';
+import { FormBody } from '../forms/form-body.tsx';
+import { useLeaveGuard } from '../forms/use-leave-guard.ts';
+import { useOutcomes } from '../scanner/use-outcomes.ts';
+import { AttachToExisting } from '../tagging/attach-to-existing.tsx';
+import { SerialMatches } from '../tagging/serial-matches.tsx';
+import { rememberForNext, type Start } from './form-start.ts';
+import { LocationField } from './location-field.tsx';
+import { PurchaseFields } from './purchase-fields.tsx';
+import { suggestLocation } from './suggest-location.ts';
+
+const AS_PRINTED = { autoCapitalize: 'characters', autoCorrect: false } as const;
+
+interface AssetFormProps extends Start {
+  /** The scan of the unknown tag that the asset is made from. */
+  scanId: string | undefined;
+}
+
+export function AssetForm({ opened, prefilled, lastLocation, scanId }: AssetFormProps): ReactNode {
+  const session = useSession();
+  const timeZone = useSessionState(({ company }) => company.timeZone);
+  const today = dateIn(timeZone, session.device.clock.now());
+  const { form, save } = useRecordForm(assetFormRules(today), {
+    api: session.api,
+    opened,
+    prefilled,
+    onCreate: { scanClientId: scanId },
+  });
+  const { control, getValues, resetField } = form;
+  const leave = useLeaveGuard(form.formState.isDirty);
+
+  // A tag may be finished hours later and miles away, so its scan says where the asset is.
+  const isFromScan = scanId !== undefined;
+  const scan = useOutcomes(isFromScan ? [scanId] : []).data?.[0]?.scan;
+  const { fix } = usePosition({ enabled: !isFromScan });
+  const spot = scan ?? positionOf(fix);
+
+  const { data: suggested } = useLocalQuery(['suggestedLocation', spot, lastLocation], () =>
+    suggestLocation(session, spot, lastLocation),
+  );
+  useEffect(() => {
+    if (suggested && getValues('locationId') === '') {
+      resetField('locationId', { defaultValue: suggested.id });
+    }
+  }, [suggested, getValues, resetField]);
+
+  async function finish(asset: LitAsset): Promise<void> {
+    try {
+      if (opened === null) await rememberForNext(session, asset);
+      // The code may have been corrected, and then no asset will ever take the scanned one.
+      if (scan) await closeTag(session, scan.rawCode);
+    } finally {
+      leave();
+    }
+  }
+
+  return (
+    <FormBody form={form} save={save} onSaved={(asset) => void finish(asset)}>
+      <FormField control={control} name="code" label="Code" {...AS_PRINTED} />
+      {isFromScan && <AttachToExisting control={control} onAttached={leave} />}
+      <FormField control={control} name="name" label="Name" autoFocus={isFromScan} />
+      <LocationField control={control} spot={spot} isFromScan={isFromScan} last={lastLocation} />
+      <FormField control={control} name="category" label="Category" placeholder="Optional" />
+      <FormField
+        control={control}
+        name="serial"
+        label="Serial number"
+        placeholder="Optional"
+        {...AS_PRINTED}
+      />
+      {opened === null && !form.formState.isSubmitting && (
+        <SerialMatches control={control} onAttached={leave} />
+      )}
+      <SwitchField control={control} name="working" label="Working" />
+      <PurchaseFields control={control} today={today} />
+    </FormBody>
+  );
+}

@@ -1,0 +1,106 @@
+import { formatDistance, metersFromPlace, pointOf } from '@tracking/domain/distance';
+import { missingPinFrom } from '@tracking/domain/tracking';
+import Plus from 'lucide-react-native/icons/plus';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import type { AssetControl } from '../../../common/asset-form.ts';
+import { useLocalQuery } from '../../hooks/use-local-query.ts';
+import { useCan, useSession } from '../../hooks/use-session.ts';
+import { findLocation, type NamedLocation } from '../../store/cache/read-locations.ts';
+import { Button, ButtonRow } from '../../ui/button.tsx';
+import { PickerField } from '../../ui/picker-field.tsx';
+import { placeName } from '../../ui/place-name.ts';
+import { NewLocationSheet } from '../location-form/new-location-sheet.tsx';
+import { LocationPicker } from '../locations/location-picker.tsx';
+import type { Spot } from './suggest-location.ts';
+
+interface LocationFieldProps {
+  control: AssetControl;
+  spot: Spot;
+  isFromScan: boolean;
+  /** Offered with one tap while nothing is chosen. */
+  last: NamedLocation | null;
+}
+
+export function LocationField({ control, spot, isFromScan, last }: LocationFieldProps): ReactNode {
+  const canAddLocation = useCan('addLocations');
+  const { field, fieldState } = useController({ control, name: 'locationId' });
+  const chosen = useLocation(field.value);
+  const [sheet, setSheet] = useState<'pick' | 'add' | null>(null);
+
+  function choose(location: NamedLocation): void {
+    field.onChange(location.id);
+    setSheet(null);
+  }
+
+  return (
+    <>
+      <PickerField
+        label="Location"
+        value={chosen && placeName(chosen.accountName, chosen.name)}
+        placeholder={field.value === '' ? 'Choose' : 'Chosen, name still loading'}
+        hint={chosen ? describeSpot(spot, chosen, isFromScan) : undefined}
+        error={fieldState.error?.message}
+        onPress={() => setSheet('pick')}
+      />
+      <ButtonRow>
+        {last && field.value === '' && (
+          <Button
+            label={`Last used: ${placeName(last.accountName, last.name)}`}
+            variant="secondary"
+            grows
+            onPress={() => choose(last)}
+          />
+        )}
+        {canAddLocation && (
+          <Button
+            label="New location"
+            icon={Plus}
+            variant="secondary"
+            grows
+            onPress={() => setSheet('add')}
+          />
+        )}
+      </ButtonRow>
+      {sheet === 'pick' && (
+        <LocationPicker
+          title="Location"
+          near={pointOf(spot)}
+          onPick={choose}
+          onCancel={() => setSheet(null)}
+        />
+      )}
+      {sheet === 'add' && <NewLocationSheet onSaved={choose} onCancel={() => setSheet(null)} />}
+    </>
+  );
+}
+
+/** Someone may have moved the asset to a location that this phone has yet to download. */
+function useLocation(id: string): NamedLocation | null {
+  const { refresh } = useSession();
+  const query = useLocalQuery(['chosenLocation', id], async (session) => ({
+    id,
+    location: await findLocation(session, id),
+  }));
+  const location = query.data?.id === id ? query.data.location : undefined;
+  const isMissing = id !== '' && location === null;
+
+  useEffect(() => {
+    if (isMissing) void refresh();
+  }, [isMissing, refresh]);
+
+  return location ?? null;
+}
+
+function describeSpot(
+  spot: Spot,
+  location: NamedLocation,
+  isFromScan: boolean,
+): string | undefined {
+  if (isFromScan && missingPinFrom(spot, location)) {
+    return 'Saving sets its pin to where the tag was scanned.';
+  }
+  const distanceM = metersFromPlace(spot, location);
+  if (distanceM === null || location.isVehicle) return undefined;
+  return `${formatDistance(distanceM)} from ${isFromScan ? 'where the tag was scanned' : 'you'}.`;
+}

@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { useFormState, type FieldValues } from 'react-hook-form';
+import type { RecordForm } from '../../../common/use-record-form.ts';
+import { useSession, useSessionState } from '../../hooks/use-session.ts';
+import { Button } from '../../ui/button.tsx';
+import { Notice } from '../../ui/notice.tsx';
+import { Screen } from '../../ui/screen.tsx';
+
+export interface FormProps<Values extends FieldValues, Saved> extends RecordForm<Values, Saved> {
+  onSaved: (record: Saved) => void;
+  saveLabel?: string;
+  /** The fields. */
+  children: ReactNode;
+}
+
+/** What went wrong shows beside Save, since the field at fault may be out of sight. */
+export function FormBody<Values extends FieldValues, Saved>({
+  form,
+  save,
+  onSaved,
+  saveLabel = 'Save',
+  children,
+}: FormProps<Values, Saved>): ReactNode {
+  const session = useSession();
+  const isOnline = useSessionState((state) => state.isOnline);
+  const { errors, isSubmitting } = useFormState({ control: form.control });
+  const hasErrors = Object.keys(errors).length > 0;
+
+  async function finish(record: Saved): Promise<void> {
+    await session.refresh();
+    session.device.announce('Saved');
+    onSaved(record);
+  }
+
+  const footer = (
+    <>
+      {hasErrors && (
+        <Notice tone="red" title={errors.root?.message ?? 'Not saved. Check the marked fields.'} />
+      )}
+      {!hasErrors && !isOnline && (
+        <Notice tone="neutral" title="Offline. Saving needs a connection." />
+      )}
+      <Button label={saveLabel} large busy={isSubmitting} onPress={() => void save(finish)} />
+    </>
+  );
+  return (
+    <Screen scrolls footer={footer}>
+      {children}
+    </Screen>
+  );
+}

@@ -1,0 +1,59 @@
+import type { NamedLocation } from '@tracking/domain/schemas/location';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { locationFormRules } from '../../../common/location-form.ts';
+import { useRecordForm } from '../../../common/use-record-form.ts';
+import { useSession } from '../../hooks/use-session.ts';
+import { findAccount } from '../../store/cache/browse-accounts.ts';
+import { findLocation } from '../../store/cache/read-locations.ts';
+import type { Session } from '../../store/session.ts';
+import { Text } from '../../ui/text.tsx';
+import { FormBody } from '../forms/form-body.tsx';
+import { FormRoute } from '../forms/form-route.tsx';
+import { useLeaveGuard } from '../forms/use-leave-guard.ts';
+import { STORAGE, type Holder } from './account-field.tsx';
+import { LocationFields } from './location-fields.tsx';
+
+interface Start {
+  opened: NamedLocation | null;
+  holder: Holder;
+}
+
+/** With neither `id` nor `accountId`, it adds company storage. */
+export function LocationFormScreen(): ReactNode {
+  const { id, accountId } = useLocalSearchParams<{ id?: string; accountId?: string }>();
+
+  async function read(session: Session): Promise<Start | null> {
+    const opened = id ? await findLocation(session, id) : null;
+    if (id && opened === null) return null;
+    const holderId = opened ? opened.accountId : accountId;
+    const holder = holderId ? await findAccount(session, holderId) : STORAGE;
+    return holder && { opened, holder };
+  }
+
+  return (
+    <FormRoute
+      title={id ? 'Edit location' : 'New location'}
+      needs={id ? 'editLocations' : 'addLocations'}
+      read={read}
+    >
+      {(start) => <LocationForm {...start} />}
+    </FormRoute>
+  );
+}
+
+function LocationForm({ opened, holder }: Start): ReactNode {
+  const { api } = useSession();
+  const prefilled = { accountId: holder.id };
+  const { form, save } = useRecordForm(locationFormRules, { api, opened, prefilled });
+  const leave = useLeaveGuard(form.formState.isDirty);
+
+  return (
+    <FormBody form={form} save={save} onSaved={leave}>
+      <Text variant="strong" muted>
+        {holder.name}
+      </Text>
+      <LocationFields control={form.control} />
+    </FormBody>
+  );
+}

@@ -1,0 +1,66 @@
+import {
+  formatDistance,
+  isGoodFix,
+  metersBetween,
+  pointOf,
+  type Point,
+} from '@tracking/domain/distance';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import { useState, type ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import type { LocationControl } from '../../../common/location-form.ts';
+import { useDevice } from '../../device/device-context.ts';
+import type { Fix } from '../../device/device.ts';
+import { usePosition } from '../../hooks/use-position.ts';
+import { isFresh } from '../../store/fixes.ts';
+import { Button } from '../../ui/button.tsx';
+import { Field } from '../../ui/field.tsx';
+import { LocationNotice } from '../scanner/scanner-notices.tsx';
+
+/** Every light at a location is measured from its pin, so only a good, fresh fix may set it. */
+export function PinField({ control }: { control: LocationControl }): ReactNode {
+  const { clock, announce } = useDevice();
+  const { fix, access } = usePosition();
+  const lat = useController({ control, name: 'lat' });
+  const lng = useController({ control, name: 'lng' });
+  const [problem, setProblem] = useState<string>();
+  const pin = pointOf({ lat: lat.field.value, lng: lng.field.value });
+  const isChanged = lat.fieldState.isDirty || lng.fieldState.isDirty;
+
+  function takePosition(): void {
+    if (fix === null || !isFresh(fix, clock.now())) {
+      setProblem('The phone has no position yet. Try again in a moment.');
+    } else if (!isGoodFix(fix.accuracyM)) {
+      setProblem('Your position is not exact enough. Try again near a window or outside.');
+    } else {
+      setProblem(undefined);
+      lat.field.onChange(fix.lat);
+      lng.field.onChange(fix.lng);
+      announce('Pin set');
+    }
+  }
+
+  return (
+    <>
+      <Field
+        label="Pin"
+        hint={isChanged ? 'Set to your position.' : describePin(pin, fix)}
+        error={problem ?? lat.fieldState.error?.message}
+      >
+        <Button
+          label="Use my position"
+          icon={LocateFixed}
+          variant="secondary"
+          onPress={takePosition}
+        />
+      </Field>
+      <LocationNotice access={access} />
+    </>
+  );
+}
+
+function describePin(pin: Point | null, fix: Fix | null): string {
+  if (pin === null) return 'No pin yet. Without one, the first scan here sets it.';
+  if (fix === null) return 'This location has a pin.';
+  return `The pin is ${formatDistance(metersBetween(fix, pin))} from you.`;
+}

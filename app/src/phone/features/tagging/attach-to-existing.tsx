@@ -1,0 +1,62 @@
+import type { LitAsset } from '@tracking/domain/schemas/asset';
+import Tag from 'lucide-react-native/icons/tag';
+import { useState, type ReactNode } from 'react';
+import { listMatchingAssets } from '../../store/cache/browse-assets.ts';
+import { Button } from '../../ui/button.tsx';
+import { ListRow } from '../../ui/list-row.tsx';
+import { Notice } from '../../ui/notice.tsx';
+import { placeName } from '../../ui/place-name.ts';
+import { Text } from '../../ui/text.tsx';
+import { SearchSheet } from '../forms/search-sheet.tsx';
+import { useAttachTag, type AttachProps } from './use-attach-tag.ts';
+
+export function AttachToExisting(props: AttachProps): ReactNode {
+  const { ask, attachTo, isAttaching, problem } = useAttachTag(props);
+  const [isPicking, setIsPicking] = useState(false);
+
+  async function pick(asset: LitAsset): Promise<void> {
+    if (!(await ask(asset))) return;
+    setIsPicking(false);
+    attachTo(asset);
+  }
+
+  return (
+    <>
+      <Button
+        label="Attach to an existing asset"
+        icon={Tag}
+        variant="secondary"
+        busy={isAttaching}
+        onPress={() => setIsPicking(true)}
+      />
+      {problem !== null && <Notice tone="red" title={problem} />}
+      {isPicking && (
+        <SearchSheet
+          title="Attach the tag to"
+          label="Search assets"
+          placeholder="Name, old code or serial"
+          noMatch={{ title: 'No asset found', message: 'Try part of its name or serial.' }}
+          queryKey={['assetPicker']}
+          search={(session, text, limit) =>
+            listMatchingAssets(session, { scope: { of: 'company' }, text, status: null }, limit)
+          }
+          row={(asset) => (
+            <ListRow
+              title={asset.name}
+              detail={asset.code}
+              subtitle={placeName(asset.accountName, asset.locationName)}
+              onPress={() => void pick(asset)}
+            >
+              {asset.serial !== null && (
+                <Text variant="small" muted>
+                  Serial {asset.serial}
+                </Text>
+              )}
+            </ListRow>
+          )}
+          onCancel={() => setIsPicking(false)}
+        />
+      )}
+    </>
+  );
+}

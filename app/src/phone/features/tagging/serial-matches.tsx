@@ -1,0 +1,43 @@
+import type { LitAsset } from '@tracking/domain/schemas/asset';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useLocalQuery } from '../../hooks/use-local-query.ts';
+import { listBySerial } from '../../store/cache/read-by-serial.ts';
+import { Button } from '../../ui/button.tsx';
+import { Notice } from '../../ui/notice.tsx';
+import { placeName } from '../../ui/place-name.ts';
+import { useAttachTag, type AttachProps } from './use-attach-tag.ts';
+
+/** Points out assets that have the typed serial, so that an imported machine gets no twin. */
+export function SerialMatches(props: AttachProps): ReactNode {
+  const { ask, attachTo, isAttaching, problem } = useAttachTag(props);
+  const serial = useWatch({ control: props.control, name: 'serial' }) ?? '';
+  const { data: matches = [] } = useLocalQuery(['serialMatches', serial], (session) =>
+    listBySerial(session, serial),
+  );
+
+  async function choose(asset: LitAsset): Promise<void> {
+    if (await ask(asset)) attachTo(asset);
+  }
+
+  return (
+    <>
+      {matches.map((asset) => (
+        <Notice
+          key={asset.id}
+          tone="neutral"
+          title={`${asset.name} already has this serial`}
+          message={`${asset.code}, assigned to ${placeName(asset.accountName, asset.locationName)}`}
+        >
+          <Button
+            label="Attach the tag to it"
+            variant="plain"
+            busy={isAttaching}
+            onPress={() => void choose(asset)}
+          />
+        </Notice>
+      ))}
+      {problem !== null && <Notice tone="red" title={problem} />}
+    </>
+  );
+}

@@ -1,0 +1,64 @@
+import { isGoodFix, pointOf } from '@tracking/domain/distance';
+import type { NewScan } from '@tracking/domain/schemas/scan';
+import { useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { formatExactTime } from '../../../common/format-time.ts';
+import { space } from '../../../common/tokens.ts';
+import { useLocalQuery } from '../../hooks/use-local-query.ts';
+import { useSession } from '../../hooks/use-session.ts';
+import { listLocationsAt } from '../../store/cache/read-locations.ts';
+import { closeTag } from '../../store/queue/unknown-tags.ts';
+import { Button, ButtonRow } from '../../ui/button.tsx';
+import { placeName } from '../../ui/place-name.ts';
+import { Text } from '../../ui/text.tsx';
+import { usePalette } from '../../ui/theme.ts';
+
+export function UnknownTagRow({ scan }: { scan: NewScan }): ReactNode {
+  const palette = usePalette();
+  const router = useRouter();
+  const session = useSession();
+  const point = isGoodFix(scan.accuracyM) ? pointOf(scan) : null;
+  const { data: [nearest] = [] } = useLocalQuery(['locationsAt', point], async () =>
+    point ? listLocationsAt(session, point) : [],
+  );
+
+  function finish(): void {
+    router.push({ pathname: '/asset-form', params: { scanId: scan.clientId } });
+  }
+
+  async function dismiss(): Promise<void> {
+    const isAgreed = await session.device.confirm({
+      title: `Dismiss ${scan.rawCode}?`,
+      message: 'It leaves this list. The office still gets the scan.',
+      confirmLabel: 'Dismiss',
+    });
+    if (isAgreed) await closeTag(session, scan.rawCode);
+  }
+
+  return (
+    <View style={[styles.row, { backgroundColor: palette.surface, borderColor: palette.border }]}>
+      <View accessible>
+        <Text variant="strong" numberOfLines={2}>
+          {scan.rawCode}
+        </Text>
+        <Text variant="small" muted>
+          Scanned {formatExactTime(scan.scannedAt)}
+        </Text>
+        {nearest && (
+          <Text variant="small" muted numberOfLines={2}>
+            Near {placeName(nearest.accountName, nearest.name)}
+          </Text>
+        )}
+      </View>
+      <ButtonRow>
+        <Button label="Finish" variant="secondary" grows onPress={finish} />
+        <Button label="Dismiss" variant="plain" onPress={() => void dismiss()} />
+      </ButtonRow>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: space.sm, padding: space.lg, borderBottomWidth: StyleSheet.hairlineWidth },
+});
