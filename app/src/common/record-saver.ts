@@ -15,7 +15,7 @@ export interface Endpoint<Saved> {
   alwaysSent?: (keyof Saved)[];
 }
 
-export type SaveResult<Saved> =
+type SaveResult<Saved> =
   { outcome: 'saved'; record: Saved } | { outcome: 'stale'; before: Saved; latest: Saved };
 
 /** `onCreate` goes with the fields of a new record, and is no part of the record itself. */

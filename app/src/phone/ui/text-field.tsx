@@ -11,7 +11,7 @@ import { TOUCH_TARGET, usePalette } from './theme.ts';
 
 interface TextFieldProps extends ComponentProps<typeof TextInput>, FieldProps {}
 
-export function TextField({ label, hint, error, ...input }: TextFieldProps): ReactNode {
+function TextField({ label, hint, error, ...input }: TextFieldProps): ReactNode {
   const palette = usePalette();
   const box = useFieldBox(error);
 

@@ -1,0 +1,1 @@
+export { AccountFormScreen as default } from '../../features/account-form/account-form-screen.tsx';

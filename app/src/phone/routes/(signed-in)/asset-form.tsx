@@ -1,0 +1,1 @@
+export { AssetFormScreen as default } from '../../features/asset-form/asset-form-screen.tsx';

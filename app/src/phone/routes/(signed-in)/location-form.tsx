@@ -1,0 +1,1 @@
+export { LocationFormScreen as default } from '../../features/location-form/location-form-screen.tsx';

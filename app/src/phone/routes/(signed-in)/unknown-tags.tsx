@@ -1,0 +1,1 @@
+export { UnknownTagsScreen as default } from '../../features/tagging/unknown-tags-screen.tsx';
