@@ -1,4 +1,5 @@
-import { useState, type ReactNode } from 'react';
+import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
+import { use, useState, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -16,7 +17,7 @@ interface ScreenProps {
   footer?: ReactNode;
   /** Pads the content and lets it scroll. Leave it out where the content is a list. */
   scrolls?: boolean;
-  /** The system bars to keep clear of. A header already clears the top one. */
+  /** The system bars to keep clear of. A header clears the top one, and a tab bar the bottom. */
   edges?: ('top' | 'bottom')[];
 }
 
@@ -28,13 +29,16 @@ export function Screen({ children, footer, scrolls, edges = ['bottom'] }: Screen
   const [bottomEdge, setBottomEdge] = useState(window.height);
   const top = edges.includes('top') ? insets.top : 0;
   const bottom = edges.includes('bottom') ? insets.bottom : 0;
+  const tabBarHeight = use(BottomTabBarHeightContext) ?? 0;
+  const underKeyboard = edges.includes('bottom') ? bottom : tabBarHeight;
   const footerColors = { backgroundColor: palette.surface, borderColor: palette.border };
 
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      // The parent starts below any header or gap over a sheet, and the keyboard hides the inset.
-      keyboardVerticalOffset={window.height - bottomEdge - bottom}
+      // The parent starts below any header or gap over a sheet.
+      // The keyboard hides the bottom inset or the tab bar.
+      keyboardVerticalOffset={window.height - bottomEdge - underKeyboard}
       onLayout={({ nativeEvent: { layout } }) => setBottomEdge(layout.y + layout.height)}
       style={[styles.fill, { backgroundColor: palette.background, paddingTop: top }]}
     >

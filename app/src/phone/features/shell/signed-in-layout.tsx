@@ -3,7 +3,6 @@ import { Stack } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useAuthState } from '../../hooks/use-auth.ts';
 import { SessionContext } from '../../hooks/use-session.ts';
-import { SignOutButton } from '../sign-in/sign-out-button.tsx';
 
 // SQLite answers with no signal, and is itself the cache: nothing need be paused, retried or kept.
 const LOCAL = { networkMode: 'always', retry: false, gcTime: 0 } as const;
@@ -19,11 +18,9 @@ export function SignedInLayout(): ReactNode {
   return (
     <SessionContext value={auth.session}>
       <QueryClientProvider client={queryClient}>
-        <Stack>
-          <Stack.Screen
-            name="index"
-            options={{ title: 'Home', headerRight: () => <SignOutButton /> }}
-          />
+        <Stack screenOptions={{ headerBackButtonDisplayMode: 'minimal' }}>
+          {/* Its title shows only as the back button's name on iOS. */}
+          <Stack.Screen name="(tabs)" options={{ title: 'Back', headerShown: false }} />
           <Stack.Screen name="scan" options={{ title: 'Scan' }} />
           <Stack.Screen name="quick-scan" options={{ title: 'Quick scan' }} />
         </Stack>

@@ -1,4 +1,4 @@
 export { SignedInLayout as default } from '../../features/shell/signed-in-layout.tsx';
 
-// Home is under any screen that a link opens, so that there is always a way back.
-export const unstable_settings = { anchor: 'index' };
+// The tabs are under any screen that a link opens, so that there is always a way back.
+export const unstable_settings = { anchor: '(tabs)' };

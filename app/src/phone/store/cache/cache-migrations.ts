@@ -14,6 +14,7 @@ export const cacheMigrations: Migration[] = [
       record text not null,
       name text as (record ->> 'name') stored
     )`,
+    'create index accounts_by_name on accounts (search_text)',
 
     `create table locations (
       id text primary key,
@@ -28,7 +29,7 @@ export const cacheMigrations: Migration[] = [
       lng real as (record ->> 'lng') stored,
       active integer as (record ->> 'active') stored
     )`,
-    'create index locations_by_account on locations (account_id)',
+    'create index locations_by_account on locations (account_id, active desc, search_text)',
     'create index locations_by_lat on locations (lat)',
     'create index locations_changed_locally on locations (id) where local_record is not null',
 
@@ -40,6 +41,7 @@ export const cacheMigrations: Migration[] = [
       local_record text,
       record text as (coalesce(local_record, server_record)),
       location_id text as (record ->> 'locationId') stored,
+      cost_cents integer as (record ->> 'costCents') stored,
       created_at text as (record ->> 'createdAt') stored,
       last_scanned_at text as (record ->> 'lastScannedAt') stored,
       last_lat real as (record ->> 'lastLat') stored,
@@ -52,8 +54,13 @@ export const cacheMigrations: Migration[] = [
     `create index assets_by_light on assets (
       last_scanned_at, created_at, last_lat, distance_m, distance_is_reliable, not_found_at
     )`,
+    // Search text starts with the name. These two order, search and count without reading a record.
+    `create index assets_by_name on assets (
+      search_text, last_scanned_at, last_lat, distance_m, distance_is_reliable, not_found_at
+    )`,
     `create index assets_by_location on assets (
-      location_id, last_scanned_at, created_at, last_lat, distance_m, distance_is_reliable, not_found_at
+      location_id, search_text, cost_cents,
+      last_scanned_at, created_at, last_lat, distance_m, distance_is_reliable, not_found_at
     )`,
     'create index assets_changed_locally on assets (id) where local_record is not null',
   ],

@@ -11,7 +11,7 @@ import { SCANNED_ASSETS, scannedAssetsParams } from './match-scans.ts';
 export type LightFilter = Status | 'due';
 
 // The light's colour in SQL, given `limitParams`. A property test holds it to `lightOf`.
-const STATUS = `case
+export const STATUS = `case
   when not_found_at is not null or (distance_is_reliable and distance_m > ?1) or last_scanned_at < ?3
   then 'red'
   when last_scanned_at >= ?2 and last_lat is not null and distance_m <= ?1
@@ -26,13 +26,26 @@ export const PASSES: Record<LightFilter, string> = {
   due: `last_scanned_at is null or last_scanned_at < ?2 or ${STATUS} = 'red'`,
 };
 
+/** The order of `listByUrgency`, given `limitParams` and then the scan interval in days. */
+export const URGENCY = `${PASSES.red} desc,
+  coalesce(julianday(last_scanned_at) + ?4, julianday(created_at)), assets.rowid`;
+
 export async function countByStatus(session: Session): Promise<StatusCounts> {
+  return countLights(session, 'assets indexed by assets_by_light', limitParams(session));
+}
+
+/** `params` start with `limitParams`. */
+export async function countLights(
+  session: Session,
+  source: string,
+  params: SqlValue[],
+): Promise<StatusCounts> {
   const [row] = await session.device.cacheDb.read<{ total: number; green: number; red: number }>(
     `select count(*) as total,
             count(*) filter (where ${PASSES.green}) as green,
             count(*) filter (where ${PASSES.red}) as red
-     from assets indexed by assets_by_light`,
-    limitParams(session),
+     from ${source}`,
+    params,
   );
   const { total = 0, green = 0, red = 0 } = row ?? {};
   return { green, yellow: total - green - red, red };
@@ -45,17 +58,15 @@ export async function listByUrgency(
   limit: number,
 ): Promise<LitAsset[]> {
   const { scanIntervalDays } = session.state.getState().company;
-  const urgency = `${PASSES.red} desc,
-    coalesce(julianday(last_scanned_at) + ?4, julianday(created_at)), assets.rowid`;
 
   // The inner query reads only the narrow index. Whole records are read for its winners alone.
   return selectLitAssets(
     session,
     `where assets.rowid in (
        select rowid from assets indexed by assets_by_light
-       where ${PASSES[filter]} order by ${urgency} limit ?5
+       where ${PASSES[filter]} order by ${URGENCY} limit ?5
      )
-     order by ${urgency}`,
+     order by ${URGENCY}`,
     [...limitParams(session), scanIntervalDays, limit],
   );
 }

@@ -1,0 +1,68 @@
+import { formatMoney } from '@tracking/domain/money';
+import type { Account } from '@tracking/domain/schemas/account';
+import { Stack, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useLocalQuery } from '../../hooks/use-local-query.ts';
+import { useCan, useSessionState } from '../../hooks/use-session.ts';
+import {
+  findAccount,
+  listLocationsOf,
+  type WithHoldings,
+} from '../../store/cache/browse-accounts.ts';
+import { Fact } from '../../ui/fact.tsx';
+import { RecordFallback } from '../../ui/record-fallback.tsx';
+import { Screen } from '../../ui/screen.tsx';
+import { Section, SectionHeading } from '../../ui/section.tsx';
+import { Text } from '../../ui/text.tsx';
+import { AssetList } from '../assets/asset-list.tsx';
+import { FormLink } from '../shell/form-link.tsx';
+import { AccountLocations, LOCATIONS_SHOWN } from './account-locations.tsx';
+import { LocationActions } from './location-actions.tsx';
+import { ValueFact } from './value-fact.tsx';
+
+export function AccountScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useLocalQuery(['account-detail', id], async (session) => ({
+    account: await findAccount(session, id),
+    locations: await listLocationsOf(session, { accountId: id, text: '' }, LOCATIONS_SHOWN + 1),
+  }));
+  const { account, locations = [] } = query.data ?? {};
+  const [first, second] = locations.filter((location) => location.active);
+  const onlySite = account && first && !second && { ...first, accountName: account.name };
+  const editLink = <FormLink label="Edit" needs="editAccounts" href={`/account-form?id=${id}`} />;
+
+  return (
+    <Screen footer={onlySite && <LocationActions location={onlySite} />}>
+      <Stack.Screen options={{ title: 'Account', headerRight: () => account && editLink }} />
+      {account ? (
+        <AssetList scope={{ of: 'account', id }}>
+          <AccountFacts account={account} />
+          <AccountLocations account={account} locations={locations} />
+          <SectionHeading>Assets</SectionHeading>
+        </AssetList>
+      ) : (
+        <RecordFallback query={query} noun="account" />
+      )}
+    </Screen>
+  );
+}
+
+function AccountFacts({ account }: { account: WithHoldings<Account> }): ReactNode {
+  const maySeeRevenue = useCan('seeRevenue');
+  const currency = useSessionState(({ company }) => company.currency);
+  const { customerNumber, annualRevenueCents = null } = account;
+  const revenue =
+    annualRevenueCents === null ? 'Not known' : formatMoney(annualRevenueCents, currency);
+
+  return (
+    <Section>
+      <Text variant="title" role="heading">
+        {account.name}
+      </Text>
+      {!account.active && <Fact name="Status" value="Inactive" />}
+      {customerNumber !== null && <Fact name="Customer number" value={customerNumber} />}
+      <ValueFact name="Loaned value" holdings={account.holdings} />
+      {maySeeRevenue && <Fact name="Annual revenue" value={revenue} />}
+    </Section>
+  );
+}

@@ -1,0 +1,73 @@
+import type { NamedLocation } from '@tracking/domain/schemas/location';
+import { Stack, useLocalSearchParams, useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useLocalQuery } from '../../hooks/use-local-query.ts';
+import { readLocationHoldings, type WithHoldings } from '../../store/cache/browse-accounts.ts';
+import { findLocation } from '../../store/cache/read-locations.ts';
+import { ButtonRow } from '../../ui/button.tsx';
+import { LinkRow } from '../../ui/link-row.tsx';
+import { RecordFallback } from '../../ui/record-fallback.tsx';
+import { Screen } from '../../ui/screen.tsx';
+import { Section, SectionHeading } from '../../ui/section.tsx';
+import { Text } from '../../ui/text.tsx';
+import { AssetList } from '../assets/asset-list.tsx';
+import { FormLink } from '../shell/form-link.tsx';
+import { LocationActions } from './location-actions.tsx';
+import { LocationFacts } from './location-facts.tsx';
+import { ValueFact } from './value-fact.tsx';
+
+export function LocationScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useLocalQuery(['location-detail', id], async (session) => {
+    const found = await findLocation(session, id);
+    return found && { ...found, holdings: await readLocationHoldings(session, id) };
+  });
+  const location = query.data;
+  const editLink = <FormLink label="Edit" needs="editLocations" href={`/location-form?id=${id}`} />;
+
+  return (
+    <Screen footer={location?.active && <LocationActions location={location} />}>
+      <Stack.Screen options={{ title: 'Location', headerRight: () => location && editLink }} />
+      {location ? (
+        <AssetList scope={{ of: 'location', id }}>
+          <LocationSummary location={location} />
+          <SectionHeading>Assets</SectionHeading>
+        </AssetList>
+      ) : (
+        <RecordFallback query={query} noun="location" />
+      )}
+    </Screen>
+  );
+}
+
+function LocationSummary({ location }: { location: WithHoldings<NamedLocation> }): ReactNode {
+  const router = useRouter();
+  const { id, name, active, accountId, accountName, holdings } = location;
+
+  return (
+    <>
+      <Section>
+        <Text variant="title" role="heading">
+          {name}
+        </Text>
+        <LocationFacts location={location} />
+        <ValueFact
+          name={accountId === null ? 'Stored value' : 'Loaned value'}
+          holdings={holdings}
+        />
+      </Section>
+      {accountName !== null && (
+        <LinkRow
+          name="Account"
+          value={accountName}
+          onPress={() => router.navigate(`/account/${accountId}`)}
+        />
+      )}
+      {active && (
+        <ButtonRow>
+          <FormLink label="Add asset" needs="editAssets" href={`/asset-form?locationId=${id}`} />
+        </ButtonRow>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,24 @@
+import { formatMoney } from '@tracking/domain/money';
+import { countOf } from '@tracking/domain/text';
+import { useCan, useSessionState } from '../../hooks/use-session.ts';
+import type { Holdings } from '../../store/cache/browse-accounts.ts';
+
+interface ValueWords {
+  amount: string;
+  /** What the amount leaves out, if anything. */
+  gap: string | null;
+}
+
+/** Null when nothing is held, and for a member who may not see cost. */
+export function useValueWords(holdings: Holdings): ValueWords | null {
+  const maySeeCost = useCan('seeCost');
+  const currency = useSessionState(({ company }) => company.currency);
+  const { green, yellow, red, costCents, withoutCost } = holdings;
+  const assetCount = green + yellow + red;
+  if (!maySeeCost || assetCount === 0) return null;
+
+  return {
+    amount: withoutCost === assetCount ? 'Not known' : formatMoney(costCents, currency),
+    gap: withoutCost === 0 ? null : `No cost for ${countOf(withoutCost, 'asset')}`,
+  };
+}

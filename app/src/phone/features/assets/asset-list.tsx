@@ -1,0 +1,95 @@
+import type { LitAsset } from '@tracking/domain/schemas/asset';
+import type { Status } from '@tracking/domain/schemas/tracking';
+import { useRef, useState, type ReactNode } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { space } from '../../../common/tokens.ts';
+import { useLocalList } from '../../hooks/use-local-list.ts';
+import { useLocalQuery } from '../../hooks/use-local-query.ts';
+import { usePullToRefresh } from '../../hooks/use-pull-to-refresh.ts';
+import {
+  countMatchingAssets,
+  listMatchingAssets,
+  type AssetScope,
+} from '../../store/cache/browse-assets.ts';
+import { QueryFallback } from '../../ui/query-fallback.tsx';
+import { SearchField } from '../../ui/search-field.tsx';
+import { AssetRow } from './asset-row.tsx';
+import { LightFilter } from './light-filter.tsx';
+import { NoAssets } from './no-assets.tsx';
+
+interface AssetListProps {
+  scope: AssetScope;
+  /** Goes above the search field, and scrolls with the list. */
+  children: ReactNode;
+}
+
+/** The assets of the company, an account or a location, with a search and a filter by light. */
+export function AssetList({ scope, children }: AssetListProps): ReactNode {
+  const list = useRef<FlatList<LitAsset>>(null);
+  const [searchTop, setSearchTop] = useState(0);
+  const [text, setText] = useState('');
+  const [status, setStatus] = useState<Status | null>(null);
+  const pullToRefresh = usePullToRefresh();
+  const assets = useLocalList(['assets', scope, text, status], (session, limit) =>
+    listMatchingAssets(session, { scope, text, status }, limit),
+  );
+  const { data: counts } = useLocalQuery(['asset-counts', scope, text], (session) =>
+    countMatchingAssets(session, { scope, text }),
+  );
+
+  function makeRoomForResults(): void {
+    list.current?.scrollToOffset({ offset: Math.max(0, searchTop - space.md) });
+  }
+
+  function showAll(): void {
+    setText('');
+    setStatus(null);
+  }
+
+  return (
+    <FlatList
+      ref={list}
+      data={assets.query.data}
+      renderItem={({ item }) => <AssetRow asset={item} place={placeWithin(scope, item)} />}
+      onEndReached={assets.showMore}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={styles.list}
+      {...pullToRefresh}
+      ListHeaderComponent={
+        <>
+          {children}
+          <View
+            style={styles.controls}
+            onLayout={({ nativeEvent }) => setSearchTop(nativeEvent.layout.y)}
+          >
+            <SearchField
+              label="Search assets"
+              placeholder="Name, code or serial"
+              value={text}
+              onChangeText={setText}
+              onFocus={makeRoomForResults}
+            />
+            {counts && <LightFilter counts={counts} selected={status} onSelect={setStatus} />}
+          </View>
+        </>
+      }
+      ListEmptyComponent={
+        <QueryFallback query={assets.query}>
+          <NoAssets isNarrowed={text !== '' || status !== null} onShowAll={showAll} />
+        </QueryFallback>
+      }
+    />
+  );
+}
+
+/** A row does not repeat the account or location that the whole list is of. */
+function placeWithin(scope: AssetScope, asset: LitAsset): string | null | undefined {
+  if (scope.of === 'location') return null;
+  return scope.of === 'account' ? asset.locationName : undefined;
+}
+
+const styles = StyleSheet.create({
+  list: { flexGrow: 1 },
+  controls: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.md },
+});

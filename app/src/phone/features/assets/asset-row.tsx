@@ -1,0 +1,29 @@
+import type { LitAsset } from '@tracking/domain/schemas/asset';
+import { useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
+import { ListRow } from '../../ui/list-row.tsx';
+import { placeName } from '../../ui/place-name.ts';
+import { AssetBadges } from './asset-badges.tsx';
+
+interface AssetRowProps {
+  asset: LitAsset;
+  /** Where it is assigned, for a list whose heading already says some or all of that. */
+  place?: string | null;
+}
+
+export function AssetRow({
+  asset,
+  place = placeName(asset.accountName, asset.locationName),
+}: AssetRowProps): ReactNode {
+  const router = useRouter();
+  return (
+    <ListRow
+      title={asset.name}
+      detail={asset.code}
+      subtitle={place}
+      onPress={() => router.navigate(`/asset/${asset.id}`)}
+    >
+      <AssetBadges asset={asset} />
+    </ListRow>
+  );
+}

@@ -1,0 +1,134 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { companyWithOneAsset } from '../../../../../server/testing/companies.ts';
+import type { Person } from '../../../../../server/testing/person.ts';
+import { daysAgo } from '../../../../../server/testing/values.ts';
+import { lostReply } from '../../../../testing/faults.ts';
+import { phoneOf, type Phone } from '../../../../testing/phone.tsx';
+
+async function openBrewerAs(person: Person): Promise<Phone> {
+  const phone = await phoneOf(person);
+  await phone.openTab('Assets');
+  await phone.tap(/BR-001/);
+  await screen.findByText('Details');
+  return phone;
+}
+
+async function startDeleting(person: Person, reason: string): Promise<Phone> {
+  const phone = await openBrewerAs(person);
+  await phone.tap('Delete');
+  await fireEvent.press(await screen.findByRole('radio', { name: reason }));
+  return phone;
+}
+
+test('acceptance check 4: an asset last scanned 45 days ago is yellow', async () => {
+  const { scanner, asset } = await companyWithOneAsset();
+  await scanner.scan(asset, { scannedAt: daysAgo(45) });
+
+  await openBrewerAs(scanner);
+
+  expect(screen.getByLabelText('Yellow: 15 days overdue')).toBeVisible();
+  expect(screen.getByLabelText(/^Last seen: 45 days ago/)).toBeVisible();
+});
+
+test('acceptance check 5: a scanner has no Edit or Delete, and the server refuses an edit', async () => {
+  const { scanner, asset } = await companyWithOneAsset();
+
+  await openBrewerAs(scanner);
+  const edit = { version: asset.version, name: 'Renamed' };
+  const reply = await scanner.attempt('PUT', `/assets/${asset.id}`, edit);
+
+  expect(screen.queryByRole('button', { name: 'Edit' })).not.toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Delete' })).not.toBeOnTheScreen();
+  expect(reply.status).toBe(403);
+});
+
+test('Edit opens the form of that asset', async () => {
+  const { admin } = await companyWithOneAsset();
+  const phone = await openBrewerAs(admin);
+
+  await phone.tap('Edit');
+
+  expect(await screen.findByDisplayValue('Brewer')).toBeVisible();
+});
+
+test('an unknown cost is not shown as zero', async () => {
+  const { admin } = await companyWithOneAsset();
+
+  await openBrewerAs(admin);
+
+  expect(screen.getByLabelText('Cost: Not known')).toBeVisible();
+});
+
+test('"Assigned to" opens the location', async () => {
+  const { scanner } = await companyWithOneAsset({ location: { notes: 'Ring twice' } });
+  const phone = await openBrewerAs(scanner);
+
+  await phone.tap('Assigned to: Harbor Café · Front counter');
+
+  expect(await screen.findByText('Ring twice')).toBeVisible();
+});
+
+test('a deletion records why and when', async () => {
+  const { admin, asset } = await companyWithOneAsset();
+  const phone = await startDeleting(admin, 'Sold');
+  await phone.pickDate('Disposal date', '2025-06-30');
+
+  await phone.tap('Delete asset');
+
+  await screen.findByText('No assets here yet');
+  expect(await admin.read(asset)).toMatchObject({ deleteReason: 'sold', disposedOn: '2025-06-30' });
+});
+
+test('a deletion asks first, naming the asset', async () => {
+  const { admin, asset } = await companyWithOneAsset();
+  const phone = await startDeleting(admin, 'Lost');
+  phone.agrees = false;
+
+  await phone.tap('Delete asset');
+
+  expect(phone.questions).toMatchObject([{ title: 'Delete Brewer (BR-001)?' }]);
+  expect(await admin.read(asset)).toMatchObject({ deletedAt: null });
+});
+
+test('an asset entered by mistake takes no date', async () => {
+  const { admin } = await companyWithOneAsset();
+
+  await startDeleting(admin, 'Entered by mistake');
+
+  expect(screen.queryByRole('button', { name: /^Disposal date/ })).not.toBeOnTheScreen();
+});
+
+test('a disposal cannot be dated before the purchase', async () => {
+  const { admin } = await companyWithOneAsset({ asset: { purchaseDate: '2025-01-01' } });
+  const phone = await startDeleting(admin, 'Scrapped');
+  await phone.pickDate('Disposal date', '2024-12-31');
+
+  await phone.tap('Delete asset');
+
+  expect(screen.getByText('The date cannot be before the purchase date.')).toBeVisible();
+  expect(phone.questions).toEqual([]);
+});
+
+test('offline, a deletion says that it failed and keeps the reason', async () => {
+  const { admin } = await companyWithOneAsset();
+  const phone = await startDeleting(admin, 'Sold');
+  await phone.goOffline();
+
+  await phone.tap('Delete asset');
+
+  expect(await screen.findByText('Could not delete')).toBeVisible();
+  expect(screen.getByRole('radio', { name: 'Sold' })).toBeChecked();
+});
+
+test('a deletion whose reply was lost finishes on the second try', async () => {
+  const { admin, asset } = await companyWithOneAsset();
+  const phone = await startDeleting(admin, 'Sold');
+  phone.faults.set(`/assets/${asset.id}`, lostReply);
+  await phone.tap('Delete asset');
+  await screen.findByText('Could not delete');
+  phone.faults.clear();
+
+  await phone.tap('Delete asset');
+
+  expect(await screen.findByText('No assets here yet')).toBeVisible();
+});

@@ -1,0 +1,56 @@
+import { Stack, useLocalSearchParams, useRouter } from 'expo-router';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactNode } from 'react';
+import { useLocalQuery } from '../../hooks/use-local-query.ts';
+import { useCan } from '../../hooks/use-session.ts';
+import { findAssetById } from '../../store/cache/browse-assets.ts';
+import { Button, ButtonRow } from '../../ui/button.tsx';
+import { RecordFallback } from '../../ui/record-fallback.tsx';
+import { Screen } from '../../ui/screen.tsx';
+import { HistoryList } from '../history/history-list.tsx';
+import { AssetSummary } from './asset-summary.tsx';
+import { DeleteAssetSheet } from './delete-asset-sheet.tsx';
+
+export function AssetScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const router = useRouter();
+  const mayEdit = useCan('editAssets');
+  const [isDeleting, setIsDeleting] = useState(false);
+  const query = useLocalQuery(['asset-detail', id], (session) => findAssetById(session, id));
+  const asset = query.data;
+
+  function leave(): void {
+    setIsDeleting(false);
+    router.back();
+  }
+
+  const actions = (
+    <ButtonRow>
+      <Button label="Delete" icon={Trash} variant="plain" onPress={() => setIsDeleting(true)} />
+      <Button
+        label="Edit"
+        icon={Pencil}
+        variant="secondary"
+        grows
+        onPress={() => router.navigate(`/asset-form?id=${id}`)}
+      />
+    </ButtonRow>
+  );
+
+  return (
+    <Screen footer={asset && mayEdit && actions}>
+      <Stack.Screen options={{ title: asset?.code ?? 'Asset' }} />
+      {asset ? (
+        <HistoryList asset={asset}>
+          <AssetSummary asset={asset} />
+        </HistoryList>
+      ) : (
+        <RecordFallback query={query} noun="asset" />
+      )}
+      {asset && isDeleting && (
+        <DeleteAssetSheet asset={asset} onDeleted={leave} onCancel={() => setIsDeleting(false)} />
+      )}
+    </Screen>
+  );
+}

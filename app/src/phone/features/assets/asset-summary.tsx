@@ -1,0 +1,87 @@
+import { formatMoney } from '@tracking/domain/money';
+import type { LitAsset } from '@tracking/domain/schemas/asset';
+import { countOf } from '@tracking/domain/text';
+import type { Instant } from '@tracking/domain/time';
+import { useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { formatCalendarDate } from '../../../common/calendar-date.ts';
+import { formatExactTime, formatTimeAgo } from '../../../common/format-time.ts';
+import { useDevice } from '../../device/device-context.ts';
+import { useCan, useSessionState } from '../../hooks/use-session.ts';
+import { Fact } from '../../ui/fact.tsx';
+import { LinkRow } from '../../ui/link-row.tsx';
+import { placeName } from '../../ui/place-name.ts';
+import { Section, SectionHeading } from '../../ui/section.tsx';
+import { Text } from '../../ui/text.tsx';
+import { AssetBadges } from './asset-badges.tsx';
+
+const UNKNOWN = 'Not known';
+
+/** All that the phone's own copy says of an asset, so all of it shows offline. */
+export function AssetSummary({ asset }: { asset: LitAsset }): ReactNode {
+  const router = useRouter();
+  return (
+    <>
+      <Section>
+        <Text variant="title" role="heading">
+          {asset.name}
+        </Text>
+        <AssetBadges asset={asset} />
+      </Section>
+      <LinkRow
+        name="Assigned to"
+        value={placeName(asset.accountName, asset.locationName)}
+        onPress={() => router.navigate(`/location/${asset.locationId}`)}
+      />
+      <Section>
+        <When name="Last seen" instant={asset.lastScannedAt} />
+        {asset.notFoundAt !== null && <When name="Not found" instant={asset.notFoundAt} />}
+      </Section>
+      <SectionHeading>Details</SectionHeading>
+      <Details asset={asset} />
+    </>
+  );
+}
+
+function When({ name, instant }: { name: string; instant: Instant | null }): ReactNode {
+  const { clock } = useDevice();
+  const words =
+    instant === null
+      ? 'Never'
+      : `${formatTimeAgo(instant, clock.now())} · ${formatExactTime(instant)}`;
+
+  return (
+    <View accessible aria-label={`${name}: ${words}`}>
+      <Text variant="small" muted>
+        {name}
+      </Text>
+      <Text>{words}</Text>
+    </View>
+  );
+}
+
+function Details({ asset }: { asset: LitAsset }): ReactNode {
+  const maySeeCost = useCan('seeCost');
+  const currency = useSessionState(({ company }) => company.currency);
+  const { purchaseDate, usefulLifeYears: life, costCents = null, salvageCents = 0 } = asset;
+
+  return (
+    <Section>
+      <Fact name="Code" value={asset.code} />
+      {asset.serial !== null && <Fact name="Serial" value={asset.serial} />}
+      {asset.category !== null && <Fact name="Category" value={asset.category} />}
+      <Fact
+        name="Purchased"
+        value={purchaseDate === null ? UNKNOWN : formatCalendarDate(purchaseDate)}
+      />
+      <Fact name="Useful life" value={life === null ? UNKNOWN : countOf(life, 'year')} />
+      {maySeeCost && (
+        <Fact name="Cost" value={costCents === null ? UNKNOWN : formatMoney(costCents, currency)} />
+      )}
+      {salvageCents > 0 && (
+        <Fact name="Salvage value" value={formatMoney(salvageCents, currency)} />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,72 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+import type { Asset } from '@tracking/domain/schemas/asset';
+import { pageOf, type Page } from '@tracking/domain/schemas/page';
+import { scanSchema, type Scan } from '@tracking/domain/schemas/scan';
+import type { AxiosInstance } from 'axios';
+import { useIsFocused } from 'expo-router';
+import { useEffect } from 'react';
+import { useLocalQuery } from '../../hooks/use-local-query.ts';
+import { useSession } from '../../hooks/use-session.ts';
+import { mergeHistory, type HistoryEntry } from './merge-history.ts';
+import { readOwnEntries } from './own-entries.ts';
+
+const PAGE_SIZE = 30;
+const scanPageSchema = pageOf(scanSchema);
+
+export interface History {
+  entries: HistoryEntry[];
+  hasServerPage: boolean;
+  /** How it stands with the scans that only the server has. */
+  rest: 'loading' | 'failed' | 'more' | 'none';
+  loadRest: () => void;
+}
+
+export function useHistory(asset: Asset): History {
+  const session = useSession();
+  const isFocused = useIsFocused();
+  const own = useLocalQuery(['own-history', asset], () => readOwnEntries(session, asset));
+  const server = useInfiniteQuery({
+    queryKey: ['history', asset.id],
+    queryFn: ({ pageParam }) => fetchPage(session.api, asset.id, pageParam),
+    initialPageParam: null as string | null,
+    getNextPageParam: (page) => page.nextCursor,
+    enabled: isFocused,
+  });
+  const { refetch } = server;
+
+  // A refresh that worked may have sent scans, or shows that the connection is back.
+  useEffect(() => {
+    if (!isFocused) return;
+    return session.state.subscribe((now, before) => {
+      if (now.activity === 'idle' && before.activity !== 'idle') void refetch();
+    });
+  }, [session, isFocused, refetch]);
+
+  function restOfHistory(): History['rest'] {
+    if (server.isPending || server.isFetching) return 'loading';
+    if (server.isError) return 'failed';
+    return server.hasNextPage ? 'more' : 'none';
+  }
+
+  function loadRest(): void {
+    const mustStartOver = server.isError && !server.isFetchNextPageError;
+    void (mustStartOver ? refetch() : server.fetchNextPage());
+  }
+
+  const entries = server.data?.pages.flatMap((page) => page.items) ?? [];
+  return {
+    entries: mergeHistory({ entries, hasMore: server.hasNextPage }, own.data ?? []),
+    hasServerPage: server.data !== undefined,
+    rest: restOfHistory(),
+    loadRest,
+  };
+}
+
+async function fetchPage(
+  api: AxiosInstance,
+  assetId: string,
+  cursor: string | null,
+): Promise<Page<Scan>> {
+  const reply = await api.get<unknown>('/scans', { params: { assetId, cursor, limit: PAGE_SIZE } });
+  return scanPageSchema.parse(reply.data);
+}

@@ -1,0 +1,1 @@
+export { AssetScreen as default } from '../../../features/assets/asset-screen.tsx';
