@@ -1,4 +1,5 @@
 import { open } from '@op-engineering/op-sqlite';
+import { SQL_SETTINGS } from '../device/sql-settings.ts';
 import type { Sql, SqlValue } from '../device/sql.ts';
 
 /**
@@ -7,9 +8,7 @@ import type { Sql, SqlValue } from '../device/sql.ts';
  */
 export function openSqlite(name: string): Sql {
   const db = open({ name });
-  db.executeSync('pragma journal_mode = wal');
-  // With anything less, a commit in WAL mode can be lost when the battery dies.
-  db.executeSync('pragma synchronous = full');
+  for (const setting of SQL_SETTINGS) db.executeSync(setting);
 
   return {
     async read<Row>(sql: string, params?: SqlValue[]) {

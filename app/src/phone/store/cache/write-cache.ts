@@ -14,6 +14,10 @@ const DELETE_LISTS: Statement[] = [
   ['delete from accounts'],
 ];
 
+// How long SQLite's log grows before it is copied into the file. Each page of a long download
+// rewrites much of every index, so at the usual length all of that would be written twice.
+const LOG_PAGES = { usual: 1000, duringLongDownload: 20_000 };
+
 export async function clearCache(db: Sql): Promise<void> {
   await db.write([...DELETE_LISTS, ["delete from saved_values where name <> 'serverUrl'"]]);
 }
@@ -30,6 +34,8 @@ export async function savePage(db: Sql, page: SyncPage, updatedAt: Instant | nul
     valueStatement('cursor', page.cursor),
     valueStatement('updatedAt', updatedAt),
   ]);
+  const logPages = page.hasMore ? LOG_PAGES.duringLongDownload : LOG_PAGES.usual;
+  await db.read(`pragma wal_autocheckpoint = ${logPages}`);
 }
 
 // Each list travels as one JSON parameter, which costs one statement however long it is.
