@@ -21,9 +21,13 @@ export function standInGps(world: World, clock: Clock): Gps {
 
   return {
     readAccess,
-    requestAccess: readAccess,
+    requestAccess() {
+      world.setState({ hasAskedForLocation: true });
+      return readAccess();
+    },
     watch(onFix) {
       let isWatching = true;
+      world.setState(({ gpsWatchCount }) => ({ gpsWatchCount: gpsWatchCount + 1 }));
 
       function report(): void {
         const fix = currentFix();
@@ -42,6 +46,7 @@ export function standInGps(world: World, clock: Clock): Gps {
       return () => {
         isWatching = false;
         unsubscribe();
+        world.setState(({ gpsWatchCount }) => ({ gpsWatchCount: gpsWatchCount - 1 }));
       };
     },
   };

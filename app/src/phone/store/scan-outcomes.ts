@@ -2,13 +2,23 @@ import type { LitAsset } from '@tracking/domain/schemas/asset';
 import type { Status } from '@tracking/domain/schemas/tracking';
 import { assetMatcher } from './cache/match-scans.ts';
 import { listScannedAssets } from './cache/read-assets.ts';
-import type { QueuedScan, Stage } from './queue/queued-scan.ts';
+import type { QueuedScan } from './queue/queued-scan.ts';
 import { listByIds } from './queue/read-queue.ts';
 import type { Session } from './session.ts';
 
-/** `unmatched` is a code that may yet turn up, because the list is still downloading. */
+/**
+ * `elsewhere` is an asset scanned on a visit to a location that it is not assigned to.
+ * `unmatched` is a code that may yet turn up, because the list is still downloading.
+ */
 export type Verdict =
-  'inPlace' | 'wrongPlace' | 'unconfirmed' | 'locating' | 'unknown' | 'unmatched' | 'rejected';
+  | 'inPlace'
+  | 'wrongPlace'
+  | 'elsewhere'
+  | 'unconfirmed'
+  | 'locating'
+  | 'unknown'
+  | 'unmatched'
+  | 'rejected';
 
 export interface ScanOutcome extends QueuedScan {
   asset: LitAsset | null;
@@ -30,12 +40,17 @@ export async function readOutcomes(session: Session, scanIds: string[]): Promise
 
   return queued.map((entry) => {
     const asset = assetOf(entry.scan);
-    return { ...entry, asset, verdict: verdictOf(entry.stage, asset, hasWholeList) };
+    return { ...entry, asset, verdict: verdictOf(entry, asset, hasWholeList) };
   });
 }
 
-function verdictOf(stage: Stage, asset: LitAsset | null, hasWholeList: boolean): Verdict {
+function verdictOf(
+  { scan, stage }: QueuedScan,
+  asset: LitAsset | null,
+  hasWholeList: boolean,
+): Verdict {
   if (stage === 'rejected') return 'rejected';
   if (asset === null) return hasWholeList ? 'unknown' : 'unmatched';
+  if (scan.locationId !== null && scan.locationId !== asset.locationId) return 'elsewhere';
   return stage === 'locating' ? 'locating' : VERDICT_OF[asset.status];
 }

@@ -6,7 +6,7 @@ import { space } from '../../../common/tokens.ts';
 import type { ScanOutcome } from '../../store/scan-outcomes.ts';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { QueryFallback } from '../../ui/query-fallback.tsx';
-import { OutcomeRow } from '../scanner/outcome-row.tsx';
+import { ScannedRow } from './scanned-row.tsx';
 
 interface OutcomeListProps {
   outcomes: UseQueryResult<ScanOutcome[]>;
@@ -19,7 +19,7 @@ export function OutcomeList({ outcomes, children }: OutcomeListProps): ReactNode
     <FlatList
       data={outcomes.data}
       keyExtractor={({ scan }) => scan.clientId}
-      renderItem={({ item }) => <OutcomeRow outcome={item} />}
+      renderItem={({ item }) => <ScannedRow outcome={item} />}
       style={styles.list}
       contentContainerStyle={styles.content}
       ListHeaderComponent={<View style={styles.header}>{children}</View>}

@@ -39,6 +39,29 @@ test('acceptance check 7: the same code twice within 5 seconds is one scan', asy
   expect(await admin.allScans()).toHaveLength(1);
 });
 
+test('quick scanning any number takes two taps', async () => {
+  const { scanner } = await companyWithOneAsset();
+  const phone = await phoneOf(scanner);
+
+  await phone.tap('Quick scan');
+  for (const code of ['BR-001', 'NEW-01', 'NEW-02']) await phone.showCode(code);
+  await phone.tap('Done');
+
+  expect(await screen.findByText('In place: 1')).toBeVisible();
+  expect(await scanner.allScans()).toHaveLength(3);
+});
+
+test("an editor opens the asset form from an unknown tag's row", async () => {
+  const { admin } = await companyWithOneAsset();
+  const phone = await phoneOf(await admin.addEditor());
+  await phone.tap('Quick scan');
+  await phone.showCode('NEW-01');
+
+  await phone.tap('Add asset');
+
+  expect(await screen.findByDisplayValue('NEW-01')).toBeVisible();
+});
+
 test('A, B, A within 10 seconds are two scans', async () => {
   const { admin, phone } = await quickScanning();
 

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import type { Fix } from '../../device/device.ts';
 import { useSession } from '../../hooks/use-session.ts';
 import { findAssetByCode } from '../../store/cache/read-assets.ts';
+import type { ScanDraft } from '../../store/record-scan.ts';
 import { createIgnoredCodes, DUPLICATE_MS } from '../scanner/ignored-codes.ts';
 import { saveScan } from '../scanner/save-scan.ts';
 import type { Reading } from '../scanner/viewfinder.tsx';
@@ -12,8 +13,8 @@ interface QuickScan {
   read: (reading: Reading) => Promise<void>;
 }
 
-/** Saves each code at once, known or not. */
-export function useQuickScan(fix: Fix | null): QuickScan {
+/** Saves each code at once, known or not. On a visit, `locationId` is the location visited. */
+export function useQuickScan(fix: Fix | null, locationId?: string): QuickScan {
   const session = useSession();
   const [ignored] = useState(() => createIgnoredCodes(session.device.clock));
   const [scanIds, setScanIds] = useState<string[]>([]);
@@ -26,7 +27,8 @@ export function useQuickScan(fix: Fix | null): QuickScan {
 
     try {
       const asset = await findAssetByCode(session, reading.rawCode);
-      const id = await saveScan(session, { ...reading, kind: 'quick', assetId: asset?.id }, fix);
+      const draft: ScanDraft = { ...reading, kind: 'quick', assetId: asset?.id, locationId };
+      const id = await saveScan(session, draft, fix);
       setScanIds((ids) => [...ids, id]);
       setHasSaveFailed(false);
     } catch {

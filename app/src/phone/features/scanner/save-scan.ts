@@ -8,6 +8,7 @@ import { VERDICT_LOOKS } from './verdict-looks.ts';
 const VIBRATIONS: Partial<Record<Verdict, Vibration>> = {
   inPlace: 'inPlace',
   wrongPlace: 'wrongPlace',
+  elsewhere: 'wrongPlace',
   unknown: 'unknown',
 };
 

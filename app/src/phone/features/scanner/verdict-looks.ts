@@ -17,6 +17,7 @@ interface VerdictLook {
 export const VERDICT_LOOKS: Record<Verdict, VerdictLook> = {
   inPlace: { label: 'In place', tone: 'green', icon: STATUS_ICONS.green, showsLight: true },
   wrongPlace: { label: 'Wrong place', tone: 'red', icon: STATUS_ICONS.red, showsLight: true },
+  elsewhere: { label: 'Belongs elsewhere', tone: 'red', icon: STATUS_ICONS.red },
   unconfirmed: {
     label: 'Not confirmed',
     tone: 'yellow',

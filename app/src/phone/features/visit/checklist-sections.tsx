@@ -1,0 +1,114 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { space } from '../../../common/tokens.ts';
+import type { Fix } from '../../device/device.ts';
+import { useSessionState } from '../../hooks/use-session.ts';
+import type { ScanOutcome } from '../../store/scan-outcomes.ts';
+import type { Checklist, ExpectedAsset } from '../../store/visit/read-checklist.ts';
+import { EmptyState } from '../../ui/empty-state.tsx';
+import { Notice } from '../../ui/notice.tsx';
+import { QueryFallback } from '../../ui/query-fallback.tsx';
+import { Text } from '../../ui/text.tsx';
+import { ScannedRow } from '../quick-scan/scanned-row.tsx';
+import { FoundRow } from './expected-rows.tsx';
+
+export interface Section {
+  part: keyof Checklist;
+  title: string;
+}
+
+type Row =
+  | { key: string; kind: 'heading'; words: string }
+  | { key: string; kind: 'found' | 'notFound'; asset: ExpectedAsset }
+  | { key: string; kind: 'unexpected'; outcome: ScanOutcome };
+
+interface ChecklistSectionsProps {
+  checklist: UseQueryResult<Checklist>;
+  /** In the order shown. One with no rows is left out. */
+  sections: Section[];
+  renderNotFound: (asset: ExpectedAsset) => ReactElement;
+  fix?: Fix | null;
+  /** Goes above the rows, and scrolls with them. */
+  children: ReactNode;
+}
+
+export function ChecklistSections({
+  checklist,
+  sections,
+  renderNotFound,
+  fix,
+  children,
+}: ChecklistSectionsProps): ReactNode {
+  const hasWholeList = useSessionState(({ updatedAt }) => updatedAt !== null);
+  const { data } = checklist;
+  // The screen draws again at every fix, and there may be thousands of rows.
+  const rows = useMemo(
+    () => data && sections.flatMap((section) => rowsOf(data, section)),
+    [data, sections],
+  );
+
+  function renderRow(row: Row): ReactElement {
+    switch (row.kind) {
+      case 'heading':
+        return (
+          <Text variant="label" muted role="heading" style={styles.heading}>
+            {row.words}
+          </Text>
+        );
+      case 'found':
+        return <FoundRow asset={row.asset} />;
+      case 'notFound':
+        return renderNotFound(row.asset);
+      case 'unexpected':
+        return <ScannedRow outcome={row.outcome} fix={fix} />;
+    }
+  }
+
+  return (
+    <FlatList
+      data={rows}
+      renderItem={({ item }) => renderRow(item)}
+      style={styles.list}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          {children}
+          {!hasWholeList && (
+            <Notice
+              tone="yellow"
+              title="Your list is still downloading"
+              message="More assets may be expected here."
+            />
+          )}
+        </View>
+      }
+      ListEmptyComponent={
+        <QueryFallback query={checklist}>
+          <EmptyState
+            icon={ScanBarcode}
+            title="Nothing is assigned here"
+            message="Scan any sticker that you find."
+          />
+        </QueryFallback>
+      }
+    />
+  );
+}
+
+function rowsOf(checklist: Checklist, { part, title }: Section): Row[] {
+  const rows: Row[] =
+    part === 'unexpected'
+      ? checklist[part].map((outcome) => ({ key: outcome.scan.clientId, kind: part, outcome }))
+      : checklist[part].map((asset) => ({ key: asset.id, kind: part, asset }));
+  if (rows.length === 0) return [];
+
+  const words = `${title} (${rows.length.toLocaleString()})`;
+  return [{ key: part, kind: 'heading', words }, ...rows];
+}
+
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+  header: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.sm },
+  heading: { paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: space.sm },
+});

@@ -1,0 +1,121 @@
+import type { LucideIcon } from 'lucide-react-native';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleDashed from 'lucide-react-native/icons/circle-dashed';
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check';
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { formatTimeAgo } from '../../../common/format-time.ts';
+import { space } from '../../../common/tokens.ts';
+import { useDevice } from '../../device/device-context.ts';
+import type { ExpectedAsset } from '../../store/visit/read-checklist.ts';
+import { Badge } from '../../ui/badge.tsx';
+import { Text } from '../../ui/text.tsx';
+import { TOUCH_TARGET, usePalette } from '../../ui/theme.ts';
+import { VERDICT_LOOKS } from '../scanner/verdict-looks.ts';
+
+const FAR_FROM_PIN = 'Scanned far from the pin';
+
+export function FoundRow({ asset }: { asset: ExpectedAsset }): ReactNode {
+  const palette = usePalette();
+  const isFar = asset.status === 'red';
+  const spoken = `Found: ${asset.name}, ${asset.code}`;
+  return (
+    <View
+      accessible
+      aria-label={isFar ? `${spoken}. ${FAR_FROM_PIN}` : spoken}
+      style={useRowStyle()}
+    >
+      <Content asset={asset} icon={CircleCheck} color={palette.status.green.strong}>
+        {isFar && <Badge {...VERDICT_LOOKS.wrongPlace} label={FAR_FROM_PIN} />}
+      </Content>
+    </View>
+  );
+}
+
+export function ToFindRow({ asset }: { asset: ExpectedAsset }): ReactNode {
+  const palette = usePalette();
+  return (
+    <View accessible aria-label={`To find: ${asset.name}, ${asset.code}`} style={useRowStyle()}>
+      <Content asset={asset} icon={CircleDashed} color={palette.borderStrong} />
+    </View>
+  );
+}
+
+interface NotFoundRowProps {
+  asset: ExpectedAsset;
+  isChecked: boolean;
+  onToggle: () => void;
+}
+
+export function NotFoundRow({ asset, isChecked, onToggle }: NotFoundRowProps): ReactNode {
+  const palette = usePalette();
+  const style = useRowStyle();
+  const { red } = palette.status;
+  return (
+    <Pressable
+      role="checkbox"
+      aria-label={`Report ${asset.name}, ${asset.code}`}
+      aria-checked={isChecked}
+      onPress={onToggle}
+      style={({ pressed }) => [
+        style,
+        isChecked && { backgroundColor: red.soft },
+        pressed && { backgroundColor: palette.surfaceMuted },
+      ]}
+    >
+      <Content
+        asset={asset}
+        icon={isChecked ? SquareCheck : Square}
+        color={isChecked ? red.strong : palette.borderStrong}
+      />
+    </Pressable>
+  );
+}
+
+interface ContentProps {
+  asset: ExpectedAsset;
+  icon: LucideIcon;
+  color: string;
+  children?: ReactNode;
+}
+
+function Content({ asset, icon: Icon, color, children }: ContentProps): ReactNode {
+  const { clock } = useDevice();
+  const { name, code, lastScannedAt } = asset;
+  const seen = lastScannedAt
+    ? `Seen ${formatTimeAgo(lastScannedAt, clock.now())}`
+    : 'Never scanned';
+  return (
+    <>
+      <Icon color={color} size={24} />
+      <View style={styles.words}>
+        <Text variant="strong" numberOfLines={2}>
+          {name}
+        </Text>
+        <Text variant="small" muted>
+          {code} · {seen}
+        </Text>
+        {children}
+      </View>
+    </>
+  );
+}
+
+function useRowStyle(): StyleProp<ViewStyle> {
+  const palette = usePalette();
+  return [styles.row, { backgroundColor: palette.surface, borderColor: palette.border }];
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+  },
+  words: { flex: 1 },
+});

@@ -1,0 +1,49 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import type { Question } from '../../device/device.ts';
+import { useSession } from '../../hooks/use-session.ts';
+import { endVisit } from '../../store/visit/end-visit.ts';
+import type { Visit } from '../../store/visit/open-visit.ts';
+import { Notice } from '../../ui/notice.tsx';
+import { abandonQuestion } from './visit-questions.ts';
+
+interface Ending {
+  /** The visit stays open unless the user agrees to this. */
+  ask?: Question;
+  missingIds?: ReadonlySet<string>;
+}
+
+interface EndVisit {
+  end: (ending: Ending) => void;
+  abandon: () => void;
+  isEnding: boolean;
+  hasFailed: boolean;
+}
+
+export function useEndVisit(visit: Visit, onEnded?: () => void): EndVisit {
+  const session = useSession();
+  const { mutate, isPending, isError } = useMutation({
+    async mutationFn({ ask, missingIds }: Ending) {
+      if (ask && !(await session.device.confirm(ask))) return;
+      await endVisit(session, visit, missingIds);
+      onEnded?.();
+    },
+  });
+
+  return {
+    end: mutate,
+    abandon: () => mutate({ ask: abandonQuestion(visit) }),
+    isEnding: isPending,
+    hasFailed: isError,
+  };
+}
+
+export function NotEndedNotice(): ReactNode {
+  return (
+    <Notice
+      tone="red"
+      title="The visit is still open"
+      message="Nothing was reported. Check that the phone has free space, then try again."
+    />
+  );
+}

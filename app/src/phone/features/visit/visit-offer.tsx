@@ -1,0 +1,94 @@
+import type { Point } from '@tracking/domain/distance';
+import { useRouter } from 'expo-router';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { useState, type ReactNode } from 'react';
+import { formatTimeAgo } from '../../../common/format-time.ts';
+import { useDevice } from '../../device/device-context.ts';
+import { useLocalQuery } from '../../hooks/use-local-query.ts';
+import { listLocationsAt } from '../../store/cache/read-locations.ts';
+import { findOpenVisit, type Visit } from '../../store/visit/open-visit.ts';
+import { Button } from '../../ui/button.tsx';
+import { Notice } from '../../ui/notice.tsx';
+import { LocationPicker } from '../locations/location-picker.tsx';
+import { NearbyCard, SiteCard } from './site-cards.tsx';
+import { siteName } from './site-name.ts';
+import { useEndVisit } from './use-end-visit.tsx';
+
+interface VisitOfferProps {
+  /** Where the phone is known to stand now. */
+  here: Point | null;
+  /** The best guess, which is good enough to put a list in order. */
+  near: Point | null;
+}
+
+/** The way into a visit: the one that is open, the locations in range, or any other by hand. */
+export function VisitOffer({ here, near }: VisitOfferProps): ReactNode {
+  const router = useRouter();
+  const { clock } = useDevice();
+  const [isPicking, setIsPicking] = useState(false);
+  const { data } = useLocalQuery(['visitOffer', here], async (session) => ({
+    saved: await findOpenVisit(session),
+    inRange: here ? await listLocationsAt(session, here) : [],
+  }));
+  const { saved = null, inRange = [] } = data ?? {};
+  const open = saved?.hasLapsed ? null : saved;
+  const isAtOpenVisit = inRange.some(({ id }) => id === open?.locationId);
+  const offered = isAtOpenVisit ? [] : inRange;
+  const [nearest] = offered;
+
+  function visit(location: { id: string }): void {
+    setIsPicking(false);
+    router.navigate({ pathname: '/visit', params: { locationId: location.id } });
+  }
+
+  function pick(): void {
+    setIsPicking(true);
+  }
+
+  return (
+    <>
+      {saved?.hasLapsed && <LapsedNotice visit={saved} />}
+      {open && (
+        <SiteCard
+          caption={`Visit started ${formatTimeAgo(open.startedAt, clock.now())}`}
+          location={open.location}
+        >
+          <Button label="Continue visit" grows onPress={() => visit(open.location)} />
+        </SiteCard>
+      )}
+      {nearest && offered.length === 1 && (
+        <SiteCard caption="You are near" location={nearest}>
+          <Button label="Start visit" grows onPress={() => visit(nearest)} />
+          <Button label="Elsewhere" variant="plain" onPress={pick} />
+        </SiteCard>
+      )}
+      {offered.length > 1 && (
+        <NearbyCard locations={offered} from={near} onVisit={visit} onMore={pick} />
+      )}
+      {offered.length === 0 && open === null && (
+        <Button label="Visit a location" icon={MapPin} variant="secondary" onPress={pick} />
+      )}
+      {isPicking && (
+        <LocationPicker
+          title="Visit a location"
+          near={near}
+          onPick={visit}
+          onCancel={() => setIsPicking(false)}
+        />
+      )}
+    </>
+  );
+}
+
+function LapsedNotice({ visit }: { visit: Visit }): ReactNode {
+  const { end, isEnding } = useEndVisit(visit);
+  return (
+    <Notice
+      tone="neutral"
+      title="An unfinished visit has expired"
+      message={`Your scans at ${siteName(visit)} are saved. Nothing was reported as not found.`}
+    >
+      <Button label="Dismiss" variant="plain" busy={isEnding} onPress={() => end({})} />
+    </Notice>
+  );
+}

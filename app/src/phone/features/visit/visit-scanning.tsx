@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import type { Visit } from '../../store/visit/open-visit.ts';
+import { Text } from '../../ui/text.tsx';
+import { ContinuousScanner } from '../quick-scan/continuous-scanner.tsx';
+import { LocationNotice } from '../scanner/scanner-notices.tsx';
+import { ChecklistSections, type Section } from './checklist-sections.tsx';
+import { ToFindRow } from './expected-rows.tsx';
+import { useChecklist } from './use-checklist.ts';
+import { VisitProgress } from './visit-progress.tsx';
+
+const SECTIONS: Section[] = [
+  { part: 'unexpected', title: 'Unexpected' },
+  { part: 'notFound', title: 'Still to find' },
+  { part: 'found', title: 'Found' },
+];
+
+export function VisitScanning({ visit, onDone }: { visit: Visit; onDone: () => void }): ReactNode {
+  const checklist = useChecklist(visit);
+  const { notes } = visit.location;
+  const isArriving = checklist.data?.found.length === 0;
+
+  return (
+    <ContinuousScanner
+      locationId={visit.locationId}
+      onDone={onDone}
+      renderList={({ position }) => (
+        <>
+          {checklist.data && <VisitProgress {...checklist.data} />}
+          <ChecklistSections
+            checklist={checklist}
+            sections={SECTIONS}
+            renderNotFound={(asset) => <ToFindRow asset={asset} />}
+            fix={position.fix}
+          >
+            <LocationNotice access={position.access} />
+            {isArriving && notes !== null && <Text variant="small">{notes}</Text>}
+          </ChecklistSections>
+        </>
+      )}
+    />
+  );
+}

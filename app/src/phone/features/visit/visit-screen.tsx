@@ -1,0 +1,100 @@
+import { Stack, useLocalSearchParams, useRouter } from 'expo-router';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useState, type ReactNode } from 'react';
+import { ActivityIndicator } from 'react-native';
+import type { Visit } from '../../store/visit/open-visit.ts';
+import { Button } from '../../ui/button.tsx';
+import { EmptyState } from '../../ui/empty-state.tsx';
+import { Screen } from '../../ui/screen.tsx';
+import { siteName } from './site-name.ts';
+import { NotEndedNotice, useEndVisit } from './use-end-visit.tsx';
+import { useEnterVisit } from './use-enter-visit.ts';
+import { VisitScanning } from './visit-scanning.tsx';
+import { VisitSummary } from './visit-summary.tsx';
+
+export function VisitScreen(): ReactNode {
+  const { locationId = '' } = useLocalSearchParams<{ locationId?: string }>();
+  const { visit, hasFailed, enter } = useEnterVisit(locationId);
+  const isHere = visit?.locationId === locationId;
+
+  return (
+    <>
+      <Stack.Screen options={{ title: isHere ? siteName(visit) : 'Visit' }} />
+      {visit && isHere && <OpenVisit key={visit.startedAt} visit={visit} />}
+      {visit && !isHere && <VisitElsewhere visit={visit} onAbandoned={enter} />}
+      {!visit && (
+        <Screen scrolls>
+          {visit === undefined && !hasFailed && <ActivityIndicator aria-label="Loading" />}
+          {visit === undefined && hasFailed && (
+            <EmptyState
+              icon={TriangleAlert}
+              title="The visit could not start"
+              message="Check that the phone has free space."
+            >
+              <Button label="Try again" variant="secondary" onPress={enter} />
+            </EmptyState>
+          )}
+          {visit === null && (
+            <EmptyState
+              icon={MapPinOff}
+              title="This location is not on your phone"
+              message="Go back to Home, and pull down to refresh."
+            />
+          )}
+        </Screen>
+      )}
+    </>
+  );
+}
+
+function OpenVisit({ visit }: { visit: Visit }): ReactNode {
+  const router = useRouter();
+  const [isDone, setIsDone] = useState(false);
+
+  if (!isDone) return <VisitScanning visit={visit} onDone={() => setIsDone(true)} />;
+  return (
+    <VisitSummary
+      visit={visit}
+      onKeepScanning={() => setIsDone(false)}
+      onEnded={() => router.back()}
+    />
+  );
+}
+
+interface VisitElsewhereProps {
+  visit: Visit;
+  onAbandoned: () => void;
+}
+
+function VisitElsewhere({ visit, onAbandoned }: VisitElsewhereProps): ReactNode {
+  const router = useRouter();
+  const { abandon, isEnding, hasFailed } = useEndVisit(visit, onAbandoned);
+  const footer = (
+    <>
+      {hasFailed && <NotEndedNotice />}
+      <Button
+        label="Abandon it and start here"
+        variant="secondary"
+        busy={isEnding}
+        onPress={abandon}
+      />
+      <Button
+        label="Continue that visit"
+        large
+        onPress={() => router.setParams({ locationId: visit.locationId })}
+      />
+    </>
+  );
+
+  return (
+    <Screen scrolls footer={footer}>
+      <EmptyState
+        icon={ClipboardList}
+        title="Another visit is still open"
+        message={`You have not finished at ${siteName(visit)}.`}
+      />
+    </Screen>
+  );
+}

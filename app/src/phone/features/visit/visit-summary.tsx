@@ -1,0 +1,143 @@
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../../common/tokens.ts';
+import type { Visit } from '../../store/visit/open-visit.ts';
+import type { Checklist } from '../../store/visit/read-checklist.ts';
+import { Badge, BadgeRow } from '../../ui/badge.tsx';
+import { Button, ButtonRow } from '../../ui/button.tsx';
+import { STATUS_ICONS } from '../../ui/light.tsx';
+import { Screen } from '../../ui/screen.tsx';
+import { Text } from '../../ui/text.tsx';
+import { ChecklistSections, type Section } from './checklist-sections.tsx';
+import { NotEndedNotice, useEndVisit } from './use-end-visit.tsx';
+import { NotFoundRow } from './expected-rows.tsx';
+import { useChecklist } from './use-checklist.ts';
+import { noReportQuestion, reportQuestion } from './visit-questions.ts';
+
+const SECTIONS: Section[] = [
+  { part: 'notFound', title: 'Not found' },
+  { part: 'unexpected', title: 'Unexpected' },
+  { part: 'found', title: 'Found' },
+];
+
+interface VisitSummaryProps {
+  visit: Visit;
+  onKeepScanning: () => void;
+  onEnded: () => void;
+}
+
+/** An asset that was not scanned is not yet missing: only those that the driver selects are reported. */
+export function VisitSummary({ visit, onKeepScanning, onEnded }: VisitSummaryProps): ReactNode {
+  const checklist = useChecklist(visit);
+  const { end, abandon, isEnding, hasFailed } = useEndVisit(visit, onEnded);
+  const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>(new Set());
+  const notFound = checklist.data?.notFound ?? [];
+  const selected = notFound.filter(({ id }) => selectedIds.has(id));
+  const areAllSelected = selected.length === notFound.length;
+
+  function toggle(id: string): void {
+    const next = new Set(selectedIds);
+    if (next.has(id)) next.delete(id);
+    else next.add(id);
+    setSelectedIds(next);
+  }
+
+  function toggleAll(): void {
+    setSelectedIds(new Set(areAllSelected ? [] : notFound.map(({ id }) => id)));
+  }
+
+  function finish(): void {
+    if (selected.length > 0) end({ ask: reportQuestion(visit, selected), missingIds: selectedIds });
+    else if (notFound.length > 0) end({ ask: noReportQuestion(notFound) });
+    else end({});
+  }
+
+  const footer = (
+    <>
+      {hasFailed && <NotEndedNotice />}
+      <ButtonRow>
+        <Button label="Abandon" variant="plain" grows onPress={abandon} />
+        <Button label="Keep scanning" variant="secondary" grows onPress={onKeepScanning} />
+      </ButtonRow>
+      <Button
+        label={
+          selected.length > 0
+            ? `Report ${selected.length.toLocaleString()} not found`
+            : 'Finish visit'
+        }
+        large
+        busy={isEnding || checklist.isPending}
+        onPress={finish}
+      />
+    </>
+  );
+
+  return (
+    <Screen footer={footer}>
+      <ChecklistSections
+        checklist={checklist}
+        sections={SECTIONS}
+        renderNotFound={(asset) => (
+          <NotFoundRow
+            asset={asset}
+            isChecked={selectedIds.has(asset.id)}
+            onToggle={() => toggle(asset.id)}
+          />
+        )}
+      >
+        {checklist.data && <Tallies {...checklist.data} />}
+        {/* The notes may say where else to look. */}
+        {notFound.length > 0 && visit.location.notes !== null && (
+          <Text variant="small" muted>
+            Notes: {visit.location.notes}
+          </Text>
+        )}
+        {notFound.length > 0 && (
+          <View style={styles.prompt}>
+            <Text variant="small" style={styles.promptWords}>
+              Select what you looked for and could not find.
+            </Text>
+            {notFound.length > 1 && (
+              <Button
+                label={areAllSelected ? 'Select none' : 'Select all'}
+                variant="plain"
+                onPress={toggleAll}
+              />
+            )}
+          </View>
+        )}
+      </ChecklistSections>
+    </Screen>
+  );
+}
+
+function Tallies({ found, notFound, unexpected }: Checklist): ReactNode {
+  return (
+    <View style={styles.tallies}>
+      <BadgeRow>
+        <Badge
+          tone="green"
+          icon={STATUS_ICONS.green}
+          label={`${found.length.toLocaleString()} found`}
+        />
+        <Badge
+          tone={notFound.length > 0 ? 'red' : 'neutral'}
+          icon={STATUS_ICONS.red}
+          label={`${notFound.length.toLocaleString()} not found`}
+        />
+        <Badge
+          tone="neutral"
+          icon={CircleQuestionMark}
+          label={`${unexpected.length.toLocaleString()} unexpected`}
+        />
+      </BadgeRow>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tallies: { marginTop: space.sm },
+  prompt: { flexDirection: 'row', alignItems: 'center', marginRight: -space.sm },
+  promptWords: { flex: 1 },
+});

@@ -1,0 +1,26 @@
+import { completeScan } from '../record-scan.ts';
+import type { Session } from '../session.ts';
+import { readChecklist } from './read-checklist.ts';
+import { closeVisit, type SavedVisit } from './saved-visit.ts';
+
+/** Ends a visit, and reports these assets as not found unless they have turned up meanwhile. */
+export async function endVisit(
+  session: Session,
+  visit: SavedVisit,
+  missingIds: ReadonlySet<string> = new Set(),
+): Promise<void> {
+  const { device, owner } = session;
+  const { locationId } = visit;
+  const { notFound } = await readChecklist(session, visit);
+  // A report has no position: it says where an asset is not.
+  const reports = notFound
+    .filter(({ id }) => missingIds.has(id))
+    .map(({ id, code }) =>
+      completeScan(device, { kind: 'missing', assetId: id, rawCode: code, locationId }, null),
+    );
+  await closeVisit(device.queueDb, owner, visit, reports);
+
+  // The reports are safe now, and a cache that fails must not make them look lost.
+  await session.showChanges().catch(console.error);
+  void session.refresh();
+}

@@ -1,0 +1,43 @@
+import { addDays, type Instant } from '@tracking/domain/time';
+import { findLocation, type NamedLocation } from '../cache/read-locations.ts';
+import type { Session } from '../session.ts';
+import { readLastScanTime, readVisit, saveVisit, type SavedVisit } from './saved-visit.ts';
+
+// Long enough for a stocktake to rest over a weekend.
+const LAPSES_AFTER_IDLE_DAYS = 3;
+
+export interface Visit extends SavedVisit {
+  location: NamedLocation;
+  lastScannedAt: Instant | null;
+  /** Its ticks are too old to say what is there now, so it can neither go on nor report. */
+  hasLapsed: boolean;
+}
+
+export async function findOpenVisit(session: Session): Promise<Visit | null> {
+  const { device, owner } = session;
+  const saved = await readVisit(device.queueDb, owner);
+  const location = saved && (await findLocation(session, saved.locationId));
+  if (saved === null || location === null) return null;
+
+  const lastScannedAt = await readLastScanTime(device.queueDb, owner, saved);
+  const lapsesAt = addDays(lastScannedAt ?? saved.startedAt, LAPSES_AFTER_IDLE_DAYS);
+  return { ...saved, location, lastScannedAt, hasLapsed: device.clock.now() > lapsesAt };
+}
+
+/**
+ * Starts or resumes a visit, and gives the one that is open. That is another location's, if there
+ * is unfinished work there. Null when the phone does not know this location.
+ */
+export async function enterVisit(session: Session, locationId: string): Promise<Visit | null> {
+  const { device, owner } = session;
+  if ((await findLocation(session, locationId)) === null) return null;
+
+  const open = await findOpenVisit(session);
+  if (open && !open.hasLapsed) {
+    if (open.locationId === locationId || open.lastScannedAt !== null) return open;
+  }
+
+  await saveVisit(device.queueDb, owner, { locationId, startedAt: device.clock.now() });
+  await session.showChanges();
+  return findOpenVisit(session);
+}

@@ -1,0 +1,73 @@
+import { codeKey } from '@tracking/domain/code';
+import type { Asset } from '@tracking/domain/schemas/asset';
+import type { Status } from '@tracking/domain/schemas/tracking';
+import { limitParams, STATUS } from '../cache/read-assets.ts';
+import { readOutcomes, type ScanOutcome } from '../scan-outcomes.ts';
+import type { Session } from '../session.ts';
+import { listVisitScans, type SavedVisit, type VisitScan } from './saved-visit.ts';
+
+/** Only what a row shows, since a warehouse's thousands are read again after every scan. */
+export interface ExpectedAsset extends Pick<Asset, 'id' | 'code' | 'name' | 'lastScannedAt'> {
+  codeKey: string;
+  status: Status;
+}
+
+export interface Checklist {
+  /** The latest first. */
+  found: ExpectedAsset[];
+  /** By name. */
+  notFound: ExpectedAsset[];
+  /** The last scan of each unknown tag and of each asset that belongs elsewhere, newest first. */
+  unexpected: ScanOutcome[];
+}
+
+/** Holds what is assigned to the location against what the visit has scanned. */
+export async function readChecklist(session: Session, visit: SavedVisit): Promise<Checklist> {
+  const scans = await listVisitScans(session.device.queueDb, session.owner, visit);
+  const expected = await listExpected(session, visit.locationId);
+  const { scannedIds, strayScanIds } = sortScans(scans, expected);
+
+  // A colleague may be scanning the next aisle, and the driver may step out to the Scan screen.
+  function isFound({ id, status, lastScannedAt }: ExpectedAsset): boolean {
+    const isSeenInPlace = status === 'green' && (lastScannedAt ?? '') > visit.startedAt;
+    return scannedIds.has(id) || isSeenInPlace;
+  }
+
+  return {
+    found: expected.filter(isFound).sort(latestFirst),
+    notFound: expected.filter((asset) => !isFound(asset)),
+    unexpected: await readOutcomes(session, strayScanIds),
+  };
+}
+
+async function listExpected(session: Session, locationId: string): Promise<ExpectedAsset[]> {
+  return session.device.cacheDb.read(
+    `select id, code_key as codeKey, record ->> 'code' as code, record ->> 'name' as name,
+            last_scanned_at as lastScannedAt, ${STATUS} as status
+     from assets where location_id = ?4 order by search_text`,
+    [...limitParams(session), locationId],
+  );
+}
+
+/** Gives the expected assets that were scanned, and the last scan of every other code. */
+function sortScans(
+  scans: VisitScan[],
+  expected: ExpectedAsset[],
+): { scannedIds: Set<string>; strayScanIds: string[] } {
+  const byId = new Map(expected.map((asset) => [asset.id, asset]));
+  const byCode = new Map(expected.map((asset) => [asset.codeKey, asset]));
+  const scannedIds = new Set<string>();
+  const strays = new Map<string, string>();
+
+  for (const { clientId, assetId, rawCode } of scans) {
+    const asset = byId.get(assetId ?? '') ?? byCode.get(codeKey(rawCode));
+    if (asset) scannedIds.add(asset.id);
+    else strays.set(codeKey(rawCode), clientId);
+  }
+  return { scannedIds, strayScanIds: [...strays.values()] };
+}
+
+function latestFirst(one: ExpectedAsset, other: ExpectedAsset): number {
+  if (one.lastScannedAt === other.lastScannedAt) return 0;
+  return (one.lastScannedAt ?? '') > (other.lastScannedAt ?? '') ? -1 : 1;
+}
