@@ -66,8 +66,11 @@ export class Phone extends Handset {
   }
 
   async pullToRefresh(): Promise<void> {
-    const [control] = screen.container.queryAll(({ type }) => /Refresh/.test(type));
-    if (control === undefined) throw new Error('Nothing on the screen can be pulled.');
+    const control = await waitFor(() => {
+      const [first] = screen.container.queryAll(({ type }) => /Refresh/.test(type));
+      if (first === undefined) throw new Error('Nothing on the screen can be pulled.');
+      return first;
+    });
     await fireEvent(control, 'refresh');
     await this.settle();
   }

@@ -1,19 +1,21 @@
-import type { StatusCounts } from '@tracking/domain/schemas/asset';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import type { ReactNode } from 'react';
 import type { LightFilter } from '../../store/cache/read-assets.ts';
+import type { Home } from '../../store/read-home.ts';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { STATUS_ICONS } from '../../ui/light.tsx';
 
 interface EmptyHomeProps {
-  hasWholeList: boolean;
-  counts: StatusCounts;
+  home: Home;
   filter: LightFilter;
 }
 
-export function EmptyHome({ hasWholeList, counts, filter }: EmptyHomeProps): ReactNode {
+export function EmptyHome({ home, filter }: EmptyHomeProps): ReactNode {
+  const { hasWholeList, counts, view } = home;
+  const onRoute = view.route === null ? '' : ` on ${view.route}`;
+
   if (!hasWholeList) {
     return (
       <EmptyState
@@ -23,22 +25,22 @@ export function EmptyHome({ hasWholeList, counts, filter }: EmptyHomeProps): Rea
       />
     );
   }
-  if (counts.green + counts.yellow + counts.red === 0) {
+  if (view.route === null && counts.green + counts.yellow + counts.red === 0) {
     return <EmptyState icon={ScanBarcode} title="No assets yet. Scan a sticker to begin." />;
   }
   if (filter === 'due') {
     return (
       <EmptyState
         icon={CircleCheck}
-        title="Nothing is due"
-        message="Every asset has been scanned in time."
+        title={`Nothing is due${onRoute}`}
+        message={`Every asset${onRoute} has been scanned in time.`}
       />
     );
   }
   return (
     <EmptyState
       icon={STATUS_ICONS[filter]}
-      title={`No ${filter} assets`}
+      title={`No ${filter} assets${onRoute}`}
       message="Tap the count again to see what is due."
     />
   );

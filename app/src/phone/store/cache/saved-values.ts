@@ -2,6 +2,12 @@ import type { Identity } from '@tracking/domain/schemas/auth';
 import type { Instant } from '@tracking/domain/time';
 import type { Sql, Statement } from '../../device/sql.ts';
 
+export interface DueListView {
+  isByLocation: boolean;
+  /** Null is all routes. */
+  route: string | null;
+}
+
 /** The single values that outlive a restart. All but the server's address go at sign-out. */
 interface SavedValues {
   serverUrl: string;
@@ -11,6 +17,7 @@ interface SavedValues {
   updatedAt: Instant | null;
   /** Of the last asset created on this phone, to start the next form with. */
   lastTagged: { locationId: string; category: string | null };
+  dueList: DueListView;
 }
 
 export async function readValue<Name extends keyof SavedValues>(

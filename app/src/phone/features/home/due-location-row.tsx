@@ -1,0 +1,42 @@
+import { formatDistance, metersBetween, pointOf, type Point } from '@tracking/domain/distance';
+import type { Status } from '@tracking/domain/schemas/tracking';
+import { useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
+import type { DueLocation } from '../../store/cache/read-due-list.ts';
+import { Badge, BadgeRow } from '../../ui/badge.tsx';
+import { STATUS_ICONS } from '../../ui/light.tsx';
+import { ListRow } from '../../ui/list-row.tsx';
+import { placeName } from '../../ui/place-name.ts';
+
+const WORST_FIRST: Status[] = ['red', 'yellow', 'green'];
+
+interface DueLocationRowProps {
+  location: DueLocation;
+  from: Point | null;
+}
+
+export function DueLocationRow({ location, from }: DueLocationRowProps): ReactNode {
+  const router = useRouter();
+  const pin = pointOf(location);
+  const { counts } = location;
+
+  return (
+    <ListRow
+      title={placeName(location.accountName, location.name)}
+      subtitle={location.address}
+      detail={from && pin && formatDistance(metersBetween(from, pin))}
+      onPress={() => router.navigate(`/location/${location.id}`)}
+    >
+      <BadgeRow>
+        {WORST_FIRST.filter((status) => counts[status] > 0).map((status) => (
+          <Badge
+            key={status}
+            tone={status}
+            icon={STATUS_ICONS[status]}
+            label={`${counts[status].toLocaleString()} ${status}`}
+          />
+        ))}
+      </BadgeRow>
+    </ListRow>
+  );
+}

@@ -1,0 +1,88 @@
+import { isGoodFix, metersBetween, type Point } from '@tracking/domain/distance';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useRef, useState } from 'react';
+import { useDevice } from '../../device/device-context.ts';
+import type { Fix, Stop } from '../../device/device.ts';
+import { isFresh, msUntilStale } from '../../store/fixes.ts';
+
+// Fixes come a second apart, so two that are further apart than this are from a moving van.
+const DRIVING_M = 8;
+// Anything less is drift, or a walk around the same room.
+const NEW_SPOT_M = 25;
+
+interface Whereabouts {
+  /** Where the phone last stood still, however long ago and however poor the fix. */
+  near: Point | null;
+  /** The same point, while a good and fresh fix bears it out. */
+  here: Point | null;
+}
+
+/**
+ * Runs GPS while the screen is in front. Its points change only when the phone comes to rest
+ * somewhere new, so a query can depend on them.
+ */
+export function useWhereabouts(): Whereabouts {
+  const { gps, clock, onForeground } = useDevice();
+  const isFocused = useIsFocused();
+  const isAllowed = useIsLocationAllowed(isFocused);
+  const [near, setNear] = useState<Point | null>(null);
+  const [isBorneOut, setIsBorneOut] = useState(false);
+  const cancelExpiry = useRef<Stop>(undefined);
+
+  useEffect(() => {
+    if (!isFocused || !isAllowed) return;
+    let previous: Fix | null = null;
+
+    // Timers sleep with the app, which may wake at the next site.
+    const stopWaking = onForeground(() => {
+      if (previous === null || !isFresh(previous, clock.now())) setIsBorneOut(false);
+    });
+    const stopWatch = gps.watch((fix) => {
+      if (!isFresh(fix, clock.now())) return;
+      const isDriving = previous !== null && isBeyond(DRIVING_M, previous, fix);
+      previous = fix;
+      if (isDriving) return;
+
+      const point = { lat: fix.lat, lng: fix.lng };
+      setNear((spot) => (spot === null || isBeyond(NEW_SPOT_M, spot, fix) ? point : spot));
+      if (!isGoodFix(fix.accuracyM)) return;
+
+      setIsBorneOut(true);
+      cancelExpiry.current?.();
+      cancelExpiry.current = clock.after(msUntilStale(fix, clock.now()), () =>
+        setIsBorneOut(false),
+      );
+    });
+    return () => {
+      stopWaking();
+      stopWatch();
+    };
+  }, [gps, clock, onForeground, isFocused, isAllowed]);
+
+  return { near, here: isBorneOut ? near : null };
+}
+
+/** Never prompts. The camera's screens do, where the reason for it is plain. */
+function useIsLocationAllowed(isFocused: boolean): boolean {
+  const { gps, onForeground } = useDevice();
+  const [isAllowed, setIsAllowed] = useState(false);
+
+  useEffect(() => {
+    function read(): void {
+      void gps
+        .readAccess()
+        .then((access) => setIsAllowed(access === 'precise' || access === 'approximate'));
+    }
+
+    if (!isFocused) return;
+    read();
+    return onForeground(read);
+  }, [gps, onForeground, isFocused]);
+
+  return isAllowed;
+}
+
+/** A difference within the fix's own accuracy is no movement. */
+function isBeyond(meters: number, from: Point, fix: Fix): boolean {
+  return metersBetween(from, fix) > Math.max(meters, fix.accuracyM ?? 0);
+}
