@@ -6,7 +6,7 @@ import { gps } from './phone/adapters/gps.ts';
 import { vibrate } from './phone/adapters/haptics.ts';
 import { keychain } from './phone/adapters/keychain.ts';
 import { network } from './phone/adapters/network.ts';
-import { openSqlite } from './phone/adapters/sqlite.ts';
+import { openReplaceableSqlite, openSqlite } from './phone/adapters/sqlite.ts';
 import { systemClock } from './phone/adapters/system-clock.ts';
 import {
   announce,
@@ -23,7 +23,7 @@ import { startAuth } from './phone/store/auth.ts';
 const device: Device = {
   camera,
   gps,
-  cacheDb: openSqlite('cache.sqlite'),
+  cacheDb: openReplaceableSqlite('cache.sqlite'),
   queueDb: openSqlite('queue.sqlite'),
   keychain,
   network,

@@ -1,4 +1,5 @@
-import { codeOf, fixOf, isOnline, locationAccessOf } from './readings.ts';
+import { openNodeSqlite } from '../../../testing/node-sqlite.ts';
+import { codeOf, fixOf, isDamagedFile, isOnline, locationAccessOf } from './readings.ts';
 
 test("a code is the barcode's payload, not Android's display text", () => {
   expect(codeOf({ data: '555 0100', raw: 'tel:555 0100' })).toBe('tel:555 0100');
@@ -30,4 +31,14 @@ test('location that is switched off is reported as such, though it is granted', 
 
 test('a network with no internet still counts as a connection', () => {
   expect(isOnline({ isConnected: true, isInternetReachable: false })).toBe(true);
+});
+
+test("SQLite's refusal of a file that is no database counts as damage", async () => {
+  const reading = openNodeSqlite(__filename).read('pragma user_version');
+
+  expect(await reading.catch(isDamagedFile)).toBe(true);
+});
+
+test('a full disk does not count as damage', () => {
+  expect(isDamagedFile(new Error('database or disk is full'))).toBe(false);
 });

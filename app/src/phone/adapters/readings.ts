@@ -3,9 +3,9 @@ import type { LocationObjectCoords, LocationPermissionResponse } from 'expo-loca
 import type { NetworkState } from 'expo-network';
 import type { Fix, LocationAccess } from '../device/device.ts';
 
-/** On Android `data` is text for display, and `raw` is what the barcode holds. */
+/** On Android `data` is text for display, `raw` is what the barcode holds, and both can be null. */
 export function codeOf({ raw, data }: Pick<BarcodeScanningResult, 'raw' | 'data'>): string {
-  return raw ?? data;
+  return raw ?? data ?? '';
 }
 
 export function fixOf(
@@ -35,4 +35,9 @@ export function locationAccessOf(
 /** Not `isInternetReachable`: a company's server may be on a network with no internet. */
 export function isOnline(state: NetworkState): boolean {
   return state.isConnected !== false;
+}
+
+/** op-sqlite passes on SQLite's own words for SQLITE_NOTADB and SQLITE_CORRUPT. */
+export function isDamagedFile(error: unknown): boolean {
+  return /file is not a database|malformed/.test(String(error));
 }

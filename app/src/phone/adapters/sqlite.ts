@@ -1,6 +1,18 @@
 import { open } from '@op-engineering/op-sqlite';
 import { SQL_SETTINGS } from '../device/sql-settings.ts';
 import type { Sql, SqlValue } from '../device/sql.ts';
+import { isDamagedFile } from './readings.ts';
+
+/** A damaged copy of the lists is thrown away, or it would keep the queue from ever being sent. */
+export function openReplaceableSqlite(name: string): Sql {
+  try {
+    return openSqlite(name);
+  } catch (error) {
+    if (!isDamagedFile(error)) throw error;
+    open({ name }).delete();
+    return openSqlite(name);
+  }
+}
 
 /**
  * In op-sqlite a plain `execute` joins any open transaction. `executeBatch` begins and commits
