@@ -1,7 +1,8 @@
 import type { LitAsset } from '@tracking/domain/schemas/asset';
+import type { NamedLocation } from '@tracking/domain/schemas/location';
 import type { AssetValues } from '../../../common/asset-form.ts';
 import { findAssetById } from '../../store/cache/browse-assets.ts';
-import { findLocation, type NamedLocation } from '../../store/cache/read-locations.ts';
+import { findLocation } from '../../store/cache/read-locations.ts';
 import { readValue, valueStatement } from '../../store/cache/saved-values.ts';
 import { listByIds } from '../../store/queue/read-queue.ts';
 import type { Session } from '../../store/session.ts';
@@ -17,7 +18,7 @@ export interface Start {
 
 /** Null when the asset to edit is gone. */
 export async function readStart(session: Session, params: AssetFormParams): Promise<Start | null> {
-  const { id, scanId, locationId = '' } = params;
+  const { id, scanId } = params;
   if (id) {
     const opened = await findAssetById(session, id);
     return opened && { opened, prefilled: {}, lastLocation: null };
@@ -26,6 +27,8 @@ export async function readStart(session: Session, params: AssetFormParams): Prom
   // The code comes from the stored scan: it can hold anything, and an address would decode it.
   const [queued] = scanId ? await listByIds(session.device.queueDb, [scanId]) : [];
   const code = queued?.scan.rawCode.trim() ?? '';
+  // A scan made on a visit names the location visited.
+  const locationId = queued?.scan.locationId ?? params.locationId ?? '';
   const last = await readValue(session.device.cacheDb, 'lastTagged');
   const lastLocation = last && (await findLocation(session, last.locationId));
   return {

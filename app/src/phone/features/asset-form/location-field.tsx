@@ -1,4 +1,5 @@
 import { formatDistance, metersFromPlace, pointOf } from '@tracking/domain/distance';
+import type { NamedLocation } from '@tracking/domain/schemas/location';
 import { missingPinFrom } from '@tracking/domain/tracking';
 import Plus from 'lucide-react-native/icons/plus';
 import { useEffect, useState, type ReactNode } from 'react';
@@ -6,7 +7,7 @@ import { useController } from 'react-hook-form';
 import type { AssetControl } from '../../../common/asset-form.ts';
 import { useLocalQuery } from '../../hooks/use-local-query.ts';
 import { useCan, useSession } from '../../hooks/use-session.ts';
-import { findLocation, type NamedLocation } from '../../store/cache/read-locations.ts';
+import { findLocation } from '../../store/cache/read-locations.ts';
 import { Button, ButtonRow } from '../../ui/button.tsx';
 import { PickerField } from '../../ui/picker-field.tsx';
 import { placeName } from '../../ui/place-name.ts';

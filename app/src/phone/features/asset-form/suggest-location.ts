@@ -1,6 +1,7 @@
 import { isGoodFix, metersFromPlace, pointOf } from '@tracking/domain/distance';
+import type { NamedLocation } from '@tracking/domain/schemas/location';
 import type { NewScan } from '@tracking/domain/schemas/scan';
-import { listLocationsAt, type NamedLocation } from '../../store/cache/read-locations.ts';
+import { listLocationsAt } from '../../store/cache/read-locations.ts';
 import type { Session } from '../../store/session.ts';
 
 // Indoors a fix is often poor. It gets the benefit of the doubt, but only this much.

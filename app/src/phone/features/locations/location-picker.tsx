@@ -1,6 +1,7 @@
 import type { Point } from '@tracking/domain/distance';
+import type { NamedLocation } from '@tracking/domain/schemas/location';
 import type { ReactNode } from 'react';
-import { searchLocations, type NamedLocation } from '../../store/cache/read-locations.ts';
+import { searchLocations } from '../../store/cache/read-locations.ts';
 import { SearchSheet } from '../forms/search-sheet.tsx';
 import { LocationRow } from './location-row.tsx';
 import { useFirstPoint } from './use-first-point.ts';

@@ -1,6 +1,6 @@
 import { formatDistance, metersBetween, pointOf, type Point } from '@tracking/domain/distance';
+import type { NamedLocation } from '@tracking/domain/schemas/location';
 import type { ReactNode } from 'react';
-import type { NamedLocation } from '../../store/cache/read-locations.ts';
 import { ListRow } from '../../ui/list-row.tsx';
 import { placeName } from '../../ui/place-name.ts';
 

@@ -44,8 +44,7 @@ export function ScannedRow({ outcome, fix }: ScannedRowProps): ReactNode {
 
 function AddAsset({ outcome: { scan } }: ScannedRowProps): ReactNode {
   const router = useRouter();
-  const tag = { code: scan.rawCode, scanId: scan.clientId };
-  const params = scan.locationId === null ? tag : { ...tag, locationId: scan.locationId };
+  const params = { scanId: scan.clientId };
   return (
     <Button
       label="Add asset"

@@ -1,5 +1,6 @@
 import { formatDistance, isGoodFix, metersFromPlace } from '@tracking/domain/distance';
 import { lightOf } from '@tracking/domain/light';
+import type { NamedLocation } from '@tracking/domain/schemas/location';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -10,7 +11,6 @@ import type { Position } from '../../hooks/use-position.ts';
 import { useSession } from '../../hooks/use-session.ts';
 import { foldScans } from '../../store/cache/fold-scans.ts';
 import { currentLimits } from '../../store/cache/read-assets.ts';
-import type { NamedLocation } from '../../store/cache/read-locations.ts';
 import { completeScan } from '../../store/record-scan.ts';
 import { Badge, BadgeRow } from '../../ui/badge.tsx';
 import { Fact } from '../../ui/fact.tsx';

@@ -1,10 +1,11 @@
 import { formatDistance, isGoodFix } from '@tracking/domain/distance';
+import type { NamedLocation } from '@tracking/domain/schemas/location';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../../common/tokens.ts';
 import type { Fix } from '../../device/device.ts';
 import { useLocalQuery } from '../../hooks/use-local-query.ts';
-import { listLocationsAt, type NamedLocation } from '../../store/cache/read-locations.ts';
+import { listLocationsAt } from '../../store/cache/read-locations.ts';
 import { Button } from '../../ui/button.tsx';
 import { placeName } from '../../ui/place-name.ts';
 import { Text } from '../../ui/text.tsx';

@@ -1,11 +1,12 @@
 import { can } from '@tracking/domain/permissions';
 import type { LitAsset } from '@tracking/domain/schemas/asset';
+import type { NamedLocation } from '@tracking/domain/schemas/location';
 import { useFocusEffect, useRouter } from 'expo-router';
 import { useCallback, useRef, useState } from 'react';
 import type { Fix } from '../../device/device.ts';
 import { useSession } from '../../hooks/use-session.ts';
 import { findAssetByCode } from '../../store/cache/read-assets.ts';
-import { getLocation, type NamedLocation } from '../../store/cache/read-locations.ts';
+import { getLocation } from '../../store/cache/read-locations.ts';
 import type { ScanDraft } from '../../store/record-scan.ts';
 import type { SessionState } from '../../store/session.ts';
 import { createIgnoredCodes, DUPLICATE_MS } from '../scanner/ignored-codes.ts';

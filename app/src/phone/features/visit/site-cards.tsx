@@ -1,8 +1,8 @@
 import type { Point } from '@tracking/domain/distance';
+import type { NamedLocation } from '@tracking/domain/schemas/location';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, space } from '../../../common/tokens.ts';
-import type { NamedLocation } from '../../store/cache/read-locations.ts';
 import { Button, ButtonRow } from '../../ui/button.tsx';
 import { Text } from '../../ui/text.tsx';
 import { usePalette } from '../../ui/theme.ts';

@@ -1,4 +1,4 @@
-import type { NamedLocation } from '../../store/cache/read-locations.ts';
+import type { NamedLocation } from '@tracking/domain/schemas/location';
 import { placeName } from '../../ui/place-name.ts';
 
 export function siteName({ location }: { location: NamedLocation }): string {

@@ -1,6 +1,6 @@
 import type { Point } from '@tracking/domain/distance';
 import type { LitAsset, StatusCounts } from '@tracking/domain/schemas/asset';
-import type { Location } from '@tracking/domain/schemas/location';
+import type { Location, NamedLocation } from '@tracking/domain/schemas/location';
 import type { Session } from '../session.ts';
 import {
   countLights,
@@ -10,7 +10,7 @@ import {
   URGENCY,
   type LightFilter,
 } from './read-assets.ts';
-import { nearestFirst, pointParams, type NamedLocation } from './read-locations.ts';
+import { nearestFirst, pointParams } from './read-locations.ts';
 
 export interface DueLocation extends NamedLocation {
   /** Of those of its assets that pass the filter. */

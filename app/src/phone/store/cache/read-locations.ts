@@ -1,12 +1,8 @@
 import { metersFromPlace, type Point } from '@tracking/domain/distance';
-import type { Location } from '@tracking/domain/schemas/location';
+import type { Location, NamedLocation } from '@tracking/domain/schemas/location';
 import { searchText } from '@tracking/domain/search';
 import type { SqlValue } from '../../device/sql.ts';
 import type { Session } from '../session.ts';
-
-export interface NamedLocation extends Location {
-  accountName: string | null;
-}
 
 interface NearbyLocation extends NamedLocation {
   distanceM: number;

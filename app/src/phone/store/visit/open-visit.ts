@@ -1,5 +1,6 @@
+import type { NamedLocation } from '@tracking/domain/schemas/location';
 import { addDays, type Instant } from '@tracking/domain/time';
-import { findLocation, type NamedLocation } from '../cache/read-locations.ts';
+import { findLocation } from '../cache/read-locations.ts';
 import type { Session } from '../session.ts';
 import { readLastScanTime, readVisit, saveVisit, type SavedVisit } from './saved-visit.ts';
 
