@@ -14,6 +14,7 @@ import { FormBody } from '../forms/form-body.tsx';
 import { useLeaveGuard } from '../forms/use-leave-guard.ts';
 import { useOutcomes } from '../scanner/use-outcomes.ts';
 import { AttachToExisting } from '../tagging/attach-to-existing.tsx';
+import { confirmSerial } from '../tagging/confirm-serial.ts';
 import { SerialMatches } from '../tagging/serial-matches.tsx';
 import { rememberForNext, type Start } from './form-start.ts';
 import { LocationField } from './location-field.tsx';
@@ -55,6 +56,10 @@ export function AssetForm({ opened, prefilled, lastLocation, scanId }: AssetForm
     }
   }, [suggested, getValues, resetField]);
 
+  async function saveUnlessTwin(onSaved: (asset: LitAsset) => Promise<void>): Promise<void> {
+    if (opened !== null || (await confirmSerial(session, getValues()))) await save(onSaved);
+  }
+
   async function finish(asset: LitAsset): Promise<void> {
     try {
       if (opened === null) await rememberForNext(session, asset);
@@ -66,7 +71,7 @@ export function AssetForm({ opened, prefilled, lastLocation, scanId }: AssetForm
   }
 
   return (
-    <FormBody form={form} save={save} onSaved={(asset) => void finish(asset)}>
+    <FormBody form={form} save={saveUnlessTwin} onSaved={(asset) => void finish(asset)}>
       <FormField control={control} name="code" label="Code" {...AS_PRINTED} />
       {isFromScan && <AttachToExisting control={control} onAttached={leave} />}
       <FormField control={control} name="name" label="Name" autoFocus={isFromScan} />

@@ -12,6 +12,7 @@ import { useAttachTag, type AttachProps } from './use-attach-tag.ts';
 export function SerialMatches(props: AttachProps): ReactNode {
   const { ask, attachTo, isAttaching, problem } = useAttachTag(props);
   const serial = useWatch({ control: props.control, name: 'serial' }) ?? '';
+  const hasTag = useWatch({ control: props.control, name: 'code' }).trim() !== '';
   const { data: matches = [] } = useLocalQuery(['serialMatches', serial], (session) =>
     listBySerial(session, serial),
   );
@@ -29,12 +30,14 @@ export function SerialMatches(props: AttachProps): ReactNode {
           title={`${asset.name} already has this serial`}
           message={`${asset.code}, assigned to ${placeName(asset.accountName, asset.locationName)}`}
         >
-          <Button
-            label="Attach the tag to it"
-            variant="plain"
-            busy={isAttaching}
-            onPress={() => void choose(asset)}
-          />
+          {hasTag && (
+            <Button
+              label="Attach the tag to it"
+              variant="plain"
+              busy={isAttaching}
+              onPress={() => void choose(asset)}
+            />
+          )}
         </Notice>
       ))}
       {problem !== null && <Notice tone="red" title={problem} />}

@@ -142,6 +142,46 @@ describe('a new sticker for an asset that exists', () => {
   });
 });
 
+describe('a new asset with a serial that another has', () => {
+  async function aboutToSaveTwin() {
+    const { admin } = await companyWithOneAsset({ asset: { serial: 'SN-77' } });
+    const phone = await scanningNewTag(admin);
+    await screen.findByRole('button', { name: AT_HARBOR });
+    await phone.type('Name', 'Twin');
+    await phone.type('Serial number', 'SN-77');
+    return { admin, phone };
+  }
+
+  test('is not saved when the editor thinks better of it', async () => {
+    const { admin, phone } = await aboutToSaveTwin();
+    phone.agrees = false;
+
+    await phone.tap('Save');
+
+    expect(phone.questions).toMatchObject([{ title: 'Add a second asset with serial SN-77?' }]);
+    expect(await admin.list('/assets')).toHaveLength(1);
+  });
+
+  test('is saved once the editor agrees', async () => {
+    const { admin, phone } = await aboutToSaveTwin();
+
+    await phone.saveForm();
+
+    expect(await admin.list('/assets')).toHaveLength(2);
+  });
+
+  test('has no tag to attach while its code is blank', async () => {
+    const { admin } = await companyWithOneAsset({ asset: { serial: 'SN-77' } });
+    const phone = await phoneOf(admin);
+    await phone.follow('/asset-form');
+
+    await phone.type('Serial number', 'SN-77');
+
+    await screen.findByText('Brewer already has this serial');
+    expect(screen.queryByRole('button', { name: 'Attach the tag to it' })).toBeNull();
+  });
+});
+
 describe('grants', () => {
   test('a member who may not add locations is offered no new one', async () => {
     const { admin } = await emptyCompany();
@@ -188,6 +228,18 @@ describe('offline', () => {
     expect(await admin.list('/assets?code=NEW-01')).toMatchObject([
       { locationId: location.id, status: 'green' },
     ]);
+  });
+
+  test('a tag from a visit is finished at the site visited, though others are in range', async () => {
+    const { admin, location } = await companyWithOneAsset();
+    await admin.addLocation({ name: 'Next door' });
+    const phone = await phoneOf(admin);
+    await phone.scan({ code: 'NEW-01' }, { locationId: location.id });
+
+    await phone.tap('Finish tagging');
+    await phone.tap('Finish');
+
+    expect(await screen.findByRole('button', { name: AT_HARBOR })).toBeVisible();
   });
 
   test('a dismissed tag leaves the list, and its scan still reaches the office', async () => {
