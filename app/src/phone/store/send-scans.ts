@@ -1,7 +1,14 @@
+import { can } from '@tracking/domain/permissions';
 import { scanResultsSchema, type NewScan } from '@tracking/domain/schemas/scan';
 import { msLeftToLocate } from './fixes.ts';
 import { listSendable, listUnsynced } from './queue/read-queue.ts';
-import { countFailure, forgetOldSent, markSendable, saveResults } from './queue/write-queue.ts';
+import {
+  countFailure,
+  forgetOldSent,
+  forgetOldTags,
+  markSendable,
+  saveResults,
+} from './queue/write-queue.ts';
 import type { Session } from './session.ts';
 
 // Small enough to go up on a weak signal within the client's timeout.
@@ -11,6 +18,9 @@ const BATCH_SIZE = 100;
 export async function sendScans(session: Session): Promise<void> {
   const { device, owner, state } = session;
   await forgetOldSent(device.queueDb, device.clock.now());
+  if (!can(state.getState().member, 'editAssets')) {
+    await forgetOldTags(device.queueDb, owner, device.clock.now());
+  }
   await releaseOverdue(session);
 
   while (!session.isClosed) {

@@ -1,5 +1,6 @@
 import { companyWithOneAsset } from '../../../../../server/testing/companies.ts';
 import { handsetOf } from '../../../../testing/handset.ts';
+import { listByIds } from './read-queue.ts';
 import { listUnknownTags } from './unknown-tags.ts';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -24,6 +25,29 @@ test('a tag outlives the 14 days that sent scans are kept', async () => {
 
   await phone.passTime(15 * DAY_MS);
   await phone.refresh();
+
+  expect(await listUnknownTags(phone.session)).toMatchObject([{ rawCode: 'NEW-01' }]);
+});
+
+test('the tag of a member who cannot finish it is forgotten like any sent scan', async () => {
+  const { scanner } = await companyWithOneAsset();
+  const phone = await handsetOf(scanner);
+  const { id } = await phone.scan({ code: 'NEW-01' });
+
+  await phone.passTime(15 * DAY_MS);
+  await phone.refresh();
+
+  expect(await listByIds(phone.queueDb, [id])).toEqual([]);
+});
+
+test("an editor's old tag is kept while a scanner uses the phone", async () => {
+  const { admin, scanner, phone } = await withUnknownTag();
+  await phone.signOut();
+  await phone.passTime(15 * DAY_MS);
+
+  await phone.signIn(scanner);
+  await phone.signOut();
+  await phone.signIn(admin);
 
   expect(await listUnknownTags(phone.session)).toMatchObject([{ rawCode: 'NEW-01' }]);
 });

@@ -54,6 +54,13 @@ export async function forgetOldSent(db: Sql, now: Instant): Promise<void> {
   await db.write([[sql, [addDays(now, -KEEP_SENT_DAYS)]]]);
 }
 
+/** For a member who has no way to finish or dismiss a tag. The office has these scans. */
+export async function forgetOldTags(db: Sql, owner: Owner, now: Instant): Promise<void> {
+  const sql = `delete from scans
+               where server_url = ? and member_id = ? and open_tag is not null and sent_at < ?`;
+  await db.write([[sql, [owner.serverUrl, owner.memberId, addDays(now, -KEEP_SENT_DAYS)]]]);
+}
+
 export async function requeueRejected(db: Sql, id: string): Promise<void> {
   const sql = `update scans set stage = 'waiting', rejection = null, attempts = 0
     where id = ? and stage = 'rejected'`;
