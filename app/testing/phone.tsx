@@ -16,6 +16,11 @@ export class Phone extends Handset {
     await render(<PhoneApp {...this.app} routes={routes} />);
   }
 
+  /** Renders the app's root again, as a parent such as the preview's frame does. */
+  async redraw(): Promise<void> {
+    await screen.rerender(<PhoneApp {...this.app} routes={routes} />);
+  }
+
   override async restart(): Promise<void> {
     await screen.unmount();
     await super.restart();

@@ -11,11 +11,14 @@ interface PhoneAppProps {
   routes: ComponentProps<typeof ExpoRoot>['context'];
 }
 
+// Left out, the router makes a new one at each render, and then mounts every screen afresh.
+const DEFAULT_LINKING = {};
+
 export function PhoneApp({ device, auth, routes }: PhoneAppProps): ReactNode {
   return (
     <DeviceContext value={device}>
       <AuthContext value={auth}>
-        <ExpoRoot context={routes} />
+        <ExpoRoot context={routes} linking={DEFAULT_LINKING} />
       </AuthContext>
     </DeviceContext>
   );

@@ -81,6 +81,15 @@ test('input that could not be saved offline is saved once back online', async ()
   expect(await admin.read(asset)).toMatchObject({ name: 'Twin brewer' });
 });
 
+test("input is kept when the app's root renders again", async () => {
+  const { phone } = await editing();
+  await phone.type('Name', 'Twin brewer');
+
+  await phone.redraw();
+
+  expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Twin brewer');
+});
+
 test("an editor's save leaves the use-tax flag, which they cannot see, alone", async () => {
   const { admin, asset, phone } = await editing({ useTaxPaid: true });
 
