@@ -24,6 +24,14 @@ test('Use my position corrects the pin, and leaves the unseen tax rate alone', a
   expect(saved).toMatchObject({ ...UPTOWN, useTaxRate: 8.875 });
 });
 
+test('Use my position says how far it moves the pin', async () => {
+  const { phone } = await editingFromUptown();
+
+  await phone.tap('Use my position');
+
+  expect(await screen.findByText('Saving moves the pin 5.0 km, to your position.')).toBeVisible();
+});
+
 test('a poor fix is refused as a pin', async () => {
   const { phone } = await editingFromUptown(101);
 

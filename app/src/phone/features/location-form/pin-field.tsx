@@ -7,7 +7,7 @@ import {
 } from '@tracking/domain/distance';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useState, type ReactNode } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useFormState } from 'react-hook-form';
 import type { LocationControl } from '../../../common/location-form.ts';
 import { useDevice } from '../../device/device-context.ts';
 import type { Fix } from '../../device/device.ts';
@@ -25,6 +25,8 @@ export function PinField({ control }: { control: LocationControl }): ReactNode {
   const lng = useController({ control, name: 'lng' });
   const [problem, setProblem] = useState<string>();
   const pin = pointOf({ lat: lat.field.value, lng: lng.field.value });
+  const { defaultValues: saved } = useFormState({ control });
+  const oldPin = pointOf({ lat: saved?.lat ?? null, lng: saved?.lng ?? null });
   const isChanged = lat.fieldState.isDirty || lng.fieldState.isDirty;
 
   function takePosition(): void {
@@ -44,7 +46,7 @@ export function PinField({ control }: { control: LocationControl }): ReactNode {
     <>
       <Field
         label="Pin"
-        hint={isChanged ? 'Set to your position.' : describePin(pin, fix)}
+        hint={isChanged ? describeChange(oldPin, pin) : describePin(pin, fix)}
         error={problem ?? lat.fieldState.error?.message}
       >
         <Button
@@ -63,4 +65,9 @@ function describePin(pin: Point | null, fix: Fix | null): string {
   if (pin === null) return 'No pin yet. Without one, the first scan here sets it.';
   if (fix === null) return 'This location has a pin.';
   return `The pin is ${formatDistance(metersBetween(fix, pin))} from you.`;
+}
+
+function describeChange(oldPin: Point | null, pin: Point | null): string {
+  if (oldPin === null || pin === null) return 'Set to your position.';
+  return `Saving moves the pin ${formatDistance(metersBetween(oldPin, pin))}, to your position.`;
 }
