@@ -54,6 +54,7 @@ export function VisitOffer({ here, near }: VisitOfferProps): ReactNode {
           location={open.location}
         >
           <Button label="Continue visit" grows onPress={() => visit(open.location)} />
+          {offered.length === 0 && <Button label="Elsewhere" variant="plain" onPress={pick} />}
         </SiteCard>
       )}
       {nearest && offered.length === 1 && (

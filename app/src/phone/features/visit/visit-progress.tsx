@@ -6,7 +6,7 @@ import { Text } from '../../ui/text.tsx';
 import { usePalette } from '../../ui/theme.ts';
 
 /** Stays in view under the camera, since the row that ticks off may be far down a long list. */
-export function VisitProgress({ found, notFound }: Checklist): ReactNode {
+export function VisitProgress({ found, notFound, unexpected }: Checklist): ReactNode {
   const palette = usePalette();
   const total = found.length + notFound.length;
   const [latest] = found;
@@ -18,8 +18,13 @@ export function VisitProgress({ found, notFound }: Checklist): ReactNode {
         <Text variant="strong" style={styles.count}>
           {found.length.toLocaleString()} of {total.toLocaleString()} found
         </Text>
-        {latest && (
-          <Text variant="small" muted numberOfLines={1} style={styles.latest}>
+        {unexpected.length > 0 && (
+          <Text variant="label" color={palette.status.red.strong} style={styles.aside}>
+            +{unexpected.length.toLocaleString()} unexpected
+          </Text>
+        )}
+        {unexpected.length === 0 && latest && (
+          <Text variant="small" muted numberOfLines={1} style={styles.aside}>
             Last: {latest.code}
           </Text>
         )}
@@ -41,6 +46,6 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
   },
   count: { flexShrink: 1, fontVariant: ['tabular-nums'] },
-  latest: { flex: 1, textAlign: 'right' },
+  aside: { flex: 1, textAlign: 'right' },
   bar: { flexDirection: 'row', height: space.xs },
 });

@@ -75,6 +75,14 @@ test('a scanner sees what is unexpected set apart, with no way to change it', as
   expect(screen.queryByRole('button', { name: /Move here|Add asset/ })).toBeNull();
 });
 
+test('the line under the camera counts what is unexpected, whose rows may be out of view', async () => {
+  const { phone } = await visiting();
+
+  await phone.showCode('UR-001');
+
+  expect(await screen.findByText('+1 unexpected')).toBeVisible();
+});
+
 test('Move here assigns the asset to the site, and ticks it off', async () => {
   const { admin, location, urn, phone } = await visiting('admin');
   await phone.showCode('UR-001');
@@ -93,6 +101,32 @@ test("an editor opens the asset form from an unknown tag's row", async () => {
   await phone.tap('Add asset');
 
   expect(await screen.findByDisplayValue('NEW-01&x=#1')).toBeVisible();
+});
+
+test('an asset added from an unknown tag takes its place, also with a corrected code', async () => {
+  const { phone } = await visiting('admin');
+  await phone.showCode('MISREAD-01');
+  await phone.goOnline();
+
+  await phone.tap('Add asset');
+  await phone.type('Code', 'NEW-01');
+  await phone.type('Name', 'Kettle');
+  await phone.saveForm();
+
+  expect(await screen.findByLabelText('Found: Kettle, NEW-01')).toBeVisible();
+  expect(screen.queryByText('MISREAD-01')).toBeNull();
+});
+
+test('after starting at the wrong site, another can be chosen from Home', async () => {
+  const { phone } = await visiting();
+  await screen.findByText('0 of 2 found');
+  await phone.goBack();
+  await screen.findByRole('button', { name: 'Continue visit' });
+
+  await phone.tap('Elsewhere');
+  await phone.tap(/Depot.*km/);
+
+  expect(await screen.findByLabelText('To find: Urn, UR-001')).toBeVisible();
 });
 
 test('Done counts what was found, not found and unexpected', async () => {

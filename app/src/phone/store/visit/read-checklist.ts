@@ -7,7 +7,10 @@ import type { Session } from '../session.ts';
 import { listVisitScans, type SavedVisit, type VisitScan } from './saved-visit.ts';
 
 /** Only what a row shows, since a warehouse's thousands are read again after every scan. */
-export interface ExpectedAsset extends Pick<Asset, 'id' | 'code' | 'name' | 'lastScannedAt'> {
+export interface ExpectedAsset extends Pick<
+  Asset,
+  'id' | 'code' | 'name' | 'lastScannedAt' | 'assignedByScanId'
+> {
   codeKey: string;
   status: Status;
 }
@@ -43,6 +46,7 @@ export async function readChecklist(session: Session, visit: SavedVisit): Promis
 async function listExpected(session: Session, locationId: string): Promise<ExpectedAsset[]> {
   return session.device.cacheDb.read(
     `select id, code_key as codeKey, record ->> 'code' as code, record ->> 'name' as name,
+            record ->> 'assignedByScanId' as assignedByScanId,
             last_scanned_at as lastScannedAt, ${STATUS} as status
      from assets where location_id = ?4 order by search_text`,
     [...limitParams(session), locationId],
@@ -56,11 +60,13 @@ function sortScans(
 ): { scannedIds: Set<string>; strayScanIds: string[] } {
   const byId = new Map(expected.map((asset) => [asset.id, asset]));
   const byCode = new Map(expected.map((asset) => [asset.codeKey, asset]));
+  // An asset that was made from a scan may have been given another code than the one read.
+  const byScan = new Map(expected.map((asset) => [asset.assignedByScanId, asset]));
   const scannedIds = new Set<string>();
   const strays = new Map<string, string>();
 
   for (const { clientId, assetId, rawCode } of scans) {
-    const asset = byId.get(assetId ?? '') ?? byCode.get(codeKey(rawCode));
+    const asset = byId.get(assetId ?? '') ?? byCode.get(codeKey(rawCode)) ?? byScan.get(clientId);
     if (asset) scannedIds.add(asset.id);
     else strays.set(codeKey(rawCode), clientId);
   }
