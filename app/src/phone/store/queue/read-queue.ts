@@ -37,12 +37,16 @@ export async function listOwnersWithUnsent(db: Sql): Promise<OwnerWithUnsent[]> 
   return db.read(
     `select server_url as serverUrl, member_id as memberId, member_name as memberName,
             count(*) as unsentCount
-     from scans where stage in ('locating', 'waiting')
+     from scans where stage in ('locating', 'waiting', 'rejected')
      group by server_url, member_id order by member_name`,
   );
 }
 
-async function selectScans(db: Sql, clauses: string, params: SqlValue[]): Promise<QueuedScan[]> {
+export async function selectScans(
+  db: Sql,
+  clauses: string,
+  params: SqlValue[],
+): Promise<QueuedScan[]> {
   const rows = await db.read<Omit<QueuedScan, 'scan'> & { scan: string }>(
     `select scan, stage, attempts, rejection from scans ${clauses}`,
     params,
