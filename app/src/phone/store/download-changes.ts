@@ -10,27 +10,37 @@ const CLOCK_TOLERANCE_MS = 5 * 60_000;
 
 /** Brings the phone's lists up to date, page by page, from wherever the last download stopped. */
 export async function downloadChanges(session: Session): Promise<void> {
-  const { queueDb } = session.device;
+  const { cacheDb, queueDb } = session.device;
   // Only a scan that the server had before this download began is sure to be reflected in it.
   const unsynced = await listUnsynced(queueDb, session.owner);
   const sentIds = unsynced.filter(({ stage }) => stage === 'sent').map(({ scan }) => scan.clientId);
 
-  let hasMore = true;
-  while (hasMore && !session.isClosed) {
-    const page = await fetchPage(session);
-    hasMore = page.hasMore;
-
+  async function takePage(page: SyncPage): Promise<void> {
     // Marked before the page is saved: once its cursor is, the server never says "reset" again.
     if (page.reset) await markSentToSendAgain(queueDb, session.owner);
     await keepPage(session, page);
-    if (!hasMore) await markSynced(queueDb, sentIds);
+    if (!page.hasMore) await markSynced(queueDb, sentIds);
     await session.showChanges();
     if (page.reset) void session.refresh();
   }
+
+  if (session.isClosed) return;
+  let page = await fetchPage(session, await readValue(cacheDb, 'cursor'));
+  while (page.hasMore && !session.isClosed) {
+    // The next page travels while this one is stored. Both end before either's failure counts.
+    const storing = takePage(page);
+    const fetching = fetchPage(session, page.cursor);
+    await Promise.allSettled([storing, fetching]);
+    await storing;
+    page = await fetching;
+  }
+  await takePage(page);
 }
 
-async function fetchPage({ api, device, state }: Session): Promise<SyncPage> {
-  const cursor = await readValue(device.cacheDb, 'cursor');
+async function fetchPage(
+  { api, device, state }: Session,
+  cursor: string | null,
+): Promise<SyncPage> {
   const askedAt = device.clock.now();
   const reply = await api.get<unknown>('/sync', { params: { cursor } });
   const page = syncPageSchema.parse(reply.data);
