@@ -1,4 +1,3 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 import { emptyCompany, newCompanyLink } from '../server/testing/companies.ts';
 import { newEmail, PASSWORD } from '../server/testing/values.ts';
@@ -12,7 +11,7 @@ import {
   rows,
   submitSignIn,
 } from './support/office.ts';
-import { test } from './support/test.ts';
+import { testWithAxe } from './support/test-with-axe.ts';
 
 async function openAssetList(page: Page) {
   const { admin } = await companyWithEachLight();
@@ -20,7 +19,6 @@ async function openAssetList(page: Page) {
   await expect(rows(page)).toHaveCount(3);
 }
 
-/** How to reach each page and state. A new page gets an entry here. */
 const VIEWS: Record<string, (page: Page) => Promise<void>> = {
   'a refused sign-in': async (page) => {
     await page.goto('/');
@@ -78,18 +76,4 @@ const VIEWS: Record<string, (page: Page) => Promise<void>> = {
   },
 };
 
-for (const [view, open] of Object.entries(VIEWS)) {
-  for (const colorScheme of ['light', 'dark'] as const) {
-    test(`axe finds nothing on ${view}, in ${colorScheme}`, async ({ page }) => {
-      await page.emulateMedia({ colorScheme });
-      await open(page);
-
-      const { violations } = await new AxeBuilder({ page }).analyze();
-
-      const findings = violations.flatMap(({ help, nodes }) =>
-        nodes.map(({ html }) => `${help}: ${html}`),
-      );
-      expect(findings).toEqual([]);
-    });
-  }
-}
+testWithAxe(VIEWS);

@@ -4,6 +4,9 @@ import { accountRoutes } from './features/accounts/account-routes.ts';
 import { assetRoutes } from './features/assets/asset-routes.ts';
 import { authRoutes } from './features/auth/auth-routes.ts';
 import { findCaller } from './features/auth/sessions.ts';
+import { reportRoutes } from './features/reports/report-routes.ts';
+import { attentionRoutes } from './features/attention/attention-routes.ts';
+import { historyRoutes } from './features/history/history-routes.ts';
 import { locationRoutes } from './features/locations/location-routes.ts';
 import { mapRoutes } from './features/maps/map-routes.ts';
 import { memberRoutes } from './features/members/member-routes.ts';
@@ -38,5 +41,8 @@ export function apiRoutes(api: Api, { services }: { services: Services }): void 
   assetRoutes(api, services);
   scanRoutes(api, services);
   syncRoutes(api, services);
+  reportRoutes(api, services);
+  attentionRoutes(api, services);
+  historyRoutes(api, services);
   mapRoutes(api, services);
 }

@@ -2,7 +2,8 @@ import { sql } from 'kysely';
 import type { Database } from '../src/db/database.ts';
 import { getCompany } from '../src/features/settings/read-company.ts';
 import { callApi, type Method, type Reply } from './call-api.ts';
-import { ROUTES, type Fixture } from './route-table.ts';
+import { ROUTES } from './route-table.ts';
+import type { Fixture } from './routes/fixture.ts';
 
 export interface RouteRequest {
   method: Method;

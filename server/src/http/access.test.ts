@@ -3,7 +3,8 @@ import type { Grants } from '@tracking/domain/schemas/member';
 import { describe, expect, test } from 'vitest';
 import { emptyCompany } from '../../testing/companies.ts';
 import { requestFor, sendRequest, storedRowsOf } from '../../testing/route-requests.ts';
-import { createFixture, ROUTES } from '../../testing/route-table.ts';
+import { ROUTES } from '../../testing/route-table.ts';
+import { createFixture } from '../../testing/routes/fixture.ts';
 import { server } from '../../testing/server-of-this-file.ts';
 
 const SCANNER: Grants = {

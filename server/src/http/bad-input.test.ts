@@ -7,7 +7,8 @@ import {
   storedRowsOf,
   type RouteRequest,
 } from '../../testing/route-requests.ts';
-import { createFixture, rereadFixture, ROUTES } from '../../testing/route-table.ts';
+import { ROUTES } from '../../testing/route-table.ts';
+import { createFixture, rereadFixture } from '../../testing/routes/fixture.ts';
 import { server } from '../../testing/server-of-this-file.ts';
 import { encodeCursor } from './cursor.ts';
 

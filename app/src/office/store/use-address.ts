@@ -1,7 +1,16 @@
 import { router, usePathname, useRoute } from 'expo-router';
-import type { ZodType } from 'zod';
+import { z, type ZodType } from 'zod';
 
 type Params = Record<string, string | string[] | undefined>;
+
+/** For a part of a page, such as its pager, that must keep whatever else the address holds. */
+export const anyViewSchema: ZodType<Params> = z.record(
+  z.string(),
+  z
+    .union([z.string(), z.array(z.string())])
+    .optional()
+    .catch(undefined),
+);
 
 export interface Address<View> {
   view: View;

@@ -1,18 +1,9 @@
 import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
 import type { Page } from '@tracking/domain/schemas/page';
-import { z } from 'zod';
-import { useAddress } from './use-address.ts';
+import { anyViewSchema, useAddress } from './use-address.ts';
 import { useApiQuery } from './use-api-query.ts';
 
 const PAGE_SIZE = 50;
-
-const param = z
-  .union([z.string(), z.array(z.string())])
-  .optional()
-  .catch(undefined);
-
-// The API pages only forwards. To go back, the address keeps the cursor of each page passed.
-const pagingSchema = z.object({ after: param }).catchall(param);
 
 export interface PagedList<Row> {
   query: UseQueryResult<Page<Row>>;
@@ -27,7 +18,8 @@ export interface PagedList<Row> {
 
 /** The page of a list that the address names. The last page shown stays until the next is in. */
 export function usePagedList<Row>(path: string, filter: object): PagedList<Row> {
-  const { view, hrefWith } = useAddress(pagingSchema);
+  const { view, hrefWith } = useAddress(anyViewSchema);
+  // The API pages only forwards. To go back, the address keeps the cursor of each page passed.
   const cursors = [view.after ?? []].flat();
   const query = useApiQuery<Page<Row>>(path, {
     params: { ...filter, limit: PAGE_SIZE, cursor: cursors.at(-1) },

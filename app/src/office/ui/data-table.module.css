@@ -24,6 +24,19 @@
   font-weight: 500;
 }
 
+.table th a {
+  display: inline-flex;
+  align-items: center;
+  gap: 2px;
+  color: inherit;
+  text-decoration: none;
+}
+
+.table th[aria-sort],
+.table th a:hover {
+  color: var(--text);
+}
+
 .table :is(th, td) {
   padding: var(--mantine-spacing-sm);
   line-height: 1.25rem;

@@ -1,6 +1,7 @@
 import { Skeleton, Table } from '@mantine/core';
 import { useMediaQuery } from '@mantine/hooks';
 import type { ReactNode } from 'react';
+import { ColumnHeader } from './column-header.tsx';
 import classes from './data-table.module.css';
 
 const SKELETON_ROWS = 8;
@@ -12,6 +13,10 @@ export interface Column<Row> {
   width?: number | string;
   /** Figures are right-aligned. */
   isFigure?: boolean;
+  /** The API's name for sorting by this column. A figure sorts largest first at first. */
+  sort?: string;
+  /** Shown in place of the header's words, such as a box that selects all rows. */
+  headerContent?: ReactNode;
 }
 
 export interface TableLayout<Row> {
@@ -20,6 +25,8 @@ export interface TableLayout<Row> {
   columns: Column<Row>[];
   /** The same facts stacked into two or so columns, for a small window. */
   narrowColumns: Column<Row>[];
+  /** How the API sorts when the address has no `sort`. */
+  defaultSort?: string;
 }
 
 interface DataTableProps<Row> extends TableLayout<Row> {
@@ -33,6 +40,7 @@ export function DataTable<Row extends { id: string }>({
   label,
   columns: wideColumns,
   narrowColumns,
+  defaultSort,
   rows,
   isOutdated = false,
 }: DataTableProps<Row>): ReactNode {
@@ -43,10 +51,8 @@ export function DataTable<Row extends { id: string }>({
     <Table className={classes.table} aria-label={label} aria-busy={isOutdated || !rows}>
       <Table.Thead>
         <Table.Tr>
-          {columns.map(({ header, width, isFigure }) => (
-            <Table.Th key={header} scope="col" w={width} data-figure={isFigure}>
-              {header}
-            </Table.Th>
+          {columns.map((column) => (
+            <ColumnHeader key={column.header} {...column} defaultSort={defaultSort} />
           ))}
         </Table.Tr>
       </Table.Thead>

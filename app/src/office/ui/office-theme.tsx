@@ -7,6 +7,7 @@ import {
   Drawer,
   InputWrapper,
   MantineProvider,
+  Modal,
   PasswordInput,
   rem,
   Tooltip,
@@ -38,8 +39,15 @@ const theme = createTheme({
   components: {
     Button: Button.extend({ defaultProps: { fw: 500 } }),
     CloseButton: { defaultProps: { 'aria-label': 'Close' } },
-    // Screen readers would take a drawer's <header> for a second banner of the page.
+    // Screen readers would take the <header> of these two for a second banner of the page.
     Drawer: Drawer.extend({ defaultProps: { attributes: { header: { role: 'none' } } } }),
+    Modal: Modal.extend({
+      defaultProps: { attributes: { header: { role: 'none' } }, radius: 'md', padding: 'xl' },
+      styles: {
+        title: { fontSize: rem(16), fontWeight: 600, lineHeight: 1.3 },
+        header: { paddingBottom: rem(12) },
+      },
+    }),
     InputWrapper: InputWrapper.extend({
       defaultProps: { labelProps: { mb: 'xs' }, errorProps: { role: 'alert' } },
     }),

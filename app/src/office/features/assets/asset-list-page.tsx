@@ -12,7 +12,7 @@ import { RefreshButton } from '../../ui/refresh-button.tsx';
 import { NoMatch } from '../../ui/states.tsx';
 import { assetTableFor } from './asset-columns.tsx';
 import { AssetFilters } from './asset-filters.tsx';
-import { ASSET_LIST_PATH } from './asset-list-path.ts';
+import { ASSET_LIST_PATH } from '../../ui/paths.ts';
 import { assetViewSchema } from './asset-view.ts';
 import { countFor, LightFilter } from './light-filter.tsx';
 import { NoAssetsYet } from './no-assets-yet.tsx';

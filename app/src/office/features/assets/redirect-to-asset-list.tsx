@@ -1,7 +1,7 @@
 import { Redirect } from 'expo-router';
 import type { ReactNode } from 'react';
 import { hrefOf, useAddress } from '../../store/use-address.ts';
-import { ASSET_LIST_PATH } from './asset-list-path.ts';
+import { ASSET_LIST_PATH } from '../../ui/paths.ts';
 import { assetViewSchema } from './asset-view.ts';
 
 /** For `/assets`, the address that one would guess from the sidebar and the API. */

@@ -9,7 +9,7 @@ import { useRef, useState, type ReactNode, type SyntheticEvent } from 'react';
 import { useSignedIn } from '../../store/signed-in.tsx';
 import { hrefOf } from '../../store/use-address.ts';
 import { LONGEST_SEARCH } from '../../ui/search-field.tsx';
-import { ASSET_LIST_PATH } from '../assets/asset-list-path.ts';
+import { ASSET_LIST_PATH } from '../../ui/paths.ts';
 
 /** On Enter, which a USB scanner sends too, a code leads to its asset and other text to a search. */
 export function FindBox(): ReactNode {

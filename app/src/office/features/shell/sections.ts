@@ -1,8 +1,16 @@
 import { can, type Action } from '@tracking/domain/permissions';
 import type { Grants } from '@tracking/domain/schemas/member';
 import type { LucideIcon } from 'lucide-react';
+import Inbox from 'lucide-react/icons/inbox';
+import LayoutDashboard from 'lucide-react/icons/layout-dashboard';
+import MapIcon from 'lucide-react/icons/map';
+import MapPin from 'lucide-react/icons/map-pin';
 import Package from 'lucide-react/icons/package';
-import { ASSET_LIST_PATH } from '../assets/asset-list-path.ts';
+import ScrollText from 'lucide-react/icons/scroll-text';
+import Settings from 'lucide-react/icons/settings';
+import Store from 'lucide-react/icons/store';
+import Users from 'lucide-react/icons/users';
+import { ASSET_LIST_PATH } from '../../ui/paths.ts';
 
 interface Section {
   label: string;
@@ -14,9 +22,22 @@ interface Section {
 
 /** The sidebar, from the top. A member starts at the first entry that they may see. */
 const SECTIONS: Section[] = [
+  { label: 'Dashboard', href: '/dashboard', icon: LayoutDashboard, access: 'administer' },
+  { label: 'Attention', href: '/attention', icon: Inbox, access: 'administer' },
   { label: 'Assets', href: ASSET_LIST_PATH, icon: Package, access: 'member' },
+  { label: 'Accounts', href: '/accounts', icon: Store, access: 'member' },
+  { label: 'Locations', href: '/locations', icon: MapPin, access: 'member' },
+  { label: 'Map', href: '/map', icon: MapIcon, access: 'member' },
+  { label: 'Users', href: '/users', icon: Users, access: 'administer' },
+  { label: 'Change log', href: '/changes', icon: ScrollText, access: 'administer' },
+  { label: 'Settings', href: '/settings', icon: Settings, access: 'administer' },
 ];
 
 export function sectionsFor(member: Grants): Section[] {
   return SECTIONS.filter(({ access }) => access === 'member' || can(member, access));
+}
+
+export function mayOpen(member: Grants, pathname: string): boolean {
+  const section = SECTIONS.find(({ href }) => pathname.startsWith(href));
+  return section === undefined || sectionsFor(member).includes(section);
 }

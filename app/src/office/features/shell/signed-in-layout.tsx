@@ -3,24 +3,39 @@ import { useState, type ReactNode } from 'react';
 import { useSessionStore } from '../../store/session.ts';
 import { SignedInProvider } from '../../store/signed-in.tsx';
 import { hrefOf } from '../../store/use-address.ts';
+import { useIdentity } from '../../store/use-identity.ts';
+import { PageHeader } from '../../ui/page-header.tsx';
+import { Confirmation } from './confirmation.tsx';
 import { PageRouter } from './page-router.ts';
+import { mayOpen } from './sections.ts';
 import { Shell } from './shell.tsx';
 
 export function SignedInLayout(): ReactNode {
   const session = useSessionStore((state) => state.session);
-  const pathname = usePathname();
   if (session === null) return <RedirectToSignIn />;
 
   return (
     <Navigator router={PageRouter}>
       <SignedInProvider key={session.token} session={session}>
         <Shell>
-          {/* Keyed, so that one record's page never keeps the state of another's. */}
-          <Slot key={pathname} />
+          <CurrentPage />
         </Shell>
+        <Confirmation />
       </SignedInProvider>
     </Navigator>
   );
+}
+
+function CurrentPage(): ReactNode {
+  const { member } = useIdentity();
+  const pathname = usePathname();
+  if (!mayOpen(member, pathname)) {
+    return (
+      <PageHeader title="Not allowed" description="Only an administrator can open this page." />
+    );
+  }
+  // Keyed, so that one record's page never keeps the state of another's.
+  return <Slot key={pathname} />;
 }
 
 function RedirectToSignIn(): ReactNode {

@@ -1,0 +1,24 @@
+import { Center, Text } from '@mantine/core';
+import type { ReactNode } from 'react';
+import { useConfirmation } from '../../store/confirmation.ts';
+
+/** Always in the page, because a screen reader hears only of changes to a region it knows. */
+export function Confirmation(): ReactNode {
+  const { message } = useConfirmation();
+  return (
+    <Center
+      component="section"
+      aria-label="Confirmation"
+      aria-live="polite"
+      pos="fixed"
+      inset="auto 16px 64px"
+      style={{ zIndex: 'var(--mantine-z-index-overlay)', pointerEvents: 'none' }}
+    >
+      {message && (
+        <Text size="sm" fw={500} px="lg" py="sm" bdrs="md" bg="var(--text)" c="var(--surface)">
+          {message}
+        </Text>
+      )}
+    </Center>
+  );
+}

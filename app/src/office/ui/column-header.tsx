@@ -1,0 +1,40 @@
+import { Table } from '@mantine/core';
+import ArrowDown from 'lucide-react/icons/arrow-down';
+import ArrowUp from 'lucide-react/icons/arrow-up';
+import type { ReactNode } from 'react';
+import { anyViewSchema, useAddress } from '../store/use-address.ts';
+import type { Column } from './data-table.tsx';
+import { Link } from './link.tsx';
+
+type ColumnHeaderProps = Omit<Column<never>, 'cell'> & { defaultSort: string | undefined };
+
+/** The address holds the order as the API takes it: `sort=cost`, or `sort=-cost` for descending. */
+export function ColumnHeader({
+  header,
+  headerContent = header,
+  width,
+  isFigure = false,
+  sort,
+  defaultSort,
+}: ColumnHeaderProps): ReactNode {
+  const { view, hrefWith } = useAddress(anyViewSchema);
+  const cell = { scope: 'col', w: width, 'data-figure': isFigure };
+  if (sort === undefined) return <Table.Th {...cell}>{headerContent}</Table.Th>;
+
+  const order = orderOf(sort, view.sort ?? defaultSort);
+  const descendsNext = order === undefined ? isFigure : order === 'ascending';
+  return (
+    <Table.Th {...cell} aria-sort={order}>
+      <Link href={hrefWith({ sort: descendsNext ? `-${sort}` : sort })}>
+        {header}
+        {order === 'ascending' && <ArrowUp size={12} />}
+        {order === 'descending' && <ArrowDown size={12} />}
+      </Link>
+    </Table.Th>
+  );
+}
+
+function orderOf(sort: string, current: unknown): 'ascending' | 'descending' | undefined {
+  if (current === sort) return 'ascending';
+  return current === `-${sort}` ? 'descending' : undefined;
+}

@@ -1,0 +1,33 @@
+import { Anchor } from '@mantine/core';
+import type { LitAsset } from '@tracking/domain/schemas/asset';
+import type { ReactNode } from 'react';
+import { Link } from './link.tsx';
+import { Muted } from './muted.tsx';
+import { accountPath, locationPath } from './paths.ts';
+
+type Place = Pick<LitAsset, 'accountId' | 'accountName' | 'locationId' | 'locationName'>;
+
+/** A link in a table or a list of facts, where a page of blue would be noise. */
+export function QuietLink({ href, children }: { href: string; children: ReactNode }): ReactNode {
+  return (
+    <Anchor component={Link} href={href} inherit c="inherit">
+      {children}
+    </Anchor>
+  );
+}
+
+export function PlaceLinks({ place }: { place: Place }): ReactNode {
+  const { accountId, accountName, locationId, locationName } = place;
+  return (
+    <>
+      {accountId ? (
+        <QuietLink href={accountPath(accountId)}>{accountName}</QuietLink>
+      ) : (
+        <Muted>Storage</Muted>
+      )}{' '}
+      <Muted>
+        · <QuietLink href={locationPath(locationId)}>{locationName}</QuietLink>
+      </Muted>
+    </>
+  );
+}

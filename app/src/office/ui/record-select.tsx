@@ -1,0 +1,88 @@
+import { Combobox, Input, InputBase, Text, useCombobox } from '@mantine/core';
+import type { NamedLocation } from '@tracking/domain/schemas/location';
+import type { ReactNode } from 'react';
+import { useApiQuery } from '../store/use-api-query.ts';
+import { RecordOptions, type NamedRecord, type RecordSource } from './record-options.tsx';
+
+interface FieldProps {
+  label: string;
+  /** The id of the chosen record. */
+  value: string | null;
+  error?: string;
+  onChange: (id: string) => void;
+}
+
+interface RecordSelectProps<Item> extends FieldProps {
+  source: RecordSource<Item>;
+  describe: (item: Item) => string;
+}
+
+/** A form's field for one record out of thousands. */
+export function RecordSelect<Item extends NamedRecord>({
+  label,
+  value,
+  error,
+  onChange,
+  source,
+  describe,
+}: RecordSelectProps<Item>): ReactNode {
+  const chosen = useApiQuery<Item>(`${source.path}/${value}`, { enabled: Boolean(value) });
+  const combobox = useCombobox({ onDropdownOpen: () => combobox.focusSearchInput() });
+
+  function choose(id: string): void {
+    onChange(id);
+    combobox.closeDropdown();
+    combobox.focusTarget();
+  }
+
+  return (
+    <Combobox
+      store={combobox}
+      onOptionSubmit={choose}
+      offset={4}
+      shadow="md"
+      keepMounted={false}
+      returnFocus
+    >
+      <Combobox.Target targetType="button">
+        <InputBase
+          component="button"
+          type="button"
+          label={label}
+          error={error}
+          pointer
+          rightSection={<Combobox.Chevron />}
+          rightSectionPointerEvents="none"
+          aria-expanded={combobox.dropdownOpened}
+          onClick={() => combobox.toggleDropdown()}
+        >
+          {chosen.data ? (
+            <Text span inherit truncate display="block">
+              {describe(chosen.data)}
+            </Text>
+          ) : (
+            <Input.Placeholder>{value ? '…' : 'Choose'}</Input.Placeholder>
+          )}
+        </InputBase>
+      </Combobox.Target>
+      <Combobox.Dropdown>
+        <RecordOptions {...source} onListChange={combobox.resetSelectedOption} />
+      </Combobox.Dropdown>
+    </Combobox>
+  );
+}
+
+export function LocationSelect(field: FieldProps): ReactNode {
+  return (
+    <RecordSelect<NamedLocation>
+      {...field}
+      source={{
+        label: 'Location',
+        path: '/locations',
+        params: { active: true },
+        detailOf: (location) => location.accountName ?? 'Storage',
+      }}
+      describe={(location) => `${location.accountName ?? 'Storage'} · ${location.name}`}
+    />
+  );
+}

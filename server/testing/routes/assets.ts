@@ -1,0 +1,41 @@
+import { assetEditSchema, newAssetSchema } from '@tracking/domain/schemas/asset';
+import { unique } from '../values.ts';
+import { page, type Fixture, type RouteCase } from './fixture.ts';
+
+function assetFilter({ account, location }: Fixture): Record<string, string> {
+  return { q: 'brewer', code: 'BR-001', accountId: account.id, locationId: location.id };
+}
+
+export const assets: Record<string, RouteCase> = {
+  'GET /assets': {
+    access: 'member',
+    query: (fixture) => ({ ...page, ...assetFilter(fixture), status: 'green' }),
+  },
+  'GET /assets/counts': { access: 'member', query: assetFilter },
+  'GET /assets/:id': { access: 'member', record: ({ asset }) => asset },
+  'POST /assets': {
+    access: 'editAssets',
+    body: ({ asset }) => ({
+      ...newAssetSchema.parse(asset),
+      code: unique('BR'),
+      scanClientId: crypto.randomUUID(),
+    }),
+  },
+  'PUT /assets/:id': {
+    access: 'moveAssets',
+    record: ({ asset }) => asset,
+    body: ({ asset }) => ({ ...assetEditSchema.parse(asset), useTaxPaid: undefined }),
+  },
+  'DELETE /assets/:id': {
+    access: 'editAssets',
+    record: ({ asset }) => asset,
+    body: () => ({ deleteReason: 'scrapped', disposedOn: '2026-01-15' }),
+    usesUpFixture: true,
+  },
+  'POST /assets/:id/restore': {
+    access: 'editAssets',
+    record: ({ deletedAsset }) => deletedAsset,
+    body: ({ location }) => ({ locationId: location.id }),
+    usesUpFixture: true,
+  },
+};

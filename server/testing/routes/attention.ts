@@ -1,0 +1,3 @@
+import type { RouteCase } from './fixture.ts';
+
+export const attention: Record<string, RouteCase> = {};

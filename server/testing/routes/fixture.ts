@@ -1,0 +1,44 @@
+import type { Action } from '@tracking/domain/permissions';
+import { companyWithOneAsset, type CompanyWithOneAsset } from '../companies.ts';
+import { tokenOf } from '../values.ts';
+
+/** A company with one of each kind of record. */
+export interface Fixture extends CompanyWithOneAsset {
+  inviteToken: string;
+  deletedAsset: { id: string };
+}
+
+export interface RouteCase {
+  access: 'public' | 'member' | Action;
+  /** The record that stands for `:id`. */
+  record?: (fixture: Fixture) => { id: string };
+  /** With every field filled in, because the bad-input test spoils each in turn. */
+  query?: (fixture: Fixture) => Record<string, string>;
+  body?: (fixture: Fixture) => object;
+  /** The request gets through only once with one fixture. */
+  usesUpFixture?: true;
+}
+
+export async function createFixture(): Promise<Fixture> {
+  const company = await companyWithOneAsset({ asset: { costCents: 120_000 } });
+  await company.scanner.scan(company.asset);
+  const { link } = await company.admin.invite();
+  const deletedAsset = await company.admin.addAsset(company.location);
+  await company.admin.call('DELETE', `/assets/${deletedAsset.id}`);
+  return { ...company, deletedAsset, inviteToken: tokenOf(link) };
+}
+
+/** The same records at their current versions, so that the next edit is not refused as stale. */
+export async function rereadFixture(fixture: Fixture): Promise<Fixture> {
+  const { admin, scanner, account, location, asset } = fixture;
+  return {
+    ...fixture,
+    admin: await admin.reread(),
+    scanner: await scanner.reread(),
+    account: await admin.get(`/accounts/${account.id}`),
+    location: await admin.get(`/locations/${location.id}`),
+    asset: await admin.read(asset),
+  };
+}
+
+export const page = { limit: '50', cursor: '' };

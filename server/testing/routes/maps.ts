@@ -1,0 +1,5 @@
+import type { RouteCase } from './fixture.ts';
+
+export const maps: Record<string, RouteCase> = {
+  'GET /map/settings': { access: 'member' },
+};

@@ -1,0 +1,31 @@
+import { unique } from '../values.ts';
+import { page, type RouteCase } from './fixture.ts';
+
+export const places: Record<string, RouteCase> = {
+  'GET /accounts': { access: 'member', query: () => ({ ...page, q: 'harbor' }) },
+  'GET /accounts/:id': { access: 'member', record: ({ account }) => account },
+  'POST /accounts': {
+    access: 'editAccounts',
+    body: ({ account }) => ({ ...account, name: unique('Diner') }),
+  },
+  'PUT /accounts/:id': {
+    access: 'editAccounts',
+    record: ({ account }) => account,
+    body: ({ account }) => ({ ...account, name: unique('Diner') }),
+  },
+
+  'GET /locations': {
+    access: 'member',
+    query: ({ account }) => ({ ...page, q: 'front', accountId: account.id }),
+  },
+  'GET /locations/:id': { access: 'member', record: ({ location }) => location },
+  'POST /locations': {
+    access: 'addLocations',
+    body: ({ location }) => ({ ...location, name: unique('Kitchen') }),
+  },
+  'PUT /locations/:id': {
+    access: 'editLocations',
+    record: ({ location }) => location,
+    body: ({ location }) => ({ ...location, name: unique('Kitchen'), useTaxRate: undefined }),
+  },
+};

@@ -1,0 +1,22 @@
+import { scanOf } from '../values.ts';
+import { page, type RouteCase } from './fixture.ts';
+
+export const scans: Record<string, RouteCase> = {
+  'GET /scans': {
+    access: 'member',
+    query: ({ account, asset, location }) => ({
+      ...page,
+      assetId: asset.id,
+      accountId: account.id,
+      locationId: location.id,
+    }),
+  },
+  'POST /scans': {
+    access: 'member',
+    body: ({ asset, location }) => [
+      scanOf(asset, { locationId: location.id, working: false, note: 'Leaks', typed: true }),
+    ],
+  },
+
+  'GET /sync': { access: 'member', query: () => page },
+};
