@@ -1,4 +1,4 @@
-import { Button, Group, Modal, Stack } from '@mantine/core';
+import { Button, Group, Modal, Stack, Text } from '@mantine/core';
 import { useEffect, useState, type ReactNode, type SyntheticEvent } from 'react';
 import { Problem } from './problem.tsx';
 
@@ -29,35 +29,81 @@ export function Dialog({
   children,
 }: DialogProps): ReactNode {
   useFocusReturn();
+  const [hasInput, setHasInput] = useState(false);
+  const [isAsking, setIsAsking] = useState(false);
 
-  function submit(event: SyntheticEvent): void {
+  /** Escape is easily pressed once too often, so a second one withdraws the question. */
+  function askToClose(): void {
+    if (hasInput) setIsAsking(!isAsking);
+    else onClose();
+  }
+
+  function submit(event: SyntheticEvent<HTMLFormElement>): void {
     event.preventDefault();
     // React would pass it on to the form of a dialog underneath.
     event.stopPropagation();
-    if (!isSubmitting) onSubmit();
+    // A half-typed date reads as blank, and would be saved as unknown.
+    const inputs = [...event.currentTarget.querySelectorAll('input')];
+    const halfTyped = inputs.find((input) => input.validity.badInput);
+    if (halfTyped) halfTyped.reportValidity();
+    else if (!isSubmitting) onSubmit();
   }
 
   return (
-    <Modal opened title={title} size={size} onClose={onClose} closeOnClickOutside={false}>
-      <form noValidate onSubmit={submit}>
+    <Modal
+      opened
+      title={title}
+      size={size}
+      onClose={askToClose}
+      closeOnClickOutside={false}
+      // A transition leaves a transform behind, under which the dialog would clip its dropdowns.
+      transitionProps={{ duration: 0 }}
+    >
+      <form noValidate onSubmit={submit} onChange={() => setHasInput(true)}>
         <Stack gap="md">
           {children}
           <Problem message={problem} />
-          <Group justify="flex-end" gap="sm" mt="sm">
-            <Button variant="default" onClick={onClose}>
-              Cancel
-            </Button>
-            <Button
-              type="submit"
-              loading={isSubmitting}
-              bg={isDestructive ? 'var(--red)' : undefined}
-            >
-              {submitLabel}
-            </Button>
-          </Group>
+          {isAsking ? (
+            <DiscardQuestion onKeep={() => setIsAsking(false)} onDiscard={onClose} />
+          ) : (
+            <Group justify="flex-end" gap="sm" mt="sm">
+              <Button variant="default" onClick={onClose}>
+                Cancel
+              </Button>
+              <Button
+                type="submit"
+                loading={isSubmitting}
+                bg={isDestructive ? 'var(--red)' : undefined}
+              >
+                {submitLabel}
+              </Button>
+            </Group>
+          )}
         </Stack>
       </form>
     </Modal>
+  );
+}
+
+interface DiscardQuestionProps {
+  onKeep: () => void;
+  onDiscard: () => void;
+}
+
+function DiscardQuestion({ onKeep, onDiscard }: DiscardQuestionProps): ReactNode {
+  useFocusReturn();
+  return (
+    <Group gap="sm" mt="sm">
+      <Text role="alert" size="sm" fw={500} flex={1}>
+        Discard your changes?
+      </Text>
+      <Button variant="default" onClick={onDiscard}>
+        Discard
+      </Button>
+      <Button autoFocus onClick={onKeep}>
+        Keep editing
+      </Button>
+    </Group>
   );
 }
 

@@ -1,6 +1,6 @@
 import { Combobox, Input, InputBase, Text, useCombobox } from '@mantine/core';
 import type { NamedLocation } from '@tracking/domain/schemas/location';
-import type { ReactNode } from 'react';
+import type { KeyboardEvent, ReactNode } from 'react';
 import { useApiQuery } from '../store/use-api-query.ts';
 import { RecordOptions, type NamedRecord, type RecordSource } from './record-options.tsx';
 
@@ -9,6 +9,8 @@ interface FieldProps {
   /** The id of the chosen record. */
   value: string | null;
   error?: string;
+  /** Takes the focus when its dialog opens. */
+  autoFocus?: true;
   onChange: (id: string) => void;
 }
 
@@ -22,6 +24,7 @@ export function RecordSelect<Item extends NamedRecord>({
   label,
   value,
   error,
+  autoFocus,
   onChange,
   source,
   describe,
@@ -35,12 +38,21 @@ export function RecordSelect<Item extends NamedRecord>({
     combobox.focusTarget();
   }
 
+  function handleDropdownKey(event: KeyboardEvent): void {
+    // In the search field, Enter would submit the form around it.
+    if (event.key === 'Enter') event.preventDefault();
+    if (event.key === 'Tab') combobox.closeDropdown();
+  }
+
   return (
     <Combobox
       store={combobox}
       onOptionSubmit={choose}
       offset={4}
       shadow="md"
+      // Screen readers see nothing outside an open dialog.
+      withinPortal={false}
+      floatingStrategy="fixed"
       keepMounted={false}
       returnFocus
     >
@@ -53,6 +65,8 @@ export function RecordSelect<Item extends NamedRecord>({
           pointer
           rightSection={<Combobox.Chevron />}
           rightSectionPointerEvents="none"
+          data-autofocus={autoFocus}
+          aria-description={chosen.data && describe(chosen.data)}
           aria-expanded={combobox.dropdownOpened}
           onClick={() => combobox.toggleDropdown()}
         >
@@ -65,7 +79,7 @@ export function RecordSelect<Item extends NamedRecord>({
           )}
         </InputBase>
       </Combobox.Target>
-      <Combobox.Dropdown>
+      <Combobox.Dropdown onKeyDown={handleDropdownKey}>
         <RecordOptions {...source} onListChange={combobox.resetSelectedOption} />
       </Combobox.Dropdown>
     </Combobox>
