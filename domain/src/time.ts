@@ -5,6 +5,7 @@ export type Instant = string;
 export type CalendarDate = string;
 
 const DAY_MS = 24 * 60 * 60 * 1000;
+const QUARTER_HOUR_MS = 15 * 60 * 1000;
 
 /** A day is always 24 hours here, also across a change of daylight saving time. */
 export function addDays(instant: Instant, days: number): Instant {
@@ -20,6 +21,13 @@ export function dateIn(timeZone: string, instant: Instant): CalendarDate {
     .toLocaleDateString('en-US', { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' })
     .split('/');
   return `${year}-${month}-${day}`;
+}
+
+/** A change of the clocks can skip a midnight, so the day's first moment is searched for. */
+export function startOfDayIn(timeZone: string, date: CalendarDate): Instant {
+  let time = Date.parse(date) - DAY_MS;
+  while (dateIn(timeZone, new Date(time).toISOString()) < date) time += QUARTER_HOUR_MS;
+  return new Date(time).toISOString();
 }
 
 export function isTimeZone(name: string): boolean {

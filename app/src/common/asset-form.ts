@@ -18,11 +18,13 @@ export interface AssetValues {
   costCents: string;
   salvageCents: string;
   usefulLifeYears: string;
+  /** Absent for all but administrators. */
+  useTaxPaid?: boolean;
 }
 
 export type AssetControl = Control<AssetValues, unknown, FieldValues>;
 
-/** Whoever may edit an asset may see its cost. The use-tax flag is no part of this form. */
+/** Whoever may edit an asset may see its cost. */
 export function assetFormRules(
   today: CalendarDate,
   locale?: string,
@@ -41,6 +43,7 @@ export function assetFormRules(
       .transform((cents) => cents ?? 0)
       .pipe(shape.salvageCents.unwrap()),
     usefulLifeYears: typedWholeNumber.pipe(shape.usefulLifeYears.unwrap()),
+    useTaxPaid: shape.useTaxPaid,
   });
 
   return {
@@ -56,7 +59,7 @@ export function assetFormRules(
 }
 
 function assetValues(asset: LitAsset | null, locale: string | undefined): AssetValues {
-  return {
+  const values = {
     code: asset?.code ?? '',
     name: asset?.name ?? '',
     locationId: asset?.locationId ?? '',
@@ -68,4 +71,5 @@ function assetValues(asset: LitAsset | null, locale: string | undefined): AssetV
     salvageCents: asset?.salvageCents ? moneyText(asset.salvageCents, locale) : '',
     usefulLifeYears: String(asset?.usefulLifeYears ?? ''),
   };
+  return asset?.useTaxPaid === undefined ? values : { ...values, useTaxPaid: asset.useTaxPaid };
 }

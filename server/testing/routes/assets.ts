@@ -21,6 +21,14 @@ export const assets: Record<string, RouteCase> = {
       scanClientId: crypto.randomUUID(),
     }),
   },
+  'POST /assets/move': {
+    access: 'moveAssets',
+    body: ({ asset, location }) => ({
+      assetIds: [asset.id],
+      locationId: location.id,
+      movedOn: '2026-01-15',
+    }),
+  },
   'PUT /assets/:id': {
     access: 'moveAssets',
     record: ({ asset }) => asset,

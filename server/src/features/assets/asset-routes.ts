@@ -3,9 +3,11 @@ import {
   assetDeletionSchema,
   assetEditSchema,
   assetFilterSchema,
+  assetMoveSchema,
   assetQuerySchema,
   assetRestorationSchema,
   litAssetSchema,
+  moveResultSchema,
   newAssetSchema,
   statusCountsSchema,
 } from '@tracking/domain/schemas/asset';
@@ -20,6 +22,7 @@ import { createAsset } from './create-asset.ts';
 import { deleteAsset, restoreAsset } from './delete-asset.ts';
 import { editAsset } from './edit-asset.ts';
 import { listAssets } from './list-assets.ts';
+import { moveAssets } from './move-assets.ts';
 import { getAsset } from './read-assets.ts';
 
 export function assetRoutes(api: Api, services: Services): void {
@@ -55,6 +58,13 @@ export function assetRoutes(api: Api, services: Services): void {
         const id = await createAsset(write, caller, body);
         return getAsset(write.db, caller.member, limitsFor(caller), id);
       }),
+  });
+
+  api.post('/assets/move', {
+    config: { access: 'moveAssets' },
+    schema: { body: assetMoveSchema, response: { 200: moveResultSchema } },
+    handler: ({ caller, body }) =>
+      writeCompany(services, caller.member, (write) => moveAssets(write, caller.company, body)),
   });
 
   api.put('/assets/:id', {

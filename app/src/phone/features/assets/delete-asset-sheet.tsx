@@ -4,25 +4,20 @@ import type { Asset, AssetDeletion } from '@tracking/domain/schemas/asset';
 import { dateIn } from '@tracking/domain/time';
 import { useState, type ReactNode } from 'react';
 import { failureOf } from '../../../common/api-failure.ts';
+import {
+  consequenceOf,
+  DELETE_REASONS,
+  type DeleteReason,
+} from '../../../common/delete-reasons.ts';
 import { useSession, useSessionState } from '../../hooks/use-session.ts';
 import { deleteAsset } from '../../store/delete-asset.ts';
 import { Button } from '../../ui/button.tsx';
 import { DateField } from '../../ui/date-field.tsx';
 import { Notice } from '../../ui/notice.tsx';
-import { RadioGroup, type Choice } from '../../ui/radio-group.tsx';
+import { RadioGroup } from '../../ui/radio-group.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { Sheet } from '../../ui/sheet.tsx';
 import { Text } from '../../ui/text.tsx';
-
-type Reason = NonNullable<Asset['deleteReason']>;
-
-const REASONS: Choice<Reason>[] = [
-  { value: 'sold', label: 'Sold' },
-  { value: 'scrapped', label: 'Scrapped' },
-  { value: 'lost', label: 'Lost' },
-  { value: 'other', label: 'Other' },
-  { value: 'mistake', label: 'Entered by mistake' },
-];
 
 interface DeleteAssetSheetProps {
   asset: Asset;
@@ -34,7 +29,7 @@ export function DeleteAssetSheet({ asset, onDeleted, onCancel }: DeleteAssetShee
   const session = useSession();
   const timeZone = useSessionState(({ company }) => company.timeZone);
   const today = dateIn(timeZone, session.device.clock.now());
-  const [deleteReason, setDeleteReason] = useState<Reason>('other');
+  const [deleteReason, setDeleteReason] = useState<DeleteReason>('other');
   const [disposedOn, setDisposedOn] = useState(today);
   const deletion = useMutation({
     mutationFn: (why: AssetDeletion) => deleteAsset(session, asset.id, why),
@@ -44,9 +39,7 @@ export function DeleteAssetSheet({ asset, onDeleted, onCancel }: DeleteAssetShee
   const isDisposal = deleteReason !== 'mistake';
   const dateError = checkDisposalDate(disposedOn, asset.purchaseDate, today).disposedOn;
   const failure = deletion.isError ? failureOf(deletion.error) : null;
-  const consequence = isDisposal
-    ? 'It stays in the tax years it was held. Its history is kept, and its code becomes free.'
-    : 'It leaves every report, past years too. Its history is kept, and its code becomes free.';
+  const consequence = consequenceOf(deleteReason);
 
   async function confirmAndDelete(): Promise<void> {
     if (isDisposal && dateError !== undefined) return;
@@ -86,7 +79,7 @@ export function DeleteAssetSheet({ asset, onDeleted, onCancel }: DeleteAssetShee
         <Text variant="title">{asset.name}</Text>
         <RadioGroup
           label="Why is it being deleted?"
-          choices={REASONS}
+          choices={DELETE_REASONS}
           value={deleteReason}
           onChange={setDeleteReason}
         />

@@ -1,0 +1,101 @@
+import { Checkbox, SimpleGrid, TextInput } from '@mantine/core';
+import type { LitAsset } from '@tracking/domain/schemas/asset';
+import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { assetFormRules } from '../../../common/asset-form.ts';
+import { useRecordForm } from '../../../common/use-record-form.ts';
+import { useSignedIn } from '../../store/signed-in.tsx';
+import { useAnnounceSaved } from '../../store/use-save.ts';
+import { useToday } from '../../store/use-today.ts';
+import { Dialog } from '../../ui/dialog.tsx';
+import { LocationSelect } from '../../ui/record-select.tsx';
+import { PurchaseFields } from './purchase-fields.tsx';
+
+interface AssetFormDialogProps {
+  /** Null for a new asset. */
+  asset: LitAsset | null;
+  prefilled?: { code?: string; locationId?: string | null };
+  /** The scan of the unknown tag that a new asset is made from. */
+  scanClientId?: string;
+  onClose: () => void;
+}
+
+export function AssetFormDialog({
+  asset,
+  prefilled,
+  scanClientId,
+  onClose,
+}: AssetFormDialogProps): ReactNode {
+  const { api } = useSignedIn();
+  const announceSaved = useAnnounceSaved();
+  const today = useToday();
+  const { form, save } = useRecordForm(assetFormRules(today), {
+    api,
+    opened: asset,
+    prefilled: asset
+      ? {}
+      : { code: prefilled?.code ?? '', locationId: prefilled?.locationId ?? '' },
+    onCreate: { scanClientId },
+  });
+  const { errors, isSubmitting } = form.formState;
+  const location = useController({ control: form.control, name: 'locationId' });
+  const hasCode = asset !== null || Boolean(prefilled?.code);
+
+  async function finish({ name, code }: LitAsset): Promise<void> {
+    await announceSaved(`${asset ? 'Saved' : 'Added'} ${name} ${code}`);
+    onClose();
+  }
+
+  return (
+    <Dialog
+      title={asset ? `Edit ${asset.name} ${asset.code}` : 'New asset'}
+      submitLabel="Save"
+      size="lg"
+      isSubmitting={isSubmitting}
+      problem={errors.root?.message}
+      onSubmit={() => void save(finish)}
+      onClose={onClose}
+    >
+      <SimpleGrid cols={{ base: 1, xs: 2 }}>
+        <TextInput
+          label="Code"
+          placeholder="As on the sticker"
+          autoComplete="off"
+          spellCheck={false}
+          data-autofocus={!hasCode || undefined}
+          error={errors.code?.message}
+          {...form.register('code')}
+        />
+        <TextInput
+          label="Name"
+          autoComplete="off"
+          data-autofocus
+          error={errors.name?.message}
+          {...form.register('name')}
+        />
+        <TextInput
+          label="Category"
+          placeholder="Optional"
+          error={errors.category?.message}
+          {...form.register('category')}
+        />
+        <TextInput
+          label="Serial number"
+          placeholder="Optional"
+          autoComplete="off"
+          spellCheck={false}
+          error={errors.serial?.message}
+          {...form.register('serial')}
+        />
+      </SimpleGrid>
+      <LocationSelect
+        label="Assigned to"
+        value={location.field.value}
+        error={errors.locationId?.message}
+        onChange={location.field.onChange}
+      />
+      <Checkbox label="Working" error={errors.working?.message} {...form.register('working')} />
+      <PurchaseFields form={form} today={today} />
+    </Dialog>
+  );
+}

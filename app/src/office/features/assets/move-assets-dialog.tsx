@@ -1,0 +1,109 @@
+import { Text, TextInput } from '@mantine/core';
+import type { Asset, MoveResult } from '@tracking/domain/schemas/asset';
+import { countOf } from '@tracking/domain/text';
+import { useState, type ReactNode } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { showFailure } from '../../../common/form-errors.ts';
+import { useSignedIn } from '../../store/signed-in.tsx';
+import { useAnnounceSaved } from '../../store/use-save.ts';
+import { useToday } from '../../store/use-today.ts';
+import { Dialog } from '../../ui/dialog.tsx';
+import { LocationSelect } from '../../ui/record-select.tsx';
+import { LaterMovesDialog } from './later-moves-dialog.tsx';
+
+const CODES_SHOWN = 8;
+
+type NamedAsset = Pick<Asset, 'id' | 'name' | 'code'>;
+
+interface MoveValues {
+  locationId: string;
+  movedOn: string;
+}
+
+interface MoveAssetsDialogProps {
+  assets: NamedAsset[];
+  onClose: () => void;
+  onMoved?: () => void;
+}
+
+export function MoveAssetsDialog({ assets, onClose, onMoved }: MoveAssetsDialogProps): ReactNode {
+  const { api } = useSignedIn();
+  const announceSaved = useAnnounceSaved();
+  const today = useToday();
+  const form = useForm<MoveValues>({ defaultValues: { locationId: '', movedOn: today } });
+  const { errors, isSubmitting } = form.formState;
+  const location = useController({ control: form.control, name: 'locationId' });
+  const [partResult, setPartResult] = useState<MoveResult | null>(null);
+
+  async function move({ locationId, movedOn }: MoveValues): Promise<void> {
+    try {
+      const { data: result } = await api.post<MoveResult>('/assets/move', {
+        assetIds: assets.map(({ id }) => id),
+        locationId,
+        // Left as it was, it means now, whatever this computer's clock says.
+        movedOn: movedOn === today ? undefined : movedOn,
+      });
+      if (result.movedSince.length > 0) setPartResult(result);
+      else await finish(`Moved ${nameOf(assets)}`);
+    } catch (error) {
+      showFailure(form, error);
+    }
+  }
+
+  async function finish(confirmation: string): Promise<void> {
+    await announceSaved(confirmation);
+    onMoved?.();
+    onClose();
+  }
+
+  if (partResult) {
+    return (
+      <LaterMovesDialog result={partResult} onClose={() => void finish('Recorded the move')} />
+    );
+  }
+
+  return (
+    <Dialog
+      title={`Move ${nameOf(assets)}`}
+      submitLabel="Move"
+      isSubmitting={isSubmitting}
+      problem={errors.root?.message}
+      onSubmit={() => void form.handleSubmit(move)()}
+      onClose={onClose}
+    >
+      {assets.length > 1 && (
+        <Text size="sm" c="dimmed">
+          {codesOf(assets)}
+        </Text>
+      )}
+      <LocationSelect
+        label="New location"
+        autoFocus
+        value={location.field.value}
+        error={errors.locationId?.message}
+        onChange={location.field.onChange}
+      />
+      <TextInput
+        type="date"
+        label="Moved on"
+        description="With an earlier date, scans from that day on count for the new location."
+        max={today}
+        error={errors.movedOn?.message}
+        {...form.register('movedOn', { required: 'Choose a date.' })}
+      />
+    </Dialog>
+  );
+}
+
+function nameOf(assets: NamedAsset[]): string {
+  const [first] = assets;
+  return first && assets.length === 1
+    ? `${first.name} ${first.code}`
+    : countOf(assets.length, 'asset');
+}
+
+function codesOf(assets: NamedAsset[]): string {
+  const codes = assets.slice(0, CODES_SHOWN).map(({ code }) => code);
+  const more = assets.length - codes.length;
+  return more > 0 ? `${codes.join(', ')} and ${more} more` : codes.join(', ');
+}
