@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { cents, flag, optionalText, requiredText, text, version } from './fields.ts';
+import { cents, flag, optionalText, queryFlag, requiredText, text, version } from './fields.ts';
 import { pageQuery } from './page.ts';
 
 export const accountSchema = z.object({
@@ -26,5 +26,8 @@ export const accountEditSchema = newAccountSchema
   .extend({ version });
 export type AccountEdit = z.output<typeof accountEditSchema>;
 
-export const accountQuerySchema = pageQuery.extend({ q: text(200).optional() });
+export const accountQuerySchema = pageQuery.extend({
+  q: text(200).optional(),
+  active: queryFlag.optional(),
+});
 export type AccountQuery = z.output<typeof accountQuerySchema>;

@@ -16,6 +16,9 @@ export const calendarDate = z.iso
 
 export const flag = z.boolean('Give true or false.');
 
+/** A flag as an address holds it. */
+export const queryFlag = z.stringbool('Give true or false.');
+
 export const latitude = numberBetween(-90, 90);
 export const longitude = numberBetween(-180, 180);
 

@@ -7,11 +7,13 @@ import {
   longitude,
   numberBetween,
   optionalText,
+  queryFlag,
   requiredText,
   text,
   version,
 } from './fields.ts';
 import { pageQuery } from './page.ts';
+import { statusSchema } from './tracking.ts';
 
 export const locationSchema = z.object({
   id: z.guid(),
@@ -65,5 +67,30 @@ export type LocationEdit = z.output<typeof locationEditSchema>;
 export const locationQuerySchema = pageQuery.extend({
   accountId: id.optional(),
   q: text(200).optional(),
+  route: text(100).optional(),
+  active: queryFlag.optional(),
+  storage: queryFlag.optional(),
+  /** A vehicle needs no pin, so it never lacks one. */
+  lacksPin: queryFlag.optional(),
 });
 export type LocationQuery = z.output<typeof locationQuerySchema>;
+
+export const locationSortSchema = z.templateLiteral(
+  [z.enum(['', '-']), z.enum(['name', 'account', 'route', 'assets', 'green', 'yellow', 'red'])],
+  'Sort by name, account, route, assets, green, yellow or red. A minus in front reverses it.',
+);
+export type LocationSort = z.output<typeof locationSortSchema>;
+
+export const countedLocationQuerySchema = locationQuerySchema.extend({
+  sort: locationSortSchema.default('account'),
+});
+export type CountedLocationQuery = z.output<typeof countedLocationQuerySchema>;
+
+/** A location with the number of its assets that show each light. */
+export const countedLocationSchema = namedLocationSchema.extend({
+  counts: z.record(statusSchema, z.int()),
+});
+export type CountedLocation = z.output<typeof countedLocationSchema>;
+
+export const routeNamesSchema = z.object({ routes: z.array(z.string()) });
+export type RouteNames = z.output<typeof routeNamesSchema>;

@@ -10,7 +10,6 @@ import {
   longitude,
   optionalText,
 } from './fields.ts';
-import { pageQuery } from './page.ts';
 
 const MAX_SCANS_PER_BATCH = 500;
 
@@ -88,15 +87,10 @@ export const scanSchema = z.object({
   accountId: z.guid().nullable(),
   accountName: z.string().nullable(),
   visitedLocationId: z.guid().nullable(),
+  visitedLocationName: z.string().nullable(),
+  visitedAccountName: z.string().nullable(),
   working: z.boolean().nullable(),
   note: z.string().nullable(),
   typed: z.boolean(),
 });
 export type Scan = z.output<typeof scanSchema>;
-
-export const scanQuerySchema = pageQuery.extend({
-  assetId: id.optional(),
-  accountId: id.optional(),
-  locationId: id.optional(),
-});
-export type ScanQuery = z.output<typeof scanQuerySchema>;

@@ -50,5 +50,10 @@ function differences(before: object, after: object): Record<string, unknown> {
     const from = oldValues.get(field) ?? null;
     if (to !== undefined && to !== from) fields[field] = { from, to };
   }
+  // Half a pin names no place, so the coordinate that stayed is logged with the one that changed.
+  if ('lat' in fields || 'lng' in fields) {
+    fields.lat ??= { from: oldValues.get('lat'), to: oldValues.get('lat') };
+    fields.lng ??= { from: oldValues.get('lng'), to: oldValues.get('lng') };
+  }
   return fields;
 }

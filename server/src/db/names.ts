@@ -14,3 +14,11 @@ export function nameOf(
     where named.company_id = ${companyId} and named.id = ${sql.ref(idColumn)}
   )`;
 }
+
+/** The name of the account of the location that `idColumn` points to. Null for storage. */
+export function accountNameAt(companyId: string, idColumn: string): RawBuilder<string | null> {
+  return sql`(
+    select ${nameOf('accounts', companyId, 'site.accountId')} from locations as site
+    where site.company_id = ${companyId} and site.id = ${sql.ref(idColumn)}
+  )`;
+}

@@ -1,3 +1,26 @@
-import type { RouteCase } from './fixture.ts';
+import { page, type RouteCase } from './fixture.ts';
 
-export const history: Record<string, RouteCase> = {};
+const dates = { from: '2020-01-01', to: '2999-12-31' };
+
+export const history: Record<string, RouteCase> = {
+  'GET /stays': {
+    access: 'member',
+    query: ({ account, asset, location }) => ({
+      ...page,
+      ...dates,
+      assetId: asset.id,
+      accountId: account.id,
+      locationId: location.id,
+    }),
+  },
+  'GET /changes': {
+    access: 'administer',
+    query: ({ admin, asset }) => ({
+      ...page,
+      ...dates,
+      recordId: asset.id,
+      recordType: 'asset',
+      memberId: admin.member.id,
+    }),
+  },
+};

@@ -1,8 +1,16 @@
 import { unique } from '../values.ts';
 import { page, type RouteCase } from './fixture.ts';
 
+const locationFilter = {
+  q: 'front',
+  route: '',
+  active: 'true',
+  storage: 'false',
+  lacksPin: 'false',
+};
+
 export const places: Record<string, RouteCase> = {
-  'GET /accounts': { access: 'member', query: () => ({ ...page, q: 'harbor' }) },
+  'GET /accounts': { access: 'member', query: () => ({ ...page, q: 'harbor', active: 'true' }) },
   'GET /accounts/:id': { access: 'member', record: ({ account }) => account },
   'POST /accounts': {
     access: 'editAccounts',
@@ -16,7 +24,7 @@ export const places: Record<string, RouteCase> = {
 
   'GET /locations': {
     access: 'member',
-    query: ({ account }) => ({ ...page, q: 'front', accountId: account.id }),
+    query: ({ account }) => ({ ...page, ...locationFilter, accountId: account.id }),
   },
   'GET /locations/:id': { access: 'member', record: ({ location }) => location },
   'POST /locations': {

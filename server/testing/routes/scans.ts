@@ -9,6 +9,8 @@ export const scans: Record<string, RouteCase> = {
       assetId: asset.id,
       accountId: account.id,
       locationId: location.id,
+      from: '2020-01-01',
+      to: '2999-12-31',
     }),
   },
   'POST /scans': {

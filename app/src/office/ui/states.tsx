@@ -19,8 +19,8 @@ interface EmptyProps {
   icon: LucideIcon;
   title: string;
   description: string;
-  /** The next step. */
-  children: ReactNode;
+  /** The next step, where there is one. */
+  children?: ReactNode;
 }
 
 export function Empty({ icon: Icon, title, description, children }: EmptyProps): ReactNode {

@@ -31,10 +31,11 @@ export async function getAccount(db: Database, member: Member, id: string): Prom
 export async function listAccounts(
   db: Database,
   member: Member,
-  { q, cursor, limit }: AccountQuery,
+  { q, active, cursor, limit }: AccountQuery,
 ): Promise<Page<Account>> {
   let accounts = selectAccounts(db, member);
   if (q) accounts = accounts.where('searchText', 'like', containing(q));
+  if (active !== undefined) accounts = accounts.where('active', '=', active);
   if (cursor) accounts = accounts.where('nameKey', '>', decodeCursor(cursor, sortKey));
 
   const rows = await accounts

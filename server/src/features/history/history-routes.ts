@@ -1,6 +1,25 @@
+import {
+  changeQuerySchema,
+  changeSchema,
+  historyQuerySchema,
+  staySchema,
+} from '@tracking/domain/schemas/history';
+import { pageOf } from '@tracking/domain/schemas/page';
 import type { Api } from '../../http/api.ts';
 import type { Services } from '../../services.ts';
+import { listChanges } from './list-changes.ts';
+import { listStays } from './list-stays.ts';
 
-export function historyRoutes(api: Api, services: Services): void {
-  void [api, services];
+export function historyRoutes(api: Api, { db }: Services): void {
+  api.get('/stays', {
+    config: { access: 'member' },
+    schema: { querystring: historyQuerySchema, response: { 200: pageOf(staySchema) } },
+    handler: ({ caller, query }) => listStays(db, caller.company, query),
+  });
+
+  api.get('/changes', {
+    config: { access: 'administer' },
+    schema: { querystring: changeQuerySchema, response: { 200: pageOf(changeSchema) } },
+    handler: ({ caller, query }) => listChanges(db, caller.company, query),
+  });
 }

@@ -6,12 +6,12 @@ import type { Page } from '@tracking/domain/schemas/page';
 import { nameKey } from '@tracking/domain/text';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { z } from 'zod';
-import { containing } from '../../db/conditions.ts';
 import type { Database } from '../../db/database.ts';
 import { nameOf } from '../../db/names.ts';
 import type { DB } from '../../db/tables.ts';
 import { errors } from '../../errors.ts';
 import { decodeCursor, sortKey, toPage } from '../../http/cursor.ts';
+import { matchesLocationFilter } from './filter-locations.ts';
 
 const positionSchema = z.object({ nameKey: sortKey, id });
 
@@ -28,7 +28,7 @@ export function selectLocations(
     .where('companyId', '=', member.companyId);
 }
 
-function selectNamedLocations(
+export function selectNamedLocations(
   db: Database,
   member: Member,
 ): SelectQueryBuilder<DB, 'locations', NamedLocation> {
@@ -49,11 +49,9 @@ export async function getLocation(
 export async function listLocations(
   db: Database,
   member: Member,
-  { accountId, q, cursor, limit }: LocationQuery,
+  { cursor, limit, ...filter }: LocationQuery,
 ): Promise<Page<NamedLocation>> {
-  let locations = selectNamedLocations(db, member);
-  if (accountId) locations = locations.where('accountId', '=', accountId);
-  if (q) locations = locations.where('searchText', 'like', containing(q));
+  let locations = selectNamedLocations(db, member).where(matchesLocationFilter(filter));
   if (cursor) {
     const after = decodeCursor(cursor, positionSchema);
     locations = locations.where(sql<boolean>`(name_key, id) > (${after.nameKey}, ${after.id})`);

@@ -1,20 +1,23 @@
 import { isGoodFix } from '@tracking/domain/distance';
+import type { Company } from '@tracking/domain/schemas/company';
 import { id, instant } from '@tracking/domain/schemas/fields';
+import type { HistoryQuery } from '@tracking/domain/schemas/history';
 import type { Page } from '@tracking/domain/schemas/page';
-import type { Scan, ScanQuery } from '@tracking/domain/schemas/scan';
-import { sql } from 'kysely';
+import type { Scan } from '@tracking/domain/schemas/scan';
+import { sql, type RawBuilder } from 'kysely';
 import { z } from 'zod';
 import type { Database } from '../../db/database.ts';
+import { isWithinDates } from '../../db/date-range.ts';
 import { keepPlan } from '../../db/keep-plan.ts';
-import { nameOf } from '../../db/names.ts';
+import { accountNameAt, nameOf } from '../../db/names.ts';
 import { decodeCursor, toPage } from '../../http/cursor.ts';
 
 const positionSchema = z.object({ scannedAt: instant, id });
 
 export async function listScans(
   db: Database,
-  companyId: string,
-  { assetId, accountId, locationId, cursor, limit }: ScanQuery,
+  { id: companyId, timeZone }: Company,
+  { assetId, accountId, locationId, cursor, limit, ...dates }: HistoryQuery,
 ): Promise<Page<Scan>> {
   let scans = db
     .selectFrom('scans')
@@ -26,12 +29,16 @@ export async function listScans(
       nameOf('members', companyId, 'scans.memberId').as('memberName'),
       nameOf('locations', companyId, 'scans.locationId').as('locationName'),
       nameOf('accounts', companyId, 'scans.accountId').as('accountName'),
+      nameOf('locations', companyId, 'scans.visitedLocationId').as('visitedLocationName'),
+      accountNameAt(companyId, 'scans.visitedLocationId').as('visitedAccountName'),
     ])
-    .where('companyId', '=', companyId);
+    .where('companyId', '=', companyId)
+    .where(isWithinDates('scannedAt', dates, timeZone));
 
   if (assetId) scans = scans.where('assetId', '=', assetId);
   if (accountId) scans = scans.where('accountId', '=', accountId);
   if (locationId) scans = scans.where('locationId', '=', locationId);
+  if (accountId || locationId) scans = scans.where(isOfRealAsset(companyId));
   if (cursor) {
     const last = decodeCursor(cursor, positionSchema);
     scans = scans.where(sql<boolean>`(scanned_at, id) < (${last.scannedAt}, ${last.id})`);
@@ -49,4 +56,11 @@ export async function listScans(
     lowAccuracy: scan.lat !== null && !isGoodFix(scan.accuracyM),
   }));
   return toPage(marked, limit, (scan) => ({ scannedAt: scan.scannedAt, id: scan.id }));
+}
+
+/** An asset that was entered by mistake is no part of a customer's or a location's history. */
+function isOfRealAsset(companyId: string): RawBuilder<boolean> {
+  return sql`(
+    select delete_reason from assets where company_id = ${companyId} and id = scans.asset_id
+  ) is distinct from 'mistake'`;
 }

@@ -1,11 +1,7 @@
 import { errorSchema } from '@tracking/domain/schemas/error';
+import { historyQuerySchema } from '@tracking/domain/schemas/history';
 import { pageOf } from '@tracking/domain/schemas/page';
-import {
-  scanBatchSchema,
-  scanQuerySchema,
-  scanResultsSchema,
-  scanSchema,
-} from '@tracking/domain/schemas/scan';
+import { scanBatchSchema, scanResultsSchema, scanSchema } from '@tracking/domain/schemas/scan';
 import { errors } from '../../errors.ts';
 import type { Api } from '../../http/api.ts';
 import type { Services } from '../../services.ts';
@@ -18,8 +14,8 @@ const BATCH_BYTES = 8 * 1024 * 1024;
 export function scanRoutes(api: Api, services: Services): void {
   api.get('/scans', {
     config: { access: 'member' },
-    schema: { querystring: scanQuerySchema, response: { 200: pageOf(scanSchema) } },
-    handler: ({ caller, query }) => listScans(services.db, caller.company.id, query),
+    schema: { querystring: historyQuerySchema, response: { 200: pageOf(scanSchema) } },
+    handler: ({ caller, query }) => listScans(services.db, caller.company, query),
   });
 
   api.post('/scans', {

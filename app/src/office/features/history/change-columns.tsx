@@ -1,0 +1,81 @@
+import { Stack, Text } from '@mantine/core';
+import type { LoggedChange, RecordType } from '@tracking/domain/schemas/history';
+import type { ReactNode } from 'react';
+import type { TableLayout } from '../../ui/data-table.tsx';
+import { Muted } from '../../ui/muted.tsx';
+import { accountPath, assetPath, locationPath } from '../../ui/paths.ts';
+import { QuietLink } from '../../ui/record-links.tsx';
+import { ChangeLines } from './change-lines.tsx';
+import { CompanyTime } from './company-time.tsx';
+
+const RECORDS: Record<RecordType, { noun: string; pathOf: (id: string) => string }> = {
+  asset: { noun: 'asset', pathOf: assetPath },
+  account: { noun: 'account', pathOf: accountPath },
+  location: { noun: 'location', pathOf: locationPath },
+  member: { noun: 'user', pathOf: () => '/users' },
+  company: { noun: 'settings', pathOf: () => '/settings' },
+};
+
+const VERBS: Record<LoggedChange['action'], string> = {
+  created: 'Added',
+  edited: 'Changed',
+  deleted: 'Deleted',
+  restored: 'Restored',
+};
+
+export function changeTable({ showsRecord }: { showsRecord: boolean }): TableLayout<LoggedChange> {
+  const whatOf = showsRecord ? recordOf : deedOf;
+  return {
+    label: 'Changes',
+    columns: [
+      { header: 'When', width: 176, cell: timeOf },
+      { header: 'Who', width: '14%', cell: authorOf },
+      { header: 'What', width: showsRecord ? '26%' : 150, cell: whatOf },
+      { header: 'Details', cell: (change) => <ChangeLines change={change} /> },
+    ],
+    narrowColumns: [
+      {
+        header: 'Change',
+        cell: (change) => (
+          <Stack gap={2}>
+            <div>{whatOf(change)}</div>
+            <ChangeLines change={change} />
+            <Muted>
+              {authorOf(change)} · {timeOf(change)}
+            </Muted>
+          </Stack>
+        ),
+      },
+    ],
+  };
+}
+
+function timeOf({ changedAt }: LoggedChange): ReactNode {
+  return <CompanyTime instant={changedAt} />;
+}
+
+function authorOf({ memberName }: LoggedChange): string {
+  return memberName ?? 'Server operator';
+}
+
+function deedOf({ action, recordType }: LoggedChange): string {
+  if (action === 'created' && recordType === 'member') return 'Invited user';
+  if (action === 'created' && recordType === 'company') return 'Created company';
+  return `${VERBS[action]} ${RECORDS[recordType].noun}`;
+}
+
+function recordOf(change: LoggedChange): ReactNode {
+  const { recordType, recordId, names } = change;
+  return (
+    <>
+      <Text inherit fw={500}>
+        <QuietLink href={RECORDS[recordType].pathOf(recordId)}>
+          {names[recordId] ?? 'Unknown'}
+        </QuietLink>
+      </Text>
+      <Text size="xs" lh="inherit" c="dimmed">
+        {deedOf(change)}
+      </Text>
+    </>
+  );
+}

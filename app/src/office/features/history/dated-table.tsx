@@ -1,0 +1,65 @@
+import { Button, Group, Stack } from '@mantine/core';
+import { isReversed, REVERSED_DATES } from '@tracking/domain/schemas/history';
+import CalendarOff from 'lucide-react/icons/calendar-off';
+import type { ReactNode } from 'react';
+import { anyViewSchema, useAddress } from '../../store/use-address.ts';
+import { usePagedList } from '../../store/use-paged-list.ts';
+import type { TableLayout } from '../../ui/data-table.tsx';
+import { Link } from '../../ui/link.tsx';
+import { PagedTable } from '../../ui/paged-table.tsx';
+import { Problem } from '../../ui/problem.tsx';
+import { Empty } from '../../ui/states.tsx';
+import { DateFilter } from './date-filter.tsx';
+import { useDates } from './history-view.ts';
+
+interface DatedTableProps<Row> extends TableLayout<Row> {
+  /** A list of the API that takes `from` and `to`. */
+  path: string;
+  filter: object;
+  /** Stands in for a list that has no rows at any date. */
+  empty: ReactNode;
+  /** Other filters, shown before the dates. */
+  children?: ReactNode;
+}
+
+/** A list under a range of dates. */
+export function DatedTable<Row extends { id: string }>({
+  path,
+  filter,
+  empty,
+  children,
+  ...layout
+}: DatedTableProps<Row>): ReactNode {
+  const dates = useDates();
+  const list = usePagedList<Row>(path, { ...filter, ...dates });
+  const hasDates = dates.from !== undefined || dates.to !== undefined;
+
+  return (
+    <Stack gap="md">
+      <Group gap="sm">
+        {children}
+        <DateFilter />
+      </Group>
+      {isReversed(dates) ? (
+        <Problem message={REVERSED_DATES} />
+      ) : (
+        <PagedTable {...layout} list={list} empty={hasDates ? <NothingOnTheseDates /> : empty} />
+      )}
+    </Stack>
+  );
+}
+
+function NothingOnTheseDates(): ReactNode {
+  const { hrefWith } = useAddress(anyViewSchema);
+  return (
+    <Empty icon={CalendarOff} title="Nothing on these dates" description="Try a longer range.">
+      <Button
+        component={Link}
+        href={hrefWith({ from: undefined, to: undefined })}
+        variant="default"
+      >
+        Show all dates
+      </Button>
+    </Empty>
+  );
+}

@@ -1,0 +1,16 @@
+import { calendarDate } from '@tracking/domain/schemas/fields';
+import type { DateRange } from '@tracking/domain/schemas/history';
+import { z } from 'zod';
+import { useAddress } from '../../store/use-address.ts';
+
+export type HistorySubject = { assetId: string } | { accountId: string } | { locationId: string };
+
+export const dateViewSchema = z.object({
+  from: calendarDate.optional().catch(undefined),
+  to: calendarDate.optional().catch(undefined),
+});
+
+/** The range of dates that the address holds. */
+export function useDates(): DateRange {
+  return useAddress(dateViewSchema).view;
+}

@@ -1,0 +1,118 @@
+import { Stack, Text } from '@mantine/core';
+import { describeDeleteReason } from '@tracking/domain/change-words';
+import type { Stay } from '@tracking/domain/schemas/history';
+import MapPin from 'lucide-react/icons/map-pin';
+import type { ReactNode } from 'react';
+import { formatCalendarDate } from '../../../common/calendar-date.ts';
+import type { Column } from '../../ui/data-table.tsx';
+import { Muted } from '../../ui/muted.tsx';
+import { PlaceLinks } from '../../ui/record-links.tsx';
+import { Empty } from '../../ui/states.tsx';
+import { CompanyTime } from './company-time.tsx';
+import { DatedTable } from './dated-table.tsx';
+import { AssetLink, SiteLink } from './history-links.tsx';
+import type { HistorySubject } from './history-view.ts';
+
+const ASSET: Column<Stay> = { header: 'Asset', cell: assetOf };
+const PLACE: Column<Stay> = { header: 'Assigned to', cell: placeOf };
+
+/** What stood where, from when to when. */
+export function PlacementHistory({ of }: { of: HistorySubject }): ReactNode {
+  const showsAsset = !('assetId' in of);
+  const showsPlace = !('locationId' in of);
+
+  return (
+    <DatedTable<Stay>
+      label="Location history"
+      path="/stays"
+      filter={of}
+      columns={[
+        ...(showsAsset ? [ASSET] : []),
+        ...(showsPlace ? [PLACE] : []),
+        { header: 'From', cell: startOf },
+        { header: 'Until', cell: endOf },
+      ]}
+      narrowColumns={[
+        {
+          header: showsAsset ? 'Asset' : 'Assigned to',
+          cell: (stay) => (
+            <Stack gap={2}>
+              {showsAsset && assetOf(stay)}
+              {showsPlace && placeOf(stay)}
+            </Stack>
+          ),
+        },
+        { header: 'From', width: '31%', cell: startOf },
+        { header: 'Until', width: '28%', cell: endOf },
+      ]}
+      empty={
+        <Empty
+          icon={MapPin}
+          title="No history"
+          description={
+            showsAsset
+              ? 'No asset has been assigned here yet.'
+              : 'An asset that was entered by mistake leaves every report.'
+          }
+        />
+      }
+    />
+  );
+}
+
+function assetOf(stay: Stay): ReactNode {
+  return <AssetLink id={stay.assetId} name={stay.assetName} code={stay.assetCode} />;
+}
+
+function placeOf(stay: Stay): ReactNode {
+  return (
+    <div>
+      <PlaceLinks place={stay} />
+    </div>
+  );
+}
+
+function startOf({ movedInAt, movedOutAt, assetAddedAt }: Stay): ReactNode {
+  if (movedInAt !== null) {
+    return <DayAndCause day={<CompanyTime instant={movedInAt} dateOnly />}>Moved here</DayAndCause>;
+  }
+  const added = <CompanyTime instant={assetAddedAt} dateOnly />;
+  const leftBeforeItWasAdded = movedOutAt !== null && movedOutAt < assetAddedAt;
+  if (leftBeforeItWasAdded) return <DayAndCause day="Assumed">Added {added}</DayAndCause>;
+  return <DayAndCause day={added}>Added; assumed here before</DayAndCause>;
+}
+
+function endOf(stay: Stay): ReactNode {
+  const { movedOutAt, nextLocationId, disposedOn, deleteReason } = stay;
+  if (movedOutAt !== null && nextLocationId !== null) {
+    return (
+      <DayAndCause day={<CompanyTime instant={movedOutAt} dateOnly />}>
+        Moved to{' '}
+        <SiteLink
+          id={nextLocationId}
+          name={stay.nextLocationName}
+          accountName={stay.nextAccountName}
+        />
+      </DayAndCause>
+    );
+  }
+  if (disposedOn !== null && deleteReason !== null) {
+    return (
+      <DayAndCause day={formatCalendarDate(disposedOn)}>
+        {deleteReason === 'other' ? 'Disposed of' : describeDeleteReason(deleteReason)}
+      </DayAndCause>
+    );
+  }
+  return <Muted>Still assigned</Muted>;
+}
+
+function DayAndCause({ day, children }: { day: ReactNode; children: ReactNode }): ReactNode {
+  return (
+    <>
+      <div>{day}</div>
+      <Text size="xs" lh="inherit" c="dimmed">
+        {children}
+      </Text>
+    </>
+  );
+}

@@ -1,0 +1,84 @@
+import { Stack } from '@mantine/core';
+import type { Scan } from '@tracking/domain/schemas/scan';
+import ScanBarcode from 'lucide-react/icons/scan-barcode';
+import type { ReactNode } from 'react';
+import type { Column } from '../../ui/data-table.tsx';
+import { Muted } from '../../ui/muted.tsx';
+import { PlaceLinks } from '../../ui/record-links.tsx';
+import { Empty } from '../../ui/states.tsx';
+import { CompanyTime } from './company-time.tsx';
+import { DatedTable } from './dated-table.tsx';
+import { AssetLink } from './history-links.tsx';
+import type { HistorySubject } from './history-view.ts';
+import { ScanFinding } from './scan-finding.tsx';
+
+const ASSET: Column<Scan> = { header: 'Asset', cell: assetOf };
+const PLACE: Column<Scan> = { header: 'Assigned to', cell: placeOf };
+
+/** Every scan, each under the place that its asset was assigned to at the time. */
+export function ScanHistory({ of }: { of: HistorySubject }): ReactNode {
+  const showsAsset = !('assetId' in of);
+  const showsPlace = !('locationId' in of);
+
+  return (
+    <DatedTable<Scan>
+      label="Scans"
+      path="/scans"
+      filter={of}
+      columns={[
+        { header: 'When', width: 176, cell: timeOf },
+        ...(showsAsset ? [ASSET] : []),
+        { header: 'Scan', cell: (scan) => <ScanFinding scan={scan} /> },
+        ...(showsPlace ? [PLACE] : []),
+        { header: 'By', width: '14%', cell: (scan) => scan.memberName },
+      ]}
+      narrowColumns={[
+        {
+          header: 'Scan',
+          cell: (scan) => (
+            <Stack gap={2}>
+              {showsAsset && assetOf(scan)}
+              <ScanFinding scan={scan} />
+              {showsPlace && placeOf(scan)}
+            </Stack>
+          ),
+        },
+        {
+          header: 'When and by',
+          width: 100,
+          isFigure: true,
+          cell: (scan) => (
+            <Stack gap={2}>
+              {timeOf(scan)}
+              <Muted>{scan.memberName}</Muted>
+            </Stack>
+          ),
+        },
+      ]}
+      empty={
+        <Empty
+          icon={ScanBarcode}
+          title="No scans yet"
+          description="Each scan made with the phone app shows here."
+        />
+      }
+    />
+  );
+}
+
+function timeOf({ scannedAt }: Scan): ReactNode {
+  return <CompanyTime instant={scannedAt} />;
+}
+
+function assetOf({ assetId, assetName, rawCode }: Scan): ReactNode {
+  return assetId && <AssetLink id={assetId} name={assetName} code={rawCode} />;
+}
+
+function placeOf({ accountId, accountName, locationId, locationName }: Scan): ReactNode {
+  if (locationId === null || locationName === null) return null;
+  return (
+    <div>
+      <PlaceLinks place={{ accountId, accountName, locationId, locationName }} />
+    </div>
+  );
+}

@@ -1,0 +1,22 @@
+import type { Point } from './distance.ts';
+
+const PIN = /^(-?\d+(?:\.\d+)?)°?\s*([NS])?[\s,;]+(-?\d+(?:\.\d+)?)°?\s*([EW])?$/;
+const ONE_NUMBER_WITH_A_DECIMAL_COMMA = /^-?\d+,\d+$/;
+
+/** To five decimals, which is about a metre. Maps take this form in every locale. */
+export function formatPin({ lat, lng }: Point): string {
+  return `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
+}
+
+/** Reads decimal degrees as maps copy them: `47.6062, -122.3321` or `47.6062° N, 122.3321° W`. */
+export function parsePin(typed: string): Point | null {
+  const text = typed.replace(/[()]/g, '').replace(/−/g, '-').trim().toUpperCase();
+  const [, latText, northOrSouth, lngText, eastOrWest] = PIN.exec(text) ?? [];
+  if (!latText || !lngText || ONE_NUMBER_WITH_A_DECIMAL_COMMA.test(text)) return null;
+  // A minus beside a compass letter could be meant either way.
+  if (text.includes('-') && (northOrSouth || eastOrWest)) return null;
+
+  const lat = northOrSouth === 'S' ? -Number(latText) : Number(latText);
+  const lng = eastOrWest === 'W' ? -Number(lngText) : Number(lngText);
+  return Math.abs(lat) <= 90 && Math.abs(lng) <= 180 ? { lat, lng } : null;
+}

@@ -1,0 +1,84 @@
+import { z } from 'zod';
+import { assetSchema } from './asset.ts';
+import { calendarDate, id } from './fields.ts';
+import { pageQuery } from './page.ts';
+
+/** Days in the company's time zone. Both ends count, and either may be open. */
+const dateRange = z.object({ from: calendarDate.optional(), to: calendarDate.optional() });
+export type DateRange = z.output<typeof dateRange>;
+
+export const REVERSED_DATES = 'The last day is before the first.';
+
+export function isReversed({ from, to }: DateRange): boolean {
+  return from !== undefined && to !== undefined && to < from;
+}
+
+const datesInOrder = z.refine<DateRange>((dates) => !isReversed(dates), {
+  path: ['to'],
+  error: REVERSED_DATES,
+});
+
+export const historyQuerySchema = pageQuery
+  .extend({
+    ...dateRange.shape,
+    assetId: id.optional(),
+    accountId: id.optional(),
+    locationId: id.optional(),
+  })
+  .check(datesInOrder);
+export type HistoryQuery = z.output<typeof historyQuerySchema>;
+
+/** The unbroken time for which an asset was assigned to one location. */
+export const staySchema = z.object({
+  id: z.string(),
+  assetId: z.guid(),
+  assetName: z.string(),
+  assetCode: z.string(),
+  assetAddedAt: z.iso.datetime(),
+  locationId: z.guid(),
+  locationName: z.string(),
+  accountId: z.guid().nullable(),
+  accountName: z.string().nullable(),
+  /** Null for an asset's first stay, which is assumed for the time before the asset was added. */
+  movedInAt: z.iso.datetime().nullable(),
+  /** A move ends a stay, or else a disposal does. With neither, the asset is still there. */
+  movedOutAt: z.iso.datetime().nullable(),
+  nextLocationId: z.guid().nullable(),
+  nextLocationName: z.string().nullable(),
+  nextAccountName: z.string().nullable(),
+  disposedOn: assetSchema.shape.disposedOn,
+  deleteReason: assetSchema.shape.deleteReason,
+});
+export type Stay = z.output<typeof staySchema>;
+
+export const recordTypeSchema = z.enum(
+  ['asset', 'account', 'location', 'member', 'company'],
+  'Choose asset, account, location, member or company.',
+);
+export type RecordType = z.output<typeof recordTypeSchema>;
+
+export const changeQuerySchema = pageQuery
+  .extend({
+    ...dateRange.shape,
+    recordId: id.optional(),
+    recordType: recordTypeSchema.optional(),
+    memberId: id.optional(),
+  })
+  .check(datesInOrder);
+export type ChangeQuery = z.output<typeof changeQuerySchema>;
+
+export const changeSchema = z.object({
+  id: z.string(),
+  changedAt: z.iso.datetime(),
+  /** Null, like the name, when the server's operator made the change with a command. */
+  memberId: z.guid().nullable(),
+  memberName: z.string().nullable(),
+  recordType: recordTypeSchema,
+  recordId: z.guid(),
+  action: z.enum(['created', 'edited', 'deleted', 'restored']),
+  /** By the API's name of each field. A value that was not set is null. */
+  fields: z.record(z.string(), z.object({ from: z.unknown(), to: z.unknown() })),
+  /** The present name of the record, and of each record that a field points to, by id. */
+  names: z.record(z.string(), z.string()),
+});
+export type LoggedChange = z.output<typeof changeSchema>;

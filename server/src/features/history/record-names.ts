@@ -1,0 +1,32 @@
+import { sql } from 'kysely';
+import type { Database } from '../../db/database.ts';
+import { keepPlan } from '../../db/keep-plan.ts';
+import { nameOf } from '../../db/names.ts';
+
+/** By id, a name that tells each of these records from all others, whichever kind it is. */
+export async function findRecordNames(
+  db: Database,
+  companyId: string,
+  ids: string[],
+): Promise<Map<string, string>> {
+  const isWanted = sql`company_id = ${companyId} and id = wanted.id`;
+  const accountName = nameOf('accounts', companyId, 'locations.accountId');
+
+  const { rows } = await sql<{ id: string; name: string | null }>`
+    select wanted.id, coalesce(
+      (select name || ' (' || code || ')' from assets where ${isWanted}),
+      (select coalesce(${accountName}, 'Storage') || ' · ' || name from locations where ${isWanted}),
+      (select name from accounts where ${isWanted}),
+      (select coalesce(name, email) from members where ${isWanted}),
+      (select name from companies where id = ${companyId} and id = wanted.id)
+    ) as name
+    from unnest(${[...new Set(ids)]}::uuid[]) as wanted (id)
+    ${keepPlan}
+  `.execute(db);
+
+  const names = new Map<string, string>();
+  for (const { id, name } of rows) {
+    if (name !== null) names.set(id, name);
+  }
+  return names;
+}

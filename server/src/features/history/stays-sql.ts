@@ -1,0 +1,39 @@
+import type { Company } from '@tracking/domain/schemas/company';
+import { sql, type RawBuilder } from 'kysely';
+import { endOfDate } from '../../db/date-range.ts';
+
+/** A subquery for every stay of these assets, made from their placements. */
+export function staysSql(company: Company, assetIds: RawBuilder<unknown>): RawBuilder<unknown> {
+  return sql`(
+    -- The placements that took effect: the last of each instant, and none after the disposal.
+    with effective as (
+      select distinct on (asset_id, placed_at)
+        placements.id, asset_id, placements.location_id, placed_at,
+        created_at as asset_added_at, purchase_date, disposed_on, delete_reason
+      from placements
+        join assets on assets.company_id = ${company.id} and assets.id = asset_id
+      where placements.company_id = ${company.id}
+        and asset_id in (${assetIds})
+        and delete_reason is distinct from 'mistake'
+        and (placed_at >= ${endOfDate(sql.ref('disposedOn'), company.timeZone)}) is not true
+      order by asset_id, placed_at nulls first, scan_id desc nulls last, placements.id desc
+    ),
+    compared as (
+      select *, lag(location_id) over in_order as previous_location_id
+      from effective
+      window in_order as (partition by asset_id order by placed_at nulls first)
+    )
+    -- Each placement that changed the location begins a stay, and ends the one before.
+    select id, asset_id, location_id, asset_added_at, purchase_date,
+      placed_at as moved_in_at,
+      lead(placed_at) over in_order as moved_out_at,
+      lead(location_id) over in_order as next_location_id,
+      case when lead(id) over in_order is null then disposed_on end as disposed_on,
+      case when lead(id) over in_order is null then delete_reason end as delete_reason,
+      -- A move can be backdated to before the asset was added.
+      coalesce(placed_at, least(asset_added_at, lead(placed_at) over in_order)) as sorted_at
+    from compared
+    where location_id is distinct from previous_location_id
+    window in_order as (partition by asset_id order by placed_at nulls first)
+  )`;
+}
