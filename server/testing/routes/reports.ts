@@ -1,3 +1,14 @@
-import type { RouteCase } from './fixture.ts';
+import { page, type RouteCase } from './fixture.ts';
 
-export const reports: Record<string, RouteCase> = {};
+export const reports: Record<string, RouteCase> = {
+  'GET /kpis': { access: 'administer' },
+  'GET /kpis/idle': {
+    access: 'administer',
+    query: () => ({ ...page, lacksCost: 'true', sort: '-days' }),
+  },
+  'GET /kpis/accounts': {
+    access: 'member',
+    query: () => ({ ...page, q: 'harbor', sort: '-red' }),
+  },
+  'GET /kpis/accounts/:id': { access: 'member', record: ({ account }) => account },
+};

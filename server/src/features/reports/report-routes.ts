@@ -1,6 +1,40 @@
+import { idParams } from '@tracking/domain/schemas/fields';
+import {
+  accountKpisPageSchema,
+  accountKpisQuerySchema,
+  accountKpisSchema,
+  idlePageSchema,
+  idleQuerySchema,
+  kpisSchema,
+} from '@tracking/domain/schemas/kpis';
 import type { Api } from '../../http/api.ts';
 import type { Services } from '../../services.ts';
+import { getAccountKpis, listAccountKpis } from './account-kpis.ts';
+import { getCompanyKpis } from './company-kpis.ts';
+import { listIdleAssets } from './idle-assets.ts';
 
-export function reportRoutes(api: Api, services: Services): void {
-  void [api, services];
+export function reportRoutes(api: Api, { db, clock }: Services): void {
+  api.get('/kpis', {
+    config: { access: 'administer' },
+    schema: { response: { 200: kpisSchema } },
+    handler: ({ caller }) => getCompanyKpis(db, caller.company, clock.now()),
+  });
+
+  api.get('/kpis/idle', {
+    config: { access: 'administer' },
+    schema: { querystring: idleQuerySchema, response: { 200: idlePageSchema } },
+    handler: ({ caller, query }) => listIdleAssets(db, caller.company, clock.now(), query),
+  });
+
+  api.get('/kpis/accounts', {
+    config: { access: 'member' },
+    schema: { querystring: accountKpisQuerySchema, response: { 200: accountKpisPageSchema } },
+    handler: ({ caller, query }) => listAccountKpis(db, caller, clock.now(), query),
+  });
+
+  api.get('/kpis/accounts/:id', {
+    config: { access: 'member' },
+    schema: { params: idParams, response: { 200: accountKpisSchema } },
+    handler: ({ caller, params }) => getAccountKpis(db, caller, clock.now(), params.id),
+  });
 }

@@ -1,0 +1,56 @@
+import { Skeleton } from '@mantine/core';
+import { formatPercent } from '@tracking/domain/percent';
+import type { AccountKpis } from '@tracking/domain/schemas/kpis';
+import type { ReactNode } from 'react';
+import { failureOf } from '../../../common/api-failure.ts';
+import { useApiQuery } from '../../store/use-api-query.ts';
+import { useIdentity } from '../../store/use-identity.ts';
+import { Money } from '../../ui/money.tsx';
+import { ASSET_LIST_PATH } from '../../ui/paths.ts';
+import { Problem } from '../../ui/problem.tsx';
+import { Return, Shortfall } from './figures.tsx';
+import { LightsTile, Tile, Tiles, ValueTile } from './tiles.tsx';
+
+/** An account's value, return and lights, as far as the member may see them. */
+export function AccountFigures({ accountId }: { accountId: string }): ReactNode {
+  const { company } = useIdentity();
+  const { data: account, error } = useApiQuery<AccountKpis>(`/kpis/accounts/${accountId}`);
+  if (error) return <Problem message={`The figures did not load. ${failureOf(error).message}`} />;
+  if (!account) return <Skeleton height={96} radius="md" />;
+
+  return (
+    <Tiles>
+      {account.loanedValueCents !== undefined && (
+        <ValueTile
+          label="Loaned value"
+          path={ASSET_LIST_PATH}
+          filter={{ accountId }}
+          valueCents={account.loanedValueCents}
+          assetCount={account.assetCount}
+          lackingCostCount={account.lackingCostCount ?? 0}
+        />
+      )}
+      {account.annualRevenueCents !== undefined && (
+        <>
+          <Tile label="Annual revenue" note={shortfallNoteOf(account)}>
+            <Money cents={account.annualRevenueCents} />
+          </Tile>
+          <Tile label="Return" note={`The target is ${formatPercent(company.targetReturnPercent)}`}>
+            <Return account={account} />
+          </Tile>
+        </>
+      )}
+      <LightsTile lights={account.lights} accountId={accountId} />
+    </Tiles>
+  );
+}
+
+function shortfallNoteOf({ shortfallCents, lackingCostCount }: AccountKpis): ReactNode {
+  if (!shortfallCents) return null;
+  return (
+    <>
+      Short of the target by{' '}
+      <Shortfall cents={shortfallCents} lackingCostCount={lackingCostCount} />
+    </>
+  );
+}

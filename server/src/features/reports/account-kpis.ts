@@ -1,0 +1,101 @@
+import { canListAccountsBy, columnOf } from '@tracking/domain/account-list';
+import { can } from '@tracking/domain/permissions';
+import type { Identity } from '@tracking/domain/schemas/auth';
+import type {
+  AccountColumn,
+  AccountKpis,
+  AccountKpisPage,
+  AccountKpisQuery,
+} from '@tracking/domain/schemas/kpis';
+import type { Instant } from '@tracking/domain/time';
+import { sql, type Expression } from 'kysely';
+import type { Database } from '../../db/database.ts';
+import { errors } from '../../errors.ts';
+import { decodeCursor, toPage } from '../../http/cursor.ts';
+import {
+  ACCOUNT_TOTALS,
+  IS_IN_GROUP,
+  kpisOf,
+  withAccountTotals,
+  type AccountTotals,
+} from './account-totals.ts';
+import { rankBy, rankCursor } from './rank.ts';
+import { returnPercentSql } from './return-sql.ts';
+
+const FIGURES: Record<AccountColumn, Expression<number | null>> = {
+  // All tie, which leaves the order to their names.
+  name: sql`0`,
+  assets: sql`asset_count`,
+  green: sql`green`,
+  yellow: sql`asset_count - green - red`,
+  red: sql`red`,
+  // Unknown where the account holds assets and none of them has a cost.
+  value: sql`case when asset_count = 0 or asset_count > lacking_cost_count then loaned_value_cents end`,
+  revenue: sql`annual_revenue_cents`,
+  return: returnPercentSql,
+  shortfall: sql`shortfall_cents`,
+};
+
+export async function getAccountKpis(
+  db: Database,
+  identity: Identity,
+  now: Instant,
+  accountId: string,
+): Promise<AccountKpis> {
+  const totals = await withAccountTotals(db, identity.company, now, { accountId })
+    .selectFrom('accountTotals')
+    .select(ACCOUNT_TOTALS)
+    .executeTakeFirstOrThrow(() => errors.notFound('account'));
+  return visibleKpisOf(totals, identity);
+}
+
+export async function listAccountKpis(
+  db: Database,
+  identity: Identity,
+  now: Instant,
+  { q, only, sort, cursor, limit }: AccountKpisQuery,
+): Promise<AccountKpisPage> {
+  const { member, company } = identity;
+  if (!canListAccountsBy(member, columnOf(sort))) throw errors.forbidden();
+  if (only && !canListAccountsBy(member, only)) throw errors.forbidden();
+
+  let accounts = withAccountTotals(db, company, now, { q })
+    .with('matches', (query) => {
+      const all = query
+        .selectFrom('accountTotals')
+        .select([...ACCOUNT_TOTALS, 'nameKey'])
+        .select(rankBy(FIGURES[columnOf(sort)], sort).as('rank'))
+        .select(({ fn }) => fn.countAll<number>().over().as('total'));
+      return only ? all.where(IS_IN_GROUP[only]) : all;
+    })
+    .selectFrom('matches')
+    .selectAll()
+    .orderBy('rank')
+    .orderBy('nameKey', sort === '-name' ? 'desc' : 'asc')
+    .limit(limit + 1);
+  if (cursor) {
+    const [rank, nameKey] = decodeCursor(cursor, rankCursor);
+    accounts = accounts.where((eb) =>
+      eb(eb.refTuple('rank', 'nameKey'), sort === '-name' ? '<' : '>', eb.tuple(rank, nameKey)),
+    );
+  }
+
+  const rows = await accounts.execute();
+  const { items, nextCursor } = toPage(rows, limit, (row) => [row.rank, row.nameKey]);
+  return {
+    items: items.map(({ rank, nameKey, total, ...totals }) => visibleKpisOf(totals, identity)),
+    nextCursor,
+    total: rows[0]?.total ?? 0,
+  };
+}
+
+function visibleKpisOf(totals: AccountTotals, { member, company }: Identity): AccountKpis {
+  const all = kpisOf(totals, company);
+  if (can(member, 'seeRevenue')) return all;
+
+  const { annualRevenueCents, returnPercent, shortfallCents, ...withoutRevenue } = all;
+  if (can(member, 'seeCost')) return withoutRevenue;
+
+  const { loanedValueCents, lackingCostCount, ...withoutMoney } = withoutRevenue;
+  return withoutMoney;
+}

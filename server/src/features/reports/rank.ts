@@ -1,0 +1,15 @@
+import { sql, type Expression, type RawBuilder } from 'kysely';
+import { z } from 'zod';
+import { sortKey } from '../../http/cursor.ts';
+
+/** A row's rank, and the unique text that settles a tie. */
+export const rankCursor = z.tuple([z.number(), sortKey]);
+
+/**
+ * A number that rises along the list, whichever way `sort` goes, so that one kind of cursor serves
+ * every figure. Rows whose figure is unknown come last.
+ */
+export function rankBy(figure: Expression<number | null>, sort: string): RawBuilder<number> {
+  const sign = sort.startsWith('-') ? -1 : 1;
+  return sql`coalesce((${figure})::float8 * ${sign}, ${Number.MAX_VALUE})`;
+}
