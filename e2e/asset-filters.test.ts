@@ -130,3 +130,18 @@ test('the address /assets leads to the list, with its filters', async ({ page })
 
   await expect(rows(page)).toHaveText([/Grinder/]);
 });
+
+test('the non-working assets are found under More filters', async ({ page }) => {
+  await button(page, 'More filters').click();
+
+  await page.getByRole('menuitem', { name: 'Non-working' }).click();
+
+  await expect(rows(page)).toHaveText([/Grinder/]);
+  await expect(button(page, 'Clear non-working filter')).toBeVisible();
+});
+
+test('sorting by light puts the red ones first', async ({ page }) => {
+  await link(page, 'Light').click();
+
+  await expect(rows(page)).toHaveText([/Grinder/, /Urn/, /Brewer/]);
+});

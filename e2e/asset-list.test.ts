@@ -36,6 +36,7 @@ test('a row says what the asset is, where it is assigned and what it cost', asyn
   await openAs(page, admin);
 
   await expect(page.getByRole('cell')).toHaveText([
+    '',
     'Yellow: Never scanned',
     'BR-001',
     'Brewer',

@@ -6,6 +6,7 @@ import {
   flag,
   id,
   optionalText,
+  queryFlag,
   requiredText,
   text,
   version,
@@ -54,6 +55,19 @@ export const litAssetSchema = assetSchema.extend({
 });
 export type LitAsset = z.output<typeof litAssetSchema>;
 
+const witnessSchema = z.object({
+  memberName: z.string().nullable(),
+  note: z.string().nullable(),
+});
+
+/** The scan behind each of an asset's facts. Null where no scan set it. */
+export const assetEvidenceSchema = z.object({
+  lastSeen: witnessSchema.nullable(),
+  notFound: witnessSchema.nullable(),
+  working: witnessSchema.nullable(),
+});
+export type AssetEvidence = z.output<typeof assetEvidenceSchema>;
+
 const assetFields = z.object({
   code: text(64).refine((code) => codeKey(code).length >= 3, 'Use at least 3 characters.'),
   name: requiredText(200),
@@ -84,7 +98,7 @@ export const assetDeletionSchema = z.strictObject({
 });
 export type AssetDeletion = z.output<typeof assetDeletionSchema>;
 
-export const assetRestorationSchema = z.object({ locationId: id.optional() });
+export const assetRestorationSchema = assetFields.pick({ locationId: true }).partial();
 
 export const MAX_ASSETS_PER_MOVE = 200;
 
@@ -112,12 +126,27 @@ export const assetFilterSchema = z.object({
   code: scannedCode.optional(),
   accountId: id.optional(),
   locationId: id.optional(),
+  working: queryFlag.optional(),
+  placed: z.enum(['loaned', 'storage'], 'Choose loaned or storage.').optional(),
+  lacksCost: queryFlag.optional(),
+  /** True gives the deleted assets in place of the live ones. */
+  deleted: queryFlag.optional(),
 });
 export type AssetFilter = z.output<typeof assetFilterSchema>;
+
+const SORT_FIELDS = ['code', 'name', 'category', 'light', 'lastSeen', 'cost'] as const;
+export type AssetSortField = (typeof SORT_FIELDS)[number];
+
+export const assetSortSchema = z.enum(
+  SORT_FIELDS.flatMap((field) => [field, `-${field}`] as const),
+  `Choose one of ${SORT_FIELDS.join(', ')}, with a leading - for descending.`,
+);
+export type AssetSort = z.output<typeof assetSortSchema>;
 
 export const assetQuerySchema = pageQuery.extend({
   ...assetFilterSchema.shape,
   status: statusSchema.optional(),
+  sort: assetSortSchema.default('code'),
 });
 export type AssetQuery = z.output<typeof assetQuerySchema>;
 

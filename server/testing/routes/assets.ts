@@ -3,16 +3,25 @@ import { unique } from '../values.ts';
 import { page, type Fixture, type RouteCase } from './fixture.ts';
 
 function assetFilter({ account, location }: Fixture): Record<string, string> {
-  return { q: 'brewer', code: 'BR-001', accountId: account.id, locationId: location.id };
+  return {
+    q: 'brewer',
+    code: 'BR-001',
+    accountId: account.id,
+    locationId: location.id,
+    working: 'true',
+    placed: 'loaned',
+    deleted: 'false',
+  };
 }
 
 export const assets: Record<string, RouteCase> = {
   'GET /assets': {
     access: 'member',
-    query: (fixture) => ({ ...page, ...assetFilter(fixture), status: 'green' }),
+    query: (fixture) => ({ ...page, ...assetFilter(fixture), status: 'green', sort: '-name' }),
   },
   'GET /assets/counts': { access: 'member', query: assetFilter },
   'GET /assets/:id': { access: 'member', record: ({ asset }) => asset },
+  'GET /assets/:id/evidence': { access: 'member', record: ({ asset }) => asset },
   'POST /assets': {
     access: 'editAssets',
     body: ({ asset }) => ({

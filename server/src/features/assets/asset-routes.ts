@@ -2,6 +2,7 @@ import { lightLimits, type LightLimits } from '@tracking/domain/light';
 import {
   assetDeletionSchema,
   assetEditSchema,
+  assetEvidenceSchema,
   assetFilterSchema,
   assetMoveSchema,
   assetQuerySchema,
@@ -24,6 +25,7 @@ import { editAsset } from './edit-asset.ts';
 import { listAssets } from './list-assets.ts';
 import { moveAssets } from './move-assets.ts';
 import { getAsset } from './read-assets.ts';
+import { getEvidence } from './read-evidence.ts';
 
 export function assetRoutes(api: Api, services: Services): void {
   const { db, clock } = services;
@@ -41,13 +43,19 @@ export function assetRoutes(api: Api, services: Services): void {
   api.get('/assets/counts', {
     config: { access: 'member' },
     schema: { querystring: assetFilterSchema, response: { 200: statusCountsSchema } },
-    handler: ({ caller, query }) => countByStatus(db, caller.company.id, limitsFor(caller), query),
+    handler: ({ caller, query }) => countByStatus(db, caller.member, limitsFor(caller), query),
   });
 
   api.get('/assets/:id', {
     config: { access: 'member' },
     schema: { params: idParams, response: { 200: litAssetSchema } },
     handler: ({ caller, params }) => getAsset(db, caller.member, limitsFor(caller), params.id),
+  });
+
+  api.get('/assets/:id/evidence', {
+    config: { access: 'member' },
+    schema: { params: idParams, response: { 200: assetEvidenceSchema } },
+    handler: ({ caller, params }) => getEvidence(db, caller.company.id, params.id),
   });
 
   api.post('/assets', {

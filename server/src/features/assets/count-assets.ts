@@ -1,15 +1,20 @@
 import type { LightLimits } from '@tracking/domain/light';
 import type { AssetFilter, StatusCounts } from '@tracking/domain/schemas/asset';
+import type { Member } from '@tracking/domain/schemas/member';
 import type { Database } from '../../db/database.ts';
+import { requirePermission } from '../../http/access.ts';
 import { matchesFilter, searchConditions } from './filter-assets.ts';
 import { statusSql } from './status-sql.ts';
 
 export async function countByStatus(
   db: Database,
-  companyId: string,
+  member: Member,
   limits: LightLimits,
   { q, ...filter }: AssetFilter,
 ): Promise<StatusCounts> {
+  if (filter.lacksCost !== undefined) requirePermission(member, 'seeCost');
+
+  const { companyId } = member;
   let assets = db.selectFrom('assets').where(matchesFilter(companyId, filter));
   if (q) assets = assets.where((eb) => eb.or(searchConditions(companyId, q)));
 

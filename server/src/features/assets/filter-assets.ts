@@ -9,18 +9,31 @@ type Condition = Expression<SqlBool>;
 
 const eb = expressionBuilder<DB, 'assets'>();
 
-/** The company's live assets that pass the filter. */
+/** The company's assets that pass the filter: its live ones, unless the filter says otherwise. */
 export function matchesFilter(companyId: string, filter: Omit<AssetFilter, 'q'>): Condition {
-  const conditions = [eb('assets.companyId', '=', companyId), eb('assets.deletedAt', 'is', null)];
-  if (filter.code !== undefined) conditions.push(eb('assets.codeKey', '=', codeKey(filter.code)));
-  if (filter.locationId) conditions.push(eb('assets.locationId', '=', filter.locationId));
-  if (filter.accountId) {
-    const locationsOfAccount = eb
-      .selectFrom('locations')
-      .select('locations.id')
-      .where('locations.companyId', '=', companyId)
-      .where('locations.accountId', '=', filter.accountId);
-    conditions.push(eb('assets.locationId', 'in', locationsOfAccount));
+  const { code, accountId, locationId, working, placed, lacksCost, deleted } = filter;
+  const locations = eb
+    .selectFrom('locations')
+    .select('locations.id')
+    .where('locations.companyId', '=', companyId);
+
+  const conditions = [
+    eb('assets.companyId', '=', companyId),
+    eb('assets.deletedAt', deleted ? 'is not' : 'is', null),
+  ];
+  if (code !== undefined) conditions.push(eb('assets.codeKey', '=', codeKey(code)));
+  if (working !== undefined) conditions.push(eb('assets.working', '=', working));
+  if (lacksCost !== undefined) {
+    conditions.push(eb('assets.costCents', lacksCost ? 'is' : 'is not', null));
+  }
+  if (locationId) conditions.push(eb('assets.locationId', '=', locationId));
+  if (accountId) {
+    const ofAccount = locations.where('locations.accountId', '=', accountId);
+    conditions.push(eb('assets.locationId', 'in', ofAccount));
+  }
+  if (placed) {
+    const storage = locations.where('locations.accountId', 'is', null);
+    conditions.push(eb('assets.locationId', placed === 'storage' ? 'in' : 'not in', storage));
   }
   return eb.and(conditions);
 }

@@ -12,6 +12,8 @@ async function companyWithThreeAssets() {
     code: 'GR-002',
     name: 'Grinder',
     serial: 'SN77',
+    costCents: 0,
+    working: false,
   });
   await admin.addAsset(workshop, { code: 'UR-003', name: 'Urn, 100% steel' });
   await admin.scan(asset);
@@ -36,6 +38,10 @@ test.each([
   ['a code as a USB scanner types it', 'q=]C1GR-002', ['GR-002']],
   ['a percent sign, as plain text', 'q=%25', ['UR-003']],
   ['search and light together', 'q=harbor&status=green', ['BR-001']],
+  ['not working', 'working=false', ['GR-002']],
+  ['being on loan', 'placed=loaned', ['BR-001', 'GR-002']],
+  ['being in storage', 'placed=storage', ['UR-003']],
+  ['an unknown cost, which 0 is not', 'lacksCost=true', ['BR-001', 'UR-003']],
 ])('assets are found by %s', async (_by, query, expected) => {
   const { codesFor } = await companyWithThreeAssets();
 

@@ -4,42 +4,55 @@ import type { LitAsset } from '@tracking/domain/schemas/asset';
 import type { Grants } from '@tracking/domain/schemas/member';
 import Wrench from 'lucide-react/icons/wrench';
 import type { ReactNode } from 'react';
+import { describeDeletion } from '../../../common/delete-reasons.ts';
 import type { Column, TableLayout } from '../../ui/data-table.tsx';
 import { Light } from '../../ui/light.tsx';
 import { Money } from '../../ui/money.tsx';
 import { Muted } from '../../ui/muted.tsx';
+import { assetPath } from '../../ui/paths.ts';
+import { PlaceLinks, QuietLink } from '../../ui/record-links.tsx';
 import { Tag } from '../../ui/tag.tsx';
 import { TimeAgo } from '../../ui/time-ago.tsx';
 
 const COLUMNS: Column<LitAsset>[] = [
-  { header: 'Light', width: 180, cell: (asset) => <Light asset={asset} /> },
-  { header: 'Code', width: '11%', cell: codeOf },
-  { header: 'Name', cell: nameOf },
-  { header: 'Category', width: '12%', cell: (asset) => <Muted>{asset.category}</Muted> },
-  { header: 'Assigned to', cell: assignmentOf },
-  { header: 'Last seen', width: 104, cell: lastSeenOf },
+  { header: 'Light', sort: 'light', width: 180, cell: lightOf },
+  { header: 'Code', sort: 'code', width: '10%', cell: codeOf },
+  { header: 'Name', sort: 'name', cell: nameOf },
+  { header: 'Category', sort: 'category', width: '12%', cell: categoryOf },
+  { header: 'Assigned to', cell: (asset) => <PlaceLinks place={asset} /> },
+  { header: 'Last seen', sort: 'lastSeen', width: 104, cell: lastSeenOf },
 ];
 
-const COST: Column<LitAsset> = { header: 'Cost', width: 104, isFigure: true, cell: costOf };
+const COST: Column<LitAsset> = {
+  header: 'Cost',
+  sort: 'cost',
+  width: 104,
+  isFigure: true,
+  cell: costOf,
+};
 
 const NARROW_COLUMNS: Column<LitAsset>[] = [
   {
     header: 'Asset',
+    sort: 'name',
     cell: (asset) => (
       <Stack gap={2}>
         {nameOf(asset)}
-        <div>{assignmentOf(asset)}</div>
+        <div>
+          <PlaceLinks place={asset} />
+        </div>
         {codeOf(asset)}
       </Stack>
     ),
   },
   {
     header: 'Light and last seen',
+    sort: 'lastSeen',
     width: 164,
     isFigure: true,
     cell: (asset) => (
       <Stack gap={2} align="flex-end">
-        <Light asset={asset} />
+        {lightOf(asset)}
         {asset.lastScannedAt && lastSeenOf(asset)}
         {asset.costCents === null ? <Muted>Cost unknown</Muted> : costOf(asset)}
       </Stack>
@@ -52,7 +65,14 @@ export function assetTableFor(member: Grants): TableLayout<LitAsset> {
     label: 'Assets',
     columns: can(member, 'seeCost') ? [...COLUMNS, COST] : COLUMNS,
     narrowColumns: NARROW_COLUMNS,
+    defaultSort: 'code',
   };
+}
+
+/** No one scans a deleted asset, so its light would mean nothing. */
+function lightOf(asset: LitAsset): ReactNode {
+  if (asset.deleteReason === null) return <Light asset={asset} />;
+  return <Tag>{describeDeletion(asset.deleteReason)}</Tag>;
 }
 
 function codeOf({ code }: LitAsset): ReactNode {
@@ -63,11 +83,11 @@ function codeOf({ code }: LitAsset): ReactNode {
   );
 }
 
-function nameOf({ name, working }: LitAsset): ReactNode {
+function nameOf({ id, name, working }: LitAsset): ReactNode {
   return (
     <Group gap="0 8px">
       <Text inherit fw={500} miw={0}>
-        {name}
+        <QuietLink href={assetPath(id)}>{name}</QuietLink>
       </Text>
       {!working && (
         <Tag>
@@ -79,12 +99,8 @@ function nameOf({ name, working }: LitAsset): ReactNode {
   );
 }
 
-function assignmentOf({ accountName, locationName }: LitAsset): ReactNode {
-  return (
-    <>
-      {accountName ?? 'Storage'} <Muted>· {locationName}</Muted>
-    </>
-  );
+function categoryOf({ category }: LitAsset): ReactNode {
+  return <Muted>{category}</Muted>;
 }
 
 function lastSeenOf({ lastScannedAt }: LitAsset): ReactNode {

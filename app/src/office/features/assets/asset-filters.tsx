@@ -7,6 +7,7 @@ import { FilterChip } from '../../ui/filter-chip.tsx';
 import { RecordFilter } from '../../ui/record-filter.tsx';
 import { SearchField } from '../../ui/search-field.tsx';
 import type { AssetView } from './asset-view.ts';
+import { MoreFilters } from './more-filters.tsx';
 
 export function AssetFilters({ address }: { address: Address<AssetView> }): ReactNode {
   const { view, go, amend } = address;
@@ -39,6 +40,7 @@ export function AssetFilters({ address }: { address: Address<AssetView> }): Reac
           <Text truncate>Code: {view.code}</Text>
         </FilterChip>
       )}
+      <MoreFilters address={address} />
     </Group>
   );
 }

@@ -1,10 +1,16 @@
-import { Text } from '@mantine/core';
-import type { LitAsset } from '@tracking/domain/schemas/asset';
+import { Button } from '@mantine/core';
+import type { LitAsset, StatusCounts } from '@tracking/domain/schemas/asset';
+import Package from 'lucide-react/icons/package';
 import type { ReactNode } from 'react';
-import { useIdentity } from '../../store/use-identity.ts';
+import { hrefOf, useAddress } from '../../store/use-address.ts';
+import { useApiQuery } from '../../store/use-api-query.ts';
 import { usePagedList } from '../../store/use-paged-list.ts';
-import { PagedTable } from '../../ui/paged-table.tsx';
-import { assetTableFor } from './asset-columns.tsx';
+import { Link } from '../../ui/link.tsx';
+import { ASSET_LIST_PATH } from '../../ui/paths.ts';
+import { Empty } from '../../ui/states.tsx';
+import { assetViewSchema } from './asset-view.ts';
+import { countFor } from './light-filter.tsx';
+import { SelectableAssets } from './selectable-assets.tsx';
 
 interface AssetTableProps {
   filter: { accountId: string } | { locationId: string };
@@ -12,8 +18,24 @@ interface AssetTableProps {
 
 /** The assets that one account or location holds. */
 export function AssetTable({ filter }: AssetTableProps): ReactNode {
-  const { member } = useIdentity();
-  const list = usePagedList<LitAsset>('/assets', filter);
-  const empty = <Text c="dimmed">No assets are assigned here.</Text>;
-  return <PagedTable {...assetTableFor(member)} list={list} empty={empty} />;
+  const { sort } = useAddress(assetViewSchema).view;
+  const list = usePagedList<LitAsset>('/assets', { ...filter, sort });
+  const counts = useApiQuery<StatusCounts>('/assets/counts', { params: filter });
+
+  const empty = (
+    <Empty
+      icon={Package}
+      title="No assets here"
+      description="An asset shows here once it is assigned here."
+    >
+      <Button
+        component={Link}
+        href={hrefOf(ASSET_LIST_PATH, { placed: 'storage' })}
+        variant="default"
+      >
+        See what is in storage
+      </Button>
+    </Empty>
+  );
+  return <SelectableAssets list={list} total={countFor(undefined, counts.data)} empty={empty} />;
 }

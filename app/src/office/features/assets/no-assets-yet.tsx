@@ -1,13 +1,21 @@
-import { Paper } from '@mantine/core';
+import { Anchor, Paper } from '@mantine/core';
 import { can } from '@tracking/domain/permissions';
+import type { Page } from '@tracking/domain/schemas/page';
 import ScanBarcode from 'lucide-react/icons/scan-barcode';
 import type { ReactNode } from 'react';
+import { hrefOf } from '../../store/use-address.ts';
+import { useApiQuery } from '../../store/use-api-query.ts';
 import { useIdentity } from '../../store/use-identity.ts';
+import { Link } from '../../ui/link.tsx';
+import { ASSET_LIST_PATH } from '../../ui/paths.ts';
 import { PhoneSteps } from '../../ui/phone-steps.tsx';
 import { Empty } from '../../ui/states.tsx';
 
+const DELETED = { deleted: 'true' };
+
 export function NoAssetsYet(): ReactNode {
   const { member } = useIdentity();
+  const deleted = useApiQuery<Page<unknown>>('/assets', { params: { ...DELETED, limit: 1 } });
   const description = can(member, 'editAssets')
     ? 'Put a barcode sticker on a piece of equipment, and scan it to begin.'
     : 'The stickers that you scan are reported to your administrator, who adds them.';
@@ -17,6 +25,17 @@ export function NoAssetsYet(): ReactNode {
       <Paper withBorder radius="md" p="xl">
         <PhoneSteps email={member.email} />
       </Paper>
+      {deleted.data?.items.length === 1 && (
+        <Anchor
+          component={Link}
+          href={hrefOf(ASSET_LIST_PATH, DELETED)}
+          display="block"
+          ta="center"
+          mt="lg"
+        >
+          Show deleted assets
+        </Anchor>
+      )}
     </Empty>
   );
 }

@@ -9,7 +9,7 @@ import { useRef, useState, type ReactNode, type SyntheticEvent } from 'react';
 import { useSignedIn } from '../../store/signed-in.tsx';
 import { hrefOf } from '../../store/use-address.ts';
 import { LONGEST_SEARCH } from '../../ui/search-field.tsx';
-import { ASSET_LIST_PATH } from '../../ui/paths.ts';
+import { ASSET_LIST_PATH, assetPath } from '../../ui/paths.ts';
 
 /** On Enter, which a USB scanner sends too, a code leads to its asset and other text to a search. */
 export function FindBox(): ReactNode {
@@ -39,7 +39,7 @@ export function FindBox(): ReactNode {
     setText('');
     lookUp.mutate(q, {
       onSettled: (asset) =>
-        router.navigate(hrefOf(ASSET_LIST_PATH, asset ? { code: asset.code } : { q })),
+        router.navigate(asset ? assetPath(asset.id) : hrefOf(ASSET_LIST_PATH, { q })),
     });
   }
 

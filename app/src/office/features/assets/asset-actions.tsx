@@ -1,0 +1,49 @@
+import { Button } from '@mantine/core';
+import { can } from '@tracking/domain/permissions';
+import type { LitAsset } from '@tracking/domain/schemas/asset';
+import { useState, type ReactNode } from 'react';
+import { useIdentity } from '../../store/use-identity.ts';
+import { RefreshButton } from '../../ui/refresh-button.tsx';
+import { AssetFormDialog } from './asset-form-dialog.tsx';
+import { DeleteAssetDialog } from './delete-asset-dialog.tsx';
+import { MoveAssetsDialog } from './move-assets-dialog.tsx';
+import { RestoreAssetDialog } from './restore-asset-dialog.tsx';
+
+export function AssetActions({ asset }: { asset: LitAsset }): ReactNode {
+  const { member } = useIdentity();
+  const [dialog, setDialog] = useState<'edit' | 'move' | 'delete' | 'restore' | null>(null);
+  const close = (): void => setDialog(null);
+  const mayEdit = can(member, 'editAssets');
+  const isLive = asset.deletedAt === null;
+
+  return (
+    <>
+      <RefreshButton />
+      {/* One button for both, so that the focus has somewhere to return to. */}
+      {mayEdit && (
+        <Button
+          variant={isLive ? 'default' : 'filled'}
+          size="xs"
+          onClick={() => setDialog(isLive ? 'delete' : 'restore')}
+        >
+          {isLive ? 'Delete' : 'Restore'}
+        </Button>
+      )}
+      {isLive && can(member, 'moveAssets') && (
+        <Button variant="default" size="xs" onClick={() => setDialog('move')}>
+          Move
+        </Button>
+      )}
+      {isLive && mayEdit && (
+        <Button size="xs" onClick={() => setDialog('edit')}>
+          Edit
+        </Button>
+      )}
+
+      {dialog === 'edit' && <AssetFormDialog asset={asset} onClose={close} />}
+      {dialog === 'move' && <MoveAssetsDialog assets={[asset]} onClose={close} />}
+      {dialog === 'delete' && <DeleteAssetDialog asset={asset} onClose={close} />}
+      {dialog === 'restore' && <RestoreAssetDialog asset={asset} onClose={close} />}
+    </>
+  );
+}

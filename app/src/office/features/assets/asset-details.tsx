@@ -1,0 +1,40 @@
+import type { Asset } from '@tracking/domain/schemas/asset';
+import { countOf } from '@tracking/domain/text';
+import type { ReactNode } from 'react';
+import { formatCalendarDate } from '../../../common/calendar-date.ts';
+import { Fact, Facts } from '../../ui/facts.tsx';
+import { Money } from '../../ui/money.tsx';
+import { Muted } from '../../ui/muted.tsx';
+import { Panel } from '../../ui/panel.tsx';
+
+const NONE = <Muted>None</Muted>;
+const UNKNOWN = <Muted>Unknown</Muted>;
+
+/** A figure that the member may not see is absent from the asset, and so from here. */
+export function AssetDetails({ asset }: { asset: Asset }): ReactNode {
+  const { purchaseDate, usefulLifeYears: life, costCents, salvageCents, useTaxPaid } = asset;
+
+  return (
+    <Panel title="Details">
+      <Facts>
+        <Fact label="Category">{asset.category ?? NONE}</Fact>
+        <Fact label="Serial number">{asset.serial ?? NONE}</Fact>
+        <Fact label="Purchased">{purchaseDate ? formatCalendarDate(purchaseDate) : UNKNOWN}</Fact>
+        {costCents !== undefined && (
+          <Fact label="Cost">
+            <Money cents={costCents} />
+          </Fact>
+        )}
+        <Fact label="Useful life">{life === null ? UNKNOWN : countOf(life, 'year')}</Fact>
+        {salvageCents !== undefined && (
+          <Fact label="Salvage value">
+            {salvageCents === 0 ? NONE : <Money cents={salvageCents} />}
+          </Fact>
+        )}
+        {useTaxPaid !== undefined && (
+          <Fact label="Use tax">{useTaxPaid ? 'Paid' : 'Not paid'}</Fact>
+        )}
+      </Facts>
+    </Panel>
+  );
+}

@@ -1,0 +1,98 @@
+import { Anchor, Text } from '@mantine/core';
+import { formatDistance, isGoodFix } from '@tracking/domain/distance';
+import type { AssetEvidence, LitAsset } from '@tracking/domain/schemas/asset';
+import type { Instant } from '@tracking/domain/time';
+import type { ReactNode } from 'react';
+import { formatCalendarDate } from '../../../common/calendar-date.ts';
+import { describeDeletion } from '../../../common/delete-reasons.ts';
+import { hrefOf } from '../../store/use-address.ts';
+import { useApiQuery } from '../../store/use-api-query.ts';
+import { useIdentity } from '../../store/use-identity.ts';
+import { Fact, Facts } from '../../ui/facts.tsx';
+import { Light } from '../../ui/light.tsx';
+import { Link } from '../../ui/link.tsx';
+import { Panel } from '../../ui/panel.tsx';
+import { PlaceLinks } from '../../ui/record-links.tsx';
+import { TimeAgo } from '../../ui/time-ago.tsx';
+import { explainLight } from './explain-light.ts';
+
+/** Where the records put an asset, beside what the scans say of it. */
+export function AssetStatus({ asset }: { asset: LitAsset }): ReactNode {
+  const { company } = useIdentity();
+  const { data: evidence } = useApiQuery<AssetEvidence>(`/assets/${asset.id}/evidence`);
+  const { deleteReason, disposedOn, lastScannedAt, notFoundAt, working, workingSetAt } = asset;
+
+  const mapLink = (
+    <Anchor component={Link} href={hrefOf('/map', { assetId: asset.id })} size="sm">
+      Show on the map
+    </Anchor>
+  );
+
+  return (
+    <Panel title="Status" action={deleteReason === null && mapLink}>
+      <Facts>
+        {deleteReason === null ? (
+          <Fact label="Light">
+            <Light asset={asset} />
+            <Detail>{explainLight(asset.reason, company)}</Detail>
+          </Fact>
+        ) : (
+          <Fact label="Deleted">
+            {describeDeletion(deleteReason)}
+            {disposedOn && ` on ${formatCalendarDate(disposedOn)}`}
+          </Fact>
+        )}
+        <Fact label="Assigned to">
+          <PlaceLinks place={asset} />
+        </Fact>
+        <Fact label="Last seen">
+          {lastScannedAt ? <Report at={lastScannedAt} witness={evidence?.lastSeen} /> : 'Never'}
+          {lastScannedAt && <Detail>{describeDistance(asset)}</Detail>}
+        </Fact>
+        {notFoundAt && (
+          <Fact label="Not found">
+            <Report at={notFoundAt} witness={evidence?.notFound} />
+          </Fact>
+        )}
+        <Fact label="Condition">
+          {working ? 'Working' : 'Non-working'}
+          {!working && workingSetAt && (
+            <Detail>
+              Marked <Report at={workingSetAt} witness={evidence?.working} />
+            </Detail>
+          )}
+        </Fact>
+      </Facts>
+    </Panel>
+  );
+}
+
+function Detail({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <Text inherit c="dimmed" mt={2}>
+      {children}
+    </Text>
+  );
+}
+
+interface ReportProps {
+  at: Instant;
+  witness: AssetEvidence['lastSeen'] | undefined;
+}
+
+function Report({ at, witness }: ReportProps): ReactNode {
+  return (
+    <>
+      <TimeAgo instant={at} />
+      {witness?.memberName && ` by ${witness.memberName}`}
+      {witness?.note && `: “${witness.note}”`}
+    </>
+  );
+}
+
+function describeDistance({ lastLat, lastAccuracyM, distanceM }: LitAsset): string {
+  if (lastLat === null) return 'With no position';
+  if (distanceM === null) return 'Its location has no pin to measure from';
+  const distance = `${formatDistance(distanceM)} from where it is assigned`;
+  return isGoodFix(lastAccuracyM) ? distance : `${distance}, with low accuracy`;
+}

@@ -1,0 +1,76 @@
+import { Button, Menu, Text } from '@mantine/core';
+import { can, type Action } from '@tracking/domain/permissions';
+import ListFilter from 'lucide-react/icons/list-filter';
+import { useRef, type ReactNode } from 'react';
+import type { Address } from '../../store/use-address.ts';
+import { useIdentity } from '../../store/use-identity.ts';
+import { FilterChip } from '../../ui/filter-chip.tsx';
+import type { AssetView } from './asset-view.ts';
+
+interface Choice {
+  label: string;
+  field: keyof AssetView;
+  value: string;
+  needs?: Action;
+}
+
+const CHOICES: Choice[] = [
+  { label: 'On loan', field: 'placed', value: 'loaned' },
+  { label: 'In storage', field: 'placed', value: 'storage' },
+  { label: 'Working', field: 'working', value: 'true' },
+  { label: 'Non-working', field: 'working', value: 'false' },
+  { label: 'Cost unknown', field: 'lacksCost', value: 'true', needs: 'seeCost' },
+  { label: 'Deleted', field: 'deleted', value: 'true', needs: 'editAssets' },
+];
+
+/** The filters that are simply on or off: a chip for each that is on, and a menu of the rest. */
+export function MoreFilters({ address }: { address: Address<AssetView> }): ReactNode {
+  const { member } = useIdentity();
+  const menuButton = useRef<HTMLButtonElement>(null);
+  const chosen = CHOICES.filter(({ field, value }) => address.view[field] === value);
+  const allowed = CHOICES.filter(({ needs }) => needs === undefined || can(member, needs));
+  const offered = allowed.filter((choice) => !chosen.includes(choice));
+
+  function clear(field: keyof AssetView): void {
+    address.go({ [field]: undefined });
+    menuButton.current?.focus();
+  }
+
+  return (
+    <>
+      {chosen.map(({ label, field }) => (
+        <FilterChip key={label} label={label} isSet onClear={() => clear(field)}>
+          <Text>{label}</Text>
+        </FilterChip>
+      ))}
+      <Menu
+        position="bottom-start"
+        offset={4}
+        width={180}
+        shadow="md"
+        withinPortal={false}
+        withInitialFocusPlaceholder={false}
+      >
+        <Menu.Target>
+          <Button
+            ref={menuButton}
+            variant="subtle"
+            size="xs"
+            px="sm"
+            fz="sm"
+            leftSection={<ListFilter size={14} />}
+          >
+            More filters
+          </Button>
+        </Menu.Target>
+        <Menu.Dropdown>
+          {offered.map(({ label, field, value }) => (
+            <Menu.Item key={label} onClick={() => address.go({ [field]: value })}>
+              {label}
+            </Menu.Item>
+          ))}
+        </Menu.Dropdown>
+      </Menu>
+    </>
+  );
+}

@@ -1,0 +1,34 @@
+import { Button, Text } from '@mantine/core';
+import { useDisclosure } from '@mantine/hooks';
+import { MAX_ASSETS_PER_MOVE, type LitAsset } from '@tracking/domain/schemas/asset';
+import type { ReactNode } from 'react';
+import { MoveAssetsDialog } from './move-assets-dialog.tsx';
+import classes from './selection-bar.module.css';
+import type { Selection } from './use-selection.ts';
+
+export function SelectionBar({ selection }: { selection: Selection<LitAsset> }): ReactNode {
+  const [isMoving, moveDialog] = useDisclosure();
+  const count = selection.rows.length;
+  const isTooMany = count > MAX_ASSETS_PER_MOVE;
+
+  return (
+    <section aria-label="Selection" className={classes.bar}>
+      <Text role="status" size="sm" fw={500} px="sm">
+        {count} selected{isTooMany && `. Move at most ${MAX_ASSETS_PER_MOVE} at a time.`}
+      </Text>
+      <Button variant="default" size="xs" onClick={selection.clear}>
+        Clear
+      </Button>
+      <Button size="xs" disabled={isTooMany} onClick={moveDialog.open}>
+        Move selected
+      </Button>
+      {isMoving && (
+        <MoveAssetsDialog
+          assets={selection.rows}
+          onMoved={selection.clear}
+          onClose={moveDialog.close}
+        />
+      )}
+    </section>
+  );
+}

@@ -1,0 +1,29 @@
+import { useState } from 'react';
+
+export interface Selection<Row> {
+  rows: Row[];
+  has: (row: Row) => boolean;
+  set: (rows: Row[], isSelected: boolean) => void;
+  clear: () => void;
+}
+
+/** It outlasts a change of page or search, so that one move can gather rows from several. */
+export function useSelection<Row extends { id: string }>(): Selection<Row> {
+  const [selected, setSelected] = useState(new Map<string, Row>());
+
+  function set(rows: Row[], isSelected: boolean): void {
+    const next = new Map(selected);
+    for (const row of rows) {
+      if (isSelected) next.set(row.id, row);
+      else next.delete(row.id);
+    }
+    setSelected(next);
+  }
+
+  return {
+    rows: [...selected.values()],
+    has: (row) => selected.has(row.id),
+    set,
+    clear: () => setSelected(new Map()),
+  };
+}

@@ -1,0 +1,95 @@
+import { expect, type Page } from '@playwright/test';
+import { companyWithOneAsset, emptyCompany } from '../server/testing/companies.ts';
+import { daysAgo, metersNorthOf } from '../server/testing/values.ts';
+import { chooseLocation, openAssetAs, panel } from './support/asset-page.ts';
+import { button, heading, link, MARKUP_NAME, openAs, rows } from './support/office.ts';
+import { testWithAxe } from './support/test-with-axe.ts';
+import { test } from './support/test.ts';
+
+async function openMisplacedAsset(page: Page) {
+  const { admin, scanner, asset, location } = await companyWithOneAsset();
+  const sighting = { at: metersNorthOf(location, 1000), scannedAt: daysAgo(3) };
+  await scanner.scan(asset, { ...sighting, working: false });
+  await openAssetAs(page, admin, asset);
+  await expect(rows(page)).toHaveCount(1);
+}
+
+async function startRestoringToClosedLocation(page: Page) {
+  const { admin, asset, location } = await companyWithOneAsset();
+  await admin.call('DELETE', `/assets/${asset.id}`);
+  await admin.edit(`/locations/${location.id}`, { active: false });
+  await admin.addLocation({ name: 'Workshop' });
+  await openAs(page, admin);
+  await link(page, 'Show deleted assets').click();
+  await link(page, 'Brewer').click();
+  await button(page, 'Restore').click();
+  await expect(button(page, 'New location')).toBeVisible();
+}
+
+test("an asset's page says when it was last seen, by whom and how far off", async ({ page }) => {
+  await openMisplacedAsset(page);
+
+  await expect(panel(page, 'Status').getByRole('definition')).toHaveText([
+    /^Red: Seen 1.0 km away/,
+    'Harbor Café · Front counter',
+    /^3 days ago.* by Sam Scanner.*1.0 km from where it is assigned/,
+    /^Non-working/,
+  ]);
+});
+
+test('a member who may only scan gets no cost, change log or way to edit', async ({ page }) => {
+  const { scanner, asset } = await companyWithOneAsset({ asset: { costCents: 124_950 } });
+
+  await openAssetAs(page, scanner, asset);
+
+  await expect(page.getByRole('main')).not.toContainText(/Cost|Changes|Edit|Move|Delete/);
+});
+
+test('a name that looks like markup stays text on its page and in a dialog', async ({ page }) => {
+  const { admin, asset } = await companyWithOneAsset({ asset: { name: MARKUP_NAME } });
+  await openAssetAs(page, admin, asset);
+
+  await button(page, 'Delete').click();
+
+  await expect(page.getByRole('heading', { name: MARKUP_NAME })).toHaveCount(2);
+});
+
+test('a deleted asset keeps why and when it went', async ({ page }) => {
+  const { admin, asset } = await companyWithOneAsset();
+  await openAssetAs(page, admin, asset);
+
+  await button(page, 'Delete').click();
+  await page.getByLabel('Why is it being deleted?').selectOption('Sold');
+  await page.getByLabel('Disposal date').fill('2025-06-30');
+  await button(page, 'Delete asset').click();
+
+  await expect(panel(page, 'Status')).toContainText('Sold on Jun 30, 2025');
+});
+
+test('an asset whose location was deactivated is restored to another', async ({ page }) => {
+  await startRestoringToClosedLocation(page);
+
+  await chooseLocation(page, 'New location', 'Workshop');
+  await button(page, 'Restore asset').click();
+
+  await expect(panel(page, 'Status')).toContainText(/Never scanned.*Storage · Workshop/);
+});
+
+test("another company's asset is no such asset", async ({ page }) => {
+  const { asset } = await companyWithOneAsset();
+  const { admin: outsider } = await emptyCompany();
+
+  await openAs(page, outsider, `/equipment/${asset.id}`);
+
+  await expect(heading(page, 'No such asset')).toBeVisible();
+});
+
+testWithAxe({
+  "an asset's page": openMisplacedAsset,
+  'the question before an asset is deleted': async (page) => {
+    await openMisplacedAsset(page);
+    await button(page, 'Delete').click();
+    await expect(page.getByRole('dialog')).toBeVisible();
+  },
+  'the question before an asset is restored': startRestoringToClosedLocation,
+});

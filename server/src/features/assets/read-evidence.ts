@@ -1,0 +1,32 @@
+import type { AssetEvidence } from '@tracking/domain/schemas/asset';
+import { sql, type RawBuilder } from 'kysely';
+import type { Database } from '../../db/database.ts';
+import { keepPlan } from '../../db/keep-plan.ts';
+import { nameOf } from '../../db/names.ts';
+import { errors } from '../../errors.ts';
+
+export async function getEvidence(
+  db: Database,
+  companyId: string,
+  id: string,
+): Promise<AssetEvidence> {
+  function witnessOf(scanIdColumn: string): RawBuilder<AssetEvidence['lastSeen']> {
+    const memberName = nameOf('members', companyId, 'scans.memberId');
+    return sql`(
+      select json_build_object('memberName', ${memberName}, 'note', note) from scans
+      where scans.company_id = ${companyId} and scans.id = ${sql.ref(scanIdColumn)}
+    )`;
+  }
+
+  return db
+    .selectFrom('assets')
+    .select([
+      witnessOf('assets.lastScanId').as('lastSeen'),
+      witnessOf('assets.notFoundScanId').as('notFound'),
+      witnessOf('assets.workingSetByScanId').as('working'),
+    ])
+    .where('companyId', '=', companyId)
+    .where('id', '=', id)
+    .modifyEnd(keepPlan)
+    .executeTakeFirstOrThrow(() => errors.notFound('asset'));
+}

@@ -1,0 +1,86 @@
+import { codeKey } from '@tracking/domain/code';
+import type { LightLimits } from '@tracking/domain/light';
+import type { AssetSort, AssetSortField, LitAsset } from '@tracking/domain/schemas/asset';
+import { id, instant, text, wholeNumber } from '@tracking/domain/schemas/fields';
+import { assetSearchText } from '@tracking/domain/search';
+import { sql, type RawBuilder } from 'kysely';
+import { z, type ZodType } from 'zod';
+import { decodeCursor, sortKey } from '../../http/cursor.ts';
+import { statusSql } from './status-sql.ts';
+
+interface AssetOrder {
+  orderBy: RawBuilder<unknown>;
+  /** What a cursor holds of the last asset of its page. */
+  positionOf: (asset: LitAsset) => unknown;
+  comesAfter: (cursor: string) => RawBuilder<boolean>;
+}
+
+/** One value to sort by, as SQL works it out and as a cursor holds it. The two must agree. */
+interface SortValue {
+  inSql: RawBuilder<unknown>;
+  of: (asset: LitAsset) => string | number | null;
+  schema: ZodType<string | number>;
+}
+
+const LIGHT_RANKS = { red: 0, yellow: 1, green: 2 };
+
+export function orderOf(sort: AssetSort, limits: LightLimits, { deleted = false }): AssetOrder {
+  const isDescending = sort.startsWith('-');
+  const field = sort.replace('-', '') as AssetSortField;
+  if (field === 'code' && !deleted) return byUniqueCode(isDescending);
+  return byValue(sortValues(limits)[field], isDescending);
+}
+
+/** No two live assets share a code, so this order has no ties and is read off an index. */
+function byUniqueCode(isDescending: boolean): AssetOrder {
+  return {
+    orderBy: isDescending ? sql`code_key desc` : sql`code_key`,
+    positionOf: (asset) => codeKey(asset.code),
+    comesAfter(cursor) {
+      const last = decodeCursor(cursor, sortKey);
+      return isDescending ? sql`code_key < ${last}` : sql`code_key > ${last}`;
+    },
+  };
+}
+
+/** Unknown values come last in both directions, and ties go by code. */
+function byValue({ inSql: value, of, schema }: SortValue, isDescending: boolean): AssetOrder {
+  const direction = isDescending ? sql`desc` : sql`asc`;
+  const isPast = isDescending ? sql`<` : sql`>`;
+  return {
+    orderBy: sql`${value} ${direction} nulls last, code_key, assets.id`,
+    positionOf: (asset) => [of(asset), codeKey(asset.code), asset.id],
+    comesAfter(cursor) {
+      const position = z.tuple([schema.nullable(), sortKey, id]);
+      const [lastValue, lastCode, lastId] = decodeCursor(cursor, position);
+      const losesTie = sql`(code_key, assets.id) > (${lastCode}, ${lastId})`;
+      if (lastValue === null) return sql`(${value} is null and ${losesTie})`;
+      return sql`(
+        ${value} ${isPast} ${lastValue}
+        or (${value} = ${lastValue} and ${losesTie})
+        or ${value} is null
+      )`;
+    },
+  };
+}
+
+function sortValues(limits: LightLimits): Record<AssetSortField, SortValue> {
+  return {
+    code: { inSql: sql`code_key`, of: ({ code }) => codeKey(code), schema: sortKey },
+    // The search text starts with the name, rid of its case and accents.
+    name: { inSql: sql`assets.search_text`, of: assetSearchText, schema: text(2000) },
+    // In the "C" collation, which no database's locale affects, only A to Z have a case.
+    category: {
+      inSql: sql`lower(category collate "C")`,
+      of: ({ category }) => category?.replace(/[A-Z]/g, (letter) => letter.toLowerCase()) ?? null,
+      schema: sortKey,
+    },
+    light: {
+      inSql: sql`case ${statusSql(limits)} when 'red' then 0 when 'yellow' then 1 else 2 end`,
+      of: ({ status }) => LIGHT_RANKS[status],
+      schema: wholeNumber(0, 2),
+    },
+    lastSeen: { inSql: sql`last_scanned_at`, of: (asset) => asset.lastScannedAt, schema: instant },
+    cost: { inSql: sql`cost_cents`, of: (asset) => asset.costCents ?? null, schema: z.int() },
+  };
+}
