@@ -4,12 +4,17 @@ export type Instant = string;
 /** A calendar date, `YYYY-MM-DD`. It passes through no time zone. */
 export type CalendarDate = string;
 
-const DAY_MS = 24 * 60 * 60 * 1000;
+const MINUTE_MS = 60 * 1000;
+const DAY_MS = 24 * 60 * MINUTE_MS;
 const QUARTER_HOUR_MS = 15 * 60 * 1000;
 
 /** A day is always 24 hours here, also across a change of daylight saving time. */
 export function addDays(instant: Instant, days: number): Instant {
   return new Date(Date.parse(instant) + days * DAY_MS).toISOString();
+}
+
+export function addMinutes(instant: Instant, minutes: number): Instant {
+  return new Date(Date.parse(instant) + minutes * MINUTE_MS).toISOString();
 }
 
 export function wholeDaysBetween(from: Instant, to: Instant): number {

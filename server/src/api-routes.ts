@@ -3,6 +3,7 @@ import { errors } from './errors.ts';
 import { accountRoutes } from './features/accounts/account-routes.ts';
 import { assetRoutes } from './features/assets/asset-routes.ts';
 import { authRoutes } from './features/auth/auth-routes.ts';
+import { passwordRoutes } from './features/auth/password-routes.ts';
 import { findCaller } from './features/auth/sessions.ts';
 import { reportRoutes } from './features/reports/report-routes.ts';
 import { attentionRoutes } from './features/attention/attention-routes.ts';
@@ -34,6 +35,7 @@ export function apiRoutes(api: Api, { services }: { services: Services }): void 
   });
 
   authRoutes(api, services);
+  passwordRoutes(api, services);
   memberRoutes(api, services);
   settingsRoutes(api, services);
   accountRoutes(api, services);

@@ -24,6 +24,7 @@ export function createServer({ db, mailer, clock, config, logLevel }: Parts): Fa
     logger: { level: logLevel },
     logController: new LogController({ disableRequestLogging: true }),
     frameworkErrors: replyWithError,
+    trustProxy: ['loopback', ...config.trustedProxies],
   });
 
   const jobs = new PgBoss({ connectionString: config.databaseUrl, max: 2 });

@@ -1,9 +1,11 @@
 import type { ErrorBody, FieldErrors } from '@tracking/domain/schemas/error';
+import { countOf } from '@tracking/domain/text';
 import type { ZodError } from 'zod';
 
 export class ApiError extends Error {
   readonly status: number;
   readonly body: ErrorBody;
+  readonly headers: Record<string, string> = {};
 
   constructor(status: number, code: string, message: string, fields?: FieldErrors) {
     super(message);
@@ -21,6 +23,12 @@ export const errors = {
       'invite_not_valid',
       'This invite has expired or was already used. Ask your administrator for a new one.',
     ),
+  resetNotValid: () =>
+    new ApiError(
+      400,
+      'reset_not_valid',
+      'This link has expired, was already used, or was replaced by a newer one.',
+    ),
   signedOut: () => new ApiError(401, 'signed_out', 'Sign in to continue.'),
   wrongCredentials: () => new ApiError(401, 'wrong_credentials', 'Wrong e-mail or password'),
   noCompany: () => new ApiError(403, 'no_company', 'Ask your administrator for access.'),
@@ -36,6 +44,13 @@ export const errors = {
   assetDeleted: () => new ApiError(409, 'asset_deleted', 'This asset has been deleted.'),
   staleEdit: () =>
     new ApiError(409, 'stale_edit', 'Someone changed this record after you opened it.'),
+  tooManyGuesses: (waitSeconds: number) => {
+    const wait = countOf(Math.ceil(waitSeconds / 60), 'minute');
+    const message = `Too many wrong passwords. Try again in ${wait}.`;
+    const error = new ApiError(429, 'too_many_guesses', message);
+    error.headers['Retry-After'] = String(waitSeconds);
+    return error;
+  },
   internal: () => new ApiError(500, 'internal', 'Something went wrong on the server. Try again.'),
 };
 

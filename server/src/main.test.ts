@@ -1,8 +1,11 @@
 import { execFile } from 'node:child_process';
 import path from 'node:path';
 import { describe, expect, test } from 'vitest';
+import { callApi } from '../testing/call-api.ts';
+import { emptyCompany, newCompanyLink } from '../testing/companies.ts';
 import { Person } from '../testing/person.ts';
 import { server } from '../testing/server-of-this-file.ts';
+import { NEW_PASSWORD, newEmail, tokenOf } from '../testing/values.ts';
 
 /** Runs a command to its end, with settings that are right but for those given. */
 function run(file: string, settings: NodeJS.ProcessEnv = {}, args: string[] = []) {
@@ -31,6 +34,7 @@ describe('the server refuses to start, in one sentence,', () => {
     ['without a secret', { SESSION_SECRET: '' }, /^Set SESSION_SECRET to .*$/],
     ['with a short secret', { SESSION_SECRET: 'changeme' }, /^Set SESSION_SECRET to .*$/],
     ['with a made-up secret', { SESSION_SECRET: 'a'.repeat(32) }, /^Set SESSION_SECRET to .*$/],
+    ['trusting every proxy', { TRUSTED_PROXIES: '0.0.0.0/0' }, /^Set TRUSTED_PROXIES to .*$/],
     ['on a taken port', { PORT: new URL(server.url).port }, /^Port \d+ is taken.*$/],
     [
       'when PostgreSQL is not there',
@@ -67,6 +71,43 @@ describe('company:create', () => {
     expect(await run('commands/create-company.ts', {}, ['--name', 'Cascade'])).toMatchObject({
       failed: true,
       stderr: expect.stringContaining('Usage:'),
+    });
+  });
+});
+
+describe('password:reset', () => {
+  function runFor(email: string) {
+    return run('commands/reset-password.ts', {}, ['--email', email]);
+  }
+
+  test('prints a link that resets the password', async () => {
+    const { admin } = await emptyCompany();
+
+    const { stdout } = await runFor(admin.member.email);
+
+    const body = { token: tokenOf(stdout), password: NEW_PASSWORD };
+    expect(await callApi('POST', '/auth/reset', { body })).toMatchObject({ status: 204 });
+  });
+
+  test('prints a fresh invite link for someone who never accepted', async () => {
+    const email = newEmail();
+    await newCompanyLink('Cascade Coffee', email);
+
+    const { stdout } = await runFor(email);
+
+    expect(await Person.fromInvite(stdout, 'Ada')).toMatchObject({
+      member: { role: 'admin', email },
+    });
+  });
+
+  test('does not bring back an invite that was cancelled', async () => {
+    const { admin } = await emptyCompany();
+    const { member } = await admin.invite();
+    await admin.editMember(member, { active: false });
+
+    expect(await runFor(member.email)).toMatchObject({
+      failed: true,
+      stderr: expect.stringContaining('has no login and no invite'),
     });
   });
 });

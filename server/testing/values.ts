@@ -4,6 +4,7 @@ import type { ScanInput } from '@tracking/domain/schemas/scan';
 import { addDays, type Instant } from '@tracking/domain/time';
 
 export const PASSWORD = 'a long enough password';
+export const NEW_PASSWORD = 'another long password';
 
 /** Where test locations are pinned, and where scans are made, unless a test says otherwise. */
 export const PIN: Point = { lat: 47.6062, lng: -122.3321 };

@@ -3,10 +3,14 @@ import { companySchema } from './company.ts';
 import { flag, requiredText } from './fields.ts';
 import { memberSchema, role } from './member.ts';
 
+export const INVITE_DAYS = 7;
+
 const password = z
   .string('Enter your password.')
   .min(1, 'Enter your password.')
   .max(256, 'Use at most 256 characters.');
+
+const newPassword = password.min(8, 'Use at least 8 characters.');
 
 export const email = requiredText(254)
   .toLowerCase()
@@ -24,16 +28,19 @@ export const inviteSchema = z.object({
 });
 export type Invite = z.output<typeof inviteSchema>;
 
+/** With `mail: false`, the new link is only handed back, to be passed on by hand. */
+export const inviteRenewalSchema = z.object({ mail: flag.default(true) });
+
 export const sentInviteSchema = z.object({
   member: memberSchema,
   link: z.string(),
-  /** False when the server has no mail server set, so the link must be passed on by hand. */
+  /** False when no mail was asked for or no mail server is set. The link is passed on by hand. */
   mailed: z.boolean(),
   message: z.string(),
 });
 export type SentInvite = z.output<typeof sentInviteSchema>;
 
-export const inviteTokenSchema = z.object({ token: requiredText(200) });
+export const linkTokenSchema = z.object({ token: requiredText(200) });
 
 export const openInviteSchema = z.object({
   email: z.string(),
@@ -43,11 +50,30 @@ export const openInviteSchema = z.object({
 });
 export type OpenInvite = z.output<typeof openInviteSchema>;
 
-export const acceptanceSchema = inviteTokenSchema.extend({
+export const acceptanceSchema = linkTokenSchema.extend({
   name: requiredText(200),
-  password: password.min(8, 'Use at least 8 characters.'),
+  password: newPassword,
 });
 export type Acceptance = z.output<typeof acceptanceSchema>;
+
+export const resetRequestSchema = z.object({ email });
+export type ResetRequest = z.output<typeof resetRequestSchema>;
+
+/** The same for every address, whether or not it has a login. */
+export const resetRequestReplySchema = z.object({
+  hasMailServer: z.boolean(),
+  message: z.string(),
+});
+export type ResetRequestReply = z.output<typeof resetRequestReplySchema>;
+
+export const openResetSchema = z.object({ email: z.string() });
+export type OpenReset = z.output<typeof openResetSchema>;
+
+export const passwordResetSchema = linkTokenSchema.extend({ password: newPassword });
+export type PasswordReset = z.output<typeof passwordResetSchema>;
+
+export const passwordChangeSchema = z.object({ currentPassword: password, password: newPassword });
+export type PasswordChange = z.output<typeof passwordChangeSchema>;
 
 export const identitySchema = z.object({ member: memberSchema, company: companySchema });
 export type Identity = z.output<typeof identitySchema>;

@@ -1,9 +1,10 @@
 import { z } from 'zod';
-import { flag, requiredText, version } from './fields.ts';
+import { flag, requiredText, text, version } from './fields.ts';
+import { pageQuery } from './page.ts';
 
 export const role = z.enum(['admin', 'member'], 'Choose admin or member.');
 
-const grantsSchema = z.object({
+export const grantsSchema = z.object({
   role,
   canEdit: flag,
   canAddLocations: flag,
@@ -22,6 +23,19 @@ export const memberSchema = grantsSchema.extend({
   active: z.boolean(),
 });
 export type Member = z.output<typeof memberSchema>;
+
+export const listedMemberSchema = memberSchema.extend({
+  standing: z.enum(['active', 'deactivated', 'invited', 'inviteExpired', 'inviteCancelled']),
+  inviteExpiresAt: z.iso.datetime().nullable(),
+  lastScannedAt: z.iso.datetime().nullable(),
+});
+export type ListedMember = z.output<typeof listedMemberSchema>;
+
+export const memberQuery = pageQuery.extend({
+  q: text(200).optional(),
+  active: z.stringbool('Give true or false.').optional(),
+});
+export type MemberQuery = z.output<typeof memberQuery>;
 
 // An invited member's record comes back with a null name. That erases nothing.
 const nameIfGiven = requiredText(200)

@@ -10,8 +10,8 @@ export function replyWithError(
   const refusal = refusalOf(error);
   if (refusal === undefined) request.log.error(error);
 
-  const { status, body } = refusal ?? errors.internal();
-  reply.status(status).send(body);
+  const { status, headers, body } = refusal ?? errors.internal();
+  reply.status(status).headers(headers).send(body);
 }
 
 function refusalOf(error: FastifyError): ApiError | undefined {

@@ -11,6 +11,8 @@ export interface Config {
   port: number;
   /** Where people reach the back office, without a slash at the end. Links start with it. */
   publicUrl: string;
+  /** The reverse proxies, besides any on this machine, whose `X-Forwarded-For` is believed. */
+  trustedProxies: string[];
   sessionSecret: string;
   smtpUrl: string | null;
   mailFrom: string;
@@ -18,6 +20,11 @@ export interface Config {
 }
 
 const REAL_SECRET = '32 or more random characters, such as the output of `openssl rand -hex 32`';
+
+// A range of /0 would let every client say what its own address is.
+const proxySchema = z
+  .union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()])
+  .refine((range) => !range.endsWith('/0'));
 
 const settingsSchema = z.object({
   SESSION_SECRET: z
@@ -32,6 +39,14 @@ const settingsSchema = z.object({
     .url({ protocol: /^https?$/, error: 'an address such as https://assets.example.com' })
     .regex(/^https?:\/\/[^/]+\/?$/, 'an address with no path after the host')
     .optional(),
+  TRUSTED_PROXIES: z
+    .string()
+    .transform((list) => list.split(',').map((proxy) => proxy.trim()))
+    .refine(
+      (proxies) => proxies.every((proxy) => proxySchema.safeParse(proxy).success),
+      'the addresses or ranges of your proxies, such as 10.0.0.5,172.16.0.0/12',
+    )
+    .default([]),
   SMTP_URL: z
     .url({ protocol: /^smtps?$/, error: 'an address such as smtps://USER:PASSWORD@example.com' })
     .optional(),
@@ -63,6 +78,7 @@ export function parseConfig(environment: NodeJS.ProcessEnv): Config {
     host: settings.HOST,
     port: settings.PORT,
     publicUrl: publicUrl.origin,
+    trustedProxies: settings.TRUSTED_PROXIES,
     sessionSecret: settings.SESSION_SECRET,
     mapboxToken: settings.MAPBOX_TOKEN ?? null,
     smtpUrl: settings.SMTP_URL ?? null,

@@ -1,10 +1,13 @@
 import type { Action } from '@tracking/domain/permissions';
 import { companyWithOneAsset, type CompanyWithOneAsset } from '../companies.ts';
+import { resetTokenOf } from '../reset-token.ts';
 import { tokenOf } from '../values.ts';
 
 /** A company with one of each kind of record. */
 export interface Fixture extends CompanyWithOneAsset {
+  invitedMember: { id: string };
   inviteToken: string;
+  resetToken: string;
   deletedAsset: { id: string };
 }
 
@@ -22,10 +25,11 @@ export interface RouteCase {
 export async function createFixture(): Promise<Fixture> {
   const company = await companyWithOneAsset({ asset: { costCents: 120_000 } });
   await company.scanner.scan(company.asset);
-  const { link } = await company.admin.invite();
+  const { link, member: invitedMember } = await company.admin.invite();
+  const resetToken = await resetTokenOf(company.scanner);
   const deletedAsset = await company.admin.addAsset(company.location);
   await company.admin.call('DELETE', `/assets/${deletedAsset.id}`);
-  return { ...company, deletedAsset, inviteToken: tokenOf(link) };
+  return { ...company, deletedAsset, invitedMember, inviteToken: tokenOf(link), resetToken };
 }
 
 /** The same records at their current versions, so that the next edit is not refused as stale. */

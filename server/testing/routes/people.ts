@@ -1,4 +1,4 @@
-import { newEmail, PASSWORD } from '../values.ts';
+import { NEW_PASSWORD, newEmail, PASSWORD } from '../values.ts';
 import { page, type RouteCase } from './fixture.ts';
 
 export const people: Record<string, RouteCase> = {
@@ -20,9 +20,35 @@ export const people: Record<string, RouteCase> = {
     body: ({ inviteToken }) => ({ token: inviteToken, name: 'Nia', password: PASSWORD }),
     usesUpFixture: true,
   },
+  'POST /auth/forgot': {
+    access: 'public',
+    body: ({ scanner }) => ({ email: scanner.member.email }),
+  },
+  'POST /auth/reset/describe': {
+    access: 'public',
+    body: ({ resetToken }) => ({ token: resetToken }),
+  },
+  'POST /auth/reset': {
+    access: 'public',
+    body: ({ resetToken }) => ({ token: resetToken, password: NEW_PASSWORD }),
+    usesUpFixture: true,
+  },
+  'POST /auth/password': {
+    access: 'member',
+    body: () => ({ currentPassword: PASSWORD, password: NEW_PASSWORD }),
+    usesUpFixture: true,
+  },
   'GET /me': { access: 'member' },
 
-  'GET /members': { access: 'administer', query: () => page },
+  'GET /members': {
+    access: 'administer',
+    query: () => ({ ...page, q: 'example', active: 'true' }),
+  },
+  'POST /members/:id/invite': {
+    access: 'administer',
+    record: ({ invitedMember }) => invitedMember,
+    body: () => ({ mail: true }),
+  },
   'PUT /members/:id': {
     access: 'administer',
     record: ({ scanner }) => scanner.member,

@@ -10,6 +10,7 @@ import { hashLinkToken } from './link-tokens.ts';
 import { findLogin } from './log-in.ts';
 import { hashNewPassword, isPasswordOf } from './passwords.ts';
 import { startSession } from './sessions.ts';
+import { throttleGuess } from './throttle-guesses.ts';
 
 interface InvitedMember {
   id: string;
@@ -27,13 +28,20 @@ export async function describeInvite(services: Services, token: string): Promise
 export async function acceptInvite(
   services: Services,
   { token, name, password }: Acceptance,
+  clientAddress: string,
 ): Promise<Session> {
   const invited = await getInvitedMember(services, token);
 
   // An administrator can copy an invite link, so it must never be a way into an existing login.
   const existingLogin = await findLogin(services.db, invited.email);
-  if (existingLogin && !(await isPasswordOf(existingLogin, password))) {
-    throw errors.invalid({ password: 'This address already has a login. Enter its password.' });
+  if (existingLogin) {
+    const guesser = { email: invited.email, clientAddress };
+    const isRight = await throttleGuess(services, guesser, () =>
+      isPasswordOf(existingLogin, password),
+    );
+    if (!isRight) {
+      throw errors.invalid({ password: 'This address already has a login. Enter its password.' });
+    }
   }
   const login = existingLogin ?? (await newLogin(invited.email, password));
 

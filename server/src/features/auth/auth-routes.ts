@@ -2,7 +2,7 @@ import {
   acceptanceSchema,
   identitySchema,
   inviteSchema,
-  inviteTokenSchema,
+  linkTokenSchema,
   loginSchema,
   openInviteSchema,
   sentInviteSchema,
@@ -19,7 +19,7 @@ export function authRoutes(api: Api, services: Services): void {
   api.post('/auth/login', {
     config: { access: 'public' },
     schema: { body: loginSchema, response: { 200: sessionSchema } },
-    handler: ({ body }) => logIn(services, body),
+    handler: ({ body, ip }) => logIn(services, body, ip),
   });
 
   api.post('/auth/logout', {
@@ -39,14 +39,14 @@ export function authRoutes(api: Api, services: Services): void {
   // A POST, to keep the token out of the address.
   api.post('/auth/invite/describe', {
     config: { access: 'public' },
-    schema: { body: inviteTokenSchema, response: { 200: openInviteSchema } },
+    schema: { body: linkTokenSchema, response: { 200: openInviteSchema } },
     handler: ({ body }) => describeInvite(services, body.token),
   });
 
   api.post('/auth/accept', {
     config: { access: 'public' },
     schema: { body: acceptanceSchema, response: { 200: sessionSchema } },
-    handler: ({ body }) => acceptInvite(services, body),
+    handler: ({ body, ip }) => acceptInvite(services, body, ip),
   });
 
   api.get('/me', {

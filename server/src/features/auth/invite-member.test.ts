@@ -1,8 +1,9 @@
-import type { OpenInvite, Session } from '@tracking/domain/schemas/auth';
+import type { OpenInvite, SentInvite, Session } from '@tracking/domain/schemas/auth';
 import { sql } from 'kysely';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { callApi } from '../../../testing/call-api.ts';
-import { emptyCompany } from '../../../testing/companies.ts';
+import { emptyCompany, newCompanyLink } from '../../../testing/companies.ts';
+import { Person } from '../../../testing/person.ts';
 import { server } from '../../../testing/server-of-this-file.ts';
 import { startServer } from '../../../testing/start-server.ts';
 import { PASSWORD, tokenOf } from '../../../testing/values.ts';
@@ -88,6 +89,68 @@ describe('inviting', () => {
 
     expect(await accept(link)).toMatchObject({ status: 200 });
   });
+});
+
+describe('renewing an invite', () => {
+  function renew(admin: Person, member: { id: string }, mail: boolean) {
+    return admin.call<SentInvite>('POST', `/members/${member.id}/invite`, { mail });
+  }
+
+  test('mails the new link', async () => {
+    const { admin } = await emptyCompany();
+    const { member } = await admin.invite();
+
+    const { link } = await renew(admin, member, true);
+
+    await expect
+      .poll(() => server.inbox.mailTo(member.email).map((mail) => mail.text))
+      .toContainEqual(expect.stringContaining(link));
+  });
+
+  test('to copy its link cancels the earlier one', async () => {
+    const { admin } = await emptyCompany();
+    const { member, link } = await admin.invite();
+
+    await renew(admin, member, false);
+
+    expect(await accept(link)).toMatchObject({ body: { code: 'invite_not_valid' } });
+  });
+
+  test('that was cancelled brings it back with its permissions', async () => {
+    const { admin } = await emptyCompany();
+    const { member } = await admin.invite({ canEdit: true });
+    await admin.editMember(member, { active: false });
+
+    const { link } = await renew(admin, member, false);
+
+    expect(await accept(link)).toMatchObject({ body: { member: { canEdit: true } } });
+  });
+
+  test('that was accepted is refused, so an administrator gets no way into a login', async () => {
+    const { admin, scanner } = await emptyCompany();
+
+    await expect(renew(admin, scanner.member, false)).rejects.toThrow('already a member');
+  });
+});
+
+test.each([
+  [`<b>Joe's</b> "Urn" & Co`, `<b>Joe's</b> "Urn" & Co`],
+  ['Café\r\nBcc: spy@example.com', 'Café Bcc: spy@example.com'],
+])('the name %j stays text in the subject and body of an invite', async (name, shown) => {
+  const admin = await Person.fromInvite(await newCompanyLink(name), name);
+
+  const { member } = await admin.invite();
+
+  await expect
+    .poll(() => server.inbox.mailTo(member.email))
+    .toMatchObject([
+      {
+        subject: `Join ${shown} on Equipment Asset Tracking`,
+        text: expect.stringContaining(
+          `${shown} has invited you to track the equipment of ${shown}.`,
+        ),
+      },
+    ]);
 });
 
 describe('an invite link', () => {

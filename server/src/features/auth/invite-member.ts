@@ -1,32 +1,63 @@
-import type { Identity, Invite, SentInvite } from '@tracking/domain/schemas/auth';
+import {
+  INVITE_DAYS,
+  inviteSchema,
+  type Identity,
+  type Invite,
+  type SentInvite,
+} from '@tracking/domain/schemas/auth';
 import type { Member } from '@tracking/domain/schemas/member';
 import { addDays } from '@tracking/domain/time';
 import { logCreation, logEdit } from '../../db/change-log.ts';
 import { writeCompany, type Write } from '../../db/write.ts';
 import { errors } from '../../errors.ts';
 import type { Mail, Services } from '../../services.ts';
-import { MEMBER_COLUMNS, selectMembers } from '../members/read-members.ts';
+import { getMember, MEMBER_COLUMNS, selectMembers } from '../members/read-members.ts';
 import { hashLinkToken, newLinkToken } from './link-tokens.ts';
-
-const INVITE_DAYS = 7;
 
 export async function inviteMember(
   services: Services,
   inviter: Identity,
   invite: Invite,
 ): Promise<SentInvite> {
-  const { config, mailQueue } = services;
+  return writeCompany(services, inviter.member, (write) =>
+    sendInvite(services, write, inviter, invite),
+  );
+}
 
+/** Only a link's hash is kept, so resending an invite and copying its link both make a new one. */
+export async function renewInvite(
+  services: Services,
+  inviter: Identity,
+  { memberId, mail }: { memberId: string; mail: boolean },
+): Promise<SentInvite> {
   return writeCompany(services, inviter.member, async (write) => {
-    const { member, link } = await createInvite(write, invite, config.publicUrl);
-    if (mailQueue === null) {
-      const message = 'No mail server is set, so nothing was sent. Copy the link and pass it on.';
-      return { member, link, mailed: false, message };
-    }
+    const invite = inviteSchema.parse(await getMember(write.db, write.companyId, memberId));
+    if (mail) return sendInvite(services, write, inviter, invite);
 
-    await mailQueue.add(write.db, inviteMail(inviter, member, link));
-    return { member, link, mailed: true, message: `The invite is on its way to ${member.email}.` };
+    const { member, link } = await createInvite(write, invite, services.config.publicUrl);
+    return {
+      member,
+      link,
+      mailed: false,
+      message: 'Nothing was sent. Copy the link and pass it on.',
+    };
   });
+}
+
+async function sendInvite(
+  { config, mailQueue }: Services,
+  write: Write,
+  inviter: Identity,
+  invite: Invite,
+): Promise<SentInvite> {
+  const { member, link } = await createInvite(write, invite, config.publicUrl);
+  if (mailQueue === null) {
+    const message = 'No mail server is set, so nothing was sent. Copy the link and pass it on.';
+    return { member, link, mailed: false, message };
+  }
+
+  await mailQueue.add(write.db, inviteMail(inviter, member, link));
+  return { member, link, mailed: true, message: `The invite is on its way to ${member.email}.` };
 }
 
 /** Inviting an address again replaces its permissions and cancels its earlier link. */
@@ -84,13 +115,20 @@ async function saveInvitedMember(write: Write, invite: Invite): Promise<Member> 
 }
 
 function inviteMail({ member: inviter, company }: Identity, member: Member, link: string): Mail {
+  const inviterName = onOneLine(inviter.name ?? inviter.email);
+  const companyName = onOneLine(company.name);
   return {
     to: member.email,
-    subject: `Join ${company.name} on Equipment Asset Tracking`,
+    subject: `Join ${companyName} on Equipment Asset Tracking`,
     text: [
-      `${inviter.name ?? inviter.email} has invited you to track the equipment of ${company.name}.`,
+      `${inviterName} has invited you to track the equipment of ${companyName}.`,
       `Open this link to join. It works once, and for ${INVITE_DAYS} days:`,
       link,
     ].join('\n\n'),
   };
+}
+
+/** With a line break, a name could pass for a header or for a paragraph of ours. */
+function onOneLine(name: string): string {
+  return name.replace(/[\s\p{Control}]+/gu, ' ');
 }

@@ -1,16 +1,23 @@
 import type { Login, Session } from '@tracking/domain/schemas/auth';
-import type { Selectable } from 'kysely';
+import type { Selectable, Transaction } from 'kysely';
 import type { Database } from '../../db/database.ts';
-import type { Logins } from '../../db/tables.ts';
+import type { DB, Logins } from '../../db/tables.ts';
 import { errors } from '../../errors.ts';
 import type { Services } from '../../services.ts';
 import { MEMBER_COLUMNS } from '../members/read-members.ts';
 import { isPasswordOf } from './passwords.ts';
 import { startSession } from './sessions.ts';
+import { throttleGuess } from './throttle-guesses.ts';
 
-export async function logIn(services: Services, { email, password }: Login): Promise<Session> {
+export async function logIn(
+  services: Services,
+  { email, password }: Login,
+  clientAddress: string,
+): Promise<Session> {
   const login = await findLogin(services.db, email);
-  const passwordMatches = await isPasswordOf(login, password);
+  const passwordMatches = await throttleGuess(services, { email, clientAddress }, () =>
+    isPasswordOf(login, password),
+  );
   if (login === undefined || !passwordMatches) throw errors.wrongCredentials();
 
   const member = await services.db
@@ -19,7 +26,22 @@ export async function logIn(services: Services, { email, password }: Login): Pro
     .where('authUserId', '=', login.id)
     .where('active', '=', true)
     .executeTakeFirstOrThrow(errors.noCompany);
-  return startSession(services, member, login.id);
+
+  return services.db.transaction().execute(async (db) => {
+    await holdPassword(db, login);
+    return startSession({ ...services, db }, member, login.id);
+  });
+}
+
+/** Keeps the password as it was checked until the commit, so that nothing slips past a reset. */
+export async function holdPassword(db: Transaction<DB>, login: Selectable<Logins>): Promise<void> {
+  await db
+    .selectFrom('logins')
+    .select('id')
+    .where('id', '=', login.id)
+    .where('passwordHash', '=', login.passwordHash)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(errors.wrongCredentials);
 }
 
 export async function findLogin(

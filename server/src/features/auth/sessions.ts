@@ -78,6 +78,21 @@ export async function endSessionsOf(db: Database, member: Member): Promise<void>
     .execute();
 }
 
+export async function endSessionsOfLogin(
+  db: Database,
+  loginId: string,
+  keptSessionId: string | null,
+): Promise<void> {
+  await db
+    .deleteFrom('sessions')
+    .using('members')
+    .whereRef('members.companyId', '=', 'sessions.companyId')
+    .whereRef('members.id', '=', 'sessions.memberId')
+    .where('members.authUserId', '=', loginId)
+    .where('sessions.id', 'is distinct from', keptSessionId)
+    .execute();
+}
+
 async function extendOnceADay(
   { db, clock }: Services,
   sessionId: string,

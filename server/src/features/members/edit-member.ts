@@ -5,12 +5,10 @@ import { nextVersion, type Write } from '../../db/write.ts';
 import { errors } from '../../errors.ts';
 import { cancelInvite } from '../auth/invite-member.ts';
 import { endSessionsOf } from '../auth/sessions.ts';
-import { MEMBER_COLUMNS, selectMembers } from './read-members.ts';
+import { getMember, MEMBER_COLUMNS, selectMembers } from './read-members.ts';
 
 export async function editMember(write: Write, id: string, edit: MemberEdit): Promise<Member> {
-  const before = await selectMembers(write.db, write.companyId)
-    .where('id', '=', id)
-    .executeTakeFirstOrThrow(() => errors.notFound('member'));
+  const before = await getMember(write.db, write.companyId, id);
   const changes = changesOf(before, edit);
 
   const member = await write.db

@@ -1,17 +1,24 @@
+import { inviteRenewalSchema, sentInviteSchema } from '@tracking/domain/schemas/auth';
 import { idParams } from '@tracking/domain/schemas/fields';
-import { memberEditSchema, memberSchema } from '@tracking/domain/schemas/member';
-import { pageOf, pageQuery } from '@tracking/domain/schemas/page';
+import {
+  listedMemberSchema,
+  memberEditSchema,
+  memberQuery,
+  memberSchema,
+} from '@tracking/domain/schemas/member';
+import { pageOf } from '@tracking/domain/schemas/page';
 import { writeCompany } from '../../db/write.ts';
 import type { Api } from '../../http/api.ts';
 import type { Services } from '../../services.ts';
+import { renewInvite } from '../auth/invite-member.ts';
 import { editMember } from './edit-member.ts';
-import { listMembers } from './read-members.ts';
+import { listMembers } from './list-members.ts';
 
 export function memberRoutes(api: Api, services: Services): void {
   api.get('/members', {
     config: { access: 'administer' },
-    schema: { querystring: pageQuery, response: { 200: pageOf(memberSchema) } },
-    handler: ({ caller, query }) => listMembers(services.db, caller.company.id, query),
+    schema: { querystring: memberQuery, response: { 200: pageOf(listedMemberSchema) } },
+    handler: ({ caller, query }) => listMembers(services, caller.company.id, query),
   });
 
   api.put('/members/:id', {
@@ -19,5 +26,12 @@ export function memberRoutes(api: Api, services: Services): void {
     schema: { params: idParams, body: memberEditSchema, response: { 200: memberSchema } },
     handler: ({ caller, params, body }) =>
       writeCompany(services, caller.member, (write) => editMember(write, params.id, body)),
+  });
+
+  api.post('/members/:id/invite', {
+    config: { access: 'administer' },
+    schema: { params: idParams, body: inviteRenewalSchema, response: { 200: sentInviteSchema } },
+    handler: ({ caller, params, body }) =>
+      renewInvite(services, caller, { memberId: params.id, mail: body.mail }),
   });
 }
