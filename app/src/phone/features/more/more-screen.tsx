@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { abilitiesOf } from '../../../common/abilities.ts';
 import { space } from '../../../common/tokens.ts';
 import { useCan, useSession, useSessionState } from '../../hooks/use-session.ts';
 import type { SessionState } from '../../store/session.ts';
@@ -11,8 +12,8 @@ import { Screen } from '../../ui/screen.tsx';
 import { Section, SectionHeading } from '../../ui/section.tsx';
 import { Text } from '../../ui/text.tsx';
 import { usePalette } from '../../ui/theme.ts';
+import { ChangePasswordButton } from '../passwords/change-password-button.tsx';
 import { SignOutButton } from '../sign-in/sign-out-button.tsx';
-import { abilitiesOf } from './abilities.ts';
 
 export function MoreScreen(): ReactNode {
   const router = useRouter();
@@ -49,6 +50,7 @@ export function MoreScreen(): ReactNode {
         <SectionHeading>What you can do</SectionHeading>
         <Checklist lines={abilitiesOf(member)} />
         <View style={styles.signOut}>
+          <ChangePasswordButton />
           <SignOutButton />
         </View>
       </ScrollView>
@@ -78,7 +80,7 @@ function Checklist({ lines }: { lines: string[] }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  signOut: { padding: space.lg },
+  signOut: { padding: space.lg, gap: space.sm },
   line: { flexDirection: 'row', gap: space.sm },
   words: { flex: 1 },
 });

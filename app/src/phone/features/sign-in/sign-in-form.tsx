@@ -7,6 +7,7 @@ import { useAuth } from '../../hooks/use-auth.ts';
 import { Button } from '../../ui/button.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { FormField } from '../../ui/text-field.tsx';
+import { ForgotPasswordButton } from '../passwords/forgot-password-button.tsx';
 import { releaseSignInSchema, signInSchema } from './sign-in-schema.ts';
 
 export function SignInForm({ lastServerUrl }: { lastServerUrl: string }): ReactNode {
@@ -68,6 +69,7 @@ export function SignInForm({ lastServerUrl }: { lastServerUrl: string }): ReactN
       )}
       {errors.root?.message !== undefined && <Notice tone="red" title={errors.root.message} />}
       <Button label="Sign in" large busy={isSubmitting} onPress={() => void submit()} />
+      <ForgotPasswordButton form={form} />
       {!showsServer && (
         <Button label="Change server" variant="plain" onPress={() => setShowsServer(true)} />
       )}

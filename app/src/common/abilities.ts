@@ -1,7 +1,7 @@
 import { can, type Action } from '@tracking/domain/permissions';
 import type { Grants } from '@tracking/domain/schemas/member';
 
-const OF_EVERY_MEMBER = 'Scan assets, and report them broken or missing';
+export const OF_EVERY_MEMBER = 'Scan assets, and report them broken or missing';
 
 const IN_WORDS: { action: Action; words: string }[] = [
   { action: 'moveAssets', words: 'Move assets' },
@@ -15,6 +15,10 @@ const IN_WORDS: { action: Action; words: string }[] = [
 ];
 
 export function abilitiesOf(member: Grants): string[] {
-  const granted = IN_WORDS.filter(({ action }) => can(member, action));
-  return [OF_EVERY_MEMBER, ...granted.map(({ words }) => words)];
+  return [OF_EVERY_MEMBER, ...grantedAbilitiesOf(member)];
+}
+
+/** What these grants add to what every member may do. */
+export function grantedAbilitiesOf(member: Grants): string[] {
+  return IN_WORDS.filter(({ action }) => can(member, action)).map(({ words }) => words);
 }
