@@ -6,6 +6,7 @@ interface DialogProps {
   /** Names its object: "Delete Brewer BR-001?" */
   title: string;
   submitLabel: string;
+  cancelLabel?: string;
   isDestructive?: boolean;
   isSubmitting: boolean;
   /** Why the last try failed, where no field shows it. */
@@ -20,6 +21,7 @@ interface DialogProps {
 export function Dialog({
   title,
   submitLabel,
+  cancelLabel = 'Cancel',
   isDestructive = false,
   isSubmitting,
   problem,
@@ -68,7 +70,7 @@ export function Dialog({
           ) : (
             <Group justify="flex-end" gap="sm" mt="sm">
               <Button variant="default" onClick={onClose}>
-                Cancel
+                {cancelLabel}
               </Button>
               <Button
                 type="submit"
@@ -108,7 +110,7 @@ function DiscardQuestion({ onKeep, onDiscard }: DiscardQuestionProps): ReactNode
 }
 
 /** Mantine gives the focus back when a modal closes, but not when it unmounts. */
-function useFocusReturn(): void {
+export function useFocusReturn(): void {
   const [opener] = useState(document.activeElement);
   useEffect(() => {
     return () => {

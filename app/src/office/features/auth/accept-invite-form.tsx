@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { Button, PasswordInput, Stack, TextInput } from '@mantine/core';
+import { Anchor, Button, PasswordInput, Stack, TextInput } from '@mantine/core';
 import {
   acceptanceSchema,
   type Acceptance,
@@ -10,6 +10,7 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { showFailure } from '../../../common/form-errors.ts';
 import { usePublicApi } from '../../store/server.ts';
+import { Link } from '../../ui/link.tsx';
 import { PageHeader } from '../../ui/page-header.tsx';
 import { Problem } from '../../ui/problem.tsx';
 
@@ -78,6 +79,11 @@ export function AcceptInviteForm({ token, invite, onAccepted }: AcceptInviteForm
         <Button type="submit" loading={isSubmitting}>
           Accept invite
         </Button>
+        {invite.hasLogin && (
+          <Anchor component={Link} href="/forgot-password" size="sm">
+            Forgot your password?
+          </Anchor>
+        )}
       </Stack>
     </form>
   );

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { Button, PasswordInput, Stack, Text, TextInput } from '@mantine/core';
+import { Anchor, Button, PasswordInput, Stack, Text, TextInput } from '@mantine/core';
 import { loginSchema, type Login, type Session } from '@tracking/domain/schemas/auth';
 import { Redirect } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -11,6 +11,7 @@ import { usePublicApi } from '../../store/server.ts';
 import { keepSession, useSessionStore } from '../../store/session.ts';
 import { useAddress } from '../../store/use-address.ts';
 import { CardPage } from '../../ui/card-page.tsx';
+import { Link } from '../../ui/link.tsx';
 import { PageHeader } from '../../ui/page-header.tsx';
 import { Problem } from '../../ui/problem.tsx';
 
@@ -31,7 +32,10 @@ export default function SignInPage(): ReactNode {
         description={wasEndedByServer ? 'Your session has ended. Sign in to continue.' : undefined}
       />
       <SignInForm />
-      <Text size="sm" c="dimmed" mt="xl">
+      <Anchor component={Link} href="/forgot-password" size="sm" display="inline-block" mt="xl">
+        Forgot your password?
+      </Anchor>
+      <Text size="sm" c="dimmed" mt="xs">
         New here? Ask your administrator for an invite.
       </Text>
     </CardPage>

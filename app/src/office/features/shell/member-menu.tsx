@@ -1,8 +1,10 @@
 import { Avatar, Menu, Text, UnstyledButton, VisuallyHidden } from '@mantine/core';
 import ChevronDown from 'lucide-react/icons/chevron-down';
+import KeyRound from 'lucide-react/icons/key-round';
 import LogOut from 'lucide-react/icons/log-out';
 import type { ReactNode } from 'react';
 import { useIdentity } from '../../store/use-identity.ts';
+import { Link } from '../../ui/link.tsx';
 import { useSignOut } from '../auth/use-sign-out.ts';
 import classes from './shell.module.css';
 
@@ -31,6 +33,9 @@ export function MemberMenu(): ReactNode {
       </Menu.Target>
       <Menu.Dropdown>
         <Menu.Label>{member.email}</Menu.Label>
+        <Menu.Item component={Link} href="/password" leftSection={<KeyRound size={14} />}>
+          Change password
+        </Menu.Item>
         <Menu.Item
           leftSection={<LogOut size={14} />}
           closeMenuOnClick={false}

@@ -1,0 +1,49 @@
+import { Checkbox, Fieldset, Radio, Stack } from '@mantine/core';
+import type { Grants } from '@tracking/domain/schemas/member';
+import type { ReactNode } from 'react';
+import { grantedAbilitiesOf } from '../../../common/abilities.ts';
+import { GRANTS, NO_GRANTS, roleOf, ROLES } from './roles.ts';
+
+const AS_A_LABEL = { legend: { fontWeight: 500 } };
+
+interface PermissionFieldsProps {
+  value: Grants;
+  onChange: (grants: Grants) => void;
+}
+
+export function PermissionFields({ value, onChange }: PermissionFieldsProps): ReactNode {
+  const isAdmin = value.role === 'admin';
+
+  return (
+    <Stack gap="lg">
+      <Fieldset legend="Role" variant="unstyled" styles={AS_A_LABEL}>
+        <Stack gap="md">
+          {ROLES.map((role) => (
+            <Radio
+              key={role.name}
+              name="role"
+              label={role.name}
+              description={role.description}
+              checked={role === roleOf(value)}
+              onChange={() => onChange(role.grants)}
+            />
+          ))}
+        </Stack>
+      </Fieldset>
+      <Fieldset legend="Besides scanning, they may" variant="unstyled" styles={AS_A_LABEL}>
+        <Stack gap="md">
+          {GRANTS.map(({ grant, label }) => (
+            <Checkbox
+              key={grant}
+              label={label}
+              description={grantedAbilitiesOf({ ...NO_GRANTS, [grant]: true }).join(' · ')}
+              checked={isAdmin || value[grant]}
+              disabled={isAdmin}
+              onChange={({ target }) => onChange({ ...value, [grant]: target.checked })}
+            />
+          ))}
+        </Stack>
+      </Fieldset>
+    </Stack>
+  );
+}

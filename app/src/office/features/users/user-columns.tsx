@@ -1,0 +1,92 @@
+import { Stack, Text, VisuallyHidden } from '@mantine/core';
+import type { ListedMember } from '@tracking/domain/schemas/member';
+import type { ReactNode } from 'react';
+import { formatExactTime } from '../../../common/format-time.ts';
+import type { Column, TableLayout } from '../../ui/data-table.tsx';
+import { Muted } from '../../ui/muted.tsx';
+import { Tag } from '../../ui/tag.tsx';
+import { TimeAgo } from '../../ui/time-ago.tsx';
+import { MemberActions, type ChosenAction } from './member-actions.tsx';
+import { GRANTS, roleOf } from './roles.ts';
+
+const STANDINGS: Record<ListedMember['standing'], ReactNode> = {
+  active: <Muted>Active</Muted>,
+  deactivated: <Tag>Deactivated</Tag>,
+  invited: <Tag>Invited</Tag>,
+  inviteExpired: <Tag status="yellow">Invite expired</Tag>,
+  inviteCancelled: <Tag>Invite cancelled</Tag>,
+};
+
+export function userTable(onChoose: (chosen: ChosenAction) => void): TableLayout<ListedMember> {
+  const actions: Column<ListedMember> = {
+    header: 'Actions',
+    headerContent: <VisuallyHidden>Actions</VisuallyHidden>,
+    width: 44,
+    cell: (member) => <MemberActions member={member} onChoose={onChoose} />,
+  };
+
+  return {
+    label: 'Users',
+    columns: [
+      { header: 'User', cell: nameOf },
+      { header: 'Role', cell: roleAndGrantsOf },
+      { header: 'Status', width: 240, cell: standingOf },
+      { header: 'Last scan', width: 128, cell: (member) => <Muted>{lastScanOf(member)}</Muted> },
+      actions,
+    ],
+    narrowColumns: [{ header: 'User', cell: allFactsOf }, actions],
+  };
+}
+
+function allFactsOf(member: ListedMember): ReactNode {
+  return (
+    <Stack gap="xs">
+      {nameOf(member)}
+      {roleAndGrantsOf(member)}
+      {member.standing !== 'active' && standingOf(member)}
+      {member.authUserId !== null && <Muted>Last scan: {lastScanOf(member)}</Muted>}
+    </Stack>
+  );
+}
+
+function nameOf({ name, email }: ListedMember): ReactNode {
+  return (
+    <div>
+      <Text inherit fw={500}>
+        {name ?? email}
+      </Text>
+      {name !== null && <Muted>{email}</Muted>}
+    </div>
+  );
+}
+
+function roleAndGrantsOf(member: ListedMember): ReactNode {
+  const granted = GRANTS.filter(({ grant }) => member[grant]).map(({ label }) => label);
+  return (
+    <div>
+      <div>{roleOf(member).name}</div>
+      {member.role !== 'admin' && <Muted>{granted.join(' · ')}</Muted>}
+    </div>
+  );
+}
+
+function standingOf({ standing, inviteExpiresAt }: ListedMember): ReactNode {
+  return (
+    <div>
+      {STANDINGS[standing]}{' '}
+      {inviteExpiresAt !== null && (
+        <Muted>
+          {standing === 'invited' ? (
+            `until ${formatExactTime(inviteExpiresAt)}`
+          ) : (
+            <TimeAgo instant={inviteExpiresAt} />
+          )}
+        </Muted>
+      )}
+    </div>
+  );
+}
+
+function lastScanOf({ lastScannedAt }: ListedMember): ReactNode {
+  return lastScannedAt === null ? 'Never' : <TimeAgo instant={lastScannedAt} />;
+}
