@@ -91,6 +91,11 @@ export function MemberActions({ member, onChoose }: MemberActionsProps): ReactNo
           </Menu.Item>
         ))}
         <Menu.Divider />
+        {member.authUserId !== null && (
+          <Menu.Item component={Link} href={hrefOf('/changes', { memberId: member.id })}>
+            Changes by this user
+          </Menu.Item>
+        )}
         <Menu.Item component={Link} href={hrefOf('/changes', { recordId: member.id })}>
           Changes to this user
         </Menu.Item>
