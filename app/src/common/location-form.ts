@@ -5,7 +5,7 @@ import type { FormRules } from './use-record-form.ts';
 
 const { shape } = newLocationSchema;
 
-const schema = z.object({
+export const locationValuesSchema = z.object({
   /** Null is company storage, and blank is not chosen yet. */
   accountId: z.guid('Choose an account, or company storage.').nullable(),
   name: shape.name,
@@ -16,7 +16,7 @@ const schema = z.object({
   lat: shape.lat.unwrap(),
   lng: shape.lng.unwrap(),
 });
-export type LocationValues = z.input<typeof schema>;
+export type LocationValues = z.input<typeof locationValuesSchema>;
 export type LocationControl = Control<LocationValues, unknown, FieldValues>;
 
 /** The use-tax rate, which only administrators see, is no part of this form. */
@@ -26,10 +26,7 @@ export const locationFormRules: FormRules<LocationValues, NamedLocation> = {
     queryFor: ({ accountId, name }) => ({ accountId, q: name }),
     alwaysSent: ['lat', 'lng'],
   },
-  // The form hides the vehicle switch for a customer's site, and the pin for a vehicle.
-  schema: schema.transform((location) =>
-    isVehicle(location) ? { ...location, lat: null, lng: null } : { ...location, isVehicle: false },
-  ),
+  schema: locationValuesSchema.transform(withoutHiddenValues),
   valuesOf: (location) => ({
     accountId: location ? location.accountId : '',
     name: location?.name ?? '',
@@ -44,4 +41,9 @@ export const locationFormRules: FormRules<LocationValues, NamedLocation> = {
 
 export function isVehicle(values: Pick<LocationValues, 'accountId' | 'isVehicle'>): boolean {
   return values.accountId === null && values.isVehicle;
+}
+
+/** A form hides the vehicle switch for a customer's site, and the pin for a vehicle. */
+export function withoutHiddenValues<Values extends LocationValues>(values: Values): Values {
+  return isVehicle(values) ? { ...values, lat: null, lng: null } : { ...values, isVehicle: false };
 }

@@ -26,6 +26,11 @@ export const places: Record<string, RouteCase> = {
     access: 'member',
     query: ({ account }) => ({ ...page, ...locationFilter, accountId: account.id }),
   },
+  'GET /locations/counts': {
+    access: 'member',
+    query: ({ account }) => ({ ...page, ...locationFilter, accountId: account.id, sort: '-red' }),
+  },
+  'GET /locations/routes': { access: 'member' },
   'GET /locations/:id': { access: 'member', record: ({ location }) => location },
   'POST /locations': {
     access: 'addLocations',

@@ -60,3 +60,12 @@ test("a location is found by its account's new name", async () => {
     { id: location.id, accountName: 'Pier Diner' },
   ]);
 });
+
+test('a deactivated account leaves the list of active ones', async () => {
+  const { admin, account } = await companyWithOneAsset();
+  const closed = await admin.addAccount();
+
+  await admin.edit(`/accounts/${closed.id}`, { active: false });
+
+  expect(await admin.list('/accounts?active=true')).toMatchObject([{ id: account.id }]);
+});

@@ -1,9 +1,13 @@
+import { lightLimits } from '@tracking/domain/light';
 import { idParams } from '@tracking/domain/schemas/fields';
 import {
+  countedLocationQuerySchema,
+  countedLocationSchema,
   locationEditSchema,
   locationQuerySchema,
   namedLocationSchema,
   newLocationSchema,
+  routeNamesSchema,
 } from '@tracking/domain/schemas/location';
 import { pageOf } from '@tracking/domain/schemas/page';
 import { writeCompany } from '../../db/write.ts';
@@ -12,13 +16,32 @@ import type { Api } from '../../http/api.ts';
 import type { Services } from '../../services.ts';
 import { createLocation } from './create-location.ts';
 import { editLocation } from './edit-location.ts';
-import { getLocation, listLocations } from './read-locations.ts';
+import { listCountedLocations } from './list-counted-locations.ts';
+import { getLocation, listLocations, listRouteNames } from './read-locations.ts';
 
 export function locationRoutes(api: Api, services: Services): void {
   api.get('/locations', {
     config: { access: 'member' },
     schema: { querystring: locationQuerySchema, response: { 200: pageOf(namedLocationSchema) } },
     handler: ({ caller, query }) => listLocations(services.db, caller.member, query),
+  });
+
+  api.get('/locations/counts', {
+    config: { access: 'member' },
+    schema: {
+      querystring: countedLocationQuerySchema,
+      response: { 200: pageOf(countedLocationSchema) },
+    },
+    handler: ({ caller, query }) => {
+      const limits = lightLimits(caller.company, services.clock.now());
+      return listCountedLocations(services.db, caller.member, limits, query);
+    },
+  });
+
+  api.get('/locations/routes', {
+    config: { access: 'member' },
+    schema: { response: { 200: routeNamesSchema } },
+    handler: ({ caller }) => listRouteNames(services.db, caller.company.id),
   });
 
   api.get('/locations/:id', {

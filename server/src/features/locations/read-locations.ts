@@ -1,6 +1,11 @@
 import { can } from '@tracking/domain/permissions';
 import { id } from '@tracking/domain/schemas/fields';
-import type { Location, LocationQuery, NamedLocation } from '@tracking/domain/schemas/location';
+import type {
+  Location,
+  LocationQuery,
+  NamedLocation,
+  RouteNames,
+} from '@tracking/domain/schemas/location';
 import type { Member } from '@tracking/domain/schemas/member';
 import type { Page } from '@tracking/domain/schemas/page';
 import { nameKey } from '@tracking/domain/text';
@@ -14,6 +19,8 @@ import { decodeCursor, sortKey, toPage } from '../../http/cursor.ts';
 import { matchesLocationFilter } from './filter-locations.ts';
 
 const positionSchema = z.object({ nameKey: sortKey, id });
+
+const withNumbersInOrder = new Intl.Collator('en', { numeric: true });
 
 /** The locations of the member's company, with the fields that the member may see. */
 export function selectLocations(
@@ -63,4 +70,17 @@ export async function listLocations(
     .limit(limit + 1)
     .execute();
   return toPage(rows, limit, (location) => ({ nameKey: nameKey(location.name), id: location.id }));
+}
+
+export async function listRouteNames(db: Database, companyId: string): Promise<RouteNames> {
+  const rows = await db
+    .selectFrom('locations')
+    .select('route')
+    .distinct()
+    .where('companyId', '=', companyId)
+    .where('route', 'is not', null)
+    .$narrowType<{ route: string }>()
+    .execute();
+  const routes = rows.map(({ route }) => route);
+  return { routes: routes.toSorted(withNumbersInOrder.compare) };
 }

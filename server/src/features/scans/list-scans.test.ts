@@ -36,3 +36,40 @@ test('pages give every scan once, newest first, also across scans of one instant
 
   expect(scans.map((scan) => scan.scannedAt)).toEqual([newest, tied, tied, tied, oldest]);
 });
+
+test("a range of dates takes whole days in the company's time zone, also one of 23 hours", async () => {
+  const { admin, asset } = await companyWithOneAsset();
+  await admin.edit('/settings', { timeZone: 'America/Los_Angeles' });
+  await admin.send([
+    scanOf(asset, { scannedAt: '2025-03-08T23:59:59-08:00', note: 'before' }),
+    scanOf(asset, { scannedAt: '2025-03-09T00:00:00-08:00', note: 'first' }),
+    scanOf(asset, { scannedAt: '2025-03-09T23:59:59-07:00', note: 'last' }),
+    scanOf(asset, { scannedAt: '2025-03-10T00:00:00-07:00', note: 'after' }),
+  ]);
+
+  const scans = await admin.list<Scan>('/scans?from=2025-03-09&to=2025-03-09');
+
+  expect(scans.map((scan) => scan.note)).toEqual(['last', 'first']);
+});
+
+test('a scan made on a visit elsewhere names the site visited', async () => {
+  const { admin, scanner, asset } = await companyWithOneAsset();
+  const diner = await admin.addAccount({ name: 'Pine Diner' });
+  const kitchen = await admin.addLocation({ accountId: diner.id, name: 'Kitchen' });
+
+  await scanner.scan(asset, { locationId: kitchen.id });
+
+  expect(await scanner.historyOf(asset)).toMatchObject([
+    { visitedAccountName: 'Pine Diner', visitedLocationName: 'Kitchen' },
+  ]);
+});
+
+test("an asset entered by mistake keeps its scans, but they leave the customer's history", async () => {
+  const { admin, scanner, account, asset } = await companyWithOneAsset();
+  await scanner.scan(asset);
+
+  await admin.call('DELETE', `/assets/${asset.id}`, { deleteReason: 'mistake' });
+
+  expect(await admin.historyOf(asset)).toHaveLength(1);
+  expect(await admin.list(`/scans?accountId=${account.id}`)).toEqual([]);
+});

@@ -1,0 +1,80 @@
+import { Button, SimpleGrid } from '@mantine/core';
+import { useDisclosure } from '@mantine/hooks';
+import { can } from '@tracking/domain/permissions';
+import type { Account } from '@tracking/domain/schemas/account';
+import type { ReactNode } from 'react';
+import { useIdentity } from '../../store/use-identity.ts';
+import { Fact, Facts } from '../../ui/facts.tsx';
+import { Money } from '../../ui/money.tsx';
+import { Muted } from '../../ui/muted.tsx';
+import { PageHeader } from '../../ui/page-header.tsx';
+import { Panel } from '../../ui/panel.tsx';
+import { RecordPage } from '../../ui/record-page.tsx';
+import { AccountFigures } from '../account-list/account-figures.tsx';
+import { HolderTabs } from '../history/holder-tabs.tsx';
+import { ActiveButton } from '../locations/active-button.tsx';
+import { AddLocationButton } from '../locations/add-location-button.tsx';
+import { AccountFormDialog } from './account-form-dialog.tsx';
+import { AccountLocations } from './account-locations.tsx';
+
+const ACCOUNTS = { label: 'Accounts', href: '/accounts' };
+
+export default function AccountPage(): ReactNode {
+  return (
+    <RecordPage<Account> noun="account" list={ACCOUNTS}>
+      {(account) => <AccountDetails account={account} />}
+    </RecordPage>
+  );
+}
+
+function AccountDetails({ account }: { account: Account }): ReactNode {
+  const { member } = useIdentity();
+  const [isEditing, editing] = useDisclosure();
+  const locations = <AccountLocations account={account} />;
+
+  return (
+    <>
+      <PageHeader
+        title={account.name}
+        parent={ACCOUNTS}
+        description={!account.active && 'Deactivated. Its history is kept.'}
+      >
+        {can(member, 'editAccounts') && (
+          <>
+            <ActiveButton kind="account" record={account} />
+            <Button variant="default" size="xs" onClick={editing.open}>
+              Edit
+            </Button>
+          </>
+        )}
+        {account.active && <AddLocationButton accountId={account.id} />}
+      </PageHeader>
+      <SimpleGrid cols={{ base: 1, md: 2 }} spacing="lg">
+        <Panel title="Account">
+          <AccountFacts account={account} />
+        </Panel>
+        <AccountFigures accountId={account.id} />
+      </SimpleGrid>
+      <HolderTabs
+        holder={{ accountId: account.id }}
+        ownTabs={[{ name: 'locations', label: 'Locations', content: locations }]}
+      />
+      {isEditing && <AccountFormDialog account={account} onClose={editing.close} />}
+    </>
+  );
+}
+
+function AccountFacts({ account }: { account: Account }): ReactNode {
+  const { customerNumber, annualRevenueCents, active } = account;
+  return (
+    <Facts>
+      <Fact label="Customer number">{customerNumber ?? <Muted>None</Muted>}</Fact>
+      {annualRevenueCents !== undefined && (
+        <Fact label="Annual revenue">
+          <Money cents={annualRevenueCents} />
+        </Fact>
+      )}
+      <Fact label="Status">{active ? 'Active' : 'Deactivated'}</Fact>
+    </Facts>
+  );
+}

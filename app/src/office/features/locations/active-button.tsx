@@ -1,0 +1,72 @@
+import { Button, Text } from '@mantine/core';
+import { useDisclosure } from '@mantine/hooks';
+import type { Account } from '@tracking/domain/schemas/account';
+import type { Location } from '@tracking/domain/schemas/location';
+import type { AxiosInstance } from 'axios';
+import { useState, type ReactNode } from 'react';
+import { useSave } from '../../store/use-save.ts';
+import { Dialog } from '../../ui/dialog.tsx';
+
+const CONSEQUENCES = {
+  account: {
+    Deactivate:
+      'It must hold no assets. Its locations are deactivated with it. Its history is kept, and you can reactivate it.',
+    Reactivate: 'Its locations stay deactivated until you reactivate the ones still in use.',
+  },
+  location: {
+    Deactivate:
+      'It must hold no assets, and none can be assigned to it afterwards. Its history is kept, and you can reactivate it.',
+    Reactivate: 'Assets can be assigned to it again.',
+  },
+};
+
+interface ActiveButtonProps {
+  kind: 'account' | 'location';
+  record: Account | Location;
+}
+
+/** Deactivates an active record and reactivates a deactivated one, after asking. */
+export function ActiveButton({ kind, record }: ActiveButtonProps): ReactNode {
+  const [isAsking, question] = useDisclosure();
+  return (
+    <>
+      <Button variant="default" size="xs" onClick={question.open}>
+        {record.active ? 'Deactivate' : 'Reactivate'}
+      </Button>
+      {isAsking && <ActiveDialog kind={kind} record={record} onClose={question.close} />}
+    </>
+  );
+}
+
+function ActiveDialog({
+  kind,
+  record,
+  onClose,
+}: ActiveButtonProps & { onClose: () => void }): ReactNode {
+  const save = useSave(onClose);
+  // The question stays the one that was asked, even if the record changes underneath it.
+  const [active] = useState(!record.active);
+  const verb = active ? 'Reactivate' : 'Deactivate';
+
+  async function send(api: AxiosInstance): Promise<string> {
+    // No other field is sent, so this can undo nobody's edit, and any version will do.
+    const path = `/${kind}s/${record.id}`;
+    const { data: latest } = await api.get<typeof record>(path);
+    await api.put(path, { version: latest.version, active });
+    return `${verb}d ${record.name}`;
+  }
+
+  return (
+    <Dialog
+      title={`${verb} ${record.name}?`}
+      submitLabel={`${verb} ${kind}`}
+      isDestructive={!active}
+      isSubmitting={save.isPending}
+      problem={save.failure?.message}
+      onSubmit={() => save.run(send)}
+      onClose={onClose}
+    >
+      <Text>{CONSEQUENCES[kind][verb]}</Text>
+    </Dialog>
+  );
+}

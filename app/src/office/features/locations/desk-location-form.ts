@@ -1,0 +1,68 @@
+import { pointOf, type Point } from '@tracking/domain/distance';
+import { can } from '@tracking/domain/permissions';
+import { parsePin } from '@tracking/domain/pin-text';
+import { newLocationSchema, type NamedLocation } from '@tracking/domain/schemas/location';
+import type { Grants } from '@tracking/domain/schemas/member';
+import { z } from 'zod';
+import {
+  locationFormRules,
+  locationValuesSchema,
+  withoutHiddenValues,
+} from '../../../common/location-form.ts';
+import type { FormRules, RecordForm } from '../../../common/use-record-form.ts';
+
+const typedPin = z.string().transform((text, context): Point | null => {
+  const pin = parsePin(text);
+  if (pin === null && text.trim() !== '') {
+    const message = 'Enter latitude and then longitude, such as 47.6062, -122.3321.';
+    context.addIssue({ code: 'custom', message });
+  }
+  return pin;
+});
+
+/** Anything but a number becomes NaN, for the rate's own rule to refuse in its own words. */
+const typedPercent = z.string().transform((typed) => {
+  const text = typed.replace('%', '').replace(',', '.').trim();
+  if (text === '') return null;
+  return /^\d*\.?\d+$/.test(text) ? Number(text) : NaN;
+});
+
+const valuesSchema = locationValuesSchema.omit({ lat: true, lng: true }).extend({
+  pin: typedPin,
+  useTaxRate: typedPercent.pipe(newLocationSchema.shape.useTaxRate.unwrap()),
+});
+type DeskLocationValues = z.input<typeof valuesSchema>;
+
+export type DeskLocationForm = RecordForm<DeskLocationValues, NamedLocation>['form'];
+
+/** The phone's form, with a typed pin in place of the GPS's, and the administrator's tax rate. */
+export function deskLocationRules(
+  member: Grants,
+  opened: NamedLocation | null,
+): FormRules<DeskLocationValues, NamedLocation> {
+  const hadPin = opened !== null && pointOf(opened) !== null;
+
+  return {
+    endpoint: locationFormRules.endpoint,
+    schema: valuesSchema
+      .refine(({ pin, isVehicle }) => !hadPin || isVehicle || pin !== null, {
+        path: ['pin'],
+        error: 'A pin can be corrected, but not removed.',
+      })
+      .transform(({ pin, useTaxRate, ...values }) => {
+        const location = withoutHiddenValues({ ...values, lat: null, lng: null, ...pin });
+        return can(member, 'administer') ? { ...location, useTaxRate } : location;
+      }),
+    valuesOf,
+  };
+}
+
+function valuesOf(location: NamedLocation | null): DeskLocationValues {
+  const { lat, lng, ...values } = locationFormRules.valuesOf(location);
+  return {
+    ...values,
+    // With every digit, so that saving another field leaves the pin where it is.
+    pin: lat === null ? '' : `${lat}, ${lng}`,
+    useTaxRate: String(location?.useTaxRate ?? ''),
+  };
+}

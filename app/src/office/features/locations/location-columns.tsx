@@ -1,0 +1,108 @@
+import { Group, Stack, Text, VisuallyHidden } from '@mantine/core';
+import type { CountedLocation } from '@tracking/domain/schemas/location';
+import { statusSchema, type Status } from '@tracking/domain/schemas/tracking';
+import type { ReactNode } from 'react';
+import { hrefOf } from '../../store/use-address.ts';
+import type { Column, TableLayout } from '../../ui/data-table.tsx';
+import { STATUS_NAMES, StatusShape } from '../../ui/light.tsx';
+import { Muted } from '../../ui/muted.tsx';
+import { accountPath, ASSET_LIST_PATH, locationPath } from '../../ui/paths.ts';
+import { QuietLink } from '../../ui/record-links.tsx';
+import { Tag } from '../../ui/tag.tsx';
+
+const ACCOUNT: Column<CountedLocation> = { header: 'Account', sort: 'account', cell: accountOf };
+
+const LIGHTS = statusSchema.options.map((status): Column<CountedLocation> => ({
+  header: STATUS_NAMES[status],
+  sort: status,
+  width: 80,
+  isFigure: true,
+  cell: (location) => <LightCount location={location} status={status} />,
+}));
+
+export function locationTable({
+  showsAccount,
+}: {
+  showsAccount: boolean;
+}): TableLayout<CountedLocation> {
+  return {
+    label: 'Locations',
+    defaultSort: showsAccount ? 'account' : 'name',
+    columns: [
+      { header: 'Location', sort: 'name', cell: nameOf },
+      ...(showsAccount ? [ACCOUNT] : []),
+      { header: 'Address', cell: ({ address }) => <Muted>{address}</Muted> },
+      { header: 'Route', sort: 'route', width: '12%', cell: ({ route }) => <Muted>{route}</Muted> },
+      { header: 'Assets', sort: 'assets', width: 76, isFigure: true, cell: totalOf },
+      ...LIGHTS,
+    ],
+    narrowColumns: [
+      {
+        header: 'Location',
+        sort: 'name',
+        cell: (location) => (
+          <Stack gap={2}>
+            {nameOf(location)}
+            {showsAccount && <div>{accountOf(location)}</div>}
+            <Muted>{location.address}</Muted>
+          </Stack>
+        ),
+      },
+      { header: 'Assets', sort: 'assets', width: 130, isFigure: true, cell: lightsOf },
+    ],
+  };
+}
+
+function nameOf({ id, name, isVehicle, lat, active }: CountedLocation): ReactNode {
+  return (
+    <Group gap="0 8px">
+      <Text inherit fw={500} miw={0}>
+        <QuietLink href={locationPath(id)}>{name}</QuietLink>
+      </Text>
+      {isVehicle && <Tag>Vehicle</Tag>}
+      {!isVehicle && lat === null && <Tag>No pin</Tag>}
+      {!active && <Tag>Deactivated</Tag>}
+    </Group>
+  );
+}
+
+function accountOf({ accountId, accountName }: CountedLocation): ReactNode {
+  if (accountId === null) return <Muted>Storage</Muted>;
+  return <QuietLink href={accountPath(accountId)}>{accountName}</QuietLink>;
+}
+
+function totalOf({ counts }: CountedLocation): string {
+  return (counts.green + counts.yellow + counts.red).toLocaleString();
+}
+
+function lightsOf(location: CountedLocation): ReactNode {
+  const shown = statusSchema.options.filter((status) => location.counts[status] > 0);
+  if (shown.length === 0) return <Muted>None</Muted>;
+  return (
+    <Group gap={4} justify="flex-end">
+      {shown.map((status) => (
+        <LightCount key={status} location={location} status={status} />
+      ))}
+    </Group>
+  );
+}
+
+function LightCount({
+  location,
+  status,
+}: {
+  location: CountedLocation;
+  status: Status;
+}): ReactNode {
+  const count = location.counts[status];
+  if (count === 0) return <VisuallyHidden>0</VisuallyHidden>;
+  return (
+    <QuietLink href={hrefOf(ASSET_LIST_PATH, { locationId: location.id, status })}>
+      <Tag status={status}>
+        <StatusShape status={status} />
+        {count.toLocaleString()}
+        <VisuallyHidden> {status}</VisuallyHidden>
+      </Tag>
+    </QuietLink>
+  );
+}

@@ -1,0 +1,77 @@
+import { Checkbox, Group, Textarea, TextInput } from '@mantine/core';
+import { can } from '@tracking/domain/permissions';
+import type { ReactNode } from 'react';
+import { useFormState, useWatch } from 'react-hook-form';
+import { isVehicle } from '../../../common/location-form.ts';
+import { useIdentity } from '../../store/use-identity.ts';
+import type { DeskLocationForm } from './desk-location-form.ts';
+
+export function LocationFields({ form }: { form: DeskLocationForm }): ReactNode {
+  const { member } = useIdentity();
+  const { control, register, resetField } = form;
+  const { errors } = useFormState({ control });
+  const isStorage = useWatch({ control, name: 'accountId' }) === null;
+  const hasNoPin = useWatch({ control, compute: isVehicle });
+
+  return (
+    <>
+      <TextInput
+        label="Location name"
+        autoComplete="off"
+        data-autofocus
+        error={errors.name?.message}
+        {...register('name')}
+      />
+      {isStorage && (
+        <Checkbox
+          label="This is a vehicle"
+          description="A vehicle has no pin: its assets are in place wherever they are scanned."
+          // A half-typed pin would otherwise refuse the form from out of sight.
+          {...register('isVehicle', { onChange: () => resetField('pin') })}
+        />
+      )}
+      <TextInput
+        label="Address"
+        placeholder="Optional"
+        autoComplete="off"
+        error={errors.address?.message}
+        {...register('address')}
+      />
+      {!hasNoPin && (
+        <TextInput
+          label="Pin"
+          description="Type it, or paste it from any map. Without one, the first good scan here sets it."
+          placeholder="Latitude, longitude"
+          autoComplete="off"
+          error={errors.pin?.message}
+          {...register('pin')}
+        />
+      )}
+      <Group grow align="flex-start">
+        <TextInput
+          label="Route"
+          placeholder="Optional"
+          error={errors.route?.message}
+          {...register('route')}
+        />
+        {can(member, 'administer') && (
+          <TextInput
+            label="Use-tax rate (%)"
+            placeholder="Not set"
+            inputMode="decimal"
+            autoComplete="off"
+            error={errors.useTaxRate?.message}
+            {...register('useTaxRate')}
+          />
+        )}
+      </Group>
+      <Textarea
+        label="Notes for whoever visits"
+        placeholder="Optional"
+        rows={3}
+        error={errors.notes?.message}
+        {...register('notes')}
+      />
+    </>
+  );
+}

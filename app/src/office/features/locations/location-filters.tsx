@@ -1,0 +1,60 @@
+import { Group } from '@mantine/core';
+import type { Account } from '@tracking/domain/schemas/account';
+import type { RouteNames } from '@tracking/domain/schemas/location';
+import type { ReactNode } from 'react';
+import type { Address } from '../../store/use-address.ts';
+import { useApiQuery } from '../../store/use-api-query.ts';
+import { ChoiceFilter } from '../../ui/choice-filter.tsx';
+import { RecordFilter } from '../../ui/record-filter.tsx';
+import { SearchField } from '../../ui/search-field.tsx';
+import type { LocationView } from './location-view.ts';
+
+const FLAGS = [
+  { name: 'storage', label: 'Kind', yes: 'Storage and vehicles', no: 'Customer sites' },
+  { name: 'lacksPin', label: 'Pin', yes: 'No pin', no: 'Pinned, or a vehicle' },
+  { name: 'active', label: 'Status', yes: 'Active', no: 'Deactivated' },
+] as const;
+
+export function LocationFilters({ address }: { address: Address<LocationView> }): ReactNode {
+  const { view, go, amend } = address;
+  const routes = new Set(useApiQuery<RouteNames>('/locations/routes').data?.routes);
+  if (view.route) routes.add(view.route);
+
+  return (
+    <Group gap="sm">
+      <SearchField
+        label="Search this list"
+        placeholder="Name, address or account"
+        value={view.q}
+        onSearch={(q) => amend({ q })}
+      />
+      <RecordFilter<Account>
+        label="Account"
+        path="/accounts"
+        detailOf={(account) => account.customerNumber}
+        value={view.accountId}
+        onChange={(accountId) => go({ accountId })}
+      />
+      {routes.size > 0 && (
+        <ChoiceFilter
+          label="Route"
+          choices={[...routes].map((route) => ({ value: route, label: route }))}
+          value={view.route}
+          onChange={(route) => go({ route })}
+        />
+      )}
+      {FLAGS.map(({ name, label, yes, no }) => (
+        <ChoiceFilter
+          key={name}
+          label={label}
+          choices={[
+            { value: 'true', label: yes },
+            { value: 'false', label: no },
+          ]}
+          value={view[name]}
+          onChange={(value) => go({ [name]: value })}
+        />
+      ))}
+    </Group>
+  );
+}

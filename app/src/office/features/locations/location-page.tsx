@@ -1,0 +1,65 @@
+import { Button } from '@mantine/core';
+import { useDisclosure } from '@mantine/hooks';
+import { can } from '@tracking/domain/permissions';
+import type { NamedLocation } from '@tracking/domain/schemas/location';
+import type { ReactNode } from 'react';
+import { useIdentity } from '../../store/use-identity.ts';
+import { PageHeader } from '../../ui/page-header.tsx';
+import { accountPath } from '../../ui/paths.ts';
+import { RecordPage } from '../../ui/record-page.tsx';
+import { AssetFormDialog } from '../assets/asset-form-dialog.tsx';
+import { HolderTabs } from '../history/holder-tabs.tsx';
+import { ActiveButton } from './active-button.tsx';
+import { LocationFacts } from './location-facts.tsx';
+import { LocationFormDialog } from './location-form-dialog.tsx';
+
+const LOCATIONS = { label: 'Locations', href: '/locations' };
+
+export default function LocationPage(): ReactNode {
+  return (
+    <RecordPage<NamedLocation> noun="location" list={LOCATIONS}>
+      {(location) => <LocationDetails location={location} />}
+    </RecordPage>
+  );
+}
+
+function LocationDetails({ location }: { location: NamedLocation }): ReactNode {
+  const { id, name, accountId, accountName, active } = location;
+  const { member } = useIdentity();
+  const [isEditing, editing] = useDisclosure();
+  const [isAddingAsset, addingAsset] = useDisclosure();
+
+  return (
+    <>
+      <PageHeader
+        title={name}
+        parent={
+          accountId && accountName
+            ? { label: accountName, href: accountPath(accountId) }
+            : LOCATIONS
+        }
+        description={!active && 'Deactivated. Its history is kept.'}
+      >
+        {can(member, 'editLocations') && (
+          <>
+            <ActiveButton kind="location" record={location} />
+            <Button variant="default" size="xs" onClick={editing.open}>
+              Edit
+            </Button>
+          </>
+        )}
+        {active && can(member, 'editAssets') && (
+          <Button size="xs" onClick={addingAsset.open}>
+            New asset
+          </Button>
+        )}
+      </PageHeader>
+      <LocationFacts location={location} />
+      <HolderTabs holder={{ locationId: id }} />
+      {isEditing && <LocationFormDialog location={location} onClose={editing.close} />}
+      {isAddingAsset && (
+        <AssetFormDialog asset={null} prefilled={{ locationId: id }} onClose={addingAsset.close} />
+      )}
+    </>
+  );
+}

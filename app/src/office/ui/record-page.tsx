@@ -1,0 +1,45 @@
+import { Button } from '@mantine/core';
+import { useLocalSearchParams } from 'expo-router';
+import SearchX from 'lucide-react/icons/search-x';
+import type { ReactNode } from 'react';
+import { failureOf } from '../../common/api-failure.ts';
+import { useApiQuery } from '../store/use-api-query.ts';
+import { Link } from './link.tsx';
+import { PageHeader } from './page-header.tsx';
+import { Empty, Failed, Loading } from './states.tsx';
+
+interface RecordPageProps<Item> {
+  /** What the record is, such as "account". The API has it under `/accounts`. */
+  noun: string;
+  list: { label: string; href: string };
+  children: (record: Item) => ReactNode;
+}
+
+/** Loads the record whose id is in the address, and stands in for its page until it is there. */
+export function RecordPage<Item>({ noun, list, children }: RecordPageProps<Item>): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { data, error } = useApiQuery<Item>(`/${noun}s/${encodeURIComponent(id)}`);
+  if (data) return children(data);
+  if (!error) return <Loading />;
+
+  // A mistyped id is refused as invalid.
+  const isMissing = ['not_found', 'invalid'].includes(failureOf(error).code);
+  return (
+    <>
+      <PageHeader title={list.label} />
+      {isMissing ? (
+        <Empty
+          icon={SearchX}
+          title={`There is no such ${noun}`}
+          description="The link may be mistyped or cut short."
+        >
+          <Button component={Link} href={list.href} variant="default">
+            Show all {noun}s
+          </Button>
+        </Empty>
+      ) : (
+        <Failed title={`The ${noun} did not load`} error={error} />
+      )}
+    </>
+  );
+}

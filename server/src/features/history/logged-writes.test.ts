@@ -1,0 +1,134 @@
+import type { LoggedChange } from '@tracking/domain/schemas/history';
+import { sql } from 'kysely';
+import { expect, test } from 'vitest';
+import { companyWithOneAsset } from '../../../testing/companies.ts';
+import type { Person } from '../../../testing/person.ts';
+import { requestFor, sendRequest } from '../../../testing/route-requests.ts';
+import { ROUTES } from '../../../testing/route-table.ts';
+import { createFixture } from '../../../testing/routes/fixture.ts';
+import { server } from '../../../testing/server-of-this-file.ts';
+import { metersNorthOf, PIN } from '../../../testing/values.ts';
+import { listChanges } from './list-changes.ts';
+
+/** Columns that follow from others, or from scans, which are a history of their own. */
+const DERIVED =
+  /^(id|companyId|authUserId|version|changeSeq|createdAt)$|Key$|[sS]earchText$|^(last|distance|notFound|assigned|workingSet)/;
+
+type Values = Map<string, unknown>;
+
+/** Each stored value of the company's records, under "<record id> <field>". */
+async function storedValues(companyId: string): Promise<Values> {
+  const values: Values = new Map();
+  for (const table of ['companies', 'members', 'accounts', 'locations', 'assets']) {
+    const owner = sql.ref(table === 'companies' ? 'id' : 'companyId');
+    const query = sql<{
+      id: string;
+    }>`select * from ${sql.table(table)} where ${owner} = ${companyId}`;
+    for (const record of (await query.execute(server.db)).rows) {
+      const fields = Object.entries(record).filter(([field]) => !DERIVED.test(field));
+      for (const [field, value] of fields) values.set(`${record.id} ${field}`, value);
+    }
+  }
+  return values;
+}
+
+/** Runs the write, and gives what it stored that the log does not tell. */
+async function unloggedBy(admin: Person, write: () => Promise<unknown>): Promise<string[]> {
+  const before = await storedValues(admin.company.id);
+  await write();
+  const after = await storedValues(admin.company.id);
+  // Not over HTTP, since the write may have signed the administrator out.
+  const { items: log } = await listChanges(server.db, admin.company, { limit: 200 });
+
+  function isLogged(key: string): boolean {
+    const [recordId, field = ''] = key.split(' ');
+    const changes = log.filter((change) => change.recordId === recordId);
+    if (!before.has(key)) return changes.some(({ action }) => action === 'created');
+    return changes.some(
+      ({ fields }) =>
+        fields[field]?.from === before.get(key) && fields[field]?.to === after.get(key),
+    );
+  }
+  return [...after.keys()].filter((key) => after.get(key) !== before.get(key) && !isLogged(key));
+}
+
+async function lastChangeOf(admin: Person, record: { id: string }) {
+  const [change] = await admin.list<LoggedChange>(`/changes?recordId=${record.id}`);
+  return change;
+}
+
+const WRITES = Object.keys(ROUTES).filter((route) => !route.startsWith('GET'));
+
+test.each(WRITES)('%s logs all that it changes', async (route) => {
+  const fixture = await createFixture();
+
+  const unlogged = await unloggedBy(fixture.admin, async () => {
+    const { status } = await sendRequest(requestFor(route, fixture), fixture.admin.token);
+    expect(status).toBeLessThan(300);
+  });
+
+  expect(unlogged).toEqual([]);
+});
+
+test('a pin set by a scan is logged under whoever scanned', async () => {
+  const { admin, scanner, asset, location } = await companyWithOneAsset({
+    location: { lat: null, lng: null },
+  });
+
+  await scanner.scan(asset);
+
+  expect(await lastChangeOf(admin, location)).toMatchObject({
+    memberName: 'Sam Scanner',
+    fields: { lat: { from: null, to: PIN.lat }, lng: { from: null, to: PIN.lng } },
+  });
+});
+
+test('a pin moved due north is logged with its longitude too', async () => {
+  const { admin, location } = await companyWithOneAsset();
+
+  await admin.edit(`/locations/${location.id}`, metersNorthOf(location, 100));
+
+  expect(await lastChangeOf(admin, location)).toMatchObject({
+    fields: { lng: { from: PIN.lng, to: PIN.lng } },
+  });
+});
+
+test('a move made with the phone is logged', async () => {
+  const { admin, asset, location } = await companyWithOneAsset();
+  const depot = await admin.addLocation();
+
+  await admin.scan(asset, { kind: 'move', locationId: depot.id });
+
+  expect(await lastChangeOf(admin, asset)).toMatchObject({
+    fields: { locationId: { from: location.id, to: depot.id } },
+  });
+});
+
+test('a location that is deactivated with its account has that in its own log', async () => {
+  const { admin } = await companyWithOneAsset();
+  const account = await admin.addAccount();
+  const location = await admin.addLocation({ accountId: account.id });
+
+  await admin.edit(`/accounts/${account.id}`, { active: false });
+
+  expect(await lastChangeOf(admin, location)).toMatchObject({
+    fields: { active: { from: true, to: false } },
+  });
+});
+
+test('a plain scan adds nothing to the log', async () => {
+  const { admin, scanner, asset } = await companyWithOneAsset();
+
+  await scanner.scan(asset);
+
+  expect(await lastChangeOf(admin, asset)).toMatchObject({ action: 'created' });
+});
+
+test('an edit that is refused half-way leaves nothing in the log', async () => {
+  const { admin, asset } = await companyWithOneAsset();
+
+  const edit = admin.edit(`/assets/${asset.id}`, { name: 'Urn', locationId: crypto.randomUUID() });
+
+  await expect(edit).rejects.toThrow('no such location');
+  expect(await lastChangeOf(admin, asset)).toMatchObject({ action: 'created' });
+});

@@ -1,0 +1,84 @@
+import type { LightLimits } from '@tracking/domain/light';
+import { id } from '@tracking/domain/schemas/fields';
+import type {
+  CountedLocation,
+  CountedLocationQuery,
+  LocationSort,
+} from '@tracking/domain/schemas/location';
+import type { Member } from '@tracking/domain/schemas/member';
+import type { Page } from '@tracking/domain/schemas/page';
+import { sql, type RawBuilder } from 'kysely';
+import { z } from 'zod';
+import type { Database } from '../../db/database.ts';
+import { decodeCursor, sortKey, toPage } from '../../http/cursor.ts';
+import { selectLightCounts, withLightCounts } from './count-lights.ts';
+import { matchesLocationFilter } from './filter-locations.ts';
+import { selectNamedLocations } from './read-locations.ts';
+
+interface SortValue {
+  value: RawBuilder<string | number>;
+  /** What a cursor may hold for it. */
+  schema: z.ZodType<string | number>;
+}
+
+const AFTER_ALL_TEXT = '\u{10FFFF}';
+
+export async function listCountedLocations(
+  db: Database,
+  member: Member,
+  limits: LightLimits,
+  { sort, cursor, limit, ...filter }: CountedLocationQuery,
+): Promise<Page<CountedLocation>> {
+  const { value, schema } = sortValueOf(sort);
+  const direction = sort.startsWith('-') ? 'desc' : 'asc';
+  const counts = selectLightCounts(db, member.companyId, limits);
+  const owners = db
+    .selectFrom('accounts')
+    .select(['id as ownerId', 'nameKey as ownerKey'])
+    .where('companyId', '=', member.companyId);
+
+  // PostgreSQL leaves out whichever of the two joins the order does not use.
+  let locations = selectNamedLocations(db, member)
+    .leftJoin(owners.as('owners'), 'owners.ownerId', 'locations.accountId')
+    .leftJoin(counts.as('counts'), 'counts.locationId', 'locations.id')
+    .select(['nameKey', value.as('sortValue')])
+    .where(matchesLocationFilter(filter));
+  if (cursor) {
+    const last = decodeCursor(cursor, z.tuple([schema, sortKey, id]));
+    const isBeyond = direction === 'asc' ? sql`>` : sql`<`;
+    locations = locations.where(
+      sql<boolean>`(${value}, name_key, id) ${isBeyond} (${sql.join(last)})`,
+    );
+  }
+
+  const rows = await locations
+    .orderBy('sortValue', direction)
+    .orderBy('nameKey', direction)
+    .orderBy('id', direction)
+    .limit(limit + 1)
+    .execute();
+  const page = toPage(rows, limit, (row) => [row.sortValue, row.nameKey, row.id]);
+  const items = page.items.map(({ sortValue, nameKey, ...location }) => location);
+  return { ...page, items: await withLightCounts(items, counts) };
+}
+
+function sortValueOf(sort: LocationSort): SortValue {
+  switch (sort) {
+    case 'name':
+    case '-name':
+      return { value: sql`name_key`, schema: sortKey };
+    case 'account':
+    case '-account':
+      return { value: sql`coalesce(owner_key, '')`, schema: sortKey };
+    // Locations on no route come last either way.
+    case 'route':
+    case '-route': {
+      const noRoute = sort === 'route' ? AFTER_ALL_TEXT : '';
+      return { value: sql`coalesce(lower(route), ${noRoute}) collate "C"`, schema: sortKey };
+    }
+    default: {
+      const count = sql.ref(`counts.${sort.replace('-', '')}`);
+      return { value: sql`coalesce(${count}, 0)`, schema: z.int() };
+    }
+  }
+}
