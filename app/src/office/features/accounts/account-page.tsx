@@ -1,14 +1,10 @@
-import { Button, SimpleGrid } from '@mantine/core';
+import { Button } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { can } from '@tracking/domain/permissions';
 import type { Account } from '@tracking/domain/schemas/account';
 import type { ReactNode } from 'react';
 import { useIdentity } from '../../store/use-identity.ts';
-import { Fact, Facts } from '../../ui/facts.tsx';
-import { Money } from '../../ui/money.tsx';
-import { Muted } from '../../ui/muted.tsx';
 import { PageHeader } from '../../ui/page-header.tsx';
-import { Panel } from '../../ui/panel.tsx';
 import { RecordPage } from '../../ui/record-page.tsx';
 import { AccountFigures } from '../account-list/account-figures.tsx';
 import { HolderTabs } from '../history/holder-tabs.tsx';
@@ -34,11 +30,7 @@ function AccountDetails({ account }: { account: Account }): ReactNode {
 
   return (
     <>
-      <PageHeader
-        title={account.name}
-        parent={ACCOUNTS}
-        description={!account.active && 'Deactivated. Its history is kept.'}
-      >
+      <PageHeader title={account.name} parent={ACCOUNTS} description={descriptionOf(account)}>
         {can(member, 'editAccounts') && (
           <>
             <ActiveButton kind="account" record={account} />
@@ -49,12 +41,7 @@ function AccountDetails({ account }: { account: Account }): ReactNode {
         )}
         {account.active && <AddLocationButton accountId={account.id} />}
       </PageHeader>
-      <SimpleGrid cols={{ base: 1, md: 2 }} spacing="lg">
-        <Panel title="Account">
-          <AccountFacts account={account} />
-        </Panel>
-        <AccountFigures accountId={account.id} />
-      </SimpleGrid>
+      <AccountFigures accountId={account.id} />
       <HolderTabs
         holder={{ accountId: account.id }}
         ownTabs={[{ name: 'locations', label: 'Locations', content: locations }]}
@@ -64,17 +51,10 @@ function AccountDetails({ account }: { account: Account }): ReactNode {
   );
 }
 
-function AccountFacts({ account }: { account: Account }): ReactNode {
-  const { customerNumber, annualRevenueCents, active } = account;
-  return (
-    <Facts>
-      <Fact label="Customer number">{customerNumber ?? <Muted>None</Muted>}</Fact>
-      {annualRevenueCents !== undefined && (
-        <Fact label="Annual revenue">
-          <Money cents={annualRevenueCents} />
-        </Fact>
-      )}
-      <Fact label="Status">{active ? 'Active' : 'Deactivated'}</Fact>
-    </Facts>
-  );
+function descriptionOf({ customerNumber, active }: Account): string {
+  const parts = [
+    customerNumber && `Customer number ${customerNumber}`,
+    !active && 'Deactivated. Its history is kept.',
+  ];
+  return parts.filter(Boolean).join(' · ');
 }
