@@ -5,8 +5,8 @@ import { useApiQuery } from './use-api-query.ts';
 
 const PAGE_SIZE = 50;
 
-export interface PagedList<Row> {
-  query: UseQueryResult<Page<Row>>;
+export interface PagedList<Row, Reply extends Page<Row> = Page<Row>> {
+  query: UseQueryResult<Reply>;
   /** The server has answered, and the whole list has no rows. */
   isEmpty: boolean;
   /** How many rows come before this page. */
@@ -17,11 +17,14 @@ export interface PagedList<Row> {
 }
 
 /** The page of a list that the address names. The last page shown stays until the next is in. */
-export function usePagedList<Row>(path: string, filter: object): PagedList<Row> {
+export function usePagedList<Row, Reply extends Page<Row> = Page<Row>>(
+  path: string,
+  filter: object,
+): PagedList<Row, Reply> {
   const { view, hrefWith } = useAddress(anyViewSchema);
   // The API pages only forwards. To go back, the address keeps the cursor of each page passed.
   const cursors = [view.after ?? []].flat();
-  const query = useApiQuery<Page<Row>>(path, {
+  const query = useApiQuery<Reply>(path, {
     params: { ...filter, limit: PAGE_SIZE, cursor: cursors.at(-1) },
     placeholderData: keepPreviousData,
   });

@@ -1,0 +1,104 @@
+import { Group, Text, VisuallyHidden } from '@mantine/core';
+import type { AccountKpis } from '@tracking/domain/schemas/kpis';
+import type { Status } from '@tracking/domain/schemas/tracking';
+import type { ReactNode } from 'react';
+import { hrefOf } from '../../store/use-address.ts';
+import { StatusShape } from '../../ui/light.tsx';
+import { Money } from '../../ui/money.tsx';
+import { Muted } from '../../ui/muted.tsx';
+import { accountPath, ASSET_LIST_PATH } from '../../ui/paths.ts';
+import { QuietLink } from '../../ui/record-links.tsx';
+import { Tag } from '../../ui/tag.tsx';
+import { Return, Shortfall, Value } from './figures.tsx';
+
+export function nameOf({ id, name }: AccountKpis): ReactNode {
+  return (
+    <Text inherit fw={500} miw={0}>
+      <QuietLink href={accountPath(id)}>{name}</QuietLink>
+    </Text>
+  );
+}
+
+export function nameAndNumberOf(account: AccountKpis): ReactNode {
+  return (
+    <Group gap="0 8px">
+      {nameOf(account)}
+      {account.customerNumber && (
+        <Text inherit c="dimmed" miw={0}>
+          {account.customerNumber}
+        </Text>
+      )}
+      {!account.active && <Tag>Deactivated</Tag>}
+    </Group>
+  );
+}
+
+export function assetCountOf(account: AccountKpis): ReactNode {
+  return <QuietLink href={assetsHref(account)}>{account.assetCount.toLocaleString()}</QuietLink>;
+}
+
+/** Nothing for none, so that the few red and yellow counts stand out. */
+export function lightCountOf(account: AccountKpis, status: Status): ReactNode {
+  if (account.lights[status] === 0) return null;
+  return (
+    <QuietLink href={assetsHref(account, { status })}>
+      <Tag status={status}>
+        <StatusShape status={status} />
+        {account.lights[status].toLocaleString()}
+        <VisuallyHidden> {status}</VisuallyHidden>
+      </Tag>
+    </QuietLink>
+  );
+}
+
+export function valueOf(account: AccountKpis): ReactNode {
+  const { loanedValueCents, assetCount, lackingCostCount = 0 } = account;
+  if (loanedValueCents === undefined) return null;
+  return (
+    <>
+      <QuietLink href={assetsHref(account)}>
+        <Value
+          valueCents={loanedValueCents}
+          assetCount={assetCount}
+          lackingCostCount={lackingCostCount}
+        />
+      </QuietLink>
+      {lackingCostCount > 0 && (
+        <Text size="xs" c="dimmed">
+          <QuietLink href={assetsHref(account, { lacksCost: 'true' })}>
+            {lackingCostCount.toLocaleString()} without a cost
+          </QuietLink>
+        </Text>
+      )}
+    </>
+  );
+}
+
+export function revenueOf({ id, annualRevenueCents = null }: AccountKpis): ReactNode {
+  return (
+    <QuietLink href={accountPath(id)}>
+      <Money cents={annualRevenueCents} />
+    </QuietLink>
+  );
+}
+
+export function returnOf(account: AccountKpis): ReactNode {
+  return (
+    <QuietLink href={accountPath(account.id)}>
+      <Return account={account} />
+    </QuietLink>
+  );
+}
+
+export function shortfallOf({ id, shortfallCents, lackingCostCount }: AccountKpis): ReactNode {
+  if (!shortfallCents) return null;
+  return (
+    <QuietLink href={accountPath(id)}>
+      <Shortfall cents={shortfallCents} lackingCostCount={lackingCostCount} />
+    </QuietLink>
+  );
+}
+
+function assetsHref(account: AccountKpis, filter: Record<string, string> = {}): string {
+  return hrefOf(ASSET_LIST_PATH, { accountId: account.id, ...filter });
+}

@@ -1,0 +1,58 @@
+import { Group, NativeSelect } from '@mantine/core';
+import { canListAccountsBy } from '@tracking/domain/account-list';
+import { accountSortSchema, type AccountGroup } from '@tracking/domain/schemas/kpis';
+import type { ReactNode } from 'react';
+import type { Address } from '../../store/use-address.ts';
+import { useIdentity } from '../../store/use-identity.ts';
+import { LinkTabs } from '../../ui/link-tabs.tsx';
+import { SearchField } from '../../ui/search-field.tsx';
+import { accountColumnsFor } from './account-columns.tsx';
+import type { AccountView } from './account-view.ts';
+
+const GROUPS: { label: string; only?: AccountGroup }[] = [
+  { label: 'All' },
+  { label: 'Under-performing', only: 'underPerforming' },
+  { label: 'Revenue unknown', only: 'lacksRevenue' },
+  { label: 'Deactivated', only: 'deactivated' },
+];
+
+export function AccountFilters({ address }: { address: Address<AccountView> }): ReactNode {
+  const { member } = useIdentity();
+  const { view, hrefWith, go, amend } = address;
+
+  const groups = GROUPS.filter(({ only }) => !only || canListAccountsBy(member, only));
+  const sorts = accountColumnsFor(member).flatMap(({ header, sort, isFigure }) => [
+    { value: sort, label: `${header}, ${isFigure ? 'lowest first' : 'A to Z'}` },
+    { value: `-${sort}`, label: `${header}, ${isFigure ? 'highest first' : 'Z to A'}` },
+  ]);
+
+  return (
+    <>
+      <LinkTabs
+        label="Filter the accounts"
+        tabs={groups.map(({ label, only }) => ({
+          label,
+          href: hrefWith({ only }),
+          isCurrent: only === view.only,
+        }))}
+      />
+      <Group gap="sm">
+        <SearchField
+          label="Search this list"
+          placeholder="Name or customer number"
+          value={view.q}
+          onSearch={(q) => amend({ q })}
+        />
+        {/* A narrow table has too few headers to sort by. */}
+        <NativeSelect
+          aria-label="Sort by"
+          hiddenFrom="lg"
+          size="xs"
+          data={sorts}
+          value={view.sort ?? 'name'}
+          onChange={({ target }) => go({ sort: accountSortSchema.parse(target.value) })}
+        />
+      </Group>
+    </>
+  );
+}

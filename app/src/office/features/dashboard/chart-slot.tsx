@@ -1,0 +1,19 @@
+import { Box } from '@mantine/core';
+import { lazy, Suspense, type ReactNode } from 'react';
+import type { BarChartProps } from './bar-chart.tsx';
+
+const BarChart = lazy(() => import('./bar-chart.tsx'));
+
+const BAR_PITCH = 24;
+const AXIS_HEIGHT = 48;
+
+/** Keeps a chart's place while Chart.js loads, so that the figures need not wait for it. */
+export function ChartSlot(props: BarChartProps): ReactNode {
+  return (
+    <Box h={props.bars.length * BAR_PITCH + AXIS_HEIGHT} my="xs">
+      <Suspense>
+        <BarChart {...props} />
+      </Suspense>
+    </Box>
+  );
+}

@@ -1,0 +1,66 @@
+import { SimpleGrid, Stack } from '@mantine/core';
+import type { Kpis } from '@tracking/domain/schemas/kpis';
+import type { ReactNode } from 'react';
+import { failureOf } from '../../../common/api-failure.ts';
+import { useApiQuery } from '../../store/use-api-query.ts';
+import { DataTable } from '../../ui/data-table.tsx';
+import { PageHeader } from '../../ui/page-header.tsx';
+import { Problem } from '../../ui/problem.tsx';
+import { RefreshButton } from '../../ui/refresh-button.tsx';
+import { Failed, Loading } from '../../ui/states.tsx';
+import { DashboardPanel } from './dashboard-panel.tsx';
+import { FirstSteps } from './first-steps.tsx';
+import { HeadlineFigures } from './headline-figures.tsx';
+import { IDLE_LIST_PATH, idleTable } from './idle-columns.tsx';
+import { IdleTotal } from './idle-total.tsx';
+import { LargestAccounts } from './largest-accounts.tsx';
+import { UnderPerformers } from './under-performers.tsx';
+
+export default function DashboardPage(): ReactNode {
+  const { data: kpis, error, isPending } = useApiQuery<Kpis>('/kpis');
+
+  return (
+    <>
+      <PageHeader
+        title="Dashboard"
+        description={
+          kpis?.assetCount === 0 &&
+          'From your first asset on, this page shows what your equipment is worth and what it earns.'
+        }
+      >
+        <RefreshButton />
+      </PageHeader>
+      {isPending && <Loading />}
+      {error && !kpis && <Failed title="The dashboard did not load" error={error} />}
+      {kpis && (
+        <Stack gap="lg" pb="xl">
+          {error && (
+            <Problem message={`These figures may be out of date. ${failureOf(error).message}`} />
+          )}
+          {(kpis.assetCount === 0 || !kpis.firstSteps.hasScan) && <FirstSteps kpis={kpis} />}
+          {kpis.assetCount > 0 && <Figures kpis={kpis} />}
+        </Stack>
+      )}
+    </>
+  );
+}
+
+function Figures({ kpis }: { kpis: Kpis }): ReactNode {
+  const { idle } = kpis;
+  return (
+    <>
+      <HeadlineFigures kpis={kpis} />
+      <SimpleGrid cols={{ base: 1, lg: 2 }} spacing="lg">
+        <LargestAccounts kpis={kpis} />
+        <UnderPerformers kpis={kpis} />
+      </SimpleGrid>
+      <DashboardPanel
+        title="Idle assets"
+        answer={<IdleTotal idle={idle} />}
+        list={{ label: 'All idle assets', href: IDLE_LIST_PATH }}
+      >
+        {idle.total > 0 && <DataTable {...idleTable({ isSortable: false })} rows={idle.items} />}
+      </DashboardPanel>
+    </>
+  );
+}

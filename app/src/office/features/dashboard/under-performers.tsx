@@ -1,0 +1,78 @@
+import { Anchor, Text } from '@mantine/core';
+import { describeReturn } from '@tracking/domain/account-return';
+import { formatPercent } from '@tracking/domain/percent';
+import type { AccountKpis, Kpis } from '@tracking/domain/schemas/kpis';
+import { countOf } from '@tracking/domain/text';
+import type { ReactNode } from 'react';
+import { DataTable, type Column } from '../../ui/data-table.tsx';
+import { Link } from '../../ui/link.tsx';
+import { accountPath } from '../../ui/paths.ts';
+import { nameOf, returnOf, shortfallOf } from '../account-list/account-cells.tsx';
+import { Shortfall } from '../account-list/figures.tsx';
+import { ChartSlot } from './chart-slot.tsx';
+import { DashboardPanel } from './dashboard-panel.tsx';
+
+const COLUMNS: Column<AccountKpis>[] = [
+  { header: 'Account', cell: nameOf },
+  { header: 'Return', width: '24%', isFigure: true, cell: returnOf },
+  { header: 'Revenue lacking', width: '31%', isFigure: true, cell: shortfallOf },
+];
+
+export function UnderPerformers({ kpis }: { kpis: Kpis }): ReactNode {
+  const { underPerforming, targetReturnPercent, lackingRevenueCount } = kpis;
+  const target = formatPercent(targetReturnPercent);
+
+  return (
+    <DashboardPanel
+      title="Not earning their equipment"
+      answer={answerOf(underPerforming, target)}
+      list={{
+        label: 'All under-performing',
+        href: '/accounts?only=underPerforming&sort=-shortfall',
+      }}
+    >
+      {underPerforming.total > 0 && (
+        <>
+          <ChartSlot
+            summary={`Bar chart of return by account, against the ${target} target. The table below has its figures.`}
+            bars={underPerforming.items.map((account) => ({
+              label: account.name,
+              value: account.returnPercent,
+              tooltip: `Return: ${describeReturn(account, targetReturnPercent)}`,
+              href: accountPath(account.id),
+            }))}
+            formatTick={formatPercent}
+            target={{ value: targetReturnPercent, label: `Target return ${target}` }}
+          />
+          <DataTable
+            label="Under-performing accounts"
+            columns={COLUMNS}
+            narrowColumns={COLUMNS}
+            rows={underPerforming.items}
+          />
+        </>
+      )}
+      {lackingRevenueCount > 0 && (
+        <Text size="sm" mt="sm">
+          <Anchor component={Link} href="/accounts?only=lacksRevenue" inherit>
+            Not counted: {countOf(lackingRevenueCount, 'account')} with unknown revenue
+          </Anchor>
+        </Text>
+      )}
+    </DashboardPanel>
+  );
+}
+
+function answerOf(
+  { total, shortfallCents, lackingCostCount }: Kpis['underPerforming'],
+  target: string,
+): ReactNode {
+  if (total === 0) return `No account is known to be below the ${target} target.`;
+  return (
+    <>
+      {countOf(total, 'account')} {total === 1 ? 'lacks' : 'lack'}{' '}
+      <Shortfall cents={shortfallCents} lackingCostCount={lackingCostCount} /> a year to meet the{' '}
+      {target} target.
+    </>
+  );
+}
