@@ -106,6 +106,7 @@ function applySighting<T extends Tracking>(asset: T, scan: FiledScan): T {
     lastLat: scan.lat,
     lastLng: scan.lng,
     lastAccuracyM: scan.accuracyM,
+    lastVisitedLocationId: scan.visitedLocationId,
   };
   if (isAfter(lastNotFound(asset), momentOf(scan))) return seen;
   return { ...seen, notFoundAt: null, notFoundScanId: null };

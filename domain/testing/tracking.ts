@@ -14,6 +14,7 @@ export const NEVER_SCANNED: Tracking = {
   lastLat: null,
   lastLng: null,
   lastAccuracyM: null,
+  lastVisitedLocationId: null,
   distanceM: null,
   distanceIsReliable: false,
   notFoundAt: null,

@@ -19,6 +19,8 @@ export const trackingSchema = z.object({
   lastLat: z.number().nullable(),
   lastLng: z.number().nullable(),
   lastAccuracyM: z.number().nullable(),
+  /** Set when the last scan was made on a visit, be it to this location or to another. */
+  lastVisitedLocationId: z.guid().nullable(),
 
   /** From the last scan to the pin of the location that the asset is assigned to now. */
   distanceM: z.number().nullable(),

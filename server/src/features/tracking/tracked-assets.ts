@@ -27,6 +27,7 @@ export const TRACKING_COLUMNS = [
   'assets.lastLat',
   'assets.lastLng',
   'assets.lastAccuracyM',
+  'assets.lastVisitedLocationId',
   'assets.distanceM',
   'assets.distanceIsReliable',
   'assets.notFoundAt',
@@ -63,6 +64,7 @@ export async function saveTracking(write: Write, updates: TrackingUpdate[]): Pro
       last_lat = new."lastLat",
       last_lng = new."lastLng",
       last_accuracy_m = new."lastAccuracyM",
+      last_visited_location_id = new."lastVisitedLocationId",
       distance_m = new."distanceM",
       distance_is_reliable = new."distanceIsReliable",
       not_found_at = new."notFoundAt",
@@ -71,7 +73,7 @@ export async function saveTracking(write: Write, updates: TrackingUpdate[]): Pro
       id uuid, "locationId" uuid, "assignedAt" timestamptz, "assignedByScanId" uuid,
       working boolean, "workingSetAt" timestamptz, "workingSetByScanId" uuid,
       "lastScanId" uuid, "lastScannedAt" timestamptz,
-      "lastLat" float8, "lastLng" float8, "lastAccuracyM" float8,
+      "lastLat" float8, "lastLng" float8, "lastAccuracyM" float8, "lastVisitedLocationId" uuid,
       "distanceM" float8, "distanceIsReliable" boolean,
       "notFoundAt" timestamptz, "notFoundScanId" uuid
     )
