@@ -11,7 +11,7 @@ export interface LightLimits {
   longOverdueBefore: Instant;
 }
 
-const STATUS_OF: Record<LightReason, Status> = {
+export const STATUS_OF: Record<LightReason, Status> = {
   notFound: 'red',
   neverScanned: 'yellow',
   wrongPlace: 'red',

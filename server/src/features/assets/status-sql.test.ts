@@ -1,10 +1,11 @@
 import { lightLimits, lightOf } from '@tracking/domain/light';
 import { anyLightFacts } from '@tracking/domain/testing/tracking';
+import { addDays } from '@tracking/domain/time';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { companyWithOneAsset } from '../../../testing/companies.ts';
 import { server } from '../../../testing/server-of-this-file.ts';
-import { statusSql } from './status-sql.ts';
+import { reasonSql, statusSql } from './status-sql.ts';
 
 const NOW = '2026-06-01T12:00:00.000Z';
 
@@ -24,5 +25,25 @@ test("SQL gives every asset the colour of the domain's light", async () => {
       expect(status).toBe(lightOf({ ...asset, ...facts }, limits).status);
     }),
     { seed: 1, numRuns: 500 },
+  );
+});
+
+test("SQL gives every asset the reason of the domain's light", async () => {
+  const { admin, asset } = await companyWithOneAsset();
+  const limits = lightLimits(admin.company, NOW);
+  const anyAssignedAt = fc.constantFrom(null, NOW, addDays(NOW, -29), addDays(NOW, -500));
+
+  await fc.assert(
+    fc.asyncProperty(anyLightFacts(NOW), anyAssignedAt, async (facts, assignedAt) => {
+      const { reason } = await server.db
+        .updateTable('assets')
+        .set({ ...facts, assignedAt })
+        .where('id', '=', asset.id)
+        .returning(reasonSql(limits).as('reason'))
+        .executeTakeFirstOrThrow();
+
+      expect(reason).toBe(lightOf({ ...asset, ...facts, assignedAt }, limits).reason);
+    }),
+    { seed: 1, numRuns: 1000 },
   );
 });
