@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { codeKey } from './code.ts';
+import { codeKey, shortCode } from './code.ts';
 
 test.each([
   ['UPC-A read as EAN-13', '012345678905', '0012345678905'],
@@ -30,4 +30,12 @@ test('what a scanner puts around any printed code does not change its key', asyn
     }),
     { seed: 1 },
   );
+});
+
+test.each([
+  ['an ordinary code', 'BR-001\r\n', 'BR-001'],
+  ['a blank code', ' \u001d', '(empty code)'],
+  ['a long code', '📦'.repeat(3500), `${'📦'.repeat(64)}…`],
+])('%s is shortened to fit a line', (_, code, shown) => {
+  expect(shortCode(code)).toBe(shown);
 });

@@ -15,7 +15,7 @@ export interface Place extends MaybePoint {
 }
 
 const EARTH_RADIUS_M = 6_371_008.8;
-const GOOD_FIX_M = 100;
+export const GOOD_FIX_M = 100;
 
 const meters = new Intl.NumberFormat(undefined, { maximumFractionDigits: 0 });
 const kilometers = new Intl.NumberFormat(undefined, {

@@ -1,6 +1,82 @@
+import { lightLimits } from '@tracking/domain/light';
+import {
+  attentionSummarySchema,
+  misplacedAssetSchema,
+  nonWorkingAssetSchema,
+  sightedAssetSchema,
+  tagDismissalSchema,
+  unknownTagSchema,
+  unscannedLocationSchema,
+} from '@tracking/domain/schemas/attention';
+import { pageOf, pageQuery } from '@tracking/domain/schemas/page';
+import { writeCompany } from '../../db/write.ts';
+import type { Caller } from '../../http/access.ts';
 import type { Api } from '../../http/api.ts';
 import type { Services } from '../../services.ts';
+import { dismissTag } from './dismiss-tag.ts';
+import type { Inbox } from './inbox.ts';
+import { listNeverScanned } from './list-never-scanned.ts';
+import { listNonWorking } from './list-non-working.ts';
+import { listMissing, listUnconfirmed, listWrongPlace } from './list-sighted-assets.ts';
+import { listUnknownTags } from './list-unknown-tags.ts';
+import { summariseAttention } from './summarise-attention.ts';
 
+/** Every cure but dismissing a tag is an ordinary change of an asset or a location. */
 export function attentionRoutes(api: Api, services: Services): void {
-  void [api, services];
+  const { db, clock } = services;
+
+  function inboxOf({ member, company }: Caller): Inbox {
+    return { db, member, limits: lightLimits(company, clock.now()) };
+  }
+
+  api.get('/attention', {
+    config: { access: 'administer' },
+    schema: { response: { 200: attentionSummarySchema } },
+    handler: ({ caller }) => summariseAttention(inboxOf(caller)),
+  });
+
+  api.get('/attention/wrong-place', {
+    config: { access: 'administer' },
+    schema: { querystring: pageQuery, response: { 200: pageOf(misplacedAssetSchema) } },
+    handler: ({ caller, query }) => listWrongPlace(inboxOf(caller), query),
+  });
+
+  api.get('/attention/missing', {
+    config: { access: 'administer' },
+    schema: { querystring: pageQuery, response: { 200: pageOf(sightedAssetSchema) } },
+    handler: ({ caller, query }) => listMissing(inboxOf(caller), query),
+  });
+
+  api.get('/attention/unconfirmed', {
+    config: { access: 'administer' },
+    schema: { querystring: pageQuery, response: { 200: pageOf(sightedAssetSchema) } },
+    handler: ({ caller, query }) => listUnconfirmed(inboxOf(caller), query),
+  });
+
+  api.get('/attention/never-scanned', {
+    config: { access: 'administer' },
+    schema: { querystring: pageQuery, response: { 200: pageOf(unscannedLocationSchema) } },
+    handler: ({ caller, query }) => listNeverScanned(inboxOf(caller), query),
+  });
+
+  api.get('/attention/non-working', {
+    config: { access: 'administer' },
+    schema: { querystring: pageQuery, response: { 200: pageOf(nonWorkingAssetSchema) } },
+    handler: ({ caller, query }) => listNonWorking(inboxOf(caller), query),
+  });
+
+  api.get('/attention/unknown-tags', {
+    config: { access: 'administer' },
+    schema: { querystring: pageQuery, response: { 200: pageOf(unknownTagSchema) } },
+    handler: ({ caller, query }) => listUnknownTags(inboxOf(caller), query),
+  });
+
+  api.post('/attention/unknown-tags/dismiss', {
+    config: { access: 'administer' },
+    schema: { body: tagDismissalSchema },
+    handler: async ({ caller, body }, reply) => {
+      await writeCompany(services, caller.member, (write) => dismissTag(write, body.code));
+      return reply.status(204).send();
+    },
+  });
 }

@@ -1,0 +1,111 @@
+import { z } from 'zod';
+import { litAssetSchema } from './asset.ts';
+import { scannedCode } from './scan.ts';
+
+const tallySchema = z.object({
+  count: z.int(),
+  /** The sum of the costs that are known. */
+  valueCents: z.int(),
+  unknownCostCount: z.int(),
+});
+export type Tally = z.output<typeof tallySchema>;
+
+const progressSchema = z.object({
+  assetCount: z.int(),
+  /** How many of them have been scanned at least once. */
+  scannedCount: z.int(),
+});
+export type RollOutProgress = z.output<typeof progressSchema>;
+
+/** An asset can be in several groups, so their figures do not add up to a total. */
+export const attentionSummarySchema = progressSchema.extend({
+  wrongPlace: tallySchema,
+  missing: tallySchema,
+  unconfirmed: tallySchema,
+  neverScanned: tallySchema,
+  nonWorking: tallySchema,
+  unknownTags: z.object({ count: z.int() }),
+});
+export type AttentionSummary = z.output<typeof attentionSummarySchema>;
+export type AttentionGroup = Exclude<keyof AttentionSummary, keyof RollOutProgress>;
+
+const placeSchema = litAssetSchema.pick({
+  locationId: true,
+  locationName: true,
+  accountId: true,
+  accountName: true,
+});
+
+const nearbyPlaceSchema = placeSchema.extend({
+  /** From the scan. Null when it had no position, or the location has no pin. */
+  distanceM: z.number().nullable(),
+  /** The scan was made on a visit to this location. */
+  visited: z.boolean(),
+});
+export type NearbyPlace = z.output<typeof nearbyPlaceSchema>;
+
+/** A scan, told by the names of places. */
+const sightingSchema = z.object({
+  scanId: z.guid(),
+  scannedAt: z.iso.datetime(),
+  memberName: z.string().nullable(),
+  lowAccuracy: z.boolean(),
+  /** The location that best says where it was. Null when there is nothing to go by. */
+  place: nearbyPlaceSchema.nullable(),
+  /** The active locations within the radius of a good fix, and the one visited. Nearest first. */
+  candidates: z.array(nearbyPlaceSchema),
+});
+export type Sighting = z.output<typeof sightingSchema>;
+
+export const sightedAssetSchema = litAssetSchema.extend({
+  /** The last scan or, for an unconfirmed asset, the last with a good fix. Null without one. */
+  sighting: sightingSchema.nullable(),
+});
+export type SightedAsset = z.output<typeof sightedAssetSchema>;
+
+const pinCorrectionSchema = z.object({
+  /** With `lat` and `lng`, what `PUT /locations/:id` takes. */
+  version: z.int(),
+  lat: z.number(),
+  lng: z.number(),
+  /** How many of the location's assets were seen there. */
+  assetCount: z.int(),
+});
+export type PinCorrection = z.output<typeof pinCorrectionSchema>;
+
+export const misplacedAssetSchema = sightedAssetSchema.extend({
+  pinCorrection: pinCorrectionSchema.nullable(),
+});
+export type MisplacedAsset = z.output<typeof misplacedAssetSchema>;
+
+export const nonWorkingAssetSchema = litAssetSchema.extend({
+  since: z.iso.datetime(),
+  /** Null, like the note, when it was marked in a form and not by a scan. */
+  reportedBy: z.string().nullable(),
+  note: z.string().nullable(),
+});
+export type NonWorkingAsset = z.output<typeof nonWorkingAssetSchema>;
+
+/** A location, with a tally of its assets that were never scanned. */
+export const unscannedLocationSchema = z.object({
+  id: z.guid(),
+  route: z.string().nullable(),
+  ...placeSchema.shape,
+  ...tallySchema.shape,
+  ...progressSchema.shape,
+});
+export type UnscannedLocation = z.output<typeof unscannedLocationSchema>;
+
+export const unknownTagSchema = z.object({
+  /** The id of its first scan. */
+  id: z.guid(),
+  /** As it was last read. It is an outsider's text, and may be anything. */
+  code: z.string(),
+  scanCount: z.int(),
+  sighting: sightingSchema.nullable(),
+  /** The deleted asset that last had this code. */
+  deletedAsset: litAssetSchema.extend({ locationIsActive: z.boolean() }).nullable(),
+});
+export type UnknownTag = z.output<typeof unknownTagSchema>;
+
+export const tagDismissalSchema = z.object({ code: scannedCode });

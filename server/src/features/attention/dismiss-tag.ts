@@ -1,0 +1,18 @@
+import { hash } from 'node:crypto';
+import { codeKey, shortCode } from '@tracking/domain/code';
+import { logEdit } from '../../db/change-log.ts';
+import type { Write } from '../../db/write.ts';
+
+/** Keeps a code out of the inbox for good. Its scans stay, for an asset that may yet take it. */
+export async function dismissTag(write: Write, code: string): Promise<void> {
+  const key = codeKey(code);
+  const added = await write.db
+    .insertInto('dismissedTags')
+    .values({ companyId: write.companyId, codeHash: hash('sha256', key), codeKey: key })
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('codeHash')
+    .executeTakeFirst();
+  if (added === undefined) return;
+
+  await logEdit(write, 'company', { id: write.companyId }, { dismissedTag: shortCode(code) });
+}

@@ -1,0 +1,34 @@
+import type { LightLimits } from '@tracking/domain/light';
+import type { AttentionGroup } from '@tracking/domain/schemas/attention';
+import { sql, type RawBuilder } from 'kysely';
+import { reasonSql, reassignedSinceLastScan } from '../assets/status-sql.ts';
+
+export type AssetGroup = Exclude<AttentionGroup, 'unknownTags'>;
+
+/** Neighbours can share a radius, so this can be true of a green asset. */
+export const seenOnVisitElsewhere = sql<boolean>`(
+  (last_visited_location_id <> assets.location_id) is true and not ${reassignedSinceLastScan}
+)`;
+
+/** Whether an asset is in the group. The counts and the lists both ask here. */
+export function isInGroup(group: AssetGroup, limits: LightLimits): RawBuilder<boolean> {
+  const reason = reasonSql(limits);
+  switch (group) {
+    case 'wrongPlace':
+      return sql`(${reason} = 'wrongPlace' or ${seenOnVisitElsewhere})`;
+    case 'missing':
+      return sql`(${reason} in ('notFound', 'longOverdue'))`;
+    case 'unconfirmed':
+      // Where there is no pin, a poor fix reads "Not confirmed here yet", as a reassignment does.
+      return sql`case ${reason}
+        when 'noPosition' then true
+        when 'lowAccuracy' then true
+        when 'notConfirmed' then not distance_is_reliable and not ${reassignedSinceLastScan}
+        else false
+      end`;
+    case 'neverScanned':
+      return sql`(${reason} = 'neverScanned')`;
+    case 'nonWorking':
+      return sql`(not assets.working)`;
+  }
+}
