@@ -23,6 +23,7 @@ export interface Demo {
   staff: Staff;
   sites: Site[];
   stickersUsed: number;
+  lastDisposal?: DemoAsset;
 }
 
 export function siteOf(demo: Demo, key: SiteKey): Site {

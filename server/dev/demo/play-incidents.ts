@@ -39,9 +39,13 @@ async function play(demo: Demo, incident: Incident): Promise<void> {
       return sendScans(editor, [{ ...scan, kind: 'confirm', working: true, note: incident.note }]);
     }
     case 'disposal': {
-      const { id } = takeAsset(demo, ...incident.asset);
-      return admin.call('DELETE', `/assets/${id}`, { deleteReason: incident.deleteReason });
+      const asset = takeAsset(demo, ...incident.asset);
+      demo.lastDisposal = asset;
+      return admin.call('DELETE', `/assets/${asset.id}`, { deleteReason: incident.deleteReason });
     }
+    case 'lastDisposalTurnsUp':
+      if (!demo.lastDisposal) throw new Error('The demo company has disposed of nothing yet.');
+      return play(demo, { kind: 'unknownTag', code: demo.lastDisposal.code, at: incident.at });
   }
 }
 

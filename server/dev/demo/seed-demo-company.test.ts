@@ -75,6 +75,15 @@ test('an unknown tag is among the latest scans', async () => {
   expect(scans).toContainEqual(expect.objectContaining({ kind: 'unknown', assetId: null }));
 });
 
+test.each([
+  ['a pin to correct', 'wrong-place', { pinCorrection: expect.anything() }],
+  ['a green asset seen on a visit next door', 'wrong-place', { status: 'green' }],
+  ['a customer with unscanned assets', 'never-scanned', { accountId: expect.anything() }],
+  ['a written-off asset to restore', 'unknown-tags', { deletedAsset: expect.anything() }],
+])('the inbox has %s', async (_, group, row) => {
+  expect(await admin.list(`/attention/${group}`)).toContainEqual(expect.objectContaining(row));
+});
+
 test('an asset has been sold', async () => {
   const copy = await admin.get<SyncPage>('/sync');
 

@@ -10,6 +10,7 @@ export type Incident =
   | { kind: 'fieldMove' | 'deskMove'; asset: AssetAt; to: SiteKey }
   | { kind: 'seenElsewhere'; asset: AssetAt; at: SiteKey }
   | { kind: 'unknownTag'; code: string; at: SiteKey }
+  | { kind: 'lastDisposalTurnsUp'; at: SiteKey }
   | { kind: 'repair'; asset: AssetAt; note: string }
   | { kind: 'disposal'; asset: AssetAt; deleteReason: AssetDeletion['deleteReason'] };
 
@@ -28,12 +29,25 @@ export const INCIDENTS: [workdaysAgo: number, incident: Incident][] = [
   [36, { kind: 'fieldMove', asset: ['warehouse', 'Grinder'], to: 'van' }],
   [32, { kind: 'disposal', asset: ['warehouse', 'Cold drinks'], deleteReason: 'scrapped' }],
   [24, { kind: 'unknownTag', code: 'RC-0417', at: 'netshed/Ballard Avenue' }],
+  [14, { kind: 'disposal', asset: ['tinsel/Belltown', 'Grinder'], deleteReason: 'lost' }],
   [7, { kind: 'unknownTag', code: '072504118306', at: 'larkspur/Lobby café' }],
+  [5, { kind: 'unknownTag', code: 'https://menu.example/table/12', at: 'pho/Lake City' }],
+  [4, { kind: 'purchase', categories: ['Brewer', 'Grinder'], for: 'depot/Meeker Street' }],
   [4, { kind: 'unknownTag', code: 'RC-0417', at: 'netshed/Ballard Avenue' }],
+  [3, { kind: 'lastDisposalTurnsUp', at: 'tinsel/Belltown' }],
   [3, { kind: 'purchase', categories: ['Espresso machine', 'Grinder'], for: 'warehouse' }],
   [2, { kind: 'purchase', categories: ['Brewer', 'Water system'], for: 'warehouse' }],
   [2, { kind: 'fieldMove', asset: ['van', 'Grinder'], to: 'buna/Cherry Street' }],
   [2, { kind: 'deskMove', asset: ['warehouse', 'Brewer'], to: 'chai/Overlake' }],
   [1, { kind: 'seenElsewhere', asset: ['paddle/Green Lake', 'Grinder'], at: 'gull/Pike Street' }],
+  // These two are within one radius, so the asset stays green.
+  [
+    1,
+    {
+      kind: 'seenElsewhere',
+      asset: ['cobble/Pioneer Square', 'Grinder'],
+      at: 'foundry/Occidental',
+    },
+  ],
   [1, { kind: 'unknownTag', code: 'RC-0952', at: 'lantern/King Street' }],
 ];
