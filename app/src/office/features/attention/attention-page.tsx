@@ -1,0 +1,61 @@
+import { Stack, Text, Title } from '@mantine/core';
+import type { AttentionSummary } from '@tracking/domain/schemas/attention';
+import { Redirect } from 'expo-router';
+import type { ReactNode } from 'react';
+import { z } from 'zod';
+import { useAddress } from '../../store/use-address.ts';
+import { useApiQuery } from '../../store/use-api-query.ts';
+import { PageHeader } from '../../ui/page-header.tsx';
+import { RefreshButton } from '../../ui/refresh-button.tsx';
+import { Failed, Loading } from '../../ui/states.tsx';
+import { AllClear } from './all-clear.tsx';
+import { GroupTiles, hrefOfGroup } from './group-tiles.tsx';
+import { GROUPS } from './groups.ts';
+import { RollOut } from './roll-out.tsx';
+
+const viewSchema = z.object({ group: z.string().optional().catch(undefined) });
+
+export default function AttentionPage(): ReactNode {
+  const { data: summary, error } = useApiQuery<AttentionSummary>('/attention');
+
+  return (
+    <>
+      <PageHeader title="Attention">
+        <RefreshButton />
+      </PageHeader>
+      {summary && <Inbox summary={summary} />}
+      {!summary && (error ? <Failed title="Attention did not load" error={error} /> : <Loading />)}
+    </>
+  );
+}
+
+function Inbox({ summary }: { summary: AttentionSummary }): ReactNode {
+  const { view } = useAddress(viewSchema);
+  const group = GROUPS.find(({ slug }) => slug === view.group);
+
+  if (group === undefined) {
+    // With the group in the address, curing its last row does not bring up another group's buttons.
+    const mostUrgent = GROUPS.find(({ key }) => summary[key].count > 0);
+    if (mostUrgent) return <Redirect href={hrefOfGroup(mostUrgent)} />;
+    return (
+      <AllClear
+        title="Nothing needs attention"
+        description="Misplaced, missing and broken assets and unknown tags show here as your staff scan."
+      />
+    );
+  }
+
+  return (
+    <Stack gap="md">
+      <GroupTiles summary={summary} current={group} />
+      <Stack component="hgroup" gap={2} mt="md">
+        <Title order={2}>{group.title}</Title>
+        <Text size="sm" c="dimmed">
+          {group.explanation}
+        </Text>
+      </Stack>
+      {group.key === 'neverScanned' && <RollOut progress={summary} />}
+      <group.Table total={summary[group.key].count} />
+    </Stack>
+  );
+}

@@ -1,0 +1,82 @@
+import { Group, Text } from '@mantine/core';
+import { formatDistance } from '@tracking/domain/distance';
+import type { LitAsset } from '@tracking/domain/schemas/asset';
+import type { Sighting, Tally } from '@tracking/domain/schemas/attention';
+import type { ReactNode } from 'react';
+import type { Column } from '../../ui/data-table.tsx';
+import { Light } from '../../ui/light.tsx';
+import { Money } from '../../ui/money.tsx';
+import { Muted } from '../../ui/muted.tsx';
+import { assetPath } from '../../ui/paths.ts';
+import { PlaceLinks, QuietLink } from '../../ui/record-links.tsx';
+import { TimeAgo } from '../../ui/time-ago.tsx';
+
+/** What every group of assets starts with. */
+export const ASSET_COLUMNS: Column<LitAsset>[] = [
+  { header: 'Asset', cell: (asset) => <AssetCell asset={asset} /> },
+  { header: 'Assigned to', cell: (asset) => <PlaceLinks place={asset} /> },
+];
+
+export const VALUE_COLUMN: Column<LitAsset> = {
+  header: 'Value',
+  width: 96,
+  isFigure: true,
+  cell: (asset) => <Money cents={asset.costCents ?? null} />,
+};
+
+function AssetCell({ asset }: { asset: LitAsset }): ReactNode {
+  return (
+    <>
+      <Text inherit fw={500}>
+        <QuietLink href={assetPath(asset.id)}>{asset.name}</QuietLink>
+      </Text>
+      <Group gap="2px 8px" mt={2}>
+        <Text ff="monospace" size="xs" c="dimmed" miw={0}>
+          {asset.code}
+        </Text>
+        <Light asset={asset} />
+      </Group>
+    </>
+  );
+}
+
+/** Where, when and by whom. */
+export function SightingCell({ sighting }: { sighting: Sighting | null }): ReactNode {
+  if (sighting === null) return <Muted>Never</Muted>;
+  const { place, scannedAt, memberName, lowAccuracy } = sighting;
+
+  return (
+    <>
+      <div>
+        {place ? <PlaceLinks place={place} /> : <Muted>Place unknown</Muted>}
+        {typeof place?.distanceM === 'number' && (
+          <Text span inherit c="dimmed" textWrap="nowrap">
+            , {formatDistance(place.distanceM)}
+          </Text>
+        )}
+      </div>
+      <Muted>
+        <TimeAgo instant={scannedAt} /> by {memberName}
+        {place?.visited && ', on a visit'}
+        {lowAccuracy && ', with low accuracy'}
+      </Muted>
+    </>
+  );
+}
+
+/** A total, and how many assets it lacks a cost for. */
+export function TallyValue({ tally }: { tally: Tally }): ReactNode {
+  const { count, valueCents, unknownCostCount } = tally;
+  if (unknownCostCount === count) return <Muted>Value unknown</Muted>;
+
+  return (
+    <div>
+      <Money cents={valueCents} />
+      {unknownCostCount > 0 && (
+        <Text size="xs" c="dimmed">
+          {unknownCostCount.toLocaleString()} without a cost
+        </Text>
+      )}
+    </div>
+  );
+}

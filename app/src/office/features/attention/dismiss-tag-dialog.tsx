@@ -1,0 +1,37 @@
+import { Text } from '@mantine/core';
+import { shortCode } from '@tracking/domain/code';
+import type { AxiosInstance } from 'axios';
+import type { ReactNode } from 'react';
+import { useSave } from '../../store/use-save.ts';
+import { Dialog } from '../../ui/dialog.tsx';
+
+interface DismissTagDialogProps {
+  code: string;
+  onClose: () => void;
+}
+
+export function DismissTagDialog({ code, onClose }: DismissTagDialogProps): ReactNode {
+  const { run, isPending, failure } = useSave(onClose);
+
+  async function dismiss(api: AxiosInstance): Promise<string> {
+    await api.post('/attention/unknown-tags/dismiss', { code });
+    return `Dismissed ${shortCode(code)}`;
+  }
+
+  return (
+    <Dialog
+      title={`Dismiss ${shortCode(code)}?`}
+      submitLabel="Dismiss for good"
+      isDestructive
+      isSubmitting={isPending}
+      problem={failure?.message}
+      onSubmit={() => run(dismiss)}
+      onClose={onClose}
+    >
+      <Text>
+        This code will never be listed here again, however often it is scanned. Its scans are kept,
+        and an asset can still be given the code.
+      </Text>
+    </Dialog>
+  );
+}

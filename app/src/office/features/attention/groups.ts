@@ -1,0 +1,69 @@
+import type { AttentionGroup } from '@tracking/domain/schemas/attention';
+import type { ComponentType } from 'react';
+import { MissingTable } from './missing-table.tsx';
+import { NeverScannedTable } from './never-scanned-table.tsx';
+import { NonWorkingTable } from './non-working-table.tsx';
+import { UnconfirmedTable } from './unconfirmed-table.tsx';
+import { UnknownTagsTable } from './unknown-tags-table.tsx';
+import { WrongPlaceTable } from './wrong-place-table.tsx';
+
+export interface InboxGroup {
+  key: AttentionGroup;
+  /** Its name in the address. */
+  slug: string;
+  title: string;
+  /** What puts a row here, and what its cures do. */
+  explanation: string;
+  Table: ComponentType<{ total: number }>;
+}
+
+/** The most urgent first. */
+export const GROUPS: InboxGroup[] = [
+  {
+    key: 'wrongPlace',
+    slug: 'wrong-place',
+    title: 'Wrong place',
+    explanation:
+      'Last seen away from where they are assigned, or on a visit to another location. If an asset belongs where it was seen, reassign it.',
+    Table: WrongPlaceTable,
+  },
+  {
+    key: 'missing',
+    slug: 'missing',
+    title: 'Not found and long overdue',
+    explanation:
+      'Not found on a visit, or unscanned for over twice the interval. Reassigning corrects the record, but the asset stays red until it is scanned.',
+    Table: MissingTable,
+  },
+  {
+    key: 'unconfirmed',
+    slug: 'unconfirmed',
+    title: 'Unconfirmed',
+    explanation:
+      'The last scan had no position, or one too poor to confirm the place. A new scan on site, with a good position, confirms it.',
+    Table: UnconfirmedTable,
+  },
+  {
+    key: 'neverScanned',
+    slug: 'never-scanned',
+    title: 'Never scanned',
+    explanation:
+      'The locations that are waiting for a first scan of some assets, with the most value first.',
+    Table: NeverScannedTable,
+  },
+  {
+    key: 'unknownTags',
+    slug: 'unknown-tags',
+    title: 'Unknown tags',
+    explanation:
+      'Codes that were scanned but belong to no asset. An asset that takes a code takes its scans too.',
+    Table: UnknownTagsTable,
+  },
+  {
+    key: 'nonWorking',
+    slug: 'non-working',
+    title: 'Non-working',
+    explanation: 'Marked as broken and not yet as repaired, with the longest wait first.',
+    Table: NonWorkingTable,
+  },
+];

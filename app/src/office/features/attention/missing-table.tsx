@@ -1,0 +1,55 @@
+import { Text } from '@mantine/core';
+import type { SightedAsset } from '@tracking/domain/schemas/attention';
+import type { ReactNode } from 'react';
+import { TimeAgo } from '../../ui/time-ago.tsx';
+import { DeleteAssetDialog } from '../assets/delete-asset-dialog.tsx';
+import { ASSET_COLUMNS, SightingCell, VALUE_COLUMN } from './cells.tsx';
+import { DialogCure } from './cure-buttons.tsx';
+import { GroupTable } from './group-table.tsx';
+import { candidatesIfSeenElsewhere, ReassignCures } from './reassign-cures.tsx';
+
+export function MissingTable({ total }: { total: number }): ReactNode {
+  return (
+    <GroupTable<SightedAsset>
+      label="Missing assets"
+      path="/attention/missing"
+      total={total}
+      columns={[...ASSET_COLUMNS, { header: 'Last seen', cell: lastSeenOf }, VALUE_COLUMN]}
+      cures={curesOf}
+      curesWidth="24%"
+      whenEmpty="No asset is reported not found, or long overdue."
+    />
+  );
+}
+
+function lastSeenOf({ sighting, notFoundAt }: SightedAsset): ReactNode {
+  return (
+    <>
+      <SightingCell sighting={sighting} />
+      {notFoundAt && (
+        <Text inherit c="dimmed">
+          Reported not found <TimeAgo instant={notFoundAt} />
+        </Text>
+      )}
+    </>
+  );
+}
+
+function curesOf(asset: SightedAsset): ReactNode {
+  const lastWordAt = asset.notFoundAt ?? asset.lastScannedAt ?? '';
+
+  return (
+    <>
+      {asset.assignedAt !== null && asset.assignedAt > lastWordAt && (
+        <Text inherit c="dimmed" w="100%">
+          Reassigned <TimeAgo instant={asset.assignedAt} />. Stays red until it is scanned.
+        </Text>
+      )}
+      <ReassignCures asset={asset} places={candidatesIfSeenElsewhere(asset)} />
+      <DialogCure
+        label="Write off"
+        dialog={(close) => <DeleteAssetDialog asset={asset} defaultReason="lost" onClose={close} />}
+      />
+    </>
+  );
+}

@@ -1,0 +1,55 @@
+import { Button, Text } from '@mantine/core';
+import type { UnscannedLocation } from '@tracking/domain/schemas/attention';
+import type { ReactNode } from 'react';
+import { hrefOf } from '../../store/use-address.ts';
+import type { Column } from '../../ui/data-table.tsx';
+import { Link } from '../../ui/link.tsx';
+import { Muted } from '../../ui/muted.tsx';
+import { ASSET_LIST_PATH } from '../../ui/paths.ts';
+import { PlaceLinks } from '../../ui/record-links.tsx';
+import { TallyValue } from './cells.tsx';
+import { GroupTable } from './group-table.tsx';
+
+const FIGURE = { width: 128, isFigure: true };
+
+const COLUMNS: Column<UnscannedLocation>[] = [
+  {
+    header: 'Location',
+    cell: (location) => (
+      <Text inherit fw={500}>
+        <PlaceLinks place={location} />
+      </Text>
+    ),
+  },
+  { header: 'Route', width: '18%', cell: ({ route }) => route ?? <Muted>None</Muted> },
+  {
+    header: 'Scanned',
+    ...FIGURE,
+    cell: ({ scannedCount, assetCount }) =>
+      `${scannedCount.toLocaleString()} of ${assetCount.toLocaleString()}`,
+  },
+  { header: 'To scan', ...FIGURE, cell: ({ count }) => count.toLocaleString() },
+  { header: 'Value to scan', ...FIGURE, cell: (location) => <TallyValue tally={location} /> },
+];
+
+export function NeverScannedTable(): ReactNode {
+  return (
+    <GroupTable
+      label="Locations to visit"
+      path="/attention/never-scanned"
+      columns={COLUMNS}
+      cures={({ locationId }) => (
+        <Button
+          component={Link}
+          href={hrefOf(ASSET_LIST_PATH, { locationId, status: 'yellow' })}
+          variant="default"
+          size="xs"
+        >
+          Show assets
+        </Button>
+      )}
+      curesWidth={152}
+      whenEmpty="No location is waiting for a first scan."
+    />
+  );
+}

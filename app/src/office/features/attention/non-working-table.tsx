@@ -1,0 +1,45 @@
+import type { NonWorkingAsset } from '@tracking/domain/schemas/attention';
+import type { AxiosInstance } from 'axios';
+import type { ReactNode } from 'react';
+import { Muted } from '../../ui/muted.tsx';
+import { TimeAgo } from '../../ui/time-ago.tsx';
+import { ASSET_COLUMNS, VALUE_COLUMN } from './cells.tsx';
+import { OneClickCure } from './cure-buttons.tsx';
+import { GroupTable } from './group-table.tsx';
+
+export function NonWorkingTable({ total }: { total: number }): ReactNode {
+  return (
+    <GroupTable<NonWorkingAsset>
+      label="Non-working assets"
+      path="/attention/non-working"
+      total={total}
+      columns={[
+        ...ASSET_COLUMNS,
+        { header: 'Since', width: '13%', cell: sinceOf },
+        { header: 'Note', cell: (asset) => asset.note ?? <Muted>None</Muted> },
+        VALUE_COLUMN,
+      ]}
+      cures={(asset) => (
+        <OneClickCure cure={(api) => markRepaired(api, asset)}>Mark repaired</OneClickCure>
+      )}
+      curesWidth={152}
+      whenEmpty="No asset is marked as non-working."
+    />
+  );
+}
+
+function sinceOf({ since, reportedBy }: NonWorkingAsset): ReactNode {
+  return (
+    <>
+      <div>
+        <TimeAgo instant={since} />
+      </div>
+      {reportedBy && <Muted>by {reportedBy}</Muted>}
+    </>
+  );
+}
+
+async function markRepaired(api: AxiosInstance, asset: NonWorkingAsset): Promise<string> {
+  await api.put(`/assets/${asset.id}`, { version: asset.version, working: true });
+  return `Marked ${asset.name} ${asset.code} as repaired`;
+}

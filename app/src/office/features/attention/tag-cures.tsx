@@ -1,0 +1,72 @@
+import { Text } from '@mantine/core';
+import { newAssetSchema } from '@tracking/domain/schemas/asset';
+import type { NearbyPlace, UnknownTag } from '@tracking/domain/schemas/attention';
+import type { AxiosInstance } from 'axios';
+import type { ReactNode } from 'react';
+import { AssetFormDialog } from '../assets/asset-form-dialog.tsx';
+import { RestoreAssetDialog } from '../assets/restore-asset-dialog.tsx';
+import { AttachTagDialog } from './attach-tag-dialog.tsx';
+import { DialogCure, SuggestedCure } from './cure-buttons.tsx';
+import { DismissTagDialog } from './dismiss-tag-dialog.tsx';
+import { placeName } from './place-name.ts';
+
+export function TagCures({ tag }: { tag: UnknownTag }): ReactNode {
+  const { code, deletedAsset, sighting } = tag;
+  const fitsAnAsset = newAssetSchema.shape.code.safeParse(code).success;
+  const place = certainPlaceOf(tag);
+
+  return (
+    <>
+      {deletedAsset && <Restore asset={deletedAsset} />}
+      {fitsAnAsset ? (
+        <>
+          <DialogCure
+            label="Create asset"
+            dialog={(close) => (
+              <AssetFormDialog
+                asset={null}
+                prefilled={{ code, locationId: place?.locationId }}
+                scanClientId={sighting?.scanId}
+                onClose={close}
+              />
+            )}
+          />
+          <DialogCure
+            label="Attach as new sticker"
+            dialog={(close) => <AttachTagDialog code={code} place={place} onClose={close} />}
+          />
+        </>
+      ) : (
+        <Text inherit c="dimmed" w="100%">
+          No asset can take this: a code has 3 to 64 characters.
+        </Text>
+      )}
+      <DialogCure
+        label="Dismiss"
+        dialog={(close) => <DismissTagDialog code={code} onClose={close} />}
+      />
+    </>
+  );
+}
+
+/** The location visited, or the only one in range. Of several that fit, none is chosen. */
+function certainPlaceOf({ sighting }: UnknownTag): NearbyPlace | undefined {
+  const candidates = sighting?.candidates ?? [];
+  return candidates.length === 1 ? candidates[0] : candidates.find((place) => place.visited);
+}
+
+function Restore({ asset }: { asset: NonNullable<UnknownTag['deletedAsset']> }): ReactNode {
+  async function restore(api: AxiosInstance): Promise<string> {
+    await api.post(`/assets/${asset.id}/restore`, {});
+    return `Restored ${asset.name} ${asset.code}`;
+  }
+
+  if (asset.locationIsActive)
+    return <SuggestedCure cure={restore}>Restore to {placeName(asset)}</SuggestedCure>;
+  return (
+    <DialogCure
+      label="Restore"
+      dialog={(close) => <RestoreAssetDialog asset={asset} onClose={close} />}
+    />
+  );
+}

@@ -1,0 +1,32 @@
+import type { SightedAsset } from '@tracking/domain/schemas/attention';
+import type { ReactNode } from 'react';
+import { TimeAgo } from '../../ui/time-ago.tsx';
+import { ASSET_COLUMNS, SightingCell, VALUE_COLUMN } from './cells.tsx';
+import { GroupTable } from './group-table.tsx';
+import { candidatesIfSeenElsewhere, ReassignCures } from './reassign-cures.tsx';
+
+export function UnconfirmedTable({ total }: { total: number }): ReactNode {
+  return (
+    <GroupTable<SightedAsset>
+      label="Unconfirmed assets"
+      path="/attention/unconfirmed"
+      total={total}
+      columns={[
+        ...ASSET_COLUMNS,
+        {
+          header: 'Last scan',
+          width: 104,
+          cell: ({ lastScannedAt }) => lastScannedAt && <TimeAgo instant={lastScannedAt} />,
+        },
+        {
+          header: 'Last good position',
+          cell: (asset) => <SightingCell sighting={asset.sighting} />,
+        },
+        VALUE_COLUMN,
+      ]}
+      cures={(asset) => <ReassignCures asset={asset} places={candidatesIfSeenElsewhere(asset)} />}
+      curesWidth="20%"
+      whenEmpty="No asset is waiting for a scan with a better position."
+    />
+  );
+}
