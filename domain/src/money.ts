@@ -55,14 +55,14 @@ export function moneyForEditing(cents: number, locale?: string): string {
 }
 
 /** Read off a sample, since the phone has no `formatToParts`. */
-function marksOf(locale: string | undefined): { group: string; decimal: string } {
+export function marksOf(locale: string | undefined): { group: string; decimal: string } {
   const sample = withLatinDigits((12_345.6).toLocaleString(locale));
   const [, group = ',', decimal = '.'] = /12(\D?)345(\D)6/.exec(sample) ?? [];
   return { group, decimal };
 }
 
 /** Arabic and Persian number pads type digits and marks of their own. */
-function withLatinDigits(text: string): string {
+export function withLatinDigits(text: string): string {
   // Both runs of ten digits start at a multiple of 16.
   return text
     .replace(/[\u0660-\u0669\u06f0-\u06f9]/g, (digit) => String(digit.charCodeAt(0) % 16))

@@ -16,6 +16,9 @@ export const companySchema = z.object({
 });
 export type Company = z.output<typeof companySchema>;
 
+export const settingsSchema = companySchema.extend({ currencyIsFixed: z.boolean() });
+export type Settings = z.output<typeof settingsSchema>;
+
 export const companyFields = z.object({
   name: requiredText(200),
   scanIntervalDays: wholeNumber(1, 3650),

@@ -1,9 +1,19 @@
-import type { RouteCase } from './fixture.ts';
+import { page, type RouteCase } from './fixture.ts';
+
+const rateFilter = { q: 'front', unset: 'true' };
 
 export const settings: Record<string, RouteCase> = {
   'GET /settings': { access: 'administer' },
   'PUT /settings': {
     access: 'administer',
     body: ({ admin }) => ({ ...admin.company, radiusMeters: 100 }),
+  },
+
+  'GET /use-tax-rates': { access: 'administer', query: () => ({ ...page, ...rateFilter }) },
+  'GET /use-tax-rates/counts': { access: 'administer', query: () => rateFilter },
+  'GET /use-tax-rates/ids': { access: 'administer', query: () => rateFilter },
+  'PUT /use-tax-rates': {
+    access: 'administer',
+    body: ({ location }) => ({ locationIds: [location.id], useTaxRate: 8.875 }),
   },
 };

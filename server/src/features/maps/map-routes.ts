@@ -1,11 +1,27 @@
-import { mapSettingsSchema } from '@tracking/domain/schemas/map';
+import { lightLimits } from '@tracking/domain/light';
+import { mapPinsSchema, mapSettingsSchema, mapSightingsSchema } from '@tracking/domain/schemas/map';
 import type { Api } from '../../http/api.ts';
 import type { Services } from '../../services.ts';
+import { readPins } from './read-pins.ts';
+import { readSightings } from './read-sightings.ts';
 
-export function mapRoutes(api: Api, { config }: Services): void {
+export function mapRoutes(api: Api, { db, clock, config }: Services): void {
   api.get('/map/settings', {
     config: { access: 'member' },
     schema: { response: { 200: mapSettingsSchema } },
     handler: () => ({ mapboxToken: config.mapboxToken }),
+  });
+
+  api.get('/map/pins', {
+    config: { access: 'member' },
+    schema: { response: { 200: mapPinsSchema } },
+    handler: ({ caller: { company } }) =>
+      readPins(db, company.id, lightLimits(company, clock.now())),
+  });
+
+  api.get('/map/sightings', {
+    config: { access: 'member' },
+    schema: { response: { 200: mapSightingsSchema } },
+    handler: ({ caller }) => readSightings(db, caller.company),
   });
 }

@@ -1,4 +1,4 @@
-import type { Company } from '@tracking/domain/schemas/company';
+import type { Company, Settings } from '@tracking/domain/schemas/company';
 import type { Database } from '../../db/database.ts';
 
 export async function getCompany(db: Database, companyId: string): Promise<Company> {
@@ -7,4 +7,16 @@ export async function getCompany(db: Database, companyId: string): Promise<Compa
     .selectAll()
     .where('id', '=', companyId)
     .executeTakeFirstOrThrow();
+}
+
+export async function getSettings(db: Database, companyId: string): Promise<Settings> {
+  const company = await getCompany(db, companyId);
+  // Deleted assets count too: they can be restored, and stay in past tax years.
+  const anyAsset = await db
+    .selectFrom('assets')
+    .select('id')
+    .where('companyId', '=', companyId)
+    .limit(1)
+    .executeTakeFirst();
+  return { ...company, currencyIsFixed: anyAsset !== undefined };
 }

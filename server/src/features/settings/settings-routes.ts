@@ -1,20 +1,60 @@
-import { companyEditSchema, companySchema } from '@tracking/domain/schemas/company';
+import { companyEditSchema, settingsSchema } from '@tracking/domain/schemas/company';
+import { pageOf } from '@tracking/domain/schemas/page';
+import {
+  locationIdsSchema,
+  locationRateSchema,
+  rateCountsSchema,
+  rateEditSchema,
+  rateFilterSchema,
+  rateQuerySchema,
+  ratesChangedSchema,
+} from '@tracking/domain/schemas/use-tax-rates';
 import { writeCompany } from '../../db/write.ts';
 import type { Api } from '../../http/api.ts';
 import type { Services } from '../../services.ts';
 import { editSettings } from './edit-settings.ts';
+import { getSettings } from './read-company.ts';
+import { countRates, listMatchingIds, listRates } from './read-rates.ts';
+import { setRates } from './set-rates.ts';
 
 export function settingsRoutes(api: Api, services: Services): void {
+  const { db } = services;
+
   api.get('/settings', {
     config: { access: 'administer' },
-    schema: { response: { 200: companySchema } },
-    handler: ({ caller }) => caller.company,
+    schema: { response: { 200: settingsSchema } },
+    handler: ({ caller }) => getSettings(db, caller.company.id),
   });
 
   api.put('/settings', {
     config: { access: 'administer' },
-    schema: { body: companyEditSchema, response: { 200: companySchema } },
+    schema: { body: companyEditSchema, response: { 200: settingsSchema } },
     handler: ({ caller, body }) =>
       writeCompany(services, caller.member, (write) => editSettings(write, body)),
+  });
+
+  api.get('/use-tax-rates', {
+    config: { access: 'administer' },
+    schema: { querystring: rateQuerySchema, response: { 200: pageOf(locationRateSchema) } },
+    handler: ({ caller, query }) => listRates(db, caller.company.id, query),
+  });
+
+  api.get('/use-tax-rates/counts', {
+    config: { access: 'administer' },
+    schema: { querystring: rateFilterSchema, response: { 200: rateCountsSchema } },
+    handler: ({ caller, query }) => countRates(db, caller.company.id, query),
+  });
+
+  api.get('/use-tax-rates/ids', {
+    config: { access: 'administer' },
+    schema: { querystring: rateFilterSchema, response: { 200: locationIdsSchema } },
+    handler: ({ caller, query }) => listMatchingIds(db, caller.company.id, query),
+  });
+
+  api.put('/use-tax-rates', {
+    config: { access: 'administer' },
+    schema: { body: rateEditSchema, response: { 200: ratesChangedSchema } },
+    handler: ({ caller, body }) =>
+      writeCompany(services, caller.member, (write) => setRates(write, body)),
   });
 }

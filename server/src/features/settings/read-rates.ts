@@ -1,0 +1,78 @@
+import type { Page } from '@tracking/domain/schemas/page';
+import type {
+  LocationIds,
+  LocationRate,
+  RateCounts,
+  RateFilter,
+  RateQuery,
+} from '@tracking/domain/schemas/use-tax-rates';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import { z } from 'zod';
+import type { Database } from '../../db/database.ts';
+import type { DB } from '../../db/tables.ts';
+import { decodeCursor, sortKey, toPage } from '../../http/cursor.ts';
+import { matchesLocationFilter } from '../locations/filter-locations.ts';
+
+const positionSchema = z.tuple([sortKey, sortKey]);
+const hasNoRate = sql<boolean>`use_tax_rate is null`;
+// Storage has no account, and comes first.
+const accountKey = sql<string>`coalesce(accounts.name_key, '')`;
+
+/** Deactivated locations are listed too, since a past tax year may need their rates. */
+export async function listRates(
+  db: Database,
+  companyId: string,
+  { cursor, limit, ...filter }: RateQuery,
+): Promise<Page<LocationRate>> {
+  let locations = matching(db, companyId, filter).leftJoin('accounts', (join) =>
+    join.on('accounts.companyId', '=', companyId).onRef('accounts.id', '=', 'accountId'),
+  );
+  if (cursor) {
+    const after = sql.join(decodeCursor(cursor, positionSchema));
+    locations = locations.where(sql<boolean>`(${accountKey}, locations.name_key) > (${after})`);
+  }
+
+  const rows = await locations
+    .select(['locations.id', 'locations.name', 'locations.active', 'address', 'useTaxRate'])
+    .select(['accountId', 'accounts.name as accountName'])
+    .select([accountKey.as('accountKey'), 'locations.nameKey'])
+    .orderBy(accountKey)
+    .orderBy('locations.nameKey')
+    .limit(limit + 1)
+    .execute();
+  return toPage(rows, limit, (row) => [row.accountKey, row.nameKey]);
+}
+
+export async function countRates(
+  db: Database,
+  companyId: string,
+  filter: RateFilter,
+): Promise<RateCounts> {
+  return matching(db, companyId, filter)
+    .select(({ fn }) => [
+      fn.countAll<number>().as('all'),
+      fn.countAll<number>().filterWhere(hasNoRate).as('unset'),
+    ])
+    .executeTakeFirstOrThrow();
+}
+
+export async function listMatchingIds(
+  db: Database,
+  companyId: string,
+  filter: RateFilter,
+): Promise<LocationIds> {
+  const locations = await matching(db, companyId, filter).select('id').execute();
+  return { locationIds: locations.map(({ id }) => id) };
+}
+
+function matching(
+  db: Database,
+  companyId: string,
+  { q, unset }: RateFilter,
+): SelectQueryBuilder<DB, 'locations', object> {
+  const locations = db
+    .selectFrom('locations')
+    .where('locations.companyId', '=', companyId)
+    .where(matchesLocationFilter({ q }));
+  return unset ? locations.where(hasNoRate) : locations;
+}
