@@ -9,8 +9,10 @@ export interface Versioned {
 
 export interface Endpoint<Saved> {
   path: string;
+  /** There is only one such record, and `path` is its address. */
+  isSingle?: true;
   /** The list query that finds a record by what is unique to it. */
-  queryFor: (fields: Partial<Saved>) => object;
+  queryFor?: (fields: Partial<Saved>) => object;
   /** Fields that the server takes only together. */
   alwaysSent?: (keyof Saved)[];
 }
@@ -27,15 +29,19 @@ type Save<Saved> = (fields: Partial<Saved>, onCreate?: object) => Promise<SaveRe
  */
 export function createSaver<Saved extends Versioned>(
   api: AxiosInstance,
-  { path, queryFor, alwaysSent = [] }: Endpoint<Saved>,
+  { path, isSingle, queryFor, alwaysSent = [] }: Endpoint<Saved>,
   opened: Saved | null,
 ): Save<Saved> {
   let known = opened;
   /** The tries that failed, and may have reached the server all the same. */
   const tries: Partial<Saved>[] = [];
 
+  function pathOf(record: Saved): string {
+    return isSingle ? path : `${path}/${record.id}`;
+  }
+
   async function find(fields: Partial<Saved>): Promise<Saved | null> {
-    const params = { ...queryFor(fields), limit: 200 };
+    const params = { ...queryFor?.(fields), limit: 200 };
     const { data } = await api.get<Page<Saved>>(path, { params });
     return data.items.find((record) => holds(record, fields)) ?? null;
   }
@@ -51,7 +57,8 @@ export function createSaver<Saved extends Versioned>(
     const changes = pick(fields, differences(base, fields));
     const body = { ...changes, ...pick(fields, alwaysSent), version: base.version };
     try {
-      const { data } = await api.put<Saved>(`${path}/${base.id}`, body);
+      const { data } = await api.put<Saved>(pathOf(base), body);
+      known = data;
       return { outcome: 'saved', record: data };
     } catch (error) {
       if (failureOf(error).code === 'stale_edit') return catchUp(base, fields);
@@ -62,7 +69,7 @@ export function createSaver<Saved extends Versioned>(
 
   /** A newer version needs the user only if someone else changed one of these fields. */
   async function catchUp(base: Saved, fields: Partial<Saved>): Promise<SaveResult<Saved>> {
-    const { data: latest } = await api.get<Saved>(`${path}/${base.id}`);
+    const { data: latest } = await api.get<Saved>(pathOf(base));
     const before = { ...base, ...tries.findLast((changes) => holds(latest, changes)) };
     if (holds(latest, pick(before, namesOf(fields)))) return edit(latest, fields);
 

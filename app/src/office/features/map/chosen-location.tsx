@@ -1,0 +1,100 @@
+import { Anchor, Button, Group, Stack, Text } from '@mantine/core';
+import { pointOf, type Point } from '@tracking/domain/distance';
+import type { StatusCounts } from '@tracking/domain/schemas/asset';
+import type { NamedLocation } from '@tracking/domain/schemas/location';
+import type { ReactNode } from 'react';
+import { hrefOf } from '../../store/use-address.ts';
+import { useApiQuery } from '../../store/use-api-query.ts';
+import { StatusShape } from '../../ui/light.tsx';
+import { Link } from '../../ui/link.tsx';
+import { Muted } from '../../ui/muted.tsx';
+import { accountPath, ASSET_LIST_PATH, locationPath } from '../../ui/paths.ts';
+import { QuietLink } from '../../ui/record-links.tsx';
+import { Tag } from '../../ui/tag.tsx';
+import { Popup } from './leaflet/popup.tsx';
+import { Frame } from './leaflet/viewport.ts';
+import { MapCard, NotLoaded } from './map-card.tsx';
+import { placeName, WORST_FIRST } from './pins.ts';
+
+interface ChosenLocationProps {
+  id: string;
+  needsFrame: boolean;
+  /** Absent for a member who may not. */
+  onEditPin?: (locationId: string, point: Point | null) => void;
+  onClose: () => void;
+}
+
+export function ChosenLocation({
+  id,
+  needsFrame,
+  onEditPin,
+  onClose,
+}: ChosenLocationProps): ReactNode {
+  const { data: location, error } = useApiQuery<NamedLocation>(`/locations/${id}`);
+  if (!location) return <NotLoaded thing="location" error={error} onClose={onClose} />;
+
+  const pin = pointOf(location);
+  if (pin === null) {
+    return (
+      <MapCard title={`${placeName(location)} has no pin`} onClose={onClose}>
+        <Text size="sm" c="dimmed">
+          {location.isVehicle
+            ? 'It is a vehicle, so its assets are in place wherever they are scanned.'
+            : 'The first scan there with a good position will set it.'}
+        </Text>
+        {onEditPin && !location.isVehicle && (
+          <Button size="xs" onClick={() => onEditPin(id, null)}>
+            Place the pin
+          </Button>
+        )}
+      </MapCard>
+    );
+  }
+
+  return (
+    <>
+      {needsFrame && <Frame points={[pin]} />}
+      <Popup point={pin} label={placeName(location)} onClose={onClose}>
+        <Stack gap={2}>
+          <Anchor component={Link} href={locationPath(id)} fw={600}>
+            {location.name}
+          </Anchor>
+          {location.accountId ? (
+            <QuietLink href={accountPath(location.accountId)}>{location.accountName}</QuietLink>
+          ) : (
+            'Storage'
+          )}
+          {location.address && <Muted>{location.address}</Muted>}
+        </Stack>
+        {location.active ? <AssetsByLight locationId={id} /> : <Muted>Deactivated</Muted>}
+        {onEditPin && (
+          <Button variant="default" size="xs" w="fit-content" onClick={() => onEditPin(id, pin)}>
+            Move the pin
+          </Button>
+        )}
+      </Popup>
+    </>
+  );
+}
+
+function AssetsByLight({ locationId }: { locationId: string }): ReactNode {
+  const { data: counts, isError } = useApiQuery<StatusCounts>('/assets/counts', {
+    params: { locationId },
+  });
+  if (!counts) return <Muted>{isError ? 'Its assets did not load.' : 'Loading…'}</Muted>;
+
+  const statuses = WORST_FIRST.filter((status) => counts[status] > 0);
+  if (statuses.length === 0) return <Muted>No assets</Muted>;
+  return (
+    <Group gap="xs">
+      {statuses.map((status) => (
+        <QuietLink key={status} href={hrefOf(ASSET_LIST_PATH, { locationId, status })}>
+          <Tag status={status}>
+            <StatusShape status={status} />
+            {counts[status].toLocaleString()} {status}
+          </Tag>
+        </QuietLink>
+      ))}
+    </Group>
+  );
+}

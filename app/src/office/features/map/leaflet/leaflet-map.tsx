@@ -1,0 +1,92 @@
+import 'leaflet/dist/leaflet.css';
+import type { Point } from '@tracking/domain/distance';
+import { control, map as createMap, type LatLng, type LeafletMouseEvent, type Map } from 'leaflet';
+import {
+  createContext,
+  use,
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useState,
+  type ReactNode,
+} from 'react';
+import classes from './leaflet-map.module.css';
+
+export const MAX_ZOOM = 18;
+
+const MapContext = createContext<Map | null>(null);
+
+/** Leaflet draws the ground and moves it. All that has words is React's, so names stay text. */
+export function LeafletMap({ label, children }: { label: string; children: ReactNode }): ReactNode {
+  const [map, setMap] = useState<Map | null>(null);
+
+  const attach = useCallback((element: HTMLDivElement) => {
+    const created = mapIn(element);
+    // Leaflet by itself notices only the window's size.
+    const resizes = new ResizeObserver(() => created.invalidateSize());
+    resizes.observe(element);
+    setMap(created);
+    return () => {
+      resizes.disconnect();
+      created.remove();
+    };
+  }, []);
+
+  return (
+    <div className={classes.frame}>
+      <div ref={attach} role="region" aria-label={label} className={classes.ground} />
+      {map && <MapContext value={map}>{children}</MapContext>}
+    </div>
+  );
+}
+
+function mapIn(element: HTMLElement): Map {
+  const mayAnimate = !window.matchMedia('(prefers-reduced-motion: reduce)').matches;
+  const map = createMap(element, {
+    center: [20, 0],
+    zoom: 2,
+    minZoom: 1,
+    maxZoom: MAX_ZOOM,
+    worldCopyJump: true,
+    zoomAnimation: mayAnimate,
+    fadeAnimation: mayAnimate,
+    zoomControl: false,
+    attributionControl: false,
+  });
+  control.zoom({ position: 'bottomright' }).addTo(map);
+  control.scale({ imperial: false, maxWidth: 80 }).addTo(map);
+  return map;
+}
+
+export function useMap(): Map {
+  const map = use(MapContext);
+  if (map === null) throw new Error('This belongs inside a LeafletMap.');
+  return map;
+}
+
+export function useMapEvent(type: 'movestart' | 'moveend', handler: () => void): void {
+  const map = useMap();
+  const handle = useEffectEvent(handler);
+  useEffect(() => {
+    const listener = (): void => handle();
+    map.on(type, listener);
+    return () => void map.off(type, listener);
+  }, [map, type]);
+}
+
+/** A click on the ground, and not on a marker or a pop-up. */
+export function useMapClick(handler: (point: Point) => void): void {
+  const map = useMap();
+  const handle = useEffectEvent(handler);
+  useEffect(() => {
+    const listener = ({ latlng }: LeafletMouseEvent): void => handle(pointAt(latlng));
+    map.on('click', listener);
+    return () => void map.off('click', listener);
+  }, [map]);
+}
+
+/** The world repeats sideways, so Leaflet's longitudes run on past 180. */
+export function pointAt(position: LatLng): Point {
+  const { lat, lng } = position.wrap();
+  return { lat, lng };
+}

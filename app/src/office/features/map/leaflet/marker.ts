@@ -1,0 +1,52 @@
+import type { Point } from '@tracking/domain/distance';
+import { divIcon, marker as createMarker } from 'leaflet';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { createPortal } from 'react-dom';
+import classes from './leaflet-map.module.css';
+import { pointAt, useMap } from './leaflet-map.tsx';
+
+// Leaflet stacks markers by their row of pixels, so a level must outweigh any screen's height.
+const Z_INDEX_PER_LEVEL = 10_000;
+
+interface MarkerProps {
+  point: Point;
+  /** A marker of a higher level lies on top. */
+  level: number;
+  onClick?: () => void;
+  /** Told where the marker was dropped. It stays there only if `point` follows. */
+  onDrag?: (point: Point) => void;
+  children: ReactNode;
+}
+
+export function Marker({
+  point: { lat, lng },
+  level,
+  onClick,
+  onDrag,
+  children,
+}: MarkerProps): ReactNode {
+  const map = useMap();
+  const [element] = useState(() => document.createElement('div'));
+  const click = useEffectEvent(() => onClick?.());
+  const drop = useEffectEvent((point: Point) => onDrag?.(point));
+  const draggable = onDrag !== undefined;
+
+  useEffect(() => {
+    const marker = createMarker([lat, lng], {
+      icon: divIcon({ html: element, className: classes.marker, iconSize: [0, 0] }),
+      zIndexOffset: level * Z_INDEX_PER_LEVEL,
+      draggable,
+      // The button inside takes the focus.
+      keyboard: false,
+    });
+    marker.on('click', () => click());
+    marker.on('dragend', () => {
+      drop(pointAt(marker.getLatLng()));
+      marker.setLatLng([lat, lng]);
+    });
+    marker.addTo(map);
+    return () => void marker.remove();
+  }, [map, element, lat, lng, level, draggable]);
+
+  return createPortal(children, element);
+}

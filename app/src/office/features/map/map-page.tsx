@@ -1,0 +1,70 @@
+import { Button, Code, Text } from '@mantine/core';
+import type { MapPins, MapSettings, MapSightings } from '@tracking/domain/schemas/map';
+import type { ReactNode } from 'react';
+import { failureOf } from '../../../common/api-failure.ts';
+import { useAddress } from '../../store/use-address.ts';
+import { useApiQuery } from '../../store/use-api-query.ts';
+import { Link } from '../../ui/link.tsx';
+import { PageHeader } from '../../ui/page-header.tsx';
+import { Problem } from '../../ui/problem.tsx';
+import { RefreshButton } from '../../ui/refresh-button.tsx';
+import { Failed, Loading } from '../../ui/states.tsx';
+import { LeafletMap } from './leaflet/leaflet-map.tsx';
+import { MapContents } from './map-contents.tsx';
+import { MapFilters } from './map-filters.tsx';
+import classes from './map-page.module.css';
+import { mapViewSchema, NOTHING_CHOSEN } from './map-view.ts';
+import { MapboxTiles } from './mapbox-tiles.tsx';
+
+export default function MapPage(): ReactNode {
+  const { hrefWith } = useAddress(mapViewSchema);
+
+  return (
+    <div className={classes.page}>
+      <PageHeader title="Map">
+        <Button
+          component={Link}
+          href={hrefWith({ ...NOTHING_CHOSEN, at: undefined })}
+          variant="default"
+          size="xs"
+        >
+          Fit all pins
+        </Button>
+        <RefreshButton />
+      </PageHeader>
+      <CompanyMap />
+    </div>
+  );
+}
+
+function CompanyMap(): ReactNode {
+  const settings = useApiQuery<MapSettings>('/map/settings');
+  const locations = useApiQuery<MapPins>('/map/pins');
+  const misplaced = useApiQuery<MapSightings>('/map/sightings');
+
+  const error = settings.error ?? locations.error ?? misplaced.error;
+  if (!settings.data || !locations.data || !misplaced.data) {
+    return error ? <Failed title="The map did not load" error={error} /> : <Loading />;
+  }
+
+  const { mapboxToken } = settings.data;
+  return (
+    <div className={classes.body}>
+      <MapFilters {...locations.data} />
+      {error && <Problem message={`This map may be out of date. ${failureOf(error).message}`} />}
+      <LeafletMap label="Map of locations">
+        {mapboxToken !== null && <MapboxTiles token={mapboxToken} />}
+        <MapContents pins={locations.data.pins} sightings={misplaced.data.sightings} />
+      </LeafletMap>
+      <Text size="xs" c="dimmed">
+        A pin shows the worst light at its location. A line leads to where a misplaced asset was
+        seen.{' '}
+        {mapboxToken === null && (
+          <span>
+            To see streets, set <Code>MAPBOX_TOKEN</Code> on the server to a public Mapbox token.
+          </span>
+        )}
+      </Text>
+    </div>
+  );
+}

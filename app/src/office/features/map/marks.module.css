@@ -1,0 +1,101 @@
+/* Each light has an outline of its own as well: round, rounded and square. */
+.pin {
+  display: flex;
+  align-items: center;
+  justify-content: center;
+  min-width: 26px;
+  height: 26px;
+  padding: 0 4px;
+  border: 1.5px solid;
+  border-radius: 13px;
+  background: var(--surface);
+  box-shadow: 0 1px 3px rgb(0 0 0 / 25%);
+  color: var(--text-muted);
+  font-size: var(--mantine-font-size-xs);
+  font-variant-numeric: tabular-nums;
+  font-weight: 600;
+  cursor: pointer;
+}
+
+.pin span {
+  padding-inline: 3px;
+}
+
+.pin:empty::before {
+  content: '';
+  width: 8px;
+  border-top: 2px solid;
+}
+
+.pin[data-status='green'] {
+  background: var(--green-soft);
+  color: var(--green);
+}
+
+.pin[data-status='yellow'] {
+  border-radius: 8px;
+  background: var(--yellow-soft);
+  color: var(--yellow);
+}
+
+.pin[data-status='red'] {
+  border-color: var(--red);
+  border-radius: 3px;
+  background: var(--red);
+  color: var(--surface);
+}
+
+.pin svg {
+  stroke: currentcolor;
+}
+
+.pin:focus-visible,
+.sighting:focus-visible {
+  outline: 2px solid var(--accent);
+  outline-offset: 2px;
+}
+
+.sighting {
+  display: grid;
+  place-items: center;
+  width: 24px;
+  height: 24px;
+  padding: 0;
+  border: 0;
+  border-radius: 50%;
+  background: none;
+  cursor: pointer;
+}
+
+.sighting::before {
+  content: '';
+  width: 12px;
+  height: 12px;
+  border: 2.5px solid var(--red);
+  border-radius: 50%;
+  background: var(--surface);
+}
+
+.draft {
+  display: grid;
+  place-items: center;
+  width: 34px;
+  height: 34px;
+  border: 2px solid var(--surface);
+  border-radius: 50%;
+  background: var(--accent);
+  box-shadow: 0 2px 6px rgb(0 0 0 / 35%);
+  color: var(--on-accent);
+  cursor: move;
+}
+
+.line {
+  stroke: var(--red);
+  stroke-opacity: 0.6;
+  stroke-width: 1.5;
+}
+
+.chosenLine {
+  stroke: var(--accent);
+  stroke-width: 3;
+}

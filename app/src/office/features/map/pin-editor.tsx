@@ -1,0 +1,116 @@
+import { Button, Group, Stack, Text, TextInput } from '@mantine/core';
+import { formatDistance, metersBetween, pointOf, type Point } from '@tracking/domain/distance';
+import type { NamedLocation } from '@tracking/domain/schemas/location';
+import { parsePoint, pointForEditing } from '@tracking/domain/typed-point';
+import Move from 'lucide-react/icons/move';
+import { useState, type ReactNode, type SyntheticEvent } from 'react';
+import { useApiQuery } from '../../store/use-api-query.ts';
+import { useSave } from '../../store/use-save.ts';
+import { Problem } from '../../ui/problem.tsx';
+import { useMap, useMapClick } from './leaflet/leaflet-map.tsx';
+import { Marker } from './leaflet/marker.ts';
+import { MapCard, NotLoaded } from './map-card.tsx';
+import classes from './marks.module.css';
+import { placeName } from './pins.ts';
+
+const STALE = 'Someone else changed this location. Check the distance, and save again.';
+
+export interface PinDraft {
+  locationId: string;
+  /** Null until a spot is chosen. */
+  point: Point | null;
+}
+
+interface PinEditorProps {
+  draft: PinDraft;
+  onChange: (draft: PinDraft) => void;
+  onClose: () => void;
+}
+
+/** A pin that is not saved yet, and the question whether to save it. */
+export function PinEditor({
+  draft: { locationId, point },
+  onChange,
+  onClose,
+}: PinEditorProps): ReactNode {
+  const map = useMap();
+  const path = `/locations/${locationId}`;
+  const { data: location, error, refetch } = useApiQuery<NamedLocation>(path);
+  const save = useSave(onClose);
+  // What was typed shows for as long as the pin is where that put it.
+  const [typed, setTyped] = useState<{ text: string; point: Point | null }>({
+    text: '',
+    point: null,
+  });
+  const [wasSubmitted, setWasSubmitted] = useState(false);
+
+  function moveTo(to: Point | null): void {
+    onChange({ locationId, point: to });
+  }
+  useMapClick(moveTo);
+
+  function type(text: string): void {
+    const parsed = parsePoint(text);
+    setTyped({ text, point: parsed });
+    moveTo(parsed);
+    if (parsed) map.panTo(parsed);
+  }
+
+  if (!location) return <NotLoaded thing="location" error={error} onClose={onClose} />;
+  const { version } = location;
+  const oldPin = pointOf(location);
+
+  function submit(event: SyntheticEvent): void {
+    event.preventDefault();
+    setWasSubmitted(true);
+    if (point === null) return;
+    save.run(async (api) => {
+      try {
+        await api.put(path, { ...point, version });
+        return 'Pin saved';
+      } catch (failure) {
+        // The next try must start from the location as it is now.
+        void refetch();
+        throw failure;
+      }
+    });
+  }
+
+  return (
+    <MapCard title={`${oldPin ? 'Move' : 'Place'} the pin of ${placeName(location)}?`}>
+      {point && (
+        <Marker point={point} level={2} onDrag={moveTo}>
+          <div role="img" aria-label="New pin" className={classes.draft}>
+            <Move size={16} />
+          </div>
+        </Marker>
+      )}
+      <Stack component="form" gap="sm" onSubmit={submit}>
+        <Text size="sm" c="dimmed">
+          {point ? 'Drag the blue pin, click the map' : 'Click the map'} or paste coordinates. Its
+          assets will be measured from there, which may change their lights.
+        </Text>
+        <TextInput
+          label="Latitude, longitude"
+          autoFocus
+          autoComplete="off"
+          value={point && point !== typed.point ? pointForEditing(point) : typed.text}
+          error={wasSubmitted && !point && 'Click the map, or type two numbers: 47.6062, -122.3321'}
+          onChange={({ target }) => type(target.value)}
+        />
+        <Problem message={save.failure?.code === 'stale_edit' ? STALE : save.failure?.message} />
+        <Group gap="sm">
+          <Text size="sm" flex={1}>
+            {oldPin && point && `Moves ${formatDistance(metersBetween(oldPin, point))}`}
+          </Text>
+          <Button variant="default" size="xs" onClick={onClose}>
+            Cancel
+          </Button>
+          <Button type="submit" size="xs" loading={save.isPending}>
+            Save pin
+          </Button>
+        </Group>
+      </Stack>
+    </MapCard>
+  );
+}

@@ -1,0 +1,118 @@
+import { Button, Group, NativeSelect, Stack, Text, TextInput } from '@mantine/core';
+import type { Settings } from '@tracking/domain/schemas/company';
+import type { ReactNode } from 'react';
+import { useWatch, type UseFormRegisterReturn } from 'react-hook-form';
+import { useRecordForm } from '../../../common/use-record-form.ts';
+import { useSignedIn } from '../../store/signed-in.tsx';
+import { useApiQuery } from '../../store/use-api-query.ts';
+import { useAnnounceSaved } from '../../store/use-save.ts';
+import { Problem } from '../../ui/problem.tsx';
+import { Failed, Loading } from '../../ui/states.tsx';
+import { currencyChoices, timeZoneChoices } from './choices.ts';
+import { settingsFormRules, type SettingsValues } from './form-rules.ts';
+import classes from './settings.module.css';
+
+const ROW = {
+  root: classes.row,
+  wrapper: classes.control,
+  section: classes.unit,
+  error: classes.error,
+};
+
+export function CompanySettings(): ReactNode {
+  // The form reads its record once, so that must not be an old copy from the cache.
+  const { data, error } = useApiQuery<Settings>('/settings', { gcTime: 0 });
+  if (data) return <SettingsForm settings={data} />;
+  return error ? <Failed title="Settings did not load" error={error} /> : <Loading />;
+}
+
+function SettingsForm({ settings }: { settings: Settings }): ReactNode {
+  const { api } = useSignedIn();
+  const announceSaved = useAnnounceSaved();
+  const { form, save } = useRecordForm(settingsFormRules, { api, opened: settings });
+  const { errors, isDirty, isSubmitting } = form.formState;
+  const timeZone = useWatch({ control: form.control, name: 'timeZone' });
+
+  async function finish(saved: Settings): Promise<void> {
+    form.reset(settingsFormRules.valuesOf(saved));
+    await announceSaved('Settings saved');
+  }
+
+  function field(
+    name: keyof SettingsValues,
+  ): UseFormRegisterReturn & { classNames: typeof ROW; error?: string } {
+    return { ...form.register(name), classNames: ROW, error: errors[name]?.message };
+  }
+
+  return (
+    <form
+      noValidate
+      autoComplete="off"
+      className={classes.form}
+      onSubmit={(event) => {
+        event.preventDefault();
+        void save(finish);
+      }}
+    >
+      <TextInput
+        label="Company name"
+        description="Your staff see it in the app and in their invites."
+        {...field('name')}
+      />
+      <TextInput
+        label="Scan interval"
+        description="An asset turns yellow when it has gone this long without a scan, and red after twice as long."
+        inputMode="numeric"
+        rightSection="days"
+        rightSectionWidth={56}
+        {...field('scanIntervalDays')}
+      />
+      <TextInput
+        label="Radius"
+        description="An asset turns red when it is scanned farther than this from its location’s pin."
+        inputMode="numeric"
+        rightSection="metres"
+        rightSectionWidth={68}
+        {...field('radiusMeters')}
+      />
+      <TextInput
+        label="Target return"
+        description="An account is under-performing when its annual revenue is less than this share of the value on loan to it."
+        inputMode="decimal"
+        rightSection="%"
+        {...field('targetReturnPercent')}
+      />
+      <NativeSelect
+        label="Time zone"
+        description="It decides when a day and a tax year end."
+        data={timeZoneChoices(timeZone)}
+        value={timeZone}
+        {...field('timeZone')}
+      />
+      <NativeSelect
+        label="Currency"
+        description={
+          settings.currencyIsFixed
+            ? 'It is fixed now that you have assets, because their costs are recorded in it.'
+            : 'All costs and revenue are recorded in it. It is fixed once you add your first asset.'
+        }
+        data={currencyChoices()}
+        {...field('currency')}
+        disabled={settings.currencyIsFixed}
+      />
+      <Stack gap="md" py="lg">
+        <Problem message={errors.root?.message} />
+        <Group gap="md">
+          <Button type="submit" loading={isSubmitting}>
+            Save settings
+          </Button>
+          {isDirty && (
+            <Text size="sm" c="dimmed">
+              Your changes are not saved yet.
+            </Text>
+          )}
+        </Group>
+      </Stack>
+    </form>
+  );
+}

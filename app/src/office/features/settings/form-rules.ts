@@ -1,0 +1,37 @@
+import { companyFields, type Settings } from '@tracking/domain/schemas/company';
+import { rateEditSchema } from '@tracking/domain/schemas/use-tax-rates';
+import { parsePercent, percentForEditing } from '@tracking/domain/typed-percent';
+import { z } from 'zod';
+import { typedWholeNumber } from '../../../common/typed-numbers.ts';
+import type { FormRules } from '../../../common/use-record-form.ts';
+
+const typedPercent = z
+  .string()
+  .transform((typed) => parsePercent(typed))
+  .pipe(z.number(`Enter a percentage such as ${percentForEditing(8.25)}.`));
+
+export const typedRateSchema = z.object({
+  useTaxRate: typedPercent.pipe(rateEditSchema.shape.useTaxRate.unwrap()),
+});
+
+const { shape } = companyFields;
+
+const typedSettingsSchema = companyFields.extend({
+  scanIntervalDays: typedWholeNumber.pipe(shape.scanIntervalDays),
+  radiusMeters: typedWholeNumber.pipe(shape.radiusMeters),
+  targetReturnPercent: typedPercent.pipe(shape.targetReturnPercent),
+});
+export type SettingsValues = z.input<typeof typedSettingsSchema>;
+
+export const settingsFormRules: FormRules<SettingsValues, Settings> = {
+  endpoint: { path: '/settings', isSingle: true },
+  schema: typedSettingsSchema,
+  valuesOf: (settings) => ({
+    name: settings?.name ?? '',
+    scanIntervalDays: String(settings?.scanIntervalDays ?? ''),
+    radiusMeters: String(settings?.radiusMeters ?? ''),
+    targetReturnPercent: settings ? percentForEditing(settings.targetReturnPercent) : '',
+    timeZone: settings?.timeZone ?? '',
+    currency: settings?.currency ?? '',
+  }),
+};

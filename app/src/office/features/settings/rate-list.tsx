@@ -1,0 +1,70 @@
+import { Checkbox, Group, Stack, Text } from '@mantine/core';
+import { keepPreviousData } from '@tanstack/react-query';
+import type { LocationRate, RateCounts } from '@tracking/domain/schemas/use-tax-rates';
+import { useState, type ReactNode } from 'react';
+import { z } from 'zod';
+import { useAddress } from '../../store/use-address.ts';
+import { useApiQuery } from '../../store/use-api-query.ts';
+import { usePagedList } from '../../store/use-paged-list.ts';
+import { PagedTable } from '../../ui/paged-table.tsx';
+import { LONGEST_SEARCH, SearchField } from '../../ui/search-field.tsx';
+import { NoMatch } from '../../ui/states.tsx';
+import { RateActions } from './rate-actions.tsx';
+import { rateTable } from './rate-columns.tsx';
+
+const rateViewSchema = z.object({
+  tab: z.literal('rates').catch('rates'),
+  q: z.string().max(LONGEST_SEARCH).optional().catch(undefined),
+  unset: z.literal('true').optional().catch(undefined),
+});
+
+export function RateList(): ReactNode {
+  const { view, hrefWith, go, amend } = useAddress(rateViewSchema);
+  const filter = { q: view.q, unset: view.unset };
+  const list = usePagedList<LocationRate>('/use-tax-rates', filter);
+  const counts = useApiQuery<RateCounts>('/use-tax-rates/counts', {
+    params: filter,
+    placeholderData: keepPreviousData,
+  });
+  const total = counts.isPlaceholderData ? undefined : counts.data?.all;
+
+  // A new filter drops the selection, so that no rate is set on rows that it has hidden.
+  const filterKey = JSON.stringify(filter);
+  const [selection, setSelection] = useState({ filterKey, ids: new Set<string>() });
+  const select = (ids: Set<string>): void => setSelection({ filterKey, ids });
+  if (selection.filterKey !== filterKey) select(new Set());
+
+  return (
+    <Stack gap="md">
+      <Text size="sm" c="dimmed" maw="50rem">
+        Use tax is an asset’s cost times the rate of its location. Search for a town or a postal
+        code to set all its locations at once.
+      </Text>
+      <Group gap="md">
+        <SearchField
+          label="Search locations"
+          placeholder="Location, account or address"
+          value={view.q}
+          onSearch={(q) => amend({ q })}
+        />
+        <Checkbox
+          label={`Only those with no rate (${counts.data?.unset.toLocaleString() ?? '…'})`}
+          size="xs"
+          checked={view.unset !== undefined}
+          onChange={({ target }) => go({ unset: target.checked ? 'true' : undefined })}
+        />
+      </Group>
+      {!list.isEmpty && (
+        <RateActions filter={filter} total={total} selected={selection.ids} onSelect={select} />
+      )}
+      <PagedTable
+        {...rateTable(list.query.data?.items ?? [], selection.ids, select)}
+        list={list}
+        total={total}
+        empty={
+          <NoMatch things="locations" clearHref={hrefWith({ q: undefined, unset: undefined })} />
+        }
+      />
+    </Stack>
+  );
+}

@@ -1,0 +1,40 @@
+import { Stack } from '@mantine/core';
+import type { ReactNode } from 'react';
+import { z } from 'zod';
+import { hrefOf, useAddress } from '../../store/use-address.ts';
+import { useIdentity } from '../../store/use-identity.ts';
+import { LinkTabs } from '../../ui/link-tabs.tsx';
+import { PageHeader } from '../../ui/page-header.tsx';
+import { ChangeLog } from '../history/change-log.tsx';
+import { RateList } from './rate-list.tsx';
+import { CompanySettings } from './company-settings.tsx';
+
+const tabSchema = z.object({ tab: z.enum(['rates', 'changes']).optional().catch(undefined) });
+
+const TABS = [
+  { tab: undefined, label: 'General' },
+  { tab: 'rates', label: 'Use-tax rates' },
+  { tab: 'changes', label: 'Changes' },
+];
+
+export default function SettingsPage(): ReactNode {
+  const { company } = useIdentity();
+  const { view } = useAddress(tabSchema);
+  const tabs = TABS.map(({ tab, label }) => ({
+    label,
+    href: hrefOf('/settings', { tab }),
+    isCurrent: tab === view.tab,
+  }));
+
+  return (
+    <>
+      <PageHeader title="Settings" />
+      <Stack gap="lg">
+        <LinkTabs label="Settings" tabs={tabs} />
+        {view.tab === undefined && <CompanySettings />}
+        {view.tab === 'rates' && <RateList />}
+        {view.tab === 'changes' && <ChangeLog recordId={company.id} />}
+      </Stack>
+    </>
+  );
+}

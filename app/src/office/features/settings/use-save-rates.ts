@@ -1,0 +1,44 @@
+import { MOST_RATES_AT_ONCE } from '@tracking/domain/schemas/use-tax-rates';
+import { countOf } from '@tracking/domain/text';
+import { useEffect, useRef, useState } from 'react';
+import { useSave } from '../../store/use-save.ts';
+
+interface SaveRates {
+  /** Null clears the rates. */
+  run: (useTaxRate: number | null) => void;
+  isPending: boolean;
+  /** How far a long job has come. Empty before its first part is saved. */
+  progress: string;
+  problem: string | undefined;
+}
+
+/** Saves part by part, so that scans never wait long. A part that is sent twice changes nothing. */
+export function useSaveRates(locationIds: string[], onSaved: () => void): SaveRates {
+  const save = useSave(onSaved);
+  const [progress, setProgress] = useState('');
+  const total = locationIds.length;
+
+  // Cancel closes the dialog, which stops the parts that are still to be sent.
+  const isOpen = useRef(false);
+  useEffect(() => {
+    isOpen.current = true;
+    return () => {
+      isOpen.current = false;
+    };
+  }, []);
+
+  function run(useTaxRate: number | null): void {
+    save.run(async (api) => {
+      let done = 0;
+      while (done < total && isOpen.current) {
+        if (done > 0) setProgress(`Saved ${done.toLocaleString()} of ${total.toLocaleString()}.`);
+        const part = locationIds.slice(done, done + MOST_RATES_AT_ONCE);
+        await api.put('/use-tax-rates', { locationIds: part, useTaxRate });
+        done += part.length;
+      }
+      return `${useTaxRate === null ? 'Cleared' : 'Set'} the rate of ${countOf(done, 'location')}`;
+    });
+  }
+
+  return { run, isPending: save.isPending, progress, problem: save.failure?.message };
+}

@@ -1,0 +1,149 @@
+import { expect, type Page } from '@playwright/test';
+import { companyWithOneAsset, emptyCompany } from '../server/testing/companies.ts';
+import { metersNorthOf, PIN } from '../server/testing/values.ts';
+import { companyWithEachLight } from './support/companies.ts';
+import { button, heading, link, MARKUP_NAME, openAs } from './support/office.ts';
+import { testWithAxe } from './support/test-with-axe.ts';
+import { test } from './support/test.ts';
+
+const COUNTER = 'Harbor Café · Front counter';
+
+async function dragPin(page: Page, name: string) {
+  await button(page, name).hover();
+  await page.mouse.down();
+  await page.mouse.move(1300, 400, { steps: 5 });
+  await page.mouse.up();
+}
+
+async function openOnMisplacedAsset(page: Page, name = 'Brewer') {
+  const { scanner, asset } = await companyWithOneAsset({ asset: { name } });
+  await scanner.scan(asset, { at: metersNorthOf(PIN, 1000) });
+  await openAs(page, scanner, `/map?assetId=${asset.id}`);
+  await expect(page.getByRole('dialog')).toBeVisible();
+}
+
+test('a cluster shows its worst light, and comes apart when pressed', async ({ page }) => {
+  const { admin, asset } = await companyWithOneAsset();
+  await admin.scan(asset);
+  await admin.addAsset(await admin.addLocation({ name: 'Depot', ...metersNorthOf(PIN, 500) }));
+  await openAs(page, admin, `/map?at=${PIN.lat},${PIN.lng},8`);
+
+  await button(page, '2 locations: yellow').click();
+
+  await expect(button(page, `${COUNTER}: green`)).toBeVisible();
+  await expect(button(page, 'Storage · Depot: yellow')).toBeVisible();
+});
+
+test('locations on one spot are listed to choose from', async ({ page }) => {
+  const { admin } = await companyWithEachLight();
+  await openAs(page, admin, '/map');
+
+  await button(page, '3 locations: red').press('Enter');
+  await button(page, 'Harbor Café · Kitchen').click();
+
+  await expect(link(page, '1 red')).toBeVisible();
+});
+
+test('a link to a misplaced asset opens on where it was seen', async ({ page }) => {
+  await openOnMisplacedAsset(page, MARKUP_NAME);
+
+  await expect(page.getByRole('dialog')).toContainText('Seen 1.0 km away');
+  await expect(link(page, `${MARKUP_NAME} BR-001`)).toBeInViewport();
+  await expect(button(page, `${MARKUP_NAME} BR-001 seen here`)).toBeInViewport();
+});
+
+test('a location that is found opens, with its name as text', async ({ page }) => {
+  const { admin, location } = await companyWithOneAsset({ location: { name: MARKUP_NAME } });
+  await openAs(page, admin, '/map?at=10.0,10.0,8');
+
+  await button(page, 'Find a location').click();
+  await page.getByRole('option', { name: MARKUP_NAME }).click();
+
+  await expect(link(page, MARKUP_NAME)).toBeInViewport();
+  await expect(link(page, MARKUP_NAME)).toHaveAttribute('href', `/locations/${location.id}`);
+});
+
+test("Back from a pop-up's link returns to that pop-up", async ({ page }) => {
+  const { admin } = await companyWithOneAsset();
+  await openAs(page, admin, '/map');
+  await button(page, `${COUNTER}: yellow`).click();
+  await link(page, '1 yellow').click();
+  await expect(heading(page, 'Assets')).toBeVisible();
+
+  await page.goBack();
+
+  await expect(page.getByRole('dialog', { name: COUNTER })).toBeInViewport();
+});
+
+test('the filter leaves only the pins of one light', async ({ page }) => {
+  const { admin } = await companyWithEachLight();
+  await openAs(page, admin, '/map');
+
+  await link(page, 'Red 1').click();
+
+  await expect(button(page, 'Harbor Café · Kitchen: red')).toBeVisible();
+});
+
+test('a dragged pin is saved on confirmation, and its light follows', async ({ page }) => {
+  const { admin, asset } = await companyWithOneAsset();
+  await admin.scan(asset);
+  await openAs(page, admin, '/map');
+
+  await dragPin(page, `${COUNTER}: green`);
+  await button(page, 'Save pin').click();
+
+  await expect(button(page, `${COUNTER}: red`)).toBeVisible();
+});
+
+test('a drag that is cancelled saves nothing', async ({ page }) => {
+  const { admin, location } = await companyWithOneAsset();
+  await openAs(page, admin, '/map');
+
+  await dragPin(page, `${COUNTER}: yellow`);
+  await button(page, 'Cancel').click();
+
+  await expect(page.getByRole('img', { name: 'New pin' })).toBeHidden();
+  expect(await admin.get(`/locations/${location.id}`)).toMatchObject({ ...PIN });
+});
+
+test('a scanner can look at a pin but not move it', async ({ page }) => {
+  const { scanner } = await companyWithOneAsset();
+  await openAs(page, scanner, '/map');
+
+  await button(page, `${COUNTER}: yellow`).click();
+
+  await expect(link(page, '1 yellow')).toBeVisible();
+  await expect(button(page, 'Move the pin')).toBeHidden();
+});
+
+test('a missing pin is placed from pasted coordinates', async ({ page }) => {
+  const { admin } = await emptyCompany();
+  await openAs(page, admin, '/map');
+
+  await button(page, '1 location with no pin').click();
+  await page.getByRole('option').click();
+  await button(page, 'Place the pin').click();
+  await page.getByLabel('Latitude, longitude').fill(`${PIN.lat}, ${PIN.lng}`);
+  await page.keyboard.press('Enter');
+
+  await expect(page.getByText('Pin saved')).toBeVisible();
+  expect(await admin.list('/locations')).toMatchObject([PIN]);
+});
+
+test('without a token, the page says what to set', async ({ page }) => {
+  const { admin } = await companyWithOneAsset();
+
+  await openAs(page, admin, '/map');
+
+  await expect(page.getByText('To see streets, set MAPBOX_TOKEN')).toBeVisible();
+});
+
+testWithAxe({
+  'the map, open on a misplaced asset': (page) => openOnMisplacedAsset(page),
+  'the map, moving a pin': async (page) => {
+    const { admin, location } = await companyWithOneAsset();
+    await openAs(page, admin, `/map?locationId=${location.id}`);
+    await button(page, 'Move the pin').click();
+    await expect(button(page, 'Save pin')).toBeVisible();
+  },
+});

@@ -1,0 +1,126 @@
+import { expect, type Page } from '@playwright/test';
+import { MOST_RATES_AT_ONCE } from '@tracking/domain/schemas/use-tax-rates';
+import { companyWithOneAsset } from '../server/testing/companies.ts';
+import { button, link, MARKUP_NAME, openAs, rows } from './support/office.ts';
+import { testWithAxe } from './support/test-with-axe.ts';
+import { test } from './support/test.ts';
+
+async function openSettings(page: Page) {
+  const { admin } = await companyWithOneAsset();
+  await openAs(page, admin, '/settings');
+  await expect(page.getByLabel('Radius')).toHaveValue('300');
+  return admin;
+}
+
+async function selectOneRate(page: Page) {
+  const { admin } = await companyWithOneAsset({ location: { name: MARKUP_NAME, useTaxRate: 6.5 } });
+  await openAs(page, admin, '/settings?tab=rates&q=harbor');
+  await page.getByLabel(`Select Harbor Café · ${MARKUP_NAME}`).check();
+}
+
+async function submitRate(page: Page, typed: string) {
+  await button(page, 'Set rate').click();
+  await page.getByLabel('Use-tax rate (%)').fill(typed);
+  await page.keyboard.press('Enter');
+}
+
+test('a saved setting shows in the log, as text', async ({ page }) => {
+  await openSettings(page);
+
+  await page.getByLabel('Company name').fill(MARKUP_NAME);
+  await button(page, 'Save settings').click();
+  await expect(page.getByText('Settings saved')).toBeVisible();
+  await link(page, 'Changes').click();
+
+  await expect(rows(page).first()).toContainText(MARKUP_NAME);
+});
+
+test('a setting can be saved and then put back', async ({ page }) => {
+  const admin = await openSettings(page);
+  await page.getByLabel('Radius').fill('150');
+  await button(page, 'Save settings').click();
+  await expect(page.getByText('Settings saved')).toBeVisible();
+
+  await page.getByLabel('Radius').fill('300');
+  await button(page, 'Save settings').click();
+
+  await expect.poll(() => admin.get('/settings')).toMatchObject({ radiusMeters: 300 });
+});
+
+test('a value out of range is refused at its field', async ({ page }) => {
+  await openSettings(page);
+
+  await page.getByLabel('Scan interval').fill('0');
+  await button(page, 'Save settings').click();
+
+  await expect(page.getByLabel('Scan interval')).toHaveAccessibleDescription(/from 1 to 3650/);
+});
+
+test("someone else's save joins the form, which keeps what was typed", async ({ page }) => {
+  const admin = await openSettings(page);
+  await page.getByLabel('Radius').fill('150');
+  await admin.edit('/settings', { timeZone: 'America/Chicago' });
+
+  await button(page, 'Save settings').click();
+
+  await expect(page.getByRole('alert')).toContainText('Someone else changed this');
+  await expect(page.getByLabel('Radius')).toHaveValue('150');
+  await expect(page.getByLabel('Time zone')).toHaveValue('America/Chicago');
+});
+
+test('the currency is fixed once there are assets, and says so', async ({ page }) => {
+  await openSettings(page);
+
+  await expect(page.getByLabel('Currency')).toBeDisabled();
+  await expect(page.getByLabel('Currency')).toHaveAccessibleDescription(/now that you have assets/);
+});
+
+test('all locations with no rate take one, beyond a page and a call', async ({ page }) => {
+  const { admin, location } = await companyWithOneAsset({ location: { useTaxRate: 0 } });
+  await Promise.all(Array.from({ length: MOST_RATES_AT_ONCE }, () => admin.addLocation()));
+  await openAs(page, admin, '/settings?tab=rates');
+
+  await page.getByLabel('Only those with no rate').click();
+  await button(page, 'Select all 251').click();
+  await submitRate(page, '8.875');
+
+  await expect(page.getByText('Set the rate of 251 locations')).toBeVisible();
+  expect(await admin.get('/use-tax-rates/counts')).toMatchObject({ unset: 0 });
+  expect(await admin.get(`/locations/${location.id}`)).toMatchObject({ useTaxRate: 0 });
+});
+
+test('a cleared rate reads "No rate", not 0', async ({ page }) => {
+  await selectOneRate(page);
+
+  await button(page, 'Clear rate').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Clear rate' }).click();
+
+  await expect(rows(page)).toContainText(['No rate']);
+});
+
+test.describe('in Germany', () => {
+  test.use({ locale: 'de-DE' });
+
+  test('a rate is typed and shown with a decimal comma', async ({ page }) => {
+    await selectOneRate(page);
+
+    await submitRate(page, '8,875');
+
+    await expect(rows(page)).toContainText(['8,8750 %']);
+  });
+});
+
+testWithAxe({
+  settings: async (page) => void (await openSettings(page)),
+  'the use-tax rates': selectOneRate,
+  'the dialog that sets rates': async (page) => {
+    await selectOneRate(page);
+    await submitRate(page, '7.31255');
+    await expect(page.getByText('Use at most four decimals.')).toBeVisible();
+  },
+  'the dialog that clears rates': async (page) => {
+    await selectOneRate(page);
+    await button(page, 'Clear rate').click();
+    await expect(page.getByRole('dialog')).toBeVisible();
+  },
+});
