@@ -22,13 +22,20 @@ async function openOnMisplacedAsset(page: Page, name = 'Brewer') {
   await expect(page.getByRole('dialog')).toBeVisible();
 }
 
+async function beginMove(page: Page) {
+  const { admin, location } = await companyWithOneAsset();
+  await openAs(page, admin, `/map?locationId=${location.id}`);
+  await button(page, 'Move the pin').click();
+  await expect(button(page, 'Save pin')).toBeVisible();
+}
+
 test('a cluster shows its worst light, and comes apart when pressed', async ({ page }) => {
   const { admin, asset } = await companyWithOneAsset();
   await admin.scan(asset);
   await admin.addAsset(await admin.addLocation({ name: 'Depot', ...metersNorthOf(PIN, 500) }));
   await openAs(page, admin, `/map?at=${PIN.lat},${PIN.lng},8`);
 
-  await button(page, '2 locations: yellow').click();
+  await button(page, '2 locations: 1 yellow').click();
 
   await expect(button(page, `${COUNTER}: green`)).toBeVisible();
   await expect(button(page, 'Storage · Depot: yellow')).toBeVisible();
@@ -38,7 +45,7 @@ test('locations on one spot are listed to choose from', async ({ page }) => {
   const { admin } = await companyWithEachLight();
   await openAs(page, admin, '/map');
 
-  await button(page, '3 locations: red').press('Enter');
+  await button(page, '3 locations: 1 red').press('Enter');
   await button(page, 'Harbor Café · Kitchen').click();
 
   await expect(link(page, '1 red')).toBeVisible();
@@ -106,6 +113,12 @@ test('a drag that is cancelled saves nothing', async ({ page }) => {
   expect(await admin.get(`/locations/${location.id}`)).toMatchObject({ ...PIN });
 });
 
+test('a move that is begun from the pop-up starts at the old pin', async ({ page }) => {
+  await beginMove(page);
+
+  await expect(page.getByText('Moves 0 m')).toBeVisible();
+});
+
 test('a scanner can look at a pin but not move it', async ({ page }) => {
   const { scanner } = await companyWithOneAsset();
   await openAs(page, scanner, '/map');
@@ -140,10 +153,5 @@ test('without a token, the page says what to set', async ({ page }) => {
 
 testWithAxe({
   'the map, open on a misplaced asset': (page) => openOnMisplacedAsset(page),
-  'the map, moving a pin': async (page) => {
-    const { admin, location } = await companyWithOneAsset();
-    await openAs(page, admin, `/map?locationId=${location.id}`);
-    await button(page, 'Move the pin').click();
-    await expect(button(page, 'Save pin')).toBeVisible();
-  },
+  'the map, moving a pin': beginMove,
 });

@@ -1,7 +1,7 @@
 import type { LightLimits } from '@tracking/domain/light';
 import type { MapPins, Pin } from '@tracking/domain/schemas/map';
 import type { Status } from '@tracking/domain/schemas/tracking';
-import { sql, type NotNull } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../db/database.ts';
 import { statusSql } from '../assets/status-sql.ts';
 import { matchesLocationFilter } from '../locations/filter-locations.ts';
@@ -36,12 +36,16 @@ async function listPins(db: Database, companyId: string, limits: LightLimits): P
       join.on('accounts.companyId', '=', companyId).onRef('accounts.id', '=', 'accountId'),
     )
     .select(['locations.id', 'locations.name', 'accounts.name as accountName'])
-    .select(['lat', 'lng', 'status'])
+    .select([shortened('lat').as('lat'), shortened('lng').as('lng'), 'status'])
     .where('locations.companyId', '=', companyId)
     .where('locations.active', '=', true)
     .where('lat', 'is not', null)
-    .$narrowType<{ lat: NotNull; lng: NotNull }>()
     .execute();
+}
+
+/** Six decimals are about 10 cm. More would only add to a large reply. */
+function shortened(coordinate: 'lat' | 'lng'): RawBuilder<number> {
+  return sql`round(${sql.ref(coordinate)} * 1e6) / 1e6`;
 }
 
 async function countUnpinned(db: Database, companyId: string): Promise<number> {

@@ -6,6 +6,7 @@ import type {
   RateFilter,
   RateQuery,
 } from '@tracking/domain/schemas/use-tax-rates';
+import { nameKey } from '@tracking/domain/text';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { z } from 'zod';
 import type { Database } from '../../db/database.ts';
@@ -35,12 +36,11 @@ export async function listRates(
   const rows = await locations
     .select(['locations.id', 'locations.name', 'locations.active', 'address', 'useTaxRate'])
     .select(['accountId', 'accounts.name as accountName'])
-    .select([accountKey.as('accountKey'), 'locations.nameKey'])
     .orderBy(accountKey)
     .orderBy('locations.nameKey')
     .limit(limit + 1)
     .execute();
-  return toPage(rows, limit, (row) => [row.accountKey, row.nameKey]);
+  return toPage(rows, limit, (row) => [nameKey(row.accountName ?? ''), nameKey(row.name)]);
 }
 
 export async function countRates(

@@ -1,11 +1,12 @@
 import type { Point } from '@tracking/domain/distance';
 import type { Pin } from '@tracking/domain/schemas/map';
+import type { Status } from '@tracking/domain/schemas/tracking';
 import { countOf } from '@tracking/domain/text';
 import type { ReactNode } from 'react';
 import { StatusShape } from '../../ui/light.tsx';
 import { ClusteredMarkers } from './clustered-markers.tsx';
 import classes from './marks.module.css';
-import { placeName, worstStatusOf } from './pins.ts';
+import { pinsWith, placeName, worstStatusOf } from './pins.ts';
 
 interface LocationPinsProps {
   pins: Pin[];
@@ -26,10 +27,9 @@ export function LocationPins({ pins, ...handlers }: LocationPinsProps): ReactNod
 }
 
 function pinButton(pins: Pin[]): ReactNode {
-  const only = pins.length === 1 ? pins[0] : undefined;
   const status = worstStatusOf(pins);
-  const name = only ? placeName(only) : countOf(pins.length, 'location');
-  const label = `${name}: ${status ?? 'no assets'}`;
+  const worstCount = pinsWith(status, pins).length;
+  const label = labelOf(pins, status, worstCount);
 
   return (
     <button
@@ -40,7 +40,20 @@ function pinButton(pins: Pin[]): ReactNode {
       data-status={status}
     >
       {status && <StatusShape status={status} />}
-      {!only && <span>{pins.length.toLocaleString()}</span>}
+      {pins.length > 1 && (
+        <span>
+          {worstCount.toLocaleString()}
+          {/* A red 30 alone would read as thirty red locations. */}
+          {worstCount < pins.length && <small>/{pins.length.toLocaleString()}</small>}
+        </span>
+      )}
     </button>
   );
+}
+
+function labelOf(pins: Pin[], status: Status | undefined, worstCount: number): string {
+  const only = pins.length === 1 ? pins[0] : undefined;
+  const name = only ? placeName(only) : countOf(pins.length, 'location');
+  if (status === undefined) return `${name}: no assets`;
+  return only ? `${name}: ${status}` : `${name}: ${worstCount.toLocaleString()} ${status}`;
 }

@@ -21,6 +21,11 @@
   padding-inline: 3px;
 }
 
+.pin small {
+  font-size: 0.6875rem;
+  font-weight: 400;
+}
+
 .pin:empty::before {
   content: '';
   width: 8px;

@@ -3,7 +3,7 @@ import { formatDistance, metersBetween, pointOf, type Point } from '@tracking/do
 import type { NamedLocation } from '@tracking/domain/schemas/location';
 import { parsePoint, pointForEditing } from '@tracking/domain/typed-point';
 import Move from 'lucide-react/icons/move';
-import { useState, type ReactNode, type SyntheticEvent } from 'react';
+import { useEffect, useState, type ReactNode, type SyntheticEvent } from 'react';
 import { useApiQuery } from '../../store/use-api-query.ts';
 import { useSave } from '../../store/use-save.ts';
 import { Problem } from '../../ui/problem.tsx';
@@ -13,6 +13,8 @@ import { MapCard, NotLoaded } from './map-card.tsx';
 import classes from './marks.module.css';
 import { placeName } from './pins.ts';
 
+/** How far down the map the card reaches, with room for a pin below it. */
+const CARD_HEIGHT_PX = 280;
 const STALE = 'Someone else changed this location. Check the distance, and save again.';
 
 export interface PinDraft {
@@ -43,6 +45,11 @@ export function PinEditor({
     point: null,
   });
   const [wasSubmitted, setWasSubmitted] = useState(false);
+
+  const [start] = useState(point);
+  useEffect(() => {
+    if (start) map.panInside(start, { paddingTopLeft: [0, CARD_HEIGHT_PX] });
+  }, [map, start]);
 
   function moveTo(to: Point | null): void {
     onChange({ locationId, point: to });
@@ -92,7 +99,7 @@ export function PinEditor({
         </Text>
         <TextInput
           label="Latitude, longitude"
-          autoFocus
+          autoFocus={point === null}
           autoComplete="off"
           value={point && point !== typed.point ? pointForEditing(point) : typed.text}
           error={wasSubmitted && !point && 'Click the map, or type two numbers: 47.6062, -122.3321'}
@@ -106,7 +113,7 @@ export function PinEditor({
           <Button variant="default" size="xs" onClick={onClose}>
             Cancel
           </Button>
-          <Button type="submit" size="xs" loading={save.isPending}>
+          <Button type="submit" size="xs" autoFocus={point !== null} loading={save.isPending}>
             Save pin
           </Button>
         </Group>

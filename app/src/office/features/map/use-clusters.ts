@@ -4,7 +4,7 @@ import { useMemo, useState } from 'react';
 import Supercluster from 'supercluster';
 import { MAX_ZOOM, useMap, useMapEvent } from './leaflet/leaflet-map.tsx';
 
-const CLUSTER_RADIUS_PX = 56;
+const CLUSTER_RADIUS_PX = 68;
 const WORLD_AT_ZOOM_0_PX = 256;
 
 export interface Placed extends Point {

@@ -32,6 +32,7 @@ export function rateTable(
       <Checkbox
         aria-label={label}
         size="xs"
+        radius={4}
         mt={2}
         checked={isChecked}
         indeterminate={!isChecked && !ids.isDisjointFrom(selected)}

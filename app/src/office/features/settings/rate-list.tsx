@@ -50,6 +50,7 @@ export function RateList(): ReactNode {
         <Checkbox
           label={`Only those with no rate (${counts.data?.unset.toLocaleString() ?? '…'})`}
           size="xs"
+          radius={4}
           checked={view.unset !== undefined}
           onChange={({ target }) => go({ unset: target.checked ? 'true' : undefined })}
         />

@@ -11,6 +11,12 @@
   padding-top: 0;
 }
 
+/* A fixed value must still be easy to read. */
+.control :disabled {
+  color: var(--text-muted);
+  opacity: 1;
+}
+
 .unit {
   font-size: var(--mantine-font-size-sm);
   pointer-events: none;
@@ -26,6 +32,7 @@
 
   .control {
     grid-area: 1 / 2 / 3;
+    align-self: start;
     margin: 0;
   }
 

@@ -79,7 +79,10 @@ export function useMapClick(handler: (point: Point) => void): void {
   const map = useMap();
   const handle = useEffectEvent(handler);
   useEffect(() => {
-    const listener = ({ latlng }: LeafletMouseEvent): void => handle(pointAt(latlng));
+    function listener({ latlng, originalEvent: { target } }: LeafletMouseEvent): void {
+      // Leaflet takes a click on a button that closed its own pop-up for one on the ground.
+      if (target instanceof Node && target.isConnected) handle(pointAt(latlng));
+    }
     map.on('click', listener);
     return () => void map.off('click', listener);
   }, [map]);
