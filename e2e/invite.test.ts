@@ -23,12 +23,13 @@ async function linkMailedTo(request: APIRequestContext, to: string) {
   return String(mail?.text.match(/http\S+/));
 }
 
-test("a new company's administrator accepts and lands in the office", async ({ page }) => {
+test("a new company's administrator accepts and lands on the first steps", async ({ page }) => {
   await page.goto(await newCompanyLink());
 
   await accept(page);
 
   await expect(memberMenu(page)).toHaveAccessibleName('Signed in as Nia Newcomer');
+  await expect(heading(page, 'First steps')).toBeVisible();
 });
 
 test('a scanner invited by mail learns the server address for the phone', async ({

@@ -4,7 +4,16 @@ import { companyWithOneAsset, emptyCompany } from '../server/testing/companies.t
 import { heading, link, openAs, rows, signOut, submitSignIn } from './support/office.ts';
 import { test } from './support/test.ts';
 
-test('signing in leads to the asset list', async ({ page }) => {
+test('an administrator starts on the dashboard', async ({ page }) => {
+  const { admin } = await emptyCompany();
+  await page.goto('/');
+
+  await submitSignIn(page, admin.member.email);
+
+  await expect(page).toHaveTitle('Dashboard · Asset Tracking');
+});
+
+test('any other member starts on the asset list', async ({ page }) => {
   const { scanner } = await companyWithOneAsset();
   await page.goto('/');
 
@@ -110,7 +119,7 @@ test('whoever signs in next sees nothing that the last person loaded', async ({ 
   await signOut(page);
   await page.route('**/api/assets?*', (route) => route.abort());
 
-  await submitSignIn(page, second.admin.member.email);
+  await submitSignIn(page, second.scanner.member.email);
 
   await expect(heading(page, 'Assets did not load')).toBeVisible();
   await expect(rows(page)).toHaveCount(0);

@@ -107,10 +107,10 @@ export const kpisSchema = z.object({
     total: z.int(),
     shortfallCents: z.int(),
     lackingCostCount: z.int(),
-    /** The 10 that lack the most. */
+    /** The 8 that lack the most. */
     items: z.array(accountKpisSchema.required()),
   }),
-  /** With the 10 most valuable. */
+  /** With the 8 most valuable. */
   idle: idlePageSchema,
   firstSteps: z.object({ hasAccount: z.boolean(), hasStaff: z.boolean(), hasScan: z.boolean() }),
 });

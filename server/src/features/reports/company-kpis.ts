@@ -16,7 +16,7 @@ import { readFirstSteps } from './first-steps.ts';
 import { listIdleAssets } from './idle-assets.ts';
 
 const LARGEST_ACCOUNTS = 50;
-const SHORT_LIST = 10;
+const SHORT_LIST = 8;
 
 export async function getCompanyKpis(db: Database, company: Company, now: Instant): Promise<Kpis> {
   const [totals, idle, firstSteps] = await Promise.all([

@@ -34,6 +34,10 @@
   font-size: var(--mantine-font-size-xs);
 }
 
+.note a {
+  white-space: nowrap;
+}
+
 .lights {
   display: flex;
   gap: var(--mantine-spacing-lg);

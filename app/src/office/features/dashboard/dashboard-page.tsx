@@ -57,7 +57,7 @@ function Figures({ kpis }: { kpis: Kpis }): ReactNode {
       <DashboardPanel
         title="Idle assets"
         answer={<IdleTotal idle={idle} />}
-        list={{ label: 'All idle assets', href: IDLE_LIST_PATH }}
+        list={{ things: 'idle assets', href: IDLE_LIST_PATH }}
       >
         {idle.total > 0 && <DataTable {...idleTable({ isSortable: false })} rows={idle.items} />}
       </DashboardPanel>

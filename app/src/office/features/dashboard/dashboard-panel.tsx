@@ -9,14 +9,14 @@ interface DashboardPanelProps {
   /** The answer to the panel's question, in a sentence. */
   answer: ReactNode;
   /** The full list, of which the panel shows the top. */
-  list: { label: string; href: string };
+  list: { things: string; href: string };
   children?: ReactNode;
 }
 
 export function DashboardPanel({ title, answer, list, children }: DashboardPanelProps): ReactNode {
   const action = (
-    <Anchor component={Link} href={list.href} size="sm">
-      {list.label}
+    <Anchor component={Link} href={list.href} size="sm" aria-label={`See all ${list.things}`}>
+      See all
     </Anchor>
   );
   return (

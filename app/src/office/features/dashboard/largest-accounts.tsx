@@ -9,16 +9,16 @@ import { nameOf, returnOf, valueOf } from '../account-list/account-cells.tsx';
 import { ChartSlot } from './chart-slot.tsx';
 import { DashboardPanel } from './dashboard-panel.tsx';
 
-const ACCOUNTS_SHOWN = 10;
+const ACCOUNTS_SHOWN = 8;
 
 const HEADING = {
   title: 'Where the money sits',
-  list: { label: 'All accounts', href: '/accounts?sort=-value' },
+  list: { things: 'accounts', href: '/accounts?sort=-value' },
 };
 
 const COLUMNS: Column<AccountKpis>[] = [
   { header: 'Account', cell: nameOf },
-  { header: 'Loaned value', width: '29%', isFigure: true, cell: valueOf },
+  { header: 'Loaned value', width: '32%', isFigure: true, cell: valueOf },
   { header: 'Return', width: '24%', isFigure: true, cell: returnOf },
 ];
 

@@ -24,10 +24,10 @@ export function UnderPerformers({ kpis }: { kpis: Kpis }): ReactNode {
 
   return (
     <DashboardPanel
-      title="Not earning their equipment"
+      title="Under-performing accounts"
       answer={answerOf(underPerforming, target)}
       list={{
-        label: 'All under-performing',
+        things: 'under-performing accounts',
         href: '/accounts?only=underPerforming&sort=-shortfall',
       }}
     >
@@ -71,8 +71,8 @@ function answerOf(
   return (
     <>
       {countOf(total, 'account')} {total === 1 ? 'lacks' : 'lack'}{' '}
-      <Shortfall cents={shortfallCents} lackingCostCount={lackingCostCount} /> a year to meet the{' '}
-      {target} target.
+      <Shortfall cents={shortfallCents} lackingCostCount={lackingCostCount} /> of annual revenue to
+      meet the {target} target.
     </>
   );
 }

@@ -1,0 +1,118 @@
+import { expect, type Page } from '@playwright/test';
+import { emptyCompany, newCompanyLink } from '../server/testing/companies.ts';
+import { addCustomer } from '../server/testing/customers.ts';
+import { Person } from '../server/testing/person.ts';
+import { companyWithEachLight } from './support/companies.ts';
+import { button, heading, link, MARKUP_NAME, openAs, rows } from './support/office.ts';
+import { testWithAxe } from './support/test-with-axe.ts';
+import { test } from './support/test.ts';
+
+function cellsOf(page: Page, table: string) {
+  return page.getByRole('table', { name: table }).getByRole('cell');
+}
+
+/** Each light on loan, an under-performing Harbor Café, and a spare in storage. */
+async function openFullDashboard(page: Page) {
+  const { admin, account } = await companyWithEachLight();
+  await admin.edit(`/accounts/${account.id}`, { annualRevenueCents: 50_000 });
+  await admin.addAsset(await admin.addLocation(), { name: 'Spare', costCents: 30_000 });
+  await openAs(page, admin, '/dashboard');
+  await expect(page.getByRole('img', { name: /^Bar chart/ })).toHaveCount(2);
+}
+
+async function openNewCompany(page: Page) {
+  await openAs(page, await Person.fromInvite(await newCompanyLink(), 'Ada Admin'), '/dashboard');
+  await expect(page.getByText('0 of 4 done')).toBeVisible();
+}
+
+test('acceptance check 8: revenue of 10,000.00 on 40,000.00 loaned shows a return of 25%', async ({
+  page,
+}) => {
+  const { admin } = await emptyCompany();
+  await addCustomer(admin, {
+    name: MARKUP_NAME,
+    annualRevenueCents: 1_000_000,
+    costs: [4_000_000],
+  });
+
+  await openAs(page, admin, '/dashboard');
+
+  await expect(cellsOf(page, 'Largest accounts')).toHaveText([MARKUP_NAME, '$40,000.00', '25%']);
+});
+
+test('an unknown cost makes the return "at most", and the revenue lacking "at least"', async ({
+  page,
+}) => {
+  const { admin } = await emptyCompany();
+  await addCustomer(admin, { name: 'Pier', annualRevenueCents: 100, costs: [400, null] });
+
+  await openAs(page, admin, '/dashboard');
+
+  await expect(cellsOf(page, 'Under-performing accounts')).toHaveText([
+    'Pier',
+    'at most 25%',
+    'at least $3.00',
+  ]);
+});
+
+for (const { figure, name, assets } of [
+  { figure: 'loaned value', name: '$1,249.50', assets: [/Brewer/, /Grinder/, /Urn/] },
+  { figure: 'idle value', name: '$300.00', assets: [/Spare/] },
+  { figure: 'working ratio', name: '75%', assets: [/Grinder/] },
+]) {
+  test(`the ${figure} links to the assets behind it`, async ({ page }) => {
+    await openFullDashboard(page);
+
+    await page.getByRole('definition').getByRole('link', { name }).click();
+
+    await expect(rows(page)).toHaveText(assets);
+  });
+}
+
+test("a chart's bar leads to its account", async ({ page }) => {
+  await openFullDashboard(page);
+
+  await page.getByRole('img', { name: /^Bar chart of loaned value/ }).click();
+
+  await expect(heading(page, 'Harbor Café')).toBeVisible();
+});
+
+test('a first step is ticked off as it is done', async ({ page }) => {
+  await openNewCompany(page);
+
+  await button(page, 'New account').click();
+  await page.getByLabel('Account name').fill('Pier Diner');
+  await page.keyboard.press('Enter');
+  await expect(heading(page, 'Pier Diner')).toBeVisible();
+  await link(page, 'Dashboard').click();
+
+  const doneSteps = page.getByRole('listitem').filter({ has: page.getByLabel('Done') });
+  await expect(doneSteps).toHaveText([/Add an account/]);
+});
+
+test('a dashboard that failed to load says so, and loads on Retry', async ({ page }) => {
+  const { admin } = await emptyCompany();
+  await page.route('**/api/kpis', (route) => route.abort());
+  await openAs(page, admin, '/dashboard');
+  await expect(heading(page, 'The dashboard did not load')).toBeVisible();
+  await page.unroute('**/api/kpis');
+
+  await button(page, 'Retry').click();
+
+  await expect(heading(page, 'First steps')).toBeVisible();
+});
+
+testWithAxe({
+  'the dashboard': openFullDashboard,
+  'the first steps': openNewCompany,
+  'the steps to set up the phone': async (page) => {
+    await openNewCompany(page);
+    await button(page, 'Set up the phone').click();
+    await expect(page.getByRole('dialog')).toBeVisible();
+  },
+  'the idle assets': async (page) => {
+    await openFullDashboard(page);
+    await link(page, 'See all idle assets').click();
+    await expect(rows(page)).toHaveCount(1);
+  },
+});
