@@ -23,7 +23,7 @@ test('a location reads as its name', () => {
 
 test('a permission reads as what it allows', () => {
   expect(linesOf({ canModifyAssets: { from: false, to: true } })).toEqual([
-    { label: 'Add, edit and delete assets', from: 'Not allowed', to: 'Allowed' },
+    { label: 'Modify assets', from: 'Not allowed', to: 'Allowed' },
   ]);
 });
 
@@ -63,5 +63,17 @@ test('a deletion gives its reason and date', () => {
 test('a field that has no words of its own is still shown', () => {
   expect(linesOf({ warrantyMonths: { from: 12, to: 24 } })).toEqual([
     { label: 'Warranty months', from: '12', to: '24' },
+  ]);
+});
+
+test('a backdated move gives its place and date, with no earlier value', () => {
+  const fields = {
+    movedTo: { from: null, to: 'Storage · Van' },
+    movedOn: { from: null, to: '2026-01-01' },
+  };
+
+  expect(linesOf(fields)).toEqual([
+    { label: 'Backdated move to', to: 'Storage · Van' },
+    { label: 'Date of the move', to: 'Jan 1, 2026' },
   ]);
 });

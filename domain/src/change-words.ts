@@ -1,5 +1,6 @@
 import { formatDistance, metersBetween, type Point } from './distance.ts';
 import { formatMoney } from './money.ts';
+import { formatPercent } from './percent.ts';
 import { formatPin } from './pin-text.ts';
 import type { LoggedChange } from './schemas/history.ts';
 import { countOf } from './text.ts';
@@ -26,6 +27,8 @@ interface FieldWords {
   describe?: (value: unknown, context: Context) => string;
   /** What null reads as. */
   unset?: string;
+  /** It tells what was done, and is no field that had a value before. */
+  isEvent?: true;
 }
 
 const allowed = either('Allowed', 'Not allowed');
@@ -38,6 +41,8 @@ const FIELDS: Record<string, FieldWords> = {
   active: { label: 'Status', describe: either('Active', 'Deactivated') },
 
   locationId: { label: 'Assigned to', describe: recordName },
+  movedTo: { label: 'Backdated move to', isEvent: true },
+  movedOn: { label: 'Date of the move', describe: date, isEvent: true },
   category: { label: 'Category' },
   serial: { label: 'Serial' },
   working: { label: 'Condition', describe: either('Working', 'Non-working') },
@@ -46,7 +51,7 @@ const FIELDS: Record<string, FieldWords> = {
   salvageCents: { label: 'Salvage value', describe: money },
   usefulLifeYears: { label: 'Useful life', describe: counted('year'), unset: 'Unknown' },
   useTaxPaid: { label: 'Use tax', describe: either('Paid', 'Not paid') },
-  deleteReason: { label: 'Reason', describe: (reason) => describeDeleteReason(String(reason)) },
+  deleteReason: { label: 'Reason', describe: deleteReason },
   disposedOn: { label: 'Disposal date', describe: date },
 
   customerNumber: { label: 'Customer number' },
@@ -61,15 +66,16 @@ const FIELDS: Record<string, FieldWords> = {
   useTaxRate: { label: 'Use-tax rate', describe: percent, unset: 'Not set' },
 
   role: { label: 'Role', describe: (role) => (role === 'admin' ? 'Administrator' : 'Member') },
-  canModifyAssets: { label: 'Add, edit and delete assets', describe: allowed },
-  canAddLocations: { label: 'Add locations and move assets', describe: allowed },
-  canEdit: { label: 'Edit accounts and locations', describe: allowed },
+  canModifyAssets: { label: 'Modify assets', describe: allowed },
+  canAddLocations: { label: 'Add locations', describe: allowed },
+  canEdit: { label: 'Edit accounts', describe: allowed },
 
   scanIntervalDays: { label: 'Scan interval', describe: counted('day') },
   radiusMeters: { label: 'Radius', describe: meters },
   targetReturnPercent: { label: 'Target return', describe: percent },
   timeZone: { label: 'Time zone', describe: (zone) => String(zone).replace(/_/g, ' ') },
   currency: { label: 'Currency' },
+  dismissedTag: { label: 'Code', isEvent: true },
 };
 
 /** What a new record has unless someone says otherwise, which is not worth a line. */
@@ -79,6 +85,9 @@ const DEFAULTS: Record<string, unknown> = {
   salvageCents: 0,
   useTaxPaid: false,
   isVehicle: false,
+  canModifyAssets: false,
+  canAddLocations: false,
+  canEdit: false,
 };
 
 export function describeChange(
@@ -89,6 +98,7 @@ export function describeChange(
   const { deletedAt, lat, lng, ...fields } = change.fields;
   if (lat || lng) fields.pin = pinChange(lat, lng);
   const context = { ...reader, names: change.names };
+  const replacesValues = change.action === 'edited' || change.action === 'restored';
   const lines: ChangeLine[] = [];
 
   // A field that has no words yet is still shown, last: a log must hide nothing.
@@ -98,17 +108,13 @@ export function describeChange(
     const words = FIELDS[name] ?? { label: capitalised(name.replace(/[A-Z]/g, ' $&')) };
     const line = { label: words.label, to: describeValue(field.to, words, context) };
 
-    if (change.action === 'edited' || change.action === 'restored') {
+    if (replacesValues && !words.isEvent) {
       lines.push({ ...line, from: describeValue(field.from, words, context) });
     } else if (field.to !== DEFAULTS[name]) {
       lines.push(line);
     }
   }
   return lines;
-}
-
-export function describeDeleteReason(reason: string): string {
-  return reason === 'mistake' ? 'Entered by mistake' : capitalised(reason);
 }
 
 /** Latitude and longitude read as one pin, with how far it moved. */
@@ -140,6 +146,10 @@ function counted(noun: string): (value: unknown) => string {
   return (value) => countOf(Number(value), noun);
 }
 
+function deleteReason(reason: unknown): string {
+  return reason === 'mistake' ? 'Entered by mistake' : capitalised(String(reason));
+}
+
 function recordName(id: unknown, { names }: Context): string {
   return names[String(id)] ?? 'Unknown';
 }
@@ -149,7 +159,7 @@ function money(cents: unknown, { currency, locale }: Context): string {
 }
 
 function percent(value: unknown, { locale }: Context): string {
-  return `${Number(value).toLocaleString(locale, { maximumFractionDigits: 4 })}%`;
+  return formatPercent(Number(value), locale);
 }
 
 function meters(value: unknown, { locale }: Context): string {

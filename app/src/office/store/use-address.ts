@@ -36,10 +36,15 @@ export function useAddress<View extends Params>(schema: ZodType<View>): Address<
     return { ...view, after: undefined, ...changes };
   }
 
+  function hrefWith(changes: Partial<View>): string {
+    // The id of a record's page is among the params, but the path holds it already.
+    return hrefOf(pathname, { ...paramsWith(changes), id: undefined });
+  }
+
   return {
     view,
-    hrefWith: (changes) => hrefOf(pathname, paramsWith(changes)),
-    go: (changes) => router.navigate(hrefOf(pathname, paramsWith(changes))),
+    hrefWith,
+    go: (changes) => router.navigate(hrefWith(changes)),
     amend: (changes) => router.setParams(paramsWith(changes)),
   };
 }

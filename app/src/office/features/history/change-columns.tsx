@@ -58,7 +58,9 @@ function authorOf({ memberName }: LoggedChange): string {
   return memberName ?? 'Server operator';
 }
 
-function deedOf({ action, recordType }: LoggedChange): string {
+function deedOf({ action, recordType, fields }: LoggedChange): string {
+  if (fields.dismissedTag) return 'Dismissed unknown tag';
+  if (action === 'edited' && (fields.locationId || fields.movedTo)) return 'Moved asset';
   if (action === 'created' && recordType === 'member') return 'Invited user';
   if (action === 'created' && recordType === 'company') return 'Created company';
   return `${VERBS[action]} ${RECORDS[recordType].noun}`;

@@ -1,9 +1,9 @@
 import { Stack, Text } from '@mantine/core';
-import { describeDeleteReason } from '@tracking/domain/change-words';
 import type { Stay } from '@tracking/domain/schemas/history';
 import MapPin from 'lucide-react/icons/map-pin';
 import type { ReactNode } from 'react';
 import { formatCalendarDate } from '../../../common/calendar-date.ts';
+import { describeDeletion } from '../../../common/delete-reasons.ts';
 import type { Column } from '../../ui/data-table.tsx';
 import { Muted } from '../../ui/muted.tsx';
 import { PlaceLinks } from '../../ui/record-links.tsx';
@@ -99,7 +99,7 @@ function endOf(stay: Stay): ReactNode {
   if (disposedOn !== null && deleteReason !== null) {
     return (
       <DayAndCause day={formatCalendarDate(disposedOn)}>
-        {deleteReason === 'other' ? 'Disposed of' : describeDeleteReason(deleteReason)}
+        {describeDeletion(deleteReason)}
       </DayAndCause>
     );
   }

@@ -1,6 +1,7 @@
 import { Button } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { can } from '@tracking/domain/permissions';
+import Plus from 'lucide-react/icons/plus';
 import type { ReactNode } from 'react';
 import { useIdentity } from '../../store/use-identity.ts';
 import { LocationFormDialog } from './location-form-dialog.tsx';
@@ -13,7 +14,7 @@ export function AddLocationButton({ accountId }: { accountId?: string }): ReactN
 
   return (
     <>
-      <Button size="xs" onClick={dialog.open}>
+      <Button size="xs" leftSection={<Plus size={14} />} onClick={dialog.open}>
         New location
       </Button>
       {isOpen && (

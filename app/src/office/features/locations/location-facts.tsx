@@ -1,5 +1,6 @@
-import { Anchor, SimpleGrid } from '@mantine/core';
+import { Anchor, SimpleGrid, Text } from '@mantine/core';
 import { pointOf } from '@tracking/domain/distance';
+import { formatPercent } from '@tracking/domain/percent';
 import { formatPin } from '@tracking/domain/pin-text';
 import type { Location } from '@tracking/domain/schemas/location';
 import type { ReactNode } from 'react';
@@ -49,12 +50,14 @@ function pinOf(location: Location): ReactNode {
       <Anchor component={Link} href={hrefOf('/map', { locationId: location.id })} inherit mr="sm">
         Show on the map
       </Anchor>{' '}
-      <Muted>{formatPin(pin)}</Muted>
+      <Text span inherit c="dimmed" display="inline-block">
+        {formatPin(pin)}
+      </Text>
     </>
   );
 }
 
 function rateOf(rate: number | null): ReactNode {
   if (rate === null) return <Muted>Not set</Muted>;
-  return `${rate.toLocaleString(undefined, { maximumFractionDigits: 4 })}%`;
+  return formatPercent(rate);
 }

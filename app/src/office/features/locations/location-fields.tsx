@@ -40,7 +40,7 @@ export function LocationFields({ form }: { form: DeskLocationForm }): ReactNode 
       {!hasNoPin && (
         <TextInput
           label="Pin"
-          description="Type it, or paste it from any map. Without one, the first good scan here sets it."
+          description="Paste it from any map, or let the first good scan set it."
           placeholder="Latitude, longitude"
           autoComplete="off"
           error={errors.pin?.message}

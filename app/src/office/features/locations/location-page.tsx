@@ -7,7 +7,7 @@ import { useIdentity } from '../../store/use-identity.ts';
 import { PageHeader } from '../../ui/page-header.tsx';
 import { accountPath } from '../../ui/paths.ts';
 import { RecordPage } from '../../ui/record-page.tsx';
-import { AssetFormDialog } from '../assets/asset-form-dialog.tsx';
+import { NewAssetButton } from '../assets/new-asset-button.tsx';
 import { HolderTabs } from '../history/holder-tabs.tsx';
 import { ActiveButton } from './active-button.tsx';
 import { LocationFacts } from './location-facts.tsx';
@@ -27,7 +27,6 @@ function LocationDetails({ location }: { location: NamedLocation }): ReactNode {
   const { id, name, accountId, accountName, active } = location;
   const { member } = useIdentity();
   const [isEditing, editing] = useDisclosure();
-  const [isAddingAsset, addingAsset] = useDisclosure();
 
   return (
     <>
@@ -48,18 +47,11 @@ function LocationDetails({ location }: { location: NamedLocation }): ReactNode {
             </Button>
           </>
         )}
-        {active && can(member, 'editAssets') && (
-          <Button size="xs" onClick={addingAsset.open}>
-            New asset
-          </Button>
-        )}
+        {active && <NewAssetButton locationId={id} />}
       </PageHeader>
       <LocationFacts location={location} />
       <HolderTabs holder={{ locationId: id }} />
       {isEditing && <LocationFormDialog location={location} onClose={editing.close} />}
-      {isAddingAsset && (
-        <AssetFormDialog asset={null} prefilled={{ locationId: id }} onClose={addingAsset.close} />
-      )}
     </>
   );
 }
