@@ -63,7 +63,7 @@ test('a move in the field while the form is open is kept, and so is what was typ
   await admin.scan(asset, { kind: 'move', locationId: van.id });
 
   await button(page, 'Save').click();
-  await expect(page.getByRole('alert')).toContainText('Someone else changed this.');
+  await expect(page.getByText('The asset was moved here while you were editing.')).toBeVisible();
   await expect(field(page, 'Name')).toHaveValue('Twin brewer');
   await save(page);
 

@@ -81,7 +81,7 @@ test("another company's asset is no such asset", async ({ page }) => {
 
   await openAs(page, outsider, `/equipment/${asset.id}`);
 
-  await expect(heading(page, 'No such asset')).toBeVisible();
+  await expect(heading(page, 'There is no such asset')).toBeVisible();
 });
 
 testWithAxe({

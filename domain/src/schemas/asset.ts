@@ -101,6 +101,8 @@ export type AssetDeletion = z.output<typeof assetDeletionSchema>;
 export const assetRestorationSchema = assetFields.pick({ locationId: true }).partial();
 
 export const MAX_ASSETS_PER_MOVE = 200;
+/** Fewer, because every scan since is filed again while the company's new scans wait. */
+export const MAX_ASSETS_PER_BACKDATED_MOVE = 50;
 
 export const assetMoveSchema = z.object({
   assetIds: z

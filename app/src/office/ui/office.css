@@ -17,6 +17,10 @@ h1 {
   --input-bd: var(--border-strong);
 }
 
+.mantine-Checkbox-input:not(:checked, [data-indeterminate], [data-error]) {
+  border-color: var(--border-strong);
+}
+
 .mantine-InputWrapper-description,
 .mantine-InputWrapper-error {
   font-size: var(--mantine-font-size-xs);

@@ -53,6 +53,7 @@ export function RecordSelect<Item extends NamedRecord>({
       // Screen readers see nothing outside an open dialog.
       withinPortal={false}
       floatingStrategy="fixed"
+      middlewares={{ flip: true, shift: true, size: true }}
       keepMounted={false}
       returnFocus
     >
@@ -79,7 +80,7 @@ export function RecordSelect<Item extends NamedRecord>({
           )}
         </InputBase>
       </Combobox.Target>
-      <Combobox.Dropdown onKeyDown={handleDropdownKey}>
+      <Combobox.Dropdown style={{ overflow: 'hidden auto' }} onKeyDown={handleDropdownKey}>
         <RecordOptions {...source} onListChange={combobox.resetSelectedOption} />
       </Combobox.Dropdown>
     </Combobox>

@@ -124,3 +124,12 @@ test('more than 200 assets are refused, with the limit', async () => {
 
   expect(reply.body.fields).toEqual({ assetIds: 'Move at most 200 assets at a time.' });
 });
+
+test('backdating more than 50 assets is refused, with the limit', async () => {
+  const { admin, location, attemptMove } = await companyWithWorkshop();
+  const assets = await Promise.all(Array.from({ length: 51 }, () => admin.addAsset(location)));
+
+  const reply = await attemptMove({ assetIds: assets.map(({ id }) => id), movedOn: '2026-03-01' });
+
+  expect(reply.body.fields).toEqual({ movedOn: 'Backdate at most 50 assets at a time.' });
+});

@@ -1,4 +1,9 @@
-import type { Asset, AssetMove, MoveResult } from '@tracking/domain/schemas/asset';
+import {
+  MAX_ASSETS_PER_BACKDATED_MOVE,
+  type Asset,
+  type AssetMove,
+  type MoveResult,
+} from '@tracking/domain/schemas/asset';
 import type { Company } from '@tracking/domain/schemas/company';
 import { dateIn, startOfDayIn } from '@tracking/domain/time';
 import { logChanges } from '../../db/change-log.ts';
@@ -30,6 +35,11 @@ export async function moveAssets(
     return { movedCount: assets.length, movedSince: [] };
   }
 
+  if (assetIds.length > MAX_ASSETS_PER_BACKDATED_MOVE) {
+    throw errors.invalid({
+      movedOn: `Backdate at most ${MAX_ASSETS_PER_BACKDATED_MOVE} assets at a time.`,
+    });
+  }
   await reassignAssets(write, assetIds, locationId, startOfDayIn(timeZone, movedOn));
   await logBackdating(write, { assetIds, locationId, movedOn });
   const movedSince = elsewhereThan(locationId, await loadLiveAssets(write, assetIds));

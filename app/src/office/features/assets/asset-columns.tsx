@@ -15,10 +15,10 @@ import { Tag } from '../../ui/tag.tsx';
 import { TimeAgo } from '../../ui/time-ago.tsx';
 
 const COLUMNS: Column<LitAsset>[] = [
-  { header: 'Light', sort: 'light', width: 180, cell: lightOf },
+  { header: 'Light', sort: 'light', width: 176, cell: lightOf },
   { header: 'Code', sort: 'code', width: '10%', cell: codeOf },
   { header: 'Name', sort: 'name', cell: nameOf },
-  { header: 'Category', sort: 'category', width: '12%', cell: categoryOf },
+  { header: 'Category', sort: 'category', width: '10%', cell: categoryOf },
   { header: 'Assigned to', cell: (asset) => <PlaceLinks place={asset} /> },
   { header: 'Last seen', sort: 'lastSeen', width: 104, cell: lastSeenOf },
 ];

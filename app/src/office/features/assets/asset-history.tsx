@@ -1,19 +1,23 @@
 import { can } from '@tracking/domain/permissions';
 import type { ReactNode } from 'react';
-import { anyViewSchema, hrefOf, useAddress } from '../../store/use-address.ts';
+import { z } from 'zod';
+import { useAddress } from '../../store/use-address.ts';
 import { useIdentity } from '../../store/use-identity.ts';
 import { LinkTabs } from '../../ui/link-tabs.tsx';
-import { assetPath } from '../../ui/paths.ts';
 import { ChangeLog } from '../history/change-log.tsx';
+import { dateViewSchema } from '../history/history-view.ts';
 import { PlacementHistory } from '../history/placement-history.tsx';
 import { ScanHistory } from '../history/scan-history.tsx';
 
 const LABELS = { scans: 'Scans', placements: 'Placements', changes: 'Changes' };
 type Tab = keyof typeof LABELS;
 
+// The dates carry over from one tab to the next.
+const viewSchema = dateViewSchema.extend({ tab: z.string().optional().catch(undefined) });
+
 export function AssetHistory({ assetId }: { assetId: string }): ReactNode {
   const { member } = useIdentity();
-  const { view } = useAddress(anyViewSchema);
+  const { view, hrefWith } = useAddress(viewSchema);
   const tabs: Tab[] = ['scans', 'placements'];
   if (can(member, 'administer')) tabs.push('changes');
   const current = tabs.find((tab) => tab === view.tab) ?? 'scans';
@@ -24,7 +28,7 @@ export function AssetHistory({ assetId }: { assetId: string }): ReactNode {
         label="History"
         tabs={tabs.map((tab) => ({
           label: LABELS[tab],
-          href: hrefOf(assetPath(assetId), { tab }),
+          href: hrefWith({ tab }),
           isCurrent: tab === current,
         }))}
       />
