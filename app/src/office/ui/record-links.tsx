@@ -18,13 +18,18 @@ export function QuietLink({ href, children }: { href: string; children: ReactNod
 
 export function PlaceLinks({ place }: { place: Place }): ReactNode {
   const { accountId, accountName, locationId, locationName } = place;
+  // All of it is the link: beside plain words, a quiet link could not be told from them.
+  if (accountId === null) {
+    return (
+      <QuietLink href={locationPath(locationId)}>
+        Storage <Muted>· {locationName}</Muted>
+      </QuietLink>
+    );
+  }
+
   return (
     <>
-      {accountId ? (
-        <QuietLink href={accountPath(accountId)}>{accountName}</QuietLink>
-      ) : (
-        <Muted>Storage</Muted>
-      )}{' '}
+      <QuietLink href={accountPath(accountId)}>{accountName}</QuietLink>{' '}
       <Muted>
         · <QuietLink href={locationPath(locationId)}>{locationName}</QuietLink>
       </Muted>
