@@ -2,7 +2,7 @@ import { Anchor, Stack, Text } from '@mantine/core';
 import type { Point } from '@tracking/domain/distance';
 import { useState, type ReactNode } from 'react';
 import { useMap } from './leaflet/leaflet-map.tsx';
-import { Marker } from './leaflet/marker.ts';
+import { Marker } from './leaflet/marker.tsx';
 import { Popup } from './leaflet/popup.tsx';
 import { useClusters, type Cluster, type Placed } from './use-clusters.ts';
 

@@ -57,8 +57,8 @@ function CompanyMap(): ReactNode {
         <MapContents pins={locations.data.pins} sightings={misplaced.data.sightings} />
       </LeafletMap>
       <Text size="xs" c="dimmed">
-        A pin shows the worst light at its location. A line leads to where a misplaced asset was
-        seen.{' '}
+        A pin shows the worst light at its location, and 2/9 means that 2 of 9 locations have it. A
+        line leads to where a misplaced asset was seen.{' '}
         {mapboxToken === null && (
           <span>
             To see streets, set <Code>MAPBOX_TOKEN</Code> on the server to a public Mapbox token.

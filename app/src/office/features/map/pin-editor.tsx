@@ -1,14 +1,14 @@
 import { Button, Group, Stack, Text, TextInput } from '@mantine/core';
 import { formatDistance, metersBetween, pointOf, type Point } from '@tracking/domain/distance';
 import type { NamedLocation } from '@tracking/domain/schemas/location';
-import { parsePoint, pointForEditing } from '@tracking/domain/typed-point';
+import { parsePin } from '@tracking/domain/pin-text';
 import Move from 'lucide-react/icons/move';
 import { useEffect, useState, type ReactNode, type SyntheticEvent } from 'react';
 import { useApiQuery } from '../../store/use-api-query.ts';
 import { useSave } from '../../store/use-save.ts';
 import { Problem } from '../../ui/problem.tsx';
 import { useMap, useMapClick } from './leaflet/leaflet-map.tsx';
-import { Marker } from './leaflet/marker.ts';
+import { Marker } from './leaflet/marker.tsx';
 import { MapCard, NotLoaded } from './map-card.tsx';
 import classes from './marks.module.css';
 import { placeName } from './pins.ts';
@@ -57,7 +57,7 @@ export function PinEditor({
   useMapClick(moveTo);
 
   function type(text: string): void {
-    const parsed = parsePoint(text);
+    const parsed = parsePin(text);
     setTyped({ text, point: parsed });
     moveTo(parsed);
     if (parsed) map.panTo(parsed);
@@ -101,7 +101,7 @@ export function PinEditor({
           label="Latitude, longitude"
           autoFocus={point === null}
           autoComplete="off"
-          value={point && point !== typed.point ? pointForEditing(point) : typed.text}
+          value={point && point !== typed.point ? coordinatesOf(point) : typed.text}
           error={wasSubmitted && !point && 'Click the map, or type two numbers: 47.6062, -122.3321'}
           onChange={({ target }) => type(target.value)}
         />
@@ -120,4 +120,8 @@ export function PinEditor({
       </Stack>
     </MapCard>
   );
+}
+
+function coordinatesOf({ lat, lng }: Point): string {
+  return `${lat.toFixed(6)}, ${lng.toFixed(6)}`;
 }

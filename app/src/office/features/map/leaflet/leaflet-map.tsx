@@ -25,10 +25,15 @@ export function LeafletMap({ label, children }: { label: string; children: React
     // Leaflet by itself notices only the window's size.
     const resizes = new ResizeObserver(() => created.invalidateSize());
     resizes.observe(element);
+    let isZooming = false;
+    created.on({ zoomstart: () => (isZooming = true), zoomend: () => (isZooming = false) });
     setMap(created);
+
     return () => {
       resizes.disconnect();
-      created.remove();
+      // Leaflet throws if a zoom comes to its end on a map that is gone.
+      if (isZooming) created.once('moveend', () => created.remove());
+      else created.remove();
     };
   }, []);
 

@@ -1,7 +1,6 @@
 import type { Point } from '@tracking/domain/distance';
 import { divIcon, marker as createMarker } from 'leaflet';
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
-import { createPortal } from 'react-dom';
+import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import classes from './leaflet-map.module.css';
 import { pointAt, useMap } from './leaflet-map.tsx';
 
@@ -26,14 +25,15 @@ export function Marker({
   children,
 }: MarkerProps): ReactNode {
   const map = useMap();
-  const [element] = useState(() => document.createElement('div'));
+  const content = useRef<HTMLDivElement>(null);
   const click = useEffectEvent(() => onClick?.());
   const drop = useEffectEvent((point: Point) => onDrag?.(point));
   const draggable = onDrag !== undefined;
 
   useEffect(() => {
+    if (content.current === null) return;
     const marker = createMarker([lat, lng], {
-      icon: divIcon({ html: element, className: classes.marker, iconSize: [0, 0] }),
+      icon: divIcon({ html: content.current, className: classes.marker, iconSize: [0, 0] }),
       zIndexOffset: level * Z_INDEX_PER_LEVEL,
       draggable,
       // The button inside takes the focus.
@@ -46,7 +46,13 @@ export function Marker({
     });
     marker.addTo(map);
     return () => void marker.remove();
-  }, [map, element, lat, lng, level, draggable]);
+  }, [map, lat, lng, level, draggable]);
 
-  return createPortal(children, element);
+  // Leaflet takes the inner element, and React removes only the outer one. Portals would be slow:
+  // React adds all its event listeners to each, and every zoom makes hundreds of markers.
+  return (
+    <div hidden>
+      <div ref={content}>{children}</div>
+    </div>
+  );
 }
