@@ -63,22 +63,13 @@ export async function listCountedLocations(
 }
 
 function sortValueOf(sort: LocationSort): SortValue {
-  switch (sort) {
-    case 'name':
-    case '-name':
-      return { value: sql`name_key`, schema: sortKey };
-    case 'account':
-    case '-account':
-      return { value: sql`coalesce(owner_key, '')`, schema: sortKey };
+  const field = sort.replace('-', '');
+  if (field === 'name') return { value: sql`name_key`, schema: sortKey };
+  if (field === 'account') return { value: sql`coalesce(owner_key, '')`, schema: sortKey };
+  if (field === 'route') {
     // Locations on no route come last either way.
-    case 'route':
-    case '-route': {
-      const noRoute = sort === 'route' ? AFTER_ALL_TEXT : '';
-      return { value: sql`coalesce(lower(route), ${noRoute}) collate "C"`, schema: sortKey };
-    }
-    default: {
-      const count = sql.ref(`counts.${sort.replace('-', '')}`);
-      return { value: sql`coalesce(${count}, 0)`, schema: z.int() };
-    }
+    const noRoute = sort === 'route' ? AFTER_ALL_TEXT : '';
+    return { value: sql`coalesce(lower(route), ${noRoute}) collate "C"`, schema: sortKey };
   }
+  return { value: sql`coalesce(${sql.ref(`counts.${field}`)}, 0)`, schema: z.int() };
 }

@@ -58,7 +58,8 @@ function authorOf({ memberName }: LoggedChange): string {
   return memberName ?? 'Server operator';
 }
 
-function deedOf({ action, recordType, fields }: LoggedChange): string {
+function deedOf({ action, recordType, recordId, memberId, fields }: LoggedChange): string {
+  if (memberId === recordId && fields.name?.from === null) return 'Accepted invite';
   if (fields.dismissedTag) return 'Dismissed unknown tag';
   if (action === 'edited' && (fields.locationId || fields.movedTo)) return 'Moved asset';
   if (action === 'created' && recordType === 'member') return 'Invited user';

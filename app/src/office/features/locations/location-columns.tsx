@@ -15,7 +15,7 @@ const ACCOUNT: Column<CountedLocation> = { header: 'Account', sort: 'account', c
 const LIGHTS = statusSchema.options.map((status): Column<CountedLocation> => ({
   header: STATUS_NAMES[status],
   sort: status,
-  width: 80,
+  width: 76,
   isFigure: true,
   cell: (location) => <LightCount location={location} status={status} />,
 }));
@@ -32,7 +32,7 @@ export function locationTable({
       { header: 'Location', sort: 'name', cell: nameOf },
       ...(showsAccount ? [ACCOUNT] : []),
       { header: 'Address', cell: ({ address }) => <Muted>{address}</Muted> },
-      { header: 'Route', sort: 'route', width: '12%', cell: ({ route }) => <Muted>{route}</Muted> },
+      { header: 'Route', sort: 'route', width: '17%', cell: ({ route }) => <Muted>{route}</Muted> },
       { header: 'Assets', sort: 'assets', width: 76, isFigure: true, cell: totalOf },
       ...LIGHTS,
     ],
