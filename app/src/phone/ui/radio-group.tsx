@@ -6,7 +6,7 @@ import { radius, space } from '../../common/tokens.ts';
 import { Text } from './text.tsx';
 import { TOUCH_TARGET, usePalette } from './theme.ts';
 
-export interface Choice<Value> {
+interface Choice<Value> {
   value: Value;
   label: string;
 }
