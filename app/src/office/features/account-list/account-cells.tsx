@@ -5,7 +5,6 @@ import type { ReactNode } from 'react';
 import { hrefOf } from '../../store/use-address.ts';
 import { StatusShape } from '../../ui/light.tsx';
 import { Money } from '../../ui/money.tsx';
-import { Muted } from '../../ui/muted.tsx';
 import { accountPath, ASSET_LIST_PATH } from '../../ui/paths.ts';
 import { QuietLink } from '../../ui/record-links.tsx';
 import { Tag } from '../../ui/tag.tsx';
