@@ -7,18 +7,14 @@ import type {
   AccountKpisPage,
   AccountKpisQuery,
 } from '@tracking/domain/schemas/kpis';
+import type { Grants } from '@tracking/domain/schemas/member';
 import type { Instant } from '@tracking/domain/time';
 import { sql, type Expression } from 'kysely';
+import { containing } from '../../db/conditions.ts';
 import type { Database } from '../../db/database.ts';
 import { errors } from '../../errors.ts';
 import { decodeCursor, toPage } from '../../http/cursor.ts';
-import {
-  ACCOUNT_TOTALS,
-  IS_IN_GROUP,
-  kpisOf,
-  withAccountTotals,
-  type AccountTotals,
-} from './account-totals.ts';
+import { fromAccountTotals, IS_IN_GROUP, readAccountKpis } from './account-totals.ts';
 import { rankBy, rankCursor } from './rank.ts';
 import { returnPercentSql } from './return-sql.ts';
 
@@ -38,37 +34,33 @@ const FIGURES: Record<AccountColumn, Expression<number | null>> = {
 
 export async function getAccountKpis(
   db: Database,
-  identity: Identity,
+  { member, company }: Identity,
   now: Instant,
   accountId: string,
 ): Promise<AccountKpis> {
-  const totals = await withAccountTotals(db, identity.company, now, { accountId })
-    .selectFrom('accountTotals')
-    .select(ACCOUNT_TOTALS)
-    .executeTakeFirstOrThrow(() => errors.notFound('account'));
-  return visibleKpisOf(totals, identity);
+  const [account] = await readAccountKpis(db, company, now, [accountId]);
+  if (account === undefined) throw errors.notFound('account');
+  return visibleTo(member, account);
 }
 
+/** Ranks all accounts by one figure, and works out the other figures only for the page. */
 export async function listAccountKpis(
   db: Database,
-  identity: Identity,
+  { member, company }: Identity,
   now: Instant,
   { q, only, sort, cursor, limit }: AccountKpisQuery,
 ): Promise<AccountKpisPage> {
-  const { member, company } = identity;
   if (!canListAccountsBy(member, columnOf(sort))) throw errors.forbidden();
   if (only && !canListAccountsBy(member, only)) throw errors.forbidden();
 
-  let accounts = withAccountTotals(db, company, now, { q })
-    .with('matches', (query) => {
-      const all = query
-        .selectFrom('accountTotals')
-        .select([...ACCOUNT_TOTALS, 'nameKey'])
-        .select(rankBy(FIGURES[columnOf(sort)], sort).as('rank'))
-        .select(({ fn }) => fn.countAll<number>().over().as('total'));
-      return only ? all.where(IS_IN_GROUP[only]) : all;
-    })
-    .selectFrom('matches')
+  let matches = fromAccountTotals(db, company, now)
+    .select(['id', 'nameKey', rankBy(FIGURES[columnOf(sort)], sort).as('rank')])
+    .select(({ fn }) => fn.countAll<number>().over().as('total'));
+  if (q) matches = matches.where('searchText', 'like', containing(q));
+  if (only) matches = matches.where(IS_IN_GROUP[only]);
+
+  let accounts = db
+    .selectFrom(matches.as('matches'))
     .selectAll()
     .orderBy('rank')
     .orderBy('nameKey', sort === '-name' ? 'desc' : 'asc')
@@ -82,15 +74,16 @@ export async function listAccountKpis(
 
   const rows = await accounts.execute();
   const { items, nextCursor } = toPage(rows, limit, (row) => [row.rank, row.nameKey]);
+  const ids = items.map((row) => row.id);
+  const kpis = await readAccountKpis(db, company, now, ids);
   return {
-    items: items.map(({ rank, nameKey, total, ...totals }) => visibleKpisOf(totals, identity)),
+    items: kpis.map((account) => visibleTo(member, account)),
     nextCursor,
     total: rows[0]?.total ?? 0,
   };
 }
 
-function visibleKpisOf(totals: AccountTotals, { member, company }: Identity): AccountKpis {
-  const all = kpisOf(totals, company);
+function visibleTo(member: Grants, all: AccountKpis): AccountKpis {
   if (can(member, 'seeRevenue')) return all;
 
   const { annualRevenueCents, returnPercent, shortfallCents, ...withoutRevenue } = all;

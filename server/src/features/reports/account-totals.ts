@@ -1,147 +1,106 @@
 import { returnPercentOf, shortfallCentsOf } from '@tracking/domain/account-return';
 import { lightLimits } from '@tracking/domain/light';
-import type { StatusCounts } from '@tracking/domain/schemas/asset';
 import type { Company } from '@tracking/domain/schemas/company';
 import type { AccountGroup, AccountKpis } from '@tracking/domain/schemas/kpis';
 import type { Instant } from '@tracking/domain/time';
-import { sql, type Expression, type QueryCreator, type RawBuilder, type SqlBool } from 'kysely';
-import { containing } from '../../db/conditions.ts';
+import {
+  sql,
+  type Expression,
+  type RawBuilder,
+  type Selectable,
+  type SelectQueryBuilder,
+  type SqlBool,
+} from 'kysely';
+import { anyOf } from '../../db/conditions.ts';
 import type { Database } from '../../db/database.ts';
-import type { DB } from '../../db/tables.ts';
+import type { Accounts, DB } from '../../db/tables.ts';
 import { matchesFilter } from '../assets/filter-assets.ts';
 import { statusSql } from '../assets/status-sql.ts';
 import { shortfallCentsSql } from './return-sql.ts';
 
-const TALLIES = [
-  'assetCount',
-  'green',
-  'red',
-  'nonWorkingCount',
-  'lackingCostCount',
-  'valueCents',
-] as const;
+const TALLIES = ['assetCount', 'green', 'red', 'lackingCostCount', 'loanedValueCents'] as const;
 
-/** What one account holds. The row with no account is the company's storage. */
-type Holding = Record<(typeof TALLIES)[number], number> & { accountId: string | null };
+type AccountTotals = Selectable<Accounts> &
+  Record<(typeof TALLIES)[number], number> & { shortfallCents: number | null };
 
-export interface AccountTotals {
-  id: string;
-  name: string;
-  customerNumber: string | null;
-  active: boolean;
-  annualRevenueCents: number | null;
-  assetCount: number;
-  green: number;
-  red: number;
-  lackingCostCount: number;
-  loanedValueCents: number;
-}
-
-export const ACCOUNT_TOTALS = [
-  'id',
-  'name',
-  'customerNumber',
-  'active',
-  'annualRevenueCents',
-  'assetCount',
-  'green',
-  'red',
-  'lackingCostCount',
-  'loanedValueCents',
-] as const satisfies (keyof AccountTotals)[];
-
-type TotalsTables = DB & {
-  holdings: Holding;
-  accountTotals: AccountTotals & { nameKey: string; shortfallCents: number | null };
-};
-
-/** Conditions on `accountTotals`. */
+/** Conditions on the rows of `fromAccountTotals`. */
 export const IS_IN_GROUP: Record<AccountGroup, Expression<SqlBool>> = {
   underPerforming: sql`shortfall_cents > 0`,
   lacksRevenue: sql`annual_revenue_cents is null and asset_count > 0`,
   deactivated: sql`not active`,
 };
 
-/** Starts a query that can read `holdings` and `accountTotals`, from one pass over the assets. */
-export function withAccountTotals(
+/**
+ * The company's accounts, each with the totals of its assets. Select no more than you need:
+ * PostgreSQL adds up only what is asked for, and reads no asset if that is nothing.
+ */
+export function fromAccountTotals(
   db: Database,
   company: Company,
   now: Instant,
-  { accountId, q }: { accountId?: string; q?: string } = {},
-): QueryCreator<TotalsTables> {
-  const status = statusSql(lightLimits(company, now));
+  accountIds?: string[],
+): SelectQueryBuilder<DB & { totals: AccountTotals }, 'totals', object> {
+  let accounts = db.selectFrom('accounts').where('companyId', '=', company.id);
+  let locations = db.selectFrom('locations').where('locations.companyId', '=', company.id);
+  let assets = db.selectFrom('assets').where(matchesFilter(company.id, {}));
+  if (accountIds) {
+    accounts = accounts.where('id', '=', anyOf(accountIds));
+    locations = locations.where('accountId', '=', anyOf(accountIds));
+    assets = assets.where('locationId', 'in', locations.select('locations.id'));
+  }
+
   // Added up by location first, so that the join has a row for each location and not each asset.
-  const byLocation = db
-    .selectFrom('assets')
-    .where(matchesFilter(company.id, { accountId }))
+  const status = statusSql(lightLimits(company, now));
+  const byLocation = assets
     .groupBy('locationId')
     .select(({ fn }) => [
       'locationId',
       fn.countAll().as('assetCount'),
       fn.countAll().filterWhere(status, '=', 'green').as('green'),
       fn.countAll().filterWhere(status, '=', 'red').as('red'),
-      fn.countAll().filterWhere('working', 'is', false).as('nonWorkingCount'),
       fn.countAll().filterWhere('costCents', 'is', null).as('lackingCostCount'),
-      sumOf('costCents').as('valueCents'),
+      sumOf('costCents').as('loanedValueCents'),
     ]);
 
-  const holdings = db
-    .selectFrom(byLocation.as('byLocation'))
-    .innerJoin('locations', 'locations.id', 'byLocation.locationId')
-    .where('locations.companyId', '=', company.id)
+  const byAccount = locations
+    .innerJoin(byLocation.as('byLocation'), 'byLocation.locationId', 'locations.id')
     .groupBy('accountId')
     .select('accountId')
     .select(TALLIES.map((tally) => sumOf(tally).as(tally)));
 
-  return db
-    .with('holdings', () => holdings)
-    .with('accountTotals', (query) => {
-      let accounts = query
-        .selectFrom('accounts')
-        .leftJoin('holdings', 'holdings.accountId', 'accounts.id')
-        .where('companyId', '=', company.id);
-      if (accountId) accounts = accounts.where('id', '=', accountId);
-      if (q) accounts = accounts.where('searchText', 'like', containing(q));
+  const tallied = accounts
+    .leftJoin(byAccount.as('byAccount'), 'byAccount.accountId', 'accounts.id')
+    .selectAll('accounts')
+    .select(TALLIES.map((tally) => sql<number>`coalesce(${sql.ref(tally)}, 0)`.as(tally)));
 
-      const totals = accounts
-        .select(['id', 'name', 'nameKey', 'customerNumber', 'active', 'annualRevenueCents'])
-        .select([
-          orZero('assetCount').as('assetCount'),
-          orZero('green').as('green'),
-          orZero('red').as('red'),
-          orZero('lackingCostCount').as('lackingCostCount'),
-          orZero('valueCents').as('loanedValueCents'),
-        ]);
-      return query
-        .selectFrom(totals.as('totals'))
-        .selectAll()
-        .select(shortfallCentsSql(company.targetReturnPercent).as('shortfallCents'));
-    });
+  const totals = db
+    .selectFrom(tallied.as('tallied'))
+    .selectAll()
+    .select(shortfallCentsSql(company.targetReturnPercent).as('shortfallCents'));
+  return db.selectFrom(totals.as('totals'));
 }
 
-export function kpisOf(totals: AccountTotals, company: Company): Required<AccountKpis> {
-  const { green, red, ...account } = totals;
-  return {
+/** Every figure of these accounts, in the order of their ids. */
+export async function readAccountKpis(
+  db: Database,
+  company: Company,
+  now: Instant,
+  accountIds: string[],
+): Promise<Required<AccountKpis>[]> {
+  const rows = await fromAccountTotals(db, company, now, accountIds)
+    .select(['id', 'name', 'customerNumber', 'active', 'annualRevenueCents', ...TALLIES])
+    .orderBy(sql`array_position(${accountIds}::uuid[], id)`)
+    .execute();
+
+  return rows.map(({ green, red, ...account }) => ({
     ...account,
-    lights: lightsOf(totals),
+    lights: { green, yellow: account.assetCount - green - red, red },
     returnPercent: returnPercentOf(account),
     shortfallCents: shortfallCentsOf(account, company.targetReturnPercent),
-  };
+  }));
 }
 
-export function lightsOf({
-  assetCount,
-  green,
-  red,
-}: Pick<Holding, 'assetCount' | 'green' | 'red'>): StatusCounts {
-  return { green, yellow: assetCount - green - red, red };
-}
-
-/** 0 for no rows. Doubles add whole numbers exactly, as far as JavaScript does, and much faster. */
+/** 0 for no rows. Doubles add whole numbers exactly, as far as JavaScript can hold them. */
 export function sumOf(column: string): RawBuilder<number> {
   return sql`coalesce(sum(${sql.ref(column)}::float8), 0)::bigint`;
-}
-
-function orZero(column: keyof Holding): RawBuilder<number> {
-  return sql`coalesce(${sql.ref(column)}, 0)`;
 }

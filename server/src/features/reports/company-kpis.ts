@@ -1,115 +1,119 @@
+import { lightLimits } from '@tracking/domain/light';
 import type { Company } from '@tracking/domain/schemas/company';
 import type { Kpis } from '@tracking/domain/schemas/kpis';
 import type { Instant } from '@tracking/domain/time';
-import { sql, type Expression, type RawBuilder } from 'kysely';
+import { sql } from 'kysely';
 import type { Database } from '../../db/database.ts';
-import {
-  ACCOUNT_TOTALS,
-  IS_IN_GROUP,
-  kpisOf,
-  lightsOf,
-  sumOf,
-  withAccountTotals,
-  type AccountTotals,
-} from './account-totals.ts';
+import { matchesFilter } from '../assets/filter-assets.ts';
+import { statusSql } from '../assets/status-sql.ts';
+import { fromAccountTotals, IS_IN_GROUP, readAccountKpis, sumOf } from './account-totals.ts';
 import { readFirstSteps } from './first-steps.ts';
 import { listIdleAssets } from './idle-assets.ts';
 
 const LARGEST_ACCOUNTS = 50;
 const SHORT_LIST = 8;
 
+type OwnedKpis = Pick<
+  Kpis,
+  | 'assetCount'
+  | 'totalValueCents'
+  | 'lackingCostCount'
+  | 'lights'
+  | 'nonWorkingCount'
+  | 'workingRatio'
+>;
+type LoanedKpis = Omit<Kpis, keyof OwnedKpis | 'idle' | 'firstSteps'>;
+
 export async function getCompanyKpis(db: Database, company: Company, now: Instant): Promise<Kpis> {
-  const [totals, idle, firstSteps] = await Promise.all([
-    readTotals(db, company, now),
+  const [loaned, owned, idle, firstSteps] = await Promise.all([
+    readLoaned(db, company, now),
+    readOwned(db, company, now),
     listIdleAssets(db, company, now, { sort: '-value', limit: SHORT_LIST }),
     readFirstSteps(db, company.id),
   ]);
-  return { ...totals, idle, firstSteps };
+  return { ...owned, ...loaned, idle, firstSteps };
 }
 
-/** One statement, so that the assets are read once and the figures agree with each other. */
-async function readTotals(
-  db: Database,
-  company: Company,
-  now: Instant,
-): Promise<Omit<Kpis, 'idle' | 'firstSteps'>> {
-  const row = await withAccountTotals(db, company, now)
-    .with('owned', (query) =>
-      query
-        .selectFrom('holdings')
-        .select([
-          sumOf('assetCount').as('assetCount'),
-          sumOf('valueCents').as('totalValueCents'),
-          sumOf('lackingCostCount').as('lackingCostCount'),
-          sumOf('nonWorkingCount').as('nonWorkingCount'),
-          sumOf('green').as('green'),
-          sumOf('red').as('red'),
-        ]),
+async function readOwned(db: Database, company: Company, now: Instant): Promise<OwnedKpis> {
+  const status = statusSql(lightLimits(company, now));
+  const { green, red, ...totals } = await db
+    .selectFrom('assets')
+    .where(matchesFilter(company.id, {}))
+    .select(({ fn }) => [
+      fn.countAll<number>().as('assetCount'),
+      fn.countAll<number>().filterWhere(status, '=', 'green').as('green'),
+      fn.countAll<number>().filterWhere(status, '=', 'red').as('red'),
+      fn.countAll<number>().filterWhere('working', 'is', false).as('nonWorkingCount'),
+      fn.countAll<number>().filterWhere('costCents', 'is', null).as('lackingCostCount'),
+      sumOf('costCents').as('totalValueCents'),
+    ])
+    .executeTakeFirstOrThrow();
+
+  const { assetCount, nonWorkingCount } = totals;
+  return {
+    ...totals,
+    lights: { green, yellow: assetCount - green - red, red },
+    workingRatio: assetCount === 0 ? null : (assetCount - nonWorkingCount) / assetCount,
+  };
+}
+
+async function readLoaned(db: Database, company: Company, now: Instant): Promise<LoanedKpis> {
+  // One statement, so that the assets are added up by account only once.
+  const row = await db
+    .with('valued', () =>
+      fromAccountTotals(db, company, now)
+        .select(['id', 'nameKey', 'active', 'annualRevenueCents'])
+        .select(['assetCount', 'loanedValueCents', 'lackingCostCount', 'shortfallCents']),
     )
-    .with('loaned', (query) =>
-      query
-        .selectFrom('accountTotals')
-        .select(({ fn }) => [
-          sumOf('assetCount').as('loanedCount'),
-          sumOf('loanedValueCents').as('loanedValueCents'),
-          sumOf('lackingCostCount').as('loanedLackingCostCount'),
-          fn.countAll<number>().filterWhere(IS_IN_GROUP.lacksRevenue).as('lackingRevenueCount'),
-        ]),
-    )
-    .with('behind', (query) =>
-      query
-        .selectFrom('accountTotals')
-        .where(IS_IN_GROUP.underPerforming)
-        .select(({ fn }) => [
-          fn.countAll<number>().as('behindCount'),
-          sumOf('lackingCostCount').as('behindLackingCostCount'),
-          sql<number>`coalesce(sum(shortfall_cents), 0)`.as('shortfallCents'),
-        ]),
-    )
-    .selectFrom(['owned', 'loaned', 'behind'])
-    .selectAll()
+    .selectFrom('valued')
+    .select(({ fn }) => [
+      sumOf('assetCount').as('loanedCount'),
+      sumOf('loanedValueCents').as('loanedValueCents'),
+      sumOf('lackingCostCount').as('loanedLackingCostCount'),
+      sumOf('shortfallCents').as('shortfallCents'),
+      fn.countAll<number>().filterWhere(IS_IN_GROUP.lacksRevenue).as('lackingRevenueCount'),
+      fn.countAll<number>().filterWhere(IS_IN_GROUP.underPerforming).as('behindCount'),
+      fn
+        .sum<number | null>('lackingCostCount')
+        .filterWhere(IS_IN_GROUP.underPerforming)
+        .as('behindLackingCostCount'),
+    ])
     .select((eb) => {
-      const accounts = eb.selectFrom('accountTotals').select(ACCOUNT_TOTALS);
-      const largest = accounts
+      const ids = eb.selectFrom('valued').select('id');
+      const largest = ids
         .where('active', 'is', true)
         .orderBy('loanedValueCents', 'desc')
         .orderBy('assetCount', 'desc')
         .orderBy('nameKey')
         .limit(LARGEST_ACCOUNTS);
-      const furthestBehind = accounts
+      const furthestBehind = ids
         .where(IS_IN_GROUP.underPerforming)
         .orderBy('shortfallCents', 'desc')
         .orderBy('nameKey')
         .limit(SHORT_LIST);
-      return [asJson(largest).as('largest'), asJson(furthestBehind).as('furthestBehind')];
+      return [
+        sql<string[]>`array ${largest}`.as('largestIds'),
+        sql<string[]>`array ${furthestBehind}`.as('furthestBehindIds'),
+      ];
     })
     .executeTakeFirstOrThrow();
 
-  const { assetCount, nonWorkingCount } = row;
+  const [largest, furthestBehind] = await Promise.all([
+    readAccountKpis(db, company, now, row.largestIds),
+    readAccountKpis(db, company, now, row.furthestBehindIds),
+  ]);
   return {
-    assetCount,
-    totalValueCents: row.totalValueCents,
-    lackingCostCount: row.lackingCostCount,
     loanedCount: row.loanedCount,
     loanedValueCents: row.loanedValueCents,
     loanedLackingCostCount: row.loanedLackingCostCount,
-    lights: lightsOf(row),
-    nonWorkingCount,
-    workingRatio: assetCount === 0 ? null : (assetCount - nonWorkingCount) / assetCount,
     targetReturnPercent: company.targetReturnPercent,
-    accounts: row.largest.map((account) => kpisOf(account, company)),
+    accounts: largest,
     lackingRevenueCount: row.lackingRevenueCount,
     underPerforming: {
       total: row.behindCount,
       shortfallCents: row.shortfallCents,
-      lackingCostCount: row.behindLackingCostCount,
-      items: row.furthestBehind.map((account) => kpisOf(account, company)),
+      lackingCostCount: row.behindLackingCostCount ?? 0,
+      items: furthestBehind,
     },
   };
-}
-
-/** Kysely's `jsonArrayFrom` would name the fields as the database does, in snake case. */
-function asJson(accounts: Expression<AccountTotals>): RawBuilder<AccountTotals[]> {
-  const fields = ACCOUNT_TOTALS.map((name) => sql`${sql.lit(name)}, ${sql.ref(name)}`);
-  return sql`to_json(array(select json_build_object(${sql.join(fields)}) from ${accounts} as listed))`;
 }
