@@ -17,8 +17,13 @@ h1 {
   --input-bd: var(--border-strong);
 }
 
+.mantine-Radio-radio:not(:checked),
 .mantine-Checkbox-input:not(:checked, [data-indeterminate], [data-error]) {
   border-color: var(--border-strong);
+}
+
+:enabled + .mantine-Checkbox-icon {
+  color: var(--on-accent);
 }
 
 .mantine-InputWrapper-description,

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { grantedAbilitiesOf } from '../../../common/abilities.ts';
 import { GRANTS, NO_GRANTS, roleOf, ROLES } from './roles.ts';
 
-const AS_A_LABEL = { legend: { fontWeight: 500 } };
+const AS_A_LABEL = { legend: { fontWeight: 600 } };
 
 interface PermissionFieldsProps {
   value: Grants;
