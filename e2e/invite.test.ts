@@ -1,46 +1,27 @@
-import { expect, type APIRequestContext, type Page } from '@playwright/test';
-import type { Mail } from '../server/src/services.ts';
+import { expect } from '@playwright/test';
 import { serverUrl } from '../server/testing/call-api.ts';
 import { emptyCompany, newCompanyLink } from '../server/testing/companies.ts';
 import { Person } from '../server/testing/person.ts';
 import { PASSWORD } from '../server/testing/values.ts';
-import { button, heading, link, MARKUP_NAME, memberMenu } from './support/office.ts';
+import { linkMailedTo } from './support/mail.ts';
+import { acceptInvite, button, heading, link, MARKUP_NAME, memberMenu } from './support/office.ts';
 import { test } from './support/test.ts';
-
-async function accept(page: Page, password = PASSWORD) {
-  await page.getByLabel('Your name').fill('Nia Newcomer');
-  await page.getByLabel('Choose a password').fill(password);
-  await button(page, 'Accept invite').click();
-}
-
-async function linkMailedTo(request: APIRequestContext, to: string) {
-  async function readInbox() {
-    const reply = await request.get('/test/mail', { params: { to } });
-    return (await reply.json()) as Mail[];
-  }
-  await expect.poll(readInbox, { timeout: 90_000 }).toHaveLength(1);
-  const [mail] = await readInbox();
-  return String(mail?.text.match(/http\S+/));
-}
 
 test("a new company's administrator accepts and lands on the first steps", async ({ page }) => {
   await page.goto(await newCompanyLink());
 
-  await accept(page);
+  await acceptInvite(page);
 
   await expect(memberMenu(page)).toHaveAccessibleName('Signed in as Nia Newcomer');
   await expect(heading(page, 'First steps')).toBeVisible();
 });
 
-test('a scanner invited by mail learns the server address for the phone', async ({
-  page,
-  request,
-}) => {
+test('a scanner invited by mail learns the server address for the phone', async ({ page }) => {
   const { admin } = await emptyCompany();
   const { member } = await admin.invite();
-  await page.goto(await linkMailedTo(request, member.email));
+  await page.goto(await linkMailedTo(member.email));
 
-  await accept(page);
+  await acceptInvite(page);
 
   await expect(heading(page, 'Welcome to Cascade Coffee')).toBeVisible();
   await expect(page.getByRole('listitem')).toContainText([serverUrl(), member.email]);
@@ -49,7 +30,7 @@ test('a scanner invited by mail learns the server address for the phone', async 
 test('a new scanner can continue in the browser without signing in again', async ({ page }) => {
   const { admin } = await emptyCompany();
   await page.goto((await admin.invite()).link);
-  await accept(page);
+  await acceptInvite(page);
 
   await link(page, 'Continue in the browser').click();
 
@@ -66,7 +47,7 @@ test('an invite names its company as plain text, and the address invited', async
 test('a common password is refused at its field, and the name stays typed', async ({ page }) => {
   await page.goto(await newCompanyLink());
 
-  await accept(page, 'password');
+  await acceptInvite(page, 'password');
 
   await expect(page.getByLabel('Choose a password')).toHaveAccessibleDescription(/too common/);
   await expect(page.getByLabel('Your name')).toHaveValue('Nia Newcomer');

@@ -12,6 +12,12 @@ export async function submitSignIn(page: Page, email: string, password = PASSWOR
   await page.keyboard.press('Enter');
 }
 
+export async function acceptInvite(page: Page, password = PASSWORD): Promise<void> {
+  await page.getByLabel('Your name').fill('Nia Newcomer');
+  await page.getByLabel('Choose a password').fill(password);
+  await button(page, 'Accept invite').click();
+}
+
 /** Opens the address, and signs in when the office asks for it. */
 export async function openAs(page: Page, person: Person, address = '/equipment'): Promise<void> {
   await page.goto(address);
