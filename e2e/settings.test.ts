@@ -84,7 +84,7 @@ test('all locations with no rate take one, beyond a page and a call', async ({ p
   await button(page, 'Select all 251').click();
   await submitRate(page, '8.875');
 
-  await expect(page.getByText('Set the rate of 251 locations')).toBeVisible();
+  await expect(page.getByLabel('Only those with no rate (0)')).toBeVisible();
   expect(await admin.get('/use-tax-rates/counts')).toMatchObject({ unset: 0 });
   expect(await admin.get(`/locations/${location.id}`)).toMatchObject({ useTaxRate: 0 });
 });
