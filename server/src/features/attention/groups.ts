@@ -10,6 +10,13 @@ export const seenOnVisitElsewhere = sql<boolean>`(
   (last_visited_location_id <> assets.location_id) is true and not ${reassignedSinceLastScan}
 )`;
 
+/** Such an asset is in no group. Most are so, and this is cheaper than asking each group. */
+export function isUntroubled(limits: LightLimits): RawBuilder<boolean> {
+  return sql`(
+    ${reasonSql(limits)} in ('inPlace', 'overdue') and assets.working and not ${seenOnVisitElsewhere}
+  )`;
+}
+
 /** Whether an asset is in the group. The counts and the lists both ask here. */
 export function isInGroup(group: AssetGroup, limits: LightLimits): RawBuilder<boolean> {
   const reason = reasonSql(limits);

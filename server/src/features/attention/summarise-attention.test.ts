@@ -32,6 +32,15 @@ test.each([
   });
 });
 
+test('a green asset seen on a visit next door counts as in the wrong place', async () => {
+  const { admin, scanner, asset } = await companyWithOneAsset();
+  const nextDoor = await admin.addLocation();
+
+  await scanner.scan(asset, { locationId: nextDoor.id });
+
+  expect(await admin.get('/attention')).toMatchObject({ wrongPlace: { count: 1 } });
+});
+
 test('an asset with two troubles counts in both groups', async () => {
   const { admin, scanner, asset } = await companyWithOneAsset();
 

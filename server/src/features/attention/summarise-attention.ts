@@ -1,30 +1,36 @@
 import type { AttentionSummary, Tally } from '@tracking/domain/schemas/attention';
 import { sql } from 'kysely';
 import { matchesFilter } from '../assets/filter-assets.ts';
-import { isInGroup } from './groups.ts';
+import { isInGroup, isUntroubled } from './groups.ts';
 import type { Inbox } from './inbox.ts';
 import { countUnknownTags } from './list-unknown-tags.ts';
 
 const GROUPS = ['wrongPlace', 'missing', 'unconfirmed', 'neverScanned', 'nonWorking'] as const;
 
 export async function summariseAttention({ db, member, limits }: Inbox): Promise<AttentionSummary> {
-  // One pass over the assets gives a row for each combination of groups that occurs.
-  const rows = await db
-    .selectFrom('assets')
+  const assets = db.selectFrom('assets').where(matchesFilter(member.companyId, {}));
+
+  const progress = await assets
+    .select(({ fn }) => [
+      fn.countAll<number>().as('assetCount'),
+      fn.count<number>('lastScannedAt').as('scannedCount'),
+    ])
+    .executeTakeFirstOrThrow();
+
+  // One pass gives a row for each combination of groups that occurs.
+  const rows = await assets
     .select(GROUPS.map((group) => isInGroup(group, limits).as(group)))
     .select([
-      sql<boolean>`last_scanned_at is not null`.as('scanned'),
       sql<number>`count(*)`.as('count'),
       sql<number>`coalesce(sum(cost_cents), 0)`.as('valueCents'),
       sql<number>`count(*) - count(cost_cents)`.as('unknownCostCount'),
     ])
-    .where(matchesFilter(member.companyId, {}))
-    .groupBy([...GROUPS, 'scanned'])
+    .where((eb) => eb.not(isUntroubled(limits)))
+    .groupBy(GROUPS)
     .execute();
 
   return {
-    assetCount: totalOf(rows).count,
-    scannedCount: totalOf(rows.filter((row) => row.scanned)).count,
+    ...progress,
     wrongPlace: totalOf(rows.filter((row) => row.wrongPlace)),
     missing: totalOf(rows.filter((row) => row.missing)),
     unconfirmed: totalOf(rows.filter((row) => row.unconfirmed)),
