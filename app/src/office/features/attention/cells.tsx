@@ -57,7 +57,6 @@ export function SightingCell({ sighting }: { sighting: Sighting | null }): React
       </div>
       <Muted>
         <TimeAgo instant={scannedAt} /> by {memberName}
-        {place?.visited && ', on a visit'}
         {lowAccuracy && ', with low accuracy'}
       </Muted>
     </>

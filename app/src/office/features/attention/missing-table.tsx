@@ -14,9 +14,13 @@ export function MissingTable({ total }: { total: number }): ReactNode {
       label="Missing assets"
       path="/attention/missing"
       total={total}
-      columns={[...ASSET_COLUMNS, { header: 'Last seen', cell: lastSeenOf }, VALUE_COLUMN]}
+      columns={[
+        ...ASSET_COLUMNS,
+        { header: 'Last seen', width: '27%', cell: lastSeenOf },
+        VALUE_COLUMN,
+      ]}
       cures={curesOf}
-      curesWidth="24%"
+      curesWidth="21%"
       whenEmpty="No asset is reported not found, or long overdue."
     />
   );

@@ -20,12 +20,13 @@ export function UnconfirmedTable({ total }: { total: number }): ReactNode {
         },
         {
           header: 'Last good position',
+          width: '25%',
           cell: (asset) => <SightingCell sighting={asset.sighting} />,
         },
         VALUE_COLUMN,
       ]}
       cures={(asset) => <ReassignCures asset={asset} places={candidatesIfSeenElsewhere(asset)} />}
-      curesWidth="20%"
+      curesWidth="17%"
       whenEmpty="No asset is waiting for a scan with a better position."
     />
   );

@@ -2,6 +2,7 @@ import { Text } from '@mantine/core';
 import type { MisplacedAsset, PinCorrection } from '@tracking/domain/schemas/attention';
 import type { AxiosInstance } from 'axios';
 import type { ReactNode } from 'react';
+import { Muted } from '../../ui/muted.tsx';
 import { ASSET_COLUMNS, SightingCell, VALUE_COLUMN } from './cells.tsx';
 import { OneClickCure } from './cure-buttons.tsx';
 import { GroupTable } from './group-table.tsx';
@@ -16,7 +17,7 @@ export function WrongPlaceTable({ total }: { total: number }): ReactNode {
       total={total}
       columns={[
         ...ASSET_COLUMNS,
-        { header: 'Last seen', cell: (asset) => <SightingCell sighting={asset.sighting} /> },
+        { header: 'Last seen', width: '23%', cell: lastSeenOf },
         VALUE_COLUMN,
       ]}
       cures={(asset) => (
@@ -25,9 +26,19 @@ export function WrongPlaceTable({ total }: { total: number }): ReactNode {
           <ReassignCures asset={asset} places={otherCandidates(asset)} />
         </>
       )}
-      curesWidth="34%"
+      curesWidth="32%"
       whenEmpty="No asset was last seen in the wrong place."
     />
+  );
+}
+
+function lastSeenOf({ sighting, locationId }: MisplacedAsset): ReactNode {
+  const onVisitElsewhere = sighting?.place?.visited && sighting.place.locationId !== locationId;
+  return (
+    <>
+      <SightingCell sighting={sighting} />
+      {onVisitElsewhere && <Muted>, on a visit there</Muted>}
+    </>
   );
 }
 

@@ -1,0 +1,221 @@
+import { expect, type Page } from '@playwright/test';
+import { companyWithOneAsset, emptyCompany } from '../server/testing/companies.ts';
+import { daysAgo, metersNorthOf, PIN } from '../server/testing/values.ts';
+import { button, heading, MARKUP_NAME, openAs, PHONE_WINDOW, rows } from './support/office.ts';
+import { testWithAxe } from './support/test-with-axe.ts';
+import { test } from './support/test.ts';
+
+const FAR_AWAY = metersNorthOf(PIN, 1000);
+const TAGS = '/attention?group=unknown-tags';
+
+/** Harbor Café's brewer, last seen 40 m from the Kitchen of another account. */
+async function brewerSeenAt(accountName: string) {
+  const company = await companyWithOneAsset({ asset: { costCents: 124_950 } });
+  const { admin, scanner, asset } = company;
+  const account = await admin.addAccount({ name: accountName });
+  await admin.addLocation({
+    accountId: account.id,
+    name: 'Kitchen',
+    ...metersNorthOf(FAR_AWAY, 40),
+  });
+  await scanner.scan(asset, { at: FAR_AWAY });
+  return company;
+}
+
+test('the inbox opens on its most urgent group, with its count and value', async ({ page }) => {
+  const { admin, location } = await brewerSeenAt('Pine Diner');
+  await admin.addAsset(location);
+
+  await openAs(page, admin, '/attention');
+
+  await expect(page.getByRole('link', { name: 'Wrong place 1 $1,249.50' })).toHaveAttribute(
+    'aria-current',
+    'true',
+  );
+});
+
+test('one click reassigns a red asset to where it was seen, which turns it green', async ({
+  page,
+}) => {
+  const { admin, asset } = await brewerSeenAt(MARKUP_NAME);
+  await openAs(page, admin, '/attention');
+
+  await button(page, `Reassign to ${MARKUP_NAME} · Kitchen 40 m`).click();
+
+  await expect(heading(page, 'All clear')).toBeVisible();
+  expect(await admin.read(asset)).toMatchObject({ status: 'green', accountName: MARKUP_NAME });
+});
+
+test('a cure does not undo a move made in the field meanwhile', async ({ page }) => {
+  const { admin, asset } = await brewerSeenAt('Pine Diner');
+  const van = await admin.addLocation({ name: 'Van' });
+  await openAs(page, admin, '/attention');
+  await expect(rows(page)).toHaveCount(1);
+  await admin.scan(asset, { kind: 'move', locationId: van.id });
+
+  await page.getByRole('button', { name: 'Reassign to Pine Diner' }).click();
+
+  await expect(page.getByRole('alert')).toContainText('Someone changed this record');
+  expect(await admin.read(asset)).toMatchObject({ locationName: 'Van' });
+});
+
+test('one click corrects a pin, which clears all the assets of its location', async ({ page }) => {
+  const { admin, scanner, location } = await brewerSeenAt('Pine Diner');
+  await scanner.scan(await admin.addAsset(location), { at: FAR_AWAY });
+  await openAs(page, admin, '/attention');
+
+  await button(page, 'Correct the pin').first().click();
+
+  await expect(heading(page, 'All clear')).toBeVisible();
+  expect(await admin.get(`/locations/${location.id}`)).toMatchObject({ ...FAR_AWAY });
+});
+
+test('a missing asset that is reassigned says that it stays red', async ({ page }) => {
+  const { admin, scanner, asset } = await companyWithOneAsset();
+  await admin.addLocation({ name: 'Workshop' });
+  await scanner.scan(asset, { scannedAt: daysAgo(70) });
+  await openAs(page, admin, '/attention');
+
+  await button(page, 'Reassign…').click();
+  await page.getByLabel('New location').click();
+  await page.getByRole('option', { name: 'Workshop' }).click();
+  await button(page, 'Move').click();
+
+  await expect(rows(page)).toContainText([/Workshop.*Stays red until it is scanned/]);
+});
+
+test('a missing asset is written off as lost', async ({ page }) => {
+  const { admin, scanner, asset, location } = await companyWithOneAsset();
+  await scanner.scan(asset, { kind: 'missing', locationId: location.id });
+  await openAs(page, admin, '/attention');
+
+  await button(page, 'Write off…').click();
+  await button(page, 'Delete asset').click();
+
+  await expect(heading(page, 'All clear')).toBeVisible();
+  expect(await admin.read(asset)).toMatchObject({ deleteReason: 'lost' });
+});
+
+test('an asset is created from an unknown tag with no more than a name', async ({ page }) => {
+  const { admin, scanner } = await companyWithOneAsset();
+  await scanner.scan({ code: 'NEW-01' });
+  await openAs(page, admin, TAGS);
+
+  await button(page, 'Create asset…').click();
+  await page.getByLabel('Name', { exact: true }).fill('Urn');
+  await page.keyboard.press('Enter');
+
+  await expect(heading(page, 'All clear')).toBeVisible();
+  expect(await admin.list('/assets?code=NEW-01')).toMatchObject([
+    { status: 'green', locationName: 'Front counter' },
+  ]);
+});
+
+test("an unknown tag is attached as an asset's new sticker", async ({ page }) => {
+  const { admin, scanner, asset } = await companyWithOneAsset();
+  await scanner.scan({ code: 'NEW-01' });
+  await openAs(page, admin, TAGS);
+
+  await button(page, 'Attach as new sticker…').click();
+  await page.getByLabel('Asset', { exact: true }).click();
+  await page.getByRole('option', { name: 'BR-001' }).click();
+  await button(page, 'Replace code').click();
+
+  await expect(heading(page, 'All clear')).toBeVisible();
+  expect(await admin.read(asset)).toMatchObject({ code: 'NEW-01', status: 'green' });
+});
+
+test('one click restores the written-off asset whose sticker was scanned', async ({ page }) => {
+  const { admin, scanner, asset } = await companyWithOneAsset();
+  await admin.call('DELETE', `/assets/${asset.id}`, { deleteReason: 'lost' });
+  await scanner.scan({ code: asset.code });
+  await openAs(page, admin, TAGS);
+
+  await button(page, 'Restore to Harbor Café · Front counter').click();
+
+  await expect(heading(page, 'All clear')).toBeVisible();
+  expect(await admin.read(asset)).toMatchObject({ deletedAt: null, status: 'green' });
+});
+
+test('a code of 7,000 characters can be dismissed in a narrow window', async ({ page }) => {
+  const { admin, scanner } = await emptyCompany();
+  await scanner.scan({ code: 'W'.repeat(7000) });
+  await page.setViewportSize(PHONE_WINDOW);
+  await openAs(page, admin, TAGS);
+
+  await button(page, 'Dismiss…').click();
+  await expect(page.getByRole('dialog').getByRole('heading')).toBeInViewport({ ratio: 1 });
+  await button(page, 'Dismiss for good').click();
+
+  await expect(heading(page, 'All clear')).toBeVisible();
+});
+
+test('a scanned code is only ever text', async ({ page }) => {
+  const { admin, scanner } = await emptyCompany();
+  for (const [days, code] of [MARKUP_NAME, 'https://example.com/menu', ''].entries()) {
+    await scanner.scan({ code }, { scannedAt: daysAgo(days) });
+  }
+
+  await openAs(page, admin, TAGS);
+
+  await expect(rows(page)).toContainText([MARKUP_NAME, 'https://example.com/menu', '(empty code)']);
+  await expect(rows(page).getByRole('link')).toHaveCount(0);
+});
+
+test('one click marks an asset repaired', async ({ page }) => {
+  const { admin, scanner, asset } = await companyWithOneAsset();
+  await scanner.scan(asset, { working: false, note: 'Leaks' });
+  await openAs(page, admin, '/attention');
+
+  await rows(page)
+    .filter({ hasText: 'Leaks' })
+    .getByRole('button', { name: 'Mark repaired' })
+    .click();
+
+  await expect(heading(page, 'All clear')).toBeVisible();
+  expect(await admin.read(asset)).toMatchObject({ working: true });
+});
+
+async function openWrongPlace(page: Page) {
+  const { admin } = await brewerSeenAt('Pine Diner');
+  await openAs(page, admin, '/attention');
+  await expect(rows(page)).toHaveCount(1);
+}
+
+async function openTagOfDeletedAsset(page: Page) {
+  const { admin, scanner, asset } = await companyWithOneAsset();
+  await admin.call('DELETE', `/assets/${asset.id}`);
+  await scanner.scan({ code: asset.code });
+  await openAs(page, admin, TAGS);
+  await expect(rows(page)).toHaveCount(1);
+}
+
+testWithAxe({
+  'an empty inbox': async (page) => {
+    const { admin } = await emptyCompany();
+    await openAs(page, admin, '/attention');
+    await expect(heading(page, 'Nothing needs attention')).toBeVisible();
+  },
+  'the misplaced assets': openWrongPlace,
+  'the misplaced assets in a narrow window': async (page) => {
+    await page.setViewportSize(PHONE_WINDOW);
+    await openWrongPlace(page);
+  },
+  'the progress of a roll-out': async (page) => {
+    const { admin } = await companyWithOneAsset();
+    await openAs(page, admin, '/attention');
+    await expect(rows(page)).toContainText(['0 of 1']);
+  },
+  'the unknown tags': openTagOfDeletedAsset,
+  'attaching a tag with no asset chosen': async (page) => {
+    await openTagOfDeletedAsset(page);
+    await button(page, 'Attach as new sticker…').click();
+    await button(page, 'Replace code').click();
+    await expect(page.getByRole('alert')).toHaveText('Choose an asset.');
+  },
+  'dismissing a tag': async (page) => {
+    await openTagOfDeletedAsset(page);
+    await button(page, 'Dismiss…').click();
+    await expect(page.getByRole('dialog')).toBeVisible();
+  },
+});
