@@ -15,7 +15,16 @@ export function Confirmation(): ReactNode {
       style={{ zIndex: 'var(--mantine-z-index-overlay)', pointerEvents: 'none' }}
     >
       {message && (
-        <Text size="sm" fw={500} px="lg" py="sm" bdrs="md" bg="var(--text)" c="var(--surface)">
+        <Text
+          miw={0}
+          size="sm"
+          fw={500}
+          px="lg"
+          py="sm"
+          bdrs="md"
+          bg="var(--text)"
+          c="var(--surface)"
+        >
           {message}
         </Text>
       )}
