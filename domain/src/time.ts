@@ -4,11 +4,17 @@ export type Instant = string;
 /** A calendar date, `YYYY-MM-DD`. It passes through no time zone. */
 export type CalendarDate = string;
 
-const DAY_MS = 24 * 60 * 60 * 1000;
+const MINUTE_MS = 60 * 1000;
+const DAY_MS = 24 * 60 * MINUTE_MS;
+const QUARTER_HOUR_MS = 15 * 60 * 1000;
 
 /** A day is always 24 hours here, also across a change of daylight saving time. */
 export function addDays(instant: Instant, days: number): Instant {
   return new Date(Date.parse(instant) + days * DAY_MS).toISOString();
+}
+
+export function addMinutes(instant: Instant, minutes: number): Instant {
+  return new Date(Date.parse(instant) + minutes * MINUTE_MS).toISOString();
 }
 
 export function wholeDaysBetween(from: Instant, to: Instant): number {
@@ -20,6 +26,13 @@ export function dateIn(timeZone: string, instant: Instant): CalendarDate {
     .toLocaleDateString('en-US', { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' })
     .split('/');
   return `${year}-${month}-${day}`;
+}
+
+/** A change of the clocks can skip a midnight, so the day's first moment is searched for. */
+export function startOfDayIn(timeZone: string, date: CalendarDate): Instant {
+  let time = Date.parse(date) - DAY_MS;
+  while (dateIn(timeZone, new Date(time).toISOString()) < date) time += QUARTER_HOUR_MS;
+  return new Date(time).toISOString();
 }
 
 export function isTimeZone(name: string): boolean {

@@ -1,7 +1,16 @@
 import { router, usePathname, useRoute } from 'expo-router';
-import type { ZodType } from 'zod';
+import { z, type ZodType } from 'zod';
 
 type Params = Record<string, string | string[] | undefined>;
+
+/** For a part of a page, such as its pager, that must keep whatever else the address holds. */
+export const anyViewSchema: ZodType<Params> = z.record(
+  z.string(),
+  z
+    .union([z.string(), z.array(z.string())])
+    .optional()
+    .catch(undefined),
+);
 
 export interface Address<View> {
   view: View;
@@ -27,10 +36,15 @@ export function useAddress<View extends Params>(schema: ZodType<View>): Address<
     return { ...view, after: undefined, ...changes };
   }
 
+  function hrefWith(changes: Partial<View>): string {
+    // The id of a record's page is among the params, but the path holds it already.
+    return hrefOf(pathname, { ...paramsWith(changes), id: undefined });
+  }
+
   return {
     view,
-    hrefWith: (changes) => hrefOf(pathname, paramsWith(changes)),
-    go: (changes) => router.navigate(hrefOf(pathname, paramsWith(changes))),
+    hrefWith,
+    go: (changes) => router.navigate(hrefWith(changes)),
     amend: (changes) => router.setParams(paramsWith(changes)),
   };
 }

@@ -2,10 +2,13 @@ import { lightLimits, type LightLimits } from '@tracking/domain/light';
 import {
   assetDeletionSchema,
   assetEditSchema,
+  assetEvidenceSchema,
   assetFilterSchema,
+  assetMoveSchema,
   assetQuerySchema,
   assetRestorationSchema,
   litAssetSchema,
+  moveResultSchema,
   newAssetSchema,
   statusCountsSchema,
 } from '@tracking/domain/schemas/asset';
@@ -20,7 +23,9 @@ import { createAsset } from './create-asset.ts';
 import { deleteAsset, restoreAsset } from './delete-asset.ts';
 import { editAsset } from './edit-asset.ts';
 import { listAssets } from './list-assets.ts';
+import { moveAssets } from './move-assets.ts';
 import { getAsset } from './read-assets.ts';
+import { getEvidence } from './read-evidence.ts';
 
 export function assetRoutes(api: Api, services: Services): void {
   const { db, clock } = services;
@@ -38,13 +43,19 @@ export function assetRoutes(api: Api, services: Services): void {
   api.get('/assets/counts', {
     config: { access: 'member' },
     schema: { querystring: assetFilterSchema, response: { 200: statusCountsSchema } },
-    handler: ({ caller, query }) => countByStatus(db, caller.company.id, limitsFor(caller), query),
+    handler: ({ caller, query }) => countByStatus(db, caller.member, limitsFor(caller), query),
   });
 
   api.get('/assets/:id', {
     config: { access: 'member' },
     schema: { params: idParams, response: { 200: litAssetSchema } },
     handler: ({ caller, params }) => getAsset(db, caller.member, limitsFor(caller), params.id),
+  });
+
+  api.get('/assets/:id/evidence', {
+    config: { access: 'member' },
+    schema: { params: idParams, response: { 200: assetEvidenceSchema } },
+    handler: ({ caller, params }) => getEvidence(db, caller.company.id, params.id),
   });
 
   api.post('/assets', {
@@ -55,6 +66,13 @@ export function assetRoutes(api: Api, services: Services): void {
         const id = await createAsset(write, caller, body);
         return getAsset(write.db, caller.member, limitsFor(caller), id);
       }),
+  });
+
+  api.post('/assets/move', {
+    config: { access: 'moveAssets' },
+    schema: { body: assetMoveSchema, response: { 200: moveResultSchema } },
+    handler: ({ caller, body }) =>
+      writeCompany(services, caller.member, (write) => moveAssets(write, caller.company, body)),
   });
 
   api.put('/assets/:id', {

@@ -1,19 +1,26 @@
 import { can } from '@tracking/domain/permissions';
 import { id } from '@tracking/domain/schemas/fields';
-import type { Location, LocationQuery, NamedLocation } from '@tracking/domain/schemas/location';
+import type {
+  Location,
+  LocationQuery,
+  NamedLocation,
+  RouteNames,
+} from '@tracking/domain/schemas/location';
 import type { Member } from '@tracking/domain/schemas/member';
 import type { Page } from '@tracking/domain/schemas/page';
 import { nameKey } from '@tracking/domain/text';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { z } from 'zod';
-import { containing } from '../../db/conditions.ts';
 import type { Database } from '../../db/database.ts';
 import { nameOf } from '../../db/names.ts';
 import type { DB } from '../../db/tables.ts';
 import { errors } from '../../errors.ts';
 import { decodeCursor, sortKey, toPage } from '../../http/cursor.ts';
+import { matchesLocationFilter } from './filter-locations.ts';
 
 const positionSchema = z.object({ nameKey: sortKey, id });
+
+const withNumbersInOrder = new Intl.Collator('en', { numeric: true });
 
 /** The locations of the member's company, with the fields that the member may see. */
 export function selectLocations(
@@ -28,7 +35,7 @@ export function selectLocations(
     .where('companyId', '=', member.companyId);
 }
 
-function selectNamedLocations(
+export function selectNamedLocations(
   db: Database,
   member: Member,
 ): SelectQueryBuilder<DB, 'locations', NamedLocation> {
@@ -49,11 +56,9 @@ export async function getLocation(
 export async function listLocations(
   db: Database,
   member: Member,
-  { accountId, q, cursor, limit }: LocationQuery,
+  { cursor, limit, ...filter }: LocationQuery,
 ): Promise<Page<NamedLocation>> {
-  let locations = selectNamedLocations(db, member);
-  if (accountId) locations = locations.where('accountId', '=', accountId);
-  if (q) locations = locations.where('searchText', 'like', containing(q));
+  let locations = selectNamedLocations(db, member).where(matchesLocationFilter(filter));
   if (cursor) {
     const after = decodeCursor(cursor, positionSchema);
     locations = locations.where(sql<boolean>`(name_key, id) > (${after.nameKey}, ${after.id})`);
@@ -65,4 +70,17 @@ export async function listLocations(
     .limit(limit + 1)
     .execute();
   return toPage(rows, limit, (location) => ({ nameKey: nameKey(location.name), id: location.id }));
+}
+
+export async function listRouteNames(db: Database, companyId: string): Promise<RouteNames> {
+  const rows = await db
+    .selectFrom('locations')
+    .select('route')
+    .distinct()
+    .where('companyId', '=', companyId)
+    .where('route', 'is not', null)
+    .$narrowType<{ route: string }>()
+    .execute();
+  const routes = rows.map(({ route }) => route);
+  return { routes: routes.toSorted(withNumbersInOrder.compare) };
 }

@@ -1,0 +1,33 @@
+import { SimpleGrid, Stack } from '@mantine/core';
+import type { LitAsset } from '@tracking/domain/schemas/asset';
+import type { ReactNode } from 'react';
+import { PageHeader } from '../../ui/page-header.tsx';
+import { ASSET_LIST_PATH } from '../../ui/paths.ts';
+import { RecordPage } from '../../ui/record-page.tsx';
+import { AssetActions } from './asset-actions.tsx';
+import { AssetDetails } from './asset-details.tsx';
+import { AssetHistory } from './asset-history.tsx';
+import { AssetStatus } from './asset-status.tsx';
+
+const ASSETS = { label: 'Assets', href: ASSET_LIST_PATH };
+
+export default function AssetPage(): ReactNode {
+  return (
+    <RecordPage<LitAsset> noun="asset" list={ASSETS}>
+      {(asset) => (
+        <>
+          <PageHeader title={asset.name} description={asset.code} parent={ASSETS}>
+            <AssetActions asset={asset} />
+          </PageHeader>
+          <Stack gap="lg">
+            <SimpleGrid cols={{ base: 1, md: 2 }} spacing="lg">
+              <AssetStatus asset={asset} />
+              <AssetDetails asset={asset} />
+            </SimpleGrid>
+            <AssetHistory assetId={asset.id} />
+          </Stack>
+        </>
+      )}
+    </RecordPage>
+  );
+}

@@ -1,0 +1,103 @@
+import { Combobox, Input, InputBase, Text, useCombobox } from '@mantine/core';
+import type { NamedLocation } from '@tracking/domain/schemas/location';
+import type { KeyboardEvent, ReactNode } from 'react';
+import { useApiQuery } from '../store/use-api-query.ts';
+import { RecordOptions, type NamedRecord, type RecordSource } from './record-options.tsx';
+
+interface FieldProps {
+  label: string;
+  /** The id of the chosen record. */
+  value: string | null;
+  error?: string;
+  /** Takes the focus when its dialog opens. */
+  autoFocus?: true;
+  onChange: (id: string) => void;
+}
+
+interface RecordSelectProps<Item> extends FieldProps {
+  source: RecordSource<Item>;
+  describe: (item: Item) => string;
+}
+
+/** A form's field for one record out of thousands. */
+export function RecordSelect<Item extends NamedRecord>({
+  label,
+  value,
+  error,
+  autoFocus,
+  onChange,
+  source,
+  describe,
+}: RecordSelectProps<Item>): ReactNode {
+  const chosen = useApiQuery<Item>(`${source.path}/${value}`, { enabled: Boolean(value) });
+  const combobox = useCombobox({ onDropdownOpen: () => combobox.focusSearchInput() });
+
+  function choose(id: string): void {
+    onChange(id);
+    combobox.closeDropdown();
+    combobox.focusTarget();
+  }
+
+  function handleDropdownKey(event: KeyboardEvent): void {
+    // In the search field, Enter would submit the form around it.
+    if (event.key === 'Enter') event.preventDefault();
+    if (event.key === 'Tab') combobox.closeDropdown();
+  }
+
+  return (
+    <Combobox
+      store={combobox}
+      onOptionSubmit={choose}
+      offset={4}
+      shadow="md"
+      // Screen readers see nothing outside an open dialog.
+      withinPortal={false}
+      floatingStrategy="fixed"
+      middlewares={{ flip: true, shift: true, size: true }}
+      keepMounted={false}
+      returnFocus
+    >
+      <Combobox.Target targetType="button">
+        <InputBase
+          component="button"
+          type="button"
+          label={label}
+          error={error}
+          pointer
+          rightSection={<Combobox.Chevron />}
+          rightSectionPointerEvents="none"
+          data-autofocus={autoFocus}
+          aria-description={chosen.data && describe(chosen.data)}
+          aria-expanded={combobox.dropdownOpened}
+          onClick={() => combobox.toggleDropdown()}
+        >
+          {chosen.data ? (
+            <Text span inherit truncate display="block">
+              {describe(chosen.data)}
+            </Text>
+          ) : (
+            <Input.Placeholder>{value ? '…' : 'Choose'}</Input.Placeholder>
+          )}
+        </InputBase>
+      </Combobox.Target>
+      <Combobox.Dropdown style={{ overflow: 'hidden auto' }} onKeyDown={handleDropdownKey}>
+        <RecordOptions {...source} onListChange={combobox.resetSelectedOption} />
+      </Combobox.Dropdown>
+    </Combobox>
+  );
+}
+
+export function LocationSelect(field: FieldProps): ReactNode {
+  return (
+    <RecordSelect<NamedLocation>
+      {...field}
+      source={{
+        label: 'Location',
+        path: '/locations',
+        params: { active: true },
+        detailOf: (location) => location.accountName ?? 'Storage',
+      }}
+      describe={(location) => `${location.accountName ?? 'Storage'} · ${location.name}`}
+    />
+  );
+}

@@ -1,0 +1,51 @@
+import type { AttentionSummary, Tally } from '@tracking/domain/schemas/attention';
+import { sql } from 'kysely';
+import { matchesFilter } from '../assets/filter-assets.ts';
+import { isInGroup, isUntroubled } from './groups.ts';
+import type { Inbox } from './inbox.ts';
+import { countUnknownTags } from './list-unknown-tags.ts';
+
+const GROUPS = ['wrongPlace', 'missing', 'unconfirmed', 'neverScanned', 'nonWorking'] as const;
+
+export async function summariseAttention({ db, member, limits }: Inbox): Promise<AttentionSummary> {
+  const assets = db.selectFrom('assets').where(matchesFilter(member.companyId, {}));
+
+  const progress = await assets
+    .select(({ fn }) => [
+      fn.countAll<number>().as('assetCount'),
+      fn.count<number>('lastScannedAt').as('scannedCount'),
+    ])
+    .executeTakeFirstOrThrow();
+
+  // One pass gives a row for each combination of groups that occurs.
+  const rows = await assets
+    .select(GROUPS.map((group) => isInGroup(group, limits).as(group)))
+    .select([
+      sql<number>`count(*)`.as('count'),
+      sql<number>`coalesce(sum(cost_cents), 0)`.as('valueCents'),
+      sql<number>`count(*) - count(cost_cents)`.as('unknownCostCount'),
+    ])
+    .where((eb) => eb.not(isUntroubled(limits)))
+    .groupBy(GROUPS)
+    .execute();
+
+  return {
+    ...progress,
+    wrongPlace: totalOf(rows.filter((row) => row.wrongPlace)),
+    missing: totalOf(rows.filter((row) => row.missing)),
+    unconfirmed: totalOf(rows.filter((row) => row.unconfirmed)),
+    neverScanned: totalOf(rows.filter((row) => row.neverScanned)),
+    nonWorking: totalOf(rows.filter((row) => row.nonWorking)),
+    unknownTags: { count: await countUnknownTags(db, member.companyId) },
+  };
+}
+
+function totalOf(tallies: Tally[]): Tally {
+  const total = { count: 0, valueCents: 0, unknownCostCount: 0 };
+  for (const tally of tallies) {
+    total.count += tally.count;
+    total.valueCents += tally.valueCents;
+    total.unknownCostCount += tally.unknownCostCount;
+  }
+  return total;
+}

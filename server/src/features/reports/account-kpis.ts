@@ -1,0 +1,94 @@
+import { canListAccountsBy, columnOf } from '@tracking/domain/account-list';
+import { can } from '@tracking/domain/permissions';
+import type { Identity } from '@tracking/domain/schemas/auth';
+import type {
+  AccountColumn,
+  AccountKpis,
+  AccountKpisPage,
+  AccountKpisQuery,
+} from '@tracking/domain/schemas/kpis';
+import type { Grants } from '@tracking/domain/schemas/member';
+import type { Instant } from '@tracking/domain/time';
+import { sql, type Expression } from 'kysely';
+import { containing } from '../../db/conditions.ts';
+import type { Database } from '../../db/database.ts';
+import { errors } from '../../errors.ts';
+import { decodeCursor, toPage } from '../../http/cursor.ts';
+import { fromAccountTotals, IS_IN_GROUP, readAccountKpis } from './account-totals.ts';
+import { rankBy, rankCursor } from './rank.ts';
+import { returnPercentSql } from './return-sql.ts';
+
+const FIGURES: Record<AccountColumn, Expression<number | null>> = {
+  // All tie, which leaves the order to their names.
+  name: sql`0`,
+  assets: sql`asset_count`,
+  green: sql`green`,
+  yellow: sql`asset_count - green - red`,
+  red: sql`red`,
+  // Unknown where the account holds assets and none of them has a cost.
+  value: sql`case when asset_count = 0 or asset_count > lacking_cost_count then loaned_value_cents end`,
+  revenue: sql`annual_revenue_cents`,
+  return: returnPercentSql,
+  shortfall: sql`shortfall_cents`,
+};
+
+export async function getAccountKpis(
+  db: Database,
+  { member, company }: Identity,
+  now: Instant,
+  accountId: string,
+): Promise<AccountKpis> {
+  const [account] = await readAccountKpis(db, company, now, [accountId]);
+  if (account === undefined) throw errors.notFound('account');
+  return visibleTo(member, account);
+}
+
+/** Ranks all accounts by one figure, and works out the other figures only for the page. */
+export async function listAccountKpis(
+  db: Database,
+  { member, company }: Identity,
+  now: Instant,
+  { q, only, sort, cursor, limit }: AccountKpisQuery,
+): Promise<AccountKpisPage> {
+  if (!canListAccountsBy(member, columnOf(sort))) throw errors.forbidden();
+  if (only && !canListAccountsBy(member, only)) throw errors.forbidden();
+
+  let matches = fromAccountTotals(db, company, now)
+    .select(['id', 'nameKey', rankBy(FIGURES[columnOf(sort)], sort).as('rank')])
+    .select(({ fn }) => fn.countAll<number>().over().as('total'));
+  if (q) matches = matches.where('searchText', 'like', containing(q));
+  if (only) matches = matches.where(IS_IN_GROUP[only]);
+
+  let accounts = db
+    .selectFrom(matches.as('matches'))
+    .selectAll()
+    .orderBy('rank')
+    .orderBy('nameKey', sort === '-name' ? 'desc' : 'asc')
+    .limit(limit + 1);
+  if (cursor) {
+    const [rank, nameKey] = decodeCursor(cursor, rankCursor);
+    accounts = accounts.where((eb) =>
+      eb(eb.refTuple('rank', 'nameKey'), sort === '-name' ? '<' : '>', eb.tuple(rank, nameKey)),
+    );
+  }
+
+  const rows = await accounts.execute();
+  const { items, nextCursor } = toPage(rows, limit, (row) => [row.rank, row.nameKey]);
+  const ids = items.map((row) => row.id);
+  const kpis = await readAccountKpis(db, company, now, ids);
+  return {
+    items: kpis.map((account) => visibleTo(member, account)),
+    nextCursor,
+    total: rows[0]?.total ?? 0,
+  };
+}
+
+function visibleTo(member: Grants, all: AccountKpis): AccountKpis {
+  if (can(member, 'seeRevenue')) return all;
+
+  const { annualRevenueCents, returnPercent, shortfallCents, ...withoutRevenue } = all;
+  if (can(member, 'seeCost')) return withoutRevenue;
+
+  const { loanedValueCents, lackingCostCount, ...withoutMoney } = withoutRevenue;
+  return withoutMoney;
+}
