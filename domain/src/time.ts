@@ -35,7 +35,9 @@ export function startOfDayIn(timeZone: string, date: CalendarDate): Instant {
   return new Date(time).toISOString();
 }
 
+/** UTC, or Area/Place. PostgreSQL reads `+05:00` or `CET` otherwise than JavaScript does. */
 export function isTimeZone(name: string): boolean {
+  if (name !== 'UTC' && !name.includes('/')) return false;
   try {
     new Intl.DateTimeFormat('en-US', { timeZone: name });
     return true;

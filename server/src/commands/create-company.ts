@@ -6,6 +6,7 @@ import { systemClock } from '../adapters/system-clock.ts';
 import { openDatabase } from '../db/database.ts';
 import { migrate } from '../db/migrate.ts';
 import { createCompany, type NewCompany } from '../features/companies/create-company.ts';
+import { databaseKnowsTimeZone, UNKNOWN_TIME_ZONE } from '../features/settings/known-time-zone.ts';
 import { parseConfig, readEnvironment } from '../startup/config.ts';
 import { runCommand, SetupError } from '../startup/setup-error.ts';
 
@@ -38,6 +39,10 @@ await runCommand(async () => {
   const config = parseConfig(readEnvironment());
   const db = await openDatabase(config.databaseUrl);
   await migrate(db);
+
+  if (!(await databaseKnowsTimeZone(db, company.timeZone))) {
+    throw new SetupError(`${company.timeZone}: ${UNKNOWN_TIME_ZONE}\n${USAGE}`);
+  }
 
   const activeMember = await db
     .selectFrom('members')

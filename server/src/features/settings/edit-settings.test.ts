@@ -35,3 +35,20 @@ test('the currency is fixed once there are assets', async () => {
 
   await expect(admin.edit('/settings', { currency: 'EUR' })).rejects.toThrow('cannot change');
 });
+
+test.each(['+05:00', 'CET', 'IST'])(
+  'the time zone %s, which PostgreSQL reads otherwise than Node, is refused',
+  async (timeZone) => {
+    const { admin } = await emptyCompany();
+
+    await expect(admin.edit('/settings', { timeZone })).rejects.toThrow('Choose a time zone');
+  },
+);
+
+test('a time zone that Node knows and PostgreSQL does not is refused', async () => {
+  const { admin } = await emptyCompany();
+
+  const edit = admin.edit('/settings', { timeZone: 'US/Pacific-New' });
+
+  await expect(edit).rejects.toThrow('does not know this time zone');
+});

@@ -3,6 +3,7 @@ import { logEdit } from '../../db/change-log.ts';
 import { changesOf } from '../../db/edits.ts';
 import { nextVersion, type Write } from '../../db/write.ts';
 import { errors } from '../../errors.ts';
+import { databaseKnowsTimeZone, UNKNOWN_TIME_ZONE } from './known-time-zone.ts';
 import { getSettings } from './read-company.ts';
 
 export async function editSettings(write: Write, edit: CompanyEdit): Promise<Settings> {
@@ -10,6 +11,9 @@ export async function editSettings(write: Write, edit: CompanyEdit): Promise<Set
   const changes = changesOf(before, edit);
   if (changes.currency !== undefined && before.currencyIsFixed) {
     throw errors.conflict('currency', 'The currency cannot change once there are assets.');
+  }
+  if (changes.timeZone && !(await databaseKnowsTimeZone(write.db, changes.timeZone))) {
+    throw errors.invalid({ timeZone: UNKNOWN_TIME_ZONE });
   }
 
   await logEdit(write, 'company', before, changes);
