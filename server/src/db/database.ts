@@ -25,7 +25,8 @@ export async function openDatabase(url: string): Promise<Database> {
     types,
     connectionTimeoutMillis: 10_000,
     // Compiling a query takes PostgreSQL longer than running any of ours.
-    options: '-c jit=off',
+    // The type parsers above need times and dates in this form, whatever the server's own is.
+    options: '-c jit=off -c timezone=UTC -c datestyle=ISO',
   });
   // A cut connection fails its query and is replaced. Unheard, its event would end the process.
   pool.on('error', () => {});

@@ -1,0 +1,34 @@
+import { sql } from 'kysely';
+import { expect, onTestFinished, test } from 'vitest';
+import { server } from '../../testing/server-of-this-file.ts';
+import { openDatabase } from './database.ts';
+
+/** New connections to this file's database, after one of its defaults has been changed. */
+async function openWithDefault(setting: string, value: string) {
+  const { name } = await server.db
+    .selectNoFrom(sql<string>`current_database()`.as('name'))
+    .executeTakeFirstOrThrow();
+  const change = sql`alter database ${sql.id(name)} set ${sql.id(setting)} = ${sql.lit(value)}`;
+  await change.execute(server.db);
+
+  const db = await openDatabase(server.config.databaseUrl);
+  onTestFinished(() => db.destroy());
+  return db;
+}
+
+test("a time is read rightly whatever the database's own time zone", async () => {
+  // Its offset in 1901 was no whole number of minutes, which JavaScript cannot parse.
+  const db = await openWithDefault('timezone', 'Europe/Paris');
+
+  const { rows } = await sql`select '1901-01-01T00:00Z'::timestamptz as time`.execute(db);
+
+  expect(rows).toEqual([{ time: '1901-01-01T00:00:00.000Z' }]);
+});
+
+test("a date is read rightly whatever the database's own style of dates", async () => {
+  const db = await openWithDefault('datestyle', 'German');
+
+  const { rows } = await sql`select '2026-03-01'::date as date`.execute(db);
+
+  expect(rows).toEqual([{ date: '2026-03-01' }]);
+});
