@@ -1,10 +1,10 @@
-import { text } from '@tracking/domain/schemas/fields';
 import type { Page } from '@tracking/domain/schemas/page';
-import type { ZodType } from 'zod';
+import { storableText } from '@tracking/domain/text';
+import { z, type ZodType } from 'zod';
 import { errors } from '../errors.ts';
 
-/** The text that a list is ordered by, as a cursor holds it. */
-export const sortKey = text(1000);
+/** The text that a list is ordered by, as a cursor holds it. Trimming it would skip or repeat rows. */
+export const sortKey = z.string().refine((key) => key === storableText(key));
 
 export function encodeCursor(position: unknown): string {
   return Buffer.from(JSON.stringify(position)).toString('base64url');

@@ -1,7 +1,7 @@
 import { codeKey } from '@tracking/domain/code';
 import type { LightLimits } from '@tracking/domain/light';
 import type { AssetSort, AssetSortField, LitAsset } from '@tracking/domain/schemas/asset';
-import { id, instant, text, wholeNumber } from '@tracking/domain/schemas/fields';
+import { id, instant, wholeNumber } from '@tracking/domain/schemas/fields';
 import { assetSearchText } from '@tracking/domain/search';
 import { sql, type RawBuilder } from 'kysely';
 import { z, type ZodType } from 'zod';
@@ -68,7 +68,7 @@ function sortValues(limits: LightLimits): Record<AssetSortField, SortValue> {
   return {
     code: { inSql: sql`code_key`, of: ({ code }) => codeKey(code), schema: sortKey },
     // The search text starts with the name, rid of its case and accents.
-    name: { inSql: sql`assets.search_text`, of: assetSearchText, schema: text(2000) },
+    name: { inSql: sql`assets.search_text`, of: assetSearchText, schema: sortKey },
     // In the "C" collation, which no database's locale affects, only A to Z have a case.
     category: {
       inSql: sql`lower(category collate "C")`,

@@ -1,6 +1,7 @@
 import type { Stay } from '@tracking/domain/schemas/history';
 import { expect, test } from 'vitest';
 import { companyWithOneAsset } from '../../../testing/companies.ts';
+import { encodeCursor } from '../../http/cursor.ts';
 
 const MARCH = '2025-03-10T12:00:00.000Z';
 const JUNE = '2025-06-10T12:00:00.000Z';
@@ -165,4 +166,12 @@ test('stays are asked for by asset, account or location', async () => {
   const { admin } = await companyWithDepot();
 
   await expect(admin.list('/stays')).rejects.toThrow('Name an asset');
+});
+
+test('a cursor whose time has more digits than PostgreSQL reads is refused', async () => {
+  const { staysOfAsset } = await companyWithDepot();
+
+  const cursor = encodeCursor({ sortedAt: `2025-03-10T12:00:00.${'0'.repeat(200)}Z`, id: 1 });
+
+  await expect(staysOfAsset(`cursor=${cursor}`)).rejects.toThrow('Use a cursor exactly');
 });

@@ -14,7 +14,7 @@ import { staysSql } from './stays-sql.ts';
 type Sql = RawBuilder<unknown>;
 
 const positionSchema = z.object({
-  sortedAt: z.iso.datetime().refine((time) => time >= '1000'),
+  sortedAt: z.iso.datetime({ precision: 3 }).refine((time) => time >= '1000'),
   id: z.int(),
 });
 
