@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { flag, requiredText, text, version } from './fields.ts';
+import { flag, queryFlag, requiredText, text, version } from './fields.ts';
 import { pageQuery } from './page.ts';
 
 export const role = z.enum(['admin', 'member'], 'Choose admin or member.');
@@ -33,7 +33,7 @@ export type ListedMember = z.output<typeof listedMemberSchema>;
 
 export const memberQuery = pageQuery.extend({
   q: text(200).optional(),
-  active: z.stringbool('Give true or false.').optional(),
+  active: queryFlag.optional(),
 });
 export type MemberQuery = z.output<typeof memberQuery>;
 

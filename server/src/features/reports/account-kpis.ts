@@ -14,8 +14,8 @@ import { containing } from '../../db/conditions.ts';
 import type { Database } from '../../db/database.ts';
 import { errors } from '../../errors.ts';
 import { decodeCursor, toPage } from '../../http/cursor.ts';
+import { rankBy, rankCursor } from '../../http/rank.ts';
 import { fromAccountTotals, IS_IN_GROUP, readAccountKpis } from './account-totals.ts';
-import { rankBy, rankCursor } from './rank.ts';
 import { returnPercentSql } from './return-sql.ts';
 
 const FIGURES: Record<AccountColumn, Expression<number | null>> = {

@@ -74,3 +74,15 @@ test.each([
 
   expect(assets.map((asset) => asset.code)).toEqual(codes);
 });
+
+test('a backdated loan that was taken back on the same date does not count as a loan', async () => {
+  const { admin, location } = await companyWithOneAsset();
+  const depot = await admin.addLocation();
+  const spare = await admin.addAsset(depot);
+  const move = { assetIds: [spare.id], movedOn: '2025-03-10' };
+
+  await admin.call('POST', '/assets/move', { ...move, locationId: location.id });
+  await admin.call('POST', '/assets/move', { ...move, locationId: depot.id });
+
+  expect(await admin.list('/kpis/idle')).toMatchObject([{ idleSince: spare.createdAt }]);
+});

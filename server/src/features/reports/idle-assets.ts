@@ -4,23 +4,24 @@ import type { IdlePage, IdleQuery } from '@tracking/domain/schemas/kpis';
 import { wholeDaysBetween, type Instant } from '@tracking/domain/time';
 import { sql } from 'kysely';
 import type { Database } from '../../db/database.ts';
-import { decodeCursor, toPage } from '../../http/cursor.ts';
+import { toPage } from '../../http/cursor.ts';
+import { assetComesAfter, rankBy } from '../../http/rank.ts';
 import { matchesFilter } from '../assets/filter-assets.ts';
 import { statusSql } from '../assets/status-sql.ts';
 import { sumOf } from './account-totals.ts';
-import { rankBy, rankCursor } from './rank.ts';
 
 /** The end of the asset's last loan, if it had one. A move from shelf to van does not count. */
 const idleSince = sql<Instant>`coalesce(
   case when assets.assigned_at is not null then (
     select max(ended_at) from (
-      select place.account_id,
+      select place.account_id, placed_at,
         lead(placed_at) over (order by placed_at nulls first, scan_id nulls first, placements.id) as ended_at
       from placements
         join locations as place on (place.company_id, place.id) = (placements.company_id, placements.location_id)
       where (placements.company_id, placements.asset_id) = (assets.company_id, assets.id)
     ) as stays
-    where stays.account_id is not null
+    -- A placement that another replaced at the same instant never took effect.
+    where stays.account_id is not null and ended_at is distinct from placed_at
   ) end,
   assets.created_at
 )`;
@@ -57,10 +58,7 @@ export async function listIdleAssets(
     .orderBy('rank')
     .orderBy('codeKey')
     .limit(limit + 1);
-  if (cursor) {
-    const [lastRank, lastCodeKey] = decodeCursor(cursor, rankCursor);
-    page = page.where(sql<boolean>`(${rank}, code_key) > (${lastRank}, ${lastCodeKey})`);
-  }
+  if (cursor) page = page.where(assetComesAfter(cursor, rank));
 
   const [rows, sums] = await Promise.all([page.execute(), totals.executeTakeFirstOrThrow()]);
   const { items, nextCursor } = toPage(rows, limit, (row) => [row.rank, row.codeKey]);
