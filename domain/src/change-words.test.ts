@@ -77,3 +77,9 @@ test('a backdated move gives its place and date, with no earlier value', () => {
     { label: 'Date of the move', to: 'Jan 1, 2026' },
   ]);
 });
+
+test('a replaced password reads as what was done, with no earlier value', () => {
+  expect(linesOf({ password: { from: null, to: 'reset' } })).toEqual([
+    { label: 'Password', to: 'Reset' },
+  ]);
+});

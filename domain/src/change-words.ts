@@ -69,6 +69,8 @@ const FIELDS: Record<string, FieldWords> = {
   canModifyAssets: { label: 'Modify assets', describe: allowed },
   canAddLocations: { label: 'Add locations', describe: allowed },
   canEdit: { label: 'Edit accounts', describe: allowed },
+  inviteLink: { label: 'Invite link', describe: deed, isEvent: true },
+  password: { label: 'Password', describe: deed, isEvent: true },
 
   scanIntervalDays: { label: 'Scan interval', describe: counted('day') },
   radiusMeters: { label: 'Radius', describe: meters },
@@ -148,6 +150,10 @@ function counted(noun: string): (value: unknown) => string {
 
 function deleteReason(reason: unknown): string {
   return reason === 'mistake' ? 'Entered by mistake' : capitalised(String(reason));
+}
+
+function deed(verb: unknown): string {
+  return capitalised(String(verb));
 }
 
 function recordName(id: unknown, { names }: Context): string {

@@ -109,7 +109,7 @@ async function saveInvitedMember(write: Write, invite: Invite): Promise<Member> 
     .returning(MEMBER_COLUMNS)
     .executeTakeFirstOrThrow();
 
-  if (earlier) await logEdit(write, 'member', earlier, invited);
+  if (earlier) await logEdit(write, 'member', earlier, { ...invited, inviteLink: 'renewed' });
   else await logCreation(write, 'member', member.id, invited);
   return member;
 }

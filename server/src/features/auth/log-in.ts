@@ -4,7 +4,7 @@ import type { Database } from '../../db/database.ts';
 import type { DB, Logins } from '../../db/tables.ts';
 import { errors } from '../../errors.ts';
 import type { Services } from '../../services.ts';
-import { MEMBER_COLUMNS } from '../members/read-members.ts';
+import { findActiveMember } from '../members/read-members.ts';
 import { isPasswordOf } from './passwords.ts';
 import { startSession } from './sessions.ts';
 import { throttleGuess } from './throttle-guesses.ts';
@@ -20,12 +20,8 @@ export async function logIn(
   );
   if (login === undefined || !passwordMatches) throw errors.wrongCredentials();
 
-  const member = await services.db
-    .selectFrom('members')
-    .select(MEMBER_COLUMNS)
-    .where('authUserId', '=', login.id)
-    .where('active', '=', true)
-    .executeTakeFirstOrThrow(errors.noCompany);
+  const member = await findActiveMember(services.db, login.id);
+  if (member === undefined) throw errors.noCompany();
 
   return services.db.transaction().execute(async (db) => {
     await holdPassword(db, login);

@@ -1,8 +1,13 @@
 import type { OpenReset, PasswordChange, PasswordReset } from '@tracking/domain/schemas/auth';
+import type { Transaction } from 'kysely';
+import { logEdit } from '../../db/change-log.ts';
 import type { Database } from '../../db/database.ts';
+import type { DB } from '../../db/tables.ts';
+import { writeCompany } from '../../db/write.ts';
 import { errors } from '../../errors.ts';
 import type { Caller } from '../../http/access.ts';
 import type { Services } from '../../services.ts';
+import { findActiveMember } from '../members/read-members.ts';
 import { hashLinkToken } from './link-tokens.ts';
 import { findLogin, holdPassword } from './log-in.ts';
 import { hashNewPassword, isPasswordOf } from './passwords.ts';
@@ -21,7 +26,7 @@ export async function resetPassword(
   const login = await getLoginToReset(services, token);
   const passwordHash = await hashNewPassword(password);
 
-  await services.db.transaction().execute(async (db) => {
+  await writePassword(services, login.id, 'reset', async (db) => {
     await db.updateTable('logins').set({ passwordHash }).where('id', '=', login.id).execute();
     await spendResetLink(db, token);
     await endSessionsOfLogin(db, login.id, null);
@@ -45,11 +50,27 @@ export async function changePassword(
   }
   const passwordHash = await hashNewPassword(password);
 
-  await services.db.transaction().execute(async (db) => {
+  await writePassword(services, login.id, 'changed', async (db) => {
     await holdPassword(db, login);
     await db.updateTable('logins').set({ passwordHash }).where('id', '=', login.id).execute();
     await db.deleteFrom('passwordResets').where('loginId', '=', login.id).execute();
     await endSessionsOfLogin(db, login.id, sessionId);
+  });
+}
+
+/** Runs `work` in one transaction with a line in the log of the company where the login is active. */
+async function writePassword(
+  services: Services,
+  loginId: string,
+  deed: 'changed' | 'reset',
+  work: (db: Transaction<DB>) => Promise<void>,
+): Promise<void> {
+  const member = await findActiveMember(services.db, loginId);
+  if (member === undefined) return services.db.transaction().execute(work);
+
+  await writeCompany(services, member, async (write) => {
+    await work(write.db);
+    await logEdit(write, 'member', member, { password: deed });
   });
 }
 

@@ -1,13 +1,15 @@
 import type { LoggedChange } from '@tracking/domain/schemas/history';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
-import { companyWithOneAsset } from '../../../testing/companies.ts';
+import { callApi } from '../../../testing/call-api.ts';
+import { companyWithOneAsset, emptyCompany } from '../../../testing/companies.ts';
 import type { Person } from '../../../testing/person.ts';
+import { resetTokenOf } from '../../../testing/reset-token.ts';
 import { requestFor, sendRequest } from '../../../testing/route-requests.ts';
 import { ROUTES } from '../../../testing/route-table.ts';
 import { createFixture } from '../../../testing/routes/fixture.ts';
 import { server } from '../../../testing/server-of-this-file.ts';
-import { metersNorthOf, PIN } from '../../../testing/values.ts';
+import { metersNorthOf, NEW_PASSWORD, PASSWORD, PIN } from '../../../testing/values.ts';
 import { listChanges } from './list-changes.ts';
 
 /** Columns that follow from others, or from scans, which are a history of their own. */
@@ -55,6 +57,11 @@ async function unloggedBy(admin: Person, write: () => Promise<unknown>): Promise
 async function lastChangeOf(admin: Person, record: { id: string }) {
   const [change] = await admin.list<LoggedChange>(`/changes?recordId=${record.id}`);
   return change;
+}
+
+async function resetPasswordOf(person: Person) {
+  const body = { token: await resetTokenOf(person), password: NEW_PASSWORD };
+  expect(await callApi('POST', '/auth/reset', { body })).toMatchObject({ status: 204 });
 }
 
 const WRITES = Object.keys(ROUTES).filter((route) => !route.startsWith('GET'));
@@ -131,4 +138,44 @@ test('an edit that is refused half-way leaves nothing in the log', async () => {
 
   await expect(edit).rejects.toThrow('no such location');
   expect(await lastChangeOf(admin, asset)).toMatchObject({ action: 'created' });
+});
+
+test('a renewed invite is logged, without its link', async () => {
+  const { admin } = await emptyCompany();
+  const { member } = await admin.invite();
+
+  await admin.call('POST', `/members/${member.id}/invite`, { mail: false });
+
+  const change = await lastChangeOf(admin, member);
+  expect(change?.fields).toEqual({ inviteLink: { from: null, to: 'renewed' } });
+});
+
+test('a change of password is logged, without the password', async () => {
+  const { admin, scanner } = await emptyCompany();
+
+  const passwords = { currentPassword: PASSWORD, password: NEW_PASSWORD };
+  await scanner.call('POST', '/auth/password', passwords);
+
+  const change = await lastChangeOf(admin, scanner.member);
+  expect(change?.fields).toEqual({ password: { from: null, to: 'changed' } });
+});
+
+test('a reset of a password is logged under its member', async () => {
+  const { admin, scanner } = await emptyCompany();
+
+  await resetPasswordOf(scanner);
+
+  expect(await lastChangeOf(admin, scanner.member)).toMatchObject({
+    memberName: 'Sam Scanner',
+    fields: { password: { from: null, to: 'reset' } },
+  });
+});
+
+test('a company is not told of a reset by someone who has left it', async () => {
+  const { admin, scanner } = await emptyCompany();
+  await admin.editMember(scanner.member, { active: false });
+
+  await resetPasswordOf(scanner);
+
+  expect(await lastChangeOf(admin, scanner.member)).not.toHaveProperty('fields.password');
 });

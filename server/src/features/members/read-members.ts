@@ -30,3 +30,13 @@ export async function getMember(db: Database, companyId: string, id: string): Pr
     .where('id', '=', id)
     .executeTakeFirstOrThrow(() => errors.notFound('member'));
 }
+
+/** A login is active in one company at most. */
+export async function findActiveMember(db: Database, loginId: string): Promise<Member | undefined> {
+  return db
+    .selectFrom('members')
+    .select(MEMBER_COLUMNS)
+    .where('authUserId', '=', loginId)
+    .where('active', '=', true)
+    .executeTakeFirst();
+}

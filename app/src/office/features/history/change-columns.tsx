@@ -60,6 +60,8 @@ function authorOf({ memberName }: LoggedChange): string {
 
 function deedOf({ action, recordType, recordId, memberId, fields }: LoggedChange): string {
   if (memberId === recordId && fields.name?.from === null) return 'Accepted invite';
+  if (fields.inviteLink) return 'Renewed invite';
+  if (fields.password) return 'Set new password';
   if (fields.dismissedTag) return 'Dismissed unknown tag';
   if (action === 'edited' && (fields.locationId || fields.movedTo)) return 'Moved asset';
   if (action === 'created' && recordType === 'member') return 'Invited user';
