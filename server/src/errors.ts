@@ -41,6 +41,12 @@ export const errors = {
     }),
   conflict: (field: string, message: string) =>
     new ApiError(409, 'conflict', message, { [field]: message }),
+  activeElsewhere: () =>
+    new ApiError(
+      409,
+      'active_elsewhere',
+      'This login is active in another company, and must leave it to join this one.',
+    ),
   assetDeleted: () => new ApiError(409, 'asset_deleted', 'This asset has been deleted.'),
   staleEdit: () =>
     new ApiError(409, 'stale_edit', 'Someone changed this record after you opened it.'),

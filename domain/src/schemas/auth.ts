@@ -53,6 +53,8 @@ export type OpenInvite = z.output<typeof openInviteSchema>;
 export const acceptanceSchema = linkTokenSchema.extend({
   name: requiredText(200),
   password: newPassword,
+  /** Deactivates the login in the company where it is active now. */
+  leaveOtherCompany: flag.optional(),
 });
 export type Acceptance = z.output<typeof acceptanceSchema>;
 

@@ -5,9 +5,10 @@ import type { Logins } from '../../db/tables.ts';
 import { nextVersion, writeCompany, type Write } from '../../db/write.ts';
 import { errors } from '../../errors.ts';
 import type { Services } from '../../services.ts';
-import { MEMBER_COLUMNS } from '../members/read-members.ts';
+import { findActiveMember, MEMBER_COLUMNS } from '../members/read-members.ts';
+import { leaveCompany } from './leave-company.ts';
 import { hashLinkToken } from './link-tokens.ts';
-import { findLogin } from './log-in.ts';
+import { findLogin, holdPassword } from './log-in.ts';
 import { hashNewPassword, isPasswordOf } from './passwords.ts';
 import { startSession } from './sessions.ts';
 import { throttleGuess } from './throttle-guesses.ts';
@@ -27,7 +28,7 @@ export async function describeInvite(services: Services, token: string): Promise
 
 export async function acceptInvite(
   services: Services,
-  { token, name, password }: Acceptance,
+  { token, name, password, leaveOtherCompany }: Acceptance,
   clientAddress: string,
 ): Promise<Session> {
   const invited = await getInvitedMember(services, token);
@@ -45,19 +46,26 @@ export async function acceptInvite(
   }
   const login = existingLogin ?? (await newLogin(invited.email, password));
 
-  const member = await writeCompany(services, invited, async (write) => {
+  const elsewhere = await findActiveMember(services.db, login.id);
+  if (elsewhere && elsewhere.companyId !== invited.companyId) {
+    if (!leaveOtherCompany) throw errors.activeElsewhere();
+    await leaveCompany(services, elsewhere, login);
+  }
+
+  return writeCompany(services, invited, async (write) => {
     await spendInvite(write, token);
-    if (!existingLogin) await write.db.insertInto('logins').values(login).execute();
+    if (existingLogin) await holdPassword(write.db, login);
+    else await write.db.insertInto('logins').values(login).execute();
     await logEdit(write, 'member', invited, { name });
-    return write.db
+    const member = await write.db
       .updateTable('members')
       .set({ name, authUserId: login.id, version: nextVersion })
       .where('companyId', '=', write.companyId)
       .where('id', '=', invited.id)
       .returning(MEMBER_COLUMNS)
       .executeTakeFirstOrThrow();
+    return startSession({ ...services, db: write.db }, member, login.id);
   });
-  return startSession(services, member, login.id);
 }
 
 async function newLogin(email: string, password: string): Promise<Selectable<Logins>> {
