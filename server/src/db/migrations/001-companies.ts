@@ -41,6 +41,8 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       can_add_locations boolean not null,
       can_modify_assets boolean not null,
       active boolean not null default true,
+      -- Kept by a trigger on scans.
+      last_scanned_at timestamptz,
       primary key (company_id, id),
       unique (company_id, email)
     );

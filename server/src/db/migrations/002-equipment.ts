@@ -5,6 +5,7 @@ import { sql, type Kysely } from 'kysely';
 export async function up(db: Kysely<unknown>): Promise<void> {
   await sql`
     create extension if not exists pg_trgm;
+    create extension if not exists cube;
 
     create table accounts (
       company_id uuid not null references companies,
@@ -60,6 +61,10 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     create index locations_by_change on locations (company_id, change_seq, id);
     create index locations_search on locations using gin (search_text gin_trgm_ops)
       with (gin_pending_list_limit = 64);
+    -- Each pin as a point in space, so that the nearest are found anywhere on the globe.
+    create index locations_by_pin on locations
+      using gist (cube(array[cosd(lat) * cosd(lng), cosd(lat) * sind(lng), sind(lat)]))
+      where lat is not null;
 
     create type delete_reason as enum ('mistake', 'sold', 'scrapped', 'lost', 'other');
 
@@ -103,6 +108,8 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       assigned_by_scan_id uuid,
       working_set_at timestamptz,
       working_set_by_scan_id uuid,
+      -- A copy from the last scan, whose foreign key has already checked it.
+      last_visited_location_id uuid,
 
       primary key (company_id, id),
       foreign key (company_id, location_id) references locations,

@@ -46,5 +46,28 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     create index scans_by_account on scans (company_id, account_id, scanned_at, id);
     -- A hash index, because an unknown QR code can be too long for a B-tree.
     create index scans_unknown_codes on scans using hash (code_key) where asset_id is null;
+
+    create table dismissed_tags (
+      company_id uuid not null references companies,
+      -- Stands for code_key in the key, because a QR code can be too long for a B-tree.
+      code_hash text not null,
+      code_key text collate "C" not null,
+      primary key (company_id, code_hash)
+    );
+
+    -- One update for a whole batch, with no round trip. An index would cost a write for each scan.
+    create function note_last_scan_of_members() returns trigger language plpgsql as $$
+    begin
+      update members set last_scanned_at = latest.scanned_at
+      from (
+        select company_id, member_id, max(scanned_at) as scanned_at from new_scans group by 1, 2
+      ) as latest
+      where members.company_id = latest.company_id and members.id = latest.member_id
+        and (members.last_scanned_at is null or members.last_scanned_at < latest.scanned_at);
+      return null;
+    end $$;
+    create trigger note_last_scan_of_members after insert on scans
+      referencing new table as new_scans
+      for each statement execute function note_last_scan_of_members();
   `.execute(db);
 }
