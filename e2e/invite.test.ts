@@ -88,3 +88,16 @@ test('a new invite link works when pasted over a dead one', async ({ page }) => 
 
   await expect(heading(page, 'Join Cascade Coffee')).toBeVisible();
 });
+
+test('someone active in another company can leave it to accept', async ({ page }) => {
+  const { scanner } = await emptyCompany();
+  await page.goto(await newCompanyLink('Summit Water', scanner.member.email));
+  await page.getByLabel('Your name').fill('Sam Scanner');
+  await page.locator('input[name=password]').fill(PASSWORD);
+  await button(page, 'Accept invite').click();
+
+  await page.getByLabel('Leave my other company').check();
+  await button(page, 'Accept invite').click();
+
+  await expect(heading(page, 'First steps')).toBeVisible();
+});

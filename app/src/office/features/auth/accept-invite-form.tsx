@@ -1,13 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { Anchor, Button, PasswordInput, Stack, TextInput } from '@mantine/core';
+import { Anchor, Button, Checkbox, PasswordInput, Stack, TextInput } from '@mantine/core';
 import {
   acceptanceSchema,
   type Acceptance,
   type OpenInvite,
   type Session,
 } from '@tracking/domain/schemas/auth';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
+import { failureOf } from '../../../common/api-failure.ts';
 import { showFailure } from '../../../common/form-errors.ts';
 import { usePublicApi } from '../../store/server.ts';
 import { Link } from '../../ui/link.tsx';
@@ -39,12 +40,14 @@ export function AcceptInviteForm({ token, invite, onAccepted }: AcceptInviteForm
     defaultValues: { token, name: '', password: '' },
   });
   const { errors, isSubmitting } = form.formState;
+  const [isActiveElsewhere, setActiveElsewhere] = useState(false);
 
   async function accept(acceptance: Acceptance): Promise<void> {
     try {
       const reply = await api.post<Session>('/auth/accept', acceptance);
       onAccepted(reply.data);
     } catch (error) {
+      if (failureOf(error).code === 'active_elsewhere') setActiveElsewhere(true);
       showFailure(form, error);
     }
   }
@@ -76,6 +79,13 @@ export function AcceptInviteForm({ token, invite, onAccepted }: AcceptInviteForm
           {...form.register('password')}
         />
         <Problem message={errors.root?.message} />
+        {isActiveElsewhere && (
+          <Checkbox
+            label="Leave my other company"
+            description="Send any scans that are waiting on your phone first."
+            {...form.register('leaveOtherCompany')}
+          />
+        )}
         <Button type="submit" loading={isSubmitting}>
           Accept invite
         </Button>
