@@ -1,4 +1,5 @@
 import { errors as joseErrors, jwtVerify, SignJWT } from 'jose';
+import { LRUCache } from 'lru-cache';
 import { deriveKey } from '../../keys.ts';
 
 const ALGORITHM = 'HS256';
@@ -15,7 +16,17 @@ export async function signToken(secret: string, claims: Claims): Promise<string>
     .sign(deriveKey(secret, 'sessions'));
 }
 
+// Only the signature's check is remembered. Whether the session still stands is asked each time.
+const verified = new LRUCache<string, Claims>({ max: 10_000 });
+
 export async function readToken(secret: string, token: string): Promise<Claims | null> {
+  const key = `${secret} ${token}`;
+  const claims = verified.get(key) ?? (await verifyToken(secret, token));
+  if (claims !== null) verified.set(key, claims);
+  return claims;
+}
+
+async function verifyToken(secret: string, token: string): Promise<Claims | null> {
   try {
     const { payload } = await jwtVerify<{ sub: string; jti: string }>(
       token,

@@ -6,12 +6,14 @@ import { sql, type RawBuilder } from 'kysely';
 import { z } from 'zod';
 import type { Database } from '../../db/database.ts';
 import { endOfDate, startOfDate } from '../../db/date-range.ts';
+import { keepPlan } from '../../db/keep-plan.ts';
 import { accountNameAt, nameOf } from '../../db/names.ts';
 import { errors } from '../../errors.ts';
 import { decodeCursor, toPage } from '../../http/cursor.ts';
 import { staysSql } from './stays-sql.ts';
 
 type Sql = RawBuilder<unknown>;
+type StayRow = Stay & { sortedAt: Instant };
 
 const positionSchema = z.object({
   sortedAt: z.iso.datetime({ precision: 3 }).refine((time) => time >= '1000'),
@@ -44,7 +46,10 @@ export async function listStays(
     limit ${query.limit + 1}
   `;
 
-  const { rows } = await withNames(company.id, pageOfStays).execute(db);
+  const named = withNames(company.id, pageOfStays);
+  // One plan suits every asset, but not both a kiosk and a warehouse.
+  const stays = query.assetId ? sql<StayRow>`${named} ${keepPlan}` : named;
+  const { rows } = await stays.execute(db);
   const page = toPage(rows, query.limit, ({ sortedAt, id }) => ({ sortedAt, id: Number(id) }));
   return { ...page, items: page.items.map(({ sortedAt, ...stay }) => stay) };
 }
@@ -81,7 +86,7 @@ function dateConditions({ from, to }: DateRange, timeZone: string): Sql[] {
   return conditions;
 }
 
-function withNames(companyId: string, stays: Sql): RawBuilder<Stay & { sortedAt: Instant }> {
+function withNames(companyId: string, stays: Sql): RawBuilder<StayRow> {
   return sql`
     select stays.id::text, sorted_at, moved_in_at, moved_out_at,
       stays.disposed_on, stays.delete_reason,

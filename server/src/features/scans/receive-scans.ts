@@ -43,7 +43,7 @@ export async function receiveScans(
       }
     }
 
-    if (accepted.length > 0) await recordScans(write, member, accepted);
+    if (accepted.length > 0) await recordScans(write, accepted);
     return results;
   });
 }

@@ -1,5 +1,3 @@
-import { codeKey } from '@tracking/domain/code';
-import type { Member } from '@tracking/domain/schemas/member';
 import type { NewScan } from '@tracking/domain/schemas/scan';
 import { earliest } from '@tracking/domain/time';
 import type { Write } from '../../db/write.ts';
@@ -13,16 +11,13 @@ import {
 import { refileScans } from '../tracking/refile-scans.ts';
 import { setMissingPins } from '../tracking/set-missing-pins.ts';
 import { saveTracking } from '../tracking/tracked-assets.ts';
+import { insertScans } from './insert-scans.ts';
 import { resolveScans, type ResolvedScan } from './resolve-scans.ts';
 
 type AssetScan = ResolvedScan & { assetId: string };
 
 /** Stores scans that the company does not have yet, and applies them to their assets. */
-export async function recordScans(
-  write: Write,
-  member: Member,
-  newScans: NewScan[],
-): Promise<void> {
+export async function recordScans(write: Write, newScans: NewScan[]): Promise<void> {
   const { scans, assets } = await resolveScans(write, newScans);
   const assetIds = assets.map((asset) => asset.id);
   const assetScans = scans.filter(hasAsset);
@@ -38,7 +33,7 @@ export async function recordScans(
   }
 
   const filed = assetScans.map((scan) => ({ ...scan, ...filingOf(placements, scan) }));
-  await insertScans(write, member, [...filed, ...unknownTags]);
+  await insertScans(write, [...filed, ...unknownTags]);
 
   const scansByAsset = Map.groupBy(filed, (scan) => scan.assetId);
   const updates = assets.map((before) => ({
@@ -52,17 +47,6 @@ export async function recordScans(
     const movedAssetIds = moves.map((move) => move.assetId);
     await refileScans(write, movedAssetIds, earliest(moves.map((move) => move.scannedAt)));
   }
-}
-
-async function insertScans(write: Write, member: Member, scans: ResolvedScan[]): Promise<void> {
-  const rows = scans.map(({ namedUnknownLocation, ...scan }) => ({
-    ...scan,
-    companyId: write.companyId,
-    memberId: member.id,
-    receivedAt: write.now,
-    codeKey: codeKey(scan.rawCode),
-  }));
-  await write.db.insertInto('scans').values(rows).execute();
 }
 
 function hasAsset(scan: ResolvedScan): scan is AssetScan {

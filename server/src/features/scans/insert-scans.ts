@@ -1,0 +1,31 @@
+import { codeKey } from '@tracking/domain/code';
+import { sql } from 'kysely';
+import { keepPlan } from '../../db/keep-plan.ts';
+import type { Write } from '../../db/write.ts';
+import type { Filing } from '../tracking/placements.ts';
+import type { ResolvedScan } from './resolve-scans.ts';
+
+/** The batch travels as one parameter, so that batches of every size share one statement. */
+export async function insertScans(
+  write: Write,
+  scans: (ResolvedScan & Partial<Filing>)[],
+): Promise<void> {
+  const rows = scans.map((scan) => ({ ...scan, codeKey: codeKey(scan.rawCode) }));
+  await sql`
+    insert into scans (
+      company_id, member_id, received_at,
+      id, kind, scanned_at, raw_code, code_key, typed,
+      lat, lng, accuracy_m, working, note,
+      visited_location_id, moved_to_location_id,
+      asset_id, location_id, account_id, distance_m
+    )
+    select ${write.companyId}, ${write.memberId}, ${write.now}, batch.*
+    from json_to_recordset(${JSON.stringify(rows)}) as batch (
+      id uuid, kind scan_kind, "scannedAt" timestamptz, "rawCode" text, "codeKey" text, typed boolean,
+      lat float8, lng float8, "accuracyM" float8, working boolean, note text,
+      "visitedLocationId" uuid, "movedToLocationId" uuid,
+      "assetId" uuid, "locationId" uuid, "accountId" uuid, "distanceM" float8
+    )
+    ${keepPlan}
+  `.execute(write.db);
+}
