@@ -46,10 +46,7 @@ export async function listStays(
     limit ${query.limit + 1}
   `;
 
-  const named = withNames(company.id, pageOfStays);
-  // One plan suits every asset, but not both a kiosk and a warehouse.
-  const stays = query.assetId ? sql<StayRow>`${named} ${keepPlan}` : named;
-  const { rows } = await stays.execute(db);
+  const { rows } = await withNames(company.id, pageOfStays).execute(db);
   const page = toPage(rows, query.limit, ({ sortedAt, id }) => ({ sortedAt, id: Number(id) }));
   return { ...page, items: page.items.map(({ sortedAt, ...stay }) => stay) };
 }
@@ -100,6 +97,7 @@ function withNames(companyId: string, stays: Sql): RawBuilder<StayRow> {
       join assets on assets.company_id = ${companyId} and assets.id = asset_id
       join locations on locations.company_id = ${companyId} and locations.id = stays.location_id
     order by sorted_at desc, stays.id desc
+    ${keepPlan}
   `;
 }
 

@@ -59,7 +59,12 @@ async function companyWithThreeSites() {
     const assets = await admin.list<LitAsset>('/assets');
     const scans = await admin.allScans();
     return {
-      assets: assets.map(({ id, version, createdAt, locationId, ...asset }) => asset),
+      assets: assets.map(
+        ({ id, version, createdAt, locationId, lastVisitedLocationId, ...asset }) => ({
+          ...asset,
+          lastVisited: Object.values(sites).find((site) => site.id === lastVisitedLocationId)?.name,
+        }),
+      ),
       scans: scans.map(({ id, locationName, distanceM }) => ({ id, locationName, distanceM })),
     };
   }
