@@ -1,8 +1,9 @@
 import { Combobox, Input, InputBase, Text, useCombobox } from '@mantine/core';
-import type { NamedLocation } from '@tracking/domain/schemas/location';
 import type { KeyboardEvent, ReactNode } from 'react';
 import { useApiQuery } from '../store/use-api-query.ts';
+import { placeName } from './place-name.ts';
 import { RecordOptions, type NamedRecord, type RecordSource } from './record-options.tsx';
+import { LOCATION_SOURCE } from './record-sources.ts';
 
 interface FieldProps {
   label: string;
@@ -89,15 +90,10 @@ export function RecordSelect<Item extends NamedRecord>({
 
 export function LocationSelect(field: FieldProps): ReactNode {
   return (
-    <RecordSelect<NamedLocation>
+    <RecordSelect
       {...field}
-      source={{
-        label: 'Location',
-        path: '/locations',
-        params: { active: true },
-        detailOf: (location) => location.accountName ?? 'Storage',
-      }}
-      describe={(location) => `${location.accountName ?? 'Storage'} · ${location.name}`}
+      source={{ ...LOCATION_SOURCE, params: { active: true } }}
+      describe={placeName}
     />
   );
 }

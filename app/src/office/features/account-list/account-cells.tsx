@@ -1,9 +1,9 @@
-import { Group, Text, VisuallyHidden } from '@mantine/core';
+import { Group, Text } from '@mantine/core';
 import type { AccountKpis } from '@tracking/domain/schemas/kpis';
 import type { Status } from '@tracking/domain/schemas/tracking';
 import type { ReactNode } from 'react';
 import { hrefOf } from '../../store/use-address.ts';
-import { StatusShape } from '../../ui/light.tsx';
+import { LightCount } from '../../ui/light-count.tsx';
 import { Money } from '../../ui/money.tsx';
 import { accountPath, ASSET_LIST_PATH } from '../../ui/paths.ts';
 import { QuietLink } from '../../ui/record-links.tsx';
@@ -36,18 +36,8 @@ export function assetCountOf(account: AccountKpis): ReactNode {
   return <QuietLink href={assetsHref(account)}>{account.assetCount.toLocaleString()}</QuietLink>;
 }
 
-/** Nothing for none, so that the few red and yellow counts stand out. */
-export function lightCountOf(account: AccountKpis, status: Status): ReactNode {
-  if (account.lights[status] === 0) return null;
-  return (
-    <QuietLink href={assetsHref(account, { status })}>
-      <Tag status={status}>
-        <StatusShape status={status} />
-        {account.lights[status].toLocaleString()}
-        <VisuallyHidden> {status}</VisuallyHidden>
-      </Tag>
-    </QuietLink>
-  );
+export function lightCountOf({ id, lights }: AccountKpis, status: Status): ReactNode {
+  return <LightCount holder={{ accountId: id }} counts={lights} status={status} />;
 }
 
 export function valueOf(account: AccountKpis): ReactNode {

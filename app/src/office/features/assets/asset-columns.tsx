@@ -1,16 +1,15 @@
-import { Group, Stack, Text } from '@mantine/core';
+import { Stack } from '@mantine/core';
 import { can } from '@tracking/domain/permissions';
 import type { LitAsset } from '@tracking/domain/schemas/asset';
 import type { Grants } from '@tracking/domain/schemas/member';
-import Wrench from 'lucide-react/icons/wrench';
 import type { ReactNode } from 'react';
 import { describeDeletion } from '../../../common/delete-reasons.ts';
+import { codeOf, nameOf } from '../../ui/asset-cells.tsx';
 import type { Column, TableLayout } from '../../ui/data-table.tsx';
 import { Light } from '../../ui/light.tsx';
 import { Money } from '../../ui/money.tsx';
 import { Muted } from '../../ui/muted.tsx';
-import { assetPath } from '../../ui/paths.ts';
-import { PlaceLinks, QuietLink } from '../../ui/record-links.tsx';
+import { PlaceLinks } from '../../ui/record-links.tsx';
 import { Tag } from '../../ui/tag.tsx';
 import { TimeAgo } from '../../ui/time-ago.tsx';
 
@@ -73,30 +72,6 @@ export function assetTableFor(member: Grants): TableLayout<LitAsset> {
 function lightOf(asset: LitAsset): ReactNode {
   if (asset.deleteReason === null) return <Light asset={asset} />;
   return <Tag>{describeDeletion(asset.deleteReason)}</Tag>;
-}
-
-function codeOf({ code }: LitAsset): ReactNode {
-  return (
-    <Text ff="monospace" size="xs" lh="inherit" c="dimmed">
-      {code}
-    </Text>
-  );
-}
-
-function nameOf({ id, name, working }: LitAsset): ReactNode {
-  return (
-    <Group gap="0 8px">
-      <Text inherit fw={500} miw={0}>
-        <QuietLink href={assetPath(id)}>{name}</QuietLink>
-      </Text>
-      {!working && (
-        <Tag>
-          <Wrench size={12} />
-          Non-working
-        </Tag>
-      )}
-    </Group>
-  );
 }
 
 function categoryOf({ category }: LitAsset): ReactNode {

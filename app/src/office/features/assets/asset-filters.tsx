@@ -1,10 +1,9 @@
 import { Group, Text } from '@mantine/core';
-import type { Account } from '@tracking/domain/schemas/account';
-import type { NamedLocation } from '@tracking/domain/schemas/location';
 import type { ReactNode } from 'react';
 import type { Address } from '../../store/use-address.ts';
 import { FilterChip } from '../../ui/filter-chip.tsx';
 import { RecordFilter } from '../../ui/record-filter.tsx';
+import { ACCOUNT_SOURCE, LOCATION_SOURCE } from '../../ui/record-sources.ts';
 import { SearchField } from '../../ui/search-field.tsx';
 import type { AssetView } from './asset-view.ts';
 import { MoreFilters } from './more-filters.tsx';
@@ -20,18 +19,14 @@ export function AssetFilters({ address }: { address: Address<AssetView> }): Reac
         value={view.q}
         onSearch={(q) => amend({ q, code: undefined })}
       />
-      <RecordFilter<Account>
-        label="Account"
-        path="/accounts"
-        detailOf={(account) => account.customerNumber}
+      <RecordFilter
+        {...ACCOUNT_SOURCE}
         value={view.accountId}
         onChange={(accountId) => go({ accountId, locationId: undefined })}
       />
-      <RecordFilter<NamedLocation>
-        label="Location"
-        path="/locations"
+      <RecordFilter
+        {...LOCATION_SOURCE}
         params={{ accountId: view.accountId }}
-        detailOf={(location) => location.accountName ?? 'Storage'}
         value={view.locationId}
         onChange={(locationId) => go({ locationId })}
       />

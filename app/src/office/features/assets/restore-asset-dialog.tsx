@@ -6,6 +6,7 @@ import { useState, type ReactNode } from 'react';
 import { useApiQuery } from '../../store/use-api-query.ts';
 import { useSave } from '../../store/use-save.ts';
 import { Dialog } from '../../ui/dialog.tsx';
+import { placeName } from '../../ui/place-name.ts';
 import { LocationSelect } from '../../ui/record-select.tsx';
 
 interface RestoreAssetDialogProps {
@@ -15,7 +16,7 @@ interface RestoreAssetDialogProps {
 
 export function RestoreAssetDialog({ asset, onClose }: RestoreAssetDialogProps): ReactNode {
   const { data: old } = useApiQuery<NamedLocation>(`/locations/${asset.locationId}`);
-  const oldName = old ? `${old.accountName ?? 'Storage'} · ${old.name}` : 'its last location';
+  const oldName = old ? placeName(old) : 'its last location';
   const [locationId, setLocationId] = useState('');
   const { run, isPending, failure } = useSave(onClose);
   const locationError = failure?.fields?.locationId;

@@ -2,9 +2,9 @@ import { Button, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { MAX_ASSETS_PER_MOVE, type LitAsset } from '@tracking/domain/schemas/asset';
 import type { ReactNode } from 'react';
+import type { Selection } from '../../store/use-selection.ts';
 import { MoveAssetsDialog } from './move-assets-dialog.tsx';
 import classes from './selection-bar.module.css';
-import type { Selection } from './use-selection.ts';
 
 export function SelectionBar({ selection }: { selection: Selection<LitAsset> }): ReactNode {
   const [isMoving, moveDialog] = useDisclosure();

@@ -7,8 +7,8 @@ import { useState, type ReactNode } from 'react';
 import { useApiQuery } from '../../store/use-api-query.ts';
 import { useSave } from '../../store/use-save.ts';
 import { Dialog } from '../../ui/dialog.tsx';
+import { placeName } from '../../ui/place-name.ts';
 import { RecordSelect } from '../../ui/record-select.tsx';
-import { placeName } from './place-name.ts';
 
 interface AttachTagDialogProps {
   code: string;

@@ -3,6 +3,7 @@ import { formatDistance } from '@tracking/domain/distance';
 import type { LitAsset } from '@tracking/domain/schemas/asset';
 import type { Sighting, Tally } from '@tracking/domain/schemas/attention';
 import type { ReactNode } from 'react';
+import { codeOf } from '../../ui/asset-cells.tsx';
 import type { Column } from '../../ui/data-table.tsx';
 import { Light } from '../../ui/light.tsx';
 import { Money } from '../../ui/money.tsx';
@@ -31,9 +32,7 @@ function AssetCell({ asset }: { asset: LitAsset }): ReactNode {
         <QuietLink href={assetPath(asset.id)}>{asset.name}</QuietLink>
       </Text>
       <Group gap="2px 8px" mt={2}>
-        <Text ff="monospace" size="xs" c="dimmed" miw={0}>
-          {asset.code}
-        </Text>
+        {codeOf(asset)}
         <Light asset={asset} />
       </Group>
     </>

@@ -5,9 +5,9 @@ import type { NearbyPlace, SightedAsset } from '@tracking/domain/schemas/attenti
 import { isReassignedSinceLastScan } from '@tracking/domain/tracking';
 import type { AxiosInstance } from 'axios';
 import { useState, type ReactNode } from 'react';
+import { placeName } from '../../ui/place-name.ts';
 import { MoveAssetsDialog } from '../assets/move-assets-dialog.tsx';
 import { DialogCure, SuggestedCure } from './cure-buttons.tsx';
-import { placeName } from './place-name.ts';
 
 const SHOWN_AT_FIRST = 3;
 

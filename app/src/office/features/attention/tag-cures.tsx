@@ -3,12 +3,12 @@ import { newAssetSchema } from '@tracking/domain/schemas/asset';
 import type { NearbyPlace, UnknownTag } from '@tracking/domain/schemas/attention';
 import type { AxiosInstance } from 'axios';
 import type { ReactNode } from 'react';
+import { placeName } from '../../ui/place-name.ts';
 import { AssetFormDialog } from '../assets/asset-form-dialog.tsx';
 import { RestoreAssetDialog } from '../assets/restore-asset-dialog.tsx';
 import { AttachTagDialog } from './attach-tag-dialog.tsx';
 import { DialogCure, SuggestedCure } from './cure-buttons.tsx';
 import { DismissTagDialog } from './dismiss-tag-dialog.tsx';
-import { placeName } from './place-name.ts';
 
 export function TagCures({ tag }: { tag: UnknownTag }): ReactNode {
   const { code, deletedAsset, sighting } = tag;

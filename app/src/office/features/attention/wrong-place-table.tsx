@@ -3,10 +3,10 @@ import type { MisplacedAsset, PinCorrection } from '@tracking/domain/schemas/att
 import type { AxiosInstance } from 'axios';
 import type { ReactNode } from 'react';
 import { Muted } from '../../ui/muted.tsx';
+import { placeName } from '../../ui/place-name.ts';
 import { ASSET_COLUMNS, SightingCell, VALUE_COLUMN } from './cells.tsx';
 import { OneClickCure } from './cure-buttons.tsx';
 import { GroupTable } from './group-table.tsx';
-import { placeName } from './place-name.ts';
 import { otherCandidates, ReassignCures } from './reassign-cures.tsx';
 
 export function WrongPlaceTable({ total }: { total: number }): ReactNode {

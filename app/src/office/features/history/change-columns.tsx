@@ -1,12 +1,12 @@
 import { Stack, Text } from '@mantine/core';
 import type { LoggedChange, RecordType } from '@tracking/domain/schemas/history';
 import type { ReactNode } from 'react';
+import { CompanyTime } from '../../ui/company-time.tsx';
 import type { TableLayout } from '../../ui/data-table.tsx';
 import { Muted } from '../../ui/muted.tsx';
 import { accountPath, assetPath, locationPath } from '../../ui/paths.ts';
 import { QuietLink } from '../../ui/record-links.tsx';
 import { ChangeLines } from './change-lines.tsx';
-import { CompanyTime } from './company-time.tsx';
 
 const RECORDS: Record<RecordType, { noun: string; pathOf: (id: string) => string }> = {
   asset: { noun: 'asset', pathOf: assetPath },

@@ -1,6 +1,7 @@
 import { Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { assetPath, locationPath } from '../../ui/paths.ts';
+import { ownerName } from '../../ui/place-name.ts';
 import { QuietLink } from '../../ui/record-links.tsx';
 
 interface Named {
@@ -28,7 +29,7 @@ export function SiteLink({
 }: Named & { accountName: string | null }): ReactNode {
   return (
     <QuietLink href={locationPath(id)}>
-      {accountName ?? 'Storage'} · {name}
+      {ownerName({ accountName })} · {name}
     </QuietLink>
   );
 }

@@ -3,6 +3,7 @@ import { can } from '@tracking/domain/permissions';
 import { parsePin } from '@tracking/domain/pin-text';
 import { newLocationSchema, type NamedLocation } from '@tracking/domain/schemas/location';
 import type { Grants } from '@tracking/domain/schemas/member';
+import { percentForEditing } from '@tracking/domain/typed-percent';
 import { z } from 'zod';
 import {
   locationFormRules,
@@ -10,6 +11,7 @@ import {
   withoutHiddenValues,
 } from '../../../common/location-form.ts';
 import type { FormRules, RecordForm } from '../../../common/use-record-form.ts';
+import { optionalTypedPercent } from '../../ui/typed-percent.ts';
 
 const typedPin = z.string().transform((text, context): Point | null => {
   const pin = parsePin(text);
@@ -20,16 +22,9 @@ const typedPin = z.string().transform((text, context): Point | null => {
   return pin;
 });
 
-/** Anything but a number becomes NaN, for the rate's own rule to refuse in its own words. */
-const typedPercent = z.string().transform((typed) => {
-  const text = typed.replace('%', '').replace(',', '.').trim();
-  if (text === '') return null;
-  return /^\d*\.?\d+$/.test(text) ? Number(text) : NaN;
-});
-
 const valuesSchema = locationValuesSchema.omit({ lat: true, lng: true }).extend({
   pin: typedPin,
-  useTaxRate: typedPercent.pipe(newLocationSchema.shape.useTaxRate.unwrap()),
+  useTaxRate: optionalTypedPercent.pipe(newLocationSchema.shape.useTaxRate.unwrap()),
 });
 type DeskLocationValues = z.input<typeof valuesSchema>;
 
@@ -59,10 +54,11 @@ export function deskLocationRules(
 
 function valuesOf(location: NamedLocation | null): DeskLocationValues {
   const { lat, lng, ...values } = locationFormRules.valuesOf(location);
+  const rate = location?.useTaxRate ?? null;
   return {
     ...values,
     // With every digit, so that saving another field leaves the pin where it is.
     pin: lat === null ? '' : `${lat}, ${lng}`,
-    useTaxRate: String(location?.useTaxRate ?? ''),
+    useTaxRate: rate === null ? '' : percentForEditing(rate),
   };
 }

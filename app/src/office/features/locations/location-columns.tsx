@@ -1,12 +1,12 @@
-import { Group, Stack, Text, VisuallyHidden } from '@mantine/core';
+import { Group, Stack, Text } from '@mantine/core';
 import type { CountedLocation } from '@tracking/domain/schemas/location';
-import { statusSchema, type Status } from '@tracking/domain/schemas/tracking';
+import { statusSchema } from '@tracking/domain/schemas/tracking';
 import type { ReactNode } from 'react';
-import { hrefOf } from '../../store/use-address.ts';
 import type { Column, TableLayout } from '../../ui/data-table.tsx';
-import { STATUS_NAMES, StatusShape } from '../../ui/light.tsx';
+import { LightCount } from '../../ui/light-count.tsx';
+import { STATUS_NAMES } from '../../ui/light.tsx';
 import { Muted } from '../../ui/muted.tsx';
-import { accountPath, ASSET_LIST_PATH, locationPath } from '../../ui/paths.ts';
+import { accountPath, locationPath } from '../../ui/paths.ts';
 import { QuietLink } from '../../ui/record-links.tsx';
 import { Tag } from '../../ui/tag.tsx';
 
@@ -17,7 +17,9 @@ const LIGHTS = statusSchema.options.map((status): Column<CountedLocation> => ({
   sort: status,
   width: 76,
   isFigure: true,
-  cell: (location) => <LightCount location={location} status={status} />,
+  cell: ({ id, counts }) => (
+    <LightCount holder={{ locationId: id }} counts={counts} status={status} />
+  ),
 }));
 
 export function locationTable({
@@ -75,34 +77,14 @@ function totalOf({ counts }: CountedLocation): string {
   return (counts.green + counts.yellow + counts.red).toLocaleString();
 }
 
-function lightsOf(location: CountedLocation): ReactNode {
-  const shown = statusSchema.options.filter((status) => location.counts[status] > 0);
+function lightsOf({ id, counts }: CountedLocation): ReactNode {
+  const shown = statusSchema.options.filter((status) => counts[status] > 0);
   if (shown.length === 0) return <Muted>None</Muted>;
   return (
     <Group gap={4} justify="flex-end">
       {shown.map((status) => (
-        <LightCount key={status} location={location} status={status} />
+        <LightCount key={status} holder={{ locationId: id }} counts={counts} status={status} />
       ))}
     </Group>
-  );
-}
-
-function LightCount({
-  location,
-  status,
-}: {
-  location: CountedLocation;
-  status: Status;
-}): ReactNode {
-  const count = location.counts[status];
-  if (count === 0) return <VisuallyHidden>0</VisuallyHidden>;
-  return (
-    <QuietLink href={hrefOf(ASSET_LIST_PATH, { locationId: location.id, status })}>
-      <Tag status={status}>
-        <StatusShape status={status} />
-        {count.toLocaleString()}
-        <VisuallyHidden> {status}</VisuallyHidden>
-      </Tag>
-    </QuietLink>
   );
 }

@@ -1,11 +1,11 @@
 import { Group } from '@mantine/core';
-import type { Account } from '@tracking/domain/schemas/account';
 import type { RouteNames } from '@tracking/domain/schemas/location';
 import type { ReactNode } from 'react';
 import type { Address } from '../../store/use-address.ts';
 import { useApiQuery } from '../../store/use-api-query.ts';
 import { ChoiceFilter } from '../../ui/choice-filter.tsx';
 import { RecordFilter } from '../../ui/record-filter.tsx';
+import { ACCOUNT_SOURCE } from '../../ui/record-sources.ts';
 import { SearchField } from '../../ui/search-field.tsx';
 import type { LocationView } from './location-view.ts';
 
@@ -28,10 +28,8 @@ export function LocationFilters({ address }: { address: Address<LocationView> })
         value={view.q}
         onSearch={(q) => amend({ q })}
       />
-      <RecordFilter<Account>
-        label="Account"
-        path="/accounts"
-        detailOf={(account) => account.customerNumber}
+      <RecordFilter
+        {...ACCOUNT_SOURCE}
         value={view.accountId}
         onChange={(accountId) => go({ accountId })}
       />

@@ -1,8 +1,8 @@
 import { Group, Radio } from '@mantine/core';
-import type { Account } from '@tracking/domain/schemas/account';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { RecordSelect } from '../../ui/record-select.tsx';
+import { ACCOUNT_SOURCE } from '../../ui/record-sources.ts';
 import type { DeskLocationForm } from './desk-location-form.ts';
 
 /** Whose a new location is. That never changes afterwards. */
@@ -23,14 +23,9 @@ export function OwnerFields({ form }: { form: DeskLocationForm }): ReactNode {
         </Group>
       </Radio.Group>
       {!isStorage && (
-        <RecordSelect<Account>
+        <RecordSelect
           label="Account"
-          source={{
-            label: 'Account',
-            path: '/accounts',
-            params: { active: true },
-            detailOf: (account) => account.customerNumber,
-          }}
+          source={{ ...ACCOUNT_SOURCE, params: { active: true } }}
           describe={(account) => account.name}
           value={field.value}
           error={fieldState.error?.message}

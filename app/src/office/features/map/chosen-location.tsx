@@ -9,12 +9,13 @@ import { StatusShape } from '../../ui/light.tsx';
 import { Link } from '../../ui/link.tsx';
 import { Muted } from '../../ui/muted.tsx';
 import { accountPath, ASSET_LIST_PATH, locationPath } from '../../ui/paths.ts';
+import { placeName } from '../../ui/place-name.ts';
 import { QuietLink } from '../../ui/record-links.tsx';
 import { Tag } from '../../ui/tag.tsx';
 import { Popup } from './leaflet/popup.tsx';
 import { Frame } from './leaflet/viewport.ts';
 import { MapCard, NotLoaded } from './map-card.tsx';
-import { placeName, WORST_FIRST } from './pins.ts';
+import { WORST_FIRST } from './pins.ts';
 
 interface ChosenLocationProps {
   id: string;

@@ -1,8 +1,8 @@
 import { Button, Combobox, useCombobox } from '@mantine/core';
-import type { NamedLocation } from '@tracking/domain/schemas/location';
 import type { LucideIcon } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { RecordOptions } from '../../ui/record-options.tsx';
+import { LOCATION_SOURCE } from '../../ui/record-sources.ts';
 
 interface LocationFinderProps {
   label: string;
@@ -51,11 +51,9 @@ export function LocationFinder({
         </Button>
       </Combobox.Target>
       <Combobox.Dropdown>
-        <RecordOptions<NamedLocation>
-          path="/locations"
+        <RecordOptions
+          {...LOCATION_SOURCE}
           params={{ active: true, lacksPin }}
-          label="Location"
-          detailOf={(location) => location.accountName ?? 'Storage'}
           onListChange={combobox.resetSelectedOption}
         />
       </Combobox.Dropdown>

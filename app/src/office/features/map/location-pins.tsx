@@ -4,9 +4,10 @@ import type { Status } from '@tracking/domain/schemas/tracking';
 import { countOf } from '@tracking/domain/text';
 import type { ReactNode } from 'react';
 import { StatusShape } from '../../ui/light.tsx';
+import { placeName } from '../../ui/place-name.ts';
 import { ClusteredMarkers } from './clustered-markers.tsx';
 import classes from './marks.module.css';
-import { pinsWith, placeName, worstStatusOf } from './pins.ts';
+import { pinsWith, worstStatusOf } from './pins.ts';
 
 interface LocationPinsProps {
   pins: Pin[];

@@ -6,12 +6,12 @@ import Move from 'lucide-react/icons/move';
 import { useEffect, useState, type ReactNode, type SyntheticEvent } from 'react';
 import { useApiQuery } from '../../store/use-api-query.ts';
 import { useSave } from '../../store/use-save.ts';
+import { placeName } from '../../ui/place-name.ts';
 import { Problem } from '../../ui/problem.tsx';
 import { useMap, useMapClick } from './leaflet/leaflet-map.tsx';
 import { Marker } from './leaflet/marker.tsx';
 import { MapCard, NotLoaded } from './map-card.tsx';
 import classes from './marks.module.css';
-import { placeName } from './pins.ts';
 
 /** How far down the map the card reaches, with room for a pin below it. */
 const CARD_HEIGHT_PX = 280;

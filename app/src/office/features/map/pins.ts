@@ -11,7 +11,3 @@ export function pinsWith(status: Status | undefined, pins: Pin[]): Pin[] {
 export function worstStatusOf(pins: Pin[]): Status | undefined {
   return WORST_FIRST.find((status) => pins.some((pin) => pin.status === status));
 }
-
-export function placeName({ accountName, name }: Pick<Pin, 'accountName' | 'name'>): string {
-  return `${accountName ?? 'Storage'} · ${name}`;
-}

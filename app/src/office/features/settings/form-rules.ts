@@ -1,14 +1,10 @@
 import { companyFields, type Settings } from '@tracking/domain/schemas/company';
 import { rateEditSchema } from '@tracking/domain/schemas/use-tax-rates';
-import { parsePercent, percentForEditing } from '@tracking/domain/typed-percent';
+import { percentForEditing } from '@tracking/domain/typed-percent';
 import { z } from 'zod';
 import { typedWholeNumber } from '../../../common/typed-numbers.ts';
 import type { FormRules } from '../../../common/use-record-form.ts';
-
-const typedPercent = z
-  .string()
-  .transform((typed) => parsePercent(typed))
-  .pipe(z.number(`Enter a percentage such as ${percentForEditing(8.25)}.`));
+import { typedPercent } from '../../ui/typed-percent.ts';
 
 export const typedRateSchema = z.object({
   useTaxRate: typedPercent.pipe(rateEditSchema.shape.useTaxRate.unwrap()),

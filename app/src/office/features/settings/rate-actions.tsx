@@ -4,6 +4,7 @@ import type { LocationIds } from '@tracking/domain/schemas/use-tax-rates';
 import { useState, type ReactNode } from 'react';
 import { failureOf } from '../../../common/api-failure.ts';
 import { useSignedIn } from '../../store/signed-in.tsx';
+import type { Selection } from '../../store/use-selection.ts';
 import { Problem } from '../../ui/problem.tsx';
 import { ClearRatesDialog, SetRatesDialog } from './rate-dialogs.tsx';
 
@@ -11,40 +12,39 @@ interface RateActionsProps {
   filter: object;
   /** How many locations match the filter, on all pages. */
   total: number | undefined;
-  selected: Set<string>;
-  onSelect: (ids: Set<string>) => void;
+  selection: Selection<{ id: string }>;
 }
 
-export function RateActions({
-  filter,
-  total = 0,
-  selected,
-  onSelect,
-}: RateActionsProps): ReactNode {
+/** Key it by the filter, so that a late reply to "Select all" selects nothing under another. */
+export function RateActions({ filter, total = 0, selection }: RateActionsProps): ReactNode {
   const { api } = useSignedIn();
   const [action, setAction] = useState<'set' | 'clear' | null>(null);
-  const selectAll = useMutation({
+  const allMatches = useMutation({
     async mutationFn() {
       const { data } = await api.get<LocationIds>('/use-tax-rates/ids', { params: filter });
-      onSelect(new Set(data.locationIds));
+      return data.locationIds.map((id) => ({ id }));
     },
   });
 
-  function finish(): void {
-    setAction(null);
-    onSelect(new Set());
+  function selectAll(): void {
+    allMatches.mutate(undefined, { onSuccess: (rows) => selection.set(rows, true) });
   }
 
-  const dialog = { locationIds: [...selected], onSaved: finish, onClose: () => setAction(null) };
+  function finish(): void {
+    setAction(null);
+    selection.clear();
+  }
+
+  const locationIds = selection.rows.map(({ id }) => id);
+  const count = locationIds.length;
+  const dialog = { locationIds, onSaved: finish, onClose: () => setAction(null) };
   return (
     <>
       <Group gap="sm" mih={30}>
-        <Text role="status" size="sm" c={selected.size > 0 ? undefined : 'dimmed'}>
-          {selected.size > 0
-            ? `${selected.size.toLocaleString()} selected`
-            : 'Select locations to set their rate.'}
+        <Text role="status" size="sm" c={count > 0 ? undefined : 'dimmed'}>
+          {count > 0 ? `${count.toLocaleString()} selected` : 'Select locations to set their rate.'}
         </Text>
-        {selected.size > 0 && (
+        {count > 0 && (
           <>
             <Button size="xs" onClick={() => setAction('set')}>
               Set rate
@@ -57,18 +57,13 @@ export function RateActions({
             </Button>
           </>
         )}
-        {selected.size < total && (
-          <Button
-            size="xs"
-            variant="subtle"
-            loading={selectAll.isPending}
-            onClick={() => selectAll.mutate()}
-          >
+        {count < total && (
+          <Button size="xs" variant="subtle" loading={allMatches.isPending} onClick={selectAll}>
             Select all {total.toLocaleString()}
           </Button>
         )}
       </Group>
-      {selectAll.error && <Problem message={failureOf(selectAll.error).message} />}
+      {allMatches.error && <Problem message={failureOf(allMatches.error).message} />}
       {action === 'set' && <SetRatesDialog {...dialog} />}
       {action === 'clear' && <ClearRatesDialog {...dialog} />}
     </>

@@ -1,16 +1,20 @@
 import { Checkbox, Group, Stack, Text } from '@mantine/core';
+import { useDidUpdate } from '@mantine/hooks';
 import { keepPreviousData } from '@tanstack/react-query';
 import type { LocationRate, RateCounts } from '@tracking/domain/schemas/use-tax-rates';
-import { useState, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { z } from 'zod';
 import { useAddress } from '../../store/use-address.ts';
 import { useApiQuery } from '../../store/use-api-query.ts';
 import { usePagedList } from '../../store/use-paged-list.ts';
+import { useSelection } from '../../store/use-selection.ts';
 import { PagedTable } from '../../ui/paged-table.tsx';
+import { placeName } from '../../ui/place-name.ts';
 import { LONGEST_SEARCH, SearchField } from '../../ui/search-field.tsx';
 import { NoMatch } from '../../ui/states.tsx';
+import { withCheckboxes } from '../../ui/with-checkboxes.tsx';
 import { RateActions } from './rate-actions.tsx';
-import { rateTable } from './rate-columns.tsx';
+import { RATE_TABLE } from './rate-columns.tsx';
 
 const rateViewSchema = z.object({
   tab: z.literal('rates').catch('rates'),
@@ -28,11 +32,10 @@ export function RateList(): ReactNode {
   });
   const total = counts.isPlaceholderData ? undefined : counts.data?.all;
 
+  const page = list.query.data?.items ?? [];
+  const selection = useSelection();
   // A new filter drops the selection, so that no rate is set on rows that it has hidden.
-  const filterKey = JSON.stringify(filter);
-  const [selection, setSelection] = useState({ filterKey, ids: new Set<string>() });
-  const select = (ids: Set<string>): void => setSelection({ filterKey, ids });
-  if (selection.filterKey !== filterKey) select(new Set());
+  useDidUpdate(selection.clear, [view.q, view.unset]);
 
   return (
     <Stack gap="md">
@@ -56,10 +59,15 @@ export function RateList(): ReactNode {
         />
       </Group>
       {!list.isEmpty && (
-        <RateActions filter={filter} total={total} selected={selection.ids} onSelect={select} />
+        <RateActions
+          key={JSON.stringify(filter)}
+          filter={filter}
+          total={total}
+          selection={selection}
+        />
       )}
       <PagedTable
-        {...rateTable(list.query.data?.items ?? [], selection.ids, select)}
+        {...withCheckboxes(RATE_TABLE, { page, selection, nameOf: placeName })}
         list={list}
         total={total}
         empty={

@@ -1,6 +1,6 @@
 import type { Instant } from '@tracking/domain/time';
 import type { ReactNode } from 'react';
-import { useIdentity } from '../../store/use-identity.ts';
+import { useIdentity } from '../store/use-identity.ts';
 
 interface CompanyTimeProps {
   instant: Instant;

@@ -7,7 +7,7 @@ export interface Selection<Row> {
   clear: () => void;
 }
 
-/** It outlasts a change of page or search, so that one move can gather rows from several. */
+/** It outlasts a change of page or search, so that one action can gather rows from several. */
 export function useSelection<Row extends { id: string }>(): Selection<Row> {
   const [selected, setSelected] = useState(new Map<string, Row>());
 
