@@ -140,3 +140,15 @@ test('a failed refresh keeps the rows and says that they may be out of date', as
   await expect(page.getByRole('alert')).toContainText('This list may be out of date.');
   await expect(rows(page)).toHaveCount(1);
 });
+
+test('deleted assets are listed with their reason, and offer no sort by light', async ({
+  page,
+}) => {
+  const { admin, asset } = await companyWithOneAsset();
+  await admin.call('DELETE', `/assets/${asset.id}`, { deleteReason: 'sold' });
+
+  await openAs(page, admin, '/equipment?deleted=true');
+
+  await expect(rows(page)).toContainText(['Sold']);
+  await expect(page.getByRole('columnheader', { name: 'Light' })).toBeHidden();
+});

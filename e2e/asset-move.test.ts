@@ -42,6 +42,19 @@ test('selected assets are moved together, by keyboard', async ({ page }) => {
   await expect(button(page, 'Move selected')).toBeHidden();
 });
 
+test('the focus stays in the content after a bulk move', async ({ page }) => {
+  const { admin } = await companyWithOneAsset();
+  await admin.addLocation({ name: 'Workshop' });
+  await openAs(page, admin);
+  await page.getByLabel('Select BR-001').check();
+
+  await button(page, 'Move selected').click();
+  await chooseLocation(page, 'New location', 'Workshop');
+  await button(page, 'Move').click();
+
+  await expect(page.getByRole('main')).toBeFocused();
+});
+
 test('a selection outlasts a search', async ({ page }) => {
   const { admin } = await companyWithAssets(3);
   await openAs(page, admin);

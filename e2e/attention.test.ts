@@ -176,6 +176,14 @@ test('one click marks an asset repaired', async ({ page }) => {
   expect(await admin.read(asset)).toMatchObject({ working: true });
 });
 
+test('the focus stays in the content when a cured row leaves', async ({ page }) => {
+  await openWrongPlace(page);
+
+  await page.getByRole('button', { name: 'Reassign to Pine Diner' }).press('Enter');
+
+  await expect(page.getByRole('main')).toBeFocused();
+});
+
 async function openWrongPlace(page: Page) {
   const { admin } = await brewerSeenAt('Pine Diner');
   await openAs(page, admin, '/attention');
@@ -200,6 +208,26 @@ testWithAxe({
   'the misplaced assets in a narrow window': async (page) => {
     await page.setViewportSize(PHONE_WINDOW);
     await openWrongPlace(page);
+  },
+  'the missing assets': async (page) => {
+    const { admin, scanner, asset, location } = await companyWithOneAsset();
+    await scanner.scan(asset, { scannedAt: daysAgo(3) });
+    await scanner.scan(asset, { kind: 'missing', locationId: location.id });
+    await openAs(page, admin, '/attention?group=missing');
+    await expect(rows(page)).toContainText(['Reported not found']);
+  },
+  'the unconfirmed assets': async (page) => {
+    const { admin, scanner, asset } = await companyWithOneAsset();
+    await scanner.scan(asset, { scannedAt: daysAgo(3) });
+    await scanner.scan(asset, { at: FAR_AWAY, accuracyM: 500 });
+    await openAs(page, admin, '/attention?group=unconfirmed');
+    await expect(rows(page)).toContainText(['Low accuracy']);
+  },
+  'the non-working assets': async (page) => {
+    const { admin, scanner, asset } = await companyWithOneAsset();
+    await scanner.scan(asset, { working: false, note: 'Leaks' });
+    await openAs(page, admin, '/attention?group=non-working');
+    await expect(rows(page)).toContainText(['Leaks']);
   },
   'the progress of a roll-out': async (page) => {
     const { admin } = await companyWithOneAsset();

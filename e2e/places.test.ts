@@ -58,6 +58,16 @@ test('a location is added to an account with a pasted pin and a tax rate', async
   ]);
 });
 
+test('a tax rate that could be read in two ways is refused', async ({ page }) => {
+  await openLocation(page);
+
+  await button(page, 'Edit').click();
+  await page.getByLabel('Use-tax rate').fill('1,250');
+  await button(page, 'Save').click();
+
+  await expect(page.getByRole('alert')).toHaveText('Enter a percentage such as 8.25.');
+});
+
 test('a vehicle is added as storage', async ({ page }) => {
   await openLocationList(page);
 

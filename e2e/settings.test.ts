@@ -68,6 +68,17 @@ test("someone else's save joins the form, which keeps what was typed", async ({ 
   await expect(page.getByLabel('Time zone')).toHaveValue('America/Chicago');
 });
 
+test('a look at another tab keeps what was typed', async ({ page }) => {
+  await openSettings(page);
+  await page.getByLabel('Radius').fill('150');
+
+  await link(page, 'Changes').click();
+  await expect(page.getByLabel('Radius')).toBeHidden();
+  await link(page, 'General').click();
+
+  await expect(page.getByLabel('Radius')).toHaveValue('150');
+});
+
 test('the currency is fixed once there are assets, and says so', async ({ page }) => {
   await openSettings(page);
 
@@ -87,6 +98,14 @@ test('all locations with no rate take one, beyond a page and a call', async ({ p
   await expect(page.getByLabel('Only those with no rate (0)')).toBeVisible();
   expect(await admin.get('/use-tax-rates/counts')).toMatchObject({ unset: 0 });
   expect(await admin.get(`/locations/${location.id}`)).toMatchObject({ useTaxRate: 0 });
+});
+
+test('a new search drops the selection of rates', async ({ page }) => {
+  await selectOneRate(page);
+
+  await page.getByLabel('Search locations').fill('storage');
+
+  await expect(page.getByText('Select locations to set their rate.')).toBeVisible();
 });
 
 test('a cleared rate reads "No rate", not 0', async ({ page }) => {
@@ -112,6 +131,11 @@ test.describe('in Germany', () => {
 
 testWithAxe({
   settings: async (page) => void (await openSettings(page)),
+  'the changes to the settings': async (page) => {
+    await openSettings(page);
+    await link(page, 'Changes').click();
+    await expect(rows(page)).toContainText(['Created company']);
+  },
   'the use-tax rates': selectOneRate,
   'the dialog that sets rates': async (page) => {
     await selectOneRate(page);

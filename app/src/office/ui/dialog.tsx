@@ -1,5 +1,6 @@
 import { Button, Group, Modal, Stack, Text } from '@mantine/core';
-import { useEffect, useState, type ReactNode, type SyntheticEvent } from 'react';
+import { useState, type ReactNode, type SyntheticEvent } from 'react';
+import { useFocusReturn } from './focus.ts';
 import { Problem } from './problem.tsx';
 
 interface DialogProps {
@@ -107,14 +108,4 @@ function DiscardQuestion({ onKeep, onDiscard }: DiscardQuestionProps): ReactNode
       </Button>
     </Group>
   );
-}
-
-/** Mantine gives the focus back when a modal closes, but not when it unmounts. */
-export function useFocusReturn(): void {
-  const [opener] = useState(document.activeElement);
-  useEffect(() => {
-    return () => {
-      if (opener instanceof HTMLElement) opener.focus();
-    };
-  }, [opener]);
 }

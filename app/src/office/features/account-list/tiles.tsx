@@ -3,6 +3,7 @@ import type { StatusCounts } from '@tracking/domain/schemas/asset';
 import { statusSchema } from '@tracking/domain/schemas/tracking';
 import { countOf } from '@tracking/domain/text';
 import type { ReactNode } from 'react';
+import { palettes } from '../../../common/tokens.ts';
 import { hrefOf } from '../../store/use-address.ts';
 import { STATUS_NAMES, StatusShape } from '../../ui/light.tsx';
 import { ASSET_LIST_PATH } from '../../ui/paths.ts';
@@ -63,6 +64,13 @@ export function ValueTile({ label, path, filter = {}, ...valuation }: ValueTileP
   );
 }
 
+// The light scheme's yellow is dark enough for text, which as a bar looks brown.
+const FILLS = {
+  green: 'var(--green)',
+  yellow: palettes.dark.status.yellow.strong,
+  red: 'var(--red)',
+};
+
 interface LightsTileProps {
   lights: StatusCounts;
   accountId?: string;
@@ -73,7 +81,7 @@ export function LightsTile({ lights, accountId }: LightsTileProps): ReactNode {
   const shares = (
     <div className={classes.shares}>
       {shown.map((status) => (
-        <span key={status} style={{ flex: lights[status], background: `var(--${status})` }} />
+        <span key={status} style={{ flex: lights[status], background: FILLS[status] }} />
       ))}
     </div>
   );

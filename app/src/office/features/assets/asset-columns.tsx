@@ -13,8 +13,10 @@ import { PlaceLinks } from '../../ui/record-links.tsx';
 import { Tag } from '../../ui/tag.tsx';
 import { TimeAgo } from '../../ui/time-ago.tsx';
 
+const LIGHT: Column<LitAsset> = { header: 'Light', sort: 'light', width: 176, cell: lightOf };
+const DELETION: Column<LitAsset> = { header: 'Why deleted', width: 176, cell: lightOf };
+
 const COLUMNS: Column<LitAsset>[] = [
-  { header: 'Light', sort: 'light', width: 176, cell: lightOf },
   { header: 'Code', sort: 'code', width: '10%', cell: codeOf },
   { header: 'Name', sort: 'name', cell: nameOf },
   { header: 'Category', sort: 'category', width: '10%', cell: categoryOf },
@@ -59,10 +61,14 @@ const NARROW_COLUMNS: Column<LitAsset>[] = [
   },
 ];
 
-export function assetTableFor(member: Grants): TableLayout<LitAsset> {
+export function assetTableFor(
+  member: Grants,
+  { areDeleted }: { areDeleted: boolean },
+): TableLayout<LitAsset> {
+  const columns = [areDeleted ? DELETION : LIGHT, ...COLUMNS];
   return {
     label: 'Assets',
-    columns: can(member, 'seeCost') ? [...COLUMNS, COST] : COLUMNS,
+    columns: can(member, 'seeCost') ? [...columns, COST] : columns,
     narrowColumns: NARROW_COLUMNS,
     defaultSort: 'code',
   };

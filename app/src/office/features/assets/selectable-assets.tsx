@@ -19,10 +19,10 @@ interface SelectableAssetsProps {
 export function SelectableAssets(table: SelectableAssetsProps): ReactNode {
   const { member } = useIdentity();
   const selection = useSelection<LitAsset>();
-  const layout = assetTableFor(member);
   const page = table.list.query.data?.items ?? [];
-  const areMovable = can(member, 'moveAssets') && page.every((asset) => asset.deletedAt === null);
-  if (!areMovable) return <PagedTable {...table} {...layout} />;
+  const areDeleted = page.some((asset) => asset.deletedAt !== null);
+  const layout = assetTableFor(member, { areDeleted });
+  if (areDeleted || !can(member, 'moveAssets')) return <PagedTable {...table} {...layout} />;
 
   const selectable = withCheckboxes(layout, { page, selection, nameOf: (asset) => asset.code });
   return (

@@ -3,6 +3,7 @@ import type { ErrorBody } from '@tracking/domain/schemas/error';
 import type { AxiosInstance } from 'axios';
 import { useState, type MouseEvent, type ReactNode } from 'react';
 import { useSave } from '../../store/use-save.ts';
+import { catchDroppedFocus } from '../../ui/focus.ts';
 import { Problem } from '../../ui/problem.tsx';
 import classes from './attention.module.css';
 
@@ -13,7 +14,7 @@ interface OneClickCureProps extends ButtonProps {
 
 /** A cure that needs no choice. */
 export function OneClickCure({ cure, ...button }: OneClickCureProps): ReactNode {
-  const { run, isPending, failure } = useSave();
+  const { run, isPending, failure } = useSave(catchDroppedFocus);
 
   function press(event: MouseEvent): void {
     // A cured row leaves at once, so the second half of a double click would cure the next one.

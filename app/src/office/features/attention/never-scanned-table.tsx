@@ -45,10 +45,10 @@ export function NeverScannedTable(): ReactNode {
           variant="default"
           size="xs"
         >
-          Show assets
+          Show yellow assets
         </Button>
       )}
-      curesWidth={152}
+      curesWidth={184}
       whenEmpty="No location is waiting for a first scan."
     />
   );

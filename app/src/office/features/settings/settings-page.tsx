@@ -31,7 +31,10 @@ export default function SettingsPage(): ReactNode {
       <PageHeader title="Settings" />
       <Stack gap="lg">
         <LinkTabs label="Settings" tabs={tabs} />
-        {view.tab === undefined && <CompanySettings />}
+        {/* Only hidden, so that a look at another tab loses nothing that was typed. */}
+        <div hidden={view.tab !== undefined}>
+          <CompanySettings />
+        </div>
         {view.tab === 'rates' && <RateList />}
         {view.tab === 'changes' && <ChangeLog recordId={company.id} />}
       </Stack>

@@ -5,7 +5,8 @@ import type { ListedMember } from '@tracking/domain/schemas/member';
 import type { ReactNode } from 'react';
 import { failureOf } from '../../../common/api-failure.ts';
 import { useSignedIn } from '../../store/signed-in.tsx';
-import { Dialog, useFocusReturn } from '../../ui/dialog.tsx';
+import { Dialog } from '../../ui/dialog.tsx';
+import { useFocusReturn } from '../../ui/focus.ts';
 import { InviteLinkDialog } from './invite-link-dialog.tsx';
 import { roleOf } from './roles.ts';
 
