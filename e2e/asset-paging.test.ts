@@ -59,3 +59,15 @@ test('a link with a broken cursor offers the first page', async ({ page }) => {
 
   await expect(rows(page)).toHaveText([/BR-001/]);
 });
+
+test('Back from an asset returns to its row, far down the list', async ({ page }) => {
+  const { admin } = await companyWithAssets(40);
+  await openAs(page, admin);
+  const lastRow = rows(page).filter({ hasText: 'BR-040' });
+  await lastRow.getByRole('link', { name: 'Brewer' }).click();
+  await expect(page.getByRole('heading', { name: 'Brewer' })).toBeInViewport();
+
+  await page.goBack();
+
+  await expect(lastRow).toBeInViewport();
+});

@@ -1,21 +1,17 @@
 import { Burger, Button, Drawer } from '@mantine/core';
-import { useDidUpdate, useDisclosure } from '@mantine/hooks';
-import { usePathname } from 'expo-router';
+import { useDisclosure } from '@mantine/hooks';
 import { useRef, type ReactNode } from 'react';
 import { FindBox } from './find-box.tsx';
 import { MemberMenu } from './member-menu.tsx';
 import classes from './shell.module.css';
 import { CompanyName, SectionLinks } from './sidebar.tsx';
+import { usePageScroll } from './use-page-scroll.ts';
 
 export function Shell({ children }: { children: ReactNode }): ReactNode {
   const [isDrawerOpen, drawer] = useDisclosure();
   const main = useRef<HTMLElement>(null);
 
-  // The router leaves the window scrolled to where the last page was.
-  const pathname = usePathname();
-  useDidUpdate(() => {
-    window.scrollTo(0, 0);
-  }, [pathname]);
+  usePageScroll();
 
   return (
     <div className={classes.shell}>
