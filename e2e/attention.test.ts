@@ -90,7 +90,7 @@ test('a missing asset is written off as lost', async ({ page }) => {
   await openAs(page, admin, '/attention');
 
   await button(page, 'Write off…').click();
-  await button(page, 'Delete asset').click();
+  await button(page, 'Write off asset').click();
 
   await expect(heading(page, 'All clear')).toBeVisible();
   expect(await admin.read(asset)).toMatchObject({ deleteReason: 'lost' });

@@ -13,7 +13,9 @@ interface PagerProps {
 export function Pager({ list, rowCount, total }: PagerProps): ReactNode {
   const first = (list.offset + 1).toLocaleString();
   const last = (list.offset + rowCount).toLocaleString();
-  const ofTotal = total === undefined ? '' : ` of ${total.toLocaleString()}`;
+  const isLastPage = list.nextHref === null;
+  const all = total?.toLocaleString() ?? (isLastPage ? last : undefined);
+  const ofTotal = all === undefined ? '' : ` of ${all}`;
   const hasOtherPages = list.previousHref !== null || list.nextHref !== null;
 
   return (

@@ -47,3 +47,9 @@
   border-color: var(--accent);
   color: var(--accent);
 }
+
+@media (width < 48em) {
+  .tabs {
+    column-gap: var(--mantine-spacing-lg);
+  }
+}

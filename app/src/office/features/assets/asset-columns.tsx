@@ -19,7 +19,7 @@ const DELETION: Column<LitAsset> = { header: 'Why deleted', width: 176, cell: li
 const COLUMNS: Column<LitAsset>[] = [
   { header: 'Code', sort: 'code', width: '10%', cell: codeOf },
   { header: 'Name', sort: 'name', cell: nameOf },
-  { header: 'Category', sort: 'category', width: '10%', cell: categoryOf },
+  { header: 'Category', sort: 'category', width: '11%', cell: categoryOf },
   { header: 'Assigned to', cell: (asset) => <PlaceLinks place={asset} /> },
   { header: 'Last seen', sort: 'lastSeen', width: 104, cell: lastSeenOf },
 ];

@@ -1,4 +1,4 @@
-import { SimpleGrid, Stack } from '@mantine/core';
+import { SimpleGrid } from '@mantine/core';
 import type { LitAsset } from '@tracking/domain/schemas/asset';
 import type { ReactNode } from 'react';
 import { PageHeader } from '../../ui/page-header.tsx';
@@ -19,13 +19,11 @@ export default function AssetPage(): ReactNode {
           <PageHeader title={asset.name} description={asset.code} parent={ASSETS}>
             <AssetActions asset={asset} />
           </PageHeader>
-          <Stack gap="lg">
-            <SimpleGrid cols={{ base: 1, md: 2 }} spacing="lg">
-              <AssetStatus asset={asset} />
-              <AssetDetails asset={asset} />
-            </SimpleGrid>
-            <AssetHistory assetId={asset.id} />
-          </Stack>
+          <SimpleGrid cols={{ base: 1, md: 2 }} spacing="lg">
+            <AssetStatus asset={asset} />
+            <AssetDetails asset={asset} />
+          </SimpleGrid>
+          <AssetHistory assetId={asset.id} />
         </>
       )}
     </RecordPage>

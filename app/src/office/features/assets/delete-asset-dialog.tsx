@@ -12,17 +12,29 @@ import { useSave } from '../../store/use-save.ts';
 import { useToday } from '../../store/use-today.ts';
 import { Dialog } from '../../ui/dialog.tsx';
 
+interface Purpose {
+  verb: string;
+  done: string;
+  defaultReason: DeleteReason;
+}
+
+const PURPOSES: Record<'delete' | 'writeOff', Purpose> = {
+  delete: { verb: 'Delete', done: 'Deleted', defaultReason: 'other' },
+  writeOff: { verb: 'Write off', done: 'Wrote off', defaultReason: 'lost' },
+};
+
 interface DeleteAssetDialogProps {
   asset: Pick<Asset, 'id' | 'name' | 'code'>;
-  defaultReason?: DeleteReason;
+  purpose?: keyof typeof PURPOSES;
   onClose: () => void;
 }
 
 export function DeleteAssetDialog({
   asset,
-  defaultReason = 'other',
+  purpose = 'delete',
   onClose,
 }: DeleteAssetDialogProps): ReactNode {
+  const { verb, done, defaultReason } = PURPOSES[purpose];
   const today = useToday();
   const form = useForm({ defaultValues: { deleteReason: defaultReason, disposedOn: today } });
   const deleteReason = useWatch({ control: form.control, name: 'deleteReason' });
@@ -33,13 +45,13 @@ export function DeleteAssetDialog({
   async function deleteAsset(api: AxiosInstance): Promise<string> {
     const data = isDisposal ? form.getValues() : { deleteReason };
     await api.delete(`/assets/${asset.id}`, { data });
-    return `Deleted ${asset.name} ${asset.code}`;
+    return `${done} ${asset.name} ${asset.code}`;
   }
 
   return (
     <Dialog
-      title={`Delete ${asset.name} ${asset.code}?`}
-      submitLabel="Delete asset"
+      title={`${verb} ${asset.name} ${asset.code}?`}
+      submitLabel={`${verb} asset`}
       isDestructive
       isSubmitting={isPending}
       problem={dateError ? undefined : failure?.message}

@@ -52,7 +52,7 @@ function curesOf(asset: SightedAsset): ReactNode {
       <ReassignCures asset={asset} places={candidatesIfSeenElsewhere(asset)} />
       <DialogCure
         label="Write off"
-        dialog={(close) => <DeleteAssetDialog asset={asset} defaultReason="lost" onClose={close} />}
+        dialog={(close) => <DeleteAssetDialog asset={asset} purpose="writeOff" onClose={close} />}
       />
     </>
   );
