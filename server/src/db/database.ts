@@ -24,6 +24,8 @@ export async function openDatabase(url: string): Promise<Database> {
     connectionString: url,
     types,
     connectionTimeoutMillis: 10_000,
+    // A plan that a connection kept while a table was small must not outlive that.
+    maxLifetimeSeconds: 30,
     // Compiling a query takes PostgreSQL longer than running any of ours.
     // The type parsers above need times and dates in this form, whatever the server's own is.
     options: '-c jit=off -c timezone=UTC -c datestyle=ISO',

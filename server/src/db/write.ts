@@ -3,6 +3,7 @@ import { sql, type RawBuilder, type Transaction } from 'kysely';
 import pLimit, { type LimitFunction } from 'p-limit';
 import type { Services } from '../services.ts';
 import { keepPlan } from './keep-plan.ts';
+import { refreshStatisticsIfDue } from './statistics.ts';
 import type { DB } from './tables.ts';
 
 /** Who writes: a member, or the operator, who has no member id. */
@@ -43,7 +44,9 @@ export async function writeCompany<Result>(
 
   return line(() =>
     db.transaction().execute(async (transaction) => {
-      return work(await beginWrite(transaction, clock, author));
+      const write = await beginWrite(transaction, clock, author);
+      refreshStatisticsIfDue(db, write.seq);
+      return work(write);
     }),
   );
 }

@@ -63,7 +63,11 @@ export function fromAccountTotals(
     ]);
 
   const byAccount = locations
-    .innerJoin(byLocation.as('byLocation'), 'byLocation.locationId', 'locations.id')
+    .innerJoin(
+      sql<{ locationId: string }>`by_location`.as('byLocation'),
+      'byLocation.locationId',
+      'locations.id',
+    )
     .groupBy('accountId')
     .select('accountId')
     .select(TALLIES.map((tally) => sumOf(tally).as(tally)));
@@ -73,7 +77,12 @@ export function fromAccountTotals(
     .selectAll('accounts')
     .select(TALLIES.map((tally) => sql<number>`coalesce(${sql.ref(tally)}, 0)`.as(tally)));
 
+  // With no statistics yet, PostgreSQL would add up the assets anew for each location.
   const totals = db
+    .with(
+      (cte) => (accountIds ? cte('byLocation').materialized() : cte('byLocation')),
+      () => byLocation,
+    )
     .selectFrom(tallied.as('tallied'))
     .selectAll()
     .select(shortfallCentsSql(company.targetReturnPercent).as('shortfallCents'));

@@ -3,7 +3,6 @@ import type { Member } from '@tracking/domain/schemas/member';
 import { newScanSchema, type NewScan, type ScanResult } from '@tracking/domain/schemas/scan';
 import { z } from 'zod';
 import { anyOf } from '../../db/conditions.ts';
-import { keepPlan } from '../../db/keep-plan.ts';
 import { writeCompany, type Write } from '../../db/write.ts';
 import { errors, fieldErrorsOf } from '../../errors.ts';
 import type { Services } from '../../services.ts';
@@ -54,7 +53,6 @@ async function findStoredIds(write: Write, ids: string[]): Promise<Set<string>> 
     .select('id')
     .where('companyId', '=', write.companyId)
     .where('id', '=', anyOf(ids))
-    .modifyEnd(keepPlan)
     .execute();
   return new Set(stored.map((scan) => scan.id));
 }

@@ -2,7 +2,6 @@ import { codeKey } from '@tracking/domain/code';
 import type { NewScan } from '@tracking/domain/schemas/scan';
 import type { Instant } from '@tracking/domain/time';
 import { anyOf } from '../../db/conditions.ts';
-import { keepPlan } from '../../db/keep-plan.ts';
 import type { Write } from '../../db/write.ts';
 import { selectTrackedAssets, type TrackedAsset } from '../tracking/tracked-assets.ts';
 
@@ -78,7 +77,6 @@ async function findCandidates(write: Write, scans: NewScan[]): Promise<Candidate
         eb('codeKey', '=', anyOf(codeKeys)).and('deletedAt', 'is', null),
       ]),
     )
-    .modifyEnd(keepPlan)
     .execute();
 }
 

@@ -9,7 +9,6 @@ import {
   type Placement,
 } from '@tracking/domain/tracking';
 import { anyOf } from '../../db/conditions.ts';
-import { keepPlan } from '../../db/keep-plan.ts';
 import type { Write } from '../../db/write.ts';
 import type { TrackedAsset } from './tracked-assets.ts';
 
@@ -63,7 +62,6 @@ export async function loadPlacements(write: Write, assetIds: string[]): Promise<
     .orderBy('placedAt', (order) => order.asc().nullsFirst())
     .orderBy('scanId', (order) => order.asc().nullsFirst())
     .orderBy('placements.id')
-    .modifyEnd(keepPlan)
     .execute();
   return Map.groupBy(rows, (row) => row.assetId);
 }
