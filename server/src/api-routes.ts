@@ -8,6 +8,9 @@ import { findCaller } from './features/auth/sessions.ts';
 import { reportRoutes } from './features/reports/report-routes.ts';
 import { attentionRoutes } from './features/attention/attention-routes.ts';
 import { historyRoutes } from './features/history/history-routes.ts';
+import { importRoutes } from './features/imports/import-routes.ts';
+import { exportRoutes } from './features/exports/export-routes.ts';
+import { labelRoutes } from './features/labels/label-routes.ts';
 import { locationRoutes } from './features/locations/location-routes.ts';
 import { mapRoutes } from './features/maps/map-routes.ts';
 import { memberRoutes } from './features/members/member-routes.ts';
@@ -46,5 +49,8 @@ export function apiRoutes(api: Api, { services }: { services: Services }): void 
   reportRoutes(api, services);
   attentionRoutes(api, services);
   historyRoutes(api, services);
+  importRoutes(api, services);
+  exportRoutes(api, services);
+  labelRoutes(api, services);
   mapRoutes(api, services);
 }

@@ -2,6 +2,9 @@ import type { RouteCase } from './routes/fixture.ts';
 import { assets } from './routes/assets.ts';
 import { attention } from './routes/attention.ts';
 import { history } from './routes/history.ts';
+import { importCases } from './routes/imports.ts';
+import { exportCases } from './routes/exports.ts';
+import { labelCases } from './routes/labels.ts';
 import { maps } from './routes/maps.ts';
 import { people } from './routes/people.ts';
 import { places } from './routes/places.ts';
@@ -17,6 +20,9 @@ export const ROUTES: Record<string, RouteCase> = {
   ...places,
   ...assets,
   ...scans,
+  ...importCases,
+  ...exportCases,
+  ...labelCases,
   ...maps,
   ...reports,
   ...attention,

@@ -6,9 +6,11 @@ import LayoutDashboard from 'lucide-react/icons/layout-dashboard';
 import MapIcon from 'lucide-react/icons/map';
 import MapPin from 'lucide-react/icons/map-pin';
 import Package from 'lucide-react/icons/package';
+import QrCode from 'lucide-react/icons/qr-code';
 import ScrollText from 'lucide-react/icons/scroll-text';
 import Settings from 'lucide-react/icons/settings';
 import Store from 'lucide-react/icons/store';
+import Upload from 'lucide-react/icons/upload';
 import Users from 'lucide-react/icons/users';
 import { ASSET_LIST_PATH } from '../../ui/paths.ts';
 
@@ -28,6 +30,8 @@ const SECTIONS: Section[] = [
   { label: 'Accounts', href: '/accounts', icon: Store, access: 'member' },
   { label: 'Locations', href: '/locations', icon: MapPin, access: 'member' },
   { label: 'Map', href: '/map', icon: MapIcon, access: 'member' },
+  { label: 'Import', href: '/import', icon: Upload, access: 'administer' },
+  { label: 'Labels', href: '/labels', icon: QrCode, access: 'editAssets' },
   { label: 'Users', href: '/users', icon: Users, access: 'administer' },
   { label: 'Change log', href: '/changes', icon: ScrollText, access: 'administer' },
   { label: 'Settings', href: '/settings', icon: Settings, access: 'administer' },

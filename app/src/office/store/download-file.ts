@@ -1,0 +1,30 @@
+import { isAxiosError, type AxiosInstance, type AxiosRequestConfig } from 'axios';
+
+const KEEP_FOR_THE_BROWSER_MS = 60_000;
+
+/** A plain link could not carry the token, so the file is fetched and then handed to the browser. */
+export async function downloadFile(
+  api: AxiosInstance,
+  fileName: string,
+  request: AxiosRequestConfig,
+): Promise<void> {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(await fetchFile(api, request));
+  link.download = fileName;
+  link.click();
+  window.setTimeout(() => URL.revokeObjectURL(link.href), KEEP_FOR_THE_BROWSER_MS);
+}
+
+async function fetchFile(api: AxiosInstance, request: AxiosRequestConfig): Promise<Blob> {
+  try {
+    const reply = await api.request<Blob>({ ...request, responseType: 'blob', timeout: 0 });
+    return reply.data;
+  } catch (error) {
+    // A refusal arrives as a blob too.
+    const response = isAxiosError<unknown>(error) ? error.response : undefined;
+    if (response?.data instanceof Blob && response.data.type.includes('json')) {
+      response.data = JSON.parse(await response.data.text());
+    }
+    throw error;
+  }
+}

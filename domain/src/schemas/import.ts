@@ -1,0 +1,115 @@
+import { z } from 'zod';
+import { FIELDS_OF, IMPORT_KINDS } from '../import/fields.ts';
+import { flag, id, text } from './fields.ts';
+import { pageQuery } from './page.ts';
+
+export const MAX_IMPORT_ROWS = 200_000;
+export const MAX_IMPORT_BYTES = 50 * 1024 * 1024;
+
+/** By the names that `TextDecoder` knows. */
+export const ENCODINGS: Record<string, string> = {
+  'utf-8': 'Unicode (UTF-8)',
+  'windows-1252': 'Excel on Windows, Western',
+  'windows-1250': 'Excel on Windows, Central European',
+  'windows-1251': 'Excel on Windows, Cyrillic',
+  macintosh: 'Older Excel on a Mac',
+  'utf-16le': 'Excel, "Unicode Text"',
+  shift_jis: 'Excel on Windows, Japanese',
+  gbk: 'Excel on Windows, Chinese',
+};
+
+export const importKind = z.enum(IMPORT_KINDS, 'Choose assets, accounts or locations.');
+const importField = z.enum(Object.values(FIELDS_OF).flat());
+
+/** What the user has decided about a file. A change gives a new preview. */
+export const importChoicesSchema = z.object({
+  /** Of a workbook. Null takes the first that holds a list. */
+  sheet: text(200).nullable().default(null),
+  /** The field of each column, by position. Null matches them by their headers. */
+  columns: z.array(importField.nullable()).max(500).nullable().default(null),
+  /** The chosen option's value, by the question's id. */
+  answers: z.record(text(100), text(100)).default({}),
+  /** For fields that the file has no column for, in the API's own units. */
+  defaults: z.partialRecord(importField, z.union([text(200), z.number(), flag])).default({}),
+  updateExisting: flag.default(false),
+  /** Creates the `unknownPlaces` that `placeMatches` does not settle. */
+  createPlaces: flag.default(false),
+  placeMatches: z
+    .array(z.object({ key: text(500), accountId: id.optional(), locationId: id.optional() }))
+    .max(1000)
+    .default([]),
+});
+export type ImportChoices = z.output<typeof importChoicesSchema>;
+
+const importColumnSchema = z.object({
+  header: z.string(),
+  /** Null for a column that is not used. */
+  field: importField.nullable(),
+  examples: z.array(z.string()),
+});
+export type ImportColumn = z.output<typeof importColumnSchema>;
+
+const questionSchema = z.object({
+  id: z.string(),
+  field: importField,
+  message: z.string(),
+  options: z.array(z.object({ value: z.string(), label: z.string() })),
+});
+export type Question = z.output<typeof questionSchema>;
+
+const unknownPlaceSchema = z.object({
+  key: z.string(),
+  /** Which of the two the company lacks. A match names a record of that kind. */
+  missing: z.enum(['account', 'location']),
+  accountName: z.string().nullable(),
+  locationName: z.string().nullable(),
+  rowCount: z.int(),
+});
+
+export const importSchema = z.object({
+  id: z.guid(),
+  kind: importKind,
+  fileName: z.string(),
+  createdAt: z.iso.datetime(),
+  state: z.enum(['preview', 'running', 'done', 'failed']),
+  /** Why it failed, fit to show. Committing again goes on from where it stopped. */
+  failure: z.string().nullable(),
+  choices: importChoicesSchema,
+  sheets: z.array(z.string()),
+  columns: z.array(importColumnSchema),
+  /** Those still open. Nothing can be committed while there are any. */
+  questions: z.array(questionSchema),
+  answeredQuestions: z.array(questionSchema),
+  /** The first 200, whether or not the choices settle them. */
+  unknownPlaces: z.array(unknownPlaceSchema),
+  unknownPlaceCount: z.int(),
+  /** New, updated and unchanged rows together. */
+  validRows: z.int(),
+  updatedRows: z.int(),
+  unchangedRows: z.int(),
+  rejectedRows: z.int(),
+  committedRows: z.int(),
+  /** The first 1,000. `row` is the spreadsheet's own row number. */
+  errors: z.array(z.object({ row: z.int(), field: z.string(), message: z.string() })),
+});
+export type Import = z.output<typeof importSchema>;
+
+const rowOutcome = z.enum(['new', 'updated', 'unchanged', 'rejected']);
+const rowValues = z.partialRecord(
+  importField,
+  z.union([z.string(), z.number(), z.boolean(), z.null()]),
+);
+
+export const importRowSchema = z.object({
+  row: z.int(),
+  outcome: rowOutcome,
+  /** As they will be stored. */
+  values: rowValues,
+  /** Of the fields that an update changes. */
+  oldValues: rowValues,
+  /** By field, each with the cell as the file has it. */
+  errors: z.record(z.string(), z.object({ cell: z.string(), message: z.string() })),
+});
+export type ImportRow = z.output<typeof importRowSchema>;
+
+export const importRowQuerySchema = pageQuery.extend({ outcome: rowOutcome.optional() });

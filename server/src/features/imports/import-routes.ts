@@ -1,0 +1,6 @@
+import type { Api } from '../../http/api.ts';
+import type { Services } from '../../services.ts';
+
+export function importRoutes(api: Api, services: Services): void {
+  void [api, services];
+}

@@ -1,0 +1,3 @@
+import type { RouteCase } from './fixture.ts';
+
+export const importCases: Record<string, RouteCase> = {};

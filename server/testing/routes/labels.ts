@@ -1,0 +1,3 @@
+import type { RouteCase } from './fixture.ts';
+
+export const labelCases: Record<string, RouteCase> = {};
