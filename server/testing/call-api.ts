@@ -13,18 +13,35 @@ export function serverUrl(): string {
   return url;
 }
 
-/** Gives the reply whatever its status, so the body's type defaults to a refusal. */
+/**
+ * Gives the reply whatever its status, so the body's type defaults to a refusal.
+ * `FormData` is sent as multipart. A text file comes back as a string, and any other as a `Buffer`.
+ */
 export async function callApi<Body = ErrorBody>(
   method: Method,
   path: string,
   { body, token }: { body?: unknown; token?: string } = {},
 ): Promise<Reply<Body>> {
   const headers: Record<string, string> = {};
-  if (body !== undefined) headers['Content-Type'] = 'application/json';
+  const isForm = body instanceof FormData;
+  if (body !== undefined && !isForm) headers['Content-Type'] = 'application/json';
   if (token !== undefined) headers.Authorization = `Bearer ${token}`;
 
   const url = `${serverUrl()}/api${path}`;
-  const response = await fetch(url, { method, headers, body: JSON.stringify(body) });
-  const json: unknown = response.status === 204 ? null : await response.json();
-  return { status: response.status, body: json as Body };
+  const response = await fetch(url, {
+    method,
+    headers,
+    body: isForm ? body : JSON.stringify(body),
+  });
+  return { status: response.status, body: (await readBody(response)) as Body };
+}
+
+async function readBody(response: Response): Promise<unknown> {
+  if (response.status === 204) return null;
+  const type = response.headers.get('Content-Type') ?? '';
+  if (type.startsWith('application/json')) return response.json();
+
+  // Unlike `response.text()`, this keeps a byte-order mark.
+  const file = Buffer.from(await response.arrayBuffer());
+  return type.startsWith('text/') ? file.toString() : file;
 }

@@ -23,7 +23,19 @@ export function requestFor(route: string, fixture: Fixture): RouteRequest {
 export async function sendRequest(request: RouteRequest, token?: string): Promise<Reply> {
   const path = request.path.replace(':id', encodeURIComponent((request.id ?? '').toWellFormed()));
   const query = new URLSearchParams(request.query).toString();
-  return callApi(request.method, `${path}?${query}`, { body: request.body, token });
+  const { isMultipart } = ROUTES[`${request.method} ${request.path}`] ?? {};
+  const body = isMultipart ? formOf(request.body) : request.body;
+  return callApi(request.method, `${path}?${query}`, { body, token });
+}
+
+/** A body that has no fields stays as it is. */
+function formOf(body: unknown): unknown {
+  if (body === null || typeof body !== 'object') return body;
+  const form = new FormData();
+  for (const [field, value] of Object.entries(body)) {
+    form.set(field, value instanceof File ? value : String(value));
+  }
+  return form;
 }
 
 /** Every row that the database holds for a company, but for its counter, which any write bumps. */

@@ -18,6 +18,8 @@ export interface RouteCase {
   /** With every field filled in, because the bad-input test spoils each in turn. */
   query?: (fixture: Fixture) => Record<string, string>;
   body?: (fixture: Fixture) => object;
+  /** The body is sent as a form, which may hold a `File`. */
+  isMultipart?: true;
   /** The request gets through only once with one fixture. */
   usesUpFixture?: true;
 }
