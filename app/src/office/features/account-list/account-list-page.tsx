@@ -1,4 +1,4 @@
-import { Button, Stack } from '@mantine/core';
+import { Button, Group, Stack } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { formatPercent } from '@tracking/domain/percent';
 import { can } from '@tracking/domain/permissions';
@@ -14,6 +14,7 @@ import { PagedTable } from '../../ui/paged-table.tsx';
 import { RefreshButton } from '../../ui/refresh-button.tsx';
 import { Empty, NoMatch } from '../../ui/states.tsx';
 import { AccountFormDialog } from '../accounts/account-form-dialog.tsx';
+import { UploadListButton } from '../import/upload-list-button.tsx';
 import { accountTableFor } from './account-columns.tsx';
 import { AccountFilters } from './account-filters.tsx';
 import { accountViewSchemaFor } from './account-view.ts';
@@ -54,7 +55,10 @@ export default function AccountListPage(): ReactNode {
               : 'Your administrator adds the customers that you lend equipment to.'
           }
         >
-          {mayAdd && <Button onClick={form.open}>Add the first account</Button>}
+          <Group justify="center" gap="sm">
+            {mayAdd && <Button onClick={form.open}>Add the first account</Button>}
+            <UploadListButton kind="accounts" variant="default" />
+          </Group>
         </Empty>
       ) : (
         <Stack gap="md">

@@ -1,4 +1,4 @@
-import { Anchor, Paper } from '@mantine/core';
+import { Anchor, Button, Group, Paper } from '@mantine/core';
 import { can } from '@tracking/domain/permissions';
 import type { Page } from '@tracking/domain/schemas/page';
 import ScanBarcode from 'lucide-react/icons/scan-barcode';
@@ -10,18 +10,28 @@ import { Link } from '../../ui/link.tsx';
 import { ASSET_LIST_PATH } from '../../ui/paths.ts';
 import { PhoneSteps } from '../../ui/phone-steps.tsx';
 import { Empty } from '../../ui/states.tsx';
+import { UploadListButton } from '../import/upload-list-button.tsx';
 
 const DELETED = { deleted: 'true' };
 
 export function NoAssetsYet(): ReactNode {
   const { member } = useIdentity();
   const deleted = useApiQuery<Page<unknown>>('/assets', { params: { ...DELETED, limit: 1 } });
-  const description = can(member, 'editAssets')
+  const mayAdd = can(member, 'editAssets');
+  const description = mayAdd
     ? 'Put a barcode sticker on a piece of equipment, and scan it to begin.'
     : 'The stickers that you scan are reported to your administrator, who adds them.';
 
   return (
     <Empty icon={ScanBarcode} title="No assets yet" description={description}>
+      {mayAdd && (
+        <Group justify="center" gap="sm" mb="xl">
+          <UploadListButton kind="assets" />
+          <Button component={Link} href="/labels" variant="default">
+            Print stickers
+          </Button>
+        </Group>
+      )}
       <Paper withBorder radius="md" p="xl">
         <PhoneSteps email={member.email} />
       </Paper>

@@ -7,12 +7,12 @@ import { Link } from '../../ui/link.tsx';
 import { Panel } from '../../ui/panel.tsx';
 import { PhoneSteps } from '../../ui/phone-steps.tsx';
 import { AccountFormDialog } from '../accounts/account-form-dialog.tsx';
-import { AssetFormDialog } from '../assets/asset-form-dialog.tsx';
+import { UploadListButton } from '../import/upload-list-button.tsx';
 import classes from './first-steps.module.css';
 
 export function FirstSteps({ kpis }: { kpis: Kpis }): ReactNode {
   const { member } = useIdentity();
-  const [dialog, setDialog] = useState<'account' | 'asset' | 'phone' | null>(null);
+  const [dialog, setDialog] = useState<'account' | 'phone' | null>(null);
   const close = (): void => setDialog(null);
   const { hasAccount, hasStaff, hasScan } = kpis.firstSteps;
   const hasAsset = kpis.assetCount > 0;
@@ -30,22 +30,25 @@ export function FirstSteps({ kpis }: { kpis: Kpis }): ReactNode {
       <ol className={classes.steps}>
         <Step
           number={1}
+          title="Add assets"
+          advice="Upload a list from a spreadsheet, or print stickers and tag your equipment with the phone."
+          isDone={hasAsset}
+        >
+          <Group gap="xs">
+            <UploadListButton kind="assets" {...buttonFor(hasAsset)} />
+            <Button size="xs" variant="default" component={Link} href="/labels">
+              Print stickers
+            </Button>
+          </Group>
+        </Step>
+        <Step
+          number={2}
           title="Add an account"
-          advice="An account is a customer. On its page, add a location for each of its sites."
+          advice="An account is a customer. If your list names none, add each here, with its sites."
           isDone={hasAccount}
         >
           <Button {...buttonFor(hasAccount)} onClick={() => setDialog('account')}>
             New account
-          </Button>
-        </Step>
-        <Step
-          number={2}
-          title="Add assets"
-          advice="Enter your equipment here, or put a barcode sticker on it and tag it with the phone."
-          isDone={hasAsset}
-        >
-          <Button {...buttonFor(hasAsset)} onClick={() => setDialog('asset')}>
-            New asset
           </Button>
         </Step>
         <Step
@@ -70,7 +73,6 @@ export function FirstSteps({ kpis }: { kpis: Kpis }): ReactNode {
         </Step>
       </ol>
       {dialog === 'account' && <AccountFormDialog account={null} onClose={close} />}
-      {dialog === 'asset' && <AssetFormDialog asset={null} onClose={close} />}
       <Modal title="Set up the phone" opened={dialog === 'phone'} onClose={close}>
         <PhoneSteps email={member.email} />
       </Modal>

@@ -8,6 +8,7 @@ import { PageHeader } from '../../ui/page-header.tsx';
 import { PagedTable } from '../../ui/paged-table.tsx';
 import { RefreshButton } from '../../ui/refresh-button.tsx';
 import { Empty, NoMatch } from '../../ui/states.tsx';
+import { UploadListButton } from '../import/upload-list-button.tsx';
 import { AddLocationButton } from './add-location-button.tsx';
 import { locationTable } from './location-columns.tsx';
 import { LocationFilters } from './location-filters.tsx';
@@ -46,6 +47,8 @@ function NoLocations(): ReactNode {
       icon={MapPin}
       title="No active locations"
       description="Every asset is assigned to a customer's site or to your own storage."
-    />
+    >
+      <UploadListButton kind="locations" />
+    </Empty>
   );
 }

@@ -1,0 +1,79 @@
+import { Button, Group, NativeSelect, Text } from '@mantine/core';
+import { useDisclosure } from '@mantine/hooks';
+import { FIELD_LABELS, FIELDS_OF } from '@tracking/domain/import/fields';
+import type { ImportColumn } from '@tracking/domain/schemas/import';
+import { countOf, nameKey } from '@tracking/domain/text';
+import type { ReactNode } from 'react';
+import classes from './preview.module.css';
+import { Topic } from './topic.tsx';
+import type { Draft } from './use-draft.ts';
+
+export function ColumnChoices({ draft }: { draft: Draft }): ReactNode {
+  const columns = draft.upload.columns.map((column, position) => ({
+    ...column,
+    header: column.header || `Column ${position + 1}`,
+  }));
+  const used = columns.filter(({ field }) => field !== null);
+  const unused = columns.filter(({ field }) => field === null);
+  const [isOpen, { toggle }] = useDisclosure(used.length === 0);
+
+  return (
+    <Topic title="Columns">
+      <Group align="flex-start" gap="sm">
+        <div className={classes.summary}>
+          <Text size="sm">
+            {countOf(used.length, 'column')} matched{used.length > 0 && ': '}
+            {used.map(describeMatch).join(', ')}
+          </Text>
+          {unused.length > 0 && (
+            <Text size="sm" c="dimmed" mt="xs">
+              Not used: {unused.map(({ header }) => header).join(', ')}
+            </Text>
+          )}
+        </div>
+        <Button variant="default" size="xs" aria-expanded={isOpen} onClick={toggle}>
+          {isOpen ? 'Hide columns' : 'Change columns'}
+        </Button>
+      </Group>
+      {isOpen && <ColumnFields draft={draft} columns={columns} />}
+    </Topic>
+  );
+}
+
+function describeMatch({ header, field }: ImportColumn): string {
+  if (field === null || nameKey(header) === nameKey(FIELD_LABELS[field])) return header;
+  return `${header} as ${FIELD_LABELS[field]}`;
+}
+
+function ColumnFields({ draft, columns }: { draft: Draft; columns: ImportColumn[] }): ReactNode {
+  const { upload, choices, change } = draft;
+  const fields = FIELDS_OF[upload.kind];
+  const chosen = choices.columns ?? columns.map(({ field }) => field);
+  const options = fields.map((field) => ({ value: field, label: FIELD_LABELS[field] }));
+
+  /** A field has one column, so it leaves the one that had it. */
+  function assign(position: number, value: string): void {
+    const field = fields.find((candidate) => candidate === value) ?? null;
+    const next = chosen.map((other) => (other === field ? null : other));
+    next[position] = field;
+    change({ columns: next });
+  }
+
+  return (
+    <div className={classes.columns}>
+      {columns.map(({ header, examples }, position) => (
+        <NativeSelect
+          key={position}
+          size="xs"
+          label={header}
+          description={examples.join(' · ') || 'Empty'}
+          classNames={{ description: classes.examples }}
+          data={[{ value: '', label: 'Not used' }, ...options]}
+          value={chosen[position] ?? ''}
+          disabled={choices.sheet !== upload.choices.sheet}
+          onChange={({ target }) => assign(position, target.value)}
+        />
+      ))}
+    </div>
+  );
+}

@@ -1,0 +1,59 @@
+import { Button, Group, Text } from '@mantine/core';
+import { FIELD_LABELS } from '@tracking/domain/import/fields';
+import type { Import, ImportRow } from '@tracking/domain/schemas/import';
+import { countOf } from '@tracking/domain/text';
+import type { ReactNode } from 'react';
+import type { PagedList } from '../../store/use-paged-list.ts';
+import { Problem } from '../../ui/problem.tsx';
+import { KINDS } from './kinds.ts';
+import classes from './preview.module.css';
+import { asksAboutUseTax, countsOf, describeOutcomes } from './upload-facts.ts';
+import { useCommit } from './use-commit.ts';
+import type { Draft } from './use-draft.ts';
+
+interface CommitBarProps {
+  draft: Draft;
+  rows: PagedList<ImportRow>;
+}
+
+export function CommitBar({ draft, rows }: CommitBarProps): ReactNode {
+  const { upload } = draft;
+  const commit = useCommit(upload);
+  const counts = countsOf(upload);
+  const obstacle = whyNotOnScreen(draft, rows) ?? whyNotReady(upload);
+
+  return (
+    <div className={classes.commitBar}>
+      <Problem message={draft.problem && `That change was not made. ${draft.problem}`} />
+      <Problem message={commit.problem} />
+      <Group justify="space-between" wrap="nowrap">
+        <Text role="status" size="sm">
+          {obstacle ?? describeOutcomes(upload)}
+        </Text>
+        <Button
+          flex="none"
+          disabled={obstacle !== null}
+          loading={commit.isPending}
+          onClick={commit.start}
+        >
+          Import {countOf(counts.new + counts.updated, KINDS[upload.kind].noun)}
+        </Button>
+      </Group>
+    </div>
+  );
+}
+
+function whyNotOnScreen(draft: Draft, { query }: PagedList<ImportRow>): string | null {
+  if (draft.isChanging || query.isFetching) return 'Updating the preview…';
+  return query.isError ? 'The preview must load first.' : null;
+}
+
+function whyNotReady(upload: Import): string | null {
+  const [question] = upload.questions;
+  if (question) return `First answer the question about “${FIELD_LABELS[question.field]}”.`;
+  if (upload.validRows === 0) return 'No row can be imported yet. The preview says why.';
+  if (asksAboutUseTax(upload) && upload.choices.defaults.useTaxPaid === undefined) {
+    return 'First say whether use tax was already paid.';
+  }
+  return upload.validRows === upload.unchangedRows ? 'This file would change nothing.' : null;
+}

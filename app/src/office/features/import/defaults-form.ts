@@ -1,0 +1,63 @@
+import type { ImportKind } from '@tracking/domain/import/fields';
+import { newAssetSchema } from '@tracking/domain/schemas/asset';
+import type { ImportChoices } from '@tracking/domain/schemas/import';
+import { newLocationSchema } from '@tracking/domain/schemas/location';
+import { parsePercent, percentForEditing } from '@tracking/domain/typed-percent';
+import { z } from 'zod';
+import { moneyText, typedMoney, typedWholeNumber } from '../../../common/typed-numbers.ts';
+import { isMoney } from './field-value.tsx';
+
+type Defaults = ImportChoices['defaults'];
+
+const typedText = z.string().transform((text) => text.trim() || null);
+// NaN is for the rate's own rule to refuse in its own words.
+const typedPercent = typedText.transform((text) =>
+  text === null ? null : (parsePercent(text) ?? NaN),
+);
+const chosenFlag = z.string().transform((choice) => (choice === '' ? null : choice === 'true'));
+
+const typedDefaults = z.object({
+  name: typedText,
+  category: typedText,
+  accountName: typedText,
+  locationName: typedText,
+  route: typedText,
+  purchaseDate: typedText.pipe(newAssetSchema.shape.purchaseDate.unwrap()),
+  costCents: typedMoney().pipe(newAssetSchema.shape.costCents.unwrap()),
+  salvageCents: typedMoney().pipe(newAssetSchema.shape.salvageCents.unwrap().nullable()),
+  usefulLifeYears: typedWholeNumber.pipe(newAssetSchema.shape.usefulLifeYears.unwrap()),
+  useTaxRate: typedPercent.pipe(newLocationSchema.shape.useTaxRate.unwrap()),
+  working: chosenFlag,
+  isVehicle: chosenFlag,
+});
+export type DefaultableField = keyof typeof typedDefaults.shape;
+
+/** Those that many rows can share, which a code or an address cannot. */
+export const DEFAULTABLE_FIELDS: Record<ImportKind, DefaultableField[]> = {
+  assets: [
+    'usefulLifeYears',
+    'purchaseDate',
+    'costCents',
+    'salvageCents',
+    'name',
+    'category',
+    'accountName',
+    'locationName',
+    'working',
+  ],
+  accounts: [],
+  locations: ['accountName', 'locationName', 'route', 'useTaxRate', 'isVehicle'],
+};
+
+/** From what was typed to the API's units. A blank field is no default. */
+export const defaultsFormSchema = typedDefaults.partial().transform((values): Defaults => {
+  const given = Object.entries(values).filter(([, value]) => value !== null);
+  return Object.fromEntries(given);
+});
+
+export function textOfDefault(field: DefaultableField, defaults: Defaults): string {
+  const value = defaults[field] ?? '';
+  if (typeof value === 'number' && isMoney(field)) return moneyText(value);
+  if (typeof value === 'number' && field === 'useTaxRate') return percentForEditing(value);
+  return String(value);
+}

@@ -1,0 +1,35 @@
+import type { ImportKind } from '@tracking/domain/import/fields';
+import { ASSET_LIST_PATH } from '../../ui/paths.ts';
+
+interface KindWords {
+  label: string;
+  /** What one row becomes. */
+  noun: string;
+  advice: string;
+  listHref: string;
+  nextStep: { label: string; href: string };
+}
+
+export const KINDS: Record<ImportKind, KindWords> = {
+  assets: {
+    label: 'Assets',
+    noun: 'asset',
+    advice: 'A code and a name each. Their accounts and locations can come from the same sheet.',
+    listHref: ASSET_LIST_PATH,
+    nextStep: { label: 'Invite staff to scan them', href: '/users' },
+  },
+  accounts: {
+    label: 'Accounts',
+    noun: 'account',
+    advice: 'Your customers by name. Import them again each year to refresh their revenue.',
+    listHref: '/accounts',
+    nextStep: { label: 'Import their locations', href: '/import?kind=locations' },
+  },
+  locations: {
+    label: 'Locations',
+    noun: 'location',
+    advice: "Each customer's sites. A location with no account is your own storage.",
+    listHref: '/locations',
+    nextStep: { label: 'Import their assets', href: '/import?kind=assets' },
+  },
+};

@@ -1,0 +1,103 @@
+import { Button, Checkbox, Text } from '@mantine/core';
+import type { Account } from '@tracking/domain/schemas/account';
+import type { Import, ImportChoices } from '@tracking/domain/schemas/import';
+import { countOf } from '@tracking/domain/text';
+import { useState, type ReactNode } from 'react';
+import { LocationSelect, RecordSelect } from '../../ui/record-select.tsx';
+import classes from './preview.module.css';
+import { Topic } from './topic.tsx';
+import type { Draft } from './use-draft.ts';
+
+const SHOWN_AT_FIRST = 4;
+
+type UnknownPlace = Import['unknownPlaces'][number];
+type PlaceMatch = ImportChoices['placeMatches'][number];
+
+export function PlaceChoices({ draft }: { draft: Draft }): ReactNode {
+  const { unknownPlaces, unknownPlaceCount } = draft.upload;
+  const [showsAll, setShowsAll] = useState(false);
+  const shown = showsAll ? unknownPlaces : unknownPlaces.slice(0, SHOWN_AT_FIRST);
+  const hiddenCount = unknownPlaceCount - shown.length;
+
+  return (
+    <Topic title="Unknown places">
+      <Checkbox
+        label="Create these accounts and locations"
+        description={`The file names ${countOf(unknownPlaceCount, 'place')} that you do not have. If one is only spelled differently, match it to yours.`}
+        checked={draft.choices.createPlaces}
+        onChange={({ target }) => draft.change({ createPlaces: target.checked })}
+      />
+      <ul className={classes.places}>
+        {shown.map((place) => (
+          <PlaceLine key={place.key} place={place} draft={draft} />
+        ))}
+      </ul>
+      {hiddenCount > 0 && !showsAll && (
+        <Button variant="default" size="xs" mt="sm" onClick={() => setShowsAll(true)}>
+          Show more places
+        </Button>
+      )}
+      {hiddenCount > 0 && showsAll && (
+        <Text size="sm" c="dimmed" mt="sm">
+          And {hiddenCount.toLocaleString()} more, which are created or rejected along with these.
+        </Text>
+      )}
+    </Topic>
+  );
+}
+
+function PlaceLine({ place, draft }: { place: UnknownPlace; draft: Draft }): ReactNode {
+  const { key, missing, accountName, locationName, rowCount } = place;
+  const { placeMatches, createPlaces } = draft.choices;
+  const match = placeMatches.find((candidate) => candidate.key === key);
+  const otherMatches = placeMatches.filter((candidate) => candidate !== match);
+  const name = [accountName ?? 'Storage', locationName].filter(Boolean).join(' · ');
+  const fateIfUnmatched = createPlaces ? `new ${missing}` : `rejected, no such ${missing}`;
+
+  function matchTo(record: Omit<PlaceMatch, 'key'>): void {
+    draft.change({ placeMatches: [...otherMatches, { key, ...record }] });
+  }
+
+  return (
+    <li>
+      <div className={classes.summary}>
+        <Text size="sm">{name}</Text>
+        <Text size="xs" c="dimmed">
+          {countOf(rowCount, 'row')}: {match ? 'matched' : fateIfUnmatched}
+        </Text>
+      </div>
+      {match && (
+        <Button
+          variant="subtle"
+          size="xs"
+          aria-label={`Unmatch ${name}`}
+          onClick={() => draft.change({ placeMatches: otherMatches })}
+        >
+          Unmatch
+        </Button>
+      )}
+      <div role="group" aria-label={name} className={classes.match}>
+        {missing === 'account' ? (
+          <RecordSelect<Account>
+            label="Match to"
+            source={{
+              label: 'Account',
+              path: '/accounts',
+              params: { active: true },
+              detailOf: ({ customerNumber }) => customerNumber,
+            }}
+            describe={(account) => account.name}
+            value={match?.accountId ?? null}
+            onChange={(accountId) => matchTo({ accountId })}
+          />
+        ) : (
+          <LocationSelect
+            label="Match to"
+            value={match?.locationId ?? null}
+            onChange={(locationId) => matchTo({ locationId })}
+          />
+        )}
+      </div>
+    </li>
+  );
+}

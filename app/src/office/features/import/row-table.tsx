@@ -1,0 +1,75 @@
+import { Text } from '@mantine/core';
+import { importRowSchema, type Import, type ImportRow } from '@tracking/domain/schemas/import';
+import type { ReactNode } from 'react';
+import { z } from 'zod';
+import { useAddress } from '../../store/use-address.ts';
+import { usePagedList, type PagedList } from '../../store/use-paged-list.ts';
+import { DataTable } from '../../ui/data-table.tsx';
+import { LinkTabs } from '../../ui/link-tabs.tsx';
+import { Pager } from '../../ui/pager.tsx';
+import { Failed } from '../../ui/states.tsx';
+import { OUTCOME_NAMES, rowTableFor } from './row-columns.tsx';
+import classes from './row-table.module.css';
+import { countsOf } from './upload-facts.ts';
+
+const outcomeSchema = importRowSchema.shape.outcome;
+const viewSchema = z.object({ outcome: outcomeSchema.optional().catch(undefined) });
+
+/** The page of the file's rows that the address names. */
+export function useRows(upload: Import): PagedList<ImportRow> {
+  const { view } = useAddress(viewSchema);
+  return usePagedList<ImportRow>(`/import/${upload.id}/rows`, view);
+}
+
+interface RowTableProps {
+  upload: Import;
+  rows: PagedList<ImportRow>;
+  isOutdated?: boolean;
+}
+
+export function RowTable(props: RowTableProps): ReactNode {
+  const { view, hrefWith } = useAddress(viewSchema);
+  const counts = countsOf(props.upload);
+  const outcomes = outcomeSchema.options.filter(
+    (outcome) => counts[outcome] > 0 || outcome === view.outcome,
+  );
+  const tabs = [undefined, ...outcomes].map((outcome) => ({
+    label: `${outcome ? OUTCOME_NAMES[outcome] : 'All'} ${counts[outcome ?? 'all'].toLocaleString()}`,
+    href: hrefWith({ outcome }),
+    isCurrent: outcome === view.outcome,
+  }));
+
+  return (
+    <div>
+      <LinkTabs label="Filter by outcome" tabs={tabs} />
+      <Rows {...props} total={counts[view.outcome ?? 'all']} />
+    </div>
+  );
+}
+
+function Rows({ upload, rows, isOutdated, total }: RowTableProps & { total: number }): ReactNode {
+  const { data, error, isFetching } = rows.query;
+  // Rows that could not be read again may be those of an earlier preview, so none are shown.
+  if (error) return <Failed title="The rows did not load" error={error} />;
+  if (data?.items.length === 0) {
+    return (
+      <Text size="sm" c="dimmed" ta="center" py="xxl">
+        There are no such rows.
+      </Text>
+    );
+  }
+
+  return (
+    <>
+      <div role="group" aria-label="Rows of the file" tabIndex={0} className={classes.scroller}>
+        <DataTable
+          {...rowTableFor(upload.kind, data?.items ?? [])}
+          rows={data?.items.map((row) => ({ ...row, id: String(row.row) }))}
+          isOutdated={isOutdated || isFetching}
+        />
+      </div>
+      {/* In a box of its own, the pager does not stick to where the commit bar is. */}
+      <div>{data && <Pager list={rows} rowCount={data.items.length} total={total} />}</div>
+    </>
+  );
+}
