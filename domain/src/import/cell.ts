@@ -1,0 +1,28 @@
+import type { CalendarDate } from '../time.ts';
+
+export interface NumberCell {
+  type: 'number';
+  /** A percentage is 8.875, as it is shown, and not 0.08875. */
+  value: number;
+  /** With any zeros that its format puts in front, and never rounded. */
+  text: string;
+  /** What its format shows beside the digits, such as `€` or `%`. */
+  unit: string;
+  shownDecimals: number;
+}
+
+/** A text file holds only text. A workbook also knows which cells are numbers and dates. */
+export type Cell =
+  | string
+  | NumberCell
+  | { type: 'date'; text: CalendarDate }
+  | { type: 'unreadable'; text: string; problem: string };
+
+export function textOf(cell: Cell): string {
+  return typeof cell === 'string' ? cell : cell.text;
+}
+
+/** A spreadsheet keeps 15 digits. Those after them are noise, as in 1249.4999999999998. */
+export function withoutNoise(value: number): number {
+  return Number.isInteger(value) ? value : Number(value.toPrecision(15));
+}

@@ -1,0 +1,33 @@
+import type { Question } from '../schemas/import.ts';
+import type { CalendarDate } from '../time.ts';
+import type { Cell } from './cell.ts';
+import type { ImportField } from './fields.ts';
+
+/** Puts a question to the user. Gives the value of the option they chose, or null until they have. */
+export type Ask = (topic: string, question: Pick<Question, 'message' | 'options'>) => string | null;
+
+/** A column of a file, with all that deciding its format takes. */
+export interface Column {
+  field: ImportField;
+  header: string;
+  cells: Cell[];
+  today: CalendarDate;
+  currency: string;
+  ask: Ask;
+}
+
+/** Null for a cell that gives no value. */
+export type Reading = { value: string | number | boolean } | { problem: string } | null;
+
+export type CellReader = (cell: Cell) => Reading;
+
+export const UNANSWERED = {
+  problem: 'This can be read in more than one way. Answer the question about its column.',
+};
+
+const NOT_KNOWN = /^(?:|[-–—?]+|n\/?a|null|unknown)$/i;
+
+/** An empty cell, or what people and databases write in place of a figure that they lack. */
+export function saysNotKnown(text: string): boolean {
+  return NOT_KNOWN.test(text);
+}

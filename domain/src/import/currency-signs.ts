@@ -1,0 +1,19 @@
+import * as currencies from 'dinero.js/currencies';
+
+const CODES = new Set<string>(Object.values(currencies).map((currency) => currency.code));
+const SIGN = /^(?:[a-z]{0,3}(?!¢)\p{Sc}|(?:kr|s?fr|rs?|zł|kč|ft|lei)\.?)$/iu;
+
+/** `$`, `US$`, `USD` or `kr.`, but not the `k` of `5k` or a `¢`, which change the amount. */
+export function isCurrencySign(word: string): boolean {
+  return SIGN.test(word) || CODES.has(word.toUpperCase());
+}
+
+/** The ways to write a currency, in capitals: `CAD`, `$`, `C$` and `CA$`. */
+export function signsOf(currency: string): Set<string> {
+  const sign = (0)
+    .toLocaleString('en', { style: 'currency', currency, currencyDisplay: 'narrowSymbol' })
+    .replace(/[\d.\s]/g, '')
+    .toUpperCase();
+  const withCountry = [1, 2, 3].map((letters) => currency.slice(0, letters) + sign);
+  return new Set([currency, sign, `${sign}.`, ...withCountry]);
+}

@@ -1,0 +1,71 @@
+import { withoutNoise, type Cell } from '@tracking/domain/import/cell';
+import { format, getFormatFromId, getFormatInfo, isValidFormat, round } from 'numfmt';
+import type { Archive } from './archive.ts';
+
+/** A workbook stores a date, an amount and a code alike as a number. Its format tells them apart. */
+export type NumberStyle = (stored: number) => Cell;
+
+const GENERAL = 'General';
+const DAY_MS = 24 * 60 * 60 * 1000;
+const DAY_ZERO = { from1900: Date.UTC(1899, 11, 30), from1904: Date.UTC(1904, 0, 1) };
+/** Up to here a "date" is an empty formula, a time, or a bare year in a column of dates. */
+const HIGHEST_NON_DATE = 2100;
+const HIGHEST_DATE = 2_900_000;
+
+export const generalStyle: NumberStyle = numberStyle(GENERAL);
+
+/** In the order that cells refer to them. */
+export async function readNumberStyles(
+  archive: Archive,
+  path: string,
+  countsFrom1904: boolean,
+): Promise<NumberStyle[]> {
+  const patterns = new Map<number, string>();
+  const formatIds: number[] = [];
+  // Other sections hold elements of the same names, which cells do not refer to.
+  let section = '';
+  await archive.readXml(path, {
+    open: (element, { numFmtId = '0', formatCode = GENERAL }) => {
+      if (element === 'numFmts' || element === 'cellXfs') section = element;
+      if (section === 'numFmts' && element === 'numFmt') patterns.set(Number(numFmtId), formatCode);
+      if (section === 'cellXfs' && element === 'xf') formatIds.push(Number(numFmtId));
+    },
+    close: (element) => {
+      if (element === section) section = '';
+    },
+  });
+
+  const dayZero = countsFrom1904 ? DAY_ZERO.from1904 : DAY_ZERO.from1900;
+  const styles = new Map<number, NumberStyle>();
+  for (const id of new Set(formatIds)) {
+    styles.set(id, styleOf(patterns.get(id) ?? getFormatFromId(id), dayZero));
+  }
+  return formatIds.map((id) => styles.get(id) ?? generalStyle);
+}
+
+function styleOf(pattern: string, dayZero: number): NumberStyle {
+  if (!pattern || !isValidFormat(pattern)) return generalStyle;
+  return getFormatInfo(pattern).isDate ? dateStyle(dayZero) : numberStyle(pattern);
+}
+
+function dateStyle(dayZero: number): NumberStyle {
+  return (days) => {
+    if (days <= HIGHEST_NON_DATE || days > HIGHEST_DATE) return generalStyle(days);
+    const midnight = new Date(dayZero + Math.floor(withoutNoise(days)) * DAY_MS);
+    return { type: 'date', text: midnight.toISOString().slice(0, 10) };
+  };
+}
+
+function numberStyle(pattern: string): NumberStyle {
+  const { type, grouped, scale, isPercent, maxDecimals } = getFormatInfo(pattern);
+  const isBare = ['general', 'text', 'scientific', 'fraction'].includes(type);
+  const unit = isBare ? '' : format(pattern, 1).replace(/[\d\s.,]/g, '');
+  const mayBeCode = !isBare && !grouped && scale === 1;
+
+  return (stored) => {
+    const value = withoutNoise(isPercent ? stored * 100 : stored);
+    const isShownWhole = mayBeCode && value >= 0 && round(value, maxDecimals) === value;
+    const text = isShownWhole ? format(pattern, value) : `${value} ${unit}`;
+    return { type: 'number', value, text: text.trim(), unit, shownDecimals: maxDecimals };
+  };
+}

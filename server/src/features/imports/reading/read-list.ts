@@ -1,0 +1,146 @@
+import { textOf } from '@tracking/domain/import/cell';
+import type { Ask, CellReader } from '@tracking/domain/import/column';
+import { readerOf } from '@tracking/domain/import/field-rules';
+import type { ImportField, ImportKind, ImportValues } from '@tracking/domain/import/fields';
+import { matchHeaders } from '@tracking/domain/import/match-headers';
+import {
+  MAX_IMPORT_ROWS,
+  type ImportChoices,
+  type ImportColumn,
+  type ImportRow,
+  type Question,
+} from '@tracking/domain/schemas/import';
+import { storableText } from '@tracking/domain/text';
+import type { CalendarDate } from '@tracking/domain/time';
+import { errors } from '../../../errors.ts';
+import { checkColumns, checkDefaults, type Defaults } from './check-choices.ts';
+import { tooManyRows, type FileRow } from './file-rows.ts';
+import { Questions } from './questions.ts';
+import { readFile } from './read-file.ts';
+import { tableOf } from './table.ts';
+
+const EXAMPLE_COUNT = 3;
+const LONGEST_EXAMPLE = 100;
+
+export interface ReadOptions {
+  kind: ImportKind;
+  encoding: string;
+  choices: Pick<ImportChoices, 'sheet' | 'columns' | 'answers' | 'defaults'>;
+  today: CalendarDate;
+  currency: string;
+}
+
+export interface ListRow {
+  row: number;
+  /** One for each column, as the file has it. */
+  cells: string[];
+  values: ImportValues;
+  /** By field. A problem with the row as a whole is under `row`. */
+  errors: ImportRow['errors'];
+}
+
+export interface List {
+  sheets: string[];
+  /** The one that was read. Null for a text file. */
+  sheet: string | null;
+  columns: ImportColumn[];
+  questions: Question[];
+  answeredQuestions: Question[];
+  /** Read one by one, anew on each pass, so that they are never all in memory. */
+  rows: Iterable<ListRow>;
+}
+
+interface UsedColumn {
+  index: number;
+  field: ImportField;
+  read: CellReader;
+}
+
+/** Turns a CSV, TSV or xlsx file into values, each checked by its field's schema. */
+export async function readList(file: Uint8Array, options: ReadOptions): Promise<List> {
+  const { kind, encoding, choices, today, currency } = options;
+  const { sheets, sheet, rows } = await readFile(file, { kind, encoding, sheet: choices.sheet });
+  const { headers, headerRow, hasKnownHeader, records } = tableOf(rows, kind);
+
+  const fields = choices.columns ?? matchHeaders(headers, kind);
+  checkColumns(fields, headers.length, kind);
+  const defaults = checkDefaults(choices.defaults, fields, kind);
+
+  const questions = new Questions(choices.answers);
+  const sheetIndex = sheet === null ? 0 : sheets.indexOf(sheet);
+  const firstField = fields.find((field) => field !== null);
+  if (firstField && !hasKnownHeader) {
+    const ask = questions.about(firstField, `${sheetIndex}`);
+    if (isRecord(headerRow, ask)) records.unshift(...rows.slice(0, rows.indexOf(headerRow) + 1));
+  }
+  if (records.length > MAX_IMPORT_ROWS) throw tooManyRows();
+  if (records.length === 0) throw errors.invalid({ file: 'This has no rows under its headers.' });
+
+  const usedColumns = fields.flatMap((field, index) => {
+    if (field === null) return [];
+    const header = headers[index] ?? '';
+    const cells = records.map((record) => record.cells[index] ?? '');
+    const ask = questions.about(field, `${sheetIndex}:${index}`);
+    return { index, field, read: readerOf({ field, header, cells, today, currency, ask }) };
+  });
+
+  return {
+    sheets,
+    sheet,
+    columns: headers.map((header, index) => ({
+      header: storableText(header),
+      field: fields[index] ?? null,
+      examples: examplesOf(records, index),
+    })),
+    questions: questions.open,
+    answeredQuestions: questions.answered,
+    rows: {
+      *[Symbol.iterator]() {
+        for (const record of records) yield readRecord(record, headers, usedColumns, defaults);
+      },
+    },
+  };
+}
+
+/** A list without headers would otherwise lose its first record. */
+function isRecord({ row }: FileRow, ask: Ask): boolean {
+  const answer = ask('header', {
+    message: `Row ${row} has no header that we know. What does it hold?`,
+    options: [
+      { value: 'headers', label: 'The names of the columns' },
+      { value: 'record', label: 'A record to import: the file has no headers' },
+    ],
+  });
+  return answer === 'record';
+}
+
+function examplesOf(records: FileRow[], index: number): string[] {
+  const examples = new Set<string>();
+  for (const { cells } of records) {
+    const cell = cells[index];
+    if (cell) examples.add(textOf(cell));
+    if (examples.size === EXAMPLE_COUNT) break;
+  }
+  return [...examples].map((example) => storableText(example.slice(0, LONGEST_EXAMPLE)));
+}
+
+function readRecord(
+  record: FileRow,
+  headers: string[],
+  usedColumns: UsedColumn[],
+  defaults: Defaults,
+): ListRow {
+  const cells = headers.map((_, index) => storableText(textOf(record.cells[index] ?? '')));
+  const values = { ...defaults };
+  const problems: ListRow['errors'] = {};
+  if (record.problem) problems.row = { cell: '', message: record.problem };
+
+  for (const { index, field, read } of usedColumns) {
+    const reading = read(record.cells[index] ?? '');
+    if (reading === null) continue;
+    if ('value' in reading) values[field] = reading.value;
+    else problems[field] = { cell: cells[index] ?? '', message: reading.problem };
+  }
+  // Each value has passed its own field's schema, which the compiler cannot follow.
+  return { row: record.row, cells, values: values as ImportValues, errors: problems };
+}

@@ -1,0 +1,48 @@
+import { textOf } from '@tracking/domain/import/cell';
+import type { ImportKind } from '@tracking/domain/import/fields';
+import { findHeader } from '@tracking/domain/import/find-header';
+import { errors } from '../../../errors.ts';
+import type { FileRow } from './file-rows.ts';
+
+const TOTAL = /^(?:grand |sub-?)?totals?:?$/i;
+
+export interface Table {
+  headerRow: FileRow;
+  /** One for each column. Empty for a column that has values and no header. */
+  headers: string[];
+  hasKnownHeader: boolean;
+  records: FileRow[];
+}
+
+/** Leaves out the titles, and marks the rows under the header that are not records. */
+export function tableOf(rows: FileRow[], kind: ImportKind): Table {
+  const header = findHeader(rows, kind);
+  const headerRow = header && rows[header.index];
+  if (!headerRow) throw errors.invalid({ file: 'This is empty. Choose a file that holds a list.' });
+
+  const records = rows.slice(header.index + 1);
+  const width = records.reduce(
+    (most, record) => Math.max(most, widthOf(record)),
+    widthOf(headerRow),
+  );
+  const headers = Array.from({ length: width }, (_, index) => textOf(headerRow.cells[index] ?? ''));
+
+  for (const record of records) {
+    const repeatsHeaders = headers.every((name, index) => name === (record.cells[index] ?? ''));
+    if (repeatsHeaders) record.problem = 'This row repeats the headers.';
+  }
+  const last = records.at(-1);
+  if (last && isTotal(last)) last.problem = 'This row looks like a total of the rows above it.';
+
+  return { headerRow, headers, hasKnownHeader: header.known > 0, records };
+}
+
+function widthOf({ cells }: FileRow): number {
+  return cells.findLastIndex((cell) => cell !== '') + 1;
+}
+
+/** The word, and then figures alone. */
+function isTotal({ cells }: FileRow): boolean {
+  const [first = '', ...others] = cells.map(textOf).filter((text) => text !== '');
+  return TOTAL.test(first) && others.length > 0 && others.every((text) => /\d/.test(text));
+}
