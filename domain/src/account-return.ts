@@ -28,17 +28,32 @@ export function shortfallCentsOf(
   return Math.max(0, Number(neededCents) - annualRevenueCents);
 }
 
-/** The return in the words that every screen shows, to one decimal. */
+interface ReturnFigures {
+  returnPercent: number | null;
+  lackingCostCount: number;
+}
+
+/** To one decimal. Where costs are unknown it is an upper limit, and so is rounded up. */
+export function shownReturnPercent(
+  { returnPercent, lackingCostCount }: ReturnFigures,
+  targetPercent: number,
+): number | null {
+  if (returnPercent === null) return null;
+  if (lackingCostCount > 0) return Math.ceil(returnPercent * 10) / 10;
+  return roundShortOf(targetPercent, returnPercent);
+}
+
+/** The return in the words that every screen shows. */
 export function describeReturn(
-  { returnPercent, lackingCostCount }: { returnPercent: number | null; lackingCostCount: number },
+  figures: ReturnFigures,
   targetPercent: number,
   locale?: string,
 ): string {
-  if (returnPercent === null) return 'n/a';
+  const percent = shownReturnPercent(figures, targetPercent);
+  if (percent === null) return 'n/a';
 
-  const tenths = returnPercent * 10;
-  if (lackingCostCount > 0) return `at most ${formatPercent(Math.ceil(tenths) / 10, locale)}`;
-  return formatPercent(roundShortOf(targetPercent, returnPercent), locale);
+  const words = formatPercent(percent, locale);
+  return figures.lackingCostCount > 0 ? `at most ${words}` : words;
 }
 
 /** The number as it is written in decimals: 12.3 is 123/10. */

@@ -29,6 +29,12 @@ export const errors = {
       'reset_not_valid',
       'This link has expired, was already used, or was replaced by a newer one.',
     ),
+  tooManyForExcel: (mostRows: number) =>
+    new ApiError(
+      400,
+      'too_many_rows',
+      `An Excel export holds up to ${countOf(mostRows, 'row')}, and this list has more. Export it as CSV, or filter it first.`,
+    ),
   signedOut: () => new ApiError(401, 'signed_out', 'Sign in to continue.'),
   wrongCredentials: () => new ApiError(401, 'wrong_credentials', 'Wrong e-mail or password'),
   noCompany: () => new ApiError(403, 'no_company', 'Ask your administrator for access.'),

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { assetSchema } from './asset.ts';
 import { calendarDate, id } from './fields.ts';
-import { pageQuery } from './page.ts';
+import { pageQuery, type PageQuery } from './page.ts';
 
 /** Days in the company's time zone. Both ends count, and either may be open. */
 const dateRange = z.object({ from: calendarDate.optional(), to: calendarDate.optional() });
@@ -27,6 +27,7 @@ export const historyQuerySchema = pageQuery
   })
   .check(datesInOrder);
 export type HistoryQuery = z.output<typeof historyQuerySchema>;
+export type HistoryFilter = Omit<HistoryQuery, keyof PageQuery>;
 
 /** The unbroken time for which an asset was assigned to one location. */
 export const staySchema = z.object({

@@ -1,3 +1,32 @@
+import { EXPORTS } from '@tracking/domain/schemas/export';
+import { assets } from './assets.ts';
+import { attention } from './attention.ts';
 import type { RouteCase } from './fixture.ts';
+import { history } from './history.ts';
+import { people } from './people.ts';
+import { places } from './places.ts';
+import { reports } from './reports.ts';
+import { scans } from './scans.ts';
+import { settings } from './settings.ts';
 
-export const exportCases: Record<string, RouteCase> = {};
+const lists = {
+  ...assets,
+  ...attention,
+  ...history,
+  ...people,
+  ...places,
+  ...reports,
+  ...scans,
+  ...settings,
+};
+
+/** An export is asked with the query of its list. */
+function caseOf(list: string): RouteCase {
+  const listQuery = lists[`GET ${list}`]?.query;
+  if (listQuery === undefined) throw new Error(`${list} is no list of the route table.`);
+  return { access: 'administer', query: (fixture) => ({ ...listQuery(fixture), format: 'csv' }) };
+}
+
+export const exportCases: Record<string, RouteCase> = Object.fromEntries(
+  Object.entries(EXPORTS).map(([name, { list }]) => [`GET /exports/${name}`, caseOf(list)]),
+);

@@ -6,6 +6,9 @@ import { useApiQuery } from './use-api-query.ts';
 const PAGE_SIZE = 50;
 
 export interface PagedList<Row, Reply extends Page<Row> = Page<Row>> {
+  /** The list's address in the API, and the filter and sort that it was asked for with. */
+  path: string;
+  filter: object;
   query: UseQueryResult<Reply>;
   /** The server has answered, and the whole list has no rows. */
   isEmpty: boolean;
@@ -37,6 +40,8 @@ export function usePagedList<Row, Reply extends Page<Row> = Page<Row>>(
   }
 
   return {
+    path,
+    filter,
     query,
     isEmpty: cursors.length === 0 && !query.isPlaceholderData && query.data?.items.length === 0,
     offset: cursors.length * PAGE_SIZE,

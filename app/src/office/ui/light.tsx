@@ -1,4 +1,5 @@
 import { VisuallyHidden } from '@mantine/core';
+import { STATUS_NAMES } from '@tracking/domain/status-names';
 import { describeLight } from '@tracking/domain/light';
 import type { LitAsset } from '@tracking/domain/schemas/asset';
 import type { Status } from '@tracking/domain/schemas/tracking';
@@ -7,12 +8,6 @@ import Clock from 'lucide-react/icons/clock';
 import TriangleAlert from 'lucide-react/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { Tag } from './tag.tsx';
-
-export const STATUS_NAMES: Record<Status, string> = {
-  green: 'Green',
-  yellow: 'Yellow',
-  red: 'Red',
-};
 
 const SHAPES = { green: Check, yellow: Clock, red: TriangleAlert };
 

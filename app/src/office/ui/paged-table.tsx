@@ -4,7 +4,9 @@ import type { ReactNode } from 'react';
 import { failureOf } from '../../common/api-failure.ts';
 import type { PagedList } from '../store/use-paged-list.ts';
 import { DataTable, type TableLayout } from './data-table.tsx';
+import { ExportMenu } from './export-menu.tsx';
 import { Link } from './link.tsx';
+import classes from './pager.module.css';
 import { Pager } from './pager.tsx';
 import { Problem } from './problem.tsx';
 import { Empty, Failed } from './states.tsx';
@@ -38,7 +40,10 @@ export function PagedTable<Row extends { id: string }>({
     <div>
       {error && <Problem message={`This list may be out of date. ${failureOf(error).message}`} />}
       <DataTable {...layout} rows={data.items} isOutdated={isPlaceholderData} />
-      <Pager list={list} rowCount={data.items.length} total={total} />
+      <div className={classes.footer}>
+        <Pager list={list} rowCount={data.items.length} total={total} />
+        <ExportMenu list={list} />
+      </div>
     </div>
   );
 }

@@ -1,7 +1,7 @@
 import type { LightLimits } from '@tracking/domain/light';
 import type { AssetQuery, LitAsset } from '@tracking/domain/schemas/asset';
 import type { Member } from '@tracking/domain/schemas/member';
-import type { Page } from '@tracking/domain/schemas/page';
+import type { Page, PageQuery } from '@tracking/domain/schemas/page';
 import { sql } from 'kysely';
 import type { Database } from '../../db/database.ts';
 import { requirePermission } from '../../http/access.ts';
@@ -42,4 +42,23 @@ export async function listAssets(
 
   const rows = await fetchLit(assets, member.companyId, limits);
   return toPage(rows, limit, order.positionOf);
+}
+
+/** The ids of the assets on all pages of that list, in its order. */
+export async function listAssetIds(
+  db: Database,
+  companyId: string,
+  limits: LightLimits,
+  { q, status, sort, ...filter }: Omit<AssetQuery, keyof PageQuery>,
+): Promise<string[]> {
+  let assets = db
+    .selectFrom('assets')
+    .select('id')
+    .where(matchesFilter(companyId, filter))
+    .orderBy(orderOf(sort, limits, filter).orderBy);
+  if (status) assets = assets.where(statusSql(limits), '=', status);
+  if (q) assets = assets.where((eb) => eb.or(searchConditions(companyId, q)));
+
+  const rows = await assets.execute();
+  return rows.map(({ id }) => id);
 }

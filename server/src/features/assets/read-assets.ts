@@ -3,6 +3,7 @@ import { can } from '@tracking/domain/permissions';
 import type { Asset, LitAsset } from '@tracking/domain/schemas/asset';
 import type { Member } from '@tracking/domain/schemas/member';
 import type { Selectable, SelectQueryBuilder } from 'kysely';
+import { anyOf } from '../../db/conditions.ts';
 import type { Database } from '../../db/database.ts';
 import { nameOf } from '../../db/names.ts';
 import type { Assets, DB } from '../../db/tables.ts';
@@ -50,6 +51,17 @@ export async function getAsset(
   const [asset] = await fetchLit(query, member.companyId, limits);
   if (asset === undefined) throw errors.notFound('asset');
   return asset;
+}
+
+/** In no particular order. */
+export function readAssets(
+  db: Database,
+  member: Member,
+  limits: LightLimits,
+  ids: string[],
+): Promise<LitAsset[]> {
+  const query = selectAssets(db, member).where('assets.id', '=', anyOf(ids));
+  return fetchLit(query, member.companyId, limits);
 }
 
 /** The whole row, for changing it. It is never sent to a member. */

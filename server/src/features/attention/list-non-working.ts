@@ -1,3 +1,4 @@
+import type { LitAsset } from '@tracking/domain/schemas/asset';
 import type { NonWorkingAsset } from '@tracking/domain/schemas/attention';
 import type { Page, PageQuery } from '@tracking/domain/schemas/page';
 import { anyOf } from '../../db/conditions.ts';
@@ -9,16 +10,21 @@ export async function listNonWorking(
   inbox: Inbox,
   query: PageQuery,
 ): Promise<Page<NonWorkingAsset>> {
-  const { companyId } = inbox.member;
   const page = await pageOfGroup(inbox, 'nonWorking', query);
+  return { ...page, items: await addReports(inbox, page.items) };
+}
+
+/** Says of each non-working asset who reported it, and when. */
+export async function addReports(inbox: Inbox, assets: LitAsset[]): Promise<NonWorkingAsset[]> {
+  const { companyId } = inbox.member;
   const reports = await inbox.db
     .selectFrom('scans')
     .select(['id', 'note', nameOf('members', companyId, 'scans.memberId').as('memberName')])
     .where('companyId', '=', companyId)
-    .where('id', '=', anyOf(page.items.flatMap((asset) => asset.workingSetByScanId ?? [])))
+    .where('id', '=', anyOf(assets.flatMap((asset) => asset.workingSetByScanId ?? [])))
     .execute();
 
-  const items = page.items.map((asset) => {
+  return assets.map((asset) => {
     const report = reports.find((scan) => scan.id === asset.workingSetByScanId);
     return {
       ...asset,
@@ -27,5 +33,4 @@ export async function listNonWorking(
       note: report?.note ?? null,
     };
   });
-  return { ...page, items };
 }

@@ -15,7 +15,7 @@ export async function listWrongPlace(
   const page = await pageOfGroup(inbox, 'wrongPlace', query);
   const locationIds = page.items.map((asset) => asset.locationId);
   const [assets, pins] = await Promise.all([
-    addSightings(inbox, page.items, (asset) => asset.lastScanId),
+    addLastSightings(inbox, page.items),
     suggestPins(inbox, locationIds),
   ]);
   const items = assets.map((asset) => ({
@@ -27,15 +27,24 @@ export async function listWrongPlace(
 
 export async function listMissing(inbox: Inbox, query: PageQuery): Promise<Page<SightedAsset>> {
   const page = await pageOfGroup(inbox, 'missing', query);
-  const items = await addSightings(inbox, page.items, (asset) => asset.lastScanId);
-  return { ...page, items };
+  return { ...page, items: await addLastSightings(inbox, page.items) };
 }
 
 export async function listUnconfirmed(inbox: Inbox, query: PageQuery): Promise<Page<SightedAsset>> {
   const page = await pageOfGroup(inbox, 'unconfirmed', query);
-  const goodFixes = await findLastGoodFixes(inbox, page.items);
-  const items = await addSightings(inbox, page.items, (asset) => goodFixes.get(asset.id) ?? null);
-  return { ...page, items };
+  return { ...page, items: await addLastGoodSightings(inbox, page.items) };
+}
+
+export function addLastSightings(inbox: Inbox, assets: LitAsset[]): Promise<SightedAsset[]> {
+  return addSightings(inbox, assets, (asset) => asset.lastScanId);
+}
+
+export async function addLastGoodSightings(
+  inbox: Inbox,
+  assets: LitAsset[],
+): Promise<SightedAsset[]> {
+  const goodFixes = await findLastGoodFixes(inbox, assets);
+  return addSightings(inbox, assets, (asset) => goodFixes.get(asset.id) ?? null);
 }
 
 async function addSightings(

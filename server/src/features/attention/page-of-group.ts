@@ -1,7 +1,8 @@
 import type { LitAsset } from '@tracking/domain/schemas/asset';
 import type { Page, PageQuery } from '@tracking/domain/schemas/page';
-import { sql } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import { anyOf } from '../../db/conditions.ts';
+import type { DB } from '../../db/tables.ts';
 import { toPage } from '../../http/cursor.ts';
 import { assetComesAfter, rankBy } from '../../http/rank.ts';
 import { matchesFilter } from '../assets/filter-assets.ts';
@@ -23,19 +24,15 @@ const RANKS = {
   nonWorking: longestBrokenFirst,
 };
 
+export type RankedGroup = keyof typeof RANKS;
+
 export async function pageOfGroup(
-  { db, member, limits }: Inbox,
-  group: keyof typeof RANKS,
+  inbox: Inbox,
+  group: RankedGroup,
   { cursor, limit }: PageQuery,
 ): Promise<Page<LitAsset>> {
-  let ranked = db
-    .selectFrom('assets')
-    .select(['id', 'codeKey', RANKS[group].as('rank')])
-    .where(matchesFilter(member.companyId, {}))
-    .where(isInGroup(group, limits))
-    .orderBy('rank')
-    .orderBy('codeKey')
-    .limit(limit + 1);
+  const { db, member, limits } = inbox;
+  let ranked = rankGroup(inbox, group).limit(limit + 1);
   if (cursor) ranked = ranked.where(assetComesAfter(cursor, RANKS[group]));
   const page = toPage(await ranked.execute(), limit, (row) => [row.rank, row.codeKey]);
 
@@ -44,4 +41,23 @@ export async function pageOfGroup(
     .where('assets.id', '=', anyOf(ids))
     .orderBy(sql`array_position(${ids}, assets.id)`);
   return { ...page, items: await fetchLit(assets, member.companyId, limits) };
+}
+
+/** The ids of the assets on all pages of the group, in its order. */
+export async function idsOfGroup(inbox: Inbox, group: RankedGroup): Promise<string[]> {
+  const rows = await rankGroup(inbox, group).execute();
+  return rows.map(({ id }) => id);
+}
+
+function rankGroup(
+  { db, member, limits }: Inbox,
+  group: RankedGroup,
+): SelectQueryBuilder<DB, 'assets', { id: string; codeKey: string; rank: number }> {
+  return db
+    .selectFrom('assets')
+    .select(['id', 'codeKey', RANKS[group].as('rank')])
+    .where(matchesFilter(member.companyId, {}))
+    .where(isInGroup(group, limits))
+    .orderBy('rank')
+    .orderBy('codeKey');
 }

@@ -1,11 +1,12 @@
 import type { Company } from '@tracking/domain/schemas/company';
 import type { ChangeQuery, LoggedChange } from '@tracking/domain/schemas/history';
-import type { Page } from '@tracking/domain/schemas/page';
-import { sql } from 'kysely';
+import type { Page, PageQuery } from '@tracking/domain/schemas/page';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import { z } from 'zod';
 import type { Database } from '../../db/database.ts';
 import { isWithinDates } from '../../db/date-range.ts';
 import { nameOf } from '../../db/names.ts';
+import type { DB } from '../../db/tables.ts';
 import { decodeCursor, toPage } from '../../http/cursor.ts';
 import { findRecordNames } from './record-names.ts';
 
@@ -15,21 +16,15 @@ type StoredChange = Omit<LoggedChange, 'names'>;
 export async function listChanges(
   db: Database,
   company: Company,
-  { recordId, recordType, memberId, cursor, limit, ...dates }: ChangeQuery,
+  { cursor, limit, ...filter }: ChangeQuery,
 ): Promise<Page<LoggedChange>> {
-  let changes = db
-    .selectFrom('changes')
+  let changes = matchingChanges(db, company, filter)
     .select(['changedAt', 'memberId', 'recordType', 'recordId', 'action'])
     .select([
       sql<string>`id::text`.as('id'),
       sql.ref<LoggedChange['fields']>('fields').as('fields'),
       nameOf('members', company.id, 'changes.memberId').as('memberName'),
-    ])
-    .where('companyId', '=', company.id)
-    .where(isWithinDates('changedAt', dates, company.timeZone));
-  if (recordId) changes = changes.where('recordId', '=', recordId);
-  if (recordType) changes = changes.where('recordType', '=', recordType);
-  if (memberId) changes = changes.where('memberId', '=', memberId);
+    ]);
   if (cursor) changes = changes.where('changes.id', '<', decodeCursor(cursor, z.int()));
 
   const rows = await changes
@@ -39,6 +34,21 @@ export async function listChanges(
   const names = await findRecordNames(db, company.id, rows.flatMap(recordIdsIn));
   const named = rows.map((change) => withNames(change, names));
   return toPage(named, limit, (change) => Number(change.id));
+}
+
+export function matchingChanges(
+  db: Database,
+  company: Company,
+  { recordId, recordType, memberId, ...dates }: Omit<ChangeQuery, keyof PageQuery>,
+): SelectQueryBuilder<DB, 'changes', object> {
+  let changes = db
+    .selectFrom('changes')
+    .where('companyId', '=', company.id)
+    .where(isWithinDates('changedAt', dates, company.timeZone));
+  if (recordId) changes = changes.where('recordId', '=', recordId);
+  if (recordType) changes = changes.where('recordType', '=', recordType);
+  if (memberId) changes = changes.where('memberId', '=', memberId);
+  return changes;
 }
 
 function recordIdsIn({ recordId, fields: { accountId, locationId } }: StoredChange): string[] {

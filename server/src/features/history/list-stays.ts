@@ -1,9 +1,15 @@
 import type { Company } from '@tracking/domain/schemas/company';
-import type { DateRange, HistoryQuery, Stay } from '@tracking/domain/schemas/history';
+import type {
+  DateRange,
+  HistoryFilter,
+  HistoryQuery,
+  Stay,
+} from '@tracking/domain/schemas/history';
 import type { Page } from '@tracking/domain/schemas/page';
 import type { Instant } from '@tracking/domain/time';
 import { sql, type RawBuilder } from 'kysely';
 import { z } from 'zod';
+import { anyOf } from '../../db/conditions.ts';
 import type { Database } from '../../db/database.ts';
 import { endOfDate, startOfDate } from '../../db/date-range.ts';
 import { keepPlan } from '../../db/keep-plan.ts';
@@ -26,35 +32,62 @@ export async function listStays(
   company: Company,
   query: HistoryQuery,
 ): Promise<Page<Stay>> {
-  const subject = subjectConditions(company.id, query);
-  if (subject.length === 0) {
+  if (subjectConditions(company.id, query).length === 0) {
     throw errors.invalid({ assetId: 'Name an asset, an account or a location.' });
   }
-  const assetIds = sql`
-    select asset_id from placements where company_id = ${company.id} and ${allOf(subject)}
-  `;
+  const last = query.cursor ? decodeCursor(query.cursor, positionSchema) : null;
+  const isOnPage = last ? [sql`(sorted_at, id) < (${last.sortedAt}, ${last.id})`] : [];
+  const pageOfStays = sql`${matchingStays(company, query, isOnPage)} limit ${query.limit + 1}`;
 
-  const conditions = [...subject, ...dateConditions(query, company.timeZone)];
-  if (query.cursor) {
-    const last = decodeCursor(query.cursor, positionSchema);
-    conditions.push(sql`(sorted_at, id) < (${last.sortedAt}, ${last.id})`);
-  }
-  const pageOfStays = sql`
-    select * from ${staysSql(company, assetIds)} as stays
-    where ${allOf(conditions)}
-    order by sorted_at desc, id desc
-    limit ${query.limit + 1}
-  `;
-
-  const { rows } = await withNames(company.id, pageOfStays).execute(db);
+  const { rows } = await sql<StayRow>`${withNames(company.id, pageOfStays)} ${keepPlan}`.execute(
+    db,
+  );
   const page = toPage(rows, query.limit, ({ sortedAt, id }) => ({ sortedAt, id: Number(id) }));
   return { ...page, items: page.items.map(({ sortedAt, ...stay }) => stay) };
+}
+
+/** The ids of the stays on all pages of that list. With no subject, those of the whole company. */
+export async function listStayIds(
+  db: Database,
+  company: Company,
+  filter: HistoryFilter,
+): Promise<string[]> {
+  const { rows } = await sql<{ id: string }>`
+    select id::text from (${matchingStays(company, filter, [])}) as stays
+    order by sorted_at desc, stays.id desc
+  `.execute(db);
+  return rows.map(({ id }) => id);
+}
+
+/** A stay has the id of the placement that began it. */
+export async function readStays(db: Database, company: Company, ids: string[]): Promise<Stay[]> {
+  const isWanted = sql`id = ${anyOf(ids)}`;
+  const stays = sql`select * from ${staysOfPlaced(company, [isWanted])} as stays where ${isWanted}`;
+  const { rows } = await withNames(company.id, stays).execute(db);
+  return rows;
+}
+
+function matchingStays(company: Company, filter: HistoryFilter, further: Sql[]): Sql {
+  const subject = subjectConditions(company.id, filter);
+  return sql`
+    select * from ${staysOfPlaced(company, subject)} as stays
+    where ${allOf([...subject, ...dateConditions(filter, company.timeZone), ...further])}
+    order by sorted_at desc, id desc
+  `;
+}
+
+/** Every stay of each asset that has such a placement. */
+function staysOfPlaced(company: Company, conditions: Sql[]): Sql {
+  const assetIds = sql`
+    select asset_id from placements where company_id = ${company.id} and ${allOf(conditions)}
+  `;
+  return staysSql(company, assetIds);
 }
 
 /** They fit a placement and a stay alike. */
 function subjectConditions(
   companyId: string,
-  { assetId, accountId, locationId }: HistoryQuery,
+  { assetId, accountId, locationId }: HistoryFilter,
 ): Sql[] {
   const conditions: Sql[] = [];
   if (assetId) conditions.push(sql`asset_id = ${assetId}`);
@@ -97,10 +130,9 @@ function withNames(companyId: string, stays: Sql): RawBuilder<StayRow> {
       join assets on assets.company_id = ${companyId} and assets.id = asset_id
       join locations on locations.company_id = ${companyId} and locations.id = stays.location_id
     order by sorted_at desc, stays.id desc
-    ${keepPlan}
   `;
 }
 
 function allOf(conditions: Sql[]): Sql {
-  return sql.join(conditions, sql` and `);
+  return conditions.length === 0 ? sql`true` : sql.join(conditions, sql` and `);
 }

@@ -7,7 +7,7 @@ import type { Services } from '../../services.ts';
 import { MEMBER_COLUMNS } from './read-members.ts';
 
 export async function listMembers(
-  { db, clock }: Services,
+  { db, clock }: Pick<Services, 'db' | 'clock'>,
   companyId: string,
   { q, active, cursor, limit }: MemberQuery,
 ): Promise<Page<ListedMember>> {

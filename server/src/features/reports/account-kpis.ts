@@ -1,6 +1,7 @@
 import { canListAccountsBy, columnOf } from '@tracking/domain/account-list';
 import { can } from '@tracking/domain/permissions';
 import type { Identity } from '@tracking/domain/schemas/auth';
+import type { Company } from '@tracking/domain/schemas/company';
 import type {
   AccountColumn,
   AccountKpis,
@@ -9,14 +10,24 @@ import type {
 } from '@tracking/domain/schemas/kpis';
 import type { Grants } from '@tracking/domain/schemas/member';
 import type { Instant } from '@tracking/domain/time';
-import { sql, type Expression } from 'kysely';
+import { sql, type Expression, type SelectQueryBuilder } from 'kysely';
 import { containing } from '../../db/conditions.ts';
 import type { Database } from '../../db/database.ts';
+import type { DB } from '../../db/tables.ts';
 import { errors } from '../../errors.ts';
 import { decodeCursor, toPage } from '../../http/cursor.ts';
 import { rankBy, rankCursor } from '../../http/rank.ts';
 import { fromAccountTotals, IS_IN_GROUP, readAccountKpis } from './account-totals.ts';
 import { returnPercentSql } from './return-sql.ts';
+
+type AccountView = Pick<AccountKpisQuery, 'q' | 'only' | 'sort'>;
+
+interface RankedAccount {
+  id: string;
+  nameKey: string;
+  rank: number;
+  total: number;
+}
 
 const FIGURES: Record<AccountColumn, Expression<number | null>> = {
   // All tie, which leaves the order to their names.
@@ -53,18 +64,7 @@ export async function listAccountKpis(
   if (!canListAccountsBy(member, columnOf(sort))) throw errors.forbidden();
   if (only && !canListAccountsBy(member, only)) throw errors.forbidden();
 
-  let matches = fromAccountTotals(db, company, now)
-    .select(['id', 'nameKey', rankBy(FIGURES[columnOf(sort)], sort).as('rank')])
-    .select(({ fn }) => fn.countAll<number>().over().as('total'));
-  if (q) matches = matches.where('searchText', 'like', containing(q));
-  if (only) matches = matches.where(IS_IN_GROUP[only]);
-
-  let accounts = db
-    .selectFrom(matches.as('matches'))
-    .selectAll()
-    .orderBy('rank')
-    .orderBy('nameKey', sort === '-name' ? 'desc' : 'asc')
-    .limit(limit + 1);
+  let accounts = rankAccounts(db, company, now, { q, only, sort }).limit(limit + 1);
   if (cursor) {
     const [rank, nameKey] = decodeCursor(cursor, rankCursor);
     accounts = accounts.where((eb) =>
@@ -81,6 +81,36 @@ export async function listAccountKpis(
     nextCursor,
     total: rows[0]?.total ?? 0,
   };
+}
+
+/** The ids of the accounts on all pages of that list, in its order. */
+export async function listAccountIds(
+  db: Database,
+  company: Company,
+  now: Instant,
+  view: AccountView,
+): Promise<string[]> {
+  const rows = await rankAccounts(db, company, now, view).execute();
+  return rows.map(({ id }) => id);
+}
+
+function rankAccounts(
+  db: Database,
+  company: Company,
+  now: Instant,
+  { q, only, sort }: AccountView,
+): SelectQueryBuilder<DB & { matches: RankedAccount }, 'matches', RankedAccount> {
+  let matches = fromAccountTotals(db, company, now)
+    .select(['id', 'nameKey', rankBy(FIGURES[columnOf(sort)], sort).as('rank')])
+    .select(({ fn }) => fn.countAll<number>().over().as('total'));
+  if (q) matches = matches.where('searchText', 'like', containing(q));
+  if (only) matches = matches.where(IS_IN_GROUP[only]);
+
+  return db
+    .selectFrom(matches.as('matches'))
+    .selectAll()
+    .orderBy('rank')
+    .orderBy('nameKey', sort === '-name' ? 'desc' : 'asc');
 }
 
 function visibleTo(member: Grants, all: AccountKpis): AccountKpis {

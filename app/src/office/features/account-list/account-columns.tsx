@@ -1,4 +1,5 @@
 import { Group, Stack, Text } from '@mantine/core';
+import { STATUS_NAMES } from '@tracking/domain/status-names';
 import { canListAccountsBy } from '@tracking/domain/account-list';
 import { can } from '@tracking/domain/permissions';
 import type { AccountColumn, AccountKpis } from '@tracking/domain/schemas/kpis';
@@ -6,7 +7,6 @@ import type { Grants } from '@tracking/domain/schemas/member';
 import { statusSchema } from '@tracking/domain/schemas/tracking';
 import type { ReactNode } from 'react';
 import type { Column, TableLayout } from '../../ui/data-table.tsx';
-import { STATUS_NAMES } from '../../ui/light.tsx';
 import {
   assetCountOf,
   lightCountOf,

@@ -1,10 +1,11 @@
 import { VisuallyHidden } from '@mantine/core';
+import { STATUS_NAMES } from '@tracking/domain/status-names';
 import type { StatusCounts } from '@tracking/domain/schemas/asset';
 import { statusSchema } from '@tracking/domain/schemas/tracking';
 import { countOf } from '@tracking/domain/text';
 import type { ReactNode } from 'react';
 import { hrefOf } from '../../store/use-address.ts';
-import { STATUS_NAMES, StatusShape } from '../../ui/light.tsx';
+import { StatusShape } from '../../ui/light.tsx';
 import { ASSET_LIST_PATH } from '../../ui/paths.ts';
 import { QuietLink } from '../../ui/record-links.tsx';
 import { Value, type Valuation } from './figures.tsx';

@@ -1,10 +1,10 @@
 import { Group, Stack, Text } from '@mantine/core';
+import { describeDeletion } from '@tracking/domain/delete-reasons';
 import { can } from '@tracking/domain/permissions';
 import type { LitAsset } from '@tracking/domain/schemas/asset';
 import type { Grants } from '@tracking/domain/schemas/member';
 import Wrench from 'lucide-react/icons/wrench';
 import type { ReactNode } from 'react';
-import { describeDeletion } from '../../../common/delete-reasons.ts';
 import type { Column, TableLayout } from '../../ui/data-table.tsx';
 import { Light } from '../../ui/light.tsx';
 import { Money } from '../../ui/money.tsx';

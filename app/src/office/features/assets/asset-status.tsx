@@ -1,10 +1,10 @@
 import { Anchor, Text } from '@mantine/core';
+import { describeDeletion } from '@tracking/domain/delete-reasons';
 import { formatDistance, isGoodFix } from '@tracking/domain/distance';
 import type { AssetEvidence, LitAsset } from '@tracking/domain/schemas/asset';
 import type { Instant } from '@tracking/domain/time';
 import type { ReactNode } from 'react';
 import { formatCalendarDate } from '../../../common/calendar-date.ts';
-import { describeDeletion } from '../../../common/delete-reasons.ts';
 import { hrefOf } from '../../store/use-address.ts';
 import { useApiQuery } from '../../store/use-api-query.ts';
 import { useIdentity } from '../../store/use-identity.ts';

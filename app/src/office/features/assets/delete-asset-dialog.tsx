@@ -1,13 +1,9 @@
 import { NativeSelect, Text, TextInput } from '@mantine/core';
+import { consequenceOf, DELETE_REASONS, type DeleteReason } from '@tracking/domain/delete-reasons';
 import type { Asset } from '@tracking/domain/schemas/asset';
 import type { AxiosInstance } from 'axios';
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import {
-  consequenceOf,
-  DELETE_REASONS,
-  type DeleteReason,
-} from '../../../common/delete-reasons.ts';
 import { useSave } from '../../store/use-save.ts';
 import { useToday } from '../../store/use-today.ts';
 import { Dialog } from '../../ui/dialog.tsx';

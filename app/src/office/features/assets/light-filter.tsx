@@ -1,8 +1,9 @@
+import { STATUS_NAMES } from '@tracking/domain/status-names';
 import type { StatusCounts } from '@tracking/domain/schemas/asset';
 import type { Status } from '@tracking/domain/schemas/tracking';
 import type { ReactNode } from 'react';
 import type { Address } from '../../store/use-address.ts';
-import { STATUS_NAMES, StatusShape } from '../../ui/light.tsx';
+import { StatusShape } from '../../ui/light.tsx';
 import { Link } from '../../ui/link.tsx';
 import type { AssetView } from './asset-view.ts';
 import classes from './light-filter.module.css';

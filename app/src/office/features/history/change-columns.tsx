@@ -1,4 +1,5 @@
 import { Stack, Text } from '@mantine/core';
+import { authorOf, deedOf } from '@tracking/domain/change-deeds';
 import type { LoggedChange, RecordType } from '@tracking/domain/schemas/history';
 import type { ReactNode } from 'react';
 import type { TableLayout } from '../../ui/data-table.tsx';
@@ -8,19 +9,12 @@ import { QuietLink } from '../../ui/record-links.tsx';
 import { ChangeLines } from './change-lines.tsx';
 import { CompanyTime } from './company-time.tsx';
 
-const RECORDS: Record<RecordType, { noun: string; pathOf: (id: string) => string }> = {
-  asset: { noun: 'asset', pathOf: assetPath },
-  account: { noun: 'account', pathOf: accountPath },
-  location: { noun: 'location', pathOf: locationPath },
-  member: { noun: 'user', pathOf: () => '/users' },
-  company: { noun: 'settings', pathOf: () => '/settings' },
-};
-
-const VERBS: Record<LoggedChange['action'], string> = {
-  created: 'Added',
-  edited: 'Changed',
-  deleted: 'Deleted',
-  restored: 'Restored',
+const PATH_OF: Record<RecordType, (id: string) => string> = {
+  asset: assetPath,
+  account: accountPath,
+  location: locationPath,
+  member: () => '/users',
+  company: () => '/settings',
 };
 
 export function changeTable({ showsRecord }: { showsRecord: boolean }): TableLayout<LoggedChange> {
@@ -54,29 +48,12 @@ function timeOf({ changedAt }: LoggedChange): ReactNode {
   return <CompanyTime instant={changedAt} />;
 }
 
-function authorOf({ memberName }: LoggedChange): string {
-  return memberName ?? 'Server operator';
-}
-
-function deedOf({ action, recordType, recordId, memberId, fields }: LoggedChange): string {
-  if (memberId === recordId && fields.name?.from === null) return 'Accepted invite';
-  if (fields.inviteLink) return 'Renewed invite';
-  if (fields.password) return 'Set new password';
-  if (fields.dismissedTag) return 'Dismissed unknown tag';
-  if (action === 'edited' && (fields.locationId || fields.movedTo)) return 'Moved asset';
-  if (action === 'created' && recordType === 'member') return 'Invited user';
-  if (action === 'created' && recordType === 'company') return 'Created company';
-  return `${VERBS[action]} ${RECORDS[recordType].noun}`;
-}
-
 function recordOf(change: LoggedChange): ReactNode {
   const { recordType, recordId, names } = change;
   return (
     <>
       <Text inherit fw={500}>
-        <QuietLink href={RECORDS[recordType].pathOf(recordId)}>
-          {names[recordId] ?? 'Unknown'}
-        </QuietLink>
+        <QuietLink href={PATH_OF[recordType](recordId)}>{names[recordId] ?? 'Unknown'}</QuietLink>
       </Text>
       <Text size="xs" lh="inherit" c="dimmed">
         {deedOf(change)}

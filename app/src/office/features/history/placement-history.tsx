@@ -1,9 +1,9 @@
 import { Stack, Text } from '@mantine/core';
+import { describeDeletion } from '@tracking/domain/delete-reasons';
 import type { Stay } from '@tracking/domain/schemas/history';
 import MapPin from 'lucide-react/icons/map-pin';
 import type { ReactNode } from 'react';
 import { formatCalendarDate } from '../../../common/calendar-date.ts';
-import { describeDeletion } from '../../../common/delete-reasons.ts';
 import type { Column } from '../../ui/data-table.tsx';
 import { Muted } from '../../ui/muted.tsx';
 import { PlaceLinks } from '../../ui/record-links.tsx';

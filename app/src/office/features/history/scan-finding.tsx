@@ -1,18 +1,11 @@
 import { Group, Text } from '@mantine/core';
+import { SCAN_KIND_NAMES } from '@tracking/domain/scan-words';
 import { formatDistance } from '@tracking/domain/distance';
-import type { Scan, ScanKind } from '@tracking/domain/schemas/scan';
+import type { Scan } from '@tracking/domain/schemas/scan';
 import type { ReactNode } from 'react';
 import { Muted } from '../../ui/muted.tsx';
 import { Tag } from '../../ui/tag.tsx';
 import { SiteLink } from './history-links.tsx';
-
-const KINDS: Record<ScanKind, string> = {
-  confirm: 'Scanned',
-  quick: 'Quick scan',
-  move: 'Moved here',
-  missing: 'Reported not found',
-  unknown: 'Unknown tag',
-};
 
 /** What one scan found, in words. */
 export function ScanFinding({ scan }: { scan: Scan }): ReactNode {
@@ -24,7 +17,7 @@ export function ScanFinding({ scan }: { scan: Scan }): ReactNode {
     <div>
       <Group gap="2px 8px">
         <span>
-          {KINDS[kind]}
+          {SCAN_KIND_NAMES[kind]}
           {isVisitHere && ' on a visit'}
           {distance && <Muted> · {distance}</Muted>}
         </span>

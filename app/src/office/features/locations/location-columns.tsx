@@ -1,10 +1,11 @@
 import { Group, Stack, Text, VisuallyHidden } from '@mantine/core';
+import { STATUS_NAMES } from '@tracking/domain/status-names';
 import type { CountedLocation } from '@tracking/domain/schemas/location';
 import { statusSchema, type Status } from '@tracking/domain/schemas/tracking';
 import type { ReactNode } from 'react';
 import { hrefOf } from '../../store/use-address.ts';
 import type { Column, TableLayout } from '../../ui/data-table.tsx';
-import { STATUS_NAMES, StatusShape } from '../../ui/light.tsx';
+import { StatusShape } from '../../ui/light.tsx';
 import { Muted } from '../../ui/muted.tsx';
 import { accountPath, ASSET_LIST_PATH, locationPath } from '../../ui/paths.ts';
 import { QuietLink } from '../../ui/record-links.tsx';

@@ -1,11 +1,12 @@
 import { Group } from '@mantine/core';
+import { STATUS_NAMES } from '@tracking/domain/status-names';
 import type { MapPins } from '@tracking/domain/schemas/map';
 import { countOf } from '@tracking/domain/text';
 import MapPinOff from 'lucide-react/icons/map-pin-off';
 import Search from 'lucide-react/icons/search';
 import type { ReactNode } from 'react';
 import { useAddress } from '../../store/use-address.ts';
-import { STATUS_NAMES, StatusShape } from '../../ui/light.tsx';
+import { StatusShape } from '../../ui/light.tsx';
 import { Link } from '../../ui/link.tsx';
 import { LocationFinder } from './location-finder.tsx';
 import classes from './map-page.module.css';

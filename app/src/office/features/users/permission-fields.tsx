@@ -1,8 +1,9 @@
 import { Checkbox, Fieldset, Radio, Stack } from '@mantine/core';
+import { GRANTS } from '@tracking/domain/member-words';
 import type { Grants } from '@tracking/domain/schemas/member';
 import type { ReactNode } from 'react';
 import { grantedAbilitiesOf } from '../../../common/abilities.ts';
-import { GRANTS, NO_GRANTS, roleOf, ROLES } from './roles.ts';
+import { NO_GRANTS, roleOf, ROLES } from './roles.ts';
 
 const AS_A_LABEL = { legend: { fontWeight: 600 } };
 

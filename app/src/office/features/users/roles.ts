@@ -1,5 +1,6 @@
+import { kindOfRole, ROLE_NAMES } from '@tracking/domain/member-words';
 import type { Grants } from '@tracking/domain/schemas/member';
-import { grantedAbilitiesOf, OF_EVERY_MEMBER } from '../../../common/abilities.ts';
+import { OF_EVERY_MEMBER } from '../../../common/abilities.ts';
 
 export const NO_GRANTS: Grants = {
   role: 'member',
@@ -8,12 +9,6 @@ export const NO_GRANTS: Grants = {
   canModifyAssets: false,
 };
 
-export const GRANTS = [
-  { grant: 'canModifyAssets', label: 'Modify assets' },
-  { grant: 'canAddLocations', label: 'Add locations' },
-  { grant: 'canEdit', label: 'Edit accounts' },
-] as const;
-
 /** A name for a set of grants. The server knows only administrators, members and their grants. */
 interface Role {
   name: string;
@@ -21,23 +16,24 @@ interface Role {
   grants: Grants;
 }
 
-const SCANNER: Role = { name: 'Scanner only', description: OF_EVERY_MEMBER, grants: NO_GRANTS };
+const SCANNER: Role = { name: ROLE_NAMES.scanner, description: OF_EVERY_MEMBER, grants: NO_GRANTS };
 
 const EDITOR: Role = {
-  name: 'Field editor',
+  name: ROLE_NAMES.editor,
   description: 'Scan, and keep the records right, as far as ticked below',
   grants: { role: 'member', canEdit: true, canAddLocations: true, canModifyAssets: true },
 };
 
 const ADMINISTRATOR: Role = {
-  name: 'Administrator',
+  name: ROLE_NAMES.administrator,
   description: 'Everything, including the dashboard, users and settings',
   grants: { ...NO_GRANTS, role: 'admin' },
 };
 
-export const ROLES = [SCANNER, EDITOR, ADMINISTRATOR];
+const ROLE_BY_KIND = { scanner: SCANNER, editor: EDITOR, administrator: ADMINISTRATOR };
+
+export const ROLES = Object.values(ROLE_BY_KIND);
 
 export function roleOf(member: Grants): Role {
-  if (member.role === 'admin') return ADMINISTRATOR;
-  return grantedAbilitiesOf(member).length > 0 ? EDITOR : SCANNER;
+  return ROLE_BY_KIND[kindOfRole(member)];
 }

@@ -1,4 +1,5 @@
 import { Stack, Text, VisuallyHidden } from '@mantine/core';
+import { GRANTS, STANDING_NAMES } from '@tracking/domain/member-words';
 import type { ListedMember } from '@tracking/domain/schemas/member';
 import type { ReactNode } from 'react';
 import { formatExactTime } from '../../../common/format-time.ts';
@@ -7,14 +8,14 @@ import { Muted } from '../../ui/muted.tsx';
 import { Tag } from '../../ui/tag.tsx';
 import { TimeAgo } from '../../ui/time-ago.tsx';
 import { MemberActions, type ChosenAction } from './member-actions.tsx';
-import { GRANTS, roleOf } from './roles.ts';
+import { roleOf } from './roles.ts';
 
 const STANDINGS: Record<ListedMember['standing'], ReactNode> = {
-  active: <Muted>Active</Muted>,
-  deactivated: <Tag>Deactivated</Tag>,
-  invited: <Tag>Invited</Tag>,
-  inviteExpired: <Tag status="yellow">Invite expired</Tag>,
-  inviteCancelled: <Tag>Invite cancelled</Tag>,
+  active: <Muted>{STANDING_NAMES.active}</Muted>,
+  deactivated: <Tag>{STANDING_NAMES.deactivated}</Tag>,
+  invited: <Tag>{STANDING_NAMES.invited}</Tag>,
+  inviteExpired: <Tag status="yellow">{STANDING_NAMES.inviteExpired}</Tag>,
+  inviteCancelled: <Tag>{STANDING_NAMES.inviteCancelled}</Tag>,
 };
 
 export function userTable(onChoose: (chosen: ChosenAction) => void): TableLayout<ListedMember> {

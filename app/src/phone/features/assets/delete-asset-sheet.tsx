@@ -1,14 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
+import { consequenceOf, DELETE_REASONS, type DeleteReason } from '@tracking/domain/delete-reasons';
 import { checkDisposalDate } from '@tracking/domain/asset-figures';
 import type { Asset, AssetDeletion } from '@tracking/domain/schemas/asset';
 import { dateIn } from '@tracking/domain/time';
 import { useState, type ReactNode } from 'react';
 import { failureOf } from '../../../common/api-failure.ts';
-import {
-  consequenceOf,
-  DELETE_REASONS,
-  type DeleteReason,
-} from '../../../common/delete-reasons.ts';
 import { useSession, useSessionState } from '../../hooks/use-session.ts';
 import { deleteAsset } from '../../store/delete-asset.ts';
 import { Button } from '../../ui/button.tsx';

@@ -1,4 +1,4 @@
-import type { Asset } from '@tracking/domain/schemas/asset';
+import type { Asset } from './schemas/asset.ts';
 
 export type DeleteReason = NonNullable<Asset['deleteReason']>;
 

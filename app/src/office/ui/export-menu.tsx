@@ -1,0 +1,101 @@
+import { Box, Button, Loader, Menu } from '@mantine/core';
+import { useMutation } from '@tanstack/react-query';
+import { can } from '@tracking/domain/permissions';
+import { exportFileName, EXPORTS, type ExportFormat } from '@tracking/domain/schemas/export';
+import Download from 'lucide-react/icons/download';
+import type { ReactNode } from 'react';
+import { failureOf } from '../../common/api-failure.ts';
+import { showConfirmation } from '../store/confirmation.ts';
+import { downloadFile } from '../store/download-file.ts';
+import { useSignedIn } from '../store/signed-in.tsx';
+import { useIdentity } from '../store/use-identity.ts';
+import type { PagedList } from '../store/use-paged-list.ts';
+import { useToday } from '../store/use-today.ts';
+import { Problem } from './problem.tsx';
+
+const FORMATS: { format: ExportFormat; label: string }[] = [
+  { format: 'xlsx', label: 'Excel workbook' },
+  { format: 'csv', label: 'CSV file' },
+];
+
+/** Nothing for a list that has no export, or for a member who may not take one. */
+export function ExportMenu({ list }: { list: PagedList<unknown> }): ReactNode {
+  const { member } = useIdentity();
+  const found = Object.entries(EXPORTS).find(([, table]) => table.list === list.path);
+  if (found === undefined || !can(member, 'administer')) return null;
+
+  const [name, { title }] = found;
+  return <FormatMenu name={name} title={title} view={list.filter} />;
+}
+
+interface FormatMenuProps {
+  name: string;
+  title: string;
+  /** The list's filters, and its sort. */
+  view: { sort?: string };
+}
+
+function FormatMenu({ name, title, view }: FormatMenuProps): ReactNode {
+  const { api } = useSignedIn();
+  const today = useToday();
+  const { sort, ...filter } = view;
+  const isFiltered = Object.values(filter).some((value) => value !== undefined);
+
+  const download = useMutation({
+    async mutationFn(params: { format: ExportFormat }) {
+      const fileName = exportFileName(title, today, params.format);
+      await downloadFile(api, fileName, { url: `/exports/${name}`, params });
+      showConfirmation(`Exported ${fileName}`);
+    },
+  });
+
+  function choices(rows: string, params: object): ReactNode {
+    return (
+      <>
+        <Menu.Label>{rows}</Menu.Label>
+        {FORMATS.map(({ format, label }) => (
+          <Menu.Item
+            key={format}
+            aria-label={`${rows}: ${label}`}
+            disabled={download.isPending}
+            onClick={() => download.mutate({ ...params, format })}
+          >
+            {label}
+          </Menu.Item>
+        ))}
+      </>
+    );
+  }
+
+  return (
+    <>
+      <Menu
+        position="top-end"
+        width={200}
+        shadow="md"
+        withinPortal={false}
+        withInitialFocusPlaceholder={false}
+      >
+        <Menu.Target>
+          <Button
+            variant="default"
+            size="xs"
+            leftSection={download.isPending ? <Loader size={13} /> : <Download size={13} />}
+          >
+            {download.isPending ? 'Exporting…' : 'Export'}
+          </Button>
+        </Menu.Target>
+        <Menu.Dropdown>
+          {isFiltered && choices('This list, as filtered', view)}
+          {isFiltered && <Menu.Divider />}
+          {choices(`All ${title.toLowerCase()}`, { sort })}
+        </Menu.Dropdown>
+      </Menu>
+      {download.error && (
+        <Box w="100%" pb="sm">
+          <Problem message={`Nothing was exported. ${failureOf(download.error).message}`} />
+        </Box>
+      )}
+    </>
+  );
+}

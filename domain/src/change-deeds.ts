@@ -1,0 +1,31 @@
+import type { LoggedChange, RecordType } from './schemas/history.ts';
+
+const NOUNS: Record<RecordType, string> = {
+  asset: 'asset',
+  account: 'account',
+  location: 'location',
+  member: 'user',
+  company: 'settings',
+};
+
+const VERBS: Record<LoggedChange['action'], string> = {
+  created: 'Added',
+  edited: 'Changed',
+  deleted: 'Deleted',
+  restored: 'Restored',
+};
+
+export function authorOf({ memberName }: LoggedChange): string {
+  return memberName ?? 'Server operator';
+}
+
+export function deedOf({ action, recordType, recordId, memberId, fields }: LoggedChange): string {
+  if (memberId === recordId && fields.name?.from === null) return 'Accepted invite';
+  if (fields.inviteLink) return 'Renewed invite';
+  if (fields.password) return 'Set new password';
+  if (fields.dismissedTag) return 'Dismissed unknown tag';
+  if (action === 'edited' && (fields.locationId || fields.movedTo)) return 'Moved asset';
+  if (action === 'created' && recordType === 'member') return 'Invited user';
+  if (action === 'created' && recordType === 'company') return 'Created company';
+  return `${VERBS[action]} ${NOUNS[recordType]}`;
+}

@@ -1,0 +1,179 @@
+import { FIELD_LABELS, FIELDS_OF, IMPORT_KINDS } from '@tracking/domain/import/fields';
+import { EXPORTS } from '@tracking/domain/schemas/export';
+import { beforeAll, describe, expect, test } from 'vitest';
+import { companyWithOneAsset, emptyCompany } from '../../../testing/companies.ts';
+import { csvRowsAt } from '../../../testing/exported-files.ts';
+import type { Person } from '../../../testing/person.ts';
+import { metersNorthOf } from '../../../testing/values.ts';
+
+describe('a file has the rows of its list, in their order', () => {
+  let admin: Person;
+
+  beforeAll(async () => {
+    const company = await companyWithOneAsset({ asset: { costCents: 100 } });
+    admin = company.admin;
+    const pier = await admin.addAccount({ name: 'Pier Diner', annualRevenueCents: 1 });
+    const kitchen = await admin.addLocation({ accountId: pier.id, name: 'Kitchen', useTaxRate: 9 });
+    const shelf = await admin.addLocation({ name: 'Shelf' });
+    await admin.scan(await admin.addAsset(kitchen, { name: 'Grinder', costCents: 900 }));
+    await admin.addAsset(shelf, { name: 'Urn', working: false });
+    await admin.addAsset(shelf, { name: 'Pier cart', costCents: 500 });
+  });
+
+  test.each([
+    ['assets', 'sort=-cost', 'Name'],
+    ['assets', 'status=yellow&sort=name', 'Name'],
+    ['assets', 'q=pier', 'Name'],
+    ['assets', 'placed=storage&working=false', 'Name'],
+    ['idle-assets', 'lacksCost=true', 'Name'],
+    ['accounts', 'sort=-value', 'Account'],
+    ['accounts', 'only=lacksRevenue', 'Account'],
+    ['locations', 'storage=false&sort=-name', 'Location'],
+    ['use-tax-rates', 'unset=true', 'Location'],
+    ['users', 'q=scanner', 'Name'],
+  ] as const)('%s with %s', async (name, query, header) => {
+    const listed = await admin.list<{ name: string }>(`${EXPORTS[name].list}?${query}`);
+
+    const exported = await csvRowsAt(admin, `/exports/${name}?${query}`);
+
+    expect(exported).not.toEqual([]);
+    expect(exported.map((row) => row[header])).toEqual(listed.map((row) => row.name));
+  });
+
+  test('on all its pages', async () => {
+    expect(await csvRowsAt(admin, '/exports/locations?limit=1')).toHaveLength(4);
+  });
+});
+
+test.each(IMPORT_KINDS)('%s carry every field that an import takes', async (kind) => {
+  const { admin } = await companyWithOneAsset();
+
+  const [row = {}] = await csvRowsAt(admin, `/exports/${kind}`);
+
+  const labels = FIELDS_OF[kind].map((field) => FIELD_LABELS[field]);
+  expect(Object.keys(row)).toEqual(expect.arrayContaining(labels));
+});
+
+test('a deleted asset says what became of it', async () => {
+  const { admin, asset } = await companyWithOneAsset();
+  await admin.call('DELETE', `/assets/${asset.id}`, { deleteReason: 'mistake' });
+
+  const rows = await csvRowsAt(admin, '/exports/assets?deleted=true');
+
+  expect(rows).toMatchObject([{ Code: 'BR-001', Reason: 'Entered by mistake' }]);
+});
+
+test('an account whose assets all lack a cost has no loaned value, and not one of 0', async () => {
+  const { admin } = await companyWithOneAsset();
+
+  const rows = await csvRowsAt(admin, '/exports/accounts');
+
+  expect(rows).toMatchObject([
+    { 'Loaned value': '', 'Assets without a cost': '1', 'Return (%)': '' },
+  ]);
+});
+
+test('users have the roles that the office shows', async () => {
+  const { admin } = await emptyCompany();
+  await admin.addEditor();
+
+  const rows = await csvRowsAt(admin, '/exports/users');
+
+  expect(rows.map((row) => row.Role).toSorted()).toEqual([
+    'Administrator',
+    'Field editor',
+    'Scanner only',
+  ]);
+});
+
+test("an asset's scans leave out those of others", async () => {
+  const { admin, scanner, asset, location } = await companyWithOneAsset();
+  await scanner.scan(asset, { kind: 'quick' });
+  await scanner.scan(await admin.addAsset(location));
+
+  const rows = await csvRowsAt(admin, `/exports/scans?assetId=${asset.id}`);
+
+  expect(rows).toMatchObject([{ Code: 'BR-001', Scan: 'Quick scan', By: 'Sam Scanner' }]);
+});
+
+test('the location history in full has every stay of the company', async () => {
+  const { admin, asset } = await companyWithOneAsset();
+  const shelf = await admin.addLocation({ name: 'Shelf' });
+  await admin.edit(`/assets/${asset.id}`, { locationId: shelf.id });
+
+  expect(await csvRowsAt(admin, '/exports/stays')).toMatchObject([
+    { Location: 'Shelf', 'How it began': 'Moved here', 'How it ended': 'Still assigned' },
+    { Location: 'Front counter', 'How it ended': 'Moved', 'Next location': 'Shelf' },
+  ]);
+});
+
+test('a change is told in the words of the change log', async () => {
+  const { admin, asset } = await companyWithOneAsset({ asset: { costCents: 120_000 } });
+  await admin.edit(`/assets/${asset.id}`, { costCents: 135_000 });
+
+  const [latest] = await csvRowsAt(admin, `/exports/changes?recordId=${asset.id}`);
+
+  expect(latest).toMatchObject({
+    Who: 'Ada Admin',
+    What: 'Changed asset',
+    Record: 'Brewer (BR-001)',
+    Details: 'Cost: $1,200.00 → $1,350.00',
+  });
+});
+
+describe("Attention's lists", () => {
+  test('a misplaced asset says where it was seen', async () => {
+    const { admin, scanner, asset, location } = await companyWithOneAsset();
+    const shelf = await admin.addLocation({ name: 'Shelf', ...metersNorthOf(location, 1000) });
+    await scanner.scan(asset, { at: shelf });
+
+    const rows = await csvRowsAt(admin, '/exports/wrong-place');
+
+    expect(rows).toMatchObject([{ Code: 'BR-001', Light: 'Red', 'Seen near location': 'Shelf' }]);
+  });
+
+  test('a missing asset says why it counts as missing', async () => {
+    const { admin, scanner, asset, location } = await companyWithOneAsset();
+    await scanner.scan(asset, { kind: 'missing', locationId: location.id });
+
+    const rows = await csvRowsAt(admin, '/exports/missing');
+
+    expect(rows).toMatchObject([{ Code: 'BR-001', Reason: 'Not found on a visit' }]);
+  });
+
+  test('an unconfirmed asset that never had a good position shows none', async () => {
+    const { admin, scanner, asset } = await companyWithOneAsset();
+    await scanner.scan(asset, { at: null });
+
+    const rows = await csvRowsAt(admin, '/exports/unconfirmed');
+
+    expect(rows).toMatchObject([{ Reason: 'No position', 'Last good position (UTC)': '' }]);
+  });
+
+  test('a non-working asset has its report', async () => {
+    const { admin, scanner, asset } = await companyWithOneAsset();
+    await scanner.scan(asset, { working: false, note: 'Leaks' });
+
+    const rows = await csvRowsAt(admin, '/exports/non-working');
+
+    expect(rows).toMatchObject([{ 'Reported by': 'Sam Scanner', Note: 'Leaks' }]);
+  });
+
+  test('a location to visit says how many assets wait there', async () => {
+    const { admin } = await companyWithOneAsset();
+
+    const rows = await csvRowsAt(admin, '/exports/never-scanned');
+
+    expect(rows).toMatchObject([{ Location: 'Front counter', 'To scan': '1' }]);
+  });
+
+  test('an unknown tag is one row, however often it was scanned', async () => {
+    const { admin, scanner } = await emptyCompany();
+    await scanner.scan({ code: 'NEW-01' });
+    await scanner.scan({ code: 'NEW-01' });
+
+    const rows = await csvRowsAt(admin, '/exports/unknown-tags');
+
+    expect(rows).toMatchObject([{ Code: 'NEW-01', Scans: '2' }]);
+  });
+});

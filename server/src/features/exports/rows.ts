@@ -1,0 +1,83 @@
+import { setImmediate } from 'node:timers/promises';
+import type { Page, PageQuery } from '@tracking/domain/schemas/page';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import type { DB } from '../../db/tables.ts';
+
+/** Few enough that writing them keeps no scan waiting. */
+export const BATCH_SIZE = 1000;
+
+const ONE_PAGE: PageQuery = { cursor: undefined, limit: 1e9 };
+
+/** All rows of a list. A batch is read when it is asked for, and no connection is held between two. */
+export interface Rows<Row> {
+  areMoreThan(count: number): Promise<boolean>;
+  batches(): AsyncGenerator<Row[]>;
+}
+
+/**
+ * For a long list whose order a scan can change. It was sorted once, into `ids`, so no row can move
+ * from one batch to another. `read` may give a batch in any order.
+ */
+export function rowsByIds<Row extends { id: string }>(
+  ids: string[],
+  read: (ids: string[]) => Promise<Row[]>,
+): Rows<Row> {
+  return {
+    areMoreThan: (count) => Promise.resolve(ids.length > count),
+    async *batches() {
+      for (const batchOfIds of inBatches(ids)) {
+        const rows = await read(batchOfIds);
+        const byId = new Map(rows.map((row) => [row.id, row]));
+        yield batchOfIds.flatMap((id) => byId.get(id) ?? []);
+      }
+    },
+  };
+}
+
+/** For a log, which can have millions of rows. Each keeps its place, and an index gives the order. */
+export function rowsByPages<Row, Table extends keyof DB>(
+  matching: SelectQueryBuilder<DB, Table, object>,
+  list: (page: PageQuery) => Promise<Page<Row>>,
+): Rows<Row> {
+  return {
+    async areMoreThan(count) {
+      const beyond = await matching
+        .select(sql`1`.as('found'))
+        .offset(count)
+        .limit(1)
+        .execute();
+      return beyond.length > 0;
+    },
+    async *batches() {
+      let cursor: string | undefined;
+      do {
+        const page = await list({ cursor, limit: BATCH_SIZE });
+        yield page.items;
+        cursor = page.nextCursor ?? undefined;
+      } while (cursor !== undefined);
+    },
+  };
+}
+
+/** For a list whose rows are few or small enough to hold, and so are read as one page. */
+export async function rowsAtOnce<Row>(
+  list: (page: PageQuery) => Promise<Page<Row>>,
+): Promise<Rows<Row>> {
+  const { items } = await list(ONE_PAGE);
+  return {
+    areMoreThan: (count) => Promise.resolve(items.length > count),
+    async *batches() {
+      for (const batch of inBatches(items)) {
+        yield batch;
+        // With no query to wait for, other requests would not get a turn.
+        await setImmediate();
+      }
+    },
+  };
+}
+
+function* inBatches<Item>(items: Item[]): Generator<Item[]> {
+  for (let start = 0; start < items.length; start += BATCH_SIZE) {
+    yield items.slice(start, start + BATCH_SIZE);
+  }
+}

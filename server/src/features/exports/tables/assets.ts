@@ -1,0 +1,59 @@
+import { describeDeletion } from '@tracking/domain/delete-reasons';
+import { FIELD_LABELS } from '@tracking/domain/import/fields';
+import type { AssetQuery, LitAsset } from '@tracking/domain/schemas/asset';
+import type { IdleAsset, IdleQuery } from '@tracking/domain/schemas/kpis';
+import { listAssetIds } from '../../assets/list-assets.ts';
+import { readAssets } from '../../assets/read-assets.ts';
+import { listIdleAssets } from '../../reports/idle-assets.ts';
+import { date, money, number, text, time, yesOrNo, type Column } from '../columns.ts';
+import { rowsAtOnce, rowsByIds } from '../rows.ts';
+import type { ExportContext, Table } from '../table.ts';
+import { CODE_AND_NAME, LIGHT, PLACE } from './shared-columns.ts';
+
+const ASSET: Column<LitAsset>[] = [
+  ...CODE_AND_NAME,
+  text(FIELD_LABELS.category, (asset) => asset.category),
+  text(FIELD_LABELS.serial, (asset) => asset.serial),
+  ...PLACE,
+  date(FIELD_LABELS.purchaseDate, (asset) => asset.purchaseDate),
+  money(FIELD_LABELS.costCents, (asset) => asset.costCents),
+  money(FIELD_LABELS.salvageCents, (asset) => asset.salvageCents),
+  number(FIELD_LABELS.usefulLifeYears, (asset) => asset.usefulLifeYears),
+  yesOrNo(FIELD_LABELS.working, (asset) => asset.working),
+  yesOrNo(FIELD_LABELS.useTaxPaid, (asset) => asset.useTaxPaid),
+  time('Last seen', (asset) => asset.lastScannedAt),
+];
+
+const DELETION: Column<LitAsset>[] = [
+  time('Deleted', (asset) => asset.deletedAt),
+  text('Reason', ({ deleteReason }) => deleteReason && describeDeletion(deleteReason)),
+  date('Disposal date', (asset) => asset.disposedOn),
+];
+
+const IDLE_ASSET: Column<IdleAsset>[] = [
+  ...CODE_AND_NAME,
+  text(FIELD_LABELS.locationName, (asset) => asset.locationName),
+  yesOrNo(FIELD_LABELS.working, (asset) => asset.working),
+  time('Idle since', (asset) => asset.idleSince),
+  number('Days idle', (asset) => asset.daysIdle),
+  money('Value', (asset) => asset.costCents),
+];
+
+export async function assetTable(
+  { db, member, limits }: ExportContext,
+  query: AssetQuery,
+): Promise<Table<LitAsset>> {
+  const allIds = await listAssetIds(db, member.companyId, limits, query);
+  return {
+    columns: [...ASSET, ...(query.deleted ? DELETION : LIGHT)],
+    rows: rowsByIds(allIds, (ids) => readAssets(db, member, limits, ids)),
+  };
+}
+
+export async function idleTable(
+  { db, company, now }: ExportContext,
+  query: IdleQuery,
+): Promise<Table<IdleAsset>> {
+  const rows = await rowsAtOnce((page) => listIdleAssets(db, company, now, { ...query, ...page }));
+  return { columns: IDLE_ASSET, rows };
+}

@@ -1,0 +1,118 @@
+import { FIELD_LABELS } from '@tracking/domain/import/fields';
+import type { LitAsset } from '@tracking/domain/schemas/asset';
+import type {
+  NonWorkingAsset,
+  SightedAsset,
+  Sighting,
+  UnknownTag,
+  UnscannedLocation,
+} from '@tracking/domain/schemas/attention';
+import { readAssets } from '../../assets/read-assets.ts';
+import type { Inbox } from '../../attention/inbox.ts';
+import { listNeverScanned } from '../../attention/list-never-scanned.ts';
+import { addReports } from '../../attention/list-non-working.ts';
+import { addLastGoodSightings, addLastSightings } from '../../attention/list-sighted-assets.ts';
+import { listUnknownTags } from '../../attention/list-unknown-tags.ts';
+import { idsOfGroup, type RankedGroup } from '../../attention/page-of-group.ts';
+import { money, number, text, time, type Column } from '../columns.ts';
+import { rowsAtOnce, rowsByIds, type Rows } from '../rows.ts';
+import type { Table } from '../table.ts';
+import { CODE_AND_NAME, LIGHT, PLACE, wholeMeters } from './shared-columns.ts';
+
+const ASSET: Column<LitAsset>[] = [
+  ...CODE_AND_NAME,
+  ...LIGHT,
+  ...PLACE,
+  money('Value', (asset) => asset.costCents),
+];
+
+const WRONG_PLACE: Column<SightedAsset>[] = [...ASSET, ...sightingColumns('Last seen')];
+
+const MISSING: Column<SightedAsset>[] = [
+  ...ASSET,
+  ...sightingColumns('Last seen'),
+  time('Reported not found', (asset) => asset.notFoundAt),
+];
+
+const UNCONFIRMED: Column<SightedAsset>[] = [
+  ...ASSET,
+  time('Last scan', (asset) => asset.lastScannedAt),
+  ...sightingColumns('Last good position'),
+];
+
+const NON_WORKING: Column<NonWorkingAsset>[] = [
+  ...ASSET,
+  time('Since', (asset) => asset.since),
+  text('Reported by', (asset) => asset.reportedBy),
+  text('Note', (asset) => asset.note),
+];
+
+const NEVER_SCANNED: Column<UnscannedLocation>[] = [
+  ...PLACE,
+  text(FIELD_LABELS.route, (location) => location.route),
+  number('Assets', (location) => location.assetCount),
+  number('Scanned', (location) => location.scannedCount),
+  number('To scan', (location) => location.count),
+  money('Value to scan', ({ count, unknownCostCount, valueCents }) =>
+    unknownCostCount === count ? null : valueCents,
+  ),
+  number('Without a cost', (location) => location.unknownCostCount),
+];
+
+const UNKNOWN_TAG: Column<UnknownTag>[] = [
+  text(FIELD_LABELS.code, (tag) => tag.code),
+  number('Scans', (tag) => tag.scanCount),
+  ...sightingColumns('Last seen'),
+  text('Was on', (tag) => tag.deletedAsset?.name),
+];
+
+export async function wrongPlaceTable(inbox: Inbox): Promise<Table<SightedAsset>> {
+  return { columns: WRONG_PLACE, rows: await rowsOfGroup(inbox, 'wrongPlace', addLastSightings) };
+}
+
+export async function missingTable(inbox: Inbox): Promise<Table<SightedAsset>> {
+  return { columns: MISSING, rows: await rowsOfGroup(inbox, 'missing', addLastSightings) };
+}
+
+export async function unconfirmedTable(inbox: Inbox): Promise<Table<SightedAsset>> {
+  return {
+    columns: UNCONFIRMED,
+    rows: await rowsOfGroup(inbox, 'unconfirmed', addLastGoodSightings),
+  };
+}
+
+export async function nonWorkingTable(inbox: Inbox): Promise<Table<NonWorkingAsset>> {
+  return { columns: NON_WORKING, rows: await rowsOfGroup(inbox, 'nonWorking', addReports) };
+}
+
+export async function neverScannedTable(inbox: Inbox): Promise<Table<UnscannedLocation>> {
+  return {
+    columns: NEVER_SCANNED,
+    rows: await rowsAtOnce((page) => listNeverScanned(inbox, page)),
+  };
+}
+
+export async function unknownTagTable(inbox: Inbox): Promise<Table<UnknownTag>> {
+  return { columns: UNKNOWN_TAG, rows: await rowsAtOnce((page) => listUnknownTags(inbox, page)) };
+}
+
+async function rowsOfGroup<Row extends LitAsset>(
+  inbox: Inbox,
+  group: RankedGroup,
+  addEvidence: (inbox: Inbox, assets: LitAsset[]) => Promise<Row[]>,
+): Promise<Rows<Row>> {
+  return rowsByIds(await idsOfGroup(inbox, group), async (ids) => {
+    const assets = await readAssets(inbox.db, inbox.member, inbox.limits, ids);
+    return addEvidence(inbox, assets);
+  });
+}
+
+function sightingColumns(whenHeader: string): Column<{ sighting: Sighting | null }>[] {
+  return [
+    time(whenHeader, ({ sighting }) => sighting?.scannedAt),
+    text('Seen by', ({ sighting }) => sighting?.memberName),
+    text('Seen near account', ({ sighting }) => sighting?.place?.accountName),
+    text('Seen near location', ({ sighting }) => sighting?.place?.locationName),
+    wholeMeters('Distance from there', ({ sighting }) => sighting?.place?.distanceM),
+  ];
+}

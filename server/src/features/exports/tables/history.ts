@@ -1,0 +1,109 @@
+import { authorOf, deedOf } from '@tracking/domain/change-deeds';
+import { describeChange } from '@tracking/domain/change-words';
+import { describeDeletion } from '@tracking/domain/delete-reasons';
+import { FIELD_LABELS } from '@tracking/domain/import/fields';
+import { SCAN_KIND_NAMES } from '@tracking/domain/scan-words';
+import type {
+  ChangeQuery,
+  HistoryQuery,
+  LoggedChange,
+  Stay,
+} from '@tracking/domain/schemas/history';
+import type { Scan } from '@tracking/domain/schemas/scan';
+import { listChanges, matchingChanges } from '../../history/list-changes.ts';
+import { listStayIds, readStays } from '../../history/list-stays.ts';
+import { listScans, matchingScans } from '../../scans/list-scans.ts';
+import { date, number, text, time, yesOrNo, type Column } from '../columns.ts';
+import { rowsByIds, rowsByPages } from '../rows.ts';
+import type { ExportContext, Table } from '../table.ts';
+import { PLACE, wholeMeters } from './shared-columns.ts';
+
+const SCAN: Column<Scan>[] = [
+  time('When', (scan) => scan.scannedAt),
+  text(FIELD_LABELS.code, (scan) => scan.rawCode),
+  text('Asset', (scan) => scan.assetName),
+  text('Scan', (scan) => SCAN_KIND_NAMES[scan.kind]),
+  ...PLACE,
+  text('By', (scan) => scan.memberName),
+  wholeMeters('Distance', (scan) => scan.distanceM),
+  number(FIELD_LABELS.lat, (scan) => scan.lat),
+  number(FIELD_LABELS.lng, (scan) => scan.lng),
+  wholeMeters('Accuracy', (scan) => scan.accuracyM),
+  yesOrNo('Low accuracy', (scan) => (scan.lat === null ? null : scan.lowAccuracy)),
+  yesOrNo('Code typed', (scan) => scan.typed),
+  yesOrNo(FIELD_LABELS.working, (scan) => scan.working),
+  text('Account visited', (scan) => scan.visitedAccountName),
+  text('Location visited', (scan) => scan.visitedLocationName),
+  text('Note', (scan) => scan.note),
+];
+
+const STAY: Column<Stay>[] = [
+  text(FIELD_LABELS.code, (stay) => stay.assetCode),
+  text('Asset', (stay) => stay.assetName),
+  ...PLACE,
+  time('From', (stay) => startOf(stay).at),
+  text('How it began', (stay) => startOf(stay).cause),
+  time('Until', (stay) => stay.movedOutAt),
+  text('How it ended', endOf),
+  text('Next account', (stay) => stay.nextAccountName),
+  text('Next location', (stay) => stay.nextLocationName),
+  date('Disposal date', (stay) => stay.disposedOn),
+];
+
+export function scanTable({ db, company }: ExportContext, query: HistoryQuery): Table<Scan> {
+  return {
+    columns: SCAN,
+    rows: rowsByPages(matchingScans(db, company, query), (page) =>
+      listScans(db, company, { ...query, ...page }),
+    ),
+  };
+}
+
+export async function stayTable(
+  { db, company }: ExportContext,
+  query: HistoryQuery,
+): Promise<Table<Stay>> {
+  const allIds = await listStayIds(db, company, query);
+  return { columns: STAY, rows: rowsByIds(allIds, (ids) => readStays(db, company, ids)) };
+}
+
+export function changeTable(
+  { db, company }: ExportContext,
+  query: ChangeQuery,
+): Table<LoggedChange> {
+  return {
+    columns: [
+      time('When', (change) => change.changedAt),
+      text('Who', authorOf),
+      text('What', deedOf),
+      text('Record', (change) => change.names[change.recordId]),
+      text('Details', (change) => detailsOf(change, company.currency)),
+    ],
+    rows: rowsByPages(matchingChanges(db, company, query), (page) =>
+      listChanges(db, company, { ...query, ...page }),
+    ),
+  };
+}
+
+function startOf({ movedInAt, movedOutAt, assetAddedAt }: Stay): {
+  at: string | null;
+  cause: string;
+} {
+  if (movedInAt !== null) return { at: movedInAt, cause: 'Moved here' };
+  const leftBeforeItWasAdded = movedOutAt !== null && movedOutAt < assetAddedAt;
+  if (leftBeforeItWasAdded) return { at: null, cause: 'Assumed' };
+  return { at: assetAddedAt, cause: 'Added; assumed here before' };
+}
+
+function endOf({ movedOutAt, deleteReason }: Stay): string {
+  if (movedOutAt !== null) return 'Moved';
+  return deleteReason === null ? 'Still assigned' : describeDeletion(deleteReason);
+}
+
+function detailsOf(change: LoggedChange, currency: string): string {
+  return describeChange(change, { currency, locale: 'en-US' })
+    .map(({ label, from, to }) =>
+      from === undefined ? `${label}: ${to}` : `${label}: ${from} → ${to}`,
+    )
+    .join('; ');
+}

@@ -1,0 +1,103 @@
+import { shownReturnPercent } from '@tracking/domain/account-return';
+import { FIELD_LABELS } from '@tracking/domain/import/fields';
+import type { StatusCounts } from '@tracking/domain/schemas/asset';
+import type { AccountKpis, AccountKpisQuery } from '@tracking/domain/schemas/kpis';
+import type { CountedLocation, CountedLocationQuery } from '@tracking/domain/schemas/location';
+import type { LocationRate, RateQuery } from '@tracking/domain/schemas/use-tax-rates';
+import { STATUS_NAMES } from '@tracking/domain/status-names';
+import { listCountedLocations } from '../../locations/list-counted-locations.ts';
+import { listAccountIds } from '../../reports/account-kpis.ts';
+import { readAccountKpis } from '../../reports/account-totals.ts';
+import { listRates } from '../../settings/read-rates.ts';
+import { money, number, text, yesOrNo, type Column } from '../columns.ts';
+import { rowsAtOnce, rowsByIds } from '../rows.ts';
+import type { ExportContext, Table } from '../table.ts';
+
+type Account = Required<AccountKpis>;
+
+const STATUS = text<{ active: boolean }>('Status', ({ active }) =>
+  active ? 'Active' : 'Deactivated',
+);
+
+const NAME_AND_ADDRESS: Column<CountedLocation | LocationRate>[] = [
+  text(FIELD_LABELS.accountName, (location) => location.accountName),
+  text(FIELD_LABELS.locationName, (location) => location.name),
+  text(FIELD_LABELS.address, (location) => location.address),
+];
+
+const LOCATION: Column<CountedLocation>[] = [
+  ...NAME_AND_ADDRESS,
+  text(FIELD_LABELS.route, (location) => location.route),
+  text(FIELD_LABELS.notes, (location) => location.notes),
+  number(FIELD_LABELS.lat, (location) => location.lat),
+  number(FIELD_LABELS.lng, (location) => location.lng),
+  yesOrNo(FIELD_LABELS.isVehicle, (location) => location.isVehicle),
+  number(FIELD_LABELS.useTaxRate, (location) => location.useTaxRate),
+  STATUS,
+  ...lightCounts((location: CountedLocation) => location.counts),
+];
+
+const RATE: Column<LocationRate>[] = [
+  ...NAME_AND_ADDRESS,
+  number(FIELD_LABELS.useTaxRate, (location) => location.useTaxRate),
+  STATUS,
+];
+
+export async function accountTable(
+  { db, company, now }: ExportContext,
+  query: AccountKpisQuery,
+): Promise<Table<Account>> {
+  const allIds = await listAccountIds(db, company, now, query);
+  return {
+    columns: accountColumns(company.targetReturnPercent),
+    rows: rowsByIds(allIds, (ids) => readAccountKpis(db, company, now, ids)),
+  };
+}
+
+export async function locationTable(
+  { db, member, limits }: ExportContext,
+  query: CountedLocationQuery,
+): Promise<Table<CountedLocation>> {
+  const rows = await rowsAtOnce((page) =>
+    listCountedLocations(db, member, limits, { ...query, ...page }),
+  );
+  return { columns: LOCATION, rows };
+}
+
+export async function rateTable(
+  { db, company }: ExportContext,
+  query: RateQuery,
+): Promise<Table<LocationRate>> {
+  const rows = await rowsAtOnce((page) => listRates(db, company.id, { ...query, ...page }));
+  return { columns: RATE, rows };
+}
+
+function accountColumns(targetPercent: number): Column<Account>[] {
+  return [
+    text(FIELD_LABELS.accountName, (account) => account.name),
+    text(FIELD_LABELS.customerNumber, (account) => account.customerNumber),
+    money(FIELD_LABELS.annualRevenueCents, (account) => account.annualRevenueCents),
+    STATUS,
+    ...lightCounts((account: Account) => account.lights),
+    money('Loaned value', knownValueOf),
+    number('Assets without a cost', (account) => account.lackingCostCount),
+    number('Return (%)', (account) => shownReturnPercent(account, targetPercent)),
+    money('Revenue lacking', (account) => account.shortfallCents),
+  ];
+}
+
+function knownValueOf({ assetCount, lackingCostCount, loanedValueCents }: Account): number | null {
+  return assetCount > 0 && lackingCostCount === assetCount ? null : loanedValueCents;
+}
+
+function lightCounts<Row>(countsOf: (row: Row) => StatusCounts): Column<Row>[] {
+  return [
+    number('Assets', (row) => {
+      const { green, yellow, red } = countsOf(row);
+      return green + yellow + red;
+    }),
+    number(STATUS_NAMES.green, (row) => countsOf(row).green),
+    number(STATUS_NAMES.yellow, (row) => countsOf(row).yellow),
+    number(STATUS_NAMES.red, (row) => countsOf(row).red),
+  ];
+}

@@ -1,0 +1,29 @@
+import { protectCell } from '@tracking/domain/spreadsheet-text';
+import type { Column } from './columns.ts';
+import { csvFile, csvLines } from './csv.ts';
+import { decimalOfCents } from './decimal-of-cents.ts';
+import type { Table } from './table.ts';
+
+const allDigits = new Intl.NumberFormat('en-US', {
+  useGrouping: false,
+  maximumSignificantDigits: 21,
+});
+
+export async function* writeCsv<Row>({ columns, rows }: Table<Row>): AsyncGenerator<string> {
+  yield csvFile([columns.map(({ header }) => header)]);
+  for await (const batch of rows.batches()) {
+    yield csvLines(batch.map((row) => columns.map((column) => cellOf(column, row))));
+  }
+}
+
+function cellOf<Row>({ type, read }: Column<Row>, row: Row): string {
+  const value = read(row) ?? '';
+  if (typeof value === 'string') return protectCell(value);
+  return type === 'money' ? decimalOfCents(value) : unmistakable(value);
+}
+
+/** In much of the world `8.875` is a number in the thousands. `8.8750` is not. */
+function unmistakable(value: number): string {
+  const digits = allDigits.format(value);
+  return /\.\d{3}$/.test(digits) ? `${digits}0` : digits;
+}
