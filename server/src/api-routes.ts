@@ -8,6 +8,7 @@ import { findCaller } from './features/auth/sessions.ts';
 import { reportRoutes } from './features/reports/report-routes.ts';
 import { attentionRoutes } from './features/attention/attention-routes.ts';
 import { historyRoutes } from './features/history/history-routes.ts';
+import type { ImportJobs } from './features/imports/import-jobs.ts';
 import { importRoutes } from './features/imports/import-routes.ts';
 import { exportRoutes } from './features/exports/export-routes.ts';
 import { labelRoutes } from './features/labels/label-routes.ts';
@@ -21,7 +22,12 @@ import { guardRoutes } from './http/access.ts';
 import { allowEmptyJson, validateWithSchemas, type Api } from './http/api.ts';
 import type { Services } from './services.ts';
 
-export function apiRoutes(api: Api, { services }: { services: Services }): void {
+interface Parts {
+  services: Services;
+  importJobs: ImportJobs;
+}
+
+export function apiRoutes(api: Api, { services, importJobs }: Parts): void {
   allowEmptyJson(api);
   validateWithSchemas(api);
   guardRoutes(api, (token) => findCaller(services, token));
@@ -49,7 +55,7 @@ export function apiRoutes(api: Api, { services }: { services: Services }): void 
   reportRoutes(api, services);
   attentionRoutes(api, services);
   historyRoutes(api, services);
-  importRoutes(api, services);
+  importRoutes(api, services, importJobs);
   exportRoutes(api, services);
   labelRoutes(api, services);
   mapRoutes(api, services);

@@ -4,6 +4,7 @@ import Fastify, { LogController, type FastifyInstance } from 'fastify';
 import { PgBoss } from 'pg-boss';
 import { apiRoutes } from './api-routes.ts';
 import type { Database } from './db/database.ts';
+import { createImportJobs } from './features/imports/import-jobs.ts';
 import { replyWithError } from './http/reply-with-error.ts';
 import { securityHeaders } from './http/security-headers.ts';
 import { createMailQueue } from './jobs/mail-queue.ts';
@@ -29,12 +30,18 @@ export function createServer({ db, mailer, clock, config, logLevel }: Parts): Fa
 
   const jobs = new PgBoss({ connectionString: config.databaseUrl, max: 2 });
   const mailQueue = mailer && createMailQueue(jobs, mailer, config.sessionSecret);
+  const services = { db, clock, config, mailQueue };
+  const importJobs = createImportJobs(jobs, services, server.log);
   jobs.on('error', (error) => server.log.error(error));
   server.addHook('onReady', async () => {
     await jobs.start();
     await mailQueue?.start();
+    await importJobs.start();
   });
-  server.addHook('onClose', () => jobs.stop());
+  server.addHook('onClose', async () => {
+    importJobs.pause();
+    await jobs.stop();
+  });
 
   server.setErrorHandler(replyWithError);
   server.register(helmet, securityHeaders(config));
@@ -44,6 +51,6 @@ export function createServer({ db, mailer, clock, config, logLevel }: Parts): Fa
     zlibOptions: { level: 1 },
     threshold: 64 * 1024,
   });
-  server.register(apiRoutes, { prefix: '/api', services: { db, clock, config, mailQueue } });
+  server.register(apiRoutes, { prefix: '/api', services, importJobs });
   return server;
 }

@@ -56,6 +56,10 @@ export const errors = {
   assetDeleted: () => new ApiError(409, 'asset_deleted', 'This asset has been deleted.'),
   staleEdit: () =>
     new ApiError(409, 'stale_edit', 'Someone changed this record after you opened it.'),
+  fileTooLarge: (maxBytes: number) => {
+    const message = `This file is larger than ${maxBytes / 1024 / 1024} MB. Split it into smaller files.`;
+    return new ApiError(413, 'file_too_large', message, { file: message });
+  },
   tooManyGuesses: (waitSeconds: number) => {
     const wait = countOf(Math.ceil(waitSeconds / 60), 'minute');
     const message = `Too many wrong passwords. Try again in ${wait}.`;

@@ -19,6 +19,14 @@ export const ENCODINGS: Record<string, string> = {
 };
 
 export const importKind = z.enum(IMPORT_KINDS, 'Choose assets, accounts or locations.');
+export const importUploadSchema = z.object({
+  kind: importKind,
+  encoding: text(50)
+    .toLowerCase()
+    .pipe(z.enum(Object.keys(ENCODINGS), `Choose one of ${Object.keys(ENCODINGS).join(', ')}.`))
+    .default('utf-8'),
+});
+
 const importField = z.enum(Object.values(FIELDS_OF).flat());
 
 /** What the user has decided about a file. A change gives a new preview. */
@@ -65,6 +73,7 @@ const unknownPlaceSchema = z.object({
   locationName: z.string().nullable(),
   rowCount: z.int(),
 });
+export type UnknownPlace = z.output<typeof unknownPlaceSchema>;
 
 export const importSchema = z.object({
   id: z.guid(),
@@ -95,6 +104,8 @@ export const importSchema = z.object({
 export type Import = z.output<typeof importSchema>;
 
 const rowOutcome = z.enum(['new', 'updated', 'unchanged', 'rejected']);
+export type RowOutcome = z.output<typeof rowOutcome>;
+
 const rowValues = z.partialRecord(
   importField,
   z.union([z.string(), z.number(), z.boolean(), z.null()]),
@@ -113,3 +124,4 @@ export const importRowSchema = z.object({
 export type ImportRow = z.output<typeof importRowSchema>;
 
 export const importRowQuerySchema = pageQuery.extend({ outcome: rowOutcome.optional() });
+export type ImportRowQuery = z.output<typeof importRowQuerySchema>;

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import type { ChangeAction, RecordType } from './tables.ts';
 import type { Write } from './write.ts';
 
@@ -32,15 +33,15 @@ export async function logEdit(
 export async function logChanges(write: Write, changes: Change[]): Promise<void> {
   const rows = changes
     .map(({ before = {}, after, ...change }) => ({ ...change, fields: differences(before, after) }))
-    .filter(({ fields }) => Object.keys(fields).length > 0)
-    .map(({ fields, ...change }) => ({
-      ...change,
-      companyId: write.companyId,
-      memberId: write.memberId,
-      changedAt: write.now,
-      fields: JSON.stringify(fields),
-    }));
-  if (rows.length > 0) await write.db.insertInto('changes').values(rows).execute();
+    .filter(({ fields }) => Object.keys(fields).length > 0);
+  if (rows.length === 0) return;
+
+  await sql`
+    insert into changes (company_id, member_id, changed_at, record_type, record_id, action, fields)
+    select ${write.companyId}, ${write.memberId}, ${write.now}, new.*
+    from json_to_recordset(${JSON.stringify(rows)})
+      as new ("recordType" record_type, "recordId" uuid, action change_action, fields jsonb)
+  `.execute(write.db);
 }
 
 function differences(before: object, after: object): Record<string, unknown> {

@@ -1,6 +1,11 @@
 import pg from 'pg';
 import { errors, type ApiError } from '../errors.ts';
 
+export const VEHICLE_REFUSALS = {
+  hasAccount: 'Only storage can be a vehicle.',
+  hasPin: 'A vehicle cannot have a pin.',
+};
+
 /** The constraints that a user's input can run into, and what to tell them. */
 const REFUSALS: Record<string, ApiError> = {
   accounts_unique_name: errors.conflict('name', 'Another account has this name.'),
@@ -8,8 +13,8 @@ const REFUSALS: Record<string, ApiError> = {
   assets_unique_code: errors.conflict('code', 'Another asset has this code.'),
   locations_unique_name: errors.conflict('name', 'This account has a location with this name.'),
   locations_unique_storage_name: errors.conflict('name', 'Another storage location has this name.'),
-  locations_vehicle_is_storage: errors.invalid({ isVehicle: 'Only storage can be a vehicle.' }),
-  locations_vehicle_has_no_pin: errors.invalid({ isVehicle: 'A vehicle cannot have a pin.' }),
+  locations_vehicle_is_storage: errors.invalid({ isVehicle: VEHICLE_REFUSALS.hasAccount }),
+  locations_vehicle_has_no_pin: errors.invalid({ isVehicle: VEHICLE_REFUSALS.hasPin }),
   logins_email_key: errors.conflict('password', 'This address has just got a login. Try again.'),
   members_one_active_company: errors.conflict(
     'email',

@@ -1,5 +1,6 @@
 import type { Action } from '@tracking/domain/permissions';
 import { companyWithOneAsset, type CompanyWithOneAsset } from '../companies.ts';
+import { brewerList, previewList } from '../imports.ts';
 import { resetTokenOf } from '../reset-token.ts';
 import { tokenOf } from '../values.ts';
 
@@ -9,6 +10,8 @@ export interface Fixture extends CompanyWithOneAsset {
   inviteToken: string;
   resetToken: string;
   deletedAsset: { id: string };
+  /** An import that has not been committed. */
+  preview: { id: string };
 }
 
 export interface RouteCase {
@@ -31,7 +34,15 @@ export async function createFixture(): Promise<Fixture> {
   const resetToken = await resetTokenOf(company.scanner);
   const deletedAsset = await company.admin.addAsset(company.location);
   await company.admin.call('DELETE', `/assets/${deletedAsset.id}`);
-  return { ...company, deletedAsset, invitedMember, inviteToken: tokenOf(link), resetToken };
+  const preview = await previewList(company.admin, 'assets', brewerList(1));
+  return {
+    ...company,
+    deletedAsset,
+    preview,
+    invitedMember,
+    inviteToken: tokenOf(link),
+    resetToken,
+  };
 }
 
 /** The same records at their current versions, so that the next edit is not refused as stale. */

@@ -1,3 +1,33 @@
-import type { RouteCase } from './fixture.ts';
+import { brewerList } from '../imports.ts';
+import { page, type RouteCase } from './fixture.ts';
 
-export const importCases: Record<string, RouteCase> = {};
+const ofImport: RouteCase = { access: 'administer', record: ({ preview }) => preview };
+
+export const importCases: Record<string, RouteCase> = {
+  'POST /import': {
+    access: 'administer',
+    isMultipart: true,
+    body: () => ({
+      kind: 'assets',
+      encoding: 'utf-8',
+      file: new File([brewerList(1).join('\n')], 'assets.csv'),
+    }),
+  },
+  'PUT /import/:id': {
+    ...ofImport,
+    body: ({ account, location }) => ({
+      sheet: null,
+      columns: ['code', 'name'],
+      answers: { question: 'answer' },
+      defaults: { usefulLifeYears: 5, category: 'Brewers', purchaseDate: '2024-01-15' },
+      updateExisting: true,
+      createPlaces: true,
+      placeMatches: [{ key: 'place', accountId: account.id, locationId: location.id }],
+    }),
+  },
+  'POST /import/:id/commit': ofImport,
+  'GET /import': { access: 'administer', query: () => page },
+  'GET /import/:id': ofImport,
+  'GET /import/:id/rows': { ...ofImport, query: () => ({ ...page, outcome: 'new' }) },
+  'GET /import/:id/rejected': ofImport,
+};

@@ -1,6 +1,94 @@
+import { randomUUID } from 'node:crypto';
+import { Readable } from 'node:stream';
+import multipart from '@fastify/multipart';
+import { idParams } from '@tracking/domain/schemas/fields';
+import {
+  importChoicesSchema,
+  importRowQuerySchema,
+  importRowSchema,
+  importSchema,
+} from '@tracking/domain/schemas/import';
+import { pageOf, pageQuery } from '@tracking/domain/schemas/page';
+import type { Caller } from '../../http/access.ts';
 import type { Api } from '../../http/api.ts';
 import type { Services } from '../../services.ts';
+import { CSV_TYPE } from '../exports/csv.ts';
+import type { ImportJobs } from './import-jobs.ts';
+import { createPreviewer } from './previewer.ts';
+import { receiveUpload, UPLOAD_LIMITS } from './receive-upload.ts';
+import { rejectedFile } from './rejected-file.ts';
+import { getImport, listImports, type ImportKey } from './stored-imports.ts';
+import { listRows } from './stored-rows.ts';
 
-export function importRoutes(api: Api, services: Services): void {
-  void [api, services];
+export function importRoutes(api: Api, { db, clock, config }: Services, jobs: ImportJobs): void {
+  const previewer = createPreviewer(config.databaseUrl);
+  api.addHook('onClose', () => previewer.stop());
+
+  // In a scope of its own, so that no other route takes a form.
+  api.register(async (forms: Api) => {
+    await forms.register(multipart, { limits: UPLOAD_LIMITS });
+    forms.post('/import', {
+      schema: { response: { 200: importSchema } },
+      async handler(request) {
+        const upload = await receiveUpload(request);
+        const key = keyOf(request.caller, { id: randomUUID() });
+        const choices = importChoicesSchema.parse({});
+        await previewer.preview({ key, choices, upload, now: clock.now() });
+        return getImport(db, key);
+      },
+    });
+  });
+
+  api.put('/import/:id', {
+    schema: { params: idParams, body: importChoicesSchema, response: { 200: importSchema } },
+    async handler({ caller, params, body }) {
+      const key = keyOf(caller, params);
+      await previewer.preview({ key, choices: body, now: clock.now() });
+      return getImport(db, key);
+    },
+  });
+
+  api.post('/import/:id/commit', {
+    schema: { params: idParams, response: { 200: importSchema } },
+    async handler({ caller, params }) {
+      const key = keyOf(caller, params);
+      await jobs.commit(key, caller.member.id);
+      return getImport(db, key);
+    },
+  });
+
+  api.get('/import', {
+    schema: { querystring: pageQuery, response: { 200: pageOf(importSchema) } },
+    handler: ({ caller, query }) => listImports(db, caller.company.id, query),
+  });
+
+  api.get('/import/:id', {
+    schema: { params: idParams, response: { 200: importSchema } },
+    handler: ({ caller, params }) => getImport(db, keyOf(caller, params)),
+  });
+
+  api.get('/import/:id/rows', {
+    schema: {
+      params: idParams,
+      querystring: importRowQuerySchema,
+      response: { 200: pageOf(importRowSchema) },
+    },
+    handler: ({ caller, params, query }) => listRows(db, keyOf(caller, params), query),
+  });
+
+  api.get('/import/:id/rejected', {
+    schema: { params: idParams },
+    async handler({ caller, params }, reply) {
+      const key = keyOf(caller, params);
+      const { kind, columns } = await getImport(db, key);
+      return reply
+        .type(CSV_TYPE)
+        .header('Content-Disposition', `attachment; filename="rejected-${kind}.csv"`)
+        .send(Readable.from(rejectedFile(db, key, columns), { objectMode: false }));
+    },
+  });
+}
+
+function keyOf({ company }: Caller, { id }: { id: string }): ImportKey {
+  return { companyId: company.id, id };
 }

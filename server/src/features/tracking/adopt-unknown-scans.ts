@@ -1,5 +1,7 @@
 import { codeKey } from '@tracking/domain/code';
 import { earliest } from '@tracking/domain/time';
+import { anyOf } from '../../db/conditions.ts';
+import type { Scans } from '../../db/tables.ts';
 import type { Write } from '../../db/write.ts';
 import { addPlacements, loadPlacements, placementsMadeBy } from './placements.ts';
 import { refileScans } from './refile-scans.ts';
@@ -24,9 +26,51 @@ export async function adoptUnknownScans(
     .returningAll()
     .$narrowType<{ assetId: string }>()
     .execute();
+  await fileAdoptedScans(write, scans);
+}
+
+/** The same for many new assets at once. */
+export async function adoptScansOfCodes(write: Write, assetIds: string[]): Promise<void> {
+  if (assetIds.length === 0) return;
+  const scans = await write.db
+    .updateTable('scans')
+    .from('assets')
+    .set((eb) => ({ assetId: eb.ref('assets.id') }))
+    .where('assets.companyId', '=', write.companyId)
+    .where('assets.id', '=', anyOf(assetIds))
+    .where('scans.companyId', '=', write.companyId)
+    .where('scans.assetId', 'is', null)
+    .whereRef('scans.codeKey', '=', 'assets.codeKey')
+    .returningAll('scans')
+    .$narrowType<{ assetId: string }>()
+    .execute();
+  await fileAdoptedScans(write, scans);
+}
+
+/** Which of these keys of codes have scans that wait for an asset. */
+export async function keysWithUnknownScans(
+  { db, companyId }: Pick<Write, 'db' | 'companyId'>,
+  codeKeys: string[],
+): Promise<Set<string>> {
+  const scans = await db
+    .selectFrom('scans')
+    .select('codeKey')
+    .distinct()
+    .where('companyId', '=', companyId)
+    .where('assetId', 'is', null)
+    .where('codeKey', '=', anyOf(codeKeys))
+    .execute();
+  return new Set(scans.map((scan) => scan.codeKey));
+}
+
+async function fileAdoptedScans(
+  write: Write,
+  scans: (Scans & { assetId: string })[],
+): Promise<void> {
   if (scans.length === 0) return;
+  const assetIds = [...new Set(scans.map((scan) => scan.assetId))];
 
   await addPlacements(write, placementsMadeBy(scans));
-  await setMissingPins(write, scans, await loadPlacements(write, [assetId]));
-  await refileScans(write, [assetId], earliest(scans.map((scan) => scan.scannedAt)));
+  await setMissingPins(write, scans, await loadPlacements(write, assetIds));
+  await refileScans(write, assetIds, earliest(scans.map((scan) => scan.scannedAt)));
 }

@@ -8,6 +8,7 @@ import {
   type FiledScan,
   type Placement,
 } from '@tracking/domain/tracking';
+import { sql } from 'kysely';
 import { anyOf } from '../../db/conditions.ts';
 import { keepPlan } from '../../db/keep-plan.ts';
 import type { Write } from '../../db/write.ts';
@@ -42,12 +43,12 @@ export function placementsMadeBy(
 
 export async function addPlacements(write: Write, placements: AssetPlacement[]): Promise<void> {
   if (placements.length === 0) return;
-  const rows = placements.map(({ at, ...placement }) => ({
-    ...placement,
-    companyId: write.companyId,
-    placedAt: at,
-  }));
-  await write.db.insertInto('placements').values(rows).execute();
+  await sql`
+    insert into placements (company_id, asset_id, location_id, placed_at, scan_id)
+    select ${write.companyId}, new.*
+    from json_to_recordset(${JSON.stringify(placements)})
+      as new ("assetId" uuid, "locationId" uuid, at timestamptz, "scanId" uuid)
+  `.execute(write.db);
 }
 
 export async function loadPlacements(write: Write, assetIds: string[]): Promise<Placements> {

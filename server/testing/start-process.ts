@@ -1,12 +1,12 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createServer, type AddressInfo } from 'node:net';
-import { PROJECT_ROOT } from '../server/src/startup/config.ts';
+import { PROJECT_ROOT } from '../src/startup/config.ts';
 
 export interface ServerProcess {
   url: string;
   pid: number | undefined;
-  stop(): Promise<void>;
+  stop(signal?: NodeJS.Signals): Promise<void>;
 }
 
 /** Runs a `node ...` command that starts a server, on a free port. */
@@ -29,8 +29,8 @@ export async function startProcess(
     void exit.then(() => reject(new Error(`${command} did not start.`)));
   });
 
-  async function stop(): Promise<void> {
-    child.kill();
+  async function stop(signal?: NodeJS.Signals): Promise<void> {
+    child.kill(signal);
     await exit;
   }
   return { url: `http://127.0.0.1:${port}`, pid: child.pid, stop };

@@ -1,0 +1,47 @@
+import { sql, type Kysely } from 'kysely';
+
+// Text from a file is kept as json, which unlike text and jsonb can hold any character.
+export async function up(db: Kysely<unknown>): Promise<void> {
+  await sql`
+    create type import_kind as enum ('assets', 'accounts', 'locations');
+    create type import_state as enum ('preview', 'running', 'done', 'failed');
+    create type row_outcome as enum ('new', 'updated', 'unchanged', 'rejected');
+
+    create table imports (
+      company_id uuid not null references companies,
+      id uuid not null,
+      kind import_kind not null,
+      file_name text not null,
+      encoding text not null,
+      file bytea not null,
+      created_at timestamptz not null,
+      state import_state not null default 'preview',
+      committed_by uuid,
+      -- The choices that the preview was made with, and what it found out about the whole file.
+      preview json,
+      first_errors json not null default '[]',
+      new_rows integer not null default 0,
+      updated_rows integer not null default 0,
+      unchanged_rows integer not null default 0,
+      rejected_rows integer not null default 0,
+      committed_rows integer not null default 0,
+      -- The commit has dealt with every row up to this position.
+      committed_position integer not null default 0,
+      primary key (company_id, id),
+      foreign key (company_id, committed_by) references members
+    );
+    -- Uncompressed, a file is stored sooner and can be read a slice at a time.
+    alter table imports alter file set storage external;
+
+    create table import_rows (
+      company_id uuid not null,
+      import_id uuid not null,
+      -- Counts from 1 with no gaps, unlike the spreadsheet's row number.
+      position integer not null,
+      outcome row_outcome not null,
+      content json not null,
+      primary key (company_id, import_id, position),
+      foreign key (company_id, import_id) references imports on delete cascade
+    );
+  `.execute(db);
+}

@@ -1,0 +1,85 @@
+import { dateIn } from '@tracking/domain/time';
+import type { Write } from '../../db/write.ts';
+import { getCompany } from '../settings/read-company.ts';
+import { noEarlierRows, type Decision } from './deciding/decision.ts';
+import { LIST_KINDS } from './list-kinds.ts';
+import { lockImport, updateImport, type ImportKey, type StoredImport } from './stored-imports.ts';
+import { saveRows, selectRows, type StoredRow } from './stored-rows.ts';
+
+/** A row of the preview, and what has been decided for it now. */
+type Redecision = Decision<unknown> & { previewed: StoredRow };
+
+/**
+ * Stores the next rows, as many as `effort` allows, and gives how many it has dealt with.
+ * The progress is read and saved in the same transaction, so no row is ever stored twice.
+ */
+export async function commitChunk(write: Write, key: ImportKey, effort: number): Promise<number> {
+  const stored = await lockImport(write.db, key);
+  const rows = await selectRows(write.db, key, stored.committedPosition, effort).execute();
+  const chunk = withinEffort(stored, await decideAgain(write, stored, rows), effort);
+
+  const plans = chunk.map(({ plan }) => plan).filter((plan) => plan !== undefined);
+  await LIST_KINDS[stored.kind].store(write, plans);
+  await saveProgress(write, stored, chunk);
+  return chunk.length;
+}
+
+/**
+ * Records may have changed since the preview. Rows that it showed as rejected or unchanged stay
+ * so: the commit writes no row that the user did not expect it to.
+ */
+async function decideAgain(
+  { db, companyId, now }: Write,
+  { kind, preview }: StoredImport,
+  rows: StoredRow[],
+): Promise<Redecision[]> {
+  const toStore = rows
+    .filter(({ content }) => content.outcome === 'new' || content.outcome === 'updated')
+    .map(({ content: { outcome, oldValues, mergedValues, ...row } }) => row);
+
+  const { choices, columns } = preview;
+  const today = dateIn((await getCompany(db, companyId)).timeZone, now);
+  const deciding = { db, companyId, today, choices, columns, ...noEarlierRows() };
+  const decisions = await LIST_KINDS[kind].decide(deciding, toStore);
+
+  const byRowNumber = new Map(decisions.map((decision) => [decision.row.row, decision]));
+  return rows.map((previewed) => {
+    const decision = byRowNumber.get(previewed.content.row);
+    return { previewed, row: decision?.row ?? previewed.content, plan: decision?.plan };
+  });
+}
+
+function withinEffort({ kind }: StoredImport, rows: Redecision[], effort: number): Redecision[] {
+  let spent = 0;
+  for (const [index, { plan }] of rows.entries()) {
+    if (spent >= effort) return rows.slice(0, index);
+    if (plan !== undefined) spent += LIST_KINDS[kind].effortOf(plan);
+  }
+  return rows;
+}
+
+async function saveProgress(
+  { db }: Write,
+  stored: StoredImport,
+  chunk: Redecision[],
+): Promise<void> {
+  const { newRows, updatedRows, unchangedRows, rejectedRows, committedRows } = stored;
+  const counts = { newRows, updatedRows, unchangedRows, rejectedRows, committedRows };
+  const revised: StoredRow[] = [];
+
+  for (const { previewed, row } of chunk) {
+    counts[`${previewed.content.outcome}Rows`] -= 1;
+    counts[`${row.outcome}Rows`] += 1;
+    if (row.outcome !== 'rejected') counts.committedRows += 1;
+
+    // An update's old values may differ from the preview's, too.
+    if (row.outcome !== previewed.content.outcome || row.outcome === 'updated') {
+      revised.push({ position: previewed.position, content: row });
+    }
+  }
+
+  await saveRows(db, stored, revised);
+  await updateImport(db, stored)
+    .set({ ...counts, committedPosition: stored.committedPosition + chunk.length })
+    .execute();
+}

@@ -1,0 +1,93 @@
+import type { StatusCounts } from '@tracking/domain/schemas/asset';
+import { sql } from 'kysely';
+import { expect, test } from 'vitest';
+import { companyWithOneAsset, emptyCompany } from '../../../testing/companies.ts';
+import { brewerList, commitList, importList, previewList } from '../../../testing/imports.ts';
+import type { Person } from '../../../testing/person.ts';
+import { server } from '../../../testing/server-of-this-file.ts';
+
+async function countUnscannedAssets(admin: Person) {
+  const { yellow } = await admin.get<StatusCounts>('/assets/counts');
+  return yellow;
+}
+
+test('one import committed twice at once stores its rows once', async () => {
+  const { admin } = await emptyCompany();
+  const preview = await previewList(admin, 'assets', brewerList(1200));
+
+  const results = await Promise.all([commitList(admin, preview), commitList(admin, preview)]);
+
+  const done = { state: 'done', committedRows: 1200, rejectedRows: 0 };
+  expect(results).toMatchObject([done, done]);
+  expect(await countUnscannedAssets(admin)).toBe(1200);
+});
+
+test('two uploads of one file, committed at once, store its rows once', async () => {
+  const { admin } = await emptyCompany();
+  const first = await previewList(admin, 'assets', brewerList(400));
+  const second = await previewList(admin, 'assets', brewerList(400));
+
+  const [one, other] = await Promise.all([commitList(admin, first), commitList(admin, second)]);
+
+  expect(one.rejectedRows + other.rejectedRows).toBe(400);
+  expect(await countUnscannedAssets(admin)).toBe(400);
+});
+
+test('committing a finished import again undoes no later edit', async () => {
+  const { admin, asset } = await companyWithOneAsset();
+  const done = await importList(admin, 'assets', ['Code,Name', 'BR-001,Urn'], {
+    updateExisting: true,
+  });
+  await admin.edit(`/assets/${asset.id}`, { name: 'Kettle' });
+
+  expect(await commitList(admin, done)).toEqual(done);
+  expect(await admin.read(asset)).toMatchObject({ name: 'Kettle' });
+});
+
+test('a code that was taken after the preview rejects its row at the commit', async () => {
+  const { admin, location } = await companyWithOneAsset();
+  const preview = await previewList(admin, 'assets', brewerList(2));
+  await admin.addAsset(location, { code: 'BR-1000' });
+
+  expect(await commitList(admin, preview)).toMatchObject({
+    validRows: 1,
+    committedRows: 1,
+    rejectedRows: 1,
+    errors: [{ row: 2, field: 'code' }],
+  });
+});
+
+test('a row that the preview rejected is not stored, though its code has become free', async () => {
+  const { admin, asset } = await companyWithOneAsset();
+  const preview = await previewList(admin, 'assets', ['Code,Name', 'BR-001,Urn']);
+  await admin.call('DELETE', `/assets/${asset.id}`);
+
+  await commitList(admin, preview);
+
+  expect(await admin.list('/assets')).toEqual([]);
+});
+
+test('an update keeps a move that was made after the preview', async () => {
+  const { admin, asset } = await companyWithOneAsset();
+  const depot = await admin.addLocation();
+  const list = ['Code,Name,Location', 'BR-001,Urn,'];
+  const preview = await previewList(admin, 'assets', list, { updateExisting: true });
+  await admin.scan(asset, { kind: 'move', locationId: depot.id });
+
+  await commitList(admin, preview);
+
+  expect(await admin.read(asset)).toMatchObject({ name: 'Urn', locationId: depot.id });
+});
+
+test('a commit that failed goes on from where it stopped', async () => {
+  const { admin } = await emptyCompany();
+  await sql`alter table assets add constraint fault check (name <> 'Faulty')`.execute(server.db);
+  const failed = await importList(admin, 'assets', [...brewerList(300), 'URN-1,Faulty']);
+  await sql`alter table assets drop constraint fault`.execute(server.db);
+
+  const resumed = await commitList(admin, failed);
+
+  expect(failed).toMatchObject({ state: 'failed', failure: expect.any(String) });
+  expect(failed.committedRows).toBeGreaterThan(0);
+  expect(resumed).toMatchObject({ state: 'done', committedRows: 301, rejectedRows: 0 });
+});

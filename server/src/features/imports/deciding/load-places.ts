@@ -1,0 +1,97 @@
+import { nameKey } from '@tracking/domain/text';
+import { anyOf } from '../../../db/conditions.ts';
+import type { Deciding, ListRow } from './decision.ts';
+
+export interface PlaceAccount {
+  id: string;
+  name: string;
+  active: boolean;
+  /** It is created if a row that names it is stored. */
+  isNew: boolean;
+  /** By the keys of their names. */
+  locations: Map<string, Place>;
+}
+
+export interface Place {
+  id: string;
+  name: string;
+  active: boolean;
+  isNew: boolean;
+  /** Null for company storage. */
+  account: PlaceAccount | null;
+}
+
+export interface Places {
+  /** By the keys of their names. */
+  accounts: Map<string, PlaceAccount>;
+  /** By the keys of their names, oldest first. */
+  storage: Map<string, Place>;
+  /** What the user matched to each unknown place, by its key. */
+  matchedAccounts: Map<string, PlaceAccount | undefined>;
+  matchedLocations: Map<string, Place | undefined>;
+}
+
+/** Every account and location that these rows may mean. */
+export async function loadPlaces(deciding: Deciding, rows: ListRow[]): Promise<Places> {
+  const { db, companyId, choices } = deciding;
+  const accounts = await loadAccounts(deciding, rows);
+  const accountsById = new Map(accounts.map((account) => [account.id, account]));
+  const accountIds = [...accountsById.keys()];
+
+  const locations = await db
+    .selectFrom('locations')
+    .select(['id', 'accountId', 'name', 'active'])
+    .where('companyId', '=', companyId)
+    .where((eb) => eb('accountId', 'is', null).or('accountId', '=', anyOf(accountIds)))
+    .orderBy('createdAt')
+    .orderBy('id')
+    .execute();
+
+  const storage = new Map<string, Place>();
+  const locationsById = new Map<string, Place>();
+  for (const { id, accountId, name, active } of locations) {
+    const account = accountsById.get(accountId ?? '') ?? null;
+    const place = { id, name, active, account, isNew: false };
+    (account?.locations ?? storage).set(nameKey(name), place);
+    locationsById.set(id, place);
+  }
+
+  const matches = choices.placeMatches;
+  return {
+    accounts: new Map(accounts.map((account) => [nameKey(account.name), account])),
+    storage,
+    matchedAccounts: new Map(
+      matches.map(({ key, accountId = '' }) => [key, accountsById.get(accountId)]),
+    ),
+    matchedLocations: new Map(
+      matches.map(({ key, locationId = '' }) => [key, locationsById.get(locationId)]),
+    ),
+  };
+}
+
+async function loadAccounts(
+  { db, companyId, choices }: Deciding,
+  rows: ListRow[],
+): Promise<PlaceAccount[]> {
+  const names = rows.flatMap(({ values }) => values.accountName ?? []);
+  const matchedIds = choices.placeMatches.flatMap((match) => match.accountId ?? []);
+
+  const matchedLocationIds = choices.placeMatches.flatMap((match) => match.locationId ?? []);
+  if (matchedLocationIds.length > 0) {
+    const locations = await db
+      .selectFrom('locations')
+      .select('accountId')
+      .where('companyId', '=', companyId)
+      .where('id', '=', anyOf(matchedLocationIds))
+      .execute();
+    matchedIds.push(...locations.flatMap((location) => location.accountId ?? []));
+  }
+
+  const accounts = await db
+    .selectFrom('accounts')
+    .select(['id', 'name', 'active'])
+    .where('companyId', '=', companyId)
+    .where((eb) => eb('nameKey', '=', anyOf(names.map(nameKey))).or('id', '=', anyOf(matchedIds)))
+    .execute();
+  return accounts.map((account) => ({ ...account, isNew: false, locations: new Map() }));
+}

@@ -1,0 +1,96 @@
+import { addDays } from '@tracking/domain/time';
+import type { FastifyBaseLogger } from 'fastify';
+import { fromKysely, type Job, type PgBoss } from 'pg-boss';
+import { errors } from '../../errors.ts';
+import type { Services } from '../../services.ts';
+import { commitImport } from './commit-import.ts';
+import { lockImport, updateImport, type ImportKey } from './stored-imports.ts';
+
+const COMMIT_QUEUE = 'commit-import';
+const CLEAR_QUEUE = 'clear-imports';
+
+const DAYS_KEPT = 7;
+
+// By the heartbeat, another server takes over the job of one that died and stays down.
+const COMMITS = { retryLimit: 2, retryDelay: 1, heartbeatSeconds: 30, expireInSeconds: 4 * 3600 };
+const WORKERS = { localConcurrency: 2, batchSize: 1, pollingIntervalSeconds: 1 };
+
+export interface ImportJobs {
+  start(): Promise<void>;
+  /** Starts the commit, or has it go on. A finished import is left as it is. */
+  commit(key: ImportKey, memberId: string): Promise<void>;
+  /** Before the server stops: each commit ends with its current chunk, and queues the rest. */
+  pause(): void;
+}
+
+export function createImportJobs(
+  jobs: PgBoss,
+  services: Services,
+  log: FastifyBaseLogger,
+): ImportJobs {
+  const { db } = services;
+  const pausing = new AbortController();
+  let workerId = '';
+
+  async function runCommit({ data: key, retryCount }: Job<ImportKey>): Promise<void> {
+    try {
+      const isFinished = await commitImport(services, key, pausing.signal);
+      if (!isFinished) await jobs.send(COMMIT_QUEUE, key);
+    } catch (error) {
+      log.error(error);
+      if (retryCount < COMMITS.retryLimit) throw error;
+      await updateImport(db, key).set({ state: 'failed' }).where('state', '=', 'running').execute();
+    }
+  }
+
+  /** A killed server's job would be retried only minutes later, and a second one does no harm. */
+  async function resumeCommits(): Promise<void> {
+    const running = await db
+      .selectFrom('imports')
+      .select(['companyId', 'id'])
+      .where('state', '=', 'running')
+      .execute();
+    for (const key of running) await jobs.send(COMMIT_QUEUE, key);
+  }
+
+  return {
+    async start() {
+      await jobs.createQueue(COMMIT_QUEUE, COMMITS);
+      await resumeCommits();
+      workerId = await jobs.work<ImportKey>(COMMIT_QUEUE, WORKERS, async (batch) => {
+        for (const job of batch) await runCommit(job);
+      });
+
+      await jobs.createQueue(CLEAR_QUEUE);
+      await jobs.schedule(CLEAR_QUEUE, '0 * * * *');
+      await jobs.work(CLEAR_QUEUE, { pollingIntervalSeconds: 60 }, () => clearOldImports(services));
+    },
+
+    async commit(key, committedBy) {
+      await db.transaction().execute(async (transaction) => {
+        const { state, preview } = await lockImport(transaction, key);
+        if (state === 'done') return;
+        if (preview.questions.length > 0) {
+          throw errors.conflict('answers', 'Answer the questions about this file first.');
+        }
+        await updateImport(transaction, key).set({ state: 'running', committedBy }).execute();
+        await jobs.send(COMMIT_QUEUE, key, { db: fromKysely(transaction.withoutPlugins()) });
+      });
+      jobs.notifyWorker(workerId);
+    },
+
+    pause: () => pausing.abort(),
+  };
+}
+
+/** Removes old imports with their files and rows. The records that they made stay. */
+export async function clearOldImports({
+  db,
+  clock,
+}: Pick<Services, 'db' | 'clock'>): Promise<void> {
+  await db
+    .deleteFrom('imports')
+    .where('createdAt', '<', addDays(clock.now(), -DAYS_KEPT))
+    .where('state', '!=', 'running')
+    .execute();
+}

@@ -1,0 +1,121 @@
+import type { ImportChoices } from '@tracking/domain/schemas/import';
+import { dateIn, type Instant } from '@tracking/domain/time';
+import { sql, type Transaction } from 'kysely';
+import type { DB } from '../../db/tables.ts';
+import { errors } from '../../errors.ts';
+import { getCompany } from '../settings/read-company.ts';
+import { noEarlierRows, type Deciding, type ListRow } from './deciding/decision.ts';
+import { LIST_KINDS } from './list-kinds.ts';
+import { readList } from './reading/read-list.ts';
+import type { Upload } from './receive-upload.ts';
+import {
+  lockImport,
+  updateImport,
+  type ImportKey,
+  type Preview,
+  type RowCounts,
+  type StoredImport,
+} from './stored-imports.ts';
+import { saveFirstErrors, saveRows } from './stored-rows.ts';
+
+const ROWS_PER_BATCH = 2000;
+const MAX_LISTED_PLACES = 200;
+const FILE_SLICE_BYTES = 4 * 1024 * 1024;
+
+export interface PreviewRequest {
+  key: ImportKey;
+  choices: ImportChoices;
+  now: Instant;
+  /** For a new import. Without it, the stored file is previewed anew. */
+  upload?: Upload;
+}
+
+/**
+ * Reads the file and saves what would become of each row. It changes no record, so it does not
+ * go through `writeCompany`, and holds up no scan however long it takes.
+ */
+export async function previewImport(
+  db: Transaction<DB>,
+  { key, choices, now, upload }: PreviewRequest,
+): Promise<void> {
+  const { companyId } = key;
+  if (upload) {
+    const values = { ...key, ...upload, file: sql<Buffer>`${upload.file}`, createdAt: now };
+    await db.insertInto('imports').values(values).execute();
+  }
+  const stored = await lockImport(db, key);
+  if (stored.state !== 'preview') {
+    throw errors.conflict('state', 'This import has been started, so it can no longer be changed.');
+  }
+
+  const { timeZone, currency } = await getCompany(db, companyId);
+  const today = dateIn(timeZone, now);
+  const file = upload?.file ?? (await loadFile(db, key));
+  const { kind, encoding } = stored;
+  const { rows, ...list } = await readList(file, { kind, encoding, choices, today, currency });
+
+  const deciding = { db, companyId, today, choices, columns: list.columns, ...noEarlierRows() };
+  const counts = await replaceRows(deciding, stored, rows);
+  const preview: Preview = {
+    ...list,
+    choices,
+    unknownPlaces: deciding.unknownPlaces.values().take(MAX_LISTED_PLACES).toArray(),
+    unknownPlaceCount: deciding.unknownPlaces.size,
+  };
+  await updateImport(db, key)
+    .set({ ...counts, preview: JSON.stringify(preview) })
+    .execute();
+  await saveFirstErrors(db, key);
+}
+
+async function replaceRows(
+  deciding: Deciding,
+  stored: StoredImport,
+  rows: Iterable<ListRow>,
+): Promise<RowCounts> {
+  await deciding.db
+    .deleteFrom('importRows')
+    .where('companyId', '=', stored.companyId)
+    .where('importId', '=', stored.id)
+    .execute();
+
+  const counts: RowCounts = { newRows: 0, updatedRows: 0, unchangedRows: 0, rejectedRows: 0 };
+  let saved = 0;
+  for (const batch of inBatches(rows)) {
+    const decisions = await LIST_KINDS[stored.kind].decide(deciding, batch);
+    for (const { row } of decisions) counts[`${row.outcome}Rows`] += 1;
+    await saveRows(
+      deciding.db,
+      stored,
+      decisions.map(({ row }, index) => ({ position: saved + index + 1, content: row })),
+    );
+    saved += batch.length;
+  }
+  return counts;
+}
+
+function* inBatches(rows: Iterable<ListRow>): Generator<ListRow[]> {
+  let batch: ListRow[] = [];
+  for (const row of rows) {
+    batch.push(row);
+    if (batch.length < ROWS_PER_BATCH) continue;
+    yield batch;
+    batch = [];
+  }
+  if (batch.length > 0) yield batch;
+}
+
+/** In slices, because bytes arrive as hexadecimal text, which takes several times their room. */
+async function loadFile(db: Transaction<DB>, { companyId, id }: ImportKey): Promise<Uint8Array> {
+  const slices: Buffer[] = [];
+  for (let start = 1; ; start += FILE_SLICE_BYTES) {
+    const { slice } = await db
+      .selectFrom('imports')
+      .select(sql<Buffer>`substr(file, ${start}, ${FILE_SLICE_BYTES})`.as('slice'))
+      .where('companyId', '=', companyId)
+      .where('id', '=', id)
+      .executeTakeFirstOrThrow();
+    slices.push(slice);
+    if (slice.length < FILE_SLICE_BYTES) return Buffer.concat(slices);
+  }
+}

@@ -1,0 +1,112 @@
+import type { ImportKind } from '@tracking/domain/import/fields';
+import { id, instant } from '@tracking/domain/schemas/fields';
+import type { Import, RowOutcome } from '@tracking/domain/schemas/import';
+import type { Page, PageQuery } from '@tracking/domain/schemas/page';
+import { sql, type SelectQueryBuilder, type UpdateQueryBuilder, type UpdateResult } from 'kysely';
+import { z } from 'zod';
+import type { Database } from '../../db/database.ts';
+import type { DB } from '../../db/tables.ts';
+import { errors } from '../../errors.ts';
+import { decodeCursor, toPage } from '../../http/cursor.ts';
+
+const FAILURE = 'Something went wrong on the server. The rows stored so far are kept.';
+
+const positionSchema = z.object({ createdAt: instant, id });
+
+export interface ImportKey {
+  companyId: string;
+  id: string;
+}
+
+export type RowCounts = Record<`${RowOutcome}Rows`, number>;
+
+export type Preview = Pick<
+  Import,
+  | 'choices'
+  | 'sheets'
+  | 'columns'
+  | 'questions'
+  | 'answeredQuestions'
+  | 'unknownPlaces'
+  | 'unknownPlaceCount'
+>;
+
+export interface StoredImport extends ImportKey, RowCounts {
+  kind: ImportKind;
+  fileName: string;
+  encoding: string;
+  createdAt: string;
+  state: Import['state'];
+  committedBy: string | null;
+  preview: Preview;
+  committedRows: number;
+  committedPosition: number;
+}
+
+const firstErrors = sql<Import['errors']>`first_errors`.as('errors');
+
+function selectImports(
+  db: Database,
+  companyId: string,
+): SelectQueryBuilder<DB, 'imports', StoredImport> {
+  return db
+    .selectFrom('imports')
+    .select(['companyId', 'id', 'kind', 'fileName', 'encoding', 'createdAt', 'state'])
+    .select(['newRows', 'updatedRows', 'unchangedRows', 'rejectedRows'])
+    .select(['committedBy', 'committedRows', 'committedPosition'])
+    .select(sql<Preview>`preview`.as('preview'))
+    .where('companyId', '=', companyId);
+}
+
+/** Holds off any other preview or commit of it until the transaction ends. */
+export async function lockImport(db: Database, key: ImportKey): Promise<StoredImport> {
+  return selectImports(db, key.companyId)
+    .where('id', '=', key.id)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(() => errors.notFound('import'));
+}
+
+export function updateImport(
+  db: Database,
+  { companyId, id }: ImportKey,
+): UpdateQueryBuilder<DB, 'imports', 'imports', UpdateResult> {
+  return db.updateTable('imports').where('companyId', '=', companyId).where('id', '=', id);
+}
+
+export async function getImport(db: Database, key: ImportKey): Promise<Import> {
+  const stored = await selectImports(db, key.companyId)
+    .select(firstErrors)
+    .where('id', '=', key.id)
+    .executeTakeFirstOrThrow(() => errors.notFound('import'));
+  return toImport(stored);
+}
+
+export async function listImports(
+  db: Database,
+  companyId: string,
+  { cursor, limit }: PageQuery,
+): Promise<Page<Import>> {
+  let imports = selectImports(db, companyId).select(firstErrors);
+  if (cursor) {
+    const last = decodeCursor(cursor, positionSchema);
+    imports = imports.where(sql<boolean>`(created_at, id) < (${last.createdAt}, ${last.id})`);
+  }
+
+  const rows = await imports
+    .orderBy('createdAt', 'desc')
+    .orderBy('id', 'desc')
+    .limit(limit + 1)
+    .execute();
+  return toPage(rows.map(toImport), limit, ({ createdAt, id }) => ({ createdAt, id }));
+}
+
+function toImport(stored: StoredImport & Pick<Import, 'errors'>): Import {
+  const { companyId, encoding, committedBy, committedPosition, newRows, preview, ...shown } =
+    stored;
+  return {
+    ...shown,
+    ...preview,
+    validRows: newRows + stored.updatedRows + stored.unchangedRows,
+    failure: stored.state === 'failed' ? FAILURE : null,
+  };
+}

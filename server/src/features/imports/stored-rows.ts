@@ -1,0 +1,110 @@
+import { wholeNumber } from '@tracking/domain/schemas/fields';
+import {
+  MAX_IMPORT_ROWS,
+  type ImportRow,
+  type ImportRowQuery,
+  type RowOutcome,
+} from '@tracking/domain/schemas/import';
+import type { Page } from '@tracking/domain/schemas/page';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import type { Database } from '../../db/database.ts';
+import type { DB } from '../../db/tables.ts';
+import { decodeCursor, toPage } from '../../http/cursor.ts';
+import type { DecidedRow } from './deciding/decision.ts';
+import { getImport, updateImport, type ImportKey } from './stored-imports.ts';
+
+const MAX_LISTED_ERRORS = 1000;
+const ROWS_PER_READ = 2000;
+
+export interface StoredRow {
+  position: number;
+  content: DecidedRow;
+}
+
+/** Adds the rows, or replaces those that are at their positions. */
+export async function saveRows(db: Database, key: ImportKey, rows: StoredRow[]): Promise<void> {
+  if (rows.length === 0) return;
+  await sql`
+    insert into import_rows (company_id, import_id, position, outcome, content)
+    select ${key.companyId}, ${key.id}, position, outcome, content::json
+    from unnest(
+      ${rows.map((row) => row.position)}::integer[],
+      ${rows.map((row) => row.content.outcome)}::row_outcome[],
+      -- A line for each row, which saves escaping every quote for an array.
+      string_to_array(${rows.map((row) => JSON.stringify(row.content)).join('\n')}, chr(10))
+    ) as new (position, outcome, content)
+    on conflict (company_id, import_id, position)
+      do update set outcome = excluded.outcome, content = excluded.content
+  `.execute(db);
+}
+
+/**
+ * The `count` rows that follow a position. It is a range and no limit, because PostgreSQL has no
+ * statistics on a new import yet, and might sort all of its rows to find the first few.
+ */
+export function selectRows(
+  db: Database,
+  key: ImportKey,
+  after: number,
+  count: number,
+): SelectQueryBuilder<DB, 'importRows', StoredRow> {
+  return db
+    .selectFrom('importRows')
+    .select(['position', sql<DecidedRow>`content`.as('content')])
+    .where('companyId', '=', key.companyId)
+    .where('importId', '=', key.id)
+    .where('position', '>', after)
+    .where('position', '<=', after + count)
+    .orderBy('position');
+}
+
+/** The rows with an outcome, or all rows, some at a time. */
+export async function* readRows(
+  db: Database,
+  key: ImportKey,
+  outcome: RowOutcome | undefined,
+  after = 0,
+): AsyncGenerator<StoredRow[]> {
+  const { validRows, rejectedRows } = await getImport(db, key);
+  if (outcome === 'rejected' && rejectedRows === 0) return;
+
+  for (let position = after; position < validRows + rejectedRows; position += ROWS_PER_READ) {
+    const rows = selectRows(db, key, position, ROWS_PER_READ);
+    yield await (outcome ? rows.where('outcome', '=', outcome) : rows).execute();
+  }
+}
+
+export async function listRows(
+  db: Database,
+  key: ImportKey,
+  { outcome, cursor, limit }: ImportRowQuery,
+): Promise<Page<ImportRow>> {
+  const after = cursor ? decodeCursor(cursor, wholeNumber(0, MAX_IMPORT_ROWS)) : 0;
+  const rows = await atLeast(limit + 1, readRows(db, key, outcome, after));
+  const { items, nextCursor } = toPage(rows, limit, (row) => row.position);
+  return { items: items.map((row) => toImportRow(row.content)), nextCursor };
+}
+
+/** Copies them to the import, so that asking for its progress reads none of its rows. */
+export async function saveFirstErrors(db: Database, key: ImportKey): Promise<void> {
+  const rows = await atLeast(MAX_LISTED_ERRORS, readRows(db, key, 'rejected'));
+  const errors = rows.flatMap(({ content: { row, errors } }) =>
+    Object.entries(errors).map(([field, { message }]) => ({ row, field, message })),
+  );
+  const firstErrors = JSON.stringify(errors.slice(0, MAX_LISTED_ERRORS));
+  await updateImport(db, key).set({ firstErrors }).execute();
+}
+
+async function atLeast(count: number, batches: AsyncIterable<StoredRow[]>): Promise<StoredRow[]> {
+  const rows: StoredRow[] = [];
+  for await (const batch of batches) {
+    rows.push(...batch);
+    if (rows.length >= count) break;
+  }
+  return rows;
+}
+
+function toImportRow(decided: DecidedRow): ImportRow {
+  const { row, outcome, values, mergedValues = values, oldValues = {}, errors } = decided;
+  return { row, outcome, values: mergedValues, oldValues, errors };
+}

@@ -1,0 +1,59 @@
+import { sql } from 'kysely';
+import type { Database } from '../../db/database.ts';
+
+/** With fewer new rows than this, even a bad plan is quick. */
+const FEW_ROWS = 500;
+
+/** The tables that an import grows, with the columns that it and scans look records up by. */
+const KEY_COLUMNS = new Map([
+  ['accounts', sql`company_id, id, name_key, customer_number`],
+  ['locations', sql`company_id, id, account_id`],
+  ['assets', sql`company_id, id, code_key, location_id, deleted_at`],
+  ['placements', sql`company_id, asset_id, location_id`],
+]);
+
+interface TableGrowth {
+  /** After each chunk. */
+  add(rowCount: number): Promise<void>;
+  finish(): Promise<void>;
+}
+
+/**
+ * While PostgreSQL believes that a company has next to no rows, it finds one of them by reading
+ * them all. So a table is analysed whenever the company's share of it has doubled.
+ */
+export async function watchTableGrowth(db: Database, companyId: string): Promise<TableGrowth> {
+  const knownCounts = new Map<string, number>();
+  for (const table of KEY_COLUMNS.keys()) {
+    knownCounts.set(table, await countRows(db, companyId, table));
+  }
+  let added = 0;
+  let nextCheck = FEW_ROWS;
+
+  return {
+    async add(rowCount) {
+      added += rowCount;
+      if (added < nextCheck) return;
+      nextCheck = 3 * added;
+
+      for (const [table, columns] of KEY_COLUMNS) {
+        const count = await countRows(db, companyId, table);
+        if (count <= 2 * (knownCounts.get(table) ?? 0)) continue;
+        await sql`analyze ${sql.table(table)} (${columns})`.execute(db);
+        knownCounts.set(table, count);
+      }
+    },
+
+    async finish() {
+      if (added < FEW_ROWS) return;
+      await sql`analyze accounts, locations, assets, placements, changes`.execute(db);
+    },
+  };
+}
+
+async function countRows(db: Database, companyId: string, table: string): Promise<number> {
+  const { rows } = await sql<{ count: number }>`
+    select count(*) from ${sql.table(table)} where company_id = ${companyId}
+  `.execute(db);
+  return rows[0]?.count ?? 0;
+}
