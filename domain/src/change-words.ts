@@ -78,6 +78,7 @@ const FIELDS: Record<string, FieldWords> = {
   timeZone: { label: 'Time zone', describe: (zone) => String(zone).replace(/_/g, ' ') },
   currency: { label: 'Currency' },
   dismissedTag: { label: 'Code', isEvent: true },
+  issuedCodes: { label: 'Codes', isEvent: true },
 };
 
 /** What a new record has unless someone says otherwise, which is not worth a line. */

@@ -1,7 +1,10 @@
 import type { Action } from '@tracking/domain/permissions';
+import { writeCompany } from '../../src/db/write.ts';
+import { issueRun } from '../../src/features/labels/issue-run.ts';
 import { companyWithOneAsset, type CompanyWithOneAsset } from '../companies.ts';
 import { brewerList, previewList } from '../imports.ts';
 import { resetTokenOf } from '../reset-token.ts';
+import { server } from '../server-of-this-file.ts';
 import { tokenOf } from '../values.ts';
 
 /** A company with one of each kind of record. */
@@ -12,6 +15,7 @@ export interface Fixture extends CompanyWithOneAsset {
   deletedAsset: { id: string };
   /** An import that has not been committed. */
   preview: { id: string };
+  labelRunId: string;
 }
 
 export interface RouteCase {
@@ -35,10 +39,14 @@ export async function createFixture(): Promise<Fixture> {
   const deletedAsset = await company.admin.addAsset(company.location);
   await company.admin.call('DELETE', `/assets/${deletedAsset.id}`);
   const preview = await previewList(company.admin, 'assets', brewerList(1));
+  const labelRunId = await writeCompany(server, company.admin.member, (write) =>
+    issueRun(write, 'TAG', 2),
+  );
   return {
     ...company,
     deletedAsset,
     preview,
+    labelRunId,
     invitedMember,
     inviteToken: tokenOf(link),
     resetToken,

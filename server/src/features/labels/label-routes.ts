@@ -1,6 +1,65 @@
+import { labelCode } from '@tracking/domain/label-code';
+import { idParams } from '@tracking/domain/schemas/fields';
+import {
+  assetLabelsSchema,
+  labelRunSchema,
+  newLabelRunSchema,
+  runLabelsSchema,
+} from '@tracking/domain/schemas/label';
+import { pageOf, pageQuery } from '@tracking/domain/schemas/page';
+import { writeCompany } from '../../db/write.ts';
 import type { Api } from '../../http/api.ts';
 import type { Services } from '../../services.ts';
+import { issueRun } from './issue-run.ts';
+import { makePdf } from './pdf/make-pdf.ts';
+import { readAssetLabels } from './read-asset-labels.ts';
+import { getRun, listRuns, readRunLabels } from './read-runs.ts';
+
+const PDF_HEADERS = {
+  'Content-Type': 'application/pdf',
+  'Content-Disposition': 'attachment; filename="labels.pdf"',
+};
 
 export function labelRoutes(api: Api, services: Services): void {
-  void [api, services];
+  const { db } = services;
+
+  // It changes nothing, but a thousand ids are too long for an address.
+  api.post('/labels', {
+    config: { access: 'editAssets' },
+    schema: { body: assetLabelsSchema },
+    handler: async ({ caller: { company }, body }, reply) => {
+      const labels = await readAssetLabels(db, company.id, body);
+      const pdf = await makePdf({ owner: company.name, labels, options: body });
+      return reply.headers(PDF_HEADERS).send(pdf);
+    },
+  });
+
+  api.post('/labels/runs', {
+    config: { access: 'editAssets' },
+    schema: { body: newLabelRunSchema, response: { 200: labelRunSchema } },
+    handler: async ({ caller: { company, member }, body: { prefix, count, ...kind } }) => {
+      // All codes of a prefix take the same room, so one proof shows that the run can be printed.
+      const proof = [{ code: labelCode(prefix, 1) }];
+      await makePdf({ owner: company.name, labels: proof, options: { ...kind, firstPosition: 1 } });
+
+      const id = await writeCompany(services, member, (write) => issueRun(write, prefix, count));
+      return getRun(db, company.id, id);
+    },
+  });
+
+  api.get('/labels/runs', {
+    config: { access: 'editAssets' },
+    schema: { querystring: pageQuery, response: { 200: pageOf(labelRunSchema) } },
+    handler: ({ caller, query }) => listRuns(db, caller.company.id, query),
+  });
+
+  api.get('/labels/runs/:id/pdf', {
+    config: { access: 'editAssets' },
+    schema: { params: idParams, querystring: runLabelsSchema },
+    handler: async ({ caller: { company }, params, query }, reply) => {
+      const labels = await readRunLabels(db, company.id, params.id, query.fromCode);
+      const pdf = await makePdf({ owner: company.name, labels, options: query });
+      return reply.headers(PDF_HEADERS).send(pdf);
+    },
+  });
 }

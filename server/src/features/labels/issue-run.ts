@@ -1,0 +1,85 @@
+import { codeKey } from '@tracking/domain/code';
+import { HIGHEST_LABEL_NUMBER, labelCode } from '@tracking/domain/label-code';
+import { sql } from 'kysely';
+import { logEdit } from '../../db/change-log.ts';
+import type { Write } from '../../db/write.ts';
+import { errors } from '../../errors.ts';
+
+/** Reserves codes that the company has never met, and gives the id of their run. */
+export async function issueRun(write: Write, prefix: string, count: number): Promise<string> {
+  const { companyId, memberId, seq: changeSeq, now: issuedAt } = write;
+  const { codes, lastNumber } = await findFreeCodes(write, prefix, count);
+  const { id } = await write.db
+    .insertInto('labelRuns')
+    .values({ companyId, changeSeq, memberId, issuedAt, prefix, lastNumber, codes })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+
+  const issuedCodes = `${codes[0]} to ${codes.at(-1)}`;
+  await logEdit(write, 'company', { id: companyId }, { issuedCodes });
+  return id;
+}
+
+async function findFreeCodes(
+  write: Write,
+  prefix: string,
+  count: number,
+): Promise<{ codes: string[]; lastNumber: number }> {
+  const taken = new Set([...(await knownKeys(write, prefix)), ...(await replacedKeys(write))]);
+  const codes: string[] = [];
+  let number = await lastIssuedNumber(write, prefix);
+
+  while (codes.length < count) {
+    number += 1;
+    if (number > HIGHEST_LABEL_NUMBER) {
+      throw errors.conflict('prefix', 'This prefix has too few codes left. Choose another.');
+    }
+    const code = labelCode(prefix, number);
+    if (!taken.has(code)) codes.push(code);
+  }
+  return { codes, lastNumber: number };
+}
+
+async function lastIssuedNumber({ db, companyId }: Write, prefix: string): Promise<number> {
+  const lastRun = await db
+    .selectFrom('labelRuns')
+    .select('lastNumber')
+    .where('companyId', '=', companyId)
+    .where('prefix', '=', prefix)
+    .orderBy('lastNumber', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  return lastRun?.lastNumber ?? 0;
+}
+
+/** The codes of assets, deleted ones too, and of unknown tags. */
+async function knownKeys({ db, companyId }: Write, prefix: string): Promise<string[]> {
+  const columns = ['companyId', 'codeKey'] as const;
+  const known = db
+    .selectFrom('assets')
+    .select(columns)
+    .unionAll(db.selectFrom('scans').select(columns).where('assetId', 'is', null))
+    .unionAll(db.selectFrom('dismissedTags').select(columns));
+  const { keys } = await db
+    .selectFrom(known.as('known'))
+    // One value is read far sooner than 100,000 rows, and the company's scans wait meanwhile.
+    .select(sql<string[] | null>`json_agg(code_key)`.as('keys'))
+    .where('companyId', '=', companyId)
+    .where('codeKey', 'like', `${prefix}-%`)
+    .executeTakeFirstOrThrow();
+  return keys ?? [];
+}
+
+/** Only the change log remembers a code that an asset has given up for another. */
+async function replacedKeys({ db, companyId }: Write): Promise<string[]> {
+  const oldCode = sql<string>`fields -> 'code' ->> 'from'`;
+  const changes = await db
+    .selectFrom('changes')
+    .select(oldCode.as('code'))
+    .where('companyId', '=', companyId)
+    .where('recordType', '=', 'asset')
+    .where('action', '<>', 'created')
+    .where(oldCode, 'is not', null)
+    .execute();
+  return changes.map(({ code }) => codeKey(code));
+}

@@ -1,0 +1,113 @@
+import { STOCKS, type Box } from '@tracking/domain/label-stocks';
+import type { LabelKind } from '@tracking/domain/schemas/label';
+import { code128Marks, isAscii, qrMarks } from './barcodes.ts';
+import { fontHas, printableCode, printableName } from './fonts.ts';
+import type { Label } from './print-job.ts';
+import {
+  codeBlock,
+  heightOf,
+  nameBlock,
+  stack,
+  type PlacedText,
+  type TextStyle,
+} from './text-blocks.ts';
+import { MM } from './units.ts';
+
+/** Sheets and printers differ by about a millimetre, so this much stays blank all round. */
+const BLANK_EDGE = 1.5 * MM;
+const QR_SHARE_OF_WIDTH = 0.45;
+const GAP_AROUND_BARS = 0.5 * MM;
+const LARGEST_NAME_SIZE = 11;
+const CODE_TO_NAME_SIZE = 1.6;
+
+export interface Content extends Label {
+  owner: string;
+}
+
+/** In points from the label's top left corner. */
+export interface Layout {
+  marks: Box[];
+  texts: PlacedText[];
+}
+
+/** Null when this kind of label cannot carry the code so that it both scans and reads. */
+export function layOutLabel(
+  doc: PDFKit.PDFDocument,
+  content: Content,
+  { stock, symbology }: LabelKind,
+): Layout | null {
+  const printed = {
+    code: printableCode(content.code),
+    name: printableName(content.name ?? ''),
+    owner: printableName(content.owner),
+  };
+  if (!Array.from(printed.code).every(fontHas)) return null;
+
+  const { width, height } = STOCKS[stock].firstLabel;
+  const area = {
+    left: BLANK_EDGE,
+    top: BLANK_EDGE,
+    width: width * MM - 2 * BLANK_EDGE,
+    height: height * MM - 2 * BLANK_EDGE,
+  };
+  return symbology === 'qr' ? layOutQr(doc, printed, area) : layOutCode128(doc, printed, area);
+}
+
+/** The QR code on the left, and the words beside it. */
+function layOutQr(doc: PDFKit.PDFDocument, content: Required<Content>, area: Box): Layout | null {
+  const side = Math.min(area.height, area.width * QR_SHARE_OF_WIDTH);
+  const top = area.top + (area.height - side) / 2;
+  const marks = qrMarks(content.code, { left: area.left, top, width: side, height: side });
+
+  const style: TextStyle = {
+    ...nameStyleFor(area),
+    align: 'left',
+    left: area.left + side,
+    width: area.width - side,
+  };
+  const code = codeBlock(doc, content.code, codeStyleFor(style));
+  const codeIsLong = code.size < style.size;
+  const maxLines = codeIsLong ? 1 : 2;
+  const blocks = [
+    nameBlock(doc, content.owner && 'Property of', style, 1),
+    nameBlock(doc, content.owner, { ...style, font: 'bold' }, maxLines),
+    code,
+    nameBlock(doc, content.name, style, maxLines),
+  ];
+
+  const spareHeight = area.height - heightOf(blocks);
+  if (marks === null || spareHeight < 0) return null;
+  return { marks, texts: stack(blocks, area.top + spareHeight / 2) };
+}
+
+/** The owner above the bars, and the code and the name below them. */
+function layOutCode128(
+  doc: PDFKit.PDFDocument,
+  { code, name, owner }: Required<Content>,
+  area: Box,
+): Layout | null {
+  if (!isAscii(code)) return null;
+
+  const style = nameStyleFor(area);
+  const above = [nameBlock(doc, owner && `Property of ${owner}`, style, 1)];
+  const below = [codeBlock(doc, code, codeStyleFor(style)), nameBlock(doc, name, style, 1)];
+  const marks = code128Marks(code, {
+    ...area,
+    top: area.top + heightOf(above) + GAP_AROUND_BARS,
+    height: area.height - heightOf(above) - heightOf(below) - 2 * GAP_AROUND_BARS,
+  });
+  if (marks === null) return null;
+
+  const belowTop = area.top + area.height - heightOf(below);
+  return { marks, texts: [...stack(above, area.top), ...stack(below, belowTop)] };
+}
+
+/** Type that grows with the label: five lines and the code fit its height, a short name its width. */
+function nameStyleFor({ left, width, height }: Box): TextStyle {
+  const size = Math.min(LARGEST_NAME_SIZE, height / 9.2, width / 22);
+  return { font: 'regular', size, align: 'center', left, width };
+}
+
+function codeStyleFor(nameStyle: TextStyle): TextStyle {
+  return { ...nameStyle, font: 'bold', size: nameStyle.size * CODE_TO_NAME_SIZE };
+}

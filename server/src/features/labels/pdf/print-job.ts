@@ -1,0 +1,16 @@
+import type { PrintOptions } from '@tracking/domain/schemas/label';
+
+export interface Label {
+  code: string;
+  /** The asset's name. A new code has none. */
+  name?: string;
+}
+
+export interface PrintJob {
+  /** The company's name. */
+  owner: string;
+  labels: Label[];
+  options: PrintOptions;
+}
+
+export type PrintResult = { pdf: Uint8Array } | { refusal: string };
