@@ -4,6 +4,7 @@ import type { LitAsset } from '@tracking/domain/schemas/asset';
 import { useState, type ReactNode } from 'react';
 import { useIdentity } from '../../store/use-identity.ts';
 import { RefreshButton } from '../../ui/refresh-button.tsx';
+import { PrintLabelsButton } from '../labels/print-labels-button.tsx';
 import { AssetFormDialog } from './asset-form-dialog.tsx';
 import { DeleteAssetDialog } from './delete-asset-dialog.tsx';
 import { MoveAssetsDialog } from './move-assets-dialog.tsx';
@@ -29,6 +30,7 @@ export function AssetActions({ asset }: { asset: LitAsset }): ReactNode {
           {isLive ? 'Delete' : 'Restore'}
         </Button>
       )}
+      {isLive && <PrintLabelsButton assets={[asset]} />}
       {isLive && can(member, 'moveAssets') && (
         <Button variant="default" size="xs" onClick={() => setDialog('move')}>
           Move

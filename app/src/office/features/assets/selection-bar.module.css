@@ -4,7 +4,9 @@
   inset: auto var(--mantine-spacing-lg) 3.75rem;
   z-index: 2;
   display: flex;
+  flex-wrap: wrap;
   align-items: center;
+  justify-content: center;
   gap: var(--mantine-spacing-sm);
   width: fit-content;
   margin-inline: auto;
@@ -17,4 +19,12 @@
 
 .bar button {
   flex: none;
+}
+
+/* The count goes above the buttons, where one line cannot hold them all. */
+@media (max-width: 28em) {
+  .bar > p {
+    flex-basis: 100%;
+    text-align: center;
+  }
 }

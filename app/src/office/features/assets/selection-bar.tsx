@@ -2,6 +2,7 @@ import { Button, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { MAX_ASSETS_PER_MOVE, type LitAsset } from '@tracking/domain/schemas/asset';
 import type { ReactNode } from 'react';
+import { PrintLabelsButton } from '../labels/print-labels-button.tsx';
 import { MoveAssetsDialog } from './move-assets-dialog.tsx';
 import classes from './selection-bar.module.css';
 import type { Selection } from './use-selection.ts';
@@ -19,6 +20,7 @@ export function SelectionBar({ selection }: { selection: Selection<LitAsset> }):
       <Button variant="default" size="xs" onClick={selection.clear}>
         Clear
       </Button>
+      <PrintLabelsButton assets={selection.rows} />
       <Button size="xs" disabled={isTooMany} onClick={moveDialog.open}>
         Move selected
       </Button>

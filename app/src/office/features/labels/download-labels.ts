@@ -1,0 +1,39 @@
+import type { ErrorBody } from '@tracking/domain/schemas/error';
+import type {
+  ChosenAssets,
+  LabelRun,
+  PrintOptions,
+  RunLabels,
+} from '@tracking/domain/schemas/label';
+import type { AxiosInstance } from 'axios';
+import { downloadFile } from '../../store/download-file.ts';
+
+const CONFIRMATION = 'Labels downloaded. Print them at 100%.';
+
+export async function downloadAssetLabels(
+  api: AxiosInstance,
+  data: ChosenAssets & PrintOptions,
+): Promise<string> {
+  await downloadFile(api, 'labels.pdf', { method: 'POST', url: '/labels', data });
+  return CONFIRMATION;
+}
+
+export async function downloadRun(
+  api: AxiosInstance,
+  run: LabelRun,
+  params: RunLabels,
+): Promise<string> {
+  const url = `/labels/runs/${run.id}/pdf`;
+  await downloadFile(api, `labels-${run.firstCode}.pdf`, { url, params });
+  return CONFIRMATION;
+}
+
+/** Why the last try failed, unless one of the form's own fields shows that already. */
+export function problemOf(
+  failure: ErrorBody | undefined,
+  ownFields: string[] = [],
+): string | undefined {
+  const fields = failure?.fields ?? {};
+  if (ownFields.some((field) => field in fields)) return undefined;
+  return Object.values(fields)[0] ?? failure?.message;
+}

@@ -1,0 +1,98 @@
+import { Anchor, Group, Radio } from '@mantine/core';
+import type { Account } from '@tracking/domain/schemas/account';
+import type { StatusCounts } from '@tracking/domain/schemas/asset';
+import { id } from '@tracking/domain/schemas/fields';
+import { MAX_LABELS_PER_PDF } from '@tracking/domain/schemas/label';
+import { useState, type ReactNode } from 'react';
+import { z } from 'zod';
+import { useAddress } from '../../store/use-address.ts';
+import { useApiQuery } from '../../store/use-api-query.ts';
+import { useSave } from '../../store/use-save.ts';
+import { Link } from '../../ui/link.tsx';
+import { ASSET_LIST_PATH } from '../../ui/paths.ts';
+import { LocationSelect, RecordSelect } from '../../ui/record-select.tsx';
+import { countFor } from '../assets/light-filter.tsx';
+import { downloadAssetLabels, problemOf } from './download-labels.ts';
+import { PrintFields } from './print-fields.tsx';
+import { PrintForm } from './print-form.tsx';
+import { usePrintOptions } from './use-print-options.ts';
+
+const viewSchema = z.object({
+  of: z.enum(['account', 'location']).catch('account'),
+  holderId: id.optional().catch(undefined),
+});
+
+const ACCOUNTS = {
+  label: 'Account',
+  path: '/accounts',
+  params: { active: true },
+  detailOf: (account: Account) => account.customerNumber,
+};
+
+const INTRODUCTION = (
+  <>
+    One label for each asset, with the code that it has now, and up to{' '}
+    {MAX_LABELS_PER_PDF.toLocaleString()} in a PDF. To print only some, select them in the{' '}
+    <Anchor component={Link} href={ASSET_LIST_PATH} inherit underline="always">
+      asset list
+    </Anchor>
+    .
+  </>
+);
+
+/** Labels for all that an account or a location holds. */
+export function HolderLabelsForm(): ReactNode {
+  const { view, amend } = useAddress(viewSchema);
+  const print = usePrintOptions();
+  const { run, isPending, failure } = useSave();
+  const [wasSubmitted, setWasSubmitted] = useState(false);
+
+  const isChosen = view.holderId !== undefined;
+  const holder =
+    view.of === 'account' ? { accountId: view.holderId } : { locationId: view.holderId };
+  const counts = useApiQuery<StatusCounts>('/assets/counts', { params: holder, enabled: isChosen });
+  const field = {
+    value: view.holderId ?? null,
+    error: wasSubmitted && !isChosen ? `Choose the ${view.of}.` : undefined,
+    onChange: (holderId: string) => amend({ holderId }),
+  };
+
+  function chooseKind(kind: string): void {
+    setWasSubmitted(false);
+    amend({ of: viewSchema.shape.of.parse(kind), holderId: undefined });
+  }
+
+  function download(): void {
+    setWasSubmitted(true);
+    if (isChosen) run((api) => downloadAssetLabels(api, { ...holder, ...print.options }));
+  }
+
+  return (
+    <PrintForm
+      introduction={INTRODUCTION}
+      submitLabel="Download PDF"
+      isSubmitting={isPending}
+      problem={problemOf(failure)}
+      onSubmit={download}
+    >
+      <PrintFields {...print} count={countFor(undefined, counts.data)}>
+        <Radio.Group label="All assets of" value={view.of} onChange={chooseKind}>
+          <Group gap="xl" mt="xs">
+            <Radio value="account" label="An account" />
+            <Radio value="location" label="A location" />
+          </Group>
+        </Radio.Group>
+        {view.of === 'account' ? (
+          <RecordSelect
+            {...field}
+            label="Account"
+            source={ACCOUNTS}
+            describe={({ name }) => name}
+          />
+        ) : (
+          <LocationSelect {...field} label="Location" />
+        )}
+      </PrintFields>
+    </PrintForm>
+  );
+}

@@ -1,0 +1,83 @@
+import { Group, TextInput } from '@mantine/core';
+import { useQueryClient } from '@tanstack/react-query';
+import { labelCode, suggestPrefix } from '@tracking/domain/label-code';
+import { labelsPerSheet, STOCKS } from '@tracking/domain/label-stocks';
+import {
+  MAX_LABELS_PER_PDF,
+  newLabelRunSchema,
+  type LabelRun,
+} from '@tracking/domain/schemas/label';
+import type { Page } from '@tracking/domain/schemas/page';
+import type { AxiosInstance } from 'axios';
+import { useState, type ReactNode } from 'react';
+import { useApiQuery } from '../../store/use-api-query.ts';
+import { useIdentity } from '../../store/use-identity.ts';
+import { useSave } from '../../store/use-save.ts';
+import { downloadRun, problemOf } from './download-labels.ts';
+import { PrintFields } from './print-fields.tsx';
+import { PrintForm } from './print-form.tsx';
+import { usePrintOptions } from './use-print-options.ts';
+
+const NOT_DOWNLOADED =
+  'The codes were made, but their PDF did not arrive. Use “Download again” in the list below.';
+
+export function NewRunForm(): ReactNode {
+  const { company } = useIdentity();
+  const cache = useQueryClient();
+  const print = usePrintOptions();
+  const { run, isPending, failure } = useSave();
+  const lastRuns = useApiQuery<Page<LabelRun>>('/labels/runs', { params: { limit: 1 } });
+  const [typedPrefix, setTypedPrefix] = useState<string>();
+  const [typedCount, setTypedCount] = useState<string>();
+  const [wasIssued, setWasIssued] = useState(false);
+
+  // Until something is typed, the form goes on with the last prefix, and fills the sheet.
+  const { stock, symbology, firstPosition } = print.options;
+  const prefix = typedPrefix ?? lastRuns.data?.items[0]?.prefix ?? suggestPrefix(company.name);
+  const count = typedCount ?? String(labelsPerSheet(STOCKS[stock]) - firstPosition + 1);
+  const validPrefix = newLabelRunSchema.shape.prefix.safeParse(prefix).data;
+  const validCount = newLabelRunSchema.shape.count.safeParse(Number(count)).data;
+
+  async function issueAndDownload(api: AxiosInstance): Promise<string> {
+    setWasIssued(false);
+    const wanted = { prefix, count: Number(count), stock, symbology };
+    const { data: issued } = await api.post<LabelRun>('/labels/runs', wanted);
+    setWasIssued(true);
+    void cache.invalidateQueries({ queryKey: ['labels'] });
+    return downloadRun(api, issued, print.options);
+  }
+
+  return (
+    <PrintForm
+      introduction="Stick these on equipment and scan each with the phone app to add it. Every code is new: none has been issued, used or scanned in your company before."
+      submitLabel="Make codes and download"
+      isSubmitting={isPending}
+      problem={failure && wasIssued ? NOT_DOWNLOADED : problemOf(failure, ['prefix', 'count'])}
+      onSubmit={() => run(issueAndDownload)}
+    >
+      <PrintFields {...print} count={validCount}>
+        <Group grow align="flex-start" gap="md">
+          <TextInput
+            label="Prefix"
+            description={
+              validPrefix ? `As in ${labelCode(validPrefix, 123)}` : 'Letters and digits'
+            }
+            autoCapitalize="characters"
+            spellCheck={false}
+            value={prefix}
+            error={failure?.fields?.prefix}
+            onChange={({ target }) => setTypedPrefix(target.value)}
+          />
+          <TextInput
+            label="How many"
+            description={`Up to ${MAX_LABELS_PER_PDF.toLocaleString()} in a PDF`}
+            inputMode="numeric"
+            value={count}
+            error={failure?.fields?.count}
+            onChange={({ target }) => setTypedCount(target.value.replace(/\D/g, ''))}
+          />
+        </Group>
+      </PrintFields>
+    </PrintForm>
+  );
+}
