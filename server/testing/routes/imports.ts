@@ -1,4 +1,3 @@
-import { brewerList } from '../imports.ts';
 import { page, type RouteCase } from './fixture.ts';
 
 const ofImport: RouteCase = { access: 'administer', record: ({ preview }) => preview };
@@ -10,7 +9,7 @@ export const importCases: Record<string, RouteCase> = {
     body: () => ({
       kind: 'assets',
       encoding: 'utf-8',
-      file: new File([brewerList(1).join('\n')], 'assets.csv'),
+      file: new File(['Code,Name\nURN-1,Urn'], 'assets.csv'),
     }),
   },
   'PUT /import/:id': {

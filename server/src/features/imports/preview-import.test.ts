@@ -87,7 +87,7 @@ test('a refused file is not kept', async () => {
   expect(await admin.list('/import')).toEqual([]);
 });
 
-test.each([1, 1_000_000])('a file that is %i bytes over 50 MB gets a 413', async (excess) => {
+test.each([1, 1_000_000])('a file of 50 MB + %i B gets a 413', async (excess) => {
   const { admin } = await emptyCompany();
   const form = importForm('assets', new Uint8Array(MAX_IMPORT_BYTES + excess));
 

@@ -36,7 +36,11 @@ test.each([
 test.each([
   ['by its number alone', ',C-1,250', { name: 'Harbor', annualRevenueCents: 250_00 }],
   ['by its number, and renamed', 'Dock,C-1,', { name: 'Dock', annualRevenueCents: 100_00 }],
-  ['by its name', 'Harbor,,250', { customerNumber: 'C-1', annualRevenueCents: 250_00 }],
+  [
+    'by its name',
+    'HARBOR,,250',
+    { name: 'Harbor', customerNumber: 'C-1', annualRevenueCents: 250_00 },
+  ],
 ])('an account is updated %s', async (_how, line, harbor) => {
   const admin = await adminOfHarborAndPier();
 

@@ -89,6 +89,8 @@ function decideUpdate(deciding: Deciding, row: ListRow, account: Account): Decis
   const { id, version, name, customerNumber, annualRevenueCents } = account;
   const before = { accountName: name, customerNumber, annualRevenueCents };
   const after = { ...before, ...givenValues(deciding, row) };
+  // A name that only finds the account does not change how it is spelt.
+  if (nameKey(after.accountName) === nameKey(name)) after.accountName = name;
 
   const { accountName, ...figures } = after;
   return update(row, before, after, { id, version, fields: { name: accountName, ...figures } });
