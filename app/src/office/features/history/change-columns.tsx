@@ -48,22 +48,6 @@ function timeOf({ changedAt }: LoggedChange): ReactNode {
   return <CompanyTime instant={changedAt} />;
 }
 
-function authorOf({ memberName }: LoggedChange): string {
-  return memberName ?? 'Server operator';
-}
-
-function deedOf({ action, recordType, recordId, memberId, fields }: LoggedChange): string {
-  if (memberId === recordId && fields.name?.from === null) return 'Accepted invite';
-  if (fields.inviteLink) return 'Renewed invite';
-  if (fields.password) return 'Set new password';
-  if (fields.dismissedTag) return 'Dismissed unknown tag';
-  if (fields.issuedCodes) return 'Made new codes for labels';
-  if (action === 'edited' && (fields.locationId || fields.movedTo)) return 'Moved asset';
-  if (action === 'created' && recordType === 'member') return 'Invited user';
-  if (action === 'created' && recordType === 'company') return 'Created company';
-  return `${VERBS[action]} ${RECORDS[recordType].noun}`;
-}
-
 function recordOf(change: LoggedChange): ReactNode {
   const { recordType, recordId, names } = change;
   return (
