@@ -41,12 +41,16 @@ const NARROW_COLUMNS: Column<LabelRun>[] = [
 
 export function RunList(): ReactNode {
   const list = usePagedList<LabelRun>('/labels/runs', {});
+  const page = list.query.data;
+  const total = page?.nextCursor === null ? list.offset + page.items.length : undefined;
+
   return (
     <Stack gap="sm" mt="lg" maw={720}>
       <Title order={2}>Codes made so far</Title>
       <PagedTable
         label="Codes made so far"
         list={list}
+        total={total}
         columns={COLUMNS}
         narrowColumns={NARROW_COLUMNS}
         empty={
