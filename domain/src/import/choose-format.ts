@@ -32,7 +32,7 @@ export function chooseFormat<Value>(
   return (text) => {
     const value = chosen ? chosen.parse(text) : agreedValue(text, formats);
     if (value !== null) return { value };
-    if (!formats.some((format) => fits(format, text))) return { problem: advice };
+    if (fitsNone(formats, text)) return { problem: advice };
     if (!chosen) return UNANSWERED;
     return { problem: `This does not fit the column, which is read as "${chosen.label}".` };
   };
@@ -41,12 +41,13 @@ export function chooseFormat<Value>(
 function formatOf<Value>(column: Column, choice: FormatChoice<Value>): Format<Value> | undefined {
   const { formats, spell } = choice;
   const texts = [...new Set(column.cells.filter((cell) => typeof cell === 'string'))];
-  const telling = texts.filter((text) => disagreeOn(text, formats));
-  const fitting = formats.filter((format) => telling.every((text) => fits(format, text)));
-  if (fitting.length === 0) return askAboutMixture(column, formats, telling);
+  const fitting = formats.filter((format) =>
+    texts.every((text) => fits(format, text) || fitsNone(formats, text)),
+  );
+  if (fitting.length === 0) return askAboutMixture(column, formats, texts);
   if (fitting.length === 1) return fitting[0];
 
-  const example = telling.find((text) => disagreeOn(text, fitting));
+  const example = texts.find((text) => disagreeOn(text, fitting));
   if (example === undefined) return fitting[0];
 
   const answer = column.ask('format', {
@@ -79,6 +80,10 @@ function askAboutMixture<Value>(
 
 function fits<Value>(format: Format<Value>, text: string): boolean {
   return format.parse(text) !== null;
+}
+
+function fitsNone<Value>(formats: Format<Value>[], text: string): boolean {
+  return !formats.some((format) => fits(format, text));
 }
 
 function disagreeOn<Value>(text: string, formats: Format<Value>[]): boolean {

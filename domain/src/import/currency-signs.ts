@@ -1,9 +1,10 @@
 import * as currencies from 'dinero.js/currencies';
 
 const CODES = new Set<string>(Object.values(currencies).map((currency) => currency.code));
-const SIGN = /^(?:[a-z]{0,3}(?!¢)\p{Sc}|(?:kr|s?fr|rs?|zł|kč|ft|lei)\.?)$/iu;
+const SIGN =
+  /^(?:(?!¢)\p{Sc}|(?:[acrs]|us|ca|au|nz|hk|sg|mx|nt|usd|cad|aud)\$|(?:kr|s?fr|rs?|zł|kč|ft|lei)\.?)$/iu;
 
-/** `$`, `US$`, `USD` or `kr.`, but not the `k` of `5k` or a `¢`, which change the amount. */
+/** `$`, `US$`, `USD` or `kr.`, but not `k€` or `¢`, which change the amount. */
 export function isCurrencySign(word: string): boolean {
   return SIGN.test(word) || CODES.has(word.toUpperCase());
 }

@@ -18,6 +18,7 @@ interface FieldRule {
 
 // As a workbook holds them, and as they are saved to CSV.
 const SPREADSHEET_ERROR = /^#(?:N\/A|NAME\?|(?:REF|VALUE|DIV\/0|NUM|NULL|SPILL|CALC)!|#{4,})$/;
+const MOST_REMEMBERED = 10_000;
 
 const asset = newAssetSchema.shape;
 const account = newAccountSchema.shape;
@@ -50,14 +51,26 @@ const RULES: Record<ImportField, FieldRule> = {
 /** Looks at a whole column, asks what it must, and gives the function that reads its cells. */
 export function readerOf(column: Column): CellReader {
   const read = RULES[column.field].readerFor(column);
+  // Most columns repeat a few values, which need reading only once.
+  const remembered = new Map<Cell, Reading>();
+
   return (cell) => {
-    if (typeof cell !== 'string' && cell.type === 'unreadable') return { problem: cell.problem };
-    if (SPREADSHEET_ERROR.test(textOf(cell))) {
-      return { problem: 'The spreadsheet shows an error here in place of a value.' };
-    }
-    const reading = read(cell);
-    return reading && 'value' in reading ? checkValue(column.field, reading.value) : reading;
+    const known = remembered.get(cell);
+    if (known !== undefined) return known;
+
+    const reading = readAndCheck(cell, read, column.field);
+    if (remembered.size < MOST_REMEMBERED) remembered.set(cell, reading);
+    return reading;
   };
+}
+
+function readAndCheck(cell: Cell, read: CellReader, field: ImportField): Reading {
+  if (typeof cell !== 'string' && cell.type === 'unreadable') return { problem: cell.problem };
+  if (SPREADSHEET_ERROR.test(textOf(cell))) {
+    return { problem: 'The spreadsheet shows an error here in place of a value.' };
+  }
+  const reading = read(cell);
+  return reading && 'value' in reading ? checkValue(field, reading.value) : reading;
 }
 
 /** By the same schema as the field's form. */

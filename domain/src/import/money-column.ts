@@ -16,7 +16,7 @@ export function moneyReader(column: Column): CellReader {
   const readText = chooseFormat(column, {
     formats: decimalFormats(parseAmount),
     spell: (amount) => (Number.isInteger(amount) ? `${amount}` : `about ${amount.toFixed(2)}`),
-    advice: 'Give an amount such as 1249.50.',
+    advice: 'Give an amount in plain digits, such as 1249.50.',
   });
 
   return (cell) => {
@@ -47,7 +47,7 @@ function wholeCents(cents: number): Reading {
 function refusedCurrencySigns(column: Column, headerSign: string | null): string[] {
   const { currency, field } = column;
   const ownSigns = signsOf(currency);
-  const signs = new Set(column.cells.flatMap(signsIn));
+  const signs = new Set([...new Set(column.cells)].flatMap(signsIn));
   if (headerSign) signs.add(headerSign);
   const foreignSigns = [...signs].filter((sign) => !ownSigns.has(sign.toUpperCase()));
   if (foreignSigns.length === 0) return [];

@@ -29,6 +29,8 @@ export function parsePlainNumber(text: string, mark: DecimalMark): number | null
 /** An amount of money, in whatever currency it names. */
 export function parseAmount(text: string, mark: DecimalMark): number | null {
   if (text.length > LONGEST_AMOUNT) return null;
+  if (PLAIN_NUMBER[mark].test(text)) return Number(text.replace(',', '.'));
+
   const figure = withLatinDigits(text)
     .replace(SIGN_OR_WORD, (word) => (isCurrencySign(word) ? ' ' : word))
     .trim();

@@ -44,8 +44,10 @@ export async function readNumberStyles(
 }
 
 function styleOf(pattern: string, dayZero: number): NumberStyle {
-  if (!pattern || !isValidFormat(pattern)) return generalStyle;
-  return getFormatInfo(pattern).isDate ? dateStyle(dayZero) : numberStyle(pattern);
+  if (!pattern || pattern === GENERAL || !isValidFormat(pattern)) return generalStyle;
+  if (getFormatInfo(pattern).isDate) return dateStyle(dayZero);
+  // "BR-"General shows the code BR-420, but would shorten a long one to BR-1.2E+11.
+  return numberStyle(pattern.replace(/General/gi, '0'));
 }
 
 function dateStyle(dayZero: number): NumberStyle {

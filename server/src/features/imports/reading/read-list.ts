@@ -32,7 +32,7 @@ export interface ReadOptions {
 
 export interface ListRow {
   row: number;
-  /** One for each column, as the file has it. */
+  /** As the file has them: one for each column, and then any that the row has too many. */
   cells: string[];
   values: ImportValues;
   /** By field. A problem with the row as a whole is under `row`. */
@@ -130,7 +130,10 @@ function readRecord(
   usedColumns: UsedColumn[],
   defaults: Defaults,
 ): ListRow {
-  const cells = headers.map((_, index) => storableText(textOf(record.cells[index] ?? '')));
+  const ownCells = record.problem ? record.cells : record.cells.slice(0, headers.length);
+  const cells = ownCells.map((cell) => storableText(textOf(cell)));
+  while (cells.length < headers.length) cells.push('');
+
   const values = { ...defaults };
   const problems: ListRow['errors'] = {};
   if (record.problem) problems.row = { cell: '', message: record.problem };

@@ -9,6 +9,7 @@ import { markShiftedRows } from './shifted-rows.ts';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const DELIMITER_LINE = /^"?sep=(.)"?[,;\t]*\n/i;
+const CONTENT = /[^\s,;|]/;
 const SAMPLE_LENGTH = 64 * 1024;
 // How other programs keep Excel from dropping the zeros of ="000420".
 const TEXT_FORMULA = /^="([^"]*)"$/;
@@ -18,6 +19,7 @@ export function readTextFile(file: Uint8Array, encoding: string, kind: ImportKin
   // Excel shows no row for its `sep=` line, so it is not counted.
   const [delimiterLine = '', namedDelimiter] = DELIMITER_LINE.exec(wholeText) ?? [];
   const text = wholeText.slice(delimiterLine.length);
+  if (!CONTENT.test(text)) return [];
   const delimiter = namedDelimiter ?? delimiterOf(text, kind);
 
   const rows = splitIntoRows(text, delimiter);

@@ -5,8 +5,9 @@ import { errors } from '../../../errors.ts';
 import type { FileRow } from './file-rows.ts';
 
 const TOTAL = /^(?:grand |sub-?)?totals?:?$/i;
+const RULED_LINE = /^[-–—=_*~`]*$/;
 
-export interface Table {
+interface Table {
   headerRow: FileRow;
   /** One for each column. Empty for a column that has values and no header. */
   headers: string[];
@@ -21,15 +22,14 @@ export function tableOf(rows: FileRow[], kind: ImportKind): Table {
   if (!headerRow) throw errors.invalid({ file: 'This is empty. Choose a file that holds a list.' });
 
   const records = rows.slice(header.index + 1);
-  const width = records.reduce(
-    (most, record) => Math.max(most, widthOf(record)),
-    widthOf(headerRow),
-  );
+  const soundRows = [headerRow, ...records].filter((row) => !row.problem);
+  const width = soundRows.reduce((widest, row) => Math.max(widest, widthOf(row)), 0);
   const headers = Array.from({ length: width }, (_, index) => textOf(headerRow.cells[index] ?? ''));
 
   for (const record of records) {
     const repeatsHeaders = headers.every((name, index) => name === (record.cells[index] ?? ''));
     if (repeatsHeaders) record.problem = 'This row repeats the headers.';
+    if (isRuledLine(record)) record.problem = 'This row is only a ruled line.';
   }
   const last = records.at(-1);
   if (last && isTotal(last)) last.problem = 'This row looks like a total of the rows above it.';
@@ -39,6 +39,10 @@ export function tableOf(rows: FileRow[], kind: ImportKind): Table {
 
 function widthOf({ cells }: FileRow): number {
   return cells.findLastIndex((cell) => cell !== '') + 1;
+}
+
+function isRuledLine({ cells }: FileRow): boolean {
+  return cells.every((cell) => RULED_LINE.test(textOf(cell)));
 }
 
 /** The word, and then figures alone. */

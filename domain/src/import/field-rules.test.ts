@@ -1,0 +1,58 @@
+import { expect, test } from 'vitest';
+import { readColumn } from '../../testing/columns.ts';
+import { UNANSWERED } from './column.ts';
+
+test.each([
+  ['code', '1E500', '1E500'],
+  ['name', 'NULL', 'NULL'],
+  ['lat', '40.712', 40.712],
+  ['lng', '−74,006°', -74.006],
+  ['useTaxRate', '8,875 %', 8.875],
+  ['useTaxRate', '0.25', 0.25],
+  ['usefulLifeYears', '5 years', 5],
+  ['working', 'TRUE', true],
+  ['working', 'Nein', false],
+  ['working', 'Out of order', false],
+  ['useTaxPaid', 'Paid', true],
+  ['isVehicle', '0', false],
+] as const)('the %s "%s" is %s', (field, text, value) => {
+  expect(readColumn(field, [text])).toEqual({ values: [value], questions: [] });
+});
+
+test.each([
+  ['code', '8.93144E+18', 'lost digits'],
+  ['serial', '8,93144E+18', 'lost digits'],
+  ['customerNumber', '1E+12', 'lost digits'],
+  ['code', '42', 'at least 3 characters'],
+  ['accountName', '#N/A', 'shows an error'],
+  ['lat', '91', '-90 to 90'],
+  ['lng', '74.006 W', 'as a number'],
+  ['usefulLifeYears', '2.5', 'whole number'],
+  ['working', 'maybe', 'yes or no'],
+] as const)('the %s "%s" is flagged', (field, text, reason) => {
+  expect(readColumn(field, [text]).values).toEqual([{ problem: expect.stringContaining(reason) }]);
+});
+
+test('a life under a header that says months is not taken as years', () => {
+  expect(readColumn('usefulLifeYears', ['36'], { header: 'Life (months)' }).values).toEqual([3]);
+});
+
+test.each([
+  [undefined, UNANSWERED],
+  ['fraction', 7],
+  ['percent', 0.07],
+])('a tax rate of 0.07 with no percent sign follows the answer %s', (answer, rate) => {
+  expect(readColumn('useTaxRate', ['0.07'], { header: 'Tax rate', answer }).values).toEqual([rate]);
+});
+
+test.each([
+  [undefined, UNANSWERED],
+  ['no', false],
+  ['nothing', null],
+])('an empty cell in a column of ticks follows the answer %s', (answer, value) => {
+  expect(readColumn('working', ['x', ''], { answer }).values).toEqual([true, value]);
+});
+
+test('an x beside ticks is not taken as a yes', () => {
+  expect(readColumn('working', ['✓', 'X']).values).toEqual([true, { problem: 'Give yes or no.' }]);
+});

@@ -1,0 +1,28 @@
+import type { Ask } from '../src/import/column.ts';
+import { readerOf } from '../src/import/field-rules.ts';
+import { FIELD_LABELS, type ImportField } from '../src/import/fields.ts';
+
+interface ColumnResult {
+  /** Each cell's value, its `{ problem }`, or null where it gives nothing. */
+  values: unknown[];
+  questions: Parameters<Ask>[1][];
+}
+
+export function readColumn(
+  field: ImportField,
+  cells: string[],
+  options: { header?: string; currency?: string; answer?: string } = {},
+): ColumnResult {
+  const { header = FIELD_LABELS[field], currency = 'USD', answer = null } = options;
+  const questions: ColumnResult['questions'] = [];
+  const ask: Ask = (_topic, question) => {
+    questions.push(question);
+    return answer;
+  };
+
+  const read = readerOf({ field, header, cells, today: '2026-03-01', currency, ask });
+  const values = cells
+    .map(read)
+    .map((reading) => (reading && 'value' in reading ? reading.value : reading));
+  return { values, questions };
+}
