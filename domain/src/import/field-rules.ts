@@ -2,7 +2,7 @@ import type { z } from 'zod';
 import { newAccountSchema } from '../schemas/account.ts';
 import { newAssetSchema } from '../schemas/asset.ts';
 import { newLocationSchema } from '../schemas/location.ts';
-import { textOf } from './cell.ts';
+import { textOf, type Cell } from './cell.ts';
 import type { CellReader, Column, Reading } from './column.ts';
 import { dateReader } from './date-column.ts';
 import type { ImportField } from './fields.ts';

@@ -4,12 +4,19 @@ import { ENCODINGS } from '@tracking/domain/schemas/import';
 import { unprotectCell } from '@tracking/domain/spreadsheet-text';
 import Papa from 'papaparse';
 import { errors, type ApiError } from '../../../errors.ts';
-import { FileRows, ROWS_OF_A_SHEET, tooManyRows, type FileRow } from './file-rows.ts';
+import {
+  FileRows,
+  ROWS_OF_A_SHEET,
+  tooManyColumns,
+  tooManyRows,
+  type FileRow,
+} from './file-rows.ts';
 import { markShiftedRows } from './shifted-rows.ts';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const DELIMITER_LINE = /^"?sep=(.)"?[,;\t]*\n/i;
 const CONTENT = /[^\s,;|]/;
+const ENDLESS_LINE = /(?:^|\n)[^\n]{1000000}/;
 const SAMPLE_LENGTH = 64 * 1024;
 // How other programs keep Excel from dropping the zeros of ="000420".
 const TEXT_FORMULA = /^="([^"]*)"$/;
@@ -20,6 +27,8 @@ export function readTextFile(file: Uint8Array, encoding: string, kind: ImportKin
   const [delimiterLine = '', namedDelimiter] = DELIMITER_LINE.exec(wholeText) ?? [];
   const text = wholeText.slice(delimiterLine.length);
   if (!CONTENT.test(text)) return [];
+  // Splitting such a line into cells could take more memory than the server has.
+  if (ENDLESS_LINE.test(text)) throw tooManyColumns();
   const delimiter = namedDelimiter ?? delimiterOf(text, kind);
 
   const rows = splitIntoRows(text, delimiter);
