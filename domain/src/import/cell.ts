@@ -1,6 +1,6 @@
 import type { CalendarDate } from '../time.ts';
 
-export interface NumberCell {
+interface NumberCell {
   type: 'number';
   /** A percentage is 8.875, as it is shown, and not 0.08875. */
   value: number;
