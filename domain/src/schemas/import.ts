@@ -85,6 +85,8 @@ export const importSchema = z.object({
   failure: z.string().nullable(),
   choices: importChoicesSchema,
   sheets: z.array(z.string()),
+  /** The one that was read. Null for a text file. */
+  sheet: z.string().nullable(),
   columns: z.array(importColumnSchema),
   /** Those still open. Nothing can be committed while there are any. */
   questions: z.array(questionSchema),

@@ -16,7 +16,7 @@ const EFFORT = { least: 100, first: 250, most: 1000 };
 export async function commitImport(
   services: Pick<Services, 'db' | 'clock'>,
   key: ImportKey,
-  pause?: AbortSignal,
+  pause: AbortSignal,
 ): Promise<boolean> {
   const { db } = services;
   const { state, committedBy } = await lockImport(db, key);
@@ -26,7 +26,7 @@ export async function commitImport(
   const growth = await watchTableGrowth(db, key.companyId);
   let effort = EFFORT.first;
 
-  while (!pause?.aborted) {
+  while (!pause.aborted) {
     const rowCount = await writeCompany(services, author, async (write) => {
       const start = performance.now();
       const rowCount = await commitChunk(write, key, effort);

@@ -24,6 +24,7 @@ export type Preview = Pick<
   Import,
   | 'choices'
   | 'sheets'
+  | 'sheet'
   | 'columns'
   | 'questions'
   | 'answeredQuestions'

@@ -20,7 +20,7 @@ interface TableGrowth {
 
 /**
  * While PostgreSQL believes that a company has next to no rows, it finds one of them by reading
- * them all. So a table is analysed whenever the company's share of it has doubled.
+ * them all. So, at ever longer intervals, each table in which they have doubled is analysed.
  */
 export async function watchTableGrowth(db: Database, companyId: string): Promise<TableGrowth> {
   const knownCounts = new Map<string, number>();
