@@ -7,14 +7,14 @@ import { DEFAULTABLE_FIELDS } from './defaults-form.ts';
 import { FieldValue } from './field-value.tsx';
 import classes from './preview.module.css';
 import { Topic } from './topic.tsx';
-import { hasColumn } from './upload-facts.ts';
+import { fileLacks } from './upload-facts.ts';
 import type { Draft } from './use-draft.ts';
 
 export function DefaultChoices({ draft }: { draft: Draft }): ReactNode {
   const { upload } = draft;
   const { defaults } = upload.choices;
   const [isEditing, dialog] = useDisclosure();
-  const lacking = DEFAULTABLE_FIELDS[upload.kind].filter((field) => !hasColumn(upload, field));
+  const lacking = DEFAULTABLE_FIELDS[upload.kind].filter((field) => fileLacks(upload, field));
   const given = lacking.filter((field) => defaults[field] !== undefined);
   const open = lacking.filter((field) => defaults[field] === undefined);
   if (lacking.length === 0) return null;

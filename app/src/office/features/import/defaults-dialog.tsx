@@ -31,7 +31,7 @@ export function DefaultsDialog({ draft, fields, onClose }: DefaultsDialogProps):
   });
   const { errors, isSubmitted } = form.formState;
   const submit = form.handleSubmit((typed) =>
-    draft.change({ defaults: { ...typed, useTaxPaid: defaults.useTaxPaid } }, onClose),
+    draft.setDefaults({ ...typed, useTaxPaid: defaults.useTaxPaid }, onClose),
   );
 
   return (

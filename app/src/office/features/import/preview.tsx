@@ -56,9 +56,7 @@ function SheetChoice({ draft }: { draft: Draft }): ReactNode {
         data={[{ value: '', label: 'The first that holds a list' }, ...upload.sheets]}
         value={choices.sheet ?? ''}
         // What was decided about one sheet's columns does not hold for another's.
-        onChange={({ target }) =>
-          change({ sheet: target.value || null, columns: null, answers: {} })
-        }
+        onChange={({ target }) => change({ sheet: target.value || null, columns: null })}
       />
     </Topic>
   );

@@ -29,16 +29,14 @@ export function FormatQuestions({ draft }: { draft: Draft }): ReactNode {
 }
 
 export function UseTaxQuestion({ draft }: { draft: Draft }): ReactNode {
-  const { defaults } = draft.choices;
+  const { defaults, updateExisting } = draft.choices;
   return (
     <QuestionTopic
       title="Use tax"
-      message="Was use tax already paid on these assets?"
+      message={`Was use tax already paid on ${updateExisting ? 'the new' : 'these'} assets?`}
       options={USE_TAX_OPTIONS}
       answer={defaults.useTaxPaid?.toString()}
-      onAnswer={(answer) =>
-        draft.change({ defaults: { ...defaults, useTaxPaid: answer === 'true' } })
-      }
+      onAnswer={(answer) => draft.setDefaults({ ...defaults, useTaxPaid: answer === 'true' })}
     />
   );
 }

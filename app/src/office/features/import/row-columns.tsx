@@ -1,4 +1,4 @@
-import { VisuallyHidden } from '@mantine/core';
+import { Text, VisuallyHidden } from '@mantine/core';
 import {
   FIELD_LABELS,
   FIELDS_OF,
@@ -39,7 +39,11 @@ export function rowTableFor(kind: ImportKind, rows: ImportRow[]): TableLayout<Im
 
   return {
     label: 'Rows',
-    columns: [ROW_NUMBER, { header: 'Outcome', width: 96, cell: outcomeTag }, ...fieldColumns],
+    columns: [
+      ROW_NUMBER,
+      { header: 'Outcome', width: 96, cell: (row) => <OutcomeCell row={row} /> },
+      ...fieldColumns,
+    ],
     narrowColumns: [
       ROW_NUMBER,
       { header: 'Values', cell: (row) => <StackedCells row={row} fields={fields} /> },
@@ -51,14 +55,27 @@ function mentions({ values, errors }: ImportRow, field: ImportField): boolean {
   return (values[field] ?? null) !== null || field in errors;
 }
 
-function outcomeTag({ outcome }: ImportRow): ReactNode {
-  return <Tag status={outcome === 'rejected' ? 'red' : undefined}>{OUTCOME_NAMES[outcome]}</Tag>;
+/** With any error that is of the row as a whole, and so has no cell of its own. */
+function OutcomeCell({ row }: { row: ImportRow }): ReactNode {
+  const { outcome, errors } = row;
+  return (
+    <>
+      <Tag status={outcome === 'rejected' ? 'red' : undefined}>{OUTCOME_NAMES[outcome]}</Tag>
+      {errors.row && (
+        <Text size="xs" c="var(--red)" mt="xs" miw={160}>
+          {errors.row.message}
+        </Text>
+      )}
+    </>
+  );
 }
 
 function StackedCells({ row, fields }: { row: ImportRow; fields: ImportField[] }): ReactNode {
   return (
     <Facts>
-      <Fact label="Outcome">{outcomeTag(row)}</Fact>
+      <Fact label="Outcome">
+        <OutcomeCell row={row} />
+      </Fact>
       {fields
         .filter((field) => mentions(row, field))
         .map((field) => (

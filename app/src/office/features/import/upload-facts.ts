@@ -13,13 +13,15 @@ export function countsOf(upload: Import): Record<Outcome | 'all', number> {
   };
 }
 
-export function hasColumn(upload: Import, field: ImportField): boolean {
-  return upload.columns.some((column) => column.field === field);
+/** A column that was left empty, as a template's often are, counts as missing. */
+export function fileLacks(upload: Import, field: ImportField): boolean {
+  return !upload.columns.some((column) => column.field === field && column.examples.length > 0);
 }
 
-/** A wrong guess would misstate the tax owed on every asset, so a file that is silent is asked. */
+/** A wrong guess would misstate the tax owed on every new asset, so none is made. */
 export function asksAboutUseTax(upload: Import): boolean {
-  return upload.kind === 'assets' && !hasColumn(upload, 'useTaxPaid');
+  const onlyUpdates = upload.validRows > 0 && countsOf(upload).new === 0;
+  return upload.kind === 'assets' && fileLacks(upload, 'useTaxPaid') && !onlyUpdates;
 }
 
 /** "20 new, 2 rejected" */

@@ -13,6 +13,7 @@ export interface Draft {
   /** Why the last change was not made. */
   problem: string | undefined;
   change: (changes: Partial<ImportChoices>, onChanged?: () => void) => void;
+  setDefaults: (defaults: ImportChoices['defaults'], onChanged?: () => void) => void;
 }
 
 export function useDraft(upload: Import): Draft {
@@ -35,5 +36,26 @@ export function useDraft(upload: Import): Draft {
     mutate(next, { onSuccess: onChanged, onSettled: () => setWanted(null) });
   }
 
-  return { upload, choices, isChanging: wanted !== null, problem: refusalOf(error), change };
+  /** A default holds only for a field with no column, so an empty column gives way to it. */
+  function setDefaults(defaults: ImportChoices['defaults'], onChanged?: () => void): void {
+    const givingWay = upload.columns
+      .filter(
+        ({ field, examples }) => field && examples.length === 0 && defaults[field] !== undefined,
+      )
+      .map(({ field }) => field);
+    if (givingWay.length === 0) return change({ defaults }, onChanged);
+
+    const fields = choices.columns ?? upload.columns.map(({ field }) => field);
+    const columns = fields.map((field) => (givingWay.includes(field) ? null : field));
+    change({ defaults, columns }, onChanged);
+  }
+
+  return {
+    upload,
+    choices,
+    isChanging: wanted !== null,
+    problem: refusalOf(error),
+    change,
+    setDefaults,
+  };
 }

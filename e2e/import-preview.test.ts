@@ -1,0 +1,156 @@
+import { expect, type Page } from '@playwright/test';
+import { companyWithOneAsset, emptyCompany } from '../server/testing/companies.ts';
+import { commit, sayUseTaxWasPaid, uploadAs } from './support/import-page.ts';
+import { button, heading, link, MARKUP_NAME, PHONE_WINDOW, rows } from './support/office.ts';
+import { testWithAxe } from './support/test-with-axe.ts';
+import { test } from './support/test.ts';
+
+async function openUntidyPreview(page: Page) {
+  const { admin } = await companyWithOneAsset();
+  const file = [
+    'Code,Name,Account,Purchase date,Colour',
+    'BR-001,Brewer,Harbor Café,03/04/2024,Red',
+    'UR-001,Urn,Pine Diner,05/06/2024,Blue',
+  ];
+  await uploadAs(page, admin, 'assets', file.join('\n'));
+  await expect(rows(page)).toHaveCount(2);
+  await button(page, 'Change columns').click();
+}
+
+test('one flat sheet gives an empty company its assets, accounts and locations', async ({
+  page,
+}) => {
+  const { admin } = await emptyCompany();
+  const file = [
+    'Code,Name,Account,Location',
+    'BR-001,Brewer,Harbor Café,Front counter',
+    'UR-001,Urn,Pine Diner,Kitchen',
+  ];
+  await uploadAs(page, admin, 'assets', file.join('\n'));
+
+  await page.getByLabel('Create these accounts and locations').check();
+  await sayUseTaxWasPaid(page);
+  await commit(page, '2 assets');
+  await link(page, 'See the assets').click();
+
+  await expect(rows(page).filter({ has: link(page, 'Brewer') })).toContainText(
+    /Harbor Café.*Front counter/,
+  );
+  await expect(rows(page).filter({ has: link(page, 'Urn') })).toContainText(/Pine Diner.*Kitchen/);
+});
+
+test('a misspelled account is matched to the one that exists', async ({ page }) => {
+  const { admin, location } = await companyWithOneAsset();
+  await uploadAs(page, admin, 'assets', 'Code,Name,Account\nUR-001,Urn,Harbour Caff');
+
+  await page.getByRole('group', { name: 'Harbour Caff' }).getByLabel('Match to').click();
+  await page.getByRole('option', { name: 'Harbor Café' }).click();
+  await sayUseTaxWasPaid(page);
+  await commit(page, '1 asset');
+
+  expect(await admin.list('/assets?code=UR-001')).toMatchObject([{ locationId: location.id }]);
+});
+
+test('dates that could be read two ways are imported only as answered', async ({ page }) => {
+  const { admin } = await emptyCompany();
+  await uploadAs(page, admin, 'assets', 'Code,Name,Purchase date\nBR-001,Brewer,03/04/2024');
+  await sayUseTaxWasPaid(page);
+  await expect(page.getByText('First answer the question about “Purchase date”')).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Import/ })).toBeDisabled();
+
+  await page.getByRole('radio', { name: 'April' }).check();
+  await commit(page, '1 asset');
+
+  expect(await admin.list('/assets')).toMatchObject([{ purchaseDate: '2024-04-03' }]);
+});
+
+test('assets cannot be imported until the use-tax question is answered', async ({ page }) => {
+  const { admin } = await emptyCompany();
+
+  await uploadAs(page, admin, 'assets', 'Code,Name\nBR-001,Brewer');
+
+  await expect(page.getByText('First say whether use tax was already paid.')).toBeVisible();
+  await expect(button(page, 'Import 1 asset')).toBeDisabled();
+});
+
+test('use tax is asked about when its column was left empty', async ({ page }) => {
+  const { admin } = await emptyCompany();
+  await uploadAs(page, admin, 'assets', 'Code,Name,Use tax paid\nBR-001,Brewer,');
+
+  await sayUseTaxWasPaid(page);
+  await commit(page, '1 asset');
+
+  expect(await admin.list('/assets')).toMatchObject([{ useTaxPaid: true }]);
+});
+
+test('an unused column is listed, and can be given a field by hand', async ({ page }) => {
+  const { admin } = await emptyCompany();
+  await uploadAs(page, admin, 'assets', 'Code,Name,Plate\nBR-001,Brewer,X-77');
+  await expect(page.getByText('Not used: Plate')).toBeVisible();
+
+  await button(page, 'Change columns').click();
+  await page.getByLabel('Plate').selectOption('Serial');
+
+  await expect(rows(page)).toContainText(['X-77']);
+});
+
+test('a default is stored for a column that the file lacks', async ({ page }) => {
+  const { admin } = await emptyCompany();
+  await uploadAs(page, admin, 'assets', 'Code,Name\nBR-001,Brewer');
+  await sayUseTaxWasPaid(page);
+
+  await button(page, 'Set defaults').click();
+  await page.getByLabel('Useful life (years)').fill('7');
+  await button(page, 'Apply defaults').click();
+  await commit(page, '1 asset');
+
+  expect(await admin.list('/assets')).toMatchObject([{ usefulLifeYears: 7, costCents: null }]);
+});
+
+test("Update existing shows and stores an account's new revenue, by customer number", async ({
+  page,
+}) => {
+  const { admin } = await emptyCompany();
+  await admin.addAccount({
+    name: 'Pine Diner',
+    customerNumber: 'C-7',
+    annualRevenueCents: 100_000,
+  });
+  await uploadAs(page, admin, 'accounts', 'Customer number,Annual revenue\nC-7,1250.50');
+
+  await page.getByRole('switch', { name: 'Update existing' }).check();
+  await expect(rows(page)).toContainText(['was $1,000.00 becomes $1,250.50']);
+  await commit(page, '1 account');
+
+  expect(await admin.list('/accounts')).toMatchObject([
+    { name: 'Pine Diner', annualRevenueCents: 125_050 },
+  ]);
+});
+
+test("markup in a file's name, headers and cells stays text", async ({ page }) => {
+  const { admin } = await emptyCompany();
+  const cell = `"${MARKUP_NAME.replaceAll('"', '""')}"`;
+
+  await uploadAs(page, admin, 'assets', `Code,Name,${cell}\nUR-001,${cell},x`, '<b>list.csv');
+
+  await expect(heading(page, '<b>list.csv')).toBeVisible();
+  await expect(page.getByText(`Not used: ${MARKUP_NAME}`)).toBeVisible();
+  await expect(rows(page)).toContainText([MARKUP_NAME]);
+});
+
+test('a preview does not make a narrow window scroll sideways', async ({ page }) => {
+  await page.setViewportSize(PHONE_WINDOW);
+
+  await openUntidyPreview(page);
+
+  await expect(page.locator('html')).toHaveJSProperty('scrollWidth', PHONE_WINDOW.width);
+});
+
+testWithAxe({
+  "an import's preview": openUntidyPreview,
+  "an import's defaults": async (page) => {
+    await openUntidyPreview(page);
+    await button(page, 'Set defaults').click();
+    await expect(page.getByRole('dialog')).toBeVisible();
+  },
+});
