@@ -7,7 +7,7 @@ import type { PagedList } from '../../store/use-paged-list.ts';
 import { Problem } from '../../ui/problem.tsx';
 import { KINDS } from './kinds.ts';
 import classes from './preview.module.css';
-import { asksAboutUseTax, countsOf, describeOutcomes } from './upload-facts.ts';
+import { asksAboutUseTax, countsOf, describeOutcomes, hasUnsettledPlaces } from './upload-facts.ts';
 import { useCommit } from './use-commit.ts';
 import type { Draft } from './use-draft.ts';
 
@@ -51,6 +51,9 @@ function whyNotOnScreen(draft: Draft, { query }: PagedList<ImportRow>): string |
 function whyNotReady(upload: Import): string | null {
   const [question] = upload.questions;
   if (question) return `First answer the question about “${FIELD_LABELS[question.field]}”.`;
+  if (upload.validRows === 0 && hasUnsettledPlaces(upload)) {
+    return 'First create or match the places that you do not have.';
+  }
   if (upload.validRows === 0) return 'No row can be imported yet. The preview says why.';
   if (asksAboutUseTax(upload) && upload.choices.defaults.useTaxPaid === undefined) {
     return 'First say whether use tax was already paid.';

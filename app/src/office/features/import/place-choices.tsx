@@ -1,16 +1,16 @@
 import { Button, Checkbox, Text } from '@mantine/core';
 import type { Account } from '@tracking/domain/schemas/account';
-import type { Import, ImportChoices } from '@tracking/domain/schemas/import';
+import type { ImportChoices, UnknownPlace } from '@tracking/domain/schemas/import';
 import { countOf } from '@tracking/domain/text';
 import { useState, type ReactNode } from 'react';
 import { LocationSelect, RecordSelect } from '../../ui/record-select.tsx';
 import classes from './preview.module.css';
 import { Topic } from './topic.tsx';
+import { hasUnsettledPlaces } from './upload-facts.ts';
 import type { Draft } from './use-draft.ts';
 
 const SHOWN_AT_FIRST = 4;
 
-type UnknownPlace = Import['unknownPlaces'][number];
 type PlaceMatch = ImportChoices['placeMatches'][number];
 
 export function PlaceChoices({ draft }: { draft: Draft }): ReactNode {
@@ -20,7 +20,7 @@ export function PlaceChoices({ draft }: { draft: Draft }): ReactNode {
   const hiddenCount = unknownPlaceCount - shown.length;
 
   return (
-    <Topic title="Unknown places">
+    <Topic title="Places" needsAnswer={hasUnsettledPlaces(draft.upload)}>
       <Checkbox
         label="Create these accounts and locations"
         description={`The file names ${countOf(unknownPlaceCount, 'place')} that you do not have. If one is only spelled differently, match it to yours.`}

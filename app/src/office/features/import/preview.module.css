@@ -15,6 +15,15 @@
   border-top: 1px solid var(--border);
 }
 
+/* A control that takes the focus must not stay behind the commit bar. */
+:global(html):has(.commitBar) {
+  scroll-padding-bottom: 5rem;
+}
+
+.topic [role='switch']:not(:checked) + * {
+  background: var(--border-strong);
+}
+
 .summary {
   flex: 1 1 14rem;
   min-width: 0;
@@ -32,6 +41,7 @@
 }
 
 .examples {
+  margin-block: -2px var(--mantine-spacing-xs);
   overflow: hidden;
   text-overflow: ellipsis;
   white-space: nowrap;

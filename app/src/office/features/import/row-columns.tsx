@@ -1,11 +1,6 @@
 import { Text, VisuallyHidden } from '@mantine/core';
-import {
-  FIELD_LABELS,
-  FIELDS_OF,
-  type ImportField,
-  type ImportKind,
-} from '@tracking/domain/import/fields';
-import type { ImportRow } from '@tracking/domain/schemas/import';
+import { FIELD_LABELS, FIELDS_OF, type ImportField } from '@tracking/domain/import/fields';
+import type { Import, ImportRow, RowOutcome } from '@tracking/domain/schemas/import';
 import type { ReactNode } from 'react';
 import type { Column, TableLayout } from '../../ui/data-table.tsx';
 import { Fact, Facts } from '../../ui/facts.tsx';
@@ -13,9 +8,9 @@ import { Muted } from '../../ui/muted.tsx';
 import { Tag } from '../../ui/tag.tsx';
 import { FieldValue, isMoney } from './field-value.tsx';
 import classes from './row-table.module.css';
-import type { Outcome } from './upload-facts.ts';
+import { fileLacks } from './upload-facts.ts';
 
-export const OUTCOME_NAMES: Record<Outcome, string> = {
+export const OUTCOME_NAMES: Record<RowOutcome, string> = {
   new: 'New',
   updated: 'Updated',
   unchanged: 'Unchanged',
@@ -28,9 +23,10 @@ const ROW_NUMBER: Column<ImportRow> = {
   cell: ({ row }) => <Muted>{row}</Muted>,
 };
 
-/** With a column for each field that any of these rows has something to say about. */
-export function rowTableFor(kind: ImportKind, rows: ImportRow[]): TableLayout<ImportRow> {
-  const fields = FIELDS_OF[kind].filter((field) => rows.some((row) => mentions(row, field)));
+export function rowTableFor(upload: Import, rows: ImportRow[]): TableLayout<ImportRow> {
+  const fields = FIELDS_OF[upload.kind].filter(
+    (field) => !fileLacks(upload, field) || rows.some((row) => concerns(row, field)),
+  );
   const fieldColumns = fields.map((field) => ({
     header: FIELD_LABELS[field],
     isFigure: isMoney(field) || rows.some(({ values }) => typeof values[field] === 'number'),
@@ -49,6 +45,12 @@ export function rowTableFor(kind: ImportKind, rows: ImportRow[]): TableLayout<Im
       { header: 'Values', cell: (row) => <StackedCells row={row} fields={fields} /> },
     ],
   };
+}
+
+/** An existing record's row also holds the values that the import leaves alone. */
+function concerns(row: ImportRow, field: ImportField): boolean {
+  const isExisting = row.outcome === 'updated' || row.outcome === 'unchanged';
+  return isExisting ? field in row.oldValues : mentions(row, field);
 }
 
 function mentions({ values, errors }: ImportRow, field: ImportField): boolean {
@@ -99,9 +101,14 @@ function Cell({ row, field }: { row: ImportRow; field: ImportField }): ReactNode
   }
 
   const value = <FieldValue field={field} value={row.values[field]} />;
-  if (!(field in row.oldValues)) return <div className={classes.value}>{value}</div>;
+  if (!(field in row.oldValues))
+    return (
+      <div className={classes.value} data-field={field}>
+        {value}
+      </div>
+    );
   return (
-    <div className={classes.value}>
+    <div className={classes.value} data-field={field}>
       <del>
         <VisuallyHidden>was </VisuallyHidden>
         <FieldValue field={field} value={row.oldValues[field]} />

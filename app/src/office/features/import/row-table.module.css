@@ -1,6 +1,14 @@
+.rows {
+  scroll-margin-top: var(--top-bar-height);
+}
+
 .scroller {
   position: relative;
   overflow-x: auto;
+  /* A shadow at the edge says that there is more. The first layer covers it once there is not. */
+  background:
+    linear-gradient(var(--surface) 0 0) right / 1rem 100% no-repeat local,
+    linear-gradient(to left, var(--border), transparent) right / 1rem 100% no-repeat;
 }
 
 .scroller table th {
@@ -38,14 +46,13 @@
     table-layout: auto;
   }
 
-  .value {
-    display: inline-block;
-    width: max-content;
-    max-width: 16rem;
-    vertical-align: top;
+  .value[data-field='code'],
+  .value[data-field='serial'],
+  .value[data-field='purchaseDate'] {
+    white-space: nowrap;
   }
 
   .error {
-    min-width: 11rem;
+    min-width: 9rem;
   }
 }

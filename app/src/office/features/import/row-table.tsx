@@ -1,6 +1,7 @@
 import { Text } from '@mantine/core';
+import { useDidUpdate } from '@mantine/hooks';
 import { importRowSchema, type Import, type ImportRow } from '@tracking/domain/schemas/import';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { z } from 'zod';
 import { useAddress } from '../../store/use-address.ts';
 import { usePagedList, type PagedList } from '../../store/use-paged-list.ts';
@@ -39,8 +40,14 @@ export function RowTable(props: RowTableProps): ReactNode {
     isCurrent: outcome === view.outcome,
   }));
 
+  // The pager goes to the top of the page, which is far above this table.
+  const top = useRef<HTMLDivElement>(null);
+  useDidUpdate(() => {
+    top.current?.scrollIntoView();
+  }, [props.rows.offset]);
+
   return (
-    <div>
+    <div ref={top} className={classes.rows}>
       <LinkTabs label="Filter by outcome" tabs={tabs} />
       <Rows {...props} total={counts[view.outcome ?? 'all']} />
     </div>
@@ -63,7 +70,7 @@ function Rows({ upload, rows, isOutdated, total }: RowTableProps & { total: numb
     <>
       <div role="group" aria-label="Rows of the file" tabIndex={0} className={classes.scroller}>
         <DataTable
-          {...rowTableFor(upload.kind, data?.items ?? [])}
+          {...rowTableFor(upload, data?.items ?? [])}
           rows={data?.items.map((row) => ({ ...row, id: String(row.row) }))}
           isOutdated={isOutdated || isFetching}
         />

@@ -1,9 +1,7 @@
 import type { ImportField } from '@tracking/domain/import/fields';
-import { importRowSchema, type Import, type ImportRow } from '@tracking/domain/schemas/import';
+import { importRowSchema, type Import, type RowOutcome } from '@tracking/domain/schemas/import';
 
-export type Outcome = ImportRow['outcome'];
-
-export function countsOf(upload: Import): Record<Outcome | 'all', number> {
+export function countsOf(upload: Import): Record<RowOutcome | 'all', number> {
   return {
     all: upload.validRows + upload.rejectedRows,
     new: upload.validRows - upload.updatedRows - upload.unchangedRows,
@@ -22,6 +20,11 @@ export function fileLacks(upload: Import, field: ImportField): boolean {
 export function asksAboutUseTax(upload: Import): boolean {
   const onlyUpdates = upload.validRows > 0 && countsOf(upload).new === 0;
   return upload.kind === 'assets' && fileLacks(upload, 'useTaxPaid') && !onlyUpdates;
+}
+
+export function hasUnsettledPlaces({ choices, unknownPlaces }: Import): boolean {
+  const matchedKeys = choices.placeMatches.map(({ key }) => key);
+  return !choices.createPlaces && unknownPlaces.some(({ key }) => !matchedKeys.includes(key));
 }
 
 /** "20 new, 2 rejected" */
