@@ -3,6 +3,7 @@ import { assetQuerySchema } from '@tracking/domain/schemas/asset';
 import { historyQuerySchema } from '@tracking/domain/schemas/history';
 import { expect, test } from 'vitest';
 import { companyWithOneAsset } from '../../../testing/companies.ts';
+import { importList } from '../../../testing/imports.ts';
 import type { Person } from '../../../testing/person.ts';
 import { server } from '../../../testing/server-of-this-file.ts';
 import { daysAgo, scanOf, unique } from '../../../testing/values.ts';
@@ -31,8 +32,8 @@ async function readWithPause<Row>(
 }
 
 test('scans that change the order in mid-export make no asset come twice or not at all', async () => {
-  const { admin, scanner, location, asset } = await companyWithOneAsset();
-  for (const code of CODES) await admin.addAsset(location, { code });
+  const { admin, scanner, asset } = await companyWithOneAsset();
+  await importList(admin, 'assets', ['Code,Name', ...CODES.map((code) => `${code},Brewer`)]);
   const { rows } = await assetTable(contextOf(admin), assetQuerySchema.parse({ sort: 'light' }));
 
   const exported = await readWithPause(rows, (batch) =>
@@ -40,12 +41,11 @@ test('scans that change the order in mid-export make no asset come twice or not 
   );
 
   expect(exported.map(({ code }) => code).toSorted()).toEqual([asset.code, ...CODES].toSorted());
-}, 180_000);
+});
 
 test('a scan that arrives in mid-export makes no earlier scan come twice or not at all', async () => {
   const { admin, scanner, asset } = await companyWithOneAsset();
-  const scans = CODES.map((code) => scanOf({ code }, { scannedAt: daysAgo(1) }));
-  while (scans.length > 0) await scanner.send(scans.splice(0, 500));
+  await scanner.send(CODES.map((code) => scanOf({ code }, { scannedAt: daysAgo(1) })));
   const { rows } = scanTable(contextOf(admin), historyQuerySchema.parse({}));
 
   const exported = await readWithPause(rows, () => scanner.scan(asset));

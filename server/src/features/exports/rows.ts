@@ -3,8 +3,8 @@ import type { Page, PageQuery } from '@tracking/domain/schemas/page';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { DB } from '../../db/tables.ts';
 
-/** Few enough that writing them keeps no scan waiting. */
-export const BATCH_SIZE = 1000;
+/** Small, because each of a scan's queries may have to wait while one batch is written. */
+export const BATCH_SIZE = 250;
 
 const ONE_PAGE: PageQuery = { cursor: undefined, limit: 1e9 };
 
