@@ -11,7 +11,6 @@ export const labelKindSchema = z.object({
   symbology: z.enum(['qr', 'code128'], 'Choose qr or code128.'),
 });
 export type LabelKind = z.output<typeof labelKindSchema>;
-export type Symbology = LabelKind['symbology'];
 
 const printOptionsSchema = labelKindSchema.extend({
   /** The first unused label of a part-used sheet, counted from 1, row by row. */
@@ -57,7 +56,6 @@ export const newLabelRunSchema = labelKindSchema.extend({
     .overwrite((prefix) => prefix.replace(/-+$/, '')),
   count: wholeNumber(1, MAX_LABELS_PER_PDF),
 });
-export type NewLabelRun = z.output<typeof newLabelRunSchema>;
 
 export const runLabelsSchema = printOptionsSchema
   .extend({
