@@ -120,6 +120,7 @@ test("Update existing shows and stores an account's new revenue, by customer num
 
   await page.getByRole('switch', { name: 'Update existing' }).check();
   await expect(rows(page)).toContainText(['was $1,000.00 becomes $1,250.50']);
+  await expect(rows(page)).toContainText(['Pine Diner']);
   await commit(page, '1 account');
 
   expect(await admin.list('/accounts')).toMatchObject([

@@ -47,10 +47,10 @@ export function rowTableFor(upload: Import, rows: ImportRow[]): TableLayout<Impo
   };
 }
 
-/** An existing record's row also holds the values that the import leaves alone. */
+/** Of what the import leaves alone in an existing record, only its account's name is shown. */
 function concerns(row: ImportRow, field: ImportField): boolean {
   const isExisting = row.outcome === 'updated' || row.outcome === 'unchanged';
-  return isExisting ? field in row.oldValues : mentions(row, field);
+  return isExisting && field !== 'accountName' ? field in row.oldValues : mentions(row, field);
 }
 
 function mentions({ values, errors }: ImportRow, field: ImportField): boolean {
