@@ -29,6 +29,12 @@ export const errors = {
       'reset_not_valid',
       'This link has expired, was already used, or was replaced by a newer one.',
     ),
+  tooManyForExcel: (mostRows: number) =>
+    new ApiError(
+      400,
+      'too_many_rows',
+      `An Excel export holds up to ${countOf(mostRows, 'row')}, and this list has more. Export it as CSV, or filter it first.`,
+    ),
   signedOut: () => new ApiError(401, 'signed_out', 'Sign in to continue.'),
   wrongCredentials: () => new ApiError(401, 'wrong_credentials', 'Wrong e-mail or password'),
   noCompany: () => new ApiError(403, 'no_company', 'Ask your administrator for access.'),
@@ -50,6 +56,10 @@ export const errors = {
   assetDeleted: () => new ApiError(409, 'asset_deleted', 'This asset has been deleted.'),
   staleEdit: () =>
     new ApiError(409, 'stale_edit', 'Someone changed this record after you opened it.'),
+  fileTooLarge: (maxBytes: number) => {
+    const message = `This file is larger than ${maxBytes / 1024 / 1024} MB. Split it into smaller files.`;
+    return new ApiError(413, 'file_too_large', message, { file: message });
+  },
   tooManyGuesses: (waitSeconds: number) => {
     const wait = countOf(Math.ceil(waitSeconds / 60), 'minute');
     const message = `Too many wrong passwords. Try again in ${wait}.`;

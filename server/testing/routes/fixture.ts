@@ -1,6 +1,10 @@
 import type { Action } from '@tracking/domain/permissions';
+import { writeCompany } from '../../src/db/write.ts';
+import { issueRun } from '../../src/features/labels/issue-run.ts';
 import { companyWithOneAsset, type CompanyWithOneAsset } from '../companies.ts';
+import { brewerList, previewList } from '../imports.ts';
 import { resetTokenOf } from '../reset-token.ts';
+import { server } from '../server-of-this-file.ts';
 import { tokenOf } from '../values.ts';
 
 /** A company with one of each kind of record. */
@@ -9,6 +13,9 @@ export interface Fixture extends CompanyWithOneAsset {
   inviteToken: string;
   resetToken: string;
   deletedAsset: { id: string };
+  /** An import that has not been committed. */
+  preview: { id: string };
+  labelRunId: string;
 }
 
 export interface RouteCase {
@@ -18,6 +25,8 @@ export interface RouteCase {
   /** With every field filled in, because the bad-input test spoils each in turn. */
   query?: (fixture: Fixture) => Record<string, string>;
   body?: (fixture: Fixture) => object;
+  /** The body is sent as a form, which may hold a `File`. */
+  isMultipart?: true;
   /** The request gets through only once with one fixture. */
   usesUpFixture?: true;
 }
@@ -29,7 +38,19 @@ export async function createFixture(): Promise<Fixture> {
   const resetToken = await resetTokenOf(company.scanner);
   const deletedAsset = await company.admin.addAsset(company.location);
   await company.admin.call('DELETE', `/assets/${deletedAsset.id}`);
-  return { ...company, deletedAsset, invitedMember, inviteToken: tokenOf(link), resetToken };
+  const preview = await previewList(company.admin, 'assets', brewerList(1));
+  const labelRunId = await writeCompany(server, company.admin.member, (write) =>
+    issueRun(write, 'TAG', 2),
+  );
+  return {
+    ...company,
+    deletedAsset,
+    preview,
+    labelRunId,
+    invitedMember,
+    inviteToken: tokenOf(link),
+    resetToken,
+  };
 }
 
 /** The same records at their current versions, so that the next edit is not refused as stale. */

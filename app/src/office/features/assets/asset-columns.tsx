@@ -1,9 +1,9 @@
 import { Stack } from '@mantine/core';
+import { describeDeletion } from '@tracking/domain/delete-reasons';
 import { can } from '@tracking/domain/permissions';
 import type { LitAsset } from '@tracking/domain/schemas/asset';
 import type { Grants } from '@tracking/domain/schemas/member';
 import type { ReactNode } from 'react';
-import { describeDeletion } from '../../../common/delete-reasons.ts';
 import { codeOf, nameOf } from '../../ui/asset-cells.tsx';
 import type { Column, TableLayout } from '../../ui/data-table.tsx';
 import { Light } from '../../ui/light.tsx';

@@ -1,10 +1,10 @@
 import { Group, Stack, Text } from '@mantine/core';
+import { STATUS_NAMES } from '@tracking/domain/status-names';
 import type { CountedLocation } from '@tracking/domain/schemas/location';
 import { statusSchema } from '@tracking/domain/schemas/tracking';
 import type { ReactNode } from 'react';
 import type { Column, TableLayout } from '../../ui/data-table.tsx';
 import { LightCount } from '../../ui/light-count.tsx';
-import { STATUS_NAMES } from '../../ui/light.tsx';
 import { Muted } from '../../ui/muted.tsx';
 import { accountPath, locationPath } from '../../ui/paths.ts';
 import { QuietLink } from '../../ui/record-links.tsx';

@@ -1,0 +1,122 @@
+import { Text, VisuallyHidden } from '@mantine/core';
+import { FIELD_LABELS, FIELDS_OF, type ImportField } from '@tracking/domain/import/fields';
+import type { Import, ImportRow, RowOutcome } from '@tracking/domain/schemas/import';
+import type { ReactNode } from 'react';
+import type { Column, TableLayout } from '../../ui/data-table.tsx';
+import { Fact, Facts } from '../../ui/facts.tsx';
+import { Muted } from '../../ui/muted.tsx';
+import { Tag } from '../../ui/tag.tsx';
+import { FieldValue, isMoney } from './field-value.tsx';
+import classes from './row-table.module.css';
+import { fileLacks } from './upload-facts.ts';
+
+export const OUTCOME_NAMES: Record<RowOutcome, string> = {
+  new: 'New',
+  updated: 'Updated',
+  unchanged: 'Unchanged',
+  rejected: 'Rejected',
+};
+
+const ROW_NUMBER: Column<ImportRow> = {
+  header: 'Row',
+  width: 56,
+  cell: ({ row }) => <Muted>{row}</Muted>,
+};
+
+export function rowTableFor(upload: Import, rows: ImportRow[]): TableLayout<ImportRow> {
+  const fields = FIELDS_OF[upload.kind].filter(
+    (field) => !fileLacks(upload, field) || rows.some((row) => concerns(row, field)),
+  );
+  const fieldColumns = fields.map((field) => ({
+    header: FIELD_LABELS[field],
+    isFigure: isMoney(field) || rows.some(({ values }) => typeof values[field] === 'number'),
+    cell: (row: ImportRow) => <Cell row={row} field={field} />,
+  }));
+
+  return {
+    label: 'Rows',
+    columns: [
+      ROW_NUMBER,
+      { header: 'Outcome', width: 96, cell: (row) => <OutcomeCell row={row} /> },
+      ...fieldColumns,
+    ],
+    narrowColumns: [
+      ROW_NUMBER,
+      { header: 'Values', cell: (row) => <StackedCells row={row} fields={fields} /> },
+    ],
+  };
+}
+
+/** Of what the import leaves alone in an existing record, only its account's name is shown. */
+function concerns(row: ImportRow, field: ImportField): boolean {
+  const isExisting = row.outcome === 'updated' || row.outcome === 'unchanged';
+  return isExisting && field !== 'accountName' ? field in row.oldValues : mentions(row, field);
+}
+
+function mentions({ values, errors }: ImportRow, field: ImportField): boolean {
+  return (values[field] ?? null) !== null || field in errors;
+}
+
+/** With any error that is of the row as a whole, and so has no cell of its own. */
+function OutcomeCell({ row }: { row: ImportRow }): ReactNode {
+  const { outcome, errors } = row;
+  return (
+    <>
+      <Tag status={outcome === 'rejected' ? 'red' : undefined}>{OUTCOME_NAMES[outcome]}</Tag>
+      {errors.row && (
+        <Text size="xs" c="var(--red)" mt="xs" miw={160}>
+          {errors.row.message}
+        </Text>
+      )}
+    </>
+  );
+}
+
+function StackedCells({ row, fields }: { row: ImportRow; fields: ImportField[] }): ReactNode {
+  return (
+    <Facts>
+      <Fact label="Outcome">
+        <OutcomeCell row={row} />
+      </Fact>
+      {fields
+        .filter((field) => mentions(row, field))
+        .map((field) => (
+          <Fact key={field} label={FIELD_LABELS[field]}>
+            <Cell row={row} field={field} />
+          </Fact>
+        ))}
+    </Facts>
+  );
+}
+
+function Cell({ row, field }: { row: ImportRow; field: ImportField }): ReactNode {
+  const error = row.errors[field];
+  if (error) {
+    return (
+      <div className={classes.error}>
+        {error.cell}
+        <p>{error.message}</p>
+      </div>
+    );
+  }
+
+  const value = <FieldValue field={field} value={row.values[field]} />;
+  if (!(field in row.oldValues))
+    return (
+      <div className={classes.value} data-field={field}>
+        {value}
+      </div>
+    );
+  return (
+    <div className={classes.value} data-field={field}>
+      <del>
+        <VisuallyHidden>was </VisuallyHidden>
+        <FieldValue field={field} value={row.oldValues[field]} />
+      </del>{' '}
+      <ins>
+        <VisuallyHidden>becomes </VisuallyHidden>
+        {value}
+      </ins>
+    </div>
+  );
+}

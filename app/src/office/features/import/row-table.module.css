@@ -1,0 +1,58 @@
+.rows {
+  scroll-margin-top: var(--top-bar-height);
+}
+
+.scroller {
+  position: relative;
+  overflow-x: auto;
+  /* A shadow at the edge says that there is more. The first layer covers it once there is not. */
+  background:
+    linear-gradient(var(--surface) 0 0) right / 1rem 100% no-repeat local,
+    linear-gradient(to left, var(--border), transparent) right / 1rem 100% no-repeat;
+}
+
+.scroller table th {
+  position: static;
+  white-space: nowrap;
+}
+
+.value del {
+  color: var(--text-muted);
+}
+
+.value ins {
+  font-weight: 600;
+  text-decoration: none;
+}
+
+.error {
+  margin: -4px;
+  padding: 4px 6px;
+  border-radius: var(--mantine-radius-sm);
+  background: var(--red-soft);
+  text-align: start;
+}
+
+.error p {
+  margin: 0;
+  color: var(--red);
+  font-size: var(--mantine-font-size-xs);
+  line-height: 1rem;
+}
+
+/* A file can have more columns than fit, so each takes its own width and the table scrolls. */
+@media (width >= 75em) {
+  .scroller table {
+    table-layout: auto;
+  }
+
+  .value[data-field='code'],
+  .value[data-field='serial'],
+  .value[data-field='purchaseDate'] {
+    white-space: nowrap;
+  }
+
+  .error {
+    min-width: 9rem;
+  }
+}

@@ -1,0 +1,37 @@
+import type { ImportField } from '@tracking/domain/import/fields';
+import { importRowSchema, type Import, type RowOutcome } from '@tracking/domain/schemas/import';
+
+export function countsOf(upload: Import): Record<RowOutcome | 'all', number> {
+  return {
+    all: upload.validRows + upload.rejectedRows,
+    new: upload.validRows - upload.updatedRows - upload.unchangedRows,
+    updated: upload.updatedRows,
+    unchanged: upload.unchangedRows,
+    rejected: upload.rejectedRows,
+  };
+}
+
+/** A column that was left empty, as a template's often are, counts as missing. */
+export function fileLacks(upload: Import, field: ImportField): boolean {
+  return !upload.columns.some((column) => column.field === field && column.examples.length > 0);
+}
+
+/** A wrong guess would misstate the tax owed on every new asset, so none is made. */
+export function asksAboutUseTax(upload: Import): boolean {
+  const onlyUpdates = upload.validRows > 0 && countsOf(upload).new === 0;
+  return upload.kind === 'assets' && fileLacks(upload, 'useTaxPaid') && !onlyUpdates;
+}
+
+export function hasUnsettledPlaces({ choices, unknownPlaces }: Import): boolean {
+  const matchedKeys = choices.placeMatches.map(({ key }) => key);
+  return !choices.createPlaces && unknownPlaces.some(({ key }) => !matchedKeys.includes(key));
+}
+
+/** "20 new, 2 rejected" */
+export function describeOutcomes(upload: Import): string {
+  const counts = countsOf(upload);
+  return importRowSchema.shape.outcome.options
+    .filter((outcome) => counts[outcome] > 0)
+    .map((outcome) => `${counts[outcome].toLocaleString()} ${outcome}`)
+    .join(', ');
+}

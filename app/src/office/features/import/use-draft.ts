@@ -1,0 +1,61 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import type { Import, ImportChoices } from '@tracking/domain/schemas/import';
+import { useState } from 'react';
+import { useSignedIn } from '../../store/signed-in.tsx';
+import { refusalOf } from './refusal.ts';
+
+/** A preview, and the means to change it. */
+export interface Draft {
+  upload: Import;
+  /** As the user last set them. While `isChanging`, the preview has yet to follow. */
+  choices: ImportChoices;
+  isChanging: boolean;
+  /** Why the last change was not made. */
+  problem: string | undefined;
+  change: (changes: Partial<ImportChoices>, onChanged?: () => void) => void;
+  setDefaults: (defaults: ImportChoices['defaults'], onChanged?: () => void) => void;
+}
+
+export function useDraft(upload: Import): Draft {
+  const { api } = useSignedIn();
+  const cache = useQueryClient();
+  const [wanted, setWanted] = useState<ImportChoices | null>(null);
+  const { mutate, error } = useMutation({
+    // Changes go out one after another, so the last one made is the one that stands.
+    scope: { id: upload.id },
+    // Each reads the whole file again, which can take longer than other calls are given.
+    mutationFn: (next: ImportChoices) => api.put(`/import/${upload.id}`, next, { timeout: 0 }),
+    onSettled: () => cache.invalidateQueries({ queryKey: ['import', upload.id] }),
+  });
+  const choices = wanted ?? upload.choices;
+
+  function change(changes: Partial<ImportChoices>, onChanged?: () => void): void {
+    const next = { ...choices, ...changes };
+    setWanted(next);
+    // These two are called only for the last of several changes.
+    mutate(next, { onSuccess: onChanged, onSettled: () => setWanted(null) });
+  }
+
+  /** A default holds only for a field with no column, so an empty column gives way to it. */
+  function setDefaults(defaults: ImportChoices['defaults'], onChanged?: () => void): void {
+    const givingWay = upload.columns
+      .filter(
+        ({ field, examples }) => field && examples.length === 0 && defaults[field] !== undefined,
+      )
+      .map(({ field }) => field);
+    if (givingWay.length === 0) return change({ defaults }, onChanged);
+
+    const fields = choices.columns ?? upload.columns.map(({ field }) => field);
+    const columns = fields.map((field) => (givingWay.includes(field) ? null : field));
+    change({ defaults, columns }, onChanged);
+  }
+
+  return {
+    upload,
+    choices,
+    isChanging: wanted !== null,
+    problem: refusalOf(error),
+    change,
+    setDefaults,
+  };
+}
