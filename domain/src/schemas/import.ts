@@ -49,6 +49,9 @@ export const importChoicesSchema = z.object({
 });
 export type ImportChoices = z.output<typeof importChoicesSchema>;
 
+/** With the choices of the preview that was shown, no other preview can be committed. */
+export const importCommitSchema = z.object({ choices: importChoicesSchema.optional() }).nullish();
+
 const importColumnSchema = z.object({
   header: z.string(),
   /** Null for a column that is not used. */

@@ -11,6 +11,26 @@ async function countUnscannedAssets(admin: Person) {
   return yellow;
 }
 
+test('a commit with the choices of an earlier preview is refused', async () => {
+  const { admin } = await emptyCompany();
+  const { id, choices } = await previewList(admin, 'assets', brewerList(1));
+  await admin.call('PUT', `/import/${id}`, { updateExisting: true });
+
+  const reply = await admin.attempt('POST', `/import/${id}/commit`, { choices });
+
+  expect(reply.status).toBe(409);
+});
+
+test('a commit with the choices of the latest preview starts', async () => {
+  const { admin } = await emptyCompany();
+  const defaults = { useTaxPaid: true, usefulLifeYears: 7 };
+  const { id, choices } = await previewList(admin, 'assets', brewerList(1), { defaults });
+
+  const reply = await admin.attempt('POST', `/import/${id}/commit`, { choices });
+
+  expect(reply.status).toBe(200);
+});
+
 test('one import committed twice at once stores its rows once', async () => {
   const { admin } = await emptyCompany();
   const preview = await previewList(admin, 'assets', brewerList(1200));

@@ -1,3 +1,5 @@
+import { isDeepStrictEqual } from 'node:util';
+import type { ImportChoices } from '@tracking/domain/schemas/import';
 import { addDays } from '@tracking/domain/time';
 import type { FastifyBaseLogger } from 'fastify';
 import { fromKysely, type Job, type PgBoss } from 'pg-boss';
@@ -18,7 +20,7 @@ const WORKERS = { localConcurrency: 2, batchSize: 1, pollingIntervalSeconds: 1 }
 export interface ImportJobs {
   start(): Promise<void>;
   /** Starts the commit, or has it go on. A finished import is left as it is. */
-  commit(key: ImportKey, memberId: string): Promise<void>;
+  commit(key: ImportKey, memberId: string, shownChoices?: ImportChoices): Promise<void>;
   /** Before the server stops: each commit ends with its current chunk, and queues the rest. */
   pause(): void;
 }
@@ -66,10 +68,13 @@ export function createImportJobs(
       await jobs.work(CLEAR_QUEUE, { pollingIntervalSeconds: 60 }, () => clearOldImports(services));
     },
 
-    async commit(key, committedBy) {
+    async commit(key, committedBy, shownChoices) {
       await db.transaction().execute(async (transaction) => {
         const { state, preview } = await lockImport(transaction, key);
         if (state === 'done') return;
+        if (shownChoices && !isDeepStrictEqual(shownChoices, preview.choices)) {
+          throw errors.conflict('choices', 'This preview has changed. Check it, and then import.');
+        }
         if (preview.questions.length > 0) {
           throw errors.conflict('answers', 'Answer the questions about this file first.');
         }

@@ -4,6 +4,7 @@ import multipart from '@fastify/multipart';
 import { idParams } from '@tracking/domain/schemas/fields';
 import {
   importChoicesSchema,
+  importCommitSchema,
   importRowQuerySchema,
   importRowSchema,
   importSchema,
@@ -49,10 +50,10 @@ export function importRoutes(api: Api, { db, clock, config }: Services, jobs: Im
   });
 
   api.post('/import/:id/commit', {
-    schema: { params: idParams, response: { 200: importSchema } },
-    async handler({ caller, params }) {
+    schema: { params: idParams, body: importCommitSchema, response: { 200: importSchema } },
+    async handler({ caller, params, body }) {
       const key = keyOf(caller, params);
-      await jobs.commit(key, caller.member.id);
+      await jobs.commit(key, caller.member.id, body?.choices);
       return getImport(db, key);
     },
   });
