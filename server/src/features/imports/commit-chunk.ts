@@ -1,10 +1,13 @@
 import { dateIn } from '@tracking/domain/time';
 import type { Write } from '../../db/write.ts';
 import { getCompany } from '../settings/read-company.ts';
-import { noEarlierRows, type Decision } from './deciding/decision.ts';
+import { noEarlierRows, type DecidedRow, type Decision } from './deciding/decision.ts';
 import { LIST_KINDS } from './list-kinds.ts';
 import { lockImport, updateImport, type ImportKey, type StoredImport } from './stored-imports.ts';
 import { saveRows, selectRows, type StoredRow } from './stored-rows.ts';
+
+const CHANGED_SINCE =
+  'This record has changed since the preview. Check the row and import it again.';
 
 /** A row of the preview, and what has been decided for it now. */
 type Redecision = Decision<unknown> & { previewed: StoredRow };
@@ -26,7 +29,8 @@ export async function commitChunk(write: Write, key: ImportKey, effort: number):
 
 /**
  * Records may have changed since the preview. Rows that it showed as rejected or unchanged stay
- * so: the commit writes no row that the user did not expect it to.
+ * so, and one that would now do more than it showed is rejected: the commit writes nothing that
+ * the user did not expect it to.
  */
 async function decideAgain(
   { db, companyId, now }: Write,
@@ -45,8 +49,25 @@ async function decideAgain(
   const byRowNumber = new Map(decisions.map((decision) => [decision.row.row, decision]));
   return rows.map((previewed) => {
     const decision = byRowNumber.get(previewed.content.row);
-    return { previewed, row: decision?.row ?? previewed.content, plan: decision?.plan };
+    if (!decision) return { previewed, row: previewed.content };
+    if (decision.plan !== undefined && goesBeyond(previewed.content, decision.row)) {
+      return { previewed, row: rejectAsChanged(previewed.content) };
+    }
+    return { previewed, ...decision };
   });
+}
+
+/** Whether it adds a record, or overwrites a value, that the preview did not show. */
+function goesBeyond(previewed: DecidedRow, decided: DecidedRow): boolean {
+  if (decided.outcome !== previewed.outcome) return true;
+  const shown = new Map(Object.entries(previewed.oldValues ?? {}));
+  const lost = Object.entries(decided.oldValues ?? {});
+  return lost.some(([field, value]) => shown.get(field) !== value);
+}
+
+function rejectAsChanged({ row, cells, values }: DecidedRow): DecidedRow {
+  const errors = { row: { cell: '', message: CHANGED_SINCE } };
+  return { row, cells, values, outcome: 'rejected', errors };
 }
 
 function withinEffort({ kind }: StoredImport, rows: Redecision[], effort: number): Redecision[] {
@@ -72,7 +93,7 @@ async function saveProgress(
     counts[`${row.outcome}Rows`] += 1;
     if (row.outcome !== 'rejected') counts.committedRows += 1;
 
-    // An update's old values may differ from the preview's, too.
+    // An updated record's other values may differ from the preview's, too.
     if (row.outcome !== previewed.content.outcome || row.outcome === 'updated') {
       revised.push({ position: previewed.position, content: row });
     }

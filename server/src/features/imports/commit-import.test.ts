@@ -99,6 +99,41 @@ test('an update keeps a move that was made after the preview', async () => {
   expect(await admin.read(asset)).toMatchObject({ name: 'Urn', locationId: depot.id });
 });
 
+test('an update that names the old place does not undo a move made after the preview', async () => {
+  const { admin } = await emptyCompany();
+  const asset = await admin.addAsset(await admin.addLocation({ name: 'Shed' }), { code: 'BR-001' });
+  const garage = await admin.addLocation({ name: 'Garage' });
+  const list = ['Code,Name,Location', 'BR-001,Urn,Shed'];
+  const preview = await previewList(admin, 'assets', list, { updateExisting: true });
+  await admin.scan(asset, { kind: 'move', locationId: garage.id });
+
+  const done = await commitList(admin, preview);
+
+  expect(await admin.read(asset)).toMatchObject({ locationId: garage.id });
+  expect(done).toMatchObject({ rejectedRows: 1, errors: [{ row: 2, field: 'row' }] });
+});
+
+test('a row previewed as new does not overwrite an asset that was added since', async () => {
+  const { admin, location } = await companyWithOneAsset();
+  const preview = await previewList(admin, 'assets', brewerList(1), { updateExisting: true });
+  const asset = await admin.addAsset(location, { code: 'BR-1000', name: 'Kettle' });
+
+  await commitList(admin, preview);
+
+  expect(await admin.read(asset)).toMatchObject({ name: 'Kettle' });
+});
+
+test('a row previewed as an update does not bring back an asset that was deleted since', async () => {
+  const { admin, asset } = await companyWithOneAsset();
+  const list = ['Code,Name', 'BR-001,Urn'];
+  const preview = await previewList(admin, 'assets', list, { updateExisting: true });
+  await admin.call('DELETE', `/assets/${asset.id}`);
+
+  await commitList(admin, preview);
+
+  expect(await admin.list('/assets')).toEqual([]);
+});
+
 test('a commit that failed goes on from where it stopped', async () => {
   const { admin } = await emptyCompany();
   await sql`alter table assets add constraint fault check (name <> 'Faulty')`.execute(server.db);
