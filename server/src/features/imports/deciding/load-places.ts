@@ -43,6 +43,7 @@ export async function loadPlaces(deciding: Deciding, rows: ListRow[]): Promise<P
     .select(['id', 'accountId', 'name', 'active'])
     .where('companyId', '=', companyId)
     .where((eb) => eb('accountId', 'is', null).or('accountId', '=', anyOf(accountIds)))
+    .orderBy('isVehicle')
     .orderBy('createdAt')
     .orderBy('id')
     .execute();
