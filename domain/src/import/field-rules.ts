@@ -8,7 +8,7 @@ import { dateReader } from './date-column.ts';
 import type { ImportField } from './fields.ts';
 import { moneyReader } from './money-column.ts';
 import { degreesReader, rateReader, yearsReader } from './number-column.ts';
-import { readIdentifier, readText } from './text-cell.ts';
+import { readCustomerNumber, readIdentifier, readText } from './text-cell.ts';
 import { yesNoReader } from './yes-no-column.ts';
 
 interface FieldRule {
@@ -36,7 +36,7 @@ const RULES: Record<ImportField, FieldRule> = {
   working: { schema: asset.working, readerFor: yesNoReader },
   useTaxPaid: { schema: asset.useTaxPaid, readerFor: yesNoReader },
   accountName: { schema: account.name, readerFor: () => readText },
-  customerNumber: { schema: account.customerNumber, readerFor: () => readIdentifier },
+  customerNumber: { schema: account.customerNumber, readerFor: () => readCustomerNumber },
   annualRevenueCents: { schema: account.annualRevenueCents, readerFor: moneyReader },
   locationName: { schema: location.name, readerFor: () => readText },
   address: { schema: location.address, readerFor: () => readText },

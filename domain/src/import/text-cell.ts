@@ -1,5 +1,5 @@
 import { textOf, type Cell } from './cell.ts';
-import type { Reading } from './column.ts';
+import { saysNotKnown, type Reading } from './column.ts';
 
 const SCIENTIFIC = /^\d(?:[.,]\d+e\+?|e\+)\d+$/i;
 /** From 16 digits on, a spreadsheet stores zeros in place of the last ones. */
@@ -22,4 +22,9 @@ export function readIdentifier(cell: Cell): Reading {
     return { problem: `A spreadsheet has shortened this number and lost digits. ${REMEDY}` };
   }
   return readText(cell);
+}
+
+/** Accounts are matched by it, so two that both say "N/A" would be taken for one. */
+export function readCustomerNumber(cell: Cell): Reading {
+  return saysNotKnown(textOf(cell)) ? null : readIdentifier(cell);
 }

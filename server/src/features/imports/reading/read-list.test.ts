@@ -52,6 +52,23 @@ test('a character that cannot be stored is flagged, and is in nothing that is gi
   expect(JSON.stringify(list)).not.toContain('\\u0000');
 });
 
+test.each(['N/A', '-'])('%s is not taken for a customer number', async (placeholder) => {
+  const file = `Account,Customer number\nHarbor,${placeholder}`;
+
+  const { rows } = await read(file, { kind: 'accounts' });
+
+  expect(rows[0]?.values).toEqual({ accountName: 'Harbor' });
+});
+
+test('the rows of a list above a wider one are flagged, and not dropped as titles', async () => {
+  const { rows } = await read('Code,Name\nBR-001,Urn\n\nCode,Name,Cost\nBR-002,Kettle,5');
+
+  expect(rows).toMatchObject([
+    { row: 2, errors: { row: { message: expect.stringContaining('above the headers in row 4') } } },
+    { row: 5, values: { code: 'BR-002', costCents: 5_00 } },
+  ]);
+});
+
 const TWO_DATES = 'Code,Purchase date,Delivered\nBR-001,03/04/2024,05/06/2024';
 
 test('an answer settles its question', async () => {

@@ -1,6 +1,7 @@
 import { textOf } from '@tracking/domain/import/cell';
 import type { ImportKind } from '@tracking/domain/import/fields';
 import { findHeader } from '@tracking/domain/import/find-header';
+import { matchHeaders } from '@tracking/domain/import/match-headers';
 import { errors } from '../../../errors.ts';
 import type { FileRow } from './file-rows.ts';
 
@@ -34,7 +35,21 @@ export function tableOf(rows: FileRow[], kind: ImportKind): Table {
   const last = records.at(-1);
   if (last && isTotal(last)) last.problem = 'This row looks like a total of the rows above it.';
 
+  const problem = `This row is above the headers in row ${headerRow.row}. Give each list its own file.`;
+  const earlierRecords = recordsAmongTitles(rows.slice(0, header.index), kind);
+  records.unshift(...earlierRecords.map((record) => ({ ...record, problem })));
+
   return { headerRow, headers, hasKnownHeader: header.known > 0, records };
+}
+
+/** A list with fewer columns, above the one that is read, must not vanish with the titles. */
+function recordsAmongTitles(rows: FileRow[], kind: ImportKind): FileRow[] {
+  const start = rows.findIndex(({ cells }) => {
+    const texts = cells.map(textOf).filter((text) => text !== '');
+    const known = matchHeaders(texts, kind).filter((field) => field !== null).length;
+    return known > 1 && known > texts.length / 2;
+  });
+  return start === -1 ? [] : rows.slice(start + 1);
 }
 
 function widthOf({ cells }: FileRow): number {
