@@ -24,7 +24,7 @@ export interface Place {
 export interface Places {
   /** By the keys of their names. */
   accounts: Map<string, PlaceAccount>;
-  /** By the keys of their names, oldest first. */
+  /** By the keys of their names: oldest first, and vehicles last. */
   storage: Map<string, Place>;
   /** What the user matched to each unknown place, by its key. */
   matchedAccounts: Map<string, PlaceAccount | undefined>;
