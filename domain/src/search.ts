@@ -1,14 +1,13 @@
-const ACCENTS = /[\u0300-\u036f]/g;
+import { plainlyTyped } from './text.ts';
 
-// A phone's keyboard types curly apostrophes, and a desk's keyboard straight ones.
-const CURLY_APOSTROPHES = /[‘’]/g;
+const ACCENTS = /[\u0300-\u036f]/g;
 
 type Part = string | null | undefined;
 
 /** Text as searches compare it, so that "joe's cafe" finds "Joe’s Café". */
 export function searchText(text: string): string {
-  const plain = text.trim().toLowerCase().normalize('NFD');
-  return plain.replace(ACCENTS, '').replace(CURLY_APOSTROPHES, "'");
+  const plain = plainlyTyped(text).toLowerCase().normalize('NFD');
+  return plain.replace(ACCENTS, '');
 }
 
 export function assetSearchText(asset: { name: string; code: string; serial?: Part }): string {
@@ -25,5 +24,5 @@ export function locationSearchText(location: { name: string; address?: Part }): 
 
 /** One part a line, so that no search matches across two of them. */
 function searchTextOf(parts: Part[]): string {
-  return searchText(parts.filter(Boolean).join('\n'));
+  return parts.flatMap((part) => (part ? searchText(part) : [])).join('\n');
 }

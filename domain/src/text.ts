@@ -5,9 +5,19 @@ export function storableText(text: string): string {
   return text.replace(UNSTORABLE, '');
 }
 
+/** Without what keyboards and word processors vary: doubled or no-break spaces, quotes and dashes. */
+export function plainlyTyped(text: string): string {
+  return text
+    .trim()
+    .replace(/\s+/g, ' ')
+    .replace(/[‘’]/g, "'")
+    .replace(/[“”]/g, '"')
+    .replace(/\p{Dash}/gu, '-');
+}
+
 /** What two names of accounts, or of one account's locations, must not share. */
 export function nameKey(name: string): string {
-  return name.trim().normalize('NFC').toLowerCase();
+  return plainlyTyped(name).normalize('NFC').toLowerCase();
 }
 
 export function countOf(count: number, noun: string): string {

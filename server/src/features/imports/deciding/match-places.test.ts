@@ -134,3 +134,12 @@ test("a match to another company's location settles nothing", async () => {
 
   expect(matched.rejectedRows).toBe(1);
 });
+
+test('names that differ by a doubled or no-break space create one place', async () => {
+  const { admin } = await emptyCompany();
+  const list = urnsAt('Pier Diner,Top bar', 'Pier\u00a0Diner,Top  bar');
+
+  await importList(admin, 'assets', list, { createPlaces: true });
+
+  expect(await placesOfUrns(admin)).toEqual(['Pier Diner,Top bar', 'Pier Diner,Top bar']);
+});
