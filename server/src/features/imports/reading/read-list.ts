@@ -1,7 +1,7 @@
 import { textOf } from '@tracking/domain/import/cell';
-import type { Ask, CellReader } from '@tracking/domain/import/column';
+import type { Ask } from '@tracking/domain/import/column';
 import { readerOf } from '@tracking/domain/import/field-rules';
-import type { ImportField, ImportKind, ImportValues } from '@tracking/domain/import/fields';
+import type { ImportKind, ImportValues } from '@tracking/domain/import/fields';
 import { matchHeaders } from '@tracking/domain/import/match-headers';
 import {
   MAX_IMPORT_ROWS,
@@ -17,7 +17,8 @@ import { checkColumns, checkDefaults, type Defaults } from './check-choices.ts';
 import { tooManyRows, type FileRow } from './file-rows.ts';
 import { Questions } from './questions.ts';
 import { readFile } from './read-file.ts';
-import { tableOf } from './table.ts';
+import { tableOf, type UsedColumn } from './table.ts';
+import { markTotals } from './total-rows.ts';
 
 const EXAMPLE_COUNT = 3;
 const LONGEST_EXAMPLE = 100;
@@ -50,12 +51,6 @@ export interface List {
   rows: Iterable<ListRow>;
 }
 
-interface UsedColumn {
-  index: number;
-  field: ImportField;
-  read: CellReader;
-}
-
 /** Turns a CSV, TSV or xlsx file into values, each checked by its field's schema. */
 export async function readList(file: Uint8Array, options: ReadOptions): Promise<List> {
   const { kind, encoding, choices, today, currency } = options;
@@ -83,6 +78,7 @@ export async function readList(file: Uint8Array, options: ReadOptions): Promise<
     const ask = questions.about(field, `${sheetIndex}:${index}`);
     return { index, field, read: readerOf({ field, header, cells, today, currency, ask }) };
   });
+  if (firstField) markTotals(records, usedColumns, questions.about(firstField, `${sheetIndex}`));
 
   return {
     sheets,

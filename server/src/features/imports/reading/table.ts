@@ -1,12 +1,18 @@
 import { textOf } from '@tracking/domain/import/cell';
-import type { ImportKind } from '@tracking/domain/import/fields';
+import type { CellReader } from '@tracking/domain/import/column';
+import type { ImportField, ImportKind } from '@tracking/domain/import/fields';
 import { findHeader } from '@tracking/domain/import/find-header';
 import { matchHeaders } from '@tracking/domain/import/match-headers';
 import { errors } from '../../../errors.ts';
 import type { FileRow } from './file-rows.ts';
 
-const TOTAL = /^(?:grand |sub-?)?totals?:?$/i;
 const RULED_LINE = /^[-–—=_*~`]*$/;
+
+export interface UsedColumn {
+  index: number;
+  field: ImportField;
+  read: CellReader;
+}
 
 interface Table {
   headerRow: FileRow;
@@ -32,8 +38,6 @@ export function tableOf(rows: FileRow[], kind: ImportKind): Table {
     if (repeatsHeaders) record.problem = 'This row repeats the headers.';
     if (isRuledLine(record)) record.problem = 'This row is only a ruled line.';
   }
-  const last = records.at(-1);
-  if (last && isTotal(last)) last.problem = 'This row looks like a total of the rows above it.';
 
   const problem = `This row is above the headers in row ${headerRow.row}. Give each list its own file.`;
   const earlierRecords = recordsAmongTitles(rows.slice(0, header.index), kind);
@@ -58,10 +62,4 @@ function widthOf({ cells }: FileRow): number {
 
 function isRuledLine({ cells }: FileRow): boolean {
   return cells.every((cell) => RULED_LINE.test(textOf(cell)));
-}
-
-/** The word, and then figures alone. */
-function isTotal({ cells }: FileRow): boolean {
-  const [first = '', ...others] = cells.map(textOf).filter((text) => text !== '');
-  return TOTAL.test(first) && others.length > 0 && others.every((text) => /\d/.test(text));
 }

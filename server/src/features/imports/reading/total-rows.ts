@@ -1,0 +1,71 @@
+import type { Ask } from '@tracking/domain/import/column';
+import { countOf } from '@tracking/domain/text';
+import type { FileRow } from './file-rows.ts';
+import type { UsedColumn } from './table.ts';
+import { totalLabelOf } from './total-label.ts';
+
+/** A report may round each row to whole dollars after it has added them up. */
+const ROUNDING_CENTS_PER_ROW = 50;
+const PROBLEM = 'This row looks like a total of other rows.';
+
+interface Sum {
+  cents: number;
+  rowCount: number;
+}
+
+interface DoubtfulRow {
+  record: FileRow;
+  label: string;
+}
+
+/** Marks totals and subtotals, and asks about the rows that could be either a total or a record. */
+export function markTotals(records: FileRow[], columns: UsedColumn[], ask: Ask): void {
+  const revenue = columns.find(({ field }) => field === 'annualRevenueCents');
+  const doubtful: DoubtfulRow[] = [];
+  const all: Sum = { cents: 0, rowCount: 0 };
+  let group: Sum = { cents: 0, rowCount: 0 };
+
+  for (const record of records.filter(({ problem }) => !problem)) {
+    const label = totalLabelOf(record, columns);
+    const cents = centsOf(record, revenue);
+    const isSum = addsUp(cents, group) || addsUp(cents, all);
+
+    if (label?.likelihood === 'sure') {
+      record.problem = PROBLEM;
+      group = { cents: 0, rowCount: 0 };
+    } else if (label && (label.likelihood === 'doubtful' || isSum)) {
+      doubtful.push({ record, label: label.text });
+      group = { cents: 0, rowCount: 0 };
+    } else {
+      for (const sum of [group, all]) {
+        sum.cents += cents;
+        sum.rowCount += 1;
+      }
+    }
+  }
+
+  if (areRecords(doubtful, ask)) return;
+  for (const { record } of doubtful) record.problem = PROBLEM;
+}
+
+function centsOf({ cells }: FileRow, column: UsedColumn | undefined): number {
+  const reading = column?.read(cells[column.index] ?? '');
+  return reading && 'value' in reading ? Number(reading.value) : 0;
+}
+
+function addsUp(cents: number, sum: Sum): boolean {
+  return cents > 0 && Math.abs(cents - sum.cents) <= sum.rowCount * ROUNDING_CENTS_PER_ROW;
+}
+
+function areRecords([first, ...others]: DoubtfulRow[], ask: Ask): boolean {
+  if (!first) return false;
+  const likeIt = others.length > 0 ? `, and so may ${countOf(others.length, 'more row')}` : '';
+  const answer = ask('totals', {
+    message: `Row ${first.record.row}, "${first.label}", may be a total of the rows above it${likeIt}. What does such a row hold?`,
+    options: [
+      { value: 'total', label: 'A total: leave it out' },
+      { value: 'record', label: 'A record to import' },
+    ],
+  });
+  return answer === 'record';
+}
