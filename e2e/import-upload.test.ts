@@ -70,7 +70,7 @@ test('the template has the headers of the chosen kind', async ({ page }) => {
   await page.getByRole('radio', { name: 'Assets' }).press('ArrowRight');
   const template = await textDownloadedBy(link(page, 'download the template for accounts'));
 
-  expect(template).toBe('\uFEFFAccount,Customer number,Annual revenue\r\n');
+  expect(template).toBe('\uFEFFAccount,Customer number,Annual revenue,Active\r\n');
 });
 
 test('a preview that was left is among the recent imports, with its answers', async ({ page }) => {

@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 import { newAccountSchema } from '../schemas/account.ts';
 import { newAssetSchema } from '../schemas/asset.ts';
+import { flag } from '../schemas/fields.ts';
 import { newLocationSchema } from '../schemas/location.ts';
 import { textOf, type Cell } from './cell.ts';
 import type { CellReader, Column, Reading } from './column.ts';
@@ -46,6 +47,7 @@ const RULES: Record<ImportField, FieldRule> = {
   lng: { schema: location.lng, readerFor: degreesReader },
   isVehicle: { schema: location.isVehicle, readerFor: yesNoReader },
   useTaxRate: { schema: location.useTaxRate, readerFor: rateReader },
+  active: { schema: flag, readerFor: yesNoReader },
 };
 
 /** Looks at a whole column, asks what it must, and gives the function that reads its cells. */

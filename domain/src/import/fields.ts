@@ -28,6 +28,8 @@ export interface ImportValues {
   lng?: number;
   isVehicle?: boolean;
   useTaxRate?: number;
+
+  active?: boolean;
 }
 export type ImportField = keyof ImportValues;
 
@@ -54,6 +56,7 @@ export const FIELD_LABELS: Record<ImportField, string> = {
   lng: 'Longitude',
   isVehicle: 'Vehicle',
   useTaxRate: 'Use-tax rate (%)',
+  active: 'Active',
 };
 
 export const FIELDS_OF: Record<ImportKind, ImportField[]> = {
@@ -64,6 +67,8 @@ export const FIELDS_OF: Record<ImportKind, ImportField[]> = {
     'serial',
     'accountName',
     'locationName',
+    'address',
+    'route',
     'purchaseDate',
     'costCents',
     'salvageCents',
@@ -71,7 +76,7 @@ export const FIELDS_OF: Record<ImportKind, ImportField[]> = {
     'working',
     'useTaxPaid',
   ],
-  accounts: ['accountName', 'customerNumber', 'annualRevenueCents'],
+  accounts: ['accountName', 'customerNumber', 'annualRevenueCents', 'active'],
   locations: [
     'accountName',
     'locationName',
@@ -82,5 +87,6 @@ export const FIELDS_OF: Record<ImportKind, ImportField[]> = {
     'lng',
     'isVehicle',
     'useTaxRate',
+    'active',
   ],
 };

@@ -26,6 +26,8 @@ const USUAL_NAMES: Record<ImportField, string> = {
   lng: 'lon, long, GPS longitude',
   isVehicle: 'is a vehicle',
   useTaxRate: 'tax rate, use tax, sales tax rate',
+  // Not "status", under which other programs write "Prospect" or "On hold".
+  active: 'is active',
 };
 
 const KEYS = new Map(

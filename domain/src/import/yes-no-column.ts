@@ -13,6 +13,7 @@ const WORDS_OF: Partial<Record<ImportField, { yes: string[]; no: string[] }>> = 
     no: ['not working', 'non-working', 'broken', 'down', 'out of order', 'out of service'],
   },
   useTaxPaid: { yes: ['paid'], no: ['unpaid', 'not paid'] },
+  active: { yes: ['active', 'open'], no: ['deactivated', 'inactive', 'not active', 'closed'] },
 };
 
 export function yesNoReader(column: Column): CellReader {

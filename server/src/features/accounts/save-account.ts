@@ -6,7 +6,7 @@ import { changesOf } from '../../db/edits.ts';
 import { nextVersion, type Write } from '../../db/write.ts';
 import { errors } from '../../errors.ts';
 import { holdsAssets } from '../assets/filter-assets.ts';
-import { setActive } from '../locations/active.ts';
+import { setActive, stillHoldsAssets } from '../locations/active.ts';
 
 export async function createAccount(write: Write, account: NewAccount): Promise<string> {
   const { id } = await write.db
@@ -28,7 +28,7 @@ export async function editAccount(write: Write, id: string, edit: AccountEdit): 
   const changes = changesOf(before, edit);
   if (Object.keys(changes).length === 0) return;
   if (changes.active === false && (await holdsAssets(write, { accountId: id }))) {
-    throw errors.conflict('active', 'This account still holds assets. Move them first.');
+    throw errors.conflict('active', stillHoldsAssets('account'));
   }
 
   const keys = keysOf({ ...before, ...changes });

@@ -3,7 +3,7 @@ import { logCreation } from '../../db/change-log.ts';
 import { beginWrite } from '../../db/write.ts';
 import type { Services } from '../../services.ts';
 import { createInvite } from '../auth/invite-member.ts';
-import { createLocation } from '../locations/create-location.ts';
+import { createLocation, FIRST_STORAGE_NAME } from '../locations/create-location.ts';
 
 export interface NewCompany {
   name: string;
@@ -26,7 +26,7 @@ export async function createCompany(
 
     const write = await beginWrite(transaction, clock, { companyId, id: null });
     await logCreation(write, 'company', companyId, settings);
-    await createLocation(write, { name: 'Storage' });
+    await createLocation(write, { name: FIRST_STORAGE_NAME });
 
     const admin = inviteSchema.parse({ email: adminEmail, role: 'admin' });
     const { link } = await createInvite(write, admin, config.publicUrl);

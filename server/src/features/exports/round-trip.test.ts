@@ -1,5 +1,7 @@
 import type { ImportKind } from '@tracking/domain/import/fields';
 import type { ExportFormat } from '@tracking/domain/schemas/export';
+import type { Import } from '@tracking/domain/schemas/import';
+import type { Location } from '@tracking/domain/schemas/location';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { emptyCompany } from '../../../testing/companies.ts';
 import { importList } from '../../../testing/imports.ts';
@@ -24,6 +26,8 @@ const SITE = {
 
 const VAN = { name: '+Van', lat: null, lng: null, isVehicle: true, useTaxRate: null };
 
+const STORAGE = { address: '2 Yard Rd', lat: 47.5, lng: -122.25, useTaxRate: 10.1 };
+
 const LOANED = [
   {
     code: '000420',
@@ -43,10 +47,18 @@ const LOANED = [
 
 async function awkwardCompany(): Promise<Person> {
   const { admin } = await emptyCompany();
+  const [storage] = await admin.list<Location>('/locations');
+  await admin.edit(`/locations/${storage?.id}`, STORAGE);
   const account = await admin.addAccount(ACCOUNT);
   const site = await admin.addLocation({ ...SITE, accountId: account.id });
   for (const asset of LOANED) await admin.addAsset(site, asset);
   await admin.addAsset(await admin.addLocation(VAN), { code: 'SPARE' });
+
+  const shed = await admin.addLocation({ name: 'Shed' });
+  await admin.edit(`/locations/${shed.id}`, { active: false });
+  const formerCustomer = await admin.addAccount({ name: 'Total' });
+  await admin.addLocation({ name: 'Kiosk', accountId: formerCustomer.id });
+  await admin.edit(`/accounts/${formerCustomer.id}`, { active: false });
   return admin;
 }
 
@@ -56,28 +68,47 @@ async function copyThroughFile(
   to: Person,
   kind: ImportKind,
   format: ExportFormat,
-): Promise<void> {
+): Promise<Import> {
   const file = await from.get<string | Buffer>(`/exports/${kind}?format=${format}`);
-  await importList(to, kind, Buffer.from(file));
+  return importList(to, kind, Buffer.from(file));
 }
 
 describe.each(['csv', 'xlsx'] as const)('%s files, imported into an empty company', (format) => {
   let copy: Person;
+  const imports: Import[] = [];
 
   beforeAll(async () => {
     const original = await awkwardCompany();
     copy = (await emptyCompany()).admin;
-    await copyThroughFile(original, copy, 'accounts', format);
-    await copyThroughFile(original, copy, 'locations', format);
-    await copyThroughFile(original, copy, 'assets', format);
+    for (const kind of ['accounts', 'locations', 'assets'] as const) {
+      imports.push(await copyThroughFile(original, copy, kind, format));
+    }
   }, 120_000);
 
-  test('give the same account', async () => {
-    expect(await copy.list('/accounts')).toMatchObject([ACCOUNT]);
+  test('reject nothing', () => {
+    expect(imports.flatMap(({ errors }) => errors)).toEqual([]);
+  });
+
+  test('give the same accounts, active or not', async () => {
+    expect(await copy.list('/accounts')).toMatchObject([
+      { ...ACCOUNT, active: true },
+      { name: 'Total', active: false },
+    ]);
+  });
+
+  test('leave deactivated locations so', async () => {
+    expect(await copy.list('/locations?active=false')).toMatchObject([
+      { name: 'Kiosk', accountName: 'Total' },
+      { name: 'Shed', accountName: null },
+    ]);
+  });
+
+  test('fill in the storage that the company started with', async () => {
+    expect(await copy.list('/locations?q=storage')).toMatchObject([STORAGE]);
   });
 
   test("give the same customer's location", async () => {
-    expect(await copy.list('/locations?storage=false')).toMatchObject([
+    expect(await copy.list('/locations?storage=false&active=true')).toMatchObject([
       { ...SITE, accountName: ACCOUNT.name },
     ]);
   });

@@ -19,6 +19,11 @@ export async function requireActive(
   if (!record.active) throw errors.conflict(`${kind}Id`, `This ${kind} is deactivated.`);
 }
 
+/** Why it cannot be deactivated. */
+export function stillHoldsAssets(kind: 'account' | 'location'): string {
+  return `This ${kind} still holds assets. Move them first.`;
+}
+
 export async function setActive(
   write: Write,
   kind: 'account' | 'location',

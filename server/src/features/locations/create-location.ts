@@ -5,6 +5,9 @@ import { logCreation } from '../../db/change-log.ts';
 import type { Write } from '../../db/write.ts';
 import { requireActive } from './active.ts';
 
+/** Every company starts with one storage location, which has only this name. */
+export const FIRST_STORAGE_NAME = 'Storage';
+
 export async function createLocation(write: Write, location: NewLocation): Promise<string> {
   if (location.accountId) await requireActive(write, 'account', location.accountId);
 

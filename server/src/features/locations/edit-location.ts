@@ -6,7 +6,7 @@ import { errors } from '../../errors.ts';
 import { holdsAssets } from '../assets/filter-assets.ts';
 import { remeasureAssetsAt } from '../tracking/remeasure.ts';
 import { locationKeys } from './create-location.ts';
-import { requireActive } from './active.ts';
+import { requireActive, stillHoldsAssets } from './active.ts';
 
 export async function editLocation(write: Write, id: string, edit: LocationEdit): Promise<void> {
   const before = await write.db
@@ -29,7 +29,7 @@ export async function editLocation(write: Write, id: string, edit: LocationEdit)
     throw errors.invalid({ lat: 'A pin can be corrected, but not removed.' });
   }
   if (changes.active === false && (await holdsAssets(write, { locationId: id }))) {
-    throw errors.conflict('active', 'This location still holds assets. Move them first.');
+    throw errors.conflict('active', stillHoldsAssets('location'));
   }
   if (changes.active === true && before.accountId !== null) {
     await requireActive(write, 'account', before.accountId);

@@ -15,9 +15,7 @@ import type { ExportContext, Table } from '../table.ts';
 
 type Account = Required<AccountKpis>;
 
-const STATUS = text<{ active: boolean }>('Status', ({ active }) =>
-  active ? 'Active' : 'Deactivated',
-);
+const ACTIVE = yesOrNo<{ active: boolean }>(FIELD_LABELS.active, ({ active }) => active);
 
 const NAME_AND_ADDRESS: Column<CountedLocation | LocationRate>[] = [
   text(FIELD_LABELS.accountName, (location) => location.accountName),
@@ -33,14 +31,14 @@ const LOCATION: Column<CountedLocation>[] = [
   number(FIELD_LABELS.lng, (location) => location.lng),
   yesOrNo(FIELD_LABELS.isVehicle, (location) => location.isVehicle),
   number(FIELD_LABELS.useTaxRate, (location) => location.useTaxRate),
-  STATUS,
+  ACTIVE,
   ...lightCounts((location: CountedLocation) => location.counts),
 ];
 
 const RATE: Column<LocationRate>[] = [
   ...NAME_AND_ADDRESS,
   number(FIELD_LABELS.useTaxRate, (location) => location.useTaxRate),
-  STATUS,
+  ACTIVE,
 ];
 
 export async function accountTable(
@@ -77,7 +75,7 @@ function accountColumns(targetPercent: number): Column<Account>[] {
     text(FIELD_LABELS.accountName, (account) => account.name),
     text(FIELD_LABELS.customerNumber, (account) => account.customerNumber),
     money(FIELD_LABELS.annualRevenueCents, (account) => account.annualRevenueCents),
-    STATUS,
+    ACTIVE,
     ...lightCounts((account: Account) => account.lights),
     money('Loaned value', knownValueOf),
     number('Assets without a cost', (account) => account.lackingCostCount),

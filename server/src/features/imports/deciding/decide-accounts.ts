@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Account, NewAccount } from '@tracking/domain/schemas/account';
 import { nameKey } from '@tracking/domain/text';
 import { anyOf } from '../../../db/conditions.ts';
+import { stillHoldsAssets } from '../../locations/active.ts';
 import {
   checkRepeat,
   checkRequired,
@@ -15,12 +16,13 @@ import {
   type Faults,
   type ListRow,
 } from './decision.ts';
+import { loadHolders } from './load-holders.ts';
 
 export interface AccountPlan {
   id: string;
   /** Of the account to update. Null for a new one. */
   version: number | null;
-  fields: NewAccount;
+  fields: NewAccount & { active?: boolean };
 }
 
 /** A row means the account with its customer number, or failing that the one with its name. */
@@ -31,6 +33,9 @@ export async function decideAccounts(
   const accounts = await loadAccounts(deciding, rows);
   const byName = new Map(accounts.map((account) => [nameKey(account.name), account]));
   const byNumber = new Map(accounts.map((account) => [account.customerNumber, account]));
+  const deactivates = rows.some((row) => row.values.active === false);
+  const idsToCheck = deactivates ? accounts.map((account) => account.id) : [];
+  const holders = await loadHolders(deciding, 'account', idsToCheck);
 
   return rows.map((row) => {
     const { accountName = '', customerNumber = '' } = row.values;
@@ -45,6 +50,9 @@ export async function decideAccounts(
       // One row may reach an account by its number, and another by its name.
       ...checkRepeat(deciding, row, 'accountName', account && nameKey(account.name)),
     };
+    if (account && row.values.active === false && holders.has(account.id)) {
+      faults.active = stillHoldsAssets('account');
+    }
     if (isFaulty(row, faults)) return reject(deciding, row, faults);
     return account ? decideUpdate(deciding, row, account) : decideNew(row, accountName);
   });
@@ -80,14 +88,14 @@ function checkMatches(
 }
 
 function decideNew(row: ListRow, name: string): Decision<AccountPlan> {
-  const { customerNumber, annualRevenueCents } = row.values;
-  const fields = { name, customerNumber, annualRevenueCents };
+  const { customerNumber, annualRevenueCents, active } = row.values;
+  const fields = { name, customerNumber, annualRevenueCents, active };
   return create(row, { id: randomUUID(), version: null, fields });
 }
 
 function decideUpdate(deciding: Deciding, row: ListRow, account: Account): Decision<AccountPlan> {
-  const { id, version, name, customerNumber, annualRevenueCents } = account;
-  const before = { accountName: name, customerNumber, annualRevenueCents };
+  const { id, version, name, customerNumber, annualRevenueCents, active } = account;
+  const before = { accountName: name, customerNumber, annualRevenueCents, active };
   const after = { ...before, ...givenValues(deciding, row) };
   // A name that only finds the account does not change how it is spelt.
   if (nameKey(after.accountName) === nameKey(name)) after.accountName = name;

@@ -22,6 +22,7 @@ import {
 } from './decision.ts';
 import { loadPlaces, type Place, type Places } from './load-places.ts';
 import { matchPlace, type Match } from './match-places.ts';
+import { checkAddress, placeRow } from './place-details.ts';
 
 type AssetFields = Omit<NewAsset, 'locationId' | 'scanClientId'>;
 
@@ -70,7 +71,7 @@ function decideNew(
   row: ListRow,
   hasUnknownScans: boolean,
 ): Decision<AssetPlan> {
-  const { code, name, accountName, locationName, ...fields } = row.values;
+  const { code, name, ...fields } = withoutPlace(row.values);
   const { found: place, faults: placeFaults } = matchReadablePlace(deciding, places, row);
   const faults: Faults = {
     ...checkRequired(row, 'code'),
@@ -82,7 +83,7 @@ function decideNew(
 
   const after = { code, name, ...fields };
   const plan = { id: randomUUID(), before: null, after, place, hasUnknownScans };
-  return create(placedAt(place, row), plan);
+  return create(placeRow(deciding, place, row), plan);
 }
 
 function decideUpdate(
@@ -105,10 +106,11 @@ function decideUpdate(
   const newNames = place
     ? { accountName: place.account?.name ?? null, locationName: place.name }
     : oldNames;
+  const placedRow: ListRow = place ? { ...placeRow(deciding, place, row), isMove: true } : row;
   return update(
-    place ? { ...placedAt(place, row), isMove: true } : row,
+    placedRow,
     { ...before, ...oldNames },
-    { ...after, ...newNames },
+    { ...after, ...newNames, ...place?.details },
     { id, before, after, place, hasUnknownScans: false },
   );
 }
@@ -116,7 +118,9 @@ function decideUpdate(
 /** A name that could not be read must not be taken for an empty cell, which means storage. */
 function matchReadablePlace(deciding: Deciding, places: Places, row: ListRow): Match<Place> {
   const isUnreadable = ['accountName', 'locationName', 'row'].some((field) => field in row.errors);
-  return isUnreadable ? {} : matchPlace(deciding, places, row.values);
+  if (isUnreadable) return {};
+  const { found, faults } = matchPlace(deciding, places, row.values);
+  return { found, faults: found ? checkAddress(deciding, found, row) : faults };
 }
 
 function namesOtherPlace(given: ImportValues, current: PlaceNames): boolean {
@@ -129,15 +133,11 @@ function namesOtherPlace(given: ImportValues, current: PlaceNames): boolean {
 function withoutPlace({
   accountName,
   locationName,
+  address,
+  route,
   ...fields
 }: ImportValues): Partial<AssetFields> {
   return fields;
-}
-
-/** Names the place in full, so that the commit finds the very one that the preview showed. */
-function placedAt(place: Place, row: ListRow): ListRow {
-  const values = { ...row.values, accountName: place.account?.name, locationName: place.name };
-  return { ...row, values };
 }
 
 async function loadAssets(

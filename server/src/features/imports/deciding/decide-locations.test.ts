@@ -74,3 +74,12 @@ test('a changed pin has the assets there measured again', async () => {
 
   expect(await admin.lightOf(asset)).toBe('red');
 });
+
+test('the first storage location is filled in only while it is blank', async () => {
+  const { admin } = await emptyCompany();
+
+  await importList(admin, 'locations', ['Location,Address', 'Storage,1 Dock St']);
+  await importList(admin, 'locations', ['Location,Address', 'Storage,9 Hill Rd']);
+
+  expect(await admin.list('/locations')).toMatchObject([{ address: '1 Dock St' }]);
+});

@@ -4,6 +4,8 @@ import { nameKey } from '@tracking/domain/text';
 import { anyOf } from '../../../db/conditions.ts';
 import { VEHICLE_REFUSALS } from '../../../db/constraints.ts';
 import { fieldErrorsOf } from '../../../errors.ts';
+import { stillHoldsAssets } from '../../locations/active.ts';
+import { FIRST_STORAGE_NAME } from '../../locations/create-location.ts';
 import {
   checkRepeat,
   checkRequired,
@@ -17,10 +19,11 @@ import {
   type Faults,
   type ListRow,
 } from './decision.ts';
+import { loadHolders } from './load-holders.ts';
 import { loadPlaces, type PlaceAccount } from './load-places.ts';
 import { matchAccount } from './match-places.ts';
 
-type LocationFields = Omit<NewLocation, 'accountId'>;
+type LocationFields = Omit<NewLocation, 'accountId'> & { active?: boolean };
 type StoredLocation = LocationFields & { id: string; version: number };
 
 export interface LocationPlan {
@@ -39,13 +42,20 @@ export async function decideLocations(
   const places = await loadPlaces(deciding, rows);
   const matches = rows.map((row) => {
     const { accountName, locationName = '' } = row.values;
-    const match = 'accountName' in row.errors ? {} : matchAccount(deciding, places, accountName);
+    const isUnreadable = 'accountName' in row.errors || 'row' in row.errors;
+    const match = isUnreadable ? {} : matchAccount(deciding, places, accountName);
     const siblings = match.found === null ? places.storage : match.found?.locations;
     return { row, ...match, locationId: siblings?.get(nameKey(locationName))?.id };
   });
   const stored = await loadLocations(
     deciding,
     matches.flatMap((match) => match.locationId ?? []),
+  );
+  const deactivations = matches.filter(({ row }) => row.values.active === false);
+  const holders = await loadHolders(
+    deciding,
+    'location',
+    deactivations.flatMap((match) => match.locationId ?? []),
   );
 
   return matches.map(({ row, found: account, faults, locationId = '' }) => {
@@ -60,9 +70,23 @@ export async function decideLocations(
 
     const location = stored.get(locationId);
     if (!location) return decideNew(deciding, row, account, name);
-    if (deciding.choices.updateExisting) return decideUpdate(deciding, row, account, location);
-    return reject(deciding, row, { locationName: 'This location already exists.' });
+    if (!deciding.choices.updateExisting && !isUntouchedFirstStorage(account, location)) {
+      return reject(deciding, row, { locationName: 'This location already exists.' });
+    }
+    if (holders.has(location.id) && row.values.active === false) {
+      return reject(deciding, row, { active: stillHoldsAssets('location') });
+    }
+    return decideUpdate(deciding, row, account, location);
   });
+}
+
+/** The company began with it, so a row that fills it in overwrites nobody's work. */
+function isUntouchedFirstStorage(
+  account: PlaceAccount | null,
+  { id, version, name, active, isVehicle, ...details }: StoredLocation,
+): boolean {
+  const isBlank = !isVehicle && Object.values(details).every((value) => value === null);
+  return account === null && name === FIRST_STORAGE_NAME && version === 1 && isBlank;
 }
 
 function decideNew(
@@ -74,7 +98,6 @@ function decideNew(
   const { accountName, locationName, ...details } = row.values;
   const fields = { name, ...details };
   const faults = checkLocation(account, fields);
-  if (account?.active === false) faults.accountName = 'This account is deactivated.';
   if (isFaulty(row, faults)) return reject(deciding, row, faults);
 
   const values = { ...row.values, accountName: account?.name };
@@ -102,6 +125,9 @@ function checkLocation(account: PlaceAccount | null, fields: LocationFields): Fa
   const { error } = newLocationSchema.safeParse(fields);
   if (error) return fieldErrorsOf(error, 'locationName');
 
+  if (account?.active === false && fields.active !== false) {
+    return { accountName: 'This account is deactivated.' };
+  }
   if (!fields.isVehicle) return {};
   if (account !== null) return { isVehicle: VEHICLE_REFUSALS.hasAccount };
   return typeof fields.lat === 'number' ? { isVehicle: VEHICLE_REFUSALS.hasPin } : {};
@@ -114,7 +140,7 @@ async function loadLocations(
   const locations = await db
     .selectFrom('locations')
     .select(['id', 'version', 'name', 'address', 'route', 'notes'])
-    .select(['lat', 'lng', 'isVehicle', 'useTaxRate'])
+    .select(['lat', 'lng', 'isVehicle', 'useTaxRate', 'active'])
     .where('companyId', '=', companyId)
     .where('id', '=', anyOf(ids))
     .execute();

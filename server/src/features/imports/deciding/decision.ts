@@ -12,12 +12,17 @@ import type { ListRow as ReadRow } from '../reading/read-list.ts';
 
 type RowValues = ImportRow['values'];
 
+/** What an asset's row can say about its location, besides the name. */
+export type PlaceDetails = Pick<ImportValues, 'address' | 'route'>;
+
 /** A message for each field that is wrong. */
 export type Faults = Partial<Record<ImportField, string>>;
 
 export interface ListRow extends ReadRow {
   /** The preview has found that it assigns an existing asset to another location. */
   isMove?: true;
+  /** The preview has found that its address and route are those of a location to be created. */
+  describesPlace?: true;
 }
 
 /** It is still a `ListRow`, so that the commit can decide once more what the preview showed. */
@@ -42,6 +47,8 @@ interface EarlierRows {
   unknownPlaces: Map<string, UnknownPlace>;
   /** The names of the locations to be created, by the keys of their account's name and their own. */
   newLocations: Map<string, Map<string, string>>;
+  /** Of the locations to be created. */
+  placeDetails: Map<string, PlaceDetails>;
 }
 
 export interface Deciding extends Pick<Write, 'db' | 'companyId'>, EarlierRows {
@@ -51,7 +58,12 @@ export interface Deciding extends Pick<Write, 'db' | 'companyId'>, EarlierRows {
 }
 
 export function noEarlierRows(): EarlierRows {
-  return { firstRows: new Map(), unknownPlaces: new Map(), newLocations: new Map() };
+  return {
+    firstRows: new Map(),
+    unknownPlaces: new Map(),
+    newLocations: new Map(),
+    placeDetails: new Map(),
+  };
 }
 
 /** Within a file the first occurrence stands, even if it must be corrected before it is stored. */

@@ -1,6 +1,6 @@
 import { nameKey } from '@tracking/domain/text';
 import { anyOf } from '../../../db/conditions.ts';
-import type { Deciding, ListRow } from './decision.ts';
+import type { Deciding, ListRow, PlaceDetails } from './decision.ts';
 
 export interface PlaceAccount {
   id: string;
@@ -19,6 +19,8 @@ export interface Place {
   isNew: boolean;
   /** Null for company storage. */
   account: PlaceAccount | null;
+  /** What the rows say about it, if it is this import that creates it. */
+  details?: PlaceDetails;
 }
 
 export interface Places {

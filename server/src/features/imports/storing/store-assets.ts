@@ -7,7 +7,7 @@ import { adoptScansOfCodes } from '../../tracking/adopt-unknown-scans.ts';
 import { addPlacements } from '../../tracking/placements.ts';
 import { refileScans } from '../../tracking/refile-scans.ts';
 import type { AssetPlan } from '../deciding/decide-assets.ts';
-import { storeLocations } from './store-places.ts';
+import { storeNamedPlaces } from './store-named-places.ts';
 
 const EDITABLE_FIELDS = sql`
   name text, category text, serial text, "purchaseDate" date, "usefulLifeYears" integer,
@@ -16,15 +16,9 @@ const EDITABLE_FIELDS = sql`
 
 /** Does in bulk what `createAsset` and `editAsset` do, and creates the places that it needs. */
 export async function storeAssets(write: Write, plans: AssetPlan[]): Promise<void> {
-  const newPlaces = new Set(plans.flatMap(({ place }) => (place?.isNew ? place : [])));
-  await storeLocations(
+  await storeNamedPlaces(
     write,
-    [...newPlaces].map(({ id, account, name }) => ({
-      id,
-      version: null,
-      account,
-      fields: { name },
-    })),
+    plans.flatMap(({ place }) => place ?? []),
   );
 
   const added = plans.filter((plan) => plan.before === null);

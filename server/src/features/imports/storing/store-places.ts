@@ -40,6 +40,7 @@ async function insertAccounts(write: Write, plans: AccountPlan[]): Promise<void>
   const rows = plans.map(({ id, fields }) => ({
     id,
     ...fields,
+    active: fields.active ?? true,
     nameKey: nameKey(fields.name),
     searchText: accountSearchText(fields),
   }));
@@ -47,12 +48,12 @@ async function insertAccounts(write: Write, plans: AccountPlan[]): Promise<void>
   await sql`
     insert into accounts (
       company_id, change_seq,
-      id, name, name_key, search_text, customer_number, annual_revenue_cents
+      id, name, name_key, search_text, customer_number, annual_revenue_cents, active
     )
     select ${write.companyId}, ${write.seq}, new.*
     from json_to_recordset(${JSON.stringify(rows)}) as new (
       id uuid, name text, "nameKey" text, "searchText" text,
-      "customerNumber" text, "annualRevenueCents" bigint
+      "customerNumber" text, "annualRevenueCents" bigint, active boolean
     )
   `.execute(write.db);
 
@@ -80,16 +81,17 @@ async function insertLocations(write: Write, plans: LocationPlan[]): Promise<voi
     insert into locations (
       company_id, change_seq, created_at, id, account_id, name, name_key, own_search_text,
       account_search_text,
-      address, route, notes, lat, lng, is_vehicle, use_tax_rate
+      address, route, notes, lat, lng, is_vehicle, use_tax_rate, active
     )
     select
       ${write.companyId}, ${write.seq}, ${write.now}, id, "accountId", name, "nameKey", "ownSearchText",
       (select search_text from accounts where company_id = ${write.companyId} and id = "accountId"),
-      address, route, notes, lat, lng, coalesce("isVehicle", false), "useTaxRate"
+      address, route, notes, lat, lng, coalesce("isVehicle", false), "useTaxRate",
+      coalesce(active, true)
     from json_to_recordset(${JSON.stringify(rows)}) as new (
       id uuid, "accountId" uuid, name text, "nameKey" text, "ownSearchText" text,
       address text, route text, notes text, lat float8, lng float8,
-      "isVehicle" boolean, "useTaxRate" numeric
+      "isVehicle" boolean, "useTaxRate" numeric, active boolean
     )
   `.execute(write.db);
 
