@@ -38,9 +38,14 @@ export async function logChanges(write: Write, changes: Change[]): Promise<void>
 
   await sql`
     insert into changes (company_id, member_id, changed_at, record_type, record_id, action, fields)
-    select ${write.companyId}, ${write.memberId}, ${write.now}, new.*
-    from json_to_recordset(${JSON.stringify(rows)})
-      as new ("recordType" record_type, "recordId" uuid, action change_action, fields jsonb)
+    select ${write.companyId}, ${write.memberId}, ${write.now}, type, id, action, fields::jsonb
+    from unnest(
+      ${rows.map((row) => row.recordType)}::record_type[],
+      ${rows.map((row) => row.recordId)}::uuid[],
+      ${rows.map((row) => row.action)}::change_action[],
+      -- A line for each change, which saves escaping every quote for an array.
+      string_to_array(${rows.map((row) => JSON.stringify(row.fields)).join('\n')}, chr(10))
+    ) as new (type, id, action, fields)
   `.execute(write.db);
 }
 

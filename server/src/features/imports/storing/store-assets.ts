@@ -45,13 +45,7 @@ export async function storeAssets(write: Write, plans: AssetPlan[]): Promise<voi
 
 async function insertAssets(write: Write, plans: AssetPlan[]): Promise<void> {
   if (plans.length === 0) return;
-  const rows = plans.map(({ id, after, place }) => ({
-    id,
-    locationId: place?.id,
-    codeKey: codeKey(after.code),
-    searchText: assetSearchText(after),
-    ...after,
-  }));
+  const assets = plans.map((plan) => plan.after);
 
   await sql`
     insert into assets (
@@ -59,13 +53,23 @@ async function insertAssets(write: Write, plans: AssetPlan[]): Promise<void> {
       name, category, serial, purchase_date, useful_life_years, cost_cents,
       salvage_cents, working, use_tax_paid
     )
-    select
-      ${write.companyId}, ${write.seq}, ${write.now}, id, "locationId", code, "codeKey", "searchText",
-      name, category, serial, "purchaseDate", "usefulLifeYears", "costCents",
-      coalesce("salvageCents", 0), coalesce(working, true), coalesce("useTaxPaid", false)
-    from json_to_recordset(${JSON.stringify(rows)}) as new (
-      id uuid, "locationId" uuid, code text, "codeKey" text, "searchText" text, ${EDITABLE_FIELDS}
-    )
+    select ${write.companyId}, ${write.seq}, ${write.now}, new.*
+    from unnest(
+      ${plans.map((plan) => plan.id)}::uuid[],
+      ${plans.map((plan) => plan.place?.id)}::uuid[],
+      ${assets.map((asset) => asset.code)}::text[],
+      ${assets.map((asset) => codeKey(asset.code))}::text[],
+      ${assets.map(assetSearchText)}::text[],
+      ${assets.map((asset) => asset.name)}::text[],
+      ${assets.map((asset) => asset.category)}::text[],
+      ${assets.map((asset) => asset.serial)}::text[],
+      ${assets.map((asset) => asset.purchaseDate)}::date[],
+      ${assets.map((asset) => asset.usefulLifeYears)}::integer[],
+      ${assets.map((asset) => asset.costCents)}::bigint[],
+      ${assets.map((asset) => asset.salvageCents ?? 0)}::bigint[],
+      ${assets.map((asset) => asset.working ?? true)}::boolean[],
+      ${assets.map((asset) => asset.useTaxPaid ?? false)}::boolean[]
+    ) as new
   `.execute(write.db);
 
   await logChanges(
