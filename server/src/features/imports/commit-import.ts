@@ -7,7 +7,7 @@ import { watchTableGrowth } from './table-growth.ts';
 
 // The company's scans wait for as long as a chunk takes, so its size follows the machine's pace.
 const CHUNK_MS = 200;
-const EFFORT = { least: 100, first: 250, most: 1000 };
+const EFFORT = { least: 100, first: 250, most: 2000 };
 
 /**
  * Stores the rows that are left, and says whether it got to the end. It may be run again after
@@ -40,7 +40,7 @@ export async function commitImport(
       await growth.finish();
       return true;
     }
-    await growth.add(rowCount);
+    growth.add(rowCount);
   }
   return false;
 }

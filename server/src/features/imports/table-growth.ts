@@ -14,7 +14,7 @@ const KEY_COLUMNS = new Map([
 
 interface TableGrowth {
   /** After each chunk. */
-  add(rowCount: number): Promise<void>;
+  add(rowCount: number): void;
   finish(): Promise<void>;
 }
 
@@ -29,23 +29,29 @@ export async function watchTableGrowth(db: Database, companyId: string): Promise
   }
   let added = 0;
   let nextCheck = FEW_ROWS;
+  let analysing = Promise.resolve();
+
+  async function analyseDoubledTables(): Promise<void> {
+    for (const [table, columns] of KEY_COLUMNS) {
+      const count = await countRows(db, companyId, table);
+      if (count <= 2 * (knownCounts.get(table) ?? 0)) continue;
+      await sql`analyze ${sql.table(table)} (${columns})`.execute(db);
+      knownCounts.set(table, count);
+    }
+  }
 
   return {
-    async add(rowCount) {
+    add(rowCount) {
       added += rowCount;
       if (added < nextCheck) return;
       nextCheck = 3 * added;
-
-      for (const [table, columns] of KEY_COLUMNS) {
-        const count = await countRows(db, companyId, table);
-        if (count <= 2 * (knownCounts.get(table) ?? 0)) continue;
-        await sql`analyze ${sql.table(table)} (${columns})`.execute(db);
-        knownCounts.set(table, count);
-      }
+      // The next chunks are stored meanwhile, and a failure costs only speed.
+      analysing = analysing.then(analyseDoubledTables).catch(() => {});
     },
 
     async finish() {
       if (added < FEW_ROWS) return;
+      await analysing;
       await sql`analyze accounts, locations, assets, placements, changes`.execute(db);
     },
   };
