@@ -33,15 +33,18 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     -- Uncompressed, a file is stored sooner and can be read a slice at a time.
     alter table imports alter file set storage external;
 
-    create table import_rows (
+    -- The previewed rows, in blocks, which are far quicker to store than single rows.
+    create table import_blocks (
       company_id uuid not null,
       import_id uuid not null,
-      -- Counts from 1 with no gaps, unlike the spreadsheet's row number.
-      position integer not null,
-      outcome row_outcome not null,
-      content json not null,
-      primary key (company_id, import_id, position),
+      number integer not null,
+      -- The outcomes that occur among its rows.
+      outcomes row_outcome[] not null,
+      -- JSON. As text, it is spared a pass through PostgreSQL's parser.
+      rows text not null,
+      primary key (company_id, import_id, number),
       foreign key (company_id, import_id) references imports on delete cascade
     );
+    alter table import_blocks alter rows set storage external;
   `.execute(db);
 }

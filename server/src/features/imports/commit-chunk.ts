@@ -3,8 +3,8 @@ import type { Write } from '../../db/write.ts';
 import { getCompany } from '../settings/read-company.ts';
 import { noEarlierRows, type DecidedRow, type Decision } from './deciding/decision.ts';
 import { LIST_KINDS } from './list-kinds.ts';
+import { loadRows, saveRows, type StoredRow } from './row-blocks.ts';
 import { lockImport, updateImport, type ImportKey, type StoredImport } from './stored-imports.ts';
-import { saveRows, selectRows, type StoredRow } from './stored-rows.ts';
 
 const CHANGED_SINCE =
   'This record has changed since the preview. Check the row and import it again.';
@@ -18,7 +18,7 @@ type Redecision = Decision<unknown> & { previewed: StoredRow };
  */
 export async function commitChunk(write: Write, key: ImportKey, effort: number): Promise<number> {
   const stored = await lockImport(write.db, key);
-  const rows = await selectRows(write.db, key, stored.committedPosition, effort).execute();
+  const rows = await loadRows(write.db, key, stored.committedPosition, effort);
   const chunk = withinEffort(stored, await decideAgain(write, stored, rows), effort);
 
   const plans = chunk.map(({ plan }) => plan).filter((plan) => plan !== undefined);

@@ -8,6 +8,7 @@ import { noEarlierRows, type Deciding, type ListRow } from './deciding/decision.
 import { LIST_KINDS } from './list-kinds.ts';
 import { readList } from './reading/read-list.ts';
 import type { Upload } from './receive-upload.ts';
+import { deleteRows, saveRows } from './row-blocks.ts';
 import {
   lockImport,
   updateImport,
@@ -16,7 +17,7 @@ import {
   type RowCounts,
   type StoredImport,
 } from './stored-imports.ts';
-import { saveFirstErrors, saveRows } from './stored-rows.ts';
+import { saveFirstErrors } from './stored-rows.ts';
 
 const ROWS_PER_BATCH = 2000;
 const MAX_LISTED_PLACES = 200;
@@ -73,11 +74,7 @@ async function replaceRows(
   stored: StoredImport,
   rows: Iterable<ListRow>,
 ): Promise<RowCounts> {
-  await deciding.db
-    .deleteFrom('importRows')
-    .where('companyId', '=', stored.companyId)
-    .where('importId', '=', stored.id)
-    .execute();
+  await deleteRows(deciding.db, stored);
 
   const counts: RowCounts = { newRows: 0, updatedRows: 0, unchangedRows: 0, rejectedRows: 0 };
   let saved = 0;

@@ -6,57 +6,14 @@ import {
   type RowOutcome,
 } from '@tracking/domain/schemas/import';
 import type { Page } from '@tracking/domain/schemas/page';
-import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../db/database.ts';
-import type { DB } from '../../db/tables.ts';
 import { decodeCursor, toPage } from '../../http/cursor.ts';
 import type { DecidedRow } from './deciding/decision.ts';
+import { loadRows, type StoredRow } from './row-blocks.ts';
 import { getImport, updateImport, type ImportKey } from './stored-imports.ts';
 
 const MAX_LISTED_ERRORS = 1000;
 const ROWS_PER_READ = 2000;
-
-export interface StoredRow {
-  position: number;
-  content: DecidedRow;
-}
-
-/** Adds the rows, or replaces those that are at their positions. */
-export async function saveRows(db: Database, key: ImportKey, rows: StoredRow[]): Promise<void> {
-  if (rows.length === 0) return;
-  await sql`
-    insert into import_rows (company_id, import_id, position, outcome, content)
-    select ${key.companyId}, ${key.id}, position, outcome, content::json
-    from unnest(
-      ${rows.map((row) => row.position)}::integer[],
-      ${rows.map((row) => row.content.outcome)}::row_outcome[],
-      -- A line for each row, which saves escaping every quote for an array.
-      string_to_array(${rows.map((row) => JSON.stringify(row.content)).join('\n')}, chr(10))
-    ) as new (position, outcome, content)
-    on conflict (company_id, import_id, position)
-      do update set outcome = excluded.outcome, content = excluded.content
-  `.execute(db);
-}
-
-/**
- * The `count` rows that follow a position. It is a range and no limit, because PostgreSQL has no
- * statistics on a new import yet, and might sort all of its rows to find the first few.
- */
-export function selectRows(
-  db: Database,
-  key: ImportKey,
-  after: number,
-  count: number,
-): SelectQueryBuilder<DB, 'importRows', StoredRow> {
-  return db
-    .selectFrom('importRows')
-    .select(['position', sql<DecidedRow>`content`.as('content')])
-    .where('companyId', '=', key.companyId)
-    .where('importId', '=', key.id)
-    .where('position', '>', after)
-    .where('position', '<=', after + count)
-    .orderBy('position');
-}
 
 /** The rows with an outcome, or all rows, some at a time. */
 export async function* readRows(
@@ -69,8 +26,7 @@ export async function* readRows(
   if (outcome === 'rejected' && rejectedRows === 0) return;
 
   for (let position = after; position < validRows + rejectedRows; position += ROWS_PER_READ) {
-    const rows = selectRows(db, key, position, ROWS_PER_READ);
-    yield await (outcome ? rows.where('outcome', '=', outcome) : rows).execute();
+    yield await loadRows(db, key, position, ROWS_PER_READ, outcome);
   }
 }
 
