@@ -2,6 +2,7 @@ import { dateIn } from '@tracking/domain/time';
 import type { Write } from '../../db/write.ts';
 import { getCompany } from '../settings/read-company.ts';
 import { noEarlierRows, type DecidedRow, type Decision } from './deciding/decision.ts';
+import type { PlaceCache } from './deciding/place-cache.ts';
 import { LIST_KINDS } from './list-kinds.ts';
 import { loadRows, saveRows, type StoredRow } from './row-blocks.ts';
 import { lockImport, updateImport, type ImportKey, type StoredImport } from './stored-imports.ts';
@@ -16,10 +17,15 @@ type Redecision = Decision<unknown> & { previewed: StoredRow };
  * Stores the next rows, as many as `effort` allows, and gives how many it has dealt with.
  * The progress is read and saved in the same transaction, so no row is ever stored twice.
  */
-export async function commitChunk(write: Write, key: ImportKey, effort: number): Promise<number> {
+export async function commitChunk(
+  write: Write,
+  key: ImportKey,
+  effort: number,
+  placeCache: PlaceCache,
+): Promise<number> {
   const stored = await lockImport(write.db, key);
   const rows = await loadRows(write.db, key, stored.committedPosition, effort);
-  const chunk = withinEffort(stored, await decideAgain(write, stored, rows), effort);
+  const chunk = withinEffort(stored, await decideAgain(write, stored, rows, placeCache), effort);
 
   const plans = chunk.map(({ plan }) => plan).filter((plan) => plan !== undefined);
   await LIST_KINDS[stored.kind].store(write, plans);
@@ -36,6 +42,7 @@ async function decideAgain(
   { db, companyId, now }: Write,
   { kind, preview }: StoredImport,
   rows: StoredRow[],
+  placeCache: PlaceCache,
 ): Promise<Redecision[]> {
   const toStore = rows
     .filter(({ content }) => content.outcome === 'new' || content.outcome === 'updated')
@@ -43,7 +50,7 @@ async function decideAgain(
 
   const { choices, columns } = preview;
   const today = dateIn((await getCompany(db, companyId)).timeZone, now);
-  const deciding = { db, companyId, today, choices, columns, ...noEarlierRows() };
+  const deciding = { db, companyId, today, choices, columns, placeCache, ...noEarlierRows() };
   const decisions = await LIST_KINDS[kind].decide(deciding, toStore);
 
   const byRowNumber = new Map(decisions.map((decision) => [decision.row.row, decision]));

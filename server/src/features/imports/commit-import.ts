@@ -1,6 +1,7 @@
 import { writeCompany } from '../../db/write.ts';
 import type { Services } from '../../services.ts';
 import { commitChunk } from './commit-chunk.ts';
+import { PlaceCache } from './deciding/place-cache.ts';
 import { lockImport, updateImport, type ImportKey } from './stored-imports.ts';
 import { saveFirstErrors } from './stored-rows.ts';
 import { watchTableGrowth } from './table-growth.ts';
@@ -24,12 +25,13 @@ export async function commitImport(
 
   const author = { companyId: key.companyId, id: committedBy };
   const growth = await watchTableGrowth(db, key.companyId);
+  const placeCache = new PlaceCache();
   let effort = EFFORT.first;
 
   while (!pause.aborted) {
     const rowCount = await writeCompany(services, author, async (write) => {
       const start = performance.now();
-      const rowCount = await commitChunk(write, key, effort);
+      const rowCount = await commitChunk(write, key, effort, placeCache);
       effort = nextEffort(effort, performance.now() - start);
       return rowCount;
     });

@@ -5,6 +5,7 @@ import type { DB } from '../../db/tables.ts';
 import { errors } from '../../errors.ts';
 import { getCompany } from '../settings/read-company.ts';
 import { noEarlierRows, type Deciding, type ListRow } from './deciding/decision.ts';
+import { PlaceCache } from './deciding/place-cache.ts';
 import { LIST_KINDS } from './list-kinds.ts';
 import { readList } from './reading/read-list.ts';
 import type { Upload } from './receive-upload.ts';
@@ -55,7 +56,15 @@ export async function previewImport(
   const { kind, encoding } = stored;
   const { rows, ...list } = await readList(file, { kind, encoding, choices, today, currency });
 
-  const deciding = { db, companyId, today, choices, columns: list.columns, ...noEarlierRows() };
+  const deciding = {
+    db,
+    companyId,
+    today,
+    choices,
+    columns: list.columns,
+    placeCache: new PlaceCache(),
+    ...noEarlierRows(),
+  };
   const counts = await replaceRows(deciding, stored, rows);
   const preview: Preview = {
     ...list,

@@ -9,6 +9,7 @@ import type {
 import type { CalendarDate } from '@tracking/domain/time';
 import type { Write } from '../../../db/write.ts';
 import type { ListRow as ReadRow } from '../reading/read-list.ts';
+import type { PlaceCache } from './place-cache.ts';
 
 type RowValues = ImportRow['values'];
 
@@ -55,6 +56,7 @@ export interface Deciding extends Pick<Write, 'db' | 'companyId'>, EarlierRows {
   today: CalendarDate;
   choices: ImportChoices;
   columns: ImportColumn[];
+  placeCache: PlaceCache;
 }
 
 export function noEarlierRows(): EarlierRows {

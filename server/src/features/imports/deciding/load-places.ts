@@ -35,20 +35,11 @@ export interface Places {
 
 /** Every account and location that these rows may mean. */
 export async function loadPlaces(deciding: Deciding, rows: ListRow[]): Promise<Places> {
-  const { db, companyId, choices } = deciding;
+  const { choices, placeCache } = deciding;
+  await placeCache.dropIfStale(deciding);
   const accounts = await loadAccounts(deciding, rows);
   const accountsById = new Map(accounts.map((account) => [account.id, account]));
-  const accountIds = [...accountsById.keys()];
-
-  const locations = await db
-    .selectFrom('locations')
-    .select(['id', 'accountId', 'name', 'active'])
-    .where('companyId', '=', companyId)
-    .where((eb) => eb('accountId', 'is', null).or('accountId', '=', anyOf(accountIds)))
-    .orderBy('isVehicle')
-    .orderBy('createdAt')
-    .orderBy('id')
-    .execute();
+  const locations = await placeCache.locations(deciding, [...accountsById.keys()]);
 
   const storage = new Map<string, Place>();
   const locationsById = new Map<string, Place>();
@@ -72,11 +63,9 @@ export async function loadPlaces(deciding: Deciding, rows: ListRow[]): Promise<P
   };
 }
 
-async function loadAccounts(
-  { db, companyId, choices }: Deciding,
-  rows: ListRow[],
-): Promise<PlaceAccount[]> {
-  const names = rows.flatMap(({ values }) => values.accountName ?? []);
+async function loadAccounts(deciding: Deciding, rows: ListRow[]): Promise<PlaceAccount[]> {
+  const { db, companyId, choices, placeCache } = deciding;
+  const names = new Set(rows.flatMap(({ values }) => values.accountName ?? []));
   const matchedIds = choices.placeMatches.flatMap((match) => match.accountId ?? []);
 
   const matchedLocationIds = choices.placeMatches.flatMap((match) => match.locationId ?? []);
@@ -90,11 +79,12 @@ async function loadAccounts(
     matchedIds.push(...locations.flatMap((location) => location.accountId ?? []));
   }
 
-  const accounts = await db
-    .selectFrom('accounts')
-    .select(['id', 'name', 'active'])
-    .where('companyId', '=', companyId)
-    .where((eb) => eb('nameKey', '=', anyOf(names.map(nameKey))).or('id', '=', anyOf(matchedIds)))
-    .execute();
-  return accounts.map((account) => ({ ...account, isNew: false, locations: new Map() }));
+  const accounts = await placeCache.accounts(deciding, [...names].map(nameKey), matchedIds);
+  return accounts.map(({ id, name, active }) => ({
+    id,
+    name,
+    active,
+    isNew: false,
+    locations: new Map(),
+  }));
 }
