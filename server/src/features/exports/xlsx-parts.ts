@@ -8,7 +8,15 @@ const RELATIONS = 'http://schemas.openxmlformats.org/officeDocument/2006/relatio
 const PART_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml';
 
 /** Each style's place in `cellXfs` below. */
-export const STYLE_OF = { number: 0, text: 1, money: 2, date: 3, time: 4, header: 5 };
+export const STYLE_OF = {
+  number: 0,
+  text: 1,
+  money: 2,
+  date: 3,
+  time: 4,
+  header: 5,
+  figureHeader: 6,
+};
 
 // The built-in formats 49, 4, 14 and 22 are text, 1,249.50, a date and a time, in the reader's locale.
 const STYLES = `${XML_DECLARATION}
@@ -23,13 +31,16 @@ const STYLES = `${XML_DECLARATION}
     </fills>
     <borders count="1"><border><left/><right/><top/><bottom/><diagonal/></border></borders>
     <cellStyleXfs count="1"><xf numFmtId="0" fontId="0" fillId="0" borderId="0"/></cellStyleXfs>
-    <cellXfs count="6">
+    <cellXfs count="7">
       <xf numFmtId="0" fontId="0" fillId="0" borderId="0" xfId="0"/>
       <xf numFmtId="49" fontId="0" fillId="0" borderId="0" xfId="0" applyNumberFormat="1"/>
       <xf numFmtId="4" fontId="0" fillId="0" borderId="0" xfId="0" applyNumberFormat="1"/>
       <xf numFmtId="14" fontId="0" fillId="0" borderId="0" xfId="0" applyNumberFormat="1"/>
       <xf numFmtId="22" fontId="0" fillId="0" borderId="0" xfId="0" applyNumberFormat="1"/>
       <xf numFmtId="0" fontId="1" fillId="0" borderId="0" xfId="0" applyFont="1"/>
+      <xf numFmtId="0" fontId="1" fillId="0" borderId="0" xfId="0" applyFont="1" applyAlignment="1">
+        <alignment horizontal="right"/>
+      </xf>
     </cellXfs>
     <cellStyles count="1"><cellStyle name="Normal" xfId="0" builtinId="0"/></cellStyles>
   </styleSheet>`;

@@ -2,48 +2,46 @@ import type { Column, ColumnType } from './columns.ts';
 import { decimalOfCents } from './decimal-of-cents.ts';
 import type { Table } from './table.ts';
 import { SPREADSHEET_NAMESPACE, STYLE_OF, XML_DECLARATION } from './xlsx-parts.ts';
+import { widthsXml } from './xlsx-widths.ts';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const DAY_ZERO = Date.parse('1899-12-30');
 /** Excel takes 1900 for a leap year, so spreadsheets count the days before this one differently. */
 const FIRST_SURE_DATE = '1900-03-01';
 
-/** In characters. A figure or a date that does not fit its column shows as ####. */
-const WIDTH_OF: Record<ColumnType, number> = {
-  text: 22,
-  number: 12,
-  money: 16,
-  date: 12,
-  time: 18,
-};
-
 // What XML cannot hold, or would change, and text that looks like the `_x000D_` written for it.
 const NEEDS_CODE = /[^\P{Cc}\t\n]|[\uFFFE\uFFFF]|_(?=x[\dA-Fa-f]{4}_)/gu;
 
 /** The sheet's XML, piece by piece. Its header row stays in view. */
 export async function* writeSheet<Row>({ columns, rows }: Table<Row>): AsyncGenerator<string> {
-  const headers = columns.map(({ header }, index) =>
-    textCell(`${lettersOf(index)}1`, STYLE_OF.header, header),
-  );
+  // The widths come before any row, so they go by the first batch.
+  const batches = rows.batches();
+  const first = await batches.next();
+  const firstRows = first.done ? [] : first.value;
   yield `${XML_DECLARATION}
     <worksheet xmlns="${SPREADSHEET_NAMESPACE}">
       <sheetViews><sheetView workbookViewId="0">
         <pane ySplit="1" topLeftCell="A2" activePane="bottomLeft" state="frozen"/>
       </sheetView></sheetViews>
-      <cols>${columns.map(widthXml).join('')}</cols>
-      <sheetData><row r="1">${headers.join('')}</row>`;
+      <cols>${widthsXml(columns, firstRows)}</cols>
+      <sheetData><row r="1">${columns.map(headerCell).join('')}</row>`;
+  yield rowsXml(columns, firstRows, 2);
 
-  let nextRowNumber = 2;
-  for await (const batch of rows.batches()) {
-    yield batch.map((row, offset) => rowXml(columns, row, nextRowNumber + offset)).join('');
+  let nextRowNumber = 2 + firstRows.length;
+  for await (const batch of batches) {
+    yield rowsXml(columns, batch, nextRowNumber);
     nextRowNumber += batch.length;
   }
   yield '</sheetData></worksheet>';
 }
 
-function widthXml<Row>({ header, type }: Column<Row>, index: number): string {
-  const width = Math.max(WIDTH_OF[type], header.length + 2);
-  return `<col min="${index + 1}" max="${index + 1}" width="${width}" customWidth="1"/>`;
+function headerCell<Row>({ header, type }: Column<Row>, index: number): string {
+  const style = type === 'text' ? STYLE_OF.header : STYLE_OF.figureHeader;
+  return textCell(`${lettersOf(index)}1`, style, header);
+}
+
+function rowsXml<Row>(columns: Column<Row>[], rows: Row[], firstRowNumber: number): string {
+  return rows.map((row, offset) => rowXml(columns, row, firstRowNumber + offset)).join('');
 }
 
 function rowXml<Row>(columns: Column<Row>[], row: Row, rowNumber: number): string {
