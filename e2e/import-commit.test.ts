@@ -104,6 +104,21 @@ test('after a reload, the page follows a running import to its result', async ({
   await expect(heading(page, 'Imported 2 assets')).toBeVisible();
 });
 
+test('an import that stopped says why, and is resumed to its result', async ({ page }) => {
+  const { admin } = await previewWithOneDuplicate(page);
+  const upload = await admin.get<Import>(new URL(page.url()).pathname);
+  // No file makes the server fail, so one reply says that it did.
+  const stopped = { ...upload, state: 'failed', failure: 'Something went wrong.' };
+  await page.route(THE_IMPORT, (route) => route.fulfill({ json: stopped }), { times: 1 });
+  await page.reload();
+  await expect(page.getByRole('alert')).toHaveText('Something went wrong.');
+
+  await button(page, 'Resume the import').click();
+
+  await expect(heading(page, 'Imported 2 assets')).toBeVisible();
+  expect(await admin.list('/assets')).toHaveLength(3);
+});
+
 testWithAxe({
   "an import's result": async (page) => {
     await previewWithOneDuplicate(page);

@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import { companyWithOneAsset, emptyCompany } from '../server/testing/companies.ts';
+import { workbookOf } from '../server/testing/workbooks.ts';
 import { commit, sayUseTaxWasPaid, uploadAs } from './support/import-page.ts';
 import { button, heading, link, MARKUP_NAME, PHONE_WINDOW, rows } from './support/office.ts';
 import { testWithAxe } from './support/test-with-axe.ts';
@@ -15,6 +16,18 @@ async function openUntidyPreview(page: Page) {
   await uploadAs(page, admin, 'assets', file.join('\n'));
   await expect(rows(page)).toHaveCount(2);
   await button(page, 'Change columns').click();
+}
+
+async function openWorkbook(page: Page) {
+  const { admin } = await emptyCompany();
+  const headers = ['Code', 'Name'];
+  const workbook = workbookOf([
+    { name: 'Read me', rows: [['Our equipment, by depot']] },
+    { name: 'North', rows: [headers, ['BR-001', 'Brewer']] },
+    { name: 'South', rows: [headers.toReversed(), ['Urn', 'UR-001']] },
+  ]);
+  await uploadAs(page, admin, 'assets', workbook, 'depots.xlsx');
+  return admin;
 }
 
 test('one flat sheet gives an empty company its assets, accounts and locations', async ({
@@ -37,6 +50,45 @@ test('one flat sheet gives an empty company its assets, accounts and locations',
     /Harbor Café.*Front counter/,
   );
   await expect(rows(page).filter({ has: link(page, 'Urn') })).toContainText(/Pine Diner.*Kitchen/);
+});
+
+test('a workbook with several sheets shows which one was read', async ({ page }) => {
+  await openWorkbook(page);
+
+  await expect(page.getByLabel('Sheet to import')).toHaveValue('North');
+  await expect(rows(page)).toContainText(['BR-001']);
+});
+
+test('another sheet is imported by its own columns, once it is chosen', async ({ page }) => {
+  const admin = await openWorkbook(page);
+
+  await page.getByLabel('Sheet to import').selectOption('South');
+  await sayUseTaxWasPaid(page);
+  await commit(page, '1 asset');
+
+  expect(await admin.list('/assets')).toMatchObject([{ code: 'UR-001', name: 'Urn' }]);
+});
+
+test("a list of locations gives customers' sites and the company's own storage", async ({
+  page,
+}) => {
+  const { admin } = await emptyCompany();
+  const file = ['Account,Location,Address', 'Pine Diner,Kitchen,12 Pine St', ',North depot,'];
+  await uploadAs(page, admin, 'locations', file.join('\n'));
+
+  await page.getByLabel('Create these accounts').check();
+  await commit(page, '2 locations');
+
+  expect(await admin.list('/locations')).toEqual(
+    expect.arrayContaining([
+      expect.objectContaining({
+        name: 'Kitchen',
+        accountName: 'Pine Diner',
+        address: '12 Pine St',
+      }),
+      expect.objectContaining({ name: 'North depot', accountId: null }),
+    ]),
+  );
 });
 
 test('a misspelled account is matched to the one that exists', async ({ page }) => {
@@ -71,6 +123,14 @@ test('assets cannot be imported until the use-tax question is answered', async (
 
   await expect(page.getByText('First say whether use tax was already paid.')).toBeVisible();
   await expect(button(page, 'Import 1 asset')).toBeDisabled();
+});
+
+test('a list of assets with no codes says so before anything else', async ({ page }) => {
+  const { admin } = await emptyCompany();
+
+  await uploadAs(page, admin, 'assets', 'Name,Account\nBrewer,Pine Diner');
+
+  await expect(page.getByText('Each asset needs a code.')).toBeVisible();
 });
 
 test('use tax is asked about when its column was left empty', async ({ page }) => {

@@ -7,7 +7,13 @@ import type { PagedList } from '../../store/use-paged-list.ts';
 import { Problem } from '../../ui/problem.tsx';
 import { KINDS } from './kinds.ts';
 import classes from './preview.module.css';
-import { asksAboutUseTax, countsOf, describeOutcomes, hasUnsettledPlaces } from './upload-facts.ts';
+import {
+  asksAboutUseTax,
+  countsOf,
+  describeOutcomes,
+  fileLacks,
+  hasUnsettledPlaces,
+} from './upload-facts.ts';
 import { useCommit } from './use-commit.ts';
 import type { Draft } from './use-draft.ts';
 
@@ -49,6 +55,9 @@ function whyNotOnScreen(draft: Draft, { query }: PagedList<ImportRow>): string |
 }
 
 function whyNotReady(upload: Import): string | null {
+  if (upload.kind === 'assets' && upload.validRows === 0 && fileLacks(upload, 'code')) {
+    return 'Each asset needs a code. Choose its column under “Columns”, or add one to the file.';
+  }
   const [question] = upload.questions;
   if (question) return `First answer the question about “${FIELD_LABELS[question.field]}”.`;
   if (upload.validRows === 0 && hasUnsettledPlaces(upload)) {

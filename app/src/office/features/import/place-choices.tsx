@@ -14,7 +14,7 @@ const SHOWN_AT_FIRST = 4;
 type PlaceMatch = ImportChoices['placeMatches'][number];
 
 export function PlaceChoices({ draft }: { draft: Draft }): ReactNode {
-  const { unknownPlaces, unknownPlaceCount } = draft.upload;
+  const { kind, unknownPlaces, unknownPlaceCount } = draft.upload;
   const [showsAll, setShowsAll] = useState(false);
   const shown = showsAll ? unknownPlaces : unknownPlaces.slice(0, SHOWN_AT_FIRST);
   const hiddenCount = unknownPlaceCount - shown.length;
@@ -22,7 +22,9 @@ export function PlaceChoices({ draft }: { draft: Draft }): ReactNode {
   return (
     <Topic title="Places" needsAnswer={hasUnsettledPlaces(draft.upload)}>
       <Checkbox
-        label="Create these accounts and locations"
+        label={
+          kind === 'locations' ? 'Create these accounts' : 'Create these accounts and locations'
+        }
         description={`The file names ${countOf(unknownPlaceCount, 'place')} that you do not have. If one is only spelled differently, match it to yours.`}
         checked={draft.choices.createPlaces}
         onChange={({ target }) => draft.change({ createPlaces: target.checked })}

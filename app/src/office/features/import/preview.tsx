@@ -1,4 +1,4 @@
-import { NativeSelect, Switch, Title } from '@mantine/core';
+import { NativeSelect, Switch, Text, Title } from '@mantine/core';
 import type { ImportKind } from '@tracking/domain/import/fields';
 import type { Import } from '@tracking/domain/schemas/import';
 import type { ReactNode } from 'react';
@@ -53,11 +53,14 @@ function SheetChoice({ draft }: { draft: Draft }): ReactNode {
         aria-label="Sheet to import"
         size="xs"
         maw={280}
-        data={[{ value: '', label: 'The first that holds a list' }, ...upload.sheets]}
-        value={choices.sheet ?? ''}
+        data={upload.sheets}
+        value={choices.sheet ?? upload.sheet ?? ''}
         // What was decided about one sheet's columns does not hold for another's.
-        onChange={({ target }) => change({ sheet: target.value || null, columns: null })}
+        onChange={({ target }) => change({ sheet: target.value, columns: null })}
       />
+      <Text size="sm" c="dimmed" mt="xs">
+        Only this sheet is imported. For another one too, upload the file again afterwards.
+      </Text>
     </Topic>
   );
 }
