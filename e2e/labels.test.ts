@@ -5,6 +5,7 @@ import { companyWithOneAsset, emptyCompany } from '../server/testing/companies.t
 import { codesOn, cutOut, print } from '../server/testing/printed-pages.ts';
 import { openAssetAs } from './support/asset-page.ts';
 import { companyWithAssets, companyWithEachLight } from './support/companies.ts';
+import { commit, sayUseTaxWasPaid, uploadAs } from './support/import-page.ts';
 import { button, link, MARKUP_NAME, openAs, rows } from './support/office.ts';
 import { testWithAxe } from './support/test-with-axe.ts';
 import { test } from './support/test.ts';
@@ -31,6 +32,14 @@ async function tryLongCodeAsCode128(page: Page) {
   await page.getByLabel('Code 128').check();
   await button(page, 'Download PDF').click();
   await expect(page.getByRole('alert')).toContainText(`${MARKUP_NAME} is too long to scan`);
+}
+
+async function tryJapaneseName(page: Page) {
+  const { admin, asset } = await companyWithOneAsset({ asset: { name: '珈琲機' } });
+  await openAssetAs(page, admin, asset);
+  await button(page, 'Print label').click();
+  await button(page, 'Download PDF').click();
+  await expect(page.getByText('would be left off 1 label: BR-001.')).toBeVisible();
 }
 
 test('new codes fill the rest of a part-used sheet', async ({ page }) => {
@@ -95,6 +104,42 @@ test('a code refused as too long for Code 128 prints as a QR code', async ({ pag
   expect(await codesOn(await downloadSheet(page))).toEqual([MARKUP_NAME]);
 });
 
+test("an empty company's spreadsheet leads on to a label for each of its assets", async ({
+  page,
+}) => {
+  const { admin } = await emptyCompany();
+  await uploadAs(page, admin, 'assets', 'Code,Name,Account\nBR-001,Brewer,Pine Diner\nUR-001,Urn,');
+  await page.getByLabel('Create these accounts and locations').check();
+  await sayUseTaxWasPaid(page);
+  await commit(page, '2 assets');
+
+  await link(page, 'Print labels').click();
+
+  expect(await codesOn(await downloadSheet(page))).toEqual(['BR-001', 'UR-001']);
+});
+
+test('a label whose name cannot be printed is named, and prints once that is accepted', async ({
+  page,
+}) => {
+  await tryJapaneseName(page);
+
+  expect(await codesOn(await downloadSheet(page, 'Download without these names'))).toEqual([
+    'BR-001',
+  ]);
+});
+
+test("the question about a company's name uses up no new codes", async ({ page }) => {
+  const { admin } = await emptyCompany();
+  await admin.edit('/settings', { name: '山田珈琲' });
+  await openAs(page, admin, '/labels');
+  await button(page, 'Make codes and download').click();
+  await expect(page.getByRole('dialog')).toContainText('“Property of 山田珈琲” would be left off');
+
+  await button(page, 'Download without these names').click();
+
+  await expect(rows(page)).toHaveText([/TAG-000001 to TAG-000030/]);
+});
+
 test('the kind of label is remembered', async ({ page }) => {
   const { admin } = await emptyCompany();
   await openAs(page, admin, '/labels');
@@ -117,6 +162,7 @@ test('a member who may move assets but not edit them is offered no labels', asyn
 testWithAxe({
   'the labels page': openWithRun,
   'the dialog that prints labels, with a refusal': tryLongCodeAsCode128,
+  'the question about names that cannot be printed': tryJapaneseName,
   async 'the labels for existing assets'(page) {
     const { admin } = await emptyCompany();
     await openAs(page, admin, '/labels?tab=assets');

@@ -12,6 +12,10 @@ export const labelKindSchema = z.object({
 });
 export type LabelKind = z.output<typeof labelKindSchema>;
 
+/** What becomes of a PDF in which a name has letters that the label font lacks. */
+const unprintableNames = z.enum(['refuse', 'omit'], 'Choose refuse or omit.').default('refuse');
+export type UnprintableNames = z.output<typeof unprintableNames>;
+
 const printOptionsSchema = labelKindSchema.extend({
   /** The first unused label of a part-used sheet, counted from 1, row by row. */
   firstPosition: z.coerce
@@ -35,17 +39,19 @@ const chosenAssetsSchema = z.object({
     .optional(),
   accountId: id.optional(),
   locationId: id.optional(),
+  allAssets: z.boolean('Give true or false.').optional(),
 });
 export type ChosenAssets = z.output<typeof chosenAssetsSchema>;
 
 export const assetLabelsSchema = printOptionsSchema
-  .extend(chosenAssetsSchema.shape)
+  .extend({ ...chosenAssetsSchema.shape, unprintableNames })
   .check(positionIsOnSheet)
   .refine(
-    ({ assetIds, accountId, locationId }) =>
-      [assetIds, accountId, locationId].filter(Boolean).length === 1,
-    { path: ['assetIds'], error: 'Give either assets, an account or a location.' },
+    ({ assetIds, accountId, locationId, allAssets }) =>
+      [assetIds, accountId, locationId, allAssets].filter(Boolean).length === 1,
+    { path: ['assetIds'], error: 'Give either assets, an account, a location or all assets.' },
   );
+export type AssetLabels = z.output<typeof assetLabelsSchema>;
 
 /** It names the kind of label, so that no codes are issued that would not scan on it. */
 export const newLabelRunSchema = labelKindSchema.extend({
@@ -55,12 +61,14 @@ export const newLabelRunSchema = labelKindSchema.extend({
     // Each code gets a hyphen before its number anyway.
     .overwrite((prefix) => prefix.replace(/-+$/, '')),
   count: wholeNumber(1, MAX_LABELS_PER_PDF),
+  unprintableNames,
 });
 
 export const runLabelsSchema = printOptionsSchema
   .extend({
     /** Leaves out the codes before this one, which came out before the paper jammed. */
     fromCode: text(64).optional(),
+    unprintableNames,
   })
   .check(positionIsOnSheet);
 export type RunLabels = z.output<typeof runLabelsSchema>;

@@ -1,6 +1,6 @@
 import { page, type RouteCase } from './fixture.ts';
 
-const kind = { stock: 'avery-5160', symbology: 'qr' };
+const kind = { stock: 'avery-5160', symbology: 'qr', unprintableNames: 'omit' };
 
 export const labelCases: Record<string, RouteCase> = {
   'POST /labels': {

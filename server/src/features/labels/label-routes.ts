@@ -37,10 +37,11 @@ export function labelRoutes(api: Api, services: Services): void {
   api.post('/labels/runs', {
     config: { access: 'editAssets' },
     schema: { body: newLabelRunSchema, response: { 200: labelRunSchema } },
-    handler: async ({ caller: { company, member }, body: { prefix, count, ...kind } }) => {
+    handler: async ({ caller: { company, member }, body: { prefix, count, ...choices } }) => {
       // All codes of a prefix take the same room, so one proof shows that the run can be printed.
       const proof = [{ code: labelCode(prefix, 1) }];
-      await makePdf({ owner: company.name, labels: proof, options: { ...kind, firstPosition: 1 } });
+      const options = { ...choices, firstPosition: 1 };
+      await makePdf({ owner: company.name, labels: proof, options });
 
       const id = await writeCompany(services, member, (write) => issueRun(write, prefix, count));
       return getRun(db, company.id, id);

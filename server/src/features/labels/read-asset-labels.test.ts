@@ -140,3 +140,24 @@ test('a position past the end of the sheet is refused', async () => {
 
   expect(reply.body.fields).toHaveProperty('firstPosition');
 });
+
+test('a name that cannot be printed holds the PDF back', async () => {
+  const { admin, asset } = await companyWithOneAsset({ asset: { name: '珈琲機' } });
+
+  expect(await attemptLabels(admin, { assetIds: [asset.id] })).toMatchObject({
+    status: 400,
+    body: { fields: { unprintableNames: expect.stringContaining('BR-001') } },
+  });
+});
+
+test("all assets means the company's own, without the deleted ones", async () => {
+  await companyWithOneAsset({ asset: { code: 'OTHER-1' } });
+  const { admin, location } = await companyWithOneAsset();
+  await admin.addAsset(await admin.addLocation(), { code: 'UR-001' });
+  const deleted = await admin.addAsset(location);
+  await admin.call('DELETE', `/assets/${deleted.id}`);
+
+  const [page] = await printLabels(admin, { allAssets: true });
+
+  expect(await codesOn(page)).toEqual(['BR-001', 'UR-001']);
+});

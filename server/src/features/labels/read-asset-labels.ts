@@ -6,12 +6,22 @@ import { errors } from '../../errors.ts';
 import { matchesFilter } from '../assets/filter-assets.ts';
 import type { Label } from './pdf/print-job.ts';
 
+interface Group {
+  /** The request's field that a refusal is about. */
+  field: string;
+  name: string;
+  filter: Pick<ChosenAssets, 'accountId' | 'locationId'>;
+}
+
+const WHOLE_COMPANY: Group = { field: 'allAssets', name: 'Your company', filter: {} };
+
 /** One label for each chosen asset, in the order of their codes. */
 export async function readAssetLabels(
   db: Database,
   companyId: string,
-  { assetIds = [], accountId, locationId }: ChosenAssets,
+  { assetIds = [], accountId, locationId, allAssets }: ChosenAssets,
 ): Promise<Label[]> {
+  if (allAssets) return readGroup(db, companyId, WHOLE_COMPANY);
   if (accountId) return readHeldAssets(db, companyId, 'account', accountId);
   if (locationId) return readHeldAssets(db, companyId, 'location', locationId);
   return readListedAssets(db, companyId, assetIds);
@@ -48,10 +58,18 @@ async function readHeldAssets(
     .where('id', '=', id)
     .executeTakeFirstOrThrow(() => errors.unknownReference(field, holder));
 
+  return readGroup(db, companyId, { field, name, filter: { [field]: id } });
+}
+
+async function readGroup(
+  db: Database,
+  companyId: string,
+  { field, name, filter }: Group,
+): Promise<Label[]> {
   const assets = await db
     .selectFrom('assets')
     .select(['code', 'name'])
-    .where(matchesFilter(companyId, { [field]: id }))
+    .where(matchesFilter(companyId, filter))
     .orderBy('codeKey')
     .limit(MAX_LABELS_PER_PDF + 1)
     .execute();
@@ -59,7 +77,7 @@ async function readHeldAssets(
   if (assets.length > MAX_LABELS_PER_PDF) {
     const limit = countOf(MAX_LABELS_PER_PDF, 'label');
     throw errors.invalid({
-      [field]: `A PDF holds at most ${limit}, and ${name} has more assets. Select some of them in the asset list, and print those.`,
+      [field]: `${name} has too many assets. A PDF holds at most ${limit}. Select some in the asset list, and print those.`,
     });
   }
   return assets;

@@ -16,7 +16,7 @@ import { RowTable, useRows } from './row-table.tsx';
 import { countsOf, describeOutcomes } from './upload-facts.ts';
 
 export function ImportResult({ upload }: { upload: Import }): ReactNode {
-  const { noun, listHref, nextStep } = KINDS[upload.kind];
+  const { noun, listHref, nextSteps } = KINDS[upload.kind];
   const counts = countsOf(upload);
   const rows = useRows(upload);
 
@@ -34,9 +34,11 @@ export function ImportResult({ upload }: { upload: Import }): ReactNode {
             <Button component={Link} href={listHref}>
               See the {upload.kind}
             </Button>
-            <Button component={Link} href={nextStep.href} variant="default">
-              {nextStep.label}
-            </Button>
+            {nextSteps.map(({ label, href }) => (
+              <Button key={href} component={Link} href={href} variant="default">
+                {label}
+              </Button>
+            ))}
           </Group>
         </Panel>
         {counts.rejected > 0 && <RejectedRows upload={upload} />}

@@ -7,7 +7,7 @@ interface KindWords {
   noun: string;
   advice: string;
   listHref: string;
-  nextStep: { label: string; href: string };
+  nextSteps: { label: string; href: string }[];
 }
 
 export const KINDS: Record<ImportKind, KindWords> = {
@@ -16,20 +16,23 @@ export const KINDS: Record<ImportKind, KindWords> = {
     noun: 'asset',
     advice: 'A code and a name each. Their accounts and locations can come from the same sheet.',
     listHref: ASSET_LIST_PATH,
-    nextStep: { label: 'Invite staff to scan them', href: '/users' },
+    nextSteps: [
+      { label: 'Print labels', href: '/labels?tab=assets&of=company' },
+      { label: 'Invite staff to scan them', href: '/users' },
+    ],
   },
   accounts: {
     label: 'Accounts',
     noun: 'account',
     advice: 'Your customers by name. Import them again each year to refresh their revenue.',
     listHref: '/accounts',
-    nextStep: { label: 'Import their locations', href: '/import?kind=locations' },
+    nextSteps: [{ label: 'Import their locations', href: '/import?kind=locations' }],
   },
   locations: {
     label: 'Locations',
     noun: 'location',
     advice: "Each customer's sites. A location with no account is your own storage.",
     listHref: '/locations',
-    nextStep: { label: 'Import their assets', href: '/import?kind=assets' },
+    nextSteps: [{ label: 'Import their assets', href: '/import?kind=assets' }],
   },
 };

@@ -1,19 +1,11 @@
 import type { ErrorBody } from '@tracking/domain/schemas/error';
-import type {
-  ChosenAssets,
-  LabelRun,
-  PrintOptions,
-  RunLabels,
-} from '@tracking/domain/schemas/label';
+import type { AssetLabels, LabelRun, RunLabels } from '@tracking/domain/schemas/label';
 import type { AxiosInstance } from 'axios';
 import { downloadFile } from '../../store/download-file.ts';
 
 const CONFIRMATION = 'Labels downloaded. Print them at 100%.';
 
-export async function downloadAssetLabels(
-  api: AxiosInstance,
-  data: ChosenAssets & PrintOptions,
-): Promise<string> {
+export async function downloadAssetLabels(api: AxiosInstance, data: AssetLabels): Promise<string> {
   await downloadFile(api, 'labels.pdf', { method: 'POST', url: '/labels', data });
   return CONFIRMATION;
 }
@@ -28,12 +20,13 @@ export async function downloadRun(
   return CONFIRMATION;
 }
 
-/** Why the last try failed, unless one of the form's own fields shows that already. */
+/** Why the last try failed, unless one of the form's own fields or `NamesQuestion` shows that already. */
 export function problemOf(
   failure: ErrorBody | undefined,
   ownFields: string[] = [],
 ): string | undefined {
   const fields = failure?.fields ?? {};
+  if ('unprintableNames' in fields) return undefined;
   if (ownFields.some((field) => field in fields)) return undefined;
   return Object.values(fields)[0] ?? failure?.message;
 }

@@ -2,7 +2,7 @@ import { Anchor, Group, Radio } from '@mantine/core';
 import type { Account } from '@tracking/domain/schemas/account';
 import type { StatusCounts } from '@tracking/domain/schemas/asset';
 import { id } from '@tracking/domain/schemas/fields';
-import { MAX_LABELS_PER_PDF } from '@tracking/domain/schemas/label';
+import { MAX_LABELS_PER_PDF, type UnprintableNames } from '@tracking/domain/schemas/label';
 import { useState, type ReactNode } from 'react';
 import { z } from 'zod';
 import { useAddress } from '../../store/use-address.ts';
@@ -13,12 +13,13 @@ import { ASSET_LIST_PATH } from '../../ui/paths.ts';
 import { LocationSelect, RecordSelect } from '../../ui/record-select.tsx';
 import { countFor } from '../assets/light-filter.tsx';
 import { downloadAssetLabels, problemOf } from './download-labels.ts';
+import { NamesQuestion } from './names-question.tsx';
 import { PrintFields } from './print-fields.tsx';
 import { PrintForm } from './print-form.tsx';
 import { usePrintOptions } from './use-print-options.ts';
 
 const viewSchema = z.object({
-  of: z.enum(['account', 'location']).catch('account'),
+  of: z.enum(['account', 'location', 'company']).catch('account'),
   holderId: id.optional().catch(undefined),
 });
 
@@ -40,14 +41,15 @@ const INTRODUCTION = (
   </>
 );
 
-/** Labels for all that an account or a location holds. */
+/** Labels for all that an account, a location or the whole company holds. */
 export function HolderLabelsForm(): ReactNode {
   const { view, amend } = useAddress(viewSchema);
   const print = usePrintOptions();
   const { run, isPending, failure } = useSave();
   const [wasSubmitted, setWasSubmitted] = useState(false);
 
-  const isChosen = view.holderId !== undefined;
+  const allAssets = view.of === 'company';
+  const isChosen = allAssets || view.holderId !== undefined;
   const holder =
     view.of === 'account' ? { accountId: view.holderId } : { locationId: view.holderId };
   const counts = useApiQuery<StatusCounts>('/assets/counts', { params: holder, enabled: isChosen });
@@ -62,9 +64,10 @@ export function HolderLabelsForm(): ReactNode {
     amend({ of: viewSchema.shape.of.parse(kind), holderId: undefined });
   }
 
-  function download(): void {
+  function download(unprintableNames: UnprintableNames): void {
     setWasSubmitted(true);
-    if (isChosen) run((api) => downloadAssetLabels(api, { ...holder, ...print.options }));
+    const wanted = { ...holder, allAssets, ...print.options, unprintableNames };
+    if (isChosen) run((api) => downloadAssetLabels(api, wanted));
   }
 
   return (
@@ -73,26 +76,27 @@ export function HolderLabelsForm(): ReactNode {
       submitLabel="Download PDF"
       isSubmitting={isPending}
       problem={problemOf(failure)}
-      onSubmit={download}
+      onSubmit={() => download('refuse')}
     >
       <PrintFields {...print} count={countFor(undefined, counts.data)}>
         <Radio.Group label="All assets of" value={view.of} onChange={chooseKind}>
-          <Group gap="xl" mt="xs">
+          <Group gap="lg" mt="xs">
             <Radio value="account" label="An account" />
             <Radio value="location" label="A location" />
+            <Radio value="company" label="The company" />
           </Group>
         </Radio.Group>
-        {view.of === 'account' ? (
+        {view.of === 'account' && (
           <RecordSelect
             {...field}
             label="Account"
             source={ACCOUNTS}
             describe={({ name }) => name}
           />
-        ) : (
-          <LocationSelect {...field} label="Location" />
         )}
+        {view.of === 'location' && <LocationSelect {...field} label="Location" />}
       </PrintFields>
+      <NamesQuestion failure={failure} onAgree={() => download('omit')} />
     </PrintForm>
   );
 }

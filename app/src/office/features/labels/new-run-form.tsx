@@ -6,6 +6,7 @@ import {
   MAX_LABELS_PER_PDF,
   newLabelRunSchema,
   type LabelRun,
+  type UnprintableNames,
 } from '@tracking/domain/schemas/label';
 import type { Page } from '@tracking/domain/schemas/page';
 import type { AxiosInstance } from 'axios';
@@ -14,6 +15,7 @@ import { useApiQuery } from '../../store/use-api-query.ts';
 import { useIdentity } from '../../store/use-identity.ts';
 import { useSave } from '../../store/use-save.ts';
 import { downloadRun, problemOf } from './download-labels.ts';
+import { NamesQuestion } from './names-question.tsx';
 import { PrintFields } from './print-fields.tsx';
 import { PrintForm } from './print-form.tsx';
 import { usePrintOptions } from './use-print-options.ts';
@@ -38,13 +40,16 @@ export function NewRunForm(): ReactNode {
   const validPrefix = newLabelRunSchema.shape.prefix.safeParse(prefix).data;
   const validCount = newLabelRunSchema.shape.count.safeParse(Number(count)).data;
 
-  async function issueAndDownload(api: AxiosInstance): Promise<string> {
+  async function issueAndDownload(
+    api: AxiosInstance,
+    unprintableNames: UnprintableNames,
+  ): Promise<string> {
     setWasIssued(false);
-    const wanted = { prefix, count: Number(count), stock, symbology };
+    const wanted = { prefix, count: Number(count), stock, symbology, unprintableNames };
     const { data: issued } = await api.post<LabelRun>('/labels/runs', wanted);
     setWasIssued(true);
     void cache.invalidateQueries({ queryKey: ['labels'] });
-    return downloadRun(api, issued, print.options);
+    return downloadRun(api, issued, { ...print.options, unprintableNames });
   }
 
   return (
@@ -53,7 +58,7 @@ export function NewRunForm(): ReactNode {
       submitLabel="Make codes and download"
       isSubmitting={isPending}
       problem={failure && wasIssued ? NOT_DOWNLOADED : problemOf(failure, ['prefix', 'count'])}
-      onSubmit={() => run(issueAndDownload)}
+      onSubmit={() => run((api) => issueAndDownload(api, 'refuse'))}
     >
       <PrintFields {...print} count={validCount}>
         <Group grow align="flex-start" gap="md">
@@ -78,6 +83,10 @@ export function NewRunForm(): ReactNode {
           />
         </Group>
       </PrintFields>
+      <NamesQuestion
+        failure={failure}
+        onAgree={() => run((api) => issueAndDownload(api, 'omit'))}
+      />
     </PrintForm>
   );
 }

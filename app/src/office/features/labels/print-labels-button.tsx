@@ -2,12 +2,14 @@ import { Button } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { can } from '@tracking/domain/permissions';
 import type { Asset } from '@tracking/domain/schemas/asset';
+import type { UnprintableNames } from '@tracking/domain/schemas/label';
 import { countOf } from '@tracking/domain/text';
 import type { ReactNode } from 'react';
 import { useIdentity } from '../../store/use-identity.ts';
 import { useSave } from '../../store/use-save.ts';
 import { Dialog } from '../../ui/dialog.tsx';
 import { downloadAssetLabels, problemOf } from './download-labels.ts';
+import { NamesQuestion } from './names-question.tsx';
 import { PrintFields } from './print-fields.tsx';
 import { usePrintOptions } from './use-print-options.ts';
 
@@ -42,6 +44,10 @@ function PrintLabelsDialog({
   const what =
     first && assets.length === 1 ? `a label for ${first.code}` : countOf(assets.length, 'label');
 
+  function download(unprintableNames: UnprintableNames): void {
+    run((api) => downloadAssetLabels(api, { assetIds, ...print.options, unprintableNames }));
+  }
+
   return (
     <Dialog
       title={`Print ${what}`}
@@ -49,10 +55,11 @@ function PrintLabelsDialog({
       submitLabel="Download PDF"
       isSubmitting={isPending}
       problem={problemOf(failure)}
-      onSubmit={() => run((api) => downloadAssetLabels(api, { assetIds, ...print.options }))}
+      onSubmit={() => download('refuse')}
       onClose={onClose}
     >
       <PrintFields {...print} count={assets.length} />
+      <NamesQuestion failure={failure} onAgree={() => download('omit')} />
     </Dialog>
   );
 }

@@ -1,10 +1,11 @@
 import { Button, TextInput } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
-import type { LabelRun } from '@tracking/domain/schemas/label';
+import type { LabelRun, UnprintableNames } from '@tracking/domain/schemas/label';
 import { useState, type ReactNode } from 'react';
 import { useSave } from '../../store/use-save.ts';
 import { Dialog } from '../../ui/dialog.tsx';
 import { downloadRun, problemOf } from './download-labels.ts';
+import { NamesQuestion } from './names-question.tsx';
 import { PrintFields } from './print-fields.tsx';
 import { usePrintOptions } from './use-print-options.ts';
 
@@ -31,17 +32,21 @@ export function ReprintButton({ run }: { run: LabelRun }): ReactNode {
 
 function ReprintDialog({ run, onClose }: { run: LabelRun; onClose: () => void }): ReactNode {
   const print = usePrintOptions();
-  const download = useSave(onClose);
+  const save = useSave(onClose);
   const [fromCode, setFromCode] = useState(run.firstCode);
+
+  function download(unprintableNames: UnprintableNames): void {
+    save.run((api) => downloadRun(api, run, { ...print.options, fromCode, unprintableNames }));
+  }
 
   return (
     <Dialog
       title={`Download ${codesOf(run)} again`}
       size="lg"
       submitLabel="Download PDF"
-      isSubmitting={download.isPending}
-      problem={problemOf(download.failure, ['fromCode'])}
-      onSubmit={() => download.run((api) => downloadRun(api, run, { ...print.options, fromCode }))}
+      isSubmitting={save.isPending}
+      problem={problemOf(save.failure, ['fromCode'])}
+      onSubmit={() => download('refuse')}
       onClose={onClose}
     >
       <PrintFields {...print} count={fromCode === run.firstCode ? run.count : undefined}>
@@ -51,10 +56,11 @@ function ReprintDialog({ run, onClose }: { run: LabelRun; onClose: () => void })
           data-autofocus
           spellCheck={false}
           value={fromCode}
-          error={download.failure?.fields?.fromCode}
+          error={save.failure?.fields?.fromCode}
           onChange={({ target }) => setFromCode(target.value)}
         />
       </PrintFields>
+      <NamesQuestion failure={save.failure} onAgree={() => download('omit')} />
     </Dialog>
   );
 }

@@ -10,13 +10,19 @@ function draw({ code = 'BR-001', name, owner = 'Cascade Coffee', ...options }: W
   return drawSheets({
     owner,
     labels: [{ code, name }],
-    options: { stock: 'dymo-30334', symbology: 'qr', firstPosition: 1, ...options },
+    options: {
+      stock: 'dymo-30334',
+      symbology: 'qr',
+      firstPosition: 1,
+      unprintableNames: 'omit',
+      ...options,
+    },
   });
 }
 
 async function printOne(wanted: Wanted) {
   const result = await draw(wanted);
-  if ('refusal' in result) throw new Error(result.refusal);
+  if (!('pdf' in result)) throw new Error(JSON.stringify(result));
   const [page] = await print(result.pdf);
   return page;
 }
@@ -67,7 +73,7 @@ test('an emoji is left out of a name', async () => {
   expect(text).toMatch(/Brewer$/);
 });
 
-test('a name in a script that the font lacks is left off', async () => {
+test('a name in a script that the font lacks can be left off', async () => {
   const { text } = await printOne({ name: '珈琲機 3' });
 
   expect(text).toMatch(/BR-001$/);

@@ -2,6 +2,7 @@ import { buffer } from 'node:stream/consumers';
 import { labelAt, labelsPerSheet, STOCKS, type Box } from '@tracking/domain/label-stocks';
 import PDFDocument from 'pdfkit';
 import { explainRefusal } from './explain-refusal.ts';
+import { explainUnprintableNames } from './explain-unprintable-names.ts';
 import { registerFonts } from './fonts.ts';
 import { layOutLabel, type Layout } from './lay-out-label.ts';
 import type { PrintJob, PrintResult } from './print-job.ts';
@@ -9,6 +10,11 @@ import { drawText } from './text-blocks.ts';
 import { MM } from './units.ts';
 
 export async function drawSheets({ owner, labels, options }: PrintJob): Promise<PrintResult> {
+  if (options.unprintableNames === 'refuse') {
+    const unprintableNames = explainUnprintableNames(owner, labels);
+    if (unprintableNames !== null) return { unprintableNames };
+  }
+
   const stock = STOCKS[options.stock];
   const doc = new PDFDocument({
     size: [stock.page.width * MM, stock.page.height * MM],

@@ -26,12 +26,12 @@ export function fontHas(character: string): boolean {
 
 /**
  * A name on one line, without the signs that the font lacks, such as emoji. If the font lacks
- * letters of it, nothing is left: no name is better than a row of boxes or half a name.
+ * letters or digits of it, nothing is left: no name is better than a row of boxes or half a name.
  */
 export function printableName(name: string): string {
   const characters = Array.from(name.normalize('NFC').replace(/[\s\p{Cc}]+/gu, ' '));
-  const letters = characters.filter((character) => /\p{L}/u.test(character));
-  return letters.every(fontHas) ? characters.filter(fontHas).join('').trim() : '';
+  const essential = characters.filter((character) => /[\p{L}\p{N}]/u.test(character));
+  return essential.every(fontHas) ? characters.filter(fontHas).join('').trim() : '';
 }
 
 /** Control characters have no part in matching a code, and no shape to print. */

@@ -15,6 +15,7 @@ let idleTimer: NodeJS.Timeout | undefined;
 export async function makePdf(job: PrintJob): Promise<Buffer> {
   const result = await oneAtATime(() => printInWorker(job));
   if ('refusal' in result) throw errors.invalid({ code: result.refusal });
+  if ('unprintableNames' in result) throw errors.invalid(result);
   return Buffer.from(result.pdf);
 }
 

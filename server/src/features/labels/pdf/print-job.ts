@@ -1,4 +1,4 @@
-import type { PrintOptions } from '@tracking/domain/schemas/label';
+import type { PrintOptions, UnprintableNames } from '@tracking/domain/schemas/label';
 
 export interface Label {
   code: string;
@@ -10,7 +10,7 @@ export interface PrintJob {
   /** The company's name. */
   owner: string;
   labels: Label[];
-  options: PrintOptions;
+  options: PrintOptions & { unprintableNames: UnprintableNames };
 }
 
-export type PrintResult = { pdf: Uint8Array } | { refusal: string };
+export type PrintResult = { pdf: Uint8Array } | { refusal: string } | { unprintableNames: string };
