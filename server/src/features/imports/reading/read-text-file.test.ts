@@ -9,6 +9,7 @@ test.each([
   ['a byte-order mark', '\ufeff"code";name\nBR-001;Brewer, twin'],
   ['old Mac line endings', 'code;name\rBR-001;Brewer, twin\r'],
   ['mixed line endings', 'code;name\r\nBR-001;Brewer, twin\n\r'],
+  ['CRLF after a quoted cell', 'code;"name"\r\n\r\nBR-001;"Brewer, twin"\r\n'],
   ['a title full of commas', 'Brewers, urns, grinders, 2024\ncode;name\nBR-001;Brewer, twin'],
   ['a title that is a header too', 'Customer;Blue Door\ncode;name\nBR-001;Brewer, twin'],
   ['a delimiter after every record', 'code;name\nBR-001;Brewer, twin;'],

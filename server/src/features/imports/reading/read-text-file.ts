@@ -14,7 +14,7 @@ import {
 import { markShiftedRows } from './shifted-rows.ts';
 
 const DELIMITERS = [',', ';', '\t', '|'];
-const DELIMITER_LINE = /^"?sep=(.)"?[,;\t]*\n/i;
+const DELIMITER_LINE = /^"?sep=(.)"?[,;\t]*\r?\n/i;
 const CONTENT = /[^\s,;|]/;
 const ENDLESS_LINE = /(?:^|\n)[^\n]{1000000}/;
 const SAMPLE_LENGTH = 64 * 1024;
@@ -22,7 +22,8 @@ const SAMPLE_LENGTH = 64 * 1024;
 const TEXT_FORMULA = /^="([^"]*)"$/;
 
 export function readTextFile(file: Uint8Array, encoding: string, kind: ImportKind): FileRow[] {
-  const wholeText = decode(file, encoding).replace(/\r\n?/g, '\n');
+  // Replacing CRLF too would copy most files. Its CR is trimmed off the row's last cell.
+  const wholeText = decode(file, encoding).replace(/\r(?!\n)/g, '\n');
   // Excel shows no row for its `sep=` line, so it is not counted.
   const [delimiterLine = '', namedDelimiter] = DELIMITER_LINE.exec(wholeText) ?? [];
   const text = wholeText.slice(delimiterLine.length);
@@ -96,6 +97,6 @@ function splitIntoRows(text: string, delimiter: string): FileRow[] {
 }
 
 function cellText(cell: string): string {
-  const text = cell.trim();
+  const text = cell.trim().replaceAll('\r\n', '\n');
   return (TEXT_FORMULA.exec(text)?.[1] ?? unprotectCell(text)).trim();
 }
