@@ -13,7 +13,6 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       kind import_kind not null,
       file_name text not null,
       encoding text not null,
-      file bytea not null,
       created_at timestamptz not null,
       state import_state not null default 'preview',
       committed_by uuid,
@@ -30,21 +29,33 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       primary key (company_id, id),
       foreign key (company_id, committed_by) references members
     );
-    -- Uncompressed, a file is stored sooner and can be read a slice at a time.
-    alter table imports alter file set storage external;
+
+    -- The file, in slices, because bytes take several times their room on the way in and out.
+    create table import_slices (
+      company_id uuid not null,
+      import_id uuid not null,
+      start integer not null,
+      bytes bytea not null,
+      primary key (company_id, import_id, start),
+      foreign key (company_id, import_id) references imports on delete cascade
+    );
 
     -- The previewed rows, in blocks, which are far quicker to store than single rows.
     create table import_blocks (
       company_id uuid not null,
       import_id uuid not null,
-      number integer not null,
+      first_position integer not null,
+      last_position integer not null,
       -- The outcomes that occur among its rows.
       outcomes row_outcome[] not null,
       -- JSON. As text, it is spared a pass through PostgreSQL's parser.
       rows text not null,
-      primary key (company_id, import_id, number),
+      primary key (company_id, import_id, last_position),
       foreign key (company_id, import_id) references imports on delete cascade
     );
+
+    -- Uncompressed, both are stored sooner.
+    alter table import_slices alter bytes set storage external;
     alter table import_blocks alter rows set storage external;
   `.execute(db);
 }

@@ -4,7 +4,7 @@ import { getCompany } from '../settings/read-company.ts';
 import { noEarlierRows, type DecidedRow, type Decision } from './deciding/decision.ts';
 import type { PlaceCache } from './deciding/place-cache.ts';
 import { LIST_KINDS } from './list-kinds.ts';
-import { loadRows, saveRows, type StoredRow } from './row-blocks.ts';
+import { loadRows, reviseRows, type StoredRow } from './row-blocks.ts';
 import { lockImport, updateImport, type ImportKey, type StoredImport } from './stored-imports.ts';
 
 const CHANGED_SINCE =
@@ -106,7 +106,7 @@ async function saveProgress(
     }
   }
 
-  await saveRows(db, stored, revised);
+  await reviseRows(db, stored, revised);
   await updateImport(db, stored)
     .set({ ...counts, committedPosition: stored.committedPosition + chunk.length })
     .execute();

@@ -1,15 +1,17 @@
 import type { ImportChoices } from '@tracking/domain/schemas/import';
 import { dateIn, type Instant } from '@tracking/domain/time';
-import { sql, type Transaction } from 'kysely';
+import type { Transaction } from 'kysely';
 import type { DB } from '../../db/tables.ts';
 import { errors } from '../../errors.ts';
 import { getCompany } from '../settings/read-company.ts';
 import { noEarlierRows, type Deciding, type ListRow } from './deciding/decision.ts';
 import { PlaceCache } from './deciding/place-cache.ts';
+import { inBatches } from './in-batches.ts';
 import { LIST_KINDS } from './list-kinds.ts';
 import { readList } from './reading/read-list.ts';
 import type { Upload } from './receive-upload.ts';
-import { deleteRows, saveRows } from './row-blocks.ts';
+import { addRows, deleteRows } from './row-blocks.ts';
+import { loadFile, saveFile } from './stored-file.ts';
 import {
   lockImport,
   updateImport,
@@ -20,9 +22,8 @@ import {
 } from './stored-imports.ts';
 import { saveFirstErrors } from './stored-rows.ts';
 
-const ROWS_PER_BATCH = 2000;
+const BATCH = { rows: 2000, characters: 500_000 };
 const MAX_LISTED_PLACES = 200;
-const FILE_SLICE_BYTES = 4 * 1024 * 1024;
 
 export interface PreviewRequest {
   key: ImportKey;
@@ -42,8 +43,12 @@ export async function previewImport(
 ): Promise<void> {
   const { companyId } = key;
   if (upload) {
-    const values = { ...key, ...upload, file: sql<Buffer>`${upload.file}`, createdAt: now };
-    await db.insertInto('imports').values(values).execute();
+    const { file, ...description } = upload;
+    await db
+      .insertInto('imports')
+      .values({ ...key, ...description, createdAt: now })
+      .execute();
+    await saveFile(db, key, file);
   }
   const stored = await lockImport(db, key);
   if (stored.state !== 'preview') {
@@ -87,41 +92,12 @@ async function replaceRows(
 
   const counts: RowCounts = { newRows: 0, updatedRows: 0, unchangedRows: 0, rejectedRows: 0 };
   let saved = 0;
-  for (const batch of inBatches(rows)) {
+  for (const batch of inBatches(rows, BATCH)) {
     const decisions = await LIST_KINDS[stored.kind].decide(deciding, batch);
-    for (const { row } of decisions) counts[`${row.outcome}Rows`] += 1;
-    await saveRows(
-      deciding.db,
-      stored,
-      decisions.map(({ row }, index) => ({ position: saved + index + 1, content: row })),
-    );
+    const decided = decisions.map(({ row }) => row);
+    for (const row of decided) counts[`${row.outcome}Rows`] += 1;
+    await addRows(deciding.db, stored, saved, decided);
     saved += batch.length;
   }
   return counts;
-}
-
-function* inBatches(rows: Iterable<ListRow>): Generator<ListRow[]> {
-  let batch: ListRow[] = [];
-  for (const row of rows) {
-    batch.push(row);
-    if (batch.length < ROWS_PER_BATCH) continue;
-    yield batch;
-    batch = [];
-  }
-  if (batch.length > 0) yield batch;
-}
-
-/** In slices, because bytes arrive as hexadecimal text, which takes several times their room. */
-async function loadFile(db: Transaction<DB>, { companyId, id }: ImportKey): Promise<Uint8Array> {
-  const slices: Buffer[] = [];
-  for (let start = 1; ; start += FILE_SLICE_BYTES) {
-    const { slice } = await db
-      .selectFrom('imports')
-      .select(sql<Buffer>`substr(file, ${start}, ${FILE_SLICE_BYTES})`.as('slice'))
-      .where('companyId', '=', companyId)
-      .where('id', '=', id)
-      .executeTakeFirstOrThrow();
-    slices.push(slice);
-    if (slice.length < FILE_SLICE_BYTES) return Buffer.concat(slices);
-  }
 }

@@ -1,7 +1,10 @@
+import pLimit from 'p-limit';
 import { Piscina } from 'piscina';
 import { ApiError, errors } from '../../errors.ts';
 import type { PreviewRequest } from './preview-import.ts';
 import type { PreviewTask, Refusal } from './preview-worker.ts';
+
+const MUCH_MEMORY_BYTES = 400 * 1024 * 1024;
 
 interface Previewer {
   preview(request: PreviewRequest): Promise<void>;
@@ -10,9 +13,34 @@ interface Previewer {
 
 /** Previews run in a worker thread, so that scans are answered while a large file is parsed. */
 export function createPreviewer(databaseUrl: string): Previewer {
-  const pool = new Piscina<PreviewTask, Refusal | null>({
+  // One file at a time bounds the memory.
+  const inTurn = pLimit(1);
+  let pool = createPool();
+
+  async function preview(request: PreviewRequest): Promise<void> {
+    const transferList = request.upload ? [request.upload.file.buffer] : [];
+    const refusal = await pool
+      .run({ ...request, databaseUrl }, { transferList })
+      .catch(explainLackOfMemory);
+
+    // What a large file left in the thread would add to what its commit or next preview takes.
+    if (process.memoryUsage.rss() > MUCH_MEMORY_BYTES) {
+      await pool.destroy();
+      pool = createPool();
+    }
+    if (refusal) throw new ApiError(refusal.status, refusal.code, refusal.message, refusal.fields);
+  }
+
+  return {
+    preview: (request) => inTurn(preview, request),
+    stop: () => pool.destroy(),
+  };
+}
+
+function createPool(): Piscina<PreviewTask, Refusal | null> {
+  return new Piscina({
     filename: new URL('preview-worker.ts', import.meta.url).href,
-    // One file at a time bounds the memory, and an idle thread ends to give it back.
+    // An idle thread ends, to give its memory back.
     minThreads: 0,
     maxThreads: 1,
     idleTimeout: 10_000,
@@ -21,15 +49,6 @@ export function createPreviewer(databaseUrl: string): Previewer {
     // Otherwise the thread sleeps between tasks, while its database connection is still closing.
     atomics: 'disabled',
   });
-
-  return {
-    async preview(request) {
-      const refusal = await pool.run({ ...request, databaseUrl }).catch(explainLackOfMemory);
-      if (refusal === null) return;
-      throw new ApiError(refusal.status, refusal.code, refusal.message, refusal.fields);
-    },
-    stop: () => pool.destroy(),
-  };
 }
 
 function explainLackOfMemory(error: NodeJS.ErrnoException): never {

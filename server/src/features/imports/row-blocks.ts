@@ -1,10 +1,12 @@
 import type { RowOutcome } from '@tracking/domain/schemas/import';
-import { sql } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../db/database.ts';
+import type { DB } from '../../db/tables.ts';
 import type { DecidedRow } from './deciding/decision.ts';
+import { inBatches } from './in-batches.ts';
 import type { ImportKey } from './stored-imports.ts';
 
-const ROWS_PER_BLOCK = 100;
+const BLOCK = { rows: 100, characters: 30_000 };
 
 export interface StoredRow {
   /** Counts from 1 with no gaps, unlike the spreadsheet's row number. */
@@ -12,41 +14,48 @@ export interface StoredRow {
   content: DecidedRow;
 }
 
-/** Adds the rows, which are in order, or replaces those that are at their positions. */
-export async function saveRows(db: Database, key: ImportKey, rows: StoredRow[]): Promise<void> {
-  if (rows.length === 0) return;
-  const byBlock = Map.groupBy(rows, (row) => blockOf(row.position));
-  const stored = await loadBlocks(
-    db,
-    key,
-    Math.min(...byBlock.keys()),
-    Math.max(...byBlock.keys()),
-  );
-
-  const blocks = [...byBlock].map(([number, newRows]) => {
-    const blockRows = lastAtEachPosition([...(stored.get(number) ?? []), ...newRows]);
-    return {
-      companyId: key.companyId,
-      importId: key.id,
-      number,
-      outcomes: [...new Set(blockRows.map((row) => row.content.outcome))],
-      rows: JSON.stringify(blockRows),
-    };
-  });
-
-  await db
-    .insertInto('importBlocks')
-    .values(blocks)
-    .onConflict((conflict) =>
-      conflict.columns(['companyId', 'importId', 'number']).doUpdateSet((eb) => ({
-        outcomes: eb.ref('excluded.outcomes'),
-        rows: eb.ref('excluded.rows'),
-      })),
-    )
-    .execute();
+interface Block {
+  firstPosition: number;
+  rows: DecidedRow[];
 }
 
-/** The `count` rows that follow a position, or those of them that have an outcome. */
+interface StoredBlock {
+  firstPosition: number;
+  rows: string;
+}
+
+export async function addRows(
+  db: Database,
+  key: ImportKey,
+  after: number,
+  rows: DecidedRow[],
+): Promise<void> {
+  const blocks: Block[] = [];
+  let firstPosition = after + 1;
+  for (const batch of inBatches(rows, BLOCK)) {
+    blocks.push({ firstPosition, rows: batch });
+    firstPosition += batch.length;
+  }
+  await saveBlocks(db, key, blocks);
+}
+
+/** Replaces the rows that are at their positions. */
+export async function reviseRows(db: Database, key: ImportKey, rows: StoredRow[]): Promise<void> {
+  if (rows.length === 0) return;
+  const revised = new Map(rows.map(({ position, content }) => [position, content]));
+  const stored = await selectBlocks(db, key)
+    .where('lastPosition', '>=', Math.min(...revised.keys()))
+    .where('firstPosition', '<=', Math.max(...revised.keys()))
+    .execute();
+
+  const blocks = stored.map((block) => ({
+    firstPosition: block.firstPosition,
+    rows: rowsIn(block).map(({ position, content }) => revised.get(position) ?? content),
+  }));
+  await saveBlocks(db, key, blocks);
+}
+
+/** Up to `count` of the rows that follow a position: fewer if they are long, and none only at the end. */
 export async function loadRows(
   db: Database,
   key: ImportKey,
@@ -54,11 +63,18 @@ export async function loadRows(
   count: number,
   outcome?: RowOutcome,
 ): Promise<StoredRow[]> {
-  const blocks = await loadBlocks(db, key, blockOf(after + 1), blockOf(after + count), outcome);
-  return [...blocks.values()]
-    .flat()
-    .filter(({ position }) => position > after && position <= after + count)
-    .filter(({ content }) => outcome === undefined || content.outcome === outcome);
+  const blocks = await selectBlocks(db, key)
+    .where('lastPosition', '>', after)
+    .$if(outcome !== undefined, (query) => query.where(sql<boolean>`${outcome} = any(outcomes)`))
+    // One more, because the first may be all but used up.
+    .limit(Math.ceil(count / BLOCK.rows) + 1)
+    .execute();
+
+  return blocks
+    .flatMap(rowsIn)
+    .filter(({ position }) => position > after)
+    .filter(({ content }) => outcome === undefined || content.outcome === outcome)
+    .slice(0, count);
 }
 
 export async function deleteRows(db: Database, key: ImportKey): Promise<void> {
@@ -69,30 +85,41 @@ export async function deleteRows(db: Database, key: ImportKey): Promise<void> {
     .execute();
 }
 
-async function loadBlocks(
+function selectBlocks(
   db: Database,
   key: ImportKey,
-  first: number,
-  last: number,
-  outcome?: RowOutcome,
-): Promise<Map<number, StoredRow[]>> {
-  const blocks = await db
+): SelectQueryBuilder<DB, 'importBlocks', StoredBlock> {
+  return db
     .selectFrom('importBlocks')
-    .select(['number', 'rows'])
+    .select(['firstPosition', 'rows'])
     .where('companyId', '=', key.companyId)
     .where('importId', '=', key.id)
-    .where((eb) => eb.between('number', first, last))
-    .$if(outcome !== undefined, (query) => query.where(sql<boolean>`${outcome} = any(outcomes)`))
-    .orderBy('number')
+    .orderBy('lastPosition');
+}
+
+function rowsIn({ firstPosition, rows }: StoredBlock): StoredRow[] {
+  const contents = JSON.parse(rows) as DecidedRow[];
+  return contents.map((content, index) => ({ position: firstPosition + index, content }));
+}
+
+async function saveBlocks(db: Database, key: ImportKey, blocks: Block[]): Promise<void> {
+  const values = blocks.map(({ firstPosition, rows }) => ({
+    companyId: key.companyId,
+    importId: key.id,
+    firstPosition,
+    lastPosition: firstPosition + rows.length - 1,
+    outcomes: [...new Set(rows.map((row) => row.outcome))],
+    rows: JSON.stringify(rows),
+  }));
+
+  await db
+    .insertInto('importBlocks')
+    .values(values)
+    .onConflict((conflict) =>
+      conflict.columns(['companyId', 'importId', 'lastPosition']).doUpdateSet((eb) => ({
+        outcomes: eb.ref('excluded.outcomes'),
+        rows: eb.ref('excluded.rows'),
+      })),
+    )
     .execute();
-  return new Map(blocks.map(({ number, rows }) => [number, JSON.parse(rows) as StoredRow[]]));
-}
-
-function blockOf(position: number): number {
-  return Math.ceil(position / ROWS_PER_BLOCK);
-}
-
-function lastAtEachPosition(rows: StoredRow[]): StoredRow[] {
-  const byPosition = new Map(rows.map((row) => [row.position, row]));
-  return [...byPosition.values()];
 }

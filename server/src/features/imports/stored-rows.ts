@@ -13,7 +13,7 @@ import { loadRows, type StoredRow } from './row-blocks.ts';
 import { getImport, updateImport, type ImportKey } from './stored-imports.ts';
 
 const MAX_LISTED_ERRORS = 1000;
-const ROWS_PER_READ = 2000;
+const ROWS_PER_READ = 500;
 
 /** The rows with an outcome, or all rows, some at a time. */
 export async function* readRows(
@@ -22,11 +22,13 @@ export async function* readRows(
   outcome: RowOutcome | undefined,
   after = 0,
 ): AsyncGenerator<StoredRow[]> {
-  const { validRows, rejectedRows } = await getImport(db, key);
-  if (outcome === 'rejected' && rejectedRows === 0) return;
-
-  for (let position = after; position < validRows + rejectedRows; position += ROWS_PER_READ) {
-    yield await loadRows(db, key, position, ROWS_PER_READ, outcome);
+  let position = after;
+  while (true) {
+    const rows = await loadRows(db, key, position, ROWS_PER_READ, outcome);
+    const last = rows.at(-1);
+    if (last === undefined) return;
+    yield rows;
+    position = last.position;
   }
 }
 
@@ -35,6 +37,8 @@ export async function listRows(
   key: ImportKey,
   { outcome, cursor, limit }: ImportRowQuery,
 ): Promise<Page<ImportRow>> {
+  // An unknown import is refused, and not shown as an empty one.
+  await getImport(db, key);
   const after = cursor ? decodeCursor(cursor, wholeNumber(0, MAX_IMPORT_ROWS)) : 0;
   const rows = await atLeast(limit + 1, readRows(db, key, outcome, after));
   const { items, nextCursor } = toPage(rows, limit, (row) => row.position);
