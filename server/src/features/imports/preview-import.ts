@@ -60,6 +60,8 @@ export async function previewImport(
   const file = upload?.file ?? (await loadFile(db, key));
   const { kind, encoding } = stored;
   const { rows, ...list } = await readList(file, { kind, encoding, choices, today, currency });
+  // Frees the bytes, which the request would otherwise hold to the end.
+  file.buffer.transfer(0);
 
   const deciding = {
     db,

@@ -45,7 +45,7 @@ function createPool(): Piscina<PreviewTask, Refusal | null> {
     maxThreads: 1,
     idleTimeout: 10_000,
     // With no limit, V8 lets several times as much garbage gather.
-    resourceLimits: { maxOldGenerationSizeMb: 512 },
+    resourceLimits: { maxOldGenerationSizeMb: 352 },
     // Otherwise the thread sleeps between tasks, while its database connection is still closing.
     atomics: 'disabled',
   });

@@ -14,7 +14,7 @@ export async function saveFile(db: Database, key: ImportKey, file: Uint8Array): 
   }
 }
 
-export async function loadFile(db: Database, key: ImportKey): Promise<Uint8Array> {
+export async function loadFile(db: Database, key: ImportKey): Promise<Uint8Array<ArrayBuffer>> {
   const slices = db
     .selectFrom('importSlices')
     .where('companyId', '=', key.companyId)

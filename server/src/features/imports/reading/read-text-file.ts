@@ -17,6 +17,7 @@ const DELIMITERS = [',', ';', '\t', '|'];
 const DELIMITER_LINE = /^"?sep=(.)"?[,;\t]*\r?\n/i;
 const CONTENT = /[^\s,;|]/;
 const ENDLESS_LINE = /(?:^|\n)[^\n]{1000000}/;
+const MOST_SHARED_TEXTS = 1000;
 const SAMPLE_LENGTH = 64 * 1024;
 // How other programs keep Excel from dropping the zeros of ="000420".
 const TEXT_FORMULA = /^="([^"]*)"$/;
@@ -76,6 +77,7 @@ function delimiterOf(text: string, kind: ImportKind): string {
 
 function splitIntoRows(text: string, delimiter: string): FileRow[] {
   const found = new FileRows();
+  const shared = sharedTexts();
   let row = 0;
   Papa.parse<string[]>(text, {
     delimiter,
@@ -90,10 +92,21 @@ function splitIntoRows(text: string, delimiter: string): FileRow[] {
           file: `Row ${row} has a cell that starts with a quote (") and does not end with one, so the rows after it cannot be told apart. Close or remove the quote.`,
         });
       }
-      found.add({ row, cells: data.map(cellText) });
+      found.add({ row, cells: data.map(cellText).map(shared) });
     },
   });
   return found.rows;
+}
+
+/** Most columns repeat a few texts, which need to be in memory only once. */
+function sharedTexts(): (text: string, column: number) => string {
+  const columns: Map<string, string>[] = [];
+  return (text, column) => {
+    const texts = (columns[column] ??= new Map<string, string>());
+    const known = texts.get(text);
+    if (known === undefined && texts.size < MOST_SHARED_TEXTS) texts.set(text, text);
+    return known ?? text;
+  };
 }
 
 function cellText(cell: string): string {
