@@ -65,16 +65,24 @@ test('more half-read exports than the pool has connections hold up no scan', asy
   expect(await scanner.lightOf(asset)).toBe('green');
 });
 
-test('a batch is not read before it is asked for', async () => {
+test('only one batch is read before it is asked for', async () => {
   const readIds: string[] = [];
-  const rows = rowsByIds(CODES, (ids) => {
+  const rows = rowsByIds([...CODES, ...CODES], (ids) => {
     readIds.push(...ids);
     return Promise.resolve(ids.map((id) => ({ id })));
   });
 
   await rows.batches().next();
 
-  expect(readIds).toHaveLength(BATCH_SIZE);
+  expect(readIds).toHaveLength(2 * BATCH_SIZE);
+});
+
+test('a batch that was read ahead and failed fails the export', async () => {
+  const rows = rowsByIds(CODES, (ids) =>
+    ids.length === BATCH_SIZE ? Promise.resolve([]) : Promise.reject(new Error('Cut off')),
+  );
+
+  await expect(Array.fromAsync(rows.batches())).rejects.toThrow('Cut off');
 });
 
 test('a list that is read at once comes whole and in order', async () => {

@@ -8,7 +8,7 @@ export const BATCH_SIZE = 250;
 
 const ONE_PAGE: PageQuery = { cursor: undefined, limit: 1e9 };
 
-/** All rows of a list. A batch is read when it is asked for, and no connection is held between two. */
+/** All rows of a list. At most one batch is read ahead, and no connection is held between two. */
 export interface Rows<Row> {
   areMoreThan(count: number): Promise<boolean>;
   batches(): AsyncGenerator<Row[]>;
@@ -22,14 +22,25 @@ export function rowsByIds<Row extends { id: string }>(
   ids: string[],
   read: (ids: string[]) => Promise<Row[]>,
 ): Rows<Row> {
+  async function readInOrder(batchOfIds: string[]): Promise<Row[]> {
+    const rows = await read(batchOfIds);
+    const byId = new Map(rows.map((row) => [row.id, row]));
+    return batchOfIds.flatMap((id) => byId.get(id) ?? []);
+  }
+
   return {
     areMoreThan: (count) => Promise.resolve(ids.length > count),
+    // The database reads the next batch while this one is written.
     async *batches() {
+      let current: Promise<Row[]> | undefined;
       for (const batchOfIds of inBatches(ids)) {
-        const rows = await read(batchOfIds);
-        const byId = new Map(rows.map((row) => [row.id, row]));
-        yield batchOfIds.flatMap((id) => byId.get(id) ?? []);
+        const next = readInOrder(batchOfIds);
+        // A failure is thrown when its batch's turn comes. Unheard until then, it would end the process.
+        next.catch(() => {});
+        if (current) yield await current;
+        current = next;
       }
+      if (current) yield await current;
     },
   };
 }
