@@ -7,15 +7,25 @@ export interface PreviewTask extends PreviewRequest {
   databaseUrl: string;
 }
 
-export interface Refusal extends ErrorBody {
+interface Refusal extends ErrorBody {
   status: number;
 }
 
-/** Runs in a worker thread. A refusal is returned, since a thrown error loses its class on the way. */
-export default async function runPreview({
-  databaseUrl,
-  ...request
-}: PreviewTask): Promise<Refusal | null> {
+export interface PreviewResult {
+  /** It is returned, since a thrown error loses its class on the way. */
+  refusal: Refusal | null;
+  /** The memory that the thread still holds. */
+  threadBytes: number;
+}
+
+/** Runs in a worker thread. */
+export default async function runPreview(task: PreviewTask): Promise<PreviewResult> {
+  const refusal = await previewOrRefuse(task);
+  const { heapUsed, external } = process.memoryUsage();
+  return { refusal, threadBytes: heapUsed + external };
+}
+
+async function previewOrRefuse({ databaseUrl, ...request }: PreviewTask): Promise<Refusal | null> {
   await using db = await openDatabase(databaseUrl);
   try {
     await db.transaction().execute((transaction) => previewImport(transaction, request));

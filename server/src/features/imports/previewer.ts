@@ -2,9 +2,9 @@ import pLimit from 'p-limit';
 import { Piscina } from 'piscina';
 import { ApiError, errors } from '../../errors.ts';
 import type { PreviewRequest } from './preview-import.ts';
-import type { PreviewTask, Refusal } from './preview-worker.ts';
+import type { PreviewResult, PreviewTask } from './preview-worker.ts';
 
-const MUCH_MEMORY_BYTES = 400 * 1024 * 1024;
+const LARGE_THREAD_BYTES = 100 * 1024 * 1024;
 
 interface Previewer {
   preview(request: PreviewRequest): Promise<void>;
@@ -19,12 +19,12 @@ export function createPreviewer(databaseUrl: string): Previewer {
 
   async function preview(request: PreviewRequest): Promise<void> {
     const transferList = request.upload ? [request.upload.file.buffer] : [];
-    const refusal = await pool
+    const { refusal, threadBytes } = await pool
       .run({ ...request, databaseUrl }, { transferList })
       .catch(explainLackOfMemory);
 
     // What a large file left in the thread would add to what its commit or next preview takes.
-    if (process.memoryUsage.rss() > MUCH_MEMORY_BYTES) {
+    if (threadBytes > LARGE_THREAD_BYTES) {
       await pool.destroy();
       pool = createPool();
     }
@@ -37,7 +37,7 @@ export function createPreviewer(databaseUrl: string): Previewer {
   };
 }
 
-function createPool(): Piscina<PreviewTask, Refusal | null> {
+function createPool(): Piscina<PreviewTask, PreviewResult> {
   return new Piscina({
     filename: new URL('preview-worker.ts', import.meta.url).href,
     // An idle thread ends, to give its memory back.
