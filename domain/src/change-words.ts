@@ -51,8 +51,11 @@ const FIELDS: Record<string, FieldWords> = {
   salvageCents: { label: 'Salvage value', describe: money },
   usefulLifeYears: { label: 'Useful life', describe: counted('year'), unset: 'Unknown' },
   useTaxPaid: { label: 'Use tax', describe: either('Paid', 'Not paid') },
+  useTaxPaidOn: { label: 'Paid on', describe: date },
+  useTaxCents: { label: 'Amount paid', describe: money },
   deleteReason: { label: 'Reason', describe: deleteReason },
   disposedOn: { label: 'Disposal date', describe: date },
+  proceedsCents: { label: 'Proceeds', describe: money, unset: 'Not given' },
 
   customerNumber: { label: 'Customer number' },
   annualRevenueCents: { label: 'Annual revenue', describe: money, unset: 'Unknown' },
@@ -79,6 +82,8 @@ const FIELDS: Record<string, FieldWords> = {
   currency: { label: 'Currency' },
   dismissedTag: { label: 'Code', isEvent: true },
   issuedCodes: { label: 'Codes', isEvent: true },
+  filedYear: { label: 'Year', isEvent: true },
+  reopenedYear: { label: 'Year', isEvent: true },
 };
 
 /** What a new record has unless someone says otherwise, which is not worth a line. */

@@ -21,6 +21,10 @@ export function wholeDaysBetween(from: Instant, to: Instant): number {
   return Math.floor((Date.parse(to) - Date.parse(from)) / DAY_MS);
 }
 
+export function yearOf(date: CalendarDate): number {
+  return Number(date.slice(0, 4));
+}
+
 export function dateIn(timeZone: string, instant: Instant): CalendarDate {
   const [month, day, year] = new Date(instant)
     .toLocaleDateString('en-US', { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' })

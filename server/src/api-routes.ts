@@ -18,6 +18,8 @@ import { memberRoutes } from './features/members/member-routes.ts';
 import { scanRoutes } from './features/scans/scan-routes.ts';
 import { settingsRoutes } from './features/settings/settings-routes.ts';
 import { syncRoutes } from './features/sync/sync-routes.ts';
+import { taxActionRoutes } from './features/tax/tax-action-routes.ts';
+import { taxRoutes } from './features/tax/tax-routes.ts';
 import { guardRoutes } from './http/access.ts';
 import { allowEmptyJson, validateWithSchemas, type Api } from './http/api.ts';
 import type { Services } from './services.ts';
@@ -59,4 +61,6 @@ export function apiRoutes(api: Api, { services, importJobs }: Parts): void {
   exportRoutes(api, services);
   labelRoutes(api, services);
   mapRoutes(api, services);
+  taxRoutes(api, services);
+  taxActionRoutes(api, services);
 }

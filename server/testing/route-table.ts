@@ -11,6 +11,7 @@ import { places } from './routes/places.ts';
 import { reports } from './routes/reports.ts';
 import { scans } from './routes/scans.ts';
 import { settings } from './routes/settings.ts';
+import { tax } from './routes/tax.ts';
 
 /** Every route of the API, who may call it, and a request that an administrator gets through. */
 export const ROUTES: Record<string, RouteCase> = {
@@ -27,4 +28,5 @@ export const ROUTES: Record<string, RouteCase> = {
   ...reports,
   ...attention,
   ...history,
+  ...tax,
 };

@@ -17,7 +17,9 @@ import { scannedCode } from './scan.ts';
 import { lightSchema, statusSchema, trackingSchema } from './tracking.ts';
 
 // Low enough that the total of 900,000 such assets is still an exact JavaScript number.
-const assetCents = cents(1e10);
+export const assetCents = cents(1e10);
+
+export const usefulLife = wholeNumber(1, 40);
 
 const deleteReason = z.enum(
   ['mistake', 'sold', 'scrapped', 'lost', 'other'],
@@ -34,7 +36,7 @@ export const assetSchema = trackingSchema.extend({
   serial: z.string().nullable(),
   purchaseDate: z.iso.date().nullable(),
   usefulLifeYears: z.int().nullable(),
-  /** Null when unknown. Absent, like the salvage value, for a member who may not see cost. */
+  /** Null when unknown. Absent, like salvage value and proceeds, for a member who may not see cost. */
   costCents: z.int().nullable().optional(),
   salvageCents: z.int().optional(),
   /** Absent for all but administrators. */
@@ -43,6 +45,8 @@ export const assetSchema = trackingSchema.extend({
   deletedAt: z.iso.datetime().nullable(),
   deleteReason: deleteReason.nullable(),
   disposedOn: z.iso.date().nullable(),
+  /** What its disposal brought in. Null when nobody said. */
+  proceedsCents: z.int().nullable().optional(),
 });
 export type Asset = z.output<typeof assetSchema>;
 
@@ -75,7 +79,7 @@ const assetFields = z.object({
   category: optionalText(100).optional(),
   serial: optionalText(100).optional(),
   purchaseDate: calendarDate.nullable().optional(),
-  usefulLifeYears: wholeNumber(1, 40).nullable().optional(),
+  usefulLifeYears: usefulLife.nullable().optional(),
   costCents: assetCents.nullable().optional(),
   salvageCents: assetCents.optional(),
   working: flag.optional(),
@@ -95,8 +99,12 @@ export type AssetEdit = z.output<typeof assetEditSchema>;
 export const assetDeletionSchema = z.strictObject({
   deleteReason: deleteReason.optional(),
   disposedOn: calendarDate.optional(),
+  proceedsCents: assetCents.nullable().optional(),
 });
 export type AssetDeletion = z.output<typeof assetDeletionSchema>;
+
+export const disposalEditSchema = assetDeletionSchema.extend({ version });
+export type DisposalEdit = z.output<typeof disposalEditSchema>;
 
 export const assetRestorationSchema = assetFields.pick({ locationId: true }).partial();
 

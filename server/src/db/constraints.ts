@@ -11,6 +11,7 @@ const REFUSALS: Record<string, ApiError> = {
   accounts_unique_name: errors.conflict('name', 'Another account has this name.'),
   accounts_unique_number: errors.conflict('customerNumber', 'Another account has this number.'),
   assets_unique_code: errors.conflict('code', 'Another asset has this code.'),
+  filed_years_pkey: errors.conflict('year', 'This year is already marked as filed.'),
   locations_unique_name: errors.conflict('name', 'This account has a location with this name.'),
   locations_unique_storage_name: errors.conflict('name', 'Another storage location has this name.'),
   locations_vehicle_is_storage: errors.invalid({ isVehicle: VEHICLE_REFUSALS.hasAccount }),

@@ -51,7 +51,7 @@ export async function writeCompany<Result>(
   );
 }
 
-/** Only for creating a company, whose counter is made in the same transaction. */
+/** For a transaction that has work to do first: making the counter, or a long copy. */
 export async function beginWrite(
   db: Transaction<DB>,
   clock: Services['clock'],

@@ -46,7 +46,18 @@ export const assets: Record<string, RouteCase> = {
   'DELETE /assets/:id': {
     access: 'editAssets',
     record: ({ asset }) => asset,
-    body: () => ({ deleteReason: 'scrapped', disposedOn: '2026-01-15' }),
+    body: () => ({ deleteReason: 'sold', disposedOn: '2026-01-15', proceedsCents: 5000 }),
+    usesUpFixture: true,
+  },
+  'PUT /assets/:id/disposal': {
+    access: 'editAssets',
+    record: ({ deletedAsset }) => deletedAsset,
+    body: () => ({
+      version: 2,
+      deleteReason: 'sold',
+      disposedOn: '2026-01-15',
+      proceedsCents: 5000,
+    }),
     usesUpFixture: true,
   },
   'POST /assets/:id/restore': {

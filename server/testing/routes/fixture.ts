@@ -31,6 +31,8 @@ export interface RouteCase {
   usesUpFixture?: true;
 }
 
+export const FILED_YEAR = 2024;
+
 export async function createFixture(): Promise<Fixture> {
   const company = await companyWithOneAsset({ asset: { costCents: 120_000 } });
   await company.scanner.scan(company.asset);
@@ -42,6 +44,7 @@ export async function createFixture(): Promise<Fixture> {
   const labelRunId = await writeCompany(server, company.admin.member, (write) =>
     issueRun(write, 'TAG', 2),
   );
+  await company.admin.call('POST', '/tax/filings', { year: FILED_YEAR });
   return {
     ...company,
     deletedAsset,

@@ -101,6 +101,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       salvage_cents bigint not null default 0 check (salvage_cents between 0 and cost_cents),
       delete_reason delete_reason,
       disposed_on date,
+      proceeds_cents bigint check (proceeds_cents >= 0),
 
       last_scan_id uuid,
       not_found_scan_id uuid,

@@ -7,6 +7,7 @@ import {
   assetMoveSchema,
   assetQuerySchema,
   assetRestorationSchema,
+  disposalEditSchema,
   litAssetSchema,
   moveResultSchema,
   newAssetSchema,
@@ -20,7 +21,7 @@ import type { Api } from '../../http/api.ts';
 import type { Services } from '../../services.ts';
 import { countByStatus } from './count-assets.ts';
 import { createAsset } from './create-asset.ts';
-import { deleteAsset, restoreAsset } from './delete-asset.ts';
+import { deleteAsset, editDisposal, restoreAsset } from './delete-asset.ts';
 import { editAsset } from './edit-asset.ts';
 import { listAssets } from './list-assets.ts';
 import { moveAssets } from './move-assets.ts';
@@ -95,6 +96,16 @@ export function assetRoutes(api: Api, services: Services): void {
     handler: ({ caller, params, body }) =>
       writeCompany(services, caller.member, async (write) => {
         await deleteAsset(write, caller.company, params.id, body ?? {});
+        return getAsset(write.db, caller.member, limitsFor(caller), params.id);
+      }),
+  });
+
+  api.put('/assets/:id/disposal', {
+    config: { access: 'editAssets' },
+    schema: { params: idParams, body: disposalEditSchema, response: { 200: litAssetSchema } },
+    handler: ({ caller, params, body }) =>
+      writeCompany(services, caller.member, async (write) => {
+        await editDisposal(write, caller.company, params.id, body);
         return getAsset(write.db, caller.member, limitsFor(caller), params.id);
       }),
   });

@@ -9,6 +9,7 @@ import { changesOf } from '../../db/edits.ts';
 import { nextVersion, type Write } from '../../db/write.ts';
 import { errors, refuseIfAny } from '../../errors.ts';
 import { requirePermission } from '../../http/access.ts';
+import { checkPaymentStands, paymentYear } from '../tax/recorded-payment.ts';
 import { adoptUnknownScans } from '../tracking/adopt-unknown-scans.ts';
 import { reassignAssets } from '../tracking/reassign-assets.ts';
 import { getStoredAsset } from './read-assets.ts';
@@ -29,10 +30,21 @@ export async function editAsset(
   if (Object.keys(changes).length > 0) {
     requirePermission(member, 'editAssets');
     refuseIfAny(checkAssetFigures({ ...before, ...changes }, dateIn(company.timeZone, write.now)));
+    refuseIfAny(checkPaymentStands(changes, await readPaymentYear(write, id)));
     await saveChanges(write, before, changes);
   }
   if (locationId !== undefined) await reassignAssets(write, [id], locationId, write.now);
   if (changes.code !== undefined) await adoptUnknownScans(write, id, changes.code);
+}
+
+async function readPaymentYear(write: Write, id: string): Promise<number | null> {
+  const { year } = await write.db
+    .selectFrom('assets')
+    .select(paymentYear.as('year'))
+    .where('companyId', '=', write.companyId)
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow();
+  return year;
 }
 
 async function saveChanges(

@@ -21,7 +21,9 @@ export function selectAssets(db: Database, member: Member): AssetsQuery {
     .select(['code', 'category', 'serial', 'purchaseDate', 'usefulLifeYears'])
     .select(['deletedAt', 'deleteReason', 'disposedOn'])
     .select(TRACKING_COLUMNS)
-    .$if(can(member, 'seeCost'), (query) => query.select(['costCents', 'salvageCents']))
+    .$if(can(member, 'seeCost'), (query) =>
+      query.select(['costCents', 'salvageCents', 'proceedsCents']),
+    )
     .$if(can(member, 'administer'), (query) => query.select('useTaxPaid'))
     .where('assets.companyId', '=', member.companyId);
 }

@@ -6,6 +6,7 @@ import type { NewAsset } from '@tracking/domain/schemas/asset';
 import { nameKey } from '@tracking/domain/text';
 import { anyOf } from '../../../db/conditions.ts';
 import { accountNameAt, nameOf } from '../../../db/names.ts';
+import { checkPaymentStands, paymentYear } from '../../tax/recorded-payment.ts';
 import { keysWithUnknownScans } from '../../tracking/adopt-unknown-scans.ts';
 import {
   checkRepeat,
@@ -31,7 +32,8 @@ interface PlaceNames {
   locationName: string | null;
 }
 
-type StoredAsset = AssetFields & PlaceNames & { id: string; locationId: string };
+type StoredAsset = AssetFields &
+  PlaceNames & { id: string; locationId: string; paidFor: number | null };
 
 export interface AssetPlan {
   id: string;
@@ -90,7 +92,7 @@ function decideUpdate(
   deciding: Deciding,
   places: Places,
   row: ListRow,
-  { id, locationId, accountName, locationName, ...before }: StoredAsset,
+  { id, locationId, paidFor, accountName, locationName, ...before }: StoredAsset,
 ): Decision<AssetPlan> {
   const given = givenValues(deciding, row);
   const oldNames = { accountName, locationName };
@@ -99,7 +101,11 @@ function decideUpdate(
 
   const mayMove = row.isMove ?? namesOtherPlace(given, oldNames);
   const match = mayMove ? matchReadablePlace(deciding, places, row) : {};
-  const faults: Faults = { ...match.faults, ...checkAssetFigures(after, deciding.today) };
+  const faults: Faults = {
+    ...match.faults,
+    ...checkAssetFigures(after, deciding.today),
+    ...checkPaymentStands(after, paidFor),
+  };
   if (isFaulty(row, faults)) return reject(deciding, row, faults);
 
   const place = match.found && match.found.id !== locationId ? match.found : null;
@@ -150,6 +156,7 @@ async function loadAssets(
     .select(['costCents', 'salvageCents', 'usefulLifeYears', 'working', 'useTaxPaid'])
     .select(accountNameAt(companyId, 'assets.locationId').as('accountName'))
     .select(nameOf('locations', companyId, 'assets.locationId').as('locationName'))
+    .select(paymentYear.as('paidFor'))
     .where('companyId', '=', companyId)
     .where('codeKey', '=', anyOf(codeKeys))
     .where('deletedAt', 'is', null)

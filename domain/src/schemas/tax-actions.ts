@@ -1,0 +1,74 @@
+import { z } from 'zod';
+import { assetCents, usefulLife } from './asset.ts';
+import { calendarDate, flag, id, text } from './fields.ts';
+import { taxAssetFilterSchema, taxYear } from './tax.ts';
+import { paymentFilterSchema } from './use-tax.ts';
+
+/** Few enough for one write to stay well under half a second. */
+export const MOST_ASSETS_A_ROUND = 500;
+const MOST_IDS = 5000;
+
+const ids = z.array(id, `Choose from 1 to ${MOST_IDS} rows.`).min(1).max(MOST_IDS);
+
+const selectionSchema = z.object({
+  assetIds: ids.optional(),
+  locationIds: ids.optional(),
+  /** Every row that passes the filter. */
+  all: z.literal(true, 'Give true, or leave this out.').optional(),
+});
+export type TaxSelection = z.output<typeof selectionSchema>;
+
+const selectsOneWay = z.refine<TaxSelection>(
+  ({ assetIds, locationIds, all }) => [assetIds, locationIds, all].filter(Boolean).length === 1,
+  { path: ['assetIds'], error: 'Give one of assetIds, locationIds and all.' },
+);
+
+// Each is strict, because a misspelt filter would widen `all`.
+const actionSchema = z.strictObject({ year: taxYear, ...selectionSchema.shape });
+
+export const newPaymentsSchema = actionSchema
+  .extend({
+    /** Searches the locations. */
+    q: text(200).optional(),
+    /** Today, unless given. */
+    paidOn: calendarDate.optional(),
+    toVendor: flag.optional(),
+  })
+  .check(selectsOneWay)
+  .refine(({ paidOn, toVendor }) => !(paidOn && toVendor), {
+    path: ['paidOn'],
+    error: 'Tax that was paid to the vendor takes no date.',
+  });
+export type NewPayments = z.output<typeof newPaymentsSchema>;
+
+export const paymentUndoSchema = actionSchema
+  .extend(paymentFilterSchema.shape)
+  .check(selectsOneWay);
+export type PaymentUndo = z.output<typeof paymentUndoSchema>;
+
+export const gapFillSchema = actionSchema
+  .extend({
+    ...taxAssetFilterSchema.shape,
+    /** Each goes only to the assets that lack it. */
+    figures: z
+      .strictObject({
+        costCents: assetCents.optional(),
+        purchaseDate: calendarDate.optional(),
+        usefulLifeYears: usefulLife.optional(),
+        proceedsCents: assetCents.optional(),
+      })
+      .refine((figures) => Object.keys(figures).length > 0, 'Fill in at least one figure.'),
+  })
+  .check(selectsOneWay);
+export type GapFill = z.output<typeof gapFillSchema>;
+
+/** One call changes at most `MOST_ASSETS_A_ROUND` assets. Repeat it while `hasMore`. */
+export const roundSchema = z.object({ changedCount: z.int(), hasMore: z.boolean() });
+export type Round = z.output<typeof roundSchema>;
+
+export const paymentRoundSchema = roundSchema.extend({
+  amountCents: z.int(),
+  /** Chosen, but left unpaid for lack of a cost or a rate. Counted in the last round. */
+  skippedCount: z.int(),
+});
+export type PaymentRound = z.output<typeof paymentRoundSchema>;

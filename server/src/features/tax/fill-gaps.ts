@@ -1,0 +1,92 @@
+import { checkAssetFigures } from '@tracking/domain/asset-figures';
+import type { Company } from '@tracking/domain/schemas/company';
+import {
+  MOST_ASSETS_A_ROUND,
+  type GapFill,
+  type Round,
+} from '@tracking/domain/schemas/tax-actions';
+import { dateIn, type CalendarDate } from '@tracking/domain/time';
+import { sql } from 'kysely';
+import { logChanges } from '../../db/change-log.ts';
+import type { Write } from '../../db/write.ts';
+import { errors } from '../../errors.ts';
+import { currentBooks, type HeldAsset } from './books.ts';
+import { filterHeld, IS_IN_GROUP } from './filter-held.ts';
+import { conditionOf, HELD_COLUMNS } from './selection.ts';
+
+type Figures = GapFill['figures'];
+type LackingAsset = Pick<
+  HeldAsset,
+  keyof Figures | 'id' | 'code' | 'name' | 'salvageCents' | 'disposedOn' | 'deleteReason'
+>;
+
+/** Gives each figure to the chosen assets that lack it, disposed ones too. It replaces nothing. */
+export async function fillGaps(write: Write, company: Company, request: GapFill): Promise<Round> {
+  const lacking = await findLacking(write, company, request);
+  const today = dateIn(company.timeZone, write.now);
+
+  const changes = lacking.slice(0, MOST_ASSETS_A_ROUND).map((before) => {
+    const after = figuresLackedBy(before, request.figures);
+    refuseIfUnfit(before, after, today);
+    return { recordType: 'asset', recordId: before.id, action: 'edited', before, after } as const;
+  });
+
+  const fills = changes.map(({ recordId, after }) => ({ id: recordId, ...after }));
+  await sql`
+    update assets set
+      cost_cents = coalesce(cost_cents, fill."costCents"),
+      purchase_date = coalesce(purchase_date, fill."purchaseDate"),
+      useful_life_years = coalesce(useful_life_years, fill."usefulLifeYears"),
+      proceeds_cents = coalesce(proceeds_cents, fill."proceedsCents"),
+      version = version + 1,
+      change_seq = ${write.seq}
+    from json_to_recordset(${JSON.stringify(fills)}) as fill (
+      id uuid, "costCents" bigint, "purchaseDate" date, "usefulLifeYears" integer, "proceedsCents" bigint
+    )
+    where assets.company_id = ${write.companyId} and assets.id = fill.id
+  `.execute(write.db);
+  await logChanges(write, changes);
+  return { changedCount: changes.length, hasMore: lacking.length > MOST_ASSETS_A_ROUND };
+}
+
+async function findLacking(
+  write: Write,
+  company: Company,
+  { year, figures, ...chosen }: GapFill,
+): Promise<LackingAsset[]> {
+  const gaps = [
+    ...(figures.costCents === undefined ? [] : [IS_IN_GROUP.lacksCost]),
+    ...(figures.purchaseDate === undefined ? [] : [IS_IN_GROUP.lacksDate]),
+    ...(figures.usefulLifeYears === undefined ? [] : [IS_IN_GROUP.lacksLife]),
+    ...(figures.proceedsCents === undefined ? [] : [IS_IN_GROUP.lacksProceeds]),
+  ];
+  const { held } = filterHeld(currentBooks(write.db, company, year), chosen);
+  return held
+    .select(['id', 'code', 'name', 'salvageCents', 'disposedOn', 'deleteReason'])
+    .select(['costCents', 'purchaseDate', 'usefulLifeYears', 'proceedsCents'])
+    .where(await conditionOf(write, chosen, HELD_COLUMNS))
+    .where((eb) => eb.or(gaps))
+    .limit(MOST_ASSETS_A_ROUND + 1)
+    .execute();
+}
+
+function figuresLackedBy(asset: LackingAsset, given: Figures): Figures {
+  const lacked = { ...given };
+  if (asset.costCents !== null) delete lacked.costCents;
+  if (asset.purchaseDate !== null) delete lacked.purchaseDate;
+  if (asset.usefulLifeYears !== null) delete lacked.usefulLifeYears;
+  if (asset.proceedsCents !== null || asset.deleteReason !== 'sold') delete lacked.proceedsCents;
+  return lacked;
+}
+
+function refuseIfUnfit(asset: LackingAsset, figures: Figures, today: CalendarDate): void {
+  const which = `${asset.name} ${asset.code}`;
+  const faults = checkAssetFigures({ ...asset, ...figures }, today);
+  if (faults.purchaseDate) throw errors.invalid({ purchaseDate: faults.purchaseDate });
+  if (faults.salvageCents) {
+    throw errors.invalid({ costCents: `This is less than the salvage value of ${which}.` });
+  }
+  if (asset.disposedOn && figures.purchaseDate && figures.purchaseDate > asset.disposedOn) {
+    throw errors.invalid({ purchaseDate: `This is after the disposal of ${which}.` });
+  }
+}

@@ -1,0 +1,91 @@
+import { id } from '@tracking/domain/schemas/fields';
+import type { Page } from '@tracking/domain/schemas/page';
+import type { TaxReport } from '@tracking/domain/schemas/tax-report';
+import type { Payment, PaymentFilter, PaymentQuery } from '@tracking/domain/schemas/use-tax';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import { z } from 'zod';
+import { containing } from '../../db/conditions.ts';
+import type { Database } from '../../db/database.ts';
+import type { DB, UseTaxPayments } from '../../db/tables.ts';
+import { decodeCursor, sortKey, toPage } from '../../http/cursor.ts';
+import { rankBy } from '../../http/rank.ts';
+import { currentPlaces, type Place } from './books.ts';
+
+type PaymentsQuery = SelectQueryBuilder<
+  DB & { payment: UseTaxPayments; place: Place },
+  'payment' | 'assets' | 'place',
+  object
+>;
+
+// The newest first, and those to the vendor last.
+const rank = rankBy(sql`paid_on - date 'epoch'`, '-paidOn');
+const ORDER = sql`${rank}, account_key, place.name_key, code_key, assets.id`;
+const positionSchema = z.tuple([z.number(), sortKey, sortKey, sortKey, id]);
+
+export async function listPayments(
+  db: Database,
+  companyId: string,
+  { year, cursor, limit, ...filter }: PaymentQuery,
+): Promise<Page<Payment>> {
+  let page = matchingPayments(db, companyId, year, filter)
+    .select(['assets.id', 'code', 'assets.name'])
+    .select(['payment.locationId', 'place.name as locationName', 'accountId', 'accountName'])
+    .select(['payment.costCents', 'paidOn', 'payment.useTaxRate', 'amountCents'])
+    .select([rank.as('rank'), 'accountKey', 'place.nameKey', 'codeKey'])
+    .orderBy(ORDER)
+    .limit(limit + 1);
+  if (cursor) {
+    const last = sql.join(decodeCursor(cursor, positionSchema));
+    page = page.where(sql<boolean>`(${ORDER}) > (${last})`);
+  }
+
+  const { items, nextCursor } = toPage(await page.execute(), limit, (row) => [
+    row.rank,
+    row.accountKey,
+    row.nameKey,
+    row.codeKey,
+    row.id,
+  ]);
+  const payments = items.map(({ rank, accountKey, nameKey, codeKey, ...payment }) => payment);
+  return { items: payments, nextCursor };
+}
+
+export function addUpPayments(
+  db: Database,
+  companyId: string,
+  year: number,
+): Promise<TaxReport['payments']> {
+  return db
+    .selectFrom('useTaxPayments')
+    .select(({ fn }) => [
+      fn.countAll<number>().as('assetCount'),
+      fn.countAll<number>().filterWhere('paidOn', 'is', null).as('toVendorCount'),
+      sql<number>`coalesce(sum(amount_cents), 0)`.as('amountCents'),
+    ])
+    .where('companyId', '=', companyId)
+    .where('year', '=', year)
+    .executeTakeFirstOrThrow();
+}
+
+export function matchingPayments(
+  db: Database,
+  companyId: string,
+  year: number,
+  { q, paidOn }: PaymentFilter,
+): PaymentsQuery {
+  let payments = db
+    .selectFrom('useTaxPayments as payment')
+    .innerJoin('assets', 'assets.id', 'payment.assetId')
+    .innerJoin(currentPlaces(companyId).as('place'), 'place.id', 'payment.locationId')
+    .where('payment.companyId', '=', companyId)
+    .where('assets.companyId', '=', companyId)
+    .where('year', '=', year);
+  if (paidOn) payments = payments.where('paidOn', '=', paidOn);
+  if (q) {
+    const pattern = containing(q);
+    payments = payments.where((eb) =>
+      eb('assets.searchText', 'like', pattern).or('place.searchText', 'like', pattern),
+    );
+  }
+  return payments;
+}

@@ -1,0 +1,45 @@
+import type { Page } from '@tracking/domain/schemas/page';
+import type { TaxLocation, TaxLocationQuery, TaxPlace } from '@tracking/domain/schemas/use-tax';
+import { anyOf } from '../../db/conditions.ts';
+import { selectUnpaid, totalsOf, type UnpaidGroup } from './add-up-use-tax.ts';
+import type { Books } from './books.ts';
+import { IS_IN_GROUP } from './filter-held.ts';
+import { listPlaces } from './list-places.ts';
+
+const UNKNOWN_TAX = {
+  useTaxCents: null,
+  thisYearCents: null,
+  earlierCents: null,
+  undatedCents: null,
+};
+
+/** The locations where use tax is due. */
+export async function listTaxLocations(
+  books: Books,
+  query: Omit<TaxLocationQuery, 'year'>,
+): Promise<Page<TaxLocation>> {
+  const owing = books.held.select('locationId').where(IS_IN_GROUP.unpaid);
+  const { items: places, nextCursor } = await listPlaces(books, owing, query);
+
+  const groups = await selectUnpaid(books)
+    .select('place.id')
+    .where('place.id', '=', anyOf(places.map(({ id }) => id)))
+    .groupBy('place.id')
+    .execute();
+  const byPlace = Map.groupBy(groups, ({ id }) => id);
+
+  const items = places.map((place) => withTotals(place, byPlace.get(place.id) ?? [], books.year));
+  return { items, nextCursor };
+}
+
+function withTotals(place: TaxPlace, groups: UnpaidGroup[], year: number): TaxLocation {
+  const totals = totalsOf(groups, year);
+  const hasAnyCost = groups.some(({ costs }) => costs.some((cost) => cost !== null));
+  const hasAnyTax = totals.lackingCount < totals.assetCount;
+  return {
+    ...place,
+    ...totals,
+    ...(hasAnyTax ? {} : UNKNOWN_TAX),
+    taxableCostCents: hasAnyCost ? totals.taxableCostCents : null,
+  };
+}

@@ -1,0 +1,55 @@
+import { yearQuerySchema } from '@tracking/domain/schemas/tax';
+import {
+  gapFillSchema,
+  newPaymentsSchema,
+  paymentRoundSchema,
+  paymentUndoSchema,
+  roundSchema,
+} from '@tracking/domain/schemas/tax-actions';
+import { filingSchema, newFilingSchema } from '@tracking/domain/schemas/tax-filing';
+import { writeCompany } from '../../db/write.ts';
+import type { Api } from '../../http/api.ts';
+import type { Services } from '../../services.ts';
+import { fileYear, reopenYear } from './file-year.ts';
+import { fillGaps } from './fill-gaps.ts';
+import { recordPayments, undoPayments } from './record-payments.ts';
+
+export function taxActionRoutes(api: Api, services: Services): void {
+  api.post('/tax/payments', {
+    config: { access: 'administer' },
+    schema: { body: newPaymentsSchema, response: { 200: paymentRoundSchema } },
+    handler: ({ caller, body }) =>
+      writeCompany(services, caller.member, (write) => recordPayments(write, caller.company, body)),
+  });
+
+  api.post('/tax/payments/undo', {
+    config: { access: 'administer' },
+    schema: { body: paymentUndoSchema, response: { 200: roundSchema } },
+    handler: ({ caller, body }) =>
+      writeCompany(services, caller.member, (write) => undoPayments(write, body)),
+  });
+
+  api.post('/tax/missing', {
+    config: { access: 'administer' },
+    schema: { body: gapFillSchema, response: { 200: roundSchema } },
+    handler: ({ caller, body }) =>
+      writeCompany(services, caller.member, (write) => fillGaps(write, caller.company, body)),
+  });
+
+  api.post('/tax/filings', {
+    config: { access: 'administer' },
+    schema: { body: newFilingSchema, response: { 200: filingSchema } },
+    handler: ({ caller, body }) => fileYear(services, caller, body.year),
+  });
+
+  api.delete('/tax/filings', {
+    config: { access: 'administer' },
+    schema: { querystring: yearQuerySchema },
+    handler: async ({ caller, query }, reply) => {
+      await writeCompany(services, caller.member, (write) =>
+        reopenYear(write, caller.company, query.year),
+      );
+      return reply.status(204).send();
+    },
+  });
+}

@@ -1,0 +1,100 @@
+import { pageOf } from '@tracking/domain/schemas/page';
+import {
+  propertyAssetSchema,
+  propertyDateSchema,
+  propertyLocationSchema,
+  propertyQuerySchema,
+  propertyTotalsSchema,
+} from '@tracking/domain/schemas/property-tax';
+import { taxAssetQuerySchema, taxAssetSchema } from '@tracking/domain/schemas/tax';
+import { differencePageSchema, differenceQuerySchema } from '@tracking/domain/schemas/tax-filing';
+import {
+  bookValueSchema,
+  taxReportQuerySchema,
+  taxReportSchema,
+  taxYearsSchema,
+} from '@tracking/domain/schemas/tax-report';
+import {
+  paymentQuerySchema,
+  paymentSchema,
+  taxLocationQuerySchema,
+  taxLocationSchema,
+} from '@tracking/domain/schemas/use-tax';
+import { dateIn } from '@tracking/domain/time';
+import type { Api } from '../../http/api.ts';
+import type { Services } from '../../services.ts';
+import { getBookValue } from './add-up-books.ts';
+import { openBooks } from './books.ts';
+import { listDifferences } from './list-differences.ts';
+import { listPayments } from './list-payments.ts';
+import { getPropertyTotals, listPropertyAssets, listPropertyLocations } from './list-property.ts';
+import { listTaxAssets } from './list-tax-assets.ts';
+import { listTaxLocations } from './list-tax-locations.ts';
+import { getTaxYears } from './read-filings.ts';
+import { getTaxReport } from './tax-report.ts';
+
+export function taxRoutes(api: Api, { db, clock }: Services): void {
+  api.get('/tax', {
+    config: { access: 'administer' },
+    schema: { querystring: taxReportQuerySchema, response: { 200: taxReportSchema } },
+    handler: async ({ caller, query }) =>
+      getTaxReport(await openBooks(db, caller.company, query.year)),
+  });
+
+  api.get('/tax/years', {
+    config: { access: 'administer' },
+    schema: { response: { 200: taxYearsSchema } },
+    handler: ({ caller }) => getTaxYears(db, caller.company.id),
+  });
+
+  api.get('/tax/book-value', {
+    config: { access: 'administer' },
+    schema: { response: { 200: bookValueSchema } },
+    handler: ({ caller: { company } }) =>
+      getBookValue(db, company, dateIn(company.timeZone, clock.now())),
+  });
+
+  api.get('/tax/assets', {
+    config: { access: 'administer' },
+    schema: { querystring: taxAssetQuerySchema, response: { 200: pageOf(taxAssetSchema) } },
+    handler: async ({ caller, query }) =>
+      listTaxAssets(await openBooks(db, caller.company, query.year), query),
+  });
+
+  api.get('/tax/locations', {
+    config: { access: 'administer' },
+    schema: { querystring: taxLocationQuerySchema, response: { 200: pageOf(taxLocationSchema) } },
+    handler: async ({ caller, query }) =>
+      listTaxLocations(await openBooks(db, caller.company, query.year), query),
+  });
+
+  api.get('/tax/payments', {
+    config: { access: 'administer' },
+    schema: { querystring: paymentQuerySchema, response: { 200: pageOf(paymentSchema) } },
+    handler: ({ caller, query }) => listPayments(db, caller.company.id, query),
+  });
+
+  api.get('/tax/differences', {
+    config: { access: 'administer' },
+    schema: { querystring: differenceQuerySchema, response: { 200: differencePageSchema } },
+    handler: ({ caller, query }) => listDifferences(db, caller.company, query),
+  });
+
+  api.get('/tax/property', {
+    config: { access: 'administer' },
+    schema: { querystring: propertyDateSchema, response: { 200: propertyTotalsSchema } },
+    handler: ({ caller, query }) => getPropertyTotals(db, caller.company, query.date),
+  });
+
+  api.get('/tax/property/locations', {
+    config: { access: 'administer' },
+    schema: { querystring: propertyQuerySchema, response: { 200: pageOf(propertyLocationSchema) } },
+    handler: ({ caller, query }) => listPropertyLocations(db, caller.company, query),
+  });
+
+  api.get('/tax/property/assets', {
+    config: { access: 'administer' },
+    schema: { querystring: propertyQuerySchema, response: { 200: pageOf(propertyAssetSchema) } },
+    handler: ({ caller, query }) => listPropertyAssets(db, caller.company, query),
+  });
+}
