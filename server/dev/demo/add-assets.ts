@@ -25,10 +25,14 @@ export async function addOpeningAssets(demo: Demo): Promise<void> {
 
 function olderFigures({ clock }: Demo, key: string): Partial<NewAsset> {
   if (isOneIn(50, `lost invoice of ${key}`)) return UNKNOWN_FIGURES;
-  return {
+
+  const figures = {
     purchaseDate: clock.dateDaysAgo(wholeBetween(1, 5 * 365, `age of ${key}`)),
     useTaxPaid: !isOneIn(12, `tax on ${key}`),
   };
+  if (isOneIn(150, `undated invoice of ${key}`)) return { ...figures, purchaseDate: null };
+  if (isOneIn(150, `undecided life of ${key}`)) return { ...figures, usefulLifeYears: null };
+  return figures;
 }
 
 /** Bought on the clock's day with its use tax unpaid, unless `figures` says otherwise. */

@@ -41,7 +41,8 @@ async function play(demo: Demo, incident: Incident): Promise<void> {
     case 'disposal': {
       const asset = takeAsset(demo, ...incident.asset);
       demo.lastDisposal = asset;
-      return admin.call('DELETE', `/assets/${asset.id}`, { deleteReason: incident.deleteReason });
+      const { deleteReason, proceedsCents } = incident;
+      return admin.call('DELETE', `/assets/${asset.id}`, { deleteReason, proceedsCents });
     }
     case 'lastDisposalTurnsUp':
       if (!demo.lastDisposal) throw new Error('The demo company has disposed of nothing yet.');

@@ -2,7 +2,10 @@ import type { Account } from '@tracking/domain/schemas/account';
 import type { LitAsset } from '@tracking/domain/schemas/asset';
 import type { Session } from '@tracking/domain/schemas/auth';
 import type { SyncPage } from '@tracking/domain/schemas/sync';
+import type { TaxAsset } from '@tracking/domain/schemas/tax';
+import type { TaxReport } from '@tracking/domain/schemas/tax-report';
 import { lightSchema } from '@tracking/domain/schemas/tracking';
+import { dateIn, yearOf } from '@tracking/domain/time';
 import { beforeAll, expect, test } from 'vitest';
 import { callApi } from '../../testing/call-api.ts';
 import { Person } from '../../testing/person.ts';
@@ -13,11 +16,13 @@ const SEED_TIMEOUT_MS = 300_000;
 
 let admin: Person;
 let assets: LitAsset[];
+let lastYear: number;
 
 beforeAll(async () => {
   await seed();
   admin = await signIn('admin@demo.example');
   assets = await admin.listAllPages('/assets?limit=200');
+  lastYear = yearOf(dateIn(admin.company.timeZone, server.clock.now())) - 1;
 }, SEED_TIMEOUT_MS);
 
 async function seed() {
@@ -98,6 +103,37 @@ test('some account earns less than the target return', async () => {
   );
 
   expect(Math.min(...returns)).toBeLessThan(admin.company.targetReturnPercent);
+});
+
+test('last year has a sale at a gain and a scrapping at a loss', async () => {
+  const disposals = await admin.list<TaxAsset>(`/tax/assets?year=${lastYear}&only=disposed`);
+
+  const results = disposals.map((asset) => [asset.deleteReason, Math.sign(asset.gainCents ?? 0)]);
+
+  expect(results).toContainEqual(['sold', 1]);
+  expect(results).toContainEqual(['scrapped', -1]);
+});
+
+test.each<[string, (report: TaxReport) => number]>([
+  ['additions', ({ totals }) => totals.additionsCents],
+  ['use tax due on its own purchases', ({ useTax }) => useTax.thisYearCents],
+  ['use tax due from earlier', ({ useTax }) => useTax.earlierCents],
+  ['payments', ({ payments }) => payments.amountCents],
+  ['every kind of missing figure', ({ missing }) => Math.min(...Object.values(missing))],
+])("last year's tax report has %s", async (_, figureOf) => {
+  const report = await admin.get<TaxReport>(`/tax?year=${lastYear}`);
+
+  expect(figureOf(report)).toBeGreaterThan(0);
+});
+
+test('the year before last is filed, with one correction since', async () => {
+  expect(await admin.list(`/tax/differences?year=${lastYear - 1}`)).toHaveLength(1);
+});
+
+test('the change log knows the company by one name', async () => {
+  const changes = await admin.listAllPages('/changes?limit=200');
+
+  expect(JSON.stringify(changes)).not.toContain('unfinished');
 });
 
 test('seeding again adds nothing', async () => {

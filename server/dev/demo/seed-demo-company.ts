@@ -1,5 +1,5 @@
 import type { Company } from '@tracking/domain/schemas/company';
-import type { Instant } from '@tracking/domain/time';
+import { dateIn, yearOf, type Instant } from '@tracking/domain/time';
 import { sql } from 'kysely';
 import { createServer } from '../../src/create-server.ts';
 import type { Database } from '../../src/db/database.ts';
@@ -12,14 +12,15 @@ import { createDemoClock } from './demo-clock.ts';
 import type { Demo } from './demo.ts';
 import { driveRounds } from './drive-rounds.ts';
 import { eraseCompany } from './erase-company.ts';
+import { keepBooks } from './keep-books.ts';
 import { playIncidents } from './play-incidents.ts';
 import { signUpStaff } from './staff.ts';
 
 const WORKDAYS_IN_A_YEAR = 261;
 const WORKDAYS_IN_A_MONTH = 21;
 
-/** The company gets its real name last, so one that has this name was cut short. */
-const UNFINISHED_NAME = `${COMPANY.name} (unfinished demo)`;
+/** An empty table that stands while the company is made. Left over, it tells of a run cut short. */
+const UNFINISHED_MARK = 'unfinished_demo';
 
 /**
  * Makes the demo company, with a year of history up to `now`, and says whether it is there.
@@ -35,21 +36,31 @@ export async function seedDemoCompany(
     await sql`select pg_advisory_xact_lock(hashtext('demo company'))`.execute(lock);
 
     const existing = await findDemoCompany(db);
-    if (existing && existing.name !== UNFINISHED_NAME) return true;
+    if (existing && !(await wasCutShort(db))) return true;
     if (existing) await eraseCompany(db, existing.id);
 
     const otherCompany = await db.selectFrom('companies').select('id').executeTakeFirst();
     if (otherCompany) return false;
+
+    await sql`create table if not exists ${sql.id(UNFINISHED_MARK)} ()`.execute(db);
     await makeDemoCompany(db, config, now);
+    await sql`drop table ${sql.id(UNFINISHED_MARK)}`.execute(db);
     return true;
   });
 }
 
-async function findDemoCompany(db: Database): Promise<Pick<Company, 'id' | 'name'> | undefined> {
+async function wasCutShort(db: Database): Promise<boolean> {
+  const { rows } = await sql`select 1 where to_regclass(${UNFINISHED_MARK}) is not null`.execute(
+    db,
+  );
+  return rows.length > 0;
+}
+
+async function findDemoCompany(db: Database): Promise<Pick<Company, 'id'> | undefined> {
   return db
     .selectFrom('companies')
     .innerJoin('members', 'members.companyId', 'companies.id')
-    .select(['companies.id', 'companies.name'])
+    .select('companies.id')
     .where('members.email', '=', STAFF.admin.email)
     .executeTakeFirst();
 }
@@ -61,12 +72,13 @@ async function makeDemoCompany(db: Database, config: Config, now: Instant): Prom
     clock.startWorkday(WORKDAYS_IN_A_YEAR + 1);
     const adminLink = await createCompany(
       { db, clock, config },
-      { name: UNFINISHED_NAME, timeZone: COMPANY.timeZone, adminEmail: STAFF.admin.email },
+      { name: COMPANY.name, timeZone: COMPANY.timeZone, adminEmail: STAFF.admin.email },
     );
     const staff = await signUpStaff(server, adminLink);
     const demo = { clock, staff, sites: await addSites(staff.admin), stickersUsed: 0 };
     await addOpeningAssets(demo);
     await playYear(demo);
+    await keepBooks(demo, yearOf(dateIn(COMPANY.timeZone, now)) - 1);
 
     const { version } = await staff.admin.call<Company>('GET', '/settings');
     await staff.admin.call('PUT', '/settings', { version, ...COMPANY });

@@ -1,4 +1,4 @@
-import type { AssetDeletion } from '@tracking/domain/schemas/asset';
+import type { DeleteReason } from '@tracking/domain/delete-reasons';
 import type { Category } from './catalogue.ts';
 import type { SiteKey } from './routes.ts';
 
@@ -12,16 +12,26 @@ export type Incident =
   | { kind: 'unknownTag'; code: string; at: SiteKey }
   | { kind: 'lastDisposalTurnsUp'; at: SiteKey }
   | { kind: 'repair'; asset: AssetAt; note: string }
-  | { kind: 'disposal'; asset: AssetAt; deleteReason: AssetDeletion['deleteReason'] };
+  | { kind: 'disposal'; asset: AssetAt; deleteReason: DeleteReason; proceedsCents?: number };
 
 /** What happened besides the regular visits. */
 export const INCIDENTS: [workdaysAgo: number, incident: Incident][] = [
+  [261, { kind: 'purchase', categories: ['Brewer'], for: 'olde/Olde Burien' }],
   [231, { kind: 'purchase', categories: ['Espresso machine', 'Grinder'], for: 'thesis/The Ave' }],
   [212, { kind: 'fieldMove', asset: ['warehouse', 'Brewer'], to: 'gull/Pike Street' }],
+  [195, { kind: 'purchase', categories: ['Espresso machine'], for: 'regatta/Central Way' }],
   [176, { kind: 'purchase', categories: ['Bean-to-cup'], for: 'glasswing/Redmond campus' }],
   [154, { kind: 'fieldMove', asset: ['rivet/Park Avenue', 'Brewer'], to: 'warehouse' }],
   [133, { kind: 'purchase', categories: ['Cold drinks', 'Grinder'], for: 'ferry/Main Street' }],
-  [118, { kind: 'disposal', asset: ['warehouse', 'Bean-to-cup'], deleteReason: 'sold' }],
+  [
+    118,
+    {
+      kind: 'disposal',
+      asset: ['warehouse', 'Bean-to-cup'],
+      deleteReason: 'sold',
+      proceedsCents: 250_000,
+    },
+  ],
   [99, { kind: 'repair', asset: ['stitch/East Pine', 'Espresso machine'], note: 'New pump.' }],
   [76, { kind: 'fieldMove', asset: ['marginalia/15th Avenue', 'Grinder'], to: 'gull/Broadway' }],
   [58, { kind: 'purchase', categories: ['Brewer', 'Brewer'], for: 'layover/Breakfast bar' }],
