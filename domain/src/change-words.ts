@@ -12,7 +12,7 @@ export interface ChangeLine {
   to: string;
 }
 
-interface Reader {
+export interface Reader {
   currency: string;
   /** Without one, the device's own is used. */
   locale?: string;
@@ -123,6 +123,10 @@ export function describeChange(
     }
   }
   return lines;
+}
+
+export function changeLineText({ label, from, to }: ChangeLine): string {
+  return from === undefined ? `${label}: ${to}` : `${label}: ${from} → ${to}`;
 }
 
 /** Latitude and longitude read as one pin, with how far it moved. */

@@ -8,6 +8,7 @@ import { places } from './places.ts';
 import { reports } from './reports.ts';
 import { scans } from './scans.ts';
 import { settings } from './settings.ts';
+import { tax } from './tax.ts';
 
 const lists = {
   ...assets,
@@ -18,6 +19,7 @@ const lists = {
   ...reports,
   ...scans,
   ...settings,
+  ...tax,
 };
 
 /** An export is asked with the query of its list. */

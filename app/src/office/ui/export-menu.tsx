@@ -1,7 +1,13 @@
 import { Box, Button, Loader, Menu } from '@mantine/core';
 import { useMutation } from '@tanstack/react-query';
 import { can } from '@tracking/domain/permissions';
-import { exportFileName, EXPORTS, type ExportFormat } from '@tracking/domain/schemas/export';
+import {
+  EXPORTS,
+  nameExport,
+  type ExportFormat,
+  type ExportName,
+  type ExportQuery,
+} from '@tracking/domain/schemas/export';
 import Download from 'lucide-react/icons/download';
 import type { ReactNode } from 'react';
 import { failureOf } from '../../common/api-failure.ts';
@@ -13,37 +19,41 @@ import type { PagedList } from '../store/use-paged-list.ts';
 import { useToday } from '../store/use-today.ts';
 import { Problem } from './problem.tsx';
 
+const EXPORT_NAMES = Object.keys(EXPORTS) as ExportName[];
+
 const FORMATS: { format: ExportFormat; label: string }[] = [
   { format: 'xlsx', label: 'Excel workbook' },
   { format: 'csv', label: 'CSV file' },
 ];
 
 /** Nothing for a list that has no export, or for a member who may not take one. */
-export function ExportMenu({ list }: { list: PagedList<unknown> }): ReactNode {
+export function ExportMenu({
+  list,
+}: {
+  list: Pick<PagedList<unknown>, 'path' | 'filter'>;
+}): ReactNode {
   const { member } = useIdentity();
-  const found = Object.entries(EXPORTS).find(([, table]) => table.list === list.path);
-  if (found === undefined || !can(member, 'administer')) return null;
+  const name = EXPORT_NAMES.find((candidate) => EXPORTS[candidate].list === list.path);
+  if (name === undefined || !can(member, 'administer')) return null;
 
-  const [name, { title }] = found;
-  return <FormatMenu name={name} title={title} view={list.filter} />;
+  return <FormatMenu name={name} view={list.filter} />;
 }
 
 interface FormatMenuProps {
-  name: string;
-  title: string;
-  /** The list's filters, and its sort. */
-  view: { sort?: string };
+  name: ExportName;
+  /** The list's filters, its sort, and the year or date that it is about. */
+  view: { sort?: string } & Pick<ExportQuery, 'year' | 'date'>;
 }
 
-function FormatMenu({ name, title, view }: FormatMenuProps): ReactNode {
+function FormatMenu({ name, view }: FormatMenuProps): ReactNode {
   const { api } = useSignedIn();
   const today = useToday();
-  const { sort, ...filter } = view;
+  const { sort, year, date, ...filter } = view;
   const isFiltered = Object.values(filter).some((value) => value !== undefined);
 
   const download = useMutation({
-    async mutationFn(params: { format: ExportFormat }) {
-      const fileName = exportFileName(title, today, params.format);
+    async mutationFn(params: ExportQuery) {
+      const { fileName } = nameExport(name, params, today);
       await downloadFile(api, fileName, { url: `/exports/${name}`, params });
       showConfirmation(`Exported ${fileName}`);
     },
@@ -88,7 +98,7 @@ function FormatMenu({ name, title, view }: FormatMenuProps): ReactNode {
         <Menu.Dropdown>
           {isFiltered && choices('This list, as filtered', view)}
           {isFiltered && <Menu.Divider />}
-          {choices(`All ${title.toLowerCase()}`, { sort })}
+          {choices(`All ${EXPORTS[name].title.toLowerCase()}`, { sort, year, date })}
         </Menu.Dropdown>
       </Menu>
       {download.error && (

@@ -6,12 +6,17 @@ import type { DB } from '../../db/tables.ts';
 /** Small, because each of a scan's queries may have to wait while one batch is written. */
 export const BATCH_SIZE = 250;
 
+const LARGE_PAGE_SIZE = 20_000;
+
 const ONE_PAGE: PageQuery = { cursor: undefined, limit: 1e9 };
 
 /** All rows of a list. At most one batch is read ahead, and no connection is held between two. */
-export interface Rows<Row> {
-  areMoreThan(count: number): Promise<boolean>;
+export interface Batches<Row> {
   batches(): AsyncGenerator<Row[]>;
+}
+
+export interface Rows<Row> extends Batches<Row> {
+  areMoreThan(count: number): Promise<boolean>;
 }
 
 /**
@@ -59,13 +64,15 @@ export function rowsByPages<Row, Table extends keyof DB>(
         .execute();
       return beyond.length > 0;
     },
+    batches: () => pagesOf(list, BATCH_SIZE),
+  };
+}
+
+/** For a long list that is sorted anew for each page. Only a snapshot keeps its rows in place. */
+export function rowsByLargePages<Row>(list: (page: PageQuery) => Promise<Page<Row>>): Batches<Row> {
+  return {
     async *batches() {
-      let cursor: string | undefined;
-      do {
-        const page = await list({ cursor, limit: BATCH_SIZE });
-        yield page.items;
-        cursor = page.nextCursor ?? undefined;
-      } while (cursor !== undefined);
+      for await (const items of pagesOf(list, LARGE_PAGE_SIZE)) yield* rowsOf(items).batches();
     },
   };
 }
@@ -75,6 +82,10 @@ export async function rowsAtOnce<Row>(
   list: (page: PageQuery) => Promise<Page<Row>>,
 ): Promise<Rows<Row>> {
   const { items } = await list(ONE_PAGE);
+  return rowsOf(items);
+}
+
+export function rowsOf<Row>(items: Row[]): Rows<Row> {
   return {
     areMoreThan: (count) => Promise.resolve(items.length > count),
     async *batches() {
@@ -85,6 +96,18 @@ export async function rowsAtOnce<Row>(
       }
     },
   };
+}
+
+async function* pagesOf<Row>(
+  list: (page: PageQuery) => Promise<Page<Row>>,
+  limit: number,
+): AsyncGenerator<Row[]> {
+  let cursor: string | undefined;
+  do {
+    const page = await list({ cursor, limit });
+    yield page.items;
+    cursor = page.nextCursor ?? undefined;
+  } while (cursor !== undefined);
 }
 
 function* inBatches<Item>(items: Item[]): Generator<Item[]> {

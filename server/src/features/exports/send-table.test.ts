@@ -2,7 +2,7 @@ import compress from '@fastify/compress';
 import type { ExportFormat } from '@tracking/domain/schemas/export';
 import Fastify from 'fastify';
 import { expect, onTestFinished, test } from 'vitest';
-import { daysAgo, unique } from '../../../testing/values.ts';
+import { unique } from '../../../testing/values.ts';
 import { text } from './columns.ts';
 import { rowsByIds } from './rows.ts';
 import { sendTable } from './send-table.ts';
@@ -22,7 +22,7 @@ async function startFailingDownload(format: ExportFormat, encoding: string): Pro
   onTestFinished(() => server.close());
   await server.register(compress);
   server.get('/', (_, reply) =>
-    sendTable(reply, table, { title: 'Assets', format, timeZone: 'UTC', now: daysAgo(0) }),
+    sendTable(reply, table, { title: 'Assets', fileName: 'assets', format, timeZone: 'UTC' }),
   );
 
   const url = await server.listen({ host: '127.0.0.1', port: 0 });

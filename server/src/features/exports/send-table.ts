@@ -1,40 +1,33 @@
-import { Readable } from 'node:stream';
-import { exportFileName, MOST_XLSX_ROWS, type ExportFormat } from '@tracking/domain/schemas/export';
-import { dateIn, type Instant } from '@tracking/domain/time';
+import { MOST_XLSX_ROWS } from '@tracking/domain/schemas/export';
 import type { FastifyReply } from 'fastify';
 import { errors } from '../../errors.ts';
 import { inTimeZone } from './columns.ts';
-import { CSV_TYPE } from './csv.ts';
-import type { Table } from './table.ts';
+import { sendFile, type Chunks, type NamedFile } from './send-file.ts';
+import type { Listing, Table } from './table.ts';
 import { writeCsv } from './write-csv.ts';
 import { writeXlsx } from './write-xlsx.ts';
-import { XLSX_TYPE } from './xlsx-parts.ts';
 
-interface FileOptions {
+export interface FileOptions extends NamedFile {
   title: string;
-  format: ExportFormat;
   timeZone: string;
-  now: Instant;
 }
 
-/**
- * Rows are read only as fast as the client takes them. If reading fails part-way, Fastify cuts the
- * connection before the reply's closing chunk, so the client sees a failure and not a shorter file.
- */
+/** Rows are read only as fast as the client takes them. */
 export async function sendTable<Row>(
   reply: FastifyReply,
-  { columns, rows }: Table<Row>,
-  { title, format, timeZone, now }: FileOptions,
+  table: Table<Row>,
+  file: FileOptions,
 ): Promise<FastifyReply> {
-  if (format === 'xlsx' && (await rows.areMoreThan(MOST_XLSX_ROWS))) {
+  if (file.format === 'xlsx' && (await table.rows.areMoreThan(MOST_XLSX_ROWS))) {
     throw errors.tooManyForExcel(MOST_XLSX_ROWS);
   }
+  return sendFile(reply, file, writeListing(table, file));
+}
 
-  const table = { columns: inTimeZone(timeZone, columns), rows };
-  const chunks = format === 'csv' ? writeCsv(table) : writeXlsx(title, table);
-  const fileName = exportFileName(title, dateIn(timeZone, now), format);
-  return reply
-    .type(format === 'csv' ? CSV_TYPE : XLSX_TYPE)
-    .header('Content-Disposition', `attachment; filename="${fileName}"`)
-    .send(Readable.from(chunks, { objectMode: false }));
+export function writeListing<Row>(
+  { columns, rows }: Listing<Row>,
+  { title, format, timeZone }: FileOptions,
+): Chunks {
+  const listing = { columns: inTimeZone(timeZone, columns), rows };
+  return format === 'csv' ? writeCsv(listing) : writeXlsx(title, listing);
 }

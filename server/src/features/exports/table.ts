@@ -1,12 +1,17 @@
-import type { LightLimits } from '@tracking/domain/light';
+import { lightLimits, type LightLimits } from '@tracking/domain/light';
 import type { Identity } from '@tracking/domain/schemas/auth';
 import type { Instant } from '@tracking/domain/time';
 import type { Services } from '../../services.ts';
 import type { Column } from './columns.ts';
-import type { Rows } from './rows.ts';
+import type { Batches, Rows } from './rows.ts';
 
-export interface Table<Row> {
+export interface Listing<Row> {
   columns: Column<Row>[];
+  rows: Batches<Row>;
+}
+
+/** A listing that can tell its length beforehand, as it must if it is sent while it is written. */
+export interface Table<Row> extends Listing<Row> {
   rows: Rows<Row>;
 }
 
@@ -14,4 +19,12 @@ export interface Table<Row> {
 export interface ExportContext extends Pick<Services, 'db' | 'clock'>, Identity {
   now: Instant;
   limits: LightLimits;
+}
+
+export function exportContextOf(
+  { db, clock }: Pick<Services, 'db' | 'clock'>,
+  { member, company }: Identity,
+): ExportContext {
+  const now = clock.now();
+  return { db, clock, member, company, now, limits: lightLimits(company, now) };
 }

@@ -2,14 +2,14 @@ import { protectCell } from '@tracking/domain/spreadsheet-text';
 import type { Column } from './columns.ts';
 import { csvFile, csvLines } from './csv.ts';
 import { decimalOfCents } from './decimal-of-cents.ts';
-import type { Table } from './table.ts';
+import type { Listing } from './table.ts';
 
 const allDigits = new Intl.NumberFormat('en-US', {
   useGrouping: false,
   maximumSignificantDigits: 21,
 });
 
-export async function* writeCsv<Row>({ columns, rows }: Table<Row>): AsyncGenerator<string> {
+export async function* writeCsv<Row>({ columns, rows }: Listing<Row>): AsyncGenerator<string> {
   yield csvFile([columns.map(({ header }) => header)]);
   for await (const batch of rows.batches()) {
     yield csvLines(batch.map((row) => columns.map((column) => cellOf(column, row))));

@@ -1,5 +1,5 @@
 import { Zip, ZipDeflate } from 'fflate';
-import type { Table } from './table.ts';
+import type { Listing } from './table.ts';
 import { partsAroundSheet, SHEET_PATH } from './xlsx-parts.ts';
 import { writeSheet } from './xlsx-sheet.ts';
 
@@ -9,7 +9,7 @@ import { writeSheet } from './xlsx-sheet.ts';
  */
 export async function* writeXlsx<Row>(
   sheetName: string,
-  table: Table<Row>,
+  table: Listing<Row>,
 ): AsyncGenerator<Uint8Array> {
   const zipped: Uint8Array[] = [];
   const zip = new Zip((error, chunk) => {

@@ -1,6 +1,6 @@
 import type { Column, ColumnType } from './columns.ts';
 import { decimalOfCents } from './decimal-of-cents.ts';
-import type { Table } from './table.ts';
+import type { Listing } from './table.ts';
 import { SPREADSHEET_NAMESPACE, STYLE_OF, XML_DECLARATION } from './xlsx-parts.ts';
 import { widthsXml } from './xlsx-widths.ts';
 
@@ -13,7 +13,7 @@ const FIRST_SURE_DATE = '1900-03-01';
 const NEEDS_CODE = /[^\P{Cc}\t\n]|[\uFFFE\uFFFF]|_(?=x[\dA-Fa-f]{4}_)/gu;
 
 /** The sheet's XML, piece by piece. Its header row stays in view. */
-export async function* writeSheet<Row>({ columns, rows }: Table<Row>): AsyncGenerator<string> {
+export async function* writeSheet<Row>({ columns, rows }: Listing<Row>): AsyncGenerator<string> {
   // The widths come before any row, so they go by the first batch.
   const batches = rows.batches();
   const first = await batches.next();

@@ -1,5 +1,5 @@
 import { authorOf, deedOf } from '@tracking/domain/change-deeds';
-import { describeChange } from '@tracking/domain/change-words';
+import { changeLineText, describeChange } from '@tracking/domain/change-words';
 import { describeDeletion } from '@tracking/domain/delete-reasons';
 import { FIELD_LABELS } from '@tracking/domain/import/fields';
 import { SCAN_KIND_NAMES } from '@tracking/domain/scan-words';
@@ -101,9 +101,5 @@ function endOf({ movedOutAt, deleteReason }: Stay): string {
 }
 
 function detailsOf(change: LoggedChange, currency: string): string {
-  return describeChange(change, { currency, locale: 'en-US' })
-    .map(({ label, from, to }) =>
-      from === undefined ? `${label}: ${to}` : `${label}: ${from} → ${to}`,
-    )
-    .join('; ');
+  return describeChange(change, { currency, locale: 'en-US' }).map(changeLineText).join('; ');
 }

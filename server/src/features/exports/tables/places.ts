@@ -10,18 +10,14 @@ import { listAccountIds } from '../../reports/account-kpis.ts';
 import { readAccountKpis } from '../../reports/account-totals.ts';
 import { listRates } from '../../settings/read-rates.ts';
 import { money, number, text, yesOrNo, type Column } from '../columns.ts';
+import { knownSum } from '../known-sum.ts';
 import { rowsAtOnce, rowsByIds } from '../rows.ts';
 import type { ExportContext, Table } from '../table.ts';
+import { NAME_AND_ADDRESS } from './shared-columns.ts';
 
 type Account = Required<AccountKpis>;
 
 const ACTIVE = yesOrNo<{ active: boolean }>(FIELD_LABELS.active, ({ active }) => active);
-
-const NAME_AND_ADDRESS: Column<CountedLocation | LocationRate>[] = [
-  text(FIELD_LABELS.accountName, (location) => location.accountName),
-  text(FIELD_LABELS.locationName, (location) => location.name),
-  text(FIELD_LABELS.address, (location) => location.address),
-];
 
 const LOCATION: Column<CountedLocation>[] = [
   ...NAME_AND_ADDRESS,
@@ -85,7 +81,7 @@ function accountColumns(targetPercent: number): Column<Account>[] {
 }
 
 function knownValueOf({ assetCount, lackingCostCount, loanedValueCents }: Account): number | null {
-  return assetCount > 0 && lackingCostCount === assetCount ? null : loanedValueCents;
+  return knownSum(loanedValueCents, { assetCount, lackingCount: lackingCostCount });
 }
 
 function lightCounts<Row>(countsOf: (row: Row) => StatusCounts): Column<Row>[] {

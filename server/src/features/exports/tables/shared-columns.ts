@@ -15,6 +15,16 @@ export const PLACE: Column<{ accountName: string | null; locationName: string | 
   text(FIELD_LABELS.locationName, (place) => place.locationName),
 ];
 
+export const NAME_AND_ADDRESS: Column<{
+  accountName: string | null;
+  name: string;
+  address: string | null;
+}>[] = [
+  text(FIELD_LABELS.accountName, (location) => location.accountName),
+  text(FIELD_LABELS.locationName, (location) => location.name),
+  text(FIELD_LABELS.address, (location) => location.address),
+];
+
 export const LIGHT: Column<LitAsset>[] = [
   text('Light', (asset) => STATUS_NAMES[asset.status]),
   text('Reason', describeLight),

@@ -1,0 +1,95 @@
+import { describeDeletion } from '@tracking/domain/delete-reasons';
+import { FIELD_LABELS } from '@tracking/domain/import/fields';
+import type { PageQuery } from '@tracking/domain/schemas/page';
+import type { TaxAsset, TaxAssetQuery, TaxGroup } from '@tracking/domain/schemas/tax';
+import { openBooks } from '../../tax/books.ts';
+import { listTaxAssetIds } from '../../tax/list-tax-assets.ts';
+import { readTaxAssets } from '../../tax/read-tax-assets.ts';
+import { date, money, number, text, yesOrNo, type Column } from '../columns.ts';
+import { rowsByIds } from '../rows.ts';
+import type { ExportContext, Listing } from '../table.ts';
+import { CODE_AND_NAME, PLACE } from '../tables/shared-columns.ts';
+import { allGaps, bookGaps, nameGaps, taxGaps } from './lacking.ts';
+import { BOOK_FIGURES } from './roll-forward.ts';
+
+const PURCHASE: Column<TaxAsset>[] = [
+  ...CODE_AND_NAME,
+  text(FIELD_LABELS.category, (asset) => asset.category),
+  date(FIELD_LABELS.purchaseDate, (asset) => asset.purchaseDate),
+  money(FIELD_LABELS.costCents, (asset) => asset.costCents),
+];
+
+const SALVAGE_AND_LIFE: Column<TaxAsset>[] = [
+  money(FIELD_LABELS.salvageCents, (asset) => asset.salvageCents),
+  number(FIELD_LABELS.usefulLifeYears, (asset) => asset.usefulLifeYears),
+];
+
+const DISPOSAL_DATE = date<TaxAsset>('Disposal date', (asset) => asset.disposedOn);
+const PROCEEDS = money<TaxAsset>('Proceeds', (asset) => asset.proceedsCents);
+
+const USE_TAX: Column<TaxAsset>[] = [
+  ...PLACE,
+  number(FIELD_LABELS.useTaxRate, (asset) => asset.useTaxRate),
+  money('Use tax due', (asset) => asset.useTaxCents),
+];
+
+const DEPRECIATED: Column<TaxAsset>[] = [
+  ...PURCHASE,
+  ...SALVAGE_AND_LIFE,
+  ...BOOK_FIGURES.map(([label, figure]) => money<TaxAsset>(label, (asset) => asset[figure])),
+  DISPOSAL_DATE,
+  ...USE_TAX,
+  yesOrNo(FIELD_LABELS.useTaxPaid, (asset) => asset.useTaxPaid),
+  text('Lacking', (asset) => nameGaps(allGaps(asset))),
+];
+
+const DISPOSED: Column<TaxAsset>[] = [
+  ...PURCHASE,
+  DISPOSAL_DATE,
+  text('Reason', ({ deleteReason }) => deleteReason && describeDeletion(deleteReason)),
+  money('Accumulated depreciation', (asset) => asset.accumulatedCents),
+  money('Book value at disposal', (asset) => asset.disposalsCents),
+  PROCEEDS,
+  money('Gain or loss', (asset) => asset.gainCents),
+  ...PLACE,
+  text('Lacking', (asset) => nameGaps(bookGaps(asset))),
+];
+
+const UNPAID: Column<TaxAsset>[] = [
+  ...PURCHASE,
+  ...USE_TAX,
+  money('Unpaid today', (asset) => (asset.useTaxPaidByNow ? 0 : asset.useTaxCents)),
+  text('Lacking', (asset) => nameGaps(taxGaps(asset))),
+];
+
+const LACKING: Column<TaxAsset>[] = [
+  ...PURCHASE,
+  ...SALVAGE_AND_LIFE,
+  DISPOSAL_DATE,
+  PROCEEDS,
+  ...PLACE,
+  text('Lacking', (asset) => nameGaps(bookGaps(asset))),
+];
+
+const COLUMNS_OF: Record<TaxGroup, Column<TaxAsset>[]> = {
+  added: DEPRECIATED,
+  disposed: DISPOSED,
+  unpaid: UNPAID,
+  lacking: LACKING,
+  lacksCost: LACKING,
+  lacksDate: LACKING,
+  lacksLife: LACKING,
+  lacksProceeds: LACKING,
+};
+
+export async function taxAssetListing(
+  { db, company }: ExportContext,
+  { year, ...view }: Omit<TaxAssetQuery, keyof PageQuery>,
+): Promise<Listing<TaxAsset>> {
+  const books = await openBooks(db, company, year);
+  const allIds = await listTaxAssetIds(books, view);
+  return {
+    columns: view.only ? COLUMNS_OF[view.only] : DEPRECIATED,
+    rows: rowsByIds(allIds, (ids) => readTaxAssets(books, ids)),
+  };
+}

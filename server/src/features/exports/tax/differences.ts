@@ -1,0 +1,44 @@
+import type { YearQuery } from '@tracking/domain/schemas/tax';
+import type { Difference, Effect } from '@tracking/domain/schemas/tax-filing';
+import { describeDifference } from '@tracking/domain/tax-difference-words';
+import { findDiffering, openComparison, readDifferences } from '../../tax/list-differences.ts';
+import { money, text, type Column } from '../columns.ts';
+import { rowsByIds } from '../rows.ts';
+import type { ExportContext, Listing } from '../table.ts';
+import { CODE_AND_NAME } from '../tables/shared-columns.ts';
+import { allGaps, nameGaps } from './lacking.ts';
+
+export const EFFECTS: [label: string, figure: keyof Effect][] = [
+  ['Depreciation', 'depreciationCents'],
+  ['Closing book value', 'bookValueCents'],
+  ['Gain or loss', 'gainCents'],
+  ['Use tax', 'useTaxCents'],
+];
+
+export async function differenceListing(
+  { db, company }: ExportContext,
+  { year }: YearQuery,
+): Promise<Listing<Difference>> {
+  const comparison = await openComparison(db, company, year);
+  const differing = await findDiffering(comparison);
+  const allIds = differing.map(({ id }) => id);
+  return {
+    columns: differenceColumns(company.currency),
+    rows: rowsByIds(allIds, (ids) => readDifferences(comparison, ids)),
+  };
+}
+
+function differenceColumns(currency: string): Column<Difference>[] {
+  const reader = { currency, locale: 'en-US' };
+  return [
+    ...CODE_AND_NAME,
+    text('What changed', (difference) => describeDifference(difference, reader).join('; ')),
+    ...EFFECTS.flatMap(([label, figure]): Column<Difference>[] => [
+      money(`${label} as filed`, ({ filed }) => filed?.[figure]),
+      money(`${label} now`, ({ now }) => now?.[figure]),
+      money(`${label} difference`, ({ effect }) => effect[figure]),
+    ]),
+    text('Lacking as filed', ({ filed }) => filed && nameGaps(allGaps(filed))),
+    text('Lacking now', ({ now }) => now && nameGaps(allGaps(now))),
+  ];
+}

@@ -1,0 +1,31 @@
+import type { TaxAsset } from '@tracking/domain/schemas/tax';
+
+/** By the name of each fact that a row's figures need, whether it is unknown. */
+export type Gaps = Record<string, boolean>;
+
+/** Says why some of a row's cells are empty, as in "Cost; Useful life". */
+export function nameGaps(gaps: Gaps): string {
+  return Object.keys(gaps)
+    .filter((fact) => gaps[fact])
+    .join('; ');
+}
+
+export function purchaseGaps(asset: Pick<TaxAsset, 'costCents' | 'purchaseDate'>): Gaps {
+  return { Cost: asset.costCents === null, 'Purchase date': asset.purchaseDate === null };
+}
+
+export function bookGaps(asset: TaxAsset): Gaps {
+  return {
+    ...purchaseGaps(asset),
+    'Useful life': asset.usefulLifeYears === null,
+    Proceeds: asset.disposedOn !== null && asset.proceedsCents === null,
+  };
+}
+
+export function taxGaps(asset: TaxAsset): Gaps {
+  return { ...purchaseGaps(asset), 'Use-tax rate': !asset.useTaxPaid && asset.useTaxRate === null };
+}
+
+export function allGaps(asset: TaxAsset): Gaps {
+  return { ...bookGaps(asset), ...taxGaps(asset) };
+}

@@ -1,0 +1,69 @@
+import { FIELD_LABELS } from '@tracking/domain/import/fields';
+import type { PageQuery } from '@tracking/domain/schemas/page';
+import type {
+  Holding,
+  PropertyAsset,
+  PropertyLocation,
+  PropertyQuery,
+} from '@tracking/domain/schemas/property-tax';
+import { listPropertyAssets, listPropertyLocations } from '../../tax/list-property.ts';
+import { date, money, number, text, yesOrNo, type Column } from '../columns.ts';
+import { rowsByLargePages } from '../rows.ts';
+import type { ExportContext, Listing } from '../table.ts';
+import { CODE_AND_NAME, NAME_AND_ADDRESS, PLACE } from '../tables/shared-columns.ts';
+import { nameGaps, purchaseGaps } from './lacking.ts';
+
+type View = Omit<PropertyQuery, keyof PageQuery>;
+
+/** What stood at one location, of one year's purchases. */
+interface YearAtLocation
+  extends Holding, Pick<PropertyLocation, 'accountName' | 'name' | 'address'> {
+  year: number | null;
+}
+
+const YEAR_AT_LOCATION: Column<YearAtLocation>[] = [
+  ...NAME_AND_ADDRESS,
+  number('Year of purchase', (holding) => holding.year),
+  number('Assets', (holding) => holding.assetCount),
+  money(FIELD_LABELS.costCents, (holding) => holding.costCents),
+  number('Assets without a cost', (holding) => holding.lackingCostCount),
+  number('Assets assumed here', (holding) => holding.assumedCount),
+  text('Lacking', ({ lackingCostCount, year }) =>
+    nameGaps({ Cost: lackingCostCount > 0, 'Purchase date': year === null }),
+  ),
+];
+
+const ASSET: Column<PropertyAsset>[] = [
+  ...PLACE,
+  text(FIELD_LABELS.address, (asset) => asset.address),
+  ...CODE_AND_NAME,
+  text(FIELD_LABELS.category, (asset) => asset.category),
+  text(FIELD_LABELS.serial, (asset) => asset.serial),
+  date(FIELD_LABELS.purchaseDate, (asset) => asset.purchaseDate),
+  money(FIELD_LABELS.costCents, (asset) => asset.costCents),
+  yesOrNo('Location assumed', (asset) => asset.isAssumed),
+  text('Lacking', (asset) => nameGaps(purchaseGaps(asset))),
+];
+
+export function propertyLocationListing(
+  { db, company }: ExportContext,
+  view: View,
+): Listing<YearAtLocation> {
+  const rows = rowsByLargePages(async (page) => {
+    const { items, nextCursor } = await listPropertyLocations(db, company, { ...view, ...page });
+    return { items: items.flatMap(yearsAt), nextCursor };
+  });
+  return { columns: [...YEAR_AT_LOCATION, date('As of', () => view.date)], rows };
+}
+
+export function propertyAssetListing(
+  { db, company }: ExportContext,
+  view: View,
+): Listing<PropertyAsset> {
+  const rows = rowsByLargePages((page) => listPropertyAssets(db, company, { ...view, ...page }));
+  return { columns: [...ASSET, date('As of', () => view.date)], rows };
+}
+
+function yearsAt({ accountName, name, address, years }: PropertyLocation): YearAtLocation[] {
+  return years.map((holding) => ({ accountName, name, address, ...holding }));
+}
