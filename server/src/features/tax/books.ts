@@ -4,7 +4,7 @@ import { anyOf } from '../../db/conditions.ts';
 import type { Database } from '../../db/database.ts';
 import type { DB, FiledAssets, FiledLocations } from '../../db/tables.ts';
 import { locationOn } from './location-on.ts';
-import { readFilings } from './read-filings.ts';
+import { isFiled } from './read-filings.ts';
 
 export type HeldAsset = Selectable<FiledAssets> & { useTaxPaidByNow: boolean };
 export type Place = Omit<Selectable<FiledLocations>, 'year'>;
@@ -22,9 +22,8 @@ export interface Books {
 }
 
 export async function openBooks(db: Database, company: Company, year: number): Promise<Books> {
-  const filings = await readFilings(db, company.id);
-  const isFiled = filings.some((filing) => filing.year === year);
-  return isFiled ? filedBooks(db, company, year) : currentBooks(db, company, year);
+  if (await isFiled(db, company.id, year)) return filedBooks(db, company, year);
+  return currentBooks(db, company, year);
 }
 
 export function currentBooks(db: Database, company: Company, year: number): Books {
@@ -40,8 +39,7 @@ export function currentBooks(db: Database, company: Company, year: number): Book
       case when disposed_on <= ${lastDay} then proceeds_cents end as proceeds_cents,
       ${locationOn(sql`least(disposed_on, ${lastDay})`, company.timeZone)} as location_id,
       use_tax_paid, use_tax_paid as use_tax_paid_by_now,
-      -- Paying the tax does not change that the year owed it.
-      not use_tax_paid or (payment.paid_on is not null and payment.year >= ${year}) as owed_use_tax
+      ${owedUseTaxIn(year)} as owed_use_tax
     from assets
       left join use_tax_payments as payment
         on (payment.company_id, payment.asset_id) = (assets.company_id, assets.id)
@@ -52,6 +50,17 @@ export function currentBooks(db: Database, company: Company, year: number): Book
   )`;
   const places = currentPlaces(company.id);
   return { db, companyId: company.id, year, held: db.selectFrom(held.as('held')), places };
+}
+
+/** Paying the tax does not change that a year owed it. Tax paid to the vendor was never owed. */
+function owedUseTaxIn(year: number): RawBuilder<boolean> {
+  const wasFiledAsOwed = sql`exists (
+    select from filed_assets as filed
+    where (filed.company_id, filed.year, filed.id) = (assets.company_id, ${year}, assets.id)
+      and filed.owed_use_tax
+  )`;
+  const wasPaidSince = sql`(payment.year >= ${year} or ${wasFiledAsOwed})`;
+  return sql`not use_tax_paid or (payment.paid_on is not null and ${wasPaidSince})`;
 }
 
 export function filedBooks(db: Database, company: Company, year: number): Books {

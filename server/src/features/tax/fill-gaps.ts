@@ -20,6 +20,11 @@ type LackingAsset = Pick<
   keyof Figures | 'id' | 'code' | 'name' | 'salvageCents' | 'disposedOn' | 'deleteReason'
 >;
 
+// A year's books hide a later disposal, but a purchase date must not be after that one either.
+const disposalInAnyYear = sql<CalendarDate | null>`(
+  select disposed_on from assets where (company_id, id) = (held.company_id, held.id)
+)`;
+
 /** Gives each figure to the chosen assets that lack it, disposed ones too. It replaces nothing. */
 export async function fillGaps(write: Write, company: Company, request: GapFill): Promise<Round> {
   const lacking = await findLacking(write, company, request);
@@ -62,7 +67,8 @@ async function findLacking(
   ];
   const { held } = filterHeld(currentBooks(write.db, company, year), chosen);
   return held
-    .select(['id', 'code', 'name', 'salvageCents', 'disposedOn', 'deleteReason'])
+    .select(['id', 'code', 'name', 'salvageCents', 'deleteReason'])
+    .select(disposalInAnyYear.as('disposedOn'))
     .select(['costCents', 'purchaseDate', 'usefulLifeYears', 'proceedsCents'])
     .where(await conditionOf(write, chosen, HELD_COLUMNS))
     .where((eb) => eb.or(gaps))

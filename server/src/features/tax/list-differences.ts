@@ -1,5 +1,6 @@
 import type { Company } from '@tracking/domain/schemas/company';
 import { id } from '@tracking/domain/schemas/fields';
+import type { TaxAsset } from '@tracking/domain/schemas/tax';
 import type {
   Difference,
   DifferencePage,
@@ -15,7 +16,7 @@ import { addUpBooks } from './add-up-books.ts';
 import { addUpDisposals } from './add-up-disposals.ts';
 import { addUpUseTax } from './add-up-use-tax.ts';
 import { currentBooks, filedBooks, onlyAssets, type Books } from './books.ts';
-import { readFilings } from './read-filings.ts';
+import { isFiled } from './read-filings.ts';
 import { readTaxAssets } from './read-tax-assets.ts';
 
 /** A filed year, beside what it would be if it were filed today. */
@@ -60,8 +61,7 @@ export async function openComparison(
   company: Company,
   year: number,
 ): Promise<Comparison> {
-  const filings = await readFilings(db, company.id);
-  if (!filings.some((filing) => filing.year === year)) throw errors.notFound('filed year');
+  if (!(await isFiled(db, company.id, year))) throw errors.notFound('filed year');
   return {
     filed: beforePayments(filedBooks(db, company, year)),
     now: beforePayments(currentBooks(db, company, year)),
@@ -93,17 +93,22 @@ export async function readDifferences(
   comparison: Comparison,
   ids: string[],
 ): Promise<Difference[]> {
-  const filedRows = await readTaxAssets(comparison.filed, ids);
-  const rowsNow = await readTaxAssets(comparison.now, ids);
+  const filedRows = await readById(comparison.filed, ids);
+  const rowsNow = await readById(comparison.now, ids);
 
   return ids.flatMap((assetId) => {
-    const filed = filedRows.find((row) => row.id === assetId) ?? null;
-    const now = rowsNow.find((row) => row.id === assetId) ?? null;
+    const filed = filedRows.get(assetId) ?? null;
+    const now = rowsNow.get(assetId) ?? null;
     const asset = filed ?? now;
     if (asset === null) return [];
     const { code, name } = asset;
     return { id: assetId, code, name, filed, now, effect: effectOf(filed, now) };
   });
+}
+
+async function readById(books: Books, ids: string[]): Promise<Map<string, TaxAsset>> {
+  const assets = await readTaxAssets(books, ids);
+  return new Map(assets.map((asset) => [asset.id, asset]));
 }
 
 /** Paying is no correction, so both sides count the year's use tax as still due. */

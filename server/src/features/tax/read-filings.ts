@@ -14,6 +14,11 @@ export function readFilings(db: Database, companyId: string): Promise<Filing[]> 
     .execute();
 }
 
+export async function isFiled(db: Database, companyId: string, year: number): Promise<boolean> {
+  const filings = await readFilings(db, companyId);
+  return filings.some((filing) => filing.year === year);
+}
+
 export async function getTaxYears(db: Database, companyId: string): Promise<TaxYears> {
   const firstYear = sql<number | null>`date_part('year', min(least(purchase_date, disposed_on)))`;
   const earliest = await db

@@ -3,24 +3,17 @@ import {
   MOST_ASSETS_A_ROUND,
   type NewPayments,
   type PaymentRound,
-  type PaymentUndo,
-  type Round,
 } from '@tracking/domain/schemas/tax-actions';
 import { dateIn, yearOf } from '@tracking/domain/time';
-import { sql, type Selectable, type SqlBool } from 'kysely';
-import { logChanges } from '../../db/change-log.ts';
-import { anyOf } from '../../db/conditions.ts';
-import type { UseTaxPayments } from '../../db/tables.ts';
-import { nextVersion, type Write } from '../../db/write.ts';
+import { sql, type SqlBool } from 'kysely';
+import type { Write } from '../../db/write.ts';
 import { errors } from '../../errors.ts';
 import { heldWithPlaces, openBooks, type PlacedQuery } from './books.ts';
 import { IS_IN_GROUP } from './filter-held.ts';
-import { matchingPayments } from './list-payments.ts';
 import { matchesPlaceFilter } from './list-places.ts';
 import { readTaxAssets } from './read-tax-assets.ts';
 import { conditionOf, HELD_COLUMNS } from './selection.ts';
-
-type StoredPayment = Selectable<UseTaxPayments>;
+import { setPaid, type StoredPayment } from './set-paid.ts';
 
 const hasAmount = sql<SqlBool>`(held.cost_cents is not null and place.use_tax_rate is not null)`;
 const TO_VENDOR = { paidOn: null, useTaxRate: null, amountCents: null };
@@ -60,44 +53,10 @@ export async function recordPayments(
   return {
     changedCount: payments.length,
     amountCents: payments.reduce((sum, { amountCents }) => sum + (amountCents ?? 0), 0),
+    // What is still unpaid after the last round could not be paid.
     skippedCount: hasMore ? 0 : await countRows(unpaid),
     hasMore,
   };
-}
-
-export async function undoPayments(write: Write, request: PaymentUndo): Promise<Round> {
-  const columns = { asset: 'payment.assetId', location: 'payment.locationId' };
-  const chosen = await matchingPayments(write.db, write.companyId, request.year, request)
-    .selectAll('payment')
-    .where(await conditionOf(write, request, columns))
-    .limit(MOST_ASSETS_A_ROUND + 1)
-    .execute();
-
-  const payments = chosen.slice(0, MOST_ASSETS_A_ROUND);
-  await write.db
-    .deleteFrom('useTaxPayments')
-    .where('companyId', '=', write.companyId)
-    .where('assetId', '=', anyOf(payments.map(({ assetId }) => assetId)))
-    .execute();
-  await setPaid(write, payments, false);
-  return { changedCount: payments.length, hasMore: chosen.length > MOST_ASSETS_A_ROUND };
-}
-
-async function setPaid(write: Write, payments: StoredPayment[], isPaid: boolean): Promise<void> {
-  await write.db
-    .updateTable('assets')
-    .set({ useTaxPaid: isPaid, version: nextVersion, changeSeq: write.seq })
-    .where('companyId', '=', write.companyId)
-    .where('id', '=', anyOf(payments.map(({ assetId }) => assetId)))
-    .execute();
-
-  const unpaid = { useTaxPaid: false, useTaxPaidOn: null, useTaxCents: null };
-  const changes = payments.map(({ assetId, paidOn, amountCents }) => {
-    const paid = { useTaxPaid: true, useTaxPaidOn: paidOn, useTaxCents: amountCents };
-    const [before, after] = isPaid ? [unpaid, paid] : [paid, unpaid];
-    return { recordType: 'asset', recordId: assetId, action: 'edited', before, after } as const;
-  });
-  await logChanges(write, changes);
 }
 
 async function countRows(query: PlacedQuery): Promise<number> {

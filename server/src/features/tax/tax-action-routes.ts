@@ -12,7 +12,8 @@ import type { Api } from '../../http/api.ts';
 import type { Services } from '../../services.ts';
 import { fileYear, reopenYear } from './file-year.ts';
 import { fillGaps } from './fill-gaps.ts';
-import { recordPayments, undoPayments } from './record-payments.ts';
+import { recordPayments } from './record-payments.ts';
+import { undoPayments } from './undo-payments.ts';
 
 export function taxActionRoutes(api: Api, services: Services): void {
   api.post('/tax/payments', {

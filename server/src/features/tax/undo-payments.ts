@@ -1,0 +1,48 @@
+import {
+  MOST_ASSETS_A_ROUND,
+  type PaymentUndo,
+  type Round,
+} from '@tracking/domain/schemas/tax-actions';
+import { anyOf } from '../../db/conditions.ts';
+import type { Write } from '../../db/write.ts';
+import { errors } from '../../errors.ts';
+import { matchingPayments } from './list-payments.ts';
+import { conditionOf } from './selection.ts';
+import { setPaid } from './set-paid.ts';
+
+export async function undoPayments(write: Write, request: PaymentUndo): Promise<Round> {
+  const columns = { asset: 'payment.assetId', location: 'payment.locationId' };
+  const chosen = await matchingPayments(write.db, write.companyId, request.year, request)
+    .selectAll('payment')
+    .where(await conditionOf(write, request, columns))
+    .limit(MOST_ASSETS_A_ROUND + 1)
+    .execute();
+
+  const payments = chosen.slice(0, MOST_ASSETS_A_ROUND);
+  const assetIds = payments.map(({ assetId }) => assetId);
+  await refuseIfFiledAsPaid(write, request.year, assetIds);
+
+  await write.db
+    .deleteFrom('useTaxPayments')
+    .where('companyId', '=', write.companyId)
+    .where('assetId', '=', anyOf(assetIds))
+    .execute();
+  await setPaid(write, payments, false);
+  return { changedCount: payments.length, hasMore: chosen.length > MOST_ASSETS_A_ROUND };
+}
+
+/** The filed year would go on showing the tax as paid, with no way to record it again. */
+async function refuseIfFiledAsPaid(write: Write, year: number, assetIds: string[]): Promise<void> {
+  const filedAsPaid = await write.db
+    .selectFrom('filedAssets')
+    .select('code')
+    .where('companyId', '=', write.companyId)
+    .where('year', '=', year)
+    .where('id', '=', anyOf(assetIds))
+    .where('useTaxPaid', '=', true)
+    .executeTakeFirst();
+  if (filedAsPaid) {
+    const message = `${year} was filed with the payment for ${filedAsPaid.code}. Reopen the year first.`;
+    throw errors.conflict('year', message);
+  }
+}
