@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { exportOptionsSchema } from './export.ts';
+import { calendarDate } from './fields.ts';
 import { filingSchema } from './tax-filing.ts';
 import { yearQuerySchema } from './tax.ts';
 import { useTaxTotalsSchema } from './use-tax.ts';
@@ -59,6 +60,8 @@ export type TaxReport = z.output<typeof taxReportSchema>;
 export const taxReportQuerySchema = yearQuerySchema.extend({
   /** `csv` gives the rows of `/tax/assets`, and `xlsx` every part as one workbook. */
   format: exportOptionsSchema.shape.format.unwrap().optional(),
+  /** Of the workbook's property listing. Unless given, the year's last day, or today if earlier. */
+  date: calendarDate.optional(),
 });
 
 export const taxYearsSchema = z.object({

@@ -6,6 +6,7 @@ import { sendFile, type Chunks, type NamedFile } from './send-file.ts';
 import type { Listing, Table } from './table.ts';
 import { writeCsv } from './write-csv.ts';
 import { writeXlsx } from './write-xlsx.ts';
+import { listingSheet } from './xlsx-sheet.ts';
 
 export interface FileOptions extends NamedFile {
   title: string;
@@ -29,5 +30,5 @@ export function writeListing<Row>(
   { title, format, timeZone }: FileOptions,
 ): Chunks {
   const listing = { columns: inTimeZone(timeZone, columns), rows };
-  return format === 'csv' ? writeCsv(listing) : writeXlsx(title, listing);
+  return format === 'csv' ? writeCsv(listing) : writeXlsx([listingSheet(title, listing)]);
 }

@@ -1,16 +1,11 @@
 import { Zip, ZipDeflate } from 'fflate';
-import type { Listing } from './table.ts';
-import { partsAroundSheet, SHEET_PATH } from './xlsx-parts.ts';
-import { writeSheet } from './xlsx-sheet.ts';
+import { partsAround, pathOfSheet, type Sheet } from './xlsx-parts.ts';
 
 /**
- * A workbook of one sheet, zipped batch by batch. write-excel-file builds a whole sheet in one go,
+ * A workbook, zipped batch by batch. write-excel-file builds a whole sheet in one go,
  * which at 100,000 rows takes more memory than the server may, and holds up every scan.
  */
-export async function* writeXlsx<Row>(
-  sheetName: string,
-  table: Listing<Row>,
-): AsyncGenerator<Uint8Array> {
+export async function* writeXlsx(sheets: Sheet[]): AsyncGenerator<Uint8Array> {
   const zipped: Uint8Array[] = [];
   const zip = new Zip((error, chunk) => {
     if (error) throw error;
@@ -23,16 +18,18 @@ export async function* writeXlsx<Row>(
     return file;
   }
 
-  for (const [path, xml] of Object.entries(partsAroundSheet(sheetName))) {
+  for (const [path, xml] of Object.entries(partsAround(sheets))) {
     addFile(path).push(Buffer.from(xml), true);
   }
 
-  const sheet = addFile(SHEET_PATH);
-  for await (const xml of writeSheet(table)) {
-    sheet.push(Buffer.from(xml));
-    yield* zipped.splice(0);
+  for (const [index, sheet] of sheets.entries()) {
+    const file = addFile(pathOfSheet(index));
+    for await (const xml of sheet.xml) {
+      file.push(Buffer.from(xml));
+      yield* zipped.splice(0);
+    }
+    file.push(new Uint8Array(), true);
   }
-  sheet.push(new Uint8Array(), true);
   zip.end();
   yield* zipped;
 }

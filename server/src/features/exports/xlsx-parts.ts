@@ -1,5 +1,4 @@
 export const XLSX_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
-export const SHEET_PATH = 'xl/worksheets/sheet1.xml';
 export const XML_DECLARATION = '<?xml version="1.0" encoding="UTF-8" standalone="yes"?>';
 export const SPREADSHEET_NAMESPACE = 'http://schemas.openxmlformats.org/spreadsheetml/2006/main';
 
@@ -16,6 +15,8 @@ export const STYLE_OF = {
   time: 4,
   header: 5,
   figureHeader: 6,
+  numberTotal: 7,
+  moneyTotal: 8,
 };
 
 // The built-in formats 49, 4, 14 and 22 are text, 1,249.50, a date and a time, in the reader's locale.
@@ -31,7 +32,7 @@ const STYLES = `${XML_DECLARATION}
     </fills>
     <borders count="1"><border><left/><right/><top/><bottom/><diagonal/></border></borders>
     <cellStyleXfs count="1"><xf numFmtId="0" fontId="0" fillId="0" borderId="0"/></cellStyleXfs>
-    <cellXfs count="7">
+    <cellXfs count="9">
       <xf numFmtId="0" fontId="0" fillId="0" borderId="0" xfId="0"/>
       <xf numFmtId="49" fontId="0" fillId="0" borderId="0" xfId="0" applyNumberFormat="1"/>
       <xf numFmtId="4" fontId="0" fillId="0" borderId="0" xfId="0" applyNumberFormat="1"/>
@@ -41,12 +42,43 @@ const STYLES = `${XML_DECLARATION}
       <xf numFmtId="0" fontId="1" fillId="0" borderId="0" xfId="0" applyFont="1" applyAlignment="1">
         <alignment horizontal="right"/>
       </xf>
+      <xf numFmtId="0" fontId="1" fillId="0" borderId="0" xfId="0" applyFont="1"/>
+      <xf numFmtId="4" fontId="1" fillId="0" borderId="0" xfId="0" applyNumberFormat="1" applyFont="1"/>
     </cellXfs>
     <cellStyles count="1"><cellStyle name="Normal" xfId="0" builtinId="0"/></cellStyles>
   </styleSheet>`;
 
-/** By path, all that a workbook needs besides its one sheet. The name must need no escaping. */
-export function partsAroundSheet(sheetName: string): Record<string, string> {
+export interface Sheet {
+  /** At most 31 characters, none of which needs escaping. */
+  name: string;
+  /** It is repeated on each printed page. */
+  hasHeaderRow: boolean;
+  xml: AsyncIterable<string> | string[];
+}
+
+export function pathOfSheet(index: number): string {
+  return `xl/worksheets/sheet${index + 1}.xml`;
+}
+
+/** By path, all that a workbook needs besides its sheets. */
+export function partsAround(sheets: Sheet[]): Record<string, string> {
+  const types = sheets.map(
+    (_, index) =>
+      `<Override PartName="/${pathOfSheet(index)}" ContentType="${PART_TYPE}.worksheet+xml"/>`,
+  );
+  const tabs = sheets.map(
+    ({ name }, index) => `<sheet name="${name}" sheetId="${index + 1}" r:id="rId${index + 1}"/>`,
+  );
+  const relations = sheets.map(
+    (_, index) =>
+      `<Relationship Id="rId${index + 1}" Type="${RELATIONS}/worksheet" Target="worksheets/sheet${index + 1}.xml"/>`,
+  );
+  const printTitles = sheets.map(({ name, hasHeaderRow }, index) =>
+    hasHeaderRow
+      ? `<definedName name="_xlnm.Print_Titles" localSheetId="${index}">'${name}'!$1:$1</definedName>`
+      : '',
+  );
+
   return {
     '[Content_Types].xml': `${XML_DECLARATION}
       <Types xmlns="${PACKAGE}/content-types">
@@ -54,7 +86,7 @@ export function partsAroundSheet(sheetName: string): Record<string, string> {
         <Default Extension="xml" ContentType="application/xml"/>
         <Override PartName="/xl/workbook.xml" ContentType="${PART_TYPE}.sheet.main+xml"/>
         <Override PartName="/xl/styles.xml" ContentType="${PART_TYPE}.styles+xml"/>
-        <Override PartName="/${SHEET_PATH}" ContentType="${PART_TYPE}.worksheet+xml"/>
+        ${types.join('')}
       </Types>`,
     '_rels/.rels': `${XML_DECLARATION}
       <Relationships xmlns="${PACKAGE}/relationships">
@@ -63,12 +95,13 @@ export function partsAroundSheet(sheetName: string): Record<string, string> {
     'xl/workbook.xml': `${XML_DECLARATION}
       <workbook xmlns="${SPREADSHEET_NAMESPACE}" xmlns:r="${RELATIONS}">
         <bookViews><workbookView/></bookViews>
-        <sheets><sheet name="${sheetName}" sheetId="1" r:id="rId1"/></sheets>
+        <sheets>${tabs.join('')}</sheets>
+        <definedNames>${printTitles.join('')}</definedNames>
       </workbook>`,
     'xl/_rels/workbook.xml.rels': `${XML_DECLARATION}
       <Relationships xmlns="${PACKAGE}/relationships">
-        <Relationship Id="rId1" Type="${RELATIONS}/worksheet" Target="worksheets/sheet1.xml"/>
-        <Relationship Id="rId2" Type="${RELATIONS}/styles" Target="styles.xml"/>
+        ${relations.join('')}
+        <Relationship Id="rId${sheets.length + 1}" Type="${RELATIONS}/styles" Target="styles.xml"/>
       </Relationships>`,
     'xl/styles.xml': STYLES,
   };

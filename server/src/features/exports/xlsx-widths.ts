@@ -13,10 +13,14 @@ const PADDING = 2;
 
 /** Each column is as wide as its header and its text in these rows. */
 export function widthsXml<Row>(columns: Column<Row>[], rows: Row[]): string {
-  const elements = columns.map((column, index) => {
-    const width = widthOf(column, rows);
-    return `<col min="${index + 1}" max="${index + 1}" width="${width}" customWidth="1"/>`;
-  });
+  return fixedWidthsXml(columns.map((column) => widthOf(column, rows)));
+}
+
+export function fixedWidthsXml(widths: number[]): string {
+  const elements = widths.map(
+    (width, index) =>
+      `<col min="${index + 1}" max="${index + 1}" width="${width}" customWidth="1"/>`,
+  );
   return elements.join('');
 }
 

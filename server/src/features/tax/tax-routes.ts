@@ -23,6 +23,7 @@ import {
 import { dateIn } from '@tracking/domain/time';
 import type { Api } from '../../http/api.ts';
 import type { Services } from '../../services.ts';
+import { sendTaxReport } from '../exports/tax/send-tax-report.ts';
 import { getBookValue } from './add-up-books.ts';
 import { openBooks } from './books.ts';
 import { listDifferences } from './list-differences.ts';
@@ -37,8 +38,12 @@ export function taxRoutes(api: Api, { db, clock }: Services): void {
   api.get('/tax', {
     config: { access: 'administer' },
     schema: { querystring: taxReportQuerySchema, response: { 200: taxReportSchema } },
-    handler: async ({ caller, query }) =>
-      getTaxReport(await openBooks(db, caller.company, query.year)),
+    // To answer a HEAD, Fastify would write the whole file and throw it away.
+    exposeHeadRoute: false,
+    handler: async ({ caller, query: { year, format, date } }, reply) => {
+      if (format) return sendTaxReport(reply, { db, clock }, caller, { year, format, date });
+      return getTaxReport(await openBooks(db, caller.company, year));
+    },
   });
 
   api.get('/tax/years', {

@@ -5,7 +5,7 @@ import type { BookTotals, TaxReport } from '@tracking/domain/schemas/tax-report'
 import { addUpBooks } from '../../tax/add-up-books.ts';
 import { openBooks } from '../../tax/books.ts';
 import { money, number, text, type Column } from '../columns.ts';
-import { knownSum } from '../known-sum.ts';
+import { knownSum, partlyKnownSum } from '../known-sum.ts';
 import { rowsOf } from '../rows.ts';
 import type { ExportContext, Listing } from '../table.ts';
 
@@ -24,7 +24,7 @@ export const BOOK_FIGURES: [label: string, figure: keyof BookFigures][] = [
 export const CATEGORY_TOTALS: Column<CategoryTotals>[] = [
   text(FIELD_LABELS.category, (totals) => totals.category ?? 'No category'),
   number('Assets', (totals) => totals.assetCount),
-  money(FIELD_LABELS.costCents, knownCostOf),
+  money(FIELD_LABELS.costCents, (totals) => partlyKnownSum(totals.costCents, totals)),
   ...BOOK_FIGURES.map(([label, figure]) =>
     money<BookTotals>(label, (totals) => knownSum(totals[figure], totals)),
   ),
@@ -38,9 +38,4 @@ export async function rollForwardListing(
 ): Promise<Listing<CategoryTotals>> {
   const { categories } = await addUpBooks(await openBooks(db, company, year));
   return { columns: CATEGORY_TOTALS, rows: rowsOf(categories) };
-}
-
-/** An asset that lacks only its date or life still has a cost. */
-function knownCostOf(totals: BookTotals): number | null {
-  return totals.costCents > 0 ? totals.costCents : knownSum(0, totals);
 }

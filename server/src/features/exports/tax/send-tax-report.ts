@@ -1,0 +1,36 @@
+import type { Identity } from '@tracking/domain/schemas/auth';
+import {
+  exportFileName,
+  TAX_REPORT_TITLE,
+  type ExportFormat,
+} from '@tracking/domain/schemas/export';
+import type { CalendarDate } from '@tracking/domain/time';
+import type { FastifyReply } from 'fastify';
+import type { Services } from '../../../services.ts';
+import { sendSnapshot } from '../send-snapshot.ts';
+import { exportContextOf } from '../table.ts';
+import { writeCsv } from '../write-csv.ts';
+import { writeXlsx } from '../write-xlsx.ts';
+import { taxAssetListing } from './assets.ts';
+import { taxSheets } from './sheets.ts';
+
+interface TaxFileQuery {
+  year: number;
+  format: ExportFormat;
+  date: CalendarDate | undefined;
+}
+
+/** As CSV, a row for each asset. As a workbook, every part of the report. */
+export function sendTaxReport(
+  reply: FastifyReply,
+  services: Pick<Services, 'db' | 'clock'>,
+  caller: Identity,
+  { year, format, date }: TaxFileQuery,
+): Promise<FastifyReply> {
+  const file = { fileName: exportFileName(TAX_REPORT_TITLE, year, format), format };
+  return sendSnapshot(reply, exportContextOf(services, caller), file, async (snapshot) =>
+    format === 'csv'
+      ? writeCsv(await taxAssetListing(snapshot, { year, sort: 'code' }))
+      : writeXlsx(await taxSheets(snapshot, year, date)),
+  );
+}

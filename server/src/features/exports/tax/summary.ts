@@ -1,0 +1,123 @@
+import type { PropertyTotals } from '@tracking/domain/schemas/property-tax';
+import type { DifferencePage } from '@tracking/domain/schemas/tax-filing';
+import type { TaxReport } from '@tracking/domain/schemas/tax-report';
+import { dateIn, type CalendarDate } from '@tracking/domain/time';
+import { PURCHASE_AGE_WORDS } from '@tracking/domain/use-tax';
+import { knownSum, partlyKnownSum } from '../known-sum.ts';
+import type { ExportContext } from '../table.ts';
+import type { Sheet } from '../xlsx-parts.ts';
+import { laidOutSheet } from '../xlsx-sheet.ts';
+import { EFFECTS } from './differences.ts';
+import {
+  categoryLines,
+  disposalLines,
+  openingGapLines,
+  rollForwardLines,
+} from './summary-books.ts';
+import { heading, inBold, line, type Line } from './summary-lines.ts';
+
+interface Totals {
+  report: TaxReport;
+  property: PropertyTotals & { date: CalendarDate };
+  /** Null while the year is open. */
+  differences: DifferencePage | null;
+}
+
+/** The labels, the figures beside them, and the further columns of the totals by category. */
+const WIDTHS = [44, 18, 18, 20, 18, 18, 18, 20, 26, 23, 18];
+
+export function summarySheet(
+  context: ExportContext,
+  { report, property, differences }: Totals,
+): Sheet {
+  const sections = [
+    titleLines(context, report),
+    missingLines(report),
+    rollForwardLines(report),
+    openingGapLines(report),
+    categoryLines(report),
+    disposalLines(report),
+    taxDueLines(report),
+    paymentLines(report),
+    propertyLines(property),
+    differences ? differenceLines(differences) : [],
+  ];
+  const rows = sections.flatMap((lines) => (lines.length > 0 ? [...lines, []] : []));
+  return laidOutSheet('Summary', WIDTHS, rows);
+}
+
+function titleLines({ company, now }: ExportContext, { year, filing }: TaxReport): Line[] {
+  const lines = [
+    heading('Book depreciation and use-tax worksheet'),
+    line('Company', 'text', company.name),
+    line('Year', 'number', year),
+    line('Currency', 'text', company.currency),
+    line('Prepared on', 'date', dateIn(company.timeZone, now)),
+  ];
+  if (filing === null) return [...lines, line('Status', 'text', 'Not filed')];
+  return [
+    ...lines,
+    line(
+      'Status',
+      'text',
+      'Filed. Depreciation, disposals and use tax due are as they stood then.',
+    ),
+    line('Filed on', 'date', dateIn(company.timeZone, filing.filedAt)),
+    line('Filed by', 'text', filing.memberName),
+  ];
+}
+
+function missingLines({ missing }: TaxReport): Line[] {
+  return [
+    heading('What is missing'),
+    line('Assets lacking any figure', 'number', missing.lacking),
+    line('Assets lacking a cost', 'number', missing.lacksCost),
+    line('Assets lacking a purchase date', 'number', missing.lacksDate),
+    line('Assets lacking a useful life', 'number', missing.lacksLife),
+    line('Sales lacking their proceeds', 'number', missing.lacksProceeds),
+    line('Locations lacking a use-tax rate', 'number', missing.locationsWithoutRate),
+  ];
+}
+
+function taxDueLines({ useTax }: TaxReport): Line[] {
+  const unpaidCents = useTax.stillUnpaidCount > 0 ? knownSum(useTax.stillUnpaidCents, useTax) : 0;
+  return [
+    heading('Use tax'),
+    line('Assets with use tax due', 'number', useTax.assetCount),
+    line('Left out for lack of a cost or rate', 'number', useTax.lackingCount),
+    line('Taxable cost', 'money', partlyKnownSum(useTax.taxableCostCents, useTax)),
+    line(PURCHASE_AGE_WORDS.thisYear, 'money', knownSum(useTax.thisYearCents, useTax)),
+    line(PURCHASE_AGE_WORDS.earlier, 'money', knownSum(useTax.earlierCents, useTax)),
+    line(PURCHASE_AGE_WORDS.undated, 'money', knownSum(useTax.undatedCents, useTax)),
+    inBold(line('Use tax due', 'money', knownSum(useTax.useTaxCents, useTax))),
+    line('Unpaid today', 'money', unpaidCents),
+  ];
+}
+
+function paymentLines({ payments }: TaxReport): Line[] {
+  return [
+    heading('Use-tax payments'),
+    line('Assets marked paid', 'number', payments.assetCount),
+    line('Of them, paid to the vendor', 'number', payments.toVendorCount),
+    inBold(line('Amount paid', 'money', payments.amountCents)),
+  ];
+}
+
+function propertyLines(property: Totals['property']): Line[] {
+  return [
+    heading('Property listing'),
+    line('As of', 'date', property.date),
+    line('Assets held then', 'number', property.assetCount),
+    line('Of them, without a cost', 'number', property.lackingCostCount),
+    line('Of them, entered later (location assumed)', 'number', property.assumedCount),
+    inBold(line('Cost of property', 'money', property.costCents)),
+  ];
+}
+
+function differenceLines({ total, effect }: DifferencePage): Line[] {
+  return [
+    heading('Differences since filing (now less filed)'),
+    line('Assets that differ', 'number', total),
+    ...EFFECTS.map(([label, figure]) => line(`${label} difference`, 'money', effect[figure])),
+  ];
+}
