@@ -1,6 +1,7 @@
 import type { LitAsset } from '@tracking/domain/schemas/asset';
 import { companyWithOneAsset } from './companies.ts';
 import type { Person } from './person.ts';
+import { sellOn } from './tax.ts';
 
 /** A 2024 with an addition, a sale at a loss, a payment, and one of each gap in the figures. */
 export async function companyWithBusy2024(): Promise<{ admin: Person; brewer: LitAsset }> {
@@ -29,9 +30,8 @@ export async function companyWithBusy2024(): Promise<{ admin: Person; brewer: Li
   await admin.addAsset(withoutRate, { ...grinder, code: 'NO-RATE' });
   await admin.addAsset(location, { code: 'NO-FIGURES', name: '=1+1', category: '=2+2' });
 
-  const sale = { deleteReason: 'sold', disposedOn: '2024-06-10' };
-  await admin.call('DELETE', `/assets/${sold.id}`, { ...sale, proceedsCents: 10_000 });
-  await admin.call('DELETE', `/assets/${soldForUnknown.id}`, sale);
+  await sellOn(admin, '2024-06-10', sold, 10_000);
+  await sellOn(admin, '2024-06-10', soldForUnknown);
   await admin.call('POST', '/tax/payments', {
     year: 2024,
     assetIds: [paid.id],

@@ -7,7 +7,7 @@ import { importList } from '../../../testing/imports.ts';
 import type { Person } from '../../../testing/person.ts';
 import { server } from '../../../testing/server-of-this-file.ts';
 import { daysAgo, scanOf, unique } from '../../../testing/values.ts';
-import { BATCH_SIZE, rowsAtOnce, rowsByIds, type Rows } from './rows.ts';
+import { BATCH_SIZE, rowsAtOnce, rowsByIds, type Rows, rowsByLargePages } from './rows.ts';
 import type { ExportContext } from './table.ts';
 import { assetTable } from './tables/assets.ts';
 import { scanTable } from './tables/history.ts';
@@ -91,4 +91,17 @@ test('a list that is read at once comes whole and in order', async () => {
   const batches = await Array.fromAsync(rows.batches());
 
   expect(batches.flat()).toEqual(CODES);
+});
+
+test('a list that is read in large pages gives each of its rows once, in order', async () => {
+  const all = Array.from({ length: 45_000 }, (_, index) => index);
+  const rows = rowsByLargePages(({ cursor = '0', limit }) => {
+    const end = Number(cursor) + limit;
+    const nextCursor = end < all.length ? String(end) : null;
+    return Promise.resolve({ items: all.slice(Number(cursor), end), nextCursor });
+  });
+
+  const batches = await Array.fromAsync(rows.batches());
+
+  expect(batches.flat()).toEqual(all);
 });

@@ -20,6 +20,7 @@ export const STYLE_OF = {
 };
 
 // The built-in formats 49, 4, 14 and 22 are text, 1,249.50, a date and a time, in the reader's locale.
+// Text is indented, or it would touch a figure on its left.
 const STYLES = `${XML_DECLARATION}
   <styleSheet xmlns="${SPREADSHEET_NAMESPACE}">
     <fonts count="2">
@@ -34,11 +35,15 @@ const STYLES = `${XML_DECLARATION}
     <cellStyleXfs count="1"><xf numFmtId="0" fontId="0" fillId="0" borderId="0"/></cellStyleXfs>
     <cellXfs count="9">
       <xf numFmtId="0" fontId="0" fillId="0" borderId="0" xfId="0"/>
-      <xf numFmtId="49" fontId="0" fillId="0" borderId="0" xfId="0" applyNumberFormat="1"/>
+      <xf numFmtId="49" fontId="0" fillId="0" borderId="0" xfId="0" applyNumberFormat="1" applyAlignment="1">
+        <alignment horizontal="left" indent="1"/>
+      </xf>
       <xf numFmtId="4" fontId="0" fillId="0" borderId="0" xfId="0" applyNumberFormat="1"/>
       <xf numFmtId="14" fontId="0" fillId="0" borderId="0" xfId="0" applyNumberFormat="1"/>
       <xf numFmtId="22" fontId="0" fillId="0" borderId="0" xfId="0" applyNumberFormat="1"/>
-      <xf numFmtId="0" fontId="1" fillId="0" borderId="0" xfId="0" applyFont="1"/>
+      <xf numFmtId="0" fontId="1" fillId="0" borderId="0" xfId="0" applyFont="1" applyAlignment="1">
+        <alignment horizontal="left" indent="1"/>
+      </xf>
       <xf numFmtId="0" fontId="1" fillId="0" borderId="0" xfId="0" applyFont="1" applyAlignment="1">
         <alignment horizontal="right"/>
       </xf>

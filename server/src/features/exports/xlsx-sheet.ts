@@ -8,10 +8,12 @@ import { fixedWidthsXml, widthsXml } from './xlsx-widths.ts';
 /** Excel opens 1,048,576 rows of a sheet, and the first is the header. */
 const MOST_ROWS = 1_048_575;
 
-// A sheet prints in landscape, one page wide.
+// A sheet prints in landscape, one page wide, with its name (&A) and page numbers at the foot.
 const SHEET_START = `${XML_DECLARATION}
   <worksheet xmlns="${SPREADSHEET_NAMESPACE}"><sheetPr><pageSetUpPr fitToPage="1"/></sheetPr>`;
-const SHEET_END = '<pageSetup orientation="landscape" fitToHeight="0"/></worksheet>';
+const SHEET_END = `<pageSetup orientation="landscape" fitToHeight="0"/>
+  <headerFooter><oddFooter>&amp;L&amp;A&amp;RPage &amp;P of &amp;N</oddFooter></headerFooter>
+  </worksheet>`;
 
 /** Its header row stays in view. */
 export function listingSheet<Row>(name: string, listing: Listing<Row>): Sheet {

@@ -9,7 +9,7 @@ const LEAST_WIDTH_OF: Record<ColumnType, number> = {
   time: 18,
 };
 const WIDEST = 60;
-const PADDING = 2;
+const PADDING = 3;
 
 /** Each column is as wide as its header and its text in these rows. */
 export function widthsXml<Row>(columns: Column<Row>[], rows: Row[]): string {

@@ -53,7 +53,7 @@ export function propertyLocationListing(
     const { items, nextCursor } = await listPropertyLocations(db, company, { ...view, ...page });
     return { items: items.flatMap(yearsAt), nextCursor };
   });
-  return { columns: [...YEAR_AT_LOCATION, date('As of', () => view.date)], rows };
+  return { columns: [date('As of', () => view.date), ...YEAR_AT_LOCATION], rows };
 }
 
 export function propertyAssetListing(
@@ -61,7 +61,7 @@ export function propertyAssetListing(
   view: View,
 ): Listing<PropertyAsset> {
   const rows = rowsByLargePages((page) => listPropertyAssets(db, company, { ...view, ...page }));
-  return { columns: [...ASSET, date('As of', () => view.date)], rows };
+  return { columns: [date('As of', () => view.date), ...ASSET], rows };
 }
 
 function yearsAt({ accountName, name, address, years }: PropertyLocation): YearAtLocation[] {

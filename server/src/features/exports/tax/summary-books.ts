@@ -39,7 +39,7 @@ export function disposalLines({ disposals, totals }: TaxReport): Line[] {
   const { assetCount, lackingCount, proceedsCents, gainCents } = disposals;
   // A disposal with only its proceeds or only its book value known is in that sum, but not the gain.
   const unmatchedCents = gainCents - (proceedsCents - totals.disposalsCents);
-  const unmatched = line('Taken out, as the gain is unknown', 'money', unmatchedCents);
+  const unmatched = line('Adjustment to leave out the unknown ones', 'money', unmatchedCents);
   return [
     heading('Disposals'),
     line('Assets disposed of', 'number', assetCount),

@@ -105,7 +105,7 @@ function paymentLines({ payments }: TaxReport): Line[] {
 
 function propertyLines(property: Totals['property']): Line[] {
   return [
-    heading('Property listing'),
+    heading('Property listing (with all corrections to date)'),
     line('As of', 'date', property.date),
     line('Assets held then', 'number', property.assetCount),
     line('Of them, without a cost', 'number', property.lackingCostCount),

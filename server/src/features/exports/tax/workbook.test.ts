@@ -81,7 +81,7 @@ describe('a year whose cost was corrected after it was filed', () => {
     expect(summary).toMatchObject({
       Proceeds: 100,
       'Less book value at disposal': 1366.68,
-      'Taken out, as the gain is unknown': 683.34,
+      'Adjustment to leave out the unknown ones': 683.34,
       'Gain or loss': -583.34,
     });
   });
