@@ -10,7 +10,8 @@ export type Ask = (topic: string, question: Pick<Question, 'message' | 'options'
 export interface Column {
   field: ImportField;
   header: string;
-  cells: Cell[];
+  /** Read on demand, so that only one column of a file is in memory at a time. */
+  cells: () => Cell[];
   today: CalendarDate;
   currency: string;
   ask: Ask;

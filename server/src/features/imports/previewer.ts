@@ -1,8 +1,9 @@
 import pLimit from 'p-limit';
 import { Piscina } from 'piscina';
-import { ApiError, errors } from '../../errors.ts';
+import { ApiError } from '../../errors.ts';
 import type { PreviewRequest } from './preview-import.ts';
 import type { PreviewResult, PreviewTask } from './preview-worker.ts';
+import { tooMuchToRead } from './reading/packed-texts.ts';
 
 const LARGE_THREAD_BYTES = 100 * 1024 * 1024;
 
@@ -53,5 +54,5 @@ function createPool(): Piscina<PreviewTask, PreviewResult> {
 
 function explainLackOfMemory(error: NodeJS.ErrnoException): never {
   if (error.code !== 'ERR_WORKER_OUT_OF_MEMORY') throw error;
-  throw errors.invalid({ file: 'This has too many cells to read. Split it into smaller files.' });
+  throw tooMuchToRead();
 }

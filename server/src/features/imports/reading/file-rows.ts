@@ -2,6 +2,8 @@ import type { Cell } from '@tracking/domain/import/cell';
 import { TOP_ROWS } from '@tracking/domain/import/find-header';
 import { MAX_IMPORT_ROWS } from '@tracking/domain/schemas/import';
 import { errors, type ApiError } from '../../../errors.ts';
+import { FileRow } from './file-row.ts';
+import { PackedTexts } from './packed-texts.ts';
 
 /** Excel can save a sheet's empty rows too, down to its last. */
 export const ROWS_OF_A_SHEET = 1_048_576;
@@ -10,25 +12,24 @@ const MAX_ROWS = MAX_IMPORT_ROWS + TOP_ROWS;
 /** Bounds the memory that a file can take. */
 const MAX_CELLS = 25 * MAX_ROWS;
 
-export interface FileRow {
-  /** As a spreadsheet numbers it: from 1, with titles and empty rows counted. */
-  row: number;
-  cells: Cell[];
-  /** Why the row as a whole cannot be trusted. */
-  problem?: string;
-}
-
 /** Keeps the rows that hold something, and refuses a file as soon as it has too many. */
 export class FileRows {
   readonly rows: FileRow[] = [];
-  private cellCount = 0;
+  private readonly texts = new PackedTexts();
+  private readonly unpack: (position: number) => Cell;
 
-  add(row: FileRow): void {
-    if (row.cells.every((cell) => cell === '')) return;
-    this.rows.push(row);
-    this.cellCount += row.cells.length;
+  /** Each cell is added as a text. `cellOf` gives the cell that such a text stands for. */
+  constructor(cellOf: (text: string) => Cell = (text) => text) {
+    this.unpack = (position) => cellOf(this.texts.get(position));
+  }
+
+  add(row: number, cells: string[]): void {
+    if (cells.every((cell) => cell === '')) return;
+    const range = { start: this.texts.length, length: cells.length, unpack: this.unpack };
+    this.rows.push(new FileRow(row, range));
+    for (const cell of cells) this.texts.add(cell);
     if (this.rows.length > MAX_ROWS) throw tooManyRows();
-    if (row.cells.length > MAX_COLUMNS || this.cellCount > MAX_CELLS) throw tooManyColumns();
+    if (cells.length > MAX_COLUMNS || this.texts.length > MAX_CELLS) throw tooManyColumns();
   }
 }
 

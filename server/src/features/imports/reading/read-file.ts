@@ -2,7 +2,7 @@ import type { ImportKind } from '@tracking/domain/import/fields';
 import { findHeader, TOP_ROWS } from '@tracking/domain/import/find-header';
 import { MAX_IMPORT_BYTES } from '@tracking/domain/schemas/import';
 import { errors } from '../../../errors.ts';
-import type { FileRow } from './file-rows.ts';
+import type { FileRow } from './file-row.ts';
 import { readSheet } from './read-sheet.ts';
 import { readTextFile } from './read-text-file.ts';
 import { openWorkbook, type Sheet, type Workbook } from './workbook.ts';
@@ -43,7 +43,7 @@ export async function readFile(
   if (other)
     throw errors.invalid({ file: `This is ${other.what}. Save the list as .xlsx or CSV.` });
   if (!start.startsWith(ZIP_START)) {
-    return { sheets: [], sheet: null, rows: readTextFile(file, encoding, kind) };
+    return { sheets: [], sheet: null, rows: await readTextFile(file, encoding, kind) };
   }
 
   const workbook = await openWorkbook(file);

@@ -1,4 +1,4 @@
-import { textOf } from '@tracking/domain/import/cell';
+import { textOf, type Cell } from '@tracking/domain/import/cell';
 import type { Ask } from '@tracking/domain/import/column';
 import { readerOf } from '@tracking/domain/import/field-rules';
 import type { ImportKind, ImportValues } from '@tracking/domain/import/fields';
@@ -12,9 +12,10 @@ import {
 } from '@tracking/domain/schemas/import';
 import { storableText } from '@tracking/domain/text';
 import type { CalendarDate } from '@tracking/domain/time';
-import { errors } from '../../../errors.ts';
+import { errors, type ApiError } from '../../../errors.ts';
 import { checkColumns, checkDefaults, type Defaults } from './check-choices.ts';
-import { tooManyRows, type FileRow } from './file-rows.ts';
+import type { FileRow } from './file-row.ts';
+import { tooManyRows } from './file-rows.ts';
 import { Questions } from './questions.ts';
 import { readFile } from './read-file.ts';
 import { tableOf, type UsedColumn } from './table.ts';
@@ -55,7 +56,9 @@ export interface List {
 export async function readList(file: Uint8Array, options: ReadOptions): Promise<List> {
   const { kind, encoding, choices, today, currency } = options;
   const { sheets, sheet, rows } = await readFile(file, { kind, encoding, sheet: choices.sheet });
-  const { headers, headerRow, hasKnownHeader, records } = tableOf(rows, kind);
+  const table = tableOf(rows, kind);
+  if (!table) throw nothingToRead(choices.sheet);
+  const { headers, headerRow, hasKnownHeader, records } = table;
 
   const fields = choices.columns ?? matchHeaders(headers, kind);
   checkColumns(fields, headers.length, kind);
@@ -74,7 +77,7 @@ export async function readList(file: Uint8Array, options: ReadOptions): Promise<
   const usedColumns = fields.flatMap((field, index) => {
     if (field === null) return [];
     const header = headers[index] ?? '';
-    const cells = records.map((record) => record.cells[index] ?? '');
+    const cells = (): Cell[] => records.map((record) => record.cell(index));
     const ask = questions.about(field, `${sheetIndex}:${index}`);
     return { index, field, read: readerOf({ field, header, cells, today, currency, ask }) };
   });
@@ -98,6 +101,14 @@ export async function readList(file: Uint8Array, options: ReadOptions): Promise<
   };
 }
 
+function nothingToRead(chosenSheet: string | null): ApiError {
+  return chosenSheet === null
+    ? errors.invalid({ file: 'This is empty. Choose a file that holds a list.' })
+    : errors.invalid({
+        sheet: `The sheet "${chosenSheet}" is empty. Choose one that holds a list.`,
+      });
+}
+
 /** A list without headers would otherwise lose its first record. */
 function isRecord({ row }: FileRow, ask: Ask): boolean {
   const answer = ask('header', {
@@ -112,8 +123,8 @@ function isRecord({ row }: FileRow, ask: Ask): boolean {
 
 function examplesOf(records: FileRow[], index: number): string[] {
   const examples = new Set<string>();
-  for (const { cells } of records) {
-    const cell = cells[index];
+  for (const record of records) {
+    const cell = record.cell(index);
     if (cell) examples.add(textOf(cell));
     if (examples.size === EXAMPLE_COUNT) break;
   }
@@ -135,7 +146,7 @@ function readRecord(
   if (record.problem) problems.row = { cell: '', message: record.problem };
 
   for (const { index, field, read } of usedColumns) {
-    const reading = read(record.cells[index] ?? '');
+    const reading = read(ownCells[index] ?? '');
     if (reading === null) continue;
     if ('value' in reading) values[field] = reading.value;
     else problems[field] = { cell: cells[index] ?? '', message: reading.problem };

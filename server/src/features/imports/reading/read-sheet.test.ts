@@ -158,6 +158,14 @@ test('a sheet that the workbook lacks is refused', async () => {
   expect(await refusalOf(SEVERAL_SHEETS, { sheet: 'Vans' })).toHaveProperty('sheet');
 });
 
+test('a chosen sheet that is empty is refused by its name', async () => {
+  const file = workbookOf([{ rows: ASSETS }, { name: 'Vans', rows: [] }]);
+
+  expect(await refusalOf(file, { sheet: 'Vans' })).toEqual({
+    sheet: 'The sheet "Vans" is empty. Choose one that holds a list.',
+  });
+});
+
 const WORKBOOK = workbookOf([{ rows: ASSETS }]);
 
 test.each([

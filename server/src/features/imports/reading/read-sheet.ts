@@ -1,16 +1,12 @@
 import type { Cell } from '@tracking/domain/import/cell';
 import { damagedWorkbook, type Attributes } from './archive.ts';
 import { columnIndexOf } from './cell-address.ts';
-import {
-  FileRows,
-  MAX_COLUMNS,
-  ROWS_OF_A_SHEET,
-  tooManyColumns,
-  type FileRow,
-} from './file-rows.ts';
+import type { FileRow } from './file-row.ts';
+import { FileRows, MAX_COLUMNS, ROWS_OF_A_SHEET, tooManyColumns } from './file-rows.ts';
 import { fillMergedCells } from './merged-cells.ts';
 import { generalStyle } from './number-styles.ts';
 import { plainText, RichText } from './rich-text.ts';
+import { packCell, unpackCell, type SheetCell } from './sheet-cell.ts';
 import type { Sheet, Workbook } from './workbook.ts';
 
 /** A `<c>` element: `r` is its address, `t` its type and `s` its style. */
@@ -32,10 +28,10 @@ export async function readSheet(
   sheet: Sheet,
   enoughRows = Infinity,
 ): Promise<FileRow[]> {
-  const found = new FileRows();
+  const found = new FileRows((packed) => unpackCell(packed, workbook.strings));
   const mergedRanges: string[] = [];
   const richText = new RichText();
-  let current: FileRow = { row: 0, cells: [] };
+  let current: { row: number; cells: SheetCell[] } = { row: 0, cells: [] };
   let stored: StoredCell = { attributes: {}, value: null, hasFormula: false };
 
   await workbook.archive.readXml(sheet.path, {
@@ -49,7 +45,7 @@ export async function readSheet(
       else if (element === 'f') stored.hasFormula = true;
       else if (element === 'is') stored.value = richText.take();
       else if (element === 'c') place(cellOf(stored, workbook), stored.attributes.r, current.cells);
-      else if (element === 'row') found.add(current);
+      else if (element === 'row') found.add(current.row, current.cells.map(packCell));
       else richText.add(element, text);
     },
     hasEnough: () => found.rows.length >= enoughRows,
@@ -65,16 +61,18 @@ function rowAfter(previous: number, stated: string | undefined): number {
   return row;
 }
 
-function cellOf({ attributes, value, hasFormula }: StoredCell, workbook: Workbook): Cell {
+function cellOf({ attributes, value, hasFormula }: StoredCell, workbook: Workbook): SheetCell {
   const { t: type = 'n', s: style = '0' } = attributes;
   if (type === 'str' && value !== null) return plainText(value);
   if (!value) return hasFormula ? UNCALCULATED : '';
 
   switch (type) {
     case 's': {
-      const text = workbook.strings[Number(value)];
-      if (text === undefined) throw damagedWorkbook();
-      return text;
+      const index = Number(value);
+      if (!Number.isInteger(index) || index < 0 || index >= workbook.strings.length) {
+        throw damagedWorkbook();
+      }
+      return workbook.strings.get(index) === '' ? '' : index;
     }
     case 'n': {
       const cellFor = workbook.styles[Number(style)] ?? generalStyle;
@@ -90,7 +88,7 @@ function cellOf({ attributes, value, hasFormula }: StoredCell, workbook: Workboo
 }
 
 /** A sheet leaves its empty cells out. A cell with no address follows the one before. */
-function place(cell: Cell, address: string | undefined, cells: Cell[]): void {
+function place(cell: SheetCell, address: string | undefined, cells: SheetCell[]): void {
   if (address && cell === '') return;
   const index = address ? columnIndexOf(address) : cells.length;
   if (index >= MAX_COLUMNS) throw tooManyColumns();

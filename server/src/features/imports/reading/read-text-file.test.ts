@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { read, refusalOf } from '../../../../testing/lists.ts';
+import { PIECE_BYTES } from './decode-text.ts';
 
 test.each([
   ['commas', 'code,name\nBR-001,"Brewer, twin"'],
@@ -99,4 +100,36 @@ test('a row with a cell too many keeps it, and adds no column', async () => {
 
   expect(rows[0]?.cells).toEqual(['BR-001', 'Brewer', 'twin']);
   expect(columns).toHaveLength(2);
+});
+
+test.each([
+  ['a CRLF', '\r\nBR-002'],
+  ['a letter of several bytes', '’'],
+  ['a quoted cell of two lines', '""urn'],
+])('a piece of the file may end inside %s', async (_, split) => {
+  const lines = '\r\nBR-002,"Joe’s\r\n""urn"""';
+  const bytesInFirstPiece = Buffer.from(lines).indexOf(split) + 1;
+  const top = 'Code,Name\r\nBR-001,Urn'.padEnd(PIECE_BYTES - bytesInFirstPiece);
+
+  const { rows } = await read(top + lines);
+
+  expect(rows).toMatchObject([
+    { row: 2, cells: ['BR-001', 'Urn'] },
+    { row: 3, cells: ['BR-002', 'Joe’s\n"urn"'] },
+  ]);
+});
+
+test('a wrong encoding is noticed far down a file', async () => {
+  const longRow = 'BR-001,Urn'.padEnd(PIECE_BYTES);
+  const file = Buffer.from(`Code,Name\n${longRow}\n${longRow}\nBR-002,Café\n`, 'latin1');
+
+  expect(await refusalOf(file)).toHaveProperty('encoding');
+});
+
+test('a quote that stays open for megabytes is refused by its row', async () => {
+  const rows = `BR-003,${'Urn '.repeat(250)}\n`.repeat(6000);
+
+  const refusal = await refusalOf(`Code,Name\nBR-001,Urn\nBR-002,"Urn\n${rows}BR-004,Monitor 27"`);
+
+  expect(refusal.file).toContain('Row 3 has a cell that starts with a quote');
 });

@@ -1,73 +1,62 @@
+import { Readable } from 'node:stream';
 import type { ImportKind } from '@tracking/domain/import/fields';
-import { findHeader, likeliestFirst } from '@tracking/domain/import/find-header';
-import { ENCODINGS } from '@tracking/domain/schemas/import';
+import { findHeader, likeliestFirst, TOP_ROWS } from '@tracking/domain/import/find-header';
 import { unprotectCell } from '@tracking/domain/spreadsheet-text';
 import Papa from 'papaparse';
 import { errors, type ApiError } from '../../../errors.ts';
-import {
-  FileRows,
-  ROWS_OF_A_SHEET,
-  tooManyColumns,
-  tooManyRows,
-  type FileRow,
-} from './file-rows.ts';
+import { decodeText } from './decode-text.ts';
+import type { FileRow } from './file-row.ts';
+import { FileRows, ROWS_OF_A_SHEET, tooManyRows } from './file-rows.ts';
 import { markShiftedRows } from './shifted-rows.ts';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const DELIMITER_LINE = /^"?sep=(.)"?[,;\t]*\r?\n/i;
 const CONTENT = /[^\s,;|]/;
-const ENDLESS_LINE = /(?:^|\n)[^\n]{1000000}/;
-const MOST_SHARED_TEXTS = 1000;
 const SAMPLE_LENGTH = 64 * 1024;
+const LONGEST_ROW = 5_000_000;
 // How other programs keep Excel from dropping the zeros of ="000420".
 const TEXT_FORMULA = /^="([^"]*)"$/;
 
-export function readTextFile(file: Uint8Array, encoding: string, kind: ImportKind): FileRow[] {
-  // Replacing CRLF too would copy most files. Its CR is trimmed off the row's last cell.
-  const wholeText = decode(file, encoding).replace(/\r(?!\n)/g, '\n');
+export async function readTextFile(
+  file: Uint8Array,
+  encoding: string,
+  kind: ImportKind,
+): Promise<FileRow[]> {
+  const [firstPiece = ''] = decodeText(file, encoding);
+  const [delimiterLine = '', namedDelimiter] = DELIMITER_LINE.exec(firstPiece) ?? [];
   // Excel shows no row for its `sep=` line, so it is not counted.
-  const [delimiterLine = '', namedDelimiter] = DELIMITER_LINE.exec(wholeText) ?? [];
-  const text = wholeText.slice(delimiterLine.length);
-  if (!CONTENT.test(text)) return [];
-  // Splitting such a line into cells could take more memory than the server has.
-  if (ENDLESS_LINE.test(text)) throw tooManyColumns();
-  const delimiter = namedDelimiter ?? delimiterOf(text, kind);
+  const readPieces = (): IteratorObject<string> =>
+    decodeText(file, encoding).map((piece, index) =>
+      index === 0 ? piece.slice(delimiterLine.length) : piece,
+    );
 
-  const rows = splitIntoRows(text, delimiter);
+  if (!readPieces().some((piece) => CONTENT.test(piece))) return [];
+  const delimiter = namedDelimiter ?? delimiterOf(sampleOf(readPieces()), kind);
+
+  const rows = await splitIntoRows(readPieces(), delimiter);
   const header = findHeader(rows, kind);
   if (header) markShiftedRows(rows.slice(header.index), delimiter);
   return rows;
 }
 
-function decode(file: Uint8Array, encoding: string): string {
-  let text: string;
-  try {
-    text = new TextDecoder(encoding, { fatal: true }).decode(file);
-  } catch {
-    throw wrongEncoding(encoding);
+function sampleOf(pieces: Iterable<string>): string {
+  let sample = '';
+  for (const piece of pieces) {
+    sample += piece;
+    if (sample.length >= SAMPLE_LENGTH) break;
   }
-  // UTF-16 passes as most other encodings, with a NUL beside every letter.
-  if (/\0.\0/.test(text.slice(0, SAMPLE_LENGTH))) throw wrongEncoding(encoding);
-  return text;
-}
-
-function wrongEncoding(encoding: string): ApiError {
-  const name = ENCODINGS[encoding] ?? encoding;
-  return errors.invalid({
-    encoding: `This file is not saved as ${name}. Choose how it was saved.`,
-  });
+  return sample.slice(0, SAMPLE_LENGTH);
 }
 
 /** The one that gives the best header. Counting marks would be misled by decimal commas. */
-function delimiterOf(text: string, kind: ImportKind): string {
-  const sample = text.slice(0, SAMPLE_LENGTH);
+function delimiterOf(sample: string, kind: ImportKind): string {
   const trials = DELIMITERS.flatMap((delimiter) => {
     const { data } = Papa.parse<string[]>(sample, {
       delimiter,
       newline: '\n',
       skipEmptyLines: 'greedy',
     });
-    const rows = data.map((cells) => ({ cells: cells.map(cellText) }));
+    const rows = data.slice(0, TOP_ROWS).map((cells) => ({ cells: cells.map(cellText) }));
     const header = findHeader(rows, kind);
     return header ? { delimiter, header } : [];
   });
@@ -75,38 +64,41 @@ function delimiterOf(text: string, kind: ImportKind): string {
   return trials[0]?.delimiter ?? ',';
 }
 
-function splitIntoRows(text: string, delimiter: string): FileRow[] {
+function splitIntoRows(pieces: Iterable<string>, delimiter: string): Promise<FileRow[]> {
+  const text = Readable.from(pieces);
   const found = new FileRows();
-  const shared = sharedTexts();
   let row = 0;
-  Papa.parse<string[]>(text, {
-    delimiter,
-    newline: '\n',
-    // Fast mode splits the whole text before the first row can be counted.
-    fastMode: false,
-    step: ({ data, errors: quoteErrors }) => {
-      row += 1;
-      if (row > ROWS_OF_A_SHEET) throw tooManyRows();
-      if (quoteErrors.length > 0) {
-        throw errors.invalid({
-          file: `Row ${row} has a cell that starts with a quote (") and does not end with one, so the rows after it cannot be told apart. Close or remove the quote.`,
-        });
-      }
-      found.add({ row, cells: data.map(cellText).map(shared) });
-    },
+  let lengthSinceRow = 0;
+
+  return new Promise((resolve, reject) => {
+    Papa.parse<string[]>(text, {
+      delimiter,
+      newline: '\n',
+      step: ({ data, errors: quoteErrors }) => {
+        row += 1;
+        lengthSinceRow = 0;
+        if (row > ROWS_OF_A_SHEET) throw tooManyRows();
+        if (quoteErrors.length > 0) throw unclosedQuote(row);
+        found.add(row, data.map(cellText));
+      },
+      complete: () => resolve(found.rows),
+      error: (error) => {
+        text.destroy();
+        reject(error);
+      },
+    });
+    // The parser would hold all that follows an open quote, and read it again with each piece.
+    text.on('data', (piece: string) => {
+      lengthSinceRow += piece.length;
+      if (lengthSinceRow > LONGEST_ROW) text.destroy(unclosedQuote(row + 1));
+    });
   });
-  return found.rows;
 }
 
-/** Most columns repeat a few texts, which need to be in memory only once. */
-function sharedTexts(): (text: string, column: number) => string {
-  const columns: Map<string, string>[] = [];
-  return (text, column) => {
-    const texts = (columns[column] ??= new Map<string, string>());
-    const known = texts.get(text);
-    if (known === undefined && texts.size < MOST_SHARED_TEXTS) texts.set(text, text);
-    return known ?? text;
-  };
+function unclosedQuote(row: number): ApiError {
+  return errors.invalid({
+    file: `Row ${row} has a cell that starts with a quote (") and does not end with one, so the rows after it cannot be told apart. Close or remove the quote.`,
+  });
 }
 
 function cellText(cell: string): string {

@@ -3,8 +3,7 @@ import type { CellReader } from '@tracking/domain/import/column';
 import type { ImportField, ImportKind } from '@tracking/domain/import/fields';
 import { findHeader } from '@tracking/domain/import/find-header';
 import { matchHeaders } from '@tracking/domain/import/match-headers';
-import { errors } from '../../../errors.ts';
-import type { FileRow } from './file-rows.ts';
+import type { FileRow } from './file-row.ts';
 
 const RULED_LINE = /^[-–—=_*~`]*$/;
 
@@ -22,26 +21,30 @@ interface Table {
   records: FileRow[];
 }
 
-/** Leaves out the titles, and marks the rows under the header that are not records. */
-export function tableOf(rows: FileRow[], kind: ImportKind): Table {
+/**
+ * Leaves out the titles, and marks the rows under the header that are not records.
+ * Null when there are no rows.
+ */
+export function tableOf(rows: FileRow[], kind: ImportKind): Table | null {
   const header = findHeader(rows, kind);
   const headerRow = header && rows[header.index];
-  if (!headerRow) throw errors.invalid({ file: 'This is empty. Choose a file that holds a list.' });
+  if (!headerRow) return null;
 
   const records = rows.slice(header.index + 1);
   const soundRows = [headerRow, ...records].filter((row) => !row.problem);
   const width = soundRows.reduce((widest, row) => Math.max(widest, widthOf(row)), 0);
-  const headers = Array.from({ length: width }, (_, index) => textOf(headerRow.cells[index] ?? ''));
+  const headers = Array.from({ length: width }, (_, index) => textOf(headerRow.cell(index)));
 
   for (const record of records) {
-    const repeatsHeaders = headers.every((name, index) => name === (record.cells[index] ?? ''));
+    const repeatsHeaders = headers.every((name, index) => name === record.cell(index));
     if (repeatsHeaders) record.problem = 'This row repeats the headers.';
     if (isRuledLine(record)) record.problem = 'This row is only a ruled line.';
   }
 
   const problem = `This row is above the headers in row ${headerRow.row}. Give each list its own file.`;
   const earlierRecords = recordsAmongTitles(rows.slice(0, header.index), kind);
-  records.unshift(...earlierRecords.map((record) => ({ ...record, problem })));
+  for (const record of earlierRecords) record.problem = problem;
+  records.unshift(...earlierRecords);
 
   return { headerRow, headers, hasKnownHeader: header.known > 0, records };
 }
@@ -56,10 +59,15 @@ function recordsAmongTitles(rows: FileRow[], kind: ImportKind): FileRow[] {
   return start === -1 ? [] : rows.slice(start + 1);
 }
 
-function widthOf({ cells }: FileRow): number {
-  return cells.findLastIndex((cell) => cell !== '') + 1;
+function widthOf(row: FileRow): number {
+  let width = row.length;
+  while (width > 0 && row.cell(width - 1) === '') width -= 1;
+  return width;
 }
 
-function isRuledLine({ cells }: FileRow): boolean {
-  return cells.every((cell) => RULED_LINE.test(textOf(cell)));
+function isRuledLine(row: FileRow): boolean {
+  for (let index = 0; index < row.length; index++) {
+    if (!RULED_LINE.test(textOf(row.cell(index)))) return false;
+  }
+  return true;
 }

@@ -2,7 +2,7 @@ import { textOf } from '@tracking/domain/import/cell';
 import { saysNotKnown } from '@tracking/domain/import/column';
 import type { ImportField } from '@tracking/domain/import/fields';
 import { plainlyTyped, storableText } from '@tracking/domain/text';
-import type { FileRow } from './file-rows.ts';
+import type { FileRow } from './file-row.ts';
 import type { UsedColumn } from './table.ts';
 
 const MENTIONS_TOTAL = /\b(?:sub)?totals?\b/i;

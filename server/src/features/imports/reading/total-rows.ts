@@ -1,6 +1,6 @@
 import type { Ask } from '@tracking/domain/import/column';
 import { countOf } from '@tracking/domain/text';
-import type { FileRow } from './file-rows.ts';
+import type { FileRow } from './file-row.ts';
 import type { UsedColumn } from './table.ts';
 import { totalLabelOf } from './total-label.ts';
 
@@ -48,8 +48,8 @@ export function markTotals(records: FileRow[], columns: UsedColumn[], ask: Ask):
   for (const { record } of doubtful) record.problem = PROBLEM;
 }
 
-function centsOf({ cells }: FileRow, column: UsedColumn | undefined): number {
-  const reading = column?.read(cells[column.index] ?? '');
+function centsOf(record: FileRow, column: UsedColumn | undefined): number {
+  const reading = column?.read(record.cell(column.index));
   return reading && 'value' in reading ? Number(reading.value) : 0;
 }
 
