@@ -10,7 +10,7 @@ const LARGE_PAGE_SIZE = 20_000;
 
 const ONE_PAGE: PageQuery = { cursor: undefined, limit: 1e9 };
 
-/** All rows of a list. At most one batch is read ahead, and no connection is held between two. */
+/** All rows of a list. At most one query runs ahead, and none keeps its connection for the next. */
 export interface Batches<Row> {
   batches(): AsyncGenerator<Row[]>;
 }
@@ -26,6 +26,7 @@ export interface Rows<Row> extends Batches<Row> {
 export function rowsByIds<Row extends { id: string }>(
   ids: string[],
   read: (ids: string[]) => Promise<Row[]>,
+  idsPerRead = BATCH_SIZE,
 ): Rows<Row> {
   async function readInOrder(batchOfIds: string[]): Promise<Row[]> {
     const rows = await read(batchOfIds);
@@ -38,14 +39,14 @@ export function rowsByIds<Row extends { id: string }>(
     // The database reads the next batch while this one is written.
     async *batches() {
       let current: Promise<Row[]> | undefined;
-      for (const batchOfIds of inBatches(ids)) {
+      for (const batchOfIds of inBatches(ids, idsPerRead)) {
         const next = readInOrder(batchOfIds);
         // A failure is thrown when its batch's turn comes. Unheard until then, it would end the process.
         next.catch(() => {});
-        if (current) yield await current;
+        if (current) yield* rowsOf(await current).batches();
         current = next;
       }
-      if (current) yield await current;
+      if (current) yield* rowsOf(await current).batches();
     },
   };
 }
@@ -89,7 +90,7 @@ export function rowsOf<Row>(items: Row[]): Rows<Row> {
   return {
     areMoreThan: (count) => Promise.resolve(items.length > count),
     async *batches() {
-      for (const batch of inBatches(items)) {
+      for (const batch of inBatches(items, BATCH_SIZE)) {
         yield batch;
         // With no query to wait for, other requests would not get a turn.
         await setImmediate();
@@ -110,8 +111,8 @@ async function* pagesOf<Row>(
   } while (cursor !== undefined);
 }
 
-function* inBatches<Item>(items: Item[]): Generator<Item[]> {
-  for (let start = 0; start < items.length; start += BATCH_SIZE) {
-    yield items.slice(start, start + BATCH_SIZE);
+function* inBatches<Item>(items: Item[], size: number): Generator<Item[]> {
+  for (let start = 0; start < items.length; start += size) {
+    yield items.slice(start, start + size);
   }
 }

@@ -24,6 +24,7 @@ function cellOf<Row>({ type, read }: Column<Row>, row: Row): string {
 
 /** In much of the world `8.875` is a number in the thousands. `8.8750` is not. */
 function unmistakable(value: number): string {
+  if (Number.isSafeInteger(value)) return String(value);
   const digits = allDigits.format(value);
   return /\.\d{3}$/.test(digits) ? `${digits}0` : digits;
 }

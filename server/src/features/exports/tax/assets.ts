@@ -12,6 +12,9 @@ import { CODE_AND_NAME, PLACE } from '../tables/shared-columns.ts';
 import { allGaps, bookGaps, nameGaps, taxGaps } from './lacking.ts';
 import { BOOK_FIGURES } from './roll-forward.ts';
 
+/** Each read goes through all of the company's locations, however few assets it asks for. */
+export const IDS_PER_READ = 2000;
+
 const PURCHASE: Column<TaxAsset>[] = [
   ...CODE_AND_NAME,
   text(FIELD_LABELS.category, (asset) => asset.category),
@@ -90,6 +93,6 @@ export async function taxAssetListing(
   const allIds = await listTaxAssetIds(books, view);
   return {
     columns: view.only ? COLUMNS_OF[view.only] : DEPRECIATED,
-    rows: rowsByIds(allIds, (ids) => readTaxAssets(books, ids)),
+    rows: rowsByIds(allIds, (ids) => readTaxAssets(books, ids), IDS_PER_READ),
   };
 }

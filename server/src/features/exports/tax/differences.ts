@@ -6,6 +6,7 @@ import { money, text, type Column } from '../columns.ts';
 import { rowsByIds } from '../rows.ts';
 import type { ExportContext, Listing } from '../table.ts';
 import { CODE_AND_NAME } from '../tables/shared-columns.ts';
+import { IDS_PER_READ } from './assets.ts';
 import { allGaps, nameGaps } from './lacking.ts';
 
 export const EFFECTS: [label: string, figure: keyof Effect][] = [
@@ -24,7 +25,7 @@ export async function differenceListing(
   const allIds = differing.map(({ id }) => id);
   return {
     columns: differenceColumns(company.currency),
-    rows: rowsByIds(allIds, (ids) => readDifferences(comparison, ids)),
+    rows: rowsByIds(allIds, (ids) => readDifferences(comparison, ids), IDS_PER_READ),
   };
 }
 
