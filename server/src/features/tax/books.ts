@@ -30,20 +30,18 @@ export function currentBooks(db: Database, company: Company, year: number): Book
   const firstDay = sql`${`${year}-01-01`}::date`;
   const lastDay = sql`${`${year}-12-31`}::date`;
   const held = sql<HeldAsset>`(
-    select assets.company_id, ${year}::integer as year,
+    select company_id, ${year}::integer as year,
       id, code, code_key, name, category, search_text,
-      assets.cost_cents, salvage_cents, useful_life_years, purchase_date,
+      cost_cents, salvage_cents, useful_life_years, purchase_date,
       -- A later disposal is no part of this year.
       case when disposed_on <= ${lastDay} then disposed_on end as disposed_on,
       case when disposed_on <= ${lastDay} then delete_reason end as delete_reason,
       case when disposed_on <= ${lastDay} then proceeds_cents end as proceeds_cents,
       ${locationOn(sql`least(disposed_on, ${lastDay})`, company.timeZone)} as location_id,
       use_tax_paid, use_tax_paid as use_tax_paid_by_now,
-      ${owedUseTaxIn(year)} as owed_use_tax
+      ${owedUseTaxIn(company.id, year)} as owed_use_tax
     from assets
-      left join use_tax_payments as payment
-        on (payment.company_id, payment.asset_id) = (assets.company_id, assets.id)
-    where assets.company_id = ${company.id}
+    where company_id = ${company.id}
       and delete_reason is distinct from 'mistake'
       and (purchase_date is null or purchase_date <= ${lastDay})
       and (disposed_on is null or disposed_on >= ${firstDay})
@@ -53,14 +51,21 @@ export function currentBooks(db: Database, company: Company, year: number): Book
 }
 
 /** Paying the tax does not change that a year owed it. Tax paid to the vendor was never owed. */
-function owedUseTaxIn(year: number): RawBuilder<boolean> {
-  const wasFiledAsOwed = sql`exists (
-    select from filed_assets as filed
-    where (filed.company_id, filed.year, filed.id) = (assets.company_id, ${year}, assets.id)
-      and filed.owed_use_tax
+function owedUseTaxIn(companyId: string, year: number): RawBuilder<boolean> {
+  const payment = sql`
+    select from use_tax_payments
+    where company_id = ${companyId} and asset_id = assets.id and paid_on is not null
+  `;
+  const filedAsOwed = sql`
+    select from filed_assets
+    where company_id = ${companyId} and year = ${year} and id = assets.id and owed_use_tax
+  `;
+  return sql`(
+    not use_tax_paid
+    or exists (${payment} and year >= ${year})
+    -- Paid for an earlier year, but only after this one was filed.
+    or (exists (${payment}) and exists (${filedAsOwed}))
   )`;
-  const wasPaidSince = sql`(payment.year >= ${year} or ${wasFiledAsOwed})`;
-  return sql`not use_tax_paid or (payment.paid_on is not null and ${wasPaidSince})`;
 }
 
 export function filedBooks(db: Database, company: Company, year: number): Books {

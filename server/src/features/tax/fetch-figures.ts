@@ -7,27 +7,24 @@ export type Figures = Pick<
   'category' | 'usefulLifeYears' | 'purchaseDate' | 'disposedOn' | 'costCents' | 'salvageCents'
 >;
 
-/**
- * What depreciation needs of each asset, with its dates cut to the month. Assets that differ only
- * in their amounts travel as one row, which takes half the time of a row for each.
- */
+/** What depreciation needs of each asset. They travel as lists, in half the time of a row each. */
 export async function fetchFigures({ held }: Books): Promise<Iterable<Figures>> {
   const groups = await held
-    .select(['category', 'usefulLifeYears'])
-    .select([monthOf('purchaseDate').as('boughtIn'), monthOf('disposedOn').as('disposedIn')])
+    .select(['usefulLifeYears', 'disposedOn', 'category'])
+    .select(listOf<CalendarDate | null>('purchaseDate').as('purchaseDates'))
     .select(listOf<number | null>('costCents').as('costs'))
     .select(listOf<number>('salvageCents').as('salvages'))
-    .groupBy(['boughtIn', 'usefulLifeYears', 'disposedIn', 'category'])
+    .groupBy(['usefulLifeYears', 'disposedOn', 'category'])
     .execute();
 
   return groups.values().flatMap((group) =>
-    group.costs.map((costCents, index) => ({
+    group.salvages.map((salvageCents, index) => ({
       category: group.category,
       usefulLifeYears: group.usefulLifeYears,
-      purchaseDate: group.boughtIn,
-      disposedOn: group.disposedIn,
-      costCents,
-      salvageCents: group.salvages[index] ?? 0,
+      disposedOn: group.disposedOn,
+      purchaseDate: group.purchaseDates[index] ?? null,
+      costCents: group.costs[index] ?? null,
+      salvageCents,
     })),
   );
 }
@@ -35,8 +32,4 @@ export async function fetchFigures({ held }: Books): Promise<Iterable<Figures>> 
 /** As JSON, which Node reads much faster than PostgreSQL's own arrays. */
 export function listOf<Value>(column: string): RawBuilder<Value[]> {
   return sql`to_json(array_agg(${sql.ref(column)}))`;
-}
-
-function monthOf(dateColumn: string): RawBuilder<CalendarDate | null> {
-  return sql`date_trunc('month', ${sql.ref(dateColumn)}::timestamp)::date`;
 }

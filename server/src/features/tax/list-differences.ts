@@ -5,17 +5,14 @@ import type {
   Difference,
   DifferencePage,
   DifferenceQuery,
-  Effect,
 } from '@tracking/domain/schemas/tax-filing';
 import { sql, type RawBuilder } from 'kysely';
 import { z } from 'zod';
 import type { Database } from '../../db/database.ts';
 import { errors } from '../../errors.ts';
 import { decodeCursor, sortKey, toPage } from '../../http/cursor.ts';
-import { addUpBooks } from './add-up-books.ts';
-import { addUpDisposals } from './add-up-disposals.ts';
-import { addUpUseTax } from './add-up-use-tax.ts';
 import { currentBooks, filedBooks, onlyAssets, type Books } from './books.ts';
+import { addUpAmounts, effectOf } from './effect.ts';
 import { isFiled } from './read-filings.ts';
 import { readTaxAssets } from './read-tax-assets.ts';
 
@@ -30,8 +27,6 @@ interface Differing {
   codeKey: string;
   isPastCursor: boolean;
 }
-
-type Amounts = Record<keyof Effect, number | null>;
 
 const positionSchema = z.tuple([sortKey, id]);
 
@@ -80,8 +75,8 @@ export async function findDiffering(
 
   const { rows } = await sql<Differing>`
     select id, ${codeKey} as code_key, ${isPastCursor} as is_past_cursor
-    from ${withRates(filed)} as filed full join ${withRates(now)} as now using (id)
-    where ${whatCounts('filed')} is distinct from ${whatCounts('now')}
+    from ${whatCounts(filed)} as filed full join ${whatCounts(now)} as now using (id)
+    where filed.facts is distinct from now.facts
       -- An asset that was tagged since, and has no cost, changes no figure.
       and (filed.id is not null or now.cost_cents is not null)
     order by 2, 1
@@ -121,40 +116,17 @@ function beforePayments(books: Books): Books {
   return { ...books, held: books.db.selectFrom(held.as('held')) };
 }
 
-function withRates({ held, places }: Books): RawBuilder<unknown> {
-  return sql`(
-    select held.*, place.use_tax_rate
-    from ${held.selectAll()} as held join ${places} as place on place.id = held.location_id
-  )`;
-}
-
 /** A new name or sticker is no difference, and a place or its rate only where tax was owed. */
-function whatCounts(side: keyof Comparison): RawBuilder<unknown> {
-  const row = sql.table(side);
+function whatCounts({ held, places }: Books): RawBuilder<unknown> {
+  // `offset 0` has PostgreSQL plan this by itself, and so drop the joins that it does not need.
   return sql`(
-    ${row}.category, ${row}.cost_cents, ${row}.salvage_cents, ${row}.useful_life_years,
-    ${row}.purchase_date, ${row}.disposed_on, ${row}.delete_reason, ${row}.proceeds_cents,
-    case when ${row}.owed_use_tax then ${row}.location_id end,
-    case when ${row}.owed_use_tax then ${row}.use_tax_rate end
+    select held.id, code_key, cost_cents, (
+      category, cost_cents, salvage_cents, useful_life_years, purchase_date,
+      disposed_on, delete_reason, proceeds_cents,
+      case when owed_use_tax then location_id end,
+      case when owed_use_tax then use_tax_rate end
+    ) as facts
+    from ${held.selectAll()} as held join ${places} as place on place.id = location_id
+    offset 0
   )`;
-}
-
-async function addUpAmounts(books: Books): Promise<Amounts> {
-  const { totals } = await addUpBooks(books);
-  const { gainCents } = await addUpDisposals(books);
-  const { useTaxCents } = await addUpUseTax(books);
-  return { ...totals, gainCents, useTaxCents };
-}
-
-/** A figure that is unknown is in no total, so here it counts as nothing. */
-function effectOf(filed: Amounts | null, now: Amounts | null): Effect {
-  function changeIn(amount: keyof Effect): number {
-    return (now?.[amount] ?? 0) - (filed?.[amount] ?? 0);
-  }
-  return {
-    depreciationCents: changeIn('depreciationCents'),
-    bookValueCents: changeIn('bookValueCents'),
-    gainCents: changeIn('gainCents'),
-    useTaxCents: changeIn('useTaxCents'),
-  };
 }
