@@ -79,6 +79,25 @@ test("a date that has begun elsewhere, but not in the company's zone, is refused
   expect(reply.body.fields).toEqual({ movedOn: 'The date cannot be in the future.' });
 });
 
+test("a move before one asset's purchase names that asset, and moves none", async () => {
+  const { admin, asset, location, workshop, attemptMove } = await companyWithWorkshop();
+  const newer = await admin.addAsset(location, { code: 'BR-002', purchaseDate: '2026-03-02' });
+
+  const reply = await attemptMove({ assetIds: [asset.id, newer.id], movedOn: '2026-03-01' });
+
+  expect(reply.body.fields).toEqual({
+    movedOn: 'Brewer BR-002 was bought on 2026-03-02, and cannot have moved before then.',
+  });
+  expect(await admin.list(`/assets?locationId=${workshop.id}`)).toEqual([]);
+});
+
+test('a move can be backdated to the day of the purchase', async () => {
+  const { admin, asset, move } = await companyWithWorkshop();
+  await admin.edit(`/assets/${asset.id}`, { purchaseDate: '2026-03-01' });
+
+  expect(await move({ movedOn: '2026-03-01' })).toMatchObject({ movedCount: 1 });
+});
+
 test('a misplaced asset stays red when it is moved to where it is assigned already', async () => {
   const { admin, asset, location, move } = await companyWithWorkshop();
   await admin.scan(asset, { at: metersNorthOf(location, 1000), scannedAt: daysAgo(1) });

@@ -5,7 +5,7 @@ import {
   type MoveResult,
 } from '@tracking/domain/schemas/asset';
 import type { Company } from '@tracking/domain/schemas/company';
-import { dateIn, startOfDayIn } from '@tracking/domain/time';
+import { dateIn, startOfDayIn, type CalendarDate } from '@tracking/domain/time';
 import { logChanges } from '../../db/change-log.ts';
 import { anyOf } from '../../db/conditions.ts';
 import { nameOf } from '../../db/names.ts';
@@ -13,7 +13,10 @@ import type { Write } from '../../db/write.ts';
 import { errors } from '../../errors.ts';
 import { reassignAssets } from '../tracking/reassign-assets.ts';
 
-type MovingAsset = Pick<Asset, 'id' | 'code' | 'name' | 'locationId' | 'deletedAt'>;
+type MovingAsset = Pick<
+  Asset,
+  'id' | 'code' | 'name' | 'locationId' | 'purchaseDate' | 'deletedAt'
+>;
 
 /** Moves all of the assets or none. A backdated move counts from the start of its day. */
 export async function moveAssets(
@@ -40,6 +43,7 @@ export async function moveAssets(
       movedOn: `Backdate at most ${MAX_ASSETS_PER_BACKDATED_MOVE} assets at a time.`,
     });
   }
+  refuseBeforePurchase(assets, movedOn);
   await reassignAssets(write, assetIds, locationId, startOfDayIn(timeZone, movedOn));
   await logBackdating(write, { assetIds, locationId, movedOn });
   const movedSince = elsewhereThan(locationId, await loadLiveAssets(write, assetIds));
@@ -49,6 +53,16 @@ export async function moveAssets(
   };
 }
 
+function refuseBeforePurchase(assets: MovingAsset[], movedOn: CalendarDate): void {
+  for (const { name, code, purchaseDate } of assets) {
+    if (purchaseDate !== null && movedOn < purchaseDate) {
+      throw errors.invalid({
+        movedOn: `${name} ${code} was bought on ${purchaseDate}, and cannot have moved before then.`,
+      });
+    }
+  }
+}
+
 function elsewhereThan(locationId: string, assets: MovingAsset[]): MovingAsset[] {
   return assets.filter((asset) => asset.locationId !== locationId);
 }
@@ -56,7 +70,7 @@ function elsewhereThan(locationId: string, assets: MovingAsset[]): MovingAsset[]
 async function loadLiveAssets(write: Write, ids: string[]): Promise<MovingAsset[]> {
   const assets = await write.db
     .selectFrom('assets')
-    .select(['id', 'code', 'name', 'locationId', 'deletedAt'])
+    .select(['id', 'code', 'name', 'locationId', 'purchaseDate', 'deletedAt'])
     .where('companyId', '=', write.companyId)
     .where('id', '=', anyOf(ids))
     .orderBy('codeKey')
