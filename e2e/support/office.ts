@@ -50,3 +50,8 @@ export function link(page: Page, name: string): Locator {
 export function rows(page: Page): Locator {
   return page.getByRole('row').filter({ has: page.getByRole('cell') });
 }
+
+/** What a list of facts, or a tile, gives for this label. */
+export function fact(page: Page, label: string): Locator {
+  return page.locator(`dt:text-is("${label}") + dd`);
+}

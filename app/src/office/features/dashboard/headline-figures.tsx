@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { ASSET_LIST_PATH } from '../../ui/paths.ts';
 import { QuietLink } from '../../ui/record-links.tsx';
 import { LightsTile, Tile, Tiles, ValueTile } from '../account-list/tiles.tsx';
+import { BookValueTile } from './book-value-tile.tsx';
 import { IDLE_LIST_PATH } from './idle-columns.tsx';
 
 const NON_WORKING_HREF = `${ASSET_LIST_PATH}?working=false`;
@@ -20,6 +21,7 @@ export function HeadlineFigures({ kpis }: { kpis: Kpis }): ReactNode {
         assetCount={kpis.assetCount}
         lackingCostCount={kpis.lackingCostCount}
       />
+      <BookValueTile />
       <ValueTile
         label="Loaned value"
         path={ASSET_LIST_PATH}
