@@ -1,4 +1,4 @@
-import type { Asset } from '@tracking/domain/schemas/asset';
+import type { LitAsset } from '@tracking/domain/schemas/asset';
 import { countOf } from '@tracking/domain/text';
 import type { ReactNode } from 'react';
 import { formatCalendarDate } from '../../../common/calendar-date.ts';
@@ -6,12 +6,13 @@ import { Fact, Facts } from '../../ui/facts.tsx';
 import { Money } from '../../ui/money.tsx';
 import { Muted } from '../../ui/muted.tsx';
 import { Panel } from '../../ui/panel.tsx';
+import { BookValue } from './book-value.tsx';
 
 const NONE = <Muted>None</Muted>;
 const UNKNOWN = <Muted>Unknown</Muted>;
 
 /** A figure that the member may not see is absent from the asset, and so from here. */
-export function AssetDetails({ asset }: { asset: Asset }): ReactNode {
+export function AssetDetails({ asset }: { asset: LitAsset }): ReactNode {
   const { purchaseDate, usefulLifeYears: life, costCents, salvageCents, useTaxPaid } = asset;
 
   return (
@@ -29,6 +30,11 @@ export function AssetDetails({ asset }: { asset: Asset }): ReactNode {
         {salvageCents !== undefined && (
           <Fact label="Salvage value">
             {salvageCents === 0 ? NONE : <Money cents={salvageCents} />}
+          </Fact>
+        )}
+        {costCents !== undefined && asset.deletedAt === null && (
+          <Fact label="Book value today">
+            <BookValue asset={asset} />
           </Fact>
         )}
         {useTaxPaid !== undefined && (

@@ -6,8 +6,8 @@ import { ASSET_LIST_PATH } from '../../ui/paths.ts';
 import { RecordPage } from '../../ui/record-page.tsx';
 import { AssetActions } from './asset-actions.tsx';
 import { AssetDetails } from './asset-details.tsx';
-import { AssetHistory } from './asset-history.tsx';
 import { AssetStatus } from './asset-status.tsx';
+import { AssetTabs } from './asset-tabs.tsx';
 
 const ASSETS = { label: 'Assets', href: ASSET_LIST_PATH };
 
@@ -23,7 +23,7 @@ export default function AssetPage(): ReactNode {
             <AssetStatus asset={asset} />
             <AssetDetails asset={asset} />
           </SimpleGrid>
-          <AssetHistory assetId={asset.id} />
+          <AssetTabs asset={asset} />
         </>
       )}
     </RecordPage>
