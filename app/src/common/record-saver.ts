@@ -11,6 +11,8 @@ export interface Endpoint<Saved> {
   path: string;
   /** There is only one such record, and `path` is its address. */
   isSingle?: true;
+  /** Added to the record's address, where an edit goes to one part of it. */
+  editSuffix?: string;
   /** The list query that finds a record by what is unique to it. */
   queryFor?: (fields: Partial<Saved>) => object;
   /** Fields that the server takes only together. */
@@ -29,7 +31,7 @@ type Save<Saved> = (fields: Partial<Saved>, onCreate?: object) => Promise<SaveRe
  */
 export function createSaver<Saved extends Versioned>(
   api: AxiosInstance,
-  { path, isSingle, queryFor, alwaysSent = [] }: Endpoint<Saved>,
+  { path, isSingle, editSuffix = '', queryFor, alwaysSent = [] }: Endpoint<Saved>,
   opened: Saved | null,
 ): Save<Saved> {
   let known = opened;
@@ -57,7 +59,7 @@ export function createSaver<Saved extends Versioned>(
     const changes = pick(fields, differences(base, fields));
     const body = { ...changes, ...pick(fields, alwaysSent), version: base.version };
     try {
-      const { data } = await api.put<Saved>(pathOf(base), body);
+      const { data } = await api.put<Saved>(pathOf(base) + editSuffix, body);
       known = data;
       return { outcome: 'saved', record: data };
     } catch (error) {

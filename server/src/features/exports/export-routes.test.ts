@@ -66,6 +66,18 @@ test('a deleted asset says what became of it', async () => {
   expect(rows).toMatchObject([{ Code: 'BR-001', Reason: 'Entered by mistake' }]);
 });
 
+test.each([
+  [35_050, '350.50'],
+  [null, ''],
+])('a sale with proceeds of %s cents is exported with "%s"', async (proceedsCents, cell) => {
+  const { admin, asset } = await companyWithOneAsset();
+  await admin.call('DELETE', `/assets/${asset.id}`, { deleteReason: 'sold', proceedsCents });
+
+  const rows = await csvRowsAt(admin, '/exports/assets?deleted=true');
+
+  expect(rows).toMatchObject([{ Proceeds: cell }]);
+});
+
 test('an account whose assets all lack a cost has no loaned value, and not one of 0', async () => {
   const { admin } = await companyWithOneAsset();
 

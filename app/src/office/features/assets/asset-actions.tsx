@@ -6,13 +6,16 @@ import { useIdentity } from '../../store/use-identity.ts';
 import { RefreshButton } from '../../ui/refresh-button.tsx';
 import { PrintLabelsButton } from '../labels/print-labels-button.tsx';
 import { AssetFormDialog } from './asset-form-dialog.tsx';
+import { CorrectDisposalDialog } from './correct-disposal-dialog.tsx';
 import { DeleteAssetDialog } from './delete-asset-dialog.tsx';
 import { MoveAssetsDialog } from './move-assets-dialog.tsx';
 import { RestoreAssetDialog } from './restore-asset-dialog.tsx';
 
+type Action = 'edit' | 'move' | 'delete' | 'correctDisposal' | 'restore';
+
 export function AssetActions({ asset }: { asset: LitAsset }): ReactNode {
   const { member } = useIdentity();
-  const [dialog, setDialog] = useState<'edit' | 'move' | 'delete' | 'restore' | null>(null);
+  const [dialog, setDialog] = useState<Action | null>(null);
   const close = (): void => setDialog(null);
   const mayEdit = can(member, 'editAssets');
   const isLive = asset.deletedAt === null;
@@ -20,6 +23,11 @@ export function AssetActions({ asset }: { asset: LitAsset }): ReactNode {
   return (
     <>
       <RefreshButton />
+      {!isLive && mayEdit && (
+        <Button variant="default" size="xs" onClick={() => setDialog('correctDisposal')}>
+          Correct disposal
+        </Button>
+      )}
       {/* One button for both, so that the focus has somewhere to return to. */}
       {mayEdit && (
         <Button
@@ -45,6 +53,7 @@ export function AssetActions({ asset }: { asset: LitAsset }): ReactNode {
       {dialog === 'edit' && <AssetFormDialog asset={asset} onClose={close} />}
       {dialog === 'move' && <MoveAssetsDialog assets={[asset]} onClose={close} />}
       {dialog === 'delete' && <DeleteAssetDialog asset={asset} onClose={close} />}
+      {dialog === 'correctDisposal' && <CorrectDisposalDialog asset={asset} onClose={close} />}
       {dialog === 'restore' && <RestoreAssetDialog asset={asset} onClose={close} />}
     </>
   );

@@ -1,4 +1,4 @@
-import { Anchor, Text } from '@mantine/core';
+import { Anchor } from '@mantine/core';
 import { describeDeletion } from '@tracking/domain/delete-reasons';
 import { formatDistance, isGoodFix } from '@tracking/domain/distance';
 import type { AssetEvidence, LitAsset } from '@tracking/domain/schemas/asset';
@@ -14,6 +14,8 @@ import { Link } from '../../ui/link.tsx';
 import { Panel } from '../../ui/panel.tsx';
 import { PlaceLinks } from '../../ui/record-links.tsx';
 import { TimeAgo } from '../../ui/time-ago.tsx';
+import { Detail } from './detail.tsx';
+import { DisposalFacts } from './disposal-facts.tsx';
 import { explainLight } from './explain-light.ts';
 
 /** Where the records put an asset, beside what the scans say of it. */
@@ -42,6 +44,7 @@ export function AssetStatus({ asset }: { asset: LitAsset }): ReactNode {
             {disposedOn && ` on ${formatCalendarDate(disposedOn)}`}
           </Fact>
         )}
+        <DisposalFacts asset={asset} />
         <Fact label="Assigned to">
           <PlaceLinks place={asset} />
         </Fact>
@@ -64,14 +67,6 @@ export function AssetStatus({ asset }: { asset: LitAsset }): ReactNode {
         </Fact>
       </Facts>
     </Panel>
-  );
-}
-
-function Detail({ children }: { children: ReactNode }): ReactNode {
-  return (
-    <Text inherit c="dimmed" mt={2}>
-      {children}
-    </Text>
   );
 }
 

@@ -1,12 +1,15 @@
-import { NativeSelect, Text, TextInput } from '@mantine/core';
-import { consequenceOf, DELETE_REASONS, type DeleteReason } from '@tracking/domain/delete-reasons';
-import type { Asset } from '@tracking/domain/schemas/asset';
-import type { AxiosInstance } from 'axios';
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { DeleteReason } from '@tracking/domain/delete-reasons';
+import type { Asset, AssetDeletion } from '@tracking/domain/schemas/asset';
 import type { ReactNode } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
-import { useSave } from '../../store/use-save.ts';
+import { useForm } from 'react-hook-form';
+import { disposalSchema, disposalValues } from '../../../common/disposal-form.ts';
+import { showFailure } from '../../../common/form-errors.ts';
+import { useSignedIn } from '../../store/signed-in.tsx';
+import { useAnnounceSaved } from '../../store/use-save.ts';
 import { useToday } from '../../store/use-today.ts';
 import { Dialog } from '../../ui/dialog.tsx';
+import { DisposalFields } from './disposal-fields.tsx';
 
 interface Purpose {
   verb: string;
@@ -20,7 +23,7 @@ const PURPOSES: Record<'delete' | 'writeOff', Purpose> = {
 };
 
 interface DeleteAssetDialogProps {
-  asset: Pick<Asset, 'id' | 'name' | 'code'>;
+  asset: Asset;
   purpose?: keyof typeof PURPOSES;
   onClose: () => void;
 }
@@ -31,17 +34,23 @@ export function DeleteAssetDialog({
   onClose,
 }: DeleteAssetDialogProps): ReactNode {
   const { verb, done, defaultReason } = PURPOSES[purpose];
+  const { api } = useSignedIn();
+  const announceSaved = useAnnounceSaved();
   const today = useToday();
-  const form = useForm({ defaultValues: { deleteReason: defaultReason, disposedOn: today } });
-  const deleteReason = useWatch({ control: form.control, name: 'deleteReason' });
-  const isDisposal = deleteReason !== 'mistake';
-  const { run, isPending, failure } = useSave(onClose);
-  const dateError = failure?.fields?.disposedOn;
+  const form = useForm({
+    resolver: zodResolver(disposalSchema(asset.purchaseDate, today)),
+    defaultValues: { ...disposalValues(null, today), deleteReason: defaultReason },
+  });
+  const { errors, isSubmitting } = form.formState;
 
-  async function deleteAsset(api: AxiosInstance): Promise<string> {
-    const data = isDisposal ? form.getValues() : { deleteReason };
-    await api.delete(`/assets/${asset.id}`, { data });
-    return `${done} ${asset.name} ${asset.code}`;
+  async function deleteAsset(deletion: AssetDeletion): Promise<void> {
+    try {
+      await api.delete(`/assets/${asset.id}`, { data: deletion });
+      await announceSaved(`${done} ${asset.name} ${asset.code}`);
+      onClose();
+    } catch (error) {
+      showFailure(form, error);
+    }
   }
 
   return (
@@ -49,29 +58,12 @@ export function DeleteAssetDialog({
       title={`${verb} ${asset.name} ${asset.code}?`}
       submitLabel={`${verb} asset`}
       isDestructive
-      isSubmitting={isPending}
-      problem={dateError ? undefined : failure?.message}
-      onSubmit={() => run(deleteAsset)}
+      isSubmitting={isSubmitting}
+      problem={errors.root?.message}
+      onSubmit={() => void form.handleSubmit(deleteAsset)()}
       onClose={onClose}
     >
-      <NativeSelect
-        label="Why is it being deleted?"
-        data={DELETE_REASONS}
-        data-autofocus
-        {...form.register('deleteReason')}
-      />
-      {isDisposal && (
-        <TextInput
-          type="date"
-          label="Disposal date"
-          max={today}
-          error={dateError}
-          {...form.register('disposedOn')}
-        />
-      )}
-      <Text size="sm" c="dimmed">
-        {consequenceOf(deleteReason)}
-      </Text>
+      <DisposalFields form={form} reasonLabel="Why is it being deleted?" today={today} />
     </Dialog>
   );
 }

@@ -79,6 +79,43 @@ test('a deletion records why and when', async () => {
   expect(await admin.read(asset)).toMatchObject({ deleteReason: 'sold', disposedOn: '2025-06-30' });
 });
 
+test.each([
+  ['350.50', 35_050],
+  ['0', 0],
+  ['', null],
+])('a sale with "%s" typed as its proceeds records %s', async (typed, proceedsCents) => {
+  const { admin, asset } = await companyWithOneAsset();
+  const phone = await startDeleting(admin, 'Sold');
+  await fireEvent.changeText(screen.getByLabelText('Proceeds (USD)'), typed);
+
+  await phone.tap('Delete asset');
+
+  await screen.findByText('No assets here yet');
+  expect(await admin.read(asset)).toMatchObject({ deleteReason: 'sold', proceedsCents });
+});
+
+test('proceeds that are no amount are refused before the question', async () => {
+  const { admin } = await companyWithOneAsset();
+  const phone = await startDeleting(admin, 'Sold');
+  await fireEvent.changeText(screen.getByLabelText('Proceeds (USD)'), 'plenty');
+
+  await phone.tap('Delete asset');
+
+  expect(await screen.findByText(/amount/)).toBeVisible();
+  expect(phone.questions).toEqual([]);
+});
+
+test('bad proceeds do not hold up the deletion of a mistake, which hides them', async () => {
+  const { admin } = await companyWithOneAsset();
+  const phone = await startDeleting(admin, 'Sold');
+  await fireEvent.changeText(screen.getByLabelText('Proceeds (USD)'), 'plenty');
+  await fireEvent.press(screen.getByRole('radio', { name: 'Entered by mistake' }));
+
+  await phone.tap('Delete asset');
+
+  expect(await screen.findByText('No assets here yet')).toBeVisible();
+});
+
 test('a deletion asks first, naming the asset', async () => {
   const { admin, asset } = await companyWithOneAsset();
   const phone = await startDeleting(admin, 'Lost');
@@ -105,7 +142,7 @@ test('a disposal cannot be dated before the purchase', async () => {
 
   await phone.tap('Delete asset');
 
-  expect(screen.getByText('The date cannot be before the purchase date.')).toBeVisible();
+  expect(await screen.findByText('The date cannot be before the purchase date.')).toBeVisible();
   expect(phone.questions).toEqual([]);
 });
 

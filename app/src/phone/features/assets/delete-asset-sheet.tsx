@@ -1,10 +1,12 @@
+import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
-import { consequenceOf, DELETE_REASONS, type DeleteReason } from '@tracking/domain/delete-reasons';
-import { checkDisposalDate } from '@tracking/domain/asset-figures';
+import { consequenceOf, DELETE_REASONS } from '@tracking/domain/delete-reasons';
 import type { Asset, AssetDeletion } from '@tracking/domain/schemas/asset';
 import { dateIn } from '@tracking/domain/time';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
+import { useController, useForm } from 'react-hook-form';
 import { failureOf } from '../../../common/api-failure.ts';
+import { disposalSchema, disposalValues, proceedsWords } from '../../../common/disposal-form.ts';
 import { useSession, useSessionState } from '../../hooks/use-session.ts';
 import { deleteAsset } from '../../store/delete-asset.ts';
 import { Button } from '../../ui/button.tsx';
@@ -13,6 +15,7 @@ import { Notice } from '../../ui/notice.tsx';
 import { RadioGroup } from '../../ui/radio-group.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { Sheet } from '../../ui/sheet.tsx';
+import { FormField } from '../../ui/text-field.tsx';
 import { Text } from '../../ui/text.tsx';
 
 interface DeleteAssetSheetProps {
@@ -23,28 +26,30 @@ interface DeleteAssetSheetProps {
 
 export function DeleteAssetSheet({ asset, onDeleted, onCancel }: DeleteAssetSheetProps): ReactNode {
   const session = useSession();
-  const timeZone = useSessionState(({ company }) => company.timeZone);
+  const { timeZone, currency } = useSessionState(({ company }) => company);
   const today = dateIn(timeZone, session.device.clock.now());
-  const [deleteReason, setDeleteReason] = useState<DeleteReason>('other');
-  const [disposedOn, setDisposedOn] = useState(today);
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(disposalSchema(asset.purchaseDate, today)),
+    defaultValues: disposalValues(null, today),
+  });
+  const reason = useController({ control, name: 'deleteReason' });
+  const date = useController({ control, name: 'disposedOn' });
   const deletion = useMutation({
     mutationFn: (why: AssetDeletion) => deleteAsset(session, asset.id, why),
     onSuccess: onDeleted,
   });
 
-  const isDisposal = deleteReason !== 'mistake';
-  const dateError = checkDisposalDate(disposedOn, asset.purchaseDate, today).disposedOn;
+  const deleteReason = reason.field.value;
   const failure = deletion.isError ? failureOf(deletion.error) : null;
   const consequence = consequenceOf(deleteReason);
 
-  async function confirmAndDelete(): Promise<void> {
-    if (isDisposal && dateError !== undefined) return;
+  async function confirmAndDelete(why: AssetDeletion): Promise<void> {
     const isAgreed = await session.device.confirm({
       title: `Delete ${asset.name} (${asset.code})?`,
       message: consequence,
       confirmLabel: 'Delete',
     });
-    if (isAgreed) deletion.mutate(isDisposal ? { deleteReason, disposedOn } : { deleteReason });
+    if (isAgreed) deletion.mutate(why);
   }
 
   function cancelUnlessUnderway(): void {
@@ -64,7 +69,7 @@ export function DeleteAssetSheet({ asset, onDeleted, onCancel }: DeleteAssetShee
         label="Delete asset"
         large
         busy={deletion.isPending}
-        onPress={() => void confirmAndDelete()}
+        onPress={() => void handleSubmit(confirmAndDelete)()}
       />
     </>
   );
@@ -77,17 +82,26 @@ export function DeleteAssetSheet({ asset, onDeleted, onCancel }: DeleteAssetShee
           label="Why is it being deleted?"
           choices={DELETE_REASONS}
           value={deleteReason}
-          onChange={setDeleteReason}
+          onChange={reason.field.onChange}
         />
-        {isDisposal && (
-          <DateField
-            label="Disposal date"
-            value={disposedOn}
-            min={asset.purchaseDate}
-            max={today}
-            error={dateError}
-            onChange={setDisposedOn}
-          />
+        {deleteReason !== 'mistake' && (
+          <>
+            <DateField
+              label="Disposal date"
+              value={date.field.value}
+              min={asset.purchaseDate}
+              max={today}
+              error={date.fieldState.error?.message}
+              onChange={date.field.onChange}
+            />
+            <FormField
+              control={control}
+              name="proceedsCents"
+              label={`Proceeds (${currency})`}
+              inputMode="decimal"
+              {...proceedsWords(deleteReason)}
+            />
+          </>
         )}
         <Text variant="small" muted>
           {consequence}

@@ -28,6 +28,7 @@ const DELETION: Column<LitAsset>[] = [
   time('Deleted', (asset) => asset.deletedAt),
   text('Reason', ({ deleteReason }) => deleteReason && describeDeletion(deleteReason)),
   date('Disposal date', (asset) => asset.disposedOn),
+  money('Proceeds', (asset) => asset.proceedsCents),
 ];
 
 const IDLE_ASSET: Column<IdleAsset>[] = [

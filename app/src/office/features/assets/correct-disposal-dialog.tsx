@@ -1,0 +1,49 @@
+import type { LitAsset } from '@tracking/domain/schemas/asset';
+import type { ReactNode } from 'react';
+import {
+  disposalSchema,
+  disposalValues,
+  type DisposalValues,
+} from '../../../common/disposal-form.ts';
+import { useRecordForm, type FormRules } from '../../../common/use-record-form.ts';
+import { useSignedIn } from '../../store/signed-in.tsx';
+import { useAnnounceSaved } from '../../store/use-save.ts';
+import { useToday } from '../../store/use-today.ts';
+import { Dialog } from '../../ui/dialog.tsx';
+import { DisposalFields } from './disposal-fields.tsx';
+
+interface CorrectDisposalDialogProps {
+  asset: LitAsset;
+  onClose: () => void;
+}
+
+export function CorrectDisposalDialog({ asset, onClose }: CorrectDisposalDialogProps): ReactNode {
+  const { api } = useSignedIn();
+  const announceSaved = useAnnounceSaved();
+  const today = useToday();
+  const rules: FormRules<DisposalValues, LitAsset> = {
+    endpoint: { path: '/assets', editSuffix: '/disposal' },
+    schema: disposalSchema(asset.purchaseDate, today),
+    valuesOf: (saved) => disposalValues(saved, today),
+  };
+  const { form, save } = useRecordForm(rules, { api, opened: asset });
+  const { errors, isSubmitting } = form.formState;
+
+  async function finish(): Promise<void> {
+    await announceSaved(`Saved ${asset.name} ${asset.code}`);
+    onClose();
+  }
+
+  return (
+    <Dialog
+      title={`Correct the disposal of ${asset.name} ${asset.code}`}
+      submitLabel="Save"
+      isSubmitting={isSubmitting}
+      problem={errors.root?.message}
+      onSubmit={() => void save(finish)}
+      onClose={onClose}
+    >
+      <DisposalFields form={form} reasonLabel="Why was it deleted?" today={today} />
+    </Dialog>
+  );
+}

@@ -1,0 +1,38 @@
+import { resultOfDisposal } from '@tracking/domain/disposal';
+import type { Asset } from '@tracking/domain/schemas/asset';
+import type { ReactNode } from 'react';
+import { Fact } from '../../ui/facts.tsx';
+import { Money } from '../../ui/money.tsx';
+import { Detail } from './detail.tsx';
+import { describeLackingFigures } from './lacking-figures.ts';
+
+/** Nothing unless the asset was disposed of, and the member may see cost. */
+export function DisposalFacts({ asset }: { asset: Asset }): ReactNode {
+  const { disposedOn, proceedsCents } = asset;
+  if (disposedOn === null || proceedsCents === undefined) return null;
+
+  const result = resultOfDisposal({ ...asset, disposedOn, proceedsCents });
+  return (
+    <>
+      <Fact label="Proceeds">
+        <Money cents={result.proceedsCents} />
+      </Fact>
+      <Fact label="Value at disposal">
+        <Money cents={result.valueCents} />
+        {result.valueCents === null && (
+          <Detail>
+            {describeLackingFigures(asset)} An administrator can fill that in from the tax report.
+          </Detail>
+        )}
+      </Fact>
+      <Fact label={nameOfResult(result.gainCents)}>
+        <Money cents={result.gainCents === null ? null : Math.abs(result.gainCents)} />
+      </Fact>
+    </>
+  );
+}
+
+function nameOfResult(gainCents: number | null): string {
+  if (gainCents === null || gainCents === 0) return 'Gain or loss';
+  return gainCents > 0 ? 'Gain' : 'Loss';
+}
