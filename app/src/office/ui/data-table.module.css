@@ -47,6 +47,11 @@
   text-align: end;
 }
 
+.table tfoot td {
+  border-top: 1px solid var(--border-strong);
+  font-weight: 600;
+}
+
 @media (hover: hover) {
   .table tbody tr:hover {
     background: var(--background);
@@ -60,5 +65,22 @@
 
   .table :is(th, td):last-child {
     padding-inline: 0;
+  }
+}
+
+@media print {
+  .table th {
+    position: static;
+    border-bottom: 1px solid var(--border-strong);
+    box-shadow: none;
+  }
+
+  .table tr {
+    break-inside: avoid;
+  }
+
+  /* A footer is repeated on every sheet, where it would pass for that sheet's sum. */
+  .table tfoot {
+    display: table-row-group;
   }
 }

@@ -3,6 +3,7 @@ import { useMediaQuery } from '@mantine/hooks';
 import type { ReactNode } from 'react';
 import { ColumnHeader } from './column-header.tsx';
 import classes from './data-table.module.css';
+import { useIsPrinting } from './use-is-printing.ts';
 
 const SKELETON_ROWS = 8;
 
@@ -17,6 +18,8 @@ export interface Column<Row> {
   sort?: string;
   /** Shown in place of the header's words, such as a box that selects all rows. */
   headerContent?: ReactNode;
+  /** Its cell in a last row of totals. */
+  total?: ReactNode;
 }
 
 export interface TableLayout<Row> {
@@ -45,7 +48,8 @@ export function DataTable<Row extends { id: string }>({
   isOutdated = false,
 }: DataTableProps<Row>): ReactNode {
   const isWide = useMediaQuery('(min-width: 75em)', undefined, { getInitialValueInEffect: false });
-  const columns = isWide ? wideColumns : narrowColumns;
+  const isPrinting = useIsPrinting();
+  const columns = isWide || isPrinting ? wideColumns : narrowColumns;
 
   return (
     <Table className={classes.table} aria-label={label} aria-busy={isOutdated || !rows}>
@@ -68,7 +72,22 @@ export function DataTable<Row extends { id: string }>({
           </Table.Tr>
         ))}
       </Table.Tbody>
+      {rows && columns.some(({ total }) => Boolean(total)) && <TotalsRow columns={columns} />}
     </Table>
+  );
+}
+
+function TotalsRow({ columns }: { columns: Column<never>[] }): ReactNode {
+  return (
+    <Table.Tfoot>
+      <Table.Tr>
+        {columns.map(({ header, total, isFigure }) => (
+          <Table.Td key={header} data-figure={isFigure}>
+            {total}
+          </Table.Td>
+        ))}
+      </Table.Tr>
+    </Table.Tfoot>
   );
 }
 

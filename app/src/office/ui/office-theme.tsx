@@ -1,5 +1,6 @@
 import '@mantine/core/styles.layer.css';
 import './office.css';
+import './print.css';
 import {
   Button,
   colorsTuple,
@@ -16,6 +17,7 @@ import {
 import type { ReactNode } from 'react';
 import { palettes, radius, space } from '../../common/tokens.ts';
 import { colorVariables } from './color-variables.ts';
+import { useIsPrinting } from './use-is-printing.ts';
 
 const theme = createTheme({
   primaryColor: 'accent',
@@ -56,10 +58,16 @@ const theme = createTheme({
   },
 });
 
-/** Light or dark, as the system is. */
+/** Light or dark, as the system is. Paper is always light. */
 export function OfficeTheme({ children }: { children: ReactNode }): ReactNode {
+  const isPrinting = useIsPrinting();
   return (
-    <MantineProvider theme={theme} cssVariablesResolver={colorVariables} defaultColorScheme="auto">
+    <MantineProvider
+      forceColorScheme={isPrinting ? 'light' : undefined}
+      theme={theme}
+      cssVariablesResolver={colorVariables}
+      defaultColorScheme="auto"
+    >
       {children}
     </MantineProvider>
   );

@@ -25,3 +25,14 @@
     padding-inline: var(--mantine-spacing-sm);
   }
 }
+
+@media print {
+  .footer {
+    position: static;
+    break-before: avoid;
+  }
+
+  .pager {
+    height: 1.5rem;
+  }
+}

@@ -1,6 +1,7 @@
 import { MOST_RATES_AT_ONCE } from '@tracking/domain/schemas/use-tax-rates';
 import { countOf } from '@tracking/domain/text';
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
+import { useIsMounted } from '../../store/use-is-mounted.ts';
 import { useSave } from '../../store/use-save.ts';
 
 interface SaveRates {
@@ -19,13 +20,7 @@ export function useSaveRates(locationIds: string[], onSaved: () => void): SaveRa
   const total = locationIds.length;
 
   // Cancel closes the dialog, which stops the parts that are still to be sent.
-  const isOpen = useRef(false);
-  useEffect(() => {
-    isOpen.current = true;
-    return () => {
-      isOpen.current = false;
-    };
-  }, []);
+  const isOpen = useIsMounted();
 
   function run(useTaxRate: number | null): void {
     save.run(async (api) => {

@@ -10,6 +10,7 @@ export function Confirmation(): ReactNode {
       component="section"
       aria-label="Confirmation"
       aria-live="polite"
+      data-screen-only
       pos="fixed"
       inset="auto 16px 64px"
       style={{ zIndex: 'var(--mantine-z-index-overlay)', pointerEvents: 'none' }}

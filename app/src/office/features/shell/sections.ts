@@ -2,6 +2,7 @@ import { can, type Action } from '@tracking/domain/permissions';
 import type { Grants } from '@tracking/domain/schemas/member';
 import type { LucideIcon } from 'lucide-react';
 import Inbox from 'lucide-react/icons/inbox';
+import Landmark from 'lucide-react/icons/landmark';
 import LayoutDashboard from 'lucide-react/icons/layout-dashboard';
 import MapIcon from 'lucide-react/icons/map';
 import MapPin from 'lucide-react/icons/map-pin';
@@ -30,6 +31,7 @@ const SECTIONS: Section[] = [
   { label: 'Accounts', href: '/accounts', icon: Store, access: 'member' },
   { label: 'Locations', href: '/locations', icon: MapPin, access: 'member' },
   { label: 'Map', href: '/map', icon: MapIcon, access: 'member' },
+  { label: 'Tax', href: '/tax', icon: Landmark, access: 'administer' },
   { label: 'Import', href: '/import', icon: Upload, access: 'administer' },
   { label: 'Labels', href: '/labels', icon: QrCode, access: 'editAssets' },
   { label: 'Users', href: '/users', icon: Users, access: 'administer' },

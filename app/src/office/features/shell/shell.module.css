@@ -108,3 +108,19 @@
     --gutter: var(--mantine-spacing-lg);
   }
 }
+
+@media print {
+  .shell {
+    display: block;
+    min-height: 0;
+  }
+
+  .sidebar,
+  .topBar {
+    display: none;
+  }
+
+  .main {
+    padding: 0;
+  }
+}

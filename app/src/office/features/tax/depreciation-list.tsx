@@ -1,0 +1,87 @@
+import type { TaxAsset } from '@tracking/domain/schemas/tax';
+import type { BookTotals, TaxReport } from '@tracking/domain/schemas/tax-report';
+import type { ReactNode } from 'react';
+import { useAddress } from '../../store/use-address.ts';
+import { usePagedList } from '../../store/use-paged-list.ts';
+import { ChoiceFilter } from '../../ui/choice-filter.tsx';
+import type { TableLayout } from '../../ui/data-table.tsx';
+import { Money } from '../../ui/money.tsx';
+import { assetCell, categoryName, dateCell, Detailed, lifeCell } from './cells.tsx';
+import { moneyColumn, reportLayout } from './report-layout.tsx';
+import { ReportList } from './report-list.tsx';
+import { SumLabel } from './sums.tsx';
+import { TaxSearch } from './tax-filters.tsx';
+import { taxViewSchema } from './tax-view.ts';
+
+export function DepreciationList({ report }: { report: TaxReport }): ReactNode {
+  const { view, go } = useAddress(taxViewSchema);
+  const { q, category, sort } = view;
+  const list = usePagedList<TaxAsset>('/tax/assets', { year: report.year, q, category, sort });
+  const totals = q ? undefined : totalsOf(report, category);
+  const choices = report.categories.map((row) => ({
+    value: row.category ?? '',
+    label: categoryName(row.category),
+  }));
+
+  return (
+    <ReportList
+      title={
+        category === undefined
+          ? 'Depreciation per asset'
+          : `Depreciation per asset: ${categoryName(category)}`
+      }
+      description="Straight line, with the months of purchase and disposal counted in full. Opening and closing are book values."
+      filters={
+        <>
+          <TaxSearch placeholder="Name or code" />
+          <ChoiceFilter
+            label="Category"
+            choices={choices}
+            value={category}
+            onChange={(chosen) => go({ category: chosen })}
+          />
+        </>
+      }
+      list={list}
+      layout={{ ...layoutWith(totals), defaultSort: 'code' }}
+      total={totals?.assetCount}
+      empty={{
+        title: 'Nothing to depreciate',
+        description: `No such asset was held in ${report.year}.`,
+      }}
+    />
+  );
+}
+
+function totalsOf(report: TaxReport, category: string | undefined): BookTotals | undefined {
+  if (category === undefined) return report.totals;
+  return report.categories.find((row) => (row.category ?? '') === category);
+}
+
+function layoutWith(totals: BookTotals | undefined): TableLayout<TaxAsset> {
+  return reportLayout<TaxAsset>('Depreciation', {
+    first: {
+      header: 'Asset',
+      cell: assetCell,
+      total: totals && <SumLabel of={totals}>Total</SumLabel>,
+    },
+    details: [
+      { header: 'Purchased', sort: 'purchased', cell: (asset) => dateCell(asset.purchaseDate) },
+      { header: 'Life', isFigure: true, cell: lifeCell },
+      { ...moneyColumn('Cost', 'costCents', totals), sort: 'cost' },
+      moneyColumn('Salvage', 'salvageCents', totals),
+      moneyColumn('Opening', 'openingCents', totals),
+      moneyColumn('Depreciation', 'depreciationCents', totals),
+      moneyColumn('Accumulated', 'accumulatedCents', totals),
+    ],
+    result: { ...moneyColumn('Closing', 'bookValueCents', totals), cell: closingOf },
+  });
+}
+
+function closingOf({ bookValueCents, disposedOn }: TaxAsset): ReactNode {
+  return (
+    <Detailed detail={disposedOn && 'Disposed of'}>
+      <Money cents={bookValueCents} />
+    </Detailed>
+  );
+}

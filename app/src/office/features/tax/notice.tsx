@@ -1,0 +1,13 @@
+import TriangleAlert from 'lucide-react/icons/triangle-alert';
+import type { ReactNode } from 'react';
+import classes from './tax.module.css';
+
+/** Something to know before the figures are relied on. */
+export function Notice({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <div role="note" className={classes.notice}>
+      <TriangleAlert size={16} />
+      <div>{children}</div>
+    </div>
+  );
+}

@@ -1,0 +1,20 @@
+import { Button } from '@mantine/core';
+import type { ReactNode } from 'react';
+import { Tag } from '../../ui/tag.tsx';
+
+interface PayButtonProps {
+  /** Of the row. */
+  name: string;
+  /** A filed year keeps the rows that have been paid since. */
+  isPaid: boolean;
+  onClick: () => void;
+}
+
+export function PayButton({ name, isPaid, onClick }: PayButtonProps): ReactNode {
+  if (isPaid) return <Tag>Paid since</Tag>;
+  return (
+    <Button variant="default" size="compact-xs" aria-label={`Mark paid: ${name}`} onClick={onClick}>
+      Mark paid
+    </Button>
+  );
+}

@@ -1,0 +1,88 @@
+import type { Page } from '@tracking/domain/schemas/page';
+import type {
+  Holding,
+  PropertyAsset,
+  PropertyLocation,
+  PropertyTotals,
+} from '@tracking/domain/schemas/property-tax';
+import type { TaxReport } from '@tracking/domain/schemas/tax-report';
+import { countOf } from '@tracking/domain/text';
+import type { CalendarDate } from '@tracking/domain/time';
+import type { ReactNode } from 'react';
+import { failureOf } from '../../../common/api-failure.ts';
+import { formatCalendarDate } from '../../../common/calendar-date.ts';
+import { useAddress } from '../../store/use-address.ts';
+import { useApiQuery } from '../../store/use-api-query.ts';
+import { usePagedList } from '../../store/use-paged-list.ts';
+import { placeName } from '../../ui/place-name.ts';
+import { Problem } from '../../ui/problem.tsx';
+import { ListingDateField } from './listing-date-field.tsx';
+import { propertyAssetTable, propertyLocationTable } from './property-columns.tsx';
+import { ReportList } from './report-list.tsx';
+import { AllLocationsLink, TaxSearch } from './tax-filters.tsx';
+import { taxViewSchema, useListingDate } from './tax-view.ts';
+
+const NOTHING_HELD = {
+  title: 'Nothing was held on this date',
+  description: 'Choose another date.',
+};
+
+export function PropertyListing({ report }: { report: TaxReport }): ReactNode {
+  const { locationId } = useAddress(taxViewSchema).view;
+  const date = useListingDate(report.year);
+  return (
+    <>
+      <ListingDateField date={date} />
+      {locationId ? (
+        <OneLocation key={locationId} date={date} locationId={locationId} />
+      ) : (
+        <AllLocations date={date} />
+      )}
+    </>
+  );
+}
+
+function AllLocations({ date }: { date: CalendarDate }): ReactNode {
+  const { q } = useAddress(taxViewSchema).view;
+  const list = usePagedList<PropertyLocation>('/tax/property/locations', { date, q });
+  const { data: totals, error } = useApiQuery<PropertyTotals>('/tax/property', {
+    params: { date },
+  });
+
+  return (
+    <>
+      {error && <Problem message={`The totals did not load. ${failureOf(error).message}`} />}
+      <ReportList
+        title={`Property at each location on ${formatCalendarDate(date)}`}
+        description={`What stood there when the day ended, by today’s records, at cost by year of purchase. ${explainAssumed(totals)}`}
+        filters={<TaxSearch placeholder="Location, account or address" />}
+        list={list}
+        layout={propertyLocationTable(q ? undefined : totals)}
+        empty={NOTHING_HELD}
+      />
+    </>
+  );
+}
+
+function OneLocation(params: { date: CalendarDate; locationId: string }): ReactNode {
+  const list = usePagedList<PropertyAsset>('/tax/property/assets', params);
+  const found = useApiQuery<Page<PropertyLocation>>('/tax/property/locations', { params });
+  const location = found.data?.items[0];
+
+  return (
+    <ReportList
+      title={`Property at ${location ? placeName(location) : 'this location'} on ${formatCalendarDate(params.date)}`}
+      description={[location?.address, explainAssumed(location)].filter(Boolean).join('. ')}
+      filters={<AllLocationsLink />}
+      list={list}
+      layout={propertyAssetTable(location)}
+      total={location?.assetCount}
+      empty={NOTHING_HELD}
+    />
+  );
+}
+
+function explainAssumed(holding: Holding | undefined): string {
+  if (!holding?.assumedCount) return '';
+  return `The place of ${countOf(holding.assumedCount, 'asset')} is assumed: one that was entered after this date is taken to have stood at its first location.`;
+}

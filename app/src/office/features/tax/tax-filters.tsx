@@ -1,0 +1,35 @@
+import { Button } from '@mantine/core';
+import ArrowLeft from 'lucide-react/icons/arrow-left';
+import type { ReactNode } from 'react';
+import { useAddress } from '../../store/use-address.ts';
+import { Link } from '../../ui/link.tsx';
+import { SearchField } from '../../ui/search-field.tsx';
+import { taxViewSchema, usePartHref } from './tax-view.ts';
+
+export function TaxSearch({ placeholder }: { placeholder: string }): ReactNode {
+  const { view, amend } = useAddress(taxViewSchema);
+  return (
+    <SearchField
+      label="Search this list"
+      placeholder={placeholder}
+      value={view.q}
+      onSearch={(q) => amend({ q })}
+    />
+  );
+}
+
+export function AllLocationsLink(): ReactNode {
+  const { view } = useAddress(taxViewSchema);
+  const hrefOfPart = usePartHref();
+  return (
+    <Button
+      component={Link}
+      href={hrefOfPart(view.part)}
+      variant="default"
+      size="xs"
+      leftSection={<ArrowLeft size={13} />}
+    >
+      All locations
+    </Button>
+  );
+}

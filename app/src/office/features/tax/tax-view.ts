@@ -1,0 +1,63 @@
+import { calendarDate } from '@tracking/domain/schemas/fields';
+import {
+  taxAssetFilterSchema,
+  taxAssetSortSchema,
+  yearQuerySchema,
+} from '@tracking/domain/schemas/tax';
+import { yearOf, type CalendarDate } from '@tracking/domain/time';
+import { z } from 'zod';
+import { hrefOf, useAddress } from '../../store/use-address.ts';
+import { useToday } from '../../store/use-today.ts';
+import { LONGEST_SEARCH } from '../../ui/search-field.tsx';
+
+export const PART_NAMES = {
+  'roll-forward': 'Roll-forward',
+  depreciation: 'Depreciation',
+  disposals: 'Disposals',
+  'use-tax': 'Use tax',
+  payments: 'Payments',
+  property: 'Property tax',
+  differences: 'Since filing',
+  missing: 'What is missing',
+};
+export type Part = keyof typeof PART_NAMES;
+
+export const gapSchema = z.enum([
+  'lacksCost',
+  'lacksDate',
+  'lacksLife',
+  'lacksProceeds',
+  'locationsWithoutRate',
+]);
+export type Gap = z.output<typeof gapSchema>;
+export type AssetGap = Exclude<Gap, 'locationsWithoutRate'>;
+
+export const taxViewSchema = z.object({
+  year: z
+    .string()
+    .refine((year) => yearQuerySchema.safeParse({ year }).success)
+    .optional()
+    .catch(undefined),
+  part: z.enum(Object.keys(PART_NAMES) as Part[]).catch('roll-forward'),
+  /** Of the property-tax listing. */
+  date: calendarDate.optional().catch(undefined),
+  gap: gapSchema.optional().catch(undefined),
+  q: z.string().max(LONGEST_SEARCH).optional().catch(undefined),
+  category: taxAssetFilterSchema.shape.category.catch(undefined),
+  locationId: z.guid().optional().catch(undefined),
+  sort: taxAssetSortSchema.optional().catch(undefined),
+});
+export type TaxView = z.output<typeof taxViewSchema>;
+
+/** The address of a part of the same report, without this part's search, filter and sort. */
+export function usePartHref(): (part: Part, filter?: Partial<TaxView>) => string {
+  const { year, date } = useAddress(taxViewSchema).view;
+  return (part, filter) => hrefOf('/tax', { year, part, date, ...filter });
+}
+
+/** Unless one was chosen, the year's last day, or today while that is still to come. */
+export function useListingDate(year: number): CalendarDate {
+  const { view } = useAddress(taxViewSchema);
+  const today = useToday();
+  return view.date ?? (year === yearOf(today) ? today : `${year}-12-31`);
+}

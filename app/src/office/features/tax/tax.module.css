@@ -1,0 +1,101 @@
+/* A figure never wraps, however large, so the columns take their widths from what they hold. */
+.page table {
+  table-layout: auto;
+}
+
+.page td {
+  overflow-wrap: anywhere;
+}
+
+.page :is(time, td[data-figure='true']) {
+  white-space: nowrap;
+}
+
+.partHeader {
+  margin-bottom: var(--mantine-spacing-md);
+  break-after: avoid;
+}
+
+.notice {
+  display: grid;
+  grid-template-columns: auto 1fr;
+  gap: var(--mantine-spacing-sm);
+  padding: var(--mantine-spacing-sm) var(--mantine-spacing-md);
+  border-radius: var(--mantine-radius-sm);
+  background: var(--yellow-soft);
+  font-size: var(--mantine-font-size-sm);
+  line-height: 1.5rem;
+}
+
+.notice > svg {
+  margin-top: 4px;
+  color: var(--yellow);
+}
+
+.notice a {
+  color: inherit;
+  text-underline-offset: 3px;
+}
+
+.stacked {
+  display: grid;
+  grid-template-columns: max-content minmax(0, max-content);
+  column-gap: var(--mantine-spacing-md);
+  margin: var(--mantine-spacing-xs) 0 0;
+  font-size: var(--mantine-font-size-xs);
+}
+
+.stacked dt {
+  color: var(--text-muted);
+  font-weight: 400;
+}
+
+.stacked dd {
+  margin: 0;
+  text-align: end;
+}
+
+.purchaseYear {
+  display: grid;
+  grid-template-columns: 4rem 11rem 8rem;
+  justify-content: end;
+  text-align: start;
+}
+
+.purchaseYear > :last-child {
+  text-align: end;
+}
+
+@media screen and (width < 75em) {
+  .purchaseYear {
+    grid-template-columns: 4rem 8rem;
+    justify-content: start;
+    font-size: var(--mantine-font-size-xs);
+  }
+
+  .purchaseYear > :nth-child(2) {
+    display: none;
+  }
+}
+
+@media print {
+  .page {
+    --mantine-font-size-sm: 0.6875rem;
+    --mantine-font-size-xs: 0.625rem;
+  }
+
+  .page table :is(th, td) {
+    padding-block: 2px;
+    line-height: 0.875rem;
+  }
+
+  .page a {
+    color: inherit;
+    text-decoration: none;
+  }
+
+  .notice {
+    padding-block: 0;
+    border: 1px solid var(--border-strong);
+  }
+}

@@ -1,0 +1,47 @@
+import { Text } from '@mantine/core';
+import type { Payment } from '@tracking/domain/schemas/use-tax';
+import { countOf } from '@tracking/domain/text';
+import type { ReactNode } from 'react';
+import { Dialog } from '../../ui/dialog.tsx';
+import { nameOfAssets } from './cells.tsx';
+import { idsOf, type Chosen } from './use-bulk-choice.ts';
+import { useRounds } from './use-rounds.ts';
+
+interface UndoPaymentsDialogProps {
+  year: number;
+  q: string | undefined;
+  chosen: Chosen<Payment>;
+  onSaved: () => void;
+  onClose: () => void;
+}
+
+export function UndoPaymentsDialog({
+  year,
+  q,
+  chosen,
+  onSaved,
+  onClose,
+}: UndoPaymentsDialogProps): ReactNode {
+  const rounds = useRounds('/tax/payments/undo', onSaved);
+  const all = q ? `all payments for ${year} that match “${q}”` : `all payments for ${year}`;
+
+  function undo(): void {
+    const which = chosen === 'all' ? { all: true, q } : { assetIds: idsOf(chosen) };
+    rounds.run({ year, ...which }, (count) => `Undid ${countOf(count, 'payment')}`);
+  }
+
+  return (
+    <Dialog
+      title={chosen === 'all' ? `Undo ${all}?` : `Undo the payment for ${nameOfAssets(chosen)}?`}
+      submitLabel="Undo"
+      isDestructive
+      isSubmitting={rounds.isPending}
+      problem={rounds.failure?.message}
+      onSubmit={undo}
+      onClose={onClose}
+    >
+      <Text>The recorded date and amount are removed, and the use tax is due again.</Text>
+      {rounds.progress && <Text role="status">{rounds.progress}</Text>}
+    </Dialog>
+  );
+}

@@ -1,0 +1,80 @@
+import { expect } from '@playwright/test';
+import { button, heading, link, openAs } from './support/office.ts';
+import { companyWithBrewer, confirm, FIGURES, headline, rowCells } from './support/tax-page.ts';
+import { test } from './support/test.ts';
+
+const USE_TAX = '/tax?year=2024&part=use-tax';
+
+test('a location that is marked paid is listed under Payments', async ({ page }) => {
+  const { admin } = await companyWithBrewer();
+  await openAs(page, admin, USE_TAX);
+
+  await button(page, 'Mark paid: Harbor Café · Front counter').click();
+  await page.getByLabel('Date paid').fill('2025-01-20');
+  await confirm(page, 'Mark paid');
+  await link(page, 'Payments').click();
+
+  await expect(rowCells(page)).toContainText(['Brewer', 'Jan 20, 2025', '8.875%', '$106.50']);
+});
+
+test('one selected asset of a location can be marked as paid to the vendor', async ({ page }) => {
+  const { admin, location } = await companyWithBrewer();
+  await admin.addAsset(location, { ...FIGURES, name: 'Urn', costCents: 80_000 });
+  await openAs(page, admin, USE_TAX);
+
+  await link(page, 'Harbor Café · Front counter').click();
+  await page.getByLabel('Select Brewer BR-001').check();
+  await button(page, 'Mark selected paid').click();
+  await page.getByLabel('To the vendor').check();
+  await confirm(page, 'Mark paid');
+
+  await expect(headline(page, 'Use tax due')).toHaveText(['$71.00', '1 asset']);
+  expect(await admin.list('/tax/payments?year=2024')).toMatchObject([{ paidOn: null }]);
+});
+
+test('marking all matches paid leaves the other locations unpaid', async ({ page }) => {
+  const { admin } = await companyWithBrewer();
+  await admin.addAsset(await admin.addLocation({ name: 'Depot', useTaxRate: 5 }), FIGURES);
+  await openAs(page, admin, `${USE_TAX}&q=harbor`);
+
+  await button(page, 'Mark all matches paid').click();
+  await confirm(page, 'Mark paid');
+
+  await expect(headline(page, 'Use tax due')).toHaveText(['$60.00', '1 asset']);
+});
+
+test('marking all paid goes on past one call, and reports what it skipped', async ({ page }) => {
+  const { admin, location } = await companyWithBrewer({ costCents: null });
+  for (let count = 0; count < 501; count++) await admin.addAsset(location, FIGURES);
+  await openAs(page, admin, USE_TAX);
+
+  await button(page, 'Mark all paid').click();
+  await confirm(page, 'Mark paid');
+
+  await expect(page.getByLabel('Confirmation')).toHaveText(
+    'Marked 501 assets paid: $53,356.50. Skipped 1 asset without a cost or a rate.',
+  );
+});
+
+test('a payment in the future is refused at its field', async ({ page }) => {
+  const { admin } = await companyWithBrewer();
+  await openAs(page, admin, USE_TAX);
+
+  await button(page, 'Mark all paid').click();
+  await page.getByLabel('Date paid').fill('2099-01-01');
+  await confirm(page, 'Mark paid');
+
+  await expect(page.getByLabel('Date paid')).toHaveAccessibleDescription(/future/);
+});
+
+test('an undone payment is due again', async ({ page }) => {
+  const { admin } = await companyWithBrewer();
+  await admin.call('POST', '/tax/payments', { year: 2024, all: true });
+  await openAs(page, admin, '/tax?year=2024&part=payments');
+
+  await button(page, 'Undo: Brewer BR-001').click();
+  await confirm(page, 'Undo');
+
+  await expect(heading(page, 'No payments yet')).toBeVisible();
+  await expect(headline(page, 'Use tax due')).toContainText(['$106.50']);
+});
