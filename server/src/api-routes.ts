@@ -22,16 +22,21 @@ import { taxActionRoutes } from './features/tax/tax-action-routes.ts';
 import { taxRoutes } from './features/tax/tax-routes.ts';
 import { guardRoutes } from './http/access.ts';
 import { allowEmptyJson, validateWithSchemas, type Api } from './http/api.ts';
+import { limitCalls, limitInviteMail } from './http/limit-rates.ts';
+import type { Limits } from './http/limits.ts';
 import type { Services } from './services.ts';
 
 interface Parts {
   services: Services;
   importJobs: ImportJobs;
+  limits: Limits;
 }
 
-export function apiRoutes(api: Api, { services, importJobs }: Parts): void {
+export function apiRoutes(api: Api, { services, importJobs, limits }: Parts): void {
   allowEmptyJson(api);
   validateWithSchemas(api);
+  limitCalls(api, limits);
+  if (services.mailQueue !== null) limitInviteMail(api, limits);
   guardRoutes(api, (token) => findCaller(services, token));
   api.addHook('onRequest', async (_request, reply) => {
     reply.header('Cache-Control', 'no-store');

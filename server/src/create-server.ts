@@ -1,13 +1,18 @@
 import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
-import Fastify, { LogController, type FastifyInstance } from 'fastify';
+import rateLimit from '@fastify/rate-limit';
+import Fastify, { type FastifyInstance } from 'fastify';
 import { PgBoss } from 'pg-boss';
 import { apiRoutes } from './api-routes.ts';
 import type { Database } from './db/database.ts';
 import { createImportJobs } from './features/imports/import-jobs.ts';
+import { arrivalTimeouts, LIMITS, type Limits } from './http/limits.ts';
+import { refuseConnection } from './http/refuse-connection.ts';
 import { replyWithError } from './http/reply-with-error.ts';
 import { securityHeaders } from './http/security-headers.ts';
 import { createMailQueue } from './jobs/mail-queue.ts';
+import { logWhenEnded, QuietRequests } from './logs/log-requests.ts';
+import { loggerOptions, type LogStream } from './logs/logger-options.ts';
 import type { Clock, Mailer } from './services.ts';
 import type { Config } from './startup/config.ts';
 
@@ -18,13 +23,23 @@ interface Parts {
   clock: Clock;
   config: Config;
   logLevel: 'info' | 'error';
+  /** Standard output, unless given. */
+  logStream?: LogStream;
+  limits?: Limits;
 }
 
-export function createServer({ db, mailer, clock, config, logLevel }: Parts): FastifyInstance {
+export function createServer(parts: Parts): FastifyInstance {
+  const { db, mailer, clock, config, logLevel, logStream, limits = LIMITS } = parts;
   const server = Fastify({
-    logger: { level: logLevel },
-    logController: new LogController({ disableRequestLogging: true }),
-    frameworkErrors: replyWithError,
+    ...arrivalTimeouts(limits),
+    logger: loggerOptions(config, logLevel, logStream),
+    logController: new QuietRequests(),
+    clientErrorHandler: refuseConnection,
+    // A path that cannot be read reaches no hook.
+    frameworkErrors(error, request, reply) {
+      logWhenEnded(reply, limits.slowMs);
+      replyWithError(error, request, reply);
+    },
     trustProxy: ['loopback', ...config.trustedProxies],
   });
 
@@ -32,7 +47,7 @@ export function createServer({ db, mailer, clock, config, logLevel }: Parts): Fa
   const mailQueue = mailer && createMailQueue(jobs, mailer, config.sessionSecret);
   const services = { db, clock, config, mailQueue };
   const importJobs = createImportJobs(jobs, services, server.log);
-  jobs.on('error', (error) => server.log.error(error));
+  jobs.on('error', (error) => server.log.error({ err: error }, 'Job queue failed'));
   server.addHook('onReady', async () => {
     await jobs.start();
     await mailQueue?.start();
@@ -43,7 +58,9 @@ export function createServer({ db, mailer, clock, config, logLevel }: Parts): Fa
     await jobs.stop();
   });
 
+  server.addHook('onRequest', async (_request, reply) => logWhenEnded(reply, limits.slowMs));
   server.setErrorHandler(replyWithError);
+  server.register(rateLimit, { global: false });
   server.register(helmet, securityHeaders(config));
   // For a phone's download. The lightest level already shrinks JSON several times over.
   server.register(compress, {
@@ -51,6 +68,6 @@ export function createServer({ db, mailer, clock, config, logLevel }: Parts): Fa
     zlibOptions: { level: 1 },
     threshold: 64 * 1024,
   });
-  server.register(apiRoutes, { prefix: '/api', services, importJobs });
+  server.register(apiRoutes, { prefix: '/api', services, importJobs, limits });
   return server;
 }

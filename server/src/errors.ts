@@ -35,6 +35,7 @@ export const errors = {
       'too_many_rows',
       `An Excel export holds up to ${countOf(mostRows, 'row')}, and this list has more. Export it as CSV, or filter it first.`,
     ),
+  unreadable: () => new ApiError(400, 'bad_request', 'This request could not be read.'),
   signedOut: () => new ApiError(401, 'signed_out', 'Sign in to continue.'),
   wrongCredentials: () => new ApiError(401, 'wrong_credentials', 'Wrong e-mail or password'),
   noCompany: () => new ApiError(403, 'no_company', 'Ask your administrator for access.'),
@@ -45,6 +46,12 @@ export const errors = {
     new ApiError(404, 'not_found', `There is no such ${what}.`, {
       [field]: `There is no such ${what}.`,
     }),
+  timedOut: () =>
+    new ApiError(
+      408,
+      'timed_out',
+      'The request took too long to arrive. Check your connection and try again.',
+    ),
   conflict: (field: string, message: string) =>
     new ApiError(409, 'conflict', message, { [field]: message }),
   activeElsewhere: () =>
@@ -60,15 +67,36 @@ export const errors = {
     const message = `This file is larger than ${maxBytes / 1024 / 1024} MB. Split it into smaller files.`;
     return new ApiError(413, 'file_too_large', message, { file: message });
   },
-  tooManyGuesses: (waitSeconds: number) => {
-    const wait = countOf(Math.ceil(waitSeconds / 60), 'minute');
-    const message = `Too many wrong passwords. Try again in ${wait}.`;
-    const error = new ApiError(429, 'too_many_guesses', message);
-    error.headers['Retry-After'] = String(waitSeconds);
-    return error;
-  },
+  bodyTooLarge: (maxBytes: number) =>
+    new ApiError(
+      413,
+      'too_large',
+      `This request is larger than ${maxBytes / 1024 / 1024} MB. Send it in smaller parts.`,
+    ),
+  wrongContentType: () =>
+    new ApiError(
+      415,
+      'bad_request',
+      'Send the body as application/json, or an import as a multipart form.',
+    ),
+  tooManyGuesses: (waitSeconds: number) =>
+    tooMany('too_many_guesses', 'wrong passwords', waitSeconds),
+  tooManyCalls: (waitSeconds: number) => tooMany('too_many_requests', 'requests', waitSeconds),
+  tooManyInvites: (waitSeconds: number) => tooMany('too_many_invites', 'invites', waitSeconds),
+  headersTooLarge: () =>
+    new ApiError(431, 'too_large', 'The address or the headers of this request are too long.'),
   internal: () => new ApiError(500, 'internal', 'Something went wrong on the server. Try again.'),
 };
+
+function tooMany(code: string, what: string, waitSeconds: number): ApiError {
+  const wait =
+    waitSeconds < 60
+      ? countOf(waitSeconds, 'second')
+      : countOf(Math.ceil(waitSeconds / 60), 'minute');
+  const error = new ApiError(429, code, `Too many ${what}. Try again in ${wait}.`);
+  error.headers['Retry-After'] = String(waitSeconds);
+  return error;
+}
 
 /** The first message for each field. A problem with the input as a whole goes under `wholeName`. */
 export function fieldErrorsOf(error: ZodError, wholeName: string): FieldErrors {

@@ -1,6 +1,7 @@
 import { can, type Action } from '@tracking/domain/permissions';
 import type { Identity } from '@tracking/domain/schemas/auth';
 import type { Grants } from '@tracking/domain/schemas/member';
+import type { FastifyRequest } from 'fastify';
 import { errors } from '../errors.ts';
 import type { Api } from './api.ts';
 
@@ -26,12 +27,16 @@ export function guardRoutes(api: Api, findCaller: (token: string) => Promise<Cal
     const { access = 'administer' } = request.routeOptions.config;
     if (access === 'public' || request.is404) return;
 
-    const token = request.headers.authorization?.match(/^Bearer (.+)$/i)?.[1];
+    const token = bearerTokenOf(request);
     const caller = token === undefined ? null : await findCaller(token);
     if (caller === null) throw errors.signedOut();
-    if (access !== 'member') requirePermission(caller.member, access);
     request.caller = caller;
+    if (access !== 'member') requirePermission(caller.member, access);
   });
+}
+
+export function bearerTokenOf(request: FastifyRequest): string | undefined {
+  return request.headers.authorization?.match(/^Bearer (.+)$/i)?.[1];
 }
 
 export function requirePermission(member: Grants, action: Action): void {

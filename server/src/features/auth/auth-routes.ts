@@ -31,7 +31,7 @@ export function authRoutes(api: Api, services: Services): void {
   });
 
   api.post('/auth/invite', {
-    config: { access: 'administer' },
+    config: { access: 'administer', mailsInvite: true },
     schema: { body: inviteSchema, response: { 200: sentInviteSchema } },
     handler: ({ caller, body }) => inviteMember(services, caller, body),
   });

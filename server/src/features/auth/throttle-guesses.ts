@@ -3,8 +3,8 @@ import { sql } from 'kysely';
 import pLimit from 'p-limit';
 import type { Database } from '../../db/database.ts';
 import { errors } from '../../errors.ts';
+import { networkOf } from '../../http/network-of.ts';
 import type { Services } from '../../services.ts';
-import { networkOf } from './network-of.ts';
 
 /** How long a wrong password counts against the network that it came from. */
 const COUNTED_MINUTES = 15;

@@ -29,7 +29,7 @@ export function memberRoutes(api: Api, services: Services): void {
   });
 
   api.post('/members/:id/invite', {
-    config: { access: 'administer' },
+    config: { access: 'administer', mailsInvite: true },
     schema: { params: idParams, body: inviteRenewalSchema, response: { 200: sentInviteSchema } },
     handler: ({ caller, params, body }) =>
       renewInvite(services, caller, { memberId: params.id, mail: body.mail }),

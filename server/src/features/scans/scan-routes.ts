@@ -8,8 +8,8 @@ import type { Services } from '../../services.ts';
 import { listScans } from './list-scans.ts';
 import { receiveScans } from './receive-scans.ts';
 
-// Room for a full batch of the longest barcodes.
-const BATCH_BYTES = 8 * 1024 * 1024;
+// Room for a full batch of the longest codes and notes, with every character escaped in six bytes.
+const BATCH_BYTES = 25 * 1024 * 1024;
 
 export function scanRoutes(api: Api, services: Services): void {
   api.get('/scans', {

@@ -1,0 +1,49 @@
+import { randomBytes } from 'node:crypto';
+import { text } from 'node:stream/consumers';
+import { expect, test } from 'vitest';
+import { emptyCompany } from '../../testing/companies.ts';
+import { startLimitedServer } from '../../testing/limited-server.ts';
+import { scanOf } from '../../testing/values.ts';
+
+const LOGIN = 'POST /api/auth/login HTTP/1.1\r\nHost: test\r\nContent-Type: application/json\r\n';
+
+const { scanner } = await emptyCompany();
+
+test('a full batch of the longest codes and notes is saved', async () => {
+  // JSON takes six bytes for a control character, which is the most for any.
+  const longest = () => scanOf({ code: '\x01'.repeat(8000) }, { note: '\x01'.repeat(500) });
+
+  const results = await scanner.send(Array.from({ length: 500 }, longest));
+
+  expect(results.filter((result) => result.outcome === 'saved')).toHaveLength(500);
+});
+
+test('a code too long for a database index is saved', async () => {
+  const code = randomBytes(6000).toString('base64');
+
+  expect(await scanner.send([scanOf({ code })])).toMatchObject([{ outcome: 'saved' }]);
+});
+
+test('a body past the limit gets a 413 before any of it is sent', async () => {
+  const { sendRaw } = await startLimitedServer();
+
+  const answer = await text(sendRaw(`${LOGIN}Content-Length: ${1024 * 1024 + 1}\r\n\r\n`));
+
+  expect(answer).toMatch(/^HTTP\/1.1 413 .*"code":"too_large".*larger than 1 MB/s);
+});
+
+test('an address past the limit gets a 431 in the usual shape', async () => {
+  expect(await scanner.attempt('GET', `/assets?q=${'x'.repeat(17_000)}`)).toMatchObject({
+    status: 431,
+    body: { code: 'too_large' },
+  });
+});
+
+test.each([
+  ['headers', LOGIN],
+  ['body', `${LOGIN}Content-Length: 100\r\n\r\n{"email":`],
+])('a client that stalls in its %s gets a 408 and is cut off', async (_part, sent) => {
+  const { sendRaw } = await startLimitedServer({ headersMs: 50, wholeRequestMs: 100 });
+
+  expect(await text(sendRaw(sent))).toMatch(/^HTTP\/1.1 408 .*"code":"timed_out"/s);
+});
