@@ -5,6 +5,7 @@ import { assetRoutes } from './features/assets/asset-routes.ts';
 import { authRoutes } from './features/auth/auth-routes.ts';
 import { passwordRoutes } from './features/auth/password-routes.ts';
 import { findCaller } from './features/auth/sessions.ts';
+import { backupRoutes } from './features/backups/backup-routes.ts';
 import { reportRoutes } from './features/reports/report-routes.ts';
 import { attentionRoutes } from './features/attention/attention-routes.ts';
 import { historyRoutes } from './features/history/history-routes.ts';
@@ -54,6 +55,7 @@ export function apiRoutes(api: Api, { services, importJobs, limits }: Parts): vo
   passwordRoutes(api, services);
   memberRoutes(api, services);
   settingsRoutes(api, services);
+  backupRoutes(api, services);
   accountRoutes(api, services);
   locationRoutes(api, services);
   assetRoutes(api, services);

@@ -13,6 +13,7 @@ function run(file: string, settings: NodeJS.ProcessEnv = {}, args: string[] = []
     DATABASE_URL: server.config.databaseUrl,
     SESSION_SECRET: server.config.sessionSecret,
     HOST: '127.0.0.1',
+    BACKUP_SCHEDULE: 'off',
     ...settings,
   };
   return new Promise<{ failed: boolean; stdout: string; stderr: string }>((resolve) => {

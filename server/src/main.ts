@@ -1,8 +1,12 @@
+import { createPgDumper } from './adapters/pg-dumper.ts';
+import { createRsyncSite } from './adapters/rsync-site.ts';
 import { createSmtpMailer } from './adapters/smtp-mailer.ts';
 import { systemClock } from './adapters/system-clock.ts';
 import { createServer } from './create-server.ts';
 import { openDatabase } from './db/database.ts';
 import { migrate } from './db/migrate.ts';
+import { prepareBackupFolder } from './features/backups/backup-folder.ts';
+import { runDailyBackups } from './features/backups/daily-backups.ts';
 import { officePages } from './http/office-pages.ts';
 import { parseConfig, readEnvironment } from './startup/config.ts';
 import { listen } from './startup/listen.ts';
@@ -10,6 +14,7 @@ import { runCommand } from './startup/setup-error.ts';
 
 await runCommand(async () => {
   const config = parseConfig(readEnvironment());
+  if (config.backup.isDaily) await prepareBackupFolder(config.backup.folder);
   const db = await openDatabase(config.databaseUrl);
   await migrate(db);
 
@@ -18,8 +23,18 @@ await runCommand(async () => {
   server.register(officePages);
   await listen(server, config);
 
+  const stopping = new AbortController();
+  const dumper = createPgDumper(config.databaseUrl, stopping.signal);
+  const secondSite = createRsyncSite(config.backup, stopping.signal);
+  const backups = runDailyBackups(
+    { db, mailer, clock: systemClock, config, dumper, secondSite, log: server.log },
+    stopping.signal,
+  );
+
   async function stop(): Promise<void> {
+    stopping.abort();
     await server.close();
+    await backups;
     await db.destroy();
   }
   process.once('SIGINT', () => void stop());

@@ -17,7 +17,13 @@ export async function startProcess(
   const port = await freePort();
   const child = spawn(process.execPath, command.split(' ').slice(1), {
     cwd: PROJECT_ROOT,
-    env: { ...process.env, ...settings, HOST: '127.0.0.1', PORT: String(port) },
+    env: {
+      ...process.env,
+      BACKUP_SCHEDULE: 'off',
+      ...settings,
+      HOST: '127.0.0.1',
+      PORT: String(port),
+    },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const exit = once(child, 'exit');
@@ -36,7 +42,7 @@ export async function startProcess(
   return { url: `http://127.0.0.1:${port}`, pid: child.pid, stop };
 }
 
-async function freePort(): Promise<number> {
+export async function freePort(): Promise<number> {
   const probe = createServer().listen(0, '127.0.0.1');
   await once(probe, 'listening');
   const { port } = probe.address() as AddressInfo;

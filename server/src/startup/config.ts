@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { z } from 'zod';
+import { backupConfigOf, backupSettingsSchema, type BackupConfig } from './backup-settings.ts';
 import { SetupError } from './setup-error.ts';
 
 export const PROJECT_ROOT = path.resolve(import.meta.dirname, '../../..');
@@ -17,6 +18,7 @@ export interface Config {
   smtpUrl: string | null;
   mailFrom: string;
   mapboxToken: string | null;
+  backup: BackupConfig;
 }
 
 const REAL_SECRET = '32 or more random characters, such as the output of `openssl rand -hex 32`';
@@ -56,6 +58,7 @@ const settingsSchema = z.object({
     .string('a public Mapbox token, which starts with pk')
     .startsWith('pk.')
     .optional(),
+  ...backupSettingsSchema.shape,
 });
 
 /** The environment, with `.env` filling in what it lacks. A blank setting counts as not set. */
@@ -83,5 +86,6 @@ export function parseConfig(environment: NodeJS.ProcessEnv): Config {
     mapboxToken: settings.MAPBOX_TOKEN ?? null,
     smtpUrl: settings.SMTP_URL ?? null,
     mailFrom: settings.MAIL_FROM ?? `Equipment Asset Tracking <no-reply@${publicUrl.hostname}>`,
+    backup: backupConfigOf(settings, PROJECT_ROOT),
   };
 }

@@ -9,6 +9,8 @@ export const settings: Record<string, RouteCase> = {
     body: ({ admin }) => ({ ...admin.company, radiusMeters: 100 }),
   },
 
+  'GET /backups': { access: 'administer' },
+
   'GET /use-tax-rates': { access: 'administer', query: () => ({ ...page, ...rateFilter }) },
   'GET /use-tax-rates/counts': { access: 'administer', query: () => rateFilter },
   'GET /use-tax-rates/ids': { access: 'administer', query: () => rateFilter },

@@ -1,0 +1,25 @@
+import { logFailure, raiseAlert } from './alerts.ts';
+import { makeDump, storeDump } from './back-up.ts';
+import { BackupError } from './backup-error.ts';
+import { withBackupLock } from './backup-lock.ts';
+import type { BackupParts } from './backup-parts.ts';
+import { findOrCreateState, recordFailure } from './backup-state.ts';
+
+/** One backup, due or not. It gives a failure, already mailed, and throws only when the database does. */
+export function backUpNow(parts: BackupParts): Promise<BackupError | null> {
+  const { db, clock } = parts;
+
+  return withBackupLock(db, async () => {
+    const { series } = await findOrCreateState(db, clock.now());
+    try {
+      await storeDump(parts, series, await makeDump(parts, series));
+      return null;
+    } catch (error) {
+      if (!(error instanceof BackupError)) throw error;
+      logFailure(parts, error);
+      await recordFailure(db, error, clock.now());
+      await raiseAlert(parts, error);
+      return error;
+    }
+  });
+}
