@@ -57,14 +57,17 @@ export interface ExportQuery {
   only?: string;
 }
 
+export function exportTitle(name: ExportName, only: string | undefined): string {
+  return name === 'tax-assets' && only ? TAX_GROUP_TITLES[only as TaxGroup] : EXPORTS[name].title;
+}
+
 /** A tax file carries the year or date that it is about, and any other the day it was taken. */
 export function nameExport(
   name: ExportName,
   { format, year, date, only }: ExportQuery,
   today: string,
 ): { title: string; fileName: string } {
-  const title =
-    name === 'tax-assets' && only ? TAX_GROUP_TITLES[only as TaxGroup] : EXPORTS[name].title;
+  const title = exportTitle(name, only);
   return { title, fileName: exportFileName(title, year ?? date ?? today, format) };
 }
 

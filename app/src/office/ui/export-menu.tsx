@@ -3,6 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { can } from '@tracking/domain/permissions';
 import {
   EXPORTS,
+  exportTitle,
   nameExport,
   type ExportFormat,
   type ExportName,
@@ -41,14 +42,14 @@ export function ExportMenu({
 
 interface FormatMenuProps {
   name: ExportName;
-  /** The list's filters, its sort, and the year or date that it is about. */
-  view: { sort?: string } & Pick<ExportQuery, 'year' | 'date'>;
+  /** The list's filters, its sort, and the year, date or part of the tax report that it is about. */
+  view: { sort?: string } & Pick<ExportQuery, 'year' | 'date' | 'only'>;
 }
 
 function FormatMenu({ name, view }: FormatMenuProps): ReactNode {
   const { api } = useSignedIn();
   const today = useToday();
-  const { sort, year, date, ...filter } = view;
+  const { sort, year, date, only, ...filter } = view;
   const isFiltered = Object.values(filter).some((value) => value !== undefined);
 
   const download = useMutation({
@@ -98,7 +99,7 @@ function FormatMenu({ name, view }: FormatMenuProps): ReactNode {
         <Menu.Dropdown>
           {isFiltered && choices('This list, as filtered', view)}
           {isFiltered && <Menu.Divider />}
-          {choices(`All ${EXPORTS[name].title.toLowerCase()}`, { sort, year, date })}
+          {choices(`All ${exportTitle(name, only).toLowerCase()}`, { sort, year, date, only })}
         </Menu.Dropdown>
       </Menu>
       {download.error && (
