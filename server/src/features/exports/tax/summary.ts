@@ -1,7 +1,7 @@
 import type { PropertyTotals } from '@tracking/domain/schemas/property-tax';
 import type { DifferencePage } from '@tracking/domain/schemas/tax-filing';
 import type { TaxReport } from '@tracking/domain/schemas/tax-report';
-import { dateIn, type CalendarDate } from '@tracking/domain/time';
+import { dateIn, yearOf, type CalendarDate } from '@tracking/domain/time';
 import { PURCHASE_AGE_WORDS } from '@tracking/domain/use-tax';
 import { knownSum, partlyKnownSum } from '../known-sum.ts';
 import type { ExportContext } from '../table.ts';
@@ -47,13 +47,20 @@ export function summarySheet(
 }
 
 function titleLines({ company, now }: ExportContext, { year, filing }: TaxReport): Line[] {
+  const today = dateIn(company.timeZone, now);
   const lines = [
     heading('Book depreciation and use-tax worksheet'),
     line('Company', 'text', company.name),
     line('Year', 'number', year),
     line('Currency', 'text', company.currency),
-    line('Prepared on', 'date', dateIn(company.timeZone, now)),
+    line('Prepared on', 'date', today),
   ];
+  if (year >= yearOf(today)) {
+    return [
+      ...lines,
+      line('Status', 'text', 'The year is not over. Its depreciation runs to December.'),
+    ];
+  }
   if (filing === null) return [...lines, line('Status', 'text', 'Not filed')];
   return [
     ...lines,

@@ -163,3 +163,12 @@ test.each(['format=pdf', 'format=xlsx&date=2024-02-30'])('%s is refused', async 
 
   expect(await admin.attempt('GET', `/tax?year=2024&${query}`)).toMatchObject({ status: 400 });
 });
+
+test('the summary of a year that is not over says so', async () => {
+  const { admin } = await companyWithOneAsset();
+  const thisYear = yearOf(dateIn('UTC', server.clock.now()));
+
+  const summary = await summaryAt(admin, `year=${thisYear}`);
+
+  expect(summary.Status).toBe('The year is not over. Its depreciation runs to December.');
+});
