@@ -6,9 +6,11 @@ import type { CalendarDate } from '@tracking/domain/time';
 import type { ReactNode } from 'react';
 import { formatCalendarDate } from '../../../common/calendar-date.ts';
 import { Link } from '../../ui/link.tsx';
+import { Money } from '../../ui/money.tsx';
 import { Muted } from '../../ui/muted.tsx';
 import { assetPath } from '../../ui/paths.ts';
 import { QuietLink } from '../../ui/record-links.tsx';
+import classes from './tax.module.css';
 
 export function Detailed({
   detail,
@@ -24,6 +26,16 @@ export function Detailed({
         {detail}
       </Text>
     </>
+  );
+}
+
+/** "$80.00 added". Nothing for an amount that is 0 or unknown. */
+export function AmountNote({ cents, words }: { cents: number | null; words: string }): ReactNode {
+  if (!cents) return null;
+  return (
+    <span className={classes.amountNote}>
+      <Money cents={cents} /> {words}
+    </span>
   );
 }
 

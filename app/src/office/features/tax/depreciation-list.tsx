@@ -4,12 +4,9 @@ import type { ReactNode } from 'react';
 import { useAddress } from '../../store/use-address.ts';
 import { usePagedList } from '../../store/use-paged-list.ts';
 import { ChoiceFilter } from '../../ui/choice-filter.tsx';
-import type { TableLayout } from '../../ui/data-table.tsx';
-import { Money } from '../../ui/money.tsx';
-import { assetCell, categoryName, dateCell, Detailed, lifeCell } from './cells.tsx';
-import { moneyColumn, reportLayout } from './report-layout.tsx';
+import { categoryName } from './cells.tsx';
+import { depreciationTable } from './depreciation-columns.tsx';
 import { ReportList } from './report-list.tsx';
-import { SumLabel } from './sums.tsx';
 import { TaxSearch } from './tax-filters.tsx';
 import { taxViewSchema } from './tax-view.ts';
 
@@ -43,7 +40,7 @@ export function DepreciationList({ report }: { report: TaxReport }): ReactNode {
         </>
       }
       list={list}
-      layout={{ ...layoutWith(totals), defaultSort: 'code' }}
+      layout={{ ...depreciationTable(totals), defaultSort: 'code' }}
       total={totals?.assetCount}
       empty={{
         title: 'Nothing to depreciate',
@@ -56,32 +53,4 @@ export function DepreciationList({ report }: { report: TaxReport }): ReactNode {
 function totalsOf(report: TaxReport, category: string | undefined): BookTotals | undefined {
   if (category === undefined) return report.totals;
   return report.categories.find((row) => (row.category ?? '') === category);
-}
-
-function layoutWith(totals: BookTotals | undefined): TableLayout<TaxAsset> {
-  return reportLayout<TaxAsset>('Depreciation', {
-    first: {
-      header: 'Asset',
-      cell: assetCell,
-      total: totals && <SumLabel of={totals}>Total</SumLabel>,
-    },
-    details: [
-      { header: 'Purchased', sort: 'purchased', cell: (asset) => dateCell(asset.purchaseDate) },
-      { header: 'Life', isFigure: true, cell: lifeCell },
-      { ...moneyColumn('Cost', 'costCents', totals), sort: 'cost' },
-      moneyColumn('Salvage', 'salvageCents', totals),
-      moneyColumn('Opening', 'openingCents', totals),
-      moneyColumn('Depreciation', 'depreciationCents', totals),
-      moneyColumn('Accumulated', 'accumulatedCents', totals),
-    ],
-    result: { ...moneyColumn('Closing', 'bookValueCents', totals), cell: closingOf },
-  });
-}
-
-function closingOf({ bookValueCents, disposedOn }: TaxAsset): ReactNode {
-  return (
-    <Detailed detail={disposedOn && 'Disposed of'}>
-      <Money cents={bookValueCents} />
-    </Detailed>
-  );
 }

@@ -57,7 +57,8 @@ function YearStatus({ filing, isOver }: { filing: Filing | null; isOver: boolean
   return (
     <>
       Marked as filed on <CompanyTime instant={filing.filedAt} dateOnly />
-      {filing.memberName && ` by ${filing.memberName}`}. The figures stay as they stood then.
+      {filing.memberName && ` by ${filing.memberName}`}. Depreciation, disposals and use tax stay as
+      filed.
     </>
   );
 }

@@ -11,6 +11,12 @@
   white-space: nowrap;
 }
 
+/* Its words go under its amount, where they would widen the table. */
+.amountNote {
+  white-space: normal;
+  overflow-wrap: normal;
+}
+
 .partHeader {
   margin-bottom: var(--mantine-spacing-md);
   break-after: avoid;
