@@ -1,12 +1,12 @@
 import { expect } from '@playwright/test';
-import { button, link, openAs } from './support/office.ts';
-import { companyWithBrewer, confirm, FIGURES, headline } from './support/tax-page.ts';
+import { button, link } from './support/office.ts';
+import { companyWithBrewer, confirm, FIGURES, headline, openTax } from './support/tax-page.ts';
 import { test } from './support/test.ts';
 
 test('a total to which no asset can add is unknown, not 0', async ({ page }) => {
   const { admin } = await companyWithBrewer({ costCents: null });
 
-  await openAs(page, admin, '/tax?year=2024');
+  await openTax(page, admin, 'year=2024');
 
   await expect(headline(page, 'Depreciation in 2024')).toHaveText([
     'Unknown',
@@ -20,7 +20,7 @@ test('a missing life is filled in for all that match the search, and no others',
 }) => {
   const { admin, location } = await companyWithBrewer({ usefulLifeYears: null });
   await admin.addAsset(location, { ...FIGURES, name: 'Urn', usefulLifeYears: null });
-  await openAs(page, admin, '/tax?year=2024');
+  await openTax(page, admin, 'year=2024');
 
   await link(page, '2 assets without a useful life').click();
   await page.getByLabel('Search this list').fill('brewer');
@@ -37,7 +37,7 @@ test('a missing life is filled in for all that match the search, and no others',
 test('a missing cost is filled in for the selected asset', async ({ page }) => {
   const { admin, location } = await companyWithBrewer({ costCents: null });
   await admin.addAsset(location, { ...FIGURES, name: 'Urn', costCents: null });
-  await openAs(page, admin, '/tax?year=2024&part=missing');
+  await openTax(page, admin, 'year=2024&part=missing');
 
   await page.getByLabel('Select Brewer BR-001').check();
   await button(page, 'Fill in selected').click();
@@ -50,7 +50,7 @@ test('a missing cost is filled in for the selected asset', async ({ page }) => {
 test('a missing rate is filled in without changing the rates that are set', async ({ page }) => {
   const { admin } = await companyWithBrewer();
   await admin.addAsset(await admin.addLocation(), FIGURES);
-  await openAs(page, admin, '/tax?year=2024');
+  await openTax(page, admin, 'year=2024');
 
   await link(page, '1 location without a rate').click();
   await button(page, 'Fill in all').click();
@@ -67,7 +67,7 @@ test('a filed year does not offer to replace a rate that was set since', async (
   await admin.call('POST', '/tax/filings', { year: 2024 });
   await admin.call('PUT', '/use-tax-rates', { locationIds: [depot.id], useTaxRate: 5 });
 
-  await openAs(page, admin, '/tax?year=2024&part=missing');
+  await openTax(page, admin, 'year=2024&part=missing');
 
   await expect(link(page, 'Set rates in Settings')).toBeVisible();
   await expect(button(page, 'Fill in all')).toBeHidden();

@@ -1,13 +1,21 @@
 import { expect } from '@playwright/test';
-import { button, heading, link, openAs } from './support/office.ts';
-import { companyWithBrewer, confirm, FIGURES, headline, rowCells } from './support/tax-page.ts';
+import { importList } from '../server/testing/imports.ts';
+import { button, heading, link } from './support/office.ts';
+import {
+  companyWithBrewer,
+  confirm,
+  FIGURES,
+  headline,
+  openTax,
+  rowCells,
+} from './support/tax-page.ts';
 import { test } from './support/test.ts';
 
-const USE_TAX = '/tax?year=2024&part=use-tax';
+const USE_TAX = 'year=2024&part=use-tax';
 
 test('a location that is marked paid is listed under Payments', async ({ page }) => {
   const { admin } = await companyWithBrewer();
-  await openAs(page, admin, USE_TAX);
+  await openTax(page, admin, USE_TAX);
 
   await button(page, 'Mark paid: Harbor Café · Front counter').click();
   await page.getByLabel('Date paid').fill('2025-01-20');
@@ -20,7 +28,7 @@ test('a location that is marked paid is listed under Payments', async ({ page })
 test('one selected asset of a location can be marked as paid to the vendor', async ({ page }) => {
   const { admin, location } = await companyWithBrewer();
   await admin.addAsset(location, { ...FIGURES, name: 'Urn', costCents: 80_000 });
-  await openAs(page, admin, USE_TAX);
+  await openTax(page, admin, USE_TAX);
 
   await link(page, 'Harbor Café · Front counter').click();
   await page.getByLabel('Select Brewer BR-001').check();
@@ -35,7 +43,7 @@ test('one selected asset of a location can be marked as paid to the vendor', asy
 test('marking all matches paid leaves the other locations unpaid', async ({ page }) => {
   const { admin } = await companyWithBrewer();
   await admin.addAsset(await admin.addLocation({ name: 'Depot', useTaxRate: 5 }), FIGURES);
-  await openAs(page, admin, `${USE_TAX}&q=harbor`);
+  await openTax(page, admin, `${USE_TAX}&q=harbor`);
 
   await button(page, 'Mark all matches paid').click();
   await confirm(page, 'Mark paid');
@@ -44,9 +52,10 @@ test('marking all matches paid leaves the other locations unpaid', async ({ page
 });
 
 test('marking all paid goes on past one call, and reports what it skipped', async ({ page }) => {
-  const { admin, location } = await companyWithBrewer({ costCents: null });
-  for (let count = 0; count < 501; count++) await admin.addAsset(location, FIGURES);
-  await openAs(page, admin, USE_TAX);
+  const { admin } = await companyWithBrewer({ costCents: null });
+  const rows = Array.from({ length: 501 }, (_, index) => `UR-${index},Urn,Harbor Café,1200,No`);
+  await importList(admin, 'assets', ['Code,Name,Account,Cost,Use tax paid', ...rows]);
+  await openTax(page, admin, USE_TAX);
 
   await button(page, 'Mark all paid').click();
   await confirm(page, 'Mark paid');
@@ -58,7 +67,7 @@ test('marking all paid goes on past one call, and reports what it skipped', asyn
 
 test('a payment in the future is refused at its field', async ({ page }) => {
   const { admin } = await companyWithBrewer();
-  await openAs(page, admin, USE_TAX);
+  await openTax(page, admin, USE_TAX);
 
   await button(page, 'Mark all paid').click();
   await page.getByLabel('Date paid').fill('2099-01-01');
@@ -70,11 +79,22 @@ test('a payment in the future is refused at its field', async ({ page }) => {
 test('an undone payment is due again', async ({ page }) => {
   const { admin } = await companyWithBrewer();
   await admin.call('POST', '/tax/payments', { year: 2024, all: true });
-  await openAs(page, admin, '/tax?year=2024&part=payments');
+  await openTax(page, admin, 'year=2024&part=payments');
 
   await button(page, 'Undo: Brewer BR-001').click();
   await confirm(page, 'Undo');
 
   await expect(heading(page, 'No payments yet')).toBeVisible();
   await expect(headline(page, 'Use tax due')).toContainText(['$106.50']);
+});
+
+test('a location that was partly paid after filing shows what is left', async ({ page }) => {
+  const { admin, location, asset } = await companyWithBrewer();
+  await admin.addAsset(location, { ...FIGURES, costCents: 80_000 });
+  await admin.call('POST', '/tax/filings', { year: 2024 });
+  await admin.call('POST', '/tax/payments', { year: 2024, assetIds: [asset.id] });
+
+  await openTax(page, admin, USE_TAX);
+
+  await expect(rowCells(page)).toContainText(['$71.00 still unpaid']);
 });

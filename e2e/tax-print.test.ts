@@ -1,14 +1,15 @@
 import { expect, type Page } from '@playwright/test';
 import { print } from '../server/testing/printed-pages.ts';
 import { companyWithAssets } from './support/companies.ts';
-import { button, heading, link, openAs, PHONE_WINDOW } from './support/office.ts';
+import { button, heading, link, PHONE_WINDOW } from './support/office.ts';
+import { openTax } from './support/tax-page.ts';
 import { test } from './support/test.ts';
 
 const NOT_WHOLE = 'This printout is not the whole list';
 
 async function openDepreciation(page: Page, assetCount: number) {
   const { admin } = await companyWithAssets(assetCount);
-  await openAs(page, admin, '/tax?year=2024&part=depreciation');
+  await openTax(page, admin, 'year=2024&part=depreciation');
   await expect(button(page, 'Print')).toBeVisible();
 }
 

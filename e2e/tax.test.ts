@@ -6,6 +6,7 @@ import {
   confirm,
   FIGURES,
   headline,
+  openTax,
   rowCells,
   totalCells,
 } from './support/tax-page.ts';
@@ -38,7 +39,7 @@ test('acceptance check 9: 1,200.00 over 5 years, bought on 1 January, depreciate
     '5 years',
     '$1,200.00',
     '$0.00',
-    '$0.00',
+    '$0.00' + '$1,200.00 added',
     '$240.00',
     '$240.00',
     '$960.00',
@@ -48,7 +49,7 @@ test('acceptance check 9: 1,200.00 over 5 years, bought on 1 January, depreciate
 test('a purchase on 31 December counts for one month', async ({ page }) => {
   const { admin } = await companyWithBrewer({ purchaseDate: '2024-12-31' });
 
-  await openAs(page, admin, '/tax?year=2024');
+  await openTax(page, admin, 'year=2024');
 
   await expect(headline(page, 'Depreciation in 2024')).toHaveText(['$20.00', '1 asset']);
 });
@@ -56,7 +57,7 @@ test('a purchase on 31 December counts for one month', async ({ page }) => {
 test('an address without a usable year opens last year', async ({ page }) => {
   const { admin } = await emptyCompany();
 
-  await openAs(page, admin, '/tax?year=soon');
+  await openTax(page, admin, 'year=soon');
 
   await expect(heading(page, `No assets in ${new Date().getUTCFullYear() - 1}`)).toBeVisible();
 });
@@ -82,7 +83,7 @@ test('an editor has no Tax page', async ({ page }) => {
 test('a category of the roll-forward opens to its assets', async ({ page }) => {
   const { admin, location } = await companyWithBrewer();
   await admin.addAsset(location, { ...FIGURES, name: 'Mill', category: 'Grinders' });
-  await openAs(page, admin, '/tax?year=2024');
+  await openTax(page, admin, 'year=2024');
 
   await link(page, 'No category').first().click();
 
@@ -95,16 +96,31 @@ test('the total cost leads to the closing book value, also when an asset lacks a
   const { admin, location } = await companyWithBrewer();
   await admin.addAsset(location, { ...FIGURES, costCents: 50_000, usefulLifeYears: null });
 
-  await openAs(page, admin, '/tax?year=2024');
+  await openTax(page, admin, 'year=2024');
 
   await expect(totalCells(page)).toContainText(['$1,700.00', '$500.00', '$240.00', '$960.00']);
+});
+
+test('the depreciation total shows the additions and disposals that lead to its closing', async ({
+  page,
+}) => {
+  const { admin, asset } = await companyWithBrewer();
+  await admin.call('DELETE', `/assets/${asset.id}`, SALE);
+
+  await openTax(page, admin, 'year=2024&part=depreciation');
+
+  await expect(totalCells(page)).toContainText([
+    '$1,200.00 added',
+    '$120.00',
+    '$1,080.00 disposed',
+  ]);
 });
 
 test('a sale shows its book value, proceeds and loss', async ({ page }) => {
   const { admin, asset } = await companyWithBrewer();
   await admin.call('DELETE', `/assets/${asset.id}`, SALE);
 
-  await openAs(page, admin, '/tax?year=2024&part=disposals');
+  await openTax(page, admin, 'year=2024&part=disposals');
 
   await expect(rowCells(page)).toContainText([
     'Jun 15, 2024',
@@ -119,7 +135,7 @@ test('a location of the property listing opens to its assets, and marks what is 
   page,
 }) => {
   const { admin } = await companyWithBrewer();
-  await openAs(page, admin, '/tax?year=2024&part=property');
+  await openTax(page, admin, 'year=2024&part=property');
 
   await link(page, 'Harbor Café · Front counter').click();
 
@@ -128,7 +144,7 @@ test('a location of the property listing opens to its assets, and marks what is 
 
 test('the property listing follows the chosen date', async ({ page }) => {
   const { admin } = await companyWithBrewer();
-  await openAs(page, admin, '/tax?year=2024&part=property');
+  await openTax(page, admin, 'year=2024&part=property');
 
   await page.getByLabel('Assessment date').pressSequentially('12312023');
 
@@ -138,7 +154,7 @@ test('the property listing follows the chosen date', async ({ page }) => {
 
 test('the workbook is that of the chosen year and date', async ({ page }) => {
   const { admin } = await companyWithBrewer();
-  await openAs(page, admin, '/tax?year=2024&date=2024-04-01');
+  await openTax(page, admin, 'year=2024&date=2024-04-01');
   const request = page.waitForRequest(/format=xlsx/);
   const download = page.waitForEvent('download');
 
@@ -150,7 +166,7 @@ test('the workbook is that of the chosen year and date', async ({ page }) => {
 
 test('a filed year is marked in the year picker', async ({ page }) => {
   const { admin } = await companyWithBrewer();
-  await openAs(page, admin, '/tax?year=2024');
+  await openTax(page, admin, 'year=2024');
 
   await button(page, 'Mark as filed').click();
   await confirm(page, 'Mark as filed');
@@ -160,7 +176,7 @@ test('a filed year is marked in the year picker', async ({ page }) => {
 
 test('a correction to a filed year is listed as a difference', async ({ page }) => {
   const { admin } = await companyWithCorrection();
-  await openAs(page, admin, '/tax?year=2024');
+  await openTax(page, admin, 'year=2024');
 
   await link(page, 'Since filing').click();
 
@@ -174,14 +190,14 @@ test('a correction to a filed year is listed as a difference', async ({ page }) 
 test('the year after a corrected filing explains its opening', async ({ page }) => {
   const { admin } = await companyWithCorrection();
 
-  await openAs(page, admin, '/tax?year=2025');
+  await openTax(page, admin, 'year=2025');
 
   await expect(page.getByRole('note')).toContainText('open $240.00 higher, at $1,200.00');
 });
 
 test('a reopened year takes in its corrections', async ({ page }) => {
   const { admin } = await companyWithCorrection();
-  await openAs(page, admin, '/tax?year=2024');
+  await openTax(page, admin, 'year=2024');
 
   await button(page, 'Reopen').click();
   await confirm(page, 'Reopen');
@@ -193,7 +209,7 @@ test('a report that did not load says so', async ({ page }) => {
   const { admin } = await emptyCompany();
   await page.route('**/api/tax?*', (route) => route.abort());
 
-  await openAs(page, admin, '/tax');
+  await openTax(page, admin);
 
   await expect(heading(page, 'The tax report did not load')).toBeVisible();
 });
@@ -201,7 +217,7 @@ test('a report that did not load says so', async ({ page }) => {
 async function openWithGap(page: Page, query: string) {
   const { admin, location } = await companyWithCorrection();
   await admin.addAsset(location, { name: 'Urn' });
-  await openAs(page, admin, `/tax?${query}`);
+  await openTax(page, admin, query);
   await expect(totalCells(page)).toContainText(['Total']);
 }
 
