@@ -46,7 +46,7 @@ export function apiRoutes(api: Api, { services, importJobs, limits }: Parts): vo
     throw errors.notFound('address in the API');
   });
 
-  api.get('/health', { config: { access: 'public' } }, async () => {
+  api.get('/health', { config: { access: 'public' }, handlerTimeout: 5000 }, async () => {
     await sql`select 1`.execute(services.db);
     return { status: 'ok' };
   });

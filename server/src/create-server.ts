@@ -4,7 +4,7 @@ import rateLimit from '@fastify/rate-limit';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { PgBoss } from 'pg-boss';
 import { apiRoutes } from './api-routes.ts';
-import type { Database } from './db/database.ts';
+import { KEEP_ALIVE, type Database } from './db/database.ts';
 import { createImportJobs } from './features/imports/import-jobs.ts';
 import { arrivalTimeouts, LIMITS, type Limits } from './http/limits.ts';
 import { refuseConnection } from './http/refuse-connection.ts';
@@ -40,11 +40,22 @@ export function createServer(parts: Parts): FastifyInstance {
       logWhenEnded(reply, limits.slowMs);
       replyWithError(error, request, reply);
     },
+    // Fastify's own 503 is not in the API's form. The request is answered and its connection closed.
+    return503OnClosing: false,
+    // Processes that start together wait for the one that makes the queues.
+    pluginTimeout: 120_000,
     trustProxy: ['loopback', ...config.trustedProxies],
   });
 
-  const jobs = new PgBoss({ connectionString: config.databaseUrl, max: 2 });
-  const mailQueue = mailer && createMailQueue(jobs, mailer, config.sessionSecret);
+  const jobs = new PgBoss({
+    connectionString: config.databaseUrl,
+    ...KEEP_ALIVE,
+    max: 2,
+    // How soon the job of a process that died is noticed.
+    superviseIntervalSeconds: 10,
+    monitorIntervalSeconds: 10,
+  });
+  const mailQueue = mailer && createMailQueue(jobs, mailer, config.sessionSecret, server.log);
   const services = { db, clock, config, mailQueue };
   const importJobs = createImportJobs(jobs, services, server.log);
   jobs.on('error', (error) => server.log.error({ err: error }, 'Job queue failed'));

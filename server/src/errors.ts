@@ -85,6 +85,8 @@ export const errors = {
   tooManyInvites: (waitSeconds: number) => tooMany('too_many_invites', 'invites', waitSeconds),
   headersTooLarge: () =>
     new ApiError(431, 'too_large', 'The address or the headers of this request are too long.'),
+  databaseAway: () =>
+    new ApiError(503, 'unavailable', "The server can't reach its database. Try again in a moment."),
   internal: () => new ApiError(500, 'internal', 'Something went wrong on the server. Try again.'),
 };
 

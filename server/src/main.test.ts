@@ -1,11 +1,12 @@
 import { execFile } from 'node:child_process';
 import path from 'node:path';
+import { sql } from 'kysely';
 import { describe, expect, test } from 'vitest';
 import { callApi } from '../testing/call-api.ts';
 import { emptyCompany, newCompanyLink } from '../testing/companies.ts';
 import { Person } from '../testing/person.ts';
 import { server } from '../testing/server-of-this-file.ts';
-import { NEW_PASSWORD, newEmail, tokenOf } from '../testing/values.ts';
+import { daysAgo, NEW_PASSWORD, newEmail, tokenOf } from '../testing/values.ts';
 
 /** Runs a command to its end, with settings that are right but for those given. */
 function run(file: string, settings: NodeJS.ProcessEnv = {}, args: string[] = []) {
@@ -51,6 +52,17 @@ describe('the server refuses to start, in one sentence,', () => {
     expect(await run('main.ts', settings)).toMatchObject({
       failed: true,
       stderr: expect.stringMatching(sentence),
+    });
+  });
+
+  test('on a database from a newer version', async () => {
+    await sql`insert into kysely_migration values ('999-next', ${daysAgo(0)})`.execute(server.db);
+    const outcome = await run('main.ts');
+    await sql`delete from kysely_migration where name = '999-next'`.execute(server.db);
+
+    expect(outcome).toMatchObject({
+      failed: true,
+      stderr: expect.stringMatching(/^This database was upgraded by a newer version.*$/),
     });
   });
 });

@@ -11,6 +11,7 @@ import { officePages } from './http/office-pages.ts';
 import { parseConfig, readEnvironment } from './startup/config.ts';
 import { listen } from './startup/listen.ts';
 import { runCommand } from './startup/setup-error.ts';
+import { stopOnSignal } from './startup/stop-on-signal.ts';
 
 await runCommand(async () => {
   const config = parseConfig(readEnvironment());
@@ -31,12 +32,10 @@ await runCommand(async () => {
     stopping.signal,
   );
 
-  async function stop(): Promise<void> {
+  stopOnSignal(server, async () => {
     stopping.abort();
     await server.close();
     await backups;
     await db.destroy();
-  }
-  process.once('SIGINT', () => void stop());
-  process.once('SIGTERM', () => void stop());
+  });
 });

@@ -6,17 +6,24 @@ import { PROJECT_ROOT } from '../src/startup/config.ts';
 export interface ServerProcess {
   url: string;
   pid: number | undefined;
+  /** What it has printed so far. */
+  log(): string;
+  signal(signal: NodeJS.Signals): void;
+  /** Settles once it has ended, with null if a signal ended it. */
+  exitCode: Promise<number | null>;
   stop(signal?: NodeJS.Signals): Promise<void>;
 }
 
-/** Runs a `node ...` command that starts a server, on a free port. */
+/** Runs a command that starts a server, with no shell, on a free port. */
 export async function startProcess(
   command: string,
   settings: NodeJS.ProcessEnv,
+  folder: string = PROJECT_ROOT,
 ): Promise<ServerProcess> {
   const port = await freePort();
-  const child = spawn(process.execPath, command.split(' ').slice(1), {
-    cwd: PROJECT_ROOT,
+  const [program = '', ...args] = command.replace(/^exec /, '').split(' ');
+  const child = spawn(program === 'node' ? process.execPath : program, args, {
+    cwd: folder,
     env: {
       ...process.env,
       BACKUP_SCHEDULE: 'off',
@@ -26,20 +33,28 @@ export async function startProcess(
     },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
-  const exit = once(child, 'exit');
+  const exitCode = once(child, 'exit').then(() => child.exitCode);
 
+  let log = '';
   await new Promise<void>((resolve, reject) => {
-    child.stdout.on('data', (output: Buffer) => {
+    child.stdout.setEncoding('utf8').on('data', (output: string) => {
+      log += output;
       if (output.includes('listening')) resolve();
     });
-    void exit.then(() => reject(new Error(`${command} did not start.`)));
+    exitCode.then(() => reject(new Error(`${command} did not start.`)), reject);
   });
 
-  async function stop(signal?: NodeJS.Signals): Promise<void> {
-    child.kill(signal);
-    await exit;
-  }
-  return { url: `http://127.0.0.1:${port}`, pid: child.pid, stop };
+  return {
+    url: `http://127.0.0.1:${port}`,
+    pid: child.pid,
+    log: () => log,
+    signal: (signal) => void child.kill(signal),
+    exitCode,
+    async stop(signal) {
+      child.kill(signal);
+      await exitCode;
+    },
+  };
 }
 
 export async function freePort(): Promise<number> {

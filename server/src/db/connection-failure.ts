@@ -1,11 +1,17 @@
 import pg from 'pg';
 import { SetupError } from '../startup/setup-error.ts';
+import { isDatabaseOutage } from './outage.ts';
 
 const NO_SUCH_DATABASE = '3D000';
 
 export function explainConnectionFailure(error: unknown): SetupError {
   if (error instanceof pg.DatabaseError && error.code === NO_SUCH_DATABASE) {
     return new SetupError(`The ${error.message}: create it, or correct DATABASE_URL in .env.`);
+  }
+  if (error instanceof pg.DatabaseError && isDatabaseOutage(error)) {
+    return new SetupError(`PostgreSQL takes no connection now (${error.message}): try again.`, {
+      cause: error,
+    });
   }
   if (isRefusedLogin(error)) {
     return new SetupError(
@@ -15,6 +21,7 @@ export function explainConnectionFailure(error: unknown): SetupError {
   }
   return new SetupError(
     "Can't reach PostgreSQL: start it, or set DATABASE_URL in .env to where it runs.",
+    { cause: error },
   );
 }
 

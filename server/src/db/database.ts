@@ -19,16 +19,29 @@ types.setTypeParser(TIMESTAMPTZ, (time) => new Date(time).toISOString());
 // pg reads $USER, which services and containers often leave unset.
 pg.defaults.user ??= os.userInfo().username;
 
+/** Or a query would wait for ever on a database machine that lost its power. */
+export const KEEP_ALIVE = { keepAlive: true, keepAliveInitialDelayMillis: 10_000 };
+
+const SESSION_SETTINGS = [
+  // Compiling a query takes PostgreSQL longer than running any of ours.
+  'jit=off',
+  // The type parsers above need times and dates in this form, whatever the server's own is.
+  'timezone=UTC',
+  'datestyle=ISO',
+  // By default, PostgreSQL keeps the locks of a machine that vanished for over two hours.
+  'tcp_keepalives_idle=10',
+  'tcp_keepalives_interval=3',
+];
+
 export async function openDatabase(url: string): Promise<Database> {
   const pool = new pg.Pool({
     connectionString: url,
     types,
+    ...KEEP_ALIVE,
     connectionTimeoutMillis: 10_000,
     // A plan that a connection kept while a table was small must not outlive that.
     maxLifetimeSeconds: 30,
-    // Compiling a query takes PostgreSQL longer than running any of ours.
-    // The type parsers above need times and dates in this form, whatever the server's own is.
-    options: '-c jit=off -c timezone=UTC -c datestyle=ISO',
+    options: SESSION_SETTINGS.map((setting) => `-c ${setting}`).join(' '),
   });
   // A cut connection fails its query and is replaced. Unheard, its event would end the process.
   pool.on('error', () => {});

@@ -1,11 +1,31 @@
 import fs from 'node:fs/promises';
 import path from 'node:path';
 import { FileMigrationProvider, Migrator } from 'kysely/migration';
+import pg from 'pg';
+import { SetupError } from '../startup/setup-error.ts';
 import type { Database } from './database.ts';
 
+const INSUFFICIENT_PRIVILEGE = '42501';
+const UNKNOWN_MIGRATION = /previously executed migration .* is missing/;
+
+/** All or nothing, and under a lock, so several processes may call it at once. */
 export async function migrate(db: Database): Promise<void> {
   const migrationFolder = path.join(import.meta.dirname, 'migrations');
   const provider = new FileMigrationProvider({ fs, path, migrationFolder });
   const { error } = await new Migrator({ db, provider }).migrateToLatest();
-  if (error !== undefined) throw new Error('The database could not be migrated.', { cause: error });
+  if (error !== undefined) throw explainFailure(error);
+}
+
+function explainFailure(error: unknown): Error {
+  if (error instanceof Error && UNKNOWN_MIGRATION.test(error.message)) {
+    return new SetupError(
+      'This database was upgraded by a newer version of the server: run that version, or restore a backup from before it.',
+    );
+  }
+  if (error instanceof pg.DatabaseError && error.code === INSUFFICIENT_PRIVILEGE) {
+    return new SetupError(
+      `PostgreSQL refused to set up the database (${error.message}): make the user in DATABASE_URL its owner.`,
+    );
+  }
+  return new Error('The database could not be migrated.', { cause: error });
 }

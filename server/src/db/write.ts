@@ -2,6 +2,7 @@ import type { Instant } from '@tracking/domain/time';
 import { sql, type RawBuilder, type Transaction } from 'kysely';
 import pLimit, { type LimitFunction } from 'p-limit';
 import type { Services } from '../services.ts';
+import { endIfAbandoned } from './end-if-abandoned.ts';
 import { keepPlan } from './keep-plan.ts';
 import { refreshStatisticsIfDue } from './statistics.ts';
 import type { DB } from './tables.ts';
@@ -61,7 +62,7 @@ export async function beginWrite(
     .updateTable('companyCounters')
     .set((eb) => ({ changeSeq: eb('changeSeq', '+', 1) }))
     .where('companyId', '=', companyId)
-    .returning('changeSeq')
+    .returning(['changeSeq', endIfAbandoned.as('timeout')])
     .modifyEnd(keepPlan)
     .executeTakeFirstOrThrow();
   return { db, companyId, memberId, seq: counter.changeSeq, now: clock.now() };

@@ -6,11 +6,13 @@ import { errors } from '../errors.ts';
 import { PROJECT_ROOT } from '../startup/config.ts';
 
 const OFFICE_BUILD = path.join(PROJECT_ROOT, 'app/dist');
+const NOT_BUILT = 'Serving the API alone. For the back office, run `npm run build` and restart.';
 
 /** Serves the built back office. Its pages are all one HTML file, routed in the browser. */
 export async function officePages(server: FastifyInstance): Promise<void> {
   if (!existsSync(path.join(OFFICE_BUILD, 'index.html'))) {
-    server.log.warn('Serving the API alone. For the back office, run `npm run build` and restart.');
+    server.log.warn(NOT_BUILT);
+    server.setNotFoundHandler((_request, reply) => reply.status(503).send(NOT_BUILT));
     return;
   }
 

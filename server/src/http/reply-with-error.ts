@@ -1,5 +1,6 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { explainConstraint } from '../db/constraints.ts';
+import { isDatabaseOutage } from '../db/outage.ts';
 import { ApiError, errors } from '../errors.ts';
 import { noteProblem } from '../logs/log-requests.ts';
 
@@ -9,9 +10,15 @@ export function replyWithError(
   reply: FastifyReply,
 ): void {
   const refusal = refusalOf(error, request);
-  const { status, headers, body } = refusal ?? errors.internal();
+  const { status, headers, body } = refusal ?? failureOf(error);
   noteProblem(reply, { code: body.code, err: status >= 500 ? error : undefined });
   reply.status(status).headers(headers).send(body);
+}
+
+function failureOf(error: FastifyError): ApiError {
+  // Only the health check has a time limit, and it waits for nothing but the database.
+  const isAway = isDatabaseOutage(error) || error.code === 'FST_ERR_HANDLER_TIMEOUT';
+  return isAway ? errors.databaseAway() : errors.internal();
 }
 
 function refusalOf(error: FastifyError, request: FastifyRequest): ApiError | undefined {

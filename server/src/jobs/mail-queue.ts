@@ -1,3 +1,4 @@
+import type { FastifyBaseLogger } from 'fastify';
 import { EncryptJWT, jwtDecrypt } from 'jose';
 import type { Transaction } from 'kysely';
 import { fromKysely, type PgBoss } from 'pg-boss';
@@ -10,6 +11,9 @@ const QUEUE = 'mail';
 // After the first few, a retry each hour for a week, which is as long as an invite lasts.
 const RETRIES = { retryLimit: 180, retryDelay: 5, retryBackoff: true, retryDelayMax: 3600 };
 
+// A mail whose process died in mid-send is sent again once it has been silent for this long.
+const HEARTBEAT_SECONDS = 20;
+
 // Each worker sends one mail at a time, so that a failure repeats no other mail.
 const WORKERS = { localConcurrency: 4, batchSize: 1, pollingIntervalSeconds: 1 };
 
@@ -20,17 +24,30 @@ export interface MailQueue {
 }
 
 /** Waiting mail is encrypted, or a database dump would give away the invite links in it. */
-export function createMailQueue(jobs: PgBoss, mailer: Mailer, secret: string): MailQueue {
+export function createMailQueue(
+  jobs: PgBoss,
+  mailer: Mailer,
+  secret: string,
+  log: FastifyBaseLogger,
+): MailQueue {
   const key = deriveKey(secret, 'queued mail');
+
+  async function send(sealed: string): Promise<void> {
+    try {
+      const { payload } = await jwtDecrypt<{ mail: Mail }>(sealed, key);
+      await mailer.send(payload.mail);
+    } catch (error) {
+      // pg-boss notes the failure only in its own table, where no administrator looks.
+      log.warn({ reason: String(error) }, 'A mail could not be sent.');
+      throw error;
+    }
+  }
 
   return {
     async start() {
-      await jobs.createQueue(QUEUE, RETRIES);
+      await jobs.createQueue(QUEUE, { ...RETRIES, heartbeatSeconds: HEARTBEAT_SECONDS });
       await jobs.work<{ sealed: string }>(QUEUE, WORKERS, async (batch) => {
-        for (const job of batch) {
-          const { payload } = await jwtDecrypt<{ mail: Mail }>(job.data.sealed, key);
-          await mailer.send(payload.mail);
-        }
+        for (const job of batch) await send(job.data.sealed);
       });
     },
 

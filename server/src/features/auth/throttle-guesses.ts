@@ -2,6 +2,7 @@ import { addMinutes, type Instant } from '@tracking/domain/time';
 import { sql } from 'kysely';
 import pLimit from 'p-limit';
 import type { Database } from '../../db/database.ts';
+import { endIfAbandoned } from '../../db/end-if-abandoned.ts';
 import { errors } from '../../errors.ts';
 import { networkOf } from '../../http/network-of.ts';
 import type { Services } from '../../services.ts';
@@ -49,7 +50,8 @@ export async function throttleGuess(
  */
 async function settleGuess(services: Services, guess: Guess, isRight: boolean): Promise<void> {
   await services.db.transaction().execute(async (db) => {
-    await sql`select pg_advisory_xact_lock(hashtextextended(${guess.network}, 0))`.execute(db);
+    const lock = sql`pg_advisory_xact_lock(hashtextextended(${guess.network}, 0))`;
+    await sql`select ${lock}, ${endIfAbandoned}`.execute(db);
     const now = services.clock.now();
     await refuseIfOutOfTries(db, guess, now);
 

@@ -4,6 +4,7 @@ import { addDays } from '@tracking/domain/time';
 import type { FastifyBaseLogger } from 'fastify';
 import { fromKysely, type Job, type PgBoss } from 'pg-boss';
 import { errors } from '../../errors.ts';
+import { outlastOutages } from '../../jobs/outlast-outages.ts';
 import type { Services } from '../../services.ts';
 import { commitImport } from './commit-import.ts';
 import { lockImport, updateImport, type ImportKey } from './stored-imports.ts';
@@ -36,7 +37,9 @@ export function createImportJobs(
 
   async function runCommit({ data: key, retryCount }: Job<ImportKey>): Promise<void> {
     try {
-      const isFinished = await commitImport(services, key, pausing.signal);
+      const isFinished = await outlastOutages(pausing.signal, () =>
+        commitImport(services, key, pausing.signal),
+      );
       if (!isFinished) await jobs.send(COMMIT_QUEUE, key);
     } catch (error) {
       log.error(error);

@@ -1,6 +1,7 @@
 import type { ErrorBody } from '@tracking/domain/schemas/error';
 import { openDatabase } from '../../db/database.ts';
-import { ApiError } from '../../errors.ts';
+import { isDatabaseOutage } from '../../db/outage.ts';
+import { ApiError, errors } from '../../errors.ts';
 import { previewImport, type PreviewRequest } from './preview-import.ts';
 
 export interface PreviewTask extends PreviewRequest {
@@ -26,12 +27,13 @@ export default async function runPreview(task: PreviewTask): Promise<PreviewResu
 }
 
 async function previewOrRefuse({ databaseUrl, ...request }: PreviewTask): Promise<Refusal | null> {
-  await using db = await openDatabase(databaseUrl);
   try {
+    await using db = await openDatabase(databaseUrl);
     await db.transaction().execute((transaction) => previewImport(transaction, request));
     return null;
   } catch (error) {
-    if (error instanceof ApiError) return { status: error.status, ...error.body };
+    const refusal = isDatabaseOutage(error) ? errors.databaseAway() : error;
+    if (refusal instanceof ApiError) return { status: refusal.status, ...refusal.body };
     throw error;
   }
 }

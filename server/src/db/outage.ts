@@ -1,0 +1,29 @@
+import pg from 'pg';
+
+// PostgreSQL's codes: a broken connection, a server that is stopping or starting, one with no
+// connection to spare, and a transaction that it ended as abandoned.
+const SERVER_CODES = /^(0800.|57P0[123]|53300|25P03)$/;
+
+const SOCKET_CODES = ['ECONNREFUSED', 'ECONNRESET', 'EHOSTUNREACH', 'EPIPE', 'ETIMEDOUT'];
+const CONNECTING_CALLS = ['connect', 'getaddrinfo'];
+
+// These errors of pg's have no code.
+const DRIVER_MESSAGES = [
+  'Client has encountered a connection error and is not queryable',
+  'Connection terminated due to connection timeout',
+  'Connection terminated unexpectedly',
+  'timeout exceeded when trying to connect',
+];
+
+/** Whether a query failed for want of the database, so that the same one may work later. */
+export function isDatabaseOutage(error: unknown): boolean {
+  if (!(error instanceof Error)) return false;
+  const { code = '', syscall = '' }: NodeJS.ErrnoException = error;
+  if (error instanceof pg.DatabaseError) return SERVER_CODES.test(code);
+  return (
+    SOCKET_CODES.includes(code) ||
+    CONNECTING_CALLS.includes(syscall) ||
+    DRIVER_MESSAGES.includes(error.message) ||
+    isDatabaseOutage(error.cause)
+  );
+}
