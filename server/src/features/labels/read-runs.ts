@@ -22,7 +22,8 @@ export async function listRuns(
     .orderBy('changeSeq', 'desc')
     .limit(limit + 1)
     .execute();
-  return toPage(rows, limit, (run) => run.changeSeq);
+  const page = toPage(rows, limit, (run) => run.changeSeq);
+  return { ...page, items: page.items.map(({ changeSeq, ...run }) => run) };
 }
 
 export async function getRun(db: Database, companyId: string, id: string): Promise<LabelRun> {

@@ -41,7 +41,14 @@ export async function readChanges(
     locations: positionAfter(rows.locations, cursor.locations),
     assets: positionAfter(rows.assets, cursor.assets),
   };
-  return { ...rows, cursor: encodeCursor(next), hasMore, reset };
+  return {
+    accounts: rows.accounts.map(({ changeSeq, ...account }) => account),
+    locations: rows.locations.map(({ changeSeq, ...location }) => location),
+    assets: rows.assets.map(({ changeSeq, ...asset }) => asset),
+    cursor: encodeCursor(next),
+    hasMore,
+    reset,
+  };
 }
 
 /**
