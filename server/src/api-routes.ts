@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { z } from 'zod';
 import { errors } from './errors.ts';
 import { accountRoutes } from './features/accounts/account-routes.ts';
 import { assetRoutes } from './features/assets/asset-routes.ts';
@@ -25,6 +26,7 @@ import { guardRoutes } from './http/access.ts';
 import { allowEmptyJson, validateWithSchemas, type Api } from './http/api.ts';
 import { limitCalls, limitInviteMail } from './http/limit-rates.ts';
 import type { Limits } from './http/limits.ts';
+import { serveOpenApi } from './http/openapi.ts';
 import type { Services } from './services.ts';
 
 interface Parts {
@@ -33,7 +35,7 @@ interface Parts {
   limits: Limits;
 }
 
-export function apiRoutes(api: Api, { services, importJobs, limits }: Parts): void {
+export async function apiRoutes(api: Api, { services, importJobs, limits }: Parts): Promise<void> {
   allowEmptyJson(api);
   validateWithSchemas(api);
   limitCalls(api, limits);
@@ -46,9 +48,19 @@ export function apiRoutes(api: Api, { services, importJobs, limits }: Parts): vo
     throw errors.notFound('address in the API');
   });
 
-  api.get('/health', { config: { access: 'public' }, handlerTimeout: 5000 }, async () => {
-    await sql`select 1`.execute(services.db);
-    return { status: 'ok' };
+  await serveOpenApi(api);
+
+  api.get('/health', {
+    config: { access: 'public' },
+    handlerTimeout: 5000,
+    schema: {
+      summary: 'Check that the database answers',
+      response: { 200: z.object({ status: z.string() }) },
+    },
+    handler: async () => {
+      await sql`select 1`.execute(services.db);
+      return { status: 'ok' };
+    },
   });
 
   authRoutes(api, services);

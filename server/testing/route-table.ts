@@ -16,6 +16,7 @@ import { tax } from './routes/tax.ts';
 /** Every route of the API, who may call it, and a request that an administrator gets through. */
 export const ROUTES: Record<string, RouteCase> = {
   'GET /health': { access: 'public' },
+  'GET /openapi.json': { access: 'public' },
   ...people,
   ...settings,
   ...places,

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { labelsPerSheet, STOCK_IDS, STOCKS } from '../label-stocks.ts';
-import { id, instant, requiredText, text, wholeNumber } from './fields.ts';
+import { id, requiredText, text, wholeNumber } from './fields.ts';
 
 export const MAX_LABELS_PER_PDF = 1000;
 
@@ -79,7 +79,7 @@ export const labelRunSchema = z.object({
   count: z.int(),
   firstCode: z.string(),
   lastCode: z.string(),
-  issuedAt: instant,
+  issuedAt: z.iso.datetime(),
   memberName: z.string().nullable(),
 });
 export type LabelRun = z.output<typeof labelRunSchema>;

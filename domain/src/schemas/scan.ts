@@ -11,7 +11,7 @@ import {
   optionalText,
 } from './fields.ts';
 
-const MAX_SCANS_PER_BATCH = 500;
+export const MAX_SCANS_PER_BATCH = 500;
 
 const scanKind = z.enum(
   ['confirm', 'quick', 'move', 'unknown', 'missing'],

@@ -9,10 +9,12 @@ export interface Caller extends Identity {
   sessionId: string;
 }
 
+/** Who may call a route: anyone, any member, or members allowed that action. */
+export type Access = 'public' | 'member' | Action;
+
 declare module 'fastify' {
   interface FastifyContextConfig {
-    /** Who may call the route: anyone, any member, or members allowed that action. */
-    access?: 'public' | 'member' | Action;
+    access?: Access;
   }
   interface FastifyRequest {
     /** Set on every route that is not public. */
@@ -20,11 +22,11 @@ declare module 'fastify' {
   }
 }
 
-/** Checks each request before its body is read. A route that says nothing is for administrators. */
+/** Checks each request before its body is read. */
 export function guardRoutes(api: Api, findCaller: (token: string) => Promise<Caller | null>): void {
   api.decorateRequest('caller');
   api.addHook('onRequest', async (request) => {
-    const { access = 'administer' } = request.routeOptions.config;
+    const access = accessOf(request.routeOptions.config);
     if (access === 'public' || request.is404) return;
 
     const token = bearerTokenOf(request);
@@ -37,6 +39,11 @@ export function guardRoutes(api: Api, findCaller: (token: string) => Promise<Cal
 
 export function bearerTokenOf(request: FastifyRequest): string | undefined {
   return request.headers.authorization?.match(/^Bearer (.+)$/i)?.[1];
+}
+
+/** A route that says nothing is for administrators. */
+export function accessOf(config: { access?: Access }): Access {
+  return config.access ?? 'administer';
 }
 
 export function requirePermission(member: Grants, action: Action): void {

@@ -15,19 +15,27 @@ import { createAccount, editAccount } from './save-account.ts';
 export function accountRoutes(api: Api, services: Services): void {
   api.get('/accounts', {
     config: { access: 'member' },
-    schema: { querystring: accountQuerySchema, response: { 200: pageOf(accountSchema) } },
+    schema: {
+      summary: 'List accounts',
+      querystring: accountQuerySchema,
+      response: { 200: pageOf(accountSchema) },
+    },
     handler: ({ caller, query }) => listAccounts(services.db, caller.member, query),
   });
 
   api.get('/accounts/:id', {
     config: { access: 'member' },
-    schema: { params: idParams, response: { 200: accountSchema } },
+    schema: { summary: 'Read an account', params: idParams, response: { 200: accountSchema } },
     handler: ({ caller, params }) => getAccount(services.db, caller.member, params.id),
   });
 
   api.post('/accounts', {
     config: { access: 'editAccounts' },
-    schema: { body: newAccountSchema, response: { 200: accountSchema } },
+    schema: {
+      summary: 'Create an account',
+      body: newAccountSchema,
+      response: { 200: accountSchema },
+    },
     handler: ({ caller, body }) =>
       writeCompany(services, caller.member, async (write) => {
         const id = await createAccount(write, body);
@@ -37,7 +45,12 @@ export function accountRoutes(api: Api, services: Services): void {
 
   api.put('/accounts/:id', {
     config: { access: 'editAccounts' },
-    schema: { params: idParams, body: accountEditSchema, response: { 200: accountSchema } },
+    schema: {
+      summary: 'Edit an account',
+      params: idParams,
+      body: accountEditSchema,
+      response: { 200: accountSchema },
+    },
     handler: ({ caller, params, body }) =>
       writeCompany(services, caller.member, async (write) => {
         await editAccount(write, params.id, body);

@@ -37,31 +37,43 @@ export function assetRoutes(api: Api, services: Services): void {
 
   api.get('/assets', {
     config: { access: 'member' },
-    schema: { querystring: assetQuerySchema, response: { 200: pageOf(litAssetSchema) } },
+    schema: {
+      summary: 'List assets with their lights',
+      querystring: assetQuerySchema,
+      response: { 200: pageOf(litAssetSchema) },
+    },
     handler: ({ caller, query }) => listAssets(db, caller.member, limitsFor(caller), query),
   });
 
   api.get('/assets/counts', {
     config: { access: 'member' },
-    schema: { querystring: assetFilterSchema, response: { 200: statusCountsSchema } },
+    schema: {
+      summary: 'Count assets by light',
+      querystring: assetFilterSchema,
+      response: { 200: statusCountsSchema },
+    },
     handler: ({ caller, query }) => countByStatus(db, caller.member, limitsFor(caller), query),
   });
 
   api.get('/assets/:id', {
     config: { access: 'member' },
-    schema: { params: idParams, response: { 200: litAssetSchema } },
+    schema: { summary: 'Read an asset', params: idParams, response: { 200: litAssetSchema } },
     handler: ({ caller, params }) => getAsset(db, caller.member, limitsFor(caller), params.id),
   });
 
   api.get('/assets/:id/evidence', {
     config: { access: 'member' },
-    schema: { params: idParams, response: { 200: assetEvidenceSchema } },
+    schema: {
+      summary: 'Read who reported each of an asset’s facts',
+      params: idParams,
+      response: { 200: assetEvidenceSchema },
+    },
     handler: ({ caller, params }) => getEvidence(db, caller.company.id, params.id),
   });
 
   api.post('/assets', {
     config: { access: 'editAssets' },
-    schema: { body: newAssetSchema, response: { 200: litAssetSchema } },
+    schema: { summary: 'Create an asset', body: newAssetSchema, response: { 200: litAssetSchema } },
     handler: ({ caller, body }) =>
       writeCompany(services, caller.member, async (write) => {
         const id = await createAsset(write, caller, body);
@@ -71,14 +83,24 @@ export function assetRoutes(api: Api, services: Services): void {
 
   api.post('/assets/move', {
     config: { access: 'moveAssets' },
-    schema: { body: assetMoveSchema, response: { 200: moveResultSchema } },
+    schema: {
+      summary: 'Move assets to a location',
+      body: assetMoveSchema,
+      response: { 200: moveResultSchema },
+    },
     handler: ({ caller, body }) =>
       writeCompany(services, caller.member, (write) => moveAssets(write, caller.company, body)),
   });
 
   api.put('/assets/:id', {
     config: { access: 'moveAssets' },
-    schema: { params: idParams, body: assetEditSchema, response: { 200: litAssetSchema } },
+    schema: {
+      summary: 'Edit an asset',
+      description: 'Changing more than `locationId` needs `canModifyAssets`.',
+      params: idParams,
+      body: assetEditSchema,
+      response: { 200: litAssetSchema },
+    },
     handler: ({ caller, params, body }) =>
       writeCompany(services, caller.member, async (write) => {
         await editAsset(write, caller, params.id, body);
@@ -89,6 +111,7 @@ export function assetRoutes(api: Api, services: Services): void {
   api.delete('/assets/:id', {
     config: { access: 'editAssets' },
     schema: {
+      summary: 'Delete an asset',
       params: idParams,
       body: assetDeletionSchema.nullish(),
       response: { 200: litAssetSchema },
@@ -102,7 +125,12 @@ export function assetRoutes(api: Api, services: Services): void {
 
   api.put('/assets/:id/disposal', {
     config: { access: 'editAssets' },
-    schema: { params: idParams, body: disposalEditSchema, response: { 200: litAssetSchema } },
+    schema: {
+      summary: 'Correct a deleted asset’s disposal',
+      params: idParams,
+      body: disposalEditSchema,
+      response: { 200: litAssetSchema },
+    },
     handler: ({ caller, params, body }) =>
       writeCompany(services, caller.member, async (write) => {
         await editDisposal(write, caller.company, params.id, body);
@@ -113,6 +141,7 @@ export function assetRoutes(api: Api, services: Services): void {
   api.post('/assets/:id/restore', {
     config: { access: 'editAssets' },
     schema: {
+      summary: 'Restore a deleted asset',
       params: idParams,
       body: assetRestorationSchema.nullish(),
       response: { 200: litAssetSchema },

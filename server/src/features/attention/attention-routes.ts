@@ -31,49 +31,73 @@ export function attentionRoutes(api: Api, services: Services): void {
 
   api.get('/attention', {
     config: { access: 'administer' },
-    schema: { response: { 200: attentionSummarySchema } },
+    schema: { summary: 'Count what needs attention', response: { 200: attentionSummarySchema } },
     handler: ({ caller }) => summariseAttention(inboxOf(caller)),
   });
 
   api.get('/attention/wrong-place', {
     config: { access: 'administer' },
-    schema: { querystring: pageQuery, response: { 200: pageOf(misplacedAssetSchema) } },
+    schema: {
+      summary: 'List assets seen in the wrong place',
+      querystring: pageQuery,
+      response: { 200: pageOf(misplacedAssetSchema) },
+    },
     handler: ({ caller, query }) => listWrongPlace(inboxOf(caller), query),
   });
 
   api.get('/attention/missing', {
     config: { access: 'administer' },
-    schema: { querystring: pageQuery, response: { 200: pageOf(sightedAssetSchema) } },
+    schema: {
+      summary: 'List assets that were not found or are long overdue',
+      querystring: pageQuery,
+      response: { 200: pageOf(sightedAssetSchema) },
+    },
     handler: ({ caller, query }) => listMissing(inboxOf(caller), query),
   });
 
   api.get('/attention/unconfirmed', {
     config: { access: 'administer' },
-    schema: { querystring: pageQuery, response: { 200: pageOf(sightedAssetSchema) } },
+    schema: {
+      summary: 'List assets whose last scan had no good position',
+      querystring: pageQuery,
+      response: { 200: pageOf(sightedAssetSchema) },
+    },
     handler: ({ caller, query }) => listUnconfirmed(inboxOf(caller), query),
   });
 
   api.get('/attention/never-scanned', {
     config: { access: 'administer' },
-    schema: { querystring: pageQuery, response: { 200: pageOf(unscannedLocationSchema) } },
+    schema: {
+      summary: 'List locations with assets that were never scanned',
+      querystring: pageQuery,
+      response: { 200: pageOf(unscannedLocationSchema) },
+    },
     handler: ({ caller, query }) => listNeverScanned(inboxOf(caller), query),
   });
 
   api.get('/attention/non-working', {
     config: { access: 'administer' },
-    schema: { querystring: pageQuery, response: { 200: pageOf(nonWorkingAssetSchema) } },
+    schema: {
+      summary: 'List non-working assets',
+      querystring: pageQuery,
+      response: { 200: pageOf(nonWorkingAssetSchema) },
+    },
     handler: ({ caller, query }) => listNonWorking(inboxOf(caller), query),
   });
 
   api.get('/attention/unknown-tags', {
     config: { access: 'administer' },
-    schema: { querystring: pageQuery, response: { 200: pageOf(unknownTagSchema) } },
+    schema: {
+      summary: 'List scanned codes that no asset has',
+      querystring: pageQuery,
+      response: { 200: pageOf(unknownTagSchema) },
+    },
     handler: ({ caller, query }) => listUnknownTags(inboxOf(caller), query),
   });
 
   api.post('/attention/unknown-tags/dismiss', {
     config: { access: 'administer' },
-    schema: { body: tagDismissalSchema },
+    schema: { summary: 'Dismiss an unknown tag for good', body: tagDismissalSchema },
     handler: async ({ caller, body }, reply) => {
       await writeCompany(services, caller.member, (write) => dismissTag(write, body.code));
       return reply.status(204).send();

@@ -18,12 +18,13 @@ import { endSession } from './sessions.ts';
 export function authRoutes(api: Api, services: Services): void {
   api.post('/auth/login', {
     config: { access: 'public' },
-    schema: { body: loginSchema, response: { 200: sessionSchema } },
+    schema: { summary: 'Sign in', body: loginSchema, response: { 200: sessionSchema } },
     handler: ({ body, ip }) => logIn(services, body, ip),
   });
 
   api.post('/auth/logout', {
     config: { access: 'member' },
+    schema: { summary: 'Sign out' },
     handler: async ({ caller }, reply) => {
       await endSession(services.db, caller.sessionId);
       return reply.status(204).send();
@@ -32,26 +33,34 @@ export function authRoutes(api: Api, services: Services): void {
 
   api.post('/auth/invite', {
     config: { access: 'administer', mailsInvite: true },
-    schema: { body: inviteSchema, response: { 200: sentInviteSchema } },
+    schema: { summary: 'Invite a member', body: inviteSchema, response: { 200: sentInviteSchema } },
     handler: ({ caller, body }) => inviteMember(services, caller, body),
   });
 
   // A POST, to keep the token out of the address.
   api.post('/auth/invite/describe', {
     config: { access: 'public' },
-    schema: { body: linkTokenSchema, response: { 200: openInviteSchema } },
+    schema: {
+      summary: 'Read whom an invite is for',
+      body: linkTokenSchema,
+      response: { 200: openInviteSchema },
+    },
     handler: ({ body }) => describeInvite(services, body.token),
   });
 
   api.post('/auth/accept', {
     config: { access: 'public' },
-    schema: { body: acceptanceSchema, response: { 200: sessionSchema } },
+    schema: {
+      summary: 'Accept an invite and sign in',
+      body: acceptanceSchema,
+      response: { 200: sessionSchema },
+    },
     handler: ({ body, ip }) => acceptInvite(services, body, ip),
   });
 
   api.get('/me', {
     config: { access: 'member' },
-    schema: { response: { 200: identitySchema } },
+    schema: { summary: 'Read the caller’s member and company', response: { 200: identitySchema } },
     handler: ({ caller }) => ({ member: caller.member, company: caller.company }),
   });
 }

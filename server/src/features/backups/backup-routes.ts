@@ -7,7 +7,7 @@ import { isOverdue } from './timetable.ts';
 export function backupRoutes(api: Api, services: Services): void {
   api.get('/backups', {
     config: { access: 'administer' },
-    schema: { response: { 200: backupStatusSchema } },
+    schema: { summary: 'Read the state of the backups', response: { 200: backupStatusSchema } },
     handler: () => readStatus(services),
   });
 }

@@ -1,5 +1,10 @@
 import { assetQuerySchema } from '@tracking/domain/schemas/asset';
-import { exportOptionsSchema, nameExport, type ExportName } from '@tracking/domain/schemas/export';
+import {
+  exportOptionsSchema,
+  EXPORTS,
+  nameExport,
+  type ExportName,
+} from '@tracking/domain/schemas/export';
 import { changeQuerySchema, historyQuerySchema } from '@tracking/domain/schemas/history';
 import { accountKpisQuerySchema, idleQuerySchema } from '@tracking/domain/schemas/kpis';
 import { countedLocationQuerySchema } from '@tracking/domain/schemas/location';
@@ -16,6 +21,7 @@ import type { ZodType } from 'zod';
 import { errors, fieldErrorsOf } from '../../errors.ts';
 import type { Api } from '../../http/api.ts';
 import type { Services } from '../../services.ts';
+import { CSV_TYPE } from './csv.ts';
 import { sendSnapshot } from './send-snapshot.ts';
 import { sendTable, writeListing, type FileOptions } from './send-table.ts';
 import { exportContextOf, type ExportContext, type Listing, type Table } from './table.ts';
@@ -36,6 +42,7 @@ import { differenceListing } from './tax/differences.ts';
 import { propertyAssetListing, propertyLocationListing } from './tax/property.ts';
 import { rollForwardListing } from './tax/roll-forward.ts';
 import { paymentListing, taxLocationListing } from './tax/use-tax.ts';
+import { XLSX_TYPE } from './xlsx-parts.ts';
 
 interface ExportRequest<Query> {
   context: ExportContext;
@@ -55,7 +62,12 @@ export function exportRoutes(api: Api, services: Services): void {
     const querySchema = listQuerySchema.and(exportOptionsSchema);
 
     api.get(`/exports/${name}`, {
-      config: { access: 'administer' },
+      config: { access: 'administer', checkedByHandler: { querystring: querySchema } },
+      schema: {
+        summary: `Export: ${EXPORTS[name].title}`,
+        description: `The file holds all pages of GET ${EXPORTS[name].list}.`,
+        produces: [CSV_TYPE, XLSX_TYPE],
+      },
       // To answer a HEAD, Fastify would write the whole file and throw it away.
       exposeHeadRoute: false,
       handler: async (request, reply) => {

@@ -13,13 +13,21 @@ import { listStays } from './list-stays.ts';
 export function historyRoutes(api: Api, { db }: Services): void {
   api.get('/stays', {
     config: { access: 'member' },
-    schema: { querystring: historyQuerySchema, response: { 200: pageOf(staySchema) } },
+    schema: {
+      summary: 'List what stood where, and when',
+      querystring: historyQuerySchema,
+      response: { 200: pageOf(staySchema) },
+    },
     handler: ({ caller, query }) => listStays(db, caller.company, query),
   });
 
   api.get('/changes', {
     config: { access: 'administer' },
-    schema: { querystring: changeQuerySchema, response: { 200: pageOf(changeSchema) } },
+    schema: {
+      summary: 'List the change log',
+      querystring: changeQuerySchema,
+      response: { 200: pageOf(changeSchema) },
+    },
     handler: ({ caller, query }) => listChanges(db, caller.company, query),
   });
 }

@@ -8,8 +8,10 @@ import {
   importRowQuerySchema,
   importRowSchema,
   importSchema,
+  importUploadSchema,
 } from '@tracking/domain/schemas/import';
 import { pageOf, pageQuery } from '@tracking/domain/schemas/page';
+import { z } from 'zod';
 import type { Caller } from '../../http/access.ts';
 import type { Api } from '../../http/api.ts';
 import type { Services } from '../../services.ts';
@@ -29,7 +31,12 @@ export function importRoutes(api: Api, { db, clock, config }: Services, jobs: Im
   api.register(async (forms: Api) => {
     await forms.register(multipart, { limits: UPLOAD_LIMITS });
     forms.post('/import', {
-      schema: { response: { 200: importSchema } },
+      config: { checkedByHandler: { body: importUploadSchema.extend({ file: z.file() }) } },
+      schema: {
+        summary: 'Upload a file and preview its import',
+        consumes: ['multipart/form-data'],
+        response: { 200: importSchema },
+      },
       async handler(request) {
         const upload = await receiveUpload(request);
         const key = keyOf(request.caller, { id: randomUUID() });
@@ -41,7 +48,12 @@ export function importRoutes(api: Api, { db, clock, config }: Services, jobs: Im
   });
 
   api.put('/import/:id', {
-    schema: { params: idParams, body: importChoicesSchema, response: { 200: importSchema } },
+    schema: {
+      summary: 'Preview an import with other choices',
+      params: idParams,
+      body: importChoicesSchema,
+      response: { 200: importSchema },
+    },
     async handler({ caller, params, body }) {
       const key = keyOf(caller, params);
       await previewer.preview({ key, choices: body, now: clock.now() });
@@ -50,7 +62,12 @@ export function importRoutes(api: Api, { db, clock, config }: Services, jobs: Im
   });
 
   api.post('/import/:id/commit', {
-    schema: { params: idParams, body: importCommitSchema, response: { 200: importSchema } },
+    schema: {
+      summary: 'Start a previewed import',
+      params: idParams,
+      body: importCommitSchema,
+      response: { 200: importSchema },
+    },
     async handler({ caller, params, body }) {
       const key = keyOf(caller, params);
       await jobs.commit(key, caller.member.id, body?.choices);
@@ -59,17 +76,26 @@ export function importRoutes(api: Api, { db, clock, config }: Services, jobs: Im
   });
 
   api.get('/import', {
-    schema: { querystring: pageQuery, response: { 200: pageOf(importSchema) } },
+    schema: {
+      summary: 'List recent imports',
+      querystring: pageQuery,
+      response: { 200: pageOf(importSchema) },
+    },
     handler: ({ caller, query }) => listImports(db, caller.company.id, query),
   });
 
   api.get('/import/:id', {
-    schema: { params: idParams, response: { 200: importSchema } },
+    schema: {
+      summary: 'Read an import’s preview and progress',
+      params: idParams,
+      response: { 200: importSchema },
+    },
     handler: ({ caller, params }) => getImport(db, keyOf(caller, params)),
   });
 
   api.get('/import/:id/rows', {
     schema: {
+      summary: 'List an import’s rows',
       params: idParams,
       querystring: importRowQuerySchema,
       response: { 200: pageOf(importRowSchema) },
@@ -78,7 +104,11 @@ export function importRoutes(api: Api, { db, clock, config }: Services, jobs: Im
   });
 
   api.get('/import/:id/rejected', {
-    schema: { params: idParams },
+    schema: {
+      summary: 'Download an import’s rejected rows',
+      produces: [CSV_TYPE],
+      params: idParams,
+    },
     async handler({ caller, params }, reply) {
       const key = keyOf(caller, params);
       const { kind, columns } = await getImport(db, key);

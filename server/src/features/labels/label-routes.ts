@@ -15,8 +15,9 @@ import { makePdf } from './pdf/make-pdf.ts';
 import { readAssetLabels } from './read-asset-labels.ts';
 import { getRun, listRuns, readRunLabels } from './read-runs.ts';
 
+const PDF_TYPE = 'application/pdf';
 const PDF_HEADERS = {
-  'Content-Type': 'application/pdf',
+  'Content-Type': PDF_TYPE,
   'Content-Disposition': 'attachment; filename="labels.pdf"',
 };
 
@@ -26,7 +27,7 @@ export function labelRoutes(api: Api, services: Services): void {
   // It changes nothing, but a thousand ids are too long for an address.
   api.post('/labels', {
     config: { access: 'editAssets' },
-    schema: { body: assetLabelsSchema },
+    schema: { summary: 'Print labels for assets', produces: [PDF_TYPE], body: assetLabelsSchema },
     handler: async ({ caller: { company }, body }, reply) => {
       const labels = await readAssetLabels(db, company.id, body);
       const pdf = await makePdf({ owner: company.name, labels, options: body });
@@ -36,7 +37,11 @@ export function labelRoutes(api: Api, services: Services): void {
 
   api.post('/labels/runs', {
     config: { access: 'editAssets' },
-    schema: { body: newLabelRunSchema, response: { 200: labelRunSchema } },
+    schema: {
+      summary: 'Issue a run of new codes',
+      body: newLabelRunSchema,
+      response: { 200: labelRunSchema },
+    },
     handler: async ({ caller: { company, member }, body: { prefix, count, ...choices } }) => {
       // All codes of a prefix take the same room, so one proof shows that the run can be printed.
       const proof = [{ code: labelCode(prefix, 1) }];
@@ -50,13 +55,22 @@ export function labelRoutes(api: Api, services: Services): void {
 
   api.get('/labels/runs', {
     config: { access: 'editAssets' },
-    schema: { querystring: pageQuery, response: { 200: pageOf(labelRunSchema) } },
+    schema: {
+      summary: 'List the runs of codes',
+      querystring: pageQuery,
+      response: { 200: pageOf(labelRunSchema) },
+    },
     handler: ({ caller, query }) => listRuns(db, caller.company.id, query),
   });
 
   api.get('/labels/runs/:id/pdf', {
     config: { access: 'editAssets' },
-    schema: { params: idParams, querystring: runLabelsSchema },
+    schema: {
+      summary: 'Print a run’s labels',
+      produces: [PDF_TYPE],
+      params: idParams,
+      querystring: runLabelsSchema,
+    },
     handler: async ({ caller: { company }, params, query }, reply) => {
       const labels = await readRunLabels(db, company.id, params.id, query.fromCode);
       const pdf = await makePdf({ owner: company.name, labels, options: query });

@@ -22,13 +22,18 @@ import { getLocation, listLocations, listRouteNames } from './read-locations.ts'
 export function locationRoutes(api: Api, services: Services): void {
   api.get('/locations', {
     config: { access: 'member' },
-    schema: { querystring: locationQuerySchema, response: { 200: pageOf(namedLocationSchema) } },
+    schema: {
+      summary: 'List locations',
+      querystring: locationQuerySchema,
+      response: { 200: pageOf(namedLocationSchema) },
+    },
     handler: ({ caller, query }) => listLocations(services.db, caller.member, query),
   });
 
   api.get('/locations/counts', {
     config: { access: 'member' },
     schema: {
+      summary: 'List locations with their counts of each light',
       querystring: countedLocationQuerySchema,
       response: { 200: pageOf(countedLocationSchema) },
     },
@@ -40,19 +45,28 @@ export function locationRoutes(api: Api, services: Services): void {
 
   api.get('/locations/routes', {
     config: { access: 'member' },
-    schema: { response: { 200: routeNamesSchema } },
+    schema: { summary: 'List the names of delivery routes', response: { 200: routeNamesSchema } },
     handler: ({ caller }) => listRouteNames(services.db, caller.company.id),
   });
 
   api.get('/locations/:id', {
     config: { access: 'member' },
-    schema: { params: idParams, response: { 200: namedLocationSchema } },
+    schema: {
+      summary: 'Read a location',
+      params: idParams,
+      response: { 200: namedLocationSchema },
+    },
     handler: ({ caller, params }) => getLocation(services.db, caller.member, params.id),
   });
 
   api.post('/locations', {
     config: { access: 'addLocations' },
-    schema: { body: newLocationSchema, response: { 200: namedLocationSchema } },
+    schema: {
+      summary: 'Create a location',
+      description: 'Only administrators may set `useTaxRate`.',
+      body: newLocationSchema,
+      response: { 200: namedLocationSchema },
+    },
     handler: ({ caller, body }) => {
       if (typeof body.useTaxRate === 'number') requirePermission(caller.member, 'administer');
       return writeCompany(services, caller.member, async (write) => {
@@ -64,7 +78,13 @@ export function locationRoutes(api: Api, services: Services): void {
 
   api.put('/locations/:id', {
     config: { access: 'editLocations' },
-    schema: { params: idParams, body: locationEditSchema, response: { 200: namedLocationSchema } },
+    schema: {
+      summary: 'Edit a location',
+      description: 'Only administrators may set `useTaxRate`.',
+      params: idParams,
+      body: locationEditSchema,
+      response: { 200: namedLocationSchema },
+    },
     handler: ({ caller, params, body }) => {
       if (body.useTaxRate !== undefined) requirePermission(caller.member, 'administer');
       return writeCompany(services, caller.member, async (write) => {

@@ -8,20 +8,23 @@ import { readSightings } from './read-sightings.ts';
 export function mapRoutes(api: Api, { db, clock, config }: Services): void {
   api.get('/map/settings', {
     config: { access: 'member' },
-    schema: { response: { 200: mapSettingsSchema } },
+    schema: { summary: 'Read the map’s Mapbox token', response: { 200: mapSettingsSchema } },
     handler: () => ({ mapboxToken: config.mapboxToken }),
   });
 
   api.get('/map/pins', {
     config: { access: 'member' },
-    schema: { response: { 200: mapPinsSchema } },
+    schema: { summary: 'List every pin with its worst light', response: { 200: mapPinsSchema } },
     handler: ({ caller: { company } }) =>
       readPins(db, company.id, lightLimits(company, clock.now())),
   });
 
   api.get('/map/sightings', {
     config: { access: 'member' },
-    schema: { response: { 200: mapSightingsSchema } },
+    schema: {
+      summary: 'List where misplaced assets were seen',
+      response: { 200: mapSightingsSchema },
+    },
     handler: ({ caller }) => readSightings(db, caller.company),
   });
 }

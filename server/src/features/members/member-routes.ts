@@ -17,20 +17,34 @@ import { listMembers } from './list-members.ts';
 export function memberRoutes(api: Api, services: Services): void {
   api.get('/members', {
     config: { access: 'administer' },
-    schema: { querystring: memberQuery, response: { 200: pageOf(listedMemberSchema) } },
+    schema: {
+      summary: 'List members',
+      querystring: memberQuery,
+      response: { 200: pageOf(listedMemberSchema) },
+    },
     handler: ({ caller, query }) => listMembers(services, caller.company.id, query),
   });
 
   api.put('/members/:id', {
     config: { access: 'administer' },
-    schema: { params: idParams, body: memberEditSchema, response: { 200: memberSchema } },
+    schema: {
+      summary: 'Edit or deactivate a member',
+      params: idParams,
+      body: memberEditSchema,
+      response: { 200: memberSchema },
+    },
     handler: ({ caller, params, body }) =>
       writeCompany(services, caller.member, (write) => editMember(write, params.id, body)),
   });
 
   api.post('/members/:id/invite', {
     config: { access: 'administer', mailsInvite: true },
-    schema: { params: idParams, body: inviteRenewalSchema, response: { 200: sentInviteSchema } },
+    schema: {
+      summary: 'Renew a member’s invite',
+      params: idParams,
+      body: inviteRenewalSchema,
+      response: { 200: sentInviteSchema },
+    },
     handler: ({ caller, params, body }) =>
       renewInvite(services, caller, { memberId: params.id, mail: body.mail }),
   });

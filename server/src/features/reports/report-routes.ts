@@ -16,25 +16,37 @@ import { listIdleAssets } from './idle-assets.ts';
 export function reportRoutes(api: Api, { db, clock }: Services): void {
   api.get('/kpis', {
     config: { access: 'administer' },
-    schema: { response: { 200: kpisSchema } },
+    schema: { summary: 'Read the dashboard’s figures', response: { 200: kpisSchema } },
     handler: ({ caller }) => getCompanyKpis(db, caller.company, clock.now()),
   });
 
   api.get('/kpis/idle', {
     config: { access: 'administer' },
-    schema: { querystring: idleQuerySchema, response: { 200: idlePageSchema } },
+    schema: {
+      summary: 'List idle assets',
+      querystring: idleQuerySchema,
+      response: { 200: idlePageSchema },
+    },
     handler: ({ caller, query }) => listIdleAssets(db, caller.company, clock.now(), query),
   });
 
   api.get('/kpis/accounts', {
     config: { access: 'member' },
-    schema: { querystring: accountKpisQuerySchema, response: { 200: accountKpisPageSchema } },
+    schema: {
+      summary: 'List accounts with their figures',
+      querystring: accountKpisQuerySchema,
+      response: { 200: accountKpisPageSchema },
+    },
     handler: ({ caller, query }) => listAccountKpis(db, caller, clock.now(), query),
   });
 
   api.get('/kpis/accounts/:id', {
     config: { access: 'member' },
-    schema: { params: idParams, response: { 200: accountKpisSchema } },
+    schema: {
+      summary: 'Read an account’s figures',
+      params: idParams,
+      response: { 200: accountKpisSchema },
+    },
     handler: ({ caller, params }) => getAccountKpis(db, caller, clock.now(), params.id),
   });
 }

@@ -1,7 +1,13 @@
 import { errorSchema } from '@tracking/domain/schemas/error';
 import { historyQuerySchema } from '@tracking/domain/schemas/history';
 import { pageOf } from '@tracking/domain/schemas/page';
-import { scanBatchSchema, scanResultsSchema, scanSchema } from '@tracking/domain/schemas/scan';
+import {
+  MAX_SCANS_PER_BATCH,
+  newScanSchema,
+  scanBatchSchema,
+  scanResultsSchema,
+  scanSchema,
+} from '@tracking/domain/schemas/scan';
 import { errors } from '../../errors.ts';
 import type { Api } from '../../http/api.ts';
 import type { Services } from '../../services.ts';
@@ -14,16 +20,28 @@ const BATCH_BYTES = 25 * 1024 * 1024;
 export function scanRoutes(api: Api, services: Services): void {
   api.get('/scans', {
     config: { access: 'member' },
-    schema: { querystring: historyQuerySchema, response: { 200: pageOf(scanSchema) } },
+    schema: {
+      summary: 'List scans, newest first',
+      querystring: historyQuerySchema,
+      response: { 200: pageOf(scanSchema) },
+    },
     handler: ({ caller, query }) => listScans(services.db, caller.company, query),
   });
 
   api.post('/scans', {
-    config: { access: 'member' },
+    config: {
+      access: 'member',
+      checkedByHandler: { body: newScanSchema.array().max(MAX_SCANS_PER_BATCH) },
+    },
     bodyLimit: BATCH_BYTES,
     schema: {
+      summary: 'Send a batch of scans',
+      description: 'Each scan is saved or rejected by itself, and sending one again is safe.',
       body: scanBatchSchema,
-      response: { 200: scanResultsSchema, 403: errorSchema.extend(scanResultsSchema.shape) },
+      response: {
+        200: scanResultsSchema,
+        403: errorSchema.extend(scanResultsSchema.shape),
+      },
     },
     handler: async ({ caller, body }, reply) => {
       const results = await receiveScans(services, caller.member, body);

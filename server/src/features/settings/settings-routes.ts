@@ -22,38 +22,58 @@ export function settingsRoutes(api: Api, services: Services): void {
 
   api.get('/settings', {
     config: { access: 'administer' },
-    schema: { response: { 200: settingsSchema } },
+    schema: { summary: 'Read the company’s settings', response: { 200: settingsSchema } },
     handler: ({ caller }) => getSettings(db, caller.company.id),
   });
 
   api.put('/settings', {
     config: { access: 'administer' },
-    schema: { body: companyEditSchema, response: { 200: settingsSchema } },
+    schema: {
+      summary: 'Edit the company’s settings',
+      body: companyEditSchema,
+      response: { 200: settingsSchema },
+    },
     handler: ({ caller, body }) =>
       writeCompany(services, caller.member, (write) => editSettings(write, body)),
   });
 
   api.get('/use-tax-rates', {
     config: { access: 'administer' },
-    schema: { querystring: rateQuerySchema, response: { 200: pageOf(locationRateSchema) } },
+    schema: {
+      summary: 'List locations with their use-tax rates',
+      querystring: rateQuerySchema,
+      response: { 200: pageOf(locationRateSchema) },
+    },
     handler: ({ caller, query }) => listRates(db, caller.company.id, query),
   });
 
   api.get('/use-tax-rates/counts', {
     config: { access: 'administer' },
-    schema: { querystring: rateFilterSchema, response: { 200: rateCountsSchema } },
+    schema: {
+      summary: 'Count locations, and those with no use-tax rate',
+      querystring: rateFilterSchema,
+      response: { 200: rateCountsSchema },
+    },
     handler: ({ caller, query }) => countRates(db, caller.company.id, query),
   });
 
   api.get('/use-tax-rates/ids', {
     config: { access: 'administer' },
-    schema: { querystring: rateFilterSchema, response: { 200: locationIdsSchema } },
+    schema: {
+      summary: 'List the ids of all locations that match',
+      querystring: rateFilterSchema,
+      response: { 200: locationIdsSchema },
+    },
     handler: ({ caller, query }) => listMatchingIds(db, caller.company.id, query),
   });
 
   api.put('/use-tax-rates', {
     config: { access: 'administer' },
-    schema: { body: rateEditSchema, response: { 200: ratesChangedSchema } },
+    schema: {
+      summary: 'Set the use-tax rate of locations',
+      body: rateEditSchema,
+      response: { 200: ratesChangedSchema },
+    },
     handler: ({ caller, body }) =>
       writeCompany(services, caller.member, (write) => setRates(write, body)),
   });

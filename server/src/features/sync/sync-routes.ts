@@ -6,7 +6,11 @@ import { readChanges } from './read-changes.ts';
 export function syncRoutes(api: Api, { db, clock }: Services): void {
   api.get('/sync', {
     config: { access: 'member' },
-    schema: { querystring: syncQuerySchema, response: { 200: syncPageSchema } },
+    schema: {
+      summary: 'Read the records that changed since a cursor',
+      querystring: syncQuerySchema,
+      response: { 200: syncPageSchema },
+    },
     handler: async ({ caller: { member, company }, query }) => {
       const changes = await readChanges(db, member, query);
       return { ...changes, member, company, serverTime: clock.now() };

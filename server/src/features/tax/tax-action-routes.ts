@@ -18,34 +18,50 @@ import { undoPayments } from './undo-payments.ts';
 export function taxActionRoutes(api: Api, services: Services): void {
   api.post('/tax/payments', {
     config: { access: 'administer' },
-    schema: { body: newPaymentsSchema, response: { 200: paymentRoundSchema } },
+    schema: {
+      summary: 'Mark use tax as paid',
+      body: newPaymentsSchema,
+      response: { 200: paymentRoundSchema },
+    },
     handler: ({ caller, body }) =>
       writeCompany(services, caller.member, (write) => recordPayments(write, caller.company, body)),
   });
 
   api.post('/tax/payments/undo', {
     config: { access: 'administer' },
-    schema: { body: paymentUndoSchema, response: { 200: roundSchema } },
+    schema: {
+      summary: 'Make paid use tax due again',
+      body: paymentUndoSchema,
+      response: { 200: roundSchema },
+    },
     handler: ({ caller, body }) =>
       writeCompany(services, caller.member, (write) => undoPayments(write, body)),
   });
 
   api.post('/tax/missing', {
     config: { access: 'administer' },
-    schema: { body: gapFillSchema, response: { 200: roundSchema } },
+    schema: {
+      summary: 'Give figures to the assets that lack them',
+      body: gapFillSchema,
+      response: { 200: roundSchema },
+    },
     handler: ({ caller, body }) =>
       writeCompany(services, caller.member, (write) => fillGaps(write, caller.company, body)),
   });
 
   api.post('/tax/filings', {
     config: { access: 'administer' },
-    schema: { body: newFilingSchema, response: { 200: filingSchema } },
+    schema: {
+      summary: 'Mark a year as filed',
+      body: newFilingSchema,
+      response: { 200: filingSchema },
+    },
     handler: ({ caller, body }) => fileYear(services, caller, body.year),
   });
 
   api.delete('/tax/filings', {
     config: { access: 'administer' },
-    schema: { querystring: yearQuerySchema },
+    schema: { summary: 'Reopen a filed year', querystring: yearQuerySchema },
     handler: async ({ caller, query }, reply) => {
       await writeCompany(services, caller.member, (write) =>
         reopenYear(write, caller.company, query.year),

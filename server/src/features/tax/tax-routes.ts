@@ -23,7 +23,9 @@ import {
 import { dateIn } from '@tracking/domain/time';
 import type { Api } from '../../http/api.ts';
 import type { Services } from '../../services.ts';
+import { CSV_TYPE } from '../exports/csv.ts';
 import { sendTaxReport } from '../exports/tax/send-tax-report.ts';
+import { XLSX_TYPE } from '../exports/xlsx-parts.ts';
 import { getBookValue } from './add-up-books.ts';
 import { openBooks } from './books.ts';
 import { listDifferences } from './list-differences.ts';
@@ -37,7 +39,12 @@ import { getTaxReport } from './tax-report.ts';
 export function taxRoutes(api: Api, { db, clock }: Services): void {
   api.get('/tax', {
     config: { access: 'administer' },
-    schema: { querystring: taxReportQuerySchema, response: { 200: taxReportSchema } },
+    schema: {
+      summary: 'Read or download a year’s tax report',
+      produces: [CSV_TYPE, XLSX_TYPE],
+      querystring: taxReportQuerySchema,
+      response: { 200: taxReportSchema },
+    },
     // To answer a HEAD, Fastify would write the whole file and throw it away.
     exposeHeadRoute: false,
     handler: async ({ caller, query: { year, format, date } }, reply) => {
@@ -48,58 +55,89 @@ export function taxRoutes(api: Api, { db, clock }: Services): void {
 
   api.get('/tax/years', {
     config: { access: 'administer' },
-    schema: { response: { 200: taxYearsSchema } },
+    schema: {
+      summary: 'Read the first tax year and the filings',
+      response: { 200: taxYearsSchema },
+    },
     handler: ({ caller }) => getTaxYears(db, caller.company.id),
   });
 
   api.get('/tax/book-value', {
     config: { access: 'administer' },
-    schema: { response: { 200: bookValueSchema } },
+    schema: { summary: 'Read today’s book value', response: { 200: bookValueSchema } },
     handler: ({ caller: { company } }) =>
       getBookValue(db, company, dateIn(company.timeZone, clock.now())),
   });
 
   api.get('/tax/assets', {
     config: { access: 'administer' },
-    schema: { querystring: taxAssetQuerySchema, response: { 200: pageOf(taxAssetSchema) } },
+    schema: {
+      summary: 'List each asset’s figures for a year',
+      querystring: taxAssetQuerySchema,
+      response: { 200: pageOf(taxAssetSchema) },
+    },
     handler: async ({ caller, query }) =>
       listTaxAssets(await openBooks(db, caller.company, query.year), query),
   });
 
   api.get('/tax/locations', {
     config: { access: 'administer' },
-    schema: { querystring: taxLocationQuerySchema, response: { 200: pageOf(taxLocationSchema) } },
+    schema: {
+      summary: 'List the locations where use tax is due',
+      querystring: taxLocationQuerySchema,
+      response: { 200: pageOf(taxLocationSchema) },
+    },
     handler: async ({ caller, query }) =>
       listTaxLocations(await openBooks(db, caller.company, query.year), query),
   });
 
   api.get('/tax/payments', {
     config: { access: 'administer' },
-    schema: { querystring: paymentQuerySchema, response: { 200: pageOf(paymentSchema) } },
+    schema: {
+      summary: 'List a year’s use-tax payments',
+      querystring: paymentQuerySchema,
+      response: { 200: pageOf(paymentSchema) },
+    },
     handler: ({ caller, query }) => listPayments(db, caller.company.id, query),
   });
 
   api.get('/tax/differences', {
     config: { access: 'administer' },
-    schema: { querystring: differenceQuerySchema, response: { 200: differencePageSchema } },
+    schema: {
+      summary: 'List what differs from a filed year',
+      querystring: differenceQuerySchema,
+      response: { 200: differencePageSchema },
+    },
     handler: ({ caller, query }) => listDifferences(db, caller.company, query),
   });
 
   api.get('/tax/property', {
     config: { access: 'administer' },
-    schema: { querystring: propertyDateSchema, response: { 200: propertyTotalsSchema } },
+    schema: {
+      summary: 'Total the property held on a date',
+      querystring: propertyDateSchema,
+      response: { 200: propertyTotalsSchema },
+    },
     handler: ({ caller, query }) => getPropertyTotals(db, caller.company, query.date),
   });
 
   api.get('/tax/property/locations', {
     config: { access: 'administer' },
-    schema: { querystring: propertyQuerySchema, response: { 200: pageOf(propertyLocationSchema) } },
+    schema: {
+      summary: 'List the property held on a date, by location',
+      querystring: propertyQuerySchema,
+      response: { 200: pageOf(propertyLocationSchema) },
+    },
     handler: ({ caller, query }) => listPropertyLocations(db, caller.company, query),
   });
 
   api.get('/tax/property/assets', {
     config: { access: 'administer' },
-    schema: { querystring: propertyQuerySchema, response: { 200: pageOf(propertyAssetSchema) } },
+    schema: {
+      summary: 'List the assets held on a date',
+      querystring: propertyQuerySchema,
+      response: { 200: pageOf(propertyAssetSchema) },
+    },
     handler: ({ caller, query }) => listPropertyAssets(db, caller.company, query),
   });
 }
