@@ -129,6 +129,7 @@ test('a sale shows its book value, proceeds and loss', async ({ page }) => {
     '$1,000.00',
     '-$80.00',
   ]);
+  await expect(totalCells(page)).toContainText(['$1,200.00', '$1,080.00', '$1,000.00', '-$80.00']);
 });
 
 test('a location of the property listing opens to its assets, and marks what is assumed', async ({

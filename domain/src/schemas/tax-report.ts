@@ -32,6 +32,7 @@ export const taxReportSchema = z.object({
   categories: z.array(bookTotalsSchema.extend({ category: z.string().nullable() })),
   disposals: z.object({
     assetCount: z.int(),
+    costCents: z.int(),
     proceedsCents: z.int(),
     gainCents: z.int(),
     /** Those whose gain or loss is unknown. */

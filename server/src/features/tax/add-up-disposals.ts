@@ -12,7 +12,14 @@ export async function addUpDisposals({ held }: Books): Promise<TaxReport['dispos
     .$narrowType<{ disposedOn: NotNull }>()
     .execute();
 
-  const totals = { assetCount: disposed.length, proceedsCents: 0, gainCents: 0, lackingCount: 0 };
+  const costCents = disposed.reduce((sum, asset) => sum + (asset.costCents ?? 0), 0);
+  const totals = {
+    assetCount: disposed.length,
+    costCents,
+    proceedsCents: 0,
+    gainCents: 0,
+    lackingCount: 0,
+  };
   for (const { proceedsCents, gainCents } of disposed.map(resultOfDisposal)) {
     totals.proceedsCents += proceedsCents ?? 0;
     if (gainCents === null) totals.lackingCount += 1;

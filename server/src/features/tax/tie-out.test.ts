@@ -58,7 +58,9 @@ test("the disposals' totals are the sums of the listed rows", async () => {
   await forAnyCompany(async ({ admin }) => {
     const { disposals } = await reportOf(admin, 2024);
     const rows = await taxRowsOf(admin, 2024);
+    const disposed = rows.filter(({ disposedOn }) => disposedOn !== null);
 
+    expect(disposals.costCents).toBe(sumOf(disposed, 'costCents'));
     expect(disposals.proceedsCents).toBe(sumOf(rows, 'proceedsCents'));
     expect(disposals.gainCents).toBe(sumOf(rows, 'gainCents'));
   });

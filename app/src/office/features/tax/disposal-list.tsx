@@ -42,7 +42,7 @@ function layoutOf({ disposals, totals, missing }: TaxReport): TableLayout<TaxAss
         cell: ({ deleteReason }) => deleteReason && describeDeletion(deleteReason),
       },
       { header: 'Purchased', sort: 'purchased', cell: (asset) => dateCell(asset.purchaseDate) },
-      { ...moneyColumn('Cost', 'costCents'), sort: 'cost' },
+      { ...moneyColumn('Cost', 'costCents', disposals), sort: 'cost' },
       moneyColumn('Book value', 'disposalsCents', { ...disposals, disposalsCents }),
       moneyColumn('Proceeds', 'proceedsCents', {
         ...disposals,

@@ -36,7 +36,7 @@ export function categoryLines({ categories, totals }: TaxReport): Line[] {
 }
 
 export function disposalLines({ disposals, totals }: TaxReport): Line[] {
-  const { assetCount, lackingCount, proceedsCents, gainCents } = disposals;
+  const { assetCount, lackingCount, costCents, proceedsCents, gainCents } = disposals;
   // A disposal with only its proceeds or only its book value known is in that sum, but not the gain.
   const unmatchedCents = gainCents - (proceedsCents - totals.disposalsCents);
   const unmatched = line('Adjustment to leave out the unknown ones', 'money', unmatchedCents);
@@ -44,6 +44,7 @@ export function disposalLines({ disposals, totals }: TaxReport): Line[] {
     heading('Disposals'),
     line('Assets disposed of', 'number', assetCount),
     line('Of them, with an unknown gain or loss', 'number', lackingCount),
+    line('Cost of all assets disposed of', 'money', partlyKnownSum(costCents, disposals)),
     line('Proceeds', 'money', partlyKnownSum(proceedsCents, disposals)),
     line('Less book value at disposal', 'money', partlyKnownSum(totals.disposalsCents, disposals)),
     ...(unmatchedCents === 0 ? [] : [unmatched]),

@@ -56,6 +56,7 @@ describe('a year whose cost was corrected after it was filed', () => {
     ['Depreciation by asset', 'Closing book value', 'Closing book value'],
     ['Depreciation by asset', 'Use tax due', 'Use tax due'],
     ['Roll-forward totals', 'Closing book value', 'Closing book value'],
+    ['Disposals', 'Cost', 'Cost of all assets disposed of'],
     ['Disposals', 'Proceeds', 'Proceeds'],
     ['Disposals', 'Book value at disposal', 'Less book value at disposal'],
     ['Disposals', 'Gain or loss', 'Gain or loss'],
