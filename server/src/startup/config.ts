@@ -2,6 +2,13 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { z } from 'zod';
 import { backupConfigOf, backupSettingsSchema, type BackupConfig } from './backup-settings.ts';
+import {
+  databaseUrlSchema,
+  hostSchema,
+  publicUrlSchema,
+  senderSchema,
+  smtpUrlSchema,
+} from './address-settings.ts';
 import { SetupError } from './setup-error.ts';
 
 export const PROJECT_ROOT = path.resolve(import.meta.dirname, '../../..');
@@ -32,15 +39,10 @@ const settingsSchema = z.object({
   SESSION_SECRET: z
     .string(REAL_SECRET)
     .refine((secret) => secret.length >= 32 && new Set(secret).size > 4, REAL_SECRET),
-  DATABASE_URL: z
-    .string('an address such as postgresql://USER:PASSWORD@localhost/equipment_tracking')
-    .regex(/^postgres(ql)?:\/\//),
-  HOST: z.string().default('127.0.0.1'),
+  DATABASE_URL: databaseUrlSchema,
+  HOST: hostSchema.default('127.0.0.1'),
   PORT: z.coerce.number('a number from 1 to 65535').int().min(1).max(65535).default(3000),
-  PUBLIC_URL: z
-    .url({ protocol: /^https?$/, error: 'an address such as https://assets.example.com' })
-    .regex(/^https?:\/\/[^/]+\/?$/, 'an address with no path after the host')
-    .optional(),
+  PUBLIC_URL: publicUrlSchema.optional(),
   TRUSTED_PROXIES: z
     .string()
     .transform((list) => list.split(',').map((proxy) => proxy.trim()))
@@ -49,10 +51,8 @@ const settingsSchema = z.object({
       'the addresses or ranges of your proxies, such as 10.0.0.5,172.16.0.0/12',
     )
     .default([]),
-  SMTP_URL: z
-    .url({ protocol: /^smtps?$/, error: 'an address such as smtps://USER:PASSWORD@example.com' })
-    .optional(),
-  MAIL_FROM: z.string().optional(),
+  SMTP_URL: smtpUrlSchema.optional(),
+  MAIL_FROM: senderSchema.optional(),
   // Every member is sent this token, so it must not be a secret one.
   MAPBOX_TOKEN: z
     .string('a public Mapbox token, which starts with pk')
