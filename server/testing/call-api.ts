@@ -7,6 +7,12 @@ export interface Reply<Body = ErrorBody> {
   body: Body;
 }
 
+interface CallOptions {
+  body?: unknown;
+  token?: string;
+  extraHeaders?: Record<string, string>;
+}
+
 export function serverUrl(): string {
   const url: unknown = process.env.TEST_SERVER_URL;
   if (typeof url !== 'string') throw new Error('No test server has been started.');
@@ -20,7 +26,7 @@ export function serverUrl(): string {
 export async function callApi<Body = ErrorBody>(
   method: Method,
   path: string,
-  { body, token }: { body?: unknown; token?: string } = {},
+  { body, token, extraHeaders }: CallOptions = {},
 ): Promise<Reply<Body>> {
   const headers: Record<string, string> = {};
   const isForm = body instanceof FormData;
@@ -30,7 +36,7 @@ export async function callApi<Body = ErrorBody>(
   const url = `${serverUrl()}/api${path}`;
   const response = await fetch(url, {
     method,
-    headers,
+    headers: { ...headers, ...extraHeaders },
     body: isForm ? body : JSON.stringify(body),
   });
   return { status: response.status, body: (await readBody(response)) as Body };

@@ -9,8 +9,9 @@ export interface RouteRequest {
   method: Method;
   path: string;
   id?: string;
-  query?: Record<string, string>;
+  query?: Record<string, string | string[]>;
   body?: unknown;
+  headers?: Record<string, string>;
 }
 
 /** The route table's request for a route, about the fixture's records. */
@@ -22,10 +23,17 @@ export function requestFor(route: string, fixture: Fixture): RouteRequest {
 
 export async function sendRequest(request: RouteRequest, token?: string): Promise<Reply> {
   const path = request.path.replace(':id', encodeURIComponent((request.id ?? '').toWellFormed()));
-  const query = new URLSearchParams(request.query).toString();
+  const query = new URLSearchParams();
+  for (const [key, values] of Object.entries(request.query ?? {})) {
+    for (const value of [values].flat()) query.append(key, value);
+  }
   const { isMultipart } = ROUTES[`${request.method} ${request.path}`] ?? {};
   const body = isMultipart ? formOf(request.body) : request.body;
-  return callApi(request.method, `${path}?${query}`, { body, token });
+  return callApi(request.method, `${path}?${query.toString()}`, {
+    body,
+    token,
+    extraHeaders: request.headers,
+  });
 }
 
 /** A body that has no fields stays as it is. */
@@ -33,7 +41,10 @@ function formOf(body: unknown): unknown {
   if (body === null || typeof body !== 'object') return body;
   const form = new FormData();
   for (const [field, value] of Object.entries(body)) {
-    form.set(field, value instanceof File ? value : String(value));
+    form.set(
+      field,
+      value instanceof File || typeof value === 'string' ? value : JSON.stringify(value),
+    );
   }
   return form;
 }

@@ -1,10 +1,12 @@
 import { can } from '@tracking/domain/permissions';
 import type { Grants } from '@tracking/domain/schemas/member';
-import { describe, expect, test } from 'vitest';
-import { emptyCompany } from '../../testing/companies.ts';
+import { beforeAll, describe, expect, test } from 'vitest';
+import type { Reply } from '../../testing/call-api.ts';
+import { newCompanyLink } from '../../testing/companies.ts';
+import { Person } from '../../testing/person.ts';
 import { requestFor, sendRequest, storedRowsOf } from '../../testing/route-requests.ts';
 import { ROUTES } from '../../testing/route-table.ts';
-import { createFixture } from '../../testing/routes/fixture.ts';
+import { createFixture, type Fixture } from '../../testing/routes/fixture.ts';
 import { server } from '../../testing/server-of-this-file.ts';
 
 const SCANNER: Grants = {
@@ -27,29 +29,38 @@ const MEMBERS: Grants[] = [
   { ...SCANNER, role: 'admin' },
 ];
 
+// For reads, and for the requests that must change nothing.
+const shared = await createFixture();
+const sharedMembers = new Map<Grants, Person>();
+for (const grants of MEMBERS) sharedMembers.set(grants, await shared.admin.addMember(grants));
+const readingOutsider = await newOutsider();
+
+async function newOutsider() {
+  return Person.fromInvite(await newCompanyLink(), 'Otto Outsider');
+}
+
 test('every registered route is in the route table', () => {
   expect(server.routes.toSorted()).toEqual(Object.keys(ROUTES).toSorted());
 });
 
 describe.each(Object.entries(ROUTES))('%s', (route, { access, record }) => {
-  async function statusFor(grants: Grants | undefined) {
-    const fixture = await createFixture();
-    const { token } = await fixture.admin.addMember(grants);
-    const { status } = await sendRequest(requestFor(route, fixture), token);
-    return status;
+  const isWrite = !route.startsWith('GET');
+
+  /** A write that gets through needs a company of its own. */
+  async function fixtureToUse() {
+    return isWrite ? createFixture() : shared;
   }
 
-  async function callAsOutsider() {
-    const fixture = await createFixture();
-    const { admin: outsider } = await emptyCompany();
-    const rowsBefore = await storedRowsOf(server.db, fixture.admin.company.id);
-    const reply = await sendRequest(requestFor(route, fixture), outsider.token);
-    return { fixture, rowsBefore, reply };
+  async function statusFor(grants: Grants, fixture: Fixture) {
+    const member =
+      fixture === shared ? sharedMembers.get(grants) : await fixture.admin.addMember(grants);
+    const { status } = await sendRequest(requestFor(route, fixture), member?.token);
+    return status;
   }
 
   if (access === 'public') {
     test('needs no token', async () => {
-      const { status } = await sendRequest(requestFor(route, await createFixture()));
+      const { status } = await sendRequest(requestFor(route, await fixtureToUse()));
 
       expect(status).toBeLessThan(300);
     });
@@ -57,7 +68,7 @@ describe.each(Object.entries(ROUTES))('%s', (route, { access, record }) => {
   }
 
   test('answers 401 without a token', async () => {
-    const { status } = await sendRequest(requestFor(route, await createFixture()));
+    const { status } = await sendRequest(requestFor(route, shared));
 
     expect(status).toBe(401);
   });
@@ -65,41 +76,47 @@ describe.each(Object.entries(ROUTES))('%s', (route, { access, record }) => {
   test('lets in a member with no more than the permission it needs', async () => {
     const weakest = MEMBERS.find((member) => access === 'member' || can(member, access));
 
-    expect(await statusFor(weakest)).toBeLessThan(300);
+    expect(await statusFor(weakest as Grants, await fixtureToUse())).toBeLessThan(300);
   });
 
   if (access !== 'member') {
     test('answers 403 to a member with every other permission', async () => {
       const strongest = MEMBERS.findLast((member) => !can(member, access));
 
-      expect(await statusFor(strongest)).toBe(403);
+      expect(await statusFor(strongest as Grants, shared)).toBe(403);
     });
   }
 
-  test("shows nothing of another company's", async () => {
-    const { fixture, reply } = await callAsOutsider();
+  describe("called by another company's administrator", () => {
+    const storedRows = () => storedRowsOf(server.db, shared.admin.company.id);
+    let rowsBefore: unknown;
+    let reply: Reply;
 
-    const { admin, scanner, account, location, asset } = fixture;
-    const ids = [admin.company, admin.member, scanner.member, account, location, asset].map(
-      ({ id }) => id,
-    );
-    const secrets = [...ids, account.name, location.name, asset.name];
-    expect(secrets.filter((secret) => JSON.stringify(reply.body).includes(secret))).toEqual([]);
+    beforeAll(async () => {
+      const outsider = isWrite ? await newOutsider() : readingOutsider;
+      if (isWrite) rowsBefore = await storedRows();
+      reply = await sendRequest(requestFor(route, shared), outsider.token);
+    });
+
+    test('shows nothing', () => {
+      const { admin, scanner, account, location, asset } = shared;
+      const ids = [admin.company, admin.member, scanner.member, account, location, asset].map(
+        ({ id }) => id,
+      );
+      const secrets = [...ids, account.name, location.name, asset.name];
+      expect(secrets.filter((secret) => JSON.stringify(reply.body).includes(secret))).toEqual([]);
+    });
+
+    if (isWrite) {
+      test('changes nothing', async () => {
+        expect(await storedRows()).toEqual(rowsBefore);
+      });
+    }
+
+    if (record !== undefined) {
+      test('answers 404', () => {
+        expect(reply.status).toBe(404);
+      });
+    }
   });
-
-  if (!route.startsWith('GET')) {
-    test("changes nothing of another company's", async () => {
-      const { fixture, rowsBefore } = await callAsOutsider();
-
-      expect(await storedRowsOf(server.db, fixture.admin.company.id)).toEqual(rowsBefore);
-    });
-  }
-
-  if (record !== undefined) {
-    test("answers 404 for another company's record", async () => {
-      const { reply } = await callAsOutsider();
-
-      expect(reply.status).toBe(404);
-    });
-  }
 });

@@ -1,6 +1,7 @@
+import { randomInt } from 'node:crypto';
 import { expect, test } from 'vitest';
+import { badTexts, edgeValues, spoil } from '../../testing/bad-values.ts';
 import { serverUrl } from '../../testing/call-api.ts';
-import { emptyCompany } from '../../testing/companies.ts';
 import {
   requestFor,
   sendRequest,
@@ -8,37 +9,44 @@ import {
   type RouteRequest,
 } from '../../testing/route-requests.ts';
 import { ROUTES } from '../../testing/route-table.ts';
-import { createFixture, rereadFixture } from '../../testing/routes/fixture.ts';
+import { createFixture, rereadFixture, type Fixture } from '../../testing/routes/fixture.ts';
 import { server } from '../../testing/server-of-this-file.ts';
-import { encodeCursor } from './cursor.ts';
 
-const BAD_TEXTS = ['a\0b', 'half \ud800', 'x'.repeat(3000), '0000-01-01', '-1', encodeCursor('\0')];
-const BAD_VALUES = [...BAD_TEXTS, '', null, -1, 0.5, 1e300, {}];
+const WRONG_HEADERS: Record<string, string>[] = [
+  { 'Content-Type': 'text/plain' },
+  { 'Content-Type': 'application/x-www-form-urlencoded' },
+  { 'Content-Type': 'application/json; charset=utf-16' },
+  { 'Content-Type': 'multipart/form-data' },
+  { 'Content-Type': 'multipart/form-data; boundary=absent' },
+  { 'Content-Type': ';' },
+  { 'Content-Encoding': 'gzip' },
+];
 
-/** Copies of the request, each with one part replaced by a bad value. */
-function spoil(request: RouteRequest): RouteRequest[] {
+/** For the tests that change nothing. */
+const shared = await createFixture();
+
+/** Copies of the route's request, each with one bad part. */
+function spoiledRequests(route: string, fixture: Fixture): RouteRequest[] {
+  const request = requestFor(route, fixture);
   const { id, query = {}, body } = request;
-  const spoiled: RouteRequest[] = [];
+  const changes: Partial<RouteRequest>[] = [];
 
-  for (const text of BAD_TEXTS) {
-    if (id !== undefined) spoiled.push({ ...request, id: text });
-    for (const field of Object.keys(query)) {
-      spoiled.push({ ...request, query: { ...query, [field]: text } });
+  if (id !== undefined) changes.push(...badTexts(id, route).map((bad) => ({ id: bad })));
+  for (const [key, good] of Object.entries(query)) {
+    const repeated = [good, good].flat();
+    for (const bad of [repeated, ...badTexts(good, `${route}?${key}`)]) {
+      changes.push({ query: { ...query, [key]: bad } });
     }
   }
-  if (body !== undefined)
-    spoiled.push(...spoilValue(body).map((bad) => ({ ...request, body: bad })));
-  return spoiled;
+  if (body !== undefined) changes.push(...spoil(body, route).map((bad) => ({ body: bad })));
+  if (request.method !== 'GET') changes.push(...WRONG_HEADERS.map((headers) => ({ headers })));
+  return changes.map((change) => ({ ...request, ...change }));
 }
 
-function spoilValue(value: unknown): unknown[] {
-  if (Array.isArray(value)) return [...BAD_VALUES, ...spoilValue(value[0]).map((bad) => [bad])];
-  if (value === null || typeof value !== 'object') return BAD_VALUES;
-
-  const withOneBadField = Object.entries(value).flatMap(([field, good]) =>
-    spoilValue(good).map((bad) => ({ ...value, [field]: bad })),
-  );
-  return [...BAD_VALUES, ...withOneBadField];
+/** So that no throttle refuses the request before its value is looked at. */
+function fromNewAddress(request: RouteRequest): RouteRequest {
+  const address = `2001:db8:${randomInt(9999)}:${randomInt(9999)}::1`;
+  return { ...request, headers: { ...request.headers, 'X-Forwarded-For': address } };
 }
 
 const routesWithInput = Object.entries(ROUTES)
@@ -46,20 +54,43 @@ const routesWithInput = Object.entries(ROUTES)
   .map(([route]) => route);
 
 test.each(routesWithInput)('no bad value makes %s fail with a 500', async (route) => {
-  let fixture = await createFixture();
+  const isWrite = !route.startsWith('GET');
+  let fixture = isWrite ? await createFixture() : shared;
+  let requests = spoiledRequests(route, fixture);
   const crashes: RouteRequest[] = [];
 
-  // Each request is built anew, or all after an accepted one would be refused early as repeats.
-  for (const index of spoil(requestFor(route, fixture)).keys()) {
-    const request = spoil(requestFor(route, fixture))[index] as RouteRequest;
-    const { status } = await sendRequest(request, fixture.admin.token);
-
+  for (let index = 0; index < requests.length; index++) {
+    const request = requests[index] as RouteRequest;
+    const { status } = await sendRequest(fromNewAddress(request), fixture.admin.token);
     if (status >= 500) crashes.push(request);
-    if (status < 300 && request.method === 'PUT') fixture = await rereadFixture(fixture);
-    if (status < 300 && ROUTES[route]?.usesUpFixture) fixture = await createFixture();
+
+    // The rest are built anew after an accepted write, or they would be refused early as repeats.
+    if (status < 300 && isWrite) {
+      if (ROUTES[route]?.usesUpFixture) fixture = await createFixture();
+      else if (request.method === 'PUT') fixture = await rereadFixture(fixture);
+      requests = spoiledRequests(route, fixture);
+    }
   }
 
   expect(crashes).toEqual([]);
+});
+
+test('records saved with values at the ends of their ranges break no list or report', async () => {
+  const fixture = await createFixture();
+  for (const route of ['POST /accounts', 'POST /locations', 'POST /assets', 'POST /scans']) {
+    const request = requestFor(route, fixture);
+    // Each body is built anew, for a name or id of its own.
+    const newBodies = () => spoil(requestFor(route, fixture).body, route, edgeValues);
+    for (const index of newBodies().keys()) {
+      await sendRequest({ ...request, body: newBodies()[index] }, fixture.admin.token);
+    }
+  }
+
+  for (const route of Object.keys(ROUTES).filter((route) => route.startsWith('GET'))) {
+    const { status } = await sendRequest(requestFor(route, fixture), fixture.admin.token);
+
+    expect.soft(status, route).toBe(200);
+  }
 });
 
 test.each([
@@ -85,22 +116,19 @@ test.each([
 ])(
   '%s with the %s %j is refused by that field, with nothing changed',
   async (route, field, value) => {
-    const fixture = await createFixture();
-    const request = requestFor(route, fixture);
-    const rowsBefore = await storedRowsOf(server.db, fixture.admin.company.id);
+    const request = requestFor(route, shared);
+    const rowsBefore = await storedRowsOf(server.db, shared.admin.company.id);
 
     const body = { ...(request.body as object), [field]: value };
-    const reply = await sendRequest({ ...request, body }, fixture.admin.token);
+    const reply = await sendRequest({ ...request, body }, shared.admin.token);
 
     expect(reply).toMatchObject({ status: 400, body: { fields: { [field]: expect.any(String) } } });
-    expect(await storedRowsOf(server.db, fixture.admin.company.id)).toEqual(rowsBefore);
+    expect(await storedRowsOf(server.db, shared.admin.company.id)).toEqual(rowsBefore);
   },
 );
 
 test('a broken cursor is refused by name', async () => {
-  const { admin } = await emptyCompany();
-
-  const reply = await admin.attempt('GET', '/assets?cursor=nonsense');
+  const reply = await shared.admin.attempt('GET', '/assets?cursor=nonsense');
 
   expect(reply).toMatchObject({ status: 400, body: { fields: { cursor: expect.any(String) } } });
 });
@@ -117,9 +145,7 @@ test('a body that is not JSON gets a 400 in the usual shape', async () => {
 });
 
 test('an address that the API lacks gets a 404, not a page of the back office', async () => {
-  const { admin } = await emptyCompany();
-
-  expect(await admin.attempt('GET', '/nothing')).toMatchObject({
+  expect(await shared.admin.attempt('GET', '/nothing')).toMatchObject({
     status: 404,
     body: { code: 'not_found' },
   });

@@ -1,8 +1,10 @@
 import type { Action } from '@tracking/domain/permissions';
+import type { Member } from '@tracking/domain/schemas/member';
 import { writeCompany } from '../../src/db/write.ts';
 import { issueRun } from '../../src/features/labels/issue-run.ts';
 import { companyWithOneAsset, type CompanyWithOneAsset } from '../companies.ts';
 import { brewerList, previewList } from '../imports.ts';
+import { Person } from '../person.ts';
 import { resetTokenOf } from '../reset-token.ts';
 import { server } from '../server-of-this-file.ts';
 import { tokenOf } from '../values.ts';
@@ -34,7 +36,10 @@ export interface RouteCase {
 export const FILED_YEAR = 2024;
 
 export async function createFixture(): Promise<Fixture> {
-  const company = await companyWithOneAsset({ asset: { costCents: 120_000 } });
+  const company = await companyWithOneAsset({
+    location: { useTaxRate: 8.5 },
+    asset: { costCents: 120_000, purchaseDate: '2024-01-15', usefulLifeYears: 5 },
+  });
   await company.scanner.scan(company.asset);
   const { link, member: invitedMember } = await company.admin.invite();
   const resetToken = await resetTokenOf(company.scanner);
@@ -56,16 +61,28 @@ export async function createFixture(): Promise<Fixture> {
   };
 }
 
-/** The same records at their current versions, so that the next edit is not refused as stale. */
+/** The records as they first were, at their current versions, so that no edit is refused as stale. */
 export async function rereadFixture(fixture: Fixture): Promise<Fixture> {
   const { admin, scanner, account, location, asset } = fixture;
+
+  async function atCurrentVersion<Item extends { id: string }>(
+    list: string,
+    item: Item,
+  ): Promise<Item> {
+    const { version } = await admin.get<{ version: number }>(`${list}/${item.id}`);
+    return { ...item, version };
+  }
+
+  const [current] = await admin.list<Member>(`/members?q=${scanner.member.email}`);
+  const member = { ...scanner.member, version: (current as Member).version };
+
   return {
     ...fixture,
     admin: await admin.reread(),
-    scanner: await scanner.reread(),
-    account: await admin.get(`/accounts/${account.id}`),
-    location: await admin.get(`/locations/${location.id}`),
-    asset: await admin.read(asset),
+    scanner: new Person({ token: scanner.token, company: scanner.company, member }),
+    account: await atCurrentVersion('/accounts', account),
+    location: await atCurrentVersion('/locations', location),
+    asset: await atCurrentVersion('/assets', asset),
   };
 }
 

@@ -34,7 +34,7 @@ export const places: Record<string, RouteCase> = {
   'GET /locations/:id': { access: 'member', record: ({ location }) => location },
   'POST /locations': {
     access: 'addLocations',
-    body: ({ location }) => ({ ...location, name: unique('Kitchen') }),
+    body: ({ location }) => ({ ...location, name: unique('Kitchen'), useTaxRate: null }),
   },
   'PUT /locations/:id': {
     access: 'editLocations',
