@@ -33,7 +33,7 @@ export const importDirections = [
   forbid(['domain/src/**'], [platforms]),
 
   forbid(['server/src/**'], [adapters]),
-  forbid(['server/src/{http,db,jobs}/**'], [adapters, features]),
+  forbid(['server/src/{http,db,jobs,logs}/**'], [adapters, features]),
   forbid(['server/src/main.ts', 'server/src/commands/**'], []),
 
   forbid(['app/src/common/**'], [phone, office, devices]),

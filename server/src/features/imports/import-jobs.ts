@@ -5,6 +5,7 @@ import type { FastifyBaseLogger } from 'fastify';
 import { fromKysely, type Job, type PgBoss } from 'pg-boss';
 import { errors } from '../../errors.ts';
 import { outlastOutages } from '../../jobs/outlast-outages.ts';
+import { logFailures } from '../../logs/log-failures.ts';
 import type { Services } from '../../services.ts';
 import { commitImport } from './commit-import.ts';
 import { lockImport, updateImport, type ImportKey } from './stored-imports.ts';
@@ -42,7 +43,7 @@ export function createImportJobs(
       );
       if (!isFinished) await jobs.send(COMMIT_QUEUE, key);
     } catch (error) {
-      log.error(error);
+      log.error({ job: COMMIT_QUEUE, err: error }, 'Job failed');
       if (retryCount < COMMITS.retryLimit) throw error;
       await updateImport(db, key).set({ state: 'failed' }).where('state', '=', 'running').execute();
     }
@@ -68,7 +69,8 @@ export function createImportJobs(
 
       await jobs.createQueue(CLEAR_QUEUE);
       await jobs.schedule(CLEAR_QUEUE, '0 * * * *');
-      await jobs.work(CLEAR_QUEUE, { pollingIntervalSeconds: 60 }, () => clearOldImports(services));
+      const clear = logFailures(log, CLEAR_QUEUE, () => clearOldImports(services));
+      await jobs.work(CLEAR_QUEUE, { pollingIntervalSeconds: 60 }, clear);
     },
 
     async commit(key, committedBy, shownChoices) {
