@@ -72,6 +72,7 @@ const FIELDS: Record<string, FieldWords> = {
   canModifyAssets: { label: 'Modify assets', describe: allowed },
   canAddLocations: { label: 'Add locations', describe: allowed },
   canEdit: { label: 'Edit accounts', describe: allowed },
+  wantsDigest: { label: 'Weekly digest', describe: either('On', 'Off') },
   inviteLink: { label: 'Invite link', describe: deed, isEvent: true },
   password: { label: 'Password', describe: deed, isEvent: true },
 

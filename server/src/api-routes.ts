@@ -9,6 +9,7 @@ import { findCaller } from './features/auth/sessions.ts';
 import { backupRoutes } from './features/backups/backup-routes.ts';
 import { reportRoutes } from './features/reports/report-routes.ts';
 import { attentionRoutes } from './features/attention/attention-routes.ts';
+import { digestRoutes } from './features/digest/digest-routes.ts';
 import { historyRoutes } from './features/history/history-routes.ts';
 import type { ImportJobs } from './features/imports/import-jobs.ts';
 import { importRoutes } from './features/imports/import-routes.ts';
@@ -66,6 +67,7 @@ export async function apiRoutes(api: Api, { services, importJobs, limits }: Part
   authRoutes(api, services);
   passwordRoutes(api, services);
   memberRoutes(api, services);
+  digestRoutes(api, services);
   settingsRoutes(api, services);
   backupRoutes(api, services);
   accountRoutes(api, services);

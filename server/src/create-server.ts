@@ -5,6 +5,7 @@ import Fastify, { type FastifyInstance } from 'fastify';
 import { PgBoss } from 'pg-boss';
 import { apiRoutes } from './api-routes.ts';
 import { KEEP_ALIVE, type Database } from './db/database.ts';
+import { startDigestJob } from './features/digest/digest-job.ts';
 import { createImportJobs } from './features/imports/import-jobs.ts';
 import { arrivalTimeouts, LIMITS, type Limits } from './http/limits.ts';
 import { refuseConnection } from './http/refuse-connection.ts';
@@ -63,6 +64,7 @@ export function createServer(parts: Parts): FastifyInstance {
     await jobs.start();
     await mailQueue?.start();
     await importJobs.start();
+    await startDigestJob(jobs, services, server.log);
   });
   server.addHook('onClose', async () => {
     importJobs.pause();

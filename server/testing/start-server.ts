@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import type { Identity } from '@tracking/domain/schemas/auth';
 import { addDays } from '@tracking/domain/time';
 import { createScratchDatabase } from '../dev/databases.ts';
 import { createSmtpMailer } from '../src/adapters/smtp-mailer.ts';
@@ -7,6 +8,8 @@ import { createServer } from '../src/create-server.ts';
 import { openDatabase, type Database } from '../src/db/database.ts';
 import { migrate } from '../src/db/migrate.ts';
 import { createCompany, type NewCompany } from '../src/features/companies/create-company.ts';
+import { digestMail } from '../src/features/digest/digest-mail.ts';
+import { readDigest } from '../src/features/digest/read-digest.ts';
 import { officePages } from '../src/http/office-pages.ts';
 import type { Clock } from '../src/services.ts';
 import { parseConfig, type Config } from '../src/startup/config.ts';
@@ -49,6 +52,10 @@ export async function startServer({ hasMailServer = true } = {}): Promise<TestSe
   });
   server.get<{ Querystring: { to: string } }>('/test/mail', (request) => {
     return inbox.mailTo(request.query.to);
+  });
+  server.post<{ Body: Identity }>('/test/digest', async (request) => {
+    const digest = await readDigest(db, request.body, clock.now());
+    return digest && digestMail(digest, config.publicUrl).text;
   });
 
   const routes: string[] = [];

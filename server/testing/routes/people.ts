@@ -39,6 +39,8 @@ export const people: Record<string, RouteCase> = {
     usesUpFixture: true,
   },
   'GET /me': { access: 'member' },
+  'GET /me/digest': { access: 'administer' },
+  'PUT /me/digest': { access: 'administer', body: () => ({ wantsDigest: false }) },
 
   'GET /members': {
     access: 'administer',

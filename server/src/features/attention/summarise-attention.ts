@@ -7,6 +7,12 @@ import { countUnknownTags } from './list-unknown-tags.ts';
 
 const GROUPS = ['wrongPlace', 'missing', 'unconfirmed', 'neverScanned', 'nonWorking'] as const;
 
+export const TALLY_COLUMNS = [
+  sql<number>`count(*)`.as('count'),
+  sql<number>`coalesce(sum(cost_cents), 0)`.as('valueCents'),
+  sql<number>`count(*) - count(cost_cents)`.as('unknownCostCount'),
+];
+
 export async function summariseAttention({ db, member, limits }: Inbox): Promise<AttentionSummary> {
   const assets = db.selectFrom('assets').where(matchesFilter(member.companyId, {}));
 
@@ -20,11 +26,7 @@ export async function summariseAttention({ db, member, limits }: Inbox): Promise
   // One pass gives a row for each combination of groups that occurs.
   const rows = await assets
     .select(GROUPS.map((group) => isInGroup(group, limits).as(group)))
-    .select([
-      sql<number>`count(*)`.as('count'),
-      sql<number>`coalesce(sum(cost_cents), 0)`.as('valueCents'),
-      sql<number>`count(*) - count(cost_cents)`.as('unknownCostCount'),
-    ])
+    .select(TALLY_COLUMNS)
     .where((eb) => eb.not(isUntroubled(limits)))
     .groupBy(GROUPS)
     .execute();

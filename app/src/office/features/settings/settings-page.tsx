@@ -6,14 +6,18 @@ import { useIdentity } from '../../store/use-identity.ts';
 import { LinkTabs } from '../../ui/link-tabs.tsx';
 import { PageHeader } from '../../ui/page-header.tsx';
 import { ChangeLog } from '../history/change-log.tsx';
+import { DigestSwitch } from './digest-switch.tsx';
 import { RateList } from './rate-list.tsx';
 import { CompanySettings } from './company-settings.tsx';
 
-const tabSchema = z.object({ tab: z.enum(['rates', 'changes']).optional().catch(undefined) });
+const tabSchema = z.object({
+  tab: z.enum(['rates', 'digest', 'changes']).optional().catch(undefined),
+});
 
 const TABS = [
   { tab: undefined, label: 'General' },
   { tab: 'rates', label: 'Use-tax rates' },
+  { tab: 'digest', label: 'Weekly digest' },
   { tab: 'changes', label: 'Changes' },
 ];
 
@@ -36,6 +40,7 @@ export default function SettingsPage(): ReactNode {
           <CompanySettings />
         </div>
         {view.tab === 'rates' && <RateList />}
+        {view.tab === 'digest' && <DigestSwitch />}
         {view.tab === 'changes' && <ChangeLog recordId={company.id} />}
       </Stack>
     </>

@@ -1,0 +1,92 @@
+import { describeLight } from '@tracking/domain/light';
+import { formatMoney } from '@tracking/domain/money';
+import type { Tally } from '@tracking/domain/schemas/attention';
+import { countOf } from '@tracking/domain/text';
+import { wholeDaysBetween } from '@tracking/domain/time';
+import { DAYS_AHEAD, QUIET_DAYS, type Digest, type DueLocation, type ShortList } from './digest.ts';
+import { inertCode, inlineName } from './mail-text.ts';
+
+/** Each `path` is a page of the back office. */
+export interface Section extends ShortList<{ lines: string[]; path?: string }> {
+  title: string;
+  summary: string;
+  link: { label: string; path: string };
+}
+
+/** Only those that have something to tell. */
+export function sectionsOf(digest: Digest): Section[] {
+  const sections = [
+    redSection(digest),
+    dueSection(digest),
+    tagSection(digest),
+    memberSection(digest),
+  ];
+  return sections.filter(({ count }) => count > 0);
+}
+
+function redSection({ newReds, company: { currency } }: Digest): Section {
+  return {
+    title: 'NEWLY RED',
+    summary: `${countOf(newReds.count, 'asset')}, ${describeValue(newReds, currency)}.`,
+    count: newReds.count,
+    rows: newReds.rows.map(({ costCents = null, ...asset }) => ({
+      lines: [
+        `${inlineName(asset.name)} (${inertCode(asset.code)})`,
+        placeOf(asset),
+        `${describeLight(asset)}, ${costCents === null ? 'cost unknown' : formatMoney(costCents, currency)}`,
+      ],
+      path: `/equipment/${asset.id}`,
+    })),
+    link: { label: 'All red assets', path: '/equipment?status=red&sort=-cost' },
+  };
+}
+
+function dueSection({ due }: Digest): Section {
+  const overdue =
+    due.overdueCount > 0 ? `, ${due.overdueCount.toLocaleString()} already overdue` : '';
+  return {
+    title: `DUE FOR A SCAN WITHIN ${DAYS_AHEAD} DAYS`,
+    summary: `${countOf(due.assetCount, 'asset')}${overdue}, at ${countOf(due.count, 'location')}.`,
+    count: due.count,
+    rows: due.rows.map((location) => ({
+      lines: [`${placeOf(location)}: ${countOf(location.assetCount, 'asset')}`],
+      path: `/locations/${location.id}`,
+    })),
+    link: { label: 'All assets, longest unscanned first', path: '/equipment?sort=lastSeen' },
+  };
+}
+
+function tagSection({ unknownTags }: Digest): Section {
+  return {
+    title: 'UNKNOWN TAGS',
+    summary: `${countOf(unknownTags.count, 'scanned code')} that no asset has.`,
+    count: unknownTags.count,
+    rows: unknownTags.rows.map(({ code, scanCount }) => ({
+      lines: [`Tag "${inertCode(code)}", ${countOf(scanCount, 'scan')}`],
+    })),
+    link: { label: 'All unknown tags', path: '/attention?group=unknown-tags' },
+  };
+}
+
+function memberSection({ quietMembers, now }: Digest): Section {
+  return {
+    title: 'STOPPED SCANNING',
+    summary: `${countOf(quietMembers.count, 'member')} with no scan in ${QUIET_DAYS} days.`,
+    count: quietMembers.count,
+    rows: quietMembers.rows.map(({ name, lastScannedAt }) => ({
+      lines: [`${inlineName(name)}, last scan ${wholeDaysBetween(lastScannedAt, now)} days ago`],
+    })),
+    link: { label: 'All users', path: '/users' },
+  };
+}
+
+function describeValue({ count, valueCents, unknownCostCount }: Tally, currency: string): string {
+  if (unknownCostCount === count) return 'cost unknown';
+  const worth = `worth ${formatMoney(valueCents, currency)} at cost`;
+  if (unknownCostCount === 0) return worth;
+  return `${worth} (${unknownCostCount.toLocaleString()} without a cost)`;
+}
+
+function placeOf(place: Pick<DueLocation, 'accountName' | 'locationName'>): string {
+  return `${inlineName(place.accountName ?? 'Storage')} · ${inlineName(place.locationName)}`;
+}

@@ -1,0 +1,39 @@
+import type { LitAsset } from '@tracking/domain/schemas/asset';
+import type { Tally, UnknownTag } from '@tracking/domain/schemas/attention';
+import type { Company } from '@tracking/domain/schemas/company';
+import type { Instant } from '@tracking/domain/time';
+
+/** Of each list, so that the mail stays short on a phone. */
+export const MOST_ROWS = 5;
+
+export const DAYS_AHEAD = 7;
+export const QUIET_DAYS = 7;
+
+export interface ShortList<Row> {
+  rows: Row[];
+  /** Of the whole list. */
+  count: number;
+}
+
+export interface DueLocation {
+  id: string;
+  locationName: string | null;
+  accountName: string | null;
+  assetCount: number;
+}
+
+export interface QuietMember {
+  name: string | null;
+  lastScannedAt: Instant;
+}
+
+export interface Digest {
+  company: Company;
+  now: Instant;
+  /** All that are red now, for the next digest to compare with. */
+  redAssetIds: string[];
+  newReds: ShortList<LitAsset> & Tally;
+  due: ShortList<DueLocation> & { assetCount: number; overdueCount: number };
+  unknownTags: ShortList<UnknownTag>;
+  quietMembers: ShortList<QuietMember>;
+}

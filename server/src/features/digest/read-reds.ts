@@ -1,0 +1,37 @@
+import { sql } from 'kysely';
+import { matchesFilter } from '../assets/filter-assets.ts';
+import { fetchLit, selectAssets } from '../assets/read-assets.ts';
+import { statusSql } from '../assets/status-sql.ts';
+import type { Inbox } from '../attention/inbox.ts';
+import { TALLY_COLUMNS } from '../attention/summarise-attention.ts';
+import { MOST_ROWS, type Digest } from './digest.ts';
+
+const DEAREST_FIRST = sql`cost_cents desc nulls last, code_key`;
+
+/** A new red is red now and was not at the last digest, whatever the reason or the scan's date. */
+export async function readReds({
+  db,
+  member,
+  limits,
+}: Inbox): Promise<Pick<Digest, 'redAssetIds' | 'newReds'>> {
+  const reds = db
+    .selectFrom('assets')
+    .where(matchesFilter(member.companyId, {}))
+    .where(statusSql(limits), '=', 'red');
+  const redLastTime = db
+    .selectFrom('lastDigests')
+    .select(sql<string>`unnest(red_asset_ids)`.as('id'))
+    .where('companyId', '=', member.companyId);
+  const newReds = reds.where('id', 'not in', redLastTime);
+
+  const allReds = await reds.select('id').execute();
+  const tally = await newReds.select(TALLY_COLUMNS).executeTakeFirstOrThrow();
+  const dearest = selectAssets(db, member)
+    .where('assets.id', 'in', newReds.select('id').orderBy(DEAREST_FIRST).limit(MOST_ROWS))
+    .orderBy(DEAREST_FIRST);
+
+  return {
+    redAssetIds: allReds.map(({ id }) => id),
+    newReds: { ...tally, rows: await fetchLit(dearest, member.companyId, limits) },
+  };
+}
