@@ -65,7 +65,7 @@ export function exportRoutes(api: Api, services: Services): void {
       config: { access: 'administer', checkedByHandler: { querystring: querySchema } },
       schema: {
         summary: `Export: ${EXPORTS[name].title}`,
-        description: `The file holds all pages of GET ${EXPORTS[name].list}.`,
+        description: `The file holds all pages of GET ${EXPORTS[name].list}: limit and cursor are ignored.`,
         produces: [CSV_TYPE, XLSX_TYPE],
       },
       // To answer a HEAD, Fastify would write the whole file and throw it away.
