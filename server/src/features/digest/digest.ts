@@ -22,7 +22,7 @@ export interface DueLocation {
   assetCount: number;
 }
 
-export interface QuietMember {
+interface QuietMember {
   name: string | null;
   lastScannedAt: Instant;
 }
