@@ -1,5 +1,6 @@
 import type { FastifyBaseLogger } from 'fastify';
 import type { PgBoss } from 'pg-boss';
+import { logFailures } from '../../logs/log-failures.ts';
 import type { Services } from '../../services.ts';
 import { sendDigestIfDue } from './send-digest.ts';
 
@@ -27,5 +28,5 @@ export async function startDigestJob(
   await jobs.createQueue(QUEUE, { policy: 'short' });
   await jobs.schedule(QUEUE, '0 * * * *');
   await jobs.send(QUEUE);
-  await jobs.work(QUEUE, { pollingIntervalSeconds: 60 }, sendDigests);
+  await jobs.work(QUEUE, { pollingIntervalSeconds: 60 }, logFailures(log, QUEUE, sendDigests));
 }
