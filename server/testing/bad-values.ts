@@ -64,7 +64,7 @@ export function edgeValues(good: unknown): unknown[] {
   return /^\d{4}-\d\d-\d\dT/.test(good) ? EDGE_TIMES : [];
 }
 
-export function badValues(good: unknown, place: string): unknown[] {
+function badValues(good: unknown, place: string): unknown[] {
   return [...BAD_TEXTS, ...WRONG_TYPES, ...edgeValues(good), ...generatedFor(place)];
 }
 

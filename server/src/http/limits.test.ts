@@ -6,6 +6,8 @@ import { startLimitedServer } from '../../testing/limited-server.ts';
 import { scanOf } from '../../testing/values.ts';
 
 const LOGIN = 'POST /api/auth/login HTTP/1.1\r\nHost: test\r\nContent-Type: application/json\r\n';
+const TOO_MANY_BYTES = 1024 * 1024 + 1;
+const LARGE_LOGIN = `${LOGIN}Content-Length: ${TOO_MANY_BYTES}\r\n`;
 
 const { scanner } = await emptyCompany();
 
@@ -27,9 +29,18 @@ test('a code too long for a database index is saved', async () => {
 test('a body past the limit gets a 413 before any of it is sent', async () => {
   const { sendRaw } = await startLimitedServer();
 
-  const answer = await text(sendRaw(`${LOGIN}Content-Length: ${1024 * 1024 + 1}\r\n\r\n`));
+  const answer = await text(sendRaw(`${LARGE_LOGIN}Connection: close\r\n\r\n`));
 
   expect(answer).toMatch(/^HTTP\/1.1 413 .*"code":"too_large".*larger than 1 MB/s);
+});
+
+test('a client that goes on sending such a body keeps its connection', async () => {
+  const { sendRaw } = await startLimitedServer();
+  const next = 'GET /api/health HTTP/1.1\r\nHost: test\r\nConnection: close\r\n\r\n';
+
+  const answers = await text(sendRaw(`${LARGE_LOGIN}\r\n${' '.repeat(TOO_MANY_BYTES)}${next}`));
+
+  expect(answers).toMatch(/^HTTP\/1.1 413 .*HTTP\/1.1 200 /s);
 });
 
 test('an address past the limit gets a 431 in the usual shape', async () => {

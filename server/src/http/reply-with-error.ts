@@ -12,6 +12,8 @@ export function replyWithError(
   const refusal = refusalOf(error, request);
   const { status, headers, body } = refusal ?? failureOf(error);
   noteProblem(reply, { code: body.code, err: status >= 500 ? error : undefined });
+  // Fastify would hang up, and a client that is still sending would get a broken pipe instead.
+  if (status === 413) reply.removeHeader('connection');
   reply.status(status).headers(headers).send(body);
 }
 
