@@ -8,10 +8,13 @@ export type Fault = (
   deliver: (request: Request) => Promise<AxiosResponse>,
 ) => Promise<AxiosResponse>;
 
-export const unavailable: Fault = (request) => {
-  const reply = replyTo(request, 503, 'Service Unavailable');
-  return Promise.reject(new AxiosError('503', AxiosError.ERR_BAD_RESPONSE, request, null, reply));
-};
+export const unavailable: Fault = (request) => failWith(503, request);
+
+/** Each request whose body holds the text gets this status, and the others get through. */
+export function failingOn(text: string, status: number): Fault {
+  return (request, deliver) =>
+    String(request.data).includes(text) ? failWith(status, request) : deliver(request);
+}
 
 export const lostReply: Fault = async (request, deliver) => {
   await deliver(request);
@@ -45,6 +48,13 @@ export function heldReply(): { fault: Fault; answered: Promise<void>; release: (
       return released.promise;
     });
   return { fault, answered: answered.promise, release: released.resolve };
+}
+
+function failWith(status: number, request: Request): Promise<never> {
+  const reply = replyTo(request, status, 'Failed');
+  return Promise.reject(
+    new AxiosError('Failed', AxiosError.ERR_BAD_RESPONSE, request, null, reply),
+  );
 }
 
 function replyTo(config: Request, status: number, data: unknown): AxiosResponse {

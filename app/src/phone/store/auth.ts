@@ -9,6 +9,7 @@ import { openSession } from './open-session.ts';
 import { queueMigrations } from './queue/queue-migrations.ts';
 import type { Owner } from './queue/queued-scan.ts';
 import { listOwnersWithUnsent, type OwnerWithUnsent } from './queue/read-queue.ts';
+import { reclaimScans } from './queue/reclaim-scans.ts';
 import { markSentToSendAgain } from './queue/write-queue.ts';
 import { forgetSignIn, readSignIn, saveSignIn, type SavedSignIn } from './saved-sign-in.ts';
 import type { Session } from './session.ts';
@@ -68,6 +69,7 @@ export function startAuth(device: Device, defaultServerUrl: string): Auth {
     const current = state.getState();
     if (current.status === 'signedIn') await endSession(current.session);
 
+    await reclaimScans(device.queueDb, serverUrl, identity);
     await markSentToSendAgain(device.queueDb, ownerOf(saved));
     await saveSignIn(device, saved);
     await becomeSignedIn(saved);

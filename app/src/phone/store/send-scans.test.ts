@@ -1,6 +1,7 @@
-import { serverUrl } from '../../../../server/testing/call-api.ts';
-import { companyWithOneAsset } from '../../../../server/testing/companies.ts';
-import { answering, heldReply, unavailable } from '../../../testing/faults.ts';
+import { callApi, serverUrl } from '../../../../server/testing/call-api.ts';
+import { companyWithOneAsset, emptyCompany } from '../../../../server/testing/companies.ts';
+import { PASSWORD, tokenOf } from '../../../../server/testing/values.ts';
+import { answering, failingOn, heldReply, unavailable } from '../../../testing/faults.ts';
 import { handsetOf } from '../../../testing/handset.ts';
 import { discardRejected, retryRejected } from './rejected-scans.ts';
 
@@ -142,6 +143,49 @@ describe('a scan that the server rejects', () => {
   });
 });
 
+describe('a scan that fails every batch that it is in', () => {
+  async function phoneWithBadScanFirst(fault = failingOn('BAD-01', 500)) {
+    const { admin, scanner, asset } = await companyWithOneAsset();
+    const phone = await handsetOf(scanner);
+    await phone.goOffline();
+    await phone.scan({ code: 'BAD-01' });
+    for (let count = 0; count < 7; count += 1) await phone.scan(asset);
+    phone.faults.set('/scans', fault);
+    await phone.goOnline();
+    return { admin, phone };
+  }
+
+  test.each([500, 413])('with a %i holds up no later scan', async (status) => {
+    const { admin, phone } = await phoneWithBadScanFirst(failingOn('BAD-01', status));
+
+    await phone.passTime(2 * 60_000);
+
+    expect(await admin.allScans()).toHaveLength(7);
+  });
+
+  test('is kept, and goes through once the server is mended', async () => {
+    const { admin, phone } = await phoneWithBadScanFirst();
+    await phone.refresh();
+    phone.faults.clear();
+
+    await phone.refresh();
+
+    expect(await admin.allScans()).toHaveLength(8);
+  });
+
+  test('is sought only once in a try, when the server fails on all of them', async () => {
+    const { phone } = await phoneWithBadScanFirst(failingOn('clientId', 500));
+
+    expect(phone.postedScans).toHaveLength(8 + 4 + 2 + 1);
+  });
+
+  test('is not sought while the server is unavailable', async () => {
+    const { phone } = await phoneWithBadScanFirst(unavailable);
+
+    expect(phone.postedScans).toHaveLength(8);
+  });
+});
+
 describe('an unsent scan', () => {
   test('is not shown to the next member to sign in', async () => {
     const { phone, admin, asset } = await phoneWithFailedScan();
@@ -181,6 +225,22 @@ describe('an unsent scan', () => {
     await phone.signIn(scanner, serverUrl().replace('127.0.0.1', 'localhost'));
 
     expect(await admin.allScans()).toEqual([]);
+  });
+
+  test('is not sent to another company that its maker has joined since', async () => {
+    const { phone, scanner } = await phoneWithFailedScan();
+    await phone.signOut();
+    phone.faults.clear();
+    const { admin: otherAdmin } = await emptyCompany();
+    const { link } = await otherAdmin.invite({ email: scanner.member.email });
+    await callApi('POST', '/auth/accept', {
+      body: { token: tokenOf(link), name: 'Sam', password: PASSWORD, leaveOtherCompany: true },
+    });
+
+    await phone.signIn(scanner);
+
+    expect(phone.state.company.id).toBe(otherAdmin.company.id);
+    expect(await otherAdmin.allScans()).toEqual([]);
   });
 
   test('goes out as its maker when they sign in again, however much later', async () => {

@@ -1,5 +1,6 @@
 import { can } from '@tracking/domain/permissions';
 import { scanResultsSchema, type NewScan } from '@tracking/domain/schemas/scan';
+import { isAxiosError } from 'axios';
 import { msLeftToLocate } from './fixes.ts';
 import { listSendable, listUnsynced } from './queue/read-queue.ts';
 import {
@@ -7,6 +8,7 @@ import {
   forgetOldSent,
   forgetOldTags,
   markSendable,
+  moveToBack,
   saveResults,
 } from './queue/write-queue.ts';
 import type { Session } from './session.ts';
@@ -27,7 +29,7 @@ export async function sendScans(session: Session): Promise<void> {
     const batch = await listSendable(device.queueDb, owner, BATCH_SIZE);
     if (batch.length === 0) return;
     try {
-      await sendBatch(session, batch);
+      await sendOrSplit(session, batch);
     } catch (error) {
       // A phone can be wrong about being offline, so it tries anyway. That is no cause for alarm.
       if (state.getState().isOnline) await countFailure(device.queueDb, owner);
@@ -44,6 +46,32 @@ async function releaseOverdue({ device: { queueDb, clock }, owner }: Session): P
     const isOverdue = stage === 'locating' && msLeftToLocate(scan.scannedAt, clock.now()) < 0;
     if (isOverdue) await markSendable(queueDb, scan);
   }
+}
+
+/**
+ * One scan can fail its whole batch. Halving finds it, and on the next try it holds up no other.
+ * This try ends there, or a server that fails on everything would get a request for every scan.
+ */
+async function sendOrSplit(session: Session, batch: NewScan[]): Promise<void> {
+  try {
+    await sendBatch(session, batch);
+  } catch (error) {
+    if (!mayBeCausedByAScan(error)) throw error;
+    const [first] = batch;
+    if (first && batch.length === 1) {
+      await moveToBack(session.device.queueDb, first.clientId);
+      throw error;
+    }
+    const half = Math.ceil(batch.length / 2);
+    await sendOrSplit(session, batch.slice(0, half));
+    await sendOrSplit(session, batch.slice(half));
+  }
+}
+
+/** The server failed, or found the request too large. */
+function mayBeCausedByAScan(error: unknown): boolean {
+  const status = isAxiosError(error) ? error.response?.status : undefined;
+  return status === 500 || status === 413;
 }
 
 async function sendBatch({ api, device }: Session, batch: NewScan[]): Promise<void> {

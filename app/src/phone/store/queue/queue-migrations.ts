@@ -11,6 +11,7 @@ export const queueMigrations: Migration[] = [
       scan text not null,
       stage text not null,
       attempts integer not null default 0,
+      failures_alone integer not null default 0,
       rejection text,
       sent_at text,
       send_again integer not null default 0,
@@ -27,6 +28,14 @@ export const queueMigrations: Migration[] = [
       location_id text not null,
       started_at text not null,
       primary key (server_url, member_id)
+    )`,
+
+    `create table known_members (
+      server_url text not null,
+      company_id text not null,
+      email text not null,
+      member_id text not null,
+      primary key (server_url, company_id, email)
     )`,
   ],
 ];

@@ -16,12 +16,15 @@ export async function listUnsynced(db: Sql, owner: Owner): Promise<QueuedScan[]>
   );
 }
 
-/** Oldest first, but a scan that was never sent goes before any that is only sent again. */
+/**
+ * Oldest first, but a scan that was never sent goes before any that is only sent again, and one
+ * that the server has failed on goes last.
+ */
 export async function listSendable(db: Sql, owner: Owner, limit: number): Promise<NewScan[]> {
   const queued = await selectScans(
     db,
     `where server_url = ? and member_id = ? and (stage = 'waiting' or send_again)
-     order by send_again, scanned_at, id limit ?`,
+     order by failures_alone, send_again, scanned_at, id limit ?`,
     [owner.serverUrl, owner.memberId, limit],
   );
   return queued.map(({ scan }) => scan);

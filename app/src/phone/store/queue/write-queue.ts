@@ -35,6 +35,10 @@ export async function countFailure(db: Sql, owner: Owner): Promise<void> {
   await db.write([[sql, [owner.serverUrl, owner.memberId]]]);
 }
 
+export async function moveToBack(db: Sql, id: string): Promise<void> {
+  await db.write([['update scans set failures_alone = failures_alone + 1 where id = ?', [id]]]);
+}
+
 export async function markSynced(db: Sql, ids: string[]): Promise<void> {
   const sql = `update scans set stage = 'synced'
     where stage = 'sent' and id in (select value from json_each(?))`;
