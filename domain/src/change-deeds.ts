@@ -27,6 +27,7 @@ export function deedOf({ action, recordType, recordId, memberId, fields }: Logge
   if (fields.issuedCodes) return 'Made new codes for labels';
   if (fields.filedYear) return 'Marked tax year as filed';
   if (fields.reopenedYear) return 'Reopened tax year';
+  if (fields.restoredTo) return 'Restored server from a backup';
   if (action === 'edited' && (fields.locationId || fields.movedTo)) return 'Moved asset';
   if (action === 'created' && recordType === 'member') return 'Invited user';
   if (action === 'created' && recordType === 'company') return 'Created company';

@@ -85,6 +85,7 @@ const FIELDS: Record<string, FieldWords> = {
   issuedCodes: { label: 'Codes', isEvent: true },
   filedYear: { label: 'Year', isEvent: true },
   reopenedYear: { label: 'Year', isEvent: true },
+  restoredTo: { label: 'Back to', isEvent: true },
 };
 
 /** What a new record has unless someone says otherwise, which is not worth a line. */

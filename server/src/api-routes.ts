@@ -18,6 +18,7 @@ import { labelRoutes } from './features/labels/label-routes.ts';
 import { locationRoutes } from './features/locations/location-routes.ts';
 import { mapRoutes } from './features/maps/map-routes.ts';
 import { memberRoutes } from './features/members/member-routes.ts';
+import { restoreRoutes } from './features/restores/restore-routes.ts';
 import { scanRoutes } from './features/scans/scan-routes.ts';
 import { settingsRoutes } from './features/settings/settings-routes.ts';
 import { syncRoutes } from './features/sync/sync-routes.ts';
@@ -82,6 +83,7 @@ export async function apiRoutes(api: Api, { services, importJobs, limits }: Part
   exportRoutes(api, services);
   labelRoutes(api, services);
   mapRoutes(api, services);
+  restoreRoutes(api, services);
   taxRoutes(api, services);
   taxActionRoutes(api, services);
 }

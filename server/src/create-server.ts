@@ -7,6 +7,7 @@ import { apiRoutes } from './api-routes.ts';
 import { KEEP_ALIVE, type Database } from './db/database.ts';
 import { startDigestJob } from './features/digest/digest-job.ts';
 import { createImportJobs } from './features/imports/import-jobs.ts';
+import { mailRestoreNotices } from './features/restores/mail-restore-notices.ts';
 import { arrivalTimeouts, LIMITS, type Limits } from './http/limits.ts';
 import { refuseConnection } from './http/refuse-connection.ts';
 import { replyWithError } from './http/reply-with-error.ts';
@@ -63,6 +64,7 @@ export function createServer(parts: Parts): FastifyInstance {
   server.addHook('onReady', async () => {
     await jobs.start();
     await mailQueue?.start();
+    await mailRestoreNotices(services);
     await importJobs.start();
     await startDigestJob(jobs, services, server.log);
   });

@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import type { Identity } from '@tracking/domain/schemas/auth';
+import type { Member } from '@tracking/domain/schemas/member';
 import { addDays } from '@tracking/domain/time';
 import { createScratchDatabase } from '../dev/databases.ts';
 import { createSmtpMailer } from '../src/adapters/smtp-mailer.ts';
@@ -14,6 +15,7 @@ import { officePages } from '../src/http/office-pages.ts';
 import type { Clock } from '../src/services.ts';
 import { parseConfig, type Config } from '../src/startup/config.ts';
 import { startInbox, type Inbox } from './inbox.ts';
+import { noteRestore } from './note-restore.ts';
 
 export interface TestServer {
   url: string;
@@ -50,6 +52,7 @@ export async function startServer({ hasMailServer = true } = {}): Promise<TestSe
   server.post<{ Body: NewCompany }>('/test/companies', async (request) => {
     return { link: await createCompany({ db, clock, config }, request.body) };
   });
+  server.post<{ Body: Member }>('/test/restores', (request) => noteRestore(db, request.body));
   server.get<{ Querystring: { to: string } }>('/test/mail', (request) => {
     return inbox.mailTo(request.query.to);
   });

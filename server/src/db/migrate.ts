@@ -8,10 +8,15 @@ import type { Database } from './database.ts';
 const INSUFFICIENT_PRIVILEGE = '42501';
 const UNKNOWN_MIGRATION = /previously executed migration .* is missing/;
 
+const migrationFolder = path.join(import.meta.dirname, 'migrations');
+const provider = new FileMigrationProvider({ fs, path, migrationFolder });
+
+export async function listMigrationNames(): Promise<string[]> {
+  return Object.keys(await provider.getMigrations()).toSorted();
+}
+
 /** All or nothing, and under a lock, so several processes may call it at once. */
 export async function migrate(db: Database): Promise<void> {
-  const migrationFolder = path.join(import.meta.dirname, 'migrations');
-  const provider = new FileMigrationProvider({ fs, path, migrationFolder });
   const { error } = await new Migrator({ db, provider }).migrateToLatest();
   if (error !== undefined) throw explainFailure(error);
 }

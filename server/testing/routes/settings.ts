@@ -10,6 +10,8 @@ export const settings: Record<string, RouteCase> = {
   },
 
   'GET /backups': { access: 'administer' },
+  'GET /restore-notice': { access: 'administer' },
+  'DELETE /restore-notice': { access: 'administer' },
 
   'GET /use-tax-rates': { access: 'administer', query: () => ({ ...page, ...rateFilter }) },
   'GET /use-tax-rates/counts': { access: 'administer', query: () => rateFilter },

@@ -1,5 +1,9 @@
 import { codeKey } from '@tracking/domain/code';
-import { HIGHEST_LABEL_NUMBER, labelCode } from '@tracking/domain/label-code';
+import {
+  HIGHEST_LABEL_NUMBER,
+  LABEL_NUMBERS_SKIPPED_BY_RESTORE,
+  labelCode,
+} from '@tracking/domain/label-code';
 import { sql } from 'kysely';
 import { logEdit } from '../../db/change-log.ts';
 import type { Write } from '../../db/write.ts';
@@ -43,13 +47,19 @@ async function findFreeCodes(
 async function lastIssuedNumber({ db, companyId }: Write, prefix: string): Promise<number> {
   const lastRun = await db
     .selectFrom('labelRuns')
-    .select('lastNumber')
+    .select(['lastNumber', 'changeSeq'])
     .where('companyId', '=', companyId)
     .where('prefix', '=', prefix)
     .orderBy('lastNumber', 'desc')
     .limit(1)
     .executeTakeFirst();
-  return lastRun?.lastNumber ?? 0;
+  const restoresSince = await db
+    .selectFrom('restores')
+    .select('changeSeq')
+    .where('companyId', '=', companyId)
+    .where('changeSeq', '>', lastRun?.changeSeq ?? 0)
+    .execute();
+  return (lastRun?.lastNumber ?? 0) + restoresSince.length * LABEL_NUMBERS_SKIPPED_BY_RESTORE;
 }
 
 /** The codes of assets, deleted ones too, and of unknown tags. */

@@ -3,6 +3,7 @@ import { useDisclosure } from '@mantine/hooks';
 import { useRef, type ReactNode } from 'react';
 import { FindBox } from './find-box.tsx';
 import { MemberMenu } from './member-menu.tsx';
+import { RestoreBanner } from './restore-banner.tsx';
 import classes from './shell.module.css';
 import { CompanyName, SectionLinks } from './sidebar.tsx';
 import { usePageScroll } from './use-page-scroll.ts';
@@ -13,13 +14,14 @@ export function Shell({ children }: { children: ReactNode }): ReactNode {
 
   usePageScroll();
 
+  function focusContent(): void {
+    main.current?.focus({ preventScroll: true });
+  }
+
   return (
     <div className={classes.shell}>
       <aside className={classes.sidebar}>
-        <Button
-          className={classes.skip}
-          onClick={() => main.current?.focus({ preventScroll: true })}
-        >
+        <Button className={classes.skip} onClick={focusContent}>
           Skip to content
         </Button>
         <div className={classes.company}>
@@ -38,6 +40,7 @@ export function Shell({ children }: { children: ReactNode }): ReactNode {
           <MemberMenu />
         </header>
         <main ref={main} tabIndex={-1} className={classes.main}>
+          <RestoreBanner onDismissed={focusContent} />
           {children}
         </main>
       </div>

@@ -1,0 +1,47 @@
+import { createReadStream } from 'node:fs';
+import { devNull } from 'node:os';
+import { text } from 'node:stream/consumers';
+import { SetupError } from '../startup/setup-error.ts';
+import { runProgram } from './run-program.ts';
+
+const CUSTOM_FORMAT_MARK = 'PGDMP';
+
+/** Reads a dump whole, and gives the names of its migrations. Any other kind of file has none. */
+export async function inspectDump(file: string): Promise<string[]> {
+  // A file that ends within the mark is a dump that was cut short.
+  if (!CUSTOM_FORMAT_MARK.startsWith(await readMark(file))) return [];
+  await readDump(file, [`--file=${devNull}`]);
+
+  const script = await readDump(file, ['--data-only', '--table=kysely_migration', '--file=-']);
+  // Only the table's rows hold a tab, and the name is their first column.
+  const rows = script.split('\n').filter((line) => line.includes('\t'));
+  return rows.map((row) => row.slice(0, row.indexOf('\t'))).toSorted();
+}
+
+async function readMark(file: string): Promise<string> {
+  try {
+    return await text(createReadStream(file, { end: CUSTOM_FORMAT_MARK.length - 1 }));
+  } catch {
+    throw new SetupError(`Can't read ${file}: check its name, and that this user may read it.`);
+  }
+}
+
+async function readDump(file: string, options: string[]): Promise<string> {
+  try {
+    // In English, since its complaint is read below.
+    return await runProgram('pg_restore', [...options, file], { env: { LC_ALL: 'C' } });
+  } catch (error) {
+    const { message } = error as Error;
+    throw new SetupError(`${adviceOn(message, file)}\n${message}`);
+  }
+}
+
+function adviceOn(complaint: string, file: string): string {
+  if (complaint.includes('is not installed')) {
+    return "Install PostgreSQL's client programs, then restore again.";
+  }
+  if (complaint.includes('unsupported version')) {
+    return `${file} was made by a newer PostgreSQL: install that version, then restore again.`;
+  }
+  return `${file} is cut short or damaged: copy it again, or choose an earlier backup.`;
+}

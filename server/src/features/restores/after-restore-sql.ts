@@ -1,0 +1,47 @@
+/**
+ * What makes a restored database safe to serve. It is plain SQL because it runs in the dump's own
+ * transaction. That is before any migration, so it must fit every version that made dumps.
+ */
+export const AFTER_RESTORE_SQL = `
+  -- The dump's script has emptied it.
+  reset search_path;
+
+  -- Any of these may have been used, ended or cancelled since the dump.
+  delete from sessions;
+  delete from password_resets;
+  delete from invites;
+
+  -- Its mail and jobs may have run since. At its start the server makes the queues again, and
+  -- takes up each import that was running.
+  drop schema if exists pgboss cascade;
+
+  -- A restore is a write of each company, and voids the copy on every phone.
+  update company_counters set change_seq = change_seq + 1, sync_epoch = gen_random_uuid();
+
+  -- The date in a dump's header has no time zone, so the time comes from what the dump holds.
+  insert into restores (company_id, change_seq, restored_to)
+  select company_id, change_seq, greatest(
+    (select max(changed_at) from changes),
+    (select max(received_at) from scans)
+  )
+  from company_counters;
+
+  insert into changes (company_id, changed_at, record_type, record_id, action, fields)
+  select company_id, now(), 'company', company_id, 'restored', jsonb_build_object(
+    'restoredTo',
+    jsonb_build_object(
+      'from', null,
+      'to', to_char(restored_to at time zone time_zone, 'YYYY-MM-DD HH24:MI')
+    )
+  )
+  from restores
+  join company_counters using (company_id, change_seq)
+  join companies on companies.id = company_id;
+
+  delete from restore_notices;
+  insert into restore_notices (company_id, member_id)
+  select company_id, id from members where role = 'admin' and active and auth_user_id is not null;
+
+  -- A dump holds no statistics, and without them the first queries would crawl.
+  analyze accounts, locations, assets, placements, scans, changes;
+`;
