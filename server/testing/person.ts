@@ -27,6 +27,11 @@ export class Person {
     return new Person(bodyOf(await callApi<Session>('POST', '/auth/accept', { body })));
   }
 
+  async signInAgain(): Promise<Person> {
+    const body = { email: this.member.email, password: PASSWORD };
+    return new Person(bodyOf(await callApi<Session>('POST', '/auth/login', { body })));
+  }
+
   async reread(): Promise<Person> {
     return new Person({ token: this.token, ...(await this.get<Identity>('/me')) });
   }

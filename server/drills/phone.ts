@@ -1,0 +1,50 @@
+import { randomUUID } from 'node:crypto';
+import { vi } from 'vitest';
+import { startAuth } from '../../app/src/phone/store/auth.ts';
+import { recordScan, type ScanDraft } from '../../app/src/phone/store/record-scan.ts';
+import type { Session } from '../../app/src/phone/store/session.ts';
+import { deliver } from '../../app/testing/deliver.ts';
+import { openNodeSqlite } from '../../app/testing/node-sqlite.ts';
+import { standInDevice } from '../../app/testing/stand-ins/device.ts';
+import { createWorld } from '../../app/testing/stand-ins/world.ts';
+import { createTestClock } from '../../app/testing/test-clock.ts';
+import { TestKeychain } from '../../app/testing/test-keychain.ts';
+import { serverUrl } from '../testing/call-api.ts';
+import type { Person } from '../testing/person.ts';
+import { PASSWORD, PIN } from '../testing/values.ts';
+
+/** The phone's real store. It keeps one address, which leads to whichever server is running. */
+export class Phone {
+  private readonly address = serverUrl();
+  private readonly device = standInDevice(createWorld({ position: PIN }), {
+    cacheDb: openNodeSqlite(),
+    queueDb: openNodeSqlite(),
+    clock: createTestClock(),
+    keychain: new TestKeychain(),
+    newId: randomUUID,
+    transport: (request) => deliver({ ...request, baseURL: `${serverUrl()}/api` }),
+    confirm: () => Promise.resolve(true),
+  });
+  private readonly auth = startAuth(this.device, this.address);
+
+  get session(): Session {
+    const state = this.auth.state.getState();
+    if (state.status !== 'signedIn') throw new Error(`The phone is ${state.status}.`);
+    return state.session;
+  }
+
+  async signIn({ member }: Person): Promise<void> {
+    await vi.waitUntil(() => this.auth.state.getState().status === 'signedOut', 60_000);
+    await this.auth.signIn(this.address, { email: member.email, password: PASSWORD });
+    await this.session.refresh();
+  }
+
+  /** Records a scan, sends it, and gives its id. */
+  async scan(asset: { id: string; code: string }, fields?: Partial<ScanDraft>): Promise<string> {
+    const draft: ScanDraft = { kind: 'quick', rawCode: asset.code, assetId: asset.id, ...fields };
+    const fix = { ...PIN, accuracyM: 10, takenAt: this.device.clock.now() };
+    const { id } = await recordScan(this.session, draft, fix);
+    await this.session.refresh();
+    return id;
+  }
+}
