@@ -37,6 +37,11 @@ describe('the server refuses to start, in one sentence,', () => {
     ['with a short secret', { SESSION_SECRET: 'changeme' }, /^Set SESSION_SECRET to .*$/],
     ['with a made-up secret', { SESSION_SECRET: 'a'.repeat(32) }, /^Set SESSION_SECRET to .*$/],
     ['trusting every proxy', { TRUSTED_PROXIES: '0.0.0.0/0' }, /^Set TRUSTED_PROXIES to .*$/],
+    [
+      'with a backup folder that it cannot make',
+      { BACKUP_SCHEDULE: 'daily', BACKUP_DIR: import.meta.filename },
+      /^Set BACKUP_DIR to .*$/,
+    ],
     ['on a taken port', { PORT: new URL(server.url).port }, /^Port \d+ is taken.*$/],
     [
       'when PostgreSQL is not there',

@@ -13,7 +13,8 @@ export interface BackupConfig {
 }
 
 // Nothing that ssh could take for an option, or that means something to the far side's shell.
-const SSH_TARGET = /^(\w[\w.-]*@)?(\w[\w.-]*|\[[\da-f:]+\]):[\w.~/][\w./+-]*$/i;
+// Nor `rsync://`, which is not SSH.
+const SSH_TARGET = /^(\w[\w.-]*@)?(\w[\w.-]*|\[[\da-f:]+\]):(?!\/\/)[\w.~/][\w./+-]*$/i;
 
 export const backupSettingsSchema = z.object({
   BACKUP_SCHEDULE: z.enum(['daily', 'off'], 'daily or off').default('daily'),
@@ -30,7 +31,7 @@ export const backupSettingsSchema = z.object({
     .optional(),
   RSYNC_RSH: z
     .string()
-    .regex(/^[\w./-]+( |$)/, 'an ssh command such as ssh -p 2222 -i /etc/tracking/backup-key')
+    .regex(/^[\w./][\w./-]*( |$)/, 'an ssh command such as ssh -p 2222 -i /etc/tracking/backup-key')
     .default('ssh'),
 });
 

@@ -2,8 +2,14 @@ import { Group, Text } from '@mantine/core';
 import CircleAlert from 'lucide-react/icons/circle-alert';
 import type { ReactNode } from 'react';
 
+interface ProblemProps {
+  message: string | undefined;
+  /** A link to where more is said. */
+  children?: ReactNode;
+}
+
 /** A failure beside what is still usable, such as a form's `root` error. Nothing without one. */
-export function Problem({ message }: { message: string | undefined }): ReactNode {
+export function Problem({ message, children }: ProblemProps): ReactNode {
   if (message === undefined) return null;
   return (
     <Group
@@ -20,6 +26,7 @@ export function Problem({ message }: { message: string | undefined }): ReactNode
       <Text size="sm" flex={1}>
         {message}
       </Text>
+      {children}
     </Group>
   );
 }

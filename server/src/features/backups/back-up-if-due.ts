@@ -10,14 +10,20 @@ import { findOrCreateState, findState, recordFailure, type BackupState } from '.
 import { dumpName } from './dump-names.ts';
 import { isBackupDue, isSameBackupDay } from './timetable.ts';
 
+interface Occasion {
+  /** A failure is then retried without its wait, since a restart often follows a repair. */
+  isStart: boolean;
+  stopping?: AbortSignal;
+}
+
 /** Does what is left of today's backup. It throws only when the database does. */
-export function backUpIfDue(parts: BackupParts, stopping?: AbortSignal): Promise<void> {
+export function backUpIfDue(parts: BackupParts, { isStart, stopping }: Occasion): Promise<void> {
   const { db, clock } = parts;
 
   return withBackupLockIfFree(db, async () => {
     const state = await findOrCreateState(db, clock.now());
     try {
-      if (isBackupDue(state, clock.now())) {
+      if (isBackupDue(state, clock.now()) || (isStart && state.isFailing)) {
         const begunAt = findTodaysDump(parts, state) ?? (await makeDump(parts, state.series));
         await storeDump(parts, state.series, begunAt);
       }
@@ -26,7 +32,7 @@ export function backUpIfDue(parts: BackupParts, stopping?: AbortSignal): Promise
       if (stopping?.aborted) return;
       if (!(error instanceof BackupError)) throw error;
       logFailure(parts, error);
-      await recordFailure(db, error, clock.now());
+      await recordFailure(db, state, error, clock.now());
     }
     await alertOnceADay(parts);
   });

@@ -10,14 +10,14 @@ export function backUpNow(parts: BackupParts): Promise<BackupError | null> {
   const { db, clock } = parts;
 
   return withBackupLock(db, async () => {
-    const { series } = await findOrCreateState(db, clock.now());
+    const state = await findOrCreateState(db, clock.now());
     try {
-      await storeDump(parts, series, await makeDump(parts, series));
+      await storeDump(parts, state.series, await makeDump(parts, state.series));
       return null;
     } catch (error) {
       if (!(error instanceof BackupError)) throw error;
       logFailure(parts, error);
-      await recordFailure(db, error, clock.now());
+      await recordFailure(db, state, error, clock.now());
       await raiseAlert(parts, error);
       return error;
     }

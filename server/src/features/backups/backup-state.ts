@@ -31,11 +31,18 @@ export async function updateState(
   await db.updateTable('backupState').set(changes).where(isOfThisDatabase).execute();
 }
 
-export function recordFailure(db: Database, error: BackupError, failedAt: Instant): Promise<void> {
+/** A failure of a new kind is owed an alert of its own. */
+export function recordFailure(
+  db: Database,
+  before: BackupState,
+  error: BackupError,
+  failedAt: Instant,
+): Promise<void> {
   return updateState(db, {
     isFailing: true,
     failure: error.failure,
     failureDetails: error.message,
     failedAt,
+    alertedAt: before.failure === error.failure ? before.alertedAt : null,
   });
 }

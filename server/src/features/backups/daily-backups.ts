@@ -30,7 +30,7 @@ export function createBackupCheck(parts: BackupParts, stopping?: AbortSignal): (
   return async () => {
     const now = parts.clock.now();
     try {
-      await backUpIfDue(parts, stopping);
+      await backUpIfDue(parts, { isStart: settledAt === null, stopping });
       settledAt = now;
     } catch (reason) {
       if (isSameBackupDay(settledAt, now)) return;

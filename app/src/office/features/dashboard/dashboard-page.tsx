@@ -8,6 +8,7 @@ import { PageHeader } from '../../ui/page-header.tsx';
 import { Problem } from '../../ui/problem.tsx';
 import { RefreshButton } from '../../ui/refresh-button.tsx';
 import { Failed, Loading } from '../../ui/states.tsx';
+import { BackupWarning } from './backup-warning.tsx';
 import { DashboardPanel } from './dashboard-panel.tsx';
 import { FirstSteps } from './first-steps.tsx';
 import { HeadlineFigures } from './headline-figures.tsx';
@@ -34,6 +35,7 @@ export default function DashboardPage(): ReactNode {
       {error && !kpis && <Failed title="The dashboard did not load" error={error} />}
       {kpis && (
         <Stack gap="lg" pb="xl">
+          <BackupWarning />
           {error && (
             <Problem message={`These figures may be out of date. ${failureOf(error).message}`} />
           )}

@@ -7,17 +7,19 @@ import { LinkTabs } from '../../ui/link-tabs.tsx';
 import { PageHeader } from '../../ui/page-header.tsx';
 import { ChangeLog } from '../history/change-log.tsx';
 import { DigestSwitch } from './digest-switch.tsx';
+import { BackupPanel } from './backup-panel.tsx';
 import { RateList } from './rate-list.tsx';
 import { CompanySettings } from './company-settings.tsx';
 
 const tabSchema = z.object({
-  tab: z.enum(['rates', 'digest', 'changes']).optional().catch(undefined),
+  tab: z.enum(['rates', 'digest', 'backups', 'changes']).optional().catch(undefined),
 });
 
 const TABS = [
   { tab: undefined, label: 'General' },
   { tab: 'rates', label: 'Use-tax rates' },
   { tab: 'digest', label: 'Weekly digest' },
+  { tab: 'backups', label: 'Backups' },
   { tab: 'changes', label: 'Changes' },
 ];
 
@@ -41,6 +43,7 @@ export default function SettingsPage(): ReactNode {
         </div>
         {view.tab === 'rates' && <RateList />}
         {view.tab === 'digest' && <DigestSwitch />}
+        {view.tab === 'backups' && <BackupPanel />}
         {view.tab === 'changes' && <ChangeLog recordId={company.id} />}
       </Stack>
     </>

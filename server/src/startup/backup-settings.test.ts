@@ -1,0 +1,40 @@
+import path from 'node:path';
+import { expect, test } from 'vitest';
+import { server } from '../../testing/server-of-this-file.ts';
+import { parseConfig, PROJECT_ROOT } from './config.ts';
+
+function parse(settings: NodeJS.ProcessEnv) {
+  const { databaseUrl, sessionSecret } = server.config;
+  return parseConfig({ DATABASE_URL: databaseUrl, SESSION_SECRET: sessionSecret, ...settings })
+    .backup;
+}
+
+test("by default, backups are daily and go into the project's backups folder", () => {
+  expect(parse({})).toMatchObject({ isDaily: true, folder: path.join(PROJECT_ROOT, 'backups') });
+});
+
+test.each([
+  'backup@vault.example:/srv/tracking',
+  'vault:tracking/',
+  'vault:~/dumps',
+  'me@[2001:db8::1]:dumps',
+  '/mnt/second site',
+])('%s is a target', (target) => {
+  expect(parse({ BACKUP_TARGET: target })).toMatchObject({ target });
+});
+
+test.each([
+  ['BACKUP_TARGET', 'vault.example'],
+  ['BACKUP_TARGET', 'vault.example:'],
+  ['BACKUP_TARGET', 'me:password@vault.example:dumps'],
+  ['BACKUP_TARGET', 'rsync://vault.example/dumps'],
+  ['BACKUP_TARGET', 'vault.example::dumps'],
+  ['BACKUP_TARGET', '--delete:dumps'],
+  ['BACKUP_TARGET', 'vault.example:my dumps'],
+  ['BACKUP_TARGET', path.join(PROJECT_ROOT, 'backups/')],
+  ['BACKUP_ALERT_EMAIL', 'operator'],
+  ['BACKUP_SCHEDULE', 'weekly'],
+  ['RSYNC_RSH', '-p 2222'],
+])('%s=%s is refused by name', (name, value) => {
+  expect(() => parse({ [name]: value })).toThrow(`Set ${name} to`);
+});
