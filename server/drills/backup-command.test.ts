@@ -55,6 +55,14 @@ describe('a good backup', () => {
     }
   });
 
+  test('has a private file, under another name, before its first byte is written', async () => {
+    const site = await createBackupSite();
+
+    const { output } = await site.backUp(await site.wrapPgDump('ls -l "$BACKUP_DIR" >&2; exit 1'));
+
+    expect(output).toMatch(/^-rw-------.* 0 .*\.unfinished$/m);
+  });
+
   test('sends the earlier dumps that the second site lacks', async () => {
     const { site } = await backedUpSite();
     const missed = await addOldDumps(site, site.folder, 2);

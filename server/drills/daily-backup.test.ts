@@ -11,7 +11,7 @@ async function waitForOffSiteCopy({ server }: BackupSite) {
 }
 
 /** Starts a server whose real pg_dump waits for a table, until `release` is called. */
-async function startInMidDump(site: BackupSite) {
+async function startInMidDump(site: BackupSite, settings?: NodeJS.ProcessEnv) {
   const { db } = site.server;
   const holder = await db.startTransaction().execute();
   async function release() {
@@ -20,7 +20,7 @@ async function startInMidDump(site: BackupSite) {
   onTestFinished(release);
   await sql`lock table changes`.execute(holder);
 
-  const started = await site.start();
+  const started = await site.start(settings);
   const waitingDumps = sql`
     select from pg_stat_activity
     where datname = current_database() and application_name = 'pg_dump' and wait_event_type = 'Lock'`;
@@ -40,10 +40,12 @@ test('a server that has missed a backup makes it at start', async () => {
 test('two processes make one backup', async () => {
   const site = await createBackupSite();
   const counting = await site.wrapPgDump('echo run >> "$BACKUP_DIR.runs"; exec pg_dump "$@"');
+  const { started: first, release } = await startInMidDump(site, counting);
 
-  const processes = await Promise.all([site.start(counting), site.start(counting)]);
+  const second = await site.start(counting);
+  await release();
   await waitForOffSiteCopy(site);
-  await Promise.all(processes.map((started) => started.stop()));
+  await Promise.all([first.stop(), second.stop()]);
 
   expect(await fs.readFile(`${site.folder}.runs`, 'utf8')).toBe('run\n');
 });
