@@ -1,4 +1,6 @@
+import { once } from 'node:events';
 import fs from 'node:fs/promises';
+import { createServer, type AddressInfo } from 'node:net';
 import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
 import { findState } from '../src/features/backups/backup-state.ts';
@@ -69,6 +71,24 @@ test('SIGTERM in mid-dump ends the server, with no remains and no alert', async 
 
   await started.stop('SIGTERM');
 
+  expect(await started.exitCode).toBe(0);
   expect(await fs.readdir(site.folder)).toEqual([]);
+  expect(site.alerts()).toEqual([]);
+});
+
+test('SIGTERM does not wait for a second site that never answers', async () => {
+  const site = await createBackupSite();
+  const silentSite = createServer((socket) => socket.resume()).listen(0, '127.0.0.1');
+  onTestFinished(() => void silentSite.close());
+  await once(silentSite, 'listening');
+  const { port } = silentSite.address() as AddressInfo;
+  const [started] = await Promise.all([
+    site.start({ RSYNC_RSH: site.ssh.settings.RSYNC_RSH.replace(/-p \d+/, `-p ${port}`) }),
+    once(silentSite, 'connection'),
+  ]);
+
+  await started.stop('SIGTERM');
+
+  expect(await started.exitCode).toBe(0);
   expect(site.alerts()).toEqual([]);
 });
