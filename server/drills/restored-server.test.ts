@@ -3,9 +3,10 @@ import type { LabelRun } from '@tracking/domain/schemas/label';
 import type { RestoreNotice } from '@tracking/domain/schemas/restore';
 import type { SyncPage } from '@tracking/domain/schemas/sync';
 import { sql } from 'kysely';
-import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
 import { systemClock } from '../src/adapters/system-clock.ts';
 import { createResetLink } from '../src/features/auth/request-reset.ts';
+import { sendDigestIfDue } from '../src/features/digest/send-digest.ts';
 import { callApi } from '../testing/call-api.ts';
 import { createAdmin } from '../testing/create-admin.ts';
 import { brewerList, previewList } from '../testing/imports.ts';
@@ -147,10 +148,16 @@ describe('of the work that was under way at the backup', () => {
     const { host: oldHost, server, admin: oldAdmin } = await hostWithCompany();
     oldHost.inbox.isDown = true;
     invite = await oldAdmin.invite();
+    await oldAdmin.addAsset(await oldAdmin.addLocation());
     importId = (await previewList(oldAdmin, 'assets', brewerList(3))).id;
     await server.stop('SIGKILL');
     const justBegun = { state: 'running', committedBy: oldAdmin.member.id } as const;
     await oldHost.db.updateTable('imports').set(justBegun).execute();
+    // Old enough for this week's digest to be due.
+    await oldHost.db
+      .updateTable('companies')
+      .set({ createdAt: daysAgo(30) })
+      .execute();
 
     host = await hostRestoredFrom(await oldHost.backUp());
     admin = await oldAdmin.signInAgain();
@@ -160,6 +167,18 @@ describe('of the work that was under way at the backup', () => {
     await expect.poll(() => countWaitingMail(host)).toBe(0);
 
     expect(host.inbox.mailTo(invite.member.email)).toEqual([]);
+  });
+
+  test("this week's digest is not mailed again", async () => {
+    const mailQueue = { start: vi.fn(), add: vi.fn() };
+
+    await sendDigestIfDue({ ...host, clock: systemClock, mailQueue }, admin.company);
+
+    await expect.poll(() => countWaitingMail(host)).toBe(0);
+    expect(mailQueue.add).not.toHaveBeenCalled();
+    expect(host.inbox.mailTo(admin.member.email)).toMatchObject([
+      { subject: expect.stringContaining('restored') },
+    ]);
   });
 
   test('an import is finished', async () => {

@@ -15,6 +15,11 @@ export const AFTER_RESTORE_SQL = `
   -- takes up each import that was running.
   drop schema if exists pgboss cascade;
 
+  -- This week's digest may have been mailed since, too.
+  insert into last_digests (company_id, week)
+  select id, date_trunc('week', now() at time zone time_zone) from companies
+  on conflict (company_id) do update set week = excluded.week;
+
   -- A restore is a write of each company, and voids the copy on every phone.
   update company_counters set change_seq = change_seq + 1, sync_epoch = gen_random_uuid();
 
