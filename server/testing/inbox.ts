@@ -1,4 +1,4 @@
-import { once } from 'node:events';
+import { EventEmitter, once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
@@ -10,12 +10,15 @@ export interface Inbox {
   /** While true, the server turns every mail away with a temporary failure. */
   isDown: boolean;
   refusals: number;
+  /** Leaves that mail's sender without an answer, and settles once it is waiting. */
+  stallNextMailTo(address: string): Promise<unknown>;
   stop(): Promise<void>;
 }
 
 /** A real SMTP server on loopback that keeps what it receives. */
 export async function startInbox(): Promise<Inbox> {
   const received: Mail[] = [];
+  const stalls = new EventEmitter();
   const smtp = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
@@ -23,6 +26,10 @@ export async function startInbox(): Promise<Inbox> {
       if (!inbox.isDown) return done();
       inbox.refusals += 1;
       done(Object.assign(new Error('Try again later'), { responseCode: 451 }));
+    },
+    onRcptTo({ address }, _session, done) {
+      const isStalled = stalls.emit(address);
+      if (!isStalled) done();
     },
     onData(stream, session, done) {
       void simpleParser(stream).then(({ subject = '', text = '' }) => {
@@ -33,6 +40,8 @@ export async function startInbox(): Promise<Inbox> {
       });
     },
   });
+  // A sender that is killed in mid-send resets its connection.
+  smtp.on('error', () => {});
   const listener = smtp.listen(0, '127.0.0.1');
   await once(listener, 'listening');
 
@@ -41,6 +50,7 @@ export async function startInbox(): Promise<Inbox> {
     mailTo: (address) => received.filter((mail) => mail.to === address),
     isDown: false,
     refusals: 0,
+    stallNextMailTo: (address) => once(stalls, address),
     stop: () => new Promise((resolve) => smtp.close(() => resolve())),
   };
   return inbox;
