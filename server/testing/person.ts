@@ -1,6 +1,6 @@
 import type { Account, NewAccount } from '@tracking/domain/schemas/account';
 import type { LitAsset, NewAsset } from '@tracking/domain/schemas/asset';
-import type { Identity, Invite, SentInvite, Session } from '@tracking/domain/schemas/auth';
+import type { Invite, SentInvite, Session } from '@tracking/domain/schemas/auth';
 import type { Company } from '@tracking/domain/schemas/company';
 import type { Location, NewLocation } from '@tracking/domain/schemas/location';
 import type { Member } from '@tracking/domain/schemas/member';
@@ -30,10 +30,6 @@ export class Person {
   async signInAgain(): Promise<Person> {
     const body = { email: this.member.email, password: PASSWORD };
     return new Person(bodyOf(await callApi<Session>('POST', '/auth/login', { body })));
-  }
-
-  async reread(): Promise<Person> {
-    return new Person({ token: this.token, ...(await this.get<Identity>('/me')) });
   }
 
   async attempt(method: Method, path: string, body?: unknown): Promise<Reply> {

@@ -9,7 +9,7 @@ import {
   type RouteRequest,
 } from '../../testing/route-requests.ts';
 import { ROUTES } from '../../testing/route-table.ts';
-import { createFixture, rereadFixture, type Fixture } from '../../testing/routes/fixture.ts';
+import { afterSaving, createFixture, type Fixture } from '../../testing/routes/fixture.ts';
 import { server } from '../../testing/server-of-this-file.ts';
 
 const WRONG_HEADERS: Record<string, string>[] = [
@@ -61,13 +61,13 @@ test.each(routesWithInput)('no bad value makes %s fail with a 500', async (route
 
   for (let index = 0; index < requests.length; index++) {
     const request = requests[index] as RouteRequest;
-    const { status } = await sendRequest(fromNewAddress(request), fixture.admin.token);
+    const { status, body } = await sendRequest(fromNewAddress(request), fixture.admin.token);
     if (status >= 500) crashes.push(request);
 
     // The rest are built anew after an accepted write, or they would be refused early as repeats.
     if (status < 300 && isWrite) {
       if (ROUTES[route]?.usesUpFixture) fixture = await createFixture();
-      else if (request.method === 'PUT') fixture = await rereadFixture(fixture);
+      else if (request.method === 'PUT') fixture = afterSaving(fixture, body);
       requests = spoiledRequests(route, fixture);
     }
   }

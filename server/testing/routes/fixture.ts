@@ -1,5 +1,4 @@
 import type { Action } from '@tracking/domain/permissions';
-import type { Member } from '@tracking/domain/schemas/member';
 import { writeCompany } from '../../src/db/write.ts';
 import { issueRun } from '../../src/features/labels/issue-run.ts';
 import { companyWithOneAsset, type CompanyWithOneAsset } from '../companies.ts';
@@ -61,28 +60,25 @@ export async function createFixture(): Promise<Fixture> {
   };
 }
 
-/** The records as they first were, at their current versions, so that no edit is refused as stale. */
-export async function rereadFixture(fixture: Fixture): Promise<Fixture> {
+/** With the version that a record has just been saved at, so that the next edit is not stale. */
+export function afterSaving(fixture: Fixture, reply: unknown): Fixture {
+  const saved = reply as { id?: string; version?: number };
   const { admin, scanner, account, location, asset } = fixture;
 
-  async function atCurrentVersion<Item extends { id: string }>(
-    list: string,
-    item: Item,
-  ): Promise<Item> {
-    const { version } = await admin.get<{ version: number }>(`${list}/${item.id}`);
-    return { ...item, version };
+  function current<Item extends { id: string }>(item: Item): Item {
+    return item.id === saved.id ? { ...item, version: saved.version } : item;
   }
-
-  const [current] = await admin.list<Member>(`/members?q=${scanner.member.email}`);
-  const member = { ...scanner.member, version: (current as Member).version };
+  function currentPerson({ token, member, company }: Person): Person {
+    return new Person({ token, member: current(member), company: current(company) });
+  }
 
   return {
     ...fixture,
-    admin: await admin.reread(),
-    scanner: new Person({ token: scanner.token, company: scanner.company, member }),
-    account: await atCurrentVersion('/accounts', account),
-    location: await atCurrentVersion('/locations', location),
-    asset: await atCurrentVersion('/assets', asset),
+    admin: currentPerson(admin),
+    scanner: currentPerson(scanner),
+    account: current(account),
+    location: current(location),
+    asset: current(asset),
   };
 }
 
