@@ -3,8 +3,8 @@ import { assetSchema } from './asset.ts';
 import { id, text } from './fields.ts';
 import { pageQuery } from './page.ts';
 
-export const FIRST_TAX_YEAR = 1900;
-export const LAST_TAX_YEAR = 2100;
+const FIRST_TAX_YEAR = 1900;
+const LAST_TAX_YEAR = 2100;
 
 const GIVE_A_YEAR = `Give a year from ${FIRST_TAX_YEAR} to ${LAST_TAX_YEAR}, such as 2026.`;
 
@@ -67,7 +67,7 @@ const GROUPS = [
   'lacksLife',
   'lacksProceeds',
 ] as const;
-export const taxGroupSchema = z.enum(GROUPS, `Choose one of ${GROUPS.join(', ')}.`);
+const taxGroupSchema = z.enum(GROUPS, `Choose one of ${GROUPS.join(', ')}.`);
 export type TaxGroup = z.output<typeof taxGroupSchema>;
 
 export const taxAssetFilterSchema = z.object({
