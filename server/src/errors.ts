@@ -100,10 +100,13 @@ function tooMany(code: string, what: string, waitSeconds: number): ApiError {
   return error;
 }
 
+// Or a body with thousands of wrong values would get a refusal of megabytes.
+const MOST_ISSUES = 50;
+
 /** The first message for each field. A problem with the input as a whole goes under `wholeName`. */
 export function fieldErrorsOf(error: ZodError, wholeName: string): FieldErrors {
   const fields: FieldErrors = {};
-  for (const issue of error.issues) {
+  for (const issue of error.issues.slice(0, MOST_ISSUES)) {
     fields[issue.path.join('.') || wholeName] ??= issue.message;
   }
   return fields;

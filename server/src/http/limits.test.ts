@@ -1,4 +1,4 @@
-import { randomBytes } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 import { text } from 'node:stream/consumers';
 import { expect, test } from 'vitest';
 import { emptyCompany } from '../../testing/companies.ts';
@@ -9,21 +9,42 @@ const LOGIN = 'POST /api/auth/login HTTP/1.1\r\nHost: test\r\nContent-Type: appl
 const TOO_MANY_BYTES = 1024 * 1024 + 1;
 const LARGE_LOGIN = `${LOGIN}Content-Length: ${TOO_MANY_BYTES}\r\n`;
 
-const { scanner } = await emptyCompany();
+const { admin, scanner } = await emptyCompany();
 
-test('a full batch of the longest codes and notes is saved', async () => {
-  // JSON takes six bytes for a control character, which is the most for any.
-  const longest = () => scanOf({ code: '\x01'.repeat(8000) }, { note: '\x01'.repeat(500) });
+test('a full batch with the longest notes is saved', async () => {
+  const noted = () => scanOf({ code: 'BR-001' }, { note: '壊'.repeat(500) });
 
-  const results = await scanner.send(Array.from({ length: 500 }, longest));
+  const results = await scanner.send(Array.from({ length: 500 }, noted));
 
   expect(results.filter((result) => result.outcome === 'saved')).toHaveLength(500);
+});
+
+test('the largest scan fits in a batch by itself', async () => {
+  // JSON takes six bytes for a control character, which is the most for any.
+  const largest = scanOf({ code: '\x01'.repeat(8000) }, { note: '\x01'.repeat(500) });
+
+  expect(await scanner.send([largest])).toMatchObject([{ outcome: 'saved' }]);
+});
+
+test('a batch of scans past 1 MB gets a 413', async () => {
+  const batch = Array.from({ length: 150 }, () => scanOf({ code: 'x'.repeat(8000) }));
+
+  expect(await scanner.attempt('POST', '/scans', batch)).toMatchObject({ status: 413 });
 });
 
 test('a code too long for a database index is saved', async () => {
   const code = randomBytes(6000).toString('base64');
 
   expect(await scanner.send([scanOf({ code })])).toMatchObject([{ outcome: 'saved' }]);
+});
+
+test('a refusal names only the first 50 wrong fields', async () => {
+  const answers = Object.fromEntries(Array.from({ length: 51 }, (_, index) => [index + 1, null]));
+
+  const { body } = await admin.attempt('PUT', `/import/${randomUUID()}`, { answers });
+
+  expect(body).toHaveProperty(['fields', 'answers.50']);
+  expect(body).not.toHaveProperty(['fields', 'answers.51']);
 });
 
 test('a body past the limit gets a 413 before any of it is sent', async () => {

@@ -20,8 +20,8 @@ export interface Limits {
 }
 
 export const LIMITS: Limits = {
-  // More than a script reaches while it waits for its answers.
-  callsPerSession: { max: 10_000, timeWindow: SECOND },
+  // A script that waits even a millisecond for each answer stays under it.
+  callsPerSession: { max: 60_000, timeWindow: MINUTE },
   // After a restore, all the phones of a depot sign in at once.
   publicPostsPerAddress: { max: 1000, timeWindow: MINUTE },
   invitesPerCompany: { max: 1000, timeWindow: 60 * MINUTE },

@@ -14,9 +14,6 @@ import type { Services } from '../../services.ts';
 import { listScans } from './list-scans.ts';
 import { receiveScans } from './receive-scans.ts';
 
-// Room for a full batch of the longest codes and notes, with every character escaped in six bytes.
-const BATCH_BYTES = 25 * 1024 * 1024;
-
 export function scanRoutes(api: Api, services: Services): void {
   api.get('/scans', {
     config: { access: 'member' },
@@ -33,7 +30,6 @@ export function scanRoutes(api: Api, services: Services): void {
       access: 'member',
       checkedByHandler: { body: newScanSchema.array().max(MAX_SCANS_PER_BATCH) },
     },
-    bodyLimit: BATCH_BYTES,
     schema: {
       summary: 'Send a batch of scans',
       description: 'Each scan is saved or rejected by itself, and sending one again is safe.',
