@@ -72,3 +72,7 @@ test('an address that is no page leads back to the start', async ({ page }) => {
 
   await expect(heading(page, 'Sign in')).toBeVisible();
 });
+
+test("a monitor's HEAD request finds the office", async ({ request }) => {
+  expect((await request.head('/')).status()).toBe(200);
+});

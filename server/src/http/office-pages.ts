@@ -27,7 +27,7 @@ export async function officePages(server: FastifyInstance): Promise<void> {
   });
 
   server.setNotFoundHandler((request, reply) => {
-    const isPage = request.method === 'GET' && !request.url.startsWith('/_expo/');
+    const isPage = ['GET', 'HEAD'].includes(request.method) && !request.url.startsWith('/_expo/');
     if (!isPage) throw errors.notFound('page');
     return reply.sendFile('index.html', { immutable: false, maxAge: 0 });
   });
