@@ -25,6 +25,15 @@ test("the mail server's reason for a refusal is logged", async () => {
   await expect.poll(() => server.log()).toContain('451 Try again later');
 });
 
+test('the log says whom a refused mail was for', async () => {
+  const { server, admin, inbox } = await runningDeployment();
+  inbox.isDown = true;
+
+  await admin.invite({ email: 'sam@example.com' });
+
+  await expect.poll(() => server.log()).toContain('"to":"sam@example.com"');
+});
+
 test('an invite whose process is killed in mid-send is sent by the next', async () => {
   const { server, admin, inbox, start } = await runningDeployment();
   const email = 'sam@example.com';

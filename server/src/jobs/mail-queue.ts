@@ -33,12 +33,13 @@ export function createMailQueue(
   const key = deriveKey(secret, 'queued mail');
 
   async function send(sealed: string): Promise<void> {
+    let mail: Mail | undefined;
     try {
-      const { payload } = await jwtDecrypt<{ mail: Mail }>(sealed, key);
-      await mailer.send(payload.mail);
+      mail = (await jwtDecrypt<{ mail: Mail }>(sealed, key)).payload.mail;
+      await mailer.send(mail);
     } catch (error) {
       // pg-boss notes the failure only in its own table, where no administrator looks.
-      log.warn({ reason: String(error) }, 'A mail could not be sent.');
+      log.warn({ to: mail?.to, reason: String(error) }, 'A mail could not be sent.');
       throw error;
     }
   }
