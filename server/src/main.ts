@@ -14,12 +14,18 @@ import { listen } from './startup/listen.ts';
 import { runCommand } from './startup/setup-error.ts';
 import { stopOnSignal } from './startup/stop-on-signal.ts';
 
+// Only a migration needs longer. TCP alone sends to a silent machine for a quarter of an hour.
+const QUERY_TIMEOUT_MS = 120_000;
+
 await runCommand(async () => {
   const config = parseConfig(readEnvironment());
   if (config.backup.isDaily) await prepareBackupFolder(config.backup.folder);
-  const db = await openDatabase(config.databaseUrl);
-  await migrate(db);
 
+  const untimedDb = await openDatabase(config.databaseUrl);
+  await migrate(untimedDb);
+  await untimedDb.destroy();
+
+  const db = await openDatabase(config.databaseUrl, QUERY_TIMEOUT_MS);
   const mailer = config.smtpUrl === null ? null : createSmtpMailer(config.smtpUrl, config.mailFrom);
   const server = createServer({ db, mailer, clock: systemClock, config, logLevel: 'info' });
   server.register(officePages);

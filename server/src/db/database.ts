@@ -33,12 +33,14 @@ const SESSION_SETTINGS = [
   'tcp_keepalives_interval=3',
 ];
 
-export async function openDatabase(url: string): Promise<Database> {
+/** Without `queryTimeoutMs`, a query may take any time. */
+export async function openDatabase(url: string, queryTimeoutMs?: number): Promise<Database> {
   const pool = new pg.Pool({
     connectionString: url,
     types,
     ...KEEP_ALIVE,
     connectionTimeoutMillis: 10_000,
+    query_timeout: queryTimeoutMs,
     // A plan that a connection kept while a table was small must not outlive that.
     maxLifetimeSeconds: 30,
     options: SESSION_SETTINGS.map((setting) => `-c ${setting}`).join(' '),

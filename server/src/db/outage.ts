@@ -12,6 +12,7 @@ const DRIVER_MESSAGES = [
   'Client has encountered a connection error and is not queryable',
   'Connection terminated due to connection timeout',
   'Connection terminated unexpectedly',
+  'Query read timeout',
   'timeout exceeded when trying to connect',
 ];
 
