@@ -7,10 +7,13 @@ import { promisify } from 'node:util';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { PROJECT_ROOT } from '../src/startup/config.ts';
 import { sendCallsTo } from '../testing/faults/deployment.ts';
-import { databaseOfOrdinaryRole } from '../testing/faults/ordinary-role.ts';
 import { brewerList, importList } from '../testing/imports.ts';
+import { databaseOfOrdinaryRole } from '../testing/ordinary-role.ts';
 import { Person } from '../testing/person.ts';
 import { startProcess } from '../testing/start-process.ts';
+
+const cleanUp = new AsyncDisposableStack();
+afterAll(() => cleanUp.disposeAsync());
 
 const clone = mkdtempSync(path.join(os.tmpdir(), 'fresh-clone-'));
 
@@ -22,7 +25,7 @@ async function run(command: string, settings = {}) {
 
 async function productionSettings({ isOwner }: { isOwner: boolean }) {
   return {
-    DATABASE_URL: await databaseOfOrdinaryRole({ isOwner }),
+    DATABASE_URL: await databaseOfOrdinaryRole(cleanUp, { isOwner }),
     SESSION_SECRET: randomBytes(32).toString('hex'),
     NODE_ENV: 'production',
     // The developer's own would otherwise be inherited.

@@ -7,9 +7,9 @@ import { promisify } from 'node:util';
 import { openDatabase, type Database } from '../../src/db/database.ts';
 import { parseConfig, PROJECT_ROOT, type Config } from '../../src/startup/config.ts';
 import { startInbox, type Inbox } from '../inbox.ts';
+import { databaseOfOrdinaryRole } from '../ordinary-role.ts';
 import { startSshServer } from '../ssh-server.ts';
 import { startProcess, type ServerProcess } from '../start-process.ts';
-import { createOwnedDatabase } from './owned-database.ts';
 
 // An operator keeps `.env`, so a token from the old host is well signed on the new one too.
 const SESSION_SECRET = randomBytes(32).toString('hex');
@@ -31,7 +31,7 @@ export interface Host {
 }
 
 export async function createHost(cleanUp: AsyncDisposableStack): Promise<Host> {
-  const databaseUrl = await createOwnedDatabase(cleanUp);
+  const databaseUrl = await databaseOfOrdinaryRole(cleanUp, { isOwner: true });
   const db = cleanUp.use(await openDatabase(databaseUrl));
   const inbox = await startInbox();
   cleanUp.defer(() => inbox.stop());

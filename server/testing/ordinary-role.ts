@@ -1,10 +1,13 @@
 import { randomBytes } from 'node:crypto';
 import { sql } from 'kysely';
-import { createScratchDatabase, developmentDatabaseUrl } from '../../dev/databases.ts';
-import { openDatabase } from '../../src/db/database.ts';
+import { createScratchDatabase, developmentDatabaseUrl } from '../dev/databases.ts';
+import { openDatabase } from '../src/db/database.ts';
 
-/** The address of an empty database, as a new role that owns it and has no other power. */
-export async function createOwnedDatabase(cleanUp: AsyncDisposableStack): Promise<string> {
+/** The address of an empty database, for a new role with no right but to log in. */
+export async function databaseOfOrdinaryRole(
+  cleanUp: AsyncDisposableStack,
+  { isOwner }: { isOwner: boolean },
+): Promise<string> {
   const postgres = cleanUp.use(await openDatabase(serverAddress()));
   const role = `equipment_tracking_owner_${randomBytes(6).toString('hex')}`;
   const password = randomBytes(16).toString('hex');
@@ -17,7 +20,7 @@ export async function createOwnedDatabase(cleanUp: AsyncDisposableStack): Promis
   cleanUp.defer(() => scratch.drop());
   const url = new URL(scratch.url);
   const name = url.pathname.slice(1);
-  await sql`alter database ${sql.id(name)} owner to ${sql.id(role)}`.execute(postgres);
+  if (isOwner) await sql`alter database ${sql.id(name)} owner to ${sql.id(role)}`.execute(postgres);
 
   // An address by socket has no host, and so no place for a user before it.
   url.searchParams.set('user', role);
