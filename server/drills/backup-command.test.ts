@@ -72,6 +72,15 @@ describe('a good backup', () => {
     expect(await fs.readdir(site.ssh.folder)).toEqual(expect.arrayContaining(missed));
   });
 
+  test('leaves the good copy of a dump that has since been damaged on the server', async () => {
+    const { site, dump } = await backedUpSite();
+    await fs.writeFile(path.join(site.folder, dump), 'damaged');
+
+    await site.backUp();
+
+    expect(await fs.readFile(path.join(site.ssh.folder, dump), 'latin1')).toMatch(/^PGDMP/);
+  });
+
   test('removes only its own expired dumps from the second site', async () => {
     const { site } = await backedUpSite();
     const own = await addOldDumps(site, site.ssh.folder, 20);

@@ -9,6 +9,16 @@ const SSH_OPTIONS = [
   '-o ServerAliveInterval=30',
 ];
 
+// No --partial, which leaves a cut file under its final name. No --perms, which would change the
+// mode of a folder that is already there.
+const COPY_OPTIONS = [
+  // Or a dump that is damaged here would replace its good copy.
+  '--ignore-existing',
+  '--times',
+  '--omit-dir-times',
+  '--chmod=D700,F600',
+];
+
 /** Null when no target is set. */
 export function createRsyncSite(
   { folder, target, sshCommand }: BackupConfig,
@@ -30,9 +40,7 @@ export function createRsyncSite(
   }
 
   return {
-    // No --partial, which leaves a cut file under its final name. No --perms, which would change
-    // the mode of a folder that is already there.
-    copy: (names) => syncOnly(names, ['--times', '--omit-dir-times', '--chmod=D700,F600']),
+    copy: (names) => syncOnly(names, COPY_OPTIONS),
 
     // Together, --existing and --ignore-existing send nothing.
     remove: (names) => syncOnly(names, ['--delete', '--existing', '--ignore-existing']),
