@@ -32,6 +32,7 @@ test.each([
   ['BACKUP_TARGET', '--delete:dumps'],
   ['BACKUP_TARGET', 'vault.example:my dumps'],
   ['BACKUP_TARGET', path.join(PROJECT_ROOT, 'backups/')],
+  ['BACKUP_DIR', '~/dumps'],
   ['BACKUP_ALERT_EMAIL', 'operator'],
   ['BACKUP_SCHEDULE', 'weekly'],
   ['RSYNC_RSH', '-p 2222'],

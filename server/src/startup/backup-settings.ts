@@ -18,7 +18,8 @@ const SSH_TARGET = /^(\w[\w.-]*@)?(\w[\w.-]*|\[[\da-f:]+\]):(?!\/\/)[\w.~/][\w./
 
 export const backupSettingsSchema = z.object({
   BACKUP_SCHEDULE: z.enum(['daily', 'off'], 'daily or off').default('daily'),
-  BACKUP_DIR: z.string().default('backups'),
+  // No shell reads `.env`, so `~` would be a folder of that name in the project.
+  BACKUP_DIR: z.string().regex(/^[^~]/, 'a path that does not start with ~').default('backups'),
   BACKUP_TARGET: z
     .string()
     .refine(
