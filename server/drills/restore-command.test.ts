@@ -6,7 +6,9 @@ import { promisify } from 'node:util';
 import { sql } from 'kysely';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { postgresEnvironment } from '../src/adapters/postgres-environment.ts';
+import { systemClock } from '../src/adapters/system-clock.ts';
 import { migrate } from '../src/db/migrate.ts';
+import { createCompany } from '../src/features/companies/create-company.ts';
 import { PROJECT_ROOT } from '../src/startup/config.ts';
 import { createHost, type Host } from '../testing/restores/host.ts';
 
@@ -31,6 +33,8 @@ async function dumpOf({ folder, config }: Host) {
 async function dumpOfOurs(alteration = '') {
   const source = await createHost(cleanUp);
   await migrate(source.db);
+  const company = { name: 'Cascade Coffee', timeZone: 'UTC', adminEmail: 'ada@example.com' };
+  await createCompany({ ...source, clock: systemClock }, company);
   await sql.raw(alteration).execute(source.db);
   return dumpOf(source);
 }
@@ -105,6 +109,13 @@ describe('a restore refuses', () => {
     await sql`create table invoices ()`.execute(source.db);
 
     await expect(emptyHost.restore(await dumpOf(source))).rejects.toThrow('is not a backup of');
+  });
+
+  test('the dump of a server that was started on an empty database', async () => {
+    const source = await createHost(cleanUp);
+    await migrate(source.db);
+
+    await expect(emptyHost.restore(await dumpOf(source))).rejects.toThrow('holds no company');
   });
 
   test('a dump from a newer version', async () => {

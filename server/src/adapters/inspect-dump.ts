@@ -1,21 +1,29 @@
 import { createReadStream } from 'node:fs';
 import { devNull } from 'node:os';
 import { text } from 'node:stream/consumers';
+import type { DumpContents } from '../features/restores/restore-dump.ts';
 import { SetupError } from '../startup/setup-error.ts';
 import { runProgram } from './run-program.ts';
 
 const CUSTOM_FORMAT_MARK = 'PGDMP';
 
-/** Reads a dump whole, and gives the names of its migrations. Any other kind of file has none. */
-export async function inspectDump(file: string): Promise<string[]> {
+/** Reads a dump whole, and says what it holds. Any other kind of file holds nothing. */
+export async function inspectDump(file: string): Promise<DumpContents> {
   // A file that ends within the mark is a dump that was cut short.
-  if (!CUSTOM_FORMAT_MARK.startsWith(await readMark(file))) return [];
+  const isDump = CUSTOM_FORMAT_MARK.startsWith(await readMark(file));
+  if (!isDump) return { migrations: [], hasCompany: false };
   await readDump(file, [`--file=${devNull}`]);
 
-  const script = await readDump(file, ['--data-only', '--table=kysely_migration', '--file=-']);
-  // Only the table's rows hold a tab, and the name is their first column.
+  const migrations = await readFirstColumn(file, 'kysely_migration');
+  const companyIds = await readFirstColumn(file, 'companies');
+  return { migrations: migrations.toSorted(), hasCompany: companyIds.length > 0 };
+}
+
+async function readFirstColumn(file: string, table: string): Promise<string[]> {
+  const script = await readDump(file, ['--data-only', `--table=${table}`, '--file=-']);
+  // Only the table's rows hold a tab.
   const rows = script.split('\n').filter((line) => line.includes('\t'));
-  return rows.map((row) => row.slice(0, row.indexOf('\t'))).toSorted();
+  return rows.map((row) => row.slice(0, row.indexOf('\t')));
 }
 
 async function readMark(file: string): Promise<string> {

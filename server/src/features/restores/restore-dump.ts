@@ -4,10 +4,16 @@ import { listMigrationNames } from '../../db/migrate.ts';
 import { SetupError } from '../../startup/setup-error.ts';
 import { AFTER_RESTORE_SQL } from './after-restore-sql.ts';
 
+export interface DumpContents {
+  /** Their names, in order. */
+  migrations: string[];
+  hasCompany: boolean;
+}
+
 interface RestoreParts {
   databaseUrl: string;
-  /** Gives the names of a dump's migrations, in order. Throws unless it can be read whole. */
-  inspectDump: (file: string) => Promise<string[]>;
+  /** Throws unless the dump can be read whole. */
+  inspectDump: (file: string) => Promise<DumpContents>;
   /** Loads the dump and runs the SQL, or does neither. */
   loadDump: (databaseUrl: string, file: string, finalSql: string) => Promise<void>;
 }
@@ -23,16 +29,22 @@ export async function restoreDump(
     );
   }
 
-  const dumped = await inspectDump(file);
+  const { migrations, hasCompany } = await inspectDump(file);
   const ours = await listMigrationNames();
-  if (dumped[0] !== ours[0]) {
+  if (migrations[0] !== ours[0]) {
     throw new SetupError(
       `${file} is not a backup of Equipment Asset Tracking: choose a .dump file from BACKUP_DIR or from the off-site copy.`,
     );
   }
-  if (dumped.some((migration) => !ours.includes(migration))) {
+  if (migrations.some((migration) => !ours.includes(migration))) {
     throw new SetupError(
       `${file} is from a newer version of Equipment Asset Tracking: upgrade this one, then restore again.`,
+    );
+  }
+  // A server that is started before the restore backs up its empty database, as the newest dump.
+  if (!hasCompany) {
+    throw new SetupError(
+      `${file} holds no company: choose the newest backup from before the database was lost.`,
     );
   }
 
