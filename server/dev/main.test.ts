@@ -76,7 +76,7 @@ test('a demo company cut short by Ctrl-C is replaced by a whole one', PATIENT, a
 
 test('stopping the command closes all three ports', PATIENT, async () => {
   const dev = await startDev();
-  await expect.poll(dev.output, PATIENT).toContain('admin@demo.example');
+  await expect.poll(dev.output, PATIENT).toContain('Ctrl-C stops everything');
   expect(await Promise.all(dev.ports.map(isListening))).toEqual([true, true, true]);
 
   await dev.stop('SIGTERM');
