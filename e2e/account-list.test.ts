@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { emptyCompany } from '../server/testing/companies.ts';
 import { addCustomer } from '../server/testing/customers.ts';
+import { axeFindings } from './support/axe.ts';
 import {
   button,
   heading,
@@ -10,7 +11,6 @@ import {
   PHONE_WINDOW,
   rows,
 } from './support/office.ts';
-import { testWithAxe } from './support/test-with-axe.ts';
 import { test } from './support/test.ts';
 
 /** Alder earns 300% on its equipment, and Birch 50%. */
@@ -64,10 +64,10 @@ test('a new account appears in the list, its name as plain text', async ({ page 
   await expect(link(page, MARKUP_NAME)).toBeVisible();
 });
 
-testWithAxe({
-  'the account list': async (page) => {
-    const { admin } = await companyWithTwoAccounts();
-    await openAs(page, admin, '/accounts');
-    await expect(rows(page)).toHaveCount(2);
-  },
+test('axe finds nothing on the account list', async ({ page }) => {
+  const { admin } = await companyWithTwoAccounts();
+  await openAs(page, admin, '/accounts');
+  await expect(rows(page)).toHaveCount(2);
+
+  expect(await axeFindings(page)).toEqual([]);
 });

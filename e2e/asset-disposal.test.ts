@@ -2,8 +2,8 @@ import { expect, type Page } from '@playwright/test';
 import type { AssetDeletion } from '@tracking/domain/schemas/asset';
 import { companyWithOneAsset } from '../server/testing/companies.ts';
 import { openAssetAs, panel } from './support/asset-page.ts';
+import { axeFindings } from './support/axe.ts';
 import { button, fact } from './support/office.ts';
-import { testWithAxe } from './support/test-with-axe.ts';
 import { test } from './support/test.ts';
 
 const FIGURES = { purchaseDate: '2025-01-10', costCents: 120_000, usefulLifeYears: 2 };
@@ -95,14 +95,17 @@ test('a member who may only scan sees no figure of a disposal, and cannot correc
   await expect(button(page, 'Correct disposal')).toBeHidden();
 });
 
-testWithAxe({
-  "a sold asset's page": async (page) => {
-    await openDisposal(page, { deleteReason: 'sold' });
-  },
-  'a refused correction of a disposal': async (page) => {
-    await startCorrectingSale(page);
-    await page.getByLabel('Disposal date').fill('2024-12-31');
-    await page.getByLabel('Proceeds').press('Enter');
-    await expect(page.getByText('The date cannot be before the purchase date.')).toBeVisible();
-  },
+test("axe finds nothing on a sold asset's page", async ({ page }) => {
+  await openDisposal(page, { deleteReason: 'sold' });
+
+  expect(await axeFindings(page)).toEqual([]);
+});
+
+test('axe finds nothing on a refused correction of a disposal', async ({ page }) => {
+  await startCorrectingSale(page);
+  await page.getByLabel('Disposal date').fill('2024-12-31');
+  await page.getByLabel('Proceeds').press('Enter');
+  await expect(page.getByText('The date cannot be before the purchase date.')).toBeVisible();
+
+  expect(await axeFindings(page)).toEqual([]);
 });

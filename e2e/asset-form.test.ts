@@ -3,8 +3,8 @@ import type { NewAsset } from '@tracking/domain/schemas/asset';
 import type { SyncPage } from '@tracking/domain/schemas/sync';
 import { companyWithOneAsset } from '../server/testing/companies.ts';
 import { chooseLocation, openAssetAs, panel } from './support/asset-page.ts';
+import { axeFindings } from './support/axe.ts';
 import { button, openAs, rows } from './support/office.ts';
-import { testWithAxe } from './support/test-with-axe.ts';
 import { test } from './support/test.ts';
 
 async function openForm(page: Page, asset: Partial<NewAsset> = {}) {
@@ -149,13 +149,15 @@ for (const timezoneId of ['Pacific/Honolulu', 'Pacific/Auckland']) {
   });
 }
 
-testWithAxe({
-  'the asset form with an error, asking whether to discard it': async (page) => {
-    await openForm(page);
-    await field(page, 'Cost (USD)').fill('plenty');
-    await page.keyboard.press('Enter');
-    await expect(page.getByRole('alert')).toBeVisible();
-    await page.keyboard.press('Escape');
-    await expect(button(page, 'Keep editing')).toBeFocused();
-  },
+test('axe finds nothing on the asset form with an error, asking whether to discard it', async ({
+  page,
+}) => {
+  await openForm(page);
+  await field(page, 'Cost (USD)').fill('plenty');
+  await page.keyboard.press('Enter');
+  await expect(page.getByRole('alert')).toBeVisible();
+  await page.keyboard.press('Escape');
+  await expect(button(page, 'Keep editing')).toBeFocused();
+
+  expect(await axeFindings(page)).toEqual([]);
 });

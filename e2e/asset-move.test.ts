@@ -1,9 +1,9 @@
 import { expect, type Page } from '@playwright/test';
 import { companyWithOneAsset } from '../server/testing/companies.ts';
 import { chooseLocation, openAssetAs } from './support/asset-page.ts';
+import { axeFindings } from './support/axe.ts';
 import { companyWithAssets } from './support/companies.ts';
 import { button, heading, openAs, rows } from './support/office.ts';
-import { testWithAxe } from './support/test-with-axe.ts';
 import { test } from './support/test.ts';
 
 async function backdateBeforeFieldMove(page: Page) {
@@ -73,14 +73,19 @@ test('a backdated move names the asset whose later move still stands', async ({ 
   await expect(page.getByRole('dialog').getByRole('listitem')).toHaveText(['Brewer BR-001']);
 });
 
-testWithAxe({
-  'a bulk move with its locations open': async (page) => {
-    const { admin } = await companyWithAssets(2);
-    await openAs(page, admin);
-    await page.getByLabel('Select BR-001').check();
-    await button(page, 'Move selected').click();
-    await button(page, 'New location').click();
-    await expect(page.getByRole('option')).toHaveCount(2);
-  },
-  'the notice of a later move': backdateBeforeFieldMove,
+test('axe finds nothing on a bulk move with its locations open', async ({ page }) => {
+  const { admin } = await companyWithAssets(2);
+  await openAs(page, admin);
+  await page.getByLabel('Select BR-001').check();
+  await button(page, 'Move selected').click();
+  await button(page, 'New location').click();
+  await expect(page.getByRole('option')).toHaveCount(2);
+
+  expect(await axeFindings(page)).toEqual([]);
+});
+
+test('axe finds nothing on the notice of a later move', async ({ page }) => {
+  await backdateBeforeFieldMove(page);
+
+  expect(await axeFindings(page)).toEqual([]);
 });

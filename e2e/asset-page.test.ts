@@ -2,8 +2,8 @@ import { expect, type Page } from '@playwright/test';
 import { companyWithOneAsset, emptyCompany } from '../server/testing/companies.ts';
 import { daysAgo, metersNorthOf } from '../server/testing/values.ts';
 import { chooseLocation, openAssetAs, panel } from './support/asset-page.ts';
+import { axeFindings } from './support/axe.ts';
 import { button, heading, link, MARKUP_NAME, openAs, rows } from './support/office.ts';
-import { testWithAxe } from './support/test-with-axe.ts';
 import { test } from './support/test.ts';
 
 async function openMisplacedAsset(page: Page) {
@@ -84,12 +84,22 @@ test("another company's asset is no such asset", async ({ page }) => {
   await expect(heading(page, 'There is no such asset')).toBeVisible();
 });
 
-testWithAxe({
-  "an asset's page": openMisplacedAsset,
-  'the question before an asset is deleted': async (page) => {
-    await openMisplacedAsset(page);
-    await button(page, 'Delete').click();
-    await expect(page.getByRole('dialog')).toBeVisible();
-  },
-  'the question before an asset is restored': startRestoringToClosedLocation,
+test("axe finds nothing on an asset's page", async ({ page }) => {
+  await openMisplacedAsset(page);
+
+  expect(await axeFindings(page)).toEqual([]);
+});
+
+test('axe finds nothing on the question before an asset is deleted', async ({ page }) => {
+  await openMisplacedAsset(page);
+  await button(page, 'Delete').click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+
+  expect(await axeFindings(page)).toEqual([]);
+});
+
+test('axe finds nothing on the question before an asset is restored', async ({ page }) => {
+  await startRestoringToClosedLocation(page);
+
+  expect(await axeFindings(page)).toEqual([]);
 });

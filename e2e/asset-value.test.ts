@@ -1,8 +1,8 @@
 import { expect, type Page } from '@playwright/test';
 import { companyWithOneAsset } from '../server/testing/companies.ts';
 import { openAssetAs, panel } from './support/asset-page.ts';
+import { axeFindings } from './support/axe.ts';
 import { button, fact, link, PHONE_WINDOW, rows } from './support/office.ts';
-import { testWithAxe } from './support/test-with-axe.ts';
 import { test } from './support/test.ts';
 
 /** 50.00 a month, until only the salvage value is left. */
@@ -87,10 +87,15 @@ test('unticking use tax that has a recorded payment says where to undo it', asyn
   ).toBeInViewport();
 });
 
-testWithAxe({
-  'a depreciation schedule': openSchedule,
-  'a narrow page of an asset that lacks figures': async (page) => {
-    await openAssetWithOnlyADate(page);
-    await page.setViewportSize(PHONE_WINDOW);
-  },
+test('axe finds nothing on a depreciation schedule', async ({ page }) => {
+  await openSchedule(page);
+
+  expect(await axeFindings(page)).toEqual([]);
+});
+
+test('axe finds nothing on a narrow page of an asset that lacks figures', async ({ page }) => {
+  await openAssetWithOnlyADate(page);
+  await page.setViewportSize(PHONE_WINDOW);
+
+  expect(await axeFindings(page)).toEqual([]);
 });

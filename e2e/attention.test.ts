@@ -1,8 +1,8 @@
 import { expect, type Page } from '@playwright/test';
 import { companyWithOneAsset, emptyCompany } from '../server/testing/companies.ts';
 import { daysAgo, metersNorthOf, PIN } from '../server/testing/values.ts';
+import { axeFindings } from './support/axe.ts';
 import { button, heading, MARKUP_NAME, openAs, PHONE_WINDOW, rows } from './support/office.ts';
-import { testWithAxe } from './support/test-with-axe.ts';
 import { test } from './support/test.ts';
 
 const FAR_AWAY = metersNorthOf(PIN, 1000);
@@ -198,52 +198,83 @@ async function openTagOfDeletedAsset(page: Page) {
   await expect(rows(page)).toHaveCount(1);
 }
 
-testWithAxe({
-  'an empty inbox': async (page) => {
-    const { admin } = await emptyCompany();
-    await openAs(page, admin, '/attention');
-    await expect(heading(page, 'Nothing needs attention')).toBeVisible();
-  },
-  'the misplaced assets': openWrongPlace,
-  'the misplaced assets in a narrow window': async (page) => {
-    await page.setViewportSize(PHONE_WINDOW);
-    await openWrongPlace(page);
-  },
-  'the missing assets': async (page) => {
-    const { admin, scanner, asset, location } = await companyWithOneAsset();
-    await scanner.scan(asset, { scannedAt: daysAgo(3) });
-    await scanner.scan(asset, { kind: 'missing', locationId: location.id });
-    await openAs(page, admin, '/attention?group=missing');
-    await expect(rows(page)).toContainText(['Reported not found']);
-  },
-  'the unconfirmed assets': async (page) => {
-    const { admin, scanner, asset } = await companyWithOneAsset();
-    await scanner.scan(asset, { scannedAt: daysAgo(3) });
-    await scanner.scan(asset, { at: FAR_AWAY, accuracyM: 500 });
-    await openAs(page, admin, '/attention?group=unconfirmed');
-    await expect(rows(page)).toContainText(['Low accuracy']);
-  },
-  'the non-working assets': async (page) => {
-    const { admin, scanner, asset } = await companyWithOneAsset();
-    await scanner.scan(asset, { working: false, note: 'Leaks' });
-    await openAs(page, admin, '/attention?group=non-working');
-    await expect(rows(page)).toContainText(['Leaks']);
-  },
-  'the progress of a roll-out': async (page) => {
-    const { admin } = await companyWithOneAsset();
-    await openAs(page, admin, '/attention');
-    await expect(rows(page)).toContainText(['0 of 1']);
-  },
-  'the unknown tags': openTagOfDeletedAsset,
-  'attaching a tag with no asset chosen': async (page) => {
-    await openTagOfDeletedAsset(page);
-    await button(page, 'Attach as new sticker…').click();
-    await button(page, 'Replace code').click();
-    await expect(page.getByRole('alert')).toHaveText('Choose an asset.');
-  },
-  'dismissing a tag': async (page) => {
-    await openTagOfDeletedAsset(page);
-    await button(page, 'Dismiss…').click();
-    await expect(page.getByRole('dialog')).toBeVisible();
-  },
+test('axe finds nothing on an empty inbox', async ({ page }) => {
+  const { admin } = await emptyCompany();
+  await openAs(page, admin, '/attention');
+  await expect(heading(page, 'Nothing needs attention')).toBeVisible();
+
+  expect(await axeFindings(page)).toEqual([]);
+});
+
+test('axe finds nothing on the misplaced assets', async ({ page }) => {
+  await openWrongPlace(page);
+
+  expect(await axeFindings(page)).toEqual([]);
+});
+
+test('axe finds nothing on the misplaced assets in a narrow window', async ({ page }) => {
+  await page.setViewportSize(PHONE_WINDOW);
+  await openWrongPlace(page);
+
+  expect(await axeFindings(page)).toEqual([]);
+});
+
+test('axe finds nothing on the missing assets', async ({ page }) => {
+  const { admin, scanner, asset, location } = await companyWithOneAsset();
+  await scanner.scan(asset, { scannedAt: daysAgo(3) });
+  await scanner.scan(asset, { kind: 'missing', locationId: location.id });
+  await openAs(page, admin, '/attention?group=missing');
+  await expect(rows(page)).toContainText(['Reported not found']);
+
+  expect(await axeFindings(page)).toEqual([]);
+});
+
+test('axe finds nothing on the unconfirmed assets', async ({ page }) => {
+  const { admin, scanner, asset } = await companyWithOneAsset();
+  await scanner.scan(asset, { scannedAt: daysAgo(3) });
+  await scanner.scan(asset, { at: FAR_AWAY, accuracyM: 500 });
+  await openAs(page, admin, '/attention?group=unconfirmed');
+  await expect(rows(page)).toContainText(['Low accuracy']);
+
+  expect(await axeFindings(page)).toEqual([]);
+});
+
+test('axe finds nothing on the non-working assets', async ({ page }) => {
+  const { admin, scanner, asset } = await companyWithOneAsset();
+  await scanner.scan(asset, { working: false, note: 'Leaks' });
+  await openAs(page, admin, '/attention?group=non-working');
+  await expect(rows(page)).toContainText(['Leaks']);
+
+  expect(await axeFindings(page)).toEqual([]);
+});
+
+test('axe finds nothing on the progress of a roll-out', async ({ page }) => {
+  const { admin } = await companyWithOneAsset();
+  await openAs(page, admin, '/attention');
+  await expect(rows(page)).toContainText(['0 of 1']);
+
+  expect(await axeFindings(page)).toEqual([]);
+});
+
+test('axe finds nothing on the unknown tags', async ({ page }) => {
+  await openTagOfDeletedAsset(page);
+
+  expect(await axeFindings(page)).toEqual([]);
+});
+
+test('axe finds nothing on attaching a tag with no asset chosen', async ({ page }) => {
+  await openTagOfDeletedAsset(page);
+  await button(page, 'Attach as new sticker…').click();
+  await button(page, 'Replace code').click();
+  await expect(page.getByRole('alert')).toHaveText('Choose an asset.');
+
+  expect(await axeFindings(page)).toEqual([]);
+});
+
+test('axe finds nothing on dismissing a tag', async ({ page }) => {
+  await openTagOfDeletedAsset(page);
+  await button(page, 'Dismiss…').click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+
+  expect(await axeFindings(page)).toEqual([]);
 });

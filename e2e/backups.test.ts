@@ -1,8 +1,8 @@
 import { expect, type Page } from '@playwright/test';
 import type { BackupStatus } from '@tracking/domain/schemas/backups';
 import { companyWithOneAsset } from '../server/testing/companies.ts';
+import { axeFindings } from './support/axe.ts';
 import { link, openAs } from './support/office.ts';
-import { testWithAxe } from './support/test-with-axe.ts';
 import { test } from './support/test.ts';
 
 const FAILED_COPY: BackupStatus = {
@@ -39,9 +39,9 @@ test('the dashboard warns of a failing backup, and leads to the last good copies
   await expect(copies.getByRole('definition')).toHaveText([/Mar 10, 2026/, /Mar 8, 2026/]);
 });
 
-testWithAxe({
-  'the backups after a failure': async (page) => {
-    await openAfterFailedCopy(page, '/settings?tab=backups');
-    await expect(page.getByRole('region', { name: 'Last failure' })).toBeVisible();
-  },
+test('axe finds nothing on the backups after a failure', async ({ page }) => {
+  await openAfterFailedCopy(page, '/settings?tab=backups');
+  await expect(page.getByRole('region', { name: 'Last failure' })).toBeVisible();
+
+  expect(await axeFindings(page)).toEqual([]);
 });

@@ -1,8 +1,8 @@
 import { expect, type Page } from '@playwright/test';
 import { dateIn, yearOf } from '@tracking/domain/time';
 import { companyWithOneAsset } from '../server/testing/companies.ts';
+import { axeFindings } from './support/axe.ts';
 import { button, fact, link, openAs } from './support/office.ts';
-import { testWithAxe } from './support/test-with-axe.ts';
 import { test } from './support/test.ts';
 
 const BOOK_VALUE_CALL = '**/api/tax/book-value';
@@ -59,4 +59,8 @@ test('a book value that did not load can be loaded again', async ({ page }) => {
   await expect(fact(page, 'Book value')).toHaveText('$1,100.00');
 });
 
-testWithAxe({ 'a dashboard whose book value did not load': openWithFailingBookValue });
+test('axe finds nothing on a dashboard whose book value did not load', async ({ page }) => {
+  await openWithFailingBookValue(page);
+
+  expect(await axeFindings(page)).toEqual([]);
+});

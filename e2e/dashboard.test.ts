@@ -2,9 +2,9 @@ import { expect, type Page } from '@playwright/test';
 import { emptyCompany, newCompanyLink } from '../server/testing/companies.ts';
 import { addCustomer } from '../server/testing/customers.ts';
 import { Person } from '../server/testing/person.ts';
+import { axeFindings } from './support/axe.ts';
 import { companyWithEachLight } from './support/companies.ts';
 import { button, heading, link, MARKUP_NAME, openAs, rows } from './support/office.ts';
-import { testWithAxe } from './support/test-with-axe.ts';
 import { test } from './support/test.ts';
 
 function cellsOf(page: Page, table: string) {
@@ -102,17 +102,30 @@ test('a dashboard that failed to load says so, and loads on Retry', async ({ pag
   await expect(heading(page, 'First steps')).toBeVisible();
 });
 
-testWithAxe({
-  'the dashboard': openFullDashboard,
-  'the first steps': openNewCompany,
-  'the steps to set up the phone': async (page) => {
-    await openNewCompany(page);
-    await button(page, 'Set up the phone').click();
-    await expect(page.getByRole('dialog')).toBeVisible();
-  },
-  'the idle assets': async (page) => {
-    await openFullDashboard(page);
-    await link(page, 'See all idle assets').click();
-    await expect(rows(page)).toHaveCount(1);
-  },
+test('axe finds nothing on the dashboard', async ({ page }) => {
+  await openFullDashboard(page);
+
+  expect(await axeFindings(page)).toEqual([]);
+});
+
+test('axe finds nothing on the first steps', async ({ page }) => {
+  await openNewCompany(page);
+
+  expect(await axeFindings(page)).toEqual([]);
+});
+
+test('axe finds nothing on the steps to set up the phone', async ({ page }) => {
+  await openNewCompany(page);
+  await button(page, 'Set up the phone').click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+
+  expect(await axeFindings(page)).toEqual([]);
+});
+
+test('axe finds nothing on the idle assets', async ({ page }) => {
+  await openFullDashboard(page);
+  await link(page, 'See all idle assets').click();
+  await expect(rows(page)).toHaveCount(1);
+
+  expect(await axeFindings(page)).toEqual([]);
 });

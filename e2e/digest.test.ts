@@ -2,8 +2,8 @@ import { expect, type Page } from '@playwright/test';
 import { serverUrl } from '../server/testing/call-api.ts';
 import { companyWithOneAsset, emptyCompany } from '../server/testing/companies.ts';
 import { daysAgo } from '../server/testing/values.ts';
+import { axeFindings } from './support/axe.ts';
 import { openAs } from './support/office.ts';
-import { testWithAxe } from './support/test-with-axe.ts';
 import { test } from './support/test.ts';
 
 function digestSwitch(page: Page) {
@@ -71,4 +71,8 @@ test('a choice that was not saved says so, and leaves the switch as it was', asy
   await expect(digestSwitch(page)).toBeChecked();
 });
 
-testWithAxe({ 'the switch of the weekly digest': openSwitch });
+test('axe finds nothing on the switch of the weekly digest', async ({ page }) => {
+  await openSwitch(page);
+
+  expect(await axeFindings(page)).toEqual([]);
+});

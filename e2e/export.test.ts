@@ -1,8 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import { expect, type Download, type Page } from '@playwright/test';
+import { axeFindings } from './support/axe.ts';
 import { companyWithEachLight } from './support/companies.ts';
 import { button, openAs, rows } from './support/office.ts';
-import { testWithAxe } from './support/test-with-axe.ts';
 import { test } from './support/test.ts';
 
 async function choose(page: Page, choice: string | RegExp): Promise<void> {
@@ -76,10 +76,10 @@ test('a field editor is offered no export', async ({ page }) => {
   await expect(button(page, 'Export')).toBeHidden();
 });
 
-testWithAxe({
-  'the Export menu': async (page) => {
-    await openRedAssets(page);
-    await button(page, 'Export').click();
-    await expect(page.getByRole('menu')).toHaveCSS('opacity', '1');
-  },
+test('axe finds nothing on the Export menu', async ({ page }) => {
+  await openRedAssets(page);
+  await button(page, 'Export').click();
+  await expect(page.getByRole('menu')).toHaveCSS('opacity', '1');
+
+  expect(await axeFindings(page)).toEqual([]);
 });

@@ -1,8 +1,8 @@
 import { expect, type Page } from '@playwright/test';
 import { companyWithOneAsset } from '../server/testing/companies.ts';
 import { metersNorthOf } from '../server/testing/values.ts';
+import { axeFindings } from './support/axe.ts';
 import { button, heading, link, MARKUP_NAME, openAs, rows } from './support/office.ts';
-import { testWithAxe } from './support/test-with-axe.ts';
 import { test } from './support/test.ts';
 
 /** Harbor Café's brewer was scanned on 1 February 2025, and went to the depot on 10 March. */
@@ -93,8 +93,20 @@ test('the change log is narrowed to accounts', async ({ page }) => {
   await expect(rows(page)).toHaveText([/Harbor Café.*Added account/]);
 });
 
-testWithAxe({
-  "an account's history": (page) => openAccountTab(page, 'history'),
-  "an account's scans": (page) => openAccountTab(page, 'scans'),
-  'the change log': openChangeLog,
+test("axe finds nothing on an account's history", async ({ page }) => {
+  await openAccountTab(page, 'history');
+
+  expect(await axeFindings(page)).toEqual([]);
+});
+
+test("axe finds nothing on an account's scans", async ({ page }) => {
+  await openAccountTab(page, 'scans');
+
+  expect(await axeFindings(page)).toEqual([]);
+});
+
+test('axe finds nothing on the change log', async ({ page }) => {
+  await openChangeLog(page);
+
+  expect(await axeFindings(page)).toEqual([]);
 });

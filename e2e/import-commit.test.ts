@@ -1,9 +1,9 @@
 import { expect, type Page } from '@playwright/test';
 import type { Import } from '@tracking/domain/schemas/import';
 import { companyWithOneAsset } from '../server/testing/companies.ts';
+import { axeFindings } from './support/axe.ts';
 import { commit, sayUseTaxWasPaid, textDownloadedBy, uploadAs } from './support/import-page.ts';
 import { button, heading, link } from './support/office.ts';
-import { testWithAxe } from './support/test-with-axe.ts';
 import { test } from './support/test.ts';
 
 const THE_IMPORT = '**/api/import/*';
@@ -119,10 +119,10 @@ test('an import that stopped says why, and is resumed to its result', async ({ p
   expect(await admin.list('/assets')).toHaveLength(3);
 });
 
-testWithAxe({
-  "an import's result": async (page) => {
-    await previewWithOneDuplicate(page);
-    await commit(page, '2 assets');
-    await expect(page.getByRole('table')).toHaveAttribute('aria-busy', 'false');
-  },
+test("axe finds nothing on an import's result", async ({ page }) => {
+  await previewWithOneDuplicate(page);
+  await commit(page, '2 assets');
+  await expect(page.getByRole('table')).toHaveAttribute('aria-busy', 'false');
+
+  expect(await axeFindings(page)).toEqual([]);
 });

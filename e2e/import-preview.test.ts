@@ -1,9 +1,9 @@
 import { expect, type Page } from '@playwright/test';
 import { companyWithOneAsset, emptyCompany } from '../server/testing/companies.ts';
 import { workbookOf } from '../server/testing/workbooks.ts';
+import { axeFindings } from './support/axe.ts';
 import { commit, sayUseTaxWasPaid, uploadAs } from './support/import-page.ts';
 import { button, heading, link, MARKUP_NAME, PHONE_WINDOW, rows } from './support/office.ts';
-import { testWithAxe } from './support/test-with-axe.ts';
 import { test } from './support/test.ts';
 
 async function openUntidyPreview(page: Page) {
@@ -207,11 +207,16 @@ test('a preview does not make a narrow window scroll sideways', async ({ page })
   await expect(page.locator('html')).toHaveJSProperty('scrollWidth', PHONE_WINDOW.width);
 });
 
-testWithAxe({
-  "an import's preview": openUntidyPreview,
-  "an import's defaults": async (page) => {
-    await openUntidyPreview(page);
-    await button(page, 'Set defaults').click();
-    await expect(page.getByRole('dialog')).toBeVisible();
-  },
+test("axe finds nothing on an import's preview", async ({ page }) => {
+  await openUntidyPreview(page);
+
+  expect(await axeFindings(page)).toEqual([]);
+});
+
+test("axe finds nothing on an import's defaults", async ({ page }) => {
+  await openUntidyPreview(page);
+  await button(page, 'Set defaults').click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+
+  expect(await axeFindings(page)).toEqual([]);
 });

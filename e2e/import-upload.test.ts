@@ -1,9 +1,9 @@
 import { expect, type Page } from '@playwright/test';
 import { MAX_IMPORT_BYTES } from '@tracking/domain/schemas/import';
 import { companyWithOneAsset, emptyCompany } from '../server/testing/companies.ts';
+import { axeFindings } from './support/axe.ts';
 import { commit, sayUseTaxWasPaid, textDownloadedBy, uploadAs } from './support/import-page.ts';
 import { button, heading, link, openAs, rows } from './support/office.ts';
-import { testWithAxe } from './support/test-with-axe.ts';
 import { test } from './support/test.ts';
 
 const FROM_WINDOWS = Buffer.from('Code,Name,Account\nUR-001,Urn,Café Müller', 'latin1');
@@ -94,17 +94,20 @@ test("an editor's empty asset list offers stickers, but no upload", async ({ pag
   await expect(link(page, 'Upload a list')).toBeHidden();
 });
 
-testWithAxe({
-  'the Import page': async (page) => {
-    const { admin } = await companyWithOneAsset();
-    await uploadAs(page, admin, 'accounts', 'Account,Customer number\nPine Diner,C-1');
-    await expect(heading(page, 'list.csv')).toBeVisible();
-    await page.goto('/import');
-    await expect(rows(page)).toContainText(['list.csv']);
-  },
-  'the encoding question': async (page) => {
-    const { admin } = await emptyCompany();
-    await uploadAs(page, admin, 'assets', FROM_WINDOWS);
-    await expect(page.getByRole('dialog')).toBeVisible();
-  },
+test('axe finds nothing on the Import page', async ({ page }) => {
+  const { admin } = await companyWithOneAsset();
+  await uploadAs(page, admin, 'accounts', 'Account,Customer number\nPine Diner,C-1');
+  await expect(heading(page, 'list.csv')).toBeVisible();
+  await page.goto('/import');
+  await expect(rows(page)).toContainText(['list.csv']);
+
+  expect(await axeFindings(page)).toEqual([]);
+});
+
+test('axe finds nothing on the encoding question', async ({ page }) => {
+  const { admin } = await emptyCompany();
+  await uploadAs(page, admin, 'assets', FROM_WINDOWS);
+  await expect(page.getByRole('dialog')).toBeVisible();
+
+  expect(await axeFindings(page)).toEqual([]);
 });

@@ -4,10 +4,10 @@ import { labelAt, STOCKS } from '@tracking/domain/label-stocks';
 import { companyWithOneAsset, emptyCompany } from '../server/testing/companies.ts';
 import { codesOn, cutOut, print } from '../server/testing/printed-pages.ts';
 import { openAssetAs } from './support/asset-page.ts';
+import { axeFindings } from './support/axe.ts';
 import { companyWithAssets, companyWithEachLight } from './support/companies.ts';
 import { commit, sayUseTaxWasPaid, uploadAs } from './support/import-page.ts';
 import { button, link, MARKUP_NAME, openAs, rows } from './support/office.ts';
-import { testWithAxe } from './support/test-with-axe.ts';
 import { test } from './support/test.ts';
 
 async function downloadSheet(page: Page, buttonName = 'Download PDF') {
@@ -159,14 +159,29 @@ test('a member who may move assets but not edit them is offered no labels', asyn
   await expect(button(page, 'Print label')).toBeHidden();
 });
 
-testWithAxe({
-  'the labels page': openWithRun,
-  'the dialog that prints labels, with a refusal': tryLongCodeAsCode128,
-  'the question about names that cannot be printed': tryJapaneseName,
-  async 'the labels for existing assets'(page) {
-    const { admin } = await emptyCompany();
-    await openAs(page, admin, '/labels?tab=assets');
-    await button(page, 'Download PDF').click();
-    await expect(page.getByRole('alert')).toHaveText('Choose the account.');
-  },
+test('axe finds nothing on the labels page', async ({ page }) => {
+  await openWithRun(page);
+
+  expect(await axeFindings(page)).toEqual([]);
+});
+
+test('axe finds nothing on the dialog that prints labels, with a refusal', async ({ page }) => {
+  await tryLongCodeAsCode128(page);
+
+  expect(await axeFindings(page)).toEqual([]);
+});
+
+test('axe finds nothing on the question about names that cannot be printed', async ({ page }) => {
+  await tryJapaneseName(page);
+
+  expect(await axeFindings(page)).toEqual([]);
+});
+
+test('axe finds nothing on the labels for existing assets', async ({ page }) => {
+  const { admin } = await emptyCompany();
+  await openAs(page, admin, '/labels?tab=assets');
+  await button(page, 'Download PDF').click();
+  await expect(page.getByRole('alert')).toHaveText('Choose the account.');
+
+  expect(await axeFindings(page)).toEqual([]);
 });

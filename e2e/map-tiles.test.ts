@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import { companyWithOneAsset } from '../server/testing/companies.ts';
+import { axeFindings } from './support/axe.ts';
 import { button, link, openAs } from './support/office.ts';
-import { testWithAxe } from './support/test-with-axe.ts';
 import { test } from './support/test.ts';
 
 const MAPBOX = 'https://api.mapbox.com';
@@ -60,4 +60,8 @@ test('a refused token is reported, and the pins still show', async ({ page }) =>
   await expect(button(page, 'Harbor Café · Front counter: yellow')).toBeVisible();
 });
 
-testWithAxe({ 'the map with tiles, open on a location': (page) => openWithTiles(page) });
+test('axe finds nothing on the map with tiles, open on a location', async ({ page }) => {
+  await openWithTiles(page);
+
+  expect(await axeFindings(page)).toEqual([]);
+});

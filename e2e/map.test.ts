@@ -1,9 +1,9 @@
 import { expect, type Page } from '@playwright/test';
 import { companyWithOneAsset, emptyCompany } from '../server/testing/companies.ts';
 import { metersNorthOf, PIN } from '../server/testing/values.ts';
+import { axeFindings } from './support/axe.ts';
 import { companyWithEachLight } from './support/companies.ts';
 import { button, heading, link, MARKUP_NAME, openAs } from './support/office.ts';
-import { testWithAxe } from './support/test-with-axe.ts';
 import { test } from './support/test.ts';
 
 const COUNTER = 'Harbor Café · Front counter';
@@ -151,7 +151,14 @@ test('without a token, the page says what to set', async ({ page }) => {
   await expect(page.getByText('To see streets, set MAPBOX_TOKEN')).toBeVisible();
 });
 
-testWithAxe({
-  'the map, open on a misplaced asset': (page) => openOnMisplacedAsset(page),
-  'the map, moving a pin': beginMove,
+test('axe finds nothing on the map, open on a misplaced asset', async ({ page }) => {
+  await openOnMisplacedAsset(page);
+
+  expect(await axeFindings(page)).toEqual([]);
+});
+
+test('axe finds nothing on the map, moving a pin', async ({ page }) => {
+  await beginMove(page);
+
+  expect(await axeFindings(page)).toEqual([]);
 });

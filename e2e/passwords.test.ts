@@ -1,6 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import { emptyCompany } from '../server/testing/companies.ts';
 import { NEW_PASSWORD, PASSWORD } from '../server/testing/values.ts';
+import { axeFindings } from './support/axe.ts';
 import { linkMailedTo } from './support/mail.ts';
 import {
   button,
@@ -11,7 +12,6 @@ import {
   signOut,
   submitSignIn,
 } from './support/office.ts';
-import { testWithAxe } from './support/test-with-axe.ts';
 import { test } from './support/test.ts';
 
 async function openMailedResetLink(page: Page) {
@@ -67,18 +67,24 @@ test('a changed password signs the member in', async ({ page }) => {
   await expect(memberMenu(page)).toBeVisible();
 });
 
-testWithAxe({
-  'the request for a reset link': async (page) => {
-    await page.goto('/forgot-password');
-    await button(page, 'Send link').click();
-    await expect(page.getByRole('alert')).toBeVisible();
-  },
-  'the choice of a new password': async (page) => {
-    await openMailedResetLink(page);
-    await expect(button(page, 'Set password')).toBeVisible();
-  },
-  'a refused change of password': async (page) => {
-    await changePassword(page, 'not the password');
-    await expect(page.getByRole('alert')).toHaveText('This is not your current password.');
-  },
+test('axe finds nothing on the request for a reset link', async ({ page }) => {
+  await page.goto('/forgot-password');
+  await button(page, 'Send link').click();
+  await expect(page.getByRole('alert')).toBeVisible();
+
+  expect(await axeFindings(page)).toEqual([]);
+});
+
+test('axe finds nothing on the choice of a new password', async ({ page }) => {
+  await openMailedResetLink(page);
+  await expect(button(page, 'Set password')).toBeVisible();
+
+  expect(await axeFindings(page)).toEqual([]);
+});
+
+test('axe finds nothing on a refused change of password', async ({ page }) => {
+  await changePassword(page, 'not the password');
+  await expect(page.getByRole('alert')).toHaveText('This is not your current password.');
+
+  expect(await axeFindings(page)).toEqual([]);
 });

@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import { companyWithOneAsset, emptyCompany } from '../server/testing/companies.ts';
+import { axeFindings } from './support/axe.ts';
 import { companyWithEachLight } from './support/companies.ts';
 import {
   button,
@@ -10,7 +11,6 @@ import {
   PHONE_WINDOW,
   rows,
 } from './support/office.ts';
-import { testWithAxe } from './support/test-with-axe.ts';
 import { test } from './support/test.ts';
 
 async function openAccount(page: Page) {
@@ -153,41 +153,62 @@ test('the list sorts by red assets, most first', async ({ page }) => {
   await expect(rows(page).first()).toContainText('Kitchen');
 });
 
-testWithAxe({
-  "an account's page": async (page) => {
-    await openAccount(page);
-  },
-  'the account form': async (page) => {
-    await openAccount(page);
-    await button(page, 'Edit').click();
-    await expect(page.getByLabel('Account name')).toBeFocused();
-  },
-  'an account that does not exist': async (page) => {
-    const { admin } = await emptyCompany();
-    await openAs(page, admin, '/accounts/mistyped');
-    await expect(heading(page, 'There is no such account')).toBeVisible();
-  },
-  "a location's page": async (page) => {
-    await openLocation(page);
-  },
-  'the question before deactivating a location': async (page) => {
-    await openLocation(page);
-    await button(page, 'Deactivate').click();
-    await expect(page.getByRole('dialog')).toBeVisible();
-  },
-  'the location form with errors': async (page) => {
-    await openLocationList(page);
-    await button(page, 'New location').click();
-    await button(page, 'Add location').click();
-    await expect(page.getByRole('alert')).toHaveCount(2);
-  },
-  'the location list with an open filter': async (page) => {
-    await openLocationList(page);
-    await button(page, 'Kind').click();
-    await expect(page.getByRole('menu')).toBeVisible();
-  },
-  'the location list in a narrow window': async (page) => {
-    await page.setViewportSize(PHONE_WINDOW);
-    await openLocationList(page);
-  },
+test("axe finds nothing on an account's page", async ({ page }) => {
+  await openAccount(page);
+
+  expect(await axeFindings(page)).toEqual([]);
+});
+
+test('axe finds nothing on the account form', async ({ page }) => {
+  await openAccount(page);
+  await button(page, 'Edit').click();
+  await expect(page.getByLabel('Account name')).toBeFocused();
+
+  expect(await axeFindings(page)).toEqual([]);
+});
+
+test('axe finds nothing on an account that does not exist', async ({ page }) => {
+  const { admin } = await emptyCompany();
+  await openAs(page, admin, '/accounts/mistyped');
+  await expect(heading(page, 'There is no such account')).toBeVisible();
+
+  expect(await axeFindings(page)).toEqual([]);
+});
+
+test("axe finds nothing on a location's page", async ({ page }) => {
+  await openLocation(page);
+
+  expect(await axeFindings(page)).toEqual([]);
+});
+
+test('axe finds nothing on the question before deactivating a location', async ({ page }) => {
+  await openLocation(page);
+  await button(page, 'Deactivate').click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+
+  expect(await axeFindings(page)).toEqual([]);
+});
+
+test('axe finds nothing on the location form with errors', async ({ page }) => {
+  await openLocationList(page);
+  await button(page, 'New location').click();
+  await button(page, 'Add location').click();
+  await expect(page.getByRole('alert')).toHaveCount(2);
+
+  expect(await axeFindings(page)).toEqual([]);
+});
+
+test('axe finds nothing on the location list with an open filter', async ({ page }) => {
+  await openLocationList(page);
+  await button(page, 'Kind').click();
+  await expect(page.getByRole('menu')).toBeVisible();
+
+  expect(await axeFindings(page)).toEqual([]);
+});
+
+test('axe finds nothing on the location list in a narrow window', async ({ page }) => {
+  await page.setViewportSize(PHONE_WINDOW);
+  await openLocationList(page);
+
+  expect(await axeFindings(page)).toEqual([]);
 });

@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import { companyWithOneAsset } from '../server/testing/companies.ts';
+import { axeFindings } from './support/axe.ts';
 import { button, heading, link, openAs } from './support/office.ts';
-import { testWithAxe } from './support/test-with-axe.ts';
 import { test } from './support/test.ts';
 
 function notice(page: Page) {
@@ -38,4 +38,8 @@ test('the notice goes when it is dismissed', async ({ page }) => {
   await expect(notice(page)).toBeHidden();
 });
 
-testWithAxe({ 'the notice of a restore': openAfterRestore });
+test('axe finds nothing on the notice of a restore', async ({ page }) => {
+  await openAfterRestore(page);
+
+  expect(await axeFindings(page)).toEqual([]);
+});

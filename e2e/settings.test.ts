@@ -1,8 +1,8 @@
 import { expect, type Page } from '@playwright/test';
 import { MOST_RATES_AT_ONCE } from '@tracking/domain/schemas/use-tax-rates';
 import { companyWithOneAsset } from '../server/testing/companies.ts';
+import { axeFindings } from './support/axe.ts';
 import { button, link, MARKUP_NAME, openAs, rows } from './support/office.ts';
-import { testWithAxe } from './support/test-with-axe.ts';
 import { test } from './support/test.ts';
 
 async function openSettings(page: Page) {
@@ -129,22 +129,38 @@ test.describe('in Germany', () => {
   });
 });
 
-testWithAxe({
-  settings: async (page) => void (await openSettings(page)),
-  'the changes to the settings': async (page) => {
-    await openSettings(page);
-    await link(page, 'Changes').click();
-    await expect(rows(page)).toContainText(['Created company']);
-  },
-  'the use-tax rates': selectOneRate,
-  'the dialog that sets rates': async (page) => {
-    await selectOneRate(page);
-    await submitRate(page, '7.31255');
-    await expect(page.getByText('Use at most four decimals.')).toBeVisible();
-  },
-  'the dialog that clears rates': async (page) => {
-    await selectOneRate(page);
-    await button(page, 'Clear rate').click();
-    await expect(page.getByRole('dialog')).toBeVisible();
-  },
+test('axe finds nothing on settings', async ({ page }) => {
+  await openSettings(page);
+
+  expect(await axeFindings(page)).toEqual([]);
+});
+
+test('axe finds nothing on the changes to the settings', async ({ page }) => {
+  await openSettings(page);
+  await link(page, 'Changes').click();
+  await expect(rows(page)).toContainText(['Created company']);
+
+  expect(await axeFindings(page)).toEqual([]);
+});
+
+test('axe finds nothing on the use-tax rates', async ({ page }) => {
+  await selectOneRate(page);
+
+  expect(await axeFindings(page)).toEqual([]);
+});
+
+test('axe finds nothing on the dialog that sets rates', async ({ page }) => {
+  await selectOneRate(page);
+  await submitRate(page, '7.31255');
+  await expect(page.getByText('Use at most four decimals.')).toBeVisible();
+
+  expect(await axeFindings(page)).toEqual([]);
+});
+
+test('axe finds nothing on the dialog that clears rates', async ({ page }) => {
+  await selectOneRate(page);
+  await button(page, 'Clear rate').click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+
+  expect(await axeFindings(page)).toEqual([]);
 });

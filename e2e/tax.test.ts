@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import { emptyCompany } from '../server/testing/companies.ts';
+import { axeFindings } from './support/axe.ts';
 import { button, heading, link, openAs, PHONE_WINDOW } from './support/office.ts';
 import {
   companyWithBrewer,
@@ -10,7 +11,6 @@ import {
   rowCells,
   totalCells,
 } from './support/tax-page.ts';
-import { testWithAxe } from './support/test-with-axe.ts';
 import { test } from './support/test.ts';
 
 const SALE = { deleteReason: 'sold', disposedOn: '2024-06-15', proceedsCents: 100_000 };
@@ -222,18 +222,41 @@ async function openWithGap(page: Page, query: string) {
   await expect(totalCells(page)).toContainText(['Total']);
 }
 
-testWithAxe({
-  'the roll-forward': (page) => openWithGap(page, 'year=2025'),
-  'the use tax': (page) => openWithGap(page, 'year=2025&part=use-tax'),
-  'the property listing': (page) => openWithGap(page, 'year=2025&part=property'),
-  'the differences since filing': (page) => openWithGap(page, 'year=2024&part=differences'),
-  'the depreciation in a narrow window': async (page) => {
-    await page.setViewportSize(PHONE_WINDOW);
-    await openWithGap(page, 'year=2025&part=depreciation');
-  },
-  'the dialog that marks use tax paid': async (page) => {
-    await openWithGap(page, 'year=2025&part=use-tax');
-    await button(page, 'Mark all paid').click();
-    await expect(page.getByRole('dialog')).toBeVisible();
-  },
+test('axe finds nothing on the roll-forward', async ({ page }) => {
+  await openWithGap(page, 'year=2025');
+
+  expect(await axeFindings(page)).toEqual([]);
+});
+
+test('axe finds nothing on the use tax', async ({ page }) => {
+  await openWithGap(page, 'year=2025&part=use-tax');
+
+  expect(await axeFindings(page)).toEqual([]);
+});
+
+test('axe finds nothing on the property listing', async ({ page }) => {
+  await openWithGap(page, 'year=2025&part=property');
+
+  expect(await axeFindings(page)).toEqual([]);
+});
+
+test('axe finds nothing on the differences since filing', async ({ page }) => {
+  await openWithGap(page, 'year=2024&part=differences');
+
+  expect(await axeFindings(page)).toEqual([]);
+});
+
+test('axe finds nothing on the depreciation in a narrow window', async ({ page }) => {
+  await page.setViewportSize(PHONE_WINDOW);
+  await openWithGap(page, 'year=2025&part=depreciation');
+
+  expect(await axeFindings(page)).toEqual([]);
+});
+
+test('axe finds nothing on the dialog that marks use tax paid', async ({ page }) => {
+  await openWithGap(page, 'year=2025&part=use-tax');
+  await button(page, 'Mark all paid').click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+
+  expect(await axeFindings(page)).toEqual([]);
 });

@@ -3,6 +3,7 @@ import { companyWithOneAsset, emptyCompany } from '../server/testing/companies.t
 import { linksMailedTo } from '../server/testing/mailed-links.ts';
 import { Person } from '../server/testing/person.ts';
 import { daysAgo, newEmail } from '../server/testing/values.ts';
+import { axeFindings } from './support/axe.ts';
 import {
   button,
   heading,
@@ -12,7 +13,6 @@ import {
   PHONE_WINDOW,
   rows,
 } from './support/office.ts';
-import { testWithAxe } from './support/test-with-axe.ts';
 import { test } from './support/test.ts';
 
 function rowOf(page: Page, name: string) {
@@ -168,31 +168,43 @@ test("the list gives each member's last scan", async ({ page }) => {
   await expect(rowOf(page, 'Ada Admin')).toContainText('Never');
 });
 
-testWithAxe({
-  "the users, with a row's menu open": async (page) => {
-    await button(page, `Actions for ${await openWithInvite(page)}`).click();
-    await expect(page.getByRole('menu')).toBeVisible();
-  },
-  'the invite form in a narrow window': async (page) => {
-    await page.setViewportSize(PHONE_WINDOW);
-    await openWithInvite(page);
-    await button(page, 'Invite user').click();
-    await button(page, 'Send invite').click();
-    await expect(page.getByRole('alert')).toBeVisible();
-  },
-  'an invite link': async (page) => {
-    await choose(page, await openWithInvite(page), 'Copy invite link');
-    await button(page, 'Make new link').click();
-    await expect(button(page, 'Copy link')).toBeVisible();
-  },
-  "an administrator's permissions": async (page) => {
-    await openWithInvite(page);
-    await choose(page, 'Ada Admin', 'Change permissions');
-    await expect(page.getByRole('dialog')).toBeVisible();
-  },
-  'the question before deactivating': async (page) => {
-    await openWithInvite(page);
-    await choose(page, 'Sam Scanner', 'Deactivate');
-    await expect(page.getByRole('dialog')).toBeVisible();
-  },
+test("axe finds nothing on the users, with a row's menu open", async ({ page }) => {
+  await button(page, `Actions for ${await openWithInvite(page)}`).click();
+  await expect(page.getByRole('menu')).toBeVisible();
+
+  expect(await axeFindings(page)).toEqual([]);
+});
+
+test('axe finds nothing on the invite form in a narrow window', async ({ page }) => {
+  await page.setViewportSize(PHONE_WINDOW);
+  await openWithInvite(page);
+  await button(page, 'Invite user').click();
+  await button(page, 'Send invite').click();
+  await expect(page.getByRole('alert')).toBeVisible();
+
+  expect(await axeFindings(page)).toEqual([]);
+});
+
+test('axe finds nothing on an invite link', async ({ page }) => {
+  await choose(page, await openWithInvite(page), 'Copy invite link');
+  await button(page, 'Make new link').click();
+  await expect(button(page, 'Copy link')).toBeVisible();
+
+  expect(await axeFindings(page)).toEqual([]);
+});
+
+test("axe finds nothing on an administrator's permissions", async ({ page }) => {
+  await openWithInvite(page);
+  await choose(page, 'Ada Admin', 'Change permissions');
+  await expect(page.getByRole('dialog')).toBeVisible();
+
+  expect(await axeFindings(page)).toEqual([]);
+});
+
+test('axe finds nothing on the question before deactivating', async ({ page }) => {
+  await openWithInvite(page);
+  await choose(page, 'Sam Scanner', 'Deactivate');
+  await expect(page.getByRole('dialog')).toBeVisible();
+
+  expect(await axeFindings(page)).toEqual([]);
 });
