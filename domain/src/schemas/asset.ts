@@ -109,7 +109,7 @@ export type DisposalEdit = z.output<typeof disposalEditSchema>;
 export const assetRestorationSchema = assetFields.pick({ locationId: true }).partial();
 
 export const MAX_ASSETS_PER_MOVE = 200;
-/** Fewer, because every scan since is filed again while the company's new scans wait. */
+/** Fewer, so that the move's own write can usually file every scan since again. */
 export const MAX_ASSETS_PER_BACKDATED_MOVE = 50;
 
 export const assetMoveSchema = z.object({

@@ -44,6 +44,6 @@ export async function editLocation(write: Write, id: string, edit: LocationEdit)
   await logEdit(write, 'location', before, changes);
 
   if ('lat' in changes || 'lng' in changes || 'isVehicle' in changes) {
-    await remeasureAssetsAt(write, id, after);
+    await remeasureAssetsAt(write, id);
   }
 }

@@ -8,7 +8,7 @@ import {
   loadPlacements,
   placementsMadeBy,
 } from '../tracking/placements.ts';
-import { refileScans } from '../tracking/refile-scans.ts';
+import { retrackAssets } from '../tracking/retrack-assets.ts';
 import { setMissingPins } from '../tracking/set-missing-pins.ts';
 import { saveTracking } from '../tracking/tracked-assets.ts';
 import { insertScans } from './insert-scans.ts';
@@ -45,7 +45,7 @@ export async function recordScans(write: Write, newScans: NewScan[]): Promise<vo
   // A move that arrives late changes where the scans after it belong.
   if (moves.length > 0) {
     const movedAssetIds = moves.map((move) => move.assetId);
-    await refileScans(write, movedAssetIds, earliest(moves.map((move) => move.scannedAt)));
+    await retrackAssets(write, movedAssetIds, earliest(moves.map((move) => move.scannedAt)));
   }
 }
 

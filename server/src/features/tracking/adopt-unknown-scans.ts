@@ -4,7 +4,7 @@ import { anyOf } from '../../db/conditions.ts';
 import type { Scans } from '../../db/tables.ts';
 import type { Write } from '../../db/write.ts';
 import { addPlacements, loadPlacements, placementsMadeBy } from './placements.ts';
-import { refileScans } from './refile-scans.ts';
+import { retrackAssets } from './retrack-assets.ts';
 import { setMissingPins } from './set-missing-pins.ts';
 
 /**
@@ -72,5 +72,5 @@ async function fileAdoptedScans(
 
   await addPlacements(write, placementsMadeBy(scans));
   await setMissingPins(write, scans, await loadPlacements(write, assetIds));
-  await refileScans(write, assetIds, earliest(scans.map((scan) => scan.scannedAt)));
+  await retrackAssets(write, assetIds, earliest(scans.map((scan) => scan.scannedAt)), scans);
 }

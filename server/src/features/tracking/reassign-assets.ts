@@ -2,7 +2,7 @@ import type { Instant } from '@tracking/domain/time';
 import type { Write } from '../../db/write.ts';
 import { requireActive } from '../locations/active.ts';
 import { addPlacements } from './placements.ts';
-import { refileScans } from './refile-scans.ts';
+import { retrackAssets } from './retrack-assets.ts';
 
 /** A move made from the desk, with no scan. */
 export async function reassignAssets(
@@ -16,5 +16,5 @@ export async function reassignAssets(
     write,
     assetIds.map((assetId) => ({ assetId, locationId, at, scanId: null })),
   );
-  await refileScans(write, assetIds, at);
+  await retrackAssets(write, assetIds, at);
 }

@@ -1,57 +1,53 @@
 import type { Instant } from '@tracking/domain/time';
-import { sql } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import { anyOf } from '../../db/conditions.ts';
+import type { DB } from '../../db/tables.ts';
 import type { Write } from '../../db/write.ts';
-import {
-  bringUpToDate,
-  filingOf,
-  loadPlacements,
-  type Filing,
-  type UnfiledScan,
-} from './placements.ts';
-import { reactivateHolders } from './reactivate-holders.ts';
-import { saveTracking, selectTrackedAssets } from './tracked-assets.ts';
+import { putOffExcess } from './backlog.ts';
+import { filingOf, loadPlacements, type Filing, type UnfiledScan } from './placements.ts';
 
-/**
- * For assets whose past changed at `since`, by a new placement or by taking over unknown scans.
- * Files each scan from then on where it now belongs, and brings the assets up to date.
- */
-export async function refileScans(write: Write, assetIds: string[], since: Instant): Promise<void> {
-  const placements = await loadPlacements(write, assetIds);
-  const stored = await loadScansSince(write, assetIds, since);
-  const scans = stored.map((scan) => ({ ...scan, ...filingOf(placements, scan) }));
-  await saveFilings(
-    write,
-    scans.filter((scan) => scan.locationId !== scan.oldLocationId),
-  );
-
-  const scansByAsset = Map.groupBy(scans, (scan) => scan.assetId);
-  const assets = await selectTrackedAssets(write).where('id', '=', anyOf(assetIds)).execute();
-  const updates = assets.map((before) => {
-    // Whether a not-found report counts depends on where it is filed, so each is weighed again.
-    const cleared = { ...before, notFoundAt: null, notFoundScanId: null };
-    return { before, after: bringUpToDate(cleared, scansByAsset.get(before.id) ?? [], placements) };
-  });
-  await saveTracking(write, updates);
-  await reactivateHolders(write, assetIds);
-}
-
-/** Reaches back at least to each asset's last sighting, to get every not-found report after it. */
-async function loadScansSince(
+/** Files these assets' scans from `since` on where they now belong, the newest first. */
+export async function refileScansSince(
   write: Write,
   assetIds: string[],
   since: Instant,
-): Promise<(UnfiledScan & { oldLocationId: string | null })[]> {
-  return write.db
-    .selectFrom('assets')
-    .innerJoin('scans', 'scans.assetId', 'assets.id')
-    .select(['scans.id', 'assets.id as assetId', 'scans.locationId as oldLocationId'])
-    .select(['kind', 'scannedAt', 'lat', 'lng', 'accuracyM', 'scans.working', 'visitedLocationId'])
-    .where('assets.companyId', '=', write.companyId)
-    .where('scans.companyId', '=', write.companyId)
-    .where('assets.id', '=', anyOf(assetIds))
-    .where('scannedAt', '>=', sql<Instant>`least(${since}, coalesce(last_scanned_at, '-infinity'))`)
+): Promise<void> {
+  const scans = await write.db
+    .selectFrom('scans')
+    .select('id')
+    .where('companyId', '=', write.companyId)
+    .where('assetId', '=', anyOf(assetIds))
+    .where('scannedAt', '>=', since)
+    .orderBy('scannedAt', 'desc')
     .execute();
+  if (scans.length === 0) return;
+  const ids = scans.map((scan) => scan.id);
+  await refileScans(write, await putOffExcess(write, 'refileScans', ids));
+}
+
+export async function refileScans(write: Write, ids: string[]): Promise<void> {
+  const stored = await selectUnfiledScans(write)
+    .select('scans.locationId as oldLocationId')
+    .where('scans.id', '=', anyOf(ids))
+    .execute();
+  const assetIds = [...new Set(stored.map((scan) => scan.assetId))];
+  const placements = await loadPlacements(write, assetIds);
+
+  const newFilings = stored.flatMap((scan) => {
+    const filing = filingOf(placements, scan);
+    return filing.locationId === scan.oldLocationId ? [] : { id: scan.id, ...filing };
+  });
+  await saveFilings(write, newFilings);
+}
+
+/** For scans that have an asset. */
+export function selectUnfiledScans(write: Write): SelectQueryBuilder<DB, 'scans', UnfiledScan> {
+  return write.db
+    .selectFrom('scans')
+    .select(['scans.id', 'assetId', 'kind', 'scannedAt', 'lat', 'lng', 'accuracyM'])
+    .select(['scans.working', 'visitedLocationId'])
+    .where('scans.companyId', '=', write.companyId)
+    .$narrowType<{ assetId: string }>();
 }
 
 async function saveFilings(write: Write, scans: (Filing & { id: string })[]): Promise<void> {

@@ -37,5 +37,5 @@ async function setPin(write: Write, id: string, pin: Point): Promise<void> {
     .where('id', '=', id)
     .execute();
   await logEdit(write, 'location', { id }, pin);
-  await remeasureAssetsAt(write, id, { ...pin, isVehicle: false });
+  await remeasureAssetsAt(write, id);
 }

@@ -1,0 +1,47 @@
+import type { Instant } from '@tracking/domain/time';
+import { sql } from 'kysely';
+import { anyOf } from '../../db/conditions.ts';
+import type { Write } from '../../db/write.ts';
+import { bringUpToDate, filingOf, loadPlacements, type UnfiledScan } from './placements.ts';
+import { reactivateHolders } from './reactivate-holders.ts';
+import { refileScansSince, selectUnfiledScans } from './refile-scans.ts';
+import { saveTracking, selectTrackedAssets } from './tracked-assets.ts';
+
+/**
+ * For assets whose past changed at `since`, by a new placement or by taking over unknown scans.
+ * Brings the assets up to date, and files each scan from then on where it now belongs.
+ */
+export async function retrackAssets(
+  write: Write,
+  assetIds: string[],
+  since: Instant,
+  adoptedScans: UnfiledScan[] = [],
+): Promise<void> {
+  const placements = await loadPlacements(write, assetIds);
+  const scans = [...adoptedScans, ...(await loadScansSinceLastSighting(write, assetIds))];
+  const filed = scans.map((scan) => ({ ...scan, ...filingOf(placements, scan) }));
+
+  const scansByAsset = Map.groupBy(filed, (scan) => scan.assetId);
+  const assets = await selectTrackedAssets(write).where('id', '=', anyOf(assetIds)).execute();
+  const updates = assets.map((before) => {
+    // Whether a not-found report counts depends on where it is filed, so each is weighed again.
+    const cleared = { ...before, notFoundAt: null, notFoundScanId: null };
+    return { before, after: bringUpToDate(cleared, scansByAsset.get(before.id) ?? [], placements) };
+  });
+  await saveTracking(write, updates);
+  await reactivateHolders(write, assetIds);
+  await refileScansSince(write, assetIds, since);
+}
+
+/** Among them is every not-found report that can still count. */
+async function loadScansSinceLastSighting(
+  write: Write,
+  assetIds: string[],
+): Promise<UnfiledScan[]> {
+  return selectUnfiledScans(write)
+    .innerJoin('assets', 'assets.id', 'scans.assetId')
+    .where('assets.companyId', '=', write.companyId)
+    .where('assets.id', '=', anyOf(assetIds))
+    .where('scannedAt', '>=', sql<Instant>`coalesce(last_scanned_at, '-infinity')`)
+    .execute();
+}
