@@ -2,7 +2,15 @@ import { expect, type Page } from '@playwright/test';
 import { companyWithOneAsset, emptyCompany } from '../server/testing/companies.ts';
 import { daysAgo, metersNorthOf, PIN } from '../server/testing/values.ts';
 import { axeFindings } from './support/axe.ts';
-import { button, heading, MARKUP_NAME, openAs, PHONE_WINDOW, rows } from './support/office.ts';
+import {
+  button,
+  heading,
+  link,
+  MARKUP_NAME,
+  openAs,
+  PHONE_WINDOW,
+  rows,
+} from './support/office.ts';
 import { test } from './support/test.ts';
 
 const FAR_AWAY = metersNorthOf(PIN, 1000);
@@ -32,6 +40,17 @@ test('the inbox opens on its most urgent group, with its count and value', async
     'aria-current',
     'true',
   );
+});
+
+test("a location's assets to scan leave out those that are only overdue", async ({ page }) => {
+  const { admin, asset, location } = await companyWithOneAsset();
+  await admin.scan(asset, { scannedAt: daysAgo(45) });
+  await admin.addAsset(location, { code: 'GR-002' });
+  await openAs(page, admin, '/attention?group=never-scanned');
+
+  await link(page, 'Show assets to scan').click();
+
+  await expect(rows(page)).toHaveText([/GR-002/]);
 });
 
 test('one click reassigns a red asset to where it was seen, which turns it green', async ({

@@ -139,6 +139,7 @@ export const assetFilterSchema = z.object({
   working: queryFlag.optional(),
   placed: z.enum(['loaned', 'storage'], 'Choose loaned or storage.').optional(),
   lacksCost: queryFlag.optional(),
+  scanned: queryFlag.optional(),
   /** True gives the deleted assets in place of the live ones. */
   deleted: queryFlag.optional(),
 });

@@ -11,7 +11,7 @@ const eb = expressionBuilder<DB, 'assets'>();
 
 /** The company's assets that pass the filter: its live ones, unless the filter says otherwise. */
 export function matchesFilter(companyId: string, filter: Omit<AssetFilter, 'q'>): Condition {
-  const { code, accountId, locationId, working, placed, lacksCost, deleted } = filter;
+  const { code, accountId, locationId, working, placed, lacksCost, scanned, deleted } = filter;
   const locations = eb
     .selectFrom('locations')
     .select('locations.id')
@@ -25,6 +25,9 @@ export function matchesFilter(companyId: string, filter: Omit<AssetFilter, 'q'>)
   if (working !== undefined) conditions.push(eb('assets.working', '=', working));
   if (lacksCost !== undefined) {
     conditions.push(eb('assets.costCents', lacksCost ? 'is' : 'is not', null));
+  }
+  if (scanned !== undefined) {
+    conditions.push(eb('assets.lastScannedAt', scanned ? 'is not' : 'is', null));
   }
   if (locationId) conditions.push(eb('assets.locationId', '=', locationId));
   if (accountId) {

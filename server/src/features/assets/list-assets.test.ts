@@ -41,6 +41,7 @@ test.each([
   ['not working', 'working=false', ['GR-002']],
   ['being on loan', 'placed=loaned', ['BR-001', 'GR-002']],
   ['being in storage', 'placed=storage', ['UR-003']],
+  ['never having been scanned', 'scanned=false', ['UR-003']],
   ['an unknown cost, which 0 is not', 'lacksCost=true', ['BR-001', 'UR-003']],
 ])('assets are found by %s', async (_by, query, expected) => {
   const { codesFor } = await companyWithThreeAssets();

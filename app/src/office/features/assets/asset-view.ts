@@ -14,6 +14,7 @@ export const assetViewSchema = z.object({
   working: z.enum(['true', 'false']).optional().catch(undefined),
   placed: z.enum(['loaned', 'storage']).optional().catch(undefined),
   lacksCost: z.literal('true').optional().catch(undefined),
+  scanned: z.literal('false').optional().catch(undefined),
   deleted: z.literal('true').optional().catch(undefined),
   sort: assetSortSchema.optional().catch(undefined),
 });

@@ -19,6 +19,7 @@ const CHOICES: Choice[] = [
   { label: 'In storage', field: 'placed', value: 'storage' },
   { label: 'Working', field: 'working', value: 'true' },
   { label: 'Non-working', field: 'working', value: 'false' },
+  { label: 'Never scanned', field: 'scanned', value: 'false' },
   { label: 'Cost unknown', field: 'lacksCost', value: 'true', needs: 'seeCost' },
   { label: 'Deleted', field: 'deleted', value: 'true', needs: 'editAssets' },
 ];

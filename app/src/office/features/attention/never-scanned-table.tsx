@@ -41,11 +41,11 @@ export function NeverScannedTable(): ReactNode {
       cures={({ locationId }) => (
         <Button
           component={Link}
-          href={hrefOf(ASSET_LIST_PATH, { locationId, status: 'yellow' })}
+          href={hrefOf(ASSET_LIST_PATH, { locationId, scanned: 'false' })}
           variant="default"
           size="xs"
         >
-          Show yellow assets
+          Show assets to scan
         </Button>
       )}
       curesWidth={184}
