@@ -1,3 +1,5 @@
+import { fullPlaceName, STORAGE } from '@tracking/domain/place-name';
+
 interface Owned {
   /** Null for the company's own storage. */
   accountName: string | null;
@@ -7,11 +9,11 @@ interface Owned {
 type Place = Owned & ({ name: string } | { locationName: string });
 
 export function ownerName({ accountName }: Owned): string {
-  return accountName ?? 'Storage';
+  return accountName ?? STORAGE;
 }
 
 /** A location as plain words: "Harbor Café · Kitchen". */
 export function placeName(place: Place): string {
   const locationName = 'locationName' in place ? place.locationName : place.name;
-  return `${ownerName(place)} · ${locationName}`;
+  return fullPlaceName(place.accountName, locationName);
 }

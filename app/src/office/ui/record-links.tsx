@@ -1,4 +1,5 @@
 import { Anchor } from '@mantine/core';
+import { STORAGE } from '@tracking/domain/place-name';
 import type { LitAsset } from '@tracking/domain/schemas/asset';
 import type { ReactNode } from 'react';
 import { Link } from './link.tsx';
@@ -22,7 +23,7 @@ export function PlaceLinks({ place }: { place: Place }): ReactNode {
   if (accountId === null) {
     return (
       <QuietLink href={locationPath(locationId)}>
-        Storage <Muted>· {locationName}</Muted>
+        {STORAGE} {locationName !== STORAGE && <Muted>· {locationName}</Muted>}
       </QuietLink>
     );
   }

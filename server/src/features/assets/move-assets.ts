@@ -1,3 +1,4 @@
+import { fullPlaceName } from '@tracking/domain/place-name';
 import {
   MAX_ASSETS_PER_BACKDATED_MOVE,
   type Asset,
@@ -95,7 +96,7 @@ async function logBackdating(
     .where('id', '=', locationId)
     .executeTakeFirstOrThrow();
 
-  const after = { movedTo: `${accountName ?? 'Storage'} · ${name}`, movedOn };
+  const after = { movedTo: fullPlaceName(accountName, name), movedOn };
   await logChanges(
     write,
     assetIds.map((recordId) => ({ recordType: 'asset', recordId, action: 'edited', after })),

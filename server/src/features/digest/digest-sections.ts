@@ -1,5 +1,6 @@
 import { describeLight } from '@tracking/domain/light';
 import { formatMoney } from '@tracking/domain/money';
+import { fullPlaceName } from '@tracking/domain/place-name';
 import type { Tally } from '@tracking/domain/schemas/attention';
 import { countOf } from '@tracking/domain/text';
 import { wholeDaysBetween } from '@tracking/domain/time';
@@ -88,5 +89,6 @@ function describeValue({ count, valueCents, unknownCostCount }: Tally, currency:
 }
 
 function placeOf(place: Pick<DueLocation, 'accountName' | 'locationName'>): string {
-  return `${inlineName(place.accountName ?? 'Storage')} · ${inlineName(place.locationName)}`;
+  const { accountName, locationName } = place;
+  return fullPlaceName(accountName && inlineName(accountName), inlineName(locationName));
 }

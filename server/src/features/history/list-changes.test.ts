@@ -19,6 +19,14 @@ test('a change names who made it, its record and the locations it mentions', asy
   });
 });
 
+test("a company's first storage is named Storage, once", async () => {
+  const { admin } = await companyWithOneAsset();
+
+  const changes = await admin.list<LoggedChange>('/changes');
+
+  expect(changes.flatMap(({ names }) => Object.values(names))).toContain('Storage');
+});
+
 test('someone who has not yet joined is named by e-mail address', async () => {
   const { admin } = await companyWithOneAsset();
 

@@ -1,3 +1,4 @@
+import { STORAGE } from '@tracking/domain/place-name';
 import { sql } from 'kysely';
 import type { Database } from '../../db/database.ts';
 import { keepPlan } from '../../db/keep-plan.ts';
@@ -11,11 +12,12 @@ export async function findRecordNames(
 ): Promise<Map<string, string>> {
   const isWanted = sql`company_id = ${companyId} and id = wanted.id`;
   const accountName = nameOf('accounts', companyId, 'locations.accountId');
+  const ownerName = sql`coalesce(${accountName}, nullif(${sql.lit(STORAGE)}, name))`;
 
   const { rows } = await sql<{ id: string; name: string | null }>`
     select wanted.id, coalesce(
       (select name || ' (' || code || ')' from assets where ${isWanted}),
-      (select coalesce(${accountName}, 'Storage') || ' · ' || name from locations where ${isWanted}),
+      (select concat_ws(' · ', ${ownerName}, name) from locations where ${isWanted}),
       (select name from accounts where ${isWanted}),
       (select coalesce(name, email) from members where ${isWanted}),
       (select name from companies where id = ${companyId} and id = wanted.id)

@@ -1,7 +1,7 @@
 import { Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { assetPath, locationPath } from '../../ui/paths.ts';
-import { ownerName } from '../../ui/place-name.ts';
+import { placeName } from '../../ui/place-name.ts';
 import { QuietLink } from '../../ui/record-links.tsx';
 
 interface Named {
@@ -28,8 +28,6 @@ export function SiteLink({
   accountName,
 }: Named & { accountName: string | null }): ReactNode {
   return (
-    <QuietLink href={locationPath(id)}>
-      {ownerName({ accountName })} · {name}
-    </QuietLink>
+    <QuietLink href={locationPath(id)}>{placeName({ accountName, name: name ?? '' })}</QuietLink>
   );
 }
