@@ -22,6 +22,10 @@ export function locationSearchText(location: { name: string; address?: Part }): 
   return searchTextOf([location.name, location.address]);
 }
 
+export function memberSearchText(member: { name: Part; email: string }): string {
+  return searchTextOf([member.name, member.email]);
+}
+
 /** One part a line, so that no search matches across two of them. */
 function searchTextOf(parts: Part[]): string {
   return parts.flatMap((part) => (part ? searchText(part) : [])).join('\n');

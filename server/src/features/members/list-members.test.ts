@@ -60,6 +60,13 @@ test('a member is found by part of the name, in any case', async () => {
   expect(await admin.list('/members?q=SCANN')).toMatchObject([{ name: 'Sam Scanner' }]);
 });
 
+test('a member is found without the accents in their name', async () => {
+  const { admin } = await emptyCompany();
+  await admin.addMember({}, 'José Núñez');
+
+  expect(await admin.list('/members?q=nunez')).toMatchObject([{ name: 'José Núñez' }]);
+});
+
 test('paging gives each member once', async () => {
   const { admin } = await emptyCompany();
   await admin.invite();

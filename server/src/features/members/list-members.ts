@@ -1,7 +1,7 @@
 import type { ListedMember, MemberQuery } from '@tracking/domain/schemas/member';
 import type { Page } from '@tracking/domain/schemas/page';
+import { memberSearchText, searchText } from '@tracking/domain/search';
 import type { Instant } from '@tracking/domain/time';
-import { sql } from 'kysely';
 import { decodeCursor, sortKey, toPage } from '../../http/cursor.ts';
 import type { Services } from '../../services.ts';
 import { MEMBER_COLUMNS } from './read-members.ts';
@@ -23,15 +23,14 @@ export async function listMembers(
     .select(['lastScannedAt', 'invites.expiresAt as inviteExpiresAt'])
     .where('members.companyId', '=', companyId);
   if (active !== undefined) members = members.where('active', '=', active);
-  if (q) members = members.where(sql`strpos(lower(concat(name, ' ', email)), lower(${q}))`, '>', 0);
   if (cursor) members = members.where('email', '>', decodeCursor(cursor, sortKey));
+  // Members are few, so a search reads them all rather than keep a column of search text.
+  if (!q) members = members.limit(limit + 1);
 
-  const rows = await members
-    .orderBy('email')
-    .limit(limit + 1)
-    .execute();
+  const rows = await members.orderBy('email').execute();
+  const found = q ? rows.filter((row) => memberSearchText(row).includes(searchText(q))) : rows;
   const now = clock.now();
-  const listed = rows.map((row) => ({ ...row, standing: standingOf(row, now) }));
+  const listed = found.map((row) => ({ ...row, standing: standingOf(row, now) }));
   return toPage(listed, limit, (member) => member.email);
 }
 
