@@ -188,6 +188,14 @@ test('a correction to a filed year is listed as a difference', async ({ page }) 
   ]);
 });
 
+test('a filed year says on its first page that it has differences', async ({ page }) => {
+  const { admin } = await companyWithCorrection();
+
+  await openTax(page, admin, 'year=2024');
+
+  await expect(page.getByText('differ from what was filed for 1 asset')).toBeVisible();
+});
+
 test('the year after a corrected filing explains its opening', async ({ page }) => {
   const { admin } = await companyWithCorrection();
 

@@ -4,6 +4,7 @@ import { useAddress } from '../../store/use-address.ts';
 import { LinkTabs } from '../../ui/link-tabs.tsx';
 import { DepreciationList } from './depreciation-list.tsx';
 import { DifferenceList } from './difference-list.tsx';
+import { DifferencesNotice } from './differences-notice.tsx';
 import { DisposalList } from './disposal-list.tsx';
 import { gapsOf } from './gaps.ts';
 import { MissingFigures } from './missing-figures.tsx';
@@ -42,6 +43,7 @@ export function YearReport({ report }: { report: TaxReport }): ReactNode {
 
   return (
     <>
+      {report.filing && <DifferencesNotice year={report.year} />}
       <MissingNotice report={report} />
       {report.totals.assetCount > 0 && <TaxFigures report={report} />}
       <div data-screen-only>
