@@ -1,3 +1,4 @@
+import { Text } from '@mantine/core';
 import type { LitAsset } from '@tracking/domain/schemas/asset';
 import type { ReactNode } from 'react';
 import {
@@ -44,6 +45,10 @@ export function CorrectDisposalDialog({ asset, onClose }: CorrectDisposalDialogP
       onClose={onClose}
     >
       <DisposalFields form={form} reasonLabel="Why was it deleted?" today={today} />
+      <Text size="sm" c="dimmed">
+        To correct its cost or another detail, restore the asset, edit it, and delete it again with
+        the same reason, date and proceeds.
+      </Text>
     </Dialog>
   );
 }
