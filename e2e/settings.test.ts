@@ -2,7 +2,7 @@ import { expect, type Page } from '@playwright/test';
 import { MOST_RATES_AT_ONCE } from '@tracking/domain/schemas/use-tax-rates';
 import { companyWithOneAsset } from '../server/testing/companies.ts';
 import { axeFindings } from './support/axe.ts';
-import { button, link, MARKUP_NAME, openAs, rows } from './support/office.ts';
+import { button, heading, link, MARKUP_NAME, openAs, rows } from './support/office.ts';
 import { test } from './support/test.ts';
 
 async function openSettings(page: Page) {
@@ -45,6 +45,26 @@ test('a setting can be saved and then put back', async ({ page }) => {
   await button(page, 'Save settings').click();
 
   await expect.poll(() => admin.get('/settings')).toMatchObject({ radiusMeters: 300 });
+});
+
+test('leaving with unsaved settings asks first, and staying keeps them', async ({ page }) => {
+  await openSettings(page);
+  await page.getByLabel('Radius').fill('150');
+
+  await link(page, 'Users').click();
+  await button(page, 'Keep editing').click();
+
+  await expect(page.getByLabel('Radius')).toHaveValue('150');
+});
+
+test('discarding unsaved settings goes on to the page that was asked for', async ({ page }) => {
+  await openSettings(page);
+  await page.getByLabel('Radius').fill('150');
+
+  await link(page, 'Users').click();
+  await button(page, 'Discard').click();
+
+  await expect(heading(page, 'Users')).toBeVisible();
 });
 
 test('a value out of range is refused at its field', async ({ page }) => {

@@ -1,5 +1,5 @@
-import { router } from 'expo-router';
 import type { ComponentProps, MouseEvent, ReactNode } from 'react';
+import { openPage } from '../store/open-page.ts';
 
 interface LinkProps extends ComponentProps<'a'> {
   href: string;
@@ -12,7 +12,7 @@ export function Link({ href, onClick, ...props }: LinkProps): ReactNode {
     const opensElsewhere = event.metaKey || event.ctrlKey || event.shiftKey || event.altKey;
     if (opensElsewhere || event.defaultPrevented) return;
     event.preventDefault();
-    router.navigate(href);
+    openPage(href);
   }
 
   return <a {...props} href={href} onClick={follow} />;

@@ -6,6 +6,7 @@ import { useRecordForm } from '../../../common/use-record-form.ts';
 import { useSignedIn } from '../../store/signed-in.tsx';
 import { useApiQuery } from '../../store/use-api-query.ts';
 import { useAnnounceSaved } from '../../store/use-save.ts';
+import { AskBeforeLeaving } from '../../ui/ask-before-leaving.tsx';
 import { Problem } from '../../ui/problem.tsx';
 import { Failed, Loading } from '../../ui/states.tsx';
 import { currencyChoices, timeZoneChoices } from './choices.ts';
@@ -113,6 +114,7 @@ function SettingsForm({ settings }: { settings: Settings }): ReactNode {
           )}
         </Group>
       </Stack>
+      {isDirty && <AskBeforeLeaving />}
     </form>
   );
 }

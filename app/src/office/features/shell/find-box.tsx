@@ -3,9 +3,9 @@ import { useHotkeys } from '@mantine/hooks';
 import { useMutation } from '@tanstack/react-query';
 import type { LitAsset } from '@tracking/domain/schemas/asset';
 import type { Page } from '@tracking/domain/schemas/page';
-import { router } from 'expo-router';
 import ScanBarcode from 'lucide-react/icons/scan-barcode';
 import { useRef, useState, type ReactNode, type SyntheticEvent } from 'react';
+import { openPage } from '../../store/open-page.ts';
 import { useSignedIn } from '../../store/signed-in.tsx';
 import { hrefOf } from '../../store/use-address.ts';
 import { LONGEST_SEARCH } from '../../ui/search-field.tsx';
@@ -38,8 +38,7 @@ export function FindBox(): ReactNode {
     // Emptied at once, or the next scan would be typed onto the end of this one.
     setText('');
     lookUp.mutate(q, {
-      onSettled: (asset) =>
-        router.navigate(asset ? assetPath(asset.id) : hrefOf(ASSET_LIST_PATH, { q })),
+      onSettled: (asset) => openPage(asset ? assetPath(asset.id) : hrefOf(ASSET_LIST_PATH, { q })),
     });
   }
 
