@@ -23,6 +23,8 @@ export const STATUS_OF: Record<LightReason, Status> = {
   lowAccuracy: 'yellow',
 };
 
+export const WORST_FIRST: Status[] = ['red', 'yellow', 'green'];
+
 export function lightLimits(
   company: { scanIntervalDays: number; radiusMeters: number },
   now: Instant,
@@ -43,6 +45,10 @@ export function lightOf(asset: Tracking, limits: LightLimits): Light {
     reason,
     daysOverdue: isOverdue ? wholeDaysBetween(lastScannedAt, limits.overdueBefore) : 0,
   };
+}
+
+export function totalOfLights(counts: Record<Status, number>): number {
+  return counts.green + counts.yellow + counts.red;
 }
 
 /** The light's reason, in the words that every screen shows. */

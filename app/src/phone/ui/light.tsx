@@ -1,5 +1,6 @@
 import { describeLight } from '@tracking/domain/light';
 import type { Light as LightFacts, Status, Tracking } from '@tracking/domain/schemas/tracking';
+import { STATUS_NAMES } from '@tracking/domain/status-names';
 import type { LucideIcon } from 'lucide-react-native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
@@ -11,12 +12,6 @@ export const STATUS_ICONS: Record<Status, LucideIcon> = {
   green: CircleCheck,
   yellow: Clock,
   red: TriangleAlert,
-};
-
-export const STATUS_NAMES: Record<Status, string> = {
-  green: 'Green',
-  yellow: 'Yellow',
-  red: 'Red',
 };
 
 /** A colour, a shape and the reason in words. */

@@ -1,3 +1,4 @@
+import { totalOfLights } from '@tracking/domain/light';
 import { STATUS_NAMES } from '@tracking/domain/status-names';
 import type { StatusCounts } from '@tracking/domain/schemas/asset';
 import type { Status } from '@tracking/domain/schemas/tracking';
@@ -43,5 +44,5 @@ export function countFor(
   counts: StatusCounts | undefined,
 ): number | undefined {
   if (counts === undefined) return undefined;
-  return status ? counts[status] : counts.green + counts.yellow + counts.red;
+  return status ? counts[status] : totalOfLights(counts);
 }

@@ -1,4 +1,5 @@
 import { Group, Stack, Text } from '@mantine/core';
+import { totalOfLights } from '@tracking/domain/light';
 import { STATUS_NAMES } from '@tracking/domain/status-names';
 import type { CountedLocation } from '@tracking/domain/schemas/location';
 import { statusSchema } from '@tracking/domain/schemas/tracking';
@@ -74,7 +75,7 @@ function accountOf({ accountId, accountName }: CountedLocation): ReactNode {
 }
 
 function totalOf({ counts }: CountedLocation): string {
-  return (counts.green + counts.yellow + counts.red).toLocaleString();
+  return totalOfLights(counts).toLocaleString();
 }
 
 function lightsOf({ id, counts }: CountedLocation): ReactNode {

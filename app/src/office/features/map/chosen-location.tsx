@@ -1,5 +1,6 @@
 import { Anchor, Button, Group, Stack, Text } from '@mantine/core';
 import { pointOf, type Point } from '@tracking/domain/distance';
+import { WORST_FIRST } from '@tracking/domain/light';
 import type { StatusCounts } from '@tracking/domain/schemas/asset';
 import type { NamedLocation } from '@tracking/domain/schemas/location';
 import type { ReactNode } from 'react';
@@ -15,7 +16,6 @@ import { Tag } from '../../ui/tag.tsx';
 import { Popup } from './leaflet/popup.tsx';
 import { Frame } from './leaflet/viewport.ts';
 import { MapCard, NotLoaded } from './map-card.tsx';
-import { WORST_FIRST } from './pins.ts';
 
 interface ChosenLocationProps {
   id: string;

@@ -1,7 +1,6 @@
+import { WORST_FIRST } from '@tracking/domain/light';
 import type { Pin } from '@tracking/domain/schemas/map';
 import type { Status } from '@tracking/domain/schemas/tracking';
-
-export const WORST_FIRST: Status[] = ['red', 'yellow', 'green'];
 
 /** With no status, all of them. */
 export function pinsWith(status: Status | undefined, pins: Pin[]): Pin[] {

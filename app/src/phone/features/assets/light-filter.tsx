@@ -1,9 +1,11 @@
+import { totalOfLights } from '@tracking/domain/light';
 import type { StatusCounts } from '@tracking/domain/schemas/asset';
 import { statusSchema, type Status } from '@tracking/domain/schemas/tracking';
+import { STATUS_NAMES } from '@tracking/domain/status-names';
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { radius, space } from '../../../common/tokens.ts';
-import { STATUS_ICONS, STATUS_NAMES } from '../../ui/light.tsx';
+import { STATUS_ICONS } from '../../ui/light.tsx';
 import { Text } from '../../ui/text.tsx';
 import { TOUCH_TARGET, usePalette } from '../../ui/theme.ts';
 
@@ -15,7 +17,7 @@ interface LightFilterProps {
 }
 
 export function LightFilter({ counts, selected, onSelect }: LightFilterProps): ReactNode {
-  const total = counts.green + counts.yellow + counts.red;
+  const total = totalOfLights(counts);
   return (
     <View style={styles.chips}>
       {[null, ...statusSchema.options].map((status) => (

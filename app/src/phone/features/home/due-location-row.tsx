@@ -1,5 +1,5 @@
 import { formatDistance, metersBetween, pointOf, type Point } from '@tracking/domain/distance';
-import type { Status } from '@tracking/domain/schemas/tracking';
+import { WORST_FIRST } from '@tracking/domain/light';
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import type { DueLocation } from '../../store/cache/read-due-list.ts';
@@ -7,8 +7,6 @@ import { Badge, BadgeRow } from '../../ui/badge.tsx';
 import { STATUS_ICONS } from '../../ui/light.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { placeName } from '../../ui/place-name.ts';
-
-const WORST_FIRST: Status[] = ['red', 'yellow', 'green'];
 
 interface DueLocationRowProps {
   location: DueLocation;

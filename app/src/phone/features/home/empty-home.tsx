@@ -1,3 +1,4 @@
+import { totalOfLights } from '@tracking/domain/light';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
@@ -25,7 +26,7 @@ export function EmptyHome({ home, filter }: EmptyHomeProps): ReactNode {
       />
     );
   }
-  if (view.route === null && counts.green + counts.yellow + counts.red === 0) {
+  if (view.route === null && totalOfLights(counts) === 0) {
     return <EmptyState icon={ScanBarcode} title="No assets yet. Scan a sticker to begin." />;
   }
   if (filter === 'due') {

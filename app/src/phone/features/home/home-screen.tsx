@@ -1,3 +1,4 @@
+import { STATUS_NAMES } from '@tracking/domain/status-names';
 import { useRouter } from 'expo-router';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import Zap from 'lucide-react-native/icons/zap';
@@ -11,7 +12,6 @@ import type { LightFilter } from '../../store/cache/read-assets.ts';
 import { readValue, valueStatement, type DueListView } from '../../store/cache/saved-values.ts';
 import { readHome } from '../../store/read-home.ts';
 import { Button, ButtonRow } from '../../ui/button.tsx';
-import { STATUS_NAMES } from '../../ui/light.tsx';
 import { QueryFallback } from '../../ui/query-fallback.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { Text } from '../../ui/text.tsx';

@@ -1,10 +1,11 @@
 import type { StatusCounts } from '@tracking/domain/schemas/asset';
 import { statusSchema, type Status } from '@tracking/domain/schemas/tracking';
+import { STATUS_NAMES } from '@tracking/domain/status-names';
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { radius, space } from '../../../common/tokens.ts';
 import type { LightFilter } from '../../store/cache/read-assets.ts';
-import { STATUS_ICONS, STATUS_NAMES } from '../../ui/light.tsx';
+import { STATUS_ICONS } from '../../ui/light.tsx';
 import { Text } from '../../ui/text.tsx';
 import { usePalette } from '../../ui/theme.ts';
 
