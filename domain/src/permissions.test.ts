@@ -1,20 +1,13 @@
 import { expect, test } from 'vitest';
-import { can, type Action } from './permissions.ts';
+import { can, NO_GRANTS, type Action } from './permissions.ts';
 import type { Grants } from './schemas/member.ts';
 
-const scanner: Grants = {
-  role: 'member',
-  canAddLocations: false,
-  canModifyAssets: false,
-  canEdit: false,
-};
-
 const MEMBERS: [string, Grants][] = [
-  ['scanner', scanner],
-  ['canAddLocations', { ...scanner, canAddLocations: true }],
-  ['canModifyAssets', { ...scanner, canModifyAssets: true }],
-  ['canEdit', { ...scanner, canEdit: true }],
-  ['admin', { ...scanner, role: 'admin' }],
+  ['scanner', NO_GRANTS],
+  ['canAddLocations', { ...NO_GRANTS, canAddLocations: true }],
+  ['canModifyAssets', { ...NO_GRANTS, canModifyAssets: true }],
+  ['canEdit', { ...NO_GRANTS, canEdit: true }],
+  ['admin', { ...NO_GRANTS, role: 'admin' }],
 ];
 
 test.each<[Action, string[]]>([

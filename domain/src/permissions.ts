@@ -18,6 +18,14 @@ const ALLOWED_BY = {
   administer: [],
 } satisfies Record<string, Grant[]>;
 
+/** A member who only scans. */
+export const NO_GRANTS: Grants = {
+  role: 'member',
+  canEdit: false,
+  canAddLocations: false,
+  canModifyAssets: false,
+};
+
 export type Action = keyof typeof ALLOWED_BY;
 
 export function can(member: Grants, action: Action): boolean {

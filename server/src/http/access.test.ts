@@ -1,4 +1,4 @@
-import { can } from '@tracking/domain/permissions';
+import { can, NO_GRANTS } from '@tracking/domain/permissions';
 import type { Grants } from '@tracking/domain/schemas/member';
 import { beforeAll, describe, expect, test } from 'vitest';
 import type { Reply } from '../../testing/call-api.ts';
@@ -9,24 +9,17 @@ import { ROUTES } from '../../testing/route-table.ts';
 import { createFixture, type Fixture } from '../../testing/routes/fixture.ts';
 import { server } from '../../testing/server-of-this-file.ts';
 
-const SCANNER: Grants = {
-  role: 'member',
-  canAddLocations: false,
-  canModifyAssets: false,
-  canEdit: false,
-};
-
 /** From the fewest permissions to the most. */
 const MEMBERS: Grants[] = [
-  SCANNER,
-  { ...SCANNER, canAddLocations: true },
-  { ...SCANNER, canModifyAssets: true },
-  { ...SCANNER, canEdit: true },
-  { ...SCANNER, canAddLocations: true, canModifyAssets: true },
-  { ...SCANNER, canAddLocations: true, canEdit: true },
-  { ...SCANNER, canModifyAssets: true, canEdit: true },
-  { ...SCANNER, canAddLocations: true, canModifyAssets: true, canEdit: true },
-  { ...SCANNER, role: 'admin' },
+  NO_GRANTS,
+  { ...NO_GRANTS, canAddLocations: true },
+  { ...NO_GRANTS, canModifyAssets: true },
+  { ...NO_GRANTS, canEdit: true },
+  { ...NO_GRANTS, canAddLocations: true, canModifyAssets: true },
+  { ...NO_GRANTS, canAddLocations: true, canEdit: true },
+  { ...NO_GRANTS, canModifyAssets: true, canEdit: true },
+  { ...NO_GRANTS, canAddLocations: true, canModifyAssets: true, canEdit: true },
+  { ...NO_GRANTS, role: 'admin' },
 ];
 
 // For reads, and for the requests that must change nothing.

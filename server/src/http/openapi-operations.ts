@@ -1,8 +1,7 @@
 import { STATUS_CODES } from 'node:http';
 import { GRANTS } from '@tracking/domain/member-words';
-import { can } from '@tracking/domain/permissions';
+import { can, NO_GRANTS } from '@tracking/domain/permissions';
 import { errorSchema } from '@tracking/domain/schemas/error';
-import type { Grants } from '@tracking/domain/schemas/member';
 import type { FastifySchema, RouteOptions } from 'fastify';
 import type { OpenAPIV3_1 } from 'openapi-types';
 import { z, type ZodType } from 'zod';
@@ -23,13 +22,6 @@ interface Reply {
 
 const JSON_TYPE = 'application/json';
 
-const SCANNER: Grants = {
-  role: 'member',
-  canEdit: false,
-  canAddLocations: false,
-  canModifyAssets: false,
-};
-
 /** The route's own schema, with what all routes share: access, the error shape and a group. */
 export function describeRoute({ url, schema = {}, config = {} }: RouteOptions): FastifySchema {
   const access = accessOf(config);
@@ -48,7 +40,7 @@ function whoMayCall(access: Access): string {
   if (access === 'public') return 'anyone, with no token';
   if (access === 'member') return 'every member';
 
-  const grants = GRANTS.filter(({ grant }) => can({ ...SCANNER, [grant]: true }, access));
+  const grants = GRANTS.filter(({ grant }) => can({ ...NO_GRANTS, [grant]: true }, access));
   if (grants.length === 0) return 'administrators';
   const names = grants.map(({ grant }) => `\`${grant}\``);
   return `administrators, and members with ${names.join(' or ')}`;

@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { TextInput } from '@mantine/core';
+import { NO_GRANTS } from '@tracking/domain/permissions';
 import { inviteSchema, type SentInvite } from '@tracking/domain/schemas/auth';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
@@ -9,7 +10,6 @@ import { Dialog } from '../../ui/dialog.tsx';
 import { useFocusReturn } from '../../ui/focus.ts';
 import { InviteLinkDialog } from './invite-link-dialog.tsx';
 import { PermissionFields } from './permission-fields.tsx';
-import { NO_GRANTS } from './roles.ts';
 
 export function InviteDialog({ onClose }: { onClose: () => void }): ReactNode {
   useFocusReturn();

@@ -1,9 +1,10 @@
 import { Checkbox, Fieldset, Radio, Stack } from '@mantine/core';
 import { GRANTS } from '@tracking/domain/member-words';
+import { NO_GRANTS } from '@tracking/domain/permissions';
 import type { Grants } from '@tracking/domain/schemas/member';
 import type { ReactNode } from 'react';
 import { grantedAbilitiesOf } from '../../../common/abilities.ts';
-import { NO_GRANTS, roleOf, ROLES } from './roles.ts';
+import { roleOf, ROLES } from './roles.ts';
 
 const AS_A_LABEL = { legend: { fontWeight: 600 } };
 

@@ -1,13 +1,7 @@
 import { kindOfRole, ROLE_NAMES } from '@tracking/domain/member-words';
+import { NO_GRANTS } from '@tracking/domain/permissions';
 import type { Grants } from '@tracking/domain/schemas/member';
 import { OF_EVERY_MEMBER } from '../../../common/abilities.ts';
-
-export const NO_GRANTS: Grants = {
-  role: 'member',
-  canEdit: false,
-  canAddLocations: false,
-  canModifyAssets: false,
-};
 
 /** A name for a set of grants. The server knows only administrators, members and their grants. */
 interface Role {
