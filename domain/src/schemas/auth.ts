@@ -10,7 +10,14 @@ const password = z
   .min(1, 'Enter your password.')
   .max(256, 'Use at most 256 characters.');
 
-const newPassword = password.min(8, 'Use at least 8 characters.');
+const MIN_PASSWORD_LENGTH = 8;
+
+export const NEW_PASSWORD_HINT = `At least ${MIN_PASSWORD_LENGTH} characters.`;
+
+const newPassword = password.min(
+  MIN_PASSWORD_LENGTH,
+  `Use at least ${MIN_PASSWORD_LENGTH} characters.`,
+);
 
 export const email = requiredText(254)
   .toLowerCase()

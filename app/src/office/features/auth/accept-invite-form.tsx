@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { Anchor, Button, Checkbox, PasswordInput, Stack, TextInput } from '@mantine/core';
 import {
   acceptanceSchema,
+  NEW_PASSWORD_HINT,
   type Acceptance,
   type OpenInvite,
   type Session,
@@ -17,7 +18,7 @@ import { Problem } from '../../ui/problem.tsx';
 
 const NEW_PASSWORD = {
   label: 'Choose a password',
-  description: 'At least 8 characters.',
+  description: NEW_PASSWORD_HINT,
   autoComplete: 'new-password',
 };
 

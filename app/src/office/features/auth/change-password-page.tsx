@@ -1,6 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { Anchor, Button, Group, PasswordInput, Stack, TextInput } from '@mantine/core';
-import { passwordChangeSchema, type PasswordChange } from '@tracking/domain/schemas/auth';
+import {
+  NEW_PASSWORD_HINT,
+  passwordChangeSchema,
+  type PasswordChange,
+} from '@tracking/domain/schemas/auth';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { showFailure } from '../../../common/form-errors.ts';
@@ -50,7 +54,7 @@ export default function ChangePasswordPage(): ReactNode {
         />
         <PasswordInput
           label="New password"
-          description="At least 8 characters."
+          description={NEW_PASSWORD_HINT}
           autoComplete="new-password"
           error={errors.password?.message}
           {...form.register('password')}

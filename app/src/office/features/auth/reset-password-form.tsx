@@ -1,6 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { Button, PasswordInput, Stack, TextInput } from '@mantine/core';
-import { passwordResetSchema, type PasswordReset } from '@tracking/domain/schemas/auth';
+import {
+  NEW_PASSWORD_HINT,
+  passwordResetSchema,
+  type PasswordReset,
+} from '@tracking/domain/schemas/auth';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { showFailure } from '../../../common/form-errors.ts';
@@ -38,7 +42,7 @@ export function ResetPasswordForm({ token, email, onReset }: ResetPasswordFormPr
         <TextInput label="E-mail" autoComplete="username" variant="filled" value={email} readOnly />
         <PasswordInput
           label="New password"
-          description="At least 8 characters."
+          description={NEW_PASSWORD_HINT}
           autoComplete="new-password"
           autoFocus
           error={errors.password?.message}

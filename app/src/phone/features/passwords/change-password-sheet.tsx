@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { passwordChangeSchema } from '@tracking/domain/schemas/auth';
+import { NEW_PASSWORD_HINT, passwordChangeSchema } from '@tracking/domain/schemas/auth';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { showFailure } from '../../../common/form-errors.ts';
@@ -71,7 +71,7 @@ export function ChangePasswordSheet({ onChanged, onCancel }: ChangePasswordSheet
           control={form.control}
           name="password"
           label="New password"
-          hint="At least 8 characters."
+          hint={NEW_PASSWORD_HINT}
           secureTextEntry={isHidden}
           autoComplete="new-password"
           autoCapitalize="none"
