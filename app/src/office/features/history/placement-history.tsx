@@ -1,6 +1,7 @@
 import { Stack, Text } from '@mantine/core';
 import { describeDeletion } from '@tracking/domain/delete-reasons';
 import type { Stay } from '@tracking/domain/schemas/history';
+import { startOfStay } from '@tracking/domain/stay-start';
 import MapPin from 'lucide-react/icons/map-pin';
 import type { ReactNode } from 'react';
 import { formatCalendarDate } from '../../../common/calendar-date.ts';
@@ -72,14 +73,16 @@ function placeOf(stay: Stay): ReactNode {
   );
 }
 
-function startOf({ movedInAt, movedOutAt, assetAddedAt }: Stay): ReactNode {
-  if (movedInAt !== null) {
-    return <DayAndCause day={<CompanyTime instant={movedInAt} dateOnly />}>Moved here</DayAndCause>;
+function startOf(stay: Stay): ReactNode {
+  const { at, cause } = startOfStay(stay);
+  if (at === null) {
+    return (
+      <DayAndCause day={cause}>
+        Added <CompanyTime instant={stay.assetAddedAt} dateOnly />
+      </DayAndCause>
+    );
   }
-  const added = <CompanyTime instant={assetAddedAt} dateOnly />;
-  const leftBeforeItWasAdded = movedOutAt !== null && movedOutAt < assetAddedAt;
-  if (leftBeforeItWasAdded) return <DayAndCause day="Assumed">Added {added}</DayAndCause>;
-  return <DayAndCause day={added}>Added; assumed here before</DayAndCause>;
+  return <DayAndCause day={<CompanyTime instant={at} dateOnly />}>{cause}</DayAndCause>;
 }
 
 function endOf(stay: Stay): ReactNode {

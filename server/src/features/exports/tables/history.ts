@@ -10,6 +10,7 @@ import type {
   Stay,
 } from '@tracking/domain/schemas/history';
 import type { Scan } from '@tracking/domain/schemas/scan';
+import { startOfStay } from '@tracking/domain/stay-start';
 import { listChanges, matchingChanges } from '../../history/list-changes.ts';
 import { listStayIds, readStays } from '../../history/list-stays.ts';
 import { listScans, matchingScans } from '../../scans/list-scans.ts';
@@ -41,8 +42,8 @@ const STAY: Column<Stay>[] = [
   text(FIELD_LABELS.code, (stay) => stay.assetCode),
   text('Asset', (stay) => stay.assetName),
   ...PLACE,
-  time('From', (stay) => startOf(stay).at),
-  text('How it began', (stay) => startOf(stay).cause),
+  time('From', (stay) => startOfStay(stay).at),
+  text('How it began', (stay) => startOfStay(stay).cause),
   time('Until', (stay) => stay.movedOutAt),
   text('How it ended', endOf),
   text('Next account', (stay) => stay.nextAccountName),
@@ -83,16 +84,6 @@ export function changeTable(
       listChanges(db, company, { ...query, ...page }),
     ),
   };
-}
-
-function startOf({ movedInAt, movedOutAt, assetAddedAt }: Stay): {
-  at: string | null;
-  cause: string;
-} {
-  if (movedInAt !== null) return { at: movedInAt, cause: 'Moved here' };
-  const leftBeforeItWasAdded = movedOutAt !== null && movedOutAt < assetAddedAt;
-  if (leftBeforeItWasAdded) return { at: null, cause: 'Assumed' };
-  return { at: assetAddedAt, cause: 'Added; assumed here before' };
 }
 
 function endOf({ movedOutAt, deleteReason }: Stay): string {
