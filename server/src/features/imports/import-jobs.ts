@@ -1,19 +1,17 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { ImportChoices } from '@tracking/domain/schemas/import';
-import { addDays } from '@tracking/domain/time';
 import type { FastifyBaseLogger } from 'fastify';
 import { fromKysely, type Job, type PgBoss } from 'pg-boss';
 import { errors } from '../../errors.ts';
 import { outlastOutages } from '../../jobs/outlast-outages.ts';
 import { logFailures } from '../../logs/log-failures.ts';
 import type { Services } from '../../services.ts';
+import { clearOldImports } from './clear-old-imports.ts';
 import { commitImport } from './commit-import.ts';
 import { lockImport, updateImport, type ImportKey } from './stored-imports.ts';
 
 const COMMIT_QUEUE = 'commit-import';
 const CLEAR_QUEUE = 'clear-imports';
-
-const DAYS_KEPT = 7;
 
 // By the heartbeat, another server takes over the job of one that died and stays down.
 const COMMITS = { retryLimit: 2, retryDelay: 1, heartbeatSeconds: 30, expireInSeconds: 4 * 3600 };
@@ -91,16 +89,4 @@ export function createImportJobs(
 
     pause: () => pausing.abort(),
   };
-}
-
-/** Removes old imports with their files and rows. The records that they made stay. */
-export async function clearOldImports({
-  db,
-  clock,
-}: Pick<Services, 'db' | 'clock'>): Promise<void> {
-  await db
-    .deleteFrom('imports')
-    .where('createdAt', '<', addDays(clock.now(), -DAYS_KEPT))
-    .where('state', '!=', 'running')
-    .execute();
 }

@@ -11,7 +11,6 @@ import {
 } from '../../../testing/imports.ts';
 import { storedRowsOf } from '../../../testing/route-requests.ts';
 import { server } from '../../../testing/server-of-this-file.ts';
-import { clearOldImports } from './import-jobs.ts';
 
 const AMBIGUOUS_DATE = ['Code,Name,Purchase date', 'BR-001,Brewer,03/04/2024'];
 
@@ -153,18 +152,4 @@ test('the rejected rows, once fixed, can be uploaded again', async () => {
   await importList(admin, 'assets', [rejected.replace('B1', 'BR-001')]);
 
   expect(await admin.list('/assets')).toMatchObject([{ code: 'BR-001', costCents: 1249_50 }]);
-});
-
-test.each([
-  [6, 1],
-  [8, 0],
-])('after %i days, %i import is left, and its asset stays', async (days, left) => {
-  const { admin } = await emptyCompany();
-  await importList(admin, 'assets', brewerList(1));
-  server.clock.daysAhead = days;
-
-  await clearOldImports(server);
-
-  expect(await admin.list('/import')).toHaveLength(left);
-  expect(await admin.list('/assets')).toHaveLength(1);
 });
