@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import { companyWithOneAsset, emptyCompany } from '../server/testing/companies.ts';
-import { daysAgo, metersNorthOf, PIN } from '../server/testing/values.ts';
+import { daysAgo, FAR_AWAY, metersNorthOf } from '../server/testing/values.ts';
 import { axeFindings } from './support/axe.ts';
 import {
   button,
@@ -13,7 +13,6 @@ import {
 } from './support/office.ts';
 import { test } from './support/test.ts';
 
-const FAR_AWAY = metersNorthOf(PIN, 1000);
 const TAGS = '/attention?group=unknown-tags';
 
 /** Harbor Café's brewer, last seen 40 m from the Kitchen of another account. */

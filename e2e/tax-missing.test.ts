@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
+import { BREWER, companyWithBrewer } from '../server/testing/tax.ts';
 import { button, link } from './support/office.ts';
-import { companyWithBrewer, confirm, FIGURES, headline, openTax } from './support/tax-page.ts';
+import { confirm, headline, openTax } from './support/tax-page.ts';
 import { test } from './support/test.ts';
 
 test('a total to which no asset can add is unknown, not 0', async ({ page }) => {
@@ -19,7 +20,7 @@ test('a missing life is filled in for all that match the search, and no others',
   page,
 }) => {
   const { admin, location } = await companyWithBrewer({ usefulLifeYears: null });
-  await admin.addAsset(location, { ...FIGURES, name: 'Urn', usefulLifeYears: null });
+  await admin.addAsset(location, { ...BREWER, name: 'Urn', usefulLifeYears: null });
   await openTax(page, admin, 'year=2024');
 
   await link(page, '2 assets without a useful life').click();
@@ -36,7 +37,7 @@ test('a missing life is filled in for all that match the search, and no others',
 
 test('a missing cost is filled in for the selected asset', async ({ page }) => {
   const { admin, location } = await companyWithBrewer({ costCents: null });
-  await admin.addAsset(location, { ...FIGURES, name: 'Urn', costCents: null });
+  await admin.addAsset(location, { ...BREWER, name: 'Urn', costCents: null });
   await openTax(page, admin, 'year=2024&part=missing');
 
   await page.getByLabel('Select Brewer BR-001').check();
@@ -49,7 +50,7 @@ test('a missing cost is filled in for the selected asset', async ({ page }) => {
 
 test('a missing rate is filled in without changing the rates that are set', async ({ page }) => {
   const { admin } = await companyWithBrewer();
-  await admin.addAsset(await admin.addLocation(), FIGURES);
+  await admin.addAsset(await admin.addLocation(), BREWER);
   await openTax(page, admin, 'year=2024');
 
   await link(page, '1 location without a rate').click();
@@ -63,7 +64,7 @@ test('a missing rate is filled in without changing the rates that are set', asyn
 test('a filed year does not offer to replace a rate that was set since', async ({ page }) => {
   const { admin } = await companyWithBrewer();
   const depot = await admin.addLocation();
-  await admin.addAsset(depot, FIGURES);
+  await admin.addAsset(depot, BREWER);
   await admin.call('POST', '/tax/filings', { year: 2024 });
   await admin.call('PUT', '/use-tax-rates', { locationIds: [depot.id], useTaxRate: 5 });
 

@@ -1,14 +1,8 @@
 import { expect } from '@playwright/test';
 import { importList } from '../server/testing/imports.ts';
+import { BREWER, companyWithBrewer } from '../server/testing/tax.ts';
 import { button, heading, link } from './support/office.ts';
-import {
-  companyWithBrewer,
-  confirm,
-  FIGURES,
-  headline,
-  openTax,
-  rowCells,
-} from './support/tax-page.ts';
+import { confirm, headline, openTax, rowCells } from './support/tax-page.ts';
 import { test } from './support/test.ts';
 
 const USE_TAX = 'year=2024&part=use-tax';
@@ -27,7 +21,7 @@ test('a location that is marked paid is listed under Payments', async ({ page })
 
 test('one selected asset of a location can be marked as paid to the vendor', async ({ page }) => {
   const { admin, location } = await companyWithBrewer();
-  await admin.addAsset(location, { ...FIGURES, name: 'Urn', costCents: 80_000 });
+  await admin.addAsset(location, { ...BREWER, name: 'Urn', costCents: 80_000 });
   await openTax(page, admin, USE_TAX);
 
   await link(page, 'Harbor Café · Front counter').click();
@@ -42,7 +36,7 @@ test('one selected asset of a location can be marked as paid to the vendor', asy
 
 test('marking all matches paid leaves the other locations unpaid', async ({ page }) => {
   const { admin } = await companyWithBrewer();
-  await admin.addAsset(await admin.addLocation({ name: 'Depot', useTaxRate: 5 }), FIGURES);
+  await admin.addAsset(await admin.addLocation({ name: 'Depot', useTaxRate: 5 }), BREWER);
   await openTax(page, admin, `${USE_TAX}&q=harbor`);
 
   await button(page, 'Mark all matches paid').click();
@@ -90,7 +84,7 @@ test('an undone payment is due again', async ({ page }) => {
 
 test('a location that was partly paid after filing shows what is left', async ({ page }) => {
   const { admin, location, asset } = await companyWithBrewer();
-  await admin.addAsset(location, { ...FIGURES, costCents: 80_000 });
+  await admin.addAsset(location, { ...BREWER, costCents: 80_000 });
   await admin.call('POST', '/tax/filings', { year: 2024 });
   await admin.call('POST', '/tax/payments', { year: 2024, assetIds: [asset.id] });
 

@@ -1,16 +1,9 @@
 import { expect, type Page } from '@playwright/test';
 import { emptyCompany } from '../server/testing/companies.ts';
+import { BREWER, companyWithBrewer } from '../server/testing/tax.ts';
 import { axeFindings } from './support/axe.ts';
 import { button, heading, link, openAs, PHONE_WINDOW } from './support/office.ts';
-import {
-  companyWithBrewer,
-  confirm,
-  FIGURES,
-  headline,
-  openTax,
-  rowCells,
-  totalCells,
-} from './support/tax-page.ts';
+import { confirm, headline, openTax, rowCells, totalCells } from './support/tax-page.ts';
 import { test } from './support/test.ts';
 
 const SALE = { deleteReason: 'sold', disposedOn: '2024-06-15', proceedsCents: 100_000 };
@@ -82,7 +75,7 @@ test('an editor has no Tax page', async ({ page }) => {
 
 test('a category of the roll-forward opens to its assets', async ({ page }) => {
   const { admin, location } = await companyWithBrewer();
-  await admin.addAsset(location, { ...FIGURES, name: 'Mill', category: 'Grinders' });
+  await admin.addAsset(location, { ...BREWER, name: 'Mill', category: 'Grinders' });
   await openTax(page, admin, 'year=2024');
 
   await link(page, 'No category').first().click();
@@ -94,7 +87,7 @@ test('the total cost leads to the closing book value, also when an asset lacks a
   page,
 }) => {
   const { admin, location } = await companyWithBrewer();
-  await admin.addAsset(location, { ...FIGURES, costCents: 50_000, usefulLifeYears: null });
+  await admin.addAsset(location, { ...BREWER, costCents: 50_000, usefulLifeYears: null });
 
   await openTax(page, admin, 'year=2024');
 

@@ -1,14 +1,9 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { dateBetween } from '../testing/dates.ts';
 import { bookValueOn, bookYearOf, scheduleOf } from './depreciation.ts';
 
 const RUNS = { seed: 1, numRuns: 1000 };
-
-function dateBetween(first: string, last: string) {
-  return fc
-    .date({ min: new Date(first), max: new Date(last), noInvalidDate: true })
-    .map((date) => date.toISOString().slice(0, 10));
-}
 
 const keptAsset = fc.oneof(fc.nat(1000), fc.integer({ min: 0, max: 1e10 })).chain((costCents) =>
   fc.record({

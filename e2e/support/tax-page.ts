@@ -1,14 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
-import type { NewAsset } from '@tracking/domain/schemas/asset';
-import { companyWithOneAsset, type CompanyWithOneAsset } from '../../server/testing/companies.ts';
 import type { Person } from '../../server/testing/person.ts';
-
-export const FIGURES = { costCents: 120_000, usefulLifeYears: 5, purchaseDate: '2024-01-01' };
-
-/** The brewer loses 240.00 a year from 2024 on, and owes 106.50 of use tax. */
-export function companyWithBrewer(asset: Partial<NewAsset> = {}): Promise<CompanyWithOneAsset> {
-  return companyWithOneAsset({ location: { useTaxRate: 8.875 }, asset: { ...FIGURES, ...asset } });
-}
 
 /** Starts with the session that the person already has, which is quicker than signing in. */
 export async function openTax(

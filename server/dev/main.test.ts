@@ -4,6 +4,7 @@ import net, { type AddressInfo } from 'node:net';
 import path from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
 import { server } from '../testing/server-of-this-file.ts';
+import { urlWith } from '../testing/values.ts';
 import { COMPANY } from './demo/data/company.ts';
 import { seedDemoCompany } from './demo/seed-demo-company.ts';
 import { isListening } from './ports.ts';
@@ -42,18 +43,20 @@ async function startDev(settings: NodeJS.ProcessEnv = {}) {
   return { ports, output: () => output.trim(), exitCode, stop };
 }
 
-function databaseUrlWith(parameter: string, value: string) {
-  const url = new URL(server.config.databaseUrl);
-  url.searchParams.set(parameter, value);
-  return { DATABASE_URL: url.href };
-}
-
 test.each([
   ['a taken API port', { PORT: takenPort }, /^Port \d+ is taken: .* set PORT .*$/],
   ['a taken office port', { OFFICE_PORT: takenPort }, /^Port .* set OFFICE_PORT .*$/],
   ['a taken preview port', { PREVIEW_PORT: takenPort }, /^Port .* set PREVIEW_PORT .*$/],
-  ['no PostgreSQL', databaseUrlWith('host', import.meta.dirname), /^Can't reach PostgreSQL.*$/],
-  ['a refused login', databaseUrlWith('user', 'no_such_role'), /^PostgreSQL refused the login.*$/],
+  [
+    'no PostgreSQL',
+    { DATABASE_URL: urlWith(server.config.databaseUrl, 'host', import.meta.dirname) },
+    /^Can't reach PostgreSQL.*$/,
+  ],
+  [
+    'a refused login',
+    { DATABASE_URL: urlWith(server.config.databaseUrl, 'user', 'no_such_role') },
+    /^PostgreSQL refused the login.*$/,
+  ],
 ])('%s ends the command with one sentence', async (_situation, settings, sentence) => {
   const dev = await startDev(settings);
 

@@ -6,6 +6,7 @@ import { describe, expect, test } from 'vitest';
 import { findState } from '../src/features/backups/backup-state.ts';
 import { dumpName } from '../src/features/backups/dump-names.ts';
 import { createBackupSite, type BackupSite } from '../testing/backup-site.ts';
+import { urlWith } from '../testing/values.ts';
 
 /** A site after one good backup, and the name of its dump. */
 async function backedUpSite() {
@@ -18,12 +19,6 @@ async function backedUpSite() {
 async function modeOf(...parts: string[]) {
   const { mode } = await fs.stat(path.join(...parts));
   return (mode & 0o777).toString(8);
-}
-
-function databaseUrlWith({ server }: BackupSite, parameter: string, value: string) {
-  const url = new URL(server.config.databaseUrl);
-  url.searchParams.set(parameter, value);
-  return url.href;
 }
 
 /** Puts a dump of the site's database for each of the first days of 2020 into a folder. */
@@ -127,7 +122,9 @@ describe('the command fails, raises the alert and keeps the last good dump alone
     },
     {
       situation: 'the database is down',
-      fault: (site: BackupSite) => ({ DATABASE_URL: databaseUrlWith(site, 'host', site.folder) }),
+      fault: (site: BackupSite) => ({
+        DATABASE_URL: urlWith(site.server.config.databaseUrl, 'host', site.folder),
+      }),
       alert: /Can't reach PostgreSQL/,
     },
   ])('$situation', async ({ fault, alert }) => {
@@ -178,7 +175,7 @@ test("the database's password is in no argument, output or mail", async () => {
 
   const { output } = await site.backUp({
     ...showingArguments,
-    DATABASE_URL: databaseUrlWith(site, 'password', password),
+    DATABASE_URL: urlWith(site.server.config.databaseUrl, 'password', password),
   });
 
   expect(site.alerts()).toEqual([expect.stringContaining('--format=custom')]);

@@ -6,7 +6,7 @@ import { callApi } from '../testing/call-api.ts';
 import { emptyCompany, newCompanyLink } from '../testing/companies.ts';
 import { Person } from '../testing/person.ts';
 import { server } from '../testing/server-of-this-file.ts';
-import { daysAgo, NEW_PASSWORD, newEmail, tokenOf } from '../testing/values.ts';
+import { daysAgo, NEW_PASSWORD, newEmail, tokenOf, urlWith } from '../testing/values.ts';
 
 /** Runs a command to its end, with settings that are right but for those given. */
 function run(file: string, settings: NodeJS.ProcessEnv = {}, args: string[] = []) {
@@ -25,12 +25,6 @@ function run(file: string, settings: NodeJS.ProcessEnv = {}, args: string[] = []
   });
 }
 
-function databaseUrlWith(parameter: string, value: string) {
-  const url = new URL(server.config.databaseUrl);
-  url.searchParams.set(parameter, value);
-  return url.href;
-}
-
 describe('the server refuses to start, in one sentence,', () => {
   test.each([
     ['without a secret', { SESSION_SECRET: '' }, /^Set SESSION_SECRET to .*$/],
@@ -45,12 +39,12 @@ describe('the server refuses to start, in one sentence,', () => {
     ['on a taken port', { PORT: new URL(server.url).port }, /^Port \d+ is taken.*$/],
     [
       'when PostgreSQL is not there',
-      { DATABASE_URL: databaseUrlWith('host', import.meta.dirname) },
+      { DATABASE_URL: urlWith(server.config.databaseUrl, 'host', import.meta.dirname) },
       /^Can't reach PostgreSQL.*$/,
     ],
     [
       'when PostgreSQL refuses the login',
-      { DATABASE_URL: databaseUrlWith('user', 'no_such_role') },
+      { DATABASE_URL: urlWith(server.config.databaseUrl, 'user', 'no_such_role') },
       /^PostgreSQL refused the login.*$/,
     ],
   ])('%s', async (_situation, settings, sentence) => {

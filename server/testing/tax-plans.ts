@@ -1,4 +1,5 @@
 import type { LitAsset, NewAsset } from '@tracking/domain/schemas/asset';
+import { dateBetween } from '@tracking/domain/testing/dates';
 import type { CalendarDate } from '@tracking/domain/time';
 import * as fc from 'fast-check';
 import { newCompanyLink } from './companies.ts';
@@ -19,12 +20,6 @@ interface LocationPlan {
 export interface PlannedCompany {
   admin: Person;
   liveAssets: LitAsset[];
-}
-
-export function dateBetween(first: CalendarDate, last: CalendarDate): fc.Arbitrary<CalendarDate> {
-  return fc
-    .date({ min: new Date(first), max: new Date(last), noInvalidDate: true })
-    .map((date) => date.toISOString().slice(0, 10));
 }
 
 const HALF_THE_TIME = { freq: 2 };

@@ -11,6 +11,9 @@ export const PIN: Point = { lat: 47.6062, lng: -122.3321 };
 
 const METERS_PER_DEGREE_NORTH = 111_195.08;
 
+/** Well outside the default radius around `PIN`. */
+export const FAR_AWAY = metersNorthOf(PIN, 1000);
+
 export type ScanOptions = Partial<ScanInput> & { at?: MaybePoint | null };
 
 export function metersNorthOf({ lat, lng }: MaybePoint, meters: number): Point {
@@ -28,6 +31,12 @@ export function unique(prefix: string): string {
 
 export function newEmail(): string {
   return `${unique('person')}@example.com`;
+}
+
+export function urlWith(address: string, parameter: string, value: string): string {
+  const url = new URL(address);
+  url.searchParams.set(parameter, value);
+  return url.href;
 }
 
 export function tokenOf(link: string): string {

@@ -2,9 +2,7 @@ import type { SightedAsset } from '@tracking/domain/schemas/attention';
 import { describe, expect, test } from 'vitest';
 import { companyWithOneAsset } from '../../../testing/companies.ts';
 import type { Person } from '../../../testing/person.ts';
-import { daysAgo, metersNorthOf, PIN } from '../../../testing/values.ts';
-
-const FAR_AWAY = metersNorthOf(PIN, 1000);
+import { daysAgo, FAR_AWAY, metersNorthOf, PIN } from '../../../testing/values.ts';
 
 async function candidatesOfFirstRow(admin: Person) {
   const [row] = await admin.list<SightedAsset>('/attention/wrong-place');

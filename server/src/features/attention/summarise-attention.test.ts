@@ -1,8 +1,7 @@
 import { expect, test } from 'vitest';
 import { companyWithOneAsset, emptyCompany } from '../../../testing/companies.ts';
-import { daysAgo, metersNorthOf, PIN } from '../../../testing/values.ts';
+import { daysAgo, FAR_AWAY } from '../../../testing/values.ts';
 
-const FAR_AWAY = metersNorthOf(PIN, 1000);
 const NONE = { count: 0, valueCents: 0, unknownCostCount: 0 };
 const EMPTY_GROUPS = {
   wrongPlace: NONE,

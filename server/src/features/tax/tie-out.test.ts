@@ -5,14 +5,10 @@ import type {
 } from '@tracking/domain/schemas/property-tax';
 import type { DifferencePage } from '@tracking/domain/schemas/tax-filing';
 import type { Payment, TaxLocation } from '@tracking/domain/schemas/use-tax';
+import { dateBetween } from '@tracking/domain/testing/dates';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import {
-  anyCompanyPlan,
-  buildCompany,
-  dateBetween,
-  type PlannedCompany,
-} from '../../../testing/tax-plans.ts';
+import { anyCompanyPlan, buildCompany, type PlannedCompany } from '../../../testing/tax-plans.ts';
 import { moveOn, payAll, reportOf, sellOn, taxRowsOf } from '../../../testing/tax.ts';
 
 const RUNS = { seed: 1, numRuns: 4, endOnFailure: true };
