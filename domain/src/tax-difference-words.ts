@@ -1,4 +1,5 @@
-import { changeLineText, describeChange, type Reader } from './change-words.ts';
+import { changeLineText, describeChange } from './change-words.ts';
+import type { Reader } from './field-words.ts';
 import type { Difference } from './schemas/tax-filing.ts';
 import type { TaxAsset } from './schemas/tax.ts';
 
