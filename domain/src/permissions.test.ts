@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { can, NO_GRANTS, type Action } from './permissions.ts';
+import { can, canRecord, NO_GRANTS, type Action } from './permissions.ts';
 import type { Grants } from './schemas/member.ts';
 
 const MEMBERS: [string, Grants][] = [
@@ -21,6 +21,18 @@ test.each<[Action, string[]]>([
   ['administer', ['admin']],
 ])('%s is allowed to %j alone', (action, expected) => {
   const allowed = MEMBERS.filter(([, member]) => can(member, action));
+
+  expect(allowed.map(([name]) => name)).toEqual(expected);
+});
+
+test.each([
+  ['confirm', null, ['scanner', 'canAddLocations', 'canModifyAssets', 'canEdit', 'admin']],
+  ['confirm', false, ['scanner', 'canAddLocations', 'canModifyAssets', 'canEdit', 'admin']],
+  ['confirm', true, ['canModifyAssets', 'admin']],
+  ['move', null, ['canAddLocations', 'canModifyAssets', 'admin']],
+  ['move', true, ['canModifyAssets', 'admin']],
+] as const)('a %s scan with working: %j is allowed to %j alone', (kind, working, expected) => {
+  const allowed = MEMBERS.filter(([, member]) => canRecord(member, { kind, working }));
 
   expect(allowed.map(([name]) => name)).toEqual(expected);
 });

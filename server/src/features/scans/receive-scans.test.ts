@@ -19,6 +19,17 @@ test('a scan that stands twice in one batch is stored once', async () => {
   expect(await scanner.historyOf(asset)).toHaveLength(1);
 });
 
+test('a scan whose id another company has used is no duplicate', async () => {
+  const { scanner, asset } = await companyWithOneAsset();
+  const other = await companyWithOneAsset();
+  const clientId = crypto.randomUUID();
+  await other.scanner.scan(other.asset, { clientId });
+
+  const results = await scanner.send([scanOf(asset, { clientId })]);
+
+  expect(results).toEqual([{ clientId, outcome: 'saved' }]);
+});
+
 test('a bad scan is rejected by its field, and blocks no other', async () => {
   const { scanner, asset } = await companyWithOneAsset();
 

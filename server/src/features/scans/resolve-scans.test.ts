@@ -34,6 +34,17 @@ test('two companies that use one code each scan their own asset', async () => {
   expect(await theirs.admin.allScans()).toMatchObject([{ assetId: theirs.asset.id }]);
 });
 
+test("a move to another company's location is kept as a plain scan", async () => {
+  const { admin, asset, location } = await companyWithOneAsset();
+  const other = await companyWithOneAsset();
+
+  await admin.scan(asset, { kind: 'move', locationId: other.location.id });
+
+  expect(await admin.historyOf(asset)).toMatchObject([
+    { kind: 'confirm', locationId: location.id },
+  ]);
+});
+
 test('a scan stays with the asset the phone named, though its code has changed since', async () => {
   const { admin, asset } = await companyWithOneAsset();
   await admin.edit(`/assets/${asset.id}`, { code: 'NEW-01' });
