@@ -1,10 +1,10 @@
-import type { Session } from '@tracking/domain/schemas/auth';
 import { expect, test } from 'vitest';
 import { callApi } from '../../../testing/call-api.ts';
 import { emptyCompany } from '../../../testing/companies.ts';
+import { accept } from '../../../testing/invites.ts';
 import type { Person } from '../../../testing/person.ts';
 import { resetTokenOf } from '../../../testing/reset-token.ts';
-import { NEW_PASSWORD, PASSWORD, tokenOf } from '../../../testing/values.ts';
+import { NEW_PASSWORD, PASSWORD } from '../../../testing/values.ts';
 
 async function inviteToAnotherCompany({ member }: Person) {
   const { admin } = await emptyCompany();
@@ -12,8 +12,7 @@ async function inviteToAnotherCompany({ member }: Person) {
 }
 
 function leaveAndAccept(link: string, password = PASSWORD) {
-  const body = { token: tokenOf(link), name: 'Nia', password, leaveOtherCompany: true };
-  return callApi<Session>('POST', '/auth/accept', { body });
+  return accept(link, { password, leaveOtherCompany: true });
 }
 
 test('the owner of an address that another company took joins after resetting its password', async () => {
