@@ -39,10 +39,11 @@ export async function getBookValue(
   today: CalendarDate,
 ): Promise<BookValue> {
   const books = currentBooks(db, company, yearOf(today));
-  const live = { ...books, held: books.held.where('disposedOn', 'is', null) };
 
   const total = { bookValueCents: 0, assetCount: 0, lackingCount: 0 };
-  for (const asset of await fetchFigures(live)) {
+  for (const asset of await fetchFigures(books)) {
+    // Not in SQL, where it misleads PostgreSQL into sorting every asset.
+    if (asset.disposedOn !== null) continue;
     total.assetCount += 1;
     if (isDepreciable(asset)) total.bookValueCents += bookValueOn(asset, today);
     else total.lackingCount += 1;

@@ -7,9 +7,11 @@ import type { Books } from './books.ts';
 type Amounts = Record<keyof Effect, number | null>;
 
 export async function addUpAmounts(books: Books): Promise<Amounts> {
-  const { totals } = await addUpBooks(books);
-  const { gainCents } = await addUpDisposals(books);
-  const { useTaxCents } = await addUpUseTax(books);
+  const [{ totals }, { gainCents }, { useTaxCents }] = await Promise.all([
+    addUpBooks(books),
+    addUpDisposals(books),
+    addUpUseTax(books),
+  ]);
   return { ...totals, gainCents, useTaxCents };
 }
 

@@ -55,6 +55,15 @@ test('a corrected rate is no difference where no tax was owed', async () => {
   expect(await admin.list(DIFFERENCES)).toEqual([]);
 });
 
+test('an asset whose cost and rate were both corrected is listed once', async () => {
+  const { admin, asset, location } = await companyThatFiled2025();
+
+  await admin.edit(`/assets/${asset.id}`, { costCents: 160_000 });
+  await admin.edit(`/locations/${location.id}`, { useTaxRate: 10 });
+
+  expect(await admin.get(DIFFERENCES)).toMatchObject({ total: 1, items: [{ id: asset.id }] });
+});
+
 test('a sale backdated into the year is a difference', async () => {
   const { admin, asset } = await companyThatFiled2025();
 

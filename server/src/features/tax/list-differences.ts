@@ -6,27 +6,16 @@ import type {
   DifferencePage,
   DifferenceQuery,
 } from '@tracking/domain/schemas/tax-filing';
-import { sql, type RawBuilder } from 'kysely';
+import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Database } from '../../db/database.ts';
 import { errors } from '../../errors.ts';
 import { decodeCursor, sortKey, toPage } from '../../http/cursor.ts';
 import { currentBooks, filedBooks, onlyAssets, type Books } from './books.ts';
 import { addUpAmounts, effectOf } from './effect.ts';
+import { byCode, findDiffering, type Comparison, type Differing } from './find-differing.ts';
 import { isFiled } from './read-filings.ts';
 import { readTaxAssets } from './read-tax-assets.ts';
-
-/** A filed year, beside what it would be if it were filed today. */
-export interface Comparison {
-  filed: Books;
-  now: Books;
-}
-
-interface Differing {
-  id: string;
-  codeKey: string;
-  isPastCursor: boolean;
-}
 
 const positionSchema = z.tuple([sortKey, id]);
 
@@ -36,9 +25,8 @@ export async function listDifferences(
   { year, cursor, limit }: DifferenceQuery,
 ): Promise<DifferencePage> {
   const comparison = await openComparison(db, company, year);
-  const differing = await findDiffering(comparison, cursor);
-  const rest = differing.filter((row) => row.isPastCursor);
-  const page = toPage(rest, limit, (row) => [row.codeKey, row.id]);
+  const differing = await findDiffering(comparison);
+  const page = toPage(pastCursor(differing, cursor), limit, (row) => [row.codeKey, row.id]);
 
   const allIds = differing.map((row) => row.id);
   const pageIds = page.items.map((row) => row.id);
@@ -61,27 +49,6 @@ export async function openComparison(
     filed: beforePayments(filedBooks(db, company, year)),
     now: beforePayments(currentBooks(db, company, year)),
   };
-}
-
-/** Every asset that differs, by code. */
-export async function findDiffering(
-  { filed, now }: Comparison,
-  cursor?: string,
-): Promise<Differing[]> {
-  const codeKey = sql`coalesce(filed.code_key, now.code_key)`;
-  const isPastCursor = cursor
-    ? sql`(${codeKey}, id) > (${sql.join(decodeCursor(cursor, positionSchema))})`
-    : sql`true`;
-
-  const { rows } = await sql<Differing>`
-    select id, ${codeKey} as code_key, ${isPastCursor} as is_past_cursor
-    from ${whatCounts(filed)} as filed full join ${whatCounts(now)} as now using (id)
-    where filed.facts is distinct from now.facts
-      -- An asset that was tagged since, and has no cost, changes no figure.
-      and (filed.id is not null or now.cost_cents is not null)
-    order by 2, 1
-  `.execute(filed.db);
-  return rows;
 }
 
 export async function readDifferences(
@@ -116,17 +83,8 @@ function beforePayments(books: Books): Books {
   return { ...books, held: books.db.selectFrom(held.as('held')) };
 }
 
-/** A new name or sticker is no difference, and a place or its rate only where tax was owed. */
-function whatCounts({ held, places }: Books): RawBuilder<unknown> {
-  // `offset 0` has PostgreSQL plan this by itself, and so drop the joins that it does not need.
-  return sql`(
-    select held.id, code_key, cost_cents, (
-      category, cost_cents, salvage_cents, useful_life_years, purchase_date,
-      disposed_on, delete_reason, proceeds_cents,
-      case when owed_use_tax then location_id end,
-      case when owed_use_tax then use_tax_rate end
-    ) as facts
-    from ${held.selectAll()} as held join ${places} as place on place.id = location_id
-    offset 0
-  )`;
+function pastCursor(differing: Differing[], cursor: string | undefined): Differing[] {
+  if (!cursor) return differing;
+  const [codeKey, lastId] = decodeCursor(cursor, positionSchema);
+  return differing.filter((asset) => byCode(asset, { codeKey, id: lastId }) > 0);
 }

@@ -1,36 +1,41 @@
 import type { Page } from '@tracking/domain/schemas/page';
 import type { TaxLocationQuery, TaxPlace } from '@tracking/domain/schemas/use-tax';
-import { sql, type Expression, type SqlBool } from 'kysely';
+import { sql, type Expression, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import { z } from 'zod';
 import { containing } from '../../db/conditions.ts';
+import type { DB } from '../../db/tables.ts';
 import { decodeCursor, sortKey, toPage } from '../../http/cursor.ts';
-import type { Books } from './books.ts';
+import type { Books, Place } from './books.ts';
 
 type PlaceQuery = Omit<TaxLocationQuery, 'year'>;
 
 const positionSchema = z.tuple([sortKey, sortKey]);
 
-/** A page of the places with these ids, in the order of their accounts. */
-export async function listPlaces(
+/** With what it is sorted by. */
+export type Keyed<Item> = Item & Pick<Place, 'accountKey' | 'nameKey'>;
+
+/** The places past the cursor, in the order of their accounts. */
+export function selectPlaces(
   { db, places }: Pick<Books, 'db' | 'places'>,
-  ids: Expression<{ locationId: string }>,
-  { cursor, limit, ...filter }: PlaceQuery,
-): Promise<Page<TaxPlace>> {
-  let page = db
+  { cursor, ...filter }: Omit<PlaceQuery, 'limit'>,
+): SelectQueryBuilder<DB & { place: Place }, 'place', Keyed<TaxPlace>> {
+  const matching = db
     .selectFrom(places.as('place'))
     .select(['id', 'name', 'accountId', 'accountName', 'address', 'useTaxRate'])
     .select(['accountKey', 'nameKey'])
-    .where(sql<SqlBool>`place.id in ${ids}`)
     .where(matchesPlaceFilter(filter))
     .orderBy('accountKey')
-    .orderBy('nameKey')
-    .limit(limit + 1);
-  if (cursor) {
-    const last = sql.join(decodeCursor(cursor, positionSchema));
-    page = page.where(sql<SqlBool>`(account_key, name_key) > (${last})`);
-  }
+    .orderBy('nameKey');
+  if (!cursor) return matching;
 
-  const rows = await page.execute();
+  const last = sql.join(decodeCursor(cursor, positionSchema));
+  return matching.where(sql<SqlBool>`(account_key, name_key) > (${last})`);
+}
+
+export function toPlacePage<Item>(
+  rows: Keyed<Item>[],
+  limit: number,
+): Page<Omit<Keyed<Item>, 'accountKey' | 'nameKey'>> {
   const { items, nextCursor } = toPage(rows, limit, (row) => [row.accountKey, row.nameKey]);
   return { items: items.map(({ accountKey, nameKey, ...place }) => place), nextCursor };
 }

@@ -98,3 +98,13 @@ test('assets are listed by place and then by code, with storage first', async ()
     { code: 'BR-001' },
   ]);
 });
+
+test('a run of empty locations does not end the list', async () => {
+  const { admin } = await companyWithBrewer();
+  await admin.addAsset(await admin.addLocation({ name: 'Attic' }));
+  for (const name of ['Barn', 'Cellar', 'Depot']) await admin.addLocation({ name });
+
+  const listed = await admin.listAllPages('/tax/property/locations?date=2025-01-01&limit=1');
+
+  expect(listed).toMatchObject([{ name: 'Attic' }, { name: 'Front counter' }]);
+});

@@ -4,7 +4,7 @@ import { anyOf } from '../../db/conditions.ts';
 import { selectUnpaid, totalsOf, type UnpaidGroup } from './add-up-use-tax.ts';
 import type { Books } from './books.ts';
 import { IS_IN_GROUP } from './filter-held.ts';
-import { listPlaces } from './list-places.ts';
+import { selectPlaces, toPlacePage } from './list-places.ts';
 
 const UNKNOWN_TAX = {
   useTaxCents: null,
@@ -16,10 +16,14 @@ const UNKNOWN_TAX = {
 /** The locations where use tax is due. */
 export async function listTaxLocations(
   books: Books,
-  query: Omit<TaxLocationQuery, 'year'>,
+  { limit, ...query }: Omit<TaxLocationQuery, 'year'>,
 ): Promise<Page<TaxLocation>> {
   const owing = books.held.select('locationId').where(IS_IN_GROUP.unpaid);
-  const { items: places, nextCursor } = await listPlaces(books, owing, query);
+  const rows = await selectPlaces(books, query)
+    .where('place.id', 'in', owing)
+    .limit(limit + 1)
+    .execute();
+  const { items: places, nextCursor } = toPlacePage(rows, limit);
 
   const groups = await selectUnpaid(books)
     .select('place.id')

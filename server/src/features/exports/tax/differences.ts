@@ -1,7 +1,8 @@
 import type { YearQuery } from '@tracking/domain/schemas/tax';
 import type { Difference, Effect } from '@tracking/domain/schemas/tax-filing';
 import { describeDifference } from '@tracking/domain/tax-difference-words';
-import { findDiffering, openComparison, readDifferences } from '../../tax/list-differences.ts';
+import { findDiffering } from '../../tax/find-differing.ts';
+import { openComparison, readDifferences } from '../../tax/list-differences.ts';
 import { money, text, type Column } from '../columns.ts';
 import { rowsByIds } from '../rows.ts';
 import type { ExportContext, Listing } from '../table.ts';

@@ -1,0 +1,74 @@
+import { sql, type Expression, type RawBuilder } from 'kysely';
+import { heldWithPlaces, type Books } from './books.ts';
+import { plannedAlone } from './planned-alone.ts';
+
+/** A filed year, beside what it would be if it were filed today. */
+export interface Comparison {
+  filed: Books;
+  now: Books;
+}
+
+export interface Differing {
+  id: string;
+  codeKey: string;
+}
+
+/** A new name or sticker is no difference. */
+const FIGURES = [
+  'category',
+  'costCents',
+  'salvageCents',
+  'usefulLifeYears',
+  'purchaseDate',
+  'disposedOn',
+  'deleteReason',
+  'proceedsCents',
+];
+
+/** Every asset that differs, by code. The two searches each read the whole year, side by side. */
+export async function findDiffering(comparison: Comparison): Promise<Differing[]> {
+  const found = await Promise.all([withOtherFigures(comparison), withOtherUseTax(comparison)]);
+  const byId = new Map(found.flat().map((asset) => [asset.id, asset]));
+  return [...byId.values()].sort(byCode);
+}
+
+/** The id settles ties, since a disposed asset's code can be in use again. */
+export function byCode(one: Differing, other: Differing): number {
+  if (one.codeKey !== other.codeKey) return one.codeKey < other.codeKey ? -1 : 1;
+  return one.id.localeCompare(other.id, 'en');
+}
+
+async function withOtherFigures({ filed, now }: Comparison): Promise<Differing[]> {
+  const { rows } = await sql<Differing>`
+    select id, coalesce(filed.code_key, now.code_key) as code_key
+    from ${plannedAlone(filed.held.selectAll())} as filed
+      full join ${plannedAlone(now.held.selectAll())} as now using (id)
+    where ${figuresOf('filed')} is distinct from ${figuresOf('now')}
+      -- An asset that was tagged since, and has no cost, changes no figure.
+      and (filed.id is not null or now.cost_cents is not null)
+  `.execute(filed.db);
+  return rows;
+}
+
+function figuresOf(side: keyof Comparison): RawBuilder<unknown> {
+  return sql`(${sql.join(FIGURES.map((figure) => sql.ref(`${side}.${figure}`)))})`;
+}
+
+/** A place and its rate count only where tax was owed. */
+async function withOtherUseTax({ filed, now }: Comparison): Promise<Differing[]> {
+  const ids = sql<string>`(
+    select id from ${owedIn(filed)} as filed full join ${owedIn(now)} as now using (id)
+    where (filed.location_id, filed.use_tax_rate) is distinct from (now.location_id, now.use_tax_rate)
+  )`;
+  return filed.held
+    .select(['id', 'codeKey'])
+    .where('id', '=', sql<string>`any(array${ids})`)
+    .execute();
+}
+
+function owedIn(books: Books): Expression<unknown> {
+  const owed = heldWithPlaces(books)
+    .select(['held.id', 'place.id as locationId', 'useTaxRate'])
+    .where('owedUseTax', '=', true);
+  return plannedAlone(owed);
+}

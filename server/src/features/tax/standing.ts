@@ -1,0 +1,60 @@
+import type { Company } from '@tracking/domain/schemas/company';
+import type { PropertyTotals } from '@tracking/domain/schemas/property-tax';
+import type { CalendarDate } from '@tracking/domain/time';
+import { sql, type Selectable, type SelectQueryBuilder } from 'kysely';
+import type { Database } from '../../db/database.ts';
+import { endOfDate } from '../../db/date-range.ts';
+import type { Assets, DB } from '../../db/tables.ts';
+import { locationOn } from './location-on.ts';
+import { sumFields } from './sum-fields.ts';
+
+type Standing = Pick<
+  Selectable<Assets>,
+  'id' | 'code' | 'codeKey' | 'name' | 'category' | 'serial' | 'purchaseDate' | 'costCents'
+> & { locationId: string; isAssumed: boolean };
+
+export type StandingQuery<Row> = SelectQueryBuilder<DB & { standing: Standing }, 'standing', Row>;
+type PurchaseYear = PropertyTotals['years'][number];
+
+/** What the company held when that day ended, and where. */
+export function standingOn(
+  db: Database,
+  company: Company,
+  date: CalendarDate,
+): StandingQuery<object> {
+  const end = endOfDate(date, company.timeZone);
+  const standing = sql<Standing>`(
+    select id, code, code_key, name, category, serial, purchase_date, cost_cents,
+      ${locationOn(date, company.timeZone)} as location_id,
+      created_at >= ${end} and (assigned_at is null or not exists (
+        select from placements
+        where (company_id, asset_id) = (assets.company_id, assets.id) and placed_at < ${end}
+      )) as is_assumed
+    from assets
+    where company_id = ${company.id}
+      and delete_reason is distinct from 'mistake'
+      and (purchase_date is null or purchase_date <= ${date})
+      and (disposed_on is null or disposed_on > ${date})
+  )`;
+  return db.selectFrom(standing.as('standing'));
+}
+
+export function byPurchaseYear(standing: StandingQuery<object>): StandingQuery<PurchaseYear> {
+  return standing
+    .select(({ fn }) => [
+      sql<number | null>`date_part('year', purchase_date)`.as('year'),
+      fn.countAll<number>().as('assetCount'),
+      fn.sum<number | null>('costCents').as('costCents'),
+      fn.countAll<number>().filterWhere('costCents', 'is', null).as('lackingCostCount'),
+      fn.countAll<number>().filterWhere('isAssumed', 'is', true).as('assumedCount'),
+    ])
+    .groupBy('year')
+    .orderBy('year', (order) => order.desc().nullsLast());
+}
+
+export function withTotal(years: PurchaseYear[]): PropertyTotals {
+  const counts = sumFields({ assetCount: 0, lackingCostCount: 0, assumedCount: 0 }, years);
+  const knownCents = years.reduce((sum, { costCents }) => sum + (costCents ?? 0), 0);
+  const hasNoCost = counts.assetCount > 0 && counts.lackingCostCount === counts.assetCount;
+  return { ...counts, costCents: hasNoCost ? null : knownCents, years };
+}
