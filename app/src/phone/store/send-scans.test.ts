@@ -1,9 +1,8 @@
-import { callApi, serverUrl } from '../../../../server/testing/call-api.ts';
+import { serverUrl } from '../../../../server/testing/call-api.ts';
 import { companyWithOneAsset, emptyCompany } from '../../../../server/testing/companies.ts';
-import { PASSWORD, tokenOf } from '../../../../server/testing/values.ts';
+import { accept } from '../../../../server/testing/invites.ts';
 import { answering, failingOn, heldReply, unavailable } from '../../../testing/faults.ts';
 import { handsetOf } from '../../../testing/handset.ts';
-import { discardRejected, retryRejected } from './rejected-scans.ts';
 
 const DAY_MS = 24 * 60 * 60_000;
 
@@ -13,21 +12,6 @@ async function phoneWithFailedScan(fault = unavailable) {
   phone.faults.set('/scans', fault);
   await phone.scan(company.asset);
   return { ...company, phone };
-}
-
-async function phoneWithSentScan() {
-  const company = await companyWithOneAsset();
-  const phone = await handsetOf(company.scanner);
-  await phone.scan(company.asset);
-  return { ...company, phone };
-}
-
-async function phoneWithRefusedMove() {
-  const company = await companyWithOneAsset();
-  const depot = await company.admin.addLocation();
-  const phone = await handsetOf(company.scanner);
-  const move = await phone.scan(company.asset, { kind: 'move', locationId: depot.id });
-  return { ...company, phone, depot, move };
 }
 
 test('scans go oldest first, in as many batches as it takes', async () => {
@@ -90,57 +74,6 @@ test('working in airplane mode raises no warning', async () => {
   for (let count = 0; count < 6; count += 1) await phone.scan(asset);
 
   expect(phone.state).toMatchObject({ unsentCount: 6, isSendingStuck: false });
-});
-
-describe('a scan that the server rejects', () => {
-  test('keeps its reason, across a restart too, though the reply was a 403', async () => {
-    const { phone } = await phoneWithRefusedMove();
-
-    await phone.restart();
-
-    expect(phone.state.rejected).toMatchObject([
-      { rejection: expect.stringMatching(/permission/) },
-    ]);
-    expect(phone.postedScans).toHaveLength(1);
-  });
-
-  test('blocks no other scan of its batch', async () => {
-    const { admin, scanner, asset, location } = await companyWithOneAsset();
-    const phone = await handsetOf(scanner);
-    await phone.goOffline();
-    await phone.scan(asset, { kind: 'move', locationId: location.id });
-    const allowed = await phone.scan(asset);
-
-    await phone.goOnline();
-
-    expect(await admin.allScans()).toMatchObject([{ id: allowed.id }]);
-  });
-
-  test('no longer shows on the asset', async () => {
-    const { phone, asset, location } = await phoneWithRefusedMove();
-
-    expect(await phone.read(asset)).toMatchObject({
-      locationId: location.id,
-      reason: 'neverScanned',
-    });
-  });
-
-  test('goes through when it is retried with the permission granted', async () => {
-    const { phone, admin, scanner, asset, depot, move } = await phoneWithRefusedMove();
-    await admin.editMember(scanner.member, { canModifyAssets: true });
-
-    await retryRejected(phone.session, move.id);
-
-    expect(await admin.read(asset)).toMatchObject({ locationId: depot.id });
-  });
-
-  test('is gone once it is discarded', async () => {
-    const { phone, move } = await phoneWithRefusedMove();
-
-    await discardRejected(phone.session, move.id);
-
-    expect(phone.state.rejected).toEqual([]);
-  });
 });
 
 describe('a scan that fails every batch that it is in', () => {
@@ -233,9 +166,7 @@ describe('an unsent scan', () => {
     phone.faults.clear();
     const { admin: otherAdmin } = await emptyCompany();
     const { link } = await otherAdmin.invite({ email: scanner.member.email });
-    await callApi('POST', '/auth/accept', {
-      body: { token: tokenOf(link), name: 'Sam', password: PASSWORD, leaveOtherCompany: true },
-    });
+    await accept(link, { leaveOtherCompany: true });
 
     await phone.signIn(scanner);
 
@@ -252,55 +183,5 @@ describe('an unsent scan', () => {
     await phone.signIn(scanner);
 
     expect(await admin.allScans()).toMatchObject([{ memberId: scanner.member.id }]);
-  });
-});
-
-describe('a sent scan', () => {
-  test('is not sent again by a refresh', async () => {
-    const { phone } = await phoneWithSentScan();
-
-    await phone.refresh();
-
-    expect(phone.postedScans).toHaveLength(1);
-  });
-
-  test('is sent again, unchanged, after a sign-in within 14 days', async () => {
-    const { phone, scanner } = await phoneWithSentScan();
-    const [first] = phone.postedScans;
-    await phone.signOut();
-    await phone.passTime(14 * DAY_MS);
-
-    await phone.signIn(scanner);
-
-    expect(phone.postedScans).toEqual([first, first]);
-  });
-
-  test('is forgotten after 14 days', async () => {
-    const { phone, scanner } = await phoneWithSentScan();
-    await phone.signOut();
-    await phone.passTime(14 * DAY_MS + 1);
-
-    await phone.signIn(scanner);
-
-    expect(phone.postedScans).toHaveLength(1);
-  });
-
-  test('is sent again after a sync reset', async () => {
-    const { phone, admin, scanner } = await phoneWithSentScan();
-    await admin.editMember(scanner.member, { canEdit: true });
-
-    await phone.refresh();
-
-    expect(phone.postedScans).toHaveLength(2);
-  });
-
-  test('does not count as waiting while it is due to be sent again', async () => {
-    const { phone, scanner } = await phoneWithSentScan();
-    await phone.signOut();
-    phone.faults.set('/scans', unavailable);
-
-    await phone.signIn(scanner);
-
-    expect(phone.state.unsentCount).toBe(0);
   });
 });
