@@ -4,9 +4,9 @@ export type Instant = string;
 /** A calendar date, `YYYY-MM-DD`. It passes through no time zone. */
 export type CalendarDate = string;
 
-const MINUTE_MS = 60 * 1000;
-const DAY_MS = 24 * 60 * MINUTE_MS;
-const QUARTER_HOUR_MS = 15 * 60 * 1000;
+export const MINUTE_MS = 60 * 1000;
+export const DAY_MS = 24 * 60 * MINUTE_MS;
+const QUARTER_HOUR_MS = 15 * MINUTE_MS;
 
 /** A day is always 24 hours here, also across a change of daylight saving time. */
 export function addDays(instant: Instant, days: number): Instant {

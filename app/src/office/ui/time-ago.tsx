@@ -1,10 +1,8 @@
 import { Tooltip, VisuallyHidden } from '@mantine/core';
 import { useInterval } from '@mantine/hooks';
-import type { Instant } from '@tracking/domain/time';
+import { MINUTE_MS, type Instant } from '@tracking/domain/time';
 import { useState, type ReactNode } from 'react';
 import { formatExactTime, formatTimeAgo } from '../../common/format-time.ts';
-
-const MINUTE_MS = 60_000;
 
 /** "3 days ago", with the exact time on hover or touch, and read out by screen readers. */
 export function TimeAgo({ instant }: { instant: Instant }): ReactNode {

@@ -1,9 +1,8 @@
 import { waitFor } from '@testing-library/react-native';
+import { MINUTE_MS } from '@tracking/domain/time';
 import { companyWithOneAsset } from '../../../../server/testing/companies.ts';
 import { cutAfterRecords, heldReply, wifiSignInPage } from '../../../testing/faults.ts';
 import { Handset, handsetOf } from '../../../testing/handset.ts';
-
-const MINUTE_MS = 60_000;
 
 test('an asset that is deleted in the office leaves the phone', async () => {
   const { admin, scanner, asset } = await companyWithOneAsset();

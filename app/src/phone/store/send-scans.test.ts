@@ -1,10 +1,9 @@
+import { DAY_MS } from '@tracking/domain/time';
 import { serverUrl } from '../../../../server/testing/call-api.ts';
 import { companyWithOneAsset, emptyCompany } from '../../../../server/testing/companies.ts';
 import { accept } from '../../../../server/testing/invites.ts';
 import { answering, failingOn, heldReply, unavailable } from '../../../testing/faults.ts';
 import { handsetOf } from '../../../testing/handset.ts';
-
-const DAY_MS = 24 * 60 * 60_000;
 
 async function phoneWithFailedScan(fault = unavailable) {
   const company = await companyWithOneAsset();

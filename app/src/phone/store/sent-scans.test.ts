@@ -1,8 +1,7 @@
+import { DAY_MS } from '@tracking/domain/time';
 import { companyWithOneAsset } from '../../../../server/testing/companies.ts';
 import { unavailable } from '../../../testing/faults.ts';
 import { handsetOf } from '../../../testing/handset.ts';
-
-const DAY_MS = 24 * 60 * 60_000;
 
 async function phoneWithSentScan() {
   const company = await companyWithOneAsset();

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@tracking/domain/time';
 import type { Column, ColumnType } from './columns.ts';
 import { decimalOfCents } from './decimal-of-cents.ts';
 import { STYLE_OF } from './xlsx-parts.ts';
@@ -9,7 +10,6 @@ export interface Cell {
   style?: keyof typeof STYLE_OF;
 }
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const DAY_ZERO = Date.parse('1899-12-30');
 /** Excel takes 1900 for a leap year, so spreadsheets count the days before this one differently. */
 const FIRST_SURE_DATE = '1900-03-01';

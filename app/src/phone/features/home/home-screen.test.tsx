@@ -1,10 +1,9 @@
 import { screen } from '@testing-library/react-native';
+import { MINUTE_MS } from '@tracking/domain/time';
 import { companyWithOneAsset, emptyCompany } from '../../../../../server/testing/companies.ts';
 import { daysAgo, metersNorthOf } from '../../../../../server/testing/values.ts';
 import { unavailable } from '../../../../testing/faults.ts';
 import { newPhone, phoneOf } from '../../../../testing/phone.tsx';
-
-const MINUTE_MS = 60_000;
 
 test('acceptance check 1: a new company sees the empty message and zero counts', async () => {
   const { scanner } = await emptyCompany();

@@ -1,9 +1,8 @@
+import { DAY_MS } from '@tracking/domain/time';
 import { companyWithOneAsset } from '../../../../../server/testing/companies.ts';
 import { handsetOf } from '../../../../testing/handset.ts';
 import { listByIds } from './read-queue.ts';
 import { listUnknownTags } from './unknown-tags.ts';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 async function withUnknownTag() {
   const company = await companyWithOneAsset();

@@ -1,4 +1,5 @@
 import { withoutNoise, type Cell } from '@tracking/domain/import/cell';
+import { DAY_MS } from '@tracking/domain/time';
 import { format, getFormatFromId, getFormatInfo, isValidFormat, round } from 'numfmt';
 import type { Archive } from './archive.ts';
 
@@ -6,7 +7,6 @@ import type { Archive } from './archive.ts';
 export type NumberStyle = (stored: number) => Cell;
 
 const GENERAL = 'General';
-const DAY_MS = 24 * 60 * 60 * 1000;
 const DAY_ZERO = { from1900: Date.UTC(1899, 11, 30), from1904: Date.UTC(1904, 0, 1) };
 /** Up to here a "date" is an empty formula, a time, or a bare year in a column of dates. */
 const HIGHEST_NON_DATE = 2100;
