@@ -76,6 +76,19 @@ test('an unsent scan is measured again when the pin is corrected', async () => {
   expect(await phone.read(asset)).toMatchObject({ reason: 'wrongPlace' });
 });
 
+test('an unsent move to a site that was deactivated since still shows there', async () => {
+  const { admin, asset } = await companyWithOneAsset();
+  const depot = await admin.addLocation();
+  const phone = await handsetOf(admin);
+  phone.faults.set('/scans', unavailable);
+  await phone.scan(asset, { kind: 'move', locationId: depot.id });
+  await admin.edit(`/locations/${depot.id}`, { active: false });
+
+  await phone.refresh();
+
+  expect(await phone.read(asset)).toMatchObject({ locationId: depot.id });
+});
+
 test('a crash between storing a scan and showing it heals at launch', async () => {
   const { scanner, asset } = await companyWithOneAsset();
   const phone = await handsetOf(scanner);

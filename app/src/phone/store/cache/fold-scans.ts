@@ -55,7 +55,7 @@ function fileScan(scan: NewScan, asset: Asset, places: Map<string, Location>): F
   if (scan.kind !== 'move') return { ...filed, visitedLocationId: scan.locationId };
 
   const target = places.get(scan.locationId ?? '');
-  return target?.active ? { ...filed, locationId: target.id } : { ...filed, kind: 'confirm' };
+  return target ? { ...filed, locationId: target.id } : { ...filed, kind: 'confirm' };
 }
 
 function pinFrom(scan: FiledScan, asset: Asset, place: Location): Point | null {
