@@ -11,9 +11,9 @@ export async function showChanges({ device, owner, state, isClosed }: Session): 
   if (isClosed) return;
 
   const unsynced = await listUnsynced(device.queueDb, owner);
-  const standing = unsynced.filter(({ stage }) => stage !== 'rejected');
-  const unsent = standing.filter(({ stage }) => stage !== 'sent');
-  const scans = standing.map(({ scan }) => scan);
+  const notRejected = unsynced.filter(({ stage }) => stage !== 'rejected');
+  const unsent = notRejected.filter(({ stage }) => stage !== 'sent');
+  const scans = notRejected.map(({ scan }) => scan);
   await applyOwnScans(device.cacheDb, scans);
   await closeTakenTags(device, owner);
 

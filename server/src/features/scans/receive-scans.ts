@@ -8,6 +8,7 @@ import { errors, fieldErrorsOf } from '../../errors.ts';
 import type { Services } from '../../services.ts';
 import { recordScans } from './record-scans.ts';
 
+// Even an invalid scan is answered by its id, or the phone would send it for ever.
 const namedSchema = z.object({ clientId: z.string() });
 
 /** Answers a batch scan by scan, in its order, and records those that are valid, allowed and new. */

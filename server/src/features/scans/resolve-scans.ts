@@ -10,6 +10,7 @@ export interface ResolvedScan extends Omit<NewScan, 'clientId' | 'locationId'> {
   id: string;
   movedToLocationId: string | null;
   visitedLocationId: string | null;
+  /** It may not have been made at the asset's own location, so it must not give that a pin. */
   namedUnknownLocation: boolean;
 }
 

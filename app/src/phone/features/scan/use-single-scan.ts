@@ -62,23 +62,31 @@ export function useSingleScan(fix: Fix | null): SingleScan {
   );
 
   async function read(reading: Reading): Promise<void> {
-    if (step.current !== 'aiming' || (!reading.typed && ignored.has(reading.rawCode))) return;
+    const isStillInView = !reading.typed && ignored.has(reading.rawCode);
+    if (step.current !== 'aiming' || isStillInView) return;
     step.current = 'busy';
     try {
       const asset = await findAssetByCode(session, reading.rawCode);
-      const match = asset && { asset, location: await getLocation(session, asset.locationId) };
-      if (match) session.device.announce(`Found ${match.asset.name}`);
-      // The server has the last word on whether a tag is unknown: its list may be newer.
-      const scanId = match ? null : await save({ ...reading, kind: 'confirm' });
+      if (asset) await showAsset(reading, asset);
+      else await saveUnknownTag(reading);
       setHasSaveFailed(false);
-      if (scanId !== null && canTagNow(session.state.getState())) return openForm(reading, scanId);
-
-      setCard({ reading, match });
-      step.current = 'deciding';
     } catch {
       setHasSaveFailed(true);
       step.current = 'aiming';
     }
+  }
+
+  async function showAsset(reading: Reading, asset: LitAsset): Promise<void> {
+    const location = await getLocation(session, asset.locationId);
+    session.device.announce(`Found ${asset.name}`);
+    openCard(reading, { asset, location });
+  }
+
+  /** As a plain scan, since the server's list may be newer and know the code. */
+  async function saveUnknownTag(reading: Reading): Promise<void> {
+    const scanId = await save({ ...reading, kind: 'confirm' });
+    if (canTagNow(session.state.getState())) openForm(reading, scanId);
+    else openCard(reading, null);
   }
 
   async function decide(decision: Decision): Promise<void> {
@@ -86,7 +94,7 @@ export function useSingleScan(fix: Fix | null): SingleScan {
     step.current = 'busy';
     try {
       await save({ ...card.reading, ...decision, assetId: card.match.asset.id });
-      close(DUPLICATE_MS);
+      closeCard(DUPLICATE_MS);
     } catch {
       setHasSaveFailed(true);
       step.current = 'deciding';
@@ -99,12 +107,17 @@ export function useSingleScan(fix: Fix | null): SingleScan {
     return scanId;
   }
 
+  function openCard(reading: Reading, match: Match | null): void {
+    setCard({ reading, match });
+    step.current = 'deciding';
+  }
+
   function openForm({ rawCode }: Reading, scanId: string): void {
     codeInForm.current = rawCode;
     router.push({ pathname: '/asset-form', params: { scanId } });
   }
 
-  function close(ignoreForMs: number): void {
+  function closeCard(ignoreForMs: number): void {
     if (card) ignored.add(card.reading.rawCode, ignoreForMs);
     setCard(null);
     setHasSaveFailed(false);
@@ -117,7 +130,7 @@ export function useSingleScan(fix: Fix | null): SingleScan {
     hasSaveFailed,
     read: (reading) => void read(reading),
     decide: (decision) => void decide(decision),
-    dismiss: () => close(card?.match ? LOOK_AWAY_MS : DUPLICATE_MS),
+    dismiss: () => closeCard(card?.match ? LOOK_AWAY_MS : DUPLICATE_MS),
   };
 }
 
