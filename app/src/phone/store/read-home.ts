@@ -9,7 +9,7 @@ import {
   type DueLocation,
 } from './cache/read-due-list.ts';
 import type { DueListView } from './cache/saved-values.ts';
-import type { Session } from './session.ts';
+import { isListWhole, type Session } from './session.ts';
 
 interface HomeRequest {
   filter: LightFilter;
@@ -31,7 +31,7 @@ export interface Home {
 
 /** One read, so that the counts, the list and the empty message never disagree. */
 export async function readHome(session: Session, request: HomeRequest): Promise<Home> {
-  const hasWholeList = session.state.getState().updatedAt !== null;
+  const hasWholeList = isListWhole(session.state.getState());
   const wanted = request.view;
   const routes = await listRoutes(session);
   const route = routes.find((name) => name === wanted.route) ?? null;

@@ -4,7 +4,7 @@ import { assetMatcher } from './cache/match-scans.ts';
 import { listScannedAssets } from './cache/read-assets.ts';
 import type { QueuedScan } from './queue/queued-scan.ts';
 import { listByIds } from './queue/read-queue.ts';
-import type { Session } from './session.ts';
+import { isListWhole, type Session } from './session.ts';
 
 /**
  * `elsewhere` is an asset scanned on a visit to a location that it is not assigned to.
@@ -33,7 +33,7 @@ const VERDICT_OF: Record<Status, Verdict> = {
 
 /** What has come of scans that were just made, newest first. */
 export async function readOutcomes(session: Session, scanIds: string[]): Promise<ScanOutcome[]> {
-  const hasWholeList = session.state.getState().updatedAt !== null;
+  const hasWholeList = isListWhole(session.state.getState());
   const queued = await listByIds(session.device.queueDb, scanIds);
   const scans = queued.map(({ scan }) => scan);
   const assetOf = assetMatcher(await listScannedAssets(session, scans));

@@ -10,7 +10,7 @@ export interface SessionState extends Identity {
   revision: number;
   isOnline: boolean;
   activity: 'refreshing' | 'failed' | 'idle';
-  /** Null until the phone has the whole list. Until then, it cannot call a code unknown. */
+  /** When the last whole download ended. */
   updatedAt: Instant | null;
   isClockWrong: boolean;
   unsentCount: number;
@@ -31,4 +31,9 @@ export interface Session {
   /** To be called after any write to the queue or the cache. */
   showChanges: () => Promise<void>;
   close: () => void;
+}
+
+/** Until its first download has ended, the phone cannot call a code unknown. */
+export function isListWhole(state: SessionState): boolean {
+  return state.updatedAt !== null;
 }

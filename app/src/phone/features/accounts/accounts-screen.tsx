@@ -8,6 +8,7 @@ import { useLocalQuery } from '../../hooks/use-local-query.ts';
 import { usePullToRefresh } from '../../hooks/use-pull-to-refresh.ts';
 import { useCan, useSessionState } from '../../hooks/use-session.ts';
 import { listAccounts, readStorageHoldings } from '../../store/cache/browse-accounts.ts';
+import { isListWhole } from '../../store/session.ts';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { NotDownloaded } from '../../ui/not-downloaded.tsx';
 import { QueryFallback } from '../../ui/query-fallback.tsx';
@@ -66,7 +67,7 @@ export function AccountsScreen(): ReactNode {
 
 function NoAccounts({ isSearching }: { isSearching: boolean }): ReactNode {
   const mayAdd = useCan('editAccounts');
-  const hasWholeList = useSessionState(({ updatedAt }) => updatedAt !== null);
+  const hasWholeList = useSessionState(isListWhole);
   if (!hasWholeList) return <NotDownloaded />;
 
   if (isSearching) {

@@ -8,7 +8,7 @@ import { useSession } from '../../hooks/use-session.ts';
 import { findAssetByCode } from '../../store/cache/read-assets.ts';
 import { getLocation } from '../../store/cache/read-locations.ts';
 import type { ScanDraft } from '../../store/record-scan.ts';
-import type { SessionState } from '../../store/session.ts';
+import { isListWhole, type SessionState } from '../../store/session.ts';
 import { createIgnoredCodes, DUPLICATE_MS } from '../scanner/ignored-codes.ts';
 import { saveScan } from '../scanner/save-scan.ts';
 import type { Reading } from '../scanner/viewfinder.tsx';
@@ -135,6 +135,6 @@ export function useSingleScan(fix: Fix | null): SingleScan {
 }
 
 /** Making an asset needs a connection, and the whole list to tell that there is none already. */
-function canTagNow({ member, isOnline, updatedAt }: SessionState): boolean {
-  return can(member, 'editAssets') && isOnline && updatedAt !== null;
+function canTagNow(state: SessionState): boolean {
+  return can(state.member, 'editAssets') && state.isOnline && isListWhole(state);
 }

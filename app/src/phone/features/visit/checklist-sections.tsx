@@ -6,6 +6,7 @@ import { space } from '../../../common/tokens.ts';
 import type { Fix } from '../../device/device.ts';
 import { useSessionState } from '../../hooks/use-session.ts';
 import type { ScanOutcome } from '../../store/scan-outcomes.ts';
+import { isListWhole } from '../../store/session.ts';
 import type { Checklist, ExpectedAsset } from '../../store/visit/read-checklist.ts';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { Notice } from '../../ui/notice.tsx';
@@ -41,7 +42,7 @@ export function ChecklistSections({
   fix,
   children,
 }: ChecklistSectionsProps): ReactNode {
-  const hasWholeList = useSessionState(({ updatedAt }) => updatedAt !== null);
+  const hasWholeList = useSessionState(isListWhole);
   const { data } = checklist;
   // The screen draws again at every fix, and there may be thousands of rows.
   const rows = useMemo(

@@ -2,7 +2,7 @@ import { codeKey } from '@tracking/domain/code';
 import type { NewScan } from '@tracking/domain/schemas/scan';
 import type { Device } from '../../device/device.ts';
 import type { Sql } from '../../device/sql.ts';
-import type { Session } from '../session.ts';
+import { isListWhole, type Session } from '../session.ts';
 import type { Owner } from './queued-scan.ts';
 
 // A scan that named no asset holds its code's key in `open_tag` until the tag is dealt with.
@@ -10,7 +10,7 @@ const OPEN = 'server_url = ? and member_id = ? and open_tag is not null';
 
 /** The latest scan of each code that no asset has, newest first. */
 export async function listUnknownTags({ device, owner, state }: Session): Promise<NewScan[]> {
-  const hasWholeList = state.getState().updatedAt !== null;
+  const hasWholeList = isListWhole(state.getState());
   if (!hasWholeList) return [];
 
   // SQLite takes `scan` from the row that gave the maximum.
