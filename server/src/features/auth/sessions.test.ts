@@ -63,6 +63,19 @@ test('signing out on one device leaves another signed in', async () => {
   expect(await callApi('GET', '/me', { token: other.token })).toMatchObject({ status: 200 });
 });
 
+test('a session from a sign-in that a deactivation overtook is refused', async () => {
+  const { scanner } = await emptyCompany();
+
+  // Such a sign-in stores its session after the deactivation has ended the others.
+  await server.db
+    .updateTable('members')
+    .set({ active: false })
+    .where('id', '=', scanner.member.id)
+    .execute();
+
+  expect(await scanner.attempt('GET', '/me')).toMatchObject({ status: 401 });
+});
+
 test('a token without our signature is refused', async () => {
   const { scanner } = await emptyCompany();
 
