@@ -26,4 +26,7 @@ module.exports = {
   // With a cold cache, a run's first render also compiles much of React Native.
   testTimeout: 600_000,
   maxWorkers: 2,
+  // On a busy machine, a worker of 800 MB takes longer to end than the half second after which
+  // Jest would report a leak.
+  workerGracefulExitTimeout: 10_000,
 };
