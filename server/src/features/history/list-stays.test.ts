@@ -146,6 +146,16 @@ test("a move falls on its day in the company's time zone", async () => {
   expect(await staysOfAsset('from=2025-03-11&to=2025-03-11')).toHaveLength(2);
 });
 
+test('a first stay is listed by when its asset was added, among the moves', async () => {
+  const { admin, asset, depot, move } = await companyWithDepot();
+  const addedToday = await admin.addAsset(depot);
+  await move(depot, MARCH);
+
+  const stays = await admin.list(`/stays?locationId=${depot.id}`);
+
+  expect(stays).toMatchObject([{ assetId: addedToday.id }, { assetId: asset.id }]);
+});
+
 test('pages give every stay once', async () => {
   const { admin, asset, location, depot, move, staysOfAsset } = await companyWithDepot();
   await move(depot, MARCH);

@@ -16,7 +16,7 @@ import { keepPlan } from '../../db/keep-plan.ts';
 import { accountNameAt, nameOf } from '../../db/names.ts';
 import { errors } from '../../errors.ts';
 import { decodeCursor, toPage } from '../../http/cursor.ts';
-import { staysSql } from './stays-sql.ts';
+import { startsSql, staysSql } from './stays-sql.ts';
 
 type Sql = RawBuilder<unknown>;
 type StayRow = Stay & { sortedAt: Instant };
@@ -25,6 +25,9 @@ const positionSchema = z.object({
   sortedAt: z.iso.datetime({ precision: 3 }).refine((time) => time >= '1000'),
   id: z.int(),
 });
+
+/** Works out each asset's stays only when its turn comes, and so none once the page is full. */
+const ONE_BY_ONE = sql`starts.asset_id`;
 
 /** The stays that touch the range of dates, those that began last first. */
 export async function listStays(
@@ -37,7 +40,8 @@ export async function listStays(
   }
   const last = query.cursor ? decodeCursor(query.cursor, positionSchema) : null;
   const isOnPage = last ? [sql`(sorted_at, id) < (${last.sortedAt}, ${last.id})`] : [];
-  const pageOfStays = sql`${matchingStays(company, query, isOnPage)} limit ${query.limit + 1}`;
+  const stays = matchingStays(company, query, isOnPage, ONE_BY_ONE);
+  const pageOfStays = sql`${stays} limit ${query.limit + 1}`;
 
   const { rows } = await sql<StayRow>`${withNames(company.id, pageOfStays)} ${keepPlan}`.execute(
     db,
@@ -52,8 +56,9 @@ export async function listStayIds(
   company: Company,
   filter: HistoryFilter,
 ): Promise<string[]> {
+  const assetIds = placedAssetIds(company.id, subjectConditions(company.id, filter));
   const { rows } = await sql<{ id: string }>`
-    select id::text from (${matchingStays(company, filter, [])}) as stays
+    select id::text from (${matchingStays(company, filter, [], assetIds)}) as stays
     order by sorted_at desc, stays.id desc
   `.execute(db);
   return rows.map(({ id }) => id);
@@ -61,30 +66,43 @@ export async function listStayIds(
 
 /** A stay has the id of the placement that began it. */
 export async function readStays(db: Database, company: Company, ids: string[]): Promise<Stay[]> {
-  const isWanted = sql`id = ${anyOf(ids)}`;
-  const stays = sql`select * from ${staysOfPlaced(company, [isWanted])} as stays where ${isWanted}`;
+  const isWanted = [sql`id = ${anyOf(ids)}`];
+  const stays = matchingStays(company, {}, isWanted, placedAssetIds(company.id, isWanted));
   const { rows } = await withNames(company.id, stays).execute(db);
   return rows;
 }
 
-function matchingStays(company: Company, filter: HistoryFilter, further: Sql[]): Sql {
-  const subject = subjectConditions(company.id, filter);
+/** `assetIds` must name every asset that can have such a stay. It decides only the speed. */
+function matchingStays(
+  company: Company,
+  filter: HistoryFilter,
+  further: Sql[],
+  assetIds: Sql,
+): Sql {
+  const startConditions = [
+    ...subjectConditions(company.id, filter),
+    ...begunBy(filter, company.timeZone),
+    ...further,
+  ];
   return sql`
-    select * from ${staysOfPlaced(company, subject)} as stays
-    where ${allOf([...subject, ...dateConditions(filter, company.timeZone), ...further])}
-    order by sorted_at desc, id desc
+    select stays.*, sorted_at
+    from (
+      select id, asset_id, sorted_at from ${startsSql(company.id)} as starts
+      where ${allOf(startConditions)}
+      order by sorted_at desc, id desc
+    ) as starts
+      join lateral ${staysSql(company, assetIds)} as stays on stays.id = starts.id
+    where ${allOf(notEndedBefore(filter, company.timeZone))}
+    order by sorted_at desc, starts.id desc
   `;
 }
 
-/** Every stay of each asset that has such a placement. */
-function staysOfPlaced(company: Company, conditions: Sql[]): Sql {
-  const assetIds = sql`
-    select asset_id from placements where company_id = ${company.id} and ${allOf(conditions)}
+function placedAssetIds(companyId: string, conditions: Sql[]): Sql {
+  return sql`
+    select asset_id from placements where company_id = ${companyId} and ${allOf(conditions)}
   `;
-  return staysSql(company, assetIds);
 }
 
-/** They fit a placement and a stay alike. */
 function subjectConditions(
   companyId: string,
   { assetId, accountId, locationId }: HistoryFilter,
@@ -100,20 +118,21 @@ function subjectConditions(
   return conditions;
 }
 
-function dateConditions({ from, to }: DateRange, timeZone: string): Sql[] {
-  const conditions: Sql[] = [];
-  if (from) {
-    conditions.push(sql`(moved_out_at is null or moved_out_at > ${startOfDate(from, timeZone)})`);
-    conditions.push(sql`(disposed_on is null or disposed_on >= ${from})`);
-  }
-  if (to) {
-    conditions.push(sql`(moved_in_at is null or moved_in_at < ${endOfDate(to, timeZone)})`);
+function begunBy({ to }: DateRange, timeZone: string): Sql[] {
+  if (!to) return [];
+  return [
+    sql`(placed_at is null or placed_at < ${endOfDate(to, timeZone)})`,
     // Nothing is assumed to have stood anywhere before it was bought.
-    conditions.push(
-      sql`(moved_in_at is not null or purchase_date is null or purchase_date <= ${to})`,
-    );
-  }
-  return conditions;
+    sql`(placed_at is not null or purchase_date is null or purchase_date <= ${to})`,
+  ];
+}
+
+function notEndedBefore({ from }: DateRange, timeZone: string): Sql[] {
+  if (!from) return [];
+  return [
+    sql`(moved_out_at is null or moved_out_at > ${startOfDate(from, timeZone)})`,
+    sql`(disposed_on is null or disposed_on >= ${from})`,
+  ];
 }
 
 function withNames(companyId: string, stays: Sql): RawBuilder<StayRow> {

@@ -2,6 +2,27 @@ import type { Company } from '@tracking/domain/schemas/company';
 import { sql, type RawBuilder } from 'kysely';
 import { endOfDate } from '../../db/date-range.ts';
 
+/** A subquery for every placement, with what is known of the stay that it may begin. */
+export function startsSql(companyId: string): RawBuilder<unknown> {
+  const firstMoveAt = sql`case when assigned_at is not null then (
+    select min(placed_at) from placements as moves
+    where moves.company_id = ${companyId} and moves.asset_id = assets.id
+  ) end`;
+  return sql`(
+    select placements.id, asset_id, placements.location_id, placed_at, purchase_date,
+      coalesce(placed_at, first_known_at) as sorted_at
+    from placements left join lateral (
+      -- A move can be backdated to before the asset was added.
+      select purchase_date, least(created_at, ${firstMoveAt}) as first_known_at
+      from assets
+      where placed_at is null and assets.company_id = ${companyId} and assets.id = asset_id
+      -- With a limit, PostgreSQL looks up the asset only for a first placement.
+      limit 1
+    ) as asset on true
+    where placements.company_id = ${companyId}
+  )`;
+}
+
 /** A subquery for every stay of these assets, made from their placements. */
 export function staysSql(company: Company, assetIds: RawBuilder<unknown>): RawBuilder<unknown> {
   return sql`(
@@ -9,7 +30,7 @@ export function staysSql(company: Company, assetIds: RawBuilder<unknown>): RawBu
     with effective as (
       select distinct on (asset_id, placed_at)
         placements.id, asset_id, placements.location_id, placed_at,
-        created_at as asset_added_at, purchase_date, disposed_on, delete_reason
+        created_at as asset_added_at, disposed_on, delete_reason
       from placements
         join assets on assets.company_id = ${company.id} and assets.id = asset_id
       where placements.company_id = ${company.id}
@@ -24,14 +45,12 @@ export function staysSql(company: Company, assetIds: RawBuilder<unknown>): RawBu
       window in_order as (partition by asset_id order by placed_at nulls first)
     )
     -- Each placement that changed the location begins a stay, and ends the one before.
-    select id, asset_id, location_id, asset_added_at, purchase_date,
+    select id, asset_id, location_id, asset_added_at,
       placed_at as moved_in_at,
       lead(placed_at) over in_order as moved_out_at,
       lead(location_id) over in_order as next_location_id,
       case when lead(id) over in_order is null then disposed_on end as disposed_on,
-      case when lead(id) over in_order is null then delete_reason end as delete_reason,
-      -- A move can be backdated to before the asset was added.
-      coalesce(placed_at, least(asset_added_at, lead(placed_at) over in_order)) as sorted_at
+      case when lead(id) over in_order is null then delete_reason end as delete_reason
     from compared
     where location_id is distinct from previous_location_id
     window in_order as (partition by asset_id order by placed_at nulls first)
