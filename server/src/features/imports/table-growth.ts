@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
 import type { Database } from '../../db/database.ts';
 
-/** With fewer new rows than this, even a bad plan is quick. */
-const FEW_ROWS = 500;
+/** With fewer new rows than this, even a bad plan is quick. Its time can grow with their cube. */
+const FEW_ROWS = 25;
 
 /** The tables that an import grows, with the columns that it and scans look records up by. */
 const KEY_COLUMNS = new Map([

@@ -5,7 +5,7 @@ import type { Write } from '../../db/write.ts';
 import { bringUpToDate, filingOf, loadPlacements, type UnfiledScan } from './placements.ts';
 import { reactivateHolders } from './reactivate-holders.ts';
 import { refileScansSince, selectUnfiledScans } from './refile-scans.ts';
-import { saveTracking, selectTrackedAssets } from './tracked-assets.ts';
+import { saveTracking, selectTrackedAssets, type TrackedAsset } from './tracked-assets.ts';
 
 /**
  * For assets whose past changed at `since`, by a new placement or by taking over unknown scans.
@@ -17,12 +17,12 @@ export async function retrackAssets(
   since: Instant,
   adoptedScans: UnfiledScan[] = [],
 ): Promise<void> {
+  const assets = await selectTrackedAssets(write).where('id', '=', anyOf(assetIds)).execute();
   const placements = await loadPlacements(write, assetIds);
-  const scans = [...adoptedScans, ...(await loadScansSinceLastSighting(write, assetIds))];
+  const scans = [...adoptedScans, ...(await loadScansSinceLastSighting(write, assets))];
   const filed = scans.map((scan) => ({ ...scan, ...filingOf(placements, scan) }));
 
   const scansByAsset = Map.groupBy(filed, (scan) => scan.assetId);
-  const assets = await selectTrackedAssets(write).where('id', '=', anyOf(assetIds)).execute();
   const updates = assets.map((before) => {
     // Whether a not-found report counts depends on where it is filed, so each is weighed again.
     const cleared = { ...before, notFoundAt: null, notFoundScanId: null };
@@ -36,12 +36,16 @@ export async function retrackAssets(
 /** Among them is every not-found report that can still count. */
 async function loadScansSinceLastSighting(
   write: Write,
-  assetIds: string[],
+  assets: TrackedAsset[],
 ): Promise<UnfiledScan[]> {
+  const ids = assets.map((asset) => asset.id);
+  const times = assets.map((asset) => asset.lastScannedAt ?? '-infinity');
+  const sightings = sql<{
+    id: string;
+    at: Instant;
+  }>`unnest(${ids}::uuid[], ${times}::timestamptz[])`;
   return selectUnfiledScans(write)
-    .innerJoin('assets', 'assets.id', 'scans.assetId')
-    .where('assets.companyId', '=', write.companyId)
-    .where('assets.id', '=', anyOf(assetIds))
-    .where('scannedAt', '>=', sql<Instant>`coalesce(last_scanned_at, '-infinity')`)
+    .innerJoin(sightings.as<'seen'>(sql`seen (id, at)`), 'seen.id', 'scans.assetId')
+    .whereRef('scannedAt', '>=', 'seen.at')
     .execute();
 }
