@@ -23,7 +23,7 @@ export function developmentDatabaseUrl(): string {
 }
 
 export async function createDatabaseIfMissing(url: string): Promise<void> {
-  const name = decodeURIComponent(new URL(url).pathname.slice(1));
+  const name = databaseNameOf(url);
   const existing = await runOnServer(url, sql`select from pg_database where datname = ${name}`);
   if (existing.length > 0) return;
 
@@ -41,9 +41,26 @@ export async function createDatabaseIfMissing(url: string): Promise<void> {
 
 /** An empty database of its own for one run, on the development database's server. */
 export async function createScratchDatabase(): Promise<ScratchDatabase> {
+  const scratch = nameScratchDatabase();
+  await createDatabaseIfMissing(scratch.url);
+  return scratch;
+}
+
+/** Nobody may be connected to the original. */
+export async function createScratchCopy(originalUrl: string): Promise<ScratchDatabase> {
+  const scratch = nameScratchDatabase();
+  const copy = sql.id(databaseNameOf(scratch.url));
+  const original = sql.id(databaseNameOf(originalUrl));
+  await runOnServer(
+    originalUrl,
+    sql`create database ${copy} template ${original} strategy file_copy`,
+  );
+  return scratch;
+}
+
+function nameScratchDatabase(): ScratchDatabase {
   const name = `equipment_tracking_scratch_${randomBytes(6).toString('hex')}`;
   const url = withDatabaseName(developmentDatabaseUrl(), name);
-  await createDatabaseIfMissing(url);
   return {
     url,
     async drop() {
@@ -60,6 +77,10 @@ async function runOnServer(url: string, statement: RawBuilder<unknown>): Promise
   } finally {
     await db.destroy();
   }
+}
+
+function databaseNameOf(url: string): string {
+  return decodeURIComponent(new URL(url).pathname.slice(1));
 }
 
 function withDatabaseName(url: string, name: string): string {
