@@ -26,6 +26,13 @@ test.each(['Cost ($)', 'Cost (USD)', 'Price in EUR', 'cost_cents'])(
   },
 );
 
+test.each(['Life (yrs)', 'Useful Life Yrs', 'Life in years'])(
+  '"%s" is the useful life',
+  (header) => {
+    expect(matchHeaders([header], 'assets')).toEqual(['usefulLifeYears']);
+  },
+);
+
 test('revenue in thousands is not taken as the revenue', () => {
   expect(matchHeaders(['Revenue ($000)', 'Revenue (k€)'], 'accounts')).toEqual([null, null]);
 });

@@ -12,7 +12,8 @@ const USUAL_NAMES: Record<ImportField, string> = {
   costCents:
     'purchase cost, purchase price, acquisition cost, original cost, asset cost, unit cost, machine price, price',
   salvageCents: 'salvage, residual value, scrap value',
-  usefulLifeYears: 'useful life, life (years), life, useful life (months), life (months)',
+  usefulLifeYears:
+    'useful life, useful life (yrs), life (years), life (yrs), life in years, life, useful life (months), life (months)',
   working: 'is working, operational, in working order',
   useTaxPaid: 'tax paid',
   accountName: 'customer, customer name, client, client name, company name, business name, company',
