@@ -52,6 +52,14 @@
     white-space: nowrap;
   }
 
+  .value[data-field='name'],
+  .value[data-field='accountName'],
+  .value[data-field='locationName'],
+  .value[data-field='address'] {
+    width: max-content;
+    max-width: 12rem;
+  }
+
   .error {
     min-width: 9rem;
   }
