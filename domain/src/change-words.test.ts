@@ -66,6 +66,12 @@ test('a field that has no words of its own is still shown', () => {
   ]);
 });
 
+test('the time that a restore went back to follows the locale', () => {
+  const [line] = linesOf({ restoredTo: { from: null, to: '2027-01-08 15:01' } });
+
+  expect(line?.to).toMatch(/^Jan 8, 2027, 3:01\sPM$/);
+});
+
 test('a backdated move gives its place and date, with no earlier value', () => {
   const fields = {
     movedTo: { from: null, to: 'Storage · Van' },

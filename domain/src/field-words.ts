@@ -73,7 +73,7 @@ const FIELDS: Record<string, FieldWords> = {
   issuedCodes: { label: 'Codes', isEvent: true },
   filedYear: { label: 'Year', isEvent: true },
   reopenedYear: { label: 'Year', isEvent: true },
-  restoredTo: { label: 'Back to', isEvent: true },
+  restoredTo: { label: 'Back to', describe: wallClockTime, isEvent: true },
 };
 
 /** In the order in which a change's lines are shown. */
@@ -122,6 +122,15 @@ function percent(value: unknown, { locale }: Context): string {
 
 function meters(value: unknown, { locale }: Context): string {
   return `${Number(value).toLocaleString(locale)} m`;
+}
+
+/** It was logged in the company's zone, so no zone may shift it again. */
+function wallClockTime(value: unknown, { locale }: Context): string {
+  return new Date(`${String(value).replace(' ', 'T')}Z`).toLocaleString(locale, {
+    dateStyle: 'medium',
+    timeStyle: 'short',
+    timeZone: 'UTC',
+  });
 }
 
 function date(value: unknown, { locale }: Context): string {
