@@ -1,7 +1,9 @@
 import type { LitAsset } from '@tracking/domain/schemas/asset';
 import Tag from 'lucide-react-native/icons/tag';
 import { useState, type ReactNode } from 'react';
-import { listMatchingAssets } from '../../store/cache/browse-assets.ts';
+import { useWatch } from 'react-hook-form';
+import { listMatchingAssets, type AssetScope } from '../../store/cache/browse-assets.ts';
+import type { Session } from '../../store/session.ts';
 import { Button } from '../../ui/button.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { Notice } from '../../ui/notice.tsx';
@@ -13,6 +15,17 @@ import { useAttachTag, type AttachProps } from './use-attach-tag.ts';
 export function AttachToExisting(props: AttachProps): ReactNode {
   const { ask, attachTo, isAttaching, problem } = useAttachTag(props);
   const [isPicking, setIsPicking] = useState(false);
+  const locationId = useWatch({ control: props.control, name: 'locationId' });
+
+  /** The site's own come first: a machine that lost its sticker is most likely one of them. */
+  async function search(session: Session, text: string, limit: number): Promise<LitAsset[]> {
+    const listIn = (scope: AssetScope): Promise<LitAsset[]> =>
+      listMatchingAssets(session, { scope, text, status: null }, limit);
+    const here = await listIn({ of: 'location', id: locationId });
+    const anywhere = await listIn({ of: 'company' });
+    const elsewhere = anywhere.filter((asset) => asset.locationId !== locationId);
+    return [...here, ...elsewhere].slice(0, limit);
+  }
 
   async function pick(asset: LitAsset): Promise<void> {
     if (!(await ask(asset))) return;
@@ -36,10 +49,8 @@ export function AttachToExisting(props: AttachProps): ReactNode {
           label="Search assets"
           placeholder="Name, old code or serial"
           noMatch={{ title: 'No asset found', message: 'Try part of its name or serial.' }}
-          queryKey={['assetPicker']}
-          search={(session, text, limit) =>
-            listMatchingAssets(session, { scope: { of: 'company' }, text, status: null }, limit)
-          }
+          queryKey={['assetPicker', locationId]}
+          search={search}
           row={(asset) => (
             <ListRow
               title={asset.name}

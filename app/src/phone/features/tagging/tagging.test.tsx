@@ -130,6 +130,20 @@ describe('a new sticker for an asset that exists', () => {
     expect(await admin.list('/assets')).toMatchObject([{ id: asset.id, code: 'NEW-01' }]);
   });
 
+  test("the site's own assets are listed first", async () => {
+    const { admin } = await companyWithOneAsset();
+    const depot = await admin.addLocation({ name: 'Depot', ...metersNorthOf(PIN, 5000) });
+    await admin.addAsset(depot, { name: 'Airpot', code: 'AP-001' });
+    const phone = await scanningNewTag(admin);
+    await screen.findByRole('button', { name: AT_HARBOR });
+
+    await phone.tap('Attach to an existing asset');
+
+    const [first, second] = await screen.findAllByText(/Airpot|Brewer/);
+    expect(first).toHaveTextContent('Brewer');
+    expect(second).toHaveTextContent('Airpot');
+  });
+
   test('it is offered when the serial matches', async () => {
     const { admin, asset } = await companyWithOneAsset({ asset: { serial: 'SN-77' } });
     const phone = await scanningNewTag(admin);

@@ -1,7 +1,7 @@
 import { Stack } from 'expo-router';
 import Tag from 'lucide-react-native/icons/tag';
 import type { ReactNode } from 'react';
-import { FlatList } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { useLocalQuery } from '../../hooks/use-local-query.ts';
 import { listUnknownTags } from '../../store/queue/unknown-tags.ts';
 import { EmptyState } from '../../ui/empty-state.tsx';
@@ -16,6 +16,7 @@ export function UnknownTagsScreen(): ReactNode {
       <Stack.Screen options={{ title: 'Unknown tags' }} />
       <FlatList
         data={tags.data}
+        contentContainerStyle={styles.list}
         keyExtractor={(scan) => scan.clientId}
         renderItem={({ item }) => <UnknownTagRow scan={item} />}
         ListEmptyComponent={
@@ -31,3 +32,5 @@ export function UnknownTagsScreen(): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ list: { flexGrow: 1 } });
