@@ -105,6 +105,16 @@ test('proceeds that are no amount are refused before the question', async () => 
   expect(phone.questions).toEqual([]);
 });
 
+test('a refused field is also pointed out beside the Delete button', async () => {
+  const { admin } = await companyWithOneAsset();
+  const phone = await startDeleting(admin, 'Sold');
+  await phone.type('Proceeds (USD)', 'plenty');
+
+  await phone.tap('Delete asset');
+
+  expect(await screen.findByText('Not deleted. Check the marked fields.')).toBeVisible();
+});
+
 test('bad proceeds do not hold up the deletion of a mistake, which hides them', async () => {
   const { admin } = await companyWithOneAsset();
   const phone = await startDeleting(admin, 'Sold');

@@ -28,7 +28,7 @@ export function DeleteAssetSheet({ asset, onDeleted, onCancel }: DeleteAssetShee
   const session = useSession();
   const { timeZone, currency } = useSessionState(({ company }) => company);
   const today = dateIn(timeZone, session.device.clock.now());
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(disposalSchema(asset.purchaseDate, today)),
     defaultValues: disposalValues(null, today),
   });
@@ -40,6 +40,8 @@ export function DeleteAssetSheet({ asset, onDeleted, onCancel }: DeleteAssetShee
   });
 
   const deleteReason = reason.field.value;
+  const isDisposal = deleteReason !== 'mistake';
+  const hasErrors = Object.keys(formState.errors).length > 0;
   const failure = deletion.isError ? failureOf(deletion.error) : null;
   const consequence = consequenceOf(deleteReason);
 
@@ -58,6 +60,10 @@ export function DeleteAssetSheet({ asset, onDeleted, onCancel }: DeleteAssetShee
 
   const footer = (
     <>
+      {/* On a small phone the field at fault is out of sight. */}
+      {isDisposal && hasErrors && (
+        <Notice tone="red" title="Not deleted. Check the marked fields." />
+      )}
       {failure && (
         <Notice
           tone="red"
@@ -84,7 +90,7 @@ export function DeleteAssetSheet({ asset, onDeleted, onCancel }: DeleteAssetShee
           value={deleteReason}
           onChange={reason.field.onChange}
         />
-        {deleteReason !== 'mistake' && (
+        {isDisposal && (
           <>
             <DateField
               label="Disposal date"
