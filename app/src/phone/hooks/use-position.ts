@@ -33,5 +33,6 @@ export function usePosition({ enabled = true } = {}): Position {
     return clock.after(msUntilStale(fix, clock.now()), () => setFix(null));
   }, [clock, fix]);
 
-  return { access, fix, isSearching: fix === null && (hasAccess || access === null) };
+  if (!hasAccess) return { access, fix: null, isSearching: access === null };
+  return { access, fix, isSearching: fix === null };
 }

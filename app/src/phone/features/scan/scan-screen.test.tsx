@@ -245,6 +245,15 @@ describe('permissions', () => {
     expect(await admin.read(asset)).toMatchObject({ status: 'yellow', reason: 'noPosition' });
   });
 
+  test('a fix from before location was denied is not used', async () => {
+    const { phone } = await scanning();
+
+    await phone.leaveAndReturn({ locationAccess: 'denied' });
+    await phone.showCode('BR-001');
+
+    expect(await screen.findByLabelText('Yellow: No position')).toBeVisible();
+  });
+
   test.each([
     ['denied', 'Location is not allowed'],
     ['approximate', 'Precise location is off'],
