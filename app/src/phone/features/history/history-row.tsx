@@ -24,15 +24,21 @@ export function HistoryRow({ entry, pinNumber }: HistoryRowProps): ReactNode {
   const { clock } = useDevice();
   const { kind, scannedAt, memberName, locationName, accountName, working, note } = entry;
   const isLowAccuracy = kind !== 'missing' && entry.lat !== null && !isGoodFix(entry.accuracyM);
+  const site = locationName && placeName(accountName, locationName);
+  const visited =
+    entry.visitedLocationName && placeName(entry.visitedAccountName, entry.visitedLocationName);
   const byline = [memberName, formatExactTime(scannedAt), pinNumber && `Pin ${pinNumber}`];
 
   return (
     <ListRow
       title={describeEntry(entry)}
       detail={formatTimeAgo(scannedAt, clock.now())}
-      subtitle={locationName && placeName(accountName, locationName)}
+      subtitle={site}
     >
       <View style={styles.lines}>
+        {visited !== null && visited !== site && (
+          <Text variant="small">On a visit to {visited}</Text>
+        )}
         <Text variant="small" muted>
           {byline.filter(Boolean).join(' · ')}
         </Text>

@@ -12,6 +12,8 @@ function scanOnDay(day: number, fields: Partial<HistoryEntry> = {}): HistoryEntr
     distanceM: null,
     locationName: 'Front counter',
     accountName: null,
+    visitedLocationName: null,
+    visitedAccountName: null,
     working: null,
     note: null,
     typed: false,

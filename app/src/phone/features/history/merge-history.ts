@@ -14,6 +14,8 @@ export interface HistoryEntry extends Pick<
   | 'distanceM'
   | 'locationName'
   | 'accountName'
+  | 'visitedLocationName'
+  | 'visitedAccountName'
   | 'working'
   | 'note'
   | 'typed'

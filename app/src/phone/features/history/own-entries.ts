@@ -13,7 +13,9 @@ export async function readOwnEntries(session: Session, asset: Asset): Promise<Hi
   for (const queued of await listOwnScansOf(session, asset)) {
     const locationId = filedLocationId(queued, asset);
     const location = locationId === null ? null : await getLocation(session, locationId);
-    entries.push(ownEntry(queued, session.owner.memberName, location));
+    const visitedId = queued.scan.locationId;
+    const visited = visitedId === null ? null : await getLocation(session, visitedId);
+    entries.push(ownEntry(queued, session.owner.memberName, location, visited));
   }
   return entries;
 }
@@ -28,6 +30,7 @@ function ownEntry(
   { scan, stage }: QueuedScan,
   memberName: string,
   location: NamedLocation | null,
+  visited: NamedLocation | null,
 ): HistoryEntry {
   return {
     ...scan,
@@ -35,6 +38,8 @@ function ownEntry(
     memberName,
     locationName: location?.name ?? null,
     accountName: location?.accountName ?? null,
+    visitedLocationName: visited?.name ?? null,
+    visitedAccountName: visited?.accountName ?? null,
     distanceM: location && metersFromPlace(scan, location),
     isUnsent: stage === 'locating' || stage === 'waiting',
   };
