@@ -53,6 +53,17 @@ test('Mark non-working needs no note', async () => {
   expect(await scanner.read(asset)).toMatchObject({ working: false });
 });
 
+test('the saved row shows that the asset is now non-working', async () => {
+  const { scanner } = await companyWithOneAsset();
+  const phone = await cardOpenedUptown(scanner);
+
+  await phone.tap('Mark non-working');
+  await phone.tap('Save as non-working');
+
+  await screen.findByText('Saved');
+  expect(await screen.findByText('Non-working')).toBeVisible();
+});
+
 test('a typed note is not thrown away without a question', async () => {
   const { scanner } = await companyWithOneAsset();
   const phone = await cardOpenedUptown(scanner);

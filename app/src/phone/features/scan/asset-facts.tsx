@@ -1,7 +1,6 @@
 import { formatDistance, isGoodFix, metersFromPlace } from '@tracking/domain/distance';
 import { lightOf } from '@tracking/domain/light';
 import type { NamedLocation } from '@tracking/domain/schemas/location';
-import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatTimeAgo } from '../../../common/format-time.ts';
@@ -17,6 +16,7 @@ import { Fact } from '../../ui/fact.tsx';
 import { Light } from '../../ui/light.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { placeName } from '../../ui/place-name.ts';
+import { NonWorkingBadge } from '../assets/non-working-badge.tsx';
 import { VERDICT_LOOKS } from '../scanner/verdict-looks.ts';
 import type { Match } from './use-single-scan.ts';
 
@@ -39,7 +39,7 @@ export function AssetFacts({ match, position }: { match: Match; position: Positi
         ) : (
           <Light of={{ ...confirmed, ...lightOf(confirmed, currentLimits(session)) }} />
         )}
-        {!asset.working && <Badge tone="neutral" icon={Wrench} label="Not working" />}
+        {!asset.working && <NonWorkingBadge />}
       </BadgeRow>
       <View style={styles.facts}>
         <Fact name="Assigned to" value={site} />

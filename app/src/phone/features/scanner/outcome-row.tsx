@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import type { ScanOutcome } from '../../store/scan-outcomes.ts';
-import { Badge } from '../../ui/badge.tsx';
+import { Badge, BadgeRow } from '../../ui/badge.tsx';
 import { Light } from '../../ui/light.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { placeName } from '../../ui/place-name.ts';
+import { NonWorkingBadge } from '../assets/non-working-badge.tsx';
 import { VERDICT_LOOKS } from './verdict-looks.ts';
 
 export function OutcomeRow({
@@ -18,7 +19,10 @@ export function OutcomeRow({
       detail={asset?.code}
       subtitle={asset && placeName(asset.accountName, asset.locationName)}
     >
-      {asset && look.showsLight ? <Light of={asset} /> : <Badge {...look} />}
+      <BadgeRow>
+        {asset && look.showsLight ? <Light of={asset} /> : <Badge {...look} />}
+        {asset?.working === false && <NonWorkingBadge />}
+      </BadgeRow>
     </ListRow>
   );
 }

@@ -1,0 +1,7 @@
+import Wrench from 'lucide-react-native/icons/wrench';
+import type { ReactNode } from 'react';
+import { Badge } from '../../ui/badge.tsx';
+
+export function NonWorkingBadge(): ReactNode {
+  return <Badge tone="neutral" icon={Wrench} label="Non-working" />;
+}
