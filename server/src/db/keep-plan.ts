@@ -5,6 +5,7 @@ import {
   type PostgresPool,
   type PostgresPoolClient,
   type PostgresQueryResult,
+  type RawBuilder,
 } from 'kysely';
 import type pg from 'pg';
 
@@ -15,6 +16,14 @@ const MARK = '/* keep plan */';
  * suits a look-up by key that runs all the time, and not a search, whose best plan varies.
  */
 export const keepPlan = sql.raw(MARK);
+
+/**
+ * `anyOf`, for a kept plan. PostgreSQL plans anew for each list whose length it can see, and reads
+ * whole tables for a long one. The subquery hides the length, so each key is simply looked up.
+ */
+export function anyKeyOf(keys: string[], type: 'uuid' | 'text'): RawBuilder<string> {
+  return sql`any(array(select unnest(${keys}::${sql.raw(type)}[])))`;
+}
 
 /** Kysely never names a statement, which is how pg is asked to prepare one. */
 export function withKeptPlans(pool: pg.Pool): PostgresPool {

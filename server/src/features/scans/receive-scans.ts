@@ -2,7 +2,7 @@ import { canRecord } from '@tracking/domain/permissions';
 import type { Member } from '@tracking/domain/schemas/member';
 import { newScanSchema, type NewScan, type ScanResult } from '@tracking/domain/schemas/scan';
 import { z } from 'zod';
-import { anyOf } from '../../db/conditions.ts';
+import { anyKeyOf, keepPlan } from '../../db/keep-plan.ts';
 import { writeCompany, type Write } from '../../db/write.ts';
 import { errors, fieldErrorsOf } from '../../errors.ts';
 import type { Services } from '../../services.ts';
@@ -53,7 +53,8 @@ async function findStoredIds(write: Write, ids: string[]): Promise<Set<string>> 
     .selectFrom('scans')
     .select('id')
     .where('companyId', '=', write.companyId)
-    .where('id', '=', anyOf(ids))
+    .where('id', '=', anyKeyOf(ids, 'uuid'))
+    .modifyEnd(keepPlan)
     .execute();
   return new Set(stored.map((scan) => scan.id));
 }

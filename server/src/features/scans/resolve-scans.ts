@@ -1,7 +1,7 @@
 import { codeKey } from '@tracking/domain/code';
 import type { NewScan } from '@tracking/domain/schemas/scan';
 import type { Instant } from '@tracking/domain/time';
-import { anyOf } from '../../db/conditions.ts';
+import { anyKeyOf, keepPlan } from '../../db/keep-plan.ts';
 import type { Write } from '../../db/write.ts';
 import { selectTrackedAssets, type TrackedAsset } from '../tracking/tracked-assets.ts';
 
@@ -74,10 +74,11 @@ async function findCandidates(write: Write, scans: NewScan[]): Promise<Candidate
     .select(['codeKey', 'deletedAt'])
     .where((eb) =>
       eb.or([
-        eb('id', '=', anyOf(ids)),
-        eb('codeKey', '=', anyOf(codeKeys)).and('deletedAt', 'is', null),
+        eb('id', '=', anyKeyOf(ids, 'uuid')),
+        eb('codeKey', '=', anyKeyOf(codeKeys, 'text')).and('deletedAt', 'is', null),
       ]),
     )
+    .modifyEnd(keepPlan)
     .execute();
 }
 
@@ -89,7 +90,8 @@ async function findLocationIds(write: Write, scans: NewScan[]): Promise<Set<stri
     .selectFrom('locations')
     .select('id')
     .where('companyId', '=', write.companyId)
-    .where('id', '=', anyOf(ids))
+    .where('id', '=', anyKeyOf(ids, 'uuid'))
+    .modifyEnd(keepPlan)
     .execute();
   return new Set(locations.map((location) => location.id));
 }

@@ -9,7 +9,7 @@ import {
   type Placement,
 } from '@tracking/domain/tracking';
 import { sql } from 'kysely';
-import { anyOf } from '../../db/conditions.ts';
+import { anyKeyOf, keepPlan } from '../../db/keep-plan.ts';
 import type { Write } from '../../db/write.ts';
 import type { TrackedAsset } from './tracked-assets.ts';
 
@@ -58,11 +58,12 @@ export async function loadPlacements(write: Write, assetIds: string[]): Promise<
     .select(['accountId', 'lat', 'lng', 'isVehicle'])
     .where('placements.companyId', '=', write.companyId)
     .where('locations.companyId', '=', write.companyId)
-    .where('assetId', '=', anyOf(assetIds))
+    .where('assetId', '=', anyKeyOf(assetIds, 'uuid'))
     // The order of `isAfter`.
     .orderBy('placedAt', (order) => order.asc().nullsFirst())
     .orderBy('scanId', (order) => order.asc().nullsFirst())
     .orderBy('placements.id')
+    .modifyEnd(keepPlan)
     .execute();
   return Map.groupBy(rows, (row) => row.assetId);
 }
