@@ -5,10 +5,12 @@ import { identitySchema } from './auth.ts';
 import { locationSchema } from './location.ts';
 import { pageSize } from './page.ts';
 
+/** The usual page is small enough to load on a weak signal within the client's timeout. */
+export const SYNC_PAGE_SIZE = { usual: 1000, largest: 5000 };
+
 export const syncQuerySchema = z.object({
   cursor: z.string().optional(),
-  // By default a page is small enough to load on a weak signal within the client's timeout.
-  limit: pageSize(5000).default(1000),
+  limit: pageSize(SYNC_PAGE_SIZE.largest).default(SYNC_PAGE_SIZE.usual),
 });
 export type SyncQuery = z.output<typeof syncQuerySchema>;
 
@@ -16,7 +18,7 @@ export type SyncQuery = z.output<typeof syncQuerySchema>;
 export const syncPageSchema = identitySchema.extend({
   accounts: z.array(accountSchema),
   locations: z.array(locationSchema),
-  /** Deleted assets come too, with `deletedAt` set. */
+  /** Assets deleted since the copy was started come too, with `deletedAt` set. */
   assets: z.array(assetSchema),
   cursor: z.string(),
   hasMore: z.boolean(),

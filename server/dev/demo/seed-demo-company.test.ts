@@ -1,7 +1,6 @@
 import type { Account } from '@tracking/domain/schemas/account';
 import type { LitAsset } from '@tracking/domain/schemas/asset';
 import type { Session } from '@tracking/domain/schemas/auth';
-import type { SyncPage } from '@tracking/domain/schemas/sync';
 import type { TaxAsset } from '@tracking/domain/schemas/tax';
 import type { TaxReport } from '@tracking/domain/schemas/tax-report';
 import { lightSchema } from '@tracking/domain/schemas/tracking';
@@ -90,9 +89,9 @@ test.each([
 });
 
 test('an asset has been sold', async () => {
-  const copy = await admin.get<SyncPage>('/sync');
+  const deleted = await admin.list('/assets?deleted=true');
 
-  expect(copy.assets).toContainEqual(expect.objectContaining({ deleteReason: 'sold' }));
+  expect(deleted).toContainEqual(expect.objectContaining({ deleteReason: 'sold' }));
 });
 
 test('some account earns less than the target return', async () => {

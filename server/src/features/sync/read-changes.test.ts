@@ -16,6 +16,7 @@ function copyKeptBy(person: Person, pageSize = 1000) {
     for (const record of [...page.accounts, ...page.locations, ...page.assets]) {
       records.set(record.id, record);
     }
+    for (const { id, deletedAt } of page.assets) if (deletedAt !== null) records.delete(id);
     cursor = page.cursor;
     return page;
   }
@@ -66,6 +67,24 @@ test("a colleague's scan arrives with the next sync", async () => {
 
 test('a deletion arrives with the next sync', async () => {
   const { admin, asset, phone } = await companyWithSyncedPhone();
+
+  await admin.call('DELETE', `/assets/${asset.id}`);
+
+  expect(await phone.readPage()).toMatchObject({ assets: [{ deletedAt: expect.any(String) }] });
+});
+
+test('a first download leaves out an asset that was deleted before it', async () => {
+  const { admin, scanner, asset } = await companyWithOneAsset();
+  await admin.call('DELETE', `/assets/${asset.id}`);
+
+  expect(await copyKeptBy(scanner).readPage()).toMatchObject({ assets: [] });
+});
+
+test('a deletion arrives during a first download that has already given the asset', async () => {
+  const { admin, scanner, asset } = await companyWithOneAsset();
+  // The account, the two locations and the asset fill the first page.
+  const phone = copyKeptBy(scanner, 4);
+  expect(await phone.readPage()).toMatchObject({ assets: [{ id: asset.id }], hasMore: true });
 
   await admin.call('DELETE', `/assets/${asset.id}`);
 

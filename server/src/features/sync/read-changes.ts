@@ -2,6 +2,7 @@ import type { Member } from '@tracking/domain/schemas/member';
 import type { SyncPage, SyncQuery } from '@tracking/domain/schemas/sync';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../db/database.ts';
+import { keepPlan } from '../../db/keep-plan.ts';
 import { encodeCursor } from '../../http/cursor.ts';
 import { selectAccounts } from '../accounts/read-accounts.ts';
 import { selectAssets } from '../assets/read-assets.ts';
@@ -10,11 +11,15 @@ import { resumeFrom, type Position, type SyncCursor } from './sync-cursor.ts';
 
 type Changes = Omit<SyncPage, 'member' | 'company' | 'serverTime'>;
 
-type ChangedRows = {
-  [Table in 'accounts' | 'locations' | 'assets']: (SyncPage[Table][number] & Position)[];
-};
+type Table = 'accounts' | 'locations' | 'assets';
 
-const NO_ROWS: ChangedRows = { accounts: [], locations: [], assets: [] };
+interface ChangedRows {
+  rows: Pick<SyncPage, Table>;
+  /** Where each table's next page starts. */
+  positions: Record<Table, Position>;
+}
+
+const NO_ROWS: ChangedRows['rows'] = { accounts: [], locations: [], assets: [] };
 const CHANGE_ORDER = sql`change_seq, id`;
 
 export async function readChanges(
@@ -27,28 +32,22 @@ export async function readChanges(
     .selectFrom('companyCounters')
     .select(['syncEpoch', 'changeSeq'])
     .where('companyId', '=', member.companyId)
+    .modifyEnd(keepPlan)
     .executeTakeFirstOrThrow();
   const { cursor, reset } = resumeFrom(given, member, counter);
 
-  const hasNews = cursor.completeAt !== counter.changeSeq;
-  const rows = hasNews ? await readChangedRows(db, member, cursor, limit) : NO_ROWS;
-  const hasMore = rows.accounts.length + rows.locations.length + rows.assets.length === limit;
+  if (cursor.completeAt === counter.changeSeq) {
+    return { ...NO_ROWS, cursor: encodeCursor(cursor), hasMore: false, reset };
+  }
 
+  const { rows, positions } = await readChangedRows(db, member, cursor, limit);
+  const hasMore = rows.accounts.length + rows.locations.length + rows.assets.length === limit;
   const next: SyncCursor = {
-    scope: cursor.scope,
+    ...cursor,
+    ...positions,
     completeAt: hasMore ? null : counter.changeSeq,
-    accounts: positionAfter(rows.accounts, cursor.accounts),
-    locations: positionAfter(rows.locations, cursor.locations),
-    assets: positionAfter(rows.assets, cursor.assets),
   };
-  return {
-    accounts: rows.accounts.map(({ changeSeq, ...account }) => account),
-    locations: rows.locations.map(({ changeSeq, ...location }) => location),
-    assets: rows.assets.map(({ changeSeq, ...asset }) => asset),
-    cursor: encodeCursor(next),
-    hasMore,
-    reset,
-  };
+  return { ...rows, cursor: encodeCursor(next), hasMore, reset };
 }
 
 /**
@@ -65,24 +64,34 @@ async function readChangedRows(
 
   return snapshot.execute(async (db) => {
     const accounts = await selectAccounts(db, member)
-      .select('changeSeq')
       .where(changedAfter(cursor.accounts))
       .orderBy(CHANGE_ORDER)
       .limit(limit)
       .execute();
     const locations = await selectLocations(db, member)
-      .select('changeSeq')
       .where(changedAfter(cursor.locations))
       .orderBy(CHANGE_ORDER)
       .limit(limit - accounts.length)
       .execute();
     const assets = await selectAssets(db, member)
-      .select('changeSeq')
       .where(changedAfter(cursor.assets))
+      .where((eb) => eb('deletedAt', 'is', null).or('changeSeq', '>', cursor.startedAt))
       .orderBy(CHANGE_ORDER)
       .limit(limit - accounts.length - locations.length)
       .execute();
-    return { accounts, locations, assets };
+    const rows = { accounts, locations, assets };
+
+    async function positionAfter(table: Table): Promise<Position> {
+      const last = rows[table].at(-1);
+      return last ? readPosition(db, member.companyId, table, last.id) : cursor[table];
+    }
+
+    const positions = {
+      accounts: await positionAfter('accounts'),
+      locations: await positionAfter('locations'),
+      assets: await positionAfter('assets'),
+    };
+    return { rows, positions };
   });
 }
 
@@ -90,7 +99,17 @@ function changedAfter({ changeSeq, id }: Position): RawBuilder<boolean> {
   return sql`(change_seq, id) > (${changeSeq}, ${id})`;
 }
 
-function positionAfter(rows: Position[], before: Position): Position {
-  const { changeSeq, id } = rows.at(-1) ?? before;
-  return { changeSeq, id };
+/** Asking for one row's number costs less than taking the number off every row of a page. */
+function readPosition(
+  db: Database,
+  companyId: string,
+  table: Table,
+  id: string,
+): Promise<Position> {
+  return db
+    .selectFrom(table)
+    .select(['changeSeq', 'id'])
+    .where('companyId', '=', companyId)
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow();
 }

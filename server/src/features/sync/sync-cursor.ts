@@ -10,6 +10,8 @@ export type Position = z.output<typeof positionSchema>;
 const syncCursorSchema = z.object({
   /** Whose copy this is. A copy made for anyone or anything else is void. */
   scope: z.string(),
+  /** The company's counter when the copy was started. It never held what was deleted by then. */
+  startedAt: z.int(),
   /** The company's counter when the copy was last complete. */
   completeAt: z.int().nullable(),
   accounts: positionSchema,
@@ -28,7 +30,14 @@ export function resumeFrom(
 ): { cursor: SyncCursor; reset: boolean } {
   const { role, canEdit, canAddLocations, canModifyAssets } = member;
   const scope = [counter.syncEpoch, role, canEdit, canAddLocations, canModifyAssets].join();
-  const start = { scope, completeAt: null, accounts: START, locations: START, assets: START };
+  const start = {
+    scope,
+    startedAt: counter.changeSeq,
+    completeAt: null,
+    accounts: START,
+    locations: START,
+    assets: START,
+  };
   if (!given) return { cursor: start, reset: false };
 
   const cursor = decodeCursor(given, syncCursorSchema.nullable().catch(null));
@@ -36,9 +45,9 @@ export function resumeFrom(
   if (cursor === null) return { cursor: start, reset: true };
 
   // Only a database put back to an earlier state is behind a cursor that it gave out.
-  const isAhead = [cursor.accounts, cursor.locations, cursor.assets].some(
-    (position) => position.changeSeq > counter.changeSeq,
-  );
+  const { startedAt, accounts, locations, assets } = cursor;
+  const latestSeen = Math.max(startedAt, accounts.changeSeq, locations.changeSeq, assets.changeSeq);
+  const isAhead = latestSeen > counter.changeSeq;
   const reset = cursor.scope !== scope || isAhead;
   return { cursor: reset ? start : cursor, reset };
 }
