@@ -1,12 +1,18 @@
-import { syncPageSchema, type SyncPage } from '@tracking/domain/schemas/sync';
+import { SYNC_PAGE_SIZE, syncPageSchema, type SyncPage } from '@tracking/domain/schemas/sync';
 import type { Instant } from '@tracking/domain/time';
 import { readValue } from './cache/saved-values.ts';
-import { savePage } from './cache/write-cache.ts';
+import { savePage, sizeLogFor } from './cache/write-cache.ts';
+import { nextPageSize } from './page-size.ts';
 import { listUnsynced } from './queue/read-queue.ts';
 import { markSentToSendAgain, markSynced } from './queue/write-queue.ts';
 import type { Session } from './session.ts';
 
 const CLOCK_TOLERANCE_MS = 5 * 60_000;
+
+interface FetchedPage extends SyncPage {
+  /** How many records to ask for next. */
+  nextSize: number;
+}
 
 /** Brings the phone's lists up to date, page by page, from wherever the last download stopped. */
 export async function downloadChanges(session: Session): Promise<void> {
@@ -18,6 +24,7 @@ export async function downloadChanges(session: Session): Promise<void> {
   async function takePage(page: SyncPage): Promise<void> {
     // Marked before the page is saved: once its cursor is, the server never says "reset" again.
     if (page.reset) await markSentToSendAgain(queueDb, session.owner);
+    await sizeLogFor(cacheDb, page);
     await keepPage(session, page);
     if (!page.hasMore) await markSynced(queueDb, sentIds);
     await session.showChanges();
@@ -25,11 +32,11 @@ export async function downloadChanges(session: Session): Promise<void> {
   }
 
   if (session.isClosed) return;
-  let page = await fetchPage(session, await readValue(cacheDb, 'cursor'));
+  let page = await fetchPage(session, await readValue(cacheDb, 'cursor'), SYNC_PAGE_SIZE.usual);
   while (page.hasMore && !session.isClosed) {
     // The next page travels while this one is stored. Both end before either's failure counts.
     const storing = takePage(page);
-    const fetching = fetchPage(session, page.cursor);
+    const fetching = fetchPage(session, page.cursor, page.nextSize);
     await Promise.allSettled([storing, fetching]);
     await storing;
     page = await fetching;
@@ -40,13 +47,15 @@ export async function downloadChanges(session: Session): Promise<void> {
 async function fetchPage(
   { api, device, state }: Session,
   cursor: string | null,
-): Promise<SyncPage> {
+  limit: number,
+): Promise<FetchedPage> {
   const askedAt = device.clock.now();
-  const reply = await api.get<unknown>('/sync', { params: { cursor } });
+  const reply = await api.get<unknown>('/sync', { params: { cursor, limit } });
   const page = syncPageSchema.parse(reply.data);
+  const heardAt = device.clock.now();
 
-  state.setState({ isClockWrong: isClockWrong(page.serverTime, askedAt, device.clock.now()) });
-  return page;
+  state.setState({ isClockWrong: isClockWrong(page.serverTime, askedAt, heardAt) });
+  return { ...page, nextSize: nextPageSize(limit, Date.parse(heardAt) - Date.parse(askedAt)) };
 }
 
 async function keepPage({ device, state, isClosed }: Session, page: SyncPage): Promise<void> {

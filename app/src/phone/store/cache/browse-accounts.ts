@@ -4,7 +4,7 @@ import type { Location } from '@tracking/domain/schemas/location';
 import { searchText } from '@tracking/domain/search';
 import type { SqlValue } from '../../device/sql.ts';
 import type { Session } from '../session.ts';
-import { limitParams, PASSES } from './read-assets.ts';
+import { LIGHT_COUNTS, limitParams } from './read-assets.ts';
 
 /** The totals of the assets at an account or a location. */
 export interface Holdings extends StatusCounts {
@@ -63,9 +63,7 @@ export async function readLocationHoldings(session: Session, id: string): Promis
 function holdingsAt(locationIds: string): string {
   return `(
     select json_object(
-      'green', count(*) filter (where ${PASSES.green}),
-      'yellow', count(*) filter (where ${PASSES.yellow}),
-      'red', count(*) filter (where ${PASSES.red}),
+      ${LIGHT_COUNTS},
       'costCents', coalesce(sum(cost_cents), 0),
       'withoutCost', count(*) - count(cost_cents)
     )

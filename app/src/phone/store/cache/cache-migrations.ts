@@ -42,25 +42,26 @@ export const cacheMigrations: Migration[] = [
       record text as (coalesce(local_record, server_record)),
       location_id text as (record ->> 'locationId') stored,
       cost_cents integer as (record ->> 'costCents') stored,
-      created_at text as (record ->> 'createdAt') stored,
-      last_scanned_at text as (record ->> 'lastScannedAt') stored,
-      last_lat real as (record ->> 'lastLat') stored,
+      -- The rest is what a light depends on, as numbers, which are small and quick to compare.
+      created_ms integer as (round(unixepoch(record ->> 'createdAt', 'subsec') * 1000)) stored,
+      scanned_ms integer as (round(unixepoch(record ->> 'lastScannedAt', 'subsec') * 1000)) stored,
+      is_not_found integer as (record ->> 'notFoundAt' is not null) stored,
+      has_position integer as (record ->> 'lastLat' is not null) stored,
       distance_m real as (record ->> 'distanceM') stored,
-      distance_is_reliable integer as (record ->> 'distanceIsReliable') stored,
-      not_found_at text as (record ->> 'notFoundAt') stored
+      distance_is_reliable integer as (record ->> 'distanceIsReliable') stored
     )`,
     // Not unique: a code's new holder can arrive a page before its old holder gives it up.
     'create index assets_by_code on assets (code_key)',
     `create index assets_by_light on assets (
-      last_scanned_at, created_at, last_lat, distance_m, distance_is_reliable, not_found_at
+      scanned_ms, is_not_found, distance_m, has_position, distance_is_reliable, created_ms
     )`,
     // Search text starts with the name. These two order, search and count without reading a record.
     `create index assets_by_name on assets (
-      search_text, last_scanned_at, last_lat, distance_m, distance_is_reliable, not_found_at
+      search_text, scanned_ms, is_not_found, distance_m, has_position, distance_is_reliable
     )`,
     `create index assets_by_location on assets (
       location_id, search_text, cost_cents,
-      last_scanned_at, created_at, last_lat, distance_m, distance_is_reliable, not_found_at
+      scanned_ms, is_not_found, distance_m, has_position, distance_is_reliable, created_ms
     )`,
     'create index assets_changed_locally on assets (id) where local_record is not null',
   ],

@@ -3,6 +3,7 @@ import { lightLimits, lightOf, type LightLimits } from '@tracking/domain/light';
 import type { Asset, LitAsset, StatusCounts } from '@tracking/domain/schemas/asset';
 import type { NewScan } from '@tracking/domain/schemas/scan';
 import type { Status } from '@tracking/domain/schemas/tracking';
+import { DAY_MS } from '@tracking/domain/time';
 import type { SqlValue } from '../../device/sql.ts';
 import type { Session } from '../session.ts';
 import { SCANNED_ASSETS, scannedAssetsParams } from './match-scans.ts';
@@ -11,24 +12,27 @@ import { SCANNED_ASSETS, scannedAssetsParams } from './match-scans.ts';
 export type LightFilter = Status | 'due';
 
 // The light's colour in SQL, given `limitParams`. A property test holds it to `lightOf`.
-export const STATUS = `case
-  when not_found_at is not null or (distance_is_reliable and distance_m > ?1) or last_scanned_at < ?3
-  then 'red'
-  when last_scanned_at >= ?2 and last_lat is not null and distance_m <= ?1
-  then 'green'
-  else 'yellow'
-end`;
+const IS_RED = '(scanned_ms < ?3 or is_not_found or (distance_m > ?1 and distance_is_reliable))';
+const IS_GREEN = '(scanned_ms >= ?2 and not is_not_found and distance_m <= ?1 and has_position)';
+
+export const STATUS = `case when ${IS_RED} then 'red' when ${IS_GREEN} then 'green' else 'yellow' end`;
 
 export const PASSES: Record<LightFilter, string> = {
-  green: `${STATUS} = 'green'`,
-  yellow: `${STATUS} = 'yellow'`,
-  red: `${STATUS} = 'red'`,
-  due: `last_scanned_at is null or last_scanned_at < ?2 or ${STATUS} = 'red'`,
+  green: IS_GREEN,
+  yellow: `(${IS_GREEN} or ${IS_RED}) is not true`,
+  red: IS_RED,
+  due: `scanned_ms is null or scanned_ms < ?2 or ${IS_RED}`,
 };
 
+/** `StatusCounts`, as arguments for `json_object`. SQLite works out a repeated count only once. */
+export const LIGHT_COUNTS = `
+  'green', count(*) filter (where ${IS_GREEN}),
+  'red', count(*) filter (where ${IS_RED}),
+  'yellow', count(*) - count(*) filter (where ${IS_GREEN}) - count(*) filter (where ${IS_RED})`;
+
 /** The order of `listByUrgency`, given `limitParams` and then the scan interval in days. */
-export const URGENCY = `${PASSES.red} desc,
-  coalesce(julianday(last_scanned_at) + ?4, julianday(created_at)), assets.rowid`;
+export const URGENCY = `${IS_RED} is true desc,
+  coalesce(scanned_ms + ?4 * ${DAY_MS}, created_ms), assets.rowid`;
 
 export async function countByStatus(session: Session): Promise<StatusCounts> {
   return countLights(session, 'assets indexed by assets_by_light', limitParams(session));
@@ -40,15 +44,12 @@ export async function countLights(
   source: string,
   params: SqlValue[],
 ): Promise<StatusCounts> {
-  const [row] = await session.device.cacheDb.read<{ total: number; green: number; red: number }>(
-    `select count(*) as total,
-            count(*) filter (where ${PASSES.green}) as green,
-            count(*) filter (where ${PASSES.red}) as red
-     from ${source}`,
+  const [row] = await session.device.cacheDb.read<{ counts: string }>(
+    `select json_object(${LIGHT_COUNTS}) as counts from ${source}`,
     params,
   );
-  const { total = 0, green = 0, red = 0 } = row ?? {};
-  return { green, yellow: total - green - red, red };
+  if (row === undefined) throw new Error('SQLite gave no counts.');
+  return JSON.parse(row.counts) as StatusCounts;
 }
 
 /** Red first, then the longest overdue. A never-scanned asset is due from the day it was added. */
@@ -86,7 +87,7 @@ export function currentLimits({ state, device }: Session): LightLimits {
 
 export function limitParams(session: Session): SqlValue[] {
   const { radiusMeters, overdueBefore, longOverdueBefore } = currentLimits(session);
-  return [radiusMeters, overdueBefore, longOverdueBefore];
+  return [radiusMeters, Date.parse(overdueBefore), Date.parse(longOverdueBefore)];
 }
 
 type AssetRow = { record: string } & Pick<LitAsset, 'locationName' | 'accountId' | 'accountName'>;

@@ -4,6 +4,7 @@ import type { Location, NamedLocation } from '@tracking/domain/schemas/location'
 import type { Session } from '../session.ts';
 import {
   countLights,
+  LIGHT_COUNTS,
   limitParams,
   PASSES,
   selectLitAssets,
@@ -16,12 +17,6 @@ export interface DueLocation extends NamedLocation {
   /** Of those of its assets that pass the filter. */
   counts: StatusCounts;
 }
-
-const COUNTS_AS_JSON = `json_object(
-  'green', count(*) filter (where ${PASSES.green}),
-  'yellow', count(*) filter (where ${PASSES.yellow}),
-  'red', count(*) filter (where ${PASSES.red})
-)`;
 
 export async function listRoutes({ device }: Session): Promise<string[]> {
   const rows = await device.cacheDb.read<{ route: string }>(
@@ -67,8 +62,10 @@ export async function listDueLocations(
 ): Promise<DueLocation[]> {
   const passingAssets = `assets indexed by assets_by_location
     where location_id = locations.id and (${PASSES[filter]})`;
-  const named = 'locations left join accounts on accounts.id = locations.account_id';
-  const order = `${nearestFirst('?4', '?5', '?6')}, accounts.search_text, locations.search_text`;
+  const nearest = nearestFirst('?4', '?5', '?6');
+  // Looking up every location's account costs as much as the sort, and a distance makes it needless.
+  const accountIfNoDistance = `case when lat is null or ?4 is null
+    then (select search_text from accounts where id = locations.account_id) end`;
 
   // `limit -1` makes SQLite sort the locations first, so it looks at assets only until a page is full.
   const rows = await session.device.cacheDb.read<{
@@ -77,15 +74,16 @@ export async function listDueLocations(
     counts: string;
   }>(
     `select locations.record, accounts.name as accountName,
-            (select ${COUNTS_AS_JSON} from ${passingAssets}) as counts
-     from ${named}
+            (select json_object(${LIGHT_COUNTS}) from ${passingAssets}) as counts
+     from locations left join accounts on accounts.id = locations.account_id
      where locations.id in (
        select id from (
-         select locations.id from ${named} where ?7 is null or route = ?7 order by ${order} limit -1
+         select id from locations where ?7 is null or route = ?7
+         order by ${nearest}, ${accountIfNoDistance}, search_text limit -1
        ) as locations
        where exists (select 1 from ${passingAssets}) limit ?8
      )
-     order by ${order}`,
+     order by ${nearest}, accounts.search_text, locations.search_text`,
     [...limitParams(session), ...pointParams(near), route, limit],
   );
   return rows.map(({ record, accountName, counts }) => ({

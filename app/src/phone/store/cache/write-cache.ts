@@ -5,8 +5,11 @@ import type { Location } from '@tracking/domain/schemas/location';
 import type { SyncPage } from '@tracking/domain/schemas/sync';
 import { accountSearchText, assetSearchText, locationSearchText } from '@tracking/domain/search';
 import type { Instant } from '@tracking/domain/time';
-import type { Sql, Statement } from '../../device/sql.ts';
+import type { Sql, SqlValue, Statement } from '../../device/sql.ts';
 import { valueStatement } from './saved-values.ts';
+
+/** Values by the name of their column. */
+type Row = Record<string, SqlValue>;
 
 const DELETE_LISTS: Statement[] = [
   ['delete from assets'],
@@ -16,67 +19,69 @@ const DELETE_LISTS: Statement[] = [
 
 // How long SQLite's log grows before it is copied into the file. Each page of a long download
 // rewrites much of every index, so at the usual length all of that would be written twice.
-const LOG_PAGES = { usual: 1000, duringLongDownload: 20_000 };
+const LOG_PAGES = { usual: 250, duringLongDownload: 5000 };
 
 export async function clearCache(db: Sql): Promise<void> {
   await db.write([...DELETE_LISTS, ["delete from saved_values where name <> 'serverUrl'"]]);
+}
+
+export async function sizeLogFor(db: Sql, page: SyncPage): Promise<void> {
+  const logPages = page.hasMore ? LOG_PAGES.duringLongDownload : LOG_PAGES.usual;
+  await db.read(`pragma wal_autocheckpoint = ${logPages}`);
 }
 
 /** One transaction holds the page and its cursor, so a download that is cut resumes exactly. */
 export async function savePage(db: Sql, page: SyncPage, updatedAt: Instant | null): Promise<void> {
   await db.write([
     ...(page.reset ? DELETE_LISTS : []),
-    upsertAccounts(page.accounts),
-    upsertLocations(page.locations),
-    upsertAssets(page.assets.filter((asset) => asset.deletedAt === null)),
+    ...upsert('accounts', page.accounts.map(accountRow)),
+    ...upsert('locations', page.locations.map(locationRow)),
+    ...upsert('assets', page.assets.filter((asset) => asset.deletedAt === null).map(assetRow)),
     deleteAssets(page.assets.filter((asset) => asset.deletedAt !== null)),
     valueStatement('identity', { member: page.member, company: page.company }),
     valueStatement('cursor', page.cursor),
     valueStatement('updatedAt', updatedAt),
   ]);
-  const logPages = page.hasMore ? LOG_PAGES.duringLongDownload : LOG_PAGES.usual;
-  await db.read(`pragma wal_autocheckpoint = ${logPages}`);
 }
 
-// Each list travels as one JSON parameter, which costs one statement however long it is.
-// SQLite needs the `where true` to tell an upsert's `on` from a join's.
-
-function upsertAccounts(accounts: Account[]): Statement {
-  const rows = accounts.map((account) => [account.id, accountSearchText(account), account]);
-  return [
-    `replace into accounts (id, search_text, record)
-     select value ->> 0, value ->> 1, value ->> 2 from json_each(?)`,
-    [JSON.stringify(rows)],
-  ];
+function accountRow(account: Account): Row {
+  return {
+    id: account.id,
+    search_text: accountSearchText(account),
+    record: JSON.stringify(account),
+  };
 }
 
-function upsertLocations(locations: Location[]): Statement {
-  const rows = locations.map((location) => [location.id, locationSearchText(location), location]);
-  return [
-    `insert into locations (id, search_text, server_record)
-     select value ->> 0, value ->> 1, value ->> 2 from json_each(?) where true
-     on conflict (id) do update
-     set search_text = excluded.search_text, server_record = excluded.server_record`,
-    [JSON.stringify(rows)],
-  ];
+function locationRow(location: Location): Row {
+  return {
+    id: location.id,
+    search_text: locationSearchText(location),
+    server_record: JSON.stringify(location),
+  };
 }
 
-function upsertAssets(assets: Asset[]): Statement {
-  const rows = assets.map((asset) => [
-    asset.id,
-    codeKey(asset.code),
-    assetSearchText(asset),
-    asset,
-  ]);
-  return [
-    `insert into assets (id, code_key, search_text, server_record)
-     select value ->> 0, value ->> 1, value ->> 2, value ->> 3 from json_each(?) where true
-     on conflict (id) do update
-     set code_key = excluded.code_key,
-         search_text = excluded.search_text,
-         server_record = excluded.server_record`,
-    [JSON.stringify(rows)],
-  ];
+function assetRow(asset: Asset): Row {
+  return {
+    id: asset.id,
+    code_key: codeKey(asset.code),
+    search_text: assetSearchText(asset),
+    server_record: JSON.stringify(asset),
+  };
+}
+
+/** One statement for all the rows. The largest page needs 20,000 of SQLite's 32,766 parameters. */
+function upsert(table: 'accounts' | 'locations' | 'assets', rows: Row[]): Statement[] {
+  const [first] = rows;
+  if (first === undefined) return [];
+
+  const columns = Object.keys(first);
+  const placeholders = `(${columns.map(() => '?').join()})`;
+  const updates = columns
+    .filter((name) => name !== 'id')
+    .map((name) => `${name} = excluded.${name}`);
+  const sql = `insert into ${table} (${columns.join()}) values ${rows.map(() => placeholders).join()}
+    on conflict (id) do update set ${updates.join()}`;
+  return [[sql, rows.flatMap((row) => Object.values(row))]];
 }
 
 function deleteAssets(assets: Asset[]): Statement {

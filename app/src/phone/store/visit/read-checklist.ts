@@ -47,7 +47,7 @@ async function listExpected(session: Session, locationId: string): Promise<Expec
   return session.device.cacheDb.read(
     `select id, code_key as codeKey, record ->> 'code' as code, record ->> 'name' as name,
             record ->> 'assignedByScanId' as assignedByScanId,
-            last_scanned_at as lastScannedAt, ${STATUS} as status
+            record ->> 'lastScannedAt' as lastScannedAt, ${STATUS} as status
      from assets where location_id = ?4 order by search_text`,
     [...limitParams(session), locationId],
   );
