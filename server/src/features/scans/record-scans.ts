@@ -7,6 +7,7 @@ import {
   filingOf,
   loadPlacements,
   placementsMadeBy,
+  type Placements,
 } from '../tracking/placements.ts';
 import { retrackAssets } from '../tracking/retrack-assets.ts';
 import { setMissingPins } from '../tracking/set-missing-pins.ts';
@@ -19,18 +20,13 @@ type AssetScan = ResolvedScan & { assetId: string };
 /** Stores scans that the company does not have yet, and applies them to their assets. */
 export async function recordScans(write: Write, newScans: NewScan[]): Promise<void> {
   const { scans, assets } = await resolveScans(write, newScans);
-  const assetIds = assets.map((asset) => asset.id);
   const assetScans = scans.filter(hasAsset);
   const unknownTags = scans.filter((scan) => !hasAsset(scan));
   const moves = assetScans.filter((scan) => scan.kind === 'move');
 
   // Placements and pins come first, because they decide how each scan is filed and measured.
   await addPlacements(write, placementsMadeBy(moves));
-  let placements = await loadPlacements(write, assetIds);
-  const pinCandidates = assetScans.filter((scan) => !scan.namedUnknownLocation);
-  if (await setMissingPins(write, pinCandidates, placements)) {
-    placements = await loadPlacements(write, assetIds);
-  }
+  const placements = await loadPinnedPlacements(write, assetScans);
 
   const filed = assetScans.map((scan) => ({ ...scan, ...filingOf(placements, scan) }));
   await insertScans(write, [...filed, ...unknownTags]);
@@ -47,6 +43,15 @@ export async function recordScans(write: Write, newScans: NewScan[]): Promise<vo
     const movedAssetIds = moves.map((move) => move.assetId);
     await retrackAssets(write, movedAssetIds, earliest(moves.map((move) => move.scannedAt)));
   }
+}
+
+/** The placements of these scans' assets, once the scans have pinned any location without a pin. */
+async function loadPinnedPlacements(write: Write, scans: AssetScan[]): Promise<Placements> {
+  const assetIds = scans.map((scan) => scan.assetId);
+  const placements = await loadPlacements(write, assetIds);
+  const pinCandidates = scans.filter((scan) => !scan.namedUnknownLocation);
+  const hasNewPins = await setMissingPins(write, pinCandidates, placements);
+  return hasNewPins ? loadPlacements(write, assetIds) : placements;
 }
 
 function hasAsset(scan: ResolvedScan): scan is AssetScan {

@@ -11,6 +11,7 @@ export interface ResolvedScan extends Omit<NewScan, 'clientId' | 'locationId'> {
   movedToLocationId: string | null;
   visitedLocationId: string | null;
   /** It may not have been made at the asset's own location, so it must not give that a pin. */
+  /** It was made at some place that the company does not have, so it can set no pin. */
   namedUnknownLocation: boolean;
 }
 
@@ -43,6 +44,7 @@ export async function resolveScans(
     return {
       ...scan,
       id: clientId,
+      // A move to nowhere still shows that the asset was seen.
       kind: isMove && locationId === null ? 'confirm' : scan.kind,
       scannedAt,
       assetId: asset?.id ?? null,
@@ -67,6 +69,7 @@ function correctedTimes(scans: NewScan[], now: Instant): Map<Instant, Instant> {
   );
 }
 
+/** The assets that the scans name, and those that hold their codes now. */
 async function findCandidates(write: Write, scans: NewScan[]): Promise<Candidate[]> {
   const ids = scans.flatMap((scan) => scan.assetId ?? []);
   const codeKeys = scans.map((scan) => codeKey(scan.rawCode));
