@@ -1,3 +1,5 @@
+import { DELETE_REASONS } from './delete-reasons.ts';
+import { GRANTS } from './member-words.ts';
 import { formatMoney } from './money.ts';
 import { formatPercent } from './percent.ts';
 import type { LoggedChange } from './schemas/history.ts';
@@ -57,9 +59,7 @@ const FIELDS: Record<string, FieldWords> = {
   useTaxRate: { label: 'Use-tax rate', describe: percent, unset: 'Not set' },
 
   role: { label: 'Role', describe: (role) => (role === 'admin' ? 'Administrator' : 'Member') },
-  canModifyAssets: { label: 'Modify assets', describe: allowed },
-  canAddLocations: { label: 'Add locations', describe: allowed },
-  canEdit: { label: 'Edit accounts', describe: allowed },
+  ...Object.fromEntries(GRANTS.map(({ grant, label }) => [grant, { label, describe: allowed }])),
   wantsDigest: { label: 'Weekly digest', describe: either('On', 'Off') },
   inviteLink: { label: 'Invite link', describe: deed, isEvent: true },
   password: { label: 'Password', describe: deed, isEvent: true },
@@ -101,7 +101,7 @@ function counted(noun: string): (value: unknown) => string {
 }
 
 function deleteReason(reason: unknown): string {
-  return reason === 'mistake' ? 'Entered by mistake' : capitalised(String(reason));
+  return DELETE_REASONS.find(({ value }) => value === reason)?.label ?? plain(reason);
 }
 
 function deed(verb: unknown): string {
