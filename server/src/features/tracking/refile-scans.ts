@@ -12,20 +12,18 @@ export async function refileScansSince(
   assetIds: string[],
   since: Instant,
 ): Promise<void> {
-  const scans = await write.db
+  const ids = write.db
     .selectFrom('scans')
     .select('id')
     .where('companyId', '=', write.companyId)
     .where('assetId', '=', anyOf(assetIds))
     .where('scannedAt', '>=', since)
-    .orderBy('scannedAt', 'desc')
-    .execute();
-  if (scans.length === 0) return;
-  const ids = scans.map((scan) => scan.id);
+    .orderBy('scannedAt', 'desc');
   await refileScans(write, await putOffExcess(write, 'refileScans', ids));
 }
 
 export async function refileScans(write: Write, ids: string[]): Promise<void> {
+  if (ids.length === 0) return;
   const stored = await selectUnfiledScans(write)
     .select('scans.locationId as oldLocationId')
     .where('scans.id', '=', anyOf(ids))

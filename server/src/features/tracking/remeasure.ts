@@ -6,14 +6,12 @@ import { saveTracking, selectTrackedAssets } from './tracked-assets.ts';
 
 /** After a location's pin has changed. Past scans keep the distance that they were given. */
 export async function remeasureAssetsAt(write: Write, locationId: string): Promise<void> {
-  const assets = await write.db
+  const ids = write.db
     .selectFrom('assets')
     .select('id')
     .where('companyId', '=', write.companyId)
     .where('locationId', '=', locationId)
-    .where('lastLat', 'is not', null)
-    .execute();
-  const ids = assets.map((asset) => asset.id);
+    .where('lastLat', 'is not', null);
   await remeasureAssets(write, await putOffExcess(write, 'remeasureAssets', ids));
 }
 
