@@ -98,22 +98,22 @@ async function readLoaned(db: Database, company: Company, now: Instant): Promise
     })
     .executeTakeFirstOrThrow();
 
-  const [largest, furthestBehind] = await Promise.all([
-    readAccountKpis(db, company, now, row.largestIds),
-    readAccountKpis(db, company, now, row.furthestBehindIds),
-  ]);
+  // Read together, because an account with very many assets tends to be in both lists.
+  const listedIds = [...row.largestIds, ...row.furthestBehindIds];
+  const listed = await readAccountKpis(db, company, now, listedIds);
+  const byId = new Map(listed.map((account) => [account.id, account]));
   return {
     loanedCount: row.loanedCount,
     loanedValueCents: row.loanedValueCents,
     loanedLackingCostCount: row.loanedLackingCostCount,
     targetReturnPercent: company.targetReturnPercent,
-    accounts: largest,
+    accounts: row.largestIds.flatMap((id) => byId.get(id) ?? []),
     lackingRevenueCount: row.lackingRevenueCount,
     underPerforming: {
       total: row.behindCount,
       shortfallCents: row.shortfallCents,
       lackingCostCount: row.behindLackingCostCount ?? 0,
-      items: furthestBehind,
+      items: row.furthestBehindIds.flatMap((id) => byId.get(id) ?? []),
     },
   };
 }
