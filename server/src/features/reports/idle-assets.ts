@@ -2,7 +2,7 @@ import { lightLimits } from '@tracking/domain/light';
 import type { Company } from '@tracking/domain/schemas/company';
 import type { IdlePage, IdleQuery } from '@tracking/domain/schemas/kpis';
 import { wholeDaysBetween, type Instant } from '@tracking/domain/time';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../db/database.ts';
 import { toPage } from '../../http/cursor.ts';
 import { assetComesAfter, rankBy } from '../../http/rank.ts';
@@ -11,23 +11,21 @@ import { statusSql } from '../assets/status-sql.ts';
 import { sumOf } from './account-totals.ts';
 
 /** The end of the asset's last loan, if it had one. A move from shelf to van does not count. */
-const idleSince = sql<Instant>`coalesce(
-  case when assets.assigned_at is not null then (
-    select max(ended_at) from (
-      select place.account_id, placed_at,
-        lead(placed_at) over (order by placed_at nulls first, scan_id nulls first, placements.id) as ended_at
-      from placements
-        join locations as place on (place.company_id, place.id) = (placements.company_id, placements.location_id)
-      where (placements.company_id, placements.asset_id) = (assets.company_id, assets.id)
-    ) as stays
-    -- A placement that another replaced at the same instant never took effect.
-    where stays.account_id is not null and ended_at is distinct from placed_at
-  ) end,
-  assets.created_at
-)`;
-
-// It grows with the days idle, but stands still, so a cursor means the same tomorrow.
-const idleAge = sql<number>`-date_part('epoch', ${idleSince})`;
+function idleSinceSql(companyId: string): RawBuilder<Instant> {
+  const storageIds = sql`select id from locations where company_id = ${companyId} and account_id is null`;
+  return sql`coalesce(
+    case when assets.assigned_at is not null then (
+      select max(ended_at) from (
+        select location_id, placed_at,
+          lead(placed_at) over (order by placed_at nulls first, scan_id nulls first, id) as ended_at
+        from placements where company_id = ${companyId} and asset_id = assets.id
+      ) as stays
+      -- A placement that another replaced at the same instant never took effect.
+      where stays.location_id not in (${storageIds}) and ended_at is distinct from placed_at
+    ) end,
+    assets.created_at
+  )`;
+}
 
 /** Idle assets are green or yellow, and at no account. */
 export async function listIdleAssets(
@@ -51,14 +49,20 @@ export async function listIdleAssets(
     sumOf('costCents').as('valueCents'),
   ]);
 
+  const idleSince = idleSinceSql(company.id);
+  // It grows with the days idle, but stands still, so a cursor means the same tomorrow.
+  const idleAge = sql<number>`-date_part('epoch', ${idleSince})`;
   const rank = rankBy(sort.endsWith('days') ? idleAge : sql.ref('costCents'), sort);
+  // With the offset, PostgreSQL works out each rank once for both the order and the cursor.
+  const ranked = sql<{ rank: number }>`(select ${rank} as rank offset 0)`;
   let page = idle
+    .crossJoinLateral(ranked.as('ranked'))
     .select(['assets.id', 'assets.name', 'code', 'codeKey', 'working', 'costCents', 'locationId'])
-    .select(['locations.name as locationName', idleSince.as('idleSince'), rank.as('rank')])
+    .select(['locations.name as locationName', idleSince.as('idleSince'), 'rank'])
     .orderBy('rank')
     .orderBy('codeKey')
     .limit(limit + 1);
-  if (cursor) page = page.where(assetComesAfter(cursor, rank));
+  if (cursor) page = page.where(assetComesAfter(cursor, sql.ref('rank')));
 
   const [rows, sums] = await Promise.all([page.execute(), totals.executeTakeFirstOrThrow()]);
   const { items, nextCursor } = toPage(rows, limit, (row) => [row.rank, row.codeKey]);
