@@ -5,7 +5,7 @@ import { logChanges } from '../../../db/change-log.ts';
 import type { Write } from '../../../db/write.ts';
 import { adoptScansOfCodes } from '../../tracking/adopt-unknown-scans.ts';
 import { addPlacements } from '../../tracking/placements.ts';
-import { refileScans } from '../../tracking/refile-scans.ts';
+import { retrackAssets } from '../../tracking/retrack-assets.ts';
 import type { AssetPlan } from '../deciding/decide-assets.ts';
 import { storeNamedPlaces } from './store-named-places.ts';
 
@@ -34,7 +34,7 @@ export async function storeAssets(write: Write, plans: AssetPlan[]): Promise<voi
     }),
   );
   const movedIds = updated.filter((plan) => plan.place !== null).map((plan) => plan.id);
-  if (movedIds.length > 0) await refileScans(write, movedIds, write.now);
+  if (movedIds.length > 0) await retrackAssets(write, movedIds, write.now);
 
   const scanned = added.filter((plan) => plan.hasUnknownScans);
   await adoptScansOfCodes(
