@@ -10,7 +10,6 @@ export interface ResolvedScan extends Omit<NewScan, 'clientId' | 'locationId'> {
   id: string;
   movedToLocationId: string | null;
   visitedLocationId: string | null;
-  /** It may not have been made at the asset's own location, so it must not give that a pin. */
   /** It was made at some place that the company does not have, so it can set no pin. */
   namedUnknownLocation: boolean;
 }
