@@ -14,10 +14,17 @@ import { markSentToSendAgain } from './queue/write-queue.ts';
 import { forgetSignIn, readSignIn, saveSignIn, type SavedSignIn } from './saved-sign-in.ts';
 import type { Session } from './session.ts';
 
+type EndedBy = 'member' | 'server';
+
 export type AuthState =
   | { status: 'launching' }
   | { status: 'storageFailed' }
-  | { status: 'signedOut'; serverUrl: string; ownersWithUnsent: OwnerWithUnsent[] }
+  | {
+      status: 'signedOut';
+      serverUrl: string;
+      ownersWithUnsent: OwnerWithUnsent[];
+      endedBy: EndedBy | null;
+    }
   | { status: 'signedIn'; session: Session };
 
 export interface Auth {
@@ -48,7 +55,7 @@ export function startAuth(device: Device, defaultServerUrl: string): Auth {
     await migrate(device.queueDb, queueMigrations);
     await migrate(device.cacheDb, cacheMigrations);
     const saved = await readSignIn(device);
-    await (saved ? becomeSignedIn(saved) : becomeSignedOut());
+    await (saved ? becomeSignedIn(saved) : becomeSignedOut(null));
   }
 
   function relaunch(): void {
@@ -67,7 +74,7 @@ export function startAuth(device: Device, defaultServerUrl: string): Auth {
 
     // On a slow signal, another sign-in may have been answered first.
     const current = state.getState();
-    if (current.status === 'signedIn') await endSession(current.session);
+    if (current.status === 'signedIn') await endSession(current.session, 'member');
 
     await reclaimScans(device.queueDb, serverUrl, identity);
     await markSentToSendAgain(device.queueDb, ownerOf(saved));
@@ -78,30 +85,31 @@ export function startAuth(device: Device, defaultServerUrl: string): Auth {
   async function signOut(session: Session): Promise<void> {
     // Signing out must work with no signal. The server's session then ends by going unused.
     session.api.post('/auth/logout', {}).catch(() => {});
-    await endSession(session);
+    await endSession(session, 'member');
   }
 
-  async function endSession(session: Session): Promise<void> {
+  async function endSession(session: Session, endedBy: EndedBy): Promise<void> {
     // A late 401 for an earlier session must not sign out whoever came after.
     if (session.isClosed) return;
     session.close();
-    await becomeSignedOut().catch(showStorageFailed);
+    await becomeSignedOut(endedBy).catch(showStorageFailed);
   }
 
   async function becomeSignedIn(saved: SavedSignIn): Promise<void> {
     const { serverUrl, token, identity } = saved;
-    const onSignedOut = (): void => void endSession(session);
+    const onSignedOut = (): void => void endSession(session, 'server');
     const api = createApiClient({ serverUrl, token, transport, onSignedOut });
     const session = await openSession(device, { api, owner: ownerOf(saved), identity });
     become({ status: 'signedIn', session });
   }
 
-  async function becomeSignedOut(): Promise<void> {
+  async function becomeSignedOut(endedBy: EndedBy | null): Promise<void> {
     await forgetSignIn(device);
     become({
       status: 'signedOut',
       serverUrl: (await readValue(device.cacheDb, 'serverUrl')) ?? defaultServerUrl,
       ownersWithUnsent: await listOwnersWithUnsent(device.queueDb),
+      endedBy,
     });
   }
 

@@ -107,3 +107,14 @@ test('a deactivated member is sent to sign-in, which says whose scans are waitin
 
   expect(await screen.findByText('Sam Scanner has 1 scan waiting')).toBeVisible();
 });
+
+test('a member whom the server signed out is told that the session has ended', async () => {
+  const { admin, scanner } = await companyWithOneAsset();
+  const phone = await phoneOf(scanner);
+  await phone.tap('Quick scan');
+  await admin.editMember(scanner.member, { active: false });
+
+  await phone.showCode('BR-001');
+
+  expect(await screen.findByText('Your session has ended. Sign in to continue.')).toBeVisible();
+});

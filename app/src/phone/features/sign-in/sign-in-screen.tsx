@@ -24,7 +24,11 @@ export function SignInScreen(): ReactNode {
         <Text variant="title" role="heading">
           Asset Tracking
         </Text>
-        <Text muted>Sign in to scan your equipment.</Text>
+        <Text muted>
+          {auth.endedBy === 'server'
+            ? 'Your session has ended. Sign in to continue.'
+            : 'Sign in to scan your equipment.'}
+        </Text>
       </View>
       {auth.ownersWithUnsent.map(({ serverUrl, memberId, memberName, unsentCount }) => (
         <Notice
