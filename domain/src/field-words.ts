@@ -1,5 +1,6 @@
 import { DELETE_REASONS } from './delete-reasons.ts';
 import { GRANTS } from './member-words.ts';
+import { calendarDateFormat } from './formats.ts';
 import { formatMoney } from './money.ts';
 import { formatPercent } from './percent.ts';
 import type { LoggedChange } from './schemas/history.ts';
@@ -134,10 +135,7 @@ function wallClockTime(value: unknown, { locale }: Context): string {
 }
 
 function date(value: unknown, { locale }: Context): string {
-  return new Date(String(value)).toLocaleDateString(locale, {
-    dateStyle: 'medium',
-    timeZone: 'UTC',
-  });
+  return calendarDateFormat(locale).format(new Date(String(value)));
 }
 
 function capitalised(words: string): string {

@@ -1,5 +1,6 @@
 import { dinero, toDecimal } from 'dinero.js';
 import * as currencies from 'dinero.js/currencies';
+import { numberFormat } from './formats.ts';
 
 /** Money is whole cents, so a company's currency is one that has hundredths. */
 export const CURRENCY_CODES: string[] = Object.values(currencies)
@@ -9,11 +10,12 @@ export const CURRENCY_CODES: string[] = Object.values(currencies)
 /** Without a locale, the device's own is used. */
 export function formatMoney(cents: number, currencyCode: string, locale?: string): string {
   const amount = dinero({ amount: cents, currency: { code: currencyCode, base: 10, exponent: 2 } });
-  return Number(toDecimal(amount)).toLocaleString(locale, {
+  const format = numberFormat(locale, {
     style: 'currency',
     currency: currencyCode,
     minimumFractionDigits: 2,
   });
+  return format.format(Number(toDecimal(amount)));
 }
 
 export type ParsedMoney = { cents: number } | { problem: string };
