@@ -39,7 +39,10 @@ export const importDirections = [
   forbid(['app/src/common/**'], [phone, office, devices]),
 
   forbid(['app/src/phone/**'], [office, routes, adapters, devices]),
-  forbid(['app/src/phone/{store,device,ui}/**'], [office, routes, adapters, devices, features]),
+  forbid(
+    ['app/src/phone/{hooks,store,device,ui}/**'],
+    [office, routes, adapters, devices, features],
+  ),
   forbid(['app/src/phone/adapters/**'], [office, routes, features]),
   forbid(['app/src/entry.native.tsx'], [office]),
 
