@@ -1,6 +1,6 @@
-import { exec, execFile } from 'node:child_process';
+import { exec } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
-import { globSync, mkdtempSync, renameSync, rmSync } from 'node:fs';
+import { cpSync, globSync, mkdtempSync, renameSync, rmSync } from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
@@ -16,6 +16,14 @@ const cleanUp = new AsyncDisposableStack();
 afterAll(() => cleanUp.disposeAsync());
 
 const clone = mkdtempSync(path.join(os.tmpdir(), 'fresh-clone-'));
+
+const GENERATED_NAMES = ['node_modules', '.git', '.env', '.expo', 'test-results'];
+const GENERATED_PATHS = ['backups', 'app/dist', 'app/android', 'app/ios'];
+
+function isSource(file: string) {
+  if (GENERATED_NAMES.includes(path.basename(file))) return false;
+  return !GENERATED_PATHS.includes(path.relative(PROJECT_ROOT, file));
+}
 
 async function run(command: string, settings = {}) {
   const env = { ...process.env, ...settings, NODE_ENV: 'production' };
@@ -43,9 +51,9 @@ async function npmStart(changes = {}) {
   return { server, settings };
 }
 
-// The clone has the last commit, and no change made since.
+// A copy of the source files, so that changes not yet committed are tested too.
 beforeAll(async () => {
-  await promisify(execFile)('git', ['clone', PROJECT_ROOT, clone]);
+  cpSync(PROJECT_ROOT, clone, { recursive: true, filter: isSource });
   await run('npm ci && npm run build');
 });
 afterAll(() => rmSync(clone, { recursive: true }));
