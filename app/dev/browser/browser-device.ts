@@ -1,6 +1,7 @@
 import axios from 'axios';
 import { systemClock } from '../../src/phone/adapters/system-clock.ts';
-import type { Device, Keychain } from '../../src/phone/device/device.ts';
+import type { Device } from '../../src/phone/device/device.ts';
+import type { Keychain } from '../../src/phone/device/keychain.ts';
 import { standInDevice } from '../../testing/stand-ins/device.ts';
 import type { World } from '../../testing/stand-ins/world.ts';
 import { openBrowserSqlite } from './browser-sqlite.ts';

@@ -1,5 +1,5 @@
 import * as SecureStore from 'expo-secure-store';
-import type { Keychain } from '../device/device.ts';
+import type { Keychain } from '../device/keychain.ts';
 
 const KEY = 'session-token';
 

@@ -2,6 +2,7 @@ import type { MaybePoint, Point } from '@tracking/domain/distance';
 import type { CalendarDate, Instant } from '@tracking/domain/time';
 import type { AxiosAdapter } from 'axios';
 import type { ComponentType } from 'react';
+import type { Keychain } from './keychain.ts';
 import type { Sql } from './sql.ts';
 
 /** Ends a subscription, a timer or a hold. */
@@ -63,13 +64,6 @@ export interface Fix extends Point {
 export interface Gps extends Permission<LocationAccess> {
   /** Never prompts. It may give an old fix first, or none at all. */
   watch(onFix: (fix: Fix) => void): Stop;
-}
-
-export interface Keychain {
-  /** Rejects while the phone is locked. */
-  readToken(): Promise<string | null>;
-  saveToken(token: string): Promise<void>;
-  deleteToken(): Promise<void>;
 }
 
 export interface Network {
