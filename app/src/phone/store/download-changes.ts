@@ -58,7 +58,8 @@ async function fetchPage(
   return { ...page, nextSize: nextPageSize(limit, Date.parse(heardAt) - Date.parse(askedAt)) };
 }
 
-async function keepPage({ device, state, isClosed }: Session, page: SyncPage): Promise<void> {
+async function keepPage(session: Session, page: SyncPage): Promise<void> {
+  const { device, state, latestVersions, isClosed } = session;
   // After a sign-out the cache is empty, or someone else's.
   if (isClosed) return;
 
@@ -66,7 +67,7 @@ async function keepPage({ device, state, isClosed }: Session, page: SyncPage): P
   if (page.reset) updatedAt = null;
   if (!page.hasMore) updatedAt = device.clock.now();
 
-  await savePage(device.cacheDb, page, updatedAt);
+  await savePage(device.cacheDb, latestVersions.takePage(page), updatedAt);
   state.setState({ member: page.member, company: page.company, updatedAt });
 }
 

@@ -5,6 +5,7 @@ import type { Device } from '../device/device.ts';
 import { createBackoff } from './backoff.ts';
 import { readValue } from './cache/saved-values.ts';
 import { downloadChanges } from './download-changes.ts';
+import { createLatestVersions } from './latest-versions.ts';
 import { oneAtATime } from './one-at-a-time.ts';
 import type { Owner } from './queue/queued-scan.ts';
 import { resumeLocating } from './record-scan.ts';
@@ -34,6 +35,7 @@ export async function openSession(
     api,
     owner,
     state,
+    latestVersions: createLatestVersions(),
     isClosed: false,
     refresh,
     showChanges: oneAtATime(() => showChanges(session)),

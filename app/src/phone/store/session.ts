@@ -3,6 +3,7 @@ import type { Instant } from '@tracking/domain/time';
 import type { AxiosInstance } from 'axios';
 import type { StoreApi } from 'zustand/vanilla';
 import type { Device } from '../device/device.ts';
+import type { LatestVersions } from './latest-versions.ts';
 import type { Owner, QueuedScan } from './queue/queued-scan.ts';
 
 export interface SessionState extends Identity {
@@ -25,6 +26,7 @@ export interface Session {
   api: AxiosInstance;
   owner: Owner;
   state: StoreApi<SessionState>;
+  latestVersions: LatestVersions;
   isClosed: boolean;
   /** Sends, then downloads. It never rejects: a failure shows in `activity` and is retried. */
   refresh: () => Promise<void>;

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { companyWithOneAsset } from '../../../../../server/testing/companies.ts';
+import { unavailable } from '../../../../testing/faults.ts';
 import { phoneOf } from '../../../../testing/phone.tsx';
 
 test("an account's revenue is saved to the cent", async () => {
@@ -22,4 +23,17 @@ test('a new account with a name that is taken is refused', async () => {
   await phone.tap('Save');
 
   expect(await screen.findByText('Another account has this name.')).toBeVisible();
+});
+
+test('a new account is listed though the download after it fails', async () => {
+  const { admin } = await companyWithOneAsset();
+  const phone = await phoneOf(admin);
+  await phone.follow('/account-form');
+  phone.faults.set('/sync', unavailable);
+
+  await phone.type('Account name', 'Pier Diner');
+  await phone.saveForm();
+
+  await phone.openTab('Accounts');
+  expect(await screen.findByText('Pier Diner')).toBeVisible();
 });

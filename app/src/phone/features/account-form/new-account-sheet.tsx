@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { accountFormRules } from '../../../common/account-form.ts';
 import { useRecordForm } from '../../../common/use-record-form.ts';
 import { useSession } from '../../hooks/use-session.ts';
+import { keepAccount } from '../../store/keep-replies.ts';
 import { FormSheet } from '../forms/form-sheet.tsx';
 import { AccountFields } from './account-fields.tsx';
 
@@ -16,7 +17,14 @@ export function NewAccountSheet(props: NewAccountSheetProps): ReactNode {
   const { form, save } = useRecordForm(accountFormRules, { api, opened: null });
 
   return (
-    <FormSheet title="New account" saveLabel="Save account" form={form} save={save} {...props}>
+    <FormSheet
+      title="New account"
+      saveLabel="Save account"
+      form={form}
+      save={save}
+      keepReply={keepAccount}
+      {...props}
+    >
       <AccountFields control={form.control} />
     </FormSheet>
   );

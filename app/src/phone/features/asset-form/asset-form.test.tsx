@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import type { NewAsset } from '@tracking/domain/schemas/asset';
 import { companyWithOneAsset } from '../../../../../server/testing/companies.ts';
+import { unavailable } from '../../../../testing/faults.ts';
 import { phoneOf } from '../../../../testing/phone.tsx';
 
 async function editing(fields: Partial<NewAsset> = {}) {
@@ -79,6 +80,16 @@ test('input that could not be saved offline is saved once back online', async ()
   await phone.saveForm();
 
   expect(await admin.read(asset)).toMatchObject({ name: 'Twin brewer' });
+});
+
+test('a saved asset shows its new values though the download after it fails', async () => {
+  const { asset, phone } = await editing();
+  phone.faults.set('/sync', unavailable);
+
+  await phone.type('Name', 'Twin brewer');
+  await phone.saveForm();
+
+  expect(await phone.read(asset)).toMatchObject({ name: 'Twin brewer' });
 });
 
 test("input is kept when the app's root renders again", async () => {

@@ -7,6 +7,7 @@ import { useLocalQuery } from '../../hooks/use-local-query.ts';
 import { usePosition } from '../../hooks/use-position.ts';
 import { useSession, useSessionState } from '../../hooks/use-session.ts';
 import { positionOf } from '../../store/fixes.ts';
+import { keepAsset } from '../../store/keep-replies.ts';
 import { closeTag } from '../../store/queue/unknown-tags.ts';
 import { SwitchField } from '../../ui/switch-field.tsx';
 import { FormField } from '../../ui/text-field.tsx';
@@ -71,7 +72,12 @@ export function AssetForm({ opened, prefilled, lastLocation, scanId }: AssetForm
   }
 
   return (
-    <FormBody form={form} save={saveUnlessTwin} onSaved={(asset) => void finish(asset)}>
+    <FormBody
+      form={form}
+      save={saveUnlessTwin}
+      keepReply={keepAsset}
+      onSaved={(asset) => void finish(asset)}
+    >
       <FormField control={control} name="code" label="Code" {...AS_PRINTED} />
       {isFromScan && <AttachToExisting control={control} onAttached={leave} />}
       <FormField control={control} name="name" label="Name" autoFocus={isFromScan} />

@@ -2,11 +2,13 @@ import type { ReactNode } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
 import type { RecordForm } from '../../../common/use-record-form.ts';
 import { useSession, useSessionState } from '../../hooks/use-session.ts';
+import type { KeepReply } from '../../store/keep-replies.ts';
 import { Button } from '../../ui/button.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { Screen } from '../../ui/screen.tsx';
 
 export interface FormProps<Values extends FieldValues, Saved> extends RecordForm<Values, Saved> {
+  keepReply: KeepReply<NoInfer<Saved>>;
   onSaved: (record: Saved) => void;
   saveLabel?: string;
   /** The fields. */
@@ -17,6 +19,7 @@ export interface FormProps<Values extends FieldValues, Saved> extends RecordForm
 export function FormBody<Values extends FieldValues, Saved>({
   form,
   save,
+  keepReply,
   onSaved,
   saveLabel = 'Save',
   children,
@@ -27,6 +30,7 @@ export function FormBody<Values extends FieldValues, Saved>({
   const hasErrors = Object.keys(errors).length > 0;
 
   async function finish(record: Saved): Promise<void> {
+    await keepReply(session, record);
     await session.refresh();
     session.device.announce('Saved');
     onSaved(record);

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { companyWithOneAsset } from '../../../../../server/testing/companies.ts';
 import { metersNorthOf, PIN } from '../../../../../server/testing/values.ts';
+import { unavailable } from '../../../../testing/faults.ts';
 import { phoneOf } from '../../../../testing/phone.tsx';
 
 const UPTOWN = metersNorthOf(PIN, 5000);
@@ -72,4 +73,14 @@ test('storage that is a vehicle gets no pin', async () => {
   await phone.saveForm();
 
   expect(await admin.get(`/locations/${van.id}`)).toMatchObject({ isVehicle: true, lat: null });
+});
+
+test('a location shows its new name though the download after it fails', async () => {
+  const { asset, phone } = await editingFromUptown();
+  phone.faults.set('/sync', unavailable);
+
+  await phone.type('Location name', 'Patio');
+  await phone.saveForm();
+
+  expect(await phone.read(asset)).toMatchObject({ locationName: 'Patio' });
 });

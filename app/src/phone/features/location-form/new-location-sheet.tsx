@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { locationFormRules } from '../../../common/location-form.ts';
 import { useRecordForm } from '../../../common/use-record-form.ts';
 import { useSession } from '../../hooks/use-session.ts';
+import { keepLocation } from '../../store/keep-replies.ts';
 import { FormSheet } from '../forms/form-sheet.tsx';
 import { AccountField } from './account-field.tsx';
 import { LocationFields } from './location-fields.tsx';
@@ -17,7 +18,14 @@ export function NewLocationSheet(props: NewLocationSheetProps): ReactNode {
   const { form, save } = useRecordForm(locationFormRules, { api, opened: null });
 
   return (
-    <FormSheet title="New location" saveLabel="Save location" form={form} save={save} {...props}>
+    <FormSheet
+      title="New location"
+      saveLabel="Save location"
+      form={form}
+      save={save}
+      keepReply={keepLocation}
+      {...props}
+    >
       <AccountField control={form.control} />
       <LocationFields control={form.control} />
     </FormSheet>

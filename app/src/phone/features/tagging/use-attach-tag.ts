@@ -4,6 +4,7 @@ import { useWatch } from 'react-hook-form';
 import { failureOf } from '../../../common/api-failure.ts';
 import type { AssetControl } from '../../../common/asset-form.ts';
 import { useSession } from '../../hooks/use-session.ts';
+import { keepAsset } from '../../store/keep-replies.ts';
 import { placeName } from '../../ui/place-name.ts';
 
 export interface AttachProps {
@@ -22,7 +23,8 @@ interface AttachTag {
 
 /** Makes the form's code the new sticker of an asset that exists, which then takes its scans. */
 export function useAttachTag({ control, onAttached }: AttachProps): AttachTag {
-  const { api, device, refresh } = useSession();
+  const session = useSession();
+  const { api, device, refresh } = session;
   const code = useWatch({ control, name: 'code' });
 
   function ask(asset: LitAsset): Promise<boolean> {
@@ -38,7 +40,8 @@ export function useAttachTag({ control, onAttached }: AttachProps): AttachTag {
     // Only the code is sent, so taking the newest version undoes nothing, and a retry is harmless.
     const path = `/assets/${asset.id}`;
     const { data: latest } = await api.get<LitAsset>(path);
-    await api.put(path, { code, version: latest.version });
+    const { data: saved } = await api.put<LitAsset>(path, { code, version: latest.version });
+    await keepAsset(session, saved);
     await refresh();
     onAttached();
   }

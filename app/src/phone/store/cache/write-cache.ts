@@ -11,6 +11,11 @@ import { valueStatement } from './saved-values.ts';
 /** Values by the name of their column. */
 type Row = Record<string, SqlValue>;
 
+export type Table = 'accounts' | 'locations' | 'assets';
+
+/** Records as the server sent them, in a page or in the reply to a save. */
+export type Records = Pick<SyncPage, Table>;
+
 const DELETE_LISTS: Statement[] = [
   ['delete from assets'],
   ['delete from locations'],
@@ -34,14 +39,24 @@ export async function sizeLogFor(db: Sql, page: SyncPage): Promise<void> {
 export async function savePage(db: Sql, page: SyncPage, updatedAt: Instant | null): Promise<void> {
   await db.write([
     ...(page.reset ? DELETE_LISTS : []),
-    ...upsert('accounts', page.accounts.map(accountRow)),
-    ...upsert('locations', page.locations.map(locationRow)),
-    ...upsert('assets', page.assets.filter((asset) => asset.deletedAt === null).map(assetRow)),
-    deleteAssets(page.assets.filter((asset) => asset.deletedAt !== null)),
+    ...recordStatements(page),
     valueStatement('identity', { member: page.member, company: page.company }),
     valueStatement('cursor', page.cursor),
     valueStatement('updatedAt', updatedAt),
   ]);
+}
+
+export async function saveRecords(db: Sql, records: Partial<Records>): Promise<void> {
+  await db.write(recordStatements({ accounts: [], locations: [], assets: [], ...records }));
+}
+
+function recordStatements({ accounts, locations, assets }: Records): Statement[] {
+  return [
+    ...upsert('accounts', accounts.map(accountRow)),
+    ...upsert('locations', locations.map(locationRow)),
+    ...upsert('assets', assets.filter((asset) => asset.deletedAt === null).map(assetRow)),
+    deleteAssets(assets.filter((asset) => asset.deletedAt !== null)),
+  ];
 }
 
 function accountRow(account: Account): Row {
@@ -70,7 +85,7 @@ function assetRow(asset: Asset): Row {
 }
 
 /** One statement for all the rows. The largest page needs 20,000 of SQLite's 32,766 parameters. */
-function upsert(table: 'accounts' | 'locations' | 'assets', rows: Row[]): Statement[] {
+function upsert(table: Table, rows: Row[]): Statement[] {
   const [first] = rows;
   if (first === undefined) return [];
 

@@ -1,0 +1,67 @@
+import { accountSchema, type Account } from '@tracking/domain/schemas/account';
+import { assetSchema, type Asset } from '@tracking/domain/schemas/asset';
+import { locationSchema, type Location } from '@tracking/domain/schemas/location';
+import type { Versioned } from '../../common/record-saver.ts';
+import { saveRecords, type Records, type Table } from './cache/write-cache.ts';
+import type { Session } from './session.ts';
+
+/** Puts the reply to a save in the phone's lists, so that it shows even if no download follows. */
+export type KeepReply<Saved> = (session: Session, reply: Saved) => Promise<void>;
+
+export async function keepAccount(session: Session, reply: Account): Promise<void> {
+  await keep(session, 'accounts', accountSchema.parse(reply)).catch(ignoreFailure);
+}
+
+export async function keepLocation(session: Session, reply: Location): Promise<void> {
+  await keepWithAccount(session, locationSchema.parse(reply)).catch(ignoreFailure);
+}
+
+/** A deleted asset leaves the lists. */
+export async function keepAsset(session: Session, reply: Asset): Promise<void> {
+  await keepWithLocation(session, assetSchema.parse(reply)).catch(ignoreFailure);
+}
+
+/** The server has the change, so the save must not look failed. The next download brings it. */
+function ignoreFailure(): void {}
+
+/** Without its location on the phone, an asset would be in no list and its code would be unknown. */
+async function keepWithLocation(session: Session, asset: Asset): Promise<void> {
+  if ((await readVersion(session, 'locations', asset.locationId)) === null) {
+    const { data } = await session.api.get<unknown>(`/locations/${asset.locationId}`);
+    await keepWithAccount(session, locationSchema.parse(data));
+  }
+  await keep(session, 'assets', asset);
+}
+
+async function keepWithAccount(session: Session, location: Location): Promise<void> {
+  const { accountId } = location;
+  if (accountId !== null && (await readVersion(session, 'accounts', accountId)) === null) {
+    const { data } = await session.api.get<unknown>(`/accounts/${accountId}`);
+    await keep(session, 'accounts', accountSchema.parse(data));
+  }
+  await keep(session, 'locations', location);
+}
+
+async function keep<Name extends Table>(
+  session: Session,
+  table: Name,
+  record: Records[Name][number],
+): Promise<void> {
+  const storedVersion = await readVersion(session, table, record.id);
+  // A scan leaves the version alone, so a stored record of the same version may be the newer one.
+  if (storedVersion !== null && storedVersion >= record.version) return;
+  if (session.latestVersions.isOutdated(record)) return;
+  // After a sign-out the cache is empty, or someone else's.
+  if (session.isClosed) return;
+
+  session.latestVersions.note(record);
+  await saveRecords(session.device.cacheDb, { [table]: [record] });
+  await session.showChanges();
+}
+
+/** Null when the phone does not have the record. */
+async function readVersion({ device }: Session, table: Table, id: string): Promise<number | null> {
+  const sql = `select record ->> 'version' as version from ${table} where id = ?`;
+  const [row] = await device.cacheDb.read<Pick<Versioned, 'version'>>(sql, [id]);
+  return row?.version ?? null;
+}
