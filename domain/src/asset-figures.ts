@@ -31,3 +31,12 @@ export function checkDisposalDate(
   }
   return {};
 }
+
+/** Why the asset cannot have moved on that day, or null if it can. */
+export function checkMoveDate(
+  { name, code, purchaseDate }: { name: string; code: string; purchaseDate: CalendarDate | null },
+  movedOn: CalendarDate,
+): string | null {
+  if (purchaseDate === null || movedOn >= purchaseDate) return null;
+  return `${name} ${code} was bought on ${purchaseDate}, and cannot have moved before then.`;
+}

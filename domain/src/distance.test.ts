@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { isGoodFix, metersBetween, metersFromPlace } from './distance.ts';
+import { isGoodFix, metersBetween, metersFromPlace, metersIfFar } from './distance.ts';
 
 test.each([
   [{ lat: 45.7597, lng: 4.8422 }, { lat: 48.8567, lng: 2.3508 }, 392_217.26],
@@ -31,4 +31,18 @@ test.each([0.5, 100])('an accuracy of %d m is a good fix', (accuracyM) => {
 
 test.each([100.1, 0, -1, null])('an accuracy of %s is a poor fix', (accuracyM) => {
   expect(isGoodFix(accuracyM)).toBe(false);
+});
+
+test.each([
+  ['a good fix outside the radius is far', 10, 1112],
+  ['a poor fix that could reach the radius is not far', 900, null],
+  ['a poor fix that could not is far', 500, 1112],
+])('%s', (_name, accuracyM, expected) => {
+  const distanceM = metersIfFar(
+    { lat: 10.01, lng: 10, accuracyM },
+    { lat: 10, lng: 10, isVehicle: false },
+    300,
+  );
+
+  expect(distanceM && Math.round(distanceM)).toBe(expected);
 });

@@ -7,6 +7,13 @@ export interface Point {
 export interface MaybePoint {
   lat: number | null;
   lng: number | null;
+  /** The phone flagged the coordinates as made up by an app, so they count as none. */
+  mocked?: boolean;
+}
+
+/** Where a phone put a scan. */
+export interface ScanPosition extends MaybePoint {
+  accuracyM: number | null;
 }
 
 /** What measuring needs to know about a location. */
@@ -23,8 +30,13 @@ const kilometers = new Intl.NumberFormat(undefined, {
   maximumFractionDigits: 1,
 });
 
-export function pointOf({ lat, lng }: MaybePoint): Point | null {
-  return lat === null || lng === null ? null : { lat, lng };
+export function pointOf({ lat, lng, mocked }: MaybePoint): Point | null {
+  return lat === null || lng === null || mocked ? null : { lat, lng };
+}
+
+/** Spreadsheets and devices write 0,0 for coordinates that they do not have. It is open sea. */
+export function withoutZeroPoint<T extends Partial<MaybePoint>>(record: T): T {
+  return record.lat === 0 && record.lng === 0 ? { ...record, lat: null, lng: null } : record;
 }
 
 export function metersBetween(from: Point, to: Point): number {
@@ -47,6 +59,18 @@ export function metersFromPlace(position: MaybePoint, place: Place): number | nu
 /** Phones report an accuracy that they do not know as zero or as a negative number. */
 export function isGoodFix(accuracyM: number | null): boolean {
   return accuracyM !== null && accuracyM > 0 && accuracyM <= GOOD_FIX_M;
+}
+
+/** A fix with a worse accuracy than this does not show that an asset is in place. */
+export function worstUsableAccuracyM(radiusMeters: number): number {
+  return Math.max(GOOD_FIX_M, radiusMeters);
+}
+
+/** The distance, if the scan was outside the place's radius by more than a poor fix can explain. */
+export function metersIfFar(scan: ScanPosition, place: Place, radiusMeters: number): number | null {
+  const distanceM = metersFromPlace(scan, place);
+  const marginM = isGoodFix(scan.accuracyM) ? 0 : Math.max(scan.accuracyM ?? 0, 0);
+  return distanceM !== null && distanceM > radiusMeters + marginM ? distanceM : null;
 }
 
 export function formatDistance(distanceM: number): string {

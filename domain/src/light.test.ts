@@ -11,6 +11,7 @@ const SETTINGS = { scanIntervalDays: 30, radiusMeters: 300 };
 
 const IN_PLACE: Tracking = {
   ...NEVER_SCANNED,
+  lastScanId: 'scan',
   lastScannedAt: daysAgo(1),
   lastLat: 47.6,
   distanceM: 20,
@@ -24,7 +25,7 @@ function daysAgo(days: number) {
 function shown(facts: Partial<Tracking>, now = NOW) {
   const asset = { ...IN_PLACE, ...facts };
   const light = lightOf(asset, lightLimits(SETTINGS, now));
-  return `${light.status}: ${describeLight({ ...asset, ...light })}`;
+  return `${light.status}: ${describeLight({ ...asset, ...light, seenOnVisitTo: 'Hotel' })}`;
 }
 
 test.each<[string, Partial<Tracking>, string]>([
@@ -59,6 +60,33 @@ test.each<[string, Partial<Tracking>, string]>([
     { distanceM: 1100, distanceIsReliable: false },
     'yellow: Low accuracy',
   ],
+  [
+    'seen inside the radius with a fix as vague as the radius',
+    { lastAccuracyM: 300 },
+    'green: In place',
+  ],
+  ['seen inside the radius with a vaguer fix', { lastAccuracyM: 3000 }, 'yellow: Low accuracy'],
+  ['scanned on a visit to its own location', { lastVisitedLocationId: 'cafe' }, 'green: In place'],
+  [
+    'scanned on a visit next door',
+    { lastVisitedLocationId: 'hotel' },
+    'yellow: Seen on a visit to Hotel',
+  ],
+  [
+    'scanned on a visit far away',
+    { lastVisitedLocationId: 'hotel', distanceM: 400 },
+    'red: Seen 400 m away',
+  ],
+  [
+    'moved away during a visit',
+    { lastVisitedLocationId: 'hotel', assignedByScanId: 'scan' },
+    'green: In place',
+  ],
+  [
+    'reassigned to next door of where a visit saw it',
+    { lastVisitedLocationId: 'hotel', assignedAt: NOW },
+    'yellow: Not confirmed here yet',
+  ],
 ])('an asset %s gets its light and reason', (_situation, facts, expected) => {
   expect(shown(facts)).toBe(expected);
 });
@@ -74,11 +102,17 @@ test.each([
   expect(light).toContain(status);
 });
 
+test('a good fix counts, however small the radius', () => {
+  const limits = lightLimits({ ...SETTINGS, radiusMeters: 50 }, NOW);
+
+  expect(lightOf({ ...IN_PLACE, lastAccuracyM: 100 }, limits).status).toBe('green');
+});
+
 test('time alone never improves a light', async () => {
   const severity = { green: 0, yellow: 1, red: 2 };
 
   await fc.assert(
-    fc.property(anyLightFacts(NOW), fc.nat(100), (facts, days) => {
+    fc.property(anyLightFacts(NOW, NEVER_SCANNED.locationId), fc.nat(100), (facts, days) => {
       const asset = { ...NEVER_SCANNED, ...facts };
       const today = lightOf(asset, lightLimits(SETTINGS, NOW));
       const later = lightOf(asset, lightLimits(SETTINGS, addDays(NOW, days)));

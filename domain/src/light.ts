@@ -1,8 +1,9 @@
-import { formatDistance } from './distance.ts';
+import { formatDistance, worstUsableAccuracyM } from './distance.ts';
+import type { LitAsset } from './schemas/asset.ts';
 import type { Light, LightReason, Status, Tracking } from './schemas/tracking.ts';
 import { countOf } from './text.ts';
 import { addDays, wholeDaysBetween, type Instant } from './time.ts';
-import { isReassignedSinceLastScan } from './tracking.ts';
+import { isReassignedSinceLastScan, wasScannedOnVisitElsewhere } from './tracking.ts';
 
 /** All that the light compares an asset's facts with. SQL is given the same three values. */
 export interface LightLimits {
@@ -11,12 +12,16 @@ export interface LightLimits {
   longOverdueBefore: Instant;
 }
 
+/** A light, with the facts that its words name. */
+export type DescribedLight = Light & Pick<LitAsset, 'distanceM' | 'seenOnVisitTo'>;
+
 export const STATUS_OF: Record<LightReason, Status> = {
   notFound: 'red',
   neverScanned: 'yellow',
   wrongPlace: 'red',
   longOverdue: 'red',
   overdue: 'yellow',
+  seenElsewhere: 'yellow',
   noPosition: 'yellow',
   inPlace: 'green',
   notConfirmed: 'yellow',
@@ -52,7 +57,7 @@ export function totalOfLights(counts: Record<Status, number>): number {
 }
 
 /** The light's reason, in the words that every screen shows. */
-export function describeLight(asset: Light & Pick<Tracking, 'distanceM'>): string {
+export function describeLight(asset: DescribedLight): string {
   switch (asset.reason) {
     case 'notFound':
       return 'Not found on a visit';
@@ -63,6 +68,8 @@ export function describeLight(asset: Light & Pick<Tracking, 'distanceM'>): strin
     case 'longOverdue':
     case 'overdue':
       return asset.daysOverdue === 0 ? 'Due now' : `${countOf(asset.daysOverdue, 'day')} overdue`;
+    case 'seenElsewhere':
+      return `Seen on a visit to ${asset.seenOnVisitTo ?? 'another location'}`;
     case 'noPosition':
       return 'No position';
     case 'inPlace':
@@ -77,14 +84,19 @@ export function describeLight(asset: Light & Pick<Tracking, 'distanceM'>): strin
 function reasonOf(asset: Tracking, limits: LightLimits): LightReason {
   const { distanceM, lastScannedAt } = asset;
   const isOutsideRadius = distanceM !== null && distanceM > limits.radiusMeters;
+  const isInsideRadius = distanceM !== null && !isOutsideRadius;
+  const isTooVague = (asset.lastAccuracyM ?? 0) > worstUsableAccuracyM(limits.radiusMeters);
+  const isFromVisitElsewhere = wasScannedOnVisitElsewhere(asset);
+  const isReassigned = isReassignedSinceLastScan(asset);
 
   if (asset.notFoundAt !== null) return 'notFound';
   if (lastScannedAt === null) return 'neverScanned';
   if (isOutsideRadius && asset.distanceIsReliable) return 'wrongPlace';
   if (lastScannedAt < limits.longOverdueBefore) return 'longOverdue';
   if (lastScannedAt < limits.overdueBefore) return 'overdue';
+  if (isFromVisitElsewhere && !isReassigned) return 'seenElsewhere';
   if (asset.lastLat === null) return 'noPosition';
-  if (distanceM !== null && !isOutsideRadius) return 'inPlace';
-  if (distanceM === null || isReassignedSinceLastScan(asset)) return 'notConfirmed';
+  if (isInsideRadius && !isTooVague && !isFromVisitElsewhere) return 'inPlace';
+  if (distanceM === null || isReassigned) return 'notConfirmed';
   return 'lowAccuracy';
 }

@@ -13,6 +13,7 @@ const SCAN: FiledScan = {
   lat: 0,
   lng: 0,
   accuracyM: 10,
+  mocked: false,
   working: null,
   locationId: 'cafe',
   visitedLocationId: null,
@@ -25,6 +26,7 @@ const anyScan = fc
     // Few different times, so that ties are common.
     scannedAt: fc.nat(3).map((days) => addDays(NOON, days)),
     lat: fc.nat(80),
+    mocked: fc.boolean(),
     working: fc.constantFrom(null, true, false),
     locationId: fc.constantFrom('cafe', 'depot'),
     visitedLocationId: fc.constantFrom(null, 'cafe', 'depot'),

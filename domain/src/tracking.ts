@@ -1,5 +1,5 @@
-import { isGoodFix, metersFromPlace, pointOf, type Place, type Point } from './distance.ts';
-import type { ScanKind } from './schemas/scan.ts';
+import { isGoodFix, metersFromPlace, pointOf, type Place } from './distance.ts';
+import type { NewScan, ScanKind } from './schemas/scan.ts';
 import type { Tracking } from './schemas/tracking.ts';
 import type { Instant } from './time.ts';
 
@@ -11,6 +11,7 @@ export interface FiledScan {
   lat: number | null;
   lng: number | null;
   accuracyM: number | null;
+  mocked: boolean;
   working: boolean | null;
   /** Where the asset was assigned at `scannedAt`. For a move, that is its target. */
   locationId: string;
@@ -25,6 +26,18 @@ export interface Moment {
 
 export interface Placement extends Moment {
   locationId: string;
+}
+
+/** The API's `locationId` means one thing for a move, and another for every other scan. */
+export function locationsNamedBy(
+  scan: Pick<NewScan, 'kind' | 'locationId' | 'visitedLocationId'>,
+): {
+  movedToLocationId: string | null;
+  visitedLocationId: string | null;
+} {
+  const { kind, locationId, visitedLocationId } = scan;
+  if (kind === 'move') return { movedToLocationId: locationId, visitedLocationId };
+  return { movedToLocationId: null, visitedLocationId: locationId ?? visitedLocationId };
 }
 
 /** Ties go by scan id, so that every order of arrival gives the same answer. */
@@ -62,12 +75,9 @@ export function applyPlacement<T extends Tracking>(asset: T, placement: Placemen
 /** Measures the last scan against `place`, the location that the asset is assigned to now. */
 export function measure<T extends Tracking>(asset: T, place: Place): T {
   if (asset.lastScannedAt === null) return asset;
-
-  const lastScanPutItThere = asset.lastScanId === asset.assignedByScanId;
-  const position = { lat: asset.lastLat, lng: asset.lastLng };
   return {
     ...asset,
-    distanceM: lastScanPutItThere ? 0 : metersFromPlace(position, place),
+    distanceM: distanceOfLastScan(asset, place),
     distanceIsReliable: isGoodFix(asset.lastAccuracyM) && !isReassignedSinceLastScan(asset),
   };
 }
@@ -78,34 +88,35 @@ export function isReassignedSinceLastScan(
   return asset.assignedAt !== null && asset.assignedAt > (asset.lastScannedAt ?? '');
 }
 
-/** Whether a scan says that the phone stood at the location it is filed under. */
-export function confirmsLocation(
-  scan: Pick<FiledScan, 'kind' | 'locationId' | 'visitedLocationId'>,
-): boolean {
-  const visitingElsewhere =
-    scan.visitedLocationId !== null && scan.visitedLocationId !== scan.locationId;
-  return (scan.kind === 'confirm' || scan.kind === 'quick') && !visitingElsewhere;
+/** A scan that itself put the asset where it is assigned, as a pickup does, is no such case. */
+export function wasScannedOnVisitElsewhere(asset: Tracking): boolean {
+  const { lastVisitedLocationId, locationId } = asset;
+  if (lastVisitedLocationId === null || lastVisitedLocationId === locationId) return false;
+  return !wasPlacedByLastScan(asset);
 }
 
-/** The pin that a confirming scan gives to a place that lacks one. */
-export function missingPinFrom(
-  scan: Pick<FiledScan, 'lat' | 'lng' | 'accuracyM'>,
-  place: Place,
-): Point | null {
-  const needsPin = !place.isVehicle && pointOf(place) === null;
-  return needsPin && isGoodFix(scan.accuracyM) ? pointOf(scan) : null;
+function wasPlacedByLastScan(asset: Tracking): boolean {
+  return asset.lastScanId === asset.assignedByScanId;
+}
+
+function distanceOfLastScan(asset: Tracking, place: Place): number | null {
+  if (wasPlacedByLastScan(asset)) return 0;
+  // A vehicle has no pin, so a scan from before the asset was assigned to it shows nothing.
+  if (place.isVehicle && isReassignedSinceLastScan(asset)) return null;
+  return metersFromPlace({ lat: asset.lastLat, lng: asset.lastLng }, place);
 }
 
 function applySighting<T extends Tracking>(asset: T, scan: FiledScan): T {
   if (!isAfter(momentOf(scan), lastSighting(asset))) return asset;
 
+  const point = pointOf(scan);
   const seen = {
     ...asset,
     lastScanId: scan.id,
     lastScannedAt: scan.scannedAt,
-    lastLat: scan.lat,
-    lastLng: scan.lng,
-    lastAccuracyM: scan.accuracyM,
+    lastLat: point?.lat ?? null,
+    lastLng: point?.lng ?? null,
+    lastAccuracyM: point ? scan.accuracyM : null,
     lastVisitedLocationId: scan.visitedLocationId,
   };
   if (isAfter(lastNotFound(asset), momentOf(scan))) return seen;

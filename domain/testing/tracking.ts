@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import type { Tracking } from '../src/schemas/tracking.ts';
-import { addDays, type Instant } from '../src/time.ts';
+import { addDays, DAY_MS, type Instant } from '../src/time.ts';
 
 export const NEVER_SCANNED: Tracking = {
   locationId: 'cafe',
@@ -21,26 +21,30 @@ export const NEVER_SCANNED: Tracking = {
   notFoundScanId: null,
 };
 
-export type LightFacts = Pick<
-  Tracking,
-  'lastScannedAt' | 'lastLat' | 'distanceM' | 'distanceIsReliable' | 'notFoundAt'
->;
+const ANOTHER_LOCATION = '00000000-0000-4000-8000-00000000000a';
+const LAST_SCAN = '00000000-0000-4000-8000-00000000000b';
 
 /** Facts on and around every edge of the light, for a 30-day interval and a 300 m radius. */
-export function anyLightFacts(now: Instant): fc.Arbitrary<LightFacts> {
-  const aSecond = 1 / (24 * 60 * 60);
-  const ages = [0, 29, 30, 30 + aSecond, 45, 60, 60 + aSecond, 400];
+export function anyLightFacts(now: Instant, locationId: string): fc.Arbitrary<Partial<Tracking>> {
+  const aMillisecond = 1 / DAY_MS;
+  const ages = [0, 29, 30, 30 + aMillisecond, 45, 60, 60 + aMillisecond, 400];
   const notFoundAt = fc.constantFrom(null, null, null, now);
 
   const scanned = fc.record({
     lastScannedAt: fc.constantFrom(...ages.map((days) => addDays(now, -days))),
+    lastScanId: fc.constant(LAST_SCAN),
     lastLat: fc.constantFrom(null, 0, 47.6),
+    lastAccuracyM: fc.constantFrom(null, 10, 300, 300.1),
+    lastVisitedLocationId: fc.constantFrom(null, locationId, ANOTHER_LOCATION),
+    assignedAt: fc.constantFrom(null, now, addDays(now, -29), addDays(now, -500)),
+    assignedByScanId: fc.constantFrom(null, LAST_SCAN),
     distanceM: fc.constantFrom(null, 0, 299.9, 300, 300.1, 5000),
     distanceIsReliable: fc.boolean(),
     notFoundAt,
   });
   const neverScanned = fc.record({
     lastScannedAt: fc.constant(null),
+    lastScanId: fc.constant(null),
     lastLat: fc.constant(null),
     distanceM: fc.constant(null),
     distanceIsReliable: fc.constant(false),

@@ -56,6 +56,8 @@ export const litAssetSchema = assetSchema.extend({
   locationName: z.string(),
   accountId: z.guid().nullable(),
   accountName: z.string().nullable(),
+  /** The name of the location being visited at its last scan, if that was not its own. */
+  seenOnVisitTo: z.string().nullable(),
 });
 export type LitAsset = z.output<typeof litAssetSchema>;
 
@@ -86,13 +88,17 @@ const assetFields = z.object({
   useTaxPaid: flag.optional(),
 });
 
+/** A scan of an unknown tag. The asset takes that tag's scans, even if its own code is another. */
+const unknownScanId = id.optional();
+
 export const newAssetSchema = assetFields.extend({
-  /** The `clientId` of the scan that the asset is made from. The scan may arrive later. */
+  /** The member's own scan of the new tag, which places the asset. The scan may arrive later. */
   scanClientId: id.optional(),
+  unknownScanId,
 });
 export type NewAsset = z.output<typeof newAssetSchema>;
 
-export const assetEditSchema = assetFields.partial().extend({ version });
+export const assetEditSchema = assetFields.partial().extend({ version, unknownScanId });
 export type AssetEdit = z.output<typeof assetEditSchema>;
 
 // Strict, because a misspelt reason would otherwise become a disposal in the tax report.

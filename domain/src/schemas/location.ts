@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { withoutZeroPoint } from '../distance.ts';
 import {
   bothCoordinatesOrNone,
   flag,
@@ -54,14 +55,17 @@ const locationFields = z.object({
   useTaxRate: useTaxRate.nullable().optional(),
 });
 
-export const newLocationSchema = locationFields.check(bothCoordinatesOrNone);
+export const newLocationSchema = locationFields
+  .check(bothCoordinatesOrNone)
+  .overwrite(withoutZeroPoint);
 export type NewLocation = z.output<typeof newLocationSchema>;
 
 export const locationEditSchema = locationFields
   .extend({ active: flag })
   .partial()
   .extend({ version })
-  .check(bothCoordinatesOrNone);
+  .check(bothCoordinatesOrNone)
+  .overwrite(withoutZeroPoint);
 export type LocationEdit = z.output<typeof locationEditSchema>;
 
 export const locationQuerySchema = pageQuery.extend({

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { withoutZeroPoint } from '../distance.ts';
 import { storableText } from '../text.ts';
 import { errorSchema } from './error.ts';
 import {
@@ -35,13 +36,18 @@ export const newScanSchema = z
     lat: latitude.nullable().default(null),
     lng: longitude.nullable().default(null),
     accuracyM: z.number('Give a number of metres.').nullable().default(null),
+    /** The phone flagged the position as made up by an app. It is kept, and counts as none. */
+    mocked: flag.default(false),
     /** A move's target, or the location being visited. */
     locationId: id.nullable().default(null),
+    /** For a move, the location at which the member stands. */
+    visitedLocationId: id.nullable().default(null),
     working: flag.nullable().default(null),
     note: optionalText(500).default(null),
     typed: flag.default(false),
   })
   .check(bothCoordinatesOrNone)
+  .overwrite(withoutZeroPoint)
   .refine((scan) => scan.locationId !== null || !['move', 'missing'].includes(scan.kind), {
     path: ['locationId'],
     error: 'A move or a not-found report must name its location.',
@@ -80,6 +86,7 @@ export const scanSchema = z.object({
   lng: z.number().nullable(),
   accuracyM: z.number().nullable(),
   lowAccuracy: z.boolean(),
+  mocked: z.boolean(),
   distanceM: z.number().nullable(),
   /** Where the asset was assigned at `scannedAt`. */
   locationId: z.guid().nullable(),

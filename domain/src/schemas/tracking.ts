@@ -44,6 +44,7 @@ export const lightSchema = z.object({
     'wrongPlace',
     'longOverdue',
     'overdue',
+    'seenElsewhere',
     'noPosition',
     'inPlace',
     'notConfirmed',

@@ -81,7 +81,7 @@ test('an unknown tag is among the latest scans', async () => {
 
 test.each([
   ['a pin to correct', 'wrong-place', { pinCorrection: expect.anything() }],
-  ['a green asset seen on a visit next door', 'wrong-place', { status: 'green' }],
+  ['an asset seen on a visit next door', 'wrong-place', { reason: 'seenElsewhere' }],
   ['a customer with unscanned assets', 'never-scanned', { accountId: expect.anything() }],
   ['a written-off asset to restore', 'unknown-tags', { deletedAsset: expect.anything() }],
 ])('the inbox has %s', async (_, group, row) => {

@@ -1,5 +1,5 @@
-import { describeLight } from '@tracking/domain/light';
-import type { Light as LightFacts, Status, Tracking } from '@tracking/domain/schemas/tracking';
+import { describeLight, type DescribedLight } from '@tracking/domain/light';
+import type { Status } from '@tracking/domain/schemas/tracking';
 import { STATUS_NAMES } from '@tracking/domain/status-names';
 import type { LucideIcon } from 'lucide-react-native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -15,7 +15,7 @@ export const STATUS_ICONS: Record<Status, LucideIcon> = {
 };
 
 /** A colour, a shape and the reason in words. */
-export function Light({ of }: { of: LightFacts & Pick<Tracking, 'distanceM'> }): ReactNode {
+export function Light({ of }: { of: DescribedLight }): ReactNode {
   const reason = describeLight(of);
   return (
     <Badge

@@ -50,7 +50,7 @@ export const INCIDENTS: [workdaysAgo: number, incident: Incident][] = [
   [2, { kind: 'fieldMove', asset: ['van', 'Grinder'], to: 'buna/Cherry Street' }],
   [2, { kind: 'deskMove', asset: ['warehouse', 'Brewer'], to: 'chai/Overlake' }],
   [1, { kind: 'seenElsewhere', asset: ['paddle/Green Lake', 'Grinder'], at: 'gull/Pike Street' }],
-  // These two are within one radius, so the asset stays green.
+  // These two are within one radius, so the asset is yellow and not red.
   [
     1,
     {

@@ -15,13 +15,13 @@ import { addPlacements } from '../tracking/placements.ts';
 export async function createAsset(
   write: Write,
   { member, company }: Identity,
-  { scanClientId, ...asset }: NewAsset,
+  { scanClientId, unknownScanId, ...asset }: NewAsset,
 ): Promise<string> {
   if (asset.useTaxPaid) requirePermission(member, 'administer');
   refuseIfAny(checkAssetFigures(asset, dateIn(company.timeZone, write.now)));
   await requireActive(write, 'location', asset.locationId);
 
-  const scanId = scanClientId ?? null;
+  const scanId = await placingScanId(write, scanClientId);
   const { id } = await write.db
     .insertInto('assets')
     .values({
@@ -38,6 +38,18 @@ export async function createAsset(
 
   await addPlacements(write, [{ assetId: id, locationId: asset.locationId, at: null, scanId }]);
   await logCreation(write, 'asset', id, asset);
-  await adoptUnknownScans(write, id, asset.code, scanId);
+  await adoptUnknownScans(write, id, asset.code, scanClientId ?? unknownScanId);
   return id;
+}
+
+/** Only the member who made a scan can say where it was made. Anyone else's is measured as usual. */
+async function placingScanId(write: Write, scanId: string | undefined): Promise<string | null> {
+  if (scanId === undefined) return null;
+  const scan = await write.db
+    .selectFrom('scans')
+    .select('memberId')
+    .where('companyId', '=', write.companyId)
+    .where('id', '=', scanId)
+    .executeTakeFirst();
+  return scan === undefined || scan.memberId === write.memberId ? scanId : null;
 }

@@ -19,13 +19,14 @@ export async function editAsset(
   write: Write,
   { member, company }: Identity,
   id: string,
-  edit: AssetEdit,
+  { unknownScanId, ...edit }: AssetEdit,
 ): Promise<void> {
   const before = await getStoredAsset(write, id);
   if (before.deletedAt !== null) throw errors.assetDeleted();
   const { locationId, ...changes } = changesOf(before, edit);
   // Refused even when unchanged, or the answer would give the hidden value away.
   if (edit.useTaxPaid !== undefined) requirePermission(member, 'administer');
+  if (unknownScanId !== undefined) requirePermission(member, 'editAssets');
 
   if (Object.keys(changes).length > 0) {
     requirePermission(member, 'editAssets');
@@ -34,7 +35,9 @@ export async function editAsset(
     await saveChanges(write, before, changes);
   }
   if (locationId !== undefined) await reassignAssets(write, [id], locationId, write.now);
-  if (changes.code !== undefined) await adoptUnknownScans(write, id, changes.code);
+  if (changes.code !== undefined || unknownScanId !== undefined) {
+    await adoptUnknownScans(write, id, changes.code ?? before.code, unknownScanId);
+  }
 }
 
 async function readPaymentYear(write: Write, id: string): Promise<number | null> {
@@ -50,7 +53,7 @@ async function readPaymentYear(write: Write, id: string): Promise<number | null>
 async function saveChanges(
   write: Write,
   before: Asset,
-  changes: Partial<AssetEdit>,
+  changes: Partial<Omit<AssetEdit, 'unknownScanId'>>,
 ): Promise<void> {
   const after = { ...before, ...changes };
   await write.db

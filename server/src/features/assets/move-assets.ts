@@ -1,3 +1,4 @@
+import { checkMoveDate } from '@tracking/domain/asset-figures';
 import { fullPlaceName } from '@tracking/domain/place-name';
 import {
   MAX_ASSETS_PER_BACKDATED_MOVE,
@@ -55,12 +56,9 @@ export async function moveAssets(
 }
 
 function refuseBeforePurchase(assets: MovingAsset[], movedOn: CalendarDate): void {
-  for (const { name, code, purchaseDate } of assets) {
-    if (purchaseDate !== null && movedOn < purchaseDate) {
-      throw errors.invalid({
-        movedOn: `${name} ${code} was bought on ${purchaseDate}, and cannot have moved before then.`,
-      });
-    }
+  for (const asset of assets) {
+    const problem = checkMoveDate(asset, movedOn);
+    if (problem !== null) throw errors.invalid({ movedOn: problem });
   }
 }
 

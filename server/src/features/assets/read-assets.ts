@@ -1,11 +1,12 @@
 import { lightOf, type LightLimits } from '@tracking/domain/light';
 import { can } from '@tracking/domain/permissions';
+import { fullPlaceName } from '@tracking/domain/place-name';
 import type { Asset, LitAsset } from '@tracking/domain/schemas/asset';
 import type { Member } from '@tracking/domain/schemas/member';
-import type { Selectable, SelectQueryBuilder } from 'kysely';
+import { sql, type RawBuilder, type Selectable, type SelectQueryBuilder } from 'kysely';
 import { anyOf } from '../../db/conditions.ts';
 import type { Database } from '../../db/database.ts';
-import { nameOf } from '../../db/names.ts';
+import { accountNameAt, nameOf } from '../../db/names.ts';
 import type { Assets, DB } from '../../db/tables.ts';
 import type { Write } from '../../db/write.ts';
 import { errors } from '../../errors.ts';
@@ -39,8 +40,23 @@ export async function fetchLit(
     .where('locations.companyId', '=', companyId)
     .select(['locations.name as locationName', 'locations.accountId'])
     .select(nameOf('accounts', companyId, 'locations.accountId').as('accountName'))
+    .select(otherVisitedPlace(companyId).as('visited'))
     .execute();
-  return rows.map((asset) => ({ ...asset, ...lightOf(asset, limits) }));
+  return rows.map(({ visited, ...asset }) => ({
+    ...asset,
+    ...lightOf(asset, limits),
+    seenOnVisitTo: visited && fullPlaceName(visited.accountName, visited.name),
+  }));
+}
+
+/** The names of the location visited at an asset's last scan. Null unless that is not its own. */
+function otherVisitedPlace(
+  companyId: string,
+): RawBuilder<{ accountName: string | null; name: string } | null> {
+  return sql`case when last_visited_location_id <> assets.location_id then json_build_object(
+    'accountName', ${accountNameAt(companyId, 'assets.lastVisitedLocationId')},
+    'name', ${nameOf('locations', companyId, 'assets.lastVisitedLocationId')}
+  ) end`;
 }
 
 export async function getAsset(

@@ -1,6 +1,5 @@
 import { lightLimits, lightOf } from '@tracking/domain/light';
 import { anyLightFacts } from '@tracking/domain/testing/tracking';
-import { addDays } from '@tracking/domain/time';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { companyWithOneAsset } from '../../../testing/companies.ts';
@@ -14,7 +13,7 @@ test("SQL gives every asset the colour of the domain's light", async () => {
   const limits = lightLimits(admin.company, NOW);
 
   await fc.assert(
-    fc.asyncProperty(anyLightFacts(NOW), async (facts) => {
+    fc.asyncProperty(anyLightFacts(NOW, asset.locationId), async (facts) => {
       const { status } = await server.db
         .updateTable('assets')
         .set(facts)
@@ -31,18 +30,17 @@ test("SQL gives every asset the colour of the domain's light", async () => {
 test("SQL gives every asset the reason of the domain's light", async () => {
   const { admin, asset } = await companyWithOneAsset();
   const limits = lightLimits(admin.company, NOW);
-  const anyAssignedAt = fc.constantFrom(null, NOW, addDays(NOW, -29), addDays(NOW, -500));
 
   await fc.assert(
-    fc.asyncProperty(anyLightFacts(NOW), anyAssignedAt, async (facts, assignedAt) => {
+    fc.asyncProperty(anyLightFacts(NOW, asset.locationId), async (facts) => {
       const { reason } = await server.db
         .updateTable('assets')
-        .set({ ...facts, assignedAt })
+        .set(facts)
         .where('id', '=', asset.id)
         .returning(reasonSql(limits).as('reason'))
         .executeTakeFirstOrThrow();
 
-      expect(reason).toBe(lightOf({ ...asset, ...facts, assignedAt }, limits).reason);
+      expect(reason).toBe(lightOf({ ...asset, ...facts }, limits).reason);
     }),
     { seed: 1, numRuns: 1000 },
   );

@@ -1,3 +1,4 @@
+import { worstUsableAccuracyM } from '@tracking/domain/distance';
 import { STATUS_OF, type LightLimits } from '@tracking/domain/light';
 import type { LightReason, Status } from '@tracking/domain/schemas/tracking';
 import { sql, type RawBuilder } from 'kysely';
@@ -7,20 +8,33 @@ type Rule = [reason: LightReason, fits: RawBuilder<boolean>];
 /** For an asset that has been scanned. */
 export const reassignedSinceLastScan = sql<boolean>`((assigned_at > last_scanned_at) is true)`;
 
+const scannedOnVisitElsewhere = sql<boolean>`(
+  (last_visited_location_id <> assets.location_id) is true
+  and last_scan_id is distinct from assigned_by_scan_id
+)`;
+
+/** Its last scan was on a visit to another location, and nobody has reassigned it since. */
+export const seenOnVisitElsewhere = sql<boolean>`(
+  ${scannedOnVisitElsewhere} and not ${reassignedSinceLastScan}
+)`;
+
 /** The first that fits decides, and what none fits is yellow. Property tests hold it to `lightOf`. */
 function rulesOf(limits: LightLimits): Rule[] {
+  const isTooVague = sql`(last_accuracy_m > ${worstUsableAccuracyM(limits.radiusMeters)}) is true`;
+  const isInsideRadius = sql`distance_m <= ${limits.radiusMeters}`;
   return [
     ['notFound', sql`not_found_at is not null`],
     ['neverScanned', sql`last_scanned_at is null`],
     ['wrongPlace', sql`distance_is_reliable and distance_m > ${limits.radiusMeters}`],
     ['longOverdue', sql`last_scanned_at < ${limits.longOverdueBefore}`],
     ['overdue', sql`last_scanned_at < ${limits.overdueBefore}`],
+    ['seenElsewhere', seenOnVisitElsewhere],
     ['noPosition', sql`last_lat is null`],
-    ['inPlace', sql`distance_m <= ${limits.radiusMeters}`],
+    ['inPlace', sql`${isInsideRadius} and not (${isTooVague}) and not ${scannedOnVisitElsewhere}`],
   ];
 }
 
-/** The light's colour, for filtering and counting. It reads only the start of each row. */
+/** The light's colour, for filtering and counting. */
 export function statusSql(limits: LightLimits): RawBuilder<Status> {
   const cases = rulesOf(limits).map(
     ([reason, fits]) => sql`when ${fits} then ${sql.lit(STATUS_OF[reason])}`,

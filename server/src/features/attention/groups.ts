@@ -1,14 +1,9 @@
 import type { LightLimits } from '@tracking/domain/light';
 import type { AttentionGroup } from '@tracking/domain/schemas/attention';
 import { sql, type RawBuilder } from 'kysely';
-import { reasonSql, reassignedSinceLastScan } from '../assets/status-sql.ts';
+import { reasonSql, reassignedSinceLastScan, seenOnVisitElsewhere } from '../assets/status-sql.ts';
 
 export type AssetGroup = Exclude<AttentionGroup, 'unknownTags'>;
-
-/** Neighbours can share a radius, so this can be true of a green asset. */
-export const seenOnVisitElsewhere = sql<boolean>`(
-  (last_visited_location_id <> assets.location_id) is true and not ${reassignedSinceLastScan}
-)`;
 
 /** Such an asset is in no group. Most are so, and this is cheaper than asking each group. */
 export function isUntroubled(limits: LightLimits): RawBuilder<boolean> {

@@ -75,11 +75,11 @@ describe('wrong place', () => {
     ]);
   });
 
-  test('a green asset scanned on a visit to another location is listed', async () => {
+  test('an asset scanned on a visit next door is listed', async () => {
     const { admin } = await seenOnVisitNextDoor();
 
     expect(await admin.list('/attention/wrong-place')).toMatchObject([
-      { status: 'green', sighting: { place: { locationName: 'Next door', visited: true } } },
+      { status: 'yellow', sighting: { place: { locationName: 'Next door', visited: true } } },
     ]);
   });
 

@@ -73,6 +73,7 @@ async function findLastGoodFixes(
         .whereRef('scans.assetId', '=', 'assets.id')
         .where('kind', '<>', 'missing')
         .where('lat', 'is not', null)
+        .where('mocked', '=', false)
         .where('accuracyM', '>', 0)
         .where('accuracyM', '<=', GOOD_FIX_M)
         .orderBy('scannedAt', 'desc')

@@ -2,6 +2,7 @@ import type { Sighting } from '@tracking/domain/schemas/attention';
 import { sql, type RawBuilder } from 'kysely';
 import { anyOf } from '../../db/conditions.ts';
 import { nameOf } from '../../db/names.ts';
+import { nearestPinFirst } from '../locations/nearest-pins.ts';
 import type { Inbox } from './inbox.ts';
 import { sightingOf, type Site } from './sighting-of.ts';
 
@@ -16,7 +17,7 @@ export async function readSightings(
   const { db, member, limits } = inbox;
   const scans = await db
     .selectFrom('scans')
-    .select(['id', 'kind', 'scannedAt', 'lat', 'lng', 'accuracyM'])
+    .select(['id', 'kind', 'scannedAt', 'lat', 'lng', 'accuracyM', 'mocked'])
     .select(['locationId', 'visitedLocationId'])
     .select(nameOf('members', member.companyId, 'scans.memberId').as('memberName'))
     .select(nearestLocationIds(member.companyId).as('nearestIds'))
@@ -35,17 +36,10 @@ function nearestLocationIds(companyId: string): RawBuilder<string[]> {
   return sql`array(
     select locations.id from locations
     where locations.company_id = ${companyId} and locations.active
-      and locations.lat is not null and scans.lat is not null
-    order by ${pointInSpace('locations')} <-> ${pointInSpace('scans')}
+      and locations.lat is not null and scans.lat is not null and not scans.mocked
+    order by ${nearestPinFirst(sql.ref('scans.lat'), sql.ref('scans.lng'))}
     limit ${MOST_NEARBY}
   )`;
-}
-
-/** The expression of the index `locations_by_pin`. */
-function pointInSpace(table: 'locations' | 'scans'): RawBuilder<unknown> {
-  const lat = sql.ref(`${table}.lat`);
-  const lng = sql.ref(`${table}.lng`);
-  return sql`cube(array[cosd(${lat}) * cosd(${lng}), cosd(${lat}) * sind(${lng}), sind(${lat})])`;
 }
 
 async function readSites({ db, member }: Inbox, ids: string[]): Promise<Map<string, Site>> {

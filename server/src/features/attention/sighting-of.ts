@@ -8,7 +8,7 @@ export type Site = Place &
 
 interface LocatedScan extends Pick<
   Scan,
-  'id' | 'kind' | 'scannedAt' | 'lat' | 'lng' | 'accuracyM'
+  'id' | 'kind' | 'scannedAt' | 'lat' | 'lng' | 'accuracyM' | 'mocked'
 > {
   memberName: string | null;
   locationId: string | null;

@@ -3,8 +3,7 @@ import type { PinCorrection } from '@tracking/domain/schemas/attention';
 import { sql, type NotNull } from 'kysely';
 import { anyOf } from '../../db/conditions.ts';
 import { matchesFilter } from '../assets/filter-assets.ts';
-import { reasonSql } from '../assets/status-sql.ts';
-import { seenOnVisitElsewhere } from './groups.ts';
+import { reasonSql, seenOnVisitElsewhere } from '../assets/status-sql.ts';
 import type { Inbox } from './inbox.ts';
 
 const FEWEST_ASSETS = 2;

@@ -15,14 +15,14 @@ export async function insertScans(
     insert into scans (
       company_id, member_id, received_at,
       id, kind, scanned_at, raw_code, code_key, typed,
-      lat, lng, accuracy_m, working, note,
+      lat, lng, accuracy_m, mocked, working, note,
       visited_location_id, moved_to_location_id,
       asset_id, location_id, account_id, distance_m
     )
     select ${write.companyId}, ${write.memberId}, ${write.now}, batch.*
     from json_to_recordset(${JSON.stringify(rows)}) as batch (
       id uuid, kind scan_kind, "scannedAt" timestamptz, "rawCode" text, "codeKey" text, typed boolean,
-      lat float8, lng float8, "accuracyM" float8, working boolean, note text,
+      lat float8, lng float8, "accuracyM" float8, mocked boolean, working boolean, note text,
       "visitedLocationId" uuid, "movedToLocationId" uuid,
       "assetId" uuid, "locationId" uuid, "accountId" uuid, "distanceM" float8
     )

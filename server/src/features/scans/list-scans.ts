@@ -23,7 +23,7 @@ export async function listScans(
   const companyId = company.id;
   let scans = matchingScans(db, company, filter)
     .select(['id', 'id as clientId', 'rawCode', 'kind', 'scannedAt', 'working', 'note', 'typed'])
-    .select(['lat', 'lng', 'accuracyM', 'distanceM'])
+    .select(['lat', 'lng', 'accuracyM', 'mocked', 'distanceM'])
     .select(['assetId', 'memberId', 'locationId', 'accountId', 'visitedLocationId'])
     .select([
       nameOf('assets', companyId, 'scans.assetId').as('assetName'),

@@ -1,11 +1,12 @@
 import { canRecord } from '@tracking/domain/permissions';
-import type { Member } from '@tracking/domain/schemas/member';
+import type { Identity } from '@tracking/domain/schemas/auth';
 import { newScanSchema, type NewScan, type ScanResult } from '@tracking/domain/schemas/scan';
 import { z } from 'zod';
 import { anyKeyOf, keepPlan } from '../../db/keep-plan.ts';
 import { writeCompany, type Write } from '../../db/write.ts';
 import { errors, fieldErrorsOf } from '../../errors.ts';
 import type { Services } from '../../services.ts';
+import { checkMoveDates } from './check-move-dates.ts';
 import { recordScans } from './record-scans.ts';
 
 // Even an invalid scan is answered by its id, or the phone would send it for ever.
@@ -14,21 +15,24 @@ const namedSchema = z.object({ clientId: z.string() });
 /** Answers a batch scan by scan, in its order, and records those that are valid, allowed and new. */
 export async function receiveScans(
   services: Services,
-  member: Member,
+  { member, company }: Identity,
   batch: unknown[],
 ): Promise<ScanResult[]> {
   const entries = batch.map((input) => ({
     clientId: namedSchema.safeParse(input).data?.clientId ?? null,
     parsed: newScanSchema.safeParse(input),
   }));
-  const validIds = entries.flatMap(({ parsed }) => parsed.data?.clientId ?? []);
+  const validScans = entries.flatMap(({ parsed }) => parsed.data ?? []);
+  const validIds = validScans.map((scan) => scan.clientId);
 
   return writeCompany(services, member, async (write) => {
     const knownIds = await findStoredIds(write, validIds);
+    const dateProblems = await checkMoveDates(write, company.timeZone, validScans);
     const accepted: NewScan[] = [];
     const results: ScanResult[] = [];
 
     for (const { clientId, parsed } of entries) {
+      const dateProblem = parsed.data && dateProblems.get(parsed.data.clientId);
       if (!parsed.success) {
         const error = errors.invalid(fieldErrorsOf(parsed.error, 'scan')).body;
         results.push({ clientId, outcome: 'rejected', error });
@@ -36,6 +40,9 @@ export async function receiveScans(
         results.push({ clientId, outcome: 'duplicate' });
       } else if (!canRecord(member, parsed.data)) {
         results.push({ clientId, outcome: 'rejected', error: errors.forbidden().body });
+      } else if (dateProblem !== undefined) {
+        const error = errors.invalid({ scannedAt: dateProblem }).body;
+        results.push({ clientId, outcome: 'rejected', error });
       } else {
         knownIds.add(parsed.data.clientId);
         accepted.push(parsed.data);

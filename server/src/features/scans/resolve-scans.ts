@@ -1,6 +1,8 @@
 import { codeKey } from '@tracking/domain/code';
+import type { Asset } from '@tracking/domain/schemas/asset';
 import type { NewScan } from '@tracking/domain/schemas/scan';
 import type { Instant } from '@tracking/domain/time';
+import { locationsNamedBy } from '@tracking/domain/tracking';
 import { anyKeyOf, keepPlan } from '../../db/keep-plan.ts';
 import type { Write } from '../../db/write.ts';
 import { selectTrackedAssets, type TrackedAsset } from '../tracking/tracked-assets.ts';
@@ -9,21 +11,20 @@ import { selectTrackedAssets, type TrackedAsset } from '../tracking/tracked-asse
 export interface ResolvedScan extends Omit<NewScan, 'clientId' | 'locationId'> {
   id: string;
   movedToLocationId: string | null;
-  visitedLocationId: string | null;
   /** It was made at some place that the company does not have, so it can set no pin. */
   namedUnknownLocation: boolean;
 }
 
-interface Candidate extends TrackedAsset {
+interface Candidate
+  extends TrackedAsset, Pick<Asset, 'code' | 'name' | 'purchaseDate' | 'deletedAt'> {
   codeKey: string;
-  deletedAt: Instant | null;
 }
 
 /** Checks what the phone claims against the company's records, as they are now. */
 export async function resolveScans(
   write: Write,
   newScans: NewScan[],
-): Promise<{ scans: ResolvedScan[]; assets: TrackedAsset[] }> {
+): Promise<{ scans: ResolvedScan[]; assets: Candidate[] }> {
   const candidates = await findCandidates(write, newScans);
   const byId = new Map(candidates.map((asset) => [asset.id, asset]));
   const live = candidates.filter((asset) => asset.deletedAt === null);
@@ -31,25 +32,32 @@ export async function resolveScans(
   const locationIds = await findLocationIds(write, newScans);
   const corrected = correctedTimes(newScans, write.now);
 
-  const assets = new Set<TrackedAsset>();
-  const scans = newScans.map(({ clientId, locationId: namedLocationId, ...scan }) => {
+  function ifKnown(locationId: string | null): string | null {
+    return locationIds.has(locationId) ? locationId : null;
+  }
+
+  const assets = new Set<Candidate>();
+  const scans = newScans.map(({ clientId, locationId, ...scan }) => {
     const scannedAt = corrected.get(scan.scannedAt) ?? scan.scannedAt;
     const named = byId.get(scan.assetId ?? '');
     const asset = wasLive(named, scannedAt) ? named : liveByCode.get(codeKey(scan.rawCode));
     if (asset) assets.add(asset);
 
-    const locationId = locationIds.has(namedLocationId) ? namedLocationId : null;
-    const isMove = scan.kind === 'move';
+    const claimed = locationsNamedBy({ ...scan, locationId });
+    const movedToLocationId = ifKnown(claimed.movedToLocationId);
+    const visitedLocationId = ifKnown(claimed.visitedLocationId);
     return {
       ...scan,
       id: clientId,
       // A move to nowhere still shows that the asset was seen.
-      kind: isMove && locationId === null ? 'confirm' : scan.kind,
+      kind: scan.kind === 'move' && movedToLocationId === null ? 'confirm' : scan.kind,
       scannedAt,
       assetId: asset?.id ?? null,
-      movedToLocationId: isMove ? locationId : null,
-      visitedLocationId: isMove ? null : locationId,
-      namedUnknownLocation: locationId !== namedLocationId,
+      movedToLocationId,
+      visitedLocationId,
+      namedUnknownLocation:
+        movedToLocationId !== claimed.movedToLocationId ||
+        visitedLocationId !== claimed.visitedLocationId,
     };
   });
   return { scans, assets: [...assets] };
@@ -73,7 +81,7 @@ async function findCandidates(write: Write, scans: NewScan[]): Promise<Candidate
   const ids = scans.flatMap((scan) => scan.assetId ?? []);
   const codeKeys = scans.map((scan) => codeKey(scan.rawCode));
   return selectTrackedAssets(write)
-    .select(['codeKey', 'deletedAt'])
+    .select(['code', 'codeKey', 'name', 'purchaseDate', 'deletedAt'])
     .where((eb) =>
       eb.or([
         eb('id', '=', anyKeyOf(ids, 'uuid')),
@@ -85,7 +93,9 @@ async function findCandidates(write: Write, scans: NewScan[]): Promise<Candidate
 }
 
 async function findLocationIds(write: Write, scans: NewScan[]): Promise<Set<string | null>> {
-  const ids = scans.flatMap((scan) => scan.locationId ?? []);
+  const ids = scans
+    .flatMap((scan) => [scan.locationId, scan.visitedLocationId])
+    .filter((id) => id !== null);
   if (ids.length === 0) return new Set();
 
   const locations = await write.db

@@ -40,7 +40,7 @@ export function scanRoutes(api: Api, services: Services): void {
       },
     },
     handler: async ({ caller, body }, reply) => {
-      const results = await receiveScans(services, caller.member, body);
+      const results = await receiveScans(services, caller, body);
       const allForbidden =
         results.length > 0 && results.every((result) => result.error?.code === 'forbidden');
       if (allForbidden) return reply.status(403).send({ ...errors.forbidden().body, results });

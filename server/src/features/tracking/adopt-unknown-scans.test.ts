@@ -84,3 +84,33 @@ test('a move made while the code was unknown takes effect once an asset has the 
 
   expect(await admin.read(asset)).toMatchObject({ locationId: depot.id });
 });
+
+test('an asset made at a desk from an unknown tag is measured like any other', async () => {
+  const { admin, location } = await companyWithOneAsset();
+  const scan = scanOf({ code: 'NEW-O1' }, farFromThePin);
+  await admin.send([scan]);
+
+  const asset = await admin.addAsset(location, { code: 'NEW-01', unknownScanId: scan.clientId });
+
+  expect(asset).toMatchObject({ status: 'red', distanceM: expect.closeTo(1000) });
+});
+
+test("another member's scan does not place a new asset", async () => {
+  const { admin, scanner, location } = await companyWithOneAsset();
+  const scan = scanOf({ code: 'NEW-01' }, farFromThePin);
+  await scanner.send([scan]);
+
+  const asset = await admin.addAsset(location, { code: 'NEW-01', scanClientId: scan.clientId });
+
+  expect(asset.status).toBe('red');
+});
+
+test('attaching a misread tag under its right code leaves no unknown tag', async () => {
+  const { admin, asset } = await companyWithOneAsset();
+  const scan = scanOf({ code: 'NEW-O1' });
+  await admin.send([scanOf({ code: 'NEW-O1' }), scan]);
+
+  await admin.edit(`/assets/${asset.id}`, { code: 'NEW-01', unknownScanId: scan.clientId });
+
+  expect(await admin.list('/attention/unknown-tags')).toEqual([]);
+});

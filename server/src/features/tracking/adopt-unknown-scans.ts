@@ -1,28 +1,33 @@
 import { codeKey } from '@tracking/domain/code';
 import { earliest } from '@tracking/domain/time';
+import type { Selectable } from 'kysely';
 import { anyOf } from '../../db/conditions.ts';
 import type { Scans } from '../../db/tables.ts';
 import type { Write } from '../../db/write.ts';
-import { addPlacements, loadPlacements, placementsMadeBy } from './placements.ts';
+import { addPlacements, createdItsAsset, loadPlacements, placementsMadeBy } from './placements.ts';
 import { retrackAssets } from './retrack-assets.ts';
 import { setMissingPins } from './set-missing-pins.ts';
 
 /**
- * An asset that takes a code takes the scans that were made while the code was unknown. It takes
- * the scan it was created from in any case, since that one's code may have been mistyped.
+ * An asset that takes a code takes the scans that were made while the code was unknown. Given a
+ * scan of an unknown tag, it takes that tag's scans too, since its code may have been misread.
  */
 export async function adoptUnknownScans(
   write: Write,
   assetId: string,
   code: string,
-  createdFromScanId: string | null = null,
+  tagScanId?: string,
 ): Promise<void> {
+  const codeKeys = [codeKey(code)];
+  const tagKey = tagScanId && (await findUnknownTagKey(write, tagScanId));
+  if (tagKey !== undefined) codeKeys.push(tagKey);
+
   const scans = await write.db
     .updateTable('scans')
     .set({ assetId })
     .where('companyId', '=', write.companyId)
     .where('assetId', 'is', null)
-    .where((eb) => eb('codeKey', '=', codeKey(code)).or('id', '=', createdFromScanId))
+    .where('codeKey', '=', anyOf(codeKeys))
     .returningAll()
     .$narrowType<{ assetId: string }>()
     .execute();
@@ -63,14 +68,28 @@ export async function keysWithUnknownScans(
   return new Set(scans.map((scan) => scan.codeKey));
 }
 
+async function findUnknownTagKey(write: Write, scanId: string): Promise<string | undefined> {
+  const scan = await write.db
+    .selectFrom('scans')
+    .select('codeKey')
+    .where('companyId', '=', write.companyId)
+    .where('id', '=', scanId)
+    .where('assetId', 'is', null)
+    .executeTakeFirst();
+  return scan?.codeKey;
+}
+
 async function fileAdoptedScans(
   write: Write,
-  scans: (Scans & { assetId: string })[],
+  scans: (Selectable<Scans> & { assetId: string })[],
 ): Promise<void> {
   if (scans.length === 0) return;
   const assetIds = [...new Set(scans.map((scan) => scan.assetId))];
 
   await addPlacements(write, placementsMadeBy(scans));
-  await setMissingPins(write, scans, await loadPlacements(write, assetIds));
+  const placements = await loadPlacements(write, assetIds);
+  // Whoever made the other scans never said that they stood at the asset's location.
+  const newTags = scans.filter((scan) => createdItsAsset(placements, scan));
+  await setMissingPins(write, newTags, placements);
   await retrackAssets(write, assetIds, earliest(scans.map((scan) => scan.scannedAt)), scans);
 }

@@ -75,6 +75,11 @@ export function placementAt(placements: Placements, scan: UnfiledScan): LocatedP
   return placement;
 }
 
+export function createdItsAsset(placements: Placements, scan: UnfiledScan): boolean {
+  const placement = placementAt(placements, scan);
+  return placement.at === null && placement.scanId === scan.id;
+}
+
 export function filingOf(placements: Placements, scan: UnfiledScan): Filing {
   const placement = placementAt(placements, scan);
   const { locationId, accountId } = placement;

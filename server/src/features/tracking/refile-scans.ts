@@ -43,7 +43,7 @@ export function selectUnfiledScans(write: Write): SelectQueryBuilder<DB, 'scans'
   return write.db
     .selectFrom('scans')
     .select(['scans.id', 'assetId', 'kind', 'scannedAt', 'lat', 'lng', 'accuracyM'])
-    .select(['scans.working', 'visitedLocationId'])
+    .select(['mocked', 'scans.working', 'visitedLocationId'])
     .where('scans.companyId', '=', write.companyId)
     .$narrowType<{ assetId: string }>();
 }

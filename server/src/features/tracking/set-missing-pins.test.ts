@@ -1,7 +1,7 @@
 import type { Location } from '@tracking/domain/schemas/location';
 import { expect, test } from 'vitest';
 import { companyWithOneAsset } from '../../../testing/companies.ts';
-import { daysAgo, metersNorthOf, PIN, scanOf } from '../../../testing/values.ts';
+import { daysAgo, FAR_AWAY, metersNorthOf, PIN, scanOf } from '../../../testing/values.ts';
 
 const NO_PIN = { lat: null, lng: null };
 
@@ -73,6 +73,78 @@ test('the scan that an asset is created from sets the pin', async () => {
   await admin.addAsset(location, { code: 'NEW-01', scanClientId: scan.clientId });
 
   expect(await readSite()).toMatchObject(PIN);
+});
+
+test('a move made at its target sets the pin', async () => {
+  const { admin, location, readSite } = await companyWithUnpinnedSite();
+  const spare = await admin.addAsset(await admin.addLocation(FAR_AWAY));
+
+  await admin.scan(spare, {
+    kind: 'move',
+    locationId: location.id,
+    visitedLocationId: location.id,
+  });
+
+  expect(await readSite()).toMatchObject(PIN);
+});
+
+test("a move to storage made at a customer's sets no pin", async () => {
+  const { admin, asset, location } = await companyWithOneAsset();
+  const depot = await admin.addLocation(NO_PIN);
+
+  await admin.scan(asset, { kind: 'move', locationId: depot.id, visitedLocationId: location.id });
+
+  expect(await admin.get(`/locations/${depot.id}`)).toMatchObject(NO_PIN);
+});
+
+test("a quick scan beside another location's pin sets none, and leaves the asset yellow", async () => {
+  const { admin, asset, readSite } = await companyWithUnpinnedSite();
+  await admin.addLocation(metersNorthOf(PIN, 90));
+
+  await admin.scan(asset, { kind: 'quick' });
+
+  expect(await readSite()).toMatchObject(NO_PIN);
+  expect(await admin.lightOf(asset)).toBe('yellow');
+});
+
+test('a quick scan over 100 m from every pin sets one', async () => {
+  const { admin, asset, readSite } = await companyWithUnpinnedSite();
+  await admin.addLocation(metersNorthOf(PIN, 110));
+
+  await admin.scan(asset, { kind: 'quick' });
+
+  expect(await readSite()).toMatchObject(PIN);
+});
+
+test('a pin set earlier in the same batch keeps a stray from pinning its own site there', async () => {
+  const { admin, asset: stray, readSite } = await companyWithUnpinnedSite();
+  const local = await admin.addAsset(await admin.addLocation(NO_PIN));
+
+  await admin.send([
+    scanOf(stray, { kind: 'quick' }),
+    scanOf(local, { kind: 'quick', scannedAt: daysAgo(0.01) }),
+  ]);
+
+  expect(await readSite()).toMatchObject(NO_PIN);
+});
+
+test('an asset made at a desk from an unknown tag sets no pin', async () => {
+  const { admin, location, readSite } = await companyWithUnpinnedSite();
+  const scan = scanOf({ code: 'NEW-01' });
+  await admin.send([scan]);
+
+  await admin.addAsset(location, { code: 'NEW-01', unknownScanId: scan.clientId });
+
+  expect(await readSite()).toMatchObject(NO_PIN);
+});
+
+test('attaching an unknown tag to an asset sets no pin', async () => {
+  const { admin, asset, readSite } = await companyWithUnpinnedSite();
+  await admin.scan({ code: 'NEW-01' });
+
+  await admin.edit(`/assets/${asset.id}`, { code: 'NEW-01' });
+
+  expect(await readSite()).toMatchObject(NO_PIN);
 });
 
 test('an asset in a vehicle is in place wherever it is scanned', async () => {

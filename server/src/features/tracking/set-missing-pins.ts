@@ -1,8 +1,10 @@
 import type { Point } from '@tracking/domain/distance';
-import { confirmsLocation, isAfter, missingPinFrom, momentOf } from '@tracking/domain/tracking';
+import { isNearAnyPin, maySetPin, missingPinFrom } from '@tracking/domain/pins';
+import { isAfter, momentOf } from '@tracking/domain/tracking';
 import { logEdit } from '../../db/change-log.ts';
 import { nextVersion, type Write } from '../../db/write.ts';
-import { placementAt, type Placements, type UnfiledScan } from './placements.ts';
+import { listNearestPins } from '../locations/nearest-pins.ts';
+import { createdItsAsset, placementAt, type Placements, type UnfiledScan } from './placements.ts';
 import { remeasureAssetsAt } from './remeasure.ts';
 
 /** Pins each location that has none to its first fitting scan. Says whether any pin was set. */
@@ -20,8 +22,12 @@ export async function setMissingPins(
     const pin = missingPinFrom(scan, placement);
     if (pin === null || pinned.has(locationId)) continue;
 
-    const createdTheAsset = placement.at === null && placement.scanId === scan.id;
-    if (createdTheAsset || confirmsLocation({ ...scan, locationId })) {
+    const context = {
+      isNewTag: createdItsAsset(placements, scan),
+      isStorage: placement.accountId === null,
+      isNearAnotherPin: isNearAnyPin(pin, await listNearestPins(write, pin, 1)),
+    };
+    if (maySetPin({ ...scan, locationId }, context)) {
       await setPin(write, locationId, pin);
       pinned.add(locationId);
     }

@@ -16,14 +16,14 @@ interface AssetFormDialogProps {
   asset: LitAsset | null;
   prefilled?: { code?: string; locationId?: string | null };
   /** The scan of the unknown tag that a new asset is made from. */
-  scanClientId?: string;
+  unknownScanId?: string;
   onClose: () => void;
 }
 
 export function AssetFormDialog({
   asset,
   prefilled,
-  scanClientId,
+  unknownScanId,
   onClose,
 }: AssetFormDialogProps): ReactNode {
   const { api } = useSignedIn();
@@ -35,7 +35,7 @@ export function AssetFormDialog({
     prefilled: asset
       ? {}
       : { code: prefilled?.code ?? '', locationId: prefilled?.locationId ?? '' },
-    onCreate: { scanClientId },
+    onCreate: { unknownScanId },
   });
   const { errors, isSubmitting } = form.formState;
   const location = useController({ control: form.control, name: 'locationId' });

@@ -19,8 +19,10 @@ export function explainLight(reason: LightReason, company: Company): string {
       return `Its last scan is older than twice the interval of ${interval}.`;
     case 'overdue':
       return `Its last scan is older than the interval of ${interval}.`;
+    case 'seenElsewhere':
+      return 'Its last scan was made on a visit to another location.';
     case 'noPosition':
-      return 'The phone gave no position with its last scan.';
+      return 'The phone gave no real position with its last scan.';
     case 'inPlace':
       return `Scanned within ${radius} of its location in the last ${interval}.`;
     case 'notConfirmed':

@@ -26,7 +26,7 @@ export function TagCures({ tag }: { tag: UnknownTag }): ReactNode {
               <AssetFormDialog
                 asset={null}
                 prefilled={{ code, locationId: place?.locationId }}
-                scanClientId={sighting?.scanId}
+                unknownScanId={sighting?.scanId}
                 onClose={close}
               />
             )}

@@ -1,6 +1,6 @@
 import { formatDistance, metersFromPlace, pointOf } from '@tracking/domain/distance';
+import { missingPinFrom } from '@tracking/domain/pins';
 import type { NamedLocation } from '@tracking/domain/schemas/location';
-import { missingPinFrom } from '@tracking/domain/tracking';
 import Plus from 'lucide-react-native/icons/plus';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';

@@ -37,7 +37,7 @@ export function AssetFacts({ match, position }: { match: Match; position: Positi
         {position.isSearching ? (
           <Badge {...VERDICT_LOOKS.locating} />
         ) : (
-          <Light of={{ ...confirmed, ...lightOf(confirmed, currentLimits(session)) }} />
+          <Light of={{ ...asset, ...confirmed, ...lightOf(confirmed, currentLimits(session)) }} />
         )}
         {!asset.working && <NonWorkingBadge />}
       </BadgeRow>

@@ -1,9 +1,11 @@
+import { NEAR_ANOTHER_PIN_M } from '@tracking/domain/pins';
 import type { Asset } from '@tracking/domain/schemas/asset';
 import type { Location } from '@tracking/domain/schemas/location';
 import type { NewScan } from '@tracking/domain/schemas/scan';
 import type { Sql, SqlValue, Statement } from '../../device/sql.ts';
 import { foldScans } from './fold-scans.ts';
 import { SCANNED_ASSETS, scannedAssetsParams } from './match-scans.ts';
+import { METERS_PER_DEGREE } from './read-locations.ts';
 
 type Table = 'assets' | 'locations';
 
@@ -26,11 +28,28 @@ export async function applyOwnScans(db: Sql, scans: NewScan[]): Promise<void> {
     [JSON.stringify(locationIds)],
   );
 
-  const changed = foldScans({ assets, locations }, scans);
+  const lacksPin = locations.some(({ lat, isVehicle }) => lat === null && !isVehicle);
+  const neighbours = lacksPin ? await readLocationsNear(db, scans) : [];
+
+  const changed = foldScans({ assets, locations: [...locations, ...neighbours] }, scans);
   await db.write([
     ...replaceLocalRecords('assets', changed.assets),
     ...replaceLocalRecords('locations', changed.locations),
   ]);
+}
+
+/** Those in each scan's band of latitude, which are all whose pin could be near it. */
+async function readLocationsNear(db: Sql, scans: NewScan[]): Promise<Location[]> {
+  const latitudes = scans.flatMap(({ lat }) => lat ?? []);
+  return readServerRecords(
+    db,
+    'locations',
+    `id in (
+       select near.id from json_each(?1) as scan
+       join locations as near on near.lat between scan.value - ?2 and scan.value + ?2
+     )`,
+    [JSON.stringify(latitudes), NEAR_ANOTHER_PIN_M / METERS_PER_DEGREE],
+  );
 }
 
 async function readServerRecords<T>(

@@ -65,4 +65,27 @@ export const cacheMigrations: Migration[] = [
     )`,
     'create index assets_changed_locally on assets (id) where local_record is not null',
   ],
+  [
+    `alter table assets add column accuracy_m real as (coalesce(record ->> 'lastAccuracyM', 0))`,
+    `alter table assets add column is_from_visit_elsewhere integer as (
+      (record ->> 'lastVisitedLocationId' <> location_id) is true
+      and record ->> 'lastScanId' is not record ->> 'assignedByScanId'
+    )`,
+    'drop index assets_by_light',
+    'drop index assets_by_name',
+    'drop index assets_by_location',
+    `create index assets_by_light on assets (
+      scanned_ms, is_not_found, distance_m, has_position, distance_is_reliable,
+      accuracy_m, is_from_visit_elsewhere, created_ms
+    )`,
+    `create index assets_by_name on assets (
+      search_text, scanned_ms, is_not_found, distance_m, has_position, distance_is_reliable,
+      accuracy_m, is_from_visit_elsewhere
+    )`,
+    `create index assets_by_location on assets (
+      location_id, search_text, cost_cents,
+      scanned_ms, is_not_found, distance_m, has_position, distance_is_reliable,
+      accuracy_m, is_from_visit_elsewhere, created_ms
+    )`,
+  ],
 ];

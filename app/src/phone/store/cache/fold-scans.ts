@@ -1,14 +1,9 @@
-import type { Point } from '@tracking/domain/distance';
+import { pointOf, type Point } from '@tracking/domain/distance';
+import { isNearAnyPin, maySetPin, missingPinFrom } from '@tracking/domain/pins';
 import type { Asset } from '@tracking/domain/schemas/asset';
 import type { Location } from '@tracking/domain/schemas/location';
 import type { NewScan } from '@tracking/domain/schemas/scan';
-import {
-  applyScan,
-  confirmsLocation,
-  measure,
-  missingPinFrom,
-  type FiledScan,
-} from '@tracking/domain/tracking';
+import { applyScan, locationsNamedBy, measure, type FiledScan } from '@tracking/domain/tracking';
 import { assetMatcher } from './match-scans.ts';
 
 interface Records {
@@ -16,7 +11,10 @@ interface Records {
   locations: Location[];
 }
 
-/** What the server will make of these scans, taken oldest first: the records that they change. */
+/**
+ * What the server will make of these scans, taken oldest first: the records that they change.
+ * `locations` must hold those near any scan that could set a pin.
+ */
 export function foldScans({ assets, locations }: Records, scans: NewScan[]): Records {
   const assetOf = assetMatcher(assets);
   const places = new Map(locations.map((location) => [location.id, location]));
@@ -31,7 +29,7 @@ export function foldScans({ assets, locations }: Records, scans: NewScan[]): Rec
     scanned.set(asset.id, applyScan(asset, filed));
 
     const place = places.get(filed.locationId);
-    const pin = place && pinFrom(filed, asset, place);
+    const pin = place && pinFrom(filed, asset, place, places);
     if (pin) {
       places.set(place.id, { ...place, ...pin });
       pinned.push({ ...place, ...pin });
@@ -46,19 +44,29 @@ export function foldScans({ assets, locations }: Records, scans: NewScan[]): Rec
 }
 
 function fileScan(scan: NewScan, asset: Asset, places: Map<string, Location>): FiledScan {
-  const filed = {
-    ...scan,
-    id: scan.clientId,
-    locationId: asset.locationId,
-    visitedLocationId: null,
-  };
-  if (scan.kind !== 'move') return { ...filed, visitedLocationId: scan.locationId };
+  const { movedToLocationId, visitedLocationId } = locationsNamedBy(scan);
+  const filed = { ...scan, id: scan.clientId, locationId: asset.locationId, visitedLocationId };
+  if (scan.kind !== 'move') return filed;
 
-  const target = places.get(scan.locationId ?? '');
+  const target = places.get(movedToLocationId ?? '');
   return target ? { ...filed, locationId: target.id } : { ...filed, kind: 'confirm' };
 }
 
-function pinFrom(scan: FiledScan, asset: Asset, place: Location): Point | null {
+function pinFrom(
+  scan: FiledScan,
+  asset: Asset,
+  place: Location,
+  places: Map<string, Location>,
+): Point | null {
+  const pin = missingPinFrom(scan, place);
   const wasAssignedThere = asset.assignedAt === null || asset.assignedAt <= scan.scannedAt;
-  return wasAssignedThere && confirmsLocation(scan) ? missingPinFrom(scan, place) : null;
+  if (pin === null || !wasAssignedThere) return null;
+
+  const otherPins = [...places.values()].flatMap((other) => pointOf(other) ?? []);
+  const context = {
+    isNewTag: asset.assignedAt === null && asset.assignedByScanId === scan.id,
+    isStorage: place.accountId === null,
+    isNearAnotherPin: isNearAnyPin(pin, otherPins),
+  };
+  return maySetPin(scan, context) ? pin : null;
 }

@@ -1,5 +1,7 @@
 import { codeKey } from '@tracking/domain/code';
+import { GOOD_FIX_M } from '@tracking/domain/distance';
 import { lightLimits, lightOf, type LightLimits } from '@tracking/domain/light';
+import { fullPlaceName } from '@tracking/domain/place-name';
 import type { Asset, LitAsset, StatusCounts } from '@tracking/domain/schemas/asset';
 import type { NewScan } from '@tracking/domain/schemas/scan';
 import type { Status } from '@tracking/domain/schemas/tracking';
@@ -8,12 +10,13 @@ import type { SqlValue } from '../../device/sql.ts';
 import type { Session } from '../session.ts';
 import { SCANNED_ASSETS, scannedAssetsParams } from './match-scans.ts';
 
-/** `due` is every asset that is red, overdue or never scanned. */
+/** `due` is every asset that is not green: each needs a scan that confirms it. */
 export type LightFilter = Status | 'due';
 
 // The light's colour in SQL, given `limitParams`. A property test holds it to `lightOf`.
 const IS_RED = '(scanned_ms < ?3 or is_not_found or (distance_m > ?1 and distance_is_reliable))';
-const IS_GREEN = '(scanned_ms >= ?2 and not is_not_found and distance_m <= ?1 and has_position)';
+const IS_GREEN = `(scanned_ms >= ?2 and not is_not_found and distance_m <= ?1 and has_position
+  and accuracy_m <= max(?1, ${GOOD_FIX_M}) and not is_from_visit_elsewhere)`;
 
 export const STATUS = `case when ${IS_RED} then 'red' when ${IS_GREEN} then 'green' else 'yellow' end`;
 
@@ -21,7 +24,7 @@ export const PASSES: Record<LightFilter, string> = {
   green: IS_GREEN,
   yellow: `(${IS_GREEN} or ${IS_RED}) is not true`,
   red: IS_RED,
-  due: `scanned_ms is null or scanned_ms < ?2 or ${IS_RED}`,
+  due: `${IS_GREEN} is not true`,
 };
 
 /** `StatusCounts`, as arguments for `json_object`. SQLite works out a repeated count only once. */
@@ -90,7 +93,11 @@ export function limitParams(session: Session): SqlValue[] {
   return [radiusMeters, Date.parse(overdueBefore), Date.parse(longOverdueBefore)];
 }
 
-type AssetRow = { record: string } & Pick<LitAsset, 'locationName' | 'accountId' | 'accountName'>;
+interface AssetRow extends Pick<LitAsset, 'locationName' | 'accountId' | 'accountName'> {
+  record: string;
+  visitedName: string | null;
+  visitedAccountName: string | null;
+}
 
 export async function selectLitAssets(
   session: Session,
@@ -99,16 +106,21 @@ export async function selectLitAssets(
 ): Promise<LitAsset[]> {
   const rows = await session.device.cacheDb.read<AssetRow>(
     `select assets.record, locations.name as locationName,
-            accounts.id as accountId, accounts.name as accountName
+            accounts.id as accountId, accounts.name as accountName,
+            visited.name as visitedName, visited_account.name as visitedAccountName
      from assets
      join locations on locations.id = assets.location_id
      left join accounts on accounts.id = locations.account_id
+     left join locations as visited
+       on visited.id = nullif(assets.record ->> 'lastVisitedLocationId', assets.location_id)
+     left join accounts as visited_account on visited_account.id = visited.account_id
      ${clauses}`,
     params,
   );
   const limits = currentLimits(session);
-  return rows.map(({ record, ...names }) => {
+  return rows.map(({ record, visitedName, visitedAccountName, ...names }) => {
     const asset = JSON.parse(record) as Asset;
-    return { ...asset, ...names, ...lightOf(asset, limits) };
+    const seenOnVisitTo = visitedName && fullPlaceName(visitedAccountName, visitedName);
+    return { ...asset, ...names, seenOnVisitTo, ...lightOf(asset, limits) };
   });
 }

@@ -9,7 +9,7 @@ interface NearbyLocation extends NamedLocation {
 }
 
 // A little under the true figure, so that a band of latitude made with it is never too narrow.
-const METERS_PER_DEGREE = 111_000;
+export const METERS_PER_DEGREE = 111_000;
 
 const NEAREST_FIRST = nearestFirst('?1', '?2', '?3');
 

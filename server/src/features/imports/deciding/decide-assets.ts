@@ -25,7 +25,7 @@ import { loadPlaces, type Place, type Places } from './load-places.ts';
 import { matchPlace, type Match } from './match-places.ts';
 import { checkAddress, placeRow } from './place-details.ts';
 
-type AssetFields = Omit<NewAsset, 'locationId' | 'scanClientId'>;
+type AssetFields = Omit<NewAsset, 'locationId' | 'scanClientId' | 'unknownScanId'>;
 
 interface PlaceNames {
   accountName: string | null;

@@ -1,0 +1,40 @@
+import { expect, test } from 'vitest';
+import { maySetPin, missingPinFrom, type PinContext } from './pins.ts';
+import type { FiledScan } from './tracking.ts';
+
+type Case = Partial<FiledScan & PinContext>;
+
+function setsPin(facts: Case): boolean {
+  const scan = { kind: 'quick', locationId: 'cafe', visitedLocationId: null, ...facts } as const;
+  return maySetPin(scan, { isNewTag: false, isStorage: false, isNearAnotherPin: false, ...facts });
+}
+
+test.each<[string, Case]>([
+  ['a quick scan far from other pins', {}],
+  ['Confirm beside another pin', { kind: 'confirm', isNearAnotherPin: true }],
+  ['a visit beside another pin', { visitedLocationId: 'cafe', isNearAnotherPin: true }],
+  ['a move made at its target', { kind: 'move', visitedLocationId: 'cafe' }],
+  ['a new tag at a customer next door to another', { isNewTag: true, isNearAnotherPin: true }],
+])('%s sets a missing pin', (_name, facts) => {
+  expect(setsPin(facts)).toBe(true);
+});
+
+test.each<[string, Case]>([
+  ['a quick scan beside another pin', { isNearAnotherPin: true }],
+  ['a scan on a visit elsewhere', { visitedLocationId: 'hotel' }],
+  ['a move that does not say where it was made', { kind: 'move' }],
+  ['a not-found report', { kind: 'missing', visitedLocationId: 'cafe' }],
+  ['a scan of a code that the phone did not know', { kind: 'unknown' }],
+  [
+    "a new tag put in storage at a customer's",
+    { isNewTag: true, isStorage: true, isNearAnotherPin: true },
+  ],
+])('%s sets no pin', (_name, facts) => {
+  expect(setsPin(facts)).toBe(false);
+});
+
+test('a mocked position gives no pin', () => {
+  const scan = { lat: 47.6, lng: -122.3, accuracyM: 5, mocked: true };
+
+  expect(missingPinFrom(scan, { lat: null, lng: null, isVehicle: false })).toBeNull();
+});

@@ -1,0 +1,53 @@
+import {
+  isGoodFix,
+  metersBetween,
+  pointOf,
+  type Place,
+  type Point,
+  type ScanPosition,
+} from './distance.ts';
+import type { FiledScan } from './tracking.ts';
+
+/** A scan this close to another location's pin may well have been made at that location. */
+export const NEAR_ANOTHER_PIN_M = 100;
+
+/** What is known around a scan that could give its location a first pin. */
+export interface PinContext {
+  /** The asset was tagged on the phone by this scan. */
+  isNewTag: boolean;
+  /** The location is the company's own. */
+  isStorage: boolean;
+  isNearAnotherPin: boolean;
+}
+
+/** The pin that a scan could give to a place that lacks one. `maySetPin` says whether it does. */
+export function missingPinFrom(scan: ScanPosition, place: Place): Point | null {
+  const needsPin = !place.isVehicle && pointOf(place) === null;
+  return needsPin && isGoodFix(scan.accuracyM) ? pointOf(scan) : null;
+}
+
+export function isNearAnyPin(point: Point, pins: Point[]): boolean {
+  return pins.some((pin) => metersBetween(point, pin) <= NEAR_ANOTHER_PIN_M);
+}
+
+/** Whether a scan shows that the member stood at the location that its asset is assigned to. */
+export function maySetPin(
+  scan: Pick<FiledScan, 'kind' | 'locationId' | 'visitedLocationId'>,
+  { isNewTag, isStorage, isNearAnotherPin }: PinContext,
+): boolean {
+  if (scan.kind === 'missing') return false;
+  if (scan.visitedLocationId !== null) return scan.visitedLocationId === scan.locationId;
+  // A machine that is tagged at a customer's may be on its way to storage.
+  if (isNewTag) return !(isStorage && isNearAnotherPin);
+
+  switch (scan.kind) {
+    case 'confirm':
+      // The card has told the member that it will.
+      return true;
+    case 'quick':
+      return !isNearAnotherPin;
+    case 'move':
+    case 'unknown':
+      return false;
+  }
+}

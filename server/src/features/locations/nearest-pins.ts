@@ -1,0 +1,33 @@
+import type { Point } from '@tracking/domain/distance';
+import { sql, type Expression, type NotNull, type RawBuilder } from 'kysely';
+import type { Database } from '../../db/database.ts';
+
+/** The company's pins that are nearest to a point, however far that is. */
+export async function listNearestPins(
+  { db, companyId }: { db: Database; companyId: string },
+  { lat, lng }: Point,
+  limit: number,
+): Promise<Point[]> {
+  return db
+    .selectFrom('locations')
+    .select(['lat', 'lng'])
+    .where('companyId', '=', companyId)
+    .where('lat', 'is not', null)
+    .orderBy(nearestPinFirst(sql.val(lat), sql.val(lng)))
+    .limit(limit)
+    .$narrowType<{ lat: NotNull; lng: NotNull }>()
+    .execute();
+}
+
+/** Orders `locations` by their distance from a point, through the index `locations_by_pin`. */
+export function nearestPinFirst(
+  lat: Expression<unknown>,
+  lng: Expression<unknown>,
+): RawBuilder<number> {
+  const pin = pointInSpace(sql.ref('locations.lat'), sql.ref('locations.lng'));
+  return sql`${pin} <-> ${pointInSpace(lat, lng)}`;
+}
+
+function pointInSpace(lat: Expression<unknown>, lng: Expression<unknown>): RawBuilder<unknown> {
+  return sql`cube(array[cosd(${lat}) * cosd(${lng}), cosd(${lat}) * sind(${lng}), sind(${lat})])`;
+}
