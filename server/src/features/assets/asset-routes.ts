@@ -4,15 +4,14 @@ import {
   assetEditSchema,
   assetEvidenceSchema,
   assetFilterSchema,
-  assetMoveSchema,
   assetQuerySchema,
   assetRestorationSchema,
   disposalEditSchema,
   litAssetSchema,
-  moveResultSchema,
   newAssetSchema,
   statusCountsSchema,
 } from '@tracking/domain/schemas/asset';
+import { assetMoveSchema, moveResultSchema } from '@tracking/domain/schemas/move';
 import { idParams } from '@tracking/domain/schemas/fields';
 import { pageOf } from '@tracking/domain/schemas/page';
 import { writeCompany } from '../../db/write.ts';

@@ -1,4 +1,4 @@
-import type { AssetMove, MoveResult } from '@tracking/domain/schemas/asset';
+import type { AssetMove, MoveResult } from '@tracking/domain/schemas/move';
 import { dateIn } from '@tracking/domain/time';
 import { expect, test } from 'vitest';
 import { companyWithOneAsset } from '../../../testing/companies.ts';

@@ -1,11 +1,11 @@
 import { checkMoveDate } from '@tracking/domain/asset-figures';
 import { fullPlaceName } from '@tracking/domain/place-name';
+import { type Asset } from '@tracking/domain/schemas/asset';
 import {
   MAX_ASSETS_PER_BACKDATED_MOVE,
-  type Asset,
   type AssetMove,
   type MoveResult,
-} from '@tracking/domain/schemas/asset';
+} from '@tracking/domain/schemas/move';
 import type { Company } from '@tracking/domain/schemas/company';
 import { dateIn, startOfDayIn, type CalendarDate } from '@tracking/domain/time';
 import { logChanges } from '../../db/change-log.ts';

@@ -1,5 +1,5 @@
 import { Button, Modal, Stack, Text } from '@mantine/core';
-import type { MoveResult } from '@tracking/domain/schemas/asset';
+import type { MoveResult } from '@tracking/domain/schemas/move';
 import { countOf } from '@tracking/domain/text';
 import type { ReactNode } from 'react';
 import { Muted } from '../../ui/muted.tsx';

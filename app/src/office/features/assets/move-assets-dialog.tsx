@@ -1,5 +1,6 @@
 import { Text, TextInput } from '@mantine/core';
-import type { Asset, MoveResult } from '@tracking/domain/schemas/asset';
+import type { Asset } from '@tracking/domain/schemas/asset';
+import type { MoveResult } from '@tracking/domain/schemas/move';
 import { countOf } from '@tracking/domain/text';
 import { useState, type ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';

@@ -1,6 +1,7 @@
 import { Button, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
-import { MAX_ASSETS_PER_MOVE, type LitAsset } from '@tracking/domain/schemas/asset';
+import { type LitAsset } from '@tracking/domain/schemas/asset';
+import { MAX_ASSETS_PER_MOVE } from '@tracking/domain/schemas/move';
 import type { ReactNode } from 'react';
 import type { Selection } from '../../store/use-selection.ts';
 import { PrintLabelsButton } from '../labels/print-labels-button.tsx';
