@@ -3,9 +3,9 @@ import { randomUUID } from 'expo-crypto';
 import { camera } from './phone/adapters/camera.tsx';
 import { DatePicker } from './phone/adapters/date-picker.tsx';
 import { gps } from './phone/adapters/gps.ts';
-import { vibrate } from './phone/adapters/haptics.ts';
 import { keychain } from './phone/adapters/keychain.ts';
 import { network } from './phone/adapters/network.ts';
+import { playSound } from './phone/adapters/sound.ts';
 import { openReplaceableSqlite, openSqlite } from './phone/adapters/sqlite.ts';
 import { systemClock } from './phone/adapters/system-clock.ts';
 import {
@@ -16,6 +16,7 @@ import {
   openDirections,
   openSettings,
 } from './phone/adapters/system.ts';
+import { vibrate } from './phone/adapters/vibration.ts';
 import type { Device } from './phone/device/device.ts';
 import { PhoneApp } from './phone/phone-app.tsx';
 import { startAuth } from './phone/store/auth.ts';
@@ -31,6 +32,7 @@ const device: Device = {
   newId: randomUUID,
   onForeground,
   vibrate,
+  playSound,
   announce,
   keepAwake,
   confirm,

@@ -26,8 +26,11 @@ export function standInDevice(world: World, { transport, ...parts }: HostParts):
         if (now.isInForeground && !before.isInForeground) listener();
       });
     },
-    vibrate(vibration) {
-      world.setState(({ vibrations }) => ({ vibrations: [...vibrations, vibration] }));
+    vibrate(feedback) {
+      world.setState(({ vibrations }) => ({ vibrations: [...vibrations, feedback] }));
+    },
+    playSound(feedback) {
+      world.setState(({ sounds }) => ({ sounds: [...sounds, feedback] }));
     },
     announce(words) {
       world.setState(({ announcements }) => ({ announcements: [...announcements, words] }));

@@ -5,8 +5,8 @@ import type {
   CameraViewProps,
   DatePickerProps,
   Destination,
+  Feedback,
   LocationAccess,
-  Vibration,
 } from '../../src/phone/device/device.ts';
 
 /** The phone's surroundings. A test or the preview's panel sets them, and the stand-ins obey. */
@@ -31,7 +31,8 @@ interface Effects {
   hasAskedForLocation: boolean;
   gpsWatchCount: number;
   hasOpenedSettings: boolean;
-  vibrations: Vibration[];
+  vibrations: Feedback[];
+  sounds: Feedback[];
   announcements: string[];
 }
 
@@ -54,6 +55,7 @@ export function createWorld(surroundings: Partial<Surroundings> & { position: Po
     gpsWatchCount: 0,
     hasOpenedSettings: false,
     vibrations: [],
+    sounds: [],
     announcements: [],
   }));
 }

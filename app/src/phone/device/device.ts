@@ -21,7 +21,8 @@ export interface Device {
   clock: Clock;
   newId: () => string;
   onForeground: (listener: () => void) => Stop;
-  vibrate: (vibration: Vibration) => void;
+  vibrate: (feedback: Feedback) => void;
+  playSound: (feedback: Feedback) => void;
   /** Has the screen reader say this, if one is on. */
   announce: (words: string) => void;
   keepAwake: () => Stop;
@@ -77,7 +78,8 @@ export interface Clock {
   after(ms: number, callback: () => void): Stop;
 }
 
-export type Vibration = 'inPlace' | 'wrongPlace' | 'unknown' | 'saved';
+/** What the phone tells the hand and the ear about a scan. */
+export type Feedback = 'inPlace' | 'wrongPlace' | 'unknown' | 'saved';
 
 export interface Question {
   title: string;

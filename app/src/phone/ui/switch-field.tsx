@@ -5,10 +5,7 @@ import {
   type FieldPathByValue,
   type FieldValues,
 } from 'react-hook-form';
-import { Platform, StyleSheet, Switch, View } from 'react-native';
-import { space } from '../../common/tokens.ts';
-import { Text } from './text.tsx';
-import { TOUCH_TARGET, usePalette } from './theme.ts';
+import { SwitchRow } from './switch-row.tsx';
 
 interface SwitchFieldProps<Values extends FieldValues> {
   control: Control<Values, unknown, FieldValues>;
@@ -21,27 +18,6 @@ export function SwitchField<Values extends FieldValues>({
   name,
   label,
 }: SwitchFieldProps<Values>): ReactNode {
-  const palette = usePalette();
   const { value, onChange } = useController({ control, name }).field;
-
-  return (
-    <View style={styles.row}>
-      <Text aria-hidden style={styles.label}>
-        {label}
-      </Text>
-      <Switch
-        aria-label={label}
-        value={value}
-        onValueChange={onChange}
-        trackColor={{ true: palette.accent, false: palette.borderStrong }}
-        thumbColor={Platform.select({ android: value ? palette.accent : palette.textMuted })}
-        hitSlop={space.md}
-      />
-    </View>
-  );
+  return <SwitchRow label={label} value={value} onChange={onChange} />;
 }
-
-const styles = StyleSheet.create({
-  row: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: space.lg },
-  label: { flex: 1 },
-});

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { serverUrl } from '../../../../../server/testing/call-api.ts';
 import { companyWithOneAsset, emptyCompany } from '../../../../../server/testing/companies.ts';
 import type { Person } from '../../../../../server/testing/person.ts';
@@ -64,4 +64,16 @@ test('signing out says how many scans are unsent, the refused ones included', as
   await phone.tap('Sign out');
 
   expect(phone.questions).toMatchObject([{ message: expect.stringContaining('2 unsent scans') }]);
+});
+
+test('with Scan sounds turned off, a scan only vibrates, also after a restart', async () => {
+  const { scanner } = await companyWithOneAsset();
+  const phone = await moreTabOf(scanner);
+  await fireEvent(await screen.findByLabelText('Scan sounds'), 'valueChange', false);
+  await phone.restart();
+
+  await phone.tap('Quick scan');
+  await phone.showCode('BR-001');
+
+  expect(phone.world.getState()).toMatchObject({ vibrations: ['inPlace'], sounds: [] });
 });

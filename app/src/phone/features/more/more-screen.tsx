@@ -14,6 +14,7 @@ import { Text } from '../../ui/text.tsx';
 import { usePalette } from '../../ui/theme.ts';
 import { ChangePasswordButton } from '../passwords/change-password-button.tsx';
 import { SignOutButton } from '../sign-in/sign-out-button.tsx';
+import { SoundSwitch } from './sound-switch.tsx';
 
 export function MoreScreen(): ReactNode {
   const router = useRouter();
@@ -47,6 +48,7 @@ export function MoreScreen(): ReactNode {
             onPress={() => router.navigate('/unknown-tags')}
           />
         )}
+        <SoundSwitch />
         <SectionHeading>What you can do</SectionHeading>
         <Checklist lines={abilitiesOf(member)} />
         <View style={styles.signOut}>

@@ -99,6 +99,12 @@ describe('after one scan in place, one 1 km away and one unknown tag', () => {
     expect(phone.world.getState().vibrations).toEqual(['inPlace', 'wrongPlace', 'unknown']);
   });
 
+  test('each has had a sound of its own', async () => {
+    const phone = await mixedScans();
+
+    expect(phone.world.getState().sounds).toEqual(['inPlace', 'wrongPlace', 'unknown']);
+  });
+
   test('each has been announced', async () => {
     const phone = await mixedScans();
 

@@ -1,11 +1,12 @@
 import { describeLight } from '@tracking/domain/light';
-import type { Fix, Vibration } from '../../device/device.ts';
+import type { Feedback, Fix } from '../../device/device.ts';
 import { recordScan, type RecordedScan, type ScanDraft } from '../../store/record-scan.ts';
 import { readOutcomes, type ScanOutcome, type Verdict } from '../../store/scan-outcomes.ts';
 import type { Session } from '../../store/session.ts';
+import { readIsSoundOn } from '../../store/sound-setting.ts';
 import { VERDICT_LOOKS } from './verdict-looks.ts';
 
-const VIBRATIONS: Partial<Record<Verdict, Vibration>> = {
+const FEEDBACK: Partial<Record<Verdict, Feedback>> = {
   inPlace: 'inPlace',
   wrongPlace: 'wrongPlace',
   elsewhere: 'wrongPlace',
@@ -25,18 +26,21 @@ export async function saveScan(
 
 async function signalOutcome(session: Session, { id, locating }: RecordedScan): Promise<void> {
   const [outcome] = await readOutcomes(session, [id]);
-  if (outcome) signal(session, outcome);
+  if (outcome) await signal(session, outcome);
   if (outcome?.verdict !== 'locating') return;
 
   // The driver has looked away by the time a late fix comes, so only bad news calls them back.
   await locating;
   const [located] = await readOutcomes(session, [id]);
-  if (located?.verdict === 'wrongPlace') signal(session, located);
+  if (located?.verdict === 'wrongPlace') await signal(session, located);
 }
 
-function signal({ device }: Session, { asset, verdict }: ScanOutcome): void {
+async function signal(session: Session, { asset, verdict }: ScanOutcome): Promise<void> {
+  const { device } = session;
   const { label, showsLight } = VERDICT_LOOKS[verdict];
   const result = asset && showsLight ? describeLight(asset) : label;
-  device.vibrate(VIBRATIONS[verdict] ?? 'saved');
+  const feedback = FEEDBACK[verdict] ?? 'saved';
+  device.vibrate(feedback);
   device.announce(asset ? `Saved ${asset.name}. ${result}` : result);
+  if (await readIsSoundOn(session)) device.playSound(feedback);
 }

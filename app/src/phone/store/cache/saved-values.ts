@@ -8,9 +8,10 @@ export interface DueListView {
   route: string | null;
 }
 
-/** The single values that outlive a restart. All but the server's address go at sign-out. */
+/** The single values that outlive a restart. All but the first two go at sign-out. */
 interface SavedValues {
   serverUrl: string;
+  isSoundOn: boolean;
   identity: Identity;
   cursor: string;
   /** When a download last reached its end. Null while the copy is incomplete. */
