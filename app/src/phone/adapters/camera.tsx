@@ -1,7 +1,14 @@
-import { Camera as ExpoCamera, CameraView, type BarcodeType } from 'expo-camera';
-import type { ReactNode } from 'react';
+import {
+  Camera as ExpoCamera,
+  CameraView,
+  type BarcodeScanningResult,
+  type BarcodeType,
+} from 'expo-camera';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Camera, CameraViewProps } from '../device/device.ts';
+import { isInPicture, type PictureSize } from './in-picture.ts';
+import { createMisreadFilter } from './misread-filter.ts';
 import { codeOf } from './readings.ts';
 
 const barcodeTypes: BarcodeType[] = [
@@ -33,13 +40,23 @@ export const camera: Camera = {
 };
 
 function BarcodeCamera({ torch, onCode, onFailure }: CameraViewProps): ReactNode {
+  const [picture, setPicture] = useState<PictureSize>({ width: 0, height: 0 });
+  const [isTrusted] = useState(createMisreadFilter);
+
+  function read(result: BarcodeScanningResult): void {
+    if (!isInPicture(result.bounds, picture)) return;
+    const code = codeOf(result);
+    if (isTrusted({ code, format: result.type, atMs: Date.now() })) onCode(code);
+  }
+
   return (
     <CameraView
       style={StyleSheet.absoluteFill}
+      onLayout={({ nativeEvent }) => setPicture(nativeEvent.layout)}
       enableTorch={torch}
       barcodeScannerSettings={{ barcodeTypes }}
       // Always attached: taking the handler away is reported to turn off the torch on iOS.
-      onBarcodeScanned={(result) => onCode(codeOf(result))}
+      onBarcodeScanned={read}
       onMountError={onFailure}
     />
   );
