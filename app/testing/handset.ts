@@ -82,7 +82,8 @@ export class Handset {
     { at = PIN, ...fields }: Partial<ScanDraft> & { at?: Point | null } = {},
   ): Promise<RecordedScan> {
     this.clock.skip(1);
-    const fix = at && { ...at, accuracyM: 10, takenAt: this.clock.now() };
+    const takenAt = this.session.device.clock.now();
+    const fix = at && { ...at, accuracyM: 10, mocked: false, takenAt };
     const draft: ScanDraft = { kind: 'quick', rawCode: asset.code, assetId: asset.id, ...fields };
     const recorded = await recordScan(this.session, draft, fix);
     await this.settle();
@@ -114,6 +115,12 @@ export class Handset {
   async leaveAndReturn(changes?: Partial<Surroundings>): Promise<void> {
     leaveAndReturn(this.world, changes);
     await this.catchUp();
+  }
+
+  /** Pulls down Android's shade, changes a quick setting and closes it, never leaving the app. */
+  async changeInShade(changes: Partial<Surroundings>): Promise<void> {
+    this.world.setState({ ...changes, isShadeOpen: true });
+    await this.set({ isShadeOpen: false });
   }
 
   async passTime(ms: number): Promise<void> {

@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 import type { World } from '../../testing/stand-ins/world.ts';
 
 export function PositionControls({ world }: { world: World }): ReactNode {
-  const { position, accuracyM, isGpsHanging } = useStore(world);
+  const { position, accuracyM, isGpsHanging, isGpsMocked } = useStore(world);
 
   return (
     <section>
@@ -28,14 +28,24 @@ export function PositionControls({ world }: { world: World }): ReactNode {
           onChange={(meters) => world.setState({ accuracyM: meters })}
         />
       </div>
-      <label>
-        <input
-          type="checkbox"
-          checked={isGpsHanging}
-          onChange={(event) => world.setState({ isGpsHanging: event.target.checked })}
-        />
-        GPS gives no fix
-      </label>
+      <div className="row">
+        <label>
+          <input
+            type="checkbox"
+            checked={isGpsHanging}
+            onChange={(event) => world.setState({ isGpsHanging: event.target.checked })}
+          />
+          GPS gives no fix
+        </label>
+        <label>
+          <input
+            type="checkbox"
+            checked={isGpsMocked}
+            onChange={(event) => world.setState({ isGpsMocked: event.target.checked })}
+          />
+          An app fakes the position
+        </label>
+      </div>
     </section>
   );
 }

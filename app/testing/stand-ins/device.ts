@@ -4,7 +4,7 @@ import { standInCamera } from './camera.ts';
 import { standInDatePicker } from './date-picker.ts';
 import { standInGps } from './gps.ts';
 import { standInNetwork } from './network.ts';
-import type { World } from './world.ts';
+import type { Surroundings, World } from './world.ts';
 
 /** The parts that Node and a browser each provide in their own way. */
 interface HostParts extends Pick<
@@ -24,6 +24,11 @@ export function standInDevice(world: World, { transport, ...parts }: HostParts):
     onForeground(listener) {
       return world.subscribe((now, before) => {
         if (now.isInForeground && !before.isInForeground) listener();
+      });
+    },
+    onFocus(listener) {
+      return world.subscribe((now, before) => {
+        if (hasFocus(now) && !hasFocus(before)) listener();
       });
     },
     vibrate(feedback) {
@@ -46,4 +51,8 @@ export function standInDevice(world: World, { transport, ...parts }: HostParts):
       world.setState({ hasOpenedSettings: true });
     },
   };
+}
+
+function hasFocus({ isInForeground, isShadeOpen }: Surroundings): boolean {
+  return isInForeground && !isShadeOpen;
 }

@@ -1,18 +1,20 @@
-import type { Clock, Fix, Gps, LocationAccess } from '../../src/phone/device/device.ts';
+import type { Clock, Gps, GpsReading, LocationAccess } from '../../src/phone/device/device.ts';
 import type { World } from './world.ts';
 
 const FIX_EVERY_MS = 1000;
 const APPROXIMATE_ACCURACY_M = 3000;
 
 export function standInGps(world: World, clock: Clock): Gps {
-  function currentFix(): Fix | null {
-    const { locationAccess, isGpsHanging, position, accuracyM } = world.getState();
+  function currentReading(): GpsReading | null {
+    const { locationAccess, isGpsHanging, isGpsMocked, position, accuracyM, fixAgeMs } =
+      world.getState();
     if (isGpsHanging || locationAccess === 'denied' || locationAccess === 'switchedOff')
       return null;
     return {
       ...position,
       accuracyM: locationAccess === 'approximate' ? APPROXIMATE_ACCURACY_M : accuracyM,
-      takenAt: clock.now(),
+      mocked: isGpsMocked,
+      ageMs: fixAgeMs,
     };
   }
 
@@ -25,13 +27,13 @@ export function standInGps(world: World, clock: Clock): Gps {
       world.setState({ hasAskedForLocation: true });
       return readAccess();
     },
-    watch(onFix) {
+    watch(onReading) {
       let isWatching = true;
       world.setState(({ gpsWatchCount }) => ({ gpsWatchCount: gpsWatchCount + 1 }));
 
       function report(): void {
-        const fix = currentFix();
-        if (isWatching && fix) onFix(fix);
+        const reading = currentReading();
+        if (isWatching && reading) onReading(reading);
       }
 
       function keepReporting(): void {
@@ -41,7 +43,11 @@ export function standInGps(world: World, clock: Clock): Gps {
 
       queueMicrotask(keepReporting);
       const unsubscribe = world.subscribe((now, before) => {
-        if (now.position !== before.position || now.isGpsHanging !== before.isGpsHanging) report();
+        const hasChanged =
+          now.position !== before.position ||
+          now.isGpsHanging !== before.isGpsHanging ||
+          now.isGpsMocked !== before.isGpsMocked;
+        if (hasChanged) report();
       });
       return () => {
         isWatching = false;

@@ -13,10 +13,14 @@ import type {
 export interface Surroundings {
   isOnline: boolean;
   isInForeground: boolean;
+  isShadeOpen: boolean;
   cameraAccess: CameraAccess;
   locationAccess: LocationAccess;
   position: Point;
   accuracyM: number;
+  /** How old each fix is when GPS gives it. */
+  fixAgeMs: number;
+  isGpsMocked: boolean;
   isGpsHanging: boolean;
 }
 
@@ -42,9 +46,12 @@ export function createWorld(surroundings: Partial<Surroundings> & { position: Po
   return createStore<Surroundings & Effects>(() => ({
     isOnline: true,
     isInForeground: true,
+    isShadeOpen: false,
     cameraAccess: 'granted',
     locationAccess: 'precise',
     accuracyM: 10,
+    fixAgeMs: 0,
+    isGpsMocked: false,
     isGpsHanging: false,
     ...surroundings,
     runningCamera: null,

@@ -1,6 +1,7 @@
 import * as Location from 'expo-location';
 import type { Gps } from '../device/device.ts';
-import { fixOf, locationAccessOf } from './readings.ts';
+import { createFixAgeEstimator } from './fix-age.ts';
+import { gpsReadingOf, locationAccessOf } from './readings.ts';
 
 const WATCH_OPTIONS: Location.LocationOptions = {
   // The default aims at 100 m, which is exactly where a fix stops being good.
@@ -11,6 +12,9 @@ const WATCH_OPTIONS: Location.LocationOptions = {
   mayShowUserSettingsDialog: false,
 };
 
+// Shared by all watches, so that the scanner starts with what Home has learned about the clocks.
+const ageOf = createFixAgeEstimator();
+
 export const gps: Gps = {
   async readAccess() {
     const permission = await Location.getForegroundPermissionsAsync();
@@ -20,9 +24,11 @@ export const gps: Gps = {
     const permission = await Location.requestForegroundPermissionsAsync();
     return locationAccessOf(permission, await Location.hasServicesEnabledAsync());
   },
-  watch(onFix) {
-    const started = Location.watchPositionAsync(WATCH_OPTIONS, ({ coords, timestamp }) => {
-      onFix(fixOf(coords, timestamp));
+  watch(onReading) {
+    const started = Location.watchPositionAsync(WATCH_OPTIONS, (location) => {
+      const ageMs = ageOf({ stampedMs: location.timestamp, arrivedMs: Date.now() });
+      const reading = ageMs === null ? null : gpsReadingOf(location, ageMs);
+      if (reading) onReading(reading);
     });
     // A watch is refused without access. It then gives no fix, and `readAccess` says why.
     const subscription = started.catch(() => null);

@@ -1,23 +1,25 @@
 import type { BarcodeScanningResult } from 'expo-camera';
 import type { LocationObjectCoords, LocationPermissionResponse } from 'expo-location';
 import type { NetworkState } from 'expo-network';
-import type { Fix, LocationAccess } from '../device/device.ts';
+import type { GpsReading, LocationAccess } from '../device/device.ts';
 
 /** On Android `data` is text for display, `raw` is what the barcode holds, and both can be null. */
 export function codeOf({ raw, data }: Pick<BarcodeScanningResult, 'raw' | 'data'>): string {
   return raw ?? data ?? '';
 }
 
-export function fixOf(
-  coords: Pick<LocationObjectCoords, 'latitude' | 'longitude' | 'accuracy'>,
-  timestamp: number,
-): Fix {
-  return {
-    lat: coords.latitude,
-    lng: coords.longitude,
-    accuracyM: coords.accuracy,
-    takenAt: new Date(timestamp).toISOString(),
-  };
+interface PlatformLocation {
+  coords: Pick<LocationObjectCoords, 'latitude' | 'longitude' | 'accuracy'>;
+  mocked?: boolean;
+}
+
+/** Null for a negative accuracy, which is how iOS says that the coordinates are invalid. */
+export function gpsReadingOf(
+  { coords, mocked = false }: PlatformLocation,
+  ageMs: number,
+): GpsReading | null {
+  if (coords.accuracy !== null && coords.accuracy < 0) return null;
+  return { lat: coords.latitude, lng: coords.longitude, accuracyM: coords.accuracy, mocked, ageMs };
 }
 
 /** Approximate location counts as granted, though it can be kilometres off. */

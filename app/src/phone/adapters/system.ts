@@ -10,6 +10,19 @@ export function onForeground(listener: () => void): Stop {
   return () => subscription.remove();
 }
 
+/** Android's shade leaves the app active, and only takes its focus. iOS has no such event. */
+export function onFocus(listener: () => void): Stop {
+  if (Platform.OS !== 'android') return onForeground(listener);
+
+  // With a sheet open, the focus returns to the sheet's window and not to the app's.
+  const stopWatchingForeground = onForeground(listener);
+  const subscription = AppState.addEventListener('focus', listener);
+  return () => {
+    stopWatchingForeground();
+    subscription.remove();
+  };
+}
+
 export function announce(words: string): void {
   AccessibilityInfo.announceForAccessibility(words);
 }

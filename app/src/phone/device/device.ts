@@ -21,6 +21,8 @@ export interface Device {
   clock: Clock;
   newId: () => string;
   onForeground: (listener: () => void) => Stop;
+  /** Fires on return to the app, and also when Android's quick settings close over it. */
+  onFocus: (listener: () => void) => Stop;
   vibrate: (feedback: Feedback) => void;
   playSound: (feedback: Feedback) => void;
   /** Has the screen reader say this, if one is on. */
@@ -57,14 +59,22 @@ export interface Camera extends Permission<CameraAccess> {
 
 export type LocationAccess = 'precise' | 'approximate' | 'denied' | 'switchedOff';
 
-export interface Fix extends Point {
+export interface GpsReading extends Point {
   accuracyM: number | null;
+  /** The platform says that an app made this position up. */
+  mocked: boolean;
+  /** An age and not a time, since the satellites, the phone and the app each have a clock. */
+  ageMs: number;
+}
+
+/** A GPS reading, dated by the app's clock. */
+export interface Fix extends Omit<GpsReading, 'ageMs'> {
   takenAt: Instant;
 }
 
 export interface Gps extends Permission<LocationAccess> {
-  /** Never prompts. It may give an old fix first, or none at all. */
-  watch(onFix: (fix: Fix) => void): Stop;
+  /** Never prompts. It may give an old reading first, or none at all. */
+  watch(onReading: (reading: GpsReading) => void): Stop;
 }
 
 export interface Network {

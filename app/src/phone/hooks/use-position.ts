@@ -2,13 +2,15 @@ import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useDevice } from '../device/device-context.ts';
 import type { Fix, LocationAccess } from '../device/device.ts';
-import { isFresh, msUntilStale } from '../store/fixes.ts';
+import { msUntilStale, watchFixes } from '../store/fixes.ts';
 import { useAccess } from './use-access.ts';
 
 export interface Position {
   access: LocationAccess | null;
-  /** Never a stale one. */
+  /** Never a stale or a mocked one. */
   fix: Fix | null;
+  /** Set in place of `fix` while an app fakes the position. Only a scan keeps it, for the record. */
+  mockedFix: Fix | null;
   /** There is no fix, but one may come. */
   isSearching: boolean;
 }
@@ -23,9 +25,7 @@ export function usePosition({ enabled = true } = {}): Position {
 
   useEffect(() => {
     if (!hasAccess || !isFocused) return;
-    return gps.watch((next) => {
-      if (isFresh(next, clock.now())) setFix(next);
-    });
+    return watchFixes({ gps, clock }, setFix);
   }, [gps, clock, hasAccess, isFocused]);
 
   useEffect(() => {
@@ -33,6 +33,10 @@ export function usePosition({ enabled = true } = {}): Position {
     return clock.after(msUntilStale(fix, clock.now()), () => setFix(null));
   }, [clock, fix]);
 
-  if (!hasAccess) return { access, fix: null, isSearching: access === null };
-  return { access, fix, isSearching: fix === null };
+  if (!hasAccess) return { access, fix: null, mockedFix: null, isSearching: access === null };
+  return { access, ...separateMocked(fix), isSearching: fix === null };
+}
+
+export function separateMocked(fix: Fix | null): Pick<Position, 'fix' | 'mockedFix'> {
+  return fix?.mocked ? { fix: null, mockedFix: fix } : { fix, mockedFix: null };
 }

@@ -1,48 +1,63 @@
+import { isGoodFix } from '@tracking/domain/distance';
 import type { NewScan } from '@tracking/domain/schemas/scan';
 import type { Instant } from '@tracking/domain/time';
-import type { Device, Fix } from '../device/device.ts';
+import type { Device, Fix, Stop } from '../device/device.ts';
 
 // A driver has moved on by then.
 const FIX_LIFE_MS = 30_000;
-const WAIT_FOR_FIX_MS = 5000;
+// An older fix may be from the street outside, so a scan waits for a newer one.
+const RECENT_MS = 10_000;
+export const WAIT_FOR_FIX_MS = 5000;
+// A van in town.
+const METERS_PER_SECOND = 10;
+
+/** Runs GPS, and gives each fix that is fresh. */
+export function watchFixes(
+  { gps, clock }: Pick<Device, 'gps' | 'clock'>,
+  onFix: (fix: Fix) => void,
+): Stop {
+  return gps.watch(({ ageMs, ...position }) => {
+    if (ageMs > FIX_LIFE_MS) return;
+    const takenAt = new Date(Date.parse(clock.now()) - ageMs).toISOString();
+    onFix({ ...position, takenAt });
+  });
+}
 
 export function msUntilStale(fix: Fix, now: Instant): number {
-  return Date.parse(fix.takenAt) + FIX_LIFE_MS - Date.parse(now);
+  return FIX_LIFE_MS - ageAt(fix, now);
 }
 
-export function isFresh(fix: Fix, now: Instant): boolean {
-  return msUntilStale(fix, now) >= 0;
+/** Whether a fix may say where the phone was at this time. It may be from just after it. */
+export function isFresh(fix: Fix, at: Instant): boolean {
+  const ageMs = ageAt(fix, at);
+  return ageMs <= FIX_LIFE_MS && ageMs >= -WAIT_FOR_FIX_MS;
 }
 
-export function positionOf(fix: Fix | null): Pick<NewScan, 'lat' | 'lng' | 'accuracyM'> {
-  if (fix === null) return { lat: null, lng: null, accuracyM: null };
-  return { lat: fix.lat, lng: fix.lng, accuracyM: fix.accuracyM };
+/** Whether a scan with this fix has no reason to wait for another. */
+export function isGoodEnough(fix: Fix | null, scannedAt: Instant): boolean {
+  if (fix === null || fix.mocked) return false;
+  return isGoodFix(fix.accuracyM) && Math.abs(ageAt(fix, scannedAt)) <= RECENT_MS;
 }
 
-export function msLeftToLocate(scannedAt: Instant, now: Instant): number {
-  return Date.parse(scannedAt) + WAIT_FOR_FIX_MS - Date.parse(now);
+export function isBetterFix(fix: Fix, other: Fix | null, scannedAt: Instant): boolean {
+  if (other === null) return true;
+  if (fix.mocked !== other.mocked) return other.mocked;
+  return possibleErrorM(fix, scannedAt) < possibleErrorM(other, scannedAt);
 }
 
-/**
- * The first fresh fix within 5 s of a scan, or null. It has a watch of its own, since the user
- * may leave the camera in that time.
- */
-export async function waitForFix({ gps, clock }: Device, scannedAt: Instant): Promise<Fix | null> {
-  const msLeft = (): number => msLeftToLocate(scannedAt, clock.now());
-  // More time is left than there ever was when the phone's clock has been put back.
-  if (msLeft() <= 0 || msLeft() > WAIT_FOR_FIX_MS) return null;
+export function positionOf(fix: Fix | null): Pick<NewScan, 'lat' | 'lng' | 'accuracyM' | 'mocked'> {
+  if (fix === null) return { lat: null, lng: null, accuracyM: null, mocked: false };
+  return { lat: fix.lat, lng: fix.lng, accuracyM: fix.accuracyM, mocked: fix.mocked };
+}
 
-  return new Promise((resolve) => {
-    const stopTimer = clock.after(msLeft(), () => finish(null));
-    const stopWatch = gps.watch((fix) => {
-      // Timers sleep with the app, so a fix from much later can come before the timer fires.
-      if (msLeft() >= 0 && isFresh(fix, clock.now())) finish(fix);
-    });
+/** The fix's own accuracy, plus how far the phone may have gone between it and the scan. */
+function possibleErrorM(fix: Fix, scannedAt: Instant): number {
+  // Android gives an accuracy that it does not know as zero.
+  if (fix.accuracyM === null || fix.accuracyM <= 0) return Infinity;
+  const secondsApart = Math.abs(ageAt(fix, scannedAt)) / 1000;
+  return fix.accuracyM + secondsApart * METERS_PER_SECOND;
+}
 
-    function finish(fix: Fix | null): void {
-      stopTimer();
-      stopWatch();
-      resolve(fix);
-    }
-  });
+function ageAt(fix: Fix, at: Instant): number {
+  return Date.parse(at) - Date.parse(fix.takenAt);
 }

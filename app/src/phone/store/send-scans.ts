@@ -1,7 +1,6 @@
 import { can } from '@tracking/domain/permissions';
 import { scanResultsSchema, type NewScan } from '@tracking/domain/schemas/scan';
 import { isAxiosError } from 'axios';
-import { msLeftToLocate } from './fixes.ts';
 import { listSendable, listUnsynced } from './queue/read-queue.ts';
 import {
   countFailure,
@@ -12,6 +11,7 @@ import {
   saveResults,
 } from './queue/write-queue.ts';
 import type { Session } from './session.ts';
+import { msLeftToLocate } from './wait-for-fix.ts';
 
 // Small enough to go up on a weak signal within the client's timeout.
 const BATCH_SIZE = 100;

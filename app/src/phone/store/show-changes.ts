@@ -1,4 +1,5 @@
 import { applyOwnScans } from './cache/apply-own-scans.ts';
+import { positionOf } from './fixes.ts';
 import { listUnsynced } from './queue/read-queue.ts';
 import { closeTakenTags } from './queue/unknown-tags.ts';
 import type { Session } from './session.ts';
@@ -13,7 +14,10 @@ export async function showChanges({ device, owner, state, isClosed }: Session): 
   const unsynced = await listUnsynced(device.queueDb, owner);
   const notRejected = unsynced.filter(({ stage }) => stage !== 'rejected');
   const unsent = notRejected.filter(({ stage }) => stage !== 'sent');
-  const scans = notRejected.map(({ scan }) => scan);
+  // A position that may still give way to a better one must not turn a light green or red.
+  const scans = notRejected.map(({ scan, stage }) =>
+    stage === 'locating' ? { ...scan, ...positionOf(null) } : scan,
+  );
   await applyOwnScans(device.cacheDb, scans);
   await closeTakenTags(device, owner);
 

@@ -3,7 +3,7 @@ import { useIsFocused } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
 import { useDevice } from '../../device/device-context.ts';
 import type { Fix, Stop } from '../../device/device.ts';
-import { isFresh, msUntilStale } from '../../store/fixes.ts';
+import { isFresh, msUntilStale, watchFixes } from '../../store/fixes.ts';
 
 // Fixes come a second apart, so two that are further apart than this are from a moving van.
 const DRIVING_M = 8;
@@ -37,8 +37,8 @@ export function useWhereabouts(): Whereabouts {
     const stopWaking = onForeground(() => {
       if (previous === null || !isFresh(previous, clock.now())) setIsBorneOut(false);
     });
-    const stopWatch = gps.watch((fix) => {
-      if (!isFresh(fix, clock.now())) return;
+    const stopWatch = watchFixes({ gps, clock }, (fix) => {
+      if (fix.mocked) return;
       const isDriving = previous !== null && isBeyond(DRIVING_M, previous, fix);
       previous = fix;
       if (isDriving) return;
@@ -64,7 +64,7 @@ export function useWhereabouts(): Whereabouts {
 
 /** Never prompts. The camera's screens do, where the reason for it is plain. */
 function useIsLocationAllowed(isFocused: boolean): boolean {
-  const { gps, onForeground } = useDevice();
+  const { gps, onFocus } = useDevice();
   const [isAllowed, setIsAllowed] = useState(false);
 
   useEffect(() => {
@@ -76,8 +76,8 @@ function useIsLocationAllowed(isFocused: boolean): boolean {
 
     if (!isFocused) return;
     read();
-    return onForeground(read);
-  }, [gps, onForeground, isFocused]);
+    return onFocus(read);
+  }, [gps, onFocus, isFocused]);
 
   return isAllowed;
 }

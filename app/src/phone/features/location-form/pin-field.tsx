@@ -20,7 +20,8 @@ import { LocationNotice } from '../scanner/scanner-notices.tsx';
 /** Every light at a location is measured from its pin, so only a good, fresh fix may set it. */
 export function PinField({ control }: { control: LocationControl }): ReactNode {
   const { clock, announce } = useDevice();
-  const { fix, access } = usePosition();
+  const position = usePosition();
+  const { fix } = position;
   const lat = useController({ control, name: 'lat' });
   const lng = useController({ control, name: 'lng' });
   const [problem, setProblem] = useState<string>();
@@ -30,7 +31,9 @@ export function PinField({ control }: { control: LocationControl }): ReactNode {
   const isChanged = lat.fieldState.isDirty || lng.fieldState.isDirty;
 
   function takePosition(): void {
-    if (fix === null || !isFresh(fix, clock.now())) {
+    if (position.mockedFix !== null) {
+      setProblem('A made-up position cannot set a pin.');
+    } else if (fix === null || !isFresh(fix, clock.now())) {
       setProblem('The phone has no position yet. Try again in a moment.');
     } else if (!isGoodFix(fix.accuracyM)) {
       setProblem('Your position is not exact enough. Try again near a window or outside.');
@@ -56,7 +59,7 @@ export function PinField({ control }: { control: LocationControl }): ReactNode {
           onPress={takePosition}
         />
       </Field>
-      <LocationNotice access={access} />
+      <LocationNotice position={position} />
     </>
   );
 }

@@ -30,7 +30,10 @@ export function ContinuousScanner({
 }: ContinuousScannerProps): ReactNode {
   const { keepAwake } = useDevice();
   const { cameraAccess, position } = useSensors();
-  const { scanIds, hasSaveFailed, read } = useQuickScan(position.fix, locationId);
+  const { scanIds, hasSaveFailed, read } = useQuickScan(
+    position.fix ?? position.mockedFix,
+    locationId,
+  );
   const isDenied = cameraAccess === 'denied';
   useEffect(() => keepAwake(), [keepAwake]);
 

@@ -27,7 +27,7 @@ function RunningList({ scanIds, position }: ScanningState): ReactNode {
   const outcomes = useOutcomes(scanIds);
   return (
     <OutcomeList outcomes={outcomes}>
-      <LocationNotice access={position.access} />
+      <LocationNotice position={position} />
       {scanIds.length > 0 && (
         <Text variant="label" muted role="heading">
           {countOf(scanIds.length, 'scan')} saved

@@ -166,6 +166,7 @@ describe('position', () => {
 
     await phone.showCode('BR-001');
     await phone.tap('Confirm');
+    await phone.passTime(5000);
 
     expect(await screen.findByLabelText('Yellow: Low accuracy')).toBeVisible();
     expect(await admin.historyOf(asset)).toMatchObject([{ lowAccuracy: true }]);
@@ -188,6 +189,7 @@ describe('position', () => {
     expect(screen.queryByText(/sets the pin/)).toBeNull();
 
     await phone.tap('Confirm');
+    await phone.passTime(5000);
 
     expect(await admin.get(`/locations/${location.id}`)).toMatchObject(NO_PIN);
   });
@@ -243,6 +245,15 @@ describe('permissions', () => {
 
     expect(await screen.findByLabelText('Yellow: No position')).toBeVisible();
     expect(await admin.read(asset)).toMatchObject({ status: 'yellow', reason: 'noPosition' });
+  });
+
+  test("location that is switched on from Android's shade is noticed", async () => {
+    const { phone } = await scanning({ locationAccess: 'switchedOff' });
+    await screen.findByText("Turn on the phone's location");
+
+    await phone.changeInShade({ locationAccess: 'precise' });
+
+    await phone.stopsShowing("Turn on the phone's location");
   });
 
   test('a fix from before location was denied is not used', async () => {

@@ -18,7 +18,9 @@ export function ScanScreen(): ReactNode {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const { cameraAccess, position } = useSensors();
-  const { card, lastScanId, hasSaveFailed, read, decide, dismiss } = useSingleScan(position.fix);
+  const { card, lastScanId, hasSaveFailed, read, decide, dismiss } = useSingleScan(
+    position.fix ?? position.mockedFix,
+  );
   const outcomes = useOutcomes(lastScanId === null ? [] : [lastScanId]);
   const lastOutcome = outcomes.data?.find(({ scan }) => scan.clientId === lastScanId);
 
@@ -30,7 +32,7 @@ export function ScanScreen(): ReactNode {
         isCovered={card !== null}
         bottomInset={insets.bottom}
       >
-        <LocationNotice access={position.access} />
+        <LocationNotice position={position} />
         {card === null && hasSaveFailed && <NotSavedNotice />}
         {card === null && lastOutcome && (
           <View style={[styles.saved, { backgroundColor: palette.surfaceMuted }]}>

@@ -1,16 +1,26 @@
 import type { ReactNode } from 'react';
 import { useDevice } from '../../device/device-context.ts';
-import type { LocationAccess } from '../../device/device.ts';
+import type { Position } from '../../hooks/use-position.ts';
 import { Button } from '../../ui/button.tsx';
 import { Notice } from '../../ui/notice.tsx';
 
 const WITHOUT_POSITION = 'Scans are saved with no position, so their light is yellow.';
 
-export function LocationNotice({ access }: { access: LocationAccess | null }): ReactNode {
+export function LocationNotice({ position }: { position: Position }): ReactNode {
   const { openSettings } = useDevice();
   const settings = <Button label="Location settings" variant="plain" onPress={openSettings} />;
 
-  switch (access) {
+  if (position.mockedFix !== null) {
+    return (
+      <Notice
+        tone="yellow"
+        title="Turn off the mock location app"
+        message="A made-up position counts as none, so a scan's light is yellow."
+      />
+    );
+  }
+
+  switch (position.access) {
     case null:
     case 'precise':
       return null;

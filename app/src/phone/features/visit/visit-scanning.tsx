@@ -32,7 +32,7 @@ export function VisitScanning({ visit, onDone }: { visit: Visit; onDone: () => v
             renderNotFound={(asset) => <ToFindRow asset={asset} />}
             fix={position.fix}
           >
-            <LocationNotice access={position.access} />
+            <LocationNotice position={position} />
             {isArriving && notes !== null && <Text variant="small">{notes}</Text>}
           </ChecklistSections>
         </>

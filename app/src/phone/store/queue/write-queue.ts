@@ -18,6 +18,12 @@ export async function addScan(db: Sql, owner: Owner, scan: NewScan, stage: Stage
   ]);
 }
 
+/** Keeps a locating scan's best position so far, in case the app dies during the wait. */
+export async function updateLocating(db: Sql, scan: NewScan): Promise<void> {
+  const sql = "update scans set scan = ? where id = ? and stage = 'locating'";
+  await db.write([[sql, [JSON.stringify(scan), scan.clientId]]]);
+}
+
 /** Stores a locating scan in its final form. */
 export async function markSendable(db: Sql, scan: NewScan): Promise<void> {
   const sql = "update scans set stage = 'waiting', scan = ? where id = ? and stage = 'locating'";
