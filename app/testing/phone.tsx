@@ -87,6 +87,21 @@ export class Phone extends Handset {
     await act(() => showToCamera(this.world, code));
     await this.catchUp();
   }
+
+  /** Keeps a sticker in front of the camera for this many seconds. */
+  async holdCode(code: string, seconds: number): Promise<void> {
+    await this.showCode(code);
+    for (let second = 0; second < seconds; second += 1) {
+      await this.passTime(1000);
+      await this.showCode(code);
+    }
+  }
+
+  async typeCode(code: string): Promise<void> {
+    await this.tap('Type code');
+    await this.type('Code on the sticker', code);
+    await this.tap('Use code');
+  }
 }
 
 /** Signed in and on Home, with the company's list downloaded. */

@@ -2,6 +2,7 @@ import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDevice } from '../../device/device-context.ts';
 import type { Position } from '../../hooks/use-position.ts';
+import type { SavedVisit } from '../../store/visit/saved-visit.ts';
 import { Button } from '../../ui/button.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { NotSavedNotice } from '../scanner/scanner-notices.tsx';
@@ -16,24 +17,22 @@ export interface ScanningState {
 }
 
 interface ContinuousScannerProps {
-  /** The location being visited, which every scan then carries. */
-  locationId?: string;
+  /** Every scan then carries its location. */
+  visit?: SavedVisit;
   renderList: (state: ScanningState) => ReactNode;
   onDone: (scanIds: string[]) => void;
 }
 
 /** The camera above and a list below. Each code is saved at once, and the screen stays awake. */
 export function ContinuousScanner({
-  locationId,
+  visit,
   renderList,
   onDone,
 }: ContinuousScannerProps): ReactNode {
   const { keepAwake } = useDevice();
   const { cameraAccess, position } = useSensors();
-  const { scanIds, hasSaveFailed, read } = useQuickScan(
-    position.fix ?? position.mockedFix,
-    locationId,
-  );
+  const fix = position.fix ?? position.mockedFix;
+  const { scanIds, hasSaveFailed, read, keepIgnoring } = useQuickScan(fix, visit);
   const isDenied = cameraAccess === 'denied';
   useEffect(() => keepAwake(), [keepAwake]);
 
@@ -47,7 +46,11 @@ export function ContinuousScanner({
       }
     >
       <View style={isDenied ? styles.explanation : styles.camera}>
-        <Viewfinder access={cameraAccess} onReading={(reading) => void read(reading)} />
+        <Viewfinder
+          access={cameraAccess}
+          onReading={(reading) => void read(reading)}
+          onInView={keepIgnoring}
+        />
       </View>
       {(!isDenied || scanIds.length > 0) && renderList({ scanIds, position })}
     </Screen>

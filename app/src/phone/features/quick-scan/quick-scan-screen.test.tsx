@@ -83,6 +83,49 @@ test('the same code after 10 seconds is a new scan', async () => {
   expect(await admin.allScans()).toHaveLength(2);
 });
 
+test('a sticker that stays in the picture for 22 seconds is saved once', async () => {
+  const { admin, phone } = await quickScanning();
+
+  await phone.holdCode('BR-001', 22);
+
+  expect(await admin.allScans()).toHaveLength(1);
+});
+
+test('a sticker that stays in the picture behind Type code is saved once', async () => {
+  const { admin, phone } = await quickScanning();
+  await phone.showCode('BR-001');
+  await phone.tap('Type code');
+  await phone.holdCode('BR-001', 11);
+
+  await phone.tap('Cancel');
+  await phone.showCode('BR-001');
+
+  expect(await admin.allScans()).toHaveLength(1);
+});
+
+test('leaving Quick scan and coming back within 10 seconds saves no duplicate', async () => {
+  const { admin, phone } = await quickScanning();
+  await phone.showCode('BR-001');
+  await phone.goBack();
+
+  await phone.tap('Quick scan');
+  await phone.showCode('BR-001');
+
+  expect(await admin.allScans()).toHaveLength(1);
+});
+
+test('the summary counts an asset that was scanned twice once', async () => {
+  const { phone } = await quickScanning();
+  await phone.showCode('BR-001');
+  await phone.passTime(10_000);
+  await phone.showCode('BR-001');
+
+  await phone.tap('Done');
+
+  expect(await screen.findByText('In place: 1')).toBeVisible();
+  expect(screen.getByText('1 asset scanned')).toBeVisible();
+});
+
 describe('after one scan in place, one 1 km away and one unknown tag', () => {
   async function mixedScans() {
     const { phone } = await quickScanning({ isOnline: false });

@@ -3,10 +3,10 @@ import { useRouter } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { Text } from '../../ui/text.tsx';
 import { LocationNotice } from '../scanner/scanner-notices.tsx';
-import { useOutcomes } from '../scanner/use-outcomes.ts';
 import { ContinuousScanner, type ScanningState } from './continuous-scanner.tsx';
 import { OutcomeList } from './outcome-list.tsx';
 import { QuickScanSummary } from './quick-scan-summary.tsx';
+import { useLatestOutcomes } from './use-latest-outcomes.ts';
 
 export function QuickScanScreen(): ReactNode {
   const router = useRouter();
@@ -24,13 +24,14 @@ export function QuickScanScreen(): ReactNode {
 }
 
 function RunningList({ scanIds, position }: ScanningState): ReactNode {
-  const outcomes = useOutcomes(scanIds);
+  const outcomes = useLatestOutcomes(scanIds);
+  const total = outcomes.data?.length ?? 0;
   return (
     <OutcomeList outcomes={outcomes}>
       <LocationNotice position={position} />
-      {scanIds.length > 0 && (
+      {total > 0 && (
         <Text variant="label" muted role="heading">
-          {countOf(scanIds.length, 'scan')} saved
+          {countOf(total, 'asset')} scanned
         </Text>
       )}
     </OutcomeList>

@@ -4,10 +4,10 @@ import { Badge, BadgeRow } from '../../ui/badge.tsx';
 import { Button } from '../../ui/button.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { Text } from '../../ui/text.tsx';
-import { useOutcomes } from '../scanner/use-outcomes.ts';
 import { VERDICT_LOOKS } from '../scanner/verdict-looks.ts';
 import { DataStatus } from '../sync/data-status.tsx';
 import { OutcomeList } from './outcome-list.tsx';
+import { useLatestOutcomes } from './use-latest-outcomes.ts';
 
 interface QuickScanSummaryProps {
   scanIds: string[];
@@ -15,7 +15,8 @@ interface QuickScanSummaryProps {
 }
 
 export function QuickScanSummary({ scanIds, onClose }: QuickScanSummaryProps): ReactNode {
-  const outcomes = useOutcomes(scanIds);
+  const outcomes = useLatestOutcomes(scanIds);
+  const total = outcomes.data?.length ?? 0;
   const tallies = Object.entries(VERDICT_LOOKS).flatMap(([verdict, look]) => {
     const count = outcomes.data?.filter((outcome) => outcome.verdict === verdict).length ?? 0;
     return count === 0 ? [] : { ...look, label: `${look.label}: ${count}` };
@@ -24,9 +25,11 @@ export function QuickScanSummary({ scanIds, onClose }: QuickScanSummaryProps): R
   return (
     <Screen footer={<Button label="Back to Home" large onPress={onClose} />}>
       <OutcomeList outcomes={outcomes}>
-        <Text variant="title" role="heading">
-          {countOf(scanIds.length, 'scan')} saved
-        </Text>
+        {total > 0 && (
+          <Text variant="title" role="heading">
+            {countOf(total, 'asset')} scanned
+          </Text>
+        )}
         <BadgeRow>
           {tallies.map((tally) => (
             <Badge key={tally.label} {...tally} />

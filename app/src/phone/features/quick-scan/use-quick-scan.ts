@@ -3,20 +3,25 @@ import type { Fix } from '../../device/device.ts';
 import { useSession } from '../../hooks/use-session.ts';
 import { findAssetByCode } from '../../store/cache/read-assets.ts';
 import type { ScanDraft } from '../../store/record-scan.ts';
-import { createIgnoredCodes, DUPLICATE_MS } from '../scanner/ignored-codes.ts';
+import type { SavedVisit } from '../../store/visit/saved-visit.ts';
+import { DUPLICATE_MS } from '../scanner/ignored-codes.ts';
 import { saveScan } from '../scanner/save-scan.ts';
 import type { Reading } from '../scanner/viewfinder.tsx';
+import { savedCodesOf } from './saved-codes.ts';
 
 interface QuickScan {
   scanIds: string[];
   hasSaveFailed: boolean;
   read: (reading: Reading) => Promise<void>;
+  /** Keeps a saved sticker from being saved again for as long as it stays in the picture. */
+  keepIgnoring: (code: string) => void;
 }
 
-/** Saves each code at once, known or not. On a visit, `locationId` is the location visited. */
-export function useQuickScan(fix: Fix | null, locationId?: string): QuickScan {
+/** Saves each code at once, known or not. On a visit, each scan names the location visited. */
+export function useQuickScan(fix: Fix | null, visit?: SavedVisit): QuickScan {
   const session = useSession();
-  const [ignored] = useState(() => createIgnoredCodes(session.device.clock));
+  const ignored = savedCodesOf(session, visit);
+  const locationId = visit?.locationId;
   const [scanIds, setScanIds] = useState<string[]>([]);
   const [hasSaveFailed, setHasSaveFailed] = useState(false);
 
@@ -37,5 +42,5 @@ export function useQuickScan(fix: Fix | null, locationId?: string): QuickScan {
     }
   }
 
-  return { scanIds, hasSaveFailed, read };
+  return { scanIds, hasSaveFailed, read, keepIgnoring: (code) => ignored.renew(code) };
 }

@@ -21,6 +21,8 @@ export interface Reading {
 interface ViewfinderProps {
   access: CameraAccess | null;
   onReading: (reading: Reading) => void;
+  /** Given every code that the camera sees, also while another is being typed. */
+  onInView: (code: string) => void;
   /** Hides the frame and the buttons while a card lies over them. */
   isCovered?: boolean;
   /** Keeps the buttons above the home bar where the picture runs under it. */
@@ -33,6 +35,7 @@ interface ViewfinderProps {
 export function Viewfinder({
   access,
   onReading,
+  onInView,
   isCovered,
   bottomInset = 0,
   children,
@@ -44,6 +47,7 @@ export function Viewfinder({
   const [hasFailed, setHasFailed] = useState(false);
 
   function readFromCamera(rawCode: string): void {
+    onInView(rawCode);
     if (!isTyping) onReading({ rawCode, typed: false });
   }
 

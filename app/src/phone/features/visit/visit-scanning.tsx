@@ -21,7 +21,7 @@ export function VisitScanning({ visit, onDone }: { visit: Visit; onDone: () => v
 
   return (
     <ContinuousScanner
-      locationId={visit.locationId}
+      visit={visit}
       onDone={onDone}
       renderList={({ position }) => (
         <>

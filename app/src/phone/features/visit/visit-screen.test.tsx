@@ -140,6 +140,30 @@ test('Done counts what was found, not found and unexpected', async () => {
   expect(screen.getByText('1 not found')).toBeVisible();
 });
 
+test('Done and then Keep scanning does not save the same sticker again', async () => {
+  const { phone } = await visiting();
+  await phone.showCode('BR-001');
+  await phone.tap('Done');
+
+  await phone.tap('Keep scanning');
+  await phone.showCode('BR-001');
+
+  expect(phone.state.unsentCount).toBe(1);
+});
+
+test('a sticker that was quick-scanned a moment before the visit is saved on it too', async () => {
+  const { scanner } = await companyWithOneAsset();
+  const phone = await phoneOf(scanner);
+  await phone.tap('Quick scan');
+  await phone.showCode('NEW-01');
+  await phone.goBack();
+
+  await phone.tap('Start visit');
+  await phone.showCode('NEW-01');
+
+  expect(await screen.findByText('+1 unexpected')).toBeVisible();
+});
+
 describe('after Done, with nothing scanned', () => {
   async function atSummary() {
     const visit = await visiting();
