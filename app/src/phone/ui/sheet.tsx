@@ -10,19 +10,26 @@ interface SheetProps {
   title: string;
   /** Called for Cancel, Android's back button and the downward swipe on iOS. */
   onCancel: () => void;
+  /** The place to focus a field. On Android, `autoFocus` comes too early to raise the keyboard. */
+  onShow?: () => void;
   /** A `Screen`. */
   children: ReactNode;
 }
 
 /** The system's sheet, for a short task that hands a value back to the screen under it. */
-export function Sheet({ title, onCancel, children }: SheetProps): ReactNode {
+export function Sheet({ title, onCancel, onShow, children }: SheetProps): ReactNode {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   // On iOS a sheet starts below the status bar. On Android it fills the display.
   const paddingTop = Platform.OS === 'ios' ? space.xs : insets.top;
 
   return (
-    <Modal animationType="slide" presentationStyle="pageSheet" onRequestClose={onCancel}>
+    <Modal
+      animationType="slide"
+      presentationStyle="pageSheet"
+      onRequestClose={onCancel}
+      onShow={onShow}
+    >
       <View
         style={[
           styles.header,

@@ -81,9 +81,7 @@ test('a Confirm that cannot be stored keeps the card for another try', async () 
 test('a code typed by hand is marked as typed', async () => {
   const { admin, asset, phone } = await scanning();
 
-  await phone.tap('Type code');
-  await phone.type('Code on the sticker', 'br-001');
-  await phone.tap('Use code');
+  await phone.typeCode('br-001');
   await phone.tap('Confirm');
 
   expect(await admin.historyOf(asset)).toMatchObject([{ typed: true }]);
