@@ -136,3 +136,50 @@ test("with no signal, a location can be found by its account's name and moved to
 
   expect(await admin.read(asset)).toMatchObject({ locationId: patio.id });
 });
+
+describe('after reading the sticker in place and driving uptown', () => {
+  async function drivenOff() {
+    const { admin } = await companyWithOneAsset();
+    await admin.addLocation({ name: 'Uptown shop', ...UPTOWN });
+    const phone = await phoneOf(admin);
+    await phone.tap('Scan');
+    await phone.showCode('BR-001');
+    const reading = { ...PIN, scannedAt: phone.clock.now() };
+    await phone.passTime(120_000);
+    await phone.standAt(UPTOWN);
+    return { phone, reading };
+  }
+
+  test.each([
+    ['Confirm', ['Confirm']],
+    ['Mark non-working', ['Mark non-working', 'Save as non-working']],
+    ['Move', ['Move', /^Uptown shop/]],
+  ])('%s saves where and when the sticker was read', async (_name, buttons) => {
+    const { phone, reading } = await drivenOff();
+
+    for (const button of buttons) await phone.tap(button);
+
+    expect(phone.postedScans).toMatchObject([reading]);
+  });
+
+  test('the card still shows the asset in place, and suggests no move', async () => {
+    await drivenOff();
+
+    expect(await screen.findByLabelText('Green: In place')).toBeVisible();
+    expect(screen.queryByRole('button', { name: /^Move to/ })).toBeNull();
+  });
+});
+
+test('a mocked position suggests no move', async () => {
+  const { admin } = await companyWithOneAsset();
+  await admin.addLocation({ name: 'Uptown shop', ...UPTOWN });
+  const phone = await phoneOf(admin);
+  await phone.set({ position: UPTOWN, isGpsMocked: true });
+  await phone.tap('Scan');
+
+  await phone.showCode('BR-001');
+  await phone.passTime(5000);
+
+  await screen.findByLabelText('Distance: Not known');
+  expect(screen.queryByRole('button', { name: /^Move to/ })).toBeNull();
+});

@@ -9,7 +9,6 @@ import { listLocationsAt } from '../../store/cache/read-locations.ts';
 import { Button } from '../../ui/button.tsx';
 import { placeName } from '../../ui/place-name.ts';
 import { Text } from '../../ui/text.tsx';
-import { useFirstPoint } from '../locations/use-first-point.ts';
 
 interface MoveSuggestionsProps {
   fix: Fix | null;
@@ -17,9 +16,9 @@ interface MoveSuggestionsProps {
   onMove: (location: NamedLocation) => void;
 }
 
-/** Offers the other locations that the phone stands at, unless the assigned one is nearest of all. */
+/** Offers the other locations where the sticker was read, unless the assigned one is nearest of all. */
 export function MoveSuggestions({ fix, assignedId, onMove }: MoveSuggestionsProps): ReactNode {
-  const here = useFirstPoint(fix && isGoodFix(fix.accuracyM) ? fix : null);
+  const here = fix && isGoodFix(fix.accuracyM) ? fix : null;
   const { data: inRange = [] } = useLocalQuery(['locationsAt', here], async (session) =>
     here ? listLocationsAt(session, here) : [],
   );

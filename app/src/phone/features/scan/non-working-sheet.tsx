@@ -9,20 +9,20 @@ import { Screen } from '../../ui/screen.tsx';
 import { Sheet } from '../../ui/sheet.tsx';
 import { FormField } from '../../ui/text-field.tsx';
 import { Text } from '../../ui/text.tsx';
-import { NotSavedNotice } from '../scanner/scanner-notices.tsx';
 
 const noteSchema = z.object({ note: newScanSchema.shape.note });
 
 interface NonWorkingSheetProps {
   assetName: string;
-  hasSaveFailed: boolean;
+  /** Says why the last save failed, if it did. */
+  failure: ReactNode;
   onSave: (note: string | null) => void;
   onCancel: () => void;
 }
 
 export function NonWorkingSheet({
   assetName,
-  hasSaveFailed,
+  failure,
   onSave,
   onCancel,
 }: NonWorkingSheetProps): ReactNode {
@@ -46,7 +46,7 @@ export function NonWorkingSheet({
         scrolls
         footer={<Button label="Save as non-working" large onPress={() => void submit()} />}
       >
-        {hasSaveFailed && <NotSavedNotice />}
+        {failure}
         <Text variant="title">{assetName}</Text>
         <FormField control={form.control} name="note" label="What is wrong? (optional)" multiline />
       </Screen>

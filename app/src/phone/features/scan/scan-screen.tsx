@@ -18,9 +18,8 @@ export function ScanScreen(): ReactNode {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const { cameraAccess, position } = useSensors();
-  const { card, lastScanId, hasSaveFailed, read, decide, dismiss } = useSingleScan(
-    position.fix ?? position.mockedFix,
-  );
+  const { card, cardPosition, lastScanId, hasSaveFailed, read, keepIgnoring, decide, dismiss } =
+    useSingleScan(position);
   const outcomes = useOutcomes(lastScanId === null ? [] : [lastScanId]);
   const lastOutcome = outcomes.data?.find(({ scan }) => scan.clientId === lastScanId);
 
@@ -29,6 +28,7 @@ export function ScanScreen(): ReactNode {
       <Viewfinder
         access={cameraAccess}
         onReading={read}
+        onInView={keepIgnoring}
         isCovered={card !== null}
         bottomInset={insets.bottom}
       >
@@ -46,7 +46,7 @@ export function ScanScreen(): ReactNode {
       {card?.match && (
         <AssetCard
           match={card.match}
-          position={position}
+          position={cardPosition}
           hasSaveFailed={hasSaveFailed}
           onDecide={decide}
           onClose={dismiss}

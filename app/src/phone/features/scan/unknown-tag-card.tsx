@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useCan } from '../../hooks/use-session.ts';
 import type { ScanOutcome } from '../../store/scan-outcomes.ts';
 import { Button } from '../../ui/button.tsx';
+import { Notice } from '../../ui/notice.tsx';
 import { Text } from '../../ui/text.tsx';
 import { Card } from './card.tsx';
 
@@ -14,6 +15,7 @@ interface UnknownTagCardProps {
 /** For a code that was not in the phone's list. A download may yet bring its asset. */
 export function UnknownTagCard({ code, outcome, onClose }: UnknownTagCardProps): ReactNode {
   const { title, message } = describe(outcome, useCan('editAssets'));
+  const isUnsent = outcome?.stage === 'locating' || outcome?.stage === 'waiting';
   return (
     <Card
       title={title}
@@ -22,6 +24,13 @@ export function UnknownTagCard({ code, outcome, onClose }: UnknownTagCardProps):
       actions={<Button label="Scan next" large onPress={onClose} />}
     >
       <Text>{message}</Text>
+      {isUnsent && (
+        <Notice
+          tone="neutral"
+          title="Still waiting to be sent"
+          message="The office gets it as soon as this phone reaches the server."
+        />
+      )}
     </Card>
   );
 }

@@ -1,4 +1,5 @@
 import { describeLight } from '@tracking/domain/light';
+import type { Instant } from '@tracking/domain/time';
 import type { Feedback, Fix } from '../../device/device.ts';
 import { recordScan, type RecordedScan, type ScanDraft } from '../../store/record-scan.ts';
 import { readOutcomes, type ScanOutcome, type Verdict } from '../../store/scan-outcomes.ts';
@@ -18,13 +19,17 @@ export async function saveScan(
   session: Session,
   draft: ScanDraft,
   fix: Fix | null,
+  readAt?: Instant,
 ): Promise<string> {
-  const recorded = await recordScan(session, draft, fix);
+  const recorded = await recordScan(session, draft, fix, readAt);
   void signalOutcome(session, recorded);
   return recorded.id;
 }
 
-async function signalOutcome(session: Session, { id, locating }: RecordedScan): Promise<void> {
+export async function signalOutcome(
+  session: Session,
+  { id, locating }: RecordedScan,
+): Promise<void> {
   const [outcome] = await readOutcomes(session, [id]);
   if (outcome) await signal(session, outcome);
   if (outcome?.verdict !== 'locating') return;
