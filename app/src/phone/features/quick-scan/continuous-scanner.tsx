@@ -7,7 +7,7 @@ import { Button } from '../../ui/button.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { NotSavedNotice } from '../scanner/scanner-notices.tsx';
 import { useSensors } from '../scanner/use-sensors.ts';
-import { Viewfinder } from '../scanner/viewfinder.tsx';
+import { Viewfinder, type Reading } from '../scanner/viewfinder.tsx';
 import { useQuickScan } from './use-quick-scan.ts';
 
 export interface ScanningState {
@@ -19,6 +19,8 @@ export interface ScanningState {
 interface ContinuousScannerProps {
   /** Every scan then carries its location. */
   visit?: SavedVisit;
+  /** Nothing is saved while a card has the user's attention. */
+  isPaused?: boolean;
   renderList: (state: ScanningState) => ReactNode;
   onDone: (scanIds: string[]) => void;
 }
@@ -26,6 +28,7 @@ interface ContinuousScannerProps {
 /** The camera above and a list below. Each code is saved at once, and the screen stays awake. */
 export function ContinuousScanner({
   visit,
+  isPaused = false,
   renderList,
   onDone,
 }: ContinuousScannerProps): ReactNode {
@@ -35,6 +38,10 @@ export function ContinuousScanner({
   const { scanIds, hasSaveFailed, read, keepIgnoring } = useQuickScan(fix, visit);
   const isDenied = cameraAccess === 'denied';
   useEffect(() => keepAwake(), [keepAwake]);
+
+  function readUnlessPaused(reading: Reading): void {
+    if (!isPaused) void read(reading);
+  }
 
   return (
     <Screen
@@ -46,11 +53,7 @@ export function ContinuousScanner({
       }
     >
       <View style={isDenied ? styles.explanation : styles.camera}>
-        <Viewfinder
-          access={cameraAccess}
-          onReading={(reading) => void read(reading)}
-          onInView={keepIgnoring}
-        />
+        <Viewfinder access={cameraAccess} onReading={readUnlessPaused} onInView={keepIgnoring} />
       </View>
       {(!isDenied || scanIds.length > 0) && renderList({ scanIds, position })}
     </Screen>

@@ -1,25 +1,24 @@
-import { useMutation } from '@tanstack/react-query';
+import type { Asset } from '@tracking/domain/schemas/asset';
+import type { NewScan } from '@tracking/domain/schemas/scan';
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../../common/tokens.ts';
-import type { Fix } from '../../device/device.ts';
 import { useCan, useSession } from '../../hooks/use-session.ts';
+import { recordFollowUp } from '../../store/follow-up.ts';
 import type { ScanOutcome } from '../../store/scan-outcomes.ts';
 import { Button } from '../../ui/button.tsx';
 import { usePalette } from '../../ui/theme.ts';
 import { OutcomeRow } from '../scanner/outcome-row.tsx';
-import { saveScan } from '../scanner/save-scan.ts';
-import { NotSavedNotice } from '../scanner/scanner-notices.tsx';
+import { useRowSave } from '../scanner/use-row-save.tsx';
 
 interface ScannedRowProps {
   outcome: ScanOutcome;
-  /** Without one, a move waits for a fix of its own. */
-  fix?: Fix | null;
+  onPress?: () => void;
 }
 
 /** What came of a scan, with the way to put it right for a member who may. */
-export function ScannedRow({ outcome, fix }: ScannedRowProps): ReactNode {
+export function ScannedRow({ outcome, onPress }: ScannedRowProps): ReactNode {
   const palette = usePalette();
   const canAdd = useCan('editAssets');
   const canMove = useCan('moveAssets');
@@ -27,15 +26,15 @@ export function ScannedRow({ outcome, fix }: ScannedRowProps): ReactNode {
 
   return (
     <View>
-      <OutcomeRow outcome={outcome} />
+      <OutcomeRow outcome={outcome} onPress={onPress} />
       {outcome.verdict === 'unknown' && canAdd && (
         <View style={style}>
           <AddAsset outcome={outcome} />
         </View>
       )}
-      {outcome.verdict === 'elsewhere' && canMove && (
+      {outcome.verdict === 'elsewhere' && outcome.asset && canMove && (
         <View style={style}>
-          <MoveHere outcome={outcome} fix={fix} />
+          <MoveHere asset={outcome.asset} scan={outcome.scan} />
         </View>
       )}
     </View>
@@ -54,22 +53,19 @@ function AddAsset({ outcome: { scan } }: ScannedRowProps): ReactNode {
   );
 }
 
-function MoveHere({ outcome: { scan, asset }, fix = null }: ScannedRowProps): ReactNode {
+function MoveHere({ asset, scan }: { asset: Asset; scan: NewScan }): ReactNode {
   const session = useSession();
-  const { rawCode, typed, locationId } = scan;
-  const move = useMutation({
-    mutationFn: () =>
-      saveScan(session, { kind: 'move', assetId: asset?.id, rawCode, typed, locationId }, fix),
-  });
+  const { save, isBusy, failure } = useRowSave();
+  const { clientId: scanId, locationId } = scan;
+
+  function move(): void {
+    save(() => recordFollowUp(session, { asset, scanId }, { kind: 'move', locationId }));
+  }
+
   return (
     <>
-      {move.isError && <NotSavedNotice />}
-      <Button
-        label="Move here"
-        variant="secondary"
-        busy={move.isPending || move.isSuccess}
-        onPress={move.mutate}
-      />
+      {failure}
+      <Button label="Move here" variant="secondary" busy={isBusy} onPress={move} />
     </>
   );
 }

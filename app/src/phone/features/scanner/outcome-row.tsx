@@ -7,17 +7,20 @@ import { placeName } from '../../ui/place-name.ts';
 import { NonWorkingBadge } from '../assets/non-working-badge.tsx';
 import { VERDICT_LOOKS } from './verdict-looks.ts';
 
-export function OutcomeRow({
-  outcome: { scan, asset, verdict },
-}: {
+interface OutcomeRowProps {
   outcome: ScanOutcome;
-}): ReactNode {
+  onPress?: () => void;
+}
+
+export function OutcomeRow({ outcome, onPress }: OutcomeRowProps): ReactNode {
+  const { scan, asset, verdict } = outcome;
   const look = VERDICT_LOOKS[verdict];
   return (
     <ListRow
       title={asset?.name ?? scan.rawCode}
       detail={asset?.code}
       subtitle={asset && placeName(asset.accountName, asset.locationName)}
+      onPress={onPress}
     >
       <BadgeRow>
         {asset && look.showsLight ? <Light of={asset} /> : <Badge {...look} />}

@@ -3,7 +3,6 @@ import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { space } from '../../../common/tokens.ts';
-import type { Fix } from '../../device/device.ts';
 import { useSessionState } from '../../hooks/use-session.ts';
 import type { ScanOutcome } from '../../store/scan-outcomes.ts';
 import { isListWhole } from '../../store/session.ts';
@@ -14,9 +13,10 @@ import { QueryFallback } from '../../ui/query-fallback.tsx';
 import { Text } from '../../ui/text.tsx';
 import { ScannedRow } from '../quick-scan/scanned-row.tsx';
 import { FoundRow } from './expected-rows.tsx';
+import type { VisitRow } from './visit-card.tsx';
 
 export interface Section {
-  part: keyof Checklist;
+  part: 'found' | 'notFound' | 'unexpected';
   title: string;
 }
 
@@ -30,7 +30,7 @@ interface ChecklistSectionsProps {
   /** In the order shown. One with no rows is left out. */
   sections: Section[];
   renderNotFound: (asset: ExpectedAsset) => ReactElement;
-  fix?: Fix | null;
+  onOpenRow: (row: VisitRow) => void;
   /** Goes above the rows, and scrolls with them. */
   children: ReactNode;
 }
@@ -39,7 +39,7 @@ export function ChecklistSections({
   checklist,
   sections,
   renderNotFound,
-  fix,
+  onOpenRow,
   children,
 }: ChecklistSectionsProps): ReactNode {
   const hasWholeList = useSessionState(isListWhole);
@@ -50,6 +50,17 @@ export function ChecklistSections({
     [data, sections],
   );
 
+  function openFound({ id }: ExpectedAsset): void {
+    onOpenRow({ assetId: id, scanId: data?.scanIdByAsset.get(id) ?? null });
+  }
+
+  function renderUnexpected(outcome: ScanOutcome): ReactElement {
+    const { asset, scan } = outcome;
+    if (asset === null) return <ScannedRow outcome={outcome} />;
+    const row = { assetId: asset.id, scanId: scan.clientId };
+    return <ScannedRow outcome={outcome} onPress={() => onOpenRow(row)} />;
+  }
+
   function renderRow(row: Row): ReactElement {
     switch (row.kind) {
       case 'heading':
@@ -59,11 +70,11 @@ export function ChecklistSections({
           </Text>
         );
       case 'found':
-        return <FoundRow asset={row.asset} />;
+        return <FoundRow asset={row.asset} onPress={() => openFound(row.asset)} />;
       case 'notFound':
         return renderNotFound(row.asset);
       case 'unexpected':
-        return <ScannedRow outcome={row.outcome} fix={fix} />;
+        return renderUnexpected(row.outcome);
     }
   }
 

@@ -9,36 +9,65 @@ import { formatTimeAgo } from '../../../common/format-time.ts';
 import { space } from '../../../common/tokens.ts';
 import { useDevice } from '../../device/device-context.ts';
 import type { ExpectedAsset } from '../../store/visit/read-checklist.ts';
-import { Badge } from '../../ui/badge.tsx';
+import { Badge, BadgeRow } from '../../ui/badge.tsx';
 import { Text } from '../../ui/text.tsx';
 import { TOUCH_TARGET, usePalette } from '../../ui/theme.ts';
+import { NonWorkingBadge } from '../assets/non-working-badge.tsx';
 import { VERDICT_LOOKS } from '../scanner/verdict-looks.ts';
 
 const FAR_FROM_PIN = 'Scanned far from the pin';
 
-export function FoundRow({ asset }: { asset: ExpectedAsset }): ReactNode {
+interface ExpectedRowProps {
+  asset: ExpectedAsset;
+  onPress: () => void;
+}
+
+export function FoundRow({ asset, onPress }: ExpectedRowProps): ReactNode {
   const palette = usePalette();
   const isFar = asset.status === 'red';
-  const spoken = `Found: ${asset.name}, ${asset.code}`;
+  const spoken = [`Found: ${asset.name}, ${asset.code}`];
+  if (isFar) spoken.push(FAR_FROM_PIN);
+  if (!asset.working) spoken.push('Non-working');
+
   return (
-    <View
-      accessible
-      aria-label={isFar ? `${spoken}. ${FAR_FROM_PIN}` : spoken}
-      style={useRowStyle()}
-    >
-      <Content asset={asset} icon={CircleCheck} color={palette.status.green.strong}>
-        {isFar && <Badge {...VERDICT_LOOKS.wrongPlace} label={FAR_FROM_PIN} />}
+    <PressableRow label={spoken.join('. ')} onPress={onPress}>
+      <Content asset={asset} icon={CircleCheck} color={palette.status[asset.status].strong}>
+        <BadgeRow>
+          {isFar && <Badge {...VERDICT_LOOKS.wrongPlace} label={FAR_FROM_PIN} />}
+          {!asset.working && <NonWorkingBadge />}
+        </BadgeRow>
       </Content>
-    </View>
+    </PressableRow>
   );
 }
 
-export function ToFindRow({ asset }: { asset: ExpectedAsset }): ReactNode {
+export function ToFindRow({ asset, onPress }: ExpectedRowProps): ReactNode {
   const palette = usePalette();
   return (
-    <View accessible aria-label={`To find: ${asset.name}, ${asset.code}`} style={useRowStyle()}>
+    <PressableRow label={`To find: ${asset.name}, ${asset.code}`} onPress={onPress}>
       <Content asset={asset} icon={CircleDashed} color={palette.borderStrong} />
-    </View>
+    </PressableRow>
+  );
+}
+
+interface PressableRowProps {
+  label: string;
+  onPress: () => void;
+  children: ReactNode;
+}
+
+function PressableRow({ label, onPress, children }: PressableRowProps): ReactNode {
+  const palette = usePalette();
+  const style = useRowStyle();
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      onPress={onPress}
+      style={({ pressed }) => [style, pressed && { backgroundColor: palette.surfaceMuted }]}
+    >
+      {children}
+    </Pressable>
   );
 }
 

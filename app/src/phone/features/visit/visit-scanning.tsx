@@ -6,6 +6,7 @@ import { LocationNotice } from '../scanner/scanner-notices.tsx';
 import { ChecklistSections, type Section } from './checklist-sections.tsx';
 import { ToFindRow } from './expected-rows.tsx';
 import { useChecklist } from './use-checklist.ts';
+import type { VisitRow } from './visit-card.tsx';
 import { VisitProgress } from './visit-progress.tsx';
 
 const SECTIONS: Section[] = [
@@ -14,7 +15,19 @@ const SECTIONS: Section[] = [
   { part: 'found', title: 'Found' },
 ];
 
-export function VisitScanning({ visit, onDone }: { visit: Visit; onDone: () => void }): ReactNode {
+interface VisitScanningProps {
+  visit: Visit;
+  isPaused: boolean;
+  onOpenRow: (row: VisitRow) => void;
+  onDone: () => void;
+}
+
+export function VisitScanning({
+  visit,
+  isPaused,
+  onOpenRow,
+  onDone,
+}: VisitScanningProps): ReactNode {
   const checklist = useChecklist(visit);
   const { notes } = visit.location;
   const isArriving = checklist.data?.found.length === 0;
@@ -22,6 +35,7 @@ export function VisitScanning({ visit, onDone }: { visit: Visit; onDone: () => v
   return (
     <ContinuousScanner
       visit={visit}
+      isPaused={isPaused}
       onDone={onDone}
       renderList={({ position }) => (
         <>
@@ -29,8 +43,13 @@ export function VisitScanning({ visit, onDone }: { visit: Visit; onDone: () => v
           <ChecklistSections
             checklist={checklist}
             sections={SECTIONS}
-            renderNotFound={(asset) => <ToFindRow asset={asset} />}
-            fix={position.fix}
+            renderNotFound={(asset) => (
+              <ToFindRow
+                asset={asset}
+                onPress={() => onOpenRow({ assetId: asset.id, scanId: null })}
+              />
+            )}
+            onOpenRow={onOpenRow}
           >
             <LocationNotice position={position} />
             {isArriving && notes !== null && <Text variant="small">{notes}</Text>}

@@ -11,6 +11,7 @@ import { Screen } from '../../ui/screen.tsx';
 import { siteName } from './site-name.ts';
 import { NotEndedNotice, useEndVisit } from './use-end-visit.tsx';
 import { useEnterVisit } from './use-enter-visit.ts';
+import { VisitCard, type VisitRow } from './visit-card.tsx';
 import { VisitScanning } from './visit-scanning.tsx';
 import { VisitSummary } from './visit-summary.tsx';
 
@@ -52,14 +53,34 @@ export function VisitScreen(): ReactNode {
 function OpenVisit({ visit }: { visit: Visit }): ReactNode {
   const router = useRouter();
   const [isDone, setIsDone] = useState(false);
+  const [openRow, setOpenRow] = useState<VisitRow | null>(null);
 
-  if (!isDone) return <VisitScanning visit={visit} onDone={() => setIsDone(true)} />;
   return (
-    <VisitSummary
-      visit={visit}
-      onKeepScanning={() => setIsDone(false)}
-      onEnded={() => router.back()}
-    />
+    <>
+      {isDone ? (
+        <VisitSummary
+          visit={visit}
+          onOpenRow={setOpenRow}
+          onKeepScanning={() => setIsDone(false)}
+          onEnded={() => router.back()}
+        />
+      ) : (
+        <VisitScanning
+          visit={visit}
+          isPaused={openRow !== null}
+          onOpenRow={setOpenRow}
+          onDone={() => setIsDone(true)}
+        />
+      )}
+      {openRow && (
+        <VisitCard
+          key={openRow.assetId}
+          visit={visit}
+          row={openRow}
+          onClose={() => setOpenRow(null)}
+        />
+      )}
+    </>
   );
 }
 

@@ -13,6 +13,7 @@ import { ChecklistSections, type Section } from './checklist-sections.tsx';
 import { NotEndedNotice, useEndVisit } from './use-end-visit.tsx';
 import { NotFoundRow } from './expected-rows.tsx';
 import { useChecklist } from './use-checklist.ts';
+import type { VisitRow } from './visit-card.tsx';
 import { noReportQuestion, reportQuestion } from './visit-questions.ts';
 
 const SECTIONS: Section[] = [
@@ -23,12 +24,18 @@ const SECTIONS: Section[] = [
 
 interface VisitSummaryProps {
   visit: Visit;
+  onOpenRow: (row: VisitRow) => void;
   onKeepScanning: () => void;
   onEnded: () => void;
 }
 
 /** An asset that was not scanned is not yet missing: only those that the driver selects are reported. */
-export function VisitSummary({ visit, onKeepScanning, onEnded }: VisitSummaryProps): ReactNode {
+export function VisitSummary({
+  visit,
+  onOpenRow,
+  onKeepScanning,
+  onEnded,
+}: VisitSummaryProps): ReactNode {
   const checklist = useChecklist(visit);
   const { end, abandon, isEnding, hasFailed } = useEndVisit(visit, onEnded);
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>(new Set());
@@ -78,6 +85,7 @@ export function VisitSummary({ visit, onKeepScanning, onEnded }: VisitSummaryPro
       <ChecklistSections
         checklist={checklist}
         sections={SECTIONS}
+        onOpenRow={onOpenRow}
         renderNotFound={(asset) => (
           <NotFoundRow
             asset={asset}

@@ -13,6 +13,7 @@ export interface ExpectedAsset extends Pick<
 > {
   codeKey: string;
   status: Status;
+  working: 0 | 1;
 }
 
 export interface Checklist {
@@ -22,55 +23,62 @@ export interface Checklist {
   notFound: ExpectedAsset[];
   /** The last scan of each unknown tag and of each asset that belongs elsewhere, newest first. */
   unexpected: ScanOutcome[];
+  /** For each expected asset that this phone has found, its last scan. */
+  scanIdByAsset: Map<string, string>;
 }
 
 /** Holds what is assigned to the location against what the visit has scanned. */
 export async function readChecklist(session: Session, visit: SavedVisit): Promise<Checklist> {
   const scans = await listVisitScans(session.device.queueDb, session.owner, visit);
   const expected = await listExpected(session, visit.locationId);
-  const { scannedIds, strayScanIds } = sortScans(scans, expected);
+  const { scanIdByAsset, strayScanIds } = sortScans(scans, expected);
 
-  // A colleague may be scanning the next aisle, and the driver may step out to the Scan screen.
+  // A colleague may be scanning the next aisle.
   function isFound({ id, status, lastScannedAt }: ExpectedAsset): boolean {
     const isSeenInPlace = status === 'green' && (lastScannedAt ?? '') > visit.startedAt;
-    return scannedIds.has(id) || isSeenInPlace;
+    return scanIdByAsset.has(id) || isSeenInPlace;
   }
 
   return {
     found: expected.filter(isFound).sort(latestFirst),
     notFound: expected.filter((asset) => !isFound(asset)),
     unexpected: await readOutcomes(session, strayScanIds),
+    scanIdByAsset,
   };
 }
 
 async function listExpected(session: Session, locationId: string): Promise<ExpectedAsset[]> {
   return session.device.cacheDb.read(
     `select id, code_key as codeKey, record ->> 'code' as code, record ->> 'name' as name,
-            record ->> 'assignedByScanId' as assignedByScanId,
+            record ->> 'assignedByScanId' as assignedByScanId, record ->> 'working' as working,
             record ->> 'lastScannedAt' as lastScannedAt, ${STATUS} as status
      from assets where location_id = ?4 order by search_text`,
     [...limitParams(session), locationId],
   );
 }
 
-/** Gives the expected assets that were scanned, and the last scan of every other code. */
+/** Gives the last scan of each expected asset, and of every other code read on the visit. */
 function sortScans(
   scans: VisitScan[],
   expected: ExpectedAsset[],
-): { scannedIds: Set<string>; strayScanIds: string[] } {
+): { scanIdByAsset: Map<string, string>; strayScanIds: string[] } {
   const byId = new Map(expected.map((asset) => [asset.id, asset]));
   const byCode = new Map(expected.map((asset) => [asset.codeKey, asset]));
   // An asset that was made from a scan may have been given another code than the one read.
   const byScan = new Map(expected.map((asset) => [asset.assignedByScanId, asset]));
-  const scannedIds = new Set<string>();
+  const scanIdByAsset = new Map<string, string>();
   const strays = new Map<string, string>();
 
-  for (const { clientId, assetId, rawCode } of scans) {
+  for (const { clientId, assetId, rawCode, isOnVisit } of scans) {
     const asset = byId.get(assetId ?? '') ?? byCode.get(codeKey(rawCode)) ?? byScan.get(clientId);
-    if (asset) scannedIds.add(asset.id);
-    else strays.set(codeKey(rawCode), clientId);
+    if (asset) {
+      // The driver may step out to the Scan screen. That counts unless it put the asset elsewhere.
+      if (isOnVisit || asset.status !== 'red') scanIdByAsset.set(asset.id, clientId);
+    } else if (isOnVisit) {
+      strays.set(codeKey(rawCode), clientId);
+    }
   }
-  return { scannedIds, strayScanIds: [...strays.values()] };
+  return { scanIdByAsset, strayScanIds: [...strays.values()] };
 }
 
 function latestFirst(one: ExpectedAsset, other: ExpectedAsset): number {

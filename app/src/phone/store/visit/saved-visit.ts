@@ -12,14 +12,17 @@ export interface SavedVisit {
   startedAt: Instant;
 }
 
-export type VisitScan = Pick<NewScan, 'clientId' | 'assetId' | 'rawCode'>;
+export type VisitScan = Pick<NewScan, 'clientId' | 'assetId' | 'rawCode'> & {
+  /** 0 for a scan made on another screen while the visit was open. */
+  isOnVisit: 0 | 1;
+};
 
-// Both are given `visitParams`. A scan names the location visited, so a visit keeps no list of them.
+// All are given `visitParams`. A scan names the location visited, so a visit keeps no list of them.
 const THE_VISIT = `visits
   where server_url = ?1 and member_id = ?2 and location_id = ?3 and started_at = ?4`;
-const ITS_SCANS = `scans
-  where server_url = ?1 and member_id = ?2 and scanned_at >= ?4
-    and scan ->> 'locationId' = ?3 and scan ->> 'kind' <> 'missing'`;
+const SCANS_SINCE_START = `scans
+  where server_url = ?1 and member_id = ?2 and scanned_at >= ?4 and scan ->> 'kind' <> 'missing'`;
+const ITS_SCANS = `${SCANS_SINCE_START} and scan ->> 'locationId' = ?3`;
 
 export async function readVisit(db: Sql, owner: Owner): Promise<SavedVisit | null> {
   const [visit] = await db.read<SavedVisit>(
@@ -55,15 +58,16 @@ export async function closeVisit(
   ]);
 }
 
-/** Oldest first. */
+/** The member's scans since the visit began, on any screen, oldest first. */
 export async function listVisitScans(
   db: Sql,
   owner: Owner,
   visit: SavedVisit,
 ): Promise<VisitScan[]> {
   return db.read(
-    `select id as clientId, scan ->> 'assetId' as assetId, scan ->> 'rawCode' as rawCode
-     from ${ITS_SCANS} order by rowid`,
+    `select id as clientId, scan ->> 'assetId' as assetId, scan ->> 'rawCode' as rawCode,
+            scan ->> 'locationId' is ?3 as isOnVisit
+     from ${SCANS_SINCE_START} order by rowid`,
     visitParams(owner, visit),
   );
 }

@@ -1,0 +1,114 @@
+import { pointOf } from '@tracking/domain/distance';
+import type { LitAsset } from '@tracking/domain/schemas/asset';
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { formatTimeAgo } from '../../../common/format-time.ts';
+import { space } from '../../../common/tokens.ts';
+import { useLocalQuery } from '../../hooks/use-local-query.ts';
+import { useCan, useSession } from '../../hooks/use-session.ts';
+import { findAssetById } from '../../store/cache/browse-assets.ts';
+import { recordFollowUp } from '../../store/follow-up.ts';
+import type { Decision } from '../../store/record-scan.ts';
+import { markUnscannedNonWorking } from '../../store/visit/mark-unscanned.ts';
+import type { Visit } from '../../store/visit/open-visit.ts';
+import { Button } from '../../ui/button.tsx';
+import { Fact } from '../../ui/fact.tsx';
+import { Notice } from '../../ui/notice.tsx';
+import { placeName } from '../../ui/place-name.ts';
+import { cameraColors } from '../../ui/theme.ts';
+import { AssetBadges } from '../assets/asset-badges.tsx';
+import { AssetActions } from '../scan/asset-actions.tsx';
+import { Card } from '../scan/card.tsx';
+import { useOutcomes } from '../scanner/use-outcomes.ts';
+import { useRowSave } from '../scanner/use-row-save.tsx';
+
+export interface VisitRow {
+  assetId: string;
+  /** Null when this phone has not read the asset's sticker during the visit. */
+  scanId: string | null;
+}
+
+interface VisitCardProps {
+  visit: Visit;
+  row: VisitRow;
+  onClose: () => void;
+}
+
+/** The card that a row opens. It has no Confirm, since only a sticker can confirm an asset. */
+export function VisitCard(props: VisitCardProps): ReactNode {
+  const { assetId } = props.row;
+  const { data: asset } = useLocalQuery(['visitCard', assetId], (session) =>
+    findAssetById(session, assetId),
+  );
+  return (
+    <>
+      <Pressable
+        accessible={false}
+        onPress={props.onClose}
+        style={[StyleSheet.absoluteFill, styles.backdrop]}
+      />
+      {asset && <LoadedCard asset={asset} {...props} />}
+    </>
+  );
+}
+
+function LoadedCard({
+  asset,
+  visit,
+  row: { scanId },
+  onClose,
+}: VisitCardProps & { asset: LitAsset }): ReactNode {
+  const session = useSession();
+  const canMove = useCan('moveAssets');
+  const scan = useOutcomes(scanId === null ? [] : [scanId]).data?.[0]?.scan;
+  const { save, failure } = useRowSave(onClose);
+  const { lastScannedAt } = asset;
+
+  function followUp(decision: Decision): void {
+    if (scanId !== null) save(() => recordFollowUp(session, { asset, scanId }, decision));
+  }
+
+  function markNonWorking(note: string | null): void {
+    if (scanId === null) save(() => markUnscannedNonWorking(session, { asset, visit }, note));
+    else followUp({ kind: 'quick', working: false, note });
+  }
+
+  const actions = (
+    <>
+      <AssetActions
+        asset={asset}
+        near={scan ? pointOf(scan) : null}
+        canMove={canMove && scanId !== null}
+        failure={failure}
+        onMove={(location) => followUp({ kind: 'move', locationId: location.id })}
+        onMarkNonWorking={markNonWorking}
+      />
+      <Button label="Back to visit" large onPress={onClose} />
+    </>
+  );
+
+  return (
+    <Card title={asset.name} code={asset.code} actions={actions} onClose={onClose}>
+      <AssetBadges asset={asset} />
+      <View style={styles.facts}>
+        <Fact name="Assigned to" value={placeName(asset.accountName, asset.locationName)} />
+        <Fact
+          name="Last seen"
+          value={lastScannedAt ? formatTimeAgo(lastScannedAt, session.device.clock.now()) : 'Never'}
+        />
+      </View>
+      {scanId === null && (
+        <Notice
+          tone="neutral"
+          title="You have not scanned it on this visit"
+          message="Only its sticker can confirm that it is here. Marked non-working without a scan, its light is yellow."
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { backgroundColor: cameraColors.background, opacity: 0.5 },
+  facts: { gap: space.xs },
+});

@@ -1,0 +1,67 @@
+import type { Asset } from '@tracking/domain/schemas/asset';
+import type { NewScan } from '@tracking/domain/schemas/scan';
+import type { Instant } from '@tracking/domain/time';
+import type { QueuedScan } from './queue/queued-scan.ts';
+import { selectScans } from './queue/read-queue.ts';
+import {
+  fixOf,
+  queueScan,
+  type Decision,
+  type RecordedScan,
+  type ScanDraft,
+} from './record-scan.ts';
+import type { Session } from './session.ts';
+
+/** Someone changed the asset after its sticker was read, so the decision would have no effect. */
+export class OutdatedReadingError extends Error {}
+
+/**
+ * Records a decision about an asset that was scanned earlier, such as a move from its row. The new
+ * scan has the position and the visit of the sticker's last reading on this phone. It is dated a
+ * millisecond later, so that it counts as the newer of the two.
+ */
+export async function recordFollowUp(
+  session: Session,
+  { asset, scanId }: { asset: Asset; scanId: string },
+  decision: Decision,
+): Promise<RecordedScan> {
+  const { scan, stage } = await getLastScan(session, asset, scanId);
+  const scannedAt = new Date(Date.parse(scan.scannedAt) + 1).toISOString();
+  if (isOutdated(decision, asset, scannedAt)) throw new OutdatedReadingError();
+
+  const { rawCode, typed } = scan;
+  const draft = { assetId: asset.id, rawCode, typed, ...sameVisit(scan, decision), ...decision };
+  const mayImprove = stage === 'locating';
+  return queueScan(session, draft, { scannedAt, fix: fixOf(scan), mayImprove });
+}
+
+/** A scan of what was then an unknown tag names no asset, so it is found by its id. */
+async function getLastScan(
+  { device, owner }: Session,
+  asset: Asset,
+  scanId: string,
+): Promise<QueuedScan> {
+  const [last] = await selectScans(
+    device.queueDb,
+    `where server_url = ? and member_id = ? and (id = ? or scan ->> 'assetId' = ?)
+       and scan ->> 'kind' <> 'missing'
+     order by scanned_at desc limit 1`,
+    [owner.serverUrl, owner.memberId, scanId, asset.id],
+  );
+  if (last === undefined) throw new OutdatedReadingError();
+  return last;
+}
+
+function isOutdated({ kind, working }: Decision, asset: Asset, scannedAt: Instant): boolean {
+  if (kind === 'move') return (asset.assignedAt ?? '') > scannedAt;
+  return typeof working === 'boolean' && (asset.workingSetAt ?? '') > scannedAt;
+}
+
+/** A move's `locationId` is its target, so it names the location visited in a field of its own. */
+function sameVisit(
+  earlier: NewScan,
+  { kind }: Decision,
+): Pick<ScanDraft, 'locationId' | 'visitedLocationId'> {
+  const visitedId = earlier.kind === 'move' ? earlier.visitedLocationId : earlier.locationId;
+  return kind === 'move' ? { visitedLocationId: visitedId } : { locationId: visitedId };
+}
