@@ -33,6 +33,15 @@ describe('on Home at a site', () => {
     return phone;
   }
 
+  test('a mocked position does not keep the offer up', async () => {
+    const phone = await atSite();
+
+    await phone.set({ isGpsMocked: true });
+    await phone.passTime(31_000);
+
+    await phone.stopsShowing('Start visit');
+  });
+
   test('the offer goes once the phone stands somewhere else', async () => {
     const phone = await atSite();
 
