@@ -29,10 +29,22 @@ export interface TestServer {
   stop(): Promise<void>;
 }
 
+interface Options {
+  hasMailServer?: boolean;
+  /** Fills the database before the server migrates it. */
+  prepare?: (db: Database) => Promise<void>;
+  daysAhead?: number;
+}
+
 /** The real server, on a scratch database and a free port, with a real SMTP server to mail to. */
-export async function startServer({ hasMailServer = true } = {}): Promise<TestServer> {
+export async function startServer({
+  hasMailServer = true,
+  prepare,
+  daysAhead = 0,
+}: Options = {}): Promise<TestServer> {
   const scratch = await createScratchDatabase();
   const db = await openDatabase(scratch.url);
+  await prepare?.(db);
   await migrate(db);
 
   const inbox = await startInbox();
@@ -42,7 +54,7 @@ export async function startServer({ hasMailServer = true } = {}): Promise<TestSe
   });
   const mailer = hasMailServer ? createSmtpMailer(inbox.smtpUrl, config.mailFrom) : null;
   const clock: TestServer['clock'] = {
-    daysAhead: 0,
+    daysAhead,
     now: () => addDays(systemClock.now(), clock.daysAhead),
   };
   const server = createServer({ db, mailer, clock, config, logLevel: 'error' });

@@ -15,9 +15,13 @@ export async function listMigrationNames(): Promise<string[]> {
   return Object.keys(await provider.getMigrations()).toSorted();
 }
 
+export function createMigrator(db: Database): Migrator {
+  return new Migrator({ db, provider });
+}
+
 /** All or nothing, and under a lock, so several processes may call it at once. */
 export async function migrate(db: Database): Promise<void> {
-  const { error } = await new Migrator({ db, provider }).migrateToLatest();
+  const { error } = await createMigrator(db).migrateToLatest();
   if (error !== undefined) throw explainFailure(error);
 }
 

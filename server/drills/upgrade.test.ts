@@ -1,0 +1,82 @@
+import type { LitAsset } from '@tracking/domain/schemas/asset';
+import type { Session } from '@tracking/domain/schemas/auth';
+import { DAY_MS } from '@tracking/domain/time';
+import { afterAll, expect, test } from 'vitest';
+import { callApi } from '../testing/call-api.ts';
+import { FORMAT_1_SAVED_AT, loadFormat1Database } from '../testing/format-1/load-database.ts';
+import { commitList } from '../testing/imports.ts';
+import { Person } from '../testing/person.ts';
+import { startServer } from '../testing/start-server.ts';
+import { reportOf } from '../testing/tax.ts';
+import { PASSWORD } from '../testing/values.ts';
+
+const server = await startServer({
+  prepare: loadFormat1Database,
+  daysAhead: (Date.parse(FORMAT_1_SAVED_AT) - Date.now()) / DAY_MS,
+});
+process.env.TEST_SERVER_URL = server.url;
+afterAll(() => server.stop());
+
+const login = { email: 'admin@example.com', password: PASSWORD };
+const admin = new Person((await callApi<Session>('POST', '/auth/login', { body: login })).body);
+
+async function assetWithCode(code: string) {
+  const [asset] = await admin.list<LitAsset>(`/assets?code=${code}`);
+  if (asset === undefined) throw new Error(`No asset has the code ${code}.`);
+  return asset;
+}
+
+test.each([
+  ['IN-PLACE', 'inPlace'],
+  ['ROUGH', 'inPlace'],
+  ['SET-PIN', 'inPlace'],
+  ['PHONE-TAG', 'inPlace'],
+  ['MOVED-FROM-AFAR', 'inPlace'],
+  ['STRAY', 'wrongPlace'],
+  ['NOT-FOUND', 'notFound'],
+  ['IMPORTED', 'neverScanned'],
+])('the asset %s keeps its light', async (code, reason) => {
+  expect(await assetWithCode(code)).toMatchObject({ reason });
+});
+
+test.each([
+  ['VAGUE', 'lowAccuracy'],
+  ['NEXT-DOOR', 'seenElsewhere'],
+  ['ZERO-PIN', 'notConfirmed'],
+  ['ZERO-FIX', 'noPosition'],
+  ['DESK-TO-VAN', 'notConfirmed'],
+  ['DESK-TAG', 'wrongPlace'],
+  ['DESK-PIN', 'notConfirmed'],
+])('the asset %s gets its true light, %s', async (code, reason) => {
+  expect(await assetWithCode(code)).toMatchObject({ reason });
+});
+
+test('the scan that an asset was made from at a desk shows its true distance', async () => {
+  const history = await admin.historyOf(await assetWithCode('DESK-TAG'));
+
+  expect(history).toMatchObject([{ distanceM: expect.closeTo(72_000) }]);
+});
+
+test('a filed year keeps its figures and payments', async () => {
+  expect(await reportOf(admin, 2024)).toMatchObject({
+    depreciationCents: 48_000,
+    payments: { amountCents: 21_300 },
+    filing: { bookValueCents: 192_000 },
+  });
+});
+
+test('an import that was under way is finished', async () => {
+  await expect.poll(() => admin.list('/accounts?q=Quayside')).toHaveLength(1);
+});
+
+test('an import that was only previewed can be committed', async () => {
+  const preview = await server.db
+    .selectFrom('imports')
+    .select('id')
+    .where('state', '=', 'preview')
+    .executeTakeFirstOrThrow();
+
+  await commitList(admin, preview);
+
+  expect(await assetWithCode('PREVIEWED')).toMatchObject({ name: 'Grinder' });
+});
