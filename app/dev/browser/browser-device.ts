@@ -10,6 +10,8 @@ const keychain: Keychain = {
   readToken: () => Promise.resolve(localStorage.getItem('token')),
   saveToken: (token) => Promise.resolve(localStorage.setItem('token', token)),
   deleteToken: () => Promise.resolve(localStorage.removeItem('token')),
+  readSignOuts: () => Promise.resolve(localStorage.getItem('signOuts')),
+  saveSignOuts: (json) => Promise.resolve(localStorage.setItem('signOuts', json)),
 };
 
 export async function openBrowserDevice(world: World): Promise<Device> {

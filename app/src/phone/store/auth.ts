@@ -13,6 +13,7 @@ import { reclaimScans } from './queue/reclaim-scans.ts';
 import { markSentToSendAgain } from './queue/write-queue.ts';
 import { forgetSignIn, readSignIn, saveSignIn, type SavedSignIn } from './saved-sign-in.ts';
 import type { Session } from './session.ts';
+import { startSignOutQueue } from './sign-outs.ts';
 
 type EndedBy = 'member' | 'server';
 
@@ -25,7 +26,7 @@ export type AuthState =
       ownersWithUnsent: OwnerWithUnsent[];
       endedBy: EndedBy | null;
     }
-  | { status: 'signedIn'; session: Session };
+  | { status: 'signedIn'; session: Session; token: string };
 
 export interface Auth {
   state: StoreApi<AuthState>;
@@ -39,6 +40,7 @@ export interface Auth {
 export function startAuth(device: Device, defaultServerUrl: string): Auth {
   const { transport } = device.network;
   const state = createStore<AuthState>(() => ({ status: 'launching' }));
+  const signOuts = startSignOutQueue(device);
 
   function become(next: AuthState): void {
     // A form submitted twice signs in twice, and only one session may write to the cache.
@@ -74,7 +76,7 @@ export function startAuth(device: Device, defaultServerUrl: string): Auth {
 
     // On a slow signal, another sign-in may have been answered first.
     const current = state.getState();
-    if (current.status === 'signedIn') await endSession(current.session, 'member');
+    if (current.status === 'signedIn') await signOut(current.session);
 
     await reclaimScans(device.queueDb, serverUrl, identity);
     await markSentToSendAgain(device.queueDb, ownerOf(saved));
@@ -83,24 +85,26 @@ export function startAuth(device: Device, defaultServerUrl: string): Auth {
   }
 
   async function signOut(session: Session): Promise<void> {
-    // Signing out must work with no signal. The server's session then ends by going unused.
-    session.api.post('/auth/logout', {}).catch(() => {});
-    await endSession(session, 'member');
+    const current = state.getState();
+    if (session.isClosed || current.status !== 'signedIn') return;
+    session.close();
+    await signOuts.add({ serverUrl: session.owner.serverUrl, token: current.token });
+    await becomeSignedOut('member').catch(showStorageFailed);
   }
 
-  async function endSession(session: Session, endedBy: EndedBy): Promise<void> {
+  async function endRefusedSession(session: Session): Promise<void> {
     // A late 401 for an earlier session must not sign out whoever came after.
     if (session.isClosed) return;
     session.close();
-    await becomeSignedOut(endedBy).catch(showStorageFailed);
+    await becomeSignedOut('server').catch(showStorageFailed);
   }
 
   async function becomeSignedIn(saved: SavedSignIn): Promise<void> {
     const { serverUrl, token, identity } = saved;
-    const onSignedOut = (): void => void endSession(session, 'server');
+    const onSignedOut = (): void => void endRefusedSession(session);
     const api = createApiClient({ serverUrl, token, transport, onSignedOut });
     const session = await openSession(device, { api, owner: ownerOf(saved), identity });
-    become({ status: 'signedIn', session });
+    become({ status: 'signedIn', session, token });
   }
 
   async function becomeSignedOut(endedBy: EndedBy | null): Promise<void> {
