@@ -70,6 +70,18 @@ test('a move in the field while the form is open is kept, and so is what was typ
   expect(await admin.read(asset)).toMatchObject({ name: 'Twin brewer', locationName: 'Van' });
 });
 
+test('a field that both changed is named, and brought into view', async ({ page }) => {
+  const { admin, asset } = await openForm(page);
+  await page.setViewportSize({ width: 390, height: 500 });
+  await field(page, 'Name').fill('Twin brewer');
+  await admin.edit(`/assets/${asset.id}`, { name: 'Big brewer' });
+
+  await button(page, 'Save').click();
+
+  await expect(page.getByText('Someone else changed the name to “Big brewer”.')).toBeVisible();
+  await expect(page.getByText('Someone else put “Big brewer”.')).toBeInViewport();
+});
+
 test('an administrator marks the use tax as paid', async ({ page }) => {
   await openForm(page);
 

@@ -75,6 +75,17 @@ test("someone else's save joins the form, which keeps what was typed", async ({ 
   await expect(page.getByLabel('Time zone')).toHaveValue('America/Chicago');
 });
 
+test('a setting that both changed is named, and gets the focus', async ({ page }) => {
+  const admin = await openSettings(page);
+  await page.getByLabel('Radius').fill('150');
+  await admin.edit('/settings', { radiusMeters: 500 });
+
+  await button(page, 'Save settings').click();
+
+  await expect(page.getByText('Someone else changed the radius to “500”.')).toBeVisible();
+  await expect(page.getByLabel('Radius')).toBeFocused();
+});
+
 test('a look at another tab keeps what was typed', async ({ page }) => {
   await openSettings(page);
   await page.getByLabel('Radius').fill('150');

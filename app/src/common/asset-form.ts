@@ -1,8 +1,10 @@
 import { checkAssetFigures } from '@tracking/domain/asset-figures';
+import { fullPlaceName } from '@tracking/domain/place-name';
 import { newAssetSchema, type LitAsset } from '@tracking/domain/schemas/asset';
 import type { CalendarDate } from '@tracking/domain/time';
 import type { Control, FieldValues } from 'react-hook-form';
 import { z } from 'zod';
+import { formatCalendarDate } from './calendar-date.ts';
 import { moneyText, typedMoney, typedWholeNumber } from './typed-numbers.ts';
 import type { FormRules } from './use-record-form.ts';
 
@@ -54,6 +56,10 @@ export function assetFormRules(
       }
     }),
     valuesOf: (asset) => assetValues(asset, locale),
+    wordsOf: ({ accountName, locationName, purchaseDate }) => ({
+      locationId: fullPlaceName(accountName, locationName),
+      purchaseDate: purchaseDate && formatCalendarDate(purchaseDate),
+    }),
     givesWay: { locationId: 'The asset was moved here while you were editing.' },
   };
 }

@@ -1,3 +1,4 @@
+import { formatDistance, metersBetween, pointOf, type MaybePoint } from '@tracking/domain/distance';
 import { newLocationSchema, type NamedLocation } from '@tracking/domain/schemas/location';
 import type { Control, FieldValues } from 'react-hook-form';
 import { z } from 'zod';
@@ -37,7 +38,19 @@ export const locationFormRules: FormRules<LocationValues, NamedLocation> = {
     lat: location?.lat ?? null,
     lng: location?.lng ?? null,
   }),
+  wordsOf: (location, mine) => {
+    const pin = describeTheirPin(location, mine);
+    return { lat: pin, lng: pin };
+  },
 };
+
+function describeTheirPin(theirs: MaybePoint, mine: MaybePoint): string | null {
+  const theirPin = pointOf(theirs);
+  const myPin = pointOf(mine);
+  if (theirPin === null) return null;
+  if (myPin === null) return 'a new spot';
+  return `a spot ${formatDistance(metersBetween(theirPin, myPin))} from yours`;
+}
 
 export function isVehicle(values: Pick<LocationValues, 'accountId' | 'isVehicle'>): boolean {
   return values.accountId === null && values.isVehicle;

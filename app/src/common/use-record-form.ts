@@ -9,6 +9,7 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import type { z } from 'zod';
+import { describeClashes, quoted, type Clash } from './clash-words.ts';
 import { showFailure } from './form-errors.ts';
 import { createSaver, type Endpoint, type Versioned } from './record-saver.ts';
 
@@ -19,6 +20,8 @@ export interface FormRules<Values extends FieldValues, Saved> {
   schema: z.ZodType<Partial<Saved>, Values>;
   /** Null gives a blank form. */
   valuesOf: (record: Saved | null) => Values;
+  /** Words for those of a record's values that cannot be shown as they are, such as an id. */
+  wordsOf?: (record: Saved, mine: Values) => Partial<Record<Path<Values>, string | null>>;
   /** Where someone else's change replaces the user's own, and what to say about it. */
   givesWay?: Partial<Record<Path<Values>, string>>;
 }
@@ -38,7 +41,7 @@ export interface RecordForm<Values extends FieldValues, Saved> {
 }
 
 export function useRecordForm<Values extends FieldValues, Saved extends Versioned>(
-  { endpoint, schema, valuesOf, givesWay }: FormRules<Values, Saved>,
+  { endpoint, schema, valuesOf, wordsOf, givesWay }: FormRules<Values, Saved>,
   { api, opened, prefilled, onCreate }: RecordFormOptions<Values, Saved>,
 ): RecordForm<Values, Saved> {
   const [saveRecord] = useState(() => createSaver(api, endpoint, opened));
@@ -52,7 +55,7 @@ export function useRecordForm<Values extends FieldValues, Saved extends Versione
       try {
         const result = await saveRecord(fields, onCreate);
         if (result.outcome === 'saved') await onSaved(result.record);
-        else mergeIn(valuesOf(result.before), valuesOf(result.latest));
+        else mergeIn(valuesOf(result.before), result.latest);
       } catch (error) {
         showFailure(form, error);
       }
@@ -60,31 +63,48 @@ export function useRecordForm<Values extends FieldValues, Saved extends Versione
   }
 
   /** Lays the user's changes over someone else's, so that the next save undoes nothing unseen. */
-  function mergeIn(before: Values, theirs: Values): void {
+  function mergeIn(before: Values, latest: Saved): void {
     const mine = { ...form.getValues() };
-    form.reset(theirs, { keepIsSubmitted: true });
+    const theirs = valuesOf(latest);
+    const theirWords = wordsOf?.(latest, mine);
+    const keptMine: Clash[] = [];
+    const tookTheirs: Clash[] = [];
+    form.reset(theirs, { keepIsSubmitted: true, keepSubmitCount: true });
 
     for (const name of Object.keys(mine) as Path<Values>[]) {
+      const hasMyChange = mine[name] !== before[name];
       const hasTheirChange = theirs[name] !== before[name] && theirs[name] !== mine[name];
+      const clash: Clash = { field: name, theirs: theirWords?.[name] ?? quoted(theirs[name]) };
       const givingWay = givesWay?.[name];
+
       if (hasTheirChange && givingWay !== undefined) {
         form.setError(name, { message: givingWay });
-      } else if (mine[name] !== before[name]) {
-        form.setValue(name, mine[name], { shouldDirty: true });
-        if (hasTheirChange) form.setError(name, { message: describeClash(theirs[name]) });
+        if (hasMyChange) tookTheirs.push(clash);
+        continue;
+      }
+      if (hasMyChange) form.setValue(name, mine[name], { shouldDirty: true });
+      if (hasMyChange && hasTheirChange) {
+        form.setError(name, { message: describeAtField(clash) });
+        keptMine.push(clash);
       }
     }
-    form.setError('root', {
-      message: 'Someone else changed this. The form now has their changes and yours. Save again.',
-    });
+    form.setError('root', { message: describeMerge(keptMine, tookTheirs) });
   }
 
   return { form, save };
 }
 
-function describeClash(theirs: unknown): string {
-  if (theirs === '') return 'Someone else cleared this.';
-  return typeof theirs === 'string'
-    ? `Someone else put “${theirs}”.`
-    : 'Someone else set this too.';
+function describeAtField({ theirs }: Clash): string {
+  return theirs === null ? 'Someone else cleared this.' : `Someone else put ${theirs}.`;
+}
+
+function describeMerge(keptMine: Clash[], tookTheirs: Clash[]): string {
+  if (keptMine.length === 0 && tookTheirs.length === 0) {
+    return 'Someone else changed this. The form now has their changes and yours. Save again.';
+  }
+  const sentences = ['Not saved.'];
+  if (tookTheirs.length > 0) sentences.push(describeClashes(tookTheirs), 'The form now has that.');
+  if (keptMine.length === 0) sentences.push('Save again.');
+  else sentences.push(describeClashes(keptMine), 'Save again to replace that with yours.');
+  return sentences.join(' ');
 }

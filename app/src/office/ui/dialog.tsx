@@ -2,6 +2,7 @@ import { Button, Group, Modal, Stack, Text } from '@mantine/core';
 import { useState, type ReactNode, type SyntheticEvent } from 'react';
 import { useFocusReturn } from './focus.ts';
 import { Problem } from './problem.tsx';
+import { useScrollToMarkedField } from './use-scroll-to-marked-field.ts';
 
 interface DialogProps {
   /** Names its object: "Delete Brewer BR-001?" */
@@ -32,6 +33,7 @@ export function Dialog({
   children,
 }: DialogProps): ReactNode {
   useFocusReturn();
+  const formRef = useScrollToMarkedField(problem);
   const [hasInput, setHasInput] = useState(false);
   const [isAsking, setIsAsking] = useState(false);
 
@@ -62,7 +64,7 @@ export function Dialog({
       // A transition leaves a transform behind, under which the dialog would clip its dropdowns.
       transitionProps={{ duration: 0 }}
     >
-      <form noValidate onSubmit={submit} onChange={() => setHasInput(true)}>
+      <form ref={formRef} noValidate onSubmit={submit} onChange={() => setHasInput(true)}>
         <Stack gap="md">
           {children}
           <Problem message={problem} />

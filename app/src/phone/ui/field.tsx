@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { createContext, use, type ReactNode, type RefCallback } from 'react';
+import { StyleSheet, View, type ViewInstance, type ViewStyle } from 'react-native';
 import { radius, space } from '../../common/tokens.ts';
 import { Text } from './text.tsx';
 import { TOUCH_TARGET, usePalette } from './theme.ts';
@@ -11,6 +11,9 @@ export interface FieldProps {
   error?: string;
 }
 
+/** Each field that shows an error hands its view to this, so that its form can scroll there. */
+export const MarkedFieldContext = createContext<RefCallback<ViewInstance> | null>(null);
+
 /** The words around a control. The control itself carries the label for screen readers. */
 export function Field({
   label,
@@ -19,8 +22,13 @@ export function Field({
   children,
 }: FieldProps & { children: ReactNode }): ReactNode {
   const palette = usePalette();
+  const markedFieldRef = use(MarkedFieldContext);
   return (
-    <View style={styles.field}>
+    <View
+      ref={error === undefined ? null : markedFieldRef}
+      collapsable={false}
+      style={styles.field}
+    >
       <Text variant="label" aria-hidden>
         {label}
       </Text>

@@ -1,11 +1,12 @@
 import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
-import { use, useState, type ReactNode } from 'react';
+import { use, useState, type ReactNode, type Ref } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
   StyleSheet,
   useWindowDimensions,
   View,
+  type ScrollViewInstance,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '../../common/tokens.ts';
@@ -17,12 +18,19 @@ interface ScreenProps {
   footer?: ReactNode;
   /** Pads the content and lets it scroll. Leave it out where the content is a list. */
   scrolls?: boolean;
+  scrollRef?: Ref<ScrollViewInstance>;
   /** The system bars to keep clear of. A header clears the top one, and a tab bar the bottom. */
   edges?: ('top' | 'bottom')[];
 }
 
 /** The one place that deals with safe areas and the keyboard. */
-export function Screen({ children, footer, scrolls, edges = ['bottom'] }: ScreenProps): ReactNode {
+export function Screen({
+  children,
+  footer,
+  scrolls,
+  scrollRef,
+  edges = ['bottom'],
+}: ScreenProps): ReactNode {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const window = useWindowDimensions();
@@ -43,7 +51,11 @@ export function Screen({ children, footer, scrolls, edges = ['bottom'] }: Screen
       style={[styles.fill, { backgroundColor: palette.background, paddingTop: top }]}
     >
       {scrolls ? (
-        <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+        <ScrollView
+          ref={scrollRef}
+          contentContainerStyle={styles.content}
+          keyboardShouldPersistTaps="handled"
+        >
           {children}
         </ScrollView>
       ) : (

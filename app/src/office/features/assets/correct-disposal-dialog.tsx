@@ -1,6 +1,9 @@
 import { Text } from '@mantine/core';
+import { DELETE_REASONS } from '@tracking/domain/delete-reasons';
 import type { LitAsset } from '@tracking/domain/schemas/asset';
 import type { ReactNode } from 'react';
+import { formatCalendarDate } from '../../../common/calendar-date.ts';
+import { quoted } from '../../../common/clash-words.ts';
 import {
   disposalSchema,
   disposalValues,
@@ -26,6 +29,10 @@ export function CorrectDisposalDialog({ asset, onClose }: CorrectDisposalDialogP
     endpoint: { path: '/assets', editSuffix: '/disposal' },
     schema: disposalSchema(asset.purchaseDate, today),
     valuesOf: (saved) => disposalValues(saved, today),
+    wordsOf: ({ deleteReason, disposedOn }) => ({
+      deleteReason: quoted(DELETE_REASONS.find(({ value }) => value === deleteReason)?.label),
+      disposedOn: disposedOn && formatCalendarDate(disposedOn),
+    }),
   };
   const { form, save } = useRecordForm(rules, { api, opened: asset });
   const { errors, isSubmitting } = form.formState;

@@ -9,6 +9,7 @@ import { useAnnounceSaved } from '../../store/use-save.ts';
 import { AskBeforeLeaving } from '../../ui/ask-before-leaving.tsx';
 import { Problem } from '../../ui/problem.tsx';
 import { Failed, Loading } from '../../ui/states.tsx';
+import { useScrollToMarkedField } from '../../ui/use-scroll-to-marked-field.ts';
 import { currencyChoices, timeZoneChoices } from './choices.ts';
 import { settingsFormRules, type SettingsValues } from './form-rules.ts';
 import classes from './settings.module.css';
@@ -33,6 +34,7 @@ function SettingsForm({ settings }: { settings: Settings }): ReactNode {
   const { form, save } = useRecordForm(settingsFormRules, { api, opened: settings });
   const { errors, isDirty, isSubmitting } = form.formState;
   const timeZone = useWatch({ control: form.control, name: 'timeZone' });
+  const formRef = useScrollToMarkedField(errors.root?.message);
 
   async function finish(saved: Settings): Promise<void> {
     form.reset(settingsFormRules.valuesOf(saved));
@@ -47,6 +49,7 @@ function SettingsForm({ settings }: { settings: Settings }): ReactNode {
 
   return (
     <form
+      ref={formRef}
       noValidate
       autoComplete="off"
       className={classes.form}

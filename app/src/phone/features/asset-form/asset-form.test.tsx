@@ -170,4 +170,32 @@ describe('a stale save', () => {
     expect(await screen.findByText('Someone else put “Big brewer”.')).toBeVisible();
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Twin brewer');
   });
+
+  test("the banner names each field that both changed, with the other's value", async () => {
+    const { admin, asset, phone } = await editing({ costCents: 500 });
+    await phone.pickDate('Purchase date', '2025-01-01');
+    await phone.type('Cost (USD)', '900');
+    const theirs = { name: 'Big brewer', purchaseDate: '2024-03-05', costCents: null };
+    await admin.edit(`/assets/${asset.id}`, theirs);
+
+    await phone.tap('Save');
+
+    expect(await screen.findByText(/^Not saved. Someone/)).toHaveTextContent(
+      'Not saved. Someone else changed the purchase date to Mar 5, 2024 and cleared the cost. Save again to replace that with yours.',
+    );
+  });
+
+  test('the banner names the location that replaced the chosen one', async () => {
+    const { admin, account, asset, phone } = await editing();
+    await admin.addLocation({ name: 'Cellar' });
+    await phone.refresh();
+    await phone.tap(/^Location:/);
+    await phone.tap(/Cellar/);
+    const patio = await admin.addLocation({ accountId: account.id, name: 'Patio' });
+    await admin.edit(`/assets/${asset.id}`, { locationId: patio.id });
+
+    await phone.tap('Save');
+
+    expect(await screen.findByText(/changed the location to Harbor Café · Patio/)).toBeVisible();
+  });
 });

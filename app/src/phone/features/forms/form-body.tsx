@@ -4,8 +4,10 @@ import type { RecordForm } from '../../../common/use-record-form.ts';
 import { useSession, useSessionState } from '../../hooks/use-session.ts';
 import type { KeepReply } from '../../store/keep-replies.ts';
 import { Button } from '../../ui/button.tsx';
+import { MarkedFieldContext } from '../../ui/field.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { Screen } from '../../ui/screen.tsx';
+import { useScrollToMarkedField } from './use-scroll-to-marked-field.ts';
 
 export interface FormProps<Values extends FieldValues, Saved> extends RecordForm<Values, Saved> {
   keepReply: KeepReply<NoInfer<Saved>>;
@@ -26,7 +28,8 @@ export function FormBody<Values extends FieldValues, Saved>({
 }: FormProps<Values, Saved>): ReactNode {
   const session = useSession();
   const isOnline = useSessionState((state) => state.isOnline);
-  const { errors, isSubmitting } = useFormState({ control: form.control });
+  const { errors, isSubmitting, submitCount } = useFormState({ control: form.control });
+  const { scrollRef, markedFieldRef } = useScrollToMarkedField(submitCount);
   const hasErrors = Object.keys(errors).length > 0;
 
   async function finish(record: Saved): Promise<void> {
@@ -48,8 +51,8 @@ export function FormBody<Values extends FieldValues, Saved>({
     </>
   );
   return (
-    <Screen scrolls footer={footer}>
-      {children}
+    <Screen scrolls scrollRef={scrollRef} footer={footer}>
+      <MarkedFieldContext value={markedFieldRef}>{children}</MarkedFieldContext>
     </Screen>
   );
 }

@@ -84,3 +84,14 @@ test('a location shows its new name though the download after it fails', async (
 
   expect(await phone.read(asset)).toMatchObject({ locationName: 'Patio' });
 });
+
+test('a pin that both moved is named once, by its distance', async () => {
+  const { admin, location, phone } = await editingFromUptown();
+  await phone.tap('Use my position');
+  await admin.edit(`/locations/${location.id}`, metersNorthOf(PIN, 2000));
+
+  await phone.tap('Save');
+
+  const banner = /Someone else changed the pin to a spot 3.0 km from yours. Save again/;
+  expect(await screen.findByText(banner)).toBeVisible();
+});
