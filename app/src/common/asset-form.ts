@@ -5,6 +5,7 @@ import type { CalendarDate } from '@tracking/domain/time';
 import type { Control, FieldValues } from 'react-hook-form';
 import { z } from 'zod';
 import { formatCalendarDate } from './calendar-date.ts';
+import { quoted } from './clash-words.ts';
 import { moneyText, typedMoney, typedWholeNumber } from './typed-numbers.ts';
 import type { FormRules } from './use-record-form.ts';
 
@@ -23,6 +24,8 @@ export interface AssetValues {
   /** Absent for all but administrators. */
   useTaxPaid?: boolean;
 }
+
+export type AssetField = keyof AssetValues;
 
 export type AssetControl = Control<AssetValues, unknown, FieldValues>;
 
@@ -56,15 +59,25 @@ export function assetFormRules(
       }
     }),
     valuesOf: (asset) => assetValues(asset, locale),
-    wordsOf: ({ accountName, locationName, purchaseDate }) => ({
-      locationId: fullPlaceName(accountName, locationName),
-      purchaseDate: purchaseDate && formatCalendarDate(purchaseDate),
-    }),
+    wordsOf: assetWords,
     givesWay: { locationId: 'The asset was moved here while you were editing.' },
   };
 }
 
-function assetValues(asset: LitAsset | null, locale: string | undefined): AssetValues {
+/** One of an asset's values, ready to stand in a sentence. Null when it is blank. */
+export function describeAssetValue(asset: LitAsset, field: AssetField): string | null {
+  return assetWords(asset)[field] ?? quoted(assetValues(asset)[field]);
+}
+
+function assetWords(asset: LitAsset): Partial<Record<AssetField, string | null>> {
+  return {
+    locationId: fullPlaceName(asset.accountName, asset.locationName),
+    purchaseDate: asset.purchaseDate && formatCalendarDate(asset.purchaseDate),
+    working: asset.working ? 'working' : 'non-working',
+  };
+}
+
+function assetValues(asset: LitAsset | null, locale?: string): AssetValues {
   const values = {
     code: asset?.code ?? '',
     name: asset?.name ?? '',

@@ -36,8 +36,14 @@ interface RecordFormOptions<Values, Saved> {
 
 export interface RecordForm<Values extends FieldValues, Saved> {
   form: UseFormReturn<Values, unknown, Partial<Saved>>;
-  /** Whatever goes wrong shows as the form's errors, and the input stays. */
-  save: (onSaved: (record: Saved) => Promise<void>) => Promise<void>;
+  /**
+   * Whatever goes wrong shows as the form's errors, and the input stays. `isReady` is asked once
+   * the values are valid, and can still stop the save.
+   */
+  save: (
+    onSaved: (record: Saved) => Promise<void>,
+    isReady?: () => Promise<boolean>,
+  ) => Promise<void>;
 }
 
 export function useRecordForm<Values extends FieldValues, Saved extends Versioned>(
@@ -50,9 +56,13 @@ export function useRecordForm<Values extends FieldValues, Saved extends Versione
     defaultValues: { ...valuesOf(opened), ...prefilled } as DefaultValues<Values>,
   });
 
-  async function save(onSaved: (record: Saved) => Promise<void>): Promise<void> {
+  async function save(
+    onSaved: (record: Saved) => Promise<void>,
+    isReady?: () => Promise<boolean>,
+  ): Promise<void> {
     await form.handleSubmit(async (fields) => {
       try {
+        if (isReady && !(await isReady())) return;
         const result = await saveRecord(fields, onCreate);
         if (result.outcome === 'saved') await onSaved(result.record);
         else mergeIn(valuesOf(result.before), result.latest);

@@ -1,11 +1,14 @@
 import { Checkbox, Text } from '@mantine/core';
+import { useMutation } from '@tanstack/react-query';
 import { shortCode } from '@tracking/domain/code';
 import type { LitAsset } from '@tracking/domain/schemas/asset';
 import type { NearbyPlace } from '@tracking/domain/schemas/attention';
-import type { AxiosInstance } from 'axios';
 import { useState, type ReactNode } from 'react';
+import { failureOf } from '../../../common/api-failure.ts';
+import { attachTag } from '../../../common/attach-tag.ts';
+import { useSignedIn } from '../../store/signed-in.tsx';
 import { useApiQuery } from '../../store/use-api-query.ts';
-import { useSave } from '../../store/use-save.ts';
+import { useAnnounceSaved } from '../../store/use-save.ts';
 import { Dialog } from '../../ui/dialog.tsx';
 import { placeName } from '../../ui/place-name.ts';
 import { RecordSelect } from '../../ui/record-select.tsx';
@@ -19,30 +22,39 @@ interface AttachTagDialogProps {
 
 /** Makes the code the new sticker of an asset that exists, which then takes its scans. */
 export function AttachTagDialog({ code, place, onClose }: AttachTagDialogProps): ReactNode {
+  const { api } = useSignedIn();
+  const announceSaved = useAnnounceSaved();
   const [assetId, setAssetId] = useState<string | null>(null);
   const [onlyAtPlace, setOnlyAtPlace] = useState(true);
   const [wasSubmitted, setSubmitted] = useState(false);
   const chosen = useApiQuery<LitAsset>(`/assets/${assetId}`, { enabled: assetId !== null });
-  const { run, isPending, failure } = useSave(onClose);
+  const { mutate, isPending, error, data: clash } = useMutation({ mutationFn: attach });
+  const failure = error ?? chosen.error;
 
-  async function attach(api: AxiosInstance): Promise<string> {
-    // Only the code is sent, so taking the newest version undoes nothing.
-    const { data: latest } = await api.get<LitAsset>(`/assets/${assetId}`);
-    await api.put(`/assets/${assetId}`, { code, version: latest.version });
-    return `${latest.name} now has the code ${shortCode(code)}`;
+  /** Gives what to say if someone else has changed the code first. */
+  async function attach(seen: LitAsset): Promise<string | undefined> {
+    const result = await attachTag(api, { seen, changes: { code } });
+    if (result.outcome === 'clash') {
+      await chosen.refetch();
+      return result.message;
+    }
+    await announceSaved(`${result.asset.name} now has the code ${shortCode(code)}`);
+    onClose();
+    return undefined;
   }
 
   function submit(): void {
     setSubmitted(true);
-    if (assetId !== null) run(attach);
+    if (chosen.data) mutate(chosen.data);
+    else if (chosen.isError) void chosen.refetch();
   }
 
   return (
     <Dialog
       title={`Attach ${shortCode(code)} as a new sticker`}
       submitLabel="Replace code"
-      isSubmitting={isPending}
-      problem={failure?.message}
+      isSubmitting={isPending || chosen.isLoading}
+      problem={failure ? failureOf(failure).message : clash}
       onSubmit={submit}
       onClose={onClose}
     >

@@ -8,14 +8,17 @@ import { usePosition } from '../../hooks/use-position.ts';
 import { useSession, useSessionState } from '../../hooks/use-session.ts';
 import { positionOf } from '../../store/fixes.ts';
 import { keepAsset } from '../../store/keep-replies.ts';
-import { closeTag } from '../../store/queue/unknown-tags.ts';
+import { giveTagTo } from '../../store/queue/unknown-tags.ts';
 import { SwitchField } from '../../ui/switch-field.tsx';
 import { FormField } from '../../ui/text-field.tsx';
 import { FormBody } from '../forms/form-body.tsx';
 import { useLeaveGuard } from '../forms/use-leave-guard.ts';
+import { TagScanContext } from '../location-form/tag-scan-context.ts';
 import { useOutcomes } from '../scanner/use-outcomes.ts';
 import { AttachToExisting } from '../tagging/attach-to-existing.tsx';
+import { confirmFarSite } from '../tagging/confirm-far-site.ts';
 import { confirmSerial } from '../tagging/confirm-serial.ts';
+import { SCAN_NOT_SENT, sendScanIfCorrected } from '../tagging/send-corrected-scan.ts';
 import { SerialMatches } from '../tagging/serial-matches.tsx';
 import { rememberForNext, type Start } from './form-start.ts';
 import { LocationField } from './location-field.tsx';
@@ -33,7 +36,8 @@ export function AssetForm({ opened, prefilled, lastLocation, scanId }: AssetForm
   const session = useSession();
   const timeZone = useSessionState(({ company }) => company.timeZone);
   const today = dateIn(timeZone, session.device.clock.now());
-  const { form, save } = useRecordForm(assetFormRules(today), {
+  const rules = assetFormRules(today);
+  const { form, save } = useRecordForm(rules, {
     api: session.api,
     opened,
     prefilled,
@@ -57,31 +61,40 @@ export function AssetForm({ opened, prefilled, lastLocation, scanId }: AssetForm
     }
   }, [suggested, getValues, resetField]);
 
-  async function saveUnlessTwin(onSaved: (asset: LitAsset) => Promise<void>): Promise<void> {
-    if (opened !== null || (await confirmSerial(session, getValues()))) await save(onSaved);
+  async function isReadyToSave(): Promise<boolean> {
+    if (opened !== null) return true;
+    const values = getValues();
+    if (!(await confirmSerial(session, values))) return false;
+    if (scan && !(await confirmFarSite(session, scan, values.locationId))) return false;
+
+    const isSent = await sendScanIfCorrected(session, scan, values.code);
+    if (!isSent) form.setError('root', { message: SCAN_NOT_SENT });
+    return isSent;
   }
 
   async function finish(asset: LitAsset): Promise<void> {
     try {
       if (opened === null) await rememberForNext(session, asset);
-      // The code may have been corrected, and then no asset will ever take the scanned one.
-      if (scan) await closeTag(session, scan.rawCode);
+      if (scan) await giveTagTo(session, scan.rawCode, asset.id);
     } finally {
       leave();
     }
   }
 
+  const attachProps = { form, rules, scan, onAttached: leave };
   return (
     <FormBody
       form={form}
-      save={saveUnlessTwin}
+      save={(onSaved) => save(onSaved, isReadyToSave)}
       keepReply={keepAsset}
       onSaved={(asset) => void finish(asset)}
     >
       <FormField control={control} name="code" label="Code" {...AS_PRINTED} />
-      {isFromScan && <AttachToExisting control={control} onAttached={leave} />}
+      {isFromScan && <AttachToExisting {...attachProps} />}
       <FormField control={control} name="name" label="Name" autoFocus={isFromScan} />
-      <LocationField control={control} spot={spot} isFromScan={isFromScan} last={lastLocation} />
+      <TagScanContext value={scan ?? null}>
+        <LocationField control={control} spot={spot} isFromScan={isFromScan} last={lastLocation} />
+      </TagScanContext>
       <FormField control={control} name="category" label="Category" placeholder="Optional" />
       <FormField
         control={control}
@@ -90,9 +103,7 @@ export function AssetForm({ opened, prefilled, lastLocation, scanId }: AssetForm
         placeholder="Optional"
         {...AS_PRINTED}
       />
-      {opened === null && !form.formState.isSubmitting && (
-        <SerialMatches control={control} onAttached={leave} />
-      )}
+      {opened === null && !form.formState.isSubmitting && <SerialMatches {...attachProps} />}
       <SwitchField control={control} name="working" label="Working" />
       <PurchaseFields control={control} today={today} />
     </FormBody>

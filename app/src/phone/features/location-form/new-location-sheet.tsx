@@ -7,6 +7,7 @@ import { keepLocation } from '../../store/keep-replies.ts';
 import { FormSheet } from '../forms/form-sheet.tsx';
 import { AccountField } from './account-field.tsx';
 import { LocationFields } from './location-fields.tsx';
+import { useScannedPoint } from './tag-scan-context.ts';
 
 interface NewLocationSheetProps {
   onSaved: (location: NamedLocation) => void;
@@ -15,7 +16,12 @@ interface NewLocationSheetProps {
 
 export function NewLocationSheet(props: NewLocationSheetProps): ReactNode {
   const { api } = useSession();
-  const { form, save } = useRecordForm(locationFormRules, { api, opened: null });
+  const scannedPoint = useScannedPoint();
+  const { form, save } = useRecordForm(locationFormRules, {
+    api,
+    opened: null,
+    prefilled: scannedPoint ?? {},
+  });
 
   return (
     <FormSheet
@@ -27,7 +33,7 @@ export function NewLocationSheet(props: NewLocationSheetProps): ReactNode {
       {...props}
     >
       <AccountField control={form.control} />
-      <LocationFields control={form.control} />
+      <LocationFields control={form.control} scannedPoint={scannedPoint} />
     </FormSheet>
   );
 }

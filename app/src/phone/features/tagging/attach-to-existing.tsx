@@ -13,9 +13,9 @@ import { SearchSheet } from '../forms/search-sheet.tsx';
 import { useAttachTag, type AttachProps } from './use-attach-tag.ts';
 
 export function AttachToExisting(props: AttachProps): ReactNode {
-  const { ask, attachTo, isAttaching, problem } = useAttachTag(props);
+  const { attachTo, isAttaching, problem } = useAttachTag(props);
   const [isPicking, setIsPicking] = useState(false);
-  const locationId = useWatch({ control: props.control, name: 'locationId' });
+  const locationId = useWatch({ control: props.form.control, name: 'locationId' });
 
   /** The site's own come first: a machine that lost its sticker is most likely one of them. */
   async function search(session: Session, text: string, limit: number): Promise<LitAsset[]> {
@@ -28,9 +28,7 @@ export function AttachToExisting(props: AttachProps): ReactNode {
   }
 
   async function pick(asset: LitAsset): Promise<void> {
-    if (!(await ask(asset))) return;
-    setIsPicking(false);
-    attachTo(asset);
+    if (await attachTo(asset)) setIsPicking(false);
   }
 
   return (

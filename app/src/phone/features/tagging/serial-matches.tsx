@@ -1,4 +1,3 @@
-import type { LitAsset } from '@tracking/domain/schemas/asset';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useLocalQuery } from '../../hooks/use-local-query.ts';
@@ -10,16 +9,12 @@ import { useAttachTag, type AttachProps } from './use-attach-tag.ts';
 
 /** Points out assets that have the typed serial, so that an imported machine gets no twin. */
 export function SerialMatches(props: AttachProps): ReactNode {
-  const { ask, attachTo, isAttaching, problem } = useAttachTag(props);
-  const serial = useWatch({ control: props.control, name: 'serial' }) ?? '';
-  const hasTag = useWatch({ control: props.control, name: 'code' }).trim() !== '';
+  const { attachTo, isAttaching, problem } = useAttachTag(props);
+  const serial = useWatch({ control: props.form.control, name: 'serial' }) ?? '';
+  const hasTag = useWatch({ control: props.form.control, name: 'code' }).trim() !== '';
   const { data: matches = [] } = useLocalQuery(['serialMatches', serial], (session) =>
     listBySerial(session, serial),
   );
-
-  async function choose(asset: LitAsset): Promise<void> {
-    if (await ask(asset)) attachTo(asset);
-  }
 
   return (
     <>
@@ -35,7 +30,7 @@ export function SerialMatches(props: AttachProps): ReactNode {
               label="Attach the tag to it"
               variant="plain"
               busy={isAttaching}
-              onPress={() => void choose(asset)}
+              onPress={() => void attachTo(asset)}
             />
           )}
         </Notice>

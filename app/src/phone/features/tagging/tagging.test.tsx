@@ -45,7 +45,7 @@ test('NEW-01 at an unheard-of customer ends as one green asset, one scan and a p
   await phone.tap('Save account');
   await screen.findByRole('button', { name: 'Account: Pier Diner' });
   await phone.tap('Save location');
-  await screen.findByText('Saving sets its pin to where the tag was scanned.');
+  await screen.findByText('0 m from where the tag was scanned.');
   await phone.saveForm();
 
   expect(await admin.list('/assets')).toMatchObject([

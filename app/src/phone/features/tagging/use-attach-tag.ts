@@ -1,56 +1,104 @@
 import { useMutation } from '@tanstack/react-query';
 import type { LitAsset } from '@tracking/domain/schemas/asset';
-import { useWatch } from 'react-hook-form';
+import type { NewScan } from '@tracking/domain/schemas/scan';
+import { useState } from 'react';
 import { failureOf } from '../../../common/api-failure.ts';
-import type { AssetControl } from '../../../common/asset-form.ts';
+import type { AssetField, AssetValues } from '../../../common/asset-form.ts';
+import { attachTag } from '../../../common/attach-tag.ts';
+import { fieldNoun } from '../../../common/clash-words.ts';
+import type { FormRules, RecordForm } from '../../../common/use-record-form.ts';
 import { useSession } from '../../hooks/use-session.ts';
+import { getLocation } from '../../store/cache/read-locations.ts';
 import { keepAsset } from '../../store/keep-replies.ts';
-import { placeName } from '../../ui/place-name.ts';
+import { giveTagTo } from '../../store/queue/unknown-tags.ts';
+import type { Session } from '../../store/session.ts';
+import { attachQuestion } from './attach-question.ts';
+import { enteredValues } from './entered-values.ts';
+import { SCAN_NOT_SENT, sendScanIfCorrected } from './send-corrected-scan.ts';
 
 export interface AttachProps {
-  /** Of the form that holds the tag's code. */
-  control: AssetControl;
+  /** The new asset's form, which holds the tag's code. */
+  form: RecordForm<AssetValues, LitAsset>['form'];
+  rules: FormRules<AssetValues, LitAsset>;
+  /** The scan of the tag, unless its code was typed into the form. */
+  scan: NewScan | undefined;
   onAttached: () => void;
 }
 
 interface AttachTag {
-  /** True when the user agrees to replace the asset's code. */
-  ask: (asset: LitAsset) => Promise<boolean>;
-  attachTo: (asset: LitAsset) => void;
+  /** Asks, then starts the save. False when the user backs out. */
+  attachTo: (asset: LitAsset) => Promise<boolean>;
   isAttaching: boolean;
   problem: string | null;
 }
 
-/** Makes the form's code the new sticker of an asset that exists, which then takes its scans. */
-export function useAttachTag({ control, onAttached }: AttachProps): AttachTag {
-  const session = useSession();
-  const { api, device, refresh } = session;
-  const code = useWatch({ control, name: 'code' });
+interface Change {
+  seen: LitAsset;
+  changes: Partial<LitAsset>;
+}
 
-  function ask(asset: LitAsset): Promise<boolean> {
-    const site = placeName(asset.accountName, asset.locationName);
-    return device.confirm({
-      title: `Make ${code} the sticker of ${asset.name}?`,
-      message: `It stays assigned to ${site}. Its old code, ${asset.code}, will no longer find it.`,
-      confirmLabel: 'Replace code',
-    });
+/** Gives the form's code, and all else entered there, to an asset that exists. */
+export function useAttachTag({ form, rules, scan, onAttached }: AttachProps): AttachTag {
+  const session = useSession();
+  const [problem, setProblem] = useState<string | null>(null);
+  const { mutate, isPending } = useMutation({
+    mutationFn: save,
+    onError: (error) => setProblem(failureOf(error).message),
+  });
+
+  async function attachTo(asset: LitAsset): Promise<boolean> {
+    const changes = checkEntries(asset);
+    if (changes === null) return true;
+
+    const after = await withChanges(session, asset, changes);
+    const question = attachQuestion(asset, after, Object.keys(changes) as AssetField[]);
+    const isAgreed = await session.device.confirm(question);
+    if (isAgreed) mutate({ seen: asset, changes });
+    return isAgreed;
   }
 
-  async function attach(asset: LitAsset): Promise<void> {
-    // Only the code is sent, so taking the newest version undoes nothing, and a retry is harmless.
-    const path = `/assets/${asset.id}`;
-    const { data: latest } = await api.get<LitAsset>(path);
-    const { data: saved } = await api.put<LitAsset>(path, { code, version: latest.version });
-    await keepAsset(session, saved);
-    await refresh();
+  /** What the form's entries change in the asset. Null, with the problem shown, if one is invalid. */
+  function checkEntries(asset: LitAsset): Partial<LitAsset> | null {
+    const entered = enteredValues(form.getValues(), form.formState.defaultValues ?? {}, asset);
+    const checked = rules.schema.safeParse({ ...rules.valuesOf(asset), ...entered });
+    if (!checked.success) {
+      const faults = checked.error.issues.map(
+        ({ path, message }) => `Check the ${fieldNoun(String(path[0]))}. ${message}`,
+      );
+      setProblem(`Not attached. ${faults.join(' ')}`);
+      return null;
+    }
+    setProblem(null);
+    const fields = Object.keys(entered) as AssetField[];
+    const changed = fields.filter((field) => checked.data[field] !== asset[field]);
+    return Object.fromEntries(changed.map((field) => [field, checked.data[field]]));
+  }
+
+  async function save(change: Change): Promise<void> {
+    if (!(await sendScanIfCorrected(session, scan, form.getValues('code')))) {
+      setProblem(SCAN_NOT_SENT);
+      return;
+    }
+    const result = await attachTag(session.api, { ...change, unknownScanId: scan?.clientId });
+    // After a clash too, so that the next question names what would be replaced.
+    await keepAsset(session, result.asset);
+    if (result.outcome === 'clash') {
+      setProblem(result.message);
+      return;
+    }
+    if (scan) await giveTagTo(session, scan.rawCode, result.asset.id);
+    await session.refresh();
     onAttached();
   }
 
-  const { mutate, isPending, error } = useMutation({ mutationFn: attach });
-  return {
-    ask,
-    attachTo: mutate,
-    isAttaching: isPending,
-    problem: error && failureOf(error).message,
-  };
+  return { attachTo, isAttaching: isPending, problem };
+}
+
+async function withChanges(
+  session: Session,
+  asset: LitAsset,
+  changes: Partial<LitAsset>,
+): Promise<LitAsset> {
+  const { name, accountName } = await getLocation(session, changes.locationId ?? asset.locationId);
+  return { ...asset, ...changes, locationName: name, accountName };
 }

@@ -28,6 +28,15 @@ export async function closeTag(session: Session, code: string): Promise<void> {
   await session.showChanges();
 }
 
+/** Closes a tag whose code was corrected. Its scans then name the asset, as they do on the server. */
+export async function giveTagTo(session: Session, code: string, assetId: string): Promise<void> {
+  const { device, owner } = session;
+  const sql = `update scans set open_tag = null, scan = json_set(scan, '$.assetId', ?)
+    where ${OPEN} and open_tag = ?`;
+  await device.queueDb.write([[sql, [assetId, owner.serverUrl, owner.memberId, codeKey(code)]]]);
+  await session.showChanges();
+}
+
 /** For good, so that a tag does not come back when its asset is deleted or gets a new sticker. */
 export async function closeTakenTags({ queueDb, cacheDb }: Device, owner: Owner): Promise<void> {
   const open = await queueDb.read<{ key: string }>(
