@@ -54,7 +54,7 @@ export function AssetFacts({ match, position }: { match: Match; position: Positi
         />
       </View>
       {setsPin && (
-        <Notice tone="neutral" title={`Confirming sets the pin of ${site} to where you stand.`} />
+        <Notice tone="neutral" title={`Confirming sets the pin of ${site} to where you scanned.`} />
       )}
     </>
   );

@@ -89,7 +89,8 @@ function LoadedCard({
 
   return (
     <Card title={asset.name} code={asset.code} actions={actions} onClose={onClose}>
-      <AssetBadges asset={asset} />
+      {/* Last month's "In place" would read as a claim about today. */}
+      {scanId !== null && <AssetBadges asset={asset} />}
       <View style={styles.facts}>
         <Fact name="Assigned to" value={placeName(asset.accountName, asset.locationName)} />
         <Fact

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { companyWithOneAsset } from '../../../../../server/testing/companies.ts';
-import { metersNorthOf, PIN } from '../../../../../server/testing/values.ts';
+import { daysAgo, metersNorthOf, PIN } from '../../../../../server/testing/values.ts';
 import { phoneOf, type Phone } from '../../../../testing/phone.tsx';
 
 const WEEK_MS = 7 * 24 * 60 * 60_000;
@@ -239,6 +239,17 @@ describe("a row's card", () => {
       locationId: urn.locationId,
       status: 'yellow',
     });
+  });
+
+  test('does not call an unscanned asset in place because of an earlier scan', async () => {
+    const { admin, grinder, phone } = await visiting();
+    await admin.scan(grinder, { scannedAt: daysAgo(8) });
+    await phone.goOnline();
+
+    await phone.tap('To find: Grinder, GR-001');
+
+    await screen.findByLabelText(/^Last seen: .* ago/);
+    expect(screen.queryByLabelText('Green: In place')).toBeNull();
   });
 
   test('offers neither Confirm nor Move for an unscanned asset', async () => {
