@@ -32,11 +32,17 @@ export function keepAwake(): Stop {
   return () => void deactivateKeepAwake();
 }
 
-export function confirm({ title, message, confirmLabel }: Question): Promise<boolean> {
+export function confirm({
+  title,
+  message,
+  confirmLabel,
+  declineLabel,
+}: Question): Promise<boolean> {
+  const style = declineLabel === undefined ? 'destructive' : 'default';
   return new Promise((resolve) => {
     Alert.alert(title, message, [
-      { text: 'Cancel', style: 'cancel', onPress: () => resolve(false) },
-      { text: confirmLabel, style: 'destructive', onPress: () => resolve(true) },
+      { text: declineLabel ?? 'Cancel', style: 'cancel', onPress: () => resolve(false) },
+      { text: confirmLabel, style, onPress: () => resolve(true) },
     ]);
   });
 }

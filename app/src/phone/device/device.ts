@@ -28,7 +28,7 @@ export interface Device {
   /** Has the screen reader say this, if one is on. */
   announce: (words: string) => void;
   keepAwake: () => Stop;
-  /** Asks before something destructive. True when the user agrees. */
+  /** Asks a yes-or-no question. True when the user agrees. */
   confirm: (question: Question) => Promise<boolean>;
   openSettings: () => void;
   /** Hands over to the phone's own map app. */
@@ -95,6 +95,8 @@ export interface Question {
   title: string;
   message: string;
   confirmLabel: string;
+  /** For a question whose "no" is an answer too, and whose "yes" destroys nothing. */
+  declineLabel?: string;
 }
 
 export interface Destination extends MaybePoint {

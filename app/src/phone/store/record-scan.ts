@@ -14,7 +14,10 @@ export type ScanDraft = Omit<
 >;
 
 /** What the user chose to do with an asset. */
-export type Decision = Pick<ScanDraft, 'kind' | 'locationId' | 'working' | 'note'>;
+export type Decision = Pick<
+  ScanDraft,
+  'kind' | 'locationId' | 'visitedLocationId' | 'working' | 'note'
+>;
 
 export interface TimeAndPosition {
   scannedAt: Instant;

@@ -1,16 +1,14 @@
-import type { Asset } from '@tracking/domain/schemas/asset';
-import type { NewScan } from '@tracking/domain/schemas/scan';
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../../common/tokens.ts';
-import { useCan, useSession } from '../../hooks/use-session.ts';
-import { recordFollowUp } from '../../store/follow-up.ts';
+import { useCan } from '../../hooks/use-session.ts';
 import type { ScanOutcome } from '../../store/scan-outcomes.ts';
 import { Button } from '../../ui/button.tsx';
 import { usePalette } from '../../ui/theme.ts';
 import { OutcomeRow } from '../scanner/outcome-row.tsx';
-import { useRowSave } from '../scanner/use-row-save.tsx';
+import { ConfirmSite, couldSetPin } from './confirm-site.tsx';
+import { MoveHere } from './move-here.tsx';
 
 interface ScannedRowProps {
   outcome: ScanOutcome;
@@ -34,7 +32,12 @@ export function ScannedRow({ outcome, onPress }: ScannedRowProps): ReactNode {
       )}
       {outcome.verdict === 'elsewhere' && outcome.asset && canMove && (
         <View style={style}>
-          <MoveHere asset={outcome.asset} scan={outcome.scan} />
+          <MoveHere asset={outcome.asset} queued={outcome} />
+        </View>
+      )}
+      {outcome.asset && couldSetPin(outcome.asset, outcome.scan) && (
+        <View style={style}>
+          <ConfirmSite asset={outcome.asset} scan={outcome.scan} />
         </View>
       )}
     </View>
@@ -50,23 +53,6 @@ function AddAsset({ outcome: { scan } }: ScannedRowProps): ReactNode {
       variant="secondary"
       onPress={() => router.navigate({ pathname: '/asset-form', params })}
     />
-  );
-}
-
-function MoveHere({ asset, scan }: { asset: Asset; scan: NewScan }): ReactNode {
-  const session = useSession();
-  const { save, isBusy, failure } = useRowSave();
-  const { clientId: scanId, locationId } = scan;
-
-  function move(): void {
-    save(() => recordFollowUp(session, { asset, scanId }, { kind: 'move', locationId }));
-  }
-
-  return (
-    <>
-      {failure}
-      <Button label="Move here" variant="secondary" busy={isBusy} onPress={move} />
-    </>
   );
 }
 

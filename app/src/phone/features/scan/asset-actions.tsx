@@ -1,35 +1,42 @@
-import type { Point } from '@tracking/domain/distance';
+import { pointOf } from '@tracking/domain/distance';
 import type { Asset } from '@tracking/domain/schemas/asset';
+import type { NamedLocation } from '@tracking/domain/schemas/location';
 import { useState, type ReactNode } from 'react';
+import { useSession } from '../../hooks/use-session.ts';
+import type { Decision } from '../../store/record-scan.ts';
 import { Button, ButtonRow } from '../../ui/button.tsx';
 import { LocationPicker } from '../locations/location-picker.tsx';
+import { askAboutMove, type MoveOrigin } from './ask-about-move.ts';
 import { NonWorkingSheet } from './non-working-sheet.tsx';
 
 interface AssetActionsProps {
   asset: Asset;
-  /** Where the sticker was read, to list the nearest locations first. */
-  near: Point | null;
+  /** Null while the position is being found. A move waits for it, to tell if its target is far. */
+  origin: MoveOrigin | null;
   canMove: boolean;
   /** Says why the last save failed, if it did. */
   failure: ReactNode;
-  onMove: (location: { id: string }) => void;
+  onMove: (move: Decision) => void;
   onMarkNonWorking: (note: string | null) => void;
 }
 
 /** A card's Move and Mark non-working, each with its sheet. */
 export function AssetActions({
   asset,
-  near,
+  origin,
   canMove,
   failure,
   onMove,
   onMarkNonWorking,
 }: AssetActionsProps): ReactNode {
+  const session = useSession();
   const [sheet, setSheet] = useState<'move' | 'nonWorking' | null>(null);
 
-  function moveTo(location: { id: string }): void {
+  async function moveTo(location: NamedLocation): Promise<void> {
+    const move = origin && (await askAboutMove(session, origin, location));
+    if (move === null) return;
     setSheet(null);
-    onMove(location);
+    onMove(move);
   }
 
   return (
@@ -37,7 +44,13 @@ export function AssetActions({
       {failure}
       <ButtonRow>
         {canMove && (
-          <Button label="Move" variant="secondary" grows onPress={() => setSheet('move')} />
+          <Button
+            label="Move"
+            variant="secondary"
+            grows
+            busy={origin === null}
+            onPress={() => setSheet('move')}
+          />
         )}
         {asset.working && (
           <Button
@@ -51,9 +64,9 @@ export function AssetActions({
       {sheet === 'move' && (
         <LocationPicker
           title="Move to"
-          near={near}
+          near={origin && pointOf(origin.position)}
           exceptId={asset.locationId}
-          onPick={moveTo}
+          onPick={(location) => void moveTo(location)}
           onCancel={() => setSheet(null)}
         />
       )}

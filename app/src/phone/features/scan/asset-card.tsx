@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import type { Position } from '../../hooks/use-position.ts';
 import { useCan } from '../../hooks/use-session.ts';
+import { positionOf } from '../../store/fixes.ts';
 import type { Decision } from '../../store/record-scan.ts';
 import { Button } from '../../ui/button.tsx';
 import { NotSavedNotice } from '../scanner/scanner-notices.tsx';
@@ -28,6 +29,7 @@ export function AssetCard({
 }: AssetCardProps): ReactNode {
   const { asset } = match;
   const canMove = useCan('moveAssets');
+  const origin = { position: positionOf(position.fix), isOnVisit: false };
 
   function moveTo(location: { id: string }): void {
     onDecide({ kind: 'move', locationId: location.id });
@@ -37,10 +39,10 @@ export function AssetCard({
     <>
       <AssetActions
         asset={asset}
-        near={position.fix}
+        origin={position.isSearching ? null : origin}
         canMove={canMove}
         failure={hasSaveFailed && <NotSavedNotice />}
-        onMove={moveTo}
+        onMove={onDecide}
         onMarkNonWorking={(note) => onDecide({ kind: 'confirm', working: false, note })}
       />
       <Button label="Confirm" large onPress={() => onDecide({ kind: 'confirm' })} />

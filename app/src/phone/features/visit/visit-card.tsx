@@ -1,4 +1,3 @@
-import { pointOf } from '@tracking/domain/distance';
 import type { LitAsset } from '@tracking/domain/schemas/asset';
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
@@ -60,7 +59,8 @@ function LoadedCard({
 }: VisitCardProps & { asset: LitAsset }): ReactNode {
   const session = useSession();
   const canMove = useCan('moveAssets');
-  const scan = useOutcomes(scanId === null ? [] : [scanId]).data?.[0]?.scan;
+  const queued = useOutcomes(scanId === null ? [] : [scanId]).data?.[0];
+  const isLocated = queued !== undefined && queued.stage !== 'locating';
   const { save, failure } = useRowSave(onClose);
   const { lastScannedAt } = asset;
 
@@ -77,10 +77,10 @@ function LoadedCard({
     <>
       <AssetActions
         asset={asset}
-        near={scan ? pointOf(scan) : null}
+        origin={isLocated ? { position: queued.scan, isOnVisit: true } : null}
         canMove={canMove && scanId !== null}
         failure={failure}
-        onMove={(location) => followUp({ kind: 'move', locationId: location.id })}
+        onMove={followUp}
         onMarkNonWorking={markNonWorking}
       />
       <Button label="Back to visit" large onPress={onClose} />

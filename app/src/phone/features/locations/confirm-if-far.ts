@@ -1,0 +1,20 @@
+import { formatDistance, metersIfFar, type ScanPosition } from '@tracking/domain/distance';
+import type { NamedLocation } from '@tracking/domain/schemas/location';
+import type { Session } from '../../store/session.ts';
+import { placeName } from '../../ui/place-name.ts';
+
+/** Asks before a scan places an asset far from where it was made. True to go ahead. */
+export async function confirmIfFar(
+  session: Session,
+  scan: ScanPosition,
+  location: NamedLocation,
+): Promise<boolean> {
+  const distanceM = metersIfFar(scan, location, session.state.getState().company.radiusMeters);
+  if (distanceM === null) return true;
+
+  return session.device.confirm({
+    title: `Assign it to ${placeName(location.accountName, location.name)}?`,
+    message: `That is ${formatDistance(distanceM)} from where the tag was scanned. The asset will show as in place there.`,
+    confirmLabel: 'Assign anyway',
+  });
+}
