@@ -47,6 +47,8 @@ const FIELDS: Record<string, FieldWords> = {
   deleteReason: { label: 'Reason', describe: deleteReason },
   disposedOn: { label: 'Disposal date', describe: date },
   proceedsCents: { label: 'Proceeds', describe: money, unset: 'Not given' },
+  deleteNote: { label: 'Note' },
+  dismissedFind: { label: 'Scanned code', isEvent: true },
 
   customerNumber: { label: 'Customer number' },
   annualRevenueCents: { label: 'Annual revenue', describe: money, unset: 'Unknown' },

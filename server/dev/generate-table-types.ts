@@ -16,6 +16,11 @@ await runCommand(async () => {
       camelCase: true,
       // What the type parsers in database.ts give.
       typeMapping: { date: 'string', timestamptz: 'string', int8: 'number', numeric: 'number' },
+      customImports: { FormerCode: '@tracking/domain/schemas/asset' },
+      // It is written as JSON text, since pg would send an array as one of PostgreSQL's own.
+      overrides: {
+        columns: { 'assets.former_codes': 'ColumnType<FormerCode[], string | undefined, string>' },
+      },
       outFile: path.join(import.meta.dirname, '../src/db/tables.ts'),
     });
   } finally {

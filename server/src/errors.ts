@@ -61,6 +61,18 @@ export const errors = {
       'This login is active in another company, and must leave it to join this one.',
     ),
   assetDeleted: () => new ApiError(409, 'asset_deleted', 'This asset has been deleted.'),
+  assetNotDeleted: () =>
+    new ApiError(
+      409,
+      'asset_not_deleted',
+      'This asset is not deleted. Someone may have restored it.',
+    ),
+  restoredElsewhere: (place: string) =>
+    new ApiError(
+      409,
+      'asset_not_deleted',
+      `This asset has already been restored, and is assigned to ${place}. Nothing was changed.`,
+    ),
   staleEdit: () =>
     new ApiError(409, 'stale_edit', 'Someone changed this record after you opened it.'),
   fileTooLarge: (maxBytes: number) => {

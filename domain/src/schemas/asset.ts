@@ -5,6 +5,7 @@ import {
   cents,
   flag,
   id,
+  instant,
   optionalText,
   queryFlag,
   requiredText,
@@ -22,15 +23,21 @@ export const assetCents = cents(1e10);
 export const usefulLife = wholeNumber(1, 40);
 
 const deleteReason = z.enum(
-  ['mistake', 'sold', 'scrapped', 'lost', 'other'],
-  'Choose mistake, sold, scrapped, lost or other.',
+  ['mistake', 'sold', 'scrapped', 'lost', 'stolen', 'other'],
+  'Choose mistake, sold, scrapped, lost, stolen or other.',
 );
+
+/** A code that an asset gave up for another, in the form in which codes are compared. */
+const formerCodeSchema = z.object({ codeKey: z.string(), replacedAt: z.iso.datetime() });
+export type FormerCode = z.output<typeof formerCodeSchema>;
 
 /** An asset as it is stored, and as the phone keeps it. */
 export const assetSchema = trackingSchema.extend({
   id: z.guid(),
   version: z.int(),
   code: z.string(),
+  /** Oldest first. */
+  formerCodes: z.array(formerCodeSchema),
   name: z.string(),
   category: z.string().nullable(),
   serial: z.string().nullable(),
@@ -47,6 +54,8 @@ export const assetSchema = trackingSchema.extend({
   disposedOn: z.iso.date().nullable(),
   /** What its disposal brought in. Null when nobody said. */
   proceedsCents: z.int().nullable().optional(),
+  /** It may name a price, so it is absent wherever the proceeds are. */
+  deleteNote: z.string().nullable().optional(),
 });
 export type Asset = z.output<typeof assetSchema>;
 
@@ -60,6 +69,11 @@ export const litAssetSchema = assetSchema.extend({
   seenOnVisitTo: z.string().nullable(),
 });
 export type LitAsset = z.output<typeof litAssetSchema>;
+
+export const formerOwnerQuerySchema = z.object({ code: scannedCode });
+
+export const formerOwnerSchema = z.object({ asset: litAssetSchema.nullable() });
+export type FormerOwner = z.output<typeof formerOwnerSchema>;
 
 const witnessSchema = z.object({
   memberName: z.string().nullable(),
@@ -106,6 +120,7 @@ export const assetDeletionSchema = z.strictObject({
   deleteReason: deleteReason.optional(),
   disposedOn: calendarDate.optional(),
   proceedsCents: assetCents.nullable().optional(),
+  deleteNote: optionalText(500).optional(),
 });
 export type AssetDeletion = z.output<typeof assetDeletionSchema>;
 
@@ -113,6 +128,11 @@ export const disposalEditSchema = assetDeletionSchema.extend({ version });
 export type DisposalEdit = z.output<typeof disposalEditSchema>;
 
 export const assetRestorationSchema = assetFields.pick({ locationId: true }).partial();
+
+export const findDismissalSchema = z.object({
+  /** When the last scan that is being dismissed was made. */
+  seenAt: instant,
+});
 
 export const assetFilterSchema = z.object({
   q: text(200).optional(),

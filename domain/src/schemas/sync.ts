@@ -20,6 +20,8 @@ export const syncPageSchema = identitySchema.extend({
   locations: z.array(locationSchema),
   /** Assets deleted since the copy was started come too, with `deletedAt` set. */
   assets: z.array(assetSchema),
+  /** Those deleted before the copy was started. Their stickers may still turn up. */
+  deletedAssets: z.array(assetSchema),
   cursor: z.string(),
   hasMore: z.boolean(),
   /** The client's copy is void: it drops the copy, and this page starts a new one. */

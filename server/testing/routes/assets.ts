@@ -20,6 +20,10 @@ export const assets: Record<string, RouteCase> = {
     query: (fixture) => ({ ...page, ...assetFilter(fixture), status: 'green', sort: '-name' }),
   },
   'GET /assets/counts': { access: 'member', query: assetFilter },
+  'GET /assets/former-owner': {
+    access: 'member',
+    query: () => ({ code: 'BR-001' }),
+  },
   'GET /assets/:id': { access: 'member', record: ({ asset }) => asset },
   'GET /assets/:id/evidence': { access: 'member', record: ({ asset }) => asset },
   'POST /assets': {
@@ -46,7 +50,12 @@ export const assets: Record<string, RouteCase> = {
   'DELETE /assets/:id': {
     access: 'editAssets',
     record: ({ asset }) => asset,
-    body: () => ({ deleteReason: 'sold', disposedOn: '2026-01-15', proceedsCents: 5000 }),
+    body: () => ({
+      deleteReason: 'sold',
+      disposedOn: '2026-01-15',
+      proceedsCents: 5000,
+      deleteNote: 'To the tenant',
+    }),
     usesUpFixture: true,
   },
   'PUT /assets/:id/disposal': {
@@ -57,6 +66,7 @@ export const assets: Record<string, RouteCase> = {
       deleteReason: 'sold',
       disposedOn: '2026-01-15',
       proceedsCents: 5000,
+      deleteNote: 'To the tenant',
     }),
     usesUpFixture: true,
   },
@@ -65,5 +75,10 @@ export const assets: Record<string, RouteCase> = {
     record: ({ deletedAsset }) => deletedAsset,
     body: ({ location }) => ({ locationId: location.id }),
     usesUpFixture: true,
+  },
+  'POST /assets/:id/dismiss-find': {
+    access: 'administer',
+    record: ({ deletedAsset }) => deletedAsset,
+    body: () => ({ seenAt: '2026-01-15T09:00:00.000Z' }),
   },
 };

@@ -31,10 +31,11 @@ export function createLatestVersions(): LatestVersions {
     const accounts = page.accounts.filter((account) => !isOutdated(account));
     const locations = page.locations.filter((location) => !isOutdated(location));
     const assets = page.assets.filter((asset) => !isOutdated(asset));
-    for (const asset of assets) {
+    const deletedAssets = page.deletedAssets.filter((asset) => !isOutdated(asset));
+    for (const asset of [...assets, ...deletedAssets]) {
       if (asset.deletedAt !== null) note(asset);
     }
-    return { ...page, accounts, locations, assets };
+    return { ...page, accounts, locations, assets, deletedAssets };
   }
 
   return { note, isOutdated, takePage };

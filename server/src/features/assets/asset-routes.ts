@@ -7,6 +7,9 @@ import {
   assetQuerySchema,
   assetRestorationSchema,
   disposalEditSchema,
+  findDismissalSchema,
+  formerOwnerQuerySchema,
+  formerOwnerSchema,
   litAssetSchema,
   newAssetSchema,
   statusCountsSchema,
@@ -18,10 +21,12 @@ import { writeCompany } from '../../db/write.ts';
 import type { Caller } from '../../http/access.ts';
 import type { Api } from '../../http/api.ts';
 import type { Services } from '../../services.ts';
+import { dismissFind } from '../finds/decide-finds.ts';
 import { countByStatus } from './count-assets.ts';
 import { createAsset } from './create-asset.ts';
 import { deleteAsset, editDisposal, restoreAsset } from './delete-asset.ts';
 import { editAsset } from './edit-asset.ts';
+import { findFormerOwner } from './former-owners.ts';
 import { listAssets } from './list-assets.ts';
 import { moveAssets } from './move-assets.ts';
 import { getAsset } from './read-assets.ts';
@@ -52,6 +57,18 @@ export function assetRoutes(api: Api, services: Services): void {
       response: { 200: statusCountsSchema },
     },
     handler: ({ caller, query }) => countByStatus(db, caller.member, limitsFor(caller), query),
+  });
+
+  api.get('/assets/former-owner', {
+    config: { access: 'member' },
+    schema: {
+      summary: 'Find the asset that a free code was last on',
+      querystring: formerOwnerQuerySchema,
+      response: { 200: formerOwnerSchema },
+    },
+    handler: async ({ caller, query }) => ({
+      asset: await findFormerOwner(db, caller.member, limitsFor(caller), query.code),
+    }),
   });
 
   api.get('/assets/:id', {
@@ -150,5 +167,20 @@ export function assetRoutes(api: Api, services: Services): void {
         await restoreAsset(write, params.id, body?.locationId);
         return getAsset(write.db, caller.member, limitsFor(caller), params.id);
       }),
+  });
+
+  api.post('/assets/:id/dismiss-find', {
+    config: { access: 'administer' },
+    schema: {
+      summary: 'Keep a lost or stolen asset written off, though it was scanned again',
+      params: idParams,
+      body: findDismissalSchema,
+    },
+    handler: async ({ caller, params, body }, reply) => {
+      await writeCompany(services, caller.member, (write) =>
+        dismissFind(write, params.id, body.seenAt),
+      );
+      return reply.status(204).send();
+    },
   });
 }

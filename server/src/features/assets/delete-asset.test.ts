@@ -1,3 +1,4 @@
+import type { AssetDeletion, LitAsset } from '@tracking/domain/schemas/asset';
 import { expect, test } from 'vitest';
 import { companyWithOneAsset } from '../../../testing/companies.ts';
 
@@ -60,4 +61,64 @@ test('an asset of a former customer can be restored to another location', async 
   await admin.call('POST', `/assets/${asset.id}/restore`, { locationId: depot.id });
 
   expect(await admin.read(asset)).toMatchObject({ deletedAt: null, locationId: depot.id });
+});
+
+test('a restore that is sent again succeeds', async () => {
+  const { admin, asset, location } = await companyWithOneAsset();
+  await admin.call('DELETE', `/assets/${asset.id}`);
+  const restore = () =>
+    admin.attempt('POST', `/assets/${asset.id}/restore`, { locationId: location.id });
+  await restore();
+
+  expect(await restore()).toMatchObject({ status: 200 });
+});
+
+test('a restore is refused, naming the place, when someone restored the asset elsewhere', async () => {
+  const { admin, asset, location } = await companyWithOneAsset();
+  const depot = await admin.addLocation({ name: 'North depot' });
+  await admin.call('DELETE', `/assets/${asset.id}`);
+  await admin.call('POST', `/assets/${asset.id}/restore`, { locationId: depot.id });
+
+  const restore = admin.call('POST', `/assets/${asset.id}/restore`, { locationId: location.id });
+
+  await expect(restore).rejects.toThrow('North depot');
+});
+
+async function companyWithStolenAsset() {
+  const company = await companyWithOneAsset();
+  const theft = { deleteReason: 'stolen', deleteNote: 'Police report 114' };
+  const asset = await company.admin.call<LitAsset>('DELETE', `/assets/${company.asset.id}`, theft);
+  const correct = (changes: AssetDeletion) =>
+    company.admin.call('PUT', `/assets/${asset.id}/disposal`, {
+      ...changes,
+      version: asset.version,
+    });
+  return { ...company, asset, correct };
+}
+
+test("a write-off's note stays when its reason is corrected", async () => {
+  const { correct } = await companyWithStolenAsset();
+
+  expect(await correct({ deleteReason: 'lost' })).toMatchObject({
+    deleteNote: 'Police report 114',
+  });
+});
+
+test('a corrected note is in the change log', async () => {
+  const { admin, asset, correct } = await companyWithStolenAsset();
+
+  await correct({ deleteNote: 'Police report 141' });
+
+  const [latest] = await admin.list(`/changes?recordId=${asset.id}`);
+  expect(latest).toMatchObject({
+    fields: { deleteNote: { from: 'Police report 114', to: 'Police report 141' } },
+  });
+});
+
+test("a restored asset loses its write-off's note", async () => {
+  const { admin, asset } = await companyWithStolenAsset();
+
+  await admin.call('POST', `/assets/${asset.id}/restore`);
+
+  expect(await admin.read(asset)).toMatchObject({ deleteNote: null });
 });

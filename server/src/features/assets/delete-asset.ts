@@ -1,18 +1,21 @@
 import { checkDisposalDate } from '@tracking/domain/asset-figures';
+import { fullPlaceName } from '@tracking/domain/place-name';
 import type { Asset, AssetDeletion, DisposalEdit } from '@tracking/domain/schemas/asset';
 import type { Company } from '@tracking/domain/schemas/company';
 import { dateIn, type CalendarDate } from '@tracking/domain/time';
 import { logChanges } from '../../db/change-log.ts';
 import { changesOf } from '../../db/edits.ts';
+import { nameOf } from '../../db/names.ts';
 import type { ChangeAction } from '../../db/tables.ts';
 import { nextVersion, type Write } from '../../db/write.ts';
 import { errors, refuseIfAny } from '../../errors.ts';
+import { closeFinds } from '../finds/decide-finds.ts';
 import { requireActive } from '../locations/active.ts';
 import { adoptUnknownScans } from '../tracking/adopt-unknown-scans.ts';
 import { reassignAssets } from '../tracking/reassign-assets.ts';
 import { getStoredAsset } from './read-assets.ts';
 
-type Disposal = Pick<Asset, 'deleteReason' | 'disposedOn' | 'proceedsCents'>;
+type Disposal = Pick<Asset, 'deleteReason' | 'disposedOn' | 'proceedsCents' | 'deleteNote'>;
 type Deletion = Disposal & Pick<Asset, 'deletedAt'>;
 
 const NOT_DELETED: Deletion = {
@@ -20,6 +23,7 @@ const NOT_DELETED: Deletion = {
   deleteReason: null,
   disposedOn: null,
   proceedsCents: null,
+  deleteNote: null,
 };
 
 /** The history stays, and the code becomes free. */
@@ -44,10 +48,10 @@ export async function editDisposal(
   edit: DisposalEdit,
 ): Promise<void> {
   const asset = await getStoredAsset(write, id);
-  const { deletedAt, deleteReason, disposedOn, proceedsCents } = asset;
-  if (deleteReason === null) throw errors.conflict('deleteReason', 'This asset is not deleted.');
+  const { deletedAt, deleteReason, disposedOn, proceedsCents, deleteNote } = asset;
+  if (deleteReason === null) throw errors.assetNotDeleted();
 
-  const stored = { deleteReason, disposedOn: disposedOn ?? undefined, proceedsCents };
+  const stored = { deleteReason, disposedOn: disposedOn ?? undefined, proceedsCents, deleteNote };
   const corrected = { ...stored, ...changesOf(asset, edit) };
   const disposal = disposalOf(asset, corrected, dateIn(company.timeZone, write.now));
   await saveDeletion(write, 'edited', asset, { deletedAt, ...disposal });
@@ -56,7 +60,8 @@ export async function editDisposal(
 /** It goes back to where it was, unless another location is given. */
 export async function restoreAsset(write: Write, id: string, locationId?: string): Promise<void> {
   const asset = await getStoredAsset(write, id);
-  if (asset.deletedAt === null) return;
+  if (asset.deletedAt === null) return requireAssignedTo(write, asset, locationId);
+  await requireFreeCode(write, asset.codeKey);
 
   if (locationId === undefined || locationId === asset.locationId) {
     await requireActive(write, 'location', asset.locationId);
@@ -64,16 +69,51 @@ export async function restoreAsset(write: Write, id: string, locationId?: string
     await reassignAssets(write, [id], locationId, write.now);
   }
   await saveDeletion(write, 'restored', asset, NOT_DELETED);
+  await closeFinds(write, id, asset.codeKey);
   await adoptUnknownScans(write, id, asset.code);
 }
 
+/** A restore that is sent again succeeds. One that someone else overtook must not seem to. */
+async function requireAssignedTo(write: Write, asset: Asset, locationId?: string): Promise<void> {
+  if (locationId === undefined || locationId === asset.locationId) return;
+  const { accountName, name } = await write.db
+    .selectFrom('locations')
+    .select(['name', nameOf('accounts', write.companyId, 'locations.accountId').as('accountName')])
+    .where('companyId', '=', write.companyId)
+    .where('id', '=', asset.locationId)
+    .executeTakeFirstOrThrow();
+  throw errors.restoredElsewhere(fullPlaceName(accountName, name));
+}
+
+async function requireFreeCode(write: Write, key: string): Promise<void> {
+  const other = await write.db
+    .selectFrom('assets')
+    .select('name')
+    .where('companyId', '=', write.companyId)
+    .where('codeKey', '=', key)
+    .where('deletedAt', 'is', null)
+    .executeTakeFirst();
+  if (other === undefined) return;
+  throw errors.conflict(
+    'code',
+    `Another asset has this code. First give ${other.name} a new one or, if it is the same machine, delete it as entered by mistake.`,
+  );
+}
+
 function disposalOf(asset: Asset, deletion: AssetDeletion, today: CalendarDate): Disposal {
-  const { deleteReason = 'other', disposedOn = today, proceedsCents = null } = deletion;
+  const {
+    deleteReason = 'other',
+    disposedOn = today,
+    proceedsCents = null,
+    deleteNote = null,
+  } = deletion;
   // What was entered by mistake was never held, so it is not disposed of either.
-  if (deleteReason === 'mistake') return { deleteReason, disposedOn: null, proceedsCents: null };
+  if (deleteReason === 'mistake') {
+    return { deleteReason, disposedOn: null, proceedsCents: null, deleteNote };
+  }
 
   refuseIfAny(checkDisposalDate(disposedOn, asset.purchaseDate, today));
-  return { deleteReason, disposedOn, proceedsCents };
+  return { deleteReason, disposedOn, proceedsCents, deleteNote };
 }
 
 async function saveDeletion(

@@ -1,5 +1,6 @@
 import { checkAssetFigures } from '@tracking/domain/asset-figures';
 import { codeKey } from '@tracking/domain/code';
+import { formerCodesAfter } from '@tracking/domain/former-codes';
 import type { Asset, AssetEdit } from '@tracking/domain/schemas/asset';
 import type { Identity } from '@tracking/domain/schemas/auth';
 import { assetSearchText } from '@tracking/domain/search';
@@ -59,6 +60,7 @@ async function saveChanges(
   await write.db
     .updateTable('assets')
     .set({ ...changes, codeKey: codeKey(after.code), searchText: assetSearchText(after) })
+    .set({ formerCodes: JSON.stringify(formerCodesAfter(before, after.code, write.now)) })
     .set({ version: nextVersion, changeSeq: write.seq })
     .$if(changes.working !== undefined, (update) =>
       update.set({ workingSetAt: write.now, workingSetByScanId: null }),

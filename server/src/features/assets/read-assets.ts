@@ -19,11 +19,11 @@ export function selectAssets(db: Database, member: Member): AssetsQuery {
   return db
     .selectFrom('assets')
     .select(['assets.id', 'assets.version', 'assets.name', 'assets.createdAt'])
-    .select(['code', 'category', 'serial', 'purchaseDate', 'usefulLifeYears'])
+    .select(['code', 'formerCodes', 'category', 'serial', 'purchaseDate', 'usefulLifeYears'])
     .select(['deletedAt', 'deleteReason', 'disposedOn'])
     .select(TRACKING_COLUMNS)
     .$if(can(member, 'seeCost'), (query) =>
-      query.select(['costCents', 'salvageCents', 'proceedsCents']),
+      query.select(['costCents', 'salvageCents', 'proceedsCents', 'deleteNote']),
     )
     .$if(can(member, 'administer'), (query) => query.select('useTaxPaid'))
     .where('assets.companyId', '=', member.companyId);

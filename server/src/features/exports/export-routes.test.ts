@@ -66,6 +66,16 @@ test('a deleted asset says what became of it', async () => {
   expect(rows).toMatchObject([{ Code: 'BR-001', Reason: 'Entered by mistake' }]);
 });
 
+test('a stolen asset is exported with the note of its write-off', async () => {
+  const { admin, asset } = await companyWithOneAsset();
+  const theft = { deleteReason: 'stolen', deleteNote: 'Police report 114' };
+  await admin.call('DELETE', `/assets/${asset.id}`, theft);
+
+  const rows = await csvRowsAt(admin, '/exports/assets?deleted=true');
+
+  expect(rows).toMatchObject([{ Reason: 'Stolen', 'Deletion note': 'Police report 114' }]);
+});
+
 test.each([
   [35_050, '350.50'],
   [null, ''],

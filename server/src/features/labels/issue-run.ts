@@ -1,4 +1,3 @@
-import { codeKey } from '@tracking/domain/code';
 import {
   HIGHEST_LABEL_NUMBER,
   LABEL_NUMBERS_SKIPPED_BY_RESTORE,
@@ -80,16 +79,12 @@ async function knownKeys({ db, companyId }: Write, prefix: string): Promise<stri
   return keys ?? [];
 }
 
-/** Only the change log remembers a code that an asset has given up for another. */
 async function replacedKeys({ db, companyId }: Write): Promise<string[]> {
-  const oldCode = sql<string>`fields -> 'code' ->> 'from'`;
-  const changes = await db
-    .selectFrom('changes')
-    .select(oldCode.as('code'))
+  const assets = await db
+    .selectFrom('assets')
+    .select('formerCodes')
     .where('companyId', '=', companyId)
-    .where('recordType', '=', 'asset')
-    .where('action', '<>', 'created')
-    .where(oldCode, 'is not', null)
+    .where(sql<boolean>`former_codes <> '[]'`)
     .execute();
-  return changes.map(({ code }) => codeKey(code));
+  return assets.flatMap((asset) => asset.formerCodes).map((former) => former.codeKey);
 }

@@ -80,6 +80,28 @@ test('a first download leaves out an asset that was deleted before it', async ()
   expect(await copyKeptBy(scanner).readPage()).toMatchObject({ assets: [] });
 });
 
+test('a first download lists the assets deleted before it apart, across pages', async () => {
+  const { admin, scanner, asset, location } = await companyWithOneAsset();
+  await admin.call('DELETE', `/assets/${asset.id}`, { deleteReason: 'lost' });
+  await admin.addAsset(location);
+
+  // The account, the two locations and the deleted asset fill the first page.
+  expect(await copyKeptBy(scanner, 4).readPage()).toMatchObject({
+    deletedAssets: [{ code: asset.code, deleteReason: 'lost' }],
+    hasMore: true,
+  });
+});
+
+test("a scanner's copy holds neither the proceeds of a sale nor its note", async () => {
+  const { admin, scanner, asset } = await companyWithOneAsset();
+  const sale = { deleteReason: 'sold', proceedsCents: 85_000, deleteNote: 'Paid in cash' };
+  await admin.call('DELETE', `/assets/${asset.id}`, sale);
+
+  const page = await copyKeptBy(scanner).readPage();
+
+  expect(JSON.stringify(page)).not.toMatch(/Cents|cash/);
+});
+
 test('a deletion arrives during a first download that has already given the asset', async () => {
   const { admin, scanner, asset } = await companyWithOneAsset();
   // The account, the two locations and the asset fill the first page.

@@ -1,6 +1,8 @@
+import type { Asset } from '@tracking/domain/schemas/asset';
 import type { Member } from '@tracking/domain/schemas/member';
 import type { SyncPage, SyncQuery } from '@tracking/domain/schemas/sync';
 import { sql, type RawBuilder } from 'kysely';
+import { anyOf } from '../../db/conditions.ts';
 import type { Database } from '../../db/database.ts';
 import { keepPlan } from '../../db/keep-plan.ts';
 import { encodeCursor } from '../../http/cursor.ts';
@@ -14,12 +16,12 @@ type Changes = Omit<SyncPage, 'member' | 'company' | 'serverTime'>;
 type Table = 'accounts' | 'locations' | 'assets';
 
 interface ChangedRows {
-  rows: Pick<SyncPage, Table>;
+  rows: Pick<SyncPage, Table | 'deletedAssets'>;
   /** Where each table's next page starts. */
   positions: Record<Table, Position>;
 }
 
-const NO_ROWS: ChangedRows['rows'] = { accounts: [], locations: [], assets: [] };
+const NO_ROWS: ChangedRows['rows'] = { accounts: [], locations: [], assets: [], deletedAssets: [] };
 const CHANGE_ORDER = sql`change_seq, id`;
 
 export async function readChanges(
@@ -41,7 +43,7 @@ export async function readChanges(
   }
 
   const { rows, positions } = await readChangedRows(db, member, cursor, limit);
-  const hasMore = rows.accounts.length + rows.locations.length + rows.assets.length === limit;
+  const hasMore = Object.values(rows).flat().length === limit;
   const next: SyncCursor = {
     ...cursor,
     ...positions,
@@ -75,7 +77,6 @@ async function readChangedRows(
       .execute();
     const assets = await selectAssets(db, member)
       .where(changedAfter(cursor.assets))
-      .where((eb) => eb('deletedAt', 'is', null).or('changeSeq', '>', cursor.startedAt))
       .orderBy(CHANGE_ORDER)
       .limit(limit - accounts.length - locations.length)
       .execute();
@@ -91,8 +92,33 @@ async function readChangedRows(
       locations: await positionAfter('locations'),
       assets: await positionAfter('assets'),
     };
-    return { rows, positions };
+    const splitAssets = await setApartDeleted(db, member.companyId, assets, cursor.startedAt);
+    return { rows: { accounts, locations, ...splitAssets }, positions };
   });
+}
+
+/** A copy never held what was deleted before it was started, so those assets come in their own list. */
+async function setApartDeleted(
+  db: Database,
+  companyId: string,
+  assets: Asset[],
+  startedAt: number,
+): Promise<Pick<SyncPage, 'assets' | 'deletedAssets'>> {
+  const deletedIds = assets.filter((asset) => asset.deletedAt !== null).map((asset) => asset.id);
+  if (deletedIds.length === 0) return { assets, deletedAssets: [] };
+
+  const earlier = await db
+    .selectFrom('assets')
+    .select('id')
+    .where('companyId', '=', companyId)
+    .where('id', '=', anyOf(deletedIds))
+    .where('changeSeq', '<=', startedAt)
+    .execute();
+  const earlierIds = new Set(earlier.map((asset) => asset.id));
+  return {
+    assets: assets.filter((asset) => !earlierIds.has(asset.id)),
+    deletedAssets: assets.filter((asset) => earlierIds.has(asset.id)),
+  };
 }
 
 function changedAfter({ changeSeq, id }: Position): RawBuilder<boolean> {

@@ -88,4 +88,13 @@ export const cacheMigrations: Migration[] = [
       accuracy_m, is_from_visit_elsewhere, created_ms
     )`,
   ],
+  [
+    // A row for each code that an asset gave up or was deleted with, holding the asset's JSON.
+    'create table former_codes (code_key text not null, asset_id text not null, record text not null)',
+    'create index former_codes_by_code on former_codes (code_key)',
+    'create index former_codes_by_asset on former_codes (asset_id)',
+    // Only a new copy fills the table. The server starts one for this cursor, which encodes `{}`.
+    // Until then the phone keeps its lists.
+    `update saved_values set value = '"e30"' where name = 'cursor'`,
+  ],
 ];

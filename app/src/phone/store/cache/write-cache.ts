@@ -6,6 +6,7 @@ import type { SyncPage } from '@tracking/domain/schemas/sync';
 import { accountSearchText, assetSearchText, locationSearchText } from '@tracking/domain/search';
 import type { Instant } from '@tracking/domain/time';
 import type { Sql, SqlValue, Statement } from '../../device/sql.ts';
+import { formerCodeStatements } from './former-codes.ts';
 import { valueStatement } from './saved-values.ts';
 
 /** Values by the name of their column. */
@@ -17,6 +18,7 @@ export type Table = 'accounts' | 'locations' | 'assets';
 export type Records = Pick<SyncPage, Table>;
 
 const DELETE_LISTS: Statement[] = [
+  ['delete from former_codes'],
   ['delete from assets'],
   ['delete from locations'],
   ['delete from accounts'],
@@ -39,7 +41,7 @@ export async function sizeLogFor(db: Sql, page: SyncPage): Promise<void> {
 export async function savePage(db: Sql, page: SyncPage, updatedAt: Instant | null): Promise<void> {
   await db.write([
     ...(page.reset ? DELETE_LISTS : []),
-    ...recordStatements(page),
+    ...recordStatements({ ...page, assets: [...page.assets, ...page.deletedAssets] }),
     valueStatement('identity', { member: page.member, company: page.company }),
     valueStatement('cursor', page.cursor),
     valueStatement('updatedAt', updatedAt),
@@ -56,6 +58,7 @@ function recordStatements({ accounts, locations, assets }: Records): Statement[]
     ...upsert('locations', locations.map(locationRow)),
     ...upsert('assets', assets.filter((asset) => asset.deletedAt === null).map(assetRow)),
     deleteAssets(assets.filter((asset) => asset.deletedAt !== null)),
+    ...formerCodeStatements(assets),
   ];
 }
 

@@ -29,6 +29,7 @@ const DELETION: Column<LitAsset>[] = [
   text('Reason', ({ deleteReason }) => deleteReason && describeDeletion(deleteReason)),
   date('Disposal date', (asset) => asset.disposedOn),
   money('Proceeds', (asset) => asset.proceedsCents),
+  text('Deletion note', (asset) => asset.deleteNote),
 ];
 
 const IDLE_ASSET: Column<IdleAsset>[] = [
