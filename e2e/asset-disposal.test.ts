@@ -3,7 +3,7 @@ import type { AssetDeletion } from '@tracking/domain/schemas/asset';
 import { companyWithOneAsset } from '../server/testing/companies.ts';
 import { openAssetAs, panel } from './support/asset-page.ts';
 import { axeFindings } from './support/axe.ts';
-import { button, fact } from './support/office.ts';
+import { button, fact, openAs } from './support/office.ts';
 import { test } from './support/test.ts';
 
 const FIGURES = { purchaseDate: '2025-01-10', costCents: 120_000, usefulLifeYears: 2 };
@@ -79,6 +79,67 @@ test("a correction keeps someone else's that was made meanwhile", async ({ page 
 
   await expect(page.getByLabel('Disposal date')).toHaveValue('2025-12-01');
   await expect(page.getByLabel('Proceeds')).toHaveValue('40');
+});
+
+test("a write-off's note is shown, and can be corrected", async ({ page }) => {
+  await openDisposal(page, { deleteReason: 'stolen', deleteNote: 'Police report 114' });
+
+  await button(page, 'Correct disposal').click();
+  await page.getByRole('textbox', { name: 'Note' }).fill('Police report 141');
+  await button(page, 'Save').click();
+
+  await expect(fact(page, 'Note')).toHaveText('Police report 141');
+});
+
+/** A colleague writes the asset off as lost while the sale is being typed. */
+async function sellTooLate(page: Page) {
+  const { admin, asset } = await companyWithOneAsset();
+  await openAssetAs(page, await admin.addEditor(), asset);
+  await button(page, 'Delete').click();
+  await page.getByLabel('Why is it being deleted?').selectOption('Sold');
+  await page.getByLabel('Proceeds').fill('850');
+  await admin.call('DELETE', `/assets/${asset.id}`, { deleteReason: 'lost' });
+  await button(page, 'Delete asset').click();
+}
+
+test('the second to delete an asset is told what the first recorded', async ({ page }) => {
+  await sellTooLate(page);
+
+  await expect(page.getByRole('dialog').getByRole('alert')).toContainText('written off as lost');
+  await expect(page.getByLabel('Proceeds')).toHaveValue('850');
+});
+
+test('the second to delete an asset can replace what the first recorded', async ({ page }) => {
+  await sellTooLate(page);
+
+  await button(page, 'Replace with mine').click();
+
+  await expect(fact(page, 'Proceeds')).toHaveText('$850.00');
+});
+
+async function startAddingWithLostCode(page: Page) {
+  const { admin, asset } = await companyWithDisposal({ deleteReason: 'lost' });
+  await openAs(page, admin, '/equipment');
+  await button(page, 'New asset').first().click();
+  await page.getByRole('dialog').getByLabel('Code').fill(asset.code);
+}
+
+test("the form for a new asset says that its code is a written-off asset's", async ({ page }) => {
+  await startAddingWithLostCode(page);
+
+  await expect(page.getByRole('note')).toContainText(
+    'This code was on Brewer. It was written off as lost on Jun 30, 2025.',
+  );
+});
+
+test('the written-off asset can be restored from that form', async ({ page }) => {
+  await startAddingWithLostCode(page);
+
+  await button(page, 'Restore it…').click();
+  await button(page, 'Restore asset').click();
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(page.getByRole('link', { name: 'Brewer' })).toBeVisible();
 });
 
 test('a member who may only scan sees no figure of a disposal, and cannot correct it', async ({

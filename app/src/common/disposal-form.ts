@@ -14,6 +14,7 @@ export interface DisposalValues {
   deleteReason: DeleteReason;
   disposedOn: CalendarDate;
   proceedsCents: string;
+  deleteNote: string | null;
 }
 
 /** Whoever may delete an asset may see its cost, and so its proceeds. */
@@ -22,6 +23,7 @@ export function disposalSchema(
   today: CalendarDate,
 ): z.ZodType<AssetDeletion, DisposalValues> {
   const { shape } = assetDeletionSchema;
+  const deleteNote = shape.deleteNote.unwrap();
   const disposal = z.object({
     deleteReason: shape.deleteReason.unwrap().exclude(['mistake']),
     disposedOn: shape.disposedOn.unwrap().superRefine((date, context) => {
@@ -29,6 +31,7 @@ export function disposalSchema(
       if (message) context.addIssue({ code: 'custom', message });
     }),
     proceedsCents: typedMoney().pipe(shape.proceedsCents.unwrap()),
+    deleteNote,
   });
   // Date and proceeds are hidden then, so whatever they hold is neither checked nor sent.
   const mistake = z
@@ -36,8 +39,9 @@ export function disposalSchema(
       deleteReason: z.literal('mistake'),
       disposedOn: z.string(),
       proceedsCents: z.string(),
+      deleteNote,
     })
-    .transform(({ deleteReason }) => ({ deleteReason }));
+    .transform((values) => ({ deleteReason: values.deleteReason, deleteNote: values.deleteNote }));
 
   return z.discriminatedUnion('deleteReason', [disposal, mistake]);
 }
@@ -47,6 +51,7 @@ export function disposalValues(asset: Asset | null, today: CalendarDate): Dispos
     deleteReason: asset?.deleteReason ?? 'other',
     disposedOn: asset?.disposedOn ?? today,
     proceedsCents: moneyText(asset?.proceedsCents),
+    deleteNote: asset?.deleteNote ?? '',
   };
 }
 

@@ -1,24 +1,26 @@
-import type { Asset, AssetDeletion } from '@tracking/domain/schemas/asset';
-import { failureOf } from '../../common/api-failure.ts';
+import type { Asset } from '@tracking/domain/schemas/asset';
+import { createDeleter, type Deleter } from '../../common/asset-deleter.ts';
 import { keepAsset } from './keep-replies.ts';
 import type { Session } from './session.ts';
 
-/** Needs a connection. Rejects when the server cannot be reached, or refuses. */
-export async function deleteAsset(session: Session, id: string, why: AssetDeletion): Promise<void> {
-  const deleted = await sendDeletion(session, id, why);
-  await keepAsset(session, deleted);
-  await session.refresh();
+/** Needs a connection. The phone's lists follow the server's answer, a conflict too. */
+export function startDeleting(session: Session, id: string): Deleter {
+  const tryToDelete = createDeleter(session.api, id);
+  return async (deletion) => {
+    const result = await tryToDelete(deletion);
+    await keepAsset(session, result.asset);
+    await session.refresh();
+    return result;
+  };
 }
 
-async function sendDeletion({ api }: Session, id: string, why: AssetDeletion): Promise<Asset> {
-  const path = `/assets/${id}`;
-  try {
-    const { data } = await api.delete<Asset>(path, { data: why });
-    return data;
-  } catch (error) {
-    if (failureOf(error).code !== 'asset_deleted') throw error;
-    // After a lost reply, the second try finds the work already done.
-    const { data } = await api.get<Asset>(path);
-    return data;
-  }
+/** Needs a connection. Rejects when the server cannot be reached, or refuses. */
+export async function restoreAsset(
+  session: Session,
+  id: string,
+  locationId: string,
+): Promise<void> {
+  const { data } = await session.api.post<Asset>(`/assets/${id}/restore`, { locationId });
+  await keepAsset(session, data);
+  void session.refresh();
 }

@@ -2,7 +2,7 @@ import type { LitAsset } from '@tracking/domain/schemas/asset';
 import { companyWithOneAsset } from '../../../../server/testing/companies.ts';
 import { heldReply, unavailable } from '../../../testing/faults.ts';
 import { handsetOf, type Handset } from '../../../testing/handset.ts';
-import { deleteAsset } from './delete-asset.ts';
+import { startDeleting } from './delete-asset.ts';
 import { keepAsset } from './keep-replies.ts';
 
 async function phoneWithOneAsset() {
@@ -29,7 +29,7 @@ test('a deleted asset leaves the phone though the download after it fails', asyn
   const { asset, phone } = await phoneWithOneAsset();
   phone.faults.set('/sync', unavailable);
 
-  await deleteAsset(phone.session, asset.id, { deleteReason: 'mistake' });
+  await startDeleting(phone.session, asset.id)({ deleteReason: 'mistake' });
 
   expect(await phone.read(asset)).toBeNull();
 });

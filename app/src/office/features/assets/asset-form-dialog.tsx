@@ -1,6 +1,6 @@
 import { Checkbox, SimpleGrid, TextInput } from '@mantine/core';
 import type { LitAsset } from '@tracking/domain/schemas/asset';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { assetFormRules } from '../../../common/asset-form.ts';
 import { useRecordForm } from '../../../common/use-record-form.ts';
@@ -9,7 +9,9 @@ import { useAnnounceSaved } from '../../store/use-save.ts';
 import { useToday } from '../../store/use-today.ts';
 import { Dialog } from '../../ui/dialog.tsx';
 import { LocationSelect } from '../../ui/record-select.tsx';
+import { FormerOwnerNotice } from './former-owner-notice.tsx';
 import { PurchaseFields } from './purchase-fields.tsx';
+import { RestoreAssetDialog } from './restore-asset-dialog.tsx';
 
 interface AssetFormDialogProps {
   /** Null for a new asset. */
@@ -40,12 +42,22 @@ export function AssetFormDialog({
   const { errors, isSubmitting } = form.formState;
   const location = useController({ control: form.control, name: 'locationId' });
   const hasCode = asset !== null || Boolean(prefilled?.code);
+  const [assetToRestore, setAssetToRestore] = useState<LitAsset | null>(null);
 
   async function finish({ name, code }: LitAsset): Promise<void> {
     await announceSaved(`${asset ? 'Saved' : 'Added'} ${name} ${code}`);
     onClose();
   }
 
+  if (assetToRestore) {
+    return (
+      <RestoreAssetDialog
+        asset={assetToRestore}
+        onClose={() => setAssetToRestore(null)}
+        onRestored={onClose}
+      />
+    );
+  }
   return (
     <Dialog
       title={asset ? `Edit ${asset.name} ${asset.code}` : 'New asset'}
@@ -56,6 +68,7 @@ export function AssetFormDialog({
       onSubmit={() => void save(finish)}
       onClose={onClose}
     >
+      {asset === null && <FormerOwnerNotice control={form.control} onRestore={setAssetToRestore} />}
       <SimpleGrid cols={{ base: 1, xs: 2 }}>
         <TextInput
           label="Code"

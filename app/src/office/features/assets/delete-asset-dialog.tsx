@@ -1,11 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useQueryClient } from '@tanstack/react-query';
 import type { DeleteReason } from '@tracking/domain/delete-reasons';
 import type { Asset, AssetDeletion } from '@tracking/domain/schemas/asset';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
+import { createDeleter, describeConflict } from '../../../common/asset-deleter.ts';
 import { disposalSchema, disposalValues } from '../../../common/disposal-form.ts';
 import { showFailure } from '../../../common/form-errors.ts';
 import { useSignedIn } from '../../store/signed-in.tsx';
+import { useIdentity } from '../../store/use-identity.ts';
 import { useAnnounceSaved } from '../../store/use-save.ts';
 import { useToday } from '../../store/use-today.ts';
 import { Dialog } from '../../ui/dialog.tsx';
@@ -35,6 +38,8 @@ export function DeleteAssetDialog({
 }: DeleteAssetDialogProps): ReactNode {
   const { verb, done, defaultReason } = PURPOSES[purpose];
   const { api } = useSignedIn();
+  const { currency } = useIdentity().company;
+  const cache = useQueryClient();
   const announceSaved = useAnnounceSaved();
   const today = useToday();
   const form = useForm({
@@ -42,10 +47,13 @@ export function DeleteAssetDialog({
     defaultValues: { ...disposalValues(null, today), deleteReason: defaultReason },
   });
   const { errors, isSubmitting } = form.formState;
+  const [tryToDelete] = useState(() => createDeleter(api, asset.id));
+  const [conflict, setConflict] = useState<Asset | null>(null);
 
   async function deleteAsset(deletion: AssetDeletion): Promise<void> {
     try {
-      await api.delete(`/assets/${asset.id}`, { data: deletion });
+      const result = await tryToDelete(deletion);
+      if (result.outcome === 'conflict') return showConflict(result.asset);
       await announceSaved(`${done} ${asset.name} ${asset.code}`);
       onClose();
     } catch (error) {
@@ -53,15 +61,26 @@ export function DeleteAssetDialog({
     }
   }
 
+  function showConflict(recorded: Asset): void {
+    setConflict(recorded);
+    form.setError('root', { message: `Not saved. ${describeConflict(recorded, currency)}` });
+  }
+
+  /** The page is read again only now, since a row that leaves it would take this dialog along. */
+  function cancel(): void {
+    if (conflict) void cache.invalidateQueries();
+    onClose();
+  }
+
   return (
     <Dialog
       title={`${verb} ${asset.name} ${asset.code}?`}
-      submitLabel={`${verb} asset`}
+      submitLabel={conflict?.deletedAt ? 'Replace with mine' : `${verb} asset`}
       isDestructive
       isSubmitting={isSubmitting}
       problem={errors.root?.message}
       onSubmit={() => void form.handleSubmit(deleteAsset)()}
-      onClose={onClose}
+      onClose={cancel}
     >
       <DisposalFields form={form} reasonLabel="Why is it being deleted?" today={today} />
     </Dialog>

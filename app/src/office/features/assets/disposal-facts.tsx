@@ -6,8 +6,17 @@ import { Money } from '../../ui/money.tsx';
 import { Detail } from './detail.tsx';
 import { describeLackingFigures } from './lacking-figures.ts';
 
-/** Nothing unless the asset was disposed of, and the member may see cost. */
 export function DisposalFacts({ asset }: { asset: Asset }): ReactNode {
+  return (
+    <>
+      {asset.deleteNote && <Fact label="Note">{asset.deleteNote}</Fact>}
+      <DisposalFigures asset={asset} />
+    </>
+  );
+}
+
+/** Nothing unless the asset was disposed of, and the member may see cost. */
+function DisposalFigures({ asset }: { asset: Asset }): ReactNode {
   const { disposedOn, proceedsCents } = asset;
   if (disposedOn === null || proceedsCents === undefined) return null;
 

@@ -51,6 +51,13 @@ export function DisposalFields<Checked>({
           />
         </>
       )}
+      <TextInput
+        label="Note"
+        placeholder="Optional"
+        autoComplete="off"
+        error={errors.deleteNote?.message}
+        {...form.register('deleteNote')}
+      />
       <Text size="sm" c="dimmed">
         {consequenceOf(deleteReason)}
       </Text>

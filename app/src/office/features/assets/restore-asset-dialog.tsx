@@ -12,19 +12,27 @@ import { LocationSelect } from '../../ui/record-select.tsx';
 interface RestoreAssetDialogProps {
   asset: Pick<Asset, 'id' | 'name' | 'code' | 'locationId'>;
   onClose: () => void;
+  /** In place of `onClose`, once the asset is restored. */
+  onRestored?: () => void;
 }
 
-export function RestoreAssetDialog({ asset, onClose }: RestoreAssetDialogProps): ReactNode {
+export function RestoreAssetDialog({
+  asset,
+  onClose,
+  onRestored = onClose,
+}: RestoreAssetDialogProps): ReactNode {
   const { data: old } = useApiQuery<NamedLocation>(`/locations/${asset.locationId}`);
   const oldName = old ? placeName(old) : 'its last location';
   const [locationId, setLocationId] = useState('');
-  const { run, isPending, failure } = useSave(onClose);
+  const { run, isPending, failure } = useSave(onRestored);
   const locationError = failure?.fields?.locationId;
   // The location may also have been deactivated after this dialog opened.
   const needsLocation = old?.active === false || locationError !== undefined || locationId !== '';
 
   async function restore(api: AxiosInstance): Promise<string> {
-    await api.post(`/assets/${asset.id}/restore`, needsLocation ? { locationId } : {});
+    await api.post(`/assets/${asset.id}/restore`, {
+      locationId: needsLocation ? locationId : asset.locationId,
+    });
     return `Restored ${asset.name} ${asset.code}`;
   }
 

@@ -57,7 +57,7 @@ function certainPlaceOf({ sighting }: UnknownTag): NearbyPlace | undefined {
 
 function Restore({ asset }: { asset: NonNullable<UnknownTag['deletedAsset']> }): ReactNode {
   async function restore(api: AxiosInstance): Promise<string> {
-    await api.post(`/assets/${asset.id}/restore`, {});
+    await api.post(`/assets/${asset.id}/restore`, { locationId: asset.locationId });
     return `Restored ${asset.name} ${asset.code}`;
   }
 

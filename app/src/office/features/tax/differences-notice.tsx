@@ -3,7 +3,7 @@ import { countOf } from '@tracking/domain/text';
 import type { ReactNode } from 'react';
 import { useApiQuery } from '../../store/use-api-query.ts';
 import { Link } from '../../ui/link.tsx';
-import { Notice } from './notice.tsx';
+import { Notice } from '../../ui/notice.tsx';
 import { usePartHref } from './tax-view.ts';
 
 /** For a filed year. It asks by itself, so that the report does not wait for the comparison. */

@@ -3,8 +3,8 @@ import type { TaxReport } from '@tracking/domain/schemas/tax-report';
 import { useState, type ReactNode } from 'react';
 import { useSave } from '../../store/use-save.ts';
 import { Dialog } from '../../ui/dialog.tsx';
+import { Notice } from '../../ui/notice.tsx';
 import { describeGap, gapsOf } from './gaps.ts';
-import { Notice } from './notice.tsx';
 
 export function FilingButton({ report }: { report: TaxReport }): ReactNode {
   const [action, setAction] = useState<'file' | 'reopen' | null>(null);

@@ -2,8 +2,8 @@ import { Group, Text } from '@mantine/core';
 import type { TaxReport } from '@tracking/domain/schemas/tax-report';
 import type { ReactNode } from 'react';
 import { Link } from '../../ui/link.tsx';
+import { Notice } from '../../ui/notice.tsx';
 import { describeGap, gapsOf } from './gaps.ts';
-import { Notice } from './notice.tsx';
 import { usePartHref } from './tax-view.ts';
 
 export function MissingNotice({ report }: { report: TaxReport }): ReactNode {

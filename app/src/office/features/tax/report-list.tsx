@@ -7,7 +7,7 @@ import { DataTable, type TableLayout } from '../../ui/data-table.tsx';
 import { PagedTable } from '../../ui/paged-table.tsx';
 import { Problem } from '../../ui/problem.tsx';
 import { Empty, NoMatch } from '../../ui/states.tsx';
-import { Notice } from './notice.tsx';
+import { Notice } from '../../ui/notice.tsx';
 import { PartHeader } from './part-header.tsx';
 import { PrintButton } from './print-button.tsx';
 import { taxViewSchema } from './tax-view.ts';

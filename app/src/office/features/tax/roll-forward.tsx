@@ -8,8 +8,8 @@ import { Link } from '../../ui/link.tsx';
 import { Money } from '../../ui/money.tsx';
 import { Empty } from '../../ui/states.tsx';
 import { UploadListButton } from '../import/upload-list-button.tsx';
+import { Notice } from '../../ui/notice.tsx';
 import { CategoryTable, type Term } from './category-table.tsx';
-import { Notice } from './notice.tsx';
 import { PartHeader } from './part-header.tsx';
 import { PrintButton } from './print-button.tsx';
 

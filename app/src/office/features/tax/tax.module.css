@@ -22,27 +22,6 @@
   break-after: avoid;
 }
 
-.notice {
-  display: grid;
-  grid-template-columns: auto 1fr;
-  gap: var(--mantine-spacing-sm);
-  padding: var(--mantine-spacing-sm) var(--mantine-spacing-md);
-  border-radius: var(--mantine-radius-sm);
-  background: var(--yellow-soft);
-  font-size: var(--mantine-font-size-sm);
-  line-height: 1.5rem;
-}
-
-.notice > svg {
-  margin-top: 4px;
-  color: var(--yellow);
-}
-
-.notice a {
-  color: inherit;
-  text-underline-offset: 3px;
-}
-
 .stacked {
   display: grid;
   grid-template-columns: max-content minmax(0, max-content);
@@ -98,10 +77,5 @@
   .page a {
     color: inherit;
     text-decoration: none;
-  }
-
-  .notice {
-    padding-block: 0;
-    border: 1px solid var(--border-strong);
   }
 }

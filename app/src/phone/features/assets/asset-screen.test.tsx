@@ -179,3 +179,44 @@ test('a deletion whose reply was lost finishes on the second try', async () => {
 
   expect(await screen.findByText('No assets here yet')).toBeVisible();
 });
+
+test('a theft is recorded with its note', async () => {
+  const { admin, asset } = await companyWithOneAsset();
+  const phone = await startDeleting(admin, 'Stolen');
+  await phone.type('Note', 'Police report 114');
+
+  await phone.tap('Delete asset');
+
+  await screen.findByText('No assets here yet');
+  expect(await admin.read(asset)).toMatchObject({
+    deleteReason: 'stolen',
+    deleteNote: 'Police report 114',
+  });
+});
+
+describe('a sale typed while a colleague writes the asset off', () => {
+  async function sellTooLate() {
+    const { admin, asset } = await companyWithOneAsset();
+    const phone = await startDeleting(await admin.addEditor(), 'Sold');
+    await phone.type('Proceeds (USD)', '850');
+    await admin.call('DELETE', `/assets/${asset.id}`, { deleteReason: 'lost' });
+    await phone.tap('Delete asset');
+    return { admin, asset, phone };
+  }
+
+  test('says what is recorded, and keeps what was typed', async () => {
+    await sellTooLate();
+
+    expect(await screen.findByText(/Someone else deleted.*written off as lost/)).toBeVisible();
+    expect(screen.getByLabelText('Proceeds (USD)')).toHaveDisplayValue('850');
+  });
+
+  test('can replace what is recorded', async () => {
+    const { admin, asset, phone } = await sellTooLate();
+
+    await phone.tap('Replace with mine');
+
+    await screen.findByText('No assets here yet');
+    expect(await admin.read(asset)).toMatchObject({ deleteReason: 'sold', proceedsCents: 85_000 });
+  });
+});

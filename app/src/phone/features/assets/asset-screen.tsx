@@ -1,3 +1,4 @@
+import type { Asset } from '@tracking/domain/schemas/asset';
 import { Stack, useLocalSearchParams, useRouter } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
@@ -16,18 +17,19 @@ export function AssetScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const router = useRouter();
   const mayEdit = useCan('editAssets');
-  const [isDeleting, setIsDeleting] = useState(false);
+  // A copy, so that the sheet keeps what was typed if a colleague's deletion arrives meanwhile.
+  const [assetToDelete, setAssetToDelete] = useState<Asset | null>(null);
   const query = useLocalQuery(['asset-detail', id], (session) => findAssetById(session, id));
   const asset = query.data;
 
   function leave(): void {
-    setIsDeleting(false);
+    setAssetToDelete(null);
     router.back();
   }
 
-  const actions = (
+  const actions = asset && (
     <ButtonRow>
-      <Button label="Delete" icon={Trash} variant="plain" onPress={() => setIsDeleting(true)} />
+      <Button label="Delete" icon={Trash} variant="plain" onPress={() => setAssetToDelete(asset)} />
       <Button
         label="Edit"
         icon={Pencil}
@@ -39,7 +41,7 @@ export function AssetScreen(): ReactNode {
   );
 
   return (
-    <Screen footer={asset && mayEdit && actions}>
+    <Screen footer={mayEdit && actions}>
       <Stack.Screen options={{ title: asset?.code ?? 'Asset' }} />
       {asset ? (
         <HistoryList asset={asset}>
@@ -48,8 +50,12 @@ export function AssetScreen(): ReactNode {
       ) : (
         <RecordFallback query={query} noun="asset" />
       )}
-      {asset && isDeleting && (
-        <DeleteAssetSheet asset={asset} onDeleted={leave} onCancel={() => setIsDeleting(false)} />
+      {assetToDelete && (
+        <DeleteAssetSheet
+          asset={assetToDelete}
+          onDeleted={leave}
+          onCancel={() => setAssetToDelete(null)}
+        />
       )}
     </Screen>
   );

@@ -3,12 +3,13 @@ import { useMutation } from '@tanstack/react-query';
 import { consequenceOf, DELETE_REASONS } from '@tracking/domain/delete-reasons';
 import type { Asset, AssetDeletion } from '@tracking/domain/schemas/asset';
 import { dateIn } from '@tracking/domain/time';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { failureOf } from '../../../common/api-failure.ts';
+import { describeConflict } from '../../../common/asset-deleter.ts';
 import { disposalSchema, disposalValues, proceedsWords } from '../../../common/disposal-form.ts';
 import { useSession, useSessionState } from '../../hooks/use-session.ts';
-import { deleteAsset } from '../../store/delete-asset.ts';
+import { startDeleting } from '../../store/delete-asset.ts';
 import { Button } from '../../ui/button.tsx';
 import { DateField } from '../../ui/date-field.tsx';
 import { Notice } from '../../ui/notice.tsx';
@@ -34,22 +35,31 @@ export function DeleteAssetSheet({ asset, onDeleted, onCancel }: DeleteAssetShee
   });
   const reason = useController({ control, name: 'deleteReason' });
   const date = useController({ control, name: 'disposedOn' });
+  const [tryToDelete] = useState(() => startDeleting(session, asset.id));
+  const [conflict, setConflict] = useState<Asset | null>(null);
   const deletion = useMutation({
-    mutationFn: (why: AssetDeletion) => deleteAsset(session, asset.id, why),
-    onSuccess: onDeleted,
+    mutationFn: tryToDelete,
+    onSuccess: (result) => {
+      if (result.outcome === 'deleted') onDeleted();
+      else setConflict(result.asset);
+    },
   });
 
   const deleteReason = reason.field.value;
   const isDisposal = deleteReason !== 'mistake';
-  const hasErrors = Object.keys(formState.errors).length > 0;
+  const { errors } = formState;
+  const hasErrors = isDisposal ? Object.keys(errors).length > 0 : errors.deleteNote !== undefined;
   const failure = deletion.isError ? failureOf(deletion.error) : null;
   const consequence = consequenceOf(deleteReason);
+  const isReplacing = Boolean(conflict?.deletedAt);
 
   async function confirmAndDelete(why: AssetDeletion): Promise<void> {
     const isAgreed = await session.device.confirm({
-      title: `Delete ${asset.name} (${asset.code})?`,
+      title: isReplacing
+        ? `Replace the write-off of ${asset.name} (${asset.code})?`
+        : `Delete ${asset.name} (${asset.code})?`,
       message: consequence,
-      confirmLabel: 'Delete',
+      confirmLabel: isReplacing ? 'Replace' : 'Delete',
     });
     if (isAgreed) deletion.mutate(why);
   }
@@ -61,8 +71,9 @@ export function DeleteAssetSheet({ asset, onDeleted, onCancel }: DeleteAssetShee
   const footer = (
     <>
       {/* On a small phone the field at fault is out of sight. */}
-      {isDisposal && hasErrors && (
-        <Notice tone="red" title="Not deleted. Check the marked fields." />
+      {hasErrors && <Notice tone="red" title="Not deleted. Check the marked fields." />}
+      {conflict && !failure && (
+        <Notice tone="red" title="Not saved" message={describeConflict(conflict, currency)} />
       )}
       {failure && (
         <Notice
@@ -72,7 +83,7 @@ export function DeleteAssetSheet({ asset, onDeleted, onCancel }: DeleteAssetShee
         />
       )}
       <Button
-        label="Delete asset"
+        label={isReplacing ? 'Replace with mine' : 'Delete asset'}
         large
         busy={deletion.isPending}
         onPress={() => void handleSubmit(confirmAndDelete)()}
@@ -109,6 +120,13 @@ export function DeleteAssetSheet({ asset, onDeleted, onCancel }: DeleteAssetShee
             />
           </>
         )}
+        <FormField
+          control={control}
+          name="deleteNote"
+          label="Note"
+          placeholder="Optional"
+          multiline
+        />
         <Text variant="small" muted>
           {consequence}
         </Text>

@@ -1,8 +1,8 @@
 import TriangleAlert from 'lucide-react/icons/triangle-alert';
 import type { ReactNode } from 'react';
-import classes from './tax.module.css';
+import classes from './notice.module.css';
 
-/** Something to know before the figures are relied on. */
+/** Something to know before going on. */
 export function Notice({ children }: { children: ReactNode }): ReactNode {
   return (
     <div role="note" className={classes.notice}>
