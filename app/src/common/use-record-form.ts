@@ -79,7 +79,7 @@ export function useRecordForm<Values extends FieldValues, Saved extends Versione
     const theirWords = wordsOf?.(latest, mine);
     const keptMine: Clash[] = [];
     const tookTheirs: Clash[] = [];
-    form.reset(theirs, { keepIsSubmitted: true, keepSubmitCount: true });
+    form.reset(theirs, { keepIsSubmitted: true });
 
     for (const name of Object.keys(mine) as Path<Values>[]) {
       const hasMyChange = mine[name] !== before[name];

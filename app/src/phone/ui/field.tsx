@@ -1,4 +1,4 @@
-import { createContext, use, type ReactNode, type RefCallback } from 'react';
+import { createContext, use, useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewInstance, type ViewStyle } from 'react-native';
 import { radius, space } from '../../common/tokens.ts';
 import { Text } from './text.tsx';
@@ -11,8 +11,10 @@ export interface FieldProps {
   error?: string;
 }
 
-/** Each field that shows an error hands its view to this, so that its form can scroll there. */
-export const MarkedFieldContext = createContext<RefCallback<ViewInstance> | null>(null);
+/** Tells a form that a field shows an error, so that it can scroll there. The result undoes it. */
+export type MarkField = (field: ViewInstance) => () => void;
+
+export const MarkedFieldContext = createContext<MarkField | null>(null);
 
 /** The words around a control. The control itself carries the label for screen readers. */
 export function Field({
@@ -22,13 +24,16 @@ export function Field({
   children,
 }: FieldProps & { children: ReactNode }): ReactNode {
   const palette = usePalette();
-  const markedFieldRef = use(MarkedFieldContext);
+  const view = useRef<ViewInstance>(null);
+  const markField = use(MarkedFieldContext);
+
+  useEffect(() => {
+    if (error === undefined || view.current === null) return;
+    return markField?.(view.current);
+  }, [error, markField]);
+
   return (
-    <View
-      ref={error === undefined ? null : markedFieldRef}
-      collapsable={false}
-      style={styles.field}
-    >
+    <View ref={view} collapsable={false} style={styles.field}>
       <Text variant="label" aria-hidden>
         {label}
       </Text>

@@ -28,8 +28,8 @@ export function FormBody<Values extends FieldValues, Saved>({
 }: FormProps<Values, Saved>): ReactNode {
   const session = useSession();
   const isOnline = useSessionState((state) => state.isOnline);
-  const { errors, isSubmitting, submitCount } = useFormState({ control: form.control });
-  const { scrollRef, markedFieldRef } = useScrollToMarkedField(submitCount);
+  const { errors, isSubmitting } = useFormState({ control: form.control });
+  const { scrollRef, markField } = useScrollToMarkedField(isSubmitting);
   const hasErrors = Object.keys(errors).length > 0;
 
   async function finish(record: Saved): Promise<void> {
@@ -52,7 +52,7 @@ export function FormBody<Values extends FieldValues, Saved>({
   );
   return (
     <Screen scrolls scrollRef={scrollRef} footer={footer}>
-      <MarkedFieldContext value={markedFieldRef}>{children}</MarkedFieldContext>
+      <MarkedFieldContext value={markField}>{children}</MarkedFieldContext>
     </Screen>
   );
 }

@@ -1,28 +1,29 @@
-import { useCallback, useEffect, useRef, type RefCallback, type RefObject } from 'react';
+import { useCallback, useEffect, useRef, type RefObject } from 'react';
 import type { ScrollViewInstance, ViewInstance } from 'react-native';
 import { space } from '../../../common/tokens.ts';
+import type { MarkField } from '../../ui/field.tsx';
 
-interface FormRefs {
+interface FormScrolling {
   scrollRef: RefObject<ScrollViewInstance | null>;
-  /** For each field that shows an error. */
-  markedFieldRef: RefCallback<ViewInstance>;
+  markField: MarkField;
 }
 
 /** After each try to save, brings the topmost field with an error into view. */
-export function useScrollToMarkedField(submitCount: number): FormRefs {
+export function useScrollToMarkedField(isSubmitting: boolean): FormScrolling {
   const scrollRef = useRef<ScrollViewInstance>(null);
   const markedFields = useRef(new Set<ViewInstance>());
 
-  const markedFieldRef = useCallback((field: ViewInstance) => {
+  const markField = useCallback((field: ViewInstance) => {
     markedFields.current.add(field);
     return () => void markedFields.current.delete(field);
   }, []);
 
   useEffect(() => {
-    if (scrollRef.current) void scrollToTopmost(scrollRef.current, [...markedFields.current]);
-  }, [submitCount]);
+    if (isSubmitting || scrollRef.current === null) return;
+    void scrollToTopmost(scrollRef.current, [...markedFields.current]);
+  }, [isSubmitting]);
 
-  return { scrollRef, markedFieldRef };
+  return { scrollRef, markField };
 }
 
 async function scrollToTopmost(

@@ -1,19 +1,17 @@
-import type { Point } from '@tracking/domain/distance';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { isVehicle, type LocationControl } from '../../../common/location-form.ts';
 import { SwitchField } from '../../ui/switch-field.tsx';
 import { FormField } from '../../ui/text-field.tsx';
-import { PinChoice } from './pin-choice.tsx';
 import { PinField } from './pin-field.tsx';
 
 interface LocationFieldsProps {
   control: LocationControl;
-  /** Where the tag was scanned that this location is being added for. */
-  scannedPoint?: Point | null;
+  /** Shown in place of the usual field for the pin. */
+  pinField?: ReactNode;
 }
 
-export function LocationFields({ control, scannedPoint }: LocationFieldsProps): ReactNode {
+export function LocationFields({ control, pinField }: LocationFieldsProps): ReactNode {
   const isStorage = useWatch({ control, name: 'accountId' }) === null;
   const hasNoPin = useWatch({ control, compute: isVehicle });
 
@@ -21,8 +19,7 @@ export function LocationFields({ control, scannedPoint }: LocationFieldsProps): 
     <>
       <FormField control={control} name="name" label="Location name" />
       {isStorage && <SwitchField control={control} name="isVehicle" label="This is a vehicle" />}
-      {!hasNoPin && scannedPoint && <PinChoice control={control} scannedPoint={scannedPoint} />}
-      {!hasNoPin && !scannedPoint && <PinField control={control} />}
+      {!hasNoPin && (pinField ?? <PinField control={control} />)}
       <FormField
         control={control}
         name="address"

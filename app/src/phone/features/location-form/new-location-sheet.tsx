@@ -7,6 +7,7 @@ import { keepLocation } from '../../store/keep-replies.ts';
 import { FormSheet } from '../forms/form-sheet.tsx';
 import { AccountField } from './account-field.tsx';
 import { LocationFields } from './location-fields.tsx';
+import { PinChoice } from './pin-choice.tsx';
 import { useScannedPoint } from './tag-scan-context.ts';
 
 interface NewLocationSheetProps {
@@ -33,7 +34,10 @@ export function NewLocationSheet(props: NewLocationSheetProps): ReactNode {
       {...props}
     >
       <AccountField control={form.control} />
-      <LocationFields control={form.control} scannedPoint={scannedPoint} />
+      <LocationFields
+        control={form.control}
+        pinField={scannedPoint && <PinChoice form={form} scannedPoint={scannedPoint} />}
+      />
     </FormSheet>
   );
 }

@@ -1,7 +1,9 @@
 import type { Point } from '@tracking/domain/distance';
+import type { NamedLocation } from '@tracking/domain/schemas/location';
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import type { LocationControl } from '../../../common/location-form.ts';
+import type { LocationValues } from '../../../common/location-form.ts';
+import type { RecordForm } from '../../../common/use-record-form.ts';
 import { RadioGroup } from '../../ui/radio-group.tsx';
 import { PinField } from './pin-field.tsx';
 
@@ -13,12 +15,13 @@ const CHOICES: { value: Choice; label: string }[] = [
 ];
 
 interface PinChoiceProps {
-  control: LocationControl;
+  form: RecordForm<LocationValues, NamedLocation>['form'];
   scannedPoint: Point;
 }
 
 /** A tag may be finished miles from its machine, so its scan comes before the phone's position. */
-export function PinChoice({ control, scannedPoint }: PinChoiceProps): ReactNode {
+export function PinChoice({ form, scannedPoint }: PinChoiceProps): ReactNode {
+  const { control, resetField } = form;
   const lat = useController({ control, name: 'lat' }).field;
   const lng = useController({ control, name: 'lng' }).field;
   const isAtScan = lat.value === scannedPoint.lat && lng.value === scannedPoint.lng;
@@ -27,8 +30,9 @@ export function PinChoice({ control, scannedPoint }: PinChoiceProps): ReactNode 
   function choose(next: Choice): void {
     if (next === choice) return;
     setChoice(next);
-    lat.onChange(next === 'scanned' ? scannedPoint.lat : null);
-    lng.onChange(next === 'scanned' ? scannedPoint.lng : null);
+    // A reset and not a change, since the pin field takes a changed pin for the phone's position.
+    resetField('lat', { defaultValue: next === 'scanned' ? scannedPoint.lat : null });
+    resetField('lng', { defaultValue: next === 'scanned' ? scannedPoint.lng : null });
   }
 
   return (

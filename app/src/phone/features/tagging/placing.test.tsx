@@ -80,6 +80,15 @@ describe('a location that is added for a tag', () => {
     expect(phone.questions).toEqual([]);
   });
 
+  test('has no pin yet when its site is somewhere else', async () => {
+    const { phone } = await finishingMilesLater();
+    await startAddingDepot(phone);
+
+    await fireEvent.press(screen.getByRole('radio', { name: 'Somewhere else' }));
+
+    expect(await screen.findByText(/^No pin yet/)).toBeVisible();
+  });
+
   test("can be pinned at the phone's position instead", async () => {
     const { admin, phone } = await finishingMilesLater();
     await startAddingDepot(phone);
