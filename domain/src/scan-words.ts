@@ -1,4 +1,5 @@
-import type { ScanKind } from './schemas/scan.ts';
+import { formatDistance } from './distance.ts';
+import type { Scan, ScanKind } from './schemas/scan.ts';
 
 export const SCAN_KIND_NAMES: Record<ScanKind, string> = {
   confirm: 'Scanned',
@@ -7,3 +8,33 @@ export const SCAN_KIND_NAMES: Record<ScanKind, string> = {
   missing: 'Reported not found',
   unknown: 'Unknown tag',
 };
+
+export const MOCKED_POSITION = 'Mocked position';
+
+/** How far off site a scan was made, where the distance that it was stored with does not say so. */
+export function describeOffSite(
+  scan: Pick<Scan, 'distanceM' | 'offSiteM' | 'placedAsset'>,
+): string | null {
+  if (scan.offSiteM === null) return null;
+  const distance = formatDistance(scan.offSiteM);
+  if (scan.placedAsset) return `Recorded from ${distance} away`;
+  const hasSamePin = scan.distanceM !== null && formatDistance(scan.distanceM) === distance;
+  return hasSamePin ? null : `${distance} from today’s pin`;
+}
+
+type VisitScan = Pick<Scan, 'kind' | 'locationId' | 'visitedLocationId' | 'seenAt'>;
+
+/** The words before the name of the other location at which a scan was made. */
+export function seenAtLabel({ seenAt, visitedLocationId }: VisitScan): string {
+  return seenAt?.locationId === visitedLocationId ? 'On a visit to' : 'Seen at';
+}
+
+/**
+ * The words before the name of a visited location at which the asset was neither assigned nor
+ * seen. A visit that was left open must not read as if the asset had been there.
+ */
+export function otherVisitLabel(scan: VisitScan): string | null {
+  const namedAlready = [null, scan.locationId, scan.seenAt?.locationId];
+  if (namedAlready.includes(scan.visitedLocationId)) return null;
+  return scan.kind === 'missing' ? 'On a visit to' : 'Out of range of the visit to';
+}

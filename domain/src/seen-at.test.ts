@@ -75,3 +75,13 @@ test('of two locations with one pin, the same is named in either order', () => {
 
   expect(idSeenAt(900, {}, twins)).toBe(idSeenAt(900, {}, [...twins].reverse()));
 });
+
+test('a present customer comes before a former one that is nearer', () => {
+  const sites = [{ ...site('former', 900), active: false }, site('present', 950)];
+
+  expect(idSeenAt(900, {}, sites)).toBe('present');
+});
+
+test('a former customer is named where there is no other', () => {
+  expect(idSeenAt(900, {}, [{ ...site('former', 900), active: false }])).toBe('former');
+});

@@ -10,6 +10,7 @@ import {
 
 export interface KnownLocation extends Place {
   id: string;
+  active?: boolean;
 }
 
 export interface LocatedScan extends ScanPosition {
@@ -40,7 +41,8 @@ export function seenAt<Location extends KnownLocation>(
   const inRange = locations.filter((location) => metersToPin(point, location) <= radiusMeters);
   // Two locations can share a pin. The id decides, so that phone and server name the same one.
   inRange.sort((a, b) => metersToPin(point, a) - metersToPin(point, b) || (a.id < b.id ? -1 : 1));
-  return inRange[0] ?? null;
+  // A former customer is named only where there is no present one.
+  return inRange.find(({ active }) => active !== false) ?? inRange[0] ?? null;
 }
 
 /** Null when the position is missing, mocked, or too vague to tell one location from another. */

@@ -62,7 +62,7 @@ export function applyScan<T extends Tracking>(asset: T, scan: FiledScan): T {
   return applyPlacement(seen, { ...momentOf(scan), locationId: scan.locationId });
 }
 
-export function applyPlacement<T extends Tracking>(asset: T, placement: Placement): T {
+function applyPlacement<T extends Tracking>(asset: T, placement: Placement): T {
   if (isAfter({ at: asset.assignedAt, scanId: asset.assignedByScanId }, placement)) return asset;
   return {
     ...asset,

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { assetSchema } from './asset.ts';
-import { calendarDate, id } from './fields.ts';
+import { calendarDate, id, queryFlag } from './fields.ts';
 import { pageQuery, type PageQuery } from './page.ts';
 
 /** Days in the company's time zone. Both ends count, and either may be open. */
@@ -29,6 +29,10 @@ export const historyQuerySchema = pageQuery
 export type HistoryQuery = z.output<typeof historyQuerySchema>;
 export type HistoryFilter = Omit<HistoryQuery, keyof PageQuery>;
 
+export const stayQuerySchema = historyQuerySchema.safeExtend({ assumed: queryFlag.optional() });
+export type StayQuery = z.output<typeof stayQuerySchema>;
+export type StayFilter = Omit<StayQuery, keyof PageQuery>;
+
 /** The unbroken time for which an asset was assigned to one location. */
 export const staySchema = z.object({
   id: z.string(),
@@ -42,6 +46,10 @@ export const staySchema = z.object({
   accountName: z.string().nullable(),
   /** Null for an asset's first stay, which is assumed for the time before the asset was added. */
   movedInAt: z.iso.datetime().nullable(),
+  /** The move that began it, if that was entered at a desk and so can be redated or removed. */
+  deskMoveId: z.string().nullable(),
+  /** Nothing on record puts the asset there on the dates asked for, as it was added after them. */
+  assumed: z.boolean(),
   /** A move ends a stay, or else a disposal does. With neither, the asset is still there. */
   movedOutAt: z.iso.datetime().nullable(),
   nextLocationId: z.guid().nullable(),

@@ -17,10 +17,21 @@ export const assetMoveSchema = z.object({
 });
 export type AssetMove = z.output<typeof assetMoveSchema>;
 
+const namedAssets = z.array(assetSchema.pick({ id: true, code: true, name: true }));
+
+/** Each asset is counted or named once. */
 export const moveResultSchema = z.object({
-  /** How many of the assets are assigned to the location now. */
+  /** How many of the assets were moved, and are assigned to the location now. */
   movedCount: z.int(),
-  /** The others. The move is in their history, but a later one still stands. */
-  movedSince: z.array(assetSchema.pick({ id: true, code: true, name: true })),
+  /** The move is in their history, but a later one still stands. */
+  movedSince: namedAssets,
+  /** They were at the location on that date already, so nothing was recorded for them. */
+  alreadyThere: namedAssets,
 });
 export type MoveResult = z.output<typeof moveResultSchema>;
+
+export const deskMoveParams = z.object({
+  id: z.string().regex(/^\d{1,15}$/, 'Give the deskMoveId of a stay.'),
+});
+
+export const moveDateSchema = z.object({ movedOn: calendarDate });

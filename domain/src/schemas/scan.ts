@@ -71,6 +71,22 @@ export type ScanResult = z.output<typeof scanResultSchema>;
 
 export const scanResultsSchema = z.object({ results: z.array(scanResultSchema) });
 
+/** Where a scan was made, if that was not at its asset's location. It goes by today's pins. */
+export const whereaboutsSchema = z.object({
+  /** The other known location at which it was made. */
+  seenAt: z
+    .object({
+      locationId: z.guid(),
+      locationName: z.string(),
+      accountId: z.guid().nullable(),
+      accountName: z.string().nullable(),
+    })
+    .nullable(),
+  /** How far from the asset's location it was made, if that is outside the radius. */
+  offSiteM: z.number().nullable(),
+});
+export type Whereabouts = z.output<typeof whereaboutsSchema>;
+
 export const scanSchema = z.object({
   /** The same as `clientId`: a scan keeps the id that the phone gave it. */
   id: z.guid(),
@@ -88,6 +104,9 @@ export const scanSchema = z.object({
   lowAccuracy: z.boolean(),
   mocked: z.boolean(),
   distanceM: z.number().nullable(),
+  /** It put the asset at its location, as a move or a new tag does. Its `distanceM` is then 0. */
+  placedAsset: z.boolean(),
+  ...whereaboutsSchema.shape,
   /** Where the asset was assigned at `scannedAt`. */
   locationId: z.guid().nullable(),
   locationName: z.string().nullable(),

@@ -11,8 +11,10 @@ export const history: Record<string, RouteCase> = {
       assetId: asset.id,
       accountId: account.id,
       locationId: location.id,
+      assumed: 'false',
     }),
   },
+  'GET /assets/:id/last-seen': { access: 'member', record: ({ asset }) => asset },
   'GET /changes': {
     access: 'administer',
     query: ({ admin, asset }) => ({

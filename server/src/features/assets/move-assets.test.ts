@@ -27,11 +27,11 @@ test('several assets are moved at once, each of them once', async () => {
 
   const result = await move({ assetIds: [asset.id, second.id, asset.id] });
 
-  expect(result).toEqual({ movedCount: 2, movedSince: [] });
+  expect(result).toEqual({ movedCount: 2, movedSince: [], alreadyThere: [] });
   expect(await admin.list(`/assets?locationId=${workshop.id}`)).toHaveLength(2);
 });
 
-test("a backdated move takes the scans from the start of that day in the company's zone", async () => {
+test('a backdated move takes the scans that fit both locations from the start of its day', async () => {
   const { admin, asset, move } = await companyWithWorkshop();
   await admin.edit('/settings', { timeZone: 'Pacific/Honolulu' });
   await admin.scan(asset, { scannedAt: '2026-02-28T23:59:00-10:00' });
@@ -105,6 +105,35 @@ test('a misplaced asset stays red when it is moved to where it is assigned alrea
   await move({ locationId: location.id });
 
   expect(await admin.lightOf(asset)).toBe('red');
+});
+
+test('an asset that is there already is named, and not counted as moved', async () => {
+  const { admin, asset, workshop, move } = await companyWithWorkshop();
+  const urn = await admin.addAsset(workshop, { code: 'UR-001' });
+
+  const result = await move({ assetIds: [asset.id, urn.id] });
+
+  expect(result).toMatchObject({ movedCount: 1, alreadyThere: [{ code: 'UR-001' }] });
+});
+
+test.each(['2026-03-01', '2026-03-05'])(
+  'repeating a move of 1 March with the date %s moves nothing',
+  async (movedOn) => {
+    const { move } = await companyWithWorkshop();
+    await move({ movedOn: '2026-03-01' });
+
+    const result = await move({ movedOn });
+
+    expect(result).toMatchObject({ movedCount: 0, alreadyThere: [{ code: 'BR-001' }] });
+  },
+);
+
+test('a backdated move that moves nothing is not logged', async () => {
+  const { admin, asset, location, move } = await companyWithWorkshop();
+
+  await move({ locationId: location.id, movedOn: '2026-03-01' });
+
+  expect(await admin.list(`/changes?recordId=${asset.id}`)).toMatchObject([{ action: 'created' }]);
 });
 
 test('a deleted asset is named, and none of the others is moved', async () => {

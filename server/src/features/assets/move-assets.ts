@@ -1,18 +1,19 @@
-import { checkMoveDate } from '@tracking/domain/asset-figures';
-import { fullPlaceName } from '@tracking/domain/place-name';
-import { type Asset } from '@tracking/domain/schemas/asset';
+import type { MoveDay } from '@tracking/domain/backdated-move';
+import type { Asset } from '@tracking/domain/schemas/asset';
 import {
   MAX_ASSETS_PER_BACKDATED_MOVE,
   type AssetMove,
   type MoveResult,
 } from '@tracking/domain/schemas/move';
 import type { Company } from '@tracking/domain/schemas/company';
-import { dateIn, startOfDayIn, type CalendarDate } from '@tracking/domain/time';
+import { dateIn } from '@tracking/domain/time';
 import { logChanges } from '../../db/change-log.ts';
 import { anyOf } from '../../db/conditions.ts';
-import { nameOf } from '../../db/names.ts';
 import type { Write } from '../../db/write.ts';
 import { errors } from '../../errors.ts';
+import { findRecordName } from '../history/record-names.ts';
+import { deskMoveTime } from '../tracking/desk-move-time.ts';
+import { loadPlacements } from '../tracking/placements.ts';
 import { reassignAssets } from '../tracking/reassign-assets.ts';
 
 type MovingAsset = Pick<
@@ -20,46 +21,56 @@ type MovingAsset = Pick<
   'id' | 'code' | 'name' | 'locationId' | 'purchaseDate' | 'deletedAt'
 >;
 
-/** Moves all of the assets or none. A backdated move counts from the start of its day. */
+/** Moves all of the assets that are not there already, or none. */
 export async function moveAssets(
   write: Write,
   { timeZone }: Company,
   move: AssetMove,
 ): Promise<MoveResult> {
-  const today = dateIn(timeZone, write.now);
-  const { locationId, movedOn = today } = move;
-  if (movedOn > today) throw errors.invalid({ movedOn: 'The date cannot be in the future.' });
-
-  const assetIds = [...new Set(move.assetIds)];
-  const assets = await loadLiveAssets(write, assetIds);
-
-  if (movedOn === today) {
-    // Reassigning an asset to where it is already would hide that it was seen elsewhere.
-    const arrivingIds = elsewhereThan(locationId, assets).map(({ id }) => id);
-    await reassignAssets(write, arrivingIds, locationId, write.now);
-    return { movedCount: assets.length, movedSince: [] };
-  }
-
-  if (assetIds.length > MAX_ASSETS_PER_BACKDATED_MOVE) {
+  const { locationId, movedOn = dateIn(timeZone, write.now) } = move;
+  const assets = await loadLiveAssets(write, [...new Set(move.assetIds)]);
+  const { at, ...day } = deskMoveTime(movedOn, assets, { timeZone, now: write.now });
+  const isBackdated = day.dayStart !== null;
+  if (isBackdated && assets.length > MAX_ASSETS_PER_BACKDATED_MOVE) {
     throw errors.invalid({
       movedOn: `Backdate at most ${MAX_ASSETS_PER_BACKDATED_MOVE} assets at a time.`,
     });
   }
-  refuseBeforePurchase(assets, movedOn);
-  await reassignAssets(write, assetIds, locationId, startOfDayIn(timeZone, movedOn));
-  await logBackdating(write, { assetIds, locationId, movedOn });
+
+  // Reassigning an asset to where it is already would hide that it was seen elsewhere.
+  const alreadyThere = await findAlreadyThere(write, assets, locationId, day);
+  const assetIds = assets.filter((asset) => !alreadyThere.includes(asset)).map(({ id }) => id);
+  await reassignAssets(write, assetIds, locationId, at, day);
+  if (isBackdated) await logBackdating(write, { assetIds, locationId, movedOn });
+
   const movedSince = elsewhereThan(locationId, await loadLiveAssets(write, assetIds));
   return {
-    movedCount: assets.length - movedSince.length,
+    movedCount: assetIds.length - movedSince.length,
     movedSince: movedSince.map(({ id, code, name }) => ({ id, code, name })),
+    alreadyThere: alreadyThere.map(({ id, code, name }) => ({ id, code, name })),
   };
 }
 
-function refuseBeforePurchase(assets: MovingAsset[], movedOn: CalendarDate): void {
-  for (const asset of assets) {
-    const problem = checkMoveDate(asset, movedOn);
-    if (problem !== null) throw errors.invalid({ movedOn: problem });
+/** The assets in whose history the move would change no date. */
+async function findAlreadyThere(
+  write: Write,
+  assets: MovingAsset[],
+  locationId: string,
+  { dayStart, dayEnd }: MoveDay,
+): Promise<MovingAsset[]> {
+  if (dayStart === null || dayEnd === null) {
+    return assets.filter((asset) => asset.locationId === locationId);
   }
+  const placements = await loadPlacements(
+    write,
+    assets.map(({ id }) => id),
+  );
+  return assets.filter((asset) => {
+    const history = placements.get(asset.id) ?? [];
+    const atStartOfDay = history.findLast((past) => (past.dayStart ?? past.at ?? '') <= dayStart);
+    const atEndOfDay = history.findLast((past) => (past.at ?? '') < dayEnd);
+    return atStartOfDay?.locationId === locationId || atEndOfDay?.locationId === locationId;
+  });
 }
 
 function elsewhereThan(locationId: string, assets: MovingAsset[]): MovingAsset[] {
@@ -87,14 +98,7 @@ async function logBackdating(
   write: Write,
   { assetIds, locationId, movedOn }: AssetMove,
 ): Promise<void> {
-  const { name, accountName } = await write.db
-    .selectFrom('locations')
-    .select(['name', nameOf('accounts', write.companyId, 'locations.accountId').as('accountName')])
-    .where('companyId', '=', write.companyId)
-    .where('id', '=', locationId)
-    .executeTakeFirstOrThrow();
-
-  const after = { movedTo: fullPlaceName(accountName, name), movedOn };
+  const after = { movedTo: await findRecordName(write, locationId), movedOn };
   await logChanges(
     write,
     assetIds.map((recordId) => ({ recordType: 'asset', recordId, action: 'edited', after })),

@@ -5,7 +5,11 @@ import {
   nameExport,
   type ExportName,
 } from '@tracking/domain/schemas/export';
-import { changeQuerySchema, historyQuerySchema } from '@tracking/domain/schemas/history';
+import {
+  changeQuerySchema,
+  historyQuerySchema,
+  stayQuerySchema,
+} from '@tracking/domain/schemas/history';
 import { accountKpisQuerySchema, idleQuerySchema } from '@tracking/domain/schemas/kpis';
 import { countedLocationQuerySchema } from '@tracking/domain/schemas/location';
 import { memberQuery } from '@tracking/domain/schemas/member';
@@ -110,7 +114,7 @@ export function exportRoutes(api: Api, services: Services): void {
   addExport('locations', countedLocationQuerySchema, locationTable);
   addExport('use-tax-rates', rateQuerySchema, rateTable);
   addExport('scans', historyQuerySchema, scanTable);
-  addExport('stays', historyQuerySchema, stayTable);
+  addExport('stays', stayQuerySchema, stayTable);
   addExport('changes', changeQuerySchema, changeTable);
   addExport('users', memberQuery, userTable);
   addExport('wrong-place', pageQuery, wrongPlaceTable);

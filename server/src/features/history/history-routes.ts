@@ -1,7 +1,7 @@
 import {
   changeQuerySchema,
   changeSchema,
-  historyQuerySchema,
+  stayQuerySchema,
   staySchema,
 } from '@tracking/domain/schemas/history';
 import { pageOf } from '@tracking/domain/schemas/page';
@@ -15,7 +15,7 @@ export function historyRoutes(api: Api, { db }: Services): void {
     config: { access: 'member' },
     schema: {
       summary: 'List what stood where, and when',
-      querystring: historyQuerySchema,
+      querystring: stayQuerySchema,
       response: { 200: pageOf(staySchema) },
     },
     handler: ({ caller, query }) => listStays(db, caller.company, query),

@@ -1,6 +1,7 @@
 import type { Stay } from '@tracking/domain/schemas/history';
 import { expect, test } from 'vitest';
 import { companyWithOneAsset } from '../../../testing/companies.ts';
+import { csvRowsAt } from '../../../testing/exported-files.ts';
 import { encodeCursor } from '../../http/cursor.ts';
 
 const MARCH = '2025-03-10T12:00:00.000Z';
@@ -134,6 +135,40 @@ test('the first stay is assumed back to the purchase date, and no further', asyn
 
   expect(await staysOfAsset('to=2020-05-01')).toHaveLength(1);
   expect(await staysOfAsset('to=2020-04-30')).toEqual([]);
+});
+
+test('a stay is only assumed for dates before its asset was added', async () => {
+  const { staysOfAsset } = await companyWithDepot();
+
+  expect(await staysOfAsset('from=2015-01-01&to=2015-12-31')).toMatchObject([{ assumed: true }]);
+  expect(await staysOfAsset('from=2015-01-01')).toMatchObject([{ assumed: false }]);
+});
+
+test('a stay that was over before its asset was added is only assumed', async () => {
+  const { depot, move, staysOfAsset } = await companyWithDepot();
+
+  await move(depot, MARCH);
+
+  expect(await staysOfAsset()).toMatchObject([{ assumed: false }, { assumed: true }]);
+});
+
+test('recorded and assumed stays can be listed apart', async () => {
+  const { admin, asset, depot, move } = await companyWithDepot();
+  const addedToday = await admin.addAsset(depot);
+  await move(depot, MARCH);
+
+  const path = `/stays?locationId=${depot.id}&to=2025-12-31`;
+
+  expect(await admin.list(`${path}&assumed=false`)).toMatchObject([{ assetId: asset.id }]);
+  expect(await admin.list(`${path}&assumed=true`)).toMatchObject([{ assetId: addedToday.id }]);
+});
+
+test('the export marks an assumed stay, and gives it no start', async () => {
+  const { admin } = await companyWithDepot();
+
+  const rows = await csvRowsAt(admin, '/exports/stays?to=2015-12-31');
+
+  expect(rows).toMatchObject([{ Assumed: 'Yes', 'From (UTC)': '' }]);
 });
 
 test("a move falls on its day in the company's time zone", async () => {

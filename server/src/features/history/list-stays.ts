@@ -1,10 +1,5 @@
 import type { Company } from '@tracking/domain/schemas/company';
-import type {
-  DateRange,
-  HistoryFilter,
-  HistoryQuery,
-  Stay,
-} from '@tracking/domain/schemas/history';
+import type { DateRange, Stay, StayFilter, StayQuery } from '@tracking/domain/schemas/history';
 import type { Page } from '@tracking/domain/schemas/page';
 import type { Instant } from '@tracking/domain/time';
 import { sql, type RawBuilder } from 'kysely';
@@ -33,7 +28,7 @@ const ONE_BY_ONE = sql`starts.asset_id`;
 export async function listStays(
   db: Database,
   company: Company,
-  query: HistoryQuery,
+  query: StayQuery,
 ): Promise<Page<Stay>> {
   if (subjectConditions(company.id, query).length === 0) {
     throw errors.invalid({ assetId: 'Name an asset, an account or a location.' });
@@ -54,7 +49,7 @@ export async function listStays(
 export async function listStayIds(
   db: Database,
   company: Company,
-  filter: HistoryFilter,
+  filter: StayFilter,
 ): Promise<string[]> {
   const assetIds = placedAssetIds(company.id, subjectConditions(company.id, filter));
   const { rows } = await sql<{ id: string }>`
@@ -64,35 +59,39 @@ export async function listStayIds(
   return rows.map(({ id }) => id);
 }
 
-/** A stay has the id of the placement that began it. */
-export async function readStays(db: Database, company: Company, ids: string[]): Promise<Stay[]> {
+/** A stay has the id of the placement that began it. The dates decide which are assumed. */
+export async function readStays(
+  db: Database,
+  company: Company,
+  ids: string[],
+  { to }: DateRange,
+): Promise<Stay[]> {
   const isWanted = [sql`id = ${anyOf(ids)}`];
-  const stays = matchingStays(company, {}, isWanted, placedAssetIds(company.id, isWanted));
+  const stays = matchingStays(company, { to }, isWanted, placedAssetIds(company.id, isWanted));
   const { rows } = await withNames(company.id, stays).execute(db);
   return rows;
 }
 
 /** `assetIds` must name every asset that can have such a stay. It decides only the speed. */
-function matchingStays(
-  company: Company,
-  filter: HistoryFilter,
-  further: Sql[],
-  assetIds: Sql,
-): Sql {
+function matchingStays(company: Company, filter: StayFilter, further: Sql[], assetIds: Sql): Sql {
   const startConditions = [
     ...subjectConditions(company.id, filter),
     ...begunBy(filter, company.timeZone),
     ...further,
   ];
+  const assumed = isAssumed(filter, company.timeZone);
+  const stayConditions = notEndedBefore(filter, company.timeZone);
+  if (filter.assumed !== undefined) stayConditions.push(sql`${assumed} = ${filter.assumed}`);
+
   return sql`
-    select stays.*, sorted_at
+    select stays.*, sorted_at, ${assumed} as assumed
     from (
       select id, asset_id, sorted_at from ${startsSql(company.id)} as starts
       where ${allOf(startConditions)}
       order by sorted_at desc, id desc
     ) as starts
       join lateral ${staysSql(company, assetIds)} as stays on stays.id = starts.id
-    where ${allOf(notEndedBefore(filter, company.timeZone))}
+    where ${allOf(stayConditions)}
     order by sorted_at desc, starts.id desc
   `;
 }
@@ -105,7 +104,7 @@ function placedAssetIds(companyId: string, conditions: Sql[]): Sql {
 
 function subjectConditions(
   companyId: string,
-  { assetId, accountId, locationId }: HistoryFilter,
+  { assetId, accountId, locationId }: StayFilter,
 ): Sql[] {
   const conditions: Sql[] = [];
   if (assetId) conditions.push(sql`asset_id = ${assetId}`);
@@ -118,10 +117,17 @@ function subjectConditions(
   return conditions;
 }
 
-function begunBy({ to }: DateRange, timeZone: string): Sql[] {
+/** A first stay that was over before its asset was added, or of which nothing was known by `to`. */
+function isAssumed({ to }: DateRange, timeZone: string): Sql {
+  const wasUnknownThen = to ? sql`sorted_at >= ${endOfDate(to, timeZone)}` : sql`false`;
+  return sql`(moved_in_at is null and (moved_out_at < asset_added_at or ${wasUnknownThen}) is true)`;
+}
+
+function begunBy({ to, assumed }: StayFilter, timeZone: string): Sql[] {
   if (!to) return [];
+  const startedAt = assumed === false ? sql`sorted_at` : sql`placed_at`;
   return [
-    sql`(placed_at is null or placed_at < ${endOfDate(to, timeZone)})`,
+    sql`(${startedAt} is null or ${startedAt} < ${endOfDate(to, timeZone)})`,
     // Nothing is assumed to have stood anywhere before it was bought.
     sql`(placed_at is not null or purchase_date is null or purchase_date <= ${to})`,
   ];
@@ -137,7 +143,7 @@ function notEndedBefore({ from }: DateRange, timeZone: string): Sql[] {
 
 function withNames(companyId: string, stays: Sql): RawBuilder<StayRow> {
   return sql`
-    select stays.id::text, sorted_at, moved_in_at, moved_out_at,
+    select stays.id::text, sorted_at, moved_in_at, moved_out_at, desk_move_id, assumed,
       stays.disposed_on, stays.delete_reason,
       asset_id, assets.name as asset_name, assets.code as asset_code, asset_added_at,
       stays.location_id, locations.name as location_name, locations.account_id,

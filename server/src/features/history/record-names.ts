@@ -32,3 +32,11 @@ export async function findRecordNames(
   }
   return names;
 }
+
+export async function findRecordName(
+  { db, companyId }: { db: Database; companyId: string },
+  id: string,
+): Promise<string | undefined> {
+  const names = await findRecordNames(db, companyId, [id]);
+  return names.get(id);
+}

@@ -29,7 +29,7 @@ export function staysSql(company: Company, assetIds: RawBuilder<unknown>): RawBu
     -- The placements that took effect: the last of each instant, and none after the disposal.
     with effective as (
       select distinct on (asset_id, placed_at)
-        placements.id, asset_id, placements.location_id, placed_at,
+        placements.id, asset_id, placements.location_id, placed_at, scan_id,
         created_at as asset_added_at, disposed_on, delete_reason
       from placements
         join assets on assets.company_id = ${company.id} and assets.id = asset_id
@@ -47,6 +47,9 @@ export function staysSql(company: Company, assetIds: RawBuilder<unknown>): RawBu
     -- Each placement that changed the location begins a stay, and ends the one before.
     select id, asset_id, location_id, asset_added_at,
       placed_at as moved_in_at,
+      case when placed_at is not null and scan_id is null and delete_reason is null
+        then id::text
+      end as desk_move_id,
       lead(placed_at) over in_order as moved_out_at,
       lead(location_id) over in_order as next_location_id,
       case when lead(id) over in_order is null then disposed_on end as disposed_on,

@@ -64,6 +64,15 @@ test('a scan made on a visit elsewhere names the site visited', async () => {
   ]);
 });
 
+test('the scan of an unknown tag reads as an ordinary one once an asset has taken it', async () => {
+  const { admin, scanner, location } = await companyWithOneAsset();
+  await scanner.scan({ code: 'NEW-01' }, { kind: 'unknown' });
+
+  const asset = await admin.addAsset(location, { code: 'NEW-01' });
+
+  expect(await admin.historyOf(asset)).toMatchObject([{ kind: 'confirm' }]);
+});
+
 test("an asset entered by mistake keeps its scans, but they leave the customer's history", async () => {
   const { admin, scanner, account, asset } = await companyWithOneAsset();
   await scanner.scan(asset);

@@ -1,17 +1,19 @@
-import { isGoodFix } from '@tracking/domain/distance';
+import { isGoodFix, pointOf } from '@tracking/domain/distance';
 import type { Company } from '@tracking/domain/schemas/company';
 import { id, instant } from '@tracking/domain/schemas/fields';
 import type { HistoryFilter, HistoryQuery } from '@tracking/domain/schemas/history';
 import type { Page } from '@tracking/domain/schemas/page';
-import type { Scan } from '@tracking/domain/schemas/scan';
-import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
+import type { Scan, ScanKind } from '@tracking/domain/schemas/scan';
+import { whereaboutsOf, type NamedKnownLocation } from '@tracking/domain/whereabouts';
+import { sql, type RawBuilder, type Selectable, type SelectQueryBuilder } from 'kysely';
 import { z } from 'zod';
 import type { Database } from '../../db/database.ts';
 import { isWithinDates } from '../../db/date-range.ts';
-import { keepPlan } from '../../db/keep-plan.ts';
-import { accountNameAt, nameOf } from '../../db/names.ts';
-import type { DB } from '../../db/tables.ts';
+import { nameOf } from '../../db/names.ts';
+import type { DB, Scans } from '../../db/tables.ts';
 import { decodeCursor, toPage } from '../../http/cursor.ts';
+import { withPossibleLocations } from './locate-scans.ts';
+import { placedAssetSql } from './placed-asset-sql.ts';
 
 const positionSchema = z.object({ scannedAt: instant, id });
 
@@ -28,10 +30,7 @@ export async function listScans(
     .select([
       nameOf('assets', companyId, 'scans.assetId').as('assetName'),
       nameOf('members', companyId, 'scans.memberId').as('memberName'),
-      nameOf('locations', companyId, 'scans.locationId').as('locationName'),
-      nameOf('accounts', companyId, 'scans.accountId').as('accountName'),
-      nameOf('locations', companyId, 'scans.visitedLocationId').as('visitedLocationName'),
-      accountNameAt(companyId, 'scans.visitedLocationId').as('visitedAccountName'),
+      placedAssetSql.as('placedAsset'),
     ]);
   if (cursor) {
     const last = decodeCursor(cursor, positionSchema);
@@ -42,14 +41,39 @@ export async function listScans(
     .orderBy('scannedAt', 'desc')
     .orderBy('id', 'desc')
     .limit(limit + 1)
-    .modifyEnd(keepPlan)
     .execute();
-  const marked = rows.map((scan) => ({
+  const page = toPage(rows, limit, (scan) => ({ scannedAt: scan.scannedAt, id: scan.id }));
+
+  const located = await withPossibleLocations(db, company, page.items);
+  const items = located.map(({ scan, locations }) => ({
     ...scan,
-    kind: scan.assetId === null && scan.kind !== 'missing' ? 'unknown' : scan.kind,
-    lowAccuracy: scan.lat !== null && !isGoodFix(scan.accuracyM),
+    ...placeNamesOf(scan, locations),
+    ...whereaboutsOf(scan, locations, company.radiusMeters),
+    kind: shownKindOf(scan),
+    lowAccuracy: pointOf(scan) !== null && !isGoodFix(scan.accuracyM),
   }));
-  return toPage(marked, limit, (scan) => ({ scannedAt: scan.scannedAt, id: scan.id }));
+  return { ...page, items };
+}
+
+function placeNamesOf(
+  scan: Pick<Scan, 'locationId' | 'visitedLocationId'>,
+  locations: NamedKnownLocation[],
+): Pick<Scan, 'locationName' | 'accountName' | 'visitedLocationName' | 'visitedAccountName'> {
+  const own = locations.find((location) => location.id === scan.locationId);
+  const visited = locations.find((location) => location.id === scan.visitedLocationId);
+  return {
+    locationName: own?.name ?? null,
+    accountName: own?.accountName ?? null,
+    visitedLocationName: visited?.name ?? null,
+    visitedAccountName: visited?.accountName ?? null,
+  };
+}
+
+/** A scan is of an unknown tag for as long as no asset has it, whatever kind it was sent as. */
+function shownKindOf({ kind, assetId }: Pick<Scan, 'kind' | 'assetId'>): ScanKind {
+  if (kind === 'missing') return kind;
+  if (assetId === null) return 'unknown';
+  return kind === 'unknown' ? 'confirm' : kind;
 }
 
 export function matchingScans(
@@ -57,16 +81,40 @@ export function matchingScans(
   { id: companyId, timeZone }: Company,
   { assetId, accountId, locationId, ...dates }: HistoryFilter,
 ): SelectQueryBuilder<DB, 'scans', object> {
+  let source = sql<Selectable<Scans>>`scans`;
+  if (locationId) source = ownAndStrays('locationId', 'strayLocationId', locationId);
+  else if (accountId) source = ownAndStrays('accountId', 'strayAccountId', accountId);
+
   let scans = db
-    .selectFrom('scans')
+    .selectFrom(source.as('scans'))
     .where('companyId', '=', companyId)
     .where(isWithinDates('scannedAt', dates, timeZone));
 
   if (assetId) scans = scans.where('assetId', '=', assetId);
-  if (accountId) scans = scans.where('accountId', '=', accountId);
-  if (locationId) scans = scans.where('locationId', '=', locationId);
+  if (accountId && locationId) {
+    scans = scans.where((eb) => eb.or({ accountId, strayAccountId: accountId }));
+  }
   if (accountId || locationId) scans = scans.where(isOfRealAsset(companyId));
   return scans;
+}
+
+/**
+ * The scans that have this id in one column or the other, as none has in both. With the condition
+ * outside a union, PostgreSQL merges two indexes in order. With `or`, it would sort every match.
+ */
+function ownAndStrays(
+  ownColumn: keyof Scans,
+  strayColumn: keyof Scans,
+  wantedId: string,
+): RawBuilder<Selectable<Scans>> {
+  return sql`(
+    select * from (
+      select ${sql.ref(ownColumn)} as listed_under, * from scans
+      union all
+      select ${sql.ref(strayColumn)}, * from scans
+    ) as scans
+    where listed_under = ${wantedId}
+  )`;
 }
 
 /** An asset that was entered by mistake is no part of a customer's or a location's history. */

@@ -50,7 +50,7 @@ export async function receiveScans(
       }
     }
 
-    if (accepted.length > 0) await recordScans(write, accepted);
+    if (accepted.length > 0) await recordScans(write, accepted, company.radiusMeters);
     return results;
   });
 }

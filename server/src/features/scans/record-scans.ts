@@ -1,14 +1,16 @@
 import type { NewScan } from '@tracking/domain/schemas/scan';
 import { earliest } from '@tracking/domain/time';
 import type { Write } from '../../db/write.ts';
+import { markStrays } from '../tracking/mark-strays.ts';
 import {
   addPlacements,
   bringUpToDate,
   filingOf,
   loadPlacements,
   placementsMadeBy,
-  type Placements,
+  type Filing,
 } from '../tracking/placements.ts';
+import { retimeMoves } from '../tracking/retime-moves.ts';
 import { retrackAssets } from '../tracking/retrack-assets.ts';
 import { setMissingPins } from '../tracking/set-missing-pins.ts';
 import { saveTracking } from '../tracking/tracked-assets.ts';
@@ -18,7 +20,11 @@ import { resolveScans, type ResolvedScan } from './resolve-scans.ts';
 type AssetScan = ResolvedScan & { assetId: string };
 
 /** Stores scans that the company does not have yet, and applies them to their assets. */
-export async function recordScans(write: Write, newScans: NewScan[]): Promise<void> {
+export async function recordScans(
+  write: Write,
+  newScans: NewScan[],
+  radiusMeters: number,
+): Promise<void> {
   const { scans, assets } = await resolveScans(write, newScans);
   const assetScans = scans.filter(hasAsset);
   const unknownTags = scans.filter((scan) => !hasAsset(scan));
@@ -26,10 +32,24 @@ export async function recordScans(write: Write, newScans: NewScan[]): Promise<vo
 
   // Placements and pins come first, because they decide how each scan is filed and measured.
   await addPlacements(write, placementsMadeBy(moves));
-  const placements = await loadPinnedPlacements(write, assetScans);
+  const assetIds = assets.map(({ id }) => id);
+  let placements = await loadPlacements(write, assetIds);
+
+  const since = earliest(scans.map((scan) => scan.scannedAt));
+  const retimed = await retimeMoves(write, placements, since, assetScans);
+  if (retimed.length > 0) placements = await loadPlacements(write, assetIds);
+
+  const pinCandidates = assetScans.filter((scan) => !scan.namedUnknownLocation);
+  const hasNewPins = await setMissingPins(write, pinCandidates, placements);
+  if (hasNewPins) placements = await loadPlacements(write, assetIds);
 
   const filed = assetScans.map((scan) => ({ ...scan, ...filingOf(placements, scan) }));
   await insertScans(write, [...filed, ...unknownTags]);
+  const doubtful = filed.filter((scan) => !isPlainlyInPlace(scan, radiusMeters));
+  await markStrays(
+    write,
+    doubtful.map(({ id }) => id),
+  );
 
   const scansByAsset = Map.groupBy(filed, (scan) => scan.assetId);
   const updates = assets.map((before) => ({
@@ -38,20 +58,22 @@ export async function recordScans(write: Write, newScans: NewScan[]): Promise<vo
   }));
   await saveTracking(write, updates);
 
-  // A move that arrives late changes where the scans after it belong.
-  if (moves.length > 0) {
-    const movedAssetIds = moves.map((move) => move.assetId);
-    await retrackAssets(write, movedAssetIds, earliest(moves.map((move) => move.scannedAt)));
+  // A move that arrives late, or whose time has changed, changes where the scans after it belong.
+  const changedMoves = [
+    ...moves.map(({ assetId, scannedAt }) => ({ assetId, from: scannedAt })),
+    ...retimed.map(({ assetId, dayStart }) => ({ assetId, from: dayStart })),
+  ];
+  if (changedMoves.length > 0) {
+    const movedAssetIds = changedMoves.map((move) => move.assetId);
+    await retrackAssets(write, movedAssetIds, earliest(changedMoves.map((move) => move.from)));
   }
 }
 
-/** The placements of these scans' assets, once the scans have pinned any location without a pin. */
-async function loadPinnedPlacements(write: Write, scans: AssetScan[]): Promise<Placements> {
-  const assetIds = scans.map((scan) => scan.assetId);
-  const placements = await loadPlacements(write, assetIds);
-  const pinCandidates = scans.filter((scan) => !scan.namedUnknownLocation);
-  const hasNewPins = await setMissingPins(write, pinCandidates, placements);
-  return hasNewPins ? loadPlacements(write, assetIds) : placements;
+/** Nearly every scan is, and needs no search for another location. */
+function isPlainlyInPlace(scan: AssetScan & Filing, radiusMeters: number): boolean {
+  const { distanceM, locationId, visitedLocationId } = scan;
+  if (visitedLocationId !== null && visitedLocationId !== locationId) return false;
+  return distanceM !== null && distanceM <= radiusMeters;
 }
 
 function hasAsset(scan: ResolvedScan): scan is AssetScan {

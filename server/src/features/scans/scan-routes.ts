@@ -1,4 +1,5 @@
 import { errorSchema } from '@tracking/domain/schemas/error';
+import { idParams } from '@tracking/domain/schemas/fields';
 import { historyQuerySchema } from '@tracking/domain/schemas/history';
 import { pageOf } from '@tracking/domain/schemas/page';
 import {
@@ -7,11 +8,13 @@ import {
   scanBatchSchema,
   scanResultsSchema,
   scanSchema,
+  whereaboutsSchema,
 } from '@tracking/domain/schemas/scan';
 import { errors } from '../../errors.ts';
 import type { Api } from '../../http/api.ts';
 import type { Services } from '../../services.ts';
 import { listScans } from './list-scans.ts';
+import { getLastSeen } from './read-last-seen.ts';
 import { receiveScans } from './receive-scans.ts';
 
 export function scanRoutes(api: Api, services: Services): void {
@@ -23,6 +26,16 @@ export function scanRoutes(api: Api, services: Services): void {
       response: { 200: pageOf(scanSchema) },
     },
     handler: ({ caller, query }) => listScans(services.db, caller.company, query),
+  });
+
+  api.get('/assets/:id/last-seen', {
+    config: { access: 'member' },
+    schema: {
+      summary: 'Read where an asset was last seen, if not where it is assigned',
+      params: idParams,
+      response: { 200: whereaboutsSchema },
+    },
+    handler: ({ caller, params }) => getLastSeen(services.db, caller.company, params.id),
   });
 
   api.post('/scans', {

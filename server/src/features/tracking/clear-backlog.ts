@@ -4,8 +4,10 @@ import { isDatabaseOutage } from '../../db/outage.ts';
 import type { BacklogTask } from '../../db/tables.ts';
 import { writeCompany, type Write } from '../../db/write.ts';
 import type { Services } from '../../services.ts';
+import { markStrays, markStraysAround } from './mark-strays.ts';
 import { refileScans } from './refile-scans.ts';
 import { remeasureAssets } from './remeasure.ts';
+import { retrackBackdatedMoves } from './retrack-assets.ts';
 
 const CHECK_EVERY_MS = 1000;
 
@@ -13,9 +15,12 @@ const CHECK_EVERY_MS = 1000;
 const TASKS: Record<BacklogTask, (write: Write, ids: string[]) => Promise<void>> = {
   remeasureAssets,
   refileScans,
+  retrackBackdatedMoves,
+  markStrays,
+  markStraysAround,
 };
 
-/** Does what `putOffExcess` left, a chunk to a write, so that scans get in between. */
+/** Does the work that was put off, a chunk to a write, so that scans get in between. */
 export async function keepClearingBacklog(
   services: Services,
   log: FastifyBaseLogger,

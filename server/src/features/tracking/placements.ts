@@ -1,6 +1,6 @@
-import { metersFromPlace, type Place } from '@tracking/domain/distance';
+import type { DatedPlacement, MoveDay } from '@tracking/domain/backdated-move';
+import { metersFromPlace } from '@tracking/domain/distance';
 import {
-  applyPlacement,
   applyScan,
   isAfter,
   measure,
@@ -14,14 +14,15 @@ import type { Write } from '../../db/write.ts';
 import type { TrackedAsset } from './tracked-assets.ts';
 
 /** A placement, with what filing a scan needs to know about its location. */
-interface LocatedPlacement extends Placement, Place {
+export interface LocatedPlacement extends DatedPlacement {
+  assetId: string;
   accountId: string | null;
 }
 
 /** Each asset's placements, oldest first, by the asset's id. */
 export type Placements = Map<string, LocatedPlacement[]>;
 
-type AssetPlacement = Placement & { assetId: string };
+type AssetPlacement = Placement & Partial<MoveDay> & { assetId: string };
 
 export type UnfiledScan = Omit<FiledScan, 'locationId'> & { assetId: string };
 
@@ -43,10 +44,12 @@ export function placementsMadeBy(
 export async function addPlacements(write: Write, placements: AssetPlacement[]): Promise<void> {
   if (placements.length === 0) return;
   await sql`
-    insert into placements (company_id, asset_id, location_id, placed_at, scan_id)
+    insert into placements (company_id, asset_id, location_id, placed_at, scan_id, day_start, day_end)
     select ${write.companyId}, new.*
-    from json_to_recordset(${JSON.stringify(placements)})
-      as new ("assetId" uuid, "locationId" uuid, at timestamptz, "scanId" uuid)
+    from json_to_recordset(${JSON.stringify(placements)}) as new (
+      "assetId" uuid, "locationId" uuid, at timestamptz, "scanId" uuid,
+      "dayStart" timestamptz, "dayEnd" timestamptz
+    )
   `.execute(write.db);
 }
 
@@ -54,7 +57,8 @@ export async function loadPlacements(write: Write, assetIds: string[]): Promise<
   const rows = await write.db
     .selectFrom('placements')
     .innerJoin('locations', 'locations.id', 'placements.locationId')
-    .select(['assetId', 'locationId', 'placedAt as at', 'scanId'])
+    .select(['placements.id', 'assetId', 'locationId', 'scanId'])
+    .select(['placedAt as at', 'dayStart', 'dayEnd'])
     .select(['accountId', 'lat', 'lng', 'isVehicle'])
     .where('placements.companyId', '=', write.companyId)
     .where('locations.companyId', '=', write.companyId)
@@ -96,5 +100,8 @@ export function bringUpToDate(
 ): TrackedAsset {
   const newest = placements.get(asset.id)?.at(-1);
   if (newest === undefined) throw new Error(`Asset ${asset.id} has no placement.`);
-  return measure(applyPlacement(scans.reduce(applyScan, asset), newest), newest);
+  // It holds even if it is older than the asset's, whose move has then been redated or removed.
+  const { locationId, at: assignedAt, scanId: assignedByScanId } = newest;
+  const scanned = scans.reduce(applyScan, asset);
+  return measure({ ...scanned, locationId, assignedAt, assignedByScanId }, newest);
 }

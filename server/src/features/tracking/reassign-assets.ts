@@ -1,3 +1,4 @@
+import type { MoveDay } from '@tracking/domain/backdated-move';
 import type { Instant } from '@tracking/domain/time';
 import type { Write } from '../../db/write.ts';
 import { requireActive } from '../locations/active.ts';
@@ -10,11 +11,12 @@ export async function reassignAssets(
   assetIds: string[],
   locationId: string,
   at: Instant,
+  day?: MoveDay,
 ): Promise<void> {
   await requireActive(write, 'location', locationId);
   await addPlacements(
     write,
-    assetIds.map((assetId) => ({ assetId, locationId, at, scanId: null })),
+    assetIds.map((assetId) => ({ assetId, locationId, at, scanId: null, ...day })),
   );
   await retrackAssets(write, assetIds, at);
 }

@@ -4,6 +4,7 @@ import { anyOf } from '../../db/conditions.ts';
 import type { DB } from '../../db/tables.ts';
 import type { Write } from '../../db/write.ts';
 import { putOffExcess } from './backlog.ts';
+import { markStrays } from './mark-strays.ts';
 import { filingOf, loadPlacements, type Filing, type UnfiledScan } from './placements.ts';
 
 /** Files these assets' scans from `since` on where they now belong, the newest first. */
@@ -36,6 +37,8 @@ export async function refileScans(write: Write, ids: string[]): Promise<void> {
     return filing.locationId === scan.oldLocationId ? [] : { id: scan.id, ...filing };
   });
   await saveFilings(write, newFilings);
+  const refiledIds = newFilings.map(({ id }) => id);
+  await markStrays(write, refiledIds);
 }
 
 /** For scans that have an asset. */

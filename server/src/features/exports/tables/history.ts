@@ -2,15 +2,17 @@ import { authorOf, deedOf } from '@tracking/domain/change-deeds';
 import { changeLineText, describeChange } from '@tracking/domain/change-words';
 import { describeDeletion } from '@tracking/domain/delete-reasons';
 import { FIELD_LABELS } from '@tracking/domain/import/fields';
-import { SCAN_KIND_NAMES } from '@tracking/domain/scan-words';
+import { MOCKED_POSITION, SCAN_KIND_NAMES } from '@tracking/domain/scan-words';
 import type {
   ChangeQuery,
   HistoryQuery,
   LoggedChange,
   Stay,
+  StayQuery,
 } from '@tracking/domain/schemas/history';
 import type { Scan } from '@tracking/domain/schemas/scan';
 import { startOfStay } from '@tracking/domain/stay-start';
+import { isStray, mapUrlOf, offSiteSpotOf } from '@tracking/domain/whereabouts';
 import { listChanges, matchingChanges } from '../../history/list-changes.ts';
 import { listStayIds, readStays } from '../../history/list-stays.ts';
 import { listScans, matchingScans } from '../../scans/list-scans.ts';
@@ -36,6 +38,12 @@ const SCAN: Column<Scan>[] = [
   text('Account visited', (scan) => scan.visitedAccountName),
   text('Location visited', (scan) => scan.visitedLocationName),
   text('Note', (scan) => scan.note),
+  yesOrNo(MOCKED_POSITION, (scan) => (scan.lat === null ? null : scan.mocked)),
+  yesOrNo('Stray', (scan) => (scan.assetId === null ? null : isStray(scan))),
+  text('Seen at account', (scan) => scan.seenAt?.accountName),
+  text('Seen at location', (scan) => scan.seenAt?.locationName),
+  wholeMeters('Off site by', (scan) => scan.offSiteM),
+  text('Map', mapLinkOf),
 ];
 
 const STAY: Column<Stay>[] = [
@@ -49,6 +57,7 @@ const STAY: Column<Stay>[] = [
   text('Next account', (stay) => stay.nextAccountName),
   text('Next location', (stay) => stay.nextLocationName),
   date('Disposal date', (stay) => stay.disposedOn),
+  yesOrNo('Assumed', (stay) => stay.assumed),
 ];
 
 export function scanTable({ db, company }: ExportContext, query: HistoryQuery): Table<Scan> {
@@ -62,10 +71,10 @@ export function scanTable({ db, company }: ExportContext, query: HistoryQuery): 
 
 export async function stayTable(
   { db, company }: ExportContext,
-  query: HistoryQuery,
+  query: StayQuery,
 ): Promise<Table<Stay>> {
   const allIds = await listStayIds(db, company, query);
-  return { columns: STAY, rows: rowsByIds(allIds, (ids) => readStays(db, company, ids)) };
+  return { columns: STAY, rows: rowsByIds(allIds, (ids) => readStays(db, company, ids, query)) };
 }
 
 export function changeTable(
@@ -84,6 +93,11 @@ export function changeTable(
       listChanges(db, company, { ...query, ...page }),
     ),
   };
+}
+
+function mapLinkOf(scan: Scan): string | null {
+  const spot = offSiteSpotOf(scan);
+  return spot && mapUrlOf(spot);
 }
 
 function endOf({ movedOutAt, deleteReason }: Stay): string {

@@ -1,0 +1,39 @@
+import { checkMoveDate } from '@tracking/domain/asset-figures';
+import type { MoveDay } from '@tracking/domain/backdated-move';
+import type { Asset } from '@tracking/domain/schemas/asset';
+import {
+  addDays,
+  dateIn,
+  startOfDayIn,
+  type CalendarDate,
+  type Instant,
+} from '@tracking/domain/time';
+import { errors } from '../../errors.ts';
+
+export interface DeskMoveTime extends MoveDay {
+  at: Instant;
+}
+
+interface Today {
+  timeZone: string;
+  now: Instant;
+}
+
+/** Checks the date that a desk gives to a move of these assets. Today means now. */
+export function deskMoveTime(
+  movedOn: CalendarDate,
+  assets: Pick<Asset, 'code' | 'name' | 'purchaseDate'>[],
+  { timeZone, now }: Today,
+): DeskMoveTime {
+  const today = dateIn(timeZone, now);
+  if (movedOn > today) throw errors.invalid({ movedOn: 'The date cannot be in the future.' });
+  if (movedOn === today) return { at: now, dayStart: null, dayEnd: null };
+
+  for (const asset of assets) {
+    const problem = checkMoveDate(asset, movedOn);
+    if (problem !== null) throw errors.invalid({ movedOn: problem });
+  }
+  const dayStart = startOfDayIn(timeZone, movedOn);
+  const nextDay = dateIn('UTC', addDays(movedOn, 1));
+  return { at: dayStart, dayStart, dayEnd: startOfDayIn(timeZone, nextDay) };
+}

@@ -1,0 +1,98 @@
+import { pointOf } from '@tracking/domain/distance';
+import { seenAt } from '@tracking/domain/seen-at';
+import { sql } from 'kysely';
+import { anyOf } from '../../db/conditions.ts';
+import type { Write } from '../../db/write.ts';
+import { nearestPinFirst } from '../locations/nearest-pins.ts';
+import { withPossibleLocations } from '../scans/locate-scans.ts';
+import { placedAssetSql } from '../scans/placed-asset-sql.ts';
+import { getCompany } from '../settings/read-company.ts';
+import { putOffExcess } from './backlog.ts';
+
+const EARTH_RADIUS_M = 6_371_000;
+/** SQL only picks the scans that `markStrays` looks at, so it errs toward too many. */
+const MARGIN = 1.01;
+
+interface StrayMark {
+  id: string;
+  locationId: string | null;
+  accountId: string | null;
+  mayBeStray: boolean;
+}
+
+/**
+ * Stores at which other location and account each scan was made, if any. That lets an index list
+ * a customer's strays in order, which no search by position could do for thousands of locations.
+ */
+export async function markStrays(write: Write, scanIds: string[]): Promise<void> {
+  if (scanIds.length === 0) return;
+  const company = await getCompany(write.db, write.companyId);
+  const scans = await write.db
+    .selectFrom('scans')
+    .select(['id', 'kind', 'lat', 'lng', 'accuracyM', 'mocked'])
+    .select(['locationId', 'accountId', 'visitedLocationId', placedAssetSql.as('placedAsset')])
+    .where('companyId', '=', write.companyId)
+    .where('id', '=', anyOf(scanIds))
+    .execute();
+
+  const located = await withPossibleLocations(write.db, company, scans);
+  const marks = located.map(({ scan, locations }): StrayMark => {
+    const location = seenAt(scan, locations, company.radiusMeters);
+    if (scan.kind === 'missing' || scan.placedAsset || location?.id === scan.locationId) {
+      return { id: scan.id, locationId: null, accountId: null, mayBeStray: false };
+    }
+    const accountId = location?.accountId ?? null;
+    return {
+      id: scan.id,
+      locationId: location?.id ?? null,
+      // An account lists the scans of its own assets already.
+      accountId: accountId === scan.accountId ? null : accountId,
+      mayBeStray: pointOf(scan) !== null,
+    };
+  });
+  await saveMarks(write, marks);
+}
+
+/** A trigger asks for this when the pins of these locations, or the company's radius, change. */
+export async function markStraysAround(write: Write, locationIds: string[]): Promise<void> {
+  const { radiusMeters } = await getCompany(write.db, write.companyId);
+  // In radians, as the distance is.
+  const innerRadius = radiusMeters / EARTH_RADIUS_M / MARGIN;
+  const outerRadius = (radiusMeters / EARTH_RADIUS_M) * MARGIN;
+  const distance = sql`case when locations.lat is not null and scans.lat is not null
+    then ${nearestPinFirst(sql.ref('scans.lat'), sql.ref('scans.lng'))}
+  end`;
+  const scans = sql`select scans.id from scans where scans.company_id = ${write.companyId}`;
+
+  const affected = sql<{ id: string }>`(
+    select distinct affected.id
+    from locations cross join lateral (
+      ${scans} and location_id = locations.id and scans.lat is not null
+        and (may_be_stray or (is_vehicle or ${distance} < ${innerRadius}) is not true)
+      union all
+      ${scans} and stray_location_id = locations.id
+      union all
+      ${scans} and visited_location_id = locations.id and visited_location_id <> location_id
+      union all
+      ${scans} and may_be_stray and ${distance} < ${outerRadius}
+        and scans.lat between locations.lat - degrees(${outerRadius})
+          and locations.lat + degrees(${outerRadius})
+    ) as affected
+    where locations.company_id = ${write.companyId} and locations.id = ${anyOf(locationIds)}
+  )`;
+  await markStrays(write, await putOffExcess(write, 'markStrays', affected));
+}
+
+async function saveMarks(write: Write, marks: StrayMark[]): Promise<void> {
+  await sql`
+    update scans set
+      stray_location_id = new."locationId",
+      stray_account_id = new."accountId",
+      may_be_stray = new."mayBeStray"
+    from json_to_recordset(${JSON.stringify(marks)})
+      as new (id uuid, "locationId" uuid, "accountId" uuid, "mayBeStray" boolean)
+    where scans.company_id = ${write.companyId} and scans.id = new.id
+      and (stray_location_id, stray_account_id, may_be_stray)
+        is distinct from (new."locationId", new."accountId", new."mayBeStray")
+  `.execute(write.db);
+}
