@@ -73,6 +73,17 @@ test('a backdated move names the asset whose later move still stands', async ({ 
   await expect(page.getByRole('dialog').getByRole('listitem')).toHaveText(['Brewer BR-001']);
 });
 
+test('a move to where the asset is already says that nothing was moved', async ({ page }) => {
+  const { admin, asset } = await companyWithOneAsset();
+  await openAssetAs(page, admin, asset);
+
+  await button(page, 'Move').click();
+  await chooseLocation(page, 'New location', 'Front counter');
+  await page.getByRole('dialog').getByRole('button', { name: 'Move' }).click();
+
+  await expect(heading(page, 'Nothing was moved')).toBeVisible();
+});
+
 test('axe finds nothing on a bulk move with its locations open', async ({ page }) => {
   const { admin } = await companyWithAssets(2);
   await openAs(page, admin);

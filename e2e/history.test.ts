@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import { companyWithOneAsset } from '../server/testing/companies.ts';
-import { metersNorthOf } from '../server/testing/values.ts';
+import { FAR_AWAY, metersNorthOf } from '../server/testing/values.ts';
 import { axeFindings } from './support/axe.ts';
 import { button, heading, link, MARKUP_NAME, openAs, rows } from './support/office.ts';
 import { test } from './support/test.ts';
@@ -8,7 +8,7 @@ import { test } from './support/test.ts';
 /** Harbor Café's brewer was scanned on 1 February 2025, and went to the depot on 10 March. */
 async function openAccountTab(page: Page, tab: string) {
   const { admin, scanner, account, location, asset } = await companyWithOneAsset();
-  const depot = await admin.addLocation({ name: 'Depot' });
+  const depot = await admin.addLocation({ name: 'Depot', ...metersNorthOf(location, 1000) });
   await scanner.scan(asset, {
     scannedAt: '2025-02-01T12:00:00Z',
     at: metersNorthOf(location, 1000),
@@ -24,6 +24,14 @@ async function openAccountTab(page: Page, tab: string) {
   });
   await openAs(page, admin, `/accounts/${account.id}?tab=${tab}`);
   await expect(rows(page)).toHaveCount(1);
+}
+
+/** The café's brewer was last scanned at the depot. */
+async function companyWithStray() {
+  const { admin, asset } = await companyWithOneAsset();
+  const depot = await admin.addLocation({ name: 'Depot', ...FAR_AWAY });
+  await admin.scan(asset, { at: depot });
+  return { admin, asset, depot };
 }
 
 async function openChangeLog(page: Page) {
@@ -58,6 +66,44 @@ test('a scan is told in full, and its note stays text', async ({ page }) => {
   for (const fact of facts) await expect(rows(page)).toContainText(fact);
 });
 
+test("a location's scans show a stray as one, and say where it belongs", async ({ page }) => {
+  const { admin, depot } = await companyWithStray();
+
+  await openAs(page, admin, `/locations/${depot.id}?tab=scans`);
+
+  await expect(rows(page)).toContainText([/Stray.*Assigned to Harbor Café · Front counter/]);
+});
+
+test("a stray's page names where it was last seen, and links to a map", async ({ page }) => {
+  const { admin, asset } = await companyWithStray();
+
+  await openAs(page, admin, `/equipment/${asset.id}?tab=history`);
+
+  await expect(page.getByText('At Storage · Depot')).toBeVisible();
+  await expect(link(page, 'Open in Google Maps')).toHaveAttribute('href', /query=47\.61519/);
+});
+
+test('a not-found report shows its note', async ({ page }) => {
+  const { admin, asset, location } = await companyWithOneAsset();
+  await admin.scan(asset, { kind: 'missing', locationId: location.id, note: 'Owner took it' });
+
+  await openAs(page, admin, `/locations/${location.id}?tab=scans`);
+
+  await expect(rows(page)).toContainText(['Owner took it']);
+});
+
+test('the history of a year before an asset was added shows its stay only on request', async ({
+  page,
+}) => {
+  const { admin, account } = await companyWithOneAsset();
+  await openAs(page, admin, `/accounts/${account.id}?tab=history&from=2015-01-01&to=2015-12-31`);
+  await expect(heading(page, 'Nothing on these dates')).toBeVisible();
+
+  await link(page, 'Show assumed stays').click();
+
+  await expect(rows(page)).toContainText([/BR-001.*Assumed/]);
+});
+
 test('a date typed key by key narrows the history', async ({ page }) => {
   await openAccountTab(page, 'history');
 
@@ -68,7 +114,7 @@ test('a date typed key by key narrows the history', async ({ page }) => {
 });
 
 test('the dates carry over from the stays to the scans', async ({ page }) => {
-  await openAccountTab(page, 'history&from=2025-03-01');
+  await openAccountTab(page, 'history&from=2025-03-01&assumed=true');
 
   await link(page, 'Scans').click();
 

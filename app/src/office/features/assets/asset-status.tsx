@@ -2,7 +2,9 @@ import { Anchor } from '@mantine/core';
 import { describeDeletion } from '@tracking/domain/delete-reasons';
 import { formatDistance, isGoodFix } from '@tracking/domain/distance';
 import type { AssetEvidence, LitAsset } from '@tracking/domain/schemas/asset';
+import type { Whereabouts } from '@tracking/domain/schemas/scan';
 import type { Instant } from '@tracking/domain/time';
+import { lastScanOf, offSiteSpotOf } from '@tracking/domain/whereabouts';
 import type { ReactNode } from 'react';
 import { formatCalendarDate } from '../../../common/calendar-date.ts';
 import { hrefOf } from '../../store/use-address.ts';
@@ -14,6 +16,7 @@ import { Link } from '../../ui/link.tsx';
 import { Panel } from '../../ui/panel.tsx';
 import { PlaceLinks } from '../../ui/record-links.tsx';
 import { TimeAgo } from '../../ui/time-ago.tsx';
+import { SeenElsewhere } from '../history/seen-elsewhere.tsx';
 import { Detail } from './detail.tsx';
 import { DisposalFacts } from './disposal-facts.tsx';
 import { explainLight } from './explain-light.ts';
@@ -50,7 +53,7 @@ export function AssetStatus({ asset }: { asset: LitAsset }): ReactNode {
         </Fact>
         <Fact label="Last seen">
           {lastScannedAt ? <Report at={lastScannedAt} witness={evidence?.lastSeen} /> : 'Never'}
-          {lastScannedAt && <Detail>{describeDistance(asset)}</Detail>}
+          {lastScannedAt && <LastSeenPlace asset={asset} />}
         </Fact>
         {notFoundAt && (
           <Fact label="Not found">
@@ -81,6 +84,25 @@ function Report({ at, witness }: ReportProps): ReactNode {
       <TimeAgo instant={at} />
       {witness?.memberName && ` by ${witness.memberName}`}
       {witness?.note && `: “${witness.note}”`}
+    </>
+  );
+}
+
+function LastSeenPlace({ asset }: { asset: LitAsset }): ReactNode {
+  const { data: whereabouts } = useApiQuery<Whereabouts>(`/assets/${asset.id}/last-seen`);
+  // A move or a new tag counts as 0 m, however far off it was recorded.
+  const distanceM = whereabouts?.offSiteM ?? asset.distanceM;
+
+  return (
+    <>
+      {whereabouts && (
+        <SeenElsewhere
+          label="At"
+          seenAt={whereabouts.seenAt}
+          spot={offSiteSpotOf({ ...lastScanOf(asset), ...whereabouts })}
+        />
+      )}
+      <Detail>{describeDistance({ ...asset, distanceM })}</Detail>
     </>
   );
 }

@@ -10,7 +10,7 @@ import { useAnnounceSaved } from '../../store/use-save.ts';
 import { useToday } from '../../store/use-today.ts';
 import { Dialog } from '../../ui/dialog.tsx';
 import { LocationSelect } from '../../ui/record-select.tsx';
-import { LaterMovesDialog } from './later-moves-dialog.tsx';
+import { UnmovedAssetsDialog } from './unmoved-assets-dialog.tsx';
 
 const CODES_SHOWN = 8;
 
@@ -44,7 +44,7 @@ export function MoveAssetsDialog({ assets, onClose, onMoved }: MoveAssetsDialogP
         // Left as it was, it means now, whatever this computer's clock says.
         movedOn: movedOn === today ? undefined : movedOn,
       });
-      if (result.movedSince.length > 0) setPartResult(result);
+      if (result.movedCount < assets.length) setPartResult(result);
       else await finish(`Moved ${nameOf(assets)}`);
     } catch (error) {
       showFailure(form, error);
@@ -58,9 +58,8 @@ export function MoveAssetsDialog({ assets, onClose, onMoved }: MoveAssetsDialogP
   }
 
   if (partResult) {
-    return (
-      <LaterMovesDialog result={partResult} onClose={() => void finish('Recorded the move')} />
-    );
+    const confirmation = describePartResult(partResult);
+    return <UnmovedAssetsDialog result={partResult} onClose={() => void finish(confirmation)} />;
   }
 
   return (
@@ -87,13 +86,18 @@ export function MoveAssetsDialog({ assets, onClose, onMoved }: MoveAssetsDialogP
       <TextInput
         type="date"
         label="Moved on"
-        description="With an earlier date, scans from that day on count for the new location."
+        description="With an earlier date, later scans count for the new location. That day’s scans at the old one stay there."
         max={today}
         error={errors.movedOn?.message}
         {...form.register('movedOn', { required: 'Choose a date.' })}
       />
     </Dialog>
   );
+}
+
+function describePartResult({ movedCount, movedSince }: MoveResult): string {
+  if (movedCount > 0) return `Moved ${countOf(movedCount, 'asset')}`;
+  return movedSince.length > 0 ? 'Recorded the move' : 'Nothing changed';
 }
 
 function nameOf(assets: NamedAsset[]): string {

@@ -20,6 +20,8 @@ interface DatedTableProps<Row> extends TableLayout<Row> {
   empty: ReactNode;
   /** Other filters, shown before the dates. */
   children?: ReactNode;
+  /** Shown between the filters and the list. */
+  notice?: ReactNode;
 }
 
 /** A list under a range of dates. */
@@ -28,6 +30,7 @@ export function DatedTable<Row extends { id: string }>({
   filter,
   empty,
   children,
+  notice,
   ...layout
 }: DatedTableProps<Row>): ReactNode {
   const dates = useDates();
@@ -40,6 +43,7 @@ export function DatedTable<Row extends { id: string }>({
         {children}
         <DateFilter />
       </Group>
+      {notice}
       {isReversed(dates) ? (
         <Problem message={REVERSED_DATES} />
       ) : (

@@ -10,6 +10,7 @@ import type { Column } from '../../ui/data-table.tsx';
 import { Muted } from '../../ui/muted.tsx';
 import { PlaceLinks } from '../../ui/record-links.tsx';
 import { Empty } from '../../ui/states.tsx';
+import { AssumedStaysNotice, useAssumedFilter } from './assumed-stays.tsx';
 import { DatedTable } from './dated-table.tsx';
 import { AssetLink, SiteLink } from './history-links.tsx';
 import type { HistorySubject } from './history-view.ts';
@@ -19,6 +20,7 @@ const PLACE: Column<Stay> = { header: 'Assigned to', cell: placeOf };
 
 /** What stood where, from when to when. */
 export function PlacementHistory({ of }: { of: HistorySubject }): ReactNode {
+  const assumed = useAssumedFilter();
   const showsAsset = !('assetId' in of);
   const showsPlace = !('locationId' in of);
 
@@ -26,7 +28,8 @@ export function PlacementHistory({ of }: { of: HistorySubject }): ReactNode {
     <DatedTable<Stay>
       label="Location history"
       path="/stays"
-      filter={of}
+      filter={{ ...of, assumed }}
+      notice={<AssumedStaysNotice of={of} />}
       columns={[
         ...(showsAsset ? [ASSET] : []),
         ...(showsPlace ? [PLACE] : []),

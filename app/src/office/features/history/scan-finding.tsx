@@ -1,17 +1,27 @@
 import { Group, Text } from '@mantine/core';
-import { SCAN_KIND_NAMES } from '@tracking/domain/scan-words';
-import { formatDistance } from '@tracking/domain/distance';
+import { formatDistance, pointOf } from '@tracking/domain/distance';
+import {
+  describeOffSite,
+  MOCKED_POSITION,
+  otherVisitLabel,
+  SCAN_KIND_NAMES,
+  seenAtLabel,
+} from '@tracking/domain/scan-words';
 import type { Scan } from '@tracking/domain/schemas/scan';
+import { isStray, offSiteSpotOf } from '@tracking/domain/whereabouts';
 import type { ReactNode } from 'react';
 import { Muted } from '../../ui/muted.tsx';
 import { Tag } from '../../ui/tag.tsx';
 import { SiteLink } from './history-links.tsx';
+import { SeenElsewhere } from './seen-elsewhere.tsx';
 
 /** What one scan found, in words. */
 export function ScanFinding({ scan }: { scan: Scan }): ReactNode {
-  const { kind, lowAccuracy, typed, working, note, visitedLocationId } = scan;
+  const { kind, lowAccuracy, mocked, typed, working, note, visitedLocationId } = scan;
   const isVisitHere = visitedLocationId !== null && visitedLocationId === scan.locationId;
   const distance = distanceOf(scan);
+  const offSite = describeOffSite(scan);
+  const otherVisit = otherVisitLabel(scan);
 
   return (
     <div>
@@ -21,13 +31,17 @@ export function ScanFinding({ scan }: { scan: Scan }): ReactNode {
           {isVisitHere && ' on a visit'}
           {distance && <Muted> · {distance}</Muted>}
         </span>
+        {isStray(scan) && <Tag>Stray</Tag>}
+        {mocked && <Tag status="yellow">{MOCKED_POSITION}</Tag>}
         {lowAccuracy && <Tag status="yellow">Low accuracy</Tag>}
         {typed && <Tag>Code typed</Tag>}
         {working !== null && <Tag>{working ? 'Marked working' : 'Marked non-working'}</Tag>}
       </Group>
-      {visitedLocationId !== null && !isVisitHere && (
+      {offSite && <Text inherit>{offSite}</Text>}
+      <SeenElsewhere seenAt={scan.seenAt} spot={offSiteSpotOf(scan)} label={seenAtLabel(scan)} />
+      {visitedLocationId !== null && otherVisit && (
         <Text inherit c="dimmed">
-          On a visit to{' '}
+          {otherVisit}{' '}
           <SiteLink
             id={visitedLocationId}
             name={scan.visitedLocationName}
@@ -40,8 +54,10 @@ export function ScanFinding({ scan }: { scan: Scan }): ReactNode {
   );
 }
 
-function distanceOf({ kind, lat, distanceM }: Scan): string | null {
-  if (kind === 'missing' || kind === 'move') return null;
-  if (lat === null) return 'no position';
+function distanceOf(scan: Scan): string | null {
+  const { kind, distanceM } = scan;
+  // The distance of 0 that a move or a new tag has was not measured.
+  if (kind === 'missing' || scan.placedAsset) return null;
+  if (pointOf(scan) === null) return 'no position';
   return distanceM === null ? 'no pin to measure from' : `${formatDistance(distanceM)} away`;
 }

@@ -1,5 +1,6 @@
-import { Stack } from '@mantine/core';
+import { Stack, Text } from '@mantine/core';
 import type { Scan } from '@tracking/domain/schemas/scan';
+import { isStray } from '@tracking/domain/whereabouts';
 import ScanBarcode from 'lucide-react/icons/scan-barcode';
 import type { ReactNode } from 'react';
 import { CompanyTime } from '../../ui/company-time.tsx';
@@ -8,14 +9,14 @@ import { Muted } from '../../ui/muted.tsx';
 import { PlaceLinks } from '../../ui/record-links.tsx';
 import { Empty } from '../../ui/states.tsx';
 import { DatedTable } from './dated-table.tsx';
-import { AssetLink } from './history-links.tsx';
+import { AssetLink, SiteLink } from './history-links.tsx';
 import type { HistorySubject } from './history-view.ts';
 import { ScanFinding } from './scan-finding.tsx';
 
 const ASSET: Column<Scan> = { header: 'Asset', cell: assetOf };
 const PLACE: Column<Scan> = { header: 'Assigned to', cell: placeOf };
 
-/** Every scan, each under the place that its asset was assigned to at the time. */
+/** The scans of an asset. Or those of all that was assigned to a place, or seen astray there. */
 export function ScanHistory({ of }: { of: HistorySubject }): ReactNode {
   const showsAsset = !('assetId' in of);
   const showsPlace = !('locationId' in of);
@@ -28,7 +29,15 @@ export function ScanHistory({ of }: { of: HistorySubject }): ReactNode {
       columns={[
         { header: 'When', width: 176, cell: timeOf },
         ...(showsAsset ? [ASSET] : []),
-        { header: 'Scan', cell: (scan) => <ScanFinding scan={scan} /> },
+        {
+          header: 'Scan',
+          cell: (scan) => (
+            <>
+              <ScanFinding scan={scan} />
+              {!showsPlace && isStray(scan) && homeOfStray(scan)}
+            </>
+          ),
+        },
         ...(showsPlace ? [PLACE] : []),
         { header: 'By', width: '14%', cell: (scan) => scan.memberName },
       ]}
@@ -39,7 +48,7 @@ export function ScanHistory({ of }: { of: HistorySubject }): ReactNode {
             <Stack gap={2}>
               {showsAsset && assetOf(scan)}
               <ScanFinding scan={scan} />
-              {showsPlace && placeOf(scan)}
+              {isStray(scan) ? homeOfStray(scan) : showsPlace && placeOf(scan)}
             </Stack>
           ),
         },
@@ -80,5 +89,15 @@ function placeOf({ accountId, accountName, locationId, locationName }: Scan): Re
     <div>
       <PlaceLinks place={{ accountId, accountName, locationId, locationName }} />
     </div>
+  );
+}
+
+/** Where no column says so, a stray's own location must be told from the one it was seen at. */
+function homeOfStray({ accountName, locationId, locationName }: Scan): ReactNode {
+  if (locationId === null) return null;
+  return (
+    <Text inherit c="dimmed">
+      Assigned to <SiteLink id={locationId} name={locationName} accountName={accountName} />
+    </Text>
   );
 }
