@@ -15,6 +15,7 @@ import { placeName } from '../../ui/place-name.ts';
 import { Section, SectionHeading } from '../../ui/section.tsx';
 import { Text } from '../../ui/text.tsx';
 import { AssetBadges } from './asset-badges.tsx';
+import { LastSeenElsewhere } from './last-seen.tsx';
 
 const UNKNOWN = 'Not known';
 
@@ -36,6 +37,7 @@ export function AssetSummary({ asset }: { asset: LitAsset }): ReactNode {
       />
       <Section>
         <When name="Last seen" instant={asset.lastScannedAt} />
+        <LastSeenElsewhere asset={asset} />
         {asset.notFoundAt !== null && <When name="Not found" instant={asset.notFoundAt} />}
       </Section>
       <SectionHeading>Details</SectionHeading>

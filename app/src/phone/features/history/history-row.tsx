@@ -1,7 +1,15 @@
-import { formatDistance, isGoodFix } from '@tracking/domain/distance';
+import { formatDistance, isGoodFix, pointOf } from '@tracking/domain/distance';
+import {
+  describeOffSite,
+  MOCKED_POSITION,
+  otherVisitLabel,
+  seenAtLabel,
+} from '@tracking/domain/scan-words';
+import { offSiteSpotOf } from '@tracking/domain/whereabouts';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import LocateOff from 'lucide-react-native/icons/locate-off';
+import Navigation from 'lucide-react-native/icons/navigation';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -12,6 +20,7 @@ import { Badge, BadgeRow } from '../../ui/badge.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { placeName } from '../../ui/place-name.ts';
 import { Text } from '../../ui/text.tsx';
+import { usePalette } from '../../ui/theme.ts';
 import type { HistoryEntry } from './merge-history.ts';
 
 interface HistoryRowProps {
@@ -21,30 +30,31 @@ interface HistoryRowProps {
 }
 
 export function HistoryRow({ entry, pinNumber }: HistoryRowProps): ReactNode {
-  const { clock } = useDevice();
+  const { clock, openDirections } = useDevice();
   const { kind, scannedAt, memberName, locationName, accountName, working, note } = entry;
-  const isLowAccuracy = kind !== 'missing' && entry.lat !== null && !isGoodFix(entry.accuracyM);
+  const isLowAccuracy =
+    kind !== 'missing' && pointOf(entry) !== null && !isGoodFix(entry.accuracyM);
   const site = locationName && placeName(accountName, locationName);
-  const visited =
-    entry.visitedLocationName && placeName(entry.visitedAccountName, entry.visitedLocationName);
+  const spot = offSiteSpotOf(entry);
+  const destination = spot && { ...spot, name: 'Where it was scanned', address: null };
   const byline = [memberName, formatExactTime(scannedAt), pinNumber && `Pin ${pinNumber}`];
 
   return (
     <ListRow
       title={describeEntry(entry)}
       detail={formatTimeAgo(scannedAt, clock.now())}
-      subtitle={site}
+      subtitle={site && (spot ? `Assigned to ${site}` : site)}
+      onPress={destination ? () => openDirections(destination) : undefined}
     >
       <View style={styles.lines}>
-        {visited !== null && visited !== site && (
-          <Text variant="small">On a visit to {visited}</Text>
-        )}
+        <Whereabouts entry={entry} />
         <Text variant="small" muted>
           {byline.filter(Boolean).join(' · ')}
         </Text>
         {note !== null && <Text variant="small">“{note}”</Text>}
         <BadgeRow>
           {entry.isUnsent && <Badge tone="neutral" icon={CloudUpload} label="Not sent yet" />}
+          {entry.mocked && <Badge tone="yellow" icon={LocateOff} label={MOCKED_POSITION} />}
           {isLowAccuracy && <Badge tone="yellow" icon={LocateOff} label="Low accuracy" />}
           {entry.typed && <Badge tone="neutral" icon={Keyboard} label="Code typed" />}
           {working !== null && (
@@ -55,16 +65,58 @@ export function HistoryRow({ entry, pinNumber }: HistoryRowProps): ReactNode {
             />
           )}
         </BadgeRow>
+        {spot && <DirectionsHint />}
       </View>
     </ListRow>
   );
 }
 
-function describeEntry({ kind, lat, distanceM }: HistoryEntry): string {
-  if (kind === 'missing') return 'Reported not found';
-  if (kind === 'move') return 'Moved here';
-  if (lat === null) return 'Scanned, no position';
-  return distanceM === null ? 'Scanned' : `Scanned ${formatDistance(distanceM)} away`;
+function Whereabouts({ entry }: { entry: HistoryEntry }): ReactNode {
+  const { seenAt, visitedAccountName, visitedLocationName } = entry;
+  const offSite = describeOffSite(entry);
+  const otherVisit = otherVisitLabel(entry);
+
+  return (
+    <>
+      {offSite !== null && <Text variant="small">{offSite}</Text>}
+      {seenAt !== null && (
+        <Text variant="small">
+          {seenAtLabel(entry)} {placeName(seenAt.accountName, seenAt.locationName)}
+        </Text>
+      )}
+      {otherVisit !== null && visitedLocationName !== null && (
+        <Text variant="small" muted>
+          {otherVisit} {placeName(visitedAccountName, visitedLocationName)}
+        </Text>
+      )}
+    </>
+  );
 }
 
-const styles = StyleSheet.create({ lines: { gap: space.xs } });
+/** The whole row is the button, because a screen reader cannot reach one inside a row. */
+function DirectionsHint(): ReactNode {
+  const { accent } = usePalette();
+  return (
+    <View style={styles.directions}>
+      <Navigation color={accent} size={16} />
+      <Text variant="label" color={accent}>
+        Directions to this spot
+      </Text>
+    </View>
+  );
+}
+
+function describeEntry(entry: HistoryEntry): string {
+  const { kind, distanceM } = entry;
+  if (kind === 'missing') return 'Reported not found';
+  if (kind === 'move') return 'Moved here';
+  if (pointOf(entry) === null) return 'Scanned, no position';
+  // The distance of 0 that a new tag has was not measured.
+  if (distanceM === null || entry.placedAsset) return 'Scanned';
+  return `Scanned ${formatDistance(distanceM)} away`;
+}
+
+const styles = StyleSheet.create({
+  lines: { gap: space.xs },
+  directions: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+});

@@ -1,7 +1,8 @@
 import { metersFromPlace } from '@tracking/domain/distance';
 import type { Asset } from '@tracking/domain/schemas/asset';
-import type { NamedLocation } from '@tracking/domain/schemas/location';
+import { locationsNamedBy } from '@tracking/domain/tracking';
 import { getLocation } from '../../store/cache/read-locations.ts';
+import { readWhereabouts } from '../../store/cache/read-whereabouts.ts';
 import { listOwnScansOf } from '../../store/own-history.ts';
 import type { QueuedScan } from '../../store/queue/queued-scan.ts';
 import type { Session } from '../../store/session.ts';
@@ -11,11 +12,7 @@ import type { HistoryEntry } from './merge-history.ts';
 export async function readOwnEntries(session: Session, asset: Asset): Promise<HistoryEntry[]> {
   const entries: HistoryEntry[] = [];
   for (const queued of await listOwnScansOf(session, asset)) {
-    const locationId = filedLocationId(queued, asset);
-    const location = locationId === null ? null : await getLocation(session, locationId);
-    const visitedId = queued.scan.locationId;
-    const visited = visitedId === null ? null : await getLocation(session, visitedId);
-    entries.push(ownEntry(queued, session.owner.memberName, location, visited));
+    entries.push(await readOwnEntry(session, queued, asset));
   }
   return entries;
 }
@@ -26,21 +23,28 @@ function filedLocationId({ scan }: QueuedScan, asset: Asset): string | null {
   return scan.scannedAt >= (asset.assignedAt ?? '') ? asset.locationId : null;
 }
 
-function ownEntry(
-  { scan, stage }: QueuedScan,
-  memberName: string,
-  location: NamedLocation | null,
-  visited: NamedLocation | null,
-): HistoryEntry {
+async function readOwnEntry(
+  session: Session,
+  queued: QueuedScan,
+  asset: Asset,
+): Promise<HistoryEntry> {
+  const { scan, stage } = queued;
+  const locationId = filedLocationId(queued, asset);
+  const { visitedLocationId } = locationsNamedBy(scan);
+  const filed = { ...scan, id: scan.clientId, locationId, visitedLocationId };
+  const location = locationId === null ? null : await getLocation(session, locationId);
+  const visited = visitedLocationId === null ? null : await getLocation(session, visitedLocationId);
+
   return {
-    ...scan,
-    id: scan.clientId,
-    memberName,
+    ...filed,
+    ...(await readWhereabouts(session, filed)),
+    memberName: session.owner.memberName,
     locationName: location?.name ?? null,
     accountName: location?.accountName ?? null,
     visitedLocationName: visited?.name ?? null,
     visitedAccountName: visited?.accountName ?? null,
     distanceM: location && metersFromPlace(scan, location),
+    placedAsset: scan.kind === 'move' || scan.clientId === asset.assignedByScanId,
     isUnsent: stage === 'locating' || stage === 'waiting',
   };
 }

@@ -40,6 +40,10 @@ test('the newest pin comes last, to be drawn on top', () => {
   expect(mapOf([PIN, FAR]).markers.at(-1)).toMatch(/^pin-l-1\+/);
 });
 
+test('a mocked position gets no pin', () => {
+  expect(pinsOf(sightings([{ ...PIN, mocked: true }]))).toEqual([]);
+});
+
 test('a not-found report is no sighting', () => {
   expect(pinsOf([{ ...PIN, id: 'report', kind: 'missing' }])).toEqual([]);
 });

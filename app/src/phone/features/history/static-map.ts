@@ -1,4 +1,4 @@
-import { metersBetween, pointOf, type Point } from '@tracking/domain/distance';
+import { metersBetween, pointOf, type MaybePoint, type Point } from '@tracking/domain/distance';
 import { palettes } from '../../../common/tokens.ts';
 import type { HistoryEntry } from './merge-history.ts';
 
@@ -19,7 +19,7 @@ export interface Pin extends Point {
   number: number;
 }
 
-type MappedEntry = Pick<HistoryEntry, 'id' | 'kind' | 'lat' | 'lng'>;
+type MappedEntry = Pick<HistoryEntry, 'id' | 'kind'> & MaybePoint;
 
 /** The last places where an asset was seen, given its history newest first. */
 export function pinsOf(entries: MappedEntry[]): Pin[] {

@@ -42,6 +42,20 @@ export async function listLocationsAt(session: Session, point: Point): Promise<N
     .filter(({ distanceM }) => distanceM <= radiusMeters);
 }
 
+/** These locations, and any whose latitude is within the radius of the point, active or not. */
+export async function listPossibleLocations(
+  session: Session,
+  ids: string[],
+  point: Point | null,
+): Promise<NamedLocation[]> {
+  const { radiusMeters } = session.state.getState().company;
+  return selectLocations(
+    session,
+    'where locations.id in (select value from json_each(?1)) or lat between ?2 - ?3 and ?2 + ?3',
+    [JSON.stringify(ids), point?.lat ?? null, radiusMeters / METERS_PER_DEGREE],
+  );
+}
+
 /** Nearest first. Without a point, and for locations with no pin, by name. */
 export async function searchLocations(
   session: Session,
