@@ -19,6 +19,7 @@ import { standInDevice } from './stand-ins/device.ts';
 import { createWorld, leaveAndReturn, type Surroundings, type World } from './stand-ins/world.ts';
 import { createTestClock } from './test-clock.ts';
 import { TestKeychain } from './test-keychain.ts';
+import { withTestTime } from './with-test-time.ts';
 
 /** A phone that runs the app's store and draws no screens. */
 export class Handset {
@@ -151,7 +152,7 @@ export class Handset {
       queueDb: this.queueDb,
       keychain: this.keychain,
       newId: randomUUID,
-      transport: (request) => this.carry(request),
+      transport: withTestTime(this.clock, (request) => this.carry(request)),
       confirm: (question) => {
         this.questions.push(question);
         return Promise.resolve(this.agrees);

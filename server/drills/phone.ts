@@ -42,7 +42,8 @@ export class Phone {
   /** Records a scan, sends it, and gives its id. */
   async scan(asset: { id: string; code: string }, fields?: Partial<ScanDraft>): Promise<string> {
     const draft: ScanDraft = { kind: 'quick', rawCode: asset.code, assetId: asset.id, ...fields };
-    const fix = { ...PIN, accuracyM: 10, mocked: false, takenAt: this.device.clock.now() };
+    const takenAt = this.session.device.clock.now();
+    const fix = { ...PIN, accuracyM: 10, mocked: false, takenAt };
     const { id } = await recordScan(this.session, draft, fix);
     await this.session.refresh();
     return id;

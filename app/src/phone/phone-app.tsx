@@ -1,5 +1,5 @@
 import { ExpoRoot } from 'expo-router';
-import type { ComponentProps, ReactNode } from 'react';
+import { useMemo, type ComponentProps, type ReactNode } from 'react';
 import { DeviceContext } from './device/device-context.ts';
 import type { Device } from './device/device.ts';
 import { AuthContext } from './hooks/use-auth.ts';
@@ -15,8 +15,9 @@ interface PhoneAppProps {
 const DEFAULT_LINKING = {};
 
 export function PhoneApp({ device, auth, routes }: PhoneAppProps): ReactNode {
+  const correctedDevice = useMemo(() => ({ ...device, clock: auth.clock }), [device, auth]);
   return (
-    <DeviceContext value={device}>
+    <DeviceContext value={correctedDevice}>
       <AuthContext value={auth}>
         <ExpoRoot context={routes} linking={DEFAULT_LINKING} />
       </AuthContext>

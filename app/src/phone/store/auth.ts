@@ -1,9 +1,10 @@
 import { sessionSchema, type Login } from '@tracking/domain/schemas/auth';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { createApiClient } from '../../common/api-client.ts';
-import type { Device } from '../device/device.ts';
+import type { Clock, Device } from '../device/device.ts';
 import { cacheMigrations } from './cache/cache-migrations.ts';
 import { readValue } from './cache/saved-values.ts';
+import { withCorrectedClock } from './clock/corrected-clock.ts';
 import { migrate } from './migrate.ts';
 import { openSession } from './open-session.ts';
 import { queueMigrations } from './queue/queue-migrations.ts';
@@ -30,6 +31,8 @@ export type AuthState =
 
 export interface Auth {
   state: StoreApi<AuthState>;
+  /** The app's time, which is right even when the phone's clock is not. */
+  clock: Clock;
   /** Tries again after the phone's storage failed. */
   relaunch: () => void;
   signIn: (serverUrl: string, login: Login) => Promise<void>;
@@ -37,7 +40,8 @@ export interface Auth {
 }
 
 /** The root of the store. It opens the databases, and a session for whoever is signed in. */
-export function startAuth(device: Device, defaultServerUrl: string): Auth {
+export function startAuth(phone: Device, defaultServerUrl: string): Auth {
+  const device = withCorrectedClock(phone);
   const { transport } = device.network;
   const state = createStore<AuthState>(() => ({ status: 'launching' }));
   const signOuts = startSignOutQueue(device);
@@ -56,6 +60,7 @@ export function startAuth(device: Device, defaultServerUrl: string): Auth {
   async function launch(): Promise<void> {
     await migrate(device.queueDb, queueMigrations);
     await migrate(device.cacheDb, cacheMigrations);
+    await device.clock.load();
     const saved = await readSignIn(device);
     await (saved ? becomeSignedIn(saved) : becomeSignedOut(null));
   }
@@ -119,7 +124,7 @@ export function startAuth(device: Device, defaultServerUrl: string): Auth {
 
   launch().catch(showStorageFailed);
   device.onForeground(relaunch);
-  return { state, relaunch, signIn, signOut };
+  return { state, clock: device.clock, relaunch, signIn, signOut };
 }
 
 function ownerOf({ serverUrl, identity: { member } }: SavedSignIn): Owner {

@@ -101,7 +101,7 @@ test.each([
 ])('a clock that is %i minutes off is called wrong: %s', async (minutes, isWrong) => {
   const { scanner } = await companyWithOneAsset();
   const phone = await handsetOf(scanner);
-  phone.clock.skip(minutes * MINUTE_MS);
+  phone.clock.setWrongBy(minutes * MINUTE_MS);
 
   await phone.refresh();
 

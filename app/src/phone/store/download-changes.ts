@@ -1,13 +1,10 @@
 import { SYNC_PAGE_SIZE, syncPageSchema, type SyncPage } from '@tracking/domain/schemas/sync';
-import type { Instant } from '@tracking/domain/time';
 import { readValue } from './cache/saved-values.ts';
 import { savePage, sizeLogFor } from './cache/write-cache.ts';
 import { nextPageSize } from './page-size.ts';
 import { listUnsynced } from './queue/read-queue.ts';
 import { markSentToSendAgain, markSynced } from './queue/write-queue.ts';
 import type { Session } from './session.ts';
-
-const CLOCK_TOLERANCE_MS = 5 * 60_000;
 
 interface FetchedPage extends SyncPage {
   /** How many records to ask for next. */
@@ -45,7 +42,7 @@ export async function downloadChanges(session: Session): Promise<void> {
 }
 
 async function fetchPage(
-  { api, device, state }: Session,
+  { api, device }: Session,
   cursor: string | null,
   limit: number,
 ): Promise<FetchedPage> {
@@ -54,7 +51,7 @@ async function fetchPage(
   const page = syncPageSchema.parse(reply.data);
   const heardAt = device.clock.now();
 
-  state.setState({ isClockWrong: isClockWrong(page.serverTime, askedAt, heardAt) });
+  device.clock.takeServerTime(page.serverTime, askedAt);
   return { ...page, nextSize: nextPageSize(limit, Date.parse(heardAt) - Date.parse(askedAt)) };
 }
 
@@ -69,11 +66,4 @@ async function keepPage(session: Session, page: SyncPage): Promise<void> {
 
   await savePage(device.cacheDb, latestVersions.takePage(page), updatedAt);
   state.setState({ member: page.member, company: page.company, updatedAt });
-}
-
-/** The app may have slept between asking and hearing, so any time between the two is right. */
-function isClockWrong(serverTime: Instant, askedAt: Instant, heardAt: Instant): boolean {
-  const aheadMs = Date.parse(askedAt) - Date.parse(serverTime);
-  const behindMs = Date.parse(serverTime) - Date.parse(heardAt);
-  return Math.max(aheadMs, behindMs) > CLOCK_TOLERANCE_MS;
 }

@@ -1,6 +1,6 @@
 import { companyWithOneAsset } from '../../../../server/testing/companies.ts';
 import { metersNorthOf, PIN } from '../../../../server/testing/values.ts';
-import { handsetOf } from '../../../testing/handset.ts';
+import { Handset } from '../../../testing/handset.ts';
 import { OutdatedReadingError, recordFollowUp } from './follow-up.ts';
 import type { Decision } from './record-scan.ts';
 
@@ -12,8 +12,9 @@ async function scannedAtHotel({ hasFix = true } = {}) {
   const { admin, asset } = await companyWithOneAsset();
   const hotel = await admin.addLocation({ name: 'Hotel', lat: null, lng: null });
   const depot = await admin.addLocation({ name: 'Depot', lat: null, lng: null });
-  const phone = await handsetOf(admin);
+  const phone = new Handset();
   phone.clock.skip(-60_000);
+  await phone.signIn(admin);
   await phone.set({ isGpsHanging: !hasFix });
   const { id: scanId } = await phone.scan(asset, { at: hasFix ? PIN : null, locationId: hotel.id });
 

@@ -1,9 +1,9 @@
 import type { Identity } from '@tracking/domain/schemas/auth';
 import type { AxiosInstance } from 'axios';
 import { createStore } from 'zustand/vanilla';
-import type { Device } from '../device/device.ts';
 import { createBackoff } from './backoff.ts';
 import { readValue } from './cache/saved-values.ts';
+import type { CorrectedDevice } from './clock/corrected-clock.ts';
 import { downloadChanges } from './download-changes.ts';
 import { createLatestVersions } from './latest-versions.ts';
 import { oneAtATime } from './one-at-a-time.ts';
@@ -15,7 +15,7 @@ import { showChanges } from './show-changes.ts';
 
 /** Starts sending and downloading for a member, and keeps at it until the session is closed. */
 export async function openSession(
-  device: Device,
+  device: CorrectedDevice,
   { api, owner, identity }: { api: AxiosInstance; owner: Owner; identity: Identity },
 ): Promise<Session> {
   const updatedAt = await readValue(device.cacheDb, 'updatedAt');
@@ -56,6 +56,7 @@ export async function openSession(
     refreshesRunning -= 1;
     if (refreshesRunning > 0 || session.isClosed) return;
 
+    state.setState({ isClockWrong: device.clock.isPhoneClockWrong() });
     if (hasSent && hasDownloaded) {
       retry.reset();
       state.setState({ activity: 'idle' });

@@ -2,7 +2,7 @@ import type { Identity } from '@tracking/domain/schemas/auth';
 import type { Instant } from '@tracking/domain/time';
 import type { AxiosInstance } from 'axios';
 import type { StoreApi } from 'zustand/vanilla';
-import type { Device } from '../device/device.ts';
+import type { CorrectedDevice } from './clock/corrected-clock.ts';
 import type { LatestVersions } from './latest-versions.ts';
 import type { Owner, QueuedScan } from './queue/queued-scan.ts';
 
@@ -22,7 +22,7 @@ export interface SessionState extends Identity {
 
 /** One member's time signed in on this phone. The store's functions take it first. */
 export interface Session {
-  device: Device;
+  device: CorrectedDevice;
   api: AxiosInstance;
   owner: Owner;
   state: StoreApi<SessionState>;

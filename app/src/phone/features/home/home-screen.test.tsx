@@ -92,9 +92,13 @@ test.each([
   const { scanner, asset } = await companyWithOneAsset();
   await scanner.scan(asset, { scannedAt: '2026-03-01T12:00:00Z' });
   const phone = await phoneOf(scanner);
+  const skipToNoonOn = (date: string): void =>
+    phone.clock.skip(Date.parse(`${date}T12:00:00Z`) - Date.parse(phone.clock.now()));
+  skipToNoonOn('2026-03-01');
+  await phone.refresh();
   await phone.goOffline();
 
-  phone.clock.skip(Date.parse(`${day}T12:00:00Z`) - Date.parse(phone.clock.now()));
+  skipToNoonOn(day);
   await phone.leaveAndReturn();
 
   expect(await screen.findByRole('button', { name: `1 ${status}` })).toBeVisible();
@@ -114,7 +118,7 @@ test('one line gives the state of the data', async () => {
 test('a phone whose clock is wrong tells its user', async () => {
   const { scanner } = await emptyCompany();
   const phone = await phoneOf(scanner);
-  phone.clock.skip(10 * MINUTE_MS);
+  phone.clock.setWrongBy(10 * MINUTE_MS);
 
   await phone.pullToRefresh();
 

@@ -31,7 +31,7 @@ export function SyncNotices(): ReactNode {
         <Notice
           tone="yellow"
           title="This phone's clock is wrong"
-          message="It is over 5 minutes off, so scans get the wrong time. Set the date and time to automatic."
+          message="It is over 5 minutes off. The app corrects the time of your scans, but with no signal it can only estimate. Set the date and time to automatic."
         />
       )}
     </>

@@ -38,4 +38,19 @@ export const queueMigrations: Migration[] = [
       primary key (server_url, company_id, email)
     )`,
   ],
+  [
+    `create table clock (
+      id integer primary key check (id = 1),
+      offset_ms integer not null,
+      now_ms integer not null,
+      server_ms integer not null
+    )`,
+    // A dead battery can reset the clock. Time then goes on from the last work that was stored.
+    `create trigger scans_advance_clock after insert on scans begin
+      update clock set now_ms = max(now_ms, round(unixepoch(new.scanned_at, 'subsec') * 1000));
+    end`,
+    `create trigger visits_advance_clock after insert on visits begin
+      update clock set now_ms = max(now_ms, round(unixepoch(new.started_at, 'subsec') * 1000));
+    end`,
+  ],
 ];
