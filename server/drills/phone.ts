@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { vi } from 'vitest';
-import { startAuth } from '../../app/src/phone/store/auth.ts';
+import type { Clock } from '../../app/src/phone/device/device.ts';
+import type { Sql } from '../../app/src/phone/device/sql.ts';
+import { startAuth, type Auth } from '../../app/src/phone/store/auth.ts';
 import { recordScan, type ScanDraft } from '../../app/src/phone/store/record-scan.ts';
 import type { Session } from '../../app/src/phone/store/session.ts';
 import { deliver } from '../../app/testing/deliver.ts';
@@ -16,16 +18,30 @@ import { PASSWORD, PIN } from '../testing/values.ts';
 /** The phone's real store. It keeps one address, which leads to whichever server is running. */
 export class Phone {
   private readonly address = serverUrl();
-  private readonly device = standInDevice(createWorld({ position: PIN }), {
-    cacheDb: openNodeSqlite(),
-    queueDb: openNodeSqlite(),
-    clock: createTestClock(),
-    keychain: new TestKeychain(),
-    newId: randomUUID,
-    transport: (request) => deliver({ ...request, baseURL: `${serverUrl()}/api` }),
-    confirm: () => Promise.resolve(true),
-  });
-  private readonly auth = startAuth(this.device, this.address);
+  private readonly world = createWorld({ position: PIN });
+  private readonly auth: Auth;
+
+  constructor(clock: Clock = createTestClock(), queueDb: Sql = openNodeSqlite()) {
+    const device = standInDevice(this.world, {
+      cacheDb: openNodeSqlite(),
+      queueDb,
+      clock,
+      keychain: new TestKeychain(),
+      newId: randomUUID,
+      transport: (request) => deliver({ ...request, baseURL: `${serverUrl()}/api` }),
+      confirm: () => Promise.resolve(true),
+    });
+    this.auth = startAuth(device, this.address);
+  }
+
+  get hasSignal(): boolean {
+    return this.world.getState().isOnline;
+  }
+
+  async setSignal(isOnline: boolean): Promise<void> {
+    this.world.setState({ isOnline });
+    await this.session.refresh();
+  }
 
   get session(): Session {
     const state = this.auth.state.getState();
