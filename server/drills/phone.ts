@@ -12,12 +12,12 @@ import { createWorld } from '../../app/testing/stand-ins/world.ts';
 import { createTestClock } from '../../app/testing/test-clock.ts';
 import { TestKeychain } from '../../app/testing/test-keychain.ts';
 import { serverUrl } from '../testing/call-api.ts';
-import type { Person } from '../testing/person.ts';
 import { PASSWORD, PIN } from '../testing/values.ts';
+
+const ADDRESS = 'https://tracking.example.com';
 
 /** The phone's real store. It keeps one address, which leads to whichever server is running. */
 export class Phone {
-  private readonly address = serverUrl();
   private readonly world = createWorld({ position: PIN });
   private readonly auth: Auth;
 
@@ -31,7 +31,7 @@ export class Phone {
       transport: (request) => deliver({ ...request, baseURL: `${serverUrl()}/api` }),
       confirm: () => Promise.resolve(true),
     });
-    this.auth = startAuth(device, this.address);
+    this.auth = startAuth(device, ADDRESS);
   }
 
   get hasSignal(): boolean {
@@ -49,9 +49,9 @@ export class Phone {
     return state.session;
   }
 
-  async signIn({ member }: Person): Promise<void> {
+  async signIn({ member }: { member: { email: string } }): Promise<void> {
     await vi.waitUntil(() => this.auth.state.getState().status === 'signedOut', 60_000);
-    await this.auth.signIn(this.address, { email: member.email, password: PASSWORD });
+    await this.auth.signIn(ADDRESS, { email: member.email, password: PASSWORD });
     await this.session.refresh();
   }
 

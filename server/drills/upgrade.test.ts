@@ -1,7 +1,13 @@
+import { readFile } from 'node:fs/promises';
 import type { LitAsset } from '@tracking/domain/schemas/asset';
 import type { Session } from '@tracking/domain/schemas/auth';
 import { DAY_MS } from '@tracking/domain/time';
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { migrate } from '../../app/src/phone/store/migrate.ts';
+import { queueMigrations } from '../../app/src/phone/store/queue/queue-migrations.ts';
+import { listUnknownTags } from '../../app/src/phone/store/queue/unknown-tags.ts';
+import { findOpenVisit } from '../../app/src/phone/store/visit/open-visit.ts';
+import { openNodeSqlite } from '../../app/testing/node-sqlite.ts';
 import { callApi } from '../testing/call-api.ts';
 import { FORMAT_1_SAVED_AT, loadFormat1Database } from '../testing/format-1/load-database.ts';
 import { commitList } from '../testing/imports.ts';
@@ -9,6 +15,7 @@ import { Person } from '../testing/person.ts';
 import { startServer } from '../testing/start-server.ts';
 import { reportOf } from '../testing/tax.ts';
 import { PASSWORD } from '../testing/values.ts';
+import { Phone } from './phone.ts';
 
 const server = await startServer({
   prepare: loadFormat1Database,
@@ -79,4 +86,43 @@ test('an import that was only previewed can be committed', async () => {
   await commitList(admin, preview);
 
   expect(await assetWithCode('PREVIEWED')).toMatchObject({ name: 'Grinder' });
+});
+
+describe("a phone's queue", () => {
+  let phone: Phone;
+
+  beforeAll(async () => {
+    const queueDb = openNodeSqlite();
+    await migrate(queueDb, queueMigrations.slice(0, 1));
+    const file = new URL('../testing/format-1/phone-queue.sql', import.meta.url);
+    const lines = (await readFile(file, 'utf8')).split('\n');
+    await queueDb.write(lines.filter((line) => line.startsWith('INSERT')).map((line) => [line]));
+
+    phone = new Phone({ now: () => server.clock.now(), after: () => () => {} }, queueDb);
+    await phone.signIn({ member: { email: 'driver@example.com' } });
+  });
+
+  test.each([
+    ['QUEUED-SCAN', { reason: 'inPlace', working: false }],
+    ['QUEUED-MOVE', { reason: 'inPlace', locationName: 'Van 1' }],
+    ['QUEUED-VISIT', { reason: 'inPlace' }],
+    ['QUEUED-NO-FIX', { reason: 'noPosition' }],
+  ])('delivers its waiting scan of %s', async (code, expected) => {
+    expect(await assetWithCode(code)).toMatchObject(expected);
+  });
+
+  test('doubles no scan that it had sent', async () => {
+    expect(await admin.historyOf(await assetWithCode('SENT'))).toHaveLength(1);
+  });
+
+  test('keeps its unknown tag', async () => {
+    expect(await listUnknownTags(phone.session)).toMatchObject([{ rawCode: 'QUEUED-TAG' }]);
+  });
+
+  test('keeps its open visit', async () => {
+    expect(await findOpenVisit(phone.session)).toMatchObject({
+      location: { name: 'Lobby' },
+      lastScannedAt: '2027-01-08T09:09:16.043Z',
+    });
+  });
 });

@@ -58,6 +58,7 @@ async function visit(stage: Stage, phone: Phone, site: Site, machines: Machine[]
     }
   }
   await endVisit(phone.session, opened, new Set(stage.town.machines.map(({ id }) => id)));
+  await phone.session.refresh();
 }
 
 async function scan(

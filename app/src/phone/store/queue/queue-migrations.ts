@@ -39,6 +39,8 @@ export const queueMigrations: Migration[] = [
     )`,
   ],
   [
+    `update scans set scan = json_insert(scan, '$.mocked', json('false'), '$.visitedLocationId', null)`,
+
     `create table clock (
       id integer primary key check (id = 1),
       offset_ms integer not null,
