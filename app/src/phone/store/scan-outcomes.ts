@@ -1,5 +1,6 @@
-import type { LitAsset } from '@tracking/domain/schemas/asset';
+import type { Asset, LitAsset } from '@tracking/domain/schemas/asset';
 import type { Status } from '@tracking/domain/schemas/tracking';
+import { findFormerOwners } from './cache/former-codes.ts';
 import { assetMatcher } from './cache/match-scans.ts';
 import { listScannedAssets } from './cache/read-assets.ts';
 import type { QueuedScan } from './queue/queued-scan.ts';
@@ -22,6 +23,8 @@ export type Verdict =
 
 export interface ScanOutcome extends QueuedScan {
   asset: LitAsset | null;
+  /** For a scan with no asset, the one that was written off with its code or gave that code up. */
+  formerOwner: Asset | null;
   verdict: Verdict;
 }
 
@@ -37,10 +40,13 @@ export async function readOutcomes(session: Session, scanIds: string[]): Promise
   const queued = await listByIds(session.device.queueDb, scanIds);
   const scans = queued.map(({ scan }) => scan);
   const assetOf = assetMatcher(await listScannedAssets(session, scans));
+  const unknownCodes = scans.filter((scan) => assetOf(scan) === null).map((scan) => scan.rawCode);
+  const formerOwners = await findFormerOwners(session, unknownCodes);
 
   return queued.map((entry) => {
     const asset = assetOf(entry.scan);
-    return { ...entry, asset, verdict: verdictOf(entry, asset, hasWholeList) };
+    const formerOwner = asset ? null : (formerOwners.get(entry.scan.rawCode) ?? null);
+    return { ...entry, asset, formerOwner, verdict: verdictOf(entry, asset, hasWholeList) };
   });
 }
 

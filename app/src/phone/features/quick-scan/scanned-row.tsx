@@ -6,6 +6,7 @@ import { useCan } from '../../hooks/use-session.ts';
 import type { ScanOutcome } from '../../store/scan-outcomes.ts';
 import { Button } from '../../ui/button.tsx';
 import { usePalette } from '../../ui/theme.ts';
+import { FormerOwnerButton } from '../former-codes/former-owner-button.tsx';
 import { OutcomeRow } from '../scanner/outcome-row.tsx';
 import { ConfirmSite, couldSetPin } from './confirm-site.tsx';
 import { MoveHere } from './move-here.tsx';
@@ -20,14 +21,18 @@ export function ScannedRow({ outcome, onPress }: ScannedRowProps): ReactNode {
   const palette = usePalette();
   const canAdd = useCan('editAssets');
   const canMove = useCan('moveAssets');
+  const { formerOwner } = outcome;
+  const isAddable = outcome.verdict === 'unknown' && canAdd;
+  const isReplacedSticker = formerOwner?.deletedAt === null;
   const style = [styles.action, { backgroundColor: palette.surface, borderColor: palette.border }];
 
   return (
     <View>
       <OutcomeRow outcome={outcome} onPress={onPress} />
-      {outcome.verdict === 'unknown' && canAdd && (
+      {(isAddable || isReplacedSticker) && (
         <View style={style}>
-          <AddAsset outcome={outcome} />
+          {formerOwner && <FormerOwnerButton asset={formerOwner} />}
+          {isAddable && <AddAsset outcome={outcome} />}
         </View>
       )}
       {outcome.verdict === 'elsewhere' && outcome.asset && canMove && (

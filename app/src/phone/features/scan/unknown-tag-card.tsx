@@ -1,9 +1,11 @@
+import { describeFormerOwner } from '@tracking/domain/former-codes';
 import type { ReactNode } from 'react';
 import { useCan } from '../../hooks/use-session.ts';
 import type { ScanOutcome } from '../../store/scan-outcomes.ts';
 import { Button } from '../../ui/button.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { Text } from '../../ui/text.tsx';
+import { FormerOwnerButton } from '../former-codes/former-owner-button.tsx';
 import { Card } from './card.tsx';
 
 interface UnknownTagCardProps {
@@ -24,6 +26,7 @@ export function UnknownTagCard({ code, outcome, onClose }: UnknownTagCardProps):
       actions={<Button label="Scan next" large onPress={onClose} />}
     >
       <Text>{message}</Text>
+      {outcome?.formerOwner && <FormerOwnerButton asset={outcome.formerOwner} />}
       {isUnsent && (
         <Notice
           tone="neutral"
@@ -39,6 +42,12 @@ function describe(
   outcome: ScanOutcome | undefined,
   canFinish: boolean,
 ): { title: string; message: string } {
+  if (outcome?.formerOwner) {
+    return {
+      title: `This code was on ${outcome.formerOwner.name}`,
+      message: `${describeFormerOwner(outcome.formerOwner)} The scan is saved for the office to look into.`,
+    };
+  }
   if (outcome?.verdict === 'unknown' && canFinish) {
     return {
       title: 'Unknown tag, saved for later',

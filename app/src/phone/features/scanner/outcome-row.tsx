@@ -1,9 +1,13 @@
+import { describeFormerOwner } from '@tracking/domain/former-codes';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { space } from '../../../common/tokens.ts';
 import type { ScanOutcome } from '../../store/scan-outcomes.ts';
 import { Badge, BadgeRow } from '../../ui/badge.tsx';
 import { Light } from '../../ui/light.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { placeName } from '../../ui/place-name.ts';
+import { Text } from '../../ui/text.tsx';
 import { NonWorkingBadge } from '../assets/non-working-badge.tsx';
 import { VERDICT_LOOKS } from './verdict-looks.ts';
 
@@ -13,7 +17,7 @@ interface OutcomeRowProps {
 }
 
 export function OutcomeRow({ outcome, onPress }: OutcomeRowProps): ReactNode {
-  const { scan, asset, verdict } = outcome;
+  const { scan, asset, formerOwner, verdict } = outcome;
   const look = VERDICT_LOOKS[verdict];
   return (
     <ListRow
@@ -22,6 +26,11 @@ export function OutcomeRow({ outcome, onPress }: OutcomeRowProps): ReactNode {
       subtitle={asset && placeName(asset.accountName, asset.locationName)}
       onPress={onPress}
     >
+      {formerOwner && (
+        <Text variant="small" style={styles.formerOwner}>
+          Was on {formerOwner.name}. {describeFormerOwner(formerOwner)}
+        </Text>
+      )}
       <BadgeRow>
         {asset && look.showsLight ? <Light of={asset} /> : <Badge {...look} />}
         {asset?.working === false && <NonWorkingBadge />}
@@ -29,3 +38,7 @@ export function OutcomeRow({ outcome, onPress }: OutcomeRowProps): ReactNode {
     </ListRow>
   );
 }
+
+const styles = StyleSheet.create({
+  formerOwner: { marginBottom: space.xs },
+});

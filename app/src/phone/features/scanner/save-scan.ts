@@ -1,3 +1,4 @@
+import { describeFormerOwner } from '@tracking/domain/former-codes';
 import { describeLight } from '@tracking/domain/light';
 import type { Instant } from '@tracking/domain/time';
 import type { Feedback, Fix } from '../../device/device.ts';
@@ -40,12 +41,17 @@ export async function signalOutcome(
   if (located?.verdict === 'wrongPlace') await signal(session, located);
 }
 
-async function signal(session: Session, { asset, verdict }: ScanOutcome): Promise<void> {
+async function signal(session: Session, outcome: ScanOutcome): Promise<void> {
   const { device } = session;
-  const { label, showsLight } = VERDICT_LOOKS[verdict];
-  const result = asset && showsLight ? describeLight(asset) : label;
-  const feedback = FEEDBACK[verdict] ?? 'saved';
+  const feedback = FEEDBACK[outcome.verdict] ?? 'saved';
   device.vibrate(feedback);
-  device.announce(asset ? `Saved ${asset.name}. ${result}` : result);
+  device.announce(describeOutcome(outcome));
   if (await readIsSoundOn(session)) device.playSound(feedback);
+}
+
+function describeOutcome({ asset, formerOwner, verdict }: ScanOutcome): string {
+  if (formerOwner) return `Was on ${formerOwner.name}. ${describeFormerOwner(formerOwner)}`;
+  const { label, showsLight } = VERDICT_LOOKS[verdict];
+  if (asset === null) return label;
+  return `Saved ${asset.name}. ${showsLight ? describeLight(asset) : label}`;
 }

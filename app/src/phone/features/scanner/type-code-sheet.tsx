@@ -3,6 +3,7 @@ import { newAssetSchema } from '@tracking/domain/schemas/asset';
 import { useState, type ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useSession } from '../../hooks/use-session.ts';
+import { findFormerOwner } from '../../store/cache/former-codes.ts';
 import { findAssetByCode } from '../../store/cache/read-assets.ts';
 import { Button } from '../../ui/button.tsx';
 import { Notice } from '../../ui/notice.tsx';
@@ -27,7 +28,8 @@ export function TypeCodeSheet({ onCode, onCancel }: TypeCodeSheetProps): ReactNo
   const submit = form.handleSubmit(async ({ code }) => {
     // A list that cannot be read knows no code.
     const asset = await findAssetByCode(session, code).catch(() => null);
-    if (asset) onCode(code);
+    const formerOwner = await findFormerOwner(session, code).catch(() => null);
+    if (asset || formerOwner) onCode(code);
     else setUnknownCode(code);
   });
 

@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import type { Question } from '../../device/device.ts';
 import { useSession } from '../../hooks/use-session.ts';
-import { endVisit } from '../../store/visit/end-visit.ts';
+import { endVisit, type NotFoundNotes } from '../../store/visit/end-visit.ts';
 import type { Visit } from '../../store/visit/open-visit.ts';
 import { Notice } from '../../ui/notice.tsx';
 import { abandonQuestion } from './visit-questions.ts';
@@ -11,6 +11,7 @@ interface Ending {
   /** The visit stays open unless the user agrees to this. */
   ask?: Question;
   missingIds?: ReadonlySet<string>;
+  notes?: NotFoundNotes;
 }
 
 interface EndVisit {
@@ -23,9 +24,9 @@ interface EndVisit {
 export function useEndVisit(visit: Visit, onEnded?: () => void): EndVisit {
   const session = useSession();
   const { mutate, isPending, isError } = useMutation({
-    async mutationFn({ ask, missingIds }: Ending) {
+    async mutationFn({ ask, missingIds, notes }: Ending) {
       if (ask && !(await session.device.confirm(ask))) return;
-      await endVisit(session, visit, missingIds);
+      await endVisit(session, visit, missingIds, notes);
       onEnded?.();
     },
   });

@@ -408,3 +408,36 @@ describe('with one asset ticked off', () => {
     expect(await screen.findByLabelText('To find: Urn, UR-001')).toBeVisible();
   });
 });
+
+describe('a note on an asset that was not found', () => {
+  async function withNoteOnGrinder() {
+    const { admin, grinder, phone } = await visiting();
+    await phone.tap('Done');
+    await select('Grinder, GR-001');
+    await phone.tap('Add note');
+    await phone.type('What do you know about it?', 'The owner took it home');
+    await phone.tap('Add to report');
+    return { admin, grinder, phone };
+  }
+
+  test("goes with that asset's report alone", async () => {
+    const { admin, grinder, phone } = await withNoteOnGrinder();
+    await select('Brewer, BR-001');
+
+    await phone.tap('Report 2 not found');
+    await phone.goOnline();
+
+    const noted = (await admin.allScans()).filter(({ note }) => note !== null);
+    expect(noted).toMatchObject([{ assetId: grinder.id, note: 'The owner took it home' }]);
+  });
+
+  test('is still there after Keep scanning', async () => {
+    const { phone } = await withNoteOnGrinder();
+
+    await phone.tap('Keep scanning');
+    await phone.tap('Done');
+    await select('Grinder, GR-001');
+
+    expect(screen.getByText('The owner took it home')).toBeVisible();
+  });
+});

@@ -4,6 +4,7 @@ import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
+import type { NotFoundNotes } from '../../store/visit/end-visit.ts';
 import type { Visit } from '../../store/visit/open-visit.ts';
 import { Button } from '../../ui/button.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
@@ -54,12 +55,16 @@ function OpenVisit({ visit }: { visit: Visit }): ReactNode {
   const router = useRouter();
   const [isDone, setIsDone] = useState(false);
   const [openRow, setOpenRow] = useState<VisitRow | null>(null);
+  // Held here, so that Keep scanning does not lose them.
+  const [notes, setNotes] = useState<NotFoundNotes>({});
 
   return (
     <>
       {isDone ? (
         <VisitSummary
           visit={visit}
+          notes={notes}
+          onChangeNotes={setNotes}
           onOpenRow={setOpenRow}
           onKeepScanning={() => setIsDone(false)}
           onEnded={() => router.back()}

@@ -2,6 +2,7 @@ import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../../common/tokens.ts';
+import type { NotFoundNotes } from '../../store/visit/end-visit.ts';
 import type { Visit } from '../../store/visit/open-visit.ts';
 import type { Checklist } from '../../store/visit/read-checklist.ts';
 import { Badge, BadgeRow } from '../../ui/badge.tsx';
@@ -12,6 +13,7 @@ import { Text } from '../../ui/text.tsx';
 import { ChecklistSections, type Section } from './checklist-sections.tsx';
 import { NotEndedNotice, useEndVisit } from './use-end-visit.tsx';
 import { NotFoundRow } from './expected-rows.tsx';
+import { NotFoundNote } from './not-found-note.tsx';
 import { useChecklist } from './use-checklist.ts';
 import type { VisitRow } from './visit-card.tsx';
 import { noReportQuestion, reportQuestion } from './visit-questions.ts';
@@ -24,6 +26,8 @@ const SECTIONS: Section[] = [
 
 interface VisitSummaryProps {
   visit: Visit;
+  notes: NotFoundNotes;
+  onChangeNotes: (notes: NotFoundNotes) => void;
   onOpenRow: (row: VisitRow) => void;
   onKeepScanning: () => void;
   onEnded: () => void;
@@ -32,6 +36,8 @@ interface VisitSummaryProps {
 /** An asset that was not scanned is not yet missing: only those that the driver selects are reported. */
 export function VisitSummary({
   visit,
+  notes,
+  onChangeNotes,
   onOpenRow,
   onKeepScanning,
   onEnded,
@@ -55,7 +61,8 @@ export function VisitSummary({
   }
 
   function finish(): void {
-    if (selected.length > 0) end({ ask: reportQuestion(visit, selected), missingIds: selectedIds });
+    const report = { missingIds: selectedIds, notes };
+    if (selected.length > 0) end({ ask: reportQuestion(visit, selected), ...report });
     else if (notFound.length > 0) end({ ask: noReportQuestion(notFound) });
     else end({});
   }
@@ -87,11 +94,20 @@ export function VisitSummary({
         sections={SECTIONS}
         onOpenRow={onOpenRow}
         renderNotFound={(asset) => (
-          <NotFoundRow
-            asset={asset}
-            isChecked={selectedIds.has(asset.id)}
-            onToggle={() => toggle(asset.id)}
-          />
+          <>
+            <NotFoundRow
+              asset={asset}
+              isChecked={selectedIds.has(asset.id)}
+              onToggle={() => toggle(asset.id)}
+            />
+            {selectedIds.has(asset.id) && (
+              <NotFoundNote
+                asset={asset}
+                note={notes[asset.id] ?? null}
+                onChange={(note) => onChangeNotes({ ...notes, [asset.id]: note })}
+              />
+            )}
+          </>
         )}
       >
         {checklist.data && <Tallies {...checklist.data} />}

@@ -5,14 +5,31 @@ import type { Statement } from '../../device/sql.ts';
 import type { Session } from '../session.ts';
 
 /** The asset that was written off with this code, or gave it up. Null while the code is in use. */
-export async function findFormerOwner({ device }: Session, code: string): Promise<Asset | null> {
-  const rows = await device.cacheDb.read<{ record: string }>(
-    `select record from former_codes
-     where code_key = ?1 and not exists (select 1 from assets where code_key = ?1)`,
-    [codeKey(code)],
+export async function findFormerOwner(session: Session, code: string): Promise<Asset | null> {
+  const formerOwners = await findFormerOwners(session, [code]);
+  return formerOwners.get(code) ?? null;
+}
+
+/** The same for many codes at once, by code. */
+export async function findFormerOwners(
+  { device }: Session,
+  codes: string[],
+): Promise<Map<string, Asset | null>> {
+  if (codes.length === 0) return new Map();
+  const rows = await device.cacheDb.read<{ key: string; record: string }>(
+    `select code_key as key, record from former_codes
+     where code_key in (select value from json_each(?))
+       and not exists (select 1 from assets where assets.code_key = former_codes.code_key)`,
+    [JSON.stringify(codes.map(codeKey))],
   );
-  const assets = rows.map((row) => JSON.parse(row.record) as Asset);
-  return ownerOfCode(code, assets);
+
+  function formerOwnerOf(code: string): Asset | null {
+    const key = codeKey(code);
+    const ofCode = rows.filter((row) => row.key === key);
+    const assets = ofCode.map((row) => JSON.parse(row.record) as Asset);
+    return ownerOfCode(code, assets);
+  }
+  return new Map(codes.map((code) => [code, formerOwnerOf(code)]));
 }
 
 /** Replaces what the phone remembers of these assets' former codes. */

@@ -3,11 +3,15 @@ import type { Session } from '../session.ts';
 import { readChecklist } from './read-checklist.ts';
 import { closeVisit, type SavedVisit } from './saved-visit.ts';
 
+/** What the member wrote about the assets that they could not find, by the asset's id. */
+export type NotFoundNotes = Record<string, string | null>;
+
 /** Ends a visit, and reports these assets as not found unless they have turned up meanwhile. */
 export async function endVisit(
   session: Session,
   visit: SavedVisit,
   missingIds: ReadonlySet<string> = new Set(),
+  notes: NotFoundNotes = {},
 ): Promise<void> {
   const { device, owner } = session;
   const { locationId } = visit;
@@ -16,7 +20,11 @@ export async function endVisit(
   const reports = notFound
     .filter(({ id }) => missingIds.has(id))
     .map(({ id, code }) =>
-      completeScan(device, { kind: 'missing', assetId: id, rawCode: code, locationId }, null),
+      completeScan(
+        device,
+        { kind: 'missing', assetId: id, rawCode: code, locationId, note: notes[id] },
+        null,
+      ),
     );
   await closeVisit(device.queueDb, owner, visit, reports);
 
