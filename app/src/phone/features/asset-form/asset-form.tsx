@@ -1,6 +1,7 @@
 import type { LitAsset } from '@tracking/domain/schemas/asset';
 import { dateIn } from '@tracking/domain/time';
 import { useEffect, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { assetFormRules } from '../../../common/asset-form.ts';
 import { useRecordForm } from '../../../common/use-record-form.ts';
 import { useLocalQuery } from '../../hooks/use-local-query.ts';
@@ -11,6 +12,7 @@ import { keepAsset } from '../../store/keep-replies.ts';
 import { giveTagTo } from '../../store/queue/unknown-tags.ts';
 import { SwitchField } from '../../ui/switch-field.tsx';
 import { FormField } from '../../ui/text-field.tsx';
+import { FormerOwnerNotice } from '../former-codes/former-owner-notice.tsx';
 import { FormBody } from '../forms/form-body.tsx';
 import { useLeaveGuard } from '../forms/use-leave-guard.ts';
 import { TagScanContext } from '../location-form/tag-scan-context.ts';
@@ -44,6 +46,7 @@ export function AssetForm({ opened, prefilled, lastLocation, scanId }: AssetForm
     onCreate: { scanClientId: scanId },
   });
   const { control, getValues, resetField } = form;
+  const code = useWatch({ control, name: 'code' });
   const leave = useLeaveGuard(form.formState.isDirty);
 
   // A tag may be finished hours later and miles away, so its scan says where the asset is.
@@ -89,6 +92,7 @@ export function AssetForm({ opened, prefilled, lastLocation, scanId }: AssetForm
       keepReply={keepAsset}
       onSaved={(asset) => void finish(asset)}
     >
+      {opened === null && <FormerOwnerNotice code={code} onRestored={leave} />}
       <FormField control={control} name="code" label="Code" {...AS_PRINTED} />
       {isFromScan && <AttachToExisting {...attachProps} />}
       <FormField control={control} name="name" label="Name" autoFocus={isFromScan} />

@@ -93,3 +93,34 @@ test('an asset whose location was deactivated is restored to a chosen one', asyn
   await phone.stopsShowing('Restore');
   expect(await admin.read(asset)).toMatchObject({ deletedAt: null, locationId: depot.id });
 });
+
+test("the form that an editor's scan opens says what the code was", async () => {
+  const { admin } = await companyWithLostBrewer();
+
+  await scanBrewer(await phoneOf(admin), 'Scan');
+
+  expect(await screen.findByRole('alert', { name: WRITTEN_OFF })).toBeVisible();
+  expect(screen.getByLabelText('Code')).toHaveDisplayValue('BR-001');
+});
+
+test('Restore on that form closes it, and adds no second asset', async () => {
+  const { admin, asset } = await companyWithLostBrewer();
+  const phone = await phoneOf(admin);
+  await scanBrewer(phone, 'Scan');
+
+  await phone.tap('Restore');
+
+  await phone.stopsShowing('Save');
+  expect(await admin.list('/assets')).toMatchObject([{ id: asset.id, status: 'green' }]);
+});
+
+test('Finish tagging says what a code was', async () => {
+  const { admin } = await companyWithLostBrewer();
+  const phone = await phoneOf(admin);
+  await phone.goOffline();
+  await phone.scan({ code: 'BR-001' });
+
+  await phone.tap('Finish tagging');
+
+  expect(await screen.findByText(WRITTEN_OFF)).toBeVisible();
+});

@@ -13,6 +13,7 @@ import { Button, ButtonRow } from '../../ui/button.tsx';
 import { placeName } from '../../ui/place-name.ts';
 import { Text } from '../../ui/text.tsx';
 import { usePalette } from '../../ui/theme.ts';
+import { FormerOwnerNotice } from '../former-codes/former-owner-notice.tsx';
 
 export function UnknownTagRow({ scan }: { scan: NewScan }): ReactNode {
   const palette = usePalette();
@@ -51,6 +52,7 @@ export function UnknownTagRow({ scan }: { scan: NewScan }): ReactNode {
           </Text>
         )}
       </View>
+      <FormerOwnerNotice code={scan.rawCode} />
       <ButtonRow>
         <Button label="Finish" variant="secondary" grows onPress={finish} />
         <Button label="Dismiss" variant="plain" onPress={() => void dismiss()} />
