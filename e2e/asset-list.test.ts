@@ -137,7 +137,7 @@ test('a failed refresh keeps the rows and says that they may be out of date', as
 
   await button(page, 'Refresh').click();
 
-  await expect(page.getByRole('alert')).toContainText('This list may be out of date.');
+  await expect(page.getByRole('alert')).toContainText('This page may be out of date');
   await expect(rows(page)).toHaveCount(1);
 });
 

@@ -8,7 +8,6 @@ import { ExportMenu } from './export-menu.tsx';
 import { Link } from './link.tsx';
 import classes from './pager.module.css';
 import { Pager } from './pager.tsx';
-import { Problem } from './problem.tsx';
 import { Empty, Failed } from './states.tsx';
 
 interface PagedTableProps<Row> extends TableLayout<Row> {
@@ -29,7 +28,8 @@ export function PagedTable<Row extends { id: string }>({
   const { data, error, isPlaceholderData } = list.query;
   const hasNoRows = data?.items.length === 0;
 
-  if (error && !data) {
+  // An empty list would claim that there is still nothing to show.
+  if (error && (!data || hasNoRows)) {
     if (failureOf(error).fields?.cursor) return <NoSuchPage firstHref={list.firstHref} />;
     return <Failed title={`${layout.label} did not load`} error={error} />;
   }
@@ -38,7 +38,6 @@ export function PagedTable<Row extends { id: string }>({
 
   return (
     <div>
-      {error && <Problem message={`This list may be out of date. ${failureOf(error).message}`} />}
       <DataTable {...layout} rows={data.items} isOutdated={isPlaceholderData} />
       <div className={classes.footer}>
         <Pager list={list} rowCount={data.items.length} total={total} />

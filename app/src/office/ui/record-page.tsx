@@ -6,7 +6,6 @@ import { failureOf } from '../../common/api-failure.ts';
 import { useApiQuery } from '../store/use-api-query.ts';
 import { Link } from './link.tsx';
 import { PageHeader } from './page-header.tsx';
-import { Problem } from './problem.tsx';
 import { Empty, Failed, Loading } from './states.tsx';
 
 interface RecordPageProps<Item> {
@@ -20,14 +19,7 @@ interface RecordPageProps<Item> {
 export function RecordPage<Item>({ noun, list, children }: RecordPageProps<Item>): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { data, error } = useApiQuery<Item>(`/${noun}s/${encodeURIComponent(id)}`);
-  if (data) {
-    return (
-      <>
-        {error && <Problem message={`This page may be out of date. ${failureOf(error).message}`} />}
-        {children(data)}
-      </>
-    );
-  }
+  if (data) return children(data);
   if (!error) return <Loading />;
 
   // A mistyped id is refused as invalid.

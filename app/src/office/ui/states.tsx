@@ -57,7 +57,7 @@ export function NoMatch({ things, clearHref }: { things: string; clearHref: stri
 
 export function Failed({ title, error }: { title: string; error: Error }): ReactNode {
   return (
-    <div role="alert">
+    <div role="alert" data-load-failed>
       <Empty icon={CloudAlert} title={title} description={failureOf(error).message}>
         <RefreshButton label="Retry" />
       </Empty>

@@ -23,13 +23,13 @@ export default function AttentionPage(): ReactNode {
       <PageHeader title="Attention">
         <RefreshButton />
       </PageHeader>
-      {summary && <Inbox summary={summary} />}
+      {summary && <Inbox summary={summary} error={error} />}
       {!summary && (error ? <Failed title="Attention did not load" error={error} /> : <Loading />)}
     </>
   );
 }
 
-function Inbox({ summary }: { summary: AttentionSummary }): ReactNode {
+function Inbox({ summary, error }: { summary: AttentionSummary; error: Error | null }): ReactNode {
   const { view } = useAddress(viewSchema);
   const group = GROUPS.find(({ slug }) => slug === view.group);
 
@@ -37,6 +37,7 @@ function Inbox({ summary }: { summary: AttentionSummary }): ReactNode {
     // With the group in the address, curing its last row does not bring up another group's buttons.
     const mostUrgent = GROUPS.find(({ key }) => summary[key].count > 0);
     if (mostUrgent) return <Redirect href={hrefOfGroup(mostUrgent)} />;
+    if (error) return <Failed title="Attention did not load" error={error} />;
     return (
       <AllClear
         title="Nothing needs attention"

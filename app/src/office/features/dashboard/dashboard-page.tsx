@@ -1,11 +1,9 @@
 import { SimpleGrid, Stack } from '@mantine/core';
 import type { Kpis } from '@tracking/domain/schemas/kpis';
 import type { ReactNode } from 'react';
-import { failureOf } from '../../../common/api-failure.ts';
 import { useApiQuery } from '../../store/use-api-query.ts';
 import { DataTable } from '../../ui/data-table.tsx';
 import { PageHeader } from '../../ui/page-header.tsx';
-import { Problem } from '../../ui/problem.tsx';
 import { RefreshButton } from '../../ui/refresh-button.tsx';
 import { Failed, Loading } from '../../ui/states.tsx';
 import { BackupWarning } from './backup-warning.tsx';
@@ -36,9 +34,6 @@ export default function DashboardPage(): ReactNode {
       {kpis && (
         <Stack gap="lg" pb="xl">
           <BackupWarning />
-          {error && (
-            <Problem message={`These figures may be out of date. ${failureOf(error).message}`} />
-          )}
           {(kpis.assetCount === 0 || !kpis.firstSteps.hasScan) && <FirstSteps kpis={kpis} />}
           {kpis.assetCount > 0 && <Figures kpis={kpis} />}
         </Stack>

@@ -7,7 +7,6 @@ import { failureOf } from '../../../common/api-failure.ts';
 import { useApiQuery } from '../../store/use-api-query.ts';
 import { Link } from '../../ui/link.tsx';
 import { PageHeader } from '../../ui/page-header.tsx';
-import { Problem } from '../../ui/problem.tsx';
 import { Empty, Failed, Loading } from '../../ui/states.tsx';
 import { ImportProgress } from './import-progress.tsx';
 import { ImportResult } from './import-result.tsx';
@@ -31,7 +30,6 @@ export default function ImportPage(): ReactNode {
         description={state === 'preview' && `A list of ${kind}. Nothing has been stored yet.`}
       />
       <Stack key={id} gap="lg">
-        {error && <Problem message={`This page may be out of date. ${failureOf(error).message}`} />}
         {state === 'preview' && <Preview upload={upload} />}
         {(state === 'running' || state === 'failed') && <ImportProgress upload={upload} />}
         {state === 'done' && <ImportResult upload={upload} />}

@@ -1,12 +1,10 @@
 import { Button, Code, Text } from '@mantine/core';
 import type { MapPins, MapSettings, MapSightings } from '@tracking/domain/schemas/map';
 import type { ReactNode } from 'react';
-import { failureOf } from '../../../common/api-failure.ts';
 import { useAddress } from '../../store/use-address.ts';
 import { useApiQuery } from '../../store/use-api-query.ts';
 import { Link } from '../../ui/link.tsx';
 import { PageHeader } from '../../ui/page-header.tsx';
-import { Problem } from '../../ui/problem.tsx';
 import { RefreshButton } from '../../ui/refresh-button.tsx';
 import { Failed, Loading } from '../../ui/states.tsx';
 import { LeafletMap } from './leaflet/leaflet-map.tsx';
@@ -51,7 +49,6 @@ function CompanyMap(): ReactNode {
   return (
     <div className={classes.body}>
       <MapFilters {...locations.data} />
-      {error && <Problem message={`This map may be out of date. ${failureOf(error).message}`} />}
       <LeafletMap label="Map of locations">
         {mapboxToken !== null && <MapboxTiles token={mapboxToken} />}
         <MapContents pins={locations.data.pins} sightings={misplaced.data.sightings} />

@@ -94,6 +94,15 @@
   outline: none;
 }
 
+.loadFailure {
+  margin-bottom: var(--mantine-spacing-lg);
+}
+
+/* The page says so itself, and offers its own Retry. */
+.main:has([data-load-failed]) .loadFailure {
+  display: none;
+}
+
 @media (width < 48em) {
   .sidebar {
     display: none;

@@ -2,6 +2,7 @@ import { Burger, Button, Drawer } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { useRef, type ReactNode } from 'react';
 import { FindBox } from './find-box.tsx';
+import { LoadFailureBanner } from './load-failure-banner.tsx';
 import { MemberMenu } from './member-menu.tsx';
 import { RestoreBanner } from './restore-banner.tsx';
 import classes from './shell.module.css';
@@ -41,6 +42,7 @@ export function Shell({ children }: { children: ReactNode }): ReactNode {
         </header>
         <main ref={main} tabIndex={-1} className={classes.main}>
           <RestoreBanner onDismissed={focusContent} />
+          <LoadFailureBanner />
           {children}
         </main>
       </div>

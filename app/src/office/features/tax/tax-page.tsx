@@ -3,13 +3,11 @@ import type { Filing } from '@tracking/domain/schemas/tax-filing';
 import type { TaxReport } from '@tracking/domain/schemas/tax-report';
 import { yearOf } from '@tracking/domain/time';
 import type { ReactNode } from 'react';
-import { failureOf } from '../../../common/api-failure.ts';
 import { useAddress } from '../../store/use-address.ts';
 import { useApiQuery } from '../../store/use-api-query.ts';
 import { useToday } from '../../store/use-today.ts';
 import { CompanyTime } from '../../ui/company-time.tsx';
 import { PageHeader } from '../../ui/page-header.tsx';
-import { Problem } from '../../ui/problem.tsx';
 import { Failed, Loading } from '../../ui/states.tsx';
 import { FilingButton } from './filing-button.tsx';
 import { PrintHeading } from './print-heading.tsx';
@@ -41,9 +39,6 @@ export default function TaxPage(): ReactNode {
       {!report && error && <Failed title="The tax report did not load" error={error} />}
       {report && (
         <Stack gap="lg">
-          {error && (
-            <Problem message={`The totals may be out of date. ${failureOf(error).message}`} />
-          )}
           <YearReport key={year} report={report} />
         </Stack>
       )}
