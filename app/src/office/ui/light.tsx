@@ -14,7 +14,7 @@ const SHAPES = { green: Check, yellow: Clock, red: TriangleAlert };
 /** A colour, a shape and the reason in words, so that it reads without any one of them. */
 export function Light({ asset }: { asset: LitAsset }): ReactNode {
   return (
-    <Tag status={asset.status}>
+    <Tag status={asset.status} wraps={asset.reason === 'seenElsewhere'}>
       <StatusShape status={asset.status} />
       <VisuallyHidden>{STATUS_NAMES[asset.status]}: </VisuallyHidden>
       {describeLight(asset)}

@@ -14,6 +14,19 @@
   white-space: nowrap;
 }
 
+.tag[data-wraps='true'] {
+  align-items: flex-start;
+  overflow-wrap: anywhere;
+  text-align: start;
+  white-space: normal;
+}
+
+/* One line high, so that it stays beside the first. */
+.tag[data-wraps='true'] svg {
+  flex: none;
+  height: 1rem;
+}
+
 .tag[data-status='green'] {
   background: var(--green-soft);
   color: var(--green);
