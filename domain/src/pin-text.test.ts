@@ -17,6 +17,7 @@ test.each([
   ['decimal commas', '47,6062, -122,3321'],
   ['longitude first', '-122.3321, 47.6062'],
   ['a minus and a compass letter', '47.6062 N, -122.3321 W'],
+  ['two zeros, which stand for no position', '0.000, -0'],
   ['an address', '12 Pike Street'],
 ])('a pin is not guessed from %s', (_, typed) => {
   expect(parsePin(typed)).toBeNull();

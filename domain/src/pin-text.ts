@@ -1,4 +1,4 @@
-import type { Point } from './distance.ts';
+import { pointOf, withoutZeroPoint, type Point } from './distance.ts';
 
 const PIN = /^(-?\d+(?:\.\d+)?)°?\s*([NS])?[\s,;]+(-?\d+(?:\.\d+)?)°?\s*([EW])?$/;
 const ONE_NUMBER_WITH_A_DECIMAL_COMMA = /^-?\d+,\d+$/;
@@ -8,7 +8,10 @@ export function formatPin({ lat, lng }: Point): string {
   return `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
 }
 
-/** Reads decimal degrees as maps copy them: `47.6062, -122.3321` or `47.6062° N, 122.3321° W`. */
+/**
+ * Reads decimal degrees as maps copy them: `47.6062, -122.3321` or `47.6062° N, 122.3321° W`.
+ * Gives null for anything else, and for 0, 0.
+ */
 export function parsePin(typed: string): Point | null {
   const text = typed.replace(/[()]/g, '').replace(/−/g, '-').trim().toUpperCase();
   const [, latText, northOrSouth, lngText, eastOrWest] = PIN.exec(text) ?? [];
@@ -18,5 +21,6 @@ export function parsePin(typed: string): Point | null {
 
   const lat = northOrSouth === 'S' ? -Number(latText) : Number(latText);
   const lng = eastOrWest === 'W' ? -Number(lngText) : Number(lngText);
-  return Math.abs(lat) <= 90 && Math.abs(lng) <= 180 ? { lat, lng } : null;
+  if (Math.abs(lat) > 90 || Math.abs(lng) > 180) return null;
+  return pointOf(withoutZeroPoint({ lat, lng }));
 }

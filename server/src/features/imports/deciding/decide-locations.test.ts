@@ -83,3 +83,26 @@ test('the first storage location is filled in only while it is blank', async () 
 
   expect(await admin.list('/locations')).toMatchObject([{ address: '1 Dock St' }]);
 });
+
+test('a new location at 0,0 is stored with no pin', async () => {
+  const { admin } = await emptyCompany();
+
+  await importList(admin, 'locations', [HEADER, ',Old yard,0.0,0,', ',Quito yard,0,-78.5,']);
+
+  expect(await admin.list('/locations?q=yard')).toMatchObject([
+    { lat: null, lng: null, lastPinChange: null },
+    { lat: 0, lng: -78.5 },
+  ]);
+});
+
+test('an update with 0,0 leaves the pin that a location has', async () => {
+  const { admin, location } = await companyWithOneAsset();
+  const list = ['Account,Location,Latitude,Longitude,Route', 'Harbor Café,Front counter,0,0,North'];
+
+  await importList(admin, 'locations', list, { updateExisting: true });
+
+  expect(await admin.get(`/locations/${location.id}`)).toMatchObject({
+    lat: location.lat,
+    route: 'North',
+  });
+});

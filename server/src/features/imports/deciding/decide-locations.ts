@@ -40,7 +40,7 @@ export async function decideLocations(
   rows: ListRow[],
 ): Promise<Decision<LocationPlan>[]> {
   const places = await loadPlaces(deciding, rows);
-  const matches = rows.map((row) => {
+  const matches = rows.map(withoutZeroPin).map((row) => {
     const { accountName, locationName = '' } = row.values;
     const isUnreadable = 'accountName' in row.errors || 'row' in row.errors;
     const match = isUnreadable ? {} : matchAccount(deciding, places, accountName);
@@ -78,6 +78,12 @@ export async function decideLocations(
     }
     return decideUpdate(deciding, row, account, location);
   });
+}
+
+/** Spreadsheets hold 0,0 for coordinates that nobody has, so it counts as two empty cells. */
+function withoutZeroPin(row: ListRow): ListRow {
+  const { lat, lng, ...values } = row.values;
+  return lat === 0 && lng === 0 ? { ...row, values } : row;
 }
 
 /** The company began with it, so a row that fills it in overwrites nobody's work. */
@@ -124,6 +130,8 @@ function decideUpdate(
 function checkLocation(account: PlaceAccount | null, fields: LocationFields): Faults {
   const { error } = newLocationSchema.safeParse(fields);
   if (error) return fieldErrorsOf(error, 'locationName');
+  // A row can give one zero to a location whose other coordinate is zero already.
+  if (fields.lat === 0 && fields.lng === 0) return { lat: '0, 0 is not a pin.' };
 
   if (account?.active === false && fields.active !== false) {
     return { accountName: 'This account is deactivated.' };
