@@ -21,7 +21,7 @@ export interface Place extends MaybePoint {
   isVehicle: boolean;
 }
 
-const EARTH_RADIUS_M = 6_371_008.8;
+export const EARTH_RADIUS_M = 6_371_008.8;
 export const GOOD_FIX_M = 100;
 
 const meters = new Intl.NumberFormat(undefined, { maximumFractionDigits: 0 });

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 import { litAssetSchema } from './asset.ts';
+import { id, version } from './fields.ts';
+import { pinChangeSchema } from './pin.ts';
 import { scannedCode } from './scan.ts';
 
 const tallySchema = z.object({
@@ -50,9 +52,13 @@ const sightingSchema = z.object({
   scannedAt: z.iso.datetime(),
   memberName: z.string().nullable(),
   lowAccuracy: z.boolean(),
-  /** The location that best says where it was. Null when there is nothing to go by. */
+  /** The known location at which it was made, if any. */
   place: nearbyPlaceSchema.nullable(),
-  /** The active locations within the radius of a good fix, and the one visited. Nearest first. */
+  /** Its position. Null when it had none, or one that was mocked or too vague. */
+  spot: z.object({ lat: z.number(), lng: z.number() }).nullable(),
+  /** How far it was from where its asset was assigned, if that is outside the radius. */
+  offSiteM: z.number().nullable(),
+  /** The active locations within the radius of a good fix, and a visited `place`. Nearest first. */
   candidates: z.array(nearbyPlaceSchema),
 });
 export type Sighting = z.output<typeof sightingSchema>;
@@ -70,6 +76,8 @@ const pinCorrectionSchema = z.object({
   lng: z.number(),
   /** How many of the location's assets were seen there. */
   assetCount: z.int(),
+  /** Set when the present pin came from a scan, and no visit or other asset has confirmed it. */
+  unconfirmedPin: pinChangeSchema.nullable(),
 });
 export type PinCorrection = z.output<typeof pinCorrectionSchema>;
 
@@ -77,6 +85,18 @@ export const misplacedAssetSchema = sightedAssetSchema.extend({
   pinCorrection: pinCorrectionSchema.nullable(),
 });
 export type MisplacedAsset = z.output<typeof misplacedAssetSchema>;
+
+/** The asset's `version` and `lastScanId`, as the person who answers saw them. */
+export const visitDismissalSchema = z.object({ version, scanId: id });
+export type VisitDismissal = z.output<typeof visitDismissalSchema>;
+
+export const missingAssetSchema = sightedAssetSchema.extend({
+  /** Null for an asset that is only long overdue. */
+  notFoundReport: z
+    .object({ memberName: z.string().nullable(), note: z.string().nullable() })
+    .nullable(),
+});
+export type MissingAsset = z.output<typeof missingAssetSchema>;
 
 export const nonWorkingAssetSchema = litAssetSchema.extend({
   since: z.iso.datetime(),

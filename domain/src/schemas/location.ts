@@ -14,6 +14,7 @@ import {
   version,
 } from './fields.ts';
 import { pageQuery } from './page.ts';
+import { pinChangeSchema } from './pin.ts';
 import { statusSchema } from './tracking.ts';
 
 export const locationSchema = z.object({
@@ -28,6 +29,8 @@ export const locationSchema = z.object({
   isVehicle: z.boolean(),
   lat: z.number().nullable(),
   lng: z.number().nullable(),
+  /** Null when it never had a pin, or nothing is known of where its pin came from. */
+  lastPinChange: pinChangeSchema.nullable(),
   /** A percentage. Null when unset, and absent for all but administrators. */
   useTaxRate: z.number().nullable().optional(),
   active: z.boolean(),

@@ -1,4 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import type { Action } from '@tracking/domain/permissions';
+import type { Location } from '@tracking/domain/schemas/location';
 import { writeCompany } from '../../src/db/write.ts';
 import { issueRun } from '../../src/features/labels/issue-run.ts';
 import { companyWithOneAsset, type CompanyWithOneAsset } from '../companies.ts';
@@ -6,7 +8,7 @@ import { brewerList, previewList } from '../imports.ts';
 import { Person } from '../person.ts';
 import { resetTokenOf } from '../reset-token.ts';
 import { server } from '../server-of-this-file.ts';
-import { tokenOf } from '../values.ts';
+import { FAR_AWAY, tokenOf } from '../values.ts';
 
 /** A company with one of each kind of record. */
 export interface Fixture extends CompanyWithOneAsset {
@@ -14,6 +16,9 @@ export interface Fixture extends CompanyWithOneAsset {
   inviteToken: string;
   resetToken: string;
   deletedAsset: { id: string };
+  /** The last scan of `asset`. */
+  scanId: string;
+  locationWithMovedPin: Location;
   /** An import that has not been committed. */
   preview: { id: string };
   labelRunId: string;
@@ -39,7 +44,13 @@ export async function createFixture(): Promise<Fixture> {
     location: { useTaxRate: 8.5 },
     asset: { costCents: 120_000, purchaseDate: '2024-01-15', usefulLifeYears: 5 },
   });
-  await company.scanner.scan(company.asset);
+  const scanId = randomUUID();
+  await company.scanner.scan(company.asset, { clientId: scanId });
+  const depot = await company.admin.addLocation();
+  const locationWithMovedPin = await company.admin.edit<Location>(
+    `/locations/${depot.id}`,
+    FAR_AWAY,
+  );
   const { link, member: invitedMember } = await company.admin.invite();
   const resetToken = await resetTokenOf(company.scanner);
   const deletedAsset = await company.admin.addAsset(company.location);
@@ -52,6 +63,8 @@ export async function createFixture(): Promise<Fixture> {
   return {
     ...company,
     deletedAsset,
+    scanId,
+    locationWithMovedPin,
     preview,
     labelRunId,
     invitedMember,

@@ -41,4 +41,15 @@ export const places: Record<string, RouteCase> = {
     record: ({ location }) => location,
     body: ({ location }) => ({ ...location, name: unique('Kitchen'), useTaxRate: undefined }),
   },
+  'GET /locations/:id/pin/preview': {
+    access: 'editLocations',
+    record: ({ location }) => location,
+    query: () => ({ lat: '47.7', lng: '-122.3' }),
+  },
+  'POST /locations/:id/pin/undo': {
+    access: 'editLocations',
+    record: ({ locationWithMovedPin }) => locationWithMovedPin,
+    body: ({ locationWithMovedPin }) => ({ version: locationWithMovedPin.version }),
+    usesUpFixture: true,
+  },
 };

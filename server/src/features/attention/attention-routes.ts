@@ -1,19 +1,25 @@
 import { lightLimits } from '@tracking/domain/light';
+import { litAssetSchema } from '@tracking/domain/schemas/asset';
 import {
   attentionSummarySchema,
   misplacedAssetSchema,
+  missingAssetSchema,
   nonWorkingAssetSchema,
   sightedAssetSchema,
   tagDismissalSchema,
   unknownTagSchema,
   unscannedLocationSchema,
+  visitDismissalSchema,
 } from '@tracking/domain/schemas/attention';
+import { idParams } from '@tracking/domain/schemas/fields';
 import { pageOf, pageQuery } from '@tracking/domain/schemas/page';
 import { writeCompany } from '../../db/write.ts';
 import type { Caller } from '../../http/access.ts';
 import type { Api } from '../../http/api.ts';
 import type { Services } from '../../services.ts';
+import { getAsset } from '../assets/read-assets.ts';
 import { dismissTag } from './dismiss-tag.ts';
+import { dismissVisit } from './dismiss-visit.ts';
 import type { Inbox } from './inbox.ts';
 import { listNeverScanned } from './list-never-scanned.ts';
 import { listNonWorking } from './list-non-working.ts';
@@ -21,7 +27,7 @@ import { listMissing, listUnconfirmed, listWrongPlace } from './list-sighted-ass
 import { listUnknownTags } from './list-unknown-tags.ts';
 import { summariseAttention } from './summarise-attention.ts';
 
-/** Every cure but dismissing a tag is an ordinary change of an asset or a location. */
+/** Every fix but dismissing a tag or a visit is an ordinary change of an asset or a location. */
 export function attentionRoutes(api: Api, services: Services): void {
   const { db, clock } = services;
 
@@ -45,12 +51,27 @@ export function attentionRoutes(api: Api, services: Services): void {
     handler: ({ caller, query }) => listWrongPlace(inboxOf(caller), query),
   });
 
+  api.post('/attention/wrong-place/:id/dismiss-visit', {
+    config: { access: 'administer' },
+    schema: {
+      summary: 'Answer that the record is right for an asset scanned on a visit elsewhere',
+      params: idParams,
+      body: visitDismissalSchema,
+      response: { 200: litAssetSchema },
+    },
+    handler: ({ caller: { member, company }, params, body }) =>
+      writeCompany(services, member, async (write) => {
+        await dismissVisit(write, params.id, body);
+        return getAsset(write.db, member, lightLimits(company, write.now), params.id);
+      }),
+  });
+
   api.get('/attention/missing', {
     config: { access: 'administer' },
     schema: {
       summary: 'List assets that were not found or are long overdue',
       querystring: pageQuery,
-      response: { 200: pageOf(sightedAssetSchema) },
+      response: { 200: pageOf(missingAssetSchema) },
     },
     handler: ({ caller, query }) => listMissing(inboxOf(caller), query),
   });

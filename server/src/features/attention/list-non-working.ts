@@ -1,10 +1,9 @@
 import type { LitAsset } from '@tracking/domain/schemas/asset';
 import type { NonWorkingAsset } from '@tracking/domain/schemas/attention';
 import type { Page, PageQuery } from '@tracking/domain/schemas/page';
-import { anyOf } from '../../db/conditions.ts';
-import { nameOf } from '../../db/names.ts';
 import type { Inbox } from './inbox.ts';
 import { pageOfGroup } from './page-of-group.ts';
+import { readReports } from './read-reports.ts';
 
 export async function listNonWorking(
   inbox: Inbox,
@@ -16,16 +15,11 @@ export async function listNonWorking(
 
 /** Says of each non-working asset who reported it, and when. */
 export async function addReports(inbox: Inbox, assets: LitAsset[]): Promise<NonWorkingAsset[]> {
-  const { companyId } = inbox.member;
-  const reports = await inbox.db
-    .selectFrom('scans')
-    .select(['id', 'note', nameOf('members', companyId, 'scans.memberId').as('memberName')])
-    .where('companyId', '=', companyId)
-    .where('id', '=', anyOf(assets.flatMap((asset) => asset.workingSetByScanId ?? [])))
-    .execute();
+  const scanIds = assets.map((asset) => asset.workingSetByScanId);
+  const reports = await readReports(inbox, scanIds);
 
   return assets.map((asset) => {
-    const report = reports.find((scan) => scan.id === asset.workingSetByScanId);
+    const report = reports.get(asset.workingSetByScanId);
     return {
       ...asset,
       since: asset.workingSetAt ?? asset.createdAt,

@@ -64,14 +64,25 @@ describe('wrong place', () => {
     ]);
   });
 
-  test('with no location in range, the scan is told by the nearest one', async () => {
+  test('with no location in range, the scan is told by its spot and distance, not by a name', async () => {
     const { admin, scanner, asset } = await companyWithOneAsset();
-    await admin.addLocation({ name: 'Depot', ...metersNorthOf(FAR_AWAY, 600) });
+    await admin.addLocation(metersNorthOf(FAR_AWAY, 301));
 
     await scanner.scan(asset, { at: FAR_AWAY });
 
     expect(await admin.list('/attention/wrong-place')).toMatchObject([
-      { sighting: { place: { locationName: 'Depot', distanceM: expect.closeTo(600) } } },
+      { sighting: { place: null, spot: FAR_AWAY, offSiteM: expect.closeTo(1000) } },
+    ]);
+  });
+
+  test('the location of a visit that was left open far away is neither named nor offered', async () => {
+    const { admin, scanner, asset } = await companyWithOneAsset();
+    const lastStop = await admin.addLocation(metersNorthOf(PIN, 20_000));
+
+    await scanner.scan(asset, { at: FAR_AWAY, locationId: lastStop.id });
+
+    expect(await admin.list('/attention/wrong-place')).toMatchObject([
+      { sighting: { place: null, candidates: [] } },
     ]);
   });
 
@@ -142,6 +153,16 @@ describe('not found and long overdue', () => {
     ]);
   });
 
+  test('an asset that was not found comes with the report and its note', async () => {
+    const { admin, scanner, asset, location } = await companyWithOneAsset();
+
+    await scanner.scan(asset, { kind: 'missing', locationId: location.id, note: 'Sent to repair' });
+
+    expect(await admin.list('/attention/missing')).toMatchObject([
+      { notFoundReport: { memberName: 'Sam Scanner', note: 'Sent to repair' } },
+    ]);
+  });
+
   test('an asset seen in place is told by its own location, though a neighbour is nearer', async () => {
     const { admin, scanner, asset } = await companyWithOneAsset();
     const neighbour = await admin.addLocation(metersNorthOf(PIN, 40));
@@ -150,6 +171,19 @@ describe('not found and long overdue', () => {
 
     expect(await admin.list('/attention/missing')).toMatchObject([
       { sighting: { place: { locationName: 'Front counter' } } },
+    ]);
+  });
+
+  test.each([
+    ['mocked', { mocked: true }],
+    ['very vague', { accuracyM: 3000 }],
+  ])('a %s position names no location and no spot', async (_, fix) => {
+    const { admin, scanner, asset } = await companyWithOneAsset();
+
+    await scanner.scan(asset, { ...fix, scannedAt: daysAgo(61) });
+
+    expect(await admin.list('/attention/missing')).toMatchObject([
+      { sighting: { place: null, spot: null, candidates: [] } },
     ]);
   });
 

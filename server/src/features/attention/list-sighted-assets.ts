@@ -1,10 +1,15 @@
 import { GOOD_FIX_M } from '@tracking/domain/distance';
 import type { LitAsset } from '@tracking/domain/schemas/asset';
-import type { MisplacedAsset, SightedAsset } from '@tracking/domain/schemas/attention';
+import type {
+  MisplacedAsset,
+  MissingAsset,
+  SightedAsset,
+} from '@tracking/domain/schemas/attention';
 import type { Page, PageQuery } from '@tracking/domain/schemas/page';
 import { anyOf } from '../../db/conditions.ts';
 import type { Inbox } from './inbox.ts';
 import { pageOfGroup } from './page-of-group.ts';
+import { readReports } from './read-reports.ts';
 import { readSightings } from './read-sightings.ts';
 import { suggestPins } from './suggest-pins.ts';
 
@@ -20,14 +25,14 @@ export async function listWrongPlace(
   ]);
   const items = assets.map((asset) => ({
     ...asset,
-    pinCorrection: pins.get(asset.locationId) ?? null,
+    pinCorrection: asset.reason === 'wrongPlace' ? (pins.get(asset.locationId) ?? null) : null,
   }));
   return { ...page, items };
 }
 
-export async function listMissing(inbox: Inbox, query: PageQuery): Promise<Page<SightedAsset>> {
+export async function listMissing(inbox: Inbox, query: PageQuery): Promise<Page<MissingAsset>> {
   const page = await pageOfGroup(inbox, 'missing', query);
-  return { ...page, items: await addLastSightings(inbox, page.items) };
+  return { ...page, items: await addSightingsAndReports(inbox, page.items) };
 }
 
 export async function listUnconfirmed(inbox: Inbox, query: PageQuery): Promise<Page<SightedAsset>> {
@@ -37,6 +42,16 @@ export async function listUnconfirmed(inbox: Inbox, query: PageQuery): Promise<P
 
 export function addLastSightings(inbox: Inbox, assets: LitAsset[]): Promise<SightedAsset[]> {
   return addSightings(inbox, assets, (asset) => asset.lastScanId);
+}
+
+async function addSightingsAndReports(inbox: Inbox, assets: LitAsset[]): Promise<MissingAsset[]> {
+  const reportIds = assets.map((asset) => asset.notFoundScanId);
+  const reports = await readReports(inbox, reportIds);
+  const sighted = await addLastSightings(inbox, assets);
+  return sighted.map((asset) => ({
+    ...asset,
+    notFoundReport: reports.get(asset.notFoundScanId) ?? null,
+  }));
 }
 
 export async function addLastGoodSightings(

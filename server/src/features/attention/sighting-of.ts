@@ -1,7 +1,8 @@
-import { isGoodFix, metersFromPlace, type Place } from '@tracking/domain/distance';
+import { isGoodFix, metersFromPlace, metersIfFar, type Place } from '@tracking/domain/distance';
 import type { NearbyPlace, Sighting } from '@tracking/domain/schemas/attention';
 import type { NamedLocation } from '@tracking/domain/schemas/location';
 import type { Scan } from '@tracking/domain/schemas/scan';
+import { seenAt, usablePointOf } from '@tracking/domain/seen-at';
 
 export type Site = Place &
   Pick<NamedLocation, 'id' | 'name' | 'accountId' | 'accountName' | 'active'>;
@@ -21,37 +22,36 @@ type Sites = Map<string | null, Site>;
 
 /** Tells a scan by the names of places. `sites` has each location that the scan refers to. */
 export function sightingOf(scan: LocatedScan, sites: Sites, radiusMeters: number): Sighting {
-  const site = mostTellingSite(scan, sites, radiusMeters);
+  const possibleIds = [scan.visitedLocationId, scan.locationId, ...scan.nearestIds];
+  const possibleSites = possibleIds.flatMap((id) => sites.get(id) ?? []);
+  const site = seenAt(scan, possibleSites, radiusMeters);
+  const ownSite = sites.get(scan.locationId);
+  const visitedSite = site?.id === scan.visitedLocationId ? site : null;
+
   return {
     scanId: scan.id,
     scannedAt: scan.scannedAt,
     memberName: scan.memberName,
     lowAccuracy: scan.lat !== null && !isGoodFix(scan.accuracyM),
     place: site ? placeOf(scan, site) : null,
-    candidates: candidateSites(scan, sites, radiusMeters)
+    spot: usablePointOf(scan, radiusMeters),
+    offSiteM: ownSite ? metersIfFar(scan, ownSite, radiusMeters) : null,
+    candidates: candidateSites(scan, sites, visitedSite, radiusMeters)
       .map((candidate) => placeOf(scan, candidate))
       .toSorted((a, b) => (a.distanceM ?? 0) - (b.distanceM ?? 0)),
   };
 }
 
-/** The driver's word comes first, then the asset's own location, even if a neighbour is nearer. */
-function mostTellingSite(scan: LocatedScan, sites: Sites, radiusMeters: number): Site | undefined {
-  const visited = sites.get(scan.visitedLocationId);
-  if (visited) return visited;
-
-  const own = sites.get(scan.locationId);
-  if (own && (scan.kind === 'move' || isWithin(radiusMeters, scan, own))) return own;
-
-  const [nearestId = null] = scan.nearestIds;
-  return sites.get(nearestId);
-}
-
-function candidateSites(scan: LocatedScan, sites: Sites, radiusMeters: number): Site[] {
+function candidateSites(
+  scan: LocatedScan,
+  sites: Sites,
+  visited: Site | null,
+  radiusMeters: number,
+): Site[] {
   const inRange = scan.nearestIds
     .flatMap((id) => sites.get(id) ?? [])
     .filter((site) => isGoodFix(scan.accuracyM) && isWithin(radiusMeters, scan, site));
 
-  const visited = sites.get(scan.visitedLocationId);
   return visited?.active && !inRange.includes(visited) ? [visited, ...inRange] : inRange;
 }
 

@@ -4,6 +4,7 @@ import { nameKey } from '@tracking/domain/text';
 import { logCreation } from '../../db/change-log.ts';
 import type { Write } from '../../db/write.ts';
 import { requireActive } from './active.ts';
+import { addPinChanges } from './pin-changes.ts';
 
 /** Every company starts with one storage location, which has only this name. */
 export const FIRST_STORAGE_NAME = 'Storage';
@@ -28,6 +29,9 @@ export async function createLocation(write: Write, location: NewLocation): Promi
     .returning('id')
     .executeTakeFirstOrThrow();
   await logCreation(write, 'location', id, location);
+  if (typeof location.lat === 'number') {
+    await addPinChanges(write, [{ locationId: id, source: 'entered' }]);
+  }
   return id;
 }
 

@@ -2,6 +2,8 @@ import { expect, test } from 'vitest';
 import { companyWithOneAsset, emptyCompany } from '../../../testing/companies.ts';
 import { metersNorthOf } from '../../../testing/values.ts';
 
+const NO_PIN = { lat: null, lng: null };
+
 test('a new company has one storage location, with no tax rate', async () => {
   const { admin } = await emptyCompany();
 
@@ -57,12 +59,22 @@ test('correcting the pin measures its assets again', async () => {
   expect(await admin.lightOf(asset)).toBe('green');
 });
 
-test('a pin cannot be cleared', async () => {
-  const { admin, location } = await companyWithOneAsset();
+test('removing the pin leaves its assets unconfirmed', async () => {
+  const { admin, asset, location } = await companyWithOneAsset();
+  await admin.scan(asset);
 
-  const clearing = admin.edit(`/locations/${location.id}`, { lat: null, lng: null });
+  await admin.edit(`/locations/${location.id}`, NO_PIN);
 
-  await expect(clearing).rejects.toThrow('not removed');
+  expect(await admin.read(asset)).toMatchObject({ reason: 'notConfirmed', distanceM: null });
+});
+
+test('a form that was opened before a scan set the pin cannot remove it', async () => {
+  const { admin, asset, location } = await companyWithOneAsset({ location: NO_PIN });
+  await admin.scan(asset);
+
+  const reply = await admin.attempt('PUT', `/locations/${location.id}`, location);
+
+  expect(reply).toMatchObject({ status: 409, body: { code: 'stale_edit' } });
 });
 
 test('a location cannot change account', async () => {

@@ -7,8 +7,14 @@ import { holdsAssets } from '../assets/filter-assets.ts';
 import { remeasureAssetsAt } from '../tracking/remeasure.ts';
 import { locationKeys } from './create-location.ts';
 import { requireActive, stillHoldsAssets } from './active.ts';
+import { addPinChanges } from './pin-changes.ts';
 
-export async function editLocation(write: Write, id: string, edit: LocationEdit): Promise<void> {
+export async function editLocation(
+  write: Write,
+  id: string,
+  edit: LocationEdit,
+  pinSource: 'entered' | 'imported' = 'entered',
+): Promise<void> {
   const before = await write.db
     .selectFrom('locations')
     .selectAll()
@@ -25,9 +31,6 @@ export async function editLocation(write: Write, id: string, edit: LocationEdit)
       accountId: 'A location stays with its account. Add a new one instead.',
     });
   }
-  if (changes.lat === null && !becomesVehicle) {
-    throw errors.invalid({ lat: 'A pin can be corrected, but not removed.' });
-  }
   if (changes.active === false && (await holdsAssets(write, { locationId: id }))) {
     throw errors.conflict('active', stillHoldsAssets('location'));
   }
@@ -43,7 +46,9 @@ export async function editLocation(write: Write, id: string, edit: LocationEdit)
     .execute();
   await logEdit(write, 'location', before, changes);
 
-  if ('lat' in changes || 'lng' in changes || 'isVehicle' in changes) {
-    await remeasureAssetsAt(write, id);
+  const changesPin = 'lat' in changes || 'lng' in changes;
+  if (changesPin) {
+    await addPinChanges(write, [{ locationId: id, source: pinSource, earlierPin: before }]);
   }
+  if (changesPin || 'isVehicle' in changes) await remeasureAssetsAt(write, id);
 }

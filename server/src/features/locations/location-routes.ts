@@ -1,3 +1,4 @@
+import { pointOf } from '@tracking/domain/distance';
 import { lightLimits } from '@tracking/domain/light';
 import { idParams } from '@tracking/domain/schemas/fields';
 import {
@@ -10,6 +11,11 @@ import {
   routeNamesSchema,
 } from '@tracking/domain/schemas/location';
 import { pageOf } from '@tracking/domain/schemas/page';
+import {
+  pinPreviewQuerySchema,
+  pinPreviewSchema,
+  pinUndoSchema,
+} from '@tracking/domain/schemas/pin';
 import { writeCompany } from '../../db/write.ts';
 import { requirePermission } from '../../http/access.ts';
 import type { Api } from '../../http/api.ts';
@@ -17,7 +23,9 @@ import type { Services } from '../../services.ts';
 import { createLocation } from './create-location.ts';
 import { editLocation } from './edit-location.ts';
 import { listCountedLocations } from './list-counted-locations.ts';
+import { previewPin } from './preview-pin.ts';
 import { getLocation, listLocations, listRouteNames } from './read-locations.ts';
+import { undoPinChange } from './undo-pin-change.ts';
 
 export function locationRoutes(api: Api, services: Services): void {
   api.get('/locations', {
@@ -80,7 +88,8 @@ export function locationRoutes(api: Api, services: Services): void {
     config: { access: 'editLocations' },
     schema: {
       summary: 'Edit a location',
-      description: 'Only administrators may set `useTaxRate`.',
+      description:
+        'Null for `lat` and `lng` removes the pin. Only administrators may set `useTaxRate`.',
       params: idParams,
       body: locationEditSchema,
       response: { 200: namedLocationSchema },
@@ -92,5 +101,35 @@ export function locationRoutes(api: Api, services: Services): void {
         return getLocation(write.db, caller.member, params.id);
       });
     },
+  });
+
+  api.get('/locations/:id/pin/preview', {
+    config: { access: 'editLocations' },
+    schema: {
+      summary: 'See which lights another pin, or none, would change',
+      params: idParams,
+      querystring: pinPreviewQuerySchema,
+      response: { 200: pinPreviewSchema },
+    },
+    handler: ({ caller: { member, company }, params, query }) => {
+      const limits = lightLimits(company, services.clock.now());
+      const pin = pointOf({ lat: query.lat ?? null, lng: query.lng ?? null });
+      return previewPin({ db: services.db, member, limits }, params.id, pin);
+    },
+  });
+
+  api.post('/locations/:id/pin/undo', {
+    config: { access: 'editLocations' },
+    schema: {
+      summary: 'Bring back the pin that was last moved or removed',
+      params: idParams,
+      body: pinUndoSchema,
+      response: { 200: namedLocationSchema },
+    },
+    handler: ({ caller, params, body }) =>
+      writeCompany(services, caller.member, async (write) => {
+        await undoPinChange(write, params.id, body.version);
+        return getLocation(write.db, caller.member, params.id);
+      }),
   });
 }

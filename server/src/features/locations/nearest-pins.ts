@@ -1,4 +1,4 @@
-import type { Point } from '@tracking/domain/distance';
+import { EARTH_RADIUS_M, type Point } from '@tracking/domain/distance';
 import { sql, type Expression, type NotNull, type RawBuilder } from 'kysely';
 import type { Database } from '../../db/database.ts';
 
@@ -26,6 +26,21 @@ export function nearestPinFirst(
 ): RawBuilder<number> {
   const pin = pointInSpace(sql.ref('locations.lat'), sql.ref('locations.lng'));
   return sql`${pin} <-> ${pointInSpace(lat, lng)}`;
+}
+
+/** Whether the point in these columns is within so many meters of the pin of `locations`. */
+export function isNearPin(
+  latColumn: string,
+  lngColumn: string,
+  meters: number,
+): RawBuilder<boolean> {
+  const lat = sql.ref(latColumn);
+  // Over such a distance, the straight line through the globe is as long as the way around it.
+  const distanceM = sql`(${nearestPinFirst(lat, sql.ref(lngColumn))}) * ${EARTH_RADIUS_M}`;
+  return sql`case
+    when ${lat} is null or locations.lat is null then false
+    else ${distanceM} <= ${meters}
+  end`;
 }
 
 function pointInSpace(lat: Expression<unknown>, lng: Expression<unknown>): RawBuilder<unknown> {

@@ -17,6 +17,7 @@ import type { DB } from '../../db/tables.ts';
 import { errors } from '../../errors.ts';
 import { decodeCursor, sortKey, toPage } from '../../http/cursor.ts';
 import { matchesLocationFilter } from './filter-locations.ts';
+import { lastPinChange } from './pin-changes.ts';
 
 const positionSchema = z.object({ nameKey: sortKey, id });
 
@@ -31,6 +32,7 @@ export function selectLocations(
     .selectFrom('locations')
     .select(['id', 'version', 'accountId', 'name', 'address', 'route', 'notes'])
     .select(['isVehicle', 'lat', 'lng', 'active'])
+    .select(lastPinChange(member.companyId).as('lastPinChange'))
     .$if(can(member, 'administer'), (query) => query.select('useTaxRate'))
     .where('companyId', '=', member.companyId);
 }

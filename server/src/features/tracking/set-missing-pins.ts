@@ -4,6 +4,7 @@ import { isAfter, momentOf } from '@tracking/domain/tracking';
 import { logEdit } from '../../db/change-log.ts';
 import { nextVersion, type Write } from '../../db/write.ts';
 import { listNearestPins } from '../locations/nearest-pins.ts';
+import { addPinChanges } from '../locations/pin-changes.ts';
 import { createdItsAsset, placementAt, type Placements, type UnfiledScan } from './placements.ts';
 import { remeasureAssetsAt } from './remeasure.ts';
 
@@ -28,14 +29,14 @@ export async function setMissingPins(
       isNearAnotherPin: isNearAnyPin(pin, await listNearestPins(write, pin, 1)),
     };
     if (maySetPin({ ...scan, locationId }, context)) {
-      await setPin(write, locationId, pin);
+      await setPin(write, locationId, pin, scan);
       pinned.add(locationId);
     }
   }
   return pinned.size > 0;
 }
 
-async function setPin(write: Write, id: string, pin: Point): Promise<void> {
+async function setPin(write: Write, id: string, pin: Point, scan: UnfiledScan): Promise<void> {
   await write.db
     .updateTable('locations')
     .set({ ...pin, version: nextVersion, changeSeq: write.seq })
@@ -43,5 +44,6 @@ async function setPin(write: Write, id: string, pin: Point): Promise<void> {
     .where('id', '=', id)
     .execute();
   await logEdit(write, 'location', { id }, pin);
+  await addPinChanges(write, [{ locationId: id, source: 'scan', scan }]);
   await remeasureAssetsAt(write, id);
 }

@@ -2,6 +2,7 @@ import { pointOf, type Point } from '@tracking/domain/distance';
 import { isNearAnyPin, maySetPin, missingPinFrom } from '@tracking/domain/pins';
 import type { Asset } from '@tracking/domain/schemas/asset';
 import type { Location } from '@tracking/domain/schemas/location';
+import type { PinChange } from '@tracking/domain/schemas/pin';
 import type { NewScan } from '@tracking/domain/schemas/scan';
 import { applyScan, locationsNamedBy, measure, type FiledScan } from '@tracking/domain/tracking';
 import { assetMatcher } from './match-scans.ts';
@@ -31,8 +32,9 @@ export function foldScans({ assets, locations }: Records, scans: NewScan[]): Rec
     const place = places.get(filed.locationId);
     const pin = place && pinFrom(filed, asset, place, places);
     if (pin) {
-      places.set(place.id, { ...place, ...pin });
-      pinned.push({ ...place, ...pin });
+      const withPin = { ...place, ...pin, lastPinChange: pinChangeBy(filed, asset) };
+      places.set(place.id, withPin);
+      pinned.push(withPin);
     }
   }
 
@@ -69,4 +71,15 @@ function pinFrom(
     isNearAnotherPin: isNearAnyPin(pin, otherPins),
   };
   return maySetPin(scan, context) ? pin : null;
+}
+
+/** The member's name is added by the server. */
+function pinChangeBy(scan: FiledScan, asset: Asset): PinChange {
+  return {
+    source: 'scan',
+    changedAt: scan.scannedAt,
+    memberName: null,
+    scan: { id: scan.id, assetId: asset.id, assetName: asset.name, assetCode: asset.code },
+    earlierPin: null,
+  };
 }

@@ -6,6 +6,7 @@ import type { Write } from '../../../db/write.ts';
 import { editAccount } from '../../accounts/save-account.ts';
 import { locationKeys } from '../../locations/create-location.ts';
 import { editLocation } from '../../locations/edit-location.ts';
+import { addPinChanges } from '../../locations/pin-changes.ts';
 import type { AccountPlan } from '../deciding/decide-accounts.ts';
 import type { LocationPlan } from '../deciding/decide-locations.ts';
 
@@ -31,7 +32,7 @@ export async function storeLocations(write: Write, plans: LocationPlan[]): Promi
     plans.filter((plan) => plan.version === null),
   );
   for (const { id, version, fields } of plans) {
-    if (version !== null) await editLocation(write, id, { ...fields, version });
+    if (version !== null) await editLocation(write, id, { ...fields, version }, 'imported');
   }
 }
 
@@ -103,5 +104,11 @@ async function insertLocations(write: Write, plans: LocationPlan[]): Promise<voi
       action: 'created',
       after: { accountId: account?.id, ...fields },
     })),
+  );
+
+  const pinned = plans.filter(({ fields }) => typeof fields.lat === 'number');
+  await addPinChanges(
+    write,
+    pinned.map(({ id }) => ({ locationId: id, source: 'imported' })),
   );
 }
