@@ -120,3 +120,12 @@ test('company storage leads to the assets kept there', async () => {
   expect(await screen.findByText('GR-777')).toBeVisible();
   expect(screen.queryByText('BR-001')).not.toBeOnTheScreen();
 });
+
+test('a location says who entered its pin', async () => {
+  const { scanner, location } = await companyWithOneAsset();
+  const phone = await phoneOf(scanner);
+
+  await phone.follow(`/location/${location.id}`);
+
+  expect(await screen.findByText(/^Entered by Ada Admin, /)).toBeVisible();
+});

@@ -1,14 +1,15 @@
 import { pointOf } from '@tracking/domain/distance';
+import { describePinSource } from '@tracking/domain/pin-words';
 import type { Location } from '@tracking/domain/schemas/location';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { formatExactTime } from '../../../common/format-time.ts';
 import { Fact } from '../../ui/fact.tsx';
 import { Text } from '../../ui/text.tsx';
 
 /** What a driver needs to know to get there and get in. */
 export function LocationFacts({ location }: { location: Location }): ReactNode {
   const { active, address, route, notes, isVehicle } = location;
-  const lacksPin = !isVehicle && pointOf(location) === null;
 
   return (
     <>
@@ -16,7 +17,7 @@ export function LocationFacts({ location }: { location: Location }): ReactNode {
       {!active && <Fact name="Status" value="Inactive" />}
       {isVehicle && <Fact name="Kind" value="Vehicle" />}
       {route !== null && <Fact name="Route" value={route} />}
-      {lacksPin && <Fact name="Pin" value="Set by the first scan here" />}
+      {!isVehicle && <PinFact location={location} />}
       {notes !== null && (
         <View accessible>
           <Text muted>Notes</Text>
@@ -25,4 +26,16 @@ export function LocationFacts({ location }: { location: Location }): ReactNode {
       )}
     </>
   );
+}
+
+/** A record that an older version of the app downloaded has no `lastPinChange`. */
+type CachedPin = Pick<Location, 'lat' | 'lng'> & Partial<Pick<Location, 'lastPinChange'>>;
+
+function PinFact({ location }: { location: CachedPin }): ReactNode {
+  const change = location.lastPinChange;
+  if (pointOf(location) === null) return <Fact name="Pin" value="Set by the first scan here" />;
+  if (change === undefined) return null;
+
+  const when = change ? `, ${formatExactTime(change.changedAt)}` : '';
+  return <Fact name="Pin" value={describePinSource(change) + when} />;
 }

@@ -45,6 +45,13 @@ export function PinField({ control }: { control: LocationControl }): ReactNode {
     }
   }
 
+  function removePin(): void {
+    setProblem(undefined);
+    lat.field.onChange(null);
+    lng.field.onChange(null);
+    announce('Pin removed');
+  }
+
   return (
     <>
       <Field
@@ -58,6 +65,7 @@ export function PinField({ control }: { control: LocationControl }): ReactNode {
           variant="secondary"
           onPress={takePosition}
         />
+        {pin && <Button label="Remove the pin" variant="plain" onPress={removePin} />}
       </Field>
       <LocationNotice position={position} />
     </>
@@ -71,6 +79,8 @@ function describePin(pin: Point | null, fix: Fix | null): string {
 }
 
 function describeChange(oldPin: Point | null, pin: Point | null): string {
-  if (oldPin === null || pin === null) return 'Set to your position.';
+  if (pin === null)
+    return 'Saving removes the pin. Its assets are unconfirmed until it has one again.';
+  if (oldPin === null) return 'Set to your position.';
   return `Saving moves the pin ${formatDistance(metersBetween(oldPin, pin))}, to your position.`;
 }
