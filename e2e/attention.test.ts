@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import { companyWithOneAsset, emptyCompany } from '../server/testing/companies.ts';
-import { daysAgo, FAR_AWAY, metersNorthOf } from '../server/testing/values.ts';
+import { daysAgo, FAR_AWAY, metersNorthOf, PIN } from '../server/testing/values.ts';
 import { axeFindings } from './support/axe.ts';
 import {
   button,
@@ -77,15 +77,128 @@ test('a cure does not undo a move made in the field meanwhile', async ({ page })
   expect(await admin.read(asset)).toMatchObject({ locationName: 'Van' });
 });
 
-test('one click corrects a pin, which clears all the assets of its location', async ({ page }) => {
-  const { admin, scanner, location } = await brewerSeenAt('Pine Diner');
+async function openTwoSeenAtPineDiner(page: Page) {
+  const company = await brewerSeenAt('Pine Diner');
+  const { admin, scanner, location } = company;
   await scanner.scan(await admin.addAsset(location), { at: FAR_AWAY });
   await openAs(page, admin, '/attention');
+  return company;
+}
 
-  await button(page, 'Correct the pin').first().click();
+async function askToCorrectPin(page: Page) {
+  await button(page, 'Correct the pin…').first().click();
+  await expect(page.getByText('The pin will move')).toBeVisible();
+}
+
+test('at another customer, Reassign comes before correcting the pin', async ({ page }) => {
+  await openTwoSeenAtPineDiner(page);
+
+  await expect(rows(page).first().getByRole('button')).toHaveText([
+    /^Reassign to Pine Diner/,
+    'Reassign elsewhere…',
+    'Correct the pin…',
+  ]);
+});
+
+test('correcting a pin asks first, with the distance and the lights', async ({ page }) => {
+  const { admin, location } = await openTwoSeenAtPineDiner(page);
+
+  await askToCorrectPin(page);
+
+  await expect(page.getByRole('dialog')).toContainText(
+    /The pin will move 1.0 km.*2 lights will turn from red to green/,
+  );
+  expect(await admin.get(`/locations/${location.id}`)).toMatchObject({ ...PIN });
+});
+
+test('a corrected pin clears all the assets of its location', async ({ page }) => {
+  const { admin, location } = await openTwoSeenAtPineDiner(page);
+  await askToCorrectPin(page);
+
+  await button(page, 'Move the pin').click();
 
   await expect(heading(page, 'All clear')).toBeVisible();
   expect(await admin.get(`/locations/${location.id}`)).toMatchObject({ ...FAR_AWAY });
+});
+
+test('a corrected pin can be put back from the same page', async ({ page }) => {
+  await openTwoSeenAtPineDiner(page);
+  await askToCorrectPin(page);
+  await button(page, 'Move the pin').click();
+  await expect(heading(page, 'All clear')).toBeVisible();
+
+  await button(page, 'Undo the move…').click();
+  await button(page, 'Put it back').click();
+
+  await expect(rows(page)).toHaveCount(2);
+});
+
+async function openSeenOnVisitNextDoor(page: Page, address = '/attention') {
+  const company = await companyWithOneAsset();
+  const { admin, scanner, asset } = company;
+  const hotel = await admin.addAccount({
+    name: 'The Grand Waterfront Hotel and Conference Center',
+  });
+  const lobby = await admin.addLocation({ accountId: hotel.id, ...metersNorthOf(PIN, 111) });
+  await scanner.scan(asset, { locationId: lobby.id });
+  await openAs(page, admin, address);
+  return company;
+}
+
+test('"The record is right" clears an asset seen on a visit next door', async ({ page }) => {
+  const { admin, asset } = await openSeenOnVisitNextDoor(page);
+
+  await button(page, 'The record is right').click();
+
+  await expect(heading(page, 'All clear')).toBeVisible();
+  expect(await admin.read(asset)).toMatchObject({ status: 'green', accountName: 'Harbor Café' });
+});
+
+for (const address of ['/attention', '/equipment']) {
+  test(`a light that names a long location stays in its cell on ${address}`, async ({ page }) => {
+    await openSeenOnVisitNextDoor(page, address);
+
+    const cell = page.getByRole('cell').filter({ hasText: 'Seen on a visit to' });
+
+    expect(await cell.evaluate((td) => td.scrollWidth - td.clientWidth)).toBe(0);
+  });
+}
+
+for (const [address, allClear] of [
+  ['/attention', 'Nothing needs attention'],
+  ['/attention?group=missing', 'All clear'],
+] as const) {
+  test(`"${allClear}" is not said after a failed refresh`, async ({ page, context }) => {
+    const { admin } = await emptyCompany();
+    await openAs(page, admin, address);
+    await expect(heading(page, allClear)).toBeVisible();
+    await context.setOffline(true);
+
+    await button(page, 'Refresh').click();
+
+    await expect(page.getByRole('alert')).toContainText('did not load');
+    await expect(heading(page, allClear)).toBeHidden();
+  });
+}
+
+test('an asset seen at no known location gives its distance and a map link', async ({ page }) => {
+  const { admin, scanner, asset } = await companyWithOneAsset();
+  await scanner.scan(asset, { at: FAR_AWAY });
+
+  await openAs(page, admin, '/attention');
+
+  await expect(rows(page)).toContainText([
+    /1.0 km from where it was assigned.*Open in Google Maps/,
+  ]);
+});
+
+test('a missing asset shows the note of its report', async ({ page }) => {
+  const { admin, scanner, asset, location } = await companyWithOneAsset();
+  await scanner.scan(asset, { kind: 'missing', locationId: location.id, note: 'Sent to repair' });
+
+  await openAs(page, admin, '/attention');
+
+  await expect(rows(page)).toContainText(['Sent to repair']);
 });
 
 test('a missing asset that is reassigned says that it stays red', async ({ page }) => {
@@ -171,7 +284,7 @@ test('a code of 7,000 characters can be dismissed in a narrow window', async ({ 
 test('a scanned code is only ever text', async ({ page }) => {
   const { admin, scanner } = await emptyCompany();
   for (const [days, code] of [MARKUP_NAME, 'https://example.com/menu', ''].entries()) {
-    await scanner.scan({ code }, { scannedAt: daysAgo(days) });
+    await scanner.scan({ code }, { at: null, scannedAt: daysAgo(days) });
   }
 
   await openAs(page, admin, TAGS);
@@ -233,6 +346,13 @@ test('axe finds nothing on the misplaced assets', async ({ page }) => {
 test('axe finds nothing on the misplaced assets in a narrow window', async ({ page }) => {
   await page.setViewportSize(PHONE_WINDOW);
   await openWrongPlace(page);
+
+  expect(await axeFindings(page)).toEqual([]);
+});
+
+test('axe finds nothing on the question before a pin is corrected', async ({ page }) => {
+  await openTwoSeenAtPineDiner(page);
+  await askToCorrectPin(page);
 
   expect(await axeFindings(page)).toEqual([]);
 });

@@ -2,7 +2,7 @@ import { expect, type Page } from '@playwright/test';
 import { dateIn, yearOf } from '@tracking/domain/time';
 import { companyWithOneAsset } from '../server/testing/companies.ts';
 import { axeFindings } from './support/axe.ts';
-import { button, fact, link, openAs } from './support/office.ts';
+import { fact, link, openAs } from './support/office.ts';
 import { test } from './support/test.ts';
 
 const BOOK_VALUE_CALL = '**/api/tax/book-value';
@@ -54,7 +54,7 @@ test('a book value that did not load can be loaded again', async ({ page }) => {
   await openWithFailingBookValue(page);
   await page.unroute(BOOK_VALUE_CALL);
 
-  await button(page, 'Load again').click();
+  await page.getByRole('definition').getByRole('button', { name: 'Load again' }).click();
 
   await expect(fact(page, 'Book value')).toHaveText('$1,100.00');
 });

@@ -1,8 +1,9 @@
 import { expect, type Page } from '@playwright/test';
 import { companyWithOneAsset } from '../server/testing/companies.ts';
+import { FAR_AWAY, PIN } from '../server/testing/values.ts';
 import { axeFindings } from './support/axe.ts';
 import { companyWithEachLight } from './support/companies.ts';
-import { button, heading, link, openAs, PHONE_WINDOW, rows } from './support/office.ts';
+import { button, fact, heading, link, openAs, PHONE_WINDOW, rows } from './support/office.ts';
 import { test } from './support/test.ts';
 
 async function openLocation(page: Page) {
@@ -50,6 +51,92 @@ test('a pin that cannot be read is refused beside its field', async ({ page }) =
   await expect(page.getByLabel('Pin', { exact: true })).toHaveAccessibleDescription(
     /Enter latitude/,
   );
+});
+
+test('0, 0 is refused as a pin', async ({ page }) => {
+  await openLocation(page);
+
+  await button(page, 'Edit').click();
+  await page.getByLabel('Pin', { exact: true }).fill('0, 0');
+  await button(page, 'Save').click();
+
+  await expect(page.getByRole('alert')).toContainText('0, 0 is not a pin.');
+});
+
+async function openLocationPinnedByScan(page: Page) {
+  const company = await companyWithOneAsset({ location: { lat: null, lng: null } });
+  await company.scanner.scan(company.asset);
+  await openAs(page, company.admin, `/locations/${company.location.id}`);
+  return company;
+}
+
+test('a location says which scan set its pin', async ({ page }) => {
+  await openLocationPinnedByScan(page);
+
+  await expect(fact(page, 'Pin')).toContainText('From a scan of Brewer BR-001 by Sam Scanner');
+});
+
+test('the form asks before it moves a pin', async ({ page }) => {
+  const { admin, location } = await openLocationPinnedByScan(page);
+
+  await button(page, 'Edit').click();
+  await page.getByLabel('Pin', { exact: true }).fill(`${FAR_AWAY.lat}, ${FAR_AWAY.lng}`);
+  await button(page, 'Save').click();
+
+  await expect(page.getByText('1 light will turn from green to red.')).toBeVisible();
+  expect(await admin.get(`/locations/${location.id}`)).toMatchObject({ ...PIN });
+});
+
+test('Escape withdraws the question about a pin, and leaves the form open', async ({ page }) => {
+  await openLocationPinnedByScan(page);
+  await button(page, 'Edit').click();
+  await button(page, 'Remove pin').click();
+  await button(page, 'Save').click();
+  await expect(button(page, 'Remove the pin and save')).toBeEnabled();
+
+  await page.keyboard.press('Escape');
+
+  await expect(page.getByRole('dialog')).toHaveText([/^Edit Front counter/]);
+});
+
+test('a pin is removed in the form, and the lights follow', async ({ page }) => {
+  await openLocationPinnedByScan(page);
+
+  await button(page, 'Edit').click();
+  await button(page, 'Remove pin').click();
+  await button(page, 'Save').click();
+  await button(page, 'Remove the pin and save').click();
+
+  await expect(fact(page, 'Pin')).toContainText('Removed by Ada Admin');
+  await expect(rows(page)).toContainText(['Not confirmed here yet']);
+});
+
+test("an earlier move of the pin is undone from the location's page", async ({ page }) => {
+  const { admin, location } = await openLocationPinnedByScan(page);
+  await admin.edit(`/locations/${location.id}`, FAR_AWAY);
+  await page.reload();
+
+  await button(page, 'Undo the move…').click();
+  await button(page, 'Put it back').click();
+
+  await expect(fact(page, 'Pin')).toContainText('From a scan');
+});
+
+test('a form that was left open keeps the pin that a scan set meanwhile', async ({ page }) => {
+  const { admin, asset, location } = await companyWithOneAsset({
+    location: { lat: null, lng: null },
+  });
+  await openAs(page, admin, `/locations/${location.id}`);
+  await button(page, 'Edit').click();
+  await page.getByLabel('Location name').fill('Bar');
+  await admin.scan(asset);
+
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toContainText('Save again.');
+  await button(page, 'Save').click();
+
+  await expect(heading(page, 'Bar')).toBeVisible();
+  expect(await admin.get(`/locations/${location.id}`)).toMatchObject({ ...PIN });
 });
 
 test('an editor saves a location without its tax rate', async ({ page }) => {

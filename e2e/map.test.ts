@@ -91,6 +91,12 @@ test('the filter leaves only the pins of one light', async ({ page }) => {
   await expect(button(page, 'Harbor Café · Kitchen: red')).toBeVisible();
 });
 
+test("a misplaced asset's pop-up links to a street map of the spot", async ({ page }) => {
+  await openOnMisplacedAsset(page);
+
+  await expect(link(page, 'Open in Google Maps')).toHaveAttribute('href', /47\.61519/);
+});
+
 test('a dragged pin is saved on confirmation, and its light follows', async ({ page }) => {
   const { admin, asset } = await companyWithOneAsset();
   await admin.scan(asset);
@@ -100,6 +106,16 @@ test('a dragged pin is saved on confirmation, and its light follows', async ({ p
   await button(page, 'Save pin').click();
 
   await expect(button(page, `${COUNTER}: red`)).toBeVisible();
+});
+
+test('a dragged pin says which lights will change before it is saved', async ({ page }) => {
+  const { admin, asset } = await companyWithOneAsset();
+  await admin.scan(asset);
+  await openAs(page, admin, '/map');
+
+  await dragPin(page, `${COUNTER}: green`);
+
+  await expect(page.getByText('1 light will turn from green to red.')).toBeVisible();
 });
 
 test('a drag that is cancelled saves nothing', async ({ page }) => {

@@ -11,6 +11,7 @@ import { Muted } from '../../ui/muted.tsx';
 import { assetPath } from '../../ui/paths.ts';
 import { PlaceLinks, QuietLink } from '../../ui/record-links.tsx';
 import { TimeAgo } from '../../ui/time-ago.tsx';
+import { SeenElsewhere } from '../history/seen-elsewhere.tsx';
 
 /** What every group of assets starts with. */
 export const ASSET_COLUMNS: Column<LitAsset>[] = [
@@ -42,22 +43,36 @@ function AssetCell({ asset }: { asset: LitAsset }): ReactNode {
 /** Where, when and by whom. */
 export function SightingCell({ sighting }: { sighting: Sighting | null }): ReactNode {
   if (sighting === null) return <Muted>Never</Muted>;
-  const { place, scannedAt, memberName, lowAccuracy } = sighting;
+  const { place, spot, offSiteM, scannedAt, memberName, lowAccuracy } = sighting;
+  const needsMap = place === null || offSiteM !== null;
 
   return (
     <>
-      <div>
-        {place ? <PlaceLinks place={place} /> : <Muted>Place unknown</Muted>}
-        {typeof place?.distanceM === 'number' && (
-          <Text span inherit c="dimmed" textWrap="nowrap">
-            , {formatDistance(place.distanceM)}
-          </Text>
-        )}
-      </div>
-      <Muted>
+      <div>{whereOf(sighting)}</div>
+      <Text inherit c="dimmed">
         <TimeAgo instant={scannedAt} /> by {memberName}
+        {place?.visited && ', on a visit there'}
         {lowAccuracy && ', with low accuracy'}
-      </Muted>
+      </Text>
+      {spot && needsMap && <SeenElsewhere seenAt={null} spot={spot} />}
+    </>
+  );
+}
+
+function whereOf({ place, spot, offSiteM }: Sighting): ReactNode {
+  if (place === null) {
+    if (offSiteM !== null) return `${formatDistance(offSiteM)} from where it was assigned`;
+    return spot ? 'At no known location' : <Muted>Place unknown</Muted>;
+  }
+
+  return (
+    <>
+      <PlaceLinks place={place} />
+      {place.distanceM !== null && (
+        <Text span inherit c="dimmed" textWrap="nowrap">
+          , {formatDistance(place.distanceM)}
+        </Text>
+      )}
     </>
   );
 }

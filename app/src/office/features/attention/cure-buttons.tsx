@@ -25,7 +25,7 @@ export function OneClickCure({ cure, ...button }: OneClickCureProps): ReactNode 
   return (
     <>
       <Button variant="light" size="xs" {...button} loading={isPending} onClick={press} />
-      <Problem message={failure && explain(failure)} />
+      <Problem message={failure && explainFailure(failure)} />
     </>
   );
 }
@@ -58,7 +58,8 @@ export function DialogCure({ label, dialog }: DialogCureProps): ReactNode {
   );
 }
 
-function explain({ code, message }: ErrorBody): string {
-  const rowIsOutdated = code === 'stale_edit' || code === 'asset_deleted';
+export function explainFailure({ code, message, fields }: ErrorBody): string {
+  const rowIsOutdated =
+    code === 'stale_edit' || code === 'asset_deleted' || fields?.scanId !== undefined;
   return rowIsOutdated ? `${message} Refresh to see it as it is now.` : message;
 }

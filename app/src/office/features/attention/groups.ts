@@ -24,7 +24,7 @@ export const GROUPS: InboxGroup[] = [
     slug: 'wrong-place',
     title: 'Wrong place',
     explanation:
-      'Last seen away from where they are assigned, or on a visit to another location. If an asset belongs where it was seen, reassign it.',
+      'Last seen away from where they are assigned, or on a visit to another location. If an asset belongs where it was seen, reassign it. If it was only scanned during another location’s visit, say that the record is right.',
     Table: WrongPlaceTable,
   },
   {

@@ -1,5 +1,5 @@
 import { Text } from '@mantine/core';
-import type { SightedAsset } from '@tracking/domain/schemas/attention';
+import type { MissingAsset } from '@tracking/domain/schemas/attention';
 import type { ReactNode } from 'react';
 import { TimeAgo } from '../../ui/time-ago.tsx';
 import { DeleteAssetDialog } from '../assets/delete-asset-dialog.tsx';
@@ -10,7 +10,7 @@ import { candidatesIfSeenElsewhere, ReassignCures } from './reassign-cures.tsx';
 
 export function MissingTable({ total }: { total: number }): ReactNode {
   return (
-    <GroupTable<SightedAsset>
+    <GroupTable<MissingAsset>
       label="Missing assets"
       path="/attention/missing"
       total={total}
@@ -26,20 +26,22 @@ export function MissingTable({ total }: { total: number }): ReactNode {
   );
 }
 
-function lastSeenOf({ sighting, notFoundAt }: SightedAsset): ReactNode {
+function lastSeenOf({ sighting, notFoundAt, notFoundReport }: MissingAsset): ReactNode {
   return (
     <>
       <SightingCell sighting={sighting} />
       {notFoundAt && (
         <Text inherit c="dimmed">
           Reported not found <TimeAgo instant={notFoundAt} />
+          {notFoundReport && ` by ${notFoundReport.memberName}`}
         </Text>
       )}
+      {notFoundReport?.note && <Text inherit>“{notFoundReport.note}”</Text>}
     </>
   );
 }
 
-function curesOf(asset: SightedAsset): ReactNode {
+function curesOf(asset: MissingAsset): ReactNode {
   const lastWordAt = asset.notFoundAt ?? asset.lastScannedAt ?? '';
 
   return (

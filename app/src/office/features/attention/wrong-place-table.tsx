@@ -1,61 +1,70 @@
-import { Text } from '@mantine/core';
-import type { MisplacedAsset, PinCorrection } from '@tracking/domain/schemas/attention';
+import type { MisplacedAsset } from '@tracking/domain/schemas/attention';
+import type { NamedLocation } from '@tracking/domain/schemas/location';
 import type { AxiosInstance } from 'axios';
-import type { ReactNode } from 'react';
-import { Muted } from '../../ui/muted.tsx';
-import { placeName } from '../../ui/place-name.ts';
+import { useState, type ReactNode } from 'react';
 import { ASSET_COLUMNS, SightingCell, VALUE_COLUMN } from './cells.tsx';
+import { CorrectedPinNotice, CorrectPin } from './correct-pin.tsx';
 import { OneClickCure } from './cure-buttons.tsx';
 import { GroupTable } from './group-table.tsx';
 import { otherCandidates, ReassignCures } from './reassign-cures.tsx';
 
 export function WrongPlaceTable({ total }: { total: number }): ReactNode {
+  const [corrected, setCorrected] = useState<NamedLocation | null>(null);
+
   return (
-    <GroupTable<MisplacedAsset>
-      label="Misplaced assets"
-      path="/attention/wrong-place"
-      total={total}
-      columns={[
-        ...ASSET_COLUMNS,
-        { header: 'Last seen', width: '23%', cell: lastSeenOf },
-        VALUE_COLUMN,
-      ]}
-      cures={(asset) => (
-        <>
-          {asset.pinCorrection && <CorrectPin asset={asset} pin={asset.pinCorrection} />}
-          <ReassignCures asset={asset} places={otherCandidates(asset)} />
-        </>
+    <>
+      {corrected && <CorrectedPinNotice corrected={corrected} />}
+      <GroupTable<MisplacedAsset>
+        label="Misplaced assets"
+        path="/attention/wrong-place"
+        total={total}
+        columns={[
+          ...ASSET_COLUMNS,
+          {
+            header: 'Last seen',
+            width: '23%',
+            cell: (asset) => <SightingCell sighting={asset.sighting} />,
+          },
+          VALUE_COLUMN,
+        ]}
+        cures={(asset) => <Fixes asset={asset} onPinCorrected={setCorrected} />}
+        curesWidth="32%"
+        whenEmpty="No asset was last seen in the wrong place."
+      />
+    </>
+  );
+}
+
+interface FixesProps {
+  asset: MisplacedAsset;
+  onPinCorrected: (location: NamedLocation) => void;
+}
+
+function Fixes({ asset, onPinCorrected }: FixesProps): ReactNode {
+  const places = otherCandidates(asset);
+  // At another known location, it is likelier that the asset has moved than that the pin is wrong.
+  const reassignComesFirst = places.length > 0;
+  const correctPin = asset.pinCorrection && (
+    <CorrectPin asset={asset} correction={asset.pinCorrection} onCorrected={onPinCorrected} />
+  );
+  const isListedOnlyForVisit = asset.reason !== 'wrongPlace';
+
+  return (
+    <>
+      {!reassignComesFirst && correctPin}
+      <ReassignCures asset={asset} places={places} />
+      {reassignComesFirst && correctPin}
+      {isListedOnlyForVisit && (
+        <OneClickCure variant="default" cure={(api) => dismissVisit(api, asset)}>
+          The record is right
+        </OneClickCure>
       )}
-      curesWidth="32%"
-      whenEmpty="No asset was last seen in the wrong place."
-    />
-  );
-}
-
-function lastSeenOf({ sighting, locationId }: MisplacedAsset): ReactNode {
-  const onVisitElsewhere = sighting?.place?.visited && sighting.place.locationId !== locationId;
-  return (
-    <>
-      <SightingCell sighting={sighting} />
-      {onVisitElsewhere && <Muted>, on a visit there</Muted>}
     </>
   );
 }
 
-function CorrectPin({ asset, pin }: { asset: MisplacedAsset; pin: PinCorrection }): ReactNode {
-  const { assetCount, ...edit } = pin;
-
-  async function correctPin(api: AxiosInstance): Promise<string> {
-    await api.put(`/locations/${asset.locationId}`, edit);
-    return `Moved the pin of ${placeName(asset)} to where ${assetCount} assets were seen`;
-  }
-
-  return (
-    <>
-      <Text inherit c="dimmed" w="100%">
-        {assetCount} assets of this location were all seen at this spot.
-      </Text>
-      <OneClickCure cure={correctPin}>Correct the pin</OneClickCure>
-    </>
-  );
+async function dismissVisit(api: AxiosInstance, asset: MisplacedAsset): Promise<string> {
+  const { id, version, lastScanId } = asset;
+  await api.post(`/attention/wrong-place/${id}/dismiss-visit`, { version, scanId: lastScanId });
+  return `Kept ${asset.name} ${asset.code} where it is assigned`;
 }

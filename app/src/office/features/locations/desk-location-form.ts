@@ -1,4 +1,4 @@
-import { pointOf, type Point } from '@tracking/domain/distance';
+import type { Point } from '@tracking/domain/distance';
 import { can } from '@tracking/domain/permissions';
 import { parsePin } from '@tracking/domain/pin-text';
 import { newLocationSchema, type NamedLocation } from '@tracking/domain/schemas/location';
@@ -16,7 +16,8 @@ import { optionalTypedPercent } from '../../ui/typed-percent.ts';
 const typedPin = z.string().transform((text, context): Point | null => {
   const pin = parsePin(text);
   if (pin === null && text.trim() !== '') {
-    const message = 'Enter latitude and then longitude, such as 47.6062, -122.3321.';
+    const message =
+      'Enter latitude and then longitude, such as 47.6062, -122.3321. 0, 0 is not a pin.';
     context.addIssue({ code: 'custom', message });
   }
   return pin;
@@ -31,23 +32,13 @@ type DeskLocationValues = z.input<typeof valuesSchema>;
 export type DeskLocationForm = RecordForm<DeskLocationValues, NamedLocation>['form'];
 
 /** The phone's form, with a typed pin in place of the GPS's, and the administrator's tax rate. */
-export function deskLocationRules(
-  member: Grants,
-  opened: NamedLocation | null,
-): FormRules<DeskLocationValues, NamedLocation> {
-  const hadPin = opened !== null && pointOf(opened) !== null;
-
+export function deskLocationRules(member: Grants): FormRules<DeskLocationValues, NamedLocation> {
   return {
     endpoint: locationFormRules.endpoint,
-    schema: valuesSchema
-      .refine(({ pin, isVehicle }) => !hadPin || isVehicle || pin !== null, {
-        path: ['pin'],
-        error: 'A pin can be corrected, but not removed.',
-      })
-      .transform(({ pin, useTaxRate, ...values }) => {
-        const location = withoutHiddenValues({ ...values, lat: null, lng: null, ...pin });
-        return can(member, 'administer') ? { ...location, useTaxRate } : location;
-      }),
+    schema: valuesSchema.transform(({ pin, useTaxRate, ...values }) => {
+      const location = withoutHiddenValues({ ...values, lat: null, lng: null, ...pin });
+      return can(member, 'administer') ? { ...location, useTaxRate } : location;
+    }),
     valuesOf,
   };
 }

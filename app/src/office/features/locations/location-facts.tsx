@@ -1,26 +1,30 @@
-import { Anchor, SimpleGrid, Text } from '@mantine/core';
-import { pointOf } from '@tracking/domain/distance';
+import { SimpleGrid } from '@mantine/core';
 import { formatPercent } from '@tracking/domain/percent';
-import { formatPin } from '@tracking/domain/pin-text';
-import type { Location } from '@tracking/domain/schemas/location';
+import type { NamedLocation } from '@tracking/domain/schemas/location';
 import type { ReactNode } from 'react';
 import { hrefOf } from '../../store/use-address.ts';
 import { Fact, Facts } from '../../ui/facts.tsx';
-import { Link } from '../../ui/link.tsx';
 import { Muted } from '../../ui/muted.tsx';
 import { Panel } from '../../ui/panel.tsx';
 import { QuietLink } from '../../ui/record-links.tsx';
+import { LocationPin } from './location-pin.tsx';
 
 const NONE = <Muted>None</Muted>;
 
-export function LocationFacts({ location }: { location: Location }): ReactNode {
+export function LocationFacts({ location }: { location: NamedLocation }): ReactNode {
   const { address, route, notes, useTaxRate } = location;
   return (
     <SimpleGrid cols={{ base: 1, md: 2 }} spacing="lg">
       <Panel title={kindOf(location)}>
         <Facts>
           <Fact label="Address">{address ?? NONE}</Fact>
-          <Fact label="Pin">{pinOf(location)}</Fact>
+          <Fact label="Pin">
+            {location.isVehicle ? (
+              <Muted>A vehicle needs none.</Muted>
+            ) : (
+              <LocationPin location={location} />
+            )}
+          </Fact>
           {useTaxRate !== undefined && <Fact label="Use-tax rate">{rateOf(useTaxRate)}</Fact>}
         </Facts>
       </Panel>
@@ -36,25 +40,9 @@ export function LocationFacts({ location }: { location: Location }): ReactNode {
   );
 }
 
-function kindOf({ accountId, isVehicle }: Location): string {
+function kindOf({ accountId, isVehicle }: NamedLocation): string {
   if (accountId !== null) return 'Customer site';
   return isVehicle ? 'Company vehicle' : 'Company storage';
-}
-
-function pinOf(location: Location): ReactNode {
-  if (location.isVehicle) return <Muted>A vehicle needs none.</Muted>;
-  const pin = pointOf(location);
-  if (pin === null) return <Muted>None yet. The first good scan here sets it.</Muted>;
-  return (
-    <>
-      <Anchor component={Link} href={hrefOf('/map', { locationId: location.id })} inherit mr="sm">
-        Show on the map
-      </Anchor>{' '}
-      <Text span inherit c="dimmed" display="inline-block">
-        {formatPin(pin)}
-      </Text>
-    </>
-  );
 }
 
 function rateOf(rate: number | null): ReactNode {

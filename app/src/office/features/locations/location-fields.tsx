@@ -1,4 +1,4 @@
-import { Checkbox, Group, Textarea, TextInput } from '@mantine/core';
+import { Button, Checkbox, Group, Textarea, TextInput } from '@mantine/core';
 import { can } from '@tracking/domain/permissions';
 import type { ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
@@ -8,10 +8,16 @@ import type { DeskLocationForm } from './desk-location-form.ts';
 
 export function LocationFields({ form }: { form: DeskLocationForm }): ReactNode {
   const { member } = useIdentity();
-  const { control, register, resetField } = form;
+  const { control, register, resetField, setValue, setFocus } = form;
   const { errors } = useFormState({ control });
   const isStorage = useWatch({ control, name: 'accountId' }) === null;
   const hasNoPin = useWatch({ control, compute: isVehicle });
+  const isPinBlank = useWatch({ control, name: 'pin' }) === '';
+
+  function removePin(): void {
+    setValue('pin', '', { shouldDirty: true, shouldValidate: true });
+    setFocus('pin');
+  }
 
   return (
     <>
@@ -44,6 +50,14 @@ export function LocationFields({ form }: { form: DeskLocationForm }): ReactNode 
           placeholder="Latitude, longitude"
           autoComplete="off"
           error={errors.pin?.message}
+          rightSectionWidth={96}
+          rightSection={
+            !isPinBlank && (
+              <Button variant="subtle" size="compact-xs" onClick={removePin}>
+                Remove pin
+              </Button>
+            )
+          }
           {...register('pin')}
         />
       )}

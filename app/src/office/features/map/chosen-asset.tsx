@@ -2,6 +2,8 @@ import { Anchor, Text } from '@mantine/core';
 import { pointOf } from '@tracking/domain/distance';
 import type { LitAsset } from '@tracking/domain/schemas/asset';
 import type { Pin } from '@tracking/domain/schemas/map';
+import type { Whereabouts } from '@tracking/domain/schemas/scan';
+import { lastScanOf, offSiteSpotOf } from '@tracking/domain/whereabouts';
 import type { ReactNode } from 'react';
 import { useApiQuery } from '../../store/use-api-query.ts';
 import { Light } from '../../ui/light.tsx';
@@ -10,6 +12,7 @@ import { Muted } from '../../ui/muted.tsx';
 import { assetPath } from '../../ui/paths.ts';
 import { PlaceLinks } from '../../ui/record-links.tsx';
 import { TimeAgo } from '../../ui/time-ago.tsx';
+import { SeenElsewhere } from '../history/seen-elsewhere.tsx';
 import { Lines } from './leaflet/lines.ts';
 import { Popup } from './leaflet/popup.tsx';
 import { Frame } from './leaflet/viewport.ts';
@@ -65,9 +68,18 @@ export function ChosenAsset({ id, pins, needsFrame, onClose }: ChosenAssetProps)
               Last seen here
             </Text>
             <TimeAgo instant={asset.lastScannedAt} />
+            <OffSitePlace asset={asset} />
           </div>
         )}
       </Popup>
     </>
   );
+}
+
+function OffSitePlace({ asset }: { asset: LitAsset }): ReactNode {
+  const { data: whereabouts } = useApiQuery<Whereabouts>(`/assets/${asset.id}/last-seen`);
+  if (!whereabouts) return null;
+
+  const spot = offSiteSpotOf({ ...lastScanOf(asset), ...whereabouts });
+  return <SeenElsewhere label="At" seenAt={whereabouts.seenAt} spot={spot} />;
 }

@@ -1,20 +1,29 @@
 import { Button, Group, Stack, Text, TextInput } from '@mantine/core';
-import { formatDistance, metersBetween, pointOf, type Point } from '@tracking/domain/distance';
+import {
+  formatDistance,
+  metersBetween,
+  pointOf,
+  withoutZeroPoint,
+  type Point,
+} from '@tracking/domain/distance';
 import type { NamedLocation } from '@tracking/domain/schemas/location';
 import { parsePin } from '@tracking/domain/pin-text';
 import Move from 'lucide-react/icons/move';
 import { useEffect, useState, type ReactNode, type SyntheticEvent } from 'react';
+import { failureOf } from '../../../common/api-failure.ts';
 import { useApiQuery } from '../../store/use-api-query.ts';
 import { useSave } from '../../store/use-save.ts';
 import { placeName } from '../../ui/place-name.ts';
 import { Problem } from '../../ui/problem.tsx';
+import { PinEffects, usePinPreview } from '../locations/pin-preview.tsx';
+import { CAN_BE_UNDONE } from '../locations/pin-question.tsx';
 import { useMap, useMapClick } from './leaflet/leaflet-map.tsx';
 import { Marker } from './leaflet/marker.tsx';
 import { MapCard, NotLoaded } from './map-card.tsx';
 import classes from './marks.module.css';
 
 /** How far down the map the card reaches, with room for a pin below it. */
-const CARD_HEIGHT_PX = 280;
+const CARD_HEIGHT_PX = 340;
 const STALE = 'Someone else changed this location. Check the distance, and save again.';
 
 export interface PinDraft {
@@ -46,31 +55,39 @@ export function PinEditor({
   });
   const [wasSubmitted, setWasSubmitted] = useState(false);
 
+  const oldPin = location ? pointOf(location) : null;
+  const movesM = oldPin && point && metersBetween(oldPin, point);
+  const needsPreview = movesM !== null && movesM > 0;
+  const preview = usePinPreview(locationId, point, needsPreview && !save.isPending);
+
   const [start] = useState(point);
   useEffect(() => {
     if (start) map.panInside(start, { paddingTopLeft: [0, CARD_HEIGHT_PX] });
   }, [map, start]);
 
   function moveTo(to: Point | null): void {
-    onChange({ locationId, point: to });
+    onChange({ locationId, point: to && pointOf(withoutZeroPoint(to)) });
   }
   useMapClick(moveTo);
 
   function type(text: string): void {
     const parsed = parsePin(text);
     setTyped({ text, point: parsed });
-    moveTo(parsed);
+    onChange({ locationId, point: parsed });
     if (parsed) map.panTo(parsed);
   }
 
   if (!location) return <NotLoaded thing="location" error={error} onClose={onClose} />;
   const { version } = location;
-  const oldPin = pointOf(location);
 
   function submit(event: SyntheticEvent): void {
     event.preventDefault();
     setWasSubmitted(true);
     if (point === null) return;
+    if (needsPreview && !preview.isSuccess) {
+      void preview.refetch();
+      return;
+    }
     save.run(async (api) => {
       try {
         await api.put(path, { ...point, version });
@@ -95,7 +112,7 @@ export function PinEditor({
       <Stack component="form" gap="sm" onSubmit={submit}>
         <Text size="sm" c="dimmed">
           {point ? 'Drag the blue pin, click the map' : 'Click the map'} or paste coordinates. Its
-          assets will be measured from there, which may change their lights.
+          assets will be measured from there. {oldPin && CAN_BE_UNDONE}
         </Text>
         <TextInput
           label="Latitude, longitude"
@@ -105,16 +122,25 @@ export function PinEditor({
           error={wasSubmitted && !point && 'Click the map, or type two numbers: 47.6062, -122.3321'}
           onChange={({ target }) => type(target.value)}
         />
+        <Text component="div" size="sm" aria-live="polite">
+          {preview.data && <PinEffects preview={preview.data} />}
+        </Text>
+        <Problem message={preview.error ? failureOf(preview.error).message : undefined} />
         <Problem message={save.failure?.code === 'stale_edit' ? STALE : save.failure?.message} />
         <Group gap="sm">
           <Text size="sm" flex={1}>
-            {oldPin && point && `Moves ${formatDistance(metersBetween(oldPin, point))}`}
+            {movesM !== null && `Moves ${formatDistance(movesM)}`}
           </Text>
           <Button variant="default" size="xs" onClick={onClose}>
             Cancel
           </Button>
-          <Button type="submit" size="xs" autoFocus={point !== null} loading={save.isPending}>
-            Save pin
+          <Button
+            type="submit"
+            size="xs"
+            autoFocus={point !== null}
+            loading={save.isPending || preview.isLoading}
+          >
+            {preview.error ? 'Retry' : 'Save pin'}
           </Button>
         </Group>
       </Stack>
