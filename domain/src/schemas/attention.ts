@@ -125,6 +125,12 @@ export const unknownTagSchema = z.object({
   sighting: sightingSchema.nullable(),
   /** The deleted asset that last had this code. */
   deletedAsset: litAssetSchema.extend({ locationIsActive: z.boolean() }).nullable(),
+  /** That asset was lost or stolen, and stays listed until it is restored or kept written off. */
+  isFind: z.boolean(),
+  /** The live asset that last had this code, and gave it up for another. */
+  relabeledAsset: litAssetSchema.nullable(),
+  /** For a find, the live asset that has been given the code since. */
+  currentAsset: litAssetSchema.nullable(),
 });
 export type UnknownTag = z.output<typeof unknownTagSchema>;
 

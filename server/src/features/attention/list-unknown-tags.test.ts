@@ -59,6 +59,15 @@ test("a tag says when its deleted asset's location has been deactivated", async 
   expect(await admin.list(TAGS)).toMatchObject([{ deletedAsset: { locationIsActive: false } }]);
 });
 
+test('a replaced sticker names the asset that it was on', async () => {
+  const { admin, scanner, asset } = await companyWithOneAsset();
+  await admin.edit(`/assets/${asset.id}`, { code: 'SECOND' });
+
+  await scanner.scan({ code: asset.code });
+
+  expect(await admin.list(TAGS)).toMatchObject([{ relabeledAsset: { code: 'SECOND' } }]);
+});
+
 test('a not-found report for a deleted asset is no tag', async () => {
   const { admin, scanner, asset, location } = await companyWithOneAsset();
   await admin.call('DELETE', `/assets/${asset.id}`);

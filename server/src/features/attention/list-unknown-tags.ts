@@ -1,42 +1,54 @@
 import { codeKey } from '@tracking/domain/code';
+import { LOST_OR_STOLEN } from '@tracking/domain/delete-reasons';
 import type { UnknownTag } from '@tracking/domain/schemas/attention';
 import { id, instant } from '@tracking/domain/schemas/fields';
 import type { Page, PageQuery } from '@tracking/domain/schemas/page';
 import type { Instant } from '@tracking/domain/time';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { z } from 'zod';
-import { anyOf } from '../../db/conditions.ts';
 import type { Database } from '../../db/database.ts';
 import type { DB } from '../../db/tables.ts';
 import { decodeCursor, toPage } from '../../http/cursor.ts';
-import { fetchLit, selectAssets } from '../assets/read-assets.ts';
 import type { Inbox } from './inbox.ts';
 import { readSightings } from './read-sightings.ts';
+import { assetsOfTag, readAssetsOfCodes } from './tag-assets.ts';
 
 // The code itself can be too long for an address.
 const positionSchema = z.object({ scannedAt: instant, id });
 
+interface WaitingScan {
+  id: string;
+  rawCode: string;
+  codeKey: string;
+  scannedAt: Instant;
+  /** The lost or stolen asset that it found, if any. */
+  foundAssetId: string | null;
+}
+
 export async function countUnknownTags(db: Database, companyId: string): Promise<number> {
-  const { count } = await selectWaitingScans(db, companyId)
-    .select(({ fn }) => fn.count<number>('scans.codeKey').distinct().as('count'))
+  const { count } = await db
+    .selectFrom(selectWaitingScans(db, companyId).as('waiting'))
+    .select(sql<number>`count(distinct (code_key, found_asset_id))`.as('count'))
     .executeTakeFirstOrThrow();
   return count;
 }
 
-/** One row for each code key, the latest scanned first. */
+/** One row for each code key, or for each asset that it found, the latest scanned first. */
 export async function listUnknownTags(
   inbox: Inbox,
   { cursor, limit }: PageQuery,
 ): Promise<Page<UnknownTag>> {
-  const byCode = selectWaitingScans(inbox.db, inbox.member.companyId)
+  const byCode = inbox.db
+    .selectFrom(selectWaitingScans(inbox.db, inbox.member.companyId).as('waiting'))
     .select([
+      'foundAssetId',
       sql<string>`(array_agg(id order by scanned_at, id))[1]`.as('id'),
       sql<string>`(array_agg(id order by scanned_at desc, id desc))[1]`.as('lastScanId'),
       sql<string>`(array_agg(raw_code order by scanned_at desc, id desc))[1]`.as('code'),
       sql<Instant>`max(scanned_at)`.as('scannedAt'),
       sql<number>`count(*)`.as('scanCount'),
     ])
-    .groupBy('scans.codeKey');
+    .groupBy(['codeKey', 'foundAssetId']);
 
   let tags = inbox.db.selectFrom(byCode.as('tags')).selectAll();
   if (cursor) {
@@ -52,62 +64,51 @@ export async function listUnknownTags(
 
   const scanIds = page.items.map((tag) => tag.lastScanId);
   const keys = page.items.map((tag) => codeKey(tag.code));
-  const [sightings, deletedAssets] = await Promise.all([
+  const [sightings, assets] = await Promise.all([
     readSightings(inbox, scanIds),
-    findDeletedAssets(inbox, keys),
+    readAssetsOfCodes(inbox, keys),
   ]);
   const items = page.items.map((tag) => ({
     id: tag.id,
     code: tag.code,
     scanCount: tag.scanCount,
     sighting: sightings.get(tag.lastScanId) ?? null,
-    deletedAsset: deletedAssets.get(codeKey(tag.code)) ?? null,
+    ...assetsOfTag(tag.code, tag.foundAssetId, assets),
   }));
   return { ...page, items };
 }
 
-/** The scans that no asset has taken, and whose code nobody has dismissed. */
 function selectWaitingScans(
   db: Database,
   companyId: string,
-): SelectQueryBuilder<DB, 'scans', object> {
-  const dismissal = db
+): SelectQueryBuilder<DB, 'scans', WaitingScan> {
+  const finds = db
+    .selectFrom('finds')
+    .innerJoin('assets', 'assets.id', 'finds.assetId')
+    .where('finds.companyId', '=', companyId)
+    .where('assets.companyId', '=', companyId)
+    .where('assets.deleteReason', 'in', LOST_OR_STOLEN);
+  const undecidedFinds = finds
+    .innerJoin('scans', 'scans.id', 'finds.scanId')
+    .select(['scans.id', 'rawCode', 'scans.codeKey', 'scannedAt', 'finds.assetId as foundAssetId'])
+    .where('scans.companyId', '=', companyId)
+    .where('finds.dismissed', '=', false);
+
+  const findOfScan = finds.select('scanId').where('scanId', '=', sql.ref<string>('scans.id'));
+  const dismissalOfCode = db
     .selectFrom('dismissedTags')
     .select('codeHash')
     .where('dismissedTags.companyId', '=', companyId)
     .where('dismissedTags.codeKey', '=', sql.ref<string>('scans.codeKey'));
-  return db
+  const otherUnknownScans = db
     .selectFrom('scans')
+    .select(['id', 'rawCode', 'codeKey', 'scannedAt'])
+    .select(sql<string | null>`null::uuid`.as('foundAssetId'))
     .where('scans.companyId', '=', companyId)
     .where('scans.assetId', 'is', null)
     .where('scans.kind', '<>', 'missing')
-    .where((eb) => eb.not(eb.exists(dismissal)));
-}
+    .where((eb) => eb.not(eb.exists(findOfScan)))
+    .where((eb) => eb.not(eb.exists(dismissalOfCode)));
 
-/** By code key. Of several that had one code, the last to be deleted. */
-async function findDeletedAssets(
-  { db, member, limits }: Inbox,
-  keys: string[],
-): Promise<Map<string, UnknownTag['deletedAsset']>> {
-  const deleted = selectAssets(db, member)
-    .where('deletedAt', 'is not', null)
-    .where('codeKey', '=', anyOf(keys))
-    .orderBy('deletedAt');
-  const assets = await fetchLit(deleted, member.companyId, limits);
-
-  const activeLocations = await db
-    .selectFrom('locations')
-    .select('id')
-    .where('companyId', '=', member.companyId)
-    .where('id', '=', anyOf(assets.map((asset) => asset.locationId)))
-    .where('active', '=', true)
-    .execute();
-  const activeIds = new Set(activeLocations.map((location) => location.id));
-
-  return new Map(
-    assets.map((asset) => [
-      codeKey(asset.code),
-      { ...asset, locationIsActive: activeIds.has(asset.locationId) },
-    ]),
-  );
+  return otherUnknownScans.unionAll(undecidedFinds);
 }

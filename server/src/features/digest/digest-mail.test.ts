@@ -124,6 +124,15 @@ test('unknown tags are listed unless they were dismissed', async () => {
   expect((await nextWeeksDigest(admin)).match(/- Tag .*/g)).toEqual(['- Tag "WAITING", 1 scan']);
 });
 
+test('a lost asset that was scanned again is named', async () => {
+  const { admin, location } = await companyWithOneAsset();
+  const asset = await admin.addAsset(location);
+  await admin.call('DELETE', `/assets/${asset.id}`, { deleteReason: 'lost' });
+  await admin.scan({ code: asset.code });
+
+  expect(await nextWeeksDigest(admin)).toContain('Was on Brewer, written off as lost');
+});
+
 test.each([
   ['https://a.example/x', 'https___a_example_x'],
   ['me@a。example', 'me_a_example'],

@@ -1,7 +1,8 @@
+import { describeWriteOff } from '@tracking/domain/delete-reasons';
 import { describeLight } from '@tracking/domain/light';
 import { formatMoney } from '@tracking/domain/money';
 import { fullPlaceName } from '@tracking/domain/place-name';
-import type { Tally } from '@tracking/domain/schemas/attention';
+import type { Tally, UnknownTag } from '@tracking/domain/schemas/attention';
 import { countOf } from '@tracking/domain/text';
 import { wholeDaysBetween } from '@tracking/domain/time';
 import { DAYS_AHEAD, QUIET_DAYS, type Digest, type DueLocation, type ShortList } from './digest.ts';
@@ -60,13 +61,22 @@ function dueSection({ due }: Digest): Section {
 function tagSection({ unknownTags }: Digest): Section {
   return {
     title: 'UNKNOWN TAGS',
-    summary: `${countOf(unknownTags.count, 'scanned code')} that no asset has.`,
+    summary: `${countOf(unknownTags.count, 'scanned code')} to look into.`,
     count: unknownTags.count,
-    rows: unknownTags.rows.map(({ code, scanCount }) => ({
-      lines: [`Tag "${inertCode(code)}", ${countOf(scanCount, 'scan')}`],
+    rows: unknownTags.rows.map((tag) => ({
+      lines: [
+        `Tag "${inertCode(tag.code)}", ${countOf(tag.scanCount, 'scan')}`,
+        ...writeOffLines(tag),
+      ],
     })),
     link: { label: 'All unknown tags', path: '/attention?group=unknown-tags' },
   };
+}
+
+function writeOffLines({ deletedAsset }: UnknownTag): string[] {
+  if (!deletedAsset?.deleteReason) return [];
+  const { name, deleteReason, disposedOn } = deletedAsset;
+  return [`Was on ${inlineName(name)}, ${describeWriteOff(deleteReason, disposedOn)}`];
 }
 
 function memberSection({ quietMembers, now }: Digest): Section {

@@ -1,6 +1,7 @@
 import type { NewScan } from '@tracking/domain/schemas/scan';
 import { earliest } from '@tracking/domain/time';
 import type { Write } from '../../db/write.ts';
+import { recordFinds } from '../finds/record-finds.ts';
 import { markStrays } from '../tracking/mark-strays.ts';
 import {
   addPlacements,
@@ -57,6 +58,7 @@ export async function recordScans(
     after: bringUpToDate(before, scansByAsset.get(before.id) ?? [], placements),
   }));
   await saveTracking(write, updates);
+  await recordFinds(write, scans, assets);
 
   // A move that arrives late, or whose time has changed, changes where the scans after it belong.
   const changedMoves = [

@@ -16,7 +16,9 @@ export interface ResolvedScan extends Omit<NewScan, 'clientId' | 'locationId'> {
 }
 
 interface Candidate
-  extends TrackedAsset, Pick<Asset, 'code' | 'name' | 'purchaseDate' | 'deletedAt'> {
+  extends
+    TrackedAsset,
+    Pick<Asset, 'code' | 'name' | 'purchaseDate' | 'deletedAt' | 'createdAt' | 'formerCodes'> {
   codeKey: string;
 }
 
@@ -81,7 +83,7 @@ async function findCandidates(write: Write, scans: NewScan[]): Promise<Candidate
   const ids = scans.flatMap((scan) => scan.assetId ?? []);
   const codeKeys = scans.map((scan) => codeKey(scan.rawCode));
   return selectTrackedAssets(write)
-    .select(['code', 'codeKey', 'name', 'purchaseDate', 'deletedAt'])
+    .select(['code', 'codeKey', 'name', 'purchaseDate', 'deletedAt', 'createdAt', 'formerCodes'])
     .where((eb) =>
       eb.or([
         eb('id', '=', anyKeyOf(ids, 'uuid')),

@@ -56,7 +56,7 @@ export const GROUPS: InboxGroup[] = [
     slug: 'unknown-tags',
     title: 'Unknown tags',
     explanation:
-      'Codes that were scanned but belong to no asset. An asset that takes a code takes its scans too.',
+      'Codes that were scanned but belong to no asset, and lost or stolen assets that were scanned again. An asset that takes a code takes its scans too.',
     Table: UnknownTagsTable,
   },
   {

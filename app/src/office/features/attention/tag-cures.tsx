@@ -8,44 +8,70 @@ import { AssetFormDialog } from '../assets/asset-form-dialog.tsx';
 import { RestoreAssetDialog } from '../assets/restore-asset-dialog.tsx';
 import { AttachTagDialog } from './attach-tag-dialog.tsx';
 import { DialogCure, SuggestedCure } from './cure-buttons.tsx';
+import { DismissFindDialog } from './dismiss-find-dialog.tsx';
 import { DismissTagDialog } from './dismiss-tag-dialog.tsx';
 
 export function TagCures({ tag }: { tag: UnknownTag }): ReactNode {
-  const { code, deletedAsset, sighting } = tag;
-  const fitsAnAsset = newAssetSchema.shape.code.safeParse(code).success;
-  const place = certainPlaceOf(tag);
-
+  const { deletedAsset, currentAsset } = tag;
   return (
     <>
       {deletedAsset && <Restore asset={deletedAsset} />}
-      {fitsAnAsset ? (
-        <>
-          <DialogCure
-            label="Create asset"
-            dialog={(close) => (
-              <AssetFormDialog
-                asset={null}
-                prefilled={{ code, locationId: place?.locationId }}
-                unknownScanId={sighting?.scanId}
-                onClose={close}
-              />
-            )}
-          />
-          <DialogCure
-            label="Attach as new sticker"
-            dialog={(close) => <AttachTagDialog code={code} place={place} onClose={close} />}
-          />
-        </>
-      ) : (
-        <Text inherit c="dimmed" w="100%">
-          No asset can take this: a code has 3 to 64 characters.
-        </Text>
-      )}
+      {currentAsset === null && <GiveToAsset tag={tag} />}
+      <Dismiss tag={tag} />
+    </>
+  );
+}
+
+function GiveToAsset({ tag }: { tag: UnknownTag }): ReactNode {
+  const { code, sighting } = tag;
+  const fitsAnAsset = newAssetSchema.shape.code.safeParse(code).success;
+  const place = certainPlaceOf(tag);
+
+  if (!fitsAnAsset) {
+    return (
+      <Text inherit c="dimmed" w="100%">
+        No asset can take this: a code has 3 to 64 characters.
+      </Text>
+    );
+  }
+  return (
+    <>
       <DialogCure
-        label="Dismiss"
-        dialog={(close) => <DismissTagDialog code={code} onClose={close} />}
+        label="Create asset"
+        dialog={(close) => (
+          <AssetFormDialog
+            asset={null}
+            prefilled={{ code, locationId: place?.locationId }}
+            unknownScanId={sighting?.scanId}
+            onClose={close}
+          />
+        )}
+      />
+      <DialogCure
+        label="Attach as new sticker"
+        dialog={(close) => <AttachTagDialog code={code} place={place} onClose={close} />}
       />
     </>
+  );
+}
+
+function Dismiss({ tag }: { tag: UnknownTag }): ReactNode {
+  const { code, isFind, deletedAsset, sighting } = tag;
+  if (isFind && deletedAsset && sighting) {
+    return (
+      <DialogCure
+        label="Keep written off"
+        dialog={(close) => (
+          <DismissFindDialog asset={deletedAsset} seenAt={sighting.scannedAt} onClose={close} />
+        )}
+      />
+    );
+  }
+  return (
+    <DialogCure
+      label="Dismiss"
+      dialog={(close) => <DismissTagDialog code={code} onClose={close} />}
+    />
   );
 }
 

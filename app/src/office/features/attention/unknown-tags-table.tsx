@@ -1,10 +1,12 @@
-import { Text } from '@mantine/core';
+import { Anchor, Group, Text } from '@mantine/core';
 import { shortCode } from '@tracking/domain/code';
+import { describeFormerOwner } from '@tracking/domain/former-codes';
+import type { Asset } from '@tracking/domain/schemas/asset';
 import type { UnknownTag } from '@tracking/domain/schemas/attention';
 import type { ReactNode } from 'react';
+import { Link } from '../../ui/link.tsx';
 import { assetPath } from '../../ui/paths.ts';
-import { QuietLink } from '../../ui/record-links.tsx';
-import { TimeAgo } from '../../ui/time-ago.tsx';
+import { Tag } from '../../ui/tag.tsx';
 import { SightingCell } from './cells.tsx';
 import { GroupTable } from './group-table.tsx';
 import { TagCures } from './tag-cures.tsx';
@@ -32,19 +34,34 @@ export function UnknownTagsTable({ total }: { total: number }): ReactNode {
   );
 }
 
-function codeOf({ code, deletedAsset }: UnknownTag): ReactNode {
+function codeOf(tag: UnknownTag): ReactNode {
+  const formerOwner = tag.deletedAsset ?? tag.relabeledAsset;
   return (
     <>
-      <Text inherit ff="monospace" fw={500}>
-        {shortCode(code)}
-      </Text>
-      {deletedAsset?.deletedAt && (
+      <Group gap="2px 8px">
+        <Text inherit ff="monospace" fw={500} miw={0}>
+          {shortCode(tag.code)}
+        </Text>
+        {tag.isFind && <Tag status="yellow">Found again</Tag>}
+      </Group>
+      {formerOwner && (
         <Text inherit c="dimmed">
-          Was on <QuietLink href={assetPath(deletedAsset.id)}>{deletedAsset.name}</QuietLink>,{' '}
-          {deletedAsset.deleteReason === 'mistake' ? 'deleted' : 'written off'}{' '}
-          <TimeAgo instant={deletedAsset.deletedAt} />
+          Was on <AssetLink asset={formerOwner} />. {describeFormerOwner(formerOwner)}
+        </Text>
+      )}
+      {tag.currentAsset && (
+        <Text inherit c="dimmed">
+          <AssetLink asset={tag.currentAsset} /> has the code now.
         </Text>
       )}
     </>
+  );
+}
+
+function AssetLink({ asset }: { asset: Asset }): ReactNode {
+  return (
+    <Anchor component={Link} href={assetPath(asset.id)} inherit c="inherit" underline="always">
+      {asset.name}
+    </Anchor>
   );
 }

@@ -1,3 +1,4 @@
+import { describeDeletion } from '@tracking/domain/delete-reasons';
 import { FIELD_LABELS } from '@tracking/domain/import/fields';
 import type { LitAsset } from '@tracking/domain/schemas/asset';
 import type {
@@ -63,7 +64,12 @@ const UNKNOWN_TAG: Column<UnknownTag>[] = [
   text(FIELD_LABELS.code, (tag) => tag.code),
   number('Scans', (tag) => tag.scanCount),
   ...sightingColumns('Last seen'),
-  text('Was on', (tag) => tag.deletedAsset?.name),
+  text('Was on', (tag) => (tag.deletedAsset ?? tag.relabeledAsset)?.name),
+  text(
+    'Deleted as',
+    ({ deletedAsset }) => deletedAsset?.deleteReason && describeDeletion(deletedAsset.deleteReason),
+  ),
+  text('New code', (tag) => tag.relabeledAsset?.code),
 ];
 
 export async function wrongPlaceTable(inbox: Inbox): Promise<Table<SightedAsset>> {
