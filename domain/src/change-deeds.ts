@@ -28,6 +28,8 @@ export function deedOf({ action, recordType, recordId, memberId, fields }: Logge
   if (fields.issuedCodes) return 'Made new codes for labels';
   if (fields.filedYear) return 'Marked tax year as filed';
   if (fields.reopenedYear) return 'Reopened tax year';
+  if (fields.redatedMoveTo) return 'Changed date of move';
+  if (fields.removedMoveTo) return 'Removed move';
   if (fields.restoredTo) return 'Restored server from a backup';
   if (action === 'edited' && (fields.locationId || fields.movedTo)) return 'Moved asset';
   if (action === 'created' && recordType === 'member') return 'Invited user';

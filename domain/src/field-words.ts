@@ -33,6 +33,9 @@ const FIELDS: Record<string, FieldWords> = {
 
   locationId: { label: 'Assigned to', describe: recordName },
   movedTo: { label: 'Backdated move to', isEvent: true },
+  redatedMoveTo: { label: 'Move to', isEvent: true },
+  removedMoveTo: { label: 'Move to', isEvent: true },
+  moveDate: { label: 'Date of the move', describe: date },
   movedOn: { label: 'Date of the move', describe: date, isEvent: true },
   category: { label: 'Category' },
   serial: { label: 'Serial' },

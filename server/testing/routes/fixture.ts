@@ -4,6 +4,7 @@ import type { Location } from '@tracking/domain/schemas/location';
 import { writeCompany } from '../../src/db/write.ts';
 import { issueRun } from '../../src/features/labels/issue-run.ts';
 import { companyWithOneAsset, type CompanyWithOneAsset } from '../companies.ts';
+import { addDeskMove } from '../desk-move.ts';
 import { brewerList, previewList } from '../imports.ts';
 import { Person } from '../person.ts';
 import { resetTokenOf } from '../reset-token.ts';
@@ -16,6 +17,7 @@ export interface Fixture extends CompanyWithOneAsset {
   inviteToken: string;
   resetToken: string;
   deletedAsset: { id: string };
+  deskMove: { id: string };
   /** The last scan of `asset`. */
   scanId: string;
   locationWithMovedPin: Location;
@@ -44,6 +46,7 @@ export async function createFixture(): Promise<Fixture> {
     location: { useTaxRate: 8.5 },
     asset: { costCents: 120_000, purchaseDate: '2024-01-15', usefulLifeYears: 5 },
   });
+  const deskMove = await addDeskMove(company.admin, company.location);
   const scanId = randomUUID();
   await company.scanner.scan(company.asset, { clientId: scanId });
   const depot = await company.admin.addLocation();
@@ -63,6 +66,7 @@ export async function createFixture(): Promise<Fixture> {
   return {
     ...company,
     deletedAsset,
+    deskMove,
     scanId,
     locationWithMovedPin,
     preview,

@@ -15,6 +15,16 @@ export const history: Record<string, RouteCase> = {
     }),
   },
   'GET /assets/:id/last-seen': { access: 'member', record: ({ asset }) => asset },
+  'PUT /moves/:id': {
+    access: 'moveAssets',
+    record: ({ deskMove }) => deskMove,
+    body: () => ({ movedOn: '2026-03-01' }),
+  },
+  'DELETE /moves/:id': {
+    access: 'moveAssets',
+    record: ({ deskMove }) => deskMove,
+    usesUpFixture: true,
+  },
   'GET /changes': {
     access: 'administer',
     query: ({ admin, asset }) => ({

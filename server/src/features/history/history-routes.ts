@@ -4,13 +4,18 @@ import {
   stayQuerySchema,
   staySchema,
 } from '@tracking/domain/schemas/history';
+import { deskMoveParams, moveDateSchema } from '@tracking/domain/schemas/move';
 import { pageOf } from '@tracking/domain/schemas/page';
+import { writeCompany } from '../../db/write.ts';
 import type { Api } from '../../http/api.ts';
 import type { Services } from '../../services.ts';
+import { redateMove, removeMove } from './correct-move.ts';
 import { listChanges } from './list-changes.ts';
 import { listStays } from './list-stays.ts';
 
-export function historyRoutes(api: Api, { db }: Services): void {
+export function historyRoutes(api: Api, services: Services): void {
+  const { db } = services;
+
   api.get('/stays', {
     config: { access: 'member' },
     schema: {
@@ -19,6 +24,33 @@ export function historyRoutes(api: Api, { db }: Services): void {
       response: { 200: pageOf(staySchema) },
     },
     handler: ({ caller, query }) => listStays(db, caller.company, query),
+  });
+
+  api.put('/moves/:id', {
+    config: { access: 'moveAssets' },
+    schema: {
+      summary: 'Change the date of a move that was entered at a desk',
+      params: deskMoveParams,
+      body: moveDateSchema,
+      response: { 200: moveDateSchema },
+    },
+    handler: async ({ caller, params, body }) => {
+      await writeCompany(services, caller.member, (write) =>
+        redateMove(write, caller.company, Number(params.id), body.movedOn),
+      );
+      return { movedOn: body.movedOn };
+    },
+  });
+
+  api.delete('/moves/:id', {
+    config: { access: 'moveAssets' },
+    schema: { summary: 'Remove a move that was entered at a desk', params: deskMoveParams },
+    handler: async ({ caller, params }, reply) => {
+      await writeCompany(services, caller.member, (write) =>
+        removeMove(write, caller.company, Number(params.id)),
+      );
+      return reply.status(204).send();
+    },
   });
 
   api.get('/changes', {

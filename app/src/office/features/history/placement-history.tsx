@@ -1,10 +1,12 @@
-import { Stack, Text } from '@mantine/core';
+import { Stack, Text, VisuallyHidden } from '@mantine/core';
 import { describeDeletion } from '@tracking/domain/delete-reasons';
+import { can } from '@tracking/domain/permissions';
 import type { Stay } from '@tracking/domain/schemas/history';
 import { startOfStay } from '@tracking/domain/stay-start';
 import MapPin from 'lucide-react/icons/map-pin';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { formatCalendarDate } from '../../../common/calendar-date.ts';
+import { useIdentity } from '../../store/use-identity.ts';
 import { CompanyTime } from '../../ui/company-time.tsx';
 import type { Column } from '../../ui/data-table.tsx';
 import { Muted } from '../../ui/muted.tsx';
@@ -14,15 +16,42 @@ import { AssumedStaysNotice, useAssumedFilter } from './assumed-stays.tsx';
 import { DatedTable } from './dated-table.tsx';
 import { AssetLink, SiteLink } from './history-links.tsx';
 import type { HistorySubject } from './history-view.ts';
+import { MoveActions, type MoveAction } from './move-actions.tsx';
+import { RedateMoveDialog, RemoveMoveDialog } from './move-dialogs.tsx';
 
 const ASSET: Column<Stay> = { header: 'Asset', cell: assetOf };
 const PLACE: Column<Stay> = { header: 'Assigned to', cell: placeOf };
 
 /** What stood where, from when to when. */
 export function PlacementHistory({ of }: { of: HistorySubject }): ReactNode {
+  const [action, setAction] = useState<MoveAction | null>(null);
+  const close = (): void => setAction(null);
+
+  return (
+    <>
+      <StayTable of={of} onChoose={setAction} />
+      {action?.name === 'redate' && <RedateMoveDialog stay={action.stay} onClose={close} />}
+      {action?.name === 'remove' && <RemoveMoveDialog stay={action.stay} onClose={close} />}
+    </>
+  );
+}
+
+interface StayTableProps {
+  of: HistorySubject;
+  onChoose: (action: MoveAction) => void;
+}
+
+function StayTable({ of, onChoose }: StayTableProps): ReactNode {
+  const mayMove = can(useIdentity().member, 'moveAssets');
   const assumed = useAssumedFilter();
   const showsAsset = !('assetId' in of);
   const showsPlace = !('locationId' in of);
+  const actions: Column<Stay> = {
+    header: 'Actions',
+    headerContent: <VisuallyHidden>Actions</VisuallyHidden>,
+    width: 44,
+    cell: (stay) => <MoveActions stay={stay} onChoose={onChoose} />,
+  };
 
   return (
     <DatedTable<Stay>
@@ -35,6 +64,7 @@ export function PlacementHistory({ of }: { of: HistorySubject }): ReactNode {
         ...(showsPlace ? [PLACE] : []),
         { header: 'From', cell: startOf },
         { header: 'Until', cell: endOf },
+        ...(mayMove ? [actions] : []),
       ]}
       narrowColumns={[
         {
@@ -48,6 +78,7 @@ export function PlacementHistory({ of }: { of: HistorySubject }): ReactNode {
         },
         { header: 'From', width: '31%', cell: startOf },
         { header: 'Until', width: '28%', cell: endOf },
+        ...(mayMove ? [actions] : []),
       ]}
       empty={
         <Empty
