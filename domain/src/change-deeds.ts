@@ -25,6 +25,7 @@ export function deedOf({ action, recordType, recordId, memberId, fields }: Logge
   if (fields.password) return 'Set new password';
   if (fields.dismissedTag) return 'Dismissed unknown tag';
   if (fields.dismissedFind) return 'Kept found asset written off';
+  if (fields.dismissedVisit) return 'Said that the record is right';
   if (fields.issuedCodes) return 'Made new codes for labels';
   if (fields.filedYear) return 'Marked tax year as filed';
   if (fields.reopenedYear) return 'Reopened tax year';

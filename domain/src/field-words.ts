@@ -32,6 +32,7 @@ const FIELDS: Record<string, FieldWords> = {
   active: { label: 'Status', describe: either('Active', 'Deactivated') },
 
   locationId: { label: 'Assigned to', describe: recordName },
+  dismissedVisit: { label: 'Was seen on a visit to', isEvent: true },
   movedTo: { label: 'Backdated move to', isEvent: true },
   redatedMoveTo: { label: 'Move to', isEvent: true },
   removedMoveTo: { label: 'Move to', isEvent: true },

@@ -44,7 +44,10 @@ export function addLastSightings(inbox: Inbox, assets: LitAsset[]): Promise<Sigh
   return addSightings(inbox, assets, (asset) => asset.lastScanId);
 }
 
-async function addSightingsAndReports(inbox: Inbox, assets: LitAsset[]): Promise<MissingAsset[]> {
+export async function addSightingsAndReports(
+  inbox: Inbox,
+  assets: LitAsset[],
+): Promise<MissingAsset[]> {
   const reportIds = assets.map((asset) => asset.notFoundScanId);
   const reports = await readReports(inbox, reportIds);
   const sighted = await addLastSightings(inbox, assets);

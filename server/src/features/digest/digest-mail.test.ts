@@ -35,6 +35,17 @@ test('a new red comes with its place, reason, cost and link', async () => {
   ${server.url}/equipment/${asset.id}`);
 });
 
+test.each([
+  [299, 'Storage · Depot'],
+  [301, 'no known location'],
+])('a new red seen %i m from a depot was at %s', async (meters, place) => {
+  const { admin, asset } = await companyWithOneAsset();
+  const depot = await admin.addLocation({ name: 'Depot', ...metersNorthOf(PIN, 5000) });
+  await admin.scan(asset, { at: metersNorthOf(depot, meters) });
+
+  expect(await nextWeeksDigest(admin)).toContain(`Last seen at ${place}:\n  https://`);
+});
+
 test('another company’s reds are not in it', async () => {
   const { admin } = await companyWithOneAsset();
   const other = await companyWithOneAsset();

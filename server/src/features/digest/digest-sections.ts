@@ -2,9 +2,10 @@ import { describeWriteOff } from '@tracking/domain/delete-reasons';
 import { describeLight } from '@tracking/domain/light';
 import { formatMoney } from '@tracking/domain/money';
 import { fullPlaceName } from '@tracking/domain/place-name';
-import type { Tally, UnknownTag } from '@tracking/domain/schemas/attention';
+import type { SightedAsset, Tally, UnknownTag } from '@tracking/domain/schemas/attention';
 import { countOf } from '@tracking/domain/text';
 import { wholeDaysBetween } from '@tracking/domain/time';
+import { mapUrlOf } from '@tracking/domain/whereabouts';
 import { DAYS_AHEAD, QUIET_DAYS, type Digest, type DueLocation, type ShortList } from './digest.ts';
 import { inertCode, inlineName } from './mail-text.ts';
 
@@ -36,11 +37,19 @@ function redSection({ newReds, company: { currency } }: Digest): Section {
         `${inlineName(asset.name)} (${inertCode(asset.code)})`,
         placeOf(asset),
         `${describeLight(asset)}, ${costCents === null ? 'cost unknown' : formatMoney(costCents, currency)}`,
+        ...offSiteLines(asset),
       ],
       path: `/equipment/${asset.id}`,
     })),
     link: { label: 'All red assets', path: '/equipment?status=red&sort=-cost' },
   };
+}
+
+/** Where an asset was last seen, if that was away from its own location. */
+function offSiteLines({ sighting }: SightedAsset): string[] {
+  if (!sighting?.spot || sighting.offSiteM === null) return [];
+  const place = sighting.place ? placeOf(sighting.place) : 'no known location';
+  return [`Last seen at ${place}:`, mapUrlOf(sighting.spot)];
 }
 
 function dueSection({ due }: Digest): Section {

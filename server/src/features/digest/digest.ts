@@ -1,5 +1,4 @@
-import type { LitAsset } from '@tracking/domain/schemas/asset';
-import type { Tally, UnknownTag } from '@tracking/domain/schemas/attention';
+import type { SightedAsset, Tally, UnknownTag } from '@tracking/domain/schemas/attention';
 import type { Company } from '@tracking/domain/schemas/company';
 import type { Instant } from '@tracking/domain/time';
 
@@ -32,7 +31,7 @@ export interface Digest {
   now: Instant;
   /** All that are red now, for the next digest to compare with. */
   redAssetIds: string[];
-  newReds: ShortList<LitAsset> & Tally;
+  newReds: ShortList<SightedAsset> & Tally;
   due: ShortList<DueLocation> & { assetCount: number; overdueCount: number };
   unknownTags: ShortList<UnknownTag>;
   quietMembers: ShortList<QuietMember>;

@@ -3,17 +3,15 @@ import { matchesFilter } from '../assets/filter-assets.ts';
 import { fetchLit, selectAssets } from '../assets/read-assets.ts';
 import { statusSql } from '../assets/status-sql.ts';
 import type { Inbox } from '../attention/inbox.ts';
+import { addLastSightings } from '../attention/list-sighted-assets.ts';
 import { TALLY_COLUMNS } from '../attention/summarise-attention.ts';
 import { MOST_ROWS, type Digest } from './digest.ts';
 
 const DEAREST_FIRST = sql`cost_cents desc nulls last, code_key`;
 
 /** A new red is red now and was not at the last digest, whatever the reason or the scan's date. */
-export async function readReds({
-  db,
-  member,
-  limits,
-}: Inbox): Promise<Pick<Digest, 'redAssetIds' | 'newReds'>> {
+export async function readReds(inbox: Inbox): Promise<Pick<Digest, 'redAssetIds' | 'newReds'>> {
+  const { db, member, limits } = inbox;
   const reds = db
     .selectFrom('assets')
     .where(matchesFilter(member.companyId, {}))
@@ -29,9 +27,10 @@ export async function readReds({
   const dearest = selectAssets(db, member)
     .where('assets.id', 'in', newReds.select('id').orderBy(DEAREST_FIRST).limit(MOST_ROWS))
     .orderBy(DEAREST_FIRST);
+  const assets = await fetchLit(dearest, member.companyId, limits);
 
   return {
     redAssetIds: allReds.map(({ id }) => id),
-    newReds: { ...tally, rows: await fetchLit(dearest, member.companyId, limits) },
+    newReds: { ...tally, rows: await addLastSightings(inbox, assets) },
   };
 }

@@ -1,4 +1,4 @@
-import { pointOf } from '@tracking/domain/distance';
+import { EARTH_RADIUS_M, pointOf } from '@tracking/domain/distance';
 import { seenAt } from '@tracking/domain/seen-at';
 import { sql } from 'kysely';
 import { anyOf } from '../../db/conditions.ts';
@@ -9,7 +9,6 @@ import { placedAssetSql } from '../scans/placed-asset-sql.ts';
 import { getCompany } from '../settings/read-company.ts';
 import { putOffExcess } from './backlog.ts';
 
-const EARTH_RADIUS_M = 6_371_000;
 /** SQL only picks the scans that `markStrays` looks at, so it errs toward too many. */
 const MARGIN = 1.01;
 

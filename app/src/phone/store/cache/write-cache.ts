@@ -29,7 +29,10 @@ const DELETE_LISTS: Statement[] = [
 const LOG_PAGES = { usual: 250, duringLongDownload: 5000 };
 
 export async function clearCache(db: Sql): Promise<void> {
-  await db.write([...DELETE_LISTS, ["delete from saved_values where name <> 'serverUrl'"]]);
+  await db.write([
+    ...DELETE_LISTS,
+    ["delete from saved_values where name not in ('serverUrl', 'isSoundOn')"],
+  ]);
 }
 
 export async function sizeLogFor(db: Sql, page: SyncPage): Promise<void> {

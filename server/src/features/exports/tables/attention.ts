@@ -2,17 +2,23 @@ import { describeDeletion } from '@tracking/domain/delete-reasons';
 import { FIELD_LABELS } from '@tracking/domain/import/fields';
 import type { LitAsset } from '@tracking/domain/schemas/asset';
 import type {
+  MissingAsset,
   NonWorkingAsset,
   SightedAsset,
   Sighting,
   UnknownTag,
   UnscannedLocation,
 } from '@tracking/domain/schemas/attention';
+import { mapUrlOf } from '@tracking/domain/whereabouts';
 import { readAssets } from '../../assets/read-assets.ts';
 import type { Inbox } from '../../attention/inbox.ts';
 import { listNeverScanned } from '../../attention/list-never-scanned.ts';
 import { addReports } from '../../attention/list-non-working.ts';
-import { addLastGoodSightings, addLastSightings } from '../../attention/list-sighted-assets.ts';
+import {
+  addLastGoodSightings,
+  addLastSightings,
+  addSightingsAndReports,
+} from '../../attention/list-sighted-assets.ts';
 import { listUnknownTags } from '../../attention/list-unknown-tags.ts';
 import { idsOfGroup, type RankedGroup } from '../../attention/page-of-group.ts';
 import { money, number, text, time, type Column } from '../columns.ts';
@@ -29,10 +35,12 @@ const ASSET: Column<LitAsset>[] = [
 
 const WRONG_PLACE: Column<SightedAsset>[] = [...ASSET, ...sightingColumns('Last seen')];
 
-const MISSING: Column<SightedAsset>[] = [
+const MISSING: Column<MissingAsset>[] = [
   ...ASSET,
   ...sightingColumns('Last seen'),
   time('Reported not found', (asset) => asset.notFoundAt),
+  text('Reported by', (asset) => asset.notFoundReport?.memberName),
+  text('Note', (asset) => asset.notFoundReport?.note),
 ];
 
 const UNCONFIRMED: Column<SightedAsset>[] = [
@@ -76,8 +84,8 @@ export async function wrongPlaceTable(inbox: Inbox): Promise<Table<SightedAsset>
   return { columns: WRONG_PLACE, rows: await rowsOfGroup(inbox, 'wrongPlace', addLastSightings) };
 }
 
-export async function missingTable(inbox: Inbox): Promise<Table<SightedAsset>> {
-  return { columns: MISSING, rows: await rowsOfGroup(inbox, 'missing', addLastSightings) };
+export async function missingTable(inbox: Inbox): Promise<Table<MissingAsset>> {
+  return { columns: MISSING, rows: await rowsOfGroup(inbox, 'missing', addSightingsAndReports) };
 }
 
 export async function unconfirmedTable(inbox: Inbox): Promise<Table<SightedAsset>> {
@@ -120,5 +128,7 @@ function sightingColumns(whenHeader: string): Column<{ sighting: Sighting | null
     text('Seen near account', ({ sighting }) => sighting?.place?.accountName),
     text('Seen near location', ({ sighting }) => sighting?.place?.locationName),
     wholeMeters('Distance from there', ({ sighting }) => sighting?.place?.distanceM),
+    wholeMeters('Off site by', ({ sighting }) => sighting?.offSiteM),
+    text('Map', ({ sighting }) => sighting?.spot && mapUrlOf(sighting.spot)),
   ];
 }
