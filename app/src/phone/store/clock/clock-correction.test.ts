@@ -23,6 +23,13 @@ describe("given the server's time", () => {
     expect(afterReading(syncedAtNoon(errorMs), monday + errorMs).nowMs).toBe(monday);
   });
 
+  test("a clock that shows yesterday's date stays corrected overnight", () => {
+    const errorMs = -DAY_MS - MINUTE_MS;
+    const morning = NOON + 20 * HOUR_MS;
+
+    expect(afterReading(syncedAtNoon(errorMs), morning + errorMs).nowMs).toBe(morning);
+  });
+
   test('a clock that is 5 minutes fast is left alone', () => {
     expect(syncedAtNoon(5 * MINUTE_MS).offsetMs).toBe(0);
   });

@@ -59,7 +59,8 @@ function isOffsetOutdated(last: Correction, phoneMs: number): boolean {
     return forwardMs < -TOLERANCE_MS && stillAheadMs < Math.max(-forwardMs, DAY_MS);
   }
   // A jump of hours looks the same as hours asleep, so a smaller offset waits for the server.
-  return last.offsetMs > DAY_MS && forwardMs > Math.min(last.offsetMs / 2, LONGEST_PAUSE_MS);
+  if (last.offsetMs <= DAY_MS || forwardMs < DAY_MS) return false;
+  return forwardMs > Math.min(last.offsetMs / 2, LONGEST_PAUSE_MS);
 }
 
 /** How far the phone's own clock has moved since the last reading. */
