@@ -21,11 +21,12 @@ export function isInGroup(group: AssetGroup, limits: LightLimits): RawBuilder<bo
     case 'missing':
       return sql`(${reason} in ('notFound', 'longOverdue'))`;
     case 'unconfirmed':
-      // Where there is no pin, a poor fix reads "Not confirmed here yet", as a reassignment does.
+      // Where there is no pin, a scan that sets none reads "Not confirmed here yet". So does a
+      // reassignment, which the office already knows of.
       return sql`case ${reason}
         when 'noPosition' then true
         when 'lowAccuracy' then true
-        when 'notConfirmed' then not distance_is_reliable and not ${reassignedSinceLastScan}
+        when 'notConfirmed' then not ${reassignedSinceLastScan}
         else false
       end`;
     case 'neverScanned':

@@ -253,6 +253,19 @@ describe('unconfirmed', () => {
     expect(await admin.list('/attention/unconfirmed')).toMatchObject([{ sighting: null }]);
   });
 
+  test('a stray whose own location has no pin is listed, with where it was seen', async () => {
+    const { admin, scanner, asset } = await companyWithOneAsset({
+      location: { lat: null, lng: null },
+    });
+    await admin.addLocation({ name: 'Hotel', ...FAR_AWAY });
+
+    await scanner.scan(asset, { kind: 'quick', at: FAR_AWAY });
+
+    expect(await admin.list('/attention/unconfirmed')).toMatchObject([
+      { sighting: { place: { locationName: 'Hotel' } } },
+    ]);
+  });
+
   test('an asset that was only reassigned from the desk is not listed', async () => {
     const { admin, scanner, asset } = await companyWithOneAsset();
     await scanner.scan(asset, { scannedAt: daysAgo(1) });

@@ -40,7 +40,7 @@ export const GROUPS: InboxGroup[] = [
     slug: 'unconfirmed',
     title: 'Unconfirmed',
     explanation:
-      'The last scan had no position, or one too poor to confirm the place. A new scan on site, with a good position, confirms it.',
+      'The last scan had no position or a poor one, or the location has no pin to compare it with. A new scan on site, with a good position, confirms it.',
     Table: UnconfirmedTable,
   },
   {

@@ -27,7 +27,7 @@ export function UnconfirmedTable({ total }: { total: number }): ReactNode {
       ]}
       cures={(asset) => <ReassignCures asset={asset} places={candidatesIfSeenElsewhere(asset)} />}
       curesWidth="17%"
-      whenEmpty="No asset is waiting for a scan with a better position."
+      whenEmpty="No asset is waiting for a scan that confirms its place."
     />
   );
 }
