@@ -95,7 +95,7 @@ export function wasScannedOnVisitElsewhere(asset: Tracking): boolean {
   return !wasPlacedByLastScan(asset);
 }
 
-function wasPlacedByLastScan(asset: Tracking): boolean {
+export function wasPlacedByLastScan(asset: Tracking): boolean {
   return asset.lastScanId === asset.assignedByScanId;
 }
 

@@ -70,6 +70,18 @@ test('each decision from one row is dated just after the one before', async () =
   expect(msAfterReading).toEqual([0, 1, 2]);
 });
 
+test('marking an asset non-working after a pickup leaves it green where it was moved to', async () => {
+  const { admin, asset, phone, followUp } = await scannedAtHotel();
+  const workshop = await admin.addLocation({ name: 'Workshop', ...DOWN_THE_ROAD });
+  await phone.refresh();
+  await followUp({ kind: 'move', locationId: workshop.id });
+
+  await followUp(MARK);
+
+  const expected = { locationId: workshop.id, working: false, status: 'green' };
+  expect([await phone.read(asset), await admin.read(asset)]).toMatchObject([expected, expected]);
+});
+
 test('a sticker that was read with no position gets none from a later decision', async () => {
   const { admin, asset, followUp, driveOff } = await scannedAtHotel({ hasFix: false });
   await driveOff();

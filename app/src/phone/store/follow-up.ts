@@ -1,6 +1,7 @@
 import type { Asset } from '@tracking/domain/schemas/asset';
 import type { NewScan } from '@tracking/domain/schemas/scan';
 import type { Instant } from '@tracking/domain/time';
+import { wasPlacedByLastScan } from '@tracking/domain/tracking';
 import type { QueuedScan } from './queue/queued-scan.ts';
 import { selectScans } from './queue/read-queue.ts';
 import {
@@ -17,8 +18,7 @@ export class OutdatedReadingError extends Error {}
 
 /**
  * Records a decision about an asset that was scanned earlier, such as a move from its row. The new
- * scan has the position and the visit of the sticker's last reading on this phone. It is dated a
- * millisecond later, so that it counts as the newer of the two.
+ * scan has the position and the visit of the sticker's last reading on this phone.
  */
 export async function recordFollowUp(
   session: Session,
@@ -26,7 +26,7 @@ export async function recordFollowUp(
   decision: Decision,
 ): Promise<RecordedScan> {
   const { scan, stage } = await getLastScan(session, asset, scanId);
-  const scannedAt = new Date(Date.parse(scan.scannedAt) + 1).toISOString();
+  const scannedAt = timeOfFollowUp(decision, asset, scan);
   if (isOutdated(decision, asset, scannedAt)) throw new OutdatedReadingError();
 
   const { rawCode, typed } = scan;
@@ -50,6 +50,21 @@ async function getLastScan(
   );
   if (last === undefined) throw new OutdatedReadingError();
   return last;
+}
+
+/**
+ * Just after the earlier scan, to count as the newer of the two. But a scan that placed the asset
+ * stays its last sighting, or a pickup's position would be measured against the depot's pin.
+ */
+function timeOfFollowUp({ kind }: Decision, asset: Asset, earlier: NewScan): Instant {
+  const followsPlacement = wasPlacedByLastScan(asset) && asset.lastScanId === earlier.clientId;
+  if (kind === 'move' || !followsPlacement) return addMs(earlier.scannedAt, 1);
+  // The server may have stored an earlier time than a fast clock gave it.
+  return addMs(asset.lastScannedAt ?? earlier.scannedAt, -1);
+}
+
+function addMs(time: Instant, ms: number): Instant {
+  return new Date(Date.parse(time) + ms).toISOString();
 }
 
 function isOutdated({ kind, working }: Decision, asset: Asset, scannedAt: Instant): boolean {
