@@ -110,3 +110,13 @@ test("a move that a colleague's later move would override is refused", async () 
 
   await expect(moving).rejects.toThrow(OutdatedReadingError);
 });
+
+test('a move from the row of a sticker that has since been read far away is refused', async () => {
+  const { asset, hotel, phone, followUp, driveOff } = await scannedAtHotel();
+  await driveOff();
+  await phone.scan(asset, { kind: 'confirm', at: DOWN_THE_ROAD });
+
+  const moving = followUp({ kind: 'move', locationId: hotel.id });
+
+  await expect(moving).rejects.toThrow(OutdatedReadingError);
+});

@@ -1,9 +1,10 @@
+import { GOOD_FIX_M, metersBetween, pointOf } from '@tracking/domain/distance';
 import type { Asset } from '@tracking/domain/schemas/asset';
 import type { NewScan } from '@tracking/domain/schemas/scan';
 import type { Instant } from '@tracking/domain/time';
 import { wasPlacedByLastScan } from '@tracking/domain/tracking';
 import type { QueuedScan } from './queue/queued-scan.ts';
-import { selectScans } from './queue/read-queue.ts';
+import { listByIds, selectScans } from './queue/read-queue.ts';
 import {
   fixOf,
   queueScan,
@@ -13,7 +14,7 @@ import {
 } from './record-scan.ts';
 import type { Session } from './session.ts';
 
-/** Someone changed the asset after its sticker was read, so the decision would have no effect. */
+/** The asset was changed, or seen elsewhere, after the reading that the decision rests on. */
 export class OutdatedReadingError extends Error {}
 
 /**
@@ -28,6 +29,10 @@ export async function recordFollowUp(
   const { scan, stage } = await getLastScan(session, asset, scanId);
   const scannedAt = timeOfFollowUp(decision, asset, scan);
   if (isOutdated(decision, asset, scannedAt)) throw new OutdatedReadingError();
+  // Whether the move's target is far was asked of the position of `scanId`, and of no other.
+  if (decision.kind === 'move' && (await isAwayFromScan(session, scan, scanId))) {
+    throw new OutdatedReadingError();
+  }
 
   const { rawCode, typed } = scan;
   const draft = { assetId: asset.id, rawCode, typed, ...sameVisit(scan, decision), ...decision };
@@ -70,6 +75,14 @@ function addMs(time: Instant, ms: number): Instant {
 function isOutdated({ kind, working }: Decision, asset: Asset, scannedAt: Instant): boolean {
   if (kind === 'move') return (asset.assignedAt ?? '') > scannedAt;
   return typeof working === 'boolean' && (asset.workingSetAt ?? '') > scannedAt;
+}
+
+async function isAwayFromScan(session: Session, last: NewScan, scanId: string): Promise<boolean> {
+  const lastPoint = pointOf(last);
+  if (lastPoint === null) return false;
+  const [earlier] = await listByIds(session.device.queueDb, [scanId]);
+  const earlierPoint = earlier ? pointOf(earlier.scan) : null;
+  return earlierPoint === null || metersBetween(earlierPoint, lastPoint) > GOOD_FIX_M;
 }
 
 /** A move's `locationId` is its target, so it names the location visited in a field of its own. */

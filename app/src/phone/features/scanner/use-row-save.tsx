@@ -47,7 +47,7 @@ function Failure({ error }: { error: Error }): ReactNode {
     <Notice
       tone="yellow"
       title="Scan its sticker again first"
-      message="This asset was changed after you scanned it, so nothing was saved."
+      message="This asset was changed or seen elsewhere after this scan, so nothing was saved."
     />
   );
 }
