@@ -5,7 +5,7 @@ import type { AxiosInstance } from 'axios';
 import { failureOf } from './api-failure.ts';
 
 /** On a `conflict` nothing was saved, and `asset` is as someone else left it. */
-export interface DeletionResult {
+interface DeletionResult {
   outcome: 'deleted' | 'conflict';
   asset: Asset;
 }

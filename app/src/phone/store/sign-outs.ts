@@ -4,7 +4,7 @@ import type { Device } from '../device/device.ts';
 import { createBackoff } from './backoff.ts';
 import { oneAtATime } from './one-at-a-time.ts';
 
-export interface SignOut {
+interface SignOut {
   serverUrl: string;
   token: string;
 }

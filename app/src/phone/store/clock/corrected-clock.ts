@@ -9,7 +9,7 @@ import {
 import { pullBackFutureTimes, readCorrection, saveCorrection } from './saved-correction.ts';
 
 /** The phone's clock, corrected by what the server has said of the time. */
-export interface CorrectedClock extends Clock {
+interface CorrectedClock extends Clock {
   /** Reads the stored correction. To be called at launch. */
   load(): Promise<void>;
   /** To be called as the reply comes in. `askedAt` is this clock's time when the request left. */
