@@ -14,7 +14,7 @@ export async function confirmIfFar(
 
   return session.device.confirm({
     title: `Assign it to ${placeName(location.accountName, location.name)}?`,
-    message: `That is ${formatDistance(distanceM)} from where the tag was scanned. The asset will show as in place there.`,
+    message: `That is ${formatDistance(distanceM)} from where the tag was scanned. Do this only if the asset is there, or is going there now.`,
     confirmLabel: 'Assign anyway',
   });
 }

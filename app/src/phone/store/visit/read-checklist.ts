@@ -69,13 +69,16 @@ function sortScans(
   const scanIdByAsset = new Map<string, string>();
   const strays = new Map<string, string>();
 
-  for (const { clientId, assetId, rawCode, isOnVisit } of scans) {
+  for (const { clientId, kind, assetId, rawCode, isOnVisit } of scans) {
     const asset = byId.get(assetId ?? '') ?? byCode.get(codeKey(rawCode)) ?? byScan.get(clientId);
     if (asset) {
       // The driver may step out to the Scan screen. That counts unless it put the asset elsewhere.
       if (isOnVisit || asset.status !== 'red') scanIdByAsset.set(asset.id, clientId);
     } else if (isOnVisit) {
       strays.set(codeKey(rawCode), clientId);
+    } else if (kind === 'move') {
+      // It has been picked up, so nothing about it is left to decide.
+      strays.delete(codeKey(rawCode));
     }
   }
   return { scanIdByAsset, strayScanIds: [...strays.values()] };

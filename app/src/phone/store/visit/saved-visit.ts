@@ -12,7 +12,7 @@ export interface SavedVisit {
   startedAt: Instant;
 }
 
-export type VisitScan = Pick<NewScan, 'clientId' | 'assetId' | 'rawCode'> & {
+export type VisitScan = Pick<NewScan, 'clientId' | 'kind' | 'assetId' | 'rawCode'> & {
   /** 0 for a scan made on another screen while the visit was open. */
   isOnVisit: 0 | 1;
 };
@@ -66,8 +66,8 @@ export async function listVisitScans(
 ): Promise<VisitScan[]> {
   return db.read(
     `select id as clientId, scan ->> 'assetId' as assetId, scan ->> 'rawCode' as rawCode,
-            scan ->> 'locationId' is ?3 as isOnVisit
-     from ${SCANS_SINCE_START} order by rowid`,
+            scan ->> 'kind' as kind, scan ->> 'locationId' is ?3 as isOnVisit
+     from ${SCANS_SINCE_START} order by scanned_at, rowid`,
     visitParams(owner, visit),
   );
 }
