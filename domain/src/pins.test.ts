@@ -4,14 +4,31 @@ import type { FiledScan } from './tracking.ts';
 
 type Case = Partial<FiledScan & PinContext>;
 
+const MORNING = '2026-03-02T09:00:00.000Z';
+const NOON = '2026-03-02T12:00:00.000Z';
+
 function setsPin(facts: Case): boolean {
-  const scan = { kind: 'quick', locationId: 'cafe', visitedLocationId: null, ...facts } as const;
-  return maySetPin(scan, { isNewTag: false, isStorage: false, isNearAnotherPin: false, ...facts });
+  const scan = {
+    kind: 'quick',
+    scannedAt: NOON,
+    locationId: 'cafe',
+    visitedLocationId: null,
+    ...facts,
+  } as const;
+  return maySetPin(scan, {
+    isNewTag: false,
+    isStorage: false,
+    isNearAnotherPin: false,
+    pinRemovedAt: null,
+    ...facts,
+  });
 }
 
 test.each<[string, Case]>([
   ['a quick scan far from other pins', {}],
   ['Confirm beside another pin', { kind: 'confirm', isNearAnotherPin: true }],
+  ['Confirm on a card that showed the location', { kind: 'confirm', shownLocationId: 'cafe' }],
+  ['a scan made after the pin was removed', { scannedAt: NOON, pinRemovedAt: MORNING }],
   ['a visit beside another pin', { visitedLocationId: 'cafe', isNearAnotherPin: true }],
   ['a move made at its target', { kind: 'move', visitedLocationId: 'cafe' }],
   ['a new tag at a customer next door to another', { isNewTag: true, isNearAnotherPin: true }],
@@ -21,6 +38,8 @@ test.each<[string, Case]>([
 
 test.each<[string, Case]>([
   ['a quick scan beside another pin', { isNearAnotherPin: true }],
+  ['Confirm on a card that showed another location', { kind: 'confirm', shownLocationId: 'hotel' }],
+  ['a scan made before the pin was removed', { scannedAt: MORNING, pinRemovedAt: NOON }],
   ['a scan on a visit elsewhere', { visitedLocationId: 'hotel' }],
   ['a move that does not say where it was made', { kind: 'move' }],
   ['a not-found report', { kind: 'missing', visitedLocationId: 'cafe' }],

@@ -6,6 +6,7 @@ import {
   type Point,
   type ScanPosition,
 } from './distance.ts';
+import type { Instant } from './time.ts';
 import type { FiledScan } from './tracking.ts';
 
 /** A scan this close to another location's pin may well have been made at that location. */
@@ -18,6 +19,10 @@ export interface PinContext {
   /** The location is the company's own. */
   isStorage: boolean;
   isNearAnotherPin: boolean;
+  /** Null when the location never had a pin. */
+  pinRemovedAt: Instant | null;
+  /** Where the phone showed the asset as assigned, if it said. */
+  shownLocationId?: string;
 }
 
 /** The pin that a scan could give to a place that lacks one. `maySetPin` says whether it does. */
@@ -32,18 +37,19 @@ export function isNearAnyPin(point: Point, pins: Point[]): boolean {
 
 /** Whether a scan shows that the member stood at the location that its asset is assigned to. */
 export function maySetPin(
-  scan: Pick<FiledScan, 'kind' | 'locationId' | 'visitedLocationId'>,
-  { isNewTag, isStorage, isNearAnotherPin }: PinContext,
+  scan: Pick<FiledScan, 'kind' | 'scannedAt' | 'locationId' | 'visitedLocationId'>,
+  { isNewTag, isStorage, isNearAnotherPin, pinRemovedAt, shownLocationId }: PinContext,
 ): boolean {
   if (scan.kind === 'missing') return false;
+  if (pinRemovedAt !== null && scan.scannedAt < pinRemovedAt) return false;
   if (scan.visitedLocationId !== null) return scan.visitedLocationId === scan.locationId;
   // A machine that is tagged at a customer's may be on its way to storage.
   if (isNewTag) return !(isStorage && isNearAnotherPin);
 
   switch (scan.kind) {
     case 'confirm':
-      // The card has told the member that it will.
-      return true;
+      // The card has told the member that it will, unless the phone had not heard of a move.
+      return shownLocationId === undefined || shownLocationId === scan.locationId;
     case 'quick':
       return !isNearAnotherPin;
     case 'move':

@@ -42,6 +42,8 @@ export const newScanSchema = z
     locationId: id.nullable().default(null),
     /** For a move, the location at which the member stands. */
     visitedLocationId: id.nullable().default(null),
+    /** Where the phone showed the asset as assigned. A Confirm pins no other location. */
+    shownLocationId: id.optional(),
     working: flag.nullable().default(null),
     note: optionalText(500).default(null),
     typed: flag.default(false),

@@ -16,7 +16,7 @@ export type ScanDraft = Omit<
 /** What the user chose to do with an asset. */
 export type Decision = Pick<
   ScanDraft,
-  'kind' | 'locationId' | 'visitedLocationId' | 'working' | 'note'
+  'kind' | 'locationId' | 'visitedLocationId' | 'shownLocationId' | 'working' | 'note'
 >;
 
 export interface TimeAndPosition {

@@ -29,6 +29,21 @@ export async function addPinChanges(write: Write, changes: NewPinChange[]): Prom
   await write.db.insertInto('pinChanges').values(rows).execute();
 }
 
+export async function readLastPinChangeTime(
+  write: Write,
+  locationId: string,
+): Promise<Instant | null> {
+  const change = await write.db
+    .selectFrom('pinChanges')
+    .select('changedAt')
+    .where('companyId', '=', write.companyId)
+    .where('locationId', '=', locationId)
+    .orderBy('id', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  return change?.changedAt ?? null;
+}
+
 /** For a query of `locations`. */
 export function lastPinChange(companyId: string): RawBuilder<PinChange | null> {
   const scan = sql`(

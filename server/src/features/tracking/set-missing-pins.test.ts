@@ -40,6 +40,15 @@ test("a new pin measures the location's other assets", async () => {
   expect(await admin.lightOf(neighbour)).toBe('green');
 });
 
+test('a scan that arrives late does not bring back a pin that was removed since', async () => {
+  const { admin, asset, location } = await companyWithOneAsset();
+  await admin.edit(`/locations/${location.id}`, NO_PIN);
+
+  await admin.scan(asset, { scannedAt: daysAgo(1) });
+
+  expect(await admin.get(`/locations/${location.id}`)).toMatchObject(NO_PIN);
+});
+
 test('a poor fix sets no pin', async () => {
   const { scanner, asset, readSite } = await companyWithUnpinnedSite();
 

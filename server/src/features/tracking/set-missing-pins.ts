@@ -1,17 +1,18 @@
 import type { Point } from '@tracking/domain/distance';
 import { isNearAnyPin, maySetPin, missingPinFrom } from '@tracking/domain/pins';
+import type { NewScan } from '@tracking/domain/schemas/scan';
 import { isAfter, momentOf } from '@tracking/domain/tracking';
 import { logEdit } from '../../db/change-log.ts';
 import { nextVersion, type Write } from '../../db/write.ts';
 import { listNearestPins } from '../locations/nearest-pins.ts';
-import { addPinChanges } from '../locations/pin-changes.ts';
+import { addPinChanges, readLastPinChangeTime } from '../locations/pin-changes.ts';
 import { createdItsAsset, placementAt, type Placements, type UnfiledScan } from './placements.ts';
 import { remeasureAssetsAt } from './remeasure.ts';
 
 /** Pins each location that has none to its first fitting scan. Says whether any pin was set. */
 export async function setMissingPins(
   write: Write,
-  scans: UnfiledScan[],
+  scans: (UnfiledScan & Pick<NewScan, 'shownLocationId'>)[],
   placements: Placements,
 ): Promise<boolean> {
   const oldestFirst = scans.toSorted((a, b) => (isAfter(momentOf(a), momentOf(b)) ? 1 : -1));
@@ -27,6 +28,8 @@ export async function setMissingPins(
       isNewTag: createdItsAsset(placements, scan),
       isStorage: placement.accountId === null,
       isNearAnotherPin: isNearAnyPin(pin, await listNearestPins(write, pin, 1)),
+      pinRemovedAt: await readLastPinChangeTime(write, locationId),
+      shownLocationId: scan.shownLocationId,
     };
     if (maySetPin({ ...scan, locationId }, context)) {
       await setPin(write, locationId, pin, scan);

@@ -22,7 +22,8 @@ export function ConfirmSite({ asset, scan }: { asset: LitAsset; scan: NewScan })
   const { save, isBusy, failure } = useRowSave();
 
   function confirm(): void {
-    save(() => recordFollowUp(session, { asset, scanId: scan.clientId }, { kind: 'confirm' }));
+    const decision = { kind: 'confirm', shownLocationId: asset.locationId } as const;
+    save(() => recordFollowUp(session, { asset, scanId: scan.clientId }, decision));
   }
 
   return (

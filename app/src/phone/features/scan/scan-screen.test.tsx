@@ -45,6 +45,18 @@ test('with no signal and after a restart, a code is recognised, measured and lit
   expect(screen.getByLabelText('Distance: 40 m')).toBeVisible();
 });
 
+test('Confirm on a phone that has not heard of a move does not pin the new location', async () => {
+  const { admin, asset, phone } = await scanning();
+  const unpinned = await admin.addLocation(NO_PIN);
+  await phone.showCode('BR-001');
+  await admin.edit(`/assets/${asset.id}`, { locationId: unpinned.id });
+
+  await phone.tap('Confirm');
+
+  await screen.findByLabelText('Yellow: Not confirmed here yet');
+  expect(await admin.get(`/locations/${unpinned.id}`)).toMatchObject(NO_PIN);
+});
+
 test('closing the card saves nothing', async () => {
   const { admin, phone } = await scanning();
   await phone.showCode('BR-001');

@@ -104,8 +104,9 @@ export function useSingleScan(position: Position): SingleScan {
   async function decide(decision: Decision): Promise<void> {
     if (step.current !== 'deciding' || !card?.match || sticker.lastRead === null) return;
     step.current = 'busy';
+    const { id: assetId, locationId: shownLocationId } = card.match.asset;
     try {
-      await save({ ...card.reading, ...decision, assetId: card.match.asset.id }, sticker.lastRead);
+      await save({ ...card.reading, ...decision, assetId, shownLocationId }, sticker.lastRead);
       closeCard(DUPLICATE_MS);
     } catch {
       setHasSaveFailed(true);

@@ -45,7 +45,7 @@ export function foldScans({ assets, locations }: Records, scans: NewScan[]): Rec
   return { assets: measured, locations: pinned };
 }
 
-function fileScan(scan: NewScan, asset: Asset, places: Map<string, Location>): FiledScan {
+function fileScan(scan: NewScan, asset: Asset, places: Map<string, Location>): NewScan & FiledScan {
   const { movedToLocationId, visitedLocationId } = locationsNamedBy(scan);
   const filed = { ...scan, id: scan.clientId, locationId: asset.locationId, visitedLocationId };
   if (scan.kind !== 'move') return filed;
@@ -55,7 +55,7 @@ function fileScan(scan: NewScan, asset: Asset, places: Map<string, Location>): F
 }
 
 function pinFrom(
-  scan: FiledScan,
+  scan: NewScan & FiledScan,
   asset: Asset,
   place: Location,
   places: Map<string, Location>,
@@ -69,6 +69,8 @@ function pinFrom(
     isNewTag: asset.assignedAt === null && asset.assignedByScanId === scan.id,
     isStorage: place.accountId === null,
     isNearAnotherPin: isNearAnyPin(pin, otherPins),
+    pinRemovedAt: place.lastPinChange?.changedAt ?? null,
+    shownLocationId: scan.shownLocationId,
   };
   return maySetPin(scan, context) ? pin : null;
 }
