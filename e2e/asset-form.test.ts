@@ -24,7 +24,7 @@ async function save(page: Page) {
   await expect(page.getByRole('dialog')).toBeHidden();
 }
 
-test("acceptance check 12: an edit on the web is in the phone's next sync", async ({ page }) => {
+test("an edit on the web is in the phone's next sync", async ({ page }) => {
   const { admin } = await openForm(page);
   const phone = await admin.addEditor();
   const { cursor } = await phone.get<SyncPage>('/sync');

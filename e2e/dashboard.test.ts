@@ -25,9 +25,7 @@ async function openNewCompany(page: Page) {
   await expect(page.getByText('0 of 4 done')).toBeVisible();
 }
 
-test('acceptance check 8: revenue of 10,000.00 on 40,000.00 loaned shows a return of 25%', async ({
-  page,
-}) => {
+test('revenue of 10,000.00 on 40,000.00 loaned shows a return of 25%', async ({ page }) => {
   const { admin } = await emptyCompany();
   await addCustomer(admin, {
     name: MARKUP_NAME,

@@ -34,9 +34,7 @@ async function reloadHalfWay(page: Page) {
   await page.reload();
 }
 
-test('acceptance check 10: a duplicate code is flagged, and the other rows commit', async ({
-  page,
-}) => {
+test('a duplicate code is flagged, and the other rows commit', async ({ page }) => {
   const { admin } = await previewWithOneDuplicate(page);
 
   await link(page, 'Rejected 1').click();

@@ -16,9 +16,7 @@ async function companyWithCorrection() {
   return company;
 }
 
-test('acceptance check 9: 1,200.00 over 5 years, bought on 1 January, depreciates by 240.00', async ({
-  page,
-}) => {
+test('1,200.00 over 5 years, bought on 1 January, depreciates by 240.00', async ({ page }) => {
   const { admin } = await companyWithBrewer();
   await openAs(page, admin);
 

@@ -1,5 +1,5 @@
 import type { Point } from '@tracking/domain/distance';
-import type { LitAsset } from '@tracking/domain/schemas/asset';
+import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
 import type { NewScan } from '@tracking/domain/schemas/scan';
 import { waitFor } from '@testing-library/react-native';
 import type { AxiosResponse, InternalAxiosRequestConfig } from 'axios';
@@ -92,7 +92,7 @@ export class Handset {
   }
 
   /** The asset as this phone's screens would show it. */
-  async read(asset: { code: string }): Promise<LitAsset | null> {
+  async read(asset: { code: string }): Promise<AssetWithStatus | null> {
     return findAssetByCode(this.session, asset.code);
   }
 

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { timeOfMove, type DatedPlacement } from './backdated-move.ts';
-import type { FiledScan } from './tracking.ts';
+import type { AttributedScan } from './tracking.ts';
 
 const DAY_START = '2026-03-01T00:00:00.000Z';
 const NOON = '2026-03-01T12:00:00.000Z';
@@ -25,8 +25,8 @@ const CAFE: DatedPlacement = {
 const DEPOT: DatedPlacement = { ...CAFE, id: 2, locationId: 'depot', ...north(5000), ...DAY };
 
 /** When the move to the depot took effect, given one scan: by default at the café at noon. */
-function timeGiven(fields: Partial<FiledScan>, placements = [CAFE, DEPOT]) {
-  const scan: FiledScan = {
+function timeGiven(fields: Partial<AttributedScan>, placements = [CAFE, DEPOT]) {
+  const scan: AttributedScan = {
     id: 'scan',
     kind: 'quick',
     scannedAt: NOON,
@@ -41,14 +41,14 @@ function timeGiven(fields: Partial<FiledScan>, placements = [CAFE, DEPOT]) {
   return timeOfMove(DEPOT, placements, [scan], 300);
 }
 
-test.each<[string, Partial<FiledScan>]>([
+test.each<[string, Partial<AttributedScan>]>([
   ['at the old location', {}],
   ['on a visit to the old location, with no position', { ...NO_POINT, visitedLocationId: 'cafe' }],
 ])('the move comes after a scan made %s', (_name, scan) => {
   expect(timeGiven(scan)).toBe(AFTER_NOON);
 });
 
-test.each<[string, Partial<FiledScan>]>([
+test.each<[string, Partial<AttributedScan>]>([
   ['a scan at the new location', north(5000)],
   ['a scan at neither location', north(2000)],
   ['a scan with no position', NO_POINT],

@@ -1,7 +1,7 @@
 import { metersIfFar, pointOf, type Place } from './distance.ts';
 import { metersToPin, usablePointOf } from './seen-at.ts';
 import { earliest, type Instant } from './time.ts';
-import { isAfter, type FiledScan, type Moment, type Placement } from './tracking.ts';
+import { isAfter, type AttributedScan, type Moment, type Placement } from './tracking.ts';
 
 /** Both are set for a backdated move, of which only the day is known, and neither for any other. */
 export interface MoveDay {
@@ -14,7 +14,7 @@ export interface DatedPlacement extends Placement, Place, MoveDay {
   id: number;
 }
 
-type Scan = Omit<FiledScan, 'locationId'>;
+type Scan = Omit<AttributedScan, 'locationId'>;
 
 /**
  * A backdated move takes effect just after the last scan of its day that shows the asset still at

@@ -18,7 +18,7 @@ function yearlyCents(asset: Depreciable) {
 const withSalvage = { ...bought('2021-01-01', 250_000, 4), salvageCents: 10_000 };
 const sold = { ...bought('2023-01-01', 600_000, 5), disposedOn: '2025-06-30' };
 
-test('acceptance check 9: 1,200.00 over 5 years from 1 January loses 240.00 in that year', () => {
+test('1,200.00 over 5 years from 1 January loses 240.00 in that year', () => {
   expect(bookYearOf(bought('2024-01-01', 120_000, 5), 2024).depreciationCents).toBe(24_000);
 });
 

@@ -1,5 +1,5 @@
 import { formatDistance, worstUsableAccuracyM } from './distance.ts';
-import type { LitAsset } from './schemas/asset.ts';
+import type { AssetWithStatus } from './schemas/asset.ts';
 import type { Light, LightReason, Status, Tracking } from './schemas/tracking.ts';
 import { countOf } from './text.ts';
 import { addDays, wholeDaysBetween, type Instant } from './time.ts';
@@ -13,7 +13,7 @@ export interface LightLimits {
 }
 
 /** A light, with the facts that its words name. */
-export type DescribedLight = Light & Pick<LitAsset, 'distanceM' | 'seenOnVisitTo'>;
+export type DescribedLight = Light & Pick<AssetWithStatus, 'distanceM' | 'seenOnVisitTo'>;
 
 export const STATUS_OF: Record<LightReason, Status> = {
   notFound: 'red',

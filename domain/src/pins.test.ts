@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
 import { maySetPin, missingPinFrom, type PinContext } from './pins.ts';
-import type { FiledScan } from './tracking.ts';
+import type { AttributedScan } from './tracking.ts';
 
-type Case = Partial<FiledScan & PinContext>;
+type Case = Partial<AttributedScan & PinContext>;
 
 const MORNING = '2026-03-02T09:00:00.000Z';
 const NOON = '2026-03-02T12:00:00.000Z';

@@ -7,7 +7,7 @@ import {
   type ScanPosition,
 } from './distance.ts';
 import type { Instant } from './time.ts';
-import type { FiledScan } from './tracking.ts';
+import type { AttributedScan } from './tracking.ts';
 
 /** A scan this close to another location's pin may well have been made at that location. */
 export const NEAR_ANOTHER_PIN_M = 100;
@@ -37,7 +37,7 @@ export function isNearAnyPin(point: Point, pins: Point[]): boolean {
 
 /** Whether a scan shows that the member stood at the location that its asset is assigned to. */
 export function maySetPin(
-  scan: Pick<FiledScan, 'kind' | 'scannedAt' | 'locationId' | 'visitedLocationId'>,
+  scan: Pick<AttributedScan, 'kind' | 'scannedAt' | 'locationId' | 'visitedLocationId'>,
   { isNewTag, isStorage, isNearAnotherPin, pinRemovedAt, shownLocationId }: PinContext,
 ): boolean {
   if (scan.kind === 'missing') return false;

@@ -2,11 +2,11 @@ import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { NEVER_SCANNED } from '../testing/tracking.ts';
 import { addDays } from './time.ts';
-import { applyScan, type FiledScan } from './tracking.ts';
+import { applyScan, type AttributedScan } from './tracking.ts';
 
 const NOON = '2026-06-01T12:00:00.000Z';
 
-const SCAN: FiledScan = {
+const SCAN: AttributedScan = {
   id: 'a',
   kind: 'confirm',
   scannedAt: NOON,
@@ -31,7 +31,7 @@ const anyScan = fc
     locationId: fc.constantFrom('cafe', 'depot'),
     visitedLocationId: fc.constantFrom(null, 'cafe', 'depot'),
   })
-  .map((fields): FiledScan => ({ ...SCAN, ...fields }));
+  .map((fields): AttributedScan => ({ ...SCAN, ...fields }));
 
 test('of two scans at one instant, the one with the greater id is the last', () => {
   const asset = [{ ...SCAN, id: 'b' }, SCAN].reduce(applyScan, NEVER_SCANNED);

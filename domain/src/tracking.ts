@@ -4,7 +4,7 @@ import type { Tracking } from './schemas/tracking.ts';
 import type { Instant } from './time.ts';
 
 /** A scan of a known asset. */
-export interface FiledScan {
+export interface AttributedScan {
   id: string;
   kind: ScanKind;
   scannedAt: Instant;
@@ -46,7 +46,7 @@ export function isAfter(moment: Moment, other: Moment): boolean {
   return (moment.scanId ?? '') > (other.scanId ?? '');
 }
 
-export function momentOf(scan: Pick<FiledScan, 'id' | 'scannedAt'>): Moment {
+export function momentOf(scan: Pick<AttributedScan, 'id' | 'scannedAt'>): Moment {
   return { at: scan.scannedAt, scanId: scan.id };
 }
 
@@ -54,7 +54,7 @@ export function momentOf(scan: Pick<FiledScan, 'id' | 'scannedAt'>): Moment {
  * Takes from a scan whatever is newer than what the asset holds. Scans may come in any order,
  * and more than once. Call `measure` after the last.
  */
-export function applyScan<T extends Tracking>(asset: T, scan: FiledScan): T {
+export function applyScan<T extends Tracking>(asset: T, scan: AttributedScan): T {
   if (scan.kind === 'missing') return applyNotFound(asset, scan);
 
   const seen = applyWorking(applySighting(asset, scan), scan);
@@ -106,7 +106,7 @@ function distanceOfLastScan(asset: Tracking, place: Place): number | null {
   return metersFromPlace({ lat: asset.lastLat, lng: asset.lastLng }, place);
 }
 
-function applySighting<T extends Tracking>(asset: T, scan: FiledScan): T {
+function applySighting<T extends Tracking>(asset: T, scan: AttributedScan): T {
   if (!isAfter(momentOf(scan), lastSighting(asset))) return asset;
 
   const point = pointOf(scan);
@@ -123,7 +123,7 @@ function applySighting<T extends Tracking>(asset: T, scan: FiledScan): T {
   return { ...seen, notFoundAt: null, notFoundScanId: null };
 }
 
-function applyNotFound<T extends Tracking>(asset: T, scan: FiledScan): T {
+function applyNotFound<T extends Tracking>(asset: T, scan: AttributedScan): T {
   const wasExpectedThere = scan.visitedLocationId === scan.locationId;
   const isNews =
     isAfter(momentOf(scan), lastSighting(asset)) && isAfter(momentOf(scan), lastNotFound(asset));
@@ -131,7 +131,7 @@ function applyNotFound<T extends Tracking>(asset: T, scan: FiledScan): T {
   return { ...asset, notFoundAt: scan.scannedAt, notFoundScanId: scan.id };
 }
 
-function applyWorking<T extends Tracking>(asset: T, scan: FiledScan): T {
+function applyWorking<T extends Tracking>(asset: T, scan: AttributedScan): T {
   const lastReport = { at: asset.workingSetAt, scanId: asset.workingSetByScanId };
   if (scan.working === null || !isAfter(momentOf(scan), lastReport)) return asset;
   return {

@@ -1,4 +1,4 @@
-import type { LitAsset } from '@tracking/domain/schemas/asset';
+import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { emptyDeployment, type ApiProcess } from '../testing/faults/deployment.ts';
@@ -12,7 +12,7 @@ const SCANS = 20_000;
 const ASSETS = 500;
 
 function listAssets(admin: Person) {
-  return admin.listAllPages<LitAsset>('/assets?sort=code&limit=200');
+  return admin.listAllPages<AssetWithStatus>('/assets?sort=code&limit=200');
 }
 
 async function addAssets(admin: Person) {

@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import type { LitAsset } from '@tracking/domain/schemas/asset';
+import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
 import type { Session } from '@tracking/domain/schemas/auth';
 import { DAY_MS } from '@tracking/domain/time';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
@@ -28,7 +28,7 @@ const login = { email: 'admin@example.com', password: PASSWORD };
 const admin = new Person((await callApi<Session>('POST', '/auth/login', { body: login })).body);
 
 async function assetWithCode(code: string) {
-  const [asset] = await admin.list<LitAsset>(`/assets?code=${code}`);
+  const [asset] = await admin.list<AssetWithStatus>(`/assets?code=${code}`);
   if (asset === undefined) throw new Error(`No asset has the code ${code}.`);
   return asset;
 }

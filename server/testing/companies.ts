@@ -1,5 +1,5 @@
 import type { Account } from '@tracking/domain/schemas/account';
-import type { LitAsset, NewAsset } from '@tracking/domain/schemas/asset';
+import type { AssetWithStatus, NewAsset } from '@tracking/domain/schemas/asset';
 import type { Location, NewLocation } from '@tracking/domain/schemas/location';
 import { serverUrl } from './call-api.ts';
 import { Person } from './person.ts';
@@ -13,7 +13,7 @@ export interface EmptyCompany {
 export interface CompanyWithOneAsset extends EmptyCompany {
   account: Account;
   location: Location;
-  asset: LitAsset;
+  asset: AssetWithStatus;
 }
 
 /** Does what `npm run company:create` does, and gives the administrator's invite link. */

@@ -1,5 +1,5 @@
 import type { Account, NewAccount } from '@tracking/domain/schemas/account';
-import type { LitAsset, NewAsset } from '@tracking/domain/schemas/asset';
+import type { AssetWithStatus, NewAsset } from '@tracking/domain/schemas/asset';
 import type { Invite, SentInvite, Session } from '@tracking/domain/schemas/auth';
 import type { Company } from '@tracking/domain/schemas/company';
 import type { Location, NewLocation } from '@tracking/domain/schemas/location';
@@ -93,7 +93,10 @@ export class Person {
     return this.call('POST', '/locations', { name: unique('Site'), ...PIN, ...location });
   }
 
-  async addAsset(location: { id: string }, asset: Partial<NewAsset> = {}): Promise<LitAsset> {
+  async addAsset(
+    location: { id: string },
+    asset: Partial<NewAsset> = {},
+  ): Promise<AssetWithStatus> {
     const required = { code: unique('BR'), name: 'Brewer', locationId: location.id };
     return this.call('POST', '/assets', { ...required, ...asset });
   }
@@ -108,7 +111,7 @@ export class Person {
     if (result?.outcome !== 'saved') throw new Error(`Not saved: ${JSON.stringify(result)}`);
   }
 
-  async read(asset: { id: string }): Promise<LitAsset> {
+  async read(asset: { id: string }): Promise<AssetWithStatus> {
     return this.get(`/assets/${asset.id}`);
   }
 

@@ -1,4 +1,4 @@
-import type { LitAsset, NewAsset } from '@tracking/domain/schemas/asset';
+import type { AssetWithStatus, NewAsset } from '@tracking/domain/schemas/asset';
 import { dateBetween } from '@tracking/domain/testing/dates';
 import type { CalendarDate } from '@tracking/domain/time';
 import * as fc from 'fast-check';
@@ -19,7 +19,7 @@ interface LocationPlan {
 
 export interface PlannedCompany {
   admin: Person;
-  liveAssets: LitAsset[];
+  liveAssets: AssetWithStatus[];
 }
 
 const HALF_THE_TIME = { freq: 2 };

@@ -1,10 +1,10 @@
-import type { LitAsset } from '@tracking/domain/schemas/asset';
+import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
 import { companyWithOneAsset } from './companies.ts';
 import type { Person } from './person.ts';
 import { sellOn } from './tax.ts';
 
 /** A 2024 with an addition, a sale at a loss, a payment, and one of each gap in the figures. */
-export async function companyWithBusy2024(): Promise<{ admin: Person; brewer: LitAsset }> {
+export async function companyWithBusy2024(): Promise<{ admin: Person; brewer: AssetWithStatus }> {
   const { admin, account, location, asset } = await companyWithOneAsset({
     location: { useTaxRate: 8.875, address: '12 Pier Road' },
     asset: {

@@ -1,4 +1,4 @@
-import type { LitAsset, NewAsset } from '@tracking/domain/schemas/asset';
+import type { AssetWithStatus, NewAsset } from '@tracking/domain/schemas/asset';
 import type { TaxAsset } from '@tracking/domain/schemas/tax';
 import type { NewPayments, PaymentRound } from '@tracking/domain/schemas/tax-actions';
 import type { TaxReport } from '@tracking/domain/schemas/tax-report';
@@ -33,7 +33,7 @@ export function payAll(
 export async function moveOn(
   admin: Person,
   movedOn: CalendarDate,
-  asset: LitAsset,
+  asset: AssetWithStatus,
   location: { id: string },
 ): Promise<void> {
   await admin.call('POST', '/assets/move', {
@@ -46,9 +46,9 @@ export async function moveOn(
 export function sellOn(
   admin: Person,
   disposedOn: CalendarDate,
-  asset: LitAsset,
+  asset: AssetWithStatus,
   proceedsCents: number | null = null,
-): Promise<LitAsset> {
+): Promise<AssetWithStatus> {
   return admin.call('DELETE', `/assets/${asset.id}`, {
     deleteReason: 'sold',
     disposedOn,

@@ -1,4 +1,4 @@
-import type { LitAsset } from '@tracking/domain/schemas/asset';
+import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
 import { companyWithOneAsset } from '../../../server/testing/companies.ts';
 import { assetFormRules } from './asset-form.ts';
 
@@ -11,8 +11,8 @@ test.each([
     const figures = { costCents: 245_000, purchaseDate: '2025-01-01' };
     const { admin, asset } = await companyWithOneAsset({ asset: figures });
     const { schema, valuesOf } = assetFormRules('2026-03-01', locale);
-    const openAndSave = (opened: LitAsset) =>
-      admin.edit<LitAsset>(`/assets/${asset.id}`, schema.parse(valuesOf(opened)));
+    const openAndSave = (opened: AssetWithStatus) =>
+      admin.edit<AssetWithStatus>(`/assets/${asset.id}`, schema.parse(valuesOf(opened)));
 
     const saved = await openAndSave(await openAndSave(asset));
 

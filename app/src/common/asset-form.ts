@@ -1,6 +1,6 @@
 import { checkAssetFigures } from '@tracking/domain/asset-figures';
 import { fullPlaceName } from '@tracking/domain/place-name';
-import { newAssetSchema, type LitAsset } from '@tracking/domain/schemas/asset';
+import { newAssetSchema, type AssetWithStatus } from '@tracking/domain/schemas/asset';
 import type { CalendarDate } from '@tracking/domain/time';
 import type { Control, FieldValues } from 'react-hook-form';
 import { z } from 'zod';
@@ -33,7 +33,7 @@ export type AssetControl = Control<AssetValues, unknown, FieldValues>;
 export function assetFormRules(
   today: CalendarDate,
   locale?: string,
-): FormRules<AssetValues, LitAsset> {
+): FormRules<AssetValues, AssetWithStatus> {
   const { shape } = newAssetSchema;
   const fields = z.object({
     code: shape.code,
@@ -65,11 +65,11 @@ export function assetFormRules(
 }
 
 /** One of an asset's values, ready to stand in a sentence. Null when it is blank. */
-export function describeAssetValue(asset: LitAsset, field: AssetField): string | null {
+export function describeAssetValue(asset: AssetWithStatus, field: AssetField): string | null {
   return assetWords(asset)[field] ?? quoted(assetValues(asset)[field]);
 }
 
-function assetWords(asset: LitAsset): Partial<Record<AssetField, string | null>> {
+function assetWords(asset: AssetWithStatus): Partial<Record<AssetField, string | null>> {
   return {
     locationId: fullPlaceName(asset.accountName, asset.locationName),
     purchaseDate: asset.purchaseDate && formatCalendarDate(asset.purchaseDate),
@@ -77,7 +77,7 @@ function assetWords(asset: LitAsset): Partial<Record<AssetField, string | null>>
   };
 }
 
-function assetValues(asset: LitAsset | null, locale?: string): AssetValues {
+function assetValues(asset: AssetWithStatus | null, locale?: string): AssetValues {
   const values = {
     code: asset?.code ?? '',
     name: asset?.name ?? '',

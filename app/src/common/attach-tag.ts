@@ -1,19 +1,20 @@
-import type { LitAsset } from '@tracking/domain/schemas/asset';
+import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
 import type { AxiosInstance } from 'axios';
 import { describeAssetValue, type AssetField } from './asset-form.ts';
 import { describeClashes } from './clash-words.ts';
 
 interface Attachment {
   /** The asset as it was shown to the user. */
-  seen: LitAsset;
+  seen: AssetWithStatus;
   /** The new code, and whatever else the user entered. */
-  changes: Partial<Pick<LitAsset, AssetField>>;
+  changes: Partial<Pick<AssetWithStatus, AssetField>>;
   /** A scan of the tag, for when the new code is not the one that was scanned. */
   unknownScanId?: string;
 }
 
 type AttachResult =
-  { outcome: 'attached'; asset: LitAsset } | { outcome: 'clash'; asset: LitAsset; message: string };
+  | { outcome: 'attached'; asset: AssetWithStatus }
+  | { outcome: 'clash'; asset: AssetWithStatus; message: string };
 
 /**
  * Gives an asset a new code, and with it the tag's scans. It replaces no value that the user has
@@ -24,7 +25,7 @@ export async function attachTag(
   { seen, changes, unknownScanId }: Attachment,
 ): Promise<AttachResult> {
   const path = `/assets/${seen.id}`;
-  const { data: latest } = await api.get<LitAsset>(path);
+  const { data: latest } = await api.get<AssetWithStatus>(path);
 
   const clashes = (Object.keys(changes) as AssetField[])
     .filter((field) => latest[field] !== seen[field] && latest[field] !== changes[field])
@@ -35,6 +36,6 @@ export async function attachTag(
   }
 
   const edit = { ...changes, unknownScanId, version: latest.version };
-  const { data: saved } = await api.put<LitAsset>(path, edit);
+  const { data: saved } = await api.put<AssetWithStatus>(path, edit);
   return { outcome: 'attached', asset: saved };
 }

@@ -60,7 +60,7 @@ export const assetSchema = trackingSchema.extend({
 export type Asset = z.output<typeof assetSchema>;
 
 /** An asset as screens show it: with its light, and the names of where it is assigned. */
-export const litAssetSchema = assetSchema.extend({
+export const assetWithStatusSchema = assetSchema.extend({
   ...lightSchema.shape,
   locationName: z.string(),
   accountId: z.guid().nullable(),
@@ -68,11 +68,11 @@ export const litAssetSchema = assetSchema.extend({
   /** The name of the location being visited at its last scan, if that was not its own. */
   seenOnVisitTo: z.string().nullable(),
 });
-export type LitAsset = z.output<typeof litAssetSchema>;
+export type AssetWithStatus = z.output<typeof assetWithStatusSchema>;
 
 export const formerOwnerQuerySchema = z.object({ code: scannedCode });
 
-export const formerOwnerSchema = z.object({ asset: litAssetSchema.nullable() });
+export const formerOwnerSchema = z.object({ asset: assetWithStatusSchema.nullable() });
 export type FormerOwner = z.output<typeof formerOwnerSchema>;
 
 const witnessSchema = z.object({

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { litAssetSchema } from './asset.ts';
+import { assetWithStatusSchema } from './asset.ts';
 import { id, version } from './fields.ts';
 import { pinChangeSchema } from './pin.ts';
 import { scannedCode } from './scan.ts';
@@ -31,7 +31,7 @@ export const attentionSummarySchema = progressSchema.extend({
 export type AttentionSummary = z.output<typeof attentionSummarySchema>;
 export type AttentionGroup = Exclude<keyof AttentionSummary, keyof RollOutProgress>;
 
-const placeSchema = litAssetSchema.pick({
+const placeSchema = assetWithStatusSchema.pick({
   locationId: true,
   locationName: true,
   accountId: true,
@@ -63,7 +63,7 @@ const sightingSchema = z.object({
 });
 export type Sighting = z.output<typeof sightingSchema>;
 
-export const sightedAssetSchema = litAssetSchema.extend({
+export const sightedAssetSchema = assetWithStatusSchema.extend({
   /** The last scan or, for an unconfirmed asset, the last with a good fix. Null without one. */
   sighting: sightingSchema.nullable(),
 });
@@ -98,7 +98,7 @@ export const missingAssetSchema = sightedAssetSchema.extend({
 });
 export type MissingAsset = z.output<typeof missingAssetSchema>;
 
-export const nonWorkingAssetSchema = litAssetSchema.extend({
+export const nonWorkingAssetSchema = assetWithStatusSchema.extend({
   since: z.iso.datetime(),
   /** Null, like the note, when it was marked in a form and not by a scan. */
   reportedBy: z.string().nullable(),
@@ -124,13 +124,13 @@ export const unknownTagSchema = z.object({
   scanCount: z.int(),
   sighting: sightingSchema.nullable(),
   /** The deleted asset that last had this code. */
-  deletedAsset: litAssetSchema.extend({ locationIsActive: z.boolean() }).nullable(),
+  deletedAsset: assetWithStatusSchema.extend({ locationIsActive: z.boolean() }).nullable(),
   /** That asset was lost or stolen, and stays listed until it is restored or kept written off. */
   isFind: z.boolean(),
   /** The live asset that last had this code, and gave it up for another. */
-  relabeledAsset: litAssetSchema.nullable(),
+  relabeledAsset: assetWithStatusSchema.nullable(),
   /** For a find, the live asset that has been given the code since. */
-  currentAsset: litAssetSchema.nullable(),
+  currentAsset: assetWithStatusSchema.nullable(),
 });
 export type UnknownTag = z.output<typeof unknownTagSchema>;
 

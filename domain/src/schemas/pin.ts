@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { withoutZeroPoint } from '../distance.ts';
-import { litAssetSchema } from './asset.ts';
+import { assetWithStatusSchema } from './asset.ts';
 import { bothCoordinatesOrNone, latitude, longitude, version } from './fields.ts';
 import { lightSchema, statusSchema } from './tracking.ts';
 
@@ -39,7 +39,9 @@ export const pinPreviewSchema = z.object({
   lightChanges: z.array(z.object({ from: statusSchema, to: statusSchema, count: z.int() })),
   /** The first few of those assets, by code. */
   assets: z.array(
-    litAssetSchema.extend({ after: lightSchema.extend({ distanceM: z.number().nullable() }) }),
+    assetWithStatusSchema.extend({
+      after: lightSchema.extend({ distanceM: z.number().nullable() }),
+    }),
   ),
   /** The nearest other location that has the new pin within its radius. */
   otherLocation: z.object({ name: z.string(), distanceM: z.number() }).nullable(),

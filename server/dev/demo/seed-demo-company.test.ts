@@ -1,5 +1,5 @@
 import type { Account } from '@tracking/domain/schemas/account';
-import type { LitAsset } from '@tracking/domain/schemas/asset';
+import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
 import type { Session } from '@tracking/domain/schemas/auth';
 import type { TaxAsset } from '@tracking/domain/schemas/tax';
 import type { TaxReport } from '@tracking/domain/schemas/tax-report';
@@ -14,7 +14,7 @@ import { seedDemoCompany } from './seed-demo-company.ts';
 const SEED_TIMEOUT_MS = 300_000;
 
 let admin: Person;
-let assets: LitAsset[];
+let assets: AssetWithStatus[];
 let lastYear: number;
 
 beforeAll(async () => {

@@ -1,5 +1,5 @@
 import { pointOf, type Point } from '@tracking/domain/distance';
-import type { LitAsset } from '@tracking/domain/schemas/asset';
+import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
 import type { Location } from '@tracking/domain/schemas/location';
 import { findAssetByCode } from '../../../app/src/phone/store/cache/read-assets.ts';
 import { getLocation } from '../../../app/src/phone/store/cache/read-locations.ts';
@@ -18,7 +18,7 @@ const MINUTES_PER_DAY = 24 * 60;
 /** A light that someone could have looked at, beside the truth. */
 export interface SeenLight {
   day: number;
-  asset: LitAsset;
+  asset: AssetWithStatus;
   pin: Point | null;
   lastScan: TrueScan | undefined;
 }
@@ -89,7 +89,7 @@ async function reassignAtDesk({ dice, town }: Stage, admin: Person): Promise<voi
 async function readOffice({ trueScans }: Stage, admin: Person, day: number): Promise<SeenLight[]> {
   const locations = await admin.list<Location>('/locations');
   const pins = new Map(locations.map((location) => [location.id, pointOf(location)]));
-  const assets = await admin.list<LitAsset>('/assets?sort=code');
+  const assets = await admin.list<AssetWithStatus>('/assets?sort=code');
   return assets.map((asset) => ({
     day,
     asset,

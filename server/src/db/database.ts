@@ -2,7 +2,6 @@ import os from 'node:os';
 import { CamelCasePlugin, Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
 import { explainConnectionFailure } from './connection-failure.ts';
-import { withKeptPlans } from './keep-plan.ts';
 import type { DB } from './tables.ts';
 
 export type Database = Kysely<DB>;
@@ -41,8 +40,6 @@ export async function openDatabase(url: string, queryTimeoutMs?: number): Promis
     ...KEEP_ALIVE,
     connectionTimeoutMillis: 10_000,
     query_timeout: queryTimeoutMs,
-    // A plan that a connection kept while a table was small must not outlive that.
-    maxLifetimeSeconds: 30,
     options: SESSION_SETTINGS.map((setting) => `-c ${setting}`).join(' '),
   });
   // A cut connection fails its query and is replaced. Unheard, its event would end the process.
@@ -50,7 +47,7 @@ export async function openDatabase(url: string, queryTimeoutMs?: number): Promis
   pool.on('connect', (client) => client.on('error', () => {}));
 
   const db = new Kysely<DB>({
-    dialect: new PostgresDialect({ pool: withKeptPlans(pool) }),
+    dialect: new PostgresDialect({ pool }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
   try {

@@ -3,7 +3,6 @@ import { sql, type RawBuilder, type Transaction } from 'kysely';
 import pLimit, { type LimitFunction } from 'p-limit';
 import type { Services } from '../services.ts';
 import { endIfAbandoned } from './end-if-abandoned.ts';
-import { keepPlan } from './keep-plan.ts';
 import { refreshStatisticsIfDue } from './statistics.ts';
 import type { DB } from './tables.ts';
 
@@ -63,7 +62,6 @@ export async function beginWrite(
     .set((eb) => ({ changeSeq: eb('changeSeq', '+', 1) }))
     .where('companyId', '=', companyId)
     .returning(['changeSeq', endIfAbandoned.as('timeout')])
-    .modifyEnd(keepPlan)
     .executeTakeFirstOrThrow();
   return { db, companyId, memberId, seq: counter.changeSeq, now: clock.now() };
 }

@@ -1,6 +1,6 @@
 import type { SwaggerTransformObject } from '@fastify/swagger';
 import { accountSchema } from '@tracking/domain/schemas/account';
-import { assetSchema, litAssetSchema } from '@tracking/domain/schemas/asset';
+import { assetSchema, assetWithStatusSchema } from '@tracking/domain/schemas/asset';
 import { sightedAssetSchema } from '@tracking/domain/schemas/attention';
 import { sentInviteSchema, sessionSchema } from '@tracking/domain/schemas/auth';
 import { companySchema, settingsSchema } from '@tracking/domain/schemas/company';
@@ -23,7 +23,7 @@ import { z } from 'zod';
 const COMPONENTS = {
   Account: accountSchema,
   AccountFigures: accountKpisSchema,
-  Asset: litAssetSchema,
+  Asset: assetWithStatusSchema,
   Company: companySchema,
   Error: errorSchema,
   Filing: filingSchema,

@@ -1,4 +1,4 @@
-import type { LitAsset } from '@tracking/domain/schemas/asset';
+import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
 import type { ScanInput } from '@tracking/domain/schemas/scan';
 import { addMinutes } from '@tracking/domain/time';
 import { daysAgo, metersNorthOf, PIN, scanOf } from '../values.ts';
@@ -15,11 +15,11 @@ const ENDINGS = [
 interface ScanHistory {
   scans: ScanInput[];
   /** What the asset must show once all of them are stored. */
-  outcome: Partial<LitAsset>;
+  outcome: Partial<AssetWithStatus>;
 }
 
 /** An asset's scans, in an order that puts the last one somewhere else for each `index`. */
-export function scanHistoryOf(asset: LitAsset, index: number, length: number): ScanHistory {
+export function scanHistoryOf(asset: AssetWithStatus, index: number, length: number): ScanHistory {
   const ending = ENDINGS[index % ENDINGS.length] ?? ENDINGS[0];
   const lastScannedAt = daysAgo(ending.daysOld);
   const last = scanOf(asset, { at: ending.last, scannedAt: lastScannedAt });

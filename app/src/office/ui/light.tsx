@@ -1,7 +1,7 @@
 import { VisuallyHidden } from '@mantine/core';
 import { STATUS_NAMES } from '@tracking/domain/status-names';
 import { describeLight } from '@tracking/domain/light';
-import type { LitAsset } from '@tracking/domain/schemas/asset';
+import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
 import type { Status } from '@tracking/domain/schemas/tracking';
 import Check from 'lucide-react/icons/check';
 import Clock from 'lucide-react/icons/clock';
@@ -12,7 +12,7 @@ import { Tag } from './tag.tsx';
 const SHAPES = { green: Check, yellow: Clock, red: TriangleAlert };
 
 /** A colour, a shape and the reason in words, so that it reads without any one of them. */
-export function Light({ asset }: { asset: LitAsset }): ReactNode {
+export function Light({ asset }: { asset: AssetWithStatus }): ReactNode {
   return (
     <Tag status={asset.status} wraps={asset.reason === 'seenElsewhere'}>
       <StatusShape status={asset.status} />

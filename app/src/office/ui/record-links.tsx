@@ -1,12 +1,12 @@
 import { Anchor } from '@mantine/core';
 import { STORAGE } from '@tracking/domain/place-name';
-import type { LitAsset } from '@tracking/domain/schemas/asset';
+import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
 import type { ReactNode } from 'react';
 import { Link } from './link.tsx';
 import { Muted } from './muted.tsx';
 import { accountPath, locationPath } from './paths.ts';
 
-type Place = Pick<LitAsset, 'accountId' | 'accountName' | 'locationId' | 'locationName'>;
+type Place = Pick<AssetWithStatus, 'accountId' | 'accountName' | 'locationId' | 'locationName'>;
 
 /** A link in a table or a list of facts, where a page of blue would be noise. */
 export function QuietLink({ href, children }: { href: string; children: ReactNode }): ReactNode {

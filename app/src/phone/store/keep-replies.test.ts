@@ -1,4 +1,4 @@
-import type { LitAsset } from '@tracking/domain/schemas/asset';
+import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
 import { companyWithOneAsset } from '../../../../server/testing/companies.ts';
 import { heldReply, unavailable } from '../../../testing/faults.ts';
 import { handsetOf, type Handset } from '../../../testing/handset.ts';
@@ -8,7 +8,7 @@ import { keepAsset } from './keep-replies.ts';
 async function phoneWithOneAsset() {
   const company = await companyWithOneAsset();
   const { admin, asset } = company;
-  const edit = (changes: Partial<LitAsset>): Promise<LitAsset> =>
+  const edit = (changes: Partial<AssetWithStatus>): Promise<AssetWithStatus> =>
     admin.edit(`/assets/${asset.id}`, changes);
   return { ...company, edit, phone: await handsetOf(admin) };
 }

@@ -1,5 +1,5 @@
 import type { Point } from '@tracking/domain/distance';
-import type { LitAsset, StatusCounts } from '@tracking/domain/schemas/asset';
+import type { AssetWithStatus, StatusCounts } from '@tracking/domain/schemas/asset';
 import { countByStatus, listByUrgency, type LightFilter } from './cache/read-assets.ts';
 import {
   countOnRoute,
@@ -26,7 +26,7 @@ export interface Home {
   /** The route that was asked for, if it has gone. */
   lostRoute: string | null;
   counts: StatusCounts;
-  rows: (LitAsset | DueLocation)[];
+  rows: (AssetWithStatus | DueLocation)[];
 }
 
 /** One read, so that the counts, the list and the empty message never disagree. */

@@ -1,4 +1,4 @@
-import type { Asset, LitAsset } from '@tracking/domain/schemas/asset';
+import type { Asset, AssetWithStatus } from '@tracking/domain/schemas/asset';
 import type { Status } from '@tracking/domain/schemas/tracking';
 import { findFormerOwners } from './cache/former-codes.ts';
 import { assetMatcher } from './cache/match-scans.ts';
@@ -22,7 +22,7 @@ export type Verdict =
   | 'rejected';
 
 export interface ScanOutcome extends QueuedScan {
-  asset: LitAsset | null;
+  asset: AssetWithStatus | null;
   /** For a scan with no asset, the one that was written off with its code or gave that code up. */
   formerOwner: Asset | null;
   verdict: Verdict;
@@ -52,7 +52,7 @@ export async function readOutcomes(session: Session, scanIds: string[]): Promise
 
 function verdictOf(
   { scan, stage }: QueuedScan,
-  asset: LitAsset | null,
+  asset: AssetWithStatus | null,
   hasWholeList: boolean,
 ): Verdict {
   if (stage === 'rejected') return 'rejected';

@@ -10,7 +10,7 @@ import {
   findDismissalSchema,
   formerOwnerQuerySchema,
   formerOwnerSchema,
-  litAssetSchema,
+  assetWithStatusSchema,
   newAssetSchema,
   statusCountsSchema,
 } from '@tracking/domain/schemas/asset';
@@ -44,7 +44,7 @@ export function assetRoutes(api: Api, services: Services): void {
     schema: {
       summary: 'List assets with their lights',
       querystring: assetQuerySchema,
-      response: { 200: pageOf(litAssetSchema) },
+      response: { 200: pageOf(assetWithStatusSchema) },
     },
     handler: ({ caller, query }) => listAssets(db, caller.member, limitsFor(caller), query),
   });
@@ -73,7 +73,11 @@ export function assetRoutes(api: Api, services: Services): void {
 
   api.get('/assets/:id', {
     config: { access: 'member' },
-    schema: { summary: 'Read an asset', params: idParams, response: { 200: litAssetSchema } },
+    schema: {
+      summary: 'Read an asset',
+      params: idParams,
+      response: { 200: assetWithStatusSchema },
+    },
     handler: ({ caller, params }) => getAsset(db, caller.member, limitsFor(caller), params.id),
   });
 
@@ -89,7 +93,11 @@ export function assetRoutes(api: Api, services: Services): void {
 
   api.post('/assets', {
     config: { access: 'editAssets' },
-    schema: { summary: 'Create an asset', body: newAssetSchema, response: { 200: litAssetSchema } },
+    schema: {
+      summary: 'Create an asset',
+      body: newAssetSchema,
+      response: { 200: assetWithStatusSchema },
+    },
     handler: ({ caller, body }) =>
       writeCompany(services, caller.member, async (write) => {
         const id = await createAsset(write, caller, body);
@@ -115,7 +123,7 @@ export function assetRoutes(api: Api, services: Services): void {
       description: 'Changing more than `locationId` needs `canModifyAssets`.',
       params: idParams,
       body: assetEditSchema,
-      response: { 200: litAssetSchema },
+      response: { 200: assetWithStatusSchema },
     },
     handler: ({ caller, params, body }) =>
       writeCompany(services, caller.member, async (write) => {
@@ -130,7 +138,7 @@ export function assetRoutes(api: Api, services: Services): void {
       summary: 'Delete an asset',
       params: idParams,
       body: assetDeletionSchema.nullish(),
-      response: { 200: litAssetSchema },
+      response: { 200: assetWithStatusSchema },
     },
     handler: ({ caller, params, body }) =>
       writeCompany(services, caller.member, async (write) => {
@@ -145,7 +153,7 @@ export function assetRoutes(api: Api, services: Services): void {
       summary: 'Correct a deleted asset’s disposal',
       params: idParams,
       body: disposalEditSchema,
-      response: { 200: litAssetSchema },
+      response: { 200: assetWithStatusSchema },
     },
     handler: ({ caller, params, body }) =>
       writeCompany(services, caller.member, async (write) => {
@@ -160,7 +168,7 @@ export function assetRoutes(api: Api, services: Services): void {
       summary: 'Restore a deleted asset',
       params: idParams,
       body: assetRestorationSchema.nullish(),
-      response: { 200: litAssetSchema },
+      response: { 200: assetWithStatusSchema },
     },
     handler: ({ caller, params, body }) =>
       writeCompany(services, caller.member, async (write) => {

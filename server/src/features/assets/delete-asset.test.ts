@@ -1,4 +1,4 @@
-import type { AssetDeletion, LitAsset } from '@tracking/domain/schemas/asset';
+import type { AssetDeletion, AssetWithStatus } from '@tracking/domain/schemas/asset';
 import { expect, test } from 'vitest';
 import { companyWithOneAsset } from '../../../testing/companies.ts';
 
@@ -87,7 +87,11 @@ test('a restore is refused, naming the place, when someone restored the asset el
 async function companyWithStolenAsset() {
   const company = await companyWithOneAsset();
   const theft = { deleteReason: 'stolen', deleteNote: 'Police report 114' };
-  const asset = await company.admin.call<LitAsset>('DELETE', `/assets/${company.asset.id}`, theft);
+  const asset = await company.admin.call<AssetWithStatus>(
+    'DELETE',
+    `/assets/${company.asset.id}`,
+    theft,
+  );
   const correct = (changes: AssetDeletion) =>
     company.admin.call('PUT', `/assets/${asset.id}/disposal`, {
       ...changes,

@@ -1,11 +1,11 @@
 import { codeKey } from '@tracking/domain/code';
 import { ownerOfCode } from '@tracking/domain/former-codes';
 import type { LightLimits } from '@tracking/domain/light';
-import type { LitAsset } from '@tracking/domain/schemas/asset';
+import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
 import type { Member } from '@tracking/domain/schemas/member';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../db/database.ts';
-import { fetchLit, selectAssets } from './read-assets.ts';
+import { fetchWithStatus, selectAssets } from './read-assets.ts';
 
 /** The asset that was written off with this code, or gave it up. Null while the code is in use. */
 export async function findFormerOwner(
@@ -13,10 +13,10 @@ export async function findFormerOwner(
   member: Member,
   limits: LightLimits,
   code: string,
-): Promise<LitAsset | null> {
+): Promise<AssetWithStatus | null> {
   const key = codeKey(code);
   const query = selectAssets(db, member).where(hasOrHadCode([key]));
-  const assets = await fetchLit(query, member.companyId, limits);
+  const assets = await fetchWithStatus(query, member.companyId, limits);
   const isInUse = assets.some((asset) => asset.deletedAt === null && codeKey(asset.code) === key);
   return isInUse ? null : ownerOfCode(code, assets);
 }

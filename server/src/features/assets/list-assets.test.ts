@@ -1,4 +1,4 @@
-import type { LitAsset } from '@tracking/domain/schemas/asset';
+import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
 import { expect, test } from 'vitest';
 import { companyWithOneAsset } from '../../../testing/companies.ts';
 import { metersNorthOf } from '../../../testing/values.ts';
@@ -20,7 +20,7 @@ async function companyWithThreeAssets() {
   await admin.scan(grinder, { at: metersNorthOf(location, 1000) });
 
   async function codesFor(query: string) {
-    const assets = await admin.listAllPages<LitAsset>(`/assets?${query}`);
+    const assets = await admin.listAllPages<AssetWithStatus>(`/assets?${query}`);
     return assets.map(({ code }) => code);
   }
   return { ...company, workshop, codesFor };

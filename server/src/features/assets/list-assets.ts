@@ -1,5 +1,5 @@
 import type { LightLimits } from '@tracking/domain/light';
-import type { AssetQuery, LitAsset } from '@tracking/domain/schemas/asset';
+import type { AssetQuery, AssetWithStatus } from '@tracking/domain/schemas/asset';
 import type { Member } from '@tracking/domain/schemas/member';
 import type { Page, PageQuery } from '@tracking/domain/schemas/page';
 import { sql } from 'kysely';
@@ -7,7 +7,7 @@ import type { Database } from '../../db/database.ts';
 import { requirePermission } from '../../http/access.ts';
 import { toPage } from '../../http/cursor.ts';
 import { matchesFilter, searchConditions } from './filter-assets.ts';
-import { fetchLit, selectAssets } from './read-assets.ts';
+import { fetchWithStatus, selectAssets } from './read-assets.ts';
 import { orderOf } from './sort-assets.ts';
 import { statusSql } from './status-sql.ts';
 
@@ -16,7 +16,7 @@ export async function listAssets(
   member: Member,
   limits: LightLimits,
   { q, status, sort, cursor, limit, ...filter }: AssetQuery,
-): Promise<Page<LitAsset>> {
+): Promise<Page<AssetWithStatus>> {
   // The order and the cursor would give the hidden figures away.
   if (sort.endsWith('cost') || filter.lacksCost !== undefined) requirePermission(member, 'seeCost');
 
@@ -40,7 +40,7 @@ export async function listAssets(
     assets = page.where('assets.id', 'in', ids);
   }
 
-  const rows = await fetchLit(assets, member.companyId, limits);
+  const rows = await fetchWithStatus(assets, member.companyId, limits);
   return toPage(rows, limit, order.positionOf);
 }
 

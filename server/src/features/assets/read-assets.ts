@@ -1,7 +1,7 @@
 import { lightOf, type LightLimits } from '@tracking/domain/light';
 import { can } from '@tracking/domain/permissions';
 import { fullPlaceName } from '@tracking/domain/place-name';
-import type { Asset, LitAsset } from '@tracking/domain/schemas/asset';
+import type { Asset, AssetWithStatus } from '@tracking/domain/schemas/asset';
 import type { Member } from '@tracking/domain/schemas/member';
 import { sql, type RawBuilder, type Selectable, type SelectQueryBuilder } from 'kysely';
 import { anyOf } from '../../db/conditions.ts';
@@ -30,11 +30,11 @@ export function selectAssets(db: Database, member: Member): AssetsQuery {
 }
 
 /** Runs a query from `selectAssets`, and adds each asset's light and where it is assigned. */
-export async function fetchLit(
+export async function fetchWithStatus(
   assets: AssetsQuery,
   companyId: string,
   limits: LightLimits,
-): Promise<LitAsset[]> {
+): Promise<AssetWithStatus[]> {
   const rows = await assets
     .innerJoin('locations', 'locations.id', 'assets.locationId')
     .where('locations.companyId', '=', companyId)
@@ -64,9 +64,9 @@ export async function getAsset(
   member: Member,
   limits: LightLimits,
   id: string,
-): Promise<LitAsset> {
+): Promise<AssetWithStatus> {
   const query = selectAssets(db, member).where('assets.id', '=', id);
-  const [asset] = await fetchLit(query, member.companyId, limits);
+  const [asset] = await fetchWithStatus(query, member.companyId, limits);
   if (asset === undefined) throw errors.notFound('asset');
   return asset;
 }
@@ -77,9 +77,9 @@ export function readAssets(
   member: Member,
   limits: LightLimits,
   ids: string[],
-): Promise<LitAsset[]> {
+): Promise<AssetWithStatus[]> {
   const query = selectAssets(db, member).where('assets.id', '=', anyOf(ids));
-  return fetchLit(query, member.companyId, limits);
+  return fetchWithStatus(query, member.companyId, limits);
 }
 
 /** The whole row, for changing it. It is never sent to a member. */

@@ -1,7 +1,6 @@
 import type { AssetEvidence } from '@tracking/domain/schemas/asset';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../db/database.ts';
-import { keepPlan } from '../../db/keep-plan.ts';
 import { nameOf } from '../../db/names.ts';
 import { errors } from '../../errors.ts';
 
@@ -27,6 +26,5 @@ export async function getEvidence(
     ])
     .where('companyId', '=', companyId)
     .where('id', '=', id)
-    .modifyEnd(keepPlan)
     .executeTakeFirstOrThrow(() => errors.notFound('asset'));
 }

@@ -1,4 +1,4 @@
-import type { LitAsset } from '@tracking/domain/schemas/asset';
+import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
 import type { Page } from '@tracking/domain/schemas/page';
 import { expect, test } from 'vitest';
 import { companyWithOneAsset, emptyCompany } from '../../../testing/companies.ts';
@@ -36,7 +36,7 @@ test.each([
 ])('the pages of sort=%s give %s', async (sort, expected) => {
   const admin = await companyWithTies();
 
-  const assets = await admin.listAllPages<LitAsset>(`/assets?limit=1&sort=${sort}`);
+  const assets = await admin.listAllPages<AssetWithStatus>(`/assets?limit=1&sort=${sort}`);
 
   expect(assets.map(({ code }) => code).join(' ')).toBe(expected);
 });
@@ -47,14 +47,14 @@ test('deleted assets that had the same code are each listed once', async () => {
   const successor = await admin.addAsset(location, { code: asset.code });
   await admin.call('DELETE', `/assets/${successor.id}`);
 
-  const deleted = await admin.listAllPages<LitAsset>('/assets?limit=1&deleted=true');
+  const deleted = await admin.listAllPages<AssetWithStatus>('/assets?limit=1&deleted=true');
 
   expect(deleted.map(({ id }) => id)).toEqual([asset.id, successor.id].toSorted());
 });
 
 test("one order's cursor is refused in another", async () => {
   const admin = await companyWithTies();
-  const { nextCursor } = await admin.get<Page<LitAsset>>('/assets?limit=1&sort=name');
+  const { nextCursor } = await admin.get<Page<AssetWithStatus>>('/assets?limit=1&sort=name');
 
   const reply = await admin.attempt('GET', `/assets?sort=lastSeen&cursor=${nextCursor}`);
 

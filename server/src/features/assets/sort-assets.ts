@@ -1,6 +1,6 @@
 import { codeKey } from '@tracking/domain/code';
 import type { LightLimits } from '@tracking/domain/light';
-import type { AssetSort, AssetSortField, LitAsset } from '@tracking/domain/schemas/asset';
+import type { AssetSort, AssetSortField, AssetWithStatus } from '@tracking/domain/schemas/asset';
 import { id, instant, wholeNumber } from '@tracking/domain/schemas/fields';
 import { assetSearchText } from '@tracking/domain/search';
 import { sql, type RawBuilder } from 'kysely';
@@ -11,14 +11,14 @@ import { statusSql } from './status-sql.ts';
 interface AssetOrder {
   orderBy: RawBuilder<unknown>;
   /** What a cursor holds of the last asset of its page. */
-  positionOf: (asset: LitAsset) => unknown;
+  positionOf: (asset: AssetWithStatus) => unknown;
   comesAfter: (cursor: string) => RawBuilder<boolean>;
 }
 
 /** One value to sort by, as SQL works it out and as a cursor holds it. The two must agree. */
 interface SortValue {
   inSql: RawBuilder<unknown>;
-  of: (asset: LitAsset) => string | number | null;
+  of: (asset: AssetWithStatus) => string | number | null;
   schema: ZodType<string | number>;
 }
 

@@ -1,5 +1,5 @@
 import { lightLimits } from '@tracking/domain/light';
-import { litAssetSchema } from '@tracking/domain/schemas/asset';
+import { assetWithStatusSchema } from '@tracking/domain/schemas/asset';
 import {
   attentionSummarySchema,
   misplacedAssetSchema,
@@ -57,7 +57,7 @@ export function attentionRoutes(api: Api, services: Services): void {
       summary: 'Answer that the record is right for an asset scanned on a visit elsewhere',
       params: idParams,
       body: visitDismissalSchema,
-      response: { 200: litAssetSchema },
+      response: { 200: assetWithStatusSchema },
     },
     handler: ({ caller: { member, company }, params, body }) =>
       writeCompany(services, member, async (write) => {

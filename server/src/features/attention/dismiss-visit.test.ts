@@ -1,4 +1,4 @@
-import type { LitAsset } from '@tracking/domain/schemas/asset';
+import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
 import { expect, test } from 'vitest';
 import { companyWithOneAsset } from '../../../testing/companies.ts';
 import type { Person } from '../../../testing/person.ts';
@@ -18,7 +18,10 @@ async function seenOnVisitNextDoor(scan: ScanOptions = {}) {
   return { ...company, nextDoor, asset: await admin.read(asset) };
 }
 
-function dismissVisit(admin: Person, { id, version, lastScanId }: LitAsset): Promise<LitAsset> {
+function dismissVisit(
+  admin: Person,
+  { id, version, lastScanId }: AssetWithStatus,
+): Promise<AssetWithStatus> {
   const path = `/attention/wrong-place/${id}/dismiss-visit`;
   return admin.call('POST', path, { version, scanId: lastScanId });
 }
@@ -72,7 +75,9 @@ test('the answer is refused when the asset has been reassigned since the scan', 
   const { admin, asset } = await seenOnVisitNextDoor();
   const third = await admin.addLocation();
 
-  const reassigned = await admin.edit<LitAsset>(`/assets/${asset.id}`, { locationId: third.id });
+  const reassigned = await admin.edit<AssetWithStatus>(`/assets/${asset.id}`, {
+    locationId: third.id,
+  });
 
   await expect(dismissVisit(admin, reassigned)).rejects.toThrow(/409.*reassigned/);
 });

@@ -1,4 +1,4 @@
-import type { LitAsset } from '@tracking/domain/schemas/asset';
+import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
 import type { NonWorkingAsset } from '@tracking/domain/schemas/attention';
 import type { Page, PageQuery } from '@tracking/domain/schemas/page';
 import type { Inbox } from './inbox.ts';
@@ -14,7 +14,10 @@ export async function listNonWorking(
 }
 
 /** Says of each non-working asset who reported it, and when. */
-export async function addReports(inbox: Inbox, assets: LitAsset[]): Promise<NonWorkingAsset[]> {
+export async function addReports(
+  inbox: Inbox,
+  assets: AssetWithStatus[],
+): Promise<NonWorkingAsset[]> {
   const scanIds = assets.map((asset) => asset.workingSetByScanId);
   const reports = await readReports(inbox, scanIds);
 

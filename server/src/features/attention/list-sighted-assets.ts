@@ -1,5 +1,5 @@
 import { GOOD_FIX_M } from '@tracking/domain/distance';
-import type { LitAsset } from '@tracking/domain/schemas/asset';
+import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
 import type {
   MisplacedAsset,
   MissingAsset,
@@ -40,13 +40,13 @@ export async function listUnconfirmed(inbox: Inbox, query: PageQuery): Promise<P
   return { ...page, items: await addLastGoodSightings(inbox, page.items) };
 }
 
-export function addLastSightings(inbox: Inbox, assets: LitAsset[]): Promise<SightedAsset[]> {
+export function addLastSightings(inbox: Inbox, assets: AssetWithStatus[]): Promise<SightedAsset[]> {
   return addSightings(inbox, assets, (asset) => asset.lastScanId);
 }
 
 export async function addSightingsAndReports(
   inbox: Inbox,
-  assets: LitAsset[],
+  assets: AssetWithStatus[],
 ): Promise<MissingAsset[]> {
   const reportIds = assets.map((asset) => asset.notFoundScanId);
   const reports = await readReports(inbox, reportIds);
@@ -59,7 +59,7 @@ export async function addSightingsAndReports(
 
 export async function addLastGoodSightings(
   inbox: Inbox,
-  assets: LitAsset[],
+  assets: AssetWithStatus[],
 ): Promise<SightedAsset[]> {
   const goodFixes = await findLastGoodFixes(inbox, assets);
   return addSightings(inbox, assets, (asset) => goodFixes.get(asset.id) ?? null);
@@ -67,8 +67,8 @@ export async function addLastGoodSightings(
 
 async function addSightings(
   inbox: Inbox,
-  assets: LitAsset[],
-  scanIdOf: (asset: LitAsset) => string | null,
+  assets: AssetWithStatus[],
+  scanIdOf: (asset: AssetWithStatus) => string | null,
 ): Promise<SightedAsset[]> {
   const scanIds = assets.flatMap((asset) => scanIdOf(asset) ?? []);
   const sightings = await readSightings(inbox, scanIds);
@@ -78,7 +78,7 @@ async function addSightings(
 /** The id of each asset's last scan with a good fix, by the asset's id. */
 async function findLastGoodFixes(
   { db, member }: Inbox,
-  assets: LitAsset[],
+  assets: AssetWithStatus[],
 ): Promise<Map<string, string | null>> {
   const rows = await db
     .selectFrom('assets')

@@ -1,4 +1,4 @@
-import type { LitAsset } from '@tracking/domain/schemas/asset';
+import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
 import type { Page, PageQuery } from '@tracking/domain/schemas/page';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { anyOf } from '../../db/conditions.ts';
@@ -6,7 +6,7 @@ import type { DB } from '../../db/tables.ts';
 import { toPage } from '../../http/cursor.ts';
 import { assetComesAfter, rankBy } from '../../http/rank.ts';
 import { matchesFilter } from '../assets/filter-assets.ts';
-import { fetchLit, selectAssets } from '../assets/read-assets.ts';
+import { fetchWithStatus, selectAssets } from '../assets/read-assets.ts';
 import { isInGroup } from './groups.ts';
 import type { Inbox } from './inbox.ts';
 
@@ -30,7 +30,7 @@ export async function pageOfGroup(
   inbox: Inbox,
   group: RankedGroup,
   { cursor, limit }: PageQuery,
-): Promise<Page<LitAsset>> {
+): Promise<Page<AssetWithStatus>> {
   const { db, member, limits } = inbox;
   let ranked = rankGroup(inbox, group).limit(limit + 1);
   if (cursor) ranked = ranked.where(assetComesAfter(cursor, RANKS[group]));
@@ -40,7 +40,7 @@ export async function pageOfGroup(
   const assets = selectAssets(db, member)
     .where('assets.id', '=', anyOf(ids))
     .orderBy(sql`array_position(${ids}, assets.id)`);
-  return { ...page, items: await fetchLit(assets, member.companyId, limits) };
+  return { ...page, items: await fetchWithStatus(assets, member.companyId, limits) };
 }
 
 /** The ids of the assets on all pages of the group, in its order. */

@@ -1,15 +1,15 @@
 import { codeKey } from '@tracking/domain/code';
 import { ownerOfCode } from '@tracking/domain/former-codes';
 import type { UnknownTag } from '@tracking/domain/schemas/attention';
-import type { LitAsset } from '@tracking/domain/schemas/asset';
+import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
 import { anyOf } from '../../db/conditions.ts';
 import { hasOrHadCode } from '../assets/former-owners.ts';
-import { fetchLit, selectAssets } from '../assets/read-assets.ts';
+import { fetchWithStatus, selectAssets } from '../assets/read-assets.ts';
 import type { Inbox } from './inbox.ts';
 
 interface AssetsOfCodes {
   /** Each asset is under the key of every code that it has or had. */
-  byKey: Map<string, LitAsset[]>;
+  byKey: Map<string, AssetWithStatus[]>;
   activeLocationIds: Set<string>;
 }
 
@@ -20,8 +20,8 @@ export async function readAssetsOfCodes(
   keys: string[],
 ): Promise<AssetsOfCodes> {
   const query = selectAssets(db, member).where(hasOrHadCode(keys)).orderBy('deletedAt');
-  const assets = await fetchLit(query, member.companyId, limits);
-  const byKey = new Map<string, LitAsset[]>();
+  const assets = await fetchWithStatus(query, member.companyId, limits);
+  const byKey = new Map<string, AssetWithStatus[]>();
   for (const asset of assets) {
     for (const key of [codeKey(asset.code), ...asset.formerCodes.map((former) => former.codeKey)]) {
       byKey.set(key, [...(byKey.get(key) ?? []), asset]);

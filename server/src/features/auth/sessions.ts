@@ -3,7 +3,6 @@ import { companySchema } from '@tracking/domain/schemas/company';
 import { memberSchema, type Member } from '@tracking/domain/schemas/member';
 import { addDays, type Instant } from '@tracking/domain/time';
 import type { Database } from '../../db/database.ts';
-import { keepPlan } from '../../db/keep-plan.ts';
 import type { Caller } from '../../http/access.ts';
 import type { Services } from '../../services.ts';
 import { MEMBER_COLUMNS } from '../members/read-members.ts';
@@ -53,7 +52,6 @@ export async function findCaller(services: Services, token: string): Promise<Cal
     .where('sessions.expiresAt', '>', services.clock.now())
     .where('members.authUserId', '=', claims.authUserId)
     .where('members.active', '=', true)
-    .modifyEnd(keepPlan)
     .executeTakeFirst();
   if (row === undefined) return null;
 

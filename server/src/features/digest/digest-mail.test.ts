@@ -1,5 +1,5 @@
 import { formatMoney } from '@tracking/domain/money';
-import type { LitAsset } from '@tracking/domain/schemas/asset';
+import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
 import { expect, test } from 'vitest';
 import { companyWithOneAsset } from '../../../testing/companies.ts';
 import { digestsQueuedFor } from '../../../testing/digests.ts';
@@ -14,7 +14,7 @@ async function nextWeeksDigest(admin: Person) {
   return mail.text;
 }
 
-function reportMissing(person: Person, asset: LitAsset) {
+function reportMissing(person: Person, asset: AssetWithStatus) {
   const { locationId } = asset;
   return person.scan(asset, { kind: 'missing', locationId, scannedAt: server.clock.now() });
 }

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { matchesFilter } from '../assets/filter-assets.ts';
-import { fetchLit, selectAssets } from '../assets/read-assets.ts';
+import { fetchWithStatus, selectAssets } from '../assets/read-assets.ts';
 import { statusSql } from '../assets/status-sql.ts';
 import type { Inbox } from '../attention/inbox.ts';
 import { addLastSightings } from '../attention/list-sighted-assets.ts';
@@ -27,7 +27,7 @@ export async function readReds(inbox: Inbox): Promise<Pick<Digest, 'redAssetIds'
   const dearest = selectAssets(db, member)
     .where('assets.id', 'in', newReds.select('id').orderBy(DEAREST_FIRST).limit(MOST_ROWS))
     .orderBy(DEAREST_FIRST);
-  const assets = await fetchLit(dearest, member.companyId, limits);
+  const assets = await fetchWithStatus(dearest, member.companyId, limits);
 
   return {
     redAssetIds: allReds.map(({ id }) => id),

@@ -7,7 +7,6 @@ import { z } from 'zod';
 import { anyOf } from '../../db/conditions.ts';
 import type { Database } from '../../db/database.ts';
 import { endOfDate, startOfDate } from '../../db/date-range.ts';
-import { keepPlan } from '../../db/keep-plan.ts';
 import { accountNameAt, nameOf } from '../../db/names.ts';
 import { errors } from '../../errors.ts';
 import { decodeCursor, toPage } from '../../http/cursor.ts';
@@ -38,9 +37,7 @@ export async function listStays(
   const stays = matchingStays(company, query, isOnPage, ONE_BY_ONE);
   const pageOfStays = sql`${stays} limit ${query.limit + 1}`;
 
-  const { rows } = await sql<StayRow>`${withNames(company.id, pageOfStays)} ${keepPlan}`.execute(
-    db,
-  );
+  const { rows } = await withNames(company.id, pageOfStays).execute(db);
   const page = toPage(rows, query.limit, ({ sortedAt, id }) => ({ sortedAt, id: Number(id) }));
   return { ...page, items: page.items.map(({ sortedAt, ...stay }) => stay) };
 }

@@ -1,7 +1,6 @@
 import { STORAGE } from '@tracking/domain/place-name';
 import { sql } from 'kysely';
 import type { Database } from '../../db/database.ts';
-import { keepPlan } from '../../db/keep-plan.ts';
 import { nameOf } from '../../db/names.ts';
 
 /** By id, a name that tells each of these records from all others, whichever kind it is. */
@@ -23,7 +22,6 @@ export async function findRecordNames(
       (select name from companies where id = ${companyId} and id = wanted.id)
     ) as name
     from unnest(${[...new Set(ids)]}::uuid[]) as wanted (id)
-    ${keepPlan}
   `.execute(db);
 
   const names = new Map<string, string>();

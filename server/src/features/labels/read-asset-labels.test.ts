@@ -1,5 +1,5 @@
 import { labelAt, STOCK_IDS, STOCKS } from '@tracking/domain/label-stocks';
-import type { LitAsset } from '@tracking/domain/schemas/asset';
+import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
 import { MAX_LABELS_PER_PDF } from '@tracking/domain/schemas/label';
 import { sql } from 'kysely';
 import { describe, expect, test } from 'vitest';
@@ -26,9 +26,11 @@ describe.each(STOCK_IDS)('on %s', (stock) => {
 
     const pages = await printLabels(admin, { stock, symbology, locationId: location.id });
 
-    const found: LitAsset[] = [];
+    const found: AssetWithStatus[] = [];
     for (const code of (await Promise.all(pages.map(codesOn))).flat()) {
-      found.push(...(await admin.list<LitAsset>(`/assets?code=${encodeURIComponent(code)}`)));
+      found.push(
+        ...(await admin.list<AssetWithStatus>(`/assets?code=${encodeURIComponent(code)}`)),
+      );
     }
     expect(found.map(({ id }) => id)).toEqual([urn.id, brewer.id, grinder.id]);
   });

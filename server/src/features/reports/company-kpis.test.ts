@@ -9,7 +9,7 @@ function kpisOf(admin: Person) {
   return admin.get<Kpis>('/kpis');
 }
 
-test('acceptance check 8: revenue of 10,000.00 on 40,000.00 loaned is a return of 25%', async () => {
+test('revenue of 10,000.00 on 40,000.00 loaned is a return of 25%', async () => {
   const { admin } = await emptyCompany();
   const { id, name } = await addCustomer(admin, {
     annualRevenueCents: 1_000_000,

@@ -1,4 +1,4 @@
-import type { LitAsset } from '@tracking/domain/schemas/asset';
+import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
 import { addDays } from '@tracking/domain/time';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
@@ -56,7 +56,7 @@ async function companyWithThreeSites() {
 
   /** All that the scans decide, without what differs between two companies anyway. */
   async function outcome() {
-    const assets = await admin.list<LitAsset>('/assets');
+    const assets = await admin.list<AssetWithStatus>('/assets');
     const scans = await admin.allScans();
     return {
       assets: assets.map(

@@ -1,14 +1,13 @@
 import { codeKey } from '@tracking/domain/code';
 import { sql } from 'kysely';
-import { keepPlan } from '../../db/keep-plan.ts';
 import type { Write } from '../../db/write.ts';
-import type { Filing } from '../tracking/placements.ts';
+import type { Attribution } from '../tracking/placements.ts';
 import type { ResolvedScan } from './resolve-scans.ts';
 
 /** The batch travels as one parameter, so that batches of every size share one statement. */
 export async function insertScans(
   write: Write,
-  scans: (ResolvedScan & Partial<Filing>)[],
+  scans: (ResolvedScan & Partial<Attribution>)[],
 ): Promise<void> {
   const rows = scans.map((scan) => ({ ...scan, codeKey: codeKey(scan.rawCode) }));
   await sql`
@@ -26,6 +25,5 @@ export async function insertScans(
       "visitedLocationId" uuid, "movedToLocationId" uuid,
       "assetId" uuid, "locationId" uuid, "accountId" uuid, "distanceM" float8
     )
-    ${keepPlan}
   `.execute(write.db);
 }

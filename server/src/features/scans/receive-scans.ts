@@ -2,7 +2,7 @@ import { canRecord } from '@tracking/domain/permissions';
 import type { Identity } from '@tracking/domain/schemas/auth';
 import { newScanSchema, type NewScan, type ScanResult } from '@tracking/domain/schemas/scan';
 import { z } from 'zod';
-import { anyKeyOf, keepPlan } from '../../db/keep-plan.ts';
+import { anyOf } from '../../db/conditions.ts';
 import { writeCompany, type Write } from '../../db/write.ts';
 import { errors, fieldErrorsOf } from '../../errors.ts';
 import type { Services } from '../../services.ts';
@@ -60,8 +60,7 @@ async function findStoredIds(write: Write, ids: string[]): Promise<Set<string>> 
     .selectFrom('scans')
     .select('id')
     .where('companyId', '=', write.companyId)
-    .where('id', '=', anyKeyOf(ids, 'uuid'))
-    .modifyEnd(keepPlan)
+    .where('id', '=', anyOf(ids))
     .execute();
   return new Set(stored.map((scan) => scan.id));
 }

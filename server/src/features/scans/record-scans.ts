@@ -6,10 +6,10 @@ import { markStrays } from '../tracking/mark-strays.ts';
 import {
   addPlacements,
   bringUpToDate,
-  filingOf,
+  attributeToLocation,
   loadPlacements,
   placementsMadeBy,
-  type Filing,
+  type Attribution,
 } from '../tracking/placements.ts';
 import { retimeMoves } from '../tracking/retime-moves.ts';
 import { retrackAssets } from '../tracking/retrack-assets.ts';
@@ -31,7 +31,7 @@ export async function recordScans(
   const unknownTags = scans.filter((scan) => !hasAsset(scan));
   const moves = assetScans.filter((scan) => scan.kind === 'move');
 
-  // Placements and pins come first, because they decide how each scan is filed and measured.
+  // Placements and pins come first, because they decide how each scan is attributed and measured.
   await addPlacements(write, placementsMadeBy(moves));
   const assetIds = assets.map(({ id }) => id);
   let placements = await loadPlacements(write, assetIds);
@@ -44,15 +44,18 @@ export async function recordScans(
   const hasNewPins = await setMissingPins(write, pinCandidates, placements);
   if (hasNewPins) placements = await loadPlacements(write, assetIds);
 
-  const filed = assetScans.map((scan) => ({ ...scan, ...filingOf(placements, scan) }));
-  await insertScans(write, [...filed, ...unknownTags]);
-  const doubtful = filed.filter((scan) => !isPlainlyInPlace(scan, radiusMeters));
+  const attributed = assetScans.map((scan) => ({
+    ...scan,
+    ...attributeToLocation(placements, scan),
+  }));
+  await insertScans(write, [...attributed, ...unknownTags]);
+  const doubtful = attributed.filter((scan) => !isPlainlyInPlace(scan, radiusMeters));
   await markStrays(
     write,
     doubtful.map(({ id }) => id),
   );
 
-  const scansByAsset = Map.groupBy(filed, (scan) => scan.assetId);
+  const scansByAsset = Map.groupBy(attributed, (scan) => scan.assetId);
   const updates = assets.map((before) => ({
     before,
     after: bringUpToDate(before, scansByAsset.get(before.id) ?? [], placements),
@@ -72,7 +75,7 @@ export async function recordScans(
 }
 
 /** Nearly every scan is, and needs no search for another location. */
-function isPlainlyInPlace(scan: AssetScan & Filing, radiusMeters: number): boolean {
+function isPlainlyInPlace(scan: AssetScan & Attribution, radiusMeters: number): boolean {
   const { distanceM, locationId, visitedLocationId } = scan;
   if (visitedLocationId !== null && visitedLocationId !== locationId) return false;
   return distanceM !== null && distanceM <= radiusMeters;

@@ -3,7 +3,7 @@ import type { Asset } from '@tracking/domain/schemas/asset';
 import type { NewScan } from '@tracking/domain/schemas/scan';
 import type { Instant } from '@tracking/domain/time';
 import { locationsNamedBy } from '@tracking/domain/tracking';
-import { anyKeyOf, keepPlan } from '../../db/keep-plan.ts';
+import { anyOf } from '../../db/conditions.ts';
 import type { Write } from '../../db/write.ts';
 import { selectTrackedAssets, type TrackedAsset } from '../tracking/tracked-assets.ts';
 
@@ -86,11 +86,10 @@ async function findCandidates(write: Write, scans: NewScan[]): Promise<Candidate
     .select(['code', 'codeKey', 'name', 'purchaseDate', 'deletedAt', 'createdAt', 'formerCodes'])
     .where((eb) =>
       eb.or([
-        eb('id', '=', anyKeyOf(ids, 'uuid')),
-        eb('codeKey', '=', anyKeyOf(codeKeys, 'text')).and('deletedAt', 'is', null),
+        eb('id', '=', anyOf(ids)),
+        eb('codeKey', '=', anyOf(codeKeys)).and('deletedAt', 'is', null),
       ]),
     )
-    .modifyEnd(keepPlan)
     .execute();
 }
 
@@ -104,8 +103,7 @@ async function findLocationIds(write: Write, scans: NewScan[]): Promise<Set<stri
     .selectFrom('locations')
     .select('id')
     .where('companyId', '=', write.companyId)
-    .where('id', '=', anyKeyOf(ids, 'uuid'))
-    .modifyEnd(keepPlan)
+    .where('id', '=', anyOf(ids))
     .execute();
   return new Set(locations.map((location) => location.id));
 }

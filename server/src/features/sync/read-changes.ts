@@ -4,7 +4,6 @@ import type { SyncPage, SyncQuery } from '@tracking/domain/schemas/sync';
 import { sql, type RawBuilder } from 'kysely';
 import { anyOf } from '../../db/conditions.ts';
 import type { Database } from '../../db/database.ts';
-import { keepPlan } from '../../db/keep-plan.ts';
 import { encodeCursor } from '../../http/cursor.ts';
 import { selectAccounts } from '../accounts/read-accounts.ts';
 import { selectAssets } from '../assets/read-assets.ts';
@@ -34,7 +33,6 @@ export async function readChanges(
     .selectFrom('companyCounters')
     .select(['syncEpoch', 'changeSeq'])
     .where('companyId', '=', member.companyId)
-    .modifyEnd(keepPlan)
     .executeTakeFirstOrThrow();
   const { cursor, reset } = resumeFrom(given, member, counter);
 

@@ -5,7 +5,7 @@ import { emptyCompany } from '../../../testing/companies.ts';
 import { BREWER, companyWithBrewer, reportOf, sellOn, taxRowsOf } from '../../../testing/tax.ts';
 import { daysAgo } from '../../../testing/values.ts';
 
-test('acceptance check 9: 1,200.00 over 5 years from 1 January shows 240.00 for that year', async () => {
+test('1,200.00 over 5 years from 1 January shows 240.00 for that year', async () => {
   const { admin } = await companyWithBrewer();
 
   expect(await reportOf(admin, 2024)).toMatchObject({ depreciationCents: 24_000 });

@@ -31,7 +31,7 @@ export async function adoptUnknownScans(
     .returningAll()
     .$narrowType<{ assetId: string }>()
     .execute();
-  await fileAdoptedScans(write, scans);
+  await applyAdoptedScans(write, scans);
 }
 
 /** The same for many new assets at once. */
@@ -49,7 +49,7 @@ export async function adoptScansOfCodes(write: Write, assetIds: string[]): Promi
     .returningAll('scans')
     .$narrowType<{ assetId: string }>()
     .execute();
-  await fileAdoptedScans(write, scans);
+  await applyAdoptedScans(write, scans);
 }
 
 /** Which of these keys of codes have scans that wait for an asset. */
@@ -79,7 +79,7 @@ async function findUnknownTagKey(write: Write, scanId: string): Promise<string |
   return scan?.codeKey;
 }
 
-async function fileAdoptedScans(
+async function applyAdoptedScans(
   write: Write,
   scans: (Selectable<Scans> & { assetId: string })[],
 ): Promise<void> {

@@ -1,4 +1,4 @@
-import type { LitAsset } from '@tracking/domain/schemas/asset';
+import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
 import { MAX_SCANS_PER_BATCH, type ScanInput } from '@tracking/domain/schemas/scan';
 import { expect, test } from 'vitest';
 import { companyWithOneAsset, emptyCompany } from '../../../testing/companies.ts';
@@ -30,7 +30,7 @@ async function assetWithScansForThreeWrites() {
 test('a corrected pin reaches more assets than one write measures', async () => {
   const { admin } = await emptyCompany();
   await importList(admin, 'assets', brewerList(RECORDS_PER_WRITE + 1));
-  const assets = await admin.listAllPages<LitAsset>('/assets?limit=200');
+  const assets = await admin.listAllPages<AssetWithStatus>('/assets?limit=200');
   const scans = assets.map((asset) => scanOf(asset));
   await sendAll(admin, scans);
 
@@ -49,7 +49,7 @@ test('a backdated move takes along more scans than one write files', async () =>
   await expect.poll(() => admin.list(`/scans?locationId=${location.id}`)).toEqual([]);
 });
 
-test('scans that wait to be filed follow a move that was backdated meanwhile', async () => {
+test('scans that wait to be attributed follow a move that was backdated meanwhile', async () => {
   const { admin, backdateMove } = await assetWithScansForThreeWrites();
   const [mistaken, meant] = [await admin.addLocation(), await admin.addLocation()];
 

@@ -5,7 +5,7 @@ import type { BacklogTask } from '../../db/tables.ts';
 import { writeCompany, type Write } from '../../db/write.ts';
 import type { Services } from '../../services.ts';
 import { markStrays, markStraysAround } from './mark-strays.ts';
-import { refileScans } from './refile-scans.ts';
+import { reattributeScans } from './reattribute-scans.ts';
 import { remeasureAssets } from './remeasure.ts';
 import { retrackBackdatedMoves } from './retrack-assets.ts';
 
@@ -14,7 +14,7 @@ const CHECK_EVERY_MS = 1000;
 /** Each goes by the records as they are when it runs, so a change made since does no harm. */
 const TASKS: Record<BacklogTask, (write: Write, ids: string[]) => Promise<void>> = {
   remeasureAssets,
-  refileScans,
+  refileScans: reattributeScans,
   retrackBackdatedMoves,
   markStrays,
   markStraysAround,

@@ -5,15 +5,15 @@ import {
   isAfter,
   measure,
   momentOf,
-  type FiledScan,
+  type AttributedScan,
   type Placement,
 } from '@tracking/domain/tracking';
 import { sql } from 'kysely';
-import { anyKeyOf, keepPlan } from '../../db/keep-plan.ts';
+import { anyOf } from '../../db/conditions.ts';
 import type { Write } from '../../db/write.ts';
 import type { TrackedAsset } from './tracked-assets.ts';
 
-/** A placement, with what filing a scan needs to know about its location. */
+/** A placement, with what attributing a scan needs to know about its location. */
 export interface LocatedPlacement extends DatedPlacement {
   assetId: string;
   accountId: string | null;
@@ -24,16 +24,16 @@ export type Placements = Map<string, LocatedPlacement[]>;
 
 type AssetPlacement = Placement & Partial<MoveDay> & { assetId: string };
 
-export type UnfiledScan = Omit<FiledScan, 'locationId'> & { assetId: string };
+export type ScanOfAsset = Omit<AttributedScan, 'locationId'> & { assetId: string };
 
-export interface Filing {
+export interface Attribution {
   locationId: string;
   accountId: string | null;
   distanceM: number | null;
 }
 
 export function placementsMadeBy(
-  scans: (UnfiledScan & { movedToLocationId: string | null })[],
+  scans: (ScanOfAsset & { movedToLocationId: string | null })[],
 ): AssetPlacement[] {
   return scans.flatMap(({ assetId, movedToLocationId, ...scan }) => {
     if (movedToLocationId === null) return [];
@@ -62,29 +62,28 @@ export async function loadPlacements(write: Write, assetIds: string[]): Promise<
     .select(['accountId', 'lat', 'lng', 'isVehicle'])
     .where('placements.companyId', '=', write.companyId)
     .where('locations.companyId', '=', write.companyId)
-    .where('assetId', '=', anyKeyOf(assetIds, 'uuid'))
+    .where('assetId', '=', anyOf(assetIds))
     // The order of `isAfter`.
     .orderBy('placedAt', (order) => order.asc().nullsFirst())
     .orderBy('scanId', (order) => order.asc().nullsFirst())
     .orderBy('placements.id')
-    .modifyEnd(keepPlan)
     .execute();
   return Map.groupBy(rows, (row) => row.assetId);
 }
 
 /** Where the scan's asset was assigned when the scan was made. */
-export function placementAt(placements: Placements, scan: UnfiledScan): LocatedPlacement {
+export function placementAt(placements: Placements, scan: ScanOfAsset): LocatedPlacement {
   const placement = placements.get(scan.assetId)?.findLast((p) => !isAfter(p, momentOf(scan)));
   if (placement === undefined) throw new Error(`Asset ${scan.assetId} has no first placement.`);
   return placement;
 }
 
-export function createdItsAsset(placements: Placements, scan: UnfiledScan): boolean {
+export function createdItsAsset(placements: Placements, scan: ScanOfAsset): boolean {
   const placement = placementAt(placements, scan);
   return placement.at === null && placement.scanId === scan.id;
 }
 
-export function filingOf(placements: Placements, scan: UnfiledScan): Filing {
+export function attributeToLocation(placements: Placements, scan: ScanOfAsset): Attribution {
   const placement = placementAt(placements, scan);
   const { locationId, accountId } = placement;
   if (scan.kind === 'missing') return { locationId, accountId, distanceM: null };
@@ -95,7 +94,7 @@ export function filingOf(placements: Placements, scan: UnfiledScan): Filing {
 /** The asset after these scans, at its newest placement, and measured against that. */
 export function bringUpToDate(
   asset: TrackedAsset,
-  scans: FiledScan[],
+  scans: AttributedScan[],
   placements: Placements,
 ): TrackedAsset {
   const newest = placements.get(asset.id)?.at(-1);

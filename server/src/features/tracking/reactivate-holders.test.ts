@@ -29,7 +29,7 @@ test('a late move to a site that the asset has left again does not reactivate it
   expect(await admin.get(`/locations/${stand.id}`)).toMatchObject({ active: false });
 });
 
-test("a late move to a former customer is filed in that customer's history", async () => {
+test("a late move to a former customer is attributed in that customer's history", async () => {
   const { admin, asset, fair, lateMove } = await companyWithFormerCustomer();
 
   await admin.scan(asset, lateMove);

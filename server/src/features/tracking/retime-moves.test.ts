@@ -79,8 +79,8 @@ test('the order in which the desk move and the scans arrive does not matter', as
     const { admin, asset, events } = await pickupDay();
     for (const name of order) await events[name]();
     const { reason, locationName, assignedAt } = await admin.read(asset);
-    const filedUnder = (await admin.historyOf(asset)).map((scan) => scan.locationName);
-    return { reason, locationName, assignedAt, filedUnder };
+    const attributedTo = (await admin.historyOf(asset)).map((scan) => scan.locationName);
+    return { reason, locationName, assignedAt, attributedTo };
   }
   const anyOrder = fc.shuffledSubarray<EventName>(
     ['deskMove', 'scanAtCafe', 'laterScanAtCafe', 'notFoundAtCafe', 'scanAtDepot', 'moveToHotel'],

@@ -3,8 +3,8 @@ import type { Instant } from '@tracking/domain/time';
 import { sql } from 'kysely';
 import type { Write } from '../../db/write.ts';
 import { getCompany } from '../settings/read-company.ts';
-import type { LocatedPlacement, Placements, UnfiledScan } from './placements.ts';
-import { selectUnfiledScans } from './refile-scans.ts';
+import type { LocatedPlacement, Placements, ScanOfAsset } from './placements.ts';
+import { selectScansOfAssets } from './reattribute-scans.ts';
 
 type BackdatedMove = LocatedPlacement & { dayStart: Instant; dayEnd: Instant };
 
@@ -16,7 +16,7 @@ export async function retimeMoves(
   write: Write,
   placements: Placements,
   since: Instant,
-  arrivingScans: UnfiledScan[] = [],
+  arrivingScans: ScanOfAsset[] = [],
 ): Promise<BackdatedMove[]> {
   const backdated = [...placements.values()].flat().filter(isBackdated);
   const moves = backdated.filter((move) => move.dayEnd > since);
@@ -39,13 +39,13 @@ function isBackdated(placement: LocatedPlacement): placement is BackdatedMove {
   return placement.dayStart !== null;
 }
 
-async function loadScansOfDays(write: Write, moves: BackdatedMove[]): Promise<UnfiledScan[]> {
+async function loadScansOfDays(write: Write, moves: BackdatedMove[]): Promise<ScanOfAsset[]> {
   const days = sql<{ asset: string; start: Instant; finish: Instant }>`unnest(
     ${moves.map((move) => move.assetId)}::uuid[],
     ${moves.map((move) => move.dayStart)}::timestamptz[],
     ${moves.map((move) => move.dayEnd)}::timestamptz[]
   )`;
-  return selectUnfiledScans(write)
+  return selectScansOfAssets(write)
     .innerJoin(days.as<'days'>(sql`days (asset, start, finish)`), 'days.asset', 'scans.assetId')
     .whereRef('scannedAt', '>=', 'days.start')
     .whereRef('scannedAt', '<', 'days.finish')

@@ -6,13 +6,13 @@ import { logEdit } from '../../db/change-log.ts';
 import { nextVersion, type Write } from '../../db/write.ts';
 import { listNearestPins } from '../locations/nearest-pins.ts';
 import { addPinChanges, readLastPinChangeTime } from '../locations/pin-changes.ts';
-import { createdItsAsset, placementAt, type Placements, type UnfiledScan } from './placements.ts';
+import { createdItsAsset, placementAt, type Placements, type ScanOfAsset } from './placements.ts';
 import { remeasureAssetsAt } from './remeasure.ts';
 
 /** Pins each location that has none to its first fitting scan. Says whether any pin was set. */
 export async function setMissingPins(
   write: Write,
-  scans: (UnfiledScan & Pick<NewScan, 'shownLocationId'>)[],
+  scans: (ScanOfAsset & Pick<NewScan, 'shownLocationId'>)[],
   placements: Placements,
 ): Promise<boolean> {
   const oldestFirst = scans.toSorted((a, b) => (isAfter(momentOf(a), momentOf(b)) ? 1 : -1));
@@ -39,7 +39,7 @@ export async function setMissingPins(
   return pinned.size > 0;
 }
 
-async function setPin(write: Write, id: string, pin: Point, scan: UnfiledScan): Promise<void> {
+async function setPin(write: Write, id: string, pin: Point, scan: ScanOfAsset): Promise<void> {
   await write.db
     .updateTable('locations')
     .set({ ...pin, version: nextVersion, changeSeq: write.seq })

@@ -2,7 +2,6 @@ import { isDeepStrictEqual } from 'node:util';
 import type { Tracking } from '@tracking/domain/schemas/tracking';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { logChanges } from '../../db/change-log.ts';
-import { keepPlan } from '../../db/keep-plan.ts';
 import type { DB } from '../../db/tables.ts';
 import type { Write } from '../../db/write.ts';
 
@@ -78,7 +77,6 @@ export async function saveTracking(write: Write, updates: TrackingUpdate[]): Pro
       "notFoundAt" timestamptz, "notFoundScanId" uuid
     )
     where assets.company_id = ${write.companyId} and assets.id = new.id
-    ${keepPlan}
   `.execute(write.db);
 
   await logChanges(

@@ -1,6 +1,6 @@
 import { Button } from '@mantine/core';
 import { can } from '@tracking/domain/permissions';
-import type { LitAsset } from '@tracking/domain/schemas/asset';
+import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
 import { useState, type ReactNode } from 'react';
 import { useIdentity } from '../../store/use-identity.ts';
 import { RefreshButton } from '../../ui/refresh-button.tsx';
@@ -13,7 +13,7 @@ import { RestoreAssetDialog } from './restore-asset-dialog.tsx';
 
 type Action = 'edit' | 'move' | 'delete' | 'correctDisposal' | 'restore';
 
-export function AssetActions({ asset }: { asset: LitAsset }): ReactNode {
+export function AssetActions({ asset }: { asset: AssetWithStatus }): ReactNode {
   const { member } = useIdentity();
   const [dialog, setDialog] = useState<Action | null>(null);
   const close = (): void => setDialog(null);

@@ -1,7 +1,7 @@
 import { Stack } from '@mantine/core';
 import { describeDeletion } from '@tracking/domain/delete-reasons';
 import { can } from '@tracking/domain/permissions';
-import type { LitAsset } from '@tracking/domain/schemas/asset';
+import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
 import type { Grants } from '@tracking/domain/schemas/member';
 import type { ReactNode } from 'react';
 import { codeOf, nameOf } from '../../ui/asset-cells.tsx';
@@ -13,10 +13,15 @@ import { PlaceLinks } from '../../ui/record-links.tsx';
 import { Tag } from '../../ui/tag.tsx';
 import { TimeAgo } from '../../ui/time-ago.tsx';
 
-const LIGHT: Column<LitAsset> = { header: 'Light', sort: 'light', width: 176, cell: lightOf };
-const DELETION: Column<LitAsset> = { header: 'Why deleted', width: 176, cell: lightOf };
+const LIGHT: Column<AssetWithStatus> = {
+  header: 'Light',
+  sort: 'light',
+  width: 176,
+  cell: lightOf,
+};
+const DELETION: Column<AssetWithStatus> = { header: 'Why deleted', width: 176, cell: lightOf };
 
-const COLUMNS: Column<LitAsset>[] = [
+const COLUMNS: Column<AssetWithStatus>[] = [
   { header: 'Code', sort: 'code', width: '10%', cell: codeOf },
   { header: 'Name', sort: 'name', cell: nameOf },
   { header: 'Category', sort: 'category', width: '11%', cell: categoryOf },
@@ -24,7 +29,7 @@ const COLUMNS: Column<LitAsset>[] = [
   { header: 'Last seen', sort: 'lastSeen', width: 104, cell: lastSeenOf },
 ];
 
-const COST: Column<LitAsset> = {
+const COST: Column<AssetWithStatus> = {
   header: 'Cost',
   sort: 'cost',
   width: 104,
@@ -32,7 +37,7 @@ const COST: Column<LitAsset> = {
   cell: costOf,
 };
 
-const NARROW_COLUMNS: Column<LitAsset>[] = [
+const NARROW_COLUMNS: Column<AssetWithStatus>[] = [
   {
     header: 'Asset',
     sort: 'name',
@@ -64,7 +69,7 @@ const NARROW_COLUMNS: Column<LitAsset>[] = [
 export function assetTableFor(
   member: Grants,
   { areDeleted }: { areDeleted: boolean },
-): TableLayout<LitAsset> {
+): TableLayout<AssetWithStatus> {
   const columns = [areDeleted ? DELETION : LIGHT, ...COLUMNS];
   return {
     label: 'Assets',
@@ -75,19 +80,19 @@ export function assetTableFor(
 }
 
 /** No one scans a deleted asset, so its light would mean nothing. */
-function lightOf(asset: LitAsset): ReactNode {
+function lightOf(asset: AssetWithStatus): ReactNode {
   if (asset.deleteReason === null) return <Light asset={asset} />;
   return <Tag>{describeDeletion(asset.deleteReason)}</Tag>;
 }
 
-function categoryOf({ category }: LitAsset): ReactNode {
+function categoryOf({ category }: AssetWithStatus): ReactNode {
   return <Muted>{category}</Muted>;
 }
 
-function lastSeenOf({ lastScannedAt }: LitAsset): ReactNode {
+function lastSeenOf({ lastScannedAt }: AssetWithStatus): ReactNode {
   return <Muted>{lastScannedAt ? <TimeAgo instant={lastScannedAt} /> : 'Never'}</Muted>;
 }
 
-function costOf({ costCents }: LitAsset): ReactNode {
+function costOf({ costCents }: AssetWithStatus): ReactNode {
   return costCents !== undefined && <Money cents={costCents} />;
 }

@@ -1,4 +1,4 @@
-import type { LitAsset } from '@tracking/domain/schemas/asset';
+import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
 import { countOf } from '@tracking/domain/text';
 import type { ReactNode } from 'react';
 import { formatCalendarDate } from '../../../common/calendar-date.ts';
@@ -12,7 +12,7 @@ const NONE = <Muted>None</Muted>;
 const UNKNOWN = <Muted>Unknown</Muted>;
 
 /** A figure that the member may not see is absent from the asset, and so from here. */
-export function AssetDetails({ asset }: { asset: LitAsset }): ReactNode {
+export function AssetDetails({ asset }: { asset: AssetWithStatus }): ReactNode {
   const { purchaseDate, usefulLifeYears: life, costCents, salvageCents, useTaxPaid } = asset;
 
   return (

@@ -1,5 +1,5 @@
 import { Checkbox, SimpleGrid, TextInput } from '@mantine/core';
-import type { LitAsset } from '@tracking/domain/schemas/asset';
+import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { assetFormRules } from '../../../common/asset-form.ts';
@@ -15,7 +15,7 @@ import { RestoreAssetDialog } from './restore-asset-dialog.tsx';
 
 interface AssetFormDialogProps {
   /** Null for a new asset. */
-  asset: LitAsset | null;
+  asset: AssetWithStatus | null;
   prefilled?: { code?: string; locationId?: string | null };
   /** The scan of the unknown tag that a new asset is made from. */
   unknownScanId?: string;
@@ -42,9 +42,9 @@ export function AssetFormDialog({
   const { errors, isSubmitting } = form.formState;
   const location = useController({ control: form.control, name: 'locationId' });
   const hasCode = asset !== null || Boolean(prefilled?.code);
-  const [assetToRestore, setAssetToRestore] = useState<LitAsset | null>(null);
+  const [assetToRestore, setAssetToRestore] = useState<AssetWithStatus | null>(null);
 
-  async function finish({ name, code }: LitAsset): Promise<void> {
+  async function finish({ name, code }: AssetWithStatus): Promise<void> {
     await announceSaved(`${asset ? 'Saved' : 'Added'} ${name} ${code}`);
     onClose();
   }

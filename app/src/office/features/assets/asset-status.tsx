@@ -1,7 +1,7 @@
 import { Anchor } from '@mantine/core';
 import { describeDeletion } from '@tracking/domain/delete-reasons';
 import { formatDistance, isGoodFix } from '@tracking/domain/distance';
-import type { AssetEvidence, LitAsset } from '@tracking/domain/schemas/asset';
+import type { AssetEvidence, AssetWithStatus } from '@tracking/domain/schemas/asset';
 import type { Whereabouts } from '@tracking/domain/schemas/scan';
 import type { Instant } from '@tracking/domain/time';
 import { lastScanOf, offSiteSpotOf } from '@tracking/domain/whereabouts';
@@ -22,7 +22,7 @@ import { DisposalFacts } from './disposal-facts.tsx';
 import { explainLight } from './explain-light.ts';
 
 /** Where the records put an asset, beside what the scans say of it. */
-export function AssetStatus({ asset }: { asset: LitAsset }): ReactNode {
+export function AssetStatus({ asset }: { asset: AssetWithStatus }): ReactNode {
   const { company } = useIdentity();
   const { data: evidence } = useApiQuery<AssetEvidence>(`/assets/${asset.id}/evidence`);
   const { deleteReason, disposedOn, lastScannedAt, notFoundAt, working, workingSetAt } = asset;
@@ -88,7 +88,7 @@ function Report({ at, witness }: ReportProps): ReactNode {
   );
 }
 
-function LastSeenPlace({ asset }: { asset: LitAsset }): ReactNode {
+function LastSeenPlace({ asset }: { asset: AssetWithStatus }): ReactNode {
   const { data: whereabouts } = useApiQuery<Whereabouts>(`/assets/${asset.id}/last-seen`);
   // A move or a new tag counts as 0 m, however far off it was recorded.
   const distanceM = whereabouts?.offSiteM ?? asset.distanceM;
@@ -107,7 +107,7 @@ function LastSeenPlace({ asset }: { asset: LitAsset }): ReactNode {
   );
 }
 
-function describeDistance({ lastLat, lastAccuracyM, distanceM }: LitAsset): string {
+function describeDistance({ lastLat, lastAccuracyM, distanceM }: AssetWithStatus): string {
   if (lastLat === null) return 'With no position';
   if (distanceM === null) return 'Its location has no pin to measure from';
   const distance = `${formatDistance(distanceM)} from where it is assigned`;

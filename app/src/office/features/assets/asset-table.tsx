@@ -1,5 +1,5 @@
 import { Button } from '@mantine/core';
-import type { LitAsset, StatusCounts } from '@tracking/domain/schemas/asset';
+import type { AssetWithStatus, StatusCounts } from '@tracking/domain/schemas/asset';
 import Package from 'lucide-react/icons/package';
 import type { ReactNode } from 'react';
 import { hrefOf, useAddress } from '../../store/use-address.ts';
@@ -19,7 +19,7 @@ interface AssetTableProps {
 /** The assets that one account or location holds. */
 export function AssetTable({ filter }: AssetTableProps): ReactNode {
   const { sort } = useAddress(assetViewSchema).view;
-  const list = usePagedList<LitAsset>('/assets', { ...filter, sort });
+  const list = usePagedList<AssetWithStatus>('/assets', { ...filter, sort });
   const counts = useApiQuery<StatusCounts>('/assets/counts', { params: filter });
 
   const empty = (

@@ -1,7 +1,7 @@
 import { Button } from '@mantine/core';
 import { bookValueOn, isDepreciable } from '@tracking/domain/depreciation';
 import { can } from '@tracking/domain/permissions';
-import type { LitAsset } from '@tracking/domain/schemas/asset';
+import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
 import { useState, type ReactNode } from 'react';
 import { useIdentity } from '../../store/use-identity.ts';
 import { useToday } from '../../store/use-today.ts';
@@ -11,13 +11,13 @@ import { Detail } from './detail.tsx';
 import { describeLackingFigures } from './lacking-figures.ts';
 
 /** A live asset's book value today, or what it takes to work one out. */
-export function BookValue({ asset }: { asset: LitAsset }): ReactNode {
+export function BookValue({ asset }: { asset: AssetWithStatus }): ReactNode {
   const today = useToday();
   if (!isDepreciable(asset)) return <UnknownBookValue asset={asset} />;
   return <Money cents={bookValueOn(asset, today)} />;
 }
 
-function UnknownBookValue({ asset }: { asset: LitAsset }): ReactNode {
+function UnknownBookValue({ asset }: { asset: AssetWithStatus }): ReactNode {
   const { member } = useIdentity();
   const [isEditing, setIsEditing] = useState(false);
 

@@ -1,6 +1,6 @@
 import { Text } from '@mantine/core';
 import { DELETE_REASONS } from '@tracking/domain/delete-reasons';
-import type { LitAsset } from '@tracking/domain/schemas/asset';
+import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
 import type { ReactNode } from 'react';
 import { formatCalendarDate } from '../../../common/calendar-date.ts';
 import { quoted } from '../../../common/clash-words.ts';
@@ -17,7 +17,7 @@ import { Dialog } from '../../ui/dialog.tsx';
 import { DisposalFields } from './disposal-fields.tsx';
 
 interface CorrectDisposalDialogProps {
-  asset: LitAsset;
+  asset: AssetWithStatus;
   onClose: () => void;
 }
 
@@ -25,7 +25,7 @@ export function CorrectDisposalDialog({ asset, onClose }: CorrectDisposalDialogP
   const { api } = useSignedIn();
   const announceSaved = useAnnounceSaved();
   const today = useToday();
-  const rules: FormRules<DisposalValues, LitAsset> = {
+  const rules: FormRules<DisposalValues, AssetWithStatus> = {
     endpoint: { path: '/assets', editSuffix: '/disposal' },
     schema: disposalSchema(asset.purchaseDate, today),
     valuesOf: (saved) => disposalValues(saved, today),

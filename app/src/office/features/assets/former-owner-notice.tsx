@@ -1,7 +1,7 @@
 import { Button } from '@mantine/core';
 import { useDebouncedValue } from '@mantine/hooks';
 import { describeFormerOwner } from '@tracking/domain/former-codes';
-import type { FormerOwner, LitAsset } from '@tracking/domain/schemas/asset';
+import type { FormerOwner, AssetWithStatus } from '@tracking/domain/schemas/asset';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import type { AssetControl } from '../../../common/asset-form.ts';
@@ -14,7 +14,7 @@ const TYPING_PAUSE_MS = 250;
 
 interface FormerOwnerNoticeProps {
   control: AssetControl;
-  onRestore: (asset: LitAsset) => void;
+  onRestore: (asset: AssetWithStatus) => void;
 }
 
 /** Says which asset a new asset's code was on, so that one machine is not entered twice. */

@@ -1,6 +1,6 @@
 import { Checkbox, SimpleGrid, Text, TextInput, Title } from '@mantine/core';
 import { can } from '@tracking/domain/permissions';
-import type { LitAsset } from '@tracking/domain/schemas/asset';
+import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
 import type { CalendarDate } from '@tracking/domain/time';
 import type { ReactNode } from 'react';
 import type { AssetValues } from '../../../common/asset-form.ts';
@@ -8,7 +8,7 @@ import type { RecordForm } from '../../../common/use-record-form.ts';
 import { useIdentity } from '../../store/use-identity.ts';
 
 interface PurchaseFieldsProps {
-  form: RecordForm<AssetValues, LitAsset>['form'];
+  form: RecordForm<AssetValues, AssetWithStatus>['form'];
   today: CalendarDate;
 }
 

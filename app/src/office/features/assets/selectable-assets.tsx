@@ -1,5 +1,5 @@
 import { can } from '@tracking/domain/permissions';
-import type { LitAsset } from '@tracking/domain/schemas/asset';
+import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
 import type { ReactNode } from 'react';
 import { useIdentity } from '../../store/use-identity.ts';
 import type { PagedList } from '../../store/use-paged-list.ts';
@@ -10,7 +10,7 @@ import { assetTableFor } from './asset-columns.tsx';
 import { SelectionBar } from './selection-bar.tsx';
 
 interface SelectableAssetsProps {
-  list: PagedList<LitAsset>;
+  list: PagedList<AssetWithStatus>;
   total: number | undefined;
   empty: ReactNode;
 }
@@ -18,7 +18,7 @@ interface SelectableAssetsProps {
 /** A table of assets, in which whoever may move assets can select some and do so. */
 export function SelectableAssets(table: SelectableAssetsProps): ReactNode {
   const { member } = useIdentity();
-  const selection = useSelection<LitAsset>();
+  const selection = useSelection<AssetWithStatus>();
   const page = table.list.query.data?.items ?? [];
   const areDeleted = page.some((asset) => asset.deletedAt !== null);
   const layout = assetTableFor(member, { areDeleted });

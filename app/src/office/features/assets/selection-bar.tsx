@@ -1,6 +1,6 @@
 import { Button, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
-import { type LitAsset } from '@tracking/domain/schemas/asset';
+import { type AssetWithStatus } from '@tracking/domain/schemas/asset';
 import { MAX_ASSETS_PER_MOVE } from '@tracking/domain/schemas/move';
 import type { ReactNode } from 'react';
 import type { Selection } from '../../store/use-selection.ts';
@@ -8,7 +8,7 @@ import { PrintLabelsButton } from '../labels/print-labels-button.tsx';
 import { MoveAssetsDialog } from './move-assets-dialog.tsx';
 import classes from './selection-bar.module.css';
 
-export function SelectionBar({ selection }: { selection: Selection<LitAsset> }): ReactNode {
+export function SelectionBar({ selection }: { selection: Selection<AssetWithStatus> }): ReactNode {
   const [isMoving, moveDialog] = useDisclosure();
   const count = selection.rows.length;
   const isTooMany = count > MAX_ASSETS_PER_MOVE;

@@ -1,7 +1,7 @@
 import { Checkbox, Text } from '@mantine/core';
 import { useMutation } from '@tanstack/react-query';
 import { shortCode } from '@tracking/domain/code';
-import type { LitAsset } from '@tracking/domain/schemas/asset';
+import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
 import type { NearbyPlace } from '@tracking/domain/schemas/attention';
 import { useState, type ReactNode } from 'react';
 import { failureOf } from '../../../common/api-failure.ts';
@@ -27,12 +27,12 @@ export function AttachTagDialog({ code, place, onClose }: AttachTagDialogProps):
   const [assetId, setAssetId] = useState<string | null>(null);
   const [onlyAtPlace, setOnlyAtPlace] = useState(true);
   const [wasSubmitted, setSubmitted] = useState(false);
-  const chosen = useApiQuery<LitAsset>(`/assets/${assetId}`, { enabled: assetId !== null });
+  const chosen = useApiQuery<AssetWithStatus>(`/assets/${assetId}`, { enabled: assetId !== null });
   const { mutate, isPending, error, data: clash } = useMutation({ mutationFn: attach });
   const failure = error ?? chosen.error;
 
   /** Gives what to say if someone else has changed the code first. */
-  async function attach(seen: LitAsset): Promise<string | undefined> {
+  async function attach(seen: AssetWithStatus): Promise<string | undefined> {
     const result = await attachTag(api, { seen, changes: { code } });
     if (result.outcome === 'clash') {
       await chosen.refetch();
@@ -65,7 +65,7 @@ export function AttachTagDialog({ code, place, onClose }: AttachTagDialogProps):
           onChange={({ target }) => setOnlyAtPlace(target.checked)}
         />
       )}
-      <RecordSelect<LitAsset>
+      <RecordSelect<AssetWithStatus>
         label="Asset"
         value={assetId}
         error={wasSubmitted && assetId === null ? 'Choose an asset.' : undefined}

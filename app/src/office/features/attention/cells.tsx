@@ -1,6 +1,6 @@
 import { Group, Text } from '@mantine/core';
 import { formatDistance } from '@tracking/domain/distance';
-import type { LitAsset } from '@tracking/domain/schemas/asset';
+import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
 import type { Sighting, Tally } from '@tracking/domain/schemas/attention';
 import type { ReactNode } from 'react';
 import { codeOf } from '../../ui/asset-cells.tsx';
@@ -14,19 +14,19 @@ import { TimeAgo } from '../../ui/time-ago.tsx';
 import { SeenElsewhere } from '../history/seen-elsewhere.tsx';
 
 /** What every group of assets starts with. */
-export const ASSET_COLUMNS: Column<LitAsset>[] = [
+export const ASSET_COLUMNS: Column<AssetWithStatus>[] = [
   { header: 'Asset', cell: (asset) => <AssetCell asset={asset} /> },
   { header: 'Assigned to', cell: (asset) => <PlaceLinks place={asset} /> },
 ];
 
-export const VALUE_COLUMN: Column<LitAsset> = {
+export const VALUE_COLUMN: Column<AssetWithStatus> = {
   header: 'Value',
   width: 96,
   isFigure: true,
   cell: (asset) => <Money cents={asset.costCents ?? null} />,
 };
 
-function AssetCell({ asset }: { asset: LitAsset }): ReactNode {
+function AssetCell({ asset }: { asset: AssetWithStatus }): ReactNode {
   return (
     <>
       <Text inherit fw={500}>

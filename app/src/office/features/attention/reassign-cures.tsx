@@ -1,6 +1,6 @@
 import { Button } from '@mantine/core';
 import { formatDistance } from '@tracking/domain/distance';
-import type { LitAsset } from '@tracking/domain/schemas/asset';
+import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
 import type { NearbyPlace, SightedAsset } from '@tracking/domain/schemas/attention';
 import { isReassignedSinceLastScan } from '@tracking/domain/tracking';
 import type { AxiosInstance } from 'axios';
@@ -30,7 +30,7 @@ export function ReassignCures({
   asset,
   places,
 }: {
-  asset: LitAsset;
+  asset: AssetWithStatus;
   places: NearbyPlace[];
 }): ReactNode {
   const [showsAll, setShowsAll] = useState(false);
@@ -59,7 +59,7 @@ export function ReassignCures({
   );
 }
 
-function ReassignTo({ asset, place }: { asset: LitAsset; place: NearbyPlace }): ReactNode {
+function ReassignTo({ asset, place }: { asset: AssetWithStatus; place: NearbyPlace }): ReactNode {
   async function reassign(api: AxiosInstance): Promise<string> {
     await api.put(`/assets/${asset.id}`, { version: asset.version, locationId: place.locationId });
     return `Reassigned ${asset.name} ${asset.code} to ${placeName(place)}`;

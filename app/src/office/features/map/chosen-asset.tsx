@@ -1,6 +1,6 @@
 import { Anchor, Text } from '@mantine/core';
 import { pointOf } from '@tracking/domain/distance';
-import type { LitAsset } from '@tracking/domain/schemas/asset';
+import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
 import type { Pin } from '@tracking/domain/schemas/map';
 import type { Whereabouts } from '@tracking/domain/schemas/scan';
 import { lastScanOf, offSiteSpotOf } from '@tracking/domain/whereabouts';
@@ -28,7 +28,7 @@ interface ChosenAssetProps {
 
 /** Shown where it was last seen, or else at the pin of its location. */
 export function ChosenAsset({ id, pins, needsFrame, onClose }: ChosenAssetProps): ReactNode {
-  const { data: asset, error } = useApiQuery<LitAsset>(`/assets/${id}`);
+  const { data: asset, error } = useApiQuery<AssetWithStatus>(`/assets/${id}`);
   if (!asset) return <NotLoaded thing="asset" error={error} onClose={onClose} />;
 
   const title = `${asset.name} ${asset.code}`;
@@ -76,7 +76,7 @@ export function ChosenAsset({ id, pins, needsFrame, onClose }: ChosenAssetProps)
   );
 }
 
-function OffSitePlace({ asset }: { asset: LitAsset }): ReactNode {
+function OffSitePlace({ asset }: { asset: AssetWithStatus }): ReactNode {
   const { data: whereabouts } = useApiQuery<Whereabouts>(`/assets/${asset.id}/last-seen`);
   if (!whereabouts) return null;
 

@@ -1,7 +1,7 @@
 import { Box, Kbd, TextInput } from '@mantine/core';
 import { useHotkeys } from '@mantine/hooks';
 import { useMutation } from '@tanstack/react-query';
-import type { LitAsset } from '@tracking/domain/schemas/asset';
+import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
 import type { Page } from '@tracking/domain/schemas/page';
 import ScanBarcode from 'lucide-react/icons/scan-barcode';
 import { useRef, useState, type ReactNode, type SyntheticEvent } from 'react';
@@ -26,7 +26,7 @@ export function FindBox(): ReactNode {
   // Of several calls in a row, a mutation reports on the last only, so the last scan wins.
   const lookUp = useMutation({
     mutationFn: async (code: string) => {
-      const reply = await api.get<Page<LitAsset>>('/assets', { params: { code } });
+      const reply = await api.get<Page<AssetWithStatus>>('/assets', { params: { code } });
       return reply.data.items[0];
     },
   });

@@ -1,4 +1,4 @@
-import type { LitAsset } from '@tracking/domain/schemas/asset';
+import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
 import { dateIn } from '@tracking/domain/time';
 import { useEffect, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -75,7 +75,7 @@ export function AssetForm({ opened, prefilled, lastLocation, scanId }: AssetForm
     return isSent;
   }
 
-  async function finish(asset: LitAsset): Promise<void> {
+  async function finish(asset: AssetWithStatus): Promise<void> {
     try {
       if (opened === null) await rememberForNext(session, asset);
       if (scan) await giveTagTo(session, scan.rawCode, asset.id);

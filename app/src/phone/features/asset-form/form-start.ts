@@ -1,4 +1,4 @@
-import type { LitAsset } from '@tracking/domain/schemas/asset';
+import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
 import type { NamedLocation } from '@tracking/domain/schemas/location';
 import type { AssetValues } from '../../../common/asset-form.ts';
 import { findAssetById } from '../../store/cache/browse-assets.ts';
@@ -11,7 +11,7 @@ export type AssetFormParams = Partial<Record<'id' | 'scanId' | 'locationId', str
 
 /** What the asset form starts from. */
 export interface Start {
-  opened: LitAsset | null;
+  opened: AssetWithStatus | null;
   prefilled: Partial<AssetValues>;
   lastLocation: NamedLocation | null;
 }
@@ -38,7 +38,7 @@ export async function readStart(session: Session, params: AssetFormParams): Prom
   };
 }
 
-export async function rememberForNext({ device }: Session, asset: LitAsset): Promise<void> {
+export async function rememberForNext({ device }: Session, asset: AssetWithStatus): Promise<void> {
   const { locationId, category } = asset;
   await device.cacheDb.write([valueStatement('lastTagged', { locationId, category })]);
 }

@@ -1,4 +1,4 @@
-import type { LitAsset } from '@tracking/domain/schemas/asset';
+import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
 import type { Status } from '@tracking/domain/schemas/tracking';
 import { useRef, useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
@@ -25,7 +25,7 @@ interface AssetListProps {
 
 /** The assets of the company, an account or a location, with a search and a filter by light. */
 export function AssetList({ scope, children }: AssetListProps): ReactNode {
-  const list = useRef<FlatList<LitAsset>>(null);
+  const list = useRef<FlatList<AssetWithStatus>>(null);
   const [searchTop, setSearchTop] = useState(0);
   const [text, setText] = useState('');
   const [status, setStatus] = useState<Status | null>(null);
@@ -84,7 +84,7 @@ export function AssetList({ scope, children }: AssetListProps): ReactNode {
 }
 
 /** A row does not repeat the account or location that the whole list is of. */
-function placeWithin(scope: AssetScope, asset: LitAsset): string | null | undefined {
+function placeWithin(scope: AssetScope, asset: AssetWithStatus): string | null | undefined {
   if (scope.of === 'location') return null;
   return scope.of === 'account' ? asset.locationName : undefined;
 }

@@ -1,4 +1,4 @@
-import type { LitAsset } from '@tracking/domain/schemas/asset';
+import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ListRow } from '../../ui/list-row.tsx';
@@ -6,7 +6,7 @@ import { placeName } from '../../ui/place-name.ts';
 import { AssetBadges } from './asset-badges.tsx';
 
 interface AssetRowProps {
-  asset: LitAsset;
+  asset: AssetWithStatus;
   /** Where it is assigned, for a list whose heading already says some or all of that. */
   place?: string | null;
 }

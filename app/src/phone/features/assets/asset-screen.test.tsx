@@ -20,7 +20,7 @@ async function startDeleting(person: Person, reason: string): Promise<Phone> {
   return phone;
 }
 
-test('acceptance check 4: an asset last scanned 45 days ago is yellow', async () => {
+test('an asset last scanned 45 days ago is yellow', async () => {
   const { scanner, asset } = await companyWithOneAsset();
   await scanner.scan(asset, { scannedAt: daysAgo(45) });
 
@@ -30,7 +30,7 @@ test('acceptance check 4: an asset last scanned 45 days ago is yellow', async ()
   expect(screen.getByLabelText(/^Last seen: 45 days ago/)).toBeVisible();
 });
 
-test('acceptance check 5: a scanner has no Edit or Delete, and the server refuses an edit', async () => {
+test('a scanner has no Edit or Delete, and the server refuses an edit', async () => {
   const { scanner, asset } = await companyWithOneAsset();
 
   await openBrewerAs(scanner);

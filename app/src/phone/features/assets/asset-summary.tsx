@@ -1,5 +1,5 @@
 import { formatMoney } from '@tracking/domain/money';
-import type { LitAsset } from '@tracking/domain/schemas/asset';
+import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
 import { countOf } from '@tracking/domain/text';
 import type { Instant } from '@tracking/domain/time';
 import { useRouter } from 'expo-router';
@@ -20,7 +20,7 @@ import { LastSeenElsewhere } from './last-seen.tsx';
 const UNKNOWN = 'Not known';
 
 /** All that the phone's own copy says of an asset, so all of it shows offline. */
-export function AssetSummary({ asset }: { asset: LitAsset }): ReactNode {
+export function AssetSummary({ asset }: { asset: AssetWithStatus }): ReactNode {
   const router = useRouter();
   return (
     <>
@@ -63,7 +63,7 @@ function When({ name, instant }: { name: string; instant: Instant | null }): Rea
   );
 }
 
-function Details({ asset }: { asset: LitAsset }): ReactNode {
+function Details({ asset }: { asset: AssetWithStatus }): ReactNode {
   const maySeeCost = useCan('seeCost');
   const currency = useSessionState(({ company }) => company.currency);
   const { purchaseDate, usefulLifeYears: life, costCents = null, salvageCents = 0 } = asset;

@@ -18,7 +18,7 @@ export async function readOwnEntries(session: Session, asset: Asset): Promise<Hi
 }
 
 /** Where the server will file a scan. Null when the asset has been reassigned since. */
-function filedLocationId({ scan }: QueuedScan, asset: Asset): string | null {
+function attributedLocationId({ scan }: QueuedScan, asset: Asset): string | null {
   if (scan.kind === 'move' || scan.kind === 'missing') return scan.locationId;
   return scan.scannedAt >= (asset.assignedAt ?? '') ? asset.locationId : null;
 }
@@ -29,15 +29,15 @@ async function readOwnEntry(
   asset: Asset,
 ): Promise<HistoryEntry> {
   const { scan, stage } = queued;
-  const locationId = filedLocationId(queued, asset);
+  const locationId = attributedLocationId(queued, asset);
   const { visitedLocationId } = locationsNamedBy(scan);
-  const filed = { ...scan, id: scan.clientId, locationId, visitedLocationId };
+  const attributed = { ...scan, id: scan.clientId, locationId, visitedLocationId };
   const location = locationId === null ? null : await getLocation(session, locationId);
   const visited = visitedLocationId === null ? null : await getLocation(session, visitedLocationId);
 
   return {
-    ...filed,
-    ...(await readWhereabouts(session, filed)),
+    ...attributed,
+    ...(await readWhereabouts(session, attributed)),
     memberName: session.owner.memberName,
     locationName: location?.name ?? null,
     accountName: location?.accountName ?? null,

@@ -5,7 +5,7 @@ import { daysAgo, metersNorthOf } from '../../../../../server/testing/values.ts'
 import { unavailable } from '../../../../testing/faults.ts';
 import { newPhone, phoneOf } from '../../../../testing/phone.tsx';
 
-test('acceptance check 1: a new company sees the empty message and zero counts', async () => {
+test('a new company sees the empty message and zero counts', async () => {
   const { scanner } = await emptyCompany();
 
   await phoneOf(scanner);
@@ -58,7 +58,7 @@ test('tapping a count lists the assets with that light', async () => {
   expect(await screen.findByText('BR-001')).toBeVisible();
 });
 
-test('acceptance check 12: an edit in the office shows after a pull to refresh', async () => {
+test('an edit in the office shows after a pull to refresh', async () => {
   const { admin, scanner, asset } = await companyWithOneAsset();
   const phone = await phoneOf(scanner);
   await admin.edit(`/assets/${asset.id}`, { name: 'Twin brewer' });

@@ -1,5 +1,5 @@
 import { isGoodFix } from '@tracking/domain/distance';
-import type { LitAsset } from '@tracking/domain/schemas/asset';
+import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
 import type { NewScan } from '@tracking/domain/schemas/scan';
 import { isReassignedSinceLastScan } from '@tracking/domain/tracking';
 import type { ReactNode } from 'react';
@@ -11,13 +11,13 @@ import { Text } from '../../ui/text.tsx';
 import { useRowSave } from '../scanner/use-row-save.tsx';
 
 /** Whether the scan had a good fix, and its asset is unconfirmed only for want of a pin. */
-export function couldSetPin(asset: LitAsset, scan: NewScan): boolean {
+export function couldSetPin(asset: AssetWithStatus, scan: NewScan): boolean {
   const isCurrent = asset.lastScanId === scan.clientId && !isReassignedSinceLastScan(asset);
   return isCurrent && asset.reason === 'notConfirmed' && isGoodFix(scan.accuracyM);
 }
 
 /** A quick scan beside another location's pin sets none. The member's word does. */
-export function ConfirmSite({ asset, scan }: { asset: LitAsset; scan: NewScan }): ReactNode {
+export function ConfirmSite({ asset, scan }: { asset: AssetWithStatus; scan: NewScan }): ReactNode {
   const session = useSession();
   const { save, isBusy, failure } = useRowSave();
 

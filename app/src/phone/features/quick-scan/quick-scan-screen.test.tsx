@@ -16,7 +16,7 @@ async function quickScanning(surroundings: Partial<Surroundings> = {}) {
   return { admin, phone };
 }
 
-test('acceptance check 6: three quick scans in airplane mode reach the server once each', async () => {
+test('three quick scans in airplane mode reach the server once each', async () => {
   const { admin, phone } = await quickScanning({ isOnline: false });
   await phone.showCode('BR-001');
   await phone.showCode('BR-002');
@@ -29,7 +29,7 @@ test('acceptance check 6: three quick scans in airplane mode reach the server on
   expect(scans.map((scan) => scan.rawCode)).toEqual(['BR-003', 'BR-002', 'BR-001']);
 });
 
-test('acceptance check 7: the same code twice within 5 seconds is one scan', async () => {
+test('the same code twice within 5 seconds is one scan', async () => {
   const { admin, phone } = await quickScanning();
 
   await phone.showCode('BR-001');

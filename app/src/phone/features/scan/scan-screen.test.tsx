@@ -18,7 +18,7 @@ async function scanning({ asset, location, ...surroundings }: Setup = {}) {
   return { ...company, phone };
 }
 
-test('acceptance check 3: confirming 1 km from the location turns the light red', async () => {
+test('confirming 1 km from the location turns the light red', async () => {
   const { admin, asset, phone } = await scanning({ position: metersNorthOf(PIN, 1000) });
   await phone.showCode('BR-001');
   expect(await screen.findByLabelText('Distance: 1.0 km')).toBeVisible();
@@ -301,7 +301,7 @@ describe('position', () => {
 });
 
 describe('permissions', () => {
-  test('acceptance check 11: a denied camera is explained, with a Settings button', async () => {
+  test('a denied camera is explained, with a Settings button', async () => {
     const { phone } = await scanning({ cameraAccess: 'denied' });
     expect(await screen.findByText(/needs the camera to read the barcode/)).toBeVisible();
 

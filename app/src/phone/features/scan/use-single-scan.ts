@@ -1,6 +1,6 @@
 import { codeKey } from '@tracking/domain/code';
 import { can } from '@tracking/domain/permissions';
-import type { LitAsset } from '@tracking/domain/schemas/asset';
+import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
 import type { NamedLocation } from '@tracking/domain/schemas/location';
 import { useFocusEffect, useRouter } from 'expo-router';
 import { useCallback, useRef, useState } from 'react';
@@ -19,7 +19,7 @@ import { useStickerPosition } from './use-sticker-position.ts';
 const LOOK_AWAY_MS = 2000;
 
 export interface Match {
-  asset: LitAsset;
+  asset: AssetWithStatus;
   location: NamedLocation;
 }
 
@@ -86,7 +86,7 @@ export function useSingleScan(position: Position): SingleScan {
     }
   }
 
-  async function showAsset(reading: Reading, asset: LitAsset): Promise<void> {
+  async function showAsset(reading: Reading, asset: AssetWithStatus): Promise<void> {
     unknownCodes.current.delete(codeKey(reading.rawCode));
     const location = await getLocation(session, asset.locationId);
     session.device.announce(`Found ${asset.name}`);

@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 const HAS_SCHEME = /^[a-z]+:\/\//i;
 
-/** Scans are filed by their server's address, so each way of typing one must give the same text. */
+/** Scans are attributed by their server's address, so each way of typing one must give the same text. */
 const serverUrl = z
   .string()
   .trim()

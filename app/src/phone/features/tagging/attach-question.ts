@@ -1,11 +1,15 @@
-import type { LitAsset } from '@tracking/domain/schemas/asset';
+import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
 import { describeAssetValue, type AssetField } from '../../../common/asset-form.ts';
 import { fieldNoun } from '../../../common/clash-words.ts';
 import type { Question } from '../../device/device.ts';
 import { placeName } from '../../ui/place-name.ts';
 
 /** Names all that attaching changes, given the asset before and after, and the fields to be saved. */
-export function attachQuestion(before: LitAsset, after: LitAsset, fields: AssetField[]): Question {
+export function attachQuestion(
+  before: AssetWithStatus,
+  after: AssetWithStatus,
+  fields: AssetField[],
+): Question {
   const site = placeName(after.accountName, after.locationName);
   const isMoved = after.locationId !== before.locationId;
   const otherFields = fields.filter((field) => field !== 'code' && field !== 'locationId');
@@ -22,7 +26,11 @@ export function attachQuestion(before: LitAsset, after: LitAsset, fields: AssetF
   };
 }
 
-function describeChange(before: LitAsset, after: LitAsset, field: AssetField): string {
+function describeChange(
+  before: AssetWithStatus,
+  after: AssetWithStatus,
+  field: AssetField,
+): string {
   const oldValue = describeAssetValue(before, field);
   const newValue = describeAssetValue(after, field) ?? 'none';
   if (oldValue === null) return `Its ${fieldNoun(field)} is set to ${newValue}.`;

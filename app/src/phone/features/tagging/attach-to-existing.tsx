@@ -1,4 +1,4 @@
-import type { LitAsset } from '@tracking/domain/schemas/asset';
+import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
 import Tag from 'lucide-react-native/icons/tag';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -18,8 +18,8 @@ export function AttachToExisting(props: AttachProps): ReactNode {
   const locationId = useWatch({ control: props.form.control, name: 'locationId' });
 
   /** The site's own come first: a machine that lost its sticker is most likely one of them. */
-  async function search(session: Session, text: string, limit: number): Promise<LitAsset[]> {
-    const listIn = (scope: AssetScope): Promise<LitAsset[]> =>
+  async function search(session: Session, text: string, limit: number): Promise<AssetWithStatus[]> {
+    const listIn = (scope: AssetScope): Promise<AssetWithStatus[]> =>
       listMatchingAssets(session, { scope, text, status: null }, limit);
     const here = await listIn({ of: 'location', id: locationId });
     const anywhere = await listIn({ of: 'company' });
@@ -27,7 +27,7 @@ export function AttachToExisting(props: AttachProps): ReactNode {
     return [...here, ...elsewhere].slice(0, limit);
   }
 
-  async function pick(asset: LitAsset): Promise<void> {
+  async function pick(asset: AssetWithStatus): Promise<void> {
     if (await attachTo(asset)) setIsPicking(false);
   }
 

@@ -1,4 +1,4 @@
-import type { LitAsset } from '@tracking/domain/schemas/asset';
+import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
 import { searchText } from '@tracking/domain/search';
 import type { AssetField, AssetValues } from '../../../common/asset-form.ts';
 
@@ -9,7 +9,7 @@ import type { AssetField, AssetValues } from '../../../common/asset-form.ts';
 export function enteredValues(
   values: AssetValues,
   suggested: Partial<AssetValues>,
-  asset: LitAsset,
+  asset: AssetWithStatus,
 ): Partial<AssetValues> {
   function isEntered(field: AssetField): boolean {
     const value = values[field];

@@ -22,7 +22,7 @@ async function nameAndSave(phone: Phone, name: string) {
   await phone.saveForm();
 }
 
-test('acceptance check 2: an unknown code opens the form with it, and saves as a green asset', async () => {
+test('an unknown code opens the form with it, and saves as a green asset', async () => {
   const { admin } = await companyWithOneAsset();
   const phone = await scanningNewTag(await admin.addEditor());
   expect(screen.getByLabelText('Code')).toHaveDisplayValue('NEW-01');

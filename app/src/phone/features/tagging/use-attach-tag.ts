@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import type { LitAsset } from '@tracking/domain/schemas/asset';
+import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
 import type { NewScan } from '@tracking/domain/schemas/scan';
 import { useState } from 'react';
 import { failureOf } from '../../../common/api-failure.ts';
@@ -18,8 +18,8 @@ import { SCAN_NOT_SENT, sendScanIfCorrected } from './send-corrected-scan.ts';
 
 export interface AttachProps {
   /** The new asset's form, which holds the tag's code. */
-  form: RecordForm<AssetValues, LitAsset>['form'];
-  rules: FormRules<AssetValues, LitAsset>;
+  form: RecordForm<AssetValues, AssetWithStatus>['form'];
+  rules: FormRules<AssetValues, AssetWithStatus>;
   /** The scan of the tag, unless its code was typed into the form. */
   scan: NewScan | undefined;
   onAttached: () => void;
@@ -27,14 +27,14 @@ export interface AttachProps {
 
 interface AttachTag {
   /** Asks, then starts the save. False when the user backs out. */
-  attachTo: (asset: LitAsset) => Promise<boolean>;
+  attachTo: (asset: AssetWithStatus) => Promise<boolean>;
   isAttaching: boolean;
   problem: string | null;
 }
 
 interface Change {
-  seen: LitAsset;
-  changes: Partial<LitAsset>;
+  seen: AssetWithStatus;
+  changes: Partial<AssetWithStatus>;
 }
 
 /** Gives the form's code, and all else entered there, to an asset that exists. */
@@ -46,7 +46,7 @@ export function useAttachTag({ form, rules, scan, onAttached }: AttachProps): At
     onError: (error) => setProblem(failureOf(error).message),
   });
 
-  async function attachTo(asset: LitAsset): Promise<boolean> {
+  async function attachTo(asset: AssetWithStatus): Promise<boolean> {
     const changes = checkEntries(asset);
     if (changes === null) return true;
 
@@ -58,7 +58,7 @@ export function useAttachTag({ form, rules, scan, onAttached }: AttachProps): At
   }
 
   /** What the form's entries change in the asset. Null, with the problem shown, if one is invalid. */
-  function checkEntries(asset: LitAsset): Partial<LitAsset> | null {
+  function checkEntries(asset: AssetWithStatus): Partial<AssetWithStatus> | null {
     const entered = enteredValues(form.getValues(), form.formState.defaultValues ?? {}, asset);
     const checked = rules.schema.safeParse({ ...rules.valuesOf(asset), ...entered });
     if (!checked.success) {
@@ -96,9 +96,9 @@ export function useAttachTag({ form, rules, scan, onAttached }: AttachProps): At
 
 async function withChanges(
   session: Session,
-  asset: LitAsset,
-  changes: Partial<LitAsset>,
-): Promise<LitAsset> {
+  asset: AssetWithStatus,
+  changes: Partial<AssetWithStatus>,
+): Promise<AssetWithStatus> {
   const { name, accountName } = await getLocation(session, changes.locationId ?? asset.locationId);
   return { ...asset, ...changes, locationName: name, accountName };
 }

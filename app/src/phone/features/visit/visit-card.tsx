@@ -1,4 +1,4 @@
-import type { LitAsset } from '@tracking/domain/schemas/asset';
+import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { formatTimeAgo } from '../../../common/format-time.ts';
@@ -56,7 +56,7 @@ function LoadedCard({
   visit,
   row: { scanId },
   onClose,
-}: VisitCardProps & { asset: LitAsset }): ReactNode {
+}: VisitCardProps & { asset: AssetWithStatus }): ReactNode {
   const session = useSession();
   const canMove = useCan('moveAssets');
   const queued = useOutcomes(scanId === null ? [] : [scanId]).data?.[0];

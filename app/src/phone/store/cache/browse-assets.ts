@@ -1,9 +1,9 @@
-import type { LitAsset, StatusCounts } from '@tracking/domain/schemas/asset';
+import type { AssetWithStatus, StatusCounts } from '@tracking/domain/schemas/asset';
 import type { Status } from '@tracking/domain/schemas/tracking';
 import { searchText } from '@tracking/domain/search';
 import type { SqlValue } from '../../device/sql.ts';
 import type { Session } from '../session.ts';
-import { countLights, limitParams, PASSES, selectLitAssets } from './read-assets.ts';
+import { countLights, limitParams, PASSES, selectAssetsWithStatus } from './read-assets.ts';
 
 /** Whose assets a list holds. An account with a null id is company storage. */
 export type AssetScope =
@@ -24,8 +24,8 @@ const MATCHES: Record<AssetScope['of'], string> = {
     and location_id = ?5`,
 };
 
-export async function findAssetById(session: Session, id: string): Promise<LitAsset | null> {
-  const [asset] = await selectLitAssets(session, 'where assets.id = ?', [id]);
+export async function findAssetById(session: Session, id: string): Promise<AssetWithStatus | null> {
+  const [asset] = await selectAssetsWithStatus(session, 'where assets.id = ?', [id]);
   return asset ?? null;
 }
 
@@ -34,10 +34,10 @@ export async function listMatchingAssets(
   session: Session,
   search: AssetSearch & { status: Status | null },
   limit: number,
-): Promise<LitAsset[]> {
+): Promise<AssetWithStatus[]> {
   const hasLight = search.status === null ? 'true' : PASSES[search.status];
   const params = [...searchParams(session, search), limit];
-  return selectLitAssets(
+  return selectAssetsWithStatus(
     session,
     `where assets.rowid in (
        select rowid from ${MATCHES[search.scope.of]} and (${hasLight})

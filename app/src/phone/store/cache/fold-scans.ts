@@ -4,7 +4,12 @@ import type { Asset } from '@tracking/domain/schemas/asset';
 import type { Location } from '@tracking/domain/schemas/location';
 import type { PinChange } from '@tracking/domain/schemas/pin';
 import type { NewScan } from '@tracking/domain/schemas/scan';
-import { applyScan, locationsNamedBy, measure, type FiledScan } from '@tracking/domain/tracking';
+import {
+  applyScan,
+  locationsNamedBy,
+  measure,
+  type AttributedScan,
+} from '@tracking/domain/tracking';
 import { assetMatcher } from './match-scans.ts';
 
 interface Records {
@@ -26,13 +31,13 @@ export function foldScans({ assets, locations }: Records, scans: NewScan[]): Rec
     const original = assetOf(scan);
     if (original === null) continue;
     const asset = scanned.get(original.id) ?? original;
-    const filed = fileScan(scan, asset, places);
-    scanned.set(asset.id, applyScan(asset, filed));
+    const attributed = attributeScan(scan, asset, places);
+    scanned.set(asset.id, applyScan(asset, attributed));
 
-    const place = places.get(filed.locationId);
-    const pin = place && pinFrom(filed, asset, place, places);
+    const place = places.get(attributed.locationId);
+    const pin = place && pinFrom(attributed, asset, place, places);
     if (pin) {
-      const withPin = { ...place, ...pin, lastPinChange: pinChangeBy(filed, asset) };
+      const withPin = { ...place, ...pin, lastPinChange: pinChangeBy(attributed, asset) };
       places.set(place.id, withPin);
       pinned.push(withPin);
     }
@@ -45,17 +50,26 @@ export function foldScans({ assets, locations }: Records, scans: NewScan[]): Rec
   return { assets: measured, locations: pinned };
 }
 
-function fileScan(scan: NewScan, asset: Asset, places: Map<string, Location>): NewScan & FiledScan {
+function attributeScan(
+  scan: NewScan,
+  asset: Asset,
+  places: Map<string, Location>,
+): NewScan & AttributedScan {
   const { movedToLocationId, visitedLocationId } = locationsNamedBy(scan);
-  const filed = { ...scan, id: scan.clientId, locationId: asset.locationId, visitedLocationId };
-  if (scan.kind !== 'move') return filed;
+  const attributed = {
+    ...scan,
+    id: scan.clientId,
+    locationId: asset.locationId,
+    visitedLocationId,
+  };
+  if (scan.kind !== 'move') return attributed;
 
   const target = places.get(movedToLocationId ?? '');
-  return target ? { ...filed, locationId: target.id } : { ...filed, kind: 'confirm' };
+  return target ? { ...attributed, locationId: target.id } : { ...attributed, kind: 'confirm' };
 }
 
 function pinFrom(
-  scan: NewScan & FiledScan,
+  scan: NewScan & AttributedScan,
   asset: Asset,
   place: Location,
   places: Map<string, Location>,
@@ -76,7 +90,7 @@ function pinFrom(
 }
 
 /** The member's name is added by the server. */
-function pinChangeBy(scan: FiledScan, asset: Asset): PinChange {
+function pinChangeBy(scan: AttributedScan, asset: Asset): PinChange {
   return {
     source: 'scan',
     changedAt: scan.scannedAt,

@@ -2,7 +2,7 @@ import { codeKey } from '@tracking/domain/code';
 import { GOOD_FIX_M } from '@tracking/domain/distance';
 import { lightLimits, lightOf, type LightLimits } from '@tracking/domain/light';
 import { fullPlaceName } from '@tracking/domain/place-name';
-import type { Asset, LitAsset, StatusCounts } from '@tracking/domain/schemas/asset';
+import type { Asset, AssetWithStatus, StatusCounts } from '@tracking/domain/schemas/asset';
 import type { NewScan } from '@tracking/domain/schemas/scan';
 import type { Status } from '@tracking/domain/schemas/tracking';
 import { DAY_MS } from '@tracking/domain/time';
@@ -60,11 +60,11 @@ export async function listByUrgency(
   session: Session,
   filter: LightFilter,
   limit: number,
-): Promise<LitAsset[]> {
+): Promise<AssetWithStatus[]> {
   const { scanIntervalDays } = session.state.getState().company;
 
   // The inner query reads only the narrow index. Whole records are read for its winners alone.
-  return selectLitAssets(
+  return selectAssetsWithStatus(
     session,
     `where assets.rowid in (
        select rowid from assets indexed by assets_by_light
@@ -75,13 +75,19 @@ export async function listByUrgency(
   );
 }
 
-export async function findAssetByCode(session: Session, code: string): Promise<LitAsset | null> {
-  const [asset] = await selectLitAssets(session, 'where code_key = ?', [codeKey(code)]);
+export async function findAssetByCode(
+  session: Session,
+  code: string,
+): Promise<AssetWithStatus | null> {
+  const [asset] = await selectAssetsWithStatus(session, 'where code_key = ?', [codeKey(code)]);
   return asset ?? null;
 }
 
-export async function listScannedAssets(session: Session, scans: NewScan[]): Promise<LitAsset[]> {
-  return selectLitAssets(session, `where ${SCANNED_ASSETS}`, scannedAssetsParams(scans));
+export async function listScannedAssets(
+  session: Session,
+  scans: NewScan[],
+): Promise<AssetWithStatus[]> {
+  return selectAssetsWithStatus(session, `where ${SCANNED_ASSETS}`, scannedAssetsParams(scans));
 }
 
 export function currentLimits({ state, device }: Session): LightLimits {
@@ -93,17 +99,17 @@ export function limitParams(session: Session): SqlValue[] {
   return [radiusMeters, Date.parse(overdueBefore), Date.parse(longOverdueBefore)];
 }
 
-interface AssetRow extends Pick<LitAsset, 'locationName' | 'accountId' | 'accountName'> {
+interface AssetRow extends Pick<AssetWithStatus, 'locationName' | 'accountId' | 'accountName'> {
   record: string;
   visitedName: string | null;
   visitedAccountName: string | null;
 }
 
-export async function selectLitAssets(
+export async function selectAssetsWithStatus(
   session: Session,
   clauses: string,
   params: SqlValue[],
-): Promise<LitAsset[]> {
+): Promise<AssetWithStatus[]> {
   const rows = await session.device.cacheDb.read<AssetRow>(
     `select assets.record, locations.name as locationName,
             accounts.id as accountId, accounts.name as accountName,

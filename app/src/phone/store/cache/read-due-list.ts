@@ -1,5 +1,5 @@
 import type { Point } from '@tracking/domain/distance';
-import type { LitAsset, StatusCounts } from '@tracking/domain/schemas/asset';
+import type { AssetWithStatus, StatusCounts } from '@tracking/domain/schemas/asset';
 import type { Location, NamedLocation } from '@tracking/domain/schemas/location';
 import type { Session } from '../session.ts';
 import {
@@ -7,7 +7,7 @@ import {
   LIGHT_COUNTS,
   limitParams,
   PASSES,
-  selectLitAssets,
+  selectAssetsWithStatus,
   URGENCY,
   type LightFilter,
 } from './read-assets.ts';
@@ -39,9 +39,9 @@ export async function listOnRoute(
   session: Session,
   { filter, route }: { filter: LightFilter; route: string },
   limit: number,
-): Promise<LitAsset[]> {
+): Promise<AssetWithStatus[]> {
   const { scanIntervalDays } = session.state.getState().company;
-  return selectLitAssets(
+  return selectAssetsWithStatus(
     session,
     `where assets.rowid in (
        select rowid from assets indexed by assets_by_location

@@ -1,6 +1,6 @@
 import { describeDeletion } from '@tracking/domain/delete-reasons';
 import { FIELD_LABELS } from '@tracking/domain/import/fields';
-import type { AssetQuery, LitAsset } from '@tracking/domain/schemas/asset';
+import type { AssetQuery, AssetWithStatus } from '@tracking/domain/schemas/asset';
 import type { IdleAsset, IdleQuery } from '@tracking/domain/schemas/kpis';
 import { listAssetIds } from '../../assets/list-assets.ts';
 import { readAssets } from '../../assets/read-assets.ts';
@@ -10,7 +10,7 @@ import { rowsAtOnce, rowsByIds } from '../rows.ts';
 import type { ExportContext, Table } from '../table.ts';
 import { CODE_AND_NAME, LIGHT, PLACE } from './shared-columns.ts';
 
-const ASSET: Column<LitAsset>[] = [
+const ASSET: Column<AssetWithStatus>[] = [
   ...CODE_AND_NAME,
   text(FIELD_LABELS.category, (asset) => asset.category),
   text(FIELD_LABELS.serial, (asset) => asset.serial),
@@ -24,7 +24,7 @@ const ASSET: Column<LitAsset>[] = [
   time('Last seen', (asset) => asset.lastScannedAt),
 ];
 
-const DELETION: Column<LitAsset>[] = [
+const DELETION: Column<AssetWithStatus>[] = [
   time('Deleted', (asset) => asset.deletedAt),
   text('Reason', ({ deleteReason }) => deleteReason && describeDeletion(deleteReason)),
   date('Disposal date', (asset) => asset.disposedOn),
@@ -44,7 +44,7 @@ const IDLE_ASSET: Column<IdleAsset>[] = [
 export async function assetTable(
   { db, member, limits }: ExportContext,
   query: AssetQuery,
-): Promise<Table<LitAsset>> {
+): Promise<Table<AssetWithStatus>> {
   const allIds = await listAssetIds(db, member.companyId, limits, query);
   return {
     columns: [...ASSET, ...(query.deleted ? DELETION : LIGHT)],

@@ -1,6 +1,6 @@
 import { describeDeletion } from '@tracking/domain/delete-reasons';
 import { FIELD_LABELS } from '@tracking/domain/import/fields';
-import type { LitAsset } from '@tracking/domain/schemas/asset';
+import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
 import type {
   MissingAsset,
   NonWorkingAsset,
@@ -26,7 +26,7 @@ import { rowsAtOnce, rowsByIds, type Rows } from '../rows.ts';
 import type { Table } from '../table.ts';
 import { CODE_AND_NAME, LIGHT, PLACE, wholeMeters } from './shared-columns.ts';
 
-const ASSET: Column<LitAsset>[] = [
+const ASSET: Column<AssetWithStatus>[] = [
   ...CODE_AND_NAME,
   ...LIGHT,
   ...PLACE,
@@ -110,10 +110,10 @@ export async function unknownTagTable(inbox: Inbox): Promise<Table<UnknownTag>> 
   return { columns: UNKNOWN_TAG, rows: await rowsAtOnce((page) => listUnknownTags(inbox, page)) };
 }
 
-async function rowsOfGroup<Row extends LitAsset>(
+async function rowsOfGroup<Row extends AssetWithStatus>(
   inbox: Inbox,
   group: RankedGroup,
-  addEvidence: (inbox: Inbox, assets: LitAsset[]) => Promise<Row[]>,
+  addEvidence: (inbox: Inbox, assets: AssetWithStatus[]) => Promise<Row[]>,
 ): Promise<Rows<Row>> {
   return rowsByIds(await idsOfGroup(inbox, group), async (ids) => {
     const assets = await readAssets(inbox.db, inbox.member, inbox.limits, ids);

@@ -1,6 +1,6 @@
 import { FIELD_LABELS } from '@tracking/domain/import/fields';
 import { describeLight } from '@tracking/domain/light';
-import type { LitAsset } from '@tracking/domain/schemas/asset';
+import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
 import { STATUS_NAMES } from '@tracking/domain/status-names';
 import { number, text, type Column } from '../columns.ts';
 
@@ -25,7 +25,7 @@ export const NAME_AND_ADDRESS: Column<{
   text(FIELD_LABELS.address, (location) => location.address),
 ];
 
-export const LIGHT: Column<LitAsset>[] = [
+export const LIGHT: Column<AssetWithStatus>[] = [
   text('Light', (asset) => STATUS_NAMES[asset.status]),
   text('Reason', describeLight),
 ];

@@ -1,9 +1,9 @@
-import type { LitAsset } from '@tracking/domain/schemas/asset';
+import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
 import { describe, expect, test } from 'vitest';
 import { companyWithOneAsset, emptyCompany } from '../../../../testing/companies.ts';
 import { importList, previewList, rowsOf } from '../../../../testing/imports.ts';
 
-test('acceptance check 10: a duplicate code is flagged, and the other rows commit', async () => {
+test('a duplicate code is flagged, and the other rows commit', async () => {
   const { admin } = await emptyCompany();
   const list = ['Code,Name', 'BR-001,Brewer', 'GR-001,Grinder', ' br-001 ,Urn', 'IM-001,Ice maker'];
 
@@ -15,7 +15,7 @@ test('acceptance check 10: a duplicate code is flagged, and the other rows commi
     rejectedRows: 1,
     errors: [{ row: 4, field: 'code', message: 'Duplicate of row 2.' }],
   });
-  const assets = await admin.list<LitAsset>('/assets');
+  const assets = await admin.list<AssetWithStatus>('/assets');
   expect(assets.map((asset) => asset.name)).toEqual(['Brewer', 'Grinder', 'Ice maker']);
 });
 

@@ -1,4 +1,4 @@
-import type { LitAsset } from '@tracking/domain/schemas/asset';
+import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
 import type { Import, ImportChoices } from '@tracking/domain/schemas/import';
 import { expect, test } from 'vitest';
 import { companyWithOneAsset, emptyCompany } from '../../../../testing/companies.ts';
@@ -12,7 +12,7 @@ function urnsAt(...places: string[]) {
 }
 
 async function placesOfUrns(admin: Person) {
-  const urns = await admin.listAllPages<LitAsset>('/assets?q=urn&limit=200');
+  const urns = await admin.listAllPages<AssetWithStatus>('/assets?q=urn&limit=200');
   return urns.map((urn) => `${urn.accountName ?? ''},${urn.locationName}`);
 }
 

@@ -1,4 +1,4 @@
-import type { LitAsset } from '@tracking/domain/schemas/asset';
+import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
 import { expect, test } from 'vitest';
 import { companyWithOneAsset, emptyCompany } from '../../../../testing/companies.ts';
 import { importList } from '../../../../testing/imports.ts';
@@ -9,8 +9,8 @@ const UPDATE = { updateExisting: true };
 
 async function importBrewer(admin: Person) {
   await importList(admin, 'assets', ['Code,Name', 'BR-001,Brewer']);
-  const [brewer] = await admin.list<LitAsset>('/assets');
-  return brewer as LitAsset;
+  const [brewer] = await admin.list<AssetWithStatus>('/assets');
+  return brewer as AssetWithStatus;
 }
 
 test.each([
@@ -95,7 +95,7 @@ test('imported assets take the unknown scans of their codes', async () => {
 
   await importList(admin, 'assets', ['Code,Name,Account', ...urns]);
 
-  const imported = await admin.list<LitAsset>('/assets?q=urn');
+  const imported = await admin.list<AssetWithStatus>('/assets?q=urn');
   expect(imported.map((urn) => urn.status)).toEqual(['green', 'red', 'yellow']);
 });
 

@@ -5,10 +5,15 @@ import type { DB } from '../../db/tables.ts';
 import type { Write } from '../../db/write.ts';
 import { putOffExcess } from './backlog.ts';
 import { markStrays } from './mark-strays.ts';
-import { filingOf, loadPlacements, type Filing, type UnfiledScan } from './placements.ts';
+import {
+  attributeToLocation,
+  loadPlacements,
+  type Attribution,
+  type ScanOfAsset,
+} from './placements.ts';
 
-/** Files these assets' scans from `since` on where they now belong, the newest first. */
-export async function refileScansSince(
+/** Attributes these assets' scans from `since` on to where they now belong, the newest first. */
+export async function reattributeScansSince(
   write: Write,
   assetIds: string[],
   since: Instant,
@@ -20,29 +25,29 @@ export async function refileScansSince(
     .where('assetId', '=', anyOf(assetIds))
     .where('scannedAt', '>=', since)
     .orderBy('scannedAt', 'desc');
-  await refileScans(write, await putOffExcess(write, 'refileScans', ids));
+  await reattributeScans(write, await putOffExcess(write, 'refileScans', ids));
 }
 
-export async function refileScans(write: Write, ids: string[]): Promise<void> {
+export async function reattributeScans(write: Write, ids: string[]): Promise<void> {
   if (ids.length === 0) return;
-  const stored = await selectUnfiledScans(write)
+  const stored = await selectScansOfAssets(write)
     .select('scans.locationId as oldLocationId')
     .where('scans.id', '=', anyOf(ids))
     .execute();
   const assetIds = [...new Set(stored.map((scan) => scan.assetId))];
   const placements = await loadPlacements(write, assetIds);
 
-  const newFilings = stored.flatMap((scan) => {
-    const filing = filingOf(placements, scan);
-    return filing.locationId === scan.oldLocationId ? [] : { id: scan.id, ...filing };
+  const changed = stored.flatMap((scan) => {
+    const attribution = attributeToLocation(placements, scan);
+    return attribution.locationId === scan.oldLocationId ? [] : { id: scan.id, ...attribution };
   });
-  await saveFilings(write, newFilings);
-  const refiledIds = newFilings.map(({ id }) => id);
-  await markStrays(write, refiledIds);
+  await saveAttributions(write, changed);
+  const reattributedIds = changed.map(({ id }) => id);
+  await markStrays(write, reattributedIds);
 }
 
 /** For scans that have an asset. */
-export function selectUnfiledScans(write: Write): SelectQueryBuilder<DB, 'scans', UnfiledScan> {
+export function selectScansOfAssets(write: Write): SelectQueryBuilder<DB, 'scans', ScanOfAsset> {
   return write.db
     .selectFrom('scans')
     .select(['scans.id', 'assetId', 'kind', 'scannedAt', 'lat', 'lng', 'accuracyM'])
@@ -51,7 +56,10 @@ export function selectUnfiledScans(write: Write): SelectQueryBuilder<DB, 'scans'
     .$narrowType<{ assetId: string }>();
 }
 
-async function saveFilings(write: Write, scans: (Filing & { id: string })[]): Promise<void> {
+async function saveAttributions(
+  write: Write,
+  scans: (Attribution & { id: string })[],
+): Promise<void> {
   if (scans.length === 0) return;
   await sql`
     update scans
