@@ -52,6 +52,14 @@ export async function markStrays(write: Write, scanIds: string[]): Promise<void>
   await saveMarks(write, marks);
 }
 
+/**
+ * Call this for locations that were added with a pin, or whose pin, `isVehicle` or `active`
+ * changed. The scans around them are checked again in the background.
+ */
+export async function queueStrayUpdate(write: Write, locationIds: string[]): Promise<void> {
+  await sql`select queue_strays_around(${write.companyId}, ${locationIds})`.execute(write.db);
+}
+
 /** A trigger asks for this when the pins of these locations, or the company's radius, change. */
 export async function markStraysAround(write: Write, locationIds: string[]): Promise<void> {
   const { radiusMeters } = await getCompany(write.db, write.companyId);
