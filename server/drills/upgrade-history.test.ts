@@ -4,7 +4,7 @@ import { DAY_MS } from '@tracking/domain/time';
 import { sql } from 'kysely';
 import { afterAll, expect, test } from 'vitest';
 import type { Database } from '../src/db/database.ts';
-import { backlogCleared } from '../testing/backlog-cleared.ts';
+import { deferredWorkDone } from '../testing/deferred-work-done.ts';
 import { callApi } from '../testing/call-api.ts';
 import { FORMAT_1_SAVED_AT, loadFormat1Database } from '../testing/format-1/load-database.ts';
 import { Person } from '../testing/person.ts';
@@ -12,8 +12,7 @@ import { startServer } from '../testing/start-server.ts';
 import { PASSWORD } from '../testing/values.ts';
 
 /** Adds what the first release stored for a move backdated to the day of the asset's last scan. */
-async function loadWithBackdatedPickup(db: Database): Promise<void> {
-  await loadFormat1Database(db);
+async function addBackdatedPickup(db: Database): Promise<void> {
   await sql`
     with moved as (
       update assets set location_id = locations.id, distance_m = 72000,
@@ -31,8 +30,21 @@ async function loadWithBackdatedPickup(db: Database): Promise<void> {
   `.execute(db);
 }
 
+/** Adds an asset that the first release had yet to measure against a new pin. */
+async function addUnfinishedBacklog(db: Database): Promise<void> {
+  await sql`
+    with stale as (update assets set distance_m = 123456 where code = 'NEXT-DOOR' returning *)
+    insert into backlog (company_id, task, record_ids)
+    select company_id, 'remeasureAssets', array[id] from stale
+  `.execute(db);
+}
+
 const server = await startServer({
-  prepare: loadWithBackdatedPickup,
+  async prepare(db) {
+    await loadFormat1Database(db);
+    await addBackdatedPickup(db);
+    await addUnfinishedBacklog(db);
+  },
   daysAhead: (Date.parse(FORMAT_1_SAVED_AT) - Date.now()) / DAY_MS,
 });
 process.env.TEST_SERVER_URL = server.url;
@@ -40,10 +52,16 @@ afterAll(() => server.stop());
 
 const login = { email: 'admin@example.com', password: PASSWORD };
 const admin = new Person((await callApi<Session>('POST', '/auth/login', { body: login })).body);
-await backlogCleared(server.db, admin.company.id);
+await deferredWorkDone(server.db, admin.company.id);
 
 test('a machine that a backdated pickup turned red is yellow after the upgrade', async () => {
   expect(await admin.list('/assets?code=IN-PLACE')).toMatchObject([{ reason: 'notConfirmed' }]);
+});
+
+test('work that the first release left in its backlog is done after the upgrade', async () => {
+  const assets = await admin.list<{ distanceM: number }>('/assets?code=NEXT-DOOR');
+
+  expect(assets[0]?.distanceM).toBeLessThan(123456);
 });
 
 test("a stray from before the upgrade is in the account's scans", async () => {

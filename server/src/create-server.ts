@@ -8,7 +8,7 @@ import { KEEP_ALIVE, type Database } from './db/database.ts';
 import { startDigestJob } from './features/digest/digest-job.ts';
 import { createImportJobs } from './features/imports/import-jobs.ts';
 import { mailRestoreNotices } from './features/restores/mail-restore-notices.ts';
-import { keepClearingBacklog } from './features/tracking/clear-backlog.ts';
+import { startTrackingJobs } from './features/tracking/run-deferred-work.ts';
 import { arrivalTimeouts, LIMITS, type Limits } from './http/limits.ts';
 import { refuseConnection } from './http/refuse-connection.ts';
 import { replyWithError } from './http/reply-with-error.ts';
@@ -59,24 +59,20 @@ export function createServer(parts: Parts): FastifyInstance {
     monitorIntervalSeconds: 10,
   });
   const mailQueue = mailer && createMailQueue(jobs, mailer, config.sessionSecret, server.log);
-  const services = { db, clock, config, mailQueue };
+  const services = { db, clock, config, mailQueue, jobs };
   const importJobs = createImportJobs(jobs, services, server.log);
-  const closing = new AbortController();
-  let clearingBacklog: Promise<void> | undefined;
   jobs.on('error', (error) => server.log.error({ err: error }, 'Job queue failed'));
   server.addHook('onReady', async () => {
     await jobs.start();
     await mailQueue?.start();
     await mailRestoreNotices(services);
+    await startTrackingJobs(jobs, services, server.log);
     await importJobs.start();
     await startDigestJob(jobs, services, server.log);
-    clearingBacklog = keepClearingBacklog(services, server.log, closing.signal);
   });
   server.addHook('onClose', async () => {
     importJobs.pause();
-    closing.abort();
     await jobs.stop();
-    await clearingBacklog;
   });
 
   server.addHook('onRequest', async (_request, reply) => logWhenEnded(reply, limits.slowMs));

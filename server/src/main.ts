@@ -4,7 +4,7 @@ import { createSmtpMailer } from './adapters/smtp-mailer.ts';
 import { systemClock } from './adapters/system-clock.ts';
 import { createServer } from './create-server.ts';
 import { openDatabase } from './db/database.ts';
-import { keepEndingStuckWriters } from './db/end-stuck-writers.ts';
+import { watchForHungWriters } from './db/hung-writers.ts';
 import { migrate } from './db/migrate.ts';
 import { prepareBackupFolder } from './features/backups/backup-folder.ts';
 import { runDailyBackups } from './features/backups/daily-backups.ts';
@@ -32,7 +32,7 @@ await runCommand(async () => {
   await listen(server, config);
 
   const stopping = new AbortController();
-  keepEndingStuckWriters(db, stopping.signal);
+  watchForHungWriters(db, stopping.signal);
   const dumper = createPgDumper(config.databaseUrl, stopping.signal);
   const secondSite = createRsyncSite(config.backup, stopping.signal);
   const backups = runDailyBackups(

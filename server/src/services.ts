@@ -1,4 +1,5 @@
 import type { Instant } from '@tracking/domain/time';
+import type { PgBoss } from 'pg-boss';
 import type { Database } from './db/database.ts';
 import type { MailQueue } from './jobs/mail-queue.ts';
 import type { Config } from './startup/config.ts';
@@ -24,4 +25,6 @@ export interface Services {
   config: Config;
   /** Null when no mail server is set. */
   mailQueue: MailQueue | null;
+  /** Left out by the operator's commands, which queue no background work. */
+  jobs?: PgBoss;
 }

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { Database } from '../src/db/database.ts';
 import { getCompany } from '../src/features/settings/read-company.ts';
-import { backlogCleared } from './backlog-cleared.ts';
+import { deferredWorkDone } from './deferred-work-done.ts';
 import { callApi, type Method, type Reply } from './call-api.ts';
 import { ROUTES } from './route-table.ts';
 import type { Fixture } from './routes/fixture.ts';
@@ -52,7 +52,7 @@ function formOf(body: unknown): unknown {
 
 /** Every row that the database holds for a company, but for its counter, which any write bumps. */
 export async function storedRowsOf(db: Database, companyId: string): Promise<unknown> {
-  await backlogCleared(db, companyId);
+  await deferredWorkDone(db, companyId);
   const rowsByTable: Record<string, unknown[]> = { companies: [await getCompany(db, companyId)] };
   for (const { name, columns } of await db.introspection.getTables()) {
     const isCompanyData = columns.some((column) => column.name === 'company_id');

@@ -14,4 +14,11 @@ export async function eraseCompany(db: Database, id: string): Promise<void> {
   );
   // Foreign keys are checked when a statement ends, so within one the order does not matter.
   await sql`with ${sql.join(deletions)} delete from companies where id = ${id}`.execute(db);
+  await eraseJobs(db, id);
+}
+
+/** They would fail without their company. */
+async function eraseJobs(db: Database, companyId: string): Promise<void> {
+  const { rows } = await sql`select where to_regclass('pgboss.job') is not null`.execute(db);
+  if (rows.length > 0) await sql`delete from pgboss.job where group_id = ${companyId}`.execute(db);
 }

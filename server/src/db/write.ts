@@ -1,9 +1,9 @@
 import type { Instant } from '@tracking/domain/time';
 import { sql, type RawBuilder, type Transaction } from 'kysely';
 import pLimit, { type LimitFunction } from 'p-limit';
+import type { PgBoss } from 'pg-boss';
 import type { Services } from '../services.ts';
-import { endIfAbandoned } from './end-if-abandoned.ts';
-import { refreshStatisticsIfDue } from './statistics.ts';
+import { setIdleTimeout } from './hung-writers.ts';
 import type { DB } from './tables.ts';
 
 /** Who writes: a member, or the operator, who has no member id. */
@@ -19,6 +19,7 @@ export interface Write {
   /** Goes into `changeSeq` of every account, location and asset that this write changes. */
   seq: number;
   now: Instant;
+  jobs?: PgBoss;
 }
 
 export const nextVersion: RawBuilder<number> = sql`version + 1`;
@@ -35,7 +36,7 @@ const lines = new Map<string, LimitFunction>();
  * nothing. It also makes all other writers wait: keep `work` under half a second.
  */
 export async function writeCompany<Result>(
-  { db, clock }: Pick<Services, 'db' | 'clock'>,
+  { db, clock, jobs }: Pick<Services, 'db' | 'clock' | 'jobs'>,
   author: Author,
   work: (write: Write) => Promise<Result>,
 ): Promise<Result> {
@@ -45,8 +46,7 @@ export async function writeCompany<Result>(
   return line(() =>
     db.transaction().execute(async (transaction) => {
       const write = await beginWrite(transaction, clock, author);
-      refreshStatisticsIfDue(db, write.seq);
-      return work(write);
+      return work({ ...write, jobs });
     }),
   );
 }
@@ -61,7 +61,7 @@ export async function beginWrite(
     .updateTable('companyCounters')
     .set((eb) => ({ changeSeq: eb('changeSeq', '+', 1) }))
     .where('companyId', '=', companyId)
-    .returning(['changeSeq', endIfAbandoned.as('timeout')])
+    .returning(['changeSeq', setIdleTimeout.as('timeout')])
     .executeTakeFirstOrThrow();
   return { db, companyId, memberId, seq: counter.changeSeq, now: clock.now() };
 }

@@ -1,23 +1,9 @@
 import { sql, type Kysely } from 'kysely';
 
-/** Adds strays and the day of a backdated move. The backlog then corrects what is stored already. */
+/** Adds strays and the day of a backdated move. Migration 016 has the stored scans corrected. */
 export async function up(db: Kysely<unknown>): Promise<void> {
-  await addBacklogTasks(db);
   await addDaysOfMoves(db);
   await addStrays(db);
-  await followChangesOfPins(db);
-}
-
-/** The type is made anew, because a value added to it could not be used in this transaction. */
-async function addBacklogTasks(db: Kysely<unknown>): Promise<void> {
-  await sql`
-    alter table backlog alter column task type text;
-    drop type backlog_task;
-    create type backlog_task as enum (
-      'remeasureAssets', 'refileScans', 'retrackBackdatedMoves', 'markStrays', 'markStraysAround'
-    );
-    alter table backlog alter column task type backlog_task using task::backlog_task;
-  `.execute(db);
 }
 
 async function addDaysOfMoves(db: Kysely<unknown>): Promise<void> {
@@ -39,21 +25,13 @@ async function addDaysOfMoves(db: Kysely<unknown>): Promise<void> {
     where companies.id = company_id and scan_id is null
       and (placed_at at time zone time_zone)::date
         > ((placed_at - interval '1 millisecond') at time zone time_zone)::date;
-
-    insert into backlog (company_id, task, record_ids)
-    select company_id, 'retrackBackdatedMoves', ids[start : start + 49]
-    from (
-      select company_id, array_agg(distinct asset_id) as ids
-      from placements where day_start is not null
-      group by company_id
-    ) as moved, generate_series(1, cardinality(ids), 50) as start;
   `.execute(db);
 }
 
 async function addStrays(db: Kysely<unknown>): Promise<void> {
   await sql`
     alter table scans
-      -- Where the scan was made, if that is not where it is filed. They only serve the indexes.
+      -- Where the scan was made, if not at its asset's location. Stored for the indexes below.
       add column stray_location_id uuid,
       add column stray_account_id uuid,
       -- Its position is not at its own location, so a new pin nearby can make it a stray.
@@ -68,55 +46,5 @@ async function addStrays(db: Kysely<unknown>): Promise<void> {
     create index scans_possible_strays on scans (company_id, lat) where may_be_stray;
     create index scans_on_visits_elsewhere on scans (company_id, visited_location_id)
       where visited_location_id <> location_id;
-  `.execute(db);
-}
-
-/** Forms, scans and imports all change pins. With triggers, none of them can forget the strays. */
-async function followChangesOfPins(db: Kysely<unknown>): Promise<void> {
-  await sql`
-    create function queue_strays_around(company uuid, location_ids uuid[]) returns void
-    language sql as $$
-      insert into backlog (company_id, task, record_ids)
-      select company, 'markStraysAround', location_ids[start : start + 49]
-      from generate_series(1, cardinality(location_ids), 50) as start
-      where exists (select from scans where company_id = company)
-    $$;
-
-    create function note_new_pins() returns trigger language plpgsql as $$
-    begin
-      perform queue_strays_around(company_id, array_agg(id))
-      from new_rows where lat is not null
-      group by company_id;
-      return null;
-    end $$;
-    create trigger note_new_pins after insert on locations
-      referencing new table as new_rows
-      for each statement execute function note_new_pins();
-
-    create function note_changed_pins() returns trigger language plpgsql as $$
-    begin
-      perform queue_strays_around(company_id, array_agg(id))
-      from (
-        select company_id, id, lat, lng, is_vehicle, active from new_rows
-        except
-        select company_id, id, lat, lng, is_vehicle, active from old_rows
-      ) as changed
-      group by company_id;
-      return null;
-    end $$;
-    create trigger note_changed_pins after update on locations
-      referencing old table as old_rows new table as new_rows
-      for each statement execute function note_changed_pins();
-
-    create function note_changed_radius() returns trigger language plpgsql as $$
-    begin
-      perform queue_strays_around(new.id, array(select id from locations where company_id = new.id));
-      return null;
-    end $$;
-    create trigger note_changed_radius after update on companies
-      for each row when (old.radius_meters <> new.radius_meters)
-      execute function note_changed_radius();
-
-    select queue_strays_around(company_id, array_agg(id)) from locations group by company_id;
   `.execute(db);
 }

@@ -2,7 +2,7 @@ import { addMinutes, type Instant } from '@tracking/domain/time';
 import { sql } from 'kysely';
 import pLimit from 'p-limit';
 import type { Database } from '../../db/database.ts';
-import { endIfAbandoned } from '../../db/end-if-abandoned.ts';
+import { setIdleTimeout } from '../../db/hung-writers.ts';
 import { errors } from '../../errors.ts';
 import { networkOf } from '../../http/network-of.ts';
 import type { Services } from '../../services.ts';
@@ -51,7 +51,7 @@ export async function throttleGuess(
 async function settleGuess(services: Services, guess: Guess, isRight: boolean): Promise<void> {
   await services.db.transaction().execute(async (db) => {
     const lock = sql`pg_advisory_xact_lock(hashtextextended(${guess.network}, 0))`;
-    await sql`select ${lock}, ${endIfAbandoned}`.execute(db);
+    await sql`select ${lock}, ${setIdleTimeout}`.execute(db);
     const now = services.clock.now();
     await refuseIfOutOfTries(db, guess, now);
 

@@ -5,6 +5,7 @@ import { sql, type RawBuilder } from 'kysely';
 import { nameOf } from '../../db/names.ts';
 import type { PinSource } from '../../db/tables.ts';
 import type { Write } from '../../db/write.ts';
+import { queueStrayUpdate } from '../tracking/mark-strays.ts';
 
 interface NewPinChange {
   locationId: string;
@@ -27,6 +28,8 @@ export async function addPinChanges(write: Write, changes: NewPinChange[]): Prom
     earlierLng: earlierPin?.lng,
   }));
   await write.db.insertInto('pinChanges').values(rows).execute();
+  const locationIds = changes.map((change) => change.locationId);
+  await queueStrayUpdate(write, locationIds);
 }
 
 export async function readLastPinChangeTime(

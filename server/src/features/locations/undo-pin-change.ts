@@ -1,6 +1,7 @@
 import { logEdit } from '../../db/change-log.ts';
 import { nextVersion, type Write } from '../../db/write.ts';
 import { errors } from '../../errors.ts';
+import { queueStrayUpdate } from '../tracking/mark-strays.ts';
 import { remeasureAssetsAt } from '../tracking/remeasure.ts';
 
 /** Brings back the pin that was last moved or removed, and with it the record of its source. */
@@ -40,4 +41,5 @@ export async function undoPinChange(write: Write, id: string, version: number): 
     .execute();
   await logEdit(write, 'location', before, pin);
   await remeasureAssetsAt(write, id);
+  await queueStrayUpdate(write, [id]);
 }

@@ -19,7 +19,7 @@ export async function listMembers(
         .onRef('invites.memberId', '=', 'members.id'),
     )
     .select(MEMBER_COLUMNS)
-    // A trigger on the scans table keeps `lastScannedAt`.
+    // `recordScans` keeps `lastScannedAt` up to date.
     .select(['lastScannedAt', 'invites.expiresAt as inviteExpiresAt'])
     .where('members.companyId', '=', companyId);
   if (active !== undefined) members = members.where('active', '=', active);

@@ -1,3 +1,5 @@
+import { TRACKING_QUEUE } from '../tracking/defer-work.ts';
+
 /**
  * What makes a restored database safe to serve. It is plain SQL because it runs in the dump's own
  * transaction. That is before any migration, so it must fit every version that made dumps.
@@ -11,9 +13,13 @@ export const AFTER_RESTORE_SQL = `
   delete from password_resets;
   delete from invites;
 
-  -- Its mail and jobs may have run since. At its start the server makes the queues again, and
-  -- takes up each import that was running.
-  drop schema if exists pgboss cascade;
+  -- The dump's mail may have been sent since, and the server resumes running imports when it starts.
+  -- Only the tracking jobs stay, because the restored records still need them.
+  do $$ begin
+    if to_regclass('pgboss.job') is not null then
+      delete from pgboss.job where name <> '${TRACKING_QUEUE}';
+    end if;
+  end $$;
 
   -- This week's digest may have been mailed since, too.
   insert into last_digests (company_id, week)

@@ -1,24 +1,31 @@
 import type { NewScan } from '@tracking/domain/schemas/scan';
-import { earliest } from '@tracking/domain/time';
+import { earliest, type Instant } from '@tracking/domain/time';
 import type { Write } from '../../db/write.ts';
 import { recordFinds } from '../finds/record-finds.ts';
 import { markStrays } from '../tracking/mark-strays.ts';
 import {
   addPlacements,
-  bringUpToDate,
-  attributeToLocation,
+  applyScansAndPlacement,
+  attributeScans,
   loadPlacements,
   placementsMadeBy,
   type Attribution,
+  type Placements,
 } from '../tracking/placements.ts';
 import { retimeMoves } from '../tracking/retime-moves.ts';
 import { retrackAssets } from '../tracking/retrack-assets.ts';
 import { setMissingPins } from '../tracking/set-missing-pins.ts';
-import { saveTracking } from '../tracking/tracked-assets.ts';
+import { saveTracking, type TrackedAsset } from '../tracking/tracked-assets.ts';
 import { insertScans } from './insert-scans.ts';
 import { resolveScans, type ResolvedScan } from './resolve-scans.ts';
 
 type AssetScan = ResolvedScan & { assetId: string };
+
+/** A move that is new, or whose time changed. It affects the asset's scans from `since` on. */
+interface ChangedMove {
+  assetId: string;
+  since: Instant;
+}
 
 /** Stores scans that the company does not have yet, and applies them to their assets. */
 export async function recordScans(
@@ -29,56 +36,85 @@ export async function recordScans(
   const { scans, assets } = await resolveScans(write, newScans);
   const assetScans = scans.filter(hasAsset);
   const unknownTags = scans.filter((scan) => !hasAsset(scan));
-  const moves = assetScans.filter((scan) => scan.kind === 'move');
 
-  // Placements and pins come first, because they decide how each scan is attributed and measured.
+  // Moves and pins come first, because they decide how each scan is attributed and measured.
+  const { placements, changedMoves } = await saveMovesAndPins(write, assetScans);
+  const attributed = attributeScans(placements, assetScans);
+
+  await insertScans(write, [...attributed, ...unknownTags]);
+  await saveMemberLastScan(write, scans);
+  await markStrays(write, idsOfPossibleStrays(attributed, radiusMeters));
+  await applyToAssets(write, assets, attributed, placements);
+  await recordFinds(write, scans, assets);
+  await recomputeMovedAssets(write, changedMoves);
+}
+
+/** Returns the assets' placements as they are afterwards. */
+async function saveMovesAndPins(
+  write: Write,
+  scans: AssetScan[],
+): Promise<{ placements: Placements; changedMoves: ChangedMove[] }> {
+  if (scans.length === 0) return { placements: new Map(), changedMoves: [] };
+  const assetIds = scans.map((scan) => scan.assetId);
+
+  const moves = scans.filter((scan) => scan.kind === 'move');
   await addPlacements(write, placementsMadeBy(moves));
-  const assetIds = assets.map(({ id }) => id);
   let placements = await loadPlacements(write, assetIds);
 
   const since = earliest(scans.map((scan) => scan.scannedAt));
-  const retimed = await retimeMoves(write, placements, since, assetScans);
+  const retimed = await retimeMoves(write, placements, since, scans);
   if (retimed.length > 0) placements = await loadPlacements(write, assetIds);
 
-  const pinCandidates = assetScans.filter((scan) => !scan.namedUnknownLocation);
+  const pinCandidates = scans.filter((scan) => !scan.namedUnknownLocation);
   const hasNewPins = await setMissingPins(write, pinCandidates, placements);
   if (hasNewPins) placements = await loadPlacements(write, assetIds);
 
-  const attributed = assetScans.map((scan) => ({
-    ...scan,
-    ...attributeToLocation(placements, scan),
-  }));
-  await insertScans(write, [...attributed, ...unknownTags]);
-  const doubtful = attributed.filter((scan) => !isPlainlyInPlace(scan, radiusMeters));
-  await markStrays(
-    write,
-    doubtful.map(({ id }) => id),
-  );
-
-  const scansByAsset = Map.groupBy(attributed, (scan) => scan.assetId);
-  const updates = assets.map((before) => ({
-    before,
-    after: bringUpToDate(before, scansByAsset.get(before.id) ?? [], placements),
-  }));
-  await saveTracking(write, updates);
-  await recordFinds(write, scans, assets);
-
-  // A move that arrives late, or whose time has changed, changes where the scans after it belong.
   const changedMoves = [
-    ...moves.map(({ assetId, scannedAt }) => ({ assetId, from: scannedAt })),
-    ...retimed.map(({ assetId, dayStart }) => ({ assetId, from: dayStart })),
+    ...moves.map(({ assetId, scannedAt }) => ({ assetId, since: scannedAt })),
+    ...retimed.map(({ assetId, dayStart }) => ({ assetId, since: dayStart })),
   ];
-  if (changedMoves.length > 0) {
-    const movedAssetIds = changedMoves.map((move) => move.assetId);
-    await retrackAssets(write, movedAssetIds, earliest(changedMoves.map((move) => move.from)));
-  }
+  return { placements, changedMoves };
 }
 
-/** Nearly every scan is, and needs no search for another location. */
-function isPlainlyInPlace(scan: AssetScan & Attribution, radiusMeters: number): boolean {
-  const { distanceM, locationId, visitedLocationId } = scan;
-  if (visitedLocationId !== null && visitedLocationId !== locationId) return false;
-  return distanceM !== null && distanceM <= radiusMeters;
+async function saveMemberLastScan(write: Write, scans: ResolvedScan[]): Promise<void> {
+  const times = scans.map((scan) => scan.scannedAt);
+  const latest = times.toSorted().at(-1);
+  await write.db
+    .updateTable('members')
+    .set((eb) => ({ lastScannedAt: eb.fn('greatest', ['lastScannedAt', eb.val(latest)]) }))
+    .where('companyId', '=', write.companyId)
+    .where('id', '=', write.memberId)
+    .execute();
+}
+
+/** Nearly every scan is at its own location, and needs no search for another. */
+function idsOfPossibleStrays(scans: (AssetScan & Attribution)[], radiusMeters: number): string[] {
+  const possibleStrays = scans.filter(({ distanceM, locationId, visitedLocationId }) => {
+    if (visitedLocationId !== null && visitedLocationId !== locationId) return true;
+    return distanceM === null || distanceM > radiusMeters;
+  });
+  return possibleStrays.map(({ id }) => id);
+}
+
+async function applyToAssets(
+  write: Write,
+  assets: TrackedAsset[],
+  scans: (AssetScan & Attribution)[],
+  placements: Placements,
+): Promise<void> {
+  const scansByAsset = Map.groupBy(scans, (scan) => scan.assetId);
+  const updates = assets.map((before) => ({
+    before,
+    after: applyScansAndPlacement(before, scansByAsset.get(before.id) ?? [], placements),
+  }));
+  await saveTracking(write, updates);
+}
+
+/** A move that arrives late, or whose time changed, reassigns the later scans to its location. */
+async function recomputeMovedAssets(write: Write, moves: ChangedMove[]): Promise<void> {
+  if (moves.length === 0) return;
+  const assetIds = moves.map((move) => move.assetId);
+  await retrackAssets(write, assetIds, earliest(moves.map((move) => move.since)));
 }
 
 function hasAsset(scan: ResolvedScan): scan is AssetScan {

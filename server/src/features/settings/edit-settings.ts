@@ -3,6 +3,7 @@ import { logEdit } from '../../db/change-log.ts';
 import { changesOf } from '../../db/edits.ts';
 import { nextVersion, type Write } from '../../db/write.ts';
 import { errors } from '../../errors.ts';
+import { queueStrayUpdate } from '../tracking/mark-strays.ts';
 import { databaseKnowsTimeZone, UNKNOWN_TIME_ZONE } from './known-time-zone.ts';
 import { getSettings } from './read-company.ts';
 
@@ -23,5 +24,16 @@ export async function editSettings(write: Write, edit: CompanyEdit): Promise<Set
     .where('id', '=', write.companyId)
     .returningAll()
     .executeTakeFirstOrThrow();
+  if (changes.radiusMeters !== undefined) await queueStrayUpdateEverywhere(write);
   return { ...before, ...company };
+}
+
+async function queueStrayUpdateEverywhere(write: Write): Promise<void> {
+  const locations = await write.db
+    .selectFrom('locations')
+    .select('id')
+    .where('companyId', '=', write.companyId)
+    .execute();
+  const locationIds = locations.map(({ id }) => id);
+  await queueStrayUpdate(write, locationIds);
 }

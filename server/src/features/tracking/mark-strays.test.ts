@@ -1,6 +1,7 @@
 import type { Scan } from '@tracking/domain/schemas/scan';
 import { expect, test } from 'vitest';
 import { companyWithOneAsset } from '../../../testing/companies.ts';
+import { deferredWorkDone } from '../../../testing/deferred-work-done.ts';
 import { server } from '../../../testing/server-of-this-file.ts';
 import { daysAgo, FAR_AWAY, metersNorthOf, PIN, scanOf } from '../../../testing/values.ts';
 
@@ -108,18 +109,36 @@ test('a location loses its strays when its pin is corrected to somewhere else', 
   await expect.poll(() => scansAt(kitchen)).toEqual([]);
 });
 
-test('a location loses its strays however its pin is removed', async () => {
+test('a location loses its strays when its pin is removed', async () => {
   const { admin, asset, kitchen, scansAt } = await companyWithDiner();
   const own = await admin.addAsset(kitchen);
   await admin.send([own, asset].map((each) => scanOf(each, { at: kitchen })));
 
-  await server.db
-    .updateTable('locations')
-    .set({ lat: null, lng: null })
-    .where('id', '=', kitchen.id)
-    .execute();
+  await admin.edit(`/locations/${kitchen.id}`, { lat: null, lng: null });
 
   await expect.poll(() => scansAt(kitchen)).toMatchObject([{ assetId: own.id }]);
+});
+
+test('a location gets the earlier strays when a scan sets its first pin', async () => {
+  const { admin, asset, scansAt } = await companyWithDiner();
+  const spot = metersNorthOf(PIN, 9000);
+  const shop = await admin.addLocation({ lat: null, lng: null });
+  await admin.scan(asset, { at: spot });
+
+  await admin.scan(await admin.addAsset(shop), { at: spot });
+
+  await expect.poll(() => scansAt(shop)).toHaveLength(2);
+});
+
+test('a location gets its strays back when a change of its pin is undone', async () => {
+  const { admin, asset, kitchen, scansAt } = await companyWithDiner();
+  await admin.scan(asset, { at: kitchen });
+  await admin.edit(`/locations/${kitchen.id}`, metersNorthOf(kitchen, 5000));
+  await deferredWorkDone(server.db, admin.company.id);
+
+  await admin.call('POST', `/locations/${kitchen.id}/pin/undo`, { version: kitchen.version + 1 });
+
+  await expect.poll(() => scansAt(kitchen)).toHaveLength(1);
 });
 
 test('the scan that set a wrong pin becomes a stray once the pin is corrected', async () => {

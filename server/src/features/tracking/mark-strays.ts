@@ -7,9 +7,9 @@ import { nearestPinFirst } from '../locations/nearest-pins.ts';
 import { withPossibleLocations } from '../scans/locate-scans.ts';
 import { placedAssetSql } from '../scans/placed-asset-sql.ts';
 import { getCompany } from '../settings/read-company.ts';
-import { putOffExcess } from './backlog.ts';
+import { defer, deferTheRest } from './defer-work.ts';
 
-/** SQL only picks the scans that `markStrays` looks at, so it errs toward too many. */
+/** Widens the SQL search by 1%, so that rounding misses no scan. `markStrays` then decides exactly. */
 const MARGIN = 1.01;
 
 interface StrayMark {
@@ -20,8 +20,8 @@ interface StrayMark {
 }
 
 /**
- * Stores at which other location and account each scan was made, if any. That lets an index list
- * a customer's strays in order, which no search by position could do for thousands of locations.
+ * A stray is a scan made at another location than its asset's. This stores that location and its
+ * account on the scan, so that an index can list a customer's strays.
  */
 export async function markStrays(write: Write, scanIds: string[]): Promise<void> {
   if (scanIds.length === 0) return;
@@ -57,10 +57,17 @@ export async function markStrays(write: Write, scanIds: string[]): Promise<void>
  * changed. The scans around them are checked again in the background.
  */
 export async function queueStrayUpdate(write: Write, locationIds: string[]): Promise<void> {
-  await sql`select queue_strays_around(${write.companyId}, ${locationIds})`.execute(write.db);
+  if (locationIds.length === 0) return;
+  const anyScan = await write.db
+    .selectFrom('scans')
+    .select('id')
+    .where('companyId', '=', write.companyId)
+    .limit(1)
+    .executeTakeFirst();
+  if (anyScan) await defer(write, 'markStraysAround', locationIds);
 }
 
-/** A trigger asks for this when the pins of these locations, or the company's radius, change. */
+/** Marks again each scan that a change to these locations, or to the radius, may have affected. */
 export async function markStraysAround(write: Write, locationIds: string[]): Promise<void> {
   const { radiusMeters } = await getCompany(write.db, write.companyId);
   // In radians, as the distance is.
@@ -71,7 +78,7 @@ export async function markStraysAround(write: Write, locationIds: string[]): Pro
   end`;
   const scans = sql`select scans.id from scans where scans.company_id = ${write.companyId}`;
 
-  const affected = sql<{ id: string }>`(
+  const affected = await sql<{ id: string }>`
     select distinct affected.id
     from locations cross join lateral (
       ${scans} and location_id = locations.id and scans.lat is not null
@@ -86,8 +93,8 @@ export async function markStraysAround(write: Write, locationIds: string[]): Pro
           and locations.lat + degrees(${outerRadius})
     ) as affected
     where locations.company_id = ${write.companyId} and locations.id = ${anyOf(locationIds)}
-  )`;
-  await markStrays(write, await putOffExcess(write, 'markStrays', affected));
+  `.execute(write.db);
+  await markStrays(write, await deferTheRest(write, 'markStrays', affected.rows));
 }
 
 async function saveMarks(write: Write, marks: StrayMark[]): Promise<void> {

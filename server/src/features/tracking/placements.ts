@@ -63,7 +63,7 @@ export async function loadPlacements(write: Write, assetIds: string[]): Promise<
     .where('placements.companyId', '=', write.companyId)
     .where('locations.companyId', '=', write.companyId)
     .where('assetId', '=', anyOf(assetIds))
-    // The order of `isAfter`.
+    // The same order as the domain's `isAfter`.
     .orderBy('placedAt', (order) => order.asc().nullsFirst())
     .orderBy('scanId', (order) => order.asc().nullsFirst())
     .orderBy('placements.id')
@@ -91,15 +91,22 @@ export function attributeToLocation(placements: Placements, scan: ScanOfAsset): 
   return { locationId, accountId, distanceM: metersFromPlace(scan, placement) };
 }
 
+export function attributeScans<Scan extends ScanOfAsset>(
+  placements: Placements,
+  scans: Scan[],
+): (Scan & Attribution)[] {
+  return scans.map((scan) => ({ ...scan, ...attributeToLocation(placements, scan) }));
+}
+
 /** The asset after these scans, at its newest placement, and measured against that. */
-export function bringUpToDate(
+export function applyScansAndPlacement(
   asset: TrackedAsset,
   scans: AttributedScan[],
   placements: Placements,
 ): TrackedAsset {
   const newest = placements.get(asset.id)?.at(-1);
   if (newest === undefined) throw new Error(`Asset ${asset.id} has no placement.`);
-  // It holds even if it is older than the asset's, whose move has then been redated or removed.
+  // The newest placement wins even over a later `assignedAt`: that move was redated or removed.
   const { locationId, at: assignedAt, scanId: assignedByScanId } = newest;
   const scanned = scans.reduce(applyScan, asset);
   return measure({ ...scanned, locationId, assignedAt, assignedByScanId }, newest);

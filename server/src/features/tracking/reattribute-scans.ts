@@ -3,7 +3,7 @@ import { sql, type SelectQueryBuilder } from 'kysely';
 import { anyOf } from '../../db/conditions.ts';
 import type { DB } from '../../db/tables.ts';
 import type { Write } from '../../db/write.ts';
-import { putOffExcess } from './backlog.ts';
+import { deferTheRest } from './defer-work.ts';
 import { markStrays } from './mark-strays.ts';
 import {
   attributeToLocation,
@@ -18,14 +18,15 @@ export async function reattributeScansSince(
   assetIds: string[],
   since: Instant,
 ): Promise<void> {
-  const ids = write.db
+  const scans = await write.db
     .selectFrom('scans')
     .select('id')
     .where('companyId', '=', write.companyId)
     .where('assetId', '=', anyOf(assetIds))
     .where('scannedAt', '>=', since)
-    .orderBy('scannedAt', 'desc');
-  await reattributeScans(write, await putOffExcess(write, 'refileScans', ids));
+    .orderBy('scannedAt', 'desc')
+    .execute();
+  await reattributeScans(write, await deferTheRest(write, 'reattributeScans', scans));
 }
 
 export async function reattributeScans(write: Write, ids: string[]): Promise<void> {
@@ -46,7 +47,7 @@ export async function reattributeScans(write: Write, ids: string[]): Promise<voi
   await markStrays(write, reattributedIds);
 }
 
-/** For scans that have an asset. */
+/** The caller must filter to scans that have an asset: the row type assumes one. */
 export function selectScansOfAssets(write: Write): SelectQueryBuilder<DB, 'scans', ScanOfAsset> {
   return write.db
     .selectFrom('scans')

@@ -1,18 +1,19 @@
 import { measure } from '@tracking/domain/tracking';
 import { anyOf } from '../../db/conditions.ts';
 import type { Write } from '../../db/write.ts';
-import { putOffExcess } from './backlog.ts';
+import { deferTheRest } from './defer-work.ts';
 import { saveTracking, selectTrackedAssets } from './tracked-assets.ts';
 
-/** After a location's pin has changed. Past scans keep the distance that they were given. */
+/** Updates each asset's distance from the location's new pin. Past scans keep their distance. */
 export async function remeasureAssetsAt(write: Write, locationId: string): Promise<void> {
-  const ids = write.db
+  const assets = await write.db
     .selectFrom('assets')
     .select('id')
     .where('companyId', '=', write.companyId)
     .where('locationId', '=', locationId)
-    .where('lastLat', 'is not', null);
-  await remeasureAssets(write, await putOffExcess(write, 'remeasureAssets', ids));
+    .where('lastLat', 'is not', null)
+    .execute();
+  await remeasureAssets(write, await deferTheRest(write, 'remeasureAssets', assets));
 }
 
 export async function remeasureAssets(write: Write, ids: string[]): Promise<void> {

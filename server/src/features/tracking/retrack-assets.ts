@@ -3,19 +3,19 @@ import { sql } from 'kysely';
 import { anyOf } from '../../db/conditions.ts';
 import type { Write } from '../../db/write.ts';
 import {
-  bringUpToDate,
-  attributeToLocation,
+  applyScansAndPlacement,
+  attributeScans,
   loadPlacements,
   type ScanOfAsset,
 } from './placements.ts';
-import { reactivateHolders } from './reactivate-holders.ts';
+import { reactivateLocationsOf } from './reactivate-locations.ts';
 import { reattributeScansSince, selectScansOfAssets } from './reattribute-scans.ts';
 import { retimeMoves } from './retime-moves.ts';
 import { saveTracking, selectTrackedAssets, type TrackedAsset } from './tracked-assets.ts';
 
 /**
- * For assets whose past changed at `since`, by a placement or by taking over unknown scans.
- * Brings the assets up to date, and attributes each later scan to where it now belongs.
+ * Call this when a move, or adopted scans, changed these assets' history from `since` on.
+ * Recomputes each asset's location and last scan, and reassigns its later scans.
  */
 export async function retrackAssets(
   write: Write,
@@ -29,28 +29,31 @@ export async function retrackAssets(
   if (retimed.length > 0) placements = await loadPlacements(write, assetIds);
 
   const scans = [...adoptedScans, ...(await loadScansSinceLastSighting(write, assets))];
-  const attributed = scans.map((scan) => ({ ...scan, ...attributeToLocation(placements, scan) }));
+  const attributed = attributeScans(placements, scans);
 
   const scansByAsset = Map.groupBy(attributed, (scan) => scan.assetId);
   const updates = assets.map((before) => {
-    // Whether a not-found report counts depends on where it is attributed, so each is weighed again.
+    // A not-found report counts only at the asset's location, so each is applied afresh.
     const cleared = { ...before, notFoundAt: null, notFoundScanId: null };
-    return { before, after: bringUpToDate(cleared, scansByAsset.get(before.id) ?? [], placements) };
+    return {
+      before,
+      after: applyScansAndPlacement(cleared, scansByAsset.get(before.id) ?? [], placements),
+    };
   });
   await saveTracking(write, updates);
-  await reactivateHolders(write, assetIds);
+  await reactivateLocationsOf(write, assetIds);
   const retimedDays = retimed.map((move) => move.dayStart);
   await reattributeScansSince(write, assetIds, earliest([since, ...retimedDays]));
 }
 
-/** After an upgrade from the version that gave a backdated move all the scans of its day. */
-export async function retrackBackdatedMoves(write: Write, assetIds: string[]): Promise<void> {
+/** Corrects data of the first release, which gave a backdated move all the scans of its day. */
+export async function recomputeBackdatedMoves(write: Write, assetIds: string[]): Promise<void> {
   const placements = await loadPlacements(write, assetIds);
   const days = [...placements.values()].flat().flatMap(({ dayStart }) => dayStart ?? []);
   if (days.length > 0) await retrackAssets(write, assetIds, earliest(days));
 }
 
-/** Among them is every not-found report that can still count. */
+/** These include every not-found report that no later sighting has cancelled. */
 async function loadScansSinceLastSighting(
   write: Write,
   assets: TrackedAsset[],

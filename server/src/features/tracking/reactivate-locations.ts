@@ -4,9 +4,9 @@ import { setActive } from '../locations/active.ts';
 
 /**
  * A move made offline can arrive after its target was deactivated. The asset is there all the
- * same, and what holds an asset must be active.
+ * same, so its location and account become active again.
  */
-export async function reactivateHolders(write: Write, assetIds: string[]): Promise<void> {
+export async function reactivateLocationsOf(write: Write, assetIds: string[]): Promise<void> {
   const locations = await write.db
     .selectFrom('assets')
     .innerJoin('locations', 'locations.id', 'assets.locationId')

@@ -1,11 +1,13 @@
 import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
 import { MAX_SCANS_PER_BATCH, type ScanInput } from '@tracking/domain/schemas/scan';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { companyWithOneAsset, emptyCompany } from '../../../testing/companies.ts';
 import { brewerList, importList } from '../../../testing/imports.ts';
 import type { Person } from '../../../testing/person.ts';
-import { daysAgo, metersNorthOf, PIN, scanOf } from '../../../testing/values.ts';
-import { RECORDS_PER_WRITE } from './backlog.ts';
+import { server } from '../../../testing/server-of-this-file.ts';
+import { daysAgo, FAR_AWAY, metersNorthOf, PIN, scanOf } from '../../../testing/values.ts';
+import { writeCompany } from '../../db/write.ts';
+import { RECORDS_PER_WRITE } from './defer-work.ts';
 
 async function sendAll(person: Person, scans: ScanInput[]) {
   for (let start = 0; start < scans.length; start += MAX_SCANS_PER_BATCH) {
@@ -41,7 +43,7 @@ test('a corrected pin reaches more assets than one write measures', async () => 
     .toEqual({ green: 0, yellow: 0, red: RECORDS_PER_WRITE + 1 });
 });
 
-test('a backdated move takes along more scans than one write files', async () => {
+test('a backdated move takes along more scans than one write reassigns', async () => {
   const { admin, location, backdateMove } = await assetWithScansForThreeWrites();
 
   await backdateMove(await admin.addLocation(), 10);
@@ -59,4 +61,23 @@ test('scans that wait to be attributed follow a move that was backdated meanwhil
   await expect
     .poll(() => admin.listAllPages(`/scans?locationId=${meant.id}&limit=200`))
     .toHaveLength(2 * RECORDS_PER_WRITE + 1);
+});
+
+test("one company's waiting jobs hold up no other company's", async () => {
+  const busy = await companyWithOneAsset();
+  const other = await companyWithOneAsset();
+  await busy.admin.scan(busy.asset);
+  await other.admin.scan(other.asset, { at: FAR_AWAY });
+  // Each new pin queues a job, and the open write keeps those jobs from finishing.
+  await Promise.all(Array.from({ length: 10 }, () => busy.admin.addLocation()));
+  const slowWork = Promise.withResolvers<void>();
+  const openWrite = writeCompany(server, busy.admin.member, () => slowWork.promise);
+  onTestFinished(async () => {
+    slowWork.resolve();
+    await openWrite;
+  });
+
+  const hotel = await other.admin.addLocation(FAR_AWAY);
+
+  await expect.poll(() => other.admin.list(`/scans?locationId=${hotel.id}`)).toHaveLength(1);
 });
