@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { camera } from './phone/adapters/camera.tsx';
 import { DatePicker } from './phone/adapters/date-picker.tsx';
@@ -23,10 +24,12 @@ import { PhoneApp } from './phone/phone-app.tsx';
 import { startAuth } from './phone/store/auth.ts';
 
 const device: Device = {
+  build: { version: Constants.expoConfig?.version ?? 'unknown', allowsPlainHttp: __DEV__ },
   camera,
   gps,
   cacheDb: openReplaceableSqlite('cache.sqlite'),
-  queueDb: openSqlite('queue.sqlite'),
+  // Installed phones have unsent work under this name.
+  outboxDb: openSqlite('queue.sqlite'),
   keychain,
   network,
   clock: systemClock,

@@ -1,3 +1,4 @@
+import { PROTOCOL, PROTOCOL_HEADER } from '@tracking/domain/protocol';
 import { AxiosError, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
 
 type Request = InternalAxiosRequestConfig;
@@ -27,6 +28,21 @@ export const wifiSignInPage = answering('<html>Accept our terms to go online</ht
 export function answering(body: unknown): Fault {
   return (request) => Promise.resolve(replyTo(request, 200, body));
 }
+
+export const newerServer = sendingProtocol(PROTOCOL - 1);
+export const olderServer = sendingProtocol(PROTOCOL + 1);
+
+/** The test server's number is fixed, so the phone's is changed on the way. */
+function sendingProtocol(protocol: number): Fault {
+  return (request, deliver) =>
+    deliver({ ...request, headers: request.headers.concat({ [PROTOCOL_HEADER]: protocol }) });
+}
+
+/** It answers every request, with no protocol number. */
+export const firstReleaseServer: Fault = async (request, deliver) => {
+  const reply = await deliver(request);
+  return { ...reply, headers: { 'content-type': 'application/json; charset=utf-8' } };
+};
 
 /** Lets this many sync pages of one record each through, and then fails. */
 export function cutAfterRecords(count: number): Fault {

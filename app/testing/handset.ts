@@ -7,7 +7,7 @@ import { randomUUID } from 'node:crypto';
 import { serverUrl } from '../../server/testing/call-api.ts';
 import type { Person } from '../../server/testing/person.ts';
 import { PASSWORD, PIN } from '../../server/testing/values.ts';
-import type { Device, Question } from '../src/phone/device/device.ts';
+import type { AppBuild, Device, Question } from '../src/phone/device/device.ts';
 import { startAuth, type Auth, type AuthState } from '../src/phone/store/auth.ts';
 import { findAssetByCode } from '../src/phone/store/cache/read-assets.ts';
 import { recordScan, type RecordedScan, type ScanDraft } from '../src/phone/store/record-scan.ts';
@@ -25,7 +25,7 @@ import { withTestTime } from './with-test-time.ts';
 export class Handset {
   readonly clock = createTestClock();
   readonly cacheDb = openNodeSqlite();
-  readonly queueDb = openNodeSqlite();
+  readonly outboxDb = openNodeSqlite();
   readonly keychain = new TestKeychain();
   /** What goes wrong on the way to each path of the API, such as `/scans`. */
   readonly faults = new Map<string, Fault>();
@@ -34,6 +34,8 @@ export class Handset {
   readonly questions: Question[] = [];
   /** How the user answers each question. */
   agrees = true;
+  /** The installed app. A change takes effect at the next restart. */
+  build: AppBuild = { version: '1.0.0', allowsPlainHttp: true };
   world: World = createWorld({ position: PIN });
   protected app = this.launch();
 
@@ -147,9 +149,10 @@ export class Handset {
 
   private launch(): { device: Device; auth: Auth } {
     const device = standInDevice(this.world, {
+      build: this.build,
       clock: this.clock,
       cacheDb: this.cacheDb,
-      queueDb: this.queueDb,
+      outboxDb: this.outboxDb,
       keychain: this.keychain,
       newId: randomUUID,
       transport: withTestTime(this.clock, (request) => this.carry(request)),

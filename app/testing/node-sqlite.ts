@@ -1,5 +1,5 @@
 import { DatabaseSync } from 'node:sqlite';
-import type { Sql, SqlValue, Statement } from '../src/phone/device/sql.ts';
+import type { Sql, Statement } from '../src/phone/device/sql.ts';
 
 export interface NodeSql extends Sql {
   /** While true, every write fails, as on a phone with no space left. */
@@ -13,7 +13,7 @@ export function openNodeSqlite(path = ':memory:'): NodeSql {
   function commit(statements: Statement[]): void {
     db.exec('begin');
     try {
-      for (const [sql, params = []] of statements) db.prepare(sql).run(...params);
+      for (const { text, params } of statements) db.prepare(text).run(...params);
       db.exec('commit');
     } catch (error) {
       db.exec('rollback');
@@ -23,9 +23,9 @@ export function openNodeSqlite(path = ':memory:'): NodeSql {
 
   return {
     isFull: false,
-    async read<Row>(sql: string, params: SqlValue[] = []) {
+    async read<Row>({ text, params }: Statement) {
       await Promise.resolve();
-      return db.prepare(sql).all(...params) as Row[];
+      return db.prepare(text).all(...params) as Row[];
     },
     async write(statements) {
       await Promise.resolve();

@@ -1,4 +1,4 @@
-import type { Keychain } from '../src/phone/device/keychain.ts';
+import type { Keychain } from '../src/phone/device/device.ts';
 
 export class TestKeychain implements Keychain {
   token: string | null = null;

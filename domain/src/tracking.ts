@@ -1,5 +1,5 @@
 import { isGoodFix, metersFromPlace, pointOf, type Place } from './distance.ts';
-import type { NewScan, ScanKind } from './schemas/scan.ts';
+import type { ScanKind } from './schemas/scan.ts';
 import type { Tracking } from './schemas/tracking.ts';
 import type { Instant } from './time.ts';
 
@@ -28,18 +28,6 @@ export interface Placement extends Moment {
   locationId: string;
 }
 
-/** The API's `locationId` means one thing for a move, and another for every other scan. */
-export function locationsNamedBy(
-  scan: Pick<NewScan, 'kind' | 'locationId' | 'visitedLocationId'>,
-): {
-  movedToLocationId: string | null;
-  visitedLocationId: string | null;
-} {
-  const { kind, locationId, visitedLocationId } = scan;
-  if (kind === 'move') return { movedToLocationId: locationId, visitedLocationId };
-  return { movedToLocationId: null, visitedLocationId: locationId ?? visitedLocationId };
-}
-
 /** Ties go by scan id, so that every order of arrival gives the same answer. */
 export function isAfter(moment: Moment, other: Moment): boolean {
   if (moment.at !== other.at) return (moment.at ?? '') > (other.at ?? '');
@@ -55,15 +43,26 @@ export function momentOf(scan: Pick<AttributedScan, 'id' | 'scannedAt'>): Moment
  * and more than once. Call `measure` after the last.
  */
 export function applyScan<T extends Tracking>(asset: T, scan: AttributedScan): T {
-  if (scan.kind === 'missing') return applyNotFound(asset, scan);
+  switch (scan.kind) {
+    case 'missing':
+      return applyNotFound(asset, scan);
+    case 'confirm':
+    case 'quick':
+    case 'unknown':
+      return applyWorking(applySighting(asset, scan), scan);
+    case 'move': {
+      const seen = applyWorking(applySighting(asset, scan), scan);
+      return applyPlacement(seen, { ...momentOf(scan), locationId: scan.locationId });
+    }
+  }
+}
 
-  const seen = applyWorking(applySighting(asset, scan), scan);
-  if (scan.kind !== 'move') return seen;
-  return applyPlacement(seen, { ...momentOf(scan), locationId: scan.locationId });
+export function currentPlacement(asset: Tracking): Placement {
+  return { locationId: asset.locationId, at: asset.assignedAt, scanId: asset.assignedByScanId };
 }
 
 function applyPlacement<T extends Tracking>(asset: T, placement: Placement): T {
-  if (isAfter({ at: asset.assignedAt, scanId: asset.assignedByScanId }, placement)) return asset;
+  if (isAfter(currentPlacement(asset), placement)) return asset;
   return {
     ...asset,
     locationId: placement.locationId,

@@ -1,3 +1,4 @@
+import { PROTOCOL_HEADER } from '@tracking/domain/protocol';
 import type { FastifyInstance } from 'fastify';
 import { createSmtpMailer } from '../src/adapters/smtp-mailer.ts';
 import { systemClock } from '../src/adapters/system-clock.ts';
@@ -34,7 +35,8 @@ function allowOrigins(server: FastifyInstance, origins: string[]): void {
     reply.headers({
       'Access-Control-Allow-Origin': origin,
       'Access-Control-Allow-Methods': 'GET, POST, PUT, DELETE',
-      'Access-Control-Allow-Headers': 'Authorization, Content-Type',
+      'Access-Control-Allow-Headers': `Authorization, Content-Type, ${PROTOCOL_HEADER}`,
+      'Access-Control-Expose-Headers': PROTOCOL_HEADER,
     });
   });
 }

@@ -16,15 +16,16 @@ import { PASSWORD, PIN } from '../testing/values.ts';
 
 const ADDRESS = 'https://tracking.example.com';
 
-/** The phone's real store. It keeps one address, which leads to whichever server is running. */
+/** The phone's real store. Every address leads to whichever server is running. */
 export class Phone {
   private readonly world = createWorld({ position: PIN });
   private readonly auth: Auth;
 
-  constructor(clock: Clock = createTestClock(), queueDb: Sql = openNodeSqlite()) {
+  constructor(clock: Clock = createTestClock(), outboxDb: Sql = openNodeSqlite()) {
     const device = standInDevice(this.world, {
+      build: { version: '1.0.0', allowsPlainHttp: false },
       cacheDb: openNodeSqlite(),
-      queueDb,
+      outboxDb,
       clock,
       keychain: new TestKeychain(),
       newId: randomUUID,
@@ -49,9 +50,9 @@ export class Phone {
     return state.session;
   }
 
-  async signIn({ member }: { member: { email: string } }): Promise<void> {
+  async signIn({ member }: { member: { email: string } }, address = ADDRESS): Promise<void> {
     await vi.waitUntil(() => this.auth.state.getState().status === 'signedOut', 60_000);
-    await this.auth.signIn(ADDRESS, { email: member.email, password: PASSWORD });
+    await this.auth.signIn(address, { email: member.email, password: PASSWORD });
     await this.session.refresh();
   }
 

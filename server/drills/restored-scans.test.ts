@@ -32,7 +32,7 @@ async function loseADay() {
     backedUp,
     plain: await driversPhone.scan(brewer),
     ofNewAsset: await driversPhone.scan(newAsset),
-    move: await driversPhone.scan(grinder, { kind: 'move', locationId: newSite.id }),
+    move: await driversPhone.scan(grinder, { kind: 'move', movedToLocationId: newSite.id }),
     byNewcomer: await newcomersPhone.scan(grinder),
   };
   expect(await admin.allScans()).toHaveLength(Object.keys(scanIds).length);

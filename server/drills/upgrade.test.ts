@@ -3,9 +3,10 @@ import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
 import type { Session } from '@tracking/domain/schemas/auth';
 import { DAY_MS } from '@tracking/domain/time';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { rawSql } from '../../app/src/phone/device/sql.ts';
 import { migrate } from '../../app/src/phone/store/migrate.ts';
-import { queueMigrations } from '../../app/src/phone/store/queue/queue-migrations.ts';
-import { listUnknownTags } from '../../app/src/phone/store/queue/unknown-tags.ts';
+import { outboxMigrations } from '../../app/src/phone/store/outbox/outbox-migrations.ts';
+import { listUnknownTags } from '../../app/src/phone/store/outbox/unknown-tags.ts';
 import { findOpenVisit } from '../../app/src/phone/store/visit/open-visit.ts';
 import { openNodeSqlite } from '../../app/testing/node-sqlite.ts';
 import { callApi } from '../testing/call-api.ts';
@@ -88,18 +89,18 @@ test('an import that was only previewed can be committed', async () => {
   expect(await assetWithCode('PREVIEWED')).toMatchObject({ name: 'Grinder' });
 });
 
-describe("a phone's queue", () => {
+describe("a phone's queue, after the server has moved to a new address", () => {
   let phone: Phone;
 
   beforeAll(async () => {
-    const queueDb = openNodeSqlite();
-    await migrate(queueDb, queueMigrations.slice(0, 1));
+    const outboxDb = openNodeSqlite();
+    await migrate(outboxDb, outboxMigrations.slice(0, 1));
     const file = new URL('../testing/format-1/phone-queue.sql', import.meta.url);
     const lines = (await readFile(file, 'utf8')).split('\n');
-    await queueDb.write(lines.filter((line) => line.startsWith('INSERT')).map((line) => [line]));
+    await outboxDb.write(lines.filter((line) => line.startsWith('INSERT')).map(rawSql));
 
-    phone = new Phone({ now: () => server.clock.now(), after: () => () => {} }, queueDb);
-    await phone.signIn({ member: { email: 'driver@example.com' } });
+    phone = new Phone({ now: () => server.clock.now(), after: () => () => {} }, outboxDb);
+    await phone.signIn({ member: { email: 'driver@example.com' } }, 'https://moved.example.com');
   });
 
   test.each([

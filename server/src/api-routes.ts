@@ -26,6 +26,7 @@ import { taxActionRoutes } from './features/tax/tax-action-routes.ts';
 import { taxRoutes } from './features/tax/tax-routes.ts';
 import { guardRoutes } from './http/access.ts';
 import { allowEmptyJson, validateWithSchemas, type Api } from './http/api.ts';
+import { checkProtocol } from './http/check-protocol.ts';
 import { limitCalls, limitInviteMail } from './http/limit-rates.ts';
 import type { Limits } from './http/limits.ts';
 import { serveOpenApi } from './http/openapi.ts';
@@ -40,6 +41,7 @@ interface Parts {
 export async function apiRoutes(api: Api, { services, importJobs, limits }: Parts): Promise<void> {
   allowEmptyJson(api);
   validateWithSchemas(api);
+  checkProtocol(api);
   limitCalls(api, limits);
   if (services.mailQueue !== null) limitInviteMail(api, limits);
   guardRoutes(api, (token) => findCaller(services, token));

@@ -1,3 +1,4 @@
+import { APP_OUTDATED, SERVER_OUTDATED } from '@tracking/domain/protocol';
 import type { ErrorBody, FieldErrors } from '@tracking/domain/schemas/error';
 import { countOf } from '@tracking/domain/text';
 import type { ZodError } from 'zod';
@@ -75,6 +76,8 @@ export const errors = {
     ),
   staleEdit: () =>
     new ApiError(409, 'stale_edit', 'Someone changed this record after you opened it.'),
+  appOutdated: () => new ApiError(409, APP_OUTDATED.code, APP_OUTDATED.message),
+  serverOutdated: () => new ApiError(409, SERVER_OUTDATED.code, SERVER_OUTDATED.message),
   fileTooLarge: (maxBytes: number) => {
     const message = `This file is larger than ${maxBytes / 1024 / 1024} MB. Split it into smaller files.`;
     return new ApiError(413, 'file_too_large', message, { file: message });

@@ -1,7 +1,6 @@
 import axios from 'axios';
 import { systemClock } from '../../src/phone/adapters/system-clock.ts';
-import type { Device } from '../../src/phone/device/device.ts';
-import type { Keychain } from '../../src/phone/device/keychain.ts';
+import type { AppBuild, Device, Keychain } from '../../src/phone/device/device.ts';
 import { standInDevice } from '../../testing/stand-ins/device.ts';
 import type { World } from '../../testing/stand-ins/world.ts';
 import { openBrowserSqlite } from './browser-sqlite.ts';
@@ -14,10 +13,11 @@ const keychain: Keychain = {
   saveSignOuts: (json) => Promise.resolve(localStorage.setItem('signOuts', json)),
 };
 
-export async function openBrowserDevice(world: World): Promise<Device> {
+export async function openBrowserDevice(world: World, build: AppBuild): Promise<Device> {
   return standInDevice(world, {
+    build,
     cacheDb: await openBrowserSqlite('cache'),
-    queueDb: await openBrowserSqlite('queue'),
+    outboxDb: await openBrowserSqlite('queue'),
     keychain,
     clock: systemClock,
     newId: () => crypto.randomUUID(),

@@ -1,6 +1,6 @@
 import { get, set } from 'idb-keyval';
 import initSqlJs from 'sql.js/dist/sql-wasm-inline.js';
-import type { Sql, SqlValue } from '../../src/phone/device/sql.ts';
+import type { Sql, Statement } from '../../src/phone/device/sql.ts';
 
 /** SQLite in memory, copied whole to IndexedDB at each commit, so that a reload is a restart. */
 export async function openBrowserSqlite(name: string): Promise<Sql> {
@@ -8,8 +8,8 @@ export async function openBrowserSqlite(name: string): Promise<Sql> {
   const db = new Database(await get<Uint8Array>(name));
 
   return {
-    read<Row>(sql: string, params: SqlValue[] = []) {
-      const statement = db.prepare(sql, params);
+    read<Row>({ text, params }: Statement) {
+      const statement = db.prepare(text, params);
       const rows: Row[] = [];
       while (statement.step()) rows.push(statement.getAsObject() as Row);
       statement.free();
@@ -18,7 +18,7 @@ export async function openBrowserSqlite(name: string): Promise<Sql> {
     async write(statements) {
       db.run('begin');
       try {
-        for (const [sql, params] of statements) db.run(sql, params);
+        for (const { text, params } of statements) db.run(text, params);
         db.run('commit');
       } catch (error) {
         db.run('rollback');

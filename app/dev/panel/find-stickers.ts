@@ -1,6 +1,6 @@
 import type { Point } from '@tracking/domain/distance';
 import { searchText } from '@tracking/domain/search';
-import type { Sql } from '../../src/phone/device/sql.ts';
+import { sql, type Sql } from '../../src/phone/device/sql.ts';
 
 /** An asset's code, with the pin of its location. */
 export interface Sticker extends Point {
@@ -10,14 +10,14 @@ export interface Sticker extends Point {
 }
 
 export async function findStickers(cacheDb: Sql, text: string): Promise<Sticker[]> {
-  return cacheDb.read(
-    `select assets.record ->> 'code' as code, assets.record ->> 'name' as name,
-            coalesce(accounts.name, locations.name) as site, lat, lng
-     from assets
-     join locations on locations.id = assets.location_id
-     left join accounts on accounts.id = locations.account_id
-     where lat is not null and (instr(assets.search_text, ?1) or instr(accounts.search_text, ?1))
-     order by code_key limit 8`,
-    [searchText(text)],
-  );
+  const wanted = searchText(text);
+  return cacheDb.read(sql`
+    select assets.record ->> 'code' as code, assets.record ->> 'name' as name,
+           coalesce(accounts.name, locations.name) as site, lat, lng
+    from assets
+    join locations on locations.id = assets.location_id
+    left join accounts on accounts.id = locations.account_id
+    where lat is not null
+      and (instr(assets.search_text, ${wanted}) or instr(accounts.search_text, ${wanted}))
+    order by code_key limit 8`);
 }

@@ -9,7 +9,7 @@ import type { Surroundings, World } from './world.ts';
 /** The parts that Node and a browser each provide in their own way. */
 interface HostParts extends Pick<
   Device,
-  'cacheDb' | 'queueDb' | 'keychain' | 'clock' | 'confirm' | 'newId'
+  'build' | 'cacheDb' | 'outboxDb' | 'keychain' | 'clock' | 'confirm' | 'newId'
 > {
   transport: AxiosAdapter;
 }

@@ -47,12 +47,12 @@ async function visit(stage: Stage, phone: Phone, site: Site, machines: Machine[]
   if (opened === null) throw new Error('The phone does not know the site.');
 
   for (const machine of machines) {
-    await scan(stage, phone, machine, { kind: 'quick', locationId: site.id });
+    await scan(stage, phone, machine, { kind: 'quick', visitedLocationId: site.id });
     const asset = await findAssetByCode(phone.session, machine.code);
     if (asset?.locationId !== site.id && stage.dice.chance(0.5)) {
       await scan(stage, phone, machine, {
         kind: 'move',
-        locationId: site.id,
+        movedToLocationId: site.id,
         visitedLocationId: site.id,
       });
     }
@@ -83,7 +83,7 @@ async function scan(
   );
   stage.trueScans.set(id, {
     site: machine.site,
-    wasOnVisit: decision.locationId !== undefined,
+    wasOnVisit: decision.visitedLocationId !== undefined,
     placedAtId: decision.kind === 'move' ? machine.site.id : null,
   });
   await session.refresh();

@@ -1,5 +1,5 @@
 import * as SecureStore from 'expo-secure-store';
-import type { Keychain } from '../device/keychain.ts';
+import type { Keychain } from '../device/device.ts';
 
 const TOKEN_KEY = 'session-token';
 const SIGN_OUTS_KEY = 'unsent-sign-outs';

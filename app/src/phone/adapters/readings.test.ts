@@ -1,4 +1,5 @@
 import { openNodeSqlite } from '../../../testing/node-sqlite.ts';
+import { sql } from '../device/sql.ts';
 import { codeOf, gpsReadingOf, isDamagedFile, isOnline, locationAccessOf } from './readings.ts';
 
 const coords = { latitude: 47, longitude: -122, accuracy: 8 };
@@ -44,7 +45,7 @@ test('a network with no internet still counts as a connection', () => {
 });
 
 test("SQLite's refusal of a file that is no database counts as damage", async () => {
-  const reading = openNodeSqlite(__filename).read('pragma user_version');
+  const reading = openNodeSqlite(__filename).read(sql`pragma user_version`);
 
   expect(await reading.catch(isDamagedFile)).toBe(true);
 });

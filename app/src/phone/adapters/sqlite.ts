@@ -1,9 +1,9 @@
 import { open } from '@op-engineering/op-sqlite';
 import { SQL_SETTINGS } from '../device/sql-settings.ts';
-import type { Sql, SqlValue } from '../device/sql.ts';
+import type { Sql, Statement } from '../device/sql.ts';
 import { isDamagedFile } from './readings.ts';
 
-/** A damaged copy of the lists is thrown away, or it would keep the queue from ever being sent. */
+/** A damaged copy of the lists is thrown away, or it would keep the outbox from ever being sent. */
 export function openReplaceableSqlite(name: string): Sql {
   try {
     return openSqlite(name);
@@ -23,12 +23,12 @@ export function openSqlite(name: string): Sql {
   for (const setting of SQL_SETTINGS) db.executeSync(setting);
 
   return {
-    async read<Row>(sql: string, params?: SqlValue[]) {
-      const { rows } = await db.execute(sql, params);
+    async read<Row>({ text, params }: Statement) {
+      const { rows } = await db.execute(text, params);
       return rows as Row[];
     },
     async write(statements) {
-      await db.executeBatch(statements);
+      await db.executeBatch(statements.map(({ text, params }) => [text, params]));
     },
   };
 }

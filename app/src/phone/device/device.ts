@@ -2,7 +2,6 @@ import type { MaybePoint, Point } from '@tracking/domain/distance';
 import type { CalendarDate, Instant } from '@tracking/domain/time';
 import type { AxiosAdapter } from 'axios';
 import type { ComponentType } from 'react';
-import type { Keychain } from './keychain.ts';
 import type { Sql } from './sql.ts';
 
 /** Ends a subscription, a timer or a hold. */
@@ -10,12 +9,13 @@ export type Stop = () => void;
 
 /** Everything that the app takes from the phone. The entry point hands it in. */
 export interface Device {
+  build: AppBuild;
   camera: Camera;
   gps: Gps;
   /** The copy of the company's lists. It can be thrown away and downloaded again. */
   cacheDb: Sql;
-  /** The scans made on this phone, in a file of their own so that nothing else can touch them. */
-  queueDb: Sql;
+  /** The work done on this phone, in a file of its own so that clearing the lists cannot touch it. */
+  outboxDb: Sql;
   keychain: Keychain;
   network: Network;
   clock: Clock;
@@ -35,6 +35,12 @@ export interface Device {
   openDirections: (destination: Destination) => void;
   /** The system's date picker, open for as long as it is mounted. */
   DatePicker: ComponentType<DatePickerProps>;
+}
+
+export interface AppBuild {
+  version: string;
+  /** For development only, since the password then travels unencrypted. */
+  allowsPlainHttp: boolean;
 }
 
 export interface Permission<Access> {
@@ -88,7 +94,7 @@ export interface Clock {
   after(ms: number, callback: () => void): Stop;
 }
 
-/** What the phone tells the hand and the ear about a scan. */
+/** Which vibration and sound a scan gets. */
 export type Feedback = 'inPlace' | 'wrongPlace' | 'unknown' | 'saved';
 
 export interface Question {
@@ -110,4 +116,14 @@ export interface DatePickerProps {
   max: CalendarDate;
   onPick: (date: CalendarDate) => void;
   onCancel: () => void;
+}
+
+export interface Keychain {
+  /** Rejects while the phone is locked. */
+  readToken(): Promise<string | null>;
+  saveToken(token: string): Promise<void>;
+  deleteToken(): Promise<void>;
+  /** JSON that holds the tokens whose servers have yet to hear of a sign-out. */
+  readSignOuts(): Promise<string | null>;
+  saveSignOuts(json: string): Promise<void>;
 }

@@ -3,6 +3,7 @@ import { callApi } from '../../../../server/testing/call-api.ts';
 import { companyWithOneAsset, emptyCompany } from '../../../../server/testing/companies.ts';
 import { heldReply, unavailable } from '../../../testing/faults.ts';
 import { Handset, handsetOf } from '../../../testing/handset.ts';
+import { sql } from '../device/sql.ts';
 
 test('a locked keychain is not a sign-out: the session is back once the phone is unlocked', async () => {
   const { scanner } = await emptyCompany();
@@ -119,5 +120,5 @@ test('signing in twice leaves nothing that downloads after the sign-out', async 
 
   await firstSession.refresh();
 
-  expect(await phone.cacheDb.read('select id from assets')).toHaveLength(0);
+  expect(await phone.cacheDb.read(sql`select id from assets`)).toHaveLength(0);
 });

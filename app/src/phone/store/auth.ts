@@ -7,11 +7,11 @@ import { readValue } from './cache/saved-values.ts';
 import { withCorrectedClock } from './clock/corrected-clock.ts';
 import { migrate } from './migrate.ts';
 import { openSession } from './open-session.ts';
-import { queueMigrations } from './queue/queue-migrations.ts';
-import type { Owner } from './queue/queued-scan.ts';
-import { listOwnersWithUnsent, type OwnerWithUnsent } from './queue/read-queue.ts';
-import { reclaimScans } from './queue/reclaim-scans.ts';
-import { markSentToSendAgain } from './queue/write-queue.ts';
+import { outboxMigrations } from './outbox/outbox-migrations.ts';
+import { ownerOf, reclaimWork } from './outbox/owner.ts';
+import { listOwnersWithUnsent, type OwnerWithUnsent } from './outbox/read-outbox.ts';
+import { markSentToSendAgain } from './outbox/write-outbox.ts';
+import { withProtocolCheck } from './protocol-check.ts';
 import { forgetSignIn, readSignIn, saveSignIn, type SavedSignIn } from './saved-sign-in.ts';
 import type { Session } from './session.ts';
 import { startSignOutQueue } from './sign-outs.ts';
@@ -42,11 +42,10 @@ export interface Auth {
 /** The root of the store. It opens the databases, and a session for whoever is signed in. */
 export function startAuth(phone: Device, defaultServerUrl: string): Auth {
   const device = withCorrectedClock(phone);
-  const { transport } = device.network;
   const state = createStore<AuthState>(() => ({ status: 'launching' }));
   const signOuts = startSignOutQueue(device);
 
-  function become(next: AuthState): void {
+  function setAuthState(next: AuthState): void {
     // A form submitted twice signs in twice, and only one session may write to the cache.
     const current = state.getState();
     if (current.status === 'signedIn') current.session.close();
@@ -54,24 +53,25 @@ export function startAuth(phone: Device, defaultServerUrl: string): Auth {
   }
 
   function showStorageFailed(): void {
-    become({ status: 'storageFailed' });
+    setAuthState({ status: 'storageFailed' });
   }
 
   async function launch(): Promise<void> {
-    await migrate(device.queueDb, queueMigrations);
+    await migrate(device.outboxDb, outboxMigrations);
     await migrate(device.cacheDb, cacheMigrations);
     await device.clock.load();
     const saved = await readSignIn(device);
-    await (saved ? becomeSignedIn(saved) : becomeSignedOut(null));
+    await (saved ? startSession(saved) : showSignIn(null));
   }
 
   function relaunch(): void {
     if (state.getState().status !== 'storageFailed') return;
-    become({ status: 'launching' });
+    setAuthState({ status: 'launching' });
     launch().catch(showStorageFailed);
   }
 
   async function signIn(serverUrl: string, login: Login): Promise<void> {
+    const transport = withProtocolCheck(device.network.transport);
     const reply = await createApiClient({ serverUrl, transport }).post<unknown>(
       '/auth/login',
       login,
@@ -83,41 +83,42 @@ export function startAuth(phone: Device, defaultServerUrl: string): Auth {
     const current = state.getState();
     if (current.status === 'signedIn') await signOut(current.session);
 
-    await reclaimScans(device.queueDb, serverUrl, identity);
-    await markSentToSendAgain(device.queueDb, ownerOf(saved));
+    await reclaimWork(device.outboxDb, identity);
+    await markSentToSendAgain(device.outboxDb, ownerOf(identity));
     await saveSignIn(device, saved);
-    await becomeSignedIn(saved);
+    await startSession(saved);
   }
 
   async function signOut(session: Session): Promise<void> {
     const current = state.getState();
     if (session.isClosed || current.status !== 'signedIn') return;
     session.close();
-    await signOuts.add({ serverUrl: session.owner.serverUrl, token: current.token });
-    await becomeSignedOut('member').catch(showStorageFailed);
+    await signOuts.add({ serverUrl: session.serverUrl, token: current.token });
+    await showSignIn('member').catch(showStorageFailed);
   }
 
   async function endRefusedSession(session: Session): Promise<void> {
     // A late 401 for an earlier session must not sign out whoever came after.
     if (session.isClosed) return;
     session.close();
-    await becomeSignedOut('server').catch(showStorageFailed);
+    await showSignIn('server').catch(showStorageFailed);
   }
 
-  async function becomeSignedIn(saved: SavedSignIn): Promise<void> {
+  async function startSession(saved: SavedSignIn): Promise<void> {
     const { serverUrl, token, identity } = saved;
     const onSignedOut = (): void => void endRefusedSession(session);
+    const transport = withProtocolCheck(device.network.transport);
     const api = createApiClient({ serverUrl, token, transport, onSignedOut });
-    const session = await openSession(device, { api, owner: ownerOf(saved), identity });
-    become({ status: 'signedIn', session, token });
+    const session = await openSession(device, { api, serverUrl, identity });
+    setAuthState({ status: 'signedIn', session, token });
   }
 
-  async function becomeSignedOut(endedBy: EndedBy | null): Promise<void> {
+  async function showSignIn(endedBy: EndedBy | null): Promise<void> {
     await forgetSignIn(device);
-    become({
+    setAuthState({
       status: 'signedOut',
       serverUrl: (await readValue(device.cacheDb, 'serverUrl')) ?? defaultServerUrl,
-      ownersWithUnsent: await listOwnersWithUnsent(device.queueDb),
+      ownersWithUnsent: await listOwnersWithUnsent(device.outboxDb),
       endedBy,
     });
   }
@@ -125,8 +126,4 @@ export function startAuth(phone: Device, defaultServerUrl: string): Auth {
   launch().catch(showStorageFailed);
   device.onForeground(relaunch);
   return { state, clock: device.clock, relaunch, signIn, signOut };
-}
-
-function ownerOf({ serverUrl, identity: { member } }: SavedSignIn): Owner {
-  return { serverUrl, memberId: member.id, memberName: member.name ?? member.email };
 }

@@ -3,6 +3,7 @@ import { MINUTE_MS } from '@tracking/domain/time';
 import { companyWithOneAsset } from '../../../../server/testing/companies.ts';
 import { cutAfterRecords, heldReply, wifiSignInPage } from '../../../testing/faults.ts';
 import { Handset, handsetOf } from '../../../testing/handset.ts';
+import { sql } from '../device/sql.ts';
 
 test('an asset that is deleted in the office leaves the phone', async () => {
   const { admin, scanner, asset } = await companyWithOneAsset();
@@ -90,7 +91,7 @@ test('a page that arrives after sign-out is not kept', async () => {
   slow.release();
   await refreshing;
 
-  expect(await phone.cacheDb.read('select id from assets')).toHaveLength(0);
+  expect(await phone.cacheDb.read(sql`select id from assets`)).toHaveLength(0);
 });
 
 test.each([
@@ -106,4 +107,33 @@ test.each([
   await phone.refresh();
 
   expect(phone.state.isClockWrong).toBe(isWrong);
+});
+
+describe('an app that has been updated', () => {
+  async function updatedPhoneWithNoSignal() {
+    const { scanner, asset } = await companyWithOneAsset({ asset: { serial: 'SN-1' } });
+    const phone = await handsetOf(scanner);
+    // As if the old app had not known this field.
+    await phone.cacheDb.write([
+      sql`update assets set server_record = json_remove(server_record, '$.serial')`,
+    ]);
+    await phone.goOffline();
+    phone.build = { ...phone.build, version: '1.1.0' };
+    await phone.restart();
+    return { phone, asset };
+  }
+
+  test('keeps its lists until it has a signal', async () => {
+    const { phone, asset } = await updatedPhoneWithNoSignal();
+
+    expect(await phone.read(asset)).toMatchObject({ id: asset.id });
+  });
+
+  test('downloads again the fields that the old app dropped', async () => {
+    const { phone, asset } = await updatedPhoneWithNoSignal();
+
+    await phone.goOnline();
+
+    expect(await phone.read(asset)).toMatchObject({ serial: 'SN-1' });
+  });
 });

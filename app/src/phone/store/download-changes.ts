@@ -1,9 +1,10 @@
+import { PROTOCOL } from '@tracking/domain/protocol';
 import { SYNC_PAGE_SIZE, syncPageSchema, type SyncPage } from '@tracking/domain/schemas/sync';
 import { readValue } from './cache/saved-values.ts';
-import { savePage, sizeLogFor } from './cache/write-cache.ts';
+import { savePage, setCheckpointInterval } from './cache/write-cache.ts';
+import { listUnsynced } from './outbox/read-outbox.ts';
+import { markSentToSendAgain, markSynced } from './outbox/write-outbox.ts';
 import { nextPageSize } from './page-size.ts';
-import { listUnsynced } from './queue/read-queue.ts';
-import { markSentToSendAgain, markSynced } from './queue/write-queue.ts';
 import type { Session } from './session.ts';
 
 interface FetchedPage extends SyncPage {
@@ -13,32 +14,50 @@ interface FetchedPage extends SyncPage {
 
 /** Brings the phone's lists up to date, page by page, from wherever the last download stopped. */
 export async function downloadChanges(session: Session): Promise<void> {
-  const { cacheDb, queueDb } = session.device;
-  // Only a scan that the server had before this download began is sure to be reflected in it.
-  const unsynced = await listUnsynced(queueDb, session.owner);
-  const sentIds = unsynced.filter(({ stage }) => stage === 'sent').map(({ scan }) => scan.clientId);
+  const { cacheDb, outboxDb } = session.device;
+  // Only an item that the server had before this download began is sure to be reflected in it.
+  const unsynced = await listUnsynced(outboxDb, session.owner);
+  const sentIds = unsynced.filter(({ sendStatus }) => sendStatus === 'sent').map(({ id }) => id);
 
-  async function takePage(page: SyncPage): Promise<void> {
+  async function applyPage(page: SyncPage): Promise<void> {
     // Marked before the page is saved: once its cursor is, the server never says "reset" again.
-    if (page.reset) await markSentToSendAgain(queueDb, session.owner);
-    await sizeLogFor(cacheDb, page);
-    await keepPage(session, page);
-    if (!page.hasMore) await markSynced(queueDb, sentIds);
+    if (page.reset) await markSentToSendAgain(outboxDb, session.owner);
+    await setCheckpointInterval(cacheDb, page);
+    await cachePage(session, page);
+    if (!page.hasMore) await markSynced(outboxDb, sentIds);
     await session.showChanges();
     if (page.reset) void session.refresh();
   }
 
   if (session.isClosed) return;
-  let page = await fetchPage(session, await readValue(cacheDb, 'cursor'), SYNC_PAGE_SIZE.usual);
+  let page = await fetchFirstPage(session);
   while (page.hasMore && !session.isClosed) {
-    // The next page travels while this one is stored. Both end before either's failure counts.
-    const storing = takePage(page);
+    // Fetch the next page while storing this one. Wait for both before throwing either's error.
+    const storing = applyPage(page);
     const fetching = fetchPage(session, page.cursor, page.nextSize);
     await Promise.allSettled([storing, fetching]);
     await storing;
     page = await fetching;
   }
-  await takePage(page);
+  await applyPage(page);
+}
+
+/**
+ * An updated app downloads everything again, since the old one dropped the fields it did not know.
+ * The old lists stay in use until the first page of the new ones has arrived.
+ */
+async function fetchFirstPage(session: Session): Promise<FetchedPage> {
+  const cursor = await readValue(session.device.cacheDb, 'cursor');
+  const downloadedBy = await readValue(session.device.cacheDb, 'downloadedBy');
+  const wasAppUpdated = cursor !== null && downloadedBy !== versionOfApp(session);
+  if (!wasAppUpdated) return fetchPage(session, cursor, SYNC_PAGE_SIZE.usual);
+
+  const page = await fetchPage(session, null, SYNC_PAGE_SIZE.usual);
+  return { ...page, reset: true };
+}
+
+function versionOfApp({ device }: Session): string {
+  return `${device.build.version}, protocol ${PROTOCOL}`;
 }
 
 async function fetchPage(
@@ -55,7 +74,7 @@ async function fetchPage(
   return { ...page, nextSize: nextPageSize(limit, Date.parse(heardAt) - Date.parse(askedAt)) };
 }
 
-async function keepPage(session: Session, page: SyncPage): Promise<void> {
+async function cachePage(session: Session, page: SyncPage): Promise<void> {
   const { device, state, latestVersions, isClosed } = session;
   // After a sign-out the cache is empty, or someone else's.
   if (isClosed) return;
@@ -64,6 +83,7 @@ async function keepPage(session: Session, page: SyncPage): Promise<void> {
   if (page.reset) updatedAt = null;
   if (!page.hasMore) updatedAt = device.clock.now();
 
-  await savePage(device.cacheDb, latestVersions.takePage(page), updatedAt);
+  const downloadedBy = versionOfApp(session);
+  await savePage(device.cacheDb, latestVersions.takePage(page), { updatedAt, downloadedBy });
   state.setState({ member: page.member, company: page.company, updatedAt });
 }

@@ -1,14 +1,14 @@
+import type { CapturedScan } from '@tracking/domain/captured-scan';
 import { isGoodFix } from '@tracking/domain/distance';
-import type { NewScan } from '@tracking/domain/schemas/scan';
 import type { Instant } from '@tracking/domain/time';
 import type { Device, Fix, Stop } from '../device/device.ts';
 
-// A driver has moved on by then.
+// An older fix is never used, since the driver may have moved on.
 const FIX_LIFE_MS = 30_000;
 // An older fix may be from the street outside, so a scan waits for a newer one.
 const RECENT_MS = 10_000;
 export const WAIT_FOR_FIX_MS = 5000;
-// A van in town.
+// The assumed speed of the phone: a van in town.
 const METERS_PER_SECOND = 10;
 
 /** Runs GPS, and gives each fix that is fresh. */
@@ -45,7 +45,9 @@ export function isBetterFix(fix: Fix, other: Fix | null, scannedAt: Instant): bo
   return possibleErrorM(fix, scannedAt) < possibleErrorM(other, scannedAt);
 }
 
-export function positionOf(fix: Fix | null): Pick<NewScan, 'lat' | 'lng' | 'accuracyM' | 'mocked'> {
+export function positionOf(
+  fix: Fix | null,
+): Pick<CapturedScan, 'lat' | 'lng' | 'accuracyM' | 'mocked'> {
   if (fix === null) return { lat: null, lng: null, accuracyM: null, mocked: false };
   return { lat: fix.lat, lng: fix.lng, accuracyM: fix.accuracyM, mocked: fix.mocked };
 }

@@ -16,7 +16,10 @@ async function scannedAtHotel({ hasFix = true } = {}) {
   phone.clock.skip(-60_000);
   await phone.signIn(admin);
   await phone.set({ isGpsHanging: !hasFix });
-  const { id: scanId } = await phone.scan(asset, { at: hasFix ? PIN : null, locationId: hotel.id });
+  const { id: scanId } = await phone.scan(asset, {
+    at: hasFix ? PIN : null,
+    visitedLocationId: hotel.id,
+  });
 
   async function followUp(decision: Decision) {
     const current = (await phone.read(asset)) ?? asset;
@@ -36,7 +39,7 @@ test('a move made after leaving has the position at which the sticker was read',
   const { admin, asset, hotel, followUp, driveOff } = await scannedAtHotel();
   await driveOff();
 
-  await followUp({ kind: 'move', locationId: hotel.id });
+  await followUp({ kind: 'move', movedToLocationId: hotel.id });
 
   expect(await admin.historyOf(asset)).toMatchObject([{ kind: 'move', ...PIN }, { kind: 'quick' }]);
 });
@@ -45,7 +48,7 @@ test('a move to the location visited pins it where the sticker was read', async 
   const { admin, hotel, followUp, driveOff } = await scannedAtHotel();
   await driveOff();
 
-  await followUp({ kind: 'move', locationId: hotel.id });
+  await followUp({ kind: 'move', movedToLocationId: hotel.id });
 
   expect(await admin.get(`/locations/${hotel.id}`)).toMatchObject(PIN);
 });
@@ -53,7 +56,7 @@ test('a move to the location visited pins it where the sticker was read', async 
 test("a move to storage does not pin it at the customer's", async () => {
   const { admin, depot, followUp } = await scannedAtHotel();
 
-  await followUp({ kind: 'move', locationId: depot.id });
+  await followUp({ kind: 'move', movedToLocationId: depot.id });
 
   expect(await admin.get(`/locations/${depot.id}`)).toMatchObject({ lat: null });
 });
@@ -63,8 +66,8 @@ test('each decision from one row is dated just after the one before', async () =
   const readMs = Date.parse(phone.clock.now());
   await driveOff();
 
-  await followUp({ kind: 'move', locationId: depot.id });
-  await followUp({ kind: 'move', locationId: hotel.id });
+  await followUp({ kind: 'move', movedToLocationId: depot.id });
+  await followUp({ kind: 'move', movedToLocationId: hotel.id });
 
   const msAfterReading = phone.postedScans.map(({ scannedAt }) => Date.parse(scannedAt) - readMs);
   expect(msAfterReading).toEqual([0, 1, 2]);
@@ -74,7 +77,7 @@ test('marking an asset non-working after a pickup leaves it green where it was m
   const { admin, asset, phone, followUp } = await scannedAtHotel();
   const workshop = await admin.addLocation({ name: 'Workshop', ...DOWN_THE_ROAD });
   await phone.refresh();
-  await followUp({ kind: 'move', locationId: workshop.id });
+  await followUp({ kind: 'move', movedToLocationId: workshop.id });
 
   await followUp(MARK);
 
@@ -106,7 +109,7 @@ test("a move that a colleague's later move would override is refused", async () 
   await admin.scan(asset, { kind: 'move', locationId: depot.id });
   await phone.refresh();
 
-  const moving = followUp({ kind: 'move', locationId: hotel.id });
+  const moving = followUp({ kind: 'move', movedToLocationId: hotel.id });
 
   await expect(moving).rejects.toThrow(OutdatedReadingError);
 });
@@ -116,7 +119,7 @@ test('a move from the row of a sticker that has since been read far away is refu
   await driveOff();
   await phone.scan(asset, { kind: 'confirm', at: DOWN_THE_ROAD });
 
-  const moving = followUp({ kind: 'move', locationId: hotel.id });
+  const moving = followUp({ kind: 'move', movedToLocationId: hotel.id });
 
   await expect(moving).rejects.toThrow(OutdatedReadingError);
 });

@@ -2,6 +2,7 @@ import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
 import { companyWithOneAsset } from '../../../../server/testing/companies.ts';
 import { heldReply, unavailable } from '../../../testing/faults.ts';
 import { handsetOf, type Handset } from '../../../testing/handset.ts';
+import { sql } from '../device/sql.ts';
 import { startDeleting } from './delete-asset.ts';
 import { keepAsset } from './keep-replies.ts';
 
@@ -123,6 +124,6 @@ describe('a reply that arrives late', () => {
 
     await keepAsset(session, await edit({ name: 'Newer' }));
 
-    expect(await phone.cacheDb.read('select id from assets')).toHaveLength(0);
+    expect(await phone.cacheDb.read(sql`select id from assets`)).toHaveLength(0);
   });
 });

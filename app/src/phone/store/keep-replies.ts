@@ -1,7 +1,7 @@
 import { accountSchema, type Account } from '@tracking/domain/schemas/account';
 import { assetSchema, type Asset } from '@tracking/domain/schemas/asset';
 import { locationSchema, type Location } from '@tracking/domain/schemas/location';
-import type { Versioned } from '../../common/record-saver.ts';
+import { rawSql, sql } from '../device/sql.ts';
 import { saveRecords, type Records, type Table } from './cache/write-cache.ts';
 import type { Session } from './session.ts';
 
@@ -61,7 +61,8 @@ async function keep<Name extends Table>(
 
 /** Null when the phone does not have the record. */
 async function readVersion({ device }: Session, table: Table, id: string): Promise<number | null> {
-  const sql = `select record ->> 'version' as version from ${table} where id = ?`;
-  const [row] = await device.cacheDb.read<Pick<Versioned, 'version'>>(sql, [id]);
+  const [row] = await device.cacheDb.read<{ version: number }>(
+    sql`select record ->> 'version' as version from ${rawSql(table)} where id = ${id}`,
+  );
   return row?.version ?? null;
 }

@@ -1,4 +1,5 @@
 import { openNodeSqlite } from '../../../testing/node-sqlite.ts';
+import { sql } from '../device/sql.ts';
 import { migrate } from './migrate.ts';
 
 const first = ['create table notes (words text)', "insert into notes values ('kept')"];
@@ -10,7 +11,7 @@ test('an update runs only the new migrations, and keeps the data', async () => {
 
   await migrate(db, [first, second]);
 
-  expect(await db.read('select * from notes')).toEqual([{ words: 'kept', author: 'nobody' }]);
+  expect(await db.read(sql`select * from notes`)).toEqual([{ words: 'kept', author: 'nobody' }]);
 });
 
 test('a migration that fails halfway leaves nothing behind', async () => {
@@ -19,5 +20,5 @@ test('a migration that fails halfway leaves nothing behind', async () => {
 
   await expect(migrate(db, [first, [...second, 'not sql']])).rejects.toThrow('syntax error');
 
-  expect(await db.read('select * from notes')).toEqual([{ words: 'kept' }]);
+  expect(await db.read(sql`select * from notes`)).toEqual([{ words: 'kept' }]);
 });

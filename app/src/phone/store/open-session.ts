@@ -7,16 +7,17 @@ import type { CorrectedDevice } from './clock/corrected-clock.ts';
 import { downloadChanges } from './download-changes.ts';
 import { createLatestVersions } from './latest-versions.ts';
 import { oneAtATime } from './one-at-a-time.ts';
-import type { Owner } from './queue/queued-scan.ts';
+import { ownerOf } from './outbox/owner.ts';
+import { sendOutbox } from './outbox/send-outbox.ts';
 import { resumeLocating } from './record-scan.ts';
-import { sendScans } from './send-scans.ts';
 import type { Session, SessionState } from './session.ts';
 import { showChanges } from './show-changes.ts';
+import { syncFailureOf, type SyncFailure } from './sync-failure.ts';
 
 /** Starts sending and downloading for a member, and keeps at it until the session is closed. */
 export async function openSession(
   device: CorrectedDevice,
-  { api, owner, identity }: { api: AxiosInstance; owner: Owner; identity: Identity },
+  { api, serverUrl, identity }: { api: AxiosInstance; serverUrl: string; identity: Identity },
 ): Promise<Session> {
   const updatedAt = await readValue(device.cacheDb, 'updatedAt');
   const state = createStore<SessionState>(() => ({
@@ -24,6 +25,7 @@ export async function openSession(
     revision: 0,
     isOnline: true,
     activity: 'refreshing',
+    syncFailure: null,
     updatedAt,
     isClockWrong: false,
     unsentCount: 0,
@@ -33,7 +35,8 @@ export async function openSession(
   const session: Session = {
     device,
     api,
-    owner,
+    serverUrl,
+    owner: ownerOf(identity),
     state,
     latestVersions: createLatestVersions(),
     isClosed: false,
@@ -42,8 +45,8 @@ export async function openSession(
     close,
   };
 
-  // Each has a lane of its own, so that a long first download holds up no scan.
-  const send = oneAtATime(() => sendScans(session));
+  // Sending and downloading run independently, so that a long first download holds up no scan.
+  const send = oneAtATime(() => sendOutbox(session));
   const download = oneAtATime(() => downloadChanges(session));
   const retry = createBackoff(device.clock, () => void refresh());
   let refreshesRunning = 0;
@@ -51,18 +54,19 @@ export async function openSession(
   async function refresh(): Promise<void> {
     refreshesRunning += 1;
     state.setState({ activity: 'refreshing' });
-    const hasSent = await succeeds(send());
-    const hasDownloaded = await succeeds(download());
+    const sendFailure = await catchFailure(send());
+    const downloadFailure = await catchFailure(download());
     refreshesRunning -= 1;
     if (refreshesRunning > 0 || session.isClosed) return;
 
-    state.setState({ isClockWrong: device.clock.isPhoneClockWrong() });
-    if (hasSent && hasDownloaded) {
+    const syncFailure = sendFailure ?? downloadFailure;
+    state.setState({ syncFailure, isClockWrong: device.clock.isPhoneClockWrong() });
+    if (syncFailure === null) {
       retry.reset();
       state.setState({ activity: 'idle' });
     } else {
       retry.schedule();
-      // Lights age with no news from the server too, so screens read again.
+      // Lights change with time even when nothing was downloaded, so screens read again.
       state.setState(({ revision }) => ({ activity: 'failed', revision: revision + 1 }));
     }
   }
@@ -75,7 +79,7 @@ export async function openSession(
     stopWatchingNetwork();
   }
 
-  // The app may have been closed between a write to the queue and its effect on the cache.
+  // The app may have been closed between a write to the outbox and its effect on the cache.
   await session.showChanges();
   await resumeLocating(session);
 
@@ -89,11 +93,11 @@ export async function openSession(
   return session;
 }
 
-async function succeeds(work: Promise<void>): Promise<boolean> {
+async function catchFailure(work: Promise<void>): Promise<SyncFailure | null> {
   try {
     await work;
-    return true;
-  } catch {
-    return false;
+    return null;
+  } catch (error) {
+    return syncFailureOf(error);
   }
 }

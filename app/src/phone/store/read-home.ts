@@ -1,6 +1,7 @@
 import type { Point } from '@tracking/domain/distance';
 import type { AssetWithStatus, StatusCounts } from '@tracking/domain/schemas/asset';
-import { countByStatus, listByUrgency, type LightFilter } from './cache/read-assets.ts';
+import type { LightFilter } from './cache/light-sql.ts';
+import { countByStatus, listByUrgency } from './cache/read-assets.ts';
 import {
   countOnRoute,
   listDueLocations,
@@ -9,7 +10,7 @@ import {
   type DueLocation,
 } from './cache/read-due-list.ts';
 import type { DueListView } from './cache/saved-values.ts';
-import { isListWhole, type Session } from './session.ts';
+import { hasFinishedDownload, type Session } from './session.ts';
 
 interface HomeRequest {
   filter: LightFilter;
@@ -19,7 +20,7 @@ interface HomeRequest {
 }
 
 export interface Home {
-  hasWholeList: boolean;
+  isDownloadComplete: boolean;
   routes: string[];
   /** The view that is shown. A route that no location is on gives way to all routes. */
   view: DueListView;
@@ -31,17 +32,17 @@ export interface Home {
 
 /** One read, so that the counts, the list and the empty message never disagree. */
 export async function readHome(session: Session, request: HomeRequest): Promise<Home> {
-  const hasWholeList = isListWhole(session.state.getState());
+  const isDownloadComplete = hasFinishedDownload(session.state.getState());
   const wanted = request.view;
   const routes = await listRoutes(session);
   const route = routes.find((name) => name === wanted.route) ?? null;
   const view = { ...wanted, route };
 
   return {
-    hasWholeList,
+    isDownloadComplete,
     routes,
     view,
-    lostRoute: hasWholeList && route === null ? wanted.route : null,
+    lostRoute: isDownloadComplete && route === null ? wanted.route : null,
     counts: await (route === null ? countByStatus(session) : countOnRoute(session, route)),
     rows: await listRows(session, request, view),
   };

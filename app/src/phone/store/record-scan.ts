@@ -1,22 +1,27 @@
-import { newScanSchema, type NewScan, type ScanInput } from '@tracking/domain/schemas/scan';
+import {
+  fromApiScan,
+  toApiScan,
+  type CapturedScan,
+  type CapturedScanInput,
+} from '@tracking/domain/captured-scan';
+import { newScanSchema } from '@tracking/domain/schemas/scan';
 import type { Instant } from '@tracking/domain/time';
 import type { Device, Fix } from '../device/device.ts';
 import { isFresh, isGoodEnough, positionOf } from './fixes.ts';
-import { listUnsynced } from './queue/read-queue.ts';
-import { addScan, markSendable, updateLocating } from './queue/write-queue.ts';
+import { addScan, listLocatingScans, updateLocatingScan } from './outbox/scans.ts';
 import type { Session } from './session.ts';
 import { msLeftToLocate, waitForFix } from './wait-for-fix.ts';
 
 /** What a screen knows of a scan. Its id, time and position are added here. */
 export type ScanDraft = Omit<
-  ScanInput,
-  'clientId' | 'scannedAt' | 'lat' | 'lng' | 'accuracyM' | 'mocked'
+  CapturedScanInput,
+  'id' | 'scannedAt' | 'lat' | 'lng' | 'accuracyM' | 'mocked'
 >;
 
 /** What the user chose to do with an asset. */
 export type Decision = Pick<
   ScanDraft,
-  'kind' | 'locationId' | 'visitedLocationId' | 'shownLocationId' | 'working' | 'note'
+  'kind' | 'movedToLocationId' | 'visitedLocationId' | 'shownLocationId' | 'working' | 'note'
 >;
 
 export interface TimeAndPosition {
@@ -33,7 +38,7 @@ export interface RecordedScan {
 }
 
 /**
- * Commits a scan to the queue, online or not. It waits for neither GPS nor the server.
+ * Commits a scan to the outbox, online or not. It waits for neither GPS nor the server.
  * `fixAtReading` and `readAt` are from when the sticker was read, which may be long before.
  */
 export async function recordScan(
@@ -45,57 +50,69 @@ export async function recordScan(
   const { device } = session;
   const fix = fixAtReading && isFresh(fixAtReading, readAt) ? fixAtReading : null;
   const mayImprove = !isGoodEnough(fix, readAt) && msLeftToLocate(readAt, device.clock.now()) > 0;
-  return queueScan(session, draft, { scannedAt: readAt, fix, mayImprove });
+  return storeScan(session, draft, { scannedAt: readAt, fix, mayImprove });
 }
 
+/** Runs the API's schema over the scan, so it is cleaned and filled in as on the server. */
 export function completeScan(
   device: Device,
   draft: ScanDraft,
   fix: Fix | null,
   scannedAt: Instant = device.clock.now(),
-): NewScan {
-  return newScanSchema.parse({ ...draft, ...positionOf(fix), clientId: device.newId(), scannedAt });
+): CapturedScan {
+  const scan = { ...draft, ...positionOf(fix), id: device.newId(), scannedAt };
+  return fromApiScan(newScanSchema.parse(toApiScan(scan)));
 }
 
-export async function queueScan(
+export async function storeScan(
   session: Session,
   draft: ScanDraft,
   { scannedAt, fix, mayImprove }: TimeAndPosition,
 ): Promise<RecordedScan> {
   const { device, owner } = session;
   const scan = completeScan(device, draft, fix, scannedAt);
-  await addScan(device.queueDb, owner, scan, mayImprove ? 'locating' : 'waiting');
+  await addScan(device.outboxDb, owner, scan, mayImprove ? 'locating' : 'waiting');
 
-  // The scan is safe now. A cache that fails must not make it look lost, nor keep it from going.
+  // The scan is safe now. A cache error must not make it look lost, nor keep it from being sent.
   await session.showChanges().catch(console.error);
-  if (mayImprove) return { id: scan.clientId, locating: locate(session, scan, fix) };
+  if (mayImprove) return { id: scan.id, locating: locate(session, scan, fix) };
 
   void session.refresh();
-  return { id: scan.clientId, locating: null };
+  return { id: scan.id, locating: null };
 }
 
-/** Takes up the scans that were still waiting for a fix when the app was closed. */
+/** Resumes the scans that were still waiting for a fix when the app was closed. */
 export async function resumeLocating(session: Session): Promise<void> {
-  for (const { scan, stage } of await listUnsynced(session.device.queueDb, session.owner)) {
-    if (stage === 'locating') void locate(session, scan, fixOf(scan));
+  for (const { scan } of await listLocatingScans(session.device.outboxDb, session.owner)) {
+    void locate(session, scan, fixOf(scan));
+  }
+}
+
+/** A scan is left locating when the write that should have made it sendable has failed. */
+export async function releaseOverdueScans({ device, owner }: Session): Promise<void> {
+  for (const { scan } of await listLocatingScans(device.outboxDb, owner)) {
+    const isOverdue = msLeftToLocate(scan.scannedAt, device.clock.now()) < 0;
+    if (isOverdue) await updateLocatingScan(device.outboxDb, scan, 'waiting');
   }
 }
 
 /** A scan does not keep the time of its fix, so the fix is dated as the scan. */
-export function fixOf({ lat, lng, accuracyM, mocked, scannedAt }: NewScan): Fix | null {
+export function fixOf({ lat, lng, accuracyM, mocked, scannedAt }: CapturedScan): Fix | null {
   if (lat === null || lng === null) return null;
   return { lat, lng, accuracyM, mocked, takenAt: scannedAt };
 }
 
-async function locate(session: Session, scan: NewScan, startWith: Fix | null): Promise<void> {
-  const { queueDb } = session.device;
-  const withFix = (fix: Fix | null): NewScan => ({ ...scan, ...positionOf(fix) });
+async function locate(session: Session, scan: CapturedScan, startWith: Fix | null): Promise<void> {
+  const { outboxDb } = session.device;
+  const withFix = (fix: Fix | null): CapturedScan => ({ ...scan, ...positionOf(fix) });
   const best = await waitForFix(session.device, {
     scannedAt: scan.scannedAt,
     startWith,
-    onBetter: (fix) => void updateLocating(queueDb, withFix(fix)).catch(console.error),
+    // Stored at once, in case the app dies during the wait.
+    onBetter: (fix) =>
+      void updateLocatingScan(outboxDb, withFix(fix), 'locating').catch(console.error),
   });
-  await markSendable(queueDb, withFix(best));
+  await updateLocatingScan(outboxDb, withFix(best), 'waiting');
   if (session.isClosed) return;
 
   void session.refresh();

@@ -33,7 +33,7 @@ export async function saveSignIn(
   ]);
 }
 
-/** Clears the cached lists too. The queue is left alone. */
+/** Clears the cached lists too. The outbox is left alone. */
 export async function forgetSignIn({ cacheDb, keychain }: Device): Promise<void> {
   // Either one signs the member out, so neither waits for the other to succeed.
   await Promise.all([clearCache(cacheDb), keychain.deleteToken()]);

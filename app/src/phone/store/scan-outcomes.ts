@@ -1,11 +1,12 @@
+import { assetMatcher, claimedLocationId } from '@tracking/domain/scan-attribution';
 import type { Asset, AssetWithStatus } from '@tracking/domain/schemas/asset';
 import type { Status } from '@tracking/domain/schemas/tracking';
 import { findFormerOwners } from './cache/former-codes.ts';
-import { assetMatcher } from './cache/match-scans.ts';
 import { listScannedAssets } from './cache/read-assets.ts';
-import type { QueuedScan } from './queue/queued-scan.ts';
-import { listByIds } from './queue/read-queue.ts';
-import { isListWhole, type Session } from './session.ts';
+import { isUnsent } from './outbox/items.ts';
+import { listUnsynced } from './outbox/read-outbox.ts';
+import { listScansById, type OutboxScan } from './outbox/scans.ts';
+import { hasFinishedDownload, type Session } from './session.ts';
 
 /**
  * `elsewhere` is an asset scanned on a visit to a location that it is not assigned to.
@@ -21,7 +22,7 @@ export type Verdict =
   | 'unmatched'
   | 'rejected';
 
-export interface ScanOutcome extends QueuedScan {
+export interface ScanOutcome extends OutboxScan {
   asset: AssetWithStatus | null;
   /** For a scan with no asset, the one that was written off with its code or gave that code up. */
   formerOwner: Asset | null;
@@ -36,27 +37,41 @@ const VERDICT_OF: Record<Status, Verdict> = {
 
 /** What has come of scans that were just made, newest first. */
 export async function readOutcomes(session: Session, scanIds: string[]): Promise<ScanOutcome[]> {
-  const hasWholeList = isListWhole(session.state.getState());
-  const queued = await listByIds(session.device.queueDb, scanIds);
-  const scans = queued.map(({ scan }) => scan);
+  const isDownloadComplete = hasFinishedDownload(session.state.getState());
+  const stored = await listScansById(session.device.outboxDb, scanIds);
+  const scans = stored.map(({ scan }) => scan);
   const assetOf = assetMatcher(await listScannedAssets(session, scans));
   const unknownCodes = scans.filter((scan) => assetOf(scan) === null).map((scan) => scan.rawCode);
   const formerOwners = await findFormerOwners(session, unknownCodes);
 
-  return queued.map((entry) => {
+  return stored.map((entry) => {
     const asset = assetOf(entry.scan);
     const formerOwner = asset ? null : (formerOwners.get(entry.scan.rawCode) ?? null);
-    return { ...entry, asset, formerOwner, verdict: verdictOf(entry, asset, hasWholeList) };
+    return { ...entry, asset, formerOwner, verdict: verdictOf(entry, asset, isDownloadComplete) };
   });
 }
 
+/** The member's scans that the server does not have, newest first. */
+export async function readOutbox(
+  session: Session,
+): Promise<{ rejected: ScanOutcome[]; waiting: ScanOutcome[] }> {
+  const unsynced = await listUnsynced(session.device.outboxDb, session.owner);
+  const ids = unsynced.map(({ id }) => id);
+  const outcomes = await readOutcomes(session, ids);
+  return {
+    rejected: outcomes.filter(({ sendStatus }) => sendStatus === 'rejected'),
+    waiting: outcomes.filter(isUnsent),
+  };
+}
+
 function verdictOf(
-  { scan, stage }: QueuedScan,
+  { scan, sendStatus }: OutboxScan,
   asset: AssetWithStatus | null,
-  hasWholeList: boolean,
+  isDownloadComplete: boolean,
 ): Verdict {
-  if (stage === 'rejected') return 'rejected';
-  if (asset === null) return hasWholeList ? 'unknown' : 'unmatched';
-  if (scan.locationId !== null && scan.locationId !== asset.locationId) return 'elsewhere';
-  return stage === 'locating' ? 'locating' : VERDICT_OF[asset.status];
+  if (sendStatus === 'rejected') return 'rejected';
+  if (asset === null) return isDownloadComplete ? 'unknown' : 'unmatched';
+  const claimedId = claimedLocationId(scan);
+  if (claimedId !== null && claimedId !== asset.locationId) return 'elsewhere';
+  return sendStatus === 'locating' ? 'locating' : VERDICT_OF[asset.status];
 }

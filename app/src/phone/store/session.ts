@@ -4,38 +4,43 @@ import type { AxiosInstance } from 'axios';
 import type { StoreApi } from 'zustand/vanilla';
 import type { CorrectedDevice } from './clock/corrected-clock.ts';
 import type { LatestVersions } from './latest-versions.ts';
-import type { Owner, QueuedScan } from './queue/queued-scan.ts';
+import type { SendProgress } from './outbox/items.ts';
+import type { Owner } from './outbox/owner.ts';
+import type { SyncFailure } from './sync-failure.ts';
 
 export interface SessionState extends Identity {
   /** Goes up whenever what screens read from SQLite may have changed. */
   revision: number;
   isOnline: boolean;
   activity: 'refreshing' | 'failed' | 'idle';
-  /** When the last whole download ended. */
+  /** Why the last sync failed. It stays during a retry, until one succeeds. */
+  syncFailure: SyncFailure | null;
+  /** When a download last reached its end. */
   updatedAt: Instant | null;
   isClockWrong: boolean;
   unsentCount: number;
   /** Sending has failed often enough to tell the user. It goes on all the same. */
   isSendingStuck: boolean;
-  rejected: QueuedScan[];
+  rejected: SendProgress[];
 }
 
 /** One member's time signed in on this phone. The store's functions take it first. */
 export interface Session {
   device: CorrectedDevice;
   api: AxiosInstance;
+  serverUrl: string;
   owner: Owner;
   state: StoreApi<SessionState>;
   latestVersions: LatestVersions;
   isClosed: boolean;
-  /** Sends, then downloads. It never rejects: a failure shows in `activity` and is retried. */
+  /** Sends, then downloads. It never rejects: a failure shows in `syncFailure` and is retried. */
   refresh: () => Promise<void>;
-  /** To be called after any write to the queue or the cache. */
+  /** To be called after any write to the outbox or the cache. */
   showChanges: () => Promise<void>;
   close: () => void;
 }
 
 /** Until its first download has ended, the phone cannot call a code unknown. */
-export function isListWhole(state: SessionState): boolean {
+export function hasFinishedDownload(state: SessionState): boolean {
   return state.updatedAt !== null;
 }

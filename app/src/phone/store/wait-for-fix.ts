@@ -23,7 +23,7 @@ export async function waitForFix(
   { scannedAt, startWith, onBetter }: Wait,
 ): Promise<Fix | null> {
   const msLeft = (): number => msLeftToLocate(scannedAt, device.clock.now());
-  // More time is left than there ever was when the phone's clock has been put back.
+  // More than the whole wait is left only if the phone's clock has been put back.
   if (msLeft() <= 0 || msLeft() > WAIT_FOR_FIX_MS) return startWith;
 
   return new Promise((resolve) => {

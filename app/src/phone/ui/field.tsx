@@ -6,12 +6,12 @@ import { TOUCH_TARGET, usePalette } from './theme.ts';
 
 export interface FieldProps {
   label: string;
-  /** Gives way to the error. */
+  /** Hidden while there is an error. */
   hint?: string;
   error?: string;
 }
 
-/** Tells a form that a field shows an error, so that it can scroll there. The result undoes it. */
+/** Tells a form that a field shows an error, so that it can scroll there. Returns the cleanup. */
 export type MarkField = (field: ViewInstance) => () => void;
 
 export const MarkedFieldContext = createContext<MarkField | null>(null);

@@ -11,7 +11,7 @@ interface LinkRowProps {
   onPress: () => void;
 }
 
-/** A fact that is a record of its own, and opens it. */
+/** A labelled value that opens another screen. */
 export function LinkRow({ name, value, onPress }: LinkRowProps): ReactNode {
   const { surface, surfaceMuted, border, textMuted } = usePalette();
   return (

@@ -1,19 +1,19 @@
+import { fromApiScan, type CapturedScan } from '@tracking/domain/captured-scan';
 import { codeKey } from '@tracking/domain/code';
+import {
+  assetMatcher,
+  dropUnknownLocations,
+  type CheckedScan,
+} from '@tracking/domain/scan-attribution';
 import type { Asset } from '@tracking/domain/schemas/asset';
 import type { NewScan } from '@tracking/domain/schemas/scan';
 import type { Instant } from '@tracking/domain/time';
-import { locationsNamedBy } from '@tracking/domain/tracking';
 import { anyOf } from '../../db/conditions.ts';
 import type { Write } from '../../db/write.ts';
 import { selectTrackedAssets, type TrackedAsset } from '../tracking/tracked-assets.ts';
 
 /** A scan whose asset and location are the company's own, or null. */
-export interface ResolvedScan extends Omit<NewScan, 'clientId' | 'locationId'> {
-  id: string;
-  movedToLocationId: string | null;
-  /** It was made at some place that the company does not have, so it can set no pin. */
-  namedUnknownLocation: boolean;
-}
+export type ResolvedScan = CheckedScan;
 
 interface Candidate
   extends
@@ -27,50 +27,25 @@ export async function resolveScans(
   write: Write,
   newScans: NewScan[],
 ): Promise<{ scans: ResolvedScan[]; assets: Candidate[] }> {
-  const candidates = await findCandidates(write, newScans);
-  const byId = new Map(candidates.map((asset) => [asset.id, asset]));
-  const live = candidates.filter((asset) => asset.deletedAt === null);
-  const liveByCode = new Map(live.map((asset) => [asset.codeKey, asset]));
-  const locationIds = await findLocationIds(write, newScans);
-  const corrected = correctedTimes(newScans, write.now);
-
-  function ifKnown(locationId: string | null): string | null {
-    return locationIds.has(locationId) ? locationId : null;
-  }
+  const captured = newScans.map(fromApiScan);
+  const assetOf = assetMatcher(await findCandidates(write, captured));
+  const locationIds = await findLocationIds(write, captured);
+  const corrected = correctedTimes(captured, write.now);
 
   const assets = new Set<Candidate>();
-  const scans = newScans.map(({ clientId, locationId, ...scan }) => {
+  const scans = captured.map((scan) => {
     const scannedAt = corrected.get(scan.scannedAt) ?? scan.scannedAt;
-    const named = byId.get(scan.assetId ?? '');
-    const asset = wasLive(named, scannedAt) ? named : liveByCode.get(codeKey(scan.rawCode));
+    const asset = assetOf({ ...scan, scannedAt });
     if (asset) assets.add(asset);
 
-    const claimed = locationsNamedBy({ ...scan, locationId });
-    const movedToLocationId = ifKnown(claimed.movedToLocationId);
-    const visitedLocationId = ifKnown(claimed.visitedLocationId);
-    return {
-      ...scan,
-      id: clientId,
-      // A move to nowhere still shows that the asset was seen.
-      kind: scan.kind === 'move' && movedToLocationId === null ? 'confirm' : scan.kind,
-      scannedAt,
-      assetId: asset?.id ?? null,
-      movedToLocationId,
-      visitedLocationId,
-      namedUnknownLocation:
-        movedToLocationId !== claimed.movedToLocationId ||
-        visitedLocationId !== claimed.visitedLocationId,
-    };
+    const checked = dropUnknownLocations(scan, (id) => locationIds.has(id));
+    return { ...checked, scannedAt, assetId: asset?.id ?? null };
   });
   return { scans, assets: [...assets] };
 }
 
-function wasLive(asset: Candidate | undefined, at: Instant): boolean {
-  return asset !== undefined && (asset.deletedAt === null || asset.deletedAt > at);
-}
-
 /** Times ahead of ours become the time of arrival, a millisecond apart to keep their order. */
-function correctedTimes(scans: NewScan[], now: Instant): Map<Instant, Instant> {
+function correctedTimes(scans: CapturedScan[], now: Instant): Map<Instant, Instant> {
   const future = new Set(scans.map((scan) => scan.scannedAt).filter((time) => time > now));
   const latestFirst = [...future].toSorted().toReversed();
   return new Map(
@@ -79,7 +54,7 @@ function correctedTimes(scans: NewScan[], now: Instant): Map<Instant, Instant> {
 }
 
 /** The assets that the scans name, and those that hold their codes now. */
-async function findCandidates(write: Write, scans: NewScan[]): Promise<Candidate[]> {
+async function findCandidates(write: Write, scans: CapturedScan[]): Promise<Candidate[]> {
   const ids = scans.flatMap((scan) => scan.assetId ?? []);
   const codeKeys = scans.map((scan) => codeKey(scan.rawCode));
   return selectTrackedAssets(write)
@@ -93,9 +68,9 @@ async function findCandidates(write: Write, scans: NewScan[]): Promise<Candidate
     .execute();
 }
 
-async function findLocationIds(write: Write, scans: NewScan[]): Promise<Set<string | null>> {
+async function findLocationIds(write: Write, scans: CapturedScan[]): Promise<Set<string>> {
   const ids = scans
-    .flatMap((scan) => [scan.locationId, scan.visitedLocationId])
+    .flatMap((scan) => [scan.movedToLocationId, scan.visitedLocationId])
     .filter((id) => id !== null);
   if (ids.length === 0) return new Set();
 

@@ -12,14 +12,14 @@ import { FormRoute } from '../forms/form-route.tsx';
 import { useLeaveGuard } from '../forms/use-leave-guard.ts';
 import { AccountFields } from './account-fields.tsx';
 
-interface Start {
+interface InitialData {
   opened: Account | null;
 }
 
 export function AccountFormScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id?: string }>();
 
-  async function read(session: Session): Promise<Start | null> {
+  async function read(session: Session): Promise<InitialData | null> {
     if (!id) return { opened: null };
     const opened = await findAccount(session, id);
     return opened && { opened };
@@ -27,12 +27,12 @@ export function AccountFormScreen(): ReactNode {
 
   return (
     <FormRoute title={id ? 'Edit account' : 'New account'} needs="editAccounts" read={read}>
-      {(start) => <AccountForm {...start} />}
+      {(initial) => <AccountForm {...initial} />}
     </FormRoute>
   );
 }
 
-function AccountForm({ opened }: Start): ReactNode {
+function AccountForm({ opened }: InitialData): ReactNode {
   const { api } = useSession();
   const { form, save } = useRecordForm(accountFormRules, { api, opened });
   const leave = useLeaveGuard(form.formState.isDirty);

@@ -2,12 +2,12 @@ import type { Account } from '@tracking/domain/schemas/account';
 import type { Location } from '@tracking/domain/schemas/location';
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
-import type { WithHoldings } from '../../store/cache/browse-accounts.ts';
+import type { WithTotals } from '../../store/cache/browse-accounts.ts';
 import { Button, ButtonRow } from '../../ui/button.tsx';
 import { Section, SectionHeading } from '../../ui/section.tsx';
 import { Text } from '../../ui/text.tsx';
 import { FormLink } from '../shell/form-link.tsx';
-import { HolderRow } from './holder-row.tsx';
+import { TotalsRow } from './totals-row.tsx';
 import { LocationFacts } from './location-facts.tsx';
 
 // A chain has hundreds, which would bury its assets. The rest are on a screen of their own.
@@ -15,8 +15,8 @@ export const LOCATIONS_SHOWN = 4;
 
 interface AccountLocationsProps {
   account: Account;
-  /** With one more than is shown, if there are more. */
-  locations: WithHoldings<Location>[];
+  /** Holds one more than is shown, to tell whether there are more. */
+  locations: WithTotals<Location>[];
 }
 
 /** Most accounts have one location, so that one is shown in full. */
@@ -42,7 +42,7 @@ export function AccountLocations({ account, locations }: AccountLocationsProps):
         locations
           .slice(0, LOCATIONS_SHOWN)
           .map((location) => (
-            <HolderRow key={location.id} holder={location} href={`/location/${location.id}`} />
+            <TotalsRow key={location.id} record={location} href={`/location/${location.id}`} />
           ))
       )}
       <ButtonRow>

@@ -7,7 +7,7 @@ import { useCan, useSessionState } from '../../hooks/use-session.ts';
 import {
   findAccount,
   listLocationsOf,
-  type WithHoldings,
+  type WithTotals,
 } from '../../store/cache/browse-accounts.ts';
 import { Fact } from '../../ui/fact.tsx';
 import { RecordFallback } from '../../ui/record-fallback.tsx';
@@ -47,7 +47,7 @@ export function AccountScreen(): ReactNode {
   );
 }
 
-function AccountFacts({ account }: { account: WithHoldings<Account> }): ReactNode {
+function AccountFacts({ account }: { account: WithTotals<Account> }): ReactNode {
   const maySeeRevenue = useCan('seeRevenue');
   const currency = useSessionState(({ company }) => company.currency);
   const { customerNumber, annualRevenueCents = null } = account;
@@ -61,7 +61,7 @@ function AccountFacts({ account }: { account: WithHoldings<Account> }): ReactNod
       </Text>
       {!account.active && <Fact name="Status" value="Inactive" />}
       {customerNumber !== null && <Fact name="Customer number" value={customerNumber} />}
-      <ValueFact name="Loaned value" holdings={account.holdings} />
+      <ValueFact name="Loaned value" totals={account.totals} />
       {maySeeRevenue && <Fact name="Annual revenue" value={revenue} />}
     </Section>
   );

@@ -7,15 +7,15 @@ import { useLocalList } from '../../hooks/use-local-list.ts';
 import { useLocalQuery } from '../../hooks/use-local-query.ts';
 import { usePullToRefresh } from '../../hooks/use-pull-to-refresh.ts';
 import { useCan, useSessionState } from '../../hooks/use-session.ts';
-import { listAccounts, readStorageHoldings } from '../../store/cache/browse-accounts.ts';
-import { isListWhole } from '../../store/session.ts';
+import { listAccounts, readStorageTotals } from '../../store/cache/browse-accounts.ts';
+import { hasFinishedDownload } from '../../store/session.ts';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { NotDownloaded } from '../../ui/not-downloaded.tsx';
 import { QueryFallback } from '../../ui/query-fallback.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { SearchField } from '../../ui/search-field.tsx';
 import { DataStatus } from '../sync/data-status.tsx';
-import { HolderRow } from './holder-row.tsx';
+import { TotalsRow } from './totals-row.tsx';
 
 export function AccountsScreen(): ReactNode {
   const [text, setText] = useState('');
@@ -23,14 +23,14 @@ export function AccountsScreen(): ReactNode {
   const accounts = useLocalList(['account-list', text], (session, limit) =>
     listAccounts(session, text, limit),
   );
-  const { data: inStorage } = useLocalQuery(['storage-holdings'], readStorageHoldings);
+  const { data: inStorage } = useLocalQuery(['storage-totals'], readStorageTotals);
   const isSearching = text !== '';
 
   return (
     <Screen edges={[]}>
       <FlatList
         data={accounts.query.data}
-        renderItem={({ item }) => <HolderRow holder={item} href={`/account/${item.id}`} />}
+        renderItem={({ item }) => <TotalsRow record={item} href={`/account/${item.id}`} />}
         onEndReached={accounts.showMore}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
@@ -48,8 +48,8 @@ export function AccountsScreen(): ReactNode {
               />
             </View>
             {inStorage && !isSearching && (
-              <HolderRow
-                holder={{ name: 'Company storage', active: true, holdings: inStorage }}
+              <TotalsRow
+                record={{ name: 'Company storage', active: true, totals: inStorage }}
                 href="/locations"
               />
             )}
@@ -67,8 +67,8 @@ export function AccountsScreen(): ReactNode {
 
 function NoAccounts({ isSearching }: { isSearching: boolean }): ReactNode {
   const mayAdd = useCan('editAccounts');
-  const hasWholeList = useSessionState(isListWhole);
-  if (!hasWholeList) return <NotDownloaded />;
+  const isDownloadComplete = useSessionState(hasFinishedDownload);
+  if (!isDownloadComplete) return <NotDownloaded />;
 
   if (isSearching) {
     const hint = 'Try part of a name or of a customer number.';

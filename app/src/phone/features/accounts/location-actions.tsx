@@ -1,17 +1,17 @@
 import { pointOf } from '@tracking/domain/distance';
+import { fullPlaceName } from '@tracking/domain/place-name';
 import type { NamedLocation } from '@tracking/domain/schemas/location';
 import { useRouter } from 'expo-router';
 import Navigation from 'lucide-react-native/icons/navigation';
 import type { ReactNode } from 'react';
 import { useDevice } from '../../device/device-context.ts';
 import { Button, ButtonRow } from '../../ui/button.tsx';
-import { placeName } from '../../ui/place-name.ts';
 
 export function LocationActions({ location }: { location: NamedLocation }): ReactNode {
   const router = useRouter();
   const { openDirections } = useDevice();
   const { id, address, lat, lng } = location;
-  const name = placeName(location.accountName, location.name);
+  const name = fullPlaceName(location.accountName, location.name);
   const canBeFound = address !== null || pointOf(location) !== null;
 
   return (

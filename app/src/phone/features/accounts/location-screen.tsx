@@ -2,7 +2,7 @@ import type { NamedLocation } from '@tracking/domain/schemas/location';
 import { Stack, useLocalSearchParams, useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useLocalQuery } from '../../hooks/use-local-query.ts';
-import { readLocationHoldings, type WithHoldings } from '../../store/cache/browse-accounts.ts';
+import { readLocationTotals, type WithTotals } from '../../store/cache/browse-accounts.ts';
 import { findLocation } from '../../store/cache/read-locations.ts';
 import { ButtonRow } from '../../ui/button.tsx';
 import { LinkRow } from '../../ui/link-row.tsx';
@@ -20,7 +20,7 @@ export function LocationScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useLocalQuery(['location-detail', id], async (session) => {
     const found = await findLocation(session, id);
-    return found && { ...found, holdings: await readLocationHoldings(session, id) };
+    return found && { ...found, totals: await readLocationTotals(session, id) };
   });
   const location = query.data;
   const editLink = <FormLink label="Edit" needs="editLocations" href={`/location-form?id=${id}`} />;
@@ -40,9 +40,9 @@ export function LocationScreen(): ReactNode {
   );
 }
 
-function LocationSummary({ location }: { location: WithHoldings<NamedLocation> }): ReactNode {
+function LocationSummary({ location }: { location: WithTotals<NamedLocation> }): ReactNode {
   const router = useRouter();
-  const { id, name, active, accountId, accountName, holdings } = location;
+  const { id, name, active, accountId, accountName, totals } = location;
 
   return (
     <>
@@ -51,10 +51,7 @@ function LocationSummary({ location }: { location: WithHoldings<NamedLocation> }
           {name}
         </Text>
         <LocationFacts location={location} />
-        <ValueFact
-          name={accountId === null ? 'Stored value' : 'Loaned value'}
-          holdings={holdings}
-        />
+        <ValueFact name={accountId === null ? 'Stored value' : 'Loaned value'} totals={totals} />
       </Section>
       {accountName !== null && (
         <LinkRow

@@ -1,7 +1,7 @@
 import { formatMoney } from '@tracking/domain/money';
 import { countOf } from '@tracking/domain/text';
 import { useCan, useSessionState } from '../../hooks/use-session.ts';
-import type { Holdings } from '../../store/cache/browse-accounts.ts';
+import type { AssetTotals } from '../../store/cache/browse-accounts.ts';
 
 interface ValueWords {
   amount: string;
@@ -10,10 +10,10 @@ interface ValueWords {
 }
 
 /** Null when nothing is held, and for a member who may not see cost. */
-export function useValueWords(holdings: Holdings): ValueWords | null {
+export function useValueWords(totals: AssetTotals): ValueWords | null {
   const maySeeCost = useCan('seeCost');
   const currency = useSessionState(({ company }) => company.currency);
-  const { green, yellow, red, costCents, withoutCost } = holdings;
+  const { green, yellow, red, costCents, withoutCost } = totals;
   const assetCount = green + yellow + red;
   if (!maySeeCost || assetCount === 0) return null;
 

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Holdings } from '../../store/cache/browse-accounts.ts';
+import type { AssetTotals } from '../../store/cache/browse-accounts.ts';
 import { Fact } from '../../ui/fact.tsx';
 import { Text } from '../../ui/text.tsx';
 import { useValueWords } from './use-value-words.ts';
 
-export function ValueFact({ name, holdings }: { name: string; holdings: Holdings }): ReactNode {
-  const value = useValueWords(holdings);
+export function ValueFact({ name, totals }: { name: string; totals: AssetTotals }): ReactNode {
+  const value = useValueWords(totals);
   if (value === null) return null;
 
   return (

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { FormRoute } from '../forms/form-route.tsx';
 import { AssetForm } from './asset-form.tsx';
-import { readStart, type AssetFormParams } from './form-start.ts';
+import { readInitialData, type AssetFormParams } from './initial-data.ts';
 
 export function AssetFormScreen(): ReactNode {
   const params = useLocalSearchParams<AssetFormParams>();
@@ -10,9 +10,9 @@ export function AssetFormScreen(): ReactNode {
     <FormRoute
       title={params.id ? 'Edit asset' : 'New asset'}
       needs="editAssets"
-      read={(session) => readStart(session, params)}
+      read={(session) => readInitialData(session, params)}
     >
-      {(start) => <AssetForm {...start} scanId={params.scanId} />}
+      {(initial) => <AssetForm {...initial} scanId={params.scanId} />}
     </FormRoute>
   );
 }

@@ -9,7 +9,7 @@ import { usePosition } from '../../hooks/use-position.ts';
 import { useSession, useSessionState } from '../../hooks/use-session.ts';
 import { positionOf } from '../../store/fixes.ts';
 import { keepAsset } from '../../store/keep-replies.ts';
-import { giveTagTo } from '../../store/queue/unknown-tags.ts';
+import { giveTagTo } from '../../store/outbox/unknown-tags.ts';
 import { SwitchField } from '../../ui/switch-field.tsx';
 import { FormField } from '../../ui/text-field.tsx';
 import { FormerOwnerNotice } from '../former-codes/former-owner-notice.tsx';
@@ -22,14 +22,14 @@ import { confirmFarSite } from '../tagging/confirm-far-site.ts';
 import { confirmSerial } from '../tagging/confirm-serial.ts';
 import { SCAN_NOT_SENT, sendScanIfCorrected } from '../tagging/send-corrected-scan.ts';
 import { SerialMatches } from '../tagging/serial-matches.tsx';
-import { rememberForNext, type Start } from './form-start.ts';
+import { rememberForNext, type InitialData } from './initial-data.ts';
 import { LocationField } from './location-field.tsx';
 import { PurchaseFields } from './purchase-fields.tsx';
 import { suggestLocation } from './suggest-location.ts';
 
 const AS_PRINTED = { autoCapitalize: 'characters', autoCorrect: false } as const;
 
-interface AssetFormProps extends Start {
+interface AssetFormProps extends InitialData {
   /** The scan of the unknown tag that the asset is made from. */
   scanId: string | undefined;
 }
@@ -53,10 +53,10 @@ export function AssetForm({ opened, prefilled, lastLocation, scanId }: AssetForm
   const isFromScan = scanId !== undefined;
   const scan = useOutcomes(isFromScan ? [scanId] : []).data?.[0]?.scan;
   const { fix } = usePosition({ enabled: !isFromScan });
-  const spot = scan ?? positionOf(fix);
+  const position = scan ?? positionOf(fix);
 
-  const { data: suggested } = useLocalQuery(['suggestedLocation', spot, lastLocation], () =>
-    suggestLocation(session, spot, lastLocation),
+  const { data: suggested } = useLocalQuery(['suggestedLocation', position, lastLocation], () =>
+    suggestLocation(session, position, lastLocation),
   );
   useEffect(() => {
     if (suggested && getValues('locationId') === '') {
@@ -97,7 +97,12 @@ export function AssetForm({ opened, prefilled, lastLocation, scanId }: AssetForm
       {isFromScan && <AttachToExisting {...attachProps} />}
       <FormField control={control} name="name" label="Name" autoFocus={isFromScan} />
       <TagScanContext value={scan ?? null}>
-        <LocationField control={control} spot={spot} isFromScan={isFromScan} last={lastLocation} />
+        <LocationField
+          control={control}
+          position={position}
+          isFromScan={isFromScan}
+          last={lastLocation}
+        />
       </TagScanContext>
       <FormField control={control} name="category" label="Category" placeholder="Optional" />
       <FormField

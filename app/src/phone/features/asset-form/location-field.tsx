@@ -1,5 +1,11 @@
-import { formatDistance, metersFromPlace, pointOf } from '@tracking/domain/distance';
+import {
+  formatDistance,
+  metersFromPlace,
+  pointOf,
+  type ScanPosition,
+} from '@tracking/domain/distance';
 import { missingPinFrom } from '@tracking/domain/pins';
+import { fullPlaceName } from '@tracking/domain/place-name';
 import type { NamedLocation } from '@tracking/domain/schemas/location';
 import Plus from 'lucide-react-native/icons/plus';
 import { useEffect, useState, type ReactNode } from 'react';
@@ -10,20 +16,24 @@ import { useCan, useSession } from '../../hooks/use-session.ts';
 import { findLocation } from '../../store/cache/read-locations.ts';
 import { Button, ButtonRow } from '../../ui/button.tsx';
 import { PickerField } from '../../ui/picker-field.tsx';
-import { placeName } from '../../ui/place-name.ts';
 import { NewLocationSheet } from '../location-form/new-location-sheet.tsx';
 import { LocationPicker } from '../locations/location-picker.tsx';
-import type { Spot } from './suggest-location.ts';
 
 interface LocationFieldProps {
   control: AssetControl;
-  spot: Spot;
+  /** Where the tag was scanned or, with no scan, where the phone stands. */
+  position: ScanPosition;
   isFromScan: boolean;
   /** Offered with one tap while nothing is chosen. */
   last: NamedLocation | null;
 }
 
-export function LocationField({ control, spot, isFromScan, last }: LocationFieldProps): ReactNode {
+export function LocationField({
+  control,
+  position,
+  isFromScan,
+  last,
+}: LocationFieldProps): ReactNode {
   const canAddLocation = useCan('addLocations');
   const { field, fieldState } = useController({ control, name: 'locationId' });
   const chosen = useLocation(field.value);
@@ -38,16 +48,16 @@ export function LocationField({ control, spot, isFromScan, last }: LocationField
     <>
       <PickerField
         label="Location"
-        value={chosen && placeName(chosen.accountName, chosen.name)}
+        value={chosen && fullPlaceName(chosen.accountName, chosen.name)}
         placeholder={field.value === '' ? 'Choose' : 'Chosen, name still loading'}
-        hint={chosen ? describeSpot(spot, chosen, isFromScan) : undefined}
+        hint={chosen ? describePosition(position, chosen, isFromScan) : undefined}
         error={fieldState.error?.message}
         onPress={() => setSheet('pick')}
       />
       <ButtonRow>
         {last && field.value === '' && (
           <Button
-            label={`Last used: ${placeName(last.accountName, last.name)}`}
+            label={`Last used: ${fullPlaceName(last.accountName, last.name)}`}
             variant="secondary"
             grows
             onPress={() => choose(last)}
@@ -66,7 +76,7 @@ export function LocationField({ control, spot, isFromScan, last }: LocationField
       {sheet === 'pick' && (
         <LocationPicker
           title="Location"
-          near={pointOf(spot)}
+          near={pointOf(position)}
           onPick={choose}
           onCancel={() => setSheet(null)}
         />
@@ -93,15 +103,15 @@ function useLocation(id: string): NamedLocation | null {
   return location ?? null;
 }
 
-function describeSpot(
-  spot: Spot,
+function describePosition(
+  position: ScanPosition,
   location: NamedLocation,
   isFromScan: boolean,
 ): string | undefined {
-  if (isFromScan && missingPinFrom(spot, location)) {
+  if (isFromScan && missingPinFrom(position, location)) {
     return 'Saving sets its pin to where the tag was scanned.';
   }
-  const distanceM = metersFromPlace(spot, location);
+  const distanceM = metersFromPlace(position, location);
   if (distanceM === null || location.isVehicle) return undefined;
   return `${formatDistance(distanceM)} from ${isFromScan ? 'where the tag was scanned' : 'you'}.`;
 }

@@ -1,26 +1,27 @@
+import type { ScanPosition } from '@tracking/domain/distance';
 import { companyWithOneAsset } from '../../../../../server/testing/companies.ts';
 import { metersNorthOf, PIN } from '../../../../../server/testing/values.ts';
 import { handsetOf } from '../../../../testing/handset.ts';
-import { suggestLocation, type Spot } from './suggest-location.ts';
+import { suggestLocation } from './suggest-location.ts';
 
-async function suggestionAfterFrontCounter(spot: Spot) {
+async function suggestionAfterFrontCounter(position: ScanPosition) {
   const { admin, account, location } = await companyWithOneAsset();
   const { session } = await handsetOf(admin);
-  return suggestLocation(session, spot, { ...location, accountName: account.name });
+  return suggestLocation(session, position, { ...location, accountName: account.name });
 }
 
 test('a poor fix that may be at the last site keeps it', async () => {
-  const spot = { ...metersNorthOf(PIN, 500), accuracyM: 400 };
+  const position = { ...metersNorthOf(PIN, 500), accuracyM: 400 };
 
-  expect(await suggestionAfterFrontCounter(spot)).toMatchObject({ name: 'Front counter' });
+  expect(await suggestionAfterFrontCounter(position)).toMatchObject({ name: 'Front counter' });
 });
 
 test.each([
   ['a good fix outside the radius', { ...metersNorthOf(PIN, 305), accuracyM: 10 }],
   ['a poor fix across town', { ...metersNorthOf(PIN, 2000), accuracyM: 3000 }],
   ['no position', { lat: null, lng: null, accuracyM: null }],
-])('with %s, the last site is not chosen', async (_case, spot) => {
-  expect(await suggestionAfterFrontCounter(spot)).toBeNull();
+])('with %s, the last site is not chosen', async (_case, position) => {
+  expect(await suggestionAfterFrontCounter(position)).toBeNull();
 });
 
 test('of several locations in range, none is chosen', async () => {

@@ -83,7 +83,7 @@ export function AssetList({ scope, children }: AssetListProps): ReactNode {
   );
 }
 
-/** A row does not repeat the account or location that the whole list is of. */
+/** A row leaves out the account or location that the list's heading already names. */
 function placeWithin(scope: AssetScope, asset: AssetWithStatus): string | null | undefined {
   if (scope.of === 'location') return null;
   return scope.of === 'account' ? asset.locationName : undefined;

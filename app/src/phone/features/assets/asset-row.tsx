@@ -1,8 +1,8 @@
+import { fullPlaceName } from '@tracking/domain/place-name';
 import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ListRow } from '../../ui/list-row.tsx';
-import { placeName } from '../../ui/place-name.ts';
 import { AssetBadges } from './asset-badges.tsx';
 
 interface AssetRowProps {
@@ -13,7 +13,7 @@ interface AssetRowProps {
 
 export function AssetRow({
   asset,
-  place = placeName(asset.accountName, asset.locationName),
+  place = fullPlaceName(asset.accountName, asset.locationName),
 }: AssetRowProps): ReactNode {
   const router = useRouter();
   return (

@@ -1,4 +1,5 @@
 import { formatMoney } from '@tracking/domain/money';
+import { fullPlaceName } from '@tracking/domain/place-name';
 import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
 import { countOf } from '@tracking/domain/text';
 import type { Instant } from '@tracking/domain/time';
@@ -11,7 +12,6 @@ import { useDevice } from '../../device/device-context.ts';
 import { useCan, useSessionState } from '../../hooks/use-session.ts';
 import { Fact } from '../../ui/fact.tsx';
 import { LinkRow } from '../../ui/link-row.tsx';
-import { placeName } from '../../ui/place-name.ts';
 import { Section, SectionHeading } from '../../ui/section.tsx';
 import { Text } from '../../ui/text.tsx';
 import { AssetBadges } from './asset-badges.tsx';
@@ -32,7 +32,7 @@ export function AssetSummary({ asset }: { asset: AssetWithStatus }): ReactNode {
       </Section>
       <LinkRow
         name="Assigned to"
-        value={placeName(asset.accountName, asset.locationName)}
+        value={fullPlaceName(asset.accountName, asset.locationName)}
         onPress={() => router.navigate(`/location/${asset.locationId}`)}
       />
       <Section>

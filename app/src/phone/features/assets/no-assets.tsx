@@ -3,7 +3,7 @@ import Package from 'lucide-react-native/icons/package';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
 import { useSessionState } from '../../hooks/use-session.ts';
-import { isListWhole } from '../../store/session.ts';
+import { hasFinishedDownload } from '../../store/session.ts';
 import { Button } from '../../ui/button.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { NotDownloaded } from '../../ui/not-downloaded.tsx';
@@ -16,8 +16,8 @@ interface NoAssetsProps {
 
 export function NoAssets({ isNarrowed, onShowAll }: NoAssetsProps): ReactNode {
   const router = useRouter();
-  const hasWholeList = useSessionState(isListWhole);
-  if (!hasWholeList) return <NotDownloaded />;
+  const isDownloadComplete = useSessionState(hasFinishedDownload);
+  if (!isDownloadComplete) return <NotDownloaded />;
 
   if (isNarrowed) {
     return (

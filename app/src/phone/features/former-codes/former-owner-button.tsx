@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { describeFormerOwner } from '@tracking/domain/former-codes';
+import { fullPlaceName } from '@tracking/domain/place-name';
 import type { Asset } from '@tracking/domain/schemas/asset';
 import type { NamedLocation } from '@tracking/domain/schemas/location';
 import { useRouter } from 'expo-router';
@@ -10,7 +11,6 @@ import { findLocation } from '../../store/cache/read-locations.ts';
 import { restoreAsset } from '../../store/delete-asset.ts';
 import { Button } from '../../ui/button.tsx';
 import { Notice } from '../../ui/notice.tsx';
-import { placeName } from '../../ui/place-name.ts';
 import { LocationPicker } from '../locations/location-picker.tsx';
 
 interface FormerOwnerButtonProps {
@@ -55,7 +55,7 @@ function RestoreButton({ asset, onRestored }: FormerOwnerButtonProps): ReactNode
   function askToRestore({ accountName, name }: NamedLocation): Promise<boolean> {
     return session.device.confirm({
       title: `Restore ${asset.name} (${asset.code})?`,
-      message: `${describeFormerOwner(asset)} It goes back to ${placeName(accountName, name)}.`,
+      message: `${describeFormerOwner(asset)} It goes back to ${fullPlaceName(accountName, name)}.`,
       confirmLabel: 'Restore',
       declineLabel: 'Not now',
     });

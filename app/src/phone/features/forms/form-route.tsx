@@ -9,24 +9,24 @@ import type { Session } from '../../store/session.ts';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { QueryFallback } from '../../ui/query-fallback.tsx';
 
-interface FormRouteProps<Start> {
+interface FormRouteProps<InitialData> {
   title: string;
   needs: Action;
   /** Reads what the form starts from. Null when that record is gone. */
-  read: (session: Session) => Promise<Start | null>;
-  children: (start: Start) => ReactNode;
+  read: (session: Session) => Promise<InitialData | null>;
+  children: (initial: InitialData) => ReactNode;
 }
 
 /** Reads only once, so that no download can change or close a form that is being filled in. */
-export function FormRoute<Start>({
+export function FormRoute<InitialData>({
   title,
   needs,
   read,
   children,
-}: FormRouteProps<Start>): ReactNode {
+}: FormRouteProps<InitialData>): ReactNode {
   const session = useSession();
   const isAllowed = useCan(needs);
-  const start = useQuery({
+  const initial = useQuery({
     queryKey: ['formStart', useId()],
     queryFn: () => read(session),
     staleTime: Infinity,
@@ -37,9 +37,9 @@ export function FormRoute<Start>({
     <>
       <Stack.Screen options={{ title }} />
       {!isAllowed && <EmptyState icon={Lock} title="Ask your administrator for access." />}
-      {isAllowed && start.data && children(start.data)}
-      {isAllowed && !start.data && (
-        <QueryFallback query={start}>
+      {isAllowed && initial.data && children(initial.data)}
+      {isAllowed && !initial.data && (
+        <QueryFallback query={initial}>
           <EmptyState icon={SearchX} title="This is no longer in your list" />
         </QueryFallback>
       )}

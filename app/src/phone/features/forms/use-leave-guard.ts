@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useDevice } from '../../device/device-context.ts';
 import { DISCARD_QUESTION } from './discard-question.ts';
 
-/** Asks before going back loses input. Gives a way to go back unasked, for after a save. */
+/** Asks before going back loses input. Returns a function that goes back without asking. */
 export function useLeaveGuard(hasInput: boolean): () => void {
   const { confirm } = useDevice();
   const navigation = useNavigation();

@@ -1,4 +1,5 @@
 import { formatDistance, isGoodFix, pointOf } from '@tracking/domain/distance';
+import { fullPlaceName } from '@tracking/domain/place-name';
 import {
   describeOffSite,
   MOCKED_POSITION,
@@ -18,7 +19,6 @@ import { space } from '../../../common/tokens.ts';
 import { useDevice } from '../../device/device-context.ts';
 import { Badge, BadgeRow } from '../../ui/badge.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
-import { placeName } from '../../ui/place-name.ts';
 import { Text } from '../../ui/text.tsx';
 import { usePalette } from '../../ui/theme.ts';
 import type { HistoryEntry } from './merge-history.ts';
@@ -34,20 +34,24 @@ export function HistoryRow({ entry, pinNumber }: HistoryRowProps): ReactNode {
   const { kind, scannedAt, memberName, locationName, accountName, working, note } = entry;
   const isLowAccuracy =
     kind !== 'missing' && pointOf(entry) !== null && !isGoodFix(entry.accuracyM);
-  const site = locationName && placeName(accountName, locationName);
-  const spot = offSiteSpotOf(entry);
-  const destination = spot && { ...spot, name: 'Where it was scanned', address: null };
+  const site = locationName && fullPlaceName(accountName, locationName);
+  const offSitePoint = offSiteSpotOf(entry);
+  const destination = offSitePoint && {
+    ...offSitePoint,
+    name: 'Where it was scanned',
+    address: null,
+  };
   const byline = [memberName, formatExactTime(scannedAt), pinNumber && `Pin ${pinNumber}`];
 
   return (
     <ListRow
       title={describeEntry(entry)}
       detail={formatTimeAgo(scannedAt, clock.now())}
-      subtitle={site && (spot ? `Assigned to ${site}` : site)}
+      subtitle={site && (offSitePoint ? `Assigned to ${site}` : site)}
       onPress={destination ? () => openDirections(destination) : undefined}
     >
       <View style={styles.lines}>
-        <Whereabouts entry={entry} />
+        <SeenElsewhere entry={entry} />
         <Text variant="small" muted>
           {byline.filter(Boolean).join(' · ')}
         </Text>
@@ -65,13 +69,13 @@ export function HistoryRow({ entry, pinNumber }: HistoryRowProps): ReactNode {
             />
           )}
         </BadgeRow>
-        {spot && <DirectionsHint />}
+        {offSitePoint && <DirectionsHint />}
       </View>
     </ListRow>
   );
 }
 
-function Whereabouts({ entry }: { entry: HistoryEntry }): ReactNode {
+function SeenElsewhere({ entry }: { entry: HistoryEntry }): ReactNode {
   const { seenAt, visitedAccountName, visitedLocationName } = entry;
   const offSite = describeOffSite(entry);
   const otherVisit = otherVisitLabel(entry);
@@ -81,12 +85,12 @@ function Whereabouts({ entry }: { entry: HistoryEntry }): ReactNode {
       {offSite !== null && <Text variant="small">{offSite}</Text>}
       {seenAt !== null && (
         <Text variant="small">
-          {seenAtLabel(entry)} {placeName(seenAt.accountName, seenAt.locationName)}
+          {seenAtLabel(entry)} {fullPlaceName(seenAt.accountName, seenAt.locationName)}
         </Text>
       )}
       {otherVisit !== null && visitedLocationName !== null && (
         <Text variant="small" muted>
-          {otherVisit} {placeName(visitedAccountName, visitedLocationName)}
+          {otherVisit} {fullPlaceName(visitedAccountName, visitedLocationName)}
         </Text>
       )}
     </>
@@ -107,11 +111,22 @@ function DirectionsHint(): ReactNode {
 }
 
 function describeEntry(entry: HistoryEntry): string {
-  const { kind, distanceM } = entry;
-  if (kind === 'missing') return 'Reported not found';
-  if (kind === 'move') return 'Moved here';
+  switch (entry.kind) {
+    case 'missing':
+      return 'Reported not found';
+    case 'move':
+      return 'Moved here';
+    case 'confirm':
+    case 'quick':
+    case 'unknown':
+      return describeSighting(entry);
+  }
+}
+
+function describeSighting(entry: HistoryEntry): string {
+  const { distanceM } = entry;
   if (pointOf(entry) === null) return 'Scanned, no position';
-  // The distance of 0 that a new tag has was not measured.
+  // A new tag's distance is 0 by definition, so it is not shown.
   if (distanceM === null || entry.placedAsset) return 'Scanned';
   return `Scanned ${formatDistance(distanceM)} away`;
 }

@@ -29,7 +29,7 @@ export interface HistoryEntry extends Pick<
   isUnsent?: boolean;
 }
 
-/** Newest first, and each scan once. Where both have a scan, the server's account of it wins. */
+/** Newest first, and each scan once. Where both have a scan, the server's copy wins. */
 export function mergeHistory(
   server: { entries: HistoryEntry[]; hasMore: boolean },
   own: HistoryEntry[],

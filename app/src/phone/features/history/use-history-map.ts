@@ -26,7 +26,7 @@ export function useHistoryMap(history: History): HistoryMapImage | null {
     queryFn: async () => mapSettingsSchema.parse((await api.get<unknown>('/map/settings')).data),
     enabled: isOnline,
   });
-  // Each image is paid for, so none is made from this phone's scans while the rest are on their way.
+  // Mapbox charges for each image, so wait for the server's scans before asking for one.
   if (!settings?.mapboxToken || !history.hasServerPage) return null;
 
   const pins = pinsOf(history.entries);

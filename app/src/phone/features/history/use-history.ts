@@ -16,7 +16,7 @@ const scanPageSchema = pageOf(scanSchema);
 export interface History {
   entries: HistoryEntry[];
   hasServerPage: boolean;
-  /** How it stands with the scans that only the server has. */
+  /** The state of loading the scans that only the server has. */
   rest: 'loading' | 'failed' | 'more' | 'none';
   loadRest: () => void;
 }

@@ -1,12 +1,12 @@
 import { formatDistance, metersBetween, pointOf, type Point } from '@tracking/domain/distance';
 import { WORST_FIRST } from '@tracking/domain/light';
+import { fullPlaceName } from '@tracking/domain/place-name';
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import type { DueLocation } from '../../store/cache/read-due-list.ts';
 import { Badge, BadgeRow } from '../../ui/badge.tsx';
 import { STATUS_ICONS } from '../../ui/light.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
-import { placeName } from '../../ui/place-name.ts';
 
 interface DueLocationRowProps {
   location: DueLocation;
@@ -20,7 +20,7 @@ export function DueLocationRow({ location, from }: DueLocationRowProps): ReactNo
 
   return (
     <ListRow
-      title={placeName(location.accountName, location.name)}
+      title={fullPlaceName(location.accountName, location.name)}
       subtitle={location.address}
       detail={from && pin && formatDistance(metersBetween(from, pin))}
       onPress={() => router.navigate(`/location/${location.id}`)}

@@ -3,7 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import type { ReactNode } from 'react';
-import type { LightFilter } from '../../store/cache/read-assets.ts';
+import type { LightFilter } from '../../store/cache/light-sql.ts';
 import type { Home } from '../../store/read-home.ts';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { STATUS_ICONS } from '../../ui/light.tsx';
@@ -14,10 +14,10 @@ interface EmptyHomeProps {
 }
 
 export function EmptyHome({ home, filter }: EmptyHomeProps): ReactNode {
-  const { hasWholeList, counts, view } = home;
+  const { isDownloadComplete, counts, view } = home;
   const onRoute = view.route === null ? '' : ` on ${view.route}`;
 
-  if (!hasWholeList) {
+  if (!isDownloadComplete) {
     return (
       <EmptyState
         icon={CloudDownload}

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { MINUTE_MS } from '@tracking/domain/time';
 import { companyWithOneAsset, emptyCompany } from '../../../../../server/testing/companies.ts';
 import { daysAgo, metersNorthOf } from '../../../../../server/testing/values.ts';
-import { unavailable } from '../../../../testing/faults.ts';
+import { newerServer, unavailable } from '../../../../testing/faults.ts';
 import { newPhone, phoneOf } from '../../../../testing/phone.tsx';
 
 test('a new company sees the empty message and zero counts', async () => {
@@ -113,6 +113,16 @@ test('one line gives the state of the data', async () => {
   await phone.passTime(120 * MINUTE_MS);
 
   expect(await screen.findByText('Offline. 1 scan waiting. Updated 2 h ago.')).toBeVisible();
+});
+
+test('an app that is older than its server says so on Home', async () => {
+  const { scanner } = await emptyCompany();
+  const phone = await phoneOf(scanner);
+  phone.faults.set('/sync', newerServer);
+
+  await phone.refresh();
+
+  expect(await screen.findByText('Update this app')).toBeVisible();
 });
 
 test('a phone whose clock is wrong tells its user', async () => {

@@ -8,7 +8,7 @@ import { space } from '../../../common/tokens.ts';
 import { useLocalQuery } from '../../hooks/use-local-query.ts';
 import { usePullToRefresh } from '../../hooks/use-pull-to-refresh.ts';
 import { useSession } from '../../hooks/use-session.ts';
-import type { LightFilter } from '../../store/cache/read-assets.ts';
+import type { LightFilter } from '../../store/cache/light-sql.ts';
 import { readValue, valueStatement, type DueListView } from '../../store/cache/saved-values.ts';
 import { readHome } from '../../store/read-home.ts';
 import { Button, ButtonRow } from '../../ui/button.tsx';
@@ -24,7 +24,7 @@ import { DueLocationRow } from './due-location-row.tsx';
 import { EmptyHome } from './empty-home.tsx';
 import { ListOptions } from './list-options.tsx';
 import { StatusTiles } from './status-tiles.tsx';
-import { useWhereabouts } from './use-whereabouts.ts';
+import { useRestingPosition } from './use-resting-position.ts';
 
 const PAGE_SIZE = 50;
 const WHOLE_LIST: DueListView = { isByLocation: false, route: null };
@@ -39,7 +39,7 @@ export function HomeScreen(): ReactNode {
 
 function Home({ firstView }: { firstView: DueListView }): ReactNode {
   const session = useSession();
-  const { here, near } = useWhereabouts();
+  const { here, near } = useRestingPosition();
   const [filter, setFilter] = useState<LightFilter>('due');
   const [view, setView] = useState(firstView);
   const [limit, setLimit] = useState(PAGE_SIZE);

@@ -4,7 +4,7 @@ import { STATUS_NAMES } from '@tracking/domain/status-names';
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { radius, space } from '../../../common/tokens.ts';
-import type { LightFilter } from '../../store/cache/read-assets.ts';
+import type { LightFilter } from '../../store/cache/light-sql.ts';
 import { STATUS_ICONS } from '../../ui/light.tsx';
 import { Text } from '../../ui/text.tsx';
 import { usePalette } from '../../ui/theme.ts';

@@ -11,12 +11,12 @@ import { NewAccountSheet } from '../account-form/new-account-sheet.tsx';
 import { SearchSheet } from '../forms/search-sheet.tsx';
 
 /** An account, or company storage. */
-export interface Holder {
+export interface AccountChoice {
   id: string | null;
   name: string;
 }
 
-export const STORAGE: Holder = { id: null, name: 'Company storage' };
+export const STORAGE: AccountChoice = { id: null, name: 'Company storage' };
 
 export function AccountField({ control }: { control: LocationControl }): ReactNode {
   const canAddAccount = useCan('editAccounts');
@@ -24,9 +24,9 @@ export function AccountField({ control }: { control: LocationControl }): ReactNo
   const [chosenName, setChosenName] = useState<string | null>(null);
   const [sheet, setSheet] = useState<'pick' | 'add' | null>(null);
 
-  function choose(holder: Holder): void {
-    field.onChange(holder.id);
-    setChosenName(holder.name);
+  function choose(account: AccountChoice): void {
+    field.onChange(account.id);
+    setChosenName(account.name);
     setSheet(null);
   }
 

@@ -12,24 +12,24 @@ import { Text } from '../../ui/text.tsx';
 import { FormBody } from '../forms/form-body.tsx';
 import { FormRoute } from '../forms/form-route.tsx';
 import { useLeaveGuard } from '../forms/use-leave-guard.ts';
-import { STORAGE, type Holder } from './account-field.tsx';
+import { STORAGE, type AccountChoice } from './account-field.tsx';
 import { LocationFields } from './location-fields.tsx';
 
-interface Start {
+interface InitialData {
   opened: NamedLocation | null;
-  holder: Holder;
+  account: AccountChoice;
 }
 
 /** With neither `id` nor `accountId`, it adds company storage. */
 export function LocationFormScreen(): ReactNode {
   const { id, accountId } = useLocalSearchParams<{ id?: string; accountId?: string }>();
 
-  async function read(session: Session): Promise<Start | null> {
+  async function read(session: Session): Promise<InitialData | null> {
     const opened = id ? await findLocation(session, id) : null;
     if (id && opened === null) return null;
-    const holderId = opened ? opened.accountId : accountId;
-    const holder = holderId ? await findAccount(session, holderId) : STORAGE;
-    return holder && { opened, holder };
+    const ownAccountId = opened ? opened.accountId : accountId;
+    const account = ownAccountId ? await findAccount(session, ownAccountId) : STORAGE;
+    return account && { opened, account };
   }
 
   return (
@@ -38,21 +38,21 @@ export function LocationFormScreen(): ReactNode {
       needs={id ? 'editLocations' : 'addLocations'}
       read={read}
     >
-      {(start) => <LocationForm {...start} />}
+      {(initial) => <LocationForm {...initial} />}
     </FormRoute>
   );
 }
 
-function LocationForm({ opened, holder }: Start): ReactNode {
+function LocationForm({ opened, account }: InitialData): ReactNode {
   const { api } = useSession();
-  const prefilled = { accountId: holder.id };
+  const prefilled = { accountId: account.id };
   const { form, save } = useRecordForm(locationFormRules, { api, opened, prefilled });
   const leave = useLeaveGuard(form.formState.isDirty);
 
   return (
     <FormBody form={form} save={save} keepReply={keepLocation} onSaved={leave}>
       <Text variant="strong" muted>
-        {holder.name}
+        {account.name}
       </Text>
       <LocationFields control={form.control} />
     </FormBody>

@@ -19,7 +19,7 @@ interface PinChoiceProps {
   scannedPoint: Point;
 }
 
-/** A tag may be finished miles from its machine, so its scan comes before the phone's position. */
+/** The form may be filled in miles from the machine, so the scan's position is offered first. */
 export function PinChoice({ form, scannedPoint }: PinChoiceProps): ReactNode {
   const { control, resetField } = form;
   const lat = useController({ control, name: 'lat' }).field;
@@ -30,7 +30,7 @@ export function PinChoice({ form, scannedPoint }: PinChoiceProps): ReactNode {
   function choose(next: Choice): void {
     if (next === choice) return;
     setChoice(next);
-    // A reset and not a change, since the pin field takes a changed pin for the phone's position.
+    // Reset the field, since it would describe a changed value as the phone's position.
     resetField('lat', { defaultValue: next === 'scanned' ? scannedPoint.lat : null });
     resetField('lng', { defaultValue: next === 'scanned' ? scannedPoint.lng : null });
   }

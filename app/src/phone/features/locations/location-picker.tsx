@@ -1,10 +1,9 @@
 import type { Point } from '@tracking/domain/distance';
 import type { NamedLocation } from '@tracking/domain/schemas/location';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { searchLocations } from '../../store/cache/read-locations.ts';
 import { SearchSheet } from '../forms/search-sheet.tsx';
 import { LocationRow } from './location-row.tsx';
-import { useFirstPoint } from './use-first-point.ts';
 
 interface LocationPickerProps {
   title: string;
@@ -42,4 +41,11 @@ export function LocationPicker({
       onCancel={onCancel}
     />
   );
+}
+
+/** Keeps the first point it is given, so that a drifting fix never reorders rows under a thumb. */
+function useFirstPoint(point: Point | null): Point | null {
+  const [first, setFirst] = useState(point);
+  if (first === null && point !== null) setFirst(point);
+  return first;
 }

@@ -1,8 +1,8 @@
 import { formatDistance, metersBetween, pointOf, type Point } from '@tracking/domain/distance';
+import { fullPlaceName } from '@tracking/domain/place-name';
 import type { NamedLocation } from '@tracking/domain/schemas/location';
 import type { ReactNode } from 'react';
 import { ListRow } from '../../ui/list-row.tsx';
-import { placeName } from '../../ui/place-name.ts';
 
 interface LocationRowProps {
   location: NamedLocation;
@@ -14,7 +14,7 @@ export function LocationRow({ location, from, onPress }: LocationRowProps): Reac
   const pin = pointOf(location);
   return (
     <ListRow
-      title={placeName(location.accountName, location.name)}
+      title={fullPlaceName(location.accountName, location.name)}
       subtitle={location.address}
       detail={from && pin && formatDistance(metersBetween(from, pin))}
       onPress={() => onPress(location)}

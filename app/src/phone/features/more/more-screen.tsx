@@ -14,14 +14,16 @@ import { Text } from '../../ui/text.tsx';
 import { usePalette } from '../../ui/theme.ts';
 import { ChangePasswordButton } from '../passwords/change-password-button.tsx';
 import { SignOutButton } from '../sign-in/sign-out-button.tsx';
+import { SyncFailureNotice } from '../sync/sync-failure-notice.tsx';
 import { SoundSwitch } from './sound-switch.tsx';
 
 export function MoreScreen(): ReactNode {
   const router = useRouter();
-  const { owner } = useSession();
+  const { device, serverUrl } = useSession();
   const member = useSessionState((state) => state.member);
   const company = useSessionState((state) => state.company);
   const outboxSummary = useSessionState(describeOutbox);
+  const syncFailure = useSessionState((state) => state.syncFailure);
   const canTag = useCan('editAssets');
 
   return (
@@ -33,7 +35,9 @@ export function MoreScreen(): ReactNode {
             <Text muted>{member.email}</Text>
           </View>
           <Fact name="Company" value={company.name} />
-          <Fact name="Server" value={new URL(owner.serverUrl).host} />
+          <Fact name="Server" value={new URL(serverUrl).host} />
+          <Fact name="App version" value={device.build.version} />
+          {syncFailure && <SyncFailureNotice failure={syncFailure} />}
         </Section>
         <SectionHeading>On this phone</SectionHeading>
         <LinkRow

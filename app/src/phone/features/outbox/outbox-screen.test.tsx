@@ -48,7 +48,7 @@ describe('a refused scan', () => {
   async function openFromHome() {
     const { admin, scanner, asset, location } = await companyWithOneAsset();
     const phone = await phoneOf(scanner);
-    await phone.scan(asset, { kind: 'move', locationId: location.id });
+    await phone.scan(asset, { kind: 'move', movedToLocationId: location.id });
     await phone.tap('See why');
     return { admin, scanner, phone };
   }
@@ -80,7 +80,7 @@ describe('a refused scan', () => {
 
   test('says so when a full phone cannot discard it', async () => {
     const { phone } = await openFromHome();
-    phone.queueDb.isFull = true;
+    phone.outboxDb.isFull = true;
 
     await phone.tap('Discard');
 

@@ -5,7 +5,7 @@ import { SectionList, StyleSheet, View } from 'react-native';
 import { space } from '../../../common/tokens.ts';
 import { useLocalQuery } from '../../hooks/use-local-query.ts';
 import { useSession, useSessionState } from '../../hooks/use-session.ts';
-import { readOutbox } from '../../store/read-outbox.ts';
+import { readOutbox } from '../../store/scan-outcomes.ts';
 import { Button } from '../../ui/button.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { QueryFallback } from '../../ui/query-fallback.tsx';
@@ -27,7 +27,7 @@ export function OutboxScreen(): ReactNode {
       <Stack.Screen options={{ title: 'Waiting scans' }} />
       <SectionList
         sections={sections.filter(({ data }) => data.length > 0)}
-        keyExtractor={({ scan }) => scan.clientId}
+        keyExtractor={({ scan }) => scan.id}
         stickySectionHeadersEnabled={false}
         contentContainerStyle={styles.list}
         renderSectionHeader={({ section }) => (
@@ -41,7 +41,11 @@ export function OutboxScreen(): ReactNode {
           </View>
         )}
         renderItem={({ item }) =>
-          item.stage === 'rejected' ? <RejectedRow outcome={item} /> : <WaitingRow outcome={item} />
+          item.sendStatus === 'rejected' ? (
+            <RejectedRow outcome={item} />
+          ) : (
+            <WaitingRow outcome={item} />
+          )
         }
         ListEmptyComponent={
           <QueryFallback query={outbox}>

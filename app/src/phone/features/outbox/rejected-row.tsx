@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatExactTime } from '../../../common/format-time.ts';
 import { useSession } from '../../hooks/use-session.ts';
-import { discardRejected, retryRejected } from '../../store/rejected-scans.ts';
+import { discardRejected, retryRejected } from '../../store/outbox/rejected-items.ts';
 import type { ScanOutcome } from '../../store/scan-outcomes.ts';
 import { Button, ButtonRow } from '../../ui/button.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
@@ -16,7 +16,7 @@ export function RejectedRow({ outcome }: { outcome: ScanOutcome }): ReactNode {
   const { scan, rejection } = outcome;
   const session = useSession();
   const { surface, border, status } = usePalette();
-  const retry = useMutation({ mutationFn: () => retryRejected(session, scan.clientId) });
+  const retry = useMutation({ mutationFn: () => retryRejected(session, scan.id) });
   const discard = useMutation({ mutationFn: confirmDiscard });
 
   async function confirmDiscard(): Promise<void> {
@@ -25,7 +25,7 @@ export function RejectedRow({ outcome }: { outcome: ScanOutcome }): ReactNode {
       message: `It was made on ${formatExactTime(scan.scannedAt)}, and cannot be brought back.`,
       confirmLabel: 'Discard',
     });
-    if (isAgreed) await discardRejected(session, scan.clientId);
+    if (isAgreed) await discardRejected(session, scan.id);
   }
 
   return (

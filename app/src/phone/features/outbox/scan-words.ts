@@ -1,4 +1,4 @@
-import type { NewScan } from '@tracking/domain/schemas/scan';
+import type { CapturedScan } from '@tracking/domain/captured-scan';
 import { formatExactTime } from '../../../common/format-time.ts';
 import type { ScanOutcome } from '../../store/scan-outcomes.ts';
 
@@ -8,10 +8,17 @@ interface RowWords {
   subtitle: string;
 }
 
-export function nounOf({ kind, working }: NewScan): string {
-  if (kind === 'move') return 'Move';
-  if (kind === 'missing') return 'Not-found report';
-  return working === false ? 'Non-working report' : 'Scan';
+export function nounOf({ kind, working }: CapturedScan): string {
+  switch (kind) {
+    case 'move':
+      return 'Move';
+    case 'missing':
+      return 'Not-found report';
+    case 'confirm':
+    case 'quick':
+    case 'unknown':
+      return working === false ? 'Non-working report' : 'Scan';
+  }
 }
 
 /** What was scanned, what was done with it, and when. */

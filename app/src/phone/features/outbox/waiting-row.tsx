@@ -16,8 +16,8 @@ export function WaitingRow({ outcome }: { outcome: ScanOutcome }): ReactNode {
   );
 }
 
-function whyWaiting({ stage, attempts }: ScanOutcome, isOnline: boolean): string {
-  if (stage === 'locating') return 'Getting its position';
+function whyWaiting({ sendStatus, attempts }: ScanOutcome, isOnline: boolean): string {
+  if (sendStatus === 'locating') return 'Getting its position';
   if (!isOnline) return 'No connection';
   return attempts === 0 ? 'Sending' : `Sending failed ${countOf(attempts, 'time')}`;
 }

@@ -1,29 +1,35 @@
+import type { CapturedScan } from '@tracking/domain/captured-scan';
 import { isGoodFix } from '@tracking/domain/distance';
+import { fullPlaceName } from '@tracking/domain/place-name';
 import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
-import type { NewScan } from '@tracking/domain/schemas/scan';
 import { isReassignedSinceLastScan } from '@tracking/domain/tracking';
 import type { ReactNode } from 'react';
 import { useSession } from '../../hooks/use-session.ts';
 import { recordFollowUp } from '../../store/follow-up.ts';
 import { Button } from '../../ui/button.tsx';
-import { placeName } from '../../ui/place-name.ts';
 import { Text } from '../../ui/text.tsx';
 import { useRowSave } from '../scanner/use-row-save.tsx';
 
-/** Whether the scan had a good fix, and its asset is unconfirmed only for want of a pin. */
-export function couldSetPin(asset: AssetWithStatus, scan: NewScan): boolean {
-  const isCurrent = asset.lastScanId === scan.clientId && !isReassignedSinceLastScan(asset);
+/** Whether the scan had a good fix, and its asset is unconfirmed only because a pin is missing. */
+export function couldSetPin(asset: AssetWithStatus, scan: CapturedScan): boolean {
+  const isCurrent = asset.lastScanId === scan.id && !isReassignedSinceLastScan(asset);
   return isCurrent && asset.reason === 'notConfirmed' && isGoodFix(scan.accuracyM);
 }
 
-/** A quick scan beside another location's pin sets none. The member's word does. */
-export function ConfirmSite({ asset, scan }: { asset: AssetWithStatus; scan: NewScan }): ReactNode {
+/** A quick scan beside another location's pin sets none, until the member confirms the site. */
+export function ConfirmSite({
+  asset,
+  scan,
+}: {
+  asset: AssetWithStatus;
+  scan: CapturedScan;
+}): ReactNode {
   const session = useSession();
   const { save, isBusy, failure } = useRowSave();
 
   function confirm(): void {
     const decision = { kind: 'confirm', shownLocationId: asset.locationId } as const;
-    save(() => recordFollowUp(session, { asset, scanId: scan.clientId }, decision));
+    save(() => recordFollowUp(session, { asset, scanId: scan.id }, decision));
   }
 
   return (
@@ -33,7 +39,7 @@ export function ConfirmSite({ asset, scan }: { asset: AssetWithStatus; scan: New
       </Text>
       {failure}
       <Button
-        label={`I am at ${placeName(asset.accountName, asset.locationName)}`}
+        label={`I am at ${fullPlaceName(asset.accountName, asset.locationName)}`}
         variant="secondary"
         busy={isBusy}
         onPress={confirm}

@@ -3,22 +3,22 @@ import type { ReactNode } from 'react';
 import { useSession } from '../../hooks/use-session.ts';
 import { getLocation } from '../../store/cache/read-locations.ts';
 import { recordFollowUp } from '../../store/follow-up.ts';
-import type { QueuedScan } from '../../store/queue/queued-scan.ts';
+import type { OutboxScan } from '../../store/outbox/scans.ts';
 import { Button } from '../../ui/button.tsx';
 import { askAboutMove } from '../scan/ask-about-move.ts';
 import { useRowSave } from '../scanner/use-row-save.tsx';
 
 /** Moves an asset to the location on whose visit it was scanned. */
-export function MoveHere({ asset, queued }: { asset: Asset; queued: QueuedScan }): ReactNode {
+export function MoveHere({ asset, stored }: { asset: Asset; stored: OutboxScan }): ReactNode {
   const session = useSession();
   const { save, isBusy, failure } = useRowSave();
-  const { scan, stage } = queued;
+  const { scan, sendStatus } = stored;
 
   async function moveHere(): Promise<void> {
-    if (scan.locationId === null) return;
-    const visited = await getLocation(session, scan.locationId);
+    if (scan.visitedLocationId === null) return;
+    const visited = await getLocation(session, scan.visitedLocationId);
     const move = await askAboutMove(session, { position: scan, isOnVisit: true }, visited);
-    if (move) save(() => recordFollowUp(session, { asset, scanId: scan.clientId }, move));
+    if (move) save(() => recordFollowUp(session, { asset, scanId: scan.id }, move));
   }
 
   return (
@@ -27,7 +27,7 @@ export function MoveHere({ asset, queued }: { asset: Asset; queued: QueuedScan }
       <Button
         label="Move here"
         variant="secondary"
-        busy={isBusy || stage === 'locating'}
+        busy={isBusy || sendStatus === 'locating'}
         onPress={() => void moveHere()}
       />
     </>

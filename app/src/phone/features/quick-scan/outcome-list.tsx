@@ -18,7 +18,7 @@ export function OutcomeList({ outcomes, children }: OutcomeListProps): ReactNode
   return (
     <FlatList
       data={outcomes.data}
-      keyExtractor={({ scan }) => scan.clientId}
+      keyExtractor={({ scan }) => scan.id}
       renderItem={({ item }) => <ScannedRow outcome={item} />}
       style={styles.list}
       contentContainerStyle={styles.content}

@@ -211,7 +211,7 @@ test('a late fix that shows the wrong place vibrates again', async () => {
 
 test('a scan that cannot be stored says so, and does not vibrate', async () => {
   const { phone } = await quickScanning();
-  phone.queueDb.isFull = true;
+  phone.outboxDb.isFull = true;
 
   await phone.showCode('BR-001');
 

@@ -3,10 +3,10 @@ import { useRouter } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { Text } from '../../ui/text.tsx';
 import { LocationNotice } from '../scanner/scanner-notices.tsx';
+import { useLatestOutcomes } from '../scanner/use-outcomes.ts';
 import { ContinuousScanner, type ScanningState } from './continuous-scanner.tsx';
 import { OutcomeList } from './outcome-list.tsx';
 import { QuickScanSummary } from './quick-scan-summary.tsx';
-import { useLatestOutcomes } from './use-latest-outcomes.ts';
 
 export function QuickScanScreen(): ReactNode {
   const router = useRouter();

@@ -4,10 +4,10 @@ import { Badge, BadgeRow } from '../../ui/badge.tsx';
 import { Button } from '../../ui/button.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { Text } from '../../ui/text.tsx';
+import { useLatestOutcomes } from '../scanner/use-outcomes.ts';
 import { VERDICT_LOOKS } from '../scanner/verdict-looks.ts';
 import { DataStatus } from '../sync/data-status.tsx';
 import { OutcomeList } from './outcome-list.tsx';
-import { useLatestOutcomes } from './use-latest-outcomes.ts';
 
 interface QuickScanSummaryProps {
   scanIds: string[];

@@ -16,7 +16,7 @@ interface ScannedRowProps {
   onPress?: () => void;
 }
 
-/** What came of a scan, with the way to put it right for a member who may. */
+/** A scan's outcome, with a button to fix it if the member has the permission. */
 export function ScannedRow({ outcome, onPress }: ScannedRowProps): ReactNode {
   const palette = usePalette();
   const canAdd = useCan('editAssets');
@@ -37,7 +37,7 @@ export function ScannedRow({ outcome, onPress }: ScannedRowProps): ReactNode {
       )}
       {outcome.verdict === 'elsewhere' && outcome.asset && canMove && (
         <View style={style}>
-          <MoveHere asset={outcome.asset} queued={outcome} />
+          <MoveHere asset={outcome.asset} stored={outcome} />
         </View>
       )}
       {outcome.asset && couldSetPin(outcome.asset, outcome.scan) && (
@@ -51,7 +51,7 @@ export function ScannedRow({ outcome, onPress }: ScannedRowProps): ReactNode {
 
 function AddAsset({ outcome: { scan } }: ScannedRowProps): ReactNode {
   const router = useRouter();
-  const params = { scanId: scan.clientId };
+  const params = { scanId: scan.id };
   return (
     <Button
       label="Add asset"
@@ -62,7 +62,7 @@ function AddAsset({ outcome: { scan } }: ScannedRowProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  // Beside the row for a screen reader, which takes a row as one thing, and part of it for the eye.
+  // Drawn as part of the row, but outside it, since a screen reader takes a row as one element.
   action: {
     alignItems: 'flex-start',
     gap: space.sm,

@@ -21,7 +21,7 @@ interface QuickScan {
 export function useQuickScan(fix: Fix | null, visit?: SavedVisit): QuickScan {
   const session = useSession();
   const ignored = savedCodesOf(session, visit);
-  const locationId = visit?.locationId;
+  const visitedLocationId = visit?.locationId;
   const [scanIds, setScanIds] = useState<string[]>([]);
   const [hasSaveFailed, setHasSaveFailed] = useState(false);
 
@@ -32,7 +32,7 @@ export function useQuickScan(fix: Fix | null, visit?: SavedVisit): QuickScan {
 
     try {
       const asset = await findAssetByCode(session, reading.rawCode);
-      const draft: ScanDraft = { ...reading, kind: 'quick', assetId: asset?.id, locationId };
+      const draft: ScanDraft = { ...reading, kind: 'quick', assetId: asset?.id, visitedLocationId };
       const id = await saveScan(session, draft, fix);
       setScanIds((ids) => [...ids, id]);
       setHasSaveFailed(false);

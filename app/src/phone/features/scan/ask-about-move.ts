@@ -1,10 +1,10 @@
 import { pointOf, type Point, type ScanPosition } from '@tracking/domain/distance';
 import { isNearAnyPin, missingPinFrom } from '@tracking/domain/pins';
+import { fullPlaceName } from '@tracking/domain/place-name';
 import type { NamedLocation } from '@tracking/domain/schemas/location';
 import { listLocationsAt } from '../../store/cache/read-locations.ts';
 import type { Decision } from '../../store/record-scan.ts';
 import type { Session } from '../../store/session.ts';
-import { placeName } from '../../ui/place-name.ts';
 import { confirmIfFar } from '../locations/confirm-if-far.ts';
 
 export interface MoveOrigin {
@@ -22,7 +22,7 @@ export async function askAboutMove(
 ): Promise<Decision | null> {
   if (!(await confirmIfFar(session, position, target))) return null;
 
-  const move: Decision = { kind: 'move', locationId: target.id };
+  const move: Decision = { kind: 'move', movedToLocationId: target.id };
   const pin = isOnVisit ? null : missingPinFrom(position, target);
   if (pin === null || !(await standsAt(session, pin, target))) return move;
   return { ...move, visitedLocationId: target.id };
@@ -35,7 +35,7 @@ async function standsAt(session: Session, point: Point, target: NamedLocation): 
   if (isPickup) return false;
 
   return session.device.confirm({
-    title: `Did you scan it at ${placeName(target.accountName, target.name)}?`,
+    title: `Did you scan it at ${fullPlaceName(target.accountName, target.name)}?`,
     message: 'That location has no pin yet. The asset is moved either way.',
     confirmLabel: 'Yes, set its pin',
     declineLabel: 'No, somewhere else',

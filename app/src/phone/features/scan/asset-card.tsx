@@ -32,7 +32,7 @@ export function AssetCard({
   const origin = { position: positionOf(position.fix), isOnVisit: false };
 
   function moveTo(location: { id: string }): void {
-    onDecide({ kind: 'move', locationId: location.id });
+    onDecide({ kind: 'move', movedToLocationId: location.id });
   }
 
   const actions = (

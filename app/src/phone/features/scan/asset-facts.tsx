@@ -1,5 +1,6 @@
 import { formatDistance, isGoodFix, metersFromPlace } from '@tracking/domain/distance';
 import { lightOf } from '@tracking/domain/light';
+import { fullPlaceName } from '@tracking/domain/place-name';
 import type { NamedLocation } from '@tracking/domain/schemas/location';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -8,14 +9,13 @@ import { space } from '../../../common/tokens.ts';
 import type { Fix } from '../../device/device.ts';
 import type { Position } from '../../hooks/use-position.ts';
 import { useSession } from '../../hooks/use-session.ts';
-import { foldScans } from '../../store/cache/fold-scans.ts';
-import { currentLimits } from '../../store/cache/read-assets.ts';
+import { predictChanges } from '../../store/cache/predict-changes.ts';
+import { currentLimits } from '../../store/cache/light-sql.ts';
 import { completeScan } from '../../store/record-scan.ts';
 import { Badge, BadgeRow } from '../../ui/badge.tsx';
 import { Fact } from '../../ui/fact.tsx';
 import { Light } from '../../ui/light.tsx';
 import { Notice } from '../../ui/notice.tsx';
-import { placeName } from '../../ui/place-name.ts';
 import { NonWorkingBadge } from '../assets/non-working-badge.tsx';
 import { VERDICT_LOOKS } from '../scanner/verdict-looks.ts';
 import type { Match } from './use-single-scan.ts';
@@ -24,10 +24,10 @@ import type { Match } from './use-single-scan.ts';
 export function AssetFacts({ match, position }: { match: Match; position: Position }): ReactNode {
   const session = useSession();
   const { asset, location } = match;
-  const site = placeName(location.accountName, location.name);
+  const site = fullPlaceName(location.accountName, location.name);
 
   const scan = completeScan(session.device, { kind: 'confirm', rawCode: asset.code }, position.fix);
-  const changed = foldScans({ assets: [asset], locations: [location] }, [scan]);
+  const changed = predictChanges({ assets: [asset], locations: [location] }, [scan]);
   const [confirmed = asset] = changed.assets;
   const setsPin = changed.locations.length > 0;
 

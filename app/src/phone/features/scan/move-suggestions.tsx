@@ -1,4 +1,5 @@
 import { formatDistance, isGoodFix } from '@tracking/domain/distance';
+import { fullPlaceName } from '@tracking/domain/place-name';
 import type { NamedLocation } from '@tracking/domain/schemas/location';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -7,7 +8,6 @@ import type { Fix } from '../../device/device.ts';
 import { useLocalQuery } from '../../hooks/use-local-query.ts';
 import { listLocationsAt } from '../../store/cache/read-locations.ts';
 import { Button } from '../../ui/button.tsx';
-import { placeName } from '../../ui/place-name.ts';
 import { Text } from '../../ui/text.tsx';
 
 interface MoveSuggestionsProps {
@@ -29,7 +29,7 @@ export function MoveSuggestions({ fix, assignedId, onMove }: MoveSuggestionsProp
   if (others.length === 1) {
     return (
       <Button
-        label={`Move to ${placeName(nearest.accountName, nearest.name)}`}
+        label={`Move to ${fullPlaceName(nearest.accountName, nearest.name)}`}
         variant="secondary"
         onPress={() => onMove(nearest)}
       />
@@ -43,7 +43,7 @@ export function MoveSuggestions({ fix, assignedId, onMove }: MoveSuggestionsProp
       {others.map((location) => (
         <Button
           key={location.id}
-          label={`${placeName(location.accountName, location.name)} (${formatDistance(location.distanceM)})`}
+          label={`${fullPlaceName(location.accountName, location.name)} (${formatDistance(location.distanceM)})`}
           variant="secondary"
           onPress={() => onMove(location)}
         />

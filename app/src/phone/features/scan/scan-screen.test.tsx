@@ -80,11 +80,11 @@ test('a sticker that is still in view after Confirm does not reopen its card', a
 test('a Confirm that cannot be stored keeps the card for another try', async () => {
   const { admin, phone } = await scanning();
   await phone.showCode('BR-001');
-  phone.queueDb.isFull = true;
+  phone.outboxDb.isFull = true;
   await phone.tap('Confirm');
   await screen.findByText('That scan was not saved');
 
-  phone.queueDb.isFull = false;
+  phone.outboxDb.isFull = false;
   await phone.tap('Confirm');
 
   expect(await admin.allScans()).toHaveLength(1);

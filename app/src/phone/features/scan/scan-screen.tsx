@@ -21,7 +21,7 @@ export function ScanScreen(): ReactNode {
   const { card, cardPosition, lastScanId, hasSaveFailed, read, keepIgnoring, decide, dismiss } =
     useSingleScan(position);
   const outcomes = useOutcomes(lastScanId === null ? [] : [lastScanId]);
-  const lastOutcome = outcomes.data?.find(({ scan }) => scan.clientId === lastScanId);
+  const lastOutcome = outcomes.data?.find(({ scan }) => scan.id === lastScanId);
 
   return (
     <Screen edges={[]}>

@@ -17,7 +17,7 @@ interface UnknownTagCardProps {
 /** For a code that was not in the phone's list. A download may yet bring its asset. */
 export function UnknownTagCard({ code, outcome, onClose }: UnknownTagCardProps): ReactNode {
   const { title, message } = describe(outcome, useCan('editAssets'));
-  const isUnsent = outcome?.stage === 'locating' || outcome?.stage === 'waiting';
+  const isUnsent = outcome?.sendStatus === 'locating' || outcome?.sendStatus === 'waiting';
   return (
     <Card
       title={title}

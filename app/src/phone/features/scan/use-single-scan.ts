@@ -9,7 +9,7 @@ import { useSession } from '../../hooks/use-session.ts';
 import { findAssetByCode } from '../../store/cache/read-assets.ts';
 import { getLocation } from '../../store/cache/read-locations.ts';
 import type { Decision, ScanDraft, TimeAndPosition } from '../../store/record-scan.ts';
-import { isListWhole, type SessionState } from '../../store/session.ts';
+import { hasFinishedDownload, type SessionState } from '../../store/session.ts';
 import { createIgnoredCodes, DUPLICATE_MS } from '../scanner/ignored-codes.ts';
 import { saveScan } from '../scanner/save-scan.ts';
 import type { Reading } from '../scanner/viewfinder.tsx';
@@ -153,7 +153,7 @@ export function useSingleScan(position: Position): SingleScan {
   };
 }
 
-/** Making an asset needs a connection, and the whole list to tell that there is none already. */
+/** Making an asset needs a connection, and a finished download to rule out a duplicate. */
 function canTagNow(state: SessionState): boolean {
-  return can(state.member, 'editAssets') && state.isOnline && isListWhole(state);
+  return can(state.member, 'editAssets') && state.isOnline && hasFinishedDownload(state);
 }

@@ -13,7 +13,7 @@ interface StickerPosition {
   position: Position;
   /** To be called as a sticker is read. */
   capture: () => TimeAndPosition;
-  /** To be called when the same sticker is read again. It is the chance of a late good fix. */
+  /** To be called when the same sticker is read again. A better fix may have come by then. */
   improve: () => void;
 }
 

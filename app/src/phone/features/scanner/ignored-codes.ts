@@ -19,7 +19,7 @@ export function createIgnoredCodes(clock: Clock): IgnoredCodes {
 
   function has(code: string): boolean {
     const entry = entries.get(codeKey(code));
-    // Either way, or a clock that is put back an hour would block the code for that hour.
+    // In both directions, or a clock that is put back an hour would block the code for that hour.
     return entry !== undefined && Math.abs(nowMs() - entry.sinceMs) < entry.forMs;
   }
 

@@ -1,4 +1,5 @@
 import { describeFormerOwner } from '@tracking/domain/former-codes';
+import { fullPlaceName } from '@tracking/domain/place-name';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { space } from '../../../common/tokens.ts';
@@ -6,7 +7,6 @@ import type { ScanOutcome } from '../../store/scan-outcomes.ts';
 import { Badge, BadgeRow } from '../../ui/badge.tsx';
 import { Light } from '../../ui/light.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
-import { placeName } from '../../ui/place-name.ts';
 import { Text } from '../../ui/text.tsx';
 import { NonWorkingBadge } from '../assets/non-working-badge.tsx';
 import { VERDICT_LOOKS } from './verdict-looks.ts';
@@ -23,7 +23,7 @@ export function OutcomeRow({ outcome, onPress }: OutcomeRowProps): ReactNode {
     <ListRow
       title={asset?.name ?? scan.rawCode}
       detail={asset?.code}
-      subtitle={asset && placeName(asset.accountName, asset.locationName)}
+      subtitle={asset && fullPlaceName(asset.accountName, asset.locationName)}
       onPress={onPress}
     >
       {formerOwner && (

@@ -15,7 +15,7 @@ const FEEDBACK: Partial<Record<Verdict, Feedback>> = {
   unknown: 'unknown',
 };
 
-/** Stores a scan, and only then lets the hand and the ear know. Gives the scan's id. */
+/** Stores a scan, and only then vibrates and plays a sound. Gives the scan's id. */
 export async function saveScan(
   session: Session,
   draft: ScanDraft,
@@ -35,7 +35,7 @@ export async function signalOutcome(
   if (outcome) await signal(session, outcome);
   if (outcome?.verdict !== 'locating') return;
 
-  // The driver has looked away by the time a late fix comes, so only bad news calls them back.
+  // The driver has looked away by the time a late fix comes, so only a wrong place signals again.
   await locating;
   const [located] = await readOutcomes(session, [id]);
   if (located?.verdict === 'wrongPlace') await signal(session, located);

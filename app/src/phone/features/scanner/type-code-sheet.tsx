@@ -26,7 +26,7 @@ export function TypeCodeSheet({ onCode, onCancel }: TypeCodeSheetProps): ReactNo
   const [unknownCode, setUnknownCode] = useState<string | null>(null);
 
   const submit = form.handleSubmit(async ({ code }) => {
-    // A list that cannot be read knows no code.
+    // If the look-up fails, treat the code as unknown.
     const asset = await findAssetByCode(session, code).catch(() => null);
     const formerOwner = await findFormerOwner(session, code).catch(() => null);
     if (asset || formerOwner) onCode(code);

@@ -3,20 +3,22 @@ import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { failureOf } from '../../../common/api-failure.ts';
 import { showFailure } from '../../../common/form-errors.ts';
+import { useDevice } from '../../device/device-context.ts';
 import { useAuth } from '../../hooks/use-auth.ts';
 import { Button } from '../../ui/button.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { FormField } from '../../ui/text-field.tsx';
 import { ForgotPasswordButton } from '../passwords/forgot-password-button.tsx';
-import { releaseSignInSchema, signInSchema } from './sign-in-schema.ts';
+import { httpsSignInSchema, signInSchema } from './sign-in-schema.ts';
 
 export function SignInForm({ lastServerUrl }: { lastServerUrl: string }): ReactNode {
   const { signIn } = useAuth();
+  const { build } = useDevice();
   const [showsServer, setShowsServer] = useState(
     () => !signInSchema.shape.serverUrl.safeParse(lastServerUrl).success,
   );
   const form = useForm({
-    resolver: zodResolver(__DEV__ ? signInSchema : releaseSignInSchema),
+    resolver: zodResolver(build.allowsPlainHttp ? signInSchema : httpsSignInSchema),
     defaultValues: { email: '', password: '', serverUrl: lastServerUrl },
   });
   const { errors, isSubmitting } = form.formState;

@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 const HAS_SCHEME = /^[a-z]+:\/\//i;
 
-/** Scans are attributed by their server's address, so each way of typing one must give the same text. */
+/** Takes an address however it was typed, and gives its origin. */
 const serverUrl = z
   .string()
   .trim()
@@ -14,7 +14,7 @@ const serverUrl = z
 export const signInSchema = loginSchema.extend({ serverUrl });
 
 /** iOS lets any build use plain http on a local network, where a password could be read. */
-export const releaseSignInSchema = loginSchema.extend({
+export const httpsSignInSchema = loginSchema.extend({
   serverUrl: serverUrl.pipe(z.string().refine(isSecure, 'Use an address that starts with https.')),
 });
 

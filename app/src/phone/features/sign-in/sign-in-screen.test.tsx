@@ -2,9 +2,14 @@ import { screen } from '@testing-library/react-native';
 import { serverUrl } from '../../../../../server/testing/call-api.ts';
 import { companyWithOneAsset, emptyCompany } from '../../../../../server/testing/companies.ts';
 import { PASSWORD } from '../../../../../server/testing/values.ts';
-import { unavailable, wifiSignInPage } from '../../../../testing/faults.ts';
+import {
+  firstReleaseServer,
+  newerServer,
+  unavailable,
+  wifiSignInPage,
+} from '../../../../testing/faults.ts';
 import { newPhone, phoneOf, type Phone } from '../../../../testing/phone.tsx';
-import { releaseSignInSchema, signInSchema } from './sign-in-schema.ts';
+import { httpsSignInSchema, signInSchema } from './sign-in-schema.ts';
 
 async function submit(phone: Phone, email: string, password = PASSWORD) {
   await phone.type('E-mail', email);
@@ -53,6 +58,18 @@ test.each([
   expect(await screen.findByText("Can't reach sign-in, retry")).toBeVisible();
 });
 
+test.each([
+  ['a newer server', newerServer, /Update the app/],
+  ['a server that sends no protocol number', firstReleaseServer, /update the server/],
+])('signing in to %s says what to update', async (_name, fault, advice) => {
+  const phone = await newPhone();
+  phone.faults.set('/health', fault);
+
+  await submit(phone, 'sam@example.com');
+
+  expect(await screen.findByText(advice)).toBeVisible();
+});
+
 test('each field that is wrong says so', async () => {
   const phone = await newPhone();
   await phone.tap('Change server');
@@ -94,7 +111,7 @@ test.each([
 ])('whether a release sends a password to %s is %s', (serverUrl, isAllowed) => {
   const typed = { email: 'sam@example.com', password: PASSWORD, serverUrl };
 
-  expect(releaseSignInSchema.safeParse(typed).success).toBe(isAllowed);
+  expect(httpsSignInSchema.safeParse(typed).success).toBe(isAllowed);
 });
 
 test('a deactivated member is sent to sign-in, which says whose scans are waiting', async () => {

@@ -30,12 +30,12 @@ export function SignInScreen(): ReactNode {
             : 'Sign in to scan your equipment.'}
         </Text>
       </View>
-      {auth.ownersWithUnsent.map(({ serverUrl, memberId, memberName, unsentCount }) => (
+      {auth.ownersWithUnsent.map(({ memberId, memberName, unsentCount }) => (
         <Notice
-          key={`${serverUrl} ${memberId}`}
+          key={memberId}
           tone="neutral"
           title={`${memberName} has ${countOf(unsentCount, 'scan')} waiting`}
-          message={`Kept on this phone until they sign in to ${new URL(serverUrl).host} again.`}
+          message="Kept on this phone until they sign in again."
         />
       ))}
       <SignInForm lastServerUrl={auth.serverUrl} />

@@ -5,6 +5,7 @@ import { formatTimeAgo } from '../../../common/format-time.ts';
 import { useDevice } from '../../device/device-context.ts';
 import { useSessionState } from '../../hooks/use-session.ts';
 import type { SessionState } from '../../store/session.ts';
+import { needsUpdate } from '../../store/sync-failure.ts';
 import { Text } from '../../ui/text.tsx';
 
 const TICK_MS = 30_000;
@@ -24,11 +25,12 @@ export function DataStatus(): ReactNode {
 }
 
 function describeData(
-  { isOnline, activity, unsentCount, updatedAt }: SessionState,
+  { isOnline, activity, syncFailure, unsentCount, updatedAt }: SessionState,
   now: Instant,
 ): string {
   const sentences: string[] = [];
   if (!isOnline) sentences.push('Offline.');
+  else if (needsUpdate(syncFailure)) sentences.push("Can't sync.");
   else if (activity === 'failed') sentences.push("Can't sync, retrying.");
   else if (updatedAt === null) sentences.push('Downloading your list…');
 

@@ -2,23 +2,27 @@ import { countOf } from '@tracking/domain/text';
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useSessionState } from '../../hooks/use-session.ts';
+import { needsUpdate } from '../../store/sync-failure.ts';
 import { Button } from '../../ui/button.tsx';
 import { Notice } from '../../ui/notice.tsx';
+import { SyncFailureNotice } from './sync-failure-notice.tsx';
 
 /** Whatever about sending needs the user's attention. Usually nothing. */
 export function SyncNotices(): ReactNode {
   const router = useRouter();
-  const { isSendingStuck, isClockWrong, rejected } = useSessionState((state) => state);
+  const { isSendingStuck, isClockWrong, rejected, syncFailure } = useSessionState((state) => state);
+  const versionFailure = needsUpdate(syncFailure) ? syncFailure : null;
   const openOutbox = (): void => router.navigate('/outbox');
 
   return (
     <>
+      {versionFailure && <SyncFailureNotice failure={versionFailure} />}
       {rejected.length > 0 && (
         <Notice tone="red" title={`The server refused ${countOf(rejected.length, 'scan')}`}>
           <Button label="See why" variant="plain" onPress={openOutbox} />
         </Notice>
       )}
-      {isSendingStuck && (
+      {isSendingStuck && !versionFailure && (
         <Notice
           tone="yellow"
           title="Some scans not sent"

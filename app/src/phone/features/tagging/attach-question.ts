@@ -1,8 +1,8 @@
+import { fullPlaceName } from '@tracking/domain/place-name';
 import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
 import { describeAssetValue, type AssetField } from '../../../common/asset-form.ts';
 import { fieldNoun } from '../../../common/clash-words.ts';
 import type { Question } from '../../device/device.ts';
-import { placeName } from '../../ui/place-name.ts';
 
 /** Names all that attaching changes, given the asset before and after, and the fields to be saved. */
 export function attachQuestion(
@@ -10,7 +10,7 @@ export function attachQuestion(
   after: AssetWithStatus,
   fields: AssetField[],
 ): Question {
-  const site = placeName(after.accountName, after.locationName);
+  const site = fullPlaceName(after.accountName, after.locationName);
   const isMoved = after.locationId !== before.locationId;
   const otherFields = fields.filter((field) => field !== 'code' && field !== 'locationId');
 

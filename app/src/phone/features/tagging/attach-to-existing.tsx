@@ -1,3 +1,4 @@
+import { fullPlaceName } from '@tracking/domain/place-name';
 import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
 import Tag from 'lucide-react-native/icons/tag';
 import { useState, type ReactNode } from 'react';
@@ -7,7 +8,6 @@ import type { Session } from '../../store/session.ts';
 import { Button } from '../../ui/button.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { Notice } from '../../ui/notice.tsx';
-import { placeName } from '../../ui/place-name.ts';
 import { Text } from '../../ui/text.tsx';
 import { SearchSheet } from '../forms/search-sheet.tsx';
 import { useAttachTag, type AttachProps } from './use-attach-tag.ts';
@@ -53,7 +53,7 @@ export function AttachToExisting(props: AttachProps): ReactNode {
             <ListRow
               title={asset.name}
               detail={asset.code}
-              subtitle={placeName(asset.accountName, asset.locationName)}
+              subtitle={fullPlaceName(asset.accountName, asset.locationName)}
               onPress={() => void pick(asset)}
             >
               {asset.serial !== null && (

@@ -4,7 +4,7 @@ import { companyWithOneAsset } from '../../../../../server/testing/companies.ts'
 import { lostReply, unavailable } from '../../../../testing/faults.ts';
 import { onFirstWrite } from '../../../../testing/on-first-write.ts';
 import { phoneOf, type Phone } from '../../../../testing/phone.tsx';
-import { listUnknownTags } from '../../store/queue/unknown-tags.ts';
+import { listUnknownTags } from '../../store/outbox/unknown-tags.ts';
 
 async function inScanner(asset: Partial<NewAsset> = {}) {
   const company = await companyWithOneAsset({ asset });

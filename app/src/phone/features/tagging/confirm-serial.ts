@@ -1,6 +1,6 @@
 import { codeKey } from '@tracking/domain/code';
 import type { AssetValues } from '../../../common/asset-form.ts';
-import { listBySerial } from '../../store/cache/read-by-serial.ts';
+import { listBySerial } from '../../store/cache/browse-assets.ts';
 import type { Session } from '../../store/session.ts';
 
 /**

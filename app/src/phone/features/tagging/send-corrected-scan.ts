@@ -1,6 +1,7 @@
+import type { CapturedScan } from '@tracking/domain/captured-scan';
 import { codeKey } from '@tracking/domain/code';
-import type { NewScan } from '@tracking/domain/schemas/scan';
-import { listByIds } from '../../store/queue/read-queue.ts';
+import { isUnsent } from '../../store/outbox/items.ts';
+import { listScansById } from '../../store/outbox/scans.ts';
 import type { Session } from '../../store/session.ts';
 
 export const SCAN_NOT_SENT = "Not saved. The tag's scan has yet to reach the server. Try again.";
@@ -11,15 +12,15 @@ export const SCAN_NOT_SENT = "Not saved. The tag's scan has yet to reach the ser
  */
 export async function sendScanIfCorrected(
   session: Session,
-  scan: NewScan | undefined,
+  scan: CapturedScan | undefined,
   code: string,
 ): Promise<boolean> {
   if (scan === undefined || codeKey(scan.rawCode) === codeKey(code)) return true;
-  if (await isUnsent(session, scan)) await session.refresh();
-  return !(await isUnsent(session, scan));
+  if (await isScanUnsent(session, scan)) await session.refresh();
+  return !(await isScanUnsent(session, scan));
 }
 
-async function isUnsent({ device }: Session, scan: NewScan): Promise<boolean> {
-  const [queued] = await listByIds(device.queueDb, [scan.clientId]);
-  return queued?.stage === 'locating' || queued?.stage === 'waiting';
+async function isScanUnsent({ device }: Session, scan: CapturedScan): Promise<boolean> {
+  const [stored] = await listScansById(device.outboxDb, [scan.id]);
+  return stored !== undefined && isUnsent(stored);
 }

@@ -248,7 +248,7 @@ describe('offline', () => {
     const { admin, location } = await companyWithOneAsset();
     await admin.addLocation({ name: 'Next door' });
     const phone = await phoneOf(admin);
-    await phone.scan({ code: 'NEW-01' }, { locationId: location.id });
+    await phone.scan({ code: 'NEW-01' }, { visitedLocationId: location.id });
 
     await phone.tap('Finish tagging');
     await phone.tap('Finish');

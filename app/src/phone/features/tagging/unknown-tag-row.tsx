@@ -1,5 +1,6 @@
+import type { CapturedScan } from '@tracking/domain/captured-scan';
 import { isGoodFix, pointOf } from '@tracking/domain/distance';
-import type { NewScan } from '@tracking/domain/schemas/scan';
+import { fullPlaceName } from '@tracking/domain/place-name';
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -8,14 +9,13 @@ import { space } from '../../../common/tokens.ts';
 import { useLocalQuery } from '../../hooks/use-local-query.ts';
 import { useSession } from '../../hooks/use-session.ts';
 import { listLocationsAt } from '../../store/cache/read-locations.ts';
-import { closeTag } from '../../store/queue/unknown-tags.ts';
+import { closeTag } from '../../store/outbox/unknown-tags.ts';
 import { Button, ButtonRow } from '../../ui/button.tsx';
-import { placeName } from '../../ui/place-name.ts';
 import { Text } from '../../ui/text.tsx';
 import { usePalette } from '../../ui/theme.ts';
 import { FormerOwnerNotice } from '../former-codes/former-owner-notice.tsx';
 
-export function UnknownTagRow({ scan }: { scan: NewScan }): ReactNode {
+export function UnknownTagRow({ scan }: { scan: CapturedScan }): ReactNode {
   const palette = usePalette();
   const router = useRouter();
   const session = useSession();
@@ -25,7 +25,7 @@ export function UnknownTagRow({ scan }: { scan: NewScan }): ReactNode {
   );
 
   function finish(): void {
-    router.push({ pathname: '/asset-form', params: { scanId: scan.clientId } });
+    router.push({ pathname: '/asset-form', params: { scanId: scan.id } });
   }
 
   async function dismiss(): Promise<void> {
@@ -48,7 +48,7 @@ export function UnknownTagRow({ scan }: { scan: NewScan }): ReactNode {
         </Text>
         {nearest && (
           <Text variant="small" muted numberOfLines={2}>
-            Near {placeName(nearest.accountName, nearest.name)}
+            Near {fullPlaceName(nearest.accountName, nearest.name)}
           </Text>
         )}
       </View>

@@ -3,7 +3,7 @@ import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useLocalQuery } from '../../hooks/use-local-query.ts';
 import { useCan } from '../../hooks/use-session.ts';
-import { listUnknownTags } from '../../store/queue/unknown-tags.ts';
+import { listUnknownTags } from '../../store/outbox/unknown-tags.ts';
 import { Button } from '../../ui/button.tsx';
 import { Notice } from '../../ui/notice.tsx';
 

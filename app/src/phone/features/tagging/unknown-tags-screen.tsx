@@ -3,7 +3,7 @@ import Tag from 'lucide-react-native/icons/tag';
 import type { ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { useLocalQuery } from '../../hooks/use-local-query.ts';
-import { listUnknownTags } from '../../store/queue/unknown-tags.ts';
+import { listUnknownTags } from '../../store/outbox/unknown-tags.ts';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { QueryFallback } from '../../ui/query-fallback.tsx';
 import { Screen } from '../../ui/screen.tsx';
@@ -17,7 +17,7 @@ export function UnknownTagsScreen(): ReactNode {
       <FlatList
         data={tags.data}
         contentContainerStyle={styles.list}
-        keyExtractor={(scan) => scan.clientId}
+        keyExtractor={(scan) => scan.id}
         renderItem={({ item }) => <UnknownTagRow scan={item} />}
         ListEmptyComponent={
           <QueryFallback query={tags}>

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
+import type { CapturedScan } from '@tracking/domain/captured-scan';
 import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
-import type { NewScan } from '@tracking/domain/schemas/scan';
 import { useState } from 'react';
 import { failureOf } from '../../../common/api-failure.ts';
 import type { AssetField, AssetValues } from '../../../common/asset-form.ts';
@@ -10,7 +10,7 @@ import type { FormRules, RecordForm } from '../../../common/use-record-form.ts';
 import { useSession } from '../../hooks/use-session.ts';
 import { getLocation } from '../../store/cache/read-locations.ts';
 import { keepAsset } from '../../store/keep-replies.ts';
-import { giveTagTo } from '../../store/queue/unknown-tags.ts';
+import { giveTagTo } from '../../store/outbox/unknown-tags.ts';
 import type { Session } from '../../store/session.ts';
 import { attachQuestion } from './attach-question.ts';
 import { enteredValues } from './entered-values.ts';
@@ -21,7 +21,7 @@ export interface AttachProps {
   form: RecordForm<AssetValues, AssetWithStatus>['form'];
   rules: FormRules<AssetValues, AssetWithStatus>;
   /** The scan of the tag, unless its code was typed into the form. */
-  scan: NewScan | undefined;
+  scan: CapturedScan | undefined;
   onAttached: () => void;
 }
 
@@ -79,8 +79,8 @@ export function useAttachTag({ form, rules, scan, onAttached }: AttachProps): At
       setProblem(SCAN_NOT_SENT);
       return;
     }
-    const result = await attachTag(session.api, { ...change, unknownScanId: scan?.clientId });
-    // After a clash too, so that the next question names what would be replaced.
+    const result = await attachTag(session.api, { ...change, unknownScanId: scan?.id });
+    // After a conflict too, so that the next question names what would be replaced.
     await keepAsset(session, result.asset);
     if (result.outcome === 'clash') {
       setProblem(result.message);

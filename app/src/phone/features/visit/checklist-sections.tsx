@@ -5,7 +5,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { space } from '../../../common/tokens.ts';
 import { useSessionState } from '../../hooks/use-session.ts';
 import type { ScanOutcome } from '../../store/scan-outcomes.ts';
-import { isListWhole } from '../../store/session.ts';
+import { hasFinishedDownload } from '../../store/session.ts';
 import type { Checklist, ExpectedAsset } from '../../store/visit/read-checklist.ts';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { Notice } from '../../ui/notice.tsx';
@@ -42,7 +42,7 @@ export function ChecklistSections({
   onOpenRow,
   children,
 }: ChecklistSectionsProps): ReactNode {
-  const hasWholeList = useSessionState(isListWhole);
+  const isDownloadComplete = useSessionState(hasFinishedDownload);
   const { data } = checklist;
   // The screen draws again at every fix, and there may be thousands of rows.
   const rows = useMemo(
@@ -57,7 +57,7 @@ export function ChecklistSections({
   function renderUnexpected(outcome: ScanOutcome): ReactElement {
     const { asset, scan } = outcome;
     if (asset === null) return <ScannedRow outcome={outcome} />;
-    const row = { assetId: asset.id, scanId: scan.clientId };
+    const row = { assetId: asset.id, scanId: scan.id };
     return <ScannedRow outcome={outcome} onPress={() => onOpenRow(row)} />;
   }
 
@@ -86,7 +86,7 @@ export function ChecklistSections({
       ListHeaderComponent={
         <View style={styles.header}>
           {children}
-          {!hasWholeList && (
+          {!isDownloadComplete && (
             <Notice
               tone="yellow"
               title="Your list is still downloading"
@@ -111,7 +111,7 @@ export function ChecklistSections({
 function rowsOf(checklist: Checklist, { part, title }: Section): Row[] {
   const rows: Row[] =
     part === 'unexpected'
-      ? checklist[part].map((outcome) => ({ key: outcome.scan.clientId, kind: part, outcome }))
+      ? checklist[part].map((outcome) => ({ key: outcome.scan.id, kind: part, outcome }))
       : checklist[part].map((asset) => ({ key: asset.id, kind: part, asset }));
   if (rows.length === 0) return [];
 

@@ -1,6 +1,6 @@
+import { fullPlaceName } from '@tracking/domain/place-name';
 import type { NamedLocation } from '@tracking/domain/schemas/location';
-import { placeName } from '../../ui/place-name.ts';
 
 export function siteName({ location }: { location: NamedLocation }): string {
-  return placeName(location.accountName, location.name);
+  return fullPlaceName(location.accountName, location.name);
 }

@@ -3,7 +3,7 @@ import { useSession } from '../../hooks/use-session.ts';
 import { enterVisit, findOpenVisit, type Visit } from '../../store/visit/open-visit.ts';
 
 interface EnteredVisit {
-  /** As `enterVisit` gives it, and undefined until it has. */
+  /** The result of `enterVisit`. Undefined while that is running. */
   visit: Visit | null | undefined;
   hasFailed: boolean;
   enter: () => void;
@@ -24,13 +24,13 @@ export function useEnterVisit(locationId: string): EnteredVisit {
 
   useEffect(() => {
     // The screen itself may have been left open for a week, in a pocket.
-    async function startOverIfLapsed(): Promise<void> {
+    async function startOverIfExpired(): Promise<void> {
       const open = await findOpenVisit(session);
-      if (open?.hasLapsed) enter();
+      if (open?.hasExpired) enter();
     }
 
     enter();
-    return session.device.onForeground(() => void startOverIfLapsed());
+    return session.device.onForeground(() => void startOverIfExpired());
   }, [session, enter]);
 
   return { visit, hasFailed, enter };

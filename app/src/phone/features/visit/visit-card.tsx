@@ -1,3 +1,4 @@
+import { fullPlaceName } from '@tracking/domain/place-name';
 import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
@@ -13,7 +14,6 @@ import type { Visit } from '../../store/visit/open-visit.ts';
 import { Button } from '../../ui/button.tsx';
 import { Fact } from '../../ui/fact.tsx';
 import { Notice } from '../../ui/notice.tsx';
-import { placeName } from '../../ui/place-name.ts';
 import { cameraColors } from '../../ui/theme.ts';
 import { AssetBadges } from '../assets/asset-badges.tsx';
 import { AssetActions } from '../scan/asset-actions.tsx';
@@ -59,8 +59,8 @@ function LoadedCard({
 }: VisitCardProps & { asset: AssetWithStatus }): ReactNode {
   const session = useSession();
   const canMove = useCan('moveAssets');
-  const queued = useOutcomes(scanId === null ? [] : [scanId]).data?.[0];
-  const isLocated = queued !== undefined && queued.stage !== 'locating';
+  const stored = useOutcomes(scanId === null ? [] : [scanId]).data?.[0];
+  const isLocated = stored !== undefined && stored.sendStatus !== 'locating';
   const { save, failure } = useRowSave(onClose);
   const { lastScannedAt } = asset;
 
@@ -77,7 +77,7 @@ function LoadedCard({
     <>
       <AssetActions
         asset={asset}
-        origin={isLocated ? { position: queued.scan, isOnVisit: true } : null}
+        origin={isLocated ? { position: stored.scan, isOnVisit: true } : null}
         canMove={canMove && scanId !== null}
         failure={failure}
         onMove={followUp}
@@ -92,7 +92,7 @@ function LoadedCard({
       {/* Last month's "In place" would read as a claim about today. */}
       {scanId !== null && <AssetBadges asset={asset} />}
       <View style={styles.facts}>
-        <Fact name="Assigned to" value={placeName(asset.accountName, asset.locationName)} />
+        <Fact name="Assigned to" value={fullPlaceName(asset.accountName, asset.locationName)} />
         <Fact
           name="Last seen"
           value={lastScannedAt ? formatTimeAgo(lastScannedAt, session.device.clock.now()) : 'Never'}

@@ -31,7 +31,7 @@ export function VisitOffer({ here, near }: VisitOfferProps): ReactNode {
     inRange: here ? await listLocationsAt(session, here) : [],
   }));
   const { saved = null, inRange = [] } = data ?? {};
-  const open = saved?.hasLapsed ? null : saved;
+  const open = saved?.hasExpired ? null : saved;
   const isAtOpenVisit = inRange.some(({ id }) => id === open?.locationId);
   const offered = isAtOpenVisit ? [] : inRange;
   const [nearest] = offered;
@@ -47,7 +47,7 @@ export function VisitOffer({ here, near }: VisitOfferProps): ReactNode {
 
   return (
     <>
-      {saved?.hasLapsed && <LapsedNotice visit={saved} />}
+      {saved?.hasExpired && <ExpiredNotice visit={saved} />}
       {open && (
         <SiteCard
           caption={`Visit started ${formatTimeAgo(open.startedAt, clock.now())}`}
@@ -81,7 +81,7 @@ export function VisitOffer({ here, near }: VisitOfferProps): ReactNode {
   );
 }
 
-function LapsedNotice({ visit }: { visit: Visit }): ReactNode {
+function ExpiredNotice({ visit }: { visit: Visit }): ReactNode {
   const { end, isEnding } = useEndVisit(visit);
   return (
     <Notice

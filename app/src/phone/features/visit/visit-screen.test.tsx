@@ -340,7 +340,7 @@ describe('after Done, with nothing scanned', () => {
   test('reports that cannot be stored leave the visit open, and say so', async () => {
     const { phone } = await atSummary();
     await phone.tap('Select all');
-    phone.queueDb.isFull = true;
+    phone.outboxDb.isFull = true;
 
     await phone.tap('Report 2 not found');
 

@@ -4,7 +4,7 @@ import { metersNorthOf, PIN } from '../../../../../server/testing/values.ts';
 import { heldReply, unavailable } from '../../../../testing/faults.ts';
 import { handsetOf } from '../../../../testing/handset.ts';
 import { waitFor } from '@testing-library/react-native';
-import { addScan } from '../queue/write-queue.ts';
+import { addScan } from '../outbox/scans.ts';
 import { completeScan } from '../record-scan.ts';
 
 test('offline, the phone works out the same asset as the server later does', async () => {
@@ -13,7 +13,7 @@ test('offline, the phone works out the same asset as the server later does', asy
   const phone = await handsetOf(admin);
   await phone.goOffline();
   await phone.scan(asset, { kind: 'confirm', working: false });
-  await phone.scan(asset, { kind: 'move', locationId: unpinned.id });
+  await phone.scan(asset, { kind: 'move', movedToLocationId: unpinned.id });
   await phone.scan(asset, { at: metersNorthOf(PIN, 2000) });
   await phone.scan(asset, { at: metersNorthOf(PIN, 3000) });
   const predicted = trackingSchema.parse(await phone.read(asset));
@@ -81,7 +81,7 @@ test('an unsent move to a site that was deactivated since still shows there', as
   const depot = await admin.addLocation();
   const phone = await handsetOf(admin);
   phone.faults.set('/scans', unavailable);
-  await phone.scan(asset, { kind: 'move', locationId: depot.id });
+  await phone.scan(asset, { kind: 'move', movedToLocationId: depot.id });
   await admin.edit(`/locations/${depot.id}`, { active: false });
 
   await phone.refresh();
@@ -95,9 +95,9 @@ test('a crash between storing a scan and showing it heals at launch', async () =
   await phone.goOffline();
   const { device, owner } = phone.session;
   const scan = completeScan(device, { kind: 'quick', rawCode: asset.code }, null);
-  await addScan(device.queueDb, owner, scan, 'waiting');
+  await addScan(device.outboxDb, owner, scan, 'waiting');
 
   await phone.restart();
 
-  expect(await phone.read(asset)).toMatchObject({ lastScanId: scan.clientId });
+  expect(await phone.read(asset)).toMatchObject({ lastScanId: scan.id });
 });

@@ -1,9 +1,10 @@
 import type { AssetWithStatus, StatusCounts } from '@tracking/domain/schemas/asset';
 import type { Status } from '@tracking/domain/schemas/tracking';
 import { searchText } from '@tracking/domain/search';
-import type { SqlValue } from '../../device/sql.ts';
+import { sql, type Statement } from '../../device/sql.ts';
 import type { Session } from '../session.ts';
-import { countLights, limitParams, PASSES, selectAssetsWithStatus } from './read-assets.ts';
+import { lightConditions } from './light-sql.ts';
+import { countLights, selectAssetsWithStatus } from './read-assets.ts';
 
 /** Whose assets a list holds. An account with a null id is company storage. */
 export type AssetScope =
@@ -15,17 +16,8 @@ interface AssetSearch {
   text: string;
 }
 
-// The assets that match, given `searchParams`. Each is answered from its index alone.
-const MATCHES: Record<AssetScope['of'], string> = {
-  company: 'assets indexed by assets_by_name where instr(search_text, ?4)',
-  account: `assets indexed by assets_by_location where instr(search_text, ?4)
-    and location_id in (select id from locations where account_id is ?5)`,
-  location: `assets indexed by assets_by_location where instr(search_text, ?4)
-    and location_id = ?5`,
-};
-
 export async function findAssetById(session: Session, id: string): Promise<AssetWithStatus | null> {
-  const [asset] = await selectAssetsWithStatus(session, 'where assets.id = ?', [id]);
+  const [asset] = await selectAssetsWithStatus(session, sql`where assets.id = ${id}`);
   return asset ?? null;
 }
 
@@ -35,16 +27,14 @@ export async function listMatchingAssets(
   search: AssetSearch & { status: Status | null },
   limit: number,
 ): Promise<AssetWithStatus[]> {
-  const hasLight = search.status === null ? 'true' : PASSES[search.status];
-  const params = [...searchParams(session, search), limit];
+  const hasStatus = search.status === null ? sql`true` : lightConditions(session)[search.status];
   return selectAssetsWithStatus(
     session,
-    `where assets.rowid in (
-       select rowid from ${MATCHES[search.scope.of]} and (${hasLight})
-       order by search_text limit ?${params.length}
-     )
-     order by assets.search_text`,
-    params,
+    sql`where assets.rowid in (
+          select rowid from ${matchingAssets(search)} and (${hasStatus})
+          order by search_text limit ${limit}
+        )
+        order by assets.search_text`,
   );
 }
 
@@ -52,10 +42,37 @@ export async function countMatchingAssets(
   session: Session,
   search: AssetSearch,
 ): Promise<StatusCounts> {
-  return countLights(session, MATCHES[search.scope.of], searchParams(session, search));
+  return countLights(session, matchingAssets(search));
 }
 
-function searchParams(session: Session, { scope, text }: AssetSearch): SqlValue[] {
-  const params = [...limitParams(session), searchText(text)];
-  return scope.of === 'company' ? params : [...params, scope.id];
+/** The first few assets with exactly this serial, in any case. */
+export async function listBySerial(session: Session, serial: string): Promise<AssetWithStatus[]> {
+  const wanted = searchText(serial);
+  if (wanted === '') return [];
+
+  // The last line of an asset's search text is its serial, or its code if it has no serial.
+  const lastLine = `\n${wanted}`;
+  const candidates = await selectAssetsWithStatus(
+    session,
+    sql`where assets.rowid in (
+          select rowid from assets indexed by assets_by_name
+          where substr(search_text, -length(${lastLine})) = ${lastLine} limit 5
+        )`,
+  );
+  return candidates.filter((asset) => asset.serial !== null);
+}
+
+/** A table and its `where`. Each is answered from its index alone. */
+function matchingAssets({ scope, text }: AssetSearch): Statement {
+  const hasText = sql`instr(search_text, ${searchText(text)})`;
+  switch (scope.of) {
+    case 'company':
+      return sql`assets indexed by assets_by_name where ${hasText}`;
+    case 'account':
+      return sql`assets indexed by assets_by_location where ${hasText}
+        and location_id in (select id from locations where account_id is ${scope.id})`;
+    case 'location':
+      return sql`assets indexed by assets_by_location where ${hasText}
+        and location_id = ${scope.id}`;
+  }
 }

@@ -50,7 +50,7 @@ export const cacheMigrations: Migration[] = [
       distance_m real as (record ->> 'distanceM') stored,
       distance_is_reliable integer as (record ->> 'distanceIsReliable') stored
     )`,
-    // Not unique: a code's new holder can arrive a page before its old holder gives it up.
+    // Not unique: the asset that takes a code can arrive a page before the one that gave it up.
     'create index assets_by_code on assets (code_key)',
     `create index assets_by_light on assets (
       scanned_ms, is_not_found, distance_m, has_position, distance_is_reliable, created_ms
@@ -87,14 +87,10 @@ export const cacheMigrations: Migration[] = [
       scanned_ms, is_not_found, distance_m, has_position, distance_is_reliable,
       accuracy_m, is_from_visit_elsewhere, created_ms
     )`,
-  ],
-  [
+
     // A row for each code that an asset gave up or was deleted with, holding the asset's JSON.
     'create table former_codes (code_key text not null, asset_id text not null, record text not null)',
     'create index former_codes_by_code on former_codes (code_key)',
     'create index former_codes_by_asset on former_codes (asset_id)',
-    // Only a new copy fills the table. The server starts one for this cursor, which encodes `{}`.
-    // Until then the phone keeps its lists.
-    `update saved_values set value = '"e30"' where name = 'cursor'`,
   ],
 ];

@@ -1,7 +1,7 @@
 import { codeKey } from '@tracking/domain/code';
 import { ownerOfCode } from '@tracking/domain/former-codes';
 import type { Asset } from '@tracking/domain/schemas/asset';
-import type { Statement } from '../../device/sql.ts';
+import { listOf, sql, type Statement } from '../../device/sql.ts';
 import type { Session } from '../session.ts';
 
 /** The asset that was written off with this code, or gave it up. Null while the code is in use. */
@@ -16,12 +16,10 @@ export async function findFormerOwners(
   codes: string[],
 ): Promise<Map<string, Asset | null>> {
   if (codes.length === 0) return new Map();
-  const rows = await device.cacheDb.read<{ key: string; record: string }>(
-    `select code_key as key, record from former_codes
-     where code_key in (select value from json_each(?))
-       and not exists (select 1 from assets where assets.code_key = former_codes.code_key)`,
-    [JSON.stringify(codes.map(codeKey))],
-  );
+  const rows = await device.cacheDb.read<{ key: string; record: string }>(sql`
+    select code_key as key, record from former_codes
+    where code_key in ${listOf(codes.map(codeKey))}
+      and not exists (select 1 from assets where assets.code_key = former_codes.code_key)`);
 
   function formerOwnerOf(code: string): Asset | null {
     const key = codeKey(code);
@@ -37,15 +35,10 @@ export function formerCodeStatements(assets: Asset[]): Statement[] {
   const ids = assets.map((asset) => asset.id);
   const rows = assets.flatMap((asset) => formerKeysOf(asset).map((key) => ({ key, asset })));
   return [
-    [
-      'delete from former_codes where asset_id in (select value from json_each(?))',
-      [JSON.stringify(ids)],
-    ],
-    [
-      `insert into former_codes (code_key, asset_id, record)
-       select value ->> 'key', value -> 'asset' ->> 'id', value -> 'asset' from json_each(?)`,
-      [JSON.stringify(rows)],
-    ],
+    sql`delete from former_codes where asset_id in ${listOf(ids)}`,
+    sql`insert into former_codes (code_key, asset_id, record)
+        select value ->> 'key', value -> 'asset' ->> 'id', value -> 'asset'
+        from json_each(${JSON.stringify(rows)})`,
   ];
 }
 

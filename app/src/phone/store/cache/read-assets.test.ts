@@ -5,7 +5,8 @@ import { anyLightFacts } from '@tracking/domain/testing/tracking';
 import * as fc from 'fast-check';
 import { companyWithOneAsset } from '../../../../../server/testing/companies.ts';
 import { handsetOf } from '../../../../testing/handset.ts';
-import { countByStatus, currentLimits, listByUrgency } from './read-assets.ts';
+import { currentLimits } from './light-sql.ts';
+import { countByStatus, listByUrgency } from './read-assets.ts';
 import { savePage } from './write-cache.ts';
 
 test("counts and lists in SQL agree with the domain's light", async () => {
@@ -16,7 +17,11 @@ test("counts and lists in SQL agree with the domain's light", async () => {
   await fc.assert(
     fc.asyncProperty(anyLightFacts(clock.now(), asset.locationId), async (facts) => {
       const record = { ...asset, ...facts };
-      await savePage(cacheDb, { ...page, assets: [record] }, null);
+      await savePage(
+        cacheDb,
+        { ...page, assets: [record] },
+        { updatedAt: null, downloadedBy: 'a test' },
+      );
       const { status } = lightOf(record, currentLimits(session));
 
       expect(await countByStatus(session)).toEqual({ green: 0, yellow: 0, red: 0, [status]: 1 });

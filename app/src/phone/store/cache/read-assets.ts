@@ -1,77 +1,47 @@
+import type { CapturedScan } from '@tracking/domain/captured-scan';
 import { codeKey } from '@tracking/domain/code';
-import { GOOD_FIX_M } from '@tracking/domain/distance';
-import { lightLimits, lightOf, type LightLimits } from '@tracking/domain/light';
+import { lightOf } from '@tracking/domain/light';
 import { fullPlaceName } from '@tracking/domain/place-name';
 import type { Asset, AssetWithStatus, StatusCounts } from '@tracking/domain/schemas/asset';
-import type { NewScan } from '@tracking/domain/schemas/scan';
-import type { Status } from '@tracking/domain/schemas/tracking';
-import { DAY_MS } from '@tracking/domain/time';
-import type { SqlValue } from '../../device/sql.ts';
+import { listOf, sql, type Statement } from '../../device/sql.ts';
 import type { Session } from '../session.ts';
-import { SCANNED_ASSETS, scannedAssetsParams } from './match-scans.ts';
+import {
+  currentLimits,
+  lightConditions,
+  lightCountsOf,
+  mostUrgentFirst,
+  type LightFilter,
+} from './light-sql.ts';
 
-/** `due` is every asset that is not green: each needs a scan that confirms it. */
-export type LightFilter = Status | 'due';
-
-// The light's colour in SQL, given `limitParams`. A property test holds it to `lightOf`.
-const IS_RED = '(scanned_ms < ?3 or is_not_found or (distance_m > ?1 and distance_is_reliable))';
-const IS_GREEN = `(scanned_ms >= ?2 and not is_not_found and distance_m <= ?1 and has_position
-  and accuracy_m <= max(?1, ${GOOD_FIX_M}) and not is_from_visit_elsewhere)`;
-
-export const STATUS = `case when ${IS_RED} then 'red' when ${IS_GREEN} then 'green' else 'yellow' end`;
-
-export const PASSES: Record<LightFilter, string> = {
-  green: IS_GREEN,
-  yellow: `(${IS_GREEN} or ${IS_RED}) is not true`,
-  red: IS_RED,
-  due: `${IS_GREEN} is not true`,
-};
-
-/** `StatusCounts`, as arguments for `json_object`. SQLite works out a repeated count only once. */
-export const LIGHT_COUNTS = `
-  'green', count(*) filter (where ${IS_GREEN}),
-  'red', count(*) filter (where ${IS_RED}),
-  'yellow', count(*) - count(*) filter (where ${IS_GREEN}) - count(*) filter (where ${IS_RED})`;
-
-/** The order of `listByUrgency`, given `limitParams` and then the scan interval in days. */
-export const URGENCY = `${IS_RED} is true desc,
-  coalesce(scanned_ms + ?4 * ${DAY_MS}, created_ms), assets.rowid`;
+const ALL_ASSETS = sql`assets indexed by assets_by_light`;
 
 export async function countByStatus(session: Session): Promise<StatusCounts> {
-  return countLights(session, 'assets indexed by assets_by_light', limitParams(session));
+  return countLights(session, ALL_ASSETS);
 }
 
-/** `params` start with `limitParams`. */
-export async function countLights(
-  session: Session,
-  source: string,
-  params: SqlValue[],
-): Promise<StatusCounts> {
+/** `assets` is what follows the query's `from`. */
+export async function countLights(session: Session, assets: Statement): Promise<StatusCounts> {
   const [row] = await session.device.cacheDb.read<{ counts: string }>(
-    `select json_object(${LIGHT_COUNTS}) as counts from ${source}`,
-    params,
+    sql`select ${lightCountsOf(session, assets)} as counts`,
   );
   if (row === undefined) throw new Error('SQLite gave no counts.');
   return JSON.parse(row.counts) as StatusCounts;
 }
 
-/** Red first, then the longest overdue. A never-scanned asset is due from the day it was added. */
 export async function listByUrgency(
   session: Session,
   filter: LightFilter,
   limit: number,
 ): Promise<AssetWithStatus[]> {
-  const { scanIntervalDays } = session.state.getState().company;
-
-  // The inner query reads only the narrow index. Whole records are read for its winners alone.
+  const order = mostUrgentFirst(session);
+  // The inner query reads only the narrow index, so whole records are read for just one page.
   return selectAssetsWithStatus(
     session,
-    `where assets.rowid in (
-       select rowid from assets indexed by assets_by_light
-       where ${PASSES[filter]} order by ${URGENCY} limit ?5
-     )
-     order by ${URGENCY}`,
-    [...limitParams(session), scanIntervalDays, limit],
+    sql`where assets.rowid in (
+          select rowid from ${ALL_ASSETS}
+          where ${lightConditions(session)[filter]} order by ${order} limit ${limit}
+        )
+        order by ${order}`,
   );
 }
 
@@ -79,24 +49,22 @@ export async function findAssetByCode(
   session: Session,
   code: string,
 ): Promise<AssetWithStatus | null> {
-  const [asset] = await selectAssetsWithStatus(session, 'where code_key = ?', [codeKey(code)]);
+  const [asset] = await selectAssetsWithStatus(session, sql`where code_key = ${codeKey(code)}`);
   return asset ?? null;
 }
 
 export async function listScannedAssets(
   session: Session,
-  scans: NewScan[],
+  scans: CapturedScan[],
 ): Promise<AssetWithStatus[]> {
-  return selectAssetsWithStatus(session, `where ${SCANNED_ASSETS}`, scannedAssetsParams(scans));
+  return selectAssetsWithStatus(session, sql`where ${hasIdOrCodeOf(scans)}`);
 }
 
-export function currentLimits({ state, device }: Session): LightLimits {
-  return lightLimits(state.getState().company, device.clock.now());
-}
-
-export function limitParams(session: Session): SqlValue[] {
-  const { radiusMeters, overdueBefore, longOverdueBefore } = currentLimits(session);
-  return [radiusMeters, Date.parse(overdueBefore), Date.parse(longOverdueBefore)];
+/** The condition for the assets that these scans may belong to. */
+export function hasIdOrCodeOf(scans: CapturedScan[]): Statement {
+  const ids = scans.flatMap((scan) => scan.assetId ?? []);
+  const codeKeys = scans.map((scan) => codeKey(scan.rawCode));
+  return sql`(assets.id in ${listOf(ids)} or assets.code_key in ${listOf(codeKeys)})`;
 }
 
 interface AssetRow extends Pick<AssetWithStatus, 'locationName' | 'accountId' | 'accountName'> {
@@ -107,11 +75,10 @@ interface AssetRow extends Pick<AssetWithStatus, 'locationName' | 'accountId' | 
 
 export async function selectAssetsWithStatus(
   session: Session,
-  clauses: string,
-  params: SqlValue[],
+  clauses: Statement,
 ): Promise<AssetWithStatus[]> {
   const rows = await session.device.cacheDb.read<AssetRow>(
-    `select assets.record, locations.name as locationName,
+    sql`select assets.record, locations.name as locationName,
             accounts.id as accountId, accounts.name as accountName,
             visited.name as visitedName, visited_account.name as visitedAccountName
      from assets
@@ -121,7 +88,6 @@ export async function selectAssetsWithStatus(
        on visited.id = nullif(assets.record ->> 'lastVisitedLocationId', assets.location_id)
      left join accounts as visited_account on visited_account.id = visited.account_id
      ${clauses}`,
-    params,
   );
   const limits = currentLimits(session);
   return rows.map(({ record, visitedName, visitedAccountName, ...names }) => {

@@ -1,7 +1,10 @@
-import { metersFromPlace, type Point } from '@tracking/domain/distance';
+import { metersFromPlace, pointOf, type Point } from '@tracking/domain/distance';
 import type { Location, NamedLocation } from '@tracking/domain/schemas/location';
+import type { Scan } from '@tracking/domain/schemas/scan';
 import { searchText } from '@tracking/domain/search';
-import type { SqlValue } from '../../device/sql.ts';
+import type { LocatedScan } from '@tracking/domain/seen-at';
+import { whereaboutsOf } from '@tracking/domain/whereabouts';
+import { listOf, sql, type Statement } from '../../device/sql.ts';
 import type { Session } from '../session.ts';
 
 interface NearbyLocation extends NamedLocation {
@@ -11,15 +14,8 @@ interface NearbyLocation extends NamedLocation {
 // A little under the true figure, so that a band of latitude made with it is never too narrow.
 export const METERS_PER_DEGREE = 111_000;
 
-const NEAREST_FIRST = nearestFirst('?1', '?2', '?3');
-
-/** Orders by distance on a flat map, given where `pointParams` are. SQLite may lack trigonometry. */
-export function nearestFirst(lat: string, lng: string, scale: string): string {
-  return `(lat - ${lat}) * (lat - ${lat}) + (lng - ${lng}) * (lng - ${lng}) * ${scale} nulls last`;
-}
-
 export async function findLocation(session: Session, id: string): Promise<NamedLocation | null> {
-  const [location] = await selectLocations(session, 'where locations.id = ?', [id]);
+  const [location] = await selectLocations(session, sql`where locations.id = ${id}`);
   return location ?? null;
 }
 
@@ -34,26 +30,27 @@ export async function listLocationsAt(session: Session, point: Point): Promise<N
   const { radiusMeters } = session.state.getState().company;
   const inBand = await selectLocations(
     session,
-    `where active and lat between ?1 - ?4 and ?1 + ?4 order by ${NEAREST_FIRST}`,
-    [...pointParams(point), radiusMeters / METERS_PER_DEGREE],
+    sql`where active and ${isAtLatitudeOf(point, radiusMeters)} order by ${nearestFirst(point)}`,
   );
   return inBand
     .map((location) => ({ ...location, distanceM: metersFromPlace(point, location) ?? Infinity }))
     .filter(({ distanceM }) => distanceM <= radiusMeters);
 }
 
-/** These locations, and any whose latitude is within the radius of the point, active or not. */
-export async function listPossibleLocations(
+/** Where a scan was made, going by the phone's own copy of the locations. */
+export async function readSeenAt(
   session: Session,
-  ids: string[],
-  point: Point | null,
-): Promise<NamedLocation[]> {
+  scan: LocatedScan & Partial<Pick<Scan, 'kind'>>,
+): Promise<Pick<Scan, 'seenAt' | 'offSiteM'>> {
   const { radiusMeters } = session.state.getState().company;
-  return selectLocations(
+  const namedIds = [scan.locationId, scan.visitedLocationId].filter((id) => id !== null);
+  const point = pointOf(scan);
+  const orIsNear = point ? sql`or ${isAtLatitudeOf(point, radiusMeters)}` : sql``;
+  const candidates = await selectLocations(
     session,
-    'where locations.id in (select value from json_each(?1)) or lat between ?2 - ?3 and ?2 + ?3',
-    [JSON.stringify(ids), point?.lat ?? null, radiusMeters / METERS_PER_DEGREE],
+    sql`where locations.id in ${listOf(namedIds)} ${orIsNear}`,
   );
+  return whereaboutsOf(scan, candidates, radiusMeters);
 }
 
 /** Nearest first. Without a point, and for locations with no pin, by name. */
@@ -61,32 +58,36 @@ export async function searchLocations(
   session: Session,
   { text, near, limit }: { text: string; near: Point | null; limit: number },
 ): Promise<NamedLocation[]> {
+  const wanted = searchText(text);
   return selectLocations(
     session,
-    `where active and (instr(locations.search_text, ?4) or instr(accounts.search_text, ?4))
-     order by ${NEAREST_FIRST}, accounts.search_text, locations.search_text
-     limit ?5`,
-    [...pointParams(near), searchText(text), limit],
+    sql`where active
+          and (instr(locations.search_text, ${wanted}) or instr(accounts.search_text, ${wanted}))
+        order by ${nearestFirst(near)}, accounts.search_text, locations.search_text
+        limit ${limit}`,
   );
 }
 
-export function pointParams(point: Point | null): SqlValue[] {
-  if (point === null) return [null, null, null];
-  const eastWestScale = Math.cos((point.lat * Math.PI) / 180) ** 2;
-  return [point.lat, point.lng, eastWestScale];
+/** Orders by distance on a flat map, since SQLite may lack trigonometry. With no point, all tie. */
+export function nearestFirst(point: Point | null): Statement {
+  if (point === null) return sql`null`;
+  const north = sql`(lat - ${point.lat})`;
+  const east = sql`(lng - ${point.lng})`;
+  const eastScale = Math.cos((point.lat * Math.PI) / 180) ** 2;
+  return sql`${north} * ${north} + ${east} * ${east} * ${eastScale} nulls last`;
 }
 
-async function selectLocations(
-  session: Session,
-  clauses: string,
-  params: SqlValue[],
-): Promise<NamedLocation[]> {
+/** A first filter that an index can answer. The caller measures the true distance. */
+function isAtLatitudeOf(point: Point, withinMeters: number): Statement {
+  const degrees = withinMeters / METERS_PER_DEGREE;
+  return sql`lat between ${point.lat - degrees} and ${point.lat + degrees}`;
+}
+
+async function selectLocations(session: Session, clauses: Statement): Promise<NamedLocation[]> {
   const rows = await session.device.cacheDb.read<{ record: string; accountName: string | null }>(
-    `select locations.record, accounts.name as accountName
-     from locations
-     left join accounts on accounts.id = locations.account_id
-     ${clauses}`,
-    params,
+    sql`select locations.record, accounts.name as accountName
+        from locations left join accounts on accounts.id = locations.account_id
+        ${clauses}`,
   );
   return rows.map(({ record, accountName }) => ({
     ...(JSON.parse(record) as Location),

@@ -1,6 +1,6 @@
 import type { Identity } from '@tracking/domain/schemas/auth';
 import type { Instant } from '@tracking/domain/time';
-import type { Sql, Statement } from '../../device/sql.ts';
+import { sql, type Sql, type Statement } from '../../device/sql.ts';
 
 export interface DueListView {
   isByLocation: boolean;
@@ -8,12 +8,14 @@ export interface DueListView {
   route: string | null;
 }
 
-/** The single values that outlive a restart. All but the first two go at sign-out. */
+/** The single values that outlive a restart. Sign-out deletes all but the first two. */
 interface SavedValues {
   serverUrl: string;
   isSoundOn: boolean;
   identity: Identity;
   cursor: string;
+  /** The version and protocol number of the app that stored the lists and the cursor. */
+  downloadedBy: string;
   /** When a download last reached its end. Null while the copy is incomplete. */
   updatedAt: Instant | null;
   /** Of the last asset created on this phone, to start the next form with. */
@@ -25,8 +27,9 @@ export async function readValue<Name extends keyof SavedValues>(
   db: Sql,
   name: Name,
 ): Promise<SavedValues[Name] | null> {
-  const sql = 'select value from saved_values where name = ?';
-  const [row] = await db.read<{ value: string }>(sql, [name]);
+  const [row] = await db.read<{ value: string }>(
+    sql`select value from saved_values where name = ${name}`,
+  );
   return row ? (JSON.parse(row.value) as SavedValues[Name]) : null;
 }
 
@@ -34,5 +37,5 @@ export function valueStatement<Name extends keyof SavedValues>(
   name: Name,
   value: SavedValues[Name],
 ): Statement {
-  return ['replace into saved_values (name, value) values (?, ?)', [name, JSON.stringify(value)]];
+  return sql`replace into saved_values (name, value) values (${name}, ${JSON.stringify(value)})`;
 }

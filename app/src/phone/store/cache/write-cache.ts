@@ -5,7 +5,7 @@ import type { Location } from '@tracking/domain/schemas/location';
 import type { SyncPage } from '@tracking/domain/schemas/sync';
 import { accountSearchText, assetSearchText, locationSearchText } from '@tracking/domain/search';
 import type { Instant } from '@tracking/domain/time';
-import type { Sql, SqlValue, Statement } from '../../device/sql.ts';
+import { listOf, rawSql, sql, type Sql, type SqlValue, type Statement } from '../../device/sql.ts';
 import { formerCodeStatements } from './former-codes.ts';
 import { valueStatement } from './saved-values.ts';
 
@@ -18,10 +18,10 @@ export type Table = 'accounts' | 'locations' | 'assets';
 export type Records = Pick<SyncPage, Table>;
 
 const DELETE_LISTS: Statement[] = [
-  ['delete from former_codes'],
-  ['delete from assets'],
-  ['delete from locations'],
-  ['delete from accounts'],
+  sql`delete from former_codes`,
+  sql`delete from assets`,
+  sql`delete from locations`,
+  sql`delete from accounts`,
 ];
 
 // How long SQLite's log grows before it is copied into the file. Each page of a long download
@@ -31,22 +31,27 @@ const LOG_PAGES = { usual: 250, duringLongDownload: 5000 };
 export async function clearCache(db: Sql): Promise<void> {
   await db.write([
     ...DELETE_LISTS,
-    ["delete from saved_values where name not in ('serverUrl', 'isSoundOn')"],
+    sql`delete from saved_values where name not in ('serverUrl', 'isSoundOn')`,
   ]);
 }
 
-export async function sizeLogFor(db: Sql, page: SyncPage): Promise<void> {
+export async function setCheckpointInterval(db: Sql, page: SyncPage): Promise<void> {
   const logPages = page.hasMore ? LOG_PAGES.duringLongDownload : LOG_PAGES.usual;
-  await db.read(`pragma wal_autocheckpoint = ${logPages}`);
+  await db.read(rawSql(`pragma wal_autocheckpoint = ${logPages}`));
 }
 
 /** One transaction holds the page and its cursor, so a download that is cut resumes exactly. */
-export async function savePage(db: Sql, page: SyncPage, updatedAt: Instant | null): Promise<void> {
+export async function savePage(
+  db: Sql,
+  page: SyncPage,
+  { updatedAt, downloadedBy }: { updatedAt: Instant | null; downloadedBy: string },
+): Promise<void> {
   await db.write([
     ...(page.reset ? DELETE_LISTS : []),
     ...recordStatements({ ...page, assets: [...page.assets, ...page.deletedAssets] }),
     valueStatement('identity', { member: page.member, company: page.company }),
     valueStatement('cursor', page.cursor),
+    valueStatement('downloadedBy', downloadedBy),
     valueStatement('updatedAt', updatedAt),
   ]);
 }
@@ -100,12 +105,12 @@ function upsert(table: Table, rows: Row[]): Statement[] {
   const updates = columns
     .filter((name) => name !== 'id')
     .map((name) => `${name} = excluded.${name}`);
-  const sql = `insert into ${table} (${columns.join()}) values ${rows.map(() => placeholders).join()}
+  const text = `insert into ${table} (${columns.join()}) values ${rows.map(() => placeholders).join()}
     on conflict (id) do update set ${updates.join()}`;
-  return [[sql, rows.flatMap((row) => Object.values(row))]];
+  return [{ text, params: rows.flatMap((row) => Object.values(row)) }];
 }
 
 function deleteAssets(assets: Asset[]): Statement {
   const ids = assets.map((asset) => asset.id);
-  return ['delete from assets where id in (select value from json_each(?))', [JSON.stringify(ids)]];
+  return sql`delete from assets where id in ${listOf(ids)}`;
 }

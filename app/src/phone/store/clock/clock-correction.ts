@@ -18,7 +18,7 @@ export function isClockWrong({ offsetMs }: Correction): boolean {
   return Math.abs(offsetMs) > TOLERANCE_MS;
 }
 
-/** Takes in the server's time. The request left at `askedMs`, and its reply came at `nowMs`. */
+/** Corrects by the server's time. The request left at `askedMs`, and its reply came at `nowMs`. */
 export function afterServerTime(last: Correction, serverMs: number, askedMs: number): Correction {
   const phoneMs = last.nowMs - last.offsetMs;
   // The server read its clock at some point during the request, which may have been slow.
@@ -34,9 +34,9 @@ export function afterServerTime(last: Correction, serverMs: number, askedMs: num
   return { offsetMs: nowMs - phoneMs, nowMs, serverMs };
 }
 
-/** Takes in a reading of the phone's clock, which anyone may have set since the last. */
+/** Updates from a reading of the phone's clock, which anyone may have set since the last. */
 export function afterReading(last: Correction, phoneMs: number): Correction {
-  if (isBackFromTheFuture(last, phoneMs)) return { ...last, offsetMs: 0, nowMs: phoneMs };
+  if (wasSetAheadAndBack(last, phoneMs)) return { ...last, offsetMs: 0, nowMs: phoneMs };
 
   const correctedMs = isOffsetOutdated(last, phoneMs) ? phoneMs : phoneMs + last.offsetMs;
   // When the clock was set back, time goes on from the last reading, so work keeps its order.
@@ -45,7 +45,7 @@ export function afterReading(last: Correction, phoneMs: number): Correction {
 }
 
 /** The clock was set far ahead with no server to tell, and has returned to a believable time. */
-function isBackFromTheFuture(last: Correction, phoneMs: number): boolean {
+function wasSetAheadAndBack(last: Correction, phoneMs: number): boolean {
   return (
     phoneMs >= last.serverMs && phoneMs < last.nowMs - DAY_MS && jumpMs(last, phoneMs) < -DAY_MS
   );

@@ -5,7 +5,7 @@ import { daysAgo } from '../../../../../server/testing/values.ts';
 import { unavailable } from '../../../../testing/faults.ts';
 import { handsetOf } from '../../../../testing/handset.ts';
 import { phoneOf } from '../../../../testing/phone.tsx';
-import { listByIds } from '../queue/read-queue.ts';
+import { listScansById } from '../outbox/scans.ts';
 import { enterVisit, findOpenVisit } from '../visit/open-visit.ts';
 
 const ELEVEN_YEARS_MS = 11 * 365 * DAY_MS;
@@ -23,7 +23,7 @@ async function phoneWrongBy(errorMs: number) {
 test('a move from a phone whose clock was reset has the true time', async () => {
   const { admin, asset, depot, phone } = await phoneWrongBy(-ELEVEN_YEARS_MS);
 
-  await phone.scan(asset, { kind: 'move', locationId: depot.id });
+  await phone.scan(asset, { kind: 'move', movedToLocationId: depot.id });
 
   expect(await admin.read(asset)).toMatchObject({
     assignedAt: phone.clock.trueNow(),
@@ -65,11 +65,11 @@ test('a move made after a dead battery reset the clock overrides the move before
   const { admin, asset, depot, location, phone } = await phoneWrongBy(0);
   await phone.goOffline();
   phone.clock.skip(60 * MINUTE_MS);
-  await phone.scan(asset, { kind: 'move', locationId: location.id });
+  await phone.scan(asset, { kind: 'move', movedToLocationId: location.id });
   phone.clock.setWrongBy(-ELEVEN_YEARS_MS);
   await phone.restart();
 
-  await phone.scan(asset, { kind: 'move', locationId: depot.id });
+  await phone.scan(asset, { kind: 'move', movedToLocationId: depot.id });
   await phone.goOnline();
 
   expect(await admin.read(asset)).toMatchObject({ locationId: depot.id });
@@ -82,12 +82,12 @@ test('on a clock 2 minutes slow, a move overrides a desk move that the phone has
   phone.clock.skip(Date.now() - Date.parse(phone.clock.trueNow()));
   await phone.refresh();
 
-  await phone.scan(asset, { kind: 'move', locationId: location.id });
+  await phone.scan(asset, { kind: 'move', movedToLocationId: location.id });
 
   expect(await admin.read(asset)).toMatchObject({ locationId: location.id });
 });
 
-test('a clock that is put right with no signal makes the queue forget no sent scan', async () => {
+test('a clock that is put right with no signal makes the outbox forget no sent scan', async () => {
   const { asset, phone } = await phoneWrongBy(-ELEVEN_YEARS_MS);
   const { id } = await phone.scan(asset);
   await phone.goOffline();
@@ -95,7 +95,7 @@ test('a clock that is put right with no signal makes the queue forget no sent sc
   phone.clock.setWrongBy(0);
   await phone.refresh();
 
-  expect(await listByIds(phone.queueDb, [id])).toHaveLength(1);
+  expect(await listScansById(phone.outboxDb, [id])).toHaveLength(1);
 });
 
 test('a clock that is reset with no signal is called wrong', async () => {
@@ -115,7 +115,7 @@ test('a visit that was started on a fast clock still counts scans once that is c
   await enterVisit(phone.session, location.id);
   await phone.goOnline();
 
-  await phone.scan(asset, { locationId: location.id });
+  await phone.scan(asset, { visitedLocationId: location.id });
 
   const visit = await findOpenVisit(phone.session);
   expect(visit?.lastScannedAt).toBe(phone.clock.trueNow());

@@ -6,7 +6,7 @@ import {
   isClockWrong,
   type Correction,
 } from './clock-correction.ts';
-import { pullBackFutureTimes, readCorrection, saveCorrection } from './saved-correction.ts';
+import { clampFutureTimes, readCorrection, saveCorrection } from './saved-correction.ts';
 
 /** The phone's clock, corrected by what the server has said of the time. */
 interface CorrectedClock extends Clock {
@@ -25,11 +25,11 @@ export function withCorrectedClock(device: Device): CorrectedDevice {
   return { ...device, clock: createCorrectedClock(device) };
 }
 
-function createCorrectedClock({ clock, queueDb }: Device): CorrectedClock {
+function createCorrectedClock({ clock, outboxDb }: Device): CorrectedClock {
   let correction: Correction | null = null;
 
   async function load(): Promise<void> {
-    correction = await readCorrection(queueDb);
+    correction = await readCorrection(outboxDb);
   }
 
   function now(): Instant {
@@ -48,11 +48,11 @@ function createCorrectedClock({ clock, queueDb }: Device): CorrectedClock {
 
     correction = afterServerTime(before, serverMs, Date.parse(askedAt));
     save(correction);
-    if (correction.nowMs < nowMs) pullBackFutureTimes(queueDb, now()).catch(ignoreFullDisk);
+    if (correction.nowMs < nowMs) clampFutureTimes(outboxDb, now()).catch(ignoreFullDisk);
   }
 
   function save(latest: Correction): void {
-    saveCorrection(queueDb, latest).catch(ignoreFullDisk);
+    saveCorrection(outboxDb, latest).catch(ignoreFullDisk);
   }
 
   return {

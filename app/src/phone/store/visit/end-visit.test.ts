@@ -66,9 +66,9 @@ test('a report whose reply is lost before the app dies arrives once', async () =
 
 test('a report that could not be stored can be made again after a restart', async () => {
   const { handset, report, reportsOnServer } = await visiting();
-  handset.queueDb.isFull = true;
+  handset.outboxDb.isFull = true;
   await expect(report()).rejects.toThrow('full');
-  handset.queueDb.isFull = false;
+  handset.outboxDb.isFull = false;
   await handset.restart();
 
   await report();

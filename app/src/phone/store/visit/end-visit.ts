@@ -14,7 +14,7 @@ export async function endVisit(
   notes: NotFoundNotes = {},
 ): Promise<void> {
   const { device, owner } = session;
-  const { locationId } = visit;
+  const visitedLocationId = visit.locationId;
   const { notFound } = await readChecklist(session, visit);
   // A report has no position: it says where an asset is not.
   const reports = notFound
@@ -22,13 +22,13 @@ export async function endVisit(
     .map(({ id, code }) =>
       completeScan(
         device,
-        { kind: 'missing', assetId: id, rawCode: code, locationId, note: notes[id] },
+        { kind: 'missing', assetId: id, rawCode: code, visitedLocationId, note: notes[id] },
         null,
       ),
     );
-  await closeVisit(device.queueDb, owner, visit, reports);
+  await closeVisit(device.outboxDb, owner, visit, reports);
 
-  // The reports are safe now, and a cache that fails must not make them look lost.
+  // The reports are stored now. A cache error must not make them look lost.
   await session.showChanges().catch(console.error);
   void session.refresh();
 }

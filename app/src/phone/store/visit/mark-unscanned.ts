@@ -1,5 +1,5 @@
 import type { Asset } from '@tracking/domain/schemas/asset';
-import { queueScan, type RecordedScan, type ScanDraft } from '../record-scan.ts';
+import { storeScan, type RecordedScan, type ScanDraft } from '../record-scan.ts';
 import type { Session } from '../session.ts';
 import type { SavedVisit } from './saved-visit.ts';
 
@@ -17,10 +17,10 @@ export async function markUnscannedNonWorking(
     assetId: asset.id,
     rawCode: asset.code,
     typed: true,
-    locationId: visit.locationId,
+    visitedLocationId: visit.locationId,
     working: false,
     note,
   };
   const scannedAt = session.device.clock.now();
-  return queueScan(session, draft, { scannedAt, fix: null, mayImprove: false });
+  return storeScan(session, draft, { scannedAt, fix: null, mayImprove: false });
 }

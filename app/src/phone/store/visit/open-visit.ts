@@ -1,28 +1,31 @@
+import { claimedLocationId } from '@tracking/domain/scan-attribution';
 import type { NamedLocation } from '@tracking/domain/schemas/location';
 import { addDays, type Instant } from '@tracking/domain/time';
 import { findLocation } from '../cache/read-locations.ts';
 import type { Session } from '../session.ts';
-import { readLastScanTime, readVisit, saveVisit, type SavedVisit } from './saved-visit.ts';
+import { listScansSinceStart, readVisit, saveVisit, type SavedVisit } from './saved-visit.ts';
 
 // Long enough for a stocktake to rest over a weekend.
-const LAPSES_AFTER_IDLE_DAYS = 3;
+const EXPIRES_AFTER_IDLE_DAYS = 3;
 
 export interface Visit extends SavedVisit {
   location: NamedLocation;
   lastScannedAt: Instant | null;
-  /** Its ticks are too old to say what is there now, so it can neither go on nor report. */
-  hasLapsed: boolean;
+  /** Its scans are too old to say what is there now, so it can neither go on nor report. */
+  hasExpired: boolean;
 }
 
 export async function findOpenVisit(session: Session): Promise<Visit | null> {
   const { device, owner } = session;
-  const saved = await readVisit(device.queueDb, owner);
+  const saved = await readVisit(device.outboxDb, owner);
   const location = saved && (await findLocation(session, saved.locationId));
   if (saved === null || location === null) return null;
 
-  const lastScannedAt = await readLastScanTime(device.queueDb, owner, saved);
-  const lapsesAt = addDays(lastScannedAt ?? saved.startedAt, LAPSES_AFTER_IDLE_DAYS);
-  return { ...saved, location, lastScannedAt, hasLapsed: device.clock.now() > lapsesAt };
+  const scans = await listScansSinceStart(device.outboxDb, owner, saved);
+  const lastScanHere = scans.findLast((scan) => claimedLocationId(scan) === saved.locationId);
+  const lastScannedAt = lastScanHere?.scannedAt ?? null;
+  const expiresAt = addDays(lastScannedAt ?? saved.startedAt, EXPIRES_AFTER_IDLE_DAYS);
+  return { ...saved, location, lastScannedAt, hasExpired: device.clock.now() > expiresAt };
 }
 
 /**
@@ -34,11 +37,11 @@ export async function enterVisit(session: Session, locationId: string): Promise<
   if ((await findLocation(session, locationId)) === null) return null;
 
   const open = await findOpenVisit(session);
-  if (open && !open.hasLapsed) {
+  if (open && !open.hasExpired) {
     if (open.locationId === locationId || open.lastScannedAt !== null) return open;
   }
 
-  await saveVisit(device.queueDb, owner, { locationId, startedAt: device.clock.now() });
+  await saveVisit(device.outboxDb, owner, { locationId, startedAt: device.clock.now() });
   await session.showChanges();
   return findOpenVisit(session);
 }

@@ -1,17 +1,18 @@
 import { codeKey } from '@tracking/domain/code';
+import { assetMatcher, claimedLocationId } from '@tracking/domain/scan-attribution';
 import type { Asset } from '@tracking/domain/schemas/asset';
 import type { Status } from '@tracking/domain/schemas/tracking';
-import { limitParams, STATUS } from '../cache/read-assets.ts';
+import { sql } from '../../device/sql.ts';
+import { lightConditions } from '../cache/light-sql.ts';
 import { readOutcomes, type ScanOutcome } from '../scan-outcomes.ts';
 import type { Session } from '../session.ts';
-import { listVisitScans, type SavedVisit, type VisitScan } from './saved-visit.ts';
+import { listScansSinceStart, type SavedVisit, type VisitScan } from './saved-visit.ts';
 
 /** Only what a row shows, since a warehouse's thousands are read again after every scan. */
 export interface ExpectedAsset extends Pick<
   Asset,
   'id' | 'code' | 'name' | 'lastScannedAt' | 'assignedByScanId'
 > {
-  codeKey: string;
   status: Status;
   working: 0 | 1;
 }
@@ -27,11 +28,11 @@ export interface Checklist {
   scanIdByAsset: Map<string, string>;
 }
 
-/** Holds what is assigned to the location against what the visit has scanned. */
+/** Compares what is assigned to the location with what the visit has scanned. */
 export async function readChecklist(session: Session, visit: SavedVisit): Promise<Checklist> {
-  const scans = await listVisitScans(session.device.queueDb, session.owner, visit);
+  const scans = await listScansSinceStart(session.device.outboxDb, session.owner, visit);
   const expected = await listExpected(session, visit.locationId);
-  const { scanIdByAsset, strayScanIds } = sortScans(scans, expected);
+  const { scanIdByAsset, strayScanIds } = groupScans(visit, scans, expected);
 
   // A colleague may be scanning the next aisle.
   function isFound({ id, status, lastScannedAt }: ExpectedAsset): boolean {
@@ -48,37 +49,38 @@ export async function readChecklist(session: Session, visit: SavedVisit): Promis
 }
 
 async function listExpected(session: Session, locationId: string): Promise<ExpectedAsset[]> {
-  return session.device.cacheDb.read(
-    `select id, code_key as codeKey, record ->> 'code' as code, record ->> 'name' as name,
-            record ->> 'assignedByScanId' as assignedByScanId, record ->> 'working' as working,
-            record ->> 'lastScannedAt' as lastScannedAt, ${STATUS} as status
-     from assets where location_id = ?4 order by search_text`,
-    [...limitParams(session), locationId],
-  );
+  const { red, green } = lightConditions(session);
+  return session.device.cacheDb.read(sql`
+    select id, record ->> 'code' as code, record ->> 'name' as name,
+           record ->> 'assignedByScanId' as assignedByScanId, record ->> 'working' as working,
+           record ->> 'lastScannedAt' as lastScannedAt,
+           case when ${red} then 'red' when ${green} then 'green' else 'yellow' end as status
+    from assets where location_id = ${locationId} order by search_text`);
 }
 
 /** Gives the last scan of each expected asset, and of every other code read on the visit. */
-function sortScans(
+function groupScans(
+  visit: SavedVisit,
   scans: VisitScan[],
   expected: ExpectedAsset[],
 ): { scanIdByAsset: Map<string, string>; strayScanIds: string[] } {
-  const byId = new Map(expected.map((asset) => [asset.id, asset]));
-  const byCode = new Map(expected.map((asset) => [asset.codeKey, asset]));
+  const assetOf = assetMatcher(expected);
   // An asset that was made from a scan may have been given another code than the one read.
   const byScan = new Map(expected.map((asset) => [asset.assignedByScanId, asset]));
   const scanIdByAsset = new Map<string, string>();
   const strays = new Map<string, string>();
 
-  for (const { clientId, kind, assetId, rawCode, isOnVisit } of scans) {
-    const asset = byId.get(assetId ?? '') ?? byCode.get(codeKey(rawCode)) ?? byScan.get(clientId);
+  for (const scan of scans) {
+    const asset = assetOf(scan) ?? byScan.get(scan.id);
+    const isClaimedHere = claimedLocationId(scan) === visit.locationId;
     if (asset) {
       // The driver may step out to the Scan screen. That counts unless it put the asset elsewhere.
-      if (isOnVisit || asset.status !== 'red') scanIdByAsset.set(asset.id, clientId);
-    } else if (isOnVisit) {
-      strays.set(codeKey(rawCode), clientId);
-    } else if (kind === 'move') {
+      if (isClaimedHere || asset.status !== 'red') scanIdByAsset.set(asset.id, scan.id);
+    } else if (isClaimedHere) {
+      strays.set(codeKey(scan.rawCode), scan.id);
+    } else if (scan.movedToLocationId !== null) {
       // It has been picked up, so nothing about it is left to decide.
-      strays.delete(codeKey(rawCode));
+      strays.delete(codeKey(scan.rawCode));
     }
   }
   return { scanIdByAsset, strayScanIds: [...strays.values()] };

@@ -1,10 +1,13 @@
-import type { NewScan } from '@tracking/domain/schemas/scan';
+import type { CapturedScan } from '@tracking/domain/captured-scan';
 import type { Instant } from '@tracking/domain/time';
-import type { Sql, SqlValue } from '../../device/sql.ts';
-import type { Owner } from '../queue/queued-scan.ts';
+import { sql, type Sql } from '../../device/sql.ts';
+import { advanceSavedTime } from '../clock/saved-correction.ts';
+import { ownedBy, type Owner } from '../outbox/owner.ts';
+import { scanItem } from '../outbox/scans.ts';
+import { addItemStatements } from '../outbox/write-outbox.ts';
 
 /**
- * A member has at most one. It is kept in the queue's file, so that it outlives an expired sign-in
+ * A member has at most one. It is kept in the outbox's file, so that it outlives an expired sign-in
  * and ends in the same transaction that stores its reports.
  */
 export interface SavedVisit {
@@ -12,78 +15,54 @@ export interface SavedVisit {
   startedAt: Instant;
 }
 
-export type VisitScan = Pick<NewScan, 'clientId' | 'kind' | 'assetId' | 'rawCode'> & {
-  /** 0 for a scan made on another screen while the visit was open. */
-  isOnVisit: 0 | 1;
-};
-
-// All are given `visitParams`. A scan names the location visited, so a visit keeps no list of them.
-const THE_VISIT = `visits
-  where server_url = ?1 and member_id = ?2 and location_id = ?3 and started_at = ?4`;
-const SCANS_SINCE_START = `scans
-  where server_url = ?1 and member_id = ?2 and scanned_at >= ?4 and scan ->> 'kind' <> 'missing'`;
-const ITS_SCANS = `${SCANS_SINCE_START} and scan ->> 'locationId' = ?3`;
+export type VisitScan = Pick<
+  CapturedScan,
+  'id' | 'assetId' | 'rawCode' | 'scannedAt' | 'movedToLocationId' | 'visitedLocationId'
+>;
 
 export async function readVisit(db: Sql, owner: Owner): Promise<SavedVisit | null> {
-  const [visit] = await db.read<SavedVisit>(
-    `select location_id as locationId, started_at as startedAt
-     from visits where server_url = ? and member_id = ?`,
-    [owner.serverUrl, owner.memberId],
-  );
+  const [visit] = await db.read<SavedVisit>(sql`
+    select location_id as locationId, started_at as startedAt from visits where ${ownedBy(owner)}`);
   return visit ?? null;
 }
 
 export async function saveVisit(db: Sql, owner: Owner, visit: SavedVisit): Promise<void> {
-  const sql = `replace into visits (server_url, member_id, location_id, started_at)
-    values (?, ?, ?, ?)`;
-  await db.write([[sql, visitParams(owner, visit)]]);
+  await db.write([
+    sql`replace into visits (company_id, member_id, location_id, started_at)
+        values (${owner.companyId}, ${owner.memberId}, ${visit.locationId}, ${visit.startedAt})`,
+    advanceSavedTime(visit.startedAt),
+  ]);
 }
 
-/** Queues the reports and ends the visit, or does neither. A second call finds no visit to end. */
+/** Stores the reports and ends the visit, or does neither. A second call finds no visit to end. */
 export async function closeVisit(
   db: Sql,
   owner: Owner,
   visit: SavedVisit,
-  reports: NewScan[],
+  reports: CapturedScan[],
 ): Promise<void> {
-  const params = visitParams(owner, visit);
-  await db.write([
-    [
-      `insert into scans (id, server_url, member_id, member_name, scanned_at, scan, stage)
-       select value ->> 'clientId', ?1, ?2, ?5, value ->> 'scannedAt', value, 'waiting'
-       from json_each(?6) where exists (select 1 from ${THE_VISIT})`,
-      [...params, owner.memberName, JSON.stringify(reports)],
-    ],
-    [`delete from ${THE_VISIT}`, params],
-  ]);
+  const isThisVisit = sql`${ownedBy(owner)}
+    and location_id = ${visit.locationId} and started_at = ${visit.startedAt}`;
+  const isStillOpen = sql`exists (select 1 from visits where ${isThisVisit})`;
+  const addReports = reports.flatMap((report) =>
+    addItemStatements(owner, scanItem(report, 'waiting'), isStillOpen),
+  );
+  await db.write([...addReports, sql`delete from visits where ${isThisVisit}`]);
 }
 
 /** The member's scans since the visit began, on any screen, oldest first. */
-export async function listVisitScans(
+export async function listScansSinceStart(
   db: Sql,
   owner: Owner,
   visit: SavedVisit,
 ): Promise<VisitScan[]> {
-  return db.read(
-    `select id as clientId, scan ->> 'assetId' as assetId, scan ->> 'rawCode' as rawCode,
-            scan ->> 'kind' as kind, scan ->> 'locationId' is ?3 as isOnVisit
-     from ${SCANS_SINCE_START} order by scanned_at, rowid`,
-    visitParams(owner, visit),
-  );
-}
-
-export async function readLastScanTime(
-  db: Sql,
-  owner: Owner,
-  visit: SavedVisit,
-): Promise<Instant | null> {
-  const [row] = await db.read<{ at: Instant | null }>(
-    `select max(scanned_at) as at from ${ITS_SCANS}`,
-    visitParams(owner, visit),
-  );
-  return row?.at ?? null;
-}
-
-function visitParams(owner: Owner, visit: SavedVisit): SqlValue[] {
-  return [owner.serverUrl, owner.memberId, visit.locationId, visit.startedAt];
+  return db.read(sql`
+    select id, made_at as scannedAt,
+           payload ->> 'assetId' as assetId, payload ->> 'rawCode' as rawCode,
+           payload ->> 'movedToLocationId' as movedToLocationId,
+           payload ->> 'visitedLocationId' as visitedLocationId
+    from outbox
+    where ${ownedBy(owner)} and made_at >= ${visit.startedAt}
+      and kind = 'scan' and payload ->> 'kind' <> 'missing'
+    order by made_at, rowid`);
 }

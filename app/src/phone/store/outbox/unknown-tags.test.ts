@@ -1,7 +1,7 @@
 import { DAY_MS } from '@tracking/domain/time';
 import { companyWithOneAsset } from '../../../../../server/testing/companies.ts';
 import { handsetOf } from '../../../../testing/handset.ts';
-import { listByIds } from './read-queue.ts';
+import { listScansById } from './scans.ts';
 import { listUnknownTags } from './unknown-tags.ts';
 
 async function withUnknownTag() {
@@ -16,7 +16,7 @@ test('a tag that was scanned twice is listed once, by its later scan', async () 
 
   const later = await phone.scan({ code: 'new-01' });
 
-  expect(await listUnknownTags(phone.session)).toMatchObject([{ clientId: later.id }]);
+  expect(await listUnknownTags(phone.session)).toMatchObject([{ id: later.id }]);
 });
 
 test('a tag outlives the 14 days that sent scans are kept', async () => {
@@ -36,7 +36,7 @@ test('the tag of a member who cannot finish it is forgotten like any sent scan',
   await phone.passTime(15 * DAY_MS);
   await phone.refresh();
 
-  expect(await listByIds(phone.queueDb, [id])).toEqual([]);
+  expect(await listScansById(phone.outboxDb, [id])).toEqual([]);
 });
 
 test("an editor's old tag is kept while a scanner uses the phone", async () => {

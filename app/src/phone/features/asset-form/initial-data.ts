@@ -4,31 +4,33 @@ import type { AssetValues } from '../../../common/asset-form.ts';
 import { findAssetById } from '../../store/cache/browse-assets.ts';
 import { findLocation } from '../../store/cache/read-locations.ts';
 import { readValue, valueStatement } from '../../store/cache/saved-values.ts';
-import { listByIds } from '../../store/queue/read-queue.ts';
+import { listScansById } from '../../store/outbox/scans.ts';
 import type { Session } from '../../store/session.ts';
 
 export type AssetFormParams = Partial<Record<'id' | 'scanId' | 'locationId', string>>;
 
 /** What the asset form starts from. */
-export interface Start {
+export interface InitialData {
   opened: AssetWithStatus | null;
   prefilled: Partial<AssetValues>;
   lastLocation: NamedLocation | null;
 }
 
 /** Null when the asset to edit is gone. */
-export async function readStart(session: Session, params: AssetFormParams): Promise<Start | null> {
+export async function readInitialData(
+  session: Session,
+  params: AssetFormParams,
+): Promise<InitialData | null> {
   const { id, scanId } = params;
   if (id) {
     const opened = await findAssetById(session, id);
     return opened && { opened, prefilled: {}, lastLocation: null };
   }
 
-  // The code comes from the stored scan: it can hold anything, and an address would decode it.
-  const [queued] = scanId ? await listByIds(session.device.queueDb, [scanId]) : [];
-  const code = queued?.scan.rawCode.trim() ?? '';
-  // A scan made on a visit names the location visited.
-  const locationId = queued?.scan.locationId ?? params.locationId ?? '';
+  // The code comes from the stored scan, since the router would URL-decode it as a parameter.
+  const [stored] = scanId ? await listScansById(session.device.outboxDb, [scanId]) : [];
+  const code = stored?.scan.rawCode.trim() ?? '';
+  const locationId = stored?.scan.visitedLocationId ?? params.locationId ?? '';
   const last = await readValue(session.device.cacheDb, 'lastTagged');
   const lastLocation = last && (await findLocation(session, last.locationId));
   return {

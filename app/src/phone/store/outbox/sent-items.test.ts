@@ -1,7 +1,7 @@
 import { DAY_MS } from '@tracking/domain/time';
-import { companyWithOneAsset } from '../../../../server/testing/companies.ts';
-import { unavailable } from '../../../testing/faults.ts';
-import { handsetOf } from '../../../testing/handset.ts';
+import { companyWithOneAsset } from '../../../../../server/testing/companies.ts';
+import { unavailable } from '../../../../testing/faults.ts';
+import { handsetOf } from '../../../../testing/handset.ts';
 
 async function phoneWithSentScan() {
   const company = await companyWithOneAsset();

@@ -8,12 +8,12 @@ import { isFresh, msUntilStale, watchFixes } from '../../store/fixes.ts';
 // Fixes come a second apart, so two that are further apart than this are from a moving van.
 const DRIVING_M = 8;
 // Anything less is drift, or a walk around the same room.
-const NEW_SPOT_M = 25;
+const NEW_POSITION_M = 25;
 
-interface Whereabouts {
+interface RestingPosition {
   /** Where the phone last stood still, however long ago and however poor the fix. */
   near: Point | null;
-  /** The same point, while a good and fresh fix bears it out. */
+  /** The same point, while a good, fresh fix confirms it. */
   here: Point | null;
 }
 
@@ -21,12 +21,12 @@ interface Whereabouts {
  * Runs GPS while the screen is in front. Its points change only when the phone comes to rest
  * somewhere new, so a query can depend on them.
  */
-export function useWhereabouts(): Whereabouts {
+export function useRestingPosition(): RestingPosition {
   const { gps, clock, onForeground } = useDevice();
   const isFocused = useIsFocused();
   const isAllowed = useIsLocationAllowed(isFocused);
   const [near, setNear] = useState<Point | null>(null);
-  const [isBorneOut, setIsBorneOut] = useState(false);
+  const [isConfirmed, setIsConfirmed] = useState(false);
   const cancelExpiry = useRef<Stop>(undefined);
 
   useEffect(() => {
@@ -35,7 +35,7 @@ export function useWhereabouts(): Whereabouts {
 
     // Timers sleep with the app, which may wake at the next site.
     const stopWaking = onForeground(() => {
-      if (previous === null || !isFresh(previous, clock.now())) setIsBorneOut(false);
+      if (previous === null || !isFresh(previous, clock.now())) setIsConfirmed(false);
     });
     const stopWatch = watchFixes({ gps, clock }, (fix) => {
       if (fix.mocked) return;
@@ -44,13 +44,13 @@ export function useWhereabouts(): Whereabouts {
       if (isDriving) return;
 
       const point = { lat: fix.lat, lng: fix.lng };
-      setNear((spot) => (spot === null || isBeyond(NEW_SPOT_M, spot, fix) ? point : spot));
+      setNear((last) => (last === null || isBeyond(NEW_POSITION_M, last, fix) ? point : last));
       if (!isGoodFix(fix.accuracyM)) return;
 
-      setIsBorneOut(true);
+      setIsConfirmed(true);
       cancelExpiry.current?.();
       cancelExpiry.current = clock.after(msUntilStale(fix, clock.now()), () =>
-        setIsBorneOut(false),
+        setIsConfirmed(false),
       );
     });
     return () => {
@@ -59,7 +59,7 @@ export function useWhereabouts(): Whereabouts {
     };
   }, [gps, clock, onForeground, isFocused, isAllowed]);
 
-  return { near, here: isBorneOut ? near : null };
+  return { near, here: isConfirmed ? near : null };
 }
 
 /** Never prompts. The camera's screens do, where the reason for it is plain. */

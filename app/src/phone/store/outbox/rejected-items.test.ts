@@ -1,12 +1,12 @@
-import { companyWithOneAsset } from '../../../../server/testing/companies.ts';
-import { handsetOf } from '../../../testing/handset.ts';
-import { discardRejected, retryRejected } from './rejected-scans.ts';
+import { companyWithOneAsset } from '../../../../../server/testing/companies.ts';
+import { handsetOf } from '../../../../testing/handset.ts';
+import { discardRejected, retryRejected } from './rejected-items.ts';
 
 async function phoneWithRefusedMove() {
   const company = await companyWithOneAsset();
   const depot = await company.admin.addLocation();
   const phone = await handsetOf(company.scanner);
-  const move = await phone.scan(company.asset, { kind: 'move', locationId: depot.id });
+  const move = await phone.scan(company.asset, { kind: 'move', movedToLocationId: depot.id });
   return { ...company, phone, depot, move };
 }
 
@@ -26,7 +26,7 @@ describe('a scan that the server rejects', () => {
     const { admin, scanner, asset, location } = await companyWithOneAsset();
     const phone = await handsetOf(scanner);
     await phone.goOffline();
-    await phone.scan(asset, { kind: 'move', locationId: location.id });
+    await phone.scan(asset, { kind: 'move', movedToLocationId: location.id });
     const allowed = await phone.scan(asset);
 
     await phone.goOnline();

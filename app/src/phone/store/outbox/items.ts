@@ -1,0 +1,48 @@
+import { toApiScan, type CapturedScan } from '@tracking/domain/captured-scan';
+
+/** What each kind of item holds. Phones store these as JSON, so a changed shape needs a migration. */
+interface Payloads {
+  scan: CapturedScan;
+}
+
+export type ItemKind = keyof Payloads;
+
+interface BatchRoute<Payload> {
+  /** Takes an array, is idempotent on `clientId`, and answers as `POST /scans` does. */
+  path: string;
+  /** The `clientId` must be the item's id. */
+  toApi: (payload: Payload) => { clientId: string };
+}
+
+export const BATCH_ROUTES: { [Kind in ItemKind]: BatchRoute<Payloads[Kind]> } = {
+  scan: { path: '/scans', toApi: toApiScan },
+};
+
+/** One piece of a member's work, kept on the phone until the server has it. */
+export interface OutboxItem<Kind extends ItemKind = ItemKind> {
+  id: string;
+  kind: Kind;
+  payload: Payloads[Kind];
+}
+
+/**
+ * - `locating`: stored, and still waiting for a GPS fix.
+ * - `waiting`: ready to send. The item never changes from here on.
+ * - `sent`: a reply has named it, but the phone's lists may not show its effect yet.
+ * - `synced`: a complete download has followed, so they do.
+ * - `rejected`: the server refused it. It stays until a person retries or discards it.
+ */
+export type SendStatus = 'locating' | 'waiting' | 'sent' | 'synced' | 'rejected';
+
+export interface SendProgress {
+  sendStatus: SendStatus;
+  /** How many tries to send it have failed. */
+  attempts: number;
+  /** Why the server refused it, fit to show. */
+  rejection: string | null;
+}
+
+/** Whether the server has yet to answer for the item. */
+export function isUnsent({ sendStatus }: SendProgress): boolean {
+  return sendStatus === 'locating' || sendStatus === 'waiting';
+}

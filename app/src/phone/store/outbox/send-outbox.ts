@@ -1,0 +1,87 @@
+import { can } from '@tracking/domain/permissions';
+import { scanResultsSchema } from '@tracking/domain/schemas/scan';
+import { isAxiosError } from 'axios';
+import { releaseOverdueScans } from '../record-scan.ts';
+import type { Session } from '../session.ts';
+import { IncompleteReplyError } from '../sync-failure.ts';
+import { BATCH_ROUTES, type ItemKind, type OutboxItem } from './items.ts';
+import { readNextBatch } from './read-outbox.ts';
+import {
+  countFailure,
+  deleteOldSent,
+  deleteOldTags,
+  moveToBack,
+  saveResults,
+} from './write-outbox.ts';
+
+// Small enough to go up on a weak signal within the client's timeout.
+const BATCH_SIZE = 100;
+
+/** Sends until the member has no sendable item left. Throws at the first batch that fails. */
+export async function sendOutbox(session: Session): Promise<void> {
+  const { device, owner, state } = session;
+  await deleteOldSent(device.outboxDb, device.clock.now());
+  if (!can(state.getState().member, 'editAssets')) {
+    await deleteOldTags(device.outboxDb, owner, device.clock.now());
+  }
+  await releaseOverdueScans(session);
+
+  while (!session.isClosed) {
+    const batch = await readNextBatch(device.outboxDb, owner, BATCH_SIZE);
+    const [first] = batch;
+    if (first === undefined) return;
+    try {
+      await sendOrSplit(session, first.kind, batch);
+    } catch (error) {
+      // A phone can be wrong about being offline, so it tries anyway. Those tries raise no warning.
+      if (state.getState().isOnline) await countFailure(device.outboxDb, owner);
+      throw error;
+    } finally {
+      await session.showChanges();
+    }
+  }
+}
+
+/**
+ * One item can fail its whole batch. Halving finds it, and on the next try it holds up no other.
+ * This try ends there, or a server that fails on everything would get a request for every item.
+ */
+async function sendOrSplit(session: Session, kind: ItemKind, batch: OutboxItem[]): Promise<void> {
+  try {
+    await sendBatch(session, kind, batch);
+  } catch (error) {
+    if (!mayBeCausedByOneItem(error)) throw error;
+    const [first] = batch;
+    if (first && batch.length === 1) {
+      await moveToBack(session.device.outboxDb, first.id);
+      throw error;
+    }
+    const half = Math.ceil(batch.length / 2);
+    await sendOrSplit(session, kind, batch.slice(0, half));
+    await sendOrSplit(session, kind, batch.slice(half));
+  }
+}
+
+/** The server failed, or found the request too large. */
+function mayBeCausedByOneItem(error: unknown): boolean {
+  const status = isAxiosError(error) ? error.response?.status : undefined;
+  return status === 500 || status === 413;
+}
+
+async function sendBatch<Kind extends ItemKind>(
+  { api, device }: Session,
+  kind: Kind,
+  batch: OutboxItem<Kind>[],
+): Promise<void> {
+  const { path, toApi } = BATCH_ROUTES[kind];
+  const body = batch.map((item) => toApi(item.payload));
+  // The status is 403 when every item is forbidden, and the reply still answers each of them.
+  const reply = await api.post<unknown>(path, body, {
+    validateStatus: (status) => status === 200 || status === 403,
+  });
+  const { results } = scanResultsSchema.parse(reply.data);
+
+  const answers = batch.flatMap(({ id }) => results.find(({ clientId }) => clientId === id) ?? []);
+  if (answers.length > 0) await saveResults(device.outboxDb, answers, device.clock.now());
+  if (answers.length < batch.length) throw new IncompleteReplyError();
+}
