@@ -4,6 +4,7 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import tseslint from 'typescript-eslint';
 import { hermesLimits } from './lint/hermes-limits.js';
 import { importDirections } from './lint/import-directions.js';
+import { typedReplies } from './lint/typed-replies.js';
 
 export default defineConfig(
   globalIgnores(['**/dist/', '**/.expo/', 'app/android/', 'app/ios/', 'test-results/']),
@@ -36,4 +37,5 @@ export default defineConfig(
   { files: ['app/**/*.{ts,tsx}'], extends: [reactHooks.configs.flat.recommended] },
   importDirections,
   hermesLimits,
+  typedReplies,
 );

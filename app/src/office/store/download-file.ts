@@ -1,10 +1,11 @@
-import { isAxiosError, type AxiosInstance, type AxiosRequestConfig } from 'axios';
+import { isAxiosError, type AxiosRequestConfig } from 'axios';
+import type { Api } from './api.ts';
 
 const KEEP_FOR_THE_BROWSER_MS = 60_000;
 
 /** A plain link could not carry the token, so the file is fetched and then handed to the browser. */
 export async function downloadFile(
-  api: AxiosInstance,
+  api: Api,
   fileName: string,
   request: AxiosRequestConfig,
 ): Promise<void> {
@@ -15,9 +16,9 @@ export async function downloadFile(
   window.setTimeout(() => URL.revokeObjectURL(link.href), KEEP_FOR_THE_BROWSER_MS);
 }
 
-async function fetchFile(api: AxiosInstance, request: AxiosRequestConfig): Promise<Blob> {
+async function fetchFile(api: Api, request: AxiosRequestConfig): Promise<Blob> {
   try {
-    const reply = await api.request<Blob>({ ...request, responseType: 'blob', timeout: 0 });
+    const reply = await api.http.request<Blob>({ ...request, responseType: 'blob', timeout: 0 });
     return reply.data;
   } catch (error) {
     // A refusal arrives as a blob too.

@@ -1,6 +1,6 @@
-import type { AxiosInstance } from 'axios';
 import { createContext, use } from 'react';
 import { createApiClient } from '../../common/api-client.ts';
+import { createApi, type Api } from './api.ts';
 
 /** The server's address, as the entry point hands it in. Empty for the page's own origin. */
 export const ServerUrlContext = createContext('');
@@ -11,6 +11,6 @@ export function useServerAddress(): string {
 }
 
 /** For the calls that need no sign-in. */
-export function usePublicApi(): AxiosInstance {
-  return createApiClient({ serverUrl: use(ServerUrlContext) });
+export function usePublicApi(): Api {
+  return createApi(createApiClient({ serverUrl: use(ServerUrlContext) }));
 }

@@ -1,14 +1,14 @@
 import type { Session } from '@tracking/domain/schemas/auth';
-import type { AxiosInstance } from 'axios';
 import { createContext, use, useState, type ReactNode } from 'react';
 import { createApiClient } from '../../common/api-client.ts';
+import { createApi, type Api } from './api.ts';
 import { QueryCache } from './query-cache.tsx';
 import { ServerUrlContext } from './server.ts';
 import { forgetRefusedSession } from './session.ts';
 
 interface SignedIn {
   session: Session;
-  api: AxiosInstance;
+  api: Api;
 }
 
 const SignedInContext = createContext<SignedIn | null>(null);
@@ -24,7 +24,7 @@ export function SignedInProvider({ session, children }: SignedInProviderProps): 
   const [signedIn] = useState(() => {
     const { token } = session;
     const onSignedOut = (): void => forgetRefusedSession(token);
-    return { session, api: createApiClient({ serverUrl, token, onSignedOut }) };
+    return { session, api: createApi(createApiClient({ serverUrl, token, onSignedOut })) };
   });
 
   return (

@@ -1,22 +1,23 @@
 import { useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
+import type { GetRoute, ReplyOf } from '@tracking/domain/schemas/replies';
+import { pathOf } from './api.ts';
 import { useSignedIn } from './signed-in.tsx';
 
 interface ApiQueryOptions<Reply> extends Omit<UseQueryOptions<Reply>, 'queryKey' | 'queryFn'> {
+  /** Fills in the route's `:id`. */
+  id?: string | null;
   params?: object;
 }
 
 /** A cached `GET`. Its key is the parts of its path, so `['assets']` covers all under `/assets`. */
-export function useApiQuery<Reply>(
-  path: string,
-  { params, ...options }: ApiQueryOptions<Reply> = {},
-): UseQueryResult<Reply> {
+export function useApiQuery<Route extends GetRoute>(
+  route: Route,
+  { id, params, ...options }: ApiQueryOptions<ReplyOf<Route>> = {},
+): UseQueryResult<ReplyOf<Route>> {
   const { api } = useSignedIn();
   return useQuery({
     ...options,
-    queryKey: [...path.slice(1).split('/'), params],
-    queryFn: async ({ signal }) => {
-      const reply = await api.get<Reply>(path, { params, signal });
-      return reply.data;
-    },
+    queryKey: [...pathOf(route, id).slice(1).split('/'), params],
+    queryFn: ({ signal }) => api.get(route, { id, params, signal }),
   });
 }

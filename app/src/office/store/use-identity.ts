@@ -5,6 +5,6 @@ import { useApiQuery } from './use-api-query.ts';
 /** The member and company as they are now: permissions and settings change after sign-in. */
 export function useIdentity(): Identity {
   const { session } = useSignedIn();
-  const latest = useApiQuery<Identity>('/me', { refetchOnMount: false });
+  const latest = useApiQuery('/me', { refetchOnMount: false });
   return latest.data ?? session;
 }

@@ -1,15 +1,19 @@
 import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
-import type { Page } from '@tracking/domain/schemas/page';
+import type { Page, PageQuery } from '@tracking/domain/schemas/page';
+import type { ListRoute, ReplyOf, RowOf } from '@tracking/domain/schemas/replies';
+import { useSignedIn } from './signed-in.tsx';
 import { anyViewSchema, useAddress } from './use-address.ts';
 import { useApiQuery } from './use-api-query.ts';
 
 const PAGE_SIZE = 50;
 
-export interface PagedList<Row, Reply extends Page<Row> = Page<Row>> {
-  /** The list's address in the API, and the filter and sort that it was asked for with. */
-  path: string;
+export interface PagedList<Row, Reply = Page<Row>> {
+  route: ListRoute;
+  /** The filters and sort that were sent with the request. */
   filter: object;
   query: UseQueryResult<Reply>;
+  /** Any page of the same list, without the cache. */
+  fetchPage: (page: PageQuery) => Promise<Reply>;
   /** The server has answered, and the whole list has no rows. */
   isEmpty: boolean;
   /** How many rows come before this page. */
@@ -20,14 +24,17 @@ export interface PagedList<Row, Reply extends Page<Row> = Page<Row>> {
 }
 
 /** The page of a list that the address names. The last page shown stays until the next is in. */
-export function usePagedList<Row, Reply extends Page<Row> = Page<Row>>(
-  path: string,
+export function usePagedList<Route extends ListRoute>(
+  route: Route,
   filter: object,
-): PagedList<Row, Reply> {
+  id?: string,
+): PagedList<RowOf<Route>, ReplyOf<Route>> {
+  const { api } = useSignedIn();
   const { view, hrefWith } = useAddress(anyViewSchema);
   // The API pages only forwards. To go back, the address keeps the cursor of each page passed.
   const cursors = [view.after ?? []].flat();
-  const query = useApiQuery<Reply>(path, {
+  const query = useApiQuery(route, {
+    id,
     params: { ...filter, limit: PAGE_SIZE, cursor: cursors.at(-1) },
     placeholderData: keepPreviousData,
   });
@@ -40,9 +47,10 @@ export function usePagedList<Row, Reply extends Page<Row> = Page<Row>>(
   }
 
   return {
-    path,
+    route,
     filter,
     query,
+    fetchPage: (page) => api.get(route, { id, params: { ...filter, ...page } }),
     isEmpty: cursors.length === 0 && !query.isPlaceholderData && query.data?.items.length === 0,
     offset: cursors.length * PAGE_SIZE,
     firstHref: hrefWith({ after: [] }),

@@ -1,12 +1,12 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import type { ErrorBody } from '@tracking/domain/schemas/error';
-import type { AxiosInstance } from 'axios';
 import { failureOf } from '../../common/api-failure.ts';
+import type { Api } from './api.ts';
 import { showConfirmation } from './confirmation.ts';
 import { useSignedIn } from './signed-in.tsx';
 
 /** Sends a change, and gives the words that confirm it, such as "Moved 3 assets". */
-type Change = (api: AxiosInstance) => Promise<string>;
+type Change = (api: Api) => Promise<string>;
 
 interface Save {
   run: (change: Change) => void;

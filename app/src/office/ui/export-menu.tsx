@@ -9,6 +9,7 @@ import {
   type ExportName,
   type ExportQuery,
 } from '@tracking/domain/schemas/export';
+import type { GetRoute } from '@tracking/domain/schemas/replies';
 import Download from 'lucide-react/icons/download';
 import type { ReactNode } from 'react';
 import { failureOf } from '../../common/api-failure.ts';
@@ -16,7 +17,6 @@ import { showConfirmation } from '../store/confirmation.ts';
 import { downloadFile } from '../store/download-file.ts';
 import { useSignedIn } from '../store/signed-in.tsx';
 import { useIdentity } from '../store/use-identity.ts';
-import type { PagedList } from '../store/use-paged-list.ts';
 import { useToday } from '../store/use-today.ts';
 import { Problem } from './problem.tsx';
 
@@ -27,14 +27,14 @@ const FORMATS: { format: ExportFormat; label: string }[] = [
   { format: 'csv', label: 'CSV file' },
 ];
 
+interface ExportMenuProps {
+  list: { route: GetRoute; filter: object };
+}
+
 /** Nothing for a list that has no export, or for a member who may not take one. */
-export function ExportMenu({
-  list,
-}: {
-  list: Pick<PagedList<unknown>, 'path' | 'filter'>;
-}): ReactNode {
+export function ExportMenu({ list }: ExportMenuProps): ReactNode {
   const { member } = useIdentity();
-  const name = EXPORT_NAMES.find((candidate) => EXPORTS[candidate].list === list.path);
+  const name = EXPORT_NAMES.find((candidate) => EXPORTS[candidate].list === list.route);
   if (name === undefined || !can(member, 'administer')) return null;
 
   return <FormatMenu name={name} view={list.filter} />;

@@ -3,23 +3,23 @@ import ChevronDown from 'lucide-react/icons/chevron-down';
 import type { ReactNode } from 'react';
 import { useApiQuery } from '../store/use-api-query.ts';
 import { FilterChip } from './filter-chip.tsx';
-import { RecordOptions, type NamedRecord, type RecordSource } from './record-options.tsx';
+import { RecordOptions, type RecordRoute, type RecordSource } from './record-options.tsx';
 
-interface RecordFilterProps<Item> extends RecordSource<Item> {
+interface RecordFilterProps<Route extends RecordRoute> extends RecordSource<Route> {
   /** The id of the chosen record. */
   value: string | undefined;
   onChange: (id: string | undefined) => void;
 }
 
 /** Filters a list by one record out of thousands, such as an account. */
-export function RecordFilter<Item extends NamedRecord>({
+export function RecordFilter<Route extends RecordRoute>({
   value,
   onChange,
   ...source
-}: RecordFilterProps<Item>): ReactNode {
-  const { label, path } = source;
+}: RecordFilterProps<Route>): ReactNode {
+  const { label, route } = source;
   const isSet = value !== undefined;
-  const chosen = useApiQuery<Item>(`${path}/${value}`, { enabled: isSet });
+  const chosen = useApiQuery(`${route}/:id`, { id: value, enabled: isSet });
   const chosenName = chosen.data?.name ?? (chosen.isError ? 'Unknown' : '…');
   const combobox = useCombobox({ onDropdownOpen: () => combobox.focusSearchInput() });
 

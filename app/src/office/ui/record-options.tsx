@@ -2,6 +2,7 @@ import { Combobox, Text } from '@mantine/core';
 import { useDebouncedValue } from '@mantine/hooks';
 import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
 import type { Page } from '@tracking/domain/schemas/page';
+import type { RowOf } from '@tracking/domain/schemas/replies';
 import { useEffect, useState, type ReactNode } from 'react';
 import { failureOf } from '../../common/api-failure.ts';
 import { useApiQuery } from '../store/use-api-query.ts';
@@ -10,36 +11,33 @@ import { LONGEST_SEARCH, TYPING_PAUSE_MS } from './search-field.tsx';
 
 const OPTIONS_SHOWN = 8;
 
-export interface NamedRecord {
-  id: string;
-  name: string;
-}
+/** The lists that a record can be picked from. */
+export type RecordRoute = '/accounts' | '/assets' | '/locations';
 
-export interface RecordSource<Item> {
+export interface RecordSource<Route extends RecordRoute> {
   /** What one record is, such as "Account". */
   label: string;
-  /** A list of the API that takes `q`. */
-  path: string;
+  route: Route;
   params?: object;
   /** A second line that tells records of the same name apart. */
-  detailOf: (item: Item) => ReactNode;
+  detailOf: (item: RowOf<Route>) => ReactNode;
 }
 
-interface RecordOptionsProps<Item> extends RecordSource<Item> {
+interface RecordOptionsProps<Route extends RecordRoute> extends RecordSource<Route> {
   onListChange: () => void;
 }
 
 /** The inside of a combobox's dropdown: a search field, and the server's first few matches. */
-export function RecordOptions<Item extends NamedRecord>({
+export function RecordOptions<Route extends RecordRoute>({
   label,
-  path,
+  route,
   params,
   detailOf,
   onListChange,
-}: RecordOptionsProps<Item>): ReactNode {
+}: RecordOptionsProps<Route>): ReactNode {
   const [text, setText] = useState('');
   const [q] = useDebouncedValue(text, TYPING_PAUSE_MS);
-  const matches = useApiQuery<Page<Item>>(path, {
+  const matches = useApiQuery(route, {
     params: { ...params, q, limit: OPTIONS_SHOWN },
     placeholderData: keepPreviousData,
   });

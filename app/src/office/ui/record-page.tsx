@@ -1,4 +1,5 @@
 import { Button } from '@mantine/core';
+import type { GetRoute, ReplyOf } from '@tracking/domain/schemas/replies';
 import { useLocalSearchParams } from 'expo-router';
 import SearchX from 'lucide-react/icons/search-x';
 import type { ReactNode } from 'react';
@@ -8,17 +9,23 @@ import { Link } from './link.tsx';
 import { PageHeader } from './page-header.tsx';
 import { Empty, Failed, Loading } from './states.tsx';
 
-interface RecordPageProps<Item> {
-  /** What the record is, such as "account". The API has it under `/accounts`. */
+interface RecordPageProps<Route extends GetRoute> {
+  route: Route;
+  /** What the record is, such as "account". */
   noun: string;
   list: { label: string; href: string };
-  children: (record: Item) => ReactNode;
+  children: (record: ReplyOf<Route>) => ReactNode;
 }
 
 /** Loads the record whose id is in the address, and stands in for its page until it is there. */
-export function RecordPage<Item>({ noun, list, children }: RecordPageProps<Item>): ReactNode {
+export function RecordPage<Route extends GetRoute>({
+  route,
+  noun,
+  list,
+  children,
+}: RecordPageProps<Route>): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const { data, error } = useApiQuery<Item>(`/${noun}s/${encodeURIComponent(id)}`);
+  const { data, error } = useApiQuery(route, { id });
   if (data) return children(data);
   if (!error) return <Loading />;
 

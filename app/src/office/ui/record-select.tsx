@@ -1,8 +1,9 @@
 import { Combobox, Input, InputBase, Text, useCombobox } from '@mantine/core';
+import type { ReplyOf } from '@tracking/domain/schemas/replies';
 import type { KeyboardEvent, ReactNode } from 'react';
 import { useApiQuery } from '../store/use-api-query.ts';
 import { placeName } from './place-name.ts';
-import { RecordOptions, type NamedRecord, type RecordSource } from './record-options.tsx';
+import { RecordOptions, type RecordRoute, type RecordSource } from './record-options.tsx';
 import { LOCATION_SOURCE } from './record-sources.ts';
 
 interface FieldProps {
@@ -15,13 +16,13 @@ interface FieldProps {
   onChange: (id: string) => void;
 }
 
-interface RecordSelectProps<Item> extends FieldProps {
-  source: RecordSource<Item>;
-  describe: (item: Item) => string;
+interface RecordSelectProps<Route extends RecordRoute> extends FieldProps {
+  source: RecordSource<Route>;
+  describe: (item: ReplyOf<`${Route}/:id`>) => string;
 }
 
 /** A form's field for one record out of thousands. */
-export function RecordSelect<Item extends NamedRecord>({
+export function RecordSelect<Route extends RecordRoute>({
   label,
   value,
   error,
@@ -29,8 +30,8 @@ export function RecordSelect<Item extends NamedRecord>({
   onChange,
   source,
   describe,
-}: RecordSelectProps<Item>): ReactNode {
-  const chosen = useApiQuery<Item>(`${source.path}/${value}`, { enabled: Boolean(value) });
+}: RecordSelectProps<Route>): ReactNode {
+  const chosen = useApiQuery(`${source.route}/:id`, { id: value, enabled: Boolean(value) });
   const combobox = useCombobox({ onDropdownOpen: () => combobox.focusSearchInput() });
 
   function choose(id: string): void {

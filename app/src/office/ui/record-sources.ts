@@ -1,16 +1,14 @@
-import type { Account } from '@tracking/domain/schemas/account';
-import type { NamedLocation } from '@tracking/domain/schemas/location';
 import { ownerName } from './place-name.ts';
 import type { RecordSource } from './record-options.tsx';
 
-export const ACCOUNT_SOURCE: RecordSource<Account> = {
+export const ACCOUNT_SOURCE: RecordSource<'/accounts'> = {
   label: 'Account',
-  path: '/accounts',
+  route: '/accounts',
   detailOf: (account) => account.customerNumber,
 };
 
-export const LOCATION_SOURCE: RecordSource<NamedLocation> = {
+export const LOCATION_SOURCE: RecordSource<'/locations'> = {
   label: 'Location',
-  path: '/locations',
+  route: '/locations',
   detailOf: ownerName,
 };

@@ -14,7 +14,7 @@ import { LightsTile, Tile, Tiles, ValueTile } from './tiles.tsx';
 /** An account's value, return and lights, as far as the member may see them. */
 export function AccountFigures({ accountId }: { accountId: string }): ReactNode {
   const { company } = useIdentity();
-  const { data: account, error } = useApiQuery<AccountKpis>(`/kpis/accounts/${accountId}`);
+  const { data: account, error } = useApiQuery('/kpis/accounts/:id', { id: accountId });
   if (error) return <Problem message={`The figures did not load. ${failureOf(error).message}`} />;
   if (!account) return <Skeleton height={96} radius="md" />;
 

@@ -2,7 +2,6 @@ import { Button, Group, Stack } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { formatPercent } from '@tracking/domain/percent';
 import { can } from '@tracking/domain/permissions';
-import type { AccountKpis, AccountKpisPage } from '@tracking/domain/schemas/kpis';
 import Plus from 'lucide-react/icons/plus';
 import Store from 'lucide-react/icons/store';
 import type { ReactNode } from 'react';
@@ -22,7 +21,7 @@ import { accountViewSchemaFor } from './account-view.ts';
 export default function AccountListPage(): ReactNode {
   const { member, company } = useIdentity();
   const address = useAddress(accountViewSchemaFor(member));
-  const list = usePagedList<AccountKpis, AccountKpisPage>('/kpis/accounts', address.view);
+  const list = usePagedList('/kpis/accounts', address.view);
   const [isAdding, form] = useDisclosure();
 
   const mayAdd = can(member, 'editAccounts');

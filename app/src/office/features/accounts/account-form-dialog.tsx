@@ -20,7 +20,7 @@ export function AccountFormDialog({ account, onClose }: AccountFormDialogProps):
   const { api } = useSignedIn();
   const { company } = useIdentity();
   const announceSaved = useAnnounceSaved();
-  const { form, save } = useRecordForm(accountFormRules, { api, opened: account });
+  const { form, save } = useRecordForm(accountFormRules, { api: api.http, opened: account });
   const { errors, isSubmitting } = form.formState;
 
   async function finish(saved: Account): Promise<void> {

@@ -1,5 +1,4 @@
 import type { Account } from '@tracking/domain/schemas/account';
-import type { CountedLocation } from '@tracking/domain/schemas/location';
 import MapPin from 'lucide-react/icons/map-pin';
 import type { ReactNode } from 'react';
 import { useAddress } from '../../store/use-address.ts';
@@ -12,7 +11,7 @@ import { locationViewSchema } from '../locations/location-view.ts';
 /** All of the account's locations, deactivated ones too. */
 export function AccountLocations({ account }: { account: Account }): ReactNode {
   const { sort = 'name' } = useAddress(locationViewSchema).view;
-  const list = usePagedList<CountedLocation>('/locations/counts', { accountId: account.id, sort });
+  const list = usePagedList('/locations/counts', { accountId: account.id, sort });
 
   return (
     <PagedTable

@@ -17,7 +17,7 @@ const ACCOUNTS = { label: 'Accounts', href: '/accounts' };
 
 export default function AccountPage(): ReactNode {
   return (
-    <RecordPage<Account> noun="account" list={ACCOUNTS}>
+    <RecordPage route="/accounts/:id" noun="account" list={ACCOUNTS}>
       {(account) => <AccountDetails account={account} />}
     </RecordPage>
   );

@@ -32,7 +32,7 @@ export function AssetFormDialog({
   const announceSaved = useAnnounceSaved();
   const today = useToday();
   const { form, save } = useRecordForm(assetFormRules(today), {
-    api,
+    api: api.http,
     opened: asset,
     prefilled: asset
       ? {}

@@ -1,6 +1,5 @@
 import { Stack } from '@mantine/core';
 import { keepPreviousData } from '@tanstack/react-query';
-import type { AssetWithStatus, StatusCounts } from '@tracking/domain/schemas/asset';
 import type { ReactNode } from 'react';
 import { useAddress } from '../../store/use-address.ts';
 import { useApiQuery } from '../../store/use-api-query.ts';
@@ -20,8 +19,8 @@ export default function AssetListPage(): ReactNode {
   const address = useAddress(assetViewSchema);
   const { status, sort, ...filter } = address.view;
 
-  const list = usePagedList<AssetWithStatus>('/assets', address.view);
-  const counts = useApiQuery<StatusCounts>('/assets/counts', {
+  const list = usePagedList('/assets', address.view);
+  const counts = useApiQuery('/assets/counts', {
     params: filter,
     placeholderData: keepPreviousData,
   });

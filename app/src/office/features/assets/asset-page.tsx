@@ -1,5 +1,4 @@
 import { SimpleGrid } from '@mantine/core';
-import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
 import type { ReactNode } from 'react';
 import { PageHeader } from '../../ui/page-header.tsx';
 import { ASSET_LIST_PATH } from '../../ui/paths.ts';
@@ -13,7 +12,7 @@ const ASSETS = { label: 'Assets', href: ASSET_LIST_PATH };
 
 export default function AssetPage(): ReactNode {
   return (
-    <RecordPage<AssetWithStatus> noun="asset" list={ASSETS}>
+    <RecordPage route="/assets/:id" noun="asset" list={ASSETS}>
       {(asset) => (
         <>
           <PageHeader title={asset.name} description={asset.code} parent={ASSETS}>

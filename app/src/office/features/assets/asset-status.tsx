@@ -2,7 +2,6 @@ import { Anchor } from '@mantine/core';
 import { describeDeletion } from '@tracking/domain/delete-reasons';
 import { formatDistance, isGoodFix } from '@tracking/domain/distance';
 import type { AssetEvidence, AssetWithStatus } from '@tracking/domain/schemas/asset';
-import type { Whereabouts } from '@tracking/domain/schemas/scan';
 import type { Instant } from '@tracking/domain/time';
 import { lastScanOf, offSiteSpotOf } from '@tracking/domain/whereabouts';
 import type { ReactNode } from 'react';
@@ -24,7 +23,7 @@ import { explainLight } from './explain-light.ts';
 /** Where the records put an asset, beside what the scans say of it. */
 export function AssetStatus({ asset }: { asset: AssetWithStatus }): ReactNode {
   const { company } = useIdentity();
-  const { data: evidence } = useApiQuery<AssetEvidence>(`/assets/${asset.id}/evidence`);
+  const { data: evidence } = useApiQuery('/assets/:id/evidence', { id: asset.id });
   const { deleteReason, disposedOn, lastScannedAt, notFoundAt, working, workingSetAt } = asset;
 
   const mapLink = (
@@ -89,7 +88,7 @@ function Report({ at, witness }: ReportProps): ReactNode {
 }
 
 function LastSeenPlace({ asset }: { asset: AssetWithStatus }): ReactNode {
-  const { data: whereabouts } = useApiQuery<Whereabouts>(`/assets/${asset.id}/last-seen`);
+  const { data: whereabouts } = useApiQuery('/assets/:id/last-seen', { id: asset.id });
   // A move or a new tag counts as 0 m, however far off it was recorded.
   const distanceM = whereabouts?.offSiteM ?? asset.distanceM;
 

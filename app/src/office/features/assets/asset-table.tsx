@@ -1,5 +1,4 @@
 import { Button } from '@mantine/core';
-import type { AssetWithStatus, StatusCounts } from '@tracking/domain/schemas/asset';
 import Package from 'lucide-react/icons/package';
 import type { ReactNode } from 'react';
 import { hrefOf, useAddress } from '../../store/use-address.ts';
@@ -19,8 +18,8 @@ interface AssetTableProps {
 /** The assets that one account or location holds. */
 export function AssetTable({ filter }: AssetTableProps): ReactNode {
   const { sort } = useAddress(assetViewSchema).view;
-  const list = usePagedList<AssetWithStatus>('/assets', { ...filter, sort });
-  const counts = useApiQuery<StatusCounts>('/assets/counts', { params: filter });
+  const list = usePagedList('/assets', { ...filter, sort });
+  const counts = useApiQuery('/assets/counts', { params: filter });
 
   const empty = (
     <Empty

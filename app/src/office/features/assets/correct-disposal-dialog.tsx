@@ -34,7 +34,7 @@ export function CorrectDisposalDialog({ asset, onClose }: CorrectDisposalDialogP
       disposedOn: disposedOn && formatCalendarDate(disposedOn),
     }),
   };
-  const { form, save } = useRecordForm(rules, { api, opened: asset });
+  const { form, save } = useRecordForm(rules, { api: api.http, opened: asset });
   const { errors, isSubmitting } = form.formState;
 
   async function finish(): Promise<void> {

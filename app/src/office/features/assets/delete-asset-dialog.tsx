@@ -47,7 +47,7 @@ export function DeleteAssetDialog({
     defaultValues: { ...disposalValues(null, today), deleteReason: defaultReason },
   });
   const { errors, isSubmitting } = form.formState;
-  const [tryToDelete] = useState(() => createDeleter(api, asset.id));
+  const [tryToDelete] = useState(() => createDeleter(api.http, asset.id));
   const [conflict, setConflict] = useState<Asset | null>(null);
 
   async function deleteAsset(deletion: AssetDeletion): Promise<void> {

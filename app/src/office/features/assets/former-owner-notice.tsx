@@ -1,7 +1,7 @@
 import { Button } from '@mantine/core';
 import { useDebouncedValue } from '@mantine/hooks';
 import { describeFormerOwner } from '@tracking/domain/former-codes';
-import type { FormerOwner, AssetWithStatus } from '@tracking/domain/schemas/asset';
+import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import type { AssetControl } from '../../../common/asset-form.ts';
@@ -20,7 +20,7 @@ interface FormerOwnerNoticeProps {
 /** Says which asset a new asset's code was on, so that one machine is not entered twice. */
 export function FormerOwnerNotice({ control, onRestore }: FormerOwnerNoticeProps): ReactNode {
   const [code] = useDebouncedValue(useWatch({ control, name: 'code' }), TYPING_PAUSE_MS);
-  const { data } = useApiQuery<FormerOwner>('/assets/former-owner', {
+  const { data } = useApiQuery('/assets/former-owner', {
     params: { code },
     enabled: code !== '',
   });

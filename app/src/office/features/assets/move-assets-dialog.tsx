@@ -38,11 +38,13 @@ export function MoveAssetsDialog({ assets, onClose, onMoved }: MoveAssetsDialogP
 
   async function move({ locationId, movedOn }: MoveValues): Promise<void> {
     try {
-      const { data: result } = await api.post<MoveResult>('/assets/move', {
-        assetIds: assets.map(({ id }) => id),
-        locationId,
-        // Left as it was, it means now, whatever this computer's clock says.
-        movedOn: movedOn === today ? undefined : movedOn,
+      const result = await api.post('/assets/move', {
+        data: {
+          assetIds: assets.map(({ id }) => id),
+          locationId,
+          // Left as it was, it means now, whatever this computer's clock says.
+          movedOn: movedOn === today ? undefined : movedOn,
+        },
       });
       if (result.movedCount < assets.length) setPartResult(result);
       else await finish(`Moved ${nameOf(assets)}`);

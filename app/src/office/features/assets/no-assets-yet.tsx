@@ -1,6 +1,5 @@
 import { Anchor, Button, Group, Paper } from '@mantine/core';
 import { can } from '@tracking/domain/permissions';
-import type { Page } from '@tracking/domain/schemas/page';
 import ScanBarcode from 'lucide-react/icons/scan-barcode';
 import type { ReactNode } from 'react';
 import { hrefOf } from '../../store/use-address.ts';
@@ -16,7 +15,7 @@ const DELETED = { deleted: 'true' };
 
 export function NoAssetsYet(): ReactNode {
   const { member } = useIdentity();
-  const deleted = useApiQuery<Page<unknown>>('/assets', { params: { ...DELETED, limit: 1 } });
+  const deleted = useApiQuery('/assets', { params: { ...DELETED, limit: 1 } });
   const mayAdd = can(member, 'editAssets');
   const description = mayAdd
     ? 'Put a barcode sticker on a piece of equipment, and scan it to begin.'

@@ -1,8 +1,7 @@
 import { Text } from '@mantine/core';
 import type { Asset } from '@tracking/domain/schemas/asset';
-import type { NamedLocation } from '@tracking/domain/schemas/location';
-import type { AxiosInstance } from 'axios';
 import { useState, type ReactNode } from 'react';
+import type { Api } from '../../store/api.ts';
 import { useApiQuery } from '../../store/use-api-query.ts';
 import { useSave } from '../../store/use-save.ts';
 import { Dialog } from '../../ui/dialog.tsx';
@@ -21,7 +20,7 @@ export function RestoreAssetDialog({
   onClose,
   onRestored = onClose,
 }: RestoreAssetDialogProps): ReactNode {
-  const { data: old } = useApiQuery<NamedLocation>(`/locations/${asset.locationId}`);
+  const { data: old } = useApiQuery('/locations/:id', { id: asset.locationId });
   const oldName = old ? placeName(old) : 'its last location';
   const [locationId, setLocationId] = useState('');
   const { run, isPending, failure } = useSave(onRestored);
@@ -29,9 +28,12 @@ export function RestoreAssetDialog({
   // The location may also have been deactivated after this dialog opened.
   const needsLocation = old?.active === false || locationError !== undefined || locationId !== '';
 
-  async function restore(api: AxiosInstance): Promise<string> {
-    await api.post(`/assets/${asset.id}/restore`, {
-      locationId: needsLocation ? locationId : asset.locationId,
+  async function restore(api: Api): Promise<string> {
+    await api.post('/assets/:id/restore', {
+      id: asset.id,
+      data: {
+        locationId: needsLocation ? locationId : asset.locationId,
+      },
     });
     return `Restored ${asset.name} ${asset.code}`;
   }

@@ -27,13 +27,13 @@ export function AttachTagDialog({ code, place, onClose }: AttachTagDialogProps):
   const [assetId, setAssetId] = useState<string | null>(null);
   const [onlyAtPlace, setOnlyAtPlace] = useState(true);
   const [wasSubmitted, setSubmitted] = useState(false);
-  const chosen = useApiQuery<AssetWithStatus>(`/assets/${assetId}`, { enabled: assetId !== null });
+  const chosen = useApiQuery('/assets/:id', { id: assetId, enabled: assetId !== null });
   const { mutate, isPending, error, data: clash } = useMutation({ mutationFn: attach });
   const failure = error ?? chosen.error;
 
   /** Gives what to say if someone else has changed the code first. */
   async function attach(seen: AssetWithStatus): Promise<string | undefined> {
-    const result = await attachTag(api, { seen, changes: { code } });
+    const result = await attachTag(api.http, { seen, changes: { code } });
     if (result.outcome === 'clash') {
       await chosen.refetch();
       return result.message;
@@ -65,14 +65,14 @@ export function AttachTagDialog({ code, place, onClose }: AttachTagDialogProps):
           onChange={({ target }) => setOnlyAtPlace(target.checked)}
         />
       )}
-      <RecordSelect<AssetWithStatus>
+      <RecordSelect
         label="Asset"
         value={assetId}
         error={wasSubmitted && assetId === null ? 'Choose an asset.' : undefined}
         onChange={setAssetId}
         source={{
           label: 'Asset',
-          path: '/assets',
+          route: '/assets',
           params: { locationId: onlyAtPlace ? place?.locationId : undefined },
           detailOf: (asset) => `${asset.code}, ${placeName(asset)}`,
         }}

@@ -16,7 +16,7 @@ import { RollOut } from './roll-out.tsx';
 const viewSchema = z.object({ group: z.string().optional().catch(undefined) });
 
 export default function AttentionPage(): ReactNode {
-  const { data: summary, error } = useApiQuery<AttentionSummary>('/attention');
+  const { data: summary, error } = useApiQuery('/attention');
 
   return (
     <>

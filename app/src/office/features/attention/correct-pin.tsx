@@ -1,8 +1,8 @@
 import { Group, Text } from '@mantine/core';
 import type { MisplacedAsset, PinCorrection } from '@tracking/domain/schemas/attention';
 import type { NamedLocation } from '@tracking/domain/schemas/location';
-import type { AxiosInstance } from 'axios';
 import type { ReactNode } from 'react';
+import type { Api } from '../../store/api.ts';
 import { useApiQuery } from '../../store/use-api-query.ts';
 import { useSave } from '../../store/use-save.ts';
 import { placeName } from '../../ui/place-name.ts';
@@ -43,9 +43,11 @@ function CorrectPinQuestion({
 }: CorrectPinProps & { onClose: () => void }): ReactNode {
   const save = useSave(onClose);
 
-  async function correctPin(api: AxiosInstance): Promise<string> {
-    const path = `/locations/${asset.locationId}`;
-    const { data: location } = await api.put<NamedLocation>(path, { version, lat, lng });
+  async function correctPin(api: Api): Promise<string> {
+    const location = await api.put('/locations/:id', {
+      id: asset.locationId,
+      data: { version, lat, lng },
+    });
     onCorrected(location);
     return 'Pin saved';
   }
@@ -67,7 +69,7 @@ function CorrectPinQuestion({
 
 /** The rows of a corrected location leave the list, so this keeps its undo at hand. */
 export function CorrectedPinNotice({ corrected }: { corrected: NamedLocation }): ReactNode {
-  const { data: location } = useApiQuery<NamedLocation>(`/locations/${corrected.id}`);
+  const { data: location } = useApiQuery('/locations/:id', { id: corrected.id });
   if (location?.version !== corrected.version) return null;
 
   return (

@@ -1,7 +1,7 @@
 import { Button, type ButtonProps } from '@mantine/core';
 import type { ErrorBody } from '@tracking/domain/schemas/error';
-import type { AxiosInstance } from 'axios';
 import { useState, type MouseEvent, type ReactNode } from 'react';
+import type { Api } from '../../store/api.ts';
 import { useSave } from '../../store/use-save.ts';
 import { catchDroppedFocus } from '../../ui/focus.ts';
 import { Problem } from '../../ui/problem.tsx';
@@ -9,7 +9,7 @@ import classes from './attention.module.css';
 
 interface OneClickCureProps extends ButtonProps {
   /** Sends the change, and gives the words that confirm it. */
-  cure: (api: AxiosInstance) => Promise<string>;
+  cure: (api: Api) => Promise<string>;
 }
 
 /** A cure that needs no choice. */

@@ -2,8 +2,8 @@ import { Text } from '@mantine/core';
 import { describeFormerOwner } from '@tracking/domain/former-codes';
 import type { Asset } from '@tracking/domain/schemas/asset';
 import type { Instant } from '@tracking/domain/time';
-import type { AxiosInstance } from 'axios';
 import type { ReactNode } from 'react';
+import type { Api } from '../../store/api.ts';
 import { useSave } from '../../store/use-save.ts';
 import { Dialog } from '../../ui/dialog.tsx';
 
@@ -16,8 +16,8 @@ interface DismissFindDialogProps {
 export function DismissFindDialog({ asset, seenAt, onClose }: DismissFindDialogProps): ReactNode {
   const { run, isPending, failure } = useSave(onClose);
 
-  async function dismiss(api: AxiosInstance): Promise<string> {
-    await api.post(`/assets/${asset.id}/dismiss-find`, { seenAt });
+  async function dismiss(api: Api): Promise<string> {
+    await api.post('/assets/:id/dismiss-find', { id: asset.id, data: { seenAt } });
     return `${asset.name} ${asset.code} stays written off`;
   }
 

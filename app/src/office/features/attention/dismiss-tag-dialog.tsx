@@ -1,7 +1,7 @@
 import { Text } from '@mantine/core';
 import { shortCode } from '@tracking/domain/code';
-import type { AxiosInstance } from 'axios';
 import type { ReactNode } from 'react';
+import type { Api } from '../../store/api.ts';
 import { useSave } from '../../store/use-save.ts';
 import { Dialog } from '../../ui/dialog.tsx';
 
@@ -13,8 +13,8 @@ interface DismissTagDialogProps {
 export function DismissTagDialog({ code, onClose }: DismissTagDialogProps): ReactNode {
   const { run, isPending, failure } = useSave(onClose);
 
-  async function dismiss(api: AxiosInstance): Promise<string> {
-    await api.post('/attention/unknown-tags/dismiss', { code });
+  async function dismiss(api: Api): Promise<string> {
+    await api.post('/attention/unknown-tags/dismiss', { data: { code } });
     return `Dismissed ${shortCode(code)}`;
   }
 

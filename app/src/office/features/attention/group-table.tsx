@@ -1,4 +1,5 @@
 import { Stack } from '@mantine/core';
+import type { ListRoute, RowOf } from '@tracking/domain/schemas/replies';
 import type { ReactNode } from 'react';
 import { usePagedList } from '../../store/use-paged-list.ts';
 import type { Column } from '../../ui/data-table.tsx';
@@ -7,34 +8,36 @@ import { PagedTable } from '../../ui/paged-table.tsx';
 import { AllClear } from './all-clear.tsx';
 import classes from './attention.module.css';
 
-interface GroupTableProps<Row> {
+type GroupRoute = Extract<ListRoute, `/attention/${string}`>;
+
+interface GroupTableProps<Route extends GroupRoute> {
   label: string;
-  path: string;
+  route: Route;
   total?: number;
   /** The first says what the row is. */
-  columns: Column<Row>[];
-  cures: (row: Row) => ReactNode;
+  columns: Column<RowOf<Route>>[];
+  cures: (row: RowOf<Route>) => ReactNode;
   curesWidth: number | string;
   whenEmpty: string;
 }
 
 /** A group's rows, each with its cures beside it or, in a small window, under it. */
-export function GroupTable<Row extends { id: string }>({
+export function GroupTable<Route extends GroupRoute>({
   label,
-  path,
+  route,
   total,
   columns,
   cures,
   curesWidth,
   whenEmpty,
-}: GroupTableProps<Row>): ReactNode {
-  const list = usePagedList<Row>(path, {});
+}: GroupTableProps<Route>): ReactNode {
+  const list = usePagedList(route, {});
 
-  function curesCell(row: Row): ReactNode {
+  function curesCell(row: RowOf<Route>): ReactNode {
     return <div className={classes.cures}>{cures(row)}</div>;
   }
 
-  function stackedCell(row: Row): ReactNode {
+  function stackedCell(row: RowOf<Route>): ReactNode {
     const [subject, ...facts] = columns;
     return (
       <Stack gap="sm" py="xs">

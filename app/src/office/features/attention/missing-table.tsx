@@ -10,9 +10,9 @@ import { candidatesIfSeenElsewhere, ReassignCures } from './reassign-cures.tsx';
 
 export function MissingTable({ total }: { total: number }): ReactNode {
   return (
-    <GroupTable<MissingAsset>
+    <GroupTable
       label="Missing assets"
-      path="/attention/missing"
+      route="/attention/missing"
       total={total}
       columns={[
         ...ASSET_COLUMNS,

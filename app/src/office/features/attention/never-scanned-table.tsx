@@ -36,7 +36,7 @@ export function NeverScannedTable(): ReactNode {
   return (
     <GroupTable
       label="Locations to visit"
-      path="/attention/never-scanned"
+      route="/attention/never-scanned"
       columns={COLUMNS}
       cures={({ locationId }) => (
         <Button

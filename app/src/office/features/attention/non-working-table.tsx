@@ -1,6 +1,6 @@
 import type { NonWorkingAsset } from '@tracking/domain/schemas/attention';
-import type { AxiosInstance } from 'axios';
 import type { ReactNode } from 'react';
+import type { Api } from '../../store/api.ts';
 import { Muted } from '../../ui/muted.tsx';
 import { TimeAgo } from '../../ui/time-ago.tsx';
 import { ASSET_COLUMNS, VALUE_COLUMN } from './cells.tsx';
@@ -9,9 +9,9 @@ import { GroupTable } from './group-table.tsx';
 
 export function NonWorkingTable({ total }: { total: number }): ReactNode {
   return (
-    <GroupTable<NonWorkingAsset>
+    <GroupTable
       label="Non-working assets"
-      path="/attention/non-working"
+      route="/attention/non-working"
       total={total}
       columns={[
         ...ASSET_COLUMNS,
@@ -39,7 +39,7 @@ function sinceOf({ since, reportedBy }: NonWorkingAsset): ReactNode {
   );
 }
 
-async function markRepaired(api: AxiosInstance, asset: NonWorkingAsset): Promise<string> {
-  await api.put(`/assets/${asset.id}`, { version: asset.version, working: true });
+async function markRepaired(api: Api, asset: NonWorkingAsset): Promise<string> {
+  await api.put('/assets/:id', { id: asset.id, data: { version: asset.version, working: true } });
   return `Marked ${asset.name} ${asset.code} as repaired`;
 }

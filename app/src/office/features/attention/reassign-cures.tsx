@@ -3,8 +3,8 @@ import { formatDistance } from '@tracking/domain/distance';
 import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
 import type { NearbyPlace, SightedAsset } from '@tracking/domain/schemas/attention';
 import { isReassignedSinceLastScan } from '@tracking/domain/tracking';
-import type { AxiosInstance } from 'axios';
 import { useState, type ReactNode } from 'react';
+import type { Api } from '../../store/api.ts';
 import { placeName } from '../../ui/place-name.ts';
 import { MoveAssetsDialog } from '../assets/move-assets-dialog.tsx';
 import { DialogCure, SuggestedCure } from './cure-buttons.tsx';
@@ -60,8 +60,11 @@ export function ReassignCures({
 }
 
 function ReassignTo({ asset, place }: { asset: AssetWithStatus; place: NearbyPlace }): ReactNode {
-  async function reassign(api: AxiosInstance): Promise<string> {
-    await api.put(`/assets/${asset.id}`, { version: asset.version, locationId: place.locationId });
+  async function reassign(api: Api): Promise<string> {
+    await api.put('/assets/:id', {
+      id: asset.id,
+      data: { version: asset.version, locationId: place.locationId },
+    });
     return `Reassigned ${asset.name} ${asset.code} to ${placeName(place)}`;
   }
 

@@ -1,8 +1,8 @@
 import { Text } from '@mantine/core';
 import { newAssetSchema } from '@tracking/domain/schemas/asset';
 import type { NearbyPlace, UnknownTag } from '@tracking/domain/schemas/attention';
-import type { AxiosInstance } from 'axios';
 import type { ReactNode } from 'react';
+import type { Api } from '../../store/api.ts';
 import { placeName } from '../../ui/place-name.ts';
 import { AssetFormDialog } from '../assets/asset-form-dialog.tsx';
 import { RestoreAssetDialog } from '../assets/restore-asset-dialog.tsx';
@@ -82,8 +82,8 @@ function certainPlaceOf({ sighting }: UnknownTag): NearbyPlace | undefined {
 }
 
 function Restore({ asset }: { asset: NonNullable<UnknownTag['deletedAsset']> }): ReactNode {
-  async function restore(api: AxiosInstance): Promise<string> {
-    await api.post(`/assets/${asset.id}/restore`, { locationId: asset.locationId });
+  async function restore(api: Api): Promise<string> {
+    await api.post('/assets/:id/restore', { id: asset.id, data: { locationId: asset.locationId } });
     return `Restored ${asset.name} ${asset.code}`;
   }
 

@@ -1,4 +1,3 @@
-import type { SightedAsset } from '@tracking/domain/schemas/attention';
 import type { ReactNode } from 'react';
 import { TimeAgo } from '../../ui/time-ago.tsx';
 import { ASSET_COLUMNS, SightingCell, VALUE_COLUMN } from './cells.tsx';
@@ -7,9 +6,9 @@ import { candidatesIfSeenElsewhere, ReassignCures } from './reassign-cures.tsx';
 
 export function UnconfirmedTable({ total }: { total: number }): ReactNode {
   return (
-    <GroupTable<SightedAsset>
+    <GroupTable
       label="Unconfirmed assets"
-      path="/attention/unconfirmed"
+      route="/attention/unconfirmed"
       total={total}
       columns={[
         ...ASSET_COLUMNS,

@@ -13,9 +13,9 @@ import { TagCures } from './tag-cures.tsx';
 
 export function UnknownTagsTable({ total }: { total: number }): ReactNode {
   return (
-    <GroupTable<UnknownTag>
+    <GroupTable
       label="Unknown tags"
-      path="/attention/unknown-tags"
+      route="/attention/unknown-tags"
       total={total}
       columns={[
         { header: 'Code', cell: codeOf },

@@ -1,7 +1,7 @@
 import type { MisplacedAsset } from '@tracking/domain/schemas/attention';
 import type { NamedLocation } from '@tracking/domain/schemas/location';
-import type { AxiosInstance } from 'axios';
 import { useState, type ReactNode } from 'react';
+import type { Api } from '../../store/api.ts';
 import { ASSET_COLUMNS, SightingCell, VALUE_COLUMN } from './cells.tsx';
 import { CorrectedPinNotice, CorrectPin } from './correct-pin.tsx';
 import { OneClickCure } from './cure-buttons.tsx';
@@ -14,9 +14,9 @@ export function WrongPlaceTable({ total }: { total: number }): ReactNode {
   return (
     <>
       {corrected && <CorrectedPinNotice corrected={corrected} />}
-      <GroupTable<MisplacedAsset>
+      <GroupTable
         label="Misplaced assets"
-        path="/attention/wrong-place"
+        route="/attention/wrong-place"
         total={total}
         columns={[
           ...ASSET_COLUMNS,
@@ -63,8 +63,11 @@ function Fixes({ asset, onPinCorrected }: FixesProps): ReactNode {
   );
 }
 
-async function dismissVisit(api: AxiosInstance, asset: MisplacedAsset): Promise<string> {
+async function dismissVisit(api: Api, asset: MisplacedAsset): Promise<string> {
   const { id, version, lastScanId } = asset;
-  await api.post(`/attention/wrong-place/${id}/dismiss-visit`, { version, scanId: lastScanId });
+  await api.post('/attention/wrong-place/:id/dismiss-visit', {
+    id,
+    data: { version, scanId: lastScanId },
+  });
   return `Kept ${asset.name} ${asset.code} where it is assigned`;
 }

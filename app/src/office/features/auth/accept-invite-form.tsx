@@ -45,8 +45,8 @@ export function AcceptInviteForm({ token, invite, onAccepted }: AcceptInviteForm
 
   async function accept(acceptance: Acceptance): Promise<void> {
     try {
-      const reply = await api.post<Session>('/auth/accept', acceptance);
-      onAccepted(reply.data);
+      const session = await api.post('/auth/accept', { data: acceptance });
+      onAccepted(session);
     } catch (error) {
       if (failureOf(error).code === 'active_elsewhere') setActiveElsewhere(true);
       showFailure(form, error);

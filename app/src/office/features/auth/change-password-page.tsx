@@ -24,7 +24,7 @@ export default function ChangePasswordPage(): ReactNode {
 
   async function save(change: PasswordChange): Promise<void> {
     try {
-      await api.post('/auth/password', change);
+      await api.post('/auth/password', { data: change });
       form.reset();
       showConfirmation('Password changed');
     } catch (error) {

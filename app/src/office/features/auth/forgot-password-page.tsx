@@ -46,8 +46,8 @@ function RequestForm({ onReply }: { onReply: (reply: ResetRequestReply) => void 
 
   async function requestLink(request: ResetRequest): Promise<void> {
     try {
-      const reply = await api.post<ResetRequestReply>('/auth/forgot', request);
-      onReply(reply.data);
+      const reply = await api.post('/auth/forgot', { data: request });
+      onReply(reply);
     } catch (error) {
       showFailure(form, error);
     }

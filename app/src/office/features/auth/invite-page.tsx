@@ -1,6 +1,6 @@
 import { Button } from '@mantine/core';
 import { useQuery } from '@tanstack/react-query';
-import type { OpenInvite, Session } from '@tracking/domain/schemas/auth';
+import type { Session } from '@tracking/domain/schemas/auth';
 import { useState, type ReactNode } from 'react';
 import { failureOf } from '../../../common/api-failure.ts';
 import { QueryCache } from '../../store/query-cache.tsx';
@@ -30,10 +30,7 @@ function Invite({ token }: { token: string }): ReactNode {
   const [joined, setJoined] = useState<Session | null>(null);
   const invite = useQuery({
     queryKey: ['invite', token],
-    queryFn: async () => {
-      const reply = await api.post<OpenInvite>('/auth/invite/describe', { token });
-      return reply.data;
-    },
+    queryFn: () => api.post('/auth/invite/describe', { data: { token } }),
     staleTime: Infinity,
   });
 

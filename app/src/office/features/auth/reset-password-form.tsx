@@ -28,7 +28,7 @@ export function ResetPasswordForm({ token, email, onReset }: ResetPasswordFormPr
 
   async function save(reset: PasswordReset): Promise<void> {
     try {
-      await api.post('/auth/reset', reset);
+      await api.post('/auth/reset', { data: reset });
       onReset();
     } catch (error) {
       showFailure(form, error);

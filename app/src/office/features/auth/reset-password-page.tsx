@@ -1,6 +1,5 @@
 import { Button } from '@mantine/core';
 import { useQuery } from '@tanstack/react-query';
-import type { OpenReset } from '@tracking/domain/schemas/auth';
 import { useState, type ReactNode } from 'react';
 import { failureOf } from '../../../common/api-failure.ts';
 import { QueryCache } from '../../store/query-cache.tsx';
@@ -30,10 +29,7 @@ function Reset({ token }: { token: string }): ReactNode {
   const [isDone, setIsDone] = useState(false);
   const reset = useQuery({
     queryKey: ['reset', token],
-    queryFn: async () => {
-      const reply = await api.post<OpenReset>('/auth/reset/describe', { token });
-      return reply.data;
-    },
+    queryFn: () => api.post('/auth/reset/describe', { data: { token } }),
     staleTime: Infinity,
   });
 

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { Anchor, Button, PasswordInput, Stack, Text, TextInput } from '@mantine/core';
-import { loginSchema, type Login, type Session } from '@tracking/domain/schemas/auth';
+import { loginSchema, type Login } from '@tracking/domain/schemas/auth';
 import { Redirect } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
@@ -52,8 +52,8 @@ function SignInForm(): ReactNode {
 
   async function signIn(login: Login): Promise<void> {
     try {
-      const reply = await api.post<Session>('/auth/login', login);
-      keepSession(reply.data);
+      const session = await api.post('/auth/login', { data: login });
+      keepSession(session);
     } catch (error) {
       if (failureOf(error).code === 'unreachable') {
         form.setError('root', { message: "Can't reach sign-in, retry" });

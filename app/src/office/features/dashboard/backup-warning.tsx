@@ -1,5 +1,5 @@
 import { Anchor } from '@mantine/core';
-import { BACKUP_PROBLEMS, type BackupStatus } from '@tracking/domain/schemas/backups';
+import { BACKUP_PROBLEMS } from '@tracking/domain/schemas/backups';
 import type { ReactNode } from 'react';
 import { useApiQuery } from '../../store/use-api-query.ts';
 import { Link } from '../../ui/link.tsx';
@@ -7,7 +7,7 @@ import { Problem } from '../../ui/problem.tsx';
 
 /** Where no mail server is set, this is how a failing backup gets noticed. */
 export function BackupWarning(): ReactNode {
-  const { data: status } = useApiQuery<BackupStatus>('/backups');
+  const { data: status } = useApiQuery('/backups');
   if (!status?.problem) return null;
 
   return (

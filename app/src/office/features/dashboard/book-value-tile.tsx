@@ -1,5 +1,4 @@
 import { Anchor, Skeleton } from '@mantine/core';
-import type { BookValue } from '@tracking/domain/schemas/tax-report';
 import { countOf } from '@tracking/domain/text';
 import { yearOf } from '@tracking/domain/time';
 import type { ReactNode } from 'react';
@@ -15,7 +14,7 @@ const LABEL = 'Book value';
 
 /** It depreciates every asset, so it loads by itself and the other figures do not wait. */
 export function BookValueTile(): ReactNode {
-  const { data, isError, refetch } = useApiQuery<BookValue>('/tax/book-value');
+  const { data, isError, refetch } = useApiQuery('/tax/book-value');
   const href = hrefOf('/tax', { year: String(yearOf(useToday())) });
 
   if (isError) {

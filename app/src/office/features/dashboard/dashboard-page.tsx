@@ -16,7 +16,7 @@ import { LargestAccounts } from './largest-accounts.tsx';
 import { UnderPerformers } from './under-performers.tsx';
 
 export default function DashboardPage(): ReactNode {
-  const { data: kpis, error, isPending } = useApiQuery<Kpis>('/kpis');
+  const { data: kpis, error, isPending } = useApiQuery('/kpis');
 
   return (
     <>

@@ -1,5 +1,5 @@
 import { Button, Group, Text } from '@mantine/core';
-import { idleSortSchema, type IdleAsset, type IdlePage } from '@tracking/domain/schemas/kpis';
+import { idleSortSchema } from '@tracking/domain/schemas/kpis';
 import Warehouse from 'lucide-react/icons/warehouse';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
@@ -22,7 +22,7 @@ const idleViewSchema = z.object({
 
 export default function IdleAssetsPage(): ReactNode {
   const { view, go } = useAddress(idleViewSchema);
-  const list = usePagedList<IdleAsset, IdlePage>('/kpis/idle', view);
+  const list = usePagedList('/kpis/idle', view);
   const idle = list.query.data;
 
   return (

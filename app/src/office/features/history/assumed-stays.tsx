@@ -1,6 +1,5 @@
 import { Anchor, Text } from '@mantine/core';
-import { isReversed, type Stay } from '@tracking/domain/schemas/history';
-import type { Page } from '@tracking/domain/schemas/page';
+import { isReversed } from '@tracking/domain/schemas/history';
 import type { ReactNode } from 'react';
 import { anyViewSchema, useAddress } from '../../store/use-address.ts';
 import { useApiQuery } from '../../store/use-api-query.ts';
@@ -20,7 +19,7 @@ export function AssumedStaysNotice({ of }: { of: HistorySubject }): ReactNode {
   const { hrefWith } = useAddress(anyViewSchema);
   const dates = useDates();
   const assumed = useAssumedFilter();
-  const { data: leftOut } = useApiQuery<Page<Stay>>('/stays', {
+  const { data: leftOut } = useApiQuery('/stays', {
     params: { ...of, ...dates, assumed: true, limit: 1 },
     enabled: assumed === false && !isReversed(dates),
   });

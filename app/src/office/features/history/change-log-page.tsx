@@ -1,12 +1,6 @@
 import { Text } from '@mantine/core';
 import { id } from '@tracking/domain/schemas/fields';
-import {
-  recordTypeSchema,
-  type LoggedChange,
-  type RecordType,
-} from '@tracking/domain/schemas/history';
-import type { Member } from '@tracking/domain/schemas/member';
-import type { Page } from '@tracking/domain/schemas/page';
+import { recordTypeSchema, type RecordType } from '@tracking/domain/schemas/history';
 import type { ReactNode } from 'react';
 import { useAddress } from '../../store/use-address.ts';
 import { useApiQuery } from '../../store/use-api-query.ts';
@@ -35,7 +29,7 @@ const KINDS: { value: RecordType; label: string }[] = [
 
 export default function ChangeLogPage(): ReactNode {
   const { view, go } = useAddress(viewSchema);
-  const members = useApiQuery<Page<Member>>('/members', { params: { limit: 200 } });
+  const members = useApiQuery('/members', { params: { limit: 200 } });
   // Whoever has no name yet has not accepted the invite, and so has changed nothing.
   const authors = members.data?.items.flatMap(({ id, name }) =>
     name ? { value: id, label: name } : [],
@@ -48,7 +42,7 @@ export default function ChangeLogPage(): ReactNode {
       </PageHeader>
       <DatedTable
         {...changeTable({ showsRecord: true })}
-        path="/changes"
+        route="/changes"
         filter={view}
         empty={<NoMatch things="changes" clearHref="/changes" />}
       >
@@ -76,7 +70,7 @@ export default function ChangeLogPage(): ReactNode {
 
 /** The address does not say what kind of record it names, but any of its changes does. */
 function RecordName({ recordId }: { recordId: string }): ReactNode {
-  const { data } = useApiQuery<Page<LoggedChange>>('/changes', { params: { recordId, limit: 1 } });
+  const { data } = useApiQuery('/changes', { params: { recordId, limit: 1 } });
   const name = data?.items[0]?.names[recordId];
   return (
     <div>

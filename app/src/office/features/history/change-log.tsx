@@ -9,7 +9,7 @@ export function ChangeLog({ recordId }: { recordId: string }): ReactNode {
   return (
     <DatedTable
       {...changeTable({ showsRecord: false })}
-      path="/changes"
+      route="/changes"
       filter={{ recordId }}
       empty={
         <Empty

@@ -1,5 +1,6 @@
 import { Button, Group, Stack } from '@mantine/core';
 import { isReversed, REVERSED_DATES } from '@tracking/domain/schemas/history';
+import type { RowOf } from '@tracking/domain/schemas/replies';
 import CalendarOff from 'lucide-react/icons/calendar-off';
 import type { ReactNode } from 'react';
 import { anyViewSchema, useAddress } from '../../store/use-address.ts';
@@ -12,9 +13,11 @@ import { Empty } from '../../ui/states.tsx';
 import { DateFilter } from './date-filter.tsx';
 import { useDates } from './history-view.ts';
 
-interface DatedTableProps<Row> extends TableLayout<Row> {
-  /** A list of the API that takes `from` and `to`. */
-  path: string;
+/** The lists that take `from` and `to`. */
+type DatedRoute = '/changes' | '/scans' | '/stays';
+
+interface DatedTableProps<Route extends DatedRoute> extends TableLayout<RowOf<Route>> {
+  route: Route;
   filter: object;
   /** Stands in for a list that has no rows at any date. */
   empty: ReactNode;
@@ -25,16 +28,16 @@ interface DatedTableProps<Row> extends TableLayout<Row> {
 }
 
 /** A list under a range of dates. */
-export function DatedTable<Row extends { id: string }>({
-  path,
+export function DatedTable<Route extends DatedRoute>({
+  route,
   filter,
   empty,
   children,
   notice,
   ...layout
-}: DatedTableProps<Row>): ReactNode {
+}: DatedTableProps<Route>): ReactNode {
   const dates = useDates();
-  const list = usePagedList<Row>(path, { ...filter, ...dates });
+  const list = usePagedList(route, { ...filter, ...dates });
   const hasDates = dates.from !== undefined || dates.to !== undefined;
 
   return (

@@ -1,9 +1,9 @@
 import { Text, TextInput } from '@mantine/core';
 import type { Stay } from '@tracking/domain/schemas/history';
 import { dateIn, type CalendarDate } from '@tracking/domain/time';
-import type { AxiosInstance } from 'axios';
 import { useState, type ReactNode } from 'react';
 import { formatCalendarDate } from '../../../common/calendar-date.ts';
+import type { Api } from '../../store/api.ts';
 import { useIdentity } from '../../store/use-identity.ts';
 import { useSave } from '../../store/use-save.ts';
 import { useToday } from '../../store/use-today.ts';
@@ -23,8 +23,8 @@ export function RedateMoveDialog({ stay, onClose }: MoveDialogProps): ReactNode 
   const save = useSave(onClose);
   const dateProblem = save.failure?.fields?.movedOn;
 
-  async function redate(api: AxiosInstance): Promise<string> {
-    await api.put(`/moves/${stay.deskMoveId}`, { movedOn });
+  async function redate(api: Api): Promise<string> {
+    await api.put('/moves/:id', { id: stay.deskMoveId, data: { movedOn } });
     return `The move of ${assetOf(stay)} is now dated ${formatCalendarDate(movedOn)}`;
   }
 
@@ -60,8 +60,8 @@ export function RemoveMoveDialog({ stay, onClose }: MoveDialogProps): ReactNode 
   const movedOn = useMoveDate(stay);
   const save = useSave(onClose);
 
-  async function remove(api: AxiosInstance): Promise<string> {
-    await api.delete(`/moves/${stay.deskMoveId}`);
+  async function remove(api: Api): Promise<string> {
+    await api.delete('/moves/:id', { id: stay.deskMoveId });
     return `Removed the move of ${assetOf(stay)}`;
   }
 

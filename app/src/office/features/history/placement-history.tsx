@@ -54,9 +54,9 @@ function StayTable({ of, onChoose }: StayTableProps): ReactNode {
   };
 
   return (
-    <DatedTable<Stay>
+    <DatedTable
       label="Location history"
-      path="/stays"
+      route="/stays"
       filter={{ ...of, assumed }}
       notice={<AssumedStaysNotice of={of} />}
       columns={[

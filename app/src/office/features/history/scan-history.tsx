@@ -22,9 +22,9 @@ export function ScanHistory({ of }: { of: HistorySubject }): ReactNode {
   const showsPlace = !('locationId' in of);
 
   return (
-    <DatedTable<Scan>
+    <DatedTable
       label="Scans"
-      path="/scans"
+      route="/scans"
       filter={of}
       columns={[
         { header: 'When', width: 176, cell: timeOf },

@@ -1,5 +1,4 @@
 import { Button, Stack } from '@mantine/core';
-import type { Import } from '@tracking/domain/schemas/import';
 import { useLocalSearchParams } from 'expo-router';
 import SearchX from 'lucide-react/icons/search-x';
 import type { ReactNode } from 'react';
@@ -16,7 +15,8 @@ const POLL_MS = 500;
 
 export default function ImportPage(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const { data: upload, error } = useApiQuery<Import>(`/import/${encodeURIComponent(id)}`, {
+  const { data: upload, error } = useApiQuery('/import/:id', {
+    id,
     refetchInterval: ({ state }) => (state.data?.state === 'running' ? POLL_MS : false),
   });
   if (!upload) return error ? <NotLoaded error={error} /> : <Loading />;

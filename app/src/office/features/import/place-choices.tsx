@@ -1,5 +1,4 @@
 import { Button, Checkbox, Text } from '@mantine/core';
-import type { Account } from '@tracking/domain/schemas/account';
 import type { ImportChoices, UnknownPlace } from '@tracking/domain/schemas/import';
 import { countOf } from '@tracking/domain/text';
 import { useState, type ReactNode } from 'react';
@@ -80,11 +79,11 @@ function PlaceLine({ place, draft }: { place: UnknownPlace; draft: Draft }): Rea
       )}
       <div role="group" aria-label={name} className={classes.match}>
         {missing === 'account' ? (
-          <RecordSelect<Account>
+          <RecordSelect
             label="Match to"
             source={{
               label: 'Account',
-              path: '/accounts',
+              route: '/accounts',
               params: { active: true },
               detailOf: ({ customerNumber }) => customerNumber,
             }}

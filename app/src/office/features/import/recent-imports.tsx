@@ -40,7 +40,7 @@ const COLUMNS: Column<Import>[] = [
 ];
 
 export function RecentImports(): ReactNode {
-  const list = usePagedList<Import>('/import', {});
+  const list = usePagedList('/import', {});
 
   return (
     <>

@@ -19,7 +19,7 @@ const viewSchema = z.object({ outcome: outcomeSchema.optional().catch(undefined)
 /** The page of the file's rows that the address names. */
 export function useRows(upload: Import): PagedList<ImportRow> {
   const { view } = useAddress(viewSchema);
-  return usePagedList<ImportRow>(`/import/${upload.id}/rows`, view);
+  return usePagedList('/import/:id/rows', view, upload.id);
 }
 
 interface RowTableProps {

@@ -1,7 +1,6 @@
 import { Progress, Text } from '@mantine/core';
 import { useMutation } from '@tanstack/react-query';
 import type { ImportKind } from '@tracking/domain/import/fields';
-import type { Import } from '@tracking/domain/schemas/import';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { failureOf } from '../../../common/api-failure.ts';
@@ -23,19 +22,17 @@ export function Uploader({ kind }: { kind: ImportKind }): ReactNode {
   const upload = useMutation({
     onMutate: () => setPercentSent(0),
     mutationFn: ({ file, encoding }: Upload) =>
-      api.postForm<Import>(
-        '/import',
-        { kind, encoding, file },
+      api.post('/import', {
+        data: { kind, encoding, file },
+        headers: { 'Content-Type': 'multipart/form-data' },
         // A large file takes longer to send and read than other calls are given.
-        { timeout: 0, onUploadProgress: ({ progress = 0 }) => setPercentSent(progress * 100) },
-      ),
+        timeout: 0,
+        onUploadProgress: ({ progress = 0 }) => setPercentSent(progress * 100),
+      }),
   });
 
   function send(file: File, encoding?: string): void {
-    upload.mutate(
-      { file, encoding },
-      { onSuccess: (reply) => router.navigate(`/import/${reply.data.id}`) },
-    );
+    upload.mutate({ file, encoding }, { onSuccess: ({ id }) => router.navigate(`/import/${id}`) });
   }
 
   if (upload.isPending) {

@@ -14,7 +14,7 @@ export function useCommit({ id, choices }: Import): Commit {
   const { api } = useSignedIn();
   const cache = useQueryClient();
   const { mutate, isPending, error } = useMutation({
-    mutationFn: () => api.post(`/import/${id}/commit`, { choices }, { timeout: 0 }),
+    mutationFn: () => api.post('/import/:id/commit', { id, data: { choices }, timeout: 0 }),
     onSettled: () => cache.invalidateQueries({ queryKey: ['import', id] }),
   });
 

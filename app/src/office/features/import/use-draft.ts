@@ -24,7 +24,8 @@ export function useDraft(upload: Import): Draft {
     // Changes go out one after another, so the last one made is the one that stands.
     scope: { id: upload.id },
     // Each reads the whole file again, which can take longer than other calls are given.
-    mutationFn: (next: ImportChoices) => api.put(`/import/${upload.id}`, next, { timeout: 0 }),
+    mutationFn: (next: ImportChoices) =>
+      api.put('/import/:id', { id: upload.id, data: next, timeout: 0 }),
     onSettled: () => cache.invalidateQueries({ queryKey: ['import', upload.id] }),
   });
   const choices = wanted ?? upload.choices;

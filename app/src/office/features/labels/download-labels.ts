@@ -1,20 +1,16 @@
 import type { ErrorBody } from '@tracking/domain/schemas/error';
 import type { AssetLabels, LabelRun, RunLabels } from '@tracking/domain/schemas/label';
-import type { AxiosInstance } from 'axios';
+import type { Api } from '../../store/api.ts';
 import { downloadFile } from '../../store/download-file.ts';
 
 const CONFIRMATION = 'Labels downloaded. Print them at 100%.';
 
-export async function downloadAssetLabels(api: AxiosInstance, data: AssetLabels): Promise<string> {
+export async function downloadAssetLabels(api: Api, data: AssetLabels): Promise<string> {
   await downloadFile(api, 'labels.pdf', { method: 'POST', url: '/labels', data });
   return CONFIRMATION;
 }
 
-export async function downloadRun(
-  api: AxiosInstance,
-  run: LabelRun,
-  params: RunLabels,
-): Promise<string> {
+export async function downloadRun(api: Api, run: LabelRun, params: RunLabels): Promise<string> {
   const url = `/labels/runs/${run.id}/pdf`;
   await downloadFile(api, `labels-${run.firstCode}.pdf`, { url, params });
   return CONFIRMATION;

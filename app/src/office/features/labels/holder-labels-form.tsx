@@ -1,6 +1,4 @@
 import { Anchor, Group, Radio } from '@mantine/core';
-import type { Account } from '@tracking/domain/schemas/account';
-import type { StatusCounts } from '@tracking/domain/schemas/asset';
 import { id } from '@tracking/domain/schemas/fields';
 import { MAX_LABELS_PER_PDF, type UnprintableNames } from '@tracking/domain/schemas/label';
 import { useState, type ReactNode } from 'react';
@@ -11,6 +9,7 @@ import { useSave } from '../../store/use-save.ts';
 import { Link } from '../../ui/link.tsx';
 import { ASSET_LIST_PATH } from '../../ui/paths.ts';
 import { LocationSelect, RecordSelect } from '../../ui/record-select.tsx';
+import { ACCOUNT_SOURCE } from '../../ui/record-sources.ts';
 import { countFor } from '../assets/light-filter.tsx';
 import { downloadAssetLabels, problemOf } from './download-labels.ts';
 import { NamesQuestion } from './names-question.tsx';
@@ -23,12 +22,7 @@ const viewSchema = z.object({
   holderId: id.optional().catch(undefined),
 });
 
-const ACCOUNTS = {
-  label: 'Account',
-  path: '/accounts',
-  params: { active: true },
-  detailOf: (account: Account) => account.customerNumber,
-};
+const ACCOUNTS = { ...ACCOUNT_SOURCE, params: { active: true } };
 
 const INTRODUCTION = (
   <>
@@ -52,7 +46,7 @@ export function HolderLabelsForm(): ReactNode {
   const isChosen = allAssets || view.holderId !== undefined;
   const holder =
     view.of === 'account' ? { accountId: view.holderId } : { locationId: view.holderId };
-  const counts = useApiQuery<StatusCounts>('/assets/counts', { params: holder, enabled: isChosen });
+  const counts = useApiQuery('/assets/counts', { params: holder, enabled: isChosen });
   const field = {
     value: view.holderId ?? null,
     error: wasSubmitted && !isChosen ? `Choose the ${view.of}.` : undefined,

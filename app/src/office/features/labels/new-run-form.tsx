@@ -5,12 +5,10 @@ import { labelsPerSheet, STOCKS } from '@tracking/domain/label-stocks';
 import {
   MAX_LABELS_PER_PDF,
   newLabelRunSchema,
-  type LabelRun,
   type UnprintableNames,
 } from '@tracking/domain/schemas/label';
-import type { Page } from '@tracking/domain/schemas/page';
-import type { AxiosInstance } from 'axios';
 import { useState, type ReactNode } from 'react';
+import type { Api } from '../../store/api.ts';
 import { useApiQuery } from '../../store/use-api-query.ts';
 import { useIdentity } from '../../store/use-identity.ts';
 import { useSave } from '../../store/use-save.ts';
@@ -28,7 +26,7 @@ export function NewRunForm(): ReactNode {
   const cache = useQueryClient();
   const print = usePrintOptions();
   const { run, isPending, failure } = useSave();
-  const lastRuns = useApiQuery<Page<LabelRun>>('/labels/runs', { params: { limit: 1 } });
+  const lastRuns = useApiQuery('/labels/runs', { params: { limit: 1 } });
   const [typedPrefix, setTypedPrefix] = useState<string>();
   const [typedCount, setTypedCount] = useState<string>();
   const [wasIssued, setWasIssued] = useState(false);
@@ -40,13 +38,10 @@ export function NewRunForm(): ReactNode {
   const validPrefix = newLabelRunSchema.shape.prefix.safeParse(prefix).data;
   const validCount = newLabelRunSchema.shape.count.safeParse(Number(count)).data;
 
-  async function issueAndDownload(
-    api: AxiosInstance,
-    unprintableNames: UnprintableNames,
-  ): Promise<string> {
+  async function issueAndDownload(api: Api, unprintableNames: UnprintableNames): Promise<string> {
     setWasIssued(false);
     const wanted = { prefix, count: Number(count), stock, symbology, unprintableNames };
-    const { data: issued } = await api.post<LabelRun>('/labels/runs', wanted);
+    const issued = await api.post('/labels/runs', { data: wanted });
     setWasIssued(true);
     void cache.invalidateQueries({ queryKey: ['labels'] });
     return downloadRun(api, issued, { ...print.options, unprintableNames });

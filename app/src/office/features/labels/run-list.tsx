@@ -40,7 +40,7 @@ const NARROW_COLUMNS: Column<LabelRun>[] = [
 ];
 
 export function RunList(): ReactNode {
-  const list = usePagedList<LabelRun>('/labels/runs', {});
+  const list = usePagedList('/labels/runs', {});
   const page = list.query.data;
   const total = page?.nextCursor === null ? list.offset + page.items.length : undefined;
 

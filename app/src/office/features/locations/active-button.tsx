@@ -2,8 +2,8 @@ import { Button, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import type { Account } from '@tracking/domain/schemas/account';
 import type { Location } from '@tracking/domain/schemas/location';
-import type { AxiosInstance } from 'axios';
 import { useState, type ReactNode } from 'react';
+import type { Api } from '../../store/api.ts';
 import { useSave } from '../../store/use-save.ts';
 import { Dialog } from '../../ui/dialog.tsx';
 
@@ -48,11 +48,11 @@ function ActiveDialog({
   const [active] = useState(!record.active);
   const verb = active ? 'Reactivate' : 'Deactivate';
 
-  async function send(api: AxiosInstance): Promise<string> {
+  async function send(api: Api): Promise<string> {
     // No other field is sent, so this can undo nobody's edit, and any version will do.
-    const path = `/${kind}s/${record.id}`;
-    const { data: latest } = await api.get<typeof record>(path);
-    await api.put(path, { version: latest.version, active });
+    const route = kind === 'account' ? '/accounts/:id' : '/locations/:id';
+    const { version } = await api.get(route, { id: record.id });
+    await api.put(route, { id: record.id, data: { version, active } });
     return `${verb}d ${record.name}`;
   }
 

@@ -1,5 +1,4 @@
 import { Group } from '@mantine/core';
-import type { RouteNames } from '@tracking/domain/schemas/location';
 import type { ReactNode } from 'react';
 import type { Address } from '../../store/use-address.ts';
 import { useApiQuery } from '../../store/use-api-query.ts';
@@ -17,7 +16,7 @@ const FLAGS = [
 
 export function LocationFilters({ address }: { address: Address<LocationView> }): ReactNode {
   const { view, go, amend } = address;
-  const routes = new Set(useApiQuery<RouteNames>('/locations/routes').data?.routes);
+  const routes = new Set(useApiQuery('/locations/routes').data?.routes);
   if (view.route) routes.add(view.route);
 
   return (

@@ -32,7 +32,7 @@ export function LocationFormDialog({
   const { member } = useIdentity();
   const announceSaved = useAnnounceSaved();
   const { form, save } = useRecordForm(deskLocationRules(member), {
-    api,
+    api: api.http,
     opened: location,
     prefilled: accountId === undefined ? {} : { accountId },
   });

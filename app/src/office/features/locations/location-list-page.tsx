@@ -1,5 +1,4 @@
 import { Stack } from '@mantine/core';
-import type { CountedLocation } from '@tracking/domain/schemas/location';
 import MapPin from 'lucide-react/icons/map-pin';
 import type { ReactNode } from 'react';
 import { useAddress } from '../../store/use-address.ts';
@@ -18,7 +17,7 @@ export default function LocationListPage(): ReactNode {
   const address = useAddress(locationViewSchema);
   const { sort, ...filter } = address.view;
   const active = filter.active ?? 'true';
-  const list = usePagedList<CountedLocation>('/locations/counts', { ...filter, active, sort });
+  const list = usePagedList('/locations/counts', { ...filter, active, sort });
   const isFiltered = Object.values(filter).some(Boolean);
 
   return (

@@ -17,7 +17,7 @@ const LOCATIONS = { label: 'Locations', href: '/locations' };
 
 export default function LocationPage(): ReactNode {
   return (
-    <RecordPage<NamedLocation> noun="location" list={LOCATIONS}>
+    <RecordPage route="/locations/:id" noun="location" list={LOCATIONS}>
       {(location) => <LocationDetails location={location} />}
     </RecordPage>
   );

@@ -15,7 +15,8 @@ export function usePinPreview(
   enabled: boolean,
 ): UseQueryResult<PinPreview> {
   // A cached answer could be from before the latest scans.
-  return useApiQuery(`/locations/${locationId}/pin/preview`, {
+  return useApiQuery('/locations/:id/pin/preview', {
+    id: locationId,
     params: { lat: pin?.lat, lng: pin?.lng },
     enabled,
     gcTime: 0,

@@ -1,8 +1,8 @@
 import { Button } from '@mantine/core';
 import { pointOf } from '@tracking/domain/distance';
 import type { NamedLocation } from '@tracking/domain/schemas/location';
-import type { AxiosInstance } from 'axios';
 import { useState, type ReactNode } from 'react';
+import type { Api } from '../../store/api.ts';
 import { useSave } from '../../store/use-save.ts';
 import { placeName } from '../../ui/place-name.ts';
 import { PinQuestion } from './pin-question.tsx';
@@ -38,8 +38,11 @@ interface UndoQuestionProps {
 function UndoQuestion({ location, onClose }: UndoQuestionProps): ReactNode {
   const save = useSave(onClose);
 
-  async function undo(api: AxiosInstance): Promise<string> {
-    await api.post(`/locations/${location.id}/pin/undo`, { version: location.version });
+  async function undo(api: Api): Promise<string> {
+    await api.post('/locations/:id/pin/undo', {
+      id: location.id,
+      data: { version: location.version },
+    });
     return `Put back the earlier pin of ${placeName(location)}`;
   }
 

@@ -2,7 +2,6 @@ import { Anchor, Text } from '@mantine/core';
 import { pointOf } from '@tracking/domain/distance';
 import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
 import type { Pin } from '@tracking/domain/schemas/map';
-import type { Whereabouts } from '@tracking/domain/schemas/scan';
 import { lastScanOf, offSiteSpotOf } from '@tracking/domain/whereabouts';
 import type { ReactNode } from 'react';
 import { useApiQuery } from '../../store/use-api-query.ts';
@@ -28,7 +27,7 @@ interface ChosenAssetProps {
 
 /** Shown where it was last seen, or else at the pin of its location. */
 export function ChosenAsset({ id, pins, needsFrame, onClose }: ChosenAssetProps): ReactNode {
-  const { data: asset, error } = useApiQuery<AssetWithStatus>(`/assets/${id}`);
+  const { data: asset, error } = useApiQuery('/assets/:id', { id });
   if (!asset) return <NotLoaded thing="asset" error={error} onClose={onClose} />;
 
   const title = `${asset.name} ${asset.code}`;
@@ -77,7 +76,7 @@ export function ChosenAsset({ id, pins, needsFrame, onClose }: ChosenAssetProps)
 }
 
 function OffSitePlace({ asset }: { asset: AssetWithStatus }): ReactNode {
-  const { data: whereabouts } = useApiQuery<Whereabouts>(`/assets/${asset.id}/last-seen`);
+  const { data: whereabouts } = useApiQuery('/assets/:id/last-seen', { id: asset.id });
   if (!whereabouts) return null;
 
   const spot = offSiteSpotOf({ ...lastScanOf(asset), ...whereabouts });

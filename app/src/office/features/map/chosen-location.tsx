@@ -1,8 +1,6 @@
 import { Anchor, Button, Group, Stack, Text } from '@mantine/core';
 import { pointOf, type Point } from '@tracking/domain/distance';
 import { WORST_FIRST } from '@tracking/domain/light';
-import type { StatusCounts } from '@tracking/domain/schemas/asset';
-import type { NamedLocation } from '@tracking/domain/schemas/location';
 import type { ReactNode } from 'react';
 import { hrefOf } from '../../store/use-address.ts';
 import { useApiQuery } from '../../store/use-api-query.ts';
@@ -31,7 +29,7 @@ export function ChosenLocation({
   onEditPin,
   onClose,
 }: ChosenLocationProps): ReactNode {
-  const { data: location, error } = useApiQuery<NamedLocation>(`/locations/${id}`);
+  const { data: location, error } = useApiQuery('/locations/:id', { id });
   if (!location) return <NotLoaded thing="location" error={error} onClose={onClose} />;
 
   const pin = pointOf(location);
@@ -79,7 +77,7 @@ export function ChosenLocation({
 }
 
 function AssetsByLight({ locationId }: { locationId: string }): ReactNode {
-  const { data: counts, isError } = useApiQuery<StatusCounts>('/assets/counts', {
+  const { data: counts, isError } = useApiQuery('/assets/counts', {
     params: { locationId },
   });
   if (!counts) return <Muted>{isError ? 'Its assets did not load.' : 'Loading…'}</Muted>;

@@ -1,5 +1,4 @@
 import { Button, Code, Text } from '@mantine/core';
-import type { MapPins, MapSettings, MapSightings } from '@tracking/domain/schemas/map';
 import type { ReactNode } from 'react';
 import { useAddress } from '../../store/use-address.ts';
 import { useApiQuery } from '../../store/use-api-query.ts';
@@ -36,9 +35,9 @@ export default function MapPage(): ReactNode {
 }
 
 function CompanyMap(): ReactNode {
-  const settings = useApiQuery<MapSettings>('/map/settings');
-  const locations = useApiQuery<MapPins>('/map/pins');
-  const misplaced = useApiQuery<MapSightings>('/map/sightings');
+  const settings = useApiQuery('/map/settings');
+  const locations = useApiQuery('/map/pins');
+  const misplaced = useApiQuery('/map/sightings');
 
   const error = settings.error ?? locations.error ?? misplaced.error;
   if (!settings.data || !locations.data || !misplaced.data) {

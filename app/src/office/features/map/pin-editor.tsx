@@ -6,7 +6,6 @@ import {
   withoutZeroPoint,
   type Point,
 } from '@tracking/domain/distance';
-import type { NamedLocation } from '@tracking/domain/schemas/location';
 import { parsePin } from '@tracking/domain/pin-text';
 import Move from 'lucide-react/icons/move';
 import { useEffect, useState, type ReactNode, type SyntheticEvent } from 'react';
@@ -45,8 +44,7 @@ export function PinEditor({
   onClose,
 }: PinEditorProps): ReactNode {
   const map = useMap();
-  const path = `/locations/${locationId}`;
-  const { data: location, error, refetch } = useApiQuery<NamedLocation>(path);
+  const { data: location, error, refetch } = useApiQuery('/locations/:id', { id: locationId });
   const save = useSave(onClose);
   // What was typed shows for as long as the pin is where that put it.
   const [typed, setTyped] = useState<{ text: string; point: Point | null }>({
@@ -90,7 +88,7 @@ export function PinEditor({
     }
     save.run(async (api) => {
       try {
-        await api.put(path, { ...point, version });
+        await api.put('/locations/:id', { id: locationId, data: { ...point, version } });
         return 'Pin saved';
       } catch (failure) {
         // The next try must start from the location as it is now.

@@ -1,5 +1,5 @@
 import { Stack, Text } from '@mantine/core';
-import { BACKUP_PROBLEMS, type BackupStatus } from '@tracking/domain/schemas/backups';
+import { BACKUP_PROBLEMS } from '@tracking/domain/schemas/backups';
 import type { Instant } from '@tracking/domain/time';
 import type { ReactNode } from 'react';
 import { useApiQuery } from '../../store/use-api-query.ts';
@@ -10,7 +10,7 @@ import { Problem } from '../../ui/problem.tsx';
 import { Failed, Loading } from '../../ui/states.tsx';
 
 export function BackupPanel(): ReactNode {
-  const { data: status, error } = useApiQuery<BackupStatus>('/backups');
+  const { data: status, error } = useApiQuery('/backups');
   if (error) return <Failed title="The state of the backups did not load" error={error} />;
   if (!status) return <Loading />;
   const { problem, lastFailure } = status;

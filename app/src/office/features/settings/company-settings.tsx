@@ -23,7 +23,7 @@ const ROW = {
 
 export function CompanySettings(): ReactNode {
   // The form reads its record once, so that must not be an old copy from the cache.
-  const { data, error } = useApiQuery<Settings>('/settings', { gcTime: 0 });
+  const { data, error } = useApiQuery('/settings', { gcTime: 0 });
   if (data) return <SettingsForm settings={data} />;
   return error ? <Failed title="Settings did not load" error={error} /> : <Loading />;
 }
@@ -31,7 +31,7 @@ export function CompanySettings(): ReactNode {
 function SettingsForm({ settings }: { settings: Settings }): ReactNode {
   const { api } = useSignedIn();
   const announceSaved = useAnnounceSaved();
-  const { form, save } = useRecordForm(settingsFormRules, { api, opened: settings });
+  const { form, save } = useRecordForm(settingsFormRules, { api: api.http, opened: settings });
   const { errors, isDirty, isSubmitting } = form.formState;
   const timeZone = useWatch({ control: form.control, name: 'timeZone' });
   const formRef = useScrollToMarkedField(errors.root?.message);

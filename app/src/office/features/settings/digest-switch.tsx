@@ -1,5 +1,4 @@
 import { Stack, Switch, Text } from '@mantine/core';
-import type { DigestSettings } from '@tracking/domain/schemas/digest';
 import type { ReactNode } from 'react';
 import { useApiQuery } from '../../store/use-api-query.ts';
 import { useIdentity } from '../../store/use-identity.ts';
@@ -9,12 +8,12 @@ import { Failed, Loading } from '../../ui/states.tsx';
 
 export function DigestSwitch(): ReactNode {
   const { member } = useIdentity();
-  const { data, error } = useApiQuery<DigestSettings>('/me/digest');
+  const { data, error } = useApiQuery('/me/digest');
   const { run, failure } = useSave();
 
   function choose(wantsDigest: boolean): void {
     run(async (api) => {
-      await api.put('/me/digest', { wantsDigest });
+      await api.put('/me/digest', { data: { wantsDigest } });
       return wantsDigest ? 'Weekly digest turned on' : 'Weekly digest turned off';
     });
   }

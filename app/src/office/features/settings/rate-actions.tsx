@@ -1,6 +1,5 @@
 import { Button, Group, Text } from '@mantine/core';
 import { useMutation } from '@tanstack/react-query';
-import type { LocationIds } from '@tracking/domain/schemas/use-tax-rates';
 import { useState, type ReactNode } from 'react';
 import { failureOf } from '../../../common/api-failure.ts';
 import { useSignedIn } from '../../store/signed-in.tsx';
@@ -21,8 +20,8 @@ export function RateActions({ filter, total = 0, selection }: RateActionsProps):
   const [action, setAction] = useState<'set' | 'clear' | null>(null);
   const allMatches = useMutation({
     async mutationFn() {
-      const { data } = await api.get<LocationIds>('/use-tax-rates/ids', { params: filter });
-      return data.locationIds.map((id) => ({ id }));
+      const matches = await api.get('/use-tax-rates/ids', { params: filter });
+      return matches.locationIds.map((id) => ({ id }));
     },
   });
 

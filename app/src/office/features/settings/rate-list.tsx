@@ -1,7 +1,6 @@
 import { Checkbox, Group, Stack, Text } from '@mantine/core';
 import { useDidUpdate } from '@mantine/hooks';
 import { keepPreviousData } from '@tanstack/react-query';
-import type { LocationRate, RateCounts } from '@tracking/domain/schemas/use-tax-rates';
 import { type ReactNode } from 'react';
 import { z } from 'zod';
 import { useAddress } from '../../store/use-address.ts';
@@ -25,8 +24,8 @@ const rateViewSchema = z.object({
 export function RateList(): ReactNode {
   const { view, hrefWith, go, amend } = useAddress(rateViewSchema);
   const filter = { q: view.q, unset: view.unset };
-  const list = usePagedList<LocationRate>('/use-tax-rates', filter);
-  const counts = useApiQuery<RateCounts>('/use-tax-rates/counts', {
+  const list = usePagedList('/use-tax-rates', filter);
+  const counts = useApiQuery('/use-tax-rates/counts', {
     params: filter,
     placeholderData: keepPreviousData,
   });

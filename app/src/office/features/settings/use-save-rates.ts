@@ -28,7 +28,7 @@ export function useSaveRates(locationIds: string[], onSaved: () => void): SaveRa
       while (done < total && isOpen.current) {
         if (done > 0) setProgress(`Saved ${done.toLocaleString()} of ${total.toLocaleString()}.`);
         const part = locationIds.slice(done, done + MOST_RATES_AT_ONCE);
-        await api.put('/use-tax-rates', { locationIds: part, useTaxRate });
+        await api.put('/use-tax-rates', { data: { locationIds: part, useTaxRate } });
         done += part.length;
       }
       return `${useTaxRate === null ? 'Cleared' : 'Set'} the rate of ${countOf(done, 'location')}`;

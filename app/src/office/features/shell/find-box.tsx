@@ -1,8 +1,6 @@
 import { Box, Kbd, TextInput } from '@mantine/core';
 import { useHotkeys } from '@mantine/hooks';
 import { useMutation } from '@tanstack/react-query';
-import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
-import type { Page } from '@tracking/domain/schemas/page';
 import ScanBarcode from 'lucide-react/icons/scan-barcode';
 import { useRef, useState, type ReactNode, type SyntheticEvent } from 'react';
 import { openPage } from '../../store/open-page.ts';
@@ -26,8 +24,8 @@ export function FindBox(): ReactNode {
   // Of several calls in a row, a mutation reports on the last only, so the last scan wins.
   const lookUp = useMutation({
     mutationFn: async (code: string) => {
-      const reply = await api.get<Page<AssetWithStatus>>('/assets', { params: { code } });
-      return reply.data.items[0];
+      const reply = await api.get('/assets', { params: { code } });
+      return reply.items[0];
     },
   });
 

@@ -1,7 +1,6 @@
 import { Button, Group, Stack, Text } from '@mantine/core';
 import { can } from '@tracking/domain/permissions';
 import { STEPS_AFTER_RESTORE } from '@tracking/domain/restore-words';
-import type { RestoreNotice } from '@tracking/domain/schemas/restore';
 import type { ReactNode } from 'react';
 import { useApiQuery } from '../../store/use-api-query.ts';
 import { useIdentity } from '../../store/use-identity.ts';
@@ -14,7 +13,7 @@ import classes from './restore-banner.module.css';
 /** Above every page, until this administrator dismisses it. */
 export function RestoreBanner({ onDismissed }: { onDismissed: () => void }): ReactNode {
   const { member } = useIdentity();
-  const notice = useApiQuery<RestoreNotice>('/restore-notice', {
+  const notice = useApiQuery('/restore-notice', {
     enabled: can(member, 'administer'),
   });
   const save = useSave(onDismissed);

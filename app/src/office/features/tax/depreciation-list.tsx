@@ -1,4 +1,3 @@
-import type { TaxAsset } from '@tracking/domain/schemas/tax';
 import type { BookTotals, TaxReport } from '@tracking/domain/schemas/tax-report';
 import type { ReactNode } from 'react';
 import { useAddress } from '../../store/use-address.ts';
@@ -13,7 +12,7 @@ import { taxViewSchema } from './tax-view.ts';
 export function DepreciationList({ report }: { report: TaxReport }): ReactNode {
   const { view, go } = useAddress(taxViewSchema);
   const { q, category, sort } = view;
-  const list = usePagedList<TaxAsset>('/tax/assets', { year: report.year, q, category, sort });
+  const list = usePagedList('/tax/assets', { year: report.year, q, category, sort });
   const totals = q ? undefined : totalsOf(report, category);
   const choices = report.categories.map((row) => ({
     value: row.category ?? '',

@@ -1,4 +1,4 @@
-import type { Difference, DifferencePage, Effect } from '@tracking/domain/schemas/tax-filing';
+import type { Difference, Effect } from '@tracking/domain/schemas/tax-filing';
 import type { TaxReport } from '@tracking/domain/schemas/tax-report';
 import { describeDifference } from '@tracking/domain/tax-difference-words';
 import { countOf } from '@tracking/domain/text';
@@ -26,7 +26,7 @@ export function DifferenceList({ report: { year, filing } }: { report: TaxReport
 }
 
 function Differences({ year }: { year: number }): ReactNode {
-  const list = usePagedList<Difference, DifferencePage>('/tax/differences', { year });
+  const list = usePagedList('/tax/differences', { year });
   const all = list.query.data;
 
   function effectOn(header: string, field: keyof Effect): Column<Difference> {

@@ -1,4 +1,3 @@
-import type { DifferencePage } from '@tracking/domain/schemas/tax-filing';
 import { countOf } from '@tracking/domain/text';
 import type { ReactNode } from 'react';
 import { useApiQuery } from '../../store/use-api-query.ts';
@@ -9,7 +8,7 @@ import { usePartHref } from './tax-view.ts';
 /** For a filed year. It asks by itself, so that the report does not wait for the comparison. */
 export function DifferencesNotice({ year }: { year: number }): ReactNode {
   const hrefOfPart = usePartHref();
-  const { data } = useApiQuery<DifferencePage>('/tax/differences', { params: { year, limit: 1 } });
+  const { data } = useApiQuery('/tax/differences', { params: { year, limit: 1 } });
   if (!data || data.total === 0) return null;
 
   return (

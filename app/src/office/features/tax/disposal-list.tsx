@@ -14,7 +14,7 @@ import { taxViewSchema } from './tax-view.ts';
 export function DisposalList({ report }: { report: TaxReport }): ReactNode {
   const { year, disposals } = report;
   const { sort = 'disposed' } = useAddress(taxViewSchema).view;
-  const list = usePagedList<TaxAsset>('/tax/assets', { year, only: 'disposed', sort });
+  const list = usePagedList('/tax/assets', { year, only: 'disposed', sort });
 
   return (
     <ReportList

@@ -36,7 +36,7 @@ function FileDialog({ report, onClose }: FilingDialogProps): ReactNode {
 
   function file(): void {
     save.run(async (api) => {
-      await api.post('/tax/filings', { year }, NO_TIMEOUT);
+      await api.post('/tax/filings', { data: { year }, ...NO_TIMEOUT });
       return `Marked ${year} as filed`;
     });
   }

@@ -29,7 +29,7 @@ export function MarkPaidDialog({
   const today = useToday();
   const [payee, setPayee] = useState('taxOffice');
   const [paidOn, setPaidOn] = useState(today);
-  const rounds = useRounds<PaymentRound>('/tax/payments', onSaved);
+  const rounds = useRounds('/tax/payments', onSaved);
   const toVendor = payee === 'vendor';
   const dateError = toVendor ? undefined : rounds.failure?.fields?.paidOn;
 

@@ -37,7 +37,7 @@ const SALES_LAYOUT = reportLayout<TaxAsset>('Sales', {
 export function MissingFigures({ report, gap }: { report: TaxReport; gap: AssetGap }): ReactNode {
   const { q, sort } = useAddress(taxViewSchema).view;
   const { year } = report;
-  const list = usePagedList<TaxAsset>('/tax/assets', { year, only: gap, q, sort });
+  const list = usePagedList('/tax/assets', { year, only: gap, q, sort });
   const bulk = useBulkChoice<TaxAsset>();
   const { selection, chosen } = bulk;
   const page = list.query.data?.items ?? [];

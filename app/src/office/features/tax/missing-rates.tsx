@@ -4,7 +4,6 @@ import type { TaxReport } from '@tracking/domain/schemas/tax-report';
 import type { TaxLocation } from '@tracking/domain/schemas/use-tax';
 import type { ReactNode } from 'react';
 import { failureOf } from '../../../common/api-failure.ts';
-import { useSignedIn } from '../../store/signed-in.tsx';
 import { useAddress } from '../../store/use-address.ts';
 import { usePagedList } from '../../store/use-paged-list.ts';
 import { Link } from '../../ui/link.tsx';
@@ -40,9 +39,8 @@ const LAYOUT = reportLayout<TaxLocation>('Locations', {
 });
 
 export function MissingRates({ report }: { report: TaxReport }): ReactNode {
-  const { api } = useSignedIn();
   const { q } = useAddress(taxViewSchema).view;
-  const list = usePagedList<TaxLocation>('/tax/locations', {
+  const list = usePagedList('/tax/locations', {
     year: report.year,
     lacksRate: true,
     q,
@@ -50,7 +48,7 @@ export function MissingRates({ report }: { report: TaxReport }): ReactNode {
   const bulk = useBulkChoice<TaxLocation>();
   const { selection, chosen } = bulk;
   const page = list.query.data?.items ?? [];
-  const allMatches = useMutation({ mutationFn: () => fetchRows(api, list) });
+  const allMatches = useMutation({ mutationFn: () => fetchRows(list) });
 
   /** Rates are set by id, so "all" has to be looked up first. */
   function choose(locations: Chosen<TaxLocation>): void {

@@ -20,7 +20,7 @@ import { useBulkChoice } from './use-bulk-choice.ts';
 
 export function PaymentList({ report: { year, payments } }: { report: TaxReport }): ReactNode {
   const { q } = useAddress(taxViewSchema).view;
-  const list = usePagedList<Payment>('/tax/payments', { year, q });
+  const list = usePagedList('/tax/payments', { year, q });
   const bulk = useBulkChoice<Payment>();
   const { selection, chosen } = bulk;
   const page = list.query.data?.items ?? [];

@@ -1,10 +1,4 @@
-import type { Page } from '@tracking/domain/schemas/page';
-import type {
-  Holding,
-  PropertyAsset,
-  PropertyLocation,
-  PropertyTotals,
-} from '@tracking/domain/schemas/property-tax';
+import type { Holding } from '@tracking/domain/schemas/property-tax';
 import type { TaxReport } from '@tracking/domain/schemas/tax-report';
 import { countOf } from '@tracking/domain/text';
 import type { CalendarDate } from '@tracking/domain/time';
@@ -44,8 +38,8 @@ export function PropertyListing({ report }: { report: TaxReport }): ReactNode {
 
 function AllLocations({ date }: { date: CalendarDate }): ReactNode {
   const { q } = useAddress(taxViewSchema).view;
-  const list = usePagedList<PropertyLocation>('/tax/property/locations', { date, q });
-  const { data: totals, error } = useApiQuery<PropertyTotals>('/tax/property', {
+  const list = usePagedList('/tax/property/locations', { date, q });
+  const { data: totals, error } = useApiQuery('/tax/property', {
     params: { date },
   });
 
@@ -65,8 +59,8 @@ function AllLocations({ date }: { date: CalendarDate }): ReactNode {
 }
 
 function OneLocation(params: { date: CalendarDate; locationId: string }): ReactNode {
-  const list = usePagedList<PropertyAsset>('/tax/property/assets', params);
-  const found = useApiQuery<Page<PropertyLocation>>('/tax/property/locations', { params });
+  const list = usePagedList('/tax/property/assets', params);
+  const found = useApiQuery('/tax/property/locations', { params });
   const location = found.data?.items[0];
 
   return (

@@ -43,7 +43,7 @@ export function RollForward({ report }: { report: TaxReport }): ReactNode {
           description={`From the start of ${year} to its end. A disposal leaves at its book value on that day.`}
         >
           <PrintButton onClick={() => window.print()} />
-          <ExportMenu list={{ path: '/tax', filter: { year } }} />
+          <ExportMenu list={{ route: '/tax', filter: { year } }} />
         </PartHeader>
         <CategoryTable label="Roll-forward" report={report} terms={FROM_OPENING} />
       </div>

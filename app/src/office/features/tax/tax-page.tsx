@@ -1,6 +1,5 @@
 import { Stack } from '@mantine/core';
 import type { Filing } from '@tracking/domain/schemas/tax-filing';
-import type { TaxReport } from '@tracking/domain/schemas/tax-report';
 import { yearOf } from '@tracking/domain/time';
 import type { ReactNode } from 'react';
 import { useAddress } from '../../store/use-address.ts';
@@ -22,7 +21,7 @@ export default function TaxPage(): ReactNode {
   const thisYear = yearOf(useToday());
   const year = Number(view.year ?? thisYear - 1);
   const isOver = year < thisYear;
-  const { data: report, error } = useApiQuery<TaxReport>('/tax', { params: { year } });
+  const { data: report, error } = useApiQuery('/tax', { params: { year } });
   const status = report && <YearStatus filing={report.filing} isOver={isOver} />;
 
   return (

@@ -1,6 +1,4 @@
-import type { Page } from '@tracking/domain/schemas/page';
 import type { TaxAsset } from '@tracking/domain/schemas/tax';
-import type { TaxLocation } from '@tracking/domain/schemas/use-tax';
 import type { ReactNode } from 'react';
 import { useApiQuery } from '../../store/use-api-query.ts';
 import { usePagedList } from '../../store/use-paged-list.ts';
@@ -25,8 +23,8 @@ export function UnpaidAssets({
   year: number;
   locationId: string;
 }): ReactNode {
-  const list = usePagedList<TaxAsset>('/tax/assets', { year, locationId, only: 'unpaid' });
-  const found = useApiQuery<Page<TaxLocation>>('/tax/locations', { params: { year, locationId } });
+  const list = usePagedList('/tax/assets', { year, locationId, only: 'unpaid' });
+  const found = useApiQuery('/tax/locations', { params: { year, locationId } });
   const location = found.data?.items[0];
   const name = location ? placeName(location) : 'this location';
   const bulk = useBulkChoice<TaxAsset>();

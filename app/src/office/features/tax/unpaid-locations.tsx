@@ -17,7 +17,7 @@ import { idsOf, useBulkChoice } from './use-bulk-choice.ts';
 
 export function UnpaidLocations({ report: { year, useTax } }: { report: TaxReport }): ReactNode {
   const { q } = useAddress(taxViewSchema).view;
-  const list = usePagedList<TaxLocation>('/tax/locations', { year, q });
+  const list = usePagedList('/tax/locations', { year, q });
   const bulk = useBulkChoice<TaxLocation>();
   const { selection, chosen } = bulk;
   const page = list.query.data?.items ?? [];

@@ -4,7 +4,6 @@ import type { Page } from '@tracking/domain/schemas/page';
 import { useState } from 'react';
 import { flushSync } from 'react-dom';
 import { failureOf } from '../../../common/api-failure.ts';
-import { useSignedIn } from '../../store/signed-in.tsx';
 import type { PagedList } from '../../store/use-paged-list.ts';
 import { fetchRows } from './fetch-rows.ts';
 
@@ -20,9 +19,8 @@ interface Printout<Row> {
 }
 
 export function usePrintout<Row>(list: PagedList<Row>): Printout<Row> {
-  const { api } = useSignedIn();
   const [rows, setRows] = useState<Page<Row> | null>(null);
-  const load = useMutation({ mutationFn: () => fetchRows(api, list, MOST_PRINTED_ROWS) });
+  const load = useMutation({ mutationFn: () => fetchRows(list, MOST_PRINTED_ROWS) });
   useWindowEvent('afterprint', () => setRows(null));
 
   function showAndPrint(loaded: Page<Row>): void {

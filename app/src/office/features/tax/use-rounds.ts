@@ -1,10 +1,12 @@
 import { useQueryClient } from '@tanstack/react-query';
 import type { ErrorBody } from '@tracking/domain/schemas/error';
-import type { Round } from '@tracking/domain/schemas/tax-actions';
+import type { Replies } from '@tracking/domain/schemas/replies';
 import { countOf } from '@tracking/domain/text';
 import { useState } from 'react';
 import { useIsMounted } from '../../store/use-is-mounted.ts';
 import { useSave } from '../../store/use-save.ts';
+
+type BatchedRoute = '/tax/missing' | '/tax/payments' | '/tax/payments/undo';
 
 interface Rounds<Reply> {
   /** `describe` gives the words that confirm it. */
@@ -16,7 +18,11 @@ interface Rounds<Reply> {
 }
 
 /** Repeats a bulk call until nothing is left. Closing the dialog stops it after the current call. */
-export function useRounds<Reply extends Round>(path: string, onSaved: () => void): Rounds<Reply> {
+export function useRounds<Route extends BatchedRoute>(
+  route: Route,
+  onSaved: () => void,
+): Rounds<Replies['POST'][Route]> {
+  type Reply = Replies['POST'][Route];
   const save = useSave(onSaved);
   const cache = useQueryClient();
   const isOpen = useIsMounted();
@@ -28,10 +34,10 @@ export function useRounds<Reply extends Round>(path: string, onSaved: () => void
       let changedCount = 0;
       try {
         do {
-          const { data } = await api.post<Reply>(path, body);
-          replies.push(data);
-          changedCount += data.changedCount;
-          if (data.hasMore) setProgress(`${countOf(changedCount, 'asset')} done so far.`);
+          const reply = await api.post(route, { data: body });
+          replies.push(reply);
+          changedCount += reply.changedCount;
+          if (reply.hasMore) setProgress(`${countOf(changedCount, 'asset')} done so far.`);
         } while (replies.at(-1)?.hasMore && isOpen.current);
       } catch (error) {
         // The earlier calls stand, so the page must show them.

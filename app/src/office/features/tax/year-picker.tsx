@@ -1,5 +1,4 @@
 import { NativeSelect } from '@mantine/core';
-import type { TaxYears } from '@tracking/domain/schemas/tax-report';
 import type { ReactNode } from 'react';
 import { useAddress } from '../../store/use-address.ts';
 import { useApiQuery } from '../../store/use-api-query.ts';
@@ -7,7 +6,7 @@ import { taxViewSchema } from './tax-view.ts';
 
 export function YearPicker({ year, thisYear }: { year: number; thisYear: number }): ReactNode {
   const { go } = useAddress(taxViewSchema);
-  const { data } = useApiQuery<TaxYears>('/tax/years');
+  const { data } = useApiQuery('/tax/years');
   const filedYears = data?.filings.map((filing) => filing.year) ?? [];
   const firstYear = Math.min(year, thisYear - 1, data?.firstYear ?? year, ...filedYears);
 

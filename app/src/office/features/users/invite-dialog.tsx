@@ -24,8 +24,8 @@ export function InviteDialog({ onClose }: { onClose: () => void }): ReactNode {
 
   const invite = form.handleSubmit(async ({ email }) => {
     try {
-      const reply = await api.post<SentInvite>('/auth/invite', { email, ...grants });
-      setSent(reply.data);
+      const reply = await api.post('/auth/invite', { data: { email, ...grants } });
+      setSent(reply);
     } catch (error) {
       showFailure(form, error);
     }

@@ -101,7 +101,10 @@ function EditDialog({ member, changes, confirmation, ...dialog }: EditDialogProp
 
   function save(): void {
     run(async (api) => {
-      await api.put(`/members/${member.id}`, { ...changes, version: member.version });
+      await api.put('/members/:id', {
+        id: member.id,
+        data: { ...changes, version: member.version },
+      });
       return confirmation;
     });
   }

@@ -1,6 +1,5 @@
 import { Text } from '@mantine/core';
 import { useMutation } from '@tanstack/react-query';
-import type { SentInvite } from '@tracking/domain/schemas/auth';
 import type { ListedMember } from '@tracking/domain/schemas/member';
 import type { ReactNode } from 'react';
 import { failureOf } from '../../../common/api-failure.ts';
@@ -21,10 +20,7 @@ export function RenewInviteDialog({ member, mail, onClose }: RenewInviteDialogPr
   useFocusReturn();
   const { api } = useSignedIn();
   const renewal = useMutation({
-    mutationFn: async () => {
-      const reply = await api.post<SentInvite>(`/members/${member.id}/invite`, { mail });
-      return reply.data;
-    },
+    mutationFn: () => api.post('/members/:id/invite', { id: member.id, data: { mail } }),
   });
 
   if (renewal.isSuccess) return <InviteLinkDialog invite={renewal.data} onClose={onClose} />;

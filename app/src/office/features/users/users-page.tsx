@@ -1,6 +1,5 @@
 import { Button, Group, Stack } from '@mantine/core';
 import { useQueryClient } from '@tanstack/react-query';
-import type { ListedMember } from '@tracking/domain/schemas/member';
 import UserPlus from 'lucide-react/icons/user-plus';
 import UserX from 'lucide-react/icons/user-x';
 import { useState, type ReactNode } from 'react';
@@ -27,7 +26,7 @@ export default function UsersPage(): ReactNode {
   const cache = useQueryClient();
   const { view, hrefWith, amend } = useAddress(usersViewSchema);
   const active = view.tab === undefined;
-  const list = usePagedList<ListedMember>('/members', { q: view.q, active });
+  const list = usePagedList('/members', { q: view.q, active });
   const [isInviting, setIsInviting] = useState(false);
   // Held here and not in the row, which may leave the list while its dialog is open.
   const [chosen, setChosen] = useState<ChosenAction | null>(null);

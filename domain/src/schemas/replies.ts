@@ -1,0 +1,178 @@
+import { z } from 'zod';
+import { accountSchema } from './account.ts';
+import {
+  assetEvidenceSchema,
+  assetWithStatusSchema,
+  formerOwnerSchema,
+  statusCountsSchema,
+} from './asset.ts';
+import {
+  attentionSummarySchema,
+  misplacedAssetSchema,
+  missingAssetSchema,
+  nonWorkingAssetSchema,
+  sightedAssetSchema,
+  unknownTagSchema,
+  unscannedLocationSchema,
+} from './attention.ts';
+import {
+  identitySchema,
+  openInviteSchema,
+  openResetSchema,
+  resetRequestReplySchema,
+  sentInviteSchema,
+  sessionSchema,
+} from './auth.ts';
+import { backupStatusSchema } from './backups.ts';
+import { settingsSchema } from './company.ts';
+import { digestSettingsSchema } from './digest.ts';
+import { changeSchema, staySchema } from './history.ts';
+import { importRowSchema, importSchema } from './import.ts';
+import { accountKpisPageSchema, accountKpisSchema, idlePageSchema, kpisSchema } from './kpis.ts';
+import { labelRunSchema } from './label.ts';
+import { countedLocationSchema, namedLocationSchema, routeNamesSchema } from './location.ts';
+import { mapPinsSchema, mapSettingsSchema, mapSightingsSchema } from './map.ts';
+import { listedMemberSchema, memberSchema } from './member.ts';
+import { moveDateSchema, moveResultSchema } from './move.ts';
+import { pageOf } from './page.ts';
+import { pinPreviewSchema } from './pin.ts';
+import {
+  propertyAssetSchema,
+  propertyLocationSchema,
+  propertyTotalsSchema,
+} from './property-tax.ts';
+import { restoreNoticeSchema } from './restore.ts';
+import { scanSchema, whereaboutsSchema } from './scan.ts';
+import { paymentRoundSchema, roundSchema } from './tax-actions.ts';
+import { differencePageSchema, filingSchema } from './tax-filing.ts';
+import { bookValueSchema, taxReportSchema, taxYearsSchema } from './tax-report.ts';
+import { taxAssetSchema } from './tax.ts';
+import {
+  locationIdsSchema,
+  locationRateSchema,
+  rateCountsSchema,
+  ratesChangedSchema,
+} from './use-tax-rates.ts';
+import { paymentSchema, taxLocationSchema } from './use-tax.ts';
+
+const noContent = z.unknown();
+
+const listRepliesSchema = z.object({
+  '/accounts': pageOf(accountSchema),
+  '/assets': pageOf(assetWithStatusSchema),
+  '/attention/missing': pageOf(missingAssetSchema),
+  '/attention/never-scanned': pageOf(unscannedLocationSchema),
+  '/attention/non-working': pageOf(nonWorkingAssetSchema),
+  '/attention/unconfirmed': pageOf(sightedAssetSchema),
+  '/attention/unknown-tags': pageOf(unknownTagSchema),
+  '/attention/wrong-place': pageOf(misplacedAssetSchema),
+  '/changes': pageOf(changeSchema),
+  '/import': pageOf(importSchema),
+  '/import/:id/rows': pageOf(importRowSchema),
+  '/kpis/accounts': accountKpisPageSchema,
+  '/kpis/idle': idlePageSchema,
+  '/labels/runs': pageOf(labelRunSchema),
+  '/locations': pageOf(namedLocationSchema),
+  '/locations/counts': pageOf(countedLocationSchema),
+  '/members': pageOf(listedMemberSchema),
+  '/scans': pageOf(scanSchema),
+  '/stays': pageOf(staySchema),
+  '/tax/assets': pageOf(taxAssetSchema),
+  '/tax/differences': differencePageSchema,
+  '/tax/locations': pageOf(taxLocationSchema),
+  '/tax/payments': pageOf(paymentSchema),
+  '/tax/property/assets': pageOf(propertyAssetSchema),
+  '/tax/property/locations': pageOf(propertyLocationSchema),
+  '/use-tax-rates': pageOf(locationRateSchema),
+});
+
+/**
+ * What each route replies, by method and path. A server test holds this table to the real routes.
+ * Clients import only its types, so it adds nothing to their bundles.
+ */
+export const repliesSchema = z.object({
+  GET: z.object({
+    ...listRepliesSchema.shape,
+    '/accounts/:id': accountSchema,
+    '/assets/:id': assetWithStatusSchema,
+    '/assets/:id/evidence': assetEvidenceSchema,
+    '/assets/:id/last-seen': whereaboutsSchema,
+    '/assets/counts': statusCountsSchema,
+    '/assets/former-owner': formerOwnerSchema,
+    '/attention': attentionSummarySchema,
+    '/backups': backupStatusSchema,
+    '/import/:id': importSchema,
+    '/kpis': kpisSchema,
+    '/kpis/accounts/:id': accountKpisSchema,
+    '/locations/:id': namedLocationSchema,
+    '/locations/:id/pin/preview': pinPreviewSchema,
+    '/locations/routes': routeNamesSchema,
+    '/map/pins': mapPinsSchema,
+    '/map/settings': mapSettingsSchema,
+    '/map/sightings': mapSightingsSchema,
+    '/me': identitySchema,
+    '/me/digest': digestSettingsSchema,
+    '/restore-notice': restoreNoticeSchema,
+    '/settings': settingsSchema,
+    '/tax': taxReportSchema,
+    '/tax/book-value': bookValueSchema,
+    '/tax/property': propertyTotalsSchema,
+    '/tax/years': taxYearsSchema,
+    '/use-tax-rates/counts': rateCountsSchema,
+    '/use-tax-rates/ids': locationIdsSchema,
+  }),
+  POST: z.object({
+    '/accounts': accountSchema,
+    '/assets': assetWithStatusSchema,
+    '/assets/:id/dismiss-find': noContent,
+    '/assets/:id/restore': assetWithStatusSchema,
+    '/assets/move': moveResultSchema,
+    '/attention/unknown-tags/dismiss': noContent,
+    '/attention/wrong-place/:id/dismiss-visit': assetWithStatusSchema,
+    '/auth/accept': sessionSchema,
+    '/auth/forgot': resetRequestReplySchema,
+    '/auth/invite': sentInviteSchema,
+    '/auth/invite/describe': openInviteSchema,
+    '/auth/login': sessionSchema,
+    '/auth/logout': noContent,
+    '/auth/password': noContent,
+    '/auth/reset': noContent,
+    '/auth/reset/describe': openResetSchema,
+    '/import': importSchema,
+    '/import/:id/commit': importSchema,
+    '/labels/runs': labelRunSchema,
+    '/locations': namedLocationSchema,
+    '/locations/:id/pin/undo': namedLocationSchema,
+    '/members/:id/invite': sentInviteSchema,
+    '/tax/filings': filingSchema,
+    '/tax/missing': roundSchema,
+    '/tax/payments': paymentRoundSchema,
+    '/tax/payments/undo': roundSchema,
+  }),
+  PUT: z.object({
+    '/accounts/:id': accountSchema,
+    '/assets/:id': assetWithStatusSchema,
+    '/assets/:id/disposal': assetWithStatusSchema,
+    '/import/:id': importSchema,
+    '/locations/:id': namedLocationSchema,
+    '/me/digest': digestSettingsSchema,
+    '/members/:id': memberSchema,
+    '/moves/:id': moveDateSchema,
+    '/settings': settingsSchema,
+    '/use-tax-rates': ratesChangedSchema,
+  }),
+  DELETE: z.object({
+    '/assets/:id': assetWithStatusSchema,
+    '/moves/:id': noContent,
+    '/restore-notice': noContent,
+    '/tax/filings': noContent,
+  }),
+});
+export type Replies = z.output<typeof repliesSchema>;
+
+export type GetRoute = keyof Replies['GET'];
+export type ReplyOf<Route extends GetRoute> = Replies['GET'][Route];
+
+/** A route that replies with a page of rows. */
+export type ListRoute = keyof typeof listRepliesSchema.shape;
+export type RowOf<Route extends ListRoute> = ReplyOf<Route>['items'][number];
