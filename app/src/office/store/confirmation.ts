@@ -2,7 +2,7 @@ import { create } from 'zustand';
 
 const SHOWN_FOR_MS = 5000;
 
-/** The words that confirm the last save, for a few seconds. */
+/** The confirmation message of the last save, kept for a few seconds. */
 export const useConfirmation = create<{ message: string | null }>(() => ({ message: null }));
 
 let timer: number | undefined;

@@ -1,7 +1,7 @@
 import { isAxiosError, type AxiosRequestConfig } from 'axios';
 import type { Api } from './api.ts';
 
-const KEEP_FOR_THE_BROWSER_MS = 60_000;
+const REVOKE_URL_AFTER_MS = 60_000;
 
 /** A plain link could not carry the token, so the file is fetched and then handed to the browser. */
 export async function downloadFile(
@@ -13,7 +13,7 @@ export async function downloadFile(
   link.href = URL.createObjectURL(await fetchFile(api, request));
   link.download = fileName;
   link.click();
-  window.setTimeout(() => URL.revokeObjectURL(link.href), KEEP_FOR_THE_BROWSER_MS);
+  window.setTimeout(() => URL.revokeObjectURL(link.href), REVOKE_URL_AFTER_MS);
 }
 
 async function fetchFile(api: Api, request: AxiosRequestConfig): Promise<Blob> {
@@ -21,7 +21,7 @@ async function fetchFile(api: Api, request: AxiosRequestConfig): Promise<Blob> {
     const reply = await api.http.request<Blob>({ ...request, responseType: 'blob', timeout: 0 });
     return reply.data;
   } catch (error) {
-    // A refusal arrives as a blob too.
+    // An error's JSON arrives as a blob too.
     const response = isAxiosError<unknown>(error) ? error.response : undefined;
     if (response?.data instanceof Blob && response.data.type.includes('json')) {
       response.data = JSON.parse(await response.data.text());

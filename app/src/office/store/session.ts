@@ -6,7 +6,7 @@ const STORAGE_KEY = 'office-session';
 
 interface SessionState {
   session: Session | null;
-  /** The server ended the last session, and not the person, who is owed a word about it. */
+  /** The server ended the last session, so the sign-in page should say so. */
   wasEndedByServer: boolean;
 }
 
@@ -19,7 +19,7 @@ window.addEventListener('storage', ({ key }) => {
   if (key === STORAGE_KEY) void useSessionStore.persist.rehydrate();
 });
 
-export function keepSession(session: Session): void {
+export function storeSession(session: Session): void {
   useSessionStore.setState({ session, wasEndedByServer: false });
 }
 
@@ -27,7 +27,7 @@ export function forgetSession(): void {
   useSessionStore.setState(signedOut);
 }
 
-/** A refusal can arrive late, so it ends only the session whose token was refused. */
+/** A 401 can arrive after a new sign-in, so end only the session whose token was refused. */
 export function forgetRefusedSession(token: string): void {
   if (useSessionStore.getState().session?.token !== token) return;
   useSessionStore.setState({ session: null, wasEndedByServer: true });

@@ -8,18 +8,18 @@ import { usePathname } from 'expo-router';
 import { useCallback, useEffect, useSyncExternalStore } from 'react';
 import { failureOf } from '../../common/api-failure.ts';
 
-/** A page that asks for a record that does not exist has its answer, and explains it itself. */
-const ANSWERS = ['not_found', 'invalid'];
+/** A page shows its own message for a record that does not exist. */
+const HANDLED_BY_THE_PAGE = ['not_found', 'invalid'];
 
 const FAILED_ON_THIS_PAGE: QueryFilters = { type: 'active', predicate: hasFailed };
 
-/** The error of any call that the page relies on, for as long as its last try has failed. */
+/** The error of any query on this page whose last request failed. */
 export function useLoadFailure(): Error | null {
   const client = useQueryClient();
   const cache = client.getQueryCache();
   const pathname = usePathname();
 
-  // The calls that all pages share would otherwise stay failed from one page to the next.
+  // Retry on navigation, or the queries that all pages share would stay failed.
   useEffect(() => {
     void client.refetchQueries(FAILED_ON_THIS_PAGE, { cancelRefetch: false });
   }, [client, pathname]);
@@ -36,5 +36,5 @@ export function useLoadFailure(): Error | null {
 
 function hasFailed({ state: { error, data } }: Query): boolean {
   if (error === null) return false;
-  return data !== undefined || !ANSWERS.includes(failureOf(error).code);
+  return data !== undefined || !HANDLED_BY_THE_PAGE.includes(failureOf(error).code);
 }

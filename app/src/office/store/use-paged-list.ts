@@ -2,7 +2,7 @@ import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
 import type { Page, PageQuery } from '@tracking/domain/schemas/page';
 import type { ListRoute, ReplyOf, RowOf } from '@tracking/domain/schemas/replies';
 import { useSignedIn } from './signed-in.tsx';
-import { anyViewSchema, useAddress } from './use-address.ts';
+import { anyViewSchema, useUrlState } from './use-url-state.ts';
 import { useApiQuery } from './use-api-query.ts';
 
 const PAGE_SIZE = 50;
@@ -23,15 +23,15 @@ export interface PagedList<Row, Reply = Page<Row>> {
   nextHref: string | null;
 }
 
-/** The page of a list that the address names. The last page shown stays until the next is in. */
+/** The page of a list that the URL names. The last page shown stays until the next is in. */
 export function usePagedList<Route extends ListRoute>(
   route: Route,
   filter: object,
   id?: string,
 ): PagedList<RowOf<Route>, ReplyOf<Route>> {
   const { api } = useSignedIn();
-  const { view, hrefWith } = useAddress(anyViewSchema);
-  // The API pages only forwards. To go back, the address keeps the cursor of each page passed.
+  const { view, hrefWith } = useUrlState(anyViewSchema);
+  // The API pages only forwards. To go back, the URL keeps the cursor of each page passed.
   const cursors = [view.after ?? []].flat();
   const query = useApiQuery(route, {
     id,
@@ -41,7 +41,7 @@ export function usePagedList<Route extends ListRoute>(
 
   function nextHref(): string | null {
     if (!query.data?.nextCursor) return null;
-    // The cursor of the outgoing page must not be followed a second time.
+    // The previous page is still on screen, and its cursor has been followed already.
     if (query.isPlaceholderData) return hrefWith({ after: cursors });
     return hrefWith({ after: [...cursors, query.data.nextCursor] });
   }

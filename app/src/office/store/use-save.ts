@@ -5,7 +5,7 @@ import type { Api } from './api.ts';
 import { showConfirmation } from './confirmation.ts';
 import { useSignedIn } from './signed-in.tsx';
 
-/** Sends a change, and gives the words that confirm it, such as "Moved 3 assets". */
+/** Sends a change, and returns the confirmation message, such as "Moved 3 assets". */
 type Change = (api: Api) => Promise<string>;
 
 interface Save {

@@ -7,7 +7,7 @@ export interface Selection<Row> {
   clear: () => void;
 }
 
-/** It outlasts a change of page or search, so that one action can gather rows from several. */
+/** The selection survives paging and searching, so it can hold rows from several pages. */
 export function useSelection<Row extends { id: string }>(): Selection<Row> {
   const [selected, setSelected] = useState(new Map<string, Row>());
 

@@ -27,14 +27,7 @@ export function ChoiceFilter<Value extends string>({
   }
 
   return (
-    <Menu
-      position="bottom-start"
-      offset={4}
-      shadow="md"
-      withinPortal={false}
-      withInitialFocusPlaceholder={false}
-      menuItemTabIndex={0}
-    >
+    <Menu position="bottom-start" offset={4} menuItemTabIndex={0}>
       <FilterChip label={label} isSet={isSet} onClear={clear}>
         <Menu.Target>
           <UnstyledButton ref={button}>

@@ -2,13 +2,13 @@ import { Table } from '@mantine/core';
 import ArrowDown from 'lucide-react/icons/arrow-down';
 import ArrowUp from 'lucide-react/icons/arrow-up';
 import type { ReactNode } from 'react';
-import { anyViewSchema, useAddress } from '../store/use-address.ts';
+import { anyViewSchema, useUrlState } from '../store/use-url-state.ts';
 import type { Column } from './data-table.tsx';
 import { Link } from './link.tsx';
 
 type ColumnHeaderProps = Omit<Column<never>, 'cell'> & { defaultSort: string | undefined };
 
-/** The address holds the order as the API takes it: `sort=cost`, or `sort=-cost` for descending. */
+/** The URL holds the order as the API takes it: `sort=cost`, or `sort=-cost` for descending. */
 export function ColumnHeader({
   header,
   headerContent = header,
@@ -17,7 +17,7 @@ export function ColumnHeader({
   sort,
   defaultSort,
 }: ColumnHeaderProps): ReactNode {
-  const { view, hrefWith } = useAddress(anyViewSchema);
+  const { view, hrefWith } = useUrlState(anyViewSchema);
   const cell = { scope: 'col', w: width, 'data-figure': isFigure };
   if (sort === undefined) return <Table.Th {...cell}>{headerContent}</Table.Th>;
 

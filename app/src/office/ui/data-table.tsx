@@ -14,7 +14,7 @@ export interface Column<Row> {
   width?: number | string;
   /** Figures are right-aligned. */
   isFigure?: boolean;
-  /** The API's name for sorting by this column. A figure sorts largest first at first. */
+  /** The API's name for sorting by this column. Figures start in descending order. */
   sort?: string;
   /** Shown in place of the header's words, such as a box that selects all rows. */
   headerContent?: ReactNode;
@@ -28,14 +28,14 @@ export interface TableLayout<Row> {
   columns: Column<Row>[];
   /** The same facts stacked into two or so columns, for a small window. */
   narrowColumns: Column<Row>[];
-  /** How the API sorts when the address has no `sort`. */
+  /** How the API sorts when the URL has no `sort`. */
   defaultSort?: string;
 }
 
 interface DataTableProps<Row> extends TableLayout<Row> {
   /** Undefined until the first rows are in. */
   rows: Row[] | undefined;
-  /** Other rows are on their way to replace these. */
+  /** These rows are shown while their replacements load. */
   isOutdated?: boolean;
 }
 

@@ -11,7 +11,7 @@ interface DialogProps {
   cancelLabel?: string;
   isDestructive?: boolean;
   isSubmitting: boolean;
-  /** Why the last try failed, where no field shows it. */
+  /** Why the last attempt failed, where no field shows it. */
   problem: string | undefined;
   size?: 'md' | 'lg';
   onSubmit: () => void;
@@ -37,7 +37,7 @@ export function Dialog({
   const [hasInput, setHasInput] = useState(false);
   const [isAsking, setIsAsking] = useState(false);
 
-  /** Escape is easily pressed once too often, so a second one withdraws the question. */
+  /** A second Escape cancels the discard question, so repeated presses lose no input. */
   function askToClose(): void {
     if (hasInput) setIsAsking(!isAsking);
     else onClose();
@@ -45,7 +45,7 @@ export function Dialog({
 
   function submit(event: SyntheticEvent<HTMLFormElement>): void {
     event.preventDefault();
-    // React would pass it on to the form of a dialog underneath.
+    // React would otherwise bubble the event to the form of a dialog underneath.
     event.stopPropagation();
     // A half-typed date reads as blank, and would be saved as unknown.
     const inputs = [...event.currentTarget.querySelectorAll('input')];

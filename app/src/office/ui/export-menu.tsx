@@ -31,7 +31,7 @@ interface ExportMenuProps {
   list: { route: GetRoute; filter: object };
 }
 
-/** Nothing for a list that has no export, or for a member who may not take one. */
+/** Renders nothing for a list that has no export, or for a member who may not take one. */
 export function ExportMenu({ list }: ExportMenuProps): ReactNode {
   const { member } = useIdentity();
   const name = EXPORT_NAMES.find((candidate) => EXPORTS[candidate].list === list.route);
@@ -80,13 +80,7 @@ function FormatMenu({ name, view }: FormatMenuProps): ReactNode {
 
   return (
     <>
-      <Menu
-        position="top-end"
-        width={200}
-        shadow="md"
-        withinPortal={false}
-        withInitialFocusPlaceholder={false}
-      >
+      <Menu position="top-end" width={200}>
         <Menu.Target>
           <Button
             variant="default"

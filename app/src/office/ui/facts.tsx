@@ -1,3 +1,4 @@
+import { Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import classes from './sections.module.css';
 
@@ -11,5 +12,14 @@ export function Fact({ label, children }: { label: string; children: ReactNode }
       <dt>{label}</dt>
       <dd>{children}</dd>
     </>
+  );
+}
+
+/** A line of secondary text under a fact. */
+export function FactNote({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <Text inherit c="dimmed" mt={2}>
+      {children}
+    </Text>
   );
 }

@@ -6,13 +6,13 @@ export function useFocusReturn(): void {
   useEffect(() => {
     return () => {
       if (opener instanceof HTMLElement) opener.focus();
-      catchDroppedFocus();
+      recoverLostFocus();
     };
   }, [opener]);
 }
 
-/** A button that leaves with its row drops the focus, and a screen reader would start over. */
-export function catchDroppedFocus(): void {
+/** Removing the focused button loses the focus, which sends a screen reader back to the top. */
+export function recoverLostFocus(): void {
   if (document.activeElement !== document.body) return;
   document.querySelector('main')?.focus({ preventScroll: true });
 }

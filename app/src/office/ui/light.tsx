@@ -11,7 +11,7 @@ import { Tag } from './tag.tsx';
 
 const SHAPES = { green: Check, yellow: Clock, red: TriangleAlert };
 
-/** A colour, a shape and the reason in words, so that it reads without any one of them. */
+/** Shows a colour, a shape and the reason in words, so it never relies on colour alone. */
 export function Light({ asset }: { asset: AssetWithStatus }): ReactNode {
   return (
     <Tag status={asset.status} wraps={asset.reason === 'seenElsewhere'}>

@@ -8,7 +8,7 @@ interface Tab {
   isCurrent: boolean;
 }
 
-/** Tabs that are links, so that each has an address. */
+/** Tabs that are links, so that each has a URL. */
 export function LinkTabs({ label, tabs }: { label: string; tabs: Tab[] }): ReactNode {
   return (
     <nav aria-label={label} className={classes.tabs}>

@@ -1,7 +1,7 @@
 import { Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 
-/** The lesser words of a line or cell. */
+/** Secondary text in a line or cell. */
 export function Muted({ children }: { children: ReactNode }): ReactNode {
   return (
     <Text span inherit c="dimmed">

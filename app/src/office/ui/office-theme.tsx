@@ -8,6 +8,7 @@ import {
   Drawer,
   InputWrapper,
   MantineProvider,
+  Menu,
   Modal,
   PasswordInput,
   rem,
@@ -52,6 +53,9 @@ const theme = createTheme({
     }),
     InputWrapper: InputWrapper.extend({
       defaultProps: { labelProps: { mb: 'xs' }, errorProps: { role: 'alert' } },
+    }),
+    Menu: Menu.extend({
+      defaultProps: { shadow: 'md', withinPortal: false, withInitialFocusPlaceholder: false },
     }),
     PasswordInput: PasswordInput.extend({ defaultProps: { visibilityToggleFocusable: true } }),
     Tooltip: Tooltip.extend({ defaultProps: { fz: 'xs', openDelay: 200 } }),

@@ -14,7 +14,7 @@ interface PagedTableProps<Row> extends TableLayout<Row> {
   list: PagedList<Row>;
   /** The number of rows on all pages, where it is known. */
   total?: number;
-  /** Stands in for a list with no rows: an `Empty` or a `NoMatch`. */
+  /** Shown in place of a list with no rows: an `Empty` or a `NoMatch`. */
   empty: ReactNode;
 }
 
@@ -28,7 +28,7 @@ export function PagedTable<Row extends { id: string }>({
   const { data, error, isPlaceholderData } = list.query;
   const hasNoRows = data?.items.length === 0;
 
-  // An empty list would claim that there is still nothing to show.
+  // After a failure, a cached empty list would wrongly say that there is nothing to show.
   if (error && (!data || hasNoRows)) {
     if (failureOf(error).fields?.cursor) return <NoSuchPage firstHref={list.firstHref} />;
     return <Failed title={`${layout.label} did not load`} error={error} />;

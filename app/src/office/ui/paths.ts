@@ -1,4 +1,4 @@
-// Not `/assets`: in development the bundler answers that address, and all below it, itself.
+// Not `/assets`: in development the bundler answers that URL, and all below it, itself.
 export const ASSET_LIST_PATH = '/equipment';
 
 export function assetPath(id: string): string {

@@ -8,7 +8,7 @@ interface ProblemProps {
   children?: ReactNode;
 }
 
-/** A failure beside what is still usable, such as a form's `root` error. Nothing without one. */
+/** An inline error, such as a form's `root` error. Renders nothing without a message. */
 export function Problem({ message, children }: ProblemProps): ReactNode {
   if (message === undefined) return null;
   return (

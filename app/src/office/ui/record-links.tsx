@@ -6,7 +6,10 @@ import { Link } from './link.tsx';
 import { Muted } from './muted.tsx';
 import { accountPath, locationPath } from './paths.ts';
 
-type Place = Pick<AssetWithStatus, 'accountId' | 'accountName' | 'locationId' | 'locationName'>;
+type LinkedPlace = Pick<
+  AssetWithStatus,
+  'accountId' | 'accountName' | 'locationId' | 'locationName'
+>;
 
 /** A link in a table or a list of facts, where a page of blue would be noise. */
 export function QuietLink({ href, children }: { href: string; children: ReactNode }): ReactNode {
@@ -17,9 +20,9 @@ export function QuietLink({ href, children }: { href: string; children: ReactNod
   );
 }
 
-export function PlaceLinks({ place }: { place: Place }): ReactNode {
+export function PlaceLinks({ place }: { place: LinkedPlace }): ReactNode {
   const { accountId, accountName, locationId, locationName } = place;
-  // All of it is the link: beside plain words, a quiet link could not be told from them.
+  // The whole name is the link: an uncoloured link beside plain text could not be told from it.
   if (accountId === null) {
     return (
       <QuietLink href={locationPath(locationId)}>

@@ -7,7 +7,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { failureOf } from '../../common/api-failure.ts';
 import { useApiQuery } from '../store/use-api-query.ts';
 import classes from './filters.module.css';
-import { LONGEST_SEARCH, TYPING_PAUSE_MS } from './search-field.tsx';
+import { MAX_SEARCH_LENGTH, SEARCH_DEBOUNCE_MS } from './search-field.tsx';
 
 const OPTIONS_SHOWN = 8;
 
@@ -36,7 +36,7 @@ export function RecordOptions<Route extends RecordRoute>({
   onListChange,
 }: RecordOptionsProps<Route>): ReactNode {
   const [text, setText] = useState('');
-  const [q] = useDebouncedValue(text, TYPING_PAUSE_MS);
+  const [q] = useDebouncedValue(text, SEARCH_DEBOUNCE_MS);
   const matches = useApiQuery(route, {
     params: { ...params, q, limit: OPTIONS_SHOWN },
     placeholderData: keepPreviousData,
@@ -50,7 +50,7 @@ export function RecordOptions<Route extends RecordRoute>({
       <Combobox.Search
         aria-label={prompt}
         placeholder={prompt}
-        maxLength={LONGEST_SEARCH}
+        maxLength={MAX_SEARCH_LENGTH}
         value={text}
         onChange={({ target }) => setText(target.value)}
       />

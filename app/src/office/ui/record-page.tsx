@@ -17,7 +17,7 @@ interface RecordPageProps<Route extends GetRoute> {
   children: (record: ReplyOf<Route>) => ReactNode;
 }
 
-/** Loads the record whose id is in the address, and stands in for its page until it is there. */
+/** Loads the record whose id is in the URL, and stands in for its page until it is there. */
 export function RecordPage<Route extends GetRoute>({
   route,
   noun,

@@ -3,7 +3,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import RefreshCw from 'lucide-react/icons/refresh-cw';
 import type { ReactNode } from 'react';
 
-/** Loads everything on the page again. It is never disabled, which would cost it the focus. */
+/** Refetches everything on the page. It is never disabled, since that would drop the focus. */
 export function RefreshButton({ label = 'Refresh' }: { label?: string }): ReactNode {
   const queryClient = useQueryClient();
   const refresh = useMutation({ mutationFn: () => queryClient.invalidateQueries() });

@@ -4,8 +4,8 @@ import Search from 'lucide-react/icons/search';
 import { useState, type ReactNode } from 'react';
 import classes from './filters.module.css';
 
-export const TYPING_PAUSE_MS = 150;
-export const LONGEST_SEARCH = 200;
+export const SEARCH_DEBOUNCE_MS = 150;
+export const MAX_SEARCH_LENGTH = 200;
 
 interface SearchFieldProps {
   label: string;
@@ -27,7 +27,7 @@ export function SearchField({
 
   const search = useDebouncedCallback(
     (text: string) => onSearch(text || undefined),
-    TYPING_PAUSE_MS,
+    SEARCH_DEBOUNCE_MS,
   );
 
   return (
@@ -35,7 +35,7 @@ export function SearchField({
       type="search"
       aria-label={label}
       placeholder={placeholder}
-      maxLength={LONGEST_SEARCH}
+      maxLength={MAX_SEARCH_LENGTH}
       size="xs"
       classNames={{ root: classes.search, input: classes.searchInput }}
       leftSection={<Search size={14} />}

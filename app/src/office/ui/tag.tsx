@@ -9,7 +9,7 @@ interface TagProps {
   children: ReactNode;
 }
 
-/** A few words on a tinted ground, which is grey unless they give a status. */
+/** A short label on a tinted background, which is grey unless `status` is given. */
 export function Tag({ status, wraps, children }: TagProps): ReactNode {
   return (
     <span className={classes.tag} data-status={status} data-wraps={wraps}>

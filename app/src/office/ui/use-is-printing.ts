@@ -2,7 +2,7 @@ import { useWindowEvent } from '@mantine/hooks';
 import { useState } from 'react';
 import { flushSync } from 'react-dom';
 
-/** The `print` media query tells of it too late: by then Chromium has counted the sheets. */
+/** The `print` media query changes too late: by then Chromium has counted the sheets. */
 export function useIsPrinting(): boolean {
   const [isPrinting, setIsPrinting] = useState(false);
   useWindowEvent('beforeprint', () => flushSync(() => setIsPrinting(true)));

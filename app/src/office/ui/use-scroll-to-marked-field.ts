@@ -1,6 +1,6 @@
 import { useEffect, useRef, type RefObject } from 'react';
 
-/** Brings the field that a form's problem is about into view. Gives the ref for the form. */
+/** Scrolls the field with an error into view. Returns the ref to put on the form. */
 export function useScrollToMarkedField(
   problem: string | undefined,
 ): RefObject<HTMLFormElement | null> {
@@ -11,7 +11,7 @@ export function useScrollToMarkedField(
     const field = form.current?.querySelector<HTMLElement>('[aria-invalid="true"]');
     if (!field) return;
     field.scrollIntoView({ block: 'center' });
-    // With the focus, a drop-down would open over its own message.
+    // Focusing a drop-down would open it over its own error message.
     if (!field.hasAttribute('aria-haspopup')) field.focus({ preventScroll: true });
   }, [problem]);
 

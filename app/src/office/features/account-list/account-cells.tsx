@@ -2,7 +2,7 @@ import { Group, Text } from '@mantine/core';
 import type { AccountKpis } from '@tracking/domain/schemas/kpis';
 import type { Status } from '@tracking/domain/schemas/tracking';
 import type { ReactNode } from 'react';
-import { hrefOf } from '../../store/use-address.ts';
+import { hrefOf } from '../../store/use-url-state.ts';
 import { LightCount } from '../../ui/light-count.tsx';
 import { Money } from '../../ui/money.tsx';
 import { accountPath, ASSET_LIST_PATH } from '../../ui/paths.ts';
@@ -37,7 +37,7 @@ export function assetCountOf(account: AccountKpis): ReactNode {
 }
 
 export function lightCountOf({ id, lights }: AccountKpis, status: Status): ReactNode {
-  return <LightCount holder={{ accountId: id }} counts={lights} status={status} />;
+  return <LightCount filter={{ accountId: id }} counts={lights} status={status} />;
 }
 
 export function valueOf(account: AccountKpis): ReactNode {

@@ -2,7 +2,7 @@ import { Group, NativeSelect } from '@mantine/core';
 import { canListAccountsBy } from '@tracking/domain/account-list';
 import { accountSortSchema, type AccountGroup } from '@tracking/domain/schemas/kpis';
 import type { ReactNode } from 'react';
-import type { Address } from '../../store/use-address.ts';
+import type { UrlState } from '../../store/use-url-state.ts';
 import { useIdentity } from '../../store/use-identity.ts';
 import { LinkTabs } from '../../ui/link-tabs.tsx';
 import { SearchField } from '../../ui/search-field.tsx';
@@ -16,9 +16,9 @@ const GROUPS: { label: string; only?: AccountGroup }[] = [
   { label: 'Deactivated', only: 'deactivated' },
 ];
 
-export function AccountFilters({ address }: { address: Address<AccountView> }): ReactNode {
+export function AccountFilters({ urlState }: { urlState: UrlState<AccountView> }): ReactNode {
   const { member } = useIdentity();
-  const { view, hrefWith, go, amend } = address;
+  const { view, hrefWith, push, replace } = urlState;
 
   const groups = GROUPS.filter(({ only }) => !only || canListAccountsBy(member, only));
   const sorts = accountColumnsFor(member).flatMap(({ header, sort, isFigure }) => [
@@ -41,7 +41,7 @@ export function AccountFilters({ address }: { address: Address<AccountView> }): 
           label="Search this list"
           placeholder="Name or customer number"
           value={view.q}
-          onSearch={(q) => amend({ q })}
+          onSearch={(q) => replace({ q })}
         />
         {/* A narrow table has too few headers to sort by. */}
         <NativeSelect
@@ -50,7 +50,7 @@ export function AccountFilters({ address }: { address: Address<AccountView> }): 
           size="xs"
           data={sorts}
           value={view.sort ?? 'name'}
-          onChange={({ target }) => go({ sort: accountSortSchema.parse(target.value) })}
+          onChange={({ target }) => push({ sort: accountSortSchema.parse(target.value) })}
         />
       </Group>
     </>

@@ -5,7 +5,7 @@ import { can } from '@tracking/domain/permissions';
 import Plus from 'lucide-react/icons/plus';
 import Store from 'lucide-react/icons/store';
 import type { ReactNode } from 'react';
-import { useAddress } from '../../store/use-address.ts';
+import { useUrlState } from '../../store/use-url-state.ts';
 import { useIdentity } from '../../store/use-identity.ts';
 import { usePagedList } from '../../store/use-paged-list.ts';
 import { PageHeader } from '../../ui/page-header.tsx';
@@ -20,12 +20,12 @@ import { accountViewSchemaFor } from './account-view.ts';
 
 export default function AccountListPage(): ReactNode {
   const { member, company } = useIdentity();
-  const address = useAddress(accountViewSchemaFor(member));
-  const list = usePagedList('/kpis/accounts', address.view);
+  const urlState = useUrlState(accountViewSchemaFor(member));
+  const list = usePagedList('/kpis/accounts', urlState.view);
   const [isAdding, form] = useDisclosure();
 
   const mayAdd = can(member, 'editAccounts');
-  const companyHasNoAccounts = list.isEmpty && !address.view.q && !address.view.only;
+  const companyHasNoAccounts = list.isEmpty && !urlState.view.q && !urlState.view.only;
   const target = formatPercent(company.targetReturnPercent);
 
   return (
@@ -61,7 +61,7 @@ export default function AccountListPage(): ReactNode {
         </Empty>
       ) : (
         <Stack gap="md">
-          <AccountFilters address={address} />
+          <AccountFilters urlState={urlState} />
           <PagedTable
             {...accountTableFor(member)}
             list={list}

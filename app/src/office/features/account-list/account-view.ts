@@ -6,14 +6,14 @@ import {
 } from '@tracking/domain/schemas/kpis';
 import type { Grants } from '@tracking/domain/schemas/member';
 import { z, type ZodType } from 'zod';
-import { LONGEST_SEARCH } from '../../ui/search-field.tsx';
+import { MAX_SEARCH_LENGTH } from '../../ui/search-field.tsx';
 
 export type AccountView = Partial<Pick<AccountKpisQuery, 'q' | 'only' | 'sort'>>;
 
-/** A link from a colleague who may see more still opens, without that sort or filter. */
+/** Drops any sort or filter that this member may not use, so an administrator's link still opens. */
 export function accountViewSchemaFor(member: Grants): ZodType<AccountView> {
   return z.object({
-    q: z.string().max(LONGEST_SEARCH).optional().catch(undefined),
+    q: z.string().max(MAX_SEARCH_LENGTH).optional().catch(undefined),
     only: accountGroupSchema
       .refine((group) => canListAccountsBy(member, group))
       .optional()

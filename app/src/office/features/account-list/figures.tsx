@@ -10,7 +10,7 @@ export interface Valuation {
   lackingCostCount: number;
 }
 
-/** The sum of some assets' costs. With none of them known it is unknown, and not 0. */
+/** The total cost of some assets. If none has a cost, it shows as unknown and not as 0. */
 export function Value({ valueCents, assetCount, lackingCostCount }: Valuation): ReactNode {
   const isUnknown = assetCount > 0 && lackingCostCount === assetCount;
   return <Money cents={isUnknown ? null : valueCents} />;

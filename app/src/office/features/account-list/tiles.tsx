@@ -5,7 +5,7 @@ import { statusSchema } from '@tracking/domain/schemas/tracking';
 import { countOf } from '@tracking/domain/text';
 import type { ReactNode } from 'react';
 import { palettes } from '../../../common/tokens.ts';
-import { hrefOf } from '../../store/use-address.ts';
+import { hrefOf } from '../../store/use-url-state.ts';
 import { StatusShape } from '../../ui/light.tsx';
 import { ASSET_LIST_PATH } from '../../ui/paths.ts';
 import { QuietLink } from '../../ui/record-links.tsx';
@@ -35,7 +35,7 @@ export function Tile({ label, note, children }: TileProps): ReactNode {
 
 interface ValueTileProps extends Valuation {
   label: string;
-  /** The list of the assets that are added up, and its filter. */
+  /** Where the tile links to: the list of the assets in its total. */
   path: string;
   filter?: Record<string, string>;
 }
@@ -65,7 +65,7 @@ export function ValueTile({ label, path, filter = {}, ...valuation }: ValueTileP
   );
 }
 
-// The light scheme's yellow is dark enough for text, which as a bar looks brown.
+// The light theme's yellow is darkened for text, and would look brown as a bar.
 const FILLS = {
   green: 'var(--green)',
   yellow: palettes.dark.status.yellow.strong,

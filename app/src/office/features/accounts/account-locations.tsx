@@ -1,7 +1,7 @@
 import type { Account } from '@tracking/domain/schemas/account';
 import MapPin from 'lucide-react/icons/map-pin';
 import type { ReactNode } from 'react';
-import { useAddress } from '../../store/use-address.ts';
+import { useUrlState } from '../../store/use-url-state.ts';
 import { usePagedList } from '../../store/use-paged-list.ts';
 import { PagedTable } from '../../ui/paged-table.tsx';
 import { Empty } from '../../ui/states.tsx';
@@ -10,7 +10,7 @@ import { locationViewSchema } from '../locations/location-view.ts';
 
 /** All of the account's locations, deactivated ones too. */
 export function AccountLocations({ account }: { account: Account }): ReactNode {
-  const { sort = 'name' } = useAddress(locationViewSchema).view;
+  const { sort = 'name' } = useUrlState(locationViewSchema).view;
   const list = usePagedList('/locations/counts', { accountId: account.id, sort });
 
   return (

@@ -7,7 +7,7 @@ import { useIdentity } from '../../store/use-identity.ts';
 import { PageHeader } from '../../ui/page-header.tsx';
 import { RecordPage } from '../../ui/record-page.tsx';
 import { AccountFigures } from '../account-list/account-figures.tsx';
-import { HolderTabs } from '../history/holder-tabs.tsx';
+import { AccountOrLocationTabs } from '../history/account-or-location-tabs.tsx';
 import { ActiveButton } from '../locations/active-button.tsx';
 import { AddLocationButton } from '../locations/add-location-button.tsx';
 import { AccountFormDialog } from './account-form-dialog.tsx';
@@ -42,8 +42,8 @@ function AccountDetails({ account }: { account: Account }): ReactNode {
         {account.active && <AddLocationButton accountId={account.id} />}
       </PageHeader>
       <AccountFigures accountId={account.id} />
-      <HolderTabs
-        holder={{ accountId: account.id }}
+      <AccountOrLocationTabs
+        filter={{ accountId: account.id }}
         ownTabs={[{ name: 'locations', label: 'Locations', content: locations }]}
       />
       {isEditing && <AccountFormDialog account={account} onClose={editing.close} />}

@@ -28,7 +28,7 @@ export function AssetActions({ asset }: { asset: AssetWithStatus }): ReactNode {
           Correct disposal
         </Button>
       )}
-      {/* One button for both, so that the focus has somewhere to return to. */}
+      {/* Delete and Restore share a button, so the focus can return to it afterwards. */}
       {mayEdit && (
         <Button
           variant={isLive ? 'default' : 'filled'}

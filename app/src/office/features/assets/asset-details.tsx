@@ -11,7 +11,7 @@ import { BookValue } from './book-value.tsx';
 const NONE = <Muted>None</Muted>;
 const UNKNOWN = <Muted>Unknown</Muted>;
 
-/** A figure that the member may not see is absent from the asset, and so from here. */
+/** The server omits the figures that the member may not see, so they are not shown. */
 export function AssetDetails({ asset }: { asset: AssetWithStatus }): ReactNode {
   const { purchaseDate, usefulLifeYears: life, costCents, salvageCents, useTaxPaid } = asset;
 

@@ -1,7 +1,7 @@
 import { Stack } from '@mantine/core';
 import { keepPreviousData } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { useAddress } from '../../store/use-address.ts';
+import { useUrlState } from '../../store/use-url-state.ts';
 import { useApiQuery } from '../../store/use-api-query.ts';
 import { usePagedList } from '../../store/use-paged-list.ts';
 import { PageHeader } from '../../ui/page-header.tsx';
@@ -16,10 +16,10 @@ import { NoAssetsYet } from './no-assets-yet.tsx';
 import { SelectableAssets } from './selectable-assets.tsx';
 
 export default function AssetListPage(): ReactNode {
-  const address = useAddress(assetViewSchema);
-  const { status, sort, ...filter } = address.view;
+  const urlState = useUrlState(assetViewSchema);
+  const { status, sort, ...filter } = urlState.view;
 
-  const list = usePagedList('/assets', address.view);
+  const list = usePagedList('/assets', urlState.view);
   const counts = useApiQuery('/assets/counts', {
     params: filter,
     placeholderData: keepPreviousData,
@@ -27,7 +27,7 @@ export default function AssetListPage(): ReactNode {
 
   const isFiltered = status !== undefined || Object.values(filter).some(Boolean);
   const companyHasNoAssets = list.isEmpty && !isFiltered;
-  // Deleted assets show no light, but a filter that is on must stay in view.
+  // Deleted assets have no light, but an active filter must stay visible.
   const showsLights = !filter.deleted || status !== undefined;
 
   return (
@@ -40,8 +40,8 @@ export default function AssetListPage(): ReactNode {
         <NoAssetsYet />
       ) : (
         <Stack gap="md">
-          {showsLights && <LightFilter address={address} counts={counts.data} />}
-          <AssetFilters address={address} />
+          {showsLights && <LightFilter urlState={urlState} counts={counts.data} />}
+          <AssetFilters urlState={urlState} />
           <SelectableAssets
             list={list}
             total={counts.isPlaceholderData ? undefined : countFor(status, counts.data)}

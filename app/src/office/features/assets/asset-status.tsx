@@ -6,21 +6,20 @@ import type { Instant } from '@tracking/domain/time';
 import { lastScanOf, offSiteSpotOf } from '@tracking/domain/whereabouts';
 import type { ReactNode } from 'react';
 import { formatCalendarDate } from '../../../common/calendar-date.ts';
-import { hrefOf } from '../../store/use-address.ts';
+import { hrefOf } from '../../store/use-url-state.ts';
 import { useApiQuery } from '../../store/use-api-query.ts';
 import { useIdentity } from '../../store/use-identity.ts';
-import { Fact, Facts } from '../../ui/facts.tsx';
+import { FactNote, Fact, Facts } from '../../ui/facts.tsx';
 import { Light } from '../../ui/light.tsx';
 import { Link } from '../../ui/link.tsx';
 import { Panel } from '../../ui/panel.tsx';
 import { PlaceLinks } from '../../ui/record-links.tsx';
 import { TimeAgo } from '../../ui/time-ago.tsx';
 import { SeenElsewhere } from '../history/seen-elsewhere.tsx';
-import { Detail } from './detail.tsx';
 import { DisposalFacts } from './disposal-facts.tsx';
 import { explainLight } from './explain-light.ts';
 
-/** Where the records put an asset, beside what the scans say of it. */
+/** The asset's assigned location, and what its latest scans reported. */
 export function AssetStatus({ asset }: { asset: AssetWithStatus }): ReactNode {
   const { company } = useIdentity();
   const { data: evidence } = useApiQuery('/assets/:id/evidence', { id: asset.id });
@@ -38,7 +37,7 @@ export function AssetStatus({ asset }: { asset: AssetWithStatus }): ReactNode {
         {deleteReason === null ? (
           <Fact label="Light">
             <Light asset={asset} />
-            <Detail>{explainLight(asset.reason, company)}</Detail>
+            <FactNote>{explainLight(asset.reason, company)}</FactNote>
           </Fact>
         ) : (
           <Fact label="Deleted">
@@ -51,20 +50,20 @@ export function AssetStatus({ asset }: { asset: AssetWithStatus }): ReactNode {
           <PlaceLinks place={asset} />
         </Fact>
         <Fact label="Last seen">
-          {lastScannedAt ? <Report at={lastScannedAt} witness={evidence?.lastSeen} /> : 'Never'}
+          {lastScannedAt ? <Report at={lastScannedAt} reporter={evidence?.lastSeen} /> : 'Never'}
           {lastScannedAt && <LastSeenPlace asset={asset} />}
         </Fact>
         {notFoundAt && (
           <Fact label="Not found">
-            <Report at={notFoundAt} witness={evidence?.notFound} />
+            <Report at={notFoundAt} reporter={evidence?.notFound} />
           </Fact>
         )}
         <Fact label="Condition">
           {working ? 'Working' : 'Non-working'}
           {!working && workingSetAt && (
-            <Detail>
-              Marked <Report at={workingSetAt} witness={evidence?.working} />
-            </Detail>
+            <FactNote>
+              Marked <Report at={workingSetAt} reporter={evidence?.working} />
+            </FactNote>
           )}
         </Fact>
       </Facts>
@@ -74,22 +73,22 @@ export function AssetStatus({ asset }: { asset: AssetWithStatus }): ReactNode {
 
 interface ReportProps {
   at: Instant;
-  witness: AssetEvidence['lastSeen'] | undefined;
+  reporter: AssetEvidence['lastSeen'] | undefined;
 }
 
-function Report({ at, witness }: ReportProps): ReactNode {
+function Report({ at, reporter }: ReportProps): ReactNode {
   return (
     <>
       <TimeAgo instant={at} />
-      {witness?.memberName && ` by ${witness.memberName}`}
-      {witness?.note && `: “${witness.note}”`}
+      {reporter?.memberName && ` by ${reporter.memberName}`}
+      {reporter?.note && `: “${reporter.note}”`}
     </>
   );
 }
 
 function LastSeenPlace({ asset }: { asset: AssetWithStatus }): ReactNode {
   const { data: whereabouts } = useApiQuery('/assets/:id/last-seen', { id: asset.id });
-  // A move or a new tag counts as 0 m, however far off it was recorded.
+  // The light treats a move or a new tag as 0 m away, so show the measured distance.
   const distanceM = whereabouts?.offSiteM ?? asset.distanceM;
 
   return (
@@ -101,7 +100,7 @@ function LastSeenPlace({ asset }: { asset: AssetWithStatus }): ReactNode {
           spot={offSiteSpotOf({ ...lastScanOf(asset), ...whereabouts })}
         />
       )}
-      <Detail>{describeDistance({ ...asset, distanceM })}</Detail>
+      <FactNote>{describeDistance({ ...asset, distanceM })}</FactNote>
     </>
   );
 }

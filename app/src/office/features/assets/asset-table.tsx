@@ -1,7 +1,7 @@
 import { Button } from '@mantine/core';
 import Package from 'lucide-react/icons/package';
 import type { ReactNode } from 'react';
-import { hrefOf, useAddress } from '../../store/use-address.ts';
+import { hrefOf, useUrlState } from '../../store/use-url-state.ts';
 import { useApiQuery } from '../../store/use-api-query.ts';
 import { usePagedList } from '../../store/use-paged-list.ts';
 import { Link } from '../../ui/link.tsx';
@@ -17,7 +17,7 @@ interface AssetTableProps {
 
 /** The assets that one account or location holds. */
 export function AssetTable({ filter }: AssetTableProps): ReactNode {
-  const { sort } = useAddress(assetViewSchema).view;
+  const { sort } = useUrlState(assetViewSchema).view;
   const list = usePagedList('/assets', { ...filter, sort });
   const counts = useApiQuery('/assets/counts', { params: filter });
 

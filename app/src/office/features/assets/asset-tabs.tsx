@@ -12,7 +12,7 @@ export function AssetTabs({ asset }: { asset: Asset }): ReactNode {
     { name: 'scans', label: 'Scans', content: <ScanHistory of={{ assetId }} /> },
     { name: 'history', label: 'History', content: <PlacementHistory of={{ assetId }} /> },
   ];
-  // For a member who may not see cost, the asset has none, and so no schedule.
+  // The server omits the cost for some members, so they get no depreciation schedule.
   if (isDepreciable(asset) && asset.deleteReason !== 'mistake') {
     const content = <DepreciationSchedule asset={asset} />;
     tabs.push({ name: 'depreciation', label: 'Depreciation', content });

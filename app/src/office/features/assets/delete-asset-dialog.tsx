@@ -66,7 +66,7 @@ export function DeleteAssetDialog({
     form.setError('root', { message: `Not saved. ${describeConflict(recorded, currency)}` });
   }
 
-  /** The page is read again only now, since a row that leaves it would take this dialog along. */
+  /** Refetch only on close: a deleted row leaves the list, which would unmount this dialog. */
   function cancel(): void {
     if (conflict) void cache.invalidateQueries();
     onClose();

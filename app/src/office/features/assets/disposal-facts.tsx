@@ -1,10 +1,9 @@
 import { resultOfDisposal } from '@tracking/domain/disposal';
 import type { Asset } from '@tracking/domain/schemas/asset';
 import type { ReactNode } from 'react';
-import { Fact } from '../../ui/facts.tsx';
+import { FactNote, Fact } from '../../ui/facts.tsx';
 import { Money } from '../../ui/money.tsx';
-import { Detail } from './detail.tsx';
-import { describeLackingFigures } from './lacking-figures.ts';
+import { describeMissingFigures } from './book-value.tsx';
 
 export function DisposalFacts({ asset }: { asset: Asset }): ReactNode {
   return (
@@ -15,7 +14,7 @@ export function DisposalFacts({ asset }: { asset: Asset }): ReactNode {
   );
 }
 
-/** Nothing unless the asset was disposed of, and the member may see cost. */
+/** Renders nothing unless the asset was disposed of, and the member may see cost. */
 function DisposalFigures({ asset }: { asset: Asset }): ReactNode {
   const { disposedOn, proceedsCents } = asset;
   if (disposedOn === null || proceedsCents === undefined) return null;
@@ -29,9 +28,9 @@ function DisposalFigures({ asset }: { asset: Asset }): ReactNode {
       <Fact label="Value at disposal">
         <Money cents={result.valueCents} />
         {result.valueCents === null && (
-          <Detail>
-            {describeLackingFigures(asset)} An administrator can fill that in from the tax report.
-          </Detail>
+          <FactNote>
+            {describeMissingFigures(asset)} An administrator can fill that in from the tax report.
+          </FactNote>
         )}
       </Fact>
       <Fact label={nameOfResult(result.gainCents)}>

@@ -10,16 +10,16 @@ import { Link } from '../../ui/link.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { assetPath } from '../../ui/paths.ts';
 
-const TYPING_PAUSE_MS = 250;
+const SEARCH_DEBOUNCE_MS = 250;
 
 interface FormerOwnerNoticeProps {
   control: AssetControl;
   onRestore: (asset: AssetWithStatus) => void;
 }
 
-/** Says which asset a new asset's code was on, so that one machine is not entered twice. */
+/** Warns that the code once belonged to another asset, so one machine is not entered twice. */
 export function FormerOwnerNotice({ control, onRestore }: FormerOwnerNoticeProps): ReactNode {
-  const [code] = useDebouncedValue(useWatch({ control, name: 'code' }), TYPING_PAUSE_MS);
+  const [code] = useDebouncedValue(useWatch({ control, name: 'code' }), SEARCH_DEBOUNCE_MS);
   const { data } = useApiQuery('/assets/former-owner', {
     params: { code },
     enabled: code !== '',

@@ -3,7 +3,7 @@ import { STATUS_NAMES } from '@tracking/domain/status-names';
 import type { StatusCounts } from '@tracking/domain/schemas/asset';
 import type { Status } from '@tracking/domain/schemas/tracking';
 import type { ReactNode } from 'react';
-import type { Address } from '../../store/use-address.ts';
+import type { UrlState } from '../../store/use-url-state.ts';
 import { StatusShape } from '../../ui/light.tsx';
 import { Link } from '../../ui/link.tsx';
 import type { AssetView } from './asset-view.ts';
@@ -12,20 +12,20 @@ import classes from './light-filter.module.css';
 const CHOICES = [undefined, 'green', 'yellow', 'red'] as const;
 
 interface LightFilterProps {
-  address: Address<AssetView>;
+  urlState: UrlState<AssetView>;
   counts: StatusCounts | undefined;
 }
 
 /** How many assets show each light under the other filters. Each count links to its rows. */
-export function LightFilter({ address, counts }: LightFilterProps): ReactNode {
+export function LightFilter({ urlState, counts }: LightFilterProps): ReactNode {
   return (
     <nav aria-label="Filter by light" className={classes.choices}>
       {CHOICES.map((status) => (
         <Link
           key={status ?? 'all'}
-          href={address.hrefWith({ status })}
+          href={urlState.hrefWith({ status })}
           className={classes.choice}
-          aria-current={status === address.view.status}
+          aria-current={status === urlState.view.status}
         >
           <span className={classes.name}>
             {status && <StatusShape status={status} />}

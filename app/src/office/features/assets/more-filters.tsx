@@ -2,7 +2,7 @@ import { Button, Menu, Text } from '@mantine/core';
 import { can, type Action } from '@tracking/domain/permissions';
 import ListFilter from 'lucide-react/icons/list-filter';
 import { useRef, type ReactNode } from 'react';
-import type { Address } from '../../store/use-address.ts';
+import type { UrlState } from '../../store/use-url-state.ts';
 import { useIdentity } from '../../store/use-identity.ts';
 import { FilterChip } from '../../ui/filter-chip.tsx';
 import type { AssetView } from './asset-view.ts';
@@ -25,15 +25,15 @@ const CHOICES: Choice[] = [
 ];
 
 /** The filters that are simply on or off: a chip for each that is on, and a menu of the rest. */
-export function MoreFilters({ address }: { address: Address<AssetView> }): ReactNode {
+export function MoreFilters({ urlState }: { urlState: UrlState<AssetView> }): ReactNode {
   const { member } = useIdentity();
   const menuButton = useRef<HTMLButtonElement>(null);
-  const chosen = CHOICES.filter(({ field, value }) => address.view[field] === value);
+  const chosen = CHOICES.filter(({ field, value }) => urlState.view[field] === value);
   const allowed = CHOICES.filter(({ needs }) => needs === undefined || can(member, needs));
   const offered = allowed.filter((choice) => !chosen.includes(choice));
 
   function clear(field: keyof AssetView): void {
-    address.go({ [field]: undefined });
+    urlState.push({ [field]: undefined });
     menuButton.current?.focus();
   }
 
@@ -44,14 +44,7 @@ export function MoreFilters({ address }: { address: Address<AssetView> }): React
           <Text>{label}</Text>
         </FilterChip>
       ))}
-      <Menu
-        position="bottom-start"
-        offset={4}
-        width={180}
-        shadow="md"
-        withinPortal={false}
-        withInitialFocusPlaceholder={false}
-      >
+      <Menu position="bottom-start" offset={4} width={180}>
         <Menu.Target>
           <Button
             ref={menuButton}
@@ -66,7 +59,7 @@ export function MoreFilters({ address }: { address: Address<AssetView> }): React
         </Menu.Target>
         <Menu.Dropdown>
           {offered.map(({ label, field, value }) => (
-            <Menu.Item key={label} onClick={() => address.go({ [field]: value })}>
+            <Menu.Item key={label} onClick={() => urlState.push({ [field]: value })}>
               {label}
             </Menu.Item>
           ))}

@@ -42,7 +42,7 @@ export function MoveAssetsDialog({ assets, onClose, onMoved }: MoveAssetsDialogP
         data: {
           assetIds: assets.map(({ id }) => id),
           locationId,
-          // Left as it was, it means now, whatever this computer's clock says.
+          // With no date the server uses its own time, so this computer's clock does not matter.
           movedOn: movedOn === today ? undefined : movedOn,
         },
       });

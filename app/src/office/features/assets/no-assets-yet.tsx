@@ -2,7 +2,7 @@ import { Anchor, Button, Group, Paper } from '@mantine/core';
 import { can } from '@tracking/domain/permissions';
 import ScanBarcode from 'lucide-react/icons/scan-barcode';
 import type { ReactNode } from 'react';
-import { hrefOf } from '../../store/use-address.ts';
+import { hrefOf } from '../../store/use-url-state.ts';
 import { useApiQuery } from '../../store/use-api-query.ts';
 import { useIdentity } from '../../store/use-identity.ts';
 import { Link } from '../../ui/link.tsx';

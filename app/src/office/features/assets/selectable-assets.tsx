@@ -15,7 +15,7 @@ interface SelectableAssetsProps {
   empty: ReactNode;
 }
 
-/** A table of assets, in which whoever may move assets can select some and do so. */
+/** A table of assets. Members who may move assets can select rows and move them together. */
 export function SelectableAssets(table: SelectableAssetsProps): ReactNode {
   const { member } = useIdentity();
   const selection = useSelection<AssetWithStatus>();

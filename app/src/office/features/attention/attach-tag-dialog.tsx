@@ -20,7 +20,7 @@ interface AttachTagDialogProps {
   onClose: () => void;
 }
 
-/** Makes the code the new sticker of an asset that exists, which then takes its scans. */
+/** Gives an unknown tag's code, and its scans, to an existing asset. */
 export function AttachTagDialog({ code, place, onClose }: AttachTagDialogProps): ReactNode {
   const { api } = useSignedIn();
   const announceSaved = useAnnounceSaved();
@@ -31,7 +31,7 @@ export function AttachTagDialog({ code, place, onClose }: AttachTagDialogProps):
   const { mutate, isPending, error, data: clash } = useMutation({ mutationFn: attach });
   const failure = error ?? chosen.error;
 
-  /** Gives what to say if someone else has changed the code first. */
+  /** Returns an error message if someone else changed the code first. */
   async function attach(seen: AssetWithStatus): Promise<string | undefined> {
     const result = await attachTag(api.http, { seen, changes: { code } });
     if (result.outcome === 'clash') {

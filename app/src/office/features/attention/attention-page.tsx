@@ -3,7 +3,7 @@ import type { AttentionSummary } from '@tracking/domain/schemas/attention';
 import { Redirect } from 'expo-router';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
-import { useAddress } from '../../store/use-address.ts';
+import { useUrlState } from '../../store/use-url-state.ts';
 import { useApiQuery } from '../../store/use-api-query.ts';
 import { PageHeader } from '../../ui/page-header.tsx';
 import { RefreshButton } from '../../ui/refresh-button.tsx';
@@ -30,11 +30,11 @@ export default function AttentionPage(): ReactNode {
 }
 
 function Inbox({ summary, error }: { summary: AttentionSummary; error: Error | null }): ReactNode {
-  const { view } = useAddress(viewSchema);
+  const { view } = useUrlState(viewSchema);
   const group = GROUPS.find(({ slug }) => slug === view.group);
 
   if (group === undefined) {
-    // With the group in the address, curing its last row does not bring up another group's buttons.
+    // Put the group in the URL, so that fixing its last row does not switch to another group.
     const mostUrgent = GROUPS.find(({ key }) => summary[key].count > 0);
     if (mostUrgent) return <Redirect href={hrefOfGroup(mostUrgent)} />;
     if (error) return <Failed title="Attention did not load" error={error} />;

@@ -42,18 +42,18 @@
   color: var(--accent);
 }
 
-/* Sets the cures apart from the figures before them. */
+/* Sets the fixes apart from the figures before them. */
 .rows tr > :is(th, td):last-child:not(:only-child) {
   padding-inline-start: var(--mantine-spacing-xl);
 }
 
-.cures {
+.fixes {
   display: flex;
   flex-wrap: wrap;
   gap: 6px;
 }
 
-/* A cure that names a place takes a line of its own, and wraps as a long name needs. */
+/* A fix that names a place takes a line of its own, and wraps as a long name needs. */
 .suggestion {
   width: 100%;
   height: auto;

@@ -77,7 +77,7 @@ function whereOf({ place, spot, offSiteM }: Sighting): ReactNode {
   );
 }
 
-/** A total, and how many assets it lacks a cost for. */
+/** A total value, and how many of its assets have no cost. */
 export function TallyValue({ tally }: { tally: Tally }): ReactNode {
   const { count, valueCents, unknownCostCount } = tally;
   if (unknownCostCount === count) return <Muted>Value unknown</Muted>;

@@ -8,7 +8,7 @@ import { useSave } from '../../store/use-save.ts';
 import { placeName } from '../../ui/place-name.ts';
 import { CAN_BE_UNDONE, PinQuestion } from '../locations/pin-question.tsx';
 import { UndoPinButton } from '../locations/undo-pin-button.tsx';
-import { DialogCure, explainFailure } from './cure-buttons.tsx';
+import { DialogFix, explainFailure } from './fix-buttons.tsx';
 
 interface CorrectPinProps {
   asset: MisplacedAsset;
@@ -27,7 +27,7 @@ export function CorrectPin(props: CorrectPinProps): ReactNode {
         {scan &&
           `The pin came from one scan of ${scan.assetName} ${scan.assetCode}, and may be wrong.`}
       </Text>
-      <DialogCure
+      <DialogFix
         label="Correct the pin"
         dialog={(close) => <CorrectPinQuestion {...props} onClose={close} />}
       />
@@ -67,7 +67,7 @@ function CorrectPinQuestion({
   );
 }
 
-/** The rows of a corrected location leave the list, so this keeps its undo at hand. */
+/** Correcting a pin removes its rows from the list, so the undo button is shown here. */
 export function CorrectedPinNotice({ corrected }: { corrected: NamedLocation }): ReactNode {
   const { data: location } = useApiQuery('/locations/:id', { id: corrected.id });
   if (location?.version !== corrected.version) return null;

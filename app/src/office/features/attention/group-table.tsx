@@ -14,27 +14,27 @@ interface GroupTableProps<Route extends GroupRoute> {
   label: string;
   route: Route;
   total?: number;
-  /** The first says what the row is. */
+  /** The first column names the row. */
   columns: Column<RowOf<Route>>[];
-  cures: (row: RowOf<Route>) => ReactNode;
-  curesWidth: number | string;
+  fixes: (row: RowOf<Route>) => ReactNode;
+  fixesWidth: number | string;
   whenEmpty: string;
 }
 
-/** A group's rows, each with its cures beside it or, in a small window, under it. */
+/** A group's rows, each with its fixes beside it or, in a small window, under it. */
 export function GroupTable<Route extends GroupRoute>({
   label,
   route,
   total,
   columns,
-  cures,
-  curesWidth,
+  fixes,
+  fixesWidth,
   whenEmpty,
 }: GroupTableProps<Route>): ReactNode {
   const list = usePagedList(route, {});
 
-  function curesCell(row: RowOf<Route>): ReactNode {
-    return <div className={classes.cures}>{cures(row)}</div>;
+  function fixesCell(row: RowOf<Route>): ReactNode {
+    return <div className={classes.fixes}>{fixes(row)}</div>;
   }
 
   function stackedCell(row: RowOf<Route>): ReactNode {
@@ -49,7 +49,7 @@ export function GroupTable<Route extends GroupRoute>({
             </Fact>
           ))}
         </Facts>
-        {curesCell(row)}
+        {fixesCell(row)}
       </Stack>
     );
   }
@@ -58,7 +58,7 @@ export function GroupTable<Route extends GroupRoute>({
     <div className={classes.rows}>
       <PagedTable
         label={label}
-        columns={[...columns, { header: 'What to do', width: curesWidth, cell: curesCell }]}
+        columns={[...columns, { header: 'What to do', width: fixesWidth, cell: fixesCell }]}
         narrowColumns={[{ header: label, cell: stackedCell }]}
         list={list}
         total={total}

@@ -1,6 +1,6 @@
 import type { AttentionSummary, Tally } from '@tracking/domain/schemas/attention';
 import type { ReactNode } from 'react';
-import { hrefOf } from '../../store/use-address.ts';
+import { hrefOf } from '../../store/use-url-state.ts';
 import { Link } from '../../ui/link.tsx';
 import classes from './attention.module.css';
 import { TallyValue } from './cells.tsx';

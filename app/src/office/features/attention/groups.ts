@@ -9,10 +9,10 @@ import { WrongPlaceTable } from './wrong-place-table.tsx';
 
 export interface InboxGroup {
   key: AttentionGroup;
-  /** Its name in the address. */
+  /** Its name in the URL. */
   slug: string;
   title: string;
-  /** What puts a row here, and what its cures do. */
+  /** What puts a row here, and what its fixes do. */
   explanation: string;
   Table: ComponentType<{ total: number }>;
 }

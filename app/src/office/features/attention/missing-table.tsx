@@ -4,9 +4,9 @@ import type { ReactNode } from 'react';
 import { TimeAgo } from '../../ui/time-ago.tsx';
 import { DeleteAssetDialog } from '../assets/delete-asset-dialog.tsx';
 import { ASSET_COLUMNS, SightingCell, VALUE_COLUMN } from './cells.tsx';
-import { DialogCure } from './cure-buttons.tsx';
+import { DialogFix } from './fix-buttons.tsx';
 import { GroupTable } from './group-table.tsx';
-import { candidatesIfSeenElsewhere, ReassignCures } from './reassign-cures.tsx';
+import { candidatesIfSeenElsewhere, ReassignFixes } from './reassign-fixes.tsx';
 
 export function MissingTable({ total }: { total: number }): ReactNode {
   return (
@@ -19,8 +19,8 @@ export function MissingTable({ total }: { total: number }): ReactNode {
         { header: 'Last seen', width: '27%', cell: lastSeenOf },
         VALUE_COLUMN,
       ]}
-      cures={curesOf}
-      curesWidth="21%"
+      fixes={fixesOf}
+      fixesWidth="21%"
       whenEmpty="No asset is reported not found, or long overdue."
     />
   );
@@ -41,18 +41,18 @@ function lastSeenOf({ sighting, notFoundAt, notFoundReport }: MissingAsset): Rea
   );
 }
 
-function curesOf(asset: MissingAsset): ReactNode {
-  const lastWordAt = asset.notFoundAt ?? asset.lastScannedAt ?? '';
+function fixesOf(asset: MissingAsset): ReactNode {
+  const lastReportedAt = asset.notFoundAt ?? asset.lastScannedAt ?? '';
 
   return (
     <>
-      {asset.assignedAt !== null && asset.assignedAt > lastWordAt && (
+      {asset.assignedAt !== null && asset.assignedAt > lastReportedAt && (
         <Text inherit c="dimmed" w="100%">
           Reassigned <TimeAgo instant={asset.assignedAt} />. Stays red until it is scanned.
         </Text>
       )}
-      <ReassignCures asset={asset} places={candidatesIfSeenElsewhere(asset)} />
-      <DialogCure
+      <ReassignFixes asset={asset} places={candidatesIfSeenElsewhere(asset)} />
+      <DialogFix
         label="Write off"
         dialog={(close) => <DeleteAssetDialog asset={asset} purpose="writeOff" onClose={close} />}
       />

@@ -1,7 +1,7 @@
 import { Button, Text } from '@mantine/core';
 import type { UnscannedLocation } from '@tracking/domain/schemas/attention';
 import type { ReactNode } from 'react';
-import { hrefOf } from '../../store/use-address.ts';
+import { hrefOf } from '../../store/use-url-state.ts';
 import type { Column } from '../../ui/data-table.tsx';
 import { Link } from '../../ui/link.tsx';
 import { Muted } from '../../ui/muted.tsx';
@@ -38,7 +38,7 @@ export function NeverScannedTable(): ReactNode {
       label="Locations to visit"
       route="/attention/never-scanned"
       columns={COLUMNS}
-      cures={({ locationId }) => (
+      fixes={({ locationId }) => (
         <Button
           component={Link}
           href={hrefOf(ASSET_LIST_PATH, { locationId, scanned: 'false' })}
@@ -48,7 +48,7 @@ export function NeverScannedTable(): ReactNode {
           Show assets to scan
         </Button>
       )}
-      curesWidth={184}
+      fixesWidth={184}
       whenEmpty="No location is waiting for a first scan."
     />
   );

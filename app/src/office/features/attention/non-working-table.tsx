@@ -4,7 +4,7 @@ import type { Api } from '../../store/api.ts';
 import { Muted } from '../../ui/muted.tsx';
 import { TimeAgo } from '../../ui/time-ago.tsx';
 import { ASSET_COLUMNS, VALUE_COLUMN } from './cells.tsx';
-import { OneClickCure } from './cure-buttons.tsx';
+import { OneClickFix } from './fix-buttons.tsx';
 import { GroupTable } from './group-table.tsx';
 
 export function NonWorkingTable({ total }: { total: number }): ReactNode {
@@ -19,10 +19,10 @@ export function NonWorkingTable({ total }: { total: number }): ReactNode {
         { header: 'Note', cell: (asset) => asset.note ?? <Muted>None</Muted> },
         VALUE_COLUMN,
       ]}
-      cures={(asset) => (
-        <OneClickCure cure={(api) => markRepaired(api, asset)}>Mark repaired</OneClickCure>
+      fixes={(asset) => (
+        <OneClickFix fix={(api) => markRepaired(api, asset)}>Mark repaired</OneClickFix>
       )}
-      curesWidth={152}
+      fixesWidth={152}
       whenEmpty="No asset is marked as non-working."
     />
   );

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { TimeAgo } from '../../ui/time-ago.tsx';
 import { ASSET_COLUMNS, SightingCell, VALUE_COLUMN } from './cells.tsx';
 import { GroupTable } from './group-table.tsx';
-import { candidatesIfSeenElsewhere, ReassignCures } from './reassign-cures.tsx';
+import { candidatesIfSeenElsewhere, ReassignFixes } from './reassign-fixes.tsx';
 
 export function UnconfirmedTable({ total }: { total: number }): ReactNode {
   return (
@@ -24,8 +24,8 @@ export function UnconfirmedTable({ total }: { total: number }): ReactNode {
         },
         VALUE_COLUMN,
       ]}
-      cures={(asset) => <ReassignCures asset={asset} places={candidatesIfSeenElsewhere(asset)} />}
-      curesWidth="17%"
+      fixes={(asset) => <ReassignFixes asset={asset} places={candidatesIfSeenElsewhere(asset)} />}
+      fixesWidth="17%"
       whenEmpty="No asset is waiting for a scan that confirms its place."
     />
   );

@@ -9,7 +9,7 @@ import { assetPath } from '../../ui/paths.ts';
 import { Tag } from '../../ui/tag.tsx';
 import { SightingCell } from './cells.tsx';
 import { GroupTable } from './group-table.tsx';
-import { TagCures } from './tag-cures.tsx';
+import { TagFixes } from './tag-fixes.tsx';
 
 export function UnknownTagsTable({ total }: { total: number }): ReactNode {
   return (
@@ -27,8 +27,8 @@ export function UnknownTagsTable({ total }: { total: number }): ReactNode {
           cell: (tag) => tag.scanCount.toLocaleString(),
         },
       ]}
-      cures={(tag) => <TagCures tag={tag} />}
-      curesWidth={440}
+      fixes={(tag) => <TagFixes tag={tag} />}
+      fixesWidth={440}
       whenEmpty="Every code that was scanned belongs to an asset, or was dismissed."
     />
   );

@@ -4,9 +4,9 @@ import { useState, type ReactNode } from 'react';
 import type { Api } from '../../store/api.ts';
 import { ASSET_COLUMNS, SightingCell, VALUE_COLUMN } from './cells.tsx';
 import { CorrectedPinNotice, CorrectPin } from './correct-pin.tsx';
-import { OneClickCure } from './cure-buttons.tsx';
+import { OneClickFix } from './fix-buttons.tsx';
 import { GroupTable } from './group-table.tsx';
-import { otherCandidates, ReassignCures } from './reassign-cures.tsx';
+import { otherCandidates, ReassignFixes } from './reassign-fixes.tsx';
 
 export function WrongPlaceTable({ total }: { total: number }): ReactNode {
   const [corrected, setCorrected] = useState<NamedLocation | null>(null);
@@ -27,8 +27,8 @@ export function WrongPlaceTable({ total }: { total: number }): ReactNode {
           },
           VALUE_COLUMN,
         ]}
-        cures={(asset) => <Fixes asset={asset} onPinCorrected={setCorrected} />}
-        curesWidth="32%"
+        fixes={(asset) => <Fixes asset={asset} onPinCorrected={setCorrected} />}
+        fixesWidth="32%"
         whenEmpty="No asset was last seen in the wrong place."
       />
     </>
@@ -52,12 +52,12 @@ function Fixes({ asset, onPinCorrected }: FixesProps): ReactNode {
   return (
     <>
       {!reassignComesFirst && correctPin}
-      <ReassignCures asset={asset} places={places} />
+      <ReassignFixes asset={asset} places={places} />
       {reassignComesFirst && correctPin}
       {isListedOnlyForVisit && (
-        <OneClickCure variant="default" cure={(api) => dismissVisit(api, asset)}>
+        <OneClickFix variant="default" fix={(api) => dismissVisit(api, asset)}>
           The record is right
-        </OneClickCure>
+        </OneClickFix>
       )}
     </>
   );

@@ -5,7 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { failureOf } from '../../../common/api-failure.ts';
 import { QueryCache } from '../../store/query-cache.tsx';
 import { usePublicApi } from '../../store/server.ts';
-import { keepSession } from '../../store/session.ts';
+import { storeSession } from '../../store/session.ts';
 import { CardPage } from '../../ui/card-page.tsx';
 import { Link } from '../../ui/link.tsx';
 import { PageHeader } from '../../ui/page-header.tsx';
@@ -35,7 +35,7 @@ function Invite({ token }: { token: string }): ReactNode {
   });
 
   function join(session: Session): void {
-    keepSession(session);
+    storeSession(session);
     setJoined(session);
   }
 
@@ -48,15 +48,15 @@ function Invite({ token }: { token: string }): ReactNode {
 
 function NotOpened({ error, onRetry }: { error: Error; onRetry: () => void }): ReactNode {
   const { code, message, fields } = failureOf(error);
-  const isMangled = fields?.token !== undefined;
-  const isFinal = isMangled || code === 'invite_not_valid';
+  const isIncomplete = fields?.token !== undefined;
+  const isFinal = isIncomplete || code === 'invite_not_valid';
 
   return (
     <>
       <PageHeader
         title="Can't open this invite"
         description={
-          isMangled ? 'The link is incomplete. Copy all of it from your invite.' : message
+          isIncomplete ? 'The link is incomplete. Copy all of it from your invite.' : message
         }
       />
       {isFinal ? (

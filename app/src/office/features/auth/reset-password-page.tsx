@@ -60,15 +60,17 @@ function Done(): ReactNode {
 
 function NotOpened({ error, onRetry }: { error: Error; onRetry: () => void }): ReactNode {
   const { code, message } = failureOf(error);
-  const isMangled = code === 'invalid';
+  const isIncomplete = code === 'invalid';
 
   return (
     <>
       <PageHeader
         title="Can't open this link"
-        description={isMangled ? 'The link is incomplete. Copy all of it from the mail.' : message}
+        description={
+          isIncomplete ? 'The link is incomplete. Copy all of it from the mail.' : message
+        }
       />
-      {isMangled || code === 'reset_not_valid' ? (
+      {isIncomplete || code === 'reset_not_valid' ? (
         <Button component={Link} href="/forgot-password" fullWidth>
           Ask for a new link
         </Button>

@@ -8,21 +8,21 @@ import { z } from 'zod';
 import { failureOf } from '../../../common/api-failure.ts';
 import { showFailure } from '../../../common/form-errors.ts';
 import { usePublicApi } from '../../store/server.ts';
-import { keepSession, useSessionStore } from '../../store/session.ts';
-import { useAddress } from '../../store/use-address.ts';
+import { storeSession, useSessionStore } from '../../store/session.ts';
+import { useUrlState } from '../../store/use-url-state.ts';
 import { CardPage } from '../../ui/card-page.tsx';
 import { Link } from '../../ui/link.tsx';
 import { PageHeader } from '../../ui/page-header.tsx';
 import { Problem } from '../../ui/problem.tsx';
 
-// A link must not be able to send whoever signs in on to another site, as `//example.com` would.
-const PAGE_OF_OURS = /^\/[a-z]/;
+// Prevents an open redirect: `next=//example.com` must not lead to another site.
+const LOCAL_PATH = /^\/[a-z]/;
 
-const signInViewSchema = z.object({ next: z.string().regex(PAGE_OF_OURS).catch('/') });
+const signInViewSchema = z.object({ next: z.string().regex(LOCAL_PATH).catch('/') });
 
 export default function SignInPage(): ReactNode {
   const { session, wasEndedByServer } = useSessionStore();
-  const { view } = useAddress(signInViewSchema);
+  const { view } = useUrlState(signInViewSchema);
   if (session !== null) return <Redirect href={view.next} />;
 
   return (
@@ -53,7 +53,7 @@ function SignInForm(): ReactNode {
   async function signIn(login: Login): Promise<void> {
     try {
       const session = await api.post('/auth/login', { data: login });
-      keepSession(session);
+      storeSession(session);
     } catch (error) {
       if (failureOf(error).code === 'unreachable') {
         form.setError('root', { message: "Can't reach sign-in, retry" });

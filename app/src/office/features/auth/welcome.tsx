@@ -7,7 +7,7 @@ import { Link } from '../../ui/link.tsx';
 import { PageHeader } from '../../ui/page-header.tsx';
 import { PhoneSteps } from '../../ui/phone-steps.tsx';
 
-/** What follows an accepted invite. An administrator works here, and all others on the phone. */
+/** Shown after an invite is accepted. It points members who are not administrators to the phone. */
 export function Welcome({ member, company }: Identity): ReactNode {
   if (can(member, 'administer')) return <Redirect href="/" />;
 

@@ -15,7 +15,7 @@ import { palettes, type Palette } from '../../../common/tokens.ts';
 
 Chart.register(BarController, BarElement, CategoryScale, LinearScale, Tooltip);
 
-/** A label gets a letter for each so many pixels of the chart, which leaves the bars about 60%. */
+/** Pixels of chart width for each letter of a label. This leaves about 60% for the bars. */
 const CHART_WIDTH_PER_LETTER = 20;
 
 export interface BarChartProps {
@@ -26,7 +26,7 @@ export interface BarChartProps {
   target?: { value: number; label: string };
 }
 
-/** A canvas is closed to keyboards and screen readers, so give the same facts in a table too. */
+/** Keyboards and screen readers cannot use a canvas, so show the same data in a table too. */
 export default function BarChart(props: BarChartProps): ReactNode {
   const canvas = useRef<HTMLCanvasElement>(null);
   const scheme = useComputedColorScheme('light', { getInitialValueInEffect: false });

@@ -2,7 +2,7 @@ import { Anchor, Skeleton } from '@mantine/core';
 import { countOf } from '@tracking/domain/text';
 import { yearOf } from '@tracking/domain/time';
 import type { ReactNode } from 'react';
-import { hrefOf } from '../../store/use-address.ts';
+import { hrefOf } from '../../store/use-url-state.ts';
 import { useApiQuery } from '../../store/use-api-query.ts';
 import { useToday } from '../../store/use-today.ts';
 import { Muted } from '../../ui/muted.tsx';
@@ -12,7 +12,7 @@ import { Tile } from '../account-list/tiles.tsx';
 
 const LABEL = 'Book value';
 
-/** It depreciates every asset, so it loads by itself and the other figures do not wait. */
+/** The book value is slow to calculate, so it has its own request and delays no other figure. */
 export function BookValueTile(): ReactNode {
   const { data, isError, refetch } = useApiQuery('/tax/book-value');
   const href = hrefOf('/tax', { year: String(yearOf(useToday())) });

@@ -3,7 +3,7 @@ import { idleSortSchema } from '@tracking/domain/schemas/kpis';
 import Warehouse from 'lucide-react/icons/warehouse';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
-import { useAddress } from '../../store/use-address.ts';
+import { useUrlState } from '../../store/use-url-state.ts';
 import { usePagedList } from '../../store/use-paged-list.ts';
 import { FilterChip } from '../../ui/filter-chip.tsx';
 import { Link } from '../../ui/link.tsx';
@@ -21,7 +21,7 @@ const idleViewSchema = z.object({
 });
 
 export default function IdleAssetsPage(): ReactNode {
-  const { view, go } = useAddress(idleViewSchema);
+  const { view, push } = useUrlState(idleViewSchema);
   const list = usePagedList('/kpis/idle', view);
   const idle = list.query.data;
 
@@ -36,7 +36,7 @@ export default function IdleAssetsPage(): ReactNode {
       </PageHeader>
       {view.lacksCost && (
         <Group mb="md">
-          <FilterChip label="Cost" isSet onClear={() => go({ lacksCost: undefined })}>
+          <FilterChip label="Cost" isSet onClear={() => push({ lacksCost: undefined })}>
             <Text>Cost unknown</Text>
           </FilterChip>
         </Group>

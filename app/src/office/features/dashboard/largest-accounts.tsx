@@ -6,7 +6,7 @@ import { useIdentity } from '../../store/use-identity.ts';
 import { DataTable, type Column } from '../../ui/data-table.tsx';
 import { accountPath } from '../../ui/paths.ts';
 import { nameOf, returnOf, valueOf } from '../account-list/account-cells.tsx';
-import { ChartSlot } from './chart-slot.tsx';
+import { LazyBarChart } from './lazy-bar-chart.tsx';
 import { DashboardPanel } from './dashboard-panel.tsx';
 
 const ACCOUNTS_SHOWN = 8;
@@ -24,8 +24,8 @@ const COLUMNS: Column<AccountKpis>[] = [
 
 export function LargestAccounts({ kpis }: { kpis: Kpis }): ReactNode {
   const { currency } = useIdentity().company;
-  const holders = kpis.accounts.filter((account) => account.assetCount > 0);
-  const accounts = holders.slice(0, ACCOUNTS_SHOWN);
+  const withAssets = kpis.accounts.filter((account) => account.assetCount > 0);
+  const accounts = withAssets.slice(0, ACCOUNTS_SHOWN);
   if (accounts.length === 0) {
     return (
       <DashboardPanel
@@ -39,7 +39,7 @@ export function LargestAccounts({ kpis }: { kpis: Kpis }): ReactNode {
   return (
     <DashboardPanel {...HEADING} answer={describeShare(valued, kpis.loanedValueCents)}>
       {valued.length > 0 && (
-        <ChartSlot
+        <LazyBarChart
           summary="Bar chart of loaned value by account. The table below has its figures."
           bars={valued.map((account) => ({
             label: account.name,

@@ -9,7 +9,7 @@ import { Link } from '../../ui/link.tsx';
 import { accountPath } from '../../ui/paths.ts';
 import { nameOf, returnOf, shortfallOf } from '../account-list/account-cells.tsx';
 import { Shortfall } from '../account-list/figures.tsx';
-import { ChartSlot } from './chart-slot.tsx';
+import { LazyBarChart } from './lazy-bar-chart.tsx';
 import { DashboardPanel } from './dashboard-panel.tsx';
 
 const COLUMNS: Column<AccountKpis>[] = [
@@ -33,7 +33,7 @@ export function UnderPerformers({ kpis }: { kpis: Kpis }): ReactNode {
     >
       {underPerforming.total > 0 && (
         <>
-          <ChartSlot
+          <LazyBarChart
             summary={`Bar chart of return by account, against the ${target} target. The table below has its figures.`}
             bars={underPerforming.items.map((account) => ({
               label: account.name,

@@ -1,22 +1,22 @@
 import { Anchor, Text } from '@mantine/core';
 import { isReversed } from '@tracking/domain/schemas/history';
 import type { ReactNode } from 'react';
-import { anyViewSchema, useAddress } from '../../store/use-address.ts';
+import { anyViewSchema, useUrlState } from '../../store/use-url-state.ts';
 import { useApiQuery } from '../../store/use-api-query.ts';
 import { Link } from '../../ui/link.tsx';
 import { useDates, type HistorySubject } from './history-view.ts';
 
-/** With dates, a history shows either the recorded stays or the assumed ones. Without, it has all. */
+/** With a date range, a history shows recorded or assumed stays. Without one, it shows both. */
 export function useAssumedFilter(): boolean | undefined {
-  const { view } = useAddress(anyViewSchema);
+  const { view } = useUrlState(anyViewSchema);
   const { from, to } = useDates();
   if (from === undefined && to === undefined) return undefined;
   return view.assumed === 'true';
 }
 
-/** Says which of the two is shown, and leads to the other. */
+/** Says whether recorded or assumed stays are shown, and links to the other kind. */
 export function AssumedStaysNotice({ of }: { of: HistorySubject }): ReactNode {
-  const { hrefWith } = useAddress(anyViewSchema);
+  const { hrefWith } = useUrlState(anyViewSchema);
   const dates = useDates();
   const assumed = useAssumedFilter();
   const { data: leftOut } = useApiQuery('/stays', {

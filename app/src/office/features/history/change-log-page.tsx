@@ -2,7 +2,7 @@ import { Text } from '@mantine/core';
 import { id } from '@tracking/domain/schemas/fields';
 import { recordTypeSchema, type RecordType } from '@tracking/domain/schemas/history';
 import type { ReactNode } from 'react';
-import { useAddress } from '../../store/use-address.ts';
+import { useUrlState } from '../../store/use-url-state.ts';
 import { useApiQuery } from '../../store/use-api-query.ts';
 import { ChoiceFilter } from '../../ui/choice-filter.tsx';
 import { FilterChip } from '../../ui/filter-chip.tsx';
@@ -28,9 +28,9 @@ const KINDS: { value: RecordType; label: string }[] = [
 ];
 
 export default function ChangeLogPage(): ReactNode {
-  const { view, go } = useAddress(viewSchema);
+  const { view, push } = useUrlState(viewSchema);
   const members = useApiQuery('/members', { params: { limit: 200 } });
-  // Whoever has no name yet has not accepted the invite, and so has changed nothing.
+  // A member with no name has not accepted the invite, and so has changed nothing.
   const authors = members.data?.items.flatMap(({ id, name }) =>
     name ? { value: id, label: name } : [],
   );
@@ -50,16 +50,16 @@ export default function ChangeLogPage(): ReactNode {
           label="Kind"
           choices={KINDS}
           value={view.recordType}
-          onChange={(recordType) => go({ recordType })}
+          onChange={(recordType) => push({ recordType })}
         />
         <ChoiceFilter
           label="Who"
           choices={authors ?? []}
           value={view.memberId}
-          onChange={(memberId) => go({ memberId })}
+          onChange={(memberId) => push({ memberId })}
         />
         {view.recordId && (
-          <FilterChip label="Record" isSet onClear={() => go({ recordId: undefined })}>
+          <FilterChip label="Record" isSet onClear={() => push({ recordId: undefined })}>
             <RecordName recordId={view.recordId} />
           </FilterChip>
         )}
@@ -68,7 +68,7 @@ export default function ChangeLogPage(): ReactNode {
   );
 }
 
-/** The address does not say what kind of record it names, but any of its changes does. */
+/** The URL has only the record's id, so its name comes from one of its changes. */
 function RecordName({ recordId }: { recordId: string }): ReactNode {
   const { data } = useApiQuery('/changes', { params: { recordId, limit: 1 } });
   const name = data?.items[0]?.names[recordId];

@@ -2,7 +2,7 @@ import { Button, Group, Text, TextInput } from '@mantine/core';
 import { calendarDate } from '@tracking/domain/schemas/fields';
 import type { CalendarDate } from '@tracking/domain/time';
 import { useState, type ReactNode } from 'react';
-import { anyViewSchema, useAddress } from '../../store/use-address.ts';
+import { anyViewSchema, useUrlState } from '../../store/use-url-state.ts';
 import { useIdentity } from '../../store/use-identity.ts';
 import classes from '../../ui/filters.module.css';
 import { Link } from '../../ui/link.tsx';
@@ -10,13 +10,13 @@ import { useDates } from './history-view.ts';
 
 export function DateFilter(): ReactNode {
   const { company } = useIdentity();
-  const { amend, hrefWith } = useAddress(anyViewSchema);
+  const { replace, hrefWith } = useUrlState(anyViewSchema);
   const { from, to } = useDates();
 
   return (
     <Group gap="sm" flex="1 1 auto">
-      <DateField label="From" value={from} onChange={(date) => amend({ from: date })} />
-      <DateField label="To" value={to} onChange={(date) => amend({ to: date })} />
+      <DateField label="From" value={from} onChange={(date) => replace({ from: date })} />
+      <DateField label="To" value={to} onChange={(date) => replace({ to: date })} />
       {(from ?? to) && (
         <Button
           component={Link}
@@ -41,7 +41,7 @@ interface DateFieldProps {
 }
 
 function DateField({ label, value = '', onChange }: DateFieldProps): ReactNode {
-  // Typing the year 2026 passes through 0002, 0020 and 0202, which the address would refuse.
+  // Typing the year 2026 passes through 0002, 0020 and 0202, which the URL would refuse.
   const [draft, setDraft] = useState<string | null>(null);
   if (draft === value) setDraft(null);
 

@@ -3,7 +3,7 @@ import { isReversed, REVERSED_DATES } from '@tracking/domain/schemas/history';
 import type { RowOf } from '@tracking/domain/schemas/replies';
 import CalendarOff from 'lucide-react/icons/calendar-off';
 import type { ReactNode } from 'react';
-import { anyViewSchema, useAddress } from '../../store/use-address.ts';
+import { anyViewSchema, useUrlState } from '../../store/use-url-state.ts';
 import { usePagedList } from '../../store/use-paged-list.ts';
 import type { TableLayout } from '../../ui/data-table.tsx';
 import { Link } from '../../ui/link.tsx';
@@ -19,7 +19,7 @@ type DatedRoute = '/changes' | '/scans' | '/stays';
 interface DatedTableProps<Route extends DatedRoute> extends TableLayout<RowOf<Route>> {
   route: Route;
   filter: object;
-  /** Stands in for a list that has no rows at any date. */
+  /** Shown in place of a list that has no rows at any date. */
   empty: ReactNode;
   /** Other filters, shown before the dates. */
   children?: ReactNode;
@@ -57,7 +57,7 @@ export function DatedTable<Route extends DatedRoute>({
 }
 
 function NothingOnTheseDates(): ReactNode {
-  const { hrefWith } = useAddress(anyViewSchema);
+  const { hrefWith } = useUrlState(anyViewSchema);
   return (
     <Empty icon={CalendarOff} title="Nothing on these dates" description="Try a longer range.">
       <Button

@@ -1,7 +1,7 @@
 import { calendarDate } from '@tracking/domain/schemas/fields';
 import type { DateRange } from '@tracking/domain/schemas/history';
 import { z } from 'zod';
-import { useAddress } from '../../store/use-address.ts';
+import { useUrlState } from '../../store/use-url-state.ts';
 
 export type HistorySubject = { assetId: string } | { accountId: string } | { locationId: string };
 
@@ -10,7 +10,7 @@ export const dateViewSchema = z.object({
   to: calendarDate.optional().catch(undefined),
 });
 
-/** The range of dates that the address holds. */
+/** The range of dates that the URL holds. */
 export function useDates(): DateRange {
-  return useAddress(dateViewSchema).view;
+  return useUrlState(dateViewSchema).view;
 }

@@ -22,7 +22,7 @@ import { RedateMoveDialog, RemoveMoveDialog } from './move-dialogs.tsx';
 const ASSET: Column<Stay> = { header: 'Asset', cell: assetOf };
 const PLACE: Column<Stay> = { header: 'Assigned to', cell: placeOf };
 
-/** What stood where, from when to when. */
+/** Which asset was assigned to which location, and for what period. */
 export function PlacementHistory({ of }: { of: HistorySubject }): ReactNode {
   const [action, setAction] = useState<MoveAction | null>(null);
   const close = (): void => setAction(null);

@@ -2,7 +2,7 @@ import { Stack } from '@mantine/core';
 import { can } from '@tracking/domain/permissions';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
-import { useAddress } from '../../store/use-address.ts';
+import { useUrlState } from '../../store/use-url-state.ts';
 import { useIdentity } from '../../store/use-identity.ts';
 import { LinkTabs } from '../../ui/link-tabs.tsx';
 import { ChangeLog } from './change-log.tsx';
@@ -12,7 +12,7 @@ import { dateViewSchema } from './history-view.ts';
 const viewSchema = dateViewSchema.extend({ tab: z.string().optional().catch(undefined) });
 
 export interface RecordTab {
-  /** Its name in the address. */
+  /** Its name in the URL. */
   name: string;
   label: string;
   content: ReactNode;
@@ -26,7 +26,7 @@ interface RecordTabsProps {
 /** The lower half of a record's page. An administrator gets its change log as a last tab. */
 export function RecordTabs({ recordId, tabs }: RecordTabsProps): ReactNode {
   const { member } = useIdentity();
-  const { view, hrefWith } = useAddress(viewSchema);
+  const { view, hrefWith } = useUrlState(viewSchema);
 
   const changes = { name: 'changes', label: 'Changes', content: <ChangeLog recordId={recordId} /> };
   const shown = can(member, 'administer') ? [...tabs, changes] : tabs;

@@ -56,7 +56,7 @@ export function ScanFinding({ scan }: { scan: Scan }): ReactNode {
 
 function distanceOf(scan: Scan): string | null {
   const { kind, distanceM } = scan;
-  // The distance of 0 that a move or a new tag has was not measured.
+  // A move or a new tag stores a distance of 0, which is not a measurement.
   if (kind === 'missing' || scan.placedAsset) return null;
   if (pointOf(scan) === null) return 'no position';
   return distanceM === null ? 'no pin to measure from' : `${formatDistance(distanceM)} away`;

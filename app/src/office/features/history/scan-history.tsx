@@ -16,7 +16,7 @@ import { ScanFinding } from './scan-finding.tsx';
 const ASSET: Column<Scan> = { header: 'Asset', cell: assetOf };
 const PLACE: Column<Scan> = { header: 'Assigned to', cell: placeOf };
 
-/** The scans of an asset. Or those of all that was assigned to a place, or seen astray there. */
+/** The scans of one asset, or of all assets assigned to or seen at an account or location. */
 export function ScanHistory({ of }: { of: HistorySubject }): ReactNode {
   const showsAsset = !('assetId' in of);
   const showsPlace = !('locationId' in of);
@@ -34,7 +34,7 @@ export function ScanHistory({ of }: { of: HistorySubject }): ReactNode {
           cell: (scan) => (
             <>
               <ScanFinding scan={scan} />
-              {!showsPlace && isStray(scan) && homeOfStray(scan)}
+              {!showsPlace && isStray(scan) && assignedLocationOf(scan)}
             </>
           ),
         },
@@ -48,7 +48,7 @@ export function ScanHistory({ of }: { of: HistorySubject }): ReactNode {
             <Stack gap={2}>
               {showsAsset && assetOf(scan)}
               <ScanFinding scan={scan} />
-              {isStray(scan) ? homeOfStray(scan) : showsPlace && placeOf(scan)}
+              {isStray(scan) ? assignedLocationOf(scan) : showsPlace && placeOf(scan)}
             </Stack>
           ),
         },
@@ -92,8 +92,8 @@ function placeOf({ accountId, accountName, locationId, locationName }: Scan): Re
   );
 }
 
-/** Where no column says so, a stray's own location must be told from the one it was seen at. */
-function homeOfStray({ accountName, locationId, locationName }: Scan): ReactNode {
+/** For an asset that was seen elsewhere, names the location that it is assigned to. */
+function assignedLocationOf({ accountName, locationId, locationName }: Scan): ReactNode {
   if (locationId === null) return null;
   return (
     <Text inherit c="dimmed">

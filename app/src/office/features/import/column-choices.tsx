@@ -51,7 +51,7 @@ function ColumnFields({ draft, columns }: { draft: Draft; columns: ImportColumn[
   const chosen = choices.columns ?? columns.map(({ field }) => field);
   const options = fields.map((field) => ({ value: field, label: FIELD_LABELS[field] }));
 
-  /** A field has one column, so it leaves the one that had it. */
+  /** A field can have only one column, so its previous column is unassigned. */
   function assign(position: number, value: string): void {
     const field = fields.find((candidate) => candidate === value) ?? null;
     const next = chosen.map((other) => (other === field ? null : other));

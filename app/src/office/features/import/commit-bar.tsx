@@ -11,7 +11,7 @@ import {
   asksAboutUseTax,
   countsOf,
   describeOutcomes,
-  fileLacks,
+  isColumnMissing,
   hasUnsettledPlaces,
 } from './upload-facts.ts';
 import { useCommit } from './use-commit.ts';
@@ -26,7 +26,7 @@ export function CommitBar({ draft, rows }: CommitBarProps): ReactNode {
   const { upload } = draft;
   const commit = useCommit(upload);
   const counts = countsOf(upload);
-  const obstacle = whyNotOnScreen(draft, rows) ?? whyNotReady(upload);
+  const disabledReason = whyPreviewIsStale(draft, rows) ?? whyNotReady(upload);
 
   return (
     <div className={classes.commitBar}>
@@ -34,11 +34,11 @@ export function CommitBar({ draft, rows }: CommitBarProps): ReactNode {
       <Problem message={commit.problem} />
       <Group justify="space-between" wrap="nowrap">
         <Text role="status" size="sm">
-          {obstacle ?? describeOutcomes(upload)}
+          {disabledReason ?? describeOutcomes(upload)}
         </Text>
         <Button
           flex="none"
-          disabled={obstacle !== null}
+          disabled={disabledReason !== null}
           loading={commit.isPending}
           onClick={commit.start}
         >
@@ -49,13 +49,13 @@ export function CommitBar({ draft, rows }: CommitBarProps): ReactNode {
   );
 }
 
-function whyNotOnScreen(draft: Draft, { query }: PagedList<ImportRow>): string | null {
+function whyPreviewIsStale(draft: Draft, { query }: PagedList<ImportRow>): string | null {
   if (draft.isChanging || query.isFetching) return 'Updating the preview…';
   return query.isError ? 'The preview must load first.' : null;
 }
 
 function whyNotReady(upload: Import): string | null {
-  if (upload.kind === 'assets' && upload.validRows === 0 && fileLacks(upload, 'code')) {
+  if (upload.kind === 'assets' && upload.validRows === 0 && isColumnMissing(upload, 'code')) {
     return 'Each asset needs a code. Choose its column under “Columns”, or add one to the file.';
   }
   const [question] = upload.questions;

@@ -7,17 +7,19 @@ import { DEFAULTABLE_FIELDS } from './defaults-form.ts';
 import { FieldValue } from './field-value.tsx';
 import classes from './preview.module.css';
 import { Topic } from './topic.tsx';
-import { fileLacks } from './upload-facts.ts';
+import { isColumnMissing } from './upload-facts.ts';
 import type { Draft } from './use-draft.ts';
 
 export function DefaultChoices({ draft }: { draft: Draft }): ReactNode {
   const { upload } = draft;
   const { defaults } = upload.choices;
   const [isEditing, dialog] = useDisclosure();
-  const lacking = DEFAULTABLE_FIELDS[upload.kind].filter((field) => fileLacks(upload, field));
-  const given = lacking.filter((field) => defaults[field] !== undefined);
-  const open = lacking.filter((field) => defaults[field] === undefined);
-  if (lacking.length === 0) return null;
+  const missingFields = DEFAULTABLE_FIELDS[upload.kind].filter((field) =>
+    isColumnMissing(upload, field),
+  );
+  const given = missingFields.filter((field) => defaults[field] !== undefined);
+  const open = missingFields.filter((field) => defaults[field] === undefined);
+  if (missingFields.length === 0) return null;
 
   return (
     <Topic title="Defaults">
@@ -38,7 +40,7 @@ export function DefaultChoices({ draft }: { draft: Draft }): ReactNode {
           Set defaults
         </Button>
       </Group>
-      {isEditing && <DefaultsDialog draft={draft} fields={lacking} onClose={dialog.close} />}
+      {isEditing && <DefaultsDialog draft={draft} fields={missingFields} onClose={dialog.close} />}
     </Topic>
   );
 }

@@ -20,7 +20,7 @@ interface DefaultsDialogProps {
   onClose: () => void;
 }
 
-/** A dialog, so that nothing half-typed stands beside a preview that does not show it. */
+/** Defaults are edited in a dialog, so the preview never shows beside values not yet applied. */
 export function DefaultsDialog({ draft, fields, onClose }: DefaultsDialogProps): ReactNode {
   const { defaults } = draft.choices;
   const form = useForm({

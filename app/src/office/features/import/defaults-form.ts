@@ -10,7 +10,7 @@ import { isMoney } from './field-value.tsx';
 type Defaults = ImportChoices['defaults'];
 
 const typedText = z.string().transform((text) => text.trim() || null);
-// NaN is for the rate's own rule to refuse in its own words.
+// Unreadable text becomes NaN, which the rate's schema rejects with its own message.
 const typedPercent = typedText.transform((text) =>
   text === null ? null : (parsePercent(text) ?? NaN),
 );
@@ -32,7 +32,7 @@ const typedDefaults = z.object({
 });
 export type DefaultableField = keyof typeof typedDefaults.shape;
 
-/** Those that many rows can share, which a code or an address cannot. */
+/** The fields that can have a default. A code or an address differs in every row. */
 export const DEFAULTABLE_FIELDS: Record<ImportKind, DefaultableField[]> = {
   assets: [
     'usefulLifeYears',
@@ -49,7 +49,7 @@ export const DEFAULTABLE_FIELDS: Record<ImportKind, DefaultableField[]> = {
   locations: ['accountName', 'locationName', 'route', 'useTaxRate', 'isVehicle'],
 };
 
-/** From what was typed to the API's units. A blank field is no default. */
+/** Converts typed text to the API's units. A blank field means no default. */
 export const defaultsFormSchema = typedDefaults.partial().transform((values): Defaults => {
   const given = Object.entries(values).filter(([, value]) => value !== null);
   return Object.fromEntries(given);

@@ -28,7 +28,7 @@ export function DropZone({ prompt, refusal, onFile }: DropZoneProps): ReactNode 
     else setProblem(`${file.name} is over ${LARGEST_FILE}. Split it, and import each part.`);
   }
 
-  // The whole window takes a drop, or the browser would open a file that just missed the frame.
+  // Accept a drop anywhere in the window, or the browser would open a file that missed the zone.
   useWindowEvent('dragover', (event) => {
     event.preventDefault();
     setIsOver(true);

@@ -11,7 +11,7 @@ import { Panel } from '../../ui/panel.tsx';
 import { Problem } from '../../ui/problem.tsx';
 import { Tag } from '../../ui/tag.tsx';
 import { KINDS } from './kinds.ts';
-import { refusalOf } from './refusal.ts';
+import { errorMessageOf } from './error-message.ts';
 import { RowTable, useRows } from './row-table.tsx';
 import { countsOf, describeOutcomes } from './upload-facts.ts';
 
@@ -74,7 +74,7 @@ function RejectedRows({ upload }: { upload: Import }): ReactNode {
             Upload the fixed file
           </Button>
         </Group>
-        <Problem message={refusalOf(download.error)} />
+        <Problem message={errorMessageOf(download.error)} />
       </Stack>
     </Panel>
   );

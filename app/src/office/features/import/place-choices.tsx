@@ -1,8 +1,11 @@
 import { Button, Checkbox, Text } from '@mantine/core';
+import { fullPlaceName } from '@tracking/domain/place-name';
 import type { ImportChoices, UnknownPlace } from '@tracking/domain/schemas/import';
 import { countOf } from '@tracking/domain/text';
 import { useState, type ReactNode } from 'react';
+import { ownerName } from '../../ui/place-name.ts';
 import { LocationSelect, RecordSelect } from '../../ui/record-select.tsx';
+import { ACCOUNT_SOURCE } from '../../ui/record-sources.ts';
 import classes from './preview.module.css';
 import { Topic } from './topic.tsx';
 import { hasUnsettledPlaces } from './upload-facts.ts';
@@ -52,8 +55,8 @@ function PlaceLine({ place, draft }: { place: UnknownPlace; draft: Draft }): Rea
   const { placeMatches, createPlaces } = draft.choices;
   const match = placeMatches.find((candidate) => candidate.key === key);
   const otherMatches = placeMatches.filter((candidate) => candidate !== match);
-  const name = [accountName ?? 'Storage', locationName].filter(Boolean).join(' · ');
-  const fateIfUnmatched = createPlaces ? `new ${missing}` : `rejected, no such ${missing}`;
+  const name = locationName === null ? ownerName(place) : fullPlaceName(accountName, locationName);
+  const outcomeIfUnmatched = createPlaces ? `new ${missing}` : `rejected, no such ${missing}`;
 
   function matchTo(record: Omit<PlaceMatch, 'key'>): void {
     draft.change({ placeMatches: [...otherMatches, { key, ...record }] });
@@ -64,7 +67,7 @@ function PlaceLine({ place, draft }: { place: UnknownPlace; draft: Draft }): Rea
       <div className={classes.summary}>
         <Text size="sm">{name}</Text>
         <Text size="xs" c="dimmed">
-          {countOf(rowCount, 'row')}: {match ? 'matched' : fateIfUnmatched}
+          {countOf(rowCount, 'row')}: {match ? 'matched' : outcomeIfUnmatched}
         </Text>
       </div>
       {match && (
@@ -81,12 +84,7 @@ function PlaceLine({ place, draft }: { place: UnknownPlace; draft: Draft }): Rea
         {missing === 'account' ? (
           <RecordSelect
             label="Match to"
-            source={{
-              label: 'Account',
-              route: '/accounts',
-              params: { active: true },
-              detailOf: ({ customerNumber }) => customerNumber,
-            }}
+            source={{ ...ACCOUNT_SOURCE, params: { active: true } }}
             describe={(account) => account.name}
             value={match?.accountId ?? null}
             onChange={(accountId) => matchTo({ accountId })}

@@ -10,7 +10,7 @@ const USE_TAX_OPTIONS = [
   { value: 'false', label: 'No, still owed' },
 ];
 
-/** About columns that could be read two ways. An answered one keeps its place, to be changed. */
+/** Asks about ambiguous columns. An answered question stays, so the answer can be changed. */
 export function FormatQuestions({ draft }: { draft: Draft }): ReactNode {
   const { upload, choices, change } = draft;
   const questions = [...upload.questions, ...upload.answeredQuestions];

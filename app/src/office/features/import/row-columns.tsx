@@ -8,7 +8,7 @@ import { Muted } from '../../ui/muted.tsx';
 import { Tag } from '../../ui/tag.tsx';
 import { FieldValue, isMoney } from './field-value.tsx';
 import classes from './row-table.module.css';
-import { fileLacks } from './upload-facts.ts';
+import { isColumnMissing } from './upload-facts.ts';
 
 export const OUTCOME_NAMES: Record<RowOutcome, string> = {
   new: 'New',
@@ -25,7 +25,7 @@ const ROW_NUMBER: Column<ImportRow> = {
 
 export function rowTableFor(upload: Import, rows: ImportRow[]): TableLayout<ImportRow> {
   const fields = FIELDS_OF[upload.kind].filter(
-    (field) => !fileLacks(upload, field) || rows.some((row) => concerns(row, field)),
+    (field) => !isColumnMissing(upload, field) || rows.some((row) => showsField(row, field)),
   );
   const fieldColumns = fields.map((field) => ({
     header: FIELD_LABELS[field],
@@ -47,17 +47,19 @@ export function rowTableFor(upload: Import, rows: ImportRow[]): TableLayout<Impo
   };
 }
 
-/** Of what the import leaves alone in an existing record, only its account's name is shown. */
-function concerns(row: ImportRow, field: ImportField): boolean {
+/** For an existing record, only the changed fields and the account's name are shown. */
+function showsField(row: ImportRow, field: ImportField): boolean {
   const isExisting = row.outcome === 'updated' || row.outcome === 'unchanged';
-  return isExisting && field !== 'accountName' ? field in row.oldValues : mentions(row, field);
+  return isExisting && field !== 'accountName'
+    ? field in row.oldValues
+    : hasValueOrError(row, field);
 }
 
-function mentions({ values, errors }: ImportRow, field: ImportField): boolean {
+function hasValueOrError({ values, errors }: ImportRow, field: ImportField): boolean {
   return (values[field] ?? null) !== null || field in errors;
 }
 
-/** With any error that is of the row as a whole, and so has no cell of its own. */
+/** Also shows the errors that belong to the whole row and not to one cell. */
 function OutcomeCell({ row }: { row: ImportRow }): ReactNode {
   const { outcome, errors } = row;
   return (
@@ -79,7 +81,7 @@ function StackedCells({ row, fields }: { row: ImportRow; fields: ImportField[] }
         <OutcomeCell row={row} />
       </Fact>
       {fields
-        .filter((field) => mentions(row, field))
+        .filter((field) => hasValueOrError(row, field))
         .map((field) => (
           <Fact key={field} label={FIELD_LABELS[field]}>
             <Cell row={row} field={field} />

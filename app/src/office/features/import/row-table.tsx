@@ -3,7 +3,7 @@ import { useDidUpdate } from '@mantine/hooks';
 import { importRowSchema, type Import, type ImportRow } from '@tracking/domain/schemas/import';
 import { useRef, type ReactNode } from 'react';
 import { z } from 'zod';
-import { useAddress } from '../../store/use-address.ts';
+import { useUrlState } from '../../store/use-url-state.ts';
 import { usePagedList, type PagedList } from '../../store/use-paged-list.ts';
 import { DataTable } from '../../ui/data-table.tsx';
 import { LinkTabs } from '../../ui/link-tabs.tsx';
@@ -16,9 +16,9 @@ import { countsOf } from './upload-facts.ts';
 const outcomeSchema = importRowSchema.shape.outcome;
 const viewSchema = z.object({ outcome: outcomeSchema.optional().catch(undefined) });
 
-/** The page of the file's rows that the address names. */
+/** The page of the file's rows that the URL names. */
 export function useRows(upload: Import): PagedList<ImportRow> {
-  const { view } = useAddress(viewSchema);
+  const { view } = useUrlState(viewSchema);
   return usePagedList('/import/:id/rows', view, upload.id);
 }
 
@@ -29,7 +29,7 @@ interface RowTableProps {
 }
 
 export function RowTable(props: RowTableProps): ReactNode {
-  const { view, hrefWith } = useAddress(viewSchema);
+  const { view, hrefWith } = useUrlState(viewSchema);
   const counts = countsOf(props.upload);
   const outcomes = outcomeSchema.options.filter(
     (outcome) => counts[outcome] > 0 || outcome === view.outcome,
@@ -40,7 +40,7 @@ export function RowTable(props: RowTableProps): ReactNode {
     isCurrent: outcome === view.outcome,
   }));
 
-  // The pager goes to the top of the page, which is far above this table.
+  // Paging scrolls to the top of the page by default, which is far above this table.
   const top = useRef<HTMLDivElement>(null);
   useDidUpdate(() => {
     top.current?.scrollIntoView();
@@ -56,7 +56,7 @@ export function RowTable(props: RowTableProps): ReactNode {
 
 function Rows({ upload, rows, isOutdated, total }: RowTableProps & { total: number }): ReactNode {
   const { data, error, isFetching } = rows.query;
-  // Rows that could not be read again may be those of an earlier preview, so none are shown.
+  // After a failed refetch, the cached rows may belong to an earlier preview, so hide them.
   if (error) return <Failed title="The rows did not load" error={error} />;
   if (data?.items.length === 0) {
     return (
@@ -75,7 +75,7 @@ function Rows({ upload, rows, isOutdated, total }: RowTableProps & { total: numb
           isOutdated={isOutdated || isFetching}
         />
       </div>
-      {/* In a box of its own, the pager does not stick to where the commit bar is. */}
+      {/* The wrapper keeps the sticky pager from overlapping the commit bar. */}
       <div>{data && <Pager list={rows} rowCount={data.items.length} total={total} />}</div>
     </>
   );

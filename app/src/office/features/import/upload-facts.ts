@@ -12,14 +12,14 @@ export function countsOf(upload: Import): Record<RowOutcome | 'all', number> {
 }
 
 /** A column that was left empty, as a template's often are, counts as missing. */
-export function fileLacks(upload: Import, field: ImportField): boolean {
+export function isColumnMissing(upload: Import, field: ImportField): boolean {
   return !upload.columns.some((column) => column.field === field && column.examples.length > 0);
 }
 
-/** A wrong guess would misstate the tax owed on every new asset, so none is made. */
+/** The user must say if use tax was paid: a wrong guess would misstate it on every new asset. */
 export function asksAboutUseTax(upload: Import): boolean {
   const onlyUpdates = upload.validRows > 0 && countsOf(upload).new === 0;
-  return upload.kind === 'assets' && fileLacks(upload, 'useTaxPaid') && !onlyUpdates;
+  return upload.kind === 'assets' && isColumnMissing(upload, 'useTaxPaid') && !onlyUpdates;
 }
 
 export function hasUnsettledPlaces({ choices, unknownPlaces }: Import): boolean {

@@ -3,7 +3,7 @@ import { FIELD_LABELS, FIELDS_OF, type ImportKind } from '@tracking/domain/impor
 import { importKind } from '@tracking/domain/schemas/import';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
-import { useAddress } from '../../store/use-address.ts';
+import { useUrlState } from '../../store/use-url-state.ts';
 import { PageHeader } from '../../ui/page-header.tsx';
 import { KindChoice } from './kind-choice.tsx';
 import { RecentImports } from './recent-imports.tsx';
@@ -12,7 +12,7 @@ import { Uploader } from './uploader.tsx';
 const viewSchema = z.object({ kind: importKind.catch('assets') });
 
 export default function UploadPage(): ReactNode {
-  const { view, amend } = useAddress(viewSchema);
+  const { view, replace } = useUrlState(viewSchema);
   const { kind } = view;
 
   return (
@@ -22,7 +22,7 @@ export default function UploadPage(): ReactNode {
         description="Bring in a list from a spreadsheet. Nothing is stored until you have seen the preview."
       />
       <Stack gap="md" maw={960} pb="xl">
-        <KindChoice kind={kind} onChange={(chosen) => amend({ kind: chosen })} />
+        <KindChoice kind={kind} onChange={(chosen) => replace({ kind: chosen })} />
         <Uploader key={kind} kind={kind} />
         <Text size="sm" c="dimmed">
           Your own headers will do, in any order. With no list yet,{' '}

@@ -7,7 +7,7 @@ import { failureOf } from '../../../common/api-failure.ts';
 import { useSignedIn } from '../../store/signed-in.tsx';
 import { DropZone } from './drop-zone.tsx';
 import { EncodingDialog } from './encoding-dialog.tsx';
-import { refusalOf } from './refusal.ts';
+import { errorMessageOf } from './error-message.ts';
 import classes from './upload.module.css';
 
 interface Upload {
@@ -52,7 +52,7 @@ export function Uploader({ kind }: { kind: ImportKind }): ReactNode {
     <>
       <DropZone
         prompt={`Drop your list of ${kind} here`}
-        refusal={needsEncoding ? undefined : refusalOf(upload.error)}
+        refusal={needsEncoding ? undefined : errorMessageOf(upload.error)}
         onFile={send}
       />
       {needsEncoding && (

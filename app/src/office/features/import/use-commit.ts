@@ -1,7 +1,7 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import type { Import } from '@tracking/domain/schemas/import';
 import { useSignedIn } from '../../store/signed-in.tsx';
-import { refusalOf } from './refusal.ts';
+import { errorMessageOf } from './error-message.ts';
 
 interface Commit {
   start: () => void;
@@ -9,7 +9,7 @@ interface Commit {
   problem: string | undefined;
 }
 
-/** Sends the choices on screen along, so that the server refuses if its preview is another. */
+/** Sends the choices on screen too, so the server can refuse if the preview has changed since. */
 export function useCommit({ id, choices }: Import): Commit {
   const { api } = useSignedIn();
   const cache = useQueryClient();
@@ -18,5 +18,5 @@ export function useCommit({ id, choices }: Import): Commit {
     onSettled: () => cache.invalidateQueries({ queryKey: ['import', id] }),
   });
 
-  return { start: () => mutate(), isPending, problem: refusalOf(error) };
+  return { start: () => mutate(), isPending, problem: errorMessageOf(error) };
 }

@@ -2,12 +2,12 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import type { Import, ImportChoices } from '@tracking/domain/schemas/import';
 import { useState } from 'react';
 import { useSignedIn } from '../../store/signed-in.tsx';
-import { refusalOf } from './refusal.ts';
+import { errorMessageOf } from './error-message.ts';
 
-/** A preview, and the means to change it. */
+/** An import's preview, and functions to change its choices. */
 export interface Draft {
   upload: Import;
-  /** As the user last set them. While `isChanging`, the preview has yet to follow. */
+  /** The user's latest choices. While `isChanging`, the preview does not reflect them yet. */
   choices: ImportChoices;
   isChanging: boolean;
   /** Why the last change was not made. */
@@ -37,17 +37,17 @@ export function useDraft(upload: Import): Draft {
     mutate(next, { onSuccess: onChanged, onSettled: () => setWanted(null) });
   }
 
-  /** A default holds only for a field with no column, so an empty column gives way to it. */
+  /** A default applies only to a field with no column, so any empty column for it is unassigned. */
   function setDefaults(defaults: ImportChoices['defaults'], onChanged?: () => void): void {
-    const givingWay = upload.columns
+    const emptyFields = upload.columns
       .filter(
         ({ field, examples }) => field && examples.length === 0 && defaults[field] !== undefined,
       )
       .map(({ field }) => field);
-    if (givingWay.length === 0) return change({ defaults }, onChanged);
+    if (emptyFields.length === 0) return change({ defaults }, onChanged);
 
     const fields = choices.columns ?? upload.columns.map(({ field }) => field);
-    const columns = fields.map((field) => (givingWay.includes(field) ? null : field));
+    const columns = fields.map((field) => (emptyFields.includes(field) ? null : field));
     change({ defaults, columns }, onChanged);
   }
 
@@ -55,7 +55,7 @@ export function useDraft(upload: Import): Draft {
     upload,
     choices,
     isChanging: wanted !== null,
-    problem: refusalOf(error),
+    problem: errorMessageOf(error),
     change,
     setDefaults,
   };

@@ -16,7 +16,7 @@ export async function downloadRun(api: Api, run: LabelRun, params: RunLabels): P
   return CONFIRMATION;
 }
 
-/** Why the last try failed, unless one of the form's own fields or `NamesQuestion` shows that already. */
+/** The error to show for the form, unless a field or `UnprintableNamesQuestion` shows it. */
 export function problemOf(
   failure: ErrorBody | undefined,
   ownFields: string[] = [],

@@ -13,7 +13,7 @@ import { useApiQuery } from '../../store/use-api-query.ts';
 import { useIdentity } from '../../store/use-identity.ts';
 import { useSave } from '../../store/use-save.ts';
 import { downloadRun, problemOf } from './download-labels.ts';
-import { NamesQuestion } from './names-question.tsx';
+import { UnprintableNamesQuestion } from './unprintable-names-question.tsx';
 import { PrintFields } from './print-fields.tsx';
 import { PrintForm } from './print-form.tsx';
 import { usePrintOptions } from './use-print-options.ts';
@@ -31,7 +31,7 @@ export function NewRunForm(): ReactNode {
   const [typedCount, setTypedCount] = useState<string>();
   const [wasIssued, setWasIssued] = useState(false);
 
-  // Until something is typed, the form goes on with the last prefix, and fills the sheet.
+  // The defaults are the last run's prefix, and enough labels to fill the sheet.
   const { stock, symbology, firstPosition } = print.options;
   const prefix = typedPrefix ?? lastRuns.data?.items[0]?.prefix ?? suggestPrefix(company.name);
   const count = typedCount ?? String(labelsPerSheet(STOCKS[stock]) - firstPosition + 1);
@@ -78,7 +78,7 @@ export function NewRunForm(): ReactNode {
           />
         </Group>
       </PrintFields>
-      <NamesQuestion
+      <UnprintableNamesQuestion
         failure={failure}
         onAgree={() => run((api) => issueAndDownload(api, 'omit'))}
       />

@@ -6,7 +6,7 @@ interface PrintFormProps {
   introduction: ReactNode;
   submitLabel: string;
   isSubmitting: boolean;
-  /** Why the last try failed, where no field shows it. */
+  /** Why the last attempt failed, where no field shows it. */
   problem: string | undefined;
   onSubmit: () => void;
   children: ReactNode;

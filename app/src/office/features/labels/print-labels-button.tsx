@@ -9,7 +9,7 @@ import { useIdentity } from '../../store/use-identity.ts';
 import { useSave } from '../../store/use-save.ts';
 import { Dialog } from '../../ui/dialog.tsx';
 import { downloadAssetLabels, problemOf } from './download-labels.ts';
-import { NamesQuestion } from './names-question.tsx';
+import { UnprintableNamesQuestion } from './unprintable-names-question.tsx';
 import { PrintFields } from './print-fields.tsx';
 import { usePrintOptions } from './use-print-options.ts';
 
@@ -17,7 +17,7 @@ interface PrintLabelsProps {
   assets: Pick<Asset, 'id' | 'code'>[];
 }
 
-/** Nothing for a member who may not print labels. */
+/** Renders nothing for a member who may not print labels. */
 export function PrintLabelsButton({ assets }: PrintLabelsProps): ReactNode {
   const { member } = useIdentity();
   const [isOpen, dialog] = useDisclosure();
@@ -59,7 +59,7 @@ function PrintLabelsDialog({
       onClose={onClose}
     >
       <PrintFields {...print} count={assets.length} />
-      <NamesQuestion failure={failure} onAgree={() => download('omit')} />
+      <UnprintableNamesQuestion failure={failure} onAgree={() => download('omit')} />
     </Dialog>
   );
 }

@@ -5,7 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { useSave } from '../../store/use-save.ts';
 import { Dialog } from '../../ui/dialog.tsx';
 import { downloadRun, problemOf } from './download-labels.ts';
-import { NamesQuestion } from './names-question.tsx';
+import { UnprintableNamesQuestion } from './unprintable-names-question.tsx';
 import { PrintFields } from './print-fields.tsx';
 import { usePrintOptions } from './use-print-options.ts';
 
@@ -60,7 +60,7 @@ function ReprintDialog({ run, onClose }: { run: LabelRun; onClose: () => void })
           onChange={({ target }) => setFromCode(target.value)}
         />
       </PrintFields>
-      <NamesQuestion failure={save.failure} onAgree={() => download('omit')} />
+      <UnprintableNamesQuestion failure={save.failure} onAgree={() => download('omit')} />
     </Dialog>
   );
 }

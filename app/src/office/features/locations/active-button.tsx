@@ -44,12 +44,12 @@ function ActiveDialog({
   onClose,
 }: ActiveButtonProps & { onClose: () => void }): ReactNode {
   const save = useSave(onClose);
-  // The question stays the one that was asked, even if the record changes underneath it.
+  // Fixed when the dialog opens, so a refetch of the record cannot reverse the question.
   const [active] = useState(!record.active);
   const verb = active ? 'Reactivate' : 'Deactivate';
 
   async function send(api: Api): Promise<string> {
-    // No other field is sent, so this can undo nobody's edit, and any version will do.
+    // Only `active` is sent, so using the latest version overwrites nobody's edit.
     const route = kind === 'account' ? '/accounts/:id' : '/locations/:id';
     const { version } = await api.get(route, { id: record.id });
     await api.put(route, { id: record.id, data: { version, active } });

@@ -1,5 +1,6 @@
 import { Group, Stack, Text } from '@mantine/core';
 import { totalOfLights } from '@tracking/domain/light';
+import { STORAGE } from '@tracking/domain/place-name';
 import { STATUS_NAMES } from '@tracking/domain/status-names';
 import type { CountedLocation } from '@tracking/domain/schemas/location';
 import { statusSchema } from '@tracking/domain/schemas/tracking';
@@ -19,7 +20,7 @@ const LIGHTS = statusSchema.options.map((status): Column<CountedLocation> => ({
   width: 76,
   isFigure: true,
   cell: ({ id, counts }) => (
-    <LightCount holder={{ locationId: id }} counts={counts} status={status} />
+    <LightCount filter={{ locationId: id }} counts={counts} status={status} />
   ),
 }));
 
@@ -70,7 +71,7 @@ function nameOf({ id, name, isVehicle, lat, active }: CountedLocation): ReactNod
 }
 
 function accountOf({ accountId, accountName }: CountedLocation): ReactNode {
-  if (accountId === null) return <Muted>Storage</Muted>;
+  if (accountId === null) return <Muted>{STORAGE}</Muted>;
   return <QuietLink href={accountPath(accountId)}>{accountName}</QuietLink>;
 }
 
@@ -84,7 +85,7 @@ function lightsOf({ id, counts }: CountedLocation): ReactNode {
   return (
     <Group gap={4} justify="flex-end">
       {shown.map((status) => (
-        <LightCount key={status} holder={{ locationId: id }} counts={counts} status={status} />
+        <LightCount key={status} filter={{ locationId: id }} counts={counts} status={status} />
       ))}
     </Group>
   );

@@ -2,7 +2,7 @@ import { SimpleGrid } from '@mantine/core';
 import { formatPercent } from '@tracking/domain/percent';
 import type { NamedLocation } from '@tracking/domain/schemas/location';
 import type { ReactNode } from 'react';
-import { hrefOf } from '../../store/use-address.ts';
+import { hrefOf } from '../../store/use-url-state.ts';
 import { Fact, Facts } from '../../ui/facts.tsx';
 import { Muted } from '../../ui/muted.tsx';
 import { Panel } from '../../ui/panel.tsx';

@@ -4,9 +4,9 @@ import type { ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { isVehicle } from '../../../common/location-form.ts';
 import { useIdentity } from '../../store/use-identity.ts';
-import type { DeskLocationForm } from './desk-location-form.ts';
+import type { OfficeLocationForm } from './office-location-form.ts';
 
-export function LocationFields({ form }: { form: DeskLocationForm }): ReactNode {
+export function LocationFields({ form }: { form: OfficeLocationForm }): ReactNode {
   const { member } = useIdentity();
   const { control, register, resetField, setValue, setFocus } = form;
   const { errors } = useFormState({ control });
@@ -32,7 +32,7 @@ export function LocationFields({ form }: { form: DeskLocationForm }): ReactNode 
         <Checkbox
           label="This is a vehicle"
           description="A vehicle has no pin: its assets are in place wherever they are scanned."
-          // A half-typed pin would otherwise refuse the form from out of sight.
+          // Clear the pin: an invalid one in a hidden field would block the save.
           {...register('isVehicle', { onChange: () => resetField('pin') })}
         />
       )}

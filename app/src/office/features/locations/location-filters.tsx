@@ -1,6 +1,6 @@
 import { Group } from '@mantine/core';
 import type { ReactNode } from 'react';
-import type { Address } from '../../store/use-address.ts';
+import type { UrlState } from '../../store/use-url-state.ts';
 import { useApiQuery } from '../../store/use-api-query.ts';
 import { ChoiceFilter } from '../../ui/choice-filter.tsx';
 import { RecordFilter } from '../../ui/record-filter.tsx';
@@ -14,8 +14,8 @@ const FLAGS = [
   { name: 'active', label: 'Status', yes: 'Active', no: 'Deactivated' },
 ] as const;
 
-export function LocationFilters({ address }: { address: Address<LocationView> }): ReactNode {
-  const { view, go, amend } = address;
+export function LocationFilters({ urlState }: { urlState: UrlState<LocationView> }): ReactNode {
+  const { view, push, replace } = urlState;
   const routes = new Set(useApiQuery('/locations/routes').data?.routes);
   if (view.route) routes.add(view.route);
 
@@ -25,19 +25,19 @@ export function LocationFilters({ address }: { address: Address<LocationView> })
         label="Search this list"
         placeholder="Name, address or account"
         value={view.q}
-        onSearch={(q) => amend({ q })}
+        onSearch={(q) => replace({ q })}
       />
       <RecordFilter
         {...ACCOUNT_SOURCE}
         value={view.accountId}
-        onChange={(accountId) => go({ accountId })}
+        onChange={(accountId) => push({ accountId })}
       />
       {routes.size > 0 && (
         <ChoiceFilter
           label="Route"
           choices={[...routes].map((route) => ({ value: route, label: route }))}
           value={view.route}
-          onChange={(route) => go({ route })}
+          onChange={(route) => push({ route })}
         />
       )}
       {FLAGS.map(({ name, label, yes, no }) => (
@@ -49,7 +49,7 @@ export function LocationFilters({ address }: { address: Address<LocationView> })
             { value: 'false', label: no },
           ]}
           value={view[name]}
-          onChange={(value) => go({ [name]: value })}
+          onChange={(value) => push({ [name]: value })}
         />
       ))}
     </Group>

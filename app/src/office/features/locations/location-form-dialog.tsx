@@ -10,7 +10,7 @@ import { useAnnounceSaved } from '../../store/use-save.ts';
 import { Dialog } from '../../ui/dialog.tsx';
 import { locationPath } from '../../ui/paths.ts';
 import { placeName } from '../../ui/place-name.ts';
-import { deskLocationRules } from './desk-location-form.ts';
+import { officeLocationRules } from './office-location-form.ts';
 import { LocationFields } from './location-fields.tsx';
 import { OwnerFields } from './owner-fields.tsx';
 import { CAN_BE_UNDONE, PinQuestion } from './pin-question.tsx';
@@ -18,7 +18,7 @@ import { CAN_BE_UNDONE, PinQuestion } from './pin-question.tsx';
 interface LocationFormDialogProps {
   /** Null for a new location, whose page opens once it is saved. */
   location: NamedLocation | null;
-  /** The account of a new location, where that is settled. */
+  /** The account of a new location, if it is already known. */
   accountId?: string;
   onClose: () => void;
 }
@@ -31,7 +31,7 @@ export function LocationFormDialog({
   const { api } = useSignedIn();
   const { member } = useIdentity();
   const announceSaved = useAnnounceSaved();
-  const { form, save } = useRecordForm(deskLocationRules(member), {
+  const { form, save } = useRecordForm(officeLocationRules(member), {
     api: api.http,
     opened: location,
     prefilled: accountId === undefined ? {} : { accountId },
@@ -46,8 +46,8 @@ export function LocationFormDialog({
     if (location === null) router.navigate(locationPath(saved.id));
   }
 
-  /** A pin that the location has is moved or removed only after a question. */
-  function maySaveUnasked(): Promise<boolean> {
+  /** Asks before an existing pin is moved or removed. Resolves to whether the save may go on. */
+  function confirmPinChange(): Promise<boolean> {
     const savedPin = parsePin(form.formState.defaultValues?.pin ?? '');
     const pin = parsePin(form.getValues('pin'));
     const keepsPin = savedPin === null || (savedPin.lat === pin?.lat && savedPin.lng === pin.lng);
@@ -66,7 +66,7 @@ export function LocationFormDialog({
       submitLabel={location ? 'Save' : 'Add location'}
       isSubmitting={isSubmitting}
       problem={errors.root?.message ?? (asksForOwner ? undefined : errors.accountId?.message)}
-      onSubmit={() => void save(finish, maySaveUnasked)}
+      onSubmit={() => void save(finish, confirmPinChange)}
       // Escape reaches both dialogs, and must close only the question.
       onClose={question ? () => setQuestion(null) : onClose}
     >

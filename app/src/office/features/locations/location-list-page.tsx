@@ -1,7 +1,7 @@
 import { Stack } from '@mantine/core';
 import MapPin from 'lucide-react/icons/map-pin';
 import type { ReactNode } from 'react';
-import { useAddress } from '../../store/use-address.ts';
+import { useUrlState } from '../../store/use-url-state.ts';
 import { usePagedList } from '../../store/use-paged-list.ts';
 import { PageHeader } from '../../ui/page-header.tsx';
 import { PagedTable } from '../../ui/paged-table.tsx';
@@ -14,8 +14,8 @@ import { LocationFilters } from './location-filters.tsx';
 import { locationViewSchema } from './location-view.ts';
 
 export default function LocationListPage(): ReactNode {
-  const address = useAddress(locationViewSchema);
-  const { sort, ...filter } = address.view;
+  const urlState = useUrlState(locationViewSchema);
+  const { sort, ...filter } = urlState.view;
   const active = filter.active ?? 'true';
   const list = usePagedList('/locations/counts', { ...filter, active, sort });
   const isFiltered = Object.values(filter).some(Boolean);
@@ -27,7 +27,7 @@ export default function LocationListPage(): ReactNode {
         <AddLocationButton />
       </PageHeader>
       <Stack gap="md">
-        <LocationFilters address={address} />
+        <LocationFilters urlState={urlState} />
         <PagedTable
           {...locationTable({ showsAccount: true })}
           list={list}

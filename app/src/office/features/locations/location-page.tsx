@@ -8,7 +8,7 @@ import { PageHeader } from '../../ui/page-header.tsx';
 import { accountPath } from '../../ui/paths.ts';
 import { RecordPage } from '../../ui/record-page.tsx';
 import { NewAssetButton } from '../assets/new-asset-button.tsx';
-import { HolderTabs } from '../history/holder-tabs.tsx';
+import { AccountOrLocationTabs } from '../history/account-or-location-tabs.tsx';
 import { ActiveButton } from './active-button.tsx';
 import { LocationFacts } from './location-facts.tsx';
 import { LocationFormDialog } from './location-form-dialog.tsx';
@@ -50,7 +50,7 @@ function LocationDetails({ location }: { location: NamedLocation }): ReactNode {
         {active && <NewAssetButton locationId={id} />}
       </PageHeader>
       <LocationFacts location={location} />
-      <HolderTabs holder={{ locationId: id }} />
+      <AccountOrLocationTabs filter={{ locationId: id }} />
       {isEditing && <LocationFormDialog location={location} onClose={editing.close} />}
     </>
   );

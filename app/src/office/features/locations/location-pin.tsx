@@ -6,7 +6,7 @@ import { describePinSource } from '@tracking/domain/pin-words';
 import type { NamedLocation } from '@tracking/domain/schemas/location';
 import type { PinChange } from '@tracking/domain/schemas/pin';
 import type { ReactNode } from 'react';
-import { hrefOf } from '../../store/use-address.ts';
+import { hrefOf } from '../../store/use-url-state.ts';
 import { useIdentity } from '../../store/use-identity.ts';
 import { CompanyTime } from '../../ui/company-time.tsx';
 import { Link } from '../../ui/link.tsx';

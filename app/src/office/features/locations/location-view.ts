@@ -1,13 +1,13 @@
 import { id } from '@tracking/domain/schemas/fields';
 import { locationQuerySchema, locationSortSchema } from '@tracking/domain/schemas/location';
 import { z } from 'zod';
-import { LONGEST_SEARCH } from '../../ui/search-field.tsx';
+import { MAX_SEARCH_LENGTH } from '../../ui/search-field.tsx';
 
 const flag = z.enum(['true', 'false']).optional().catch(undefined);
 
-/** The filters of the location list, as its address holds them and as the API takes them. */
+/** The filters of the location list, as its URL holds them and as the API takes them. */
 export const locationViewSchema = z.object({
-  q: z.string().max(LONGEST_SEARCH).optional().catch(undefined),
+  q: z.string().max(MAX_SEARCH_LENGTH).optional().catch(undefined),
   accountId: id.optional().catch(undefined),
   route: locationQuerySchema.shape.route.catch(undefined),
   storage: flag,

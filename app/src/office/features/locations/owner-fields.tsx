@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { RecordSelect } from '../../ui/record-select.tsx';
 import { ACCOUNT_SOURCE } from '../../ui/record-sources.ts';
-import type { DeskLocationForm } from './desk-location-form.ts';
+import type { OfficeLocationForm } from './office-location-form.ts';
 
-/** Whose a new location is. That never changes afterwards. */
-export function OwnerFields({ form }: { form: DeskLocationForm }): ReactNode {
+/** Chooses who owns a new location. The owner cannot be changed later. */
+export function OwnerFields({ form }: { form: OfficeLocationForm }): ReactNode {
   const { field, fieldState } = useController({ control: form.control, name: 'accountId' });
   const isStorage = field.value === null;
 

@@ -20,7 +20,7 @@ interface PinQuestionProps {
   onClose: () => void;
 }
 
-/** Asks before a pin is changed. It takes no answer until it has shown the lights that will change. */
+/** Confirms a change of pin, but only after showing which lights will change. */
 export function PinQuestion({
   title,
   submitLabel,

@@ -9,7 +9,7 @@ import { PinQuestion } from './pin-question.tsx';
 
 /** Brings back the pin that was last moved or removed. Nothing where there is none. */
 export function UndoPinButton({ location }: { location: NamedLocation }): ReactNode {
-  // The question stays about the location as it was, so it never undoes someone's newer change.
+  // Keeps the version that the user saw, so the undo cannot revert someone's newer change.
   const [askedAbout, setAskedAbout] = useState<NamedLocation | null>(null);
   const hasEarlierPin = Boolean(location.lastPinChange?.earlierPin) && !location.isVehicle;
 

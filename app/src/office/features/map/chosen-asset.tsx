@@ -14,7 +14,7 @@ import { TimeAgo } from '../../ui/time-ago.tsx';
 import { SeenElsewhere } from '../history/seen-elsewhere.tsx';
 import { Lines } from './leaflet/lines.ts';
 import { Popup } from './leaflet/popup.tsx';
-import { Frame } from './leaflet/viewport.ts';
+import { FitBounds } from './leaflet/viewport.ts';
 import { MapCard, NotLoaded } from './map-card.tsx';
 import classes from './marks.module.css';
 
@@ -46,7 +46,7 @@ export function ChosenAsset({ id, pins, needsFrame, onClose }: ChosenAssetProps)
 
   return (
     <>
-      {needsFrame && <Frame points={[point, pin ?? point]} />}
+      {needsFrame && <FitBounds points={[point, pin ?? point]} />}
       {pin && seenAt && <Lines lines={[[pin, seenAt]]} className={classes.chosenLine} />}
       <Popup point={point} label={title} onClose={onClose}>
         <Anchor component={Link} href={assetPath(id)} fw={600}>

@@ -1,8 +1,9 @@
 import { Anchor, Button, Group, Stack, Text } from '@mantine/core';
 import { pointOf, type Point } from '@tracking/domain/distance';
 import { WORST_FIRST } from '@tracking/domain/light';
+import { STORAGE } from '@tracking/domain/place-name';
 import type { ReactNode } from 'react';
-import { hrefOf } from '../../store/use-address.ts';
+import { hrefOf } from '../../store/use-url-state.ts';
 import { useApiQuery } from '../../store/use-api-query.ts';
 import { StatusShape } from '../../ui/light.tsx';
 import { Link } from '../../ui/link.tsx';
@@ -12,13 +13,13 @@ import { placeName } from '../../ui/place-name.ts';
 import { QuietLink } from '../../ui/record-links.tsx';
 import { Tag } from '../../ui/tag.tsx';
 import { Popup } from './leaflet/popup.tsx';
-import { Frame } from './leaflet/viewport.ts';
+import { FitBounds } from './leaflet/viewport.ts';
 import { MapCard, NotLoaded } from './map-card.tsx';
 
 interface ChosenLocationProps {
   id: string;
   needsFrame: boolean;
-  /** Absent for a member who may not. */
+  /** Undefined for a member who may not move pins. */
   onEditPin?: (locationId: string, point: Point | null) => void;
   onClose: () => void;
 }
@@ -52,7 +53,7 @@ export function ChosenLocation({
 
   return (
     <>
-      {needsFrame && <Frame points={[pin]} />}
+      {needsFrame && <FitBounds points={[pin]} />}
       <Popup point={pin} label={placeName(location)} onClose={onClose}>
         <Stack gap={2}>
           <Anchor component={Link} href={locationPath(id)} fw={600}>
@@ -61,7 +62,7 @@ export function ChosenLocation({
           {location.accountId ? (
             <QuietLink href={accountPath(location.accountId)}>{location.accountName}</QuietLink>
           ) : (
-            'Storage'
+            STORAGE
           )}
           {location.address && <Muted>{location.address}</Muted>}
         </Stack>

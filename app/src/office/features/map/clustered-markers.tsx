@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useMap } from './leaflet/leaflet-map.tsx';
 import { Marker } from './leaflet/marker.tsx';
 import { Popup } from './leaflet/popup.tsx';
-import { useClusters, type Cluster, type Placed } from './use-clusters.ts';
+import { useClusters, type Cluster, type MapItem } from './use-clusters.ts';
 
 interface ClusteredMarkersProps<Item> {
   items: Item[];
@@ -18,7 +18,7 @@ interface ClusteredMarkersProps<Item> {
 }
 
 /** A cluster zooms in when pressed, or lists its items if no zoom would part them. */
-export function ClusteredMarkers<Item extends Placed>({
+export function ClusteredMarkers<Item extends MapItem>({
   items,
   level,
   nameOf,

@@ -44,7 +44,7 @@ function pinButton(pins: Pin[]): ReactNode {
       {pins.length > 1 && (
         <span>
           {worstCount.toLocaleString()}
-          {/* A red 30 alone would read as thirty red locations. */}
+          {/* Without this, a red cluster marked 30 would read as thirty red locations. */}
           {worstCount < pins.length && <small>/{pins.length.toLocaleString()}</small>}
         </span>
       )}

@@ -2,12 +2,12 @@ import type { Point } from '@tracking/domain/distance';
 import { can } from '@tracking/domain/permissions';
 import type { Pin, Sighting } from '@tracking/domain/schemas/map';
 import { useMemo, useState, type ReactNode } from 'react';
-import { useAddress } from '../../store/use-address.ts';
+import { useUrlState } from '../../store/use-url-state.ts';
 import { useIdentity } from '../../store/use-identity.ts';
 import { ChosenAsset } from './chosen-asset.tsx';
 import { ChosenLocation } from './chosen-location.tsx';
 import { useMap } from './leaflet/leaflet-map.tsx';
-import { Frame, useViewport, viewportOf } from './leaflet/viewport.ts';
+import { FitBounds, useViewport, viewportOf } from './leaflet/viewport.ts';
 import { LocationPins } from './location-pins.tsx';
 import { mapViewSchema, NOTHING_CHOSEN, type MapView } from './map-view.ts';
 import { MisplacedAssets } from './misplaced-assets.tsx';
@@ -24,8 +24,8 @@ export function MapContents({
 }): ReactNode {
   const map = useMap();
   const { member } = useIdentity();
-  const { view, amend } = useAddress(mapViewSchema);
-  useViewport(view.at, (at) => amend({ at }));
+  const { view, replace } = useUrlState(mapViewSchema);
+  useViewport(view.at, (at) => replace({ at }));
 
   const [draft, setDraft] = useState<PinDraft | null>(null);
   const shownPins = useMemo(() => pinsWith(view.status, pins), [view.status, pins]);
@@ -33,7 +33,7 @@ export function MapContents({
   const canMovePins = can(member, 'editLocations');
 
   function choose(record: Pick<MapView, 'locationId' | 'assetId'>): void {
-    amend({ ...NOTHING_CHOSEN, ...record, at: viewportOf(map) });
+    replace({ ...NOTHING_CHOSEN, ...record, at: viewportOf(map) });
   }
 
   function editPin(locationId: string, point: Point | null): void {
@@ -57,7 +57,7 @@ export function MapContents({
       );
     }
     if (shownPins.length === 0) return !draft && <NoPins status={view.status} />;
-    return needsFrame && <Frame points={shownPins} />;
+    return needsFrame && <FitBounds points={shownPins} />;
   }
 
   return (

@@ -5,7 +5,7 @@ import { countOf } from '@tracking/domain/text';
 import MapPinOff from 'lucide-react/icons/map-pin-off';
 import Search from 'lucide-react/icons/search';
 import type { ReactNode } from 'react';
-import { useAddress } from '../../store/use-address.ts';
+import { useUrlState } from '../../store/use-url-state.ts';
 import { StatusShape } from '../../ui/light.tsx';
 import { Link } from '../../ui/link.tsx';
 import { LocationFinder } from './location-finder.tsx';
@@ -16,10 +16,10 @@ import { pinsWith } from './pins.ts';
 const CHOICES = [undefined, 'green', 'yellow', 'red'] as const;
 
 export function MapFilters({ pins, unpinnedCount }: MapPins): ReactNode {
-  const { view, hrefWith, go } = useAddress(mapViewSchema);
+  const { view, hrefWith, push } = useUrlState(mapViewSchema);
 
   function show(locationId: string): void {
-    go({ locationId, assetId: undefined, status: undefined, at: undefined });
+    push({ locationId, assetId: undefined, status: undefined, at: undefined });
   }
 
   return (

@@ -1,6 +1,6 @@
 import { Button, Code, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
-import { useAddress } from '../../store/use-address.ts';
+import { useUrlState } from '../../store/use-url-state.ts';
 import { useApiQuery } from '../../store/use-api-query.ts';
 import { Link } from '../../ui/link.tsx';
 import { PageHeader } from '../../ui/page-header.tsx';
@@ -14,7 +14,7 @@ import { mapViewSchema, NOTHING_CHOSEN } from './map-view.ts';
 import { MapboxTiles } from './mapbox-tiles.tsx';
 
 export default function MapPage(): ReactNode {
-  const { hrefWith } = useAddress(mapViewSchema);
+  const { hrefWith } = useUrlState(mapViewSchema);
 
   return (
     <div className={classes.page}>

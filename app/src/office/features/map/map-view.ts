@@ -8,7 +8,7 @@ export const mapViewSchema = z.object({
   status: statusSchema.optional().catch(undefined),
   locationId: id.optional().catch(undefined),
   assetId: id.optional().catch(undefined),
-  /** Where the map looks. Without it, the map frames the chosen record, or else every pin. */
+  /** The centre and zoom. Without it, the map fits the chosen record, or else every pin. */
   at: z.string().regex(LAT_LNG_ZOOM).optional().catch(undefined),
 });
 export type MapView = z.output<typeof mapViewSchema>;

@@ -46,7 +46,7 @@ export function PinEditor({
   const map = useMap();
   const { data: location, error, refetch } = useApiQuery('/locations/:id', { id: locationId });
   const save = useSave(onClose);
-  // What was typed shows for as long as the pin is where that put it.
+  // Keep showing the typed text until the pin is moved some other way.
   const [typed, setTyped] = useState<{ text: string; point: Point | null }>({
     text: '',
     point: null,

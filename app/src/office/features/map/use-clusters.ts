@@ -7,7 +7,7 @@ import { MAX_ZOOM, useMap, useMapEvent } from './leaflet/leaflet-map.tsx';
 const CLUSTER_RADIUS_PX = 68;
 const WORLD_AT_ZOOM_0_PX = 256;
 
-export interface Placed extends Point {
+export interface MapItem extends Point {
   id: string;
 }
 
@@ -22,7 +22,7 @@ export interface Cluster<Item> {
 type Index<Item> = Supercluster<{ item: Item }, object>;
 
 /** The items in view, grouped so that the page holds a few hundred marks however many there are. */
-export function useClusters<Item extends Placed>(items: Item[]): Cluster<Item>[] {
+export function useClusters<Item extends MapItem>(items: Item[]): Cluster<Item>[] {
   const map = useMap();
   const [inView, setInView] = useState({ bounds: map.getBounds(), zoom: map.getZoom() });
   useMapEvent('moveend', () => setInView({ bounds: map.getBounds(), zoom: map.getZoom() }));
@@ -31,7 +31,7 @@ export function useClusters<Item extends Placed>(items: Item[]): Cluster<Item>[]
   return useMemo(() => clustersIn(index, inView.bounds.pad(0.1), inView.zoom), [index, inView]);
 }
 
-function indexOf<Item extends Placed>(items: Item[]): Index<Item> {
+function indexOf<Item extends MapItem>(items: Item[]): Index<Item> {
   const index: Index<Item> = new Supercluster({
     radius: CLUSTER_RADIUS_PX,
     extent: WORLD_AT_ZOOM_0_PX,
@@ -46,7 +46,7 @@ function indexOf<Item extends Placed>(items: Item[]): Index<Item> {
   );
 }
 
-function clustersIn<Item extends Placed>(
+function clustersIn<Item extends MapItem>(
   index: Index<Item>,
   area: LatLngBounds,
   zoom: number,

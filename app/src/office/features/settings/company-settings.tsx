@@ -1,4 +1,13 @@
-import { Button, Group, NativeSelect, Stack, Text, TextInput } from '@mantine/core';
+import {
+  Button,
+  Group,
+  NativeSelect,
+  Stack,
+  Text,
+  TextInput,
+  type ComboboxItem,
+} from '@mantine/core';
+import { CURRENCY_CODES } from '@tracking/domain/money';
 import type { Settings } from '@tracking/domain/schemas/company';
 import type { ReactNode } from 'react';
 import { useWatch, type UseFormRegisterReturn } from 'react-hook-form';
@@ -10,7 +19,6 @@ import { AskBeforeLeaving } from '../../ui/ask-before-leaving.tsx';
 import { Problem } from '../../ui/problem.tsx';
 import { Failed, Loading } from '../../ui/states.tsx';
 import { useScrollToMarkedField } from '../../ui/use-scroll-to-marked-field.ts';
-import { currencyChoices, timeZoneChoices } from './choices.ts';
 import { settingsFormRules, type SettingsValues } from './form-rules.ts';
 import classes from './settings.module.css';
 
@@ -120,4 +128,15 @@ function SettingsForm({ settings }: { settings: Settings }): ReactNode {
       {isDirty && <AskBeforeLeaving />}
     </form>
   );
+}
+
+function timeZoneChoices(current: string): ComboboxItem[] {
+  // The browser's list leaves out UTC, and has some zones under an older name.
+  const zones = new Set(['UTC', current, ...Intl.supportedValuesOf('timeZone')]);
+  return [...zones].sort().map((zone) => ({ value: zone, label: zone.replaceAll('_', ' ') }));
+}
+
+function currencyChoices(): ComboboxItem[] {
+  const names = new Intl.DisplayNames(undefined, { type: 'currency' });
+  return CURRENCY_CODES.map((code) => ({ value: code, label: `${code} · ${names.of(code)}` }));
 }

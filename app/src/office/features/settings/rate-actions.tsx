@@ -14,7 +14,7 @@ interface RateActionsProps {
   selection: Selection<{ id: string }>;
 }
 
-/** Key it by the filter, so that a late reply to "Select all" selects nothing under another. */
+/** Use the filter as its `key`, so a late reply to "Select all" is dropped if the filter changed. */
 export function RateActions({ filter, total = 0, selection }: RateActionsProps): ReactNode {
   const { api } = useSignedIn();
   const [action, setAction] = useState<'set' | 'clear' | null>(null);

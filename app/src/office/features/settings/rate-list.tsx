@@ -3,13 +3,13 @@ import { useDidUpdate } from '@mantine/hooks';
 import { keepPreviousData } from '@tanstack/react-query';
 import { type ReactNode } from 'react';
 import { z } from 'zod';
-import { useAddress } from '../../store/use-address.ts';
+import { useUrlState } from '../../store/use-url-state.ts';
 import { useApiQuery } from '../../store/use-api-query.ts';
 import { usePagedList } from '../../store/use-paged-list.ts';
 import { useSelection } from '../../store/use-selection.ts';
 import { PagedTable } from '../../ui/paged-table.tsx';
 import { placeName } from '../../ui/place-name.ts';
-import { LONGEST_SEARCH, SearchField } from '../../ui/search-field.tsx';
+import { MAX_SEARCH_LENGTH, SearchField } from '../../ui/search-field.tsx';
 import { NoMatch } from '../../ui/states.tsx';
 import { withCheckboxes } from '../../ui/with-checkboxes.tsx';
 import { RateActions } from './rate-actions.tsx';
@@ -17,12 +17,12 @@ import { RATE_TABLE } from './rate-columns.tsx';
 
 const rateViewSchema = z.object({
   tab: z.literal('rates').catch('rates'),
-  q: z.string().max(LONGEST_SEARCH).optional().catch(undefined),
+  q: z.string().max(MAX_SEARCH_LENGTH).optional().catch(undefined),
   unset: z.literal('true').optional().catch(undefined),
 });
 
 export function RateList(): ReactNode {
-  const { view, hrefWith, go, amend } = useAddress(rateViewSchema);
+  const { view, hrefWith, push, replace } = useUrlState(rateViewSchema);
   const filter = { q: view.q, unset: view.unset };
   const list = usePagedList('/use-tax-rates', filter);
   const counts = useApiQuery('/use-tax-rates/counts', {
@@ -47,14 +47,14 @@ export function RateList(): ReactNode {
           label="Search locations"
           placeholder="Location, account or address"
           value={view.q}
-          onSearch={(q) => amend({ q })}
+          onSearch={(q) => replace({ q })}
         />
         <Checkbox
           label={`Only those with no rate (${counts.data?.unset.toLocaleString() ?? '…'})`}
           size="xs"
           radius={4}
           checked={view.unset !== undefined}
-          onChange={({ target }) => go({ unset: target.checked ? 'true' : undefined })}
+          onChange={({ target }) => push({ unset: target.checked ? 'true' : undefined })}
         />
       </Group>
       {!list.isEmpty && (

@@ -1,7 +1,7 @@
 import { Stack } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
-import { hrefOf, useAddress } from '../../store/use-address.ts';
+import { hrefOf, useUrlState } from '../../store/use-url-state.ts';
 import { useIdentity } from '../../store/use-identity.ts';
 import { LinkTabs } from '../../ui/link-tabs.tsx';
 import { PageHeader } from '../../ui/page-header.tsx';
@@ -25,7 +25,7 @@ const TABS = [
 
 export default function SettingsPage(): ReactNode {
   const { company } = useIdentity();
-  const { view } = useAddress(tabSchema);
+  const { view } = useUrlState(tabSchema);
   const tabs = TABS.map(({ tab, label }) => ({
     label,
     href: hrefOf('/settings', { tab }),

@@ -8,18 +8,18 @@ interface SaveRates {
   /** Null clears the rates. */
   run: (useTaxRate: number | null) => void;
   isPending: boolean;
-  /** How far a long job has come. Empty before its first part is saved. */
+  /** A progress message. Empty until the first batch is saved. */
   progress: string;
   problem: string | undefined;
 }
 
-/** Saves part by part, so that scans never wait long. A part that is sent twice changes nothing. */
+/** Saves in batches, so that scans never wait long. Sending a batch twice is harmless. */
 export function useSaveRates(locationIds: string[], onSaved: () => void): SaveRates {
   const save = useSave(onSaved);
   const [progress, setProgress] = useState('');
   const total = locationIds.length;
 
-  // Cancel closes the dialog, which stops the parts that are still to be sent.
+  // Cancel closes the dialog, which stops the remaining batches.
   const isOpen = useIsMounted();
 
   function run(useTaxRate: number | null): void {

@@ -2,7 +2,7 @@ import { Center, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useConfirmation } from '../../store/confirmation.ts';
 
-/** Always in the page, because a screen reader hears only of changes to a region it knows. */
+/** Always rendered: a screen reader announces changes only in a live region that already exists. */
 export function Confirmation(): ReactNode {
   const { message } = useConfirmation();
   return (

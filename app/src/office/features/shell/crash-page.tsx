@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { CardPage } from '../../ui/card-page.tsx';
 import { PageHeader } from '../../ui/page-header.tsx';
 
-/** Mostly seen when a page's code cannot be fetched, which only a reload cures. */
+/** Mostly seen when a page's code cannot be fetched, which only a reload fixes. */
 export function CrashPage(): ReactNode {
   return (
     <CardPage>

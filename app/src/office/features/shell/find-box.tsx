@@ -5,11 +5,11 @@ import ScanBarcode from 'lucide-react/icons/scan-barcode';
 import { useRef, useState, type ReactNode, type SyntheticEvent } from 'react';
 import { openPage } from '../../store/open-page.ts';
 import { useSignedIn } from '../../store/signed-in.tsx';
-import { hrefOf } from '../../store/use-address.ts';
-import { LONGEST_SEARCH } from '../../ui/search-field.tsx';
+import { hrefOf } from '../../store/use-url-state.ts';
+import { MAX_SEARCH_LENGTH } from '../../ui/search-field.tsx';
 import { ASSET_LIST_PATH, assetPath } from '../../ui/paths.ts';
 
-/** On Enter, which a USB scanner sends too, a code leads to its asset and other text to a search. */
+/** On Enter, a code opens its asset and other text starts a search. USB scanners send Enter too. */
 export function FindBox(): ReactNode {
   const { api } = useSignedIn();
   const [text, setText] = useState('');
@@ -50,7 +50,7 @@ export function FindBox(): ReactNode {
         variant="filled"
         autoComplete="off"
         enterKeyHint="search"
-        maxLength={LONGEST_SEARCH}
+        maxLength={MAX_SEARCH_LENGTH}
         leftSection={<ScanBarcode size={16} />}
         rightSection={
           <Kbd size="xs" visibleFrom="sm" aria-hidden>

@@ -5,7 +5,7 @@ import { Problem } from '../../ui/problem.tsx';
 import { RefreshButton } from '../../ui/refresh-button.tsx';
 import classes from './shell.module.css';
 
-/** Stands above every page, so that none can pass off old or missing data as fresh. */
+/** Warns above any page whose data failed to load, so that stale data never looks current. */
 export function LoadFailureBanner(): ReactNode {
   const error = useLoadFailure();
   if (error === null) return null;

@@ -1,26 +1,27 @@
 import { Avatar, Menu, Text, UnstyledButton, VisuallyHidden } from '@mantine/core';
+import { useMutation } from '@tanstack/react-query';
 import ChevronDown from 'lucide-react/icons/chevron-down';
 import KeyRound from 'lucide-react/icons/key-round';
 import LogOut from 'lucide-react/icons/log-out';
 import type { ReactNode } from 'react';
+import { forgetSession } from '../../store/session.ts';
+import { useSignedIn } from '../../store/signed-in.tsx';
 import { useIdentity } from '../../store/use-identity.ts';
 import { Link } from '../../ui/link.tsx';
-import { useSignOut } from '../auth/use-sign-out.ts';
 import classes from './shell.module.css';
 
 export function MemberMenu(): ReactNode {
   const { member } = useIdentity();
-  const signOut = useSignOut();
+  const { api } = useSignedIn();
+  const signOut = useMutation({
+    mutationFn: () => api.post('/auth/logout'),
+    // Even if the request fails: the next person at this computer must find nobody signed in.
+    onSettled: forgetSession,
+  });
   const name = member.name ?? member.email;
 
   return (
-    <Menu
-      position="bottom-end"
-      width={240}
-      shadow="md"
-      withinPortal={false}
-      withInitialFocusPlaceholder={false}
-    >
+    <Menu position="bottom-end" width={240}>
       <Menu.Target>
         <UnstyledButton className={classes.member}>
           <VisuallyHidden>Signed in as {name}</VisuallyHidden>

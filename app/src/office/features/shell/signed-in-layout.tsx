@@ -2,7 +2,7 @@ import { Navigator, Redirect, Slot, usePathname } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useSessionStore } from '../../store/session.ts';
 import { SignedInProvider } from '../../store/signed-in.tsx';
-import { hrefOf } from '../../store/use-address.ts';
+import { hrefOf } from '../../store/use-url-state.ts';
 import { useIdentity } from '../../store/use-identity.ts';
 import { PageHeader } from '../../ui/page-header.tsx';
 import { Confirmation } from './confirmation.tsx';
@@ -39,7 +39,7 @@ function CurrentPage(): ReactNode {
 }
 
 function RedirectToSignIn(): ReactNode {
-  // Read once, as the redirect itself changes the address.
+  // Read once, as the redirect itself changes the URL.
   const [wanted] = useState(window.location.pathname + window.location.search);
   return <Redirect href={hrefOf('/sign-in', { next: wanted === '/' ? undefined : wanted })} />;
 }

@@ -8,7 +8,7 @@ export function usePageScroll(): void {
   const [positions] = useState(() => new Map<string, number>());
 
   const returnedTo = useRef<string>(undefined);
-  // Captured, to hear of it before the router draws the page.
+  // Use the capture phase, to run before the router renders the page.
   useWindowEvent('popstate', () => (returnedTo.current = window.location.pathname), {
     capture: true,
   });

@@ -16,7 +16,7 @@ export interface Term {
 interface CategoryTableProps {
   label: string;
   report: TaxReport;
-  /** The figures that come to the closing book value. */
+  /** The figures that add up to the closing book value. */
   terms: Term[];
 }
 

@@ -12,7 +12,7 @@ import { assetPath } from '../../ui/paths.ts';
 import { QuietLink } from '../../ui/record-links.tsx';
 import classes from './tax.module.css';
 
-export function Detailed({
+export function WithDetail({
   detail,
   children,
 }: {
@@ -57,11 +57,11 @@ interface NamedAsset {
 
 export function assetCell({ id, code, name, category }: NamedAsset): ReactNode {
   return (
-    <Detailed detail={category ? `${code} · ${category}` : code}>
+    <WithDetail detail={category ? `${code} · ${category}` : code}>
       <Text span inherit fw={500}>
         <QuietLink href={assetPath(id)}>{name}</QuietLink>
       </Text>
-    </Detailed>
+    </WithDetail>
   );
 }
 

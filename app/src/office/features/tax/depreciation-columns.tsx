@@ -2,7 +2,7 @@ import type { TaxAsset } from '@tracking/domain/schemas/tax';
 import type { BookTotals } from '@tracking/domain/schemas/tax-report';
 import type { ReactNode } from 'react';
 import type { Column, TableLayout } from '../../ui/data-table.tsx';
-import { AmountNote, assetCell, dateCell, Detailed, lifeCell } from './cells.tsx';
+import { AmountNote, assetCell, dateCell, WithDetail, lifeCell } from './cells.tsx';
 import { moneyColumn, reportLayout } from './report-layout.tsx';
 import { SumLabel } from './sums.tsx';
 
@@ -32,14 +32,14 @@ function openingColumn(totals: BookTotals | undefined): Column<TaxAsset> {
   return {
     ...opening,
     cell: (asset) => (
-      <Detailed detail={<AmountNote cents={asset.additionsCents} words="added" />}>
+      <WithDetail detail={<AmountNote cents={asset.additionsCents} words="added" />}>
         {opening.cell(asset)}
-      </Detailed>
+      </WithDetail>
     ),
     total: totals && (
-      <Detailed detail={<AmountNote cents={totals.additionsCents} words="added" />}>
+      <WithDetail detail={<AmountNote cents={totals.additionsCents} words="added" />}>
         {opening.total}
-      </Detailed>
+      </WithDetail>
     ),
   };
 }
@@ -48,11 +48,11 @@ function closingColumn(totals: BookTotals | undefined): Column<TaxAsset> {
   const closing = moneyColumn('Closing', 'bookValueCents', totals);
   return {
     ...closing,
-    cell: (asset) => <Detailed detail={disposalOf(asset)}>{closing.cell(asset)}</Detailed>,
+    cell: (asset) => <WithDetail detail={disposalOf(asset)}>{closing.cell(asset)}</WithDetail>,
     total: totals && (
-      <Detailed detail={<AmountNote cents={totals.disposalsCents} words="disposed" />}>
+      <WithDetail detail={<AmountNote cents={totals.disposalsCents} words="disposed" />}>
         {closing.total}
-      </Detailed>
+      </WithDetail>
     ),
   };
 }

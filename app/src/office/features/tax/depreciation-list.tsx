@@ -1,6 +1,6 @@
 import type { BookTotals, TaxReport } from '@tracking/domain/schemas/tax-report';
 import type { ReactNode } from 'react';
-import { useAddress } from '../../store/use-address.ts';
+import { useUrlState } from '../../store/use-url-state.ts';
 import { usePagedList } from '../../store/use-paged-list.ts';
 import { ChoiceFilter } from '../../ui/choice-filter.tsx';
 import { categoryName } from './cells.tsx';
@@ -10,7 +10,7 @@ import { TaxSearch } from './tax-filters.tsx';
 import { taxViewSchema } from './tax-view.ts';
 
 export function DepreciationList({ report }: { report: TaxReport }): ReactNode {
-  const { view, go } = useAddress(taxViewSchema);
+  const { view, push } = useUrlState(taxViewSchema);
   const { q, category, sort } = view;
   const list = usePagedList('/tax/assets', { year: report.year, q, category, sort });
   const totals = q ? undefined : totalsOf(report, category);
@@ -34,7 +34,7 @@ export function DepreciationList({ report }: { report: TaxReport }): ReactNode {
             label="Category"
             choices={choices}
             value={category}
-            onChange={(chosen) => go({ category: chosen })}
+            onChange={(chosen) => push({ category: chosen })}
           />
         </>
       }

@@ -10,7 +10,7 @@ import type { Column } from '../../ui/data-table.tsx';
 import { Money } from '../../ui/money.tsx';
 import { Muted } from '../../ui/muted.tsx';
 import { Empty } from '../../ui/states.tsx';
-import { assetCell, Detailed } from './cells.tsx';
+import { assetCell, WithDetail } from './cells.tsx';
 import { reportLayout } from './report-layout.tsx';
 import { ReportList } from './report-list.tsx';
 
@@ -42,7 +42,7 @@ function Differences({ year }: { year: number }): ReactNode {
     first: {
       header: 'Asset',
       cell: (difference) => <WhatChanged difference={difference} />,
-      total: all && <Detailed detail={countOf(all.total, 'asset')}>Total</Detailed>,
+      total: all && <WithDetail detail={countOf(all.total, 'asset')}>Total</WithDetail>,
     },
     details: [
       effectOn('Depreciation', 'depreciationCents'),

@@ -5,7 +5,7 @@ import { Link } from '../../ui/link.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { usePartHref } from './tax-view.ts';
 
-/** For a filed year. It asks by itself, so that the report does not wait for the comparison. */
+/** For a filed year. It has its own request, so the report does not wait for the comparison. */
 export function DifferencesNotice({ year }: { year: number }): ReactNode {
   const hrefOfPart = usePartHref();
   const { data } = useApiQuery('/tax/differences', { params: { year, limit: 1 } });

@@ -2,7 +2,7 @@ import { describeDeletion } from '@tracking/domain/delete-reasons';
 import type { TaxAsset } from '@tracking/domain/schemas/tax';
 import type { TaxReport } from '@tracking/domain/schemas/tax-report';
 import type { ReactNode } from 'react';
-import { useAddress } from '../../store/use-address.ts';
+import { useUrlState } from '../../store/use-url-state.ts';
 import { usePagedList } from '../../store/use-paged-list.ts';
 import type { TableLayout } from '../../ui/data-table.tsx';
 import { assetCell, dateCell } from './cells.tsx';
@@ -13,7 +13,7 @@ import { taxViewSchema } from './tax-view.ts';
 
 export function DisposalList({ report }: { report: TaxReport }): ReactNode {
   const { year, disposals } = report;
-  const { sort = 'disposed' } = useAddress(taxViewSchema).view;
+  const { sort = 'disposed' } = useUrlState(taxViewSchema).view;
   const list = usePagedList('/tax/assets', { year, only: 'disposed', sort });
 
   return (

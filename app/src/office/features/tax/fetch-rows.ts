@@ -1,15 +1,18 @@
 import type { Page } from '@tracking/domain/schemas/page';
 import type { PagedList } from '../../store/use-paged-list.ts';
 
-const LARGEST_PAGE = 200;
+const MAX_PAGE_SIZE = 200;
 
-/** A list from its start, as one page. It has a `nextCursor` if it stopped at `most`. */
-export async function fetchRows<Row>(list: PagedList<Row>, most = Infinity): Promise<Page<Row>> {
+/** Fetches all pages of a list as one. The result has a `nextCursor` if it stopped at `maxRows`. */
+export async function fetchRows<Row>(list: PagedList<Row>, maxRows = Infinity): Promise<Page<Row>> {
   const all: Page<Row> = { items: [], nextCursor: null };
   do {
-    const page = await list.fetchPage({ limit: LARGEST_PAGE, cursor: all.nextCursor ?? undefined });
+    const page = await list.fetchPage({
+      limit: MAX_PAGE_SIZE,
+      cursor: all.nextCursor ?? undefined,
+    });
     all.items.push(...page.items);
     all.nextCursor = page.nextCursor;
-  } while (all.nextCursor !== null && all.items.length < most);
+  } while (all.nextCursor !== null && all.items.length < maxRows);
   return all;
 }

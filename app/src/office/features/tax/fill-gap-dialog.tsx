@@ -11,7 +11,7 @@ import { typedMoney, typedWholeNumber } from '../../../common/typed-numbers.ts';
 import { useIdentity } from '../../store/use-identity.ts';
 import { Dialog } from '../../ui/dialog.tsx';
 import type { AssetGap } from './tax-view.ts';
-import { useRounds } from './use-rounds.ts';
+import { useBatchedRequests } from './use-batched-requests.ts';
 
 interface GapField {
   name: keyof GapFill['figures'];
@@ -62,15 +62,15 @@ export function FillGapDialog({
   onClose,
 }: FillGapDialogProps): ReactNode {
   const { name, schema, input } = fieldsIn(useIdentity().company.currency)[gap];
-  const rounds = useRounds('/tax/missing', onSaved);
+  const requests = useBatchedRequests('/tax/missing', onSaved);
   const form = useForm({
     resolver: zodResolver(z.object({ figure: schema })),
     defaultValues: { figure: '' },
   });
-  const refusal = rounds.failure?.fields?.[name];
+  const refusal = requests.failure?.fields?.[name];
 
   const submit = form.handleSubmit(({ figure }) => {
-    rounds.run(
+    requests.run(
       { ...request, figures: { [name]: figure } },
       (count) => `Filled in ${countOf(count, 'asset')}`,
     );
@@ -80,8 +80,8 @@ export function FillGapDialog({
     <Dialog
       title={`Fill in ${subject}`}
       submitLabel="Fill in"
-      isSubmitting={rounds.isPending}
-      problem={refusal ? undefined : rounds.failure?.message}
+      isSubmitting={requests.isPending}
+      problem={refusal ? undefined : requests.failure?.message}
       onSubmit={() => void submit()}
       onClose={onClose}
     >
@@ -93,7 +93,7 @@ export function FillGapDialog({
         error={form.formState.errors.figure?.message ?? refusal}
         {...form.register('figure')}
       />
-      {rounds.progress && <Text role="status">{rounds.progress}</Text>}
+      {requests.progress && <Text role="status">{requests.progress}</Text>}
     </Dialog>
   );
 }

@@ -2,18 +2,18 @@ import { Group, Input, Text } from '@mantine/core';
 import { calendarDate } from '@tracking/domain/schemas/fields';
 import type { CalendarDate } from '@tracking/domain/time';
 import { useState, type ReactNode } from 'react';
-import { useAddress } from '../../store/use-address.ts';
+import { useUrlState } from '../../store/use-url-state.ts';
 import { taxViewSchema } from './tax-view.ts';
 
 export function ListingDateField({ date }: { date: CalendarDate }): ReactNode {
-  const { amend } = useAddress(taxViewSchema);
-  // A half-typed date stays in the field, and out of the address.
+  const { replace } = useUrlState(taxViewSchema);
+  // A half-typed date stays in the field, and out of the URL.
   const [draft, setDraft] = useState<string | null>(null);
   if (draft === date) setDraft(null);
 
   function change(typed: string): void {
     setDraft(typed);
-    if (calendarDate.safeParse(typed).success) amend({ date: typed });
+    if (calendarDate.safeParse(typed).success) replace({ date: typed });
   }
 
   return (

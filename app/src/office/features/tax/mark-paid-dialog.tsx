@@ -6,13 +6,13 @@ import { useState, type ReactNode } from 'react';
 import { useIdentity } from '../../store/use-identity.ts';
 import { useToday } from '../../store/use-today.ts';
 import { Dialog } from '../../ui/dialog.tsx';
-import { useRounds } from './use-rounds.ts';
+import { useBatchedRequests } from './use-batched-requests.ts';
 
 interface MarkPaidDialogProps {
   /** What is paid for, such as "3 locations". */
   subject: string;
   request: TaxSelection & { year: number; q?: string };
-  /** What it comes to, where that is known beforehand. */
+  /** The total due, if it is known beforehand. */
   dueCents: number | undefined;
   onSaved: () => void;
   onClose: () => void;
@@ -29,9 +29,9 @@ export function MarkPaidDialog({
   const today = useToday();
   const [payee, setPayee] = useState('taxOffice');
   const [paidOn, setPaidOn] = useState(today);
-  const rounds = useRounds('/tax/payments', onSaved);
+  const requests = useBatchedRequests('/tax/payments', onSaved);
   const toVendor = payee === 'vendor';
-  const dateError = toVendor ? undefined : rounds.failure?.fields?.paidOn;
+  const dateError = toVendor ? undefined : requests.failure?.fields?.paidOn;
 
   function describe(changedCount: number, replies: PaymentRound[]): string {
     const marked = `Marked ${countOf(changedCount, 'asset')} paid`;
@@ -48,10 +48,10 @@ export function MarkPaidDialog({
     <Dialog
       title={`Mark use tax paid for ${subject}`}
       submitLabel="Mark paid"
-      isSubmitting={rounds.isPending}
-      problem={dateError ? undefined : rounds.failure?.message}
+      isSubmitting={requests.isPending}
+      problem={dateError ? undefined : requests.failure?.message}
       onSubmit={() =>
-        rounds.run({ ...request, ...(toVendor ? { toVendor } : { paidOn }) }, describe)
+        requests.run({ ...request, ...(toVendor ? { toVendor } : { paidOn }) }, describe)
       }
       onClose={onClose}
     >
@@ -86,7 +86,7 @@ export function MarkPaidDialog({
           : 'The payment'}{' '}
         is listed under {request.year}, where it can be undone.
       </Text>
-      {rounds.progress && <Text role="status">{rounds.progress}</Text>}
+      {requests.progress && <Text role="status">{requests.progress}</Text>}
     </Dialog>
   );
 }

@@ -1,7 +1,7 @@
 import type { TaxAsset } from '@tracking/domain/schemas/tax';
 import type { TaxReport } from '@tracking/domain/schemas/tax-report';
 import type { ReactNode } from 'react';
-import { useAddress } from '../../store/use-address.ts';
+import { useUrlState } from '../../store/use-url-state.ts';
 import { usePagedList } from '../../store/use-paged-list.ts';
 import { PlaceLinks } from '../../ui/record-links.tsx';
 import { withCheckboxes } from '../../ui/with-checkboxes.tsx';
@@ -35,7 +35,7 @@ const SALES_LAYOUT = reportLayout<TaxAsset>('Sales', {
 });
 
 export function MissingFigures({ report, gap }: { report: TaxReport; gap: AssetGap }): ReactNode {
-  const { q, sort } = useAddress(taxViewSchema).view;
+  const { q, sort } = useUrlState(taxViewSchema).view;
   const { year } = report;
   const list = usePagedList('/tax/assets', { year, only: gap, q, sort });
   const bulk = useBulkChoice<TaxAsset>();

@@ -4,7 +4,7 @@ import type { TaxReport } from '@tracking/domain/schemas/tax-report';
 import type { TaxLocation } from '@tracking/domain/schemas/use-tax';
 import type { ReactNode } from 'react';
 import { failureOf } from '../../../common/api-failure.ts';
-import { useAddress } from '../../store/use-address.ts';
+import { useUrlState } from '../../store/use-url-state.ts';
 import { usePagedList } from '../../store/use-paged-list.ts';
 import { Link } from '../../ui/link.tsx';
 import { locationPath } from '../../ui/paths.ts';
@@ -39,7 +39,7 @@ const LAYOUT = reportLayout<TaxLocation>('Locations', {
 });
 
 export function MissingRates({ report }: { report: TaxReport }): ReactNode {
-  const { q } = useAddress(taxViewSchema).view;
+  const { q } = useUrlState(taxViewSchema).view;
   const list = usePagedList('/tax/locations', {
     year: report.year,
     lacksRate: true,

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Tag } from '../../ui/tag.tsx';
 
 interface PayButtonProps {
-  /** Of the row. */
+  /** The row's name. */
   name: string;
   /** A filed year keeps the rows that have been paid since. */
   isPaid: boolean;

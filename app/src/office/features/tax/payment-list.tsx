@@ -3,14 +3,14 @@ import type { TaxReport } from '@tracking/domain/schemas/tax-report';
 import type { Payment } from '@tracking/domain/schemas/use-tax';
 import { countOf } from '@tracking/domain/text';
 import type { ReactNode } from 'react';
-import { useAddress } from '../../store/use-address.ts';
+import { useUrlState } from '../../store/use-url-state.ts';
 import { usePagedList } from '../../store/use-paged-list.ts';
 import { Money } from '../../ui/money.tsx';
 import { Muted } from '../../ui/muted.tsx';
 import { PlaceLinks } from '../../ui/record-links.tsx';
 import { withCheckboxes } from '../../ui/with-checkboxes.tsx';
 import { BulkButtons } from './bulk-buttons.tsx';
-import { assetCell, assetName, dateCell, Detailed, rateCell } from './cells.tsx';
+import { assetCell, assetName, dateCell, WithDetail, rateCell } from './cells.tsx';
 import { moneyColumn, reportLayout } from './report-layout.tsx';
 import { ReportList } from './report-list.tsx';
 import { TaxSearch } from './tax-filters.tsx';
@@ -19,7 +19,7 @@ import { UndoPaymentsDialog } from './undo-payments-dialog.tsx';
 import { useBulkChoice } from './use-bulk-choice.ts';
 
 export function PaymentList({ report: { year, payments } }: { report: TaxReport }): ReactNode {
-  const { q } = useAddress(taxViewSchema).view;
+  const { q } = useUrlState(taxViewSchema).view;
   const list = usePagedList('/tax/payments', { year, q });
   const bulk = useBulkChoice<Payment>();
   const { selection, chosen } = bulk;
@@ -30,7 +30,7 @@ export function PaymentList({ report: { year, payments } }: { report: TaxReport 
     first: {
       header: 'Asset',
       cell: assetCell,
-      total: totals && <Detailed detail={describeCounts(totals)}>Total</Detailed>,
+      total: totals && <WithDetail detail={describeCounts(totals)}>Total</WithDetail>,
     },
     details: [
       { header: 'Location', cell: (payment) => <PlaceLinks place={payment} /> },

@@ -1,7 +1,7 @@
 import { Box, Text, Title } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { formatCalendarDate } from '../../../common/calendar-date.ts';
-import { useAddress } from '../../store/use-address.ts';
+import { useUrlState } from '../../store/use-url-state.ts';
 import { useIdentity } from '../../store/use-identity.ts';
 import { useToday } from '../../store/use-today.ts';
 import { PART_NAMES, taxViewSchema } from './tax-view.ts';
@@ -9,7 +9,7 @@ import { PART_NAMES, taxViewSchema } from './tax-view.ts';
 /** Paper has no sidebar, tabs or filters to say what it shows. */
 export function PrintHeading({ year, status }: { year: number; status: ReactNode }): ReactNode {
   const { company } = useIdentity();
-  const { view } = useAddress(taxViewSchema);
+  const { view } = useUrlState(taxViewSchema);
   const today = useToday();
 
   return (

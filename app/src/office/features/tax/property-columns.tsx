@@ -10,7 +10,7 @@ import type { Column, TableLayout } from '../../ui/data-table.tsx';
 import { Money } from '../../ui/money.tsx';
 import { Muted } from '../../ui/muted.tsx';
 import { Tag } from '../../ui/tag.tsx';
-import { assetCell, dateCell, Detailed } from './cells.tsx';
+import { assetCell, dateCell, WithDetail } from './cells.tsx';
 import { PlaceCell } from './place-cell.tsx';
 import { moneyColumn, reportLayout } from './report-layout.tsx';
 import { describeCoverage } from './sums.tsx';
@@ -81,9 +81,9 @@ function costOf(holding: Holding): ReactNode {
   const { costCents, assumedCount } = holding;
   return (
     <>
-      <Detailed detail={describeHolding(holding)}>
+      <WithDetail detail={describeHolding(holding)}>
         <Money cents={costCents} />
-      </Detailed>
+      </WithDetail>
       {assumedCount > 0 && (
         <Text size="xs" c="dimmed">
           {assumedCount.toLocaleString()} assumed

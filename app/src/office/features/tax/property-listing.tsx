@@ -5,7 +5,7 @@ import type { CalendarDate } from '@tracking/domain/time';
 import type { ReactNode } from 'react';
 import { failureOf } from '../../../common/api-failure.ts';
 import { formatCalendarDate } from '../../../common/calendar-date.ts';
-import { useAddress } from '../../store/use-address.ts';
+import { useUrlState } from '../../store/use-url-state.ts';
 import { useApiQuery } from '../../store/use-api-query.ts';
 import { usePagedList } from '../../store/use-paged-list.ts';
 import { placeName } from '../../ui/place-name.ts';
@@ -22,7 +22,7 @@ const NOTHING_HELD = {
 };
 
 export function PropertyListing({ report }: { report: TaxReport }): ReactNode {
-  const { locationId } = useAddress(taxViewSchema).view;
+  const { locationId } = useUrlState(taxViewSchema).view;
   const date = useListingDate(report.year);
   return (
     <>
@@ -37,7 +37,7 @@ export function PropertyListing({ report }: { report: TaxReport }): ReactNode {
 }
 
 function AllLocations({ date }: { date: CalendarDate }): ReactNode {
-  const { q } = useAddress(taxViewSchema).view;
+  const { q } = useUrlState(taxViewSchema).view;
   const list = usePagedList('/tax/property/locations', { date, q });
   const { data: totals, error } = useApiQuery('/tax/property', {
     params: { date },

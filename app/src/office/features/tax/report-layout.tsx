@@ -11,7 +11,7 @@ interface ReportColumns<Row> {
   first: Column<Row>;
   /** A small window stacks these under the name. */
   details: Column<Row>[];
-  /** The figure that the row comes to. */
+  /** The row's main figure. */
   result: Column<Row>;
   /** A button for the row. */
   action?: (row: Row) => ReactNode;
@@ -69,7 +69,7 @@ function stack(name: ReactNode, facts: { header: string; value: ReactNode }[]): 
   );
 }
 
-/** With `totals`, the same field of theirs goes under it. */
+/** With `totals`, the column also shows that field in the totals row. */
 export function moneyColumn<Field extends string>(
   header: string,
   field: Field,

@@ -1,7 +1,7 @@
 import { Box, Group } from '@mantine/core';
 import Landmark from 'lucide-react/icons/landmark';
 import type { ReactNode } from 'react';
-import { useAddress } from '../../store/use-address.ts';
+import { useUrlState } from '../../store/use-url-state.ts';
 import type { PagedList } from '../../store/use-paged-list.ts';
 import { DataTable, type TableLayout } from '../../ui/data-table.tsx';
 import { PagedTable } from '../../ui/paged-table.tsx';
@@ -23,7 +23,7 @@ interface ReportListProps<Row> {
   layout: TableLayout<Row>;
   /** The number of rows on all pages, where it is known. */
   total?: number;
-  /** Stands in for a list that has no rows even without a search. */
+  /** Shown in place of a list that has no rows even without a search. */
   empty: { title: string; description: string };
 }
 
@@ -38,7 +38,7 @@ export function ReportList<Row extends { id: string }>({
   total,
   empty,
 }: ReportListProps<Row>): ReactNode {
-  const { view, hrefWith } = useAddress(taxViewSchema);
+  const { view, hrefWith } = useUrlState(taxViewSchema);
   const printout = usePrintout(list);
   const hasRows = Boolean(list.query.data?.items.length);
   const isPartial = printout.rows

@@ -2,7 +2,7 @@ import { Stack } from '@mantine/core';
 import type { TaxReport } from '@tracking/domain/schemas/tax-report';
 import Landmark from 'lucide-react/icons/landmark';
 import type { ReactNode } from 'react';
-import { hrefOf } from '../../store/use-address.ts';
+import { hrefOf } from '../../store/use-url-state.ts';
 import { ExportMenu } from '../../ui/export-menu.tsx';
 import { Link } from '../../ui/link.tsx';
 import { Money } from '../../ui/money.tsx';

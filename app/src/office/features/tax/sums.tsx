@@ -1,18 +1,18 @@
 import { countOf } from '@tracking/domain/text';
 import type { ReactNode } from 'react';
 import { Money } from '../../ui/money.tsx';
-import { Detailed } from './cells.tsx';
+import { WithDetail } from './cells.tsx';
 
 export interface Coverage {
   assetCount: number;
-  /** Those that are not in the sum, for lack of a figure. */
+  /** How many assets are left out of the sum because a figure is missing. */
   lackingCount: number;
 }
 
-/** A sum to which no asset could add anything is unknown, not 0. */
+/** If every asset is missing its figure, the sum shows as unknown and not as 0. */
 export function Sum({ cents, of }: { cents: number | null; of: Coverage }): ReactNode {
-  const lacksAll = of.assetCount > 0 && of.lackingCount === of.assetCount;
-  return <Money cents={lacksAll && cents === 0 ? null : cents} />;
+  const areAllMissing = of.assetCount > 0 && of.lackingCount === of.assetCount;
+  return <Money cents={areAllMissing && cents === 0 ? null : cents} />;
 }
 
 export function describeCoverage({ assetCount, lackingCount }: Coverage): string {
@@ -20,7 +20,7 @@ export function describeCoverage({ assetCount, lackingCount }: Coverage): string
   return lackingCount === 0 ? assets : `Lacks ${lackingCount.toLocaleString()} of ${assets}`;
 }
 
-/** Names a sum, and says under it how many assets it holds or lacks. */
+/** A sum's label, with the number of assets that it includes or leaves out. */
 export function SumLabel({ of, children }: { of: Coverage; children: ReactNode }): ReactNode {
-  return <Detailed detail={describeCoverage(of)}>{children}</Detailed>;
+  return <WithDetail detail={describeCoverage(of)}>{children}</WithDetail>;
 }

@@ -1,25 +1,25 @@
 import { Button } from '@mantine/core';
 import ArrowLeft from 'lucide-react/icons/arrow-left';
 import type { ReactNode } from 'react';
-import { useAddress } from '../../store/use-address.ts';
+import { useUrlState } from '../../store/use-url-state.ts';
 import { Link } from '../../ui/link.tsx';
 import { SearchField } from '../../ui/search-field.tsx';
 import { taxViewSchema, usePartHref } from './tax-view.ts';
 
 export function TaxSearch({ placeholder }: { placeholder: string }): ReactNode {
-  const { view, amend } = useAddress(taxViewSchema);
+  const { view, replace } = useUrlState(taxViewSchema);
   return (
     <SearchField
       label="Search this list"
       placeholder={placeholder}
       value={view.q}
-      onSearch={(q) => amend({ q })}
+      onSearch={(q) => replace({ q })}
     />
   );
 }
 
 export function AllLocationsLink(): ReactNode {
-  const { view } = useAddress(taxViewSchema);
+  const { view } = useUrlState(taxViewSchema);
   const hrefOfPart = usePartHref();
   return (
     <Button

@@ -2,7 +2,7 @@ import { Stack } from '@mantine/core';
 import type { Filing } from '@tracking/domain/schemas/tax-filing';
 import { yearOf } from '@tracking/domain/time';
 import type { ReactNode } from 'react';
-import { useAddress } from '../../store/use-address.ts';
+import { useUrlState } from '../../store/use-url-state.ts';
 import { useApiQuery } from '../../store/use-api-query.ts';
 import { useToday } from '../../store/use-today.ts';
 import { CompanyTime } from '../../ui/company-time.tsx';
@@ -17,7 +17,7 @@ import { YearPicker } from './year-picker.tsx';
 import { YearReport } from './year-report.tsx';
 
 export default function TaxPage(): ReactNode {
-  const { view } = useAddress(taxViewSchema);
+  const { view } = useUrlState(taxViewSchema);
   const thisYear = yearOf(useToday());
   const year = Number(view.year ?? thisYear - 1);
   const isOver = year < thisYear;

@@ -6,9 +6,9 @@ import {
 } from '@tracking/domain/schemas/tax';
 import { yearOf, type CalendarDate } from '@tracking/domain/time';
 import { z } from 'zod';
-import { hrefOf, useAddress } from '../../store/use-address.ts';
+import { hrefOf, useUrlState } from '../../store/use-url-state.ts';
 import { useToday } from '../../store/use-today.ts';
-import { LONGEST_SEARCH } from '../../ui/search-field.tsx';
+import { MAX_SEARCH_LENGTH } from '../../ui/search-field.tsx';
 
 export const PART_NAMES = {
   'roll-forward': 'Roll-forward',
@@ -39,25 +39,25 @@ export const taxViewSchema = z.object({
     .optional()
     .catch(undefined),
   part: z.enum(Object.keys(PART_NAMES) as Part[]).catch('roll-forward'),
-  /** Of the property-tax listing. */
+  /** The date of the property-tax listing. */
   date: calendarDate.optional().catch(undefined),
   gap: gapSchema.optional().catch(undefined),
-  q: z.string().max(LONGEST_SEARCH).optional().catch(undefined),
+  q: z.string().max(MAX_SEARCH_LENGTH).optional().catch(undefined),
   category: taxAssetFilterSchema.shape.category.catch(undefined),
   locationId: z.guid().optional().catch(undefined),
   sort: taxAssetSortSchema.optional().catch(undefined),
 });
 export type TaxView = z.output<typeof taxViewSchema>;
 
-/** The address of a part of the same report, without this part's search, filter and sort. */
+/** The URL of a part of the same report, without this part's search, filter and sort. */
 export function usePartHref(): (part: Part, filter?: Partial<TaxView>) => string {
-  const { year, date } = useAddress(taxViewSchema).view;
+  const { year, date } = useUrlState(taxViewSchema).view;
   return (part, filter) => hrefOf('/tax', { year, part, date, ...filter });
 }
 
-/** Unless one was chosen, the year's last day, or today while that is still to come. */
+/** The chosen date. By default the year's last day, or today for the current year. */
 export function useListingDate(year: number): CalendarDate {
-  const { view } = useAddress(taxViewSchema);
+  const { view } = useUrlState(taxViewSchema);
   const today = useToday();
   return view.date ?? (year === yearOf(today) ? today : `${year}-12-31`);
 }

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { Dialog } from '../../ui/dialog.tsx';
 import { nameOfAssets } from './cells.tsx';
 import { idsOf, type Chosen } from './use-bulk-choice.ts';
-import { useRounds } from './use-rounds.ts';
+import { useBatchedRequests } from './use-batched-requests.ts';
 
 interface UndoPaymentsDialogProps {
   year: number;
@@ -22,12 +22,12 @@ export function UndoPaymentsDialog({
   onSaved,
   onClose,
 }: UndoPaymentsDialogProps): ReactNode {
-  const rounds = useRounds('/tax/payments/undo', onSaved);
+  const requests = useBatchedRequests('/tax/payments/undo', onSaved);
   const all = q ? `all payments for ${year} that match “${q}”` : `all payments for ${year}`;
 
   function undo(): void {
     const which = chosen === 'all' ? { all: true, q } : { assetIds: idsOf(chosen) };
-    rounds.run({ year, ...which }, (count) => `Undid ${countOf(count, 'payment')}`);
+    requests.run({ year, ...which }, (count) => `Undid ${countOf(count, 'payment')}`);
   }
 
   return (
@@ -35,13 +35,13 @@ export function UndoPaymentsDialog({
       title={chosen === 'all' ? `Undo ${all}?` : `Undo the payment for ${nameOfAssets(chosen)}?`}
       submitLabel="Undo"
       isDestructive
-      isSubmitting={rounds.isPending}
-      problem={rounds.failure?.message}
+      isSubmitting={requests.isPending}
+      problem={requests.failure?.message}
       onSubmit={undo}
       onClose={onClose}
     >
       <Text>The recorded date and amount are removed, and the use tax is due again.</Text>
-      {rounds.progress && <Text role="status">{rounds.progress}</Text>}
+      {requests.progress && <Text role="status">{requests.progress}</Text>}
     </Dialog>
   );
 }

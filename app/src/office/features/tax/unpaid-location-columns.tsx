@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import type { TableLayout } from '../../ui/data-table.tsx';
 import { Money } from '../../ui/money.tsx';
 import { placeName } from '../../ui/place-name.ts';
-import { AmountNote, Detailed, rateCell } from './cells.tsx';
+import { AmountNote, WithDetail, rateCell } from './cells.tsx';
 import { PayButton } from './pay-button.tsx';
 import { PlaceCell } from './place-cell.tsx';
 import { moneyColumn, reportLayout } from './report-layout.tsx';
@@ -51,12 +51,12 @@ function taxOf(location: TaxLocation): ReactNode {
   const { useTaxCents, stillUnpaidCents } = location;
   const hasPaidSinceFiling = location.stillUnpaidCount < location.assetCount;
   return (
-    <Detailed
+    <WithDetail
       detail={hasPaidSinceFiling && <AmountNote cents={stillUnpaidCents} words="still unpaid" />}
     >
       <SumLabel of={location}>
         <Money cents={useTaxCents} />
       </SumLabel>
-    </Detailed>
+    </WithDetail>
   );
 }

@@ -2,7 +2,7 @@ import type { TaxReport } from '@tracking/domain/schemas/tax-report';
 import type { TaxLocation } from '@tracking/domain/schemas/use-tax';
 import { countOf } from '@tracking/domain/text';
 import type { ReactNode } from 'react';
-import { useAddress } from '../../store/use-address.ts';
+import { useUrlState } from '../../store/use-url-state.ts';
 import { usePagedList } from '../../store/use-paged-list.ts';
 import { Money } from '../../ui/money.tsx';
 import { placeName } from '../../ui/place-name.ts';
@@ -16,7 +16,7 @@ import { unpaidLocationTable } from './unpaid-location-columns.tsx';
 import { idsOf, useBulkChoice } from './use-bulk-choice.ts';
 
 export function UnpaidLocations({ report: { year, useTax } }: { report: TaxReport }): ReactNode {
-  const { q } = useAddress(taxViewSchema).view;
+  const { q } = useUrlState(taxViewSchema).view;
   const list = usePagedList('/tax/locations', { year, q });
   const bulk = useBulkChoice<TaxLocation>();
   const { selection, chosen } = bulk;

@@ -1,6 +1,6 @@
 import { useDidUpdate } from '@mantine/hooks';
 import { useState } from 'react';
-import { useAddress } from '../../store/use-address.ts';
+import { useUrlState } from '../../store/use-url-state.ts';
 import { useSelection, type Selection } from '../../store/use-selection.ts';
 import { taxViewSchema } from './tax-view.ts';
 
@@ -16,7 +16,7 @@ export interface BulkChoice<Row> {
 }
 
 export function useBulkChoice<Row extends { id: string }>(): BulkChoice<Row> {
-  const { q } = useAddress(taxViewSchema).view;
+  const { q } = useUrlState(taxViewSchema).view;
   const selection = useSelection<Row>();
   const [chosen, setChosen] = useState<Chosen<Row> | null>(null);
   // A new search drops the selection, so that nothing is done to rows that it has hidden.

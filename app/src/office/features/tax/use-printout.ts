@@ -8,7 +8,7 @@ import type { PagedList } from '../../store/use-paged-list.ts';
 import { fetchRows } from './fetch-rows.ts';
 
 /** About a hundred sheets. A longer list is for the workbook. */
-const MOST_PRINTED_ROWS = 2000;
+const MAX_PRINTED_ROWS = 2000;
 
 interface Printout<Row> {
   print: () => void;
@@ -20,7 +20,7 @@ interface Printout<Row> {
 
 export function usePrintout<Row>(list: PagedList<Row>): Printout<Row> {
   const [rows, setRows] = useState<Page<Row> | null>(null);
-  const load = useMutation({ mutationFn: () => fetchRows(list, MOST_PRINTED_ROWS) });
+  const load = useMutation({ mutationFn: () => fetchRows(list, MAX_PRINTED_ROWS) });
   useWindowEvent('afterprint', () => setRows(null));
 
   function showAndPrint(loaded: Page<Row>): void {

@@ -1,11 +1,11 @@
 import { NativeSelect } from '@mantine/core';
 import type { ReactNode } from 'react';
-import { useAddress } from '../../store/use-address.ts';
+import { useUrlState } from '../../store/use-url-state.ts';
 import { useApiQuery } from '../../store/use-api-query.ts';
 import { taxViewSchema } from './tax-view.ts';
 
 export function YearPicker({ year, thisYear }: { year: number; thisYear: number }): ReactNode {
-  const { go } = useAddress(taxViewSchema);
+  const { push } = useUrlState(taxViewSchema);
   const { data } = useApiQuery('/tax/years');
   const filedYears = data?.filings.map((filing) => filing.year) ?? [];
   const firstYear = Math.min(year, thisYear - 1, data?.firstYear ?? year, ...filedYears);
@@ -21,7 +21,7 @@ export function YearPicker({ year, thisYear }: { year: number; thisYear: number 
       aria-label="Year"
       data={choices}
       value={String(year)}
-      onChange={({ target }) => go({ year: target.value, date: undefined })}
+      onChange={({ target }) => push({ year: target.value, date: undefined })}
     />
   );
 }

@@ -1,6 +1,6 @@
 import type { TaxReport } from '@tracking/domain/schemas/tax-report';
 import type { ComponentType, ReactNode } from 'react';
-import { useAddress } from '../../store/use-address.ts';
+import { useUrlState } from '../../store/use-url-state.ts';
 import { LinkTabs } from '../../ui/link-tabs.tsx';
 import { DepreciationList } from './depreciation-list.tsx';
 import { DifferenceList } from './difference-list.tsx';
@@ -30,7 +30,7 @@ const PARTS: Record<Part, ComponentType<{ report: TaxReport }>> = {
 };
 
 export function YearReport({ report }: { report: TaxReport }): ReactNode {
-  const { view } = useAddress(taxViewSchema);
+  const { view } = useUrlState(taxViewSchema);
   const hrefOfPart = usePartHref();
   const CurrentPart = PARTS[view.part];
   const tabs = (Object.keys(PARTS) as Part[])
@@ -61,13 +61,13 @@ function hasPart(report: TaxReport, part: Part): boolean {
 }
 
 function UseTaxPart({ report }: { report: TaxReport }): ReactNode {
-  const { locationId } = useAddress(taxViewSchema).view;
+  const { locationId } = useUrlState(taxViewSchema).view;
   if (!locationId) return <UnpaidLocations report={report} />;
   return <UnpaidAssets key={locationId} year={report.year} locationId={locationId} />;
 }
 
 function MissingPart({ report }: { report: TaxReport }): ReactNode {
-  const { view } = useAddress(taxViewSchema);
+  const { view } = useUrlState(taxViewSchema);
   const gap = view.gap ?? gapsOf(report)[0] ?? 'lacksCost';
   if (gap === 'locationsWithoutRate') return <MissingRates report={report} />;
   return <MissingFigures key={gap} report={report} gap={gap} />;

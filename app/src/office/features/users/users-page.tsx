@@ -4,14 +4,14 @@ import UserPlus from 'lucide-react/icons/user-plus';
 import UserX from 'lucide-react/icons/user-x';
 import { useState, type ReactNode } from 'react';
 import { z } from 'zod';
-import { useAddress } from '../../store/use-address.ts';
+import { useUrlState } from '../../store/use-url-state.ts';
 import { usePagedList } from '../../store/use-paged-list.ts';
 import { LinkTabs } from '../../ui/link-tabs.tsx';
 import { Link } from '../../ui/link.tsx';
 import { PageHeader } from '../../ui/page-header.tsx';
 import { PagedTable } from '../../ui/paged-table.tsx';
 import { RefreshButton } from '../../ui/refresh-button.tsx';
-import { LONGEST_SEARCH, SearchField } from '../../ui/search-field.tsx';
+import { MAX_SEARCH_LENGTH, SearchField } from '../../ui/search-field.tsx';
 import { Empty, NoMatch } from '../../ui/states.tsx';
 import { InviteDialog } from './invite-dialog.tsx';
 import type { ChosenAction } from './member-actions.tsx';
@@ -19,12 +19,12 @@ import { userTable } from './user-columns.tsx';
 
 const usersViewSchema = z.object({
   tab: z.literal('inactive').optional().catch(undefined),
-  q: z.string().max(LONGEST_SEARCH).optional().catch(undefined),
+  q: z.string().max(MAX_SEARCH_LENGTH).optional().catch(undefined),
 });
 
 export default function UsersPage(): ReactNode {
   const cache = useQueryClient();
-  const { view, hrefWith, amend } = useAddress(usersViewSchema);
+  const { view, hrefWith, replace } = useUrlState(usersViewSchema);
   const active = view.tab === undefined;
   const list = usePagedList('/members', { q: view.q, active });
   const [isInviting, setIsInviting] = useState(false);
@@ -58,7 +58,7 @@ export default function UsersPage(): ReactNode {
             label="Search users"
             placeholder="Name or e-mail"
             value={view.q}
-            onSearch={(q) => amend({ q })}
+            onSearch={(q) => replace({ q })}
           />
         </Group>
         <PagedTable
@@ -79,7 +79,7 @@ export default function UsersPage(): ReactNode {
   );
 }
 
-/** The other tab is never empty, as it lists whoever is looking. */
+/** Only this tab can be empty: the active members include the current user. */
 function NobodyInactive(): ReactNode {
   return (
     <Empty

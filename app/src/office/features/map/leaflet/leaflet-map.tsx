@@ -16,7 +16,7 @@ export const MAX_ZOOM = 18;
 
 const MapContext = createContext<Map | null>(null);
 
-/** Leaflet draws the ground and moves it. All that has words is React's, so names stay text. */
+/** Leaflet only pans and zooms. React renders all text, so a name is never parsed as HTML. */
 export function LeafletMap({ label, children }: { label: string; children: ReactNode }): ReactNode {
   const [map, setMap] = useState<Map | null>(null);
 
@@ -31,7 +31,7 @@ export function LeafletMap({ label, children }: { label: string; children: React
 
     return () => {
       resizes.disconnect();
-      // Leaflet throws if a zoom comes to its end on a map that is gone.
+      // Leaflet throws if a zoom animation ends after the map is removed.
       if (isZooming) created.once('moveend', () => created.remove());
       else created.remove();
     };
@@ -79,13 +79,13 @@ export function useMapEvent(type: 'movestart' | 'moveend', handler: () => void):
   }, [map, type]);
 }
 
-/** A click on the ground, and not on a marker or a pop-up. */
+/** A click on the map itself, and not on a marker or a pop-up. */
 export function useMapClick(handler: (point: Point) => void): void {
   const map = useMap();
   const handle = useEffectEvent(handler);
   useEffect(() => {
     function listener({ latlng, originalEvent: { target } }: LeafletMouseEvent): void {
-      // Leaflet takes a click on a button that closed its own pop-up for one on the ground.
+      // Leaflet reports a click on a button that closed its own pop-up as a click on the map.
       if (target instanceof Node && target.isConnected) handle(pointAt(latlng));
     }
     map.on('click', listener);

@@ -4,7 +4,7 @@ import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import classes from './leaflet-map.module.css';
 import { pointAt, useMap } from './leaflet-map.tsx';
 
-// Leaflet stacks markers by their row of pixels, so a level must outweigh any screen's height.
+// Leaflet adds a marker's y position to its z-index, so a level must exceed any screen height.
 const Z_INDEX_PER_LEVEL = 10_000;
 
 interface MarkerProps {
@@ -12,7 +12,7 @@ interface MarkerProps {
   /** A marker of a higher level lies on top. */
   level: number;
   onClick?: () => void;
-  /** Told where the marker was dropped. It stays there only if `point` follows. */
+  /** Called on a drop. The marker stays there only if `point` is updated to match. */
   onDrag?: (point: Point) => void;
   children: ReactNode;
 }

@@ -3,7 +3,7 @@ import { id } from '@tracking/domain/schemas/fields';
 import { MAX_LABELS_PER_PDF, type UnprintableNames } from '@tracking/domain/schemas/label';
 import { useState, type ReactNode } from 'react';
 import { z } from 'zod';
-import { useAddress } from '../../store/use-address.ts';
+import { useUrlState } from '../../store/use-url-state.ts';
 import { useApiQuery } from '../../store/use-api-query.ts';
 import { useSave } from '../../store/use-save.ts';
 import { Link } from '../../ui/link.tsx';
@@ -12,14 +12,14 @@ import { LocationSelect, RecordSelect } from '../../ui/record-select.tsx';
 import { ACCOUNT_SOURCE } from '../../ui/record-sources.ts';
 import { countFor } from '../assets/light-filter.tsx';
 import { downloadAssetLabels, problemOf } from './download-labels.ts';
-import { NamesQuestion } from './names-question.tsx';
+import { UnprintableNamesQuestion } from './unprintable-names-question.tsx';
 import { PrintFields } from './print-fields.tsx';
 import { PrintForm } from './print-form.tsx';
 import { usePrintOptions } from './use-print-options.ts';
 
 const viewSchema = z.object({
   of: z.enum(['account', 'location', 'company']).catch('account'),
-  holderId: id.optional().catch(undefined),
+  recordId: id.optional().catch(undefined),
 });
 
 const ACCOUNTS = { ...ACCOUNT_SOURCE, params: { active: true } };
@@ -36,31 +36,31 @@ const INTRODUCTION = (
 );
 
 /** Labels for all that an account, a location or the whole company holds. */
-export function HolderLabelsForm(): ReactNode {
-  const { view, amend } = useAddress(viewSchema);
+export function AssetLabelsForm(): ReactNode {
+  const { view, replace } = useUrlState(viewSchema);
   const print = usePrintOptions();
   const { run, isPending, failure } = useSave();
   const [wasSubmitted, setWasSubmitted] = useState(false);
 
   const allAssets = view.of === 'company';
-  const isChosen = allAssets || view.holderId !== undefined;
-  const holder =
-    view.of === 'account' ? { accountId: view.holderId } : { locationId: view.holderId };
-  const counts = useApiQuery('/assets/counts', { params: holder, enabled: isChosen });
+  const isChosen = allAssets || view.recordId !== undefined;
+  const filter =
+    view.of === 'account' ? { accountId: view.recordId } : { locationId: view.recordId };
+  const counts = useApiQuery('/assets/counts', { params: filter, enabled: isChosen });
   const field = {
-    value: view.holderId ?? null,
+    value: view.recordId ?? null,
     error: wasSubmitted && !isChosen ? `Choose the ${view.of}.` : undefined,
-    onChange: (holderId: string) => amend({ holderId }),
+    onChange: (recordId: string) => replace({ recordId }),
   };
 
   function chooseKind(kind: string): void {
     setWasSubmitted(false);
-    amend({ of: viewSchema.shape.of.parse(kind), holderId: undefined });
+    replace({ of: viewSchema.shape.of.parse(kind), recordId: undefined });
   }
 
   function download(unprintableNames: UnprintableNames): void {
     setWasSubmitted(true);
-    const wanted = { ...holder, allAssets, ...print.options, unprintableNames };
+    const wanted = { ...filter, allAssets, ...print.options, unprintableNames };
     if (isChosen) run((api) => downloadAssetLabels(api, wanted));
   }
 
@@ -90,7 +90,7 @@ export function HolderLabelsForm(): ReactNode {
         )}
         {view.of === 'location' && <LocationSelect {...field} label="Location" />}
       </PrintFields>
-      <NamesQuestion failure={failure} onAgree={() => download('omit')} />
+      <UnprintableNamesQuestion failure={failure} onAgree={() => download('omit')} />
     </PrintForm>
   );
 }

@@ -3,23 +3,23 @@ import type { ErrorBody } from '@tracking/domain/schemas/error';
 import { useState, type MouseEvent, type ReactNode } from 'react';
 import type { Api } from '../../store/api.ts';
 import { useSave } from '../../store/use-save.ts';
-import { catchDroppedFocus } from '../../ui/focus.ts';
+import { recoverLostFocus } from '../../ui/focus.ts';
 import { Problem } from '../../ui/problem.tsx';
 import classes from './attention.module.css';
 
-interface OneClickCureProps extends ButtonProps {
-  /** Sends the change, and gives the words that confirm it. */
-  cure: (api: Api) => Promise<string>;
+interface OneClickFixProps extends ButtonProps {
+  /** Sends the change, and returns the confirmation message. */
+  fix: (api: Api) => Promise<string>;
 }
 
-/** A cure that needs no choice. */
-export function OneClickCure({ cure, ...button }: OneClickCureProps): ReactNode {
-  const { run, isPending, failure } = useSave(catchDroppedFocus);
+/** A fix that needs no choice. */
+export function OneClickFix({ fix, ...button }: OneClickFixProps): ReactNode {
+  const { run, isPending, failure } = useSave(recoverLostFocus);
 
   function press(event: MouseEvent): void {
-    // A cured row leaves at once, so the second half of a double click would cure the next one.
+    // A fixed row leaves at once, so the second half of a double click would fix the next one.
     const isRepeat = event.detail > 1;
-    if (!isRepeat) run(cure);
+    if (!isRepeat) run(fix);
   }
 
   return (
@@ -30,23 +30,23 @@ export function OneClickCure({ cure, ...button }: OneClickCureProps): ReactNode 
   );
 }
 
-/** A one-click cure that names a record, and so needs a whole line. */
-export function SuggestedCure(props: OneClickCureProps): ReactNode {
+/** A one-click fix that names a record, and so needs a whole line. */
+export function SuggestedFix(props: OneClickFixProps): ReactNode {
   return (
-    <OneClickCure
+    <OneClickFix
       {...props}
       classNames={{ root: classes.suggestion, label: classes.suggestionLabel }}
     />
   );
 }
 
-interface DialogCureProps {
+interface DialogFixProps {
   label: string;
   dialog: (close: () => void) => ReactNode;
 }
 
-/** A cure that needs a choice or a confirmation. */
-export function DialogCure({ label, dialog }: DialogCureProps): ReactNode {
+/** A fix that needs a choice or a confirmation. */
+export function DialogFix({ label, dialog }: DialogFixProps): ReactNode {
   const [isOpen, setOpen] = useState(false);
   return (
     <>

@@ -4,14 +4,17 @@ import type { ErrorBody } from '@tracking/domain/schemas/error';
 import type { ReactNode } from 'react';
 import { Dialog } from '../../ui/dialog.tsx';
 
-interface NamesQuestionProps {
-  /** Of the last try to download labels. */
+interface UnprintableNamesQuestionProps {
+  /** Why the last download failed. */
   failure: ErrorBody | undefined;
   onAgree: () => void;
 }
 
-/** Asked each time that the server holds a PDF back for names that it cannot print. */
-export function NamesQuestion({ failure, onAgree }: NamesQuestionProps): ReactNode {
+/** Asks whether to print anyway, when the server reports names that it cannot print. */
+export function UnprintableNamesQuestion({
+  failure,
+  onAgree,
+}: UnprintableNamesQuestionProps): ReactNode {
   const losses = failure?.fields?.unprintableNames;
   return losses && <NamesDialog losses={losses} onAgree={onAgree} />;
 }

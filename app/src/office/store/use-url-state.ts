@@ -3,7 +3,7 @@ import { z, type ZodType } from 'zod';
 
 type Params = Record<string, string | string[] | undefined>;
 
-/** For a part of a page, such as its pager, that must keep whatever else the address holds. */
+/** For a part of a page, such as its pager, that must keep whatever else the URL holds. */
 export const anyViewSchema: ZodType<Params> = z.record(
   z.string(),
   z
@@ -12,21 +12,21 @@ export const anyViewSchema: ZodType<Params> = z.record(
     .catch(undefined),
 );
 
-export interface Address<View> {
+export interface UrlState<View> {
   view: View;
-  /** The address of this page with these changes, for a link. */
+  /** The URL of this page with these changes, for a link. */
   hrefWith: (changes: Partial<View>) => string;
-  /** Goes there, as a step that Back undoes. */
-  go: (changes: Partial<View>) => void;
-  /** Goes there with no step in the history, as befits each letter of a search. */
-  amend: (changes: Partial<View>) => void;
+  /** Applies the changes as a new history entry, which Back undoes. */
+  push: (changes: Partial<View>) => void;
+  /** Applies the changes with no new history entry, as for each letter of a search. */
+  replace: (changes: Partial<View>) => void;
 }
 
 /**
- * What a page shows (its filters, search and page number) lives in its address and nowhere else.
- * Give each field of the schema a `catch`, so that a mangled link still opens.
+ * What a page shows (its filters, search and page number) lives in its URL and nowhere else.
+ * Give each field of the schema a `catch`, so that a malformed link still opens.
  */
-export function useAddress<View extends Params>(schema: ZodType<View>): Address<View> {
+export function useUrlState<View extends Params>(schema: ZodType<View>): UrlState<View> {
   const pathname = usePathname();
   // `useLocalSearchParams` decodes a second time, which would turn the code `A%42` into `AB`.
   const view = schema.parse(useRoute().params ?? {});
@@ -44,8 +44,8 @@ export function useAddress<View extends Params>(schema: ZodType<View>): Address<
   return {
     view,
     hrefWith,
-    go: (changes) => router.navigate(hrefWith(changes)),
-    amend: (changes) => router.setParams(paramsWith(changes)),
+    push: (changes) => router.navigate(hrefWith(changes)),
+    replace: (changes) => router.setParams(paramsWith(changes)),
   };
 }
 

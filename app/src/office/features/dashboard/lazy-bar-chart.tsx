@@ -9,7 +9,7 @@ const TALLEST = 240;
 const AXIS_HEIGHT = 48;
 
 /** Keeps a chart's place while Chart.js loads, so that the figures need not wait for it. */
-export function ChartSlot(props: BarChartProps): ReactNode {
+export function LazyBarChart(props: BarChartProps): ReactNode {
   return (
     <Box h={props.bars.length * BAR_PITCH + AXIS_HEIGHT} mah={TALLEST} my="xs">
       <Suspense>

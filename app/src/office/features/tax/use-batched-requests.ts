@@ -8,27 +8,27 @@ import { useSave } from '../../store/use-save.ts';
 
 type BatchedRoute = '/tax/missing' | '/tax/payments' | '/tax/payments/undo';
 
-interface Rounds<Reply> {
-  /** `describe` gives the words that confirm it. */
+interface BatchedRequests<Reply> {
+  /** `describe` returns the confirmation message. */
   run: (body: object, describe: (changedCount: number, replies: Reply[]) => string) => void;
   isPending: boolean;
   failure: ErrorBody | undefined;
-  /** How far a long job has come. Empty for one that takes a single call. */
+  /** A progress message. Empty if one request does the whole job. */
   progress: string;
 }
 
 /** Repeats a bulk call until nothing is left. Closing the dialog stops it after the current call. */
-export function useRounds<Route extends BatchedRoute>(
+export function useBatchedRequests<Route extends BatchedRoute>(
   route: Route,
   onSaved: () => void,
-): Rounds<Replies['POST'][Route]> {
+): BatchedRequests<Replies['POST'][Route]> {
   type Reply = Replies['POST'][Route];
   const save = useSave(onSaved);
   const cache = useQueryClient();
   const isOpen = useIsMounted();
   const [progress, setProgress] = useState('');
 
-  const run: Rounds<Reply>['run'] = (body, describe) => {
+  const run: BatchedRequests<Reply>['run'] = (body, describe) => {
     save.run(async (api) => {
       const replies: Reply[] = [];
       let changedCount = 0;
@@ -40,7 +40,7 @@ export function useRounds<Route extends BatchedRoute>(
           if (reply.hasMore) setProgress(`${countOf(changedCount, 'asset')} done so far.`);
         } while (replies.at(-1)?.hasMore && isOpen.current);
       } catch (error) {
-        // The earlier calls stand, so the page must show them.
+        // The earlier batches were saved, so the page must show them.
         void cache.invalidateQueries();
         throw error;
       }

@@ -7,11 +7,11 @@ import { placeName } from '../../ui/place-name.ts';
 import { AssetFormDialog } from '../assets/asset-form-dialog.tsx';
 import { RestoreAssetDialog } from '../assets/restore-asset-dialog.tsx';
 import { AttachTagDialog } from './attach-tag-dialog.tsx';
-import { DialogCure, SuggestedCure } from './cure-buttons.tsx';
+import { DialogFix, SuggestedFix } from './fix-buttons.tsx';
 import { DismissFindDialog } from './dismiss-find-dialog.tsx';
 import { DismissTagDialog } from './dismiss-tag-dialog.tsx';
 
-export function TagCures({ tag }: { tag: UnknownTag }): ReactNode {
+export function TagFixes({ tag }: { tag: UnknownTag }): ReactNode {
   const { deletedAsset, currentAsset } = tag;
   return (
     <>
@@ -36,7 +36,7 @@ function GiveToAsset({ tag }: { tag: UnknownTag }): ReactNode {
   }
   return (
     <>
-      <DialogCure
+      <DialogFix
         label="Create asset"
         dialog={(close) => (
           <AssetFormDialog
@@ -47,7 +47,7 @@ function GiveToAsset({ tag }: { tag: UnknownTag }): ReactNode {
           />
         )}
       />
-      <DialogCure
+      <DialogFix
         label="Attach as new sticker"
         dialog={(close) => <AttachTagDialog code={code} place={place} onClose={close} />}
       />
@@ -59,7 +59,7 @@ function Dismiss({ tag }: { tag: UnknownTag }): ReactNode {
   const { code, isFind, deletedAsset, sighting } = tag;
   if (isFind && deletedAsset && sighting) {
     return (
-      <DialogCure
+      <DialogFix
         label="Keep written off"
         dialog={(close) => (
           <DismissFindDialog asset={deletedAsset} seenAt={sighting.scannedAt} onClose={close} />
@@ -68,14 +68,14 @@ function Dismiss({ tag }: { tag: UnknownTag }): ReactNode {
     );
   }
   return (
-    <DialogCure
+    <DialogFix
       label="Dismiss"
       dialog={(close) => <DismissTagDialog code={code} onClose={close} />}
     />
   );
 }
 
-/** The location visited, or the only one in range. Of several that fit, none is chosen. */
+/** The visited location, or the only one in range. Undefined if several are in range. */
 function certainPlaceOf({ sighting }: UnknownTag): NearbyPlace | undefined {
   const candidates = sighting?.candidates ?? [];
   return candidates.length === 1 ? candidates[0] : candidates.find((place) => place.visited);
@@ -88,9 +88,9 @@ function Restore({ asset }: { asset: NonNullable<UnknownTag['deletedAsset']> }):
   }
 
   if (asset.locationIsActive)
-    return <SuggestedCure cure={restore}>Restore to {placeName(asset)}</SuggestedCure>;
+    return <SuggestedFix fix={restore}>Restore to {placeName(asset)}</SuggestedFix>;
   return (
-    <DialogCure
+    <DialogFix
       label="Restore"
       dialog={(close) => <RestoreAssetDialog asset={asset} onClose={close} />}
     />

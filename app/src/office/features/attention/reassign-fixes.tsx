@@ -7,7 +7,7 @@ import { useState, type ReactNode } from 'react';
 import type { Api } from '../../store/api.ts';
 import { placeName } from '../../ui/place-name.ts';
 import { MoveAssetsDialog } from '../assets/move-assets-dialog.tsx';
-import { DialogCure, SuggestedCure } from './cure-buttons.tsx';
+import { DialogFix, SuggestedFix } from './fix-buttons.tsx';
 
 const SHOWN_AT_FIRST = 3;
 
@@ -26,7 +26,7 @@ export function candidatesIfSeenElsewhere(asset: SightedAsset): NearbyPlace[] {
 }
 
 /** One click for each of `places`, and a dialog for any other location. */
-export function ReassignCures({
+export function ReassignFixes({
   asset,
   places,
 }: {
@@ -51,7 +51,7 @@ export function ReassignCures({
           {showsAll ? 'Show fewer' : `${places.length - SHOWN_AT_FIRST} more nearby`}
         </Button>
       )}
-      <DialogCure
+      <DialogFix
         label={places.length > 0 ? 'Reassign elsewhere' : 'Reassign'}
         dialog={(close) => <MoveAssetsDialog assets={[asset]} onClose={close} />}
       />
@@ -69,11 +69,11 @@ function ReassignTo({ asset, place }: { asset: AssetWithStatus; place: NearbyPla
   }
 
   return (
-    <SuggestedCure
-      cure={reassign}
+    <SuggestedFix
+      fix={reassign}
       rightSection={place.distanceM !== null && formatDistance(place.distanceM)}
     >
       Reassign to {placeName(place)}
-    </SuggestedCure>
+    </SuggestedFix>
   );
 }

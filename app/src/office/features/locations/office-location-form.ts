@@ -27,12 +27,14 @@ const valuesSchema = locationValuesSchema.omit({ lat: true, lng: true }).extend(
   pin: typedPin,
   useTaxRate: optionalTypedPercent.pipe(newLocationSchema.shape.useTaxRate.unwrap()),
 });
-type DeskLocationValues = z.input<typeof valuesSchema>;
+type OfficeLocationValues = z.input<typeof valuesSchema>;
 
-export type DeskLocationForm = RecordForm<DeskLocationValues, NamedLocation>['form'];
+export type OfficeLocationForm = RecordForm<OfficeLocationValues, NamedLocation>['form'];
 
 /** The phone's form, with a typed pin in place of the GPS's, and the administrator's tax rate. */
-export function deskLocationRules(member: Grants): FormRules<DeskLocationValues, NamedLocation> {
+export function officeLocationRules(
+  member: Grants,
+): FormRules<OfficeLocationValues, NamedLocation> {
   return {
     endpoint: locationFormRules.endpoint,
     schema: valuesSchema.transform(({ pin, useTaxRate, ...values }) => {
@@ -43,7 +45,7 @@ export function deskLocationRules(member: Grants): FormRules<DeskLocationValues,
   };
 }
 
-function valuesOf(location: NamedLocation | null): DeskLocationValues {
+function valuesOf(location: NamedLocation | null): OfficeLocationValues {
   const { lat, lng, ...values } = locationFormRules.valuesOf(location);
   const rate = location?.useTaxRate ?? null;
   return {
