@@ -6,6 +6,10 @@ import { createServer } from '../create-server.ts';
 
 const responseSchema = z.object({ 200: z.instanceof(z.ZodType) }).optional();
 
+function jsonSchemaOf(schema: z.ZodType) {
+  return z.toJSONSchema(schema, { unrepresentable: 'any' });
+}
+
 /** The JSON Schema of each route's reply, under a name such as `GET /assets/:id`. */
 async function repliesOfRoutes() {
   const { db, clock, config } = server;
@@ -15,7 +19,7 @@ async function repliesOfRoutes() {
   const replies = new Map<string, object>();
   fastify.addHook('onRoute', ({ method, routePath, schema }) => {
     const reply = responseSchema.parse(schema?.response)?.[200] ?? z.unknown();
-    replies.set(`${String(method)} ${routePath}`, z.toJSONSchema(reply));
+    replies.set(`${String(method)} ${routePath}`, jsonSchemaOf(reply));
   });
   await fastify.ready();
   return replies;
@@ -27,7 +31,7 @@ test("each reply in the domain's table is the one that the server's route declar
   for (const [method, routes] of Object.entries(repliesSchema.shape)) {
     for (const [path, reply] of Object.entries<z.ZodType>(routes.shape)) {
       const route = `${method} ${path}`;
-      expect.soft(z.toJSONSchema(reply), route).toEqual(declared.get(route));
+      expect.soft(jsonSchemaOf(reply), route).toEqual(declared.get(route));
     }
   }
 });
