@@ -6,8 +6,8 @@ export default defineConfig({
   globalSetup: './e2e/support/global-setup.ts',
   fullyParallel: true,
   forbidOnly: true,
-  workers: 2,
-  reporter: 'list',
+  workers: 4,
+  reporter: 'dot',
   timeout: 120_000,
   expect: { timeout: 30_000 },
   use: {
@@ -17,6 +17,16 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     // Otherwise axe can measure the contrast of something that is still fading in.
     contextOptions: { reducedMotion: 'reduce' },
-    launchOptions: { executablePath: findChromium(), args: ['--disable-background-networking'] },
+    launchOptions: {
+      executablePath: findChromium(),
+      args: [
+        '--disable-background-networking',
+        // Without a graphics card, emulating one is slower than drawing directly.
+        '--disable-gpu',
+        '--disable-software-rasterizer',
+        // A new tab reuses the code that earlier tabs compiled.
+        '--process-per-site',
+      ],
+    },
   },
 });

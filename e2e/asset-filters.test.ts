@@ -140,7 +140,7 @@ test('the non-working assets are found under More filters', async ({ page }) => 
   await expect(button(page, 'Clear non-working filter')).toBeVisible();
 });
 
-test('sorting by light puts the red ones first', async ({ page }) => {
+test('sorting by light puts the red ones first', { tag: '@axe' }, async ({ page }) => {
   await link(page, 'Light').click();
 
   await expect(rows(page)).toHaveText([/Grinder/, /Urn/, /Brewer/]);

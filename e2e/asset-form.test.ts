@@ -5,7 +5,7 @@ import { companyWithOneAsset } from '../server/testing/companies.ts';
 import { chooseLocation, openAssetAs, panel } from './support/asset-page.ts';
 import { axeFindings } from './support/axe.ts';
 import { button, openAs, rows } from './support/office.ts';
-import { test } from './support/test.ts';
+import { isolatedTest, test } from './support/test.ts';
 
 async function openForm(page: Page, asset: Partial<NewAsset> = {}) {
   const company = await companyWithOneAsset({ asset });
@@ -127,9 +127,9 @@ for (const { locale, typed, shown } of [
   { locale: 'de-DE', typed: '2.450,00', shown: '2450,00' },
 ]) {
   test.describe(`in ${locale}`, () => {
-    test.use({ locale });
+    isolatedTest.use({ locale });
 
-    test(`a cost of ${typed}, saved twice, is still 245000 cents`, async ({ page }) => {
+    isolatedTest(`a cost of ${typed}, saved twice, is still 245000 cents`, async ({ page }) => {
       const { admin, asset } = await openForm(page);
       await field(page, 'Cost (USD)').fill(typed);
       await save(page);
@@ -145,19 +145,22 @@ for (const { locale, typed, shown } of [
 
 for (const timezoneId of ['Pacific/Honolulu', 'Pacific/Auckland']) {
   test.describe(`in ${timezoneId}`, () => {
-    test.use({ timezoneId });
+    isolatedTest.use({ timezoneId });
 
-    test('a purchase on 1 January, saved twice, is still on 1 January', async ({ page }) => {
-      const { admin, asset } = await openForm(page);
-      await field(page, 'Purchase date').fill('2025-01-01');
-      await save(page);
+    isolatedTest(
+      'a purchase on 1 January, saved twice, is still on 1 January',
+      async ({ page }) => {
+        const { admin, asset } = await openForm(page);
+        await field(page, 'Purchase date').fill('2025-01-01');
+        await save(page);
 
-      await button(page, 'Edit').click();
-      await save(page);
+        await button(page, 'Edit').click();
+        await save(page);
 
-      await expect(panel(page, 'Details')).toContainText('Jan 1, 2025');
-      expect(await admin.read(asset)).toMatchObject({ purchaseDate: '2025-01-01' });
-    });
+        await expect(panel(page, 'Details')).toContainText('Jan 1, 2025');
+        expect(await admin.read(asset)).toMatchObject({ purchaseDate: '2025-01-01' });
+      },
+    );
   });
 }
 

@@ -104,7 +104,7 @@ test('a name that looks like markup stays text', async ({ page }) => {
   await expect(page.getByRole('cell', { name: MARKUP_NAME })).toHaveCount(2);
 });
 
-test('an empty company is told how to make its first scan', async ({ page }) => {
+test('an empty company is told how to make its first scan', { tag: '@axe' }, async ({ page }) => {
   const { admin } = await emptyCompany();
 
   await openAs(page, admin);

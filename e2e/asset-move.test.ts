@@ -67,11 +67,15 @@ test('a selection outlasts a search', async ({ page }) => {
   await expect(page.getByText('2 selected')).toBeVisible();
 });
 
-test('a backdated move names the asset whose later move still stands', async ({ page }) => {
-  await backdateBeforeFieldMove(page);
+test(
+  'a backdated move names the asset whose later move still stands',
+  { tag: '@axe' },
+  async ({ page }) => {
+    await backdateBeforeFieldMove(page);
 
-  await expect(page.getByRole('dialog').getByRole('listitem')).toHaveText(['Brewer BR-001']);
-});
+    await expect(page.getByRole('dialog').getByRole('listitem')).toHaveText(['Brewer BR-001']);
+  },
+);
 
 test('a move to where the asset is already says that nothing was moved', async ({ page }) => {
   const { admin, asset } = await companyWithOneAsset();
@@ -91,12 +95,6 @@ test('axe finds nothing on a bulk move with its locations open', async ({ page }
   await button(page, 'Move selected').click();
   await button(page, 'New location').click();
   await expect(page.getByRole('option')).toHaveCount(2);
-
-  expect(await axeFindings(page)).toEqual([]);
-});
-
-test('axe finds nothing on the notice of a later move', async ({ page }) => {
-  await backdateBeforeFieldMove(page);
 
   expect(await axeFindings(page)).toEqual([]);
 });

@@ -64,7 +64,7 @@ test('one click reassigns a red asset to where it was seen, which turns it green
   expect(await admin.read(asset)).toMatchObject({ status: 'green', accountName: MARKUP_NAME });
 });
 
-test('a cure does not undo a move made in the field meanwhile', async ({ page }) => {
+test('a fix does not undo a move made in the field meanwhile', async ({ page }) => {
   const { admin, asset } = await brewerSeenAt('Pine Diner');
   const van = await admin.addLocation({ name: 'Van' });
   await openAs(page, admin, '/attention');
@@ -90,26 +90,34 @@ async function askToCorrectPin(page: Page) {
   await expect(page.getByText('The pin will move')).toBeVisible();
 }
 
-test('at another customer, Reassign comes before correcting the pin', async ({ page }) => {
-  await openTwoSeenAtPineDiner(page);
+test(
+  'at another customer, Reassign comes before correcting the pin',
+  { tag: '@axe' },
+  async ({ page }) => {
+    await openTwoSeenAtPineDiner(page);
 
-  await expect(rows(page).first().getByRole('button')).toHaveText([
-    /^Reassign to Pine Diner/,
-    'Reassign elsewhere…',
-    'Correct the pin…',
-  ]);
-});
+    await expect(rows(page).first().getByRole('button')).toHaveText([
+      /^Reassign to Pine Diner/,
+      'Reassign elsewhere…',
+      'Correct the pin…',
+    ]);
+  },
+);
 
-test('correcting a pin asks first, with the distance and the lights', async ({ page }) => {
-  const { admin, location } = await openTwoSeenAtPineDiner(page);
+test(
+  'correcting a pin asks first, with the distance and the lights',
+  { tag: '@axe' },
+  async ({ page }) => {
+    const { admin, location } = await openTwoSeenAtPineDiner(page);
 
-  await askToCorrectPin(page);
+    await askToCorrectPin(page);
 
-  await expect(page.getByRole('dialog')).toContainText(
-    /The pin will move 1.0 km.*2 lights will turn from red to green/,
-  );
-  expect(await admin.get(`/locations/${location.id}`)).toMatchObject({ ...PIN });
-});
+    await expect(page.getByRole('dialog')).toContainText(
+      /The pin will move 1.0 km.*2 lights will turn from red to green/,
+    );
+    expect(await admin.get(`/locations/${location.id}`)).toMatchObject({ ...PIN });
+  },
+);
 
 test('a corrected pin clears all the assets of its location', async ({ page }) => {
   const { admin, location } = await openTwoSeenAtPineDiner(page);
@@ -307,7 +315,7 @@ test('one click marks an asset repaired', async ({ page }) => {
   expect(await admin.read(asset)).toMatchObject({ working: true });
 });
 
-test('the focus stays in the content when a cured row leaves', async ({ page }) => {
+test('the focus stays in the content when a fixed row leaves', async ({ page }) => {
   await openWrongPlace(page);
 
   await page.getByRole('button', { name: 'Reassign to Pine Diner' }).press('Enter');
@@ -337,22 +345,9 @@ test('axe finds nothing on an empty inbox', async ({ page }) => {
   expect(await axeFindings(page)).toEqual([]);
 });
 
-test('axe finds nothing on the misplaced assets', async ({ page }) => {
-  await openWrongPlace(page);
-
-  expect(await axeFindings(page)).toEqual([]);
-});
-
 test('axe finds nothing on the misplaced assets in a narrow window', async ({ page }) => {
   await page.setViewportSize(PHONE_WINDOW);
   await openWrongPlace(page);
-
-  expect(await axeFindings(page)).toEqual([]);
-});
-
-test('axe finds nothing on the question before a pin is corrected', async ({ page }) => {
-  await openTwoSeenAtPineDiner(page);
-  await askToCorrectPin(page);
 
   expect(await axeFindings(page)).toEqual([]);
 });

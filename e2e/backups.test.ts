@@ -1,7 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import type { BackupStatus } from '@tracking/domain/schemas/backups';
 import { companyWithOneAsset } from '../server/testing/companies.ts';
-import { axeFindings } from './support/axe.ts';
 import { link, openAs } from './support/office.ts';
 import { test } from './support/test.ts';
 
@@ -27,21 +26,16 @@ test('Settings says so when there is no backup yet', async ({ page }) => {
   await expect(page.getByRole('definition')).toHaveText(['None yet', 'None yet']);
 });
 
-test('the dashboard warns of a failing backup, and leads to the last good copies', async ({
-  page,
-}) => {
-  await openAfterFailedCopy(page, '/dashboard');
-  await expect(page.getByRole('alert')).toContainText('could not be copied to the second site');
+test(
+  'the dashboard warns of a failing backup, and leads to the last good copies',
+  { tag: '@axe' },
+  async ({ page }) => {
+    await openAfterFailedCopy(page, '/dashboard');
+    await expect(page.getByRole('alert')).toContainText('could not be copied to the second site');
 
-  await link(page, 'See backups').click();
+    await link(page, 'See backups').click();
 
-  const copies = page.getByRole('region', { name: 'Last good backups' });
-  await expect(copies.getByRole('definition')).toHaveText([/Mar 10, 2026/, /Mar 8, 2026/]);
-});
-
-test('axe finds nothing on the backups after a failure', async ({ page }) => {
-  await openAfterFailedCopy(page, '/settings?tab=backups');
-  await expect(page.getByRole('region', { name: 'Last failure' })).toBeVisible();
-
-  expect(await axeFindings(page)).toEqual([]);
-});
+    const copies = page.getByRole('region', { name: 'Last good backups' });
+    await expect(copies.getByRole('definition')).toHaveText([/Mar 10, 2026/, /Mar 8, 2026/]);
+  },
+);

@@ -2,8 +2,7 @@ import { expect, type Page } from '@playwright/test';
 import { serverUrl } from '../server/testing/call-api.ts';
 import { companyWithOneAsset, emptyCompany } from '../server/testing/companies.ts';
 import { daysAgo } from '../server/testing/values.ts';
-import { axeFindings } from './support/axe.ts';
-import { openAs } from './support/office.ts';
+import { openAs, signInAs } from './support/office.ts';
 import { test } from './support/test.ts';
 
 function digestSwitch(page: Page) {
@@ -44,7 +43,7 @@ for (const { after, title, shows } of LINKS) {
     const { admin, text } = await digestWithEverySection();
     const [address = ''] = text.slice(text.indexOf(after)).match(/http\S+/) ?? [];
 
-    await openAs(page, admin, address);
+    await signInAs(page, admin, address);
 
     await expect(page.getByRole('heading', { level: 1 })).toContainText(title);
     await expect(page.getByRole('main')).toContainText(shows);
@@ -61,18 +60,16 @@ test('the digest stays off once it is turned off', async ({ page }) => {
   await expect(digestSwitch(page)).not.toBeChecked();
 });
 
-test('a choice that was not saved says so, and leaves the switch as it was', async ({ page }) => {
-  await openSwitch(page);
-  await page.route('**/api/me/digest', (route) => route.abort());
+test(
+  'a choice that was not saved says so, and leaves the switch as it was',
+  { tag: '@axe' },
+  async ({ page }) => {
+    await openSwitch(page);
+    await page.route('**/api/me/digest', (route) => route.abort());
 
-  await digestSwitch(page).press('Space');
+    await digestSwitch(page).press('Space');
 
-  await expect(page.getByRole('alert')).toBeVisible();
-  await expect(digestSwitch(page)).toBeChecked();
-});
-
-test('axe finds nothing on the switch of the weekly digest', async ({ page }) => {
-  await openSwitch(page);
-
-  expect(await axeFindings(page)).toEqual([]);
-});
+    await expect(page.getByRole('alert')).toBeVisible();
+    await expect(digestSwitch(page)).toBeChecked();
+  },
+);

@@ -1,12 +1,12 @@
 import { expect } from '@playwright/test';
 import { companyWithOneAsset } from '../server/testing/companies.ts';
 import { bytesOfJavaScript } from './support/bytes-of-javascript.ts';
-import { openAs, rows } from './support/office.ts';
-import { test } from './support/test.ts';
+import { rows, signInAs } from './support/office.ts';
+import { isolatedTest as test } from './support/test.ts';
 
 test.beforeEach(async ({ page }) => {
   const { admin } = await companyWithOneAsset();
-  await openAs(page, admin);
+  await signInAs(page, admin);
   await expect(rows(page)).toHaveCount(1);
 });
 

@@ -1,7 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import { companyWithOneAsset } from '../server/testing/companies.ts';
 import { FAR_AWAY, metersNorthOf } from '../server/testing/values.ts';
-import { axeFindings } from './support/axe.ts';
 import { button, heading, link, MARKUP_NAME, openAs, rows } from './support/office.ts';
 import { test } from './support/test.ts';
 
@@ -41,7 +40,7 @@ async function openChangeLog(page: Page) {
   await expect(rows(page).first()).toContainText('Changed asset');
 }
 
-test("an account's history says what stood there until when", async ({ page }) => {
+test("an account's history says what stood there until when", { tag: '@axe' }, async ({ page }) => {
   await openAccountTab(page, 'history');
 
   await expect(page.getByRole('cell')).toContainText([
@@ -52,7 +51,7 @@ test("an account's history says what stood there until when", async ({ page }) =
   ]);
 });
 
-test('a scan is told in full, and its note stays text', async ({ page }) => {
+test('a scan is told in full, and its note stays text', { tag: '@axe' }, async ({ page }) => {
   await openAccountTab(page, 'scans');
 
   const facts = [
@@ -121,14 +120,18 @@ test('the dates carry over from the stays to the scans', async ({ page }) => {
   await expect(heading(page, 'Nothing on these dates')).toBeVisible();
 });
 
-test('the change log says who changed what from what to what, as text', async ({ page }) => {
-  await openChangeLog(page);
+test(
+  'the change log says who changed what from what to what, as text',
+  { tag: '@axe' },
+  async ({ page }) => {
+    await openChangeLog(page);
 
-  const change = rows(page).first();
-  await expect(change).toContainText('Ada Admin');
-  await expect(change).toContainText(`${MARKUP_NAME} (BR-001)`);
-  await expect(change).toContainText(/Cost: \$1,200\.00 .* \$1,350\.00/);
-});
+    const change = rows(page).first();
+    await expect(change).toContainText('Ada Admin');
+    await expect(change).toContainText(`${MARKUP_NAME} (BR-001)`);
+    await expect(change).toContainText(/Cost: \$1,200\.00 .* \$1,350\.00/);
+  },
+);
 
 test('the change log is narrowed to accounts', async ({ page }) => {
   await openChangeLog(page);
@@ -137,22 +140,4 @@ test('the change log is narrowed to accounts', async ({ page }) => {
   await page.getByRole('menuitem', { name: 'Accounts' }).click();
 
   await expect(rows(page)).toHaveText([/Harbor Café.*Added account/]);
-});
-
-test("axe finds nothing on an account's history", async ({ page }) => {
-  await openAccountTab(page, 'history');
-
-  expect(await axeFindings(page)).toEqual([]);
-});
-
-test("axe finds nothing on an account's scans", async ({ page }) => {
-  await openAccountTab(page, 'scans');
-
-  expect(await axeFindings(page)).toEqual([]);
-});
-
-test('axe finds nothing on the change log', async ({ page }) => {
-  await openChangeLog(page);
-
-  expect(await axeFindings(page)).toEqual([]);
 });

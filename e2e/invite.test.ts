@@ -16,16 +16,20 @@ test("a new company's administrator accepts and lands on the first steps", async
   await expect(heading(page, 'First steps')).toBeVisible();
 });
 
-test('a scanner invited by mail learns the server address for the phone', async ({ page }) => {
-  const { admin } = await emptyCompany();
-  const { member } = await admin.invite();
-  await page.goto(await linkMailedTo(member.email));
+test(
+  'a scanner invited by mail learns the server address for the phone',
+  { tag: '@axe' },
+  async ({ page }) => {
+    const { admin } = await emptyCompany();
+    const { member } = await admin.invite();
+    await page.goto(await linkMailedTo(member.email));
 
-  await acceptInvite(page);
+    await acceptInvite(page);
 
-  await expect(heading(page, 'Welcome to Cascade Coffee')).toBeVisible();
-  await expect(page.getByRole('listitem')).toContainText([serverUrl(), member.email]);
-});
+    await expect(heading(page, 'Welcome to Cascade Coffee')).toBeVisible();
+    await expect(page.getByRole('listitem')).toContainText([serverUrl(), member.email]);
+  },
+);
 
 test('a new scanner can continue in the browser without signing in again', async ({ page }) => {
   const { admin } = await emptyCompany();
@@ -65,7 +69,7 @@ test("an address that has a login accepts with that login's password", async ({ 
   await expect(page.getByRole('complementary')).toContainText('Second Roasters');
 });
 
-test('a used invite says so', async ({ page }) => {
+test('a used invite says so', { tag: '@axe' }, async ({ page }) => {
   const inviteLink = await newCompanyLink();
   await Person.fromInvite(inviteLink, 'Ada Admin');
 

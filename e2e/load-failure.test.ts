@@ -1,6 +1,5 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import { companyWithOneAsset } from '../server/testing/companies.ts';
-import { axeFindings } from './support/axe.ts';
 import { button, link, openAs, rows } from './support/office.ts';
 import { test } from './support/test.ts';
 
@@ -18,11 +17,15 @@ async function failRefreshOfAssets(page: Page, calls = ANY_CALL) {
   await button(page, 'Refresh').click();
 }
 
-test('a page warns when a refresh fails for only a part of it', async ({ page }) => {
-  await failRefreshOfAssets(page, '**/api/assets/counts*');
+test(
+  'a page warns when a refresh fails for only a part of it',
+  { tag: '@axe' },
+  async ({ page }) => {
+    await failRefreshOfAssets(page, '**/api/assets/counts*');
 
-  await expect(warning(page)).toBeVisible();
-});
+    await expect(warning(page)).toBeVisible();
+  },
+);
 
 test('a page warns when a part that is silent if all is well did not load', async ({ page }) => {
   const { admin } = await companyWithOneAsset();
@@ -51,11 +54,4 @@ test('the warning does not follow to a page that loads', async ({ page }) => {
   await link(page, 'Locations').click();
 
   await expect(warning(page)).toBeHidden();
-});
-
-test('axe finds nothing on the warning', async ({ page }) => {
-  await failRefreshOfAssets(page);
-  await expect(warning(page)).toBeVisible();
-
-  expect(await axeFindings(page)).toEqual([]);
 });

@@ -70,7 +70,7 @@ async function openLocationPinnedByScan(page: Page) {
   return company;
 }
 
-test('a location says which scan set its pin', async ({ page }) => {
+test('a location says which scan set its pin', { tag: '@axe' }, async ({ page }) => {
   await openLocationPinnedByScan(page);
 
   await expect(fact(page, 'Pin')).toContainText('From a scan of Brewer BR-001 by Sam Scanner');
@@ -151,14 +151,18 @@ test('an editor saves a location without its tax rate', async ({ page }) => {
   await expect(heading(page, 'Bar')).toBeVisible();
 });
 
-test('a location that holds an asset says why it cannot be deactivated', async ({ page }) => {
-  await openLocation(page);
+test(
+  'a location that holds an asset says why it cannot be deactivated',
+  { tag: '@axe' },
+  async ({ page }) => {
+    await openLocation(page);
 
-  await button(page, 'Deactivate').click();
-  await button(page, 'Deactivate location').click();
+    await button(page, 'Deactivate').click();
+    await button(page, 'Deactivate location').click();
 
-  await expect(page.getByRole('alert')).toContainText('still holds assets');
-});
+    await expect(page.getByRole('alert')).toContainText('still holds assets');
+  },
+);
 
 test('the list is narrowed to locations with no pin', async ({ page }) => {
   await openLocationList(page);
@@ -175,20 +179,6 @@ test('the list sorts by red assets, most first', async ({ page }) => {
   await link(page, 'Red').click();
 
   await expect(rows(page).first()).toContainText('Kitchen');
-});
-
-test("axe finds nothing on a location's page", async ({ page }) => {
-  await openLocation(page);
-
-  expect(await axeFindings(page)).toEqual([]);
-});
-
-test('axe finds nothing on the question before deactivating a location', async ({ page }) => {
-  await openLocation(page);
-  await button(page, 'Deactivate').click();
-  await expect(page.getByRole('dialog')).toBeVisible();
-
-  expect(await axeFindings(page)).toEqual([]);
 });
 
 test('axe finds nothing on the location form with errors', async ({ page }) => {

@@ -1,8 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import { companyWithOneAsset } from '../server/testing/companies.ts';
-import { axeFindings } from './support/axe.ts';
 import { button, link, openAs } from './support/office.ts';
-import { test } from './support/test.ts';
+import { isolatedTest as test } from './support/test.ts';
 
 const MAPBOX = 'https://api.mapbox.com';
 const BLANK_TILE = '<svg xmlns="http://www.w3.org/2000/svg" width="512" height="512"/>';
@@ -45,23 +44,21 @@ test('the tile under a pin is asked for with the token, and our origin as referr
   expect((await tile).headers().referer).toBe(`${baseURL}/`);
 });
 
-test('tiles come with the logo and the three credits that Mapbox asks for', async ({ page }) => {
-  await openWithTiles(page);
+test(
+  'tiles come with the logo and the three credits that Mapbox asks for',
+  { tag: '@axe' },
+  async ({ page }) => {
+    await openWithTiles(page);
 
-  for (const name of ['Mapbox', '© Mapbox', '© OpenStreetMap', 'Improve this map']) {
-    await expect(link(page, name)).toBeVisible();
-  }
-});
+    for (const name of ['Mapbox', '© Mapbox', '© OpenStreetMap', 'Improve this map']) {
+      await expect(link(page, name)).toBeVisible();
+    }
+  },
+);
 
 test('a refused token is reported, and the pins still show', async ({ page }) => {
   await openWithTiles(page, 401);
 
   await expect(page.getByRole('alert')).toContainText('The streets did not load');
   await expect(button(page, 'Harbor Café · Front counter: yellow')).toBeVisible();
-});
-
-test('axe finds nothing on the map with tiles, open on a location', async ({ page }) => {
-  await openWithTiles(page);
-
-  expect(await axeFindings(page)).toEqual([]);
 });

@@ -1,7 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import { companyWithOneAsset, emptyCompany } from '../server/testing/companies.ts';
 import { metersNorthOf, PIN } from '../server/testing/values.ts';
-import { axeFindings } from './support/axe.ts';
 import { companyWithEachLight } from './support/companies.ts';
 import { button, heading, link, MARKUP_NAME, openAs } from './support/office.ts';
 import { test } from './support/test.ts';
@@ -51,13 +50,17 @@ test('locations on one spot are listed to choose from', async ({ page }) => {
   await expect(link(page, '1 red')).toBeVisible();
 });
 
-test('a link to a misplaced asset opens on where it was seen', async ({ page }) => {
-  await openOnMisplacedAsset(page, MARKUP_NAME);
+test(
+  'a link to a misplaced asset opens on where it was seen',
+  { tag: '@axe' },
+  async ({ page }) => {
+    await openOnMisplacedAsset(page, MARKUP_NAME);
 
-  await expect(page.getByRole('dialog')).toContainText('Seen 1.0 km away');
-  await expect(link(page, `${MARKUP_NAME} BR-001`)).toBeInViewport();
-  await expect(button(page, `${MARKUP_NAME} BR-001 seen here`)).toBeInViewport();
-});
+    await expect(page.getByRole('dialog')).toContainText('Seen 1.0 km away');
+    await expect(link(page, `${MARKUP_NAME} BR-001`)).toBeInViewport();
+    await expect(button(page, `${MARKUP_NAME} BR-001 seen here`)).toBeInViewport();
+  },
+);
 
 test('a location that is found opens, with its name as text', async ({ page }) => {
   const { admin, location } = await companyWithOneAsset({ location: { name: MARKUP_NAME } });
@@ -129,11 +132,15 @@ test('a drag that is cancelled saves nothing', async ({ page }) => {
   expect(await admin.get(`/locations/${location.id}`)).toMatchObject({ ...PIN });
 });
 
-test('a move that is begun from the pop-up starts at the old pin', async ({ page }) => {
-  await beginMove(page);
+test(
+  'a move that is begun from the pop-up starts at the old pin',
+  { tag: '@axe' },
+  async ({ page }) => {
+    await beginMove(page);
 
-  await expect(page.getByText('Moves 0 m')).toBeVisible();
-});
+    await expect(page.getByText('Moves 0 m')).toBeVisible();
+  },
+);
 
 test('a scanner can look at a pin but not move it', async ({ page }) => {
   const { scanner } = await companyWithOneAsset();
@@ -165,16 +172,4 @@ test('without a token, the page says what to set', async ({ page }) => {
   await openAs(page, admin, '/map');
 
   await expect(page.getByText('To see streets, set MAPBOX_TOKEN')).toBeVisible();
-});
-
-test('axe finds nothing on the map, open on a misplaced asset', async ({ page }) => {
-  await openOnMisplacedAsset(page);
-
-  expect(await axeFindings(page)).toEqual([]);
-});
-
-test('axe finds nothing on the map, moving a pin', async ({ page }) => {
-  await beginMove(page);
-
-  expect(await axeFindings(page)).toEqual([]);
 });

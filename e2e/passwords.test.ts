@@ -8,7 +8,7 @@ import {
   heading,
   link,
   memberMenu,
-  openAs,
+  signInAs,
   signOut,
   submitSignIn,
 } from './support/office.ts';
@@ -28,7 +28,7 @@ async function openMailedResetLink(page: Page) {
 
 async function changePassword(page: Page, currentPassword: string) {
   const { scanner } = await emptyCompany();
-  await openAs(page, scanner);
+  await signInAs(page, scanner);
   await memberMenu(page).click();
   await page.getByRole('menuitem', { name: 'Change password' }).click();
   await page.getByLabel('Current password').fill(currentPassword);

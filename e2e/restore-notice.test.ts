@@ -1,6 +1,5 @@
 import { expect, type Page } from '@playwright/test';
 import { companyWithOneAsset } from '../server/testing/companies.ts';
-import { axeFindings } from './support/axe.ts';
 import { button, heading, link, openAs } from './support/office.ts';
 import { test } from './support/test.ts';
 
@@ -15,11 +14,15 @@ async function openAfterRestore(page: Page) {
   await expect(notice(page)).toBeVisible();
 }
 
-test('an administrator is told the time that the server went back to', async ({ page }) => {
-  await openAfterRestore(page);
+test(
+  'an administrator is told the time that the server went back to',
+  { tag: '@axe' },
+  async ({ page }) => {
+    await openAfterRestore(page);
 
-  await expect(notice(page)).toContainText('Mar 1, 2026, 2:00 AM');
-});
+    await expect(notice(page)).toContainText('Mar 1, 2026, 2:00 AM');
+  },
+);
 
 test('the notice stays while the users are checked', async ({ page }) => {
   await openAfterRestore(page);
@@ -36,10 +39,4 @@ test('the notice goes when it is dismissed', async ({ page }) => {
   await button(page, 'Dismiss notice').click();
 
   await expect(notice(page)).toBeHidden();
-});
-
-test('axe finds nothing on the notice of a restore', async ({ page }) => {
-  await openAfterRestore(page);
-
-  expect(await axeFindings(page)).toEqual([]);
 });

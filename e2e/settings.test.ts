@@ -97,18 +97,18 @@ test('a look at another tab keeps what was typed', async ({ page }) => {
   await expect(page.getByLabel('Radius')).toHaveValue('150');
 });
 
-test('the currency is fixed once there are assets, and says so', async ({ page }) => {
-  await openSettings(page);
+test(
+  'the currency is fixed once there are assets, and says so',
+  { tag: '@axe' },
+  async ({ page }) => {
+    await openSettings(page);
 
-  await expect(page.getByLabel('Currency')).toBeDisabled();
-  await expect(page.getByLabel('Currency')).toHaveAccessibleDescription(/now that you have assets/);
-});
-
-test('axe finds nothing on settings', async ({ page }) => {
-  await openSettings(page);
-
-  expect(await axeFindings(page)).toEqual([]);
-});
+    await expect(page.getByLabel('Currency')).toBeDisabled();
+    await expect(page.getByLabel('Currency')).toHaveAccessibleDescription(
+      /now that you have assets/,
+    );
+  },
+);
 
 test('axe finds nothing on the changes to the settings', async ({ page }) => {
   await openSettings(page);

@@ -3,7 +3,7 @@ import { MOST_RATES_AT_ONCE } from '@tracking/domain/schemas/use-tax-rates';
 import { companyWithOneAsset } from '../server/testing/companies.ts';
 import { axeFindings } from './support/axe.ts';
 import { button, MARKUP_NAME, openAs, rows } from './support/office.ts';
-import { test } from './support/test.ts';
+import { isolatedTest, test } from './support/test.ts';
 
 async function selectOneRate(page: Page) {
   const { admin } = await companyWithOneAsset({ location: { name: MARKUP_NAME, useTaxRate: 6.5 } });
@@ -49,9 +49,9 @@ test('a cleared rate reads "No rate", not 0', async ({ page }) => {
 });
 
 test.describe('in Germany', () => {
-  test.use({ locale: 'de-DE' });
+  isolatedTest.use({ locale: 'de-DE' });
 
-  test('a rate is typed and shown with a decimal comma', async ({ page }) => {
+  isolatedTest('a rate is typed and shown with a decimal comma', async ({ page }) => {
     await selectOneRate(page);
 
     await submitRate(page, '8,875');

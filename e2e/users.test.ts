@@ -124,16 +124,20 @@ test('a grant that is ticked shows in the list', async ({ page }) => {
   await expect(rowOf(page, 'Sam Scanner')).toContainText(/Field editor\s*Add locations/);
 });
 
-test('the last administrator is told why they cannot step down', async ({ page }) => {
-  const { admin } = await emptyCompany();
-  await openAs(page, admin, '/users');
+test(
+  'the last administrator is told why they cannot step down',
+  { tag: '@axe' },
+  async ({ page }) => {
+    const { admin } = await emptyCompany();
+    await openAs(page, admin, '/users');
 
-  await choose(page, 'Ada Admin', 'Change permissions');
-  await page.getByRole('radio', { name: 'Scanner only' }).check();
-  await button(page, 'Save').click();
+    await choose(page, 'Ada Admin', 'Change permissions');
+    await page.getByRole('radio', { name: 'Scanner only' }).check();
+    await button(page, 'Save').click();
 
-  await expect(page.getByRole('dialog')).toContainText('This is the last administrator.');
-});
+    await expect(page.getByRole('dialog')).toContainText('This is the last administrator.');
+  },
+);
 
 test('deactivating names the member as plain text, and signs them out', async ({ page }) => {
   const { admin } = await emptyCompany();
@@ -189,14 +193,6 @@ test('axe finds nothing on an invite link', async ({ page }) => {
   await choose(page, await openWithInvite(page), 'Copy invite link');
   await button(page, 'Make new link').click();
   await expect(button(page, 'Copy link')).toBeVisible();
-
-  expect(await axeFindings(page)).toEqual([]);
-});
-
-test("axe finds nothing on an administrator's permissions", async ({ page }) => {
-  await openWithInvite(page);
-  await choose(page, 'Ada Admin', 'Change permissions');
-  await expect(page.getByRole('dialog')).toBeVisible();
 
   expect(await axeFindings(page)).toEqual([]);
 });

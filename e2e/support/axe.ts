@@ -14,7 +14,9 @@ async function findingsIn(page: Page, colorScheme: 'light' | 'dark'): Promise<st
   // Otherwise axe could measure a colour that is half-way to the other scheme.
   await page.addStyleTag({ content: '* { transition: none !important }' });
 
-  const { violations } = await new AxeBuilder({ page }).analyze();
+  // The default mode opens a second tab, which only a page with frames needs.
+  const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
+  const { violations } = await axe.analyze();
   return violations.flatMap(({ help, nodes }) =>
     nodes.map(({ html }) => `In ${colorScheme}: ${help}: ${html}`),
   );

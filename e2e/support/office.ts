@@ -18,8 +18,21 @@ export async function acceptInvite(page: Page, password = PASSWORD): Promise<voi
   await button(page, 'Accept invite').click();
 }
 
-/** Opens the address, and signs in when the office asks for it. */
+/** Opens the address with the session that the person already has, which skips the sign-in form. */
 export async function openAs(page: Page, person: Person, address = '/equipment'): Promise<void> {
+  const { token, member, company } = person;
+  const stored = JSON.stringify({ state: { session: { token, member, company } }, version: 0 });
+  const script = await page.addInitScript(
+    (session) => localStorage.setItem('office-session', session),
+    stored,
+  );
+  await page.goto(address);
+  await script.dispose();
+  await expect(memberMenu(page)).toBeVisible();
+}
+
+/** Opens the address, and signs in when the office asks for it. */
+export async function signInAs(page: Page, person: Person, address = '/equipment'): Promise<void> {
   await page.goto(address);
   await submitSignIn(page, person.member.email);
   await expect(memberMenu(page)).toBeVisible();

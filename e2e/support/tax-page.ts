@@ -1,15 +1,9 @@
 import type { Locator, Page } from '@playwright/test';
 import type { Person } from '../../server/testing/person.ts';
+import { openAs } from './office.ts';
 
-/** Starts with the session that the person already has, which is quicker than signing in. */
-export async function openTax(
-  page: Page,
-  { token, member, company }: Person,
-  query = '',
-): Promise<void> {
-  const stored = JSON.stringify({ state: { session: { token, member, company } }, version: 0 });
-  await page.addInitScript((session) => localStorage.setItem('office-session', session), stored);
-  await page.goto(`/tax?${query}`);
+export async function openTax(page: Page, person: Person, query = ''): Promise<void> {
+  await openAs(page, person, `/tax?${query}`);
 }
 
 export function rowCells(page: Page): Locator {

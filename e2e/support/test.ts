@@ -1,33 +1,64 @@
-import { test as base, expect } from '@playwright/test';
+import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
 import { serverUrl } from '../../server/testing/call-api.ts';
+import { axeFindings } from './axe.ts';
+import { watchForFaults } from './watch-for-faults.ts';
 
-/** Fails any test in which a page throws, breaks the content security policy or calls elsewhere. */
-export const test = base.extend<{ answeredOrigin: string | null }>({
+interface SharedContext {
+  context: BrowserContext;
+  faults: string[];
+  /** Stays open, so that Chromium keeps the process that has compiled the office's code. */
+  idleTab: Page;
+}
+
+/** Gets a browser context of its own: for another locale or time zone, or an empty cache. */
+export const isolatedTest = base.extend<{ answeredOrigin: string | null }>({
   /** A third party whose requests the test answers by itself, with `route`. */
   answeredOrigin: [null, { option: true }],
 
   baseURL: async ({ baseURL }, use) => use(baseURL ?? serverUrl()),
 
   context: async ({ context, answeredOrigin }, use) => {
-    const faults: string[] = [];
+    const faults = await watchForFaults(context, answeredOrigin);
+    await use(context);
+    expect(faults).toEqual([]);
+  },
 
-    context.on('weberror', (error) => faults.push(`Threw: ${error.error().message}`));
-    context.on('request', (request) => {
-      const { origin, href } = new URL(request.url());
-      if (origin !== serverUrl() && origin !== answeredOrigin) faults.push(`Called: ${href}`);
-    });
-    // The event fires even for an eval whose error is caught, which the console never mentions.
-    await context.exposeFunction('reportViolation', (what: string) =>
-      faults.push(`Blocked: ${what}`),
-    );
-    await context.addInitScript(`
-      addEventListener('securitypolicyviolation', (event) => {
-        reportViolation(event.violatedDirective + ' ' + event.blockedURI);
-      });
-    `);
+  // The tag `@axe` has axe check the screen that a test ends on, which saves opening it again.
+  page: async ({ page }, use, { tags }) => {
+    await use(page);
+    if (tags.includes('@axe')) expect(await axeFindings(page)).toEqual([]);
+  },
+});
+
+/**
+ * Gets a new, signed-out tab in a context that its worker's tests share, since a new context costs
+ * more than most tests do. `test.use` cannot change that context: use `isolatedTest` for that.
+ */
+export const test = isolatedTest.extend<object, { shared: SharedContext }>({
+  shared: [
+    async ({ browser }, use, { project }) => {
+      const { viewport, locale, timezoneId, contextOptions } = project.use;
+      const options = { ...contextOptions, viewport, locale, timezoneId, baseURL: serverUrl() };
+      const context = await browser.newContext(options);
+      const idleTab = await context.newPage();
+      await idleTab.goto('/api/health');
+
+      await use({ context, idleTab, faults: await watchForFaults(context) });
+      await context.close();
+    },
+    { scope: 'worker' },
+  ],
+
+  context: async ({ shared: { context, faults, idleTab } }, use) => {
+    faults.length = 0;
+    await context.setOffline(false);
+    await idleTab.evaluate(() => localStorage.clear());
 
     await use(context);
 
+    for (const tab of context.pages()) {
+      if (tab !== idleTab) await tab.close();
+    }
     expect(faults).toEqual([]);
   },
 });
