@@ -38,12 +38,12 @@ export function createServer(parts: Parts): FastifyInstance {
     logger: loggerOptions(config, logLevel, logStream),
     logController: new QuietRequests(),
     clientErrorHandler: refuseConnection,
-    // A path that cannot be read reaches no hook.
+    // Fastify runs no hooks for a malformed URL, so it is logged and answered here.
     frameworkErrors(error, request, reply) {
       logWhenEnded(reply, limits.slowMs);
       replyWithError(error, request, reply);
     },
-    // Fastify's own 503 is not in the API's form. The request is answered and its connection closed.
+    // Answer requests during shutdown, because Fastify's own 503 is not in the API's error format.
     return503OnClosing: false,
     // Processes that start together wait for the one that makes the queues.
     pluginTimeout: 120_000,

@@ -14,7 +14,7 @@ import { listen } from './startup/listen.ts';
 import { runCommand } from './startup/setup-error.ts';
 import { stopOnSignal } from './startup/stop-on-signal.ts';
 
-// Only a migration needs longer. TCP alone sends to a silent machine for a quarter of an hour.
+// Without a timeout, a query to a vanished database waits 15 minutes. Migrations run without one.
 const QUERY_TIMEOUT_MS = 120_000;
 
 await runCommand(async () => {

@@ -9,7 +9,7 @@ const CUSTOM_FORMAT_MARK = 'PGDMP';
 
 /** Reads a dump whole, and says what it holds. Any other kind of file holds nothing. */
 export async function inspectDump(file: string): Promise<DumpContents> {
-  // A file that ends within the mark is a dump that was cut short.
+  // A file that ends inside the format's signature is a truncated dump.
   const isDump = CUSTOM_FORMAT_MARK.startsWith(await readMark(file));
   if (!isDump) return { migrations: [], hasCompany: false };
   await readDump(file, [`--file=${devNull}`]);
@@ -36,7 +36,7 @@ async function readMark(file: string): Promise<string> {
 
 async function readDump(file: string, options: string[]): Promise<string> {
   try {
-    // In English, since its complaint is read below.
+    // English messages, because the code below matches the error text.
     return await runProgram('pg_restore', [...options, file], { env: { LC_ALL: 'C' } });
   } catch (error) {
     const { message } = error as Error;

@@ -16,7 +16,7 @@ export async function loadDump(databaseUrl: string, file: string, finalSql: stri
   const psql = spawn('psql', UNATTENDED, { env });
   psql.stdout.resume();
 
-  // In this order, because once psql has failed, writing to it fails too, and tells less.
+  // psql comes first, so that its error is reported and not the broken pipe that follows it.
   const outcomes = await Promise.allSettled([
     succeeded(psql),
     pipeline(scriptOf(file, finalSql), psql.stdin),
@@ -34,7 +34,7 @@ async function* scriptOf(file: string, finalSql: string): AsyncGenerator<string 
 
   const pgRestore = spawn('pg_restore', [...FOR_ANY_OWNER, '--file=-', file]);
   const success = succeeded(pgRestore);
-  // Nobody awaits it if psql stops reading first.
+  // Avoids an unhandled rejection if psql stops reading before this is awaited.
   success.catch(() => {});
   yield* pgRestore.stdout;
   await success;

@@ -7,7 +7,7 @@ const DUMP_OPTIONS = [
   '--format=custom',
   '--no-password',
   '--lock-wait-timeout=10min',
-  // So a restored database starts a series of its own, and never removes the dumps it came from.
+  // A restored database then starts a new series of backups, and never expires the old series.
   '--exclude-table-data=backup_state',
 ];
 

@@ -12,7 +12,7 @@ const SSH_OPTIONS = [
 // No --partial, which leaves a cut file under its final name. No --perms, which would change the
 // mode of a folder that is already there.
 const COPY_OPTIONS = [
-  // Or a dump that is damaged here would replace its good copy.
+  // Keeps a dump that was damaged locally from replacing its good off-site copy.
   '--ignore-existing',
   '--times',
   '--omit-dir-times',

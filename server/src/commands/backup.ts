@@ -29,7 +29,7 @@ await runCommand(async () => {
   try {
     await using db = await openDatabase(config.databaseUrl);
     const error = await backUpNow({ ...parts, db });
-    // With no target the alert goes out, but all that was asked for is done.
+    // Having no off-site target sends an alert, but does not fail the command.
     if (error !== null && error.failure !== 'no_target') process.exitCode = 1;
   } catch (reason) {
     const lacksTables = reason instanceof pg.DatabaseError && reason.code === UNDEFINED_TABLE;

@@ -18,7 +18,7 @@ types.setTypeParser(TIMESTAMPTZ, (time) => new Date(time).toISOString());
 // pg reads $USER, which services and containers often leave unset.
 pg.defaults.user ??= os.userInfo().username;
 
-/** Or a query would wait for ever on a database machine that lost its power. */
+/** Without keep-alive, a query would wait for ever on a database machine that lost power. */
 export const KEEP_ALIVE = { keepAlive: true, keepAliveInitialDelayMillis: 10_000 };
 
 const SESSION_SETTINGS = [
@@ -42,7 +42,7 @@ export async function openDatabase(url: string, queryTimeoutMs?: number): Promis
     query_timeout: queryTimeoutMs,
     options: SESSION_SETTINGS.map((setting) => `-c ${setting}`).join(' '),
   });
-  // A cut connection fails its query and is replaced. Unheard, its event would end the process.
+  // Without a listener, Node exits on an 'error' event. The pool replaces a broken connection.
   pool.on('error', () => {});
   pool.on('connect', (client) => client.on('error', () => {}));
 

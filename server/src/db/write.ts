@@ -24,10 +24,10 @@ export interface Write {
 
 export const nextVersion: RawBuilder<number> = sql`version + 1`;
 
-// One write runs and the next stands ready. The rest wait in line without a connection, or a busy
-// company would take the whole pool from readers and from other companies.
+// One write runs while the next waits for the lock. The rest queue here without a connection, so
+// that a busy company cannot take the whole pool from readers and from other companies.
 const CONNECTIONS_PER_COMPANY = 2;
-const lines = new Map<string, LimitFunction>();
+const writeQueues = new Map<string, LimitFunction>();
 
 /**
  * Every change to a company's data goes through here. Bumping the counter locks it until the
@@ -40,10 +40,10 @@ export async function writeCompany<Result>(
   author: Author,
   work: (write: Write) => Promise<Result>,
 ): Promise<Result> {
-  const line = lines.get(author.companyId) ?? pLimit(CONNECTIONS_PER_COMPANY);
-  lines.set(author.companyId, line);
+  const enqueue = writeQueues.get(author.companyId) ?? pLimit(CONNECTIONS_PER_COMPANY);
+  writeQueues.set(author.companyId, enqueue);
 
-  return line(() =>
+  return enqueue(() =>
     db.transaction().execute(async (transaction) => {
       const write = await beginWrite(transaction, clock, author);
       return work({ ...write, jobs });
@@ -51,7 +51,7 @@ export async function writeCompany<Result>(
   );
 }
 
-/** For a transaction that has work to do first: making the counter, or a long copy. */
+/** Takes the company's lock in an open transaction, for callers that have work to do before it. */
 export async function beginWrite(
   db: Transaction<DB>,
   clock: Services['clock'],

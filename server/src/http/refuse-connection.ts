@@ -3,7 +3,7 @@ import type { Socket } from 'node:net';
 import type { ConnectionError, FastifyInstance } from 'fastify';
 import { errors, type ApiError } from '../errors.ts';
 
-/** Answers, in the API's usual shape, what Node refuses before any route has it whole. */
+/** Answers a request that Node rejects before routing, in the API's error format. */
 export function refuseConnection(
   this: FastifyInstance,
   error: ConnectionError,

@@ -14,7 +14,7 @@ export function loggerOptions(
 ): FastifyServerOptions['logger'] {
   const hideSecrets = secretHider(settings);
 
-  // Text by text, or a password such as 1234 would be cut out of a number, and break the JSON.
+  // Only inside strings: hiding a password such as 1234 inside a number would break the JSON.
   function streamWrite(line: string): string {
     const entry: unknown = JSON.parse(line, (_key, value: unknown) =>
       typeof value === 'string' ? hideSecrets(value) : value,

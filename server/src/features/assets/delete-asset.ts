@@ -40,7 +40,7 @@ export async function deleteAsset(
   await saveDeletion(write, 'deleted', asset, { deletedAt: write.now, ...disposal });
 }
 
-/** Corrects why and when a deleted asset went, and what it brought in. */
+/** Corrects a deleted asset's reason, disposal date and proceeds. */
 export async function editDisposal(
   write: Write,
   company: Company,
@@ -73,7 +73,7 @@ export async function restoreAsset(write: Write, id: string, locationId?: string
   await adoptUnknownScans(write, id, asset.code);
 }
 
-/** A restore that is sent again succeeds. One that someone else overtook must not seem to. */
+/** Repeating a restore succeeds, unless someone has since restored the asset somewhere else. */
 async function requireAssignedTo(write: Write, asset: Asset, locationId?: string): Promise<void> {
   if (locationId === undefined || locationId === asset.locationId) return;
   const { accountName, name } = await write.db

@@ -57,12 +57,12 @@ export function searchConditions(companyId: string, q: string): [Condition, Cond
 
 export async function holdsAssets(
   write: Write,
-  holder: { accountId: string } | { locationId: string },
+  accountOrLocation: { accountId: string } | { locationId: string },
 ): Promise<boolean> {
   const asset = await write.db
     .selectFrom('assets')
     .select('id')
-    .where(matchesFilter(write.companyId, holder))
+    .where(matchesFilter(write.companyId, accountOrLocation))
     .limit(1)
     .executeTakeFirst();
   return asset !== undefined;

@@ -9,7 +9,7 @@ export async function getEvidence(
   companyId: string,
   id: string,
 ): Promise<AssetEvidence> {
-  function witnessOf(scanIdColumn: string): RawBuilder<AssetEvidence['lastSeen']> {
+  function reporterOf(scanIdColumn: string): RawBuilder<AssetEvidence['lastSeen']> {
     const memberName = nameOf('members', companyId, 'scans.memberId');
     return sql`(
       select json_build_object('memberName', ${memberName}, 'note', note) from scans
@@ -20,9 +20,9 @@ export async function getEvidence(
   return db
     .selectFrom('assets')
     .select([
-      witnessOf('assets.lastScanId').as('lastSeen'),
-      witnessOf('assets.notFoundScanId').as('notFound'),
-      witnessOf('assets.workingSetByScanId').as('working'),
+      reporterOf('assets.lastScanId').as('lastSeen'),
+      reporterOf('assets.notFoundScanId').as('notFound'),
+      reporterOf('assets.workingSetByScanId').as('working'),
     ])
     .where('companyId', '=', companyId)
     .where('id', '=', id)

@@ -18,7 +18,7 @@ export const seenOnVisitElsewhere = sql<boolean>`(
   ${scannedOnVisitElsewhere} and not ${reassignedSinceLastScan}
 )`;
 
-/** The first that fits decides, and what none fits is yellow. Property tests hold it to `lightOf`. */
+/** The first matching rule wins, and no match is yellow. Property tests compare it to `lightOf`. */
 function rulesOf(limits: LightLimits): Rule[] {
   const isTooVague = sql`(last_accuracy_m > ${worstUsableAccuracyM(limits.radiusMeters)}) is true`;
   const isInsideRadius = sql`distance_m <= ${limits.radiusMeters}`;

@@ -20,7 +20,7 @@ interface LocatedScan extends Pick<
 
 type Sites = Map<string | null, Site>;
 
-/** Tells a scan by the names of places. `sites` has each location that the scan refers to. */
+/** Describes a scan by location names. `sites` has each location that the scan refers to. */
 export function sightingOf(scan: LocatedScan, sites: Sites, radiusMeters: number): Sighting {
   const possibleIds = [scan.visitedLocationId, scan.locationId, ...scan.nearestIds];
   const possibleSites = possibleIds.flatMap((id) => sites.get(id) ?? []);

@@ -16,7 +16,7 @@ interface Stray extends Point {
   onVisitElsewhere: boolean;
 }
 
-/** What speaks for a location's pin. The pinning asset is the one whose scan set it, if any did. */
+/** The evidence for a location's pin. The pinning asset is the one whose scan set it, if any did. */
 interface PinSupport extends Location {
   /** An asset was last seen there, however long ago, and has not been reported not found. */
   hasAssetInPlace: SqlBool;
@@ -64,7 +64,7 @@ function restsOnOneAsset({ lastPinChange, isConfirmed }: PinSupport): boolean {
   return lastPinChange?.source === 'scan' && !isConfirmed;
 }
 
-/** One asset alone is likelier to have moved, unless the pin has no more behind it than that. */
+/** A single asset has more likely moved, unless the pin itself rests on only one asset. */
 function outweighsPin(strays: Stray[], location: PinSupport): boolean {
   if (strays.length > 1) return true;
   if (!restsOnOneAsset(location)) return false;

@@ -13,10 +13,10 @@ const COUNTED_MINUTES = 15;
 // A network is held back only by its own wrong passwords, so nobody elsewhere can lock it out.
 const TRIES_AT_ALL_ADDRESSES = 100;
 const TRIES_AT_ONE_ADDRESS = 10;
-const TRIES_AT_A_BESIEGED_ADDRESS = 2;
+const TRIES_AT_AN_ATTACKED_ADDRESS = 2;
 
-/** An address is besieged once it has had this many wrong passwords, from anywhere. */
-const SIEGE = 30;
+/** An address is under attack once it has had this many wrong passwords, from anywhere. */
+const ATTACK_THRESHOLD = 30;
 
 // A burst waits in line, so that most of it is refused before it costs a hash.
 const inLine = pLimit(4);
@@ -84,8 +84,12 @@ async function refuseIfOutOfTries(
   if (atAllAddresses.length === 0) return;
 
   const atThisAddress = atAllAddresses.filter((wrong) => wrong.email === email);
-  const fromAnywhere = await newestFirst.where('email', '=', email).limit(SIEGE).execute();
-  const tries = fromAnywhere.length < SIEGE ? TRIES_AT_ONE_ADDRESS : TRIES_AT_A_BESIEGED_ADDRESS;
+  const fromAnywhere = await newestFirst
+    .where('email', '=', email)
+    .limit(ATTACK_THRESHOLD)
+    .execute();
+  const tries =
+    fromAnywhere.length < ATTACK_THRESHOLD ? TRIES_AT_ONE_ADDRESS : TRIES_AT_AN_ATTACKED_ADDRESS;
 
   // The next try comes free when the oldest of those that fill the limit stops counting.
   const oldest = atThisAddress[tries - 1] ?? atAllAddresses[TRIES_AT_ALL_ADDRESSES - 1];

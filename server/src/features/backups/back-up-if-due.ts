@@ -47,7 +47,7 @@ function findTodaysDump(
   return existsSync(path.join(config.backup.folder, dumpName(series, localAt))) ? localAt : null;
 }
 
-/** It goes by the stored failure, so an alert that the mail server turned away is sent later. */
+/** Reads the stored failure, so an alert that the mail server refused is sent on a later run. */
 async function alertOnceADay(parts: BackupParts): Promise<void> {
   const state = await findState(parts.db);
   if (!state?.failure || !state.failedAt) return;

@@ -31,7 +31,7 @@ export async function updateState(
   await db.updateTable('backupState').set(changes).where(isOfThisDatabase).execute();
 }
 
-/** A failure of a new kind is owed an alert of its own. */
+/** A different kind of failure gets a new alert. */
 export function recordFailure(
   db: Database,
   before: BackupState,

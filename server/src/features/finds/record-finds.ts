@@ -48,7 +48,7 @@ function wasMadeFrom(scan: StoredScan, asset: TrackedAsset): boolean {
   return asset.assignedByScanId === scan.id && asset.assignedAt === null;
 }
 
-/** A scan that was sent late tells nothing if the asset has been seen or missed since. */
+/** A late scan is ignored if the asset has since been seen, or reported not found. */
 function isLatestNews({ scannedAt }: StoredScan, asset: TrackedAsset): boolean {
   return [asset.lastScannedAt, asset.notFoundAt].every((at) => at === null || at <= scannedAt);
 }

@@ -47,16 +47,16 @@ async function readListedAssets(db: Database, companyId: string, ids: string[]):
 async function readHeldAssets(
   db: Database,
   companyId: string,
-  holder: 'account' | 'location',
+  kind: 'account' | 'location',
   id: string,
 ): Promise<Label[]> {
-  const field = `${holder}Id`;
+  const field = `${kind}Id`;
   const { name } = await db
-    .selectFrom(holder === 'account' ? 'accounts' : 'locations')
+    .selectFrom(kind === 'account' ? 'accounts' : 'locations')
     .select('name')
     .where('companyId', '=', companyId)
     .where('id', '=', id)
-    .executeTakeFirstOrThrow(() => errors.unknownReference(field, holder));
+    .executeTakeFirstOrThrow(() => errors.unknownReference(field, kind));
 
   return readGroup(db, companyId, { field, name, filter: { [field]: id } });
 }

@@ -50,7 +50,7 @@ export async function listIdleAssets(
   ]);
 
   const idleSince = idleSinceSql(company.id);
-  // It grows with the days idle, but stands still, so a cursor means the same tomorrow.
+  // Sorts like the days idle, but does not depend on today, so a cursor stays valid tomorrow.
   const idleAge = sql<number>`-date_part('epoch', ${idleSince})`;
   const rank = rankBy(sort.endsWith('days') ? idleAge : sql.ref('costCents'), sort);
   // With the offset, PostgreSQL works out each rank once for both the order and the cursor.

@@ -5,7 +5,7 @@ import { TRACKING_QUEUE } from '../tracking/defer-work.ts';
  * transaction. That is before any migration, so it must fit every version that made dumps.
  */
 export const AFTER_RESTORE_SQL = `
-  -- The dump's script has emptied it.
+  -- The dump's script leaves the search path empty.
   reset search_path;
 
   -- Any of these may have been used, ended or cancelled since the dump.
@@ -26,7 +26,7 @@ export const AFTER_RESTORE_SQL = `
   select id, date_trunc('week', now() at time zone time_zone) from companies
   on conflict (company_id) do update set week = excluded.week;
 
-  -- A restore is a write of each company, and voids the copy on every phone.
+  -- A new epoch makes every phone download its lists again.
   update company_counters set change_seq = change_seq + 1, sync_epoch = gen_random_uuid();
 
   -- The date in a dump's header has no time zone, so the time comes from what the dump holds.

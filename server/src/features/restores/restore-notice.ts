@@ -25,7 +25,7 @@ export async function getLastRestoredTo(db: Database, companyId: string): Promis
   return restoredTo;
 }
 
-/** For this administrator alone: one whom the restore made active again must not hide it from all. */
+/** Dismisses it only for the caller, so an administrator reactivated by the restore can't hide it. */
 export async function dismissRestoreNotice({ db, companyId, memberId }: Write): Promise<void> {
   await db
     .deleteFrom('restoreNotices')

@@ -4,7 +4,6 @@ import type { Write } from '../../db/write.ts';
 import type { Attribution } from '../tracking/placements.ts';
 import type { ResolvedScan } from './resolve-scans.ts';
 
-/** The batch travels as one parameter, so that batches of every size share one statement. */
 export async function insertScans(
   write: Write,
   scans: (ResolvedScan & Partial<Attribution>)[],

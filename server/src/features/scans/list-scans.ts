@@ -12,8 +12,7 @@ import { isWithinDates } from '../../db/date-range.ts';
 import { nameOf } from '../../db/names.ts';
 import type { DB, Scans } from '../../db/tables.ts';
 import { decodeCursor, toPage } from '../../http/cursor.ts';
-import { withPossibleLocations } from './locate-scans.ts';
-import { placedAssetSql } from './placed-asset-sql.ts';
+import { placedAssetSql, withPossibleLocations } from '../tracking/locate-scans.ts';
 
 const positionSchema = z.object({ scannedAt: instant, id });
 

@@ -4,7 +4,7 @@ import { lastScanOf, whereaboutsOf } from '@tracking/domain/whereabouts';
 import type { Database } from '../../db/database.ts';
 import { errors } from '../../errors.ts';
 import { TRACKING_COLUMNS } from '../tracking/tracked-assets.ts';
-import { withPossibleLocations } from './locate-scans.ts';
+import { withPossibleLocations } from '../tracking/locate-scans.ts';
 
 export async function getLastSeen(
   db: Database,

@@ -9,7 +9,7 @@ import type { Services } from '../../services.ts';
 import { checkMoveDates } from './check-move-dates.ts';
 import { recordScans } from './record-scans.ts';
 
-// Even an invalid scan is answered by its id, or the phone would send it for ever.
+// The reply must name even an invalid scan, or the phone would keep sending it.
 const namedSchema = z.object({ clientId: z.string() });
 
 /** Answers a batch scan by scan, in its order, and records those that are valid, allowed and new. */

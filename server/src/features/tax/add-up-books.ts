@@ -3,11 +3,20 @@ import type { Company } from '@tracking/domain/schemas/company';
 import type { BookTotals, BookValue, TaxReport } from '@tracking/domain/schemas/tax-report';
 import { yearOf, type CalendarDate } from '@tracking/domain/time';
 import type { Database } from '../../db/database.ts';
-import { currentBooks, type Books } from './books.ts';
-import { fetchFigures, type Figures } from './fetch-figures.ts';
+import { currentBooks, type Books, type HeldAsset } from './books.ts';
 import { sumFields } from './sum-fields.ts';
 
-const NOTHING: BookTotals = {
+const FIGURES = [
+  'costCents',
+  'salvageCents',
+  'usefulLifeYears',
+  'purchaseDate',
+  'disposedOn',
+] as const;
+
+type Figures = Pick<HeldAsset, (typeof FIGURES)[number]>;
+
+const ZERO_TOTALS: BookTotals = {
   assetCount: 0,
   costCents: 0,
   salvageCents: 0,
@@ -22,15 +31,17 @@ const NOTHING: BookTotals = {
 };
 
 export async function addUpBooks(books: Books): Promise<Pick<TaxReport, 'totals' | 'categories'>> {
+  const assets = await books.held.select(['category', ...FIGURES]).execute();
+
   const byCategory = new Map<string | null, BookTotals>();
-  for (const asset of await fetchFigures(books)) {
-    const totals = byCategory.get(asset.category) ?? { ...NOTHING };
+  for (const asset of assets) {
+    const totals = byCategory.get(asset.category) ?? { ...ZERO_TOTALS };
     byCategory.set(asset.category, totals);
     addAsset(totals, asset, books.year);
   }
 
   const categories = [...byCategory].map(([category, totals]) => ({ category, ...totals }));
-  return { totals: sumFields(NOTHING, categories), categories: categories.sort(byName) };
+  return { totals: sumFields(ZERO_TOTALS, categories), categories: categories.sort(byName) };
 }
 
 export async function getBookValue(
@@ -38,12 +49,11 @@ export async function getBookValue(
   company: Company,
   today: CalendarDate,
 ): Promise<BookValue> {
-  const books = currentBooks(db, company, yearOf(today));
+  const { held } = currentBooks(db, company, yearOf(today));
+  const assets = await held.select(FIGURES).where('disposedOn', 'is', null).execute();
 
   const total = { bookValueCents: 0, assetCount: 0, lackingCount: 0 };
-  for (const asset of await fetchFigures(books)) {
-    // Not in SQL, where it misleads PostgreSQL into sorting every asset.
-    if (asset.disposedOn !== null) continue;
+  for (const asset of assets) {
     total.assetCount += 1;
     if (isDepreciable(asset)) total.bookValueCents += bookValueOn(asset, today);
     else total.lackingCount += 1;

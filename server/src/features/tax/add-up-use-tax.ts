@@ -3,8 +3,12 @@ import type { CalendarDate } from '@tracking/domain/time';
 import { purchaseAgeIn, useTaxOn } from '@tracking/domain/use-tax';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { DB } from '../../db/tables.ts';
-import { heldWithPlaces, type Books, type HeldAsset, type Place } from './books.ts';
-import { listOf } from './fetch-figures.ts';
+import {
+  heldWithLocations,
+  type Books,
+  type HeldAsset,
+  type LocationWithAccount,
+} from './books.ts';
 import { IS_IN_GROUP } from './filter-held.ts';
 
 /** Unpaid assets that differ only in their cost. */
@@ -18,11 +22,15 @@ export interface UnpaidGroup {
 
 export function selectUnpaid(
   books: Books,
-): SelectQueryBuilder<DB & { held: HeldAsset; place: Place }, 'held' | 'place', UnpaidGroup> {
+): SelectQueryBuilder<
+  DB & { held: HeldAsset; location: LocationWithAccount },
+  'held' | 'location',
+  UnpaidGroup
+> {
   const boughtIn = sql<CalendarDate | null>`date_trunc('year', purchase_date::timestamp)::date`;
-  return heldWithPlaces(books)
+  return heldWithLocations(books)
     .select(['useTaxRate', 'useTaxPaidByNow', boughtIn.as('boughtIn')])
-    .select(listOf<number | null>('costCents').as('costs'))
+    .select(sql<(number | null)[]>`json_agg(cost_cents)`.as('costs'))
     .where(IS_IN_GROUP.unpaid)
     .groupBy(['boughtIn', 'useTaxPaidByNow', 'useTaxRate']);
 }

@@ -1,5 +1,11 @@
 import type { Company } from '@tracking/domain/schemas/company';
-import { sql, type RawBuilder, type Selectable, type SelectQueryBuilder } from 'kysely';
+import {
+  sql,
+  type Expression,
+  type RawBuilder,
+  type Selectable,
+  type SelectQueryBuilder,
+} from 'kysely';
 import { anyOf } from '../../db/conditions.ts';
 import type { Database } from '../../db/database.ts';
 import type { DB, FiledAssets, FiledLocations } from '../../db/tables.ts';
@@ -7,7 +13,7 @@ import { locationOn } from './location-on.ts';
 import { isFiled } from './read-filings.ts';
 
 export type HeldAsset = Selectable<FiledAssets> & { useTaxPaidByNow: boolean };
-export type Place = Omit<Selectable<FiledLocations>, 'year'>;
+export type LocationWithAccount = Omit<Selectable<FiledLocations>, 'year'>;
 
 export type HeldQuery = SelectQueryBuilder<DB & { held: HeldAsset }, 'held', object>;
 
@@ -18,7 +24,7 @@ export interface Books {
   year: number;
   /** The assets held at any time in the year. */
   held: HeldQuery;
-  places: RawBuilder<Place>;
+  places: RawBuilder<LocationWithAccount>;
 }
 
 export async function openBooks(db: Database, company: Company, year: number): Promise<Books> {
@@ -46,11 +52,11 @@ export function currentBooks(db: Database, company: Company, year: number): Book
       and (purchase_date is null or purchase_date <= ${lastDay})
       and (disposed_on is null or disposed_on >= ${firstDay})
   )`;
-  const places = currentPlaces(company.id);
+  const places = currentLocations(company.id);
   return { db, companyId: company.id, year, held: db.selectFrom(held.as('held')), places };
 }
 
-/** Paying the tax does not change that a year owed it. Tax paid to the vendor was never owed. */
+/** Whether use tax was due in that year, even if paid since. Tax paid to the vendor never was. */
 function owedUseTaxIn(companyId: string, year: number): RawBuilder<boolean> {
   const payment = sql`
     select from use_tax_payments
@@ -74,13 +80,13 @@ export function filedBooks(db: Database, company: Company, year: number): Books 
     from filed_assets left join assets using (company_id, id)
     where company_id = ${company.id} and year = ${year}
   )`;
-  const places = sql<Place>`(
+  const places = sql<LocationWithAccount>`(
     select * from filed_locations where company_id = ${company.id} and year = ${year}
   )`;
   return { db, companyId: company.id, year, held: db.selectFrom(held.as('held')), places };
 }
 
-export function currentPlaces(companyId: string): RawBuilder<Place> {
+export function currentLocations(companyId: string): RawBuilder<LocationWithAccount> {
   return sql`(
     select locations.company_id, locations.id, locations.name, locations.name_key,
       locations.search_text, address, use_tax_rate, account_id, accounts.name as account_name,
@@ -96,12 +102,17 @@ export function onlyAssets(books: Books, ids: string[]): Books {
   return { ...books, held: books.held.where('held.id', '=', anyOf(ids)) };
 }
 
-export type PlacedQuery = SelectQueryBuilder<
-  DB & { held: HeldAsset; place: Place },
-  'held' | 'place',
+export type HeldWithLocationsQuery = SelectQueryBuilder<
+  DB & { held: HeldAsset; location: LocationWithAccount },
+  'held' | 'location',
   object
 >;
 
-export function heldWithPlaces({ held, places }: Books): PlacedQuery {
-  return held.innerJoin(places.as('place'), 'place.id', 'held.locationId');
+export function heldWithLocations({ held, places }: Books): HeldWithLocationsQuery {
+  return held.innerJoin(places.as('location'), 'location.id', 'held.locationId');
+}
+
+/** `offset 0` keeps PostgreSQL from merging a subquery into the query around it. */
+export function optimizationFence<Row>(query: Expression<Row>): RawBuilder<Row> {
+  return sql`(${query} offset 0)`;
 }

@@ -15,7 +15,7 @@ export async function addUpAmounts(books: Books): Promise<Amounts> {
   return { ...totals, gainCents, useTaxCents };
 }
 
-/** A figure that is unknown is in no total, so here it counts as nothing. */
+/** How much each amount has changed since the filing. An unknown one counts as 0, as in totals. */
 export function effectOf(filed: Amounts | null, now: Amounts | null): Effect {
   function changeIn(amount: keyof Effect): number {
     return (now?.[amount] ?? 0) - (filed?.[amount] ?? 0);

@@ -15,24 +15,24 @@ import { filterHeld, IS_IN_GROUP } from './filter-held.ts';
 import { conditionOf, HELD_COLUMNS } from './selection.ts';
 
 type Figures = GapFill['figures'];
-type LackingAsset = Pick<
+type AssetWithGaps = Pick<
   HeldAsset,
   keyof Figures | 'id' | 'code' | 'name' | 'salvageCents' | 'disposedOn' | 'deleteReason'
 >;
 
-// A year's books hide a later disposal, but a purchase date must not be after that one either.
+// The year's books omit a later disposal, but a new purchase date must still come before it.
 const disposalInAnyYear = sql<CalendarDate | null>`(
   select disposed_on from assets where (company_id, id) = (held.company_id, held.id)
 )`;
 
 /** Gives each figure to the chosen assets that lack it, disposed ones too. It replaces nothing. */
 export async function fillGaps(write: Write, company: Company, request: GapFill): Promise<Round> {
-  const lacking = await findLacking(write, company, request);
+  const assets = await findAssetsWithGaps(write, company, request);
   const today = dateIn(company.timeZone, write.now);
 
-  const changes = lacking.slice(0, MOST_ASSETS_A_ROUND).map((before) => {
-    const after = figuresLackedBy(before, request.figures);
-    refuseIfUnfit(before, after, today);
+  const changes = assets.slice(0, MOST_ASSETS_A_ROUND).map((before) => {
+    const after = figuresMissingFrom(before, request.figures);
+    refuseInvalidFigures(before, after, today);
     return { recordType: 'asset', recordId: before.id, action: 'edited', before, after } as const;
   });
 
@@ -51,14 +51,14 @@ export async function fillGaps(write: Write, company: Company, request: GapFill)
     where assets.company_id = ${write.companyId} and assets.id = fill.id
   `.execute(write.db);
   await logChanges(write, changes);
-  return { changedCount: changes.length, hasMore: lacking.length > MOST_ASSETS_A_ROUND };
+  return { changedCount: changes.length, hasMore: assets.length > MOST_ASSETS_A_ROUND };
 }
 
-async function findLacking(
+async function findAssetsWithGaps(
   write: Write,
   company: Company,
   { year, figures, ...chosen }: GapFill,
-): Promise<LackingAsset[]> {
+): Promise<AssetWithGaps[]> {
   const gaps = [
     ...(figures.costCents === undefined ? [] : [IS_IN_GROUP.lacksCost]),
     ...(figures.purchaseDate === undefined ? [] : [IS_IN_GROUP.lacksDate]),
@@ -76,16 +76,16 @@ async function findLacking(
     .execute();
 }
 
-function figuresLackedBy(asset: LackingAsset, given: Figures): Figures {
-  const lacked = { ...given };
-  if (asset.costCents !== null) delete lacked.costCents;
-  if (asset.purchaseDate !== null) delete lacked.purchaseDate;
-  if (asset.usefulLifeYears !== null) delete lacked.usefulLifeYears;
-  if (asset.proceedsCents !== null || asset.deleteReason !== 'sold') delete lacked.proceedsCents;
-  return lacked;
+function figuresMissingFrom(asset: AssetWithGaps, given: Figures): Figures {
+  const missing = { ...given };
+  if (asset.costCents !== null) delete missing.costCents;
+  if (asset.purchaseDate !== null) delete missing.purchaseDate;
+  if (asset.usefulLifeYears !== null) delete missing.usefulLifeYears;
+  if (asset.proceedsCents !== null || asset.deleteReason !== 'sold') delete missing.proceedsCents;
+  return missing;
 }
 
-function refuseIfUnfit(asset: LackingAsset, figures: Figures, today: CalendarDate): void {
+function refuseInvalidFigures(asset: AssetWithGaps, figures: Figures, today: CalendarDate): void {
   const which = `${asset.name} ${asset.code}`;
   const faults = checkAssetFigures({ ...asset, ...figures }, today);
   if (faults.purchaseDate) throw errors.invalid({ purchaseDate: faults.purchaseDate });

@@ -1,6 +1,5 @@
 import { sql, type Expression, type RawBuilder } from 'kysely';
-import { heldWithPlaces, type Books } from './books.ts';
-import { plannedAlone } from './planned-alone.ts';
+import { heldWithLocations, optimizationFence, type Books } from './books.ts';
 
 /** A filed year, beside what it would be if it were filed today. */
 export interface Comparison {
@@ -41,8 +40,8 @@ export function byCode(one: Differing, other: Differing): number {
 async function withOtherFigures({ filed, now }: Comparison): Promise<Differing[]> {
   const { rows } = await sql<Differing>`
     select id, coalesce(filed.code_key, now.code_key) as code_key
-    from ${plannedAlone(filed.held.selectAll())} as filed
-      full join ${plannedAlone(now.held.selectAll())} as now using (id)
+    from ${optimizationFence(filed.held.selectAll())} as filed
+      full join ${optimizationFence(now.held.selectAll())} as now using (id)
     where ${figuresOf('filed')} is distinct from ${figuresOf('now')}
       -- An asset that was tagged since, and has no cost, changes no figure.
       and (filed.id is not null or now.cost_cents is not null)
@@ -54,7 +53,7 @@ function figuresOf(side: keyof Comparison): RawBuilder<unknown> {
   return sql`(${sql.join(FIGURES.map((figure) => sql.ref(`${side}.${figure}`)))})`;
 }
 
-/** A place and its rate count only where tax was owed. */
+/** A location and its rate count only where tax was owed. */
 async function withOtherUseTax({ filed, now }: Comparison): Promise<Differing[]> {
   const ids = sql<string>`(
     select id from ${owedIn(filed)} as filed full join ${owedIn(now)} as now using (id)
@@ -67,8 +66,8 @@ async function withOtherUseTax({ filed, now }: Comparison): Promise<Differing[]>
 }
 
 function owedIn(books: Books): Expression<unknown> {
-  const owed = heldWithPlaces(books)
-    .select(['held.id', 'place.id as locationId', 'useTaxRate'])
+  const owed = heldWithLocations(books)
+    .select(['held.id', 'location.id as locationId', 'useTaxRate'])
     .where('owedUseTax', '=', true);
-  return plannedAlone(owed);
+  return optimizationFence(owed);
 }

@@ -73,7 +73,7 @@ async function readById(books: Books, ids: string[]): Promise<Map<string, TaxAss
   return new Map(assets.map((asset) => [asset.id, asset]));
 }
 
-/** Paying is no correction, so both sides count the year's use tax as still due. */
+/** A payment since the filing is not a difference, so both sides count the use tax as unpaid. */
 function beforePayments(books: Books): Books {
   const held = books.held
     .select(['companyId', 'year', 'id', 'locationId', 'code', 'codeKey', 'name', 'searchText'])

@@ -9,17 +9,17 @@ import type { Database } from '../../db/database.ts';
 import type { DB, UseTaxPayments } from '../../db/tables.ts';
 import { decodeCursor, sortKey, toPage } from '../../http/cursor.ts';
 import { rankBy } from '../../http/rank.ts';
-import { currentPlaces, type Place } from './books.ts';
+import { currentLocations, type LocationWithAccount } from './books.ts';
 
 type PaymentsQuery = SelectQueryBuilder<
-  DB & { payment: UseTaxPayments; place: Place },
-  'payment' | 'assets' | 'place',
+  DB & { payment: UseTaxPayments; location: LocationWithAccount },
+  'payment' | 'assets' | 'location',
   object
 >;
 
 // The newest first, and those to the vendor last.
 const rank = rankBy(sql`paid_on - date 'epoch'`, '-paidOn');
-const ORDER = sql`${rank}, account_key, place.name_key, code_key, assets.id`;
+const ORDER = sql`${rank}, account_key, location.name_key, code_key, assets.id`;
 const positionSchema = z.tuple([z.number(), sortKey, sortKey, sortKey, id]);
 
 export async function listPayments(
@@ -29,9 +29,9 @@ export async function listPayments(
 ): Promise<Page<Payment>> {
   let page = matchingPayments(db, companyId, year, filter)
     .select(['assets.id', 'code', 'assets.name'])
-    .select(['payment.locationId', 'place.name as locationName', 'accountId', 'accountName'])
+    .select(['payment.locationId', 'location.name as locationName', 'accountId', 'accountName'])
     .select(['payment.costCents', 'paidOn', 'payment.useTaxRate', 'amountCents'])
-    .select([rank.as('rank'), 'accountKey', 'place.nameKey', 'codeKey'])
+    .select([rank.as('rank'), 'accountKey', 'location.nameKey', 'codeKey'])
     .orderBy(ORDER)
     .limit(limit + 1);
   if (cursor) {
@@ -76,7 +76,7 @@ export function matchingPayments(
   let payments = db
     .selectFrom('useTaxPayments as payment')
     .innerJoin('assets', 'assets.id', 'payment.assetId')
-    .innerJoin(currentPlaces(companyId).as('place'), 'place.id', 'payment.locationId')
+    .innerJoin(currentLocations(companyId).as('location'), 'location.id', 'payment.locationId')
     .where('payment.companyId', '=', companyId)
     .where('assets.companyId', '=', companyId)
     .where('year', '=', year);
@@ -84,7 +84,7 @@ export function matchingPayments(
   if (q) {
     const pattern = containing(q);
     payments = payments.where((eb) =>
-      eb('assets.searchText', 'like', pattern).or('place.searchText', 'like', pattern),
+      eb('assets.searchText', 'like', pattern).or('location.searchText', 'like', pattern),
     );
   }
   return payments;

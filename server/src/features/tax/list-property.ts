@@ -14,13 +14,17 @@ import { z } from 'zod';
 import { anyOf } from '../../db/conditions.ts';
 import type { Database } from '../../db/database.ts';
 import { decodeCursor, sortKey, toPage } from '../../http/cursor.ts';
-import { currentPlaces } from './books.ts';
-import { matchesPlaceFilter, selectPlaces, toPlacePage, type Keyed } from './list-places.ts';
-import { plannedAlone } from './planned-alone.ts';
-import { byPurchaseYear, standingOn, withTotal, type StandingQuery } from './standing.ts';
+import { currentLocations, optimizationFence } from './books.ts';
+import {
+  matchesTaxLocationFilter,
+  selectLocationsByAccount,
+  toLocationPage,
+  type WithSortKeys,
+} from './list-locations.ts';
+import { byPurchaseYear, assetsHeldOn, withTotal, type HeldOnDateQuery } from './held-on-date.ts';
 
-const PLACES_TRIED_PER_ROW = 3;
-const ASSET_ORDER = sql`account_key, name_key, code_key, standing.id`;
+const LOCATIONS_TRIED_PER_ROW = 3;
+const ASSET_ORDER = sql`account_key, name_key, code_key, held.id`;
 const assetPositionSchema = z.tuple([sortKey, sortKey, sortKey, id]);
 
 export async function getPropertyTotals(
@@ -28,48 +32,48 @@ export async function getPropertyTotals(
   company: Company,
   date: CalendarDate,
 ): Promise<PropertyTotals> {
-  return withTotal(await byPurchaseYear(standingOn(db, company, date)).execute());
+  return withTotal(await byPurchaseYear(assetsHeldOn(db, company, date)).execute());
 }
 
 /**
- * To learn what stood anywhere takes a pass over all assets. Most locations hold something, so the
- * next few are tried first, and all the rest only if those do not fill the page.
+ * Finding every location that held assets on the date means reading all assets. Most locations
+ * hold some, so the next few are tried first, and the rest only if those do not fill the page.
  */
 export async function listPropertyLocations(
   db: Database,
   company: Company,
   { date, limit, ...query }: PropertyQuery,
 ): Promise<Page<PropertyLocation>> {
-  const standing = standingOn(db, company, date);
-  const places = selectPlaces({ db, places: currentPlaces(company.id) }, query);
+  const held = assetsHeldOn(db, company, date);
+  const places = selectLocationsByAccount({ db, places: currentLocations(company.id) }, query);
 
-  const tried = PLACES_TRIED_PER_ROW * limit;
+  const tried = LOCATIONS_TRIED_PER_ROW * limit;
   const nextFew = await places.limit(tried).execute();
-  const found = await withHoldings(standing, nextFew);
-  if (found.length > limit || nextFew.length < tried) return toPlacePage(found, limit);
+  const found = await withHoldings(held, nextFew);
+  if (found.length > limit || nextFew.length < tried) return toLocationPage(found, limit);
 
   const occupied = await places
-    .where('place.id', 'in', standing.select('locationId'))
+    .where('location.id', 'in', held.select('locationId'))
     .limit(limit + 1)
     .execute();
-  return toPlacePage(await withHoldings(standing, occupied), limit);
+  return toLocationPage(await withHoldings(held, occupied), limit);
 }
 
-/** Leaves out the places where nothing stood. */
+/** Adds each location's totals, and leaves out those that held nothing. */
 async function withHoldings(
-  standing: StandingQuery<object>,
-  places: Keyed<TaxPlace>[],
-): Promise<Keyed<PropertyLocation>[]> {
-  const years = await byPurchaseYear(standing)
+  held: HeldOnDateQuery<object>,
+  places: WithSortKeys<TaxPlace>[],
+): Promise<WithSortKeys<PropertyLocation>[]> {
+  const years = await byPurchaseYear(held)
     .select('locationId')
-    .where('locationId', '=', anyOf(places.map((place) => place.id)))
+    .where('locationId', '=', anyOf(places.map((location) => location.id)))
     .groupBy('locationId')
     .execute();
-  const byPlace = Map.groupBy(years, ({ locationId }) => locationId);
+  const byLocation = Map.groupBy(years, ({ locationId }) => locationId);
 
-  return places.flatMap((place) => {
-    const yearsThere = byPlace.get(place.id)?.map(({ locationId, ...year }) => year);
-    return yearsThere ? { ...place, ...withTotal(yearsThere) } : [];
+  return places.flatMap((location) => {
+    const yearsThere = byLocation.get(location.id)?.map(({ locationId, ...year }) => year);
+    return yearsThere ? { ...location, ...withTotal(yearsThere) } : [];
   });
 }
 
@@ -78,19 +82,19 @@ export async function listPropertyAssets(
   company: Company,
   { date, cursor, limit, ...filter }: PropertyQuery,
 ): Promise<Page<PropertyAsset>> {
-  // Merged into one join, each moved asset's location would be looked up twice.
+  // Without the fences, each moved asset's location would be looked up twice.
   let page = db
-    .selectFrom(plannedAlone(standingOn(db, company, date).selectAll()).as('standing'))
+    .selectFrom(optimizationFence(assetsHeldOn(db, company, date).selectAll()).as('held'))
     .innerJoin(
-      plannedAlone(currentPlaces(company.id)).as('place'),
-      'place.id',
-      'standing.locationId',
+      optimizationFence(currentLocations(company.id)).as('location'),
+      'location.id',
+      'held.locationId',
     )
-    .select(['standing.id', 'code', 'standing.name', 'category', 'serial'])
+    .select(['held.id', 'code', 'held.name', 'category', 'serial'])
     .select(['purchaseDate', 'costCents', 'isAssumed'])
-    .select(['locationId', 'place.name as locationName', 'accountName', 'address'])
+    .select(['locationId', 'location.name as locationName', 'accountName', 'address'])
     .select(['accountKey', 'nameKey', 'codeKey'])
-    .where(matchesPlaceFilter(filter))
+    .where(matchesTaxLocationFilter(filter))
     .orderBy(ASSET_ORDER)
     .limit(limit + 1);
   if (cursor) {

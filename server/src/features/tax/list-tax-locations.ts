@@ -4,7 +4,7 @@ import { anyOf } from '../../db/conditions.ts';
 import { selectUnpaid, totalsOf, type UnpaidGroup } from './add-up-use-tax.ts';
 import type { Books } from './books.ts';
 import { IS_IN_GROUP } from './filter-held.ts';
-import { selectPlaces, toPlacePage } from './list-places.ts';
+import { selectLocationsByAccount, toLocationPage } from './list-locations.ts';
 
 const UNKNOWN_TAX = {
   useTaxCents: null,
@@ -19,29 +19,31 @@ export async function listTaxLocations(
   { limit, ...query }: Omit<TaxLocationQuery, 'year'>,
 ): Promise<Page<TaxLocation>> {
   const owing = books.held.select('locationId').where(IS_IN_GROUP.unpaid);
-  const rows = await selectPlaces(books, query)
-    .where('place.id', 'in', owing)
+  const rows = await selectLocationsByAccount(books, query)
+    .where('location.id', 'in', owing)
     .limit(limit + 1)
     .execute();
-  const { items: places, nextCursor } = toPlacePage(rows, limit);
+  const { items: places, nextCursor } = toLocationPage(rows, limit);
 
   const groups = await selectUnpaid(books)
-    .select('place.id')
-    .where('place.id', '=', anyOf(places.map(({ id }) => id)))
-    .groupBy('place.id')
+    .select('location.id')
+    .where('location.id', '=', anyOf(places.map(({ id }) => id)))
+    .groupBy('location.id')
     .execute();
-  const byPlace = Map.groupBy(groups, ({ id }) => id);
+  const byLocation = Map.groupBy(groups, ({ id }) => id);
 
-  const items = places.map((place) => withTotals(place, byPlace.get(place.id) ?? [], books.year));
+  const items = places.map((location) =>
+    withTotals(location, byLocation.get(location.id) ?? [], books.year),
+  );
   return { items, nextCursor };
 }
 
-function withTotals(place: TaxPlace, groups: UnpaidGroup[], year: number): TaxLocation {
+function withTotals(location: TaxPlace, groups: UnpaidGroup[], year: number): TaxLocation {
   const totals = totalsOf(groups, year);
   const hasAnyCost = groups.some(({ costs }) => costs.some((cost) => cost !== null));
   const hasAnyTax = totals.lackingCount < totals.assetCount;
   return {
-    ...place,
+    ...location,
     ...totals,
     ...(hasAnyTax ? {} : UNKNOWN_TAX),
     taxableCostCents: hasAnyCost ? totals.taxableCostCents : null,

@@ -2,7 +2,7 @@ import { bookYearOf, isDepreciable, type BookFigures } from '@tracking/domain/de
 import { resultOfDisposal } from '@tracking/domain/disposal';
 import type { TaxAsset } from '@tracking/domain/schemas/tax';
 import { useTaxOn } from '@tracking/domain/use-tax';
-import { heldWithPlaces, onlyAssets, type Books } from './books.ts';
+import { heldWithLocations, onlyAssets, type Books } from './books.ts';
 
 type Facts = Omit<TaxAsset, keyof BookFigures | 'gainCents' | 'useTaxCents'>;
 
@@ -17,11 +17,11 @@ const UNKNOWN: Record<keyof BookFigures, null> = {
 
 /** In the order of their ids. An asset that was not held in the year is left out. */
 export async function readTaxAssets(books: Books, ids: string[]): Promise<TaxAsset[]> {
-  const rows = await heldWithPlaces(onlyAssets(books, ids))
+  const rows = await heldWithLocations(onlyAssets(books, ids))
     .select(['held.id', 'code', 'held.name', 'category'])
     .select(['purchaseDate', 'costCents', 'salvageCents', 'usefulLifeYears'])
     .select(['disposedOn', 'deleteReason', 'proceedsCents'])
-    .select(['locationId', 'place.name as locationName', 'accountId', 'accountName'])
+    .select(['locationId', 'location.name as locationName', 'accountId', 'accountName'])
     .select(['useTaxRate', 'useTaxPaid', 'useTaxPaidByNow'])
     .execute();
 

@@ -8,17 +8,17 @@ import { dateIn, yearOf } from '@tracking/domain/time';
 import { sql, type SqlBool } from 'kysely';
 import type { Write } from '../../db/write.ts';
 import { errors } from '../../errors.ts';
-import { heldWithPlaces, openBooks, type PlacedQuery } from './books.ts';
+import { heldWithLocations, openBooks, type HeldWithLocationsQuery } from './books.ts';
 import { IS_IN_GROUP } from './filter-held.ts';
-import { matchesPlaceFilter } from './list-places.ts';
+import { matchesTaxLocationFilter } from './list-locations.ts';
 import { readTaxAssets } from './read-tax-assets.ts';
 import { conditionOf, HELD_COLUMNS } from './selection.ts';
 import { setPaid, type StoredPayment } from './set-paid.ts';
 
-const hasAmount = sql<SqlBool>`(held.cost_cents is not null and place.use_tax_rate is not null)`;
+const hasAmount = sql<SqlBool>`(held.cost_cents is not null and location.use_tax_rate is not null)`;
 const TO_VENDOR = { paidOn: null, useTaxRate: null, amountCents: null };
 
-/** Records for each asset the rate, amount and place that the year's report shows. */
+/** Records for each asset the rate, amount and location that the year's report shows. */
 export async function recordPayments(
   write: Write,
   company: Company,
@@ -30,9 +30,9 @@ export async function recordPayments(
   if (paidOn > today) throw errors.invalid({ paidOn: 'The date cannot be in the future.' });
 
   const books = await openBooks(write.db, company, year);
-  const unpaid = heldWithPlaces(books)
+  const unpaid = heldWithLocations(books)
     .where(await conditionOf(write, request, HELD_COLUMNS))
-    .where(matchesPlaceFilter({ q }))
+    .where(matchesTaxLocationFilter({ q }))
     .where(IS_IN_GROUP.unpaid)
     .where('useTaxPaidByNow', '=', false);
   const payable = await (toVendor ? unpaid : unpaid.where(hasAmount))
@@ -59,7 +59,7 @@ export async function recordPayments(
   };
 }
 
-async function countRows(query: PlacedQuery): Promise<number> {
+async function countRows(query: HeldWithLocationsQuery): Promise<number> {
   const { count } = await query
     .select(({ fn }) => fn.countAll<number>().as('count'))
     .executeTakeFirstOrThrow();

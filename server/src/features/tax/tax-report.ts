@@ -2,7 +2,7 @@ import type { TaxReport } from '@tracking/domain/schemas/tax-report';
 import { addUpBooks } from './add-up-books.ts';
 import { addUpDisposals } from './add-up-disposals.ts';
 import { addUpUseTax } from './add-up-use-tax.ts';
-import { heldWithPlaces, type Books } from './books.ts';
+import { heldWithLocations, type Books } from './books.ts';
 import { IS_IN_GROUP } from './filter-held.ts';
 import { addUpPayments } from './list-payments.ts';
 import { readFilings } from './read-filings.ts';
@@ -44,8 +44,8 @@ async function countMissing(books: Books): Promise<TaxReport['missing']> {
     )
     .where(IS_IN_GROUP.lacking)
     .executeTakeFirstOrThrow();
-  const locations = await heldWithPlaces(books)
-    .select(({ fn }) => fn.count<number>('place.id').distinct().as('locationsWithoutRate'))
+  const locations = await heldWithLocations(books)
+    .select(({ fn }) => fn.count<number>('location.id').distinct().as('locationsWithoutRate'))
     .where(IS_IN_GROUP.unpaid)
     .where('useTaxRate', 'is', null)
     .executeTakeFirstOrThrow();

@@ -9,8 +9,8 @@ import { retrackAssets } from './retrack-assets.ts';
 import { setMissingPins } from './set-missing-pins.ts';
 
 /**
- * An asset that takes a code takes the scans that were made while the code was unknown. Given a
- * scan of an unknown tag, it takes that tag's scans too, since its code may have been misread.
+ * Gives the asset the scans that were made of its code while that was an unknown tag. With
+ * `tagScanId`, it also gets the scans of that tag, whose code may have been misread.
  */
 export async function adoptUnknownScans(
   write: Write,
@@ -52,7 +52,7 @@ export async function adoptScansOfCodes(write: Write, assetIds: string[]): Promi
   await applyAdoptedScans(write, scans);
 }
 
-/** Which of these keys of codes have scans that wait for an asset. */
+/** Which of these code keys have scans that belong to no asset yet. */
 export async function keysWithUnknownScans(
   { db, companyId }: Pick<Write, 'db' | 'companyId'>,
   codeKeys: string[],
@@ -88,7 +88,7 @@ async function applyAdoptedScans(
 
   await addPlacements(write, placementsMadeBy(scans));
   const placements = await loadPlacements(write, assetIds);
-  // Whoever made the other scans never said that they stood at the asset's location.
+  // Only the scan that created an asset may set a pin: the others may have been made anywhere.
   const newTags = scans.filter((scan) => createdItsAsset(placements, scan));
   await setMissingPins(write, newTags, placements);
   await retrackAssets(write, assetIds, earliest(scans.map((scan) => scan.scannedAt)), scans);

@@ -19,7 +19,7 @@ interface Today {
   now: Instant;
 }
 
-/** Checks the date that a desk gives to a move of these assets. Today means now. */
+/** Checks the date of a move entered without a scan, and returns its time. Today means now. */
 export function deskMoveTime(
   movedOn: CalendarDate,
   assets: Pick<Asset, 'code' | 'name' | 'purchaseDate'>[],

@@ -4,10 +4,9 @@ import { sql } from 'kysely';
 import { anyOf } from '../../db/conditions.ts';
 import type { Write } from '../../db/write.ts';
 import { nearestPinFirst } from '../locations/nearest-pins.ts';
-import { withPossibleLocations } from '../scans/locate-scans.ts';
-import { placedAssetSql } from '../scans/placed-asset-sql.ts';
 import { getCompany } from '../settings/read-company.ts';
 import { defer, deferTheRest } from './defer-work.ts';
+import { placedAssetSql, withPossibleLocations } from './locate-scans.ts';
 
 /** Widens the SQL search by 1%, so that rounding misses no scan. `markStrays` then decides exactly. */
 const MARGIN = 1.01;

@@ -9,8 +9,8 @@ import { selectScansOfAssets } from './reattribute-scans.ts';
 type BackdatedMove = LocatedPlacement & { dayStart: Instant; dayEnd: Instant };
 
 /**
- * Works out anew when each backdated move took effect, for the days that end after `since`.
- * `arrivingScans` count too, though they are not stored yet. Gives the moves whose time changed.
+ * Recomputes when each backdated move took effect, for the days that end after `since`.
+ * `arrivingScans` count too, though they are not stored yet. Returns the moves whose time changed.
  */
 export async function retimeMoves(
   write: Write,

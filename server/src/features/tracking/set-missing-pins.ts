@@ -9,7 +9,7 @@ import { addPinChanges, readLastPinChangeTime } from '../locations/pin-changes.t
 import { createdItsAsset, placementAt, type Placements, type ScanOfAsset } from './placements.ts';
 import { remeasureAssetsAt } from './remeasure.ts';
 
-/** Pins each location that has none to its first fitting scan. Says whether any pin was set. */
+/** Gives each unpinned location the position of its first suitable scan. True if it set any. */
 export async function setMissingPins(
   write: Write,
   scans: (ScanOfAsset & Pick<NewScan, 'shownLocationId'>)[],

@@ -40,7 +40,7 @@ export function selectTrackedAssets(write: Write): SelectQueryBuilder<DB, 'asset
     .where('assets.companyId', '=', write.companyId);
 }
 
-/** The version goes up only for what an open form could undo: the location and the working flag. */
+/** Only a new location or working flag bumps `version`, since an open form could overwrite those. */
 export async function saveTracking(write: Write, updates: TrackingUpdate[]): Promise<void> {
   const changed = updates.filter(({ before, after }) => !isDeepStrictEqual(before, after));
   if (changed.length === 0) return;

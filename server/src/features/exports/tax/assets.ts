@@ -9,7 +9,7 @@ import { date, money, number, text, yesOrNo, type Column } from '../columns.ts';
 import { rowsByIds } from '../rows.ts';
 import type { ExportContext, Listing } from '../table.ts';
 import { CODE_AND_NAME, PLACE } from '../tables/shared-columns.ts';
-import { allGaps, bookGaps, nameGaps, taxGaps } from './lacking.ts';
+import { allGaps, bookGaps, nameGaps, taxGaps } from './missing-figures.ts';
 import { BOOK_FIGURES } from './roll-forward.ts';
 
 /** Each read goes through all of the company's locations, however few assets it asks for. */
@@ -65,7 +65,7 @@ const UNPAID: Column<TaxAsset>[] = [
   text('Lacking', (asset) => nameGaps(taxGaps(asset))),
 ];
 
-const LACKING: Column<TaxAsset>[] = [
+const MISSING_FIGURES: Column<TaxAsset>[] = [
   ...PURCHASE,
   ...SALVAGE_AND_LIFE,
   DISPOSAL_DATE,
@@ -78,11 +78,11 @@ const COLUMNS_OF: Record<TaxGroup, Column<TaxAsset>[]> = {
   added: DEPRECIATED,
   disposed: DISPOSED,
   unpaid: UNPAID,
-  lacking: LACKING,
-  lacksCost: LACKING,
-  lacksDate: LACKING,
-  lacksLife: LACKING,
-  lacksProceeds: LACKING,
+  lacking: MISSING_FIGURES,
+  lacksCost: MISSING_FIGURES,
+  lacksDate: MISSING_FIGURES,
+  lacksLife: MISSING_FIGURES,
+  lacksProceeds: MISSING_FIGURES,
 };
 
 export async function taxAssetListing(

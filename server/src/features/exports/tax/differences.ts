@@ -8,7 +8,7 @@ import { rowsByIds } from '../rows.ts';
 import type { ExportContext, Listing } from '../table.ts';
 import { CODE_AND_NAME } from '../tables/shared-columns.ts';
 import { IDS_PER_READ } from './assets.ts';
-import { allGaps, nameGaps } from './lacking.ts';
+import { allGaps, nameGaps } from './missing-figures.ts';
 
 export const EFFECTS: [label: string, figure: keyof Effect][] = [
   ['Depreciation', 'depreciationCents'],

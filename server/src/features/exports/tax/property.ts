@@ -11,11 +11,11 @@ import { date, money, number, text, yesOrNo, type Column } from '../columns.ts';
 import { rowsByLargePages } from '../rows.ts';
 import type { ExportContext, Listing } from '../table.ts';
 import { CODE_AND_NAME, NAME_AND_ADDRESS, PLACE } from '../tables/shared-columns.ts';
-import { nameGaps, purchaseGaps } from './lacking.ts';
+import { nameGaps, purchaseGaps } from './missing-figures.ts';
 
 type View = Omit<PropertyQuery, keyof PageQuery>;
 
-/** What stood at one location, of one year's purchases. */
+/** The assets that one location held on the date, of those bought in one year. */
 interface YearAtLocation
   extends Holding, Pick<PropertyLocation, 'accountName' | 'name' | 'address'> {
   year: number | null;

@@ -15,7 +15,7 @@ import { date, money, number, text, yesOrNo, type Column } from '../columns.ts';
 import { rowsByLargePages } from '../rows.ts';
 import type { ExportContext, Listing } from '../table.ts';
 import { CODE_AND_NAME, NAME_AND_ADDRESS, PLACE } from '../tables/shared-columns.ts';
-import { nameGaps } from './lacking.ts';
+import { nameGaps } from './missing-figures.ts';
 
 const LOCATION: Column<TaxLocation>[] = [
   ...NAME_AND_ADDRESS,
@@ -27,7 +27,7 @@ const LOCATION: Column<TaxLocation>[] = [
   money(PURCHASE_AGE_WORDS.earlier, (location) => location.earlierCents),
   money(PURCHASE_AGE_WORDS.undated, (location) => location.undatedCents),
   money('Unpaid today', unpaidToday),
-  text('Lacking', lackingAt),
+  text('Lacking', missingFiguresAt),
 ];
 
 const PAYMENT: Column<Payment>[] = [
@@ -65,7 +65,11 @@ function unpaidToday({
   return useTaxCents === null && stillUnpaidCount > 0 ? null : stillUnpaidCents;
 }
 
-function lackingAt({ useTaxRate, lackingCount, taxableCostCents }: TaxLocation): string | null {
+function missingFiguresAt({
+  useTaxRate,
+  lackingCount,
+  taxableCostCents,
+}: TaxLocation): string | null {
   if (useTaxRate === null)
     return nameGaps({ Cost: taxableCostCents === null, 'Use-tax rate': true });
   return lackingCount > 0 ? `Cost of ${countOf(lackingCount, 'asset')}` : null;

@@ -1,6 +1,6 @@
 import type { TaxAsset } from '@tracking/domain/schemas/tax';
 
-/** By the name of each fact that a row's figures need, whether it is unknown. */
+/** Whether each value that a row needs is missing, by the value's label. */
 export type Gaps = Record<string, boolean>;
 
 /** Says why some of a row's cells are empty, as in "Cost; Useful life". */

@@ -11,6 +11,18 @@ import { nearestPinFirst } from '../locations/nearest-pins.ts';
 /** More than one, because an active location comes before a nearer one that is deactivated. */
 const NEAREST_COUNT = 3;
 
+/**
+ * Whether a row of `scans` put its asset at its location: a move, or the scan that tagged it.
+ * Both have a distance of 0, so no other scan needs the look-up in `placements`.
+ */
+export const placedAssetSql = sql<boolean>`(
+  scans.distance_m is not distinct from 0 and (
+    select true from placements
+    where (company_id, asset_id, scan_id) = (scans.company_id, scans.asset_id, scans.id)
+    limit 1
+  ) is true
+)`;
+
 interface ScanWithLocations<Scan> {
   scan: Scan;
   locations: NamedKnownLocation[];

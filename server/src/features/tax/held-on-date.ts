@@ -8,22 +8,22 @@ import type { Assets, DB } from '../../db/tables.ts';
 import { locationOn } from './location-on.ts';
 import { sumFields } from './sum-fields.ts';
 
-type Standing = Pick<
+type AssetHeldOnDate = Pick<
   Selectable<Assets>,
   'id' | 'code' | 'codeKey' | 'name' | 'category' | 'serial' | 'purchaseDate' | 'costCents'
 > & { locationId: string; isAssumed: boolean };
 
-export type StandingQuery<Row> = SelectQueryBuilder<DB & { standing: Standing }, 'standing', Row>;
+export type HeldOnDateQuery<Row> = SelectQueryBuilder<DB & { held: AssetHeldOnDate }, 'held', Row>;
 type PurchaseYear = PropertyTotals['years'][number];
 
-/** What the company held when that day ended, and where. */
-export function standingOn(
+/** The assets that the company held at the end of that day, each with its location then. */
+export function assetsHeldOn(
   db: Database,
   company: Company,
   date: CalendarDate,
-): StandingQuery<object> {
+): HeldOnDateQuery<object> {
   const end = endOfDate(date, company.timeZone);
-  const standing = sql<Standing>`(
+  const held = sql<AssetHeldOnDate>`(
     select id, code, code_key, name, category, serial, purchase_date, cost_cents,
       ${locationOn(date, company.timeZone)} as location_id,
       created_at >= ${end} and (assigned_at is null or not exists (
@@ -36,11 +36,11 @@ export function standingOn(
       and (purchase_date is null or purchase_date <= ${date})
       and (disposed_on is null or disposed_on > ${date})
   )`;
-  return db.selectFrom(standing.as('standing'));
+  return db.selectFrom(held.as('held'));
 }
 
-export function byPurchaseYear(standing: StandingQuery<object>): StandingQuery<PurchaseYear> {
-  return standing
+export function byPurchaseYear(held: HeldOnDateQuery<object>): HeldOnDateQuery<PurchaseYear> {
+  return held
     .select(({ fn }) => [
       sql<number | null>`date_part('year', purchase_date)`.as('year'),
       fn.countAll<number>().as('assetCount'),
