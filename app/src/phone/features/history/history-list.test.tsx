@@ -41,7 +41,7 @@ test('a scan made on a visit elsewhere says where the asset turned up', async ()
 
   await openBrewer(await phoneOf(scanner));
 
-  expect(await screen.findByText('On a visit to Depot')).toBeVisible();
+  expect(await screen.findByText('On a visit to Storage · Depot')).toBeVisible();
 });
 
 test('an off-site scan names the location at which it was made', async () => {
@@ -51,7 +51,7 @@ test('an off-site scan names the location at which it was made', async () => {
 
   await openBrewer(await phoneOf(scanner));
 
-  expect(await screen.findByText('Seen at Depot')).toBeVisible();
+  expect(await screen.findByText('Seen at Storage · Depot')).toBeVisible();
 });
 
 test('an off-site scan gives directions to its spot', async () => {
@@ -74,7 +74,7 @@ test('an unsent scan names the location at which it was made', async () => {
 
   await openBrewer(phone);
 
-  expect(await screen.findByText('Seen at Depot')).toBeVisible();
+  expect(await screen.findByText('Seen at Storage · Depot')).toBeVisible();
 });
 
 test('a mocked position is marked, and counts as none', async () => {
