@@ -156,7 +156,7 @@ describe('a stale save', () => {
 
     await phone.tap('Save');
 
-    expect(await screen.findByRole('button', { name: 'Location: Patio' })).toBeVisible();
+    expect(await screen.findByRole('button', { name: 'Location: Storage · Patio' })).toBeVisible();
     expect(screen.getByText('The asset was moved here while you were editing.')).toBeVisible();
   });
 

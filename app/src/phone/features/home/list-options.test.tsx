@@ -23,7 +23,7 @@ async function homeWithRoutes() {
 }
 
 function sitesShown() {
-  return screen.queryAllByText(/^Site /).flatMap((name) => name.children);
+  return screen.queryAllByText(/^Storage · Site /).flatMap((name) => name.children);
 }
 
 test('by location, the sites with something due are listed nearest first', async () => {
@@ -32,14 +32,14 @@ test('by location, the sites with something due are listed nearest first', async
   await phone.tap('By location');
 
   await screen.findByText('2.0 km');
-  await waitFor(() => expect(sitesShown()).toEqual(['Site B', 'Site A']));
+  await waitFor(() => expect(sitesShown()).toEqual(['Storage · Site B', 'Storage · Site A']));
 });
 
 test("a location's row opens the location", async () => {
   const { phone } = await homeWithRoutes();
   await phone.tap('By location');
 
-  await phone.tap(/^Site B/);
+  await phone.tap(/^Storage · Site B/);
 
   expect(await screen.findByText('South brewer')).toBeVisible();
 });
@@ -50,7 +50,7 @@ test('a route narrows the list and the counts', async () => {
   await chooseRoute('North');
 
   expect(await screen.findByRole('button', { name: '1 yellow' })).toBeVisible();
-  expect(sitesShown()).toEqual(['Site A']);
+  expect(sitesShown()).toEqual(['Storage · Site A']);
 });
 
 test('a route with nothing due says so', async () => {
@@ -70,7 +70,7 @@ test('the phone remembers the route and the view', async () => {
   await phone.restart();
 
   await screen.findByText('9.0 km');
-  expect(sitesShown()).toEqual(['Site A']);
+  expect(sitesShown()).toEqual(['Storage · Site A']);
 });
 
 test('when the route vanishes, Home says so and shows all routes', async () => {

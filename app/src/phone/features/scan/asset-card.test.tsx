@@ -90,7 +90,7 @@ test('moving an asset to where the phone stands takes two taps from Home', async
   const shop = await admin.addLocation({ name: 'Uptown shop', ...UPTOWN });
   const phone = await cardOpenedUptown(await admin.addEditor());
 
-  await phone.tap('Move to Uptown shop');
+  await phone.tap('Move to Storage · Uptown shop');
 
   expect(await admin.read(asset)).toMatchObject({ locationId: shop.id, status: 'green' });
 });
@@ -103,7 +103,10 @@ test('where several locations are in range, they are listed nearest first and no
 
   await cardOpenedUptown(admin);
 
-  expect(await shopsInOrder()).toEqual(['Tea shop (20 m)', 'Book shop (200 m)']);
+  expect(await shopsInOrder()).toEqual([
+    'Storage · Tea shop (20 m)',
+    'Storage · Book shop (200 m)',
+  ]);
   expect(screen.queryByRole('button', { name: /^Move to/ })).toBeNull();
 });
 
@@ -116,7 +119,11 @@ test('the picker lists the nearest first, and a location with no pin last', asyn
 
   await phone.tap('Move');
 
-  expect(await shopsInOrder()).toEqual(['Tea shop', 'Book shop', 'Airport shop']);
+  expect(await shopsInOrder()).toEqual([
+    'Storage · Tea shop',
+    'Storage · Book shop',
+    'Storage · Airport shop',
+  ]);
 });
 
 test("with no signal, a location can be found by its account's name and moved to", async () => {
@@ -127,10 +134,10 @@ test("with no signal, a location can be found by its account's name and moved to
   const phone = await cardOpenedUptown(admin);
   await phone.goOffline();
   await phone.tap('Move');
-  await screen.findByText('Tea shop');
+  await screen.findByText('Storage · Tea shop');
 
   await phone.type('Search locations', "joe's cafe");
-  await phone.stopsShowing('Tea shop');
+  await phone.stopsShowing('Storage · Tea shop');
   await phone.tap(/Patio/);
   await phone.goOnline();
 
@@ -153,7 +160,7 @@ describe('after reading the sticker in place and driving uptown', () => {
   test.each([
     ['Confirm', ['Confirm']],
     ['Mark non-working', ['Mark non-working', 'Save as non-working']],
-    ['Move', ['Move', /^Uptown shop/]],
+    ['Move', ['Move', /^Storage · Uptown shop/]],
   ])('%s saves where and when the sticker was read', async (_name, buttons) => {
     const { phone, reading } = await drivenOff();
 
