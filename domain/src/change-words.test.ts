@@ -78,14 +78,14 @@ test('a backdated move gives its place and date, with no earlier value', () => {
     movedOn: { from: null, to: '2026-01-01' },
   };
 
-  expect(linesOf(fields)).toEqual([
+  expect(linesOf(fields, { action: 'backdatedMove' })).toEqual([
     { label: 'Backdated move to', to: 'Storage · Van' },
     { label: 'Date of the move', to: 'Jan 1, 2026' },
   ]);
 });
 
 test('a replaced password reads as what was done, with no earlier value', () => {
-  expect(linesOf({ password: { from: null, to: 'reset' } })).toEqual([
+  expect(linesOf({ password: { from: null, to: 'reset' } }, { action: 'setPassword' })).toEqual([
     { label: 'Password', to: 'Reset' },
   ]);
 });

@@ -1,7 +1,7 @@
 import { formatDistance, metersBetween, type Point } from './distance.ts';
 import { describeValue, FIELD_ORDER, wordsFor, type Reader } from './field-words.ts';
 import { formatPin } from './pin-text.ts';
-import type { LoggedChange } from './schemas/history.ts';
+import type { ChangeAction, LoggedChange, RecordType } from './schemas/history.ts';
 
 /** One line of a change, in words. A new record's lines have no `from`. */
 export interface ChangeLine {
@@ -12,7 +12,7 @@ export interface ChangeLine {
 
 type FieldChange = LoggedChange['fields'][string];
 
-/** What a new record has unless someone says otherwise, which is not worth a line. */
+/** A new record's field gets no line when it has its default value. */
 const DEFAULTS: Record<string, unknown> = {
   active: true,
   working: true,
@@ -24,15 +24,54 @@ const DEFAULTS: Record<string, unknown> = {
   canEdit: false,
 };
 
+const RECORD_NOUNS: Record<RecordType, string> = {
+  asset: 'asset',
+  account: 'account',
+  location: 'location',
+  member: 'user',
+  company: 'settings',
+};
+
+export function authorOf({ memberName }: LoggedChange): string {
+  return memberName ?? 'Server operator';
+}
+
+export function describeAction({ action, recordType, fields }: LoggedChange): string {
+  if (action === 'created' && recordType === 'member') return 'Invited user';
+  if (action === 'created' && recordType === 'company') return 'Created company';
+  if (action === 'restored' && recordType === 'company') return 'Restored server from a backup';
+  if (action === 'edited' && fields.locationId) return 'Moved asset';
+
+  const noun = RECORD_NOUNS[recordType];
+  const words: Record<ChangeAction, string> = {
+    created: `Added ${noun}`,
+    edited: `Changed ${noun}`,
+    deleted: `Deleted ${noun}`,
+    restored: `Restored ${noun}`,
+    acceptedInvite: 'Accepted invite',
+    renewedInvite: 'Renewed invite',
+    setPassword: 'Set new password',
+    dismissedTag: 'Dismissed unknown tag',
+    dismissedFind: 'Kept found asset written off',
+    dismissedVisit: 'Said that the record is right',
+    issuedCodes: 'Made new codes for labels',
+    filedYear: 'Marked tax year as filed',
+    reopenedYear: 'Reopened tax year',
+    backdatedMove: 'Moved asset',
+    redatedMove: 'Changed date of move',
+    removedMove: 'Removed move',
+  };
+  return words[action];
+}
+
 export function describeChange(
   change: Pick<LoggedChange, 'action' | 'fields' | 'names'>,
   reader: Reader,
 ): ChangeLine[] {
-  // The time of a deletion is the change's own.
+  // `deletedAt` would only repeat the time of the change.
   const { deletedAt, lat, lng, ...fields } = change.fields;
   if (lat || lng) fields.pin = pinChange(lat, lng);
   const context = { ...reader, names: change.names };
-  const replacesValues = change.action === 'edited' || change.action === 'restored';
   const lines: ChangeLine[] = [];
 
   // A field that has no words yet is still shown, last: a log must hide nothing.
@@ -42,7 +81,7 @@ export function describeChange(
     const words = wordsFor(name);
     const line = { label: words.label, to: describeValue(field.to, words, context) };
 
-    if (replacesValues && !words.isEvent) {
+    if (change.action === 'edited' || field.from !== null) {
       lines.push({ ...line, from: describeValue(field.from, words, context) });
     } else if (field.to !== DEFAULTS[name]) {
       lines.push(line);

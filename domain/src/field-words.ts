@@ -3,6 +3,7 @@ import { GRANTS } from './member-words.ts';
 import { calendarDateFormat } from './formats.ts';
 import { formatMoney } from './money.ts';
 import { formatPercent } from './percent.ts';
+import { ACCOUNT_FIELDS, ASSET_FIELDS, LOCATION_FIELDS, type FieldKind } from './record-fields.ts';
 import type { LoggedChange } from './schemas/history.ts';
 import { countOf } from './text.ts';
 
@@ -19,72 +20,78 @@ interface FieldWords {
   describe?: (value: unknown, context: Context) => string;
   /** What null reads as. */
   unset?: string;
-  /** It tells what was done, and is no field that had a value before. */
-  isEvent?: true;
 }
 
 const allowed = either('Allowed', 'Not allowed');
 
+const WORDS_BY_KIND: Record<FieldKind, Omit<FieldWords, 'label'>> = {
+  text: {},
+  identifier: {},
+  date: { describe: date, unset: 'Unknown' },
+  money: { describe: money, unset: 'Unknown' },
+  years: { describe: counted('year'), unset: 'Unknown' },
+  percent: { describe: percent, unset: 'Not set' },
+  degrees: {},
+  yesNo: { describe: either('Yes', 'No') },
+};
+
+const RECORD_FIELDS = Object.entries({ ...ASSET_FIELDS, ...ACCOUNT_FIELDS, ...LOCATION_FIELDS });
+
 const FIELDS: Record<string, FieldWords> = {
-  name: { label: 'Name' },
-  code: { label: 'Code' },
+  ...Object.fromEntries(
+    RECORD_FIELDS.map(([field, { label, kind }]) => [field, { label, ...WORDS_BY_KIND[kind] }]),
+  ),
+  working: { label: 'Condition', describe: either('Working', 'Non-working') },
+  useTaxPaid: { label: 'Use tax', describe: either('Paid', 'Not paid') },
   email: { label: 'E-mail' },
   active: { label: 'Status', describe: either('Active', 'Deactivated') },
 
   locationId: { label: 'Assigned to', describe: recordName },
-  dismissedVisit: { label: 'Was seen on a visit to', isEvent: true },
-  movedTo: { label: 'Backdated move to', isEvent: true },
-  redatedMoveTo: { label: 'Move to', isEvent: true },
-  removedMoveTo: { label: 'Move to', isEvent: true },
+  dismissedVisit: { label: 'Was seen on a visit to' },
+  movedTo: { label: 'Backdated move to' },
+  redatedMoveTo: { label: 'Move to' },
+  removedMoveTo: { label: 'Move to' },
   moveDate: { label: 'Date of the move', describe: date },
-  movedOn: { label: 'Date of the move', describe: date, isEvent: true },
-  category: { label: 'Category' },
-  serial: { label: 'Serial' },
-  working: { label: 'Condition', describe: either('Working', 'Non-working') },
-  purchaseDate: { label: 'Purchase date', describe: date, unset: 'Unknown' },
-  costCents: { label: 'Cost', describe: money, unset: 'Unknown' },
-  salvageCents: { label: 'Salvage value', describe: money },
-  usefulLifeYears: { label: 'Useful life', describe: counted('year'), unset: 'Unknown' },
-  useTaxPaid: { label: 'Use tax', describe: either('Paid', 'Not paid') },
+  movedOn: { label: 'Date of the move', describe: date },
   useTaxPaidOn: { label: 'Paid on', describe: date },
   useTaxCents: { label: 'Amount paid', describe: money },
   deleteReason: { label: 'Reason', describe: deleteReason },
   disposedOn: { label: 'Disposal date', describe: date },
   proceedsCents: { label: 'Proceeds', describe: money, unset: 'Not given' },
   deleteNote: { label: 'Note' },
-  dismissedFind: { label: 'Scanned code', isEvent: true },
-
-  customerNumber: { label: 'Customer number' },
-  annualRevenueCents: { label: 'Annual revenue', describe: money, unset: 'Unknown' },
+  dismissedFind: { label: 'Scanned code' },
 
   accountId: { label: 'Account', describe: recordName },
-  isVehicle: { label: 'Vehicle', describe: either('Yes', 'No') },
-  address: { label: 'Address' },
-  route: { label: 'Route' },
-  notes: { label: 'Notes' },
   pin: { label: 'Pin' },
-  useTaxRate: { label: 'Use-tax rate', describe: percent, unset: 'Not set' },
 
   role: { label: 'Role', describe: (role) => (role === 'admin' ? 'Administrator' : 'Member') },
   ...Object.fromEntries(GRANTS.map(({ grant, label }) => [grant, { label, describe: allowed }])),
   wantsDigest: { label: 'Weekly digest', describe: either('On', 'Off') },
-  inviteLink: { label: 'Invite link', describe: deed, isEvent: true },
-  password: { label: 'Password', describe: deed, isEvent: true },
+  inviteLink: { label: 'Invite link', describe: capitalised },
+  password: { label: 'Password', describe: capitalised },
 
   scanIntervalDays: { label: 'Scan interval', describe: counted('day') },
   radiusMeters: { label: 'Radius', describe: meters },
   targetReturnPercent: { label: 'Target return', describe: percent },
   timeZone: { label: 'Time zone', describe: (zone) => String(zone).replace(/_/g, ' ') },
   currency: { label: 'Currency' },
-  dismissedTag: { label: 'Code', isEvent: true },
-  issuedCodes: { label: 'Codes', isEvent: true },
-  filedYear: { label: 'Year', isEvent: true },
-  reopenedYear: { label: 'Year', isEvent: true },
-  restoredTo: { label: 'Back to', describe: wallClockTime, isEvent: true },
+  dismissedTag: { label: 'Code' },
+  issuedCodes: { label: 'Codes' },
+  filedYear: { label: 'Year' },
+  reopenedYear: { label: 'Year' },
+  restoredTo: { label: 'Back to', describe: wallClockTime },
 };
 
 /** In the order in which a change's lines are shown. */
-export const FIELD_ORDER = Object.keys(FIELDS);
+export const FIELD_ORDER = [
+  'name',
+  'code',
+  'email',
+  'active',
+  'locationId',
+  'accountId',
+  ...Object.keys(FIELDS),
+];
 
 export function wordsFor(field: string): FieldWords {
   return FIELDS[field] ?? { label: capitalised(field.replace(/[A-Z]/g, ' $&')) };
@@ -109,10 +116,6 @@ function counted(noun: string): (value: unknown) => string {
 
 function deleteReason(reason: unknown): string {
   return DELETE_REASONS.find(({ value }) => value === reason)?.label ?? plain(reason);
-}
-
-function deed(verb: unknown): string {
-  return capitalised(String(verb));
 }
 
 function recordName(id: unknown, { names }: Context): string {
@@ -144,6 +147,7 @@ function date(value: unknown, { locale }: Context): string {
   return calendarDateFormat(locale).format(new Date(String(value)));
 }
 
-function capitalised(words: string): string {
+function capitalised(value: unknown): string {
+  const words = String(value);
   return words.charAt(0).toUpperCase() + words.slice(1).toLowerCase();
 }

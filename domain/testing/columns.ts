@@ -20,7 +20,7 @@ export function readColumn(
     return answer;
   };
 
-  const read = readerOf({ field, header, cells: () => cells, today: '2026-03-01', currency, ask });
+  const read = readerOf('assets', { field, header, cells, today: '2026-03-01', currency, ask });
   const values = cells
     .map(read)
     .map((reading) => (reading && 'value' in reading ? reading.value : reading));

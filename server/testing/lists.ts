@@ -13,7 +13,7 @@ type Options = Partial<Omit<ReadOptions, 'choices'> & ReadOptions['choices']>;
 export async function read(
   file: string | Uint8Array,
   options: Options = {},
-): Promise<Omit<List, 'rows'> & { rows: ListRow[] }> {
+): Promise<List & { rows: ListRow[] }> {
   const {
     kind = 'assets',
     encoding = 'utf-8',
@@ -28,7 +28,7 @@ export async function read(
     currency,
     choices: { sheet: null, columns: null, answers: {}, defaults: {}, ...choices },
   });
-  return { ...list, rows: [...list.rows] };
+  return { ...list, rows: list.readRows(0, list.rowCount) };
 }
 
 /** The message, by field, that a file is refused with. */

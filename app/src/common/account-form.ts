@@ -14,7 +14,7 @@ export type AccountValues = z.input<typeof schema>;
 
 /** Whoever may edit an account may see its revenue. */
 export const accountFormRules: FormRules<AccountValues, Account> = {
-  endpoint: { path: '/accounts', queryFor: ({ name }) => ({ q: name }) },
+  endpoint: { path: '/accounts' },
   schema,
   valuesOf: (account) => ({
     name: account?.name ?? '',

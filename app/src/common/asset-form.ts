@@ -52,7 +52,7 @@ export function assetFormRules(
   });
 
   return {
-    endpoint: { path: '/assets', queryFor: ({ code }) => ({ code }) },
+    endpoint: { path: '/assets' },
     schema: fields.superRefine((asset, context) => {
       for (const [field, message] of Object.entries(checkAssetFigures(asset, today))) {
         context.addIssue({ code: 'custom', path: [field], message });

@@ -22,11 +22,7 @@ export type LocationControl = Control<LocationValues, unknown, FieldValues>;
 
 /** The use-tax rate, which only administrators see, is no part of this form. */
 export const locationFormRules: FormRules<LocationValues, NamedLocation> = {
-  endpoint: {
-    path: '/locations',
-    queryFor: ({ accountId, name }) => ({ accountId, q: name }),
-    alwaysSent: ['lat', 'lng'],
-  },
+  endpoint: { path: '/locations', alwaysSent: ['lat', 'lng'] },
   schema: locationValuesSchema.transform(withoutHiddenValues),
   valuesOf: (location) => ({
     accountId: location ? location.accountId : '',

@@ -17,6 +17,7 @@ async function formFor(what: 'new account' | 'Harbor Café', fault?: Fault) {
 
   return {
     save: createSaver(phone.session.api, accountFormRules.endpoint, opened),
+    admin,
     editElsewhere: (changes: Partial<Account>) => admin.edit(path, changes),
     names: async () => (await admin.list<Account>('/accounts')).map(({ name }) => name),
   };
@@ -29,6 +30,18 @@ test('a new record whose reply was lost is not made twice, even under a correcte
   await save({ name: 'Pier Diner' });
 
   expect(await names()).toEqual(['Harbor Café', 'Pier Diner']);
+});
+
+test("a new record whose reply was lost does not undo someone else's edit of it", async () => {
+  const { save, admin } = await formFor('new account', lostReply);
+  await expect(save({ name: 'Pier Dinner' })).rejects.toThrow();
+  const [created] = await admin.list<Account>('/accounts?q=Pier');
+  await admin.edit(`/accounts/${created?.id}`, { name: 'Pier Bar' });
+
+  expect(await save({ name: 'Pier Diner' })).toMatchObject({
+    outcome: 'stale',
+    latest: { name: 'Pier Bar' },
+  });
 });
 
 test('a record that was there before a failed try is never taken for the new one', async () => {

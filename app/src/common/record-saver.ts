@@ -1,4 +1,3 @@
-import type { Page } from '@tracking/domain/schemas/page';
 import type { AxiosInstance } from 'axios';
 import { failureOf } from './api-failure.ts';
 
@@ -13,8 +12,6 @@ export interface Endpoint<Saved> {
   isSingle?: true;
   /** Added to the record's address, where an edit goes to one part of it. */
   editSuffix?: string;
-  /** The list query that finds a record by what is unique to it. */
-  queryFor?: (fields: Partial<Saved>) => object;
   /** Fields that the server takes only together. */
   alwaysSent?: (keyof Saved)[];
 }
@@ -31,58 +28,78 @@ type Save<Saved> = (fields: Partial<Saved>, onCreate?: object) => Promise<SaveRe
  */
 export function createSaver<Saved extends Versioned>(
   api: AxiosInstance,
-  { path, isSingle, editSuffix = '', queryFor, alwaysSent = [] }: Endpoint<Saved>,
+  { path, isSingle, editSuffix = '', alwaysSent = [] }: Endpoint<Saved>,
   opened: Saved | null,
 ): Save<Saved> {
   let known = opened;
+  /** Every try at creating the record sends the same id, so the server stores it only once. */
+  const newId = createId();
   /** The tries that failed, and may have reached the server all the same. */
   const tries: Partial<Saved>[] = [];
 
-  function pathOf(record: Saved): string {
-    return isSingle ? path : `${path}/${record.id}`;
+  function pathOf(id: string): string {
+    return isSingle ? path : `${path}/${id}`;
   }
 
-  async function find(fields: Partial<Saved>): Promise<Saved | null> {
-    const params = { ...queryFor?.(fields), limit: 200 };
-    const { data } = await api.get<Page<Saved>>(path, { params });
-    return data.items.find((record) => holds(record, fields)) ?? null;
+  async function read(id: string): Promise<Saved> {
+    const { data } = await api.get<Saved>(pathOf(id));
+    return data;
   }
 
   async function create(fields: Partial<Saved>, onCreate?: object): Promise<SaveResult<Saved>> {
-    // A match that is there beforehand is someone else's, and must never be taken for this one.
-    if ((await find(fields)) === null) tries.push(fields);
-    const { data } = await api.post<Saved>(path, { ...fields, ...onCreate });
-    return { outcome: 'saved', record: data };
+    try {
+      const { data } = await api.post<Saved>(path, { ...fields, ...onCreate, id: newId });
+      known = data;
+      return { outcome: 'saved', record: data };
+    } catch (error) {
+      const wasCreatedEarlier = failureOf(error).fields?.id !== undefined;
+      if (wasCreatedEarlier) {
+        const latest = await read(newId);
+        return catchUp({ ...latest, ...tries.at(-1) }, latest, fields);
+      }
+      tries.push(fields);
+      throw error;
+    }
   }
 
   async function edit(base: Saved, fields: Partial<Saved>): Promise<SaveResult<Saved>> {
     const changes = pick(fields, differences(base, fields));
     const body = { ...changes, ...pick(fields, alwaysSent), version: base.version };
     try {
-      const { data } = await api.put<Saved>(pathOf(base) + editSuffix, body);
+      const { data } = await api.put<Saved>(pathOf(base.id) + editSuffix, body);
       known = data;
       return { outcome: 'saved', record: data };
     } catch (error) {
-      if (failureOf(error).code === 'stale_edit') return catchUp(base, fields);
+      if (failureOf(error).code === 'stale_edit') return catchUp(base, await read(base.id), fields);
       tries.push(changes);
       throw error;
     }
   }
 
   /** A newer version needs the user only if someone else changed one of these fields. */
-  async function catchUp(base: Saved, fields: Partial<Saved>): Promise<SaveResult<Saved>> {
-    const { data: latest } = await api.get<Saved>(pathOf(base));
-    const before = { ...base, ...tries.findLast((changes) => holds(latest, changes)) };
-    if (holds(latest, pick(before, namesOf(fields)))) return edit(latest, fields);
+  async function catchUp(
+    base: Saved,
+    latest: Saved,
+    fields: Partial<Saved>,
+  ): Promise<SaveResult<Saved>> {
+    const before = { ...base, ...tries.findLast((changes) => hasValues(latest, changes)) };
+    if (hasValues(latest, pick(before, namesOf(fields)))) return edit(latest, fields);
 
     known = latest;
     return { outcome: 'stale', before, latest };
   }
 
-  return async (fields, onCreate) => {
-    for (const tried of tries) known ??= await find(tried);
-    return known === null ? create(fields, onCreate) : edit(known, fields);
-  };
+  return (fields, onCreate) => (known === null ? create(fields, onCreate) : edit(known, fields));
+}
+
+/**
+ * A version 7 UUID: the time, then random digits. It need not be secret, and neither the phone's
+ * engine nor a page served over plain http has `crypto.randomUUID`.
+ */
+function createId(): string {
+  const time = Date.now().toString(16).padStart(12, '0');
+  const pattern = `${time.slice(0, 8)}-${time.slice(8)}-7xxx-8xxx-xxxxxxxxxxxx`;
+  return pattern.replace(/x/g, () => Math.floor(Math.random() * 16).toString(16));
 }
 
 function namesOf<T>(fields: Partial<T>): (keyof T)[] {
@@ -93,7 +110,7 @@ function differences<T>(record: T, fields: Partial<T>): (keyof T)[] {
   return namesOf(fields).filter((name) => fields[name] !== record[name]);
 }
 
-function holds<T>(record: T, fields: Partial<T>): boolean {
+function hasValues<T>(record: T, fields: Partial<T>): boolean {
   return differences(record, fields).length === 0;
 }
 

@@ -40,7 +40,7 @@ export function chooseFormat<Value>(
 
 function formatOf<Value>(column: Column, choice: FormatChoice<Value>): Format<Value> | undefined {
   const { formats, spell } = choice;
-  const texts = [...new Set(column.cells().filter((cell) => typeof cell === 'string'))];
+  const texts = [...new Set(column.cells.filter((cell) => typeof cell === 'string'))];
   const fitting = formats.filter((format) =>
     texts.every((text) => fits(format, text) || fitsNone(formats, text)),
   );

@@ -10,8 +10,7 @@ export type Ask = (topic: string, question: Pick<Question, 'message' | 'options'
 export interface Column {
   field: ImportField;
   header: string;
-  /** Read on demand, so that only one column of a file is in memory at a time. */
-  cells: () => Cell[];
+  cells: Cell[];
   today: CalendarDate;
   currency: string;
   ask: Ask;
@@ -28,7 +27,7 @@ export const UNANSWERED = {
 
 const NOT_KNOWN = /^(?:|[-–—?]+|n\/?a|null|unknown)$/i;
 
-/** An empty cell, or what people and databases write in place of a figure that they lack. */
+/** An empty cell, or what people and databases write for a missing figure. */
 export function saysNotKnown(text: string): boolean {
   return NOT_KNOWN.test(text);
 }

@@ -1,92 +1,53 @@
-import type { CalendarDate } from '../time.ts';
+import {
+  ACCOUNT_FIELDS,
+  ASSET_FIELDS,
+  fieldNames,
+  LOCATION_FIELDS,
+  type FieldDescription,
+  type FieldKind,
+} from '../record-fields.ts';
+import type { AccountFields } from '../schemas/account.ts';
+import type { AssetFields } from '../schemas/asset.ts';
+import type { LocationFields } from '../schemas/location.ts';
 
 export const IMPORT_KINDS = ['assets', 'accounts', 'locations'] as const;
 export type ImportKind = (typeof IMPORT_KINDS)[number];
 
+/** A file refers to accounts and locations by name, where the API uses ids. */
+export const IMPORT_FIELDS = {
+  ...ASSET_FIELDS,
+  ...ACCOUNT_FIELDS,
+  ...LOCATION_FIELDS,
+  accountName: { label: 'Account', kind: 'text' },
+  locationName: { label: 'Location', kind: 'text' },
+  active: { label: 'Active', kind: 'yesNo' },
+} satisfies Record<string, FieldDescription>;
+export type ImportField = keyof typeof IMPORT_FIELDS;
+
 /** All that a row of any kind of list can give. A field whose cell is empty is left out. */
-export interface ImportValues {
-  code?: string;
-  name?: string;
-  category?: string;
-  serial?: string;
-  purchaseDate?: CalendarDate;
-  costCents?: number;
-  salvageCents?: number;
-  usefulLifeYears?: number;
-  working?: boolean;
-  useTaxPaid?: boolean;
+export type ImportValues = { [Field in ImportField]?: NonNullable<FieldTypes[Field]> };
 
-  accountName?: string;
-  customerNumber?: string;
-  annualRevenueCents?: number;
+type FieldTypes = AssetFields &
+  AccountFields &
+  LocationFields & { accountName: string; locationName: string; active: boolean };
 
-  locationName?: string;
-  address?: string;
-  route?: string;
-  notes?: string;
-  lat?: number;
-  lng?: number;
-  isVehicle?: boolean;
-  useTaxRate?: number;
-
-  active?: boolean;
-}
-export type ImportField = keyof ImportValues;
-
-/** Each field's name on screen, and its header in templates and exports. */
-export const FIELD_LABELS: Record<ImportField, string> = {
-  code: 'Code',
-  name: 'Name',
-  category: 'Category',
-  serial: 'Serial',
-  purchaseDate: 'Purchase date',
-  costCents: 'Cost',
-  salvageCents: 'Salvage value',
-  usefulLifeYears: 'Useful life (years)',
-  working: 'Working',
-  useTaxPaid: 'Use tax paid',
-  accountName: 'Account',
-  customerNumber: 'Customer number',
-  annualRevenueCents: 'Annual revenue',
-  locationName: 'Location',
-  address: 'Address',
-  route: 'Route',
-  notes: 'Notes',
-  lat: 'Latitude',
-  lng: 'Longitude',
-  isVehicle: 'Vehicle',
-  useTaxRate: 'Use-tax rate (%)',
-  active: 'Active',
-};
+/** In a list of assets, these follow the serial. */
+const ASSET_LOCATION: ImportField[] = ['accountName', 'locationName', 'address', 'route'];
 
 export const FIELDS_OF: Record<ImportKind, ImportField[]> = {
-  assets: [
-    'code',
-    'name',
-    'category',
-    'serial',
-    'accountName',
-    'locationName',
-    'address',
-    'route',
-    'purchaseDate',
-    'costCents',
-    'salvageCents',
-    'usefulLifeYears',
-    'working',
-    'useTaxPaid',
-  ],
-  accounts: ['accountName', 'customerNumber', 'annualRevenueCents', 'active'],
-  locations: [
-    'accountName',
-    'locationName',
-    'address',
-    'route',
-    'notes',
-    'lat',
-    'lng',
-    'isVehicle',
-    'useTaxRate',
-    'active',
-  ],
+  assets: fieldNames(ASSET_FIELDS).flatMap((field) =>
+    field === 'serial' ? [field, ...ASSET_LOCATION] : field,
+  ),
+  accounts: ['accountName', ...fieldNames(ACCOUNT_FIELDS), 'active'],
+  locations: ['accountName', 'locationName', ...fieldNames(LOCATION_FIELDS), 'active'],
 };
+
+const UNITS: Partial<Record<FieldKind, string>> = { years: ' (years)', percent: ' (%)' };
+
+/** Each field's header in previews, templates and exports. */
+export const FIELD_LABELS = Object.fromEntries(
+  Object.entries(IMPORT_FIELDS).map(([field, { label, kind }]) => [
+    field,
+    label + (UNITS[kind] ?? ''),
+  ]),
+) as Record<ImportField, string>;

@@ -1,8 +1,8 @@
 import { FIELD_LABELS, FIELDS_OF, type ImportField, type ImportKind } from './fields.ts';
 import { headerKey } from './header-text.ts';
 
-/** Besides a field's own label and API name. Of two in one file, the earlier one here is taken. */
-const USUAL_NAMES: Record<ImportField, string> = {
+/** Headers recognised besides a field's label and API name. If a file has two, the first here wins. */
+const USUAL_NAMES: Partial<Record<ImportField, string>> = {
   code: 'barcode, barcode number, asset code, asset tag, tag, tag number, tag id, QR code, asset number, asset id, equipment number, equipment id, machine number, machine id, inventory number, id',
   name: 'asset name, equipment name, machine name, item name, product name, asset, equipment, machine, item, title, asset description, item description, description, model name, model',
   category: 'asset category, category name, asset type, equipment type, machine type, type',
@@ -35,7 +35,7 @@ const KEYS = new Map(
   Object.values(FIELDS_OF)
     .flat()
     .map((field) => {
-      const names = [FIELD_LABELS[field], field, ...USUAL_NAMES[field].split(', ')];
+      const names = [FIELD_LABELS[field], field, ...(USUAL_NAMES[field]?.split(', ') ?? [])];
       return [field, names.map(headerKey)];
     }),
 );

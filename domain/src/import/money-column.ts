@@ -47,7 +47,7 @@ function wholeCents(cents: number): Reading {
 function refusedCurrencySigns(column: Column, headerSign: string | null): string[] {
   const { currency, field } = column;
   const ownSigns = signsOf(currency);
-  const signs = new Set([...new Set(column.cells())].flatMap(signsIn));
+  const signs = new Set([...new Set(column.cells)].flatMap(signsIn));
   if (headerSign) signs.add(headerSign);
   const foreignSigns = [...signs].filter((sign) => !ownSigns.has(sign.toUpperCase()));
   if (foreignSigns.length === 0) return [];

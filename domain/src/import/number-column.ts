@@ -20,12 +20,10 @@ export function yearsReader(column: Column): CellReader {
 
 export function rateReader(column: Column): CellReader {
   const read = numberReader(column, /%$/, 'Give a percentage, such as 8.875.');
-  const saysPercent = [column.header, ...column.cells()].some((cell) => textOf(cell).includes('%'));
+  const saysPercent = [column.header, ...column.cells].some((cell) => textOf(cell).includes('%'));
   if (saysPercent) return read;
 
-  const highest = column
-    .cells()
-    .reduce((most, cell) => Math.max(most, numberIn(read(cell)) ?? 0), 0);
+  const highest = column.cells.reduce((most, cell) => Math.max(most, numberIn(read(cell)) ?? 0), 0);
   if (highest === 0 || highest > HIGHEST_RATE_AS_FRACTION) return read;
 
   const answer = column.ask('scale', {

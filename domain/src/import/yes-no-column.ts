@@ -20,7 +20,7 @@ export function yesNoReader(column: Column): CellReader {
   const ownWords = WORDS_OF[column.field] ?? { yes: [], no: [] };
   const yes = new Set([...YES, ...TICKS, ...ownWords.yes]);
   const no = new Set([...NO, ...ownWords.no]);
-  const words = [...new Set(column.cells().map((cell) => textOf(cell).toLowerCase()))];
+  const words = [...new Set(column.cells.map((cell) => textOf(cell).toLowerCase()))];
   // Beside another way to say yes, an x may be a cross that says no.
   if (words.some((word) => word !== 'x' && yes.has(word))) yes.delete('x');
 

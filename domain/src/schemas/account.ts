@@ -1,5 +1,14 @@
 import { z } from 'zod';
-import { cents, flag, optionalText, queryFlag, requiredText, text, version } from './fields.ts';
+import {
+  cents,
+  chosenIdSchema,
+  flag,
+  optionalText,
+  queryFlag,
+  requiredText,
+  text,
+  version,
+} from './fields.ts';
 import { pageQuery } from './page.ts';
 
 export const accountSchema = z.object({
@@ -13,14 +22,17 @@ export const accountSchema = z.object({
 });
 export type Account = z.output<typeof accountSchema>;
 
-export const newAccountSchema = z.object({
+export const accountFieldsSchema = z.object({
   name: requiredText(200),
   customerNumber: optionalText(64).optional(),
   annualRevenueCents: cents(1e13).nullable().optional(),
 });
+export type AccountFields = z.output<typeof accountFieldsSchema>;
+
+export const newAccountSchema = accountFieldsSchema.extend(chosenIdSchema.shape);
 export type NewAccount = z.output<typeof newAccountSchema>;
 
-export const accountEditSchema = newAccountSchema
+export const accountEditSchema = accountFieldsSchema
   .extend({ active: flag })
   .partial()
   .extend({ version });

@@ -3,6 +3,7 @@ import { codeKey } from '../code.ts';
 import {
   calendarDate,
   cents,
+  chosenIdSchema,
   flag,
   id,
   instant,
@@ -27,7 +28,7 @@ const deleteReason = z.enum(
   'Choose mistake, sold, scrapped, lost, stolen or other.',
 );
 
-/** A code that an asset gave up for another, in the form in which codes are compared. */
+/** A code that the asset had before, as `codeKey` gives it. */
 const formerCodeSchema = z.object({ codeKey: z.string(), replacedAt: z.iso.datetime() });
 export type FormerCode = z.output<typeof formerCodeSchema>;
 
@@ -75,20 +76,20 @@ export const formerOwnerQuerySchema = z.object({ code: scannedCode });
 export const formerOwnerSchema = z.object({ asset: assetWithStatusSchema.nullable() });
 export type FormerOwner = z.output<typeof formerOwnerSchema>;
 
-const witnessSchema = z.object({
+const reporterSchema = z.object({
   memberName: z.string().nullable(),
   note: z.string().nullable(),
 });
 
 /** The scan behind each of an asset's facts. Null where no scan set it. */
 export const assetEvidenceSchema = z.object({
-  lastSeen: witnessSchema.nullable(),
-  notFound: witnessSchema.nullable(),
-  working: witnessSchema.nullable(),
+  lastSeen: reporterSchema.nullable(),
+  notFound: reporterSchema.nullable(),
+  working: reporterSchema.nullable(),
 });
 export type AssetEvidence = z.output<typeof assetEvidenceSchema>;
 
-const assetFields = z.object({
+export const assetFieldsSchema = z.object({
   code: text(64).refine((code) => codeKey(code).length >= 3, 'Use at least 3 characters.'),
   name: requiredText(200),
   locationId: z.guid('Choose a location.').toLowerCase(),
@@ -101,18 +102,20 @@ const assetFields = z.object({
   working: flag.optional(),
   useTaxPaid: flag.optional(),
 });
+export type AssetFields = z.output<typeof assetFieldsSchema>;
 
 /** A scan of an unknown tag. The asset takes that tag's scans, even if its own code is another. */
 const unknownScanId = id.optional();
 
-export const newAssetSchema = assetFields.extend({
+export const newAssetSchema = assetFieldsSchema.extend({
+  ...chosenIdSchema.shape,
   /** The member's own scan of the new tag, which places the asset. The scan may arrive later. */
   scanClientId: id.optional(),
   unknownScanId,
 });
 export type NewAsset = z.output<typeof newAssetSchema>;
 
-export const assetEditSchema = assetFields.partial().extend({ version, unknownScanId });
+export const assetEditSchema = assetFieldsSchema.partial().extend({ version, unknownScanId });
 export type AssetEdit = z.output<typeof assetEditSchema>;
 
 // Strict, because a misspelt reason would otherwise become a disposal in the tax report.
@@ -127,7 +130,7 @@ export type AssetDeletion = z.output<typeof assetDeletionSchema>;
 export const disposalEditSchema = assetDeletionSchema.extend({ version });
 export type DisposalEdit = z.output<typeof disposalEditSchema>;
 
-export const assetRestorationSchema = assetFields.pick({ locationId: true }).partial();
+export const assetRestorationSchema = assetFieldsSchema.pick({ locationId: true }).partial();
 
 export const findDismissalSchema = z.object({
   /** When the last scan that is being dismissed was made. */

@@ -62,3 +62,13 @@ export const bothCoordinatesOrNone = z.refine<{ lat?: number | null; lng?: numbe
 );
 
 export const idParams = z.object({ id });
+
+export const chosenIdSchema = z.object({
+  id: id
+    .optional()
+    .describe('An id of your making. Sending it again gives a 409, and never a second record.'),
+  version: version
+    .optional()
+    .describe('Marks the body as a copy of an existing record, so that its `id` is ignored.'),
+});
+export type ChosenId = z.output<typeof chosenIdSchema>;

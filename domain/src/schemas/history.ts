@@ -76,6 +76,26 @@ export const changeQuerySchema = pageQuery
   .check(datesInOrder);
 export type ChangeQuery = z.output<typeof changeQuerySchema>;
 
+const changeActionSchema = z.enum([
+  'created',
+  'edited',
+  'deleted',
+  'restored',
+  'acceptedInvite',
+  'renewedInvite',
+  'setPassword',
+  'dismissedTag',
+  'dismissedFind',
+  'dismissedVisit',
+  'issuedCodes',
+  'filedYear',
+  'reopenedYear',
+  'backdatedMove',
+  'redatedMove',
+  'removedMove',
+]);
+export type ChangeAction = z.output<typeof changeActionSchema>;
+
 export const changeSchema = z.object({
   id: z.string(),
   changedAt: z.iso.datetime(),
@@ -84,8 +104,8 @@ export const changeSchema = z.object({
   memberName: z.string().nullable(),
   recordType: recordTypeSchema,
   recordId: z.guid(),
-  action: z.enum(['created', 'edited', 'deleted', 'restored']),
-  /** By the API's name of each field. A value that was not set is null. */
+  action: changeActionSchema,
+  /** The fields that changed, by their API names, or the action's details. An unset value is null. */
   fields: z.record(z.string(), z.object({ from: z.unknown(), to: z.unknown() })),
   /** The present name of the record, and of each record that a field points to, by id. */
   names: z.record(z.string(), z.string()),

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { withoutZeroPoint } from '../distance.ts';
 import {
   bothCoordinatesOrNone,
+  chosenIdSchema,
   flag,
   id,
   latitude,
@@ -46,7 +47,7 @@ const useTaxRate = numberBetween(0, 100).refine(
   'Use at most four decimals.',
 );
 
-const locationFields = z.object({
+export const locationFieldsSchema = z.object({
   accountId: id.nullable().optional(),
   name: requiredText(200),
   address: optionalText(500).optional(),
@@ -57,13 +58,15 @@ const locationFields = z.object({
   lng: longitude.nullable().optional(),
   useTaxRate: useTaxRate.nullable().optional(),
 });
+export type LocationFields = z.output<typeof locationFieldsSchema>;
 
-export const newLocationSchema = locationFields
+export const newLocationSchema = locationFieldsSchema
+  .extend(chosenIdSchema.shape)
   .check(bothCoordinatesOrNone)
   .overwrite(withoutZeroPoint);
 export type NewLocation = z.output<typeof newLocationSchema>;
 
-export const locationEditSchema = locationFields
+export const locationEditSchema = locationFieldsSchema
   .extend({ active: flag })
   .partial()
   .extend({ version })
@@ -77,7 +80,7 @@ export const locationQuerySchema = pageQuery.extend({
   route: text(100).optional(),
   active: queryFlag.optional(),
   storage: queryFlag.optional(),
-  /** A vehicle needs no pin, so it never lacks one. */
+  /** A vehicle needs no pin, so it is never missing one. */
   lacksPin: queryFlag.optional(),
 });
 export type LocationQuery = z.output<typeof locationQuerySchema>;

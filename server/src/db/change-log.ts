@@ -1,4 +1,3 @@
-import { sql } from 'kysely';
 import type { ChangeAction, RecordType } from './tables.ts';
 import type { Write } from './write.ts';
 
@@ -8,17 +7,19 @@ export interface Change {
   action: ChangeAction;
   /** The record as it was. Left out for a new one. */
   before?: object;
-  /** The fields that were set. Those that are as before are not logged. */
+  /** The fields that were set, or the action's details. Unchanged fields are not logged. */
   after: object;
 }
 
-export async function logCreation(
+export async function logCreations<Created extends { id: string }>(
   write: Write,
   recordType: RecordType,
-  recordId: string,
-  fields: object,
+  records: Created[],
 ): Promise<void> {
-  await logChanges(write, [{ recordType, recordId, action: 'created', after: fields }]);
+  await logChanges(
+    write,
+    records.map(({ id, ...after }) => ({ recordType, recordId: id, action: 'created', after })),
+  );
 }
 
 export async function logEdit(
@@ -30,23 +31,25 @@ export async function logEdit(
   await logChanges(write, [{ recordType, recordId: before.id, action: 'edited', before, after }]);
 }
 
-export async function logChanges(write: Write, changes: Change[]): Promise<void> {
-  const rows = changes
-    .map(({ before = {}, after, ...change }) => ({ ...change, fields: differences(before, after) }))
-    .filter(({ fields }) => Object.keys(fields).length > 0);
-  if (rows.length === 0) return;
+/** Logs something other than a plain edit, such as filing a tax year. */
+export async function logAction(
+  write: Write,
+  action: ChangeAction,
+  recordType: RecordType,
+  before: { id: string },
+  details: object,
+): Promise<void> {
+  await logChanges(write, [{ recordType, recordId: before.id, action, before, after: details }]);
+}
 
-  await sql`
-    insert into changes (company_id, member_id, changed_at, record_type, record_id, action, fields)
-    select ${write.companyId}, ${write.memberId}, ${write.now}, type, id, action, fields::jsonb
-    from unnest(
-      ${rows.map((row) => row.recordType)}::record_type[],
-      ${rows.map((row) => row.recordId)}::uuid[],
-      ${rows.map((row) => row.action)}::change_action[],
-      -- A line for each change, which saves escaping every quote for an array.
-      string_to_array(${rows.map((row) => JSON.stringify(row.fields)).join('\n')}, chr(10))
-    ) as new (type, id, action, fields)
-  `.execute(write.db);
+export async function logChanges(write: Write, changes: Change[]): Promise<void> {
+  const { companyId, memberId, now: changedAt } = write;
+  const rows = changes.flatMap(({ before = {}, after, ...change }) => {
+    const fields = differences(before, after);
+    if (Object.keys(fields).length === 0) return [];
+    return { companyId, memberId, changedAt, ...change, fields: JSON.stringify(fields) };
+  });
+  if (rows.length > 0) await write.db.insertInto('changes').values(rows).execute();
 }
 
 function differences(before: object, after: object): Record<string, unknown> {
@@ -56,7 +59,7 @@ function differences(before: object, after: object): Record<string, unknown> {
     const from = oldValues.get(field) ?? null;
     if (to !== undefined && to !== from) fields[field] = { from, to };
   }
-  // Half a pin names no place, so the coordinate that stayed is logged with the one that changed.
+  // A pin needs both coordinates, so an unchanged one is logged beside the one that changed.
   if ('lat' in fields || 'lng' in fields) {
     fields.lat ??= { from: oldValues.get('lat'), to: oldValues.get('lat') };
     fields.lng ??= { from: oldValues.get('lng'), to: oldValues.get('lng') };

@@ -1,4 +1,4 @@
-import { can } from '@tracking/domain/permissions';
+import { ACCOUNT_FIELDS, fieldsVisibleTo } from '@tracking/domain/record-fields';
 import type { Account, AccountQuery } from '@tracking/domain/schemas/account';
 import type { Member } from '@tracking/domain/schemas/member';
 import type { Page } from '@tracking/domain/schemas/page';
@@ -17,8 +17,8 @@ export function selectAccounts(
 ): SelectQueryBuilder<DB, 'accounts', Account> {
   return db
     .selectFrom('accounts')
-    .select(['id', 'version', 'name', 'customerNumber', 'active'])
-    .$if(can(member, 'seeRevenue'), (query) => query.select('annualRevenueCents'))
+    .select(['id', 'version', 'name', 'active'])
+    .select(fieldsVisibleTo(member, ACCOUNT_FIELDS))
     .where('companyId', '=', member.companyId);
 }
 

@@ -1,21 +1,35 @@
-import type { AccountEdit, NewAccount } from '@tracking/domain/schemas/account';
+import type { AccountEdit, AccountFields, NewAccount } from '@tracking/domain/schemas/account';
 import { accountSearchText } from '@tracking/domain/search';
 import { nameKey } from '@tracking/domain/text';
-import { logCreation, logEdit } from '../../db/change-log.ts';
+import { logCreations, logEdit } from '../../db/change-log.ts';
 import { changesOf } from '../../db/edits.ts';
+import { newRecordId } from '../../db/new-record-id.ts';
 import { nextVersion, type Write } from '../../db/write.ts';
 import { errors } from '../../errors.ts';
 import { holdsAssets } from '../assets/filter-assets.ts';
 import { setActive, stillHoldsAssets } from '../locations/active.ts';
 
-export async function createAccount(write: Write, account: NewAccount): Promise<string> {
-  const { id } = await write.db
-    .insertInto('accounts')
-    .values({ ...account, ...keysOf(account), companyId: write.companyId, changeSeq: write.seq })
-    .returning('id')
-    .executeTakeFirstOrThrow();
-  await logCreation(write, 'account', id, account);
+export type AccountToInsert = AccountFields & { id: string; active?: boolean };
+
+export async function createAccount(
+  write: Write,
+  { id: chosenId, version, ...fields }: NewAccount,
+): Promise<string> {
+  const id = await newRecordId(write, { id: chosenId, version });
+  await insertAccounts(write, [{ id, ...fields }]);
   return id;
+}
+
+export async function insertAccounts(write: Write, accounts: AccountToInsert[]): Promise<void> {
+  if (accounts.length === 0) return;
+  const rows = accounts.map((account) => ({
+    companyId: write.companyId,
+    changeSeq: write.seq,
+    ...account,
+    ...keysOf(account),
+  }));
+  await write.db.insertInto('accounts').values(rows).execute();
+  await logCreations(write, 'account', accounts);
 }
 
 export async function editAccount(write: Write, id: string, edit: AccountEdit): Promise<void> {
@@ -40,12 +54,13 @@ export async function editAccount(write: Write, id: string, edit: AccountEdit): 
     .execute();
   await logEdit(write, 'account', before, changes);
 
-  if (keys.searchText !== before.searchText)
+  if (keys.searchText !== before.searchText) {
     await copyAccountSearchText(write, id, keys.searchText);
+  }
   if (changes.active === false) await setActive(write, 'location', { accountId: id }, false);
 }
 
-function keysOf(account: NewAccount): { nameKey: string; searchText: string } {
+function keysOf(account: AccountFields): { nameKey: string; searchText: string } {
   return { nameKey: nameKey(account.name), searchText: accountSearchText(account) };
 }
 

@@ -1,10 +1,11 @@
 import { checkAssetFigures } from '@tracking/domain/asset-figures';
 import { codeKey } from '@tracking/domain/code';
-import type { NewAsset } from '@tracking/domain/schemas/asset';
+import type { AssetFields, NewAsset } from '@tracking/domain/schemas/asset';
 import type { Identity } from '@tracking/domain/schemas/auth';
 import { assetSearchText } from '@tracking/domain/search';
 import { dateIn } from '@tracking/domain/time';
-import { logCreation } from '../../db/change-log.ts';
+import { logCreations } from '../../db/change-log.ts';
+import { newRecordId } from '../../db/new-record-id.ts';
 import type { Write } from '../../db/write.ts';
 import { refuseIfAny } from '../../errors.ts';
 import { requirePermission } from '../../http/access.ts';
@@ -15,31 +16,41 @@ import { addPlacements } from '../tracking/placements.ts';
 export async function createAsset(
   write: Write,
   { member, company }: Identity,
-  { scanClientId, unknownScanId, ...asset }: NewAsset,
+  { id: chosenId, version, scanClientId, unknownScanId, ...asset }: NewAsset,
 ): Promise<string> {
+  const id = await newRecordId(write, { id: chosenId, version });
   if (asset.useTaxPaid) requirePermission(member, 'administer');
   refuseIfAny(checkAssetFigures(asset, dateIn(company.timeZone, write.now)));
   await requireActive(write, 'location', asset.locationId);
 
-  const scanId = await placingScanId(write, scanClientId);
-  const { id } = await write.db
-    .insertInto('assets')
-    .values({
-      ...asset,
-      companyId: write.companyId,
-      changeSeq: write.seq,
-      createdAt: write.now,
-      codeKey: codeKey(asset.code),
-      searchText: assetSearchText(asset),
-      assignedByScanId: scanId,
-    })
-    .returning('id')
-    .executeTakeFirstOrThrow();
-
-  await addPlacements(write, [{ assetId: id, locationId: asset.locationId, at: null, scanId }]);
-  await logCreation(write, 'asset', id, asset);
+  await insertAssets(write, [{ id, ...asset }], await placingScanId(write, scanClientId));
   await adoptUnknownScans(write, id, asset.code, scanClientId ?? unknownScanId);
   return id;
+}
+
+/** Stores checked assets, each with its first placement. `scanId` is the scan that placed them. */
+export async function insertAssets(
+  write: Write,
+  assets: (AssetFields & { id: string })[],
+  scanId: string | null = null,
+): Promise<void> {
+  if (assets.length === 0) return;
+  const rows = assets.map((asset) => ({
+    companyId: write.companyId,
+    changeSeq: write.seq,
+    createdAt: write.now,
+    codeKey: codeKey(asset.code),
+    searchText: assetSearchText(asset),
+    assignedByScanId: scanId,
+    ...asset,
+  }));
+  await write.db.insertInto('assets').values(rows).execute();
+
+  await addPlacements(
+    write,
+    assets.map(({ id, locationId }) => ({ assetId: id, locationId, at: null, scanId })),
+  );
+  await logCreations(write, 'asset', assets);
 }
 
 /** Only the member who made a scan can say where it was made. Anyone else's is measured as usual. */

@@ -1,19 +1,27 @@
 import { checkAssetFigures } from '@tracking/domain/asset-figures';
 import { codeKey } from '@tracking/domain/code';
 import { formerCodesAfter } from '@tracking/domain/former-codes';
-import type { Asset, AssetEdit } from '@tracking/domain/schemas/asset';
+import { fieldNames } from '@tracking/domain/record-fields';
+import type { AssetEdit, AssetFields } from '@tracking/domain/schemas/asset';
 import type { Identity } from '@tracking/domain/schemas/auth';
 import { assetSearchText } from '@tracking/domain/search';
 import { dateIn } from '@tracking/domain/time';
-import { logEdit } from '../../db/change-log.ts';
+import type { Insertable, Selectable } from 'kysely';
+import { logChanges } from '../../db/change-log.ts';
 import { changesOf } from '../../db/edits.ts';
-import { nextVersion, type Write } from '../../db/write.ts';
+import type { Assets } from '../../db/tables.ts';
+import type { Write } from '../../db/write.ts';
 import { errors, refuseIfAny } from '../../errors.ts';
 import { requirePermission } from '../../http/access.ts';
 import { checkPaymentStands, paymentYear } from '../tax/recorded-payment.ts';
 import { adoptUnknownScans } from '../tracking/adopt-unknown-scans.ts';
 import { reassignAssets } from '../tracking/reassign-assets.ts';
 import { getStoredAsset } from './read-assets.ts';
+
+export interface AssetUpdate {
+  before: Selectable<Assets>;
+  changes: Partial<Omit<AssetFields, 'locationId'>>;
+}
 
 /** A member who may move assets, but not edit them, can change the location alone. */
 export async function editAsset(
@@ -33,7 +41,7 @@ export async function editAsset(
     requirePermission(member, 'editAssets');
     refuseIfAny(checkAssetFigures({ ...before, ...changes }, dateIn(company.timeZone, write.now)));
     refuseIfAny(checkPaymentStands(changes, await readPaymentYear(write, id)));
-    await saveChanges(write, before, changes);
+    await updateAssets(write, [{ before, changes }]);
   }
   if (locationId !== undefined) await reassignAssets(write, [id], locationId, write.now);
   if (changes.code !== undefined || unknownScanId !== undefined) {
@@ -51,22 +59,49 @@ async function readPaymentYear(write: Write, id: string): Promise<number | null>
   return year;
 }
 
-async function saveChanges(
-  write: Write,
-  before: Asset,
-  changes: Partial<Omit<AssetEdit, 'unknownScanId'>>,
-): Promise<void> {
-  const after = { ...before, ...changes };
+/** Stores checked changes. Each `before` must have been read in this write. */
+export async function updateAssets(write: Write, updates: AssetUpdate[]): Promise<void> {
+  const rows = updates.map((update) => updatedRow(write, update));
+  if (rows[0] === undefined) return;
+  const columns = fieldNames(rows[0]);
+
+  // Every row exists already. An upsert is the typed way to give many rows their own values at once.
   await write.db
-    .updateTable('assets')
-    .set({ ...changes, codeKey: codeKey(after.code), searchText: assetSearchText(after) })
-    .set({ formerCodes: JSON.stringify(formerCodesAfter(before, after.code, write.now)) })
-    .set({ version: nextVersion, changeSeq: write.seq })
-    .$if(changes.working !== undefined, (update) =>
-      update.set({ workingSetAt: write.now, workingSetByScanId: null }),
+    .insertInto('assets')
+    .values(rows)
+    .onConflict((conflict) =>
+      conflict
+        .columns(['companyId', 'id'])
+        .doUpdateSet((eb) =>
+          Object.fromEntries(columns.map((column) => [column, eb.ref(`excluded.${column}`)])),
+        ),
     )
-    .where('companyId', '=', write.companyId)
-    .where('id', '=', before.id)
     .execute();
-  await logEdit(write, 'asset', before, changes);
+
+  await logChanges(
+    write,
+    updates.map(({ before, changes }) => ({
+      recordType: 'asset',
+      recordId: before.id,
+      action: 'edited',
+      before,
+      after: changes,
+    })),
+  );
+}
+
+function updatedRow(write: Write, { before, changes }: AssetUpdate): Required<Insertable<Assets>> {
+  const after = { ...before, ...changes };
+  if (after.working !== before.working) {
+    after.workingSetAt = write.now;
+    after.workingSetByScanId = null;
+  }
+  return {
+    ...after,
+    version: before.version + 1,
+    changeSeq: write.seq,
+    codeKey: codeKey(after.code),
+    searchText: assetSearchText(after),
+    formerCodes: JSON.stringify(formerCodesAfter(before, after.code, write.now)),
+  };
 }

@@ -101,6 +101,6 @@ async function logBackdating(
   const after = { movedTo: await findRecordName(write, locationId), movedOn };
   await logChanges(
     write,
-    assetIds.map((recordId) => ({ recordType: 'asset', recordId, action: 'edited', after })),
+    assetIds.map((recordId) => ({ recordType: 'asset', recordId, action: 'backdatedMove', after })),
   );
 }

@@ -1,6 +1,7 @@
 import { lightOf, type LightLimits } from '@tracking/domain/light';
 import { can } from '@tracking/domain/permissions';
 import { fullPlaceName } from '@tracking/domain/place-name';
+import { ASSET_FIELDS, fieldsVisibleTo } from '@tracking/domain/record-fields';
 import type { Asset, AssetWithStatus } from '@tracking/domain/schemas/asset';
 import type { Member } from '@tracking/domain/schemas/member';
 import { sql, type RawBuilder, type Selectable, type SelectQueryBuilder } from 'kysely';
@@ -16,16 +17,15 @@ type AssetsQuery = SelectQueryBuilder<DB, 'assets', Asset>;
 
 /** The assets of the member's company, deleted ones too, with the fields the member may see. */
 export function selectAssets(db: Database, member: Member): AssetsQuery {
+  // `working` is in both lists, and must be selected only once.
+  const trackingColumns = TRACKING_COLUMNS.filter((column) => !(column in ASSET_FIELDS));
   return db
     .selectFrom('assets')
-    .select(['assets.id', 'assets.version', 'assets.name', 'assets.createdAt'])
-    .select(['code', 'formerCodes', 'category', 'serial', 'purchaseDate', 'usefulLifeYears'])
+    .select(['assets.id', 'assets.version', 'assets.createdAt', 'formerCodes'])
+    .select(fieldsVisibleTo(member, ASSET_FIELDS).map((field) => `assets.${field}` as const))
     .select(['deletedAt', 'deleteReason', 'disposedOn'])
-    .select(TRACKING_COLUMNS)
-    .$if(can(member, 'seeCost'), (query) =>
-      query.select(['costCents', 'salvageCents', 'proceedsCents', 'deleteNote']),
-    )
-    .$if(can(member, 'administer'), (query) => query.select('useTaxPaid'))
+    .select(trackingColumns)
+    .$if(can(member, 'seeCost'), (query) => query.select(['proceedsCents', 'deleteNote']))
     .where('assets.companyId', '=', member.companyId);
 }
 
@@ -40,7 +40,7 @@ export async function fetchWithStatus(
     .where('locations.companyId', '=', companyId)
     .select(['locations.name as locationName', 'locations.accountId'])
     .select(nameOf('accounts', companyId, 'locations.accountId').as('accountName'))
-    .select(otherVisitedPlace(companyId).as('visited'))
+    .select(otherVisitedLocation(companyId).as('visited'))
     .execute();
   return rows.map(({ visited, ...asset }) => ({
     ...asset,
@@ -50,7 +50,7 @@ export async function fetchWithStatus(
 }
 
 /** The names of the location visited at an asset's last scan. Null unless that is not its own. */
-function otherVisitedPlace(
+function otherVisitedLocation(
   companyId: string,
 ): RawBuilder<{ accountName: string | null; name: string } | null> {
   return sql`case when last_visited_location_id <> assets.location_id then json_build_object(

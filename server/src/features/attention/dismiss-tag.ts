@@ -1,6 +1,6 @@
 import { hash } from 'node:crypto';
 import { codeKey, shortCode } from '@tracking/domain/code';
-import { logEdit } from '../../db/change-log.ts';
+import { logAction } from '../../db/change-log.ts';
 import type { Write } from '../../db/write.ts';
 import { dismissFindsOfCode } from '../finds/decide-finds.ts';
 
@@ -20,5 +20,11 @@ export async function dismissTag(write: Write, code: string): Promise<void> {
     .executeTakeFirst();
   if (added === undefined) return;
 
-  await logEdit(write, 'company', { id: write.companyId }, { dismissedTag: shortCode(code) });
+  await logAction(
+    write,
+    'dismissedTag',
+    'company',
+    { id: write.companyId },
+    { dismissedTag: shortCode(code) },
+  );
 }

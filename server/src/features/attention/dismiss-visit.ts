@@ -1,7 +1,7 @@
 import { fullPlaceName } from '@tracking/domain/place-name';
 import type { VisitDismissal } from '@tracking/domain/schemas/attention';
 import { isReassignedSinceLastScan, wasScannedOnVisitElsewhere } from '@tracking/domain/tracking';
-import { logEdit } from '../../db/change-log.ts';
+import { logAction } from '../../db/change-log.ts';
 import { nameOf } from '../../db/names.ts';
 import type { Write } from '../../db/write.ts';
 import { errors } from '../../errors.ts';
@@ -41,5 +41,5 @@ export async function dismissVisit(
     .where('id', '=', asset.lastVisitedLocationId)
     .executeTakeFirstOrThrow();
   const dismissedVisit = fullPlaceName(visited.accountName, visited.name);
-  await logEdit(write, 'asset', { id }, { dismissedVisit });
+  await logAction(write, 'dismissedVisit', 'asset', { id }, { dismissedVisit });
 }

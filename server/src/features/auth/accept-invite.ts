@@ -1,6 +1,6 @@
 import type { Acceptance, OpenInvite, Session } from '@tracking/domain/schemas/auth';
 import type { Selectable } from 'kysely';
-import { logEdit } from '../../db/change-log.ts';
+import { logAction } from '../../db/change-log.ts';
 import type { Logins } from '../../db/tables.ts';
 import { nextVersion, writeCompany, type Write } from '../../db/write.ts';
 import { errors } from '../../errors.ts';
@@ -56,7 +56,7 @@ export async function acceptInvite(
     await spendInvite(write, token);
     if (existingLogin) await holdPassword(write.db, login);
     else await write.db.insertInto('logins').values(login).execute();
-    await logEdit(write, 'member', invited, { name });
+    await logAction(write, 'acceptedInvite', 'member', invited, { name });
     const member = await write.db
       .updateTable('members')
       .set({ name, authUserId: login.id, version: nextVersion })

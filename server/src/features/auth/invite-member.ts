@@ -7,7 +7,7 @@ import {
 } from '@tracking/domain/schemas/auth';
 import type { Member } from '@tracking/domain/schemas/member';
 import { addDays } from '@tracking/domain/time';
-import { logCreation, logEdit } from '../../db/change-log.ts';
+import { logAction, logCreations } from '../../db/change-log.ts';
 import { writeCompany, type Write } from '../../db/write.ts';
 import { errors } from '../../errors.ts';
 import type { Mail, Services } from '../../services.ts';
@@ -109,8 +109,12 @@ async function saveInvitedMember(write: Write, invite: Invite): Promise<Member> 
     .returning(MEMBER_COLUMNS)
     .executeTakeFirstOrThrow();
 
-  if (earlier) await logEdit(write, 'member', earlier, { ...invited, inviteLink: 'renewed' });
-  else await logCreation(write, 'member', member.id, invited);
+  if (earlier) {
+    const details = { ...invited, inviteLink: 'renewed' };
+    await logAction(write, 'renewedInvite', 'member', earlier, details);
+  } else {
+    await logCreations(write, 'member', [{ id: member.id, ...invited }]);
+  }
   return member;
 }
 

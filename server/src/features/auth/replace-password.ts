@@ -1,6 +1,6 @@
 import type { OpenReset, PasswordChange, PasswordReset } from '@tracking/domain/schemas/auth';
 import type { Transaction } from 'kysely';
-import { logEdit } from '../../db/change-log.ts';
+import { logAction } from '../../db/change-log.ts';
 import type { Database } from '../../db/database.ts';
 import type { DB } from '../../db/tables.ts';
 import { writeCompany } from '../../db/write.ts';
@@ -62,7 +62,7 @@ export async function changePassword(
 async function writePassword(
   services: Services,
   loginId: string,
-  deed: 'changed' | 'reset',
+  how: 'changed' | 'reset',
   work: (db: Transaction<DB>) => Promise<void>,
 ): Promise<void> {
   const member = await findActiveMember(services.db, loginId);
@@ -70,7 +70,7 @@ async function writePassword(
 
   await writeCompany(services, member, async (write) => {
     await work(write.db);
-    await logEdit(write, 'member', member, { password: deed });
+    await logAction(write, 'setPassword', 'member', member, { password: how });
   });
 }
 

@@ -1,5 +1,5 @@
 import { inviteSchema } from '@tracking/domain/schemas/auth';
-import { logCreation } from '../../db/change-log.ts';
+import { logCreations } from '../../db/change-log.ts';
 import { beginWrite } from '../../db/write.ts';
 import type { Services } from '../../services.ts';
 import { createInvite } from '../auth/invite-member.ts';
@@ -25,7 +25,7 @@ export async function createCompany(
     await transaction.insertInto('companyCounters').values({ companyId }).execute();
 
     const write = await beginWrite(transaction, clock, { companyId, id: null });
-    await logCreation(write, 'company', companyId, settings);
+    await logCreations(write, 'company', [{ id: companyId, ...settings }]);
     await createLocation(write, { name: FIRST_STORAGE_NAME });
 
     const admin = inviteSchema.parse({ email: adminEmail, role: 'admin' });

@@ -3,12 +3,12 @@ interface Counts {
   lackingCount: number;
 }
 
-/** A sum over assets that all lack the figure is unknown, and not 0. */
+/** If the figure is missing for every asset, their sum is unknown rather than 0. */
 export function knownSum(cents: number, { assetCount, lackingCount }: Counts): number | null {
   return assetCount > 0 && lackingCount === assetCount ? null : cents;
 }
 
-/** For a sum that the lacking assets can still add to, as one without a life does with its cost. */
+/** For a sum that includes assets with a missing figure, such as the cost of one with no life. */
 export function partlyKnownSum(cents: number, counts: Counts): number | null {
   return cents > 0 ? cents : knownSum(cents, counts);
 }

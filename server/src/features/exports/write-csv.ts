@@ -1,7 +1,6 @@
 import { protectCell } from '@tracking/domain/spreadsheet-text';
-import type { Column } from './columns.ts';
+import { decimalOfCents, type Column } from './columns.ts';
 import { csvFile, csvLines } from './csv.ts';
-import { decimalOfCents } from './decimal-of-cents.ts';
 import type { Listing } from './table.ts';
 
 const allDigits = new Intl.NumberFormat('en-US', {

@@ -1,6 +1,5 @@
 import { DAY_MS } from '@tracking/domain/time';
-import type { Column, ColumnType } from './columns.ts';
-import { decimalOfCents } from './decimal-of-cents.ts';
+import { decimalOfCents, type Column, type ColumnType } from './columns.ts';
 import { STYLE_OF } from './xlsx-parts.ts';
 
 export interface Cell {

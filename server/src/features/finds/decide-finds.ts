@@ -1,6 +1,6 @@
 import type { Instant } from '@tracking/domain/time';
 import type { UpdateQueryBuilder, UpdateResult } from 'kysely';
-import { logEdit } from '../../db/change-log.ts';
+import { logAction } from '../../db/change-log.ts';
 import type { DB } from '../../db/tables.ts';
 import type { Write } from '../../db/write.ts';
 import { errors } from '../../errors.ts';
@@ -15,7 +15,8 @@ export async function dismissFind(write: Write, assetId: string, seenAt: Instant
     .where('finds.assetId', '=', assetId)
     .where('scans.scannedAt', '<=', seenAt)
     .executeTakeFirstOrThrow();
-  if (numUpdatedRows > 0) await logEdit(write, 'asset', asset, { dismissedFind: asset.code });
+  if (numUpdatedRows > 0)
+    await logAction(write, 'dismissedFind', 'asset', asset, { dismissedFind: asset.code });
 }
 
 export async function dismissFindsOfCode(write: Write, key: string): Promise<void> {
@@ -24,7 +25,7 @@ export async function dismissFindsOfCode(write: Write, key: string): Promise<voi
     .returning('finds.assetId')
     .execute();
   for (const id of new Set(dismissed.map((find) => find.assetId))) {
-    await logEdit(write, 'asset', { id }, { dismissedFind: key });
+    await logAction(write, 'dismissedFind', 'asset', { id }, { dismissedFind: key });
   }
 }
 

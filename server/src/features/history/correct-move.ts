@@ -1,7 +1,7 @@
 import type { Company } from '@tracking/domain/schemas/company';
 import { dateIn, earliest, type CalendarDate, type Instant } from '@tracking/domain/time';
 import type { NotNull } from 'kysely';
-import { logEdit } from '../../db/change-log.ts';
+import { logAction } from '../../db/change-log.ts';
 import { anyOf } from '../../db/conditions.ts';
 import type { Write } from '../../db/write.ts';
 import { errors } from '../../errors.ts';
@@ -44,7 +44,7 @@ export async function redateMove(
   await retrackAssets(write, [asset.id], earliest([move.at, at]));
 
   const redatedMoveTo = await findRecordName(write, move.locationId);
-  await logEdit(write, 'asset', before, { redatedMoveTo, moveDate: movedOn });
+  await logAction(write, 'redatedMove', 'asset', before, { redatedMoveTo, moveDate: movedOn });
 }
 
 /** The stay that the move began becomes part of the one before it. */
@@ -56,7 +56,7 @@ export async function removeMove(write: Write, { timeZone }: Company, id: number
 
   const removedMoveTo = await findRecordName(write, move.locationId);
   const movedOn = dateIn(timeZone, move.at);
-  await logEdit(write, 'asset', { id: move.assetId }, { removedMoveTo, movedOn });
+  await logAction(write, 'removedMove', 'asset', { id: move.assetId }, { removedMoveTo, movedOn });
 }
 
 /** A move made on a phone is a scan, and no scan is ever changed. */

@@ -179,3 +179,14 @@ test('a company is not told of a reset by someone who has left it', async () => 
 
   expect(await lastChangeOf(admin, scanner.member)).not.toHaveProperty('fields.password');
 });
+
+test('filing a tax year is logged as that, and not as an edit of the company', async () => {
+  const { admin } = await emptyCompany();
+
+  await admin.call('POST', '/tax/filings', { year: 2024 });
+
+  expect(await lastChangeOf(admin, admin.company)).toMatchObject({
+    action: 'filedYear',
+    fields: { filedYear: { to: 2024 } },
+  });
+});

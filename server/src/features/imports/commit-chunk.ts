@@ -2,10 +2,9 @@ import { dateIn } from '@tracking/domain/time';
 import type { Write } from '../../db/write.ts';
 import { getCompany } from '../settings/read-company.ts';
 import { noEarlierRows, type DecidedRow, type Decision } from './deciding/decision.ts';
-import type { PlaceCache } from './deciding/place-cache.ts';
 import { LIST_KINDS } from './list-kinds.ts';
-import { loadRows, reviseRows, type StoredRow } from './row-blocks.ts';
 import { lockImport, updateImport, type ImportKey, type StoredImport } from './stored-imports.ts';
+import { loadRows, saveRows, type StoredRow } from './stored-rows.ts';
 
 const CHANGED_SINCE =
   'This record has changed since the preview. Check the row and import it again.';
@@ -14,23 +13,29 @@ const CHANGED_SINCE =
 type Redecision = Decision<unknown> & { previewed: StoredRow };
 
 /**
- * Stores the next rows, as many as `effort` allows, and gives how many it has dealt with.
- * The progress is read and saved in the same transaction, so no row is ever stored twice.
+ * Stores the next rows, and says whether any are left. The progress is read and saved in the same
+ * transaction, so no row is ever stored twice.
  */
-export async function commitChunk(
-  write: Write,
-  key: ImportKey,
-  effort: number,
-  placeCache: PlaceCache,
-): Promise<number> {
+export async function commitChunk(write: Write, key: ImportKey): Promise<boolean> {
   const stored = await lockImport(write.db, key);
-  const rows = await loadRows(write.db, key, stored.committedPosition, effort);
-  const chunk = withinEffort(stored, await decideAgain(write, stored, rows, placeCache), effort);
+  const listKind = LIST_KINDS[stored.kind];
+  const rows = await loadRows(write.db, key, stored.committedPosition, listKind.chunkSize);
+  const chunk = await decideAgain(write, stored, upToFirstPinChange(rows));
 
   const plans = chunk.map(({ plan }) => plan).filter((plan) => plan !== undefined);
-  await LIST_KINDS[stored.kind].store(write, plans);
+  await listKind.store(write, plans);
   await saveProgress(write, stored, chunk);
-  return chunk.length;
+
+  const rowCount = stored.newRows + stored.updatedRows + stored.unchangedRows + stored.rejectedRows;
+  return stored.committedPosition + chunk.length < rowCount;
+}
+
+/** A changed pin has its location's assets measured again. Scans cannot wait for many of those. */
+function upToFirstPinChange(rows: StoredRow[]): StoredRow[] {
+  const index = rows.findIndex(({ content: { oldValues = {} } }) =>
+    ['lat', 'lng', 'isVehicle'].some((field) => field in oldValues),
+  );
+  return index === -1 ? rows : rows.slice(0, index + 1);
 }
 
 /**
@@ -42,7 +47,6 @@ async function decideAgain(
   { db, companyId, now }: Write,
   { kind, preview }: StoredImport,
   rows: StoredRow[],
-  placeCache: PlaceCache,
 ): Promise<Redecision[]> {
   const toStore = rows
     .filter(({ content }) => content.outcome === 'new' || content.outcome === 'updated')
@@ -50,14 +54,14 @@ async function decideAgain(
 
   const { choices, columns } = preview;
   const today = dateIn((await getCompany(db, companyId)).timeZone, now);
-  const deciding = { db, companyId, today, choices, columns, placeCache, ...noEarlierRows() };
-  const decisions = await LIST_KINDS[kind].decide(deciding, toStore);
+  const context = { db, companyId, today, choices, columns, ...noEarlierRows() };
+  const decisions = await LIST_KINDS[kind].decide(context, toStore);
 
   const byRowNumber = new Map(decisions.map((decision) => [decision.row.row, decision]));
   return rows.map((previewed) => {
     const decision = byRowNumber.get(previewed.content.row);
     if (!decision) return { previewed, row: previewed.content };
-    if (decision.plan !== undefined && goesBeyond(previewed.content, decision.row)) {
+    if (decision.plan !== undefined && exceedsPreview(previewed.content, decision.row)) {
       return { previewed, row: rejectAsChanged(previewed.content) };
     }
     return { previewed, ...decision };
@@ -65,25 +69,16 @@ async function decideAgain(
 }
 
 /** Whether it adds a record, or overwrites a value, that the preview did not show. */
-function goesBeyond(previewed: DecidedRow, decided: DecidedRow): boolean {
+function exceedsPreview(previewed: DecidedRow, decided: DecidedRow): boolean {
   if (decided.outcome !== previewed.outcome) return true;
   const shown = new Map(Object.entries(previewed.oldValues ?? {}));
-  const lost = Object.entries(decided.oldValues ?? {});
-  return lost.some(([field, value]) => shown.get(field) !== value);
+  const replaced = Object.entries(decided.oldValues ?? {});
+  return replaced.some(([field, value]) => shown.get(field) !== value);
 }
 
 function rejectAsChanged({ row, cells, values }: DecidedRow): DecidedRow {
   const errors = { row: { cell: '', message: CHANGED_SINCE } };
   return { row, cells, values, outcome: 'rejected', errors };
-}
-
-function withinEffort({ kind }: StoredImport, rows: Redecision[], effort: number): Redecision[] {
-  let spent = 0;
-  for (const [index, { plan }] of rows.entries()) {
-    if (spent >= effort) return rows.slice(0, index);
-    if (plan !== undefined) spent += LIST_KINDS[kind].effortOf(plan);
-  }
-  return rows;
 }
 
 async function saveProgress(
@@ -106,7 +101,7 @@ async function saveProgress(
     }
   }
 
-  await reviseRows(db, stored, revised);
+  await saveRows(db, stored, revised);
   await updateImport(db, stored)
     .set({ ...counts, committedPosition: stored.committedPosition + chunk.length })
     .execute();

@@ -137,12 +137,22 @@ test('a row previewed as an update does not bring back an asset that was deleted
 test('a commit that failed goes on from where it stopped', async () => {
   const { admin } = await emptyCompany();
   await sql`alter table assets add constraint fault check (name <> 'Faulty')`.execute(server.db);
-  const failed = await importList(admin, 'assets', [...brewerList(300), 'URN-1,Faulty']);
+  const failed = await importList(admin, 'assets', [...brewerList(600), 'URN-1,Faulty']);
   await sql`alter table assets drop constraint fault`.execute(server.db);
 
   const resumed = await commitList(admin, failed);
 
   expect(failed).toMatchObject({ state: 'failed', failure: expect.any(String) });
   expect(failed.committedRows).toBeGreaterThan(0);
-  expect(resumed).toMatchObject({ state: 'done', committedRows: 301, rejectedRows: 0 });
+  expect(resumed).toMatchObject({ state: 'done', committedRows: 601, rejectedRows: 0 });
+});
+
+test('a list that moves several pins is stored to its last row', async () => {
+  const { admin } = await emptyCompany();
+  await importList(admin, 'locations', ['Location', 'Shed', 'Garage']);
+  const list = ['Location,Latitude,Longitude', 'Shed,47.1,-122.1', 'Garage,47.2,-122.2', 'Loft,,'];
+
+  const done = await importList(admin, 'locations', list, { updateExisting: true });
+
+  expect(done).toMatchObject({ committedRows: 3, updatedRows: 2 });
 });

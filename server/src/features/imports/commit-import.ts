@@ -1,53 +1,48 @@
+import { sql } from 'kysely';
+import type { Database } from '../../db/database.ts';
 import { writeCompany } from '../../db/write.ts';
 import type { Services } from '../../services.ts';
 import { commitChunk } from './commit-chunk.ts';
-import { PlaceCache } from './deciding/place-cache.ts';
 import { lockImport, updateImport, type ImportKey } from './stored-imports.ts';
 import { saveFirstErrors } from './stored-rows.ts';
-import { watchTableGrowth } from './table-growth.ts';
 
-// The company's scans wait for as long as a chunk takes, so its size follows the machine's pace.
-const CHUNK_MS = 200;
-const EFFORT = { least: 100, first: 250, most: 2000 };
+/** With fewer new rows than this, even a bad query plan is quick. */
+const MANY_NEW_ROWS = 25;
+const CHUNKS_PER_ANALYZE = 100;
 
 /**
  * Stores the rows that are left, and says whether it got to the end. It may be run again after
  * any failure, and any number of times at once.
  */
 export async function commitImport(
-  services: Pick<Services, 'db' | 'clock'>,
+  services: Pick<Services, 'db' | 'clock' | 'jobs'>,
   key: ImportKey,
   pause: AbortSignal,
 ): Promise<boolean> {
   const { db } = services;
-  const { state, committedBy } = await lockImport(db, key);
+  const { state, committedBy, newRows } = await lockImport(db, key);
   if (state !== 'running') return true;
-
   const author = { companyId: key.companyId, id: committedBy };
-  const growth = await watchTableGrowth(db, key.companyId);
-  const placeCache = new PlaceCache();
-  let effort = EFFORT.first;
 
-  while (!pause.aborted) {
-    const rowCount = await writeCompany(services, author, async (write) => {
-      const start = performance.now();
-      const rowCount = await commitChunk(write, key, effort, placeCache);
-      effort = nextEffort(effort, performance.now() - start);
-      return rowCount;
-    });
+  for (let chunk = 0; !pause.aborted; chunk++) {
+    const hasMore = await writeCompany(services, author, (write) => commitChunk(write, key));
+    const isAnalyzeDue = chunk % CHUNKS_PER_ANALYZE === 0 || !hasMore;
+    if (isAnalyzeDue && newRows >= MANY_NEW_ROWS) await analyzeTables(db);
 
-    if (rowCount === 0) {
+    if (!hasMore) {
       await saveFirstErrors(db, key);
       await updateImport(db, key).set({ state: 'done' }).execute();
-      await growth.finish();
       return true;
     }
-    growth.add(rowCount);
   }
   return false;
 }
 
-function nextEffort(effort: number, tookMs: number): number {
-  const fitting = Math.round((effort * CHUNK_MS) / tookMs);
-  return Math.max(EFFORT.least, Math.min(fitting, 2 * effort, EFFORT.most));
+/**
+ * While PostgreSQL's statistics say that a company has almost no rows, it finds one of them by
+ * reading them all. Autovacuum is too late for the next chunk, and overlooks a small company that
+ * grows beside a large one.
+ */
+async function analyzeTables(db: Database): Promise<void> {
+  await sql`analyze accounts, locations, assets, placements, changes`.execute(db);
 }

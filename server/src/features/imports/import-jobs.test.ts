@@ -31,7 +31,7 @@ async function productionServer() {
 async function isInsertOfAssetsBlocked(db: Database) {
   const { rows } = await sql`
     select from pg_stat_activity where datname = current_database()
-      and wait_event = 'transactionid' and query like '%insert into assets%'
+      and wait_event = 'transactionid' and query like '%insert into "assets"%'
   `.execute(db);
   return rows.length > 0;
 }
@@ -56,8 +56,8 @@ test('a server killed in mid-commit finishes after its restart, with no row twic
   const path = `/import/${(await previewList(admin, 'assets', list)).id}`;
 
   // While the depot is locked, the commit hangs in the chunk that holds the last row.
-  const atTheKill = await db.transaction().execute(async (holder) => {
-    await holder
+  const atTheKill = await db.transaction().execute(async (locking) => {
+    await locking
       .selectFrom('locations')
       .select('id')
       .where('id', '=', depot.id)

@@ -24,8 +24,7 @@ test('a preview changes no record', async () => {
   expect(await storedRowsOf(server.db, admin.company.id)).toEqual({
     ...before,
     imports: expect.anything(),
-    import_slices: expect.anything(),
-    import_blocks: expect.anything(),
+    import_rows: expect.anything(),
   });
 });
 

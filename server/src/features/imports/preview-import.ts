@@ -4,15 +4,12 @@ import type { Transaction } from 'kysely';
 import type { DB } from '../../db/tables.ts';
 import { errors } from '../../errors.ts';
 import { getCompany } from '../settings/read-company.ts';
-import { noEarlierRows, type Deciding, type ListRow } from './deciding/decision.ts';
-import { PlaceCache } from './deciding/place-cache.ts';
-import { inBatches } from './in-batches.ts';
+import { noEarlierRows, type ImportContext } from './deciding/decision.ts';
 import { LIST_KINDS } from './list-kinds.ts';
-import { readList } from './reading/read-list.ts';
+import { readList, type List } from './reading/read-list.ts';
 import type { Upload } from './receive-upload.ts';
-import { addRows, deleteRows } from './row-blocks.ts';
-import { loadFile, saveFile } from './stored-file.ts';
 import {
+  loadFile,
   lockImport,
   updateImport,
   type ImportKey,
@@ -20,9 +17,9 @@ import {
   type RowCounts,
   type StoredImport,
 } from './stored-imports.ts';
-import { saveFirstErrors } from './stored-rows.ts';
+import { deleteRows, saveFirstErrors, saveRows } from './stored-rows.ts';
 
-const BATCH = { rows: 2000, characters: 500_000 };
+const BATCH_SIZE = 2000;
 const MAX_LISTED_PLACES = 200;
 
 export interface PreviewRequest {
@@ -43,12 +40,10 @@ export async function previewImport(
 ): Promise<void> {
   const { companyId } = key;
   if (upload) {
-    const { file, ...description } = upload;
     await db
       .insertInto('imports')
-      .values({ ...key, ...description, createdAt: now })
+      .values({ ...key, ...upload, file: Buffer.from(upload.file), createdAt: now })
       .execute();
-    await saveFile(db, key, file);
   }
   const stored = await lockImport(db, key);
   if (stored.state !== 'preview') {
@@ -59,25 +54,16 @@ export async function previewImport(
   const today = dateIn(timeZone, now);
   const file = upload?.file ?? (await loadFile(db, key));
   const { kind, encoding } = stored;
-  const { rows, ...list } = await readList(file, { kind, encoding, choices, today, currency });
-  // Frees the bytes, which the request would otherwise hold to the end.
-  file.buffer.transfer(0);
+  const options = { kind, encoding, choices, today, currency };
+  const { rowCount, readRows, ...list } = await readList(file, options);
 
-  const deciding = {
-    db,
-    companyId,
-    today,
-    choices,
-    columns: list.columns,
-    placeCache: new PlaceCache(),
-    ...noEarlierRows(),
-  };
-  const counts = await replaceRows(deciding, stored, rows);
+  const context = { db, companyId, today, choices, columns: list.columns, ...noEarlierRows() };
+  const counts = await replaceRows(context, stored, { rowCount, readRows });
   const preview: Preview = {
     ...list,
     choices,
-    unknownPlaces: deciding.unknownPlaces.values().take(MAX_LISTED_PLACES).toArray(),
-    unknownPlaceCount: deciding.unknownPlaces.size,
+    unknownPlaces: context.unknownPlaces.values().take(MAX_LISTED_PLACES).toArray(),
+    unknownPlaceCount: context.unknownPlaces.size,
   };
   await updateImport(db, key)
     .set({ ...counts, preview: JSON.stringify(preview) })
@@ -86,20 +72,23 @@ export async function previewImport(
 }
 
 async function replaceRows(
-  deciding: Deciding,
+  context: ImportContext,
   stored: StoredImport,
-  rows: Iterable<ListRow>,
+  { rowCount, readRows }: Pick<List, 'rowCount' | 'readRows'>,
 ): Promise<RowCounts> {
-  await deleteRows(deciding.db, stored);
+  await deleteRows(context.db, stored);
 
   const counts: RowCounts = { newRows: 0, updatedRows: 0, unchangedRows: 0, rejectedRows: 0 };
-  let saved = 0;
-  for (const batch of inBatches(rows, BATCH)) {
-    const decisions = await LIST_KINDS[stored.kind].decide(deciding, batch);
-    const decided = decisions.map(({ row }) => row);
-    for (const row of decided) counts[`${row.outcome}Rows`] += 1;
-    await addRows(deciding.db, stored, saved, decided);
-    saved += batch.length;
+  for (let start = 0; start < rowCount; start += BATCH_SIZE) {
+    const batch = readRows(start, start + BATCH_SIZE);
+    const decisions = await LIST_KINDS[stored.kind].decide(context, batch);
+    for (const { row } of decisions) counts[`${row.outcome}Rows`] += 1;
+
+    const decided = decisions.map(({ row }, index) => ({
+      position: start + index + 1,
+      content: row,
+    }));
+    await saveRows(context.db, stored, decided);
   }
   return counts;
 }

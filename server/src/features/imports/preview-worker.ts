@@ -8,25 +8,15 @@ export interface PreviewTask extends PreviewRequest {
   databaseUrl: string;
 }
 
-interface Refusal extends ErrorBody {
+export interface Refusal extends ErrorBody {
   status: number;
 }
 
-export interface PreviewResult {
-  /** It is returned, since a thrown error loses its class on the way. */
-  refusal: Refusal | null;
-  /** The memory that the thread still holds. */
-  threadBytes: number;
-}
-
-/** Runs in a worker thread. */
-export default async function runPreview(task: PreviewTask): Promise<PreviewResult> {
-  const refusal = await previewOrRefuse(task);
-  const { heapUsed, external } = process.memoryUsage();
-  return { refusal, threadBytes: heapUsed + external };
-}
-
-async function previewOrRefuse({ databaseUrl, ...request }: PreviewTask): Promise<Refusal | null> {
+/** Runs in a worker thread. A refusal is returned, because a thrown error would lose its class. */
+export default async function runPreview({
+  databaseUrl,
+  ...request
+}: PreviewTask): Promise<Refusal | null> {
   try {
     await using db = await openDatabase(databaseUrl);
     await db.transaction().execute((transaction) => previewImport(transaction, request));

@@ -14,7 +14,7 @@ export interface Upload {
   kind: ImportKind;
   encoding: string;
   fileName: string;
-  file: Uint8Array<ArrayBuffer>;
+  file: Uint8Array;
 }
 
 interface Form {
@@ -47,19 +47,8 @@ async function readForm(request: FastifyRequest): Promise<Form> {
       form.fields[part.fieldname] = part.value;
     } else {
       const fileName = storableText((part.filename || 'Untitled').slice(0, LONGEST_FILE_NAME));
-      form.attachment = { fileName, file: await bytesOf(part.file) };
+      form.attachment = { fileName, file: await part.toBuffer() };
     }
   }
   return form;
-}
-
-/** Joining the chunks at the end would hold the file twice. Room that is never written takes no memory. */
-async function bytesOf(chunks: AsyncIterable<Buffer>): Promise<Uint8Array<ArrayBuffer>> {
-  const room = new Uint8Array(MAX_IMPORT_BYTES);
-  let length = 0;
-  for await (const chunk of chunks) {
-    room.set(chunk, length);
-    length += chunk.length;
-  }
-  return room.subarray(0, length);
 }

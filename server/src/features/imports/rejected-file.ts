@@ -5,8 +5,9 @@ import type { Database } from '../../db/database.ts';
 import { csvFile, csvLines } from '../exports/csv.ts';
 import type { DecidedRow } from './deciding/decision.ts';
 import type { ImportKey } from './stored-imports.ts';
-import { readRows } from './stored-rows.ts';
+import { loadRejectedRows } from './stored-rows.ts';
 
+const ROWS_PER_READ = 1000;
 const LABELS = new Map(Object.entries(FIELD_LABELS));
 
 /** The rejected rows as CSV, with the file's own columns, ready to fix and upload again. */
@@ -16,8 +17,11 @@ export async function* rejectedFile(
   columns: ImportColumn[],
 ): AsyncGenerator<string> {
   yield csvFile([[...columns.map((column) => column.header), 'Why rejected']]);
-  for await (const rows of readRows(db, key, 'rejected')) {
+  let after: number | undefined = 0;
+  while (after !== undefined) {
+    const rows = await loadRejectedRows(db, key, after, ROWS_PER_READ);
     yield csvLines(rows.map((row) => withReasons(columns, row.content).map(protectCell)));
+    after = rows.at(-1)?.position;
   }
 }
 

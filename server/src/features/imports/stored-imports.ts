@@ -74,6 +74,16 @@ export function updateImport(
   return db.updateTable('imports').where('companyId', '=', companyId).where('id', '=', id);
 }
 
+export async function loadFile(db: Database, { companyId, id }: ImportKey): Promise<Buffer> {
+  const { file } = await db
+    .selectFrom('imports')
+    .select('file')
+    .where('companyId', '=', companyId)
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow();
+  return file;
+}
+
 export async function getImport(db: Database, key: ImportKey): Promise<Import> {
   const stored = await selectImports(db, key.companyId)
     .select(firstErrors)

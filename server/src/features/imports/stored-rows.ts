@@ -3,33 +3,71 @@ import {
   MAX_IMPORT_ROWS,
   type ImportRow,
   type ImportRowQuery,
-  type RowOutcome,
 } from '@tracking/domain/schemas/import';
 import type { Page } from '@tracking/domain/schemas/page';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../db/database.ts';
+import type { DB } from '../../db/tables.ts';
 import { decodeCursor, toPage } from '../../http/cursor.ts';
 import type { DecidedRow } from './deciding/decision.ts';
-import { loadRows, type StoredRow } from './row-blocks.ts';
 import { getImport, updateImport, type ImportKey } from './stored-imports.ts';
 
 const MAX_LISTED_ERRORS = 1000;
-const ROWS_PER_READ = 500;
 
-/** The rows with an outcome, or all rows, some at a time. */
-export async function* readRows(
+export interface StoredRow {
+  /** Counts from 1 with no gaps, unlike the spreadsheet's row number. */
+  position: number;
+  content: DecidedRow;
+}
+
+/** Replaces any rows that are already at their positions. */
+export async function saveRows(db: Database, key: ImportKey, rows: StoredRow[]): Promise<void> {
+  if (rows.length === 0) return;
+  const values = rows.map(({ position, content }) => ({
+    companyId: key.companyId,
+    importId: key.id,
+    position,
+    outcome: content.outcome,
+    content: JSON.stringify(content),
+  }));
+  await db
+    .insertInto('importRows')
+    .values(values)
+    .onConflict((conflict) =>
+      conflict.columns(['companyId', 'importId', 'position']).doUpdateSet((eb) => ({
+        outcome: eb.ref('excluded.outcome'),
+        content: eb.ref('excluded.content'),
+      })),
+    )
+    .execute();
+}
+
+export async function deleteRows(db: Database, key: ImportKey): Promise<void> {
+  await db
+    .deleteFrom('importRows')
+    .where('companyId', '=', key.companyId)
+    .where('importId', '=', key.id)
+    .execute();
+}
+
+export function loadRows(
   db: Database,
   key: ImportKey,
-  outcome: RowOutcome | undefined,
-  after = 0,
-): AsyncGenerator<StoredRow[]> {
-  let position = after;
-  while (true) {
-    const rows = await loadRows(db, key, position, ROWS_PER_READ, outcome);
-    const last = rows.at(-1);
-    if (last === undefined) return;
-    yield rows;
-    position = last.position;
-  }
+  after: number,
+  count: number,
+): Promise<StoredRow[]> {
+  return selectRowsAfter(db, key, after)
+    .where('position', '<=', after + count)
+    .execute();
+}
+
+export function loadRejectedRows(
+  db: Database,
+  key: ImportKey,
+  after: number,
+  count: number,
+): Promise<StoredRow[]> {
+  return selectRowsAfter(db, key, after).where('outcome', '=', 'rejected').limit(count).execute();
 }
 
 export async function listRows(
@@ -40,14 +78,17 @@ export async function listRows(
   // An unknown import is refused, and not shown as an empty one.
   await getImport(db, key);
   const after = cursor ? decodeCursor(cursor, wholeNumber(0, MAX_IMPORT_ROWS)) : 0;
-  const rows = await atLeast(limit + 1, readRows(db, key, outcome, after));
+  let query = selectRowsAfter(db, key, after);
+  if (outcome) query = query.where('outcome', '=', outcome);
+
+  const rows = await query.limit(limit + 1).execute();
   const { items, nextCursor } = toPage(rows, limit, (row) => row.position);
   return { items: items.map((row) => toImportRow(row.content)), nextCursor };
 }
 
 /** Copies them to the import, so that asking for its progress reads none of its rows. */
 export async function saveFirstErrors(db: Database, key: ImportKey): Promise<void> {
-  const rows = await atLeast(MAX_LISTED_ERRORS, readRows(db, key, 'rejected'));
+  const rows = await loadRejectedRows(db, key, 0, MAX_LISTED_ERRORS);
   const errors = rows.flatMap(({ content: { row, errors } }) =>
     Object.entries(errors).map(([field, { message }]) => ({ row, field, message })),
   );
@@ -55,13 +96,18 @@ export async function saveFirstErrors(db: Database, key: ImportKey): Promise<voi
   await updateImport(db, key).set({ firstErrors }).execute();
 }
 
-async function atLeast(count: number, batches: AsyncIterable<StoredRow[]>): Promise<StoredRow[]> {
-  const rows: StoredRow[] = [];
-  for await (const batch of batches) {
-    rows.push(...batch);
-    if (rows.length >= count) break;
-  }
-  return rows;
+function selectRowsAfter(
+  db: Database,
+  key: ImportKey,
+  position: number,
+): SelectQueryBuilder<DB, 'importRows', StoredRow> {
+  return db
+    .selectFrom('importRows')
+    .select(['position', sql<DecidedRow>`content`.as('content')])
+    .where('companyId', '=', key.companyId)
+    .where('importId', '=', key.id)
+    .where('position', '>', position)
+    .orderBy('position');
 }
 
 function toImportRow(decided: DecidedRow): ImportRow {

@@ -4,7 +4,7 @@ import {
   labelCode,
 } from '@tracking/domain/label-code';
 import { sql } from 'kysely';
-import { logEdit } from '../../db/change-log.ts';
+import { logAction } from '../../db/change-log.ts';
 import type { Write } from '../../db/write.ts';
 import { errors } from '../../errors.ts';
 
@@ -19,7 +19,7 @@ export async function issueRun(write: Write, prefix: string, count: number): Pro
     .executeTakeFirstOrThrow();
 
   const issuedCodes = `${codes[0]} to ${codes.at(-1)}`;
-  await logEdit(write, 'company', { id: companyId }, { issuedCodes });
+  await logAction(write, 'issuedCodes', 'company', { id: companyId }, { issuedCodes });
   return id;
 }
 

@@ -1,10 +1,11 @@
 import { logEdit } from '../../db/change-log.ts';
 import { nextVersion, type Write } from '../../db/write.ts';
 import { errors } from '../../errors.ts';
+import { queueStrayUpdate } from '../tracking/mark-strays.ts';
 
 const TABLE_OF = { account: 'accounts', location: 'locations' } as const;
 
-/** Refuses an `accountId` or a `locationId` that nothing new may be put under. */
+/** Refuses an account or a location that does not exist or is deactivated. */
 export async function requireActive(
   write: Write,
   kind: 'account' | 'location',
@@ -40,4 +41,6 @@ export async function setActive(
     const before = { id, active: !active };
     await logEdit(write, kind, before, { active });
   }
+  const changedIds = changed.map(({ id }) => id);
+  if (kind === 'location') await queueStrayUpdate(write, changedIds);
 }

@@ -1,7 +1,9 @@
-import type { NewLocation } from '@tracking/domain/schemas/location';
+import type { LocationFields, NewLocation } from '@tracking/domain/schemas/location';
 import { locationSearchText } from '@tracking/domain/search';
 import { nameKey } from '@tracking/domain/text';
-import { logCreation } from '../../db/change-log.ts';
+import { logCreations } from '../../db/change-log.ts';
+import { anyOf } from '../../db/conditions.ts';
+import { newRecordId } from '../../db/new-record-id.ts';
 import type { Write } from '../../db/write.ts';
 import { requireActive } from './active.ts';
 import { addPinChanges } from './pin-changes.ts';
@@ -9,32 +11,52 @@ import { addPinChanges } from './pin-changes.ts';
 /** Every company starts with one storage location, which has only this name. */
 export const FIRST_STORAGE_NAME = 'Storage';
 
-export async function createLocation(write: Write, location: NewLocation): Promise<string> {
-  if (location.accountId) await requireActive(write, 'account', location.accountId);
+export type LocationToInsert = LocationFields & { id: string; active?: boolean };
 
-  const { id } = await write.db
-    .insertInto('locations')
-    .values({
-      ...location,
-      ...locationKeys(location),
-      accountSearchText: write.db
-        .selectFrom('accounts')
-        .select('searchText')
-        .where('companyId', '=', write.companyId)
-        .where('id', '=', location.accountId ?? null),
-      companyId: write.companyId,
-      changeSeq: write.seq,
-      createdAt: write.now,
-    })
-    .returning('id')
-    .executeTakeFirstOrThrow();
-  await logCreation(write, 'location', id, location);
-  if (typeof location.lat === 'number') {
-    await addPinChanges(write, [{ locationId: id, source: 'entered' }]);
-  }
+export async function createLocation(
+  write: Write,
+  { id: chosenId, version, ...fields }: NewLocation,
+): Promise<string> {
+  const id = await newRecordId(write, { id: chosenId, version });
+  if (fields.accountId) await requireActive(write, 'account', fields.accountId);
+  await insertLocations(write, [{ id, ...fields }], 'entered');
   return id;
 }
 
-export function locationKeys(location: NewLocation): { nameKey: string; ownSearchText: string } {
+export async function insertLocations(
+  write: Write,
+  locations: LocationToInsert[],
+  pinSource: 'entered' | 'imported',
+): Promise<void> {
+  if (locations.length === 0) return;
+  const accountIds = locations.flatMap((location) => location.accountId ?? []);
+  const accountSearchTexts = await loadAccountSearchTexts(write, accountIds);
+  const rows = locations.map((location) => ({
+    companyId: write.companyId,
+    changeSeq: write.seq,
+    createdAt: write.now,
+    accountSearchText: accountSearchTexts.get(location.accountId ?? ''),
+    ...location,
+    ...locationKeys(location),
+  }));
+  await write.db.insertInto('locations').values(rows).execute();
+  await logCreations(write, 'location', locations);
+
+  const pinned = locations.filter(({ lat }) => typeof lat === 'number');
+  const pinChanges = pinned.map(({ id }) => ({ locationId: id, source: pinSource }));
+  await addPinChanges(write, pinChanges);
+}
+
+async function loadAccountSearchTexts(write: Write, ids: string[]): Promise<Map<string, string>> {
+  const accounts = await write.db
+    .selectFrom('accounts')
+    .select(['id', 'searchText'])
+    .where('companyId', '=', write.companyId)
+    .where('id', '=', anyOf(ids))
+    .execute();
+  return new Map(accounts.map(({ id, searchText }) => [id, searchText]));
+}
+
+export function locationKeys(location: LocationFields): { nameKey: string; ownSearchText: string } {
   return { nameKey: nameKey(location.name), ownSearchText: locationSearchText(location) };
 }

@@ -4,6 +4,7 @@ import { changesOf } from '../../db/edits.ts';
 import { nextVersion, type Write } from '../../db/write.ts';
 import { errors } from '../../errors.ts';
 import { holdsAssets } from '../assets/filter-assets.ts';
+import { queueStrayUpdate } from '../tracking/mark-strays.ts';
 import { remeasureAssetsAt } from '../tracking/remeasure.ts';
 import { locationKeys } from './create-location.ts';
 import { requireActive, stillHoldsAssets } from './active.ts';
@@ -51,4 +52,5 @@ export async function editLocation(
     await addPinChanges(write, [{ locationId: id, source: pinSource, earlierPin: before }]);
   }
   if (changesPin || 'isVehicle' in changes) await remeasureAssetsAt(write, id);
+  if ('isVehicle' in changes || 'active' in changes) await queueStrayUpdate(write, [id]);
 }

@@ -1,4 +1,4 @@
-import { can } from '@tracking/domain/permissions';
+import { fieldsVisibleTo, LOCATION_FIELDS } from '@tracking/domain/record-fields';
 import { id } from '@tracking/domain/schemas/fields';
 import type {
   Location,
@@ -30,10 +30,9 @@ export function selectLocations(
 ): SelectQueryBuilder<DB, 'locations', Location> {
   return db
     .selectFrom('locations')
-    .select(['id', 'version', 'accountId', 'name', 'address', 'route', 'notes'])
-    .select(['isVehicle', 'lat', 'lng', 'active'])
+    .select(['id', 'version', 'accountId', 'name', 'active'])
+    .select(fieldsVisibleTo(member, LOCATION_FIELDS))
     .select(lastPinChange(member.companyId).as('lastPinChange'))
-    .$if(can(member, 'administer'), (query) => query.select('useTaxRate'))
     .where('companyId', '=', member.companyId);
 }
 

@@ -1,5 +1,6 @@
 import { returnPercentOf, shortfallCentsOf } from '@tracking/domain/account-return';
 import { lightLimits } from '@tracking/domain/light';
+import { ACCOUNT_FIELDS, fieldNames } from '@tracking/domain/record-fields';
 import type { Company } from '@tracking/domain/schemas/company';
 import type { AccountGroup, AccountKpis } from '@tracking/domain/schemas/kpis';
 import type { Instant } from '@tracking/domain/time';
@@ -97,7 +98,7 @@ export async function readAccountKpis(
   accountIds: string[],
 ): Promise<Required<AccountKpis>[]> {
   const rows = await fromAccountTotals(db, company, now, accountIds)
-    .select(['id', 'name', 'customerNumber', 'active', 'annualRevenueCents', ...TALLIES])
+    .select(['id', 'name', 'active', ...fieldNames(ACCOUNT_FIELDS), ...TALLIES])
     .orderBy(sql`array_position(${accountIds}::uuid[], id)`)
     .execute();
 

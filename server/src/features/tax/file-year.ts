@@ -3,7 +3,7 @@ import type { Company } from '@tracking/domain/schemas/company';
 import type { Filing } from '@tracking/domain/schemas/tax-filing';
 import { dateIn, yearOf } from '@tracking/domain/time';
 import { sql } from 'kysely';
-import { logEdit } from '../../db/change-log.ts';
+import { logAction } from '../../db/change-log.ts';
 import { beginWrite, type Write } from '../../db/write.ts';
 import { errors } from '../../errors.ts';
 import type { Services } from '../../services.ts';
@@ -46,7 +46,7 @@ export async function fileYear(
       .execute();
 
     const write = await beginWrite(transaction, clock, member);
-    await logEdit(write, 'company', company, { filedYear: year });
+    await logAction(write, 'filedYear', 'company', company, { filedYear: year });
     return { year, filedAt, memberName: member.name, bookValueCents };
   });
 }
@@ -59,7 +59,7 @@ export async function reopenYear(write: Write, company: Company, year: number): 
     .where('year', '=', year)
     .returning('year')
     .executeTakeFirstOrThrow(() => errors.notFound('filed year'));
-  await logEdit(write, 'company', company, { reopenedYear: year });
+  await logAction(write, 'reopenedYear', 'company', company, { reopenedYear: year });
 }
 
 async function copyRows({ db, year, held, places }: Books): Promise<void> {

@@ -1,5 +1,5 @@
 import { Stack, Text } from '@mantine/core';
-import { authorOf, deedOf } from '@tracking/domain/change-deeds';
+import { authorOf, describeAction } from '@tracking/domain/change-words';
 import type { LoggedChange, RecordType } from '@tracking/domain/schemas/history';
 import type { ReactNode } from 'react';
 import { CompanyTime } from '../../ui/company-time.tsx';
@@ -18,7 +18,7 @@ const PATH_OF: Record<RecordType, (id: string) => string> = {
 };
 
 export function changeTable({ showsRecord }: { showsRecord: boolean }): TableLayout<LoggedChange> {
-  const whatOf = showsRecord ? recordOf : deedOf;
+  const whatOf = showsRecord ? recordOf : describeAction;
   return {
     label: 'Changes',
     columns: [
@@ -56,7 +56,7 @@ function recordOf(change: LoggedChange): ReactNode {
         <QuietLink href={PATH_OF[recordType](recordId)}>{names[recordId] ?? 'Unknown'}</QuietLink>
       </Text>
       <Text size="xs" lh="inherit" c="dimmed">
-        {deedOf(change)}
+        {describeAction(change)}
       </Text>
     </>
   );

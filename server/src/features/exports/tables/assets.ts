@@ -1,26 +1,19 @@
 import { describeDeletion } from '@tracking/domain/delete-reasons';
-import { FIELD_LABELS } from '@tracking/domain/import/fields';
+import { ASSET_FIELDS, fieldNames } from '@tracking/domain/record-fields';
 import type { AssetQuery, AssetWithStatus } from '@tracking/domain/schemas/asset';
 import type { IdleAsset, IdleQuery } from '@tracking/domain/schemas/kpis';
 import { listAssetIds } from '../../assets/list-assets.ts';
 import { readAssets } from '../../assets/read-assets.ts';
 import { listIdleAssets } from '../../reports/idle-assets.ts';
-import { date, money, number, text, time, yesOrNo, type Column } from '../columns.ts';
+import { date, money, number, text, time, type Column } from '../columns.ts';
 import { rowsAtOnce, rowsByIds } from '../rows.ts';
 import type { ExportContext, Table } from '../table.ts';
-import { CODE_AND_NAME, LIGHT, PLACE } from './shared-columns.ts';
+import { CODE_AND_NAME, fieldColumn, LIGHT, PLACE } from './shared-columns.ts';
 
 const ASSET: Column<AssetWithStatus>[] = [
-  ...CODE_AND_NAME,
-  text(FIELD_LABELS.category, (asset) => asset.category),
-  text(FIELD_LABELS.serial, (asset) => asset.serial),
-  ...PLACE,
-  date(FIELD_LABELS.purchaseDate, (asset) => asset.purchaseDate),
-  money(FIELD_LABELS.costCents, (asset) => asset.costCents),
-  money(FIELD_LABELS.salvageCents, (asset) => asset.salvageCents),
-  number(FIELD_LABELS.usefulLifeYears, (asset) => asset.usefulLifeYears),
-  yesOrNo(FIELD_LABELS.working, (asset) => asset.working),
-  yesOrNo(FIELD_LABELS.useTaxPaid, (asset) => asset.useTaxPaid),
+  ...fieldNames(ASSET_FIELDS).flatMap<Column<AssetWithStatus>>((field) =>
+    field === 'serial' ? [fieldColumn(field), ...PLACE] : fieldColumn(field),
+  ),
   time('Last seen', (asset) => asset.lastScannedAt),
 ];
 
@@ -34,8 +27,8 @@ const DELETION: Column<AssetWithStatus>[] = [
 
 const IDLE_ASSET: Column<IdleAsset>[] = [
   ...CODE_AND_NAME,
-  text(FIELD_LABELS.locationName, (asset) => asset.locationName),
-  yesOrNo(FIELD_LABELS.working, (asset) => asset.working),
+  fieldColumn('locationName'),
+  fieldColumn('working'),
   time('Idle since', (asset) => asset.idleSince),
   number('Days idle', (asset) => asset.daysIdle),
   money('Value', (asset) => asset.costCents),

@@ -1,5 +1,9 @@
-import { authorOf, deedOf } from '@tracking/domain/change-deeds';
-import { changeLineText, describeChange } from '@tracking/domain/change-words';
+import {
+  authorOf,
+  changeLineText,
+  describeAction,
+  describeChange,
+} from '@tracking/domain/change-words';
 import { describeDeletion } from '@tracking/domain/delete-reasons';
 import { FIELD_LABELS } from '@tracking/domain/import/fields';
 import { MOCKED_POSITION, SCAN_KIND_NAMES } from '@tracking/domain/scan-words';
@@ -85,7 +89,7 @@ export function changeTable(
     columns: [
       time('When', (change) => change.changedAt),
       text('Who', authorOf),
-      text('What', deedOf),
+      text('What', describeAction),
       text('Record', (change) => change.names[change.recordId]),
       text('Details', (change) => detailsOf(change, company.currency)),
     ],

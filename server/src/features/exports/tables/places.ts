@@ -1,5 +1,6 @@
 import { shownReturnPercent } from '@tracking/domain/account-return';
 import { FIELD_LABELS } from '@tracking/domain/import/fields';
+import { ACCOUNT_FIELDS, fieldNames, LOCATION_FIELDS } from '@tracking/domain/record-fields';
 import type { StatusCounts } from '@tracking/domain/schemas/asset';
 import type { AccountKpis, AccountKpisQuery } from '@tracking/domain/schemas/kpis';
 import type { CountedLocation, CountedLocationQuery } from '@tracking/domain/schemas/location';
@@ -9,32 +10,26 @@ import { listCountedLocations } from '../../locations/list-counted-locations.ts'
 import { listAccountIds } from '../../reports/account-kpis.ts';
 import { readAccountKpis } from '../../reports/account-totals.ts';
 import { listRates } from '../../settings/read-rates.ts';
-import { money, number, text, yesOrNo, type Column } from '../columns.ts';
+import { money, number, text, type Column } from '../columns.ts';
 import { knownSum } from '../known-sum.ts';
 import { rowsAtOnce, rowsByIds } from '../rows.ts';
 import type { ExportContext, Table } from '../table.ts';
-import { NAME_AND_ADDRESS } from './shared-columns.ts';
+import { fieldColumn, NAME_AND_ADDRESS } from './shared-columns.ts';
 
 type Account = Required<AccountKpis>;
 
-const ACTIVE = yesOrNo<{ active: boolean }>(FIELD_LABELS.active, ({ active }) => active);
-
 const LOCATION: Column<CountedLocation>[] = [
-  ...NAME_AND_ADDRESS,
-  text(FIELD_LABELS.route, (location) => location.route),
-  text(FIELD_LABELS.notes, (location) => location.notes),
-  number(FIELD_LABELS.lat, (location) => location.lat),
-  number(FIELD_LABELS.lng, (location) => location.lng),
-  yesOrNo(FIELD_LABELS.isVehicle, (location) => location.isVehicle),
-  number(FIELD_LABELS.useTaxRate, (location) => location.useTaxRate),
-  ACTIVE,
+  fieldColumn('accountName'),
+  text(FIELD_LABELS.locationName, (location) => location.name),
+  ...fieldNames(LOCATION_FIELDS).map(fieldColumn),
+  fieldColumn('active'),
   ...lightCounts((location: CountedLocation) => location.counts),
 ];
 
 const RATE: Column<LocationRate>[] = [
   ...NAME_AND_ADDRESS,
-  number(FIELD_LABELS.useTaxRate, (location) => location.useTaxRate),
-  ACTIVE,
+  fieldColumn('useTaxRate'),
+  fieldColumn('active'),
 ];
 
 export async function accountTable(
@@ -69,9 +64,8 @@ export async function rateTable(
 function accountColumns(targetPercent: number): Column<Account>[] {
   return [
     text(FIELD_LABELS.accountName, (account) => account.name),
-    text(FIELD_LABELS.customerNumber, (account) => account.customerNumber),
-    money(FIELD_LABELS.annualRevenueCents, (account) => account.annualRevenueCents),
-    ACTIVE,
+    ...fieldNames(ACCOUNT_FIELDS).map(fieldColumn),
+    fieldColumn('active'),
     ...lightCounts((account: Account) => account.lights),
     money('Loaned value', knownValueOf),
     number('Assets without a cost', (account) => account.lackingCostCount),

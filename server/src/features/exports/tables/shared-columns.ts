@@ -1,18 +1,46 @@
-import { FIELD_LABELS } from '@tracking/domain/import/fields';
+import { FIELD_LABELS, IMPORT_FIELDS, type ImportField } from '@tracking/domain/import/fields';
 import { describeLight } from '@tracking/domain/light';
+import type { FieldKind } from '@tracking/domain/record-fields';
 import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
 import { STATUS_NAMES } from '@tracking/domain/status-names';
-import { number, text, type Column } from '../columns.ts';
+import { number, text, type Column, type ColumnType } from '../columns.ts';
+
+type FieldValue = string | number | boolean | null | undefined;
+type RowWith<Field extends string> = Partial<Record<Field, FieldValue>>;
+
+const COLUMN_TYPES: Record<FieldKind, ColumnType> = {
+  text: 'text',
+  identifier: 'text',
+  date: 'date',
+  money: 'money',
+  years: 'number',
+  percent: 'number',
+  degrees: 'number',
+  yesNo: 'text',
+};
+
+/** One of a record's own fields, in the form that the import reads back. */
+export function fieldColumn<Field extends ImportField>(field: Field): Column<RowWith<Field>> {
+  return {
+    header: FIELD_LABELS[field],
+    type: COLUMN_TYPES[IMPORT_FIELDS[field].kind],
+    read(row) {
+      const value: FieldValue = row[field];
+      if (typeof value !== 'boolean') return value;
+      return value ? 'Yes' : 'No';
+    },
+  };
+}
 
 export const CODE_AND_NAME: Column<{ code: string; name: string }>[] = [
-  text(FIELD_LABELS.code, (asset) => asset.code),
-  text(FIELD_LABELS.name, (asset) => asset.name),
+  fieldColumn('code'),
+  fieldColumn('name'),
 ];
 
 /** Storage has an empty account, as it does in an import. */
 export const PLACE: Column<{ accountName: string | null; locationName: string | null }>[] = [
-  text(FIELD_LABELS.accountName, (place) => place.accountName),
-  text(FIELD_LABELS.locationName, (place) => place.locationName),
+  fieldColumn('accountName'),
+  fieldColumn('locationName'),
 ];
 
 export const NAME_AND_ADDRESS: Column<{
@@ -20,9 +48,9 @@ export const NAME_AND_ADDRESS: Column<{
   name: string;
   address: string | null;
 }>[] = [
-  text(FIELD_LABELS.accountName, (location) => location.accountName),
+  fieldColumn('accountName'),
   text(FIELD_LABELS.locationName, (location) => location.name),
-  text(FIELD_LABELS.address, (location) => location.address),
+  fieldColumn('address'),
 ];
 
 export const LIGHT: Column<AssetWithStatus>[] = [

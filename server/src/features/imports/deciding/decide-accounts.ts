@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import type { Account, NewAccount } from '@tracking/domain/schemas/account';
+import { ACCOUNT_FIELDS, fieldNames } from '@tracking/domain/record-fields';
+import type { Account, AccountFields } from '@tracking/domain/schemas/account';
 import { nameKey } from '@tracking/domain/text';
 import { anyOf } from '../../../db/conditions.ts';
 import { stillHoldsAssets } from '../../locations/active.ts';
@@ -8,34 +9,34 @@ import {
   checkRequired,
   create,
   givenValues,
-  isFaulty,
+  hasProblems,
   reject,
   update,
-  type Deciding,
+  type ImportContext,
   type Decision,
-  type Faults,
+  type Problems,
   type ListRow,
 } from './decision.ts';
-import { loadHolders } from './load-holders.ts';
+import { findIdsWithAssets } from './load-places.ts';
 
 export interface AccountPlan {
   id: string;
   /** Of the account to update. Null for a new one. */
   version: number | null;
-  fields: NewAccount & { active?: boolean };
+  fields: AccountFields & { active?: boolean };
 }
 
 /** A row means the account with its customer number, or failing that the one with its name. */
 export async function decideAccounts(
-  deciding: Deciding,
+  context: ImportContext,
   rows: ListRow[],
 ): Promise<Decision<AccountPlan>[]> {
-  const accounts = await loadAccounts(deciding, rows);
+  const accounts = await loadAccounts(context, rows);
   const byName = new Map(accounts.map((account) => [nameKey(account.name), account]));
   const byNumber = new Map(accounts.map((account) => [account.customerNumber, account]));
   const deactivates = rows.some((row) => row.values.active === false);
   const idsToCheck = deactivates ? accounts.map((account) => account.id) : [];
-  const holders = await loadHolders(deciding, 'account', idsToCheck);
+  const idsWithAssets = await findIdsWithAssets(context, 'account', idsToCheck);
 
   return rows.map((row) => {
     const { accountName = '', customerNumber = '' } = row.values;
@@ -43,27 +44,27 @@ export async function decideAccounts(
     const named = byName.get(nameKey(accountName));
     const account = numbered ?? named;
 
-    const faults: Faults = {
-      ...checkMatches(deciding, row, numbered, named),
-      ...checkRepeat(deciding, row, 'customerNumber', row.values.customerNumber),
-      ...checkRepeat(deciding, row, 'accountName', nameKey(accountName) || undefined),
+    const problems: Problems = {
+      ...checkMatches(context, row, numbered, named),
+      ...checkRepeat(context, row, 'customerNumber', row.values.customerNumber),
+      ...checkRepeat(context, row, 'accountName', nameKey(accountName) || undefined),
       // One row may reach an account by its number, and another by its name.
-      ...checkRepeat(deciding, row, 'accountName', account && nameKey(account.name)),
+      ...checkRepeat(context, row, 'accountName', account && nameKey(account.name)),
     };
-    if (account && row.values.active === false && holders.has(account.id)) {
-      faults.active = stillHoldsAssets('account');
+    if (account && row.values.active === false && idsWithAssets.has(account.id)) {
+      problems.active = stillHoldsAssets('account');
     }
-    if (isFaulty(row, faults)) return reject(deciding, row, faults);
-    return account ? decideUpdate(deciding, row, account) : decideNew(row, accountName);
+    if (hasProblems(row, problems)) return reject(context, row, problems);
+    return account ? decideUpdate(context, row, account) : decideNew(row, accountName);
   });
 }
 
 function checkMatches(
-  { choices }: Deciding,
+  { choices }: ImportContext,
   row: ListRow,
   numbered: Account | undefined,
   named: Account | undefined,
-): Faults {
+): Problems {
   const { accountName, customerNumber } = row.values;
   if (!numbered && !named) {
     if (accountName !== undefined || customerNumber === undefined) {
@@ -88,28 +89,32 @@ function checkMatches(
 }
 
 function decideNew(row: ListRow, name: string): Decision<AccountPlan> {
-  const { customerNumber, annualRevenueCents, active } = row.values;
-  const fields = { name, customerNumber, annualRevenueCents, active };
+  const { accountName, ...details } = row.values;
+  const fields = { name, ...details };
   return create(row, { id: randomUUID(), version: null, fields });
 }
 
-function decideUpdate(deciding: Deciding, row: ListRow, account: Account): Decision<AccountPlan> {
-  const { id, version, name, customerNumber, annualRevenueCents, active } = account;
-  const before = { accountName: name, customerNumber, annualRevenueCents, active };
-  const after = { ...before, ...givenValues(deciding, row) };
+function decideUpdate(
+  context: ImportContext,
+  row: ListRow,
+  account: Account,
+): Decision<AccountPlan> {
+  const { id, version, name, ...stored } = account;
+  const before = { accountName: name, ...stored };
+  const after = { ...before, ...givenValues(context, row) };
   // A name that only finds the account does not change how it is spelt.
   if (nameKey(after.accountName) === nameKey(name)) after.accountName = name;
 
-  const { accountName, ...figures } = after;
-  return update(row, before, after, { id, version, fields: { name: accountName, ...figures } });
+  const { accountName, ...details } = after;
+  return update(row, before, after, { id, version, fields: { name: accountName, ...details } });
 }
 
-async function loadAccounts({ db, companyId }: Deciding, rows: ListRow[]): Promise<Account[]> {
+async function loadAccounts({ db, companyId }: ImportContext, rows: ListRow[]): Promise<Account[]> {
   const nameKeys = rows.flatMap(({ values }) => values.accountName ?? []).map(nameKey);
   const numbers = rows.flatMap(({ values }) => values.customerNumber ?? []);
   return db
     .selectFrom('accounts')
-    .select(['id', 'version', 'name', 'customerNumber', 'annualRevenueCents', 'active'])
+    .select(['id', 'version', 'name', 'active', ...fieldNames(ACCOUNT_FIELDS)])
     .where('companyId', '=', companyId)
     .where((eb) => eb('nameKey', '=', anyOf(nameKeys)).or('customerNumber', '=', anyOf(numbers)))
     .execute();

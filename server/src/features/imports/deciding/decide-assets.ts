@@ -2,161 +2,160 @@ import { randomUUID } from 'node:crypto';
 import { checkAssetFigures } from '@tracking/domain/asset-figures';
 import { codeKey } from '@tracking/domain/code';
 import type { ImportValues } from '@tracking/domain/import/fields';
-import type { NewAsset } from '@tracking/domain/schemas/asset';
+import { ASSET_FIELDS, fieldNames } from '@tracking/domain/record-fields';
+import type { AssetFields } from '@tracking/domain/schemas/asset';
 import { nameKey } from '@tracking/domain/text';
+import type { Selectable } from 'kysely';
 import { anyOf } from '../../../db/conditions.ts';
 import { accountNameAt, nameOf } from '../../../db/names.ts';
+import type { Assets } from '../../../db/tables.ts';
+import type { AssetUpdate } from '../../assets/edit-asset.ts';
 import { checkPaymentStands, paymentYear } from '../../tax/recorded-payment.ts';
-import { keysWithUnknownScans } from '../../tracking/adopt-unknown-scans.ts';
 import {
   checkRepeat,
   checkRequired,
   create,
   givenValues,
-  isFaulty,
+  hasProblems,
   reject,
   update,
-  type Deciding,
+  type ImportContext,
   type Decision,
-  type Faults,
+  type Problems,
   type ListRow,
+  type RowValues,
 } from './decision.ts';
-import { loadPlaces, type Place, type Places } from './load-places.ts';
-import { matchPlace, type Match } from './match-places.ts';
-import { checkAddress, placeRow } from './place-details.ts';
+import { loadPlaces, type MatchedLocation, type KnownPlaces } from './load-places.ts';
+import { matchLocation, type Match } from './match-places.ts';
+import { checkAddress, withLocation } from './address-and-route.ts';
 
-type AssetFields = Omit<NewAsset, 'locationId' | 'scanClientId' | 'unknownScanId'>;
-
-interface PlaceNames {
+interface LocationNames {
   accountName: string | null;
   locationName: string | null;
 }
 
-type StoredAsset = AssetFields &
-  PlaceNames & { id: string; locationId: string; paidFor: number | null };
+type StoredAsset = Selectable<Assets> & LocationNames & { paidInYear: number | null };
 
-export interface AssetPlan {
-  id: string;
-  /** Null for a new asset. */
-  before: AssetFields | null;
-  after: AssetFields;
-  /** Null for an existing asset that stays where it is. */
-  place: Place | null;
-  hasUnknownScans: boolean;
-}
+export type AssetPlan =
+  | { action: 'create'; asset: AssetFields & { id: string }; location: MatchedLocation }
+  | ({ action: 'update'; moveTo: MatchedLocation | null } & AssetUpdate);
 
 export async function decideAssets(
-  deciding: Deciding,
+  context: ImportContext,
   rows: ListRow[],
 ): Promise<Decision<AssetPlan>[]> {
   const keys = rows.map(({ values }) => values.code && codeKey(values.code));
   const givenKeys = keys.filter((key) => key !== undefined);
-  const stored = await loadAssets(deciding, givenKeys);
-  const scannedKeys = await keysWithUnknownScans(deciding, givenKeys);
-  const places = await loadPlaces(deciding, rows);
+  const stored = await loadAssets(context, givenKeys);
+  const places = await loadPlaces(context, rows);
 
   return rows.map((row, index) => {
     const key = keys[index];
-    const repeat = checkRepeat(deciding, row, 'code', key);
-    if (repeat.code) return reject(deciding, row, repeat);
+    const repeat = checkRepeat(context, row, 'code', key);
+    if (repeat.code) return reject(context, row, repeat);
 
     const asset = stored.get(key ?? '');
-    if (!asset) return decideNew(deciding, places, row, scannedKeys.has(key ?? ''));
-    if (deciding.choices.updateExisting) return decideUpdate(deciding, places, row, asset);
-    return reject(deciding, row, { code: 'An asset with this code already exists.' });
+    if (!asset) return decideNew(context, places, row);
+    if (context.choices.updateExisting) return decideUpdate(context, places, row, asset);
+    return reject(context, row, { code: 'An asset with this code already exists.' });
   });
 }
 
-function decideNew(
-  deciding: Deciding,
-  places: Places,
-  row: ListRow,
-  hasUnknownScans: boolean,
-): Decision<AssetPlan> {
-  const { code, name, ...fields } = withoutPlace(row.values);
-  const { found: place, faults: placeFaults } = matchReadablePlace(deciding, places, row);
-  const faults: Faults = {
+function decideNew(context: ImportContext, places: KnownPlaces, row: ListRow): Decision<AssetPlan> {
+  const { code, name, ...fields } = withoutLocation(row.values);
+  const { found: location, problems: locationProblems } = matchIfReadable(context, places, row);
+  const problems: Problems = {
     ...checkRequired(row, 'code'),
     ...checkRequired(row, 'name'),
-    ...placeFaults,
-    ...checkAssetFigures(fields, deciding.today),
+    ...locationProblems,
+    ...checkAssetFigures(fields, context.today),
   };
-  if (!code || !name || !place || isFaulty(row, faults)) return reject(deciding, row, faults);
+  if (!code || !name || !location || hasProblems(row, problems))
+    return reject(context, row, problems);
 
-  const after = { code, name, ...fields };
-  const plan = { id: randomUUID(), before: null, after, place, hasUnknownScans };
-  return create(placeRow(deciding, place, row), plan);
+  const asset = { id: randomUUID(), locationId: location.id, code, name, ...fields };
+  return create(withLocation(context, location, row), { action: 'create', asset, location });
 }
 
 function decideUpdate(
-  deciding: Deciding,
-  places: Places,
+  context: ImportContext,
+  places: KnownPlaces,
   row: ListRow,
-  { id, locationId, paidFor, accountName, locationName, ...before }: StoredAsset,
+  { paidInYear, accountName, locationName, ...before }: StoredAsset,
 ): Decision<AssetPlan> {
-  const given = givenValues(deciding, row);
+  const given = givenValues(context, row);
   const oldNames = { accountName, locationName };
-  // The code only finds the asset, which keeps its own spelling of it.
-  const after = { ...before, ...withoutPlace(given), code: before.code };
+  // The row's code only finds the asset. It does not change how the stored code is spelt.
+  const { code, ...changes } = withoutLocation(given);
+  const after = { ...before, ...changes };
 
-  const mayMove = row.isMove ?? namesOtherPlace(given, oldNames);
-  const match = mayMove ? matchReadablePlace(deciding, places, row) : {};
-  const faults: Faults = {
-    ...match.faults,
-    ...checkAssetFigures(after, deciding.today),
-    ...checkPaymentStands(after, paidFor),
+  const mayMove = row.isMove ?? namesOtherLocation(given, oldNames);
+  const match = mayMove ? matchIfReadable(context, places, row) : {};
+  const problems: Problems = {
+    ...match.problems,
+    ...checkAssetFigures(after, context.today),
+    ...checkPaymentStands(after, paidInYear),
   };
-  if (isFaulty(row, faults)) return reject(deciding, row, faults);
+  if (hasProblems(row, problems)) return reject(context, row, problems);
 
-  const place = match.found && match.found.id !== locationId ? match.found : null;
-  const newNames = place
-    ? { accountName: place.account?.name ?? null, locationName: place.name }
+  const location = match.found && match.found.id !== before.locationId ? match.found : null;
+  const newNames = location
+    ? { accountName: location.account?.name ?? null, locationName: location.name }
     : oldNames;
-  const placedRow: ListRow = place ? { ...placeRow(deciding, place, row), isMove: true } : row;
+  const locatedRow: ListRow = location
+    ? { ...withLocation(context, location, row), isMove: true }
+    : row;
   return update(
-    placedRow,
-    { ...before, ...oldNames },
-    { ...after, ...newNames, ...place?.details },
-    { id, before, after, place, hasUnknownScans: false },
+    locatedRow,
+    { ...fieldsOf(before), ...oldNames },
+    { ...fieldsOf(after), ...newNames, ...location?.details },
+    { action: 'update', before, changes, moveTo: location },
   );
 }
 
-/** A name that could not be read must not be taken for an empty cell, which means storage. */
-function matchReadablePlace(deciding: Deciding, places: Places, row: ListRow): Match<Place> {
-  const isUnreadable = ['accountName', 'locationName', 'row'].some((field) => field in row.errors);
-  if (isUnreadable) return {};
-  const { found, faults } = matchPlace(deciding, places, row.values);
-  return { found, faults: found ? checkAddress(deciding, found, row) : faults };
+function fieldsOf(asset: Selectable<Assets>): RowValues {
+  return Object.fromEntries(fieldNames(ASSET_FIELDS).map((field) => [field, asset[field]]));
 }
 
-function namesOtherPlace(given: ImportValues, current: PlaceNames): boolean {
+/** A name that could not be read must not be taken for an empty cell, which means storage. */
+function matchIfReadable(
+  context: ImportContext,
+  places: KnownPlaces,
+  row: ListRow,
+): Match<MatchedLocation> {
+  const isUnreadable = ['accountName', 'locationName', 'row'].some((field) => field in row.errors);
+  if (isUnreadable) return {};
+  const { found, problems } = matchLocation(context, places, row.values);
+  return { found, problems: found ? checkAddress(context, found, row) : problems };
+}
+
+function namesOtherLocation(given: ImportValues, current: LocationNames): boolean {
   return (['accountName', 'locationName'] as const).some((field) => {
     const name = given[field];
     return name !== undefined && nameKey(name) !== nameKey(current[field] ?? '');
   });
 }
 
-function withoutPlace({
+function withoutLocation({
   accountName,
   locationName,
   address,
   route,
   ...fields
-}: ImportValues): Partial<AssetFields> {
+}: ImportValues): AssetUpdate['changes'] {
   return fields;
 }
 
 async function loadAssets(
-  { db, companyId }: Deciding,
+  { db, companyId }: ImportContext,
   codeKeys: string[],
 ): Promise<Map<string, StoredAsset>> {
   const assets = await db
     .selectFrom('assets')
-    .select(['id', 'locationId', 'code', 'name', 'category', 'serial', 'purchaseDate'])
-    .select(['costCents', 'salvageCents', 'usefulLifeYears', 'working', 'useTaxPaid'])
+    .selectAll()
     .select(accountNameAt(companyId, 'assets.locationId').as('accountName'))
     .select(nameOf('locations', companyId, 'assets.locationId').as('locationName'))
-    .select(paymentYear.as('paidFor'))
+    .select(paymentYear.as('paidInYear'))
     .where('companyId', '=', companyId)
     .where('codeKey', '=', anyOf(codeKeys))
     .where('deletedAt', 'is', null)

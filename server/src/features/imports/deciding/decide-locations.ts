@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { newLocationSchema, type NewLocation } from '@tracking/domain/schemas/location';
+import { fieldNames, LOCATION_FIELDS } from '@tracking/domain/record-fields';
+import { newLocationSchema, type LocationFields } from '@tracking/domain/schemas/location';
 import { nameKey } from '@tracking/domain/text';
 import { anyOf } from '../../../db/conditions.ts';
 import { VEHICLE_REFUSALS } from '../../../db/constraints.ts';
@@ -11,72 +12,71 @@ import {
   checkRequired,
   create,
   givenValues,
-  isFaulty,
+  hasProblems,
   reject,
   update,
-  type Deciding,
+  type ImportContext,
   type Decision,
-  type Faults,
+  type Problems,
   type ListRow,
 } from './decision.ts';
-import { loadHolders } from './load-holders.ts';
-import { loadPlaces, type PlaceAccount } from './load-places.ts';
+import { findIdsWithAssets, loadPlaces, type MatchedAccount } from './load-places.ts';
 import { matchAccount } from './match-places.ts';
 
-type LocationFields = Omit<NewLocation, 'accountId'> & { active?: boolean };
-type StoredLocation = LocationFields & { id: string; version: number };
+type RowFields = Omit<LocationFields, 'accountId'> & { active?: boolean };
+type StoredLocation = RowFields & { id: string; version: number };
 
 export interface LocationPlan {
   id: string;
   /** Of the location to update. Null for a new one. */
   version: number | null;
-  account: PlaceAccount | null;
-  fields: LocationFields;
+  account: MatchedAccount | null;
+  fields: RowFields;
 }
 
 /** A row means the location with its name in its account, or in storage if it names no account. */
 export async function decideLocations(
-  deciding: Deciding,
+  context: ImportContext,
   rows: ListRow[],
 ): Promise<Decision<LocationPlan>[]> {
-  const places = await loadPlaces(deciding, rows);
+  const places = await loadPlaces(context, rows);
   const matches = rows.map(withoutZeroPin).map((row) => {
     const { accountName, locationName = '' } = row.values;
     const isUnreadable = 'accountName' in row.errors || 'row' in row.errors;
-    const match = isUnreadable ? {} : matchAccount(deciding, places, accountName);
+    const match = isUnreadable ? {} : matchAccount(context, places, accountName);
     const siblings = match.found === null ? places.storage : match.found?.locations;
     return { row, ...match, locationId: siblings?.get(nameKey(locationName))?.id };
   });
   const stored = await loadLocations(
-    deciding,
+    context,
     matches.flatMap((match) => match.locationId ?? []),
   );
   const deactivations = matches.filter(({ row }) => row.values.active === false);
-  const holders = await loadHolders(
-    deciding,
+  const idsWithAssets = await findIdsWithAssets(
+    context,
     'location',
     deactivations.flatMap((match) => match.locationId ?? []),
   );
 
-  return matches.map(({ row, found: account, faults, locationId = '' }) => {
+  return matches.map(({ row, found: account, problems, locationId = '' }) => {
     const name = row.values.locationName;
     if (account === undefined || name === undefined) {
-      return reject(deciding, row, { ...faults, ...checkRequired(row, 'locationName') });
+      return reject(context, row, { ...problems, ...checkRequired(row, 'locationName') });
     }
 
     const key = JSON.stringify([nameKey(account?.name ?? ''), nameKey(name)]);
-    const repeat = checkRepeat(deciding, row, 'locationName', key);
-    if (repeat.locationName) return reject(deciding, row, repeat);
+    const repeat = checkRepeat(context, row, 'locationName', key);
+    if (repeat.locationName) return reject(context, row, repeat);
 
     const location = stored.get(locationId);
-    if (!location) return decideNew(deciding, row, account, name);
-    if (!deciding.choices.updateExisting && !isUntouchedFirstStorage(account, location)) {
-      return reject(deciding, row, { locationName: 'This location already exists.' });
+    if (!location) return decideNew(context, row, account, name);
+    if (!context.choices.updateExisting && !isUntouchedFirstStorage(account, location)) {
+      return reject(context, row, { locationName: 'This location already exists.' });
     }
-    if (holders.has(location.id) && row.values.active === false) {
-      return reject(deciding, row, { active: stillHoldsAssets('location') });
+    if (idsWithAssets.has(location.id) && row.values.active === false) {
+      return reject(context, row, { active: stillHoldsAssets('location') });
     }
-    return decideUpdate(deciding, row, account, location);
+    return decideUpdate(context, row, account, location);
   });
 }
 
@@ -88,7 +88,7 @@ function withoutZeroPin(row: ListRow): ListRow {
 
 /** The company began with it, so a row that fills it in overwrites nobody's work. */
 function isUntouchedFirstStorage(
-  account: PlaceAccount | null,
+  account: MatchedAccount | null,
   { id, version, name, active, isVehicle, ...details }: StoredLocation,
 ): boolean {
   const isBlank = !isVehicle && Object.values(details).every((value) => value === null);
@@ -96,38 +96,38 @@ function isUntouchedFirstStorage(
 }
 
 function decideNew(
-  deciding: Deciding,
+  context: ImportContext,
   row: ListRow,
-  account: PlaceAccount | null,
+  account: MatchedAccount | null,
   name: string,
 ): Decision<LocationPlan> {
   const { accountName, locationName, ...details } = row.values;
   const fields = { name, ...details };
-  const faults = checkLocation(account, fields);
-  if (isFaulty(row, faults)) return reject(deciding, row, faults);
+  const problems = checkLocation(account, fields);
+  if (hasProblems(row, problems)) return reject(context, row, problems);
 
   const values = { ...row.values, accountName: account?.name };
   return create({ ...row, values }, { id: randomUUID(), version: null, account, fields });
 }
 
 function decideUpdate(
-  deciding: Deciding,
+  context: ImportContext,
   row: ListRow,
-  account: PlaceAccount | null,
+  account: MatchedAccount | null,
   { id, version, name, ...before }: StoredLocation,
 ): Decision<LocationPlan> {
-  const { accountName, locationName, ...given } = givenValues(deciding, row);
+  const { accountName, locationName, ...given } = givenValues(context, row);
   const after = { ...before, ...given };
   const fields = { name, ...after };
-  const faults = checkLocation(account, fields);
-  if (isFaulty(row, faults)) return reject(deciding, row, faults);
+  const problems = checkLocation(account, fields);
+  if (hasProblems(row, problems)) return reject(context, row, problems);
 
   const names = { accountName: account?.name ?? null, locationName: name };
   const plan = { id, version, account, fields };
   return update(row, { ...names, ...before }, { ...names, ...after }, plan);
 }
 
-function checkLocation(account: PlaceAccount | null, fields: LocationFields): Faults {
+function checkLocation(account: MatchedAccount | null, fields: RowFields): Problems {
   const { error } = newLocationSchema.safeParse(fields);
   if (error) return fieldErrorsOf(error, 'locationName');
   // A row can give one zero to a location whose other coordinate is zero already.
@@ -142,13 +142,12 @@ function checkLocation(account: PlaceAccount | null, fields: LocationFields): Fa
 }
 
 async function loadLocations(
-  { db, companyId }: Deciding,
+  { db, companyId }: ImportContext,
   ids: string[],
 ): Promise<Map<string, StoredLocation>> {
   const locations = await db
     .selectFrom('locations')
-    .select(['id', 'version', 'name', 'address', 'route', 'notes'])
-    .select(['lat', 'lng', 'isVehicle', 'useTaxRate', 'active'])
+    .select(['id', 'version', 'name', 'active', ...fieldNames(LOCATION_FIELDS)])
     .where('companyId', '=', companyId)
     .where('id', '=', anyOf(ids))
     .execute();

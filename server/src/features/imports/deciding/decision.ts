@@ -9,15 +9,14 @@ import type {
 import type { CalendarDate } from '@tracking/domain/time';
 import type { Write } from '../../../db/write.ts';
 import type { ListRow as ReadRow } from '../reading/read-list.ts';
-import type { PlaceCache } from './place-cache.ts';
 
-type RowValues = ImportRow['values'];
+export type RowValues = ImportRow['values'];
 
 /** What an asset's row can say about its location, besides the name. */
-export type PlaceDetails = Pick<ImportValues, 'address' | 'route'>;
+export type AddressAndRoute = Pick<ImportValues, 'address' | 'route'>;
 
 /** A message for each field that is wrong. */
-export type Faults = Partial<Record<ImportField, string>>;
+export type Problems = Partial<Record<ImportField, string>>;
 
 export interface ListRow extends ReadRow {
   /** The preview has found that it assigns an existing asset to another location. */
@@ -26,10 +25,10 @@ export interface ListRow extends ReadRow {
   describesPlace?: true;
 }
 
-/** It is still a `ListRow`, so that the commit can decide once more what the preview showed. */
+/** Stored as JSON by the preview. It extends `ListRow` because the commit decides it again. */
 export interface DecidedRow extends ListRow {
   outcome: RowOutcome;
-  /** What an existing record loses. */
+  /** The values of an existing record that the row replaces. */
   oldValues?: RowValues;
   /** What an existing record holds afterwards. */
   mergedValues?: RowValues;
@@ -49,14 +48,13 @@ interface EarlierRows {
   /** The names of the locations to be created, by the keys of their account's name and their own. */
   newLocations: Map<string, Map<string, string>>;
   /** Of the locations to be created. */
-  placeDetails: Map<string, PlaceDetails>;
+  newLocationDetails: Map<string, AddressAndRoute>;
 }
 
-export interface Deciding extends Pick<Write, 'db' | 'companyId'>, EarlierRows {
+export interface ImportContext extends Pick<Write, 'db' | 'companyId'>, EarlierRows {
   today: CalendarDate;
   choices: ImportChoices;
   columns: ImportColumn[];
-  placeCache: PlaceCache;
 }
 
 export function noEarlierRows(): EarlierRows {
@@ -64,42 +62,46 @@ export function noEarlierRows(): EarlierRows {
     firstRows: new Map(),
     unknownPlaces: new Map(),
     newLocations: new Map(),
-    placeDetails: new Map(),
+    newLocationDetails: new Map(),
   };
 }
 
-/** Within a file the first occurrence stands, even if it must be corrected before it is stored. */
+/** Within a file the first occurrence wins, even if that row is rejected for another reason. */
 export function checkRepeat(
-  { firstRows }: Deciding,
+  { firstRows }: ImportContext,
   { row }: ListRow,
   field: ImportField,
   key: string | undefined,
-): Faults {
+): Problems {
   if (key === undefined) return {};
   const firstRow = firstRows.get(`${field} ${key}`) ?? row;
   firstRows.set(`${field} ${key}`, firstRow);
   return firstRow === row ? {} : { [field]: `Duplicate of row ${firstRow}.` };
 }
 
-export function checkRequired({ values }: ListRow, field: ImportField): Faults {
+export function checkRequired({ values }: ListRow, field: ImportField): Problems {
   return values[field] === undefined ? { [field]: 'Fill this in.' } : {};
 }
 
-export function isFaulty(row: ListRow, faults: Faults): boolean {
-  return Object.keys(row.errors).length > 0 || Object.keys(faults).length > 0;
+export function hasProblems(row: ListRow, problems: Problems): boolean {
+  return Object.keys(row.errors).length > 0 || Object.keys(problems).length > 0;
 }
 
 /** A cell that could not be read keeps its own error, which is the cause of any other. */
-export function reject({ columns }: Deciding, row: ListRow, faults: Faults): Decision<never> {
+export function reject(
+  { columns }: ImportContext,
+  row: ListRow,
+  problems: Problems,
+): Decision<never> {
   const errors = { ...row.errors };
-  for (const [field, message] of Object.entries(faults)) {
+  for (const [field, message] of Object.entries(problems)) {
     errors[field] ??= { cell: cellOf(columns, row, field), message };
   }
   return { row: { ...row, outcome: 'rejected', errors } };
 }
 
-/** The values that stand in the row's own cells. Defaults are for new records alone. */
-export function givenValues({ columns }: Deciding, row: ListRow): ImportValues {
+/** The row's values without the defaults, which are only for new records. */
+export function givenValues({ columns }: ImportContext, row: ListRow): ImportValues {
   return Object.fromEntries(
     Object.entries(row.values).filter(([field]) => cellOf(columns, row, field).trim() !== ''),
   );
@@ -116,10 +118,12 @@ export function update<Plan>(
   plan: Plan,
 ): Decision<Plan> {
   const newValues = new Map(Object.entries(after));
-  const lost = Object.entries(before).filter(([field, value]) => newValues.get(field) !== value);
-  if (lost.length === 0) return { row: { ...row, outcome: 'unchanged', mergedValues: after } };
+  const replaced = Object.entries(before).filter(
+    ([field, value]) => newValues.get(field) !== value,
+  );
+  if (replaced.length === 0) return { row: { ...row, outcome: 'unchanged', mergedValues: after } };
 
-  const oldValues = Object.fromEntries(lost);
+  const oldValues = Object.fromEntries(replaced);
   return { row: { ...row, outcome: 'updated', oldValues, mergedValues: after }, plan };
 }
 

@@ -1,56 +1,63 @@
 import { nameKey } from '@tracking/domain/text';
 import { anyOf } from '../../../db/conditions.ts';
-import type { Deciding, ListRow, PlaceDetails } from './decision.ts';
+import type { ImportContext, ListRow, AddressAndRoute } from './decision.ts';
 
-export interface PlaceAccount {
+export interface MatchedAccount {
   id: string;
   name: string;
   active: boolean;
   /** It is created if a row that names it is stored. */
   isNew: boolean;
-  /** By the keys of their names. */
-  locations: Map<string, Place>;
+  /** By `nameKey`. */
+  locations: Map<string, MatchedLocation>;
 }
 
-export interface Place {
+export interface MatchedLocation {
   id: string;
   name: string;
   active: boolean;
   isNew: boolean;
   /** Null for company storage. */
-  account: PlaceAccount | null;
-  /** What the rows say about it, if it is this import that creates it. */
-  details?: PlaceDetails;
+  account: MatchedAccount | null;
+  /** From the rows, for a location that this import creates. */
+  details?: AddressAndRoute;
 }
 
-export interface Places {
-  /** By the keys of their names. */
-  accounts: Map<string, PlaceAccount>;
-  /** By the keys of their names: oldest first, and vehicles last. */
-  storage: Map<string, Place>;
-  /** What the user matched to each unknown place, by its key. */
-  matchedAccounts: Map<string, PlaceAccount | undefined>;
-  matchedLocations: Map<string, Place | undefined>;
+export interface KnownPlaces {
+  /** By `nameKey`. */
+  accounts: Map<string, MatchedAccount>;
+  /** By `nameKey`: oldest first, and vehicles last. */
+  storage: Map<string, MatchedLocation>;
+  /** What the user matched to each unknown name, by its key. */
+  matchedAccounts: Map<string, MatchedAccount | undefined>;
+  matchedLocations: Map<string, MatchedLocation | undefined>;
 }
 
 /** Every account and location that these rows may mean. */
-export async function loadPlaces(deciding: Deciding, rows: ListRow[]): Promise<Places> {
-  const { choices, placeCache } = deciding;
-  await placeCache.dropIfStale(deciding);
-  const accounts = await loadAccounts(deciding, rows);
+export async function loadPlaces(context: ImportContext, rows: ListRow[]): Promise<KnownPlaces> {
+  const accounts = await loadAccounts(context, rows);
   const accountsById = new Map(accounts.map((account) => [account.id, account]));
-  const locations = await placeCache.locations(deciding, [...accountsById.keys()]);
+  const accountIds = anyOf([...accountsById.keys()]);
+  const locations = await context.db
+    .selectFrom('locations')
+    .select(['id', 'accountId', 'name', 'nameKey as key', 'active'])
+    .where('companyId', '=', context.companyId)
+    .where((eb) => eb('accountId', 'is', null).or('accountId', '=', accountIds))
+    .orderBy('isVehicle')
+    .orderBy('createdAt')
+    .orderBy('id')
+    .execute();
 
-  const storage = new Map<string, Place>();
-  const locationsById = new Map<string, Place>();
-  for (const { id, accountId, name, active } of locations) {
+  const storage = new Map<string, MatchedLocation>();
+  const locationsById = new Map<string, MatchedLocation>();
+  for (const { id, accountId, name, key, active } of locations) {
     const account = accountsById.get(accountId ?? '') ?? null;
-    const place = { id, name, active, account, isNew: false };
-    (account?.locations ?? storage).set(nameKey(name), place);
-    locationsById.set(id, place);
+    const location = { id, name, active, account, isNew: false };
+    (account?.locations ?? storage).set(key, location);
+    locationsById.set(id, location);
   }
 
-  const matches = choices.placeMatches;
+  const matches = context.choices.placeMatches;
   return {
     accounts: new Map(accounts.map((account) => [nameKey(account.name), account])),
     storage,
@@ -63,8 +70,8 @@ export async function loadPlaces(deciding: Deciding, rows: ListRow[]): Promise<P
   };
 }
 
-async function loadAccounts(deciding: Deciding, rows: ListRow[]): Promise<PlaceAccount[]> {
-  const { db, companyId, choices, placeCache } = deciding;
+async function loadAccounts(context: ImportContext, rows: ListRow[]): Promise<MatchedAccount[]> {
+  const { db, companyId, choices } = context;
   const names = new Set(rows.flatMap(({ values }) => values.accountName ?? []));
   const matchedIds = choices.placeMatches.flatMap((match) => match.accountId ?? []);
 
@@ -79,12 +86,39 @@ async function loadAccounts(deciding: Deciding, rows: ListRow[]): Promise<PlaceA
     matchedIds.push(...locations.flatMap((location) => location.accountId ?? []));
   }
 
-  const accounts = await placeCache.accounts(deciding, [...names].map(nameKey), matchedIds);
-  return accounts.map(({ id, name, active }) => ({
-    id,
-    name,
-    active,
-    isNew: false,
-    locations: new Map(),
-  }));
+  const nameKeys = [...names].map(nameKey);
+  const accounts = await db
+    .selectFrom('accounts')
+    .select(['id', 'name', 'active'])
+    .where('companyId', '=', companyId)
+    .where((eb) => eb('nameKey', '=', anyOf(nameKeys)).or('id', '=', anyOf(matchedIds)))
+    .execute();
+  return accounts.map((account) => ({ ...account, isNew: false, locations: new Map() }));
+}
+
+/** Those of these accounts or locations that hold assets, and so cannot be deactivated. */
+export async function findIdsWithAssets(
+  { db, companyId }: ImportContext,
+  kind: 'account' | 'location',
+  ids: string[],
+): Promise<Set<string | null>> {
+  if (ids.length === 0) return new Set();
+  const idColumn = kind === 'account' ? 'accountId' : 'id';
+  const locations = await db
+    .selectFrom('locations')
+    .select(['id', 'accountId'])
+    .where('companyId', '=', companyId)
+    .where(idColumn, '=', anyOf(ids))
+    .where((eb) =>
+      eb.exists(
+        eb
+          .selectFrom('assets')
+          .select('assets.id')
+          .where('assets.companyId', '=', companyId)
+          .whereRef('assets.locationId', '=', 'locations.id')
+          .where('assets.deletedAt', 'is', null),
+      ),
+    )
+    .execute();
+  return new Set(locations.map((location) => location[idColumn]));
 }

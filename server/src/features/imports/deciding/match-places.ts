@@ -1,105 +1,116 @@
 import { hash, randomUUID } from 'node:crypto';
 import type { ImportValues } from '@tracking/domain/import/fields';
 import { nameKey } from '@tracking/domain/text';
-import type { Deciding, Faults } from './decision.ts';
-import type { Place, PlaceAccount, Places } from './load-places.ts';
+import type { ImportContext, Problems } from './decision.ts';
+import type { MatchedLocation, MatchedAccount, KnownPlaces } from './load-places.ts';
 
-/** Where a row goes that names only an account, which has no location yet. */
+/** For a row that names only an account, when that account has no location yet. */
 const FIRST_LOCATION_NAME = 'Main location';
 
 /** Either what was looked for, or why there is none. */
 export interface Match<Found> {
   found?: Found;
-  faults?: Faults;
+  problems?: Problems;
 }
 
 /** No name means company storage, which is null. */
 export function matchAccount(
-  deciding: Deciding,
-  places: Places,
+  context: ImportContext,
+  places: KnownPlaces,
   name: string | undefined,
-): Match<PlaceAccount | null> {
+): Match<MatchedAccount | null> {
   if (name === undefined) return { found: null };
   const known = places.accounts.get(nameKey(name));
   if (known && !known.isNew) return { found: known };
 
-  const matched = places.matchedAccounts.get(noteUnknownPlace(deciding, name, null));
+  const matched = places.matchedAccounts.get(noteUnknownPlace(context, name, null));
   if (matched) return { found: matched };
-  if (!deciding.choices.createPlaces) {
-    return { faults: { accountName: 'There is no account with this name.' } };
+  if (!context.choices.createPlaces) {
+    return { problems: { accountName: 'There is no account with this name.' } };
   }
 
-  const locations = new Map<string, Place>();
+  const locations = new Map<string, MatchedLocation>();
   const account = known ?? { id: randomUUID(), name, active: true, isNew: true, locations };
   places.accounts.set(nameKey(name), account);
   return { found: account };
 }
 
 /** The location that an asset's row assigns it to. */
-export function matchPlace(deciding: Deciding, places: Places, values: ImportValues): Match<Place> {
-  const { found: account, faults } = matchAccount(deciding, places, values.accountName);
-  if (account === undefined) return { faults };
-  if (account?.active === false) return { faults: { accountName: 'This account is deactivated.' } };
+export function matchLocation(
+  context: ImportContext,
+  places: KnownPlaces,
+  values: ImportValues,
+): Match<MatchedLocation> {
+  const { found: account, problems } = matchAccount(context, places, values.accountName);
+  if (account === undefined) return { problems };
+  if (account?.active === false)
+    return { problems: { accountName: 'This account is deactivated.' } };
 
   if (values.locationName !== undefined) {
-    return matchLocation(deciding, places, account, values.locationName);
+    return matchLocationName(context, places, account, values.locationName);
   }
-  return account === null ? firstStorage(places) : onlyLocation(deciding, places, account);
+  return account === null ? firstStorage(places) : onlyLocation(context, places, account);
 }
 
-function firstStorage({ storage }: Places): Match<Place> {
-  const found = storage.values().find((place) => place.active);
+function firstStorage({ storage }: KnownPlaces): Match<MatchedLocation> {
+  const found = storage.values().find((location) => location.active);
   if (found) return { found };
-  return { faults: { locationName: 'There is no active storage location. Name a location.' } };
+  return { problems: { locationName: 'There is no active storage location. Name a location.' } };
 }
 
-function onlyLocation(deciding: Deciding, places: Places, account: PlaceAccount): Match<Place> {
-  const existing = [...account.locations.values()].filter((place) => place.active && !place.isNew);
-  const planned = deciding.newLocations.get(nameKey(account.name))?.values() ?? [];
-  const names = existing.length > 0 ? existing.map((place) => place.name) : [...planned];
+function onlyLocation(
+  context: ImportContext,
+  places: KnownPlaces,
+  account: MatchedAccount,
+): Match<MatchedLocation> {
+  const existing = [...account.locations.values()].filter(
+    (location) => location.active && !location.isNew,
+  );
+  const planned = context.newLocations.get(nameKey(account.name))?.values() ?? [];
+  const names = existing.length > 0 ? existing.map((location) => location.name) : [...planned];
 
   if (names.length > 1) {
-    return { faults: { locationName: `This account has ${names.length} locations. Name one.` } };
+    return { problems: { locationName: `This account has ${names.length} locations. Name one.` } };
   }
-  return matchLocation(deciding, places, account, names[0] ?? FIRST_LOCATION_NAME);
+  return matchLocationName(context, places, account, names[0] ?? FIRST_LOCATION_NAME);
 }
 
-function matchLocation(
-  deciding: Deciding,
-  places: Places,
-  account: PlaceAccount | null,
+function matchLocationName(
+  context: ImportContext,
+  places: KnownPlaces,
+  account: MatchedAccount | null,
   name: string,
-): Match<Place> {
+): Match<MatchedLocation> {
   const siblings = account?.locations ?? places.storage;
   const known = siblings.get(nameKey(name));
   if (known && !known.isNew) return ifActive(known);
 
   // The locations of an unknown account are not listed: they are created with it.
   if (!account?.isNew) {
-    const key = noteUnknownPlace(deciding, account?.name ?? null, name);
+    const key = noteUnknownPlace(context, account?.name ?? null, name);
     const matched = places.matchedLocations.get(key);
     if (matched) return ifActive(matched);
   }
-  if (!deciding.choices.createPlaces) {
-    const lack = account ? 'This account has no location' : 'There is no storage location';
-    return { faults: { locationName: `${lack} with this name.` } };
+  if (!context.choices.createPlaces) {
+    const subject = account ? 'This account has no location' : 'There is no storage location';
+    return { problems: { locationName: `${subject} with this name.` } };
   }
   if (known) return { found: known };
 
-  const place = { id: randomUUID(), name, active: true, isNew: true, account };
-  siblings.set(nameKey(name), place);
-  if (account) noteNewLocation(deciding, account, name);
-  return { found: place };
+  const location = { id: randomUUID(), name, active: true, isNew: true, account };
+  siblings.set(nameKey(name), location);
+  if (account) noteNewLocation(context, account, name);
+  return { found: location };
 }
 
-function ifActive(place: Place): Match<Place> {
-  if (place.active) return { found: place };
-  return { faults: { locationName: 'This location is deactivated.' } };
+function ifActive(location: MatchedLocation): Match<MatchedLocation> {
+  if (location.active) return { found: location };
+  return { problems: { locationName: 'This location is deactivated.' } };
 }
 
-/** Counts one more row for the place, and gives its key. */
+/** Counts one more row that names an unknown account or location, and gives its key. */
 function noteUnknownPlace(
-  { unknownPlaces }: Deciding,
+  { unknownPlaces }: ImportContext,
   accountName: string | null,
   locationName: string | null,
 ): string {
@@ -107,13 +118,17 @@ function noteUnknownPlace(
   const key = hash('sha1', JSON.stringify(names));
   const missing = locationName === null ? 'account' : 'location';
 
-  const place = unknownPlaces.get(key) ?? { key, missing, accountName, locationName, rowCount: 0 };
-  place.rowCount += 1;
-  unknownPlaces.set(key, place);
+  const entry = unknownPlaces.get(key) ?? { key, missing, accountName, locationName, rowCount: 0 };
+  entry.rowCount += 1;
+  unknownPlaces.set(key, entry);
   return key;
 }
 
-function noteNewLocation({ newLocations }: Deciding, account: PlaceAccount, name: string): void {
+function noteNewLocation(
+  { newLocations }: ImportContext,
+  account: MatchedAccount,
+  name: string,
+): void {
   const names = newLocations.get(nameKey(account.name)) ?? new Map<string, string>();
   names.set(nameKey(name), name);
   newLocations.set(nameKey(account.name), names);

@@ -39,7 +39,7 @@ export function checkDefaults(
     const given = defaults[field] ?? '';
     if (given === '' || fields.includes(field)) continue;
 
-    const reading = checkValue(field, given);
+    const reading = checkValue(kind, field, given);
     if (reading === null) continue;
     if ('problem' in reading) {
       throw errors.invalid({ defaults: `${FIELD_LABELS[field]}: ${reading.problem}` });

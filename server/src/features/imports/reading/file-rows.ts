@@ -2,8 +2,6 @@ import type { Cell } from '@tracking/domain/import/cell';
 import { TOP_ROWS } from '@tracking/domain/import/find-header';
 import { MAX_IMPORT_ROWS } from '@tracking/domain/schemas/import';
 import { errors, type ApiError } from '../../../errors.ts';
-import { FileRow } from './file-row.ts';
-import { PackedTexts } from './packed-texts.ts';
 
 /** Excel can save a sheet's empty rows too, down to its last. */
 export const ROWS_OF_A_SHEET = 1_048_576;
@@ -11,25 +9,34 @@ export const MAX_COLUMNS = 500;
 const MAX_ROWS = MAX_IMPORT_ROWS + TOP_ROWS;
 /** Bounds the memory that a file can take. */
 const MAX_CELLS = 25 * MAX_ROWS;
+/** A small workbook can repeat one long text in any number of cells. */
+const MAX_CHARACTERS = 150_000_000;
 
-/** Keeps the rows that hold something, and refuses a file as soon as it has too many. */
+export interface FileRow {
+  /** As a spreadsheet numbers it: from 1, with titles and empty rows counted. */
+  row: number;
+  cells: Cell[];
+  /** Why the row as a whole cannot be trusted. */
+  problem?: string;
+}
+
+/** Collects the rows that are not empty, and refuses a file as soon as it is too large. */
 export class FileRows {
   readonly rows: FileRow[] = [];
-  private readonly texts = new PackedTexts();
-  private readonly unpack: (position: number) => Cell;
+  private cellCount = 0;
+  private characterCount = 0;
 
-  /** Each cell is added as a text. `cellOf` gives the cell that such a text stands for. */
-  constructor(cellOf: (text: string) => Cell = (text) => text) {
-    this.unpack = (position) => cellOf(this.texts.get(position));
-  }
-
-  add(row: number, cells: string[]): void {
+  add(row: number, cells: Cell[]): void {
     if (cells.every((cell) => cell === '')) return;
-    const range = { start: this.texts.length, length: cells.length, unpack: this.unpack };
-    this.rows.push(new FileRow(row, range));
-    for (const cell of cells) this.texts.add(cell);
+    this.rows.push({ row, cells });
+    this.cellCount += cells.length;
+    for (const cell of cells) {
+      if (typeof cell === 'string') this.characterCount += cell.length;
+    }
+
     if (this.rows.length > MAX_ROWS) throw tooManyRows();
-    if (cells.length > MAX_COLUMNS || this.texts.length > MAX_CELLS) throw tooManyColumns();
+    if (cells.length > MAX_COLUMNS || this.cellCount > MAX_CELLS) throw tooManyColumns();
+    if (this.characterCount > MAX_CHARACTERS) throw tooMuchToRead();
   }
 }
 
@@ -40,4 +47,8 @@ export function tooManyRows(): ApiError {
 
 export function tooManyColumns(): ApiError {
   return errors.invalid({ file: 'This has too many columns. Delete those that you do not need.' });
+}
+
+export function tooMuchToRead(): ApiError {
+  return errors.invalid({ file: 'This holds too much to read. Split it into smaller files.' });
 }

@@ -1,6 +1,6 @@
 import type { Cell } from '@tracking/domain/import/cell';
 import { columnIndexOf, rowNumberOf } from './cell-address.ts';
-import type { FileRow } from './file-row.ts';
+import type { FileRow } from './file-rows.ts';
 
 /** A customer's name merged down beside its assets, as `A2:A9`, is stored in the top row alone. */
 export function fillMergedCells(rows: FileRow[], ranges: string[]): void {
@@ -12,13 +12,14 @@ export function fillMergedCells(rows: FileRow[], ranges: string[]): void {
     const column = columnIndexOf(first);
     const top = indexOfRow.get(rowNumberOf(first));
     if (top === undefined) continue;
-    const cell = rows[top]?.cell(column);
+    const cell = rows[top]?.cells[column];
     if (!cell) continue;
 
     for (let index = top + 1; index < rows.length; index++) {
       const below = rows[index];
-      if (!below || below.row > rowNumberOf(last) || below.cell(column)) break;
-      below.fillIn(column, repeated(cell));
+      if (!below || below.row > rowNumberOf(last) || below.cells[column]) break;
+      while (below.cells.length < column) below.cells.push('');
+      below.cells[column] = repeated(cell);
     }
   }
 }

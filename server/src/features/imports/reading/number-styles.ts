@@ -2,6 +2,7 @@ import { withoutNoise, type Cell } from '@tracking/domain/import/cell';
 import { DAY_MS } from '@tracking/domain/time';
 import { format, getFormatFromId, getFormatInfo, isValidFormat, round } from 'numfmt';
 import type { Archive } from './archive.ts';
+import { SmallNumberCell } from './small-cells.ts';
 
 /** A workbook stores a date, an amount and a code alike as a number. Its format tells them apart. */
 export type NumberStyle = (stored: number) => Cell;
@@ -64,10 +65,14 @@ function numberStyle(pattern: string): NumberStyle {
   const unit = isBare ? '' : format(pattern, 1).replace(/[\d\s.,]/g, '');
   const mayBeCode = !isBare && !grouped && scale === 1;
 
+  function show(value: number): string {
+    const isShownWhole = mayBeCode && value >= 0 && round(value, maxDecimals) === value;
+    return (isShownWhole ? format(pattern, value) : `${value} ${unit}`).trim();
+  }
+
+  const numberFormat = { unit, shownDecimals: maxDecimals, show };
   return (stored) => {
     const value = withoutNoise(isPercent ? stored * 100 : stored);
-    const isShownWhole = mayBeCode && value >= 0 && round(value, maxDecimals) === value;
-    const text = isShownWhole ? format(pattern, value) : `${value} ${unit}`;
-    return { type: 'number', value, text: text.trim(), unit, shownDecimals: maxDecimals };
+    return new SmallNumberCell(value, numberFormat);
   };
 }

@@ -12,10 +12,10 @@ export class Questions {
     this.answers = answers;
   }
 
-  /** An id names the column's place, so an answer never passes to another column or sheet. */
-  about(field: ImportField, place: string): Ask {
+  /** An id names the column's position, so an answer never passes to another column or sheet. */
+  about(field: ImportField, position: string): Ask {
     return (topic, { message, options }) => {
-      const id = `${field}:${topic}:${place}`;
+      const id = `${field}:${topic}:${position}`;
       const chosen = options.find(({ value }) => value === this.answers[id]);
       const list = chosen ? this.answered : this.open;
       list.push({ id, field, message, options });

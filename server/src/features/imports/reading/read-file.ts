@@ -2,7 +2,7 @@ import type { ImportKind } from '@tracking/domain/import/fields';
 import { findHeader, TOP_ROWS } from '@tracking/domain/import/find-header';
 import { MAX_IMPORT_BYTES } from '@tracking/domain/schemas/import';
 import { errors } from '../../../errors.ts';
-import type { FileRow } from './file-row.ts';
+import type { FileRow } from './file-rows.ts';
 import { readSheet } from './read-sheet.ts';
 import { readTextFile } from './read-text-file.ts';
 import { openWorkbook, type Sheet, type Workbook } from './workbook.ts';

@@ -1,4 +1,4 @@
-import { textOf, type Cell } from '@tracking/domain/import/cell';
+import { textOf } from '@tracking/domain/import/cell';
 import type { Ask } from '@tracking/domain/import/column';
 import { readerOf } from '@tracking/domain/import/field-rules';
 import type { ImportKind, ImportValues } from '@tracking/domain/import/fields';
@@ -14,8 +14,7 @@ import { storableText } from '@tracking/domain/text';
 import type { CalendarDate } from '@tracking/domain/time';
 import { errors, type ApiError } from '../../../errors.ts';
 import { checkColumns, checkDefaults, type Defaults } from './check-choices.ts';
-import type { FileRow } from './file-row.ts';
-import { tooManyRows } from './file-rows.ts';
+import { tooManyRows, type FileRow } from './file-rows.ts';
 import { Questions } from './questions.ts';
 import { readFile } from './read-file.ts';
 import { tableOf, type UsedColumn } from './table.ts';
@@ -48,8 +47,9 @@ export interface List {
   columns: ImportColumn[];
   questions: Question[];
   answeredQuestions: Question[];
-  /** Read one by one, anew on each pass, so that they are never all in memory. */
-  rows: Iterable<ListRow>;
+  rowCount: number;
+  /** Like `slice`, so that a long list can be read one batch at a time. */
+  readRows: (start: number, end: number) => ListRow[];
 }
 
 /** Turns a CSV, TSV or xlsx file into values, each checked by its field's schema. */
@@ -77,9 +77,9 @@ export async function readList(file: Uint8Array, options: ReadOptions): Promise<
   const usedColumns = fields.flatMap((field, index) => {
     if (field === null) return [];
     const header = headers[index] ?? '';
-    const cells = (): Cell[] => records.map((record) => record.cell(index));
+    const cells = records.map((record) => record.cells[index] ?? '');
     const ask = questions.about(field, `${sheetIndex}:${index}`);
-    return { index, field, read: readerOf({ field, header, cells, today, currency, ask }) };
+    return { index, field, read: readerOf(kind, { field, header, cells, today, currency, ask }) };
   });
   if (firstField) markTotals(records, usedColumns, questions.about(firstField, `${sheetIndex}`));
 
@@ -93,11 +93,9 @@ export async function readList(file: Uint8Array, options: ReadOptions): Promise<
     })),
     questions: questions.open,
     answeredQuestions: questions.answered,
-    rows: {
-      *[Symbol.iterator]() {
-        for (const record of records) yield readRecord(record, headers, usedColumns, defaults);
-      },
-    },
+    rowCount: records.length,
+    readRows: (start, end) =>
+      records.slice(start, end).map((record) => readRecord(record, headers, usedColumns, defaults)),
   };
 }
 
@@ -124,7 +122,7 @@ function isRecord({ row }: FileRow, ask: Ask): boolean {
 function examplesOf(records: FileRow[], index: number): string[] {
   const examples = new Set<string>();
   for (const record of records) {
-    const cell = record.cell(index);
+    const cell = record.cells[index];
     if (cell) examples.add(textOf(cell));
     if (examples.size === EXAMPLE_COUNT) break;
   }

@@ -1,12 +1,16 @@
 import type { Cell } from '@tracking/domain/import/cell';
 import { damagedWorkbook, type Attributes } from './archive.ts';
 import { columnIndexOf } from './cell-address.ts';
-import type { FileRow } from './file-row.ts';
-import { FileRows, MAX_COLUMNS, ROWS_OF_A_SHEET, tooManyColumns } from './file-rows.ts';
+import {
+  FileRows,
+  MAX_COLUMNS,
+  ROWS_OF_A_SHEET,
+  tooManyColumns,
+  type FileRow,
+} from './file-rows.ts';
 import { fillMergedCells } from './merged-cells.ts';
 import { generalStyle } from './number-styles.ts';
 import { plainText, RichText } from './rich-text.ts';
-import { packCell, unpackCell, type SheetCell } from './sheet-cell.ts';
 import type { Sheet, Workbook } from './workbook.ts';
 
 /** A `<c>` element: `r` is its address, `t` its type and `s` its style. */
@@ -28,10 +32,10 @@ export async function readSheet(
   sheet: Sheet,
   enoughRows = Infinity,
 ): Promise<FileRow[]> {
-  const found = new FileRows((packed) => unpackCell(packed, workbook.strings));
+  const found = new FileRows();
   const mergedRanges: string[] = [];
   const richText = new RichText();
-  let current: { row: number; cells: SheetCell[] } = { row: 0, cells: [] };
+  let current: { row: number; cells: Cell[] } = { row: 0, cells: [] };
   let stored: StoredCell = { attributes: {}, value: null, hasFormula: false };
 
   await workbook.archive.readXml(sheet.path, {
@@ -44,8 +48,8 @@ export async function readSheet(
       if (element === 'v') stored.value = text;
       else if (element === 'f') stored.hasFormula = true;
       else if (element === 'is') stored.value = richText.take();
-      else if (element === 'c') place(cellOf(stored, workbook), stored.attributes.r, current.cells);
-      else if (element === 'row') found.add(current.row, current.cells.map(packCell));
+      else if (element === 'c') put(cellOf(stored, workbook), stored.attributes.r, current.cells);
+      else if (element === 'row') found.add(current.row, current.cells);
       else richText.add(element, text);
     },
     hasEnough: () => found.rows.length >= enoughRows,
@@ -61,18 +65,16 @@ function rowAfter(previous: number, stated: string | undefined): number {
   return row;
 }
 
-function cellOf({ attributes, value, hasFormula }: StoredCell, workbook: Workbook): SheetCell {
+function cellOf({ attributes, value, hasFormula }: StoredCell, workbook: Workbook): Cell {
   const { t: type = 'n', s: style = '0' } = attributes;
   if (type === 'str' && value !== null) return plainText(value);
   if (!value) return hasFormula ? UNCALCULATED : '';
 
   switch (type) {
     case 's': {
-      const index = Number(value);
-      if (!Number.isInteger(index) || index < 0 || index >= workbook.strings.length) {
-        throw damagedWorkbook();
-      }
-      return workbook.strings.get(index) === '' ? '' : index;
+      const text = workbook.strings[Number(value)];
+      if (text === undefined) throw damagedWorkbook();
+      return text;
     }
     case 'n': {
       const cellFor = workbook.styles[Number(style)] ?? generalStyle;
@@ -88,7 +90,7 @@ function cellOf({ attributes, value, hasFormula }: StoredCell, workbook: Workboo
 }
 
 /** A sheet leaves its empty cells out. A cell with no address follows the one before. */
-function place(cell: SheetCell, address: string | undefined, cells: SheetCell[]): void {
+function put(cell: Cell, address: string | undefined, cells: Cell[]): void {
   if (address && cell === '') return;
   const index = address ? columnIndexOf(address) : cells.length;
   if (index >= MAX_COLUMNS) throw tooManyColumns();

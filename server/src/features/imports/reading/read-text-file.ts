@@ -5,8 +5,7 @@ import { unprotectCell } from '@tracking/domain/spreadsheet-text';
 import Papa from 'papaparse';
 import { errors, type ApiError } from '../../../errors.ts';
 import { decodeText } from './decode-text.ts';
-import type { FileRow } from './file-row.ts';
-import { FileRows, ROWS_OF_A_SHEET, tooManyRows } from './file-rows.ts';
+import { FileRows, ROWS_OF_A_SHEET, tooManyRows, type FileRow } from './file-rows.ts';
 import { markShiftedRows } from './shifted-rows.ts';
 
 const DELIMITERS = [',', ';', '\t', '|'];

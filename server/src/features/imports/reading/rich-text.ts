@@ -1,3 +1,5 @@
+import { copyText } from './small-cells.ts';
+
 const ESCAPED_CHARACTER = /_x([0-9A-Fa-f]{4})_/g;
 
 /** Gathers a workbook cell's text, which comes in one run for each font that it uses. */
@@ -20,7 +22,7 @@ export class RichText {
 
 /** A workbook writes what XML cannot hold as `_x000D_`. */
 export function plainText(stored: string): string {
-  return stored
+  return copyText(stored)
     .replace(ESCAPED_CHARACTER, (_, hex: string) => String.fromCharCode(parseInt(hex, 16)))
     .replace(/\r+\n?/g, '\n')
     .trim();

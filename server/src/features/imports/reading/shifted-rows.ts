@@ -1,12 +1,12 @@
 import { textOf, type Cell } from '@tracking/domain/import/cell';
 import { countOf } from '@tracking/domain/text';
-import type { FileRow } from './file-row.ts';
+import type { FileRow } from './file-rows.ts';
 
 /** Marks the rows of a text file whose cells may not be under the header that they belong to. */
 export function markShiftedRows([header, ...records]: FileRow[], delimiter: string): void {
-  const width = header?.length ?? 0;
+  const width = header?.cells.length ?? 0;
   // Some programs end every record with a delimiter. In only some rows, it is a sign of a shift.
-  const shortest = records.reduce((least, { length }) => Math.min(least, length), Infinity);
+  const shortest = records.reduce((least, { cells }) => Math.min(least, cells.length), Infinity);
 
   for (const record of records) {
     const { cells } = record;

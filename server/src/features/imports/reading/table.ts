@@ -3,7 +3,7 @@ import type { CellReader } from '@tracking/domain/import/column';
 import type { ImportField, ImportKind } from '@tracking/domain/import/fields';
 import { findHeader } from '@tracking/domain/import/find-header';
 import { matchHeaders } from '@tracking/domain/import/match-headers';
-import type { FileRow } from './file-row.ts';
+import type { FileRow } from './file-rows.ts';
 
 const RULED_LINE = /^[-–—=_*~`]*$/;
 
@@ -33,10 +33,10 @@ export function tableOf(rows: FileRow[], kind: ImportKind): Table | null {
   const records = rows.slice(header.index + 1);
   const soundRows = [headerRow, ...records].filter((row) => !row.problem);
   const width = soundRows.reduce((widest, row) => Math.max(widest, widthOf(row)), 0);
-  const headers = Array.from({ length: width }, (_, index) => textOf(headerRow.cell(index)));
+  const headers = Array.from({ length: width }, (_, index) => textOf(headerRow.cells[index] ?? ''));
 
   for (const record of records) {
-    const repeatsHeaders = headers.every((name, index) => name === record.cell(index));
+    const repeatsHeaders = headers.every((name, index) => name === (record.cells[index] ?? ''));
     if (repeatsHeaders) record.problem = 'This row repeats the headers.';
     if (isRuledLine(record)) record.problem = 'This row is only a ruled line.';
   }
@@ -59,15 +59,10 @@ function recordsAmongTitles(rows: FileRow[], kind: ImportKind): FileRow[] {
   return start === -1 ? [] : rows.slice(start + 1);
 }
 
-function widthOf(row: FileRow): number {
-  let width = row.length;
-  while (width > 0 && row.cell(width - 1) === '') width -= 1;
-  return width;
+function widthOf({ cells }: FileRow): number {
+  return cells.findLastIndex((cell) => cell !== '') + 1;
 }
 
-function isRuledLine(row: FileRow): boolean {
-  for (let index = 0; index < row.length; index++) {
-    if (!RULED_LINE.test(textOf(row.cell(index)))) return false;
-  }
-  return true;
+function isRuledLine({ cells }: FileRow): boolean {
+  return cells.every((cell) => RULED_LINE.test(textOf(cell)));
 }

@@ -1,8 +1,9 @@
 import { textOf } from '@tracking/domain/import/cell';
 import { saysNotKnown } from '@tracking/domain/import/column';
-import type { ImportField } from '@tracking/domain/import/fields';
+import { IMPORT_FIELDS } from '@tracking/domain/import/fields';
+import type { FieldKind } from '@tracking/domain/record-fields';
 import { plainlyTyped, storableText } from '@tracking/domain/text';
-import type { FileRow } from './file-row.ts';
+import type { FileRow } from './file-rows.ts';
 import type { UsedColumn } from './table.ts';
 
 const MENTIONS_TOTAL = /\b(?:sub)?totals?\b/i;
@@ -16,15 +17,7 @@ const COUNT = /^\d+(?: \p{L}+)?$/u;
 const DIGITS = /^\d+$/;
 const LONGEST_LABEL = 200;
 
-const FIGURES: ImportField[] = [
-  'costCents',
-  'salvageCents',
-  'annualRevenueCents',
-  'usefulLifeYears',
-  'useTaxRate',
-  'lat',
-  'lng',
-];
+const NUMERIC_KINDS: FieldKind[] = ['money', 'years', 'percent', 'degrees'];
 
 export interface TotalLabel {
   text: string;
@@ -44,7 +37,8 @@ export function totalLabelOf({ cells }: FileRow, columns: UsedColumn[]): TotalLa
   if (isRemark) return null;
 
   const others = columns
-    .filter((column) => column.index !== labelIndex && !FIGURES.includes(column.field))
+    .filter((column) => column.index !== labelIndex)
+    .filter((column) => !NUMERIC_KINDS.includes(IMPORT_FIELDS[column.field].kind))
     .map(({ index }) => texts[index] ?? '')
     .filter((other) => !saysNotKnown(other));
   const saysTotal = ONLY_TOTAL.test(text) || KIND_OF_TOTAL.test(text);

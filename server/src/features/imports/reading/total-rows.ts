@@ -1,6 +1,6 @@
 import type { Ask } from '@tracking/domain/import/column';
 import { countOf } from '@tracking/domain/text';
-import type { FileRow } from './file-row.ts';
+import type { FileRow } from './file-rows.ts';
 import type { UsedColumn } from './table.ts';
 import { totalLabelOf } from './total-label.ts';
 
@@ -49,7 +49,7 @@ export function markTotals(records: FileRow[], columns: UsedColumn[], ask: Ask):
 }
 
 function centsOf(record: FileRow, column: UsedColumn | undefined): number {
-  const reading = column?.read(record.cell(column.index));
+  const reading = column?.read(record.cells[column.index] ?? '');
   return reading && 'value' in reading ? Number(reading.value) : 0;
 }
 

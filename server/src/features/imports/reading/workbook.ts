@@ -2,9 +2,7 @@ import { posix } from 'node:path';
 import { errors } from '../../../errors.ts';
 import { Archive, type Attributes } from './archive.ts';
 import { readNumberStyles, type NumberStyle } from './number-styles.ts';
-import { PackedTexts } from './packed-texts.ts';
 import { RichText } from './rich-text.ts';
-import { packCell } from './sheet-cell.ts';
 
 const WORKBOOK_PATH = 'xl/workbook.xml';
 
@@ -18,8 +16,8 @@ export interface Workbook {
   archive: Archive;
   /** Without the hidden ones. */
   sheets: Sheet[];
-  /** As `packCell` gives them. */
-  strings: PackedTexts;
+  /** Cells refer to these by index. */
+  strings: string[];
   styles: NumberStyle[];
 }
 
@@ -53,7 +51,7 @@ export async function openWorkbook(file: Uint8Array): Promise<Workbook> {
   return {
     archive,
     sheets,
-    strings: strings ? await readStrings(archive, strings.path) : new PackedTexts(),
+    strings: strings ? await readStrings(archive, strings.path) : [],
     styles: styles ? await readNumberStyles(archive, styles.path, countsFrom1904) : [],
   };
 }
@@ -75,12 +73,12 @@ function partIdIn(attributes: Attributes): string | undefined {
   return Object.entries(attributes).find(([name]) => name.endsWith(':id'))?.[1];
 }
 
-async function readStrings(archive: Archive, path: string): Promise<PackedTexts> {
-  const strings = new PackedTexts();
+async function readStrings(archive: Archive, path: string): Promise<string[]> {
+  const strings: string[] = [];
   const richText = new RichText();
   await archive.readXml(path, {
     close: (element, text) => {
-      if (element === 'si') strings.add(packCell(richText.take()));
+      if (element === 'si') strings.push(richText.take());
       else richText.add(element, text);
     },
   });

@@ -1,0 +1,71 @@
+import { can, type Action } from './permissions.ts';
+import type { AccountFields } from './schemas/account.ts';
+import type { AssetFields } from './schemas/asset.ts';
+import type { LocationFields } from './schemas/location.ts';
+import type { Grants } from './schemas/member.ts';
+
+/** Decides how a value is read from a file, exported, and worded in the change log. */
+export type FieldKind =
+  | 'text'
+  /** Text such as a serial, whose digits a spreadsheet may have damaged. */
+  | 'identifier'
+  | 'date'
+  | 'money'
+  | 'years'
+  | 'percent'
+  | 'degrees'
+  | 'yesNo';
+
+export interface FieldDescription {
+  label: string;
+  kind: FieldKind;
+  /** What a member must be allowed in order to see it. Without one, every member does. */
+  permission?: Action;
+}
+
+// The fields that people fill in, in the order of a file's columns. Their rules are in `schemas/`.
+
+export const ASSET_FIELDS = {
+  code: { label: 'Code', kind: 'identifier' },
+  name: { label: 'Name', kind: 'text' },
+  category: { label: 'Category', kind: 'text' },
+  serial: { label: 'Serial', kind: 'identifier' },
+  purchaseDate: { label: 'Purchase date', kind: 'date' },
+  costCents: { label: 'Cost', kind: 'money', permission: 'seeCost' },
+  salvageCents: { label: 'Salvage value', kind: 'money', permission: 'seeCost' },
+  usefulLifeYears: { label: 'Useful life', kind: 'years' },
+  working: { label: 'Working', kind: 'yesNo' },
+  useTaxPaid: { label: 'Use tax paid', kind: 'yesNo', permission: 'administer' },
+} satisfies Record<Exclude<keyof AssetFields, 'locationId'>, FieldDescription>;
+
+export const ACCOUNT_FIELDS = {
+  customerNumber: { label: 'Customer number', kind: 'identifier' },
+  annualRevenueCents: { label: 'Annual revenue', kind: 'money', permission: 'seeRevenue' },
+} satisfies Record<Exclude<keyof AccountFields, 'name'>, FieldDescription>;
+
+export const LOCATION_FIELDS = {
+  address: { label: 'Address', kind: 'text' },
+  route: { label: 'Route', kind: 'text' },
+  notes: { label: 'Notes', kind: 'text' },
+  lat: { label: 'Latitude', kind: 'degrees' },
+  lng: { label: 'Longitude', kind: 'degrees' },
+  isVehicle: { label: 'Vehicle', kind: 'yesNo' },
+  useTaxRate: { label: 'Use-tax rate', kind: 'percent', permission: 'administer' },
+} satisfies Record<Exclude<keyof LocationFields, 'name' | 'accountId'>, FieldDescription>;
+
+/** `Object.keys`, with the type of the keys kept. */
+export function fieldNames<Name extends string>(fields: Record<Name, unknown>): Name[] {
+  const names: Name[] = [];
+  for (const name in fields) names.push(name);
+  return names;
+}
+
+export function fieldsVisibleTo<Name extends string>(
+  member: Grants,
+  fields: Record<Name, FieldDescription>,
+): Name[] {
+  return fieldNames(fields).filter((name) => {
+    const { permission } = fields[name];
+    return permission === undefined || can(member, permission);
+  });
+}
