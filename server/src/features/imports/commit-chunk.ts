@@ -1,4 +1,5 @@
 import { dateIn } from '@tracking/domain/time';
+import type { Database } from '../../db/database.ts';
 import type { Write } from '../../db/write.ts';
 import { getCompany } from '../settings/read-company.ts';
 import { noEarlierRows, type DecidedRow, type Decision } from './deciding/decision.ts';
@@ -12,18 +13,29 @@ const CHANGED_SINCE =
 /** A row of the preview, and what has been decided for it now. */
 type Redecision = Decision<unknown> & { previewed: StoredRow };
 
+/** Called before the write begins, so that scans do not wait while long rows are read. */
+export async function loadNextChunk(db: Database, key: ImportKey): Promise<StoredRow[]> {
+  const { kind, committedPosition } = await lockImport(db, key);
+  const rows = await loadRows(db, key, committedPosition, LIST_KINDS[kind].chunkSize);
+  return upToFirstPinChange(rows);
+}
+
 /**
- * Stores the next rows, and says whether any are left. The progress is read and saved in the same
+ * Stores these rows, and says whether any are left. The progress is read and saved in the same
  * transaction, so no row is ever stored twice.
  */
-export async function commitChunk(write: Write, key: ImportKey): Promise<boolean> {
+export async function commitChunk(
+  write: Write,
+  key: ImportKey,
+  rows: StoredRow[],
+): Promise<boolean> {
   const stored = await lockImport(write.db, key);
-  const listKind = LIST_KINDS[stored.kind];
-  const rows = await loadRows(write.db, key, stored.committedPosition, listKind.chunkSize);
-  const chunk = await decideAgain(write, stored, upToFirstPinChange(rows));
+  // Another job may have stored them since they were loaded.
+  const unstored = rows.filter(({ position }) => position > stored.committedPosition);
+  const chunk = await decideAgain(write, stored, unstored);
 
   const plans = chunk.map(({ plan }) => plan).filter((plan) => plan !== undefined);
-  await listKind.store(write, plans);
+  await LIST_KINDS[stored.kind].store(write, plans);
   await saveProgress(write, stored, chunk);
 
   const rowCount = stored.newRows + stored.updatedRows + stored.unchangedRows + stored.rejectedRows;

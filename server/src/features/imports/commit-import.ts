@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import type { Database } from '../../db/database.ts';
 import { writeCompany } from '../../db/write.ts';
 import type { Services } from '../../services.ts';
-import { commitChunk } from './commit-chunk.ts';
+import { commitChunk, loadNextChunk } from './commit-chunk.ts';
 import { lockImport, updateImport, type ImportKey } from './stored-imports.ts';
 import { saveFirstErrors } from './stored-rows.ts';
 
@@ -25,7 +25,8 @@ export async function commitImport(
   const author = { companyId: key.companyId, id: committedBy };
 
   for (let chunk = 0; !pause.aborted; chunk++) {
-    const hasMore = await writeCompany(services, author, (write) => commitChunk(write, key));
+    const rows = await loadNextChunk(db, key);
+    const hasMore = await writeCompany(services, author, (write) => commitChunk(write, key, rows));
     const isAnalyzeDue = chunk % CHUNKS_PER_ANALYZE === 0 || !hasMore;
     if (isAnalyzeDue && newRows >= MANY_NEW_ROWS) await analyzeTables(db);
 
