@@ -1,2 +1,9 @@
-// Vitest runs a setup file again when a test imports it, so the server lives in a plain module.
-import './server-of-this-file.ts';
+import { afterAll, afterEach } from 'vitest';
+import { server, startServerOfThisFile } from './server-of-this-file.ts';
+
+await startServerOfThisFile();
+
+afterEach(() => {
+  server.clock.daysAhead = 0;
+});
+afterAll(() => server.stop());
