@@ -22,6 +22,7 @@ import { restoreRoutes } from './features/restores/restore-routes.ts';
 import { scanRoutes } from './features/scans/scan-routes.ts';
 import { settingsRoutes } from './features/settings/settings-routes.ts';
 import { syncRoutes } from './features/sync/sync-routes.ts';
+import { taxExportRoutes } from './features/tax/exports/tax-export-routes.ts';
 import { taxActionRoutes } from './features/tax/tax-action-routes.ts';
 import { taxRoutes } from './features/tax/tax-routes.ts';
 import { guardRoutes } from './http/access.ts';
@@ -83,6 +84,7 @@ export async function apiRoutes(api: Api, { services, importJobs, limits }: Part
   historyRoutes(api, services);
   importRoutes(api, services, importJobs);
   exportRoutes(api, services);
+  taxExportRoutes(api, services);
   labelRoutes(api, services);
   mapRoutes(api, services);
   restoreRoutes(api, services);

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import type { Database } from '../src/db/database.ts';
-import { getCompany } from '../src/features/settings/read-company.ts';
+import { getCompany } from '../src/db/read-company.ts';
 import { deferredWorkDone } from './deferred-work-done.ts';
 import { callApi, type Method, type Reply } from './call-api.ts';
 import { ROUTES } from './route-table.ts';

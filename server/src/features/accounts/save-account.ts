@@ -7,7 +7,7 @@ import { newRecordId } from '../../db/new-record-id.ts';
 import { nextVersion, type Write } from '../../db/write.ts';
 import { errors } from '../../errors.ts';
 import { holdsAssets } from '../assets/filter-assets.ts';
-import { setActive, stillHoldsAssets } from '../locations/active.ts';
+import { setActive, stillHoldsAssets } from '../tracking/active.ts';
 
 export type AccountToInsert = AccountFields & { id: string; active?: boolean };
 

@@ -9,7 +9,7 @@ import { newRecordId } from '../../db/new-record-id.ts';
 import type { Write } from '../../db/write.ts';
 import { refuseIfAny } from '../../errors.ts';
 import { requirePermission } from '../../http/access.ts';
-import { requireActive } from '../locations/active.ts';
+import { requireActive } from '../tracking/active.ts';
 import { adoptUnknownScans } from '../tracking/adopt-unknown-scans.ts';
 import { addPlacements } from '../tracking/placements.ts';
 

@@ -9,10 +9,10 @@ import { nameOf } from '../../db/names.ts';
 import type { ChangeAction } from '../../db/tables.ts';
 import { nextVersion, type Write } from '../../db/write.ts';
 import { errors, refuseIfAny } from '../../errors.ts';
-import { closeFinds } from '../finds/decide-finds.ts';
-import { requireActive } from '../locations/active.ts';
+import { requireActive } from '../tracking/active.ts';
 import { adoptUnknownScans } from '../tracking/adopt-unknown-scans.ts';
 import { reassignAssets } from '../tracking/reassign-assets.ts';
+import { closeFinds } from './decide-finds.ts';
 import { getStoredAsset } from './read-assets.ts';
 
 type Disposal = Pick<Asset, 'deleteReason' | 'disposedOn' | 'proceedsCents' | 'deleteNote'>;

@@ -13,10 +13,10 @@ import type { Assets } from '../../db/tables.ts';
 import type { Write } from '../../db/write.ts';
 import { errors, refuseIfAny } from '../../errors.ts';
 import { requirePermission } from '../../http/access.ts';
-import { checkPaymentStands, paymentYear } from '../tax/recorded-payment.ts';
 import { adoptUnknownScans } from '../tracking/adopt-unknown-scans.ts';
 import { reassignAssets } from '../tracking/reassign-assets.ts';
 import { getStoredAsset } from './read-assets.ts';
+import { checkPaymentStands, paymentYear } from './recorded-payment.ts';
 
 export interface AssetUpdate {
   before: Selectable<Assets>;

@@ -18,9 +18,9 @@ import type { Caller } from '../../http/access.ts';
 import type { Api } from '../../http/api.ts';
 import type { Services } from '../../services.ts';
 import { getAsset } from '../assets/read-assets.ts';
+import type { AttentionContext } from './attention-context.ts';
 import { dismissTag } from './dismiss-tag.ts';
 import { dismissVisit } from './dismiss-visit.ts';
-import type { Inbox } from './inbox.ts';
 import { listNeverScanned } from './list-never-scanned.ts';
 import { listNonWorking } from './list-non-working.ts';
 import { listMissing, listUnconfirmed, listWrongPlace } from './list-sighted-assets.ts';
@@ -31,14 +31,14 @@ import { summariseAttention } from './summarise-attention.ts';
 export function attentionRoutes(api: Api, services: Services): void {
   const { db, clock } = services;
 
-  function inboxOf({ member, company }: Caller): Inbox {
+  function contextOf({ member, company }: Caller): AttentionContext {
     return { db, member, limits: lightLimits(company, clock.now()) };
   }
 
   api.get('/attention', {
     config: { access: 'administer' },
     schema: { summary: 'Count what needs attention', response: { 200: attentionSummarySchema } },
-    handler: ({ caller }) => summariseAttention(inboxOf(caller)),
+    handler: ({ caller }) => summariseAttention(contextOf(caller)),
   });
 
   api.get('/attention/wrong-place', {
@@ -48,7 +48,7 @@ export function attentionRoutes(api: Api, services: Services): void {
       querystring: pageQuery,
       response: { 200: pageOf(misplacedAssetSchema) },
     },
-    handler: ({ caller, query }) => listWrongPlace(inboxOf(caller), query),
+    handler: ({ caller, query }) => listWrongPlace(contextOf(caller), query),
   });
 
   api.post('/attention/wrong-place/:id/dismiss-visit', {
@@ -73,7 +73,7 @@ export function attentionRoutes(api: Api, services: Services): void {
       querystring: pageQuery,
       response: { 200: pageOf(missingAssetSchema) },
     },
-    handler: ({ caller, query }) => listMissing(inboxOf(caller), query),
+    handler: ({ caller, query }) => listMissing(contextOf(caller), query),
   });
 
   api.get('/attention/unconfirmed', {
@@ -83,7 +83,7 @@ export function attentionRoutes(api: Api, services: Services): void {
       querystring: pageQuery,
       response: { 200: pageOf(sightedAssetSchema) },
     },
-    handler: ({ caller, query }) => listUnconfirmed(inboxOf(caller), query),
+    handler: ({ caller, query }) => listUnconfirmed(contextOf(caller), query),
   });
 
   api.get('/attention/never-scanned', {
@@ -93,7 +93,7 @@ export function attentionRoutes(api: Api, services: Services): void {
       querystring: pageQuery,
       response: { 200: pageOf(unscannedLocationSchema) },
     },
-    handler: ({ caller, query }) => listNeverScanned(inboxOf(caller), query),
+    handler: ({ caller, query }) => listNeverScanned(contextOf(caller), query),
   });
 
   api.get('/attention/non-working', {
@@ -103,7 +103,7 @@ export function attentionRoutes(api: Api, services: Services): void {
       querystring: pageQuery,
       response: { 200: pageOf(nonWorkingAssetSchema) },
     },
-    handler: ({ caller, query }) => listNonWorking(inboxOf(caller), query),
+    handler: ({ caller, query }) => listNonWorking(contextOf(caller), query),
   });
 
   api.get('/attention/unknown-tags', {
@@ -113,7 +113,7 @@ export function attentionRoutes(api: Api, services: Services): void {
       querystring: pageQuery,
       response: { 200: pageOf(unknownTagSchema) },
     },
-    handler: ({ caller, query }) => listUnknownTags(inboxOf(caller), query),
+    handler: ({ caller, query }) => listUnknownTags(contextOf(caller), query),
   });
 
   api.post('/attention/unknown-tags/dismiss', {

@@ -2,10 +2,10 @@ import { hash } from 'node:crypto';
 import { codeKey, shortCode } from '@tracking/domain/code';
 import { logAction } from '../../db/change-log.ts';
 import type { Write } from '../../db/write.ts';
-import { dismissFindsOfCode } from '../finds/decide-finds.ts';
+import { dismissFindsOfCode } from '../assets/decide-finds.ts';
 
 /**
- * Keeps a code out of the inbox for good, but for later finds of a lost or stolen asset. Its scans
+ * Keeps a code out of Attention for good, but for later finds of a lost or stolen asset. Its scans
  * stay, for an asset that may yet take it.
  */
 export async function dismissTag(write: Write, code: string): Promise<void> {

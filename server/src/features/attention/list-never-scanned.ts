@@ -6,14 +6,14 @@ import { z } from 'zod';
 import { nameOf } from '../../db/names.ts';
 import { decodeCursor, toPage } from '../../http/cursor.ts';
 import { matchesFilter } from '../assets/filter-assets.ts';
+import type { AttentionContext } from './attention-context.ts';
 import { isInGroup } from './groups.ts';
-import type { Inbox } from './inbox.ts';
 
 const positionSchema = z.object({ valueCents: z.int(), id });
 
 /** The locations that hold never-scanned assets, those with the most value unscanned first. */
 export async function listNeverScanned(
-  { db, member: { companyId }, limits }: Inbox,
+  { db, member: { companyId }, limits }: AttentionContext,
   { cursor, limit }: PageQuery,
 ): Promise<Page<UnscannedLocation>> {
   const value = sql<number>`coalesce(sum(cost_cents), 0)`;

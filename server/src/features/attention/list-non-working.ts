@@ -1,25 +1,25 @@
 import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
 import type { NonWorkingAsset } from '@tracking/domain/schemas/attention';
 import type { Page, PageQuery } from '@tracking/domain/schemas/page';
-import type { Inbox } from './inbox.ts';
+import type { AttentionContext } from './attention-context.ts';
 import { pageOfGroup } from './page-of-group.ts';
 import { readReports } from './read-reports.ts';
 
 export async function listNonWorking(
-  inbox: Inbox,
+  context: AttentionContext,
   query: PageQuery,
 ): Promise<Page<NonWorkingAsset>> {
-  const page = await pageOfGroup(inbox, 'nonWorking', query);
-  return { ...page, items: await addReports(inbox, page.items) };
+  const page = await pageOfGroup(context, 'nonWorking', query);
+  return { ...page, items: await addReports(context, page.items) };
 }
 
 /** Says of each non-working asset who reported it, and when. */
 export async function addReports(
-  inbox: Inbox,
+  context: AttentionContext,
   assets: AssetWithStatus[],
 ): Promise<NonWorkingAsset[]> {
   const scanIds = assets.map((asset) => asset.workingSetByScanId);
-  const reports = await readReports(inbox, scanIds);
+  const reports = await readReports(context, scanIds);
 
   return assets.map((asset) => {
     const report = reports.get(asset.workingSetByScanId);

@@ -7,21 +7,21 @@ import type {
 } from '@tracking/domain/schemas/attention';
 import type { Page, PageQuery } from '@tracking/domain/schemas/page';
 import { anyOf } from '../../db/conditions.ts';
-import type { Inbox } from './inbox.ts';
+import type { AttentionContext } from './attention-context.ts';
 import { pageOfGroup } from './page-of-group.ts';
 import { readReports } from './read-reports.ts';
 import { readSightings } from './read-sightings.ts';
 import { suggestPins } from './suggest-pins.ts';
 
 export async function listWrongPlace(
-  inbox: Inbox,
+  context: AttentionContext,
   query: PageQuery,
 ): Promise<Page<MisplacedAsset>> {
-  const page = await pageOfGroup(inbox, 'wrongPlace', query);
+  const page = await pageOfGroup(context, 'wrongPlace', query);
   const locationIds = page.items.map((asset) => asset.locationId);
   const [assets, pins] = await Promise.all([
-    addLastSightings(inbox, page.items),
-    suggestPins(inbox, locationIds),
+    addLastSightings(context, page.items),
+    suggestPins(context, locationIds),
   ]);
   const items = assets.map((asset) => ({
     ...asset,
@@ -30,27 +30,36 @@ export async function listWrongPlace(
   return { ...page, items };
 }
 
-export async function listMissing(inbox: Inbox, query: PageQuery): Promise<Page<MissingAsset>> {
-  const page = await pageOfGroup(inbox, 'missing', query);
-  return { ...page, items: await addSightingsAndReports(inbox, page.items) };
+export async function listMissing(
+  context: AttentionContext,
+  query: PageQuery,
+): Promise<Page<MissingAsset>> {
+  const page = await pageOfGroup(context, 'missing', query);
+  return { ...page, items: await addSightingsAndReports(context, page.items) };
 }
 
-export async function listUnconfirmed(inbox: Inbox, query: PageQuery): Promise<Page<SightedAsset>> {
-  const page = await pageOfGroup(inbox, 'unconfirmed', query);
-  return { ...page, items: await addLastGoodSightings(inbox, page.items) };
+export async function listUnconfirmed(
+  context: AttentionContext,
+  query: PageQuery,
+): Promise<Page<SightedAsset>> {
+  const page = await pageOfGroup(context, 'unconfirmed', query);
+  return { ...page, items: await addLastGoodSightings(context, page.items) };
 }
 
-export function addLastSightings(inbox: Inbox, assets: AssetWithStatus[]): Promise<SightedAsset[]> {
-  return addSightings(inbox, assets, (asset) => asset.lastScanId);
+export function addLastSightings(
+  context: AttentionContext,
+  assets: AssetWithStatus[],
+): Promise<SightedAsset[]> {
+  return addSightings(context, assets, (asset) => asset.lastScanId);
 }
 
 export async function addSightingsAndReports(
-  inbox: Inbox,
+  context: AttentionContext,
   assets: AssetWithStatus[],
 ): Promise<MissingAsset[]> {
   const reportIds = assets.map((asset) => asset.notFoundScanId);
-  const reports = await readReports(inbox, reportIds);
-  const sighted = await addLastSightings(inbox, assets);
+  const reports = await readReports(context, reportIds);
+  const sighted = await addLastSightings(context, assets);
   return sighted.map((asset) => ({
     ...asset,
     notFoundReport: reports.get(asset.notFoundScanId) ?? null,
@@ -58,26 +67,26 @@ export async function addSightingsAndReports(
 }
 
 export async function addLastGoodSightings(
-  inbox: Inbox,
+  context: AttentionContext,
   assets: AssetWithStatus[],
 ): Promise<SightedAsset[]> {
-  const goodFixes = await findLastGoodFixes(inbox, assets);
-  return addSightings(inbox, assets, (asset) => goodFixes.get(asset.id) ?? null);
+  const goodFixes = await findLastGoodFixes(context, assets);
+  return addSightings(context, assets, (asset) => goodFixes.get(asset.id) ?? null);
 }
 
 async function addSightings(
-  inbox: Inbox,
+  context: AttentionContext,
   assets: AssetWithStatus[],
   scanIdOf: (asset: AssetWithStatus) => string | null,
 ): Promise<SightedAsset[]> {
   const scanIds = assets.flatMap((asset) => scanIdOf(asset) ?? []);
-  const sightings = await readSightings(inbox, scanIds);
+  const sightings = await readSightings(context, scanIds);
   return assets.map((asset) => ({ ...asset, sighting: sightings.get(scanIdOf(asset)) ?? null }));
 }
 
 /** The id of each asset's last scan with a good fix, by the asset's id. */
 async function findLastGoodFixes(
-  { db, member }: Inbox,
+  { db, member }: AttentionContext,
   assets: AssetWithStatus[],
 ): Promise<Map<string, string | null>> {
   const rows = await db

@@ -9,7 +9,7 @@ import { z } from 'zod';
 import type { Database } from '../../db/database.ts';
 import type { DB } from '../../db/tables.ts';
 import { decodeCursor, toPage } from '../../http/cursor.ts';
-import type { Inbox } from './inbox.ts';
+import type { AttentionContext } from './attention-context.ts';
 import { readSightings } from './read-sightings.ts';
 import { assetsOfTag, readAssetsOfCodes } from './tag-assets.ts';
 
@@ -35,11 +35,11 @@ export async function countUnknownTags(db: Database, companyId: string): Promise
 
 /** One row for each code key, or for each asset that it found, the latest scanned first. */
 export async function listUnknownTags(
-  inbox: Inbox,
+  context: AttentionContext,
   { cursor, limit }: PageQuery,
 ): Promise<Page<UnknownTag>> {
-  const byCode = inbox.db
-    .selectFrom(selectWaitingScans(inbox.db, inbox.member.companyId).as('waiting'))
+  const byCode = context.db
+    .selectFrom(selectWaitingScans(context.db, context.member.companyId).as('waiting'))
     .select([
       'foundAssetId',
       sql<string>`(array_agg(id order by scanned_at, id))[1]`.as('id'),
@@ -50,7 +50,7 @@ export async function listUnknownTags(
     ])
     .groupBy(['codeKey', 'foundAssetId']);
 
-  let tags = inbox.db.selectFrom(byCode.as('tags')).selectAll();
+  let tags = context.db.selectFrom(byCode.as('tags')).selectAll();
   if (cursor) {
     const last = decodeCursor(cursor, positionSchema);
     tags = tags.where(sql<boolean>`(scanned_at, id) < (${last.scannedAt}, ${last.id})`);
@@ -65,8 +65,8 @@ export async function listUnknownTags(
   const scanIds = page.items.map((tag) => tag.lastScanId);
   const keys = page.items.map((tag) => codeKey(tag.code));
   const [sightings, assets] = await Promise.all([
-    readSightings(inbox, scanIds),
-    readAssetsOfCodes(inbox, keys),
+    readSightings(context, scanIds),
+    readAssetsOfCodes(context, keys),
   ]);
   const items = page.items.map((tag) => ({
     id: tag.id,

@@ -7,8 +7,8 @@ import { toPage } from '../../http/cursor.ts';
 import { assetComesAfter, rankBy } from '../../http/rank.ts';
 import { matchesFilter } from '../assets/filter-assets.ts';
 import { fetchWithStatus, selectAssets } from '../assets/read-assets.ts';
+import type { AttentionContext } from './attention-context.ts';
 import { isInGroup } from './groups.ts';
-import type { Inbox } from './inbox.ts';
 
 const latestScanFirst = rankBy(sql`date_part('epoch', last_scanned_at)`, '-lastSeen');
 const dearestFirst = rankBy(sql`cost_cents`, '-cost');
@@ -27,12 +27,12 @@ const RANKS = {
 export type RankedGroup = keyof typeof RANKS;
 
 export async function pageOfGroup(
-  inbox: Inbox,
+  context: AttentionContext,
   group: RankedGroup,
   { cursor, limit }: PageQuery,
 ): Promise<Page<AssetWithStatus>> {
-  const { db, member, limits } = inbox;
-  let ranked = rankGroup(inbox, group).limit(limit + 1);
+  const { db, member, limits } = context;
+  let ranked = rankGroup(context, group).limit(limit + 1);
   if (cursor) ranked = ranked.where(assetComesAfter(cursor, RANKS[group]));
   const page = toPage(await ranked.execute(), limit, (row) => [row.rank, row.codeKey]);
 
@@ -44,13 +44,13 @@ export async function pageOfGroup(
 }
 
 /** The ids of the assets on all pages of the group, in its order. */
-export async function idsOfGroup(inbox: Inbox, group: RankedGroup): Promise<string[]> {
-  const rows = await rankGroup(inbox, group).execute();
+export async function idsOfGroup(context: AttentionContext, group: RankedGroup): Promise<string[]> {
+  const rows = await rankGroup(context, group).execute();
   return rows.map(({ id }) => id);
 }
 
 function rankGroup(
-  { db, member, limits }: Inbox,
+  { db, member, limits }: AttentionContext,
   group: RankedGroup,
 ): SelectQueryBuilder<DB, 'assets', { id: string; codeKey: string; rank: number }> {
   return db

@@ -1,6 +1,6 @@
 import { anyOf } from '../../db/conditions.ts';
 import { nameOf } from '../../db/names.ts';
-import type { Inbox } from './inbox.ts';
+import type { AttentionContext } from './attention-context.ts';
 
 interface Report {
   memberName: string | null;
@@ -9,7 +9,7 @@ interface Report {
 
 /** Who made each of these "not found" or "non-working" reports and what they wrote, by its id. */
 export async function readReports(
-  { db, member: { companyId } }: Inbox,
+  { db, member: { companyId } }: AttentionContext,
   scanIds: (string | null)[],
 ): Promise<Map<string | null, Report>> {
   const scans = await db

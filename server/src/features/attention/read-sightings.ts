@@ -2,8 +2,8 @@ import type { Sighting } from '@tracking/domain/schemas/attention';
 import { sql, type RawBuilder } from 'kysely';
 import { anyOf } from '../../db/conditions.ts';
 import { nameOf } from '../../db/names.ts';
-import { nearestPinFirst } from '../locations/nearest-pins.ts';
-import type { Inbox } from './inbox.ts';
+import { nearestPinFirst } from '../tracking/nearest-pins.ts';
+import type { AttentionContext } from './attention-context.ts';
 import { sightingOf, type Site } from './sighting-of.ts';
 
 /** Ten, beside the asset's own. */
@@ -11,10 +11,10 @@ const MOST_NEARBY = 11;
 
 /** Who made these scans, when, and near which locations, by the scan's id. */
 export async function readSightings(
-  inbox: Inbox,
+  context: AttentionContext,
   scanIds: string[],
 ): Promise<Map<string | null, Sighting>> {
-  const { db, member, limits } = inbox;
+  const { db, member, limits } = context;
   const scans = await db
     .selectFrom('scans')
     .select(['id', 'kind', 'scannedAt', 'lat', 'lng', 'accuracyM', 'mocked'])
@@ -28,7 +28,7 @@ export async function readSightings(
   const siteIds = scans
     .flatMap((scan) => [scan.locationId, scan.visitedLocationId, ...scan.nearestIds])
     .filter((id) => id !== null);
-  const sites = await readSites(inbox, siteIds);
+  const sites = await readSites(context, siteIds);
   return new Map(scans.map((scan) => [scan.id, sightingOf(scan, sites, limits.radiusMeters)]));
 }
 
@@ -42,7 +42,10 @@ function nearestLocationIds(companyId: string): RawBuilder<string[]> {
   )`;
 }
 
-async function readSites({ db, member }: Inbox, ids: string[]): Promise<Map<string, Site>> {
+async function readSites(
+  { db, member }: AttentionContext,
+  ids: string[],
+): Promise<Map<string, Site>> {
   const sites = await db
     .selectFrom('locations')
     .select(['id', 'name', 'accountId', 'lat', 'lng', 'isVehicle', 'active'])

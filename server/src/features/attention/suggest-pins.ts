@@ -5,9 +5,9 @@ import { sql, type NotNull, type SqlBool } from 'kysely';
 import { anyOf } from '../../db/conditions.ts';
 import { matchesFilter } from '../assets/filter-assets.ts';
 import { reasonSql, seenOnVisitElsewhere } from '../assets/status-sql.ts';
-import { isNearPin } from '../locations/nearest-pins.ts';
 import { selectLocations } from '../locations/read-locations.ts';
-import type { Inbox } from './inbox.ts';
+import { isNearPin } from '../tracking/nearest-pins.ts';
+import type { AttentionContext } from './attention-context.ts';
 
 /** Where an asset was seen, outside its location's radius. */
 interface Stray extends Point {
@@ -31,15 +31,15 @@ interface PinSupport extends Location {
  * they. Gives the better pin for each such location, by its id.
  */
 export async function suggestPins(
-  inbox: Inbox,
+  context: AttentionContext,
   locationIds: string[],
 ): Promise<Map<string, PinCorrection>> {
-  const locations = await readPinSupport(inbox, locationIds);
+  const locations = await readPinSupport(context, locationIds);
   const doubted = locations.filter(
     (location) => !location.hasAssetInPlace || restsOnOneAsset(location),
   );
   const strays = await findStrays(
-    inbox,
+    context,
     doubted.map((location) => location.id),
   );
   const straysByLocation = Map.groupBy(strays, (stray) => stray.locationId);
@@ -47,7 +47,7 @@ export async function suggestPins(
   const pins = new Map<string, PinCorrection>();
   for (const location of doubted) {
     const seen = straysByLocation.get(location.id) ?? [];
-    const spot = sharedSpot(seen, inbox.limits.radiusMeters);
+    const spot = sharedSpot(seen, context.limits.radiusMeters);
     if (spot === null || !outweighsPin(seen, location)) continue;
     pins.set(location.id, {
       ...spot,
@@ -83,7 +83,7 @@ function sharedSpot(strays: Stray[], radiusMeters: number): Point | null {
 }
 
 async function readPinSupport(
-  { db, member, limits }: Inbox,
+  { db, member, limits }: AttentionContext,
   locationIds: string[],
 ): Promise<PinSupport[]> {
   const locationId = sql.ref<string>('locations.id');
@@ -127,7 +127,10 @@ async function readPinSupport(
 }
 
 /** The most accurate fix comes first. */
-async function findStrays({ db, member, limits }: Inbox, locationIds: string[]): Promise<Stray[]> {
+async function findStrays(
+  { db, member, limits }: AttentionContext,
+  locationIds: string[],
+): Promise<Stray[]> {
   return db
     .selectFrom('assets')
     .select(['id', 'locationId', 'lastLat as lat', 'lastLng as lng'])

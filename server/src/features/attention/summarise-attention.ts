@@ -1,8 +1,8 @@
 import type { AttentionSummary, Tally } from '@tracking/domain/schemas/attention';
 import { sql } from 'kysely';
 import { matchesFilter } from '../assets/filter-assets.ts';
+import type { AttentionContext } from './attention-context.ts';
 import { isInGroup, isUntroubled } from './groups.ts';
-import type { Inbox } from './inbox.ts';
 import { countUnknownTags } from './list-unknown-tags.ts';
 
 const GROUPS = ['wrongPlace', 'missing', 'unconfirmed', 'neverScanned', 'nonWorking'] as const;
@@ -13,7 +13,11 @@ export const TALLY_COLUMNS = [
   sql<number>`count(*) - count(cost_cents)`.as('unknownCostCount'),
 ];
 
-export async function summariseAttention({ db, member, limits }: Inbox): Promise<AttentionSummary> {
+export async function summariseAttention({
+  db,
+  member,
+  limits,
+}: AttentionContext): Promise<AttentionSummary> {
   const assets = db.selectFrom('assets').where(matchesFilter(member.companyId, {}));
 
   const progress = await assets

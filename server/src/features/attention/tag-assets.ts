@@ -5,7 +5,7 @@ import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
 import { anyOf } from '../../db/conditions.ts';
 import { hasOrHadCode } from '../assets/former-owners.ts';
 import { fetchWithStatus, selectAssets } from '../assets/read-assets.ts';
-import type { Inbox } from './inbox.ts';
+import type { AttentionContext } from './attention-context.ts';
 
 interface AssetsOfCodes {
   /** Each asset is under the key of every code that it has or had. */
@@ -16,7 +16,7 @@ interface AssetsOfCodes {
 type TagAssets = Pick<UnknownTag, 'deletedAsset' | 'isFind' | 'relabeledAsset' | 'currentAsset'>;
 
 export async function readAssetsOfCodes(
-  { db, member, limits }: Inbox,
+  { db, member, limits }: AttentionContext,
   keys: string[],
 ): Promise<AssetsOfCodes> {
   const query = selectAssets(db, member).where(hasOrHadCode(keys)).orderBy('deletedAt');

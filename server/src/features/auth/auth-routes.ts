@@ -1,6 +1,7 @@
 import {
   acceptanceSchema,
   identitySchema,
+  inviteRenewalSchema,
   inviteSchema,
   linkTokenSchema,
   loginSchema,
@@ -8,10 +9,11 @@ import {
   sentInviteSchema,
   sessionSchema,
 } from '@tracking/domain/schemas/auth';
+import { idParams } from '@tracking/domain/schemas/fields';
 import type { Api } from '../../http/api.ts';
 import type { Services } from '../../services.ts';
 import { acceptInvite, describeInvite } from './accept-invite.ts';
-import { inviteMember } from './invite-member.ts';
+import { inviteMember, renewInvite } from './invite-member.ts';
 import { logIn } from './log-in.ts';
 import { endSession } from './sessions.ts';
 
@@ -35,6 +37,18 @@ export function authRoutes(api: Api, services: Services): void {
     config: { access: 'administer', mailsInvite: true },
     schema: { summary: 'Invite a member', body: inviteSchema, response: { 200: sentInviteSchema } },
     handler: ({ caller, body }) => inviteMember(services, caller, body),
+  });
+
+  api.post('/members/:id/invite', {
+    config: { access: 'administer', mailsInvite: true },
+    schema: {
+      summary: 'Renew a member’s invite',
+      params: idParams,
+      body: inviteRenewalSchema,
+      response: { 200: sentInviteSchema },
+    },
+    handler: ({ caller, params, body }) =>
+      renewInvite(services, caller, { memberId: params.id, mail: body.mail }),
   });
 
   // A POST, to keep the token out of the address.

@@ -80,14 +80,6 @@ export async function createInvite(
   return { member, link: `${publicUrl}/invite#token=${token}` };
 }
 
-export async function cancelInvite(write: Write, memberId: string): Promise<void> {
-  await write.db
-    .deleteFrom('invites')
-    .where('companyId', '=', write.companyId)
-    .where('memberId', '=', memberId)
-    .execute();
-}
-
 async function saveInvitedMember(write: Write, invite: Invite): Promise<Member> {
   const earlier = await selectMembers(write.db, write.companyId)
     .where('email', '=', invite.email)

@@ -3,10 +3,10 @@ import { companySchema } from '@tracking/domain/schemas/company';
 import { memberSchema, type Member } from '@tracking/domain/schemas/member';
 import { addDays, type Instant } from '@tracking/domain/time';
 import type { Database } from '../../db/database.ts';
+import { getCompany } from '../../db/read-company.ts';
 import type { Caller } from '../../http/access.ts';
 import type { Services } from '../../services.ts';
 import { MEMBER_COLUMNS } from '../members/read-members.ts';
-import { getCompany } from '../settings/read-company.ts';
 import { readToken, signToken } from './session-tokens.ts';
 
 /** A session ends when it has not been used for this long. */
@@ -66,14 +66,6 @@ export async function findCaller(services: Services, token: string): Promise<Cal
 
 export async function endSession(db: Database, sessionId: string): Promise<void> {
   await db.deleteFrom('sessions').where('id', '=', sessionId).execute();
-}
-
-export async function endSessionsOf(db: Database, member: Member): Promise<void> {
-  await db
-    .deleteFrom('sessions')
-    .where('companyId', '=', member.companyId)
-    .where('memberId', '=', member.id)
-    .execute();
 }
 
 export async function endSessionsOfLogin(

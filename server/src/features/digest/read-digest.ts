@@ -20,10 +20,10 @@ export function readDigest(
   return snapshot.execute(async (db) => {
     if (!(await hasAssets(db, company.id))) return null;
 
-    const inbox = { db, member, limits: lightLimits(company, now) };
-    const reds = await readReds(inbox);
-    const due = await readDue(inbox, lightLimits(company, addDays(now, DAYS_AHEAD)));
-    const tags = await listUnknownTags(inbox, { limit: MOST_ROWS });
+    const context = { db, member, limits: lightLimits(company, now) };
+    const reds = await readReds(context);
+    const due = await readDue(context, lightLimits(company, addDays(now, DAYS_AHEAD)));
+    const tags = await listUnknownTags(context, { limit: MOST_ROWS });
     const unknownTags = { rows: tags.items, count: await countUnknownTags(db, company.id) };
     const quietMembers = await readQuietMembers(db, company.id, now);
     return { company, now, ...reds, due, unknownTags, quietMembers };

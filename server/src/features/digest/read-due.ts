@@ -3,12 +3,12 @@ import { sql } from 'kysely';
 import { accountNameAt, nameOf } from '../../db/names.ts';
 import { matchesFilter } from '../assets/filter-assets.ts';
 import { reasonSql, statusSql } from '../assets/status-sql.ts';
-import type { Inbox } from '../attention/inbox.ts';
+import type { AttentionContext } from '../attention/attention-context.ts';
 import { MOST_ROWS, type Digest } from './digest.ts';
 
 /** What is not red yet, and is overdue by the later limits. The longest unscanned come first. */
 export async function readDue(
-  { db, member: { companyId }, limits }: Inbox,
+  { db, member: { companyId }, limits }: AttentionContext,
   laterLimits: LightLimits,
 ): Promise<Digest['due']> {
   const due = db

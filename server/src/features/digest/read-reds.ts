@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { matchesFilter } from '../assets/filter-assets.ts';
 import { fetchWithStatus, selectAssets } from '../assets/read-assets.ts';
 import { statusSql } from '../assets/status-sql.ts';
-import type { Inbox } from '../attention/inbox.ts';
+import type { AttentionContext } from '../attention/attention-context.ts';
 import { addLastSightings } from '../attention/list-sighted-assets.ts';
 import { TALLY_COLUMNS } from '../attention/summarise-attention.ts';
 import { MOST_ROWS, type Digest } from './digest.ts';
@@ -10,8 +10,10 @@ import { MOST_ROWS, type Digest } from './digest.ts';
 const DEAREST_FIRST = sql`cost_cents desc nulls last, code_key`;
 
 /** A new red is red now and was not at the last digest, whatever the reason or the scan's date. */
-export async function readReds(inbox: Inbox): Promise<Pick<Digest, 'redAssetIds' | 'newReds'>> {
-  const { db, member, limits } = inbox;
+export async function readReds(
+  context: AttentionContext,
+): Promise<Pick<Digest, 'redAssetIds' | 'newReds'>> {
+  const { db, member, limits } = context;
   const reds = db
     .selectFrom('assets')
     .where(matchesFilter(member.companyId, {}))
@@ -31,6 +33,6 @@ export async function readReds(inbox: Inbox): Promise<Pick<Digest, 'redAssetIds'
 
   return {
     redAssetIds: allReds.map(({ id }) => id),
-    newReds: { ...tally, rows: await addLastSightings(inbox, assets) },
+    newReds: { ...tally, rows: await addLastSightings(context, assets) },
   };
 }

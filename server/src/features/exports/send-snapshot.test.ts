@@ -2,9 +2,9 @@ import Fastify from 'fastify';
 import { expect, test } from 'vitest';
 import { companyWithOneAsset } from '../../../testing/companies.ts';
 import { server } from '../../../testing/server-of-this-file.ts';
+import { taxAssetListing } from '../tax/exports/assets.ts';
 import { sendSnapshot } from './send-snapshot.ts';
 import { exportContextOf } from './table.ts';
-import { taxAssetListing } from './tax/assets.ts';
 import { writeCsv } from './write-csv.ts';
 
 test('an edit made while a file is written is not in it', async () => {

@@ -3,13 +3,13 @@ import { dateIn, earliest, type CalendarDate, type Instant } from '@tracking/dom
 import type { NotNull } from 'kysely';
 import { logAction } from '../../db/change-log.ts';
 import { anyOf } from '../../db/conditions.ts';
+import { findRecordName } from '../../db/record-names.ts';
 import type { Write } from '../../db/write.ts';
 import { errors } from '../../errors.ts';
 import { getStoredAsset } from '../assets/read-assets.ts';
 import { deskMoveTime } from '../tracking/desk-move-time.ts';
 import { loadPlacements, type LocatedPlacement } from '../tracking/placements.ts';
-import { retrackAssets } from '../tracking/retrack-assets.ts';
-import { findRecordName } from './record-names.ts';
+import { recomputeTracking } from '../tracking/recompute-tracking.ts';
 
 interface DeskMove {
   id: number;
@@ -41,7 +41,7 @@ export async function redateMove(
     .where('assetId', '=', asset.id)
     .where('id', '=', id)
     .execute();
-  await retrackAssets(write, [asset.id], earliest([move.at, at]));
+  await recomputeTracking(write, [asset.id], earliest([move.at, at]));
 
   const redatedMoveTo = await findRecordName(write, move.locationId);
   await logAction(write, 'redatedMove', 'asset', before, { redatedMoveTo, moveDate: movedOn });
@@ -52,7 +52,7 @@ export async function removeMove(write: Write, { timeZone }: Company, id: number
   const move = await getDeskMove(write, id);
   const { replaced, repeats } = await findHiddenMoves(write, move);
   await deletePlacements(write, move.assetId, [move, ...replaced, ...repeats]);
-  await retrackAssets(write, [move.assetId], move.at);
+  await recomputeTracking(write, [move.assetId], move.at);
 
   const removedMoveTo = await findRecordName(write, move.locationId);
   const movedOn = dateIn(timeZone, move.at);

@@ -6,9 +6,9 @@ import { z } from 'zod';
 import type { Database } from '../../db/database.ts';
 import { isWithinDates } from '../../db/date-range.ts';
 import { nameOf } from '../../db/names.ts';
+import { findRecordNames } from '../../db/record-names.ts';
 import type { DB } from '../../db/tables.ts';
 import { decodeCursor, toPage } from '../../http/cursor.ts';
-import { findRecordNames } from './record-names.ts';
 
 type StoredChange = Omit<LoggedChange, 'names'>;
 

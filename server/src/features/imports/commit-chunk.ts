@@ -1,7 +1,7 @@
 import { dateIn } from '@tracking/domain/time';
 import type { Database } from '../../db/database.ts';
+import { getCompany } from '../../db/read-company.ts';
 import type { Write } from '../../db/write.ts';
-import { getCompany } from '../settings/read-company.ts';
 import { noEarlierRows, type DecidedRow, type Decision } from './deciding/decision.ts';
 import { LIST_KINDS } from './list-kinds.ts';
 import { lockImport, updateImport, type ImportKey, type StoredImport } from './stored-imports.ts';

@@ -1,9 +1,9 @@
 import type { ImportChoices } from '@tracking/domain/schemas/import';
 import { dateIn, type Instant } from '@tracking/domain/time';
 import type { Transaction } from 'kysely';
+import { getCompany } from '../../db/read-company.ts';
 import type { DB } from '../../db/tables.ts';
 import { errors } from '../../errors.ts';
-import { getCompany } from '../settings/read-company.ts';
 import { noEarlierRows, type ImportContext } from './deciding/decision.ts';
 import { LIST_KINDS } from './list-kinds.ts';
 import { readList, type List } from './reading/read-list.ts';

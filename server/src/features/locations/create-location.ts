@@ -5,8 +5,8 @@ import { logCreations } from '../../db/change-log.ts';
 import { anyOf } from '../../db/conditions.ts';
 import { newRecordId } from '../../db/new-record-id.ts';
 import type { Write } from '../../db/write.ts';
-import { requireActive } from './active.ts';
-import { addPinChanges } from './pin-changes.ts';
+import { requireActive } from '../tracking/active.ts';
+import { addPinChanges } from '../tracking/pin-changes.ts';
 
 /** Every company starts with one storage location, which has only this name. */
 export const FIRST_STORAGE_NAME = 'Storage';

@@ -4,11 +4,11 @@ import { changesOf } from '../../db/edits.ts';
 import { nextVersion, type Write } from '../../db/write.ts';
 import { errors } from '../../errors.ts';
 import { holdsAssets } from '../assets/filter-assets.ts';
+import { requireActive, stillHoldsAssets } from '../tracking/active.ts';
 import { queueStrayUpdate } from '../tracking/mark-strays.ts';
+import { addPinChanges } from '../tracking/pin-changes.ts';
 import { remeasureAssetsAt } from '../tracking/remeasure.ts';
 import { locationKeys } from './create-location.ts';
-import { requireActive, stillHoldsAssets } from './active.ts';
-import { addPinChanges } from './pin-changes.ts';
 
 export async function editLocation(
   write: Write,

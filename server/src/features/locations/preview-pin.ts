@@ -10,8 +10,8 @@ import { sql } from 'kysely';
 import type { Database } from '../../db/database.ts';
 import { matchesFilter } from '../assets/filter-assets.ts';
 import { readAssets } from '../assets/read-assets.ts';
+import { nearestPinFirst } from '../tracking/nearest-pins.ts';
 import { TRACKING_COLUMNS } from '../tracking/tracked-assets.ts';
-import { nearestPinFirst } from './nearest-pins.ts';
 import { getLocation, selectNamedLocations } from './read-locations.ts';
 
 const MOST_ASSETS_NAMED = 5;

@@ -16,8 +16,8 @@ import { nameOf } from '../../db/names.ts';
 import type { DB } from '../../db/tables.ts';
 import { errors } from '../../errors.ts';
 import { decodeCursor, sortKey, toPage } from '../../http/cursor.ts';
+import { lastPinChange } from '../tracking/pin-changes.ts';
 import { matchesLocationFilter } from './filter-locations.ts';
-import { lastPinChange } from './pin-changes.ts';
 
 const positionSchema = z.object({ nameKey: sortKey, id });
 

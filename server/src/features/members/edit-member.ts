@@ -3,8 +3,6 @@ import { logEdit } from '../../db/change-log.ts';
 import { changesOf } from '../../db/edits.ts';
 import { nextVersion, type Write } from '../../db/write.ts';
 import { errors } from '../../errors.ts';
-import { cancelInvite } from '../auth/invite-member.ts';
-import { endSessionsOf } from '../auth/sessions.ts';
 import { getMember, MEMBER_COLUMNS, selectMembers } from './read-members.ts';
 
 export async function editMember(write: Write, id: string, edit: MemberEdit): Promise<Member> {
@@ -23,13 +21,20 @@ export async function editMember(write: Write, id: string, edit: MemberEdit): Pr
     const field = member.active ? 'role' : 'active';
     throw errors.conflict(field, 'This is the last administrator. Appoint another one first.');
   }
-  if (!member.active) {
-    await endSessionsOf(write.db, member);
-    await cancelInvite(write, id);
-  }
+  if (!member.active) await revokeAccess(write, id);
 
   await logEdit(write, 'member', before, changes);
   return member;
+}
+
+async function revokeAccess({ db, companyId }: Write, memberId: string): Promise<void> {
+  for (const table of ['sessions', 'invites'] as const) {
+    await db
+      .deleteFrom(table)
+      .where('companyId', '=', companyId)
+      .where('memberId', '=', memberId)
+      .execute();
+  }
 }
 
 /** An administrator who is only invited does not count: they may never accept. */

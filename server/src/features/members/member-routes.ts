@@ -1,4 +1,3 @@
-import { inviteRenewalSchema, sentInviteSchema } from '@tracking/domain/schemas/auth';
 import { idParams } from '@tracking/domain/schemas/fields';
 import {
   listedMemberSchema,
@@ -10,7 +9,6 @@ import { pageOf } from '@tracking/domain/schemas/page';
 import { writeCompany } from '../../db/write.ts';
 import type { Api } from '../../http/api.ts';
 import type { Services } from '../../services.ts';
-import { renewInvite } from '../auth/invite-member.ts';
 import { editMember } from './edit-member.ts';
 import { listMembers } from './list-members.ts';
 
@@ -35,17 +33,5 @@ export function memberRoutes(api: Api, services: Services): void {
     },
     handler: ({ caller, params, body }) =>
       writeCompany(services, caller.member, (write) => editMember(write, params.id, body)),
-  });
-
-  api.post('/members/:id/invite', {
-    config: { access: 'administer', mailsInvite: true },
-    schema: {
-      summary: 'Renew a member’s invite',
-      params: idParams,
-      body: inviteRenewalSchema,
-      response: { 200: sentInviteSchema },
-    },
-    handler: ({ caller, params, body }) =>
-      renewInvite(services, caller, { memberId: params.id, mail: body.mail }),
   });
 }

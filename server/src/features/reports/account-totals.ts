@@ -63,12 +63,11 @@ export function fromAccountTotals(
       sumOf('costCents').as('loanedValueCents'),
     ]);
 
-  const byAccount = locations
-    .innerJoin(
-      sql<{ locationId: string }>`by_location`.as('byLocation'),
-      'byLocation.locationId',
-      'locations.id',
-    )
+  // A full join, because PostgreSQL never runs one as a nested loop. For a company that is not in
+  // its statistics yet, it would otherwise add up all the assets again for each location.
+  const byAccount = db
+    .selectFrom(locations.select(['id', 'accountId']).as('locations'))
+    .fullJoin(byLocation.as('byLocation'), 'byLocation.locationId', 'locations.id')
     .groupBy('accountId')
     .select('accountId')
     .select(TALLIES.map((tally) => sumOf(tally).as(tally)));
@@ -78,12 +77,7 @@ export function fromAccountTotals(
     .selectAll('accounts')
     .select(TALLIES.map((tally) => sql<number>`coalesce(${sql.ref(tally)}, 0)`.as(tally)));
 
-  // With no statistics yet, PostgreSQL would add up the assets anew for each location.
   const totals = db
-    .with(
-      (cte) => (accountIds ? cte('byLocation').materialized() : cte('byLocation')),
-      () => byLocation,
-    )
     .selectFrom(tallied.as('tallied'))
     .selectAll()
     .select(shortfallCentsSql(company.targetReturnPercent).as('shortfallCents'));

@@ -1,8 +1,8 @@
 import { STEPS_AFTER_RESTORE } from '@tracking/domain/restore-words';
 import type { Instant } from '@tracking/domain/time';
+import { getCompany } from '../../db/read-company.ts';
 import type { Services } from '../../services.ts';
 import { getMember } from '../members/read-members.ts';
-import { getCompany } from '../settings/read-company.ts';
 import { getLastRestoredTo } from './restore-notice.ts';
 
 /** Runs at each start. A notice is marked as its mail is queued, so only one process mails it. */

@@ -1,7 +1,6 @@
 import type { NewScan } from '@tracking/domain/schemas/scan';
 import { earliest, type Instant } from '@tracking/domain/time';
 import type { Write } from '../../db/write.ts';
-import { recordFinds } from '../finds/record-finds.ts';
 import { markStrays } from '../tracking/mark-strays.ts';
 import {
   addPlacements,
@@ -12,11 +11,12 @@ import {
   type Attribution,
   type Placements,
 } from '../tracking/placements.ts';
+import { recomputeTracking } from '../tracking/recompute-tracking.ts';
 import { retimeMoves } from '../tracking/retime-moves.ts';
-import { retrackAssets } from '../tracking/retrack-assets.ts';
 import { setMissingPins } from '../tracking/set-missing-pins.ts';
 import { saveTracking, type TrackedAsset } from '../tracking/tracked-assets.ts';
 import { insertScans } from './insert-scans.ts';
+import { recordFinds } from './record-finds.ts';
 import { resolveScans, type ResolvedScan } from './resolve-scans.ts';
 
 type AssetScan = ResolvedScan & { assetId: string };
@@ -114,7 +114,7 @@ async function applyToAssets(
 async function recomputeMovedAssets(write: Write, moves: ChangedMove[]): Promise<void> {
   if (moves.length === 0) return;
   const assetIds = moves.map((move) => move.assetId);
-  await retrackAssets(write, assetIds, earliest(moves.map((move) => move.since)));
+  await recomputeTracking(write, assetIds, earliest(moves.map((move) => move.since)));
 }
 
 function hasAsset(scan: ResolvedScan): scan is AssetScan {

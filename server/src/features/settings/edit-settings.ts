@@ -1,11 +1,11 @@
 import type { CompanyEdit, Settings } from '@tracking/domain/schemas/company';
 import { logEdit } from '../../db/change-log.ts';
 import { changesOf } from '../../db/edits.ts';
+import { getSettings } from '../../db/read-company.ts';
 import { nextVersion, type Write } from '../../db/write.ts';
 import { errors } from '../../errors.ts';
 import { queueStrayUpdate } from '../tracking/mark-strays.ts';
 import { databaseKnowsTimeZone, UNKNOWN_TIME_ZONE } from './known-time-zone.ts';
-import { getSettings } from './read-company.ts';
 
 export async function editSettings(write: Write, edit: CompanyEdit): Promise<Settings> {
   const before = await getSettings(write.db, write.companyId);

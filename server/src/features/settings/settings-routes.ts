@@ -9,11 +9,11 @@ import {
   rateQuerySchema,
   ratesChangedSchema,
 } from '@tracking/domain/schemas/use-tax-rates';
+import { getSettings } from '../../db/read-company.ts';
 import { writeCompany } from '../../db/write.ts';
 import type { Api } from '../../http/api.ts';
 import type { Services } from '../../services.ts';
 import { editSettings } from './edit-settings.ts';
-import { getSettings } from './read-company.ts';
 import { countRates, listMatchingIds, listRates } from './read-rates.ts';
 import { setRates } from './set-rates.ts';
 

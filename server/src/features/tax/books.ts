@@ -24,7 +24,7 @@ export interface Books {
   year: number;
   /** The assets held at any time in the year. */
   held: HeldQuery;
-  places: RawBuilder<LocationWithAccount>;
+  locations: RawBuilder<LocationWithAccount>;
 }
 
 export async function openBooks(db: Database, company: Company, year: number): Promise<Books> {
@@ -52,8 +52,8 @@ export function currentBooks(db: Database, company: Company, year: number): Book
       and (purchase_date is null or purchase_date <= ${lastDay})
       and (disposed_on is null or disposed_on >= ${firstDay})
   )`;
-  const places = currentLocations(company.id);
-  return { db, companyId: company.id, year, held: db.selectFrom(held.as('held')), places };
+  const locations = currentLocations(company.id);
+  return { db, companyId: company.id, year, held: db.selectFrom(held.as('held')), locations };
 }
 
 /** Whether use tax was due in that year, even if paid since. Tax paid to the vendor never was. */
@@ -80,10 +80,10 @@ export function filedBooks(db: Database, company: Company, year: number): Books 
     from filed_assets left join assets using (company_id, id)
     where company_id = ${company.id} and year = ${year}
   )`;
-  const places = sql<LocationWithAccount>`(
+  const locations = sql<LocationWithAccount>`(
     select * from filed_locations where company_id = ${company.id} and year = ${year}
   )`;
-  return { db, companyId: company.id, year, held: db.selectFrom(held.as('held')), places };
+  return { db, companyId: company.id, year, held: db.selectFrom(held.as('held')), locations };
 }
 
 export function currentLocations(companyId: string): RawBuilder<LocationWithAccount> {
@@ -108,8 +108,8 @@ export type HeldWithLocationsQuery = SelectQueryBuilder<
   object
 >;
 
-export function heldWithLocations({ held, places }: Books): HeldWithLocationsQuery {
-  return held.innerJoin(places.as('location'), 'location.id', 'held.locationId');
+export function heldWithLocations({ held, locations }: Books): HeldWithLocationsQuery {
+  return held.innerJoin(locations.as('location'), 'location.id', 'held.locationId');
 }
 
 /** `offset 0` keeps PostgreSQL from merging a subquery into the query around it. */

@@ -62,7 +62,7 @@ export async function reopenYear(write: Write, company: Company, year: number): 
   await logAction(write, 'reopenedYear', 'company', company, { reopenedYear: year });
 }
 
-async function copyRows({ db, year, held, places }: Books): Promise<void> {
+async function copyRows({ db, year, held, locations }: Books): Promise<void> {
   // One statement, so that assets and locations are copied as they stood at the same moment.
   await sql`
     with copied as (
@@ -71,7 +71,7 @@ async function copyRows({ db, year, held, places }: Books): Promise<void> {
       returning location_id
     )
     insert into filed_locations (year, ${PLACE_COLUMNS})
-    select ${year}, ${PLACE_COLUMNS} from ${places} as place
+    select ${year}, ${PLACE_COLUMNS} from ${locations} as place
     where id in (select location_id from copied)
   `.execute(db);
   // Or PostgreSQL would plan the year's queries for no rows.

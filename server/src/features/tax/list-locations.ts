@@ -16,11 +16,11 @@ export type WithSortKeys<Item> = Item & Pick<LocationWithAccount, 'accountKey' |
 
 /** The locations past the cursor, in the order of their accounts. */
 export function selectLocationsByAccount(
-  { db, places }: Pick<Books, 'db' | 'places'>,
+  { db, locations }: Pick<Books, 'db' | 'locations'>,
   { cursor, ...filter }: Omit<LocationListQuery, 'limit'>,
 ): SelectQueryBuilder<DB & { location: LocationWithAccount }, 'location', WithSortKeys<TaxPlace>> {
   const matching = db
-    .selectFrom(places.as('location'))
+    .selectFrom(locations.as('location'))
     .select(['id', 'name', 'accountId', 'accountName', 'address', 'useTaxRate'])
     .select(['accountKey', 'nameKey'])
     .where(matchesTaxLocationFilter(filter))

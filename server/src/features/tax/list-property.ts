@@ -15,13 +15,13 @@ import { anyOf } from '../../db/conditions.ts';
 import type { Database } from '../../db/database.ts';
 import { decodeCursor, sortKey, toPage } from '../../http/cursor.ts';
 import { currentLocations, optimizationFence } from './books.ts';
+import { byPurchaseYear, assetsHeldOn, withTotal, type HeldOnDateQuery } from './held-on-date.ts';
 import {
   matchesTaxLocationFilter,
   selectLocationsByAccount,
   toLocationPage,
   type WithSortKeys,
 } from './list-locations.ts';
-import { byPurchaseYear, assetsHeldOn, withTotal, type HeldOnDateQuery } from './held-on-date.ts';
 
 const LOCATIONS_TRIED_PER_ROW = 3;
 const ASSET_ORDER = sql`account_key, name_key, code_key, held.id`;
@@ -45,14 +45,17 @@ export async function listPropertyLocations(
   { date, limit, ...query }: PropertyQuery,
 ): Promise<Page<PropertyLocation>> {
   const held = assetsHeldOn(db, company, date);
-  const places = selectLocationsByAccount({ db, places: currentLocations(company.id) }, query);
+  const locations = selectLocationsByAccount(
+    { db, locations: currentLocations(company.id) },
+    query,
+  );
 
   const tried = LOCATIONS_TRIED_PER_ROW * limit;
-  const nextFew = await places.limit(tried).execute();
+  const nextFew = await locations.limit(tried).execute();
   const found = await withHoldings(held, nextFew);
   if (found.length > limit || nextFew.length < tried) return toLocationPage(found, limit);
 
-  const occupied = await places
+  const occupied = await locations
     .where('location.id', 'in', held.select('locationId'))
     .limit(limit + 1)
     .execute();
@@ -62,16 +65,16 @@ export async function listPropertyLocations(
 /** Adds each location's totals, and leaves out those that held nothing. */
 async function withHoldings(
   held: HeldOnDateQuery<object>,
-  places: WithSortKeys<TaxPlace>[],
+  locations: WithSortKeys<TaxPlace>[],
 ): Promise<WithSortKeys<PropertyLocation>[]> {
   const years = await byPurchaseYear(held)
     .select('locationId')
-    .where('locationId', '=', anyOf(places.map((location) => location.id)))
+    .where('locationId', '=', anyOf(locations.map((location) => location.id)))
     .groupBy('locationId')
     .execute();
   const byLocation = Map.groupBy(years, ({ locationId }) => locationId);
 
-  return places.flatMap((location) => {
+  return locations.flatMap((location) => {
     const yearsThere = byLocation.get(location.id)?.map(({ locationId, ...year }) => year);
     return yearsThere ? { ...location, ...withTotal(yearsThere) } : [];
   });

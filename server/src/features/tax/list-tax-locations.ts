@@ -23,16 +23,16 @@ export async function listTaxLocations(
     .where('location.id', 'in', owing)
     .limit(limit + 1)
     .execute();
-  const { items: places, nextCursor } = toLocationPage(rows, limit);
+  const { items: locations, nextCursor } = toLocationPage(rows, limit);
 
   const groups = await selectUnpaid(books)
     .select('location.id')
-    .where('location.id', '=', anyOf(places.map(({ id }) => id)))
+    .where('location.id', '=', anyOf(locations.map(({ id }) => id)))
     .groupBy('location.id')
     .execute();
   const byLocation = Map.groupBy(groups, ({ id }) => id);
 
-  const items = places.map((location) =>
+  const items = locations.map((location) =>
     withTotals(location, byLocation.get(location.id) ?? [], books.year),
   );
   return { items, nextCursor };

@@ -5,7 +5,7 @@ import { anyOf } from '../../db/conditions.ts';
 import type { Scans } from '../../db/tables.ts';
 import type { Write } from '../../db/write.ts';
 import { addPlacements, createdItsAsset, loadPlacements, placementsMadeBy } from './placements.ts';
-import { retrackAssets } from './retrack-assets.ts';
+import { recomputeTracking } from './recompute-tracking.ts';
 import { setMissingPins } from './set-missing-pins.ts';
 
 /**
@@ -91,5 +91,5 @@ async function applyAdoptedScans(
   // Only the scan that created an asset may set a pin: the others may have been made anywhere.
   const newTags = scans.filter((scan) => createdItsAsset(placements, scan));
   await setMissingPins(write, newTags, placements);
-  await retrackAssets(write, assetIds, earliest(scans.map((scan) => scan.scannedAt)), scans);
+  await recomputeTracking(write, assetIds, earliest(scans.map((scan) => scan.scannedAt)), scans);
 }

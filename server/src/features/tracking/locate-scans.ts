@@ -6,7 +6,7 @@ import { sql } from 'kysely';
 import { anyOf } from '../../db/conditions.ts';
 import type { Database } from '../../db/database.ts';
 import { nameOf } from '../../db/names.ts';
-import { nearestPinFirst } from '../locations/nearest-pins.ts';
+import { nearestPinFirst } from './nearest-pins.ts';
 
 /** More than one, because an active location comes before a nearer one that is deactivated. */
 const NEAREST_COUNT = 3;

@@ -141,6 +141,16 @@ test('a location gets its strays back when a change of its pin is undone', async
   await expect.poll(() => scansAt(kitchen)).toHaveLength(1);
 });
 
+test('a stray passes to the location next door when its account is deactivated', async () => {
+  const { admin, asset, diner, kitchen, scansAt } = await companyWithDiner();
+  const nextDoor = await admin.addLocation(metersNorthOf(kitchen, 100));
+  await admin.scan(asset, { at: kitchen });
+
+  await admin.edit(`/accounts/${diner.id}`, { active: false });
+
+  await expect.poll(() => scansAt(nextDoor)).toHaveLength(1);
+});
+
 test('the scan that set a wrong pin becomes a stray once the pin is corrected', async () => {
   const { admin, kitchen, scansAt } = await companyWithDiner();
   const shop = await admin.addLocation({ lat: null, lng: null });

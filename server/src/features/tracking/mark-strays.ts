@@ -2,11 +2,11 @@ import { EARTH_RADIUS_M, pointOf } from '@tracking/domain/distance';
 import { seenAt } from '@tracking/domain/seen-at';
 import { sql } from 'kysely';
 import { anyOf } from '../../db/conditions.ts';
+import { getCompany } from '../../db/read-company.ts';
 import type { Write } from '../../db/write.ts';
-import { nearestPinFirst } from '../locations/nearest-pins.ts';
-import { getCompany } from '../settings/read-company.ts';
 import { defer, deferTheRest } from './defer-work.ts';
 import { placedAssetSql, withPossibleLocations } from './locate-scans.ts';
+import { nearestPinFirst } from './nearest-pins.ts';
 
 /** Widens the SQL search by 1%, so that rounding misses no scan. `markStrays` then decides exactly. */
 const MARGIN = 1.01;

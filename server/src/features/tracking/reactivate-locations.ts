@@ -1,6 +1,6 @@
 import { anyOf } from '../../db/conditions.ts';
 import type { Write } from '../../db/write.ts';
-import { setActive } from '../locations/active.ts';
+import { setActive } from './active.ts';
 
 /**
  * A move made offline can arrive after its target was deactivated. The asset is there all the

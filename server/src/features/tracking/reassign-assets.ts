@@ -1,9 +1,9 @@
 import type { MoveDay } from '@tracking/domain/backdated-move';
 import type { Instant } from '@tracking/domain/time';
 import type { Write } from '../../db/write.ts';
-import { requireActive } from '../locations/active.ts';
+import { requireActive } from './active.ts';
 import { addPlacements } from './placements.ts';
-import { retrackAssets } from './retrack-assets.ts';
+import { recomputeTracking } from './recompute-tracking.ts';
 
 /** A move made from the desk, with no scan. */
 export async function reassignAssets(
@@ -18,5 +18,5 @@ export async function reassignAssets(
     write,
     assetIds.map((assetId) => ({ assetId, locationId, at, scanId: null, ...day })),
   );
-  await retrackAssets(write, assetIds, at);
+  await recomputeTracking(write, assetIds, at);
 }

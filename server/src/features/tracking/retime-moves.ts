@@ -1,8 +1,8 @@
 import { timeOfMove } from '@tracking/domain/backdated-move';
 import type { Instant } from '@tracking/domain/time';
 import { sql } from 'kysely';
+import { getCompany } from '../../db/read-company.ts';
 import type { Write } from '../../db/write.ts';
-import { getCompany } from '../settings/read-company.ts';
 import type { LocatedPlacement, Placements, ScanOfAsset } from './placements.ts';
 import { selectScansOfAssets } from './reattribute-scans.ts';
 

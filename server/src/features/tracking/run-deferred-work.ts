@@ -6,8 +6,8 @@ import type { Services } from '../../services.ts';
 import { defer, TRACKING_QUEUE, type TrackingJob, type TrackingTask } from './defer-work.ts';
 import { markStrays, markStraysAround } from './mark-strays.ts';
 import { reattributeScans } from './reattribute-scans.ts';
+import { recomputeBackdatedMoves } from './recompute-tracking.ts';
 import { remeasureAssets } from './remeasure.ts';
-import { recomputeBackdatedMoves } from './retrack-assets.ts';
 
 /** Each reads the records afresh, so jobs may run late, twice or in any order. */
 const TASKS: Record<TrackingTask, (write: Write, ids: string[]) => Promise<void>> = {

@@ -4,8 +4,8 @@ import type { NewScan } from '@tracking/domain/schemas/scan';
 import { isAfter, momentOf } from '@tracking/domain/tracking';
 import { logEdit } from '../../db/change-log.ts';
 import { nextVersion, type Write } from '../../db/write.ts';
-import { listNearestPins } from '../locations/nearest-pins.ts';
-import { addPinChanges, readLastPinChangeTime } from '../locations/pin-changes.ts';
+import { listNearestPins } from './nearest-pins.ts';
+import { addPinChanges, readLastPinChangeTime } from './pin-changes.ts';
 import { createdItsAsset, placementAt, type Placements, type ScanOfAsset } from './placements.ts';
 import { remeasureAssetsAt } from './remeasure.ts';
 

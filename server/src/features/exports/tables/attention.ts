@@ -11,7 +11,7 @@ import type {
 } from '@tracking/domain/schemas/attention';
 import { mapUrlOf } from '@tracking/domain/whereabouts';
 import { readAssets } from '../../assets/read-assets.ts';
-import type { Inbox } from '../../attention/inbox.ts';
+import type { AttentionContext } from '../../attention/attention-context.ts';
 import { listNeverScanned } from '../../attention/list-never-scanned.ts';
 import { addReports } from '../../attention/list-non-working.ts';
 import {
@@ -80,44 +80,46 @@ const UNKNOWN_TAG: Column<UnknownTag>[] = [
   text('New code', (tag) => tag.relabeledAsset?.code),
 ];
 
-export async function wrongPlaceTable(inbox: Inbox): Promise<Table<SightedAsset>> {
-  return { columns: WRONG_PLACE, rows: await rowsOfGroup(inbox, 'wrongPlace', addLastSightings) };
+export async function wrongPlaceTable(context: AttentionContext): Promise<Table<SightedAsset>> {
+  return { columns: WRONG_PLACE, rows: await rowsOfGroup(context, 'wrongPlace', addLastSightings) };
 }
 
-export async function missingTable(inbox: Inbox): Promise<Table<MissingAsset>> {
-  return { columns: MISSING, rows: await rowsOfGroup(inbox, 'missing', addSightingsAndReports) };
+export async function missingTable(context: AttentionContext): Promise<Table<MissingAsset>> {
+  return { columns: MISSING, rows: await rowsOfGroup(context, 'missing', addSightingsAndReports) };
 }
 
-export async function unconfirmedTable(inbox: Inbox): Promise<Table<SightedAsset>> {
+export async function unconfirmedTable(context: AttentionContext): Promise<Table<SightedAsset>> {
   return {
     columns: UNCONFIRMED,
-    rows: await rowsOfGroup(inbox, 'unconfirmed', addLastGoodSightings),
+    rows: await rowsOfGroup(context, 'unconfirmed', addLastGoodSightings),
   };
 }
 
-export async function nonWorkingTable(inbox: Inbox): Promise<Table<NonWorkingAsset>> {
-  return { columns: NON_WORKING, rows: await rowsOfGroup(inbox, 'nonWorking', addReports) };
+export async function nonWorkingTable(context: AttentionContext): Promise<Table<NonWorkingAsset>> {
+  return { columns: NON_WORKING, rows: await rowsOfGroup(context, 'nonWorking', addReports) };
 }
 
-export async function neverScannedTable(inbox: Inbox): Promise<Table<UnscannedLocation>> {
+export async function neverScannedTable(
+  context: AttentionContext,
+): Promise<Table<UnscannedLocation>> {
   return {
     columns: NEVER_SCANNED,
-    rows: await rowsAtOnce((page) => listNeverScanned(inbox, page)),
+    rows: await rowsAtOnce((page) => listNeverScanned(context, page)),
   };
 }
 
-export async function unknownTagTable(inbox: Inbox): Promise<Table<UnknownTag>> {
-  return { columns: UNKNOWN_TAG, rows: await rowsAtOnce((page) => listUnknownTags(inbox, page)) };
+export async function unknownTagTable(context: AttentionContext): Promise<Table<UnknownTag>> {
+  return { columns: UNKNOWN_TAG, rows: await rowsAtOnce((page) => listUnknownTags(context, page)) };
 }
 
 async function rowsOfGroup<Row extends AssetWithStatus>(
-  inbox: Inbox,
+  context: AttentionContext,
   group: RankedGroup,
-  addEvidence: (inbox: Inbox, assets: AssetWithStatus[]) => Promise<Row[]>,
+  addEvidence: (context: AttentionContext, assets: AssetWithStatus[]) => Promise<Row[]>,
 ): Promise<Rows<Row>> {
-  return rowsByIds(await idsOfGroup(inbox, group), async (ids) => {
-    const assets = await readAssets(inbox.db, inbox.member, inbox.limits, ids);
-    return addEvidence(inbox, assets);
+  return rowsByIds(await idsOfGroup(context, group), async (ids) => {
+    const assets = await readAssets(context.db, context.member, context.limits, ids);
+    return addEvidence(context, assets);
   });
 }
 

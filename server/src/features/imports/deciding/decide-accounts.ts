@@ -3,7 +3,7 @@ import { ACCOUNT_FIELDS, fieldNames } from '@tracking/domain/record-fields';
 import type { Account, AccountFields } from '@tracking/domain/schemas/account';
 import { nameKey } from '@tracking/domain/text';
 import { anyOf } from '../../../db/conditions.ts';
-import { stillHoldsAssets } from '../../locations/active.ts';
+import { stillHoldsAssets } from '../../tracking/active.ts';
 import {
   checkRepeat,
   checkRequired,

@@ -10,7 +10,8 @@ import { anyOf } from '../../../db/conditions.ts';
 import { accountNameAt, nameOf } from '../../../db/names.ts';
 import type { Assets } from '../../../db/tables.ts';
 import type { AssetUpdate } from '../../assets/edit-asset.ts';
-import { checkPaymentStands, paymentYear } from '../../tax/recorded-payment.ts';
+import { checkPaymentStands, paymentYear } from '../../assets/recorded-payment.ts';
+import { checkAddress, withLocation } from './address-and-route.ts';
 import {
   checkRepeat,
   checkRequired,
@@ -27,7 +28,6 @@ import {
 } from './decision.ts';
 import { loadPlaces, type MatchedLocation, type KnownPlaces } from './load-places.ts';
 import { matchLocation, type Match } from './match-places.ts';
-import { checkAddress, withLocation } from './address-and-route.ts';
 
 interface LocationNames {
   accountName: string | null;

@@ -5,8 +5,8 @@ import { nameKey } from '@tracking/domain/text';
 import { anyOf } from '../../../db/conditions.ts';
 import { VEHICLE_REFUSALS } from '../../../db/constraints.ts';
 import { fieldErrorsOf } from '../../../errors.ts';
-import { stillHoldsAssets } from '../../locations/active.ts';
 import { FIRST_STORAGE_NAME } from '../../locations/create-location.ts';
+import { stillHoldsAssets } from '../../tracking/active.ts';
 import {
   checkRepeat,
   checkRequired,

@@ -4,7 +4,7 @@ import { insertAssets } from '../../assets/create-asset.ts';
 import { updateAssets } from '../../assets/edit-asset.ts';
 import { adoptScansOfCodes, keysWithUnknownScans } from '../../tracking/adopt-unknown-scans.ts';
 import { addPlacements } from '../../tracking/placements.ts';
-import { retrackAssets } from '../../tracking/retrack-assets.ts';
+import { recomputeTracking } from '../../tracking/recompute-tracking.ts';
 import type { AssetPlan } from '../deciding/decide-assets.ts';
 import { storeMatchedLocations } from './store-places.ts';
 
@@ -38,7 +38,7 @@ async function storeMoves(
   const placements = moves.map((move) => ({ ...move, at: write.now, scanId: null }));
   await addPlacements(write, placements);
   const assetIds = moves.map(({ assetId }) => assetId);
-  await retrackAssets(write, assetIds, write.now);
+  await recomputeTracking(write, assetIds, write.now);
 }
 
 async function adoptEarlierScans(

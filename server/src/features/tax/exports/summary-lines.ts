@@ -1,5 +1,5 @@
-import type { ColumnType } from '../columns.ts';
-import type { Cell } from '../xlsx-cells.ts';
+import type { ColumnType } from '../../exports/columns.ts';
+import type { Cell } from '../../exports/xlsx-cells.ts';
 
 /** One row of the summary sheet. */
 export type Line = Cell[];

@@ -1,6 +1,6 @@
 import type { TaxReport } from '@tracking/domain/schemas/tax-report';
-import { knownSum, partlyKnownSum } from '../known-sum.ts';
-import { cellsOf, headerCells } from '../xlsx-cells.ts';
+import { knownSum, partlyKnownSum } from '../../exports/known-sum.ts';
+import { cellsOf, headerCells } from '../../exports/xlsx-cells.ts';
 import { CATEGORY_TOTALS } from './roll-forward.ts';
 import { heading, inBold, line, type Line } from './summary-lines.ts';
 

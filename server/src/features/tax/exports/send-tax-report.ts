@@ -7,10 +7,10 @@ import {
 import type { CalendarDate } from '@tracking/domain/time';
 import type { FastifyReply } from 'fastify';
 import type { Services } from '../../../services.ts';
-import { sendSnapshot } from '../send-snapshot.ts';
-import { exportContextOf } from '../table.ts';
-import { writeCsv } from '../write-csv.ts';
-import { writeXlsx } from '../write-xlsx.ts';
+import { sendSnapshot } from '../../exports/send-snapshot.ts';
+import { exportContextOf } from '../../exports/table.ts';
+import { writeCsv } from '../../exports/write-csv.ts';
+import { writeXlsx } from '../../exports/write-xlsx.ts';
 import { taxAssetListing } from './assets.ts';
 import { taxSheets } from './sheets.ts';
 

@@ -1,5 +1,5 @@
 import type { Company, Settings } from '@tracking/domain/schemas/company';
-import type { Database } from '../../db/database.ts';
+import type { Database } from './database.ts';
 
 export async function getCompany(db: Database, companyId: string): Promise<Company> {
   return db

@@ -2,12 +2,12 @@ import type { BookFigures } from '@tracking/domain/depreciation';
 import { FIELD_LABELS } from '@tracking/domain/import/fields';
 import type { YearQuery } from '@tracking/domain/schemas/tax';
 import type { BookTotals, TaxReport } from '@tracking/domain/schemas/tax-report';
-import { addUpBooks } from '../../tax/add-up-books.ts';
-import { openBooks } from '../../tax/books.ts';
-import { money, number, text, type Column } from '../columns.ts';
-import { knownSum, partlyKnownSum } from '../known-sum.ts';
-import { rowsOf } from '../rows.ts';
-import type { ExportContext, Listing } from '../table.ts';
+import { money, number, text, type Column } from '../../exports/columns.ts';
+import { knownSum, partlyKnownSum } from '../../exports/known-sum.ts';
+import { rowsOf } from '../../exports/rows.ts';
+import type { ExportContext, Listing } from '../../exports/table.ts';
+import { addUpBooks } from '../add-up-books.ts';
+import { openBooks } from '../books.ts';
 
 type CategoryTotals = TaxReport['categories'][number];
 

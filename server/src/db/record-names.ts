@@ -1,7 +1,7 @@
 import { STORAGE } from '@tracking/domain/place-name';
 import { sql } from 'kysely';
-import type { Database } from '../../db/database.ts';
-import { nameOf } from '../../db/names.ts';
+import type { Database } from './database.ts';
+import { nameOf } from './names.ts';
 
 /** By id, a name that tells each of these records from all others, whichever kind it is. */
 export async function findRecordNames(

@@ -5,7 +5,7 @@ import { sql, type RawBuilder } from 'kysely';
 import { nameOf } from '../../db/names.ts';
 import type { PinSource } from '../../db/tables.ts';
 import type { Write } from '../../db/write.ts';
-import { queueStrayUpdate } from '../tracking/mark-strays.ts';
+import { queueStrayUpdate } from './mark-strays.ts';
 
 interface NewPinChange {
   locationId: string;
@@ -14,7 +14,7 @@ interface NewPinChange {
   earlierPin?: MaybePoint;
 }
 
-/** Whatever sets, moves or removes a pin says so here. */
+/** Call this for each pin that is set, moved or removed. Records its source and updates strays. */
 export async function addPinChanges(write: Write, changes: NewPinChange[]): Promise<void> {
   if (changes.length === 0) return;
   const rows = changes.map(({ locationId, source, scan, earlierPin }) => ({

@@ -1,12 +1,12 @@
 import type { YearQuery } from '@tracking/domain/schemas/tax';
 import type { Difference, Effect } from '@tracking/domain/schemas/tax-filing';
 import { describeDifference } from '@tracking/domain/tax-difference-words';
-import { findDiffering } from '../../tax/find-differing.ts';
-import { openComparison, readDifferences } from '../../tax/list-differences.ts';
-import { money, text, type Column } from '../columns.ts';
-import { rowsByIds } from '../rows.ts';
-import type { ExportContext, Listing } from '../table.ts';
-import { CODE_AND_NAME } from '../tables/shared-columns.ts';
+import { money, text, type Column } from '../../exports/columns.ts';
+import { rowsByIds } from '../../exports/rows.ts';
+import type { ExportContext, Listing } from '../../exports/table.ts';
+import { CODE_AND_NAME } from '../../exports/tables/shared-columns.ts';
+import { findDiffering } from '../find-differing.ts';
+import { openComparison, readDifferences } from '../list-differences.ts';
 import { IDS_PER_READ } from './assets.ts';
 import { allGaps, nameGaps } from './missing-figures.ts';
 

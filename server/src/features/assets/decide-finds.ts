@@ -4,7 +4,7 @@ import { logAction } from '../../db/change-log.ts';
 import type { DB } from '../../db/tables.ts';
 import type { Write } from '../../db/write.ts';
 import { errors } from '../../errors.ts';
-import { getStoredAsset } from '../assets/read-assets.ts';
+import { getStoredAsset } from './read-assets.ts';
 
 /** The asset stays written off. A scan after the one that the member was shown is not dismissed. */
 export async function dismissFind(write: Write, assetId: string, seenAt: Instant): Promise<void> {

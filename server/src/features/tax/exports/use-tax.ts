@@ -8,13 +8,13 @@ import type {
 } from '@tracking/domain/schemas/use-tax';
 import { countOf } from '@tracking/domain/text';
 import { PURCHASE_AGE_WORDS } from '@tracking/domain/use-tax';
-import { openBooks } from '../../tax/books.ts';
-import { listPayments } from '../../tax/list-payments.ts';
-import { listTaxLocations } from '../../tax/list-tax-locations.ts';
-import { date, money, number, text, yesOrNo, type Column } from '../columns.ts';
-import { rowsByLargePages } from '../rows.ts';
-import type { ExportContext, Listing } from '../table.ts';
-import { CODE_AND_NAME, NAME_AND_ADDRESS, PLACE } from '../tables/shared-columns.ts';
+import { date, money, number, text, yesOrNo, type Column } from '../../exports/columns.ts';
+import { rowsByLargePages } from '../../exports/rows.ts';
+import type { ExportContext, Listing } from '../../exports/table.ts';
+import { CODE_AND_NAME, NAME_AND_ADDRESS, PLACE } from '../../exports/tables/shared-columns.ts';
+import { openBooks } from '../books.ts';
+import { listPayments } from '../list-payments.ts';
+import { listTaxLocations } from '../list-tax-locations.ts';
 import { nameGaps } from './missing-figures.ts';
 
 const LOCATION: Column<TaxLocation>[] = [

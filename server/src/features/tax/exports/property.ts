@@ -6,11 +6,11 @@ import type {
   PropertyLocation,
   PropertyQuery,
 } from '@tracking/domain/schemas/property-tax';
-import { listPropertyAssets, listPropertyLocations } from '../../tax/list-property.ts';
-import { date, money, number, text, yesOrNo, type Column } from '../columns.ts';
-import { rowsByLargePages } from '../rows.ts';
-import type { ExportContext, Listing } from '../table.ts';
-import { CODE_AND_NAME, NAME_AND_ADDRESS, PLACE } from '../tables/shared-columns.ts';
+import { date, money, number, text, yesOrNo, type Column } from '../../exports/columns.ts';
+import { rowsByLargePages } from '../../exports/rows.ts';
+import type { ExportContext, Listing } from '../../exports/table.ts';
+import { CODE_AND_NAME, NAME_AND_ADDRESS, PLACE } from '../../exports/tables/shared-columns.ts';
+import { listPropertyAssets, listPropertyLocations } from '../list-property.ts';
 import { nameGaps, purchaseGaps } from './missing-figures.ts';
 
 type View = Omit<PropertyQuery, keyof PageQuery>;

@@ -1,7 +1,7 @@
 import { logEdit } from '../../db/change-log.ts';
 import { nextVersion, type Write } from '../../db/write.ts';
 import { errors } from '../../errors.ts';
-import { queueStrayUpdate } from '../tracking/mark-strays.ts';
+import { queueStrayUpdate } from './mark-strays.ts';
 
 const TABLE_OF = { account: 'accounts', location: 'locations' } as const;
 

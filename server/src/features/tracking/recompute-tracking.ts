@@ -17,7 +17,7 @@ import { saveTracking, selectTrackedAssets, type TrackedAsset } from './tracked-
  * Call this when a move, or adopted scans, changed these assets' history from `since` on.
  * Recomputes each asset's location and last scan, and reassigns its later scans.
  */
-export async function retrackAssets(
+export async function recomputeTracking(
   write: Write,
   assetIds: string[],
   since: Instant,
@@ -50,7 +50,7 @@ export async function retrackAssets(
 export async function recomputeBackdatedMoves(write: Write, assetIds: string[]): Promise<void> {
   const placements = await loadPlacements(write, assetIds);
   const days = [...placements.values()].flat().flatMap(({ dayStart }) => dayStart ?? []);
-  if (days.length > 0) await retrackAssets(write, assetIds, earliest(days));
+  if (days.length > 0) await recomputeTracking(write, assetIds, earliest(days));
 }
 
 /** These include every not-found report that no later sighting has cancelled. */

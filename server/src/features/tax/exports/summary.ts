@@ -3,10 +3,10 @@ import type { DifferencePage } from '@tracking/domain/schemas/tax-filing';
 import type { TaxReport } from '@tracking/domain/schemas/tax-report';
 import { dateIn, yearOf, type CalendarDate } from '@tracking/domain/time';
 import { PURCHASE_AGE_WORDS } from '@tracking/domain/use-tax';
-import { knownSum, partlyKnownSum } from '../known-sum.ts';
-import type { ExportContext } from '../table.ts';
-import type { Sheet } from '../xlsx-parts.ts';
-import { laidOutSheet } from '../xlsx-sheet.ts';
+import { knownSum, partlyKnownSum } from '../../exports/known-sum.ts';
+import type { ExportContext } from '../../exports/table.ts';
+import type { Sheet } from '../../exports/xlsx-parts.ts';
+import { laidOutSheet } from '../../exports/xlsx-sheet.ts';
 import { EFFECTS } from './differences.ts';
 import {
   categoryLines,

@@ -1,0 +1,57 @@
+import {
+  exportOptionsSchema,
+  EXPORTS,
+  nameExport,
+  type ExportName,
+} from '@tracking/domain/schemas/export';
+import { dateIn } from '@tracking/domain/time';
+import type { FastifyReply } from 'fastify';
+import type { ZodType } from 'zod';
+import { errors, fieldErrorsOf } from '../../errors.ts';
+import type { Api } from '../../http/api.ts';
+import type { Services } from '../../services.ts';
+import { CSV_TYPE } from './csv.ts';
+import type { FileOptions } from './send-table.ts';
+import { exportContextOf, type ExportContext } from './table.ts';
+import { XLSX_TYPE } from './xlsx-parts.ts';
+
+interface ExportRequest<Query> {
+  context: ExportContext;
+  query: Query;
+  file: FileOptions;
+}
+
+export type Open<Query, Opened> = (
+  context: ExportContext,
+  query: Query,
+) => Opened | Promise<Opened>;
+
+export function addExportRoute<Query>(
+  api: Api,
+  services: Services,
+  name: ExportName,
+  listQuerySchema: ZodType<Query>,
+  send: (reply: FastifyReply, asked: ExportRequest<Query>) => Promise<FastifyReply>,
+): void {
+  const querySchema = listQuerySchema.and(exportOptionsSchema);
+
+  api.get(`/exports/${name}`, {
+    config: { access: 'administer', checkedByHandler: { querystring: querySchema } },
+    schema: {
+      summary: `Export: ${EXPORTS[name].title}`,
+      description: `The file holds all pages of GET ${EXPORTS[name].list}: limit and cursor are ignored.`,
+      produces: [CSV_TYPE, XLSX_TYPE],
+    },
+    // To answer a HEAD, Fastify would write the whole file and throw it away.
+    exposeHeadRoute: false,
+    handler: async (request, reply) => {
+      const { data: query, error } = querySchema.safeParse(request.query);
+      if (error) throw errors.invalid(fieldErrorsOf(error, 'querystring'));
+
+      const context = exportContextOf(services, request.caller);
+      const { timeZone } = context.company;
+      const names = nameExport(name, query, dateIn(timeZone, context.now));
+      return send(reply, { context, query, file: { ...names, format: query.format, timeZone } });
+    },
+  });
+}

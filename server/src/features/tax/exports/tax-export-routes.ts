@@ -1,0 +1,39 @@
+import type { ExportName } from '@tracking/domain/schemas/export';
+import { propertyQuerySchema } from '@tracking/domain/schemas/property-tax';
+import { taxAssetQuerySchema, yearQuerySchema } from '@tracking/domain/schemas/tax';
+import { differenceQuerySchema } from '@tracking/domain/schemas/tax-filing';
+import { paymentQuerySchema, taxLocationQuerySchema } from '@tracking/domain/schemas/use-tax';
+import type { ZodType } from 'zod';
+import type { Api } from '../../../http/api.ts';
+import type { Services } from '../../../services.ts';
+import { addExportRoute, type Open } from '../../exports/add-export-route.ts';
+import { sendSnapshot } from '../../exports/send-snapshot.ts';
+import { writeListing } from '../../exports/send-table.ts';
+import type { Listing } from '../../exports/table.ts';
+import { taxAssetListing } from './assets.ts';
+import { differenceListing } from './differences.ts';
+import { propertyAssetListing, propertyLocationListing } from './property.ts';
+import { rollForwardListing } from './roll-forward.ts';
+import { paymentListing, taxLocationListing } from './use-tax.ts';
+
+export function taxExportRoutes(api: Api, services: Services): void {
+  function addTaxExport<Query, Row>(
+    name: ExportName,
+    listQuerySchema: ZodType<Query>,
+    openListing: Open<Query, Listing<Row>>,
+  ): void {
+    addExportRoute(api, services, name, listQuerySchema, (reply, { context, query, file }) =>
+      sendSnapshot(reply, context, file, async (snapshot) =>
+        writeListing(await openListing(snapshot, query), file),
+      ),
+    );
+  }
+
+  addTaxExport('tax-assets', taxAssetQuerySchema, taxAssetListing);
+  addTaxExport('tax-roll-forward', yearQuerySchema, rollForwardListing);
+  addTaxExport('tax-locations', taxLocationQuerySchema, taxLocationListing);
+  addTaxExport('tax-payments', paymentQuerySchema, paymentListing);
+  addTaxExport('tax-differences', differenceQuerySchema, differenceListing);
+  addTaxExport('property-locations', propertyQuerySchema, propertyLocationListing);
+  addTaxExport('property-assets', propertyQuerySchema, propertyAssetListing);
+}
