@@ -41,26 +41,9 @@ export async function createDatabaseIfMissing(url: string): Promise<void> {
 
 /** An empty database of its own for one run, on the development database's server. */
 export async function createScratchDatabase(): Promise<ScratchDatabase> {
-  const scratch = nameScratchDatabase();
-  await createDatabaseIfMissing(scratch.url);
-  return scratch;
-}
-
-/** Nobody may be connected to the original. */
-export async function createScratchCopy(originalUrl: string): Promise<ScratchDatabase> {
-  const scratch = nameScratchDatabase();
-  const copy = sql.id(databaseNameOf(scratch.url));
-  const original = sql.id(databaseNameOf(originalUrl));
-  await runOnServer(
-    originalUrl,
-    sql`create database ${copy} template ${original} strategy file_copy`,
-  );
-  return scratch;
-}
-
-function nameScratchDatabase(): ScratchDatabase {
   const name = `equipment_tracking_scratch_${randomBytes(6).toString('hex')}`;
   const url = withDatabaseName(developmentDatabaseUrl(), name);
+  await createDatabaseIfMissing(url);
   return {
     url,
     async drop() {

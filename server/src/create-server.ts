@@ -13,6 +13,7 @@ import { arrivalTimeouts, LIMITS, type Limits } from './http/limits.ts';
 import { refuseConnection } from './http/refuse-connection.ts';
 import { replyWithError } from './http/reply-with-error.ts';
 import { securityHeaders } from './http/security-headers.ts';
+import { startAnalyzeJob } from './jobs/analyze-job.ts';
 import { createMailQueue } from './jobs/mail-queue.ts';
 import { logWhenEnded, QuietRequests } from './logs/log-requests.ts';
 import { loggerOptions, type LogStream } from './logs/logger-options.ts';
@@ -69,6 +70,7 @@ export function createServer(parts: Parts): FastifyInstance {
     await startTrackingJobs(jobs, services, server.log);
     await importJobs.start();
     await startDigestJob(jobs, services, server.log);
+    await startAnalyzeJob(jobs, db, server.log);
   });
   server.addHook('onClose', async () => {
     importJobs.pause();

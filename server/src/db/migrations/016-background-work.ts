@@ -4,7 +4,6 @@ export async function up(db: Kysely<unknown>): Promise<void> {
   await replaceBacklog(db);
   await correctReleasedScans(db);
   await dropLastScanTrigger(db);
-  await analyzeSooner(db);
 }
 
 async function replaceBacklog(db: Kysely<unknown>): Promise<void> {
@@ -49,28 +48,4 @@ async function dropLastScanTrigger(db: Kysely<unknown>): Promise<void> {
     drop trigger note_last_scan_of_members on scans;
     drop function note_last_scan_of_members;
   `.execute(db);
-}
-
-/**
- * PostgreSQL plans badly for a company that its statistics have not seen. By default, autovacuum
- * renews them once a tenth of a table has changed, which a small company beside a huge one never
- * causes. With these settings it does so after a fixed number of changed rows.
- */
-async function analyzeSooner(db: Kysely<unknown>): Promise<void> {
-  const changedRows = {
-    accounts: 100,
-    locations: 100,
-    assets: 500,
-    placements: 500,
-    scans: 2000,
-    changes: 2000,
-  };
-  for (const [table, threshold] of Object.entries(changedRows)) {
-    await sql`
-      alter table ${sql.table(table)} set (
-        autovacuum_analyze_scale_factor = 0,
-        autovacuum_analyze_threshold = ${sql.lit(threshold)}
-      )
-    `.execute(db);
-  }
 }

@@ -41,8 +41,7 @@ export async function commitImport(
 
 /**
  * While PostgreSQL's statistics say that a company has almost no rows, it finds one of them by
- * reading them all. Autovacuum is too late for the next chunk, and overlooks a small company that
- * grows beside a large one.
+ * reading them all. The job that renews them each minute would be too late for the next chunk.
  */
 async function analyzeTables(db: Database): Promise<void> {
   await sql`analyze accounts, locations, assets, placements, changes`.execute(db);

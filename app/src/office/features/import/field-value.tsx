@@ -1,4 +1,4 @@
-import type { ImportField } from '@tracking/domain/import/fields';
+import { IMPORT_FIELDS, type ImportField } from '@tracking/domain/import/fields';
 import type { ImportRow } from '@tracking/domain/schemas/import';
 import type { ReactNode } from 'react';
 import { formatCalendarDate } from '../../../common/calendar-date.ts';
@@ -11,7 +11,7 @@ interface FieldValueProps {
 }
 
 export function isMoney(field: ImportField): boolean {
-  return field.endsWith('Cents');
+  return IMPORT_FIELDS[field].kind === 'money';
 }
 
 /** A date's month is in words, so that a day read as a month shows at a glance. */
@@ -19,7 +19,7 @@ export function FieldValue({ field, value }: FieldValueProps): ReactNode {
   if (value === undefined || value === null) return <Muted>–</Muted>;
   if (typeof value === 'boolean') return value ? 'Yes' : 'No';
   if (typeof value === 'string')
-    return field === 'purchaseDate' ? formatCalendarDate(value) : value;
+    return IMPORT_FIELDS[field].kind === 'date' ? formatCalendarDate(value) : value;
   if (isMoney(field)) return <Money cents={value} />;
   return value.toLocaleString(undefined, { maximumFractionDigits: 20 });
 }
