@@ -3,7 +3,7 @@ import { ApiError } from '../src/errors.ts';
 import {
   readList,
   type List,
-  type ListRow,
+  type ParsedRow,
   type ReadOptions,
 } from '../src/features/imports/reading/read-list.ts';
 
@@ -13,7 +13,7 @@ type Options = Partial<Omit<ReadOptions, 'choices'> & ReadOptions['choices']>;
 export async function read(
   file: string | Uint8Array,
   options: Options = {},
-): Promise<List & { rows: ListRow[] }> {
+): Promise<List & { rows: ParsedRow[] }> {
   const {
     kind = 'assets',
     encoding = 'utf-8',

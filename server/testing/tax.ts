@@ -1,6 +1,6 @@
 import type { AssetWithStatus, NewAsset } from '@tracking/domain/schemas/asset';
 import type { TaxAsset } from '@tracking/domain/schemas/tax';
-import type { NewPayments, PaymentRound } from '@tracking/domain/schemas/tax-actions';
+import type { NewPayments, PaymentBatchResult } from '@tracking/domain/schemas/tax-actions';
 import type { TaxReport } from '@tracking/domain/schemas/tax-report';
 import type { CalendarDate } from '@tracking/domain/time';
 import { companyWithOneAsset, type CompanyWithOneAsset } from './companies.ts';
@@ -26,7 +26,7 @@ export function payAll(
   admin: Person,
   year: number,
   how: Partial<NewPayments> = {},
-): Promise<PaymentRound> {
+): Promise<PaymentBatchResult> {
   return admin.call('POST', '/tax/payments', { year, all: true, ...how });
 }
 

@@ -23,6 +23,6 @@ export function textOf(cell: Cell): string {
 }
 
 /** A spreadsheet keeps 15 digits. Those after them are noise, as in 1249.4999999999998. */
-export function withoutNoise(value: number): number {
+export function roundTo15Digits(value: number): number {
   return Number.isInteger(value) ? value : Number(value.toPrecision(15));
 }

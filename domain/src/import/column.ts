@@ -6,7 +6,7 @@ import type { ImportField } from './fields.ts';
 /** Puts a question to the user. Gives the value of the option they chose, or null until they have. */
 export type Ask = (topic: string, question: Pick<Question, 'message' | 'options'>) => string | null;
 
-/** A column of a file, with all that deciding its format takes. */
+/** A column of a file, with everything needed to choose its format. */
 export interface Column {
   field: ImportField;
   header: string;
@@ -28,6 +28,6 @@ export const UNANSWERED = {
 const NOT_KNOWN = /^(?:|[-–—?]+|n\/?a|null|unknown)$/i;
 
 /** An empty cell, or what people and databases write for a missing figure. */
-export function saysNotKnown(text: string): boolean {
+export function meansUnknown(text: string): boolean {
   return NOT_KNOWN.test(text);
 }

@@ -1,7 +1,7 @@
 import type { CalendarDate } from '../time.ts';
 import { textOf } from './cell.ts';
 import { chooseFormat } from './choose-format.ts';
-import { saysNotKnown, type CellReader, type Column } from './column.ts';
+import { meansUnknown, type CellReader, type Column } from './column.ts';
 import { parseDate, type DateOrder } from './date-text.ts';
 
 const ORDERS: { id: DateOrder; label: string }[] = [
@@ -26,7 +26,7 @@ export function dateReader(column: Column): CellReader {
   return (cell) => {
     if (typeof cell !== 'string' && cell.type === 'date') return { value: cell.text };
     const text = textOf(cell);
-    if (saysNotKnown(text)) return null;
+    if (meansUnknown(text)) return null;
     if (DAY_COUNT.test(text)) {
       return { problem: 'This is a number. Format the column as dates and save the file again.' };
     }

@@ -11,7 +11,7 @@ const FILLER_WORDS = /(\d)(?:st|nd|rd|th|er)\b|\b(?:of|de)\b/g;
 const SEPARATORS = /[ ,./\-年月日]+/;
 const RUN_TOGETHER = /^(\d{4})(\d\d)(\d\d)$/;
 const LONGEST_DATE = 60;
-/** A two-digit year this far ahead is taken as a slip, and not as a date of the last century. */
+/** A two-digit year up to this far ahead is taken as a mistyped 20xx, and not as 19xx. */
 const YEARS_AHEAD = 20;
 
 const MONTH_NUMBERS = monthNumbersIn(['en-US', 'en-GB', 'de', 'es', 'fr', 'it', 'nl', 'pt']);

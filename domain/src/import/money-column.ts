@@ -1,6 +1,6 @@
-import { textOf, withoutNoise, type Cell } from './cell.ts';
+import { textOf, roundTo15Digits, type Cell } from './cell.ts';
 import { chooseFormat } from './choose-format.ts';
-import { saysNotKnown, type CellReader, type Column, type Reading } from './column.ts';
+import { meansUnknown, type CellReader, type Column, type Reading } from './column.ts';
 import { signsOf } from './currency-signs.ts';
 import { FIELD_LABELS } from './fields.ts';
 import { currencyOfHeader, headerKey } from './header-text.ts';
@@ -20,20 +20,20 @@ export function moneyReader(column: Column): CellReader {
   });
 
   return (cell) => {
-    if (saysNotKnown(textOf(cell))) return null;
+    if (meansUnknown(textOf(cell))) return null;
     const refused = refusedSigns.find(
       (sign) => sign === headerSign || signsIn(cell).includes(sign),
     );
     if (refused) return { problem: `This is in ${refused}. Give it in ${column.currency}.` };
 
     if (typeof cell !== 'string' && cell.type === 'number') {
-      const cents = withoutNoise(cell.value * centsPerUnit);
+      const cents = roundTo15Digits(cell.value * centsPerUnit);
       // A formula's 33.333… that is shown as 33.33 is 33.33 to whoever keeps the list.
       const isShownToTheCent = centsPerUnit === 100 && cell.shownDecimals === 2;
       return isShownToTheCent ? { value: Math.round(cents) } : wholeCents(cents);
     }
     const amount = readText(textOf(cell));
-    return 'value' in amount ? wholeCents(withoutNoise(amount.value * centsPerUnit)) : amount;
+    return 'value' in amount ? wholeCents(roundTo15Digits(amount.value * centsPerUnit)) : amount;
   };
 }
 

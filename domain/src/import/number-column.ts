@@ -1,6 +1,6 @@
-import { textOf, withoutNoise } from './cell.ts';
+import { textOf, roundTo15Digits } from './cell.ts';
 import { chooseFormat } from './choose-format.ts';
-import { saysNotKnown, UNANSWERED, type CellReader, type Column, type Reading } from './column.ts';
+import { meansUnknown, UNANSWERED, type CellReader, type Column, type Reading } from './column.ts';
 import { decimalFormats, parsePlainNumber } from './number-text.ts';
 
 /** No tax is as high as 30%, so a column with a figure above this does not hold fractions. */
@@ -29,7 +29,7 @@ export function rateReader(column: Column): CellReader {
   const answer = column.ask('scale', {
     message: `What does a use-tax rate of ${highest} mean? The whole column will be read that way.`,
     options: [
-      { value: 'fraction', label: `${withoutNoise(highest * 100)}%` },
+      { value: 'fraction', label: `${roundTo15Digits(highest * 100)}%` },
       { value: 'percent', label: `${highest}%` },
     ],
   });
@@ -48,7 +48,7 @@ function numberReader(column: Column, unit: RegExp, advice: string): CellReader 
   return (cell) => {
     if (typeof cell !== 'string' && cell.type === 'number') return { value: cell.value };
     const text = textOf(cell);
-    return saysNotKnown(text) ? null : readText(text);
+    return meansUnknown(text) ? null : readText(text);
   };
 }
 
@@ -58,5 +58,5 @@ function numberIn(reading: Reading): number | null {
 
 function scaled(reading: Reading, factor: number): Reading {
   const number = numberIn(reading);
-  return number === null ? reading : { value: withoutNoise(number * factor) };
+  return number === null ? reading : { value: roundTo15Digits(number * factor) };
 }

@@ -1,5 +1,5 @@
 import { textOf, type Cell } from './cell.ts';
-import { saysNotKnown, type Reading } from './column.ts';
+import { meansUnknown, type Reading } from './column.ts';
 
 const SCIENTIFIC = /^\d(?:[.,]\d+e\+?|e\+)\d+$/i;
 /** From 16 digits on, a spreadsheet stores zeros in place of the last ones. */
@@ -24,7 +24,7 @@ export function readIdentifier(cell: Cell): Reading {
   return readText(cell);
 }
 
-/** Accounts are matched by it, so two that both say "N/A" would be taken for one. */
+/** "N/A" counts as empty, or two accounts that both say it would be matched as one. */
 export function readCustomerNumber(cell: Cell): Reading {
-  return saysNotKnown(textOf(cell)) ? null : readIdentifier(cell);
+  return meansUnknown(textOf(cell)) ? null : readIdentifier(cell);
 }

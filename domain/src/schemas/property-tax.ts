@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { calendarDate, id, text } from './fields.ts';
 import { pageQuery } from './page.ts';
 import { taxAssetSchema } from './tax.ts';
-import { taxPlaceSchema } from './use-tax.ts';
+import { locationWithRateSchema } from './use-tax.ts';
 
 const holdingSchema = z.object({
   assetCount: z.int(),
@@ -20,7 +20,7 @@ export const propertyTotalsSchema = holdingSchema.extend({
 });
 export type PropertyTotals = z.output<typeof propertyTotalsSchema>;
 
-export const propertyLocationSchema = taxPlaceSchema.extend(propertyTotalsSchema.shape);
+export const propertyLocationSchema = locationWithRateSchema.extend(propertyTotalsSchema.shape);
 export type PropertyLocation = z.output<typeof propertyLocationSchema>;
 
 export const propertyAssetSchema = taxAssetSchema

@@ -43,7 +43,7 @@ import {
 } from './property-tax.ts';
 import { restoreNoticeSchema } from './restore.ts';
 import { scanSchema, whereaboutsSchema } from './scan.ts';
-import { paymentRoundSchema, roundSchema } from './tax-actions.ts';
+import { paymentBatchResultSchema, batchResultSchema } from './tax-actions.ts';
 import { differencePageSchema, filingSchema } from './tax-filing.ts';
 import { bookValueSchema, taxReportSchema, taxYearsSchema } from './tax-report.ts';
 import { taxAssetSchema } from './tax.ts';
@@ -145,9 +145,9 @@ export const repliesSchema = z.object({
     '/locations/:id/pin/undo': namedLocationSchema,
     '/members/:id/invite': sentInviteSchema,
     '/tax/filings': filingSchema,
-    '/tax/missing': roundSchema,
-    '/tax/payments': paymentRoundSchema,
-    '/tax/payments/undo': roundSchema,
+    '/tax/missing': batchResultSchema,
+    '/tax/payments': paymentBatchResultSchema,
+    '/tax/payments/undo': batchResultSchema,
   }),
   PUT: z.object({
     '/accounts/:id': accountSchema,

@@ -5,7 +5,7 @@ import { taxAssetFilterSchema, taxYear } from './tax.ts';
 import { paymentFilterSchema } from './use-tax.ts';
 
 /** Few enough for one write to stay well under half a second. */
-export const MOST_ASSETS_A_ROUND = 500;
+export const MAX_ASSETS_PER_BATCH = 500;
 const MOST_IDS = 5000;
 
 const ids = z.array(id, `Choose from 1 to ${MOST_IDS} rows.`).min(1).max(MOST_IDS);
@@ -62,13 +62,13 @@ export const gapFillSchema = actionSchema
   .check(selectsOneWay);
 export type GapFill = z.output<typeof gapFillSchema>;
 
-/** One call changes at most `MOST_ASSETS_A_ROUND` assets. Repeat it while `hasMore`. */
-export const roundSchema = z.object({ changedCount: z.int(), hasMore: z.boolean() });
-export type Round = z.output<typeof roundSchema>;
+/** One call changes at most `MAX_ASSETS_PER_BATCH` assets. Repeat it while `hasMore`. */
+export const batchResultSchema = z.object({ changedCount: z.int(), hasMore: z.boolean() });
+export type BatchResult = z.output<typeof batchResultSchema>;
 
-export const paymentRoundSchema = roundSchema.extend({
+export const paymentBatchResultSchema = batchResultSchema.extend({
   amountCents: z.int(),
-  /** Chosen, but left unpaid for lack of a cost or a rate. Counted in the last round. */
+  /** Chosen, but left unpaid for lack of a cost or a rate. Counted in the last batch. */
   skippedCount: z.int(),
 });
-export type PaymentRound = z.output<typeof paymentRoundSchema>;
+export type PaymentBatchResult = z.output<typeof paymentBatchResultSchema>;

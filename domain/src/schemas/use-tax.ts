@@ -3,7 +3,7 @@ import { calendarDate, id, queryFlag, text } from './fields.ts';
 import { pageQuery } from './page.ts';
 import { yearQuerySchema } from './tax.ts';
 
-export const taxPlaceSchema = z.object({
+export const locationWithRateSchema = z.object({
   id: z.guid(),
   name: z.string(),
   accountId: z.guid().nullable(),
@@ -11,7 +11,7 @@ export const taxPlaceSchema = z.object({
   address: z.string().nullable(),
   useTaxRate: z.number().nullable(),
 });
-export type TaxPlace = z.output<typeof taxPlaceSchema>;
+export type LocationWithRate = z.output<typeof locationWithRateSchema>;
 
 export const useTaxTotalsSchema = z.object({
   /** The assets whose use tax is due. */
@@ -31,7 +31,7 @@ export const useTaxTotalsSchema = z.object({
 export type UseTaxTotals = z.output<typeof useTaxTotalsSchema>;
 
 /** A sum is null when no asset there has the figure. */
-export const taxLocationSchema = taxPlaceSchema.extend({
+export const taxLocationSchema = locationWithRateSchema.extend({
   ...useTaxTotalsSchema.shape,
   taxableCostCents: z.int().nullable(),
   useTaxCents: z.int().nullable(),

@@ -44,11 +44,11 @@ async function readDump(file: string, options: string[]): Promise<string> {
   }
 }
 
-function adviceOn(complaint: string, file: string): string {
-  if (complaint.includes('is not installed')) {
+function adviceOn(errorOutput: string, file: string): string {
+  if (errorOutput.includes('is not installed')) {
     return "Install PostgreSQL's client programs, then restore again.";
   }
-  if (complaint.includes('unsupported version')) {
+  if (errorOutput.includes('unsupported version')) {
     return `${file} was made by a newer PostgreSQL: install that version, then restore again.`;
   }
   return `${file} is cut short or damaged: copy it again, or choose an earlier backup.`;

@@ -44,9 +44,9 @@ async function* scriptOf(file: string, finalSql: string): AsyncGenerator<string 
 }
 
 async function succeeded(program: ChildProcessWithoutNullStreams): Promise<void> {
-  const [complaint] = await Promise.all([text(program.stderr), once(program, 'close')]);
+  const [errorOutput] = await Promise.all([text(program.stderr), once(program, 'close')]);
   if (program.exitCode === 0) return;
 
-  const cause = complaint.trim() || `${program.spawnfile} was stopped.`;
+  const cause = errorOutput.trim() || `${program.spawnfile} was stopped.`;
   throw new SetupError(`Nothing was restored. Correct this, then restore again:\n${cause}`);
 }

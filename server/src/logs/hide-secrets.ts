@@ -30,14 +30,14 @@ export function secretHider(settings: SecretSettings): (text: string) => string 
   };
 }
 
-/** The password as it is written, as it is meant, and as SMTP's two kinds of login send it. */
+/** The password as it is in the URL, decoded, and in base64 as SMTP's PLAIN and LOGIN send it. */
 function passwordsIn(url: string): string[] {
   // `URL` cannot read every address that pg can, such as one with a login and no host.
   const [, user = '', inLogin] = /\/\/([^:/]*):([^/]+)@/.exec(url) ?? [];
   const written = inLogin ?? /[?&]password=([^&]+)/.exec(url)?.[1];
   if (written === undefined) return [];
 
-  const meant = unescape(written);
-  const sent = [`\0${unescape(user)}\0${meant}`, meant];
-  return [...sent.map((login) => Buffer.from(login).toString('base64')), written, meant];
+  const decoded = unescape(written);
+  const sent = [`\0${unescape(user)}\0${decoded}`, decoded];
+  return [...sent.map((login) => Buffer.from(login).toString('base64')), written, decoded];
 }

@@ -1,6 +1,6 @@
 import type { FastifyBaseLogger } from 'fastify';
 
-/** pg-boss notes a failed job only in its own table. The error goes on to it, for the retry. */
+/** pg-boss notes a failed job only in its own table. The error is rethrown so that it retries. */
 export function logFailures(
   log: FastifyBaseLogger,
   job: string,

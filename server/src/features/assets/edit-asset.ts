@@ -16,7 +16,7 @@ import { requirePermission } from '../../http/access.ts';
 import { adoptUnknownScans } from '../tracking/adopt-unknown-scans.ts';
 import { reassignAssets } from '../tracking/reassign-assets.ts';
 import { getStoredAsset } from './read-assets.ts';
-import { checkPaymentStands, paymentYear } from './recorded-payment.ts';
+import { checkPaymentNotUndone, paymentYear } from './recorded-payment.ts';
 
 export interface AssetUpdate {
   before: Selectable<Assets>;
@@ -40,7 +40,7 @@ export async function editAsset(
   if (Object.keys(changes).length > 0) {
     requirePermission(member, 'editAssets');
     refuseIfAny(checkAssetFigures({ ...before, ...changes }, dateIn(company.timeZone, write.now)));
-    refuseIfAny(checkPaymentStands(changes, await readPaymentYear(write, id)));
+    refuseIfAny(checkPaymentNotUndone(changes, await readPaymentYear(write, id)));
     await updateAssets(write, [{ before, changes }]);
   }
   if (locationId !== undefined) await reassignAssets(write, [id], locationId, write.now);

@@ -32,8 +32,8 @@ export async function listAssets(
   const ids = assets.clearSelect().select('id');
   if (q) {
     // A page from each way of matching can use that way's index. An `or` of the two could not.
-    const [byOwnText, byPlace] = searchConditions(member.companyId, q);
-    const found = sql<string>`(${ids.where(byOwnText)} union ${ids.where(byPlace)})`;
+    const [byOwnText, byLocation] = searchConditions(member.companyId, q);
+    const found = sql<string>`(${ids.where(byOwnText)} union ${ids.where(byLocation)})`;
     assets = page.where('assets.id', 'in', found);
   } else if (!sort.endsWith('code')) {
     // With no index to follow, every asset is sorted. That is quicker on ids than on joined rows.

@@ -93,7 +93,7 @@ async function loadLiveAssets(write: Write, ids: string[]): Promise<MovingAsset[
   return assets;
 }
 
-/** It rewrites the past even where the location stays as it is, which nothing else would log. */
+/** A backdated move changes the history even if today's location stays, so it is logged itself. */
 async function logBackdating(
   write: Write,
   { assetIds, locationId, movedOn }: AssetMove,

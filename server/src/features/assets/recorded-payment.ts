@@ -7,7 +7,7 @@ export const paymentYear: RawBuilder<number | null> = sql`(
 )`;
 
 /** An edit or an old spreadsheet must not make a tax that was paid due a second time. */
-export function checkPaymentStands(
+export function checkPaymentNotUndone(
   { useTaxPaid }: { useTaxPaid?: boolean },
   year: number | null,
 ): FieldErrors {

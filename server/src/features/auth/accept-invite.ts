@@ -8,7 +8,7 @@ import type { Services } from '../../services.ts';
 import { findActiveMember, MEMBER_COLUMNS } from '../members/read-members.ts';
 import { leaveCompany } from './leave-company.ts';
 import { hashLinkToken } from './link-tokens.ts';
-import { findLogin, holdPassword } from './log-in.ts';
+import { findLogin, lockPassword } from './log-in.ts';
 import { hashNewPassword, isPasswordOf } from './passwords.ts';
 import { startSession } from './sessions.ts';
 import { throttleGuess } from './throttle-guesses.ts';
@@ -53,8 +53,8 @@ export async function acceptInvite(
   }
 
   return writeCompany(services, invited, async (write) => {
-    await spendInvite(write, token);
-    if (existingLogin) await holdPassword(write.db, login);
+    await consumeInvite(write, token);
+    if (existingLogin) await lockPassword(write.db, login);
     else await write.db.insertInto('logins').values(login).execute();
     await logAction(write, 'acceptedInvite', 'member', invited, { name });
     const member = await write.db
@@ -89,7 +89,7 @@ async function getInvitedMember({ db, clock }: Services, token: string): Promise
 }
 
 /** Of two requests with one token, only the first finds a row to delete. */
-async function spendInvite(write: Write, token: string): Promise<void> {
+async function consumeInvite(write: Write, token: string): Promise<void> {
   await write.db
     .deleteFrom('invites')
     .where('tokenHash', '=', hashLinkToken(token))

@@ -5,7 +5,7 @@ import { writeCompany } from '../../db/write.ts';
 import type { Services } from '../../services.ts';
 import { editMember } from '../members/edit-member.ts';
 import { getMember } from '../members/read-members.ts';
-import { holdPassword } from './log-in.ts';
+import { lockPassword } from './log-in.ts';
 
 /**
  * An administrator can invite any address and accept the copied link. The mailbox's owner gets the
@@ -17,7 +17,7 @@ export async function leaveCompany(
   login: Selectable<Logins>,
 ): Promise<void> {
   await writeCompany(services, member, async (write) => {
-    await holdPassword(write.db, login);
+    await lockPassword(write.db, login);
     const { version } = await getMember(write.db, write.companyId, member.id);
     await editMember(write, member.id, { version, active: false });
   });

@@ -24,13 +24,13 @@ export async function logIn(
   if (member === undefined) throw errors.noCompany();
 
   return services.db.transaction().execute(async (db) => {
-    await holdPassword(db, login);
+    await lockPassword(db, login);
     return startSession({ ...services, db }, member, login.id);
   });
 }
 
 /** Keeps the password as it was checked until the commit, so that nothing slips past a reset. */
-export async function holdPassword(db: Transaction<DB>, login: Selectable<Logins>): Promise<void> {
+export async function lockPassword(db: Transaction<DB>, login: Selectable<Logins>): Promise<void> {
   await db
     .selectFrom('logins')
     .select('id')

@@ -9,7 +9,7 @@ import type { Caller } from '../../http/access.ts';
 import type { Services } from '../../services.ts';
 import { findActiveMember } from '../members/read-members.ts';
 import { hashLinkToken } from './link-tokens.ts';
-import { findLogin, holdPassword } from './log-in.ts';
+import { findLogin, lockPassword } from './log-in.ts';
 import { hashNewPassword, isPasswordOf } from './passwords.ts';
 import { endSessionsOfLogin } from './sessions.ts';
 import { throttleGuess } from './throttle-guesses.ts';
@@ -28,7 +28,7 @@ export async function resetPassword(
 
   await writePassword(services, login.id, 'reset', async (db) => {
     await db.updateTable('logins').set({ passwordHash }).where('id', '=', login.id).execute();
-    await spendResetLink(db, token);
+    await consumeResetLink(db, token);
     await endSessionsOfLogin(db, login.id, null);
     // Whoever forgot a password has often used up their tries on it.
     await db.deleteFrom('wrongPasswords').where('email', '=', login.email).execute();
@@ -51,7 +51,7 @@ export async function changePassword(
   const passwordHash = await hashNewPassword(password);
 
   await writePassword(services, login.id, 'changed', async (db) => {
-    await holdPassword(db, login);
+    await lockPassword(db, login);
     await db.updateTable('logins').set({ passwordHash }).where('id', '=', login.id).execute();
     await db.deleteFrom('passwordResets').where('loginId', '=', login.id).execute();
     await endSessionsOfLogin(db, login.id, sessionId);
@@ -88,7 +88,7 @@ async function getLoginToReset(
 }
 
 /** Of two requests with one token, only the first finds a row to delete. */
-async function spendResetLink(db: Database, token: string): Promise<void> {
+async function consumeResetLink(db: Database, token: string): Promise<void> {
   await db
     .deleteFrom('passwordResets')
     .where('tokenHash', '=', hashLinkToken(token))

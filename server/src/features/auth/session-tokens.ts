@@ -16,7 +16,7 @@ export async function signToken(secret: string, claims: Claims): Promise<string>
     .sign(deriveKey(secret, 'sessions'));
 }
 
-// Only the signature's check is remembered. Whether the session still stands is asked each time.
+// Only the signature check is cached. Whether the session is still valid is read on each request.
 const verified = new LRUCache<string, Claims>({ max: 10_000 });
 
 export async function readToken(secret: string, token: string): Promise<Claims | null> {

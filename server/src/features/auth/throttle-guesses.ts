@@ -11,15 +11,15 @@ import type { Services } from '../../services.ts';
 const COUNTED_MINUTES = 15;
 
 // A network is held back only by its own wrong passwords, so nobody elsewhere can lock it out.
-const TRIES_AT_ALL_ADDRESSES = 100;
-const TRIES_AT_ONE_ADDRESS = 10;
-const TRIES_AT_AN_ATTACKED_ADDRESS = 2;
+const TRIES_AT_ALL_EMAILS = 100;
+const TRIES_AT_ONE_EMAIL = 10;
+const TRIES_AT_AN_ATTACKED_EMAIL = 2;
 
-/** An address is under attack once it has had this many wrong passwords, from anywhere. */
+/** An e-mail address is under attack once it has had this many wrong passwords, from anywhere. */
 const ATTACK_THRESHOLD = 30;
 
 // A burst waits in line, so that most of it is refused before it costs a hash.
-const inLine = pLimit(4);
+const limitConcurrency = pLimit(4);
 
 interface Guess {
   email: string;
@@ -35,20 +35,20 @@ export async function throttleGuess(
   const { db, clock } = services;
   const guess = { email, network: networkOf(clientAddress) };
 
-  return inLine(async () => {
+  return limitConcurrency(async () => {
     await refuseIfOutOfTries(db, guess, clock.now());
     const isRight = await checkPassword();
     await db.deleteFrom('wrongPasswords').where('expiresAt', '<=', clock.now()).execute();
-    await settleGuess(services, guess, isRight);
+    await recordGuess(services, guess, isRight);
     return isRight;
   });
 }
 
 /**
- * A network's guesses settle one at a time, across all processes. One that finds the tries used up
- * in the meantime is refused even if it was right, so guessing in parallel reveals nothing more.
+ * A network's guesses are recorded one at a time, across all processes. If the tries ran out in the
+ * meantime, even a right guess is refused, so guessing in parallel reveals nothing more.
  */
-async function settleGuess(services: Services, guess: Guess, isRight: boolean): Promise<void> {
+async function recordGuess(services: Services, guess: Guess, isRight: boolean): Promise<void> {
   await services.db.transaction().execute(async (db) => {
     const lock = sql`pg_advisory_xact_lock(hashtextextended(${guess.network}, 0))`;
     await sql`select ${lock}, ${setIdleTimeout}`.execute(db);
@@ -80,19 +80,19 @@ async function refuseIfOutOfTries(
     .select(['email', 'expiresAt'])
     .where('expiresAt', '>', now)
     .orderBy('expiresAt', 'desc');
-  const atAllAddresses = await newestFirst.where('network', '=', network).execute();
-  if (atAllAddresses.length === 0) return;
+  const atAllEmails = await newestFirst.where('network', '=', network).execute();
+  if (atAllEmails.length === 0) return;
 
-  const atThisAddress = atAllAddresses.filter((wrong) => wrong.email === email);
+  const atThisEmail = atAllEmails.filter((wrong) => wrong.email === email);
   const fromAnywhere = await newestFirst
     .where('email', '=', email)
     .limit(ATTACK_THRESHOLD)
     .execute();
   const tries =
-    fromAnywhere.length < ATTACK_THRESHOLD ? TRIES_AT_ONE_ADDRESS : TRIES_AT_AN_ATTACKED_ADDRESS;
+    fromAnywhere.length < ATTACK_THRESHOLD ? TRIES_AT_ONE_EMAIL : TRIES_AT_AN_ATTACKED_EMAIL;
 
   // The next try comes free when the oldest of those that fill the limit stops counting.
-  const oldest = atThisAddress[tries - 1] ?? atAllAddresses[TRIES_AT_ALL_ADDRESSES - 1];
+  const oldest = atThisEmail[tries - 1] ?? atAllEmails[TRIES_AT_ALL_EMAILS - 1];
   if (oldest === undefined) return;
   throw errors.tooManyGuesses(Math.ceil((Date.parse(oldest.expiresAt) - Date.parse(now)) / 1000));
 }

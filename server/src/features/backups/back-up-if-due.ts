@@ -10,14 +10,19 @@ import { findOrCreateState, findState, recordFailure, type BackupState } from '.
 import { dumpName } from './dump-names.ts';
 import { isBackupDue, isSameBackupDay } from './timetable.ts';
 
-interface Occasion {
-  /** A failure is then retried without its wait, since a restart often follows a repair. */
+interface CheckOptions {
+  /**
+   * At server start, a failed backup is retried at once, since a restart often follows a repair.
+   */
   isStart: boolean;
   stopping?: AbortSignal;
 }
 
 /** Does what is left of today's backup. It throws only when the database does. */
-export function backUpIfDue(parts: BackupParts, { isStart, stopping }: Occasion): Promise<void> {
+export function backUpIfDue(
+  parts: BackupParts,
+  { isStart, stopping }: CheckOptions,
+): Promise<void> {
   const { db, clock } = parts;
 
   return withBackupLockIfFree(db, async () => {
@@ -53,7 +58,8 @@ async function alertOnceADay(parts: BackupParts): Promise<void> {
   if (!state?.failure || !state.failedAt) return;
 
   const { alertedAt, failedAt } = state;
-  const isTold =
+  const isAlreadyAlerted =
     alertedAt !== null && (alertedAt >= failedAt || isSameBackupDay(alertedAt, failedAt));
-  if (!isTold) await raiseAlert(parts, new BackupError(state.failure, state.failureDetails));
+  if (!isAlreadyAlerted)
+    await raiseAlert(parts, new BackupError(state.failure, state.failureDetails));
 }

@@ -5,7 +5,10 @@ import { withBackupLock } from './backup-lock.ts';
 import type { BackupParts } from './backup-parts.ts';
 import { findOrCreateState, recordFailure } from './backup-state.ts';
 
-/** One backup, due or not. It gives a failure, already mailed, and throws only when the database does. */
+/**
+ * Makes a backup, whether or not one is due. A failure is mailed and returned. Only a database
+ * error is thrown.
+ */
 export function backUpNow(parts: BackupParts): Promise<BackupError | null> {
   const { db, clock } = parts;
 

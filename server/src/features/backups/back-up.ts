@@ -38,7 +38,7 @@ export async function storeDump(
   try {
     await copyOffSite(parts, series, begunAt);
   } finally {
-    // A second site that stays away must not fill this server's disk.
+    // Even if the copy failed, or old dumps would fill this disk while the second site is down.
     await failingAs('cleanup_failed', removeExpired(folder, series, dumpName(series, begunAt)));
   }
   await updateState(parts.db, { isFailing: false });

@@ -9,8 +9,8 @@ import { isSameBackupDay } from './timetable.ts';
 const CHECK_EVERY_MS = 60_000;
 
 /**
- * Sees to the daily backup, from now until `stopping`. It is no job of the queue, which stands
- * still while the database is down, and so could not raise that alert.
+ * Runs the daily backup, from now until `stopping`. It is not a pg-boss job, because the queue
+ * stops while the database is down, and so could not raise that alert.
  */
 export async function runDailyBackups(parts: BackupParts, stopping: AbortSignal): Promise<void> {
   if (!parts.config.backup.isDaily) return;

@@ -7,7 +7,7 @@ import { countOf } from '@tracking/domain/text';
 import { wholeDaysBetween } from '@tracking/domain/time';
 import { mapUrlOf } from '@tracking/domain/whereabouts';
 import { DAYS_AHEAD, QUIET_DAYS, type Digest, type DueLocation, type ShortList } from './digest.ts';
-import { inertCode, inlineName } from './mail-text.ts';
+import { sanitizeCode, inlineName } from './mail-text.ts';
 
 /** Each `path` is a page of the back office. */
 export interface Section extends ShortList<{ lines: string[]; path?: string }> {
@@ -16,7 +16,7 @@ export interface Section extends ShortList<{ lines: string[]; path?: string }> {
   link: { label: string; path: string };
 }
 
-/** Only those that have something to tell. */
+/** Empty sections are left out. */
 export function sectionsOf(digest: Digest): Section[] {
   const sections = [
     redSection(digest),
@@ -34,7 +34,7 @@ function redSection({ newReds, company: { currency } }: Digest): Section {
     count: newReds.count,
     rows: newReds.rows.map(({ costCents = null, ...asset }) => ({
       lines: [
-        `${inlineName(asset.name)} (${inertCode(asset.code)})`,
+        `${inlineName(asset.name)} (${sanitizeCode(asset.code)})`,
         placeOf(asset),
         `${describeLight(asset)}, ${costCents === null ? 'cost unknown' : formatMoney(costCents, currency)}`,
         ...offSiteLines(asset),
@@ -74,7 +74,7 @@ function tagSection({ unknownTags }: Digest): Section {
     count: unknownTags.count,
     rows: unknownTags.rows.map((tag) => ({
       lines: [
-        `Tag "${inertCode(tag.code)}", ${countOf(tag.scanCount, 'scan')}`,
+        `Tag "${sanitizeCode(tag.code)}", ${countOf(tag.scanCount, 'scan')}`,
         ...writeOffLines(tag),
       ],
     })),

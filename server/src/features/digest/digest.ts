@@ -2,7 +2,7 @@ import type { SightedAsset, Tally, UnknownTag } from '@tracking/domain/schemas/a
 import type { Company } from '@tracking/domain/schemas/company';
 import type { Instant } from '@tracking/domain/time';
 
-/** Of each list, so that the mail stays short on a phone. */
+/** How many rows of each list are shown, so that the mail stays short on a phone. */
 export const MOST_ROWS = 5;
 
 export const DAYS_AHEAD = 7;

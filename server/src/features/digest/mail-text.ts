@@ -11,7 +11,7 @@ export function inlineName(name: string | null): string {
 }
 
 /** Anyone can print a sticker. With no dot, colon, @ or space, its text makes no link or line. */
-export function inertCode(code: string): string {
+export function sanitizeCode(code: string): string {
   return cutShort(code.trim().replace(NOT_PLAIN, '_'), LONGEST_CODE);
 }
 

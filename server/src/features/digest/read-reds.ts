@@ -7,7 +7,7 @@ import { addLastSightings } from '../attention/list-sighted-assets.ts';
 import { TALLY_COLUMNS } from '../attention/summarise-attention.ts';
 import { MOST_ROWS, type Digest } from './digest.ts';
 
-const DEAREST_FIRST = sql`cost_cents desc nulls last, code_key`;
+const COSTLIEST_FIRST = sql`cost_cents desc nulls last, code_key`;
 
 /** A new red is red now and was not at the last digest, whatever the reason or the scan's date. */
 export async function readReds(
@@ -26,10 +26,10 @@ export async function readReds(
 
   const allReds = await reds.select('id').execute();
   const tally = await newReds.select(TALLY_COLUMNS).executeTakeFirstOrThrow();
-  const dearest = selectAssets(db, member)
-    .where('assets.id', 'in', newReds.select('id').orderBy(DEAREST_FIRST).limit(MOST_ROWS))
-    .orderBy(DEAREST_FIRST);
-  const assets = await fetchWithStatus(dearest, member.companyId, limits);
+  const costliest = selectAssets(db, member)
+    .where('assets.id', 'in', newReds.select('id').orderBy(COSTLIEST_FIRST).limit(MOST_ROWS))
+    .orderBy(COSTLIEST_FIRST);
+  const assets = await fetchWithStatus(costliest, member.companyId, limits);
 
   return {
     redAssetIds: allReds.map(({ id }) => id),

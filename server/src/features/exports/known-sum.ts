@@ -8,7 +8,10 @@ export function knownSum(cents: number, { assetCount, lackingCount }: Counts): n
   return assetCount > 0 && lackingCount === assetCount ? null : cents;
 }
 
-/** For a sum that includes assets with a missing figure, such as the cost of one with no life. */
+/**
+ * For a sum that includes assets with a missing figure, such as the cost of an asset with no useful
+ * life.
+ */
 export function partlyKnownSum(cents: number, counts: Counts): number | null {
   return cents > 0 ? cents : knownSum(cents, counts);
 }

@@ -41,7 +41,8 @@ export function rowsByIds<Row extends { id: string }>(
       let current: Promise<Row[]> | undefined;
       for (const batchOfIds of inBatches(ids, idsPerRead)) {
         const next = readInOrder(batchOfIds);
-        // A failure is thrown when its batch's turn comes. Unheard until then, it would end the process.
+        // Without a handler, Node exits on a rejection. The error is still thrown when `next` is
+        // awaited.
         next.catch(() => {});
         if (current) yield* rowsOf(await current).batches();
         current = next;
@@ -51,7 +52,9 @@ export function rowsByIds<Row extends { id: string }>(
   };
 }
 
-/** For a log, which can have millions of rows. Each keeps its place, and an index gives the order. */
+/**
+ * For a log, which can have millions of rows. Its order never changes, so it is read page by page.
+ */
 export function rowsByPages<Row, Table extends keyof DB>(
   matching: SelectQueryBuilder<DB, Table, object>,
   list: (page: PageQuery) => Promise<Page<Row>>,

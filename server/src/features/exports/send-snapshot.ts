@@ -3,11 +3,12 @@ import pLimit from 'p-limit';
 import { sendFile, type Chunks, type NamedFile } from './send-file.ts';
 import type { ExportContext } from './table.ts';
 
-// Each holds a connection for seconds. The rest wait without one, which leaves the pool to scans.
-const inTurn = pLimit(2);
+// A snapshot holds a connection for seconds, so only two run at once. That leaves the pool to
+// scans.
+const limitConcurrency = pLimit(2);
 
 /**
- * For figures that must tie out: every query of `write` sees the records of one moment. The file is
+ * For figures that must agree: every query of `write` sees the records of one moment. The file is
  * sent only once it is whole, so that a slow client holds no connection.
  */
 export async function sendSnapshot(
@@ -21,7 +22,7 @@ export async function sendSnapshot(
     .setIsolationLevel('repeatable read')
     .setAccessMode('read only');
 
-  const written = await inTurn(() =>
+  const written = await limitConcurrency(() =>
     snapshot.execute(async (db) => {
       const chunks = await write({ ...context, db });
       return Array.fromAsync(chunks, (chunk) => Buffer.from(chunk));

@@ -10,7 +10,10 @@ export interface Listing<Row> {
   rows: Batches<Row>;
 }
 
-/** A listing that can tell its length beforehand, as it must if it is sent while it is written. */
+/**
+ * A listing whose rows can be counted first. A streamed file needs that, since it is too late to
+ * refuse it as too long once sending has begun.
+ */
 export interface Table<Row> extends Listing<Row> {
   rows: Rows<Row>;
 }

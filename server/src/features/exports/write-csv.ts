@@ -18,11 +18,11 @@ export async function* writeCsv<Row>({ columns, rows }: Listing<Row>): AsyncGene
 function cellOf<Row>({ type, read }: Column<Row>, row: Row): string {
   const value = read(row) ?? '';
   if (typeof value === 'string') return protectCell(value);
-  return type === 'money' ? decimalOfCents(value) : unmistakable(value);
+  return type === 'money' ? decimalOfCents(value) : unambiguousNumber(value);
 }
 
 /** In much of the world `8.875` is a number in the thousands. `8.8750` is not. */
-function unmistakable(value: number): string {
+function unambiguousNumber(value: number): string {
   if (Number.isSafeInteger(value)) return String(value);
   const digits = allDigits.format(value);
   return /\.\d{3}$/.test(digits) ? `${digits}0` : digits;

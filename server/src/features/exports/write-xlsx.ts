@@ -1,5 +1,5 @@
 import { Zip, ZipDeflate } from 'fflate';
-import { partsAround, pathOfSheet, type Sheet } from './xlsx-parts.ts';
+import { workbookParts, pathOfSheet, type Sheet } from './xlsx-parts.ts';
 
 /**
  * A workbook, zipped batch by batch. write-excel-file builds a whole sheet in one go,
@@ -18,7 +18,7 @@ export async function* writeXlsx(sheets: Sheet[]): AsyncGenerator<Uint8Array> {
     return file;
   }
 
-  for (const [path, xml] of Object.entries(partsAround(sheets))) {
+  for (const [path, xml] of Object.entries(workbookParts(sheets))) {
     addFile(path).push(Buffer.from(xml), true);
   }
 

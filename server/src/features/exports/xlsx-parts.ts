@@ -66,7 +66,7 @@ export function pathOfSheet(index: number): string {
 }
 
 /** By path, all that a workbook needs besides its sheets. */
-export function partsAround(sheets: Sheet[]): Record<string, string> {
+export function workbookParts(sheets: Sheet[]): Record<string, string> {
   const types = sheets.map(
     (_, index) =>
       `<Override PartName="/${pathOfSheet(index)}" ContentType="${PART_TYPE}.worksheet+xml"/>`,

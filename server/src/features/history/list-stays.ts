@@ -20,8 +20,11 @@ const positionSchema = z.object({
   id: z.int(),
 });
 
-/** Works out each asset's stays only when its turn comes, and so none once the page is full. */
-const ONE_BY_ONE = sql`starts.asset_id`;
+/**
+ * Given as `assetIds`, this makes PostgreSQL work out the stays of one asset at a time, so that it
+ * can stop once the page is full.
+ */
+const CURRENT_ROW_ASSET_ID = sql`starts.asset_id`;
 
 /** The stays that touch the range of dates, those that began last first. */
 export async function listStays(
@@ -34,7 +37,7 @@ export async function listStays(
   }
   const last = query.cursor ? decodeCursor(query.cursor, positionSchema) : null;
   const isOnPage = last ? [sql`(sorted_at, id) < (${last.sortedAt}, ${last.id})`] : [];
-  const stays = matchingStays(company, query, isOnPage, ONE_BY_ONE);
+  const stays = matchingStays(company, query, isOnPage, CURRENT_ROW_ASSET_ID);
   const pageOfStays = sql`${stays} limit ${query.limit + 1}`;
 
   const { rows } = await withNames(company.id, pageOfStays).execute(db);

@@ -11,7 +11,7 @@ const CHANGED_SINCE =
   'This record has changed since the preview. Check the row and import it again.';
 
 /** A row of the preview, and what has been decided for it now. */
-type Redecision = Decision<unknown> & { previewed: StoredRow };
+type CommitDecision = Decision<unknown> & { previewed: StoredRow };
 
 /** Called before the write begins, so that scans do not wait while long rows are read. */
 export async function loadNextChunk(db: Database, key: ImportKey): Promise<StoredRow[]> {
@@ -42,7 +42,10 @@ export async function commitChunk(
   return stored.committedPosition + chunk.length < rowCount;
 }
 
-/** A changed pin has its location's assets measured again. Scans cannot wait for many of those. */
+/**
+ * Changing a pin recomputes the distance of every asset at that location. Scans wait while a chunk
+ * is stored, so a chunk ends at its first such row.
+ */
 function upToFirstPinChange(rows: StoredRow[]): StoredRow[] {
   const index = rows.findIndex(({ content: { oldValues = {} } }) =>
     ['lat', 'lng', 'isVehicle'].some((field) => field in oldValues),
@@ -59,7 +62,7 @@ async function decideAgain(
   { db, companyId, now }: Write,
   { kind, preview }: StoredImport,
   rows: StoredRow[],
-): Promise<Redecision[]> {
+): Promise<CommitDecision[]> {
   const toStore = rows
     .filter(({ content }) => content.outcome === 'new' || content.outcome === 'updated')
     .map(({ content: { outcome, oldValues, mergedValues, ...row } }) => row);
@@ -96,7 +99,7 @@ function rejectAsChanged({ row, cells, values }: DecidedRow): DecidedRow {
 async function saveProgress(
   { db }: Write,
   stored: StoredImport,
-  chunk: Redecision[],
+  chunk: CommitDecision[],
 ): Promise<void> {
   const { newRows, updatedRows, unchangedRows, rejectedRows, committedRows } = stored;
   const counts = { newRows, updatedRows, unchangedRows, rejectedRows, committedRows };

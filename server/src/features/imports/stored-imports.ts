@@ -59,7 +59,7 @@ function selectImports(
     .where('companyId', '=', companyId);
 }
 
-/** Holds off any other preview or commit of it until the transaction ends. */
+/** Reads the import. In a transaction, any other preview or commit of it waits until the end. */
 export async function lockImport(db: Database, key: ImportKey): Promise<StoredImport> {
   return selectImports(db, key.companyId)
     .where('id', '=', key.id)

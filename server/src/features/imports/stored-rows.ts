@@ -86,7 +86,9 @@ export async function listRows(
   return { items: items.map((row) => toImportRow(row.content)), nextCursor };
 }
 
-/** Copies them to the import, so that asking for its progress reads none of its rows. */
+/**
+ * Copies the first errors to the import, so that asking for its progress reads none of its rows.
+ */
 export async function saveFirstErrors(db: Database, key: ImportKey): Promise<void> {
   const rows = await loadRejectedRows(db, key, 0, MAX_LISTED_ERRORS);
   const errors = rows.flatMap(({ content: { row, errors } }) =>

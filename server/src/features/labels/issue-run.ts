@@ -8,7 +8,7 @@ import { logAction } from '../../db/change-log.ts';
 import type { Write } from '../../db/write.ts';
 import { errors } from '../../errors.ts';
 
-/** Reserves codes that the company has never met, and gives the id of their run. */
+/** Reserves codes that the company has never used or scanned, and gives the id of their run. */
 export async function issueRun(write: Write, prefix: string, count: number): Promise<string> {
   const { companyId, memberId, seq: changeSeq, now: issuedAt } = write;
   const { codes, lastNumber } = await findFreeCodes(write, prefix, count);

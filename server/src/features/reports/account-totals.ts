@@ -84,7 +84,7 @@ export function fromAccountTotals(
   return db.selectFrom(totals.as('totals'));
 }
 
-/** Every figure of these accounts, in the order of their ids. */
+/** Every figure of these accounts, in the same order as `accountIds`. */
 export async function readAccountKpis(
   db: Database,
   company: Company,

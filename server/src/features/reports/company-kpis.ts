@@ -7,7 +7,6 @@ import type { Database } from '../../db/database.ts';
 import { matchesFilter } from '../assets/filter-assets.ts';
 import { statusSql } from '../assets/status-sql.ts';
 import { fromAccountTotals, IS_IN_GROUP, readAccountKpis, sumOf } from './account-totals.ts';
-import { readFirstSteps } from './first-steps.ts';
 import { listIdleAssets } from './idle-assets.ts';
 
 const LARGEST_ACCOUNTS = 50;
@@ -72,11 +71,11 @@ async function readLoaned(db: Database, company: Company, now: Instant): Promise
       sumOf('lackingCostCount').as('loanedLackingCostCount'),
       sumOf('shortfallCents').as('shortfallCents'),
       fn.countAll<number>().filterWhere(IS_IN_GROUP.lacksRevenue).as('lackingRevenueCount'),
-      fn.countAll<number>().filterWhere(IS_IN_GROUP.underPerforming).as('behindCount'),
+      fn.countAll<number>().filterWhere(IS_IN_GROUP.underPerforming).as('underPerformingCount'),
       fn
         .sum<number | null>('lackingCostCount')
         .filterWhere(IS_IN_GROUP.underPerforming)
-        .as('behindLackingCostCount'),
+        .as('underPerformingNoCostCount'),
     ])
     .select((eb) => {
       const ids = eb.selectFrom('valued').select('id');
@@ -110,10 +109,23 @@ async function readLoaned(db: Database, company: Company, now: Instant): Promise
     accounts: row.largestIds.flatMap((id) => byId.get(id) ?? []),
     lackingRevenueCount: row.lackingRevenueCount,
     underPerforming: {
-      total: row.behindCount,
+      total: row.underPerformingCount,
       shortfallCents: row.shortfallCents,
-      lackingCostCount: row.behindLackingCostCount ?? 0,
+      lackingCostCount: row.underPerformingNoCostCount ?? 0,
       items: row.furthestBehindIds.flatMap((id) => byId.get(id) ?? []),
     },
   };
+}
+
+async function readFirstSteps(db: Database, companyId: string): Promise<Kpis['firstSteps']> {
+  const ofCompany = sql`company_id = ${companyId}`;
+  return db
+    .selectNoFrom([
+      sql<boolean>`exists (select from accounts where ${ofCompany})`.as('hasAccount'),
+      sql<boolean>`(select count(*) > 1 from members where ${ofCompany})`.as('hasStaff'),
+      sql<boolean>`(select max(scanned_at) is not null from scans where ${ofCompany})`.as(
+        'hasScan',
+      ),
+    ])
+    .executeTakeFirstOrThrow();
 }

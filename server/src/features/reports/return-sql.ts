@@ -1,6 +1,6 @@
 import { sql, type RawBuilder } from 'kysely';
 
-// For filtering, sorting and summing. A property test holds both to the domain's functions.
+// For filtering, sorting and summing. A property test compares both with the domain's functions.
 
 export const returnPercentSql = sql<number | null>`
   annual_revenue_cents * 100 / nullif(loaned_value_cents, 0)::float8

@@ -12,6 +12,10 @@ import type { DB, FiledAssets, FiledLocations } from '../../db/tables.ts';
 import { locationOn } from './location-on.ts';
 import { isFiled } from './read-filings.ts';
 
+/**
+ * An asset that the company owned at some time in the year. In a filed year, `useTaxPaid` is the
+ * flag as it was filed, and `useTaxPaidByNow` is the flag today.
+ */
 export type HeldAsset = Selectable<FiledAssets> & { useTaxPaidByNow: boolean };
 export type LocationWithAccount = Omit<Selectable<FiledLocations>, 'year'>;
 

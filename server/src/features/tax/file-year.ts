@@ -15,7 +15,7 @@ const ASSET_COLUMNS = sql`
   cost_cents, salvage_cents, useful_life_years, purchase_date,
   disposed_on, delete_reason, proceeds_cents, use_tax_paid, owed_use_tax
 `;
-const PLACE_COLUMNS = sql`
+const LOCATION_COLUMNS = sql`
   company_id, id, name, name_key, search_text, address, use_tax_rate,
   account_id, account_name, account_key
 `;
@@ -51,7 +51,7 @@ export async function fileYear(
   });
 }
 
-/** Gives up the kept rows, so that the year shows today's records again. */
+/** Deletes the filed copies, so that the year shows today's records again. */
 export async function reopenYear(write: Write, company: Company, year: number): Promise<void> {
   await write.db
     .deleteFrom('filedYears')
@@ -70,10 +70,10 @@ async function copyRows({ db, year, held, locations }: Books): Promise<void> {
       select ${ASSET_COLUMNS} from ${held.selectAll()} as held
       returning location_id
     )
-    insert into filed_locations (year, ${PLACE_COLUMNS})
-    select ${year}, ${PLACE_COLUMNS} from ${locations} as place
+    insert into filed_locations (year, ${LOCATION_COLUMNS})
+    select ${year}, ${LOCATION_COLUMNS} from ${locations} as location
     where id in (select location_id from copied)
   `.execute(db);
-  // Or PostgreSQL would plan the year's queries for no rows.
+  // Without fresh statistics, PostgreSQL would plan the year's queries as if it had no rows.
   await sql`analyze filed_assets, filed_locations`.execute(db);
 }

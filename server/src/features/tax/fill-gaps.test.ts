@@ -1,4 +1,4 @@
-import { MOST_ASSETS_A_ROUND } from '@tracking/domain/schemas/tax-actions';
+import { MAX_ASSETS_PER_BATCH } from '@tracking/domain/schemas/tax-actions';
 import { expect, test } from 'vitest';
 import { emptyCompany } from '../../../testing/companies.ts';
 import { brewerList, importList } from '../../../testing/imports.ts';
@@ -110,13 +110,13 @@ test('a form that was open meanwhile cannot empty a filled figure', async () => 
   expect(await admin.attempt('PUT', `/assets/${asset.id}`, asset)).toMatchObject({ status: 409 });
 });
 
-test('many assets are filled in rounds', async () => {
+test('many assets are filled in batches', async () => {
   const { admin } = await emptyCompany();
-  await importList(admin, 'assets', brewerList(MOST_ASSETS_A_ROUND + 1));
+  await importList(admin, 'assets', brewerList(MAX_ASSETS_PER_BATCH + 1));
 
   const first = await fill(admin, { usefulLifeYears: 5 });
   const second = await fill(admin, { usefulLifeYears: 5 });
 
-  expect(first).toEqual({ changedCount: MOST_ASSETS_A_ROUND, hasMore: true });
+  expect(first).toEqual({ changedCount: MAX_ASSETS_PER_BATCH, hasMore: true });
   expect(second).toEqual({ changedCount: 1, hasMore: false });
 });

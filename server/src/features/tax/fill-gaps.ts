@@ -1,9 +1,9 @@
 import { checkAssetFigures } from '@tracking/domain/asset-figures';
 import type { Company } from '@tracking/domain/schemas/company';
 import {
-  MOST_ASSETS_A_ROUND,
+  MAX_ASSETS_PER_BATCH,
   type GapFill,
-  type Round,
+  type BatchResult,
 } from '@tracking/domain/schemas/tax-actions';
 import { dateIn, type CalendarDate } from '@tracking/domain/time';
 import { sql } from 'kysely';
@@ -12,7 +12,7 @@ import type { Write } from '../../db/write.ts';
 import { errors } from '../../errors.ts';
 import { currentBooks, type HeldAsset } from './books.ts';
 import { filterHeld, IS_IN_GROUP } from './filter-held.ts';
-import { conditionOf, HELD_COLUMNS } from './selection.ts';
+import { matchesSelection, HELD_COLUMNS } from './selection.ts';
 
 type Figures = GapFill['figures'];
 type AssetWithGaps = Pick<
@@ -26,11 +26,15 @@ const disposalInAnyYear = sql<CalendarDate | null>`(
 )`;
 
 /** Gives each figure to the chosen assets that lack it, disposed ones too. It replaces nothing. */
-export async function fillGaps(write: Write, company: Company, request: GapFill): Promise<Round> {
+export async function fillGaps(
+  write: Write,
+  company: Company,
+  request: GapFill,
+): Promise<BatchResult> {
   const assets = await findAssetsWithGaps(write, company, request);
   const today = dateIn(company.timeZone, write.now);
 
-  const changes = assets.slice(0, MOST_ASSETS_A_ROUND).map((before) => {
+  const changes = assets.slice(0, MAX_ASSETS_PER_BATCH).map((before) => {
     const after = figuresMissingFrom(before, request.figures);
     refuseInvalidFigures(before, after, today);
     return { recordType: 'asset', recordId: before.id, action: 'edited', before, after } as const;
@@ -51,7 +55,7 @@ export async function fillGaps(write: Write, company: Company, request: GapFill)
     where assets.company_id = ${write.companyId} and assets.id = fill.id
   `.execute(write.db);
   await logChanges(write, changes);
-  return { changedCount: changes.length, hasMore: assets.length > MOST_ASSETS_A_ROUND };
+  return { changedCount: changes.length, hasMore: assets.length > MAX_ASSETS_PER_BATCH };
 }
 
 async function findAssetsWithGaps(
@@ -70,9 +74,9 @@ async function findAssetsWithGaps(
     .select(['id', 'code', 'name', 'salvageCents', 'deleteReason'])
     .select(disposalInAnyYear.as('disposedOn'))
     .select(['costCents', 'purchaseDate', 'usefulLifeYears', 'proceedsCents'])
-    .where(await conditionOf(write, chosen, HELD_COLUMNS))
+    .where(await matchesSelection(write, chosen, HELD_COLUMNS))
     .where((eb) => eb.or(gaps))
-    .limit(MOST_ASSETS_A_ROUND + 1)
+    .limit(MAX_ASSETS_PER_BATCH + 1)
     .execute();
 }
 

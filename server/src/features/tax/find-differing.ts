@@ -7,12 +7,12 @@ export interface Comparison {
   now: Books;
 }
 
-export interface Differing {
+export interface DifferingAsset {
   id: string;
   codeKey: string;
 }
 
-/** A new name or sticker is no difference. */
+/** The fields that are compared. A new name or code does not count as a difference. */
 const FIGURES = [
   'category',
   'costCents',
@@ -25,20 +25,20 @@ const FIGURES = [
 ];
 
 /** Every asset that differs, by code. The two searches each read the whole year, side by side. */
-export async function findDiffering(comparison: Comparison): Promise<Differing[]> {
-  const found = await Promise.all([withOtherFigures(comparison), withOtherUseTax(comparison)]);
+export async function findDifferingAssets(comparison: Comparison): Promise<DifferingAsset[]> {
+  const found = await Promise.all([findChangedFigures(comparison), findChangedUseTax(comparison)]);
   const byId = new Map(found.flat().map((asset) => [asset.id, asset]));
   return [...byId.values()].sort(byCode);
 }
 
 /** The id settles ties, since a disposed asset's code can be in use again. */
-export function byCode(one: Differing, other: Differing): number {
+export function byCode(one: DifferingAsset, other: DifferingAsset): number {
   if (one.codeKey !== other.codeKey) return one.codeKey < other.codeKey ? -1 : 1;
   return one.id.localeCompare(other.id, 'en');
 }
 
-async function withOtherFigures({ filed, now }: Comparison): Promise<Differing[]> {
-  const { rows } = await sql<Differing>`
+async function findChangedFigures({ filed, now }: Comparison): Promise<DifferingAsset[]> {
+  const { rows } = await sql<DifferingAsset>`
     select id, coalesce(filed.code_key, now.code_key) as code_key
     from ${optimizationFence(filed.held.selectAll())} as filed
       full join ${optimizationFence(now.held.selectAll())} as now using (id)
@@ -54,7 +54,7 @@ function figuresOf(side: keyof Comparison): RawBuilder<unknown> {
 }
 
 /** A location and its rate count only where tax was owed. */
-async function withOtherUseTax({ filed, now }: Comparison): Promise<Differing[]> {
+async function findChangedUseTax({ filed, now }: Comparison): Promise<DifferingAsset[]> {
   const ids = sql<string>`(
     select id from ${owedIn(filed)} as filed full join ${owedIn(now)} as now using (id)
     where (filed.location_id, filed.use_tax_rate) is distinct from (now.location_id, now.use_tax_rate)

@@ -5,17 +5,27 @@ import type {
   Difference,
   DifferencePage,
   DifferenceQuery,
+  Effect,
 } from '@tracking/domain/schemas/tax-filing';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Database } from '../../db/database.ts';
 import { errors } from '../../errors.ts';
 import { decodeCursor, sortKey, toPage } from '../../http/cursor.ts';
+import { addUpBooks } from './add-up-books.ts';
+import { addUpDisposals } from './add-up-disposals.ts';
+import { addUpUseTax } from './add-up-use-tax.ts';
 import { currentBooks, filedBooks, onlyAssets, type Books } from './books.ts';
-import { addUpAmounts, effectOf } from './effect.ts';
-import { byCode, findDiffering, type Comparison, type Differing } from './find-differing.ts';
+import {
+  byCode,
+  findDifferingAssets,
+  type Comparison,
+  type DifferingAsset,
+} from './find-differing.ts';
 import { isFiled } from './read-filings.ts';
 import { readTaxAssets } from './read-tax-assets.ts';
+
+type Amounts = Record<keyof Effect, number | null>;
 
 const positionSchema = z.tuple([sortKey, id]);
 
@@ -25,7 +35,7 @@ export async function listDifferences(
   { year, cursor, limit }: DifferenceQuery,
 ): Promise<DifferencePage> {
   const comparison = await openComparison(db, company, year);
-  const differing = await findDiffering(comparison);
+  const differing = await findDifferingAssets(comparison);
   const page = toPage(pastCursor(differing, cursor), limit, (row) => [row.codeKey, row.id]);
 
   const allIds = differing.map((row) => row.id);
@@ -83,8 +93,30 @@ function beforePayments(books: Books): Books {
   return { ...books, held: books.db.selectFrom(held.as('held')) };
 }
 
-function pastCursor(differing: Differing[], cursor: string | undefined): Differing[] {
+function pastCursor(differing: DifferingAsset[], cursor: string | undefined): DifferingAsset[] {
   if (!cursor) return differing;
   const [codeKey, lastId] = decodeCursor(cursor, positionSchema);
   return differing.filter((asset) => byCode(asset, { codeKey, id: lastId }) > 0);
+}
+
+async function addUpAmounts(books: Books): Promise<Amounts> {
+  const [{ totals }, { gainCents }, { useTaxCents }] = await Promise.all([
+    addUpBooks(books),
+    addUpDisposals(books),
+    addUpUseTax(books),
+  ]);
+  return { ...totals, gainCents, useTaxCents };
+}
+
+/** How much each amount has changed since the filing. An unknown one counts as 0, as in totals. */
+function effectOf(filed: Amounts | null, now: Amounts | null): Effect {
+  function changeIn(amount: keyof Effect): number {
+    return (now?.[amount] ?? 0) - (filed?.[amount] ?? 0);
+  }
+  return {
+    depreciationCents: changeIn('depreciationCents'),
+    bookValueCents: changeIn('bookValueCents'),
+    gainCents: changeIn('gainCents'),
+    useTaxCents: changeIn('useTaxCents'),
+  };
 }

@@ -1,5 +1,5 @@
 import type { Page } from '@tracking/domain/schemas/page';
-import type { TaxLocationQuery, TaxPlace } from '@tracking/domain/schemas/use-tax';
+import type { TaxLocationQuery, LocationWithRate } from '@tracking/domain/schemas/use-tax';
 import { sql, type Expression, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import { z } from 'zod';
 import { containing } from '../../db/conditions.ts';
@@ -18,7 +18,11 @@ export type WithSortKeys<Item> = Item & Pick<LocationWithAccount, 'accountKey' |
 export function selectLocationsByAccount(
   { db, locations }: Pick<Books, 'db' | 'locations'>,
   { cursor, ...filter }: Omit<LocationListQuery, 'limit'>,
-): SelectQueryBuilder<DB & { location: LocationWithAccount }, 'location', WithSortKeys<TaxPlace>> {
+): SelectQueryBuilder<
+  DB & { location: LocationWithAccount },
+  'location',
+  WithSortKeys<LocationWithRate>
+> {
   const matching = db
     .selectFrom(locations.as('location'))
     .select(['id', 'name', 'accountId', 'accountName', 'address', 'useTaxRate'])

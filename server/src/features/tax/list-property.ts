@@ -7,7 +7,7 @@ import type {
   PropertyQuery,
   PropertyTotals,
 } from '@tracking/domain/schemas/property-tax';
-import type { TaxPlace } from '@tracking/domain/schemas/use-tax';
+import type { LocationWithRate } from '@tracking/domain/schemas/use-tax';
 import type { CalendarDate } from '@tracking/domain/time';
 import { sql } from 'kysely';
 import { z } from 'zod';
@@ -65,7 +65,7 @@ export async function listPropertyLocations(
 /** Adds each location's totals, and leaves out those that held nothing. */
 async function withHoldings(
   held: HeldOnDateQuery<object>,
-  locations: WithSortKeys<TaxPlace>[],
+  locations: WithSortKeys<LocationWithRate>[],
 ): Promise<WithSortKeys<PropertyLocation>[]> {
   const years = await byPurchaseYear(held)
     .select('locationId')

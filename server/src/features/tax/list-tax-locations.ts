@@ -1,5 +1,9 @@
 import type { Page } from '@tracking/domain/schemas/page';
-import type { TaxLocation, TaxLocationQuery, TaxPlace } from '@tracking/domain/schemas/use-tax';
+import type {
+  TaxLocation,
+  TaxLocationQuery,
+  LocationWithRate,
+} from '@tracking/domain/schemas/use-tax';
 import { anyOf } from '../../db/conditions.ts';
 import { selectUnpaid, totalsOf, type UnpaidGroup } from './add-up-use-tax.ts';
 import type { Books } from './books.ts';
@@ -38,7 +42,7 @@ export async function listTaxLocations(
   return { items, nextCursor };
 }
 
-function withTotals(location: TaxPlace, groups: UnpaidGroup[], year: number): TaxLocation {
+function withTotals(location: LocationWithRate, groups: UnpaidGroup[], year: number): TaxLocation {
   const totals = totalsOf(groups, year);
   const hasAnyCost = groups.some(({ costs }) => costs.some((cost) => cost !== null));
   const hasAnyTax = totals.lackingCount < totals.assetCount;

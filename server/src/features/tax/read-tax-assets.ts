@@ -4,7 +4,7 @@ import type { TaxAsset } from '@tracking/domain/schemas/tax';
 import { useTaxOn } from '@tracking/domain/use-tax';
 import { heldWithLocations, onlyAssets, type Books } from './books.ts';
 
-type Facts = Omit<TaxAsset, keyof BookFigures | 'gainCents' | 'useTaxCents'>;
+type StoredFields = Omit<TaxAsset, keyof BookFigures | 'gainCents' | 'useTaxCents'>;
 
 const UNKNOWN: Record<keyof BookFigures, null> = {
   openingCents: null,
@@ -15,7 +15,7 @@ const UNKNOWN: Record<keyof BookFigures, null> = {
   accumulatedCents: null,
 };
 
-/** In the order of their ids. An asset that was not held in the year is left out. */
+/** In the same order as `ids`. An asset that was not held in the year is left out. */
 export async function readTaxAssets(books: Books, ids: string[]): Promise<TaxAsset[]> {
   const rows = await heldWithLocations(onlyAssets(books, ids))
     .select(['held.id', 'code', 'held.name', 'category'])
@@ -29,7 +29,7 @@ export async function readTaxAssets(books: Books, ids: string[]): Promise<TaxAss
   return ids.flatMap((id) => byId.get(id) ?? []);
 }
 
-function withFigures(asset: Facts, year: number): TaxAsset {
+function withFigures(asset: StoredFields, year: number): TaxAsset {
   const { disposedOn } = asset;
   const disposal = disposedOn === null ? null : resultOfDisposal({ ...asset, disposedOn });
   return {
@@ -41,7 +41,7 @@ function withFigures(asset: Facts, year: number): TaxAsset {
   };
 }
 
-function dueOn({ useTaxPaid, costCents, useTaxRate }: Facts): number | null {
+function dueOn({ useTaxPaid, costCents, useTaxRate }: StoredFields): number | null {
   if (useTaxPaid) return 0;
   return costCents === null || useTaxRate === null ? null : useTaxOn(costCents, useTaxRate);
 }

@@ -1,4 +1,4 @@
-import { MOST_ASSETS_A_ROUND } from '@tracking/domain/schemas/tax-actions';
+import { MAX_ASSETS_PER_BATCH } from '@tracking/domain/schemas/tax-actions';
 import { dateIn } from '@tracking/domain/time';
 import { expect, test } from 'vitest';
 import { emptyCompany } from '../../../testing/companies.ts';
@@ -142,15 +142,15 @@ test.each([
   await expect(payAll(admin, 2024, how)).rejects.toThrow(message);
 });
 
-test('many assets are paid in rounds', async () => {
+test('many assets are paid in batches', async () => {
   const { admin } = await emptyCompany();
-  await importList(admin, 'assets', brewerList(MOST_ASSETS_A_ROUND + 1));
+  await importList(admin, 'assets', brewerList(MAX_ASSETS_PER_BATCH + 1));
 
   const first = await payAll(admin, 2024, { toVendor: true });
   const second = await payAll(admin, 2024, { toVendor: true });
 
   expect(first).toMatchObject({
-    changedCount: MOST_ASSETS_A_ROUND,
+    changedCount: MAX_ASSETS_PER_BATCH,
     skippedCount: 0,
     hasMore: true,
   });

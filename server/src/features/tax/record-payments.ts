@@ -1,8 +1,8 @@
 import type { Company } from '@tracking/domain/schemas/company';
 import {
-  MOST_ASSETS_A_ROUND,
+  MAX_ASSETS_PER_BATCH,
   type NewPayments,
-  type PaymentRound,
+  type PaymentBatchResult,
 } from '@tracking/domain/schemas/tax-actions';
 import { dateIn, yearOf } from '@tracking/domain/time';
 import { sql, type SqlBool } from 'kysely';
@@ -12,7 +12,7 @@ import { heldWithLocations, openBooks, type HeldWithLocationsQuery } from './boo
 import { IS_IN_GROUP } from './filter-held.ts';
 import { matchesTaxLocationFilter } from './list-locations.ts';
 import { readTaxAssets } from './read-tax-assets.ts';
-import { conditionOf, HELD_COLUMNS } from './selection.ts';
+import { matchesSelection, HELD_COLUMNS } from './selection.ts';
 import { setPaid, type StoredPayment } from './set-paid.ts';
 
 const hasAmount = sql<SqlBool>`(held.cost_cents is not null and location.use_tax_rate is not null)`;
@@ -23,7 +23,7 @@ export async function recordPayments(
   write: Write,
   company: Company,
   request: NewPayments,
-): Promise<PaymentRound> {
+): Promise<PaymentBatchResult> {
   const today = dateIn(company.timeZone, write.now);
   const { year, q, toVendor = false, paidOn = today } = request;
   if (year > yearOf(today)) throw errors.invalid({ year: 'This year has not begun.' });
@@ -31,16 +31,16 @@ export async function recordPayments(
 
   const books = await openBooks(write.db, company, year);
   const unpaid = heldWithLocations(books)
-    .where(await conditionOf(write, request, HELD_COLUMNS))
+    .where(await matchesSelection(write, request, HELD_COLUMNS))
     .where(matchesTaxLocationFilter({ q }))
     .where(IS_IN_GROUP.unpaid)
     .where('useTaxPaidByNow', '=', false);
   const payable = await (toVendor ? unpaid : unpaid.where(hasAmount))
     .select('held.id')
-    .limit(MOST_ASSETS_A_ROUND + 1)
+    .limit(MAX_ASSETS_PER_BATCH + 1)
     .execute();
 
-  const ids = payable.slice(0, MOST_ASSETS_A_ROUND).map(({ id }) => id);
+  const ids = payable.slice(0, MAX_ASSETS_PER_BATCH).map(({ id }) => id);
   const payments = (await readTaxAssets(books, ids)).map((asset): StoredPayment => {
     const { id: assetId, locationId, costCents, useTaxRate, useTaxCents: amountCents } = asset;
     const how = toVendor ? TO_VENDOR : { paidOn, useTaxRate, amountCents };
@@ -49,11 +49,11 @@ export async function recordPayments(
   if (payments.length > 0) await write.db.insertInto('useTaxPayments').values(payments).execute();
   await setPaid(write, payments, true);
 
-  const hasMore = payable.length > MOST_ASSETS_A_ROUND;
+  const hasMore = payable.length > MAX_ASSETS_PER_BATCH;
   return {
     changedCount: payments.length,
     amountCents: payments.reduce((sum, { amountCents }) => sum + (amountCents ?? 0), 0),
-    // What is still unpaid after the last round could not be paid.
+    // What is still unpaid after the last batch could not be paid.
     skippedCount: hasMore ? 0 : await countRows(unpaid),
     hasMore,
   };

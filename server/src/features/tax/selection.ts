@@ -12,7 +12,7 @@ interface Columns {
 export const HELD_COLUMNS: Columns = { asset: 'held.id', location: 'held.locationId' };
 
 /** A condition for the chosen rows. An id that the company does not have is refused. */
-export async function conditionOf(
+export async function matchesSelection(
   write: Write,
   { assetIds, locationIds }: TaxSelection,
   columns: Columns,

@@ -2,9 +2,9 @@ import { yearQuerySchema } from '@tracking/domain/schemas/tax';
 import {
   gapFillSchema,
   newPaymentsSchema,
-  paymentRoundSchema,
+  paymentBatchResultSchema,
   paymentUndoSchema,
-  roundSchema,
+  batchResultSchema,
 } from '@tracking/domain/schemas/tax-actions';
 import { filingSchema, newFilingSchema } from '@tracking/domain/schemas/tax-filing';
 import { writeCompany } from '../../db/write.ts';
@@ -21,7 +21,7 @@ export function taxActionRoutes(api: Api, services: Services): void {
     schema: {
       summary: 'Mark use tax as paid',
       body: newPaymentsSchema,
-      response: { 200: paymentRoundSchema },
+      response: { 200: paymentBatchResultSchema },
     },
     handler: ({ caller, body }) =>
       writeCompany(services, caller.member, (write) => recordPayments(write, caller.company, body)),
@@ -32,7 +32,7 @@ export function taxActionRoutes(api: Api, services: Services): void {
     schema: {
       summary: 'Make paid use tax due again',
       body: paymentUndoSchema,
-      response: { 200: roundSchema },
+      response: { 200: batchResultSchema },
     },
     handler: ({ caller, body }) =>
       writeCompany(services, caller.member, (write) => undoPayments(write, body)),
@@ -43,7 +43,7 @@ export function taxActionRoutes(api: Api, services: Services): void {
     schema: {
       summary: 'Give figures to the assets that lack them',
       body: gapFillSchema,
-      response: { 200: roundSchema },
+      response: { 200: batchResultSchema },
     },
     handler: ({ caller, body }) =>
       writeCompany(services, caller.member, (write) => fillGaps(write, caller.company, body)),

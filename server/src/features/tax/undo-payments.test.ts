@@ -1,4 +1,4 @@
-import { MOST_ASSETS_A_ROUND } from '@tracking/domain/schemas/tax-actions';
+import { MAX_ASSETS_PER_BATCH } from '@tracking/domain/schemas/tax-actions';
 import { expect, test } from 'vitest';
 import { emptyCompany } from '../../../testing/companies.ts';
 import {
@@ -63,13 +63,13 @@ test('a payment made after filing can be undone', async () => {
   expect(await reportOf(admin, 2024)).toMatchObject({ useTax: { stillUnpaidCents: 10_650 } });
 });
 
-test('many payments are undone in rounds', async () => {
+test('many payments are undone in batches', async () => {
   const { admin } = await emptyCompany();
-  await importList(admin, 'assets', brewerList(MOST_ASSETS_A_ROUND + 1));
+  await importList(admin, 'assets', brewerList(MAX_ASSETS_PER_BATCH + 1));
   await payAll(admin, 2024, { toVendor: true });
   await payAll(admin, 2024, { toVendor: true });
 
-  expect(await undoAll(admin, 2024)).toEqual({ changedCount: MOST_ASSETS_A_ROUND, hasMore: true });
+  expect(await undoAll(admin, 2024)).toEqual({ changedCount: MAX_ASSETS_PER_BATCH, hasMore: true });
   expect(await undoAll(admin, 2024)).toEqual({ changedCount: 1, hasMore: false });
 });
 

@@ -1,24 +1,24 @@
 import {
-  MOST_ASSETS_A_ROUND,
+  MAX_ASSETS_PER_BATCH,
   type PaymentUndo,
-  type Round,
+  type BatchResult,
 } from '@tracking/domain/schemas/tax-actions';
 import { anyOf } from '../../db/conditions.ts';
 import type { Write } from '../../db/write.ts';
 import { errors } from '../../errors.ts';
 import { matchingPayments } from './list-payments.ts';
-import { conditionOf } from './selection.ts';
+import { matchesSelection } from './selection.ts';
 import { setPaid } from './set-paid.ts';
 
-export async function undoPayments(write: Write, request: PaymentUndo): Promise<Round> {
+export async function undoPayments(write: Write, request: PaymentUndo): Promise<BatchResult> {
   const columns = { asset: 'payment.assetId', location: 'payment.locationId' };
   const chosen = await matchingPayments(write.db, write.companyId, request.year, request)
     .selectAll('payment')
-    .where(await conditionOf(write, request, columns))
-    .limit(MOST_ASSETS_A_ROUND + 1)
+    .where(await matchesSelection(write, request, columns))
+    .limit(MAX_ASSETS_PER_BATCH + 1)
     .execute();
 
-  const payments = chosen.slice(0, MOST_ASSETS_A_ROUND);
+  const payments = chosen.slice(0, MAX_ASSETS_PER_BATCH);
   const assetIds = payments.map(({ assetId }) => assetId);
   await refuseIfFiledAsPaid(write, request.year, assetIds);
 
@@ -28,7 +28,7 @@ export async function undoPayments(write: Write, request: PaymentUndo): Promise<
     .where('assetId', '=', anyOf(assetIds))
     .execute();
   await setPaid(write, payments, false);
-  return { changedCount: payments.length, hasMore: chosen.length > MOST_ASSETS_A_ROUND };
+  return { changedCount: payments.length, hasMore: chosen.length > MAX_ASSETS_PER_BATCH };
 }
 
 /** The filed year would go on showing the tax as paid, with no way to record it again. */

@@ -1,6 +1,6 @@
 import { Radio, Stack, Text, TextInput } from '@mantine/core';
 import { formatMoney } from '@tracking/domain/money';
-import type { PaymentRound, TaxSelection } from '@tracking/domain/schemas/tax-actions';
+import type { PaymentBatchResult, TaxSelection } from '@tracking/domain/schemas/tax-actions';
 import { countOf } from '@tracking/domain/text';
 import { useState, type ReactNode } from 'react';
 import { useIdentity } from '../../store/use-identity.ts';
@@ -33,7 +33,7 @@ export function MarkPaidDialog({
   const toVendor = payee === 'vendor';
   const dateError = toVendor ? undefined : requests.failure?.fields?.paidOn;
 
-  function describe(changedCount: number, replies: PaymentRound[]): string {
+  function describe(changedCount: number, replies: PaymentBatchResult[]): string {
     const marked = `Marked ${countOf(changedCount, 'asset')} paid`;
     if (toVendor) return `${marked} to the vendor`;
 

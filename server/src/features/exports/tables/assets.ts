@@ -8,11 +8,11 @@ import { listIdleAssets } from '../../reports/idle-assets.ts';
 import { date, money, number, text, time, type Column } from '../columns.ts';
 import { rowsAtOnce, rowsByIds } from '../rows.ts';
 import type { ExportContext, Table } from '../table.ts';
-import { CODE_AND_NAME, fieldColumn, LIGHT, PLACE } from './shared-columns.ts';
+import { CODE_AND_NAME, fieldColumn, LIGHT, ACCOUNT_AND_LOCATION } from './shared-columns.ts';
 
 const ASSET: Column<AssetWithStatus>[] = [
   ...fieldNames(ASSET_FIELDS).flatMap<Column<AssetWithStatus>>((field) =>
-    field === 'serial' ? [fieldColumn(field), ...PLACE] : fieldColumn(field),
+    field === 'serial' ? [fieldColumn(field), ...ACCOUNT_AND_LOCATION] : fieldColumn(field),
   ),
   time('Last seen', (asset) => asset.lastScannedAt),
 ];

@@ -24,12 +24,12 @@ import { idsOfGroup, type RankedGroup } from '../../attention/page-of-group.ts';
 import { money, number, text, time, type Column } from '../columns.ts';
 import { rowsAtOnce, rowsByIds, type Rows } from '../rows.ts';
 import type { Table } from '../table.ts';
-import { CODE_AND_NAME, LIGHT, PLACE, wholeMeters } from './shared-columns.ts';
+import { CODE_AND_NAME, LIGHT, ACCOUNT_AND_LOCATION, wholeMeters } from './shared-columns.ts';
 
 const ASSET: Column<AssetWithStatus>[] = [
   ...CODE_AND_NAME,
   ...LIGHT,
-  ...PLACE,
+  ...ACCOUNT_AND_LOCATION,
   money('Value', (asset) => asset.costCents),
 ];
 
@@ -57,7 +57,7 @@ const NON_WORKING: Column<NonWorkingAsset>[] = [
 ];
 
 const NEVER_SCANNED: Column<UnscannedLocation>[] = [
-  ...PLACE,
+  ...ACCOUNT_AND_LOCATION,
   text(FIELD_LABELS.route, (location) => location.route),
   number('Assets', (location) => location.assetCount),
   number('Scanned', (location) => location.scannedCount),

@@ -23,14 +23,14 @@ import { listScans, matchingScans } from '../../scans/list-scans.ts';
 import { date, number, text, time, yesOrNo, type Column } from '../columns.ts';
 import { rowsByIds, rowsByPages } from '../rows.ts';
 import type { ExportContext, Table } from '../table.ts';
-import { PLACE, wholeMeters } from './shared-columns.ts';
+import { ACCOUNT_AND_LOCATION, wholeMeters } from './shared-columns.ts';
 
 const SCAN: Column<Scan>[] = [
   time('When', (scan) => scan.scannedAt),
   text(FIELD_LABELS.code, (scan) => scan.rawCode),
   text('Asset', (scan) => scan.assetName),
   text('Scan', (scan) => SCAN_KIND_NAMES[scan.kind]),
-  ...PLACE,
+  ...ACCOUNT_AND_LOCATION,
   text('By', (scan) => scan.memberName),
   wholeMeters('Distance', (scan) => scan.distanceM),
   number(FIELD_LABELS.lat, (scan) => scan.lat),
@@ -53,7 +53,7 @@ const SCAN: Column<Scan>[] = [
 const STAY: Column<Stay>[] = [
   text(FIELD_LABELS.code, (stay) => stay.assetCode),
   text('Asset', (stay) => stay.assetName),
-  ...PLACE,
+  ...ACCOUNT_AND_LOCATION,
   time('From', (stay) => startOfStay(stay).at),
   text('How it began', (stay) => startOfStay(stay).cause),
   time('Until', (stay) => stay.movedOutAt),

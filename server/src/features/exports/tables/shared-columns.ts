@@ -38,10 +38,10 @@ export const CODE_AND_NAME: Column<{ code: string; name: string }>[] = [
 ];
 
 /** Storage has an empty account, as it does in an import. */
-export const PLACE: Column<{ accountName: string | null; locationName: string | null }>[] = [
-  fieldColumn('accountName'),
-  fieldColumn('locationName'),
-];
+export const ACCOUNT_AND_LOCATION: Column<{
+  accountName: string | null;
+  locationName: string | null;
+}>[] = [fieldColumn('accountName'), fieldColumn('locationName')];
 
 export const NAME_AND_ADDRESS: Column<{
   accountName: string | null;

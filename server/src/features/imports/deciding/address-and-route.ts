@@ -1,4 +1,4 @@
-import { saysNotKnown } from '@tracking/domain/import/column';
+import { meansUnknown } from '@tracking/domain/import/column';
 import { nameKey } from '@tracking/domain/text';
 import type { ImportContext, Problems, ListRow, AddressAndRoute } from './decision.ts';
 import type { MatchedLocation } from './load-places.ts';
@@ -45,8 +45,8 @@ export function withLocation(
 
 function detailsOf({ values: { address = '', route = '' } }: ListRow): AddressAndRoute {
   return {
-    address: saysNotKnown(address) ? undefined : address,
-    route: saysNotKnown(route) ? undefined : route,
+    address: meansUnknown(address) ? undefined : address,
+    route: meansUnknown(route) ? undefined : route,
   };
 }
 

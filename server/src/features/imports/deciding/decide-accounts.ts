@@ -5,7 +5,7 @@ import { nameKey } from '@tracking/domain/text';
 import { anyOf } from '../../../db/conditions.ts';
 import { stillHoldsAssets } from '../../tracking/active.ts';
 import {
-  checkRepeat,
+  checkDuplicate,
   checkRequired,
   create,
   givenValues,
@@ -21,12 +21,12 @@ import { findIdsWithAssets } from './load-places.ts';
 
 export interface AccountPlan {
   id: string;
-  /** Of the account to update. Null for a new one. */
+  /** The version of the account to update. Null for a new account. */
   version: number | null;
   fields: AccountFields & { active?: boolean };
 }
 
-/** A row means the account with its customer number, or failing that the one with its name. */
+/** A row is matched to an account by customer number or, failing that, by name. */
 export async function decideAccounts(
   context: ImportContext,
   rows: ListRow[],
@@ -46,10 +46,10 @@ export async function decideAccounts(
 
     const problems: Problems = {
       ...checkMatches(context, row, numbered, named),
-      ...checkRepeat(context, row, 'customerNumber', row.values.customerNumber),
-      ...checkRepeat(context, row, 'accountName', nameKey(accountName) || undefined),
+      ...checkDuplicate(context, row, 'customerNumber', row.values.customerNumber),
+      ...checkDuplicate(context, row, 'accountName', nameKey(accountName) || undefined),
       // One row may reach an account by its number, and another by its name.
-      ...checkRepeat(context, row, 'accountName', account && nameKey(account.name)),
+      ...checkDuplicate(context, row, 'accountName', account && nameKey(account.name)),
     };
     if (account && row.values.active === false && idsWithAssets.has(account.id)) {
       problems.active = stillHoldsAssets('account');

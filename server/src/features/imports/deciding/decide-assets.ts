@@ -10,10 +10,10 @@ import { anyOf } from '../../../db/conditions.ts';
 import { accountNameAt, nameOf } from '../../../db/names.ts';
 import type { Assets } from '../../../db/tables.ts';
 import type { AssetUpdate } from '../../assets/edit-asset.ts';
-import { checkPaymentStands, paymentYear } from '../../assets/recorded-payment.ts';
+import { checkPaymentNotUndone, paymentYear } from '../../assets/recorded-payment.ts';
 import { checkAddress, withLocation } from './address-and-route.ts';
 import {
-  checkRepeat,
+  checkDuplicate,
   checkRequired,
   create,
   givenValues,
@@ -51,8 +51,8 @@ export async function decideAssets(
 
   return rows.map((row, index) => {
     const key = keys[index];
-    const repeat = checkRepeat(context, row, 'code', key);
-    if (repeat.code) return reject(context, row, repeat);
+    const duplicate = checkDuplicate(context, row, 'code', key);
+    if (duplicate.code) return reject(context, row, duplicate);
 
     const asset = stored.get(key ?? '');
     if (!asset) return decideNew(context, places, row);
@@ -94,7 +94,7 @@ function decideUpdate(
   const problems: Problems = {
     ...match.problems,
     ...checkAssetFigures(after, context.today),
-    ...checkPaymentStands(after, paidInYear),
+    ...checkPaymentNotUndone(after, paidInYear),
   };
   if (hasProblems(row, problems)) return reject(context, row, problems);
 

@@ -8,7 +8,7 @@ import { fieldErrorsOf } from '../../../errors.ts';
 import { FIRST_STORAGE_NAME } from '../../locations/create-location.ts';
 import { stillHoldsAssets } from '../../tracking/active.ts';
 import {
-  checkRepeat,
+  checkDuplicate,
   checkRequired,
   create,
   givenValues,
@@ -28,13 +28,13 @@ type StoredLocation = RowFields & { id: string; version: number };
 
 export interface LocationPlan {
   id: string;
-  /** Of the location to update. Null for a new one. */
+  /** The version of the location to update. Null for a new location. */
   version: number | null;
   account: MatchedAccount | null;
   fields: RowFields;
 }
 
-/** A row means the location with its name in its account, or in storage if it names no account. */
+/** A row is matched by name among its account's locations, or in storage if it names no account. */
 export async function decideLocations(
   context: ImportContext,
   rows: ListRow[],
@@ -65,8 +65,8 @@ export async function decideLocations(
     }
 
     const key = JSON.stringify([nameKey(account?.name ?? ''), nameKey(name)]);
-    const repeat = checkRepeat(context, row, 'locationName', key);
-    if (repeat.locationName) return reject(context, row, repeat);
+    const duplicate = checkDuplicate(context, row, 'locationName', key);
+    if (duplicate.locationName) return reject(context, row, duplicate);
 
     const location = stored.get(locationId);
     if (!location) return decideNew(context, row, account, name);
@@ -86,7 +86,7 @@ function withoutZeroPin(row: ListRow): ListRow {
   return lat === 0 && lng === 0 ? { ...row, values } : row;
 }
 
-/** The company began with it, so a row that fills it in overwrites nobody's work. */
+/** Every company starts with a blank storage location. Filling it in overwrites nobody's work. */
 function isUntouchedFirstStorage(
   account: MatchedAccount | null,
   { id, version, name, active, isVehicle, ...details }: StoredLocation,

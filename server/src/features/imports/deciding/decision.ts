@@ -8,7 +8,7 @@ import type {
 } from '@tracking/domain/schemas/import';
 import type { CalendarDate } from '@tracking/domain/time';
 import type { Write } from '../../../db/write.ts';
-import type { ListRow as ReadRow } from '../reading/read-list.ts';
+import type { ParsedRow } from '../reading/read-list.ts';
 
 export type RowValues = ImportRow['values'];
 
@@ -18,10 +18,10 @@ export type AddressAndRoute = Pick<ImportValues, 'address' | 'route'>;
 /** A message for each field that is wrong. */
 export type Problems = Partial<Record<ImportField, string>>;
 
-export interface ListRow extends ReadRow {
-  /** The preview has found that it assigns an existing asset to another location. */
+export interface ListRow extends ParsedRow {
+  /** Set by the preview when the row moves an existing asset to another location. */
   isMove?: true;
-  /** The preview has found that its address and route are those of a location to be created. */
+  /** Set by the preview when the row's address and route belong to a location to be created. */
   describesPlace?: true;
 }
 
@@ -40,14 +40,14 @@ export interface Decision<Plan> {
   plan?: Plan;
 }
 
-/** What the rows so far mean for those that follow. */
+/** What is remembered from row to row, to find duplicates and to plan each new location once. */
 interface EarlierRows {
   /** The first row that gave each code, name or number. */
   firstRows: Map<string, number>;
   unknownPlaces: Map<string, UnknownPlace>;
-  /** The names of the locations to be created, by the keys of their account's name and their own. */
+  /** The names of the locations to be created, by their account's `nameKey` and then their own. */
   newLocations: Map<string, Map<string, string>>;
-  /** Of the locations to be created. */
+  /** The address and route of each location to be created. */
   newLocationDetails: Map<string, AddressAndRoute>;
 }
 
@@ -67,7 +67,7 @@ export function noEarlierRows(): EarlierRows {
 }
 
 /** Within a file the first occurrence wins, even if that row is rejected for another reason. */
-export function checkRepeat(
+export function checkDuplicate(
   { firstRows }: ImportContext,
   { row }: ListRow,
   field: ImportField,

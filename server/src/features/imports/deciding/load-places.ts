@@ -33,7 +33,7 @@ export interface KnownPlaces {
   matchedLocations: Map<string, MatchedLocation | undefined>;
 }
 
-/** Every account and location that these rows may mean. */
+/** Loads every account and location that these rows may refer to. */
 export async function loadPlaces(context: ImportContext, rows: ListRow[]): Promise<KnownPlaces> {
   const accounts = await loadAccounts(context, rows);
   const accountsById = new Map(accounts.map((account) => [account.id, account]));

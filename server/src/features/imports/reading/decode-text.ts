@@ -5,21 +5,24 @@ import { tooManyColumns } from './file-rows.ts';
 export const PIECE_BYTES = 256 * 1024;
 const SAMPLE_LENGTH = 64 * 1024;
 const ENDLESS_LINE = /^[^\n]{1000000}/;
-/** A CR at the very end may yet get its LF. That of a CRLF is trimmed off the row's last cell. */
+/**
+ * A CR that ends a line by itself. One at the very end of the text is not matched, since its LF may
+ * be in the next piece. The CR of a CRLF is trimmed later, off the row's last cell.
+ */
 const LONE_CR = /\r(?=[^\n])/g;
 
 /** A file's text in pieces of whole lines, so that it is never all in memory. */
 export function* decodeText(file: Uint8Array, encoding: string): Generator<string, undefined> {
-  let openLine = '';
+  let unfinishedLine = '';
   for (const piece of decodePieces(file, encoding)) {
-    const text = (openLine + piece).replace(LONE_CR, '\n');
+    const text = (unfinishedLine + piece).replace(LONE_CR, '\n');
     // Splitting such a line into cells could take more memory than the server has.
     if (ENDLESS_LINE.test(text)) throw tooManyColumns();
     const end = text.lastIndexOf('\n') + 1;
     if (end > 0) yield text.slice(0, end);
-    openLine = text.slice(end);
+    unfinishedLine = text.slice(end);
   }
-  yield openLine.replace(/\r$/, '\n');
+  yield unfinishedLine.replace(/\r$/, '\n');
 }
 
 function* decodePieces(file: Uint8Array, encoding: string): Generator<string> {

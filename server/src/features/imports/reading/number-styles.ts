@@ -1,4 +1,4 @@
-import { withoutNoise, type Cell } from '@tracking/domain/import/cell';
+import { roundTo15Digits, type Cell } from '@tracking/domain/import/cell';
 import { DAY_MS } from '@tracking/domain/time';
 import { format, getFormatFromId, getFormatInfo, isValidFormat, round } from 'numfmt';
 import type { Archive } from './archive.ts';
@@ -54,7 +54,7 @@ function styleOf(pattern: string, dayZero: number): NumberStyle {
 function dateStyle(dayZero: number): NumberStyle {
   return (days) => {
     if (days <= HIGHEST_NON_DATE || days > HIGHEST_DATE) return generalStyle(days);
-    const midnight = new Date(dayZero + Math.floor(withoutNoise(days)) * DAY_MS);
+    const midnight = new Date(dayZero + Math.floor(roundTo15Digits(days)) * DAY_MS);
     return { type: 'date', text: midnight.toISOString().slice(0, 10) };
   };
 }
@@ -72,7 +72,7 @@ function numberStyle(pattern: string): NumberStyle {
 
   const numberFormat = { unit, shownDecimals: maxDecimals, show };
   return (stored) => {
-    const value = withoutNoise(isPercent ? stored * 100 : stored);
+    const value = roundTo15Digits(isPercent ? stored * 100 : stored);
     return new SmallNumberCell(value, numberFormat);
   };
 }

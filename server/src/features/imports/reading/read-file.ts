@@ -57,7 +57,9 @@ export async function readFile(
   return { sheets, sheet: sheet.name, rows: await readSheet(workbook, sheet) };
 }
 
-/** The first of those that have records under the most known headers. */
+/**
+ * Picks the sheet with the most recognised headers and some rows under them. The first wins a tie.
+ */
 async function sheetWithTheList(workbook: Workbook, kind: ImportKind): Promise<Sheet | undefined> {
   let best = { sheet: workbook.sheets[0], known: -1 };
   for (const sheet of workbook.sheets) {

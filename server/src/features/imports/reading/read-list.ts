@@ -31,7 +31,7 @@ export interface ReadOptions {
   currency: string;
 }
 
-export interface ListRow {
+export interface ParsedRow {
   row: number;
   /** As the file has them: one for each column, and then any that the row has too many. */
   cells: string[];
@@ -49,7 +49,7 @@ export interface List {
   answeredQuestions: Question[];
   rowCount: number;
   /** Like `slice`, so that a long list can be read one batch at a time. */
-  readRows: (start: number, end: number) => ListRow[];
+  readRows: (start: number, end: number) => ParsedRow[];
 }
 
 /** Turns a CSV, TSV or xlsx file into values, each checked by its field's schema. */
@@ -134,13 +134,13 @@ function readRecord(
   headers: string[],
   usedColumns: UsedColumn[],
   defaults: Defaults,
-): ListRow {
+): ParsedRow {
   const ownCells = record.problem ? record.cells : record.cells.slice(0, headers.length);
   const cells = ownCells.map((cell) => storableText(textOf(cell)));
   while (cells.length < headers.length) cells.push('');
 
   const values = { ...defaults };
-  const problems: ListRow['errors'] = {};
+  const problems: ParsedRow['errors'] = {};
   if (record.problem) problems.row = { cell: '', message: record.problem };
 
   for (const { index, field, read } of usedColumns) {

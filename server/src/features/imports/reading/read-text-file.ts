@@ -47,7 +47,10 @@ function sampleOf(pieces: Iterable<string>): string {
   return sample.slice(0, SAMPLE_LENGTH);
 }
 
-/** The one that gives the best header. Counting marks would be misled by decimal commas. */
+/**
+ * Picks the delimiter that gives the best header row. Picking the most frequent one would be misled
+ * by decimal commas.
+ */
 function delimiterOf(sample: string, kind: ImportKind): string {
   const trials = DELIMITERS.flatMap((delimiter) => {
     const { data } = Papa.parse<string[]>(sample, {

@@ -1,5 +1,5 @@
 import { textOf } from '@tracking/domain/import/cell';
-import { saysNotKnown } from '@tracking/domain/import/column';
+import { meansUnknown } from '@tracking/domain/import/column';
 import { IMPORT_FIELDS } from '@tracking/domain/import/fields';
 import type { FieldKind } from '@tracking/domain/record-fields';
 import { plainlyTyped, storableText } from '@tracking/domain/text';
@@ -40,7 +40,7 @@ export function totalLabelOf({ cells }: FileRow, columns: UsedColumn[]): TotalLa
     .filter((column) => column.index !== labelIndex)
     .filter((column) => !NUMERIC_KINDS.includes(IMPORT_FIELDS[column.field].kind))
     .map(({ index }) => texts[index] ?? '')
-    .filter((other) => !saysNotKnown(other));
+    .filter((other) => !meansUnknown(other));
   const saysTotal = ONLY_TOTAL.test(text) || KIND_OF_TOTAL.test(text);
 
   if (others.some((other) => !COUNT.test(other))) {

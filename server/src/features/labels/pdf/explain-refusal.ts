@@ -16,16 +16,16 @@ export function explainRefusal(doc: PDFKit.PDFDocument, content: Content, kind: 
     return `${code} holds “${unprintable}”, which a label cannot show. Print without this asset, or give it another code.`;
   }
 
-  const wayOut = findWayOut(doc, content, kind);
+  const suggestion = suggestAlternative(doc, content, kind);
   const foreign = characters.find((character) => !isAscii(character));
   if (kind.symbology === 'code128' && foreign !== undefined) {
-    return `${code} holds “${foreign}”, which Code 128 lacks. ${wayOut}`;
+    return `${code} holds “${foreign}”, which Code 128 lacks. ${suggestion}`;
   }
-  return `${code} is too long to scan as ${SYMBOLOGY_NAMES[kind.symbology]} on ${STOCKS[kind.stock].name}. ${wayOut}`;
+  return `${code} is too long to scan as ${SYMBOLOGY_NAMES[kind.symbology]} on ${STOCKS[kind.stock].name}. ${suggestion}`;
 }
 
 /** Suggests only what it has tried. */
-function findWayOut(doc: PDFKit.PDFDocument, content: Content, kind: LabelKind): string {
+function suggestAlternative(doc: PDFKit.PDFDocument, content: Content, kind: LabelKind): string {
   function fits(change: Partial<LabelKind>): boolean {
     return layOutLabel(doc, content, { ...kind, ...change }) !== null;
   }

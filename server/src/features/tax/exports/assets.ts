@@ -5,14 +5,14 @@ import type { TaxAsset, TaxAssetQuery, TaxGroup } from '@tracking/domain/schemas
 import { date, money, number, text, yesOrNo, type Column } from '../../exports/columns.ts';
 import { rowsByIds } from '../../exports/rows.ts';
 import type { ExportContext, Listing } from '../../exports/table.ts';
-import { CODE_AND_NAME, PLACE } from '../../exports/tables/shared-columns.ts';
+import { CODE_AND_NAME, ACCOUNT_AND_LOCATION } from '../../exports/tables/shared-columns.ts';
 import { openBooks } from '../books.ts';
 import { listTaxAssetIds } from '../list-tax-assets.ts';
 import { readTaxAssets } from '../read-tax-assets.ts';
-import { allGaps, bookGaps, nameGaps, taxGaps } from './missing-figures.ts';
+import { allGaps, bookGaps, describeGaps, taxGaps } from './missing-figures.ts';
 import { BOOK_FIGURES } from './roll-forward.ts';
 
-/** Each read goes through all of the company's locations, however few assets it asks for. */
+/** Large, because each read goes through all the company's locations, even for a few assets. */
 export const IDS_PER_READ = 2000;
 
 const PURCHASE: Column<TaxAsset>[] = [
@@ -31,7 +31,7 @@ const DISPOSAL_DATE = date<TaxAsset>('Disposal date', (asset) => asset.disposedO
 const PROCEEDS = money<TaxAsset>('Proceeds', (asset) => asset.proceedsCents);
 
 const USE_TAX: Column<TaxAsset>[] = [
-  ...PLACE,
+  ...ACCOUNT_AND_LOCATION,
   number(FIELD_LABELS.useTaxRate, (asset) => asset.useTaxRate),
   money('Use tax due', (asset) => asset.useTaxCents),
 ];
@@ -43,7 +43,7 @@ const DEPRECIATED: Column<TaxAsset>[] = [
   DISPOSAL_DATE,
   ...USE_TAX,
   yesOrNo(FIELD_LABELS.useTaxPaid, (asset) => asset.useTaxPaid),
-  text('Lacking', (asset) => nameGaps(allGaps(asset))),
+  text('Lacking', (asset) => describeGaps(allGaps(asset))),
 ];
 
 const DISPOSED: Column<TaxAsset>[] = [
@@ -54,15 +54,15 @@ const DISPOSED: Column<TaxAsset>[] = [
   money('Book value at disposal', (asset) => asset.disposalsCents),
   PROCEEDS,
   money('Gain or loss', (asset) => asset.gainCents),
-  ...PLACE,
-  text('Lacking', (asset) => nameGaps(bookGaps(asset))),
+  ...ACCOUNT_AND_LOCATION,
+  text('Lacking', (asset) => describeGaps(bookGaps(asset))),
 ];
 
 const UNPAID: Column<TaxAsset>[] = [
   ...PURCHASE,
   ...USE_TAX,
   money('Unpaid today', (asset) => (asset.useTaxPaidByNow ? 0 : asset.useTaxCents)),
-  text('Lacking', (asset) => nameGaps(taxGaps(asset))),
+  text('Lacking', (asset) => describeGaps(taxGaps(asset))),
 ];
 
 const MISSING_FIGURES: Column<TaxAsset>[] = [
@@ -70,8 +70,8 @@ const MISSING_FIGURES: Column<TaxAsset>[] = [
   ...SALVAGE_AND_LIFE,
   DISPOSAL_DATE,
   PROCEEDS,
-  ...PLACE,
-  text('Lacking', (asset) => nameGaps(bookGaps(asset))),
+  ...ACCOUNT_AND_LOCATION,
+  text('Lacking', (asset) => describeGaps(bookGaps(asset))),
 ];
 
 const COLUMNS_OF: Record<TaxGroup, Column<TaxAsset>[]> = {

@@ -5,10 +5,10 @@ import { money, text, type Column } from '../../exports/columns.ts';
 import { rowsByIds } from '../../exports/rows.ts';
 import type { ExportContext, Listing } from '../../exports/table.ts';
 import { CODE_AND_NAME } from '../../exports/tables/shared-columns.ts';
-import { findDiffering } from '../find-differing.ts';
+import { findDifferingAssets } from '../find-differing.ts';
 import { openComparison, readDifferences } from '../list-differences.ts';
 import { IDS_PER_READ } from './assets.ts';
-import { allGaps, nameGaps } from './missing-figures.ts';
+import { allGaps, describeGaps } from './missing-figures.ts';
 
 export const EFFECTS: [label: string, figure: keyof Effect][] = [
   ['Depreciation', 'depreciationCents'],
@@ -22,7 +22,7 @@ export async function differenceListing(
   { year }: YearQuery,
 ): Promise<Listing<Difference>> {
   const comparison = await openComparison(db, company, year);
-  const differing = await findDiffering(comparison);
+  const differing = await findDifferingAssets(comparison);
   const allIds = differing.map(({ id }) => id);
   return {
     columns: differenceColumns(company.currency),
@@ -40,7 +40,7 @@ function differenceColumns(currency: string): Column<Difference>[] {
       money(`${label} now`, ({ now }) => now?.[figure]),
       money(`${label} difference`, ({ effect }) => effect[figure]),
     ]),
-    text('Lacking as filed', ({ filed }) => filed && nameGaps(allGaps(filed))),
-    text('Lacking now', ({ now }) => now && nameGaps(allGaps(now))),
+    text('Lacking as filed', ({ filed }) => filed && describeGaps(allGaps(filed))),
+    text('Lacking now', ({ now }) => now && describeGaps(allGaps(now))),
   ];
 }

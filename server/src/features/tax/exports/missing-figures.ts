@@ -4,7 +4,7 @@ import type { TaxAsset } from '@tracking/domain/schemas/tax';
 export type Gaps = Record<string, boolean>;
 
 /** Says why some of a row's cells are empty, as in "Cost; Useful life". */
-export function nameGaps(gaps: Gaps): string {
+export function describeGaps(gaps: Gaps): string {
   return Object.keys(gaps)
     .filter((fact) => gaps[fact])
     .join('; ');

@@ -9,9 +9,13 @@ import type {
 import { date, money, number, text, yesOrNo, type Column } from '../../exports/columns.ts';
 import { rowsByLargePages } from '../../exports/rows.ts';
 import type { ExportContext, Listing } from '../../exports/table.ts';
-import { CODE_AND_NAME, NAME_AND_ADDRESS, PLACE } from '../../exports/tables/shared-columns.ts';
+import {
+  CODE_AND_NAME,
+  NAME_AND_ADDRESS,
+  ACCOUNT_AND_LOCATION,
+} from '../../exports/tables/shared-columns.ts';
 import { listPropertyAssets, listPropertyLocations } from '../list-property.ts';
-import { nameGaps, purchaseGaps } from './missing-figures.ts';
+import { describeGaps, purchaseGaps } from './missing-figures.ts';
 
 type View = Omit<PropertyQuery, keyof PageQuery>;
 
@@ -29,12 +33,12 @@ const YEAR_AT_LOCATION: Column<YearAtLocation>[] = [
   number('Assets without a cost', (holding) => holding.lackingCostCount),
   number('Assets assumed here', (holding) => holding.assumedCount),
   text('Lacking', ({ lackingCostCount, year }) =>
-    nameGaps({ Cost: lackingCostCount > 0, 'Purchase date': year === null }),
+    describeGaps({ Cost: lackingCostCount > 0, 'Purchase date': year === null }),
   ),
 ];
 
 const ASSET: Column<PropertyAsset>[] = [
-  ...PLACE,
+  ...ACCOUNT_AND_LOCATION,
   text(FIELD_LABELS.address, (asset) => asset.address),
   ...CODE_AND_NAME,
   text(FIELD_LABELS.category, (asset) => asset.category),
@@ -42,7 +46,7 @@ const ASSET: Column<PropertyAsset>[] = [
   date(FIELD_LABELS.purchaseDate, (asset) => asset.purchaseDate),
   money(FIELD_LABELS.costCents, (asset) => asset.costCents),
   yesOrNo('Location assumed', (asset) => asset.isAssumed),
-  text('Lacking', (asset) => nameGaps(purchaseGaps(asset))),
+  text('Lacking', (asset) => describeGaps(purchaseGaps(asset))),
 ];
 
 export function propertyLocationListing(

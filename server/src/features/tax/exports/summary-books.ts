@@ -16,7 +16,7 @@ export function rollForwardLines({ totals }: TaxReport): Line[] {
   ];
 }
 
-/** Nothing, unless the year before was filed with a closing value that is not this one's opening. */
+/** Shown only when the closing value filed for the year before differs from this year's opening. */
 export function openingGapLines({ totals, filingOfYearBefore: before }: TaxReport): Line[] {
   if (before === null || before.bookValueCents === totals.openingCents) return [];
   return [

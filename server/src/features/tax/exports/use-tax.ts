@@ -11,11 +11,15 @@ import { PURCHASE_AGE_WORDS } from '@tracking/domain/use-tax';
 import { date, money, number, text, yesOrNo, type Column } from '../../exports/columns.ts';
 import { rowsByLargePages } from '../../exports/rows.ts';
 import type { ExportContext, Listing } from '../../exports/table.ts';
-import { CODE_AND_NAME, NAME_AND_ADDRESS, PLACE } from '../../exports/tables/shared-columns.ts';
+import {
+  CODE_AND_NAME,
+  NAME_AND_ADDRESS,
+  ACCOUNT_AND_LOCATION,
+} from '../../exports/tables/shared-columns.ts';
 import { openBooks } from '../books.ts';
 import { listPayments } from '../list-payments.ts';
 import { listTaxLocations } from '../list-tax-locations.ts';
-import { nameGaps } from './missing-figures.ts';
+import { describeGaps } from './missing-figures.ts';
 
 const LOCATION: Column<TaxLocation>[] = [
   ...NAME_AND_ADDRESS,
@@ -32,7 +36,7 @@ const LOCATION: Column<TaxLocation>[] = [
 
 const PAYMENT: Column<Payment>[] = [
   ...CODE_AND_NAME,
-  ...PLACE,
+  ...ACCOUNT_AND_LOCATION,
   date('Paid on', (payment) => payment.paidOn),
   money(FIELD_LABELS.costCents, (payment) => payment.costCents),
   number(FIELD_LABELS.useTaxRate, (payment) => payment.useTaxRate),
@@ -71,6 +75,6 @@ function missingFiguresAt({
   taxableCostCents,
 }: TaxLocation): string | null {
   if (useTaxRate === null)
-    return nameGaps({ Cost: taxableCostCents === null, 'Use-tax rate': true });
+    return describeGaps({ Cost: taxableCostCents === null, 'Use-tax rate': true });
   return lackingCount > 0 ? `Cost of ${countOf(lackingCount, 'asset')}` : null;
 }
