@@ -44,12 +44,12 @@ export function timeOfMove(
   for (const scan of scans) {
     const justAfter = new Date(Date.parse(scan.scannedAt) + 1).toISOString();
     const isInTime = justAfter > time && justAfter < limit;
-    if (isInTime && fitsOldLocation(scan, from, to, radiusMeters)) time = justAfter;
+    if (isInTime && showsAssetAtOldLocation(scan, from, to, radiusMeters)) time = justAfter;
   }
   return time;
 }
 
-function fitsOldLocation(
+function showsAssetAtOldLocation(
   scan: Scan,
   from: DatedPlacement,
   to: DatedPlacement,

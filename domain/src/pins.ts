@@ -48,7 +48,8 @@ export function maySetPin(
 
   switch (scan.kind) {
     case 'confirm':
-      // The card has told the member that it will, unless the phone had not heard of a move.
+      // The scan card tells the member that Confirm sets the pin of the location that it shows.
+      // That is another location if the phone had not yet downloaded a move.
       return shownLocationId === undefined || shownLocationId === scan.locationId;
     case 'quick':
       return !isNearAnotherPin;

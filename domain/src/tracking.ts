@@ -24,6 +24,7 @@ export interface Moment {
   scanId: string | null;
 }
 
+/** An asset's assignment to a location, from a moment on. */
 export interface Placement extends Moment {
   locationId: string;
 }
@@ -87,7 +88,10 @@ export function isReassignedSinceLastScan(
   return asset.assignedAt !== null && asset.assignedAt > (asset.lastScannedAt ?? '');
 }
 
-/** A scan that itself put the asset where it is assigned, as a pickup does, is no such case. */
+/**
+ * Whether the last scan was made on a visit to another location than the asset's.
+ * A scan that itself moved the asset, such as a pickup at a customer's, does not count.
+ */
 export function wasScannedOnVisitElsewhere(asset: Tracking): boolean {
   const { lastVisitedLocationId, locationId } = asset;
   if (lastVisitedLocationId === null || lastVisitedLocationId === locationId) return false;
@@ -105,6 +109,7 @@ function distanceOfLastScan(asset: Tracking, place: Place): number | null {
   return metersFromPlace({ lat: asset.lastLat, lng: asset.lastLng }, place);
 }
 
+/** A sighting is any scan but a not-found report. */
 function applySighting<T extends Tracking>(asset: T, scan: AttributedScan): T {
   if (!isAfter(momentOf(scan), lastSighting(asset))) return asset;
 
@@ -124,9 +129,9 @@ function applySighting<T extends Tracking>(asset: T, scan: AttributedScan): T {
 
 function applyNotFound<T extends Tracking>(asset: T, scan: AttributedScan): T {
   const wasExpectedThere = scan.visitedLocationId === scan.locationId;
-  const isNews =
+  const isLatest =
     isAfter(momentOf(scan), lastSighting(asset)) && isAfter(momentOf(scan), lastNotFound(asset));
-  if (!wasExpectedThere || !isNews) return asset;
+  if (!wasExpectedThere || !isLatest) return asset;
   return { ...asset, notFoundAt: scan.scannedAt, notFoundScanId: scan.id };
 }
 

@@ -3,6 +3,7 @@ import type { NamedLocation } from './schemas/location.ts';
 import type { Scan, Whereabouts } from './schemas/scan.ts';
 import type { Tracking } from './schemas/tracking.ts';
 import { seenAt, type KnownLocation, type LocatedScan } from './seen-at.ts';
+import { wasPlacedByLastScan } from './tracking.ts';
 
 export type NamedKnownLocation = KnownLocation &
   Pick<NamedLocation, 'name' | 'accountId' | 'accountName'>;
@@ -33,7 +34,7 @@ export function lastScanOf(asset: Tracking): LocatedScan & Pick<Scan, 'placedAss
     accuracyM: asset.lastAccuracyM,
     locationId: asset.locationId,
     visitedLocationId: asset.lastVisitedLocationId,
-    placedAsset: asset.lastScanId === asset.assignedByScanId,
+    placedAsset: wasPlacedByLastScan(asset),
   };
 }
 

@@ -7,7 +7,7 @@ import {
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Camera, CameraViewProps } from '../device/device.ts';
-import { isInPicture, type PictureSize } from './in-picture.ts';
+import { isInViewfinder, type ViewfinderSize } from './in-viewfinder.ts';
 import { createMisreadFilter } from './misread-filter.ts';
 import { codeOf } from './readings.ts';
 
@@ -40,11 +40,11 @@ export const camera: Camera = {
 };
 
 function BarcodeCamera({ torch, onCode, onFailure }: CameraViewProps): ReactNode {
-  const [picture, setPicture] = useState<PictureSize>({ width: 0, height: 0 });
+  const [viewfinder, setViewfinder] = useState<ViewfinderSize>({ width: 0, height: 0 });
   const [isTrusted] = useState(createMisreadFilter);
 
   function read(result: BarcodeScanningResult): void {
-    if (!isInPicture(result.bounds, picture)) return;
+    if (!isInViewfinder(result.bounds, viewfinder)) return;
     const code = codeOf(result);
     if (isTrusted({ code, format: result.type, atMs: Date.now() })) onCode(code);
   }
@@ -52,7 +52,7 @@ function BarcodeCamera({ torch, onCode, onFailure }: CameraViewProps): ReactNode
   return (
     <CameraView
       style={StyleSheet.absoluteFill}
-      onLayout={({ nativeEvent }) => setPicture(nativeEvent.layout)}
+      onLayout={({ nativeEvent }) => setViewfinder(nativeEvent.layout)}
       enableTorch={torch}
       barcodeScannerSettings={{ barcodeTypes }}
       // Always attached: taking the handler away is reported to turn off the torch on iOS.

@@ -8,7 +8,7 @@ import { withCorrectedClock } from './clock/corrected-clock.ts';
 import { migrate } from './migrate.ts';
 import { openSession } from './open-session.ts';
 import { outboxMigrations } from './outbox/outbox-migrations.ts';
-import { ownerOf, reclaimWork } from './outbox/owner.ts';
+import { ownerOf, reclaimOutboxItems } from './outbox/owner.ts';
 import { listOwnersWithUnsent, type OwnerWithUnsent } from './outbox/read-outbox.ts';
 import { markSentToSendAgain } from './outbox/write-outbox.ts';
 import { withProtocolCheck } from './protocol-check.ts';
@@ -83,7 +83,7 @@ export function startAuth(phone: Device, defaultServerUrl: string): Auth {
     const current = state.getState();
     if (current.status === 'signedIn') await signOut(current.session);
 
-    await reclaimWork(device.outboxDb, identity);
+    await reclaimOutboxItems(device.outboxDb, identity);
     await markSentToSendAgain(device.outboxDb, ownerOf(identity));
     await saveSignIn(device, saved);
     await startSession(saved);

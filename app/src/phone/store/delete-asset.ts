@@ -1,6 +1,6 @@
 import type { Asset } from '@tracking/domain/schemas/asset';
 import { createDeleter, type Deleter } from '../../common/asset-deleter.ts';
-import { keepAsset } from './keep-replies.ts';
+import { cacheAsset } from './cache-replies.ts';
 import type { Session } from './session.ts';
 
 /** Needs a connection. The phone's lists follow the server's answer, a conflict too. */
@@ -8,7 +8,7 @@ export function startDeleting(session: Session, id: string): Deleter {
   const tryToDelete = createDeleter(session.api, id);
   return async (deletion) => {
     const result = await tryToDelete(deletion);
-    await keepAsset(session, result.asset);
+    await cacheAsset(session, result.asset);
     await session.refresh();
     return result;
   };
@@ -21,6 +21,6 @@ export async function restoreAsset(
   locationId: string,
 ): Promise<void> {
   const { data } = await session.api.post<Asset>(`/assets/${id}/restore`, { locationId });
-  await keepAsset(session, data);
+  await cacheAsset(session, data);
   void session.refresh();
 }

@@ -68,10 +68,10 @@ async function fetchPage(
   const askedAt = device.clock.now();
   const reply = await api.get<unknown>('/sync', { params: { cursor, limit } });
   const page = syncPageSchema.parse(reply.data);
-  const heardAt = device.clock.now();
+  const repliedAt = device.clock.now();
 
-  device.clock.takeServerTime(page.serverTime, askedAt);
-  return { ...page, nextSize: nextPageSize(limit, Date.parse(heardAt) - Date.parse(askedAt)) };
+  device.clock.syncWithServer(page.serverTime, askedAt);
+  return { ...page, nextSize: nextPageSize(limit, Date.parse(repliedAt) - Date.parse(askedAt)) };
 }
 
 async function cachePage(session: Session, page: SyncPage): Promise<void> {
@@ -84,6 +84,6 @@ async function cachePage(session: Session, page: SyncPage): Promise<void> {
   if (!page.hasMore) updatedAt = device.clock.now();
 
   const downloadedBy = versionOfApp(session);
-  await savePage(device.cacheDb, latestVersions.takePage(page), { updatedAt, downloadedBy });
+  await savePage(device.cacheDb, latestVersions.filterPage(page), { updatedAt, downloadedBy });
   state.setState({ member: page.member, company: page.company, updatedAt });
 }

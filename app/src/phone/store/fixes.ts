@@ -4,7 +4,7 @@ import type { Instant } from '@tracking/domain/time';
 import type { Device, Fix, Stop } from '../device/device.ts';
 
 // An older fix is never used, since the driver may have moved on.
-const FIX_LIFE_MS = 30_000;
+const MAX_FIX_AGE_MS = 30_000;
 // An older fix may be from the street outside, so a scan waits for a newer one.
 const RECENT_MS = 10_000;
 export const WAIT_FOR_FIX_MS = 5000;
@@ -17,20 +17,20 @@ export function watchFixes(
   onFix: (fix: Fix) => void,
 ): Stop {
   return gps.watch(({ ageMs, ...position }) => {
-    if (ageMs > FIX_LIFE_MS) return;
+    if (ageMs > MAX_FIX_AGE_MS) return;
     const takenAt = new Date(Date.parse(clock.now()) - ageMs).toISOString();
     onFix({ ...position, takenAt });
   });
 }
 
 export function msUntilStale(fix: Fix, now: Instant): number {
-  return FIX_LIFE_MS - ageAt(fix, now);
+  return MAX_FIX_AGE_MS - ageAt(fix, now);
 }
 
 /** Whether a fix may say where the phone was at this time. It may be from just after it. */
 export function isFresh(fix: Fix, at: Instant): boolean {
   const ageMs = ageAt(fix, at);
-  return ageMs <= FIX_LIFE_MS && ageMs >= -WAIT_FOR_FIX_MS;
+  return ageMs <= MAX_FIX_AGE_MS && ageMs >= -WAIT_FOR_FIX_MS;
 }
 
 /** Whether a scan with this fix has no reason to wait for another. */

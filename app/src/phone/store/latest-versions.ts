@@ -10,7 +10,7 @@ export interface LatestVersions {
   note(record: Versioned): void;
   isOutdated(record: Versioned): boolean;
   /** Notes a page's deletions, and gives the page without its outdated records. */
-  takePage(page: SyncPage): SyncPage;
+  filterPage(page: SyncPage): SyncPage;
 }
 
 export function createLatestVersions(): LatestVersions {
@@ -24,7 +24,7 @@ export function createLatestVersions(): LatestVersions {
     return version < (versionsById.get(id) ?? 0);
   }
 
-  function takePage(page: SyncPage): SyncPage {
+  function filterPage(page: SyncPage): SyncPage {
     // A server that was restored from a backup has gone back to older versions.
     if (page.reset) versionsById.clear();
 
@@ -38,5 +38,5 @@ export function createLatestVersions(): LatestVersions {
     return { ...page, accounts, locations, assets, deletedAssets };
   }
 
-  return { note, isOutdated, takePage };
+  return { note, isOutdated, filterPage };
 }

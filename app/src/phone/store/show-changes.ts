@@ -3,7 +3,7 @@ import { positionOf } from './fixes.ts';
 import { isUnsent } from './outbox/items.ts';
 import { listUnsynced } from './outbox/read-outbox.ts';
 import { listUnsyncedScans } from './outbox/scans.ts';
-import { closeTakenTags } from './outbox/unknown-tags.ts';
+import { closeMatchedTags } from './outbox/unknown-tags.ts';
 import type { Session } from './session.ts';
 
 const FAILURES_BEFORE_WARNING = 5;
@@ -20,7 +20,7 @@ export async function showChanges({ device, owner, state, isClosed }: Session): 
     sendStatus === 'locating' ? { ...scan, ...positionOf(null) } : scan,
   );
   await applyOwnScans(device.cacheDb, scans);
-  await closeTakenTags(device, owner);
+  await closeMatchedTags(device, owner);
 
   const unsynced = await listUnsynced(device.outboxDb, owner);
   const unsent = unsynced.filter(isUnsent);

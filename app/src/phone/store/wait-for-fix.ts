@@ -15,7 +15,7 @@ export function msLeftToLocate(scannedAt: Instant, now: Instant): number {
 }
 
 /**
- * The first good fix within 5 s of a scan, or else the best, or null. It has a watch of its own,
+ * The first good fix within 5 s of a scan, or else the best, or null. It watches GPS itself,
  * since the user may leave the camera in that time.
  */
 export async function waitForFix(

@@ -6,7 +6,7 @@ import { reasonSql, reassignedSinceLastScan, seenOnVisitElsewhere } from '../ass
 export type AssetGroup = Exclude<AttentionGroup, 'unknownTags'>;
 
 /** True for most assets. They are in no group, and this is cheaper than testing each group. */
-export function isUntroubled(limits: LightLimits): RawBuilder<boolean> {
+export function needsNoAttention(limits: LightLimits): RawBuilder<boolean> {
   return sql`(
     ${reasonSql(limits)} in ('inPlace', 'overdue') and assets.working and not ${seenOnVisitElsewhere}
   )`;

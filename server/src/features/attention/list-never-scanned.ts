@@ -8,6 +8,7 @@ import { decodeCursor, toPage } from '../../http/cursor.ts';
 import { matchesFilter } from '../assets/filter-assets.ts';
 import type { AttentionContext } from './attention-context.ts';
 import { isInGroup } from './groups.ts';
+import { TALLY_COLUMNS } from './summarise-attention.ts';
 
 const positionSchema = z.object({ valueCents: z.int(), id });
 
@@ -19,12 +20,8 @@ export async function listNeverScanned(
   const value = sql<number>`coalesce(sum(cost_cents), 0)`;
   let tallies = db
     .selectFrom('assets')
-    .select([
-      'locationId',
-      value.as('valueCents'),
-      sql<number>`count(*)`.as('count'),
-      sql<number>`count(*) - count(cost_cents)`.as('unknownCostCount'),
-    ])
+    .select('locationId')
+    .select(TALLY_COLUMNS)
     .where(matchesFilter(companyId, {}))
     .where(isInGroup('neverScanned', limits))
     .groupBy('locationId')

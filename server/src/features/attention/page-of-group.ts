@@ -11,7 +11,7 @@ import type { AttentionContext } from './attention-context.ts';
 import { isInGroup } from './groups.ts';
 
 const latestScanFirst = rankBy(sql`date_part('epoch', last_scanned_at)`, '-lastSeen');
-const dearestFirst = rankBy(sql`cost_cents`, '-cost');
+const highestCostFirst = rankBy(sql`cost_cents`, '-cost');
 const longestBrokenFirst = rankBy(
   sql`date_part('epoch', coalesce(working_set_at, created_at))`,
   'since',
@@ -19,7 +19,7 @@ const longestBrokenFirst = rankBy(
 
 const RANKS = {
   wrongPlace: latestScanFirst,
-  missing: dearestFirst,
+  missing: highestCostFirst,
   unconfirmed: latestScanFirst,
   nonWorking: longestBrokenFirst,
 };

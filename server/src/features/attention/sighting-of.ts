@@ -1,11 +1,8 @@
-import { isGoodFix, metersFromPlace, metersIfFar, type Place } from '@tracking/domain/distance';
+import { isGoodFix, metersFromPlace, metersIfFar } from '@tracking/domain/distance';
 import type { NearbyPlace, Sighting } from '@tracking/domain/schemas/attention';
-import type { NamedLocation } from '@tracking/domain/schemas/location';
 import type { Scan } from '@tracking/domain/schemas/scan';
 import { seenAt, usablePointOf } from '@tracking/domain/seen-at';
-
-export type Site = Place &
-  Pick<NamedLocation, 'id' | 'name' | 'accountId' | 'accountName' | 'active'>;
+import type { NamedKnownLocation } from '@tracking/domain/whereabouts';
 
 interface LocatedScan extends Pick<
   Scan,
@@ -18,55 +15,59 @@ interface LocatedScan extends Pick<
   nearestIds: string[];
 }
 
-type Sites = Map<string | null, Site>;
+type LocationsById = Map<string | null, NamedKnownLocation>;
 
-/** Describes a scan by location names. `sites` has each location that the scan refers to. */
-export function sightingOf(scan: LocatedScan, sites: Sites, radiusMeters: number): Sighting {
+/** Describes a scan by location names. `locations` has each location that the scan refers to. */
+export function sightingOf(
+  scan: LocatedScan,
+  locations: LocationsById,
+  radiusMeters: number,
+): Sighting {
   const possibleIds = [scan.visitedLocationId, scan.locationId, ...scan.nearestIds];
-  const possibleSites = possibleIds.flatMap((id) => sites.get(id) ?? []);
-  const site = seenAt(scan, possibleSites, radiusMeters);
-  const ownSite = sites.get(scan.locationId);
-  const visitedSite = site?.id === scan.visitedLocationId ? site : null;
+  const possible = possibleIds.flatMap((id) => locations.get(id) ?? []);
+  const location = seenAt(scan, possible, radiusMeters);
+  const own = locations.get(scan.locationId);
+  const visited = location?.id === scan.visitedLocationId ? location : null;
 
   return {
     scanId: scan.id,
     scannedAt: scan.scannedAt,
     memberName: scan.memberName,
     lowAccuracy: scan.lat !== null && !isGoodFix(scan.accuracyM),
-    place: site ? placeOf(scan, site) : null,
+    place: location ? placeOf(scan, location) : null,
     spot: usablePointOf(scan, radiusMeters),
-    offSiteM: ownSite ? metersIfFar(scan, ownSite, radiusMeters) : null,
-    candidates: candidateSites(scan, sites, visitedSite, radiusMeters)
+    offSiteM: own ? metersIfFar(scan, own, radiusMeters) : null,
+    candidates: candidateLocations(scan, locations, visited, radiusMeters)
       .map((candidate) => placeOf(scan, candidate))
       .toSorted((a, b) => (a.distanceM ?? 0) - (b.distanceM ?? 0)),
   };
 }
 
-function candidateSites(
+function candidateLocations(
   scan: LocatedScan,
-  sites: Sites,
-  visited: Site | null,
+  locations: LocationsById,
+  visited: NamedKnownLocation | null,
   radiusMeters: number,
-): Site[] {
+): NamedKnownLocation[] {
   const inRange = scan.nearestIds
-    .flatMap((id) => sites.get(id) ?? [])
-    .filter((site) => isGoodFix(scan.accuracyM) && isWithin(radiusMeters, scan, site));
+    .flatMap((id) => locations.get(id) ?? [])
+    .filter((location) => isGoodFix(scan.accuracyM) && isWithin(radiusMeters, scan, location));
 
   return visited?.active && !inRange.includes(visited) ? [visited, ...inRange] : inRange;
 }
 
-function isWithin(radiusMeters: number, scan: LocatedScan, site: Site): boolean {
-  const distanceM = metersFromPlace(scan, site);
+function isWithin(radiusMeters: number, scan: LocatedScan, location: NamedKnownLocation): boolean {
+  const distanceM = metersFromPlace(scan, location);
   return distanceM !== null && distanceM <= radiusMeters;
 }
 
-function placeOf(scan: LocatedScan, site: Site): NearbyPlace {
+function placeOf(scan: LocatedScan, location: NamedKnownLocation): NearbyPlace {
   return {
-    locationId: site.id,
-    locationName: site.name,
-    accountId: site.accountId,
-    accountName: site.accountName,
-    distanceM: metersFromPlace(scan, site),
-    visited: site.id === scan.visitedLocationId,
+    locationId: location.id,
+    locationName: location.name,
+    accountId: location.accountId,
+    accountName: location.accountName,
+    distanceM: metersFromPlace(scan, location),
+    visited: location.id === scan.visitedLocationId,
   };
 }

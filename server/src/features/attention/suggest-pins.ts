@@ -10,14 +10,14 @@ import { isNearPin } from '../tracking/nearest-pins.ts';
 import type { AttentionContext } from './attention-context.ts';
 
 /** Where an asset was seen, outside its location's radius. */
-interface Stray extends Point {
+interface OffSiteAsset extends Point {
   id: string;
   locationId: string;
   onVisitElsewhere: boolean;
 }
 
 /** The evidence for a location's pin. The pinning asset is the one whose scan set it, if any did. */
-interface PinSupport extends Location {
+interface PinEvidence extends Location {
   /** An asset was last seen there, however long ago, and has not been reported not found. */
   hasAssetInPlace: SqlBool;
   /** A scan was ever made there on a visit to the location, or of any but the pinning asset. */
@@ -27,65 +27,65 @@ interface PinSupport extends Location {
 }
 
 /**
- * When a location's assets were all seen together somewhere else, the pin may be wrong and not
- * they. Gives the better pin for each such location, by its id.
+ * When a location's assets were all seen together somewhere else, it may be the pin that is
+ * wrong. Returns a better pin for each such location, by its id.
  */
 export async function suggestPins(
   context: AttentionContext,
   locationIds: string[],
 ): Promise<Map<string, PinCorrection>> {
-  const locations = await readPinSupport(context, locationIds);
+  const locations = await readPinEvidence(context, locationIds);
   const doubted = locations.filter(
-    (location) => !location.hasAssetInPlace || restsOnOneAsset(location),
+    (location) => !location.hasAssetInPlace || isUnconfirmedScanPin(location),
   );
-  const strays = await findStrays(
+  const assets = await findOffSiteAssets(
     context,
     doubted.map((location) => location.id),
   );
-  const straysByLocation = Map.groupBy(strays, (stray) => stray.locationId);
+  const assetsByLocation = Map.groupBy(assets, (asset) => asset.locationId);
 
   const pins = new Map<string, PinCorrection>();
   for (const location of doubted) {
-    const seen = straysByLocation.get(location.id) ?? [];
+    const seen = assetsByLocation.get(location.id) ?? [];
     const spot = sharedSpot(seen, context.limits.radiusMeters);
     if (spot === null || !outweighsPin(seen, location)) continue;
     pins.set(location.id, {
       ...spot,
       version: location.version,
       assetCount: seen.length,
-      unconfirmedPin: restsOnOneAsset(location) ? location.lastPinChange : null,
+      unconfirmedPin: isUnconfirmedScanPin(location) ? location.lastPinChange : null,
     });
   }
   return pins;
 }
 
-/** That asset may have been somewhere else when its scan set the pin. */
-function restsOnOneAsset({ lastPinChange, isConfirmed }: PinSupport): boolean {
+/** Such a pin is doubtful: the asset may have been somewhere else when its scan set it. */
+function isUnconfirmedScanPin({ lastPinChange, isConfirmed }: PinEvidence): boolean {
   return lastPinChange?.source === 'scan' && !isConfirmed;
 }
 
 /** A single asset has more likely moved, unless the pin itself rests on only one asset. */
-function outweighsPin(strays: Stray[], location: PinSupport): boolean {
-  if (strays.length > 1) return true;
-  if (!restsOnOneAsset(location)) return false;
-  const isPinningAsset = strays[0]?.id === location.lastPinChange?.scan?.assetId;
+function outweighsPin(assets: OffSiteAsset[], location: PinEvidence): boolean {
+  if (assets.length > 1) return true;
+  if (!isUnconfirmedScanPin(location)) return false;
+  const isPinningAsset = assets[0]?.id === location.lastPinChange?.scan?.assetId;
   return !isPinningAsset || !location.hasSecondScan;
 }
 
 /** The best of their fixes, if a pin there would have them all within the radius. */
-function sharedSpot(strays: Stray[], radiusMeters: number): Point | null {
-  const [best] = strays;
+function sharedSpot(assets: OffSiteAsset[], radiusMeters: number): Point | null {
+  const [best] = assets;
   if (best === undefined) return null;
   // A driver has said that the spot is another location.
-  if (strays.some((stray) => stray.onVisitElsewhere)) return null;
-  if (strays.some((stray) => metersBetween(stray, best) > radiusMeters)) return null;
+  if (assets.some((asset) => asset.onVisitElsewhere)) return null;
+  if (assets.some((asset) => metersBetween(asset, best) > radiusMeters)) return null;
   return { lat: best.lat, lng: best.lng };
 }
 
-async function readPinSupport(
+async function readPinEvidence(
   { db, member, limits }: AttentionContext,
   locationIds: string[],
-): Promise<PinSupport[]> {
+): Promise<PinEvidence[]> {
   const locationId = sql.ref<string>('locations.id');
   const pinningScanId = sql<string>`(last_pin_change #>> '{scan,id}')::uuid`;
   const pinningAssetId = sql<string>`(last_pin_change #>> '{scan,assetId}')::uuid`;
@@ -127,10 +127,10 @@ async function readPinSupport(
 }
 
 /** The most accurate fix comes first. */
-async function findStrays(
+async function findOffSiteAssets(
   { db, member, limits }: AttentionContext,
   locationIds: string[],
-): Promise<Stray[]> {
+): Promise<OffSiteAsset[]> {
   return db
     .selectFrom('assets')
     .select(['id', 'locationId', 'lastLat as lat', 'lastLng as lng'])

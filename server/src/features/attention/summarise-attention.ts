@@ -2,7 +2,7 @@ import type { AttentionSummary, Tally } from '@tracking/domain/schemas/attention
 import { sql } from 'kysely';
 import { matchesFilter } from '../assets/filter-assets.ts';
 import type { AttentionContext } from './attention-context.ts';
-import { isInGroup, isUntroubled } from './groups.ts';
+import { isInGroup, needsNoAttention } from './groups.ts';
 import { countUnknownTags } from './list-unknown-tags.ts';
 
 const GROUPS = ['wrongPlace', 'missing', 'unconfirmed', 'neverScanned', 'nonWorking'] as const;
@@ -31,7 +31,7 @@ export async function summariseAttention({
   const rows = await assets
     .select(GROUPS.map((group) => isInGroup(group, limits).as(group)))
     .select(TALLY_COLUMNS)
-    .where((eb) => eb.not(isUntroubled(limits)))
+    .where((eb) => eb.not(needsNoAttention(limits)))
     .groupBy(GROUPS)
     .execute();
 

@@ -3,7 +3,7 @@ import type { ImportChoices } from '@tracking/domain/schemas/import';
 import type { FastifyBaseLogger } from 'fastify';
 import { fromKysely, type Job, type PgBoss } from 'pg-boss';
 import { errors } from '../../errors.ts';
-import { outlastOutages } from '../../jobs/outlast-outages.ts';
+import { retryDuringOutage } from '../../jobs/retry-during-outage.ts';
 import { logFailures } from '../../logs/log-failures.ts';
 import type { Services } from '../../services.ts';
 import { clearOldImports } from './clear-old-imports.ts';
@@ -36,7 +36,7 @@ export function createImportJobs(
 
   async function runCommit({ data: key, retryCount }: Job<ImportKey>): Promise<void> {
     try {
-      const isFinished = await outlastOutages(pausing.signal, () =>
+      const isFinished = await retryDuringOutage(pausing.signal, () =>
         commitImport(services, key, pausing.signal),
       );
       if (!isFinished) await jobs.send(COMMIT_QUEUE, key);

@@ -10,7 +10,7 @@ import { sql } from 'kysely';
 import type { Database } from '../../db/database.ts';
 import { matchesFilter } from '../assets/filter-assets.ts';
 import { readAssets } from '../assets/read-assets.ts';
-import { nearestPinFirst } from '../tracking/nearest-pins.ts';
+import { distanceToPin } from '../tracking/nearest-pins.ts';
 import { TRACKING_COLUMNS } from '../tracking/tracked-assets.ts';
 import { getLocation, selectNamedLocations } from './read-locations.ts';
 
@@ -99,7 +99,7 @@ async function findOtherLocationAt(
     .where('id', '<>', ownId)
     .where('active', '=', true)
     .where('lat', 'is not', null)
-    .orderBy(nearestPinFirst(sql.val(pin.lat), sql.val(pin.lng)))
+    .orderBy(distanceToPin(sql.val(pin.lat), sql.val(pin.lng)))
     .limit(1)
     .executeTakeFirst();
   if (nearest === undefined) return null;

@@ -1,12 +1,12 @@
 import { codeKey } from '@tracking/domain/code';
+import type { CheckedScan } from '@tracking/domain/scan-attribution';
 import { sql } from 'kysely';
 import type { Write } from '../../db/write.ts';
 import type { Attribution } from '../tracking/placements.ts';
-import type { ResolvedScan } from './resolve-scans.ts';
 
 export async function insertScans(
   write: Write,
-  scans: (ResolvedScan & Partial<Attribution>)[],
+  scans: (CheckedScan & Partial<Attribution>)[],
 ): Promise<void> {
   const rows = scans.map((scan) => ({ ...scan, codeKey: codeKey(scan.rawCode) }));
   await sql`

@@ -11,8 +11,8 @@ type StoredScan = Pick<Scan, 'id' | 'assetId' | 'kind' | 'rawCode' | 'scannedAt'
 type ScannedAsset = TrackedAsset & Pick<Asset, 'createdAt' | 'deletedAt' | 'formerCodes'>;
 
 /**
- * A find is a scan of a written-off asset's sticker. It is stored apart from the scan, so it stays
- * whichever asset takes the scan. `assets` are those that the scans were matched to.
+ * A find is a scan of a written-off asset's sticker. It has a row of its own, so it remains even
+ * if the scan is later given to another asset. `assets` are those that the scans were matched to.
  */
 export async function recordFinds(
   write: Write,
@@ -32,7 +32,7 @@ export async function recordFinds(
     const owner =
       ownerOfCode(scan.rawCode, earlierOwners, scan.scannedAt) ??
       earlierOwners.find((asset) => asset.id === scan.assetId);
-    if (!owner?.deleteReason || !isLatestNews(scan, owner)) return [];
+    if (!owner?.deleteReason || !isLatestScan(scan, owner)) return [];
     return { companyId: write.companyId, scanId: scan.id, assetId: owner.id };
   });
   if (finds.length > 0) await write.db.insertInto('finds').values(finds).execute();
@@ -49,7 +49,7 @@ function wasMadeFrom(scan: StoredScan, asset: TrackedAsset): boolean {
 }
 
 /** A late scan is ignored if the asset has since been seen, or reported not found. */
-function isLatestNews({ scannedAt }: StoredScan, asset: TrackedAsset): boolean {
+function isLatestScan({ scannedAt }: StoredScan, asset: TrackedAsset): boolean {
   return [asset.lastScannedAt, asset.notFoundAt].every((at) => at === null || at <= scannedAt);
 }
 

@@ -1,3 +1,4 @@
+import type { CheckedScan } from '@tracking/domain/scan-attribution';
 import type { NewScan } from '@tracking/domain/schemas/scan';
 import { earliest, type Instant } from '@tracking/domain/time';
 import type { Write } from '../../db/write.ts';
@@ -17,9 +18,9 @@ import { setMissingPins } from '../tracking/set-missing-pins.ts';
 import { saveTracking, type TrackedAsset } from '../tracking/tracked-assets.ts';
 import { insertScans } from './insert-scans.ts';
 import { recordFinds } from './record-finds.ts';
-import { resolveScans, type ResolvedScan } from './resolve-scans.ts';
+import { resolveScans } from './resolve-scans.ts';
 
-type AssetScan = ResolvedScan & { assetId: string };
+type AssetScan = CheckedScan & { assetId: string };
 
 /** A move that is new, or whose time changed. It affects the asset's scans from `since` on. */
 interface ChangedMove {
@@ -76,7 +77,7 @@ async function saveMovesAndPins(
   return { placements, changedMoves };
 }
 
-async function saveMemberLastScan(write: Write, scans: ResolvedScan[]): Promise<void> {
+async function saveMemberLastScan(write: Write, scans: CheckedScan[]): Promise<void> {
   const times = scans.map((scan) => scan.scannedAt);
   const latest = times.toSorted().at(-1);
   await write.db
@@ -117,6 +118,6 @@ async function recomputeMovedAssets(write: Write, moves: ChangedMove[]): Promise
   await recomputeTracking(write, assetIds, earliest(moves.map((move) => move.since)));
 }
 
-function hasAsset(scan: ResolvedScan): scan is AssetScan {
+function hasAsset(scan: CheckedScan): scan is AssetScan {
   return scan.assetId !== null;
 }

@@ -12,9 +12,6 @@ import { anyOf } from '../../db/conditions.ts';
 import type { Write } from '../../db/write.ts';
 import { selectTrackedAssets, type TrackedAsset } from '../tracking/tracked-assets.ts';
 
-/** A scan whose asset and location are the company's own, or null. */
-export type ResolvedScan = CheckedScan;
-
 interface Candidate
   extends
     TrackedAsset,
@@ -22,11 +19,11 @@ interface Candidate
   codeKey: string;
 }
 
-/** Checks what the phone claims against the company's records, as they are now. */
+/** Matches each scan to the company's records. An asset or location that it lacks becomes null. */
 export async function resolveScans(
   write: Write,
   newScans: NewScan[],
-): Promise<{ scans: ResolvedScan[]; assets: Candidate[] }> {
+): Promise<{ scans: CheckedScan[]; assets: Candidate[] }> {
   const captured = newScans.map(fromApiScan);
   const assetOf = assetMatcher(await findCandidates(write, captured));
   const locationIds = await findLocationIds(write, captured);
@@ -44,7 +41,7 @@ export async function resolveScans(
   return { scans, assets: [...assets] };
 }
 
-/** Times ahead of ours become the time of arrival, a millisecond apart to keep their order. */
+/** Times in the future become the time of arrival, a millisecond apart to keep their order. */
 function correctedTimes(scans: CapturedScan[], now: Instant): Map<Instant, Instant> {
   const future = new Set(scans.map((scan) => scan.scannedAt).filter((time) => time > now));
   const latestFirst = [...future].toSorted().toReversed();

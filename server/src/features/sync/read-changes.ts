@@ -90,13 +90,18 @@ async function readChangedRows(
       locations: await positionAfter('locations'),
       assets: await positionAfter('assets'),
     };
-    const splitAssets = await setApartDeleted(db, member.companyId, assets, cursor.startedAt);
+    const splitAssets = await separateEarlierDeletions(
+      db,
+      member.companyId,
+      assets,
+      cursor.startedAt,
+    );
     return { rows: { accounts, locations, ...splitAssets }, positions };
   });
 }
 
-/** A copy never held what was deleted before it was started, so those assets come in their own list. */
-async function setApartDeleted(
+/** The client never had the assets deleted before its first download, so they are listed apart. */
+async function separateEarlierDeletions(
   db: Database,
   companyId: string,
   assets: Asset[],

@@ -8,11 +8,11 @@ const positionSchema = z.object({ changeSeq: z.int(), id });
 export type Position = z.output<typeof positionSchema>;
 
 const syncCursorSchema = z.object({
-  /** Whose copy this is. A copy made for anyone or anything else is void. */
+  /** The company's sync epoch and the member's permissions. A change in either forces a reset. */
   scope: z.string(),
-  /** The company's counter when the copy was started. It never held what was deleted by then. */
+  /** The company's counter when the client began its first download. */
   startedAt: z.int(),
-  /** The company's counter when the copy was last complete. */
+  /** The company's counter when the client last finished a download. */
   completeAt: z.int().nullable(),
   accounts: positionSchema,
   locations: positionSchema,
@@ -22,7 +22,7 @@ export type SyncCursor = z.output<typeof syncCursorSchema>;
 
 const START: Position = { changeSeq: 0, id: '00000000-0000-0000-0000-000000000000' };
 
-/** Where to go on from. `reset` says that the client's cursor was void, and this is the start. */
+/** Where to resume. `reset` means that the cursor is no longer valid, so the client starts over. */
 export function resumeFrom(
   given: string | undefined,
   member: Member,
@@ -44,7 +44,7 @@ export function resumeFrom(
   // A phone may have kept its cursor since a release that wrote another shape.
   if (cursor === null) return { cursor: start, reset: true };
 
-  // Only a database put back to an earlier state is behind a cursor that it gave out.
+  // A cursor can be ahead of the counter only if the database was restored to an earlier state.
   const { startedAt, accounts, locations, assets } = cursor;
   const latestSeen = Math.max(startedAt, accounts.changeSeq, locations.changeSeq, assets.changeSeq);
   const isAhead = latestSeen > counter.changeSeq;

@@ -20,7 +20,7 @@ export async function requireActive(
   if (!record.active) throw errors.conflict(`${kind}Id`, `This ${kind} is deactivated.`);
 }
 
-/** Why it cannot be deactivated. */
+/** The message that refuses to deactivate an account or a location. */
 export function stillHoldsAssets(kind: 'account' | 'location'): string {
   return `This ${kind} still holds assets. Move them first.`;
 }

@@ -34,7 +34,7 @@ export async function adoptUnknownScans(
   await applyAdoptedScans(write, scans);
 }
 
-/** The same for many new assets at once. */
+/** Like `adoptUnknownScans`, for many new assets at once. */
 export async function adoptScansOfCodes(write: Write, assetIds: string[]): Promise<void> {
   if (assetIds.length === 0) return;
   const scans = await write.db

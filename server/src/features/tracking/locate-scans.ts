@@ -6,7 +6,7 @@ import { sql } from 'kysely';
 import { anyOf } from '../../db/conditions.ts';
 import type { Database } from '../../db/database.ts';
 import { nameOf } from '../../db/names.ts';
-import { nearestPinFirst } from './nearest-pins.ts';
+import { distanceToPin } from './nearest-pins.ts';
 
 /** More than one, because an active location comes before a nearer one that is deactivated. */
 const NEAREST_COUNT = 3;
@@ -34,7 +34,7 @@ export async function withPossibleLocations<Scan extends LocatedScan>(
   { id: companyId, radiusMeters }: Pick<Company, 'id' | 'radiusMeters'>,
   scans: Scan[],
 ): Promise<ScanWithLocations<Scan>[]> {
-  const named = await readLocations(db, companyId, scans.flatMap(locationIdsIn));
+  const named = await readLocationsById(db, companyId, scans.flatMap(locationIdsIn));
   const results = scans.map((scan) => ({
     scan,
     locations: locationIdsIn(scan).flatMap((id) => named.get(id) ?? []),
@@ -56,7 +56,7 @@ function locationIdsIn({ locationId, visitedLocationId }: LocatedScan): string[]
   return [locationId, visitedLocationId].filter((id) => id !== null);
 }
 
-async function readLocations(
+export async function readLocationsById(
   db: Database,
   companyId: string,
   ids: string[],
@@ -90,7 +90,7 @@ async function readNearest(
         select id, name, account_id, locations.lat, locations.lng, is_vehicle, active
         from locations
         where company_id = ${companyId} and locations.lat is not null
-        order by ${nearestPinFirst(sql.ref('point.lat'), sql.ref('point.lng'))}
+        order by ${distanceToPin(sql.ref('point.lat'), sql.ref('point.lng'))}
         fetch first ${sql.lit(NEAREST_COUNT)} rows with ties
       ) as near
   `.execute(db);

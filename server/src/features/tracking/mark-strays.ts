@@ -6,7 +6,7 @@ import { getCompany } from '../../db/read-company.ts';
 import type { Write } from '../../db/write.ts';
 import { defer, deferTheRest } from './defer-work.ts';
 import { placedAssetSql, withPossibleLocations } from './locate-scans.ts';
-import { nearestPinFirst } from './nearest-pins.ts';
+import { distanceToPin } from './nearest-pins.ts';
 
 /** Widens the SQL search by 1%, so that rounding misses no scan. `markStrays` then decides exactly. */
 const MARGIN = 1.01;
@@ -15,6 +15,7 @@ interface StrayMark {
   id: string;
   locationId: string | null;
   accountId: string | null;
+  /** It has a position and is not at its own location, so a later pin nearby could match it. */
   mayBeStray: boolean;
 }
 
@@ -69,24 +70,28 @@ export async function queueStrayUpdate(write: Write, locationIds: string[]): Pro
 /** Marks again each scan that a change to these locations, or to the radius, may have affected. */
 export async function markStraysAround(write: Write, locationIds: string[]): Promise<void> {
   const { radiusMeters } = await getCompany(write.db, write.companyId);
-  // In radians, as the distance is.
+  // In Earth radii, as the distance is.
   const innerRadius = radiusMeters / EARTH_RADIUS_M / MARGIN;
   const outerRadius = (radiusMeters / EARTH_RADIUS_M) * MARGIN;
   const distance = sql`case when locations.lat is not null and scans.lat is not null
-    then ${nearestPinFirst(sql.ref('scans.lat'), sql.ref('scans.lng'))}
+    then ${distanceToPin(sql.ref('scans.lat'), sql.ref('scans.lng'))}
   end`;
   const scans = sql`select scans.id from scans where scans.company_id = ${write.companyId}`;
 
   const affected = await sql<{ id: string }>`
     select distinct affected.id
     from locations cross join lateral (
+      -- The location's own scans that were outside its radius, or are now.
       ${scans} and location_id = locations.id and scans.lat is not null
         and (may_be_stray or (is_vehicle or ${distance} < ${innerRadius}) is not true)
       union all
+      -- Scans that are marked as strays at it.
       ${scans} and stray_location_id = locations.id
       union all
+      -- Scans of other locations' assets, made on a visit to it.
       ${scans} and visited_location_id = locations.id and visited_location_id <> location_id
       union all
+      -- Possible strays within its radius.
       ${scans} and may_be_stray and ${distance} < ${outerRadius}
         and scans.lat between locations.lat - degrees(${outerRadius})
           and locations.lat + degrees(${outerRadius})

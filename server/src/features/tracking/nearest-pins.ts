@@ -13,14 +13,17 @@ export async function listNearestPins(
     .select(['lat', 'lng'])
     .where('companyId', '=', companyId)
     .where('lat', 'is not', null)
-    .orderBy(nearestPinFirst(sql.val(lat), sql.val(lng)))
+    .orderBy(distanceToPin(sql.val(lat), sql.val(lng)))
     .limit(limit)
     .$narrowType<{ lat: NotNull; lng: NotNull }>()
     .execute();
 }
 
-/** Orders `locations` by their distance from a point, through the index `locations_by_pin`. */
-export function nearestPinFirst(
+/**
+ * The straight-line distance from a point to the pin of `locations`, in Earth radii.
+ * Ordering by it uses the index `locations_by_pin`.
+ */
+export function distanceToPin(
   lat: Expression<unknown>,
   lng: Expression<unknown>,
 ): RawBuilder<number> {
@@ -36,7 +39,7 @@ export function isNearPin(
 ): RawBuilder<boolean> {
   const lat = sql.ref(latColumn);
   // Over such a distance, the straight line through the globe is as long as the way around it.
-  const distanceM = sql`(${nearestPinFirst(lat, sql.ref(lngColumn))}) * ${EARTH_RADIUS_M}`;
+  const distanceM = sql`(${distanceToPin(lat, sql.ref(lngColumn))}) * ${EARTH_RADIUS_M}`;
   return sql`case
     when ${lat} is null or locations.lat is null then false
     else ${distanceM} <= ${meters}

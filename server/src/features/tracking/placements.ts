@@ -1,8 +1,8 @@
 import type { DatedPlacement, MoveDay } from '@tracking/domain/backdated-move';
 import { metersFromPlace } from '@tracking/domain/distance';
+import { placementInForce } from '@tracking/domain/scan-attribution';
 import {
   applyScan,
-  isAfter,
   measure,
   momentOf,
   type AttributedScan,
@@ -26,6 +26,7 @@ type AssetPlacement = Placement & Partial<MoveDay> & { assetId: string };
 
 export type ScanOfAsset = Omit<AttributedScan, 'locationId'> & { assetId: string };
 
+/** The location and account that a scan belongs to, and its distance from that location's pin. */
 export interface Attribution {
   locationId: string;
   accountId: string | null;
@@ -73,7 +74,7 @@ export async function loadPlacements(write: Write, assetIds: string[]): Promise<
 
 /** Where the scan's asset was assigned when the scan was made. */
 export function placementAt(placements: Placements, scan: ScanOfAsset): LocatedPlacement {
-  const placement = placements.get(scan.assetId)?.findLast((p) => !isAfter(p, momentOf(scan)));
+  const placement = placementInForce(placements.get(scan.assetId) ?? [], scan);
   if (placement === undefined) throw new Error(`Asset ${scan.assetId} has no first placement.`);
   return placement;
 }

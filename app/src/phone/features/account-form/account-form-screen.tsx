@@ -5,7 +5,7 @@ import { accountFormRules } from '../../../common/account-form.ts';
 import { useRecordForm } from '../../../common/use-record-form.ts';
 import { useSession } from '../../hooks/use-session.ts';
 import { findAccount } from '../../store/cache/browse-accounts.ts';
-import { keepAccount } from '../../store/keep-replies.ts';
+import { cacheAccount } from '../../store/cache-replies.ts';
 import type { Session } from '../../store/session.ts';
 import { FormBody } from '../forms/form-body.tsx';
 import { FormRoute } from '../forms/form-route.tsx';
@@ -38,7 +38,7 @@ function AccountForm({ opened }: InitialData): ReactNode {
   const leave = useLeaveGuard(form.formState.isDirty);
 
   return (
-    <FormBody form={form} save={save} keepReply={keepAccount} onSaved={leave}>
+    <FormBody form={form} save={save} cacheReply={cacheAccount} onSaved={leave}>
       <AccountFields control={form.control} />
     </FormBody>
   );

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { accountFormRules } from '../../../common/account-form.ts';
 import { useRecordForm } from '../../../common/use-record-form.ts';
 import { useSession } from '../../hooks/use-session.ts';
-import { keepAccount } from '../../store/keep-replies.ts';
+import { cacheAccount } from '../../store/cache-replies.ts';
 import { FormSheet } from '../forms/form-sheet.tsx';
 import { AccountFields } from './account-fields.tsx';
 
@@ -22,7 +22,7 @@ export function NewAccountSheet(props: NewAccountSheetProps): ReactNode {
       saveLabel="Save account"
       form={form}
       save={save}
-      keepReply={keepAccount}
+      cacheReply={cacheAccount}
       {...props}
     >
       <AccountFields control={form.control} />

@@ -8,8 +8,8 @@ import { useLocalQuery } from '../../hooks/use-local-query.ts';
 import { usePosition } from '../../hooks/use-position.ts';
 import { useSession, useSessionState } from '../../hooks/use-session.ts';
 import { positionOf } from '../../store/fixes.ts';
-import { keepAsset } from '../../store/keep-replies.ts';
-import { giveTagTo } from '../../store/outbox/unknown-tags.ts';
+import { cacheAsset } from '../../store/cache-replies.ts';
+import { assignTagToAsset } from '../../store/outbox/unknown-tags.ts';
 import { SwitchField } from '../../ui/switch-field.tsx';
 import { FormField } from '../../ui/text-field.tsx';
 import { FormerOwnerNotice } from '../former-codes/former-owner-notice.tsx';
@@ -78,7 +78,7 @@ export function AssetForm({ opened, prefilled, lastLocation, scanId }: AssetForm
   async function finish(asset: AssetWithStatus): Promise<void> {
     try {
       if (opened === null) await rememberForNext(session, asset);
-      if (scan) await giveTagTo(session, scan.rawCode, asset.id);
+      if (scan) await assignTagToAsset(session, scan.rawCode, asset.id);
     } finally {
       leave();
     }
@@ -89,7 +89,7 @@ export function AssetForm({ opened, prefilled, lastLocation, scanId }: AssetForm
     <FormBody
       form={form}
       save={(onSaved) => save(onSaved, isReadyToSave)}
-      keepReply={keepAsset}
+      cacheReply={cacheAsset}
       onSaved={(asset) => void finish(asset)}
     >
       {opened === null && <FormerOwnerNotice code={code} onRestored={leave} />}

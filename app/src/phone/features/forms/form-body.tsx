@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
 import type { RecordForm } from '../../../common/use-record-form.ts';
 import { useSession, useSessionState } from '../../hooks/use-session.ts';
-import type { KeepReply } from '../../store/keep-replies.ts';
+import type { CacheReply } from '../../store/cache-replies.ts';
 import { Button } from '../../ui/button.tsx';
 import { MarkedFieldContext } from '../../ui/field.tsx';
 import { Notice } from '../../ui/notice.tsx';
@@ -10,7 +10,7 @@ import { Screen } from '../../ui/screen.tsx';
 import { useScrollToMarkedField } from './use-scroll-to-marked-field.ts';
 
 export interface FormProps<Values extends FieldValues, Saved> extends RecordForm<Values, Saved> {
-  keepReply: KeepReply<NoInfer<Saved>>;
+  cacheReply: CacheReply<NoInfer<Saved>>;
   onSaved: (record: Saved) => void;
   saveLabel?: string;
   /** The fields. */
@@ -21,7 +21,7 @@ export interface FormProps<Values extends FieldValues, Saved> extends RecordForm
 export function FormBody<Values extends FieldValues, Saved>({
   form,
   save,
-  keepReply,
+  cacheReply,
   onSaved,
   saveLabel = 'Save',
   children,
@@ -33,7 +33,7 @@ export function FormBody<Values extends FieldValues, Saved>({
   const hasErrors = Object.keys(errors).length > 0;
 
   async function finish(record: Saved): Promise<void> {
-    await keepReply(session, record);
+    await cacheReply(session, record);
     await session.refresh();
     session.device.announce('Saved');
     onSaved(record);

@@ -6,7 +6,7 @@ import { useRecordForm } from '../../../common/use-record-form.ts';
 import { useSession } from '../../hooks/use-session.ts';
 import { findAccount } from '../../store/cache/browse-accounts.ts';
 import { findLocation } from '../../store/cache/read-locations.ts';
-import { keepLocation } from '../../store/keep-replies.ts';
+import { cacheLocation } from '../../store/cache-replies.ts';
 import type { Session } from '../../store/session.ts';
 import { Text } from '../../ui/text.tsx';
 import { FormBody } from '../forms/form-body.tsx';
@@ -50,7 +50,7 @@ function LocationForm({ opened, account }: InitialData): ReactNode {
   const leave = useLeaveGuard(form.formState.isDirty);
 
   return (
-    <FormBody form={form} save={save} keepReply={keepLocation} onSaved={leave}>
+    <FormBody form={form} save={save} cacheReply={cacheLocation} onSaved={leave}>
       <Text variant="strong" muted>
         {account.name}
       </Text>

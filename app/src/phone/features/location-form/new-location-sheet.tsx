@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { locationFormRules } from '../../../common/location-form.ts';
 import { useRecordForm } from '../../../common/use-record-form.ts';
 import { useSession } from '../../hooks/use-session.ts';
-import { keepLocation } from '../../store/keep-replies.ts';
+import { cacheLocation } from '../../store/cache-replies.ts';
 import { FormSheet } from '../forms/form-sheet.tsx';
 import { AccountField } from './account-field.tsx';
 import { LocationFields } from './location-fields.tsx';
@@ -30,7 +30,7 @@ export function NewLocationSheet(props: NewLocationSheetProps): ReactNode {
       saveLabel="Save location"
       form={form}
       save={save}
-      keepReply={keepLocation}
+      cacheReply={cacheLocation}
       {...props}
     >
       <AccountField control={form.control} />

@@ -5,7 +5,7 @@ import { Button } from '../../ui/button.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { Text } from '../../ui/text.tsx';
 import { useLatestOutcomes } from '../scanner/use-outcomes.ts';
-import { VERDICT_LOOKS } from '../scanner/verdict-looks.ts';
+import { VERDICT_STYLES } from '../scanner/verdict-styles.ts';
 import { DataStatus } from '../sync/data-status.tsx';
 import { OutcomeList } from './outcome-list.tsx';
 
@@ -17,7 +17,7 @@ interface QuickScanSummaryProps {
 export function QuickScanSummary({ scanIds, onClose }: QuickScanSummaryProps): ReactNode {
   const outcomes = useLatestOutcomes(scanIds);
   const total = outcomes.data?.length ?? 0;
-  const tallies = Object.entries(VERDICT_LOOKS).flatMap(([verdict, look]) => {
+  const tallies = Object.entries(VERDICT_STYLES).flatMap(([verdict, look]) => {
     const count = outcomes.data?.filter((outcome) => outcome.verdict === verdict).length ?? 0;
     return count === 0 ? [] : { ...look, label: `${look.label}: ${count}` };
   });

@@ -17,7 +17,7 @@ import { Fact } from '../../ui/fact.tsx';
 import { Light } from '../../ui/light.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { NonWorkingBadge } from '../assets/non-working-badge.tsx';
-import { VERDICT_LOOKS } from '../scanner/verdict-looks.ts';
+import { VERDICT_STYLES } from '../scanner/verdict-styles.ts';
 import type { Match } from './use-single-scan.ts';
 
 /** Shows the light that Confirm would give, worked out just as it will be once the scan is saved. */
@@ -35,7 +35,7 @@ export function AssetFacts({ match, position }: { match: Match; position: Positi
     <>
       <BadgeRow>
         {position.isSearching ? (
-          <Badge {...VERDICT_LOOKS.locating} />
+          <Badge {...VERDICT_STYLES.locating} />
         ) : (
           <Light of={{ ...asset, ...confirmed, ...lightOf(confirmed, currentLimits(session)) }} />
         )}

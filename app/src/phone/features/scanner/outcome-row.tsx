@@ -9,7 +9,7 @@ import { Light } from '../../ui/light.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { Text } from '../../ui/text.tsx';
 import { NonWorkingBadge } from '../assets/non-working-badge.tsx';
-import { VERDICT_LOOKS } from './verdict-looks.ts';
+import { VERDICT_STYLES } from './verdict-styles.ts';
 
 interface OutcomeRowProps {
   outcome: ScanOutcome;
@@ -18,7 +18,7 @@ interface OutcomeRowProps {
 
 export function OutcomeRow({ outcome, onPress }: OutcomeRowProps): ReactNode {
   const { scan, asset, formerOwner, verdict } = outcome;
-  const look = VERDICT_LOOKS[verdict];
+  const look = VERDICT_STYLES[verdict];
   return (
     <ListRow
       title={asset?.name ?? scan.rawCode}

@@ -6,7 +6,7 @@ import { recordScan, type RecordedScan, type ScanDraft } from '../../store/recor
 import { readOutcomes, type ScanOutcome, type Verdict } from '../../store/scan-outcomes.ts';
 import type { Session } from '../../store/session.ts';
 import { readIsSoundOn } from '../../store/sound-setting.ts';
-import { VERDICT_LOOKS } from './verdict-looks.ts';
+import { VERDICT_STYLES } from './verdict-styles.ts';
 
 const FEEDBACK: Partial<Record<Verdict, Feedback>> = {
   inPlace: 'inPlace',
@@ -51,7 +51,7 @@ async function signal(session: Session, outcome: ScanOutcome): Promise<void> {
 
 function describeOutcome({ asset, formerOwner, verdict }: ScanOutcome): string {
   if (formerOwner) return `Was on ${formerOwner.name}. ${describeFormerOwner(formerOwner)}`;
-  const { label, showsLight } = VERDICT_LOOKS[verdict];
+  const { label, showsLight } = VERDICT_STYLES[verdict];
   if (asset === null) return label;
   return `Saved ${asset.name}. ${showsLight ? describeLight(asset) : label}`;
 }

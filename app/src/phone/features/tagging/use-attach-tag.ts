@@ -9,8 +9,8 @@ import { fieldNoun } from '../../../common/clash-words.ts';
 import type { FormRules, RecordForm } from '../../../common/use-record-form.ts';
 import { useSession } from '../../hooks/use-session.ts';
 import { getLocation } from '../../store/cache/read-locations.ts';
-import { keepAsset } from '../../store/keep-replies.ts';
-import { giveTagTo } from '../../store/outbox/unknown-tags.ts';
+import { cacheAsset } from '../../store/cache-replies.ts';
+import { assignTagToAsset } from '../../store/outbox/unknown-tags.ts';
 import type { Session } from '../../store/session.ts';
 import { attachQuestion } from './attach-question.ts';
 import { enteredValues } from './entered-values.ts';
@@ -81,12 +81,12 @@ export function useAttachTag({ form, rules, scan, onAttached }: AttachProps): At
     }
     const result = await attachTag(session.api, { ...change, unknownScanId: scan?.id });
     // After a conflict too, so that the next question names what would be replaced.
-    await keepAsset(session, result.asset);
+    await cacheAsset(session, result.asset);
     if (result.outcome === 'clash') {
       setProblem(result.message);
       return;
     }
-    if (scan) await giveTagTo(session, scan.rawCode, result.asset.id);
+    if (scan) await assignTagToAsset(session, scan.rawCode, result.asset.id);
     await session.refresh();
     onAttached();
   }

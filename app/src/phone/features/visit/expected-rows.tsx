@@ -13,7 +13,7 @@ import { Badge, BadgeRow } from '../../ui/badge.tsx';
 import { Text } from '../../ui/text.tsx';
 import { TOUCH_TARGET, usePalette } from '../../ui/theme.ts';
 import { NonWorkingBadge } from '../assets/non-working-badge.tsx';
-import { VERDICT_LOOKS } from '../scanner/verdict-looks.ts';
+import { VERDICT_STYLES } from '../scanner/verdict-styles.ts';
 
 const FAR_FROM_PIN = 'Scanned far from the pin';
 
@@ -33,7 +33,7 @@ export function FoundRow({ asset, onPress }: ExpectedRowProps): ReactNode {
     <PressableRow label={spoken.join('. ')} onPress={onPress}>
       <Content asset={asset} icon={CircleCheck} color={palette.status[asset.status].strong}>
         <BadgeRow>
-          {isFar && <Badge {...VERDICT_LOOKS.wrongPlace} label={FAR_FROM_PIN} />}
+          {isFar && <Badge {...VERDICT_STYLES.wrongPlace} label={FAR_FROM_PIN} />}
           {!asset.working && <NonWorkingBadge />}
         </BadgeRow>
       </Content>

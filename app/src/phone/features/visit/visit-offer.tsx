@@ -21,7 +21,7 @@ interface VisitOfferProps {
   near: Point | null;
 }
 
-/** The way into a visit: the one that is open, the locations in range, or any other by hand. */
+/** Offers to resume the open visit, or to start one at a location in range or picked by hand. */
 export function VisitOffer({ here, near }: VisitOfferProps): ReactNode {
   const router = useRouter();
   const { clock } = useDevice();

@@ -16,7 +16,7 @@ interface SavedValues {
   cursor: string;
   /** The version and protocol number of the app that stored the lists and the cursor. */
   downloadedBy: string;
-  /** When a download last reached its end. Null while the copy is incomplete. */
+  /** When a download last reached its end. Null until the first one has, and after a reset. */
   updatedAt: Instant | null;
   /** Of the last asset created on this phone, to start the next form with. */
   lastTagged: { locationId: string; category: string | null };

@@ -13,7 +13,7 @@ interface CorrectedClock extends Clock {
   /** Reads the stored correction. To be called at launch. */
   load(): Promise<void>;
   /** To be called as the reply comes in. `askedAt` is this clock's time when the request left. */
-  takeServerTime(serverTime: Instant, askedAt: Instant): void;
+  syncWithServer(serverTime: Instant, askedAt: Instant): void;
   isPhoneClockWrong(): boolean;
 }
 
@@ -41,7 +41,7 @@ function createCorrectedClock({ clock, outboxDb }: Device): CorrectedClock {
     return new Date(correction.nowMs).toISOString();
   }
 
-  function takeServerTime(serverTime: Instant, askedAt: Instant): void {
+  function syncWithServer(serverTime: Instant, askedAt: Instant): void {
     const serverMs = Date.parse(serverTime);
     const nowMs = Date.parse(now());
     const before = correction ?? { offsetMs: 0, nowMs, serverMs };
@@ -59,7 +59,7 @@ function createCorrectedClock({ clock, outboxDb }: Device): CorrectedClock {
     now,
     after: (ms, callback) => clock.after(ms, callback),
     load,
-    takeServerTime,
+    syncWithServer,
     isPhoneClockWrong: () => correction !== null && isClockWrong(correction),
   };
 }

@@ -53,14 +53,17 @@ export const outboxMigrations: Migration[] = [
       failures_alone integer not null default 0,
       rejection text,
       sent_at text,
+      -- Already sent, but to be sent once more, in case the server was restored from a backup.
       send_again integer not null default 0,
+      -- The code key of a scan that matched no asset, until the member has dealt with the tag.
       unknown_tag text
     )`,
     'create index outbox_by_status on outbox (company_id, member_id, send_status)',
     'create index outbox_by_sent_at on outbox (sent_at)',
     `create index outbox_unknown_tags on outbox (company_id, member_id, unknown_tag)
      where unknown_tag is not null`,
-    // Each sign-in stored its member's company. A scan that has none is kept all the same.
+    // The old queue has no company id, but every sign-in stored one in `known_members`.
+    // Should that row be missing, the scan is kept with an empty id rather than dropped.
     `insert into outbox
      select id, 'scan',
        coalesce((select company_id from known_members where member_id = scans.member_id), ''),

@@ -23,7 +23,7 @@ export function ownedBy(owner: Owner): Statement {
  * A restored server has forgotten whoever joined after its backup, and a new invite gives them a
  * new id. In one company an e-mail address is one member, so the work under the old id is theirs.
  */
-export async function reclaimWork(db: Sql, { company, member }: Identity): Promise<void> {
+export async function reclaimOutboxItems(db: Sql, { company, member }: Identity): Promise<void> {
   const underFormerId = sql`company_id = ${company.id} and member_id in (
     select member_id from known_members
     where company_id = ${company.id} and email = ${member.email} and member_id <> ${member.id}

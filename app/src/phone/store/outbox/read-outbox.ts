@@ -20,7 +20,7 @@ export async function listUnsynced(
 
 /**
  * The next items to send, all of one kind. The oldest go first, but an item that was never sent
- * goes before any that is only sent again, and one that the server has failed on goes last.
+ * goes before any that is being resent, and one that the server has failed on goes last.
  */
 export async function readNextBatch(db: Sql, owner: Owner, limit: number): Promise<OutboxItem[]> {
   const isSendable = sql`${ownedBy(owner)} and (send_status = 'waiting' or send_again)`;

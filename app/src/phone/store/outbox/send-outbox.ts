@@ -33,7 +33,8 @@ export async function sendOutbox(session: Session): Promise<void> {
     try {
       await sendOrSplit(session, first.kind, batch);
     } catch (error) {
-      // A phone can be wrong about being offline, so it tries anyway. Those tries raise no warning.
+      // The phone tries even when it seems to be offline, since it can be wrong about that.
+      // Those failures do not count toward the warning that sending is stuck.
       if (state.getState().isOnline) await countFailure(device.outboxDb, owner);
       throw error;
     } finally {
@@ -43,8 +44,9 @@ export async function sendOutbox(session: Session): Promise<void> {
 }
 
 /**
- * One item can fail its whole batch. Halving finds it, and on the next try it holds up no other.
- * This try ends there, or a server that fails on everything would get a request for every item.
+ * One bad item can fail its whole batch, so a failed batch is halved until that item is found and
+ * moved to the back. Sending then stops until the next retry. Otherwise a server that fails on
+ * everything would get a request for every item.
  */
 async function sendOrSplit(session: Session, kind: ItemKind, batch: OutboxItem[]): Promise<void> {
   try {

@@ -23,7 +23,11 @@ export async function closeTag(session: Session, code: string): Promise<void> {
 }
 
 /** Closes a tag whose code was corrected. Its scans then name the asset, as they do on the server. */
-export async function giveTagTo(session: Session, code: string, assetId: string): Promise<void> {
+export async function assignTagToAsset(
+  session: Session,
+  code: string,
+  assetId: string,
+): Promise<void> {
   await session.device.outboxDb.write([
     sql`update outbox set unknown_tag = null, payload = json_set(payload, '$.assetId', ${assetId})
         where ${isOpenTagOf(session.owner)} and unknown_tag = ${codeKey(code)}`,
@@ -35,7 +39,7 @@ export async function giveTagTo(session: Session, code: string, assetId: string)
  * Closes the tags whose code an asset now has. That is stored, so that a tag does not come back
  * when its asset is deleted or gets a new sticker.
  */
-export async function closeTakenTags({ outboxDb, cacheDb }: Device, owner: Owner): Promise<void> {
+export async function closeMatchedTags({ outboxDb, cacheDb }: Device, owner: Owner): Promise<void> {
   const open = await outboxDb.read<{ key: string }>(
     sql`select distinct unknown_tag as key from outbox where ${isOpenTagOf(owner)}`,
   );

@@ -38,6 +38,7 @@ export async function countFailure(db: Sql, owner: Owner): Promise<void> {
   ]);
 }
 
+/** Items are sent in order of `failures_alone`, so this one then goes after the others. */
 export async function moveToBack(db: Sql, id: string): Promise<void> {
   await db.write([sql`update outbox set failures_alone = failures_alone + 1 where id = ${id}`]);
 }
@@ -57,12 +58,12 @@ export async function markSentToSendAgain(db: Sql, owner: Owner): Promise<void> 
   ]);
 }
 
-/** The scan of an unknown tag stays until the tag is finished or dismissed. */
+/** The scan of an unknown tag stays until the tag gets an asset or is dismissed. */
 export async function deleteOldSent(db: Sql, now: Instant): Promise<void> {
   await db.write([sql`delete from outbox where ${wasSentLongAgo(now)} and unknown_tag is null`]);
 }
 
-/** For a member who has no way to finish or dismiss a tag. The office has these scans. */
+/** For a member who may not edit assets, and so can never close a tag. The server has the scans. */
 export async function deleteOldTags(db: Sql, owner: Owner, now: Instant): Promise<void> {
   await db.write([
     sql`delete from outbox

@@ -11,7 +11,7 @@ const EXPIRES_AFTER_IDLE_DAYS = 3;
 export interface Visit extends SavedVisit {
   location: NamedLocation;
   lastScannedAt: Instant | null;
-  /** Its scans are too old to say what is there now, so it can neither go on nor report. */
+  /** Its scans are too old to say what is there now, so it can't be resumed or report any asset. */
   hasExpired: boolean;
 }
 

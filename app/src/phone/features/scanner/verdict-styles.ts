@@ -6,15 +6,15 @@ import type { Verdict } from '../../store/scan-outcomes.ts';
 import { STATUS_ICONS } from '../../ui/light.tsx';
 import type { Tone } from '../../ui/theme.ts';
 
-interface VerdictLook {
+interface VerdictStyle {
   label: string;
   tone: Tone;
   icon: LucideIcon;
-  /** For a single scan, the asset's light says the same in more exact words. */
+  /** After a single scan, describe the asset's light instead of `label`: it is more exact. */
   showsLight?: boolean;
 }
 
-export const VERDICT_LOOKS: Record<Verdict, VerdictLook> = {
+export const VERDICT_STYLES: Record<Verdict, VerdictStyle> = {
   inPlace: { label: 'In place', tone: 'green', icon: STATUS_ICONS.green, showsLight: true },
   wrongPlace: { label: 'Wrong place', tone: 'red', icon: STATUS_ICONS.red, showsLight: true },
   elsewhere: { label: 'Belongs elsewhere', tone: 'red', icon: STATUS_ICONS.red },

@@ -4,7 +4,7 @@ import { isDatabaseOutage } from '../db/outage.ts';
 const RETRY_MS = 1000;
 
 /** Repeats `work` until the database is back, so that an outage uses up none of a job's retries. */
-export async function outlastOutages<Result>(
+export async function retryDuringOutage<Result>(
   stop: AbortSignal,
   work: () => Promise<Result>,
 ): Promise<Result> {

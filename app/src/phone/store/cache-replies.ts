@@ -6,43 +6,43 @@ import { saveRecords, type Records, type Table } from './cache/write-cache.ts';
 import type { Session } from './session.ts';
 
 /** Puts the reply to a save in the phone's lists, so that it shows even if no download follows. */
-export type KeepReply<Saved> = (session: Session, reply: Saved) => Promise<void>;
+export type CacheReply<Saved> = (session: Session, reply: Saved) => Promise<void>;
 
-export async function keepAccount(session: Session, reply: Account): Promise<void> {
-  await keep(session, 'accounts', accountSchema.parse(reply)).catch(ignoreFailure);
+export async function cacheAccount(session: Session, reply: Account): Promise<void> {
+  await cacheIfNewer(session, 'accounts', accountSchema.parse(reply)).catch(ignoreFailure);
 }
 
-export async function keepLocation(session: Session, reply: Location): Promise<void> {
-  await keepWithAccount(session, locationSchema.parse(reply)).catch(ignoreFailure);
+export async function cacheLocation(session: Session, reply: Location): Promise<void> {
+  await cacheWithAccount(session, locationSchema.parse(reply)).catch(ignoreFailure);
 }
 
 /** A deleted asset leaves the lists. */
-export async function keepAsset(session: Session, reply: Asset): Promise<void> {
-  await keepWithLocation(session, assetSchema.parse(reply)).catch(ignoreFailure);
+export async function cacheAsset(session: Session, reply: Asset): Promise<void> {
+  await cacheWithLocation(session, assetSchema.parse(reply)).catch(ignoreFailure);
 }
 
 /** The server has the change, so the save must not look failed. The next download brings it. */
 function ignoreFailure(): void {}
 
 /** Without its location on the phone, an asset would be in no list and its code would be unknown. */
-async function keepWithLocation(session: Session, asset: Asset): Promise<void> {
+async function cacheWithLocation(session: Session, asset: Asset): Promise<void> {
   if ((await readVersion(session, 'locations', asset.locationId)) === null) {
     const { data } = await session.api.get<unknown>(`/locations/${asset.locationId}`);
-    await keepWithAccount(session, locationSchema.parse(data));
+    await cacheWithAccount(session, locationSchema.parse(data));
   }
-  await keep(session, 'assets', asset);
+  await cacheIfNewer(session, 'assets', asset);
 }
 
-async function keepWithAccount(session: Session, location: Location): Promise<void> {
+async function cacheWithAccount(session: Session, location: Location): Promise<void> {
   const { accountId } = location;
   if (accountId !== null && (await readVersion(session, 'accounts', accountId)) === null) {
     const { data } = await session.api.get<unknown>(`/accounts/${accountId}`);
-    await keep(session, 'accounts', accountSchema.parse(data));
+    await cacheIfNewer(session, 'accounts', accountSchema.parse(data));
   }
-  await keep(session, 'locations', location);
+  await cacheIfNewer(session, 'locations', location);
 }
 
-async function keep<Name extends Table>(
+async function cacheIfNewer<Name extends Table>(
   session: Session,
   table: Name,
   record: Records[Name][number],

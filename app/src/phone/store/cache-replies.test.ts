@@ -4,7 +4,7 @@ import { heldReply, unavailable } from '../../../testing/faults.ts';
 import { handsetOf, type Handset } from '../../../testing/handset.ts';
 import { sql } from '../device/sql.ts';
 import { startDeleting } from './delete-asset.ts';
-import { keepAsset } from './keep-replies.ts';
+import { cacheAsset } from './cache-replies.ts';
 
 async function phoneWithOneAsset() {
   const company = await companyWithOneAsset();
@@ -40,7 +40,7 @@ test('a saved asset is still found when its location and account are new to the 
   const account = await admin.addAccount({ name: 'Pier Diner' });
   const kitchen = await admin.addLocation({ accountId: account.id, name: 'Kitchen' });
 
-  await keepAsset(phone.session, await edit({ locationId: kitchen.id }));
+  await cacheAsset(phone.session, await edit({ locationId: kitchen.id }));
 
   expect(await phone.read(asset)).toMatchObject({
     accountName: 'Pier Diner',
@@ -53,7 +53,7 @@ test('a scan that is still unsent shows on top of a saved asset', async () => {
   await phone.goOffline();
   await phone.scan(asset);
 
-  await keepAsset(phone.session, await edit({ name: 'Newer' }));
+  await cacheAsset(phone.session, await edit({ name: 'Newer' }));
 
   expect(await phone.read(asset)).toMatchObject({ name: 'Newer', status: 'green' });
 });
@@ -63,7 +63,7 @@ describe('a page that was made before a save', () => {
     const { asset, edit, phone } = await phoneWithOneAsset();
     await edit({ name: 'Older' });
     const finishDownload = await startSlowDownload(phone);
-    await keepAsset(phone.session, await edit({ name: 'Newer' }));
+    await cacheAsset(phone.session, await edit({ name: 'Newer' }));
 
     await finishDownload();
 
@@ -74,7 +74,7 @@ describe('a page that was made before a save', () => {
     const { admin, asset, edit, phone } = await phoneWithOneAsset();
     await edit({ name: 'Older' });
     const finishDownload = await startSlowDownload(phone);
-    await keepAsset(phone.session, await admin.call('DELETE', `/assets/${asset.id}`));
+    await cacheAsset(phone.session, await admin.call('DELETE', `/assets/${asset.id}`));
 
     await finishDownload();
 
@@ -89,7 +89,7 @@ describe('a reply that arrives late', () => {
     await edit({ name: 'Newer' });
     await phone.refresh();
 
-    await keepAsset(phone.session, reply);
+    await cacheAsset(phone.session, reply);
 
     expect(await phone.read(asset)).toMatchObject({ name: 'Newer' });
   });
@@ -100,7 +100,7 @@ describe('a reply that arrives late', () => {
     await admin.scan(asset);
     await phone.refresh();
 
-    await keepAsset(phone.session, reply);
+    await cacheAsset(phone.session, reply);
 
     expect(await phone.read(asset)).toMatchObject({ status: 'green' });
   });
@@ -111,7 +111,7 @@ describe('a reply that arrives late', () => {
     await admin.call('DELETE', `/assets/${asset.id}`);
     await phone.refresh();
 
-    await keepAsset(phone.session, reply);
+    await cacheAsset(phone.session, reply);
 
     expect(await phone.read(asset)).toBeNull();
   });
@@ -122,7 +122,7 @@ describe('a reply that arrives late', () => {
     phone.faults.set('/auth/logout', unavailable);
     await phone.signOut();
 
-    await keepAsset(session, await edit({ name: 'Newer' }));
+    await cacheAsset(session, await edit({ name: 'Newer' }));
 
     expect(await phone.cacheDb.read(sql`select id from assets`)).toHaveLength(0);
   });
