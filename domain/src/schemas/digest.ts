@@ -4,4 +4,3 @@ import { flag } from './fields.ts';
 export const digestChoiceSchema = z.object({ wantsDigest: flag });
 
 export const digestSettingsSchema = digestChoiceSchema.extend({ hasMailServer: z.boolean() });
-export type DigestSettings = z.output<typeof digestSettingsSchema>;

@@ -3,7 +3,6 @@ import { statusSchema } from './tracking.ts';
 
 /** Without a token, a client asks Mapbox for nothing. */
 export const mapSettingsSchema = z.object({ mapboxToken: z.string().nullable() });
-export type MapSettings = z.output<typeof mapSettingsSchema>;
 
 const pinSchema = z.object({
   id: z.guid(),

@@ -32,7 +32,7 @@ export interface OutboxItem<Kind extends ItemKind = ItemKind> {
  * - `synced`: a complete download has followed, so they do.
  * - `rejected`: the server refused it. It stays until a person retries or discards it.
  */
-export type SendStatus = 'locating' | 'waiting' | 'sent' | 'synced' | 'rejected';
+type SendStatus = 'locating' | 'waiting' | 'sent' | 'synced' | 'rejected';
 
 export interface SendProgress {
   sendStatus: SendStatus;
