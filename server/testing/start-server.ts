@@ -57,7 +57,9 @@ export async function startServer({
     daysAhead,
     now: () => addDays(systemClock.now(), clock.daysAhead),
   };
-  const server = createServer({ db, mailer, clock, config, logLevel: 'error' });
+  // Through the console, so that Vitest shows a test's log only when the test fails.
+  const logStream = { write: (line: string) => console.error(line) };
+  const server = createServer({ db, mailer, clock, config, logLevel: 'error', logStream });
   server.register(officePages);
 
   // For tests that run in another process.
