@@ -14,9 +14,7 @@ const FIGURES = [
   'disposedOn',
 ] as const;
 
-type Figures = Pick<HeldAsset, 'id' | 'category' | (typeof FIGURES)[number]>;
-
-const ASSETS_PER_QUERY = 5000;
+type Figures = Pick<HeldAsset, (typeof FIGURES)[number]>;
 
 const ZERO_TOTALS: BookTotals = {
   assetCount: 0,
@@ -33,8 +31,10 @@ const ZERO_TOTALS: BookTotals = {
 };
 
 export async function addUpBooks(books: Books): Promise<Pick<TaxReport, 'totals' | 'categories'>> {
+  const assets = await books.held.select(['category', ...FIGURES]).execute();
+
   const byCategory = new Map<string | null, BookTotals>();
-  for await (const asset of readFigures(books.held)) {
+  for (const asset of assets) {
     const totals = byCategory.get(asset.category) ?? { ...ZERO_TOTALS };
     byCategory.set(asset.category, totals);
     addAsset(totals, asset, books.year);
@@ -50,30 +50,15 @@ export async function getBookValue(
   today: CalendarDate,
 ): Promise<BookValue> {
   const { held } = currentBooks(db, company, yearOf(today));
+  const assets = await held.select(FIGURES).where('disposedOn', 'is', null).execute();
 
   const total = { bookValueCents: 0, assetCount: 0, lackingCount: 0 };
-  for await (const asset of readFigures(held.where('disposedOn', 'is', null))) {
+  for (const asset of assets) {
     total.assetCount += 1;
     if (isDepreciable(asset)) total.bookValueCents += bookValueOn(asset, today);
     else total.lackingCount += 1;
   }
   return total;
-}
-
-/** Reads a page at a time, so that a large company's rows are never all in memory. */
-async function* readFigures(held: Books['held']): AsyncGenerator<Figures> {
-  const firstPage = held
-    .select(['id', 'category', ...FIGURES])
-    .orderBy('id')
-    .limit(ASSETS_PER_QUERY);
-  let page = firstPage;
-  for (;;) {
-    const assets = await page.execute();
-    yield* assets;
-    const last = assets[ASSETS_PER_QUERY - 1];
-    if (last === undefined) return;
-    page = firstPage.where('id', '>', last.id);
-  }
 }
 
 function addAsset(totals: BookTotals, asset: Figures, year: number): void {
