@@ -14,7 +14,7 @@ import { recordScan, type RecordedScan, type ScanDraft } from '../src/phone/stor
 import type { Session, SessionState } from '../src/phone/store/session.ts';
 import { deliver } from './deliver.ts';
 import type { Fault } from './faults.ts';
-import { openNodeSqlite } from './node-sqlite.ts';
+import { openNodeSqlite, type NodeSql } from './node-sqlite.ts';
 import { standInDevice } from './stand-ins/device.ts';
 import { createWorld, leaveAndReturn, type Surroundings, type World } from './stand-ins/world.ts';
 import { createTestClock } from './test-clock.ts';
@@ -24,7 +24,7 @@ import { withTestTime } from './with-test-time.ts';
 /** A phone that runs the app's store and draws no screens. */
 export class Handset {
   readonly clock = createTestClock();
-  readonly cacheDb = openNodeSqlite();
+  readonly cacheDb: NodeSql;
   readonly outboxDb = openNodeSqlite();
   readonly keychain = new TestKeychain();
   /** What goes wrong on the way to each path of the API, such as `/scans`. */
@@ -37,7 +37,12 @@ export class Handset {
   /** The installed app. A change takes effect at the next restart. */
   build: AppBuild = { version: '1.0.0', allowsPlainHttp: true };
   world: World = createWorld({ position: PIN });
-  protected app = this.launch();
+  protected app: { device: Device; auth: Auth };
+
+  constructor(cacheDb = openNodeSqlite()) {
+    this.cacheDb = cacheDb;
+    this.app = this.launch();
+  }
 
   get status(): AuthState['status'] {
     return this.app.auth.state.getState().status;

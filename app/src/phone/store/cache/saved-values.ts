@@ -21,6 +21,8 @@ interface SavedValues {
   /** Of the last asset created on this phone, to start the next form with. */
   lastTagged: { locationId: string; category: string | null };
   dueList: DueListView;
+  /** Lists were deleted, and their bytes may still be in the file. */
+  hasListsToErase: boolean;
 }
 
 export async function readValue<Name extends keyof SavedValues>(

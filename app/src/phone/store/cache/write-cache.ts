@@ -6,6 +6,7 @@ import type { SyncPage } from '@tracking/domain/schemas/sync';
 import { accountSearchText, assetSearchText, locationSearchText } from '@tracking/domain/search';
 import type { Instant } from '@tracking/domain/time';
 import { listOf, rawSql, sql, type Sql, type SqlValue, type Statement } from '../../device/sql.ts';
+import { eraseDeletedLists } from './erase-deleted.ts';
 import { formerCodeStatements } from './former-codes.ts';
 import { valueStatement } from './saved-values.ts';
 
@@ -22,6 +23,7 @@ const DELETE_LISTS: Statement[] = [
   sql`delete from assets`,
   sql`delete from locations`,
   sql`delete from accounts`,
+  valueStatement('hasListsToErase', true),
 ];
 
 // How long SQLite's log grows before it is copied into the file. Each page of a long download
@@ -30,9 +32,10 @@ const LOG_PAGES = { usual: 250, duringLongDownload: 5000 };
 
 export async function clearCache(db: Sql): Promise<void> {
   await db.write([
-    ...DELETE_LISTS,
     sql`delete from saved_values where name not in ('serverUrl', 'isSoundOn')`,
+    ...DELETE_LISTS,
   ]);
+  await eraseDeletedLists(db);
 }
 
 export async function setCheckpointInterval(db: Sql, page: SyncPage): Promise<void> {
@@ -54,6 +57,7 @@ export async function savePage(
     valueStatement('downloadedBy', downloadedBy),
     valueStatement('updatedAt', updatedAt),
   ]);
+  await eraseDeletedLists(db);
 }
 
 export async function saveRecords(db: Sql, records: Partial<Records>): Promise<void> {
