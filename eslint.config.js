@@ -4,6 +4,7 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import tseslint from 'typescript-eslint';
 import { hermesLimits } from './lint/hermes-limits.js';
 import { importDirections } from './lint/import-directions.js';
+import { keyboardTaps } from './lint/keyboard-taps.js';
 import { typedReplies } from './lint/typed-replies.js';
 
 export default defineConfig(
@@ -37,5 +38,6 @@ export default defineConfig(
   { files: ['app/**/*.{ts,tsx}'], extends: [reactHooks.configs.flat.recommended] },
   importDirections,
   hermesLimits,
+  keyboardTaps,
   typedReplies,
 );

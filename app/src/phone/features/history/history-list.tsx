@@ -24,6 +24,7 @@ export function HistoryList({ asset, children }: HistoryListProps): ReactNode {
 
   return (
     <FlatList
+      keyboardShouldPersistTaps="handled"
       data={history.entries}
       renderItem={({ item }) => <HistoryRow entry={item} pinNumber={pinNumbers.get(item.id)} />}
       onEndReached={history.rest === 'more' ? history.loadRest : undefined}

@@ -19,6 +19,7 @@ export function RoutePicker({ routes, chosen, onPick, onCancel }: RoutePickerPro
     <Sheet title="Choose a route" onCancel={onCancel}>
       <Screen>
         <FlatList
+          keyboardShouldPersistTaps="handled"
           data={[null, ...routes]}
           keyExtractor={(route) => route ?? ''}
           renderItem={({ item: route }) => (

@@ -28,7 +28,7 @@ export function MoreScreen(): ReactNode {
 
   return (
     <Screen edges={[]}>
-      <ScrollView>
+      <ScrollView keyboardShouldPersistTaps="handled">
         <Section>
           <View accessible>
             <Text variant="title">{member.name}</Text>

@@ -26,6 +26,7 @@ export function OutboxScreen(): ReactNode {
     <Screen footer={waiting.length > 0 && <SendNowButton />}>
       <Stack.Screen options={{ title: 'Waiting scans' }} />
       <SectionList
+        keyboardShouldPersistTaps="handled"
         sections={sections.filter(({ data }) => data.length > 0)}
         keyExtractor={({ scan }) => scan.id}
         stickySectionHeadersEnabled={false}

@@ -49,6 +49,19 @@ describe('changing the password', () => {
     await phone.type('New password', NEW_PASSWORD);
   }
 
+  test('no scroll view around Save takes its tap to close the keyboard', async () => {
+    const { scanner } = await emptyCompany();
+    await fillIn(await phoneOf(scanner));
+
+    const tapSettings: unknown[] = [];
+    const save = screen.getByRole('button', { name: 'Save' });
+    for (let view = save.parent; view !== null; view = view.parent) {
+      if (view.type === 'RCTScrollView') tapSettings.push(view.props.keyboardShouldPersistTaps);
+    }
+
+    expect(tapSettings).toEqual(['handled']);
+  });
+
   test('makes the new one work', async () => {
     const { scanner } = await emptyCompany();
     const phone = await phoneOf(scanner);

@@ -17,6 +17,7 @@ interface OutcomeListProps {
 export function OutcomeList({ outcomes, children }: OutcomeListProps): ReactNode {
   return (
     <FlatList
+      keyboardShouldPersistTaps="handled"
       data={outcomes.data}
       keyExtractor={({ scan }) => scan.id}
       renderItem={({ item }) => <ScannedRow outcome={item} />}

@@ -31,7 +31,7 @@ export function Card({ title, code, children, actions, onClose }: CardProps): Re
     <Animated.View
       style={[styles.card, { backgroundColor: palette.surface, transform: [{ translateY }] }]}
     >
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
         <View style={styles.heading}>
           <Text variant="title" role="heading" numberOfLines={3}>
             {title}

@@ -131,7 +131,7 @@ interface NoCameraProps {
 
 function NoCamera({ notices, ...explanation }: NoCameraProps): ReactNode {
   return (
-    <ScrollView contentContainerStyle={styles.explanation}>
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.explanation}>
       {notices}
       <EmptyState icon={CameraOff} {...explanation} />
     </ScrollView>

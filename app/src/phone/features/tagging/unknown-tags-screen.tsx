@@ -15,6 +15,7 @@ export function UnknownTagsScreen(): ReactNode {
     <Screen>
       <Stack.Screen options={{ title: 'Unknown tags' }} />
       <FlatList
+        keyboardShouldPersistTaps="handled"
         data={tags.data}
         contentContainerStyle={styles.list}
         keyExtractor={(scan) => scan.id}

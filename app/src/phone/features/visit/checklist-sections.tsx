@@ -80,6 +80,7 @@ export function ChecklistSections({
 
   return (
     <FlatList
+      keyboardShouldPersistTaps="handled"
       data={rows}
       renderItem={({ item }) => renderRow(item)}
       style={styles.list}
