@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
+import appConfig from '../app.json';
 import { camera } from './phone/adapters/camera.tsx';
 import { DatePicker } from './phone/adapters/date-picker.tsx';
 import { gps } from './phone/adapters/gps.ts';
@@ -45,7 +46,9 @@ const device: Device = {
   openDirections,
   DatePicker,
 };
-const auth = startAuth(device, process.env.EXPO_PUBLIC_SERVER_URL ?? '');
+// `npm run dev` sets the variable, to point a development build at its own server.
+const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL ?? appConfig.expo.extra.serverUrl;
+const auth = startAuth(device, serverUrl);
 const routes = require.context('./phone/routes');
 
 registerRootComponent(() => <PhoneApp device={device} auth={auth} routes={routes} />);
