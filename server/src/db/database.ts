@@ -2,6 +2,8 @@ import os from 'node:os';
 import { CamelCasePlugin, Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
 import { explainConnectionFailure } from './connection-failure.ts';
+import { connectionOptions } from './connection-options.ts';
+import { requireOwnSessions } from './require-own-sessions.ts';
 import type { DB } from './tables.ts';
 
 export type Database = Kysely<DB>;
@@ -18,9 +20,9 @@ types.setTypeParser(TIMESTAMPTZ, (time) => new Date(time).toISOString());
 // pg reads $USER, which services and containers often leave unset.
 pg.defaults.user ??= os.userInfo().username;
 
-/** Without keep-alive, a query would wait for ever on a database machine that lost power. */
 export const KEEP_ALIVE = { keepAlive: true, keepAliveInitialDelayMillis: 10_000 };
 
+// Set after connecting, because PgBouncer refuses a login that carries settings.
 const SESSION_SETTINGS = [
   // Compiling a query takes PostgreSQL longer than running any of ours.
   'jit=off',
@@ -34,27 +36,32 @@ const SESSION_SETTINGS = [
 
 /** Without `queryTimeoutMs`, a query may take any time. */
 export async function openDatabase(url: string, queryTimeoutMs?: number): Promise<Database> {
+  const options = { ...connectionOptions(url), connectionTimeoutMillis: 10_000 };
   const pool = new pg.Pool({
-    connectionString: url,
+    ...options,
     types,
-    ...KEEP_ALIVE,
-    connectionTimeoutMillis: 10_000,
     query_timeout: queryTimeoutMs,
-    options: SESSION_SETTINGS.map((setting) => `-c ${setting}`).join(' '),
+    // eslint-disable-next-line @typescript-eslint/no-misused-promises -- The pool does wait for it.
+    onConnect: prepareSession,
   });
   // Without a listener, Node exits on an 'error' event. The pool replaces a broken connection.
   pool.on('error', () => {});
-  pool.on('connect', (client) => client.on('error', () => {}));
 
   const db = new Kysely<DB>({
     dialect: new PostgresDialect({ pool }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
   try {
+    await requireOwnSessions(options);
     await sql`select 1`.execute(db);
   } catch (error) {
     await db.destroy();
     throw explainConnectionFailure(error);
   }
   return db;
+}
+
+async function prepareSession(client: pg.ClientBase): Promise<void> {
+  client.on('error', () => {});
+  await client.query(SESSION_SETTINGS.map((setting) => `set ${setting};`).join(' '));
 }

@@ -20,11 +20,16 @@ const DRIVER_MESSAGES = [
 export function isDatabaseOutage(error: unknown): boolean {
   if (!(error instanceof Error)) return false;
   const { code = '', syscall = '' }: NodeJS.ErrnoException = error;
-  if (error instanceof pg.DatabaseError) return SERVER_CODES.test(code);
+  if (error instanceof pg.DatabaseError) return SERVER_CODES.test(code) || isFromPooler(error);
   return (
     SOCKET_CODES.includes(code) ||
     CONNECTING_CALLS.includes(syscall) ||
     DRIVER_MESSAGES.includes(error.message) ||
     isDatabaseOutage(error.cause)
   );
+}
+
+/** PgBouncer gives this one code to all its errors. PostgreSQL's own also name their routine. */
+export function isFromPooler(error: Error): boolean {
+  return error instanceof pg.DatabaseError && error.code === '08P01' && !error.routine;
 }
