@@ -24,7 +24,9 @@ const platforms = {
 /** A server feature may import only those before it. Features not listed may import any of these. */
 const SERVER_FEATURE_ORDER = [
   'tracking',
+  'fields',
   'assets',
+  'categories',
   'locations',
   'accounts',
   'scans',

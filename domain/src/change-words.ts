@@ -19,6 +19,7 @@ const DEFAULTS: Record<string, unknown> = {
   salvageCents: 0,
   useTaxPaid: false,
   isVehicle: false,
+  forEveryone: false,
   canModifyAssets: false,
   canAddLocations: false,
   canEdit: false,
@@ -28,6 +29,8 @@ const RECORD_NOUNS: Record<RecordType, string> = {
   asset: 'asset',
   account: 'account',
   location: 'location',
+  category: 'category',
+  field: 'extra field',
   member: 'user',
   company: 'settings',
 };
@@ -48,6 +51,7 @@ export function describeAction({ action, recordType, fields }: LoggedChange): st
     edited: `Changed ${noun}`,
     deleted: `Deleted ${noun}`,
     restored: `Restored ${noun}`,
+    merged: `Merged ${noun}`,
     acceptedInvite: 'Accepted invite',
     renewedInvite: 'Renewed invite',
     setPassword: 'Set new password',
@@ -78,7 +82,7 @@ export function describeChange(
   for (const name of new Set([...FIELD_ORDER, ...Object.keys(fields)])) {
     const field = fields[name];
     if (field === undefined) continue;
-    const words = wordsFor(name);
+    const words = wordsFor(name, change.names);
     const line = { label: words.label, to: describeValue(field.to, words, context) };
 
     if (change.action === 'edited' || field.from !== null) {

@@ -1,4 +1,5 @@
 import { DELETE_REASONS } from './delete-reasons.ts';
+import { extraFieldIdIn } from './extra-values.ts';
 import { GRANTS } from './member-words.ts';
 import { calendarDateFormat } from './formats.ts';
 import { formatMoney } from './money.ts';
@@ -43,7 +44,6 @@ const FIELDS: Record<string, FieldWords> = {
   ),
   working: { label: 'Condition', describe: either('Working', 'Non-working') },
   useTaxPaid: { label: 'Use tax', describe: either('Paid', 'Not paid') },
-  email: { label: 'E-mail' },
   active: { label: 'Status', describe: either('Active', 'Deactivated') },
 
   locationId: { label: 'Assigned to', describe: recordName },
@@ -63,6 +63,13 @@ const FIELDS: Record<string, FieldWords> = {
 
   accountId: { label: 'Account', describe: recordName },
   pin: { label: 'Pin' },
+  mergedInto: { label: 'Merged into' },
+
+  icon: { label: 'Icon', describe: capitalised },
+  recordType: { label: 'Field of', describe: capitalised },
+  type: { label: 'Type', describe: capitalised },
+  options: { label: 'Choices' },
+  forEveryone: { label: 'Shown to everyone', describe: either('Yes', 'No') },
 
   role: { label: 'Role', describe: (role) => (role === 'admin' ? 'Administrator' : 'Member') },
   ...Object.fromEntries(GRANTS.map(({ grant, label }) => [grant, { label, describe: allowed }])),
@@ -93,7 +100,9 @@ export const FIELD_ORDER = [
   ...Object.keys(FIELDS),
 ];
 
-export function wordsFor(field: string): FieldWords {
+export function wordsFor(field: string, names: LoggedChange['names'] = {}): FieldWords {
+  const extraFieldId = extraFieldIdIn(field);
+  if (extraFieldId !== null) return { label: names[extraFieldId] ?? 'Extra field' };
   return FIELDS[field] ?? { label: capitalised(field.replace(/[A-Z]/g, ' $&')) };
 }
 

@@ -29,22 +29,36 @@ export const ASSET_FIELDS = {
   code: { label: 'Code', kind: 'identifier' },
   name: { label: 'Name', kind: 'text' },
   category: { label: 'Category', kind: 'text' },
+  make: { label: 'Make', kind: 'text' },
+  model: { label: 'Model', kind: 'text' },
   serial: { label: 'Serial', kind: 'identifier' },
   purchaseDate: { label: 'Purchase date', kind: 'date' },
   costCents: { label: 'Cost', kind: 'money', permission: 'seeCost' },
   salvageCents: { label: 'Salvage value', kind: 'money', permission: 'seeCost' },
   usefulLifeYears: { label: 'Useful life', kind: 'years' },
+  warrantyEndsOn: { label: 'Warranty end', kind: 'date' },
   working: { label: 'Working', kind: 'yesNo' },
   useTaxPaid: { label: 'Use tax paid', kind: 'yesNo', permission: 'administer' },
-} satisfies Record<Exclude<keyof AssetFields, 'locationId'>, FieldDescription>;
+  notes: { label: 'Notes', kind: 'text' },
+} satisfies Record<Exclude<keyof AssetFields, 'locationId' | 'extra'>, FieldDescription>;
 
 export const ACCOUNT_FIELDS = {
   customerNumber: { label: 'Customer number', kind: 'identifier' },
   annualRevenueCents: { label: 'Annual revenue', kind: 'money', permission: 'seeRevenue' },
-} satisfies Record<Exclude<keyof AccountFields, 'name'>, FieldDescription>;
+  contactName: { label: 'Contact', kind: 'text' },
+  phone: { label: 'Phone', kind: 'identifier' },
+  email: { label: 'E-mail', kind: 'text' },
+  notes: { label: 'Notes', kind: 'text' },
+} satisfies Record<Exclude<keyof AccountFields, 'name' | 'extra'>, FieldDescription>;
 
 export const LOCATION_FIELDS = {
   address: { label: 'Address', kind: 'text' },
+  city: { label: 'City', kind: 'text' },
+  county: { label: 'County', kind: 'text' },
+  state: { label: 'State', kind: 'text' },
+  postalCode: { label: 'Postal code', kind: 'identifier' },
+  contactName: { label: 'Contact', kind: 'text' },
+  phone: { label: 'Phone', kind: 'identifier' },
   route: { label: 'Route', kind: 'text' },
   notes: { label: 'Notes', kind: 'text' },
   lat: { label: 'Latitude', kind: 'degrees' },

@@ -16,10 +16,19 @@ await runCommand(async () => {
       camelCase: true,
       // What the type parsers in database.ts give.
       typeMapping: { date: 'string', timestamptz: 'string', int8: 'number', numeric: 'number' },
-      customImports: { FormerCode: '@tracking/domain/schemas/asset' },
-      // It is written as JSON text, since pg would send an array as one of PostgreSQL's own.
+      customImports: {
+        CategoryIcon: '@tracking/domain/schemas/category',
+        ExtraValues: '@tracking/domain/schemas/extra-field',
+        FormerCode: '@tracking/domain/schemas/asset',
+      },
       overrides: {
-        columns: { 'assets.former_codes': 'ColumnType<FormerCode[], string | undefined, string>' },
+        columns: {
+          'accounts.extra': 'Generated<ExtraValues>',
+          'assets.extra': 'Generated<ExtraValues>',
+          // It is written as JSON text, since pg would send an array as one of PostgreSQL's own.
+          'assets.former_codes': 'ColumnType<FormerCode[], string | undefined, string>',
+          'categories.icon': 'Generated<CategoryIcon>',
+        },
       },
       outFile: path.join(import.meta.dirname, '../src/db/tables.ts'),
     });

@@ -7,6 +7,8 @@ import { authRoutes } from './features/auth/auth-routes.ts';
 import { passwordRoutes } from './features/auth/password-routes.ts';
 import { findCaller } from './features/auth/sessions.ts';
 import { backupRoutes } from './features/backups/backup-routes.ts';
+import { categoryRoutes } from './features/categories/category-routes.ts';
+import { fieldRoutes } from './features/fields/field-routes.ts';
 import { reportRoutes } from './features/reports/report-routes.ts';
 import { attentionRoutes } from './features/attention/attention-routes.ts';
 import { digestRoutes } from './features/digest/digest-routes.ts';
@@ -77,6 +79,8 @@ export async function apiRoutes(api: Api, { services, importJobs, limits }: Part
   accountRoutes(api, services);
   locationRoutes(api, services);
   assetRoutes(api, services);
+  categoryRoutes(api, services);
+  fieldRoutes(api, services);
   scanRoutes(api, services);
   syncRoutes(api, services);
   reportRoutes(api, services);

@@ -8,7 +8,7 @@ import { KEEP_ALIVE, type Database } from './db/database.ts';
 import { startDigestJob } from './features/digest/digest-job.ts';
 import { createImportJobs } from './features/imports/import-jobs.ts';
 import { mailRestoreNotices } from './features/restores/mail-restore-notices.ts';
-import { startTrackingJobs } from './features/tracking/run-deferred-work.ts';
+import { startTrackingJobs } from './features/deferred-work/run-deferred-work.ts';
 import { arrivalTimeouts, LIMITS, type Limits } from './http/limits.ts';
 import { refuseConnection } from './http/refuse-connection.ts';
 import { replyWithError } from './http/reply-with-error.ts';

@@ -18,6 +18,8 @@ export class ApiError extends Error {
 /** Every refusal that the API gives. */
 export const errors = {
   invalid: (fields: FieldErrors) => new ApiError(400, 'invalid', summarise(fields), fields),
+  invalidExtra: (path: string, fieldName: string, message: string) =>
+    new ApiError(400, 'invalid', `${fieldName}: ${message}`, { [path]: message }),
   inviteNotValid: () =>
     new ApiError(
       400,

@@ -1,6 +1,7 @@
 import type { RouteCase } from './routes/fixture.ts';
 import { assets } from './routes/assets.ts';
 import { attention } from './routes/attention.ts';
+import { definitions } from './routes/definitions.ts';
 import { history } from './routes/history.ts';
 import { importCases } from './routes/imports.ts';
 import { exportCases } from './routes/exports.ts';
@@ -21,6 +22,7 @@ export const ROUTES: Record<string, RouteCase> = {
   ...settings,
   ...places,
   ...assets,
+  ...definitions,
   ...scans,
   ...importCases,
   ...exportCases,

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { extraChangesSchema, extraValuesSchema } from './extra-field.ts';
 import {
   cents,
   chosenIdSchema,
@@ -16,15 +17,32 @@ export const accountSchema = z.object({
   version: z.int(),
   name: z.string(),
   customerNumber: z.string().nullable(),
+  contactName: z.string().nullable(),
+  phone: z.string().nullable(),
+  email: z.string().nullable(),
+  notes: z.string().nullable(),
+  /** Only the fields that the member may see. */
+  extra: extraValuesSchema,
   /** Null when unknown, and absent for a member who may not see revenue. */
   annualRevenueCents: z.int().nullable().optional(),
   active: z.boolean(),
 });
 export type Account = z.output<typeof accountSchema>;
 
+// Not one strict address: customer lists hold several in a cell, with names between them.
+const email = optionalText(254).refine(
+  (given) => given === null || /\S@\S/.test(given),
+  'Enter an e-mail address.',
+);
+
 export const accountFieldsSchema = z.object({
   name: requiredText(200),
   customerNumber: optionalText(64).optional(),
+  contactName: optionalText(200).optional(),
+  phone: optionalText(100).optional(),
+  email: email.optional(),
+  notes: optionalText(2000).optional(),
+  extra: extraChangesSchema.optional(),
   annualRevenueCents: cents(1e13).nullable().optional(),
 });
 export type AccountFields = z.output<typeof accountFieldsSchema>;

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { codeKey } from '../code.ts';
+import { extraChangesSchema, extraValuesSchema } from './extra-field.ts';
 import {
   calendarDate,
   cents,
@@ -41,7 +42,13 @@ export const assetSchema = trackingSchema.extend({
   formerCodes: z.array(formerCodeSchema),
   name: z.string(),
   category: z.string().nullable(),
+  make: z.string().nullable(),
+  model: z.string().nullable(),
   serial: z.string().nullable(),
+  warrantyEndsOn: z.iso.date().nullable(),
+  notes: z.string().nullable(),
+  /** Only the fields that the member may see. */
+  extra: extraValuesSchema,
   purchaseDate: z.iso.date().nullable(),
   usefulLifeYears: z.int().nullable(),
   /** Null when unknown. Absent, like salvage value and proceeds, for a member who may not see cost. */
@@ -94,7 +101,12 @@ export const assetFieldsSchema = z.object({
   name: requiredText(200),
   locationId: z.guid('Choose a location.').toLowerCase(),
   category: optionalText(100).optional(),
+  make: optionalText(100).optional(),
+  model: optionalText(100).optional(),
   serial: optionalText(100).optional(),
+  warrantyEndsOn: calendarDate.nullable().optional(),
+  notes: optionalText(2000).optional(),
+  extra: extraChangesSchema.optional(),
   purchaseDate: calendarDate.nullable().optional(),
   usefulLifeYears: usefulLife.nullable().optional(),
   costCents: assetCents.nullable().optional(),

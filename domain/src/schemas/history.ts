@@ -61,8 +61,8 @@ export const staySchema = z.object({
 export type Stay = z.output<typeof staySchema>;
 
 export const recordTypeSchema = z.enum(
-  ['asset', 'account', 'location', 'member', 'company'],
-  'Choose asset, account, location, member or company.',
+  ['asset', 'account', 'location', 'category', 'field', 'member', 'company'],
+  'Choose asset, account, location, category, field, member or company.',
 );
 export type RecordType = z.output<typeof recordTypeSchema>;
 
@@ -81,6 +81,7 @@ const changeActionSchema = z.enum([
   'edited',
   'deleted',
   'restored',
+  'merged',
   'acceptedInvite',
   'renewedInvite',
   'setPassword',

@@ -5,7 +5,7 @@ import { text } from './fields.ts';
 import { pageQuery } from './page.ts';
 
 /** An account and what it holds. A figure that the member may not see is absent. */
-export const accountKpisSchema = accountSchema.omit({ version: true }).extend({
+export const accountKpisSchema = accountSchema.omit({ version: true, extra: true }).extend({
   assetCount: z.int(),
   lights: statusCountsSchema,
   loanedValueCents: z.int().optional(),

@@ -24,8 +24,10 @@ import {
   sessionSchema,
 } from './auth.ts';
 import { backupStatusSchema } from './backups.ts';
+import { categoryListSchema, categorySchema } from './category.ts';
 import { settingsSchema } from './company.ts';
 import { digestSettingsSchema } from './digest.ts';
+import { extraFieldListSchema, extraFieldSchema } from './extra-field.ts';
 import { changeSchema, staySchema } from './history.ts';
 import { importRowSchema, importSchema } from './import.ts';
 import { accountKpisPageSchema, accountKpisSchema, idlePageSchema, kpisSchema } from './kpis.ts';
@@ -101,6 +103,10 @@ export const repliesSchema = z.object({
     '/assets/former-owner': formerOwnerSchema,
     '/attention': attentionSummarySchema,
     '/backups': backupStatusSchema,
+    '/categories': categoryListSchema,
+    '/categories/:id': categorySchema,
+    '/fields': extraFieldListSchema,
+    '/fields/:id': extraFieldSchema,
     '/import/:id': importSchema,
     '/kpis': kpisSchema,
     '/kpis/accounts/:id': accountKpisSchema,
@@ -138,6 +144,8 @@ export const repliesSchema = z.object({
     '/auth/password': noContent,
     '/auth/reset': noContent,
     '/auth/reset/describe': openResetSchema,
+    '/categories/:id/merge': categorySchema,
+    '/fields': extraFieldSchema,
     '/import': importSchema,
     '/import/:id/commit': importSchema,
     '/labels/runs': labelRunSchema,
@@ -153,6 +161,8 @@ export const repliesSchema = z.object({
     '/accounts/:id': accountSchema,
     '/assets/:id': assetWithStatusSchema,
     '/assets/:id/disposal': assetWithStatusSchema,
+    '/categories/:id': categorySchema,
+    '/fields/:id': extraFieldSchema,
     '/import/:id': importSchema,
     '/locations/:id': namedLocationSchema,
     '/me/digest': digestSettingsSchema,
@@ -163,6 +173,8 @@ export const repliesSchema = z.object({
   }),
   DELETE: z.object({
     '/assets/:id': assetWithStatusSchema,
+    '/categories/:id': noContent,
+    '/fields/:id': noContent,
     '/moves/:id': noContent,
     '/restore-notice': noContent,
     '/tax/filings': noContent,

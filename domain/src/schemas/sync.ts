@@ -2,6 +2,8 @@ import { z } from 'zod';
 import { accountSchema } from './account.ts';
 import { assetSchema } from './asset.ts';
 import { identitySchema } from './auth.ts';
+import { categorySchema } from './category.ts';
+import { extraFieldSchema } from './extra-field.ts';
 import { locationSchema } from './location.ts';
 import { pageSize } from './page.ts';
 
@@ -16,6 +18,9 @@ export type SyncQuery = z.output<typeof syncQuerySchema>;
 
 /** A record never arrives in an earlier page than the records it refers to. */
 export const syncPageSchema = identitySchema.extend({
+  /** These two lists come whole, or are null when nothing at all has changed. */
+  categories: z.array(categorySchema).nullable(),
+  fields: z.array(extraFieldSchema).nullable(),
   accounts: z.array(accountSchema),
   locations: z.array(locationSchema),
   /** Assets deleted since the copy was started come too, with `deletedAt` set. */

@@ -1,3 +1,5 @@
+import { extraFieldPath } from '@tracking/domain/extra-values';
+import type { ExtraChanges } from '@tracking/domain/schemas/extra-field';
 import type { ChangeAction, RecordType } from './tables.ts';
 import type { Write } from './write.ts';
 
@@ -53,9 +55,9 @@ export async function logChanges(write: Write, changes: Change[]): Promise<void>
 }
 
 function differences(before: object, after: object): Record<string, unknown> {
-  const oldValues = new Map<string, unknown>(Object.entries(before));
+  const oldValues = valuesByField(before);
   const fields: Record<string, unknown> = {};
-  for (const [field, to] of Object.entries<unknown>({ ...after })) {
+  for (const [field, to] of valuesByField(after)) {
     const from = oldValues.get(field) ?? null;
     if (to !== undefined && to !== from) fields[field] = { from, to };
   }
@@ -65,4 +67,11 @@ function differences(before: object, after: object): Record<string, unknown> {
     fields.lng ??= { from: oldValues.get('lng'), to: oldValues.get('lng') };
   }
   return fields;
+}
+
+/** Each extra field is logged by itself, like the record's own. */
+function valuesByField({ extra = {}, ...own }: { extra?: ExtraChanges }): Map<string, unknown> {
+  const values = new Map<string, unknown>(Object.entries(own));
+  for (const [id, value] of Object.entries(extra)) values.set(extraFieldPath(id), value);
+  return values;
 }

@@ -11,6 +11,11 @@ const REFUSALS: Record<string, ApiError> = {
   accounts_unique_name: errors.conflict('name', 'Another account has this name.'),
   accounts_unique_number: errors.conflict('customerNumber', 'Another account has this number.'),
   assets_unique_code: errors.conflict('code', 'Another asset has this code.'),
+  categories_unique_name: errors.conflict(
+    'name',
+    'Another category has this name. To join the two, merge them.',
+  ),
+  extra_fields_unique_name: errors.conflict('name', 'There is already a field with this name.'),
   filed_years_pkey: errors.conflict('year', 'This year is already marked as filed.'),
   locations_unique_name: errors.conflict('name', 'This account has a location with this name.'),
   locations_unique_storage_name: errors.conflict('name', 'Another storage location has this name.'),

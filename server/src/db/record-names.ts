@@ -18,6 +18,8 @@ export async function findRecordNames(
       (select name || ' (' || code || ')' from assets where ${isWanted}),
       (select concat_ws(' · ', ${ownerName}, name) from locations where ${isWanted}),
       (select name from accounts where ${isWanted}),
+      (select name from categories where ${isWanted}),
+      (select name from extra_fields where ${isWanted}),
       (select coalesce(name, email) from members where ${isWanted}),
       (select name from companies where id = ${companyId} and id = wanted.id)
     ) as name

@@ -1,9 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import type { Action } from '@tracking/domain/permissions';
+import type { Category } from '@tracking/domain/schemas/category';
+import type { ExtraField } from '@tracking/domain/schemas/extra-field';
 import type { Location } from '@tracking/domain/schemas/location';
 import { writeCompany } from '../../src/db/write.ts';
 import { issueRun } from '../../src/features/labels/issue-run.ts';
 import { companyWithOneAsset, type CompanyWithOneAsset } from '../companies.ts';
+import { addField, addUnusedCategory, categoryNamed } from '../definitions.ts';
 import { addDeskMove } from '../desk-move.ts';
 import { brewerList, previewList } from '../imports.ts';
 import { Person } from '../person.ts';
@@ -24,6 +27,9 @@ export interface Fixture extends CompanyWithOneAsset {
   /** An import that has not been committed. */
   preview: { id: string };
   labelRunId: string;
+  category: Category;
+  unusedCategory: Category;
+  field: ExtraField;
 }
 
 export interface RouteCase {
@@ -56,21 +62,28 @@ export async function createFixture(): Promise<Fixture> {
   );
   const { link, member: invitedMember } = await company.admin.invite();
   const resetToken = await resetTokenOf(company.scanner);
-  const deletedAsset = await company.admin.addAsset(company.location);
+  const deletedAsset = await company.admin.addAsset(company.location, { category: 'Urn' });
   await company.admin.call('DELETE', `/assets/${deletedAsset.id}`);
+  const unusedCategory = await addUnusedCategory(company.admin, company.asset, 'Kettle');
+  const category = await categoryNamed(company.admin, 'Urn');
   const preview = await previewList(company.admin, 'assets', brewerList(1));
   const labelRunId = await writeCompany(server, company.admin.member, (write) =>
     issueRun(write, 'TAG', 2),
   );
+  const field = await addField(company.admin, { type: 'choice', options: ['110 V', '220 V'] });
   await company.admin.call('POST', '/tax/filings', { year: FILED_YEAR });
   return {
     ...company,
+    asset: await company.admin.read(company.asset),
     deletedAsset,
     deskMove,
     scanId,
     locationWithMovedPin,
     preview,
     labelRunId,
+    category,
+    unusedCategory,
+    field,
     invitedMember,
     inviteToken: tokenOf(link),
     resetToken,
@@ -80,7 +93,7 @@ export async function createFixture(): Promise<Fixture> {
 /** With the version that a record has just been saved at, so that the next edit is not stale. */
 export function afterSaving(fixture: Fixture, reply: unknown): Fixture {
   const saved = reply as { id?: string; version?: number };
-  const { admin, scanner, account, location, asset } = fixture;
+  const { admin, scanner, account, location, asset, category, field } = fixture;
 
   function current<Item extends { id: string }>(item: Item): Item {
     return item.id === saved.id ? { ...item, version: saved.version } : item;
@@ -96,6 +109,8 @@ export function afterSaving(fixture: Fixture, reply: unknown): Fixture {
     account: current(account),
     location: current(location),
     asset: current(asset),
+    category: current(category),
+    field: current(field),
   };
 }
 

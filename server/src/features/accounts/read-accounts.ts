@@ -9,6 +9,7 @@ import type { Database } from '../../db/database.ts';
 import type { DB } from '../../db/tables.ts';
 import { errors } from '../../errors.ts';
 import { decodeCursor, sortKey, toPage } from '../../http/cursor.ts';
+import { visibleExtra } from '../fields/read-fields.ts';
 
 /** The accounts of the member's company, with the fields that the member may see. */
 export function selectAccounts(
@@ -19,6 +20,7 @@ export function selectAccounts(
     .selectFrom('accounts')
     .select(['id', 'version', 'name', 'active'])
     .select(fieldsVisibleTo(member, ACCOUNT_FIELDS))
+    .select(visibleExtra(member).as('extra'))
     .where('companyId', '=', member.companyId);
 }
 

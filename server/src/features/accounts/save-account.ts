@@ -1,3 +1,4 @@
+import { extraValuesAfter } from '@tracking/domain/extra-values';
 import type { AccountEdit, AccountFields, NewAccount } from '@tracking/domain/schemas/account';
 import { accountSearchText } from '@tracking/domain/search';
 import { nameKey } from '@tracking/domain/text';
@@ -7,6 +8,7 @@ import { newRecordId } from '../../db/new-record-id.ts';
 import { nextVersion, type Write } from '../../db/write.ts';
 import { errors } from '../../errors.ts';
 import { holdsAssets } from '../assets/filter-assets.ts';
+import { checkExtra } from '../fields/check-extra.ts';
 import { setActive, stillHoldsAssets } from '../tracking/active.ts';
 
 export type AccountToInsert = AccountFields & { id: string; active?: boolean };
@@ -16,7 +18,8 @@ export async function createAccount(
   { id: chosenId, version, ...fields }: NewAccount,
 ): Promise<string> {
   const id = await newRecordId(write, { id: chosenId, version });
-  await insertAccounts(write, [{ id, ...fields }]);
+  const extra = await checkExtra(write, 'account', fields.extra);
+  await insertAccounts(write, [{ id, ...fields, extra }]);
   return id;
 }
 
@@ -27,6 +30,7 @@ export async function insertAccounts(write: Write, accounts: AccountToInsert[]):
     changeSeq: write.seq,
     ...account,
     ...keysOf(account),
+    extra: extraValuesAfter({}, account.extra),
   }));
   await write.db.insertInto('accounts').values(rows).execute();
   await logCreations(write, 'account', accounts);
@@ -39,16 +43,18 @@ export async function editAccount(write: Write, id: string, edit: AccountEdit): 
     .where('companyId', '=', write.companyId)
     .where('id', '=', id)
     .executeTakeFirstOrThrow(() => errors.notFound('account'));
-  const changes = changesOf(before, edit);
+  const extraChanges = await checkExtra(write, 'account', edit.extra, before.extra);
+  const changes = changesOf(before, { ...edit, extra: extraChanges });
   if (Object.keys(changes).length === 0) return;
   if (changes.active === false && (await holdsAssets(write, { accountId: id }))) {
     throw errors.conflict('active', stillHoldsAssets('account'));
   }
 
-  const keys = keysOf({ ...before, ...changes });
+  const extra = extraValuesAfter(before.extra, extraChanges);
+  const keys = keysOf({ ...before, ...changes, extra });
   await write.db
     .updateTable('accounts')
-    .set({ ...changes, ...keys, version: nextVersion, changeSeq: write.seq })
+    .set({ ...changes, ...keys, extra, version: nextVersion, changeSeq: write.seq })
     .where('companyId', '=', write.companyId)
     .where('id', '=', id)
     .execute();

@@ -1,5 +1,6 @@
 import { checkAssetFigures } from '@tracking/domain/asset-figures';
 import { codeKey } from '@tracking/domain/code';
+import { extraValuesAfter } from '@tracking/domain/extra-values';
 import type { AssetFields, NewAsset } from '@tracking/domain/schemas/asset';
 import type { Identity } from '@tracking/domain/schemas/auth';
 import { assetSearchText } from '@tracking/domain/search';
@@ -9,9 +10,11 @@ import { newRecordId } from '../../db/new-record-id.ts';
 import type { Write } from '../../db/write.ts';
 import { refuseIfAny } from '../../errors.ts';
 import { requirePermission } from '../../http/access.ts';
+import { checkExtra } from '../fields/check-extra.ts';
 import { requireActive } from '../tracking/active.ts';
 import { adoptUnknownScans } from '../tracking/adopt-unknown-scans.ts';
 import { addPlacements } from '../tracking/placements.ts';
+import { matchCategories } from './match-categories.ts';
 
 export async function createAsset(
   write: Write,
@@ -22,8 +25,9 @@ export async function createAsset(
   if (asset.useTaxPaid) requirePermission(member, 'administer');
   refuseIfAny(checkAssetFigures(asset, dateIn(company.timeZone, write.now)));
   await requireActive(write, 'location', asset.locationId);
+  const extra = await checkExtra(write, 'asset', asset.extra);
 
-  await insertAssets(write, [{ id, ...asset }], await placingScanId(write, scanClientId));
+  await insertAssets(write, [{ id, ...asset, extra }], await placingScanId(write, scanClientId));
   await adoptUnknownScans(write, id, asset.code, scanClientId ?? unknownScanId);
   return id;
 }
@@ -31,16 +35,28 @@ export async function createAsset(
 /** Stores checked assets, each with its first placement. `scanId` is the scan that placed them. */
 export async function insertAssets(
   write: Write,
-  assets: (AssetFields & { id: string })[],
+  given: (AssetFields & { id: string })[],
   scanId: string | null = null,
 ): Promise<void> {
-  if (assets.length === 0) return;
+  if (given.length === 0) return;
+  const categoryNamed = await matchCategories(
+    write,
+    given.map(({ category }) => category),
+  );
+  const assets = given.map((asset) => {
+    const category = categoryNamed(asset.category);
+    const { usefulLifeYears = category?.usefulLifeYears } = asset;
+    const extra = extraValuesAfter({}, asset.extra);
+    return { ...asset, category: category?.name, usefulLifeYears, extra };
+  });
+
   const rows = assets.map((asset) => ({
     companyId: write.companyId,
     changeSeq: write.seq,
     createdAt: write.now,
     codeKey: codeKey(asset.code),
     searchText: assetSearchText(asset),
+    categoryId: categoryNamed(asset.category)?.id,
     assignedByScanId: scanId,
     ...asset,
   }));

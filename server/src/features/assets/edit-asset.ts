@@ -1,5 +1,6 @@
 import { checkAssetFigures } from '@tracking/domain/asset-figures';
 import { codeKey } from '@tracking/domain/code';
+import { extraValuesAfter } from '@tracking/domain/extra-values';
 import { formerCodesAfter } from '@tracking/domain/former-codes';
 import { fieldNames } from '@tracking/domain/record-fields';
 import type { AssetEdit, AssetFields } from '@tracking/domain/schemas/asset';
@@ -13,8 +14,10 @@ import type { Assets } from '../../db/tables.ts';
 import type { Write } from '../../db/write.ts';
 import { errors, refuseIfAny } from '../../errors.ts';
 import { requirePermission } from '../../http/access.ts';
+import { checkExtra } from '../fields/check-extra.ts';
 import { adoptUnknownScans } from '../tracking/adopt-unknown-scans.ts';
 import { reassignAssets } from '../tracking/reassign-assets.ts';
+import { matchCategories } from './match-categories.ts';
 import { getStoredAsset } from './read-assets.ts';
 import { checkPaymentNotUndone, paymentYear } from './recorded-payment.ts';
 
@@ -32,10 +35,11 @@ export async function editAsset(
 ): Promise<void> {
   const before = await getStoredAsset(write, id);
   if (before.deletedAt !== null) throw errors.assetDeleted();
-  const { locationId, ...changes } = changesOf(before, edit);
   // Refused even when unchanged, or the answer would give the hidden value away.
   if (edit.useTaxPaid !== undefined) requirePermission(member, 'administer');
   if (unknownScanId !== undefined) requirePermission(member, 'editAssets');
+  const extra = await checkExtra(write, 'asset', edit.extra, before.extra);
+  const { locationId, ...changes } = changesOf(before, { ...edit, extra });
 
   if (Object.keys(changes).length > 0) {
     requirePermission(member, 'editAssets');
@@ -60,8 +64,21 @@ async function readPaymentYear(write: Write, id: string): Promise<number | null>
 }
 
 /** Stores checked changes. Each `before` must have been read in this write. */
-export async function updateAssets(write: Write, updates: AssetUpdate[]): Promise<void> {
-  const rows = updates.map((update) => updatedRow(write, update));
+export async function updateAssets(write: Write, given: AssetUpdate[]): Promise<void> {
+  const categoryNamed = await matchCategories(
+    write,
+    given.map(({ changes }) => changes.category),
+  );
+  const updates = given.map(({ before, changes }) => {
+    if (changes.category === undefined) return { before, changes, categoryId: before.categoryId };
+    const { id = null, name = null } = categoryNamed(changes.category) ?? {};
+    return { before, changes: { ...changes, category: name }, categoryId: id };
+  });
+
+  const rows = updates.map((update) => ({
+    ...updatedRow(write, update),
+    categoryId: update.categoryId,
+  }));
   if (rows[0] === undefined) return;
   const columns = fieldNames(rows[0]);
 
@@ -91,7 +108,7 @@ export async function updateAssets(write: Write, updates: AssetUpdate[]): Promis
 }
 
 function updatedRow(write: Write, { before, changes }: AssetUpdate): Required<Insertable<Assets>> {
-  const after = { ...before, ...changes };
+  const after = { ...before, ...changes, extra: extraValuesAfter(before.extra, changes.extra) };
   if (after.working !== before.working) {
     after.workingSetAt = write.now;
     after.workingSetByScanId = null;

@@ -11,6 +11,7 @@ import { accountNameAt, nameOf } from '../../db/names.ts';
 import type { Assets, DB } from '../../db/tables.ts';
 import type { Write } from '../../db/write.ts';
 import { errors } from '../../errors.ts';
+import { visibleExtra } from '../fields/read-fields.ts';
 import { TRACKING_COLUMNS } from '../tracking/tracked-assets.ts';
 
 type AssetsQuery = SelectQueryBuilder<DB, 'assets', Asset>;
@@ -23,6 +24,7 @@ export function selectAssets(db: Database, member: Member): AssetsQuery {
     .selectFrom('assets')
     .select(['assets.id', 'assets.version', 'assets.createdAt', 'formerCodes'])
     .select(fieldsVisibleTo(member, ASSET_FIELDS).map((field) => `assets.${field}` as const))
+    .select(visibleExtra(member).as('extra'))
     .select(['deletedAt', 'deleteReason', 'disposedOn'])
     .select(trackingColumns)
     .$if(can(member, 'seeCost'), (query) => query.select(['proceedsCents', 'deleteNote']))

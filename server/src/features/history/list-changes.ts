@@ -1,3 +1,4 @@
+import { extraFieldIdIn } from '@tracking/domain/extra-values';
 import type { Company } from '@tracking/domain/schemas/company';
 import type { ChangeQuery, LoggedChange } from '@tracking/domain/schemas/history';
 import type { Page, PageQuery } from '@tracking/domain/schemas/page';
@@ -51,8 +52,10 @@ export function matchingChanges(
   return changes;
 }
 
-function recordIdsIn({ recordId, fields: { accountId, locationId } }: StoredChange): string[] {
-  const ids = [recordId, accountId?.to, locationId?.from, locationId?.to];
+function recordIdsIn({ recordId, fields }: StoredChange): string[] {
+  const { accountId, locationId } = fields;
+  const extraFieldIds = Object.keys(fields).map(extraFieldIdIn);
+  const ids = [recordId, accountId?.to, locationId?.from, locationId?.to, ...extraFieldIds];
   return ids.filter((id) => typeof id === 'string');
 }
 

@@ -7,6 +7,8 @@ import type { Database } from '../../db/database.ts';
 import { encodeCursor } from '../../http/cursor.ts';
 import { selectAccounts } from '../accounts/read-accounts.ts';
 import { selectAssets } from '../assets/read-assets.ts';
+import { listCategories } from '../categories/read-categories.ts';
+import { listVisibleFields } from '../fields/read-fields.ts';
 import { selectLocations } from '../locations/read-locations.ts';
 import { resumeFrom, type Position, type SyncCursor } from './sync-cursor.ts';
 
@@ -37,7 +39,14 @@ export async function readChanges(
   const { cursor, reset } = resumeFrom(given, member, counter);
 
   if (cursor.completeAt === counter.changeSeq) {
-    return { ...NO_ROWS, cursor: encodeCursor(cursor), hasMore: false, reset };
+    return {
+      ...NO_ROWS,
+      categories: null,
+      fields: null,
+      cursor: encodeCursor(cursor),
+      hasMore: false,
+      reset,
+    };
   }
 
   const { rows, positions } = await readChangedRows(db, member, cursor, limit);
@@ -47,7 +56,9 @@ export async function readChanges(
     ...positions,
     completeAt: hasMore ? null : counter.changeSeq,
   };
-  return { ...rows, cursor: encodeCursor(next), hasMore, reset };
+  const categories = await listCategories({ db, companyId: member.companyId });
+  const fields = await listVisibleFields(db, member);
+  return { ...rows, categories, fields, cursor: encodeCursor(next), hasMore, reset };
 }
 
 /**

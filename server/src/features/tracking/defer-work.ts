@@ -13,6 +13,8 @@ const IDS_PER_JOB = {
   // Each of these ids leads to many scans.
   markStraysAround: 50,
   recomputeBackdatedMoves: 50,
+  // Each of these rewrites a whole row, and logs it.
+  copyCategoryNames: 250,
 };
 
 export type TrackingTask = keyof typeof IDS_PER_JOB;
@@ -45,6 +47,6 @@ export async function deferTheRest(
   records: { id: string }[],
 ): Promise<string[]> {
   const ids = records.map(({ id }) => id);
-  await defer(write, task, ids.slice(RECORDS_PER_WRITE));
-  return ids.slice(0, RECORDS_PER_WRITE);
+  await defer(write, task, ids.slice(IDS_PER_JOB[task]));
+  return ids.slice(0, IDS_PER_JOB[task]);
 }

@@ -13,6 +13,8 @@ const PATH_OF: Record<RecordType, (id: string) => string> = {
   asset: assetPath,
   account: accountPath,
   location: locationPath,
+  category: () => '/settings',
+  field: () => '/settings',
   member: () => '/users',
   company: () => '/settings',
 };

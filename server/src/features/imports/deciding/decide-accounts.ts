@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { ACCOUNT_FIELDS, fieldNames } from '@tracking/domain/record-fields';
-import type { Account, AccountFields } from '@tracking/domain/schemas/account';
+import type { Account as FullAccount, AccountFields } from '@tracking/domain/schemas/account';
 import { nameKey } from '@tracking/domain/text';
 import { anyOf } from '../../../db/conditions.ts';
 import { stillHoldsAssets } from '../../tracking/active.ts';
@@ -18,6 +18,8 @@ import {
   type ListRow,
 } from './decision.ts';
 import { findIdsWithAssets } from './load-places.ts';
+
+type Account = Omit<FullAccount, 'extra'>;
 
 export interface AccountPlan {
   id: string;

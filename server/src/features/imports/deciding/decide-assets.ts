@@ -113,7 +113,7 @@ function decideUpdate(
   );
 }
 
-function fieldsOf(asset: Selectable<Assets>): RowValues {
+function fieldsOf(asset: Omit<Selectable<Assets>, 'extra'>): RowValues {
   return Object.fromEntries(fieldNames(ASSET_FIELDS).map((field) => [field, asset[field]]));
 }
 

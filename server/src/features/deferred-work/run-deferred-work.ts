@@ -3,11 +3,17 @@ import type { PgBoss } from 'pg-boss';
 import { isDatabaseOutage } from '../../db/outage.ts';
 import { writeCompany, type Write } from '../../db/write.ts';
 import type { Services } from '../../services.ts';
-import { defer, TRACKING_QUEUE, type TrackingJob, type TrackingTask } from './defer-work.ts';
-import { markStrays, markStraysAround } from './mark-strays.ts';
-import { reattributeScans } from './reattribute-scans.ts';
-import { recomputeBackdatedMoves } from './recompute-tracking.ts';
-import { remeasureAssets } from './remeasure.ts';
+import { copyCategoryNames } from '../categories/copy-category-names.ts';
+import {
+  defer,
+  TRACKING_QUEUE,
+  type TrackingJob,
+  type TrackingTask,
+} from '../tracking/defer-work.ts';
+import { markStrays, markStraysAround } from '../tracking/mark-strays.ts';
+import { reattributeScans } from '../tracking/reattribute-scans.ts';
+import { recomputeBackdatedMoves } from '../tracking/recompute-tracking.ts';
+import { remeasureAssets } from '../tracking/remeasure.ts';
 
 /** Each reads the records afresh, so jobs may run late, twice or in any order. */
 const TASKS: Record<TrackingTask, (write: Write, ids: string[]) => Promise<void>> = {
@@ -16,6 +22,7 @@ const TASKS: Record<TrackingTask, (write: Write, ids: string[]) => Promise<void>
   markStrays,
   markStraysAround,
   recomputeBackdatedMoves,
+  copyCategoryNames,
 };
 
 const QUEUE_OPTIONS = {

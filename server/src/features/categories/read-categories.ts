@@ -1,0 +1,35 @@
+import type { Category } from '@tracking/domain/schemas/category';
+import type { SelectQueryBuilder } from 'kysely';
+import type { Database } from '../../db/database.ts';
+import type { DB } from '../../db/tables.ts';
+import { errors } from '../../errors.ts';
+
+type Scope = { db: Database; companyId: string };
+
+const asPeopleSort = new Intl.Collator('en', { numeric: true });
+
+function selectCategories({
+  db,
+  companyId,
+}: Scope): SelectQueryBuilder<DB, 'categories', Category> {
+  return db
+    .selectFrom('categories')
+    .select(['id', 'version', 'name', 'icon', 'usefulLifeYears'])
+    .where('companyId', '=', companyId)
+    .where('mergedIntoId', 'is', null);
+}
+
+export async function listCategories(scope: Scope): Promise<Category[]> {
+  const categories = await selectCategories(scope).execute();
+  return categories.toSorted((one, other) => asPeopleSort.compare(one.name, other.name));
+}
+
+export function findCategory(scope: Scope, id: string): Promise<Category | undefined> {
+  return selectCategories(scope).where('id', '=', id).executeTakeFirst();
+}
+
+export async function getCategory(scope: Scope, id: string): Promise<Category> {
+  const category = await findCategory(scope, id);
+  if (category === undefined) throw errors.notFound('category');
+  return category;
+}
