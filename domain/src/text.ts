@@ -5,6 +5,14 @@ export function storableText(text: string): string {
   return text.replace(UNSTORABLE, '');
 }
 
+// The last is the blank Braille pattern, which Unicode counts as a symbol.
+const INVISIBLE_ONLY = /^[\s\p{Cc}\p{Cf}\p{Default_Ignorable_Code_Point}\u2800]*$/u;
+
+/** Whether it shows nothing, as when it holds only zero-width spaces. */
+export function looksBlank(text: string): boolean {
+  return INVISIBLE_ONLY.test(text);
+}
+
 /** Without what keyboards and word processors vary: doubled or no-break spaces, quotes and dashes. */
 export function plainlyTyped(text: string): string {
   return text

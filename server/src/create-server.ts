@@ -5,6 +5,7 @@ import Fastify, { type FastifyInstance } from 'fastify';
 import { PgBoss } from 'pg-boss';
 import { apiRoutes } from './api-routes.ts';
 import { KEEP_ALIVE, type Database } from './db/database.ts';
+import { startClearExpiredJob } from './features/auth/clear-expired.ts';
 import { startDigestJob } from './features/digest/digest-job.ts';
 import { createImportJobs } from './features/imports/import-jobs.ts';
 import { mailRestoreNotices } from './features/restores/mail-restore-notices.ts';
@@ -70,6 +71,7 @@ export function createServer(parts: Parts): FastifyInstance {
     await startTrackingJobs(jobs, services, server.log);
     await importJobs.start();
     await startDigestJob(jobs, services, server.log);
+    await startClearExpiredJob(jobs, services, server.log);
     await startAnalyzeJob(jobs, db, server.log);
   });
   server.addHook('onClose', async () => {

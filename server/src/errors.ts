@@ -78,6 +78,8 @@ export const errors = {
     ),
   staleEdit: () =>
     new ApiError(409, 'stale_edit', 'Someone changed this record after you opened it.'),
+  accessChanged: () =>
+    new ApiError(409, 'access_changed', 'Your permissions have just changed. Try again.'),
   appOutdated: () => new ApiError(409, APP_OUTDATED.code, APP_OUTDATED.message),
   serverOutdated: () => new ApiError(409, SERVER_OUTDATED.code, SERVER_OUTDATED.message),
   fileTooLarge: (maxBytes: number) => {
@@ -100,8 +102,12 @@ export const errors = {
     tooMany('too_many_guesses', 'wrong passwords', waitSeconds),
   tooManyCalls: (waitSeconds: number) => tooMany('too_many_requests', 'requests', waitSeconds),
   tooManyInvites: (waitSeconds: number) => tooMany('too_many_invites', 'invites', waitSeconds),
+  tooManyUploads: (waitSeconds: number) =>
+    tooMany('too_many_uploads', 'files are being read just now', waitSeconds),
   headersTooLarge: () =>
     new ApiError(431, 'too_large', 'The address or the headers of this request are too long.'),
+  /** Ends the work of a request that nobody waits for, so it is never received. */
+  clientLeft: () => new ApiError(499, 'client_left', 'The request was cancelled.'),
   databaseAway: () =>
     new ApiError(503, 'unavailable', "The server can't reach its database. Try again in a moment."),
   internal: () => new ApiError(500, 'internal', 'Something went wrong on the server. Try again.'),

@@ -22,19 +22,19 @@ export function requestFor(route: string, fixture: Fixture): RouteRequest {
   return { method, path, id: record?.(fixture).id, query: query?.(fixture), body: body?.(fixture) };
 }
 
-export async function sendRequest(request: RouteRequest, token?: string): Promise<Reply> {
+export function urlOf(request: RouteRequest): string {
   const path = request.path.replace(':id', encodeURIComponent((request.id ?? '').toWellFormed()));
   const query = new URLSearchParams();
   for (const [key, values] of Object.entries(request.query ?? {})) {
     for (const value of [values].flat()) query.append(key, value);
   }
+  return `${path}?${query.toString()}`;
+}
+
+export async function sendRequest(request: RouteRequest, token?: string): Promise<Reply> {
   const { isMultipart } = ROUTES[`${request.method} ${request.path}`] ?? {};
   const body = isMultipart ? formOf(request.body) : request.body;
-  return callApi(request.method, `${path}?${query.toString()}`, {
-    body,
-    token,
-    extraHeaders: request.headers,
-  });
+  return callApi(request.method, urlOf(request), { body, token, extraHeaders: request.headers });
 }
 
 /** A body that has no fields stays as it is. */

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { storableText } from '../text.ts';
+import { looksBlank, storableText } from '../text.ts';
 
 export const id = z.guid('This is not a valid id.').toLowerCase();
 
@@ -46,7 +46,9 @@ export function text(maxLength: number): z.ZodString {
 }
 
 export function requiredText(maxLength: number): z.ZodString {
-  return text(maxLength).min(1, 'Fill this in.');
+  return text(maxLength)
+    .min(1, 'Fill this in.')
+    .refine((value) => !looksBlank(value), 'Fill this in.');
 }
 
 /** Blank text is stored as null. */

@@ -1,20 +1,18 @@
+import type { Company } from '@tracking/domain/schemas/company';
 import type { Instant } from '@tracking/domain/time';
 import { sql, type RawBuilder, type Transaction } from 'kysely';
 import pLimit, { type LimitFunction } from 'p-limit';
 import type { PgBoss } from 'pg-boss';
 import type { Services } from '../services.ts';
+import { checkAuthor, type Author } from './check-author.ts';
 import { setIdleTimeout } from './hung-writers.ts';
 import type { DB } from './tables.ts';
-
-/** Who writes: a member, or the operator, who has no member id. */
-interface Author {
-  companyId: string;
-  id: string | null;
-}
 
 export interface Write {
   db: Transaction<DB>;
   companyId: string;
+  /** The settings as they are under the lock. The caller's copy was read before it. */
+  company: Company;
   memberId: string | null;
   /** Goes into `changeSeq` of every account, location and asset that this write changes. */
   seq: number;
@@ -55,13 +53,15 @@ export async function writeCompany<Result>(
 export async function beginWrite(
   db: Transaction<DB>,
   clock: Services['clock'],
-  { companyId, id: memberId }: Author,
+  author: Author,
 ): Promise<Write> {
+  const { companyId, id: memberId } = author;
   const counter = await db
     .updateTable('companyCounters')
     .set((eb) => ({ changeSeq: eb('changeSeq', '+', 1) }))
     .where('companyId', '=', companyId)
     .returning(['changeSeq', setIdleTimeout.as('timeout')])
     .executeTakeFirstOrThrow();
-  return { db, companyId, memberId, seq: counter.changeSeq, now: clock.now() };
+  const company = await checkAuthor(db, author);
+  return { db, companyId, company, memberId, seq: counter.changeSeq, now: clock.now() };
 }

@@ -5,13 +5,20 @@ import type { Database } from '../../src/db/database.ts';
 interface Block {
   /** Settles once a write, or `count` of them, stands waiting for the table. */
   caughtWrite(count?: number): Promise<void>;
+  /** Settles once this many queries stand waiting, for the table or for one another. */
+  caughtQueries(count: number): Promise<void>;
   lift(): Promise<void>;
 }
 
-/** Holds up all writes to a table, so that a fault can strike at a known point. */
-export async function blockTable(db: Database, table: string): Promise<Block> {
+/** Holds up all writes to a table, or its reads too, so that a fault can strike at a known point. */
+export async function blockTable(
+  db: Database,
+  table: string,
+  what: 'writes' | 'reads' = 'writes',
+): Promise<Block> {
   const holder = await db.startTransaction().execute();
-  await sql`lock table ${sql.table(table)} in share mode`.execute(holder);
+  const mode = what === 'writes' ? sql`share` : sql`access exclusive`;
+  await sql`lock table ${sql.table(table)} in ${mode} mode`.execute(holder);
 
   async function countWaiting(): Promise<number> {
     const { rows } = await sql`
@@ -31,6 +38,16 @@ export async function blockTable(db: Database, table: string): Promise<Block> {
     async caughtWrite(count = 1) {
       await expect.poll(countWaiting).toBeGreaterThanOrEqual(count);
     },
+    caughtQueries: (count) => queriesAreWaiting(db, count),
     lift,
   };
+}
+
+export async function queriesAreWaiting(db: Database, count: number): Promise<void> {
+  const waiting = sql`
+    select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'
+  `;
+  await expect
+    .poll(async () => (await waiting.execute(db)).rows.length)
+    .toBeGreaterThanOrEqual(count);
 }

@@ -20,6 +20,7 @@ import { pageOf } from '@tracking/domain/schemas/page';
 import { writeCompany } from '../../db/write.ts';
 import type { Caller } from '../../http/access.ts';
 import type { Api } from '../../http/api.ts';
+import { readReport } from '../../http/read-report.ts';
 import type { Services } from '../../services.ts';
 import { countByStatus } from './count-assets.ts';
 import { createAsset } from './create-asset.ts';
@@ -56,7 +57,10 @@ export function assetRoutes(api: Api, services: Services): void {
       querystring: assetFilterSchema,
       response: { 200: statusCountsSchema },
     },
-    handler: ({ caller, query }) => countByStatus(db, caller.member, limitsFor(caller), query),
+    handler: ({ caller, query }, reply) =>
+      readReport(services, reply, (db) =>
+        countByStatus(db, caller.member, limitsFor(caller), query),
+      ),
   });
 
   api.get('/assets/former-owner', {

@@ -13,9 +13,11 @@ import {
 } from '@tracking/domain/schemas/attention';
 import { idParams } from '@tracking/domain/schemas/fields';
 import { pageOf, pageQuery } from '@tracking/domain/schemas/page';
+import type { Database } from '../../db/database.ts';
 import { writeCompany } from '../../db/write.ts';
 import type { Caller } from '../../http/access.ts';
 import type { Api } from '../../http/api.ts';
+import { readReport } from '../../http/read-report.ts';
 import type { Services } from '../../services.ts';
 import { getAsset } from '../assets/read-assets.ts';
 import type { AttentionContext } from './attention-context.ts';
@@ -29,16 +31,17 @@ import { summariseAttention } from './summarise-attention.ts';
 
 /** Every fix but dismissing a tag or a visit is an ordinary change of an asset or a location. */
 export function attentionRoutes(api: Api, services: Services): void {
-  const { db, clock } = services;
+  const { clock } = services;
 
-  function contextOf({ member, company }: Caller): AttentionContext {
+  function contextOf(db: Database, { member, company }: Caller): AttentionContext {
     return { db, member, limits: lightLimits(company, clock.now()) };
   }
 
   api.get('/attention', {
     config: { access: 'administer' },
     schema: { summary: 'Count what needs attention', response: { 200: attentionSummarySchema } },
-    handler: ({ caller }) => summariseAttention(contextOf(caller)),
+    handler: ({ caller }, reply) =>
+      readReport(services, reply, (db) => summariseAttention(contextOf(db, caller))),
   });
 
   api.get('/attention/wrong-place', {
@@ -48,7 +51,8 @@ export function attentionRoutes(api: Api, services: Services): void {
       querystring: pageQuery,
       response: { 200: pageOf(misplacedAssetSchema) },
     },
-    handler: ({ caller, query }) => listWrongPlace(contextOf(caller), query),
+    handler: ({ caller, query }, reply) =>
+      readReport(services, reply, (db) => listWrongPlace(contextOf(db, caller), query)),
   });
 
   api.post('/attention/wrong-place/:id/dismiss-visit', {
@@ -73,7 +77,8 @@ export function attentionRoutes(api: Api, services: Services): void {
       querystring: pageQuery,
       response: { 200: pageOf(missingAssetSchema) },
     },
-    handler: ({ caller, query }) => listMissing(contextOf(caller), query),
+    handler: ({ caller, query }, reply) =>
+      readReport(services, reply, (db) => listMissing(contextOf(db, caller), query)),
   });
 
   api.get('/attention/unconfirmed', {
@@ -83,7 +88,8 @@ export function attentionRoutes(api: Api, services: Services): void {
       querystring: pageQuery,
       response: { 200: pageOf(sightedAssetSchema) },
     },
-    handler: ({ caller, query }) => listUnconfirmed(contextOf(caller), query),
+    handler: ({ caller, query }, reply) =>
+      readReport(services, reply, (db) => listUnconfirmed(contextOf(db, caller), query)),
   });
 
   api.get('/attention/never-scanned', {
@@ -93,7 +99,8 @@ export function attentionRoutes(api: Api, services: Services): void {
       querystring: pageQuery,
       response: { 200: pageOf(unscannedLocationSchema) },
     },
-    handler: ({ caller, query }) => listNeverScanned(contextOf(caller), query),
+    handler: ({ caller, query }, reply) =>
+      readReport(services, reply, (db) => listNeverScanned(contextOf(db, caller), query)),
   });
 
   api.get('/attention/non-working', {
@@ -103,7 +110,8 @@ export function attentionRoutes(api: Api, services: Services): void {
       querystring: pageQuery,
       response: { 200: pageOf(nonWorkingAssetSchema) },
     },
-    handler: ({ caller, query }) => listNonWorking(contextOf(caller), query),
+    handler: ({ caller, query }, reply) =>
+      readReport(services, reply, (db) => listNonWorking(contextOf(db, caller), query)),
   });
 
   api.get('/attention/unknown-tags', {
@@ -113,7 +121,8 @@ export function attentionRoutes(api: Api, services: Services): void {
       querystring: pageQuery,
       response: { 200: pageOf(unknownTagSchema) },
     },
-    handler: ({ caller, query }) => listUnknownTags(contextOf(caller), query),
+    handler: ({ caller, query }, reply) =>
+      readReport(services, reply, (db) => listUnknownTags(contextOf(db, caller), query)),
   });
 
   api.post('/attention/unknown-tags/dismiss', {

@@ -1,4 +1,5 @@
 import type { Login, Session } from '@tracking/domain/schemas/auth';
+import type { Member } from '@tracking/domain/schemas/member';
 import type { Selectable, Transaction } from 'kysely';
 import type { Database } from '../../db/database.ts';
 import type { DB, Logins } from '../../db/tables.ts';
@@ -25,8 +26,21 @@ export async function logIn(
 
   return services.db.transaction().execute(async (db) => {
     await lockPassword(db, login);
+    await lockActiveMember(db, member);
     return startSession({ ...services, db }, member, login.id);
   });
+}
+
+/** A deactivation ends the member's sessions, and must not miss one that is just being started. */
+async function lockActiveMember(db: Transaction<DB>, { companyId, id }: Member): Promise<void> {
+  await db
+    .selectFrom('members')
+    .select('id')
+    .where('companyId', '=', companyId)
+    .where('id', '=', id)
+    .where('active', '=', true)
+    .forShare()
+    .executeTakeFirstOrThrow(errors.noCompany);
 }
 
 /** Keeps the password as it was checked until the commit, so that nothing slips past a reset. */

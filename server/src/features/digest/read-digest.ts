@@ -3,6 +3,7 @@ import type { Identity } from '@tracking/domain/schemas/auth';
 import { addDays, type Instant } from '@tracking/domain/time';
 import type { NotNull } from 'kysely';
 import type { Database } from '../../db/database.ts';
+import { readSnapshot } from '../../db/snapshot.ts';
 import { matchesFilter } from '../assets/filter-assets.ts';
 import { countUnknownTags, listUnknownTags } from '../attention/list-unknown-tags.ts';
 import { DAYS_AHEAD, MOST_ROWS, QUIET_DAYS, type Digest } from './digest.ts';
@@ -15,9 +16,7 @@ export function readDigest(
   { member, company }: Identity,
   now: Instant,
 ): Promise<Digest | null> {
-  const snapshot = database.transaction().setIsolationLevel('repeatable read');
-
-  return snapshot.execute(async (db) => {
+  return readSnapshot(database, async (db) => {
     if (!(await hasAssets(db, company.id))) return null;
 
     const context = { db, member, limits: lightLimits(company, now) };

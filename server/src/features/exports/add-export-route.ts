@@ -5,14 +5,15 @@ import {
   type ExportName,
 } from '@tracking/domain/schemas/export';
 import { dateIn } from '@tracking/domain/time';
-import type { FastifyReply } from 'fastify';
 import type { ZodType } from 'zod';
 import { errors, fieldErrorsOf } from '../../errors.ts';
 import type { Api } from '../../http/api.ts';
 import type { Services } from '../../services.ts';
 import { CSV_TYPE } from './csv.ts';
-import type { FileOptions } from './send-table.ts';
+import type { Chunks } from './send-file.ts';
+import { sendSnapshot } from './send-snapshot.ts';
 import { exportContextOf, type ExportContext } from './table.ts';
+import type { FileOptions } from './write-table.ts';
 import { XLSX_TYPE } from './xlsx-parts.ts';
 
 interface ExportRequest<Query> {
@@ -31,7 +32,7 @@ export function addExportRoute<Query>(
   services: Services,
   name: ExportName,
   listQuerySchema: ZodType<Query>,
-  send: (reply: FastifyReply, asked: ExportRequest<Query>) => Promise<FastifyReply>,
+  write: (asked: ExportRequest<Query>) => Promise<Chunks>,
 ): void {
   const querySchema = listQuerySchema.and(exportOptionsSchema);
 
@@ -48,10 +49,13 @@ export function addExportRoute<Query>(
       const { data: query, error } = querySchema.safeParse(request.query);
       if (error) throw errors.invalid(fieldErrorsOf(error, 'querystring'));
 
-      const context = exportContextOf(services, request.caller);
-      const { timeZone } = context.company;
-      const names = nameExport(name, query, dateIn(timeZone, context.now));
-      return send(reply, { context, query, file: { ...names, format: query.format, timeZone } });
+      const { caller } = request;
+      const { timeZone } = caller.company;
+      const names = nameExport(name, query, dateIn(timeZone, services.clock.now()));
+      const file = { ...names, format: query.format, timeZone };
+      return sendSnapshot(services, reply, file, (db) =>
+        write({ context: exportContextOf({ ...services, db }, caller), query, file }),
+      );
     },
   });
 }

@@ -14,7 +14,6 @@ import type { ZodType } from 'zod';
 import type { Api } from '../../http/api.ts';
 import type { Services } from '../../services.ts';
 import { addExportRoute, type Open } from './add-export-route.ts';
-import { sendTable } from './send-table.ts';
 import type { Table } from './table.ts';
 import { assetTable, idleTable } from './tables/assets.ts';
 import {
@@ -28,6 +27,7 @@ import {
 import { changeTable, scanTable, stayTable } from './tables/history.ts';
 import { accountTable, locationTable, rateTable } from './tables/places.ts';
 import { userTable } from './tables/users.ts';
+import { writeTable } from './write-table.ts';
 
 /** Each export takes the filters and the sort of its list, and gives all of that list's pages. */
 export function exportRoutes(api: Api, services: Services): void {
@@ -36,8 +36,8 @@ export function exportRoutes(api: Api, services: Services): void {
     listQuerySchema: ZodType<Query>,
     openTable: Open<Query, Table<Row>>,
   ): void {
-    addExportRoute(api, services, name, listQuerySchema, async (reply, { context, query, file }) =>
-      sendTable(reply, await openTable(context, query), file),
+    addExportRoute(api, services, name, listQuerySchema, async ({ context, query, file }) =>
+      writeTable(await openTable(context, query), file),
     );
   }
 

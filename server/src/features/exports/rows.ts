@@ -10,7 +10,7 @@ const LARGE_PAGE_SIZE = 20_000;
 
 const ONE_PAGE: PageQuery = { cursor: undefined, limit: 1e9 };
 
-/** All rows of a list. At most one query runs ahead, and none keeps its connection for the next. */
+/** All rows of a list. At most one query runs ahead. */
 export interface Batches<Row> {
   batches(): AsyncGenerator<Row[]>;
 }
@@ -20,8 +20,8 @@ export interface Rows<Row> extends Batches<Row> {
 }
 
 /**
- * For a long list whose order a scan can change. It was sorted once, into `ids`, so no row can move
- * from one batch to another. `read` may give a batch in any order.
+ * For a long list that is slow to sort, and so was sorted once, into `ids`. `read` may give a batch
+ * in any order.
  */
 export function rowsByIds<Row extends { id: string }>(
   ids: string[],
@@ -72,7 +72,7 @@ export function rowsByPages<Row, Table extends keyof DB>(
   };
 }
 
-/** For a long list that is sorted anew for each page. Only a snapshot keeps its rows in place. */
+/** For a long list that is sorted anew for each page. */
 export function rowsByLargePages<Row>(list: (page: PageQuery) => Promise<Page<Row>>): Batches<Row> {
   return {
     async *batches() {

@@ -9,7 +9,10 @@ export interface NamedFile {
   format: ExportFormat;
 }
 
-export type Chunks = AsyncIterable<string | Uint8Array>;
+export type Chunks = AsyncGenerator<string | Uint8Array>;
+
+// A client that takes nothing for this long is cut off, to free what its file holds.
+const STALLED_MS = 60_000;
 
 /**
  * If the chunks fail part-way, Fastify cuts the connection before the reply's closing chunk, so the
@@ -19,8 +22,9 @@ export function sendFile(
   reply: FastifyReply,
   { fileName, format }: NamedFile,
   chunks: Chunks | Buffer[],
-): FastifyReply {
-  return reply
+): void {
+  reply.raw.setTimeout(STALLED_MS, () => reply.raw.destroy());
+  reply
     .type(format === 'csv' ? CSV_TYPE : XLSX_TYPE)
     .header('Content-Disposition', `attachment; filename="${fileName}"`)
     .send(Readable.from(chunks, { objectMode: false }));

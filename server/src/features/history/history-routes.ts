@@ -6,6 +6,7 @@ import {
 } from '@tracking/domain/schemas/history';
 import { deskMoveParams, moveDateSchema } from '@tracking/domain/schemas/move';
 import { pageOf } from '@tracking/domain/schemas/page';
+import { readSnapshot } from '../../db/snapshot.ts';
 import { writeCompany } from '../../db/write.ts';
 import type { Api } from '../../http/api.ts';
 import type { Services } from '../../services.ts';
@@ -14,8 +15,6 @@ import { listChanges } from './list-changes.ts';
 import { listStays } from './list-stays.ts';
 
 export function historyRoutes(api: Api, services: Services): void {
-  const { db } = services;
-
   api.get('/stays', {
     config: { access: 'member' },
     schema: {
@@ -23,7 +22,8 @@ export function historyRoutes(api: Api, services: Services): void {
       querystring: stayQuerySchema,
       response: { 200: pageOf(staySchema) },
     },
-    handler: ({ caller, query }) => listStays(db, caller.company, query),
+    handler: ({ caller, query }) =>
+      readSnapshot(services.db, (db) => listStays(db, caller.company, query)),
   });
 
   api.put('/moves/:id', {
@@ -60,6 +60,7 @@ export function historyRoutes(api: Api, services: Services): void {
       querystring: changeQuerySchema,
       response: { 200: pageOf(changeSchema) },
     },
-    handler: ({ caller, query }) => listChanges(db, caller.company, query),
+    handler: ({ caller, query }) =>
+      readSnapshot(services.db, (db) => listChanges(db, caller.company, query)),
   });
 }

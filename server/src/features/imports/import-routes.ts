@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { Readable } from 'node:stream';
 import multipart from '@fastify/multipart';
 import { idParams } from '@tracking/domain/schemas/fields';
 import {
@@ -12,18 +11,24 @@ import {
 } from '@tracking/domain/schemas/import';
 import { pageOf, pageQuery } from '@tracking/domain/schemas/page';
 import { z } from 'zod';
+import { readSnapshot } from '../../db/snapshot.ts';
 import type { Caller } from '../../http/access.ts';
 import type { Api } from '../../http/api.ts';
+import { requesterOf } from '../../http/requester.ts';
 import type { Services } from '../../services.ts';
 import { CSV_TYPE } from '../exports/csv.ts';
+import { sendSnapshot } from '../exports/send-snapshot.ts';
 import type { ImportJobs } from './import-jobs.ts';
+import { limitUploads } from './limit-uploads.ts';
 import { createPreviewer } from './previewer.ts';
 import { receiveUpload, UPLOAD_LIMITS } from './receive-upload.ts';
 import { rejectedFile } from './rejected-file.ts';
 import { getImport, listImports, type ImportKey } from './stored-imports.ts';
 import { listRows } from './stored-rows.ts';
 
-export function importRoutes(api: Api, { db, clock, config }: Services, jobs: ImportJobs): void {
+export function importRoutes(api: Api, services: Services, jobs: ImportJobs): void {
+  const { db, clock, config } = services;
+  const withRoomForUpload = limitUploads();
   const previewer = createPreviewer(config.databaseUrl);
   api.addHook('onClose', () => previewer.stop());
 
@@ -37,11 +42,13 @@ export function importRoutes(api: Api, { db, clock, config }: Services, jobs: Im
         consumes: ['multipart/form-data'],
         response: { 200: importSchema },
       },
-      async handler(request) {
-        const upload = await receiveUpload(request);
+      async handler(request, reply) {
         const key = keyOf(request.caller, { id: randomUUID() });
         const choices = importChoicesSchema.parse({});
-        await previewer.preview({ key, choices, upload, now: clock.now() });
+        await withRoomForUpload(request, async () => {
+          const upload = await receiveUpload(request);
+          await previewer.preview(requesterOf(reply), { key, choices, upload, now: clock.now() });
+        });
         return getImport(db, key);
       },
     });
@@ -54,9 +61,9 @@ export function importRoutes(api: Api, { db, clock, config }: Services, jobs: Im
       body: importChoicesSchema,
       response: { 200: importSchema },
     },
-    async handler({ caller, params, body }) {
+    async handler({ caller, params, body }, reply) {
       const key = keyOf(caller, params);
-      await previewer.preview({ key, choices: body, now: clock.now() });
+      await previewer.preview(requesterOf(reply), { key, choices: body, now: clock.now() });
       return getImport(db, key);
     },
   });
@@ -100,7 +107,8 @@ export function importRoutes(api: Api, { db, clock, config }: Services, jobs: Im
       querystring: importRowQuerySchema,
       response: { 200: pageOf(importRowSchema) },
     },
-    handler: ({ caller, params, query }) => listRows(db, keyOf(caller, params), query),
+    handler: ({ caller, params, query }) =>
+      readSnapshot(services.db, (db) => listRows(db, keyOf(caller, params), query)),
   });
 
   api.get('/import/:id/rejected', {
@@ -111,11 +119,12 @@ export function importRoutes(api: Api, { db, clock, config }: Services, jobs: Im
     },
     async handler({ caller, params }, reply) {
       const key = keyOf(caller, params);
-      const { kind, columns } = await getImport(db, key);
-      return reply
-        .type(CSV_TYPE)
-        .header('Content-Disposition', `attachment; filename="rejected-${kind}.csv"`)
-        .send(Readable.from(rejectedFile(db, key, columns), { objectMode: false }));
+      const { kind } = await getImport(db, key);
+      const file = { fileName: `rejected-${kind}.csv`, format: 'csv' } as const;
+      return sendSnapshot(services, reply, file, async (db) => {
+        const { columns } = await getImport(db, key);
+        return rejectedFile(db, key, columns);
+      });
     },
   });
 }

@@ -1,11 +1,13 @@
 import { Piscina } from 'piscina';
 import { ApiError } from '../../errors.ts';
+import { createFairQueue } from '../../http/fair-queue.ts';
+import type { Requester } from '../../http/requester.ts';
 import type { PreviewRequest } from './preview-import.ts';
 import type { PreviewTask, Refusal } from './preview-worker.ts';
 import { tooMuchToRead } from './reading/file-rows.ts';
 
 interface Previewer {
-  preview(request: PreviewRequest): Promise<void>;
+  preview(requester: Requester, request: PreviewRequest): Promise<void>;
   stop(): Promise<void>;
 }
 
@@ -23,8 +25,13 @@ export function createPreviewer(databaseUrl: string): Previewer {
     atomics: 'disabled',
   });
 
-  async function preview(request: PreviewRequest): Promise<void> {
-    const refusal = await pool.run({ ...request, databaseUrl }).catch(explainOutOfMemory);
+  const queuePreview = createFairQueue({ total: 1, perCompany: 1 });
+
+  async function preview(requester: Requester, request: PreviewRequest): Promise<void> {
+    // The signal ends the thread, and PostgreSQL then rolls back what it had saved.
+    const refusal = await queuePreview(requester, () =>
+      pool.run({ ...request, databaseUrl }, { signal: requester.signal }).catch(explainOutOfMemory),
+    );
     if (refusal) throw new ApiError(refusal.status, refusal.code, refusal.message, refusal.fields);
   }
 

@@ -7,8 +7,10 @@ import {
   runLabelsSchema,
 } from '@tracking/domain/schemas/label';
 import { pageOf, pageQuery } from '@tracking/domain/schemas/page';
+import { readSnapshot } from '../../db/snapshot.ts';
 import { writeCompany } from '../../db/write.ts';
 import type { Api } from '../../http/api.ts';
+import { requesterOf } from '../../http/requester.ts';
 import type { Services } from '../../services.ts';
 import { issueRun } from './issue-run.ts';
 import { makePdf } from './pdf/make-pdf.ts';
@@ -29,8 +31,8 @@ export function labelRoutes(api: Api, services: Services): void {
     config: { access: 'editAssets' },
     schema: { summary: 'Print labels for assets', produces: [PDF_TYPE], body: assetLabelsSchema },
     handler: async ({ caller: { company }, body }, reply) => {
-      const labels = await readAssetLabels(db, company.id, body);
-      const pdf = await makePdf({ owner: company.name, labels, options: body });
+      const labels = await readSnapshot(db, (db) => readAssetLabels(db, company.id, body));
+      const pdf = await makePdf(requesterOf(reply), { owner: company.name, labels, options: body });
       return reply.headers(PDF_HEADERS).send(pdf);
     },
   });
@@ -42,11 +44,14 @@ export function labelRoutes(api: Api, services: Services): void {
       body: newLabelRunSchema,
       response: { 200: labelRunSchema },
     },
-    handler: async ({ caller: { company, member }, body: { prefix, count, ...choices } }) => {
+    handler: async (
+      { caller: { company, member }, body: { prefix, count, ...choices } },
+      reply,
+    ) => {
       // All codes of a prefix take the same room, so one proof shows that the run can be printed.
       const proof = [{ code: labelCode(prefix, 1) }];
       const options = { ...choices, firstPosition: 1 };
-      await makePdf({ owner: company.name, labels: proof, options });
+      await makePdf(requesterOf(reply), { owner: company.name, labels: proof, options });
 
       const id = await writeCompany(services, member, (write) => issueRun(write, prefix, count));
       return getRun(db, company.id, id);
@@ -72,8 +77,14 @@ export function labelRoutes(api: Api, services: Services): void {
       querystring: runLabelsSchema,
     },
     handler: async ({ caller: { company }, params, query }, reply) => {
-      const labels = await readRunLabels(db, company.id, params.id, query.fromCode);
-      const pdf = await makePdf({ owner: company.name, labels, options: query });
+      const labels = await readSnapshot(db, (db) =>
+        readRunLabels(db, company.id, params.id, query.fromCode),
+      );
+      const pdf = await makePdf(requesterOf(reply), {
+        owner: company.name,
+        labels,
+        options: query,
+      });
       return reply.headers(PDF_HEADERS).send(pdf);
     },
   });

@@ -19,6 +19,7 @@ import {
 import { writeCompany } from '../../db/write.ts';
 import { requirePermission } from '../../http/access.ts';
 import type { Api } from '../../http/api.ts';
+import { readReport } from '../../http/read-report.ts';
 import type { Services } from '../../services.ts';
 import { createLocation } from './create-location.ts';
 import { editLocation } from './edit-location.ts';
@@ -45,9 +46,11 @@ export function locationRoutes(api: Api, services: Services): void {
       querystring: countedLocationQuerySchema,
       response: { 200: pageOf(countedLocationSchema) },
     },
-    handler: ({ caller, query }) => {
+    handler: ({ caller, query }, reply) => {
       const limits = lightLimits(caller.company, services.clock.now());
-      return listCountedLocations(services.db, caller.member, limits, query);
+      return readReport(services, reply, (db) =>
+        listCountedLocations(db, caller.member, limits, query),
+      );
     },
   });
 
@@ -111,10 +114,12 @@ export function locationRoutes(api: Api, services: Services): void {
       querystring: pinPreviewQuerySchema,
       response: { 200: pinPreviewSchema },
     },
-    handler: ({ caller: { member, company }, params, query }) => {
+    handler: ({ caller: { member, company }, params, query }, reply) => {
       const limits = lightLimits(company, services.clock.now());
       const pin = pointOf({ lat: query.lat ?? null, lng: query.lng ?? null });
-      return previewPin({ db: services.db, member, limits }, params.id, pin);
+      return readReport(services, reply, (db) =>
+        previewPin({ db, member, limits }, params.id, pin),
+      );
     },
   });
 

@@ -8,16 +8,20 @@ import {
   kpisSchema,
 } from '@tracking/domain/schemas/kpis';
 import type { Api } from '../../http/api.ts';
+import { readReport } from '../../http/read-report.ts';
 import type { Services } from '../../services.ts';
 import { getAccountKpis, listAccountKpis } from './account-kpis.ts';
 import { getCompanyKpis } from './company-kpis.ts';
 import { listIdleAssets } from './idle-assets.ts';
 
-export function reportRoutes(api: Api, { db, clock }: Services): void {
+export function reportRoutes(api: Api, services: Services): void {
+  const { clock } = services;
+
   api.get('/kpis', {
     config: { access: 'administer' },
     schema: { summary: 'Read the dashboard’s figures', response: { 200: kpisSchema } },
-    handler: ({ caller }) => getCompanyKpis(db, caller.company, clock.now()),
+    handler: ({ caller }, reply) =>
+      readReport(services, reply, (db) => getCompanyKpis(db, caller.company, clock.now())),
   });
 
   api.get('/kpis/idle', {
@@ -27,7 +31,8 @@ export function reportRoutes(api: Api, { db, clock }: Services): void {
       querystring: idleQuerySchema,
       response: { 200: idlePageSchema },
     },
-    handler: ({ caller, query }) => listIdleAssets(db, caller.company, clock.now(), query),
+    handler: ({ caller, query }, reply) =>
+      readReport(services, reply, (db) => listIdleAssets(db, caller.company, clock.now(), query)),
   });
 
   api.get('/kpis/accounts', {
@@ -37,7 +42,8 @@ export function reportRoutes(api: Api, { db, clock }: Services): void {
       querystring: accountKpisQuerySchema,
       response: { 200: accountKpisPageSchema },
     },
-    handler: ({ caller, query }) => listAccountKpis(db, caller, clock.now(), query),
+    handler: ({ caller, query }, reply) =>
+      readReport(services, reply, (db) => listAccountKpis(db, caller, clock.now(), query)),
   });
 
   api.get('/kpis/accounts/:id', {
@@ -47,6 +53,7 @@ export function reportRoutes(api: Api, { db, clock }: Services): void {
       params: idParams,
       response: { 200: accountKpisSchema },
     },
-    handler: ({ caller, params }) => getAccountKpis(db, caller, clock.now(), params.id),
+    handler: ({ caller, params }, reply) =>
+      readReport(services, reply, (db) => getAccountKpis(db, caller, clock.now(), params.id)),
   });
 }

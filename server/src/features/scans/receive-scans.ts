@@ -15,7 +15,7 @@ const namedSchema = z.object({ clientId: z.string() });
 /** Answers a batch scan by scan, in its order, and records those that are valid, allowed and new. */
 export async function receiveScans(
   services: Services,
-  { member, company }: Identity,
+  { member }: Identity,
   batch: unknown[],
 ): Promise<ScanResult[]> {
   const entries = batch.map((input) => ({
@@ -26,6 +26,7 @@ export async function receiveScans(
   const validIds = validScans.map((scan) => scan.clientId);
 
   return writeCompany(services, member, async (write) => {
+    const { company } = write;
     const knownIds = await findStoredIds(write, validIds);
     const dateProblems = await checkMoveDates(write, company.timeZone, validScans);
     const accepted: NewScan[] = [];

@@ -10,6 +10,7 @@ import {
   scanSchema,
   whereaboutsSchema,
 } from '@tracking/domain/schemas/scan';
+import { readSnapshot } from '../../db/snapshot.ts';
 import { errors } from '../../errors.ts';
 import type { Api } from '../../http/api.ts';
 import type { Services } from '../../services.ts';
@@ -25,7 +26,8 @@ export function scanRoutes(api: Api, services: Services): void {
       querystring: historyQuerySchema,
       response: { 200: pageOf(scanSchema) },
     },
-    handler: ({ caller, query }) => listScans(services.db, caller.company, query),
+    handler: ({ caller, query }) =>
+      readSnapshot(services.db, (db) => listScans(db, caller.company, query)),
   });
 
   api.get('/assets/:id/last-seen', {
@@ -35,7 +37,8 @@ export function scanRoutes(api: Api, services: Services): void {
       params: idParams,
       response: { 200: whereaboutsSchema },
     },
-    handler: ({ caller, params }) => getLastSeen(services.db, caller.company, params.id),
+    handler: ({ caller, params }) =>
+      readSnapshot(services.db, (db) => getLastSeen(db, caller.company, params.id)),
   });
 
   api.post('/scans', {

@@ -10,6 +10,7 @@ import {
   ratesChangedSchema,
 } from '@tracking/domain/schemas/use-tax-rates';
 import { getSettings } from '../../db/read-company.ts';
+import { readSnapshot } from '../../db/snapshot.ts';
 import { writeCompany } from '../../db/write.ts';
 import type { Api } from '../../http/api.ts';
 import type { Services } from '../../services.ts';
@@ -23,7 +24,7 @@ export function settingsRoutes(api: Api, services: Services): void {
   api.get('/settings', {
     config: { access: 'administer' },
     schema: { summary: 'Read the company’s settings', response: { 200: settingsSchema } },
-    handler: ({ caller }) => getSettings(db, caller.company.id),
+    handler: ({ caller }) => readSnapshot(services.db, (db) => getSettings(db, caller.company.id)),
   });
 
   api.put('/settings', {

@@ -9,6 +9,7 @@ import { errors } from '../../errors.ts';
 import type { Services } from '../../services.ts';
 import { addUpBooks } from './add-up-books.ts';
 import { currentBooks, filedBooks, type Books } from './books.ts';
+import { lockForFiling, refuseWhileFiling } from './filing-lock.ts';
 
 const ASSET_COLUMNS = sql`
   company_id, year, id, location_id, code, code_key, name, category, search_text,
@@ -32,6 +33,7 @@ export async function fileYear(
   }
 
   return db.transaction().execute(async (transaction) => {
+    await lockForFiling(transaction, company.id);
     const filing = { companyId: company.id, year, memberId: member.id, filedAt };
     await transaction.insertInto('filedYears').values(filing).execute();
     await copyRows(currentBooks(transaction, company, year));
@@ -53,6 +55,7 @@ export async function fileYear(
 
 /** Deletes the filed copies, so that the year shows today's records again. */
 export async function reopenYear(write: Write, company: Company, year: number): Promise<void> {
+  await refuseWhileFiling(write);
   await write.db
     .deleteFrom('filedYears')
     .where('companyId', '=', company.id)

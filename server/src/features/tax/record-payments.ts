@@ -9,6 +9,7 @@ import { sql, type SqlBool } from 'kysely';
 import type { Write } from '../../db/write.ts';
 import { errors } from '../../errors.ts';
 import { heldWithLocations, openBooks, type HeldWithLocationsQuery } from './books.ts';
+import { refuseWhileFiling } from './filing-lock.ts';
 import { IS_IN_GROUP } from './filter-held.ts';
 import { matchesTaxLocationFilter } from './list-locations.ts';
 import { readTaxAssets } from './read-tax-assets.ts';
@@ -29,6 +30,7 @@ export async function recordPayments(
   if (year > yearOf(today)) throw errors.invalid({ year: 'This year has not begun.' });
   if (paidOn > today) throw errors.invalid({ paidOn: 'The date cannot be in the future.' });
 
+  await refuseWhileFiling(write);
   const books = await openBooks(write.db, company, year);
   const unpaid = heldWithLocations(books)
     .where(await matchesSelection(write, request, HELD_COLUMNS))

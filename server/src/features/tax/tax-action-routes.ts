@@ -9,6 +9,8 @@ import {
 import { filingSchema, newFilingSchema } from '@tracking/domain/schemas/tax-filing';
 import { writeCompany } from '../../db/write.ts';
 import type { Api } from '../../http/api.ts';
+import { queueLongWork } from '../../http/read-report.ts';
+import { requesterOf } from '../../http/requester.ts';
 import type { Services } from '../../services.ts';
 import { fileYear, reopenYear } from './file-year.ts';
 import { fillGaps } from './fill-gaps.ts';
@@ -56,7 +58,8 @@ export function taxActionRoutes(api: Api, services: Services): void {
       body: newFilingSchema,
       response: { 200: filingSchema },
     },
-    handler: ({ caller, body }) => fileYear(services, caller, body.year),
+    handler: ({ caller, body }, reply) =>
+      queueLongWork(requesterOf(reply), () => fileYear(services, caller, body.year)),
   });
 
   api.delete('/tax/filings', {

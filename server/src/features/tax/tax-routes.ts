@@ -22,6 +22,7 @@ import {
 } from '@tracking/domain/schemas/use-tax';
 import { dateIn } from '@tracking/domain/time';
 import type { Api } from '../../http/api.ts';
+import { readReport } from '../../http/read-report.ts';
 import type { Services } from '../../services.ts';
 import { CSV_TYPE } from '../exports/csv.ts';
 import { XLSX_TYPE } from '../exports/xlsx-parts.ts';
@@ -36,7 +37,9 @@ import { listTaxLocations } from './list-tax-locations.ts';
 import { getTaxYears } from './read-filings.ts';
 import { getTaxReport } from './tax-report.ts';
 
-export function taxRoutes(api: Api, { db, clock }: Services): void {
+export function taxRoutes(api: Api, services: Services): void {
+  const { clock } = services;
+
   api.get('/tax', {
     config: { access: 'administer' },
     schema: {
@@ -48,8 +51,10 @@ export function taxRoutes(api: Api, { db, clock }: Services): void {
     // To answer a HEAD, Fastify would write the whole file and throw it away.
     exposeHeadRoute: false,
     handler: async ({ caller, query: { year, format, date } }, reply) => {
-      if (format) return sendTaxReport(reply, { db, clock }, caller, { year, format, date });
-      return getTaxReport(await openBooks(db, caller.company, year));
+      if (format) return sendTaxReport(services, reply, caller, { year, format, date });
+      return readReport(services, reply, async (db) =>
+        getTaxReport(await openBooks(db, caller.company, year)),
+      );
     },
   });
 
@@ -59,14 +64,17 @@ export function taxRoutes(api: Api, { db, clock }: Services): void {
       summary: 'Read the first tax year and the filings',
       response: { 200: taxYearsSchema },
     },
-    handler: ({ caller }) => getTaxYears(db, caller.company.id),
+    handler: ({ caller }, reply) =>
+      readReport(services, reply, (db) => getTaxYears(db, caller.company.id)),
   });
 
   api.get('/tax/book-value', {
     config: { access: 'administer' },
     schema: { summary: 'Read today’s book value', response: { 200: bookValueSchema } },
-    handler: ({ caller: { company } }) =>
-      getBookValue(db, company, dateIn(company.timeZone, clock.now())),
+    handler: ({ caller: { company } }, reply) =>
+      readReport(services, reply, (db) =>
+        getBookValue(db, company, dateIn(company.timeZone, clock.now())),
+      ),
   });
 
   api.get('/tax/assets', {
@@ -76,8 +84,10 @@ export function taxRoutes(api: Api, { db, clock }: Services): void {
       querystring: taxAssetQuerySchema,
       response: { 200: pageOf(taxAssetSchema) },
     },
-    handler: async ({ caller, query }) =>
-      listTaxAssets(await openBooks(db, caller.company, query.year), query),
+    handler: ({ caller, query }, reply) =>
+      readReport(services, reply, async (db) =>
+        listTaxAssets(await openBooks(db, caller.company, query.year), query),
+      ),
   });
 
   api.get('/tax/locations', {
@@ -87,8 +97,10 @@ export function taxRoutes(api: Api, { db, clock }: Services): void {
       querystring: taxLocationQuerySchema,
       response: { 200: pageOf(taxLocationSchema) },
     },
-    handler: async ({ caller, query }) =>
-      listTaxLocations(await openBooks(db, caller.company, query.year), query),
+    handler: ({ caller, query }, reply) =>
+      readReport(services, reply, async (db) =>
+        listTaxLocations(await openBooks(db, caller.company, query.year), query),
+      ),
   });
 
   api.get('/tax/payments', {
@@ -98,7 +110,8 @@ export function taxRoutes(api: Api, { db, clock }: Services): void {
       querystring: paymentQuerySchema,
       response: { 200: pageOf(paymentSchema) },
     },
-    handler: ({ caller, query }) => listPayments(db, caller.company.id, query),
+    handler: ({ caller, query }, reply) =>
+      readReport(services, reply, (db) => listPayments(db, caller.company.id, query)),
   });
 
   api.get('/tax/differences', {
@@ -108,7 +121,8 @@ export function taxRoutes(api: Api, { db, clock }: Services): void {
       querystring: differenceQuerySchema,
       response: { 200: differencePageSchema },
     },
-    handler: ({ caller, query }) => listDifferences(db, caller.company, query),
+    handler: ({ caller, query }, reply) =>
+      readReport(services, reply, (db) => listDifferences(db, caller.company, query)),
   });
 
   api.get('/tax/property', {
@@ -118,7 +132,8 @@ export function taxRoutes(api: Api, { db, clock }: Services): void {
       querystring: propertyDateSchema,
       response: { 200: propertyTotalsSchema },
     },
-    handler: ({ caller, query }) => getPropertyTotals(db, caller.company, query.date),
+    handler: ({ caller, query }, reply) =>
+      readReport(services, reply, (db) => getPropertyTotals(db, caller.company, query.date)),
   });
 
   api.get('/tax/property/locations', {
@@ -128,7 +143,8 @@ export function taxRoutes(api: Api, { db, clock }: Services): void {
       querystring: propertyQuerySchema,
       response: { 200: pageOf(propertyLocationSchema) },
     },
-    handler: ({ caller, query }) => listPropertyLocations(db, caller.company, query),
+    handler: ({ caller, query }, reply) =>
+      readReport(services, reply, (db) => listPropertyLocations(db, caller.company, query)),
   });
 
   api.get('/tax/property/assets', {
@@ -138,6 +154,7 @@ export function taxRoutes(api: Api, { db, clock }: Services): void {
       querystring: propertyQuerySchema,
       response: { 200: pageOf(propertyAssetSchema) },
     },
-    handler: ({ caller, query }) => listPropertyAssets(db, caller.company, query),
+    handler: ({ caller, query }, reply) =>
+      readReport(services, reply, (db) => listPropertyAssets(db, caller.company, query)),
   });
 }

@@ -6,11 +6,13 @@ import {
 import { anyOf } from '../../db/conditions.ts';
 import type { Write } from '../../db/write.ts';
 import { errors } from '../../errors.ts';
+import { refuseWhileFiling } from './filing-lock.ts';
 import { matchingPayments } from './list-payments.ts';
 import { matchesSelection } from './selection.ts';
 import { setPaid } from './set-paid.ts';
 
 export async function undoPayments(write: Write, request: PaymentUndo): Promise<BatchResult> {
+  await refuseWhileFiling(write);
   const columns = { asset: 'payment.assetId', location: 'payment.locationId' };
   const chosen = await matchingPayments(write.db, write.companyId, request.year, request)
     .selectAll('payment')

@@ -22,15 +22,16 @@ interface TaxFileQuery {
 
 /** As CSV, a row for each asset. As a workbook, every part of the report. */
 export function sendTaxReport(
-  reply: FastifyReply,
   services: Pick<Services, 'db' | 'clock'>,
+  reply: FastifyReply,
   caller: Identity,
   { year, format, date }: TaxFileQuery,
 ): Promise<FastifyReply> {
   const file = { fileName: exportFileName(TAX_REPORT_TITLE, year, format), format };
-  return sendSnapshot(reply, exportContextOf(services, caller), file, async (snapshot) =>
-    format === 'csv'
-      ? writeCsv(await taxAssetListing(snapshot, { year, sort: 'code' }))
-      : writeXlsx(await taxSheets(snapshot, year, date)),
-  );
+  return sendSnapshot(services, reply, file, async (db) => {
+    const context = exportContextOf({ ...services, db }, caller);
+    return format === 'csv'
+      ? writeCsv(await taxAssetListing(context, { year, sort: 'code' }))
+      : writeXlsx(await taxSheets(context, year, date));
+  });
 }

@@ -7,8 +7,7 @@ import type { ZodType } from 'zod';
 import type { Api } from '../../../http/api.ts';
 import type { Services } from '../../../services.ts';
 import { addExportRoute, type Open } from '../../exports/add-export-route.ts';
-import { sendSnapshot } from '../../exports/send-snapshot.ts';
-import { writeListing } from '../../exports/send-table.ts';
+import { writeListing } from '../../exports/write-table.ts';
 import type { Listing } from '../../exports/table.ts';
 import { taxAssetListing } from './assets.ts';
 import { differenceListing } from './differences.ts';
@@ -22,10 +21,8 @@ export function taxExportRoutes(api: Api, services: Services): void {
     listQuerySchema: ZodType<Query>,
     openListing: Open<Query, Listing<Row>>,
   ): void {
-    addExportRoute(api, services, name, listQuerySchema, (reply, { context, query, file }) =>
-      sendSnapshot(reply, context, file, async (snapshot) =>
-        writeListing(await openListing(snapshot, query), file),
-      ),
+    addExportRoute(api, services, name, listQuerySchema, async ({ context, query, file }) =>
+      writeListing(await openListing(context, query), file),
     );
   }
 

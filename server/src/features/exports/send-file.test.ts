@@ -5,7 +5,8 @@ import { expect, onTestFinished, test } from 'vitest';
 import { unique } from '../../../testing/values.ts';
 import { text } from './columns.ts';
 import { rowsByIds } from './rows.ts';
-import { sendTable } from './send-table.ts';
+import { sendFile } from './send-file.ts';
+import { writeListing } from './write-table.ts';
 
 /** Serves a long table whose last batch fails, but only once the client has the reply's start. */
 async function startFailingDownload(format: ExportFormat, encoding: string): Promise<Response> {
@@ -21,9 +22,8 @@ async function startFailingDownload(format: ExportFormat, encoding: string): Pro
   const server = Fastify({ forceCloseConnections: true });
   onTestFinished(() => server.close());
   await server.register(compress);
-  server.get('/', (_, reply) =>
-    sendTable(reply, table, { title: 'Assets', fileName: 'assets', format, timeZone: 'UTC' }),
-  );
+  const file = { title: 'Assets', fileName: 'assets', format, timeZone: 'UTC' };
+  server.get('/', (_, reply) => sendFile(reply, file, writeListing(table, file)));
 
   const url = await server.listen({ host: '127.0.0.1', port: 0 });
   const response = await fetch(url, { headers: { 'Accept-Encoding': encoding } });

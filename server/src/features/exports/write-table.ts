@@ -1,8 +1,7 @@
 import { MOST_XLSX_ROWS } from '@tracking/domain/schemas/export';
-import type { FastifyReply } from 'fastify';
 import { errors } from '../../errors.ts';
 import { inTimeZone } from './columns.ts';
-import { sendFile, type Chunks, type NamedFile } from './send-file.ts';
+import type { Chunks, NamedFile } from './send-file.ts';
 import type { Listing, Table } from './table.ts';
 import { writeCsv } from './write-csv.ts';
 import { writeXlsx } from './write-xlsx.ts';
@@ -13,16 +12,11 @@ export interface FileOptions extends NamedFile {
   timeZone: string;
 }
 
-/** Rows are read only as fast as the client takes them. */
-export async function sendTable<Row>(
-  reply: FastifyReply,
-  table: Table<Row>,
-  file: FileOptions,
-): Promise<FastifyReply> {
+export async function writeTable<Row>(table: Table<Row>, file: FileOptions): Promise<Chunks> {
   if (file.format === 'xlsx' && (await table.rows.areMoreThan(MOST_XLSX_ROWS))) {
     throw errors.tooManyForExcel(MOST_XLSX_ROWS);
   }
-  return sendFile(reply, file, writeListing(table, file));
+  return writeListing(table, file);
 }
 
 export function writeListing<Row>(
