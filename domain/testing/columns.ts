@@ -20,7 +20,9 @@ export function readColumn(
     return answer;
   };
 
-  const read = readerOf('assets', { field, header, cells, today: '2026-03-01', currency, ask });
+  const label = FIELD_LABELS[field];
+  const column = { field, label, header, cells, today: '2026-03-01', currency, ask };
+  const read = readerOf({ kind: 'assets', extraFields: [] }, column);
   const values = cells
     .map(read)
     .map((reading) => (reading && 'value' in reading ? reading.value : reading));

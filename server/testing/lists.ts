@@ -22,6 +22,7 @@ export async function read(
     ...choices
   } = options;
   const list = await readList(typeof file === 'string' ? Buffer.from(file) : file, {
+    extraFields: [],
     kind,
     encoding,
     today,

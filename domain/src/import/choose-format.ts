@@ -1,5 +1,4 @@
 import { UNANSWERED, type Column } from './column.ts';
-import { FIELD_LABELS } from './fields.ts';
 
 export interface Format<Value> {
   id: string;
@@ -51,7 +50,7 @@ function formatOf<Value>(column: Column, choice: FormatChoice<Value>): Format<Va
   if (example === undefined) return fitting[0];
 
   const answer = column.ask('format', {
-    message: `What does ${example} mean under "${FIELD_LABELS[column.field]}"? The whole column will be read that way.`,
+    message: `What does ${example} mean under "${column.label}"? The whole column will be read that way.`,
     options: fitting.flatMap(({ id, label, parse }) => {
       const value = parse(example);
       return value === null ? [] : { value: id, label: `${label}: ${spell(value)}` };
@@ -69,7 +68,7 @@ function askAboutMixture<Value>(
     (text) => formats.filter((format) => fits(format, text)).length === 1,
   );
   const answer = column.ask('format', {
-    message: `"${FIELD_LABELS[column.field]}" is written in more than one way. Which is right? Rows that do not fit it will be rejected.`,
+    message: `"${column.label}" is written in more than one way. Which is right? Rows that do not fit it will be rejected.`,
     options: formats.flatMap((format) => {
       const example = [...plainTexts, ...texts].find((text) => fits(format, text));
       return example ? { value: format.id, label: `${format.label}, as in ${example}` } : [];

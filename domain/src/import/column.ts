@@ -1,14 +1,16 @@
 import type { Question } from '../schemas/import.ts';
 import type { CalendarDate } from '../time.ts';
 import type { Cell } from './cell.ts';
-import type { ImportField } from './fields.ts';
+import type { ColumnField } from './column-fields.ts';
 
 /** Puts a question to the user. Gives the value of the option they chose, or null until they have. */
 export type Ask = (topic: string, question: Pick<Question, 'message' | 'options'>) => string | null;
 
 /** A column of a file, with everything needed to choose its format. */
 export interface Column {
-  field: ImportField;
+  field: ColumnField;
+  /** The field's name, for questions. */
+  label: string;
   header: string;
   cells: Cell[];
   today: CalendarDate;

@@ -1,26 +1,32 @@
 import type { z } from 'zod';
+import { extraValueSchema } from '../extra-values.ts';
 import type { FieldKind } from '../record-fields.ts';
 import { accountFieldsSchema } from '../schemas/account.ts';
-import { assetFieldsSchema } from '../schemas/asset.ts';
-import { flag } from '../schemas/fields.ts';
+import { assetDeletionSchema, assetFieldsSchema } from '../schemas/asset.ts';
+import type { ExtraField } from '../schemas/extra-field.ts';
+import { calendarDate, flag, id, version } from '../schemas/fields.ts';
 import { locationFieldsSchema } from '../schemas/location.ts';
 import { textOf } from './cell.ts';
+import { extraFieldOf, isOwnField, type ListFields } from './column-fields.ts';
 import type { CellReader, Column, Reading } from './column.ts';
 import { dateReader } from './date-column.ts';
+import { readDisposalReason } from './disposal-cell.ts';
 import { IMPORT_FIELDS, type ImportField, type ImportKind } from './fields.ts';
 import { moneyReader } from './money-column.ts';
-import { degreesReader, rateReader, yearsReader } from './number-column.ts';
+import { degreesReader, quantityReader, rateReader, yearsReader } from './number-column.ts';
+import { readRecordVersion } from './record-stamp.ts';
 import { readCustomerNumber, readIdentifier, readText } from './text-cell.ts';
 import { yesNoReader } from './yes-no-column.ts';
 
 type FieldSchema = z.ZodType<string | number | boolean | null | undefined>;
+type ColumnReader = (column: Column) => CellReader;
 
 // As a workbook holds them, and as they are saved to CSV.
 const SPREADSHEET_ERROR = /^#(?:N\/A|NAME\?|(?:REF|VALUE|DIV\/0|NUM|NULL|SPILL|CALC)!|#{4,})$/;
 
-const READERS: Record<FieldKind, (column: Column) => CellReader> = {
+const READERS: Record<FieldKind, ColumnReader> = {
   text: () => readText,
-  identifier: ({ field }) => (field === 'customerNumber' ? readCustomerNumber : readIdentifier),
+  identifier: () => readIdentifier,
   date: dateReader,
   money: moneyReader,
   years: yearsReader,
@@ -29,10 +35,32 @@ const READERS: Record<FieldKind, (column: Column) => CellReader> = {
   yesNo: yesNoReader,
 };
 
+/** For the fields whose kind does not say all about how they are written. */
+const SPECIAL_READERS: Partial<Record<ImportField, ColumnReader>> = {
+  customerNumber: () => readCustomerNumber,
+  deleteReason: () => readDisposalReason,
+  recordVersion: () => readRecordVersion,
+};
+
+const EXTRA_READERS: Record<ExtraField['type'], ColumnReader> = {
+  text: () => readText,
+  number: quantityReader,
+  date: dateReader,
+  choice: () => readText,
+};
+
 const asset = assetFieldsSchema.shape;
 const account = accountFieldsSchema.shape;
 const location = locationFieldsSchema.shape;
-const shared = { accountName: account.name, locationName: location.name, active: flag };
+const shared = {
+  accountName: account.name,
+  locationName: location.name,
+  active: flag,
+  installedOn: calendarDate,
+  ...assetDeletionSchema.shape,
+  recordId: id,
+  recordVersion: version,
+};
 
 /** Where two kinds of record have a field of the same name, the list's own kind decides. */
 const SCHEMAS: Record<ImportKind, Record<ImportField, FieldSchema>> = {
@@ -42,8 +70,9 @@ const SCHEMAS: Record<ImportKind, Record<ImportField, FieldSchema>> = {
 };
 
 /** Looks at a whole column, asks what it must, and gives the function that reads its cells. */
-export function readerOf(kind: ImportKind, column: Column): CellReader {
-  const read = READERS[IMPORT_FIELDS[column.field].kind](column);
+export function readerOf(list: ListFields, column: Column): CellReader {
+  const { reader, schema } = rulesOf(list, column.field);
+  const read = reader(column);
 
   return (cell) => {
     if (typeof cell !== 'string' && cell.type === 'unreadable') return { problem: cell.problem };
@@ -51,13 +80,27 @@ export function readerOf(kind: ImportKind, column: Column): CellReader {
       return { problem: 'The spreadsheet shows an error here in place of a value.' };
     }
     const reading = read(cell);
-    return reading && 'value' in reading ? checkValue(kind, column.field, reading.value) : reading;
+    return reading && 'value' in reading ? check(schema, reading.value) : reading;
   };
 }
 
 /** By the same schema as the field's form. */
 export function checkValue(kind: ImportKind, field: ImportField, value: unknown): Reading {
-  const { data, error } = SCHEMAS[kind][field].safeParse(value);
+  return check(SCHEMAS[kind][field], value);
+}
+
+function rulesOf(list: ListFields, field: string): { reader: ColumnReader; schema: FieldSchema } {
+  if (isOwnField(field)) {
+    const reader = SPECIAL_READERS[field] ?? READERS[IMPORT_FIELDS[field].kind];
+    return { reader, schema: SCHEMAS[list.kind][field] };
+  }
+  const extraField = extraFieldOf(list, field);
+  if (!extraField) throw new Error(`A list of ${list.kind} has no field ${field}.`);
+  return { reader: EXTRA_READERS[extraField.type], schema: extraValueSchema(extraField) };
+}
+
+function check(schema: FieldSchema, value: unknown): Reading {
+  const { data, error } = schema.safeParse(value);
   if (error) return { problem: error.issues[0]?.message ?? error.message };
   return data === null || data === undefined ? null : { value: data };
 }

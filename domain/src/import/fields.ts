@@ -1,3 +1,4 @@
+import type { DeleteReason } from '../delete-reasons.ts';
 import {
   ACCOUNT_FIELDS,
   ASSET_FIELDS,
@@ -8,7 +9,9 @@ import {
 } from '../record-fields.ts';
 import type { AccountFields } from '../schemas/account.ts';
 import type { AssetFields } from '../schemas/asset.ts';
+import type { ExtraValues } from '../schemas/extra-field.ts';
 import type { LocationFields } from '../schemas/location.ts';
+import type { CalendarDate } from '../time.ts';
 
 export const IMPORT_KINDS = ['assets', 'accounts', 'locations'] as const;
 export type ImportKind = (typeof IMPORT_KINDS)[number];
@@ -21,25 +24,70 @@ export const IMPORT_FIELDS = {
   accountName: { label: 'Account', kind: 'text' },
   locationName: { label: 'Location', kind: 'text' },
   active: { label: 'Active', kind: 'yesNo' },
+  installedOn: { label: 'Installed on', kind: 'date' },
+  disposedOn: { label: 'Disposal date', kind: 'date' },
+  deleteReason: { label: 'Disposal reason', kind: 'text' },
+  proceedsCents: { label: 'Proceeds', kind: 'money' },
+  deleteNote: { label: 'Disposal note', kind: 'text' },
+  recordId: { label: 'Record ID', kind: 'text' },
+  recordVersion: { label: 'Record version', kind: 'text' },
 } satisfies Record<string, FieldDescription>;
 export type ImportField = keyof typeof IMPORT_FIELDS;
 
-/** All that a row of any kind of list can give. A field whose cell is empty is left out. */
-export type ImportValues = { [Field in ImportField]?: NonNullable<FieldTypes[Field]> };
+/** All that a row of any kind of list can give. A field whose cell gives no value is left out. */
+export type ImportValues = { [Field in ImportField]?: NonNullable<FieldTypes[Field]> } & {
+  extra?: ExtraValues;
+};
 
 type FieldTypes = AssetFields &
   AccountFields &
-  LocationFields & { accountName: string; locationName: string; active: boolean };
+  LocationFields & {
+    accountName: string;
+    locationName: string;
+    active: boolean;
+    installedOn: CalendarDate;
+    disposedOn: CalendarDate;
+    deleteReason: DeleteReason;
+    proceedsCents: number;
+    deleteNote: string;
+    recordId: string;
+    recordVersion: number;
+  };
 
-/** In a list of assets, these follow the serial. */
-const ASSET_LOCATION: ImportField[] = ['accountName', 'locationName', 'address', 'route'];
+/** In a list of assets, these follow the serial. The contact and the phone are the location's. */
+const WHEREABOUTS: ImportField[] = [
+  'accountName',
+  'customerNumber',
+  'locationName',
+  'address',
+  'city',
+  'county',
+  'state',
+  'postalCode',
+  'contactName',
+  'phone',
+  'route',
+  'installedOn',
+];
+const DISPOSAL: ImportField[] = ['disposedOn', 'deleteReason', 'proceedsCents', 'deleteNote'];
+
+/** What an export carries, so that importing it never undoes newer work. Nobody types these. */
+export const RECORD_STAMP: ImportField[] = ['recordId', 'recordVersion'];
+
+const ASSET_COLUMNS = fieldNames(ASSET_FIELDS).flatMap((field) =>
+  field === 'serial' ? [field, ...WHEREABOUTS] : field,
+);
 
 export const FIELDS_OF: Record<ImportKind, ImportField[]> = {
-  assets: fieldNames(ASSET_FIELDS).flatMap((field) =>
-    field === 'serial' ? [field, ...ASSET_LOCATION] : field,
-  ),
-  accounts: ['accountName', ...fieldNames(ACCOUNT_FIELDS), 'active'],
-  locations: ['accountName', 'locationName', ...fieldNames(LOCATION_FIELDS), 'active'],
+  assets: [...ASSET_COLUMNS, ...DISPOSAL, ...RECORD_STAMP],
+  accounts: ['accountName', ...fieldNames(ACCOUNT_FIELDS), 'active', ...RECORD_STAMP],
+  locations: [
+    'accountName',
+    'locationName',
+    ...fieldNames(LOCATION_FIELDS),
+    'active',
+    ...RECORD_STAMP,
+  ],
 };
 
 const UNITS: Partial<Record<FieldKind, string>> = { years: ' (years)', percent: ' (%)' };

@@ -2,7 +2,6 @@ import { textOf, roundTo15Digits, type Cell } from './cell.ts';
 import { chooseFormat } from './choose-format.ts';
 import { meansUnknown, type CellReader, type Column, type Reading } from './column.ts';
 import { signsOf } from './currency-signs.ts';
-import { FIELD_LABELS } from './fields.ts';
 import { currencyOfHeader, headerKey } from './header-text.ts';
 import { currencySignsIn, decimalFormats, parseAmount } from './number-text.ts';
 
@@ -45,7 +44,7 @@ function wholeCents(cents: number): Reading {
 
 /** Asks what to do about the signs of currencies other than the company's. */
 function refusedCurrencySigns(column: Column, headerSign: string | null): string[] {
-  const { currency, field } = column;
+  const { currency, label } = column;
   const ownSigns = signsOf(currency);
   const signs = new Set([...new Set(column.cells)].flatMap(signsIn));
   if (headerSign) signs.add(headerSign);
@@ -53,7 +52,7 @@ function refusedCurrencySigns(column: Column, headerSign: string | null): string
   if (foreignSigns.length === 0) return [];
 
   const answer = column.ask('currency', {
-    message: `"${FIELD_LABELS[field]}" has amounts in ${foreignSigns.join(' and ')}, but your company counts in ${currency}. Nothing is converted.`,
+    message: `"${label}" has amounts in ${foreignSigns.join(' and ')}, but your company counts in ${currency}. Nothing is converted.`,
     options: [
       { value: 'keep', label: `Take the same figures as ${currency}` },
       { value: 'reject', label: 'Reject those rows' },

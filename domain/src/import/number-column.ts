@@ -1,7 +1,7 @@
 import { textOf, roundTo15Digits } from './cell.ts';
-import { chooseFormat } from './choose-format.ts';
+import { chooseFormat, type TextReader } from './choose-format.ts';
 import { meansUnknown, UNANSWERED, type CellReader, type Column, type Reading } from './column.ts';
-import { decimalFormats, parsePlainNumber } from './number-text.ts';
+import { decimalFormats, parseAmount, parsePlainNumber } from './number-text.ts';
 
 /** No tax is as high as 30%, so a column with a figure above this does not hold fractions. */
 const HIGHEST_RATE_AS_FRACTION = 0.3;
@@ -37,6 +37,16 @@ export function rateReader(column: Column): CellReader {
   return answer === 'fraction' ? (cell) => scaled(read(cell), 100) : read;
 }
 
+/** Of an extra field, which may count anything, money too. */
+export function quantityReader(column: Column): CellReader {
+  const readText = chooseFormat(column, {
+    formats: decimalFormats(parseAmount),
+    spell: String,
+    advice: 'Give a number in plain digits, such as 1249.5.',
+  });
+  return readingNumbersWith(readText);
+}
+
 /** None of these figures reaches a thousand, so `8.875` and `8,875` each have one meaning. */
 function numberReader(column: Column, unit: RegExp, advice: string): CellReader {
   const readText = chooseFormat(column, {
@@ -44,7 +54,10 @@ function numberReader(column: Column, unit: RegExp, advice: string): CellReader 
     spell: String,
     advice,
   });
+  return readingNumbersWith(readText);
+}
 
+function readingNumbersWith(readText: TextReader<number>): CellReader {
   return (cell) => {
     if (typeof cell !== 'string' && cell.type === 'number') return { value: cell.value };
     const text = textOf(cell);

@@ -1,13 +1,13 @@
 import { textOf } from './cell.ts';
 import { UNANSWERED, type CellReader, type Column, type Reading } from './column.ts';
-import { FIELD_LABELS, type ImportField } from './fields.ts';
+import type { ColumnField } from './column-fields.ts';
 
 const TICKS = ['x', '✓', '✔', '☑'];
 // With the words that Excel saves for TRUE and FALSE in other languages.
 const YES = 'yes y true t 1 on ja j oui sí si sì sim wahr vrai verdadero vero waar'.split(' ');
 const NO = 'no n false f 0 off nein nee non não falsch faux falso onwaar ✗ ✘ ☐'.split(' ');
 
-const WORDS_OF: Partial<Record<ImportField, { yes: string[]; no: string[] }>> = {
+const WORDS_OF: Partial<Record<ColumnField, { yes: string[]; no: string[] }>> = {
   working: {
     yes: ['working', 'operational', 'ok', 'in service'],
     no: ['not working', 'non-working', 'broken', 'down', 'out of order', 'out of service'],
@@ -39,7 +39,7 @@ export function yesNoReader(column: Column): CellReader {
 
 function askAboutEmptyCells(column: Column): Reading {
   const answer = column.ask('empty', {
-    message: `Some rows are ticked under "${FIELD_LABELS[column.field]}". What does an empty cell mean?`,
+    message: `Some rows are ticked under "${column.label}". What does an empty cell mean?`,
     options: [
       { value: 'no', label: 'No' },
       { value: 'nothing', label: 'Nothing: it was not filled in' },

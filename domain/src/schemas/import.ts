@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { FIELDS_OF, IMPORT_KINDS } from '../import/fields.ts';
+import { extraFieldSchema } from './extra-field.ts';
 import { flag, id, text } from './fields.ts';
 import { pageQuery } from './page.ts';
 
@@ -28,13 +29,17 @@ export const importUploadSchema = z.object({
 });
 
 const importField = z.enum(Object.values(FIELDS_OF).flat());
+const columnField = z.union(
+  [importField, z.templateLiteral(['extra.', z.guid()])],
+  'Give the name of a field, or `extra.` and the id of an extra field.',
+);
 
 /** What the user has decided about a file. A change gives a new preview. */
 export const importChoicesSchema = z.object({
   /** Of a workbook. Null takes the first that holds a list. */
   sheet: text(200).nullable().default(null),
   /** The field of each column, by position. Null matches them by their headers. */
-  columns: z.array(importField.nullable()).max(500).nullable().default(null),
+  columns: z.array(columnField.nullable()).max(500).nullable().default(null),
   /** The chosen option's value, by the question's id. */
   answers: z.record(text(100), text(100)).default({}),
   /** For fields that the file has no column for, in the API's own units. */
@@ -55,14 +60,14 @@ export const importCommitSchema = z.object({ choices: importChoicesSchema.option
 const importColumnSchema = z.object({
   header: z.string(),
   /** Null for a column that is not used. */
-  field: importField.nullable(),
+  field: columnField.nullable(),
   examples: z.array(z.string()),
 });
 export type ImportColumn = z.output<typeof importColumnSchema>;
 
 const questionSchema = z.object({
   id: z.string(),
-  field: importField,
+  field: columnField,
   message: z.string(),
   options: z.array(z.object({ value: z.string(), label: z.string() })),
 });
@@ -91,6 +96,8 @@ export const importSchema = z.object({
   /** The one that was read. Null for a text file. */
   sheet: z.string().nullable(),
   columns: z.array(importColumnSchema),
+  /** Those that a column could hold when the file was previewed. */
+  extraFields: z.array(extraFieldSchema),
   /** Those still open. Nothing can be committed while there are any. */
   questions: z.array(questionSchema),
   answeredQuestions: z.array(questionSchema),
@@ -112,7 +119,7 @@ const rowOutcome = z.enum(['new', 'updated', 'unchanged', 'rejected']);
 export type RowOutcome = z.output<typeof rowOutcome>;
 
 const rowValues = z.partialRecord(
-  importField,
+  columnField,
   z.union([z.string(), z.number(), z.boolean(), z.null()]),
 );
 

@@ -1,9 +1,11 @@
+import { RECORD_TYPE_OF } from '@tracking/domain/import/column-fields';
 import type { ImportChoices } from '@tracking/domain/schemas/import';
 import { dateIn, type Instant } from '@tracking/domain/time';
 import type { Transaction } from 'kysely';
 import { getCompany } from '../../db/read-company.ts';
 import type { DB } from '../../db/tables.ts';
 import { errors } from '../../errors.ts';
+import { listFieldsOf } from '../fields/read-fields.ts';
 import { noEarlierRows, type ImportContext } from './deciding/decision.ts';
 import { LIST_KINDS } from './list-kinds.ts';
 import { readList, type List } from './reading/read-list.ts';
@@ -54,7 +56,9 @@ export async function previewImport(
   const today = dateIn(timeZone, now);
   const file = upload?.file ?? (await loadFile(db, key));
   const { kind, encoding } = stored;
-  const options = { kind, encoding, choices, today, currency };
+  const recordType = RECORD_TYPE_OF[kind];
+  const extraFields = recordType ? await listFieldsOf({ db, companyId }, recordType) : [];
+  const options = { kind, extraFields, encoding, choices, today, currency };
   const { rowCount, readRows, ...list } = await readList(file, options);
 
   const context = { db, companyId, today, choices, columns: list.columns, ...noEarlierRows() };
@@ -62,6 +66,7 @@ export async function previewImport(
   const preview: Preview = {
     ...list,
     choices,
+    extraFields,
     unknownPlaces: context.unknownPlaces.values().take(MAX_LISTED_PLACES).toArray(),
     unknownPlaceCount: context.unknownPlaces.size,
   };

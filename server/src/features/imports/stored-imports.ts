@@ -26,6 +26,7 @@ export type Preview = Pick<
   | 'sheets'
   | 'sheet'
   | 'columns'
+  | 'extraFields'
   | 'questions'
   | 'answeredQuestions'
   | 'unknownPlaces'

@@ -1,3 +1,4 @@
+import { valuesByColumn } from '@tracking/domain/import/column-fields';
 import { wholeNumber } from '@tracking/domain/schemas/fields';
 import {
   MAX_IMPORT_ROWS,
@@ -113,6 +114,13 @@ function selectRowsAfter(
 }
 
 function toImportRow(decided: DecidedRow): ImportRow {
-  const { row, outcome, values, mergedValues = values, oldValues = {}, errors } = decided;
+  const {
+    row,
+    outcome,
+    values,
+    mergedValues = valuesByColumn(values),
+    oldValues = {},
+    errors,
+  } = decided;
   return { row, outcome, values: mergedValues, oldValues, errors };
 }

@@ -1,6 +1,6 @@
 import { Button, Group, NativeSelect, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
-import { FIELD_LABELS, FIELDS_OF } from '@tracking/domain/import/fields';
+import { columnFieldsOf, labelOf, type ListFields } from '@tracking/domain/import/column-fields';
 import type { ImportColumn } from '@tracking/domain/schemas/import';
 import { countOf, nameKey } from '@tracking/domain/text';
 import type { ReactNode } from 'react';
@@ -23,7 +23,7 @@ export function ColumnChoices({ draft }: { draft: Draft }): ReactNode {
         <div className={classes.summary}>
           <Text size="sm">
             {countOf(used.length, 'column')} matched{used.length > 0 && ': '}
-            {used.map(describeMatch).join(', ')}
+            {used.map((column) => describeMatch(draft.upload, column)).join(', ')}
           </Text>
           {unused.length > 0 && (
             <Text size="sm" c="dimmed" mt="xs">
@@ -40,16 +40,16 @@ export function ColumnChoices({ draft }: { draft: Draft }): ReactNode {
   );
 }
 
-function describeMatch({ header, field }: ImportColumn): string {
-  if (field === null || nameKey(header) === nameKey(FIELD_LABELS[field])) return header;
-  return `${header} as ${FIELD_LABELS[field]}`;
+function describeMatch(list: ListFields, { header, field }: ImportColumn): string {
+  if (field === null || nameKey(header) === nameKey(labelOf(list, field))) return header;
+  return `${header} as ${labelOf(list, field)}`;
 }
 
 function ColumnFields({ draft, columns }: { draft: Draft; columns: ImportColumn[] }): ReactNode {
   const { upload, choices, change } = draft;
-  const fields = FIELDS_OF[upload.kind];
+  const fields = columnFieldsOf(upload);
   const chosen = choices.columns ?? columns.map(({ field }) => field);
-  const options = fields.map((field) => ({ value: field, label: FIELD_LABELS[field] }));
+  const options = fields.map((field) => ({ value: field, label: labelOf(upload, field) }));
 
   /** A field can have only one column, so its previous column is unassigned. */
   function assign(position: number, value: string): void {

@@ -1,5 +1,5 @@
 import { Button, Group, Text } from '@mantine/core';
-import { FIELD_LABELS } from '@tracking/domain/import/fields';
+import { labelOf } from '@tracking/domain/import/column-fields';
 import type { Import, ImportRow } from '@tracking/domain/schemas/import';
 import { countOf } from '@tracking/domain/text';
 import type { ReactNode } from 'react';
@@ -59,7 +59,7 @@ function whyNotReady(upload: Import): string | null {
     return 'Each asset needs a code. Choose its column under “Columns”, or add one to the file.';
   }
   const [question] = upload.questions;
-  if (question) return `First answer the question about “${FIELD_LABELS[question.field]}”.`;
+  if (question) return `First answer the question about “${labelOf(upload, question.field)}”.`;
   if (upload.validRows === 0 && hasUnsettledPlaces(upload)) {
     return 'First create or match the places that you do not have.';
   }

@@ -27,7 +27,8 @@ export function DefaultChoices({ draft }: { draft: Draft }): ReactNode {
         <div className={classes.summary}>
           {given.map((field) => (
             <Text key={field} size="sm">
-              {FIELD_LABELS[field]}: <FieldValue field={field} value={defaults[field]} />
+              {FIELD_LABELS[field]}:{' '}
+              <FieldValue list={upload} field={field} value={defaults[field]} />
             </Text>
           ))}
           {open.length > 0 && (

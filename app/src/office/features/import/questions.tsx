@@ -1,5 +1,5 @@
 import { Group, Radio } from '@mantine/core';
-import { FIELD_LABELS } from '@tracking/domain/import/fields';
+import { labelOf } from '@tracking/domain/import/column-fields';
 import type { Question } from '@tracking/domain/schemas/import';
 import type { ReactNode } from 'react';
 import { Topic } from './topic.tsx';
@@ -19,7 +19,7 @@ export function FormatQuestions({ draft }: { draft: Draft }): ReactNode {
   return questions.map(({ id, field, message, options }) => (
     <QuestionTopic
       key={id}
-      title={FIELD_LABELS[field]}
+      title={labelOf(upload, field)}
       message={message}
       options={options}
       answer={choices.answers[id]}

@@ -1,5 +1,6 @@
 import { Text, VisuallyHidden } from '@mantine/core';
-import { FIELD_LABELS, FIELDS_OF, type ImportField } from '@tracking/domain/import/fields';
+import { columnFieldsOf, labelOf, type ColumnField } from '@tracking/domain/import/column-fields';
+import { RECORD_STAMP } from '@tracking/domain/import/fields';
 import type { Import, ImportRow, RowOutcome } from '@tracking/domain/schemas/import';
 import type { ReactNode } from 'react';
 import type { Column, TableLayout } from '../../ui/data-table.tsx';
@@ -24,13 +25,15 @@ const ROW_NUMBER: Column<ImportRow> = {
 };
 
 export function rowTableFor(upload: Import, rows: ImportRow[]): TableLayout<ImportRow> {
-  const fields = FIELDS_OF[upload.kind].filter(
-    (field) => !isColumnMissing(upload, field) || rows.some((row) => showsField(row, field)),
-  );
+  const fields = columnFieldsOf(upload)
+    .filter((field) => !RECORD_STAMP.some((stamp) => stamp === field))
+    .filter(
+      (field) => !isColumnMissing(upload, field) || rows.some((row) => showsField(row, field)),
+    );
   const fieldColumns = fields.map((field) => ({
-    header: FIELD_LABELS[field],
+    header: labelOf(upload, field),
     isFigure: isMoney(field) || rows.some(({ values }) => typeof values[field] === 'number'),
-    cell: (row: ImportRow) => <Cell row={row} field={field} />,
+    cell: (row: ImportRow) => <Cell upload={upload} row={row} field={field} />,
   }));
 
   return {
@@ -42,20 +45,23 @@ export function rowTableFor(upload: Import, rows: ImportRow[]): TableLayout<Impo
     ],
     narrowColumns: [
       ROW_NUMBER,
-      { header: 'Values', cell: (row) => <StackedCells row={row} fields={fields} /> },
+      {
+        header: 'Values',
+        cell: (row) => <StackedCells upload={upload} row={row} fields={fields} />,
+      },
     ],
   };
 }
 
 /** For an existing record, only the changed fields and the account's name are shown. */
-function showsField(row: ImportRow, field: ImportField): boolean {
+function showsField(row: ImportRow, field: ColumnField): boolean {
   const isExisting = row.outcome === 'updated' || row.outcome === 'unchanged';
   return isExisting && field !== 'accountName'
     ? field in row.oldValues
     : hasValueOrError(row, field);
 }
 
-function hasValueOrError({ values, errors }: ImportRow, field: ImportField): boolean {
+function hasValueOrError({ values, errors }: ImportRow, field: ColumnField): boolean {
   return (values[field] ?? null) !== null || field in errors;
 }
 
@@ -74,7 +80,12 @@ function OutcomeCell({ row }: { row: ImportRow }): ReactNode {
   );
 }
 
-function StackedCells({ row, fields }: { row: ImportRow; fields: ImportField[] }): ReactNode {
+interface RowProps {
+  upload: Import;
+  row: ImportRow;
+}
+
+function StackedCells({ upload, row, fields }: RowProps & { fields: ColumnField[] }): ReactNode {
   return (
     <Facts>
       <Fact label="Outcome">
@@ -83,15 +94,15 @@ function StackedCells({ row, fields }: { row: ImportRow; fields: ImportField[] }
       {fields
         .filter((field) => hasValueOrError(row, field))
         .map((field) => (
-          <Fact key={field} label={FIELD_LABELS[field]}>
-            <Cell row={row} field={field} />
+          <Fact key={field} label={labelOf(upload, field)}>
+            <Cell upload={upload} row={row} field={field} />
           </Fact>
         ))}
     </Facts>
   );
 }
 
-function Cell({ row, field }: { row: ImportRow; field: ImportField }): ReactNode {
+function Cell({ upload, row, field }: RowProps & { field: ColumnField }): ReactNode {
   const error = row.errors[field];
   if (error) {
     return (
@@ -102,7 +113,7 @@ function Cell({ row, field }: { row: ImportRow; field: ImportField }): ReactNode
     );
   }
 
-  const value = <FieldValue field={field} value={row.values[field]} />;
+  const value = <FieldValue list={upload} field={field} value={row.values[field]} />;
   if (!(field in row.oldValues))
     return (
       <div className={classes.value} data-field={field}>
@@ -113,7 +124,7 @@ function Cell({ row, field }: { row: ImportRow; field: ImportField }): ReactNode
     <div className={classes.value} data-field={field}>
       <del>
         <VisuallyHidden>was </VisuallyHidden>
-        <FieldValue field={field} value={row.oldValues[field]} />
+        <FieldValue list={upload} field={field} value={row.oldValues[field]} />
       </del>{' '}
       <ins>
         <VisuallyHidden>becomes </VisuallyHidden>

@@ -1,4 +1,4 @@
-import type { ImportField } from '@tracking/domain/import/fields';
+import type { ColumnField } from '@tracking/domain/import/column-fields';
 import { importRowSchema, type Import, type RowOutcome } from '@tracking/domain/schemas/import';
 
 export function countsOf(upload: Import): Record<RowOutcome | 'all', number> {
@@ -12,7 +12,7 @@ export function countsOf(upload: Import): Record<RowOutcome | 'all', number> {
 }
 
 /** A column that was left empty, as a template's often are, counts as missing. */
-export function isColumnMissing(upload: Import, field: ImportField): boolean {
+export function isColumnMissing(upload: Import, field: ColumnField): boolean {
   return !upload.columns.some((column) => column.field === field && column.examples.length > 0);
 }
 

@@ -40,9 +40,7 @@ export function useDraft(upload: Import): Draft {
   /** A default applies only to a field with no column, so any empty column for it is unassigned. */
   function setDefaults(defaults: ImportChoices['defaults'], onChanged?: () => void): void {
     const emptyFields = upload.columns
-      .filter(
-        ({ field, examples }) => field && examples.length === 0 && defaults[field] !== undefined,
-      )
+      .filter(({ field, examples }) => field && examples.length === 0 && field in defaults)
       .map(({ field }) => field);
     if (emptyFields.length === 0) return change({ defaults }, onChanged);
 

@@ -1,26 +1,30 @@
-import { checkValue } from '@tracking/domain/import/field-rules';
 import {
-  FIELD_LABELS,
-  FIELDS_OF,
-  type ImportField,
-  type ImportKind,
-} from '@tracking/domain/import/fields';
+  columnFieldsOf,
+  isOwnField,
+  labelOf,
+  type ColumnField,
+  type ListFields,
+} from '@tracking/domain/import/column-fields';
+import { checkValue } from '@tracking/domain/import/field-rules';
+import { FIELD_LABELS, FIELDS_OF, type ImportKind } from '@tracking/domain/import/fields';
 import type { ImportChoices } from '@tracking/domain/schemas/import';
 import { countOf } from '@tracking/domain/text';
 import { errors } from '../../../errors.ts';
 
-type ColumnFields = (ImportField | null)[];
+type ColumnFields = (ColumnField | null)[];
 export type Defaults = ImportChoices['defaults'];
 
-export function checkColumns(fields: ColumnFields, width: number, kind: ImportKind): void {
+export function checkColumns(fields: ColumnFields, width: number, list: ListFields): void {
+  const possible = columnFieldsOf(list);
   for (const [index, field] of fields.entries()) {
     if (field === null) continue;
-    const label = FIELD_LABELS[field];
+    const label = labelOf(list, field);
     if (index >= width) {
       throw errors.invalid({ columns: `The file has only ${countOf(width, 'column')}.` });
     }
-    if (!FIELDS_OF[kind].includes(field)) {
-      throw errors.invalid({ columns: `A list of ${kind} has no "${label}".` });
+    if (!possible.includes(field)) {
+      const what = isOwnField(field) ? `"${label}"` : 'such extra field';
+      throw errors.invalid({ columns: `A list of ${list.kind} has no ${what}.` });
     }
     if (fields.indexOf(field) !== index) {
       throw errors.invalid({ columns: `Choose only one column for "${label}".` });

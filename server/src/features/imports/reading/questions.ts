@@ -1,5 +1,5 @@
 import type { Ask } from '@tracking/domain/import/column';
-import type { ImportField } from '@tracking/domain/import/fields';
+import type { ColumnField } from '@tracking/domain/import/column-fields';
 import type { ImportChoices, Question } from '@tracking/domain/schemas/import';
 
 /** The questions that a file raises, sorted by whether the user has answered them. */
@@ -13,7 +13,7 @@ export class Questions {
   }
 
   /** An id names the column's position, so an answer never passes to another column or sheet. */
-  about(field: ImportField, position: string): Ask {
+  about(field: ColumnField, position: string): Ask {
     return (topic, { message, options }) => {
       const id = `${field}:${topic}:${position}`;
       const chosen = options.find(({ value }) => value === this.answers[id]);

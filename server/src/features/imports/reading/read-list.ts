@@ -1,7 +1,9 @@
+import { extraFieldIdIn } from '@tracking/domain/extra-values';
 import { textOf } from '@tracking/domain/import/cell';
 import type { Ask } from '@tracking/domain/import/column';
+import { labelOf, type ListFields } from '@tracking/domain/import/column-fields';
 import { readerOf } from '@tracking/domain/import/field-rules';
-import type { ImportKind, ImportValues } from '@tracking/domain/import/fields';
+import type { ImportValues } from '@tracking/domain/import/fields';
 import { matchHeaders } from '@tracking/domain/import/match-headers';
 import {
   MAX_IMPORT_ROWS,
@@ -23,8 +25,7 @@ import { markTotals } from './total-rows.ts';
 const EXAMPLE_COUNT = 3;
 const LONGEST_EXAMPLE = 100;
 
-export interface ReadOptions {
-  kind: ImportKind;
+export interface ReadOptions extends ListFields {
   encoding: string;
   choices: Pick<ImportChoices, 'sheet' | 'columns' | 'answers' | 'defaults'>;
   today: CalendarDate;
@@ -61,7 +62,7 @@ export async function readList(file: Uint8Array, options: ReadOptions): Promise<
   const { headers, headerRow, hasKnownHeader, records } = table;
 
   const fields = choices.columns ?? matchHeaders(headers, kind);
-  checkColumns(fields, headers.length, kind);
+  checkColumns(fields, headers.length, options);
   const defaults = checkDefaults(choices.defaults, fields, kind);
 
   const questions = new Questions(choices.answers);
@@ -79,7 +80,8 @@ export async function readList(file: Uint8Array, options: ReadOptions): Promise<
     const header = headers[index] ?? '';
     const cells = records.map((record) => record.cells[index] ?? '');
     const ask = questions.about(field, `${sheetIndex}:${index}`);
-    return { index, field, read: readerOf(kind, { field, header, cells, today, currency, ask }) };
+    const column = { field, label: labelOf(options, field), header, cells, today, currency, ask };
+    return { index, field, read: readerOf(options, column) };
   });
   if (firstField) markTotals(records, usedColumns, questions.about(firstField, `${sheetIndex}`));
 
@@ -139,16 +141,21 @@ function readRecord(
   const cells = ownCells.map((cell) => storableText(textOf(cell)));
   while (cells.length < headers.length) cells.push('');
 
-  const values = { ...defaults };
+  const values: Record<string, unknown> = { ...defaults };
+  const extra: Record<string, unknown> = {};
   const problems: ParsedRow['errors'] = {};
   if (record.problem) problems.row = { cell: '', message: record.problem };
 
   for (const { index, field, read } of usedColumns) {
     const reading = read(ownCells[index] ?? '');
     if (reading === null) continue;
-    if ('value' in reading) values[field] = reading.value;
-    else problems[field] = { cell: cells[index] ?? '', message: reading.problem };
+    const extraId = extraFieldIdIn(field);
+    if ('problem' in reading)
+      problems[field] = { cell: cells[index] ?? '', message: reading.problem };
+    else if (extraId === null) values[field] = reading.value;
+    else extra[extraId] = reading.value;
   }
+  if (Object.keys(extra).length > 0) values.extra = extra;
   // Each value has passed its own field's schema, which the compiler cannot follow.
   return { row: record.row, cells, values: values as ImportValues, errors: problems };
 }

@@ -1,6 +1,7 @@
 import { textOf } from '@tracking/domain/import/cell';
 import type { CellReader } from '@tracking/domain/import/column';
-import type { ImportField, ImportKind } from '@tracking/domain/import/fields';
+import type { ColumnField } from '@tracking/domain/import/column-fields';
+import type { ImportKind } from '@tracking/domain/import/fields';
 import { findHeader } from '@tracking/domain/import/find-header';
 import { matchHeaders } from '@tracking/domain/import/match-headers';
 import type { FileRow } from './file-rows.ts';
@@ -9,7 +10,7 @@ const RULED_LINE = /^[-–—=_*~`]*$/;
 
 export interface UsedColumn {
   index: number;
-  field: ImportField;
+  field: ColumnField;
   read: CellReader;
 }
 

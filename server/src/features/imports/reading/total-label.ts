@@ -1,5 +1,6 @@
 import { textOf } from '@tracking/domain/import/cell';
 import { meansUnknown } from '@tracking/domain/import/column';
+import { isOwnField } from '@tracking/domain/import/column-fields';
 import { IMPORT_FIELDS } from '@tracking/domain/import/fields';
 import type { FieldKind } from '@tracking/domain/record-fields';
 import { plainlyTyped, storableText } from '@tracking/domain/text';
@@ -38,7 +39,7 @@ export function totalLabelOf({ cells }: FileRow, columns: UsedColumn[]): TotalLa
 
   const others = columns
     .filter((column) => column.index !== labelIndex)
-    .filter((column) => !NUMERIC_KINDS.includes(IMPORT_FIELDS[column.field].kind))
+    .filter(({ field }) => isOwnField(field) && !NUMERIC_KINDS.includes(IMPORT_FIELDS[field].kind))
     .map(({ index }) => texts[index] ?? '')
     .filter((other) => !meansUnknown(other));
   const saysTotal = ONLY_TOTAL.test(text) || KIND_OF_TOTAL.test(text);

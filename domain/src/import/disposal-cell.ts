@@ -1,0 +1,24 @@
+import { DELETE_REASONS, type DeleteReason } from '../delete-reasons.ts';
+import { nameKey } from '../text.ts';
+import { textOf, type Cell } from './cell.ts';
+import type { Reading } from './column.ts';
+
+const OTHER_WORDS: Record<DeleteReason, string[]> = {
+  sold: ['sale', 'traded in', 'trade-in'],
+  scrapped: ['scrap', 'junked', 'recycled', 'destroyed'],
+  lost: ['missing'],
+  stolen: ['theft'],
+  other: ['written off', 'write-off', 'disposed', 'retired', 'donated'],
+  mistake: [],
+};
+
+export function readDisposalReason(cell: Cell): Reading {
+  const word = nameKey(textOf(cell));
+  if (word === '') return null;
+  const reason = DELETE_REASONS.find(({ value, label }) =>
+    [value, nameKey(label), ...OTHER_WORDS[value]].includes(word),
+  );
+  return reason
+    ? { value: reason.value }
+    : { problem: 'Give sold, scrapped, lost, stolen or other.' };
+}
