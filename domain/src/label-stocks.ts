@@ -20,6 +20,8 @@ export interface Stock {
   firstLabel: Box;
   /** From one label's corner to the next one's. */
   pitch: Size;
+  /** How much of each end of a label its printer cannot reach. */
+  unprintableEnd?: number;
 }
 
 const LETTER = { width: 8.5 * INCH, height: 11 * INCH };
@@ -63,7 +65,7 @@ export const STOCKS: Record<StockId, Stock> = {
     pitch: { width: 66.04, height: 38.1 },
   },
   'dymo-30334': roll('Dymo 30334', { width: 57, height: 32 }),
-  'brother-dk-1201': roll('Brother DK-1201', { width: 90, height: 29 }),
+  'brother-dk-1201': { ...roll('Brother DK-1201', { width: 90, height: 29 }), unprintableEnd: 3 },
 };
 
 function roll(name: string, size: Size): Stock {

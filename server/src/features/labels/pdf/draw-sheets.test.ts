@@ -52,6 +52,18 @@ describe.each(STOCK_IDS)('on %s', (stock) => {
   });
 });
 
+test.each(['qr', 'code128'] as const)(
+  '%s and long names stay 3 mm from each end of a DK-1201',
+  async (symbology) => {
+    const name = 'Ilil '.repeat(40);
+
+    const page = await printOne({ stock: 'brother-dk-1201', symbology, name, owner: name });
+
+    const printable = { left: 3, top: 0, width: 84, height: 28.9 };
+    expect(darkDotsOn(cutOut(page, printable))).toBe(darkDotsOn(page));
+  },
+);
+
 test.each(['Łódź', 'Café Müller', 'Кофе Союз', 'Καφές', 'Cà phê Việt'])(
   'the name %s prints whole',
   async (owner) => {

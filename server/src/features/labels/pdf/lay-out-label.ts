@@ -1,4 +1,4 @@
-import { STOCKS, type Box } from '@tracking/domain/label-stocks';
+import { STOCKS, type Box, type Stock } from '@tracking/domain/label-stocks';
 import type { LabelKind } from '@tracking/domain/schemas/label';
 import { code128Marks, isAscii, qrMarks } from './barcodes.ts';
 import { fontHas, printableCode, printableName } from './fonts.ts';
@@ -43,14 +43,18 @@ export function layOutLabel(
   };
   if (!Array.from(printed.code).every(fontHas)) return null;
 
-  const { width, height } = STOCKS[stock].firstLabel;
-  const area = {
-    left: BLANK_EDGE,
-    top: BLANK_EDGE,
-    width: width * MM - 2 * BLANK_EDGE,
-    height: height * MM - 2 * BLANK_EDGE,
-  };
+  const area = printableAreaOf(STOCKS[stock]);
   return symbology === 'qr' ? layOutQr(doc, printed, area) : layOutCode128(doc, printed, area);
+}
+
+function printableAreaOf({ firstLabel, unprintableEnd = 0 }: Stock): Box {
+  const blankEnd = Math.max(BLANK_EDGE, unprintableEnd * MM);
+  return {
+    left: blankEnd,
+    top: BLANK_EDGE,
+    width: firstLabel.width * MM - 2 * blankEnd,
+    height: firstLabel.height * MM - 2 * BLANK_EDGE,
+  };
 }
 
 /** The QR code on the left, and the words beside it. */
