@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import { companyWithOneAsset, emptyCompany } from '../server/testing/companies.ts';
+import { UNKNOWN_DOMAIN } from '../server/testing/inbox.ts';
 import { linksMailedTo } from '../server/testing/mailed-links.ts';
 import { Person } from '../server/testing/person.ts';
 import { daysAgo, newEmail } from '../server/testing/values.ts';
@@ -61,6 +62,23 @@ test('inviting a member is refused at the address, which stays typed', async ({ 
   await expect(page.getByLabel('E-mail')).toHaveAccessibleDescription(/already a member/);
   await expect(page.getByLabel('E-mail')).toHaveValue(scanner.member.email);
 });
+
+test(
+  'an invite that the mail server refuses shows so, with no reload',
+  { tag: '@axe' },
+  async ({ page }) => {
+    const { admin } = await emptyCompany();
+    const email = `sam@${UNKNOWN_DOMAIN}`;
+    await openAs(page, admin, '/users');
+    await button(page, 'Invite user').click();
+    await page.getByLabel('E-mail').fill(email);
+    await button(page, 'Send invite').click();
+
+    await button(page, 'Done').click();
+
+    await expect(rowOf(page, email)).toContainText(/Mail refused.*550 No such user/);
+  },
+);
 
 test('resending an invite mails a new link', async ({ page }) => {
   const email = await openWithInvite(page);

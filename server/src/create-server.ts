@@ -60,7 +60,7 @@ export function createServer(parts: Parts): FastifyInstance {
     superviseIntervalSeconds: 10,
     monitorIntervalSeconds: 10,
   });
-  const mailQueue = mailer && createMailQueue(jobs, mailer, config.sessionSecret, server.log);
+  const mailQueue = mailer && createMailQueue(db, jobs, mailer, config.sessionSecret, server.log);
   const services = { db, clock, config, mailQueue, jobs };
   const importJobs = createImportJobs(jobs, services, server.log);
   jobs.on('error', (error) => server.log.error({ err: error }, 'Job queue failed'));

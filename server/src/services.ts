@@ -15,6 +15,7 @@ export interface Mail {
 }
 
 export interface Mailer {
+  /** Rejects with a `MailRefusal` when trying again will not help. */
   send(mail: Mail): Promise<void>;
 }
 

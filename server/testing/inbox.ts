@@ -4,12 +4,19 @@ import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 import type { Mail } from '../src/services.ts';
 
+export const SMTP_PASSWORD = 'mail-password';
+
+/** Mail to any address here is turned away for good. */
+export const UNKNOWN_DOMAIN = 'unknown.example.com';
+
 export interface Inbox {
   smtpUrl: string;
   mailTo(address: string): Mail[];
   /** While true, the server turns every mail away with a temporary failure. */
   isDown: boolean;
   refusals: number;
+  /** Each password that a sender has given. The server offers no TLS. */
+  passwords: string[];
   /** Leaves that mail's sender without an answer, and settles once it is waiting. */
   stallNextMailTo(address: string): Promise<unknown>;
   stop(): Promise<void>;
@@ -20,14 +27,21 @@ export async function startInbox(): Promise<Inbox> {
   const received: Mail[] = [];
   const stalls = new EventEmitter();
   const smtp = new SMTPServer({
-    disabledCommands: ['AUTH', 'STARTTLS'],
+    disabledCommands: ['STARTTLS'],
+    authOptional: true,
     disableReverseLookup: true,
+    onAuth({ username, password }, _session, done) {
+      inbox.passwords.push(password ?? '');
+      if (password === SMTP_PASSWORD) return done(null, { user: username });
+      done(smtpError(535, 'Wrong login'));
+    },
     onMailFrom(_address, _session, done) {
       if (!inbox.isDown) return done();
       inbox.refusals += 1;
-      done(Object.assign(new Error('Try again later'), { responseCode: 451 }));
+      done(smtpError(451, 'Try again later'));
     },
     onRcptTo({ address }, _session, done) {
+      if (address.endsWith(`@${UNKNOWN_DOMAIN}`)) return done(smtpError(550, 'No such user'));
       const isStalled = stalls.emit(address);
       if (!isStalled) done();
     },
@@ -50,8 +64,13 @@ export async function startInbox(): Promise<Inbox> {
     mailTo: (address) => received.filter((mail) => mail.to === address),
     isDown: false,
     refusals: 0,
+    passwords: [],
     stallNextMailTo: (address) => once(stalls, address),
     stop: () => new Promise((resolve) => smtp.close(() => resolve())),
   };
   return inbox;
+}
+
+function smtpError(responseCode: number, message: string): Error {
+  return Object.assign(new Error(message), { responseCode });
 }

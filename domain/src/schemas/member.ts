@@ -24,9 +24,15 @@ export const memberSchema = grantsSchema.extend({
 });
 export type Member = z.output<typeof memberSchema>;
 
+const mailStatus = z.enum(['waiting', 'sent', 'refused']);
+export type MailStatus = z.output<typeof mailStatus>;
+
 export const listedMemberSchema = memberSchema.extend({
   standing: z.enum(['active', 'deactivated', 'invited', 'inviteExpired', 'inviteCancelled']),
   inviteExpiresAt: z.iso.datetime().nullable(),
+  /** Null when the invite's link was not mailed. `sent` means that the mail server took it. */
+  inviteMailStatus: mailStatus.nullable(),
+  inviteMailProblem: z.string().nullable(),
   lastScannedAt: z.iso.datetime().nullable(),
 });
 export type ListedMember = z.output<typeof listedMemberSchema>;

@@ -10,6 +10,7 @@ import { addDays } from '@tracking/domain/time';
 import { logAction, logCreations } from '../../db/change-log.ts';
 import { writeCompany, type Write } from '../../db/write.ts';
 import { errors } from '../../errors.ts';
+import { noteDelivery } from '../../jobs/invite-delivery.ts';
 import type { Mail, Services } from '../../services.ts';
 import { getMember, MEMBER_COLUMNS, selectMembers } from '../members/read-members.ts';
 import { hashLinkToken, newLinkToken } from './link-tokens.ts';
@@ -50,14 +51,16 @@ async function sendInvite(
   inviter: Identity,
   invite: Invite,
 ): Promise<SentInvite> {
-  const { member, link } = await createInvite(write, invite, config.publicUrl);
+  const { member, link, tokenHash } = await createInvite(write, invite, config.publicUrl);
   if (mailQueue === null) {
     const message = 'No mail server is set, so nothing was sent. Copy the link and pass it on.';
     return { member, link, mailed: false, message };
   }
 
-  await mailQueue.add(write.db, inviteMail(inviter, member, link));
-  return { member, link, mailed: true, message: `The invite is on its way to ${member.email}.` };
+  await mailQueue.add(write.db, inviteMail(inviter, member, link), tokenHash);
+  await noteDelivery(write.db, tokenHash, { mailStatus: 'waiting', mailProblem: null });
+  const message = `The invite will be mailed to ${member.email}. The list of users shows whether it was sent.`;
+  return { member, link, mailed: true, message };
 }
 
 /** Inviting an address again replaces its permissions and cancels its earlier link. */
@@ -65,19 +68,21 @@ export async function createInvite(
   write: Write,
   invite: Invite,
   publicUrl: string,
-): Promise<{ member: Member; link: string }> {
+): Promise<{ member: Member; link: string; tokenHash: string }> {
   const member = await saveInvitedMember(write, invite);
   const token = newLinkToken();
-  const validity = { tokenHash: hashLinkToken(token), expiresAt: addDays(write.now, INVITE_DAYS) };
+  const tokenHash = hashLinkToken(token);
+  const expiresAt = addDays(write.now, INVITE_DAYS);
+  const newLink = { tokenHash, expiresAt, mailStatus: null, mailProblem: null };
 
   await write.db
     .insertInto('invites')
-    .values({ companyId: write.companyId, memberId: member.id, ...validity })
-    .onConflict((conflict) => conflict.columns(['companyId', 'memberId']).doUpdateSet(validity))
+    .values({ companyId: write.companyId, memberId: member.id, ...newLink })
+    .onConflict((conflict) => conflict.columns(['companyId', 'memberId']).doUpdateSet(newLink))
     .execute();
 
   // Browsers keep the fragment to themselves, so the token reaches no server's log.
-  return { member, link: `${publicUrl}/invite#token=${token}` };
+  return { member, link: `${publicUrl}/invite#token=${token}`, tokenHash };
 }
 
 async function saveInvitedMember(write: Write, invite: Invite): Promise<Member> {

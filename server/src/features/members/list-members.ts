@@ -1,4 +1,4 @@
-import type { ListedMember, MemberQuery } from '@tracking/domain/schemas/member';
+import type { ListedMember, MailStatus, MemberQuery } from '@tracking/domain/schemas/member';
 import type { Page } from '@tracking/domain/schemas/page';
 import { memberSearchText, searchText } from '@tracking/domain/search';
 import type { Instant } from '@tracking/domain/time';
@@ -21,6 +21,8 @@ export async function listMembers(
     .select(MEMBER_COLUMNS)
     // `recordScans` keeps `lastScannedAt` up to date.
     .select(['lastScannedAt', 'invites.expiresAt as inviteExpiresAt'])
+    .select(['mailStatus as inviteMailStatus', 'mailProblem as inviteMailProblem'])
+    .$narrowType<{ inviteMailStatus: MailStatus | null }>()
     .where('members.companyId', '=', companyId);
   if (active !== undefined) members = members.where('active', '=', active);
   if (cursor) members = members.where('email', '>', decodeCursor(cursor, sortKey));

@@ -19,7 +19,7 @@ export function InviteLinkDialog({ invite, onClose }: InviteLinkDialogProps): Re
   return (
     <Modal
       opened
-      title={invite.mailed ? 'Invite sent' : 'Pass on the invite'}
+      title={invite.mailed ? 'Invite created' : 'Pass on the invite'}
       onClose={onClose}
       closeOnClickOutside={false}
     >

@@ -1,6 +1,6 @@
 import { Stack, Text, VisuallyHidden } from '@mantine/core';
 import { GRANTS, STANDING_NAMES } from '@tracking/domain/member-words';
-import type { ListedMember } from '@tracking/domain/schemas/member';
+import type { ListedMember, MailStatus } from '@tracking/domain/schemas/member';
 import type { ReactNode } from 'react';
 import { formatExactTime } from '../../../common/format-time.ts';
 import type { Column, TableLayout } from '../../ui/data-table.tsx';
@@ -16,6 +16,12 @@ const STANDINGS: Record<ListedMember['standing'], ReactNode> = {
   invited: <Tag>{STANDING_NAMES.invited}</Tag>,
   inviteExpired: <Tag status="yellow">{STANDING_NAMES.inviteExpired}</Tag>,
   inviteCancelled: <Tag>{STANDING_NAMES.inviteCancelled}</Tag>,
+};
+
+const INVITES: Record<MailStatus, ReactNode> = {
+  waiting: <Tag status="yellow">Mail waiting</Tag>,
+  sent: <Tag>Invite sent</Tag>,
+  refused: <Tag status="red">Mail refused</Tag>,
 };
 
 export function userTable(onChoose: (chosen: ChosenAction) => void): TableLayout<ListedMember> {
@@ -71,10 +77,24 @@ function roleAndGrantsOf(member: ListedMember): ReactNode {
   );
 }
 
-function standingOf({ standing, inviteExpiresAt }: ListedMember): ReactNode {
+function standingOf(member: ListedMember): ReactNode {
+  const { standing, inviteExpiresAt, inviteMailStatus, inviteMailProblem } = member;
+  const tag =
+    standing === 'invited' && inviteMailStatus !== null
+      ? INVITES[inviteMailStatus]
+      : STANDINGS[standing];
+  if (standing === 'invited' && inviteMailProblem !== null) {
+    return (
+      <div>
+        <div>{tag}</div>
+        <Muted>{inviteMailProblem}</Muted>
+      </div>
+    );
+  }
+
   return (
     <div>
-      {STANDINGS[standing]}{' '}
+      {tag}{' '}
       {inviteExpiresAt !== null && (
         <Muted>
           {standing === 'invited' ? (

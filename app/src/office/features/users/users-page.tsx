@@ -15,6 +15,7 @@ import { MAX_SEARCH_LENGTH, SearchField } from '../../ui/search-field.tsx';
 import { Empty, NoMatch } from '../../ui/states.tsx';
 import { InviteDialog } from './invite-dialog.tsx';
 import type { ChosenAction } from './member-actions.tsx';
+import { useFollowInviteMail } from './use-follow-invite-mail.ts';
 import { userTable } from './user-columns.tsx';
 
 const usersViewSchema = z.object({
@@ -27,6 +28,7 @@ export default function UsersPage(): ReactNode {
   const { view, hrefWith, replace } = useUrlState(usersViewSchema);
   const active = view.tab === undefined;
   const list = usePagedList('/members', { q: view.q, active });
+  useFollowInviteMail(list);
   const [isInviting, setIsInviting] = useState(false);
   // Held here and not in the row, which may leave the list while its dialog is open.
   const [chosen, setChosen] = useState<ChosenAction | null>(null);

@@ -1,0 +1,10 @@
+/** The mail server has turned a mail away for good. */
+export class MailRefusal extends Error {
+  /** Its words, where it refused the recipient and not our login, sender or message. */
+  readonly replyToRecipient: string | undefined;
+
+  constructor(message: string, replyToRecipient?: string) {
+    super(message);
+    this.replyToRecipient = replyToRecipient;
+  }
+}
