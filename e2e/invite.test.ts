@@ -7,6 +7,8 @@ import { linkMailedTo } from './support/mail.ts';
 import { acceptInvite, button, heading, link, MARKUP_NAME, memberMenu } from './support/office.ts';
 import { test } from './support/test.ts';
 
+const INSTALL_LINK = 'https://apps.example.com/assets';
+
 test("a new company's administrator accepts and lands on the first steps", async ({ page }) => {
   await page.goto(await newCompanyLink());
 
@@ -17,16 +19,19 @@ test("a new company's administrator accepts and lands on the first steps", async
 });
 
 test(
-  'a scanner invited by mail learns the server address for the phone',
+  'a scanner invited by mail gets an install link, a set-up code and the server address',
   { tag: '@axe' },
   async ({ page }) => {
     const { admin } = await emptyCompany();
+    await admin.edit('/settings', { androidInstallUrl: INSTALL_LINK });
     const { member } = await admin.invite();
     await page.goto(await linkMailedTo(member.email));
 
     await acceptInvite(page);
 
     await expect(heading(page, 'Welcome to Cascade Coffee')).toBeVisible();
+    await expect(link(page, 'Get it for Android')).toHaveAttribute('href', INSTALL_LINK);
+    await expect(page.getByRole('img', { name: 'Your set-up code' })).toBeVisible();
     await expect(page.getByRole('listitem')).toContainText([serverUrl(), member.email]);
   },
 );

@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import { companyWithOneAsset } from '../server/testing/companies.ts';
 import { axeFindings } from './support/axe.ts';
-import { button, heading, link, MARKUP_NAME, openAs, rows } from './support/office.ts';
+import { button, heading, link, MARKUP_NAME, memberMenu, openAs, rows } from './support/office.ts';
 import { test } from './support/test.ts';
 
 async function openSettings(page: Page) {
@@ -20,6 +20,18 @@ test('a saved setting shows in the log, as text', async ({ page }) => {
   await link(page, 'Changes').click();
 
   await expect(rows(page).first()).toContainText(MARKUP_NAME);
+});
+
+test('a saved install link shows under Set up the phone', async ({ page }) => {
+  await openSettings(page);
+  await page.getByLabel('iPhone install link').fill('https://apps.example.com/assets');
+  await button(page, 'Save settings').click();
+  await expect(page.getByText('Settings saved')).toBeVisible();
+
+  await memberMenu(page).click();
+  await page.getByRole('menuitem', { name: 'Set up the phone' }).click();
+
+  await expect(link(page, 'Get it for iPhone')).toBeVisible();
 });
 
 test('a setting can be saved and then put back', async ({ page }) => {

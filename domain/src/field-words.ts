@@ -82,6 +82,8 @@ const FIELDS: Record<string, FieldWords> = {
   targetReturnPercent: { label: 'Target return', describe: percent },
   timeZone: { label: 'Time zone', describe: (zone) => String(zone).replace(/_/g, ' ') },
   currency: { label: 'Currency' },
+  iosInstallUrl: { label: 'iPhone install link' },
+  androidInstallUrl: { label: 'Android install link' },
   dismissedTag: { label: 'Code' },
   issuedCodes: { label: 'Codes' },
   filedYear: { label: 'Year' },

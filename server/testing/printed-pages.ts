@@ -69,3 +69,8 @@ export async function codesOn({ width, height, data }: Picture): Promise<string[
   const results = await readBarcodes(image, { formats: ['QRCode', 'Code128'], textMode: 'Plain' });
   return results.map(({ text }) => text).toSorted();
 }
+
+export async function codesInPng(png: Uint8Array): Promise<string[]> {
+  const results = await readBarcodes(png, { formats: ['QRCode'] });
+  return results.map(({ text }) => text);
+}

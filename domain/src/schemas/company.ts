@@ -1,7 +1,10 @@
 import { z } from 'zod';
 import { CURRENCY_CODES } from '../money.ts';
 import { isTimeZone } from '../time.ts';
-import { numberBetween, requiredText, version, wholeNumber } from './fields.ts';
+import { numberBetween, optionalText, requiredText, text, version, wholeNumber } from './fields.ts';
+
+const LONGEST_LINK = 2000;
+const NOT_A_LINK = 'Enter a link that starts with https://, with no space or login in it.';
 
 export const companySchema = z.object({
   id: z.guid(),
@@ -16,7 +19,16 @@ export const companySchema = z.object({
 });
 export type Company = z.output<typeof companySchema>;
 
-export const settingsSchema = companySchema.extend({ currencyIsFixed: z.boolean() });
+/** Where the company's members get the phone app. */
+export const installLinksSchema = z.object({
+  iosInstallUrl: z.string().nullable(),
+  androidInstallUrl: z.string().nullable(),
+});
+
+export const settingsSchema = companySchema.extend({
+  ...installLinksSchema.shape,
+  currencyIsFixed: z.boolean(),
+});
 export type Settings = z.output<typeof settingsSchema>;
 
 export const companyFields = z.object({
@@ -28,5 +40,19 @@ export const companyFields = z.object({
   targetReturnPercent: numberBetween(0, 100_000),
 });
 
-export const companyEditSchema = companyFields.partial().extend({ version });
+const installLink = optionalText(LONGEST_LINK).pipe(webLink(LONGEST_LINK).nullable());
+
+export const settingsFields = companyFields.extend({
+  iosInstallUrl: installLink,
+  androidInstallUrl: installLink,
+});
+
+export const companyEditSchema = settingsFields.partial().extend({ version });
 export type CompanyEdit = z.output<typeof companyEditSchema>;
+
+/** Safe to put in a page: it runs no script, and no login before its host disguises where it leads. */
+export function webLink(maxLength: number): z.ZodType<string, string> {
+  return text(maxLength)
+    .regex(/^https?:\/\/[^\s/?#@\\]+([/?#]\S*)?$/i, NOT_A_LINK)
+    .pipe(z.url(NOT_A_LINK));
+}

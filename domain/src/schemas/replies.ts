@@ -37,6 +37,7 @@ import { mapPinsSchema, mapSettingsSchema, mapSightingsSchema } from './map.ts';
 import { listedMemberSchema, memberSchema } from './member.ts';
 import { moveDateSchema, moveResultSchema } from './move.ts';
 import { pageOf } from './page.ts';
+import { phoneSetupSchema } from './phone-setup.ts';
 import { pinPreviewSchema } from './pin.ts';
 import {
   propertyAssetSchema,
@@ -118,6 +119,7 @@ export const repliesSchema = z.object({
     '/map/sightings': mapSightingsSchema,
     '/me': identitySchema,
     '/me/digest': digestSettingsSchema,
+    '/phone-setup': phoneSetupSchema,
     '/restore-notice': restoreNoticeSchema,
     '/settings': settingsSchema,
     '/tax': taxReportSchema,

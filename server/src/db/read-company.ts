@@ -4,13 +4,18 @@ import type { Database } from './database.ts';
 export async function getCompany(db: Database, companyId: string): Promise<Company> {
   return db
     .selectFrom('companies')
-    .selectAll()
+    .select(['id', 'version', 'name', 'currency', 'timeZone', 'createdAt'])
+    .select(['scanIntervalDays', 'radiusMeters', 'targetReturnPercent'])
     .where('id', '=', companyId)
     .executeTakeFirstOrThrow();
 }
 
 export async function getSettings(db: Database, companyId: string): Promise<Settings> {
-  const company = await getCompany(db, companyId);
+  const company = await db
+    .selectFrom('companies')
+    .selectAll()
+    .where('id', '=', companyId)
+    .executeTakeFirstOrThrow();
   // Deleted assets count too: they can be restored, and stay in past tax years.
   const anyAsset = await db
     .selectFrom('assets')

@@ -6,7 +6,15 @@ export const settings: Record<string, RouteCase> = {
   'GET /settings': { access: 'administer' },
   'PUT /settings': {
     access: 'administer',
-    body: ({ admin }) => ({ ...admin.company, radiusMeters: 100 }),
+    body: ({ admin }) => ({
+      ...admin.company,
+      radiusMeters: 100,
+      iosInstallUrl: 'https://apps.example.com/assets',
+    }),
+  },
+  'GET /phone-setup': {
+    access: 'member',
+    query: () => ({ serverUrl: 'https://assets.example.com' }),
   },
 
   'GET /backups': { access: 'administer' },

@@ -42,3 +42,12 @@
   border-radius: var(--mantine-radius-sm);
   background: var(--background);
 }
+
+.code {
+  display: block;
+  width: 11.5rem;
+  aspect-ratio: 1;
+  margin-block: var(--mantine-spacing-sm);
+  border: 1px solid var(--border);
+  border-radius: var(--mantine-radius-sm);
+}

@@ -1,5 +1,6 @@
 import { companyEditSchema, settingsSchema } from '@tracking/domain/schemas/company';
 import { pageOf } from '@tracking/domain/schemas/page';
+import { phoneSetupQuery, phoneSetupSchema } from '@tracking/domain/schemas/phone-setup';
 import {
   locationIdsSchema,
   locationRateSchema,
@@ -15,6 +16,7 @@ import { writeCompany } from '../../db/write.ts';
 import type { Api } from '../../http/api.ts';
 import type { Services } from '../../services.ts';
 import { editSettings } from './edit-settings.ts';
+import { readPhoneSetup } from './read-phone-setup.ts';
 import { countRates, listMatchingIds, listRates } from './read-rates.ts';
 import { setRates } from './set-rates.ts';
 
@@ -36,6 +38,16 @@ export function settingsRoutes(api: Api, services: Services): void {
     },
     handler: ({ caller, body }) =>
       writeCompany(services, caller.member, (write) => editSettings(write, body)),
+  });
+
+  api.get('/phone-setup', {
+    config: { access: 'member' },
+    schema: {
+      summary: 'Read where to get the phone app, and the caller’s code for its sign-in screen',
+      querystring: phoneSetupQuery,
+      response: { 200: phoneSetupSchema },
+    },
+    handler: ({ caller, query }) => readPhoneSetup(services, caller.member, query),
   });
 
   api.get('/use-tax-rates', {

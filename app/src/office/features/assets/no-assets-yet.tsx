@@ -5,9 +5,9 @@ import type { ReactNode } from 'react';
 import { hrefOf } from '../../store/use-url-state.ts';
 import { useApiQuery } from '../../store/use-api-query.ts';
 import { useIdentity } from '../../store/use-identity.ts';
+import { LazyPhoneSteps } from '../../ui/lazy-phone-steps.tsx';
 import { Link } from '../../ui/link.tsx';
 import { ASSET_LIST_PATH } from '../../ui/paths.ts';
-import { PhoneSteps } from '../../ui/phone-steps.tsx';
 import { Empty } from '../../ui/states.tsx';
 import { UploadListButton } from '../import/upload-list-button.tsx';
 
@@ -32,7 +32,7 @@ export function NoAssetsYet(): ReactNode {
         </Group>
       )}
       <Paper withBorder radius="md" p="xl">
-        <PhoneSteps email={member.email} />
+        <LazyPhoneSteps />
       </Paper>
       {deleted.data?.items.length === 1 && (
         <Anchor

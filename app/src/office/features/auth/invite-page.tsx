@@ -39,7 +39,7 @@ function Invite({ token }: { token: string }): ReactNode {
     setJoined(session);
   }
 
-  if (joined !== null) return <Welcome member={joined.member} company={joined.company} />;
+  if (joined !== null) return <Welcome session={joined} />;
   if (invite.isPending) return <Loading />;
   if (invite.isError)
     return <NotOpened error={invite.error} onRetry={() => void invite.refetch()} />;

@@ -1,23 +1,27 @@
 import { Button } from '@mantine/core';
 import { can } from '@tracking/domain/permissions';
-import type { Identity } from '@tracking/domain/schemas/auth';
+import type { Session } from '@tracking/domain/schemas/auth';
 import { Redirect } from 'expo-router';
 import type { ReactNode } from 'react';
+import { SignedInProvider } from '../../store/signed-in.tsx';
+import { LazyPhoneSteps } from '../../ui/lazy-phone-steps.tsx';
 import { Link } from '../../ui/link.tsx';
 import { PageHeader } from '../../ui/page-header.tsx';
-import { PhoneSteps } from '../../ui/phone-steps.tsx';
 
 /** Shown after an invite is accepted. It points members who are not administrators to the phone. */
-export function Welcome({ member, company }: Identity): ReactNode {
+export function Welcome({ session }: { session: Session }): ReactNode {
+  const { member, company } = session;
   if (can(member, 'administer')) return <Redirect href="/" />;
 
   return (
     <>
       <PageHeader
         title={`Welcome to ${company.name}`}
-        description="You scan equipment with your phone. If you don't have the app yet, ask your administrator for it."
+        description="You scan equipment with your phone."
       />
-      <PhoneSteps email={member.email} />
+      <SignedInProvider session={session}>
+        <LazyPhoneSteps />
+      </SignedInProvider>
       <Button component={Link} href="/" variant="default" fullWidth mt="xl">
         Continue in the browser
       </Button>

@@ -2,16 +2,14 @@ import { Button, Group, Modal, Text, ThemeIcon, Title } from '@mantine/core';
 import type { Kpis } from '@tracking/domain/schemas/kpis';
 import Check from 'lucide-react/icons/check';
 import { useState, type ReactNode } from 'react';
-import { useIdentity } from '../../store/use-identity.ts';
+import { LazyPhoneSteps } from '../../ui/lazy-phone-steps.tsx';
 import { Link } from '../../ui/link.tsx';
 import { Panel } from '../../ui/panel.tsx';
-import { PhoneSteps } from '../../ui/phone-steps.tsx';
 import { AccountFormDialog } from '../accounts/account-form-dialog.tsx';
 import { UploadListButton } from '../import/upload-list-button.tsx';
 import classes from './first-steps.module.css';
 
 export function FirstSteps({ kpis }: { kpis: Kpis }): ReactNode {
-  const { member } = useIdentity();
   const [dialog, setDialog] = useState<'account' | 'phone' | null>(null);
   const close = (): void => setDialog(null);
   const { hasAccount, hasStaff, hasScan } = kpis.firstSteps;
@@ -74,7 +72,7 @@ export function FirstSteps({ kpis }: { kpis: Kpis }): ReactNode {
       </ol>
       {dialog === 'account' && <AccountFormDialog account={null} onClose={close} />}
       <Modal title="Set up the phone" opened={dialog === 'phone'} onClose={close}>
-        <PhoneSteps email={member.email} />
+        <LazyPhoneSteps />
       </Modal>
     </Panel>
   );

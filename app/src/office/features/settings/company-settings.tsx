@@ -112,6 +112,20 @@ function SettingsForm({ settings }: { settings: Settings }): ReactNode {
         {...field('currency')}
         disabled={settings.currencyIsFixed}
       />
+      <TextInput
+        label="iPhone install link"
+        description="Where your staff get the app, such as its App Store or TestFlight page. They see it when they accept an invite."
+        inputMode="url"
+        placeholder="https://"
+        {...field('iosInstallUrl')}
+      />
+      <TextInput
+        label="Android install link"
+        description="The same for Android, such as its Google Play page or the page of your build."
+        inputMode="url"
+        placeholder="https://"
+        {...field('androidInstallUrl')}
+      />
       <Stack gap="md" py="lg">
         <Problem message={errors.root?.message} />
         <Group gap="md">

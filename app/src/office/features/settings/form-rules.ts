@@ -1,4 +1,4 @@
-import { companyFields, type Settings } from '@tracking/domain/schemas/company';
+import { settingsFields, type Settings } from '@tracking/domain/schemas/company';
 import { rateEditSchema } from '@tracking/domain/schemas/use-tax-rates';
 import { percentForEditing } from '@tracking/domain/typed-percent';
 import { z } from 'zod';
@@ -10,9 +10,9 @@ export const typedRateSchema = z.object({
   useTaxRate: typedPercent.pipe(rateEditSchema.shape.useTaxRate.unwrap()),
 });
 
-const { shape } = companyFields;
+const { shape } = settingsFields;
 
-const typedSettingsSchema = companyFields.extend({
+const typedSettingsSchema = settingsFields.extend({
   scanIntervalDays: typedWholeNumber.pipe(shape.scanIntervalDays),
   radiusMeters: typedWholeNumber.pipe(shape.radiusMeters),
   targetReturnPercent: typedPercent.pipe(shape.targetReturnPercent),
@@ -29,5 +29,7 @@ export const settingsFormRules: FormRules<SettingsValues, Settings> = {
     targetReturnPercent: settings ? percentForEditing(settings.targetReturnPercent) : '',
     timeZone: settings?.timeZone ?? '',
     currency: settings?.currency ?? '',
+    iosInstallUrl: settings?.iosInstallUrl ?? '',
+    androidInstallUrl: settings?.androidInstallUrl ?? '',
   }),
 };

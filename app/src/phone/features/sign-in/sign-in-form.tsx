@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import type { SignInDetails } from '@tracking/domain/sign-in-link';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { failureOf } from '../../../common/api-failure.ts';
@@ -9,17 +10,27 @@ import { Button } from '../../ui/button.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { FormField } from '../../ui/text-field.tsx';
 import { ForgotPasswordButton } from '../passwords/forgot-password-button.tsx';
+import { ServerNotice } from './server-notice.tsx';
 import { httpsSignInSchema, signInSchema } from './sign-in-schema.ts';
 
-export function SignInForm({ lastServerUrl }: { lastServerUrl: string }): ReactNode {
+// A phone reports a certificate that it does not trust as it does a lost connection.
+const UNREACHABLE_ADVICE =
+  "Check the connection and the server address. If both are right, tell your administrator that the server needs a certificate from a public authority: Android ignores a company's own.";
+
+interface SignInFormProps {
+  initial: SignInDetails;
+  isNewServer: boolean;
+}
+
+export function SignInForm({ initial, isNewServer }: SignInFormProps): ReactNode {
   const { signIn } = useAuth();
   const { build } = useDevice();
-  const [showsServer, setShowsServer] = useState(
-    () => !signInSchema.shape.serverUrl.safeParse(lastServerUrl).success,
-  );
+  const schema = build.allowsPlainHttp ? signInSchema : httpsSignInSchema;
+  const initialServer = schema.shape.serverUrl.safeParse(initial.serverUrl);
+  const [editsServer, setEditsServer] = useState(false);
   const form = useForm({
-    resolver: zodResolver(build.allowsPlainHttp ? signInSchema : httpsSignInSchema),
-    defaultValues: { email: '', password: '', serverUrl: lastServerUrl },
+    resolver: zodResolver(schema),
+    defaultValues: { ...initial, password: '' },
   });
   const { errors, isSubmitting } = form.formState;
 
@@ -28,13 +39,32 @@ export function SignInForm({ lastServerUrl }: { lastServerUrl: string }): ReactN
       await signIn(serverUrl, login);
     } catch (error) {
       if (failureOf(error).code !== 'unreachable') return showFailure(form, error);
-      form.setError('root', { message: "Can't reach sign-in, retry" });
-      setShowsServer(true);
+      form.setError('root', { type: 'unreachable', message: "Can't reach sign-in, retry" });
+      setEditsServer(true);
     }
   });
 
   return (
     <>
+      {initialServer.success && !editsServer ? (
+        <ServerNotice
+          serverUrl={initialServer.data}
+          isNew={isNewServer}
+          onChange={() => setEditsServer(true)}
+        />
+      ) : (
+        <FormField
+          control={form.control}
+          name="serverUrl"
+          label="Server address"
+          inputMode="url"
+          autoCapitalize="none"
+          autoCorrect={false}
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus('email')}
+        />
+      )}
       <FormField
         control={form.control}
         name="email"
@@ -57,24 +87,15 @@ export function SignInForm({ lastServerUrl }: { lastServerUrl: string }): ReactN
         returnKeyType="go"
         onSubmitEditing={() => void submit()}
       />
-      {showsServer && (
-        <FormField
-          control={form.control}
-          name="serverUrl"
-          label="Server address"
-          inputMode="url"
-          autoCapitalize="none"
-          autoCorrect={false}
-          returnKeyType="go"
-          onSubmitEditing={() => void submit()}
+      {errors.root?.message !== undefined && (
+        <Notice
+          tone="red"
+          title={errors.root.message}
+          message={errors.root.type === 'unreachable' ? UNREACHABLE_ADVICE : null}
         />
       )}
-      {errors.root?.message !== undefined && <Notice tone="red" title={errors.root.message} />}
       <Button label="Sign in" large busy={isSubmitting} onPress={() => void submit()} />
       <ForgotPasswordButton form={form} />
-      {!showsServer && (
-        <Button label="Change server" variant="plain" onPress={() => setShowsServer(true)} />
-      )}
     </>
   );
 }

@@ -1,4 +1,6 @@
 import { screen } from '@testing-library/react-native';
+import type { PhoneSetup } from '@tracking/domain/schemas/phone-setup';
+import { signInLinkOf } from '@tracking/domain/sign-in-link';
 import { serverUrl } from '../../../../../server/testing/call-api.ts';
 import { companyWithOneAsset, emptyCompany } from '../../../../../server/testing/companies.ts';
 import { PASSWORD } from '../../../../../server/testing/values.ts';
@@ -68,6 +70,66 @@ test.each([
   await submit(phone, 'sam@example.com');
 
   expect(await screen.findByText(advice)).toBeVisible();
+});
+
+test('a server that is out of reach may have a certificate that the phone ignores', async () => {
+  const phone = await newPhone();
+  await phone.goOffline();
+
+  await submit(phone, 'sam@example.com');
+
+  expect(await screen.findByText(/needs a certificate from a public authority/)).toBeVisible();
+});
+
+describe('a set-up code', () => {
+  const OTHER = { serverUrl: 'https://assets.example.com', email: 'sam+van@example.com' };
+
+  async function scanSetupCode(phone: Phone, code: string) {
+    await phone.tap('Scan set-up code');
+    await phone.showCode(code);
+  }
+
+  test('leaves only the password to type', async () => {
+    const { scanner } = await companyWithOneAsset();
+    const { signInLink } = await scanner.get<PhoneSetup>('/phone-setup');
+    const phone = await newPhone();
+    await phone.tap('Change server');
+    await phone.type('Server address', '');
+
+    await scanSetupCode(phone, signInLink);
+    await phone.type('Password', PASSWORD);
+    await phone.tap('Sign in');
+
+    expect(await screen.findByText('BR-001')).toBeVisible();
+  });
+
+  test('shows which server it names, with no password left in the form', async () => {
+    const phone = await newPhone();
+    await phone.type('Password', PASSWORD);
+
+    await scanSetupCode(phone, signInLinkOf(OTHER));
+
+    expect(screen.getByText('Server: assets.example.com')).toBeVisible();
+    expect(screen.getByText(/only if this is your company's server/)).toBeVisible();
+    expect(screen.getByLabelText('Password')).toHaveDisplayValue('');
+  });
+
+  test('is told from a sticker', async () => {
+    const phone = await newPhone();
+
+    await scanSetupCode(phone, 'BR-001');
+
+    expect(screen.getByText('That is not a set-up code')).toBeVisible();
+  });
+
+  test('also works as a link that opens the app', async () => {
+    const phone = await newPhone();
+
+    await phone.follow(signInLinkOf(OTHER).replace('asset-tracking:/', ''));
+
+    expect(screen.getByText('Server: assets.example.com')).toBeVisible();
+    expect(screen.getByLabelText('E-mail')).toHaveDisplayValue(OTHER.email);
+  });
 });
 
 test('each field that is wrong says so', async () => {

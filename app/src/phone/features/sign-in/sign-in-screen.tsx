@@ -8,12 +8,16 @@ import { Notice } from '../../ui/notice.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { Text } from '../../ui/text.tsx';
 import { usePalette } from '../../ui/theme.ts';
+import { SetupCodeButton } from './setup-code-button.tsx';
 import { SignInForm } from './sign-in-form.tsx';
+import { useGivenDetails } from './use-given-details.ts';
 
 export function SignInScreen(): ReactNode {
   const auth = useAuthState();
   const palette = usePalette();
+  const given = useGivenDetails();
   if (auth.status !== 'signedOut') return null;
+  const initial = given.details ?? { serverUrl: auth.serverUrl, email: '' };
 
   return (
     <Screen scrolls edges={['top', 'bottom']}>
@@ -38,7 +42,13 @@ export function SignInScreen(): ReactNode {
           message="Kept on this phone until they sign in again."
         />
       ))}
-      <SignInForm lastServerUrl={auth.serverUrl} />
+      <SetupCodeButton onRead={given.take} />
+      {/* Keyed, so that a password typed for one server is never left for another. */}
+      <SignInForm
+        key={given.count}
+        initial={initial}
+        isNewServer={initial.serverUrl !== auth.serverUrl}
+      />
     </Screen>
   );
 }
