@@ -1,6 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import { MAX_IMPORT_BYTES } from '@tracking/domain/schemas/import';
 import { companyWithOneAsset, emptyCompany } from '../server/testing/companies.ts';
+import { beginLargeUploads } from '../server/testing/large-uploads.ts';
 import { axeFindings } from './support/axe.ts';
 import { commit, sayUseTaxWasPaid, textDownloadedBy, uploadAs } from './support/import-page.ts';
 import { button, heading, link, openAs, rows } from './support/office.ts';
@@ -61,6 +62,18 @@ test('a file over the limit is refused without being sent', async ({ page }) => 
 
   await expect(page.getByRole('alert')).toContainText('list.csv is over 50 MB');
   expect(methods).not.toContain('POST');
+});
+
+test('a file that the server has no room for says when to try again', async ({ page }) => {
+  const { admin } = await emptyCompany();
+  await openAs(page, admin, '/import');
+  const { cancel } = await beginLargeUploads([admin, admin, admin]);
+
+  await dropFile(page, 'x', MAX_IMPORT_BYTES / 2);
+
+  await expect(page.getByRole('alert'))
+    .toHaveText('Too many files are being read just now. Try again in 15 seconds.')
+    .finally(cancel);
 });
 
 test('the template has the headers of the chosen kind', async ({ page }) => {

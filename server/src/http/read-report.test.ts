@@ -69,8 +69,7 @@ function startWatchedServer() {
 test('every reply of several queries is read through `readSnapshot` or `readReport`', async () => {
   const fixture = await createFixture();
   const countLooseQueries = startWatchedServer();
-  // Sync reads its counter first, and its next page brings whatever was written since.
-  const reads = Object.keys(ROUTES).filter((route) => /^GET (?!\/sync$)/.test(route));
+  const reads = Object.keys(ROUTES).filter((route) => route.startsWith('GET'));
   const { token } = fixture.admin;
   const forTheCaller = await countLooseQueries('/me', token);
 

@@ -4,6 +4,7 @@ import type { SyncPage, SyncQuery } from '@tracking/domain/schemas/sync';
 import { sql, type RawBuilder } from 'kysely';
 import { anyOf } from '../../db/conditions.ts';
 import type { Database } from '../../db/database.ts';
+import { readSnapshot } from '../../db/snapshot.ts';
 import { encodeCursor } from '../../http/cursor.ts';
 import { selectAccounts } from '../accounts/read-accounts.ts';
 import { selectAssets } from '../assets/read-assets.ts';
@@ -49,15 +50,17 @@ export async function readChanges(
     };
   }
 
-  const { rows, positions } = await readChangedRows(db, member, cursor, limit);
+  const { rows, positions, categories, fields } = await readSnapshot(db, async (snapshot) => ({
+    ...(await readChangedRows(snapshot, member, cursor, limit)),
+    categories: await listCategories({ db: snapshot, companyId: member.companyId }),
+    fields: await listVisibleFields(snapshot, member),
+  }));
   const hasMore = Object.values(rows).flat().length === limit;
   const next: SyncCursor = {
     ...cursor,
     ...positions,
     completeAt: hasMore ? null : counter.changeSeq,
   };
-  const categories = await listCategories({ db, companyId: member.companyId });
-  const fields = await listVisibleFields(db, member);
   return { ...rows, categories, fields, cursor: encodeCursor(next), hasMore, reset };
 }
 
@@ -66,49 +69,45 @@ export async function readChanges(
  * record in an earlier page than the records it refers to.
  */
 async function readChangedRows(
-  database: Database,
+  db: Database,
   member: Member,
   cursor: SyncCursor,
   limit: number,
 ): Promise<ChangedRows> {
-  const snapshot = database.transaction().setIsolationLevel('repeatable read');
+  const accounts = await selectAccounts(db, member)
+    .where(changedAfter(cursor.accounts))
+    .orderBy(CHANGE_ORDER)
+    .limit(limit)
+    .execute();
+  const locations = await selectLocations(db, member)
+    .where(changedAfter(cursor.locations))
+    .orderBy(CHANGE_ORDER)
+    .limit(limit - accounts.length)
+    .execute();
+  const assets = await selectAssets(db, member)
+    .where(changedAfter(cursor.assets))
+    .orderBy(CHANGE_ORDER)
+    .limit(limit - accounts.length - locations.length)
+    .execute();
+  const rows = { accounts, locations, assets };
 
-  return snapshot.execute(async (db) => {
-    const accounts = await selectAccounts(db, member)
-      .where(changedAfter(cursor.accounts))
-      .orderBy(CHANGE_ORDER)
-      .limit(limit)
-      .execute();
-    const locations = await selectLocations(db, member)
-      .where(changedAfter(cursor.locations))
-      .orderBy(CHANGE_ORDER)
-      .limit(limit - accounts.length)
-      .execute();
-    const assets = await selectAssets(db, member)
-      .where(changedAfter(cursor.assets))
-      .orderBy(CHANGE_ORDER)
-      .limit(limit - accounts.length - locations.length)
-      .execute();
-    const rows = { accounts, locations, assets };
+  async function positionAfter(table: Table): Promise<Position> {
+    const last = rows[table].at(-1);
+    return last ? readPosition(db, member.companyId, table, last.id) : cursor[table];
+  }
 
-    async function positionAfter(table: Table): Promise<Position> {
-      const last = rows[table].at(-1);
-      return last ? readPosition(db, member.companyId, table, last.id) : cursor[table];
-    }
-
-    const positions = {
-      accounts: await positionAfter('accounts'),
-      locations: await positionAfter('locations'),
-      assets: await positionAfter('assets'),
-    };
-    const splitAssets = await separateEarlierDeletions(
-      db,
-      member.companyId,
-      assets,
-      cursor.startedAt,
-    );
-    return { rows: { accounts, locations, ...splitAssets }, positions };
-  });
+  const positions = {
+    accounts: await positionAfter('accounts'),
+    locations: await positionAfter('locations'),
+    assets: await positionAfter('assets'),
+  };
+  const splitAssets = await separateEarlierDeletions(
+    db,
+    member.companyId,
+    assets,
+    cursor.startedAt,
+  );
+  return { rows: { accounts, locations, ...splitAssets }, positions };
 }
 
 /** The client never had the assets deleted before its first download, so they are listed apart. */
