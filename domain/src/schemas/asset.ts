@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { codeKey } from '../code.ts';
+import { codeKey, plainCode } from '../code.ts';
 import { extraChangesSchema, extraValuesSchema } from './extra-field.ts';
 import {
   calendarDate,
@@ -97,7 +97,9 @@ export const assetEvidenceSchema = z.object({
 export type AssetEvidence = z.output<typeof assetEvidenceSchema>;
 
 export const assetFieldsSchema = z.object({
-  code: text(64).refine((code) => codeKey(code).length >= 3, 'Use at least 3 characters.'),
+  code: text(64)
+    .overwrite(plainCode)
+    .refine((code) => codeKey(code).length >= 3, 'Use at least 3 characters.'),
   name: requiredText(200),
   locationId: z.guid('Choose a location.').toLowerCase(),
   category: optionalText(100).optional(),
