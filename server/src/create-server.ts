@@ -4,7 +4,8 @@ import rateLimit from '@fastify/rate-limit';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { PgBoss } from 'pg-boss';
 import { apiRoutes } from './api-routes.ts';
-import { KEEP_ALIVE, type Database } from './db/database.ts';
+import { connectionOptions } from './db/connection-options.ts';
+import type { Database } from './db/database.ts';
 import { startClearExpiredJob } from './features/auth/clear-expired.ts';
 import { startDigestJob } from './features/digest/digest-job.ts';
 import { createImportJobs } from './features/imports/import-jobs.ts';
@@ -53,8 +54,7 @@ export function createServer(parts: Parts): FastifyInstance {
   });
 
   const jobs = new PgBoss({
-    connectionString: config.databaseUrl,
-    ...KEEP_ALIVE,
+    ...connectionOptions(config.databaseUrl),
     max: 2,
     // How soon the job of a process that died is noticed.
     superviseIntervalSeconds: 10,

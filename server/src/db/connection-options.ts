@@ -1,4 +1,5 @@
 import type pg from 'pg';
+import { SetupError } from '../startup/setup-error.ts';
 
 /** What every connection of the server needs, pg-boss's too. */
 export function connectionOptions(
@@ -49,7 +50,10 @@ function standardModeOf(parameters: URLSearchParams): string | null {
     // Anyone can get a certificate from a public authority, so the name must be checked too.
     case 'verify-ca':
       return authority ? mode : 'verify-full';
-    default:
+    case 'require':
+    case 'verify-full':
       return mode;
+    default:
+      throw new SetupError('Set sslmode in DATABASE_URL to verify-full, require or disable.');
   }
 }

@@ -20,8 +20,6 @@ types.setTypeParser(TIMESTAMPTZ, (time) => new Date(time).toISOString());
 // pg reads $USER, which services and containers often leave unset.
 pg.defaults.user ??= os.userInfo().username;
 
-export const KEEP_ALIVE = { keepAlive: true, keepAliveInitialDelayMillis: 10_000 };
-
 // Set after connecting, because PgBouncer refuses a login that carries settings.
 const SESSION_SETTINGS = [
   // Compiling a query takes PostgreSQL longer than running any of ours.
