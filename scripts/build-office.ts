@@ -2,10 +2,11 @@ import { spawnSync } from 'node:child_process';
 import { globSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { brotliCompressSync, gzipSync } from 'node:zlib';
+import { EXPO_CLI } from './expo-cli.ts';
 
 const APP = path.join(import.meta.dirname, '../app');
 
-const { status } = spawnSync('npx', ['expo', 'export', '--platform', 'web'], {
+const { status } = spawnSync(process.execPath, [EXPO_CLI, 'export', '--platform', 'web'], {
   cwd: APP,
   stdio: 'inherit',
   env: {

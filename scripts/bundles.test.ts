@@ -4,6 +4,7 @@ import os from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import { afterAll, beforeAll, expect, test } from 'vitest';
+import { EXPO_CLI } from './expo-cli.ts';
 
 const STAND_INS = /(^|\/)(app|domain|server)\/(dev|testing)\/|node_modules\/sql\.js\//;
 const OFFICE_CODE = /src\/office\/|node_modules\/@mantine\//;
@@ -17,8 +18,8 @@ interface SourceMap {
 const output = mkdtempSync(path.join(os.tmpdir(), 'bundles-'));
 
 beforeAll(async () => {
-  const args = ['expo', 'export', '--platform', 'all', '--source-maps', '--output-dir', output];
-  await promisify(execFile)('npx', args, {
+  const args = [EXPO_CLI, 'export', '--platform', 'all', '--source-maps', '--output-dir', output];
+  await promisify(execFile)(process.execPath, args, {
     cwd: path.join(import.meta.dirname, '../app'),
     env: { ...process.env, NODE_ENV: 'production', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
   });

@@ -2,6 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { globSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { expect, test } from 'vitest';
+import { EXPO_CLI } from './expo-cli.ts';
 
 const ROOT = path.join(import.meta.dirname, '..');
 const LIBRARY_MANIFESTS = '{.,app}/node_modules/{*,@*/*}/android/src/main/AndroidManifest.xml';
@@ -20,7 +21,8 @@ interface NativeConfig {
 
 /** What a build would write into the native projects, once every plugin has run. */
 function introspect(): NativeConfig {
-  const json = execFileSync('npx', ['expo', 'config', '--type', 'introspect', '--json'], {
+  const args = [EXPO_CLI, 'config', '--type', 'introspect', '--json'];
+  const json = execFileSync(process.execPath, args, {
     cwd: path.join(ROOT, 'app'),
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
     encoding: 'utf8',
