@@ -2,10 +2,7 @@ const DIGITS = 6;
 
 export const HIGHEST_LABEL_NUMBER = 10 ** DIGITS - 1;
 
-/** A restored server has forgotten the codes issued since its backup, which may be on stickers. */
-export const LABEL_NUMBERS_SKIPPED_BY_RESTORE = 10_000;
-
-/** The hyphen and the fixed number of digits keep two prefixes from ever making the same code. */
+/** The number follows the last hyphen, which keeps two prefixes from ever making the same code. */
 export function labelCode(prefix: string, number: number): string {
   return `${prefix}-${String(number).padStart(DIGITS, '0')}`;
 }

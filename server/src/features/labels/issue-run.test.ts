@@ -1,6 +1,6 @@
 import { HIGHEST_LABEL_NUMBER } from '@tracking/domain/label-code';
 import type { LabelRun } from '@tracking/domain/schemas/label';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { companyWithOneAsset, emptyCompany } from '../../../testing/companies.ts';
 import type { Person } from '../../../testing/person.ts';
 import { codesOn, print } from '../../../testing/printed-pages.ts';
@@ -135,6 +135,46 @@ test('a prefix that has run out of numbers is refused', async () => {
   const reply = await admin.attempt('POST', '/labels/runs', TWO_CODES);
 
   expect(reply.body.message).toBe('This prefix has too few codes left. Choose another.');
+});
+
+describe('after a restore', () => {
+  function noteRestore({ member }: Person) {
+    return writeCompany(server, member, ({ db, companyId, seq: changeSeq, now: restoredTo }) =>
+      db.insertInto('restores').values({ companyId, changeSeq, restoredTo }).execute(),
+    );
+  }
+
+  test.each([
+    ['that was in use', 'CC'],
+    ['that the backup does not know', 'NEW'],
+  ])('a prefix %s gets numbers of nine digits', async (_which, prefix) => {
+    const { admin } = await emptyCompany();
+    await issue(admin);
+    await noteRestore(admin);
+
+    const { firstCode } = await issue(admin, { prefix });
+
+    expect(firstCode).toMatch(new RegExp(`^${prefix}-\\d{6}001$`));
+  });
+
+  test('the second run goes on from the first', async () => {
+    const { admin } = await emptyCompany();
+    await noteRestore(admin);
+    const { firstCode } = await issue(admin);
+
+    expect(await issue(admin)).toMatchObject({ firstCode: firstCode.replace(/1$/, '3') });
+  });
+
+  test('no run is issued whose longer codes would not scan', async () => {
+    const { admin } = await emptyCompany();
+    const choices = { ...TWO_CODES, symbology: 'code128', prefix: 'CASCADES' };
+    await issue(admin, choices);
+    await noteRestore(admin);
+
+    const reply = await admin.attempt('POST', '/labels/runs', choices);
+
+    expect(JSON.stringify(reply.body)).toContain('is too long to scan');
+  });
 });
 
 test('a run is logged under whoever made it', async () => {

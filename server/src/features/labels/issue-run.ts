@@ -1,12 +1,9 @@
-import {
-  HIGHEST_LABEL_NUMBER,
-  LABEL_NUMBERS_SKIPPED_BY_RESTORE,
-  labelCode,
-} from '@tracking/domain/label-code';
+import { labelCode } from '@tracking/domain/label-code';
 import { sql } from 'kysely';
 import { logAction } from '../../db/change-log.ts';
 import type { Write } from '../../db/write.ts';
 import { errors } from '../../errors.ts';
+import { findUnusedNumbers } from './unused-numbers.ts';
 
 /** Reserves codes that the company has never used or scanned, and gives the id of their run. */
 export async function issueRun(write: Write, prefix: string, count: number): Promise<string> {
@@ -30,35 +27,18 @@ async function findFreeCodes(
 ): Promise<{ codes: string[]; lastNumber: number }> {
   const taken = new Set([...(await knownKeys(write, prefix)), ...(await replacedKeys(write))]);
   const codes: string[] = [];
-  let number = await lastIssuedNumber(write, prefix);
+  const { first, highest } = await findUnusedNumbers(write.db, write.companyId, prefix);
+  let number = first - 1;
 
   while (codes.length < count) {
     number += 1;
-    if (number > HIGHEST_LABEL_NUMBER) {
+    if (number > highest) {
       throw errors.conflict('prefix', 'This prefix has too few codes left. Choose another.');
     }
     const code = labelCode(prefix, number);
     if (!taken.has(code)) codes.push(code);
   }
   return { codes, lastNumber: number };
-}
-
-async function lastIssuedNumber({ db, companyId }: Write, prefix: string): Promise<number> {
-  const lastRun = await db
-    .selectFrom('labelRuns')
-    .select(['lastNumber', 'changeSeq'])
-    .where('companyId', '=', companyId)
-    .where('prefix', '=', prefix)
-    .orderBy('lastNumber', 'desc')
-    .limit(1)
-    .executeTakeFirst();
-  const restoresSince = await db
-    .selectFrom('restores')
-    .select('changeSeq')
-    .where('companyId', '=', companyId)
-    .where('changeSeq', '>', lastRun?.changeSeq ?? 0)
-    .execute();
-  return (lastRun?.lastNumber ?? 0) + restoresSince.length * LABEL_NUMBERS_SKIPPED_BY_RESTORE;
 }
 
 /** The codes of assets, deleted ones too, and of unknown tags. */

@@ -16,6 +16,7 @@ import { issueRun } from './issue-run.ts';
 import { makePdf } from './pdf/make-pdf.ts';
 import { readAssetLabels } from './read-asset-labels.ts';
 import { getRun, listRuns, readRunLabels } from './read-runs.ts';
+import { findUnusedNumbers } from './unused-numbers.ts';
 
 const PDF_TYPE = 'application/pdf';
 const PDF_HEADERS = {
@@ -48,8 +49,9 @@ export function labelRoutes(api: Api, services: Services): void {
       { caller: { company, member }, body: { prefix, count, ...choices } },
       reply,
     ) => {
-      // All codes of a prefix take the same room, so one proof shows that the run can be printed.
-      const proof = [{ code: labelCode(prefix, 1) }];
+      // All codes of a run take the same room, so one proof shows that it can be printed.
+      const { first } = await findUnusedNumbers(db, company.id, prefix);
+      const proof = [{ code: labelCode(prefix, first) }];
       const options = { ...choices, firstPosition: 1 };
       await makePdf(requesterOf(reply), { owner: company.name, labels: proof, options });
 
