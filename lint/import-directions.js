@@ -24,6 +24,7 @@ const platforms = {
 /** A server feature may import only those before it. Features not listed may import any of these. */
 const SERVER_FEATURE_ORDER = [
   'tracking',
+  'removals',
   'fields',
   'assets',
   'categories',

@@ -16,6 +16,15 @@ export const syncQuerySchema = z.object({
 });
 export type SyncQuery = z.output<typeof syncQuerySchema>;
 
+/** An account, location or asset that is gone for good. */
+const removedRecordSchema = z.object({
+  id: z.guid(),
+  recordType: z.enum(['account', 'location', 'asset']),
+  /** The record that took its place, if it was merged. Whatever still names it means that one. */
+  mergedIntoId: z.guid().nullable(),
+});
+export type RemovedRecord = z.output<typeof removedRecordSchema>;
+
 /** A record never arrives in an earlier page than the records it refers to. */
 export const syncPageSchema = identitySchema.extend({
   /** These two lists come whole, or are null when nothing at all has changed. */
@@ -23,6 +32,8 @@ export const syncPageSchema = identitySchema.extend({
   fields: z.array(extraFieldSchema).nullable(),
   accounts: z.array(accountSchema),
   locations: z.array(locationSchema),
+  /** Those removed since the copy was started, and all that were ever merged. */
+  removed: z.array(removedRecordSchema),
   /** Assets deleted since the copy was started come too, with `deletedAt` set. */
   assets: z.array(assetSchema),
   /** Those deleted before the copy was started. Their stickers may still turn up. */

@@ -21,7 +21,8 @@ export async function findRecordNames(
       (select name from categories where ${isWanted}),
       (select name from extra_fields where ${isWanted}),
       (select coalesce(name, email) from members where ${isWanted}),
-      (select name from companies where id = ${companyId} and id = wanted.id)
+      (select name from companies where id = ${companyId} and id = wanted.id),
+      (select name from removed_records where ${isWanted})
     ) as name
     from unnest(${[...new Set(ids)]}::uuid[]) as wanted (id)
   `.execute(db);

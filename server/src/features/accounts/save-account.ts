@@ -1,4 +1,5 @@
 import { extraValuesAfter } from '@tracking/domain/extra-values';
+import { lookAlikeKey } from '@tracking/domain/look-alike';
 import type { AccountEdit, AccountFields, NewAccount } from '@tracking/domain/schemas/account';
 import { accountSearchText } from '@tracking/domain/search';
 import { nameKey } from '@tracking/domain/text';
@@ -66,8 +67,12 @@ export async function editAccount(write: Write, id: string, edit: AccountEdit): 
   if (changes.active === false) await setActive(write, 'location', { accountId: id }, false);
 }
 
-function keysOf(account: AccountFields): { nameKey: string; searchText: string } {
-  return { nameKey: nameKey(account.name), searchText: accountSearchText(account) };
+function keysOf(account: AccountFields): Record<'nameKey' | 'lookAlikeKey' | 'searchText', string> {
+  return {
+    nameKey: nameKey(account.name),
+    lookAlikeKey: lookAlikeKey(account.name),
+    searchText: accountSearchText(account),
+  };
 }
 
 async function copyAccountSearchText(

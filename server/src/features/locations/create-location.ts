@@ -1,3 +1,4 @@
+import { lookAlikeKey } from '@tracking/domain/look-alike';
 import type { LocationFields, NewLocation } from '@tracking/domain/schemas/location';
 import { locationSearchText } from '@tracking/domain/search';
 import { nameKey } from '@tracking/domain/text';
@@ -57,6 +58,12 @@ async function loadAccountSearchTexts(write: Write, ids: string[]): Promise<Map<
   return new Map(accounts.map(({ id, searchText }) => [id, searchText]));
 }
 
-export function locationKeys(location: LocationFields): { nameKey: string; ownSearchText: string } {
-  return { nameKey: nameKey(location.name), ownSearchText: locationSearchText(location) };
+export function locationKeys(
+  location: LocationFields,
+): Record<'nameKey' | 'lookAlikeKey' | 'ownSearchText', string> {
+  return {
+    nameKey: nameKey(location.name),
+    lookAlikeKey: lookAlikeKey(location.name),
+    ownSearchText: locationSearchText(location),
+  };
 }

@@ -1,7 +1,7 @@
 import type { Asset } from '@tracking/domain/schemas/asset';
 import type { Member } from '@tracking/domain/schemas/member';
 import type { SyncPage, SyncQuery } from '@tracking/domain/schemas/sync';
-import { sql, type RawBuilder } from 'kysely';
+import { sql } from 'kysely';
 import { anyOf } from '../../db/conditions.ts';
 import type { Database } from '../../db/database.ts';
 import { readSnapshot } from '../../db/snapshot.ts';
@@ -11,19 +11,26 @@ import { selectAssets } from '../assets/read-assets.ts';
 import { listCategories } from '../categories/read-categories.ts';
 import { listVisibleFields } from '../fields/read-fields.ts';
 import { selectLocations } from '../locations/read-locations.ts';
-import { resumeFrom, type Position, type SyncCursor } from './sync-cursor.ts';
+import { readRemovals } from './read-removals.ts';
+import { changedAfter, resumeFrom, type Position, type SyncCursor } from './sync-cursor.ts';
 
 type Changes = Omit<SyncPage, 'member' | 'company' | 'serverTime'>;
 
 type Table = 'accounts' | 'locations' | 'assets';
 
 interface ChangedRows {
-  rows: Pick<SyncPage, Table | 'deletedAssets'>;
+  rows: Pick<SyncPage, Table | 'removed' | 'deletedAssets'>;
   /** Where each table's next page starts. */
-  positions: Record<Table, Position>;
+  positions: Record<Table | 'removedRecords', Position>;
 }
 
-const NO_ROWS: ChangedRows['rows'] = { accounts: [], locations: [], assets: [], deletedAssets: [] };
+const NO_ROWS: ChangedRows['rows'] = {
+  accounts: [],
+  locations: [],
+  removed: [],
+  assets: [],
+  deletedAssets: [],
+};
 const CHANGE_ORDER = sql`change_seq, id`;
 
 export async function readChanges(
@@ -65,8 +72,8 @@ export async function readChanges(
 }
 
 /**
- * A page fills with accounts, then locations, then assets. Read from one snapshot, that puts no
- * record in an earlier page than the records it refers to.
+ * A page fills with accounts, then locations, removals and assets. Read from one snapshot, that puts
+ * no record in an earlier page than the records it refers to.
  */
 async function readChangedRows(
   db: Database,
@@ -84,10 +91,12 @@ async function readChangedRows(
     .orderBy(CHANGE_ORDER)
     .limit(limit - accounts.length)
     .execute();
+  const room = limit - accounts.length - locations.length;
+  const { removed, position } = await readRemovals(db, member.companyId, cursor, room);
   const assets = await selectAssets(db, member)
     .where(changedAfter(cursor.assets))
     .orderBy(CHANGE_ORDER)
-    .limit(limit - accounts.length - locations.length)
+    .limit(room - removed.length)
     .execute();
   const rows = { accounts, locations, assets };
 
@@ -99,6 +108,7 @@ async function readChangedRows(
   const positions = {
     accounts: await positionAfter('accounts'),
     locations: await positionAfter('locations'),
+    removedRecords: position,
     assets: await positionAfter('assets'),
   };
   const splitAssets = await separateEarlierDeletions(
@@ -107,7 +117,7 @@ async function readChangedRows(
     assets,
     cursor.startedAt,
   );
-  return { rows: { accounts, locations, ...splitAssets }, positions };
+  return { rows: { accounts, locations, removed, ...splitAssets }, positions };
 }
 
 /** The client never had the assets deleted before its first download, so they are listed apart. */
@@ -132,10 +142,6 @@ async function separateEarlierDeletions(
     assets: assets.filter((asset) => !earlierIds.has(asset.id)),
     deletedAssets: assets.filter((asset) => earlierIds.has(asset.id)),
   };
-}
-
-function changedAfter({ changeSeq, id }: Position): RawBuilder<boolean> {
-  return sql`(change_seq, id) > (${changeSeq}, ${id})`;
 }
 
 /** Asking for one row's number costs less than taking the number off every row of a page. */

@@ -1,5 +1,6 @@
 import { id } from '@tracking/domain/schemas/fields';
 import type { Member } from '@tracking/domain/schemas/member';
+import { sql, type RawBuilder } from 'kysely';
 import { z } from 'zod';
 import { decodeCursor } from '../../http/cursor.ts';
 
@@ -16,6 +17,7 @@ const syncCursorSchema = z.object({
   completeAt: z.int().nullable(),
   accounts: positionSchema,
   locations: positionSchema,
+  removedRecords: positionSchema,
   assets: positionSchema,
 });
 export type SyncCursor = z.output<typeof syncCursorSchema>;
@@ -36,6 +38,7 @@ export function resumeFrom(
     completeAt: null,
     accounts: START,
     locations: START,
+    removedRecords: START,
     assets: START,
   };
   if (!given) return { cursor: start, reset: false };
@@ -45,9 +48,13 @@ export function resumeFrom(
   if (cursor === null) return { cursor: start, reset: true };
 
   // A cursor can be ahead of the counter only if the database was restored to an earlier state.
-  const { startedAt, accounts, locations, assets } = cursor;
-  const latestSeen = Math.max(startedAt, accounts.changeSeq, locations.changeSeq, assets.changeSeq);
+  const positions = [cursor.accounts, cursor.locations, cursor.removedRecords, cursor.assets];
+  const latestSeen = Math.max(cursor.startedAt, ...positions.map(({ changeSeq }) => changeSeq));
   const isAhead = latestSeen > counter.changeSeq;
   const reset = cursor.scope !== scope || isAhead;
   return { cursor: reset ? start : cursor, reset };
+}
+
+export function changedAfter({ changeSeq, id }: Position): RawBuilder<boolean> {
+  return sql`(change_seq, id) > (${changeSeq}, ${id})`;
 }
