@@ -53,7 +53,9 @@ describe('a good backup', () => {
   test('has a private file, under another name, before its first byte is written', async () => {
     const site = await createBackupSite();
 
-    const { output } = await site.backUp(await site.wrapPgDump('ls -l "$BACKUP_DIR" >&2; exit 1'));
+    const { output } = await site.backUp(
+      await site.wrapProgram('pg_dump', 'ls -l "$BACKUP_DIR" >&2; exit 1'),
+    );
 
     expect(output).toMatch(/^-rw-------.* 0 .*\.unfinished$/m);
   });
@@ -107,13 +109,19 @@ describe('the command fails, raises the alert and keeps the last good dump alone
     {
       situation: 'the dump is cut short',
       fault: (site: BackupSite) =>
-        site.wrapPgDump('pg_dump "$@" && truncate -s -100 "$BACKUP_DIR"/*.unfinished'),
+        site.wrapProgram('pg_dump', 'pg_dump "$@" && truncate -s -100 "$BACKUP_DIR"/*.unfinished'),
       alert: /could not be read back.*pg_restore failed/s,
     },
     {
       situation: 'pg_dump fails',
-      fault: (site: BackupSite) => site.wrapPgDump('PGDATABASE=no_such_database pg_dump "$@"'),
+      fault: (site: BackupSite) =>
+        site.wrapProgram('pg_dump', 'PGDATABASE=no_such_database pg_dump "$@"'),
       alert: /could not be made.*pg_dump failed.*no_such_database/s,
+    },
+    {
+      situation: 'psql could not restore the dump',
+      fault: (site: BackupSite) => site.wrapProgram('psql', 'echo "invalid command" >&2; exit 3'),
+      alert: /could not be read back.*invalid command.*psql of one version/s,
     },
     {
       situation: 'pg_dump is missing',
@@ -171,7 +179,7 @@ test('a second site with an unknown host key gets nothing, whatever RSYNC_RSH sa
 test("the database's password is in no argument, output or mail", async () => {
   const site = await createBackupSite();
   const password = decodeURIComponent(new URL(site.server.config.databaseUrl).password) || 'sesame';
-  const showingArguments = await site.wrapPgDump('echo "$@" >&2; exit 1');
+  const showingArguments = await site.wrapProgram('pg_dump', 'echo "$@" >&2; exit 1');
 
   const { output } = await site.backUp({
     ...showingArguments,

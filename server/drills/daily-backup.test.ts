@@ -41,7 +41,10 @@ test('a server that has missed a backup makes it at start', async () => {
 
 test('two processes make one backup', async () => {
   const site = await createBackupSite();
-  const counting = await site.wrapPgDump('echo run >> "$BACKUP_DIR.runs"; exec pg_dump "$@"');
+  const counting = await site.wrapProgram(
+    'pg_dump',
+    'echo run >> "$BACKUP_DIR.runs"; exec pg_dump "$@"',
+  );
   const { started: first, release } = await startInMidDump(site, counting);
 
   const second = await site.start(counting);

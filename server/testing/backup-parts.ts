@@ -41,7 +41,7 @@ export async function backupStandIns(
     db: server.db,
     clock: { now: () => now },
     config: { ...server.config, backup: { ...server.config.backup, folder, alertEmail } },
-    dumper: { dump: () => attempt('dump'), readWhole: () => Promise.resolve() },
+    dumper: { dump: () => attempt('dump'), verify: () => Promise.resolve() },
     secondSite: {
       copy: (names) => attempt('copy', () => names.forEach((name) => offSite.add(name))),
       remove: (names) => attempt('copy', () => names.forEach((name) => offSite.delete(name))),

@@ -21,8 +21,8 @@ export interface BackupSite {
   backUp(changes?: NodeJS.ProcessEnv): Promise<{ failed: boolean; output: string }>;
   /** Runs `npm start`, with the schedule left at its default. */
   start(changes?: NodeJS.ProcessEnv): Promise<ServerProcess>;
-  /** Gives the settings that run a shell script for `pg_dump`. The script can call the real one. */
-  wrapPgDump(script: string): Promise<NodeJS.ProcessEnv>;
+  /** Gives the settings that run a shell script for a program. The script can call the real one. */
+  wrapProgram(name: string, script: string): Promise<NodeJS.ProcessEnv>;
 }
 
 /** A database, a backup folder, a second site and a mail server, for the current test alone. */
@@ -71,9 +71,9 @@ export async function createBackupSite(): Promise<BackupSite> {
       return started;
     },
 
-    async wrapPgDump(script) {
+    async wrapProgram(name, script) {
       const lines = ['#!/bin/sh', 'PATH="$REAL_PATH"', script];
-      await fs.writeFile(path.join(home, 'pg_dump'), lines.join('\n'), { mode: 0o700 });
+      await fs.writeFile(path.join(home, name), lines.join('\n'), { mode: 0o700 });
       return { PATH: `${home}:${process.env.PATH}`, REAL_PATH: process.env.PATH };
     },
   };

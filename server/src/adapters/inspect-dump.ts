@@ -49,7 +49,7 @@ function adviceOn(errorOutput: string, file: string): string {
     return "Install PostgreSQL's client programs, then restore again.";
   }
   if (errorOutput.includes('unsupported version')) {
-    return `${file} was made by a newer PostgreSQL: install that version, then restore again.`;
+    return `${file} was made by the pg_dump of a newer PostgreSQL: install a pg_restore and psql at least as new, then restore again.`;
   }
   return `${file} is cut short or damaged: copy it again, or choose an earlier backup.`;
 }

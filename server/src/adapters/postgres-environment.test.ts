@@ -16,6 +16,17 @@ test.each([
   ['postgresql://db.example/tracking?password=sesame', { PGPASSWORD: 'sesame' }],
   ['postgresql://db.example/tracking?sslmode=verify-full', { PGSSLMODE: 'verify-full' }],
   ['postgresql://db.example/tracking?sslmode=no-verify', { PGSSLMODE: 'require' }],
+  ['postgresql://db.example/tracking?sslmode=prefer', { PGSSLMODE: 'require' }],
+  ['postgresql://db.example/tracking?ssl=true', { PGSSLMODE: 'verify-full' }],
+  ['postgresql://db.example/tracking?sslmode=verify-ca', { PGSSLMODE: 'verify-full' }],
+  ['postgresql://db.example/tracking?sslrootcert=system', { PGSSLMODE: 'verify-full' }],
+  ['postgresql://db.example/tracking?sslmode=require&password=a%2Bb%20c', { PGPASSWORD: 'a+b c' }],
 ])('%s reaches pg_dump as variables', (url, variables) => {
   expect(postgresEnvironment(url)).toMatchObject(variables);
+});
+
+test('a misspelt sslmode is refused', () => {
+  const url = 'postgresql://db.example/tracking?sslmode=required';
+
+  expect(() => postgresEnvironment(url)).toThrow('Set sslmode');
 });

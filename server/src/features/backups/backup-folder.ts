@@ -18,13 +18,13 @@ export async function prepareBackupFolder(folder: string): Promise<void> {
   }
 }
 
-/** The file gets its name only once it has been read back whole. */
+/** The file gets its name only once it has been verified. */
 export async function writeVerifiedDump(dumper: Dumper, file: string): Promise<void> {
   const unfinished = file + UNFINISHED;
   await fs.writeFile(unfinished, '', { mode: 0o600, flag: 'wx' });
   try {
     await dumper.dump(unfinished);
-    await failingAs('dump_unreadable', dumper.readWhole(unfinished));
+    await failingAs('dump_unreadable', dumper.verify(unfinished));
     await fs.rename(unfinished, file);
   } finally {
     await fs.rm(unfinished, { force: true });

@@ -5,8 +5,8 @@ import type { Config } from '../../startup/config.ts';
 export interface Dumper {
   /** Writes the database into a file that exists, and leaves its mode as it is. */
   dump(file: string): Promise<void>;
-  /** Throws unless the dump can be read to its end. */
-  readWhole(file: string): Promise<void>;
+  /** Throws unless the dump can be read to its end, and these programs can load it into this server. */
+  verify(file: string): Promise<void>;
 }
 
 export interface SecondSite {
