@@ -7,7 +7,7 @@ import { openDatabase } from './db/database.ts';
 import { watchForHungWriters } from './db/hung-writers.ts';
 import { migrate } from './db/migrate.ts';
 import { prepareBackupFolder } from './features/backups/backup-folder.ts';
-import { runDailyBackups } from './features/backups/daily-backups.ts';
+import { runScheduledBackups } from './features/backups/scheduled-backups.ts';
 import { officePages } from './http/office-pages.ts';
 import { parseConfig, readEnvironment } from './startup/config.ts';
 import { listen } from './startup/listen.ts';
@@ -19,7 +19,7 @@ const QUERY_TIMEOUT_MS = 120_000;
 
 await runCommand(async () => {
   const config = parseConfig(readEnvironment());
-  if (config.backup.isDaily) await prepareBackupFolder(config.backup.folder);
+  if (config.backup.isScheduled) await prepareBackupFolder(config.backup.folder);
 
   const untimedDb = await openDatabase(config.databaseUrl);
   await migrate(untimedDb);
@@ -35,7 +35,7 @@ await runCommand(async () => {
   watchForHungWriters(db, stopping.signal);
   const dumper = createPgDumper(config.databaseUrl, stopping.signal);
   const secondSite = createRsyncSite(config.backup, stopping.signal);
-  const backups = runDailyBackups(
+  const backups = runScheduledBackups(
     { db, mailer, clock: systemClock, config, dumper, secondSite, log: server.log },
     stopping.signal,
   );

@@ -9,8 +9,15 @@ function parse(settings: NodeJS.ProcessEnv) {
     .backup;
 }
 
-test("by default, backups are daily and go into the project's backups folder", () => {
-  expect(parse({})).toMatchObject({ isDaily: true, folder: path.join(PROJECT_ROOT, 'backups') });
+test("by default, backups are scheduled and go into the project's backups folder", () => {
+  expect(parse({})).toMatchObject({
+    isScheduled: true,
+    folder: path.join(PROJECT_ROOT, 'backups'),
+  });
+});
+
+test("the schedule's earlier name still turns it on", () => {
+  expect(parse({ BACKUP_SCHEDULE: 'daily' })).toMatchObject({ isScheduled: true });
 });
 
 test.each([

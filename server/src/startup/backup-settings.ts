@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { SetupError } from './setup-error.ts';
 
 export interface BackupConfig {
-  isDaily: boolean;
+  isScheduled: boolean;
   folder: string;
   /** An rsync destination. */
   target: string | null;
@@ -17,7 +17,8 @@ export interface BackupConfig {
 const SSH_TARGET = /^(\w[\w.-]*@)?(\w[\w.-]*|\[[\da-f:]+\]):(?!\/\/)[\w.~/][\w./+-]*$/i;
 
 export const backupSettingsSchema = z.object({
-  BACKUP_SCHEDULE: z.enum(['daily', 'off'], 'daily or off').default('daily'),
+  // `daily` is the earlier name of `on`.
+  BACKUP_SCHEDULE: z.enum(['on', 'daily', 'off'], 'on or off').default('on'),
   // No shell reads `.env`, so `~` would be a folder of that name in the project.
   BACKUP_DIR: z.string().regex(/^[^~]/, 'a path that does not start with ~').default('backups'),
   BACKUP_TARGET: z
@@ -46,7 +47,7 @@ export function backupConfigOf(
     throw new SetupError('Set BACKUP_TARGET to another place than BACKUP_DIR.');
   }
   return {
-    isDaily: settings.BACKUP_SCHEDULE === 'daily',
+    isScheduled: settings.BACKUP_SCHEDULE !== 'off',
     folder,
     target,
     sshCommand: settings.RSYNC_RSH,

@@ -1,14 +1,14 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
-import type { Instant } from '@tracking/domain/time';
 import { logFailure, raiseAlert } from './alerts.ts';
-import { makeDump, storeDump } from './back-up.ts';
+import { makeDump, storeDump, type Dump } from './back-up.ts';
 import { BackupError } from './backup-error.ts';
 import { withBackupLockIfFree } from './backup-lock.ts';
 import type { BackupParts } from './backup-parts.ts';
 import { findOrCreateState, findState, recordFailure, type BackupState } from './backup-state.ts';
+import { countChanges, type ChangeCounts } from './count-changes.ts';
 import { dumpName } from './dump-names.ts';
-import { isBackupDue, isSameBackupDay } from './timetable.ts';
+import { hasChanged, isBackupDue, isSameBackupDay } from './timetable.ts';
 
 interface CheckOptions {
   /**
@@ -18,7 +18,7 @@ interface CheckOptions {
   stopping?: AbortSignal;
 }
 
-/** Does what is left of today's backup. It throws only when the database does. */
+/** Makes the backup that is due, or what is left of it. It throws only when the database does. */
 export function backUpIfDue(
   parts: BackupParts,
   { isStart, stopping }: CheckOptions,
@@ -27,10 +27,10 @@ export function backUpIfDue(
 
   return withBackupLockIfFree(db, async () => {
     const state = await findOrCreateState(db, clock.now());
+    const counts = await countChanges(db);
     try {
-      if (isBackupDue(state, clock.now()) || (isStart && state.isFailing)) {
-        const begunAt = findTodaysDump(parts, state) ?? (await makeDump(parts, state.series));
-        await storeDump(parts, state.series, begunAt);
+      if (isBackupDue(state, counts, clock.now()) || (isStart && state.isFailing)) {
+        await storeDump(parts, state.series, await findOrMakeDump(parts, state, counts));
       }
     } catch (error) {
       // A run that a shutdown cuts short has not failed. It is still due at the next start.
@@ -43,13 +43,22 @@ export function backUpIfDue(
   });
 }
 
-/** Where only the copy failed, its retry needs no new dump. */
-function findTodaysDump(
-  { clock, config }: BackupParts,
-  { series, localAt }: BackupState,
-): Instant | null {
-  if (localAt === null || !isSameBackupDay(localAt, clock.now())) return null;
-  return existsSync(path.join(config.backup.folder, dumpName(series, localAt))) ? localAt : null;
+async function findOrMakeDump(
+  parts: BackupParts,
+  state: BackupState,
+  counts: ChangeCounts,
+): Promise<Dump> {
+  const { series, localAt } = state;
+  if (localAt === null || !isSameBackupDay(localAt, parts.clock.now())) {
+    return makeDump(parts, series, 'daily');
+  }
+
+  // Where only the copy failed, its retry needs no new dump.
+  const latest = [dumpName(series, localAt, 'daily'), dumpName(series, localAt, 'hourly')].find(
+    (name) => existsSync(path.join(parts.config.backup.folder, name)),
+  );
+  if (latest && !hasChanged(state, counts)) return { name: latest, begunAt: localAt };
+  return makeDump(parts, series, 'hourly');
 }
 
 /** Reads the stored failure, so an alert that the mail server refused is sent on a later run. */

@@ -15,7 +15,7 @@ export function backUpNow(parts: BackupParts): Promise<BackupError | null> {
   return withBackupLock(db, async () => {
     const state = await findOrCreateState(db, clock.now());
     try {
-      await storeDump(parts, state.series, await makeDump(parts, state.series));
+      await storeDump(parts, state.series, await makeDump(parts, state.series, 'daily'));
       return null;
     } catch (error) {
       if (!(error instanceof BackupError)) throw error;

@@ -1,6 +1,7 @@
 import fs from 'node:fs/promises';
 import path from 'node:path';
 import type { Instant } from '@tracking/domain/time';
+import type { Database } from '../../db/database.ts';
 import { BackupError, failingAs } from './backup-error.ts';
 import {
   prepareBackupFolder,
@@ -10,46 +11,62 @@ import {
 } from './backup-folder.ts';
 import type { BackupParts } from './backup-parts.ts';
 import { updateState } from './backup-state.ts';
-import { dumpName, dumpsAmong } from './dump-names.ts';
+import { canCountChanges, countChanges } from './count-changes.ts';
+import { dumpName, dumpsAmong, type DumpKind } from './dump-names.ts';
 import { expiredDumps } from './retention.ts';
 
-/** The first half of a backup: a verified dump in the backup folder. Gives the time in its name. */
-export async function makeDump(parts: BackupParts, series: string): Promise<Instant> {
+export interface Dump {
+  name: string;
+  begunAt: Instant;
+}
+
+/** The first half of a backup: a verified dump in the backup folder. */
+export async function makeDump(parts: BackupParts, series: string, kind: DumpKind): Promise<Dump> {
   const { db, clock, config, dumper, log } = parts;
   const { folder } = config.backup;
   const begunAt = clock.now();
-  const file = path.join(folder, dumpName(series, begunAt));
+  const name = dumpName(series, begunAt, kind);
+  const file = path.join(folder, name);
+  const counts = (await canCountChanges(db)) ? await countChanges(db) : null;
+  const isRestorable = await hasCompany(db);
 
   await failingAs('dump_failed', prepareBackupFolder(folder));
   await failingAs('dump_failed', removeUnfinished(folder, series));
   await failingAs('dump_failed', writeVerifiedDump(dumper, file));
-  await updateState(db, { localAt: begunAt });
-  log.info(`Made and verified ${file}`);
-  return begunAt;
+  await updateState(db, {
+    localAt: begunAt,
+    dumpedWrites: counts?.writes,
+    dumpedAccessLosses: counts?.accessLosses,
+  });
+  log.info(
+    isRestorable
+      ? `Made and verified ${file}`
+      : `Made ${file}, which a restore will refuse, since there is no company yet`,
+  );
+  return { name, begunAt };
+}
+
+async function hasCompany(db: Database): Promise<boolean> {
+  return (await db.selectFrom('companies').select('id').limit(1).executeTakeFirst()) !== undefined;
 }
 
 /** The second half: copies a good dump off-site, and removes the expired ones at both sites. */
-export async function storeDump(
-  parts: BackupParts,
-  series: string,
-  begunAt: Instant,
-): Promise<void> {
-  const { folder } = parts.config.backup;
+export async function storeDump(parts: BackupParts, series: string, dump: Dump): Promise<void> {
   try {
-    await copyOffSite(parts, series, begunAt);
+    // First, since the second site spares what is still here, and may be down while this disk fills.
+    await failingAs('cleanup_failed', removeExpired(parts.config.backup.folder, series, dump.name));
   } finally {
-    // Even if the copy failed, or old dumps would fill this disk while the second site is down.
-    await failingAs('cleanup_failed', removeExpired(folder, series, dumpName(series, begunAt)));
+    await copyOffSite(parts, series, dump);
   }
   await updateState(parts.db, { isFailing: false });
 }
 
-async function copyOffSite(parts: BackupParts, series: string, begunAt: Instant): Promise<void> {
+async function copyOffSite(parts: BackupParts, series: string, dump: Dump): Promise<void> {
   const { db, config, secondSite, log } = parts;
   if (secondSite === null) {
     throw new BackupError('no_target', 'Set BACKUP_TARGET to USER@HOST:FOLDER.');
   }
-  const lastGood = dumpName(series, begunAt);
+  const { name: lastGood, begunAt } = dump;
 
   // Every dump is offered, which makes up for the copies that failed before.
   const here = await failingAs('copy_failed', fs.readdir(config.backup.folder));

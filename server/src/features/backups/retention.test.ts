@@ -44,6 +44,13 @@ test("dumps made by hand push out neither last night's dump nor earlier ones", (
   expect(keptAfter(byHand, nights)).toEqual([...nights, ...byHand]);
 });
 
+test('hourly dumps keep their latest six, and push out no daily or monthly one', () => {
+  const nights = keptAfter(nightly('2025-01-01', 400));
+  const hourly = nightly('2026-02-05', 20).map((name) => name.replace('.dump', '.hourly.dump'));
+
+  expect(keptAfter(hourly, nights)).toEqual([...nights, ...hourly.slice(-6)]);
+});
+
 test('the last good dump stays, even when a wrong clock has dated the others later', () => {
   const future = keptAfter(nightly('2090-01-01', 400));
   const today = nightly('2026-03-15', 1);

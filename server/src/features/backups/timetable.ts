@@ -1,5 +1,6 @@
 import { addMinutes, type Instant } from '@tracking/domain/time';
 import type { BackupState } from './backup-state.ts';
+import type { ChangeCounts } from './count-changes.ts';
 
 const BACKUP_HOUR = 2;
 const RETRY_MINUTES = 60;
@@ -19,12 +20,26 @@ export function isSameBackupDay(one: Instant | null, other: Instant): boolean {
   return one !== null && lastBackupTime(one) === lastBackupTime(other);
 }
 
-export function isBackupDue(
-  { offSiteAt, isFailing, failedAt }: Pick<BackupState, 'offSiteAt' | 'isFailing' | 'failedAt'>,
-  now: Instant,
-): boolean {
-  if (!isFailing || failedAt === null) return !isSameBackupDay(offSiteAt, now);
-  return !isSameBackupDay(failedAt, now) || now >= addMinutes(failedAt, RETRY_MINUTES);
+function isSameHour(one: Instant | null, other: Instant): boolean {
+  return one !== null && one.startsWith(other.slice(0, 'YYYY-MM-DDTHH'.length));
+}
+
+/** Whether the database holds anything that the latest dump may lack. */
+export function hasChanged(state: BackupState, { writes, accessLosses }: ChangeCounts): boolean {
+  return writes !== state.dumpedWrites || accessLosses !== state.dumpedAccessLosses;
+}
+
+export function isBackupDue(state: BackupState, counts: ChangeCounts, now: Instant): boolean {
+  const { localAt, offSiteAt, isFailing, failedAt } = state;
+  // This waits for nothing, because until then a restore would let the person back in.
+  if (counts.accessLosses !== state.dumpedAccessLosses) return true;
+
+  if (isFailing && failedAt !== null) {
+    return !isSameBackupDay(failedAt, now) || now >= addMinutes(failedAt, RETRY_MINUTES);
+  }
+  const isCutShort = offSiteAt !== localAt;
+  if (isCutShort || !isSameBackupDay(localAt, now)) return true;
+  return hasChanged(state, counts) && !isSameHour(localAt, now);
 }
 
 export function isOverdue({ localAt, createdAt }: BackupState, now: Instant): boolean {

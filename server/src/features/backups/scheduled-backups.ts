@@ -6,14 +6,18 @@ import { BackupError } from './backup-error.ts';
 import type { BackupParts } from './backup-parts.ts';
 import { isSameBackupDay } from './timetable.ts';
 
+// A loss of access must be in a dump that begins within two minutes.
 const CHECK_EVERY_MS = 60_000;
 
 /**
- * Runs the daily backup, from now until `stopping`. It is not a pg-boss job, because the queue
+ * Makes backups as they fall due, from now until `stopping`. It is not a pg-boss job, because the queue
  * stops while the database is down, and so could not raise that alert.
  */
-export async function runDailyBackups(parts: BackupParts, stopping: AbortSignal): Promise<void> {
-  if (!parts.config.backup.isDaily) return;
+export async function runScheduledBackups(
+  parts: BackupParts,
+  stopping: AbortSignal,
+): Promise<void> {
+  if (!parts.config.backup.isScheduled) return;
 
   const check = createBackupCheck(parts, stopping);
   while (!stopping.aborted) {

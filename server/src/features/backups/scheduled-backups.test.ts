@@ -3,7 +3,7 @@ import { backupStandIns } from '../../../testing/backup-parts.ts';
 import { emptyCompany } from '../../../testing/companies.ts';
 import { server } from '../../../testing/server-of-this-file.ts';
 import { openDatabase } from '../../db/database.ts';
-import { createBackupCheck } from './daily-backups.ts';
+import { createBackupCheck } from './scheduled-backups.ts';
 
 /** `runFor` checks now, and again at each of the next hours. */
 async function runningServer(alertEmail?: string | null) {
