@@ -13,6 +13,7 @@ import { systemClock } from './phone/adapters/system-clock.ts';
 import {
   announce,
   confirm,
+  dial,
   keepAwake,
   onFocus,
   onForeground,
@@ -44,6 +45,7 @@ const device: Device = {
   confirm,
   openSettings,
   openDirections,
+  dial,
   DatePicker,
 };
 // `npm run dev` sets the variable, to point a development build at its own server.

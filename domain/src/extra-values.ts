@@ -13,13 +13,13 @@ const SCHEMAS = {
   date: calendarDate,
 };
 
-/** The rule for one field's value, for the API, the forms and the import. Null is empty. */
+/** The rule for one field's value, for the API, the forms and the import. Blank becomes null. */
 export function extraValueSchema({
   type,
   options,
 }: Pick<ExtraField, 'type' | 'options'>): z.ZodType<string | number | null> {
   const schema = type === 'choice' ? choiceOf(options) : SCHEMAS[type];
-  return schema.nullable();
+  return z.preprocess((given) => (given === '' ? null : given), schema.nullable());
 }
 
 /** Takes a choice in any case or spacing, and gives it as the list spells it. */

@@ -1,24 +1,37 @@
 import { newAccountSchema, type Account } from '@tracking/domain/schemas/account';
+import type { ExtraField } from '@tracking/domain/schemas/extra-field';
 import { z } from 'zod';
+import { extraFormSchema, typedExtraOf, type TypedExtra } from './extra-form.ts';
 import { moneyText, typedMoney } from './typed-numbers.ts';
 import type { FormRules } from './use-record-form.ts';
 
 const { shape } = newAccountSchema;
 
-const schema = z.object({
+const ownFields = z.object({
   name: shape.name,
   customerNumber: shape.customerNumber.unwrap(),
   annualRevenueCents: typedMoney().pipe(shape.annualRevenueCents.unwrap()),
+  contactName: shape.contactName.unwrap(),
+  phone: shape.phone.unwrap(),
+  email: shape.email.unwrap(),
+  notes: shape.notes.unwrap(),
 });
-export type AccountValues = z.input<typeof schema>;
+export type AccountValues = z.input<typeof ownFields> & { extra: TypedExtra };
 
 /** Whoever may edit an account may see its revenue. */
-export const accountFormRules: FormRules<AccountValues, Account> = {
-  endpoint: { path: '/accounts' },
-  schema,
-  valuesOf: (account) => ({
-    name: account?.name ?? '',
-    customerNumber: account?.customerNumber ?? '',
-    annualRevenueCents: moneyText(account?.annualRevenueCents),
-  }),
-};
+export function accountFormRules(extraFields: ExtraField[]): FormRules<AccountValues, Account> {
+  return {
+    endpoint: { path: '/accounts' },
+    schema: ownFields.extend({ extra: extraFormSchema(extraFields) }),
+    valuesOf: (account) => ({
+      name: account?.name ?? '',
+      customerNumber: account?.customerNumber ?? '',
+      annualRevenueCents: moneyText(account?.annualRevenueCents),
+      contactName: account?.contactName ?? '',
+      phone: account?.phone ?? '',
+      email: account?.email ?? '',
+      notes: account?.notes ?? '',
+      extra: typedExtraOf(extraFields, account),
+    }),
+  };
+}

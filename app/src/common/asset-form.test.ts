@@ -10,7 +10,7 @@ test.each([
   async (locale, shown) => {
     const figures = { costCents: 245_000, purchaseDate: '2025-01-01' };
     const { admin, asset } = await companyWithOneAsset({ asset: figures });
-    const { schema, valuesOf } = assetFormRules('2026-03-01', locale);
+    const { schema, valuesOf } = assetFormRules('2026-03-01', [], locale);
     const openAndSave = (opened: AssetWithStatus) =>
       admin.edit<AssetWithStatus>(`/assets/${asset.id}`, schema.parse(valuesOf(opened)));
 

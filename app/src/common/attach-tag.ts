@@ -1,13 +1,14 @@
 import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
 import type { AxiosInstance } from 'axios';
-import { describeAssetValue, type AssetField } from './asset-form.ts';
+import { describeAssetValue } from './asset-form.ts';
 import { describeClashes } from './clash-words.ts';
+import { differences, differsAt } from './field-paths.ts';
 
 interface Attachment {
   /** The asset as it was shown to the user. */
   seen: AssetWithStatus;
   /** The new code, and whatever else the user entered. */
-  changes: Partial<Pick<AssetWithStatus, AssetField>>;
+  changes: Partial<AssetWithStatus>;
   /** A scan of the tag, for when the new code is not the one that was scanned. */
   unknownScanId?: string;
 }
@@ -27,8 +28,8 @@ export async function attachTag(
   const path = `/assets/${seen.id}`;
   const { data: latest } = await api.get<AssetWithStatus>(path);
 
-  const clashes = (Object.keys(changes) as AssetField[])
-    .filter((field) => latest[field] !== seen[field] && latest[field] !== changes[field])
+  const clashes = differences(latest, changes)
+    .filter((field) => differsAt(latest, seen, field))
     .map((field) => ({ field, theirs: describeAssetValue(latest, field) }));
   if (clashes.length > 0) {
     const message = `Not attached. ${describeClashes(clashes)} Try again only if you mean to replace that.`;

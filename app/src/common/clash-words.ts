@@ -1,4 +1,5 @@
 import { wordsFor } from '@tracking/domain/field-words';
+import type { ExtraField } from '@tracking/domain/schemas/extra-field';
 
 /** A field that the user and someone else have both changed, each to another value. */
 export interface Clash {
@@ -18,8 +19,9 @@ const NOUNS: Record<string, string> = {
 };
 
 /** What a field is called inside a sentence, such as "purchase date". */
-export function fieldNoun(field: string): string {
-  return NOUNS[field] ?? wordsFor(field).label.toLowerCase();
+export function fieldNoun(field: string, extraFields: ExtraField[] = []): string {
+  const names = Object.fromEntries(extraFields.map(({ id, name }) => [id, name]));
+  return NOUNS[field] ?? wordsFor(field, names).label.toLowerCase();
 }
 
 /** What a control holds, in quotes. Null when it is blank. */

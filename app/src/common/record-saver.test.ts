@@ -1,5 +1,6 @@
 import type { Account } from '@tracking/domain/schemas/account';
 import { emptyCompany } from '../../../server/testing/companies.ts';
+import { addField } from '../../../server/testing/definitions.ts';
 import { lostReply, unavailable, type Fault } from '../../testing/faults.ts';
 import { handsetOf } from '../../testing/handset.ts';
 import { onFirstWrite } from '../../testing/on-first-write.ts';
@@ -16,7 +17,7 @@ async function formFor(what: 'new account' | 'Harbor Café', fault?: Fault) {
   if (fault) phone.faults.set(path, onFirstWrite(fault));
 
   return {
-    save: createSaver(phone.session.api, accountFormRules.endpoint, opened),
+    save: createSaver(phone.session.api, accountFormRules([]).endpoint, opened),
     admin,
     editElsewhere: (changes: Partial<Account>) => admin.edit(path, changes),
     names: async () => (await admin.list<Account>('/accounts')).map(({ name }) => name),
@@ -77,4 +78,14 @@ test("someone else's change to a field that the form lacks is kept, and stops no
     outcome: 'saved',
     record: { name: 'Harbor Bar', customerNumber: 'C-7' },
   });
+});
+
+test('an extra field that someone else filled in meanwhile is not emptied unseen', async () => {
+  const { save, admin, editElsewhere } = await formFor('Harbor Café');
+  const { id } = await addField(admin, { recordType: 'account' });
+  await editElsewhere({ extra: { [id]: 'Net 30' } });
+
+  const result = await save({ name: 'Harbor Bar', extra: { [id]: '' } });
+
+  expect(result).toMatchObject({ outcome: 'stale', latest: { extra: { [id]: 'Net 30' } } });
 });

@@ -1,5 +1,6 @@
 import type { AxiosInstance } from 'axios';
 import { failureOf } from './api-failure.ts';
+import { differences, pathsOf, pick, withChanges } from './field-paths.ts';
 
 export interface Versioned {
   id: string;
@@ -13,7 +14,7 @@ export interface Endpoint<Saved> {
   /** Added to the record's address, where an edit goes to one part of it. */
   editSuffix?: string;
   /** Fields that the server takes only together. */
-  alwaysSent?: (keyof Saved)[];
+  alwaysSent?: (keyof Saved & string)[];
 }
 
 type SaveResult<Saved> =
@@ -55,7 +56,7 @@ export function createSaver<Saved extends Versioned>(
       const wasCreatedEarlier = failureOf(error).fields?.id !== undefined;
       if (wasCreatedEarlier) {
         const latest = await read(newId);
-        return catchUp({ ...latest, ...tries.at(-1) }, latest, fields);
+        return catchUp(withChanges(latest, tries.at(-1)), latest, fields);
       }
       tries.push(fields);
       throw error;
@@ -82,8 +83,9 @@ export function createSaver<Saved extends Versioned>(
     latest: Saved,
     fields: Partial<Saved>,
   ): Promise<SaveResult<Saved>> {
-    const before = { ...base, ...tries.findLast((changes) => hasValues(latest, changes)) };
-    if (hasValues(latest, pick(before, namesOf(fields)))) return edit(latest, fields);
+    const storedTry = tries.findLast((changes) => hasValues(latest, changes));
+    const before = withChanges(base, storedTry);
+    if (hasValues(latest, pick(before, pathsOf(fields)))) return edit(latest, fields);
 
     known = latest;
     return { outcome: 'stale', before, latest };
@@ -102,20 +104,6 @@ function createId(): string {
   return pattern.replace(/x/g, () => Math.floor(Math.random() * 16).toString(16));
 }
 
-function namesOf<T>(fields: Partial<T>): (keyof T)[] {
-  return Object.keys(fields) as (keyof T)[];
-}
-
-function differences<T>(record: T, fields: Partial<T>): (keyof T)[] {
-  return namesOf(fields).filter((name) => fields[name] !== record[name]);
-}
-
-function hasValues<T>(record: T, fields: Partial<T>): boolean {
+function hasValues(record: object, fields: object): boolean {
   return differences(record, fields).length === 0;
-}
-
-function pick<T>(fields: Partial<T>, names: (keyof T)[]): Partial<T> {
-  const picked: Partial<T> = {};
-  for (const name of names) picked[name] = fields[name];
-  return picked;
 }

@@ -1,4 +1,4 @@
-import { moneyForEditing, parseMoney } from '@tracking/domain/money';
+import { marksOf, moneyForEditing, parseMoney, withLatinDigits } from '@tracking/domain/money';
 import { z } from 'zod';
 
 /** A typed amount as cents. A blank one is unknown, which is not 0. */
@@ -22,3 +22,14 @@ export const typedWholeNumber = z.string().transform((typed) => {
   if (text === '') return null;
   return /^\d+$/.test(text) ? Number(text) : NaN;
 });
+
+/** With the locale's decimal mark and no thousands marks. Anything else becomes NaN. */
+export function typedNumber(typed: string, locale?: string): number | null {
+  const text = withLatinDigits(typed)
+    .trim()
+    .replace(/^\u200e?[-−]/, '-');
+  if (text === '') return null;
+  const [whole = '', fraction = '', ...more] = text.split(marksOf(locale).decimal);
+  const isNumber = more.length === 0 && /^-?\d+$/.test(whole + fraction) && !fraction.includes('-');
+  return isNumber ? Number(`${whole}.${fraction}`) : NaN;
+}

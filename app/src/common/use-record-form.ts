@@ -6,10 +6,12 @@ import {
   type DefaultValues,
   type FieldValues,
   type Path,
+  type PathValue,
   type UseFormReturn,
 } from 'react-hook-form';
 import type { z } from 'zod';
 import { describeClashes, quoted, type Clash } from './clash-words.ts';
+import { pathsOf, valueAt } from './field-paths.ts';
 import { showFailure } from './form-errors.ts';
 import { createSaver, type Endpoint, type Versioned } from './record-saver.ts';
 
@@ -81,10 +83,12 @@ export function useRecordForm<Values extends FieldValues, Saved extends Versione
     const tookTheirs: Clash[] = [];
     form.reset(theirs, { keepIsSubmitted: true });
 
-    for (const name of Object.keys(mine) as Path<Values>[]) {
-      const hasMyChange = mine[name] !== before[name];
-      const hasTheirChange = theirs[name] !== before[name] && theirs[name] !== mine[name];
-      const clash: Clash = { field: name, theirs: theirWords?.[name] ?? quoted(theirs[name]) };
+    for (const name of pathsOf(mine) as Path<Values>[]) {
+      const myValue = valueAt(mine, name) as PathValue<Values, Path<Values>>;
+      const theirValue = valueAt(theirs, name);
+      const hasMyChange = myValue !== valueAt(before, name);
+      const hasTheirChange = theirValue !== valueAt(before, name) && theirValue !== myValue;
+      const clash: Clash = { field: name, theirs: theirWords?.[name] ?? quoted(theirValue) };
       const givingWay = givesWay?.[name];
 
       if (hasTheirChange && givingWay !== undefined) {
@@ -92,7 +96,7 @@ export function useRecordForm<Values extends FieldValues, Saved extends Versione
         if (hasMyChange) tookTheirs.push(clash);
         continue;
       }
-      if (hasMyChange) form.setValue(name, mine[name], { shouldDirty: true });
+      if (hasMyChange) form.setValue(name, myValue, { shouldDirty: true });
       if (hasMyChange && hasTheirChange) {
         form.setError(name, { message: describeAtField(clash) });
         keptMine.push(clash);

@@ -47,6 +47,9 @@ export function standInDevice(world: World, { transport, ...parts }: HostParts):
     openDirections(destination) {
       world.setState({ directionsTo: destination });
     },
+    dial(url) {
+      world.setState({ dialled: url });
+    },
     openSettings() {
       world.setState({ hasOpenedSettings: true });
     },

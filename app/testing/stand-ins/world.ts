@@ -31,6 +31,8 @@ interface Effects {
   openDatePicker: DatePickerProps | null;
   /** Where the map app was last asked to lead. */
   directionsTo: Destination | null;
+  /** The link that the dialer was last opened with. */
+  dialled: string | null;
   isKeptAwake: boolean;
   hasAskedForLocation: boolean;
   gpsWatchCount: number;
@@ -57,6 +59,7 @@ export function createWorld(surroundings: Partial<Surroundings> & { position: Po
     runningCamera: null,
     openDatePicker: null,
     directionsTo: null,
+    dialled: null,
     isKeptAwake: false,
     hasAskedForLocation: false,
     gpsWatchCount: 0,

@@ -51,7 +51,7 @@ const extraValue = z.union([z.string(), z.number()], 'Give text or a number.');
 export const extraValuesSchema = z.record(z.string(), extraValue);
 export type ExtraValues = z.output<typeof extraValuesSchema>;
 
-/** By the field's id. Null empties a field, and one that is left out keeps its value. */
+/** By the field's id. Null or '' empties a field, and one that is left out keeps its value. */
 export const extraChangesSchema = z.record(
   id,
   extraValue.nullable(),

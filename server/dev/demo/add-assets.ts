@@ -5,6 +5,7 @@ import { isOneIn, oneOf, wholeBetween } from './variation.ts';
 
 const FIRST_STICKER = 1001;
 const RESALE_FROM_DOLLARS = 5000;
+const HIGH_VOLTAGE_FROM_DOLLARS = 3400;
 
 const UNKNOWN_FIGURES: Partial<NewAsset> = {
   costCents: null,
@@ -45,13 +46,19 @@ export async function addAsset(
   const code = `RC-${FIRST_STICKER + demo.stickersUsed}`;
   demo.stickersUsed += 1;
 
-  const [name, serialPrefix, dollars, usefulLifeYears] = oneOf(CATALOGUE[category], code);
+  const [name, make, model, serialPrefix, dollars, usefulLifeYears] = oneOf(
+    CATALOGUE[category],
+    code,
+  );
   const centsPaidPerDollar = wholeBetween(86, 100, `price of ${code}`);
   const salvageCentsPerDollar = dollars >= RESALE_FROM_DOLLARS ? 10 : 0;
   return demo.staff.admin.call('POST', '/assets', {
     code,
     name,
     category,
+    make,
+    model,
+    extra: { [demo.voltageFieldId]: dollars >= HIGH_VOLTAGE_FROM_DOLLARS ? '220 V' : '110 V' },
     locationId: site.locationId,
     serial: `${serialPrefix}${wholeBetween(100_000, 999_999, `serial of ${code}`)}`,
     costCents: dollars * centsPaidPerDollar,

@@ -6,8 +6,10 @@ import { USE_TAX_RATES } from './data/company.ts';
 import { ROUTES, VAN, VISIT_NOTES, WAREHOUSE, type SiteKey } from './data/routes.ts';
 import type { Site } from './demo.ts';
 import type { Client } from './staff.ts';
+import { oneOf } from './variation.ts';
 
 const FIRST_CUSTOMER_NUMBER = 2101;
+const CONTACTS = ['Front desk', 'Shift lead', 'Office manager', 'General manager'];
 
 /** Enters the accounts, their locations and the company's storage, all still empty. */
 export async function addSites(admin: Client): Promise<Site[]> {
@@ -39,6 +41,10 @@ async function addAccounts(admin: Client): Promise<Map<string, string>> {
     const account = await admin.call<Account>('POST', '/accounts', {
       name,
       customerNumber: `C${FIRST_CUSTOMER_NUMBER + ids.size}`,
+      contactName: oneOf(CONTACTS, key),
+      // Numbers from 555-0100 to 555-0199 are kept for fiction.
+      phone: `(206) 555-0${100 + ids.size}`,
+      email: `orders@${key}.example`,
       annualRevenueCents: revenueDollars === null ? null : revenueDollars * 100,
     } satisfies NewAccount);
     ids.set(key, account.id);
@@ -55,7 +61,9 @@ async function addCustomerSites(admin: Client, accountIds: Map<string, string>):
       const location = await admin.call<Location>('POST', '/locations', {
         accountId: accountIds.get(account),
         name,
-        address: `${street}, ${city}, WA`,
+        address: street,
+        city,
+        state: 'WA',
         route: route.name,
         notes: VISIT_NOTES[key],
         lat,

@@ -23,6 +23,7 @@ export interface Demo {
   staff: Staff;
   sites: Site[];
   stickersUsed: number;
+  voltageFieldId: string;
   lastDisposal?: DemoAsset;
 }
 

@@ -8,6 +8,7 @@ import type { Config } from '../../src/startup/config.ts';
 import { addOpeningAssets } from './add-assets.ts';
 import { addSites } from './add-sites.ts';
 import { COMPANY, STAFF } from './data/company.ts';
+import { addVoltageField, setUpCategories } from './define-fields.ts';
 import { createDemoClock } from './demo-clock.ts';
 import type { Demo } from './demo.ts';
 import { driveRounds } from './drive-rounds.ts';
@@ -75,10 +76,13 @@ async function makeDemoCompany(db: Database, config: Config, now: Instant): Prom
       { name: COMPANY.name, timeZone: COMPANY.timeZone, adminEmail: STAFF.admin.email },
     );
     const staff = await signUpStaff(server, adminLink);
-    const demo = { clock, staff, sites: await addSites(staff.admin), stickersUsed: 0 };
+    const voltageFieldId = await addVoltageField(staff.admin);
+    const sites = await addSites(staff.admin);
+    const demo = { clock, staff, sites, stickersUsed: 0, voltageFieldId };
     await addOpeningAssets(demo);
     await playYear(demo);
     await keepBooks(demo, yearOf(dateIn(COMPANY.timeZone, now)) - 1);
+    await setUpCategories(staff.admin);
 
     const { version } = await staff.admin.call<Company>('GET', '/settings');
     await staff.admin.call('PUT', '/settings', { version, ...COMPANY });

@@ -14,7 +14,7 @@ function AndroidDialog({ initial, min, max, onPick, onCancel }: DatePickerProps)
       mode: 'date',
       value: localNoonOf(initial),
       minimumDate: min ? localNoonOf(min) : undefined,
-      maximumDate: localNoonOf(max),
+      maximumDate: max ? localNoonOf(max) : undefined,
       onValueChange: (_event, date) => onPick(calendarDateOf(date)),
       onDismiss: onCancel,
       onError: onCancel,
@@ -34,7 +34,7 @@ function IosWheels({ initial, min, max, onPick, onCancel }: DatePickerProps): Re
         display="spinner"
         value={localNoonOf(shown)}
         minimumDate={min ? localNoonOf(min) : undefined}
-        maximumDate={localNoonOf(max)}
+        maximumDate={max ? localNoonOf(max) : undefined}
         onValueChange={(_event, date) => setShown(calendarDateOf(date))}
       />
       <ButtonRow>

@@ -56,3 +56,9 @@ export function openDirections(destination: Destination): void {
     Alert.alert('No map app', 'Install a map app or a browser to get directions.');
   });
 }
+
+export function dial(url: string): void {
+  Linking.openURL(url).catch(() => {
+    Alert.alert('No phone app', 'This device cannot make calls.');
+  });
+}

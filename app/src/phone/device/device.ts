@@ -33,6 +33,8 @@ export interface Device {
   openSettings: () => void;
   /** Hands over to the phone's own map app. */
   openDirections: (destination: Destination) => void;
+  /** Opens the phone's dialer with a `tel:` link. */
+  dial: (url: string) => void;
   /** The system's date picker, open for as long as it is mounted. */
   DatePicker: ComponentType<DatePickerProps>;
 }
@@ -113,7 +115,7 @@ export interface Destination extends MaybePoint {
 export interface DatePickerProps {
   initial: CalendarDate;
   min?: CalendarDate | null;
-  max: CalendarDate;
+  max?: CalendarDate;
   onPick: (date: CalendarDate) => void;
   onCancel: () => void;
 }

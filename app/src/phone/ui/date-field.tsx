@@ -1,7 +1,7 @@
 import type { CalendarDate } from '@tracking/domain/time';
 import Calendar from 'lucide-react-native/icons/calendar';
 import { useState, type ReactNode } from 'react';
-import { formatCalendarDate } from '../../common/calendar-date.ts';
+import { calendarDateOf, formatCalendarDate } from '../../common/calendar-date.ts';
 import { useDevice } from '../device/device-context.ts';
 import { Button } from './button.tsx';
 import type { FieldProps } from './field.tsx';
@@ -10,8 +10,8 @@ import { PickerField } from './picker-field.tsx';
 interface DateFieldProps extends FieldProps {
   value: CalendarDate | null;
   min?: CalendarDate | null;
-  /** Also where the picker starts while there is no value. */
-  max: CalendarDate;
+  /** While there is no value, the picker starts here, or else at today. */
+  max?: CalendarDate;
   onChange: (date: CalendarDate) => void;
   /** For a date that may be unknown. */
   onClear?: () => void;
@@ -25,7 +25,7 @@ export function DateField({
   onClear,
   ...field
 }: DateFieldProps): ReactNode {
-  const { DatePicker } = useDevice();
+  const { DatePicker, clock } = useDevice();
   const [isPicking, setIsPicking] = useState(false);
 
   function pick(date: CalendarDate): void {
@@ -47,7 +47,7 @@ export function DateField({
       />
       {isPicking && (
         <DatePicker
-          initial={value ?? max}
+          initial={value ?? max ?? calendarDateOf(new Date(clock.now()))}
           min={min}
           max={max}
           onPick={pick}

@@ -5,13 +5,16 @@ import {
   type FieldPathByValue,
   type FieldValues,
 } from 'react-hook-form';
-import { StyleSheet, TextInput } from 'react-native';
+import { Platform, StyleSheet, TextInput } from 'react-native';
 import { Field, useFieldBox, type FieldProps } from './field.tsx';
 import { TOUCH_TARGET, usePalette } from './theme.ts';
 
+/** Has a minus, which an iPhone's number pads lack. */
+export const SIGNED_NUMBER_KEYS = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
+
 interface TextFieldProps extends ComponentProps<typeof TextInput>, FieldProps {}
 
-function TextField({ label, hint, error, ...input }: TextFieldProps): ReactNode {
+export function TextField({ label, hint, error, ...input }: TextFieldProps): ReactNode {
   const palette = usePalette();
   const box = useFieldBox(error);
 

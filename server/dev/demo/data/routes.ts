@@ -22,7 +22,9 @@ export interface Route {
 
 export const WAREHOUSE = {
   name: 'SoDo warehouse',
-  address: '3420 4th Ave S, Seattle, WA',
+  address: '3420 4th Ave S',
+  city: 'Seattle',
+  state: 'WA',
   notes: 'Returns go on the rack by door 2 until they have been cleaned and tested.',
   lat: 47.5728,
   lng: -122.3288,

@@ -45,7 +45,7 @@ export async function insertAssets(
   );
   const assets = given.map((asset) => {
     const category = categoryNamed(asset.category);
-    const { usefulLifeYears = category?.usefulLifeYears } = asset;
+    const usefulLifeYears = asset.usefulLifeYears ?? category?.usefulLifeYears;
     const extra = extraValuesAfter({}, asset.extra);
     return { ...asset, category: category?.name, usefulLifeYears, extra };
   });

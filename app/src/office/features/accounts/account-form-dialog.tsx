@@ -1,5 +1,6 @@
-import { TextInput } from '@mantine/core';
+import { SimpleGrid, Textarea, TextInput } from '@mantine/core';
 import type { Account } from '@tracking/domain/schemas/account';
+import type { ExtraField } from '@tracking/domain/schemas/extra-field';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { accountFormRules } from '../../../common/account-form.ts';
@@ -9,6 +10,8 @@ import { useIdentity } from '../../store/use-identity.ts';
 import { useAnnounceSaved } from '../../store/use-save.ts';
 import { Dialog } from '../../ui/dialog.tsx';
 import { accountPath } from '../../ui/paths.ts';
+import { ExtraInputs } from '../extra-fields/extra-inputs.tsx';
+import { WithExtraFields } from '../extra-fields/with-extra-fields.tsx';
 
 interface AccountFormDialogProps {
   /** Null for a new account, whose page opens once it is saved: its locations come next. */
@@ -16,11 +19,26 @@ interface AccountFormDialogProps {
   onClose: () => void;
 }
 
-export function AccountFormDialog({ account, onClose }: AccountFormDialogProps): ReactNode {
+export function AccountFormDialog(props: AccountFormDialogProps): ReactNode {
+  return (
+    <WithExtraFields recordType="account">
+      {(extraFields) => <AccountForm {...props} extraFields={extraFields} />}
+    </WithExtraFields>
+  );
+}
+
+function AccountForm({
+  account,
+  extraFields,
+  onClose,
+}: AccountFormDialogProps & { extraFields: ExtraField[] }): ReactNode {
   const { api } = useSignedIn();
   const { company } = useIdentity();
   const announceSaved = useAnnounceSaved();
-  const { form, save } = useRecordForm(accountFormRules, { api: api.http, opened: account });
+  const { form, save } = useRecordForm(accountFormRules(extraFields), {
+    api: api.http,
+    opened: account,
+  });
   const { errors, isSubmitting } = form.formState;
 
   async function finish(saved: Account): Promise<void> {
@@ -60,6 +78,39 @@ export function AccountFormDialog({ account, onClose }: AccountFormDialogProps):
         autoComplete="off"
         error={errors.annualRevenueCents?.message}
         {...form.register('annualRevenueCents')}
+      />
+      <SimpleGrid cols={{ base: 1, xs: 2 }}>
+        <TextInput
+          label="Contact"
+          placeholder="Optional"
+          autoComplete="off"
+          error={errors.contactName?.message}
+          {...form.register('contactName')}
+        />
+        <TextInput
+          label="Phone"
+          placeholder="Optional"
+          autoComplete="off"
+          type="tel"
+          error={errors.phone?.message}
+          {...form.register('phone')}
+        />
+      </SimpleGrid>
+      <TextInput
+        label="E-mail"
+        placeholder="Optional"
+        autoComplete="off"
+        inputMode="email"
+        error={errors.email?.message}
+        {...form.register('email')}
+      />
+      <ExtraInputs form={form} fields={extraFields} />
+      <Textarea
+        label="Notes"
+        placeholder="Optional"
+        rows={2}
+        error={errors.notes?.message}
+        {...form.register('notes')}
       />
     </Dialog>
   );

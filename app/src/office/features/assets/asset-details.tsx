@@ -6,6 +6,7 @@ import { Fact, Facts } from '../../ui/facts.tsx';
 import { Money } from '../../ui/money.tsx';
 import { Muted } from '../../ui/muted.tsx';
 import { Panel } from '../../ui/panel.tsx';
+import { ExtraFacts } from '../extra-fields/extra-facts.tsx';
 import { BookValue } from './book-value.tsx';
 
 const NONE = <Muted>None</Muted>;
@@ -19,6 +20,8 @@ export function AssetDetails({ asset }: { asset: AssetWithStatus }): ReactNode {
     <Panel title="Details">
       <Facts>
         <Fact label="Category">{asset.category ?? NONE}</Fact>
+        {asset.make && <Fact label="Make">{asset.make}</Fact>}
+        {asset.model && <Fact label="Model">{asset.model}</Fact>}
         <Fact label="Serial number">{asset.serial ?? NONE}</Fact>
         <Fact label="Purchased">{purchaseDate ? formatCalendarDate(purchaseDate) : UNKNOWN}</Fact>
         {costCents !== undefined && (
@@ -40,6 +43,11 @@ export function AssetDetails({ asset }: { asset: AssetWithStatus }): ReactNode {
         {useTaxPaid !== undefined && (
           <Fact label="Use tax">{useTaxPaid ? 'Paid' : 'Not paid'}</Fact>
         )}
+        {asset.warrantyEndsOn && (
+          <Fact label="Warranty end">{formatCalendarDate(asset.warrantyEndsOn)}</Fact>
+        )}
+        <ExtraFacts recordType="asset" record={asset} />
+        {asset.notes && <Fact label="Notes">{asset.notes}</Fact>}
       </Facts>
     </Panel>
   );

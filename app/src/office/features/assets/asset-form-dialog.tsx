@@ -1,14 +1,19 @@
 import { Checkbox, SimpleGrid, TextInput } from '@mantine/core';
 import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
-import { useState, type ReactNode } from 'react';
-import { useController } from 'react-hook-form';
+import type { ExtraField } from '@tracking/domain/schemas/extra-field';
+import { useId, useState, type ReactNode } from 'react';
+import { useController, useWatch } from 'react-hook-form';
 import { assetFormRules } from '../../../common/asset-form.ts';
+import { usefulLifePlaceholder } from '../../../common/default-life.ts';
 import { useRecordForm } from '../../../common/use-record-form.ts';
 import { useSignedIn } from '../../store/signed-in.tsx';
+import { useApiQuery } from '../../store/use-api-query.ts';
 import { useAnnounceSaved } from '../../store/use-save.ts';
 import { useToday } from '../../store/use-today.ts';
 import { Dialog } from '../../ui/dialog.tsx';
 import { LocationSelect } from '../../ui/record-select.tsx';
+import { WithExtraFields } from '../extra-fields/with-extra-fields.tsx';
+import { DetailFields } from './detail-fields.tsx';
 import { FormerOwnerNotice } from './former-owner-notice.tsx';
 import { PurchaseFields } from './purchase-fields.tsx';
 import { RestoreAssetDialog } from './restore-asset-dialog.tsx';
@@ -22,16 +27,25 @@ interface AssetFormDialogProps {
   onClose: () => void;
 }
 
-export function AssetFormDialog({
+export function AssetFormDialog(props: AssetFormDialogProps): ReactNode {
+  return (
+    <WithExtraFields recordType="asset">
+      {(extraFields) => <AssetForm {...props} extraFields={extraFields} />}
+    </WithExtraFields>
+  );
+}
+
+function AssetForm({
   asset,
+  extraFields,
   prefilled,
   unknownScanId,
   onClose,
-}: AssetFormDialogProps): ReactNode {
+}: AssetFormDialogProps & { extraFields: ExtraField[] }): ReactNode {
   const { api } = useSignedIn();
   const announceSaved = useAnnounceSaved();
   const today = useToday();
-  const { form, save } = useRecordForm(assetFormRules(today), {
+  const { form, save } = useRecordForm(assetFormRules(today, extraFields), {
     api: api.http,
     opened: asset,
     prefilled: asset
@@ -41,6 +55,9 @@ export function AssetFormDialog({
   });
   const { errors, isSubmitting } = form.formState;
   const location = useController({ control: form.control, name: 'locationId' });
+  const category = useWatch({ control: form.control, name: 'category' });
+  const categories = useApiQuery('/categories').data?.items ?? [];
+  const categoryListId = useId();
   const hasCode = asset !== null || Boolean(prefilled?.code);
   const [assetToRestore, setAssetToRestore] = useState<AssetWithStatus | null>(null);
 
@@ -89,6 +106,8 @@ export function AssetFormDialog({
         <TextInput
           label="Category"
           placeholder="Optional"
+          autoComplete="off"
+          list={categoryListId}
           error={errors.category?.message}
           {...form.register('category')}
         />
@@ -101,6 +120,11 @@ export function AssetFormDialog({
           {...form.register('serial')}
         />
       </SimpleGrid>
+      <datalist id={categoryListId}>
+        {categories.map(({ id, name }) => (
+          <option key={id} value={name} />
+        ))}
+      </datalist>
       <LocationSelect
         label="Assigned to"
         value={location.field.value}
@@ -108,7 +132,12 @@ export function AssetFormDialog({
         onChange={location.field.onChange}
       />
       <Checkbox label="Working" error={errors.working?.message} {...form.register('working')} />
-      <PurchaseFields form={form} today={today} />
+      <PurchaseFields
+        form={form}
+        today={today}
+        lifePlaceholder={usefulLifePlaceholder(asset ? [] : categories, category)}
+      />
+      <DetailFields form={form} extraFields={extraFields} />
     </Dialog>
   );
 }

@@ -10,9 +10,10 @@ import { useIdentity } from '../../store/use-identity.ts';
 interface PurchaseFieldsProps {
   form: RecordForm<AssetValues, AssetWithStatus>['form'];
   today: CalendarDate;
+  lifePlaceholder: string;
 }
 
-export function PurchaseFields({ form, today }: PurchaseFieldsProps): ReactNode {
+export function PurchaseFields({ form, today, lifePlaceholder }: PurchaseFieldsProps): ReactNode {
   const { member, company } = useIdentity();
   const { errors } = form.formState;
 
@@ -43,7 +44,7 @@ export function PurchaseFields({ form, today }: PurchaseFieldsProps): ReactNode 
         />
         <TextInput
           label="Useful life (years)"
-          placeholder="Unknown"
+          placeholder={lifePlaceholder}
           inputMode="numeric"
           error={errors.usefulLifeYears?.message}
           {...form.register('usefulLifeYears')}

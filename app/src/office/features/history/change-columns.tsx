@@ -13,8 +13,8 @@ const PATH_OF: Record<RecordType, (id: string) => string> = {
   asset: assetPath,
   account: accountPath,
   location: locationPath,
-  category: () => '/settings',
-  field: () => '/settings',
+  category: () => '/settings?tab=categories',
+  field: () => '/settings?tab=fields',
   member: () => '/users',
   company: () => '/settings',
 };

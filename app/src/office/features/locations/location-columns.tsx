@@ -1,3 +1,4 @@
+import { wholeAddress } from '@tracking/domain/address';
 import { Group, Stack, Text } from '@mantine/core';
 import { totalOfLights } from '@tracking/domain/light';
 import { STORAGE } from '@tracking/domain/place-name';
@@ -35,7 +36,7 @@ export function locationTable({
     columns: [
       { header: 'Location', sort: 'name', cell: nameOf },
       ...(showsAccount ? [ACCOUNT] : []),
-      { header: 'Address', cell: ({ address }) => <Muted>{address}</Muted> },
+      { header: 'Address', cell: (location) => <Muted>{wholeAddress(location)}</Muted> },
       { header: 'Route', sort: 'route', width: '17%', cell: ({ route }) => <Muted>{route}</Muted> },
       { header: 'Assets', sort: 'assets', width: 76, isFigure: true, cell: totalOf },
       ...LIGHTS,
@@ -48,7 +49,7 @@ export function locationTable({
           <Stack gap={2}>
             {nameOf(location)}
             {showsAccount && <div>{accountOf(location)}</div>}
-            <Muted>{location.address}</Muted>
+            <Muted>{wholeAddress(location)}</Muted>
           </Stack>
         ),
       },

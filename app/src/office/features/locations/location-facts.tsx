@@ -1,8 +1,10 @@
 import { SimpleGrid } from '@mantine/core';
+import { wholeAddress } from '@tracking/domain/address';
 import { formatPercent } from '@tracking/domain/percent';
 import type { NamedLocation } from '@tracking/domain/schemas/location';
 import type { ReactNode } from 'react';
 import { hrefOf } from '../../store/use-url-state.ts';
+import { ContactFacts } from '../../ui/contact-facts.tsx';
 import { Fact, Facts } from '../../ui/facts.tsx';
 import { Muted } from '../../ui/muted.tsx';
 import { Panel } from '../../ui/panel.tsx';
@@ -12,12 +14,13 @@ import { LocationPin } from './location-pin.tsx';
 const NONE = <Muted>None</Muted>;
 
 export function LocationFacts({ location }: { location: NamedLocation }): ReactNode {
-  const { address, route, notes, useTaxRate } = location;
+  const { county, route, notes, useTaxRate } = location;
   return (
     <SimpleGrid cols={{ base: 1, md: 2 }} spacing="lg">
       <Panel title={kindOf(location)}>
         <Facts>
-          <Fact label="Address">{address ?? NONE}</Fact>
+          <Fact label="Address">{wholeAddress(location) ?? NONE}</Fact>
+          {county && <Fact label="County">{county}</Fact>}
           <Fact label="Pin">
             {location.isVehicle ? (
               <Muted>A vehicle needs none.</Muted>
@@ -33,6 +36,7 @@ export function LocationFacts({ location }: { location: NamedLocation }): ReactN
           <Fact label="Route">
             {route ? <QuietLink href={hrefOf('/locations', { route })}>{route}</QuietLink> : NONE}
           </Fact>
+          <ContactFacts contact={location} />
           <Fact label="Notes">{notes ?? NONE}</Fact>
         </Facts>
       </Panel>

@@ -1,4 +1,4 @@
-import { Button, Checkbox, Group, Textarea, TextInput } from '@mantine/core';
+import { Button, Checkbox, Group, SimpleGrid, Textarea, TextInput } from '@mantine/core';
 import { can } from '@tracking/domain/permissions';
 import type { ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
@@ -43,6 +43,51 @@ export function LocationFields({ form }: { form: OfficeLocationForm }): ReactNod
         error={errors.address?.message}
         {...register('address')}
       />
+      <SimpleGrid cols={2}>
+        <TextInput
+          label="City"
+          placeholder="Optional"
+          autoComplete="off"
+          error={errors.city?.message}
+          {...register('city')}
+        />
+        <TextInput
+          label="County"
+          placeholder="Optional"
+          autoComplete="off"
+          error={errors.county?.message}
+          {...register('county')}
+        />
+        <TextInput
+          label="State"
+          placeholder="Optional"
+          autoComplete="off"
+          error={errors.state?.message}
+          {...register('state')}
+        />
+        <TextInput
+          label="Postal code"
+          placeholder="Optional"
+          autoComplete="off"
+          error={errors.postalCode?.message}
+          {...register('postalCode')}
+        />
+        <TextInput
+          label="Contact"
+          placeholder="Optional"
+          autoComplete="off"
+          error={errors.contactName?.message}
+          {...register('contactName')}
+        />
+        <TextInput
+          label="Phone"
+          placeholder="Optional"
+          autoComplete="off"
+          type="tel"
+          error={errors.phone?.message}
+          {...register('phone')}
+        />
+      </SimpleGrid>
       {!hasNoPin && (
         <TextInput
           label="Pin"

@@ -1,3 +1,4 @@
+import { wholeAddress } from '@tracking/domain/address';
 import { Anchor, Button, Group, Stack, Text } from '@mantine/core';
 import { pointOf, type Point } from '@tracking/domain/distance';
 import { WORST_FIRST } from '@tracking/domain/light';
@@ -64,7 +65,7 @@ export function ChosenLocation({
           ) : (
             STORAGE
           )}
-          {location.address && <Muted>{location.address}</Muted>}
+          {wholeAddress(location) && <Muted>{wholeAddress(location)}</Muted>}
         </Stack>
         {location.active ? <AssetsByLight locationId={id} /> : <Muted>Deactivated</Muted>}
         {onEditPin && (

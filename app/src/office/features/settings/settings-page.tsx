@@ -5,6 +5,8 @@ import { hrefOf, useUrlState } from '../../store/use-url-state.ts';
 import { useIdentity } from '../../store/use-identity.ts';
 import { LinkTabs } from '../../ui/link-tabs.tsx';
 import { PageHeader } from '../../ui/page-header.tsx';
+import { CategoryList } from '../categories/category-list.tsx';
+import { FieldList } from '../extra-fields/field-list.tsx';
 import { ChangeLog } from '../history/change-log.tsx';
 import { DigestSwitch } from './digest-switch.tsx';
 import { BackupPanel } from './backup-panel.tsx';
@@ -12,11 +14,16 @@ import { RateList } from './rate-list.tsx';
 import { CompanySettings } from './company-settings.tsx';
 
 const tabSchema = z.object({
-  tab: z.enum(['rates', 'digest', 'backups', 'changes']).optional().catch(undefined),
+  tab: z
+    .enum(['categories', 'fields', 'rates', 'digest', 'backups', 'changes'])
+    .optional()
+    .catch(undefined),
 });
 
 const TABS = [
   { tab: undefined, label: 'General' },
+  { tab: 'categories', label: 'Categories' },
+  { tab: 'fields', label: 'Extra fields' },
   { tab: 'rates', label: 'Use-tax rates' },
   { tab: 'digest', label: 'Weekly digest' },
   { tab: 'backups', label: 'Backups' },
@@ -41,6 +48,8 @@ export default function SettingsPage(): ReactNode {
         <div hidden={view.tab !== undefined}>
           <CompanySettings />
         </div>
+        {view.tab === 'categories' && <CategoryList />}
+        {view.tab === 'fields' && <FieldList />}
         {view.tab === 'rates' && <RateList />}
         {view.tab === 'digest' && <DigestSwitch />}
         {view.tab === 'backups' && <BackupPanel />}

@@ -1,14 +1,18 @@
+import type { ExtraField } from '@tracking/domain/schemas/extra-field';
 import type { ReactNode } from 'react';
 import type { Control, FieldValues } from 'react-hook-form';
 import type { AccountValues } from '../../../common/account-form.ts';
 import { useSessionState } from '../../hooks/use-session.ts';
 import { FormField } from '../../ui/text-field.tsx';
+import { ContactFields } from '../forms/contact-fields.tsx';
+import { ExtraFields } from '../forms/extra-fields.tsx';
 
 interface AccountFieldsProps {
   control: Control<AccountValues, unknown, FieldValues>;
+  extraFields: ExtraField[];
 }
 
-export function AccountFields({ control }: AccountFieldsProps): ReactNode {
+export function AccountFields({ control, extraFields }: AccountFieldsProps): ReactNode {
   const currency = useSessionState(({ company }) => company.currency);
   return (
     <>
@@ -28,6 +32,18 @@ export function AccountFields({ control }: AccountFieldsProps): ReactNode {
         placeholder="Unknown"
         inputMode="decimal"
       />
+      <ContactFields control={control} />
+      <FormField
+        control={control}
+        name="email"
+        label="E-mail"
+        placeholder="Optional"
+        inputMode="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      <ExtraFields control={control} fields={extraFields} />
+      <FormField control={control} name="notes" label="Notes" placeholder="Optional" multiline />
     </>
   );
 }

@@ -12,9 +12,10 @@ interface NewAccountSheetProps {
   onCancel: () => void;
 }
 
+/** For a customer added in the middle of another form. Its extra fields can wait. */
 export function NewAccountSheet(props: NewAccountSheetProps): ReactNode {
   const { api } = useSession();
-  const { form, save } = useRecordForm(accountFormRules, { api, opened: null });
+  const { form, save } = useRecordForm(accountFormRules([]), { api, opened: null });
 
   return (
     <FormSheet
@@ -25,7 +26,7 @@ export function NewAccountSheet(props: NewAccountSheetProps): ReactNode {
       cacheReply={cacheAccount}
       {...props}
     >
-      <AccountFields control={form.control} />
+      <AccountFields control={form.control} extraFields={[]} />
     </FormSheet>
   );
 }

@@ -1,5 +1,6 @@
 import { formatMoney } from '@tracking/domain/money';
 import type { Account } from '@tracking/domain/schemas/account';
+import type { Location } from '@tracking/domain/schemas/location';
 import { Stack, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useLocalQuery } from '../../hooks/use-local-query.ts';
@@ -10,13 +11,16 @@ import {
   type WithTotals,
 } from '../../store/cache/browse-accounts.ts';
 import { Fact } from '../../ui/fact.tsx';
+import { Notes } from '../../ui/notes.tsx';
 import { RecordFallback } from '../../ui/record-fallback.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { Section, SectionHeading } from '../../ui/section.tsx';
 import { Text } from '../../ui/text.tsx';
 import { AssetList } from '../assets/asset-list.tsx';
+import { ExtraFacts } from '../assets/extra-facts.tsx';
 import { FormLink } from '../shell/form-link.tsx';
 import { AccountLocations, LOCATIONS_SHOWN } from './account-locations.tsx';
+import { ContactFacts } from './contact-facts.tsx';
 import { LocationActions } from './location-actions.tsx';
 import { ValueFact } from './value-fact.tsx';
 
@@ -36,7 +40,7 @@ export function AccountScreen(): ReactNode {
       <Stack.Screen options={{ title: 'Account', headerRight: () => account && editLink }} />
       {account ? (
         <AssetList scope={{ of: 'account', id }}>
-          <AccountFacts account={account} />
+          <AccountFacts account={account} onlySite={onlySite || undefined} />
           <AccountLocations account={account} locations={locations} />
           <SectionHeading>Assets</SectionHeading>
         </AssetList>
@@ -47,10 +51,16 @@ export function AccountScreen(): ReactNode {
   );
 }
 
-function AccountFacts({ account }: { account: WithTotals<Account> }): ReactNode {
+interface AccountFactsProps {
+  account: WithTotals<Account>;
+  onlySite: Location | undefined;
+}
+
+function AccountFacts({ account, onlySite }: AccountFactsProps): ReactNode {
   const maySeeRevenue = useCan('seeRevenue');
   const currency = useSessionState(({ company }) => company.currency);
   const { customerNumber, annualRevenueCents = null } = account;
+  const hasOwnContact = Boolean(account.contactName ?? account.phone);
   const revenue =
     annualRevenueCents === null ? 'Not known' : formatMoney(annualRevenueCents, currency);
 
@@ -63,6 +73,10 @@ function AccountFacts({ account }: { account: WithTotals<Account> }): ReactNode 
       {customerNumber !== null && <Fact name="Customer number" value={customerNumber} />}
       <ValueFact name="Loaned value" totals={account.totals} />
       {maySeeRevenue && <Fact name="Annual revenue" value={revenue} />}
+      <ExtraFacts recordType="account" record={account} />
+      <Notes notes={account.notes} />
+      {account.email ? <Fact name="E-mail" value={account.email} /> : null}
+      <ContactFacts contact={hasOwnContact ? account : (onlySite ?? account)} />
     </Section>
   );
 }

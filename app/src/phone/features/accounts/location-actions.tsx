@@ -1,3 +1,4 @@
+import { wholeAddress } from '@tracking/domain/address';
 import { pointOf } from '@tracking/domain/distance';
 import { fullPlaceName } from '@tracking/domain/place-name';
 import type { NamedLocation } from '@tracking/domain/schemas/location';
@@ -10,7 +11,8 @@ import { Button, ButtonRow } from '../../ui/button.tsx';
 export function LocationActions({ location }: { location: NamedLocation }): ReactNode {
   const router = useRouter();
   const { openDirections } = useDevice();
-  const { id, address, lat, lng } = location;
+  const { id, lat, lng } = location;
+  const address = wholeAddress(location);
   const name = fullPlaceName(location.accountName, location.name);
   const canBeFound = address !== null || pointOf(location) !== null;
 

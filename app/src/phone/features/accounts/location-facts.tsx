@@ -1,15 +1,18 @@
+import { wholeAddress } from '@tracking/domain/address';
 import { pointOf } from '@tracking/domain/distance';
 import { describePinSource } from '@tracking/domain/pin-words';
 import type { Location } from '@tracking/domain/schemas/location';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { formatExactTime } from '../../../common/format-time.ts';
 import { Fact } from '../../ui/fact.tsx';
+import { Notes } from '../../ui/notes.tsx';
 import { Text } from '../../ui/text.tsx';
+import { ContactFacts } from './contact-facts.tsx';
 
 /** What a driver needs to know to get there and get in. */
 export function LocationFacts({ location }: { location: Location }): ReactNode {
-  const { active, address, route, notes, isVehicle } = location;
+  const { active, route, notes, isVehicle } = location;
+  const address = wholeAddress(location);
 
   return (
     <>
@@ -18,12 +21,8 @@ export function LocationFacts({ location }: { location: Location }): ReactNode {
       {isVehicle && <Fact name="Kind" value="Vehicle" />}
       {route !== null && <Fact name="Route" value={route} />}
       {!isVehicle && <PinFact location={location} />}
-      {notes !== null && (
-        <View accessible>
-          <Text muted>Notes</Text>
-          <Text selectable>{notes}</Text>
-        </View>
-      )}
+      <Notes notes={notes} />
+      <ContactFacts contact={location} />
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { wholeAddress, type AddressParts } from '@tracking/domain/address';
 import { useRouter, type Href } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -9,7 +10,7 @@ import { LightCounts } from './light-counts.tsx';
 import { useValueWords } from './use-value-words.ts';
 
 interface TotalsRowProps {
-  record: { name: string; active: boolean; address?: string | null; totals: AssetTotals };
+  record: AddressParts & { name: string; active: boolean; totals: AssetTotals };
   href: Href;
 }
 
@@ -21,7 +22,7 @@ export function TotalsRow({ record, href }: TotalsRowProps): ReactNode {
   return (
     <ListRow
       title={record.name}
-      subtitle={record.address}
+      subtitle={wholeAddress(record)}
       detail={record.active ? null : 'Inactive'}
       onPress={() => router.navigate(href)}
     >

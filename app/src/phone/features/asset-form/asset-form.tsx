@@ -3,6 +3,7 @@ import { dateIn } from '@tracking/domain/time';
 import { useEffect, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { assetFormRules } from '../../../common/asset-form.ts';
+import { usefulLifePlaceholder } from '../../../common/default-life.ts';
 import { useRecordForm } from '../../../common/use-record-form.ts';
 import { useLocalQuery } from '../../hooks/use-local-query.ts';
 import { usePosition } from '../../hooks/use-position.ts';
@@ -22,6 +23,8 @@ import { confirmFarSite } from '../tagging/confirm-far-site.ts';
 import { confirmSerial } from '../tagging/confirm-serial.ts';
 import { SCAN_NOT_SENT, sendScanIfCorrected } from '../tagging/send-corrected-scan.ts';
 import { SerialMatches } from '../tagging/serial-matches.tsx';
+import { CategoryField } from './category-field.tsx';
+import { DetailFields } from './detail-fields.tsx';
 import { rememberForNext, type InitialData } from './initial-data.ts';
 import { LocationField } from './location-field.tsx';
 import { PurchaseFields } from './purchase-fields.tsx';
@@ -34,11 +37,18 @@ interface AssetFormProps extends InitialData {
   scanId: string | undefined;
 }
 
-export function AssetForm({ opened, prefilled, lastLocation, scanId }: AssetFormProps): ReactNode {
+export function AssetForm({
+  opened,
+  prefilled,
+  lastLocation,
+  categories,
+  extraFields,
+  scanId,
+}: AssetFormProps): ReactNode {
   const session = useSession();
   const timeZone = useSessionState(({ company }) => company.timeZone);
   const today = dateIn(timeZone, session.device.clock.now());
-  const rules = assetFormRules(today);
+  const rules = assetFormRules(today, extraFields);
   const { form, save } = useRecordForm(rules, {
     api: session.api,
     opened,
@@ -47,6 +57,7 @@ export function AssetForm({ opened, prefilled, lastLocation, scanId }: AssetForm
   });
   const { control, getValues, resetField } = form;
   const code = useWatch({ control, name: 'code' });
+  const category = useWatch({ control, name: 'category' });
   const leave = useLeaveGuard(form.formState.isDirty);
 
   // A tag may be finished hours later and miles away, so its scan says where the asset is.
@@ -84,7 +95,7 @@ export function AssetForm({ opened, prefilled, lastLocation, scanId }: AssetForm
     }
   }
 
-  const attachProps = { form, rules, scan, onAttached: leave };
+  const attachProps = { form, rules, extraFields, scan, onAttached: leave };
   return (
     <FormBody
       form={form}
@@ -104,7 +115,7 @@ export function AssetForm({ opened, prefilled, lastLocation, scanId }: AssetForm
           last={lastLocation}
         />
       </TagScanContext>
-      <FormField control={control} name="category" label="Category" placeholder="Optional" />
+      <CategoryField control={control} categories={categories} />
       <FormField
         control={control}
         name="serial"
@@ -114,7 +125,12 @@ export function AssetForm({ opened, prefilled, lastLocation, scanId }: AssetForm
       />
       {opened === null && !form.formState.isSubmitting && <SerialMatches {...attachProps} />}
       <SwitchField control={control} name="working" label="Working" />
-      <PurchaseFields control={control} today={today} />
+      <PurchaseFields
+        control={control}
+        today={today}
+        lifePlaceholder={usefulLifePlaceholder(opened ? [] : categories, category)}
+      />
+      <DetailFields control={control} extraFields={extraFields} />
     </FormBody>
   );
 }

@@ -1,7 +1,10 @@
 import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
+import type { Category } from '@tracking/domain/schemas/category';
+import type { ExtraField } from '@tracking/domain/schemas/extra-field';
 import type { NamedLocation } from '@tracking/domain/schemas/location';
 import type { AssetValues } from '../../../common/asset-form.ts';
 import { findAssetById } from '../../store/cache/browse-assets.ts';
+import { listCategories, listExtraFields } from '../../store/cache/read-definitions.ts';
 import { findLocation } from '../../store/cache/read-locations.ts';
 import { readValue, valueStatement } from '../../store/cache/saved-values.ts';
 import { listScansById } from '../../store/outbox/scans.ts';
@@ -14,6 +17,8 @@ export interface InitialData {
   opened: AssetWithStatus | null;
   prefilled: Partial<AssetValues>;
   lastLocation: NamedLocation | null;
+  categories: Category[];
+  extraFields: ExtraField[];
 }
 
 /** Null when the asset to edit is gone. */
@@ -22,9 +27,11 @@ export async function readInitialData(
   params: AssetFormParams,
 ): Promise<InitialData | null> {
   const { id, scanId } = params;
+  const categories = await listCategories(session);
+  const extraFields = await listExtraFields(session, 'asset');
   if (id) {
     const opened = await findAssetById(session, id);
-    return opened && { opened, prefilled: {}, lastLocation: null };
+    return opened && { opened, prefilled: {}, lastLocation: null, categories, extraFields };
   }
 
   // The code comes from the stored scan, since the router would URL-decode it as a parameter.
@@ -37,6 +44,8 @@ export async function readInitialData(
     opened: null,
     prefilled: { code, locationId, category: last?.category ?? '' },
     lastLocation: lastLocation?.active ? lastLocation : null,
+    categories,
+    extraFields,
   };
 }
 

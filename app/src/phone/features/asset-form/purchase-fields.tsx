@@ -11,9 +11,14 @@ import { Text } from '../../ui/text.tsx';
 interface PurchaseFieldsProps {
   control: AssetControl;
   today: CalendarDate;
+  lifePlaceholder: string;
 }
 
-export function PurchaseFields({ control, today }: PurchaseFieldsProps): ReactNode {
+export function PurchaseFields({
+  control,
+  today,
+  lifePlaceholder,
+}: PurchaseFieldsProps): ReactNode {
   const currency = useSessionState(({ company }) => company.currency);
   const date = useController({ control, name: 'purchaseDate' });
 
@@ -46,7 +51,7 @@ export function PurchaseFields({ control, today }: PurchaseFieldsProps): ReactNo
         control={control}
         name="usefulLifeYears"
         label="Useful life (years)"
-        placeholder="Unknown"
+        placeholder={lifePlaceholder}
         inputMode="numeric"
       />
       <FormField

@@ -12,9 +12,11 @@ import { useDevice } from '../../device/device-context.ts';
 import { useCan, useSessionState } from '../../hooks/use-session.ts';
 import { Fact } from '../../ui/fact.tsx';
 import { LinkRow } from '../../ui/link-row.tsx';
+import { Notes } from '../../ui/notes.tsx';
 import { Section, SectionHeading } from '../../ui/section.tsx';
 import { Text } from '../../ui/text.tsx';
 import { AssetBadges } from './asset-badges.tsx';
+import { ExtraFacts } from './extra-facts.tsx';
 import { LastSeenElsewhere } from './last-seen.tsx';
 
 const UNKNOWN = 'Not known';
@@ -71,6 +73,8 @@ function Details({ asset }: { asset: AssetWithStatus }): ReactNode {
   return (
     <Section>
       <Fact name="Code" value={asset.code} />
+      {asset.make ? <Fact name="Make" value={asset.make} /> : null}
+      {asset.model ? <Fact name="Model" value={asset.model} /> : null}
       {asset.serial !== null && <Fact name="Serial" value={asset.serial} />}
       {asset.category !== null && <Fact name="Category" value={asset.category} />}
       <Fact
@@ -84,6 +88,11 @@ function Details({ asset }: { asset: AssetWithStatus }): ReactNode {
       {salvageCents > 0 && (
         <Fact name="Salvage value" value={formatMoney(salvageCents, currency)} />
       )}
+      {asset.warrantyEndsOn ? (
+        <Fact name="Warranty end" value={formatCalendarDate(asset.warrantyEndsOn)} />
+      ) : null}
+      <ExtraFacts recordType="asset" record={asset} />
+      <Notes notes={asset.notes} />
     </Section>
   );
 }

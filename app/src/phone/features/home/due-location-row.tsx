@@ -1,3 +1,4 @@
+import { wholeAddress } from '@tracking/domain/address';
 import { formatDistance, metersBetween, pointOf, type Point } from '@tracking/domain/distance';
 import { WORST_FIRST } from '@tracking/domain/light';
 import { fullPlaceName } from '@tracking/domain/place-name';
@@ -21,7 +22,7 @@ export function DueLocationRow({ location, from }: DueLocationRowProps): ReactNo
   return (
     <ListRow
       title={fullPlaceName(location.accountName, location.name)}
-      subtitle={location.address}
+      subtitle={wholeAddress(location)}
       detail={from && pin && formatDistance(metersBetween(from, pin))}
       onPress={() => router.navigate(`/location/${location.id}`)}
     >

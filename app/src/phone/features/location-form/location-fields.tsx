@@ -3,7 +3,10 @@ import { useWatch } from 'react-hook-form';
 import { isVehicle, type LocationControl } from '../../../common/location-form.ts';
 import { SwitchField } from '../../ui/switch-field.tsx';
 import { FormField } from '../../ui/text-field.tsx';
+import { ContactFields } from '../forms/contact-fields.tsx';
 import { PinField } from './pin-field.tsx';
+
+const OPTIONAL_NAME = { placeholder: 'Optional', autoCapitalize: 'words' } as const;
 
 interface LocationFieldsProps {
   control: LocationControl;
@@ -20,13 +23,19 @@ export function LocationFields({ control, pinField }: LocationFieldsProps): Reac
       <FormField control={control} name="name" label="Location name" />
       {isStorage && <SwitchField control={control} name="isVehicle" label="This is a vehicle" />}
       {!hasNoPin && (pinField ?? <PinField control={control} />)}
+      <FormField control={control} name="address" label="Address" {...OPTIONAL_NAME} />
+      <FormField control={control} name="city" label="City" {...OPTIONAL_NAME} />
+      <FormField control={control} name="county" label="County" {...OPTIONAL_NAME} />
+      <FormField control={control} name="state" label="State" {...OPTIONAL_NAME} />
       <FormField
         control={control}
-        name="address"
-        label="Address"
+        name="postalCode"
+        label="Postal code"
         placeholder="Optional"
-        autoCapitalize="words"
+        autoCapitalize="characters"
+        autoCorrect={false}
       />
+      <ContactFields control={control} />
       <FormField control={control} name="route" label="Route" placeholder="Optional" />
       <FormField
         control={control}

@@ -1,3 +1,4 @@
+import { wholeAddress } from '@tracking/domain/address';
 import { formatDistance, metersBetween, pointOf, type Point } from '@tracking/domain/distance';
 import { fullPlaceName } from '@tracking/domain/place-name';
 import type { NamedLocation } from '@tracking/domain/schemas/location';
@@ -15,7 +16,7 @@ export function LocationRow({ location, from, onPress }: LocationRowProps): Reac
   return (
     <ListRow
       title={fullPlaceName(location.accountName, location.name)}
-      subtitle={location.address}
+      subtitle={wholeAddress(location)}
       detail={from && pin && formatDistance(metersBetween(from, pin))}
       onPress={() => onPress(location)}
     />

@@ -1,6 +1,7 @@
 import { fullPlaceName } from '@tracking/domain/place-name';
 import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
-import { describeAssetValue, type AssetField } from '../../../common/asset-form.ts';
+import type { ExtraField } from '@tracking/domain/schemas/extra-field';
+import { describeAssetValue } from '../../../common/asset-form.ts';
 import { fieldNoun } from '../../../common/clash-words.ts';
 import type { Question } from '../../device/device.ts';
 
@@ -8,7 +9,8 @@ import type { Question } from '../../device/device.ts';
 export function attachQuestion(
   before: AssetWithStatus,
   after: AssetWithStatus,
-  fields: AssetField[],
+  fields: string[],
+  extraFields: ExtraField[],
 ): Question {
   const site = fullPlaceName(after.accountName, after.locationName);
   const isMoved = after.locationId !== before.locationId;
@@ -17,7 +19,9 @@ export function attachQuestion(
   const sentences = [
     isMoved ? `It is reassigned to ${site}.` : `It stays assigned to ${site}.`,
     `Its old code, ${before.code}, will no longer find it.`,
-    ...otherFields.map((field) => describeChange(before, after, field)),
+    ...otherFields.map((field) =>
+      describeChange(before, after, field, fieldNoun(field, extraFields)),
+    ),
   ];
   return {
     title: `Make ${after.code} the sticker of ${before.name}?`,
@@ -29,10 +33,11 @@ export function attachQuestion(
 function describeChange(
   before: AssetWithStatus,
   after: AssetWithStatus,
-  field: AssetField,
+  field: string,
+  noun: string,
 ): string {
   const oldValue = describeAssetValue(before, field);
   const newValue = describeAssetValue(after, field) ?? 'none';
-  if (oldValue === null) return `Its ${fieldNoun(field)} is set to ${newValue}.`;
-  return `Its ${fieldNoun(field)} changes from ${oldValue} to ${newValue}.`;
+  if (oldValue === null) return `Its ${noun} is set to ${newValue}.`;
+  return `Its ${noun} changes from ${oldValue} to ${newValue}.`;
 }

@@ -1,6 +1,7 @@
 import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
 import { searchText } from '@tracking/domain/search';
-import type { AssetField, AssetValues } from '../../../common/asset-form.ts';
+import type { AssetValues } from '../../../common/asset-form.ts';
+import { pathsOf, pick, valueAt } from '../../../common/field-paths.ts';
 
 /**
  * What the user entered in a new asset's form, to go to an asset that exists instead. Blanks and
@@ -8,18 +9,17 @@ import type { AssetField, AssetValues } from '../../../common/asset-form.ts';
  */
 export function enteredValues(
   values: AssetValues,
-  suggested: Partial<AssetValues>,
+  suggested: object,
   asset: AssetWithStatus,
 ): Partial<AssetValues> {
-  function isEntered(field: AssetField): boolean {
-    const value = values[field];
+  function isEntered(field: string): boolean {
+    const value = valueAt(values, field);
     if (field === 'code') return true;
-    if (value === suggested[field] || String(value ?? '').trim() === '') return false;
+    if (value === valueAt(suggested, field) || String(value ?? '').trim() === '') return false;
     // The serial that found the asset may have been typed in another case.
     if (field === 'serial') return searchText(String(value)) !== searchText(asset.serial ?? '');
     return true;
   }
 
-  const fields = (Object.keys(values) as AssetField[]).filter(isEntered);
-  return Object.fromEntries(fields.map((field) => [field, values[field]]));
+  return pick(values, pathsOf(values).filter(isEntered));
 }

@@ -1,11 +1,13 @@
 import { useMutation } from '@tanstack/react-query';
 import type { CapturedScan } from '@tracking/domain/captured-scan';
 import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
+import type { ExtraField } from '@tracking/domain/schemas/extra-field';
 import { useState } from 'react';
 import { failureOf } from '../../../common/api-failure.ts';
-import type { AssetField, AssetValues } from '../../../common/asset-form.ts';
+import type { AssetValues } from '../../../common/asset-form.ts';
 import { attachTag } from '../../../common/attach-tag.ts';
 import { fieldNoun } from '../../../common/clash-words.ts';
+import { differsAt, pathsOf, pick, withChanges } from '../../../common/field-paths.ts';
 import type { FormRules, RecordForm } from '../../../common/use-record-form.ts';
 import { useSession } from '../../hooks/use-session.ts';
 import { getLocation } from '../../store/cache/read-locations.ts';
@@ -20,6 +22,7 @@ export interface AttachProps {
   /** The new asset's form, which holds the tag's code. */
   form: RecordForm<AssetValues, AssetWithStatus>['form'];
   rules: FormRules<AssetValues, AssetWithStatus>;
+  extraFields: ExtraField[];
   /** The scan of the tag, unless its code was typed into the form. */
   scan: CapturedScan | undefined;
   onAttached: () => void;
@@ -38,7 +41,13 @@ interface Change {
 }
 
 /** Gives the form's code, and all else entered there, to an asset that exists. */
-export function useAttachTag({ form, rules, scan, onAttached }: AttachProps): AttachTag {
+export function useAttachTag({
+  form,
+  rules,
+  extraFields,
+  scan,
+  onAttached,
+}: AttachProps): AttachTag {
   const session = useSession();
   const [problem, setProblem] = useState<string | null>(null);
   const { mutate, isPending } = useMutation({
@@ -50,8 +59,8 @@ export function useAttachTag({ form, rules, scan, onAttached }: AttachProps): At
     const changes = checkEntries(asset);
     if (changes === null) return true;
 
-    const after = await withChanges(session, asset, changes);
-    const question = attachQuestion(asset, after, Object.keys(changes) as AssetField[]);
+    const after = await assetAfter(session, asset, changes);
+    const question = attachQuestion(asset, after, pathsOf(changes), extraFields);
     const isAgreed = await session.device.confirm(question);
     if (isAgreed) mutate({ seen: asset, changes });
     return isAgreed;
@@ -60,18 +69,17 @@ export function useAttachTag({ form, rules, scan, onAttached }: AttachProps): At
   /** What the form's entries change in the asset. Null, with the problem shown, if one is invalid. */
   function checkEntries(asset: AssetWithStatus): Partial<AssetWithStatus> | null {
     const entered = enteredValues(form.getValues(), form.formState.defaultValues ?? {}, asset);
-    const checked = rules.schema.safeParse({ ...rules.valuesOf(asset), ...entered });
+    const checked = rules.schema.safeParse(withChanges(rules.valuesOf(asset), entered));
     if (!checked.success) {
       const faults = checked.error.issues.map(
-        ({ path, message }) => `Check the ${fieldNoun(String(path[0]))}. ${message}`,
+        ({ path, message }) => `Check the ${fieldNoun(path.join('.'), extraFields)}. ${message}`,
       );
       setProblem(`Not attached. ${faults.join(' ')}`);
       return null;
     }
     setProblem(null);
-    const fields = Object.keys(entered) as AssetField[];
-    const changed = fields.filter((field) => checked.data[field] !== asset[field]);
-    return Object.fromEntries(changed.map((field) => [field, checked.data[field]]));
+    const changed = pathsOf(entered).filter((field) => differsAt(asset, checked.data, field));
+    return pick(checked.data, changed);
   }
 
   async function save(change: Change): Promise<void> {
@@ -94,11 +102,11 @@ export function useAttachTag({ form, rules, scan, onAttached }: AttachProps): At
   return { attachTo, isAttaching: isPending, problem };
 }
 
-async function withChanges(
+async function assetAfter(
   session: Session,
   asset: AssetWithStatus,
   changes: Partial<AssetWithStatus>,
 ): Promise<AssetWithStatus> {
   const { name, accountName } = await getLocation(session, changes.locationId ?? asset.locationId);
-  return { ...asset, ...changes, locationName: name, accountName };
+  return { ...withChanges(asset, changes), locationName: name, accountName };
 }

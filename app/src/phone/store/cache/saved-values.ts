@@ -1,4 +1,6 @@
 import type { Identity } from '@tracking/domain/schemas/auth';
+import type { Category } from '@tracking/domain/schemas/category';
+import type { ExtraField } from '@tracking/domain/schemas/extra-field';
 import type { Instant } from '@tracking/domain/time';
 import { sql, type Sql, type Statement } from '../../device/sql.ts';
 
@@ -13,6 +15,8 @@ interface SavedValues {
   serverUrl: string;
   isSoundOn: boolean;
   identity: Identity;
+  categories: Category[];
+  fields: ExtraField[];
   cursor: string;
   /** The version and protocol number of the app that stored the lists and the cursor. */
   downloadedBy: string;

@@ -53,6 +53,8 @@ export async function savePage(
     ...(page.reset ? DELETE_LISTS : []),
     ...recordStatements({ ...page, assets: [...page.assets, ...page.deletedAssets] }),
     valueStatement('identity', { member: page.member, company: page.company }),
+    ...(page.categories ? [valueStatement('categories', page.categories)] : []),
+    ...(page.fields ? [valueStatement('fields', page.fields)] : []),
     valueStatement('cursor', page.cursor),
     valueStatement('downloadedBy', downloadedBy),
     valueStatement('updatedAt', updatedAt),

@@ -1,0 +1,21 @@
+import { describeExtra } from '@tracking/domain/extra-words';
+import type { ExtraField, ExtraValues } from '@tracking/domain/schemas/extra-field';
+import type { ReactNode } from 'react';
+import { useLocalQuery } from '../../hooks/use-local-query.ts';
+import { listExtraFields } from '../../store/cache/read-definitions.ts';
+import { Fact } from '../../ui/fact.tsx';
+
+interface ExtraFactsProps {
+  recordType: ExtraField['recordType'];
+  /** A record that an older version of the app downloaded has no `extra`. */
+  record: { extra?: ExtraValues };
+}
+
+export function ExtraFacts({ recordType, record: { extra = {} } }: ExtraFactsProps): ReactNode {
+  const { data: fields = [] } = useLocalQuery(['extra-fields', recordType], (session) =>
+    listExtraFields(session, recordType),
+  );
+  return describeExtra(fields, { extra }).map(({ id, name, words }) => (
+    <Fact key={id} name={name} value={words} />
+  ));
+}
