@@ -4,7 +4,7 @@ import type { FieldKind } from '../record-fields.ts';
 import { accountFieldsSchema } from '../schemas/account.ts';
 import { assetDeletionSchema, assetFieldsSchema } from '../schemas/asset.ts';
 import type { ExtraField } from '../schemas/extra-field.ts';
-import { calendarDate, flag, id, version } from '../schemas/fields.ts';
+import { calendarDate, flag, text } from '../schemas/fields.ts';
 import { locationFieldsSchema } from '../schemas/location.ts';
 import { textOf } from './cell.ts';
 import { extraFieldOf, isOwnField, type ListFields } from './column-fields.ts';
@@ -14,7 +14,6 @@ import { readDisposalReason } from './disposal-cell.ts';
 import { IMPORT_FIELDS, type ImportField, type ImportKind } from './fields.ts';
 import { moneyReader } from './money-column.ts';
 import { degreesReader, quantityReader, rateReader, yearsReader } from './number-column.ts';
-import { readRecordVersion } from './record-stamp.ts';
 import { readCustomerNumber, readIdentifier, readText } from './text-cell.ts';
 import { yesNoReader } from './yes-no-column.ts';
 
@@ -39,7 +38,6 @@ const READERS: Record<FieldKind, ColumnReader> = {
 const SPECIAL_READERS: Partial<Record<ImportField, ColumnReader>> = {
   customerNumber: () => readCustomerNumber,
   deleteReason: () => readDisposalReason,
-  recordVersion: () => readRecordVersion,
 };
 
 const EXTRA_READERS: Record<ExtraField['type'], ColumnReader> = {
@@ -58,8 +56,8 @@ const shared = {
   active: flag,
   installedOn: calendarDate,
   ...assetDeletionSchema.shape,
-  recordId: id,
-  recordVersion: version,
+  recordId: text(100),
+  recordVersion: text(100),
 };
 
 /** Where two kinds of record have a field of the same name, the list's own kind decides. */

@@ -24,7 +24,7 @@ export const IMPORT_FIELDS = {
   accountName: { label: 'Account', kind: 'text' },
   locationName: { label: 'Location', kind: 'text' },
   active: { label: 'Active', kind: 'yesNo' },
-  installedOn: { label: 'Installed on', kind: 'date' },
+  installedOn: { label: 'Install date', kind: 'date' },
   disposedOn: { label: 'Disposal date', kind: 'date' },
   deleteReason: { label: 'Disposal reason', kind: 'text' },
   proceedsCents: { label: 'Proceeds', kind: 'money' },
@@ -51,7 +51,7 @@ type FieldTypes = AssetFields &
     proceedsCents: number;
     deleteNote: string;
     recordId: string;
-    recordVersion: number;
+    recordVersion: string;
   };
 
 /** In a list of assets, these follow the serial. The contact and the phone are the location's. */
