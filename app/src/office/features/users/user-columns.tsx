@@ -37,7 +37,7 @@ export function userTable(onChoose: (chosen: ChosenAction) => void): TableLayout
     columns: [
       { header: 'User', cell: nameOf },
       { header: 'Role', cell: roleAndGrantsOf },
-      { header: 'Status', width: 240, cell: standingOf },
+      { header: 'Status', width: 288, cell: standingOf },
       { header: 'Last scan', width: 128, cell: (member) => <Muted>{lastScanOf(member)}</Muted> },
       actions,
     ],
