@@ -18,3 +18,8 @@ export function detailsOfCode(code: string): SignInDetails | null {
   const params = new URLSearchParams(code.slice(SIGN_IN_LINK.length));
   return detailsOfParams({ server: params.get('server'), email: params.get('email') });
 }
+
+/** The router decodes a whole link's query twice, which turns an address's + into a space. */
+export function routeOfLink({ path: link }: { path: string }): string {
+  return link.startsWith(SIGN_IN_LINK) ? link.replace(SIGN_IN_LINK, '/sign-in') : link;
+}

@@ -11,6 +11,7 @@ import {
   wifiSignInPage,
 } from '../../../../testing/faults.ts';
 import { newPhone, phoneOf, type Phone } from '../../../../testing/phone.tsx';
+import { routeOfLink } from './sign-in-link.ts';
 import { httpsSignInSchema, signInSchema } from './sign-in-schema.ts';
 
 async function submit(phone: Phone, email: string, password = PASSWORD) {
@@ -125,7 +126,7 @@ describe('a set-up code', () => {
   test('also works as a link that opens the app', async () => {
     const phone = await newPhone();
 
-    await phone.follow(signInLinkOf(OTHER).replace('asset-tracking:/', ''));
+    await phone.follow(routeOfLink({ path: signInLinkOf(OTHER) }));
 
     expect(screen.getByText('Server: assets.example.com')).toBeVisible();
     expect(screen.getByLabelText('E-mail')).toHaveDisplayValue(OTHER.email);

@@ -1,0 +1,1 @@
+export { routeOfLink as redirectSystemPath } from '../features/sign-in/sign-in-link.ts';
