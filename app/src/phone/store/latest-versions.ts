@@ -28,6 +28,8 @@ export function createLatestVersions(): LatestVersions {
     // A server that was restored from a backup has gone back to older versions.
     if (page.reset) versionsById.clear();
 
+    for (const { id } of page.removed) note({ id, version: Infinity });
+
     const accounts = page.accounts.filter((account) => !isOutdated(account));
     const locations = page.locations.filter((location) => !isOutdated(location));
     const assets = page.assets.filter((asset) => !isOutdated(asset));

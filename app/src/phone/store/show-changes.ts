@@ -1,5 +1,6 @@
 import { applyOwnScans } from './cache/apply-own-scans.ts';
 import { positionOf } from './fixes.ts';
+import { followMerges } from './follow-merges.ts';
 import { isUnsent } from './outbox/items.ts';
 import { listUnsynced } from './outbox/read-outbox.ts';
 import { listUnsyncedScans } from './outbox/scans.ts';
@@ -9,10 +10,12 @@ import type { Session } from './session.ts';
 const FAILURES_BEFORE_WARNING = 5;
 
 /** Applies the unsynced scans to the cache, and tells the screens to read again. */
-export async function showChanges({ device, owner, state, isClosed }: Session): Promise<void> {
+export async function showChanges(session: Session): Promise<void> {
+  const { device, owner, state, isClosed } = session;
   // A reply can come after a sign-out, when the cache may be someone else's.
   if (isClosed) return;
 
+  await followMerges(session);
   const ownScans = await listUnsyncedScans(device.outboxDb, owner);
   const notRejected = ownScans.filter(({ sendStatus }) => sendStatus !== 'rejected');
   // A position that may still be replaced by a better one must not turn a light green or red.

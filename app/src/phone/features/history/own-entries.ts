@@ -1,7 +1,7 @@
 import { metersFromPlace } from '@tracking/domain/distance';
 import { attributedLocationId } from '@tracking/domain/scan-attribution';
 import type { Asset } from '@tracking/domain/schemas/asset';
-import { getLocation, readSeenAt } from '../../store/cache/read-locations.ts';
+import { findLocation, readSeenAt } from '../../store/cache/read-locations.ts';
 import { isUnsent } from '../../store/outbox/items.ts';
 import { listScansOfAsset, type OutboxScan } from '../../store/outbox/scans.ts';
 import type { Session } from '../../store/session.ts';
@@ -25,8 +25,9 @@ async function readOwnEntry(
   const { visitedLocationId } = scan;
   const locationId = attributedLocationId(scan, asset);
   const attributed = { ...scan, locationId };
-  const location = locationId === null ? null : await getLocation(session, locationId);
-  const visited = visitedLocationId === null ? null : await getLocation(session, visitedLocationId);
+  const location = locationId === null ? null : await findLocation(session, locationId);
+  const visited =
+    visitedLocationId === null ? null : await findLocation(session, visitedLocationId);
 
   return {
     ...attributed,

@@ -1,7 +1,7 @@
 import type { Asset } from '@tracking/domain/schemas/asset';
 import type { ReactNode } from 'react';
 import { useSession } from '../../hooks/use-session.ts';
-import { getLocation } from '../../store/cache/read-locations.ts';
+import { findLocation } from '../../store/cache/read-locations.ts';
 import { recordFollowUp } from '../../store/follow-up.ts';
 import type { OutboxScan } from '../../store/outbox/scans.ts';
 import { Button } from '../../ui/button.tsx';
@@ -16,7 +16,8 @@ export function MoveHere({ asset, stored }: { asset: Asset; stored: OutboxScan }
 
   async function moveHere(): Promise<void> {
     if (scan.visitedLocationId === null) return;
-    const visited = await getLocation(session, scan.visitedLocationId);
+    const visited = await findLocation(session, scan.visitedLocationId);
+    if (visited === null) return;
     const move = await askAboutMove(session, { position: scan, isOnVisit: true }, visited);
     if (move) save(() => recordFollowUp(session, { asset, scanId: scan.id }, move));
   }

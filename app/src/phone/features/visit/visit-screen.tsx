@@ -18,12 +18,11 @@ import { VisitSummary } from './visit-summary.tsx';
 
 export function VisitScreen(): ReactNode {
   const { locationId = '' } = useLocalSearchParams<{ locationId?: string }>();
-  const { visit, hasFailed, enter } = useEnterVisit(locationId);
-  const isHere = visit?.locationId === locationId;
+  const { visit, isHere, hasFailed, enter } = useEnterVisit(locationId);
 
   return (
     <>
-      <Stack.Screen options={{ title: isHere ? siteName(visit) : 'Visit' }} />
+      <Stack.Screen options={{ title: visit && isHere ? siteName(visit) : 'Visit' }} />
       {visit && isHere && <OpenVisit key={visit.startedAt} visit={visit} />}
       {visit && !isHere && <VisitElsewhere visit={visit} onAbandoned={enter} />}
       {!visit && (

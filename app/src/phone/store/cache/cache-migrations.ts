@@ -93,4 +93,5 @@ export const cacheMigrations: Migration[] = [
     'create index former_codes_by_code on former_codes (code_key)',
     'create index former_codes_by_asset on former_codes (asset_id)',
   ],
+  ['create table merged_records (id text primary key, survivor_id text not null)'],
 ];

@@ -8,6 +8,7 @@ import type { Instant } from '@tracking/domain/time';
 import { listOf, rawSql, sql, type Sql, type SqlValue, type Statement } from '../../device/sql.ts';
 import { eraseDeletedLists } from './erase-deleted.ts';
 import { formerCodeStatements } from './former-codes.ts';
+import { removalStatements } from './removed-records.ts';
 import { valueStatement } from './saved-values.ts';
 
 /** Values by the name of their column. */
@@ -19,6 +20,7 @@ export type Table = 'accounts' | 'locations' | 'assets';
 export type Records = Pick<SyncPage, Table>;
 
 const DELETE_LISTS: Statement[] = [
+  sql`delete from merged_records`,
   sql`delete from former_codes`,
   sql`delete from assets`,
   sql`delete from locations`,
@@ -52,6 +54,7 @@ export async function savePage(
   await db.write([
     ...(page.reset ? DELETE_LISTS : []),
     ...recordStatements({ ...page, assets: [...page.assets, ...page.deletedAssets] }),
+    ...removalStatements(page.removed),
     valueStatement('identity', { member: page.member, company: page.company }),
     ...(page.categories ? [valueStatement('categories', page.categories)] : []),
     ...(page.fields ? [valueStatement('fields', page.fields)] : []),

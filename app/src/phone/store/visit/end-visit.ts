@@ -1,3 +1,4 @@
+import { presentLocationId } from '../follow-merges.ts';
 import { completeScan } from '../record-scan.ts';
 import type { Session } from '../session.ts';
 import { readChecklist } from './read-checklist.ts';
@@ -9,12 +10,13 @@ export type NotFoundNotes = Record<string, string | null>;
 /** Ends a visit, and reports these assets as not found unless they have turned up meanwhile. */
 export async function endVisit(
   session: Session,
-  visit: SavedVisit,
+  shownVisit: SavedVisit,
   missingIds: ReadonlySet<string> = new Set(),
   notes: NotFoundNotes = {},
 ): Promise<void> {
   const { device, owner } = session;
-  const visitedLocationId = visit.locationId;
+  const visitedLocationId = await presentLocationId(session, shownVisit.locationId);
+  const visit = { ...shownVisit, locationId: visitedLocationId };
   const { notFound } = await readChecklist(session, visit);
   // A report has no position: it says where an asset is not.
   const reports = notFound

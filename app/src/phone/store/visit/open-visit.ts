@@ -2,6 +2,7 @@ import { claimedLocationId } from '@tracking/domain/scan-attribution';
 import type { NamedLocation } from '@tracking/domain/schemas/location';
 import { addDays, type Instant } from '@tracking/domain/time';
 import { findLocation } from '../cache/read-locations.ts';
+import { followMerges } from '../follow-merges.ts';
 import type { Session } from '../session.ts';
 import { listScansSinceStart, readVisit, saveVisit, type SavedVisit } from './saved-visit.ts';
 
@@ -17,6 +18,7 @@ export interface Visit extends SavedVisit {
 
 export async function findOpenVisit(session: Session): Promise<Visit | null> {
   const { device, owner } = session;
+  await followMerges(session);
   const saved = await readVisit(device.outboxDb, owner);
   const location = saved && (await findLocation(session, saved.locationId));
   if (saved === null || location === null) return null;
