@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { errors } from './errors.ts';
 import { accountRoutes } from './features/accounts/account-routes.ts';
 import { assetRoutes } from './features/assets/asset-routes.ts';
+import { bulkAssetRoutes } from './features/assets/bulk-routes.ts';
 import { authRoutes } from './features/auth/auth-routes.ts';
 import { passwordRoutes } from './features/auth/password-routes.ts';
 import { findCaller } from './features/auth/sessions.ts';
@@ -79,6 +80,7 @@ export async function apiRoutes(api: Api, { services, importJobs, limits }: Part
   accountRoutes(api, services);
   locationRoutes(api, services);
   assetRoutes(api, services);
+  bulkAssetRoutes(api, services);
   categoryRoutes(api, services);
   fieldRoutes(api, services);
   scanRoutes(api, services);

@@ -24,6 +24,7 @@ import {
   sessionSchema,
 } from './auth.ts';
 import { backupStatusSchema } from './backups.ts';
+import { bulkResultSchema } from './bulk-assets.ts';
 import { categoryListSchema, categorySchema } from './category.ts';
 import { settingsSchema } from './company.ts';
 import { digestSettingsSchema } from './digest.ts';
@@ -134,7 +135,10 @@ export const repliesSchema = z.object({
     '/assets': assetWithStatusSchema,
     '/assets/:id/dismiss-find': noContent,
     '/assets/:id/restore': assetWithStatusSchema,
+    '/assets/delete': bulkResultSchema,
+    '/assets/edit': bulkResultSchema,
     '/assets/move': moveResultSchema,
+    '/assets/restore': bulkResultSchema,
     '/attention/unknown-tags/dismiss': noContent,
     '/attention/wrong-place/:id/dismiss-visit': assetWithStatusSchema,
     '/auth/accept': sessionSchema,

@@ -42,6 +42,27 @@ export const assets: Record<string, RouteCase> = {
       movedOn: '2026-01-15',
     }),
   },
+  'POST /assets/edit': {
+    access: 'editAssets',
+    body: ({ asset, field }) => ({
+      assetIds: [asset.id],
+      changes: { model: 'CBS-2131', costCents: 90_000, extra: { [field.id]: '110 V' } },
+    }),
+  },
+  'POST /assets/delete': {
+    access: 'editAssets',
+    body: ({ deletedAsset }) => ({
+      assetIds: [deletedAsset.id],
+      deleteReason: 'sold',
+      disposedOn: '2026-01-15',
+      proceedsCents: 5000,
+      deleteNote: 'To the tenant',
+    }),
+  },
+  'POST /assets/restore': {
+    access: 'editAssets',
+    body: ({ asset }) => ({ assetIds: [asset.id] }),
+  },
   'PUT /assets/:id': {
     access: 'moveAssets',
     record: ({ asset }) => asset,

@@ -1,6 +1,7 @@
 import type { Instant } from '@tracking/domain/time';
 import type { UpdateQueryBuilder, UpdateResult } from 'kysely';
 import { logAction } from '../../db/change-log.ts';
+import { anyOf } from '../../db/conditions.ts';
 import type { DB } from '../../db/tables.ts';
 import type { Write } from '../../db/write.ts';
 import { errors } from '../../errors.ts';
@@ -30,33 +31,39 @@ export async function dismissFindsOfCode(write: Write, key: string): Promise<voi
 }
 
 /**
- * For an asset that is being restored. Where its sticker was taken for a new asset, since deleted as
+ * For assets that are being restored. Where a sticker was taken for a new asset, since deleted as
  * a mistake, those scans become unknown again, so that the restored asset can adopt them.
  */
-export async function closeFinds(write: Write, assetId: string, key: string): Promise<void> {
+export async function closeFinds(write: Write, assetIds: string[]): Promise<void> {
   const { db, companyId } = write;
-  const duplicateIds = db
+  const duplicates = await db
     .selectFrom('finds')
+    .innerJoin('assets as restored', 'restored.id', 'finds.assetId')
     .innerJoin('scans', 'scans.id', 'finds.scanId')
     .innerJoin('assets', 'assets.id', 'scans.assetId')
-    .select('assets.id')
+    .select(['assets.id', 'restored.codeKey'])
+    .distinct()
     .where('finds.companyId', '=', companyId)
+    .where('restored.companyId', '=', companyId)
     .where('scans.companyId', '=', companyId)
     .where('assets.companyId', '=', companyId)
-    .where('finds.assetId', '=', assetId)
-    .where('assets.deleteReason', '=', 'mistake');
-  await db
-    .updateTable('scans')
-    .set({ assetId: null, locationId: null, accountId: null, distanceM: null })
-    .where('companyId', '=', companyId)
-    .where('assetId', 'in', duplicateIds)
-    .where('codeKey', '=', key)
+    .where('finds.assetId', '=', anyOf(assetIds))
+    .where('assets.deleteReason', '=', 'mistake')
     .execute();
+  for (const { id, codeKey } of duplicates) {
+    await db
+      .updateTable('scans')
+      .set({ assetId: null, locationId: null, accountId: null, distanceM: null })
+      .where('companyId', '=', companyId)
+      .where('assetId', '=', id)
+      .where('codeKey', '=', codeKey)
+      .execute();
+  }
 
   await db
     .deleteFrom('finds')
     .where('companyId', '=', companyId)
-    .where('assetId', '=', assetId)
+    .where('assetId', '=', anyOf(assetIds))
     .execute();
 }
 

@@ -4,6 +4,7 @@ import type { Asset, AssetDeletion, DisposalEdit } from '@tracking/domain/schema
 import type { Company } from '@tracking/domain/schemas/company';
 import { dateIn, type CalendarDate } from '@tracking/domain/time';
 import { logChanges } from '../../db/change-log.ts';
+import { anyOf } from '../../db/conditions.ts';
 import { changesOf } from '../../db/edits.ts';
 import { nameOf } from '../../db/names.ts';
 import type { ChangeAction } from '../../db/tables.ts';
@@ -18,7 +19,7 @@ import { getStoredAsset } from './read-assets.ts';
 type Disposal = Pick<Asset, 'deleteReason' | 'disposedOn' | 'proceedsCents' | 'deleteNote'>;
 type Deletion = Disposal & Pick<Asset, 'deletedAt'>;
 
-const NOT_DELETED: Deletion = {
+export const NOT_DELETED: Deletion = {
   deletedAt: null,
   deleteReason: null,
   disposedOn: null,
@@ -37,7 +38,7 @@ export async function deleteAsset(
   if (asset.deletedAt !== null) throw errors.assetDeleted();
 
   const disposal = disposalOf(asset, deletion, dateIn(company.timeZone, write.now));
-  await saveDeletion(write, 'deleted', asset, { deletedAt: write.now, ...disposal });
+  await saveDeletion(write, 'deleted', [asset], { deletedAt: write.now, ...disposal });
 }
 
 /** Corrects a deleted asset's reason, disposal date and proceeds. */
@@ -54,7 +55,7 @@ export async function editDisposal(
   const stored = { deleteReason, disposedOn: disposedOn ?? undefined, proceedsCents, deleteNote };
   const corrected = { ...stored, ...changesOf(asset, edit) };
   const disposal = disposalOf(asset, corrected, dateIn(company.timeZone, write.now));
-  await saveDeletion(write, 'edited', asset, { deletedAt, ...disposal });
+  await saveDeletion(write, 'edited', [asset], { deletedAt, ...disposal });
 }
 
 /** It goes back to where it was, unless another location is given. */
@@ -68,8 +69,8 @@ export async function restoreAsset(write: Write, id: string, locationId?: string
   } else {
     await reassignAssets(write, [id], locationId, write.now);
   }
-  await saveDeletion(write, 'restored', asset, NOT_DELETED);
-  await closeFinds(write, id, asset.codeKey);
+  await saveDeletion(write, 'restored', [asset], NOT_DELETED);
+  await closeFinds(write, [id]);
   await adoptUnknownScans(write, id, asset.code);
 }
 
@@ -100,7 +101,11 @@ async function requireFreeCode(write: Write, key: string): Promise<void> {
   );
 }
 
-function disposalOf(asset: Asset, deletion: AssetDeletion, today: CalendarDate): Disposal {
+export function disposalOf(
+  asset: Pick<Asset, 'purchaseDate'>,
+  deletion: AssetDeletion,
+  today: CalendarDate,
+): Disposal {
   const {
     deleteReason = 'other',
     disposedOn = today,
@@ -116,17 +121,20 @@ function disposalOf(asset: Asset, deletion: AssetDeletion, today: CalendarDate):
   return { deleteReason, disposedOn, proceedsCents, deleteNote };
 }
 
-async function saveDeletion(
+export async function saveDeletion(
   write: Write,
   action: ChangeAction,
-  before: Asset,
+  assets: Asset[],
   after: Deletion,
 ): Promise<void> {
   await write.db
     .updateTable('assets')
     .set({ ...after, version: nextVersion, changeSeq: write.seq })
     .where('companyId', '=', write.companyId)
-    .where('id', '=', before.id)
+    .where('id', '=', anyOf(assets.map(({ id }) => id)))
     .execute();
-  await logChanges(write, [{ recordType: 'asset', recordId: before.id, action, before, after }]);
+  await logChanges(
+    write,
+    assets.map((before) => ({ recordType: 'asset', recordId: before.id, action, before, after })),
+  );
 }
