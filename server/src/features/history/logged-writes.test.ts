@@ -14,7 +14,7 @@ import { listChanges } from './list-changes.ts';
 
 /** Columns that follow from others, or from scans, which are a history of their own. */
 const DERIVED =
-  /^(id|companyId|authUserId|version|changeSeq|createdAt|formerCodes)$|Key$|[sS]earchText$|^(last|distance|notFound|assigned|workingSet)/;
+  /^(id|companyId|authUserId|version|changeSeq|createdAt|formerCodes|categoryId)$|Key$|[sS]earchText$|^(last|distance|notFound|assigned|workingSet)/;
 
 type Values = Map<string, unknown>;
 
@@ -25,8 +25,11 @@ async function storedValues(companyId: string): Promise<Values> {
     const owner = sql.ref(table === 'companies' ? 'id' : 'companyId');
     const query = sql<{
       id: string;
+      extra?: object;
     }>`select * from ${sql.table(table)} where ${owner} = ${companyId}`;
-    for (const record of (await query.execute(server.db)).rows) {
+    for (const { extra = {}, ...record } of (await query.execute(server.db)).rows) {
+      for (const [id, value] of Object.entries(extra))
+        values.set(`${record.id} extra.${id}`, value);
       const fields = Object.entries(record).filter(([field]) => !DERIVED.test(field));
       for (const [field, value] of fields) values.set(`${record.id} ${field}`, value);
     }
