@@ -24,7 +24,9 @@ await runCommand(async () => {
       overrides: {
         columns: {
           'accounts.extra': 'Generated<ExtraValues>',
+          'accounts.extra_search': 'Generated<Record<string, string>>',
           'assets.extra': 'Generated<ExtraValues>',
+          'assets.extra_search': 'Generated<Record<string, string>>',
           // It is written as JSON text, since pg would send an array as one of PostgreSQL's own.
           'assets.former_codes': 'ColumnType<FormerCode[], string | undefined, string>',
           'categories.icon': 'Generated<CategoryIcon>',

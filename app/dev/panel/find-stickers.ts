@@ -1,6 +1,6 @@
 import type { Point } from '@tracking/domain/distance';
-import { searchText } from '@tracking/domain/search';
 import { sql, type Sql } from '../../src/phone/device/sql.ts';
+import { assetHasWords } from '../../src/phone/store/cache/search-sql.ts';
 
 /** An asset's code, with the pin of its location. */
 export interface Sticker extends Point {
@@ -10,14 +10,12 @@ export interface Sticker extends Point {
 }
 
 export async function findStickers(cacheDb: Sql, text: string): Promise<Sticker[]> {
-  const wanted = searchText(text);
   return cacheDb.read(sql`
     select assets.record ->> 'code' as code, assets.record ->> 'name' as name,
            coalesce(accounts.name, locations.name) as site, lat, lng
     from assets
     join locations on locations.id = assets.location_id
     left join accounts on accounts.id = locations.account_id
-    where lat is not null
-      and (instr(assets.search_text, ${wanted}) or instr(accounts.search_text, ${wanted}))
+    where lat is not null and ${assetHasWords(text)}
     order by code_key limit 8`);
 }

@@ -20,7 +20,7 @@ const POSITIONS = [
   [time, 'a', id],
   ['a', 'a', 'a', id],
   [1, 'a', 'a', 'a', id],
-  { nameKey: 'a', id },
+  { nameOrder: 'a', id },
   { valueCents: 1, id },
   { createdAt: time, id },
   { scannedAt: time, id },

@@ -16,6 +16,6 @@ export function rankBy(figure: Expression<number | null>, sort: string): RawBuil
 
 /** For a list of assets in the order of this rank, and then of their codes. */
 export function assetComesAfter(cursor: string, rank: Expression<number>): RawBuilder<boolean> {
-  const [lastRank, lastCodeKey] = decodeCursor(cursor, rankCursor);
-  return sql`(${rank}, code_key) > (${lastRank}, ${lastCodeKey})`;
+  const [lastRank, lastCodeOrder] = decodeCursor(cursor, rankCursor);
+  return sql`(${rank}, code_order) > (${lastRank}, ${lastCodeOrder})`;
 }

@@ -12,6 +12,7 @@ import { ownerOf, reclaimOutboxItems } from './outbox/owner.ts';
 import { listOwnersWithUnsent, type OwnerWithUnsent } from './outbox/read-outbox.ts';
 import { markSentToSendAgain } from './outbox/write-outbox.ts';
 import { withProtocolCheck } from './protocol-check.ts';
+import { rebuildKeys } from './rebuild-keys.ts';
 import { forgetSignIn, readSignIn, saveSignIn, type SavedSignIn } from './saved-sign-in.ts';
 import type { Session } from './session.ts';
 import { startSignOutQueue } from './sign-outs.ts';
@@ -59,6 +60,7 @@ export function startAuth(phone: Device, defaultServerUrl: string): Auth {
   async function launch(): Promise<void> {
     await migrate(device.outboxDb, outboxMigrations);
     await migrate(device.cacheDb, cacheMigrations);
+    await rebuildKeys(device);
     await device.clock.load();
     const saved = await readSignIn(device);
     await (saved ? startSession(saved) : showSignIn(null));

@@ -2,14 +2,14 @@ import { ACCOUNT_FIELDS, fieldsVisibleTo } from '@tracking/domain/record-fields'
 import type { Account, AccountQuery } from '@tracking/domain/schemas/account';
 import type { Member } from '@tracking/domain/schemas/member';
 import type { Page } from '@tracking/domain/schemas/page';
-import { nameKey } from '@tracking/domain/text';
-import type { SelectQueryBuilder } from 'kysely';
-import { containing } from '../../db/conditions.ts';
+import { nameOrder } from '@tracking/domain/sort-order';
+import { sql, type Expression, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import type { Database } from '../../db/database.ts';
 import type { DB } from '../../db/tables.ts';
 import { errors } from '../../errors.ts';
 import { decodeCursor, sortKey, toPage } from '../../http/cursor.ts';
 import { visibleExtra } from '../fields/read-fields.ts';
+import { hasWordsWithExtra } from '../fields/search-extra.ts';
 
 /** The accounts of the member's company, with the fields that the member may see. */
 export function selectAccounts(
@@ -30,19 +30,23 @@ export async function getAccount(db: Database, member: Member, id: string): Prom
     .executeTakeFirstOrThrow(() => errors.notFound('account'));
 }
 
+export function accountHasWords(member: Member, query: string): Expression<SqlBool> {
+  return hasWordsWithExtra(member, sql`search_text || contact_search_text`, query);
+}
+
 export async function listAccounts(
   db: Database,
   member: Member,
   { q, active, cursor, limit }: AccountQuery,
 ): Promise<Page<Account>> {
   let accounts = selectAccounts(db, member);
-  if (q) accounts = accounts.where('searchText', 'like', containing(q));
+  if (q) accounts = accounts.where(accountHasWords(member, q));
   if (active !== undefined) accounts = accounts.where('active', '=', active);
-  if (cursor) accounts = accounts.where('nameKey', '>', decodeCursor(cursor, sortKey));
+  if (cursor) accounts = accounts.where('nameOrder', '>', decodeCursor(cursor, sortKey));
 
   const rows = await accounts
-    .orderBy('nameKey')
+    .orderBy('nameOrder')
     .limit(limit + 1)
     .execute();
-  return toPage(rows, limit, (account) => nameKey(account.name));
+  return toPage(rows, limit, (account) => nameOrder(account.name));
 }

@@ -1,18 +1,27 @@
 import { extraValuesAfter } from '@tracking/domain/extra-values';
 import { lookAlikeKey } from '@tracking/domain/look-alike';
 import type { AccountEdit, AccountFields, NewAccount } from '@tracking/domain/schemas/account';
-import { accountSearchText } from '@tracking/domain/search';
+import { accountSearchText, contactSearchText, extraSearchTexts } from '@tracking/domain/search';
+import { nameOrder } from '@tracking/domain/sort-order';
 import { nameKey } from '@tracking/domain/text';
+import type { Selectable } from 'kysely';
 import { logCreations, logEdit } from '../../db/change-log.ts';
 import { changesOf } from '../../db/edits.ts';
 import { newRecordId } from '../../db/new-record-id.ts';
+import type { Accounts } from '../../db/tables.ts';
 import { nextVersion, type Write } from '../../db/write.ts';
 import { errors } from '../../errors.ts';
 import { holdsAssets } from '../assets/filter-assets.ts';
+import { copyPlaceSearchText } from '../assets/place-search-text.ts';
 import { checkExtra } from '../fields/check-extra.ts';
 import { setActive, stillHoldsAssets } from '../tracking/active.ts';
 
 export type AccountToInsert = AccountFields & { id: string; active?: boolean };
+
+type AccountKeys = Pick<
+  Selectable<Accounts>,
+  'nameKey' | 'nameOrder' | 'lookAlikeKey' | 'searchText' | 'contactSearchText' | 'extraSearch'
+>;
 
 export async function createAccount(
   write: Write,
@@ -67,11 +76,14 @@ export async function editAccount(write: Write, id: string, edit: AccountEdit): 
   if (changes.active === false) await setActive(write, 'location', { accountId: id }, false);
 }
 
-function keysOf(account: AccountFields): Record<'nameKey' | 'lookAlikeKey' | 'searchText', string> {
+function keysOf(account: AccountFields): AccountKeys {
   return {
     nameKey: nameKey(account.name),
+    nameOrder: nameOrder(account.name),
     lookAlikeKey: lookAlikeKey(account.name),
     searchText: accountSearchText(account),
+    contactSearchText: contactSearchText(account),
+    extraSearch: extraSearchTexts(extraValuesAfter({}, account.extra)),
   };
 }
 
@@ -80,10 +92,15 @@ async function copyAccountSearchText(
   accountId: string,
   accountSearchText: string,
 ): Promise<void> {
-  await write.db
+  const locations = await write.db
     .updateTable('locations')
     .set({ accountSearchText })
     .where('companyId', '=', write.companyId)
     .where('accountId', '=', accountId)
+    .returning('id')
     .execute();
+  await copyPlaceSearchText(
+    write,
+    locations.map(({ id }) => id),
+  );
 }

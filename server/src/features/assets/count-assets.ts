@@ -3,7 +3,8 @@ import type { AssetFilter, StatusCounts } from '@tracking/domain/schemas/asset';
 import type { Member } from '@tracking/domain/schemas/member';
 import type { Database } from '../../db/database.ts';
 import { requirePermission } from '../../http/access.ts';
-import { matchesFilter, searchConditions } from './filter-assets.ts';
+import { matchesFilter } from './filter-assets.ts';
+import { assetHasWords } from './search-assets.ts';
 import { statusSql } from './status-sql.ts';
 
 export async function countByStatus(
@@ -16,7 +17,7 @@ export async function countByStatus(
 
   const { companyId } = member;
   let assets = db.selectFrom('assets').where(matchesFilter(companyId, filter));
-  if (q) assets = assets.where((eb) => eb.or(searchConditions(companyId, q)));
+  if (q) assets = assets.where(assetHasWords(member, q));
 
   const { all, green, red } = await assets
     .select(({ fn }) => [

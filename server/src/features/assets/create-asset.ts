@@ -1,9 +1,7 @@
 import { checkAssetFigures } from '@tracking/domain/asset-figures';
-import { codeKey } from '@tracking/domain/code';
 import { extraValuesAfter } from '@tracking/domain/extra-values';
 import type { AssetFields, NewAsset } from '@tracking/domain/schemas/asset';
 import type { Identity } from '@tracking/domain/schemas/auth';
-import { assetSearchText } from '@tracking/domain/search';
 import { dateIn } from '@tracking/domain/time';
 import { logCreations } from '../../db/change-log.ts';
 import { newRecordId } from '../../db/new-record-id.ts';
@@ -14,6 +12,7 @@ import { checkExtra } from '../fields/check-extra.ts';
 import { requireActive } from '../tracking/active.ts';
 import { adoptUnknownScans } from '../tracking/adopt-unknown-scans.ts';
 import { addPlacements } from '../tracking/placements.ts';
+import { assetKeys } from './asset-keys.ts';
 import { matchCategories } from './match-categories.ts';
 
 export async function createAsset(
@@ -54,8 +53,7 @@ export async function insertAssets(
     companyId: write.companyId,
     changeSeq: write.seq,
     createdAt: write.now,
-    codeKey: codeKey(asset.code),
-    searchText: assetSearchText(asset),
+    ...assetKeys(asset),
     categoryId: categoryNamed(asset.category)?.id,
     assignedByScanId: scanId,
     ...asset,

@@ -1,11 +1,9 @@
 import { checkAssetFigures } from '@tracking/domain/asset-figures';
-import { codeKey } from '@tracking/domain/code';
 import { extraValuesAfter } from '@tracking/domain/extra-values';
 import { formerCodesAfter } from '@tracking/domain/former-codes';
 import { fieldNames } from '@tracking/domain/record-fields';
 import type { AssetEdit, AssetFields } from '@tracking/domain/schemas/asset';
 import type { Identity } from '@tracking/domain/schemas/auth';
-import { assetSearchText } from '@tracking/domain/search';
 import { dateIn } from '@tracking/domain/time';
 import type { Insertable, Selectable } from 'kysely';
 import { logChanges } from '../../db/change-log.ts';
@@ -17,6 +15,7 @@ import { requirePermission } from '../../http/access.ts';
 import { checkExtra } from '../fields/check-extra.ts';
 import { adoptUnknownScans } from '../tracking/adopt-unknown-scans.ts';
 import { reassignAssets } from '../tracking/reassign-assets.ts';
+import { assetKeys } from './asset-keys.ts';
 import { matchCategories } from './match-categories.ts';
 import { getStoredAsset } from './read-assets.ts';
 import { checkPaymentNotUndone, paymentYear } from './recorded-payment.ts';
@@ -117,8 +116,7 @@ function updatedRow(write: Write, { before, changes }: AssetUpdate): Required<In
     ...after,
     version: before.version + 1,
     changeSeq: write.seq,
-    codeKey: codeKey(after.code),
-    searchText: assetSearchText(after),
+    ...assetKeys(after),
     formerCodes: JSON.stringify(formerCodesAfter(before, after.code, write.now)),
   };
 }

@@ -1,7 +1,6 @@
 import { codeKey } from '@tracking/domain/code';
 import type { AssetFilter } from '@tracking/domain/schemas/asset';
 import { expressionBuilder, type Expression, type SqlBool } from 'kysely';
-import { containing } from '../../db/conditions.ts';
 import type { DB } from '../../db/tables.ts';
 import type { Write } from '../../db/write.ts';
 
@@ -39,20 +38,6 @@ export function matchesFilter(companyId: string, filter: Omit<AssetFilter, 'q'>)
     conditions.push(eb('assets.locationId', placed === 'storage' ? 'in' : 'not in', storage));
   }
   return eb.and(conditions);
-}
-
-/** The two ways in which a search finds an asset: by its own text, or by where it is assigned. */
-export function searchConditions(companyId: string, q: string): [Condition, Condition] {
-  const pattern = containing(q);
-  const matchingLocations = eb
-    .selectFrom('locations')
-    .select('locations.id')
-    .where('locations.companyId', '=', companyId)
-    .where('locations.searchText', 'like', pattern);
-  return [
-    eb('assets.searchText', 'like', pattern).or('assets.codeKey', '=', codeKey(q)),
-    eb('assets.locationId', 'in', matchingLocations),
-  ];
 }
 
 export async function holdsAssets(

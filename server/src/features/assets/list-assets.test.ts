@@ -36,7 +36,7 @@ test.each([
   ['account name, without its accent', 'q=harbor cafe', ['BR-001', 'GR-002']],
   ['location name', 'q=workshop', ['UR-003']],
   ['a code as a USB scanner types it', 'q=]C1GR-002', ['GR-002']],
-  ['a percent sign, as plain text', 'q=%25', ['UR-003']],
+  ['nothing but a percent sign, which is no wildcard', 'q=%25', []],
   ['search and light together', 'q=harbor&status=green', ['BR-001']],
   ['not working', 'working=false', ['GR-002']],
   ['being on loan', 'placed=loaned', ['BR-001', 'GR-002']],
@@ -61,7 +61,7 @@ test("a location's list holds its assets", async () => {
   expect(await codesFor(`locationId=${workshop.id}`)).toEqual(['UR-003']);
 });
 
-test.each(['limit=1', 'limit=1&q=r'])('the pages of %s give each asset once', async (query) => {
+test.each(['limit=1', 'limit=1&q=00'])('the pages of %s give each asset once', async (query) => {
   const { codesFor } = await companyWithThreeAssets();
 
   expect(await codesFor(query)).toEqual(['BR-001', 'GR-002', 'UR-003']);

@@ -3,11 +3,13 @@ import type { AssetQuery, AssetWithStatus } from '@tracking/domain/schemas/asset
 import type { Member } from '@tracking/domain/schemas/member';
 import type { Page, PageQuery } from '@tracking/domain/schemas/page';
 import { sql } from 'kysely';
+import { allOf, anyOf } from '../../db/conditions.ts';
 import type { Database } from '../../db/database.ts';
 import { requirePermission } from '../../http/access.ts';
 import { toPage } from '../../http/cursor.ts';
-import { matchesFilter, searchConditions } from './filter-assets.ts';
+import { matchesFilter } from './filter-assets.ts';
 import { fetchWithStatus, selectAssets } from './read-assets.ts';
+import { assetHasWords, findFirstMatches } from './search-assets.ts';
 import { orderOf } from './sort-assets.ts';
 import { statusSql } from './status-sql.ts';
 
@@ -21,43 +23,43 @@ export async function listAssets(
   if (sort.endsWith('cost') || filter.lacksCost !== undefined) requirePermission(member, 'seeCost');
 
   const order = orderOf(sort, limits, filter);
-  const page = selectAssets(db, member)
-    .orderBy(order.orderBy)
-    .limit(limit + 1);
+  const count = limit + 1;
 
-  let assets = page.where(matchesFilter(member.companyId, filter));
-  if (status) assets = assets.where(statusSql(limits), '=', status);
-  if (cursor) assets = assets.where(order.comesAfter(cursor));
+  const conditions = [matchesFilter(member.companyId, filter)];
+  if (status) conditions.push(sql`${statusSql(limits)} = ${status}`);
+  if (cursor) conditions.push(order.comesAfter(cursor));
+  const listed = db.selectFrom('assets').where(allOf(conditions));
 
-  const ids = assets.clearSelect().select('id');
+  let page = selectAssets(db, member).orderBy(order.orderBy).limit(count);
   if (q) {
-    // A page from each way of matching can use that way's index. An `or` of the two could not.
-    const [byOwnText, byLocation] = searchConditions(member.companyId, q);
-    const found = sql<string>`(${ids.where(byOwnText)} union ${ids.where(byLocation)})`;
-    assets = page.where('assets.id', 'in', found);
-  } else if (!sort.endsWith('code')) {
+    const matches = assetHasWords(member, q);
+    const ids = await findFirstMatches(db, listed, { matches, order, count });
+    page = page.where('assets.id', '=', anyOf(ids));
+  } else if (order.isIndexed) {
+    page = page.where(allOf(conditions));
+  } else {
     // With no index to follow, every asset is sorted. That is quicker on ids than on joined rows.
-    assets = page.where('assets.id', 'in', ids);
+    page = page.where('assets.id', 'in', listed.select('id').orderBy(order.orderBy).limit(count));
   }
 
-  const rows = await fetchWithStatus(assets, member.companyId, limits);
+  const rows = await fetchWithStatus(page, member.companyId, limits);
   return toPage(rows, limit, order.positionOf);
 }
 
 /** The ids of the assets on all pages of that list, in its order. */
 export async function listAssetIds(
   db: Database,
-  companyId: string,
+  member: Member,
   limits: LightLimits,
   { q, status, sort, ...filter }: Omit<AssetQuery, keyof PageQuery>,
 ): Promise<string[]> {
   let assets = db
     .selectFrom('assets')
     .select('id')
-    .where(matchesFilter(companyId, filter))
+    .where(matchesFilter(member.companyId, filter))
     .orderBy(orderOf(sort, limits, filter).orderBy);
   if (status) assets = assets.where(statusSql(limits), '=', status);
-  if (q) assets = assets.where((eb) => eb.or(searchConditions(companyId, q)));
+  if (q) assets = assets.where(assetHasWords(member, q));
 
   const rows = await assets.execute();
   return rows.map(({ id }) => id);

@@ -83,7 +83,7 @@ async function loadLiveAssets(write: Write, ids: string[]): Promise<MovingAsset[
     .select(['id', 'code', 'name', 'locationId', 'purchaseDate', 'deletedAt'])
     .where('companyId', '=', write.companyId)
     .where('id', '=', anyOf(ids))
-    .orderBy('codeKey')
+    .orderBy('codeOrder')
     .execute();
   if (assets.length < ids.length) throw errors.unknownReference('assetIds', 'asset');
 

@@ -23,7 +23,7 @@ async function companyWithTies() {
 test.each([
   ['-code', 'EEE DDD CCC BBB AAA'],
   ['name', 'BBB EEE CCC AAA DDD'],
-  ['-name', 'DDD AAA CCC EEE BBB'],
+  ['-name', 'AAA DDD CCC BBB EEE'],
   ['category', 'CCC AAA DDD BBB EEE'],
   ['-category', 'AAA DDD CCC BBB EEE'],
   ['light', 'CCC BBB EEE AAA DDD'],

@@ -1,15 +1,16 @@
-import { codeKey } from '@tracking/domain/code';
 import type { LightLimits } from '@tracking/domain/light';
 import type { AssetSort, AssetSortField, AssetWithStatus } from '@tracking/domain/schemas/asset';
 import { id, instant, wholeNumber } from '@tracking/domain/schemas/fields';
-import { assetSearchText } from '@tracking/domain/search';
+import { codeOrder, textOrder } from '@tracking/domain/sort-order';
 import { sql, type RawBuilder } from 'kysely';
 import { z, type ZodType } from 'zod';
 import { decodeCursor, sortKey } from '../../http/cursor.ts';
 import { statusSql } from './status-sql.ts';
 
-interface AssetOrder {
+export interface AssetOrder {
   orderBy: RawBuilder<unknown>;
+  /** An index gives the first assets without a sort. */
+  isIndexed: boolean;
   /** What a cursor holds of the last asset of its page. */
   positionOf: (asset: AssetWithStatus) => unknown;
   comesAfter: (cursor: string) => RawBuilder<boolean>;
@@ -34,11 +35,12 @@ export function orderOf(sort: AssetSort, limits: LightLimits, { deleted = false 
 /** No two live assets share a code, so this order has no ties and is read off an index. */
 function byUniqueCode(isDescending: boolean): AssetOrder {
   return {
-    orderBy: isDescending ? sql`code_key desc` : sql`code_key`,
-    positionOf: (asset) => codeKey(asset.code),
+    orderBy: isDescending ? sql`code_order desc` : sql`code_order`,
+    isIndexed: true,
+    positionOf: (asset) => codeOrder(asset.code),
     comesAfter(cursor) {
       const last = decodeCursor(cursor, sortKey);
-      return isDescending ? sql`code_key < ${last}` : sql`code_key > ${last}`;
+      return isDescending ? sql`code_order < ${last}` : sql`code_order > ${last}`;
     },
   };
 }
@@ -48,12 +50,13 @@ function byValue({ inSql: value, of, schema }: SortValue, isDescending: boolean)
   const direction = isDescending ? sql`desc` : sql`asc`;
   const isPast = isDescending ? sql`<` : sql`>`;
   return {
-    orderBy: sql`${value} ${direction} nulls last, code_key, assets.id`,
-    positionOf: (asset) => [of(asset), codeKey(asset.code), asset.id],
+    orderBy: sql`${value} ${direction} nulls last, code_order, assets.id`,
+    isIndexed: false,
+    positionOf: (asset) => [of(asset), codeOrder(asset.code), asset.id],
     comesAfter(cursor) {
       const position = z.tuple([schema.nullable(), sortKey, id]);
       const [lastValue, lastCode, lastId] = decodeCursor(cursor, position);
-      const losesTie = sql`(code_key, assets.id) > (${lastCode}, ${lastId})`;
+      const losesTie = sql`(code_order, assets.id) > (${lastCode}, ${lastId})`;
       if (lastValue === null) return sql`(${value} is null and ${losesTie})`;
       return sql`(
         ${value} ${isPast} ${lastValue}
@@ -66,13 +69,11 @@ function byValue({ inSql: value, of, schema }: SortValue, isDescending: boolean)
 
 function sortValues(limits: LightLimits): Record<AssetSortField, SortValue> {
   return {
-    code: { inSql: sql`code_key`, of: ({ code }) => codeKey(code), schema: sortKey },
-    // The search text starts with the name, rid of its case and accents.
-    name: { inSql: sql`assets.search_text`, of: assetSearchText, schema: sortKey },
-    // In the "C" collation, which no database's locale affects, only A to Z have a case.
+    code: { inSql: sql`code_order`, of: ({ code }) => codeOrder(code), schema: sortKey },
+    name: { inSql: sql`assets.name_order`, of: ({ name }) => textOrder(name), schema: sortKey },
     category: {
-      inSql: sql`lower(category collate "C")`,
-      of: ({ category }) => category?.replace(/[A-Z]/g, (letter) => letter.toLowerCase()) ?? null,
+      inSql: sql`category_order`,
+      of: ({ category }) => (category ? textOrder(category) : null),
       schema: sortKey,
     },
     light: {

@@ -34,7 +34,7 @@ export async function pageOfGroup(
   const { db, member, limits } = context;
   let ranked = rankGroup(context, group).limit(limit + 1);
   if (cursor) ranked = ranked.where(assetComesAfter(cursor, RANKS[group]));
-  const page = toPage(await ranked.execute(), limit, (row) => [row.rank, row.codeKey]);
+  const page = toPage(await ranked.execute(), limit, (row) => [row.rank, row.codeOrder]);
 
   const ids = page.items.map((asset) => asset.id);
   const assets = selectAssets(db, member)
@@ -52,12 +52,12 @@ export async function idsOfGroup(context: AttentionContext, group: RankedGroup):
 function rankGroup(
   { db, member, limits }: AttentionContext,
   group: RankedGroup,
-): SelectQueryBuilder<DB, 'assets', { id: string; codeKey: string; rank: number }> {
+): SelectQueryBuilder<DB, 'assets', { id: string; codeOrder: string; rank: number }> {
   return db
     .selectFrom('assets')
-    .select(['id', 'codeKey', RANKS[group].as('rank')])
+    .select(['id', 'codeOrder', RANKS[group].as('rank')])
     .where(matchesFilter(member.companyId, {}))
     .where(isInGroup(group, limits))
     .orderBy('rank')
-    .orderBy('codeKey');
+    .orderBy('codeOrder');
 }

@@ -1,12 +1,11 @@
 import type { Category } from '@tracking/domain/schemas/category';
+import { compareNames } from '@tracking/domain/sort-order';
 import type { SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../db/database.ts';
 import type { DB } from '../../db/tables.ts';
 import { errors } from '../../errors.ts';
 
 type Scope = { db: Database; companyId: string };
-
-const asPeopleSort = new Intl.Collator('en', { numeric: true });
 
 function selectCategories({
   db,
@@ -21,7 +20,7 @@ function selectCategories({
 
 export async function listCategories(scope: Scope): Promise<Category[]> {
   const categories = await selectCategories(scope).execute();
-  return categories.toSorted((one, other) => asPeopleSort.compare(one.name, other.name));
+  return categories.toSorted((one, other) => compareNames(one.name, other.name));
 }
 
 export function findCategory(scope: Scope, id: string): Promise<Category | undefined> {

@@ -3,7 +3,9 @@ import type { PgBoss } from 'pg-boss';
 import { isDatabaseOutage } from '../../db/outage.ts';
 import { writeCompany, type Write } from '../../db/write.ts';
 import type { Services } from '../../services.ts';
+import { renewPlaceSearchText } from '../assets/place-search-text.ts';
 import { copyCategoryNames } from '../categories/copy-category-names.ts';
+import { adoptScansOfCodes } from '../tracking/adopt-unknown-scans.ts';
 import {
   defer,
   TRACKING_QUEUE,
@@ -22,7 +24,9 @@ const TASKS: Record<TrackingTask, (write: Write, ids: string[]) => Promise<void>
   markStrays,
   markStraysAround,
   recomputeBackdatedMoves,
+  adoptScansOfCodes,
   copyCategoryNames,
+  renewPlaceSearchText,
 };
 
 const QUEUE_OPTIONS = {

@@ -7,7 +7,7 @@ import { addLastSightings } from '../attention/list-sighted-assets.ts';
 import { TALLY_COLUMNS } from '../attention/summarise-attention.ts';
 import { MOST_ROWS, type Digest } from './digest.ts';
 
-const COSTLIEST_FIRST = sql`cost_cents desc nulls last, code_key`;
+const COSTLIEST_FIRST = sql`cost_cents desc nulls last, code_order`;
 
 /** A new red is red now and was not at the last digest, whatever the reason or the scan's date. */
 export async function readReds(

@@ -39,10 +39,19 @@ export function listVisibleFields(db: Database, member: Member): Promise<ExtraFi
 
 /** A record's `extra` column, without deleted fields and those that the member may not see. */
 export function visibleExtra(member: Member): RawBuilder<ExtraValues> {
-  const isHidden = can(member, 'seeCost')
-    ? sql`deleted_at is not null`
-    : sql`(deleted_at is not null or not for_everyone)`;
-  return sql`extra - array(
-    select id::text from extra_fields where company_id = ${member.companyId} and ${isHidden}
+  return sql`extra - ${hiddenFieldIds(member)}`;
+}
+
+export function hiddenFieldIds(member: Member): RawBuilder<string[]> {
+  if (can(member, 'seeCost')) return deletedFieldIds(member.companyId);
+  return sql`array(
+    select id::text from extra_fields
+    where company_id = ${member.companyId} and (deleted_at is not null or not for_everyone)
+  )`;
+}
+
+export function deletedFieldIds(companyId: string): RawBuilder<string[]> {
+  return sql`array(
+    select id::text from extra_fields where company_id = ${companyId} and deleted_at is not null
   )`;
 }

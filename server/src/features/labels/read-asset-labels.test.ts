@@ -112,8 +112,10 @@ test('a location with no assets gets a refusal, not a blank page', async () => {
 test('a location with more assets than a PDF holds is refused with the limit', async () => {
   const { admin, location } = await companyWithOneAsset();
   await sql`
-    insert into assets (company_id, location_id, change_seq, created_at, code, code_key, name, search_text)
-    select ${admin.company.id}, ${location.id}, 1, now(), 'UR-' || n, 'UR-' || n, 'Urn', ''
+    insert into assets (company_id, location_id, change_seq, created_at, code, code_key, name,
+      search_text, code_order, name_order)
+    select ${admin.company.id}, ${location.id}, 1, now(), 'UR-' || n, 'UR-' || n, 'Urn',
+      '', '', ''
     from generate_series(1, ${MAX_LABELS_PER_PDF}::integer) as n
   `.execute(server.db);
 

@@ -33,7 +33,7 @@ async function readListedAssets(db: Database, companyId: string, ids: string[]):
     .select(['code', 'name', 'deletedAt'])
     .where('companyId', '=', companyId)
     .where('id', '=', anyOf(ids))
-    .orderBy('codeKey')
+    .orderBy('codeOrder')
     .execute();
   if (assets.length < new Set(ids).size) throw errors.unknownReference('assetIds', 'asset');
 
@@ -70,7 +70,7 @@ async function readGroup(
     .selectFrom('assets')
     .select(['code', 'name'])
     .where(matchesFilter(companyId, filter))
-    .orderBy('codeKey')
+    .orderBy('codeOrder')
     .limit(MAX_LABELS_PER_PDF + 1)
     .execute();
   if (assets.length === 0) throw errors.invalid({ [field]: `${name} holds no assets.` });

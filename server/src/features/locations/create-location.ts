@@ -1,10 +1,13 @@
 import { lookAlikeKey } from '@tracking/domain/look-alike';
 import type { LocationFields, NewLocation } from '@tracking/domain/schemas/location';
-import { locationSearchText } from '@tracking/domain/search';
+import { contactSearchText, locationSearchText } from '@tracking/domain/search';
+import { nameOrder } from '@tracking/domain/sort-order';
 import { nameKey } from '@tracking/domain/text';
+import type { Selectable } from 'kysely';
 import { logCreations } from '../../db/change-log.ts';
 import { anyOf } from '../../db/conditions.ts';
 import { newRecordId } from '../../db/new-record-id.ts';
+import type { Locations } from '../../db/tables.ts';
 import type { Write } from '../../db/write.ts';
 import { requireActive } from '../tracking/active.ts';
 import { addPinChanges } from '../tracking/pin-changes.ts';
@@ -13,6 +16,11 @@ import { addPinChanges } from '../tracking/pin-changes.ts';
 export const FIRST_STORAGE_NAME = 'Storage';
 
 export type LocationToInsert = LocationFields & { id: string; active?: boolean };
+
+type LocationKeys = Pick<
+  Selectable<Locations>,
+  'nameKey' | 'nameOrder' | 'routeOrder' | 'lookAlikeKey' | 'ownSearchText' | 'contactSearchText'
+>;
 
 export async function createLocation(
   write: Write,
@@ -58,12 +66,13 @@ async function loadAccountSearchTexts(write: Write, ids: string[]): Promise<Map<
   return new Map(accounts.map(({ id, searchText }) => [id, searchText]));
 }
 
-export function locationKeys(
-  location: LocationFields,
-): Record<'nameKey' | 'lookAlikeKey' | 'ownSearchText', string> {
+export function locationKeys(location: LocationFields): LocationKeys {
   return {
     nameKey: nameKey(location.name),
+    nameOrder: nameOrder(location.name),
+    routeOrder: location.route ? nameOrder(location.route) : null,
     lookAlikeKey: lookAlikeKey(location.name),
     ownSearchText: locationSearchText(location),
+    contactSearchText: contactSearchText(location),
   };
 }

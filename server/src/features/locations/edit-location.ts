@@ -4,6 +4,7 @@ import { changesOf } from '../../db/edits.ts';
 import { nextVersion, type Write } from '../../db/write.ts';
 import { errors } from '../../errors.ts';
 import { holdsAssets } from '../assets/filter-assets.ts';
+import { copyPlaceSearchText } from '../assets/place-search-text.ts';
 import { requireActive, stillHoldsAssets } from '../tracking/active.ts';
 import { queueStrayUpdate } from '../tracking/mark-strays.ts';
 import { addPinChanges } from '../tracking/pin-changes.ts';
@@ -39,13 +40,15 @@ export async function editLocation(
     await requireActive(write, 'account', before.accountId);
   }
 
+  const keys = locationKeys(after);
   await write.db
     .updateTable('locations')
-    .set({ ...changes, ...locationKeys(after), version: nextVersion, changeSeq: write.seq })
+    .set({ ...changes, ...keys, version: nextVersion, changeSeq: write.seq })
     .where('companyId', '=', write.companyId)
     .where('id', '=', id)
     .execute();
   await logEdit(write, 'location', before, changes);
+  if (keys.ownSearchText !== before.ownSearchText) await copyPlaceSearchText(write, [id]);
 
   const changesPin = 'lat' in changes || 'lng' in changes;
   if (changesPin) {

@@ -1,10 +1,12 @@
 import type { LocationQuery } from '@tracking/domain/schemas/location';
 import type { PageQuery } from '@tracking/domain/schemas/page';
-import { expressionBuilder, type Expression, type SqlBool } from 'kysely';
-import { containing } from '../../db/conditions.ts';
+import { expressionBuilder, sql, type Expression, type SqlBool } from 'kysely';
+import { hasWords } from '../../db/conditions.ts';
 import type { DB } from '../../db/tables.ts';
 
 const eb = expressionBuilder<DB, 'locations'>();
+
+const SEARCH_TEXT = sql<string>`locations.search_text || locations.contact_search_text`;
 
 export function matchesLocationFilter(
   filter: Omit<LocationQuery, keyof PageQuery>,
@@ -12,7 +14,7 @@ export function matchesLocationFilter(
   const { accountId, q, route, active, storage, lacksPin } = filter;
   const conditions: Expression<SqlBool>[] = [];
   if (accountId) conditions.push(eb('locations.accountId', '=', accountId));
-  if (q) conditions.push(eb('locations.searchText', 'like', containing(q)));
+  if (q) conditions.push(hasWords(SEARCH_TEXT, q));
   if (route) conditions.push(eb('locations.route', '=', route));
   if (active !== undefined) conditions.push(eb('locations.active', '=', active));
   if (storage !== undefined) {

@@ -62,8 +62,8 @@ test.each([
 test.each([
   ['account', ['Storage', 'Van', 'Bar', 'Cellar', 'Front counter']],
   ['-name', ['Van', 'Storage', 'Front counter', 'Cellar', 'Bar']],
-  ['route', ['Bar', 'Front counter', 'Cellar', 'Storage', 'Van']],
-  ['-route', ['Front counter', 'Bar', 'Van', 'Storage', 'Cellar']],
+  ['route', ['Front counter', 'Bar', 'Cellar', 'Storage', 'Van']],
+  ['-route', ['Bar', 'Front counter', 'Van', 'Storage', 'Cellar']],
   ['assets', ['Cellar', 'Storage', 'Van', 'Bar', 'Front counter']],
   ['-red', ['Bar', 'Van', 'Storage', 'Front counter', 'Cellar']],
 ])('sorted by %s, the pages give %j', async (sort, names) => {

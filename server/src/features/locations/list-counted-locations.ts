@@ -34,42 +34,42 @@ export async function listCountedLocations(
   const counts = selectLightCounts(db, member.companyId, limits);
   const owners = db
     .selectFrom('accounts')
-    .select(['id as ownerId', 'nameKey as ownerKey'])
+    .select(['id as ownerId', 'nameOrder as ownerOrder'])
     .where('companyId', '=', member.companyId);
 
   // PostgreSQL leaves out whichever of the two joins the order does not use.
   let locations = selectNamedLocations(db, member)
     .leftJoin(owners.as('owners'), 'owners.ownerId', 'locations.accountId')
     .leftJoin(counts.as('counts'), 'counts.locationId', 'locations.id')
-    .select(['nameKey', value.as('sortValue')])
+    .select(['nameOrder', value.as('sortValue')])
     .where(matchesLocationFilter(filter));
   if (cursor) {
     const last = decodeCursor(cursor, z.tuple([schema, sortKey, id]));
     const isBeyond = direction === 'asc' ? sql`>` : sql`<`;
     locations = locations.where(
-      sql<boolean>`(${value}, name_key, id) ${isBeyond} (${sql.join(last)})`,
+      sql<boolean>`(${value}, name_order, id) ${isBeyond} (${sql.join(last)})`,
     );
   }
 
   const rows = await locations
     .orderBy('sortValue', direction)
-    .orderBy('nameKey', direction)
+    .orderBy('nameOrder', direction)
     .orderBy('id', direction)
     .limit(limit + 1)
     .execute();
-  const page = toPage(rows, limit, (row) => [row.sortValue, row.nameKey, row.id]);
-  const items = page.items.map(({ sortValue, nameKey, ...location }) => location);
+  const page = toPage(rows, limit, (row) => [row.sortValue, row.nameOrder, row.id]);
+  const items = page.items.map(({ sortValue, nameOrder, ...location }) => location);
   return { ...page, items: await withLightCounts(items, counts) };
 }
 
 function sortValueOf(sort: LocationSort): SortValue {
   const field = sort.replace('-', '');
-  if (field === 'name') return { value: sql`name_key`, schema: sortKey };
-  if (field === 'account') return { value: sql`coalesce(owner_key, '')`, schema: sortKey };
+  if (field === 'name') return { value: sql`name_order`, schema: sortKey };
+  if (field === 'account') return { value: sql`coalesce(owner_order, '')`, schema: sortKey };
   if (field === 'route') {
     // Locations on no route come last either way.
     const noRoute = sort === 'route' ? AFTER_ALL_TEXT : '';
-    return { value: sql`coalesce(lower(route), ${noRoute}) collate "C"`, schema: sortKey };
+    return { value: sql`coalesce(route_order, ${noRoute})`, schema: sortKey };
   }
   return { value: sql`coalesce(${sql.ref(`counts.${field}`)}, 0)`, schema: z.int() };
 }

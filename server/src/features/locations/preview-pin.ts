@@ -56,7 +56,7 @@ async function findChangedLights(
     .select(['assets.id', ...TRACKING_COLUMNS])
     .where(matchesFilter(member.companyId, { locationId: location.id }))
     .where('lastLat', 'is not', null)
-    .orderBy('codeKey')
+    .orderBy('codeOrder')
     .execute();
 
   const lights = assets.map((asset) => {

@@ -8,7 +8,7 @@ import type {
 } from '@tracking/domain/schemas/location';
 import type { Member } from '@tracking/domain/schemas/member';
 import type { Page } from '@tracking/domain/schemas/page';
-import { nameKey } from '@tracking/domain/text';
+import { compareNames, nameOrder } from '@tracking/domain/sort-order';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { z } from 'zod';
 import type { Database } from '../../db/database.ts';
@@ -19,9 +19,7 @@ import { decodeCursor, sortKey, toPage } from '../../http/cursor.ts';
 import { lastPinChange } from '../tracking/pin-changes.ts';
 import { matchesLocationFilter } from './filter-locations.ts';
 
-const positionSchema = z.object({ nameKey: sortKey, id });
-
-const withNumbersInOrder = new Intl.Collator('en', { numeric: true });
+const positionSchema = z.object({ nameOrder: sortKey, id });
 
 /** The locations of the member's company, with the fields that the member may see. */
 export function selectLocations(
@@ -62,15 +60,18 @@ export async function listLocations(
   let locations = selectNamedLocations(db, member).where(matchesLocationFilter(filter));
   if (cursor) {
     const after = decodeCursor(cursor, positionSchema);
-    locations = locations.where(sql<boolean>`(name_key, id) > (${after.nameKey}, ${after.id})`);
+    locations = locations.where(sql<boolean>`(name_order, id) > (${after.nameOrder}, ${after.id})`);
   }
 
   const rows = await locations
-    .orderBy('nameKey')
+    .orderBy('nameOrder')
     .orderBy('id')
     .limit(limit + 1)
     .execute();
-  return toPage(rows, limit, (location) => ({ nameKey: nameKey(location.name), id: location.id }));
+  return toPage(rows, limit, (location) => ({
+    nameOrder: nameOrder(location.name),
+    id: location.id,
+  }));
 }
 
 export async function listRouteNames(db: Database, companyId: string): Promise<RouteNames> {
@@ -83,5 +84,5 @@ export async function listRouteNames(db: Database, companyId: string): Promise<R
     .$narrowType<{ route: string }>()
     .execute();
   const routes = rows.map(({ route }) => route);
-  return { routes: routes.toSorted(withNumbersInOrder.compare) };
+  return { routes: routes.toSorted(compareNames) };
 }

@@ -1,6 +1,7 @@
 import type { ListedMember, MailStatus, MemberQuery } from '@tracking/domain/schemas/member';
 import type { Page } from '@tracking/domain/schemas/page';
-import { memberSearchText, searchText } from '@tracking/domain/search';
+import { matchesSearch, searchTextOf } from '@tracking/domain/search';
+import { compareNames } from '@tracking/domain/sort-order';
 import type { Instant } from '@tracking/domain/time';
 import { decodeCursor, sortKey, toPage } from '../../http/cursor.ts';
 import type { Services } from '../../services.ts';
@@ -25,12 +26,14 @@ export async function listMembers(
     .$narrowType<{ inviteMailStatus: MailStatus | null }>()
     .where('members.companyId', '=', companyId);
   if (active !== undefined) members = members.where('active', '=', active);
-  if (cursor) members = members.where('email', '>', decodeCursor(cursor, sortKey));
-  // Members are few, so a search reads them all rather than keep a column of search text.
-  if (!q) members = members.limit(limit + 1);
 
-  const rows = await members.orderBy('email').execute();
-  const found = q ? rows.filter((row) => memberSearchText(row).includes(searchText(q))) : rows;
+  // Members are few, so all are read, rather than keep columns to search and sort them by.
+  const rows = await members.execute();
+  const last = cursor && decodeCursor(cursor, sortKey);
+  const found = rows
+    .filter(({ name, email }) => matchesSearch(searchTextOf([name, email]), q ?? ''))
+    .filter(({ email }) => !last || compareNames(email, last) > 0)
+    .toSorted((one, other) => compareNames(one.email, other.email));
   const now = clock.now();
   const listed = found.map((row) => ({ ...row, standing: standingOf(row, now) }));
   return toPage(listed, limit, (member) => member.email);

@@ -1,7 +1,6 @@
 import { canListAccountsBy, columnOf } from '@tracking/domain/account-list';
 import { can } from '@tracking/domain/permissions';
 import type { Identity } from '@tracking/domain/schemas/auth';
-import type { Company } from '@tracking/domain/schemas/company';
 import type {
   AccountColumn,
   AccountKpis,
@@ -11,12 +10,12 @@ import type {
 import type { Grants } from '@tracking/domain/schemas/member';
 import type { Instant } from '@tracking/domain/time';
 import { sql, type Expression, type SelectQueryBuilder } from 'kysely';
-import { containing } from '../../db/conditions.ts';
 import type { Database } from '../../db/database.ts';
 import type { DB } from '../../db/tables.ts';
 import { errors } from '../../errors.ts';
 import { decodeCursor, toPage } from '../../http/cursor.ts';
 import { rankBy, rankCursor } from '../../http/rank.ts';
+import { accountHasWords } from '../accounts/read-accounts.ts';
 import { fromAccountTotals, IS_IN_GROUP, readAccountKpis } from './account-totals.ts';
 import { returnPercentSql } from './return-sql.ts';
 
@@ -24,7 +23,7 @@ type AccountView = Pick<AccountKpisQuery, 'q' | 'only' | 'sort'>;
 
 interface RankedAccount {
   id: string;
-  nameKey: string;
+  nameOrder: string;
   rank: number;
   total: number;
 }
@@ -64,16 +63,16 @@ export async function listAccountKpis(
   if (!canListAccountsBy(member, columnOf(sort))) throw errors.forbidden();
   if (only && !canListAccountsBy(member, only)) throw errors.forbidden();
 
-  let accounts = rankAccounts(db, company, now, { q, only, sort }).limit(limit + 1);
+  let accounts = rankAccounts(db, { member, company }, now, { q, only, sort }).limit(limit + 1);
   if (cursor) {
-    const [rank, nameKey] = decodeCursor(cursor, rankCursor);
+    const [rank, nameOrder] = decodeCursor(cursor, rankCursor);
     accounts = accounts.where((eb) =>
-      eb(eb.refTuple('rank', 'nameKey'), sort === '-name' ? '<' : '>', eb.tuple(rank, nameKey)),
+      eb(eb.refTuple('rank', 'nameOrder'), sort === '-name' ? '<' : '>', eb.tuple(rank, nameOrder)),
     );
   }
 
   const rows = await accounts.execute();
-  const { items, nextCursor } = toPage(rows, limit, (row) => [row.rank, row.nameKey]);
+  const { items, nextCursor } = toPage(rows, limit, (row) => [row.rank, row.nameOrder]);
   const ids = items.map((row) => row.id);
   const kpis = await readAccountKpis(db, company, now, ids);
   return {
@@ -86,31 +85,31 @@ export async function listAccountKpis(
 /** The ids of the accounts on all pages of that list, in its order. */
 export async function listAccountIds(
   db: Database,
-  company: Company,
+  identity: Identity,
   now: Instant,
   view: AccountView,
 ): Promise<string[]> {
-  const rows = await rankAccounts(db, company, now, view).execute();
+  const rows = await rankAccounts(db, identity, now, view).execute();
   return rows.map(({ id }) => id);
 }
 
 function rankAccounts(
   db: Database,
-  company: Company,
+  { member, company }: Identity,
   now: Instant,
   { q, only, sort }: AccountView,
 ): SelectQueryBuilder<DB & { matches: RankedAccount }, 'matches', RankedAccount> {
   let matches = fromAccountTotals(db, company, now)
-    .select(['id', 'nameKey', rankBy(FIGURES[columnOf(sort)], sort).as('rank')])
+    .select(['id', 'nameOrder', rankBy(FIGURES[columnOf(sort)], sort).as('rank')])
     .select(({ fn }) => fn.countAll<number>().over().as('total'));
-  if (q) matches = matches.where('searchText', 'like', containing(q));
+  if (q) matches = matches.where(accountHasWords(member, q));
   if (only) matches = matches.where(IS_IN_GROUP[only]);
 
   return db
     .selectFrom(matches.as('matches'))
     .selectAll()
     .orderBy('rank')
-    .orderBy('nameKey', sort === '-name' ? 'desc' : 'asc');
+    .orderBy('nameOrder', sort === '-name' ? 'desc' : 'asc');
 }
 
 function visibleTo(member: Grants, all: AccountKpis): AccountKpis {

@@ -61,7 +61,7 @@ async function readLoaned(db: Database, company: Company, now: Instant): Promise
   const row = await db
     .with('valued', () =>
       fromAccountTotals(db, company, now)
-        .select(['id', 'nameKey', 'active', 'annualRevenueCents'])
+        .select(['id', 'nameOrder', 'active', 'annualRevenueCents'])
         .select(['assetCount', 'loanedValueCents', 'lackingCostCount', 'shortfallCents']),
     )
     .selectFrom('valued')
@@ -83,12 +83,12 @@ async function readLoaned(db: Database, company: Company, now: Instant): Promise
         .where('active', 'is', true)
         .orderBy('loanedValueCents', 'desc')
         .orderBy('assetCount', 'desc')
-        .orderBy('nameKey')
+        .orderBy('nameOrder')
         .limit(LARGEST_ACCOUNTS);
       const furthestBehind = ids
         .where(IS_IN_GROUP.underPerforming)
         .orderBy('shortfallCents', 'desc')
-        .orderBy('nameKey')
+        .orderBy('nameOrder')
         .limit(SHORT_LIST);
       return [
         sql<string[]>`array ${largest}`.as('largestIds'),

@@ -57,18 +57,18 @@ export async function listIdleAssets(
   const ranked = sql<{ rank: number }>`(select ${rank} as rank offset 0)`;
   let page = idle
     .crossJoinLateral(ranked.as('ranked'))
-    .select(['assets.id', 'assets.name', 'code', 'codeKey', 'working', 'costCents', 'locationId'])
+    .select(['assets.id', 'assets.name', 'code', 'codeOrder', 'working', 'costCents', 'locationId'])
     .select(['locations.name as locationName', idleSince.as('idleSince'), 'rank'])
     .orderBy('rank')
-    .orderBy('codeKey')
+    .orderBy('codeOrder')
     .limit(limit + 1);
   if (cursor) page = page.where(assetComesAfter(cursor, sql.ref('rank')));
 
   const [rows, sums] = await Promise.all([page.execute(), totals.executeTakeFirstOrThrow()]);
-  const { items, nextCursor } = toPage(rows, limit, (row) => [row.rank, row.codeKey]);
+  const { items, nextCursor } = toPage(rows, limit, (row) => [row.rank, row.codeOrder]);
   return {
     ...sums,
-    items: items.map(({ rank, codeKey, ...asset }) => ({
+    items: items.map(({ rank, codeOrder, ...asset }) => ({
       ...asset,
       daysIdle: wholeDaysBetween(asset.idleSince, now),
     })),

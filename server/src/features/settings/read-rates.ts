@@ -6,7 +6,7 @@ import type {
   RateFilter,
   RateQuery,
 } from '@tracking/domain/schemas/use-tax-rates';
-import { nameKey } from '@tracking/domain/text';
+import { nameOrder } from '@tracking/domain/sort-order';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { z } from 'zod';
 import type { Database } from '../../db/database.ts';
@@ -17,7 +17,7 @@ import { matchesLocationFilter } from '../locations/filter-locations.ts';
 const positionSchema = z.tuple([sortKey, sortKey]);
 const hasNoRate = sql<boolean>`use_tax_rate is null`;
 // Storage has no account, and comes first.
-const accountKey = sql<string>`coalesce(accounts.name_key, '')`;
+const accountOrder = sql<string>`coalesce(accounts.name_order, '')`;
 
 /** Deactivated locations are listed too, since a past tax year may need their rates. */
 export async function listRates(
@@ -30,17 +30,20 @@ export async function listRates(
   );
   if (cursor) {
     const after = sql.join(decodeCursor(cursor, positionSchema));
-    locations = locations.where(sql<boolean>`(${accountKey}, locations.name_key) > (${after})`);
+    locations = locations.where(sql<boolean>`(${accountOrder}, locations.name_order) > (${after})`);
   }
 
   const rows = await locations
     .select(['locations.id', 'locations.name', 'locations.active', 'address', 'useTaxRate'])
     .select(['accountId', 'accounts.name as accountName'])
-    .orderBy(accountKey)
-    .orderBy('locations.nameKey')
+    .orderBy(accountOrder)
+    .orderBy('locations.nameOrder')
     .limit(limit + 1)
     .execute();
-  return toPage(rows, limit, (row) => [nameKey(row.accountName ?? ''), nameKey(row.name)]);
+  return toPage(rows, limit, (row) => [
+    row.accountName === null ? '' : nameOrder(row.accountName),
+    nameOrder(row.name),
+  ]);
 }
 
 export async function countRates(

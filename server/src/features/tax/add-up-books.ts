@@ -2,6 +2,7 @@ import { bookValueOn, bookYearOf, isDepreciable } from '@tracking/domain/depreci
 import type { Company } from '@tracking/domain/schemas/company';
 import type { BookTotals, BookValue, TaxReport } from '@tracking/domain/schemas/tax-report';
 import { yearOf, type CalendarDate } from '@tracking/domain/time';
+import { compareNames } from '@tracking/domain/sort-order';
 import type { Database } from '../../db/database.ts';
 import { currentBooks, type Books, type HeldAsset } from './books.ts';
 import { sumFields } from './sum-fields.ts';
@@ -84,5 +85,5 @@ function addAsset(totals: BookTotals, asset: Figures, year: number): void {
 function byName(one: { category: string | null }, other: { category: string | null }): number {
   if (one.category === null) return 1;
   if (other.category === null) return -1;
-  return one.category.localeCompare(other.category, 'en');
+  return compareNames(one.category, other.category);
 }

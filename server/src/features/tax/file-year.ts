@@ -12,13 +12,13 @@ import { currentBooks, filedBooks, type Books } from './books.ts';
 import { lockForFiling, refuseWhileFiling } from './filing-lock.ts';
 
 const ASSET_COLUMNS = sql`
-  company_id, year, id, location_id, code, code_key, name, category, search_text,
+  company_id, year, id, location_id, code, code_order, name, category, search_text,
   cost_cents, salvage_cents, useful_life_years, purchase_date,
   disposed_on, delete_reason, proceeds_cents, use_tax_paid, owed_use_tax
 `;
 const LOCATION_COLUMNS = sql`
-  company_id, id, name, name_key, search_text, address, use_tax_rate,
-  account_id, account_name, account_key
+  company_id, id, name, name_order, search_text, address, use_tax_rate,
+  account_id, account_name, account_order
 `;
 
 /** The copy can take seconds, so the write that makes scans wait begins only after it. */

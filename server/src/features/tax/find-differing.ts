@@ -9,7 +9,7 @@ export interface Comparison {
 
 export interface DifferingAsset {
   id: string;
-  codeKey: string;
+  codeOrder: string;
 }
 
 /** The fields that are compared. A new name or code does not count as a difference. */
@@ -33,13 +33,13 @@ export async function findDifferingAssets(comparison: Comparison): Promise<Diffe
 
 /** The id settles ties, since a disposed asset's code can be in use again. */
 export function byCode(one: DifferingAsset, other: DifferingAsset): number {
-  if (one.codeKey !== other.codeKey) return one.codeKey < other.codeKey ? -1 : 1;
+  if (one.codeOrder !== other.codeOrder) return one.codeOrder < other.codeOrder ? -1 : 1;
   return one.id.localeCompare(other.id, 'en');
 }
 
 async function findChangedFigures({ filed, now }: Comparison): Promise<DifferingAsset[]> {
   const { rows } = await sql<DifferingAsset>`
-    select id, coalesce(filed.code_key, now.code_key) as code_key
+    select id, coalesce(filed.code_order, now.code_order) as code_order
     from ${optimizationFence(filed.held.selectAll())} as filed
       full join ${optimizationFence(now.held.selectAll())} as now using (id)
     where ${figuresOf('filed')} is distinct from ${figuresOf('now')}
@@ -60,7 +60,7 @@ async function findChangedUseTax({ filed, now }: Comparison): Promise<DifferingA
     where (filed.location_id, filed.use_tax_rate) is distinct from (now.location_id, now.use_tax_rate)
   )`;
   return filed.held
-    .select(['id', 'codeKey'])
+    .select(['id', 'codeOrder'])
     .where('id', '=', sql<string>`any(array${ids})`)
     .execute();
 }

@@ -10,7 +10,7 @@ import { sumFields } from './sum-fields.ts';
 
 type AssetHeldOnDate = Pick<
   Selectable<Assets>,
-  'id' | 'code' | 'codeKey' | 'name' | 'category' | 'serial' | 'purchaseDate' | 'costCents'
+  'id' | 'code' | 'codeOrder' | 'name' | 'category' | 'serial' | 'purchaseDate' | 'costCents'
 > & { locationId: string; isAssumed: boolean };
 
 export type HeldOnDateQuery<Row> = SelectQueryBuilder<DB & { held: AssetHeldOnDate }, 'held', Row>;
@@ -24,7 +24,7 @@ export function assetsHeldOn(
 ): HeldOnDateQuery<object> {
   const end = endOfDate(date, company.timeZone);
   const held = sql<AssetHeldOnDate>`(
-    select id, code, code_key, name, category, serial, purchase_date, cost_cents,
+    select id, code, code_order, name, category, serial, purchase_date, cost_cents,
       ${locationOn(date, company.timeZone)} as location_id,
       created_at >= ${end} and (assigned_at is null or not exists (
         select from placements

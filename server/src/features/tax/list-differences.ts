@@ -36,7 +36,7 @@ export async function listDifferences(
 ): Promise<DifferencePage> {
   const comparison = await openComparison(db, company, year);
   const differing = await findDifferingAssets(comparison);
-  const page = toPage(pastCursor(differing, cursor), limit, (row) => [row.codeKey, row.id]);
+  const page = toPage(pastCursor(differing, cursor), limit, (row) => [row.codeOrder, row.id]);
 
   const allIds = differing.map((row) => row.id);
   const pageIds = page.items.map((row) => row.id);
@@ -86,7 +86,7 @@ async function readById(books: Books, ids: string[]): Promise<Map<string, TaxAss
 /** A payment since the filing is not a difference, so both sides count the use tax as unpaid. */
 function beforePayments(books: Books): Books {
   const held = books.held
-    .select(['companyId', 'year', 'id', 'locationId', 'code', 'codeKey', 'name', 'searchText'])
+    .select(['companyId', 'year', 'id', 'locationId', 'code', 'codeOrder', 'name', 'searchText'])
     .select(['category', 'costCents', 'salvageCents', 'usefulLifeYears', 'purchaseDate'])
     .select(['disposedOn', 'deleteReason', 'proceedsCents', 'owedUseTax', 'useTaxPaidByNow'])
     .select(sql<boolean>`not owed_use_tax`.as('useTaxPaid'));
@@ -95,8 +95,8 @@ function beforePayments(books: Books): Books {
 
 function pastCursor(differing: DifferingAsset[], cursor: string | undefined): DifferingAsset[] {
   if (!cursor) return differing;
-  const [codeKey, lastId] = decodeCursor(cursor, positionSchema);
-  return differing.filter((asset) => byCode(asset, { codeKey, id: lastId }) > 0);
+  const [codeOrder, lastId] = decodeCursor(cursor, positionSchema);
+  return differing.filter((asset) => byCode(asset, { codeOrder, id: lastId }) > 0);
 }
 
 async function addUpAmounts(books: Books): Promise<Amounts> {

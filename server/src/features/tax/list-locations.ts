@@ -2,7 +2,7 @@ import type { Page } from '@tracking/domain/schemas/page';
 import type { TaxLocationQuery, LocationWithRate } from '@tracking/domain/schemas/use-tax';
 import { sql, type Expression, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import { z } from 'zod';
-import { containing } from '../../db/conditions.ts';
+import { hasWords } from '../../db/conditions.ts';
 import type { DB } from '../../db/tables.ts';
 import { decodeCursor, sortKey, toPage } from '../../http/cursor.ts';
 import type { Books, LocationWithAccount } from './books.ts';
@@ -12,7 +12,7 @@ type LocationListQuery = Omit<TaxLocationQuery, 'year'>;
 const positionSchema = z.tuple([sortKey, sortKey]);
 
 /** An item with the keys that locations are sorted by. */
-export type WithSortKeys<Item> = Item & Pick<LocationWithAccount, 'accountKey' | 'nameKey'>;
+export type WithSortKeys<Item> = Item & Pick<LocationWithAccount, 'accountOrder' | 'nameOrder'>;
 
 /** The locations past the cursor, in the order of their accounts. */
 export function selectLocationsByAccount(
@@ -26,22 +26,22 @@ export function selectLocationsByAccount(
   const matching = db
     .selectFrom(locations.as('location'))
     .select(['id', 'name', 'accountId', 'accountName', 'address', 'useTaxRate'])
-    .select(['accountKey', 'nameKey'])
+    .select(['accountOrder', 'nameOrder'])
     .where(matchesTaxLocationFilter(filter))
-    .orderBy('accountKey')
-    .orderBy('nameKey');
+    .orderBy('accountOrder')
+    .orderBy('nameOrder');
   if (!cursor) return matching;
 
   const last = sql.join(decodeCursor(cursor, positionSchema));
-  return matching.where(sql<SqlBool>`(account_key, name_key) > (${last})`);
+  return matching.where(sql<SqlBool>`(account_order, name_order) > (${last})`);
 }
 
 export function toLocationPage<Item>(
   rows: WithSortKeys<Item>[],
   limit: number,
-): Page<Omit<WithSortKeys<Item>, 'accountKey' | 'nameKey'>> {
-  const { items, nextCursor } = toPage(rows, limit, (row) => [row.accountKey, row.nameKey]);
-  return { items: items.map(({ accountKey, nameKey, ...location }) => location), nextCursor };
+): Page<Omit<WithSortKeys<Item>, 'accountOrder' | 'nameOrder'>> {
+  const { items, nextCursor } = toPage(rows, limit, (row) => [row.accountOrder, row.nameOrder]);
+  return { items: items.map(({ accountOrder, nameOrder, ...location }) => location), nextCursor };
 }
 
 export function matchesTaxLocationFilter({
@@ -50,7 +50,7 @@ export function matchesTaxLocationFilter({
   lacksRate,
 }: Pick<LocationListQuery, 'q' | 'locationId' | 'lacksRate'>): Expression<SqlBool> {
   const conditions = [sql`true`];
-  if (q) conditions.push(sql`location.search_text like ${containing(q)}`);
+  if (q) conditions.push(hasWords(sql`location.search_text`, q));
   if (locationId) conditions.push(sql`location.id = ${locationId}`);
   if (lacksRate) conditions.push(sql`location.use_tax_rate is null`);
   return sql`${sql.join(conditions, sql` and `)}`;

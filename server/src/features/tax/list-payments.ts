@@ -4,11 +4,13 @@ import type { TaxReport } from '@tracking/domain/schemas/tax-report';
 import type { Payment, PaymentFilter, PaymentQuery } from '@tracking/domain/schemas/use-tax';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { z } from 'zod';
-import { containing } from '../../db/conditions.ts';
+import { hasWords } from '../../db/conditions.ts';
 import type { Database } from '../../db/database.ts';
 import type { DB, UseTaxPayments } from '../../db/tables.ts';
 import { decodeCursor, sortKey, toPage } from '../../http/cursor.ts';
 import { rankBy } from '../../http/rank.ts';
+import { deletedFieldIds } from '../fields/read-fields.ts';
+import { extraTextWithout } from '../fields/search-extra.ts';
 import { currentLocations, type LocationWithAccount } from './books.ts';
 
 type PaymentsQuery = SelectQueryBuilder<
@@ -19,7 +21,7 @@ type PaymentsQuery = SelectQueryBuilder<
 
 // The newest first, and those to the vendor last.
 const rank = rankBy(sql`paid_on - date 'epoch'`, '-paidOn');
-const ORDER = sql`${rank}, account_key, location.name_key, code_key, assets.id`;
+const ORDER = sql`${rank}, account_order, location.name_order, code_order, assets.id`;
 const positionSchema = z.tuple([z.number(), sortKey, sortKey, sortKey, id]);
 
 export async function listPayments(
@@ -31,7 +33,7 @@ export async function listPayments(
     .select(['assets.id', 'code', 'assets.name'])
     .select(['payment.locationId', 'location.name as locationName', 'accountId', 'accountName'])
     .select(['payment.costCents', 'paidOn', 'payment.useTaxRate', 'amountCents'])
-    .select([rank.as('rank'), 'accountKey', 'location.nameKey', 'codeKey'])
+    .select([rank.as('rank'), 'accountOrder', 'location.nameOrder', 'codeOrder'])
     .orderBy(ORDER)
     .limit(limit + 1);
   if (cursor) {
@@ -41,12 +43,12 @@ export async function listPayments(
 
   const { items, nextCursor } = toPage(await page.execute(), limit, (row) => [
     row.rank,
-    row.accountKey,
-    row.nameKey,
-    row.codeKey,
+    row.accountOrder,
+    row.nameOrder,
+    row.codeOrder,
     row.id,
   ]);
-  const payments = items.map(({ rank, accountKey, nameKey, codeKey, ...payment }) => payment);
+  const payments = items.map(({ rank, accountOrder, nameOrder, codeOrder, ...payment }) => payment);
   return { items: payments, nextCursor };
 }
 
@@ -82,10 +84,9 @@ export function matchingPayments(
     .where('year', '=', year);
   if (paidOn) payments = payments.where('paidOn', '=', paidOn);
   if (q) {
-    const pattern = containing(q);
-    payments = payments.where((eb) =>
-      eb('assets.searchText', 'like', pattern).or('location.searchText', 'like', pattern),
-    );
+    const extraText = extraTextWithout(deletedFieldIds(companyId));
+    const text = sql<string>`assets.search_text || location.search_text || ${extraText}`;
+    payments = payments.where(hasWords(text, q));
   }
   return payments;
 }

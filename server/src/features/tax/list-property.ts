@@ -24,7 +24,7 @@ import {
 } from './list-locations.ts';
 
 const LOCATIONS_TRIED_PER_ROW = 3;
-const ASSET_ORDER = sql`account_key, name_key, code_key, held.id`;
+const ASSET_ORDER = sql`account_order, name_order, code_order, held.id`;
 const assetPositionSchema = z.tuple([sortKey, sortKey, sortKey, id]);
 
 export async function getPropertyTotals(
@@ -96,7 +96,7 @@ export async function listPropertyAssets(
     .select(['held.id', 'code', 'held.name', 'category', 'serial'])
     .select(['purchaseDate', 'costCents', 'isAssumed'])
     .select(['locationId', 'location.name as locationName', 'accountName', 'address'])
-    .select(['accountKey', 'nameKey', 'codeKey'])
+    .select(['accountOrder', 'nameOrder', 'codeOrder'])
     .where(matchesTaxLocationFilter(filter))
     .orderBy(ASSET_ORDER)
     .limit(limit + 1);
@@ -106,10 +106,13 @@ export async function listPropertyAssets(
   }
 
   const { items, nextCursor } = toPage(await page.execute(), limit, (row) => [
-    row.accountKey,
-    row.nameKey,
-    row.codeKey,
+    row.accountOrder,
+    row.nameOrder,
+    row.codeOrder,
     row.id,
   ]);
-  return { items: items.map(({ accountKey, nameKey, codeKey, ...asset }) => asset), nextCursor };
+  return {
+    items: items.map(({ accountOrder, nameOrder, codeOrder, ...asset }) => asset),
+    nextCursor,
+  };
 }

@@ -20,15 +20,15 @@ export async function listTaxAssets(
 ): Promise<Page<TaxAsset>> {
   const rank = rankOf(view.sort);
   let page = inOrder(books, view)
-    .select(['id', 'codeKey', rank.as('rank')])
+    .select(['id', 'codeOrder', rank.as('rank')])
     .limit(limit + 1);
   if (cursor) {
     const last = sql.join(decodeCursor(cursor, positionSchema));
-    page = page.where(sql<boolean>`(${rank}, code_key, id) > (${last})`);
+    page = page.where(sql<boolean>`(${rank}, code_order, id) > (${last})`);
   }
 
   const rows = await page.execute();
-  const { items, nextCursor } = toPage(rows, limit, (row) => [row.rank, row.codeKey, row.id]);
+  const { items, nextCursor } = toPage(rows, limit, (row) => [row.rank, row.codeOrder, row.id]);
   const ids = items.map((row) => row.id);
   return { items: await readTaxAssets(books, ids), nextCursor };
 }
@@ -39,7 +39,7 @@ export async function listTaxAssetIds(books: Books, view: View): Promise<string[
 }
 
 function inOrder(books: Books, view: View): HeldQuery {
-  return filterHeld(books, view).held.orderBy(rankOf(view.sort)).orderBy('codeKey').orderBy('id');
+  return filterHeld(books, view).held.orderBy(rankOf(view.sort)).orderBy('codeOrder').orderBy('id');
 }
 
 function rankOf(sort: View['sort']): RawBuilder<number> {

@@ -13,8 +13,10 @@ const IDS_PER_JOB = {
   // Each of these ids leads to many scans.
   markStraysAround: 50,
   recomputeBackdatedMoves: 50,
-  // Each of these rewrites a whole row, and logs it.
+  adoptScansOfCodes: 50,
+  // Each of these rewrites a whole row, and its entries in the search index.
   copyCategoryNames: 250,
+  renewPlaceSearchText: 500,
 };
 
 export type TrackingTask = keyof typeof IDS_PER_JOB;

@@ -1,5 +1,5 @@
 import type { Category } from '@tracking/domain/schemas/category';
-import { searchText } from '@tracking/domain/search';
+import { matchesSearch, searchTextOf } from '@tracking/domain/search';
 import { nameKey } from '@tracking/domain/text';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
@@ -41,6 +41,6 @@ export function CategoryField({ control, categories }: CategoryFieldProps): Reac
 function suggest(categories: Category[], typed: string): Category[] {
   const isKnown = categories.some(({ name }) => nameKey(name) === nameKey(typed));
   if (isKnown || typed.trim() === '') return [];
-  const matches = categories.filter(({ name }) => searchText(name).includes(searchText(typed)));
+  const matches = categories.filter(({ name }) => matchesSearch(searchTextOf([name]), typed));
   return matches.slice(0, MOST_SUGGESTIONS);
 }

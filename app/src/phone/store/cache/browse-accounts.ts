@@ -1,10 +1,10 @@
 import type { Account } from '@tracking/domain/schemas/account';
 import type { StatusCounts } from '@tracking/domain/schemas/asset';
 import type { Location } from '@tracking/domain/schemas/location';
-import { searchText } from '@tracking/domain/search';
 import { sql, type Statement } from '../../device/sql.ts';
 import type { Session } from '../session.ts';
 import { lightCountsOf } from './light-sql.ts';
+import { accountHasWords, locationHasWords } from './search-sql.ts';
 
 /** The totals of the assets at an account or a location. */
 export interface AssetTotals extends StatusCounts {
@@ -24,7 +24,7 @@ export async function listAccounts(
   return selectAccounts(
     session,
     sql`indexed by accounts_by_name
-        where instr(search_text, ${searchText(text)}) order by search_text limit ${limit}`,
+        where ${accountHasWords(text)} order by name_order limit ${limit}`,
   );
 }
 
@@ -44,9 +44,9 @@ export async function listLocationsOf(
 ): Promise<WithTotals<Location>[]> {
   return readWithTotals(
     session,
-    sql`select record, ${totalsAt(session, sql`listed.id`)} as totals from locations as listed
-        where account_id is ${accountId} and instr(search_text, ${searchText(text)})
-        order by active desc, search_text limit ${limit}`,
+    sql`select record, ${totalsAt(session, sql`locations.id`)} as totals from locations
+        where account_id is ${accountId} and ${locationHasWords(text)}
+        order by active desc, name_order limit ${limit}`,
   );
 }
 

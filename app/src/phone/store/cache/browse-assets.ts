@@ -5,6 +5,7 @@ import { sql, type Statement } from '../../device/sql.ts';
 import type { Session } from '../session.ts';
 import { lightConditions } from './light-sql.ts';
 import { countLights, selectAssetsWithStatus } from './read-assets.ts';
+import { assetHasWords } from './search-sql.ts';
 
 /** Whose assets a list holds. An account with a null id is company storage. */
 export type AssetScope =
@@ -12,7 +13,7 @@ export type AssetScope =
 
 interface AssetSearch {
   scope: AssetScope;
-  /** Part of a name, code or serial. Empty text matches every asset. */
+  /** Words to search for. Empty text matches every asset. */
   text: string;
 }
 
@@ -32,9 +33,9 @@ export async function listMatchingAssets(
     session,
     sql`where assets.rowid in (
           select rowid from ${matchingAssets(search)} and (${hasStatus})
-          order by search_text limit ${limit}
+          order by name_order limit ${limit}
         )
-        order by assets.search_text`,
+        order by assets.name_order`,
   );
 }
 
@@ -45,26 +46,22 @@ export async function countMatchingAssets(
   return countLights(session, matchingAssets(search));
 }
 
-/** The first few assets with exactly this serial, in any case. */
+/** The first few assets with this serial, whatever its case and punctuation. */
 export async function listBySerial(session: Session, serial: string): Promise<AssetWithStatus[]> {
   const wanted = searchText(serial);
   if (wanted === '') return [];
 
-  // The last line of an asset's search text is its serial, or its code if it has no serial.
-  const lastLine = `\n${wanted}`;
-  const candidates = await selectAssetsWithStatus(
+  return selectAssetsWithStatus(
     session,
     sql`where assets.rowid in (
-          select rowid from assets indexed by assets_by_name
-          where substr(search_text, -length(${lastLine})) = ${lastLine} limit 5
+          select rowid from assets indexed by assets_by_name where serial_key = ${wanted} limit 5
         )`,
   );
-  return candidates.filter((asset) => asset.serial !== null);
 }
 
 /** A table and its `where`. Each is answered from its index alone. */
 function matchingAssets({ scope, text }: AssetSearch): Statement {
-  const hasText = sql`instr(search_text, ${searchText(text)})`;
+  const hasText = assetHasWords(text);
   switch (scope.of) {
     case 'company':
       return sql`assets indexed by assets_by_name where ${hasText}`;

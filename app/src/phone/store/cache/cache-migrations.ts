@@ -94,4 +94,33 @@ export const cacheMigrations: Migration[] = [
     'create index former_codes_by_asset on former_codes (asset_id)',
   ],
   ['create table merged_records (id text primary key, survivor_id text not null)'],
+  [
+    // `name_order` is null until `rebuildKeys` has filled in the record's keys.
+    'alter table accounts add column name_order text',
+    'alter table locations add column name_order text',
+    'alter table assets add column name_order text',
+    // What finds the record itself, but not the locations and assets under it.
+    `alter table accounts add column detail_search_text text not null default ''`,
+    `alter table locations add column detail_search_text text not null default ''`,
+    `alter table assets add column serial_key text not null default ''`,
+
+    'drop index accounts_by_name',
+    'drop index locations_by_account',
+    'drop index assets_by_name',
+    'drop index assets_by_location',
+    'create index accounts_by_name on accounts (name_order, search_text, detail_search_text, id)',
+    `create index locations_by_account on locations (
+      account_id, active desc, name_order, search_text, id
+    )`,
+    `create index assets_by_name on assets (
+      name_order, search_text, serial_key, location_id,
+      scanned_ms, is_not_found, distance_m, has_position, distance_is_reliable,
+      accuracy_m, is_from_visit_elsewhere
+    )`,
+    `create index assets_by_location on assets (
+      location_id, name_order, search_text, cost_cents,
+      scanned_ms, is_not_found, distance_m, has_position, distance_is_reliable,
+      accuracy_m, is_from_visit_elsewhere, created_ms
+    )`,
+  ],
 ];

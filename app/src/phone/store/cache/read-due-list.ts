@@ -1,6 +1,7 @@
 import type { Point } from '@tracking/domain/distance';
 import type { AssetWithStatus, StatusCounts } from '@tracking/domain/schemas/asset';
 import type { Location, NamedLocation } from '@tracking/domain/schemas/location';
+import { compareNames } from '@tracking/domain/sort-order';
 import { sql, type Statement } from '../../device/sql.ts';
 import type { Session } from '../session.ts';
 import { lightConditions, lightCountsOf, mostUrgentFirst, type LightFilter } from './light-sql.ts';
@@ -16,8 +17,7 @@ export async function listRoutes({ device }: Session): Promise<string[]> {
   const rows = await device.cacheDb.read<{ route: string }>(
     sql`select distinct route from locations where active and route is not null`,
   );
-  const collator = new Intl.Collator(undefined, { numeric: true });
-  return rows.map(({ route }) => route).sort(collator.compare);
+  return rows.map(({ route }) => route).sort(compareNames);
 }
 
 export async function countOnRoute(session: Session, route: string): Promise<StatusCounts> {
@@ -53,7 +53,7 @@ export async function listDueLocations(
   const nearest = nearestFirst(near);
   // Looking up an account costs as much as the sort, so it is done only where there is no distance.
   const accountIfNoDistance = sql`case when lat is null or ${near?.lat ?? null} is null
-    then (select search_text from accounts where id = locations.account_id) end`;
+    then (select name_order from accounts where id = locations.account_id) end`;
 
   // `limit -1` makes SQLite sort the locations first, so it looks at assets only until a page is full.
   const rows = await session.device.cacheDb.read<{
@@ -67,11 +67,11 @@ export async function listDueLocations(
     where locations.id in (
       select id from (
         select id from locations where ${route} is null or route = ${route}
-        order by ${nearest}, ${accountIfNoDistance}, search_text limit -1
+        order by ${nearest}, ${accountIfNoDistance}, name_order limit -1
       ) as locations
       where exists (select 1 from ${passingAssets}) limit ${limit}
     )
-    order by ${nearest}, accounts.search_text, locations.search_text`);
+    order by ${nearest}, accounts.name_order, locations.name_order`);
   return rows.map(({ record, accountName, counts }) => ({
     ...(JSON.parse(record) as Location),
     accountName,

@@ -1,11 +1,11 @@
 import { metersFromPlace, pointOf, type Point } from '@tracking/domain/distance';
 import type { Location, NamedLocation } from '@tracking/domain/schemas/location';
 import type { Scan } from '@tracking/domain/schemas/scan';
-import { searchText } from '@tracking/domain/search';
 import type { LocatedScan } from '@tracking/domain/seen-at';
 import { whereaboutsOf } from '@tracking/domain/whereabouts';
 import { listOf, sql, type Statement } from '../../device/sql.ts';
 import type { Session } from '../session.ts';
+import { locationHasWords } from './search-sql.ts';
 
 interface NearbyLocation extends NamedLocation {
   distanceM: number;
@@ -58,12 +58,10 @@ export async function searchLocations(
   session: Session,
   { text, near, limit }: { text: string; near: Point | null; limit: number },
 ): Promise<NamedLocation[]> {
-  const wanted = searchText(text);
   return selectLocations(
     session,
-    sql`where active
-          and (instr(locations.search_text, ${wanted}) or instr(accounts.search_text, ${wanted}))
-        order by ${nearestFirst(near)}, accounts.search_text, locations.search_text
+    sql`where active and ${locationHasWords(text)}
+        order by ${nearestFirst(near)}, accounts.name_order, locations.name_order
         limit ${limit}`,
   );
 }

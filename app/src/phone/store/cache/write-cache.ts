@@ -3,12 +3,12 @@ import type { Account } from '@tracking/domain/schemas/account';
 import type { Asset } from '@tracking/domain/schemas/asset';
 import type { Location } from '@tracking/domain/schemas/location';
 import type { SyncPage } from '@tracking/domain/schemas/sync';
-import { accountSearchText, assetSearchText, locationSearchText } from '@tracking/domain/search';
 import type { Instant } from '@tracking/domain/time';
 import { listOf, rawSql, sql, type Sql, type SqlValue, type Statement } from '../../device/sql.ts';
 import { eraseDeletedLists } from './erase-deleted.ts';
 import { formerCodeStatements } from './former-codes.ts';
 import { removalStatements } from './removed-records.ts';
+import { accountKeys, assetKeys, locationKeys } from './record-keys.ts';
 import { valueStatement } from './saved-values.ts';
 
 /** Values by the name of their column. */
@@ -82,7 +82,7 @@ function recordStatements({ accounts, locations, assets }: Records): Statement[]
 function accountRow(account: Account): Row {
   return {
     id: account.id,
-    search_text: accountSearchText(account),
+    ...accountKeys(account),
     record: JSON.stringify(account),
   };
 }
@@ -90,7 +90,7 @@ function accountRow(account: Account): Row {
 function locationRow(location: Location): Row {
   return {
     id: location.id,
-    search_text: locationSearchText(location),
+    ...locationKeys(location),
     server_record: JSON.stringify(location),
   };
 }
@@ -99,12 +99,12 @@ function assetRow(asset: Asset): Row {
   return {
     id: asset.id,
     code_key: codeKey(asset.code),
-    search_text: assetSearchText(asset),
+    ...assetKeys(asset),
     server_record: JSON.stringify(asset),
   };
 }
 
-/** One statement for all the rows. The largest page needs 20,000 of SQLite's 32,766 parameters. */
+/** One statement for all the rows. The largest page needs 30,000 of SQLite's 32,766 parameters. */
 function upsert(table: Table, rows: Row[]): Statement[] {
   const [first] = rows;
   if (first === undefined) return [];

@@ -55,7 +55,7 @@ async function listExpected(session: Session, locationId: string): Promise<Expec
            record ->> 'assignedByScanId' as assignedByScanId, record ->> 'working' as working,
            record ->> 'lastScannedAt' as lastScannedAt,
            case when ${red} then 'red' when ${green} then 'green' else 'yellow' end as status
-    from assets where location_id = ${locationId} order by search_text`);
+    from assets where location_id = ${locationId} order by name_order`);
 }
 
 /** Gives the last scan of each expected asset, and of every other code read on the visit. */

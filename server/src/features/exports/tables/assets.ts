@@ -38,7 +38,7 @@ export async function assetTable(
   { db, member, limits }: ExportContext,
   query: AssetQuery,
 ): Promise<Table<AssetWithStatus>> {
-  const allIds = await listAssetIds(db, member.companyId, limits, query);
+  const allIds = await listAssetIds(db, member, limits, query);
   return {
     columns: [...ASSET, ...(query.deleted ? DELETION : LIGHT)],
     rows: rowsByIds(allIds, (ids) => readAssets(db, member, limits, ids)),

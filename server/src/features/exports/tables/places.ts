@@ -33,10 +33,10 @@ const RATE: Column<LocationRate>[] = [
 ];
 
 export async function accountTable(
-  { db, company, now }: ExportContext,
+  { db, member, company, now }: ExportContext,
   query: AccountKpisQuery,
 ): Promise<Table<Account>> {
-  const allIds = await listAccountIds(db, company, now, query);
+  const allIds = await listAccountIds(db, { member, company }, now, query);
   return {
     columns: accountColumns(company.targetReturnPercent),
     rows: rowsByIds(allIds, (ids) => readAccountKpis(db, company, now, ids)),

@@ -1,0 +1,40 @@
+import type { Member } from '@tracking/domain/schemas/member';
+import { sql, type Expression, type SelectQueryBuilder, type SqlBool } from 'kysely';
+import type { Database } from '../../db/database.ts';
+import type { DB } from '../../db/tables.ts';
+import { hasWordsWithExtra } from '../fields/search-extra.ts';
+import type { AssetOrder } from './sort-assets.ts';
+
+type AssetsQuery = SelectQueryBuilder<DB, 'assets', object>;
+
+const ASSETS_TRIED_PER_ROW = 20;
+
+export function assetHasWords(member: Member, query: string): Expression<SqlBool> {
+  return hasWordsWithExtra(member, sql`assets.search_text || assets.place_search_text`, query);
+}
+
+/**
+ * The ids of the first assets that match. Common words fill a page from the next few assets, and
+ * rare ones are found by the search index. PostgreSQL cannot tell the two apart: it would read
+ * every asset in order for two common words that never go together.
+ */
+export async function findFirstMatches(
+  db: Database,
+  assets: AssetsQuery,
+  { matches, order, count }: { matches: Expression<SqlBool>; order: AssetOrder; count: number },
+): Promise<string[]> {
+  async function firstOf(source: Expression<unknown>, condition: Expression<SqlBool>) {
+    const { rows } = await sql<{ id: string }>`
+      select id from ${source} as assets where ${condition} order by ${order.orderBy} limit ${count}
+    `.execute(db);
+    return rows.map(({ id }) => id);
+  }
+
+  if (order.isIndexed) {
+    const nextFew = assets.orderBy(order.orderBy).limit(ASSETS_TRIED_PER_ROW * count);
+    const ids = await firstOf(nextFew.selectAll(), matches);
+    if (ids.length === count) return ids;
+  }
+  // `offset 0` makes PostgreSQL find all matches before it sorts them.
+  return firstOf(sql`(${assets.selectAll().where(matches)} offset 0)`, sql`true`);
+}
