@@ -42,6 +42,20 @@ test('text that is no code searches all assets, whatever the filter was', async 
   await expect(rows(page)).toHaveText([/Urn/]);
 });
 
+test('the search box offers accounts and locations as one types', async ({ page }) => {
+  const { admin } = await companyWithOneAsset();
+  await openAs(page, admin);
+
+  await page.keyboard.press('/');
+  await page.keyboard.type('cafe harbor');
+  await expect(page.getByRole('option')).toHaveText([/BR-001/, /Harbor Café/, /Front counter/]);
+  await page.keyboard.press('ArrowDown');
+  await page.keyboard.press('ArrowDown');
+  await page.keyboard.press('Enter');
+
+  await expect(heading(page, 'Harbor Café')).toBeVisible();
+});
+
 test('in a narrow window the sections are behind a menu button', async ({ page }) => {
   const { admin } = await companyWithEachLight();
   await page.setViewportSize(PHONE_WINDOW);

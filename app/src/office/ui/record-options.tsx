@@ -56,14 +56,7 @@ export function RecordOptions<Route extends RecordRoute>({
       />
       <Combobox.Options aria-label={`${label}s`}>
         {matches.data?.items.map((item) => (
-          <Combobox.Option key={item.id} value={item.id} className={classes.option}>
-            <Text size="sm" truncate>
-              {item.name}
-            </Text>
-            <Text size="xs" truncate className={classes.detail}>
-              {detailOf(item)}
-            </Text>
-          </Combobox.Option>
+          <RecordOption key={item.id} value={item.id} name={item.name} detail={detailOf(item)} />
         ))}
       </Combobox.Options>
       {note && (
@@ -72,6 +65,25 @@ export function RecordOptions<Route extends RecordRoute>({
         </Text>
       )}
     </>
+  );
+}
+
+interface RecordOptionProps {
+  value: string;
+  name: string;
+  detail: ReactNode;
+}
+
+export function RecordOption({ value, name, detail }: RecordOptionProps): ReactNode {
+  return (
+    <Combobox.Option value={value} className={classes.option}>
+      <Text size="sm" truncate>
+        {name}
+      </Text>
+      <Text size="xs" truncate className={classes.detail}>
+        {detail}
+      </Text>
+    </Combobox.Option>
   );
 }
 
