@@ -13,7 +13,7 @@ export async function findLookAlikeAccounts(
     .select(['id', 'name', 'active'])
     .where('companyId', '=', companyId)
     .where('lookAlikeKey', '=', anyOf([...new Set(names.map(lookAlikeKey))]))
-    .orderBy('nameKey')
+    .orderBy('nameOrder')
     .execute();
 
   const byKey = Map.groupBy(accounts, (account) => lookAlikeKey(account.name));

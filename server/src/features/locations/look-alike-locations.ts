@@ -22,7 +22,7 @@ export async function findLookAlikeLocations(
     .where('companyId', '=', companyId)
     .where('lookAlikeKey', '=', anyOf([...keys]))
     .where((eb) => eb('accountId', '=', anyOf([...accountIds])).or('accountId', 'is', null))
-    .orderBy('nameKey')
+    .orderBy('nameOrder')
     .execute();
 
   const byKey = Map.groupBy(locations, keyWithinCompany);
