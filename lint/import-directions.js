@@ -30,6 +30,7 @@ const SERVER_FEATURE_ORDER = [
   'categories',
   'locations',
   'accounts',
+  'merges',
   'scans',
   'history',
   'settings',

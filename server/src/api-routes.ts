@@ -21,6 +21,7 @@ import { labelRoutes } from './features/labels/label-routes.ts';
 import { locationRoutes } from './features/locations/location-routes.ts';
 import { mapRoutes } from './features/maps/map-routes.ts';
 import { memberRoutes } from './features/members/member-routes.ts';
+import { mergeRoutes } from './features/merges/merge-routes.ts';
 import { restoreRoutes } from './features/restores/restore-routes.ts';
 import { scanRoutes } from './features/scans/scan-routes.ts';
 import { settingsRoutes } from './features/settings/settings-routes.ts';
@@ -79,6 +80,7 @@ export async function apiRoutes(api: Api, { services, importJobs, limits }: Part
   backupRoutes(api, services);
   accountRoutes(api, services);
   locationRoutes(api, services);
+  mergeRoutes(api, services);
   assetRoutes(api, services);
   bulkAssetRoutes(api, services);
   categoryRoutes(api, services);

@@ -7,6 +7,7 @@ import { importCases } from './routes/imports.ts';
 import { exportCases } from './routes/exports.ts';
 import { labelCases } from './routes/labels.ts';
 import { maps } from './routes/maps.ts';
+import { merges } from './routes/merges.ts';
 import { people } from './routes/people.ts';
 import { places } from './routes/places.ts';
 import { reports } from './routes/reports.ts';
@@ -21,6 +22,7 @@ export const ROUTES: Record<string, RouteCase> = {
   ...people,
   ...settings,
   ...places,
+  ...merges,
   ...assets,
   ...definitions,
   ...scans,

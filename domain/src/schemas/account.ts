@@ -35,6 +35,8 @@ const email = optionalText(254).refine(
   'Enter an e-mail address.',
 );
 
+export const MOST_REVENUE_CENTS = 1e13;
+
 export const accountFieldsSchema = z.object({
   name: requiredText(200),
   customerNumber: optionalText(64).optional(),
@@ -43,7 +45,7 @@ export const accountFieldsSchema = z.object({
   email: email.optional(),
   notes: optionalText(2000).optional(),
   extra: extraChangesSchema.optional(),
-  annualRevenueCents: cents(1e13).nullable().optional(),
+  annualRevenueCents: cents(MOST_REVENUE_CENTS).nullable().optional(),
 });
 export type AccountFields = z.output<typeof accountFieldsSchema>;
 

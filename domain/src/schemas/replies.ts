@@ -34,8 +34,10 @@ import { importRowSchema, importSchema } from './import.ts';
 import { accountKpisPageSchema, accountKpisSchema, idlePageSchema, kpisSchema } from './kpis.ts';
 import { labelRunSchema } from './label.ts';
 import { countedLocationSchema, namedLocationSchema, routeNamesSchema } from './location.ts';
+import { lookAlikesSchema } from './look-alike.ts';
 import { mapPinsSchema, mapSettingsSchema, mapSightingsSchema } from './map.ts';
 import { listedMemberSchema, memberSchema } from './member.ts';
+import { accountMergePreviewSchema, locationMergePreviewSchema } from './merge.ts';
 import { moveDateSchema, moveResultSchema } from './move.ts';
 import { pageOf } from './page.ts';
 import { phoneSetupSchema } from './phone-setup.ts';
@@ -98,6 +100,8 @@ export const repliesSchema = z.object({
   GET: z.object({
     ...listRepliesSchema.shape,
     '/accounts/:id': accountSchema,
+    '/accounts/:id/merge/preview': accountMergePreviewSchema,
+    '/accounts/look-alikes': lookAlikesSchema,
     '/assets/:id': assetWithStatusSchema,
     '/assets/:id/evidence': assetEvidenceSchema,
     '/assets/:id/last-seen': whereaboutsSchema,
@@ -113,7 +117,9 @@ export const repliesSchema = z.object({
     '/kpis': kpisSchema,
     '/kpis/accounts/:id': accountKpisSchema,
     '/locations/:id': namedLocationSchema,
+    '/locations/:id/merge/preview': locationMergePreviewSchema,
     '/locations/:id/pin/preview': pinPreviewSchema,
+    '/locations/look-alikes': lookAlikesSchema,
     '/locations/routes': routeNamesSchema,
     '/map/pins': mapPinsSchema,
     '/map/settings': mapSettingsSchema,
@@ -132,6 +138,7 @@ export const repliesSchema = z.object({
   }),
   POST: z.object({
     '/accounts': accountSchema,
+    '/accounts/:id/merge': accountSchema,
     '/assets': assetWithStatusSchema,
     '/assets/:id/dismiss-find': noContent,
     '/assets/:id/restore': assetWithStatusSchema,
@@ -156,6 +163,7 @@ export const repliesSchema = z.object({
     '/import/:id/commit': importSchema,
     '/labels/runs': labelRunSchema,
     '/locations': namedLocationSchema,
+    '/locations/:id/merge': namedLocationSchema,
     '/locations/:id/pin/undo': namedLocationSchema,
     '/members/:id/invite': sentInviteSchema,
     '/tax/filings': filingSchema,
@@ -178,9 +186,11 @@ export const repliesSchema = z.object({
     '/use-tax-rates': ratesChangedSchema,
   }),
   DELETE: z.object({
+    '/accounts/:id': noContent,
     '/assets/:id': assetWithStatusSchema,
     '/categories/:id': noContent,
     '/fields/:id': noContent,
+    '/locations/:id': noContent,
     '/moves/:id': noContent,
     '/restore-notice': noContent,
     '/tax/filings': noContent,

@@ -1,5 +1,6 @@
 import { extraFieldPath } from '@tracking/domain/extra-values';
 import type { ExtraChanges } from '@tracking/domain/schemas/extra-field';
+import type { LoggedChange } from '@tracking/domain/schemas/history';
 import type { ChangeAction, RecordType } from './tables.ts';
 import type { Write } from './write.ts';
 
@@ -54,9 +55,10 @@ export async function logChanges(write: Write, changes: Change[]): Promise<void>
   if (rows.length > 0) await write.db.insertInto('changes').values(rows).execute();
 }
 
-function differences(before: object, after: object): Record<string, unknown> {
+/** The fields of `after` that differ from `before`, as the log stores them. */
+export function differences(before: object, after: object): LoggedChange['fields'] {
   const oldValues = valuesByField(before);
-  const fields: Record<string, unknown> = {};
+  const fields: LoggedChange['fields'] = {};
   for (const [field, to] of valuesByField(after)) {
     const from = oldValues.get(field) ?? null;
     if (to !== undefined && to !== from) fields[field] = { from, to };

@@ -24,6 +24,9 @@ export interface Fixture extends CompanyWithOneAsset {
   /** The last scan of `asset`. */
   scanId: string;
   locationWithMovedPin: Location;
+  unusedAccount: { id: string };
+  /** Of the same account as `location`. */
+  unusedLocation: { id: string };
   /** An import that has not been committed. */
   preview: { id: string };
   labelRunId: string;
@@ -60,6 +63,8 @@ export async function createFixture(): Promise<Fixture> {
     `/locations/${depot.id}`,
     FAR_AWAY,
   );
+  const unusedAccount = await company.admin.addAccount();
+  const unusedLocation = await company.admin.addLocation({ accountId: company.account.id });
   const { link, member: invitedMember } = await company.admin.invite();
   const resetToken = await resetTokenOf(company.scanner);
   const deletedAsset = await company.admin.addAsset(company.location, { category: 'Urn' });
@@ -79,6 +84,8 @@ export async function createFixture(): Promise<Fixture> {
     deskMove,
     scanId,
     locationWithMovedPin,
+    unusedAccount,
+    unusedLocation,
     preview,
     labelRunId,
     category,

@@ -5,10 +5,12 @@ import {
   newAccountSchema,
 } from '@tracking/domain/schemas/account';
 import { idParams } from '@tracking/domain/schemas/fields';
+import { accountLookAlikeQuerySchema, lookAlikesSchema } from '@tracking/domain/schemas/look-alike';
 import { pageOf } from '@tracking/domain/schemas/page';
 import { writeCompany } from '../../db/write.ts';
 import type { Api } from '../../http/api.ts';
 import type { Services } from '../../services.ts';
+import { findLookAlikeAccounts } from './look-alike-accounts.ts';
 import { getAccount, listAccounts } from './read-accounts.ts';
 import { createAccount, editAccount } from './save-account.ts';
 
@@ -21,6 +23,20 @@ export function accountRoutes(api: Api, services: Services): void {
       response: { 200: pageOf(accountSchema) },
     },
     handler: ({ caller, query }) => listAccounts(services.db, caller.member, query),
+  });
+
+  api.get('/accounts/look-alikes', {
+    config: { access: 'member' },
+    schema: {
+      summary: 'List the accounts whose name looks like this one',
+      querystring: accountLookAlikeQuerySchema,
+      response: { 200: lookAlikesSchema },
+    },
+    handler: async ({ caller, query }) => {
+      const scope = { db: services.db, companyId: caller.company.id };
+      const [items = []] = await findLookAlikeAccounts(scope, [query.name]);
+      return { items };
+    },
   });
 
   api.get('/accounts/:id', {

@@ -6,6 +6,7 @@ import type { Services } from '../../services.ts';
 import { renewPlaceSearchText } from '../assets/place-search-text.ts';
 import { copyCategoryNames } from '../categories/copy-category-names.ts';
 import { adoptScansOfCodes } from '../tracking/adopt-unknown-scans.ts';
+import { continueMerges } from '../merges/continue-merges.ts';
 import {
   defer,
   TRACKING_QUEUE,
@@ -26,6 +27,7 @@ const TASKS: Record<TrackingTask, (write: Write, ids: string[]) => Promise<void>
   recomputeBackdatedMoves,
   adoptScansOfCodes,
   copyCategoryNames,
+  continueMerges,
   renewPlaceSearchText,
 };
 

@@ -46,7 +46,13 @@ export function matchingChanges(
     .selectFrom('changes')
     .where('companyId', '=', company.id)
     .where(isWithinDates('changedAt', dates, company.timeZone));
-  if (recordId) changes = changes.where('recordId', '=', recordId);
+  if (recordId) {
+    // A record's log includes those of the records that were merged into it.
+    const mergedIds = sql`array(
+      select id from removed_records where company_id = ${company.id} and merged_into_id = ${recordId}
+    )`;
+    changes = changes.where('recordId', '=', sql<string>`any(${mergedIds} || ${recordId}::uuid)`);
+  }
   if (recordType) changes = changes.where('recordType', '=', recordType);
   if (memberId) changes = changes.where('memberId', '=', memberId);
   return changes;
@@ -55,7 +61,14 @@ export function matchingChanges(
 function recordIdsIn({ recordId, fields }: StoredChange): string[] {
   const { accountId, locationId } = fields;
   const extraFieldIds = Object.keys(fields).map(extraFieldIdIn);
-  const ids = [recordId, accountId?.to, locationId?.from, locationId?.to, ...extraFieldIds];
+  const ids = [
+    recordId,
+    accountId?.from,
+    accountId?.to,
+    locationId?.from,
+    locationId?.to,
+    ...extraFieldIds,
+  ];
   return ids.filter((id) => typeof id === 'string');
 }
 

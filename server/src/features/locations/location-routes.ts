@@ -10,6 +10,10 @@ import {
   newLocationSchema,
   routeNamesSchema,
 } from '@tracking/domain/schemas/location';
+import {
+  locationLookAlikeQuerySchema,
+  lookAlikesSchema,
+} from '@tracking/domain/schemas/look-alike';
 import { pageOf } from '@tracking/domain/schemas/page';
 import {
   pinPreviewQuerySchema,
@@ -24,6 +28,7 @@ import type { Services } from '../../services.ts';
 import { createLocation } from './create-location.ts';
 import { editLocation } from './edit-location.ts';
 import { listCountedLocations } from './list-counted-locations.ts';
+import { findLookAlikeLocations } from './look-alike-locations.ts';
 import { previewPin } from './preview-pin.ts';
 import { getLocation, listLocations, listRouteNames } from './read-locations.ts';
 import { undoPinChange } from './undo-pin-change.ts';
@@ -58,6 +63,20 @@ export function locationRoutes(api: Api, services: Services): void {
     config: { access: 'member' },
     schema: { summary: 'List the names of delivery routes', response: { 200: routeNamesSchema } },
     handler: ({ caller }) => listRouteNames(services.db, caller.company.id),
+  });
+
+  api.get('/locations/look-alikes', {
+    config: { access: 'member' },
+    schema: {
+      summary: "List an account's locations whose name looks like this one",
+      querystring: locationLookAlikeQuerySchema,
+      response: { 200: lookAlikesSchema },
+    },
+    handler: async ({ caller, query: { name, accountId = null } }) => {
+      const scope = { db: services.db, companyId: caller.company.id };
+      const [items = []] = await findLookAlikeLocations(scope, [{ name, accountId }]);
+      return { items };
+    },
   });
 
   api.get('/locations/:id', {

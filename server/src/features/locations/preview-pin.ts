@@ -67,7 +67,9 @@ async function findChangedLights(
   return lights.filter(({ from, after }) => from !== after.status);
 }
 
-function countByColours(changed: ChangedLight[]): PinPreview['lightChanges'] {
+export function countByColours(
+  changed: { from: Status; after: { status: Status } }[],
+): PinPreview['lightChanges'] {
   const counts: PinPreview['lightChanges'] = [];
   for (const to of WORST_FIRST) {
     for (const from of WORST_FIRST) {

@@ -2,6 +2,7 @@ import type { CheckedScan } from '@tracking/domain/scan-attribution';
 import type { NewScan } from '@tracking/domain/schemas/scan';
 import { earliest, type Instant } from '@tracking/domain/time';
 import type { Write } from '../../db/write.ts';
+import { followMerges } from '../tracking/follow-merges.ts';
 import { markStrays } from '../tracking/mark-strays.ts';
 import {
   addPlacements,
@@ -34,7 +35,7 @@ export async function recordScans(
   newScans: NewScan[],
   radiusMeters: number,
 ): Promise<void> {
-  const { scans, assets } = await resolveScans(write, newScans);
+  const { scans, assets } = await resolveAfterMerges(write, newScans);
   const assetScans = scans.filter(hasAsset);
   const unknownTags = scans.filter((scan) => !hasAsset(scan));
 
@@ -48,6 +49,22 @@ export async function recordScans(
   await applyToAssets(write, assets, attributed, placements);
   await recordFinds(write, scans, assets);
   await recomputeMovedAssets(write, changedMoves);
+}
+
+/**
+ * A visit to a merged location counts as one to the survivor. An asset that a large merge has not
+ * reached yet goes there first, or it would look as if it had been seen elsewhere.
+ */
+async function resolveAfterMerges(
+  write: Write,
+  newScans: NewScan[],
+): ReturnType<typeof resolveScans> {
+  const resolved = await resolveScans(write, newScans);
+  const onVisits = resolved.scans.filter(hasAsset).filter((scan) => scan.visitedLocationId);
+  if (onVisits.length === 0) return resolved;
+
+  const assetIds = onVisits.map((scan) => scan.assetId);
+  return (await followMerges(write, assetIds)) ? resolveScans(write, newScans) : resolved;
 }
 
 /** Returns the assets' placements as they are afterwards. */

@@ -10,6 +10,7 @@ import type { NewScan } from '@tracking/domain/schemas/scan';
 import type { Instant } from '@tracking/domain/time';
 import { anyOf } from '../../db/conditions.ts';
 import type { Write } from '../../db/write.ts';
+import { findSurvivors } from '../tracking/follow-merges.ts';
 import { selectTrackedAssets, type TrackedAsset } from '../tracking/tracked-assets.ts';
 
 interface Candidate
@@ -24,7 +25,7 @@ export async function resolveScans(
   write: Write,
   newScans: NewScan[],
 ): Promise<{ scans: CheckedScan[]; assets: Candidate[] }> {
-  const captured = newScans.map(fromApiScan);
+  const captured = await withSurvivors(write, newScans.map(fromApiScan));
   const assetOf = assetMatcher(await findCandidates(write, captured));
   const locationIds = await findLocationIds(write, captured);
   const corrected = correctedTimes(captured, write.now);
@@ -65,10 +66,28 @@ async function findCandidates(write: Write, scans: CapturedScan[]): Promise<Cand
     .execute();
 }
 
-async function findLocationIds(write: Write, scans: CapturedScan[]): Promise<Set<string>> {
-  const ids = scans
+/** A phone may name a location that was merged while it was offline. */
+async function withSurvivors(write: Write, scans: CapturedScan[]): Promise<CapturedScan[]> {
+  const ids = locationIdsIn(scans);
+  if (ids.length === 0) return scans;
+
+  const survivors = await findSurvivors(write, ids);
+  const survivorOf = (id: string | null): string | null => survivors.get(id ?? '') ?? id;
+  return scans.map((scan) => ({
+    ...scan,
+    movedToLocationId: survivorOf(scan.movedToLocationId),
+    visitedLocationId: survivorOf(scan.visitedLocationId),
+  }));
+}
+
+function locationIdsIn(scans: CapturedScan[]): string[] {
+  return scans
     .flatMap((scan) => [scan.movedToLocationId, scan.visitedLocationId])
     .filter((id) => id !== null);
+}
+
+async function findLocationIds(write: Write, scans: CapturedScan[]): Promise<Set<string>> {
+  const ids = locationIdsIn(scans);
   if (ids.length === 0) return new Set();
 
   const locations = await write.db

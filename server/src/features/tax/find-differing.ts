@@ -67,7 +67,12 @@ async function findChangedUseTax({ filed, now }: Comparison): Promise<DifferingA
 
 function owedIn(books: Books): Expression<unknown> {
   const owed = heldWithLocations(books)
-    .select(['held.id', 'location.id as locationId', 'useTaxRate'])
+    .leftJoin('removedRecords as merged', (join) =>
+      join.on('merged.companyId', '=', books.companyId).onRef('merged.id', '=', 'location.id'),
+    )
+    .select(['held.id', 'useTaxRate'])
+    // A location that has been merged since is the same place as its survivor.
+    .select(({ fn }) => fn.coalesce('merged.mergedIntoId', 'location.id').as('locationId'))
     .where('owedUseTax', '=', true);
   return optimizationFence(owed);
 }

@@ -8,6 +8,7 @@ import { dateIn, yearOf } from '@tracking/domain/time';
 import { sql, type SqlBool } from 'kysely';
 import type { Write } from '../../db/write.ts';
 import { errors } from '../../errors.ts';
+import { findSurvivors } from '../tracking/follow-merges.ts';
 import { heldWithLocations, openBooks, type HeldWithLocationsQuery } from './books.ts';
 import { refuseWhileFiling } from './filing-lock.ts';
 import { IS_IN_GROUP } from './filter-held.ts';
@@ -43,8 +44,15 @@ export async function recordPayments(
     .execute();
 
   const ids = payable.slice(0, MAX_ASSETS_PER_BATCH).map(({ id }) => id);
-  const payments = (await readTaxAssets(books, ids)).map((asset): StoredPayment => {
-    const { id: assetId, locationId, costCents, useTaxRate, useTaxCents: amountCents } = asset;
+  const assets = await readTaxAssets(books, ids);
+  // A filed year may name a location that has been merged since.
+  const survivors = await findSurvivors(
+    write,
+    assets.map((asset) => asset.locationId),
+  );
+  const payments = assets.map((asset): StoredPayment => {
+    const { id: assetId, costCents, useTaxRate, useTaxCents: amountCents } = asset;
+    const locationId = survivors.get(asset.locationId) ?? asset.locationId;
     const how = toVendor ? TO_VENDOR : { paidOn, useTaxRate, amountCents };
     return { companyId: company.id, assetId, year, locationId, costCents, ...how };
   });

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { companyWithOneAsset } from '../../../../../server/testing/companies.ts';
+import { mergeLocation } from '../../../../../server/testing/merges.ts';
 import { daysAgo, metersNorthOf, PIN } from '../../../../../server/testing/values.ts';
 import { phoneOf, type Phone } from '../../../../testing/phone.tsx';
 
@@ -42,6 +43,18 @@ test('an expected asset ticks off', async () => {
 
   expect(await screen.findByLabelText('Found: Brewer, BR-001')).toBeVisible();
   expect(screen.getByText('1 of 2 found')).toBeVisible();
+});
+
+test('a visit keeps its ticks when the office merges its location', async () => {
+  const { admin, location, phone } = await visiting();
+  await phone.showCode('BR-001');
+  const kitchen = await admin.addLocation({ accountId: location.accountId });
+  await admin.addAsset(kitchen);
+  await mergeLocation(admin, location, kitchen);
+
+  await phone.goOnline();
+
+  expect(await screen.findByText('1 of 3 found')).toBeVisible();
 });
 
 test('every scan carries the location visited', async () => {

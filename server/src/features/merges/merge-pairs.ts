@@ -1,0 +1,67 @@
+import type { Account } from '@tracking/domain/schemas/account';
+import type { NamedLocation } from '@tracking/domain/schemas/location';
+import type { Member } from '@tracking/domain/schemas/member';
+import type { Database } from '../../db/database.ts';
+import { errors } from '../../errors.ts';
+import { getAccount, selectAccounts } from '../accounts/read-accounts.ts';
+import { getLocation, selectNamedLocations } from '../locations/read-locations.ts';
+import { findSurvivors } from '../tracking/follow-merges.ts';
+
+export interface MergePair<Record> {
+  merged: Record;
+  survivor: Record;
+}
+
+/** Two accounts that may be merged. Refuses any others. */
+export async function getAccountPair(
+  db: Database,
+  member: Member,
+  id: string,
+  intoId: string,
+): Promise<MergePair<Account>> {
+  const merged = await getAccount(db, member, id);
+  const survivor = await selectAccounts(db, member)
+    .where('id', '=', intoId)
+    .executeTakeFirstOrThrow(() => errors.unknownReference('intoId', 'account'));
+  await checkPair(db, member, 'account', { merged, survivor });
+  return { merged, survivor };
+}
+
+/** Two locations that may be merged. Refuses any others. */
+export async function getLocationPair(
+  db: Database,
+  member: Member,
+  id: string,
+  intoId: string,
+): Promise<MergePair<NamedLocation>> {
+  const merged = await getLocation(db, member, id);
+  const survivor = await selectNamedLocations(db, member)
+    .where('id', '=', intoId)
+    .executeTakeFirstOrThrow(() => errors.unknownReference('intoId', 'location'));
+  if (merged.accountId !== survivor.accountId) {
+    const intoId =
+      merged.accountId === null
+        ? 'Storage can be merged only into other storage.'
+        : 'Choose a location of the same account, or merge the two accounts first.';
+    throw errors.invalid({ intoId });
+  }
+  await checkPair(db, member, 'location', { merged, survivor });
+  return { merged, survivor };
+}
+
+async function checkPair(
+  db: Database,
+  { companyId }: Member,
+  noun: 'account' | 'location',
+  { merged, survivor }: MergePair<Account | NamedLocation>,
+): Promise<void> {
+  if (merged.id === survivor.id) throw errors.invalid({ intoId: `Choose another ${noun}.` });
+
+  const running = await findSurvivors({ db, companyId }, [merged.id, survivor.id]);
+  if (running.size > 0) {
+    throw errors.conflict('intoId', 'One of the two is already being merged into another.');
+  }
+  if (merged.active && !survivor.active) {
+    throw errors.conflict('intoId', `This ${noun} is deactivated. Reactivate it first.`);
+  }
+}

@@ -1,0 +1,111 @@
+import { lightOf, type LightLimits } from '@tracking/domain/light';
+import {
+  mergeAccountDetails,
+  mergeLocationDetails,
+  type MergedDetails,
+} from '@tracking/domain/merge-details';
+import { renameClashes } from '@tracking/domain/merge-names';
+import type { Account } from '@tracking/domain/schemas/account';
+import type { NamedLocation } from '@tracking/domain/schemas/location';
+import type {
+  AccountMergePreview,
+  LocationMergePreview,
+  MergePreview,
+} from '@tracking/domain/schemas/merge';
+import { measure } from '@tracking/domain/tracking';
+import { differences } from '../../db/change-log.ts';
+import type { Database } from '../../db/database.ts';
+import { findRecordNames } from '../../db/record-names.ts';
+import { matchesFilter } from '../assets/filter-assets.ts';
+import { countByColours } from '../locations/preview-pin.ts';
+import { TRACKING_COLUMNS } from '../tracking/tracked-assets.ts';
+import { listLocationNames } from './location-names.ts';
+import type { MergePair } from './merge-pairs.ts';
+
+type Scope = { db: Database; companyId: string };
+
+export async function previewAccountMerge(
+  scope: Scope,
+  pair: MergePair<Account>,
+): Promise<AccountMergePreview> {
+  const { merged, survivor } = pair;
+  const joining = await listLocationNames(scope, merged.id);
+  const staying = await listLocationNames(scope, survivor.id);
+  const newNames = renameClashes(joining, staying, merged.name);
+  const names = await findRecordNames(scope.db, scope.companyId, Object.keys(merged.extra));
+
+  return {
+    ...(await countRecords(scope, { accountId: merged.id })),
+    ...describeDetails(pair, mergeAccountDetails(survivor, merged)),
+    names: Object.fromEntries(names),
+    locationCount: joining.length,
+    renamed: joining.flatMap(({ id, name }) => {
+      const newName = newNames.get(id);
+      return newName ? { from: name, to: newName } : [];
+    }),
+  };
+}
+
+export async function previewLocationMerge(
+  scope: Scope,
+  pair: MergePair<NamedLocation>,
+  limits: LightLimits,
+): Promise<LocationMergePreview> {
+  const { merged, survivor } = pair;
+  const details = mergeLocationDetails(survivor, merged);
+  const survivorAfter = { ...survivor, ...details.changes };
+
+  return {
+    ...(await countRecords(scope, { locationId: merged.id })),
+    ...describeDetails(pair, details),
+    names: {},
+    lightChanges: await countLightChanges(scope, merged.id, survivorAfter, limits),
+  };
+}
+
+function describeDetails(
+  { merged, survivor }: MergePair<object>,
+  { changes, kept }: MergedDetails<object>,
+): Pick<MergePreview, 'changes' | 'dropped'> {
+  return { changes: differences(survivor, changes), dropped: differences(merged, kept) };
+}
+
+async function countRecords(
+  { db, companyId }: Scope,
+  owner: { accountId: string } | { locationId: string },
+): Promise<Pick<MergePreview, 'assetCount' | 'scanCount'>> {
+  const { assetCount } = await db
+    .selectFrom('assets')
+    .select(({ fn }) => fn.countAll<number>().as('assetCount'))
+    .where(matchesFilter(companyId, owner))
+    .executeTakeFirstOrThrow();
+  const { scanCount } = await db
+    .selectFrom('scans')
+    .select(({ fn }) => fn.countAll<number>().as('scanCount'))
+    .where((eb) => eb.and({ companyId, ...owner }))
+    .executeTakeFirstOrThrow();
+  return { assetCount, scanCount };
+}
+
+/** The assets of both locations count, since the survivor may take a pin and the visits. */
+async function countLightChanges(
+  { db, companyId }: Scope,
+  mergedId: string,
+  survivor: NamedLocation,
+  limits: LightLimits,
+): Promise<LocationMergePreview['lightChanges']> {
+  const assets = await db
+    .selectFrom('assets')
+    .select(TRACKING_COLUMNS)
+    .where(matchesFilter(companyId, { scanned: true }))
+    .where('locationId', 'in', [mergedId, survivor.id])
+    .execute();
+
+  const lights = assets.map((asset) => {
+    const visitedId = asset.lastVisitedLocationId;
+    const lastVisitedLocationId = visitedId === mergedId ? survivor.id : visitedId;
+    const after = measure({ ...asset, locationId: survivor.id, lastVisitedLocationId }, survivor);
+    return { from: lightOf(asset, limits).status, after: lightOf(after, limits) };
+  });
+  return countByColours(lights.filter(({ from, after }) => from !== after.status));
+}
