@@ -41,8 +41,8 @@ export function describeDeletion(reason: DeleteReason): string {
   return choice && reason !== 'other' ? choice.label : 'Written off';
 }
 
-export function consequenceOf(reason: DeleteReason): string {
+export function consequenceOf(reason: DeleteReason, subject = 'It'): string {
   return reason === 'mistake'
-    ? 'It leaves every report, past years too. Its history is kept, and its code becomes free.'
-    : 'It stays in the tax years it was held. Its history is kept, and its code becomes free.';
+    ? `${subject} leaves every report, past years too. Its history is kept, and its code becomes free.`
+    : `${subject} stays in the tax years it was held. Its history is kept, and its code becomes free.`;
 }

@@ -4,6 +4,7 @@ import { errors } from './errors.ts';
 import { accountRoutes } from './features/accounts/account-routes.ts';
 import { assetRoutes } from './features/assets/asset-routes.ts';
 import { bulkAssetRoutes } from './features/assets/bulk-routes.ts';
+import { assetListRoutes } from './features/assets/list-routes.ts';
 import { authRoutes } from './features/auth/auth-routes.ts';
 import { passwordRoutes } from './features/auth/password-routes.ts';
 import { findCaller } from './features/auth/sessions.ts';
@@ -81,6 +82,7 @@ export async function apiRoutes(api: Api, { services, importJobs, limits }: Part
   accountRoutes(api, services);
   locationRoutes(api, services);
   mergeRoutes(api, services);
+  assetListRoutes(api, services);
   assetRoutes(api, services);
   bulkAssetRoutes(api, services);
   categoryRoutes(api, services);

@@ -156,14 +156,28 @@ export const assetFilterSchema = z.object({
   code: scannedCode.optional(),
   accountId: id.optional(),
   locationId: id.optional(),
+  /** Its name, in any case or spacing. */
+  category: text(100).optional(),
+  /** In any case. */
+  model: text(100).optional(),
+  /** The route of the location that it is assigned to. */
+  route: text(100).optional(),
+  lacksCategory: queryFlag.optional(),
+  lacksModel: queryFlag.optional(),
+  lacksRoute: queryFlag.optional(),
   working: queryFlag.optional(),
   placed: z.enum(['loaned', 'storage'], 'Choose loaned or storage.').optional(),
   lacksCost: queryFlag.optional(),
   scanned: queryFlag.optional(),
   /** True gives the deleted assets in place of the live ones. */
   deleted: queryFlag.optional(),
+  deletedSince: instant.optional(),
 });
 export type AssetFilter = z.output<typeof assetFilterSchema>;
+
+/** Every filter of the list. */
+export const listFilterSchema = assetFilterSchema.extend({ status: statusSchema.optional() });
+export type ListFilter = z.output<typeof listFilterSchema>;
 
 const SORT_FIELDS = ['code', 'name', 'category', 'light', 'lastSeen', 'cost'] as const;
 export type AssetSortField = (typeof SORT_FIELDS)[number];
@@ -175,8 +189,7 @@ export const assetSortSchema = z.enum(
 export type AssetSort = z.output<typeof assetSortSchema>;
 
 export const assetQuerySchema = pageQuery.extend({
-  ...assetFilterSchema.shape,
-  status: statusSchema.optional(),
+  ...listFilterSchema.shape,
   sort: assetSortSchema.default('code'),
 });
 export type AssetQuery = z.output<typeof assetQuerySchema>;

@@ -24,7 +24,7 @@ import {
   sessionSchema,
 } from './auth.ts';
 import { backupStatusSchema } from './backups.ts';
-import { bulkResultSchema } from './bulk-assets.ts';
+import { bulkResultSchema, matchingAssetsSchema } from './bulk-assets.ts';
 import { categoryListSchema, categorySchema } from './category.ts';
 import { settingsSchema } from './company.ts';
 import { digestSettingsSchema } from './digest.ts';
@@ -60,6 +60,7 @@ import {
   ratesChangedSchema,
 } from './use-tax-rates.ts';
 import { paymentSchema, taxLocationSchema } from './use-tax.ts';
+import { valueCountsSchema } from './value-counts.ts';
 
 const noContent = z.unknown();
 
@@ -107,6 +108,8 @@ export const repliesSchema = z.object({
     '/assets/:id/last-seen': whereaboutsSchema,
     '/assets/counts': statusCountsSchema,
     '/assets/former-owner': formerOwnerSchema,
+    '/assets/matching': matchingAssetsSchema,
+    '/assets/value-counts': valueCountsSchema,
     '/attention': attentionSummarySchema,
     '/backups': backupStatusSchema,
     '/categories': categoryListSchema,

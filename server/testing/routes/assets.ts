@@ -8,9 +8,16 @@ function assetFilter({ account, location }: Fixture): Record<string, string> {
     code: 'BR-001',
     accountId: account.id,
     locationId: location.id,
+    category: 'Urn',
+    model: 'CBS-2131',
+    route: 'North',
+    lacksCategory: 'false',
+    lacksModel: 'false',
+    lacksRoute: 'false',
     working: 'true',
     placed: 'loaned',
     deleted: 'false',
+    deletedSince: '2026-01-15T09:00:00.000Z',
   };
 }
 
@@ -20,6 +27,14 @@ export const assets: Record<string, RouteCase> = {
     query: (fixture) => ({ ...page, ...assetFilter(fixture), status: 'green', sort: '-name' }),
   },
   'GET /assets/counts': { access: 'member', query: assetFilter },
+  'GET /assets/value-counts': {
+    access: 'member',
+    query: (fixture) => ({ ...assetFilter(fixture), status: 'green', by: 'route' }),
+  },
+  'GET /assets/matching': {
+    access: 'moveAssets',
+    query: (fixture) => ({ ...assetFilter(fixture), status: 'green' }),
+  },
   'GET /assets/former-owner': {
     access: 'member',
     query: () => ({ code: 'BR-001' }),

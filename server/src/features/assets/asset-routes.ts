@@ -3,8 +3,6 @@ import {
   assetDeletionSchema,
   assetEditSchema,
   assetEvidenceSchema,
-  assetFilterSchema,
-  assetQuerySchema,
   assetRestorationSchema,
   disposalEditSchema,
   findDismissalSchema,
@@ -12,23 +10,18 @@ import {
   formerOwnerSchema,
   assetWithStatusSchema,
   newAssetSchema,
-  statusCountsSchema,
 } from '@tracking/domain/schemas/asset';
 import { assetMoveSchema, moveResultSchema } from '@tracking/domain/schemas/move';
 import { idParams } from '@tracking/domain/schemas/fields';
-import { pageOf } from '@tracking/domain/schemas/page';
 import { writeCompany } from '../../db/write.ts';
 import type { Caller } from '../../http/access.ts';
 import type { Api } from '../../http/api.ts';
-import { readReport } from '../../http/read-report.ts';
 import type { Services } from '../../services.ts';
-import { countByStatus } from './count-assets.ts';
 import { createAsset } from './create-asset.ts';
 import { dismissFind } from './decide-finds.ts';
 import { deleteAsset, editDisposal, restoreAsset } from './delete-asset.ts';
 import { editAsset } from './edit-asset.ts';
 import { findFormerOwner } from './former-owners.ts';
-import { listAssets } from './list-assets.ts';
 import { moveAssets } from './move-assets.ts';
 import { getAsset } from './read-assets.ts';
 import { getEvidence } from './read-evidence.ts';
@@ -39,29 +32,6 @@ export function assetRoutes(api: Api, services: Services): void {
   function limitsFor(caller: Caller): LightLimits {
     return lightLimits(caller.company, clock.now());
   }
-
-  api.get('/assets', {
-    config: { access: 'member' },
-    schema: {
-      summary: 'List assets with their lights',
-      querystring: assetQuerySchema,
-      response: { 200: pageOf(assetWithStatusSchema) },
-    },
-    handler: ({ caller, query }) => listAssets(db, caller.member, limitsFor(caller), query),
-  });
-
-  api.get('/assets/counts', {
-    config: { access: 'member' },
-    schema: {
-      summary: 'Count assets by light',
-      querystring: assetFilterSchema,
-      response: { 200: statusCountsSchema },
-    },
-    handler: ({ caller, query }, reply) =>
-      readReport(services, reply, (db) =>
-        countByStatus(db, caller.member, limitsFor(caller), query),
-      ),
-  });
 
   api.get('/assets/former-owner', {
     config: { access: 'member' },

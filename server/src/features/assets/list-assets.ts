@@ -8,6 +8,7 @@ import type { Database } from '../../db/database.ts';
 import { requirePermission } from '../../http/access.ts';
 import { toPage } from '../../http/cursor.ts';
 import { matchesFilter } from './filter-assets.ts';
+import { listedAssets } from './listed-assets.ts';
 import { fetchWithStatus, selectAssets } from './read-assets.ts';
 import { assetHasWords, findFirstMatches } from './search-assets.ts';
 import { orderOf } from './sort-assets.ts';
@@ -51,16 +52,11 @@ export async function listAssetIds(
   db: Database,
   member: Member,
   limits: LightLimits,
-  { q, status, sort, ...filter }: Omit<AssetQuery, keyof PageQuery>,
+  { sort, ...filter }: Omit<AssetQuery, keyof PageQuery>,
 ): Promise<string[]> {
-  let assets = db
-    .selectFrom('assets')
+  const rows = await listedAssets(db, member, limits, filter)
     .select('id')
-    .where(matchesFilter(member.companyId, filter))
-    .orderBy(orderOf(sort, limits, filter).orderBy);
-  if (status) assets = assets.where(statusSql(limits), '=', status);
-  if (q) assets = assets.where(assetHasWords(member, q));
-
-  const rows = await assets.execute();
+    .orderBy(orderOf(sort, limits, filter).orderBy)
+    .execute();
   return rows.map(({ id }) => id);
 }
