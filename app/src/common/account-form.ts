@@ -2,6 +2,7 @@ import { newAccountSchema, type Account } from '@tracking/domain/schemas/account
 import type { ExtraField } from '@tracking/domain/schemas/extra-field';
 import { z } from 'zod';
 import { extraFormSchema, typedExtraOf, type TypedExtra } from './extra-form.ts';
+import { lookAlikeWarning } from './look-alike-warning.ts';
 import { moneyText, typedMoney } from './typed-numbers.ts';
 import type { FormRules } from './use-record-form.ts';
 
@@ -23,6 +24,7 @@ export function accountFormRules(extraFields: ExtraField[]): FormRules<AccountVa
   return {
     endpoint: { path: '/accounts' },
     schema: ownFields.extend({ extra: extraFormSchema(extraFields) }),
+    warningFor: (api, fields, opened) => lookAlikeWarning(api, 'account', fields, opened),
     valuesOf: (account) => ({
       name: account?.name ?? '',
       customerNumber: account?.customerNumber ?? '',

@@ -2,6 +2,7 @@ import { formatDistance, metersBetween, pointOf, type MaybePoint } from '@tracki
 import { newLocationSchema, type NamedLocation } from '@tracking/domain/schemas/location';
 import type { Control, FieldValues } from 'react-hook-form';
 import { z } from 'zod';
+import { lookAlikeWarning } from './look-alike-warning.ts';
 import type { FormRules } from './use-record-form.ts';
 
 const { shape } = newLocationSchema;
@@ -46,6 +47,7 @@ export const locationFormRules: FormRules<LocationValues, NamedLocation> = {
     lat: location?.lat ?? null,
     lng: location?.lng ?? null,
   }),
+  warningFor: (api, fields, opened) => lookAlikeWarning(api, 'location', fields, opened),
   wordsOf: (location, mine) => {
     const pin = describeTheirPin(location, mine);
     return { lat: pin, lng: pin };

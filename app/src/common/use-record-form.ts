@@ -26,6 +26,12 @@ export interface FormRules<Values extends FieldValues, Saved> {
   wordsOf?: (record: Saved, mine: Values) => Partial<Record<Path<Values>, string | null>>;
   /** Where someone else's change replaces the user's own, and what to say about it. */
   givesWay?: Partial<Record<Path<Values>, string>>;
+  /** A warning stops one save. Saving again goes past it. */
+  warningFor?: (
+    api: AxiosInstance,
+    fields: Partial<Saved>,
+    opened: Saved | null,
+  ) => Promise<string | null>;
 }
 
 interface RecordFormOptions<Values, Saved> {
@@ -49,10 +55,11 @@ export interface RecordForm<Values extends FieldValues, Saved> {
 }
 
 export function useRecordForm<Values extends FieldValues, Saved extends Versioned>(
-  { endpoint, schema, valuesOf, wordsOf, givesWay }: FormRules<Values, Saved>,
+  { endpoint, schema, valuesOf, wordsOf, givesWay, warningFor }: FormRules<Values, Saved>,
   { api, opened, prefilled, onCreate }: RecordFormOptions<Values, Saved>,
 ): RecordForm<Values, Saved> {
   const [saveRecord] = useState(() => createSaver(api, endpoint, opened));
+  const [shownWarning, setShownWarning] = useState<string | null>(null);
   const form = useForm<Values, unknown, Partial<Saved>>({
     resolver: zodResolver(schema),
     defaultValues: { ...valuesOf(opened), ...prefilled } as DefaultValues<Values>,
@@ -64,6 +71,7 @@ export function useRecordForm<Values extends FieldValues, Saved extends Versione
   ): Promise<void> {
     await form.handleSubmit(async (fields) => {
       try {
+        if (await stopsForWarning(fields)) return;
         if (isReady && !(await isReady())) return;
         const result = await saveRecord(fields, onCreate);
         if (result.outcome === 'saved') await onSaved(result.record);
@@ -72,6 +80,14 @@ export function useRecordForm<Values extends FieldValues, Saved extends Versione
         showFailure(form, error);
       }
     })();
+  }
+
+  async function stopsForWarning(fields: Partial<Saved>): Promise<boolean> {
+    const warning = (await warningFor?.(api, fields, opened)) ?? null;
+    if (warning === null || warning === shownWarning) return false;
+    setShownWarning(warning);
+    form.setError('root', { message: warning });
+    return true;
   }
 
   /** Lays the user's changes over someone else's, so that the next save undoes nothing unseen. */

@@ -19,6 +19,8 @@ export interface RecordSource<Route extends RecordRoute> {
   label: string;
   route: Route;
   params?: object;
+  /** A record that is not offered. */
+  exceptId?: string;
   /** A second line that tells records of the same name apart. */
   detailOf: (item: RowOf<Route>) => ReactNode;
 }
@@ -32,6 +34,7 @@ export function RecordOptions<Route extends RecordRoute>({
   label,
   route,
   params,
+  exceptId,
   detailOf,
   onListChange,
 }: RecordOptionsProps<Route>): ReactNode {
@@ -41,10 +44,11 @@ export function RecordOptions<Route extends RecordRoute>({
     params: { ...params, q, limit: OPTIONS_SHOWN },
     placeholderData: keepPreviousData,
   });
+  const items = matches.data?.items.filter(({ id }) => id !== exceptId);
   useEffect(onListChange, [onListChange, matches.data]);
 
   const prompt = `Search ${label.toLowerCase()}s`;
-  const note = noteOn(matches);
+  const note = noteOn(matches, items);
   return (
     <>
       <Combobox.Search
@@ -55,7 +59,7 @@ export function RecordOptions<Route extends RecordRoute>({
         onChange={({ target }) => setText(target.value)}
       />
       <Combobox.Options aria-label={`${label}s`}>
-        {matches.data?.items.map((item) => (
+        {items?.map((item) => (
           <RecordOption key={item.id} value={item.id} name={item.name} detail={detailOf(item)} />
         ))}
       </Combobox.Options>
@@ -87,9 +91,12 @@ export function RecordOption({ value, name, detail }: RecordOptionProps): ReactN
   );
 }
 
-function noteOn({ data, error }: UseQueryResult<Page<unknown>>): string | null {
+function noteOn(
+  { data, error }: UseQueryResult<Page<unknown>>,
+  items: unknown[] = [],
+): string | null {
   if (error) return failureOf(error).message;
   if (!data) return 'Loading…';
-  if (data.items.length === 0) return 'Nothing matches.';
+  if (items.length === 0) return 'Nothing matches.';
   return data.nextCursor === null ? null : 'There are more. Type to narrow them down.';
 }

@@ -38,7 +38,7 @@ export function RecordPage<Route extends GetRoute>({
         <Empty
           icon={SearchX}
           title={`There is no such ${noun}`}
-          description="The link may be mistyped or cut short."
+          description="It may have been merged or deleted, or the link may be cut short."
         >
           <Button component={Link} href={list.href} variant="default">
             Show all {noun}s

@@ -10,6 +10,7 @@ import { AccountFigures } from '../account-list/account-figures.tsx';
 import { AccountOrLocationTabs } from '../history/account-or-location-tabs.tsx';
 import { ActiveButton } from '../locations/active-button.tsx';
 import { AddLocationButton } from '../locations/add-location-button.tsx';
+import { MergeMenu } from '../merges/merge-menu.tsx';
 import { AccountFacts } from './account-facts.tsx';
 import { AccountFormDialog } from './account-form-dialog.tsx';
 import { AccountLocations } from './account-locations.tsx';
@@ -41,6 +42,7 @@ function AccountDetails({ account }: { account: Account }): ReactNode {
           </>
         )}
         {account.active && <AddLocationButton accountId={account.id} />}
+        {can(member, 'editAccounts') && <MergeMenu record={account} />}
       </PageHeader>
       <AccountFigures accountId={account.id} />
       <AccountFacts account={account} />

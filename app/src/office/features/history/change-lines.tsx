@@ -6,7 +6,11 @@ import { useIdentity } from '../../store/use-identity.ts';
 import { Muted } from '../../ui/muted.tsx';
 
 /** A line for each field: "Cost: $1,200.00 → $1,350.00". */
-export function ChangeLines({ change }: { change: LoggedChange }): ReactNode {
+export function ChangeLines({
+  change,
+}: {
+  change: Pick<LoggedChange, 'action' | 'fields' | 'names'>;
+}): ReactNode {
   const { currency } = useIdentity().company;
 
   return describeChange(change, { currency }).map(({ label, from, to }) => (

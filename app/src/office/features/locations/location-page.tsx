@@ -9,6 +9,7 @@ import { accountPath } from '../../ui/paths.ts';
 import { RecordPage } from '../../ui/record-page.tsx';
 import { NewAssetButton } from '../assets/new-asset-button.tsx';
 import { AccountOrLocationTabs } from '../history/account-or-location-tabs.tsx';
+import { MergeMenu } from '../merges/merge-menu.tsx';
 import { ActiveButton } from './active-button.tsx';
 import { LocationFacts } from './location-facts.tsx';
 import { LocationFormDialog } from './location-form-dialog.tsx';
@@ -48,6 +49,7 @@ function LocationDetails({ location }: { location: NamedLocation }): ReactNode {
           </>
         )}
         {active && <NewAssetButton locationId={id} />}
+        {can(member, 'editLocations') && <MergeMenu record={location} />}
       </PageHeader>
       <LocationFacts location={location} />
       <AccountOrLocationTabs filter={{ locationId: id }} />

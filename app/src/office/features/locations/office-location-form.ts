@@ -42,6 +42,7 @@ export function officeLocationRules(
       return can(member, 'administer') ? { ...location, useTaxRate } : location;
     }),
     valuesOf,
+    warningFor: locationFormRules.warningFor,
   };
 }
 

@@ -27,13 +27,7 @@ export function PinEffects({ preview }: { preview: PinPreview }): ReactNode {
   const { lightChanges, otherLocation } = preview;
   return (
     <Stack gap="xs">
-      {lightChanges.length === 0 && <Text inherit>No light will change.</Text>}
-      {lightChanges.map(({ from, to, count }) => (
-        <Group key={`${from} ${to}`} gap="sm" wrap="nowrap" fw={500}>
-          <StatusShape status={to} />
-          {countOf(count, 'light')} will turn from {from} to {to}.
-        </Group>
-      ))}
+      <LightChanges changes={lightChanges} />
       {otherLocation && (
         <Text inherit>
           That spot is {formatDistance(otherLocation.distanceM)} from the pin of{' '}
@@ -42,6 +36,16 @@ export function PinEffects({ preview }: { preview: PinPreview }): ReactNode {
       )}
     </Stack>
   );
+}
+
+export function LightChanges({ changes }: { changes: PinPreview['lightChanges'] }): ReactNode {
+  if (changes.length === 0) return <Text inherit>No light will change.</Text>;
+  return changes.map(({ from, to, count }) => (
+    <Group key={`${from} ${to}`} gap="sm" wrap="nowrap" fw={500}>
+      <StatusShape status={to} />
+      {countOf(count, 'light')} will turn from {from} to {to}.
+    </Group>
+  ));
 }
 
 /** The first few assets whose light would change, each with its light now and afterwards. */

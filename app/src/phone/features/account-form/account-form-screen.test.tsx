@@ -37,3 +37,28 @@ test('a new account is listed though the download after it fails', async () => {
   await phone.openTab('Accounts');
   expect(await screen.findByText('Pier Diner')).toBeVisible();
 });
+
+test('a look-alike of an account is saved only after a warning', async () => {
+  const { admin } = await companyWithOneAsset();
+  const phone = await phoneOf(admin);
+  await phone.follow('/account-form');
+  await phone.type('Account name', 'Harbor Cafe');
+
+  await phone.tap('Save');
+  expect(await screen.findByText(/There is already “Harbor Café”/)).toBeVisible();
+  expect(await admin.list('/accounts')).toHaveLength(1);
+
+  await phone.saveForm();
+  expect(await admin.list('/accounts')).toHaveLength(2);
+});
+
+test('correcting the accent in an account’s own name brings no warning', async () => {
+  const { admin, account } = await companyWithOneAsset();
+  const phone = await phoneOf(admin);
+  await phone.follow(`/account-form?id=${account.id}`);
+
+  await phone.type('Account name', 'Harbor Cafe');
+  await phone.saveForm();
+
+  expect(await admin.list('/accounts')).toMatchObject([{ name: 'Harbor Cafe' }]);
+});
