@@ -7,7 +7,10 @@ import { pageQuery } from './page.ts';
 export const MOST_RATES_AT_ONCE = 250;
 
 export const locationRateSchema = namedLocationSchema
-  .pick({ id: true, name: true, accountId: true, accountName: true, address: true, active: true })
+  .pick({ id: true, name: true, accountId: true, accountName: true, active: true })
+  .extend(
+    namedLocationSchema.pick({ address: true, city: true, state: true, postalCode: true }).shape,
+  )
   .extend({ useTaxRate: z.number().nullable() });
 export type LocationRate = z.output<typeof locationRateSchema>;
 

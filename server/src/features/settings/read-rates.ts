@@ -34,7 +34,8 @@ export async function listRates(
   }
 
   const rows = await locations
-    .select(['locations.id', 'locations.name', 'locations.active', 'address', 'useTaxRate'])
+    .select(['locations.id', 'locations.name', 'locations.active', 'useTaxRate'])
+    .select(['address', 'city', 'state', 'postalCode'])
     .select(['accountId', 'accounts.name as accountName'])
     .orderBy(accountOrder)
     .orderBy('locations.nameOrder')

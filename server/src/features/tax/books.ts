@@ -41,7 +41,7 @@ export function currentBooks(db: Database, company: Company, year: number): Book
   const lastDay = sql`${`${year}-12-31`}::date`;
   const held = sql<HeldAsset>`(
     select company_id, ${year}::integer as year,
-      id, code, code_order, name, category, search_text,
+      id, code, code_order, name, category, category_id, search_text,
       cost_cents, salvage_cents, useful_life_years, purchase_date,
       -- A later disposal is no part of this year.
       case when disposed_on <= ${lastDay} then disposed_on end as disposed_on,
@@ -93,7 +93,10 @@ export function filedBooks(db: Database, company: Company, year: number): Books 
 export function currentLocations(companyId: string): RawBuilder<LocationWithAccount> {
   return sql`(
     select locations.company_id, locations.id, locations.name, locations.name_order,
-      locations.search_text, address, use_tax_rate, account_id, accounts.name as account_name,
+      locations.search_text, use_tax_rate, account_id, accounts.name as account_name,
+      -- The whole address, as the domain's wholeAddress writes it.
+      nullif(concat_ws(', ', address, city, nullif(concat_ws(' ', state, postal_code), '')), '')
+        as address,
       -- Storage has no account, and comes first.
       coalesce(accounts.name_order, '') as account_order
     from locations

@@ -12,7 +12,7 @@ import { currentBooks, filedBooks, type Books } from './books.ts';
 import { lockForFiling, refuseWhileFiling } from './filing-lock.ts';
 
 const ASSET_COLUMNS = sql`
-  company_id, year, id, location_id, code, code_order, name, category, search_text,
+  company_id, year, id, location_id, code, code_order, name, category, category_id, search_text,
   cost_cents, salvage_cents, useful_life_years, purchase_date,
   disposed_on, delete_reason, proceeds_cents, use_tax_paid, owed_use_tax
 `;

@@ -12,9 +12,8 @@ export interface DifferingAsset {
   codeOrder: string;
 }
 
-/** The fields that are compared. A new name or code does not count as a difference. */
+/** The fields that are compared, besides the category. A new name or code is no difference. */
 const FIGURES = [
-  'category',
   'costCents',
   'salvageCents',
   'usefulLifeYears',
@@ -24,7 +23,7 @@ const FIGURES = [
   'proceedsCents',
 ];
 
-/** Every asset that differs, by code. The two searches each read the whole year, side by side. */
+/** Every asset that differs, by code. The two searches each read the whole year. */
 export async function findDifferingAssets(comparison: Comparison): Promise<DifferingAsset[]> {
   const found = await Promise.all([findChangedFigures(comparison), findChangedUseTax(comparison)]);
   const byId = new Map(found.flat().map((asset) => [asset.id, asset]));
@@ -42,7 +41,7 @@ async function findChangedFigures({ filed, now }: Comparison): Promise<Differing
     select id, coalesce(filed.code_order, now.code_order) as code_order
     from ${optimizationFence(filed.held.selectAll())} as filed
       full join ${optimizationFence(now.held.selectAll())} as now using (id)
-    where ${figuresOf('filed')} is distinct from ${figuresOf('now')}
+    where (${figuresOf('filed')} is distinct from ${figuresOf('now')} or ${hasOtherCategory(filed)})
       -- An asset that was tagged since, and has no cost, changes no figure.
       and (filed.id is not null or now.cost_cents is not null)
   `.execute(filed.db);
@@ -51,6 +50,21 @@ async function findChangedFigures({ filed, now }: Comparison): Promise<Differing
 
 function figuresOf(side: keyof Comparison): RawBuilder<unknown> {
   return sql`(${sql.join(FIGURES.map((figure) => sql.ref(`${side}.${figure}`)))})`;
+}
+
+/** A category that has been renamed or merged since is still the same one. */
+function hasOtherCategory({ companyId }: Books): RawBuilder<boolean> {
+  function survivorOf(side: keyof Comparison): RawBuilder<string | null> {
+    return sql`(
+      select coalesce(merged_into_id, id) from categories
+      where company_id = ${companyId} and id = ${sql.ref(`${side}.categoryId`)}
+    )`;
+  }
+  // The first test spares nearly every asset the two look-ups.
+  return sql`(
+    filed.category_id is distinct from now.category_id
+    and (${survivorOf('filed')} = ${survivorOf('now')}) is not true
+  )`;
 }
 
 /** A location and its rate count only where tax was owed. */

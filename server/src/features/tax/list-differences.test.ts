@@ -1,5 +1,6 @@
 import type { Difference, DifferencePage } from '@tracking/domain/schemas/tax-filing';
 import { expect, test } from 'vitest';
+import { categoryNamed } from '../../../testing/definitions.ts';
 import { BREWER, companyWithBrewer, moveOn, payAll, sellOn } from '../../../testing/tax.ts';
 
 const DIFFERENCES = '/tax/differences?year=2025';
@@ -163,4 +164,35 @@ test('an open year has no differences to ask for', async () => {
   const { admin } = await companyWithBrewer();
 
   expect(await admin.attempt('GET', DIFFERENCES)).toMatchObject({ status: 404 });
+});
+
+test('a renamed category is no difference, and the filed year keeps the old name', async () => {
+  const { admin } = await companyThatFiled2025({ category: 'Brewer' });
+  const { id } = await categoryNamed(admin, 'Brewer');
+
+  await admin.edit(`/categories/${id}`, { name: 'Batch brewer' });
+
+  expect(await admin.list(DIFFERENCES)).toEqual([]);
+  expect(await admin.get('/tax?year=2025')).toMatchObject({ categories: [{ category: 'Brewer' }] });
+});
+
+test('a merged category is no difference', async () => {
+  const { admin, location } = await companyThatFiled2025({ category: 'Brewers' });
+  await admin.addAsset(location, { category: 'Brewer' });
+  const [merged, kept] = [
+    await categoryNamed(admin, 'Brewers'),
+    await categoryNamed(admin, 'Brewer'),
+  ];
+
+  await admin.call('POST', `/categories/${merged.id}/merge`, { intoId: kept.id });
+
+  expect(await admin.list(DIFFERENCES)).toEqual([]);
+});
+
+test.each(['Urn', null])('an asset whose category became %s is a difference', async (category) => {
+  const { admin, asset } = await companyThatFiled2025({ category: 'Brewer' });
+
+  await admin.edit(`/assets/${asset.id}`, { category });
+
+  expect(await admin.list(DIFFERENCES)).toMatchObject([{ now: { category } }]);
 });

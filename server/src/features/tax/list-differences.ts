@@ -87,7 +87,8 @@ async function readById(books: Books, ids: string[]): Promise<Map<string, TaxAss
 function beforePayments(books: Books): Books {
   const held = books.held
     .select(['companyId', 'year', 'id', 'locationId', 'code', 'codeOrder', 'name', 'searchText'])
-    .select(['category', 'costCents', 'salvageCents', 'usefulLifeYears', 'purchaseDate'])
+    .select(['category', 'categoryId'])
+    .select(['costCents', 'salvageCents', 'usefulLifeYears', 'purchaseDate'])
     .select(['disposedOn', 'deleteReason', 'proceedsCents', 'owedUseTax', 'useTaxPaidByNow'])
     .select(sql<boolean>`not owed_use_tax`.as('useTaxPaid'));
   return { ...books, held: books.db.selectFrom(held.as('held')) };

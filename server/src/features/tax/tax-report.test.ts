@@ -167,3 +167,14 @@ test.each([
     body: { fields: { year: 'Give a year from 1900 to 2100, such as 2026.' } },
   });
 });
+
+test("a location's use tax is listed with its whole address", async () => {
+  const { admin, location } = await companyWithBrewer();
+  const parts = { address: '12 Main St', city: 'Dover', state: 'NJ', postalCode: '07801' };
+
+  await admin.edit(`/locations/${location.id}`, parts);
+
+  expect(await admin.list('/tax/locations?year=2025')).toMatchObject([
+    { address: '12 Main St, Dover, NJ 07801' },
+  ]);
+});

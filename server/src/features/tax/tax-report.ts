@@ -1,8 +1,9 @@
 import type { TaxReport } from '@tracking/domain/schemas/tax-report';
+import { sql } from 'kysely';
 import { addUpBooks } from './add-up-books.ts';
 import { addUpDisposals } from './add-up-disposals.ts';
-import { addUpUseTax } from './add-up-use-tax.ts';
-import { heldWithLocations, type Books } from './books.ts';
+import { selectUnpaid, totalsOf } from './add-up-use-tax.ts';
+import type { Books } from './books.ts';
 import { IS_IN_GROUP } from './filter-held.ts';
 import { addUpPayments } from './list-payments.ts';
 import { readFilings } from './read-filings.ts';
@@ -11,16 +12,12 @@ const GAPS = ['lacking', 'lacksCost', 'lacksDate', 'lacksLife', 'lacksProceeds']
 
 export async function getTaxReport(books: Books): Promise<TaxReport> {
   const { db, companyId, year } = books;
-  const [{ totals, categories }, useTax, disposals, missing, payments, filings] = await Promise.all(
-    [
-      addUpBooks(books),
-      addUpUseTax(books),
-      addUpDisposals(books),
-      countMissing(books),
-      addUpPayments(db, companyId, year),
-      readFilings(db, companyId),
-    ],
-  );
+  const { totals, categories } = await addUpBooks(books);
+  const { useTax, locationsWithoutRate } = await addUpUnpaid(books);
+  const disposals = await addUpDisposals(books);
+  const missing = { ...(await countMissing(books)), locationsWithoutRate };
+  const payments = await addUpPayments(db, companyId, year);
+  const filings = await readFilings(db, companyId);
 
   return {
     year,
@@ -37,17 +34,23 @@ export async function getTaxReport(books: Books): Promise<TaxReport> {
   };
 }
 
-async function countMissing(books: Books): Promise<TaxReport['missing']> {
-  const assets = await books.held
+/** One query for both, since finding each asset's location in the year is the slow part. */
+async function addUpUnpaid(
+  books: Books,
+): Promise<{ useTax: TaxReport['useTax']; locationsWithoutRate: number }> {
+  const withoutRate = sql<
+    string[] | null
+  >`json_agg(location.id) filter (where use_tax_rate is null)`;
+  const groups = await selectUnpaid(books).select(withoutRate.as('withoutRate')).execute();
+  const locationIds = new Set(groups.flatMap((group) => group.withoutRate ?? []));
+  return { useTax: totalsOf(groups, books.year), locationsWithoutRate: locationIds.size };
+}
+
+function countMissing(books: Books): Promise<Record<(typeof GAPS)[number], number>> {
+  return books.held
     .select(({ fn }) =>
       GAPS.map((gap) => fn.countAll<number>().filterWhere(IS_IN_GROUP[gap]).as(gap)),
     )
     .where(IS_IN_GROUP.lacking)
     .executeTakeFirstOrThrow();
-  const locations = await heldWithLocations(books)
-    .select(({ fn }) => fn.count<number>('location.id').distinct().as('locationsWithoutRate'))
-    .where(IS_IN_GROUP.unpaid)
-    .where('useTaxRate', 'is', null)
-    .executeTakeFirstOrThrow();
-  return { ...assets, ...locations };
 }

@@ -1,3 +1,4 @@
+import { wholeAddress } from '@tracking/domain/address';
 import type { LocationRate } from '@tracking/domain/schemas/use-tax-rates';
 import type { ReactNode } from 'react';
 import type { Column, TableLayout } from '../../ui/data-table.tsx';
@@ -45,6 +46,6 @@ function placeOf(location: LocationRate): ReactNode {
   );
 }
 
-function addressOf({ address }: LocationRate): ReactNode {
-  return <Muted>{address}</Muted>;
+function addressOf(location: LocationRate): ReactNode {
+  return <Muted>{wholeAddress(location)}</Muted>;
 }
