@@ -32,11 +32,11 @@ test.each([
   expect(matchesSearch(searchTextOf(parts), query)).toBe(false);
 });
 
-test('any name finds itself', () => {
+test('any name finds itself', async () => {
   const character = fc.constantFrom(...Array.from('aZ019 -.’&éŁßİΣя咖한𠮷½\u200b\u00a0'));
   const names = fc.string({ unit: character }).filter((name) => searchText(name) !== '');
 
-  fc.assert(
+  await fc.assert(
     fc.property(names, (name) => matchesSearch(searchTextOf([name]), name)),
     { seed: 1, numRuns: 1000 },
   );

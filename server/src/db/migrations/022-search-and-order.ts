@@ -128,7 +128,7 @@ async function addIndexes(db: Kysely<unknown>): Promise<void> {
     -- Each search reads the whole pending list, and each scan adds to it, so it is kept short.
     create index assets_search on assets using gin (
       (search_text || place_search_text || ${extraText}) gin_trgm_ops
-    ) with (gin_pending_list_limit = 512);
+    ) with (gin_pending_list_limit = 1024);
 
     analyze accounts, locations, assets, filed_assets, filed_locations;
   `.execute(db);

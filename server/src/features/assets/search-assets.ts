@@ -7,7 +7,8 @@ import type { AssetOrder } from './sort-assets.ts';
 
 type AssetsQuery = SelectQueryBuilder<DB, 'assets', object>;
 
-const ASSETS_TRIED_PER_ROW = 20;
+/** How many assets are read in order, each time, before the search index is asked. */
+const ASSETS_TRIED = { atFirst: 500, atMost: 5000 };
 
 export function assetHasWords(member: Member, query: string): Expression<SqlBool> {
   return hasWordsWithExtra(member, sql`assets.search_text || assets.place_search_text`, query);
@@ -23,16 +24,24 @@ export async function findFirstMatches(
   assets: AssetsQuery,
   { matches, order, count }: { matches: Expression<SqlBool>; order: AssetOrder; count: number },
 ): Promise<string[]> {
-  async function firstOf(source: Expression<unknown>, condition: Expression<SqlBool>) {
+  async function firstOf(
+    source: Expression<unknown>,
+    condition: Expression<SqlBool>,
+  ): Promise<string[]> {
     const { rows } = await sql<{ id: string }>`
       select id from ${source} as assets where ${condition} order by ${order.orderBy} limit ${count}
     `.execute(db);
     return rows.map(({ id }) => id);
   }
 
+  function firstAmongNext(assetCount: number): Promise<string[]> {
+    return firstOf(assets.selectAll().orderBy(order.orderBy).limit(assetCount), matches);
+  }
+
   if (order.isIndexed) {
-    const nextFew = assets.orderBy(order.orderBy).limit(ASSETS_TRIED_PER_ROW * count);
-    const ids = await firstOf(nextFew.selectAll(), matches);
+    let ids = await firstAmongNext(ASSETS_TRIED.atFirst);
+    const expected = (ids.length * ASSETS_TRIED.atMost) / ASSETS_TRIED.atFirst;
+    if (ids.length < count && expected > count) ids = await firstAmongNext(ASSETS_TRIED.atMost);
     if (ids.length === count) return ids;
   }
   // `offset 0` makes PostgreSQL find all matches before it sorts them.

@@ -29,7 +29,7 @@ export function DepreciationList({ report }: { report: TaxReport }): ReactNode {
       description="Straight line, with the months of purchase and disposal counted in full. Opening and closing are book values."
       filters={
         <>
-          <TaxSearch placeholder="Name or code" />
+          <TaxSearch placeholder="Name, code or account" />
           <ChoiceFilter
             label="Category"
             choices={choices}

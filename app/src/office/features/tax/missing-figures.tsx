@@ -48,7 +48,7 @@ export function MissingFigures({ report, gap }: { report: TaxReport; gap: AssetG
       <ReportList
         title={describeGap(report, gap)}
         description={adviceOnGaps(report)}
-        filters={<TaxSearch placeholder="Name or code" />}
+        filters={<TaxSearch placeholder="Name, code or account" />}
         actions={
           <BulkButtons
             bulk={bulk}

@@ -65,7 +65,7 @@ export function AssetList({ scope, children }: AssetListProps): ReactNode {
           >
             <SearchField
               label="Search assets"
-              placeholder="Name, code or serial"
+              placeholder="Name, code, serial or account"
               value={text}
               onChangeText={setText}
               onFocus={makeRoomForResults}
