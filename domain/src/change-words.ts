@@ -64,6 +64,7 @@ export function describeAction({ action, recordType, fields }: LoggedChange): st
     backdatedMove: 'Moved asset',
     redatedMove: 'Changed date of move',
     removedMove: 'Removed move',
+    correctedLocation: 'Corrected location',
   };
   return words[action];
 }

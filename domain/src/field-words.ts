@@ -51,6 +51,8 @@ const FIELDS: Record<string, FieldWords> = {
   movedTo: { label: 'Backdated move to' },
   redatedMoveTo: { label: 'Move to' },
   removedMoveTo: { label: 'Move to' },
+  correctedTo: { label: 'Was all along at' },
+  installedOn: { label: 'Install date', describe: date, unset: 'Unknown' },
   moveDate: { label: 'Date of the move', describe: date },
   movedOn: { label: 'Date of the move', describe: date },
   useTaxPaidOn: { label: 'Paid on', describe: date },

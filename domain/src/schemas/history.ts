@@ -44,8 +44,10 @@ export const staySchema = z.object({
   locationName: z.string(),
   accountId: z.guid().nullable(),
   accountName: z.string().nullable(),
-  /** Null for an asset's first stay, which is assumed for the time before the asset was added. */
+  /** Null for a first stay with no install date. That is assumed before the asset was added. */
   movedInAt: z.iso.datetime().nullable(),
+  /** It is the asset's first stay, and began on its install date. */
+  beganWithInstall: z.boolean(),
   /** The move that began it, if that was entered at a desk and so can be redated or removed. */
   deskMoveId: z.string().nullable(),
   /** Nothing on record puts the asset there on the dates asked for, as it was added after them. */
@@ -94,6 +96,7 @@ const changeActionSchema = z.enum([
   'backdatedMove',
   'redatedMove',
   'removedMove',
+  'correctedLocation',
 ]);
 export type ChangeAction = z.output<typeof changeActionSchema>;
 

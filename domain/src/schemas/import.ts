@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { FIELDS_OF, IMPORT_KINDS } from '../import/fields.ts';
 import { extraFieldSchema } from './extra-field.ts';
-import { flag, id, text } from './fields.ts';
+import { calendarDate, flag, id, text, wholeNumber } from './fields.ts';
 import { pageQuery } from './page.ts';
 
 export const MAX_IMPORT_ROWS = 200_000;
@@ -34,6 +34,35 @@ const columnField = z.union(
   'Give the name of a field, or `extra.` and the id of an extra field.',
 );
 
+const holdReason = z.enum(
+  [
+    'fieldMove',
+    'fieldMark',
+    'disposed',
+    'newSticker',
+    'leadingZeros',
+    'otherAddress',
+    'scannedSince',
+    'conflict',
+    'removed',
+  ],
+  "Give a reason from the preview's holds.",
+);
+export type HoldReason = z.output<typeof holdReason>;
+
+/** The spreadsheet's own. */
+const rowNumbers = z
+  .array(wholeNumber(1, 10_000_000), 'Give a list of row numbers.')
+  .max(10_000, 'Give at most 10,000 rows.');
+
+const placeMatchSchema = z.object({
+  key: text(500),
+  accountId: id.optional(),
+  locationId: id.optional(),
+  /** In place of an id: another name in the file that means the same new account. */
+  accountName: text(200).min(1, 'Give a name.').optional(),
+});
+
 /** What the user has decided about a file. A change gives a new preview. */
 export const importChoicesSchema = z.object({
   /** Of a workbook. Null takes the first that holds a list. */
@@ -44,13 +73,26 @@ export const importChoicesSchema = z.object({
   answers: z.record(text(100), text(100)).default({}),
   /** For fields that the file has no column for, in the API's own units. */
   defaults: z.partialRecord(importField, z.union([text(200), z.number(), flag])).default({}),
+  addNew: flag.default(true),
   updateExisting: flag.default(false),
+  /** Whether an empty cell empties that field of an existing record. */
+  clearEmpty: flag.default(false),
+  /** Whether an account that is found by its number, or matched, takes the file's name. */
+  renameAccounts: flag.default(false),
+  /** Whether an asset whose location changes has moved, or was never there. Null is `moved`. */
+  locationChange: z
+    .enum(['moved', 'corrected'], 'Choose moved or corrected.')
+    .nullable()
+    .default(null),
+  /** The day of the moves whose rows give no later install date. Null is today. */
+  movedOn: calendarDate.nullable().default(null),
+  skipRows: rowNumbers.default([]),
+  /** Rows that would be held back are stored if their reasons, or they themselves, are listed. */
+  letThrough: z.array(holdReason, 'Give a list of reasons.').max(20).default([]),
+  letThroughRows: rowNumbers.default([]),
   /** Creates the `unknownPlaces` that `placeMatches` does not settle. */
   createPlaces: flag.default(false),
-  placeMatches: z
-    .array(z.object({ key: text(500), accountId: id.optional(), locationId: id.optional() }))
-    .max(1000)
-    .default([]),
+  placeMatches: z.array(placeMatchSchema).max(1000).default([]),
 });
 export type ImportChoices = z.output<typeof importChoicesSchema>;
 
@@ -83,6 +125,20 @@ const unknownPlaceSchema = z.object({
 });
 export type UnknownPlace = z.output<typeof unknownPlaceSchema>;
 
+/** An unknown account whose name is much like another. */
+const lookAlikeNameSchema = z.object({
+  /** For `placeMatches`. */
+  key: z.string(),
+  row: z.int(),
+  name: z.string(),
+  similarName: z.string(),
+  /** Null when the similar name is in the file, and not the company's. */
+  accountId: z.guid().nullable(),
+});
+export type LookAlikeName = z.output<typeof lookAlikeNameSchema>;
+
+const rowMessages = z.array(z.object({ row: z.int(), field: z.string(), message: z.string() }));
+
 export const importSchema = z.object({
   id: z.guid(),
   kind: importKind,
@@ -104,24 +160,41 @@ export const importSchema = z.object({
   /** The first 200, whether or not the choices settle them. */
   unknownPlaces: z.array(unknownPlaceSchema),
   unknownPlaceCount: z.int(),
+  /** The first 200. */
+  lookAlikes: z.array(lookAlikeNameSchema),
+  lookAlikeCount: z.int(),
+  /** Each reason to hold rows back, with its first 200 rows, whether or not they are let through. */
+  holds: z.array(z.object({ reason: holdReason, rowCount: z.int(), rows: z.array(z.int()) })),
+  /** The first 200. They keep no row from being stored. */
+  warnings: rowMessages,
+  warningCount: z.int(),
+  /** The rows that give an existing asset another location. */
+  moveCount: z.int(),
+  /** The rows that `renameAccounts` concerns. */
+  otherNameCount: z.int(),
   /** New, updated and unchanged rows together. */
   validRows: z.int(),
   updatedRows: z.int(),
   unchangedRows: z.int(),
+  heldRows: z.int(),
+  skippedRows: z.int(),
   rejectedRows: z.int(),
   committedRows: z.int(),
   /** The first 1,000. `row` is the spreadsheet's own row number. */
-  errors: z.array(z.object({ row: z.int(), field: z.string(), message: z.string() })),
+  errors: rowMessages,
 });
 export type Import = z.output<typeof importSchema>;
 
-const rowOutcome = z.enum(['new', 'updated', 'unchanged', 'rejected']);
+const rowOutcome = z.enum(['new', 'updated', 'unchanged', 'held', 'skipped', 'rejected']);
 export type RowOutcome = z.output<typeof rowOutcome>;
 
 const rowValues = z.partialRecord(
   columnField,
   z.union([z.string(), z.number(), z.boolean(), z.null()]),
 );
+
+const holdSchema = z.object({ reason: holdReason, message: z.string() });
+export type Hold = z.output<typeof holdSchema>;
 
 export const importRowSchema = z.object({
   row: z.int(),
@@ -132,6 +205,16 @@ export const importRowSchema = z.object({
   oldValues: rowValues,
   /** By field, each with the cell as the file has it. */
   errors: z.record(z.string(), z.object({ cell: z.string(), message: z.string() })),
+  /** By field. */
+  warnings: z.record(z.string(), z.string()),
+  /** Why it is held back, or would be if it were not let through. */
+  holds: z.array(holdSchema),
+  /** What the row does not do, though its cells say so. */
+  note: z.string().nullable(),
+  /** The day of its move, if that was before today. */
+  movedOn: z.iso.date().nullable(),
+  /** In a list of accounts, the key by which `placeMatches` can match an unknown one. */
+  placeKey: z.string().nullable(),
 });
 export type ImportRow = z.output<typeof importRowSchema>;
 

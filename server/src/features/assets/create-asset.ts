@@ -2,7 +2,7 @@ import { checkAssetFigures } from '@tracking/domain/asset-figures';
 import { extraValuesAfter } from '@tracking/domain/extra-values';
 import type { AssetFields, NewAsset } from '@tracking/domain/schemas/asset';
 import type { Identity } from '@tracking/domain/schemas/auth';
-import { dateIn } from '@tracking/domain/time';
+import { dateIn, type CalendarDate } from '@tracking/domain/time';
 import { logCreations } from '../../db/change-log.ts';
 import { newRecordId } from '../../db/new-record-id.ts';
 import type { Write } from '../../db/write.ts';
@@ -14,6 +14,8 @@ import { adoptUnknownScans } from '../tracking/adopt-unknown-scans.ts';
 import { addPlacements } from '../tracking/placements.ts';
 import { assetKeys } from './asset-keys.ts';
 import { matchCategories } from './match-categories.ts';
+
+export type AssetToInsert = AssetFields & { id: string; installedOn?: CalendarDate };
 
 export async function createAsset(
   write: Write,
@@ -34,7 +36,7 @@ export async function createAsset(
 /** Stores checked assets, each with its first placement. `scanId` is the scan that placed them. */
 export async function insertAssets(
   write: Write,
-  given: (AssetFields & { id: string })[],
+  given: AssetToInsert[],
   scanId: string | null = null,
 ): Promise<void> {
   if (given.length === 0) return;

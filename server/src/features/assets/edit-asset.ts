@@ -22,7 +22,7 @@ import { checkPaymentNotUndone, paymentYear } from './recorded-payment.ts';
 
 export interface AssetUpdate {
   before: Selectable<Assets>;
-  changes: Partial<Omit<AssetFields, 'locationId'>>;
+  changes: Partial<Omit<AssetFields, 'locationId'> & Pick<Assets, 'installedOn'>>;
 }
 
 /** A member who may move assets, but not edit them, can change the location alone. */

@@ -29,7 +29,11 @@ export async function matchCategories(
   return (name) => (name ? byKey.get(nameKey(name)) : undefined);
 }
 
-async function loadCategories(write: Write, keys: string[]): Promise<Map<string, MatchedCategory>> {
+/** By `nameKey`. */
+export async function loadCategories(
+  write: Pick<Write, 'db' | 'companyId'>,
+  keys: string[],
+): Promise<Map<string, MatchedCategory>> {
   if (keys.length === 0) return new Map();
   const categories = await write.db
     .selectFrom('categories')

@@ -5,6 +5,7 @@ import { companyWithOneAsset, emptyCompany } from '../../../testing/companies.ts
 import { csvRowsAt } from '../../../testing/exported-files.ts';
 import type { Person } from '../../../testing/person.ts';
 import { metersNorthOf } from '../../../testing/values.ts';
+import { SITE_FIELDS } from '../imports/deciding/site-details.ts';
 
 describe('a file has the rows of its list, in their order', () => {
   let admin: Person;
@@ -50,8 +51,9 @@ test.each(IMPORT_KINDS)('%s carry every field that an import takes', async (kind
 
   const [row = {}] = await csvRowsAt(admin, `/exports/${kind}`);
 
-  // An asset's row may describe its location, whose own export carries that.
-  const borrowed = kind === 'assets' ? ['address', 'route'] : [];
+  // An asset's row may describe its place, whose own export carries that. A live one has no disposal.
+  const disposal = ['disposedOn', 'deleteReason', 'proceedsCents', 'deleteNote'];
+  const borrowed = kind === 'assets' ? ['customerNumber', ...SITE_FIELDS, ...disposal] : [];
   const ownFields = FIELDS_OF[kind].filter((field) => !borrowed.includes(field));
   const labels = ownFields.map((field) => FIELD_LABELS[field]);
   expect(Object.keys(row)).toEqual(expect.arrayContaining(labels));
@@ -63,7 +65,7 @@ test('a deleted asset says what became of it', async () => {
 
   const rows = await csvRowsAt(admin, '/exports/assets?deleted=true');
 
-  expect(rows).toMatchObject([{ Code: 'BR-001', Reason: 'Entered by mistake' }]);
+  expect(rows).toMatchObject([{ Code: 'BR-001', 'Disposal reason': 'Entered by mistake' }]);
 });
 
 test('a stolen asset is exported with the note of its write-off', async () => {
@@ -73,7 +75,9 @@ test('a stolen asset is exported with the note of its write-off', async () => {
 
   const rows = await csvRowsAt(admin, '/exports/assets?deleted=true');
 
-  expect(rows).toMatchObject([{ Reason: 'Stolen', 'Deletion note': 'Police report 114' }]);
+  expect(rows).toMatchObject([
+    { 'Disposal reason': 'Stolen', 'Disposal note': 'Police report 114' },
+  ]);
 });
 
 test.each([

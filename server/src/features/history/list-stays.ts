@@ -86,7 +86,7 @@ function matchingStays(company: Company, filter: StayFilter, further: Sql[], ass
   return sql`
     select stays.*, sorted_at, ${assumed} as assumed
     from (
-      select id, asset_id, sorted_at from ${startsSql(company.id)} as starts
+      select id, asset_id, sorted_at from ${startsSql(company)} as starts
       where ${allOf(startConditions)}
       order by sorted_at desc, id desc
     ) as starts
@@ -125,7 +125,7 @@ function isAssumed({ to }: DateRange, timeZone: string): Sql {
 
 function begunBy({ to, assumed }: StayFilter, timeZone: string): Sql[] {
   if (!to) return [];
-  const startedAt = assumed === false ? sql`sorted_at` : sql`placed_at`;
+  const startedAt = assumed === false ? sql`sorted_at` : sql`moved_in_at`;
   return [
     sql`(${startedAt} is null or ${startedAt} < ${endOfDate(to, timeZone)})`,
     // Nothing is assumed to have stood anywhere before it was bought.
@@ -144,6 +144,7 @@ function notEndedBefore({ from }: DateRange, timeZone: string): Sql[] {
 function withNames(companyId: string, stays: Sql): RawBuilder<StayRow> {
   return sql`
     select stays.id::text, sorted_at, moved_in_at, moved_out_at, desk_move_id, assumed,
+      began_with_install,
       stays.disposed_on, stays.delete_reason,
       asset_id, assets.name as asset_name, assets.code as asset_code, asset_added_at,
       stays.location_id, locations.name as location_name, locations.account_id,

@@ -1,25 +1,39 @@
 import type { Company } from '@tracking/domain/schemas/company';
 import { sql, type RawBuilder } from 'kysely';
-import { endOfDate } from '../../db/date-range.ts';
+import { endOfDate, startOfDate } from '../../db/date-range.ts';
 
-/** A subquery for every placement, with what is known of the stay that it may begin. */
-export function startsSql(companyId: string): RawBuilder<unknown> {
-  const firstMoveAt = sql`case when assigned_at is not null then (
+/** For a row of `assets`. Null if it has never moved. */
+function firstMoveSql(companyId: string): RawBuilder<unknown> {
+  return sql`case when assigned_at is not null then (
     select min(placed_at) from placements as moves
     where moves.company_id = ${companyId} and moves.asset_id = assets.id
   ) end`;
+}
+
+/** For a row of `assets`. A move or a disposal that was dated earlier overrules the install date. */
+function installedAtSql({ id, timeZone }: Company): RawBuilder<unknown> {
+  const start = startOfDate(sql.ref('installedOn'), timeZone);
+  return sql`case when installed_on is not null
+    and (disposed_on < installed_on or ${firstMoveSql(id)} < ${start}) is not true
+  then ${start} end`;
+}
+
+/** A subquery for every placement, with what is known of the stay that it may begin. */
+export function startsSql(company: Company): RawBuilder<unknown> {
   return sql`(
     select placements.id, asset_id, placements.location_id, placed_at, purchase_date,
-      coalesce(placed_at, first_known_at) as sorted_at
+      coalesce(placed_at, installed_at) as moved_in_at,
+      coalesce(placed_at, installed_at, first_known_at) as sorted_at
     from placements left join lateral (
-      -- A move can be backdated to before the asset was added.
-      select purchase_date, least(created_at, ${firstMoveAt}) as first_known_at
+      select purchase_date, ${installedAtSql(company)} as installed_at,
+        -- A move can be backdated to before the asset was added.
+        least(created_at, ${firstMoveSql(company.id)}) as first_known_at
       from assets
-      where placed_at is null and assets.company_id = ${companyId} and assets.id = asset_id
+      where placed_at is null and assets.company_id = ${company.id} and assets.id = asset_id
       -- With a limit, PostgreSQL looks up the asset only for a first placement.
       limit 1
     ) as asset on true
-    where placements.company_id = ${companyId}
+    where placements.company_id = ${company.id}
   )`;
 }
 
@@ -30,7 +44,8 @@ export function staysSql(company: Company, assetIds: RawBuilder<unknown>): RawBu
     with effective as (
       select distinct on (asset_id, placed_at)
         placements.id, asset_id, placements.location_id, placed_at, scan_id,
-        created_at as asset_added_at, disposed_on, delete_reason
+        created_at as asset_added_at, disposed_on, delete_reason,
+        case when placed_at is null then ${installedAtSql(company)} end as installed_at
       from placements
         join assets on assets.company_id = ${company.id} and assets.id = asset_id
       where placements.company_id = ${company.id}
@@ -46,7 +61,8 @@ export function staysSql(company: Company, assetIds: RawBuilder<unknown>): RawBu
     )
     -- Each placement that changed the location begins a stay, and ends the one before.
     select id, asset_id, location_id, asset_added_at,
-      placed_at as moved_in_at,
+      coalesce(placed_at, installed_at) as moved_in_at,
+      installed_at is not null as began_with_install,
       case when placed_at is not null and scan_id is null and delete_reason is null
         then id::text
       end as desk_move_id,

@@ -1,9 +1,10 @@
 import type { ImportKind } from '@tracking/domain/import/fields';
 import type { Write } from '../../db/write.ts';
+import type { ImportContext } from './deciding/context.ts';
 import { decideAccounts, type AccountPlan } from './deciding/decide-accounts.ts';
 import { decideAssets, type AssetPlan } from './deciding/decide-assets.ts';
 import { decideLocations, type LocationPlan } from './deciding/decide-locations.ts';
-import type { Decision, ImportContext, ListRow } from './deciding/decision.ts';
+import type { Decision, ListRow } from './deciding/decision.ts';
 import { storeAssets } from './storing/store-assets.ts';
 import { storeAccounts, storeLocations } from './storing/store-places.ts';
 

@@ -6,9 +6,8 @@ import { getCompany } from '../../db/read-company.ts';
 import type { DB } from '../../db/tables.ts';
 import { errors } from '../../errors.ts';
 import { listFieldsOf } from '../fields/read-fields.ts';
-import { noEarlierRows, type ImportContext } from './deciding/decision.ts';
-import { LIST_KINDS } from './list-kinds.ts';
-import { readList, type List } from './reading/read-list.ts';
+import { previewRows } from './preview-rows.ts';
+import { readList } from './reading/read-list.ts';
 import type { Upload } from './receive-upload.ts';
 import {
   loadFile,
@@ -16,13 +15,8 @@ import {
   updateImport,
   type ImportKey,
   type Preview,
-  type RowCounts,
-  type StoredImport,
 } from './stored-imports.ts';
-import { deleteRows, saveFirstErrors, saveRows } from './stored-rows.ts';
-
-const BATCH_SIZE = 2000;
-const MAX_LISTED_PLACES = 200;
+import { saveFirstErrors } from './stored-rows.ts';
 
 export interface PreviewRequest {
   key: ImportKey;
@@ -61,39 +55,12 @@ export async function previewImport(
   const options = { kind, extraFields, encoding, choices, today, currency };
   const { rowCount, readRows, ...list } = await readList(file, options);
 
-  const context = { db, companyId, today, choices, columns: list.columns, ...noEarlierRows() };
-  const counts = await replaceRows(context, stored, { rowCount, readRows });
-  const preview: Preview = {
-    ...list,
-    choices,
-    extraFields,
-    unknownPlaces: context.unknownPlaces.values().take(MAX_LISTED_PLACES).toArray(),
-    unknownPlaceCount: context.unknownPlaces.size,
-  };
+  const { columns } = list;
+  const settings = { db, companyId, kind, extraFields, timeZone, today, choices, columns };
+  const { counts, findings } = await previewRows(settings, key, { rowCount, readRows });
+  const preview: Preview = { ...list, ...findings, choices, extraFields };
   await updateImport(db, key)
     .set({ ...counts, preview: JSON.stringify(preview) })
     .execute();
   await saveFirstErrors(db, key);
-}
-
-async function replaceRows(
-  context: ImportContext,
-  stored: StoredImport,
-  { rowCount, readRows }: Pick<List, 'rowCount' | 'readRows'>,
-): Promise<RowCounts> {
-  await deleteRows(context.db, stored);
-
-  const counts: RowCounts = { newRows: 0, updatedRows: 0, unchangedRows: 0, rejectedRows: 0 };
-  for (let start = 0; start < rowCount; start += BATCH_SIZE) {
-    const batch = readRows(start, start + BATCH_SIZE);
-    const decisions = await LIST_KINDS[stored.kind].decide(context, batch);
-    for (const { row } of decisions) counts[`${row.outcome}Rows`] += 1;
-
-    const decided = decisions.map(({ row }, index) => ({
-      position: start + index + 1,
-      content: row,
-    }));
-    await saveRows(context.db, stored, decided);
-  }
-  return counts;
 }

@@ -31,6 +31,13 @@ export type Preview = Pick<
   | 'answeredQuestions'
   | 'unknownPlaces'
   | 'unknownPlaceCount'
+  | 'lookAlikes'
+  | 'lookAlikeCount'
+  | 'holds'
+  | 'warnings'
+  | 'warningCount'
+  | 'moveCount'
+  | 'otherNameCount'
 >;
 
 export interface StoredImport extends ImportKey, RowCounts {
@@ -54,7 +61,7 @@ function selectImports(
   return db
     .selectFrom('imports')
     .select(['companyId', 'id', 'kind', 'fileName', 'encoding', 'createdAt', 'state'])
-    .select(['newRows', 'updatedRows', 'unchangedRows', 'rejectedRows'])
+    .select(['newRows', 'updatedRows', 'unchangedRows', 'heldRows', 'skippedRows', 'rejectedRows'])
     .select(['committedBy', 'committedRows', 'committedPosition'])
     .select(sql<Preview>`preview`.as('preview'))
     .where('companyId', '=', companyId);

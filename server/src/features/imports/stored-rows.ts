@@ -114,13 +114,16 @@ function selectRowsAfter(
 }
 
 function toImportRow(decided: DecidedRow): ImportRow {
-  const {
-    row,
-    outcome,
-    values,
-    mergedValues = valuesByColumn(values),
-    oldValues = {},
-    errors,
-  } = decided;
-  return { row, outcome, values: mergedValues, oldValues, errors };
+  return {
+    row: decided.row,
+    outcome: decided.outcome,
+    values: decided.mergedValues ?? valuesByColumn(decided.values),
+    oldValues: decided.oldValues ?? {},
+    errors: decided.errors,
+    warnings: decided.warnings ?? {},
+    holds: decided.holds ?? [],
+    note: decided.note ?? null,
+    movedOn: decided.movedOn ?? null,
+    placeKey: decided.placeKey ?? null,
+  };
 }

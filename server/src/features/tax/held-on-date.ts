@@ -26,7 +26,7 @@ export function assetsHeldOn(
   const held = sql<AssetHeldOnDate>`(
     select id, code, code_order, name, category, serial, purchase_date, cost_cents,
       ${locationOn(date, company.timeZone)} as location_id,
-      created_at >= ${end} and (assigned_at is null or not exists (
+      coalesce(installed_on > ${date}, created_at >= ${end}) and (assigned_at is null or not exists (
         select from placements
         where (company_id, asset_id) = (assets.company_id, assets.id) and placed_at < ${end}
       )) as is_assumed

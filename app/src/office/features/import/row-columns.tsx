@@ -15,6 +15,8 @@ export const OUTCOME_NAMES: Record<RowOutcome, string> = {
   new: 'New',
   updated: 'Updated',
   unchanged: 'Unchanged',
+  held: 'Held back',
+  skipped: 'Left out',
   rejected: 'Rejected',
 };
 

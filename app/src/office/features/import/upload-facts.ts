@@ -7,6 +7,8 @@ export function countsOf(upload: Import): Record<RowOutcome | 'all', number> {
     new: upload.validRows - upload.updatedRows - upload.unchangedRows,
     updated: upload.updatedRows,
     unchanged: upload.unchangedRows,
+    held: upload.heldRows,
+    skipped: upload.skippedRows,
     rejected: upload.rejectedRows,
   };
 }

@@ -1,28 +1,36 @@
 import { describeDeletion } from '@tracking/domain/delete-reasons';
+import { FIELD_LABELS } from '@tracking/domain/import/fields';
 import { ASSET_FIELDS, fieldNames } from '@tracking/domain/record-fields';
 import type { AssetQuery, AssetWithStatus } from '@tracking/domain/schemas/asset';
 import type { IdleAsset, IdleQuery } from '@tracking/domain/schemas/kpis';
+import type { CalendarDate } from '@tracking/domain/time';
 import { listAssetIds } from '../../assets/list-assets.ts';
 import { readAssets } from '../../assets/read-assets.ts';
+import { readArrivalDates } from '../../history/arrival-dates.ts';
 import { listIdleAssets } from '../../reports/idle-assets.ts';
-import { date, money, number, text, time, type Column } from '../columns.ts';
+import { money, number, text, time, type Column } from '../columns.ts';
 import { rowsAtOnce, rowsByIds } from '../rows.ts';
 import type { ExportContext, Table } from '../table.ts';
+import { extraColumns, stampColumns } from './record-columns.ts';
 import { CODE_AND_NAME, fieldColumn, LIGHT, ACCOUNT_AND_LOCATION } from './shared-columns.ts';
 
-const ASSET: Column<AssetWithStatus>[] = [
-  ...fieldNames(ASSET_FIELDS).flatMap<Column<AssetWithStatus>>((field) =>
-    field === 'serial' ? [fieldColumn(field), ...ACCOUNT_AND_LOCATION] : fieldColumn(field),
-  ),
-  time('Last seen', (asset) => asset.lastScannedAt),
-];
+type ExportedAsset = AssetWithStatus & { installedOn: CalendarDate | null };
+
+const WHEREABOUTS: Column<ExportedAsset>[] = [...ACCOUNT_AND_LOCATION, fieldColumn('installedOn')];
+
+const ASSET = fieldNames(ASSET_FIELDS).flatMap<Column<ExportedAsset>>((field) =>
+  field === 'serial' ? [fieldColumn(field), ...WHEREABOUTS] : fieldColumn(field),
+);
 
 const DELETION: Column<AssetWithStatus>[] = [
   time('Deleted', (asset) => asset.deletedAt),
-  text('Reason', ({ deleteReason }) => deleteReason && describeDeletion(deleteReason)),
-  date('Disposal date', (asset) => asset.disposedOn),
-  money('Proceeds', (asset) => asset.proceedsCents),
-  text('Deletion note', (asset) => asset.deleteNote),
+  text(
+    FIELD_LABELS.deleteReason,
+    ({ deleteReason }) => deleteReason && describeDeletion(deleteReason),
+  ),
+  fieldColumn('disposedOn'),
+  fieldColumn('proceedsCents'),
+  fieldColumn('deleteNote'),
 ];
 
 const IDLE_ASSET: Column<IdleAsset>[] = [
@@ -35,14 +43,37 @@ const IDLE_ASSET: Column<IdleAsset>[] = [
 ];
 
 export async function assetTable(
-  { db, member, limits }: ExportContext,
+  context: ExportContext,
   query: AssetQuery,
-): Promise<Table<AssetWithStatus>> {
+): Promise<Table<ExportedAsset>> {
+  const { db, member, limits } = context;
   const allIds = await listAssetIds(db, member, limits, query);
-  return {
-    columns: [...ASSET, ...(query.deleted ? DELETION : LIGHT)],
-    rows: rowsByIds(allIds, (ids) => readAssets(db, member, limits, ids)),
-  };
+  const columns: Column<ExportedAsset>[] = [
+    ...ASSET,
+    ...(await extraColumns(context, 'asset')),
+    time('Last seen', (asset) => asset.lastScannedAt),
+    ...(query.deleted ? DELETION : LIGHT),
+    ...(await stampColumns(context, (row: ExportedAsset) => [row.accountName, row.locationName])),
+  ];
+  return { columns, rows: rowsByIds(allIds, (ids) => readExportedAssets(context, ids)) };
+}
+
+/** A row has only the asset's present location, so its install date is the day it came there. */
+async function readExportedAssets(
+  { db, member, company, limits }: ExportContext,
+  ids: string[],
+): Promise<ExportedAsset[]> {
+  const assets = await readAssets(db, member, limits, ids);
+  const arrivals = await readArrivalDates(db, company, ids);
+  return assets.map((asset) => {
+    const arrivedOn = arrivals.get(asset.id) ?? null;
+    // A later edit of the other dates can contradict it, and an import would then reject the row.
+    const isPossible =
+      arrivedOn !== null &&
+      arrivedOn >= (asset.purchaseDate ?? arrivedOn) &&
+      arrivedOn <= (asset.disposedOn ?? arrivedOn);
+    return { ...asset, installedOn: isPossible ? arrivedOn : null };
+  });
 }
 
 export async function idleTable(

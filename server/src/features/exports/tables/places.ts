@@ -2,10 +2,13 @@ import { shownReturnPercent } from '@tracking/domain/account-return';
 import { FIELD_LABELS } from '@tracking/domain/import/fields';
 import { ACCOUNT_FIELDS, fieldNames, LOCATION_FIELDS } from '@tracking/domain/record-fields';
 import type { StatusCounts } from '@tracking/domain/schemas/asset';
+import type { ExtraValues } from '@tracking/domain/schemas/extra-field';
 import type { AccountKpis, AccountKpisQuery } from '@tracking/domain/schemas/kpis';
 import type { CountedLocation, CountedLocationQuery } from '@tracking/domain/schemas/location';
 import type { LocationRate, RateQuery } from '@tracking/domain/schemas/use-tax-rates';
 import { STATUS_NAMES } from '@tracking/domain/status-names';
+import { anyOf } from '../../../db/conditions.ts';
+import { visibleExtra } from '../../fields/read-fields.ts';
 import { listCountedLocations } from '../../locations/list-counted-locations.ts';
 import { listAccountIds } from '../../reports/account-kpis.ts';
 import { readAccountKpis } from '../../reports/account-totals.ts';
@@ -14,9 +17,16 @@ import { money, number, text, type Column } from '../columns.ts';
 import { knownSum } from '../known-sum.ts';
 import { rowsAtOnce, rowsByIds } from '../rows.ts';
 import type { ExportContext, Table } from '../table.ts';
+import { extraColumns, stampColumns } from './record-columns.ts';
 import { fieldColumn, NAME_AND_ADDRESS } from './shared-columns.ts';
 
-type Account = Required<AccountKpis>;
+type Account = Required<AccountKpis> & { version: number; extra: ExtraValues };
+
+const ACCOUNT: Column<Account>[] = [
+  text(FIELD_LABELS.accountName, (account) => account.name),
+  ...fieldNames(ACCOUNT_FIELDS).map(fieldColumn),
+  fieldColumn('active'),
+];
 
 const LOCATION: Column<CountedLocation>[] = [
   fieldColumn('accountName'),
@@ -33,24 +43,48 @@ const RATE: Column<LocationRate>[] = [
 ];
 
 export async function accountTable(
-  { db, member, company, now }: ExportContext,
+  context: ExportContext,
   query: AccountKpisQuery,
 ): Promise<Table<Account>> {
+  const { db, member, company, now } = context;
   const allIds = await listAccountIds(db, { member, company }, now, query);
-  return {
-    columns: accountColumns(company.targetReturnPercent),
-    rows: rowsByIds(allIds, (ids) => readAccountKpis(db, company, now, ids)),
-  };
+  const columns: Column<Account>[] = [
+    ...ACCOUNT,
+    ...(await extraColumns(context, 'account')),
+    ...figureColumns(company.targetReturnPercent),
+    ...(await stampColumns(context, () => [])),
+  ];
+  return { columns, rows: rowsByIds(allIds, (ids) => readExportedAccounts(context, ids)) };
+}
+
+async function readExportedAccounts(
+  { db, member, company, now }: ExportContext,
+  ids: string[],
+): Promise<Account[]> {
+  const accounts = await readAccountKpis(db, company, now, ids);
+  const stored = await db
+    .selectFrom('accounts')
+    .select(['id', 'version', visibleExtra(member).as('extra')])
+    .where('companyId', '=', company.id)
+    .where('id', '=', anyOf(ids))
+    .execute();
+  const storedById = new Map(stored.map((account) => [account.id, account]));
+  return accounts.flatMap((account) => {
+    const rest = storedById.get(account.id);
+    return rest ? { ...account, ...rest } : [];
+  });
 }
 
 export async function locationTable(
-  { db, member, limits }: ExportContext,
+  context: ExportContext,
   query: CountedLocationQuery,
 ): Promise<Table<CountedLocation>> {
+  const { db, member, limits } = context;
   const rows = await rowsAtOnce((page) =>
     listCountedLocations(db, member, limits, { ...query, ...page }),
   );
-  return { columns: LOCATION, rows };
+  const stamp = await stampColumns(context, (row: CountedLocation) => [row.accountName]);
+  return { columns: [...LOCATION, ...stamp], rows };
 }
 
 export async function rateTable(
@@ -61,11 +95,8 @@ export async function rateTable(
   return { columns: RATE, rows };
 }
 
-function accountColumns(targetPercent: number): Column<Account>[] {
+function figureColumns(targetPercent: number): Column<Account>[] {
   return [
-    text(FIELD_LABELS.accountName, (account) => account.name),
-    ...fieldNames(ACCOUNT_FIELDS).map(fieldColumn),
-    fieldColumn('active'),
     ...lightCounts((account: Account) => account.lights),
     money('Loaned value', knownValueOf),
     number('Assets without a cost', (account) => account.lackingCostCount),

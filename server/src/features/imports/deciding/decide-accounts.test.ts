@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { emptyCompany } from '../../../../testing/companies.ts';
-import { importList, previewList } from '../../../../testing/imports.ts';
+import { addField } from '../../../../testing/definitions.ts';
+import { commitList, importList, previewList, rowsOf } from '../../../../testing/imports.ts';
 
 const HEADER = 'Account,Customer number,Annual revenue';
 const UPDATE = { updateExisting: true };
@@ -35,7 +36,7 @@ test.each([
 
 test.each([
   ['by its number alone', ',C-1,250', { name: 'Harbor', annualRevenueCents: 250_00 }],
-  ['by its number, and renamed', 'Dock,C-1,', { name: 'Dock', annualRevenueCents: 100_00 }],
+  ['by its number, and not renamed', 'Dock,C-1,9', { name: 'Harbor', annualRevenueCents: 9_00 }],
   [
     'by its name',
     'HARBOR,,250',
@@ -62,4 +63,40 @@ test.each([
   const preview = await previewList(admin, 'accounts', [HEADER, ...lines], UPDATE);
 
   expect(preview.errors).toMatchObject([{ row: lines.length + 1 }]);
+});
+
+test('an account that is found by its number is renamed when asked', async () => {
+  const admin = await adminOfHarborAndPier();
+
+  await importList(admin, 'accounts', [HEADER, 'Dock,C-1,'], { ...UPDATE, renameAccounts: true });
+
+  expect(await admin.list('/accounts')).toMatchObject([{ name: 'Dock' }, { name: 'Pier' }]);
+});
+
+test('a row that would add an account updates the one that it is matched to', async () => {
+  const { admin } = await emptyCompany();
+  const { id: accountId } = await admin.addAccount({ name: 'Pier' });
+  const preview = await previewList(admin, 'accounts', [HEADER, 'Diner on the Pier,C-2,250']);
+  const [row] = await rowsOf(admin, preview);
+
+  const placeMatches = [{ key: row?.placeKey, accountId }];
+  await admin.call('PUT', `/import/${preview.id}`, { placeMatches });
+  await commitList(admin, preview);
+
+  expect(await admin.list('/accounts')).toMatchObject([
+    { name: 'Pier', customerNumber: 'C-2', annualRevenueCents: 250_00 },
+  ]);
+});
+
+test('extra values are stored for new and existing accounts', async () => {
+  const admin = await adminOfHarborAndPier();
+  const { id } = await addField(admin, { recordType: 'account', name: 'Roast' });
+
+  await importList(admin, 'accounts', ['Account,Roast', 'Harbor,Dark', 'Inn,Light'], UPDATE);
+
+  expect(await admin.list('/accounts')).toMatchObject([
+    { name: 'Harbor', extra: { [id]: 'Dark' } },
+    { name: 'Inn', extra: { [id]: 'Light' } },
+    { name: 'Pier' },
+  ]);
 });

@@ -1,123 +1,127 @@
 import { randomUUID } from 'node:crypto';
-import { ACCOUNT_FIELDS, fieldNames } from '@tracking/domain/record-fields';
-import type { Account as FullAccount, AccountFields } from '@tracking/domain/schemas/account';
+import type { AccountEdit } from '@tracking/domain/schemas/account';
 import { nameKey } from '@tracking/domain/text';
-import { anyOf } from '../../../db/conditions.ts';
+import type { AccountToInsert } from '../../accounts/save-account.ts';
 import { stillHoldsAssets } from '../../tracking/active.ts';
+import { asRecordChanges, changesTo, extraColumnsOf } from './changes.ts';
+import type { ImportContext } from './context.ts';
 import {
   checkDuplicate,
   checkRequired,
   create,
-  givenValues,
   hasProblems,
   reject,
+  unlessHeld,
   update,
-  type ImportContext,
   type Decision,
-  type Problems,
   type ListRow,
+  type Problems,
 } from './decision.ts';
-import { findIdsWithAssets } from './load-places.ts';
+import { loadAccountRecords, type AccountRecords, type StoredAccount } from './load-accounts.ts';
+import { checkNumberAgainstName, NUMBER_WITHOUT_NAME } from './match-account.ts';
+import { holdsOfConflicts, loadRemovalHolds, meantChanges, noteOfKept } from './since-export.ts';
+import { noteUnknownAccount } from './unknown-places.ts';
 
-type Account = Omit<FullAccount, 'extra'>;
+export type AccountPlan =
+  | { action: 'create'; account: AccountToInsert }
+  | { action: 'update'; id: string; edit: AccountEdit };
 
-export interface AccountPlan {
-  id: string;
-  /** The version of the account to update. Null for a new account. */
-  version: number | null;
-  fields: AccountFields & { active?: boolean };
-}
-
-/** A row is matched to an account by customer number or, failing that, by name. */
+/** A row is matched to an account by an export's id, else by customer number, else by name. */
 export async function decideAccounts(
   context: ImportContext,
   rows: ListRow[],
 ): Promise<Decision<AccountPlan>[]> {
-  const accounts = await loadAccounts(context, rows);
-  const byName = new Map(accounts.map((account) => [nameKey(account.name), account]));
-  const byNumber = new Map(accounts.map((account) => [account.customerNumber, account]));
-  const deactivates = rows.some((row) => row.values.active === false);
-  const idsToCheck = deactivates ? accounts.map((account) => account.id) : [];
-  const idsWithAssets = await findIdsWithAssets(context, 'account', idsToCheck);
-
-  return rows.map((row) => {
-    const { accountName = '', customerNumber = '' } = row.values;
-    const numbered = byNumber.get(customerNumber);
-    const named = byName.get(nameKey(accountName));
-    const account = numbered ?? named;
-
-    const problems: Problems = {
-      ...checkMatches(context, row, numbered, named),
-      ...checkDuplicate(context, row, 'customerNumber', row.values.customerNumber),
-      ...checkDuplicate(context, row, 'accountName', nameKey(accountName) || undefined),
-      // One row may reach an account by its number, and another by its name.
-      ...checkDuplicate(context, row, 'accountName', account && nameKey(account.name)),
-    };
-    if (account && row.values.active === false && idsWithAssets.has(account.id)) {
-      problems.active = stillHoldsAssets('account');
-    }
-    if (hasProblems(row, problems)) return reject(context, row, problems);
-    return account ? decideUpdate(context, row, account) : decideNew(row, accountName);
-  });
+  const records = await loadAccountRecords(context, rows);
+  const removalHoldsOf = await loadRemovalHolds(context, rows);
+  return rows.map((row) =>
+    unlessHeld(context, decideRow(context, records, row), removalHoldsOf(row)),
+  );
 }
 
-function checkMatches(
-  { choices }: ImportContext,
+function decideRow(
+  context: ImportContext,
+  records: AccountRecords,
   row: ListRow,
-  numbered: Account | undefined,
-  named: Account | undefined,
-): Problems {
-  const { accountName, customerNumber } = row.values;
-  if (!numbered && !named) {
-    if (accountName !== undefined || customerNumber === undefined) {
-      return checkRequired(row, 'accountName');
-    }
-    return { accountName: 'No account has this customer number. Give a name to add one.' };
-  }
+): Decision<AccountPlan> {
+  const { accountName, customerNumber, recordId = '' } = row.values;
+  const exported = records.byId.get(recordId);
+  const numbered = records.byNumber.get(customerNumber ?? '');
+  const named = records.byName.get(nameKey(accountName ?? ''));
+  const found = exported ?? numbered ?? named;
+  const placeKey = !found && accountName ? noteUnknownAccount(context, row, accountName) : null;
+  const account = found ?? records.matches.get(placeKey ?? '');
 
-  if (!choices.updateExisting) {
-    if (named) return { accountName: 'An account with this name already exists.' };
-    return { customerNumber: 'An account with this number already exists.' };
-  }
-  if (numbered && named && numbered !== named) {
-    return {
-      accountName: `Another account has this name. The number belongs to ${numbered.name}.`,
-    };
-  }
-  if (!numbered && customerNumber !== undefined && named?.customerNumber) {
-    return { customerNumber: `The account with this name has the number ${named.customerNumber}.` };
-  }
-  return {};
+  const problems: Problems = {
+    ...(exported ? {} : checkNumberAgainstName(customerNumber, numbered, named)),
+    ...(found && !context.choices.updateExisting ? alreadyExists(found, named) : {}),
+    ...checkDuplicate(context, row, 'customerNumber', customerNumber),
+    ...checkDuplicate(context, row, 'accountName', accountName && nameKey(accountName)),
+    // One row may reach an account by its number, and another by its name.
+    ...checkDuplicate(context, row, 'accountName', account && nameKey(account.name)),
+  };
+  const keyedRow = { ...row, placeKey };
+  if (hasProblems(row, problems)) return reject(context, keyedRow, problems);
+  return account ? decideUpdate(context, records, keyedRow, account) : decideNew(context, keyedRow);
 }
 
-function decideNew(row: ListRow, name: string): Decision<AccountPlan> {
-  const { accountName, ...details } = row.values;
-  const fields = { name, ...details };
-  return create(row, { id: randomUUID(), version: null, fields });
+function alreadyExists(found: StoredAccount, named: StoredAccount | undefined): Problems {
+  if (named) return { accountName: 'An account with this name already exists.' };
+  if (found.customerNumber === null) return { accountName: 'This account already exists.' };
+  return { customerNumber: 'An account with this number already exists.' };
+}
+
+function decideNew(context: ImportContext, row: ListRow): Decision<AccountPlan> {
+  const { accountName: name, recordId, recordVersion, ...details } = row.values;
+  if (name === undefined) {
+    const hasNumber = details.customerNumber !== undefined;
+    const problems = hasNumber ? { accountName: NUMBER_WITHOUT_NAME } : {};
+    return reject(context, row, { ...checkRequired(row, 'accountName'), ...problems });
+  }
+  if (!context.choices.addNew) {
+    return reject(context, row, { accountName: 'There is no account with this name.' });
+  }
+  return create(row, { action: 'create', account: { id: randomUUID(), name, ...details } });
 }
 
 function decideUpdate(
   context: ImportContext,
+  records: AccountRecords,
   row: ListRow,
-  account: Account,
+  account: StoredAccount,
 ): Decision<AccountPlan> {
-  const { id, version, name, ...stored } = account;
-  const before = { accountName: name, ...stored };
-  const after = { ...before, ...givenValues(context, row) };
-  // A name that only finds the account does not change how it is spelt.
-  if (nameKey(after.accountName) === nameKey(name)) after.accountName = name;
+  const { id, version, name, extra, ...own } = account;
+  const before = { accountName: name, ...own, ...extraColumnsOf(context, extra) };
+  const since = records.sinceExport.get(row.row);
+  const { changes, kept, conflicts } = meantChanges(changesTo(context, row, before), since);
 
-  const { accountName, ...details } = after;
-  return update(row, before, after, { id, version, fields: { name: accountName, ...details } });
+  // A name that only finds the account does not change how it is spelt. One that was edited in
+  // an export was meant.
+  const { accountName, ...details } = changes;
+  const hasOtherName = typeof accountName === 'string' && nameKey(accountName) !== nameKey(name);
+  const renames = since !== undefined || (hasOtherName && context.choices.renameAccounts);
+  const newName = renames && typeof accountName === 'string' ? accountName : name;
+
+  const edit = { ...asRecordChanges<AccountEdit>(details), name: newName, version };
+  const problems = checkEdit(records, account, edit);
+  if (hasProblems(row, problems)) return reject(context, row, problems);
+
+  const shownRow: ListRow = { ...row, note: noteOfKept(context, kept) };
+  if (hasOtherName && since === undefined) shownRow.hasOtherName = true;
+  if (hasOtherName && !renames) shownRow.note = `The file calls it ${accountName}.`;
+  const after = { ...before, ...details, accountName: newName };
+  const decision = update<AccountPlan>(shownRow, before, after, { action: 'update', id, edit });
+  return unlessHeld(context, decision, holdsOfConflicts(context, conflicts));
 }
 
-async function loadAccounts({ db, companyId }: ImportContext, rows: ListRow[]): Promise<Account[]> {
-  const nameKeys = rows.flatMap(({ values }) => values.accountName ?? []).map(nameKey);
-  const numbers = rows.flatMap(({ values }) => values.customerNumber ?? []);
-  return db
-    .selectFrom('accounts')
-    .select(['id', 'version', 'name', 'active', ...fieldNames(ACCOUNT_FIELDS)])
-    .where('companyId', '=', companyId)
-    .where((eb) => eb('nameKey', '=', anyOf(nameKeys)).or('customerNumber', '=', anyOf(numbers)))
-    .execute();
+function checkEdit(records: AccountRecords, account: StoredAccount, edit: AccountEdit): Problems {
+  const named = records.byName.get(nameKey(edit.name ?? '')) ?? account;
+  const numbered = records.byNumber.get(edit.customerNumber ?? '') ?? account;
+
+  const problems: Problems = {};
+  if (named !== account) problems.accountName = 'Another account has this name.';
+  if (numbered !== account) problems.customerNumber = `This number belongs to ${numbered.name}.`;
+  if (edit.active === false && records.idsWithAssets.has(account.id)) {
+    problems.active = stillHoldsAssets('account');
+  }
+  return problems;
 }

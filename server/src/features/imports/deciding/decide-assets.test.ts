@@ -1,7 +1,8 @@
 import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
 import { describe, expect, test } from 'vitest';
 import { companyWithOneAsset, emptyCompany } from '../../../../testing/companies.ts';
-import { importList, previewList, rowsOf } from '../../../../testing/imports.ts';
+import { addField, categoryNamed } from '../../../../testing/definitions.ts';
+import { commitList, importList, previewList, rowsOf } from '../../../../testing/imports.ts';
 
 test('a duplicate code is flagged, and the other rows commit', async () => {
   const { admin } = await emptyCompany();
@@ -28,9 +29,9 @@ test('a code that exists is rejected and left unchanged, and a new one is added'
   expect(await admin.list('/assets')).toMatchObject([asset, { code: 'BR-002' }]);
 });
 
-test('the code of a deleted asset is free', async () => {
+test('the code of an asset that was entered by mistake is free', async () => {
   const { admin, asset } = await companyWithOneAsset();
-  await admin.call('DELETE', `/assets/${asset.id}`);
+  await admin.call('DELETE', `/assets/${asset.id}`, { deleteReason: 'mistake' });
 
   await importList(admin, 'assets', ['Code,Name', 'BR-001,Urn']);
 
@@ -69,6 +70,65 @@ test('a default fills a field that the file lacks', async () => {
   expect(await admin.list('/assets')).toMatchObject([defaults]);
 });
 
+test('a row that is left out is not stored, and makes no duplicate of a later one', async () => {
+  const { admin } = await emptyCompany();
+  const list = ['Code,Name', 'BR-001,Brewer', 'BR-001,Urn'];
+
+  const done = await importList(admin, 'assets', list, { skipRows: [2] });
+
+  expect(done).toMatchObject({ skippedRows: 1, committedRows: 1, rejectedRows: 0 });
+  expect(await admin.list('/assets')).toMatchObject([{ name: 'Urn' }]);
+});
+
+test('an import that only updates rejects a code that is unknown', async () => {
+  const { admin } = await companyWithOneAsset();
+  const list = ['Code,Name', 'BR-001,Urn', 'BR-002,Urn'];
+
+  const done = await importList(admin, 'assets', list, { updateExisting: true, addNew: false });
+
+  expect(done).toMatchObject({ updatedRows: 1, errors: [{ row: 3, field: 'code' }] });
+});
+
+test("the preview shows a category's stored spelling and its useful life", async () => {
+  const { admin } = await companyWithOneAsset({ asset: { category: 'Brewer' } });
+  const { id, version } = await categoryNamed(admin, 'Brewer');
+  await admin.call('PUT', `/categories/${id}`, { version, usefulLifeYears: 7 });
+  const list = ['Code,Name,Category', 'KT-1,Urn,BREWER', 'KT-2,Urn,cooler', 'KT-3,Urn,COOLER'];
+
+  const rows = await rowsOf(admin, await previewList(admin, 'assets', list));
+
+  expect(rows.map(({ values }) => [values.category, values.usefulLifeYears])).toEqual([
+    ['Brewer', 7],
+    ['cooler', undefined],
+    ['cooler', undefined],
+  ]);
+});
+
+test('a serial that an earlier row or another asset has is pointed out, and stored', async () => {
+  const { admin } = await companyWithOneAsset({ asset: { serial: 'ZX-100' } });
+  const list = ['Code,Name,Serial', 'KT-21,Urn,AB778899', 'KT-22,Urn,AB778899', 'KT-23,Urn,zx100'];
+
+  const done = await importList(admin, 'assets', list);
+
+  expect(done).toMatchObject({
+    committedRows: 3,
+    warnings: [
+      { row: 3, field: 'serial', message: 'Row 2 has the serial AB778899 too.' },
+      { row: 4, field: 'serial', message: 'Brewer BR-001 has the serial zx100 too.' },
+    ],
+  });
+});
+
+test('a row whose extra field has lost its choice since the preview is rejected', async () => {
+  const { admin } = await emptyCompany();
+  const options = ['Red', 'Blue'];
+  const { id, version } = await addField(admin, { name: 'Finish', type: 'choice', options });
+  const preview = await previewList(admin, 'assets', ['Code,Name,Finish', 'KT-1,Urn,Red']);
+  await admin.call('PUT', `/fields/${id}`, { version, options: ['Blue'] });
+
+  expect(await commitList(admin, preview)).toMatchObject({ state: 'done', rejectedRows: 1 });
+});
+
 describe('with "update existing"', () => {
   const updateExisting = true;
 
@@ -95,6 +155,50 @@ describe('with "update existing"', () => {
 
     expect(result).toMatchObject({ unchangedRows: 1, committedRows: 1 });
     expect(await admin.read(asset)).toEqual(asset);
+  });
+
+  test('an empty cell clears its value when asked, but never the name or the place', async () => {
+    const stored = { serial: 'SN-1', costCents: 100_00, salvageCents: 5_00 };
+    const { admin, asset } = await companyWithOneAsset({ asset: stored });
+    const list = ['Code,Name,Serial,Cost,Salvage,Working,Account,Location', 'BR-001,,,,,,,'];
+
+    await importList(admin, 'assets', list, { updateExisting, clearEmpty: true });
+
+    const cleared = { serial: null, costCents: null, salvageCents: 0, version: 2 };
+    expect(await admin.read(asset)).toEqual({ ...asset, ...cleared });
+  });
+
+  test('NULL replaces nothing, even when empty cells clear', async () => {
+    const { admin } = await companyWithOneAsset({ asset: { serial: 'SN-1', costCents: 100_00 } });
+    const list = ['Code,Name,Serial,Account,Location,Cost', 'BR-001,Brewer,NULL,NULL,NULL,NULL'];
+
+    const done = await importList(admin, 'assets', list, { updateExisting, clearEmpty: true });
+
+    expect(done.unchangedRows).toBe(1);
+  });
+
+  test('a serial keeps the leading zeros that a spreadsheet dropped', async () => {
+    const { admin } = await companyWithOneAsset({ asset: { serial: '000420' } });
+
+    const done = await importList(admin, 'assets', ['Code,Serial', 'BR-001,420'], {
+      updateExisting,
+    });
+
+    expect(done.unchangedRows).toBe(1);
+  });
+
+  test('one extra value is changed and another cleared, and a third is left alone', async () => {
+    const { admin, asset } = await companyWithOneAsset();
+    const volts = await addField(admin, { name: 'Volts', type: 'number' });
+    const finish = await addField(admin, { name: 'Finish' });
+    const key = await addField(admin, { name: 'Key' });
+    const extra = { [volts.id]: 120, [finish.id]: 'Steel', [key.id]: 'K4' };
+    await admin.edit(`/assets/${asset.id}`, { extra });
+    const list = ['Code,Volts,Finish', 'BR-001,240,'];
+
+    await importList(admin, 'assets', list, { updateExisting, clearEmpty: true });
+
+    expect(await admin.read(asset)).toHaveProperty('extra', { [volts.id]: 240, [key.id]: 'K4' });
   });
 
   test('a default replaces nothing', async () => {

@@ -1,164 +1,131 @@
 import { randomUUID } from 'node:crypto';
 import { checkAssetFigures } from '@tracking/domain/asset-figures';
 import { codeKey } from '@tracking/domain/code';
+import { describeWriteOff } from '@tracking/domain/delete-reasons';
 import type { ImportValues } from '@tracking/domain/import/fields';
 import { ASSET_FIELDS, fieldNames } from '@tracking/domain/record-fields';
-import type { AssetFields } from '@tracking/domain/schemas/asset';
-import { nameKey } from '@tracking/domain/text';
-import type { Selectable } from 'kysely';
-import { anyOf } from '../../../db/conditions.ts';
-import { accountNameAt, nameOf } from '../../../db/names.ts';
-import type { Assets } from '../../../db/tables.ts';
-import type { AssetUpdate } from '../../assets/edit-asset.ts';
-import { checkPaymentNotUndone, paymentYear } from '../../assets/recorded-payment.ts';
-import { checkAddress, withLocation } from './address-and-route.ts';
+import type { Hold } from '@tracking/domain/schemas/import';
+import type { AssetToInsert } from '../../assets/create-asset.ts';
+import { checkDisposal, checkInstallDate, disposalOf, type Disposal } from './asset-dates.ts';
+import type { ImportContext } from './context.ts';
+import { decideAssetUpdate, type AssetUpdatePlan } from './decide-asset-update.ts';
 import {
   checkDuplicate,
   checkRequired,
   create,
-  givenValues,
   hasProblems,
   reject,
-  update,
-  type ImportContext,
+  skip,
+  unlessHeld,
   type Decision,
-  type Problems,
   type ListRow,
-  type RowValues,
+  type Problems,
 } from './decision.ts';
-import { loadPlaces, type MatchedLocation, type KnownPlaces } from './load-places.ts';
-import { matchLocation, type Match } from './match-places.ts';
+import { hasHadCode, holdsOfCode, ownersOf, type EarlierOwner } from './earlier-codes.ts';
+import { loadAssetRecords, type AssetRecords } from './load-asset-records.ts';
+import type { MatchedLocation } from './load-places.ts';
+import { matchLocation } from './match-places.ts';
+import { withSerialWarnings } from './repeated-serials.ts';
+import { holdsOfAddress, withLocation } from './site-details.ts';
 
-interface LocationNames {
-  accountName: string | null;
-  locationName: string | null;
+const OWN_FIELDS = [...fieldNames(ASSET_FIELDS), 'extra', 'installedOn'] as const;
+
+interface NewAssetPlan {
+  action: 'create';
+  asset: AssetToInsert;
+  location: MatchedLocation;
+  disposal: Disposal | null;
 }
 
-type StoredAsset = Selectable<Assets> & LocationNames & { paidInYear: number | null };
+export type AssetPlan = NewAssetPlan | AssetUpdatePlan;
 
-export type AssetPlan =
-  | { action: 'create'; asset: AssetFields & { id: string }; location: MatchedLocation }
-  | ({ action: 'update'; moveTo: MatchedLocation | null } & AssetUpdate);
-
+/** A row is matched to an asset by the id that an export gave it or, failing that, by code. */
 export async function decideAssets(
   context: ImportContext,
   rows: ListRow[],
 ): Promise<Decision<AssetPlan>[]> {
-  const keys = rows.map(({ values }) => values.code && codeKey(values.code));
-  const givenKeys = keys.filter((key) => key !== undefined);
-  const stored = await loadAssets(context, givenKeys);
-  const places = await loadPlaces(context, rows);
-
-  return rows.map((row, index) => {
-    const key = keys[index];
-    const duplicate = checkDuplicate(context, row, 'code', key);
-    if (duplicate.code) return reject(context, row, duplicate);
-
-    const asset = stored.get(key ?? '');
-    if (!asset) return decideNew(context, places, row);
-    if (context.choices.updateExisting) return decideUpdate(context, places, row, asset);
-    return reject(context, row, { code: 'An asset with this code already exists.' });
-  });
+  const records = await loadAssetRecords(context, rows);
+  const decisions = rows.map((row) =>
+    unlessHeld(context, decideRow(context, records, row), records.removalHoldsOf(row)),
+  );
+  return withSerialWarnings(context, decisions);
 }
 
-function decideNew(context: ImportContext, places: KnownPlaces, row: ListRow): Decision<AssetPlan> {
-  const { code, name, ...fields } = withoutLocation(row.values);
-  const { found: location, problems: locationProblems } = matchIfReadable(context, places, row);
+function decideRow(
+  context: ImportContext,
+  records: AssetRecords,
+  row: ListRow,
+): Decision<AssetPlan> {
+  const { code, recordId = '', disposedOn } = row.values;
+  const key = code && codeKey(code);
+  const duplicate = checkDuplicate(context, row, 'code', key);
+  if (duplicate.code) return reject(context, row, duplicate);
+
+  const exported = records.byId.get(recordId)?.asset;
+  if (exported && code !== undefined && !hasHadCode(exported, code)) {
+    const message = `This row's Record ID belongs to ${exported.code}. For another asset, empty that cell.`;
+    return reject(context, row, { code: message });
+  }
+  if (exported?.deleteReason) return skipDeleted(row, exported);
+  const disposed = ownersOf(records.earlierOwners, code ?? '').find(
+    (asset) => asset.disposedOn === disposedOn && codeKey(asset.code) === key,
+  );
+  if (disposed && !exported) return skipDeleted(row, disposed);
+
+  const stored = records.byId.get(recordId) ?? records.byCode.get(key ?? '');
+  if (!stored) return decideNew(context, records, row);
+  if (!context.choices.updateExisting) {
+    return reject(context, row, { code: 'An asset with this code already exists.' });
+  }
+  // One row may reach an asset by its id and its old code, and another by its new code.
+  const repeated = checkDuplicate(context, row, 'code', stored.asset.codeKey);
+  if (repeated.code) return reject(context, row, repeated);
+  return decideAssetUpdate(context, records, row, stored);
+}
+
+function skipDeleted(row: ListRow, { deleteReason, disposedOn }: EarlierOwner): Decision<never> {
+  return skip(row, `This asset was ${describeWriteOff(deleteReason ?? 'other', disposedOn)}.`);
+}
+
+function decideNew(
+  context: ImportContext,
+  records: AssetRecords,
+  givenRow: ListRow,
+): Decision<AssetPlan> {
+  if (!context.choices.addNew) {
+    const missing = checkRequired(givenRow, 'code');
+    return reject(context, givenRow, { code: 'No asset has this code.', ...missing });
+  }
+
+  const category = records.categoryOf(givenRow);
+  const usefulLifeYears = givenRow.values.usefulLifeYears ?? category?.usefulLifeYears ?? undefined;
+  const values = { ...givenRow.values, category: category?.name, usefulLifeYears };
+  const row = { ...givenRow, values };
+
+  const { found: location, ...match } = matchLocation(context, records.places, row);
   const problems: Problems = {
     ...checkRequired(row, 'code'),
     ...checkRequired(row, 'name'),
-    ...locationProblems,
-    ...checkAssetFigures(fields, context.today),
-  };
-  if (!code || !name || !location || hasProblems(row, problems))
-    return reject(context, row, problems);
-
-  const asset = { id: randomUUID(), locationId: location.id, code, name, ...fields };
-  return create(withLocation(context, location, row), { action: 'create', asset, location });
-}
-
-function decideUpdate(
-  context: ImportContext,
-  places: KnownPlaces,
-  row: ListRow,
-  { paidInYear, accountName, locationName, ...before }: StoredAsset,
-): Decision<AssetPlan> {
-  const given = givenValues(context, row);
-  const oldNames = { accountName, locationName };
-  // The row's code only finds the asset. It does not change how the stored code is spelt.
-  const { code, ...changes } = withoutLocation(given);
-  const after = { ...before, ...changes };
-
-  const mayMove = row.isMove ?? namesOtherLocation(given, oldNames);
-  const match = mayMove ? matchIfReadable(context, places, row) : {};
-  const problems: Problems = {
     ...match.problems,
-    ...checkAssetFigures(after, context.today),
-    ...checkPaymentNotUndone(after, paidInYear),
+    ...checkAssetFigures(values, context.today),
+    ...checkInstallDate(values, context.today),
+    ...checkDisposal(values, context.today),
   };
-  if (hasProblems(row, problems)) return reject(context, row, problems);
+  const { code, name } = values;
+  if (!code || !name || !location || hasProblems(row, problems)) {
+    return reject(context, row, problems);
+  }
 
-  const location = match.found && match.found.id !== before.locationId ? match.found : null;
-  const newNames = location
-    ? { accountName: location.account?.name ?? null, locationName: location.name }
-    : oldNames;
-  const locatedRow: ListRow = location
-    ? { ...withLocation(context, location, row), isMove: true }
-    : row;
-  return update(
-    locatedRow,
-    { ...fieldsOf(before), ...oldNames },
-    { ...fieldsOf(after), ...newNames, ...location?.details },
-    { action: 'update', before, changes, moveTo: location },
-  );
+  const asset = { ...ownValuesOf(values), id: randomUUID(), locationId: location.id, code, name };
+  const plan: NewAssetPlan = { action: 'create', asset, location, disposal: disposalOf(values) };
+  const holds: Hold[] = [
+    ...holdsOfCode(records.earlierOwners, code),
+    ...holdsOfAddress(location, row),
+  ];
+  return unlessHeld(context, create(withLocation(location, row), plan), holds);
 }
 
-function fieldsOf(asset: Omit<Selectable<Assets>, 'extra'>): RowValues {
-  return Object.fromEntries(fieldNames(ASSET_FIELDS).map((field) => [field, asset[field]]));
-}
-
-/** A name that could not be read must not be taken for an empty cell, which means storage. */
-function matchIfReadable(
-  context: ImportContext,
-  places: KnownPlaces,
-  row: ListRow,
-): Match<MatchedLocation> {
-  const isUnreadable = ['accountName', 'locationName', 'row'].some((field) => field in row.errors);
-  if (isUnreadable) return {};
-  const { found, problems } = matchLocation(context, places, row.values);
-  return { found, problems: found ? checkAddress(context, found, row) : problems };
-}
-
-function namesOtherLocation(given: ImportValues, current: LocationNames): boolean {
-  return (['accountName', 'locationName'] as const).some((field) => {
-    const name = given[field];
-    return name !== undefined && nameKey(name) !== nameKey(current[field] ?? '');
-  });
-}
-
-function withoutLocation({
-  accountName,
-  locationName,
-  address,
-  route,
-  ...fields
-}: ImportValues): AssetUpdate['changes'] {
-  return fields;
-}
-
-async function loadAssets(
-  { db, companyId }: ImportContext,
-  codeKeys: string[],
-): Promise<Map<string, StoredAsset>> {
-  const assets = await db
-    .selectFrom('assets')
-    .selectAll()
-    .select(accountNameAt(companyId, 'assets.locationId').as('accountName'))
-    .select(nameOf('locations', companyId, 'assets.locationId').as('locationName'))
-    .select(paymentYear.as('paidInYear'))
-    .where('companyId', '=', companyId)
-    .where('codeKey', '=', anyOf(codeKeys))
-    .where('deletedAt', 'is', null)
-    .execute();
-  return new Map(assets.map((asset) => [codeKey(asset.code), asset]));
+function ownValuesOf(values: ImportValues): Partial<AssetToInsert> {
+  const given = OWN_FIELDS.filter((field) => values[field] !== undefined);
+  return Object.fromEntries(given.map((field) => [field, values[field]]));
 }

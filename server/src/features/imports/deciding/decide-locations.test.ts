@@ -106,3 +106,19 @@ test('an update with 0,0 leaves the pin that a location has', async () => {
     route: 'North',
   });
 });
+
+test('two sites with one street address keep their own towns', async () => {
+  const { admin } = await emptyCompany();
+  const list = [
+    'Location,Address,City,State,Zip',
+    'North Depot,12 Main St,Dover,NJ,07801',
+    'South Depot,12 Main St,Salem,NJ,08079',
+  ];
+
+  await importList(admin, 'locations', list);
+
+  expect(await admin.list('/locations?q=depot')).toMatchObject([
+    { address: '12 Main St', city: 'Dover', state: 'NJ', postalCode: '07801' },
+    { address: '12 Main St', city: 'Salem', state: 'NJ', postalCode: '08079' },
+  ]);
+});

@@ -1,28 +1,23 @@
-import type { ImportField, ImportValues } from '@tracking/domain/import/fields';
-import type {
-  ImportChoices,
-  ImportColumn,
-  ImportRow,
-  RowOutcome,
-  UnknownPlace,
-} from '@tracking/domain/schemas/import';
-import type { CalendarDate } from '@tracking/domain/time';
-import type { Write } from '../../../db/write.ts';
+import type { ColumnField } from '@tracking/domain/import/column-fields';
+import type { ImportField } from '@tracking/domain/import/fields';
+import type { Hold, ImportColumn, ImportRow, RowOutcome } from '@tracking/domain/schemas/import';
 import type { ParsedRow } from '../reading/read-list.ts';
+import type { ImportContext } from './context.ts';
 
 export type RowValues = ImportRow['values'];
 
-/** What an asset's row can say about its location, besides the name. */
-export type AddressAndRoute = Pick<ImportValues, 'address' | 'route'>;
-
 /** A message for each field that is wrong. */
-export type Problems = Partial<Record<ImportField, string>>;
+export type Problems = Partial<Record<ColumnField, string>>;
 
-export interface ListRow extends ParsedRow {
-  /** Set by the preview when the row moves an existing asset to another location. */
+type Remarks = Partial<Pick<ImportRow, 'holds' | 'warnings' | 'note' | 'placeKey' | 'movedOn'>>;
+
+export interface ListRow extends ParsedRow, Remarks {
+  /** Set by the preview when the row gives an existing asset another location. */
   isMove?: true;
-  /** Set by the preview when the row's address and route belong to a location to be created. */
+  /** Set by the preview when the row's address and contact belong to a location to be created. */
   describesPlace?: true;
+  /** Set by the preview when the row finds its account under another name. */
+  hasOtherName?: true;
 }
 
 /** Stored as JSON by the preview. It extends `ListRow` because the commit decides it again. */
@@ -40,43 +35,28 @@ export interface Decision<Plan> {
   plan?: Plan;
 }
 
-/** What is remembered from row to row, to find duplicates and to plan each new location once. */
-interface EarlierRows {
-  /** The first row that gave each code, name or number. */
-  firstRows: Map<string, number>;
-  unknownPlaces: Map<string, UnknownPlace>;
-  /** The names of the locations to be created, by their account's `nameKey` and then their own. */
-  newLocations: Map<string, Map<string, string>>;
-  /** The address and route of each location to be created. */
-  newLocationDetails: Map<string, AddressAndRoute>;
-}
-
-export interface ImportContext extends Pick<Write, 'db' | 'companyId'>, EarlierRows {
-  today: CalendarDate;
-  choices: ImportChoices;
-  columns: ImportColumn[];
-}
-
-export function noEarlierRows(): EarlierRows {
-  return {
-    firstRows: new Map(),
-    unknownPlaces: new Map(),
-    newLocations: new Map(),
-    newLocationDetails: new Map(),
-  };
+/** The first row of the file with this value, which may be the row itself. */
+export function firstRowWith(
+  { firstRows }: ImportContext,
+  { row }: ListRow,
+  field: ImportField,
+  key: string,
+): number {
+  const firstRow = firstRows.get(`${field} ${key}`) ?? row;
+  firstRows.set(`${field} ${key}`, firstRow);
+  return firstRow;
 }
 
 /** Within a file the first occurrence wins, even if that row is rejected for another reason. */
 export function checkDuplicate(
-  { firstRows }: ImportContext,
-  { row }: ListRow,
+  context: ImportContext,
+  row: ListRow,
   field: ImportField,
   key: string | undefined,
 ): Problems {
   if (key === undefined) return {};
-  const firstRow = firstRows.get(`${field} ${key}`) ?? row;
-  firstRows.set(`${field} ${key}`, firstRow);
-  return firstRow === row ? {} : { [field]: `Duplicate of row ${firstRow}.` };
+  const firstRow = firstRowWith(context, row, field, key);
+  return firstRow === row.row ? {} : { [field]: `Duplicate of row ${firstRow}.` };
 }
 
 export function checkRequired({ values }: ListRow, field: ImportField): Problems {
@@ -94,17 +74,15 @@ export function reject(
   problems: Problems,
 ): Decision<never> {
   const errors = { ...row.errors };
-  for (const [field, message] of Object.entries(problems)) {
+  for (const [field, message = ''] of Object.entries(problems)) {
     errors[field] ??= { cell: cellOf(columns, row, field), message };
   }
   return { row: { ...row, outcome: 'rejected', errors } };
 }
 
-/** The row's values without the defaults, which are only for new records. */
-export function givenValues({ columns }: ImportContext, row: ListRow): ImportValues {
-  return Object.fromEntries(
-    Object.entries(row.values).filter(([field]) => cellOf(columns, row, field).trim() !== ''),
-  );
+/** For a row that has nothing to fix, and is not to be stored either. */
+export function skip(row: ListRow, note?: string): Decision<never> {
+  return { row: { ...row, outcome: 'skipped', errors: {}, note } };
 }
 
 export function create<Plan>(row: ListRow, plan: Plan): Decision<Plan> {
@@ -125,6 +103,23 @@ export function update<Plan>(
 
   const oldValues = Object.fromEntries(replaced);
   return { row: { ...row, outcome: 'updated', oldValues, mergedValues: after }, plan };
+}
+
+/** A row with any of these is stored only once the user has let it through. */
+export function unlessHeld<Plan>(
+  { choices, isPreview }: ImportContext,
+  decision: Decision<Plan>,
+  newHolds: Hold[],
+): Decision<Plan> {
+  const wouldStore = decision.plan !== undefined || decision.row.outcome === 'held';
+  if (!isPreview || !wouldStore || newHolds.length === 0) return decision;
+
+  const holds = [...(decision.row.holds ?? []), ...newHolds];
+  const row = { ...decision.row, holds };
+  const isLetThrough =
+    choices.letThroughRows.includes(row.row) ||
+    holds.every(({ reason }) => choices.letThrough.includes(reason));
+  return isLetThrough ? { ...decision, row } : { row: { ...row, outcome: 'held' } };
 }
 
 function cellOf(columns: ImportColumn[], { cells }: ListRow, field: string): string {

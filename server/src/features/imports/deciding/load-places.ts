@@ -1,10 +1,14 @@
+import type { AddressParts } from '@tracking/domain/address';
 import { nameKey } from '@tracking/domain/text';
 import { anyOf } from '../../../db/conditions.ts';
-import type { ImportContext, ListRow, AddressAndRoute } from './decision.ts';
+import type { ImportContext } from './context.ts';
+import type { ListRow } from './decision.ts';
+import type { SiteDetails } from './site-details.ts';
 
 export interface MatchedAccount {
   id: string;
   name: string;
+  customerNumber: string | null;
   active: boolean;
   /** It is created if a row that names it is stored. */
   isNew: boolean;
@@ -19,18 +23,27 @@ export interface MatchedLocation {
   isNew: boolean;
   /** Null for company storage. */
   account: MatchedAccount | null;
+  storedAddress?: AddressParts;
   /** From the rows, for a location that this import creates. */
-  details?: AddressAndRoute;
+  details?: SiteDetails;
 }
 
+interface PlaceMatch {
+  account?: MatchedAccount;
+  location?: MatchedLocation;
+  /** Another name from the file, which means the same account. */
+  accountName?: string;
+}
+
+/** The company's own, without those that this import creates. */
 export interface KnownPlaces {
   /** By `nameKey`. */
   accounts: Map<string, MatchedAccount>;
-  /** By `nameKey`: oldest first, and vehicles last. */
+  accountsByNumber: Map<string | null, MatchedAccount>;
+  /** By `nameKey`: oldest first, and vehicles last. New ones follow, as they do in an account. */
   storage: Map<string, MatchedLocation>;
   /** What the user matched to each unknown name, by its key. */
-  matchedAccounts: Map<string, MatchedAccount | undefined>;
-  matchedLocations: Map<string, MatchedLocation | undefined>;
+  matches: Map<string, PlaceMatch>;
 }
 
 /** Loads every account and location that these rows may refer to. */
@@ -41,6 +54,7 @@ export async function loadPlaces(context: ImportContext, rows: ListRow[]): Promi
   const locations = await context.db
     .selectFrom('locations')
     .select(['id', 'accountId', 'name', 'nameKey as key', 'active'])
+    .select(['address', 'city', 'state', 'postalCode'])
     .where('companyId', '=', context.companyId)
     .where((eb) => eb('accountId', 'is', null).or('accountId', '=', accountIds))
     .orderBy('isVehicle')
@@ -50,75 +64,65 @@ export async function loadPlaces(context: ImportContext, rows: ListRow[]): Promi
 
   const storage = new Map<string, MatchedLocation>();
   const locationsById = new Map<string, MatchedLocation>();
-  for (const { id, accountId, name, key, active } of locations) {
+  for (const { id, accountId, name, key, active, ...storedAddress } of locations) {
     const account = accountsById.get(accountId ?? '') ?? null;
-    const location = { id, name, active, account, isNew: false };
+    const location = { id, name, active, account, storedAddress, isNew: false };
     (account?.locations ?? storage).set(key, location);
     locationsById.set(id, location);
   }
+  for (const account of [null, ...accounts]) {
+    for (const location of context.newLocations.get(account?.id ?? null) ?? []) {
+      (account?.locations ?? storage).set(nameKey(location.name), location);
+    }
+  }
 
-  const matches = context.choices.placeMatches;
+  const matches = new Map<string, PlaceMatch>();
+  for (const { key, accountId, locationId, accountName } of context.choices.placeMatches) {
+    const account = accountsById.get(accountId ?? '');
+    matches.set(key, { account, location: locationsById.get(locationId ?? ''), accountName });
+  }
   return {
     accounts: new Map(accounts.map((account) => [nameKey(account.name), account])),
+    accountsByNumber: new Map(accounts.map((account) => [account.customerNumber, account])),
     storage,
-    matchedAccounts: new Map(
-      matches.map(({ key, accountId = '' }) => [key, accountsById.get(accountId)]),
-    ),
-    matchedLocations: new Map(
-      matches.map(({ key, locationId = '' }) => [key, locationsById.get(locationId)]),
-    ),
+    matches,
   };
 }
 
 async function loadAccounts(context: ImportContext, rows: ListRow[]): Promise<MatchedAccount[]> {
-  const { db, companyId, choices } = context;
-  const names = new Set(rows.flatMap(({ values }) => values.accountName ?? []));
-  const matchedIds = choices.placeMatches.flatMap((match) => match.accountId ?? []);
+  const { db, companyId, choices, customers } = context;
+  const named = [...rows.map(({ values }) => values), ...choices.placeMatches];
+  const nameKeys = [...new Set(named.flatMap(({ accountName }) => accountName ?? []))].map(nameKey);
+  const numbers = [
+    ...new Set(rows.flatMap(({ values }) => values.customerNumber ?? [])),
+    ...nameKeys.flatMap((key) => customers.numbers.get(key) ?? []),
+  ];
+  const matchedIds = await loadMatchedAccountIds(context);
 
-  const matchedLocationIds = choices.placeMatches.flatMap((match) => match.locationId ?? []);
-  if (matchedLocationIds.length > 0) {
-    const locations = await db
-      .selectFrom('locations')
-      .select('accountId')
-      .where('companyId', '=', companyId)
-      .where('id', '=', anyOf(matchedLocationIds))
-      .execute();
-    matchedIds.push(...locations.flatMap((location) => location.accountId ?? []));
-  }
-
-  const nameKeys = [...names].map(nameKey);
   const accounts = await db
     .selectFrom('accounts')
-    .select(['id', 'name', 'active'])
+    .select(['id', 'name', 'customerNumber', 'active'])
     .where('companyId', '=', companyId)
-    .where((eb) => eb('nameKey', '=', anyOf(nameKeys)).or('id', '=', anyOf(matchedIds)))
+    .where((eb) =>
+      eb('nameKey', '=', anyOf(nameKeys))
+        .or('customerNumber', '=', anyOf(numbers))
+        .or('id', '=', anyOf(matchedIds)),
+    )
     .execute();
   return accounts.map((account) => ({ ...account, isNew: false, locations: new Map() }));
 }
 
-/** Those of these accounts or locations that hold assets, and so cannot be deactivated. */
-export async function findIdsWithAssets(
-  { db, companyId }: ImportContext,
-  kind: 'account' | 'location',
-  ids: string[],
-): Promise<Set<string | null>> {
-  if (ids.length === 0) return new Set();
-  const idColumn = kind === 'account' ? 'accountId' : 'id';
+/** The accounts that the user has matched, and those of the locations that they have matched. */
+async function loadMatchedAccountIds({ db, companyId, choices }: ImportContext): Promise<string[]> {
+  const accountIds = choices.placeMatches.flatMap((match) => match.accountId ?? []);
+  const locationIds = choices.placeMatches.flatMap((match) => match.locationId ?? []);
+  if (locationIds.length === 0) return accountIds;
+
   const locations = await db
     .selectFrom('locations')
-    .select(['id', 'accountId'])
+    .select('accountId')
     .where('companyId', '=', companyId)
-    .where(idColumn, '=', anyOf(ids))
-    .where((eb) =>
-      eb.exists(
-        eb
-          .selectFrom('assets')
-          .select('assets.id')
-          .where('assets.companyId', '=', companyId)
-          .whereRef('assets.locationId', '=', 'locations.id')
-          .where('assets.deletedAt', 'is', null),
-      ),
-    )
+    .where('id', '=', anyOf(locationIds))
     .execute();
-  return new Set(locations.map((location) => location[idColumn]));
+  return [...accountIds, ...locations.flatMap((location) => location.accountId ?? [])];
 }

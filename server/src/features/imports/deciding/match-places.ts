@@ -1,78 +1,91 @@
-import { hash, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
+import { wholeAddress } from '@tracking/domain/address';
+import { compareAddresses, hasAddress } from '@tracking/domain/import/compare-addresses';
 import type { ImportValues } from '@tracking/domain/import/fields';
 import { nameKey } from '@tracking/domain/text';
-import type { ImportContext, Problems } from './decision.ts';
+import type { ImportContext } from './context.ts';
+import type { ListRow } from './decision.ts';
 import type { MatchedLocation, MatchedAccount, KnownPlaces } from './load-places.ts';
+import { matchAccount, type Match } from './match-account.ts';
+import { addressOf, checkAddress } from './site-details.ts';
+import { customerKey } from './survey-customers.ts';
+import { noteUnknownPlace } from './unknown-places.ts';
 
 /** For a row that names only an account, when that account has no location yet. */
 const FIRST_LOCATION_NAME = 'Main location';
-
-/** Either what was looked for, or why there is none. */
-export interface Match<Found> {
-  found?: Found;
-  problems?: Problems;
-}
-
-/** No name means company storage, which is null. */
-export function matchAccount(
-  context: ImportContext,
-  places: KnownPlaces,
-  name: string | undefined,
-): Match<MatchedAccount | null> {
-  if (name === undefined) return { found: null };
-  const known = places.accounts.get(nameKey(name));
-  if (known && !known.isNew) return { found: known };
-
-  const matched = places.matchedAccounts.get(noteUnknownPlace(context, name, null));
-  if (matched) return { found: matched };
-  if (!context.choices.createPlaces) {
-    return { problems: { accountName: 'There is no account with this name.' } };
-  }
-
-  const locations = new Map<string, MatchedLocation>();
-  const account = known ?? { id: randomUUID(), name, active: true, isNew: true, locations };
-  places.accounts.set(nameKey(name), account);
-  return { found: account };
-}
+const LONGEST_NAME = 200;
 
 /** The location that an asset's row assigns it to. */
 export function matchLocation(
   context: ImportContext,
   places: KnownPlaces,
+  row: ListRow,
+): Match<MatchedLocation> {
+  // A name that could not be read must not be taken for an empty cell, which means storage.
+  const placeFields = ['accountName', 'customerNumber', 'locationName', 'row'];
+  if (placeFields.some((field) => field in row.errors)) return {};
+
+  const { found: account, problems } = matchAccount(context, places, row);
+  if (account === undefined) return { problems };
+  if (account?.active === false) {
+    return { problems: { accountName: 'This account is deactivated.' } };
+  }
+
+  const match = matchWithin(context, places, account, row.values);
+  return match.found ? { ...match, problems: checkAddress(match.found, row) } : match;
+}
+
+function matchWithin(
+  context: ImportContext,
+  places: KnownPlaces,
+  account: MatchedAccount | null,
   values: ImportValues,
 ): Match<MatchedLocation> {
-  const { found: account, problems } = matchAccount(context, places, values.accountName);
-  if (account === undefined) return { problems };
-  if (account?.active === false)
-    return { problems: { accountName: 'This account is deactivated.' } };
-
   if (values.locationName !== undefined) {
     return matchLocationName(context, places, account, values.locationName);
   }
-  return account === null ? firstStorage(places) : onlyLocation(context, places, account);
-}
+  if (account === null) return firstStorage(places);
 
-function firstStorage({ storage }: KnownPlaces): Match<MatchedLocation> {
-  const found = storage.values().find((location) => location.active);
-  if (found) return { found };
-  return { problems: { locationName: 'There is no active storage location. Name a location.' } };
-}
-
-function onlyLocation(
-  context: ImportContext,
-  places: KnownPlaces,
-  account: MatchedAccount,
-): Match<MatchedLocation> {
-  const existing = [...account.locations.values()].filter(
-    (location) => location.active && !location.isNew,
-  );
-  const planned = context.newLocations.get(nameKey(account.name))?.values() ?? [];
-  const names = existing.length > 0 ? existing.map((location) => location.name) : [...planned];
-
+  const names = hasAddress(values) ? sitesAt(context, account, values) : sitesOf(account);
   if (names.length > 1) {
     return { problems: { locationName: `This account has ${names.length} locations. Name one.` } };
   }
   return matchLocationName(context, places, account, names[0] ?? FIRST_LOCATION_NAME);
+}
+
+function firstStorage({ storage }: KnownPlaces): Match<MatchedLocation> {
+  const found = storage.values().find((location) => location.active && !location.isNew);
+  if (found) return { found };
+  return { problems: { locationName: 'There is no active storage location. Name a location.' } };
+}
+
+/** The names of the locations that an account alone may mean. */
+function sitesOf(account: MatchedAccount): string[] {
+  const active = [...account.locations.values()].filter((location) => location.active);
+  const existing = active.filter((location) => !location.isNew);
+  return (existing.length > 0 ? existing : active).map(({ name }) => name);
+}
+
+/** The names of the locations that may be at this address, or else the name for a new one. */
+function sitesAt(context: ImportContext, account: MatchedAccount, values: ImportValues): string[] {
+  const active = [...account.locations.values()].filter((location) => location.active);
+  const compared = Object.groupBy(active, (site) => compareAddresses(addressOf(site), values));
+  if (compared.same) return compared.same.map(({ name }) => name);
+
+  if (!context.customers.withSeveralSites.has(customerKey(values))) {
+    if (active.length === 0) return [FIRST_LOCATION_NAME];
+    if (compared.unknown) return compared.unknown.map(({ name }) => name);
+  }
+  return [nameAfterAddress(account, values)];
+}
+
+/** The street, unless another site has that name, as one in the next town may. */
+function nameAfterAddress(account: MatchedAccount, values: ImportValues): string {
+  const whole = wholeAddress(values) ?? '';
+  const short = values.address ?? values.city ?? whole;
+  const namesake = account.locations.get(nameKey(short));
+  const isTaken = namesake && compareAddresses(addressOf(namesake), values) === 'different';
+  return (isTaken ? whole : short).slice(0, LONGEST_NAME).toWellFormed().trim();
 }
 
 function matchLocationName(
@@ -88,7 +101,7 @@ function matchLocationName(
   // The locations of an unknown account are not listed: they are created with it.
   if (!account?.isNew) {
     const key = noteUnknownPlace(context, account?.name ?? null, name);
-    const matched = places.matchedLocations.get(key);
+    const matched = places.matches.get(key)?.location;
     if (matched) return ifActive(matched);
   }
   if (!context.choices.createPlaces) {
@@ -99,37 +112,13 @@ function matchLocationName(
 
   const location = { id: randomUUID(), name, active: true, isNew: true, account };
   siblings.set(nameKey(name), location);
-  if (account) noteNewLocation(context, account, name);
+  const planned = context.newLocations.get(account?.id ?? null) ?? [];
+  planned.push(location);
+  context.newLocations.set(account?.id ?? null, planned);
   return { found: location };
 }
 
 function ifActive(location: MatchedLocation): Match<MatchedLocation> {
   if (location.active) return { found: location };
   return { problems: { locationName: 'This location is deactivated.' } };
-}
-
-/** Counts one more row that names an unknown account or location, and gives its key. */
-function noteUnknownPlace(
-  { unknownPlaces }: ImportContext,
-  accountName: string | null,
-  locationName: string | null,
-): string {
-  const names = [nameKey(accountName ?? ''), nameKey(locationName ?? '')];
-  const key = hash('sha1', JSON.stringify(names));
-  const missing = locationName === null ? 'account' : 'location';
-
-  const entry = unknownPlaces.get(key) ?? { key, missing, accountName, locationName, rowCount: 0 };
-  entry.rowCount += 1;
-  unknownPlaces.set(key, entry);
-  return key;
-}
-
-function noteNewLocation(
-  { newLocations }: ImportContext,
-  account: MatchedAccount,
-  name: string,
-): void {
-  const names = newLocations.get(nameKey(account.name)) ?? new Map<string, string>();
-  names.set(nameKey(name), name);
-  newLocations.set(nameKey(account.name), names);
 }

@@ -4,33 +4,39 @@ import { editAccount, insertAccounts } from '../../accounts/save-account.ts';
 import { insertLocations } from '../../locations/create-location.ts';
 import { editLocation } from '../../locations/edit-location.ts';
 import type { AccountPlan } from '../deciding/decide-accounts.ts';
-import type { LocationPlan } from '../deciding/decide-locations.ts';
+import type { LocationPlan, NewLocationPlan } from '../deciding/decide-locations.ts';
 import type { MatchedLocation } from '../deciding/load-places.ts';
+import { SITE_FIELDS, type SiteDetails } from '../deciding/site-details.ts';
 
 export async function storeAccounts(write: Write, plans: AccountPlan[]): Promise<void> {
-  const newAccounts = plans
-    .filter(({ version }) => version === null)
-    .map(({ id, fields }) => ({ id, ...fields }));
+  const newAccounts = plans.flatMap((plan) => (plan.action === 'create' ? plan.account : []));
   await insertAccounts(write, newAccounts);
 
-  for (const { id, version, fields } of plans) {
-    if (version !== null) await editAccount(write, id, { ...fields, version });
+  for (const plan of plans) {
+    if (plan.action === 'update') await editAccount(write, plan.id, plan.edit);
   }
 }
 
 /** Also creates the accounts that they need. */
 export async function storeLocations(write: Write, plans: LocationPlan[]): Promise<void> {
-  const accounts = new Set(plans.flatMap(({ account }) => (account?.isNew ? account : [])));
-  const newAccounts = [...accounts].map(({ id, name }) => ({ id, name }));
+  const creations = plans.filter((plan) => plan.action === 'create');
+  const accounts = new Set(creations.flatMap(({ account }) => (account?.isNew ? account : [])));
+  const newAccounts = [...accounts].map(({ id, name, customerNumber }) => ({
+    id,
+    name,
+    customerNumber,
+  }));
   await insertAccounts(write, newAccounts);
 
-  const newLocations = plans
-    .filter(({ version }) => version === null)
-    .map(({ id, account, fields }) => ({ id, accountId: account?.id, ...fields }));
+  const newLocations = creations.map(({ id, account, fields }) => ({
+    id,
+    accountId: account?.id,
+    ...fields,
+  }));
   await insertLocations(write, newLocations, 'imported');
 
-  for (const { id, version, fields } of plans) {
-    if (version !== null) await editLocation(write, id, { ...fields, version }, 'imported');
+  for (const plan of plans) {
+    if (plan.action === 'update') await editLocation(write, plan.id, plan.edit, 'imported');
   }
 }
 
@@ -42,33 +48,32 @@ export async function storeMatchedLocations(
   const locations = [...new Set(matched)];
   const plans = locations
     .filter(({ isNew }) => isNew)
-    .map(({ id, account, name, details }) => ({
-      id,
-      version: null,
-      account,
-      fields: { name, ...details },
-    }));
+    .map(({ id, account, name, details }): NewLocationPlan => {
+      return { action: 'create', id, account, fields: { name, ...details } };
+    });
   await storeLocations(write, plans);
 
   const createdEarlier = locations.filter(({ isNew, details }) => !isNew && details);
-  await fillInAddresses(write, createdEarlier);
+  await fillInDetails(write, createdEarlier);
 }
 
-/** An earlier chunk may have created a location from rows that gave no address or route. */
-async function fillInAddresses(write: Write, locations: MatchedLocation[]): Promise<void> {
+/** An earlier chunk may have created a location from rows that gave fewer details. */
+async function fillInDetails(write: Write, locations: MatchedLocation[]): Promise<void> {
   if (locations.length === 0) return;
   const detailsById = new Map(locations.map(({ id, details }) => [id, details]));
   const storedLocations = await write.db
     .selectFrom('locations')
-    .select(['id', 'version', 'address', 'route'])
+    .select(['id', 'version', ...SITE_FIELDS])
     .where('companyId', '=', write.companyId)
     .where('id', '=', anyOf([...detailsById.keys()]))
     .execute();
 
   for (const { id, version, ...stored } of storedLocations) {
-    const address = stored.address ?? detailsById.get(id)?.address ?? null;
-    const route = stored.route ?? detailsById.get(id)?.route ?? null;
-    if (address === stored.address && route === stored.route) continue;
-    await editLocation(write, id, { address, route, version });
+    const missing: SiteDetails = {};
+    for (const field of SITE_FIELDS) {
+      const given = detailsById.get(id)?.[field];
+      if (stored[field] === null && given !== undefined) missing[field] = given;
+    }
+    if (Object.keys(missing).length > 0) await editLocation(write, id, { ...missing, version });
   }
 }

@@ -34,11 +34,22 @@ test('a location that is created for a moved asset takes its address', async () 
 
 test('a second address for one new location rejects its row', async () => {
   const { admin } = await emptyCompany();
-  const list = urnsAt('Inn,,1 Dock St,', 'Inn,,1 DOCK  ST,', 'Inn,,9 Hill Rd,');
+  const list = urnsAt('Inn,Bar,1 Dock St,', 'Inn,Bar,1 DOCK  STREET,', 'Inn,Bar,9 Hill Rd,');
 
   const preview = await previewList(admin, 'assets', list, CREATE);
 
   expect(preview.errors).toMatchObject([{ row: 4, field: 'address' }]);
+});
+
+test('the row with the second address is held back when it is uploaded again', async () => {
+  const { admin } = await emptyCompany();
+  const list = urnsAt('Inn,Bar,1 Dock St,', 'Inn,Bar,9 Hill Rd,');
+  await importList(admin, 'assets', list, CREATE);
+
+  const again = await importList(admin, 'assets', list, CREATE);
+
+  expect(again.holds).toEqual([{ reason: 'otherAddress', rowCount: 1, rows: [3] }]);
+  expect(await admin.list('/assets')).toHaveLength(1);
 });
 
 test('"n/a" is no address', async () => {
@@ -52,7 +63,7 @@ test('"n/a" is no address', async () => {
 test('an existing location keeps its address and route', async () => {
   const { admin, location } = await companyWithOneAsset({ location: { address: '5 Quay St' } });
 
-  await importList(admin, 'assets', urnsAt('Harbor Café,,1 Dock St,North'), CREATE);
+  await importList(admin, 'assets', urnsAt('Harbor Café,,5 Quay Street,North'), CREATE);
 
   expect(await admin.get(`/locations/${location.id}`)).toMatchObject({
     address: '5 Quay St',

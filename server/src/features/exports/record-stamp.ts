@@ -1,0 +1,45 @@
+import { hash } from 'node:crypto';
+import { nameKey } from '@tracking/domain/text';
+import type { Database } from '../../db/database.ts';
+
+const WRITTEN = /^v(\d{1,9})-(\d{1,15})-([0-9a-f]{8})$/i;
+
+/** What an exported row says of its moment, so that an import can tell edits from stale cells. */
+export interface RecordStamp {
+  version: number;
+  /** The id of the company's last logged change. Later ones say what the row's values were. */
+  logPosition: number;
+  /** Of the names that lead to the record. They can change while the record does not. */
+  placeHash: string;
+}
+
+/** Such as `v3-1842-9f3a2c1d`, which no spreadsheet takes for a number or a date. */
+export function writeStamp({ version, logPosition, placeHash }: RecordStamp): string {
+  return `v${version}-${logPosition}-${placeHash}`;
+}
+
+/** Null for any other text. */
+export function readStamp(text: string): RecordStamp | null {
+  const [, version, logPosition, placeHash] = WRITTEN.exec(text) ?? [];
+  if (placeHash === undefined) return null;
+  return {
+    version: Number(version),
+    logPosition: Number(logPosition),
+    placeHash: placeHash.toLowerCase(),
+  };
+}
+
+export function hashOfPlace(names: (string | null | undefined)[]): string {
+  return hash('sha1', JSON.stringify(names.map((name) => nameKey(name ?? '')))).slice(0, 8);
+}
+
+export async function readLogPosition(db: Database, companyId: string): Promise<number> {
+  const lastChange = await db
+    .selectFrom('changes')
+    .select('id')
+    .where('companyId', '=', companyId)
+    .orderBy('id', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  return lastChange?.id ?? 0;
+}

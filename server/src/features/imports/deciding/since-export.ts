@@ -1,0 +1,131 @@
+import { labelOf, type ColumnField } from '@tracking/domain/import/column-fields';
+import type { ImportKind } from '@tracking/domain/import/fields';
+import type { Hold } from '@tracking/domain/schemas/import';
+import { fieldNames } from '@tracking/domain/record-fields';
+import { sql } from 'kysely';
+import { anyOf } from '../../../db/conditions.ts';
+import { readStamp } from '../../exports/record-stamp.ts';
+import { isSameValue } from './changes.ts';
+import type { ImportContext } from './context.ts';
+import type { ListRow, RowValues } from './decision.ts';
+
+const NAME_COLUMNS: Record<ImportKind, ColumnField> = {
+  assets: 'name',
+  accounts: 'accountName',
+  locations: 'locationName',
+};
+
+/** What became of an exported row's record after the export. */
+export interface SinceExport {
+  placeHash: string;
+  /** What each field that has changed held at the export. */
+  exportedValues: RowValues;
+  hasMoved: boolean;
+}
+
+/** The changes that someone made in the file, apart from its stale cells. */
+export interface MeantChanges {
+  changes: RowValues;
+  /** Changed in the records only. They stay as they are now. */
+  kept: ColumnField[];
+  /** Changed in the file and in the records too. */
+  conflicts: ColumnField[];
+}
+
+interface LoggedFields {
+  row: number;
+  fields: Record<string, { from: RowValues[ColumnField] }>;
+}
+
+/** By row number, for the rows with the id of one of these records and a version that we wrote. */
+export async function loadSinceExport(
+  { db, companyId, kind }: ImportContext,
+  rows: ListRow[],
+  records: Map<string, { version: number }>,
+): Promise<Map<number, SinceExport>> {
+  const stamped = rows.flatMap(({ row, values: { recordId = '', recordVersion = '' } }) => {
+    const record = records.get(recordId);
+    const stamp = record && readStamp(recordVersion);
+    return stamp ? { row, recordId, ...stamp, isStale: stamp.version !== record.version } : [];
+  });
+  const stale = stamped.filter(({ isStale }) => isStale);
+  const query = sql<LoggedFields>`
+    select exported.row, fields
+    from json_to_recordset(${JSON.stringify(stale)})
+      as exported ("row" integer, "recordId" uuid, "logPosition" bigint)
+    join changes on company_id = ${companyId} and record_id = "recordId" and id > "logPosition"
+    order by id desc
+  `;
+  const logged = stale.length > 0 ? (await query.execute(db)).rows : [];
+  const logByRow = Map.groupBy(logged, ({ row }) => row);
+
+  const since = new Map<number, SinceExport>();
+  for (const { row, placeHash, isStale } of stamped) {
+    const log = logByRow.get(row) ?? [];
+    // After a restore from a backup, the log cannot say what changed.
+    if (isStale && log.length === 0) continue;
+    const hasMoved = log.some(({ fields }) => 'locationId' in fields);
+    since.set(row, { placeHash, hasMoved, exportedValues: earliestValues(kind, log) });
+  }
+  return since;
+}
+
+/** The log comes newest first, so the oldest value of each field is the last to be set. */
+function earliestValues(kind: ImportKind, log: LoggedFields[]): RowValues {
+  const entries = log.flatMap(({ fields }) => Object.entries(fields));
+  return Object.fromEntries(
+    entries.map(([field, { from }]) => [field === 'name' ? NAME_COLUMNS[kind] : field, from]),
+  );
+}
+
+export function meantChanges(differences: RowValues, since: SinceExport | undefined): MeantChanges {
+  const meant: MeantChanges = { changes: {}, kept: [], conflicts: [] };
+  for (const field of fieldNames<ColumnField>(differences as Record<ColumnField, unknown>)) {
+    const exported = since?.exportedValues[field];
+    if (exported !== undefined && isSameValue(field, differences[field], exported)) {
+      meant.kept.push(field);
+    } else {
+      meant.changes[field] = differences[field];
+      if (exported !== undefined) meant.conflicts.push(field);
+    }
+  }
+  return meant;
+}
+
+export function noteOfKept(context: ImportContext, kept: ColumnField[]): string | undefined {
+  if (kept.length === 0) return undefined;
+  return `Changed since the export, and kept as it is now: ${labelsOf(context, kept)}.`;
+}
+
+export function holdsOfConflicts(context: ImportContext, conflicts: ColumnField[]): Hold[] {
+  if (conflicts.length === 0) return [];
+  const message = `Changed in the file, and also here since the export: ${labelsOf(context, conflicts)}.`;
+  return [{ reason: 'conflict', message }];
+}
+
+/** Gives the hold for a row whose exported record has since been merged away or erased. */
+export async function loadRemovalHolds(
+  { db, companyId, isPreview }: ImportContext,
+  rows: ListRow[],
+): Promise<(row: ListRow) => Hold[]> {
+  const ids = rows.flatMap(({ values }) => values.recordId ?? []);
+  if (!isPreview || ids.length === 0) return () => [];
+  const removed = await db
+    .selectFrom('removedRecords')
+    .select(['id', 'name', 'mergedIntoId'])
+    .where('companyId', '=', companyId)
+    .where('id', '=', anyOf(ids))
+    .execute();
+  const byId = new Map(removed.map((record) => [record.id, record]));
+
+  return ({ values }) => {
+    const record = byId.get(values.recordId ?? '');
+    if (!record) return [];
+    const fate = record.mergedIntoId === null ? 'deleted' : 'merged into another';
+    return [{ reason: 'removed', message: `${record.name} was ${fate} after the export.` }];
+  };
+}
+
+function labelsOf(context: ImportContext, fields: ColumnField[]): string {
+  return fields.map((field) => labelOf(context, field)).join(', ');
+}

@@ -1,0 +1,103 @@
+import type { ImportColumn } from '@tracking/domain/schemas/import';
+import { errors } from '../../errors.ts';
+import { noEarlierRows, type ImportContext } from './deciding/context.ts';
+import { skip, type DecidedRow } from './deciding/decision.ts';
+import { findLookAlikeNames } from './deciding/look-alikes.ts';
+import { surveyCustomers } from './deciding/survey-customers.ts';
+import { LIST_KINDS } from './list-kinds.ts';
+import type { List, ParsedRow } from './reading/read-list.ts';
+import { addToSummary, emptySummary, MAX_LISTED, type RowSummary } from './row-summary.ts';
+import type { ImportKey, Preview, RowCounts } from './stored-imports.ts';
+import { deleteRows, saveRows } from './stored-rows.ts';
+
+const BATCH_SIZE = 2000;
+const SURVEYED_FIELDS: ImportColumn['field'][] = [
+  'customerNumber',
+  'address',
+  'city',
+  'postalCode',
+];
+
+type Settings = Omit<
+  ImportContext,
+  'customers' | 'isPreview' | keyof ReturnType<typeof noEarlierRows>
+>;
+type Rows = Pick<List, 'rowCount' | 'readRows'>;
+
+interface PreviewedRows {
+  counts: RowCounts;
+  findings: RowSummary &
+    Pick<Preview, 'unknownPlaces' | 'unknownPlaceCount' | 'lookAlikes' | 'lookAlikeCount'>;
+}
+
+/** Decides each row of the list, and saves them in place of the import's earlier rows. */
+export async function previewRows(
+  settings: Settings,
+  key: ImportKey,
+  list: Rows,
+): Promise<PreviewedRows> {
+  const { db, kind, columns, choices, today } = settings;
+  if (choices.movedOn !== null && choices.movedOn > today) {
+    throw errors.invalid({ movedOn: 'The date cannot be in the future.' });
+  }
+  const skipped = new Set(choices.skipRows);
+  const needsSurvey =
+    kind === 'assets' && columns.some(({ field }) => SURVEYED_FIELDS.includes(field));
+  const wantedRows = batchesOf(list).flatMap((rows) => rows.filter(({ row }) => !skipped.has(row)));
+  const customers = surveyCustomers(needsSurvey ? wantedRows : []);
+  const context = { ...settings, customers, isPreview: true, ...noEarlierRows() };
+
+  await deleteRows(db, key);
+  const counts = noRows();
+  const summary = emptySummary();
+  let position = 0;
+  for (const batch of batchesOf(list)) {
+    const rows = await decideBatch(context, batch, skipped);
+    for (const row of rows) {
+      counts[`${row.outcome}Rows`] += 1;
+      addToSummary(summary, row);
+    }
+    const stored = rows.map((content, index) => ({ position: position + index + 1, content }));
+    await saveRows(db, key, stored);
+    position += rows.length;
+  }
+
+  const lookAlikes = await findLookAlikeNames(context);
+  const findings = {
+    ...summary,
+    unknownPlaces: context.unknownPlaces.values().take(MAX_LISTED).toArray(),
+    unknownPlaceCount: context.unknownPlaces.size,
+    lookAlikes: lookAlikes.slice(0, MAX_LISTED),
+    lookAlikeCount: lookAlikes.length,
+  };
+  return { counts, findings };
+}
+
+/** A row that the user leaves out plays no part: it makes no place, and is nobody's duplicate. */
+async function decideBatch(
+  context: ImportContext,
+  batch: ParsedRow[],
+  skipped: Set<number>,
+): Promise<DecidedRow[]> {
+  const wanted = batch.filter(({ row }) => !skipped.has(row));
+  const decisions = await LIST_KINDS[context.kind].decide(context, wanted);
+  const byRowNumber = new Map(decisions.map(({ row }) => [row.row, row]));
+  return batch.map((row) => byRowNumber.get(row.row) ?? skip(row).row);
+}
+
+function* batchesOf({ rowCount, readRows }: Rows): Generator<ParsedRow[]> {
+  for (let start = 0; start < rowCount; start += BATCH_SIZE) {
+    yield readRows(start, start + BATCH_SIZE);
+  }
+}
+
+function noRows(): RowCounts {
+  return {
+    newRows: 0,
+    updatedRows: 0,
+    unchangedRows: 0,
+    heldRows: 0,
+    skippedRows: 0,
+    rejectedRows: 0,
+  };
+}

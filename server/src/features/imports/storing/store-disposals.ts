@@ -1,0 +1,37 @@
+import { sql } from 'kysely';
+import { logChanges } from '../../../db/change-log.ts';
+import { nextVersion, type Write } from '../../../db/write.ts';
+import type { Disposal } from '../deciding/asset-dates.ts';
+
+/** Deletes these live assets, each as of its own checked date. */
+export async function storeDisposals(
+  write: Write,
+  disposals: (Disposal & { id: string })[],
+): Promise<void> {
+  if (disposals.length === 0) return;
+  await sql`
+    update assets set
+      deleted_at = ${write.now},
+      delete_reason = new."deleteReason",
+      disposed_on = new."disposedOn",
+      proceeds_cents = new."proceedsCents",
+      delete_note = new."deleteNote",
+      version = ${nextVersion},
+      change_seq = ${write.seq}
+    from json_to_recordset(${JSON.stringify(disposals)}) as new (
+      id uuid, "deleteReason" delete_reason, "disposedOn" date,
+      "proceedsCents" bigint, "deleteNote" text
+    )
+    where assets.company_id = ${write.companyId} and assets.id = new.id
+  `.execute(write.db);
+
+  await logChanges(
+    write,
+    disposals.map(({ id, ...disposal }) => ({
+      recordType: 'asset',
+      recordId: id,
+      action: 'deleted',
+      after: { deletedAt: write.now, ...disposal },
+    })),
+  );
+}
