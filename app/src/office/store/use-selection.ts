@@ -4,6 +4,8 @@ export interface Selection<Row> {
   rows: Row[];
   has: (row: Row) => boolean;
   set: (rows: Row[], isSelected: boolean) => void;
+  /** Selects these rows, and no others. */
+  replace: (rows: Row[]) => void;
   clear: () => void;
 }
 
@@ -24,6 +26,7 @@ export function useSelection<Row extends { id: string }>(): Selection<Row> {
     rows: [...selected.values()],
     has: (row) => selected.has(row.id),
     set,
+    replace: (rows) => setSelected(new Map(rows.map((row) => [row.id, row]))),
     clear: () => setSelected(new Map()),
   };
 }

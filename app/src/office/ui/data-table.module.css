@@ -24,6 +24,16 @@
   font-weight: 500;
 }
 
+.scroller {
+  position: relative;
+  overflow-x: auto;
+}
+
+/* It would stick to the scroller, and not to the window. */
+.scroller .table th {
+  position: static;
+}
+
 .table th a {
   display: inline-flex;
   align-items: center;

@@ -30,6 +30,8 @@ export interface TableLayout<Row> {
   narrowColumns: Column<Row>[];
   /** How the API sorts when the URL has no `sort`. */
   defaultSort?: string;
+  /** For more wide columns than a window may hold. Below this width, the table scrolls sideways. */
+  minWidth?: number;
 }
 
 interface DataTableProps<Row> extends TableLayout<Row> {
@@ -44,6 +46,7 @@ export function DataTable<Row extends { id: string }>({
   columns: wideColumns,
   narrowColumns,
   defaultSort,
+  minWidth,
   rows,
   isOutdated = false,
 }: DataTableProps<Row>): ReactNode {
@@ -51,21 +54,21 @@ export function DataTable<Row extends { id: string }>({
   const isPrinting = useIsPrinting();
   const columns = isWide || isPrinting ? wideColumns : narrowColumns;
 
-  return (
+  const table = (
     <Table className={classes.table} aria-label={label} aria-busy={isOutdated || !rows}>
       <Table.Thead>
         <Table.Tr>
-          {columns.map((column) => (
-            <ColumnHeader key={column.header} {...column} defaultSort={defaultSort} />
+          {columns.map((column, index) => (
+            <ColumnHeader key={index} {...column} defaultSort={defaultSort} />
           ))}
         </Table.Tr>
       </Table.Thead>
       <Table.Tbody>
-        {rows === undefined && <SkeletonRows headers={columns.map(({ header }) => header)} />}
+        {rows === undefined && <SkeletonRows columnCount={columns.length} />}
         {rows?.map((row) => (
           <Table.Tr key={row.id}>
-            {columns.map(({ header, cell, isFigure }) => (
-              <Table.Td key={header} data-figure={isFigure}>
+            {columns.map(({ cell, isFigure }, index) => (
+              <Table.Td key={index} data-figure={isFigure}>
                 {cell(row)}
               </Table.Td>
             ))}
@@ -74,6 +77,12 @@ export function DataTable<Row extends { id: string }>({
       </Table.Tbody>
       {rows && columns.some(({ total }) => Boolean(total)) && <TotalsRow columns={columns} />}
     </Table>
+  );
+  if (minWidth === undefined || !isWide || isPrinting) return table;
+  return (
+    <div className={classes.scroller}>
+      <div style={{ minWidth }}>{table}</div>
+    </div>
   );
 }
 
@@ -91,11 +100,11 @@ function TotalsRow({ columns }: { columns: Column<never>[] }): ReactNode {
   );
 }
 
-function SkeletonRows({ headers }: { headers: string[] }): ReactNode {
+function SkeletonRows({ columnCount }: { columnCount: number }): ReactNode {
   return Array.from({ length: SKELETON_ROWS }, (_, index) => (
     <Table.Tr key={index} aria-hidden>
-      {headers.map((header) => (
-        <Table.Td key={header}>
+      {Array.from({ length: columnCount }, (_, column) => (
+        <Table.Td key={column}>
           <Skeleton height={10} my={5} />
         </Table.Td>
       ))}

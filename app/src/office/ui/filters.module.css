@@ -35,8 +35,14 @@
   color: var(--accent);
 }
 
+.longList {
+  max-height: 20rem;
+  overflow-y: auto;
+}
+
 .detail {
   color: var(--text-muted);
+  font-variant-numeric: tabular-nums;
 }
 
 [data-combobox-selected] .detail {

@@ -1,30 +1,8 @@
-import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
+import type { ComponentType } from 'react';
+import { lazyPart } from './lazy-part.tsx';
 import { Loading } from './states.tsx';
 
-interface PageModule {
-  default: ComponentType;
-}
-
-/**
- * A page whose code is fetched when it is first opened. React's own `lazy` would show the spinner
- * for at least 300 ms, and hold back the page's requests for as long.
- */
-export function lazyPage(load: () => Promise<PageModule>): ComponentType {
-  let loaded: PageModule | undefined;
-
-  async function loadAndKeep(): Promise<PageModule> {
-    loaded = await load();
-    return loaded;
-  }
-
-  return function LazyPage(): ReactNode {
-    const [page, setPage] = useState(loaded);
-    const [error, setError] = useState<Error>();
-    useEffect(() => {
-      if (!page) loadAndKeep().then(setPage, setError);
-    }, [page]);
-
-    if (error) throw error;
-    return page ? <page.default /> : <Loading />;
-  };
+/** A page whose code is fetched when it is first opened. */
+export function lazyPage(load: () => Promise<{ default: ComponentType }>): ComponentType {
+  return lazyPart(async () => (await load()).default, <Loading />);
 }

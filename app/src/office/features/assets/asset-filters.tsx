@@ -6,6 +6,7 @@ import { RecordFilter } from '../../ui/record-filter.tsx';
 import { ACCOUNT_SOURCE, LOCATION_SOURCE } from '../../ui/record-sources.ts';
 import { SearchField } from '../../ui/search-field.tsx';
 import type { AssetView } from './asset-view.ts';
+import { CountedFilter } from './counted-filter.tsx';
 import { MoreFilters } from './more-filters.tsx';
 
 export function AssetFilters({ urlState }: { urlState: UrlState<AssetView> }): ReactNode {
@@ -30,6 +31,9 @@ export function AssetFilters({ urlState }: { urlState: UrlState<AssetView> }): R
         value={view.locationId}
         onChange={(locationId) => push({ locationId })}
       />
+      <CountedFilter by="category" urlState={urlState} />
+      <CountedFilter by="model" urlState={urlState} />
+      <CountedFilter by="route" urlState={urlState} />
       {view.code && (
         <FilterChip label="Code" isSet onClear={() => push({ code: undefined })}>
           <Text truncate>Code: {view.code}</Text>

@@ -10,6 +10,7 @@ import { RefreshButton } from '../../ui/refresh-button.tsx';
 import { NoMatch } from '../../ui/states.tsx';
 import { AssetFilters } from './asset-filters.tsx';
 import { assetViewSchema } from './asset-view.ts';
+import { ColumnMenu } from './column-menu.tsx';
 import { countFor, LightFilter } from './light-filter.tsx';
 import { NewAssetButton } from './new-asset-button.tsx';
 import { NoAssetsYet } from './no-assets-yet.tsx';
@@ -34,6 +35,7 @@ export default function AssetListPage(): ReactNode {
     <>
       <PageHeader title="Assets">
         <RefreshButton />
+        {!companyHasNoAssets && <ColumnMenu />}
         <NewAssetButton locationId={filter.locationId} />
       </PageHeader>
       {companyHasNoAssets ? (
@@ -43,6 +45,9 @@ export default function AssetListPage(): ReactNode {
           {showsLights && <LightFilter urlState={urlState} counts={counts.data} />}
           <AssetFilters urlState={urlState} />
           <SelectableAssets
+            // Live and deleted assets are never selected together.
+            key={filter.deleted}
+            areDeleted={filter.deleted !== undefined}
             list={list}
             total={counts.isPlaceholderData ? undefined : countFor(status, counts.data)}
             empty={<NoMatch things="assets" clearHref={ASSET_LIST_PATH} />}

@@ -10,12 +10,15 @@ interface DisposalFieldsProps<Checked> {
   form: UseFormReturn<DisposalValues, unknown, Checked>;
   reasonLabel: string;
   today: CalendarDate;
+  /** Several assets get this disposal. */
+  isForMany?: boolean;
 }
 
 export function DisposalFields<Checked>({
   form,
   reasonLabel,
   today,
+  isForMany = false,
 }: DisposalFieldsProps<Checked>): ReactNode {
   const { company } = useIdentity();
   const { errors } = form.formState;
@@ -41,8 +44,8 @@ export function DisposalFields<Checked>({
             {...form.register('disposedOn')}
           />
           <TextInput
-            label={`Proceeds (${company.currency})`}
-            description={hint}
+            label={`${isForMany ? 'Proceeds for each' : 'Proceeds'} (${company.currency})`}
+            description={isForMany ? 'What one asset brought in, not the total.' : hint}
             placeholder={placeholder}
             inputMode="decimal"
             autoComplete="off"
@@ -59,7 +62,7 @@ export function DisposalFields<Checked>({
         {...form.register('deleteNote')}
       />
       <Text size="sm" c="dimmed">
-        {consequenceOf(deleteReason)}
+        {consequenceOf(deleteReason, isForMany ? 'Each' : 'It')}
       </Text>
     </>
   );

@@ -6,6 +6,7 @@ import type { UrlState } from '../../store/use-url-state.ts';
 import { useIdentity } from '../../store/use-identity.ts';
 import { FilterChip } from '../../ui/filter-chip.tsx';
 import type { AssetView } from './asset-view.ts';
+import { DeletedSinceFilter } from './deleted-since-filter.tsx';
 
 interface Choice {
   label: string;
@@ -33,7 +34,7 @@ export function MoreFilters({ urlState }: { urlState: UrlState<AssetView> }): Re
   const offered = allowed.filter((choice) => !chosen.includes(choice));
 
   function clear(field: keyof AssetView): void {
-    urlState.push({ [field]: undefined });
+    urlState.push({ [field]: undefined, ...(field === 'deleted' && { deletedSince: undefined }) });
     menuButton.current?.focus();
   }
 
@@ -44,6 +45,9 @@ export function MoreFilters({ urlState }: { urlState: UrlState<AssetView> }): Re
           <Text>{label}</Text>
         </FilterChip>
       ))}
+      {(urlState.view.deleted ?? urlState.view.deletedSince) && (
+        <DeletedSinceFilter urlState={urlState} />
+      )}
       <Menu position="bottom-start" offset={4} width={180}>
         <Menu.Target>
           <Button

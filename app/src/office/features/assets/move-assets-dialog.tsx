@@ -1,5 +1,5 @@
-import { Text, TextInput } from '@mantine/core';
-import type { Asset } from '@tracking/domain/schemas/asset';
+import { TextInput } from '@mantine/core';
+import type { NamedAsset } from '@tracking/domain/schemas/bulk-assets';
 import type { MoveResult } from '@tracking/domain/schemas/move';
 import { countOf } from '@tracking/domain/text';
 import { useState, type ReactNode } from 'react';
@@ -10,11 +10,8 @@ import { useAnnounceSaved } from '../../store/use-save.ts';
 import { useToday } from '../../store/use-today.ts';
 import { Dialog } from '../../ui/dialog.tsx';
 import { LocationSelect } from '../../ui/record-select.tsx';
+import { ChosenCodes, nameOf } from './chosen-assets.tsx';
 import { UnmovedAssetsDialog } from './unmoved-assets-dialog.tsx';
-
-const CODES_SHOWN = 8;
-
-type NamedAsset = Pick<Asset, 'id' | 'name' | 'code'>;
 
 interface MoveValues {
   locationId: string;
@@ -73,11 +70,7 @@ export function MoveAssetsDialog({ assets, onClose, onMoved }: MoveAssetsDialogP
       onSubmit={() => void form.handleSubmit(move)()}
       onClose={onClose}
     >
-      {assets.length > 1 && (
-        <Text size="sm" c="dimmed">
-          {codesOf(assets)}
-        </Text>
-      )}
+      <ChosenCodes assets={assets} />
       <LocationSelect
         label="New location"
         autoFocus
@@ -100,17 +93,4 @@ export function MoveAssetsDialog({ assets, onClose, onMoved }: MoveAssetsDialogP
 function describePartResult({ movedCount, movedSince }: MoveResult): string {
   if (movedCount > 0) return `Moved ${countOf(movedCount, 'asset')}`;
   return movedSince.length > 0 ? 'Recorded the move' : 'Nothing changed';
-}
-
-function nameOf(assets: NamedAsset[]): string {
-  const [first] = assets;
-  return first && assets.length === 1
-    ? `${first.name} ${first.code}`
-    : countOf(assets.length, 'asset');
-}
-
-function codesOf(assets: NamedAsset[]): string {
-  const codes = assets.slice(0, CODES_SHOWN).map(({ code }) => code);
-  const more = assets.length - codes.length;
-  return more > 0 ? `${codes.join(', ')} and ${more} more` : codes.join(', ');
 }

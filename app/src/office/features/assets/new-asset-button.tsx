@@ -4,7 +4,11 @@ import { can } from '@tracking/domain/permissions';
 import Plus from 'lucide-react/icons/plus';
 import type { ReactNode } from 'react';
 import { useIdentity } from '../../store/use-identity.ts';
-import { AssetFormDialog } from './asset-form-dialog.tsx';
+import { lazyPart } from '../../ui/lazy-part.tsx';
+
+const AssetFormDialog = lazyPart(
+  async () => (await import('../shell/record-screens.ts')).AssetFormDialog,
+);
 
 export function NewAssetButton({ locationId }: { locationId: string | undefined }): ReactNode {
   const { member } = useIdentity();

@@ -1,33 +1,51 @@
 import { can } from '@tracking/domain/permissions';
 import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
+import type { NamedAsset } from '@tracking/domain/schemas/bulk-assets';
 import type { ReactNode } from 'react';
 import { useIdentity } from '../../store/use-identity.ts';
 import type { PagedList } from '../../store/use-paged-list.ts';
 import { useSelection } from '../../store/use-selection.ts';
+import { lazyPart } from '../../ui/lazy-part.tsx';
 import { PagedTable } from '../../ui/paged-table.tsx';
 import { withCheckboxes } from '../../ui/with-checkboxes.tsx';
-import { assetTableFor } from './asset-columns.tsx';
-import { SelectionBar } from './selection-bar.tsx';
+import { assetTableOf } from './asset-columns.tsx';
+import { useColumnChoice } from './use-column-choice.ts';
+
+// It brings the dialogs of all its actions.
+const SelectionBar = lazyPart(
+  async () => (await import('../shell/record-screens.ts')).SelectionBar,
+);
 
 interface SelectableAssetsProps {
   list: PagedList<AssetWithStatus>;
   total: number | undefined;
   empty: ReactNode;
+  areDeleted?: boolean;
 }
 
-/** A table of assets. Members who may move assets can select rows and move them together. */
-export function SelectableAssets(table: SelectableAssetsProps): ReactNode {
+/** A table of assets. Members who may change assets can select rows and change them together. */
+export function SelectableAssets({
+  areDeleted = false,
+  ...table
+}: SelectableAssetsProps): ReactNode {
   const { member } = useIdentity();
-  const selection = useSelection<AssetWithStatus>();
-  const page = table.list.query.data?.items ?? [];
-  const areDeleted = page.some((asset) => asset.deletedAt !== null);
-  const layout = assetTableFor(member, { areDeleted });
-  if (areDeleted || !can(member, 'moveAssets')) return <PagedTable {...table} {...layout} />;
+  const selection = useSelection<NamedAsset>();
+  const layout = assetTableOf(useColumnChoice().shown, { areDeleted });
+  const maySelect = can(member, areDeleted ? 'editAssets' : 'moveAssets');
+  if (!maySelect) return <PagedTable {...table} {...layout} />;
 
+  const page = table.list.query.data?.items ?? [];
   const selectable = withCheckboxes(layout, { page, selection, nameOf: (asset) => asset.code });
   return (
     <>
-      {selection.rows.length > 0 && <SelectionBar selection={selection} />}
+      {selection.rows.length > 0 && (
+        <SelectionBar
+          selection={selection}
+          filter={table.list.filter}
+          total={table.total}
+          areDeleted={areDeleted}
+        />
+      )}
       <PagedTable {...table} {...selectable} />
     </>
   );

@@ -1,37 +1,89 @@
 import { Button, Text } from '@mantine/core';
-import { useDisclosure } from '@mantine/hooks';
-import { type AssetWithStatus } from '@tracking/domain/schemas/asset';
+import { can } from '@tracking/domain/permissions';
+import type { NamedAsset } from '@tracking/domain/schemas/bulk-assets';
+import { MAX_LABELS_PER_PDF } from '@tracking/domain/schemas/label';
 import { MAX_ASSETS_PER_MOVE } from '@tracking/domain/schemas/move';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { useIdentity } from '../../store/use-identity.ts';
 import type { Selection } from '../../store/use-selection.ts';
+import { DeleteAssetsDialog } from '../bulk-assets/delete-assets-dialog.tsx';
+import { EditAssetsDialog } from '../bulk-assets/edit-assets-dialog.tsx';
+import { RestoreAssetsDialog } from '../bulk-assets/restore-assets-dialog.tsx';
+import { SelectAllButton } from '../bulk-assets/select-all-button.tsx';
 import { PrintLabelsButton } from '../labels/print-labels-button.tsx';
 import { MoveAssetsDialog } from './move-assets-dialog.tsx';
 import classes from './selection-bar.module.css';
 
-export function SelectionBar({ selection }: { selection: Selection<AssetWithStatus> }): ReactNode {
-  const [isMoving, moveDialog] = useDisclosure();
+type Action = 'edit' | 'delete' | 'move' | 'restore';
+
+interface SelectionBarProps {
+  selection: Selection<NamedAsset>;
+  /** The list's filters, and how many assets pass them. */
+  filter: object;
+  total: number | undefined;
+  areDeleted: boolean;
+}
+
+export function SelectionBar({
+  selection,
+  filter,
+  total,
+  areDeleted,
+}: SelectionBarProps): ReactNode {
+  const { member } = useIdentity();
+  // A dialog keeps the assets that it opened with, even if "Select all" answers after that.
+  const [opened, setOpened] = useState<{ action: Action; assets: NamedAsset[] } | null>(null);
   const count = selection.rows.length;
-  const isTooMany = count > MAX_ASSETS_PER_MOVE;
+
+  function open(action: Action): void {
+    setOpened({ action, assets: selection.rows });
+  }
+
+  function dialogOf(action: Action, assets: NamedAsset[]): ReactNode {
+    const dialog = { assets, onClose: () => setOpened(null) };
+    if (action === 'edit') return <EditAssetsDialog {...dialog} onDone={dialog.onClose} />;
+    if (action === 'delete') return <DeleteAssetsDialog {...dialog} onDone={selection.clear} />;
+    if (action === 'restore') return <RestoreAssetsDialog {...dialog} onDone={selection.clear} />;
+    return <MoveAssetsDialog {...dialog} onMoved={selection.clear} />;
+  }
 
   return (
     <section aria-label="Selection" className={classes.bar}>
       <Text role="status" size="sm" fw={500} px="sm">
-        {count} selected{isTooMany && `. Move at most ${MAX_ASSETS_PER_MOVE} at a time.`}
+        {count.toLocaleString()} selected{!areDeleted && limitPassedBy(count)}
       </Text>
+      <SelectAllButton selection={selection} filter={filter} total={total} />
       <Button variant="default" size="xs" onClick={selection.clear}>
         Clear
       </Button>
-      <PrintLabelsButton assets={selection.rows} />
-      <Button size="xs" disabled={isTooMany} onClick={moveDialog.open}>
-        Move selected
-      </Button>
-      {isMoving && (
-        <MoveAssetsDialog
-          assets={selection.rows}
-          onMoved={selection.clear}
-          onClose={moveDialog.close}
-        />
+      {!areDeleted && count <= MAX_LABELS_PER_PDF && <PrintLabelsButton assets={selection.rows} />}
+      {!areDeleted && can(member, 'editAssets') && (
+        <>
+          <Button variant="default" size="xs" onClick={() => open('delete')}>
+            Delete selected
+          </Button>
+          <Button variant="default" size="xs" onClick={() => open('edit')}>
+            Edit selected
+          </Button>
+        </>
       )}
+      {areDeleted ? (
+        <Button size="xs" onClick={() => open('restore')}>
+          Restore selected
+        </Button>
+      ) : (
+        <Button size="xs" disabled={count > MAX_ASSETS_PER_MOVE} onClick={() => open('move')}>
+          Move selected
+        </Button>
+      )}
+      {opened && dialogOf(opened.action, opened.assets)}
     </section>
   );
+}
+
+function limitPassedBy(count: number): string {
+  if (count > MAX_LABELS_PER_PDF) {
+    return `. Move at most ${MAX_ASSETS_PER_MOVE}, or label ${MAX_LABELS_PER_PDF.toLocaleString()}, at a time.`;
+  }
+  return count > MAX_ASSETS_PER_MOVE ? `. Move at most ${MAX_ASSETS_PER_MOVE} at a time.` : '';
 }

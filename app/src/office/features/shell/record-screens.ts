@@ -1,0 +1,16 @@
+// These share many forms and tables, so they are fetched together, by an `import()` of this file.
+// Metro puts code that two `import()`s share into a file that every page loads, even the sign-in.
+
+export { default as AccountListPage } from '../account-list/account-list-page.tsx';
+export { default as AccountPage } from '../accounts/account-page.tsx';
+export { AssetFormDialog } from '../assets/asset-form-dialog.tsx';
+export { default as AssetPage } from '../assets/asset-page.tsx';
+export { SelectionBar } from '../assets/selection-bar.tsx';
+export { default as AttentionPage } from '../attention/attention-page.tsx';
+export { default as DashboardPage } from '../dashboard/dashboard-page.tsx';
+export { default as IdleAssetsPage } from '../dashboard/idle-page.tsx';
+export { default as ChangeLogPage } from '../history/change-log-page.tsx';
+export { default as LabelsPage } from '../labels/labels-page.tsx';
+export { default as LocationListPage } from '../locations/location-list-page.tsx';
+export { default as LocationPage } from '../locations/location-page.tsx';
+export { default as SettingsPage } from '../settings/settings-page.tsx';
