@@ -146,10 +146,10 @@ test('use tax is asked about when its column was left empty', async ({ page }) =
 test('an unused column is listed, and can be given a field by hand', async ({ page }) => {
   const { admin } = await emptyCompany();
   await uploadAs(page, admin, 'assets', 'Code,Name,Plate\nBR-001,Brewer,X-77');
-  await expect(page.getByText('Not used: Plate')).toBeVisible();
+  await expect(page.getByRole('region', { name: 'Left out' })).toContainText('Plate');
 
   await button(page, 'Change columns').click();
-  await page.getByLabel('Plate').selectOption('Serial');
+  await page.getByRole('combobox', { name: 'Plate' }).selectOption('Serial');
 
   await expect(rows(page)).toContainText(['X-77']);
 });
@@ -195,7 +195,7 @@ test("markup in a file's name, headers and cells stays text", async ({ page }) =
   await uploadAs(page, admin, 'assets', `Code,Name,${cell}\nUR-001,${cell},x`, '<b>list.csv');
 
   await expect(heading(page, '<b>list.csv')).toBeVisible();
-  await expect(page.getByText(`Not used: ${MARKUP_NAME}`)).toBeVisible();
+  await expect(page.getByRole('region', { name: 'Left out' })).toContainText(MARKUP_NAME);
   await expect(rows(page)).toContainText([MARKUP_NAME]);
 });
 

@@ -19,15 +19,18 @@ export async function read(
     encoding = 'utf-8',
     today = '2026-03-01',
     currency = 'USD',
+    extraFields = [],
+    layouts = [],
     ...choices
   } = options;
   const list = await readList(typeof file === 'string' ? Buffer.from(file) : file, {
-    extraFields: [],
+    extraFields,
+    layouts,
     kind,
     encoding,
     today,
     currency,
-    choices: { sheet: null, columns: null, answers: {}, defaults: {}, ...choices },
+    choices: { sheet: null, headerRow: null, columns: null, answers: {}, defaults: {}, ...choices },
   });
   return { ...list, rows: list.readRows(0, list.rowCount) };
 }

@@ -14,6 +14,8 @@ interface WorkbookOptions {
   date1904?: boolean;
   /** `<si>` elements. */
   sharedStrings?: string;
+  /** Where its parts are, in place of `xl/`. */
+  folder?: string;
 }
 
 /** Written as XML, since no writing library makes 1904 dates, rich text or bare formulas. */
@@ -30,14 +32,16 @@ export function workbookOf(sheets: TestSheet[], options: WorkbookOptions = {}): 
     relationship('sharedStrings', 'sharedStrings'),
     ...sheets.map((_, index) => relationship(`sheet${index}`, 'worksheet')),
   ];
+  const { folder = 'xl/' } = options;
   const parts: Record<string, string> = {
-    'xl/workbook.xml': `<workbook><workbookPr date1904="${options.date1904 ? 1 : 0}"/><sheets>${sheetElements.join('')}</sheets></workbook>`,
-    'xl/_rels/workbook.xml.rels': `<Relationships>${relationships.join('')}</Relationships>`,
-    'xl/styles.xml': stylesXml(formats),
-    'xl/sharedStrings.xml': `<sst>${options.sharedStrings ?? ''}</sst>`,
+    '_rels/.rels': `<Relationships>${relationship(`${folder}workbook`, 'officeDocument')}</Relationships>`,
+    [`${folder}workbook.xml`]: `<workbook><workbookPr date1904="${options.date1904 ? 1 : 0}"/><sheets>${sheetElements.join('')}</sheets></workbook>`,
+    [`${folder}_rels/workbook.xml.rels`]: `<Relationships>${relationships.join('')}</Relationships>`,
+    [`${folder}styles.xml`]: stylesXml(formats),
+    [`${folder}sharedStrings.xml`]: `<sst>${options.sharedStrings ?? ''}</sst>`,
   };
   for (const [index, sheet] of sheets.entries()) {
-    parts[`xl/sheet${index}.xml`] = sheetXml(sheet, formats);
+    parts[`${folder}sheet${index}.xml`] = sheetXml(sheet, formats);
   }
   return zipOf(parts);
 }

@@ -3,8 +3,14 @@ import type { CalendarDate } from '../time.ts';
 import type { Cell } from './cell.ts';
 import type { ColumnField } from './column-fields.ts';
 
-/** Puts a question to the user. Gives the value of the option they chose, or null until they have. */
-export type Ask = (topic: string, question: Pick<Question, 'message' | 'options'>) => string | null;
+/**
+ * Puts a question to the user. Gives the value of the option they chose. Until they have, it gives
+ * the `assumed` one, or null.
+ */
+export type Ask = (
+  topic: string,
+  question: Pick<Question, 'message' | 'options'> & { assumed?: string },
+) => string | null;
 
 /** A column of a file, with everything needed to choose its format. */
 export interface Column {
@@ -27,9 +33,15 @@ export const UNANSWERED = {
   problem: 'This can be read in more than one way. Answer the question about its column.',
 };
 
-const NOT_KNOWN = /^(?:|[-–—?]+|n\/?a|null|unknown)$/i;
+const PLACEHOLDER = /^(?:|[-–—]+|n\/a|n\.a\.?|null|\(null\)|\(blank\)|\\N)$/i;
+const NOT_KNOWN = /^(?:\?+|na|none|unknown|tbd|tba)$/i;
 
-/** An empty cell, or what people and databases write for a missing figure. */
+/** An empty cell, or what people and databases write in place of any missing value. */
+export function isPlaceholder(text: string): boolean {
+  return PLACEHOLDER.test(text);
+}
+
+/** Also the words that could be a name or a note, but never a figure, a date or a serial. */
 export function meansUnknown(text: string): boolean {
-  return NOT_KNOWN.test(text);
+  return isPlaceholder(text) || NOT_KNOWN.test(text);
 }

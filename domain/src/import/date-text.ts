@@ -2,7 +2,8 @@ import { z } from 'zod';
 import { withLatinDigits } from '../money.ts';
 import type { CalendarDate } from '../time.ts';
 
-export type DateOrder = 'day-first' | 'month-first' | 'year-first';
+export const DATE_ORDERS = ['day-first', 'month-first', 'year-first'] as const;
+export type DateOrder = (typeof DATE_ORDERS)[number];
 type DateParts = [year: string, month: string, day: string];
 
 const TIME_OF_DAY = /(?:t|,? )\d\d?:\d\d(?::\d\d(?:[.,]\d+)?)? ?(?:[ap]m)? ?(?:z|utc|[+-][\d:]+)?$/;

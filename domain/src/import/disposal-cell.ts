@@ -1,7 +1,7 @@
 import { DELETE_REASONS, type DeleteReason } from '../delete-reasons.ts';
 import { nameKey } from '../text.ts';
 import { textOf, type Cell } from './cell.ts';
-import type { Reading } from './column.ts';
+import { meansUnknown, type Reading } from './column.ts';
 
 const OTHER_WORDS: Record<DeleteReason, string[]> = {
   sold: ['sale', 'traded in', 'trade-in'],
@@ -13,12 +13,14 @@ const OTHER_WORDS: Record<DeleteReason, string[]> = {
 };
 
 export function readDisposalReason(cell: Cell): Reading {
-  const word = nameKey(textOf(cell));
-  if (word === '') return null;
-  const reason = DELETE_REASONS.find(({ value, label }) =>
+  if (meansUnknown(textOf(cell))) return null;
+  const value = disposalReasonIn(textOf(cell));
+  return value ? { value } : { problem: 'Give sold, scrapped, lost, stolen or other.' };
+}
+
+export function disposalReasonIn(text: string): DeleteReason | undefined {
+  const word = nameKey(text);
+  return DELETE_REASONS.find(({ value, label }) =>
     [value, nameKey(label), ...OTHER_WORDS[value]].includes(word),
-  );
-  return reason
-    ? { value: reason.value }
-    : { problem: 'Give sold, scrapped, lost, stolen or other.' };
+  )?.value;
 }

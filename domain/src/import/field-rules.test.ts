@@ -1,10 +1,12 @@
 import { expect, test } from 'vitest';
 import { readColumn } from '../../testing/columns.ts';
 import { UNANSWERED } from './column.ts';
+import { FIELDS_OF } from './fields.ts';
 
 test.each([
   ['code', '1E500', '1E500'],
-  ['name', 'NULL', 'NULL'],
+  ['name', 'Unknown', 'Unknown'],
+  ['deleteReason', 'Written off', 'other'],
   ['lat', '40.712', 40.712],
   ['lng', '−74,006°', -74.006],
   ['useTaxRate', '8,875 %', 8.875],
@@ -56,3 +58,24 @@ test.each([
 test('an x beside ticks is not taken as a yes', () => {
   expect(readColumn('working', ['✓', 'X']).values).toEqual([true, { problem: 'Give yes or no.' }]);
 });
+
+test.each(FIELDS_OF.assets)('NULL, N/A and a dash give no %s', (field) => {
+  expect(readColumn(field, ['NULL', 'n/a', '-'])).toEqual({
+    values: [null, null, null],
+    questions: [],
+  });
+});
+
+test('a serial of "unknown" or "none" is no serial', () => {
+  expect(readColumn('serial', ['Unknown', 'none']).values).toEqual([null, null]);
+});
+
+test.each(['ask Bob', 'ASK BOB', '500 all in', '500 Bob'])(
+  'the cost "%s" is flagged, and raises no question about its currency',
+  (text) => {
+    expect(readColumn('costCents', ['$12', text])).toEqual({
+      values: [12_00, { problem: expect.stringContaining('plain digits') }],
+      questions: [],
+    });
+  },
+);

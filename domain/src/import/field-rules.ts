@@ -14,7 +14,7 @@ import { readDisposalReason } from './disposal-cell.ts';
 import { IMPORT_FIELDS, type ImportField, type ImportKind } from './fields.ts';
 import { moneyReader } from './money-column.ts';
 import { degreesReader, quantityReader, rateReader, yearsReader } from './number-column.ts';
-import { readCustomerNumber, readIdentifier, readText } from './text-cell.ts';
+import { choiceReader, readFreeText, readIdentifier, readText } from './text-cell.ts';
 import { yesNoReader } from './yes-no-column.ts';
 
 type FieldSchema = z.ZodType<string | number | boolean | null | undefined>;
@@ -36,15 +36,9 @@ const READERS: Record<FieldKind, ColumnReader> = {
 
 /** For the fields whose kind does not say all about how they are written. */
 const SPECIAL_READERS: Partial<Record<ImportField, ColumnReader>> = {
-  customerNumber: () => readCustomerNumber,
+  notes: () => readFreeText,
+  deleteNote: () => readFreeText,
   deleteReason: () => readDisposalReason,
-};
-
-const EXTRA_READERS: Record<ExtraField['type'], ColumnReader> = {
-  text: () => readText,
-  number: quantityReader,
-  date: dateReader,
-  choice: () => readText,
 };
 
 const asset = assetFieldsSchema.shape;
@@ -94,7 +88,13 @@ function rulesOf(list: ListFields, field: string): { reader: ColumnReader; schem
   }
   const extraField = extraFieldOf(list, field);
   if (!extraField) throw new Error(`A list of ${list.kind} has no field ${field}.`);
-  return { reader: EXTRA_READERS[extraField.type], schema: extraValueSchema(extraField) };
+  return { reader: extraReaderOf(extraField), schema: extraValueSchema(extraField) };
+}
+
+function extraReaderOf({ type, options }: ExtraField): ColumnReader {
+  if (type === 'number') return quantityReader;
+  if (type === 'date') return dateReader;
+  return () => (type === 'choice' ? choiceReader(options) : readFreeText);
 }
 
 function check(schema: FieldSchema, value: unknown): Reading {

@@ -5,6 +5,11 @@ import { matchHeaders } from './match-headers.ts';
 /** The header is among this many rows from the top, not counting empty ones. */
 export const TOP_ROWS = 30;
 
+/** The column that a file of rejected rows has after its list's own. */
+export const REASON_HEADER = 'Why rejected';
+
+const FIGURE = /^[^\p{L}]*\d[^\p{L}]*$/u;
+
 export interface HeaderRow {
   index: number;
   /** How many of its cells are a field's usual name. */
@@ -14,23 +19,37 @@ export interface HeaderRow {
 
 /** Tells the header from the titles above it. Null when there are no rows. */
 export function findHeader(rows: { cells: Cell[] }[], kind: ImportKind): HeaderRow | null {
-  const candidates = rows.slice(0, TOP_ROWS).map(({ cells }, index) => ({
-    index,
-    known: matchHeaders(cells.map(textOf), kind).filter((field) => field !== null).length,
-    filled: cells.filter((cell) => cell !== '').length,
-  }));
+  const top = rows.slice(0, TOP_ROWS).map(({ cells }, index) => {
+    const texts = cells.map(textOf);
+    return { texts, header: describeRow(texts, index, kind) };
+  });
+  // A register may have its sums above its header.
+  const worded = top.filter(
+    ({ texts }) => !texts.every((text) => text === '' || FIGURE.test(text)),
+  );
+  const candidates = (worded.length > 0 ? worded : top).map(({ header }) => header);
+
   const [likeliest] = [...candidates].sort(likeliestFirst);
   if (!likeliest) return null;
   if (likeliest.known > 1) return likeliest;
 
   // One known word may be a record's own, such as the category "Equipment".
   const isUnderTitles = candidates
-    .slice(0, likeliest.index)
+    .filter(({ index }) => index < likeliest.index)
     .every(({ filled }) => filled === 1 || filled < likeliest.filled);
   if (likeliest.known === 1 && isUnderTitles) return likeliest;
 
   const widest = Math.max(...candidates.map(({ filled }) => filled));
   return candidates.find(({ filled }) => filled > widest / 2) ?? null;
+}
+
+function describeRow(texts: string[], index: number, kind: ImportKind): HeaderRow {
+  const matched = matchHeaders(texts, kind).filter((field) => field !== null).length;
+  return {
+    index,
+    known: texts.includes(REASON_HEADER) ? matched + 1 : matched,
+    filled: texts.filter((text) => text !== '').length,
+  };
 }
 
 export function likeliestFirst(a: HeaderRow, b: HeaderRow): number {

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { extraField } from '../../testing/columns.ts';
 import { FIELD_LABELS, FIELDS_OF, IMPORT_KINDS } from './fields.ts';
 import { matchHeaders } from './match-headers.ts';
 
@@ -50,4 +51,71 @@ test('of two names for one field, the more exact is taken wherever it stands', (
 
 test('a repeated header is matched once', () => {
   expect(matchHeaders(['Address', 'Address'], 'locations')).toEqual(['address', null]);
+});
+
+test.each([
+  ['Property Number', 'code'],
+  ['Asset Tag Number', 'code'],
+  ['Fixed Asset', 'code'],
+  ['Tag #', 'code'],
+  ['*AssetNumber', 'code'],
+  ['Manufacturer', 'make'],
+  ['Model No.', 'model'],
+  ['Cust #', 'customerNumber'],
+  ['Zip', 'postalCode'],
+  ['Date Bought', 'purchaseDate'],
+  ['Amount Paid', 'costCents'],
+  ['Date installed', 'installedOn'],
+  ['Book_ResidualValue', 'salvageCents'],
+  ['Book_EffectiveLife', 'usefulLifeYears'],
+  ['WarrantyExpiry', 'warrantyEndsOn'],
+  ['DisposalDate', 'disposedOn'],
+])('in a list of assets, "%s" is the %s', (header, field) => {
+  expect(matchHeaders([header], 'assets')).toEqual([field]);
+});
+
+test.each(['ID', 'Asset ID', 'Asset Number'])('a tag is the code, and not the %s', (header) => {
+  expect(matchHeaders([header, 'Equipment Tag #'], 'assets')).toEqual([null, 'code']);
+});
+
+test('an empty column gives way to a filled one with a less exact name', () => {
+  const fields = matchHeaders(['Asset Tag', 'Barcode'], 'assets', { emptyColumns: [1] });
+
+  expect(fields).toEqual(['code', null]);
+});
+
+test('a description beside a name is a note', () => {
+  expect(matchHeaders(['Description', 'Name'], 'assets')).toEqual(['notes', 'name']);
+});
+
+test("an extra field's name beats a usual name of one of our fields", () => {
+  const field = extraField({ name: 'Type' });
+
+  expect(matchHeaders(['TYPE'], 'assets', { extraFields: [field] })).toEqual([`extra.${field.id}`]);
+});
+
+test('an extra field with a name like our own takes only its own column', () => {
+  const field = extraField({ name: 'Cost (EUR)' });
+
+  expect(matchHeaders(['Cost (EUR)', 'Cost'], 'assets', { extraFields: [field] })).toEqual([
+    `extra.${field.id}`,
+    'costCents',
+  ]);
+});
+
+test.each([
+  [
+    ['', 'Total'],
+    ['accountName', 'annualRevenueCents'],
+  ],
+  [
+    ['', 'Jan - Dec 26'],
+    ['accountName', 'annualRevenueCents'],
+  ],
+  [
+    ['', 'Oct', 'Nov', 'Total'],
+    ['accountName', null, null, null],
+  ],
+])('the report headed %j holds %j', (headers, fields) => {
+  expect(matchHeaders(headers, 'accounts')).toEqual(fields);
 });

@@ -1,44 +1,21 @@
+import { extraFieldPath } from '../extra-values.ts';
+import type { ExtraField } from '../schemas/extra-field.ts';
+import { nameKey } from '../text.ts';
+import type { ColumnField } from './column-fields.ts';
 import { FIELD_LABELS, FIELDS_OF, type ImportField, type ImportKind } from './fields.ts';
 import { headerKey } from './header-text.ts';
+import { usualNamesOf } from './usual-names.ts';
 
-/** Headers recognised besides a field's label and API name. If a file has two, the first here wins. */
-const USUAL_NAMES: Partial<Record<ImportField, string>> = {
-  code: 'barcode, barcode number, asset code, asset tag, tag, tag number, tag id, QR code, asset number, asset id, equipment number, equipment id, machine number, machine id, inventory number, id',
-  name: 'asset name, equipment name, machine name, item name, product name, asset, equipment, machine, item, title, asset description, item description, description, model name, model',
-  category: 'asset category, category name, asset type, equipment type, machine type, type',
-  serial: 'serial number, S/N',
-  purchaseDate:
-    'date of purchase, date purchased, purchased, purchased on, acquisition date, date acquired, acquired, bought',
-  costCents:
-    'purchase cost, purchase price, acquisition cost, original cost, asset cost, unit cost, machine price, price',
-  salvageCents: 'salvage, residual value, scrap value',
-  usefulLifeYears:
-    'useful life, useful life (yrs), life (years), life (yrs), life in years, life, useful life (months), life (months)',
-  working: 'is working, operational, in working order',
-  useTaxPaid: 'tax paid',
-  accountName: 'customer, customer name, client, client name, company name, business name, company',
-  customerNumber: 'account number, client number, customer id, customer code, account code',
-  annualRevenueCents: 'revenue, yearly revenue, annual sales, sales, turnover',
-  locationName: 'site, site name, branch, store, store name',
-  address: 'street address, full address, address 1, address line 1, street',
-  route: 'route name, route number',
-  notes: 'note, comments, comment, instructions',
-  lat: 'GPS latitude',
-  lng: 'lon, long, GPS longitude',
-  isVehicle: 'is a vehicle',
-  useTaxRate: 'tax rate, use tax, sales tax rate',
-  // Not "status", under which other programs write "Prospect" or "On hold".
-  active: 'is active',
-};
+interface Name {
+  field: ColumnField;
+  key: string;
+}
 
-const KEYS = new Map(
-  Object.values(FIELDS_OF)
-    .flat()
-    .map((field) => {
-      const names = [FIELD_LABELS[field], field, ...(USUAL_NAMES[field]?.split(', ') ?? [])];
-      return [field, names.map(headerKey)];
-    }),
-);
+interface Context {
+  extraFields?: ExtraField[];
+  /** By position. Such a column gets a field only when no other column fits it. */
+  emptyColumns?: number[];
+}
 
 /** What a column called just "Name" holds. */
 const NAME_FIELD: Record<ImportKind, ImportField> = {
@@ -47,18 +24,73 @@ const NAME_FIELD: Record<ImportKind, ImportField> = {
   locations: 'locationName',
 };
 
+const OWN_NAMES = {
+  assets: ownNamesOf('assets'),
+  accounts: ownNamesOf('accounts'),
+  locations: ownNamesOf('locations'),
+};
+
+/** As accounting programs head the last column of a report: "Total", or "Jan - Dec 26". */
+const REPORT_TOTAL = /^(?:total|jan(?:uary)?\d*dec(?:ember)?\d+)$/;
+
 /** The field of each column, by position. No field gets two columns. */
-export function matchHeaders(headers: string[], kind: ImportKind): (ImportField | null)[] {
+export function matchHeaders(
+  headers: string[],
+  kind: ImportKind,
+  { extraFields = [], emptyColumns = [] }: Context = {},
+): (ColumnField | null)[] {
   const keys = headers.map(headerKey);
-  const fields: (ImportField | null)[] = headers.map(() => null);
-  for (const field of FIELDS_OF[kind]) {
-    const key = keysOf(field, kind).find((candidate) => keys.includes(candidate));
-    if (key !== undefined) fields[keys.indexOf(key)] = field;
+  const { labels, guesses } = OWN_NAMES[kind];
+  const surestFirst = [
+    ...find(namesOf(extraFields, nameKey), headers.map(nameKey)),
+    ...find(labels, keys),
+    ...find(namesOf(extraFields, headerKey), keys),
+    ...find(guesses, keys),
+  ];
+  const filled = surestFirst.filter(({ position }) => !emptyColumns.includes(position));
+
+  const fields: (ColumnField | null)[] = headers.map(() => null);
+  for (const { field, position } of [...filled, ...surestFirst]) {
+    if (!fields.includes(field)) fields[position] ??= field;
   }
-  return fields;
+  return kind === 'accounts' ? withReportColumns(headers, fields) : fields;
 }
 
-function keysOf(field: ImportField, kind: ImportKind): string[] {
-  const keys = KEYS.get(field) ?? [];
-  return field === NAME_FIELD[kind] ? [...keys, 'name'] : keys;
+function ownNamesOf(kind: ImportKind): { labels: Name[]; guesses: Name[] } {
+  const fields = FIELDS_OF[kind];
+  const labels = fields.map((field) => ({ field, key: headerKey(FIELD_LABELS[field]) }));
+  const guesses = fields.flatMap((field) =>
+    [field, ...usualNamesOf(field)].map((name) => ({ field, key: headerKey(name) })),
+  );
+  return { labels, guesses: [...guesses, { field: NAME_FIELD[kind], key: 'name' }] };
+}
+
+function namesOf(extraFields: ExtraField[], keyOf: (name: string) => string): Name[] {
+  return extraFields.map(({ id, name }) => ({ field: extraFieldPath(id), key: keyOf(name) }));
+}
+
+function find(names: Name[], keys: string[]): { field: ColumnField; position: number }[] {
+  const present = new Set(keys.filter((key) => key !== ''));
+  return names
+    .filter(({ key }) => present.has(key))
+    .flatMap(({ field, key }) =>
+      keys.flatMap((other, position) => (other === key ? { field, position } : [])),
+    );
+}
+
+/**
+ * A report of sales by customer has no header over its customers. Its total is taken as a year's
+ * revenue only when it stands alone, since beside three months it is a quarter's.
+ */
+function withReportColumns(
+  headers: string[],
+  fields: (ColumnField | null)[],
+): (ColumnField | null)[] {
+  const last = headers.findLastIndex((header) => header !== '');
+  const hasCustomersFirst =
+    fields[0] === 'accountName' || (headers[0] === '' && !fields.includes('accountName'));
+  if (!hasCustomersFirst || !REPORT_TOTAL.test(headerKey(headers[last] ?? ''))) return fields;
+
+  const matched = fields.with(0, 'accountName');
+  return last === 1 ? matched.with(1, 'annualRevenueCents') : matched;
 }

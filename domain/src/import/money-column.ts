@@ -3,7 +3,7 @@ import { chooseFormat } from './choose-format.ts';
 import { meansUnknown, type CellReader, type Column, type Reading } from './column.ts';
 import { signsOf } from './currency-signs.ts';
 import { currencyOfHeader, headerKey } from './header-text.ts';
-import { currencySignsIn, decimalFormats, parseAmount } from './number-text.ts';
+import { currencySignsIn, decimalFormats, parseAmount, signsAmong } from './number-text.ts';
 
 /** Less than this is what a spreadsheet's subtraction leaves behind. */
 const SMALLEST_PART_OF_A_CENT = 0.0001;
@@ -63,5 +63,5 @@ function refusedCurrencySigns(column: Column, headerSign: string | null): string
 
 function signsIn(cell: Cell): string[] {
   if (typeof cell === 'string') return currencySignsIn(cell);
-  return cell.type === 'number' ? currencySignsIn(cell.unit) : [];
+  return cell.type === 'number' ? signsAmong(cell.unit) : [];
 }

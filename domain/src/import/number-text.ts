@@ -43,9 +43,19 @@ export function parseAmount(text: string, mark: DecimalMark): number | null {
   return amount && negated ? -amount : amount;
 }
 
+/** Of an amount. In any other text, such as "ASK BOB", a word is only a word. */
 export function currencySignsIn(text: string): string[] {
   if (text.length > LONGEST_AMOUNT) return [];
-  return text.match(SIGN_OR_WORD)?.filter(isCurrencySign) ?? [];
+  const signs = signsAmong(text);
+  return signs.length > 0 && isAmount(text) ? signs : [];
+}
+
+export function signsAmong(words: string): string[] {
+  return words.match(SIGN_OR_WORD)?.filter(isCurrencySign) ?? [];
+}
+
+export function isAmount(text: string): boolean {
+  return (parseAmount(text, '.') ?? parseAmount(text, ',')) !== null;
 }
 
 function parseGroupedNumber(text: string, mark: DecimalMark): number | null {

@@ -1,5 +1,5 @@
 import { textOf } from './cell.ts';
-import { UNANSWERED, type CellReader, type Column, type Reading } from './column.ts';
+import { meansUnknown, UNANSWERED, type CellReader, type Column, type Reading } from './column.ts';
 import type { ColumnField } from './column-fields.ts';
 
 const TICKS = ['x', '✓', '✔', '☑'];
@@ -32,6 +32,7 @@ export function yesNoReader(column: Column): CellReader {
   return (cell) => {
     const word = textOf(cell).toLowerCase();
     if (word === '') return whenEmpty;
+    if (meansUnknown(word)) return null;
     if (yes.has(word)) return { value: true };
     return no.has(word) ? { value: false } : { problem: 'Give yes or no.' };
   };

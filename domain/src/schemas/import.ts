@@ -20,6 +20,7 @@ export const ENCODINGS: Record<string, string> = {
 };
 
 export const importKind = z.enum(IMPORT_KINDS, 'Choose assets, accounts or locations.');
+export const templateQuerySchema = z.object({ kind: importKind });
 export const importUploadSchema = z.object({
   kind: importKind,
   encoding: text(50)
@@ -67,6 +68,10 @@ const placeMatchSchema = z.object({
 export const importChoicesSchema = z.object({
   /** Of a workbook. Null takes the first that holds a list. */
   sheet: text(200).nullable().default(null),
+  /** As the spreadsheet numbers it. Null looks for it among the first rows. */
+  headerRow: wholeNumber(1, 2 ** 20)
+    .nullable()
+    .default(null),
   /** The field of each column, by position. Null matches them by their headers. */
   columns: z.array(columnField.nullable()).max(500).nullable().default(null),
   /** The chosen option's value, by the question's id. */
@@ -106,6 +111,12 @@ const importColumnSchema = z.object({
   examples: z.array(z.string()),
 });
 export type ImportColumn = z.output<typeof importColumnSchema>;
+
+/** With the name and the type of an extra field that would hold it. */
+const leftOutColumnSchema = extraFieldSchema
+  .pick({ name: true, type: true })
+  .extend({ position: z.int() });
+export type LeftOutColumn = z.output<typeof leftOutColumnSchema>;
 
 const questionSchema = z.object({
   id: z.string(),
@@ -151,7 +162,14 @@ export const importSchema = z.object({
   sheets: z.array(z.string()),
   /** The one that was read. Null for a text file. */
   sheet: z.string().nullable(),
+  /** The one that was taken, and the first rows of the file, to choose another from. */
+  headerRow: z.int(),
+  topRows: z.array(z.object({ row: z.int(), text: z.string() })),
   columns: z.array(importColumnSchema),
+  /** The unused columns that hold something, other than those that our exports work out. */
+  leftOutColumns: z.array(leftOutColumnSchema),
+  /** Whether the choices are those of an earlier file with the same headers. */
+  isRemembered: z.boolean(),
   /** Those that a column could hold when the file was previewed. */
   extraFields: z.array(extraFieldSchema),
   /** Those still open. Nothing can be committed while there are any. */

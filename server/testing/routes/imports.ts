@@ -16,6 +16,7 @@ export const importCases: Record<string, RouteCase> = {
     ...ofImport,
     body: ({ account, location }) => ({
       sheet: null,
+      headerRow: 1,
       columns: ['code', 'name'],
       answers: { question: 'answer' },
       defaults: { usefulLifeYears: 5, category: 'Brewers', purchaseDate: '2024-01-15' },
@@ -36,6 +37,7 @@ export const importCases: Record<string, RouteCase> = {
   },
   'POST /import/:id/commit': ofImport,
   'GET /import': { access: 'administer', query: () => page },
+  'GET /import/template': { access: 'administer', query: () => ({ kind: 'assets' }) },
   'GET /import/:id': ofImport,
   'GET /import/:id/rows': { ...ofImport, query: () => ({ ...page, outcome: 'new' }) },
   'GET /import/:id/rejected': ofImport,

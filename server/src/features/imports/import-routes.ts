@@ -8,6 +8,7 @@ import {
   importRowSchema,
   importSchema,
   importUploadSchema,
+  templateQuerySchema,
 } from '@tracking/domain/schemas/import';
 import { pageOf, pageQuery } from '@tracking/domain/schemas/page';
 import { z } from 'zod';
@@ -20,11 +21,13 @@ import { CSV_TYPE } from '../exports/csv.ts';
 import { sendSnapshot } from '../exports/send-snapshot.ts';
 import type { ImportJobs } from './import-jobs.ts';
 import { limitUploads } from './limit-uploads.ts';
+import { loadListFields } from './list-fields.ts';
 import { createPreviewer } from './previewer.ts';
 import { receiveUpload, UPLOAD_LIMITS } from './receive-upload.ts';
 import { rejectedFile } from './rejected-file.ts';
 import { getImport, listImports, type ImportKey } from './stored-imports.ts';
 import { listRows } from './stored-rows.ts';
+import { templateOf } from './template.ts';
 
 export function importRoutes(api: Api, services: Services, jobs: ImportJobs): void {
   const { db, clock, config } = services;
@@ -89,6 +92,21 @@ export function importRoutes(api: Api, services: Services, jobs: ImportJobs): vo
       response: { 200: pageOf(importSchema) },
     },
     handler: ({ caller, query }) => listImports(db, caller.company.id, query),
+  });
+
+  api.get('/import/template', {
+    schema: {
+      summary: 'Download the template for a kind of list',
+      produces: [CSV_TYPE],
+      querystring: templateQuerySchema,
+    },
+    async handler({ caller, query: { kind } }, reply) {
+      const template = templateOf(await loadListFields(db, caller.company.id, kind));
+      return reply
+        .type(CSV_TYPE)
+        .header('Content-Disposition', `attachment; filename="${kind}-template.csv"`)
+        .send(template);
+    },
   });
 
   api.get('/import/:id', {

@@ -1,14 +1,15 @@
-import { RECORD_TYPE_OF } from '@tracking/domain/import/column-fields';
 import type { ImportChoices } from '@tracking/domain/schemas/import';
 import { dateIn, type Instant } from '@tracking/domain/time';
 import type { Transaction } from 'kysely';
 import { getCompany } from '../../db/read-company.ts';
 import type { DB } from '../../db/tables.ts';
 import { errors } from '../../errors.ts';
-import { listFieldsOf } from '../fields/read-fields.ts';
+import { dropOldPreviews } from './drop-old-previews.ts';
+import { loadListFields } from './list-fields.ts';
 import { previewRows } from './preview-rows.ts';
 import { readList } from './reading/read-list.ts';
 import type { Upload } from './receive-upload.ts';
+import { loadLayouts, rememberLayout } from './remembered-layouts.ts';
 import {
   loadFile,
   lockImport,
@@ -32,7 +33,7 @@ export interface PreviewRequest {
  */
 export async function previewImport(
   db: Transaction<DB>,
-  { key, choices, now, upload }: PreviewRequest,
+  { key, choices: asked, now, upload }: PreviewRequest,
 ): Promise<void> {
   const { companyId } = key;
   if (upload) {
@@ -40,6 +41,7 @@ export async function previewImport(
       .insertInto('imports')
       .values({ ...key, ...upload, file: Buffer.from(upload.file), createdAt: now })
       .execute();
+    await dropOldPreviews(db, key);
   }
   const stored = await lockImport(db, key);
   if (stored.state !== 'preview') {
@@ -50,10 +52,12 @@ export async function previewImport(
   const today = dateIn(timeZone, now);
   const file = upload?.file ?? (await loadFile(db, key));
   const { kind, encoding } = stored;
-  const recordType = RECORD_TYPE_OF[kind];
-  const extraFields = recordType ? await listFieldsOf({ db, companyId }, recordType) : [];
-  const options = { kind, extraFields, encoding, choices, today, currency };
-  const { rowCount, readRows, ...list } = await readList(file, options);
+  const { extraFields } = await loadListFields(db, companyId, kind);
+  const layouts = upload ? await loadLayouts(db, stored) : [];
+  const options = { kind, extraFields, encoding, choices: asked, layouts, today, currency };
+  const { rowCount, readRows, layout, ...list } = await readList(file, options);
+  if (!upload) await rememberLayout(db, stored, layout, now);
+  const choices = { ...asked, ...list.choices };
 
   const { columns } = list;
   const settings = { db, companyId, kind, extraFields, timeZone, today, choices, columns };

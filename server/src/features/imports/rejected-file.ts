@@ -1,4 +1,6 @@
+import { isOwnField } from '@tracking/domain/import/column-fields';
 import { FIELD_LABELS } from '@tracking/domain/import/fields';
+import { REASON_HEADER } from '@tracking/domain/import/find-header';
 import type { ImportColumn } from '@tracking/domain/schemas/import';
 import { protectCell } from '@tracking/domain/spreadsheet-text';
 import type { Database } from '../../db/database.ts';
@@ -8,7 +10,6 @@ import type { ImportKey } from './stored-imports.ts';
 import { loadRejectedRows } from './stored-rows.ts';
 
 const ROWS_PER_READ = 1000;
-const LABELS = new Map(Object.entries(FIELD_LABELS));
 
 /** The rejected rows as CSV, with the file's own columns, ready to fix and upload again. */
 export async function* rejectedFile(
@@ -16,19 +17,29 @@ export async function* rejectedFile(
   key: ImportKey,
   columns: ImportColumn[],
 ): AsyncGenerator<string> {
-  yield csvFile([[...columns.map((column) => column.header), 'Why rejected']]);
+  const own = withoutOldReasons(columns);
+  yield csvFile([[...own.map((column) => column.header), REASON_HEADER]]);
   let after: number | undefined = 0;
   while (after !== undefined) {
     const rows = await loadRejectedRows(db, key, after, ROWS_PER_READ);
-    yield csvLines(rows.map((row) => withReasons(columns, row.content).map(protectCell)));
+    // Away from the rows that it adds up, a total would pass for a record.
+    const toFix = rows.filter((row) => !row.content.isNoRecord);
+    yield csvLines(toFix.map((row) => withReasons(columns, row.content).map(protectCell)));
     after = rows.at(-1)?.position;
   }
 }
 
+/** A file of rejected rows may itself have rows rejected, and then keeps one column of reasons. */
+function withoutOldReasons(columns: ImportColumn[]): ImportColumn[] {
+  return columns.at(-1)?.header === REASON_HEADER ? columns.slice(0, -1) : columns;
+}
+
 function withReasons(columns: ImportColumn[], { cells, errors }: DecidedRow): string[] {
-  const reasons = Object.entries(errors).map(([field, { message }]) =>
-    LABELS.has(field) ? `${LABELS.get(field)}: ${message}` : message,
-  );
-  const underHeaders = columns.map((_column, index) => cells[index] ?? '');
+  const reasons = Object.entries(errors).map(([field, { message }]) => {
+    const column = columns.find((candidate) => candidate.field === field);
+    const label = isOwnField(field) ? FIELD_LABELS[field] : column?.header;
+    return label ? `${label}: ${message}` : message;
+  });
+  const underHeaders = withoutOldReasons(columns).map((_column, index) => cells[index] ?? '');
   return [...underHeaders, reasons.join(' '), ...cells.slice(columns.length)];
 }

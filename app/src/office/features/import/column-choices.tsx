@@ -4,17 +4,20 @@ import { columnFieldsOf, labelOf, type ListFields } from '@tracking/domain/impor
 import type { ImportColumn } from '@tracking/domain/schemas/import';
 import { countOf, nameKey } from '@tracking/domain/text';
 import type { ReactNode } from 'react';
+import { HeaderChoice } from './header-choice.tsx';
 import classes from './preview.module.css';
 import { Topic } from './topic.tsx';
+import { headerAt } from './upload-facts.ts';
 import type { Draft } from './use-draft.ts';
 
 export function ColumnChoices({ draft }: { draft: Draft }): ReactNode {
   const columns = draft.upload.columns.map((column, position) => ({
     ...column,
-    header: column.header || `Column ${position + 1}`,
+    header: headerAt(draft.upload, position),
   }));
   const used = columns.filter(({ field }) => field !== null);
-  const unused = columns.filter(({ field }) => field === null);
+  const leftOut = draft.upload.leftOutColumns.map(({ position }) => position);
+  const unneeded = columns.filter(({ field }, position) => !field && !leftOut.includes(position));
   const [isOpen, { toggle }] = useDisclosure(used.length === 0);
 
   return (
@@ -25,9 +28,9 @@ export function ColumnChoices({ draft }: { draft: Draft }): ReactNode {
             {countOf(used.length, 'column')} matched{used.length > 0 && ': '}
             {used.map((column) => describeMatch(draft.upload, column)).join(', ')}
           </Text>
-          {unused.length > 0 && (
+          {unneeded.length > 0 && (
             <Text size="sm" c="dimmed" mt="xs">
-              Not used: {unused.map(({ header }) => header).join(', ')}
+              Empty, or worked out by us: {unneeded.map(({ header }) => header).join(', ')}
             </Text>
           )}
         </div>
@@ -35,6 +38,7 @@ export function ColumnChoices({ draft }: { draft: Draft }): ReactNode {
           {isOpen ? 'Hide columns' : 'Change columns'}
         </Button>
       </Group>
+      {isOpen && <HeaderChoice draft={draft} />}
       {isOpen && <ColumnFields draft={draft} columns={columns} />}
     </Topic>
   );
@@ -49,6 +53,8 @@ function ColumnFields({ draft, columns }: { draft: Draft; columns: ImportColumn[
   const { upload, choices, change } = draft;
   const fields = columnFieldsOf(upload);
   const chosen = choices.columns ?? columns.map(({ field }) => field);
+  const isOtherTable =
+    choices.sheet !== upload.choices.sheet || choices.headerRow !== upload.choices.headerRow;
   const options = fields.map((field) => ({ value: field, label: labelOf(upload, field) }));
 
   /** A field can have only one column, so its previous column is unassigned. */
@@ -70,7 +76,7 @@ function ColumnFields({ draft, columns }: { draft: Draft; columns: ImportColumn[
           classNames={{ description: classes.examples }}
           data={[{ value: '', label: 'Not used' }, ...options]}
           value={chosen[position] ?? ''}
-          disabled={choices.sheet !== upload.choices.sheet}
+          disabled={isOtherTable}
           onChange={({ target }) => assign(position, target.value)}
         />
       ))}

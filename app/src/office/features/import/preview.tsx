@@ -5,9 +5,11 @@ import type { ReactNode } from 'react';
 import { ColumnChoices } from './column-choices.tsx';
 import { CommitBar } from './commit-bar.tsx';
 import { DefaultChoices } from './default-choices.tsx';
+import { LeftOutColumns } from './left-out-columns.tsx';
 import { PlaceChoices } from './place-choices.tsx';
 import classes from './preview.module.css';
 import { FormatQuestions, UseTaxQuestion } from './questions.tsx';
+import { RememberedChoices } from './remembered-choices.tsx';
 import { RowTable, useRows } from './row-table.tsx';
 import { Topic } from './topic.tsx';
 import { asksAboutUseTax } from './upload-facts.ts';
@@ -27,7 +29,9 @@ export function Preview({ upload }: { upload: Import }): ReactNode {
     <>
       <div className={classes.topics}>
         {upload.sheets.length > 1 && <SheetChoice draft={draft} />}
+        {upload.isRemembered && <RememberedChoices draft={draft} />}
         <ColumnChoices draft={draft} />
+        {upload.leftOutColumns.length > 0 && <LeftOutColumns draft={draft} />}
         <FormatQuestions draft={draft} />
         {asksAboutUseTax(upload) && <UseTaxQuestion draft={draft} />}
         {upload.unknownPlaceCount > 0 && <PlaceChoices draft={draft} />}
@@ -56,7 +60,7 @@ function SheetChoice({ draft }: { draft: Draft }): ReactNode {
         data={upload.sheets}
         value={choices.sheet ?? upload.sheet ?? ''}
         // What was decided about one sheet's columns does not hold for another's.
-        onChange={({ target }) => change({ sheet: target.value, columns: null })}
+        onChange={({ target }) => change({ sheet: target.value, headerRow: null, columns: null })}
       />
       <Text size="sm" c="dimmed" mt="xs">
         Only this sheet is imported. For another one too, upload the file again afterwards.

@@ -37,3 +37,8 @@ export function describeOutcomes(upload: Import): string {
     .map((outcome) => `${counts[outcome].toLocaleString()} ${outcome}`)
     .join(', ');
 }
+
+export function headerAt({ columns }: Import, position: number): string {
+  const header = columns[position]?.header ?? '';
+  return header === '' ? `Column ${position + 1}` : header;
+}

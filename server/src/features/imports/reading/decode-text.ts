@@ -1,6 +1,6 @@
 import { ENCODINGS } from '@tracking/domain/schemas/import';
 import { errors, type ApiError } from '../../../errors.ts';
-import { tooManyColumns } from './file-rows.ts';
+import { rowTooLong } from './file-rows.ts';
 
 export const PIECE_BYTES = 256 * 1024;
 const SAMPLE_LENGTH = 64 * 1024;
@@ -17,7 +17,7 @@ export function* decodeText(file: Uint8Array, encoding: string): Generator<strin
   for (const piece of decodePieces(file, encoding)) {
     const text = (unfinishedLine + piece).replace(LONE_CR, '\n');
     // Splitting such a line into cells could take more memory than the server has.
-    if (ENDLESS_LINE.test(text)) throw tooManyColumns();
+    if (ENDLESS_LINE.test(text)) throw rowTooLong();
     const end = text.lastIndexOf('\n') + 1;
     if (end > 0) yield text.slice(0, end);
     unfinishedLine = text.slice(end);

@@ -1,4 +1,4 @@
-import type { Cell } from '@tracking/domain/import/cell';
+import { textOf, type Cell } from '@tracking/domain/import/cell';
 import { TOP_ROWS } from '@tracking/domain/import/find-header';
 import { MAX_IMPORT_ROWS } from '@tracking/domain/schemas/import';
 import { errors, type ApiError } from '../../../errors.ts';
@@ -9,8 +9,10 @@ export const MAX_COLUMNS = 500;
 const MAX_ROWS = MAX_IMPORT_ROWS + TOP_ROWS;
 /** Bounds the memory that a file can take. */
 const MAX_CELLS = 25 * MAX_ROWS;
-/** A small workbook can repeat one long text in any number of cells. */
-const MAX_CHARACTERS = 150_000_000;
+/** A little more than the largest text file holds. The preview stores them all. */
+const MAX_CHARACTERS = 60_000_000;
+/** As much as a cell of Excel holds. */
+const LONGEST_CELL = 32_767;
 
 export interface FileRow {
   /** As a spreadsheet numbers it: from 1, with titles and empty rows counted. */
@@ -18,6 +20,13 @@ export interface FileRow {
   cells: Cell[];
   /** Why the row as a whole cannot be trusted. */
   problem?: string;
+  /** A total, a footer or the like, which has nothing to fix. */
+  isNoRecord?: true;
+}
+
+export function markAsNoRecord(row: FileRow, problem: string): void {
+  row.problem = problem;
+  row.isNoRecord = true;
 }
 
 /** Collects the rows that are not empty, and refuses a file as soon as it is too large. */
@@ -31,13 +40,39 @@ export class FileRows {
     this.rows.push({ row, cells });
     this.cellCount += cells.length;
     for (const cell of cells) {
-      if (typeof cell === 'string') this.characterCount += cell.length;
+      if (typeof cell !== 'string') continue;
+      if (cell.length > LONGEST_CELL) throw cellTooLong(row);
+      this.characterCount += cell.length;
     }
 
     if (this.rows.length > MAX_ROWS) throw tooManyRows();
-    if (cells.length > MAX_COLUMNS || this.cellCount > MAX_CELLS) throw tooManyColumns();
-    if (this.characterCount > MAX_CHARACTERS) throw tooMuchToRead();
+    if (cells.length > MAX_COLUMNS) throw tooManyColumns();
+    if (this.cellCount > MAX_CELLS || this.characterCount > MAX_CHARACTERS) throw tooMuchToRead();
   }
+}
+
+/**
+ * Counts the records as the preview will store them. A small file can repeat one long text without
+ * end, by merged cells, ditto marks or a number's format, and its short rows are filled to `width`.
+ */
+export function checkExpandedSize(records: FileRow[], width: number): void {
+  let size = records.length * width;
+  for (const { cells } of records) {
+    for (const cell of cells) size += textOf(cell).length;
+    if (size > MAX_CHARACTERS) throw tooMuchToRead();
+  }
+}
+
+function cellTooLong(row: number): ApiError {
+  const limit = LONGEST_CELL.toLocaleString('en-US');
+  return errors.invalid({ file: `Row ${row} has a cell of over ${limit} characters. Shorten it.` });
+}
+
+export function rowTooLong(): ApiError {
+  const limit = LONGEST_CELL.toLocaleString('en-US');
+  return errors.invalid({
+    file: `A row of this file is far too long. A cell can hold ${limit} characters, and a row ${MAX_COLUMNS} cells.`,
+  });
 }
 
 export function tooManyRows(): ApiError {

@@ -1,4 +1,5 @@
 import { roundTo15Digits, type Cell } from '@tracking/domain/import/cell';
+import { isCurrencySign } from '@tracking/domain/import/currency-signs';
 import { DAY_MS } from '@tracking/domain/time';
 import { format, getFormatFromId, getFormatInfo, isValidFormat, round } from 'numfmt';
 import type { Archive } from './archive.ts';
@@ -12,6 +13,8 @@ const DAY_ZERO = { from1900: Date.UTC(1899, 11, 30), from1904: Date.UTC(1904, 0,
 /** Up to here a "date" is an empty formula, a time, or a bare year in a column of dates. */
 const HIGHEST_NON_DATE = 2100;
 const HIGHEST_DATE = 2_900_000;
+/** As in Excel. */
+const LONGEST_PATTERN = 255;
 
 export const generalStyle: NumberStyle = numberStyle(GENERAL);
 
@@ -45,7 +48,8 @@ export async function readNumberStyles(
 }
 
 function styleOf(pattern: string, dayZero: number): NumberStyle {
-  if (!pattern || pattern === GENERAL || !isValidFormat(pattern)) return generalStyle;
+  if (!pattern || pattern === GENERAL || pattern.length > LONGEST_PATTERN) return generalStyle;
+  if (!isValidFormat(pattern)) return generalStyle;
   if (getFormatInfo(pattern).isDate) return dateStyle(dayZero);
   // "BR-"General shows the code BR-420, but would shorten a long one to BR-1.2E+11.
   return numberStyle(pattern.replace(/General/gi, '0'));
@@ -64,10 +68,19 @@ function numberStyle(pattern: string): NumberStyle {
   const isBare = ['general', 'text', 'scientific', 'fraction'].includes(type);
   const unit = isBare ? '' : format(pattern, 1).replace(/[\d\s.,]/g, '');
   const mayBeCode = !isBare && !grouped && scale === 1;
+  const isMoney = isCurrencySign(unit);
+  const isSignFirst = isMoney && format(pattern, 1).trim().startsWith(unit);
+
+  /** So that a spreadsheet, and the import, read the rejected rows as the same amounts. */
+  function showMoney(value: number): string {
+    const figure = maxDecimals === 2 ? round(value, 2).toFixed(2) : `${value}`;
+    return isSignFirst ? figure.replace(/^-?/, (minus) => minus + unit) : `${figure} ${unit}`;
+  }
 
   function show(value: number): string {
     const isShownWhole = mayBeCode && value >= 0 && round(value, maxDecimals) === value;
-    return (isShownWhole ? format(pattern, value) : `${value} ${unit}`).trim();
+    if (isShownWhole) return format(pattern, value).trim();
+    return isMoney ? showMoney(value) : `${value} ${unit}`.trim();
   }
 
   const numberFormat = { unit, shownDecimals: maxDecimals, show };

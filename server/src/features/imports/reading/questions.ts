@@ -2,24 +2,45 @@ import type { Ask } from '@tracking/domain/import/column';
 import type { ColumnField } from '@tracking/domain/import/column-fields';
 import type { ImportChoices, Question } from '@tracking/domain/schemas/import';
 
-/** The questions that a file raises, sorted by whether the user has answered them. */
+type Answers = ImportChoices['answers'];
+
+/** These are about how a kind of file is written. The others are about some rows of one file. */
+const LASTING_TOPICS = ['format', 'scale', 'currency', 'empty', 'groups'];
+
+/** The questions that a file raises, sorted by whether they have an answer. */
 export class Questions {
   readonly open: Question[] = [];
   readonly answered: Question[] = [];
-  private readonly answers: ImportChoices['answers'];
+  /** The user's, with those that were remembered or assumed. */
+  readonly answers: Answers;
+  /** Those to remember for the next file, by field and topic. */
+  readonly lasting: Answers;
+  private readonly sheetIndex: number;
 
-  constructor(answers: ImportChoices['answers']) {
-    this.answers = answers;
+  constructor(sheetIndex: number, answers: Answers, remembered: Answers = {}) {
+    this.sheetIndex = sheetIndex;
+    this.answers = { ...answers };
+    this.lasting = { ...remembered };
   }
 
   /** An id names the column's position, so an answer never passes to another column or sheet. */
-  about(field: ColumnField, position: string): Ask {
-    return (topic, { message, options }) => {
-      const id = `${field}:${topic}:${position}`;
-      const chosen = options.find(({ value }) => value === this.answers[id]);
-      const list = chosen ? this.answered : this.open;
-      list.push({ id, field, message, options });
-      return chosen?.value ?? null;
+  about(field: ColumnField, column?: number): Ask {
+    const position = column === undefined ? this.sheetIndex : `${this.sheetIndex}:${column}`;
+    return (topic, { message, options, assumed }) => {
+      const subject = `${field}:${topic}`;
+      const id = `${subject}:${position}`;
+      const answer = [this.answers[id], this.lasting[subject], assumed].find((given) =>
+        options.some(({ value }) => value === given),
+      );
+      if (answer === undefined) {
+        this.open.push({ id, field, message, options });
+        return null;
+      }
+
+      this.answered.push({ id, field, message, options });
+      this.answers[id] = answer;
+      if (LASTING_TOPICS.includes(topic)) this.lasting[subject] = answer;
+      return answer;
     };
   }
 }

@@ -1,11 +1,11 @@
 import type { ImportKind } from '@tracking/domain/import/fields';
-import { findHeader, TOP_ROWS } from '@tracking/domain/import/find-header';
 import { MAX_IMPORT_BYTES } from '@tracking/domain/schemas/import';
 import { errors } from '../../../errors.ts';
+import { sheetWithTheList } from './choose-sheet.ts';
 import type { FileRow } from './file-rows.ts';
 import { readSheet } from './read-sheet.ts';
 import { readTextFile } from './read-text-file.ts';
-import { openWorkbook, type Sheet, type Workbook } from './workbook.ts';
+import { openWorkbook } from './workbook.ts';
 
 const ZIP_START = 'PK\x03\x04';
 
@@ -19,10 +19,12 @@ const OTHER_FILES = [
   { starts: ['{"', '[{', '{\n', '[\n', '{\r', '[\r'], what: 'JSON' },
 ];
 
-interface FileContent {
+export interface FileContent {
   sheets: string[];
   sheet: string | null;
   rows: FileRow[];
+  /** Of a text file. */
+  delimiter?: string;
 }
 
 export async function readFile(
@@ -43,7 +45,7 @@ export async function readFile(
   if (other)
     throw errors.invalid({ file: `This is ${other.what}. Save the list as .xlsx or CSV.` });
   if (!start.startsWith(ZIP_START)) {
-    return { sheets: [], sheet: null, rows: await readTextFile(file, encoding, kind) };
+    return { sheets: [], sheet: null, ...(await readTextFile(file, encoding, kind)) };
   }
 
   const workbook = await openWorkbook(file);
@@ -55,18 +57,4 @@ export async function readFile(
 
   const sheets = workbook.sheets.map(({ name }) => name);
   return { sheets, sheet: sheet.name, rows: await readSheet(workbook, sheet) };
-}
-
-/**
- * Picks the sheet with the most recognised headers and some rows under them. The first wins a tie.
- */
-async function sheetWithTheList(workbook: Workbook, kind: ImportKind): Promise<Sheet | undefined> {
-  let best = { sheet: workbook.sheets[0], known: -1 };
-  for (const sheet of workbook.sheets) {
-    const rows = await readSheet(workbook, sheet, TOP_ROWS + 1);
-    const header = findHeader(rows, kind);
-    const hasRecords = header !== null && header.index < rows.length - 1;
-    if (hasRecords && header.known > best.known) best = { sheet, known: header.known };
-  }
-  return best.sheet;
 }

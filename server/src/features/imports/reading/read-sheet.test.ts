@@ -148,6 +148,31 @@ test('the visible sheet whose headers fit best is read', async () => {
   });
 });
 
+test('a blank form is passed over for the list on a later sheet', async () => {
+  const form = [['Code', 'Name', 'Cost'], [1], [2], ['Total', '', 0], ['Signed:', 'Date:']];
+
+  const { sheet } = await read(workbookOf([{ name: 'Form', rows: form }, { rows: ASSETS }]));
+
+  expect(sheet).toBe('List');
+});
+
+test('a workbook is read from where its package says that it is', async () => {
+  const { rows } = await read(workbookOf([{ rows: ASSETS }], { folder: '' }));
+
+  expect(rows[0]?.values).toEqual({ code: 'BR-001', name: 'Urn' });
+});
+
+test.each([
+  [4989.81, '"$"#,##0.00', '$4989.81'],
+  [100 / 3, '_("$"* #,##0.00_)', '$33.33'],
+  [-50, '"$"#,##0', '-$50'],
+  [1250.5, '#,##0.00 [$€-407]', '1250.50 €'],
+])('the amount %d in the format %s is given back as %s', async (value, format, text) => {
+  const { rows } = await read(workbookOf([{ rows: [['Cost'], [{ value, format }]] }]));
+
+  expect(rows[0]?.cells).toEqual([text]);
+});
+
 test('a chosen sheet is read instead', async () => {
   const { rows } = await read(SEVERAL_SHEETS, { sheet: 'Customers' });
 

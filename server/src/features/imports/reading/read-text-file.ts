@@ -6,7 +6,6 @@ import Papa from 'papaparse';
 import { errors, type ApiError } from '../../../errors.ts';
 import { decodeText } from './decode-text.ts';
 import { FileRows, ROWS_OF_A_SHEET, tooManyRows, type FileRow } from './file-rows.ts';
-import { markShiftedRows } from './shifted-rows.ts';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const DELIMITER_LINE = /^"?sep=(.)"?[,;\t]*\r?\n/i;
@@ -20,7 +19,7 @@ export async function readTextFile(
   file: Uint8Array,
   encoding: string,
   kind: ImportKind,
-): Promise<FileRow[]> {
+): Promise<{ rows: FileRow[]; delimiter: string }> {
   const [firstPiece = ''] = decodeText(file, encoding);
   const [delimiterLine = '', namedDelimiter] = DELIMITER_LINE.exec(firstPiece) ?? [];
   // Excel shows no row for its `sep=` line, so it is not counted.
@@ -29,13 +28,10 @@ export async function readTextFile(
       index === 0 ? piece.slice(delimiterLine.length) : piece,
     );
 
-  if (!readPieces().some((piece) => CONTENT.test(piece))) return [];
+  if (!readPieces().some((piece) => CONTENT.test(piece))) return { rows: [], delimiter: ',' };
   const delimiter = namedDelimiter ?? delimiterOf(sampleOf(readPieces()), kind);
 
-  const rows = await splitIntoRows(readPieces(), delimiter);
-  const header = findHeader(rows, kind);
-  if (header) markShiftedRows(rows.slice(header.index), delimiter);
-  return rows;
+  return { rows: await splitIntoRows(readPieces(), delimiter), delimiter };
 }
 
 function sampleOf(pieces: Iterable<string>): string {

@@ -4,7 +4,10 @@ import type { ColumnField } from '@tracking/domain/import/column-fields';
 import type { ImportKind } from '@tracking/domain/import/fields';
 import { findHeader } from '@tracking/domain/import/find-header';
 import { matchHeaders } from '@tracking/domain/import/match-headers';
+import { errors } from '../../../errors.ts';
 import type { FileRow } from './file-rows.ts';
+import type { FileContent } from './read-file.ts';
+import { markShiftedRows } from './shifted-rows.ts';
 
 const RULED_LINE = /^[-–—=_*~`]*$/;
 
@@ -14,11 +17,13 @@ export interface UsedColumn {
   read: CellReader;
 }
 
-interface Table {
+export interface Table {
   headerRow: FileRow;
   /** One for each column. Empty for a column that has values and no header. */
   headers: string[];
-  hasKnownHeader: boolean;
+  /** Whether the user chose the header row, or we know some of its words. */
+  isHeaderSure: boolean;
+  titles: FileRow[];
   records: FileRow[];
 }
 
@@ -26,11 +31,17 @@ interface Table {
  * Leaves out the titles, and marks the rows under the header that are not records.
  * Null when there are no rows.
  */
-export function tableOf(rows: FileRow[], kind: ImportKind): Table | null {
-  const header = findHeader(rows, kind);
+export function tableOf(
+  { rows, delimiter }: FileContent,
+  kind: ImportKind,
+  chosenRow: number | null,
+): Table | null {
+  const header = chosenRow === null ? findHeader(rows, kind) : chosenHeader(rows, chosenRow);
   const headerRow = header && rows[header.index];
   if (!headerRow) return null;
+  if (delimiter) markShiftedRows(rows.slice(header.index), delimiter);
 
+  const titles = rows.slice(0, header.index);
   const records = rows.slice(header.index + 1);
   const soundRows = [headerRow, ...records].filter((row) => !row.problem);
   const width = soundRows.reduce((widest, row) => Math.max(widest, widthOf(row)), 0);
@@ -43,11 +54,20 @@ export function tableOf(rows: FileRow[], kind: ImportKind): Table | null {
   }
 
   const problem = `This row is above the headers in row ${headerRow.row}. Give each list its own file.`;
-  const earlierRecords = recordsAmongTitles(rows.slice(0, header.index), kind);
+  const earlierRecords = recordsAmongTitles(titles, kind);
   for (const record of earlierRecords) record.problem = problem;
   records.unshift(...earlierRecords);
 
-  return { headerRow, headers, hasKnownHeader: header.known > 0, records };
+  const isHeaderSure = chosenRow !== null || header.known > 0;
+  return { headerRow, headers, isHeaderSure, titles, records };
+}
+
+function chosenHeader(rows: FileRow[], chosenRow: number): { index: number; known: number } {
+  const index = rows.findIndex(({ row }) => row === chosenRow);
+  if (index === -1) {
+    throw errors.invalid({ headerRow: `Row ${chosenRow} is empty. Choose the row of headers.` });
+  }
+  return { index, known: 0 };
 }
 
 /** A list with fewer columns, above the one that is read, must not vanish with the titles. */

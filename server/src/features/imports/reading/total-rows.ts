@@ -1,6 +1,6 @@
 import type { Ask } from '@tracking/domain/import/column';
 import { countOf } from '@tracking/domain/text';
-import type { FileRow } from './file-rows.ts';
+import { markAsNoRecord, type FileRow } from './file-rows.ts';
 import type { UsedColumn } from './table.ts';
 import { totalLabelOf } from './total-label.ts';
 
@@ -31,7 +31,7 @@ export function markTotals(records: FileRow[], columns: UsedColumn[], ask: Ask):
     const isSum = addsUp(cents, group) || addsUp(cents, all);
 
     if (label?.likelihood === 'sure') {
-      record.problem = PROBLEM;
+      markAsNoRecord(record, PROBLEM);
       group = { cents: 0, rowCount: 0 };
     } else if (label && (label.likelihood === 'doubtful' || isSum)) {
       doubtful.push({ record, label: label.text });
@@ -45,7 +45,7 @@ export function markTotals(records: FileRow[], columns: UsedColumn[], ask: Ask):
   }
 
   if (areRecords(doubtful, ask)) return;
-  for (const { record } of doubtful) record.problem = PROBLEM;
+  for (const { record } of doubtful) markAsNoRecord(record, PROBLEM);
 }
 
 function centsOf(record: FileRow, column: UsedColumn | undefined): number {

@@ -1,10 +1,10 @@
 import { posix } from 'node:path';
-import { errors } from '../../../errors.ts';
+import { errors, type ApiError } from '../../../errors.ts';
 import { Archive, type Attributes } from './archive.ts';
 import { readNumberStyles, type NumberStyle } from './number-styles.ts';
 import { RichText } from './rich-text.ts';
 
-const WORKBOOK_PATH = 'xl/workbook.xml';
+const USUAL_PATH = 'xl/workbook.xml';
 
 export interface Sheet {
   name: string;
@@ -29,14 +29,16 @@ interface Part {
 
 export async function openWorkbook(file: Uint8Array): Promise<Workbook> {
   const archive = await Archive.open(file);
-  if (!archive.has(WORKBOOK_PATH)) {
-    throw errors.invalid({ file: 'This is not an xlsx workbook. Save the list as .xlsx or CSV.' });
-  }
+  const mainPart = (await readParts(archive, '')).find(({ type }) => type === 'officeDocument');
+  const path = mainPart?.path ?? USUAL_PATH;
+  // The main part of a binary workbook (.xlsb) is not XML.
+  if (!archive.has(path) || path.endsWith('.bin')) throw notAWorkbook();
 
-  const parts = await readParts(archive);
+  const parts = await readParts(archive, path);
+  if (!parts.some(({ type }) => type === 'worksheet')) throw notAWorkbook();
   const sheets: Sheet[] = [];
   let countsFrom1904 = false;
-  await archive.readXml(WORKBOOK_PATH, {
+  await archive.readXml(path, {
     open: (element, attributes) => {
       const { name = '', state = 'visible', date1904 } = attributes;
       if (element === 'workbookPr') countsFrom1904 ||= date1904 === '1' || date1904 === 'true';
@@ -56,12 +58,21 @@ export async function openWorkbook(file: Uint8Array): Promise<Workbook> {
   };
 }
 
-async function readParts(archive: Archive): Promise<Part[]> {
+function notAWorkbook(): ApiError {
+  return errors.invalid({ file: 'This is not an xlsx workbook. Save the list as .xlsx or CSV.' });
+}
+
+/** The parts that the one at `owner` refers to. The package itself has the empty path. */
+async function readParts(archive: Archive, owner: string): Promise<Part[]> {
+  const { dir, base } = posix.parse(owner);
+  const listPath = posix.join(dir, '_rels', `${base}.rels`);
+  if (!archive.has(listPath)) return [];
+
   const parts: Part[] = [];
-  await archive.readXml('xl/_rels/workbook.xml.rels', {
+  await archive.readXml(listPath, {
     open: (element, { Id = '', Type = '', Target = '' }) => {
       if (element !== 'Relationship') return;
-      const path = posix.resolve('/xl', Target).slice(1);
+      const path = posix.resolve('/', dir, Target).slice(1);
       if (archive.has(path)) parts.push({ id: Id, type: posix.basename(Type), path });
     },
   });

@@ -1,0 +1,33 @@
+import type { ExtraField } from '../schemas/extra-field.ts';
+import type { CalendarDate } from '../time.ts';
+import { textOf, type Cell } from './cell.ts';
+import { meansUnknown } from './column.ts';
+import { DATE_ORDERS, parseDate } from './date-text.ts';
+import { currencySignsIn, decimalFormats, parseAmount } from './number-text.ts';
+
+const HEADS_IDENTIFIERS =
+  /#|(?:\b|_)(?:no|nr|num|number|id|code|ref|po|sku|zip|phone|fax|mobile)\.?$/i;
+const CAMEL_CASE = /(\p{Ll})(\p{Lu})/gu;
+/** As a number, it would lose its first zero, or some of its last digits. */
+const ONLY_FIT_AS_TEXT = /^0\d|\d{12}/;
+
+/** The type that holds every cell of a column. Never a choice, which would refuse the next value. */
+export function guessType(header: string, cells: Cell[], today: CalendarDate): ExtraField['type'] {
+  const texts = [...new Set(cells.map(textOf))].filter((text) => !meansUnknown(text));
+  if (texts.length === 0 || HEADS_IDENTIFIERS.test(header.replace(CAMEL_CASE, '$1 $2'))) {
+    return 'text';
+  }
+  if (areNumbers(texts)) return 'number';
+
+  const areDates = DATE_ORDERS.some((order) =>
+    texts.every((text) => parseDate(text, order, today)),
+  );
+  return areDates ? 'date' : 'text';
+}
+
+function areNumbers(texts: string[]): boolean {
+  const fitOneFormat = decimalFormats(parseAmount).some(({ parse }) =>
+    texts.every((text) => !ONLY_FIT_AS_TEXT.test(text) && parse(text) !== null),
+  );
+  return fitOneFormat && new Set(texts.flatMap(currencySignsIn)).size <= 1;
+}

@@ -1,0 +1,75 @@
+import type { ImportField } from './fields.ts';
+
+const THINGS = ['asset', 'fixed asset', 'equipment', 'machine', 'property', 'inventory', 'unit'];
+
+/** "Tag" gives "asset tag", "equipment tag" and so on. */
+function ofAThing(...words: string[]): string[] {
+  return words.flatMap((word) => THINGS.map((thing) => `${thing} ${word}`));
+}
+
+/** What is printed on a sticker comes before a number that only a register knows. */
+const CODE_NAMES = [
+  ...['barcode', 'barcode number', 'asset code'],
+  ...ofAThing('tag', 'tag number', 'tag id', 'barcode'),
+  ...['tag', 'tag number', 'tag id', 'QR code', 'sticker', 'sticker number', 'label number'],
+  ...ofAThing('code', 'number', 'id'),
+  ...['fixed asset', 'id'],
+];
+
+/**
+ * Headers recognised besides a field's label and API name. If a file has two, the first here wins.
+ * A header that two fields share goes to the one that comes first in its kind of list.
+ */
+const USUAL_NAMES: Partial<Record<ImportField, string>> = {
+  code: CODE_NAMES.join(', '),
+  name: 'asset name, equipment name, machine name, item name, product name, asset, equipment, machine, item, title, asset description, equipment description, machine description, item description, asset text, description',
+  category:
+    'asset category, category name, asset type, equipment type, machine type, asset class, type',
+  make: 'manufacturer, brand, maker, mfr, mfg',
+  model: 'model name, model number, machine model, equipment model',
+  serial: 'serial number, S/N, machine serial, manufacturer serial number',
+  purchaseDate:
+    'date of purchase, date purchased, purchased, purchased on, acquisition date, date acquired, acquired, acquired on, date bought, bought, bought on, capitalized on, capitalised on',
+  costCents:
+    'purchase cost, purchase price, acquisition cost, acquisition value, original cost, asset cost, unit cost, machine price, price paid, amount paid, cost basis, gross value, price',
+  salvageCents: 'salvage, residual value, book residual value, scrap value',
+  usefulLifeYears:
+    'useful life, useful life (yrs), life (years), life (yrs), life in years, effective life, book effective life, life, useful life (months), life (months)',
+  warrantyEndsOn:
+    'warranty end date, warranty ends, warranty expiry, warranty expiry date, warranty expiration, warranty expiration date, warranty expires, warranty until',
+  working: 'is working, operational, in working order',
+  useTaxPaid: 'tax paid',
+  installedOn:
+    'installed, installed on, date installed, installation date, placed on, date placed, placement date',
+  disposedOn:
+    'date disposed, date of disposal, disposed date, disposed, retirement date, date retired, date sold',
+  deleteReason: 'reason for disposal, disposal method',
+  proceedsCents: 'disposal proceeds, sale proceeds',
+  deleteNote: 'deletion note',
+  accountName:
+    'customer, customer name, cust name, client, client name, company name, business name, company, customer full name',
+  customerNumber:
+    'cust number, account number, acct number, client number, customer id, cust id, client id, customer code, account code',
+  annualRevenueCents: 'revenue, yearly revenue, annual sales, total sales, sales, turnover',
+  contactName: 'site contact, contact person, primary contact',
+  phone:
+    'site phone, phone number, contact phone, main phone, telephone, telephone number, tel, mobile',
+  email: 'e-mail address, contact e-mail, main e-mail',
+  locationName: 'site, site name, branch, store, store name',
+  address: 'site address, street address, full address, address 1, address line 1, street',
+  city: 'site city, town, town/city, suburb',
+  state: 'site state, province, state/province',
+  postalCode: 'site zip, zip, zip code, postcode, zip/postal code',
+  route: 'route name, route number',
+  notes: 'note, asset notes, comments, comment, remarks, instructions, description',
+  lat: 'GPS latitude',
+  lng: 'lon, long, GPS longitude',
+  isVehicle: 'is a vehicle',
+  useTaxRate: 'tax rate, use tax, sales tax rate',
+  // Not "status", under which other programs write "Prospect" or "On hold".
+  active: 'is active',
+};
+
+export function usualNamesOf(field: ImportField): string[] {
+  return USUAL_NAMES[field]?.split(', ') ?? [];
+}
