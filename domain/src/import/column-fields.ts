@@ -42,11 +42,11 @@ export function labelOf(list: ListFields, field: ColumnField): string {
   return extraFieldOf(list, field)?.name ?? 'Extra field';
 }
 
+type ValuesByColumn = Partial<Record<ColumnField, string | number | boolean>>;
+
 /** A row's values under the names of their columns, which is how its errors are named too. */
-export function valuesByColumn({
-  extra = {},
-  ...own
-}: ImportValues): Partial<Record<ColumnField, string | number | boolean>> {
-  const extraEntries = Object.entries(extra).map(([id, value]) => [extraFieldPath(id), value]);
-  return { ...own, ...Object.fromEntries(extraEntries) };
+export function valuesByColumn({ extra = {}, ...own }: ImportValues): ValuesByColumn {
+  const values: ValuesByColumn = own;
+  for (const [id, value] of Object.entries(extra)) values[extraFieldPath(id)] = value;
+  return values;
 }

@@ -25,6 +25,7 @@ test.each([
   ['code', '8.93144E+18', 'lost digits'],
   ['serial', '8,93144E+18', 'lost digits'],
   ['customerNumber', '1E+12', 'lost digits'],
+  ['code', '2-Jan', 'into a date'],
   ['code', '42', 'at least 3 characters'],
   ['accountName', '#N/A', 'shows an error'],
   ['lat', '91', '-90 to 90'],

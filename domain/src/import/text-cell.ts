@@ -5,13 +5,14 @@ import { isPlaceholder, meansUnknown, type CellReader, type Reading } from './co
 const SCIENTIFIC = /^\d(?:[.,]\d+e\+?|e\+)\d+$/i;
 /** From 16 digits on, a spreadsheet stores zeros in place of the last ones. */
 const SMALLEST_CUT_NUMBER = 1e15;
+/** What Excel saves to CSV for a code such as 01-02. */
+const DAY_AND_MONTH = /^\d\d?-(?:Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)$/;
 const REMEDY = 'Format the column as text and enter it again.';
+const MADE_A_DATE = { problem: `A spreadsheet has turned this into a date. ${REMEDY}` };
 
 export function readText(cell: Cell): Reading {
   if (isPlaceholder(textOf(cell))) return null;
-  if (typeof cell !== 'string' && cell.type === 'date') {
-    return { problem: `A spreadsheet has turned this into a date. ${REMEDY}` };
-  }
+  if (typeof cell !== 'string' && cell.type === 'date') return MADE_A_DATE;
   return { value: textOf(cell) };
 }
 
@@ -34,5 +35,5 @@ export function readIdentifier(cell: Cell): Reading {
   if (isCutNumber || SCIENTIFIC.test(textOf(cell))) {
     return { problem: `A spreadsheet has shortened this number and lost digits. ${REMEDY}` };
   }
-  return readText(cell);
+  return DAY_AND_MONTH.test(textOf(cell)) ? MADE_A_DATE : readText(cell);
 }

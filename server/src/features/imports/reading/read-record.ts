@@ -29,6 +29,7 @@ export function readRecord(
   const cells = ownCells.map((cell) => storableText(textOf(cell)));
   while (cells.length < width) cells.push('');
 
+  // Each value has passed its own field's schema, which the compiler cannot follow.
   const values: Record<string, unknown> = { ...defaults };
   const extra: Record<string, unknown> = {};
   const problems: ParsedRow['errors'] = {};
@@ -44,8 +45,7 @@ export function readRecord(
     else extra[extraId] = reading.value;
   }
   if (Object.keys(extra).length > 0) values.extra = extra;
-  // Each value has passed its own field's schema, which the compiler cannot follow.
-  const completed = complete(values as ImportValues, usedColumns);
+  const completed = complete(values, usedColumns);
   const { row, isNoRecord } = record;
   return { row, cells, values: completed, errors: problems, isNoRecord };
 }
