@@ -13,12 +13,16 @@ const ONLY_FIT_AS_TEXT = /^0\d|\d{12}/;
 
 /** The type that holds every cell of a column. Never a choice, which would refuse the next value. */
 export function guessType(header: string, cells: Cell[], today: CalendarDate): ExtraField['type'] {
-  const texts = [...new Set(cells.map(textOf))].filter((text) => !meansUnknown(text));
-  if (texts.length === 0 || HEADS_IDENTIFIERS.test(header.replace(CAMEL_CASE, '$1 $2'))) {
+  const texts = cells.map(textOf).filter((text) => !meansUnknown(text));
+  const isIdentifier = HEADS_IDENTIFIERS.test(header.replace(CAMEL_CASE, '$1 $2'));
+  // Most columns show themselves to be text at once, which spares reading them all.
+  if (texts.length === 0 || isIdentifier || typeOf(texts.slice(0, 1), today) === 'text')
     return 'text';
-  }
-  if (areNumbers(texts)) return 'number';
+  return typeOf([...new Set(texts)], today);
+}
 
+function typeOf(texts: string[], today: CalendarDate): ExtraField['type'] {
+  if (areNumbers(texts)) return 'number';
   const areDates = DATE_ORDERS.some((order) =>
     texts.every((text) => parseDate(text, order, today)),
   );
