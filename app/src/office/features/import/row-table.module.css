@@ -48,6 +48,8 @@
 
   .value[data-field='code'],
   .value[data-field='serial'],
+  .value[data-field='phone'],
+  .value[data-field$='On'],
   .value[data-field='purchaseDate'] {
     white-space: nowrap;
   }
@@ -55,6 +57,10 @@
   .value[data-field='name'],
   .value[data-field='accountName'],
   .value[data-field='locationName'],
+  .value[data-field='model'],
+  .value[data-field='contactName'],
+  .value[data-field='notes'],
+  .value[data-field^='extra.'],
   .value[data-field='address'] {
     width: max-content;
     max-width: 12rem;
