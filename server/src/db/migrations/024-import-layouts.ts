@@ -13,10 +13,12 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     );
 
     -- An earlier preview learns its header row and its left-out columns when it is next changed.
-    update imports
-    set preview = jsonb_set(preview::jsonb, '{choices,headerRow}', 'null') || '{
-      "headerRow": 1, "topRows": [], "leftOutColumns": [], "extraFields": [], "isRemembered": false
-    }'
-    where preview is not null;
+    -- It is edited as text, because it may hold a character that jsonb cannot.
+    update imports set preview = replace(
+      preview::text,
+      '"choices":{',
+      '"headerRow":1,"topRows":[],"leftOutColumns":[],"extraFields":[],"isRemembered":false,'
+        || '"choices":{"headerRow":null,'
+    )::json;
   `.execute(db);
 }
