@@ -44,6 +44,7 @@ export function describeAction({ action, recordType, fields }: LoggedChange): st
   if (action === 'created' && recordType === 'company') return 'Created company';
   if (action === 'restored' && recordType === 'company') return 'Restored server from a backup';
   if (action === 'edited' && fields.locationId) return 'Moved asset';
+  if (action === 'merged' && recordType === 'asset') return 'Moved by a merge';
 
   const noun = RECORD_NOUNS[recordType];
   const words: Record<ChangeAction, string> = {

@@ -30,22 +30,22 @@ export function MergeEffects({ name, preview }: MergeEffectsProps): ReactNode {
       {'locationCount' in preview ? (
         <>
           <Text>
-            It gets {countOf(preview.locationCount, 'location')}, {records} from {name}, with their
-            history. Every location keeps its pin, its use-tax rate and its lights.
+            {countOf(preview.locationCount, 'location')}, {records} come over from {name}, with
+            their history. Every location keeps its pin, its use-tax rate and its lights.
           </Text>
           <Renamed locations={preview.renamed} />
         </>
       ) : (
         <>
           <Text>
-            It gets {records} from {name}, with their history. They take its pin and its use-tax
-            rate.
+            {records} come over from {name}, with their history. The pin and the use-tax rate of the
+            location that you keep apply to them.
           </Text>
           <LightChanges changes={preview.lightChanges} />
         </>
       )}
       {Object.keys(changes).length > 0 && (
-        <Section title="Its details change">
+        <Section title="Changed in the one that you keep">
           <ChangeLines change={{ action: 'edited', fields: changes, names }} />
         </Section>
       )}
