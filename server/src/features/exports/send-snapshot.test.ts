@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { buffer } from 'node:stream/consumers';
 import { setImmediate } from 'node:timers/promises';
 import Fastify from 'fastify';
 import { sql } from 'kysely';
@@ -12,6 +13,12 @@ import type { Chunks } from './send-file.ts';
 import { MOST_HELD_BYTES, sendSnapshot } from './send-snapshot.ts';
 
 const TOO_LARGE_TO_HOLD = Buffer.alloc(MOST_HELD_BYTES, '.');
+
+async function* moreThanSocketsHold(): Chunks {
+  for (let part = 0; part < 50; part += 1) {
+    yield await setImmediate(Buffer.alloc(1_000_000, part));
+  }
+}
 
 /** Gives the address at which this member downloads the file that `write` makes. */
 function serveFile({ member, company }: Person, write: (db: Database) => Chunks): Promise<string> {
@@ -75,4 +82,23 @@ test.each([
   await once(leaving.signal, 'abort');
 
   expect(await admin.get('/exports/users')).toContain(admin.member.email);
+});
+
+test("a download that its client does not read makes way for the company's next", async () => {
+  const { admin } = await emptyCompany();
+  const url = await serveFile(admin, moreThanSocketsHold);
+
+  await fetch(url);
+
+  expect(await admin.get('/exports/users')).toContain(admin.member.email);
+});
+
+test('a download that is read late arrives whole', async () => {
+  const { admin } = await emptyCompany();
+  const response = await fetch(await serveFile(admin, moreThanSocketsHold));
+  await admin.get('/exports/users');
+
+  const received = Buffer.from(await response.arrayBuffer());
+
+  expect(received.equals(await buffer(moreThanSocketsHold()))).toBe(true);
 });

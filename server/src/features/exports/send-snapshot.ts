@@ -1,4 +1,3 @@
-import { finished } from 'node:stream/promises';
 import type { FastifyReply } from 'fastify';
 import type { Database } from '../../db/database.ts';
 import { readSnapshot } from '../../db/snapshot.ts';
@@ -6,14 +5,14 @@ import { queueLongWork } from '../../http/read-report.ts';
 import { requesterOf } from '../../http/requester.ts';
 import type { Services } from '../../services.ts';
 import { sendFile, type Chunks, type NamedFile } from './send-file.ts';
+import { spool } from './spool.ts';
 
-/** Enough for a list of 100,000 assets. */
-export const MOST_HELD_BYTES = 32 * 1024 * 1024;
+/** A file up to this size is whole before it is sent, so that a failure gets an error reply. */
+export const MOST_HELD_BYTES = 1024 * 1024;
 
 /**
- * Sends a file whose every query sees the records of one moment. It is written whole before it is
- * sent, so that a slow client holds no connection. Only a file too large for that, such as a log of
- * millions of rows, is read as fast as the client takes it.
+ * Sends a file whose every query sees the records of one moment. What the client has yet to take
+ * waits on disk, so that a slow one holds no connection and no place in the queue.
  */
 export async function sendSnapshot(
   services: Pick<Services, 'db'>,
@@ -22,25 +21,23 @@ export async function sendSnapshot(
   write: (db: Database) => Promise<Chunks>,
 ): Promise<FastifyReply> {
   const requester = requesterOf(reply);
+  let isSending = false;
 
-  async function writeFile(db: Database): Promise<Buffer[] | 'sent'> {
+  async function writeFile(db: Database): Promise<void> {
     const chunks = await write(db);
     const { start, isWhole } = await takeStart(chunks, requester.signal);
-    if (isWhole) return start;
+    const rest = isWhole ? null : await spool(chunks, requester.signal);
 
-    sendFile(reply, file, join(start, chunks));
-    await finished(reply.raw);
-    return 'sent';
+    isSending = true;
+    sendFile(reply, file, rest ? join(start, rest.chunks) : start);
+    await rest?.written;
   }
 
   try {
-    const written = await queueLongWork(requester, () =>
-      readSnapshot(services.db, writeFile, requester.signal),
-    );
-    if (written !== 'sent') sendFile(reply, file, written);
+    await queueLongWork(requester, () => readSnapshot(services.db, writeFile, requester.signal));
   } catch (error) {
-    // Fastify has already cut and logged a download that broke after it began.
-    if (!reply.raw.headersSent) throw error;
+    // Fastify itself cuts and logs a download that breaks after it began.
+    if (!isSending) throw error;
   }
   return reply;
 }

@@ -1,0 +1,52 @@
+import { randomUUID } from 'node:crypto';
+import { addAbortListener } from 'node:events';
+import fs, { type FileHandle } from 'node:fs/promises';
+import os from 'node:os';
+import path from 'node:path';
+import { setTimeout } from 'node:timers/promises';
+import type { Chunks } from './send-file.ts';
+
+const READ_BYTES = 256 * 1024;
+const WAIT_FOR_MORE_MS = 50;
+
+interface Spool {
+  /** The same bytes, at the reader's own pace. They fail if the writing does. */
+  chunks: Chunks;
+  written: Promise<void>;
+}
+
+/**
+ * Writes chunks to a temporary file as fast as they are made, so that their maker never waits for
+ * their reader. The file lasts until `done`.
+ */
+export async function spool(chunks: Chunks, done: AbortSignal): Promise<Spool> {
+  const file = await openNamelessFile();
+  addAbortListener(done, () => void file.close());
+
+  const written = file.writeFile(chunks, { signal: done });
+  return { chunks: readWhileWritten(file, written), written };
+}
+
+/** Without a name, nobody else can open it, and a killed process leaves nothing behind. */
+async function openNamelessFile(): Promise<FileHandle> {
+  const name = path.join(os.tmpdir(), `tracking-export-${randomUUID()}`);
+  const file = await fs.open(name, 'wx+', 0o600);
+  await fs.rm(name);
+  return file;
+}
+
+async function* readWhileWritten(file: FileHandle, written: Promise<void>): Chunks {
+  const whole = written.then(() => true);
+  // A reader that stops early never gets as far as awaiting it.
+  whole.catch(() => {});
+  let isWhole = false;
+  let position = 0;
+
+  for (;;) {
+    const { buffer, bytesRead } = await file.read({ buffer: Buffer.alloc(READ_BYTES), position });
+    position += bytesRead;
+    if (bytesRead > 0) yield buffer.subarray(0, bytesRead);
+    else if (isWhole) return;
+    else isWhole = await Promise.race([whole, setTimeout(WAIT_FOR_MORE_MS, false)]);
+  }
+}
