@@ -6,7 +6,7 @@ import type { Mail } from '../src/services.ts';
 
 export const SMTP_PASSWORD = 'mail-password';
 
-/** Mail to any address here is turned away for good. */
+/** Mail to or from any address here is turned away for good. */
 export const UNKNOWN_DOMAIN = 'unknown.example.com';
 
 export interface Inbox {
@@ -15,19 +15,19 @@ export interface Inbox {
   /** While true, the server turns every mail away with a temporary failure. */
   isDown: boolean;
   refusals: number;
-  /** Each password that a sender has given. The server offers no TLS. */
+  /** Each password that a sender has given. */
   passwords: string[];
   /** Leaves that mail's sender without an answer, and settles once it is waiting. */
   stallNextMailTo(address: string): Promise<unknown>;
   stop(): Promise<void>;
 }
 
-/** A real SMTP server on loopback that keeps what it receives. */
-export async function startInbox(): Promise<Inbox> {
+/** A real SMTP server on loopback that keeps what it receives. Its certificate is self-signed. */
+export async function startInbox({ offersTls = false } = {}): Promise<Inbox> {
   const received: Mail[] = [];
   const stalls = new EventEmitter();
   const smtp = new SMTPServer({
-    disabledCommands: ['STARTTLS'],
+    disabledCommands: offersTls ? [] : ['STARTTLS'],
     authOptional: true,
     disableReverseLookup: true,
     onAuth({ username, password }, _session, done) {
@@ -35,7 +35,8 @@ export async function startInbox(): Promise<Inbox> {
       if (password === SMTP_PASSWORD) return done(null, { user: username });
       done(smtpError(535, 'Wrong login'));
     },
-    onMailFrom(_address, _session, done) {
+    onMailFrom({ address }, _session, done) {
+      if (address.endsWith(`@${UNKNOWN_DOMAIN}`)) return done(smtpError(553, 'Not your address'));
       if (!inbox.isDown) return done();
       inbox.refusals += 1;
       done(smtpError(451, 'Try again later'));

@@ -6,6 +6,8 @@ import type { Mailer } from '../services.ts';
 // By default, a mail server that hangs would hold up the mail behind it for ten minutes.
 const SILENCE_LIMIT_MS = 120_000;
 
+const LOGIN_OR_TLS_NEEDED = 530;
+
 /** What nodemailer adds to an error that comes from the mail server's reply. */
 interface SmtpError extends Error {
   command?: string;
@@ -14,12 +16,9 @@ interface SmtpError extends Error {
 }
 
 export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
-  const { username, password, hostname } = new URL(smtpUrl);
-  const hasLogin = username !== '' || password !== '';
   const transport = createTransport({
     url: smtpUrl,
-    // Without this, a server that offers no STARTTLS is sent the password in clear.
-    requireTLS: hasLogin && !isLoopback(hostname),
+    requireTLS: needsTls(smtpUrl),
     socketTimeout: SILENCE_LIMIT_MS,
   });
 
@@ -28,10 +27,17 @@ export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
       try {
         await transport.sendMail({ ...mail, from });
       } catch (error) {
-        throw refusalOf(error as SmtpError) ?? error;
+        throw explain(error as SmtpError);
       }
     },
   };
+}
+
+/** Otherwise a server that offers no STARTTLS is sent the password in clear. */
+export function needsTls(smtpUrl: string): boolean {
+  const { username, password, hostname, searchParams } = new URL(smtpUrl);
+  const hasLogin = username !== '' || password !== '';
+  return (hasLogin && !isLoopback(hostname)) || searchParams.get('requireTLS') === 'true';
 }
 
 function isLoopback(hostname: string): boolean {
@@ -39,12 +45,25 @@ function isLoopback(hostname: string): boolean {
   return ['localhost', '[::1]'].includes(hostname.toLowerCase());
 }
 
-/** In SMTP, a reply from 500 up means that trying again will not help. */
-function refusalOf({ message, command, response, responseCode }: SmtpError): MailRefusal | null {
-  if (responseCode === undefined || responseCode < 500) return null;
-  if (command === 'RCPT TO') return new MailRefusal(message, response);
-  if (command !== 'STARTTLS') return new MailRefusal(message);
-  return new MailRefusal(
-    `The mail server offers no TLS, so nothing was sent to it. Set SMTP_URL to a port that does. ${message}`,
-  );
+/**
+ * In SMTP, a reply from 500 up means that trying again will not help. One about our login or TLS
+ * says nothing against the mail, though, which goes once SMTP_URL is put right.
+ */
+function explain(error: SmtpError): Error {
+  const { message, command, response, responseCode = 0 } = error;
+  if (responseCode < 500 || responseCode === LOGIN_OR_TLS_NEEDED) return error;
+
+  switch (command) {
+    case 'RCPT TO':
+      return new MailRefusal(message, response);
+    case 'MAIL FROM':
+    case 'DATA':
+      return new MailRefusal(message);
+    case 'STARTTLS':
+      return new Error(
+        `The mail server offers no TLS, so nothing was sent to it. Set SMTP_URL to a port that does. ${message}`,
+      );
+    default:
+      return error;
+  }
 }
