@@ -7,8 +7,9 @@ import { withBackupLockIfFree } from './backup-lock.ts';
 import type { BackupParts } from './backup-parts.ts';
 import { findOrCreateState, findState, recordFailure, type BackupState } from './backup-state.ts';
 import { countChanges, type ChangeCounts } from './count-changes.ts';
+import { dumpLossesMeanwhile } from './dump-losses-meanwhile.ts';
 import { dumpName } from './dump-names.ts';
-import { hasChanged, isBackupDue, isSameBackupDay } from './timetable.ts';
+import { hasChanged, isBackupDue, isSameBackupDay, nextDumpKind } from './timetable.ts';
 
 interface CheckOptions {
   /**
@@ -30,7 +31,8 @@ export function backUpIfDue(
     const counts = await countChanges(db);
     try {
       if (isBackupDue(state, counts, clock.now()) || (isStart && state.isFailing)) {
-        await storeDump(parts, state.series, await findOrMakeDump(parts, state, counts));
+        const dump = await findOrMakeDump(parts, state, counts);
+        await dumpLossesMeanwhile(parts, () => storeDump(parts, state.series, dump));
       }
     } catch (error) {
       // A run that a shutdown cuts short has not failed. It is still due at the next start.
@@ -39,7 +41,7 @@ export function backUpIfDue(
       logFailure(parts, error);
       await recordFailure(db, state, error, clock.now());
     }
-    await alertOnceADay(parts);
+    await dumpLossesMeanwhile(parts, () => alertOnceADay(parts));
   });
 }
 
@@ -49,7 +51,7 @@ async function findOrMakeDump(
   counts: ChangeCounts,
 ): Promise<Dump> {
   const { series, localAt } = state;
-  if (localAt === null || !isSameBackupDay(localAt, parts.clock.now())) {
+  if (localAt === null || nextDumpKind(state, parts.clock.now()) === 'daily') {
     return makeDump(parts, series, 'daily');
   }
 

@@ -4,6 +4,7 @@ import { BackupError } from './backup-error.ts';
 import { withBackupLock } from './backup-lock.ts';
 import type { BackupParts } from './backup-parts.ts';
 import { findOrCreateState, recordFailure } from './backup-state.ts';
+import { dumpLossesMeanwhile } from './dump-losses-meanwhile.ts';
 
 /**
  * Makes a backup, whether or not one is due. A failure is mailed and returned. Only a database
@@ -15,13 +16,14 @@ export function backUpNow(parts: BackupParts): Promise<BackupError | null> {
   return withBackupLock(db, async () => {
     const state = await findOrCreateState(db, clock.now());
     try {
-      await storeDump(parts, state.series, await makeDump(parts, state.series, 'daily'));
+      const dump = await makeDump(parts, state.series, 'daily');
+      await dumpLossesMeanwhile(parts, () => storeDump(parts, state.series, dump));
       return null;
     } catch (error) {
       if (!(error instanceof BackupError)) throw error;
       logFailure(parts, error);
       await recordFailure(db, state, error, clock.now());
-      await raiseAlert(parts, error);
+      await dumpLossesMeanwhile(parts, () => raiseAlert(parts, error));
       return error;
     }
   });

@@ -28,4 +28,6 @@ export interface BackupParts {
   /** Null when no mail server is set. */
   mailer: Mailer | null;
   log: { info(message: string): void; error(message: string): void };
+  /** How often to look for a loss of access while a copy or a mail is under way. */
+  lookEveryMs?: number;
 }

@@ -1,6 +1,6 @@
 import type { Member } from '@tracking/domain/schemas/member';
 import { sql } from 'kysely';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, onTestFinished, test } from 'vitest';
 import { backupStandIns } from '../../../testing/backup-parts.ts';
 import { emptyCompany } from '../../../testing/companies.ts';
 import { server } from '../../../testing/server-of-this-file.ts';
@@ -135,6 +135,61 @@ describe('a dump is begun at the next check', () => {
 
     expect(await site.hourlyDumps()).toHaveLength(1);
   });
+});
+
+describe('a loss of access while the second site hangs', () => {
+  /** Gives the function that lets the copy go on, and waits for its backup to end. */
+  async function loseAccessDuringCopy(site: Site) {
+    const copyHasBegun = Promise.withResolvers<void>();
+    const siteAnswers = Promise.withResolvers<void>();
+    const secondSite = site.parts.secondSite!;
+    site.parts.lookEveryMs = 10;
+    site.parts.secondSite = {
+      ...secondSite,
+      async copy(names) {
+        copyHasBegun.resolve();
+        await siteAnswers.promise;
+        await secondSite.copy(names);
+      },
+    };
+    await site.admin.addAccount();
+    const backup = site.checkAfter(60);
+    await copyHasBegun.promise;
+    site.passHours(0.1);
+    await editDriver(site, { active: false });
+
+    return async () => {
+      siteAnswers.resolve();
+      await backup;
+    };
+  }
+
+  test('is dumped without waiting for it', async () => {
+    const site = await backedUpCompany();
+
+    onTestFinished(await loseAccessDuringCopy(site));
+
+    await expect.poll(() => site.hourlyDumps()).toHaveLength(2);
+  });
+
+  test('is copied at the next check after it answers', async () => {
+    const site = await backedUpCompany();
+    const answer = await loseAccessDuringCopy(site);
+    await expect.poll(() => site.hourlyDumps()).toHaveLength(2);
+
+    await answer();
+    await site.checkAfter(1);
+
+    expect([...site.offSite]).toEqual(await site.dumps());
+  });
+});
+
+test('a day with no change gets no hourly dump', async () => {
+  const site = await backedUpCompany();
+
+  for (let hour = 0; hour < 24; hour += 1) await site.checkAfter(60);
+
+  expect(await site.hourlyDumps()).toHaveLength(0);
 });
 
 test('one dump serves every loss of access before it', async () => {

@@ -1,6 +1,7 @@
 import { addMinutes, type Instant } from '@tracking/domain/time';
 import type { BackupState } from './backup-state.ts';
 import type { ChangeCounts } from './count-changes.ts';
+import type { DumpKind } from './dump-names.ts';
 
 const BACKUP_HOUR = 2;
 const RETRY_MINUTES = 60;
@@ -24,15 +25,23 @@ function isSameHour(one: Instant | null, other: Instant): boolean {
   return one !== null && one.startsWith(other.slice(0, 'YYYY-MM-DDTHH'.length));
 }
 
+export function nextDumpKind({ localAt }: BackupState, now: Instant): DumpKind {
+  return isSameBackupDay(localAt, now) ? 'hourly' : 'daily';
+}
+
+export function hasLostAccess(state: BackupState, counts: ChangeCounts): boolean {
+  return counts.accessLosses !== state.dumpedAccessLosses;
+}
+
 /** Whether the database holds anything that the latest dump may lack. */
-export function hasChanged(state: BackupState, { writes, accessLosses }: ChangeCounts): boolean {
-  return writes !== state.dumpedWrites || accessLosses !== state.dumpedAccessLosses;
+export function hasChanged(state: BackupState, counts: ChangeCounts): boolean {
+  return counts.writes !== state.dumpedWrites || hasLostAccess(state, counts);
 }
 
 export function isBackupDue(state: BackupState, counts: ChangeCounts, now: Instant): boolean {
   const { localAt, offSiteAt, isFailing, failedAt } = state;
   // This waits for nothing, because until then a restore would let the person back in.
-  if (counts.accessLosses !== state.dumpedAccessLosses) return true;
+  if (hasLostAccess(state, counts)) return true;
 
   if (isFailing && failedAt !== null) {
     return !isSameBackupDay(failedAt, now) || now >= addMinutes(failedAt, RETRY_MINUTES);
