@@ -11,7 +11,8 @@ export interface NamedFile {
 
 export type Chunks = AsyncGenerator<string | Uint8Array>;
 
-// A client that takes nothing for this long is cut off, to free what its file holds.
+// A client that takes nothing for this long is cut off, to free what its file holds. Node can take
+// twice as long to notice.
 const STALLED_MS = 60_000;
 
 /**

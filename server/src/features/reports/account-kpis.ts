@@ -16,7 +16,8 @@ import { errors } from '../../errors.ts';
 import { decodeCursor, toPage } from '../../http/cursor.ts';
 import { rankBy, rankCursor } from '../../http/rank.ts';
 import { accountHasWords } from '../accounts/read-accounts.ts';
-import { fromAccountTotals, IS_IN_GROUP, readAccountKpis } from './account-totals.ts';
+import { fromAccountTotals, IS_IN_GROUP, totalsByLocation } from './account-totals.ts';
+import { readAccountKpis } from './read-account-kpis.ts';
 import { returnPercentSql } from './return-sql.ts';
 
 type AccountView = Pick<AccountKpisQuery, 'q' | 'only' | 'sort'>;
@@ -99,7 +100,7 @@ function rankAccounts(
   now: Instant,
   { q, only, sort }: AccountView,
 ): SelectQueryBuilder<DB & { matches: RankedAccount }, 'matches', RankedAccount> {
-  let matches = fromAccountTotals(db, company, now)
+  let matches = fromAccountTotals(db, company, totalsByLocation(db, company, now))
     .select(['id', 'nameOrder', rankBy(FIGURES[columnOf(sort)], sort).as('rank')])
     .select(({ fn }) => fn.countAll<number>().over().as('total'));
   if (q) matches = matches.where(accountHasWords(member, q));

@@ -1,11 +1,10 @@
-import { returnPercentOf, shortfallCentsOf } from '@tracking/domain/account-return';
 import { lightLimits } from '@tracking/domain/light';
-import { ACCOUNT_FIELDS, fieldNames } from '@tracking/domain/record-fields';
 import type { Company } from '@tracking/domain/schemas/company';
-import type { AccountGroup, AccountKpis } from '@tracking/domain/schemas/kpis';
+import type { AccountGroup } from '@tracking/domain/schemas/kpis';
 import type { Instant } from '@tracking/domain/time';
 import {
   sql,
+  type AliasableExpression,
   type Expression,
   type RawBuilder,
   type Selectable,
@@ -19,10 +18,18 @@ import { matchesFilter } from '../assets/filter-assets.ts';
 import { statusSql } from '../assets/status-sql.ts';
 import { shortfallCentsSql } from './return-sql.ts';
 
-const TALLIES = ['assetCount', 'green', 'red', 'lackingCostCount', 'loanedValueCents'] as const;
+export const TALLIES = [
+  'assetCount',
+  'green',
+  'red',
+  'lackingCostCount',
+  'loanedValueCents',
+] as const;
 
-type AccountTotals = Selectable<Accounts> &
-  Record<(typeof TALLIES)[number], number> & { shortfallCents: number | null };
+export type Tallies = Record<(typeof TALLIES)[number], number>;
+
+type AccountTotals = Selectable<Accounts> & Tallies & { shortfallCents: number | null };
+type LocationTotals = Tallies & { locationId: string; nonWorkingCount: number };
 
 /** Conditions on the rows of `fromAccountTotals`. */
 export const IS_IN_GROUP: Record<AccountGroup, Expression<SqlBool>> = {
@@ -31,6 +38,32 @@ export const IS_IN_GROUP: Record<AccountGroup, Expression<SqlBool>> = {
   deactivated: sql`not active`,
 };
 
+/** A row for each location that holds assets, at these accounts or anywhere. */
+export function totalsByLocation(
+  db: Database,
+  company: Company,
+  now: Instant,
+  accountIds?: string[],
+): SelectQueryBuilder<DB, 'assets', LocationTotals> {
+  let assets = db.selectFrom('assets').where(matchesFilter(company.id, {}));
+  if (accountIds) {
+    assets = assets.where('locationId', 'in', locationsOf(db, company, accountIds).select('id'));
+  }
+
+  const status = statusSql(lightLimits(company, now));
+  return assets
+    .groupBy('locationId')
+    .select(({ fn }) => [
+      'locationId',
+      fn.countAll<number>().as('assetCount'),
+      fn.countAll<number>().filterWhere(status, '=', 'green').as('green'),
+      fn.countAll<number>().filterWhere(status, '=', 'red').as('red'),
+      fn.countAll<number>().filterWhere('working', 'is', false).as('nonWorkingCount'),
+      fn.countAll<number>().filterWhere('costCents', 'is', null).as('lackingCostCount'),
+      sumOf('costCents').as('loanedValueCents'),
+    ]);
+}
+
 /**
  * The company's accounts, each with the totals of its assets. Select no more than you need:
  * PostgreSQL adds up only what is asked for, and reads no asset if that is nothing.
@@ -38,30 +71,12 @@ export const IS_IN_GROUP: Record<AccountGroup, Expression<SqlBool>> = {
 export function fromAccountTotals(
   db: Database,
   company: Company,
-  now: Instant,
+  byLocation: AliasableExpression<LocationTotals>,
   accountIds?: string[],
 ): SelectQueryBuilder<DB & { totals: AccountTotals }, 'totals', object> {
+  const locations = locationsOf(db, company, accountIds);
   let accounts = db.selectFrom('accounts').where('companyId', '=', company.id);
-  let locations = db.selectFrom('locations').where('locations.companyId', '=', company.id);
-  let assets = db.selectFrom('assets').where(matchesFilter(company.id, {}));
-  if (accountIds) {
-    accounts = accounts.where('id', '=', anyOf(accountIds));
-    locations = locations.where('accountId', '=', anyOf(accountIds));
-    assets = assets.where('locationId', 'in', locations.select('locations.id'));
-  }
-
-  // Added up by location first, so that the join has a row for each location and not each asset.
-  const status = statusSql(lightLimits(company, now));
-  const byLocation = assets
-    .groupBy('locationId')
-    .select(({ fn }) => [
-      'locationId',
-      fn.countAll().as('assetCount'),
-      fn.countAll().filterWhere(status, '=', 'green').as('green'),
-      fn.countAll().filterWhere(status, '=', 'red').as('red'),
-      fn.countAll().filterWhere('costCents', 'is', null).as('lackingCostCount'),
-      sumOf('costCents').as('loanedValueCents'),
-    ]);
+  if (accountIds) accounts = accounts.where('id', '=', anyOf(accountIds));
 
   // A full join, because PostgreSQL never runs one as a nested loop. For a company that is not in
   // its statistics yet, it would otherwise add up all the assets again for each location.
@@ -84,24 +99,13 @@ export function fromAccountTotals(
   return db.selectFrom(totals.as('totals'));
 }
 
-/** Every figure of these accounts, in the same order as `accountIds`. */
-export async function readAccountKpis(
+function locationsOf(
   db: Database,
   company: Company,
-  now: Instant,
-  accountIds: string[],
-): Promise<Required<AccountKpis>[]> {
-  const rows = await fromAccountTotals(db, company, now, accountIds)
-    .select(['id', 'name', 'active', ...fieldNames(ACCOUNT_FIELDS), ...TALLIES])
-    .orderBy(sql`array_position(${accountIds}::uuid[], id)`)
-    .execute();
-
-  return rows.map(({ green, red, ...account }) => ({
-    ...account,
-    lights: { green, yellow: account.assetCount - green - red, red },
-    returnPercent: returnPercentOf(account),
-    shortfallCents: shortfallCentsOf(account, company.targetReturnPercent),
-  }));
+  accountIds?: string[],
+): SelectQueryBuilder<DB, 'locations', object> {
+  const all = db.selectFrom('locations').where('locations.companyId', '=', company.id);
+  return accountIds ? all.where('accountId', '=', anyOf(accountIds)) : all;
 }
 
 /** 0 for no rows. Doubles add whole numbers exactly, as far as JavaScript can hold them. */

@@ -1,70 +1,50 @@
-import { lightLimits } from '@tracking/domain/light';
 import type { Company } from '@tracking/domain/schemas/company';
 import type { Kpis } from '@tracking/domain/schemas/kpis';
 import type { Instant } from '@tracking/domain/time';
-import { sql } from 'kysely';
+import { sql, type Expression, type RawBuilder } from 'kysely';
+import { jsonBuildObject } from 'kysely/helpers/postgres';
 import type { Database } from '../../db/database.ts';
-import { matchesFilter } from '../assets/filter-assets.ts';
-import { statusSql } from '../assets/status-sql.ts';
-import { fromAccountTotals, IS_IN_GROUP, readAccountKpis, sumOf } from './account-totals.ts';
+import {
+  fromAccountTotals,
+  IS_IN_GROUP,
+  sumOf,
+  TALLIES,
+  totalsByLocation,
+} from './account-totals.ts';
 import { listIdleAssets } from './idle-assets.ts';
+import { completeKpis, type TalliedAccount } from './read-account-kpis.ts';
 
 const LARGEST_ACCOUNTS = 50;
 const SHORT_LIST = 8;
 
-type OwnedKpis = Pick<
-  Kpis,
-  | 'assetCount'
-  | 'totalValueCents'
-  | 'lackingCostCount'
-  | 'lights'
-  | 'nonWorkingCount'
-  | 'workingRatio'
->;
-type LoanedKpis = Omit<Kpis, keyof OwnedKpis | 'idle' | 'firstSteps'>;
+type Totals = Omit<Kpis, 'idle' | 'firstSteps'>;
 
 export async function getCompanyKpis(db: Database, company: Company, now: Instant): Promise<Kpis> {
-  const [loaned, owned, idle, firstSteps] = await Promise.all([
-    readLoaned(db, company, now),
-    readOwned(db, company, now),
-    listIdleAssets(db, company, now, { sort: '-value', limit: SHORT_LIST }),
-    readFirstSteps(db, company.id),
-  ]);
-  return { ...owned, ...loaned, idle, firstSteps };
-}
-
-async function readOwned(db: Database, company: Company, now: Instant): Promise<OwnedKpis> {
-  const status = statusSql(lightLimits(company, now));
-  const { green, red, ...totals } = await db
-    .selectFrom('assets')
-    .where(matchesFilter(company.id, {}))
-    .select(({ fn }) => [
-      fn.countAll<number>().as('assetCount'),
-      fn.countAll<number>().filterWhere(status, '=', 'green').as('green'),
-      fn.countAll<number>().filterWhere(status, '=', 'red').as('red'),
-      fn.countAll<number>().filterWhere('working', 'is', false).as('nonWorkingCount'),
-      fn.countAll<number>().filterWhere('costCents', 'is', null).as('lackingCostCount'),
-      sumOf('costCents').as('totalValueCents'),
-    ])
-    .executeTakeFirstOrThrow();
-
-  const { assetCount, nonWorkingCount } = totals;
   return {
-    ...totals,
-    lights: { green, yellow: assetCount - green - red, red },
-    workingRatio: assetCount === 0 ? null : (assetCount - nonWorkingCount) / assetCount,
+    ...(await readTotals(db, company, now)),
+    idle: await listIdleAssets(db, company, now, { sort: '-value', limit: SHORT_LIST }),
+    firstSteps: await readFirstSteps(db, company.id),
   };
 }
 
-async function readLoaned(db: Database, company: Company, now: Instant): Promise<LoanedKpis> {
-  // One statement, so that the assets are added up by account only once.
+async function readTotals(db: Database, company: Company, now: Instant): Promise<Totals> {
+  // One statement, so that the assets are added up only once, for the company and its accounts.
   const row = await db
-    .with('valued', () =>
-      fromAccountTotals(db, company, now)
+    .with('placed', () => totalsByLocation(db, company, now))
+    .with('valued', (creator) =>
+      fromAccountTotals(db, company, creator.selectFrom('placed').selectAll())
         .select(['id', 'nameOrder', 'active', 'annualRevenueCents'])
-        .select(['assetCount', 'loanedValueCents', 'lackingCostCount', 'shortfallCents']),
+        .select([...TALLIES, 'shortfallCents']),
     )
     .selectFrom('valued')
+    .select([
+      sumOfAll('assetCount').as('assetCount'),
+      sumOfAll('green').as('green'),
+      sumOfAll('red').as('red'),
+      sumOfAll('nonWorkingCount').as('nonWorkingCount'),
+      sumOfAll('lackingCostCount').as('lackingCostCount'),
+      sumOfAll('loanedValueCents').as('totalValueCents'),
+    ])
     .select(({ fn }) => [
       sumOf('assetCount').as('loanedCount'),
       sumOf('loanedValueCents').as('loanedValueCents'),
@@ -78,43 +58,54 @@ async function readLoaned(db: Database, company: Company, now: Instant): Promise
         .as('underPerformingNoCostCount'),
     ])
     .select((eb) => {
-      const ids = eb.selectFrom('valued').select('id');
-      const largest = ids
+      const accounts = eb.selectFrom('valued').select(['id', ...TALLIES]);
+      const largest = accounts
         .where('active', 'is', true)
         .orderBy('loanedValueCents', 'desc')
         .orderBy('assetCount', 'desc')
         .orderBy('nameOrder')
         .limit(LARGEST_ACCOUNTS);
-      const furthestBehind = ids
+      const furthestBehind = accounts
         .where(IS_IN_GROUP.underPerforming)
         .orderBy('shortfallCents', 'desc')
         .orderBy('nameOrder')
         .limit(SHORT_LIST);
-      return [
-        sql<string[]>`array ${largest}`.as('largestIds'),
-        sql<string[]>`array ${furthestBehind}`.as('furthestBehindIds'),
-      ];
+      return [arrayOf(largest).as('largest'), arrayOf(furthestBehind).as('furthestBehind')];
     })
     .executeTakeFirstOrThrow();
 
-  // Read together, because an account with very many assets tends to be in both lists.
-  const listedIds = [...row.largestIds, ...row.furthestBehindIds];
-  const listed = await readAccountKpis(db, company, now, listedIds);
-  const byId = new Map(listed.map((account) => [account.id, account]));
+  const { assetCount, green, red, nonWorkingCount } = row;
   return {
+    assetCount,
+    totalValueCents: row.totalValueCents,
+    lackingCostCount: row.lackingCostCount,
+    lights: { green, yellow: assetCount - green - red, red },
+    nonWorkingCount,
+    workingRatio: assetCount === 0 ? null : (assetCount - nonWorkingCount) / assetCount,
     loanedCount: row.loanedCount,
     loanedValueCents: row.loanedValueCents,
     loanedLackingCostCount: row.loanedLackingCostCount,
     targetReturnPercent: company.targetReturnPercent,
-    accounts: row.largestIds.flatMap((id) => byId.get(id) ?? []),
+    accounts: await completeKpis(db, company, row.largest),
     lackingRevenueCount: row.lackingRevenueCount,
     underPerforming: {
       total: row.underPerformingCount,
       shortfallCents: row.shortfallCents,
       lackingCostCount: row.underPerformingNoCostCount ?? 0,
-      items: row.furthestBehindIds.flatMap((id) => byId.get(id) ?? []),
+      items: await completeKpis(db, company, row.furthestBehind),
     },
   };
+}
+
+function arrayOf(accounts: Expression<TalliedAccount>): RawBuilder<TalliedAccount[]> {
+  // Named one by one, since the keys of a JSON value are not turned into camel case.
+  const fields = Object.fromEntries(['id', ...TALLIES].map((name) => [name, sql.ref(name)]));
+  return sql`array(select ${jsonBuildObject(fields)} from ${accounts} as account)`;
+}
+
+/** Over every location, at an account or not. */
+function sumOfAll(column: string): RawBuilder<number> {
+  return sql`(select ${sumOf(column)} from placed)`;
 }
 
 async function readFirstSteps(db: Database, companyId: string): Promise<Kpis['firstSteps']> {

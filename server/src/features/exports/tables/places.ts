@@ -11,7 +11,7 @@ import { anyOf } from '../../../db/conditions.ts';
 import { visibleExtra } from '../../fields/read-fields.ts';
 import { listCountedLocations } from '../../locations/list-counted-locations.ts';
 import { listAccountIds } from '../../reports/account-kpis.ts';
-import { readAccountKpis } from '../../reports/account-totals.ts';
+import { readAccountKpis } from '../../reports/read-account-kpis.ts';
 import { listRates } from '../../settings/read-rates.ts';
 import { money, number, text, type Column } from '../columns.ts';
 import { knownSum } from '../known-sum.ts';
