@@ -5,10 +5,13 @@ import {
   assetWithStatusSchema,
   listFilterSchema,
   statusCountsSchema,
+  type AssetWithStatus,
 } from '@tracking/domain/schemas/asset';
 import { matchingAssetsSchema } from '@tracking/domain/schemas/bulk-assets';
-import { pageOf } from '@tracking/domain/schemas/page';
+import { pageOf, type Page } from '@tracking/domain/schemas/page';
 import { valueCountQuerySchema, valueCountsSchema } from '@tracking/domain/schemas/value-counts';
+import type { Database } from '../../db/database.ts';
+import { readSnapshot } from '../../db/snapshot.ts';
 import type { Caller } from '../../http/access.ts';
 import type { Api } from '../../http/api.ts';
 import { readReport } from '../../http/read-report.ts';
@@ -30,8 +33,12 @@ export function assetListRoutes(api: Api, services: Services): void {
       querystring: assetQuerySchema,
       response: { 200: pageOf(assetWithStatusSchema) },
     },
-    handler: ({ caller, query }) =>
-      listAssets(services.db, caller.member, limitsFor(caller), query),
+    handler({ caller, query }) {
+      const list = (db: Database): Promise<Page<AssetWithStatus>> =>
+        listAssets(db, caller.member, limitsFor(caller), query);
+      // Only a search takes several queries.
+      return query.q ? readSnapshot(services.db, list) : list(services.db);
+    },
   });
 
   api.get('/assets/counts', {
