@@ -72,7 +72,8 @@ test("an account's figures add up all its locations, and no other account's", as
   });
 });
 
-const OPEN_TO_ALL = ['id', 'name', 'customerNumber', 'active', 'assetCount', 'lights'];
+const CONTACT = ['contactName', 'phone', 'email', 'notes'];
+const OPEN_TO_ALL = ['id', 'name', 'customerNumber', 'active', 'assetCount', 'lights', ...CONTACT];
 const COST = ['loanedValueCents', 'lackingCostCount'];
 const REVENUE = ['annualRevenueCents', 'returnPercent', 'shortfallCents'];
 
