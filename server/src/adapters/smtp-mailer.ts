@@ -50,7 +50,7 @@ function isLoopback(hostname: string): boolean {
  * says nothing against the mail, though, which goes once SMTP_URL is put right.
  */
 function explain(error: SmtpError): Error {
-  const { message, command, response, responseCode = 0 } = error;
+  const { message, command = '', response, responseCode = 0 } = error;
   if (responseCode < 500 || responseCode === LOGIN_OR_TLS_NEEDED) return error;
 
   switch (command) {

@@ -1,6 +1,6 @@
 import type { Member } from '@tracking/domain/schemas/member';
 import { sql } from 'kysely';
-import { describe, expect, onTestFinished, test } from 'vitest';
+import { assert, describe, expect, onTestFinished, test } from 'vitest';
 import { backupStandIns } from '../../../testing/backup-parts.ts';
 import { emptyCompany } from '../../../testing/companies.ts';
 import { server } from '../../../testing/server-of-this-file.ts';
@@ -142,7 +142,8 @@ describe('a loss of access while the second site hangs', () => {
   async function loseAccessDuringCopy(site: Site) {
     const copyHasBegun = Promise.withResolvers<void>();
     const siteAnswers = Promise.withResolvers<void>();
-    const secondSite = site.parts.secondSite!;
+    const { secondSite } = site.parts;
+    assert(secondSite);
     site.parts.lookEveryMs = 10;
     site.parts.secondSite = {
       ...secondSite,
