@@ -1,5 +1,6 @@
 import { PROTOCOL_HEADER } from '@tracking/domain/protocol';
 import type { FastifyInstance } from 'fastify';
+import { createFolderStore } from '../src/adapters/folder-store.ts';
 import { createSmtpMailer } from '../src/adapters/smtp-mailer.ts';
 import { systemClock } from '../src/adapters/system-clock.ts';
 import { createServer } from '../src/create-server.ts';
@@ -19,7 +20,8 @@ export function createDevServer(db: Database, settings: DevSettings): FastifyIns
   const { config, office, preview } = settings;
   const mailer =
     config.smtpUrl === null ? printingMailer : createSmtpMailer(config.smtpUrl, config.mailFrom);
-  const server = createServer({ db, mailer, clock: systemClock, config, logLevel: 'error' });
+  const files = createFolderStore(config.filesFolder);
+  const server = createServer({ db, mailer, files, clock: systemClock, config, logLevel: 'error' });
   allowOrigins(server, [office.origin, preview.origin]);
   return server;
 }

@@ -5,6 +5,7 @@ import { accountRoutes } from './features/accounts/account-routes.ts';
 import { assetRoutes } from './features/assets/asset-routes.ts';
 import { bulkAssetRoutes } from './features/assets/bulk-routes.ts';
 import { assetListRoutes } from './features/assets/list-routes.ts';
+import { attachmentRoutes } from './features/attachments/attachment-routes.ts';
 import { authRoutes } from './features/auth/auth-routes.ts';
 import { passwordRoutes } from './features/auth/password-routes.ts';
 import { findCaller } from './features/auth/sessions.ts';
@@ -36,10 +37,10 @@ import { checkProtocol } from './http/check-protocol.ts';
 import { limitCalls, limitInviteMail } from './http/limit-rates.ts';
 import type { Limits } from './http/limits.ts';
 import { serveOpenApi } from './http/openapi.ts';
-import type { Services } from './services.ts';
+import type { FileServices } from './services.ts';
 
 interface Parts {
-  services: Services;
+  services: FileServices;
   importJobs: ImportJobs;
   limits: Limits;
 }
@@ -88,6 +89,7 @@ export async function apiRoutes(api: Api, { services, importJobs, limits }: Part
   categoryRoutes(api, services);
   fieldRoutes(api, services);
   scanRoutes(api, services);
+  attachmentRoutes(api, services);
   syncRoutes(api, services);
   reportRoutes(api, services);
   attentionRoutes(api, services);

@@ -19,13 +19,14 @@ import { startAnalyzeJob } from './jobs/analyze-job.ts';
 import { createMailQueue } from './jobs/mail-queue.ts';
 import { logWhenEnded, QuietRequests } from './logs/log-requests.ts';
 import { loggerOptions, type LogStream } from './logs/logger-options.ts';
-import type { Clock, Mailer } from './services.ts';
+import type { Clock, FileStore, Mailer } from './services.ts';
 import type { Config } from './startup/config.ts';
 
 interface Parts {
   db: Database;
   /** Null when no mail server is set. */
   mailer: Mailer | null;
+  files: FileStore;
   clock: Clock;
   config: Config;
   logLevel: 'info' | 'error';
@@ -35,7 +36,7 @@ interface Parts {
 }
 
 export function createServer(parts: Parts): FastifyInstance {
-  const { db, mailer, clock, config, logLevel, logStream, limits = LIMITS } = parts;
+  const { db, mailer, files, clock, config, logLevel, logStream, limits = LIMITS } = parts;
   const server = Fastify({
     ...arrivalTimeouts(limits),
     logger: loggerOptions(config, logLevel, logStream),
@@ -61,7 +62,7 @@ export function createServer(parts: Parts): FastifyInstance {
     monitorIntervalSeconds: 10,
   });
   const mailQueue = mailer && createMailQueue(db, jobs, mailer, config.sessionSecret, server.log);
-  const services = { db, clock, config, mailQueue, jobs };
+  const services = { db, files, clock, config, mailQueue, jobs };
   const importJobs = createImportJobs(jobs, services, server.log);
   jobs.on('error', (error) => server.log.error({ err: error }, 'Job queue failed'));
   server.addHook('onReady', async () => {

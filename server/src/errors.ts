@@ -1,4 +1,5 @@
 import { APP_OUTDATED, SERVER_OUTDATED } from '@tracking/domain/protocol';
+import { MAX_ATTACHMENT_BYTES } from '@tracking/domain/schemas/attachment';
 import type { ErrorBody, FieldErrors } from '@tracking/domain/schemas/error';
 import { countOf } from '@tracking/domain/text';
 import type { ZodError } from 'zod';
@@ -39,11 +40,25 @@ export const errors = {
       `An Excel export holds up to ${countOf(mostRows, 'row')}, and this list has more. Export it as CSV, or filter it first.`,
     ),
   unreadable: () => new ApiError(400, 'bad_request', 'This request could not be read.'),
+  damagedFile: () =>
+    new ApiError(
+      400,
+      'damaged_file',
+      'This file is damaged or incomplete. Save it again, and add the new copy.',
+    ),
   signedOut: () => new ApiError(401, 'signed_out', 'Sign in to continue.'),
   wrongCredentials: () => new ApiError(401, 'wrong_credentials', 'Wrong e-mail or password'),
   noCompany: () => new ApiError(403, 'no_company', 'Ask your administrator for access.'),
   forbidden: () =>
     new ApiError(403, 'forbidden', 'You do not have permission for this. Ask your administrator.'),
+  photosOnly: () =>
+    new ApiError(
+      403,
+      'forbidden',
+      'You may add photos here, but not PDFs. Ask your administrator.',
+    ),
+  fileMissing: () =>
+    new ApiError(404, 'file_missing', 'This file is missing from the server. Add it again.'),
   notFound: (what: string) => new ApiError(404, 'not_found', `There is no such ${what}.`),
   unknownReference: (field: string, what: string) =>
     new ApiError(404, 'not_found', `There is no such ${what}.`, {
@@ -55,6 +70,7 @@ export const errors = {
       'timed_out',
       'The request took too long to arrive. Check your connection and try again.',
     ),
+  uploadCut: () => new ApiError(408, 'upload_cut', 'Only part of the file arrived. Send it again.'),
   conflict: (field: string, message: string) =>
     new ApiError(409, 'conflict', message, { [field]: message }),
   activeElsewhere: () =>
@@ -86,6 +102,18 @@ export const errors = {
     const message = `This file is larger than ${maxBytes / 1024 / 1024} MB. Split it into smaller files.`;
     return new ApiError(413, 'file_too_large', message, { file: message });
   },
+  attachmentTooLarge: () =>
+    new ApiError(
+      413,
+      'file_too_large',
+      `This file is larger than ${MAX_ATTACHMENT_BYTES / 1024 / 1024} MB. Add a smaller copy.`,
+    ),
+  tooManyPixels: (megapixels: number) =>
+    new ApiError(
+      413,
+      'file_too_large',
+      `This picture has more than ${megapixels} megapixels. Add a smaller copy.`,
+    ),
   bodyTooLarge: (maxBytes: number) =>
     new ApiError(
       413,
@@ -97,6 +125,18 @@ export const errors = {
       415,
       'bad_request',
       'Send the body as application/json, or an import as a multipart form.',
+    ),
+  unknownFile: () =>
+    new ApiError(
+      415,
+      'unsupported_file',
+      'This file is not a JPEG, PNG or WebP picture, or a PDF.',
+    ),
+  heicFile: () =>
+    new ApiError(
+      415,
+      'unsupported_file',
+      'HEIC photos cannot be read. Export this one as a JPEG, or take it with the phone app.',
     ),
   tooManyGuesses: (waitSeconds: number) =>
     tooMany('too_many_guesses', 'wrong passwords', waitSeconds),

@@ -1,3 +1,4 @@
+import { createFolderStore, prepareFilesFolder } from './adapters/folder-store.ts';
 import { createPgDumper } from './adapters/pg-dumper.ts';
 import { createRsyncSite } from './adapters/rsync-site.ts';
 import { createSmtpMailer } from './adapters/smtp-mailer.ts';
@@ -19,6 +20,7 @@ const QUERY_TIMEOUT_MS = 120_000;
 
 await runCommand(async () => {
   const config = parseConfig(readEnvironment());
+  await prepareFilesFolder(config.filesFolder);
   if (config.backup.isScheduled) await prepareBackupFolder(config.backup.folder);
 
   const untimedDb = await openDatabase(config.databaseUrl);
@@ -27,7 +29,8 @@ await runCommand(async () => {
 
   const db = await openDatabase(config.databaseUrl, QUERY_TIMEOUT_MS);
   const mailer = config.smtpUrl === null ? null : createSmtpMailer(config.smtpUrl, config.mailFrom);
-  const server = createServer({ db, mailer, clock: systemClock, config, logLevel: 'info' });
+  const files = createFolderStore(config.filesFolder);
+  const server = createServer({ db, mailer, files, clock: systemClock, config, logLevel: 'info' });
   server.register(officePages);
   await listen(server, config);
 

@@ -1,3 +1,4 @@
+import type { Readable } from 'node:stream';
 import type { Instant } from '@tracking/domain/time';
 import type { PgBoss } from 'pg-boss';
 import type { Database } from './db/database.ts';
@@ -19,6 +20,16 @@ export interface Mailer {
   send(mail: Mail): Promise<void>;
 }
 
+/** Photos and documents. A key is a relative path that the server makes. */
+export interface FileStore {
+  /** Stores all of it or nothing. A file that is already there is never changed. */
+  add(key: string, content: Uint8Array | Readable): Promise<void>;
+  has(key: string): Promise<boolean>;
+  /** Null when there is no such file. */
+  open(key: string): Promise<{ bytes: number; content: Readable } | null>;
+  remove(key: string): Promise<void>;
+}
+
 /** What features are handed. */
 export interface Services {
   db: Database;
@@ -28,4 +39,8 @@ export interface Services {
   mailQueue: MailQueue | null;
   /** Left out by the operator's commands, which queue no background work. */
   jobs?: PgBoss;
+}
+
+export interface FileServices extends Services {
+  files: FileStore;
 }

@@ -21,7 +21,8 @@ export function serverUrl(): string {
 
 /**
  * Gives the reply whatever its status, so the body's type defaults to a refusal.
- * `FormData` is sent as multipart. A text file comes back as a string, and any other as a `Buffer`.
+ * `FormData` is sent as multipart, and bytes as they are.
+ * A text file comes back as a string, and any other as a `Buffer`.
  */
 export async function callApi<Body = ErrorBody>(
   method: Method,
@@ -29,15 +30,15 @@ export async function callApi<Body = ErrorBody>(
   { body, token, extraHeaders }: CallOptions = {},
 ): Promise<Reply<Body>> {
   const headers: Record<string, string> = {};
-  const isForm = body instanceof FormData;
-  if (body !== undefined && !isForm) headers['Content-Type'] = 'application/json';
+  const isRaw = body instanceof FormData || body instanceof Uint8Array;
+  if (body !== undefined && !isRaw) headers['Content-Type'] = 'application/json';
   if (token !== undefined) headers.Authorization = `Bearer ${token}`;
 
   const url = `${serverUrl()}/api${path}`;
   const response = await fetch(url, {
     method,
     headers: { ...headers, ...extraHeaders },
-    body: isForm ? body : JSON.stringify(body),
+    body: isRaw ? (body as RequestInit['body']) : JSON.stringify(body),
   });
   return { status: response.status, body: (await readBody(response)) as Body };
 }

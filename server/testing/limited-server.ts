@@ -27,10 +27,11 @@ export async function startLimitedServer(
   limits: Partial<Limits> = {},
   addRoutes?: (second: FastifyInstance) => void,
 ): Promise<LimitedServer> {
-  const { db, clock, config, inbox } = server;
+  const { db, files, clock, config, inbox } = server;
   const log: LimitedServer['log'] = [];
   const second = createServer({
     db,
+    files,
     clock,
     config,
     mailer: createSmtpMailer(inbox.smtpUrl, config.mailFrom),

@@ -32,8 +32,8 @@ export function urlOf(request: RouteRequest): string {
 }
 
 export async function sendRequest(request: RouteRequest, token?: string): Promise<Reply> {
-  const { isMultipart } = ROUTES[`${request.method} ${request.path}`] ?? {};
-  const body = isMultipart ? formOf(request.body) : request.body;
+  const { isMultipart, file } = ROUTES[`${request.method} ${request.path}`] ?? {};
+  const body = file ?? (isMultipart ? formOf(request.body) : request.body);
   return callApi(request.method, urlOf(request), { body, token, extraHeaders: request.headers });
 }
 

@@ -1,5 +1,6 @@
 import type { RouteCase } from './routes/fixture.ts';
 import { assets } from './routes/assets.ts';
+import { attachments } from './routes/attachments.ts';
 import { attention } from './routes/attention.ts';
 import { definitions } from './routes/definitions.ts';
 import { history } from './routes/history.ts';
@@ -26,6 +27,7 @@ export const ROUTES: Record<string, RouteCase> = {
   ...assets,
   ...definitions,
   ...scans,
+  ...attachments,
   ...importCases,
   ...exportCases,
   ...labelCases,

@@ -1,8 +1,12 @@
 import { randomBytes } from 'node:crypto';
+import fs from 'node:fs/promises';
+import os from 'node:os';
+import path from 'node:path';
 import type { Identity } from '@tracking/domain/schemas/auth';
 import type { Member } from '@tracking/domain/schemas/member';
 import { addDays } from '@tracking/domain/time';
 import { createScratchDatabase } from '../dev/databases.ts';
+import { createFolderStore } from '../src/adapters/folder-store.ts';
 import { createSmtpMailer } from '../src/adapters/smtp-mailer.ts';
 import { systemClock } from '../src/adapters/system-clock.ts';
 import { createServer } from '../src/create-server.ts';
@@ -13,7 +17,7 @@ import { digestMail } from '../src/features/digest/digest-mail.ts';
 import { readDigest } from '../src/features/digest/read-digest.ts';
 import { LIMITS, type Limits } from '../src/http/limits.ts';
 import { officePages } from '../src/http/office-pages.ts';
-import type { Clock } from '../src/services.ts';
+import type { Clock, FileStore } from '../src/services.ts';
 import { parseConfig, type Config } from '../src/startup/config.ts';
 import { startInbox, type Inbox } from './inbox.ts';
 import { noteRestore } from './note-restore.ts';
@@ -28,6 +32,7 @@ export interface TestServer {
   url: string;
   config: Config;
   db: Database;
+  files: FileStore;
   inbox: Inbox;
   /** The real time, moved on by `daysAhead`. */
   clock: Clock & { daysAhead: number };
@@ -58,7 +63,9 @@ export async function startServer({
   const config = parseConfig({
     DATABASE_URL: scratch.url,
     SESSION_SECRET: randomBytes(32).toString('hex'),
+    FILES_DIR: await fs.mkdtemp(path.join(os.tmpdir(), 'tracking-files-')),
   });
+  const files = createFolderStore(config.filesFolder);
   const mailer = hasMailServer ? createSmtpMailer(inbox.smtpUrl, config.mailFrom) : null;
   const clock: TestServer['clock'] = {
     daysAhead,
@@ -66,7 +73,16 @@ export async function startServer({
   };
   // Through the console, so that Vitest shows a test's log only when the test fails.
   const logStream = { write: (line: string) => console.error(line) };
-  const server = createServer({ db, mailer, clock, config, logLevel: 'error', logStream, limits });
+  const server = createServer({
+    db,
+    mailer,
+    files,
+    clock,
+    config,
+    logLevel: 'error',
+    logStream,
+    limits,
+  });
   server.register(officePages);
 
   // For tests that run in another process.
@@ -95,6 +111,7 @@ export async function startServer({
     await inbox.stop();
     await db.destroy();
     await scratch.drop();
+    await fs.rm(config.filesFolder, { recursive: true, force: true });
   }
-  return { url, config, db, inbox, clock, routes, stop };
+  return { url, config, db, files, inbox, clock, routes, stop };
 }

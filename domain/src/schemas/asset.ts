@@ -47,6 +47,8 @@ export const assetSchema = trackingSchema.extend({
   serial: z.string().nullable(),
   warrantyEndsOn: z.iso.date().nullable(),
   notes: z.string().nullable(),
+  /** The attachment that is its first photo. */
+  pictureId: z.guid().nullable(),
   /** Only the fields that the member may see. */
   extra: extraValuesSchema,
   purchaseDate: z.iso.date().nullable(),

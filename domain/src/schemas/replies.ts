@@ -6,6 +6,7 @@ import {
   formerOwnerSchema,
   statusCountsSchema,
 } from './asset.ts';
+import { attachmentSchema } from './attachment.ts';
 import {
   attentionSummarySchema,
   misplacedAssetSchema,
@@ -67,6 +68,7 @@ const noContent = z.unknown();
 const listRepliesSchema = z.object({
   '/accounts': pageOf(accountSchema),
   '/assets': pageOf(assetWithStatusSchema),
+  '/attachments': pageOf(attachmentSchema),
   '/attention/missing': pageOf(missingAssetSchema),
   '/attention/never-scanned': pageOf(unscannedLocationSchema),
   '/attention/non-working': pageOf(nonWorkingAssetSchema),
@@ -178,6 +180,7 @@ export const repliesSchema = z.object({
     '/accounts/:id': accountSchema,
     '/assets/:id': assetWithStatusSchema,
     '/assets/:id/disposal': assetWithStatusSchema,
+    '/attachments/:id': attachmentSchema,
     '/categories/:id': categorySchema,
     '/fields/:id': extraFieldSchema,
     '/import/:id': importSchema,
@@ -191,6 +194,7 @@ export const repliesSchema = z.object({
   DELETE: z.object({
     '/accounts/:id': noContent,
     '/assets/:id': assetWithStatusSchema,
+    '/attachments/:id': noContent,
     '/categories/:id': noContent,
     '/fields/:id': noContent,
     '/locations/:id': noContent,

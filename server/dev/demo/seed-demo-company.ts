@@ -1,6 +1,7 @@
 import type { Company } from '@tracking/domain/schemas/company';
 import { dateIn, yearOf, type Instant } from '@tracking/domain/time';
 import { sql } from 'kysely';
+import { createFolderStore } from '../../src/adapters/folder-store.ts';
 import { createServer } from '../../src/create-server.ts';
 import type { Database } from '../../src/db/database.ts';
 import { createCompany } from '../../src/features/companies/create-company.ts';
@@ -68,7 +69,8 @@ async function findDemoCompany(db: Database): Promise<Pick<Company, 'id'> | unde
 
 async function makeDemoCompany(db: Database, config: Config, now: Instant): Promise<void> {
   const clock = createDemoClock(now);
-  const server = createServer({ db, mailer: null, clock, config, logLevel: 'error' });
+  const files = createFolderStore(config.filesFolder);
+  const server = createServer({ db, mailer: null, files, clock, config, logLevel: 'error' });
   try {
     clock.startWorkday(WORKDAYS_IN_A_YEAR + 1);
     const adminLink = await createCompany(

@@ -24,6 +24,7 @@ const POSITIONS = [
   { valueCents: 1, id },
   { createdAt: time, id },
   { scannedAt: time, id },
+  { addedAt: time, id },
   { sortedAt: time, id: 1 },
 ];
 

@@ -1,4 +1,5 @@
 import { beforeAll, describe, expect, test } from 'vitest';
+import { attach, PDF } from '../../testing/attachments.ts';
 import { driftOf, operationOf } from '../../testing/openapi.ts';
 import { requestFor, sendRequest } from '../../testing/route-requests.ts';
 import { ROUTES } from '../../testing/route-table.ts';
@@ -31,6 +32,7 @@ async function fixtureWithRowInEveryList(): Promise<Fixture> {
   await admin.scan(await newAsset(), { kind: 'missing', locationId: site.id });
   await admin.scan({ code: 'STRANGER' }, { kind: 'unknown' });
   await admin.addAsset(await admin.addLocation({ accountId: null }));
+  await attach(admin, { accountId: account.id }, PDF);
   return fixture;
 }
 

@@ -12,8 +12,7 @@ function jsonSchemaOf(schema: z.ZodType) {
 
 /** The JSON Schema of each route's reply, under a name such as `GET /assets/:id`. */
 async function repliesOfRoutes() {
-  const { db, clock, config } = server;
-  const fastify = createServer({ db, clock, config, mailer: null, logLevel: 'error' });
+  const fastify = createServer({ ...server, mailer: null, logLevel: 'error' });
   onTestFinished(() => fastify.close());
 
   const replies = new Map<string, object>();

@@ -25,6 +25,8 @@ export interface Config {
   smtpUrl: string | null;
   mailFrom: string;
   mapboxToken: string | null;
+  /** Holds the photos and documents. */
+  filesFolder: string;
   backup: BackupConfig;
 }
 
@@ -34,6 +36,9 @@ const REAL_SECRET = '32 or more random characters, such as the output of `openss
 const proxySchema = z
   .union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()])
   .refine((range) => !range.endsWith('/0'));
+
+// No shell reads `.env`, so `~` would be a folder of that name in the project.
+const folderSchema = z.string().regex(/^[^~]/, 'a path that does not start with ~');
 
 const settingsSchema = z.object({
   SESSION_SECRET: z
@@ -58,6 +63,7 @@ const settingsSchema = z.object({
     .string('a public Mapbox token, which starts with pk')
     .startsWith('pk.')
     .optional(),
+  FILES_DIR: folderSchema.default('files'),
   ...backupSettingsSchema.shape,
 });
 
@@ -86,6 +92,7 @@ export function parseConfig(environment: NodeJS.ProcessEnv): Config {
     mapboxToken: settings.MAPBOX_TOKEN ?? null,
     smtpUrl: settings.SMTP_URL ?? null,
     mailFrom: settings.MAIL_FROM ?? `Equipment Asset Tracking <no-reply@${publicUrl.hostname}>`,
+    filesFolder: path.resolve(PROJECT_ROOT, settings.FILES_DIR),
     backup: backupConfigOf(settings, PROJECT_ROOT),
   };
 }

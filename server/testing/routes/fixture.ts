@@ -5,6 +5,7 @@ import type { ExtraField } from '@tracking/domain/schemas/extra-field';
 import type { Location } from '@tracking/domain/schemas/location';
 import { writeCompany } from '../../src/db/write.ts';
 import { issueRun } from '../../src/features/labels/issue-run.ts';
+import { attach } from '../attachments.ts';
 import { companyWithOneAsset, type CompanyWithOneAsset } from '../companies.ts';
 import { addField, addUnusedCategory, categoryNamed } from '../definitions.ts';
 import { addDeskMove } from '../desk-move.ts';
@@ -33,6 +34,7 @@ export interface Fixture extends CompanyWithOneAsset {
   category: Category;
   unusedCategory: Category;
   field: ExtraField;
+  assetPhoto: { id: string };
 }
 
 export interface RouteCase {
@@ -44,6 +46,8 @@ export interface RouteCase {
   body?: (fixture: Fixture) => object;
   /** The body is sent as a form, which may hold a `File`. */
   isMultipart?: true;
+  /** Sent as the body. */
+  file?: Uint8Array;
   /** The request gets through only once with one fixture. */
   usesUpFixture?: true;
 }
@@ -76,6 +80,7 @@ export async function createFixture(): Promise<Fixture> {
     issueRun(write, 'TAG', 2),
   );
   const field = await addField(company.admin, { type: 'choice', options: ['110 V', '220 V'] });
+  const assetPhoto = await attach(company.admin, { assetId: company.asset.id });
   await company.admin.call('POST', '/tax/filings', { year: FILED_YEAR });
   return {
     ...company,
@@ -91,6 +96,7 @@ export async function createFixture(): Promise<Fixture> {
     category,
     unusedCategory,
     field,
+    assetPhoto,
     invitedMember,
     inviteToken: tokenOf(link),
     resetToken,

@@ -22,7 +22,7 @@ export function selectAssets(db: Database, member: Member): AssetsQuery {
   const trackingColumns = TRACKING_COLUMNS.filter((column) => !(column in ASSET_FIELDS));
   return db
     .selectFrom('assets')
-    .select(['assets.id', 'assets.version', 'assets.createdAt', 'formerCodes'])
+    .select(['assets.id', 'assets.version', 'assets.createdAt', 'formerCodes', 'pictureId'])
     .select(fieldsVisibleTo(member, ASSET_FIELDS).map((field) => `assets.${field}` as const))
     .select(visibleExtra(member).as('extra'))
     .select(['deletedAt', 'deleteReason', 'disposedOn'])

@@ -165,9 +165,8 @@ describe('a second server on the same database', () => {
   const PROXY = '192.0.2.200';
 
   function secondServer(trustedProxies: string[] = []) {
-    const { db, clock } = server;
     const config = { ...server.config, trustedProxies };
-    const second = createServer({ db, clock, config, mailer: null, logLevel: 'error' });
+    const second = createServer({ ...server, config, mailer: null, logLevel: 'error' });
     onTestFinished(() => second.close());
     return second;
   }

@@ -1,0 +1,63 @@
+import { createHash, randomUUID } from 'node:crypto';
+import fs, { type FileHandle } from 'node:fs/promises';
+import os from 'node:os';
+import path from 'node:path';
+import type { Readable } from 'node:stream';
+import { MAX_ATTACHMENT_BYTES, type AttachmentType } from '@tracking/domain/schemas/attachment';
+import { errors } from '../../errors.ts';
+import { TELLING_BYTES, typeOf } from './file-types.ts';
+
+export interface SentFile {
+  contentType: AttachmentType;
+  sentHash: string;
+  /** Can be called once. */
+  read(): Promise<Buffer>;
+}
+
+/** Keeps the body on disk while `work` runs, so that slow or waiting uploads hold no memory. */
+export async function withSentFile<Result>(
+  body: Readable,
+  work: (file: SentFile) => Promise<Result>,
+): Promise<Result> {
+  const spool = await openNamelessFile();
+  try {
+    const sentHash = await spoolBody(body, spool);
+    const { buffer: start } = await spool.read(Buffer.alloc(TELLING_BYTES), { position: 0 });
+    return await work({ contentType: typeOf(start), sentHash, read: () => spool.readFile() });
+  } finally {
+    // A client that is still sending gets its refusal only if the rest is taken.
+    body.resume();
+    await spool.close();
+  }
+}
+
+/** The system frees it when it is closed, even by a crash. */
+async function openNamelessFile(): Promise<FileHandle> {
+  const file = path.join(os.tmpdir(), `upload-${randomUUID()}`);
+  const handle = await fs.open(file, 'wx+', 0o600);
+  await fs.rm(file);
+  return handle;
+}
+
+/** Gives the body's hash. */
+async function spoolBody(body: Readable, spool: FileHandle): Promise<string> {
+  const hash = createHash('sha256');
+  let position = 0;
+  for await (const chunk of chunksOf(body)) {
+    if (position + chunk.length > MAX_ATTACHMENT_BYTES) throw errors.attachmentTooLarge();
+    hash.update(chunk);
+    // Writing at a position leaves the file's own at its start, for `readFile`.
+    const { bytesWritten } = await spool.write(chunk, { position });
+    if (bytesWritten < chunk.length) throw new Error(`There is no room left in ${os.tmpdir()}.`);
+    position += bytesWritten;
+  }
+  return hash.digest('hex');
+}
+
+async function* chunksOf(body: Readable): AsyncGenerator<Buffer> {
+  try {
+    yield* body.iterator({ destroyOnReturn: false });
+  } catch {
+    throw errors.uploadCut();
+  }
+}

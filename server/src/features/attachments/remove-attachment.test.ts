@@ -1,0 +1,42 @@
+import fs from 'node:fs/promises';
+import path from 'node:path';
+import { expect, test } from 'vitest';
+import { attach, download, photo } from '../../../testing/attachments.ts';
+import { companyWithOneAsset } from '../../../testing/companies.ts';
+import { server } from '../../../testing/server-of-this-file.ts';
+
+function storedFilesOf(company: { id: string }): Promise<string[]> {
+  return fs.readdir(path.join(server.config.filesFolder, company.id));
+}
+
+test('whoever added a photo can remove it, with its files', async () => {
+  const { scanner, asset } = await companyWithOneAsset();
+  const wrong = await attach(scanner, { assetId: asset.id });
+
+  await scanner.call('DELETE', `/attachments/${wrong.id}`);
+
+  await expect(download(scanner, wrong)).rejects.toThrow('no such file');
+  expect(await storedFilesOf(scanner.company)).toEqual([]);
+});
+
+test('a resend does not bring a removed photo back', async () => {
+  const { admin, scanner, asset } = await companyWithOneAsset();
+  const wrong = await attach(scanner, { assetId: asset.id });
+  await admin.call('DELETE', `/attachments/${wrong.id}`);
+
+  const reply = await attach(scanner, { assetId: asset.id }, await photo(), wrong.id);
+
+  expect(reply.removedAt).not.toBeNull();
+  expect(await admin.list(`/attachments?assetId=${asset.id}`)).toEqual([]);
+  expect(await storedFilesOf(admin.company)).toEqual([]);
+});
+
+test('the next photo takes the place of a removed picture', async () => {
+  const { admin, asset } = await companyWithOneAsset();
+  const first = await attach(admin, { assetId: asset.id, addedAt: '2024-06-01T00:00:00Z' });
+  const second = await attach(admin, { assetId: asset.id });
+
+  await admin.call('DELETE', `/attachments/${first.id}`);
+
+  expect(await admin.read(asset)).toMatchObject({ pictureId: second.id });
+});
