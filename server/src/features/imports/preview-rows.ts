@@ -79,10 +79,14 @@ async function decideBatch(
   batch: ParsedRow[],
   skipped: Set<number>,
 ): Promise<DecidedRow[]> {
-  const wanted = batch.filter(({ row }) => !skipped.has(row));
+  const wanted = batch.filter(({ row, isNoRecord }) => !isNoRecord && !skipped.has(row));
   const decisions = await LIST_KINDS[context.kind].decide(context, wanted);
   const byRowNumber = new Map(decisions.map(({ row }) => [row.row, row]));
-  return batch.map((row) => byRowNumber.get(row.row) ?? skip(row).row);
+  return batch.map((row) => byRowNumber.get(row.row) ?? skip(row, whyNoRecord(row)).row);
+}
+
+function whyNoRecord({ isNoRecord, errors }: ParsedRow): string | undefined {
+  return isNoRecord ? errors.row?.message : undefined;
 }
 
 function* batchesOf({ rowCount, readRows }: Rows): Generator<ParsedRow[]> {

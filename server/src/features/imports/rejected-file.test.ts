@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { emptyCompany } from '../../../testing/companies.ts';
 import { addField } from '../../../testing/definitions.ts';
 import { csvRowsAt } from '../../../testing/exported-files.ts';
-import { previewList } from '../../../testing/imports.ts';
+import { previewList, rowsOf } from '../../../testing/imports.ts';
 
 test("a report's totals and sub-customers are not among the rows to fix", async () => {
   const { admin } = await emptyCompany();
@@ -10,6 +10,18 @@ test("a report's totals and sub-customers are not among the rows to fix", async 
   const { id } = await previewList(admin, 'accounts', report);
 
   expect(await csvRowsAt(admin, `/import/${id}/rejected`)).toMatchObject([{ Customer: 'Inn' }]);
+});
+
+test('a sub-customer is left out, with the reason', async () => {
+  const { admin } = await emptyCompany();
+  const report = ['Customer,Sales', 'Mart,', 'East,700', 'Total Mart,700'];
+
+  const [, east] = await rowsOf(admin, await previewList(admin, 'accounts', report));
+
+  expect(east).toMatchObject({
+    outcome: 'skipped',
+    note: 'This row is counted in "Mart", in row 2.',
+  });
 });
 
 test('a reason names the extra field that it is about', async () => {

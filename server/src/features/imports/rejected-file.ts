@@ -22,9 +22,7 @@ export async function* rejectedFile(
   let after: number | undefined = 0;
   while (after !== undefined) {
     const rows = await loadRejectedRows(db, key, after, ROWS_PER_READ);
-    // Away from the rows that it adds up, a total would pass for a record.
-    const toFix = rows.filter((row) => !row.content.isNoRecord);
-    yield csvLines(toFix.map((row) => withReasons(columns, row.content).map(protectCell)));
+    yield csvLines(rows.map((row) => withReasons(columns, row.content).map(protectCell)));
     after = rows.at(-1)?.position;
   }
 }

@@ -20,7 +20,7 @@ export interface FileRow {
   cells: Cell[];
   /** Why the row as a whole cannot be trusted. */
   problem?: string;
-  /** A total, a footer or the like, which has nothing to fix. */
+  /** A footer or a part of a total. Left out, since among rejected rows it would pass for a record. */
   isNoRecord?: true;
 }
 

@@ -15,7 +15,7 @@ export interface ParsedRow {
   values: ImportValues;
   /** By field. A problem with the row as a whole is under `row`. */
   errors: ImportRow['errors'];
-  /** A total, a footer or the like, which has nothing to fix. */
+  /** A footer or a part of a total. Left out, since among rejected rows it would pass for a record. */
   isNoRecord?: true;
 }
 

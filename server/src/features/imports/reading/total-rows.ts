@@ -31,7 +31,7 @@ export function markTotals(records: FileRow[], columns: UsedColumn[], ask: Ask):
     const isSum = addsUp(cents, group) || addsUp(cents, all);
 
     if (label?.likelihood === 'sure') {
-      markAsNoRecord(record, PROBLEM);
+      record.problem = PROBLEM;
       group = { cents: 0, rowCount: 0 };
     } else if (label && (label.likelihood === 'doubtful' || isSum)) {
       doubtful.push({ record, label: label.text });
