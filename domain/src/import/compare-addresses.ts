@@ -41,6 +41,13 @@ export function compareAddresses(
   return shared.length === 0 || onlyOneHasStreet ? 'unknown' : 'same';
 }
 
+/** What two ways to write one address share, so that it is compared with only a few others. */
+export function streetStart({ address }: AddressParts): string {
+  return plainWords(address ?? '')
+    .split(' ', 2)
+    .join(' ');
+}
+
 /** "12 Main St, Dover NJ" is the address whose street, city and state are given apart. */
 function isWrittenInOneCell(whole: AddressParts, split: AddressParts): boolean {
   if (!whole.address || whole.city || !split.address || !split.city) return false;

@@ -48,7 +48,8 @@ function decideRow(
   const numbered = records.byNumber.get(customerNumber ?? '');
   const named = records.byName.get(nameKey(accountName ?? ''));
   const found = exported ?? numbered ?? named;
-  const placeKey = !found && accountName ? noteUnknownAccount(context, row, accountName) : null;
+  const isUnknown = !found && accountName !== undefined && !('row' in row.errors);
+  const placeKey = isUnknown ? noteUnknownAccount(context, row, accountName) : null;
   const account = found ?? records.matches.get(placeKey ?? '');
 
   const problems: Problems = {

@@ -99,6 +99,16 @@ describe('with no location named', () => {
     ]);
   });
 
+  test('a site that an earlier batch of rows made is found again by its address', async () => {
+    const { admin } = await companyWithOneAsset({ location: { address: '5 Quay St' } });
+    const earlier = Array<string>(2000).fill('Harbor Café,9 Hill Rd,');
+    const list = urns(HEADERS, ...earlier, 'Harbor Café,9 Hill Road,Salem');
+
+    const preview = await previewList(admin, 'assets', list, CREATE);
+
+    expect(preview.unknownPlaces).toMatchObject([{ locationName: '9 Hill Rd', rowCount: 2001 }]);
+  });
+
   test('an address finds its site among several', async () => {
     const { admin, account } = await companyWithOneAsset({ location: { address: '5 Quay St' } });
     await admin.addLocation({ accountId: account.id, name: 'Kiosk', address: '9 Hill Rd' });

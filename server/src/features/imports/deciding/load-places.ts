@@ -14,6 +14,8 @@ export interface MatchedAccount {
   isNew: boolean;
   /** By `nameKey`. */
   locations: Map<string, MatchedLocation>;
+  /** By `streetStart`. It is made when a row first needs it. */
+  sitesByStreet?: Map<string, Set<MatchedLocation>>;
 }
 
 export interface MatchedLocation {
@@ -70,8 +72,10 @@ export async function loadPlaces(context: ImportContext, rows: ListRow[]): Promi
     (account?.locations ?? storage).set(key, location);
     locationsById.set(id, location);
   }
+  // Those that earlier batches planned pass to this batch's copy of their account.
   for (const account of [null, ...accounts]) {
     for (const location of context.newLocations.get(account?.id ?? null) ?? []) {
+      location.account = account;
       (account?.locations ?? storage).set(nameKey(location.name), location);
     }
   }

@@ -7,7 +7,8 @@ import type { ImportContext } from './context.ts';
 import type { ListRow } from './decision.ts';
 import type { MatchedLocation, MatchedAccount, KnownPlaces } from './load-places.ts';
 import { matchAccount, type Match } from './match-account.ts';
-import { addressOf, checkAddress } from './site-details.ts';
+import { checkAddress } from './site-details.ts';
+import { addressOf, findSitesAt } from './sites-by-street.ts';
 import { customerKey } from './survey-customers.ts';
 import { noteUnknownPlace } from './unknown-places.ts';
 
@@ -68,13 +69,16 @@ function sitesOf(account: MatchedAccount): string[] {
 
 /** The names of the locations that may be at this address, or else the name for a new one. */
 function sitesAt(context: ImportContext, account: MatchedAccount, values: ImportValues): string[] {
-  const active = [...account.locations.values()].filter((location) => location.active);
-  const compared = Object.groupBy(active, (site) => compareAddresses(addressOf(site), values));
-  if (compared.same) return compared.same.map(({ name }) => name);
+  const same = findSitesAt(account, values);
+  if (same.length > 0) return same.map(({ name }) => name);
 
   if (!context.customers.withSeveralSites.has(customerKey(values))) {
+    const active = [...account.locations.values()].filter((site) => site.active);
     if (active.length === 0) return [FIRST_LOCATION_NAME];
-    if (compared.unknown) return compared.unknown.map(({ name }) => name);
+    const unknown = active.filter(
+      (site) => compareAddresses(addressOf(site), values) === 'unknown',
+    );
+    if (unknown.length > 0) return unknown.map(({ name }) => name);
   }
   return [nameAfterAddress(account, values)];
 }

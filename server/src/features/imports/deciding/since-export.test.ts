@@ -96,6 +96,15 @@ describe('an export of assets, imported later,', () => {
     expect(await importWith()).toMatchObject({ unchangedRows: 1, unknownPlaceCount: 0 });
   });
 
+  test('does not bring back an account that was merged', async () => {
+    const { admin, account } = await companyWithOneAsset();
+    const importWith = await exportNow(admin, 'assets');
+    const { id: intoId } = await admin.addAccount();
+    await admin.call('POST', `/accounts/${account.id}/merge`, { intoId });
+
+    expect(await importWith()).toMatchObject({ unchangedRows: 1, unknownPlaceCount: 0 });
+  });
+
   test('finds an asset that has a new sticker', async () => {
     const { admin, asset } = await companyWithOneAsset();
     const importWith = await exportNow(admin, 'assets');
@@ -146,6 +155,15 @@ describe('an export of accounts, imported later,', () => {
     expect(await admin.list('/accounts')).toMatchObject([
       { name: 'Dock Café', annualRevenueCents: 900_00 },
     ]);
+  });
+
+  test('holds back the row of an account that was merged', async () => {
+    const { admin, account } = await companyWithOneAsset();
+    const importWith = await exportNow(admin, 'accounts');
+    const { id: intoId } = await admin.addAccount();
+    await admin.call('POST', `/accounts/${account.id}/merge`, { intoId });
+
+    expect(await importWith()).toMatchObject({ heldRows: 1, holds: [{ reason: 'removed' }] });
   });
 
   test('renames an account whose name was edited', async () => {

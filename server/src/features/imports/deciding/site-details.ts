@@ -1,10 +1,11 @@
-import { wholeAddress, type AddressParts } from '@tracking/domain/address';
+import { wholeAddress } from '@tracking/domain/address';
 import { compareAddresses } from '@tracking/domain/import/compare-addresses';
 import type { ImportValues } from '@tracking/domain/import/fields';
 import type { Hold } from '@tracking/domain/schemas/import';
 import { nameKey } from '@tracking/domain/text';
 import type { ListRow, Problems } from './decision.ts';
 import type { MatchedLocation } from './load-places.ts';
+import { indexByStreet } from './sites-by-street.ts';
 
 /** What an asset's row can say about its location, besides the name. */
 export const SITE_FIELDS = [
@@ -18,10 +19,6 @@ export const SITE_FIELDS = [
   'route',
 ] as const;
 export type SiteDetails = Pick<ImportValues, (typeof SITE_FIELDS)[number]>;
-
-export function addressOf({ details, storedAddress }: MatchedLocation): AddressParts {
-  return details ?? storedAddress ?? {};
-}
 
 /** Two addresses may be two sites, whose assets must not be measured against one pin. */
 export function checkAddress(location: MatchedLocation, { values }: ListRow): Problems {
@@ -62,5 +59,6 @@ export function withLocation(location: MatchedLocation, row: ListRow): ListRow {
   const details = { ...location.details };
   for (const field of givenFields) details[field] ??= row.values[field];
   location.details = details;
+  indexByStreet(location);
   return { ...row, values: { ...values, ...details }, describesPlace };
 }
