@@ -63,9 +63,15 @@ function whyNotReady(upload: Import): string | null {
   if (upload.validRows === 0 && hasUnsettledPlaces(upload)) {
     return 'First create or match the places that you do not have.';
   }
+  if (upload.validRows === upload.unchangedRows && upload.heldRows > 0) {
+    return 'Each row that would change something is held back.';
+  }
   if (upload.validRows === 0) return 'No row can be imported yet. The preview says why.';
   if (asksAboutUseTax(upload) && upload.choices.defaults.useTaxPaid === undefined) {
     return 'First say whether use tax was already paid.';
+  }
+  if (upload.moveCount > 0 && upload.choices.locationChange === null) {
+    return 'First say why locations have changed.';
   }
   return upload.validRows === upload.unchangedRows ? 'This file would change nothing.' : null;
 }

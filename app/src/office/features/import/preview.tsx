@@ -1,25 +1,23 @@
-import { NativeSelect, Switch, Text, Title } from '@mantine/core';
-import type { ImportKind } from '@tracking/domain/import/fields';
+import { NativeSelect, Text, Title } from '@mantine/core';
 import type { Import } from '@tracking/domain/schemas/import';
 import type { ReactNode } from 'react';
 import { ColumnChoices } from './column-choices.tsx';
 import { CommitBar } from './commit-bar.tsx';
 import { DefaultChoices } from './default-choices.tsx';
+import { HeldChoices } from './held-choices.tsx';
 import { LeftOutColumns } from './left-out-columns.tsx';
+import { LookAlikeChoices } from './look-alike-choices.tsx';
+import { MoveChoices } from './move-choices.tsx';
 import { PlaceChoices } from './place-choices.tsx';
 import classes from './preview.module.css';
 import { FormatQuestions, UseTaxQuestion } from './questions.tsx';
 import { RememberedChoices } from './remembered-choices.tsx';
 import { RowTable, useRows } from './row-table.tsx';
+import { RowWarnings } from './row-warnings.tsx';
 import { Topic } from './topic.tsx';
+import { UpdateChoices } from './update-choices.tsx';
 import { asksAboutUseTax } from './upload-facts.ts';
 import { useDraft, type Draft } from './use-draft.ts';
-
-const MATCHED_BY: Record<ImportKind, string> = {
-  assets: 'code',
-  accounts: 'customer number, or else by name',
-  locations: 'account and location name',
-};
 
 export function Preview({ upload }: { upload: Import }): ReactNode {
   const draft = useDraft(upload);
@@ -35,14 +33,18 @@ export function Preview({ upload }: { upload: Import }): ReactNode {
         <FormatQuestions draft={draft} />
         {asksAboutUseTax(upload) && <UseTaxQuestion draft={draft} />}
         {upload.unknownPlaceCount > 0 && <PlaceChoices draft={draft} />}
+        {upload.lookAlikeCount > 0 && <LookAlikeChoices draft={draft} />}
         <DefaultChoices draft={draft} />
-        <UpdateChoice draft={draft} />
+        <UpdateChoices draft={draft} />
+        <MoveChoices draft={draft} />
+        {upload.holds.length > 0 && <HeldChoices draft={draft} />}
+        {upload.warningCount > 0 && <RowWarnings upload={upload} />}
       </div>
       <section aria-label="Preview">
         <Title order={2} mt="sm" mb="xs">
           Preview, as it will be stored
         </Title>
-        <RowTable upload={upload} rows={rows} isOutdated={draft.isChanging} />
+        <RowTable upload={upload} rows={rows} draft={draft} />
       </section>
       <CommitBar draft={draft} rows={rows} />
     </>
@@ -59,31 +61,20 @@ function SheetChoice({ draft }: { draft: Draft }): ReactNode {
         maw={280}
         data={upload.sheets}
         value={choices.sheet ?? upload.sheet ?? ''}
-        // What was decided about one sheet's columns does not hold for another's.
-        onChange={({ target }) => change({ sheet: target.value, headerRow: null, columns: null })}
+        // What was decided about one sheet's columns and rows does not hold for another's.
+        onChange={({ target }) =>
+          change({
+            sheet: target.value,
+            headerRow: null,
+            columns: null,
+            skipRows: [],
+            letThroughRows: [],
+          })
+        }
       />
       <Text size="sm" c="dimmed" mt="xs">
         Only this sheet is imported. For another one too, upload the file again afterwards.
       </Text>
-    </Topic>
-  );
-}
-
-function UpdateChoice({ draft }: { draft: Draft }): ReactNode {
-  const { kind } = draft.upload;
-  const { updateExisting } = draft.choices;
-  return (
-    <Topic title={`Existing ${kind}`}>
-      <Switch
-        label="Update existing"
-        description={
-          updateExisting
-            ? `Matched by ${MATCHED_BY[kind]}. An empty cell erases nothing.`
-            : `While this is off, rows for ${kind} that you already have are rejected.`
-        }
-        checked={updateExisting}
-        onChange={({ target }) => draft.change({ updateExisting: target.checked })}
-      />
     </Topic>
   );
 }

@@ -40,6 +40,15 @@
   line-height: 1rem;
 }
 
+.warning {
+  min-width: 9rem;
+  margin: 0;
+  color: var(--yellow);
+  font-size: var(--mantine-font-size-xs);
+  line-height: 1rem;
+  white-space: normal;
+}
+
 /* A file can have more columns than fit, so each takes its own width and the table scrolls. */
 @media (width >= 75em) {
   .scroller table {
@@ -50,6 +59,7 @@
   .value[data-field='serial'],
   .value[data-field='phone'],
   .value[data-field$='On'],
+  .value[data-field='customerNumber'],
   .value[data-field='purchaseDate'] {
     white-space: nowrap;
   }

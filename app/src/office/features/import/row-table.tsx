@@ -9,9 +9,10 @@ import { DataTable } from '../../ui/data-table.tsx';
 import { LinkTabs } from '../../ui/link-tabs.tsx';
 import { Pager } from '../../ui/pager.tsx';
 import { Failed } from '../../ui/states.tsx';
-import { OUTCOME_NAMES, rowTableFor } from './row-columns.tsx';
+import { rowTableFor } from './row-columns.tsx';
 import classes from './row-table.module.css';
-import { countsOf } from './upload-facts.ts';
+import { countsOf, OUTCOME_NAMES } from './upload-facts.ts';
+import type { Draft } from './use-draft.ts';
 
 const outcomeSchema = importRowSchema.shape.outcome;
 const viewSchema = z.object({ outcome: outcomeSchema.optional().catch(undefined) });
@@ -25,7 +26,8 @@ export function useRows(upload: Import): PagedList<ImportRow> {
 interface RowTableProps {
   upload: Import;
   rows: PagedList<ImportRow>;
-  isOutdated?: boolean;
+  /** Until the import is started. */
+  draft?: Draft;
 }
 
 export function RowTable(props: RowTableProps): ReactNode {
@@ -54,7 +56,7 @@ export function RowTable(props: RowTableProps): ReactNode {
   );
 }
 
-function Rows({ upload, rows, isOutdated, total }: RowTableProps & { total: number }): ReactNode {
+function Rows({ upload, rows, draft, total }: RowTableProps & { total: number }): ReactNode {
   const { data, error, isFetching } = rows.query;
   // After a failed refetch, the cached rows may belong to an earlier preview, so hide them.
   if (error) return <Failed title="The rows did not load" error={error} />;
@@ -70,9 +72,9 @@ function Rows({ upload, rows, isOutdated, total }: RowTableProps & { total: numb
     <>
       <div role="group" aria-label="Rows of the file" tabIndex={0} className={classes.scroller}>
         <DataTable
-          {...rowTableFor(upload, data?.items ?? [])}
+          {...rowTableFor(upload, data?.items ?? [], draft)}
           rows={data?.items.map((row) => ({ ...row, id: String(row.row) }))}
-          isOutdated={isOutdated || isFetching}
+          isOutdated={isFetching || draft?.isChanging}
         />
       </div>
       {/* The wrapper keeps the sticky pager from overlapping the commit bar. */}

@@ -1,9 +1,18 @@
 import type { ColumnField } from '@tracking/domain/import/column-fields';
 import { importRowSchema, type Import, type RowOutcome } from '@tracking/domain/schemas/import';
 
+export const OUTCOME_NAMES: Record<RowOutcome, string> = {
+  new: 'New',
+  updated: 'Updated',
+  unchanged: 'Unchanged',
+  held: 'Held back',
+  skipped: 'Left out',
+  rejected: 'Rejected',
+};
+
 export function countsOf(upload: Import): Record<RowOutcome | 'all', number> {
   return {
-    all: upload.validRows + upload.rejectedRows,
+    all: upload.validRows + upload.heldRows + upload.skippedRows + upload.rejectedRows,
     new: upload.validRows - upload.updatedRows - upload.unchangedRows,
     updated: upload.updatedRows,
     unchanged: upload.unchangedRows,
@@ -34,7 +43,7 @@ export function describeOutcomes(upload: Import): string {
   const counts = countsOf(upload);
   return importRowSchema.shape.outcome.options
     .filter((outcome) => counts[outcome] > 0)
-    .map((outcome) => `${counts[outcome].toLocaleString()} ${outcome}`)
+    .map((outcome) => `${counts[outcome].toLocaleString()} ${OUTCOME_NAMES[outcome].toLowerCase()}`)
     .join(', ');
 }
 
