@@ -169,7 +169,7 @@ describe.each(['csv', 'xlsx'] as const)('%s files, imported into an empty compan
   test('give the same loaned assets', async () => {
     const place = { accountName: ACCOUNT.name, locationName: SITE.name };
 
-    expect(await copy.list('/assets?placed=loaned')).toMatchObject(
+    expect(await copy.list('/assets?placed=loaned&sort=-code')).toMatchObject(
       LOANED.map((asset) => ({ ...asset, ...place })),
     );
   });
