@@ -27,6 +27,16 @@ export const bulkEditSchema = z.strictObject({
 });
 export type BulkEdit = z.output<typeof bulkEditSchema>;
 
+const changeIds = z
+  .array(
+    z.string('This is not a valid id.').regex(/^\d{1,15}$/),
+    `Choose from 1 to ${MAX_ASSETS_PER_BULK_CHANGE} changes.`,
+  )
+  .min(1)
+  .max(MAX_ASSETS_PER_BULK_CHANGE);
+
+export const editUndoSchema = z.strictObject({ changeIds });
+
 /** The proceeds are those of each asset, not their total. */
 export const bulkDeletionSchema = assetDeletionSchema.extend({ assetIds });
 export type BulkDeletion = z.output<typeof bulkDeletionSchema>;
@@ -44,3 +54,9 @@ export const bulkResultSchema = z.object({
   skipped: z.array(namedAssetSchema.extend({ reason: z.string() })),
 });
 export type BulkResult = z.output<typeof bulkResultSchema>;
+
+export const bulkEditResultSchema = bulkResultSchema.extend({
+  /** The edit's entries in the change log, by which it can be undone. */
+  changeIds: z.array(z.string()),
+});
+export type BulkEditResult = z.output<typeof bulkEditResultSchema>;

@@ -25,7 +25,7 @@ import {
   sessionSchema,
 } from './auth.ts';
 import { backupStatusSchema } from './backups.ts';
-import { bulkResultSchema, matchingAssetsSchema } from './bulk-assets.ts';
+import { bulkEditResultSchema, bulkResultSchema, matchingAssetsSchema } from './bulk-assets.ts';
 import { categoryListSchema, categorySchema } from './category.ts';
 import { settingsSchema } from './company.ts';
 import { digestSettingsSchema } from './digest.ts';
@@ -148,7 +148,8 @@ export const repliesSchema = z.object({
     '/assets/:id/dismiss-find': noContent,
     '/assets/:id/restore': assetWithStatusSchema,
     '/assets/delete': bulkResultSchema,
-    '/assets/edit': bulkResultSchema,
+    '/assets/edit': bulkEditResultSchema,
+    '/assets/edit/undo': bulkResultSchema,
     '/assets/move': moveResultSchema,
     '/assets/restore': bulkResultSchema,
     '/attention/unknown-tags/dismiss': noContent,

@@ -63,6 +63,7 @@ describe('in a company with a row in every list', () => {
       year: String(FILED_YEAR),
       date: `${FILED_YEAR}-12-31`,
       accountId: fixture.account.id,
+      by: 'route',
     };
 
     const reply = await sendRequest({ ...requestFor(route, fixture), query }, fixture.admin.token);

@@ -64,6 +64,10 @@ export const assets: Record<string, RouteCase> = {
       changes: { model: 'CBS-2131', costCents: 90_000, extra: { [field.id]: '110 V' } },
     }),
   },
+  'POST /assets/edit/undo': {
+    access: 'editAssets',
+    body: ({ changeIds }) => ({ changeIds }),
+  },
   'POST /assets/delete': {
     access: 'editAssets',
     body: ({ deletedAsset }) => ({
@@ -98,7 +102,7 @@ export const assets: Record<string, RouteCase> = {
     access: 'editAssets',
     record: ({ deletedAsset }) => deletedAsset,
     body: () => ({
-      version: 2,
+      version: 3,
       deleteReason: 'sold',
       disposedOn: '2026-01-15',
       proceedsCents: 5000,

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Action } from '@tracking/domain/permissions';
+import type { BulkEditResult } from '@tracking/domain/schemas/bulk-assets';
 import type { Category } from '@tracking/domain/schemas/category';
 import type { ExtraField } from '@tracking/domain/schemas/extra-field';
 import type { Location } from '@tracking/domain/schemas/location';
@@ -31,6 +32,8 @@ export interface Fixture extends CompanyWithOneAsset {
   /** An import that has not been committed. */
   preview: { id: string };
   labelRunId: string;
+  /** Of an edit of many, made to `deletedAsset`. */
+  changeIds: string[];
   category: Category;
   unusedCategory: Category;
   field: ExtraField;
@@ -72,6 +75,10 @@ export async function createFixture(): Promise<Fixture> {
   const { link, member: invitedMember } = await company.admin.invite();
   const resetToken = await resetTokenOf(company.scanner);
   const deletedAsset = await company.admin.addAsset(company.location, { category: 'Urn' });
+  const { changeIds } = await company.admin.call<BulkEditResult>('POST', '/assets/edit', {
+    assetIds: [deletedAsset.id],
+    changes: { make: 'Fetco' },
+  });
   await company.admin.call('DELETE', `/assets/${deletedAsset.id}`);
   const unusedCategory = await addUnusedCategory(company.admin, company.asset, 'Kettle');
   const category = await categoryNamed(company.admin, 'Urn');
@@ -93,6 +100,7 @@ export async function createFixture(): Promise<Fixture> {
     unusedLocation,
     preview,
     labelRunId,
+    changeIds,
     category,
     unusedCategory,
     field,

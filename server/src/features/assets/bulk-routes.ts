@@ -1,8 +1,10 @@
 import {
   bulkDeletionSchema,
+  bulkEditResultSchema,
   bulkEditSchema,
   bulkRestorationSchema,
   bulkResultSchema,
+  editUndoSchema,
 } from '@tracking/domain/schemas/bulk-assets';
 import { writeCompany } from '../../db/write.ts';
 import type { Api } from '../../http/api.ts';
@@ -10,6 +12,7 @@ import type { Services } from '../../services.ts';
 import { deleteAssets } from './bulk-delete.ts';
 import { editAssets } from './bulk-edit.ts';
 import { restoreAssets } from './bulk-restore.ts';
+import { undoEdits } from './undo-edits.ts';
 
 export function bulkAssetRoutes(api: Api, services: Services): void {
   api.post('/assets/edit', {
@@ -17,10 +20,23 @@ export function bulkAssetRoutes(api: Api, services: Services): void {
     schema: {
       summary: 'Give many assets the same values',
       body: bulkEditSchema,
-      response: { 200: bulkResultSchema },
+      response: { 200: bulkEditResultSchema },
     },
     handler: ({ caller, body }) =>
       writeCompany(services, caller.member, (write) => editAssets(write, caller.member, body)),
+  });
+
+  api.post('/assets/edit/undo', {
+    config: { access: 'editAssets' },
+    schema: {
+      summary: 'Put back what an edit of many assets replaced',
+      body: editUndoSchema,
+      response: { 200: bulkResultSchema },
+    },
+    handler: ({ caller, body }) =>
+      writeCompany(services, caller.member, (write) =>
+        undoEdits(write, caller.member, body.changeIds),
+      ),
   });
 
   api.post('/assets/delete', {
