@@ -65,6 +65,7 @@ export function describeAction({ action, recordType, fields }: LoggedChange): st
     backdatedMove: 'Moved asset',
     redatedMove: 'Changed date of move',
     removedMove: 'Removed move',
+    undidImport: 'Undid import',
     correctedLocation: 'Corrected location',
   };
   return words[action];

@@ -65,6 +65,7 @@ const FIELDS: Record<string, FieldWords> = {
 
   accountId: { label: 'Account', describe: recordName },
   pin: { label: 'Pin' },
+  undoneImport: { label: 'Undone import' },
   mergedInto: { label: 'Merged into' },
 
   icon: { label: 'Icon', describe: capitalised },

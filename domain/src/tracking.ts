@@ -135,7 +135,10 @@ function applyNotFound<T extends Tracking>(asset: T, scan: AttributedScan): T {
   return { ...asset, notFoundAt: scan.scannedAt, notFoundScanId: scan.id };
 }
 
-function applyWorking<T extends Tracking>(asset: T, scan: AttributedScan): T {
+export function applyWorking<T extends Tracking>(
+  asset: T,
+  scan: Pick<AttributedScan, 'id' | 'scannedAt' | 'working'>,
+): T {
   const lastReport = { at: asset.workingSetAt, scanId: asset.workingSetByScanId };
   if (scan.working === null || !isAfter(momentOf(scan), lastReport)) return asset;
   return {

@@ -18,6 +18,7 @@ import { digestRoutes } from './features/digest/digest-routes.ts';
 import { historyRoutes } from './features/history/history-routes.ts';
 import type { ImportJobs } from './features/imports/import-jobs.ts';
 import { importRoutes } from './features/imports/import-routes.ts';
+import { undoRoutes } from './features/imports/undoing/undo-routes.ts';
 import { exportRoutes } from './features/exports/export-routes.ts';
 import { labelRoutes } from './features/labels/label-routes.ts';
 import { locationRoutes } from './features/locations/location-routes.ts';
@@ -95,6 +96,7 @@ export async function apiRoutes(api: Api, { services, importJobs, limits }: Part
   attentionRoutes(api, services);
   historyRoutes(api, services);
   importRoutes(api, services, importJobs);
+  undoRoutes(api, services, importJobs);
   exportRoutes(api, services);
   taxExportRoutes(api, services);
   labelRoutes(api, services);

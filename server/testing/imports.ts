@@ -1,6 +1,7 @@
 import { setTimeout } from 'node:timers/promises';
 import type { ImportKind } from '@tracking/domain/import/fields';
 import type { Import, ImportChoices, ImportRow } from '@tracking/domain/schemas/import';
+import type { UndoPreview } from '@tracking/domain/schemas/import-undo';
 import type { Person } from './person.ts';
 
 const POLL_MS = 25;
@@ -34,6 +35,24 @@ export async function commitList(admin: Person, { id }: { id: string }): Promise
     progress = await admin.get(`/import/${id}`);
   }
   return progress;
+}
+
+/** Undoes it, and gives it as that has ended. */
+export async function undoList(
+  admin: Person,
+  { id }: { id: string },
+  request?: { again: boolean },
+): Promise<Import> {
+  let progress = await admin.call<Import>('POST', `/import/${id}/undo`, request);
+  while (progress.state === 'undoing') {
+    await setTimeout(POLL_MS);
+    progress = await admin.get(`/import/${id}`);
+  }
+  return progress;
+}
+
+export function undoPreviewOf(admin: Person, { id }: { id: string }): Promise<UndoPreview> {
+  return admin.get(`/import/${id}/undo`);
 }
 
 export async function importList(

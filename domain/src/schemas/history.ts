@@ -96,6 +96,7 @@ const changeActionSchema = z.enum([
   'backdatedMove',
   'redatedMove',
   'removedMove',
+  'undidImport',
   'correctedLocation',
 ]);
 export type ChangeAction = z.output<typeof changeActionSchema>;

@@ -155,8 +155,8 @@ export const importSchema = z.object({
   kind: importKind,
   fileName: z.string(),
   createdAt: z.iso.datetime(),
-  state: z.enum(['preview', 'running', 'done', 'failed']),
-  /** Why it failed, fit to show. Committing again goes on from where it stopped. */
+  state: z.enum(['preview', 'running', 'done', 'failed', 'undoing', 'undoFailed', 'undone']),
+  /** Why it failed, fit to show. Committing or undoing again goes on from where it stopped. */
   failure: z.string().nullable(),
   choices: importChoicesSchema,
   sheets: z.array(z.string()),
@@ -198,6 +198,11 @@ export const importSchema = z.object({
   skippedRows: z.int(),
   rejectedRows: z.int(),
   committedRows: z.int(),
+  /** Null for an import that has not begun, or that an earlier release stored. */
+  undoableUntil: z.iso.datetime().nullable(),
+  /** What undoing it has done so far. */
+  removedRecords: z.int(),
+  restoredRecords: z.int(),
   /** The first 1,000. `row` is the spreadsheet's own row number. */
   errors: rowMessages,
 });

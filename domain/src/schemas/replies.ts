@@ -31,6 +31,7 @@ import { settingsSchema } from './company.ts';
 import { digestSettingsSchema } from './digest.ts';
 import { extraFieldListSchema, extraFieldSchema } from './extra-field.ts';
 import { changeSchema, staySchema } from './history.ts';
+import { undoPreviewSchema } from './import-undo.ts';
 import { importRowSchema, importSchema } from './import.ts';
 import { accountKpisPageSchema, accountKpisSchema, idlePageSchema, kpisSchema } from './kpis.ts';
 import { labelRunSchema } from './label.ts';
@@ -119,6 +120,7 @@ export const repliesSchema = z.object({
     '/fields': extraFieldListSchema,
     '/fields/:id': extraFieldSchema,
     '/import/:id': importSchema,
+    '/import/:id/undo': undoPreviewSchema,
     '/kpis': kpisSchema,
     '/kpis/accounts/:id': accountKpisSchema,
     '/locations/:id': namedLocationSchema,
@@ -167,6 +169,7 @@ export const repliesSchema = z.object({
     '/fields': extraFieldSchema,
     '/import': importSchema,
     '/import/:id/commit': importSchema,
+    '/import/:id/undo': importSchema,
     '/labels/runs': labelRunSchema,
     '/locations': namedLocationSchema,
     '/locations/:id/merge': namedLocationSchema,

@@ -10,7 +10,7 @@ import { attach } from '../attachments.ts';
 import { companyWithOneAsset, type CompanyWithOneAsset } from '../companies.ts';
 import { addField, addUnusedCategory, categoryNamed } from '../definitions.ts';
 import { addDeskMove } from '../desk-move.ts';
-import { brewerList, previewList } from '../imports.ts';
+import { brewerList, importList, previewList } from '../imports.ts';
 import { Person } from '../person.ts';
 import { resetTokenOf } from '../reset-token.ts';
 import { server } from '../server-of-this-file.ts';
@@ -31,6 +31,7 @@ export interface Fixture extends CompanyWithOneAsset {
   unusedLocation: { id: string };
   /** An import that has not been committed. */
   preview: { id: string };
+  imported: { id: string };
   labelRunId: string;
   /** Of an edit of many, made to `deletedAsset`. */
   changeIds: string[];
@@ -83,6 +84,7 @@ export async function createFixture(): Promise<Fixture> {
   const unusedCategory = await addUnusedCategory(company.admin, company.asset, 'Kettle');
   const category = await categoryNamed(company.admin, 'Urn');
   const preview = await previewList(company.admin, 'assets', brewerList(1));
+  const imported = await importList(company.admin, 'accounts', ['Account', 'Gull Diner']);
   const labelRunId = await writeCompany(server, company.admin.member, (write) =>
     issueRun(write, 'TAG', 2),
   );
@@ -99,6 +101,7 @@ export async function createFixture(): Promise<Fixture> {
     unusedAccount,
     unusedLocation,
     preview,
+    imported,
     labelRunId,
     changeIds,
     category,

@@ -1,6 +1,7 @@
 import { page, type RouteCase } from './fixture.ts';
 
 const ofImport: RouteCase = { access: 'administer', record: ({ preview }) => preview };
+const ofFinishedImport: RouteCase = { access: 'administer', record: ({ imported }) => imported };
 
 export const importCases: Record<string, RouteCase> = {
   'POST /import': {
@@ -41,4 +42,6 @@ export const importCases: Record<string, RouteCase> = {
   'GET /import/:id': ofImport,
   'GET /import/:id/rows': { ...ofImport, query: () => ({ ...page, outcome: 'new' }) },
   'GET /import/:id/rejected': ofImport,
+  'GET /import/:id/undo': ofFinishedImport,
+  'POST /import/:id/undo': { ...ofFinishedImport, body: () => ({ again: false }) },
 };

@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { createScratchDatabase } from '../../../dev/databases.ts';
 import { createAdmin } from '../../../testing/create-admin.ts';
-import { previewList } from '../../../testing/imports.ts';
+import { brewerList, importList, previewList } from '../../../testing/imports.ts';
 import { startProcess } from '../../../testing/start-process.ts';
 import { openDatabase, type Database } from '../../db/database.ts';
 import { parseConfig } from '../../startup/config.ts';
@@ -28,10 +28,10 @@ async function productionServer() {
   return { db, config: parseConfig(settings), start };
 }
 
-async function isInsertOfAssetsBlocked(db: Database) {
+async function isBlocked(db: Database, statement: string) {
   const { rows } = await sql`
     select from pg_stat_activity where datname = current_database()
-      and wait_event = 'transactionid' and query like '%insert into "assets"%'
+      and wait_event = 'transactionid' and query like ${`%${statement}%`}
   `.execute(db);
   return rows.length > 0;
 }
@@ -64,7 +64,7 @@ test('a server killed in mid-commit finishes after its restart, with no row twic
       .forUpdate()
       .execute();
     await admin.call('POST', `${path}/commit`);
-    await expect.poll(() => isInsertOfAssetsBlocked(db)).toBe(true);
+    await expect.poll(() => isBlocked(db, 'insert into "assets"')).toBe(true);
     const progress = await admin.get<Import>(path);
     await server.stop('SIGKILL');
     return progress;
@@ -80,4 +80,34 @@ test('a server killed in mid-commit finishes after its restart, with no row twic
     placements: ROW_COUNT,
     logged: ROW_COUNT,
   });
+});
+
+test('a server killed in mid-undo finishes after its restart', async () => {
+  const { db, config, start } = await productionServer();
+  const server = await start();
+  const admin = await createAdmin(db, config);
+  const path = `/import/${(await importList(admin, 'assets', brewerList(ROW_COUNT))).id}`;
+
+  // While the last asset is locked, the undo hangs in the write that would remove it.
+  const atTheKill = await db.transaction().execute(async (locking) => {
+    await locking
+      .selectFrom('assets')
+      .select('id')
+      .orderBy('id', 'desc')
+      .limit(1)
+      .forUpdate()
+      .execute();
+    await admin.call('POST', `${path}/undo`);
+    await expect.poll(() => isBlocked(db, 'delete from "assets"')).toBe(true);
+    const progress = await admin.get<Import>(path);
+    await server.stop('SIGKILL');
+    return progress;
+  });
+  await start();
+
+  expect(atTheKill.removedRecords).toSatisfy((count) => count > 0 && count < ROW_COUNT);
+  await expect
+    .poll(() => admin.get(path))
+    .toMatchObject({ state: 'undone', removedRecords: ROW_COUNT });
+  expect(await countStored(db)).toEqual({ assets: 0, placements: 0, logged: 2 * ROW_COUNT });
 });

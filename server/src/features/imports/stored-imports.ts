@@ -1,7 +1,9 @@
 import type { ImportKind } from '@tracking/domain/import/fields';
 import { id, instant } from '@tracking/domain/schemas/fields';
 import type { Import, RowOutcome } from '@tracking/domain/schemas/import';
+import { UNDO_DAYS } from '@tracking/domain/schemas/import-undo';
 import type { Page, PageQuery } from '@tracking/domain/schemas/page';
+import { addDays } from '@tracking/domain/time';
 import { sql, type SelectQueryBuilder, type UpdateQueryBuilder, type UpdateResult } from 'kysely';
 import { z } from 'zod';
 import type { Database } from '../../db/database.ts';
@@ -9,7 +11,10 @@ import type { DB } from '../../db/tables.ts';
 import { errors } from '../../errors.ts';
 import { decodeCursor, toPage } from '../../http/cursor.ts';
 
-const FAILURE = 'Something went wrong on the server. The rows stored so far are kept.';
+const FAILURES: Partial<Record<Import['state'], string>> = {
+  failed: 'Something went wrong on the server. The rows stored so far are kept.',
+  undoFailed: 'Something went wrong on the server. What was undone so far stays undone.',
+};
 
 const positionSchema = z.object({ createdAt: instant, id });
 
@@ -54,6 +59,10 @@ export interface StoredImport extends ImportKey, RowCounts {
   preview: Preview;
   committedRows: number;
   committedPosition: number;
+  committedAt: string | null;
+  undoneBy: string | null;
+  removedRecords: number;
+  restoredRecords: number;
 }
 
 const firstErrors = sql<Import['errors']>`first_errors`.as('errors');
@@ -67,6 +76,7 @@ function selectImports(
     .select(['companyId', 'id', 'kind', 'fileName', 'encoding', 'createdAt', 'state'])
     .select(['newRows', 'updatedRows', 'unchangedRows', 'heldRows', 'skippedRows', 'rejectedRows'])
     .select(['committedBy', 'committedRows', 'committedPosition'])
+    .select(['committedAt', 'undoneBy', 'removedRecords', 'restoredRecords'])
     .select(sql<Preview>`preview`.as('preview'))
     .where('companyId', '=', companyId);
 }
@@ -124,12 +134,13 @@ export async function listImports(
 }
 
 function toImport(stored: StoredImport & Pick<Import, 'errors'>): Import {
-  const { companyId, encoding, committedBy, committedPosition, newRows, preview, ...shown } =
-    stored;
+  const { companyId, encoding, committedBy, committedPosition, newRows, preview, ...rest } = stored;
+  const { committedAt, undoneBy, ...shown } = rest;
   return {
     ...shown,
     ...preview,
     validRows: newRows + stored.updatedRows + stored.unchangedRows,
-    failure: stored.state === 'failed' ? FAILURE : null,
+    failure: FAILURES[stored.state] ?? null,
+    undoableUntil: committedAt && addDays(committedAt, UNDO_DAYS),
   };
 }

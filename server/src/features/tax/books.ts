@@ -80,7 +80,9 @@ function owedUseTaxIn(companyId: string, year: number): RawBuilder<boolean> {
 
 export function filedBooks(db: Database, company: Company, year: number): Books {
   const held = sql<HeldAsset>`(
-    select filed_assets.*, assets.use_tax_paid as use_tax_paid_by_now
+    select filed_assets.*,
+      -- An undone import may have removed the asset.
+      coalesce(assets.use_tax_paid, filed_assets.use_tax_paid) as use_tax_paid_by_now
     from filed_assets left join assets using (company_id, id)
     where company_id = ${company.id} and year = ${year}
   )`;

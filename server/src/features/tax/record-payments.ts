@@ -18,6 +18,10 @@ import { matchesSelection, HELD_COLUMNS } from './selection.ts';
 import { setPaid, type StoredPayment } from './set-paid.ts';
 
 const hasAmount = sql<SqlBool>`(held.cost_cents is not null and location.use_tax_rate is not null)`;
+/** A filed year also lists the assets that an undone import has removed since. */
+const stillExists = sql<SqlBool>`exists (
+  select from assets where (company_id, id) = (held.company_id, held.id)
+)`;
 const TO_VENDOR = { paidOn: null, useTaxRate: null, amountCents: null };
 
 /** Records for each asset the rate, amount and location that the year's report shows. */
@@ -39,6 +43,7 @@ export async function recordPayments(
     .where(IS_IN_GROUP.unpaid)
     .where('useTaxPaidByNow', '=', false);
   const payable = await (toVendor ? unpaid : unpaid.where(hasAmount))
+    .where(stillExists)
     .select('held.id')
     .limit(MAX_ASSETS_PER_BATCH + 1)
     .execute();

@@ -1,23 +1,29 @@
 import { Button, Stack } from '@mantine/core';
+import type { Import } from '@tracking/domain/schemas/import';
 import { useLocalSearchParams } from 'expo-router';
 import SearchX from 'lucide-react/icons/search-x';
 import type { ReactNode } from 'react';
 import { failureOf } from '../../../common/api-failure.ts';
 import { useApiQuery } from '../../store/use-api-query.ts';
+import { CompanyTime } from '../../ui/company-time.tsx';
 import { Link } from '../../ui/link.tsx';
 import { PageHeader } from '../../ui/page-header.tsx';
 import { Empty, Failed, Loading } from '../../ui/states.tsx';
 import { ImportProgress } from './import-progress.tsx';
 import { ImportResult } from './import-result.tsx';
 import { Preview } from './preview.tsx';
+import { UndoButton } from './undo/undo-button.tsx';
+import { UndoProgress } from './undo/undo-progress.tsx';
+import { UndoResult } from './undo/undo-result.tsx';
 
 const POLL_MS = 500;
+const UNDER_WAY: (Import['state'] | undefined)[] = ['running', 'undoing'];
 
 export default function ImportPage(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { data: upload, error } = useApiQuery('/import/:id', {
     id,
-    refetchInterval: ({ state }) => (state.data?.state === 'running' ? POLL_MS : false),
+    refetchInterval: ({ state }) => (UNDER_WAY.includes(state.data?.state) ? POLL_MS : false),
   });
   if (!upload) return error ? <NotLoaded error={error} /> : <Loading />;
 
@@ -27,13 +33,31 @@ export default function ImportPage(): ReactNode {
       <PageHeader
         title={upload.fileName}
         parent={{ label: 'Import', href: `/import?kind=${kind}` }}
-        description={state === 'preview' && `A list of ${kind}. Nothing has been stored yet.`}
-      />
+        description={describeImport(upload)}
+      >
+        {hasEnded(upload) && <UndoButton upload={upload} label="Undo this import" />}
+      </PageHeader>
       <Stack key={id} gap="lg">
         {state === 'preview' && <Preview upload={upload} />}
         {(state === 'running' || state === 'failed') && <ImportProgress upload={upload} />}
         {state === 'done' && <ImportResult upload={upload} />}
+        {(state === 'undoing' || state === 'undoFailed') && <UndoProgress upload={upload} />}
+        {state === 'undone' && <UndoResult upload={upload} />}
       </Stack>
+    </>
+  );
+}
+
+function hasEnded({ state }: Import): boolean {
+  return state === 'done' || state === 'failed';
+}
+
+function describeImport(upload: Import): ReactNode {
+  if (upload.state === 'preview') return `A list of ${upload.kind}. Nothing has been stored yet.`;
+  if (!hasEnded(upload) || upload.undoableUntil === null) return null;
+  return (
+    <>
+      It can be undone until <CompanyTime instant={upload.undoableUntil} />.
     </>
   );
 }

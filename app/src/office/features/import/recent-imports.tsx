@@ -15,6 +15,9 @@ const STATE_TAGS: Record<Import['state'], ReactNode> = {
   running: <Tag status="yellow">Importing</Tag>,
   done: <Tag status="green">Imported</Tag>,
   failed: <Tag status="red">Stopped</Tag>,
+  undoing: <Tag status="yellow">Undoing</Tag>,
+  undoFailed: <Tag status="red">Partly undone</Tag>,
+  undone: <Tag>Undone</Tag>,
 };
 
 const FILE: Column<Import> = {
@@ -54,7 +57,8 @@ export function RecentImports(): ReactNode {
         list={list}
         empty={
           <Text size="sm" c="dimmed">
-            None yet. A file that you upload is listed here, so that you can come back to it.
+            None yet. A file that you upload is listed here, so that you can come back to it, or
+            undo it.
           </Text>
         }
       />

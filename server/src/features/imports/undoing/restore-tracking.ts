@@ -1,0 +1,84 @@
+import { earliest } from '@tracking/domain/time';
+import { applyWorking } from '@tracking/domain/tracking';
+import { sql } from 'kysely';
+import { anyOf } from '../../../db/conditions.ts';
+import type { Write } from '../../../db/write.ts';
+import { selectScansOfAssets } from '../../tracking/reattribute-scans.ts';
+import { recomputeTracking } from '../../tracking/recompute-tracking.ts';
+import { saveTracking, selectTrackedAssets } from '../../tracking/tracked-assets.ts';
+import type { EditDecision } from './edit-decision.ts';
+import { placementsIn } from './grouped-values.ts';
+import type { AssetValues } from './record-values.ts';
+
+type AssetDecision = EditDecision<AssetValues>;
+
+/** A first placement has no time, and stands for all earlier time. */
+const START_OF_TIME = new Date(0).toISOString();
+
+/** Takes the import's moves out of the history, and puts back the stays that it corrected. */
+export async function restorePlacements(write: Write, decisions: AssetDecision[]): Promise<void> {
+  const { db, companyId } = write;
+  const entries = decisions.flatMap(({ recordId: assetId, current, restored }) =>
+    placementsIn(restored).map(({ id, placement }) => ({
+      key: { companyId, assetId, id },
+      earlier: placement,
+      present: current[`placement.${id}`],
+    })),
+  );
+  if (entries.length === 0) return;
+  const assetIds = [...new Set(entries.map(({ key }) => key.assetId))];
+
+  await db
+    .deleteFrom('placements')
+    .where('companyId', '=', companyId)
+    .where('assetId', '=', anyOf(assetIds))
+    .where('id', '=', anyOf(entries.map(({ key }) => key.id)))
+    .execute();
+
+  // Each keeps its id, which orders the placements of one instant.
+  const rows = entries.flatMap(({ key, earlier }) => (earlier ? { ...key, ...earlier } : []));
+  await sql`
+    insert into placements
+      (company_id, asset_id, id, location_id, placed_at, scan_id, day_start, day_end)
+    overriding system value
+    select * from json_to_recordset(${JSON.stringify(rows)}) as earlier (
+      "companyId" uuid, "assetId" uuid, id bigint, "locationId" uuid, "placedAt" timestamptz,
+      "scanId" uuid, "dayStart" timestamptz, "dayEnd" timestamptz
+    )
+  `.execute(db);
+
+  const times = entries
+    .flatMap(({ earlier, present }) => [earlier ?? [], present ?? []].flat())
+    .map(({ placedAt }) => placedAt ?? START_OF_TIME);
+  await recomputeTracking(write, assetIds, earliest(times));
+}
+
+/** A mark from a phone that arrived late, and lost to the import's, counts after all. */
+export async function restoreMarks(write: Write, decisions: AssetDecision[]): Promise<void> {
+  const marks = new Map(
+    decisions.flatMap(({ recordId, restored }) =>
+      restored.working ? [[recordId, restored.working] as const] : [],
+    ),
+  );
+  if (marks.size === 0) return;
+  const assetIds = [...marks.keys()];
+
+  const assets = await selectTrackedAssets(write).where('id', '=', anyOf(assetIds)).execute();
+  const scans = await selectScansOfAssets(write)
+    .distinctOn('assetId')
+    .where('assetId', '=', anyOf(assetIds))
+    .where('scans.working', 'is not', null)
+    .where('kind', '!=', 'missing')
+    .orderBy('assetId')
+    .orderBy('scannedAt', 'desc')
+    .orderBy('scans.id', 'desc')
+    .execute();
+  const lastMarks = new Map(scans.map((scan) => [scan.assetId, scan]));
+
+  const updates = assets.map((before) => {
+    const restored = { ...before, ...marks.get(before.id) };
+    const scan = lastMarks.get(before.id);
+    return { before, after: scan ? applyWorking(restored, scan) : restored };
+  });
+  await saveTracking(write, updates);
+}
