@@ -32,6 +32,7 @@ async function fixtureWithRowInEveryList(): Promise<Fixture> {
   await admin.scan(await newAsset(), { kind: 'missing', locationId: site.id });
   await admin.scan({ code: 'STRANGER' }, { kind: 'unknown' });
   await admin.addAsset(await admin.addLocation({ accountId: null }));
+  await admin.addLocation({ accountId: account.id, name: 'Harbor Café' });
   await attach(admin, { accountId: account.id }, PDF);
   return fixture;
 }
@@ -64,6 +65,7 @@ describe('in a company with a row in every list', () => {
       date: `${FILED_YEAR}-12-31`,
       accountId: fixture.account.id,
       by: 'route',
+      name: 'Harbor Cafe',
     };
 
     const reply = await sendRequest({ ...requestFor(route, fixture), query }, fixture.admin.token);
