@@ -46,6 +46,21 @@ test('a field is emptied only when that is asked for', async ({ page }) => {
   expect((await admin.read(asset)).extra).toEqual({});
 });
 
+test('an edit of many is undone from its outcome', async ({ page }) => {
+  const { admin, asset } = await companyWithOneAsset({ asset: { make: 'Bunn' } });
+  await openAs(page, admin);
+  await expect(rows(page)).toHaveCount(1);
+  await editPage(page, 'Make');
+  await page.getByLabel('New value').fill('Fetco');
+  await button(page, 'Change 1 asset').click();
+
+  await button(page, 'Undo').click();
+  await button(page, 'Put back 1 asset').click();
+
+  await expect(heading(page, 'Put back 1 asset')).toBeVisible();
+  expect(await admin.read(asset)).toMatchObject({ make: 'Bunn' });
+});
+
 test('all that matched are deleted, and not one that was added since', async ({ page }) => {
   const { admin, location } = await companyWithOneAsset({ asset: { name: 'Urn' } });
   const count = MAX_ASSETS_PER_BULK_CHANGE + 1;

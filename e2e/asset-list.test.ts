@@ -110,7 +110,7 @@ test('an empty company is told how to make its first scan', { tag: '@axe' }, asy
   await openAs(page, admin);
 
   await expect(heading(page, 'No assets yet')).toBeVisible();
-  await expect(page.getByText('Open the Asset Tracking app on your phone.')).toBeVisible();
+  await expect(page.getByText('Install the app on your phone.')).toBeVisible();
 });
 
 test('a list that did not load comes back on Retry', async ({ page }) => {

@@ -24,14 +24,15 @@
   font-weight: 500;
 }
 
+/* Short enough for its sideways scrollbar to be in view. */
 .scroller {
   position: relative;
-  overflow-x: auto;
+  max-height: max(24rem, 100dvh - 19rem);
+  overflow: auto;
 }
 
-/* It would stick to the scroller, and not to the window. */
 .scroller .table th {
-  position: static;
+  top: 0;
 }
 
 .table th a {

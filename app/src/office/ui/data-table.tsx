@@ -1,6 +1,6 @@
 import { Skeleton, Table } from '@mantine/core';
 import { useMediaQuery } from '@mantine/hooks';
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { ColumnHeader } from './column-header.tsx';
 import classes from './data-table.module.css';
 import { useIsPrinting } from './use-is-printing.ts';
@@ -54,6 +54,12 @@ export function DataTable<Row extends { id: string }>({
   const isPrinting = useIsPrinting();
   const columns = isWide || isPrinting ? wideColumns : narrowColumns;
 
+  const scroller = useRef<HTMLDivElement>(null);
+  const firstId = rows?.[0]?.id;
+  useEffect(() => {
+    scroller.current?.scrollTo({ top: 0 });
+  }, [firstId]);
+
   const table = (
     <Table className={classes.table} aria-label={label} aria-busy={isOutdated || !rows}>
       <Table.Thead>
@@ -80,7 +86,7 @@ export function DataTable<Row extends { id: string }>({
   );
   if (minWidth === undefined || !isWide || isPrinting) return table;
   return (
-    <div className={classes.scroller}>
+    <div ref={scroller} className={classes.scroller}>
       <div style={{ minWidth }}>{table}</div>
     </div>
   );

@@ -18,7 +18,7 @@ import { fieldColumnsFor, type OptionalColumn } from './field-columns.tsx';
 type AssetColumn = Column<AssetWithStatus>;
 
 /** What a column with no width of its own needs. */
-const LEAST_WIDTH = 180;
+const LEAST_WIDTH = 200;
 
 const LIGHT: AssetColumn = { header: 'Light', sort: 'light', width: 176, cell: lightOf };
 const DELETION: AssetColumn = { header: 'Why deleted', width: 176, cell: lightOf };

@@ -16,7 +16,7 @@ export interface OptionalColumn extends Column<AssetWithStatus> {
   id: string;
 }
 
-const FIELD_WIDTH = 120;
+const FIELD_WIDTH = 128;
 
 /** A column for each of an asset's own and extra fields that the member may see. */
 export function fieldColumnsFor(member: Grants, extraFields: ExtraField[]): OptionalColumn[] {
@@ -24,7 +24,8 @@ export function fieldColumnsFor(member: Grants, extraFields: ExtraField[]): Opti
     const { label, kind } = ASSET_FIELDS[name];
     const isFigure = kind === 'money' || kind === 'years';
     const cell = (asset: AssetWithStatus): ReactNode => cellOf(asset[name], kind);
-    return { id: name, header: label, width: FIELD_WIDTH, isFigure, cell };
+    const width = name === 'notes' ? 2 * FIELD_WIDTH : FIELD_WIDTH;
+    return { id: name, header: label, width, isFigure, cell };
   });
   return [...own, ...extraFields.map(extraColumnOf)];
 }
@@ -47,7 +48,7 @@ function cellOf(value: string | number | boolean | null | undefined, kind: Field
   if (kind === 'years') return countOf(Number(value), 'year');
   if (kind === 'yesNo') return value ? 'Yes' : 'No';
   return (
-    <Text inherit lineClamp={3}>
+    <Text inherit lineClamp={2}>
       {value}
     </Text>
   );

@@ -41,7 +41,7 @@ export function SelectableAssets({
       {selection.rows.length > 0 && (
         <SelectionBar
           selection={selection}
-          filter={table.list.filter}
+          list={table.list}
           total={table.total}
           areDeleted={areDeleted}
         />

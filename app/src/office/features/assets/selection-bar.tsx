@@ -5,6 +5,7 @@ import { MAX_LABELS_PER_PDF } from '@tracking/domain/schemas/label';
 import { MAX_ASSETS_PER_MOVE } from '@tracking/domain/schemas/move';
 import { useState, type ReactNode } from 'react';
 import { useIdentity } from '../../store/use-identity.ts';
+import type { PagedList } from '../../store/use-paged-list.ts';
 import type { Selection } from '../../store/use-selection.ts';
 import { DeleteAssetsDialog } from '../bulk-assets/delete-assets-dialog.tsx';
 import { EditAssetsDialog } from '../bulk-assets/edit-assets-dialog.tsx';
@@ -18,18 +19,13 @@ type Action = 'edit' | 'delete' | 'move' | 'restore';
 
 interface SelectionBarProps {
   selection: Selection<NamedAsset>;
-  /** The list's filters, and how many assets pass them. */
-  filter: object;
+  list: PagedList<NamedAsset>;
+  /** The number of assets on all pages of the list. */
   total: number | undefined;
   areDeleted: boolean;
 }
 
-export function SelectionBar({
-  selection,
-  filter,
-  total,
-  areDeleted,
-}: SelectionBarProps): ReactNode {
+export function SelectionBar({ selection, list, total, areDeleted }: SelectionBarProps): ReactNode {
   const { member } = useIdentity();
   // A dialog keeps the assets that it opened with, even if "Select all" answers after that.
   const [opened, setOpened] = useState<{ action: Action; assets: NamedAsset[] } | null>(null);
@@ -52,7 +48,7 @@ export function SelectionBar({
       <Text role="status" size="sm" fw={500} px="sm">
         {count.toLocaleString()} selected{!areDeleted && limitPassedBy(count)}
       </Text>
-      <SelectAllButton selection={selection} filter={filter} total={total} />
+      <SelectAllButton selection={selection} list={list} total={total} />
       <Button variant="default" size="xs" onClick={selection.clear}>
         Clear
       </Button>

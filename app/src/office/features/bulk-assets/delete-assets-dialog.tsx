@@ -11,7 +11,13 @@ import { DisposalFields } from '../assets/disposal-fields.tsx';
 import { BulkDialog } from './bulk-dialog.tsx';
 import { OutcomeDialog } from './outcome-dialog.tsx';
 import { RestoreAssetsDialog } from './restore-assets-dialog.tsx';
-import { useBulkChange, type BulkActionProps, type BulkOutcome } from './use-bulk-change.ts';
+import {
+  changedAmong,
+  idsOf,
+  useBulkChange,
+  type BulkActionProps,
+  type BulkOutcome,
+} from './use-bulk-change.ts';
 
 export function DeleteAssetsDialog({ assets, onClose, onDone }: BulkActionProps): ReactNode {
   const today = useToday();
@@ -19,7 +25,7 @@ export function DeleteAssetsDialog({ assets, onClose, onDone }: BulkActionProps)
     resolver: zodResolver(disposalSchema(null, today)),
     defaultValues: disposalValues(null, today),
   });
-  const change = useBulkChange('/assets/delete', assets);
+  const change = useBulkChange('/assets/delete', idsOf(assets));
   const [outcome, setOutcome] = useState<BulkOutcome | null>(null);
   const [isUndoing, setIsUndoing] = useState(false);
 
@@ -32,8 +38,7 @@ export function DeleteAssetsDialog({ assets, onClose, onDone }: BulkActionProps)
   }
 
   if (outcome && isUndoing) {
-    const deletedIds = new Set(outcome.changedIds);
-    const deleted = assets.filter(({ id }) => deletedIds.has(id));
+    const deleted = changedAmong(assets, outcome);
     return (
       <RestoreAssetsDialog assets={deleted} onClose={() => setIsUndoing(false)} onDone={onDone} />
     );
@@ -44,6 +49,7 @@ export function DeleteAssetsDialog({ assets, onClose, onDone }: BulkActionProps)
         verb="Deleted"
         chosenCount={assets.length}
         outcome={outcome}
+        undoHint="To restore them later, choose Deleted under More filters in the asset list."
         onUndo={() => setIsUndoing(true)}
         onDone={onDone}
       />

@@ -9,7 +9,8 @@ import { useExtraFields } from '../extra-fields/use-extra-fields.ts';
 import { BulkDialog } from './bulk-dialog.tsx';
 import { editableFieldsFor } from './editable-fields.ts';
 import { OutcomeDialog } from './outcome-dialog.tsx';
-import { useBulkChange, type BulkActionProps } from './use-bulk-change.ts';
+import { UndoEditDialog } from './undo-edit-dialog.tsx';
+import { changedAmong, idsOf, useBulkChange, type BulkActionProps } from './use-bulk-change.ts';
 import { ValueInput } from './value-input.tsx';
 
 interface Entry {
@@ -26,7 +27,8 @@ export function EditAssetsDialog({ assets, onClose, onDone }: BulkActionProps): 
   const fields = editableFieldsFor(useIdentity(), useExtraFields('asset') ?? []);
   const [entry, setEntry] = useState<Entry>({ ...BLANK, fieldId: 'category' });
   const field = fields.find(({ id }) => id === entry.fieldId);
-  const change = useBulkChange('/assets/edit', assets);
+  const change = useBulkChange('/assets/edit', idsOf(assets));
+  const [isUndoing, setIsUndoing] = useState(false);
   const { mutate, data: outcome, error } = useMutation({ mutationFn: change.run });
 
   function submit(): void {
@@ -38,9 +40,26 @@ export function EditAssetsDialog({ assets, onClose, onDone }: BulkActionProps): 
     else setEntry({ ...entry, error: read.error.issues[0]?.message });
   }
 
+  if (outcome && isUndoing) {
+    return (
+      <UndoEditDialog
+        assets={changedAmong(assets, outcome)}
+        changeIds={outcome.changeIds}
+        onClose={() => setIsUndoing(false)}
+        onDone={onDone}
+      />
+    );
+  }
   if (outcome) {
     return (
-      <OutcomeDialog verb="Changed" chosenCount={assets.length} outcome={outcome} onDone={onDone} />
+      <OutcomeDialog
+        verb="Changed"
+        chosenCount={assets.length}
+        outcome={outcome}
+        undoHint="The edit can be undone until you close this."
+        onUndo={() => setIsUndoing(true)}
+        onDone={onDone}
+      />
     );
   }
   return (

@@ -1,7 +1,7 @@
 import { Button, Group, Modal, Stack, Text } from '@mantine/core';
+import { useQueryClient } from '@tanstack/react-query';
 import { countOf } from '@tracking/domain/text';
 import type { ReactNode } from 'react';
-import { useAnnounceSaved } from '../../store/use-save.ts';
 import { useFocusReturn } from '../../ui/focus.ts';
 import { Problem } from '../../ui/problem.tsx';
 import { Codes } from '../assets/chosen-assets.tsx';
@@ -14,6 +14,7 @@ interface OutcomeDialogProps {
   verb: string;
   chosenCount: number;
   outcome: BulkOutcome;
+  undoHint?: string;
   onUndo?: () => void;
   onDone: () => void;
 }
@@ -23,11 +24,12 @@ export function OutcomeDialog({
   verb,
   chosenCount,
   outcome,
+  undoHint,
   onUndo,
   onDone,
 }: OutcomeDialogProps): ReactNode {
   useFocusReturn();
-  const announceSaved = useAnnounceSaved();
+  const cache = useQueryClient();
   const { changedIds, skipped, triedCount, problem } = outcome;
   const hasChanged = changedIds.length > 0;
   const summary = hasChanged ? `${verb} ${countOf(changedIds.length, 'asset')}` : 'Nothing changed';
@@ -36,7 +38,7 @@ export function OutcomeDialog({
 
   /** The list is read again only now, since a list with no assets left would close this dialog. */
   function finish(): void {
-    void announceSaved(summary);
+    void cache.invalidateQueries();
     onDone();
   }
 
@@ -54,9 +56,9 @@ export function OutcomeDialog({
         ))}
         {untriedCount > 0 && <Text>It stopped with {countOf(untriedCount, 'asset')} to go.</Text>}
         <Problem message={problem} />
-        {onUndo && hasChanged && (
+        {undoHint && hasChanged && (
           <Text size="sm" c="dimmed">
-            To restore them later, choose Deleted under More filters in the asset list.
+            {undoHint}
           </Text>
         )}
         <Group justify="flex-end" gap="sm">

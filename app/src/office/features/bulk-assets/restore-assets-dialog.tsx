@@ -1,41 +1,22 @@
-import { Text } from '@mantine/core';
-import { useMutation } from '@tanstack/react-query';
 import { countOf } from '@tracking/domain/text';
 import type { ReactNode } from 'react';
-import { failureOf } from '../../../common/api-failure.ts';
 import { nameOf } from '../assets/chosen-assets.tsx';
-import { BulkDialog } from './bulk-dialog.tsx';
-import { OutcomeDialog } from './outcome-dialog.tsx';
-import { useBulkChange, type BulkActionProps } from './use-bulk-change.ts';
+import { ConfirmDialog } from './confirm-dialog.tsx';
+import { idsOf, type BulkActionProps } from './use-bulk-change.ts';
 
-export function RestoreAssetsDialog({ assets, onClose, onDone }: BulkActionProps): ReactNode {
-  const change = useBulkChange('/assets/restore', assets);
-  const { mutate, data: outcome, error } = useMutation({ mutationFn: change.run });
-
-  if (outcome) {
-    return (
-      <OutcomeDialog
-        verb="Restored"
-        chosenCount={assets.length}
-        outcome={outcome}
-        onDone={onDone}
-      />
-    );
-  }
+export function RestoreAssetsDialog(action: BulkActionProps): ReactNode {
+  const { assets } = action;
   return (
-    <BulkDialog
+    <ConfirmDialog
+      {...action}
+      route="/assets/restore"
+      ids={idsOf(assets)}
       title={`Restore ${nameOf(assets)}?`}
       submitLabel={`Restore ${countOf(assets.length, 'asset')}`}
-      assets={assets}
-      change={change}
-      problem={error ? failureOf(error).message : undefined}
-      onSubmit={() => mutate({})}
-      onClose={onClose}
+      verb="Restored"
     >
-      <Text>
-        Each goes back to its last location, and counts in lists and totals again. Its disposal and
-        any proceeds leave the tax report.
-      </Text>
-    </BulkDialog>
+      Each goes back to its last location, and counts in lists and totals again. Its disposal and
+      any proceeds leave the tax report.
+    </ConfirmDialog>
   );
 }

@@ -4,20 +4,21 @@ import type { NamedAsset } from '@tracking/domain/schemas/bulk-assets';
 import type { ReactNode } from 'react';
 import { failureOf } from '../../../common/api-failure.ts';
 import { useSignedIn } from '../../store/signed-in.tsx';
+import type { PagedList } from '../../store/use-paged-list.ts';
 import type { Selection } from '../../store/use-selection.ts';
 import { Problem } from '../../ui/problem.tsx';
 
 interface SelectAllButtonProps {
   selection: Selection<NamedAsset>;
-  filter: object;
+  list: PagedList<NamedAsset>;
   total: number | undefined;
 }
 
 /** Selects the assets that pass the filters now. One that passes them later is not selected. */
-export function SelectAllButton({ selection, filter, total }: SelectAllButtonProps): ReactNode {
+export function SelectAllButton({ selection, list, total }: SelectAllButtonProps): ReactNode {
   const { api } = useSignedIn();
   const { mutate, isPending, error } = useMutation({
-    mutationFn: () => api.get('/assets/matching', { params: { ...filter, sort: undefined } }),
+    mutationFn: () => api.get('/assets/matching', { params: { ...list.filter, sort: undefined } }),
   });
 
   function selectAll(): void {
@@ -25,7 +26,8 @@ export function SelectAllButton({ selection, filter, total }: SelectAllButtonPro
     mutate(undefined, { onSuccess: ({ items }) => selection.replace(items) });
   }
 
-  if (total === undefined || total < 2) return null;
+  const hasAll = selection.rows.length === total && list.query.data?.items.every(selection.has);
+  if (total === undefined || hasAll) return null;
   return (
     <>
       <Button variant="subtle" size="xs" loading={isPending} onClick={selectAll}>

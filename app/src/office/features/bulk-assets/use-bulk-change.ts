@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import {
   MAX_ASSETS_PER_BULK_CHANGE,
-  type BulkResult,
+  type BulkEditResult,
   type NamedAsset,
 } from '@tracking/domain/schemas/bulk-assets';
 import { useRef, useState } from 'react';
@@ -9,7 +9,7 @@ import { failureOf } from '../../../common/api-failure.ts';
 import { useSignedIn } from '../../store/signed-in.tsx';
 import { useIsMounted } from '../../store/use-is-mounted.ts';
 
-type BulkRoute = '/assets/edit' | '/assets/delete' | '/assets/restore';
+export type BulkRoute = '/assets/edit' | '/assets/edit/undo' | '/assets/delete' | '/assets/restore';
 
 export interface BulkActionProps {
   assets: NamedAsset[];
@@ -18,7 +18,7 @@ export interface BulkActionProps {
   onDone: () => void;
 }
 
-export interface BulkOutcome extends BulkResult {
+export interface BulkOutcome extends BulkEditResult {
   /** Fewer than were chosen, if the member stopped the change or a call failed. */
   triedCount: number;
   problem?: string;
@@ -35,7 +35,7 @@ export interface BulkChange {
 }
 
 /** Sends a change for any number of assets, in calls so small that scans get in between. */
-export function useBulkChange(route: BulkRoute, assets: NamedAsset[]): BulkChange {
+export function useBulkChange(route: BulkRoute, ids: string[]): BulkChange {
   const { api } = useSignedIn();
   const cache = useQueryClient();
   const isOpen = useIsMounted();
@@ -43,21 +43,23 @@ export function useBulkChange(route: BulkRoute, assets: NamedAsset[]): BulkChang
   const [doneCount, setDoneCount] = useState<number | null>(null);
 
   async function sendNext(outcome: BulkOutcome, body: object): Promise<void> {
-    const next = assets.slice(outcome.triedCount, outcome.triedCount + MAX_ASSETS_PER_BULK_CHANGE);
-    const reply = await api.post(route, { data: { ...body, assetIds: next.map(({ id }) => id) } });
+    const next = ids.slice(outcome.triedCount, outcome.triedCount + MAX_ASSETS_PER_BULK_CHANGE);
+    const chosen = route === '/assets/edit/undo' ? { changeIds: next } : { assetIds: next };
+    const reply = await api.post(route, { data: { ...body, ...chosen } });
+    if ('changeIds' in reply) outcome.changeIds.push(...reply.changeIds);
     outcome.changedIds.push(...reply.changedIds);
     outcome.skipped.push(...reply.skipped);
     outcome.triedCount += next.length;
   }
 
   async function run(body: object): Promise<BulkOutcome> {
-    const outcome: BulkOutcome = { changedIds: [], skipped: [], triedCount: 0 };
+    const outcome: BulkOutcome = { changedIds: [], changeIds: [], skipped: [], triedCount: 0 };
     isWanted.current = true;
     try {
       do {
         setDoneCount(outcome.triedCount);
         await sendNext(outcome, body);
-      } while (outcome.triedCount < assets.length && mayGoOn());
+      } while (outcome.triedCount < ids.length && mayGoOn());
     } catch (error) {
       if (outcome.triedCount === 0) throw error;
       outcome.problem = failureOf(error).message;
@@ -78,7 +80,16 @@ export function useBulkChange(route: BulkRoute, assets: NamedAsset[]): BulkChang
   }
 
   const progress = doneCount
-    ? `${doneCount.toLocaleString()} of ${assets.length.toLocaleString()} done. Keep this page open.`
+    ? `${doneCount.toLocaleString()} of ${ids.length.toLocaleString()} done. Keep this page open.`
     : '';
   return { run, isRunning: doneCount !== null, progress, stop };
+}
+
+export function idsOf(assets: NamedAsset[]): string[] {
+  return assets.map(({ id }) => id);
+}
+
+export function changedAmong(assets: NamedAsset[], outcome: BulkOutcome): NamedAsset[] {
+  const changedIds = new Set(outcome.changedIds);
+  return assets.filter(({ id }) => changedIds.has(id));
 }
