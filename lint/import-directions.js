@@ -25,6 +25,7 @@ const platforms = {
 const SERVER_FEATURE_ORDER = [
   'tracking',
   'removals',
+  'attachments',
   'fields',
   'assets',
   'categories',

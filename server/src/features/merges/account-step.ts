@@ -4,6 +4,7 @@ import { logEdit } from '../../db/change-log.ts';
 import { anyOf } from '../../db/conditions.ts';
 import { nextVersion, type Write } from '../../db/write.ts';
 import { copyPlaceSearchText } from '../assets/place-search-text.ts';
+import { handOverAttachments } from '../attachments/hand-over.ts';
 import { locationKeys } from '../locations/create-location.ts';
 import { removeAccounts } from '../removals/remove-accounts.ts';
 import { listLocationNames } from './location-names.ts';
@@ -20,6 +21,7 @@ export async function takeAccountStep(
 ): Promise<boolean> {
   if (!(await moveLocations(write, id, survivorId))) return false;
   if (!(await moveScans(write, id, survivorId))) return false;
+  await handOverAttachments(write, 'accountId', id, survivorId);
   await removeAccounts(write, [id]);
   return true;
 }

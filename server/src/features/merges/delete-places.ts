@@ -27,6 +27,7 @@ export async function takeDeleteStep(write: Write, kind: Kind, id: string): Prom
   const locationIds = locations.map((location) => location.id);
   await refuseIfBeingMerged(write, kind, [id, ...locationIds]);
   await refuseIfUsed(write, kind, locationIds);
+  await refuseIfHasFiles(write, kind, id, locationIds);
 
   const assetIds = await listNextAssetIds(write, locationIds);
   await removeAssets(write, assetIds);
@@ -84,6 +85,31 @@ async function refuseIfUsed(write: Write, kind: Kind, locationIds: string[]): Pr
   if (rows[0]?.hasPayments) {
     throw errors.conflict('id', `Use tax was recorded for an asset at this ${kind}. ${wayOut}`);
   }
+}
+
+async function refuseIfHasFiles(
+  write: Write,
+  kind: Kind,
+  id: string,
+  locationIds: string[],
+): Promise<void> {
+  const isHere = sql`company_id = ${write.companyId} and location_id = ${anyOf(locationIds)}`;
+  const { rows } = await sql`
+    select from attachments
+    where company_id = ${write.companyId} and (
+      account_id = ${id} or location_id = ${anyOf(locationIds)}
+      or asset_id = any(array(select asset_id from placements where ${isHere}))
+    )
+    limit 1
+  `.execute(write.db);
+  if (rows.length === 0) return;
+
+  const holders =
+    kind === 'account' ? 'one of its locations or deleted assets' : 'a deleted asset there';
+  throw errors.conflict(
+    'id',
+    `This ${kind}, or ${holders}, has photos or documents. Remove them first, or merge it into another ${kind}.`,
+  );
 }
 
 async function listNextAssetIds(write: Write, locationIds: string[]): Promise<string[]> {

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { anyOf } from '../../db/conditions.ts';
 import type { Write } from '../../db/write.ts';
+import { handOverAttachments } from '../attachments/hand-over.ts';
 import { removeLocations } from '../removals/remove-locations.ts';
 import { RECORDS_PER_WRITE } from '../tracking/defer-work.ts';
 import { followLastVisits, followMerges } from '../tracking/follow-merges.ts';
@@ -19,6 +20,7 @@ export async function takeLocationStep(
   if (!(await moveAssets(write, id))) return false;
   if (!(await movePayments(write, id, survivorId))) return false;
   if (!(await moveScans(write, id, survivorId))) return false;
+  await handOverAttachments(write, 'locationId', id, survivorId);
   await removeLocations(write, [id]);
   return true;
 }
