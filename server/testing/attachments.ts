@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 import type { Attachment, NewAttachment } from '@tracking/domain/schemas/attachment';
 import sharp, { type Sharp } from 'sharp';
 import type { Person } from './person.ts';
@@ -12,6 +12,14 @@ export function canvas(width = 40, height = 30, background = 'steelblue'): Sharp
 
 export function photo(colour?: string): Promise<Buffer> {
   return canvas(40, 30, colour).jpeg().toBuffer();
+}
+
+/** Costly to read: it is noise, progressive, and on its side. At 50 megapixels it is under 20 MB. */
+export function noisyPhoto(width: number, height: number): Promise<Buffer> {
+  return sharp(randomBytes(width * height * 3), { raw: { width, height, channels: 3 } })
+    .withMetadata({ orientation: 6 })
+    .jpeg({ quality: 50, progressive: true })
+    .toBuffer();
 }
 
 export function uploadPath(query: NewAttachment, id: string = randomUUID()): string {
