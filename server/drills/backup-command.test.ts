@@ -5,7 +5,9 @@ import { addDays } from '@tracking/domain/time';
 import { describe, expect, test } from 'vitest';
 import { findState } from '../src/features/backups/backup-state.ts';
 import { dumpName } from '../src/features/backups/dump-names.ts';
+import { attach, PDF } from '../testing/attachments.ts';
 import { createBackupSite, type BackupSite } from '../testing/backup-site.ts';
+import { createAdmin } from '../testing/create-admin.ts';
 import { urlWith } from '../testing/values.ts';
 
 /** A site after one good backup, and the name of its dump. */
@@ -188,4 +190,18 @@ test("the database's password is in no argument, output or mail", async () => {
 
   expect(site.alerts()).toEqual([expect.stringContaining('--format=custom')]);
   expect([output, ...site.alerts()].join()).not.toContain(password);
+});
+
+test('a file goes to the second site once', async () => {
+  const site = await createBackupSite();
+  process.env.TEST_SERVER_URL = site.server.url;
+  const admin = await createAdmin(site.server.db, site.server.config);
+  await attach(admin, { accountId: (await admin.addAccount()).id }, PDF);
+  await site.backUp();
+  const [copy = ''] = await Array.fromAsync(fs.glob(`${site.ssh.folder}/files/*/*.pdf`));
+  const { ino, ctimeMs } = await fs.stat(copy);
+
+  await site.backUp();
+
+  expect(await fs.stat(copy)).toMatchObject({ ino, ctimeMs });
 });

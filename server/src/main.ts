@@ -1,4 +1,8 @@
-import { createFolderStore, prepareFilesFolder } from './adapters/folder-store.ts';
+import {
+  createBackupStore,
+  createFolderStore,
+  prepareFilesFolder,
+} from './adapters/folder-store.ts';
 import { createPgDumper } from './adapters/pg-dumper.ts';
 import { createRsyncSite } from './adapters/rsync-site.ts';
 import { createSmtpMailer } from './adapters/smtp-mailer.ts';
@@ -38,8 +42,19 @@ await runCommand(async () => {
   watchForHungWriters(db, stopping.signal);
   const dumper = createPgDumper(config.databaseUrl, stopping.signal);
   const secondSite = createRsyncSite(config.backup, stopping.signal);
+  const backedUpFiles = createBackupStore(config.backup.folder);
   const backups = runScheduledBackups(
-    { db, mailer, clock: systemClock, config, dumper, secondSite, log: server.log },
+    {
+      db,
+      mailer,
+      clock: systemClock,
+      config,
+      dumper,
+      files,
+      backedUpFiles,
+      secondSite,
+      log: server.log,
+    },
     stopping.signal,
   );
 

@@ -3,6 +3,7 @@ import os from 'node:os';
 import path from 'node:path';
 import { addMinutes } from '@tracking/domain/time';
 import { onTestFinished } from 'vitest';
+import { createBackupStore } from '../src/adapters/folder-store.ts';
 import type { BackupParts } from '../src/features/backups/backup-parts.ts';
 import type { Mail } from '../src/services.ts';
 import { server } from './server-of-this-file.ts';
@@ -42,7 +43,10 @@ export async function backupStandIns(
     clock: { now: () => now },
     config: { ...server.config, backup: { ...server.config.backup, folder, alertEmail } },
     dumper: { dump: () => attempt('dump'), verify: () => Promise.resolve() },
+    files: server.files,
+    backedUpFiles: createBackupStore(folder),
     secondSite: {
+      copyFiles: () => attempt('copy'),
       copy: (names) => attempt('copy', () => names.forEach((name) => offSite.add(name))),
       remove: (names) => attempt('copy', () => names.forEach((name) => offSite.delete(name))),
       list: () => Promise.resolve([...offSite]),

@@ -39,6 +39,7 @@ export async function createBackupSite(): Promise<BackupSite> {
     DATABASE_URL: server.config.databaseUrl,
     SESSION_SECRET: server.config.sessionSecret,
     SMTP_URL: server.inbox.smtpUrl,
+    FILES_DIR: server.config.filesFolder,
     BACKUP_SCHEDULE: '',
     BACKUP_DIR: folder,
     BACKUP_ALERT_EMAIL: OPERATOR,

@@ -3,7 +3,7 @@ import os from 'node:os';
 import path from 'node:path';
 import { Readable } from 'node:stream';
 import { expect, onTestFinished, test } from 'vitest';
-import { createFolderStore, prepareFilesFolder } from './folder-store.ts';
+import { createFolderStore } from './folder-store.ts';
 
 async function newFolder(): Promise<string> {
   const folder = await fs.mkdtemp(path.join(os.tmpdir(), 'folder-store-'));
@@ -41,12 +41,12 @@ test('a write that fails half-way leaves nothing', async () => {
 
 test('what a killed process left is cleared, but not what another is writing', async () => {
   const folder = await newFolder();
-  await prepareFilesFolder(folder);
+  await fs.mkdir(path.join(folder, '.unfinished'));
   await fs.writeFile(path.join(folder, '.unfinished/old'), '');
   await fs.writeFile(path.join(folder, '.unfinished/new'), '');
   await fs.utimes(path.join(folder, '.unfinished/old'), 0, 0);
 
-  await prepareFilesFolder(folder);
+  await createFolderStore(folder).add('a/b.pdf', Buffer.from('next'));
 
-  expect(await filesIn(folder)).toEqual(['new']);
+  expect(await filesIn(path.join(folder, '.unfinished'))).toEqual(['new']);
 });

@@ -4,7 +4,8 @@ import path from 'node:path';
 import type { FileStore } from '../services.ts';
 import { SetupError } from '../startup/setup-error.ts';
 
-const UNFINISHED = '.unfinished';
+export const UNFINISHED = '.unfinished';
+export const BACKED_UP_FILES = 'files';
 // Until then, another process may still be writing the file.
 const ABANDONED_AFTER_MS = 60 * 60 * 1000;
 
@@ -23,6 +24,7 @@ export function createFolderStore(folder: string): FileStore {
       const unfinished = path.join(folder, UNFINISHED, randomUUID());
       await makeFolder(path.dirname(file));
       await makeFolder(path.dirname(unfinished));
+      await clearAbandoned(path.dirname(unfinished));
       try {
         await fs.writeFile(unfinished, content, { mode: 0o600, flush: true });
         await fs.rename(unfinished, file);
@@ -43,18 +45,24 @@ export function createFolderStore(folder: string): FileStore {
   };
 }
 
-/** Checks that the folder can be used, and clears what a process left when it was killed. */
+/** The copies in a folder of dumps. */
+export function createBackupStore(backupFolder: string): FileStore {
+  return createFolderStore(path.join(backupFolder, BACKED_UP_FILES));
+}
+
 export async function prepareFilesFolder(folder: string): Promise<void> {
-  const unfinished = path.join(folder, UNFINISHED);
   try {
-    await makeFolder(unfinished);
+    await makeFolder(folder);
     await fs.access(folder, fs.constants.R_OK | fs.constants.W_OK);
   } catch {
     throw new SetupError(
       `Set FILES_DIR to a folder that this user can write to, which ${folder} is not.`,
     );
   }
+}
 
+/** Removes what a process left when it was killed in mid-write. */
+async function clearAbandoned(unfinished: string): Promise<void> {
   for (const name of await fs.readdir(unfinished)) {
     const file = path.join(unfinished, name);
     const stats = await fs.stat(file).catch(nullIfAbsent);

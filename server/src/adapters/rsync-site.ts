@@ -1,5 +1,6 @@
 import type { SecondSite } from '../features/backups/backup-parts.ts';
 import type { BackupConfig } from '../startup/backup-settings.ts';
+import { BACKED_UP_FILES, UNFINISHED } from './folder-store.ts';
 import { runProgram } from './run-program.ts';
 
 const SSH_OPTIONS = [
@@ -41,6 +42,12 @@ export function createRsyncSite(
 
   return {
     copy: (names) => syncOnly(names, COPY_OPTIONS),
+
+    copyFiles: () =>
+      syncOnly(
+        [`${BACKED_UP_FILES}/***`],
+        [...COPY_OPTIONS, '--recursive', `--exclude=${UNFINISHED}`],
+      ),
 
     // Together, --existing and --ignore-existing send nothing.
     remove: (names) => syncOnly(names, ['--delete', '--existing', '--ignore-existing']),

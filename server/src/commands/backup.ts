@@ -1,4 +1,5 @@
 import pg from 'pg';
+import { createBackupStore, createFolderStore } from '../adapters/folder-store.ts';
 import { createPgDumper } from '../adapters/pg-dumper.ts';
 import { createRsyncSite } from '../adapters/rsync-site.ts';
 import { createSmtpMailer } from '../adapters/smtp-mailer.ts';
@@ -21,6 +22,8 @@ await runCommand(async () => {
     config,
     clock: systemClock,
     dumper: createPgDumper(config.databaseUrl),
+    files: createFolderStore(config.filesFolder),
+    backedUpFiles: createBackupStore(config.backup.folder),
     secondSite: createRsyncSite(config.backup),
     mailer: config.smtpUrl === null ? null : createSmtpMailer(config.smtpUrl, config.mailFrom),
     log: console,

@@ -26,8 +26,8 @@ export interface Host {
   start(): Promise<ServerProcess>;
   /** Runs `npm run backup`, and gives the copy that arrived at an SSH server. */
   backUp(): Promise<string>;
-  /** Runs `npm run restore`. A refusal is thrown, with what the command printed. */
-  restore(...args: string[]): Promise<void>;
+  /** Runs `npm run restore`, and gives what it printed. A refusal is thrown with that. */
+  restore(...args: string[]): Promise<string>;
 }
 
 export async function createHost(cleanUp: AsyncDisposableStack): Promise<Host> {
@@ -42,14 +42,20 @@ export async function createHost(cleanUp: AsyncDisposableStack): Promise<Host> {
     DATABASE_URL: databaseUrl,
     SESSION_SECRET,
     SMTP_URL: inbox.smtpUrl,
+    FILES_DIR: path.join(folder, 'files'),
     BACKUP_DIR: path.join(folder, 'backups'),
   };
 
-  async function npmRun(args: string[], moreSettings: NodeJS.ProcessEnv = {}): Promise<void> {
-    await promisify(execFile)('npm', ['--prefix', PROJECT_ROOT, 'run', ...args], {
-      cwd: folder,
-      env: { ...process.env, ...settings, ...moreSettings },
-    });
+  async function npmRun(args: string[], moreSettings: NodeJS.ProcessEnv = {}): Promise<string> {
+    const { stdout } = await promisify(execFile)(
+      'npm',
+      ['--prefix', PROJECT_ROOT, 'run', ...args],
+      {
+        cwd: folder,
+        env: { ...process.env, ...settings, ...moreSettings },
+      },
+    );
+    return stdout;
   }
 
   return {
@@ -68,8 +74,8 @@ export async function createHost(cleanUp: AsyncDisposableStack): Promise<Host> {
       const secondSite = await startSshServer();
       cleanUp.defer(() => secondSite.stop());
       await npmRun(['backup'], secondSite.settings);
-      const copies = await fs.readdir(secondSite.folder);
-      return path.join(secondSite.folder, String(copies.toSorted().at(-1)));
+      const dumps = (await fs.readdir(secondSite.folder)).filter((name) => name.endsWith('.dump'));
+      return path.join(secondSite.folder, String(dumps.toSorted().at(-1)));
     },
     restore: (...args) => npmRun(['restore', '--', ...args]),
   };

@@ -1,7 +1,9 @@
 import fs from 'node:fs/promises';
 import path from 'node:path';
+import { countOf } from '@tracking/domain/text';
 import type { Instant } from '@tracking/domain/time';
 import type { Database } from '../../db/database.ts';
+import { copyFiles } from '../attachments/copy-files.ts';
 import { BackupError, failingAs } from './backup-error.ts';
 import {
   prepareBackupFolder,
@@ -50,15 +52,27 @@ async function hasCompany(db: Database): Promise<boolean> {
   return (await db.selectFrom('companies').select('id').limit(1).executeTakeFirst()) !== undefined;
 }
 
-/** The second half: copies a good dump off-site, and removes the expired ones at both sites. */
+/** The second half: copies a good dump and its files off-site, and removes the expired dumps. */
 export async function storeDump(parts: BackupParts, series: string, dump: Dump): Promise<void> {
   try {
     // First, since the second site spares what is still here, and may be down while this disk fills.
     await failingAs('cleanup_failed', removeExpired(parts.config.backup.folder, series, dump.name));
   } finally {
-    await copyOffSite(parts, series, dump);
+    // The dump goes off-site even if this disk has no room for the files.
+    await backUpFiles(parts).finally(() => copyOffSite(parts, series, dump));
   }
   await updateState(parts.db, { isFailing: false });
+}
+
+/** A file is stored before its row, so after the dump, every file that it names is there to copy. */
+async function backUpFiles({ db, files, backedUpFiles, config, log }: BackupParts): Promise<void> {
+  const { copied, missing } = await failingAs('copy_failed', copyFiles(db, files, backedUpFiles));
+  if (copied > 0) log.info(`Added ${countOf(copied, 'new file')} to the backup folder`);
+  if (missing.length > 0) {
+    log.error(
+      `${config.filesFolder} lacks ${countOf(missing.length, 'file')}, such as ${missing[0]?.key}`,
+    );
+  }
 }
 
 async function copyOffSite(parts: BackupParts, series: string, dump: Dump): Promise<void> {
@@ -72,6 +86,7 @@ async function copyOffSite(parts: BackupParts, series: string, dump: Dump): Prom
   const here = await failingAs('copy_failed', fs.readdir(config.backup.folder));
   const dumps = dumpsAmong(here, series).map(({ name }) => name);
   await failingAs('copy_failed', secondSite.copy(dumps));
+  await failingAs('copy_failed', secondSite.copyFiles());
 
   const there = await failingAs('copy_failed', secondSite.list());
   if (!there.includes(lastGood)) {

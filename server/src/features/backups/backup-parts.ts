@@ -1,5 +1,5 @@
 import type { Database } from '../../db/database.ts';
-import type { Clock, Mailer } from '../../services.ts';
+import type { Clock, FileStore, Mailer } from '../../services.ts';
 import type { Config } from '../../startup/config.ts';
 
 export interface Dumper {
@@ -12,6 +12,8 @@ export interface Dumper {
 export interface SecondSite {
   /** Sends those of the backup folder's named files that the site lacks. */
   copy(names: string[]): Promise<void>;
+  /** Sends those of the backup folder's photos and documents that the site lacks. */
+  copyFiles(): Promise<void>;
   list(): Promise<string[]>;
   /** Spares a file that is still in the backup folder. */
   remove(names: string[]): Promise<void>;
@@ -23,6 +25,9 @@ export interface BackupParts {
   clock: Clock;
   config: Config;
   dumper: Dumper;
+  files: FileStore;
+  /** Their copies, in the backup folder. */
+  backedUpFiles: FileStore;
   /** Null when no target is set. */
   secondSite: SecondSite | null;
   /** Null when no mail server is set. */
