@@ -119,3 +119,9 @@ test.each([
 ])('the report headed %j holds %j', (headers, fields) => {
   expect(matchHeaders(headers, 'accounts')).toEqual(fields);
 });
+
+test('an extra field whose column is empty does not take a later one of the same name', () => {
+  const context = { extraFields: [extraField({ name: 'Reason' })], emptyColumns: [0] };
+
+  expect(matchHeaders(['Reason', 'Reason'], 'assets', context)[1]).toBeNull();
+});

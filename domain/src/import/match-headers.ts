@@ -39,12 +39,16 @@ export function matchHeaders(
   kind: ImportKind,
   { extraFields = [], emptyColumns = [] }: Context = {},
 ): (ColumnField | null)[] {
-  const keys = headers.map(headerKey);
+  // A repeated header counts once: an export may have a "Reason" of ours after the company's own.
+  const distinct = headers.map((header, at) => (headers.indexOf(header) === at ? header : ''));
+  const spellings = distinct.map(nameKey);
+  const keys = distinct.map(headerKey);
+  const speltOtherwise = extraFields.filter(({ name }) => !spellings.includes(nameKey(name)));
   const { labels, guesses } = OWN_NAMES[kind];
   const surestFirst = [
-    ...find(namesOf(extraFields, nameKey), headers.map(nameKey)),
+    ...find(namesOf(extraFields, nameKey), spellings),
     ...find(labels, keys),
-    ...find(namesOf(extraFields, headerKey), keys),
+    ...find(namesOf(speltOtherwise, headerKey), keys),
     ...find(guesses, keys),
   ];
   const filled = surestFirst.filter(({ position }) => !emptyColumns.includes(position));

@@ -54,7 +54,7 @@ export function signsAmong(words: string): string[] {
   return words.match(SIGN_OR_WORD)?.filter(isCurrencySign) ?? [];
 }
 
-export function isAmount(text: string): boolean {
+function isAmount(text: string): boolean {
   return (parseAmount(text, '.') ?? parseAmount(text, ',')) !== null;
 }
 
