@@ -23,6 +23,9 @@ const DEFAULTS: Record<string, unknown> = {
   canModifyAssets: false,
   canAddLocations: false,
   canEdit: false,
+  canMove: false,
+  canService: false,
+  workingAgain: false,
 };
 
 const RECORD_NOUNS: Record<RecordType, string> = {
@@ -67,6 +70,9 @@ export function describeAction({ action, recordType, fields }: LoggedChange): st
     removedMove: 'Removed move',
     undidImport: 'Undid import',
     correctedLocation: 'Corrected location',
+    loggedService: 'Logged service',
+    correctedService: 'Corrected service record',
+    removedService: 'Removed service record',
   };
   return words[action];
 }

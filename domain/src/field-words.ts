@@ -63,6 +63,14 @@ const FIELDS: Record<string, FieldWords> = {
   deleteNote: { label: 'Note' },
   dismissedFind: { label: 'Scanned code' },
 
+  correctedServiceOn: { label: 'Record of', describe: date },
+  serviceKind: { label: 'Work', describe: capitalised },
+  servicedOn: { label: 'Done on', describe: date },
+  serviceNote: { label: 'Note' },
+  serviceCostCents: { label: 'Service cost', describe: money, unset: 'Not given' },
+  workingAgain: { label: 'Working again', describe: either('Yes', 'No') },
+  serviceIntervalDays: { label: 'Service interval', describe: counted('day') },
+
   accountId: { label: 'Account', describe: recordName },
   pin: { label: 'Pin' },
   undoneImport: { label: 'Undone import' },
@@ -77,6 +85,7 @@ const FIELDS: Record<string, FieldWords> = {
   role: { label: 'Role', describe: (role) => (role === 'admin' ? 'Administrator' : 'Member') },
   ...Object.fromEntries(GRANTS.map(({ grant, label }) => [grant, { label, describe: allowed }])),
   wantsDigest: { label: 'Weekly digest', describe: either('On', 'Off') },
+  wantsFaultMail: { label: 'Mail about faults', describe: either('On', 'Off') },
   inviteLink: { label: 'Invite link', describe: capitalised },
   password: { label: 'Password', describe: capitalised },
 

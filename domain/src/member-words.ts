@@ -1,6 +1,8 @@
 import type { Grants, ListedMember } from './schemas/member.ts';
 
 export const GRANTS = [
+  { grant: 'canMove', label: 'Move assets' },
+  { grant: 'canService', label: 'Service assets' },
   { grant: 'canModifyAssets', label: 'Modify assets' },
   { grant: 'canAddLocations', label: 'Add locations' },
   { grant: 'canEdit', label: 'Edit accounts' },

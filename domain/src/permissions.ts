@@ -9,7 +9,9 @@ type Grant = Exclude<keyof Grants, 'role'>;
  */
 const ALLOWED_BY = {
   seeCost: ['canAddLocations', 'canModifyAssets', 'canEdit'],
-  moveAssets: ['canAddLocations', 'canModifyAssets'],
+  moveAssets: ['canMove', 'canAddLocations', 'canModifyAssets'],
+  serviceAssets: ['canService', 'canModifyAssets'],
+  seeServiceCost: ['canService', 'canAddLocations', 'canModifyAssets', 'canEdit'],
   addLocations: ['canAddLocations'],
   editLocations: ['canAddLocations', 'canEdit'],
   editAssets: ['canModifyAssets'],
@@ -24,6 +26,8 @@ export const NO_GRANTS: Grants = {
   canEdit: false,
   canAddLocations: false,
   canModifyAssets: false,
+  canMove: false,
+  canService: false,
 };
 
 export type Action = keyof typeof ALLOWED_BY;
@@ -38,5 +42,5 @@ export function canRecord(
   scan: { kind: ScanKind; working: boolean | null },
 ): boolean {
   if (scan.kind === 'move' && !can(member, 'moveAssets')) return false;
-  return scan.working !== true || can(member, 'editAssets');
+  return scan.working !== true || can(member, 'serviceAssets');
 }

@@ -29,6 +29,11 @@ export interface Placement extends Moment {
   locationId: string;
 }
 
+/** What a scan or a service record says of whether an asset works. */
+export interface Mark extends Moment {
+  working: boolean;
+}
+
 /** Ties go by scan id, so that every order of arrival gives the same answer. */
 export function isAfter(moment: Moment, other: Moment): boolean {
   if (moment.at !== other.at) return (moment.at ?? '') > (other.at ?? '');
@@ -135,17 +140,20 @@ function applyNotFound<T extends Tracking>(asset: T, scan: AttributedScan): T {
   return { ...asset, notFoundAt: scan.scannedAt, notFoundScanId: scan.id };
 }
 
-export function applyWorking<T extends Tracking>(
-  asset: T,
-  scan: Pick<AttributedScan, 'id' | 'scannedAt' | 'working'>,
-): T {
-  const lastReport = { at: asset.workingSetAt, scanId: asset.workingSetByScanId };
-  if (scan.working === null || !isAfter(momentOf(scan), lastReport)) return asset;
+function applyWorking<T extends Tracking>(asset: T, scan: AttributedScan): T {
+  if (scan.working === null) return asset;
+  return applyMark(asset, { ...momentOf(scan), working: scan.working });
+}
+
+/** The newest word on whether an asset works holds, whenever it arrives. */
+export function applyMark<T extends Tracking>(asset: T, mark: Mark): T {
+  const lastMark = { at: asset.workingSetAt, scanId: asset.workingSetByScanId };
+  if (!isAfter(mark, lastMark)) return asset;
   return {
     ...asset,
-    working: scan.working,
-    workingSetAt: scan.scannedAt,
-    workingSetByScanId: scan.id,
+    working: mark.working,
+    workingSetAt: mark.at,
+    workingSetByScanId: mark.scanId,
   };
 }
 

@@ -9,6 +9,7 @@ export const NEVER_SCANNED: Tracking = {
   working: true,
   workingSetAt: null,
   workingSetByScanId: null,
+  lastMaintainedAt: null,
   lastScanId: null,
   lastScannedAt: null,
   lastLat: null,

@@ -13,6 +13,7 @@ import { people } from './routes/people.ts';
 import { places } from './routes/places.ts';
 import { reports } from './routes/reports.ts';
 import { scans } from './routes/scans.ts';
+import { service } from './routes/service.ts';
 import { settings } from './routes/settings.ts';
 import { tax } from './routes/tax.ts';
 
@@ -27,6 +28,7 @@ export const ROUTES: Record<string, RouteCase> = {
   ...assets,
   ...definitions,
   ...scans,
+  ...service,
   ...attachments,
   ...importCases,
   ...exportCases,

@@ -46,6 +46,10 @@ export const assetSchema = trackingSchema.extend({
   model: z.string().nullable(),
   serial: z.string().nullable(),
   warrantyEndsOn: z.iso.date().nullable(),
+  /** The day on which its first stay began. */
+  installedOn: z.iso.date().nullable(),
+  /** Of the scan that marked it non-working. Null while it works, and for a mark made in a form. */
+  fault: z.object({ reportedBy: z.string().nullable(), note: z.string().nullable() }).nullable(),
   notes: z.string().nullable(),
   /** The attachment that is its first photo. */
   pictureId: z.guid().nullable(),
@@ -77,6 +81,8 @@ export const assetWithStatusSchema = assetSchema.extend({
   accountName: z.string().nullable(),
   /** The name of the location being visited at its last scan, if that was not its own. */
   seenOnVisitTo: z.string().nullable(),
+  /** When maintenance is next due. Null in storage, and without an interval. */
+  serviceDueOn: z.iso.date().nullable(),
 });
 export type AssetWithStatus = z.output<typeof assetWithStatusSchema>;
 

@@ -32,6 +32,8 @@ export const inviteSchema = z.object({
   canEdit: flag.default(false),
   canAddLocations: flag.default(false),
   canModifyAssets: flag.default(false),
+  canMove: flag.default(false),
+  canService: flag.default(false),
 });
 export type Invite = z.output<typeof inviteSchema>;
 

@@ -19,6 +19,7 @@ export const EXPORTS = {
   unconfirmed: { list: '/attention/unconfirmed', title: 'Unconfirmed assets' },
   'never-scanned': { list: '/attention/never-scanned', title: 'Locations to visit' },
   'non-working': { list: '/attention/non-working', title: 'Non-working assets' },
+  'service-list': { list: '/service-list', title: 'Machines to service' },
   'unknown-tags': { list: '/attention/unknown-tags', title: 'Unknown tags' },
   'tax-assets': { list: '/tax/assets', title: 'Depreciation by asset' },
   'tax-roll-forward': { list: '/tax', title: 'Roll-forward totals' },

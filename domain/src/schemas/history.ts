@@ -98,6 +98,9 @@ const changeActionSchema = z.enum([
   'removedMove',
   'undidImport',
   'correctedLocation',
+  'loggedService',
+  'correctedService',
+  'removedService',
 ]);
 export type ChangeAction = z.output<typeof changeActionSchema>;
 

@@ -9,6 +9,8 @@ export const grantsSchema = z.object({
   canEdit: flag,
   canAddLocations: flag,
   canModifyAssets: flag,
+  canMove: flag,
+  canService: flag,
 });
 export type Grants = z.output<typeof grantsSchema>;
 

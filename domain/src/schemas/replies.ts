@@ -50,7 +50,8 @@ import {
   propertyTotalsSchema,
 } from './property-tax.ts';
 import { restoreNoticeSchema } from './restore.ts';
-import { scanSchema, whereaboutsSchema } from './scan.ts';
+import { scanResultsSchema, scanSchema, whereaboutsSchema } from './scan.ts';
+import { faultMailSettingsSchema, serviceRecordSchema, waitingAssetSchema } from './service.ts';
 import { paymentBatchResultSchema, batchResultSchema } from './tax-actions.ts';
 import { differencePageSchema, filingSchema } from './tax-filing.ts';
 import { bookValueSchema, taxReportSchema, taxYearsSchema } from './tax-report.ts';
@@ -86,6 +87,8 @@ const listRepliesSchema = z.object({
   '/locations/counts': pageOf(countedLocationSchema),
   '/members': pageOf(listedMemberSchema),
   '/scans': pageOf(scanSchema),
+  '/service-list': pageOf(waitingAssetSchema),
+  '/service-records': pageOf(serviceRecordSchema),
   '/stays': pageOf(staySchema),
   '/tax/assets': pageOf(taxAssetSchema),
   '/tax/differences': differencePageSchema,
@@ -133,8 +136,10 @@ export const repliesSchema = z.object({
     '/map/sightings': mapSightingsSchema,
     '/me': identitySchema,
     '/me/digest': digestSettingsSchema,
+    '/me/fault-mail': faultMailSettingsSchema,
     '/phone-setup': phoneSetupSchema,
     '/restore-notice': restoreNoticeSchema,
+    '/service-records/:id': serviceRecordSchema,
     '/settings': settingsSchema,
     '/tax': taxReportSchema,
     '/tax/book-value': bookValueSchema,
@@ -175,6 +180,7 @@ export const repliesSchema = z.object({
     '/locations/:id/merge': namedLocationSchema,
     '/locations/:id/pin/undo': namedLocationSchema,
     '/members/:id/invite': sentInviteSchema,
+    '/service-records': scanResultsSchema,
     '/tax/filings': filingSchema,
     '/tax/missing': batchResultSchema,
     '/tax/payments': paymentBatchResultSchema,
@@ -190,8 +196,10 @@ export const repliesSchema = z.object({
     '/import/:id': importSchema,
     '/locations/:id': namedLocationSchema,
     '/me/digest': digestSettingsSchema,
+    '/me/fault-mail': faultMailSettingsSchema,
     '/members/:id': memberSchema,
     '/moves/:id': moveDateSchema,
+    '/service-records/:id': serviceRecordSchema,
     '/settings': settingsSchema,
     '/use-tax-rates': ratesChangedSchema,
   }),
@@ -204,6 +212,7 @@ export const repliesSchema = z.object({
     '/locations/:id': noContent,
     '/moves/:id': noContent,
     '/restore-notice': noContent,
+    '/service-records/:id': noContent,
     '/tax/filings': noContent,
   }),
 });

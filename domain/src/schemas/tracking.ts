@@ -3,7 +3,7 @@ import { z } from 'zod';
 const optionalInstant = z.iso.datetime().nullable();
 const optionalScanId = z.guid().nullable();
 
-/** The part of an asset that scans change. The light is worked out from it, and never stored. */
+/** The part of an asset that scans and service change. The light is worked out from it, and never stored. */
 export const trackingSchema = z.object({
   locationId: z.guid(),
   /** Null while the asset has never been reassigned. */
@@ -12,7 +12,9 @@ export const trackingSchema = z.object({
 
   working: z.boolean(),
   workingSetAt: optionalInstant,
+  /** The scan that said so, or the service record that made it work again. */
   workingSetByScanId: optionalScanId,
+  lastMaintainedAt: optionalInstant,
 
   lastScanId: optionalScanId,
   lastScannedAt: optionalInstant,

@@ -3,7 +3,14 @@ import type { Grants } from '@tracking/domain/schemas/member';
 import { errors } from '../errors.ts';
 import type { Database } from './database.ts';
 
-const GRANT_COLUMNS = ['role', 'canEdit', 'canAddLocations', 'canModifyAssets'] as const;
+const GRANT_COLUMNS = [
+  'role',
+  'canEdit',
+  'canAddLocations',
+  'canModifyAssets',
+  'canMove',
+  'canService',
+] as const;
 
 /**
  * Who writes: a member, or the operator, who has no member id. A member who makes a request comes
@@ -19,7 +26,16 @@ export interface Author extends Partial<Grants> {
  * may have lost access since. The same query reads the company, to spare each scan a round trip.
  */
 export async function checkAuthor(db: Database, author: Author): Promise<Company> {
-  const { active, role, canEdit, canAddLocations, canModifyAssets, ...company } = await db
+  const {
+    active,
+    role,
+    canEdit,
+    canAddLocations,
+    canModifyAssets,
+    canMove,
+    canService,
+    ...company
+  } = await db
     .selectFrom('companies')
     .leftJoin('members', (join) =>
       join.on('members.companyId', '=', author.companyId).on('members.id', '=', author.id),
@@ -30,7 +46,7 @@ export async function checkAuthor(db: Database, author: Author): Promise<Company
     .executeTakeFirstOrThrow();
   if (author.role === undefined) return company;
 
-  const grantsNow = { role, canEdit, canAddLocations, canModifyAssets };
+  const grantsNow = { role, canEdit, canAddLocations, canModifyAssets, canMove, canService };
   if (!active) throw errors.signedOut();
   if (GRANT_COLUMNS.some((grant) => grantsNow[grant] !== author[grant])) {
     throw errors.accessChanged();

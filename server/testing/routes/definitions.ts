@@ -7,7 +7,12 @@ export const definitions: Record<string, RouteCase> = {
   'PUT /categories/:id': {
     access: 'administer',
     record: ({ category }) => category,
-    body: ({ category }) => ({ ...category, name: unique('Urn'), usefulLifeYears: 5 }),
+    body: ({ category }) => ({
+      ...category,
+      name: unique('Urn'),
+      usefulLifeYears: 5,
+      serviceIntervalDays: 90,
+    }),
   },
   'POST /categories/:id/merge': {
     access: 'administer',

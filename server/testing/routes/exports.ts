@@ -7,6 +7,7 @@ import { people } from './people.ts';
 import { places } from './places.ts';
 import { reports } from './reports.ts';
 import { scans } from './scans.ts';
+import { service } from './service.ts';
 import { settings } from './settings.ts';
 import { tax } from './tax.ts';
 
@@ -18,6 +19,7 @@ const lists = {
   ...places,
   ...reports,
   ...scans,
+  ...service,
   ...settings,
   ...tax,
 };

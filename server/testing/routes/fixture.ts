@@ -4,6 +4,7 @@ import type { BulkEditResult } from '@tracking/domain/schemas/bulk-assets';
 import type { Category } from '@tracking/domain/schemas/category';
 import type { ExtraField } from '@tracking/domain/schemas/extra-field';
 import type { Location } from '@tracking/domain/schemas/location';
+import type { ServiceRecord } from '@tracking/domain/schemas/service';
 import { writeCompany } from '../../src/db/write.ts';
 import { issueRun } from '../../src/features/labels/issue-run.ts';
 import { attach } from '../attachments.ts';
@@ -14,6 +15,7 @@ import { brewerList, importList, previewList } from '../imports.ts';
 import { Person } from '../person.ts';
 import { resetTokenOf } from '../reset-token.ts';
 import { server } from '../server-of-this-file.ts';
+import { logService } from '../service.ts';
 import { FAR_AWAY, tokenOf } from '../values.ts';
 
 /** A company with one of each kind of record. */
@@ -25,6 +27,7 @@ export interface Fixture extends CompanyWithOneAsset {
   deskMove: { id: string };
   /** The last scan of `asset`. */
   scanId: string;
+  serviceRecord: ServiceRecord;
   locationWithMovedPin: Location;
   unusedAccount: { id: string };
   /** Of the same account as `location`. */
@@ -66,6 +69,7 @@ export async function createFixture(): Promise<Fixture> {
   const deskMove = await addDeskMove(company.admin, company.location);
   const scanId = randomUUID();
   await company.scanner.scan(company.asset, { clientId: scanId });
+  const serviceRecord = await logService(company.admin, company.asset, { kind: 'maintenance' });
   const depot = await company.admin.addLocation();
   const locationWithMovedPin = await company.admin.edit<Location>(
     `/locations/${depot.id}`,
@@ -97,6 +101,7 @@ export async function createFixture(): Promise<Fixture> {
     deletedAsset,
     deskMove,
     scanId,
+    serviceRecord,
     locationWithMovedPin,
     unusedAccount,
     unusedLocation,
@@ -117,7 +122,7 @@ export async function createFixture(): Promise<Fixture> {
 /** With the version that a record has just been saved at, so that the next edit is not stale. */
 export function afterSaving(fixture: Fixture, reply: unknown): Fixture {
   const saved = reply as { id?: string; version?: number };
-  const { admin, scanner, account, location, asset, category, field } = fixture;
+  const { admin, scanner, account, location, asset, category, field, serviceRecord } = fixture;
 
   function current<Item extends { id: string }>(item: Item): Item {
     return item.id === saved.id ? { ...item, version: saved.version } : item;
@@ -135,6 +140,7 @@ export function afterSaving(fixture: Fixture, reply: unknown): Fixture {
     asset: current(asset),
     category: current(category),
     field: current(field),
+    serviceRecord: current(serviceRecord),
   };
 }
 

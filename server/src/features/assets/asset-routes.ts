@@ -17,6 +17,7 @@ import { writeCompany } from '../../db/write.ts';
 import type { Caller } from '../../http/access.ts';
 import type { Api } from '../../http/api.ts';
 import type { Services } from '../../services.ts';
+import { mailFaults } from '../faults/mail-faults.ts';
 import { createAsset } from './create-asset.ts';
 import { dismissFind } from './decide-finds.ts';
 import { deleteAsset, editDisposal, restoreAsset } from './delete-asset.ts';
@@ -101,7 +102,8 @@ export function assetRoutes(api: Api, services: Services): void {
     },
     handler: ({ caller, params, body }) =>
       writeCompany(services, caller.member, async (write) => {
-        await editAsset(write, caller, params.id, body);
+        const { working } = await editAsset(write, caller, params.id, body);
+        if (working === false) await mailFaults(services, write, [params.id]);
         return getAsset(write.db, caller.member, limitsFor(caller), params.id);
       }),
   });

@@ -58,6 +58,7 @@ export async function insertAssets(
     ...assetKeys(asset),
     categoryId: categoryNamed(asset.category)?.id,
     assignedByScanId: scanId,
+    deskWorking: asset.working,
     ...asset,
   }));
   await write.db.insertInto('assets').values(rows).execute();

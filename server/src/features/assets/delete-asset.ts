@@ -3,11 +3,12 @@ import { fullPlaceName } from '@tracking/domain/place-name';
 import type { Asset, AssetDeletion, DisposalEdit } from '@tracking/domain/schemas/asset';
 import type { Company } from '@tracking/domain/schemas/company';
 import { dateIn, type CalendarDate } from '@tracking/domain/time';
+import type { Selectable } from 'kysely';
 import { logChanges } from '../../db/change-log.ts';
 import { anyOf } from '../../db/conditions.ts';
 import { changesOf } from '../../db/edits.ts';
 import { nameOf } from '../../db/names.ts';
-import type { ChangeAction } from '../../db/tables.ts';
+import type { Assets, ChangeAction } from '../../db/tables.ts';
 import { nextVersion, type Write } from '../../db/write.ts';
 import { errors, refuseIfAny } from '../../errors.ts';
 import { requireActive } from '../tracking/active.ts';
@@ -16,6 +17,7 @@ import { reassignAssets } from '../tracking/reassign-assets.ts';
 import { closeFinds } from './decide-finds.ts';
 import { getStoredAsset } from './read-assets.ts';
 
+type StoredAsset = Selectable<Assets>;
 type Disposal = Pick<Asset, 'deleteReason' | 'disposedOn' | 'proceedsCents' | 'deleteNote'>;
 type Deletion = Disposal & Pick<Asset, 'deletedAt'>;
 
@@ -75,7 +77,11 @@ export async function restoreAsset(write: Write, id: string, locationId?: string
 }
 
 /** Repeating a restore succeeds, unless someone has since restored the asset somewhere else. */
-async function requireAssignedTo(write: Write, asset: Asset, locationId?: string): Promise<void> {
+async function requireAssignedTo(
+  write: Write,
+  asset: StoredAsset,
+  locationId?: string,
+): Promise<void> {
   if (locationId === undefined || locationId === asset.locationId) return;
   const { accountName, name } = await write.db
     .selectFrom('locations')
@@ -124,7 +130,7 @@ export function disposalOf(
 export async function saveDeletion(
   write: Write,
   action: ChangeAction,
-  assets: Asset[],
+  assets: StoredAsset[],
   after: Deletion,
 ): Promise<void> {
   await write.db

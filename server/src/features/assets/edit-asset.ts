@@ -25,13 +25,16 @@ export interface AssetUpdate {
   changes: Partial<Omit<AssetFields, 'locationId'> & Pick<Assets, 'installedOn'>>;
 }
 
-/** A member who may move assets, but not edit them, can change the location alone. */
+/**
+ * A member who may move assets, but not edit them, can change the location alone. Gives the other
+ * fields that changed.
+ */
 export async function editAsset(
   write: Write,
   { member, company }: Identity,
   id: string,
   { unknownScanId, ...edit }: AssetEdit,
-): Promise<void> {
+): Promise<AssetUpdate['changes']> {
   const before = await getStoredAsset(write, id);
   if (before.deletedAt !== null) throw errors.assetDeleted();
   // Refused even when unchanged, or the answer would give the hidden value away.
@@ -50,6 +53,7 @@ export async function editAsset(
   if (changes.code !== undefined || unknownScanId !== undefined) {
     await adoptUnknownScans(write, id, changes.code ?? before.code, unknownScanId);
   }
+  return changes;
 }
 
 async function readPaymentYear(write: Write, id: string): Promise<number | null> {
@@ -111,6 +115,8 @@ function updatedRow(write: Write, { before, changes }: AssetUpdate): Required<In
   if (after.working !== before.working) {
     after.workingSetAt = write.now;
     after.workingSetByScanId = null;
+    after.deskWorking = after.working;
+    after.deskWorkingAt = write.now;
   }
   return {
     ...after,

@@ -13,6 +13,7 @@ import type { Write } from '../../db/write.ts';
 import { errors } from '../../errors.ts';
 import { visibleExtra } from '../fields/read-fields.ts';
 import { TRACKING_COLUMNS } from '../tracking/tracked-assets.ts';
+import { faultSql, serviceDueOnSql } from './service-sql.ts';
 
 type AssetsQuery = SelectQueryBuilder<DB, 'assets', Asset>;
 
@@ -25,7 +26,8 @@ export function selectAssets(db: Database, member: Member): AssetsQuery {
     .select(['assets.id', 'assets.version', 'assets.createdAt', 'formerCodes', 'pictureId'])
     .select(fieldsVisibleTo(member, ASSET_FIELDS).map((field) => `assets.${field}` as const))
     .select(visibleExtra(member).as('extra'))
-    .select(['deletedAt', 'deleteReason', 'disposedOn'])
+    .select(['installedOn', 'deletedAt', 'deleteReason', 'disposedOn'])
+    .select(faultSql(member.companyId).as('fault'))
     .select(trackingColumns)
     .$if(can(member, 'seeCost'), (query) => query.select(['proceedsCents', 'deleteNote']))
     .where('assets.companyId', '=', member.companyId);
@@ -43,6 +45,7 @@ export async function fetchWithStatus(
     .select(['locations.name as locationName', 'locations.accountId'])
     .select(nameOf('accounts', companyId, 'locations.accountId').as('accountName'))
     .select(otherVisitedLocation(companyId).as('visited'))
+    .select(serviceDueOnSql(companyId).as('serviceDueOn'))
     .execute();
   return rows.map(({ visited, ...asset }) => ({
     ...asset,

@@ -14,6 +14,7 @@ function selectCategories({
   return db
     .selectFrom('categories')
     .select(['id', 'version', 'name', 'icon', 'usefulLifeYears'])
+    .select(['serviceIntervalDays', 'serviceIntervalSetAt'])
     .where('companyId', '=', companyId)
     .where('mergedIntoId', 'is', null);
 }

@@ -12,9 +12,14 @@ export async function editCategory(write: Write, id: string, edit: CategoryEdit)
   const changes = changesOf(before, edit);
   if (Object.keys(changes).length === 0) return;
 
+  // Another length keeps the start, or it would put off every machine that counts from there.
+  const { name, serviceIntervalDays } = { ...before, ...changes };
+  const serviceIntervalSetAt =
+    serviceIntervalDays === null ? null : (before.serviceIntervalSetAt ?? write.now);
+
   await write.db
     .updateTable('categories')
-    .set({ ...changes, nameKey: nameKey(changes.name ?? before.name), version: nextVersion })
+    .set({ ...changes, serviceIntervalSetAt, nameKey: nameKey(name), version: nextVersion })
     .where('companyId', '=', write.companyId)
     .where('id', '=', id)
     .execute();

@@ -2,7 +2,7 @@ import { countOf } from '@tracking/domain/text';
 import type { Mail } from '../../services.ts';
 import { sectionsOf, type Section } from './digest-sections.ts';
 import type { Digest } from './digest.ts';
-import { inlineName } from './mail-text.ts';
+import { inlineName } from '../../jobs/mail-text.ts';
 
 const ALL_CLEAR =
   'Nothing has turned red or falls due, no tag is unknown, and nobody has stopped scanning.';

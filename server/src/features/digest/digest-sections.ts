@@ -7,7 +7,7 @@ import { countOf } from '@tracking/domain/text';
 import { wholeDaysBetween } from '@tracking/domain/time';
 import { mapUrlOf } from '@tracking/domain/whereabouts';
 import { DAYS_AHEAD, QUIET_DAYS, type Digest, type DueLocation, type ShortList } from './digest.ts';
-import { sanitizeCode, inlineName } from './mail-text.ts';
+import { sanitizeCode, inlineName } from '../../jobs/mail-text.ts';
 
 /** Each `path` is a page of the back office. */
 export interface Section extends ShortList<{ lines: string[]; path?: string }> {

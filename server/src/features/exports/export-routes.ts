@@ -9,6 +9,7 @@ import { accountKpisQuerySchema, idleQuerySchema } from '@tracking/domain/schema
 import { countedLocationQuerySchema } from '@tracking/domain/schemas/location';
 import { memberQuery } from '@tracking/domain/schemas/member';
 import { pageQuery } from '@tracking/domain/schemas/page';
+import { serviceListQuerySchema } from '@tracking/domain/schemas/service';
 import { rateQuerySchema } from '@tracking/domain/schemas/use-tax-rates';
 import type { ZodType } from 'zod';
 import type { Api } from '../../http/api.ts';
@@ -26,6 +27,7 @@ import {
 } from './tables/attention.ts';
 import { changeTable, scanTable, stayTable } from './tables/history.ts';
 import { accountTable, locationTable, rateTable } from './tables/places.ts';
+import { serviceListTable } from './tables/service.ts';
 import { userTable } from './tables/users.ts';
 import { writeTable } from './write-table.ts';
 
@@ -55,5 +57,6 @@ export function exportRoutes(api: Api, services: Services): void {
   addExport('unconfirmed', pageQuery, unconfirmedTable);
   addExport('never-scanned', pageQuery, neverScannedTable);
   addExport('non-working', pageQuery, nonWorkingTable);
+  addExport('service-list', serviceListQuerySchema, serviceListTable);
   addExport('unknown-tags', pageQuery, unknownTagTable);
 }

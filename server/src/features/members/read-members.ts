@@ -15,6 +15,8 @@ export const MEMBER_COLUMNS = [
   'members.canEdit',
   'members.canAddLocations',
   'members.canModifyAssets',
+  'members.canMove',
+  'members.canService',
   'members.active',
 ] as const;
 

@@ -6,6 +6,7 @@ import { anyOf } from '../../db/conditions.ts';
 import { writeCompany, type Write } from '../../db/write.ts';
 import { errors, fieldErrorsOf } from '../../errors.ts';
 import type { Services } from '../../services.ts';
+import { mailFaults } from '../faults/mail-faults.ts';
 import { checkMoveDates } from './check-move-dates.ts';
 import { recordScans } from './record-scans.ts';
 
@@ -51,7 +52,10 @@ export async function receiveScans(
       }
     }
 
-    if (accepted.length > 0) await recordScans(write, accepted, company.radiusMeters);
+    if (accepted.length > 0) {
+      const brokenIds = await recordScans(write, accepted, company.radiusMeters);
+      await mailFaults(services, write, brokenIds);
+    }
     return results;
   });
 }

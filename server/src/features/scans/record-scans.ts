@@ -16,7 +16,11 @@ import {
 import { recomputeTracking } from '../tracking/recompute-tracking.ts';
 import { retimeMoves } from '../tracking/retime-moves.ts';
 import { setMissingPins } from '../tracking/set-missing-pins.ts';
-import { saveTracking, type TrackedAsset } from '../tracking/tracked-assets.ts';
+import {
+  saveTracking,
+  type TrackedAsset,
+  type TrackingUpdate,
+} from '../tracking/tracked-assets.ts';
 import { insertScans } from './insert-scans.ts';
 import { recordFinds } from './record-finds.ts';
 import { resolveScans } from './resolve-scans.ts';
@@ -29,12 +33,15 @@ interface ChangedMove {
   since: Instant;
 }
 
-/** Stores scans that the company does not have yet, and applies them to their assets. */
+/**
+ * Stores scans that the company does not have yet, and applies them to their assets. Gives the ids
+ * of the assets that worked until now, and no longer do.
+ */
 export async function recordScans(
   write: Write,
   newScans: NewScan[],
   radiusMeters: number,
-): Promise<void> {
+): Promise<string[]> {
   const { scans, assets } = await resolveAfterMerges(write, newScans);
   const assetScans = scans.filter(hasAsset);
   const unknownTags = scans.filter((scan) => !hasAsset(scan));
@@ -46,9 +53,10 @@ export async function recordScans(
   await insertScans(write, [...attributed, ...unknownTags]);
   await saveMemberLastScan(write, scans);
   await markStrays(write, idsOfPossibleStrays(attributed, radiusMeters));
-  await applyToAssets(write, assets, attributed, placements);
+  const updates = await applyToAssets(write, assets, attributed, placements);
   await recordFinds(write, scans, assets);
   await recomputeMovedAssets(write, changedMoves);
+  return updates.flatMap(({ before, after }) => (before.working && !after.working ? after.id : []));
 }
 
 /**
@@ -119,13 +127,14 @@ async function applyToAssets(
   assets: TrackedAsset[],
   scans: (AssetScan & Attribution)[],
   placements: Placements,
-): Promise<void> {
+): Promise<TrackingUpdate[]> {
   const scansByAsset = Map.groupBy(scans, (scan) => scan.assetId);
   const updates = assets.map((before) => ({
     before,
     after: applyScansAndPlacement(before, scansByAsset.get(before.id) ?? [], placements),
   }));
   await saveTracking(write, updates);
+  return updates;
 }
 
 /** A move that arrives late, or whose time changed, reassigns the later scans to its location. */

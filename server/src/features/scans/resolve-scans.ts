@@ -7,9 +7,9 @@ import {
 } from '@tracking/domain/scan-attribution';
 import type { Asset } from '@tracking/domain/schemas/asset';
 import type { NewScan } from '@tracking/domain/schemas/scan';
-import type { Instant } from '@tracking/domain/time';
 import { anyOf } from '../../db/conditions.ts';
 import type { Write } from '../../db/write.ts';
+import { correctedTimes } from '../tracking/corrected-times.ts';
 import { findSurvivors } from '../tracking/follow-merges.ts';
 import { selectTrackedAssets, type TrackedAsset } from '../tracking/tracked-assets.ts';
 
@@ -28,7 +28,8 @@ export async function resolveScans(
   const captured = await withSurvivors(write, newScans.map(fromApiScan));
   const assetOf = assetMatcher(await findCandidates(write, captured));
   const locationIds = await findLocationIds(write, captured);
-  const corrected = correctedTimes(captured, write.now);
+  const times = captured.map((scan) => scan.scannedAt);
+  const corrected = correctedTimes(times, write.now);
 
   const assets = new Set<Candidate>();
   const scans = captured.map((scan) => {
@@ -40,15 +41,6 @@ export async function resolveScans(
     return { ...checked, scannedAt, assetId: asset?.id ?? null };
   });
   return { scans, assets: [...assets] };
-}
-
-/** Times in the future become the time of arrival, a millisecond apart to keep their order. */
-function correctedTimes(scans: CapturedScan[], now: Instant): Map<Instant, Instant> {
-  const future = new Set(scans.map((scan) => scan.scannedAt).filter((time) => time > now));
-  const latestFirst = [...future].toSorted().toReversed();
-  return new Map(
-    latestFirst.map((time, index) => [time, new Date(Date.parse(now) - index).toISOString()]),
-  );
 }
 
 /** The assets that the scans name, and those that hold their codes now. */

@@ -1,3 +1,4 @@
+import { GRANTS } from '@tracking/domain/member-words';
 import { id } from '@tracking/domain/schemas/fields';
 import type { Member } from '@tracking/domain/schemas/member';
 import { sql, type RawBuilder } from 'kysely';
@@ -30,8 +31,8 @@ export function resumeFrom(
   member: Member,
   counter: { syncEpoch: string; changeSeq: number },
 ): { cursor: SyncCursor; reset: boolean } {
-  const { role, canEdit, canAddLocations, canModifyAssets } = member;
-  const scope = [counter.syncEpoch, role, canEdit, canAddLocations, canModifyAssets].join();
+  const grants = GRANTS.map(({ grant }) => member[grant]);
+  const scope = [counter.syncEpoch, member.role, ...grants].join();
   const start = {
     scope,
     startedAt: counter.changeSeq,

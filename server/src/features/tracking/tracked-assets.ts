@@ -21,6 +21,7 @@ export const TRACKING_COLUMNS = [
   'assets.working',
   'assets.workingSetAt',
   'assets.workingSetByScanId',
+  'assets.lastMaintainedAt',
   'assets.lastScanId',
   'assets.lastScannedAt',
   'assets.lastLat',
@@ -58,6 +59,7 @@ export async function saveTracking(write: Write, updates: TrackingUpdate[]): Pro
       working = new.working,
       working_set_at = new."workingSetAt",
       working_set_by_scan_id = new."workingSetByScanId",
+      last_maintained_at = new."lastMaintainedAt",
       last_scan_id = new."lastScanId",
       last_scanned_at = new."lastScannedAt",
       last_lat = new."lastLat",
@@ -71,6 +73,7 @@ export async function saveTracking(write: Write, updates: TrackingUpdate[]): Pro
     from json_to_recordset(${JSON.stringify(changed.map(({ after }) => after))}) as new (
       id uuid, "locationId" uuid, "assignedAt" timestamptz, "assignedByScanId" uuid,
       working boolean, "workingSetAt" timestamptz, "workingSetByScanId" uuid,
+      "lastMaintainedAt" timestamptz,
       "lastScanId" uuid, "lastScannedAt" timestamptz,
       "lastLat" float8, "lastLng" float8, "lastAccuracyM" float8, "lastVisitedLocationId" uuid,
       "distanceM" float8, "distanceIsReliable" boolean,

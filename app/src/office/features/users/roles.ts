@@ -15,7 +15,14 @@ const SCANNER: Role = { name: ROLE_NAMES.scanner, description: OF_EVERY_MEMBER, 
 const EDITOR: Role = {
   name: ROLE_NAMES.editor,
   description: 'Scan, and keep the records right, as far as ticked below',
-  grants: { role: 'member', canEdit: true, canAddLocations: true, canModifyAssets: true },
+  grants: {
+    role: 'member',
+    canEdit: true,
+    canAddLocations: true,
+    canModifyAssets: true,
+    canMove: false,
+    canService: false,
+  },
 };
 
 const ADMINISTRATOR: Role = {

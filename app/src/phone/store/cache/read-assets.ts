@@ -3,6 +3,7 @@ import { codeKey } from '@tracking/domain/code';
 import { lightOf } from '@tracking/domain/light';
 import { fullPlaceName } from '@tracking/domain/place-name';
 import type { Asset, AssetWithStatus, StatusCounts } from '@tracking/domain/schemas/asset';
+import { serviceDueOn } from '@tracking/domain/service';
 import { listOf, sql, type Statement } from '../../device/sql.ts';
 import type { Session } from '../session.ts';
 import {
@@ -12,6 +13,7 @@ import {
   mostUrgentFirst,
   type LightFilter,
 } from './light-sql.ts';
+import { listCategories } from './read-definitions.ts';
 
 const ALL_ASSETS = sql`assets indexed by assets_by_light`;
 
@@ -90,9 +92,13 @@ export async function selectAssetsWithStatus(
      ${clauses}`,
   );
   const limits = currentLimits(session);
+  const { timeZone } = session.state.getState().company;
+  const categories = await listCategories(session);
   return rows.map(({ record, visitedName, visitedAccountName, ...names }) => {
     const asset = JSON.parse(record) as Asset;
     const seenOnVisitTo = visitedName && fullPlaceName(visitedAccountName, visitedName);
-    return { ...asset, ...names, seenOnVisitTo, ...lightOf(asset, limits) };
+    const category = categories.find(({ name }) => name === asset.category);
+    const dueOn = serviceDueOn({ ...asset, ...names }, category, timeZone);
+    return { ...asset, ...names, seenOnVisitTo, serviceDueOn: dueOn, ...lightOf(asset, limits) };
   });
 }

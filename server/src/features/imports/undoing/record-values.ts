@@ -23,7 +23,13 @@ type Extras = Record<`extra.${string}`, ExtraValues[string] | null>;
 
 export type PlacementValue = Omit<Selectable<Placements>, 'companyId' | 'assetId' | 'id'>;
 
-const MARK = ['working', 'workingSetAt', 'workingSetByScanId'] as const;
+const MARK = [
+  'working',
+  'workingSetAt',
+  'workingSetByScanId',
+  'deskWorking',
+  'deskWorkingAt',
+] as const;
 const DISPOSAL = [
   'deletedAt',
   'deleteReason',

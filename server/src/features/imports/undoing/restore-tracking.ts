@@ -1,11 +1,9 @@
 import { earliest } from '@tracking/domain/time';
-import { applyWorking } from '@tracking/domain/tracking';
 import { sql } from 'kysely';
 import { anyOf } from '../../../db/conditions.ts';
 import type { Write } from '../../../db/write.ts';
-import { selectScansOfAssets } from '../../tracking/reattribute-scans.ts';
+import { recomputeService } from '../../tracking/recompute-service.ts';
 import { recomputeTracking } from '../../tracking/recompute-tracking.ts';
-import { saveTracking, selectTrackedAssets } from '../../tracking/tracked-assets.ts';
 import type { EditDecision } from './edit-decision.ts';
 import { placementsIn } from './grouped-values.ts';
 import type { AssetValues } from './record-values.ts';
@@ -53,32 +51,20 @@ export async function restorePlacements(write: Write, decisions: AssetDecision[]
   await recomputeTracking(write, assetIds, earliest(times));
 }
 
-/** A mark from a phone that arrived late, and lost to the import's, counts after all. */
+/** A mark or a repair from a phone that arrived late, and lost to the import's, counts after all. */
 export async function restoreMarks(write: Write, decisions: AssetDecision[]): Promise<void> {
-  const marks = new Map(
-    decisions.flatMap(({ recordId, restored }) =>
-      restored.working ? [[recordId, restored.working] as const] : [],
-    ),
+  const marks = decisions.flatMap(({ recordId, restored }) =>
+    restored.working ? { id: recordId, ...restored.working } : [],
   );
-  if (marks.size === 0) return;
-  const assetIds = [...marks.keys()];
+  if (marks.length === 0) return;
 
-  const assets = await selectTrackedAssets(write).where('id', '=', anyOf(assetIds)).execute();
-  const scans = await selectScansOfAssets(write)
-    .distinctOn('assetId')
-    .where('assetId', '=', anyOf(assetIds))
-    .where('scans.working', 'is not', null)
-    .where('kind', '!=', 'missing')
-    .orderBy('assetId')
-    .orderBy('scannedAt', 'desc')
-    .orderBy('scans.id', 'desc')
-    .execute();
-  const lastMarks = new Map(scans.map((scan) => [scan.assetId, scan]));
-
-  const updates = assets.map((before) => {
-    const restored = { ...before, ...marks.get(before.id) };
-    const scan = lastMarks.get(before.id);
-    return { before, after: scan ? applyWorking(restored, scan) : restored };
-  });
-  await saveTracking(write, updates);
+  await sql`
+    update assets set desk_working = earlier."deskWorking", desk_working_at = earlier."deskWorkingAt"
+    from json_to_recordset(${JSON.stringify(marks)}) as earlier (
+      id uuid, "deskWorking" boolean, "deskWorkingAt" timestamptz
+    )
+    where assets.company_id = ${write.companyId} and assets.id = earlier.id
+  `.execute(write.db);
+  const assetIds = marks.map(({ id }) => id);
+  await recomputeService(write, assetIds);
 }
