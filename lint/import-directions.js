@@ -13,7 +13,8 @@ const office = {
   message: 'Only the back office imports office code.',
 };
 const devices = {
-  regex: '^expo-(audio|camera|location|secure-store|network|crypto|keep-awake)$|^@op-engineering/',
+  regex:
+    '^expo-(audio|camera|file-system|image|image-manipulator|location|secure-store|network|crypto|keep-awake)$|^@op-engineering/',
   message: 'Screens get the device from the entry point. Import this in an adapter.',
 };
 const platforms = {

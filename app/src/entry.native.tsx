@@ -7,6 +7,8 @@ import { DatePicker } from './phone/adapters/date-picker.tsx';
 import { gps } from './phone/adapters/gps.ts';
 import { keychain } from './phone/adapters/keychain.ts';
 import { network } from './phone/adapters/network.ts';
+import { photoFiles } from './phone/adapters/photo-files.ts';
+import { pictures } from './phone/adapters/pictures.tsx';
 import { playSound } from './phone/adapters/sound.ts';
 import { openReplaceableSqlite, openSqlite } from './phone/adapters/sqlite.ts';
 import { systemClock } from './phone/adapters/system-clock.ts';
@@ -32,6 +34,8 @@ const device: Device = {
   cacheDb: openReplaceableSqlite('cache.sqlite'),
   // Installed phones have unsent work under this name.
   outboxDb: openSqlite('queue.sqlite'),
+  photoFiles,
+  pictures,
   keychain,
   network,
   clock: systemClock,

@@ -16,6 +16,7 @@ import { deliver } from './deliver.ts';
 import type { Fault } from './faults.ts';
 import { openNodeSqlite, type NodeSql } from './node-sqlite.ts';
 import { standInDevice } from './stand-ins/device.ts';
+import { MemoryPhotoFiles } from './stand-ins/photo-files.ts';
 import { createWorld, leaveAndReturn, type Surroundings, type World } from './stand-ins/world.ts';
 import { createTestClock } from './test-clock.ts';
 import { TestKeychain } from './test-keychain.ts';
@@ -26,6 +27,7 @@ export class Handset {
   readonly clock = createTestClock();
   readonly cacheDb: NodeSql;
   readonly outboxDb = openNodeSqlite();
+  readonly photoFiles = new MemoryPhotoFiles();
   readonly keychain = new TestKeychain();
   /** What goes wrong on the way to each path of the API, such as `/scans`. */
   readonly faults = new Map<string, Fault>();
@@ -84,6 +86,13 @@ export class Handset {
     await this.settle();
   }
 
+  /** Photos go apart from all else, so no other step waits for them. */
+  async waitForPhotos(): Promise<void> {
+    await this.settle();
+    await this.session.photoSender.send();
+    await this.settle();
+  }
+
   /** Records a quick scan, a moment after the last. `at: null` is one made before any fix. */
   async scan(
     asset: { code: string; id?: string },
@@ -137,7 +146,7 @@ export class Handset {
     await this.catchUp();
   }
 
-  /** Kills the app and opens it again. Only the databases and the keychain carry over. */
+  /** Kills the app and opens it again. Only its databases, files and keychain carry over. */
   async restart(): Promise<void> {
     if (this.status === 'signedIn') this.session.close();
     this.clock.dropTimers();
@@ -158,6 +167,7 @@ export class Handset {
       clock: this.clock,
       cacheDb: this.cacheDb,
       outboxDb: this.outboxDb,
+      photoFiles: this.photoFiles,
       keychain: this.keychain,
       newId: randomUUID,
       transport: withTestTime(this.clock, (request) => this.carry(request)),

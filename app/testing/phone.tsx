@@ -97,6 +97,14 @@ export class Phone extends Handset {
     }
   }
 
+  /** Opens the camera with the button of this name, and presses its shutter. */
+  async takePhoto(button = 'Add photo'): Promise<void> {
+    await this.tap(button);
+    await screen.findByRole('button', { name: 'Take photo', busy: false });
+    await this.tap('Take photo');
+    await this.stopsShowing('Take photo');
+  }
+
   async typeCode(code: string): Promise<void> {
     await this.tap('Type code');
     await this.type('Code on the sticker', code);

@@ -1,5 +1,11 @@
-import { useLayoutEffect } from 'react';
-import type { Camera, CameraAccess, CameraViewProps } from '../../src/phone/device/device.ts';
+import { useEffect, useEffectEvent, useLayoutEffect } from 'react';
+import type {
+  Camera,
+  CameraAccess,
+  CameraViewProps,
+  PhotoViewProps,
+} from '../../src/phone/device/device.ts';
+import { smallJpeg } from './small-jpeg.ts';
 import type { World } from './world.ts';
 
 const FRAMES_PER_GLANCE = 3;
@@ -13,8 +19,18 @@ export function standInCamera(world: World): Camera {
     return null;
   }
 
+  function PhotoView({ onReady, onFailure }: PhotoViewProps): null {
+    const start = useEffectEvent(() => {
+      const isCameraFree = world.getState().runningCamera === null;
+      if (isCameraFree) onReady(() => Promise.resolve(smallJpeg()));
+      else onFailure();
+    });
+    useEffect(() => start(), []);
+    return null;
+  }
+
   const readAccess = (): Promise<CameraAccess> => Promise.resolve(world.getState().cameraAccess);
-  return { View, readAccess, requestAccess: readAccess };
+  return { View, PhotoView, readAccess, requestAccess: readAccess };
 }
 
 /** Like a real camera, it reports the code for every frame that holds it. */

@@ -1,9 +1,11 @@
 import type { AxiosAdapter } from 'axios';
-import type { Device } from '../../src/phone/device/device.ts';
+import type { Device, PhotoFiles } from '../../src/phone/device/device.ts';
 import { standInCamera } from './camera.ts';
 import { standInDatePicker } from './date-picker.ts';
 import { standInGps } from './gps.ts';
 import { standInNetwork } from './network.ts';
+import { MemoryPhotoFiles } from './photo-files.ts';
+import { standInPictures } from './pictures.ts';
 import type { Surroundings, World } from './world.ts';
 
 /** The parts that Node and a browser each provide in their own way. */
@@ -12,11 +14,14 @@ interface HostParts extends Pick<
   'build' | 'cacheDb' | 'outboxDb' | 'keychain' | 'clock' | 'confirm' | 'newId'
 > {
   transport: AxiosAdapter;
+  photoFiles?: PhotoFiles;
 }
 
 export function standInDevice(world: World, { transport, ...parts }: HostParts): Device {
   return {
+    photoFiles: new MemoryPhotoFiles(),
     ...parts,
+    pictures: standInPictures(world),
     camera: standInCamera(world),
     DatePicker: standInDatePicker(world),
     gps: standInGps(world, parts.clock),

@@ -7,6 +7,7 @@ import type {
   Destination,
   Feedback,
   LocationAccess,
+  PictureViewProps,
 } from '../../src/phone/device/device.ts';
 
 /** The phone's surroundings. A test or the preview's panel sets them, and the stand-ins obey. */
@@ -28,6 +29,8 @@ export interface Surroundings {
 interface Effects {
   /** The props of the camera's view, while one is on screen. */
   runningCamera: CameraViewProps | null;
+  shownPictures: PictureViewProps[];
+  hasCachedPictures: boolean;
   openDatePicker: DatePickerProps | null;
   /** Where the map app was last asked to lead. */
   directionsTo: Destination | null;
@@ -57,6 +60,8 @@ export function createWorld(surroundings: Partial<Surroundings> & { position: Po
     isGpsHanging: false,
     ...surroundings,
     runningCamera: null,
+    shownPictures: [],
+    hasCachedPictures: false,
     openDatePicker: null,
     directionsTo: null,
     dialled: null,

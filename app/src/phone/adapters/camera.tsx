@@ -9,6 +9,7 @@ import { StyleSheet } from 'react-native';
 import type { Camera, CameraViewProps } from '../device/device.ts';
 import { isInViewfinder, type ViewfinderSize } from './in-viewfinder.ts';
 import { createMisreadFilter } from './misread-filter.ts';
+import { PhotoCamera } from './photo-camera.tsx';
 import { codeOf } from './readings.ts';
 
 const barcodeTypes: BarcodeType[] = [
@@ -29,6 +30,7 @@ const barcodeTypes: BarcodeType[] = [
 
 export const camera: Camera = {
   View: BarcodeCamera,
+  PhotoView: PhotoCamera,
   async readAccess() {
     const { granted } = await ExpoCamera.getCameraPermissionsAsync();
     return granted ? 'granted' : 'denied';

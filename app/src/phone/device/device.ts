@@ -16,6 +16,8 @@ export interface Device {
   cacheDb: Sql;
   /** The work done on this phone, in a file of its own so that clearing the lists cannot touch it. */
   outboxDb: Sql;
+  photoFiles: PhotoFiles;
+  pictures: Pictures;
   keychain: Keychain;
   network: Network;
   clock: Clock;
@@ -60,9 +62,47 @@ export interface CameraViewProps {
   onFailure: () => void;
 }
 
+/** Takes a photo, and gives it as an upright JPEG of at most 1,600 px. */
+export type Shutter = () => Promise<ArrayBuffer>;
+
+export interface PhotoViewProps {
+  torch: boolean;
+  onReady: (shutter: Shutter) => void;
+  onFailure: () => void;
+}
+
+/** Each view fills its parent. Only one of them can run at a time. */
 export interface Camera extends Permission<CameraAccess> {
-  /** Fills its parent. */
   View: ComponentType<CameraViewProps>;
+  PhotoView: ComponentType<PhotoViewProps>;
+}
+
+/** The app's own JPEG files, which the system never clears. */
+export interface PhotoFiles {
+  save(id: string, jpeg: ArrayBuffer): Promise<void>;
+  /** Null when there is no such file. */
+  read(id: string): Promise<ArrayBuffer | null>;
+  delete(id: string): Promise<void>;
+  listIds(): Promise<string[]>;
+  /** For showing the file. It may differ at the next launch. */
+  uriOf(id: string): string;
+}
+
+export interface PictureSource {
+  uri: string;
+  headers?: Record<string, string>;
+}
+
+export interface PictureViewProps {
+  source: PictureSource;
+  fit: 'cover' | 'contain';
+  onFailure: () => void;
+}
+
+export interface Pictures {
+  /** Fills its parent. It keeps what it downloads, and shows that again with no signal. */
+  View: ComponentType<PictureViewProps>;
+  clearCache(): Promise<void>;
 }
 
 export type LocationAccess = 'precise' | 'approximate' | 'denied' | 'switchedOff';

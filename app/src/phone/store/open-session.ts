@@ -9,6 +9,8 @@ import { createLatestVersions } from './latest-versions.ts';
 import { oneAtATime } from './one-at-a-time.ts';
 import { ownerOf } from './outbox/owner.ts';
 import { sendOutbox } from './outbox/send-outbox.ts';
+import { deleteUnusedFiles } from './photos/photo-files.ts';
+import { createPhotoSender } from './photos/photo-sender.ts';
 import { resumeLocating } from './record-scan.ts';
 import type { Session, SessionState } from './session.ts';
 import { showChanges } from './show-changes.ts';
@@ -39,6 +41,8 @@ export async function openSession(
     owner: ownerOf(identity),
     state,
     latestVersions: createLatestVersions(),
+    photoSender: createPhotoSender(device, () => session),
+    heldPhotoIds: new Set(),
     isClosed: false,
     refresh,
     showChanges: oneAtATime(() => showChanges(session)),
@@ -56,6 +60,8 @@ export async function openSession(
     state.setState({ activity: 'refreshing' });
     const sendFailure = await catchFailure(send());
     const downloadFailure = await catchFailure(download());
+    // Only a download tells of a restore, after which a photo's scan must go again first.
+    if (downloadFailure === null) void session.photoSender.send();
     refreshesRunning -= 1;
     if (refreshesRunning > 0 || session.isClosed) return;
 
@@ -75,6 +81,7 @@ export async function openSession(
     if (session.isClosed) return;
     session.isClosed = true;
     retry.reset();
+    session.photoSender.stop();
     stopWatchingForeground();
     stopWatchingNetwork();
   }
@@ -82,8 +89,11 @@ export async function openSession(
   // The app may have been closed between a write to the outbox and its effect on the cache.
   await session.showChanges();
   await resumeLocating(session);
+  void deleteUnusedFiles(session);
 
-  const stopWatchingForeground = device.onForeground(() => void refresh());
+  const stopWatchingForeground = device.onForeground(() => {
+    void refresh().then(() => deleteUnusedFiles(session));
+  });
   const stopWatchingNetwork = device.network.watch((isOnline) => {
     const hasReconnected = isOnline && !state.getState().isOnline;
     state.setState({ isOnline });

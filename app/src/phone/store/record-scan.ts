@@ -8,6 +8,7 @@ import { newScanSchema } from '@tracking/domain/schemas/scan';
 import type { Instant } from '@tracking/domain/time';
 import type { Device, Fix } from '../device/device.ts';
 import { isFresh, isGoodEnough, positionOf } from './fixes.ts';
+import type { TakenPhoto } from './outbox/photos.ts';
 import { addScan, listLocatingScans, updateLocatingScan } from './outbox/scans.ts';
 import type { Session } from './session.ts';
 import { msLeftToLocate, waitForFix } from './wait-for-fix.ts';
@@ -16,13 +17,22 @@ import { msLeftToLocate, waitForFix } from './wait-for-fix.ts';
 export type ScanDraft = Omit<
   CapturedScanInput,
   'id' | 'scannedAt' | 'lat' | 'lng' | 'accuracyM' | 'mocked'
->;
+> & { photos?: TakenPhoto[] };
 
 /** What the user chose to do with an asset. */
 export type Decision = Pick<
   ScanDraft,
-  'kind' | 'movedToLocationId' | 'visitedLocationId' | 'shownLocationId' | 'working' | 'note'
+  | 'kind'
+  | 'movedToLocationId'
+  | 'visitedLocationId'
+  | 'shownLocationId'
+  | 'working'
+  | 'note'
+  | 'photos'
 >;
+
+/** What the user says of a machine that is not working. */
+export type FaultReport = Pick<ScanDraft, 'note' | 'photos'>;
 
 export interface TimeAndPosition {
   scannedAt: Instant;
@@ -66,12 +76,12 @@ export function completeScan(
 
 export async function storeScan(
   session: Session,
-  draft: ScanDraft,
+  { photos, ...draft }: ScanDraft,
   { scannedAt, fix, mayImprove }: TimeAndPosition,
 ): Promise<RecordedScan> {
   const { device, owner } = session;
   const scan = completeScan(device, draft, fix, scannedAt);
-  await addScan(device.outboxDb, owner, scan, mayImprove ? 'locating' : 'waiting');
+  await addScan(device.outboxDb, owner, scan, mayImprove ? 'locating' : 'waiting', photos);
 
   // The scan is safe now. A cache error must not make it look lost, nor keep it from being sent.
   await session.showChanges().catch(console.error);

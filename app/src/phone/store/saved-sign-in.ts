@@ -33,8 +33,8 @@ export async function saveSignIn(
   ]);
 }
 
-/** Clears the cached lists too. The outbox is left alone. */
-export async function forgetSignIn({ cacheDb, keychain }: Device): Promise<void> {
-  // Either one signs the member out, so neither waits for the other to succeed.
-  await Promise.all([clearCache(cacheDb), keychain.deleteToken()]);
+/** Clears the cached lists and pictures too. The outbox is left alone. */
+export async function forgetSignIn({ cacheDb, keychain, pictures }: Device): Promise<void> {
+  // Either of the first two signs the member out, so none waits for another to succeed.
+  await Promise.all([clearCache(cacheDb), keychain.deleteToken(), pictures.clearCache()]);
 }

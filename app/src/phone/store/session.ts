@@ -6,6 +6,7 @@ import type { CorrectedDevice } from './clock/corrected-clock.ts';
 import type { LatestVersions } from './latest-versions.ts';
 import type { SendProgress } from './outbox/items.ts';
 import type { Owner } from './outbox/owner.ts';
+import type { PhotoSender } from './photos/photo-sender.ts';
 import type { SyncFailure } from './sync-failure.ts';
 
 export interface SessionState extends Identity {
@@ -32,8 +33,14 @@ export interface Session {
   owner: Owner;
   state: StoreApi<SessionState>;
   latestVersions: LatestVersions;
+  photoSender: PhotoSender;
+  /** The photos that an open screen has taken, and may yet store in the outbox. */
+  heldPhotoIds: Set<string>;
   isClosed: boolean;
-  /** Sends, then downloads. It never rejects: a failure shows in `syncFailure` and is retried. */
+  /**
+   * Sends, then downloads, then starts on the photos without waiting for them. It never rejects: a
+   * failure shows in `syncFailure` and is retried.
+   */
   refresh: () => Promise<void>;
   /** To be called after any write to the outbox or the cache. */
   showChanges: () => Promise<void>;

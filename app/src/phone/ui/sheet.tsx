@@ -8,6 +8,8 @@ import { usePalette } from './theme.ts';
 
 interface SheetProps {
   title: string;
+  /** For a sheet with nothing to cancel. */
+  closeLabel?: string;
   /** Called for Cancel, Android's back button and the downward swipe on iOS. */
   onCancel: () => void;
   /** The place to focus a field. On Android, `autoFocus` comes too early to raise the keyboard. */
@@ -17,7 +19,13 @@ interface SheetProps {
 }
 
 /** The system's sheet, for a short task that hands a value back to the screen under it. */
-export function Sheet({ title, onCancel, onShow, children }: SheetProps): ReactNode {
+export function Sheet({
+  title,
+  closeLabel = 'Cancel',
+  onCancel,
+  onShow,
+  children,
+}: SheetProps): ReactNode {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   // On iOS a sheet starts below the status bar. On Android it fills the display.
@@ -39,7 +47,7 @@ export function Sheet({ title, onCancel, onShow, children }: SheetProps): ReactN
         <Text variant="strong" role="heading" style={styles.title}>
           {title}
         </Text>
-        <Button label="Cancel" variant="plain" onPress={onCancel} />
+        <Button label={closeLabel} variant="plain" onPress={onCancel} />
       </View>
       {children}
     </Modal>

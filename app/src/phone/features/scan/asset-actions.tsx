@@ -3,7 +3,7 @@ import type { Asset } from '@tracking/domain/schemas/asset';
 import type { NamedLocation } from '@tracking/domain/schemas/location';
 import { useState, type ReactNode } from 'react';
 import { useSession } from '../../hooks/use-session.ts';
-import type { Decision } from '../../store/record-scan.ts';
+import type { Decision, FaultReport } from '../../store/record-scan.ts';
 import { Button, ButtonRow } from '../../ui/button.tsx';
 import { LocationPicker } from '../locations/location-picker.tsx';
 import { askAboutMove, type MoveOrigin } from './ask-about-move.ts';
@@ -17,7 +17,7 @@ interface AssetActionsProps {
   /** Says why the last save failed, if it did. */
   failure: ReactNode;
   onMove: (move: Decision) => void;
-  onMarkNonWorking: (note: string | null) => void;
+  onMarkNonWorking: (report: FaultReport) => void;
 }
 
 /** A card's Move and Mark non-working, each with its sheet. */

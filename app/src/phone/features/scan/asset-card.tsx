@@ -43,7 +43,7 @@ export function AssetCard({
         canMove={canMove}
         failure={hasSaveFailed && <NotSavedNotice />}
         onMove={onDecide}
-        onMarkNonWorking={(note) => onDecide({ kind: 'confirm', working: false, note })}
+        onMarkNonWorking={(report) => onDecide({ kind: 'confirm', working: false, ...report })}
       />
       <Button label="Confirm" large onPress={() => onDecide({ kind: 'confirm' })} />
     </>

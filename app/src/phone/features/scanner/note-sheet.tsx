@@ -8,6 +8,8 @@ import { Button } from '../../ui/button.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { Sheet } from '../../ui/sheet.tsx';
 import { FormField } from '../../ui/text-field.tsx';
+import { PhotosField } from '../photos/photos-field.tsx';
+import type { DraftPhotos } from '../photos/use-draft-photos.ts';
 
 const noteSchema = z.object({ note: newScanSchema.shape.note });
 
@@ -18,6 +20,8 @@ interface NoteSheetProps {
   /** What follows from cancelling once something has been typed. */
   discardMessage: string;
   initialNote?: string;
+  /** For a scan that takes photos too. */
+  photos?: DraftPhotos;
   onSave: (note: string | null) => void;
   onCancel: () => void;
   /** Goes above the field. */
@@ -31,6 +35,7 @@ export function NoteSheet({
   saveLabel,
   discardMessage,
   initialNote = '',
+  photos,
   onSave,
   onCancel,
   children,
@@ -40,9 +45,10 @@ export function NoteSheet({
   const submit = form.handleSubmit(({ note }) => onSave(note));
 
   async function cancel(): Promise<void> {
-    if (form.getValues('note') === initialNote) return onCancel();
+    const hasPhotos = photos !== undefined && photos.taken.length > 0;
+    if (form.getValues('note') === initialNote && !hasPhotos) return onCancel();
     const isAgreed = await confirm({
-      title: 'Discard your note?',
+      title: hasPhotos ? 'Discard your report and its photos?' : 'Discard your note?',
       message: discardMessage,
       confirmLabel: 'Discard',
     });
@@ -54,6 +60,7 @@ export function NoteSheet({
       <Screen scrolls footer={<Button label={saveLabel} large onPress={() => void submit()} />}>
         {children}
         <FormField control={form.control} name="note" label={fieldLabel} multiline />
+        {photos && <PhotosField photos={photos} />}
       </Screen>
     </Sheet>
   );

@@ -8,6 +8,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { radius, space } from '../../../common/tokens.ts';
 import { useDevice } from '../../device/device-context.ts';
 import type { CameraAccess } from '../../device/device.ts';
+import { useIsTakingPhoto } from '../../hooks/use-camera-turn.ts';
 import { Button, ButtonRow } from '../../ui/button.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { cameraColors } from '../../ui/theme.ts';
@@ -42,6 +43,7 @@ export function Viewfinder({
 }: ViewfinderProps): ReactNode {
   const { camera, openSettings } = useDevice();
   const isFocused = useIsFocused();
+  const isTakingPhoto = useIsTakingPhoto();
   const [torch, setTorch] = useState(false);
   const [isTyping, setIsTyping] = useState(false);
   const [hasFailed, setHasFailed] = useState(false);
@@ -65,7 +67,7 @@ export function Viewfinder({
         <NoCamera
           notices={children}
           title="Allow the camera to scan"
-          message="The app needs the camera to read the barcode stickers on equipment. It takes no pictures."
+          message="The app needs the camera to read the barcode stickers on equipment."
         >
           <Button label="Open Settings" onPress={openSettings} />
           {typeInstead}
@@ -84,7 +86,7 @@ export function Viewfinder({
       {access !== 'denied' && !hasFailed && (
         <View style={[styles.picture, { paddingBottom: bottomInset + space.lg }]}>
           {/* Only one camera preview can run at a time. */}
-          {access === 'granted' && isFocused && (
+          {access === 'granted' && isFocused && !isTakingPhoto && (
             <camera.View
               torch={torch}
               onCode={readFromCamera}

@@ -8,7 +8,7 @@ import { useLocalQuery } from '../../hooks/use-local-query.ts';
 import { useCan, useSession } from '../../hooks/use-session.ts';
 import { findAssetById } from '../../store/cache/browse-assets.ts';
 import { recordFollowUp } from '../../store/follow-up.ts';
-import type { Decision } from '../../store/record-scan.ts';
+import type { Decision, FaultReport } from '../../store/record-scan.ts';
 import { markUnscannedNonWorking } from '../../store/visit/mark-unscanned.ts';
 import type { Visit } from '../../store/visit/open-visit.ts';
 import { Button } from '../../ui/button.tsx';
@@ -68,9 +68,9 @@ function LoadedCard({
     if (scanId !== null) save(() => recordFollowUp(session, { asset, scanId }, decision));
   }
 
-  function markNonWorking(note: string | null): void {
-    if (scanId === null) save(() => markUnscannedNonWorking(session, { asset, visit }, note));
-    else followUp({ kind: 'quick', working: false, note });
+  function markNonWorking(report: FaultReport): void {
+    if (scanId === null) save(() => markUnscannedNonWorking(session, { asset, visit }, report));
+    else followUp({ kind: 'quick', working: false, ...report });
   }
 
   const actions = (

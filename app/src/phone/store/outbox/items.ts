@@ -1,11 +1,20 @@
 import { toApiScan, type CapturedScan } from '@tracking/domain/captured-scan';
+import type { AttachmentOwner } from '@tracking/domain/schemas/attachment';
 
 /** What each kind of item holds. Phones store these as JSON, so a changed shape needs a migration. */
 interface Payloads {
   scan: CapturedScan;
+  /** Its file has the item's id. */
+  photo: { of: AttachmentOwner };
+  photoRemoval: { of: AttachmentOwner; photoId: string };
 }
 
 export type ItemKind = keyof Payloads;
+
+/** These have a sender of their own, so that no other item waits behind an upload. */
+export const PHOTO_KINDS = ['photo', 'photoRemoval'] as const;
+
+export type BatchKind = Exclude<ItemKind, (typeof PHOTO_KINDS)[number]>;
 
 interface BatchRoute<Payload> {
   /** Takes an array, is idempotent on `clientId`, and answers as `POST /scans` does. */
@@ -14,7 +23,7 @@ interface BatchRoute<Payload> {
   toApi: (payload: Payload) => { clientId: string };
 }
 
-export const BATCH_ROUTES: { [Kind in ItemKind]: BatchRoute<Payloads[Kind]> } = {
+export const BATCH_ROUTES: { [Kind in BatchKind]: BatchRoute<Payloads[Kind]> } = {
   scan: { path: '/scans', toApi: toApiScan },
 };
 

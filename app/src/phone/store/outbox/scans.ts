@@ -5,6 +5,7 @@ import type { Asset } from '@tracking/domain/schemas/asset';
 import { listOf, sql, type Sql, type Statement } from '../../device/sql.ts';
 import type { SendProgress } from './items.ts';
 import { ownedBy, type Owner } from './owner.ts';
+import { addPhotoStatements, type TakenPhoto } from './photos.ts';
 import { IS_UNSYNCED } from './read-outbox.ts';
 import { addItemStatements, type NewItem } from './write-outbox.ts';
 
@@ -21,8 +22,12 @@ export async function addScan(
   owner: Owner,
   scan: CapturedScan,
   sendStatus: NewItem['sendStatus'],
+  photos: TakenPhoto[] = [],
 ): Promise<void> {
-  const statements = addItemStatements(owner, scanItem(scan, sendStatus));
+  const statements = [
+    ...addItemStatements(owner, scanItem(scan, sendStatus)),
+    ...addPhotoStatements(owner, photos, { scanId: scan.id }),
+  ];
   if (scan.assetId === null) {
     const tag = codeKey(scan.rawCode);
     statements.push(sql`update outbox set unknown_tag = ${tag} where id = ${scan.id}`);

@@ -4,7 +4,7 @@ import { isAxiosError } from 'axios';
 import { releaseOverdueScans } from '../record-scan.ts';
 import type { Session } from '../session.ts';
 import { IncompleteReplyError } from '../sync-failure.ts';
-import { BATCH_ROUTES, type ItemKind, type OutboxItem } from './items.ts';
+import { BATCH_ROUTES, type BatchKind, type OutboxItem } from './items.ts';
 import { readNextBatch } from './read-outbox.ts';
 import {
   countFailure,
@@ -48,7 +48,11 @@ export async function sendOutbox(session: Session): Promise<void> {
  * moved to the back. Sending then stops until the next retry. Otherwise a server that fails on
  * everything would get a request for every item.
  */
-async function sendOrSplit(session: Session, kind: ItemKind, batch: OutboxItem[]): Promise<void> {
+async function sendOrSplit(
+  session: Session,
+  kind: BatchKind,
+  batch: OutboxItem<BatchKind>[],
+): Promise<void> {
   try {
     await sendBatch(session, kind, batch);
   } catch (error) {
@@ -70,7 +74,7 @@ function mayBeCausedByOneItem(error: unknown): boolean {
   return status === 500 || status === 413;
 }
 
-async function sendBatch<Kind extends ItemKind>(
+async function sendBatch<Kind extends BatchKind>(
   { api, device }: Session,
   kind: Kind,
   batch: OutboxItem<Kind>[],

@@ -1,5 +1,5 @@
 import type { Asset } from '@tracking/domain/schemas/asset';
-import { storeScan, type RecordedScan, type ScanDraft } from '../record-scan.ts';
+import { storeScan, type FaultReport, type RecordedScan, type ScanDraft } from '../record-scan.ts';
 import type { Session } from '../session.ts';
 import type { SavedVisit } from './saved-visit.ts';
 
@@ -10,7 +10,7 @@ import type { SavedVisit } from './saved-visit.ts';
 export async function markUnscannedNonWorking(
   session: Session,
   { asset, visit }: { asset: Asset; visit: SavedVisit },
-  note: string | null,
+  report: FaultReport,
 ): Promise<RecordedScan> {
   const draft: ScanDraft = {
     kind: 'quick',
@@ -19,7 +19,7 @@ export async function markUnscannedNonWorking(
     typed: true,
     visitedLocationId: visit.locationId,
     working: false,
-    note,
+    ...report,
   };
   const scannedAt = session.device.clock.now();
   return storeScan(session, draft, { scannedAt, fix: null, mayImprove: false });

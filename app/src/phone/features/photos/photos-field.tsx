@@ -1,0 +1,18 @@
+import type { ReactNode } from 'react';
+import { Field } from '../../ui/field.tsx';
+import { PhotoStrip } from './photo-strip.tsx';
+import type { DraftPhotos } from './use-draft-photos.ts';
+
+export function PhotosField({ photos }: { photos: DraftPhotos }): ReactNode {
+  const shown = photos.taken.map((photo) => ({
+    id: photo.id,
+    isOnPhone: true,
+    caption: 'Not saved yet',
+    remove: () => photos.remove(photo),
+  }));
+  return (
+    <Field label="Photos (optional)">
+      <PhotoStrip photos={shown} add={photos.add} />
+    </Field>
+  );
+}
