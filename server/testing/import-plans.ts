@@ -69,6 +69,7 @@ const yesOrNo = orEmpty(fc.constantFrom('Yes', 'No'));
 const anyAssetList = anyList('Code', CODES, {
   Name: fc.constantFrom('Brewer', 'Urn'),
   'Account,Location': fc.constantFrom(...PLACES),
+  Contact: orEmpty(fc.constant('Dana')),
   Category: orEmpty(fc.constantFrom('brewers', 'Urns')),
   'Purchase date': orEmpty(dateBetween('2022-01-01', '2023-12-31')),
   Cost: orEmpty(fc.integer({ min: 100, max: 9000 })),
@@ -76,6 +77,8 @@ const anyAssetList = anyList('Code', CODES, {
   Working: yesOrNo,
   'Use tax paid': fc.constantFrom('Yes', 'No'),
   Volts: orEmpty(fc.constantFrom(110, 220)),
+  'Install date': orEmpty(dateBetween('2024-01-01', '2024-12-31')),
+  'Disposal date,Proceeds': fc.constantFrom('2025-03-01,250', ',', ',', ','),
 });
 
 const anyAccountList = anyList('Account', ACCOUNTS, {
@@ -94,6 +97,10 @@ const anyLocationList = anyList('Account,Location', PLACES, {
 const anyChoices = fc.record<Partial<ImportChoices>>({
   updateExisting: fc.constant(true),
   createPlaces: fc.constant(true),
+  clearEmpty: fc.boolean(),
+  locationChange: fc.constantFrom('moved', 'corrected'),
+  movedOn: fc.constantFrom(null, '2025-01-15'),
+  letThrough: fc.constant(['fieldMove', 'fieldMark', 'scannedSince', 'disposed']),
 });
 
 function anyImportOf(kind: ImportKind, list: fc.Arbitrary<string[]>): fc.Arbitrary<ImportPlan> {

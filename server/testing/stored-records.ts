@@ -13,16 +13,18 @@ const TABLES = [
   'scans',
 ];
 
+type StoredRow = Record<string, unknown>;
+
 /** Every column of the company's records and scans, but for the counters that only ever rise. */
-export async function storedRecordsOf({ company }: Person): Promise<Record<string, unknown[]>> {
+export async function storedRecordsOf({ company }: Person): Promise<Record<string, StoredRow[]>> {
   await deferredWorkDone(server.db, company.id);
-  const records: Record<string, unknown[]> = {};
+  const records: Record<string, StoredRow[]> = {};
   for (const table of TABLES) {
-    const { rows } = await sql`
+    const { rows } = await sql<{ record: StoredRow }>`
       select to_jsonb(record) - 'version' - 'change_seq' as record
       from ${sql.table(table)} as record where company_id = ${company.id} order by id
     `.execute(server.db);
-    records[table] = rows;
+    records[table] = rows.map(({ record }) => record);
   }
   return records;
 }

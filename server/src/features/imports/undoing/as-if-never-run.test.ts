@@ -12,8 +12,11 @@ const RUNS = { seed: 1, numRuns: 5, endOnFailure: true };
 async function everythingOf(admin: Person) {
   const locations = await admin.list<Location>('/locations');
   const stays = locations.map(({ id }) => admin.list(`/stays?locationId=${id}`));
+  const { scans = [], ...records } = await storedRecordsOf(admin);
   return {
-    records: await storedRecordsOf(admin),
+    records,
+    // A scan that goes back to a location is measured from the pin that the location has now.
+    scans: scans.map(({ distance_m, ...scan }) => scan),
     stays: await Promise.all(stays),
     tax: [await reportOf(admin, 2024), await taxRowsOf(admin, 2024), await reportOf(admin, 2025)],
   };

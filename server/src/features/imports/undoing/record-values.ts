@@ -149,7 +149,7 @@ function extrasOf({ extra }: { extra: ExtraValues }): Extras {
   return Object.fromEntries(entries);
 }
 
-export function pick<Source, Key extends keyof Source>(
+function pick<Source, Key extends keyof Source>(
   source: Source,
   keys: readonly Key[],
 ): Pick<Source, Key> {

@@ -2,7 +2,7 @@ import type { Stay } from '@tracking/domain/schemas/history';
 import type { ImportKind } from '@tracking/domain/import/fields';
 import { expect, test } from 'vitest';
 import { companyWithOneAsset } from '../../../../testing/companies.ts';
-import { categoryNamed } from '../../../../testing/definitions.ts';
+import { addField, categoryNamed } from '../../../../testing/definitions.ts';
 import { importList, undoList, undoPreviewOf } from '../../../../testing/imports.ts';
 import type { Person } from '../../../../testing/person.ts';
 import { storedRecordsOf } from '../../../../testing/stored-records.ts';
@@ -151,4 +151,24 @@ test('a pin comes back with its source, and with the lights that it gave', async
   await undoList(admin, imported);
 
   expect(await storedRecordsOf(admin)).toEqual(before);
+});
+
+test('a choice that has been taken off its list does not come back', async () => {
+  const { admin, asset } = await companyWithOneAsset();
+  const field = await addField(admin, { name: 'Plug', type: 'choice', options: ['A', 'B'] });
+  await admin.edit(`/assets/${asset.id}`, { extra: { [field.id]: 'A' } });
+  const imported = await update(admin, ['Code,Name,Plug', 'BR-001,Brewer,B']);
+  await admin.call('PUT', `/fields/${field.id}`, { version: field.version, options: ['B'] });
+
+  expect(await leftByUndoing(admin, imported)).toEqual([['Plug', 'deleted']]);
+});
+
+test('a customer number that another account has taken is left', async () => {
+  const { admin } = await companyWithOneAsset();
+  const { id } = await admin.addAccount({ name: 'Gull Diner', customerNumber: 'C1' });
+  const list = ['Account,Customer number,Record ID', `Gull Diner,C2,${id}`];
+  const imported = await update(admin, list, 'accounts');
+  await admin.addAccount({ customerNumber: 'C1' });
+
+  expect(await leftByUndoing(admin, imported)).toEqual([['Customer number', 'taken']]);
 });
