@@ -7,6 +7,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { failureOf } from '../../common/api-failure.ts';
 import { useApiQuery } from '../store/use-api-query.ts';
 import classes from './filters.module.css';
+import { OptionsNote } from './options-note.tsx';
 import { MAX_SEARCH_LENGTH, SEARCH_DEBOUNCE_MS } from './search-field.tsx';
 
 const OPTIONS_SHOWN = 8;
@@ -63,11 +64,7 @@ export function RecordOptions<Route extends RecordRoute>({
           <RecordOption key={item.id} value={item.id} name={item.name} detail={detailOf(item)} />
         ))}
       </Combobox.Options>
-      {note && (
-        <Text role="status" size="xs" c="dimmed" px={10} py={6}>
-          {note}
-        </Text>
-      )}
+      <OptionsNote note={note} />
     </>
   );
 }

@@ -60,9 +60,9 @@ test('the counts by light say how many working bean-to-cups are in stock', async
 });
 
 test('an export takes the same filters', async () => {
-  const { body } = await company.admin.attempt('GET', '/exports/assets?category=Urn');
+  const csv = await company.admin.get<string>('/exports/assets?category=Urn');
 
-  expect(String(body).match(/BR-\d+/g)).toEqual(['BR-004']);
+  expect(csv.match(/BR-\d+/g)).toEqual(['BR-004']);
 });
 
 test('categories are counted under the other filters', async () => {

@@ -12,6 +12,7 @@ import { useApiQuery } from '../../store/use-api-query.ts';
 import type { UrlState } from '../../store/use-url-state.ts';
 import { ComboboxFilter } from '../../ui/combobox-filter.tsx';
 import classes from '../../ui/filters.module.css';
+import { OptionsNote } from '../../ui/options-note.tsx';
 import type { AssetView } from './asset-view.ts';
 
 const WORDS = {
@@ -87,11 +88,7 @@ function CountedOptions({ by, view, onListChange }: CountedOptionsProps): ReactN
           </Combobox.Option>
         ))}
       </Combobox.Options>
-      {note && (
-        <Text role="status" size="xs" c="dimmed" px={10} py={6}>
-          {note}
-        </Text>
-      )}
+      <OptionsNote note={note} />
     </>
   );
 }

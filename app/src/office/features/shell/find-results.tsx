@@ -1,4 +1,4 @@
-import { Combobox, Text } from '@mantine/core';
+import { Combobox } from '@mantine/core';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { Page } from '@tracking/domain/schemas/page';
 import type { ReactNode } from 'react';
@@ -6,6 +6,7 @@ import { failureOf } from '../../../common/api-failure.ts';
 import { useApiQuery } from '../../store/use-api-query.ts';
 import { hrefOf } from '../../store/use-url-state.ts';
 import classes from '../../ui/filters.module.css';
+import { OptionsNote } from '../../ui/options-note.tsx';
 import { accountPath, ASSET_LIST_PATH, assetPath, locationPath } from '../../ui/paths.ts';
 import { ownerName } from '../../ui/place-name.ts';
 import { RecordOption } from '../../ui/record-options.tsx';
@@ -53,11 +54,7 @@ export function FindResults({ q }: { q: string }): ReactNode {
           detailOf={ownerName}
         />
       </Combobox.Options>
-      {note && (
-        <Text role="status" size="xs" c="dimmed" px={10} py={6}>
-          {note}
-        </Text>
-      )}
+      <OptionsNote note={note} />
     </>
   );
 }
