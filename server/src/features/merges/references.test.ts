@@ -5,6 +5,7 @@ import { server } from '../../../testing/server-of-this-file.ts';
 // Add a table only once the steps of a merge move its rows, and a deletion removes or refuses them.
 const HANDLED_TABLES = [
   'assets',
+  'attachments',
   'locations',
   'pin_changes',
   'placements',
