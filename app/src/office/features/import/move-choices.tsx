@@ -13,6 +13,9 @@ export function MoveChoices({ draft }: { draft: Draft }): ReactNode {
   const { locationChange } = choices;
   if (upload.moveCount === 0 && locationChange === null) return null;
 
+  // A day that rejects every move leaves none to count, and must still be changeable.
+  const assets = upload.moveCount === 0 ? 'assets' : countOf(upload.moveCount, 'asset');
+
   function answer(value: string): void {
     change({ locationChange: value === 'corrected' ? 'corrected' : 'moved', movedOn: null });
   }
@@ -20,7 +23,7 @@ export function MoveChoices({ draft }: { draft: Draft }): ReactNode {
   return (
     <Topic title="Changed locations" needsAnswer={locationChange === null}>
       <Radio.Group
-        label={`The file gives ${countOf(upload.moveCount, 'asset')} another location. What happened?`}
+        label={`The file gives ${assets} another location. What happened?`}
         value={locationChange}
         onChange={answer}
       >

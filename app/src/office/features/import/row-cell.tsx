@@ -28,10 +28,7 @@ export function RowCell({ upload, row, field }: RowCellProps): ReactNode {
     <div className={classes.value} data-field={field}>
       {field in row.oldValues ? (
         <>
-          <del>
-            <VisuallyHidden>was </VisuallyHidden>
-            <FieldValue list={upload} field={field} value={row.oldValues[field]} />
-          </del>{' '}
+          <OldValue upload={upload} row={row} field={field} />{' '}
           <ins>
             <VisuallyHidden>becomes </VisuallyHidden>
             {value}
@@ -42,5 +39,17 @@ export function RowCell({ upload, row, field }: RowCellProps): ReactNode {
       )}
       {warning && <p className={classes.warning}>{warning}</p>}
     </div>
+  );
+}
+
+/** A dash for an empty value would read as a minus before the new amount. */
+function OldValue({ upload, row, field }: RowCellProps): ReactNode {
+  const value = row.oldValues[field];
+  if (value === null) return <VisuallyHidden>was empty</VisuallyHidden>;
+  return (
+    <del>
+      <VisuallyHidden>was </VisuallyHidden>
+      <FieldValue list={upload} field={field} value={value} />
+    </del>
   );
 }

@@ -82,7 +82,7 @@ test('a move that was scanned cannot be called wrong all along', async () => {
   const { admin, asset } = await companyWithOneAsset();
   await admin.scan(asset, { kind: 'move', locationId: (await admin.addLocation()).id });
 
-  const done = await updateWith(admin, TO_STORAGE, CORRECTED);
+  const done = await updateWith(admin, TO_STORAGE, { ...CORRECTED, letThrough: ['fieldMove'] });
 
   expect(done.errors).toMatchObject([{ field: 'locationName' }]);
 });

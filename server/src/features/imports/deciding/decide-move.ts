@@ -1,3 +1,4 @@
+import { calendarDateFormat } from '@tracking/domain/formats';
 import { compareAddresses } from '@tracking/domain/import/compare-addresses';
 import type { ImportValues } from '@tracking/domain/import/fields';
 import { fullPlaceName } from '@tracking/domain/place-name';
@@ -7,7 +8,7 @@ import { dateIn, type CalendarDate } from '@tracking/domain/time';
 import { hashOfPlace } from '../../exports/record-stamp.ts';
 import { isSameValue } from './changes.ts';
 import type { ImportContext } from './context.ts';
-import type { ListRow, Problems } from './decision.ts';
+import { isHeld, type ListRow, type Problems } from './decision.ts';
 import type { StoredAsset } from './load-assets.ts';
 import type { KnownPlaces, MatchedLocation } from './load-places.ts';
 import { matchLocation } from './match-places.ts';
@@ -56,11 +57,13 @@ export function decideMove(
   const move = { location, isCorrection, movedOn: date === context.today ? null : date };
 
   // An export's version, or a later install date, shows that the row knows of the last move.
-  const mayUndoScan = since === undefined && ownDate === null;
+  const scanHolds = since === undefined && ownDate === null ? holdsOfScan(stored) : [];
+  // A row that is only out of date needs no fixing, whatever was said of the file's real moves.
+  const moveProblems = isHeld(context, row, scanHolds) ? {} : checkMove(context, stored, move);
   return {
     move,
-    problems: { ...problems, ...checkMove(context, stored, move) },
-    holds: [...holdsOfAddress(location, row), ...(mayUndoScan ? holdsOfScan(stored) : [])],
+    problems: { ...problems, ...moveProblems },
+    holds: [...holdsOfAddress(location, row), ...scanHolds],
   };
 }
 
@@ -113,7 +116,8 @@ function checkMove(context: ImportContext, stored: StoredAsset, move: Move): Pro
   }
   const arrivedOn = move.movedOn && arrivalDate(context, stored);
   if (move.movedOn && arrivedOn && move.movedOn <= arrivedOn) {
-    return { locationName: `It came to where it is on ${arrivedOn}. A move must be after that.` };
+    const day = calendarDateFormat().format(new Date(arrivedOn));
+    return { locationName: `It has been at its location since ${day}. A move must be later.` };
   }
   return {};
 }

@@ -107,19 +107,25 @@ export function update<Plan>(
 
 /** A row with any of these is stored only once the user has let it through. */
 export function unlessHeld<Plan>(
-  { choices, isPreview }: ImportContext,
+  context: ImportContext,
   decision: Decision<Plan>,
   newHolds: Hold[],
 ): Decision<Plan> {
   const wouldStore = decision.plan !== undefined || decision.row.outcome === 'held';
-  if (!isPreview || !wouldStore || newHolds.length === 0) return decision;
+  if (!context.isPreview || !wouldStore || newHolds.length === 0) return decision;
 
   const holds = [...(decision.row.holds ?? []), ...newHolds];
   const row = { ...decision.row, holds };
-  const isLetThrough =
-    choices.letThroughRows.includes(row.row) ||
-    holds.every(({ reason }) => choices.letThrough.includes(reason));
-  return isLetThrough ? { ...decision, row } : { row: { ...row, outcome: 'held' } };
+  return isHeld(context, row, holds) ? { row: { ...row, outcome: 'held' } } : { ...decision, row };
+}
+
+export function isHeld(
+  { choices, isPreview }: ImportContext,
+  { row }: ListRow,
+  holds: Hold[],
+): boolean {
+  if (!isPreview || choices.letThroughRows.includes(row)) return false;
+  return holds.some(({ reason }) => !choices.letThrough.includes(reason));
 }
 
 function cellOf(columns: ImportColumn[], { cells }: ListRow, field: string): string {

@@ -102,3 +102,13 @@ test('a row with two reasons stays held back while only one is let through', asy
 
   expect(preview.heldRows).toBe(1);
 });
+
+test("an old row stays held back when the file's moves are given an earlier day", async () => {
+  const company = await companyWithOneAsset();
+  await moveToDepot(company);
+
+  const choices = { ...UPDATE, movedOn: '2024-06-01' };
+  const preview = await previewList(company.admin, 'assets', OLD_LIST, choices);
+
+  expect(preview).toMatchObject({ heldRows: 1, rejectedRows: 0 });
+});
