@@ -9,6 +9,7 @@ import { PagedTable } from '../../ui/paged-table.tsx';
 import { Tag } from '../../ui/tag.tsx';
 import { TimeAgo } from '../../ui/time-ago.tsx';
 import { KINDS } from './kinds.ts';
+import { countsOf } from './upload-facts.ts';
 
 const STATE_TAGS: Record<Import['state'], ReactNode> = {
   preview: <Tag>Not imported yet</Tag>,
@@ -66,7 +67,8 @@ export function RecentImports(): ReactNode {
   );
 }
 
-function describeRows({ validRows, rejectedRows }: Import): string {
-  const all = countOf(validRows + rejectedRows, 'row');
+function describeRows(upload: Import): string {
+  const { rejectedRows } = upload;
+  const all = countOf(countsOf(upload).all, 'row');
   return rejectedRows === 0 ? all : `${all}, ${rejectedRows.toLocaleString()} rejected`;
 }

@@ -4,7 +4,7 @@ import type { ImportContext } from './context.ts';
 import type { ListRow } from './decision.ts';
 
 /** What `choices.placeMatches` calls an account or a location that the company lacks. */
-export function placeKeyOf(accountName: string | null, locationName: string | null): string {
+function placeKeyOf(accountName: string | null, locationName: string | null): string {
   return hash('sha1', JSON.stringify([nameKey(accountName ?? ''), nameKey(locationName ?? '')]));
 }
 
