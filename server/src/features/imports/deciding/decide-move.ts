@@ -116,7 +116,7 @@ function checkMove(context: ImportContext, stored: StoredAsset, move: Move): Pro
   }
   const arrivedOn = move.movedOn && arrivalDate(context, stored);
   if (move.movedOn && arrivedOn && move.movedOn <= arrivedOn) {
-    const day = calendarDateFormat().format(new Date(arrivedOn));
+    const day = calendarDateFormat(undefined).format(new Date(arrivedOn));
     return { locationName: `It has been at its location since ${day}. A move must be later.` };
   }
   return {};
