@@ -8,7 +8,15 @@ export const MAX_LISTED_LEFTOVERS = 1000;
 export const undoRequestSchema = z.object({ again: flag.optional() }).nullish();
 
 /** Why a record that the import created is kept. */
-const keptReason = z.enum(['scanned', 'changed', 'taxPaid', 'inUse', 'filed', 'mergedInto']);
+const keptReason = z.enum([
+  'scanned',
+  'changed',
+  'taxPaid',
+  'inUse',
+  'filed',
+  'hasFiles',
+  'mergedInto',
+]);
 export type KeptReason = z.output<typeof keptReason>;
 
 /** Why a value that the import changed is left as it is. */

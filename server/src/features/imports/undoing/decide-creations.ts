@@ -44,6 +44,7 @@ const SPECIAL_CASES: Record<CreatedType, Cases> = {
     when ${scanCountOf('asset')} > adopted_scans or exists (${rowsOf('finds', 'assetId')})
       then 'scanned'
     when exists (${rowsOf('useTaxPayments', 'assetId')}) then 'taxPaid'
+    when exists (${rowsOf('attachments', 'assetId')}) then 'hasFiles'
     -- Someone had begun to take the import back by hand.
     when record.delete_reason = 'mistake' then 'remove'
   `,
@@ -56,6 +57,7 @@ const SPECIAL_CASES: Record<CreatedType, Cases> = {
     when exists (${rowsOf('scans', 'visitedLocationId')})
       or exists (${rowsOf('scans', 'movedToLocationId')}) then 'scanned'
     when exists (${rowsOf('useTaxPayments', 'locationId')}) then 'taxPaid'
+    when exists (${rowsOf('attachments', 'locationId')}) then 'hasFiles'
     when ${holdsFiledAsset(companyId, removedIds)} then 'filed'
     when exists (${rowsOf('removedRecords', 'mergedIntoId')}) then 'mergedInto'
   `,
@@ -63,6 +65,7 @@ const SPECIAL_CASES: Record<CreatedType, Cases> = {
     when exists (${rowsOf('removedRecords', 'id')}) then 'gone'
     when exists (${rowsOf('locations', 'accountId')} and locations.id <> all(${removedIds}))
       then 'inUse'
+    when exists (${rowsOf('attachments', 'accountId')}) then 'hasFiles'
     when exists (${rowsOf('removedRecords', 'mergedIntoId')}) then 'mergedInto'
   `,
   category: ({ removedIds, recategorizedIds }) => sql`

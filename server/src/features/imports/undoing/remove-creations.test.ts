@@ -2,6 +2,7 @@ import type { Account } from '@tracking/domain/schemas/account';
 import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
 import type { SyncPage } from '@tracking/domain/schemas/sync';
 import { assert, expect, test } from 'vitest';
+import { attach } from '../../../../testing/attachments.ts';
 import { emptyCompany } from '../../../../testing/companies.ts';
 import { categoryNamed } from '../../../../testing/definitions.ts';
 import { brewerList, importList, undoList, undoPreviewOf } from '../../../../testing/imports.ts';
@@ -40,6 +41,20 @@ test('an undo removes the assets, locations, accounts and categories that were c
 
   expect(undone).toMatchObject({ state: 'undone', removedRecords: 4, restoredRecords: 0 });
   expect(await storedRecordsOf(admin)).toEqual(before);
+});
+
+test.each([
+  ['asset', 'assetId', 'id'],
+  ['location', 'locationId', 'locationId'],
+  ['account', 'accountId', 'accountId'],
+] as const)('an imported %s that has got a photo is kept', async (recordType, owner, idField) => {
+  const { admin, imported, urn } = await companyWithImportedUrn();
+  await attach(admin, { [owner]: urn[idField] });
+
+  await undoList(admin, imported);
+
+  const { leftovers } = await undoPreviewOf(admin, imported);
+  expect(leftovers[0]).toMatchObject({ recordType, reason: 'hasFiles' });
 });
 
 test('an asset that was scanned since is kept, with all that it needs', async () => {
