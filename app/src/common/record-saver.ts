@@ -98,7 +98,7 @@ export function createSaver<Saved extends Versioned>(
  * A version 7 UUID: the time, then random digits. It need not be secret, and neither the phone's
  * engine nor a page served over plain http has `crypto.randomUUID`.
  */
-function createId(): string {
+export function createId(): string {
   const time = Date.now().toString(16).padStart(12, '0');
   const pattern = `${time.slice(0, 8)}-${time.slice(8)}-7xxx-8xxx-xxxxxxxxxxxx`;
   return pattern.replace(/x/g, () => Math.floor(Math.random() * 16).toString(16));

@@ -19,7 +19,7 @@ test('by default a page may run only its own scripts, and reach no other host', 
     "default-src 'none'",
     "script-src 'self'",
     "connect-src 'self'",
-    "img-src 'self' data:",
+    "img-src 'self' data: blob:",
     "style-src 'self' 'unsafe-inline'",
     "style-src-attr 'none'",
     "base-uri 'none'",
@@ -32,7 +32,7 @@ test('a Mapbox token allows images from Mapbox, and nothing else from there', as
   const policy = await policyWith({ mapboxToken: 'pk.test' });
 
   expect(policy.filter((directive) => directive.includes('mapbox'))).toEqual([
-    "img-src 'self' data: https://api.mapbox.com",
+    "img-src 'self' data: blob: https://api.mapbox.com",
   ]);
 });
 

@@ -15,7 +15,8 @@ export function securityHeaders({
         scriptSrc: ["'self'"],
         connectSrc: ["'self'"],
         // The tab's icon is a data address, and so is the blank that Leaflet cancels a tile with.
-        imgSrc: ["'self'", 'data:', ...tileHosts],
+        // Photos are fetched with the token, and shown from blobs.
+        imgSrc: ["'self'", 'data:', 'blob:', ...tileHosts],
         // Mantine writes its theme into a style element.
         styleSrc: ["'self'", "'unsafe-inline'"],
         styleSrcAttr: ["'none'"],

@@ -16,7 +16,7 @@ export async function downloadFile(
   window.setTimeout(() => URL.revokeObjectURL(link.href), REVOKE_URL_AFTER_MS);
 }
 
-async function fetchFile(api: Api, request: AxiosRequestConfig): Promise<Blob> {
+export async function fetchFile(api: Api, request: AxiosRequestConfig): Promise<Blob> {
   try {
     const reply = await api.http.request<Blob>({ ...request, responseType: 'blob', timeout: 0 });
     return reply.data;

@@ -8,8 +8,8 @@ import { usePathname } from 'expo-router';
 import { useCallback, useEffect, useSyncExternalStore } from 'react';
 import { failureOf } from '../../common/api-failure.ts';
 
-/** A page shows its own message for a record that does not exist. */
-const HANDLED_BY_THE_PAGE = ['not_found', 'invalid'];
+/** A page shows its own message for a record or a file that does not exist. */
+const HANDLED_BY_THE_PAGE = ['not_found', 'invalid', 'file_missing'];
 
 const FAILED_ON_THIS_PAGE: QueryFilters = { type: 'active', predicate: hasFailed };
 

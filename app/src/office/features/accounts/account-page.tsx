@@ -7,6 +7,7 @@ import { useIdentity } from '../../store/use-identity.ts';
 import { PageHeader } from '../../ui/page-header.tsx';
 import { RecordPage } from '../../ui/record-page.tsx';
 import { AccountFigures } from '../account-list/account-figures.tsx';
+import { LazyAttachments } from '../attachments/lazy-attachments.tsx';
 import { AccountOrLocationTabs } from '../history/account-or-location-tabs.tsx';
 import { ActiveButton } from '../locations/active-button.tsx';
 import { AddLocationButton } from '../locations/add-location-button.tsx';
@@ -46,6 +47,7 @@ function AccountDetails({ account }: { account: Account }): ReactNode {
       </PageHeader>
       <AccountFigures accountId={account.id} />
       <AccountFacts account={account} />
+      <LazyAttachments owner={{ accountId: account.id }} />
       <AccountOrLocationTabs
         filter={{ accountId: account.id }}
         ownTabs={[{ name: 'locations', label: 'Locations', content: locations }]}

@@ -1,4 +1,4 @@
-import { Group, Stack } from '@mantine/core';
+import { Box, Group, Stack } from '@mantine/core';
 import { describeDeletion } from '@tracking/domain/delete-reasons';
 import { can } from '@tracking/domain/permissions';
 import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
@@ -13,6 +13,7 @@ import { Muted } from '../../ui/muted.tsx';
 import { PlaceLinks } from '../../ui/record-links.tsx';
 import { Tag } from '../../ui/tag.tsx';
 import { TimeAgo } from '../../ui/time-ago.tsx';
+import { AssetPicture } from '../attachments/asset-picture.tsx';
 import { fieldColumnsFor, type OptionalColumn } from './field-columns.tsx';
 
 type AssetColumn = Column<AssetWithStatus>;
@@ -23,7 +24,7 @@ const LEAST_WIDTH = 200;
 const LIGHT: AssetColumn = { header: 'Light', sort: 'light', width: 176, cell: lightOf };
 const DELETION: AssetColumn = { header: 'Why deleted', width: 176, cell: lightOf };
 const CODE: AssetColumn = { header: 'Code', sort: 'code', width: 112, cell: codeOf };
-const NAME: AssetColumn = { header: 'Name', sort: 'name', cell: nameOf };
+const NAME: AssetColumn = { header: 'Name', sort: 'name', cell: pictureAndNameOf };
 
 const USUAL_COLUMNS: OptionalColumn[] = [
   { id: 'category', header: 'Category', sort: 'category', width: 120, cell: categoryOf },
@@ -67,7 +68,7 @@ function narrowColumnsOf(shown: OptionalColumn[]): AssetColumn[] {
       sort: 'name',
       cell: (asset) => (
         <Stack gap={2}>
-          {nameOf(asset)}
+          {pictureAndNameOf(asset)}
           {shows('place') && <div>{placeOf(asset)}</div>}
           {codeOf(asset)}
           {added.map((column) => labeledCellOf(column, asset))}
@@ -111,6 +112,18 @@ function lightOf(asset: AssetWithStatus): ReactNode {
       <Muted>
         <TimeAgo instant={asset.deletedAt} />
       </Muted>
+    </Group>
+  );
+}
+
+function pictureAndNameOf(asset: AssetWithStatus): ReactNode {
+  return (
+    <Group gap="sm" wrap="nowrap" align="flex-start">
+      {/* It reaches into the cell's padding, so that the row gets no taller. */}
+      <Box my={-4}>
+        <AssetPicture asset={asset} size={28} />
+      </Box>
+      <Box miw={0}>{nameOf(asset)}</Box>
     </Group>
   );
 }

@@ -3,6 +3,8 @@ import type { ReactNode } from 'react';
 import { PageHeader } from '../../ui/page-header.tsx';
 import { ASSET_LIST_PATH } from '../../ui/paths.ts';
 import { RecordPage } from '../../ui/record-page.tsx';
+import { AssetPicture } from '../attachments/asset-picture.tsx';
+import { LazyAttachments } from '../attachments/lazy-attachments.tsx';
 import { AssetActions } from './asset-actions.tsx';
 import { AssetDetails } from './asset-details.tsx';
 import { AssetStatus } from './asset-status.tsx';
@@ -15,13 +17,19 @@ export default function AssetPage(): ReactNode {
     <RecordPage route="/assets/:id" noun="asset" list={ASSETS}>
       {(asset) => (
         <>
-          <PageHeader title={asset.name} description={asset.code} parent={ASSETS}>
+          <PageHeader
+            title={asset.name}
+            description={asset.code}
+            parent={ASSETS}
+            picture={<AssetPicture asset={asset} size={72} />}
+          >
             <AssetActions asset={asset} />
           </PageHeader>
           <SimpleGrid cols={{ base: 1, md: 2 }} spacing="lg">
             <AssetStatus asset={asset} />
             <AssetDetails asset={asset} />
           </SimpleGrid>
+          <LazyAttachments owner={{ assetId: asset.id }} />
           <AssetTabs asset={asset} />
         </>
       )}

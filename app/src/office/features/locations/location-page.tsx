@@ -8,6 +8,7 @@ import { PageHeader } from '../../ui/page-header.tsx';
 import { accountPath } from '../../ui/paths.ts';
 import { RecordPage } from '../../ui/record-page.tsx';
 import { NewAssetButton } from '../assets/new-asset-button.tsx';
+import { LazyAttachments } from '../attachments/lazy-attachments.tsx';
 import { AccountOrLocationTabs } from '../history/account-or-location-tabs.tsx';
 import { MergeMenu } from '../merges/merge-menu.tsx';
 import { ActiveButton } from './active-button.tsx';
@@ -52,6 +53,7 @@ function LocationDetails({ location }: { location: NamedLocation }): ReactNode {
         {can(member, 'editLocations') && <MergeMenu record={location} />}
       </PageHeader>
       <LocationFacts location={location} />
+      <LazyAttachments owner={{ locationId: id }} />
       <AccountOrLocationTabs filter={{ locationId: id }} />
       {isEditing && <LocationFormDialog location={location} onClose={editing.close} />}
     </>
