@@ -3,8 +3,6 @@ import type { Asset, AssetWithStatus } from '@tracking/domain/schemas/asset';
 import type { Status } from '@tracking/domain/schemas/tracking';
 import { findFormerOwners } from './cache/former-codes.ts';
 import { listScannedAssets } from './cache/read-assets.ts';
-import { isUnsent } from './outbox/items.ts';
-import { listUnsynced } from './outbox/read-outbox.ts';
 import { listScansById, type OutboxScan } from './outbox/scans.ts';
 import { hasFinishedDownload, type Session } from './session.ts';
 
@@ -49,19 +47,6 @@ export async function readOutcomes(session: Session, scanIds: string[]): Promise
     const formerOwner = asset ? null : (formerOwners.get(entry.scan.rawCode) ?? null);
     return { ...entry, asset, formerOwner, verdict: verdictOf(entry, asset, isDownloadComplete) };
   });
-}
-
-/** The member's scans that the server does not have, newest first. */
-export async function readOutbox(
-  session: Session,
-): Promise<{ rejected: ScanOutcome[]; waiting: ScanOutcome[] }> {
-  const unsynced = await listUnsynced(session.device.outboxDb, session.owner);
-  const ids = unsynced.map(({ id }) => id);
-  const outcomes = await readOutcomes(session, ids);
-  return {
-    rejected: outcomes.filter(({ sendStatus }) => sendStatus === 'rejected'),
-    waiting: outcomes.filter(isUnsent),
-  };
 }
 
 function verdictOf(

@@ -1,15 +1,16 @@
-import { applyOwnScans } from './cache/apply-own-scans.ts';
+import { applyOwnWork } from './cache/apply-own-work.ts';
 import { positionOf } from './fixes.ts';
 import { followMerges } from './follow-merges.ts';
 import { isUnsent } from './outbox/items.ts';
 import { listUnsynced } from './outbox/read-outbox.ts';
 import { listUnsyncedScans } from './outbox/scans.ts';
+import { listUnsyncedService } from './outbox/service-records.ts';
 import { closeMatchedTags } from './outbox/unknown-tags.ts';
 import type { Session } from './session.ts';
 
 const FAILURES_BEFORE_WARNING = 5;
 
-/** Applies the unsynced scans to the cache, and tells the screens to read again. */
+/** Applies the unsynced work to the cache, and tells the screens to read again. */
 export async function showChanges(session: Session): Promise<void> {
   const { device, owner, state, isClosed } = session;
   // A reply can come after a sign-out, when the cache may be someone else's.
@@ -22,7 +23,10 @@ export async function showChanges(session: Session): Promise<void> {
   const scans = notRejected.map(({ scan, sendStatus }) =>
     sendStatus === 'locating' ? { ...scan, ...positionOf(null) } : scan,
   );
-  await applyOwnScans(device.cacheDb, scans);
+  const serviceRecords = (await listUnsyncedService(device.outboxDb, owner))
+    .filter(({ sendStatus }) => sendStatus !== 'rejected')
+    .map(({ record }) => record);
+  await applyOwnWork(device.cacheDb, { scans, serviceRecords, memberName: owner.memberName });
   await closeMatchedTags(device, owner);
 
   const unsynced = await listUnsynced(device.outboxDb, owner);

@@ -5,7 +5,7 @@ import { SectionList, StyleSheet, View } from 'react-native';
 import { space } from '../../../common/tokens.ts';
 import { useLocalQuery } from '../../hooks/use-local-query.ts';
 import { useSession, useSessionState } from '../../hooks/use-session.ts';
-import { readOutbox } from '../../store/scan-outcomes.ts';
+import { readOutbox } from '../../store/outbox-entries.ts';
 import { Button } from '../../ui/button.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { QueryFallback } from '../../ui/query-fallback.tsx';
@@ -28,7 +28,7 @@ export function OutboxScreen(): ReactNode {
       <SectionList
         keyboardShouldPersistTaps="handled"
         sections={sections.filter(({ data }) => data.length > 0)}
-        keyExtractor={({ scan }) => scan.id}
+        keyExtractor={({ id }) => id}
         stickySectionHeadersEnabled={false}
         contentContainerStyle={styles.list}
         renderSectionHeader={({ section }) => (
@@ -43,9 +43,9 @@ export function OutboxScreen(): ReactNode {
         )}
         renderItem={({ item }) =>
           item.sendStatus === 'rejected' ? (
-            <RejectedRow outcome={item} />
+            <RejectedRow entry={item} />
           ) : (
-            <WaitingRow outcome={item} />
+            <WaitingRow entry={item} />
           )
         }
         ListEmptyComponent={

@@ -4,37 +4,36 @@ import { StyleSheet, View } from 'react-native';
 import { formatExactTime } from '../../../common/format-time.ts';
 import { useSession } from '../../hooks/use-session.ts';
 import { discardRejected, retryRejected } from '../../store/outbox/rejected-items.ts';
-import type { ScanOutcome } from '../../store/scan-outcomes.ts';
+import type { OutboxEntry } from '../../store/outbox-entries.ts';
 import { Button, ButtonRow } from '../../ui/button.tsx';
-import { ListRow } from '../../ui/list-row.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { Text } from '../../ui/text.tsx';
 import { usePalette } from '../../ui/theme.ts';
-import { nounOf, rowWordsOf } from './scan-words.ts';
+import { EntryRow } from './entry-row.tsx';
 
-export function RejectedRow({ outcome }: { outcome: ScanOutcome }): ReactNode {
-  const { scan, rejection } = outcome;
+export function RejectedRow({ entry }: { entry: OutboxEntry }): ReactNode {
+  const { id, noun, name, code, madeAt, rejection } = entry;
   const session = useSession();
   const { surface, border, status } = usePalette();
-  const retry = useMutation({ mutationFn: () => retryRejected(session, scan.id) });
+  const retry = useMutation({ mutationFn: () => retryRejected(session, id) });
   const discard = useMutation({ mutationFn: confirmDiscard });
 
   async function confirmDiscard(): Promise<void> {
     const isAgreed = await session.device.confirm({
-      title: `Discard the ${nounOf(scan).toLowerCase()} of ${scan.rawCode}?`,
-      message: `It was made on ${formatExactTime(scan.scannedAt)}, and cannot be brought back.`,
+      title: `Discard the ${noun.toLowerCase()} of ${code ?? name}?`,
+      message: `It was made on ${formatExactTime(madeAt)}, and cannot be brought back.`,
       confirmLabel: 'Discard',
     });
-    if (isAgreed) await discardRejected(session, scan.id);
+    if (isAgreed) await discardRejected(session, id);
   }
 
   return (
     <View style={[styles.row, { backgroundColor: surface, borderColor: border }]}>
-      <ListRow {...rowWordsOf(outcome)}>
+      <EntryRow entry={entry}>
         <Text variant="small" color={status.red.strong}>
           {rejection}
         </Text>
-      </ListRow>
+      </EntryRow>
       <ButtonRow>
         <Button label="Retry" variant="plain" grows onPress={retry.mutate} />
         <Button label="Discard" variant="plain" grows onPress={discard.mutate} />

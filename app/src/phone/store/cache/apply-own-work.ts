@@ -2,6 +2,8 @@ import type { CapturedScan } from '@tracking/domain/captured-scan';
 import { NEAR_ANOTHER_PIN_M } from '@tracking/domain/pins';
 import type { Asset } from '@tracking/domain/schemas/asset';
 import type { Location } from '@tracking/domain/schemas/location';
+import type { NewServiceRecord } from '@tracking/domain/schemas/service';
+import { applyServiceRecord } from '@tracking/domain/service';
 import { listOf, rawSql, sql, type Sql, type Statement } from '../../device/sql.ts';
 import { predictChanges } from './predict-changes.ts';
 import { hasIdOrCodeOf } from './read-assets.ts';
@@ -9,12 +11,26 @@ import { METERS_PER_DEGREE } from './read-locations.ts';
 
 type Table = 'assets' | 'locations';
 
+/** What the member has done that the server's records on this phone do not show yet. */
+interface OwnWork {
+  /** Oldest first. */
+  scans: CapturedScan[];
+  serviceRecords: NewServiceRecord[];
+  memberName: string;
+}
+
 /**
- * Makes the cache show the server's records with exactly these scans on top. It starts from the
- * server's records every time, so a scan that is left out is undone, and a missed run does no harm.
+ * Makes the cache show the server's records with exactly this work on top. It starts from the
+ * server's records every time, so work that is left out is undone, and a missed run does no harm.
  */
-export async function applyOwnScans(db: Sql, scans: CapturedScan[]): Promise<void> {
-  const assets = await readServerRecords<Asset>(db, 'assets', hasIdOrCodeOf(scans));
+export async function applyOwnWork(db: Sql, work: OwnWork): Promise<void> {
+  const { scans, serviceRecords } = work;
+  const servicedIds = serviceRecords.map(({ assetId }) => assetId);
+  const assets = await readServerRecords<Asset>(
+    db,
+    'assets',
+    sql`${hasIdOrCodeOf(scans)} or id in ${listOf(servicedIds)}`,
+  );
   const locationIds = [
     ...assets.map((asset) => asset.locationId),
     ...scans.flatMap((scan) => [scan.movedToLocationId, scan.visitedLocationId]),
@@ -29,10 +45,26 @@ export async function applyOwnScans(db: Sql, scans: CapturedScan[]): Promise<voi
   const neighbours = isPinMissing ? await readLocationsNear(db, scans) : [];
 
   const changed = predictChanges({ assets, locations: [...locations, ...neighbours] }, scans);
+  const scanned = new Map(changed.assets.map((asset) => [asset.id, asset]));
+  const changedAssets = assets
+    .filter(({ id }) => scanned.has(id) || servicedIds.includes(id))
+    .map((asset) => withService(scanned.get(asset.id) ?? asset, serviceRecords))
+    .map((asset) => withFault(asset, work));
+
   await db.write([
-    ...replaceLocalRecords('assets', changed.assets),
+    ...replaceLocalRecords('assets', changedAssets),
     ...replaceLocalRecords('locations', changed.locations),
   ]);
+}
+
+function withService(asset: Asset, records: NewServiceRecord[]): Asset {
+  return records.filter(({ assetId }) => assetId === asset.id).reduce(applyServiceRecord, asset);
+}
+
+function withFault(asset: Asset, { scans, memberName }: OwnWork): Asset {
+  if (asset.working) return { ...asset, fault: null };
+  const report = scans.find(({ id }) => id === asset.workingSetByScanId);
+  return report ? { ...asset, fault: { reportedBy: memberName, note: report.note } } : asset;
 }
 
 /** The locations at about the latitude of any scan. That includes every pin that is near one. */
