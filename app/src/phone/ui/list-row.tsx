@@ -9,30 +9,42 @@ interface ListRowProps {
   subtitle?: string | null;
   /** A short fact at the right, such as a code or a distance. */
   detail?: string | null;
+  /** Goes before the words. */
+  picture?: ReactNode;
   /** Goes under the words, such as a light. */
   children?: ReactNode;
   onPress?: () => void;
 }
 
-export function ListRow({ title, subtitle, detail, children, onPress }: ListRowProps): ReactNode {
+export function ListRow({
+  title,
+  subtitle,
+  detail,
+  picture,
+  children,
+  onPress,
+}: ListRowProps): ReactNode {
   const palette = usePalette();
   const style = [styles.row, { backgroundColor: palette.surface, borderColor: palette.border }];
   const content = (
     <>
-      <View style={styles.heading}>
-        <Text variant="strong" numberOfLines={2} style={styles.title}>
-          {title}
-        </Text>
-        <Text variant="small" muted numberOfLines={1} style={styles.detail}>
-          {detail}
-        </Text>
+      {picture}
+      <View style={styles.words}>
+        <View style={styles.heading}>
+          <Text variant="strong" numberOfLines={2} style={styles.title}>
+            {title}
+          </Text>
+          <Text variant="small" muted numberOfLines={1} style={styles.detail}>
+            {detail}
+          </Text>
+        </View>
+        {subtitle ? (
+          <Text variant="small" muted numberOfLines={2}>
+            {subtitle}
+          </Text>
+        ) : null}
+        {children ? <View style={styles.extra}>{children}</View> : null}
       </View>
-      {subtitle ? (
-        <Text variant="small" muted numberOfLines={2}>
-          {subtitle}
-        </Text>
-      ) : null}
-      {children ? <View style={styles.extra}>{children}</View> : null}
     </>
   );
 
@@ -57,10 +69,13 @@ export function ListRow({ title, subtitle, detail, children, onPress }: ListRowP
 const styles = StyleSheet.create({
   row: {
     minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    gap: space.md,
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
     borderBottomWidth: StyleSheet.hairlineWidth,
   },
+  words: { flex: 1 },
   heading: { flexDirection: 'row', alignItems: 'baseline', gap: space.md },
   title: { flex: 1 },
   detail: { maxWidth: '40%', fontVariant: ['tabular-nums'] },

@@ -11,6 +11,7 @@ import { Screen } from '../../ui/screen.tsx';
 import { Section, SectionHeading } from '../../ui/section.tsx';
 import { Text } from '../../ui/text.tsx';
 import { AssetList } from '../assets/asset-list.tsx';
+import { RecordPhotos } from '../photos/record-photos.tsx';
 import { FormLink } from '../shell/form-link.tsx';
 import { LocationActions } from './location-actions.tsx';
 import { LocationFacts } from './location-facts.tsx';
@@ -60,6 +61,7 @@ function LocationSummary({ location }: { location: WithTotals<NamedLocation> }):
           onPress={() => router.navigate(`/account/${accountId}`)}
         />
       )}
+      <RecordPhotos of={{ locationId: id }} />
       {active && (
         <ButtonRow>
           <FormLink label="Add asset" needs="editAssets" href={`/asset-form?locationId=${id}`} />

@@ -11,12 +11,16 @@ import { useSession, useSessionState } from '../../hooks/use-session.ts';
 import { positionOf } from '../../store/fixes.ts';
 import { cacheAsset } from '../../store/cache-replies.ts';
 import { assignTagToAsset } from '../../store/outbox/unknown-tags.ts';
+import { addPhotos } from '../../store/photos/own-photos.ts';
+import type { Session } from '../../store/session.ts';
 import { SwitchField } from '../../ui/switch-field.tsx';
 import { FormField } from '../../ui/text-field.tsx';
 import { FormerOwnerNotice } from '../former-codes/former-owner-notice.tsx';
 import { FormBody } from '../forms/form-body.tsx';
 import { useLeaveGuard } from '../forms/use-leave-guard.ts';
 import { TagScanContext } from '../location-form/tag-scan-context.ts';
+import { PhotosField } from '../photos/photos-field.tsx';
+import { useDraftPhotos } from '../photos/use-draft-photos.ts';
 import { useOutcomes } from '../scanner/use-outcomes.ts';
 import { AttachToExisting } from '../tagging/attach-to-existing.tsx';
 import { confirmFarSite } from '../tagging/confirm-far-site.ts';
@@ -58,7 +62,8 @@ export function AssetForm({
   const { control, getValues, resetField } = form;
   const code = useWatch({ control, name: 'code' });
   const category = useWatch({ control, name: 'category' });
-  const leave = useLeaveGuard(form.formState.isDirty);
+  const photos = useDraftPhotos();
+  const leave = useLeaveGuard(form.formState.isDirty || photos.taken.length > 0);
 
   // A tag may be finished hours later and miles away, so its scan says where the asset is.
   const isFromScan = scanId !== undefined;
@@ -95,15 +100,26 @@ export function AssetForm({
     }
   }
 
-  const attachProps = { form, rules, extraFields, scan, onAttached: leave };
+  async function cacheWithPhotos(_: Session, asset: AssetWithStatus): Promise<void> {
+    await cacheAsset(session, asset);
+    await addPhotos(session, photos.taken, { assetId: asset.id });
+  }
+
+  /** The machine turned out to be one that the company has. */
+  async function leaveFor(existing: { id: string }): Promise<void> {
+    await addPhotos(session, photos.taken, { assetId: existing.id });
+    leave();
+  }
+
+  const attachProps = { form, rules, extraFields, scan, onAttached: leaveFor };
   return (
     <FormBody
       form={form}
       save={(onSaved) => save(onSaved, isReadyToSave)}
-      cacheReply={cacheAsset}
+      cacheReply={cacheWithPhotos}
       onSaved={(asset) => void finish(asset)}
     >
-      {opened === null && <FormerOwnerNotice code={code} onRestored={leave} />}
+      {opened === null && <FormerOwnerNotice code={code} onRestored={leaveFor} />}
       <FormField control={control} name="code" label="Code" {...AS_PRINTED} />
       {isFromScan && <AttachToExisting {...attachProps} />}
       <FormField control={control} name="name" label="Name" autoFocus={isFromScan} />
@@ -115,6 +131,7 @@ export function AssetForm({
           last={lastLocation}
         />
       </TagScanContext>
+      {opened === null && <PhotosField photos={photos} />}
       <CategoryField control={control} categories={categories} />
       <FormField
         control={control}

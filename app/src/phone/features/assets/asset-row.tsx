@@ -3,6 +3,7 @@ import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ListRow } from '../../ui/list-row.tsx';
+import { AssetPicture } from '../photos/asset-picture.tsx';
 import { AssetBadges } from './asset-badges.tsx';
 
 interface AssetRowProps {
@@ -21,6 +22,7 @@ export function AssetRow({
       title={asset.name}
       detail={asset.code}
       subtitle={place}
+      picture={<AssetPicture asset={asset} />}
       onPress={() => router.navigate(`/asset/${asset.id}`)}
     >
       <AssetBadges asset={asset} />

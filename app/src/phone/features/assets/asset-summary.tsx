@@ -5,9 +5,10 @@ import { countOf } from '@tracking/domain/text';
 import type { Instant } from '@tracking/domain/time';
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { formatCalendarDate } from '../../../common/calendar-date.ts';
 import { formatExactTime, formatTimeAgo } from '../../../common/format-time.ts';
+import { space } from '../../../common/tokens.ts';
 import { useDevice } from '../../device/device-context.ts';
 import { useCan, useSessionState } from '../../hooks/use-session.ts';
 import { Fact } from '../../ui/fact.tsx';
@@ -15,6 +16,8 @@ import { LinkRow } from '../../ui/link-row.tsx';
 import { Notes } from '../../ui/notes.tsx';
 import { Section, SectionHeading } from '../../ui/section.tsx';
 import { Text } from '../../ui/text.tsx';
+import { AssetPicture } from '../photos/asset-picture.tsx';
+import { RecordPhotos } from '../photos/record-photos.tsx';
 import { AssetBadges } from './asset-badges.tsx';
 import { ExtraFacts } from './extra-facts.tsx';
 import { LastSeenElsewhere } from './last-seen.tsx';
@@ -27,9 +30,12 @@ export function AssetSummary({ asset }: { asset: AssetWithStatus }): ReactNode {
   return (
     <>
       <Section>
-        <Text variant="title" role="heading">
-          {asset.name}
-        </Text>
+        <View style={styles.heading}>
+          <AssetPicture asset={asset} size="card" />
+          <Text variant="title" role="heading" style={styles.name}>
+            {asset.name}
+          </Text>
+        </View>
         <AssetBadges asset={asset} />
       </Section>
       <LinkRow
@@ -42,6 +48,7 @@ export function AssetSummary({ asset }: { asset: AssetWithStatus }): ReactNode {
         <LastSeenElsewhere asset={asset} />
         {asset.notFoundAt !== null && <When name="Not found" instant={asset.notFoundAt} />}
       </Section>
+      <RecordPhotos of={{ assetId: asset.id }} />
       <SectionHeading>Details</SectionHeading>
       <Details asset={asset} />
     </>
@@ -96,3 +103,8 @@ function Details({ asset }: { asset: AssetWithStatus }): ReactNode {
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  name: { flex: 1 },
+});

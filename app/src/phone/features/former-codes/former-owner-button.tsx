@@ -15,7 +15,7 @@ import { LocationPicker } from '../locations/location-picker.tsx';
 
 interface FormerOwnerButtonProps {
   asset: Asset;
-  onRestored?: () => void;
+  onRestored?: (asset: Asset) => Promise<void>;
 }
 
 /** Opens an asset whose sticker was replaced, or lets an editor restore one that was written off. */
@@ -49,7 +49,7 @@ function RestoreButton({ asset, onRestored }: FormerOwnerButtonProps): ReactNode
 
     await restoreAsset(session, asset.id, location.id);
     session.device.announce(`Restored ${asset.name}`);
-    onRestored?.();
+    await onRestored?.(asset);
   }
 
   function askToRestore({ accountName, name }: NamedLocation): Promise<boolean> {

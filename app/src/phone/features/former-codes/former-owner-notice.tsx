@@ -1,4 +1,5 @@
 import { describeFormerOwner } from '@tracking/domain/former-codes';
+import type { Asset } from '@tracking/domain/schemas/asset';
 import type { ReactNode } from 'react';
 import { useLocalQuery } from '../../hooks/use-local-query.ts';
 import { findFormerOwner } from '../../store/cache/former-codes.ts';
@@ -7,7 +8,7 @@ import { FormerOwnerButton } from './former-owner-button.tsx';
 
 interface FormerOwnerNoticeProps {
   code: string;
-  onRestored?: () => void;
+  onRestored?: (asset: Asset) => Promise<void>;
 }
 
 /** Says which asset a free code was on, if any, so that one machine is not entered twice. */

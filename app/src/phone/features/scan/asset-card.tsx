@@ -4,6 +4,7 @@ import { useCan } from '../../hooks/use-session.ts';
 import { positionOf } from '../../store/fixes.ts';
 import type { Decision } from '../../store/record-scan.ts';
 import { Button } from '../../ui/button.tsx';
+import { AssetPicture } from '../photos/asset-picture.tsx';
 import { NotSavedNotice } from '../scanner/scanner-notices.tsx';
 import { AssetActions } from './asset-actions.tsx';
 import { AssetFacts } from './asset-facts.tsx';
@@ -50,7 +51,13 @@ export function AssetCard({
   );
 
   return (
-    <Card title={asset.name} code={asset.code} actions={actions} onClose={onClose}>
+    <Card
+      title={asset.name}
+      code={asset.code}
+      picture={<AssetPicture asset={asset} size="card" />}
+      actions={actions}
+      onClose={onClose}
+    >
       <AssetFacts match={match} position={position} />
       {canMove && !position.isSearching && (
         <MoveSuggestions fix={position.fix} assignedId={asset.locationId} onMove={moveTo} />

@@ -11,6 +11,7 @@ const RISE = { from: 80, ms: 160 };
 interface CardProps {
   title: string;
   code: string;
+  picture?: ReactNode;
   children: ReactNode;
   /** The buttons that stay in reach however long the rest is. */
   actions: ReactNode;
@@ -18,7 +19,7 @@ interface CardProps {
 }
 
 /** Rises over the camera, which keeps running behind it. */
-export function Card({ title, code, children, actions, onClose }: CardProps): ReactNode {
+export function Card({ title, code, picture, children, actions, onClose }: CardProps): ReactNode {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const [translateY] = useState(() => new Animated.Value(RISE.from));
@@ -33,12 +34,15 @@ export function Card({ title, code, children, actions, onClose }: CardProps): Re
     >
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
         <View style={styles.heading}>
-          <Text variant="title" role="heading" numberOfLines={3}>
-            {title}
-          </Text>
-          <Text variant="small" muted numberOfLines={3}>
-            {code}
-          </Text>
+          {picture}
+          <View style={styles.words}>
+            <Text variant="title" role="heading" numberOfLines={3}>
+              {title}
+            </Text>
+            <Text variant="small" muted numberOfLines={3}>
+              {code}
+            </Text>
+          </View>
         </View>
         <Pressable
           role="button"
@@ -69,7 +73,13 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radius.lg,
   },
   content: { gap: space.md, padding: space.lg, paddingBottom: space.xs },
-  heading: { paddingRight: TOUCH_TARGET - space.sm },
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingRight: TOUCH_TARGET - space.sm,
+  },
+  words: { flex: 1 },
   close: {
     position: 'absolute',
     top: space.sm,

@@ -25,7 +25,7 @@ export interface AttachProps {
   extraFields: ExtraField[];
   /** The scan of the tag, unless its code was typed into the form. */
   scan: CapturedScan | undefined;
-  onAttached: () => void;
+  onAttached: (asset: AssetWithStatus) => Promise<void>;
 }
 
 interface AttachTag {
@@ -96,7 +96,7 @@ export function useAttachTag({
     }
     if (scan) await assignTagToAsset(session, scan.rawCode, result.asset.id);
     await session.refresh();
-    onAttached();
+    await onAttached(result.asset);
   }
 
   return { attachTo, isAttaching: isPending, problem };

@@ -16,6 +16,7 @@ import { Fact } from '../../ui/fact.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { cameraColors } from '../../ui/theme.ts';
 import { AssetBadges } from '../assets/asset-badges.tsx';
+import { AssetPicture } from '../photos/asset-picture.tsx';
 import { AssetActions } from '../scan/asset-actions.tsx';
 import { Card } from '../scan/card.tsx';
 import { useOutcomes } from '../scanner/use-outcomes.ts';
@@ -88,7 +89,13 @@ function LoadedCard({
   );
 
   return (
-    <Card title={asset.name} code={asset.code} actions={actions} onClose={onClose}>
+    <Card
+      title={asset.name}
+      code={asset.code}
+      picture={<AssetPicture asset={asset} size="card" />}
+      actions={actions}
+      onClose={onClose}
+    >
       {/* Last month's "In place" would read as a claim about today. */}
       {scanId !== null && <AssetBadges asset={asset} />}
       <View style={styles.facts}>

@@ -18,13 +18,20 @@ export interface PhotoItem extends SendProgress {
   kind: 'photo' | 'photoRemoval';
   photoId: string;
   of: AttachmentOwner;
+  /** Also set for a photo of the asset's fault or service. */
+  assetId: string | null;
   madeAt: Instant;
+  sentAt: Instant | null;
   failuresAlone: number;
 }
 
 /** The scan or service record that a photo belongs to, which is an outbox item too. */
 export const PARENT_ID = sql`coalesce(
   outbox.payload ->> '$.of.scanId', outbox.payload ->> '$.of.serviceRecordId'
+)`;
+
+const ASSET_OF_PARENT = sql`(
+  select parent.payload ->> 'assetId' from outbox as parent where parent.id = ${PARENT_ID}
 )`;
 
 const WAITS_FOR_PARENT = sql`exists (
@@ -60,6 +67,11 @@ export async function readNextPhotoItem(db: Sql, owner: Owner): Promise<PhotoIte
   return next;
 }
 
+/** Those that wait, and those sent in the last days. Oldest first. */
+export async function listPhotoItems(db: Sql, owner: Owner): Promise<PhotoItem[]> {
+  return selectPhotoItems(db, ownedBy(owner), sql`made_at, rowid`);
+}
+
 /** Of every member who has used this phone. */
 export async function listAllPhotoIds(db: Sql): Promise<string[]> {
   const rows = await db.read<{ id: string }>(sql`select id from outbox where kind = 'photo'`);
@@ -77,7 +89,8 @@ async function selectPhotoItems(
 ): Promise<PhotoItem[]> {
   const rows = await db.read<Omit<PhotoItem, 'of'> & { ofJson: string }>(sql`
     select id, kind, coalesce(payload ->> 'photoId', id) as photoId, payload ->> 'of' as ofJson,
-           made_at as madeAt, send_status as sendStatus, attempts, rejection,
+           coalesce(payload ->> '$.of.assetId', ${ASSET_OF_PARENT}) as assetId,
+           made_at as madeAt, sent_at as sentAt, send_status as sendStatus, attempts, rejection,
            failures_alone as failuresAlone
     from outbox where ${IS_ABOUT_A_PHOTO} and ${condition} order by ${order}`);
   return rows.map(({ ofJson, ...row }) => ({ ...row, of: JSON.parse(ofJson) as AttachmentOwner }));

@@ -1,0 +1,82 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { canRemoveAttachment } from '@tracking/domain/attachment-access';
+import type { Attachment, AttachmentOwner } from '@tracking/domain/schemas/attachment';
+import type { Instant } from '@tracking/domain/time';
+import { useIsFocused } from 'expo-router';
+import { formatExactTime } from '../../../common/format-time.ts';
+import { useLocalQuery } from '../../hooks/use-local-query.ts';
+import { useSession, useSessionState } from '../../hooks/use-session.ts';
+import { isUnsent } from '../../store/outbox/items.ts';
+import type { PhotoItem } from '../../store/outbox/photos.ts';
+import { readOwnPhotos, removePhoto } from '../../store/photos/own-photos.ts';
+import { photoNounOf } from './photo-noun.ts';
+import type { ShownPhoto } from './photo-viewer.tsx';
+import { fetchPhotos, type ServerPhotos } from './server-photos.ts';
+
+export type PhotographedRecord = Pick<AttachmentOwner, 'assetId' | 'locationId'>;
+
+interface RecordPhotos {
+  /** Newest first, so that one just taken is in view. */
+  photos: ShownPhoto[];
+  /** The server could not be asked, so these are only the ones on the phone. */
+  isPartial: boolean;
+}
+
+export function useRecordPhotos(of: PhotographedRecord): RecordPhotos {
+  const session = useSession();
+  const member = useSessionState((state) => state.member);
+  const updatedAt = useSessionState((state) => state.updatedAt);
+  const { added = [], removedIds = [] } = useLocalQuery(['own-photos'], readOwnPhotos).data ?? {};
+  const server = useQuery({
+    queryKey: ['photos', of, updatedAt],
+    queryFn: () => fetchPhotos(session, of),
+    enabled: useIsFocused(),
+    placeholderData: keepPreviousData,
+  });
+
+  function fromServer(photo: Attachment): ShownPhoto {
+    const mayRemove = canRemoveAttachment(member, photo);
+    return {
+      id: photo.id,
+      isOnPhone: added.some(({ id }) => id === photo.id),
+      caption: captionOf(photoNounOf(photo), photo.memberName, photo.addedAt),
+      remove: mayRemove ? () => removePhoto(session, photo.id, of) : null,
+    };
+  }
+
+  function fromPhone(photo: PhotoItem): ShownPhoto {
+    return {
+      id: photo.id,
+      isOnPhone: true,
+      caption: captionOf(photoNounOf(photo.of), session.owner.memberName, photo.madeAt),
+      progress: progressOf(photo),
+      remove: () => removePhoto(session, photo.id, of),
+    };
+  }
+
+  const listed = (server.data?.photos ?? []).filter(({ id }) => !removedIds.includes(id));
+  const unlisted = added.filter((photo) => isOf(photo, of) && isNewTo(server.data, photo));
+  const photos = [...listed.map(fromServer), ...unlisted.map(fromPhone)];
+  return { photos: photos.reverse(), isPartial: server.isError };
+}
+
+function isOf(photo: PhotoItem, { assetId, locationId }: PhotographedRecord): boolean {
+  return assetId === undefined ? photo.of.locationId === locationId : photo.assetId === assetId;
+}
+
+/** One that was sent before the server was asked, and is not listed, has been removed there. */
+function isNewTo(server: ServerPhotos | undefined, { id, sentAt }: PhotoItem): boolean {
+  if (server === undefined) return true;
+  if (server.photos.some((listed) => listed.id === id)) return false;
+  return sentAt === null || sentAt >= server.askedAt;
+}
+
+function progressOf(photo: PhotoItem): ShownPhoto['progress'] {
+  if (photo.sendStatus === 'rejected') return 'refused';
+  return isUnsent(photo) ? 'waiting' : undefined;
+}
+
+function captionOf(noun: string, memberName: string | null, takenAt: Instant): string {
+  const by = memberName === null ? '' : ` by ${memberName}`;
+  return `${noun}${by} · ${formatExactTime(takenAt)}`;
+}
