@@ -10,6 +10,7 @@ export const undoRequestSchema = z.object({ again: flag.optional() }).nullish();
 /** Why a record that the import created is kept. */
 const keptReason = z.enum([
   'scanned',
+  'serviced',
   'changed',
   'taxPaid',
   'inUse',

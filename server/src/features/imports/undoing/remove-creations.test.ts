@@ -6,6 +6,7 @@ import { attach } from '../../../../testing/attachments.ts';
 import { emptyCompany } from '../../../../testing/companies.ts';
 import { categoryNamed } from '../../../../testing/definitions.ts';
 import { brewerList, importList, undoList, undoPreviewOf } from '../../../../testing/imports.ts';
+import { logService } from '../../../../testing/service.ts';
 import { storedRecordsOf } from '../../../../testing/stored-records.ts';
 import { payAll, reportOf, taxRowsOf } from '../../../../testing/tax.ts';
 import { daysAgo } from '../../../../testing/values.ts';
@@ -80,6 +81,15 @@ test('an asset that was edited since is kept', async () => {
   const { leftovers } = await undoPreviewOf(admin, imported);
 
   expect(leftovers[0]).toMatchObject({ recordId: urn.id, field: null, reason: 'changed' });
+});
+
+test('an asset that was serviced since is kept', async () => {
+  const { admin, imported, urn } = await companyWithImportedUrn();
+  await logService(admin, urn);
+
+  const { leftovers } = await undoPreviewOf(admin, imported);
+
+  expect(leftovers[0]).toMatchObject({ recordId: urn.id, reason: 'serviced' });
 });
 
 test('an asset that was moved away and back is kept', async () => {

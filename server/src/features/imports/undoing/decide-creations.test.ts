@@ -1,0 +1,24 @@
+import { sql } from 'kysely';
+import { expect, test } from 'vitest';
+import { server } from '../../../../testing/server-of-this-file.ts';
+
+// A new table here needs a case in `SPECIAL_CASES`, or an undo would fail on its rows or erase them.
+test('every table that points to a removable record is one that the undo knows', async () => {
+  const { rows } = await sql<{ name: string }>`
+    select distinct conrelid::regclass::text as name from pg_constraint
+    where confrelid::regclass::text in ('assets', 'locations', 'accounts', 'categories')
+  `.execute(server.db);
+
+  expect(rows.map(({ name }) => name).toSorted()).toEqual([
+    'assets',
+    'attachments',
+    'categories',
+    'finds',
+    'locations',
+    'pin_changes',
+    'placements',
+    'scans',
+    'service_records',
+    'use_tax_payments',
+  ]);
+});
