@@ -1,4 +1,4 @@
-import { VisuallyHidden } from '@mantine/core';
+import { Group, VisuallyHidden } from '@mantine/core';
 import { STATUS_NAMES } from '@tracking/domain/status-names';
 import { describeLight } from '@tracking/domain/light';
 import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
@@ -6,13 +6,34 @@ import type { Status } from '@tracking/domain/schemas/tracking';
 import Check from 'lucide-react/icons/check';
 import Clock from 'lucide-react/icons/clock';
 import TriangleAlert from 'lucide-react/icons/triangle-alert';
+import Wrench from 'lucide-react/icons/wrench';
 import type { ReactNode } from 'react';
 import { Tag } from './tag.tsx';
 
 const SHAPES = { green: Check, yellow: Clock, red: TriangleAlert };
 
-/** Shows a colour, a shape and the reason in words, so it never relies on colour alone. */
+/** The light says only where a machine is, so a fault comes before it. */
 export function Light({ asset }: { asset: AssetWithStatus }): ReactNode {
+  if (asset.working) return <LightTag asset={asset} />;
+  return (
+    <Group component="span" display="inline-flex" gap={4} justify="inherit">
+      <NonWorkingTag />
+      <LightTag asset={asset} />
+    </Group>
+  );
+}
+
+export function NonWorkingTag({ count }: { count?: number }): ReactNode {
+  return (
+    <Tag status="red" isSolid>
+      <Wrench size={13} strokeWidth={2.5} />
+      {count === undefined ? 'Non-working' : `${count.toLocaleString()} non-working`}
+    </Tag>
+  );
+}
+
+/** Shows a colour, a shape and the reason in words, so it never relies on colour alone. */
+export function LightTag({ asset }: { asset: AssetWithStatus }): ReactNode {
   return (
     <Tag status={asset.status} wraps={asset.reason === 'seenElsewhere'}>
       <StatusShape status={asset.status} />

@@ -41,3 +41,9 @@
   background: var(--red-soft);
   color: var(--red);
 }
+
+.tag[data-solid='true'] {
+  background: var(--red);
+  color: var(--surface);
+  font-weight: 600;
+}

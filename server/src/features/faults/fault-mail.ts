@@ -1,7 +1,5 @@
-import { can } from '@tracking/domain/permissions';
 import { fullPlaceName } from '@tracking/domain/place-name';
 import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
-import type { Grants } from '@tracking/domain/schemas/member';
 import { isUnderWarranty } from '@tracking/domain/service';
 import { dateIn } from '@tracking/domain/time';
 import type { Write } from '../../db/write.ts';
@@ -19,7 +17,6 @@ export interface Fault extends Pick<
 }
 
 interface Context {
-  member: Grants;
   write: Pick<Write, 'company' | 'now'>;
   publicUrl: string;
 }
@@ -28,11 +25,7 @@ interface Context {
 export function faultMail(faults: Fault[], context: Context): Omit<Mail, 'to'> {
   const paragraphs = faults.slice(0, MOST_LISTED).map((fault) => describeFault(fault, context));
   if (faults.length > MOST_LISTED) paragraphs.push(`and ${faults.length - MOST_LISTED} more`);
-  if (can(context.member, 'serviceAssets')) {
-    paragraphs.push(
-      `The Service list, where you can turn this mail off:\n${context.publicUrl}/service`,
-    );
-  }
+  paragraphs.push(`To stop getting this mail:\n${context.publicUrl}/fault-mail`);
   return { subject: subjectOf(faults), text: paragraphs.join('\n\n') };
 }
 

@@ -18,10 +18,8 @@ export async function mailFaults(
   const faults = await readFaults(write, assetIds);
   if (faults.length === 0) return;
 
-  for (const member of recipients) {
-    const mail = faultMail(faults, { member, write, publicUrl: config.publicUrl });
-    await mailQueue.add(write.db, { to: member.email, ...mail });
-  }
+  const mail = faultMail(faults, { write, publicUrl: config.publicUrl });
+  for (const { email } of recipients) await mailQueue.add(write.db, { to: email, ...mail });
 }
 
 function readFaults({ db, companyId, memberId }: Write, assetIds: string[]): Promise<Fault[]> {

@@ -1,12 +1,12 @@
-import type { Grants, Member } from '@tracking/domain/schemas/member';
+import type { Member } from '@tracking/domain/schemas/member';
 import { logEdit } from '../../db/change-log.ts';
 import type { Database } from '../../db/database.ts';
 import type { Write } from '../../db/write.ts';
 
-export function listRecipients({ db, companyId }: Write): Promise<(Grants & { email: string })[]> {
+export function listRecipients({ db, companyId }: Write): Promise<{ email: string }[]> {
   return db
     .selectFrom('members')
-    .selectAll()
+    .select('email')
     .where('companyId', '=', companyId)
     .where('active', '=', true)
     .where('wantsFaultMail', '=', true)

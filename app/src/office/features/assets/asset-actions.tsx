@@ -5,13 +5,14 @@ import { useState, type ReactNode } from 'react';
 import { useIdentity } from '../../store/use-identity.ts';
 import { RefreshButton } from '../../ui/refresh-button.tsx';
 import { PrintLabelsButton } from '../labels/print-labels-button.tsx';
+import { ServiceDialog } from '../service/service-dialog.tsx';
 import { AssetFormDialog } from './asset-form-dialog.tsx';
 import { CorrectDisposalDialog } from './correct-disposal-dialog.tsx';
 import { DeleteAssetDialog } from './delete-asset-dialog.tsx';
 import { MoveAssetsDialog } from './move-assets-dialog.tsx';
 import { RestoreAssetDialog } from './restore-asset-dialog.tsx';
 
-type Action = 'edit' | 'move' | 'delete' | 'correctDisposal' | 'restore';
+type Action = 'edit' | 'move' | 'logService' | 'delete' | 'correctDisposal' | 'restore';
 
 export function AssetActions({ asset }: { asset: AssetWithStatus }): ReactNode {
   const { member } = useIdentity();
@@ -44,6 +45,11 @@ export function AssetActions({ asset }: { asset: AssetWithStatus }): ReactNode {
           Move
         </Button>
       )}
+      {isLive && can(member, 'serviceAssets') && (
+        <Button variant="default" size="xs" onClick={() => setDialog('logService')}>
+          Log service
+        </Button>
+      )}
       {isLive && mayEdit && (
         <Button size="xs" onClick={() => setDialog('edit')}>
           Edit
@@ -52,6 +58,7 @@ export function AssetActions({ asset }: { asset: AssetWithStatus }): ReactNode {
 
       {dialog === 'edit' && <AssetFormDialog asset={asset} onClose={close} />}
       {dialog === 'move' && <MoveAssetsDialog assets={[asset]} onClose={close} />}
+      {dialog === 'logService' && <ServiceDialog asset={asset} onClose={close} />}
       {dialog === 'delete' && <DeleteAssetDialog asset={asset} onClose={close} />}
       {dialog === 'correctDisposal' && <CorrectDisposalDialog asset={asset} onClose={close} />}
       {dialog === 'restore' && <RestoreAssetDialog asset={asset} onClose={close} />}

@@ -5,6 +5,7 @@ import { ASSET_LIST_PATH } from '../../ui/paths.ts';
 import { RecordPage } from '../../ui/record-page.tsx';
 import { AssetPicture } from '../attachments/asset-picture.tsx';
 import { LazyAttachments } from '../attachments/lazy-attachments.tsx';
+import { FaultBanner } from '../service/fault-banner.tsx';
 import { AssetActions } from './asset-actions.tsx';
 import { AssetDetails } from './asset-details.tsx';
 import { AssetStatus } from './asset-status.tsx';
@@ -25,6 +26,7 @@ export default function AssetPage(): ReactNode {
           >
             <AssetActions asset={asset} />
           </PageHeader>
+          <FaultBanner asset={asset} />
           <SimpleGrid cols={{ base: 1, md: 2 }} spacing="lg">
             <AssetStatus asset={asset} />
             <AssetDetails asset={asset} />

@@ -10,12 +10,13 @@ import { hrefOf } from '../../store/use-url-state.ts';
 import { useApiQuery } from '../../store/use-api-query.ts';
 import { useIdentity } from '../../store/use-identity.ts';
 import { FactNote, Fact, Facts } from '../../ui/facts.tsx';
-import { Light } from '../../ui/light.tsx';
+import { LightTag } from '../../ui/light.tsx';
 import { Link } from '../../ui/link.tsx';
 import { Panel } from '../../ui/panel.tsx';
 import { PlaceLinks } from '../../ui/record-links.tsx';
 import { TimeAgo } from '../../ui/time-ago.tsx';
 import { SeenElsewhere } from '../history/seen-elsewhere.tsx';
+import { ServiceDueFact } from '../service/service-due-fact.tsx';
 import { DisposalFacts } from './disposal-facts.tsx';
 import { explainLight } from './explain-light.ts';
 
@@ -23,7 +24,7 @@ import { explainLight } from './explain-light.ts';
 export function AssetStatus({ asset }: { asset: AssetWithStatus }): ReactNode {
   const { company } = useIdentity();
   const { data: evidence } = useApiQuery('/assets/:id/evidence', { id: asset.id });
-  const { deleteReason, disposedOn, lastScannedAt, notFoundAt, working, workingSetAt } = asset;
+  const { deleteReason, disposedOn, lastScannedAt, notFoundAt, working } = asset;
 
   const mapLink = (
     <Anchor component={Link} href={hrefOf('/map', { assetId: asset.id })} size="sm">
@@ -36,7 +37,7 @@ export function AssetStatus({ asset }: { asset: AssetWithStatus }): ReactNode {
       <Facts>
         {deleteReason === null ? (
           <Fact label="Light">
-            <Light asset={asset} />
+            <LightTag asset={asset} />
             <FactNote>{explainLight(asset.reason, company)}</FactNote>
           </Fact>
         ) : (
@@ -58,14 +59,8 @@ export function AssetStatus({ asset }: { asset: AssetWithStatus }): ReactNode {
             <Report at={notFoundAt} reporter={evidence?.notFound} />
           </Fact>
         )}
-        <Fact label="Condition">
-          {working ? 'Working' : 'Non-working'}
-          {!working && workingSetAt && (
-            <FactNote>
-              Marked <Report at={workingSetAt} reporter={evidence?.working} />
-            </FactNote>
-          )}
-        </Fact>
+        <Fact label="Condition">{working ? 'Working' : 'Non-working'}</Fact>
+        <ServiceDueFact asset={asset} />
       </Facts>
     </Panel>
   );

@@ -3,13 +3,12 @@ import { formatDistance } from '@tracking/domain/distance';
 import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
 import type { Sighting, Tally } from '@tracking/domain/schemas/attention';
 import type { ReactNode } from 'react';
-import { codeOf } from '../../ui/asset-cells.tsx';
+import { codeOf, nameOf } from '../../ui/asset-cells.tsx';
 import type { Column } from '../../ui/data-table.tsx';
-import { Light } from '../../ui/light.tsx';
+import { LightTag, NonWorkingTag } from '../../ui/light.tsx';
 import { Money } from '../../ui/money.tsx';
 import { Muted } from '../../ui/muted.tsx';
-import { assetPath } from '../../ui/paths.ts';
-import { PlaceLinks, QuietLink } from '../../ui/record-links.tsx';
+import { PlaceLinks } from '../../ui/record-links.tsx';
 import { TimeAgo } from '../../ui/time-ago.tsx';
 import { SeenElsewhere } from '../history/seen-elsewhere.tsx';
 
@@ -29,12 +28,13 @@ export const VALUE_COLUMN: Column<AssetWithStatus> = {
 function AssetCell({ asset }: { asset: AssetWithStatus }): ReactNode {
   return (
     <>
-      <Text inherit fw={500}>
-        <QuietLink href={assetPath(asset.id)}>{asset.name}</QuietLink>
-      </Text>
+      <Group gap="2px 8px">
+        {!asset.working && <NonWorkingTag />}
+        {nameOf(asset)}
+      </Group>
       <Group gap="2px 8px" mt={2}>
         {codeOf(asset)}
-        <Light asset={asset} />
+        <LightTag asset={asset} />
       </Group>
     </>
   );

@@ -25,6 +25,7 @@ const schema = z.object({
   name: shape.name.unwrap(),
   icon: shape.icon.unwrap(),
   usefulLifeYears: typedWholeNumber.pipe(shape.usefulLifeYears.unwrap()),
+  serviceIntervalDays: typedWholeNumber.pipe(shape.serviceIntervalDays.unwrap()),
 });
 
 const RULES: FormRules<z.input<typeof schema>, Category> = {
@@ -34,6 +35,7 @@ const RULES: FormRules<z.input<typeof schema>, Category> = {
     name: category?.name ?? '',
     icon: category?.icon ?? 'box',
     usefulLifeYears: String(category?.usefulLifeYears ?? ''),
+    serviceIntervalDays: String(category?.serviceIntervalDays ?? ''),
   }),
 };
 
@@ -82,6 +84,15 @@ export function CategoryFormDialog({ category, onClose }: CategoryDialogProps): 
         autoComplete="off"
         error={errors.usefulLifeYears?.message}
         {...form.register('usefulLifeYears')}
+      />
+      <TextInput
+        label="Service interval (days)"
+        description="A machine on loan falls due this long after its last maintenance."
+        placeholder="Not set"
+        inputMode="numeric"
+        autoComplete="off"
+        error={errors.serviceIntervalDays?.message}
+        {...form.register('serviceIntervalDays')}
       />
     </Dialog>
   );

@@ -31,6 +31,7 @@ export function CategoryList(): ReactNode {
   const columns: Column<Category>[] = [
     { header: 'Category', cell: nameOf },
     { header: 'Useful life of new assets', cell: lifeOf },
+    { header: 'Service interval', cell: intervalOf },
     {
       header: 'Actions',
       width: 80,
@@ -74,6 +75,10 @@ function nameOf({ name, icon }: Category): ReactNode {
       {name}
     </Group>
   );
+}
+
+function intervalOf({ serviceIntervalDays: days }: Category): ReactNode {
+  return days === null ? <Muted>Not set</Muted> : countOf(days, 'day');
 }
 
 function lifeOf({ usefulLifeYears: years }: Category): ReactNode {

@@ -1,8 +1,10 @@
+import { Group } from '@mantine/core';
 import type { IdleAsset } from '@tracking/domain/schemas/kpis';
 import type { ReactNode } from 'react';
 import { codeOf, nameOf } from '../../ui/asset-cells.tsx';
 import { CompanyTime } from '../../ui/company-time.tsx';
 import type { Column, TableLayout } from '../../ui/data-table.tsx';
+import { NonWorkingTag } from '../../ui/light.tsx';
 import { Money } from '../../ui/money.tsx';
 import { Muted } from '../../ui/muted.tsx';
 import { assetPath, locationPath } from '../../ui/paths.ts';
@@ -32,7 +34,7 @@ export function idleTable({ isSortable }: { isSortable: boolean }): TableLayout<
     defaultSort: '-value',
     columns: [
       { header: 'Code', width: '12%', cell: codeOf },
-      { header: 'Name', cell: nameOf },
+      { header: 'Name', cell: conditionAndNameOf },
       { header: 'Assigned to', width: '24%', cell: storageOf },
       { header: 'Idle since', width: 128, cell: sinceOf },
       ...figures,
@@ -41,10 +43,19 @@ export function idleTable({ isSortable }: { isSortable: boolean }): TableLayout<
   };
 }
 
+function conditionAndNameOf(asset: IdleAsset): ReactNode {
+  return (
+    <Group gap="0 8px">
+      {!asset.working && <NonWorkingTag />}
+      {nameOf(asset)}
+    </Group>
+  );
+}
+
 function summaryOf(asset: IdleAsset): ReactNode {
   return (
     <>
-      {nameOf(asset)}
+      {conditionAndNameOf(asset)}
       <Muted>{storageOf(asset)}</Muted>
       {codeOf(asset)}
     </>

@@ -5,7 +5,7 @@ import type { PinPreview } from '@tracking/domain/schemas/pin';
 import { countOf } from '@tracking/domain/text';
 import type { ReactNode } from 'react';
 import { useApiQuery } from '../../store/use-api-query.ts';
-import { Light, StatusShape } from '../../ui/light.tsx';
+import { LightTag, StatusShape } from '../../ui/light.tsx';
 import { Muted } from '../../ui/muted.tsx';
 
 /** What saving this pin would do. A null pin stands for removing it. */
@@ -60,10 +60,10 @@ export function ChangedAssets({ preview }: { preview: PinPreview }): ReactNode {
         <div key={asset.id}>
           {asset.name} <Muted>{asset.code}</Muted>
           <Group gap="2px 8px" mt={2}>
-            <Light asset={asset} />
+            <LightTag asset={asset} />
             <span aria-hidden>→</span>
             <VisuallyHidden>will be</VisuallyHidden>
-            <Light asset={{ ...asset, ...after }} />
+            <LightTag asset={{ ...asset, ...after }} />
           </Group>
         </div>
       ))}

@@ -1,12 +1,13 @@
 import { wholeAddress } from '@tracking/domain/address';
 import { Anchor, Button, Group, Stack, Text } from '@mantine/core';
 import { pointOf, type Point } from '@tracking/domain/distance';
+import { totalOfLights } from '@tracking/domain/light';
 import { WORST_FIRST } from '@tracking/domain/light';
 import { STORAGE } from '@tracking/domain/place-name';
 import type { ReactNode } from 'react';
 import { hrefOf } from '../../store/use-url-state.ts';
 import { useApiQuery } from '../../store/use-api-query.ts';
-import { StatusShape } from '../../ui/light.tsx';
+import { NonWorkingTag, StatusShape } from '../../ui/light.tsx';
 import { Link } from '../../ui/link.tsx';
 import { Muted } from '../../ui/muted.tsx';
 import { accountPath, ASSET_LIST_PATH, locationPath } from '../../ui/paths.ts';
@@ -78,6 +79,19 @@ export function ChosenLocation({
   );
 }
 
+function NonWorkingCount({ locationId }: { locationId: string }): ReactNode {
+  const filter = { locationId, working: 'false' };
+  const { data: counts } = useApiQuery('/assets/counts', { params: filter });
+  const count = counts ? totalOfLights(counts) : 0;
+  if (count === 0) return null;
+
+  return (
+    <QuietLink href={hrefOf(ASSET_LIST_PATH, filter)}>
+      <NonWorkingTag count={count} />
+    </QuietLink>
+  );
+}
+
 function AssetsByLight({ locationId }: { locationId: string }): ReactNode {
   const { data: counts, isError } = useApiQuery('/assets/counts', {
     params: { locationId },
@@ -88,6 +102,7 @@ function AssetsByLight({ locationId }: { locationId: string }): ReactNode {
   if (statuses.length === 0) return <Muted>No assets</Muted>;
   return (
     <Group gap="xs">
+      <NonWorkingCount locationId={locationId} />
       {statuses.map((status) => (
         <QuietLink key={status} href={hrefOf(ASSET_LIST_PATH, { locationId, status })}>
           <Tag status={status}>

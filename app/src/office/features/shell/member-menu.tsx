@@ -3,6 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import ChevronDown from 'lucide-react/icons/chevron-down';
 import KeyRound from 'lucide-react/icons/key-round';
 import LogOut from 'lucide-react/icons/log-out';
+import Mail from 'lucide-react/icons/mail';
 import Smartphone from 'lucide-react/icons/smartphone';
 import type { ReactNode } from 'react';
 import { forgetSession } from '../../store/session.ts';
@@ -37,6 +38,9 @@ export function MemberMenu(): ReactNode {
         <Menu.Label>{member.email}</Menu.Label>
         <Menu.Item component={Link} href="/set-up-phone" leftSection={<Smartphone size={14} />}>
           Set up the phone
+        </Menu.Item>
+        <Menu.Item component={Link} href="/fault-mail" leftSection={<Mail size={14} />}>
+          Mail about faults
         </Menu.Item>
         <Menu.Item component={Link} href="/password" leftSection={<KeyRound size={14} />}>
           Change password

@@ -13,6 +13,7 @@ import Settings from 'lucide-react/icons/settings';
 import Store from 'lucide-react/icons/store';
 import Upload from 'lucide-react/icons/upload';
 import Users from 'lucide-react/icons/users';
+import Wrench from 'lucide-react/icons/wrench';
 import { ASSET_LIST_PATH } from '../../ui/paths.ts';
 
 interface Section {
@@ -28,6 +29,7 @@ const SECTIONS: Section[] = [
   { label: 'Dashboard', href: '/dashboard', icon: LayoutDashboard, access: 'administer' },
   { label: 'Attention', href: '/attention', icon: Inbox, access: 'administer' },
   { label: 'Assets', href: ASSET_LIST_PATH, icon: Package, access: 'member' },
+  { label: 'Service', href: '/service', icon: Wrench, access: 'serviceAssets' },
   { label: 'Accounts', href: '/accounts', icon: Store, access: 'member' },
   { label: 'Locations', href: '/locations', icon: MapPin, access: 'member' },
   { label: 'Map', href: '/map', icon: MapIcon, access: 'member' },
