@@ -154,3 +154,11 @@ body > div:not(#root):has([aria-modal]) {
     white-space: nowrap;
   }
 }
+
+.drawn-camera {
+  position: absolute;
+  inset: 0;
+  width: 100%;
+  height: 100%;
+  object-fit: cover;
+}

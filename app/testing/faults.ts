@@ -22,6 +22,16 @@ export const lostReply: Fault = async (request, deliver) => {
   throw new AxiosError('timeout exceeded', AxiosError.ECONNABORTED, request);
 };
 
+/** The server's own error, without the server. */
+export function refusing(status: number, code: string, headers = {}): Fault {
+  return (request) => {
+    const reply = { ...replyTo(request, status, { code, message: `Refused: ${code}` }), headers };
+    return Promise.reject(
+      new AxiosError('Refused', AxiosError.ERR_BAD_REQUEST, request, null, reply),
+    );
+  };
+}
+
 export const wifiSignInPage = answering('<html>Accept our terms to go online</html>');
 
 /** A 200 that does not come from the server. */

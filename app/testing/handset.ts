@@ -10,6 +10,7 @@ import { PASSWORD, PIN } from '../../server/testing/values.ts';
 import type { AppBuild, Device, Question } from '../src/phone/device/device.ts';
 import { startAuth, type Auth, type AuthState } from '../src/phone/store/auth.ts';
 import { findAssetByCode } from '../src/phone/store/cache/read-assets.ts';
+import { holdPhoto, releasePhotos } from '../src/phone/store/photos/photo-files.ts';
 import { recordScan, type RecordedScan, type ScanDraft } from '../src/phone/store/record-scan.ts';
 import type { Session, SessionState } from '../src/phone/store/session.ts';
 import { deliver } from './deliver.ts';
@@ -17,6 +18,7 @@ import type { Fault } from './faults.ts';
 import { openNodeSqlite, type NodeSql } from './node-sqlite.ts';
 import { standInDevice } from './stand-ins/device.ts';
 import { MemoryPhotoFiles } from './stand-ins/photo-files.ts';
+import { smallJpeg } from './stand-ins/small-jpeg.ts';
 import { createWorld, leaveAndReturn, type Surroundings, type World } from './stand-ins/world.ts';
 import { createTestClock } from './test-clock.ts';
 import { TestKeychain } from './test-keychain.ts';
@@ -29,10 +31,12 @@ export class Handset {
   readonly outboxDb = openNodeSqlite();
   readonly photoFiles = new MemoryPhotoFiles();
   readonly keychain = new TestKeychain();
-  /** What goes wrong on the way to each path of the API, such as `/scans`. */
+  /** What goes wrong on the way to each path of the API, such as `/scans` or `/attachments/:id`. */
   readonly faults = new Map<string, Fault>();
   /** Every scan that has left the phone, once for each time that it did. */
   readonly postedScans: NewScan[] = [];
+  /** The id of every photo that has left the phone, once for each time that it did. */
+  readonly uploadedIds: string[] = [];
   readonly questions: Question[] = [];
   /** How the user answers each question. */
   agrees = true;
@@ -105,6 +109,17 @@ export class Handset {
     const recorded = await recordScan(this.session, draft, fix);
     await this.settle();
     return recorded;
+  }
+
+  /** Reports a fault with one photo, and gives the photo's id. */
+  async reportFault(
+    asset: { code: string; id: string },
+    fields?: Partial<ScanDraft>,
+  ): Promise<string> {
+    const photo = await holdPhoto(this.session, smallJpeg());
+    await this.scan(asset, { working: false, photos: [photo], ...fields });
+    await releasePhotos(this.session, [photo]);
+    return photo.id;
   }
 
   /** The asset as this phone's screens would show it. */
@@ -183,7 +198,10 @@ export class Handset {
     if (request.url === '/scans' && request.method === 'post') {
       this.postedScans.push(...(JSON.parse(request.data as string) as NewScan[]));
     }
-    const fault = this.faults.get(request.url ?? '');
+    const path = request.url ?? '';
+    const [, photoId] = /^\/attachments\/([^/]+)$/.exec(path) ?? [];
+    if (photoId !== undefined && request.method === 'put') this.uploadedIds.push(photoId);
+    const fault = this.faults.get(photoId === undefined ? path : '/attachments/:id');
     return fault ? fault(request, deliver) : deliver(request);
   }
 }

@@ -1,9 +1,12 @@
 import axios from 'axios';
+import { pictures } from '../../src/phone/adapters/pictures.tsx';
 import { systemClock } from '../../src/phone/adapters/system-clock.ts';
 import type { AppBuild, Device, Keychain } from '../../src/phone/device/device.ts';
 import { standInDevice } from '../../testing/stand-ins/device.ts';
 import type { World } from '../../testing/stand-ins/world.ts';
+import { openBrowserPhotoFiles } from './browser-photo-files.ts';
 import { openBrowserSqlite } from './browser-sqlite.ts';
+import { DrawnCamera } from './drawn-camera.tsx';
 
 const keychain: Keychain = {
   readToken: () => Promise.resolve(localStorage.getItem('token')),
@@ -14,14 +17,16 @@ const keychain: Keychain = {
 };
 
 export async function openBrowserDevice(world: World, build: AppBuild): Promise<Device> {
-  return standInDevice(world, {
+  const device = standInDevice(world, {
     build,
     cacheDb: await openBrowserSqlite('cache'),
     outboxDb: await openBrowserSqlite('queue'),
+    photoFiles: await openBrowserPhotoFiles(),
     keychain,
     clock: systemClock,
     newId: () => crypto.randomUUID(),
     transport: axios.getAdapter('xhr'),
     confirm: ({ title, message }) => Promise.resolve(window.confirm(`${title}\n\n${message}`)),
   });
+  return { ...device, camera: { ...device.camera, PhotoView: DrawnCamera }, pictures };
 }

@@ -6,6 +6,7 @@ import { selectAssetsWithStatus } from './cache/read-assets.ts';
 import { isUnsent, type SendProgress } from './outbox/items.ts';
 import { listUnsynced } from './outbox/read-outbox.ts';
 import { listUnsyncedService } from './outbox/service-records.ts';
+import { readPhotoEntries } from './photos/photo-entries.ts';
 import { readOutcomes } from './scan-outcomes.ts';
 import type { Session } from './session.ts';
 
@@ -18,13 +19,19 @@ export interface OutboxEntry extends SendProgress {
   /** What it was done to. */
   name: string;
   code: string | null;
+  /** Set for a photo, which goes after the scan or service record that it belongs to. */
+  photo?: { parentId?: string };
 }
 
 /** The member's work that the server does not have, newest first. */
 export async function readOutbox(
   session: Session,
 ): Promise<{ rejected: OutboxEntry[]; waiting: OutboxEntry[] }> {
-  const entries = [...(await readServiceEntries(session)), ...(await readScanEntries(session))];
+  const entries = [
+    ...(await readPhotoEntries(session)),
+    ...(await readServiceEntries(session)),
+    ...(await readScanEntries(session)),
+  ];
   entries.sort((one, other) => Date.parse(other.madeAt) - Date.parse(one.madeAt));
   return {
     rejected: entries.filter(({ sendStatus }) => sendStatus === 'rejected'),

@@ -22,7 +22,7 @@ export interface SessionState extends Identity {
   unsentCount: number;
   /** Sending has failed often enough to tell the user. It goes on all the same. */
   isSendingStuck: boolean;
-  rejected: SendProgress[];
+  rejected: (SendProgress & { id: string })[];
 }
 
 /** One member's time signed in on this phone. The store's functions take it first. */

@@ -1,7 +1,9 @@
+import ImageIcon from 'lucide-react-native/icons/image';
 import type { ReactNode } from 'react';
 import { formatExactTime } from '../../../common/format-time.ts';
 import type { OutboxEntry } from '../../store/outbox-entries.ts';
 import { ListRow } from '../../ui/list-row.tsx';
+import { Thumbnail } from '../photos/thumbnail.tsx';
 
 interface EntryRowProps {
   entry: OutboxEntry;
@@ -10,9 +12,15 @@ interface EntryRowProps {
 }
 
 export function EntryRow({ entry, children }: EntryRowProps): ReactNode {
-  const { name, code, noun, madeAt } = entry;
+  const { id, name, code, noun, madeAt, photo } = entry;
+  const picture = photo && <Thumbnail photo={{ id, isOnPhone: true }} icon={ImageIcon} size={48} />;
   return (
-    <ListRow title={name} detail={code} subtitle={`${noun} · ${formatExactTime(madeAt)}`}>
+    <ListRow
+      title={name}
+      detail={code}
+      picture={picture}
+      subtitle={`${noun} · ${formatExactTime(madeAt)}`}
+    >
       {children}
     </ListRow>
   );

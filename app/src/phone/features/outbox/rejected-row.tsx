@@ -19,9 +19,10 @@ export function RejectedRow({ entry }: { entry: OutboxEntry }): ReactNode {
   const discard = useMutation({ mutationFn: confirmDiscard });
 
   async function confirmDiscard(): Promise<void> {
+    const photosGo = entry.photo ? '' : ' Any photos taken with it go too.';
     const isAgreed = await session.device.confirm({
       title: `Discard the ${noun.toLowerCase()} of ${code ?? name}?`,
-      message: `It was made on ${formatExactTime(madeAt)}, and cannot be brought back.`,
+      message: `It was made on ${formatExactTime(madeAt)}, and cannot be brought back.${photosGo}`,
       confirmLabel: 'Discard',
     });
     if (isAgreed) await discardRejected(session, id);

@@ -9,7 +9,7 @@ import { useSession, useSessionState } from '../../hooks/use-session.ts';
 import { isUnsent } from '../../store/outbox/items.ts';
 import type { PhotoItem } from '../../store/outbox/photos.ts';
 import { readOwnPhotos, removePhoto } from '../../store/photos/own-photos.ts';
-import { photoNounOf } from './photo-noun.ts';
+import { photoNounOf } from '../../store/photos/photo-noun.ts';
 import type { ShownPhoto } from './photo-viewer.tsx';
 import { fetchPhotos, type ServerPhotos } from './server-photos.ts';
 
