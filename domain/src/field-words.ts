@@ -63,6 +63,7 @@ const FIELDS: Record<string, FieldWords> = {
   deleteNote: { label: 'Note' },
   dismissedFind: { label: 'Scanned code' },
 
+  lastServicedOn: { label: 'Last serviced', describe: date, unset: 'Never' },
   correctedServiceOn: { label: 'Record of', describe: date },
   serviceKind: { label: 'Work', describe: capitalised },
   servicedOn: { label: 'Done on', describe: date },

@@ -49,6 +49,7 @@ const shared = {
   locationName: location.name,
   active: flag,
   installedOn: calendarDate,
+  lastServicedOn: calendarDate,
   ...assetDeletionSchema.shape,
   recordId: text(100),
   recordVersion: text(100),

@@ -25,6 +25,7 @@ export const IMPORT_FIELDS = {
   locationName: { label: 'Location', kind: 'text' },
   active: { label: 'Active', kind: 'yesNo' },
   installedOn: { label: 'Install date', kind: 'date' },
+  lastServicedOn: { label: 'Last serviced', kind: 'date' },
   disposedOn: { label: 'Disposal date', kind: 'date' },
   deleteReason: { label: 'Disposal reason', kind: 'text' },
   proceedsCents: { label: 'Proceeds', kind: 'money' },
@@ -46,6 +47,7 @@ type FieldTypes = AssetFields &
     locationName: string;
     active: boolean;
     installedOn: CalendarDate;
+    lastServicedOn: CalendarDate;
     disposedOn: CalendarDate;
     deleteReason: DeleteReason;
     proceedsCents: number;
@@ -79,7 +81,7 @@ const ASSET_COLUMNS = fieldNames(ASSET_FIELDS).flatMap((field) =>
 );
 
 export const FIELDS_OF: Record<ImportKind, ImportField[]> = {
-  assets: [...ASSET_COLUMNS, ...DISPOSAL, ...RECORD_STAMP],
+  assets: [...ASSET_COLUMNS, 'lastServicedOn', ...DISPOSAL, ...RECORD_STAMP],
   accounts: ['accountName', ...fieldNames(ACCOUNT_FIELDS), 'active', ...RECORD_STAMP],
   locations: [
     'accountName',

@@ -41,6 +41,8 @@ const USUAL_NAMES: Partial<Record<ImportField, string>> = {
   useTaxPaid: 'tax paid',
   installedOn:
     'installed, installed on, date installed, installation date, placed on, date placed, placement date',
+  lastServicedOn:
+    'last service, last service date, date last serviced, date of last service, last maintenance, last maintenance date, last maintained, last filter change, last PM, last PM date',
   disposedOn:
     'date disposed, date of disposal, disposed date, disposed, retirement date, date retired, date sold',
   deleteReason: 'reason for disposal, disposal method',

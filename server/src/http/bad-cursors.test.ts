@@ -24,6 +24,8 @@ const POSITIONS = [
   { valueCents: 1, id },
   { createdAt: time, id },
   { scannedAt: time, id },
+  { doneAt: time, id },
+  [1, id, 1, id],
   { addedAt: time, id },
   { sortedAt: time, id: 1 },
 ];

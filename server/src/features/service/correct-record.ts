@@ -1,7 +1,8 @@
 import type { ServiceRecordEdit } from '@tracking/domain/schemas/service';
 import { dateIn } from '@tracking/domain/time';
 import type { Selectable, Updateable } from 'kysely';
-import { logAction } from '../../db/change-log.ts';
+import { logAction, logChanges } from '../../db/change-log.ts';
+import { anyOf } from '../../db/conditions.ts';
 import { changesOf } from '../../db/edits.ts';
 import type { ServiceRecords } from '../../db/tables.ts';
 import { nextVersion, type Write } from '../../db/write.ts';
@@ -27,28 +28,39 @@ export async function correctRecord(
     correctedServiceOn: dateIn(write.company.timeZone, before.doneAt),
     ...loggedFields(write, { ...before, ...changes }),
   });
-  await updateRecord(write, before, changes);
+  await updateRecords(write, [before], changes);
 }
 
 export async function removeRecord(write: Write, id: string): Promise<void> {
-  const record = await getStoredRecord(write, id);
-  const asset = { id: record.assetId };
-  await logAction(write, 'removedService', 'asset', asset, loggedFields(write, record));
-  await updateRecord(write, record, { removedAt: write.now });
+  await removeRecords(write, [await getStoredRecord(write, id)]);
 }
 
-async function updateRecord(
+export async function removeRecords(write: Write, records: StoredRecord[]): Promise<void> {
+  await logChanges(
+    write,
+    records.map((record) => ({
+      recordType: 'asset',
+      recordId: record.assetId,
+      action: 'removedService',
+      after: loggedFields(write, record),
+    })),
+  );
+  await updateRecords(write, records, { removedAt: write.now });
+}
+
+async function updateRecords(
   write: Write,
-  { id, assetId }: StoredRecord,
+  records: StoredRecord[],
   changes: Updateable<ServiceRecords>,
 ): Promise<void> {
   await write.db
     .updateTable('serviceRecords')
     .set({ ...changes, version: nextVersion })
     .where('companyId', '=', write.companyId)
-    .where('id', '=', id)
+    .where('id', '=', anyOf(records.map((record) => record.id)))
     .execute();
-  await recomputeService(write, [assetId]);
+  const assetIds = records.map((record) => record.assetId);
+  await recomputeService(write, assetIds);
 }
 
 function getStoredRecord(write: Write, id: string): Promise<StoredRecord> {

@@ -1,8 +1,15 @@
 import { applyServiceRecord, type AppliedService } from '@tracking/domain/service';
+import { dateIn } from '@tracking/domain/time';
 import { applyMark, type Mark } from '@tracking/domain/tracking';
+import { logChanges } from '../../db/change-log.ts';
 import { anyOf } from '../../db/conditions.ts';
-import type { Write } from '../../db/write.ts';
-import { saveTracking, selectTrackedAssets } from './tracked-assets.ts';
+import { nextVersion, type Write } from '../../db/write.ts';
+import {
+  saveTracking,
+  selectTrackedAssets,
+  type TrackedAsset,
+  type TrackingUpdate,
+} from './tracked-assets.ts';
 
 /**
  * Call this when a service record or a desk's mark was changed or taken back. Works out afresh
@@ -30,6 +37,36 @@ export async function recomputeService(write: Write, assetIds: string[]): Promis
     return { before, after: (records.get(before.id) ?? []).reduce(applyServiceRecord, marked) };
   });
   await saveTracking(write, updates);
+  await logLostMaintenance(write, updates);
+}
+
+/** An earlier export still has the date. By the version and the log, an import knows it is stale. */
+async function logLostMaintenance(write: Write, updates: TrackingUpdate[]): Promise<void> {
+  const lost = updates.filter(
+    ({ before, after }) => (after.lastMaintainedAt ?? '') < (before.lastMaintainedAt ?? ''),
+  );
+  if (lost.length === 0) return;
+
+  await write.db
+    .updateTable('assets')
+    .set({ version: nextVersion })
+    .where('companyId', '=', write.companyId)
+    .where('id', '=', anyOf(lost.map(({ after }) => after.id)))
+    .execute();
+
+  const dateOf = ({ lastMaintainedAt }: TrackedAsset): object => ({
+    lastServicedOn: lastMaintainedAt && dateIn(write.company.timeZone, lastMaintainedAt),
+  });
+  await logChanges(
+    write,
+    lost.map(({ before, after }) => ({
+      recordType: 'asset',
+      recordId: after.id,
+      action: 'edited',
+      before: dateOf(before),
+      after: dateOf(after),
+    })),
+  );
 }
 
 /** By the asset's id, the last scan that said whether it works. */

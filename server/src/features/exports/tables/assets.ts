@@ -3,7 +3,7 @@ import { FIELD_LABELS } from '@tracking/domain/import/fields';
 import { ASSET_FIELDS, fieldNames } from '@tracking/domain/record-fields';
 import type { AssetQuery, AssetWithStatus } from '@tracking/domain/schemas/asset';
 import type { IdleAsset, IdleQuery } from '@tracking/domain/schemas/kpis';
-import type { CalendarDate } from '@tracking/domain/time';
+import { dateIn, type CalendarDate } from '@tracking/domain/time';
 import { listAssetIds } from '../../assets/list-assets.ts';
 import { readAssets } from '../../assets/read-assets.ts';
 import { readArrivalDates } from '../../history/arrival-dates.ts';
@@ -14,7 +14,7 @@ import type { ExportContext, Table } from '../table.ts';
 import { extraColumns, stampColumns } from './record-columns.ts';
 import { CODE_AND_NAME, fieldColumn, LIGHT, ACCOUNT_AND_LOCATION } from './shared-columns.ts';
 
-type ExportedAsset = AssetWithStatus & { installedOn: CalendarDate | null };
+type ExportedAsset = AssetWithStatus & { lastServicedOn: CalendarDate | null };
 
 const WHEREABOUTS: Column<ExportedAsset>[] = [...ACCOUNT_AND_LOCATION, fieldColumn('installedOn')];
 
@@ -50,6 +50,7 @@ export async function assetTable(
   const allIds = await listAssetIds(db, member, limits, query);
   const columns: Column<ExportedAsset>[] = [
     ...ASSET,
+    fieldColumn('lastServicedOn'),
     ...(await extraColumns(context, 'asset')),
     time('Last seen', (asset) => asset.lastScannedAt),
     ...(query.deleted ? DELETION : LIGHT),
@@ -72,7 +73,9 @@ async function readExportedAssets(
       arrivedOn !== null &&
       arrivedOn >= (asset.purchaseDate ?? arrivedOn) &&
       arrivedOn <= (asset.disposedOn ?? arrivedOn);
-    return { ...asset, installedOn: isPossible ? arrivedOn : null };
+    const { lastMaintainedAt } = asset;
+    const lastServicedOn = lastMaintainedAt && dateIn(company.timeZone, lastMaintainedAt);
+    return { ...asset, installedOn: isPossible ? arrivedOn : null, lastServicedOn };
   });
 }
 

@@ -31,6 +31,14 @@ export function checkInstallDate(dates: Dates, today: CalendarDate): Problems {
   return {};
 }
 
+export function checkServiceDate(
+  { lastServicedOn }: { lastServicedOn?: CalendarDate | null },
+  today: CalendarDate,
+): Problems {
+  const isAhead = Boolean(lastServicedOn && lastServicedOn > today);
+  return isAhead ? { lastServicedOn: 'The date cannot be in the future.' } : {};
+}
+
 export function checkDisposal(dates: Dates, today: CalendarDate): Problems {
   const { disposedOn, deleteReason, proceedsCents, deleteNote, purchaseDate = null } = dates;
   if (deleteReason === 'mistake') {

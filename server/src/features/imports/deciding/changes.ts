@@ -18,6 +18,7 @@ const NEVER_EMPTY: ColumnField[] = [
   'accountName',
   'locationName',
   'working',
+  'lastServicedOn',
   'useTaxPaid',
   'isVehicle',
   'active',

@@ -1,10 +1,16 @@
 import { checkAssetFigures, checkMoveDate } from '@tracking/domain/asset-figures';
 import { ASSET_FIELDS, fieldNames } from '@tracking/domain/record-fields';
 import type { Hold } from '@tracking/domain/schemas/import';
-import { dateIn } from '@tracking/domain/time';
+import { dateIn, type CalendarDate } from '@tracking/domain/time';
 import type { AssetUpdate } from '../../assets/edit-asset.ts';
 import { checkPaymentNotUndone } from '../../assets/recorded-payment.ts';
-import { checkDisposal, checkInstallDate, disposalOf, type Disposal } from './asset-dates.ts';
+import {
+  checkDisposal,
+  checkInstallDate,
+  checkServiceDate,
+  disposalOf,
+  type Disposal,
+} from './asset-dates.ts';
 import { asRecordChanges, changesTo, extraColumnsOf } from './changes.ts';
 import type { ImportContext } from './context.ts';
 import { decideMove, type Move } from './decide-move.ts';
@@ -32,12 +38,15 @@ const UPDATED_FIELDS = [
   'deleteNote',
 ] as const;
 
-type Changes = AssetUpdate['changes'] & Partial<Disposal>;
+const LATER_SERVICE = 'The later maintenance on record is kept.';
+
+type Changes = AssetUpdate['changes'] & Partial<Disposal> & { lastServicedOn?: CalendarDate };
 
 export interface AssetUpdatePlan extends AssetUpdate {
   action: 'update';
   move?: Move;
   disposal: Disposal | null;
+  lastServicedOn?: CalendarDate;
 }
 
 export function decideAssetUpdate(
@@ -61,22 +70,28 @@ export function decideAssetUpdate(
   if (move && since?.hasMoved) conflicts.push('locationName');
   if (!isOfFirstStay(context, row, stored, since, move)) delete changes.installedOn;
   if (changes.proceedsCents === 0 && !changes.disposedOn) delete changes.proceedsCents;
+  // The date adds a record of maintenance, and cannot take a later one away.
+  const hasLaterService = isBefore(changes.lastServicedOn, before.lastServicedOn);
+  if (hasLaterService) delete changes.lastServicedOn;
 
   const allChanges = asRecordChanges<Changes>(changes);
   const problems = { ...moving.problems, ...checkUpdate(context, row, stored, allChanges, move) };
   if (hasProblems(row, problems)) return reject(context, row, problems);
 
-  const { disposedOn, deleteReason, proceedsCents, deleteNote, ...ownChanges } = allChanges;
+  const { disposedOn, deleteReason, proceedsCents, deleteNote, lastServicedOn, ...ownChanges } =
+    allChanges;
   const plan: AssetUpdatePlan = {
     action: 'update',
     before: stored.asset,
     changes: ownChanges,
     move,
     disposal: disposalOf(allChanges),
+    lastServicedOn,
   };
   const { accountName, locationName } = stored.place;
   const oldPlace = { accountName, locationName };
-  const shownRow = { ...(move ? withMove(row, move) : row), note: noteOfKept(context, kept) };
+  const note = noteOfKept(context, kept) ?? (hasLaterService ? LATER_SERVICE : undefined);
+  const shownRow = { ...(move ? withMove(row, move) : row), note };
   const after = { ...before, ...changes, ...(move ? valuesOfPlace(move) : oldPlace) };
 
   return unlessHeld(context, update(shownRow, { ...before, ...oldPlace }, after, plan), [
@@ -88,7 +103,12 @@ export function decideAssetUpdate(
 
 function valuesOf(context: ImportContext, { asset }: StoredAsset): RowValues {
   const own = Object.fromEntries(UPDATED_FIELDS.map((field) => [field, asset[field]]));
-  return { ...own, ...extraColumnsOf(context, asset.extra) };
+  const lastServicedOn = asset.lastMaintainedAt && dateIn(context.timeZone, asset.lastMaintainedAt);
+  return { ...own, lastServicedOn, ...extraColumnsOf(context, asset.extra) };
+}
+
+function isBefore(date: unknown, other: unknown): boolean {
+  return typeof date === 'string' && typeof other === 'string' && date < other;
 }
 
 function withMove(row: ListRow, { location, movedOn }: Move): ListRow {
@@ -126,6 +146,7 @@ function checkUpdate(
     ...checkAssetFigures(after, today),
     ...checkPaymentNotUndone(after, paidInYear),
     ...checkInstallDate({ ...after, installedOn }, today),
+    ...checkServiceDate(changes, today),
     ...checkDisposal(after, today),
     ...(tooEarly && { locationName: tooEarly }),
   };
@@ -141,7 +162,7 @@ function holdsOfScans(
   // With an export's version, a changed cell is known to be newer than the mark.
   if (working !== undefined && asset.workingSetByScanId !== null && since === undefined) {
     const mark = asset.working ? 'working' : 'non-working';
-    holds.push({ reason: 'fieldMark', message: `A scan marked it as ${mark}.` });
+    holds.push({ reason: 'fieldMark', message: `A scan or a repair marked it as ${mark}.` });
   }
   if (disposedOn && asset.lastScannedAt && dateIn(timeZone, asset.lastScannedAt) > disposedOn) {
     holds.push({ reason: 'scannedSince', message: 'It was scanned after this disposal date.' });

@@ -5,8 +5,15 @@ import { describeWriteOff } from '@tracking/domain/delete-reasons';
 import type { ImportValues } from '@tracking/domain/import/fields';
 import { ASSET_FIELDS, fieldNames } from '@tracking/domain/record-fields';
 import type { Hold } from '@tracking/domain/schemas/import';
+import type { CalendarDate } from '@tracking/domain/time';
 import type { AssetToInsert } from '../../assets/create-asset.ts';
-import { checkDisposal, checkInstallDate, disposalOf, type Disposal } from './asset-dates.ts';
+import {
+  checkDisposal,
+  checkInstallDate,
+  checkServiceDate,
+  disposalOf,
+  type Disposal,
+} from './asset-dates.ts';
 import type { ImportContext } from './context.ts';
 import { decideAssetUpdate, type AssetUpdatePlan } from './decide-asset-update.ts';
 import {
@@ -35,6 +42,7 @@ interface NewAssetPlan {
   asset: AssetToInsert;
   location: MatchedLocation;
   disposal: Disposal | null;
+  lastServicedOn?: CalendarDate;
 }
 
 export type AssetPlan = NewAssetPlan | AssetUpdatePlan;
@@ -109,6 +117,7 @@ function decideNew(
     ...match.problems,
     ...checkAssetFigures(values, context.today),
     ...checkInstallDate(values, context.today),
+    ...checkServiceDate(values, context.today),
     ...checkDisposal(values, context.today),
   };
   const { code, name } = values;
@@ -117,7 +126,13 @@ function decideNew(
   }
 
   const asset = { ...ownValuesOf(values), id: randomUUID(), locationId: location.id, code, name };
-  const plan: NewAssetPlan = { action: 'create', asset, location, disposal: disposalOf(values) };
+  const plan: NewAssetPlan = {
+    action: 'create',
+    asset,
+    location,
+    disposal: disposalOf(values),
+    lastServicedOn: values.lastServicedOn,
+  };
   const holds: Hold[] = [
     ...holdsOfCode(records.earlierOwners, code),
     ...holdsOfAddress(location, row),

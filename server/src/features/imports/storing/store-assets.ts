@@ -7,6 +7,7 @@ import type { AssetPlan } from '../deciding/decide-assets.ts';
 import { storeDisposals } from './store-disposals.ts';
 import { storeMoves } from './store-moves.ts';
 import { storeMatchedLocations } from './store-places.ts';
+import { storeLastServices } from './store-service.ts';
 
 /** Also creates the accounts and locations that they need. */
 export async function storeAssets(write: Write, plans: AssetPlan[]): Promise<void> {
@@ -29,11 +30,19 @@ export async function storeAssets(write: Write, plans: AssetPlan[]): Promise<voi
   const heldAssets = creations.filter(({ disposal }) => !disposal).map(({ asset }) => asset);
   await adoptEarlierScans(write, heldAssets);
 
-  const disposals = plans.flatMap((plan) => {
-    const { id } = plan.action === 'create' ? plan.asset : plan.before;
-    return plan.disposal ? { id, ...plan.disposal } : [];
-  });
+  const services = plans.flatMap((plan) =>
+    plan.lastServicedOn ? { assetId: assetIdOf(plan), servicedOn: plan.lastServicedOn } : [],
+  );
+  await storeLastServices(write, services);
+
+  const disposals = plans.flatMap((plan) =>
+    plan.disposal ? { id: assetIdOf(plan), ...plan.disposal } : [],
+  );
   await storeDisposals(write, disposals);
+}
+
+function assetIdOf(plan: AssetPlan): string {
+  return plan.action === 'create' ? plan.asset.id : plan.before.id;
 }
 
 async function adoptEarlierScans(

@@ -44,7 +44,10 @@ const SPECIAL_CASES: Record<CreatedType, Cases> = {
     when ${scanCountOf('asset')} > adopted_scans or exists (${rowsOf('finds', 'assetId')})
       then 'scanned'
     when exists (${rowsOf('useTaxPayments', 'assetId')}) then 'taxPaid'
-    when exists (${rowsOf('serviceRecords', 'assetId')} and not imported) then 'serviced'
+    when exists (
+      ${rowsOf('serviceRecords', 'assetId')}
+        and (not imported or (service_records.version > 1 and removed_at is null))
+    ) then 'serviced'
     when exists (${rowsOf('attachments', 'assetId')}) then 'hasFiles'
     -- Someone had begun to take the import back by hand.
     when record.delete_reason = 'mistake' then 'remove'

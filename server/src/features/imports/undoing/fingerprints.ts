@@ -20,12 +20,12 @@ export type CreatedType = keyof typeof TABLE_OF;
 const HASHED_COLUMNS: Record<CreatedType, string[]> = {
   asset: [
     ...fieldNames(ASSET_FIELDS).filter((field) => field !== 'category'),
-    ...['categoryId', 'extra', 'installedOn'],
+    ...['categoryId', 'extra', 'installedOn', 'lastMaintainedAt'],
     ...['deleteReason', 'disposedOn', 'proceedsCents', 'deleteNote'],
   ],
   location: [...fieldNames(LOCATION_FIELDS), 'name', 'active'],
   account: [...fieldNames(ACCOUNT_FIELDS), 'name', 'active', 'extra'],
-  category: ['name', 'icon', 'usefulLifeYears'],
+  category: ['name', 'icon', 'usefulLifeYears', 'serviceIntervalDays'],
 };
 
 const ofThisAsset = sql`(company_id, asset_id) = (record.company_id, record.id)`;

@@ -43,6 +43,8 @@ export type AssetValues = Extras &
   Pick<Asset, Exclude<keyof typeof ASSET_FIELDS, 'category' | 'working'>> & {
     locationId: string;
     installedOn: string | null;
+    /** The records of maintenance that imports have added. */
+    lastServicedOn: { id: string; version: number }[];
     category: { id?: string; name: string } | null;
     working: Pick<Asset, (typeof MARK)[number]>;
     disposal: Pick<Asset, (typeof DISPOSAL)[number]>;
@@ -77,9 +79,22 @@ async function loadAssetValues(scope: Scope, ids: string[]): Promise<Map<string,
     .where('assetId', '=', anyOf(ids))
     .execute();
   const placementsByAsset = Map.groupBy(placements, ({ assetId }) => assetId);
+  const records = await scope.db
+    .selectFrom('serviceRecords')
+    .select(['assetId', 'id', 'version'])
+    .where('companyId', '=', scope.companyId)
+    .where('assetId', '=', anyOf(ids))
+    .where('imported', '=', true)
+    .where('removedAt', 'is', null)
+    .orderBy('id')
+    .execute();
+  const recordsByAsset = Map.groupBy(records, ({ assetId }) => assetId);
 
   return new Map(
-    assets.map((asset) => [asset.id, assetValues(asset, placementsByAsset.get(asset.id) ?? [])]),
+    assets.map((asset) => [
+      asset.id,
+      assetValues(asset, placementsByAsset.get(asset.id) ?? [], recordsByAsset.get(asset.id) ?? []),
+    ]),
   );
 }
 
@@ -92,12 +107,17 @@ export function loadAssetRows({ db, companyId }: Scope, ids: string[]): Promise<
     .execute();
 }
 
-function assetValues(asset: Asset, placements: Selectable<Placements>[]): AssetValues {
+function assetValues(
+  asset: Asset,
+  placements: Selectable<Placements>[],
+  importedRecords: AssetValues['lastServicedOn'],
+): AssetValues {
   const { categoryId, category } = asset;
   const values: AssetValues = {
     ...pick(asset, [...fieldNames(ASSET_FIELDS), 'locationId', 'installedOn']),
     ...extrasOf(asset),
     category: categoryId && category ? { id: categoryId, name: category } : null,
+    lastServicedOn: importedRecords.map(({ id, version }) => ({ id, version })),
     working: pick(asset, MARK),
     disposal: pick(asset, DISPOSAL),
   };

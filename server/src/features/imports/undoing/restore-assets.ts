@@ -8,6 +8,7 @@ import { reactivateLocationsOf } from '../../tracking/reactivate-locations.ts';
 import type { EditDecision } from './edit-decision.ts';
 import { extrasIn, ownValuesIn } from './grouped-values.ts';
 import { loadAssetRows, type AssetValues } from './record-values.ts';
+import { restoreService } from './restore-service.ts';
 import { restoreMarks, restorePlacements } from './restore-tracking.ts';
 
 type AssetDecision = EditDecision<AssetValues>;
@@ -16,13 +17,15 @@ export async function restoreAssets(write: Write, decisions: AssetDecision[]): P
   await restoreFields(write, decisions);
   await restorePlacements(write, decisions);
   await restoreMarks(write, decisions);
+  await restoreService(write, decisions);
   await restoreDisposals(write, decisions);
 }
 
 async function restoreFields(write: Write, decisions: AssetDecision[]): Promise<void> {
   const changesById = new Map<string, AssetUpdate['changes']>();
   for (const { recordId, restored } of decisions) {
-    const { category, working, disposal, locationId, ...fields } = ownValuesIn(restored);
+    const { category, working, disposal, locationId, lastServicedOn, ...fields } =
+      ownValuesIn(restored);
     const changes: AssetUpdate['changes'] = fields;
     const extra = extrasIn(restored);
     if (category !== undefined) changes.category = category?.name ?? null;
