@@ -8,8 +8,9 @@ import { newScanSchema } from '@tracking/domain/schemas/scan';
 import type { Instant } from '@tracking/domain/time';
 import type { Device, Fix } from '../device/device.ts';
 import { isFresh, isGoodEnough, positionOf } from './fixes.ts';
-import type { TakenPhoto } from './outbox/photos.ts';
+import { addPhotoStatements, type TakenPhoto } from './outbox/photos.ts';
 import { addScan, listLocatingScans, updateLocatingScan } from './outbox/scans.ts';
+import { addServiceStatements, type ServiceDraft } from './record-service.ts';
 import type { Session } from './session.ts';
 import { msLeftToLocate, waitForFix } from './wait-for-fix.ts';
 
@@ -17,7 +18,7 @@ import { msLeftToLocate, waitForFix } from './wait-for-fix.ts';
 export type ScanDraft = Omit<
   CapturedScanInput,
   'id' | 'scannedAt' | 'lat' | 'lng' | 'accuracyM' | 'mocked'
-> & { photos?: TakenPhoto[] };
+> & { photos?: TakenPhoto[]; service?: ServiceDraft };
 
 /** What the user chose to do with an asset. */
 export type Decision = Pick<
@@ -29,6 +30,7 @@ export type Decision = Pick<
   | 'working'
   | 'note'
   | 'photos'
+  | 'service'
 >;
 
 /** What the user says of a machine that is not working. */
@@ -76,12 +78,15 @@ export function completeScan(
 
 export async function storeScan(
   session: Session,
-  { photos, ...draft }: ScanDraft,
+  { photos = [], service, ...draft }: ScanDraft,
   { scannedAt, fix, mayImprove }: TimeAndPosition,
 ): Promise<RecordedScan> {
   const { device, owner } = session;
   const scan = completeScan(device, draft, fix, scannedAt);
-  await addScan(device.outboxDb, owner, scan, mayImprove ? 'locating' : 'waiting', photos);
+  await addScan(device.outboxDb, owner, scan, mayImprove ? 'locating' : 'waiting', [
+    ...addPhotoStatements(owner, photos, { scanId: scan.id }),
+    ...(service ? addServiceStatements(session, service) : []),
+  ]);
 
   // The scan is safe now. A cache error must not make it look lost, nor keep it from being sent.
   await session.showChanges().catch(console.error);

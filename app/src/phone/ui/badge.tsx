@@ -3,21 +3,32 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, space } from '../../common/tokens.ts';
 import { Text } from './text.tsx';
-import { useToneColors, type Tone } from './theme.ts';
+import { usePalette, useToneColors, type Tone } from './theme.ts';
 
 interface BadgeProps {
   tone: Tone;
   icon: LucideIcon;
   label: string;
   spokenLabel?: string;
+  /** Filled with its colour, to stand out from the badges beside it. */
+  solid?: boolean;
 }
 
-export function Badge({ tone, icon: Icon, label, spokenLabel = label }: BadgeProps): ReactNode {
+export function Badge({
+  tone,
+  icon: Icon,
+  label,
+  spokenLabel = label,
+  solid,
+}: BadgeProps): ReactNode {
   const { strong, soft } = useToneColors(tone);
+  const { surface } = usePalette();
+  const color = solid ? surface : strong;
+  const backgroundColor = solid ? strong : soft;
   return (
-    <View accessible aria-label={spokenLabel} style={[styles.badge, { backgroundColor: soft }]}>
-      <Icon color={strong} size={16} />
-      <Text variant="label" color={strong} style={styles.label}>
+    <View accessible aria-label={spokenLabel} style={[styles.badge, { backgroundColor }]}>
+      <Icon color={color} size={16} />
+      <Text variant="label" color={color} style={styles.label}>
         {label}
       </Text>
     </View>

@@ -7,8 +7,8 @@ import { NonWorkingBadge } from './non-working-badge.tsx';
 export function AssetBadges({ asset }: { asset: AssetWithStatus }): ReactNode {
   return (
     <BadgeRow>
-      <Light of={asset} />
       {!asset.working && <NonWorkingBadge />}
+      <Light of={asset} />
     </BadgeRow>
   );
 }

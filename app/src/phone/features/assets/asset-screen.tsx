@@ -1,4 +1,4 @@
-import type { Asset } from '@tracking/domain/schemas/asset';
+import type { Asset, AssetWithStatus } from '@tracking/domain/schemas/asset';
 import { Stack, useLocalSearchParams, useRouter } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
@@ -10,6 +10,7 @@ import { Button, ButtonRow } from '../../ui/button.tsx';
 import { RecordFallback } from '../../ui/record-fallback.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { HistoryList } from '../history/history-list.tsx';
+import { LogServiceSheet } from '../service/log-service-sheet.tsx';
 import { AssetSummary } from './asset-summary.tsx';
 import { DeleteAssetSheet } from './delete-asset-sheet.tsx';
 
@@ -17,8 +18,10 @@ export function AssetScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const router = useRouter();
   const mayEdit = useCan('editAssets');
-  // A copy, so that the sheet keeps what was typed if a colleague's deletion arrives meanwhile.
+  const mayService = useCan('serviceAssets');
+  // Copies, so that a sheet keeps what was typed if a colleague's deletion arrives meanwhile.
   const [assetToDelete, setAssetToDelete] = useState<Asset | null>(null);
+  const [assetToService, setAssetToService] = useState<AssetWithStatus | null>(null);
   const query = useLocalQuery(['asset-detail', id], (session) => findAssetById(session, id));
   const asset = query.data;
 
@@ -29,19 +32,36 @@ export function AssetScreen(): ReactNode {
 
   const actions = asset && (
     <ButtonRow>
-      <Button label="Delete" icon={Trash} variant="plain" onPress={() => setAssetToDelete(asset)} />
-      <Button
-        label="Edit"
-        icon={Pencil}
-        variant="secondary"
-        grows
-        onPress={() => router.navigate(`/asset-form?id=${id}`)}
-      />
+      {mayEdit && (
+        <>
+          <Button
+            label="Delete"
+            icon={Trash}
+            variant="plain"
+            onPress={() => setAssetToDelete(asset)}
+          />
+          <Button
+            label="Edit"
+            icon={Pencil}
+            variant="secondary"
+            grows
+            onPress={() => router.navigate(`/asset-form?id=${id}`)}
+          />
+        </>
+      )}
+      {mayService && (
+        <Button
+          label="Log service"
+          variant={asset.working ? 'secondary' : 'primary'}
+          grows
+          onPress={() => setAssetToService(asset)}
+        />
+      )}
     </ButtonRow>
   );
 
   return (
-    <Screen footer={mayEdit && actions}>
+    <Screen footer={(mayEdit || mayService) && actions}>
       <Stack.Screen options={{ title: asset?.code ?? 'Asset' }} />
       {asset ? (
         <HistoryList asset={asset}>
@@ -56,6 +76,9 @@ export function AssetScreen(): ReactNode {
           onDeleted={leave}
           onCancel={() => setAssetToDelete(null)}
         />
+      )}
+      {assetToService && (
+        <LogServiceSheet asset={assetToService} onClose={() => setAssetToService(null)} />
       )}
     </Screen>
   );

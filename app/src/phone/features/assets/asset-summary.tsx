@@ -11,14 +11,18 @@ import { formatExactTime, formatTimeAgo } from '../../../common/format-time.ts';
 import { space } from '../../../common/tokens.ts';
 import { useDevice } from '../../device/device-context.ts';
 import { useCan, useSessionState } from '../../hooks/use-session.ts';
+import { BadgeRow } from '../../ui/badge.tsx';
 import { Fact } from '../../ui/fact.tsx';
+import { Light } from '../../ui/light.tsx';
 import { LinkRow } from '../../ui/link-row.tsx';
 import { Notes } from '../../ui/notes.tsx';
 import { Section, SectionHeading } from '../../ui/section.tsx';
 import { Text } from '../../ui/text.tsx';
 import { AssetPicture } from '../photos/asset-picture.tsx';
 import { RecordPhotos } from '../photos/record-photos.tsx';
-import { AssetBadges } from './asset-badges.tsx';
+import { DueBadge } from '../service/due-badge.tsx';
+import { FaultNotice } from '../service/fault-notice.tsx';
+import { useIsDue } from '../service/use-is-due.ts';
 import { ExtraFacts } from './extra-facts.tsx';
 import { LastSeenElsewhere } from './last-seen.tsx';
 
@@ -27,6 +31,7 @@ const UNKNOWN = 'Not known';
 /** All that the phone's own copy says of an asset, so all of it shows offline. */
 export function AssetSummary({ asset }: { asset: AssetWithStatus }): ReactNode {
   const router = useRouter();
+  const isDue = useIsDue(asset);
   return (
     <>
       <Section>
@@ -36,7 +41,11 @@ export function AssetSummary({ asset }: { asset: AssetWithStatus }): ReactNode {
             {asset.name}
           </Text>
         </View>
-        <AssetBadges asset={asset} />
+        <FaultNotice asset={asset} />
+        <BadgeRow>
+          <Light of={asset} />
+          {isDue && <DueBadge />}
+        </BadgeRow>
       </Section>
       <LinkRow
         name="Assigned to"
@@ -47,6 +56,15 @@ export function AssetSummary({ asset }: { asset: AssetWithStatus }): ReactNode {
         <When name="Last seen" instant={asset.lastScannedAt} />
         <LastSeenElsewhere asset={asset} />
         {asset.notFoundAt !== null && <When name="Not found" instant={asset.notFoundAt} />}
+        {asset.lastMaintainedAt ? (
+          <When name="Last maintained" instant={asset.lastMaintainedAt} />
+        ) : null}
+        {asset.serviceDueOn !== null && (
+          <Fact
+            name={isDue ? 'Maintenance was due' : 'Next maintenance'}
+            value={formatCalendarDate(asset.serviceDueOn)}
+          />
+        )}
       </Section>
       <RecordPhotos of={{ assetId: asset.id }} />
       <SectionHeading>Details</SectionHeading>

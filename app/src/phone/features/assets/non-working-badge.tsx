@@ -3,5 +3,5 @@ import type { ReactNode } from 'react';
 import { Badge } from '../../ui/badge.tsx';
 
 export function NonWorkingBadge(): ReactNode {
-  return <Badge tone="neutral" icon={Wrench} label="Non-working" />;
+  return <Badge tone="red" solid icon={Wrench} label="Non-working" />;
 }

@@ -24,7 +24,7 @@ export function HistoryFooter({ history }: { history: History }): ReactNode {
         </EmptyState>
       );
     case 'none':
-      if (history.entries.length > 0) return null;
+      if (history.rows.length > 0) return null;
       return (
         <EmptyState
           icon={ScanLine}

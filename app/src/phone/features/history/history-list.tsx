@@ -6,6 +6,7 @@ import { SectionHeading } from '../../ui/section.tsx';
 import { usePalette } from '../../ui/theme.ts';
 import { HistoryFooter } from './history-footer.tsx';
 import { HistoryRow } from './history-row.tsx';
+import { ServiceRow } from './service-row.tsx';
 import { MAP_ASPECT_RATIO, useHistoryMap } from './use-history-map.ts';
 import { useHistory } from './use-history.ts';
 
@@ -25,8 +26,14 @@ export function HistoryList({ asset, children }: HistoryListProps): ReactNode {
   return (
     <FlatList
       keyboardShouldPersistTaps="handled"
-      data={history.entries}
-      renderItem={({ item }) => <HistoryRow entry={item} pinNumber={pinNumbers.get(item.id)} />}
+      data={history.rows}
+      renderItem={({ item }) =>
+        'doneAt' in item ? (
+          <ServiceRow entry={item} />
+        ) : (
+          <HistoryRow entry={item} pinNumber={pinNumbers.get(item.id)} />
+        )
+      }
       onEndReached={history.rest === 'more' ? history.loadRest : undefined}
       {...pullToRefresh}
       ListHeaderComponent={

@@ -63,7 +63,7 @@ export function HistoryRow({ entry, pinNumber }: HistoryRowProps): ReactNode {
           {entry.typed && <Badge tone="neutral" icon={Keyboard} label="Code typed" />}
           {working !== null && (
             <Badge
-              tone="neutral"
+              tone={working ? 'neutral' : 'red'}
               icon={Wrench}
               label={working ? 'Marked working' : 'Marked non-working'}
             />

@@ -1,5 +1,7 @@
 import type { Scan } from '@tracking/domain/schemas/scan';
+import type { Instant } from '@tracking/domain/time';
 import { isAfter, momentOf } from '@tracking/domain/tracking';
+import type { ServiceEntry } from './service-entries.ts';
 
 /** What the history shows of a scan, whether it comes from the server or from this phone. */
 export interface HistoryEntry extends Pick<
@@ -41,6 +43,20 @@ export function mergeHistory(
     .filter(({ id }) => !serverIds.has(id))
     .filter((entry) => edge === undefined || isNewer(entry, edge));
   return [...server.entries, ...additions].sort((a, b) => (isNewer(a, b) ? -1 : 1));
+}
+
+/** Newest first. Service from before the oldest scan waits until there are no more pages of scans. */
+export function amongScans(
+  service: ServiceEntry[],
+  scans: { entries: HistoryEntry[]; hasMore: boolean },
+): (HistoryEntry | ServiceEntry)[] {
+  const edge = scans.hasMore ? scans.entries.at(-1)?.scannedAt : undefined;
+  const shown = service.filter(({ doneAt }) => doneAt >= (edge ?? ''));
+  return [...shown, ...scans.entries].sort((a, b) => Date.parse(timeOf(b)) - Date.parse(timeOf(a)));
+}
+
+function timeOf(entry: HistoryEntry | ServiceEntry): Instant {
+  return 'doneAt' in entry ? entry.doneAt : entry.scannedAt;
 }
 
 function isNewer(entry: HistoryEntry, other: HistoryEntry): boolean {

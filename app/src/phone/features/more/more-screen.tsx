@@ -15,6 +15,7 @@ import { usePalette } from '../../ui/theme.ts';
 import { ChangePasswordButton } from '../passwords/change-password-button.tsx';
 import { SignOutButton } from '../sign-in/sign-out-button.tsx';
 import { SyncFailureNotice } from '../sync/sync-failure-notice.tsx';
+import { FaultMailSwitch } from './fault-mail-switch.tsx';
 import { SoundSwitch } from './sound-switch.tsx';
 
 export function MoreScreen(): ReactNode {
@@ -53,6 +54,7 @@ export function MoreScreen(): ReactNode {
           />
         )}
         <SoundSwitch />
+        <FaultMailSwitch />
         <SectionHeading>What you can do</SectionHeading>
         <Checklist lines={abilitiesOf(member)} />
         <View style={styles.signOut}>

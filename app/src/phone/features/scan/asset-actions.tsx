@@ -1,16 +1,19 @@
 import { pointOf } from '@tracking/domain/distance';
-import type { Asset } from '@tracking/domain/schemas/asset';
+import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
 import type { NamedLocation } from '@tracking/domain/schemas/location';
 import { useState, type ReactNode } from 'react';
-import { useSession } from '../../hooks/use-session.ts';
+import { useCan, useSession } from '../../hooks/use-session.ts';
 import type { Decision, FaultReport } from '../../store/record-scan.ts';
+import type { ServiceDraft } from '../../store/record-service.ts';
 import { Button, ButtonRow } from '../../ui/button.tsx';
 import { LocationPicker } from '../locations/location-picker.tsx';
+import { ServiceSheet } from '../service/service-sheet.tsx';
+import { useIsDue } from '../service/use-is-due.ts';
 import { askAboutMove, type MoveOrigin } from './ask-about-move.ts';
 import { NonWorkingSheet } from './non-working-sheet.tsx';
 
 interface AssetActionsProps {
-  asset: Asset;
+  asset: AssetWithStatus;
   /** Null while the position is being found. A move waits for it, to tell if its target is far. */
   origin: MoveOrigin | null;
   canMove: boolean;
@@ -18,9 +21,10 @@ interface AssetActionsProps {
   failure: ReactNode;
   onMove: (move: Decision) => void;
   onMarkNonWorking: (report: FaultReport) => void;
+  onLogService: (draft: ServiceDraft) => void;
 }
 
-/** A card's Move and Mark non-working, each with its sheet. */
+/** A card's Move, Mark non-working and Log service, each with its sheet. */
 export function AssetActions({
   asset,
   origin,
@@ -28,9 +32,12 @@ export function AssetActions({
   failure,
   onMove,
   onMarkNonWorking,
+  onLogService,
 }: AssetActionsProps): ReactNode {
   const session = useSession();
-  const [sheet, setSheet] = useState<'move' | 'nonWorking' | null>(null);
+  const canService = useCan('serviceAssets');
+  const needsService = useIsDue(asset) || !asset.working;
+  const [sheet, setSheet] = useState<'move' | 'nonWorking' | 'service' | null>(null);
 
   async function moveTo(location: NamedLocation): Promise<void> {
     const move = origin && (await askAboutMove(session, origin, location));
@@ -60,6 +67,14 @@ export function AssetActions({
             onPress={() => setSheet('nonWorking')}
           />
         )}
+        {canService && (
+          <Button
+            label="Log service"
+            variant={needsService ? 'secondary' : 'plain'}
+            grows
+            onPress={() => setSheet('service')}
+          />
+        )}
       </ButtonRow>
       {sheet === 'move' && (
         <LocationPicker
@@ -75,6 +90,14 @@ export function AssetActions({
           assetName={asset.name}
           failure={failure}
           onSave={onMarkNonWorking}
+          onCancel={() => setSheet(null)}
+        />
+      )}
+      {sheet === 'service' && (
+        <ServiceSheet
+          asset={asset}
+          failure={failure}
+          onSave={onLogService}
           onCancel={() => setSheet(null)}
         />
       )}

@@ -45,6 +45,7 @@ export function AssetCard({
         failure={hasSaveFailed && <NotSavedNotice />}
         onMove={onDecide}
         onMarkNonWorking={(report) => onDecide({ kind: 'confirm', working: false, ...report })}
+        onLogService={(service) => onDecide({ kind: 'confirm', service })}
       />
       <Button label="Confirm" large onPress={() => onDecide({ kind: 'confirm' })} />
     </>

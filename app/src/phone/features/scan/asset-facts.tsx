@@ -16,14 +16,17 @@ import { Badge, BadgeRow } from '../../ui/badge.tsx';
 import { Fact } from '../../ui/fact.tsx';
 import { Light } from '../../ui/light.tsx';
 import { Notice } from '../../ui/notice.tsx';
-import { NonWorkingBadge } from '../assets/non-working-badge.tsx';
 import { VERDICT_STYLES } from '../scanner/verdict-styles.ts';
+import { DueBadge } from '../service/due-badge.tsx';
+import { FaultNotice } from '../service/fault-notice.tsx';
+import { useIsDue } from '../service/use-is-due.ts';
 import type { Match } from './use-single-scan.ts';
 
 /** Shows the light that Confirm would give, worked out just as it will be once the scan is saved. */
 export function AssetFacts({ match, position }: { match: Match; position: Position }): ReactNode {
   const session = useSession();
   const { asset, location } = match;
+  const isDue = useIsDue(asset);
   const site = fullPlaceName(location.accountName, location.name);
 
   const scan = completeScan(session.device, { kind: 'confirm', rawCode: asset.code }, position.fix);
@@ -33,13 +36,14 @@ export function AssetFacts({ match, position }: { match: Match; position: Positi
 
   return (
     <>
+      <FaultNotice asset={asset} />
       <BadgeRow>
         {position.isSearching ? (
           <Badge {...VERDICT_STYLES.locating} />
         ) : (
           <Light of={{ ...asset, ...confirmed, ...lightOf(confirmed, currentLimits(session)) }} />
         )}
-        {!asset.working && <NonWorkingBadge />}
+        {isDue && <DueBadge />}
       </BadgeRow>
       <View style={styles.facts}>
         <Fact name="Assigned to" value={site} />

@@ -89,7 +89,7 @@ export function useSingleScan(position: Position): SingleScan {
   async function showAsset(reading: Reading, asset: AssetWithStatus): Promise<void> {
     unknownCodes.current.delete(codeKey(reading.rawCode));
     const location = await getLocation(session, asset.locationId);
-    session.device.announce(`Found ${asset.name}`);
+    session.device.announce(`Found ${asset.name}${asset.working ? '' : '. Non-working'}`);
     openCard(reading, { asset, location });
   }
 

@@ -32,8 +32,8 @@ export function OutcomeRow({ outcome, onPress }: OutcomeRowProps): ReactNode {
         </Text>
       )}
       <BadgeRow>
-        {asset && look.showsLight ? <Light of={asset} /> : <Badge {...look} />}
         {asset?.working === false && <NonWorkingBadge />}
+        {asset && look.showsLight ? <Light of={asset} /> : <Badge {...look} />}
       </BadgeRow>
     </ListRow>
   );

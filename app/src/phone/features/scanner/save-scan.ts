@@ -53,5 +53,6 @@ function describeOutcome({ asset, formerOwner, verdict }: ScanOutcome): string {
   if (formerOwner) return `Was on ${formerOwner.name}. ${describeFormerOwner(formerOwner)}`;
   const { label, showsLight } = VERDICT_STYLES[verdict];
   if (asset === null) return label;
-  return `Saved ${asset.name}. ${showsLight ? describeLight(asset) : label}`;
+  const fault = asset.working ? '' : 'Non-working. ';
+  return `Saved ${asset.name}. ${fault}${showsLight ? describeLight(asset) : label}`;
 }

@@ -1,5 +1,5 @@
-import { useMutation } from '@tanstack/react-query';
-import { useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
+import { useSaveOnce } from '../../hooks/use-save-once.ts';
 import { useSession } from '../../hooks/use-session.ts';
 import { OutdatedReadingError } from '../../store/follow-up.ts';
 import type { RecordedScan } from '../../store/record-scan.ts';
@@ -19,26 +19,11 @@ interface RowSave {
 /** Saves one scan that is made by a button of a row or its card, and not by the camera. */
 export function useRowSave(onSaved?: () => void): RowSave {
   const session = useSession();
-  // A ref, since a double tap comes sooner than the next render.
-  const hasStarted = useRef(false);
-  const { mutate, isPending, isSuccess, error } = useMutation({
-    mutationFn: (record: RecordScan) => record(),
-    onSuccess(recorded) {
-      void signalOutcome(session, recorded);
-      onSaved?.();
-    },
-    onError() {
-      hasStarted.current = false;
-    },
+  const { save, isBusy, error } = useSaveOnce<RecordedScan>((recorded) => {
+    void signalOutcome(session, recorded);
+    onSaved?.();
   });
-
-  function save(record: RecordScan): void {
-    if (hasStarted.current) return;
-    hasStarted.current = true;
-    mutate(record);
-  }
-
-  return { save, isBusy: isPending || isSuccess, failure: error && <Failure error={error} /> };
+  return { save, isBusy, failure: error && <Failure error={error} /> };
 }
 
 function Failure({ error }: { error: Error }): ReactNode {

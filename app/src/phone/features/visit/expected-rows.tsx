@@ -14,6 +14,7 @@ import { Text } from '../../ui/text.tsx';
 import { TOUCH_TARGET, usePalette } from '../../ui/theme.ts';
 import { NonWorkingBadge } from '../assets/non-working-badge.tsx';
 import { VERDICT_STYLES } from '../scanner/verdict-styles.ts';
+import { DueBadge, MAINTENANCE_DUE } from '../service/due-badge.tsx';
 
 const FAR_FROM_PIN = 'Scanned far from the pin';
 
@@ -25,17 +26,13 @@ interface ExpectedRowProps {
 export function FoundRow({ asset, onPress }: ExpectedRowProps): ReactNode {
   const palette = usePalette();
   const isFar = asset.status === 'red';
-  const spoken = [`Found: ${asset.name}, ${asset.code}`];
+  const spoken = [`Found: ${asset.name}, ${asset.code}`, ...needsOf(asset)];
   if (isFar) spoken.push(FAR_FROM_PIN);
-  if (!asset.working) spoken.push('Non-working');
 
   return (
     <PressableRow label={spoken.join('. ')} onPress={onPress}>
       <Content asset={asset} icon={CircleCheck} color={palette.status[asset.status].strong}>
-        <BadgeRow>
-          {isFar && <Badge {...VERDICT_STYLES.wrongPlace} label={FAR_FROM_PIN} />}
-          {!asset.working && <NonWorkingBadge />}
-        </BadgeRow>
+        {isFar && <Badge {...VERDICT_STYLES.wrongPlace} label={FAR_FROM_PIN} />}
       </Content>
     </PressableRow>
   );
@@ -43,11 +40,19 @@ export function FoundRow({ asset, onPress }: ExpectedRowProps): ReactNode {
 
 export function ToFindRow({ asset, onPress }: ExpectedRowProps): ReactNode {
   const palette = usePalette();
+  const spoken = [`To find: ${asset.name}, ${asset.code}`, ...needsOf(asset)];
   return (
-    <PressableRow label={`To find: ${asset.name}, ${asset.code}`} onPress={onPress}>
+    <PressableRow label={spoken.join('. ')} onPress={onPress}>
       <Content asset={asset} icon={CircleDashed} color={palette.borderStrong} />
     </PressableRow>
   );
+}
+
+function needsOf({ working, isDue }: ExpectedAsset): string[] {
+  const needs: string[] = [];
+  if (!working) needs.push('Non-working');
+  if (isDue) needs.push(MAINTENANCE_DUE);
+  return needs;
 }
 
 interface PressableRowProps {
@@ -106,6 +111,7 @@ interface ContentProps {
   asset: ExpectedAsset;
   icon: LucideIcon;
   color: string;
+  /** Further badges. */
   children?: ReactNode;
 }
 
@@ -125,7 +131,11 @@ function Content({ asset, icon: Icon, color, children }: ContentProps): ReactNod
         <Text variant="small" muted>
           {code} · {seen}
         </Text>
-        {children}
+        <BadgeRow>
+          {!asset.working && <NonWorkingBadge />}
+          {children}
+          {asset.isDue === 1 && <DueBadge />}
+        </BadgeRow>
       </View>
     </>
   );

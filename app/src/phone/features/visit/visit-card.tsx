@@ -11,16 +11,21 @@ import { recordFollowUp } from '../../store/follow-up.ts';
 import type { Decision, FaultReport } from '../../store/record-scan.ts';
 import { markUnscannedNonWorking } from '../../store/visit/mark-unscanned.ts';
 import type { Visit } from '../../store/visit/open-visit.ts';
+import { BadgeRow } from '../../ui/badge.tsx';
 import { Button } from '../../ui/button.tsx';
 import { Fact } from '../../ui/fact.tsx';
+import { Light } from '../../ui/light.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { cameraColors } from '../../ui/theme.ts';
-import { AssetBadges } from '../assets/asset-badges.tsx';
 import { AssetPicture } from '../photos/asset-picture.tsx';
 import { AssetActions } from '../scan/asset-actions.tsx';
 import { Card } from '../scan/card.tsx';
 import { useOutcomes } from '../scanner/use-outcomes.ts';
 import { useRowSave } from '../scanner/use-row-save.tsx';
+import { DueBadge } from '../service/due-badge.tsx';
+import { FaultNotice } from '../service/fault-notice.tsx';
+import { useIsDue } from '../service/use-is-due.ts';
+import { useServiceSave } from '../service/use-service-save.tsx';
 
 export interface VisitRow {
   assetId: string;
@@ -63,6 +68,8 @@ function LoadedCard({
   const stored = useOutcomes(scanId === null ? [] : [scanId]).data?.[0];
   const isLocated = stored !== undefined && stored.sendStatus !== 'locating';
   const { save, failure } = useRowSave(onClose);
+  const service = useServiceSave(onClose);
+  const isDue = useIsDue(asset);
   const { lastScannedAt } = asset;
 
   function followUp(decision: Decision): void {
@@ -80,9 +87,10 @@ function LoadedCard({
         asset={asset}
         origin={isLocated ? { position: stored.scan, isOnVisit: true } : null}
         canMove={canMove && scanId !== null}
-        failure={failure}
+        failure={failure ?? service.failure}
         onMove={followUp}
         onMarkNonWorking={markNonWorking}
+        onLogService={service.save}
       />
       <Button label="Back to visit" large onPress={onClose} />
     </>
@@ -96,8 +104,14 @@ function LoadedCard({
       actions={actions}
       onClose={onClose}
     >
-      {/* Last month's "In place" would read as a claim about today. */}
-      {scanId !== null && <AssetBadges asset={asset} />}
+      <FaultNotice asset={asset} />
+      {(scanId !== null || isDue) && (
+        <BadgeRow>
+          {/* Last month's "In place" would read as a claim about today. */}
+          {scanId !== null && <Light of={asset} />}
+          {isDue && <DueBadge />}
+        </BadgeRow>
+      )}
       <View style={styles.facts}>
         <Fact name="Assigned to" value={fullPlaceName(asset.accountName, asset.locationName)} />
         <Fact

@@ -123,4 +123,16 @@ export const cacheMigrations: Migration[] = [
       accuracy_m, is_from_visit_elsewhere, created_ms
     )`,
   ],
+  [
+    // What decides whether a machine needs service. An older record lacks some, which reads as null.
+    `alter table assets add column is_broken integer as (not record ->> 'working')`,
+    `alter table assets add column category text as (record ->> 'category')`,
+    `alter table assets add column installed_on text as (record ->> 'installedOn')`,
+    `alter table assets add column maintained_or_moved_ms integer as (round(1000 * unixepoch(
+      coalesce(record ->> 'lastMaintainedAt', record ->> 'assignedAt'), 'subsec'
+    )))`,
+    `create index assets_by_service on assets (
+      location_id, is_broken, category, maintained_or_moved_ms, installed_on, created_ms
+    )`,
+  ],
 ];

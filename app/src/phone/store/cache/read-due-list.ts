@@ -50,12 +50,6 @@ export async function listDueLocations(
 ): Promise<DueLocation[]> {
   const passingAssets = sql`assets indexed by assets_by_location
     where location_id = locations.id and (${lightConditions(session)[filter]})`;
-  const nearest = nearestFirst(near);
-  // Looking up an account costs as much as the sort, so it is done only where there is no distance.
-  const accountIfNoDistance = sql`case when lat is null or ${near?.lat ?? null} is null
-    then (select name_order from accounts where id = locations.account_id) end`;
-
-  // `limit -1` makes SQLite sort the locations first, so it looks at assets only until a page is full.
   const rows = await session.device.cacheDb.read<{
     record: string;
     accountName: string | null;
@@ -63,20 +57,36 @@ export async function listDueLocations(
   }>(sql`
     select locations.record, accounts.name as accountName,
            ${lightCountsOf(session, passingAssets)} as counts
-    from locations left join accounts on accounts.id = locations.account_id
-    where locations.id in (
-      select id from (
-        select id from locations where ${route} is null or route = ${route}
-        order by ${nearest}, ${accountIfNoDistance}, name_order limit -1
-      ) as locations
-      where exists (select 1 from ${passingAssets}) limit ${limit}
-    )
-    order by ${nearest}, accounts.name_order, locations.name_order`);
+    from ${nearestLocationsWith(passingAssets, { route, near }, limit)}`);
   return rows.map(({ record, accountName, counts }) => ({
     ...(JSON.parse(record) as Location),
     accountName,
     counts: JSON.parse(counts) as StatusCounts,
   }));
+}
+
+/** What follows a query's `from`. So is `assets`, which gives the wanted assets of one location. */
+export function nearestLocationsWith(
+  assets: Statement,
+  { route, near }: { route: string | null; near: Point | null },
+  limit: number,
+): Statement {
+  const nearest = nearestFirst(near);
+  // Looking up an account costs as much as the sort, so it is done only where there is no distance.
+  const accountIfNoDistance = sql`case when lat is null or ${near?.lat ?? null} is null
+    then (select name_order from accounts where id = locations.account_id) end`;
+
+  // `limit -1` makes SQLite sort the locations first, so it looks at assets only until a page is full.
+  return sql`
+    locations left join accounts on accounts.id = locations.account_id
+    where locations.id in (
+      select id from (
+        select id from locations where ${route} is null or route = ${route}
+        order by ${nearest}, ${accountIfNoDistance}, name_order limit -1
+      ) as locations
+      where exists (select 1 from ${assets}) limit ${limit}
+    )
+    order by ${nearest}, accounts.name_order, locations.name_order`;
 }
 
 function isOnRoute(route: string): Statement {

@@ -1,9 +1,11 @@
 import { toApiScan, type CapturedScan } from '@tracking/domain/captured-scan';
 import type { AttachmentOwner } from '@tracking/domain/schemas/attachment';
+import type { NewServiceRecord } from '@tracking/domain/schemas/service';
 
 /** What each kind of item holds. Phones store these as JSON, so a changed shape needs a migration. */
 interface Payloads {
   scan: CapturedScan;
+  service: NewServiceRecord;
   /** Its file has the item's id. */
   photo: { of: AttachmentOwner };
   photoRemoval: { of: AttachmentOwner; photoId: string };
@@ -25,6 +27,7 @@ interface BatchRoute<Payload> {
 
 export const BATCH_ROUTES: { [Kind in BatchKind]: BatchRoute<Payloads[Kind]> } = {
   scan: { path: '/scans', toApi: toApiScan },
+  service: { path: '/service-records', toApi: (record) => record },
 };
 
 /** One piece of a member's work, kept on the phone until the server has it. */

@@ -5,7 +5,6 @@ import type { Asset } from '@tracking/domain/schemas/asset';
 import { listOf, sql, type Sql, type Statement } from '../../device/sql.ts';
 import type { SendProgress } from './items.ts';
 import { ownedBy, type Owner } from './owner.ts';
-import { addPhotoStatements, type TakenPhoto } from './photos.ts';
 import { IS_UNSYNCED } from './read-outbox.ts';
 import { addItemStatements, type NewItem } from './write-outbox.ts';
 
@@ -17,17 +16,15 @@ export function scanItem(scan: CapturedScan, sendStatus: NewItem['sendStatus']):
   return { id: scan.id, kind: 'scan', payload: scan, madeAt: scan.scannedAt, sendStatus };
 }
 
+/** `alongside` is stored with the scan or not at all. */
 export async function addScan(
   db: Sql,
   owner: Owner,
   scan: CapturedScan,
   sendStatus: NewItem['sendStatus'],
-  photos: TakenPhoto[] = [],
+  alongside: Statement[] = [],
 ): Promise<void> {
-  const statements = [
-    ...addItemStatements(owner, scanItem(scan, sendStatus)),
-    ...addPhotoStatements(owner, photos, { scanId: scan.id }),
-  ];
+  const statements = [...addItemStatements(owner, scanItem(scan, sendStatus)), ...alongside];
   if (scan.assetId === null) {
     const tag = codeKey(scan.rawCode);
     statements.push(sql`update outbox set unknown_tag = ${tag} where id = ${scan.id}`);

@@ -4,6 +4,7 @@ import type { Asset } from '@tracking/domain/schemas/asset';
 import type { Status } from '@tracking/domain/schemas/tracking';
 import { sql } from '../../device/sql.ts';
 import { lightConditions } from '../cache/light-sql.ts';
+import { isDueCondition } from '../cache/service-sql.ts';
 import { readOutcomes, type ScanOutcome } from '../scan-outcomes.ts';
 import type { Session } from '../session.ts';
 import { listScansSinceStart, type SavedVisit, type VisitScan } from './saved-visit.ts';
@@ -15,6 +16,7 @@ export interface ExpectedAsset extends Pick<
 > {
   status: Status;
   working: 0 | 1;
+  isDue: 0 | 1;
 }
 
 export interface Checklist {
@@ -50,10 +52,11 @@ export async function readChecklist(session: Session, visit: SavedVisit): Promis
 
 async function listExpected(session: Session, locationId: string): Promise<ExpectedAsset[]> {
   const { red, green } = lightConditions(session);
+  const isDue = await isDueCondition(session);
   return session.device.cacheDb.read(sql`
     select id, record ->> 'code' as code, record ->> 'name' as name,
            record ->> 'assignedByScanId' as assignedByScanId, record ->> 'working' as working,
-           record ->> 'lastScannedAt' as lastScannedAt,
+           record ->> 'lastScannedAt' as lastScannedAt, ${isDue} as isDue,
            case when ${red} then 'red' when ${green} then 'green' else 'yellow' end as status
     from assets where location_id = ${locationId} order by name_order`);
 }

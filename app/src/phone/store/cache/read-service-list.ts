@@ -1,0 +1,62 @@
+import type { Point } from '@tracking/domain/distance';
+import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
+import type { Location, NamedLocation } from '@tracking/domain/schemas/location';
+import { sql } from '../../device/sql.ts';
+import type { Session } from '../session.ts';
+import { selectAssetsWithStatus } from './read-assets.ts';
+import { nearestLocationsWith } from './read-due-list.ts';
+import { isDueCondition } from './service-sql.ts';
+
+const ASSETS = sql`assets indexed by assets_by_service`;
+
+/** A machine that is both counts as broken alone. */
+export interface ServiceCounts {
+  broken: number;
+  due: number;
+}
+
+interface WaitingAtSite {
+  site: NamedLocation;
+  asset: AssetWithStatus;
+}
+
+export async function countNeedingService(session: Session): Promise<ServiceCounts> {
+  const isDue = await isDueCondition(session);
+  const [counts] = await session.device.cacheDb.read<ServiceCounts>(sql`
+    select count(*) filter (where is_broken) as broken, count(*) filter (where not is_broken) as due
+    from ${ASSETS} where is_broken or ${isDue}`);
+  if (counts === undefined) throw new Error('SQLite gave no counts.');
+  return counts;
+}
+
+/** The machines that are broken or due: the nearest site's first, and there the broken ones. */
+export async function listNeedingService(
+  session: Session,
+  near: Point | null,
+  limit: number,
+): Promise<WaitingAtSite[]> {
+  const needsService = sql`(is_broken or ${await isDueCondition(session)})`;
+  const atSite = sql`${ASSETS} where location_id = locations.id and ${needsService}`;
+  const rows = await session.device.cacheDb.read<{ record: string; accountName: string | null }>(
+    sql`select locations.record, accounts.name as accountName
+        from ${nearestLocationsWith(atSite, { route: null, near }, limit)}`,
+  );
+  const sites = rows.map(({ record, accountName }) => ({
+    ...(JSON.parse(record) as Location),
+    accountName,
+  }));
+
+  const brokenFirst = sql`is_broken desc, assets.name_order`;
+  const assets = await selectAssetsWithStatus(
+    session,
+    sql`where assets.rowid in (
+          select assets.rowid from json_each(${JSON.stringify(sites.map(({ id }) => id))}) as site
+          cross join ${ASSETS} on location_id = site.value
+          where ${needsService} order by site.key, ${brokenFirst} limit ${limit}
+        )
+        order by ${brokenFirst}`,
+  );
+  return sites.flatMap((site) =>
+    assets.filter(({ locationId }) => locationId === site.id).map((asset) => ({ site, asset })),
+  );
+}

@@ -1,0 +1,52 @@
+import type { Asset } from '@tracking/domain/schemas/asset';
+import { newServiceRecordSchema, type ServiceFields } from '@tracking/domain/schemas/service';
+import type { Instant } from '@tracking/domain/time';
+import type { Statement } from '../device/sql.ts';
+import { addPhotoStatements, type TakenPhoto } from './outbox/photos.ts';
+import { addItemStatements } from './outbox/write-outbox.ts';
+import type { Session } from './session.ts';
+
+/** What the user says of work just done. Its id and time are added here. */
+export interface ServiceDraft extends Omit<ServiceFields, 'doneAt'> {
+  asset: Pick<Asset, 'id' | 'workingSetAt'>;
+  photos: TakenPhoto[];
+}
+
+/** Commits a service record to the outbox, online or not. */
+export async function recordService(session: Session, draft: ServiceDraft): Promise<void> {
+  await session.device.outboxDb.write(addServiceStatements(session, draft));
+  // The record is safe now. A cache error must not make it look lost.
+  await session.showChanges().catch(console.error);
+  void session.refresh();
+}
+
+/** The caller commits these, with the scan that led to the record if there is one. */
+export function addServiceStatements(
+  { device, owner }: Session,
+  { asset, photos, ...fields }: ServiceDraft,
+): Statement[] {
+  const id = device.newId();
+  const doneAt = timeAfterLastMark(asset, device.clock.now());
+  const payload = newServiceRecordSchema.parse({
+    ...fields,
+    clientId: id,
+    assetId: asset.id,
+    doneAt,
+  });
+  return [
+    ...addItemStatements(owner, {
+      id,
+      kind: 'service',
+      payload,
+      madeAt: doneAt,
+      sendStatus: 'waiting',
+    }),
+    ...addPhotoStatements(owner, photos, { serviceRecordId: id }),
+  ];
+}
+
+/** A repair must outrank the fault that the phone shows, even if this clock is a little behind. */
+function timeAfterLastMark({ workingSetAt }: ServiceDraft['asset'], now: Instant): Instant {
+  if (workingSetAt === null || workingSetAt < now) return now;
+  return new Date(Date.parse(workingSetAt) + 1).toISOString();
+}
