@@ -28,5 +28,5 @@ export function canRemoveAttachment(
 function canEditOwner(member: Grants, owner: Owner): boolean {
   if (owner.accountId) return can(member, 'editAccounts');
   if (owner.locationId) return can(member, 'editLocations');
-  return can(member, 'editAssets');
+  return can(member, owner.assetId ? 'editAssets' : 'serviceAssets');
 }

@@ -31,6 +31,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       foreign key (company_id, member_id) references members,
       foreign key (company_id, asset_id) references assets,
       foreign key (company_id, scan_id) references scans,
+      foreign key (company_id, service_record_id) references service_records,
       foreign key (company_id, location_id) references locations,
       foreign key (company_id, account_id) references accounts,
       check (

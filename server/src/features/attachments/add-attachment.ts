@@ -18,7 +18,7 @@ import {
 } from './read-attachments.ts';
 import type { SentFile } from './receive-file.ts';
 
-// The largest picture takes a core for seconds, and 400 MB.
+// One at a time, since the largest picture takes a core for seconds, and 700 MB.
 const queueFile = createFairQueue({ total: 1, perCompany: 1 });
 
 interface Upload {
@@ -42,8 +42,8 @@ export async function addAttachment(
   const earlier = await findStoredAttachment(db, companyId, id);
   if (earlier === undefined) {
     if (!isPicture(file.contentType) && !canAddDocument(member, query)) throw errors.photosOnly();
-    await findOwner(db, companyId, query);
-    const bytes = await storeFiles(files, sent, upload);
+    const owner = await findOwner(db, companyId, query);
+    const bytes = owner === null ? 0 : await storeFiles(files, sent, upload);
     await writeCompany(services, member, (write) => insertOnce(write, member, sent, bytes, query));
   } else {
     checkRepeat(member, earlier, sent);
@@ -85,11 +85,13 @@ async function insertOnce(
   if (twin !== undefined) return checkRepeat(member, twin, sent);
 
   const owner = await findOwner(write.db, write.companyId, query);
+  // A late photo of a removed record is taken as removed with it, so that its phone is done.
+  const place = owner ?? { removedAt: write.now };
   const name = fileNameOf(query.name, sent.contentType);
   const addedAt = query.addedAt && query.addedAt < write.now ? query.addedAt : write.now;
   await write.db
     .insertInto('attachments')
-    .values({ ...sent, ...owner, memberId: member.id, name, bytes, addedAt })
+    .values({ ...sent, ...place, memberId: member.id, name, bytes, addedAt })
     .execute();
-  if (owner.assetId) await choosePicture(write, owner.assetId);
+  if (owner?.assetId) await choosePicture(write, owner.assetId);
 }

@@ -51,12 +51,13 @@ export async function listAttachments(
   return toPage(rows, limit, (row) => ({ addedAt: row.addedAt, id: row.id }));
 }
 
-/** The asset's own, and those of its faults. With `any(array(…))`, each uses its own index. */
+/** The asset's own, and those of its faults and service. With `any(array(…))`, each uses an index. */
 function showsAsset(companyId: string, assetId: string): RawBuilder<boolean> {
   const ofAsset = sql`company_id = ${companyId} and asset_id = ${assetId}`;
   return sql`(
     asset_id = ${assetId}
     or scan_id = any(array(select id from scans where ${ofAsset}))
+    or service_record_id = any(array(select id from service_records where ${ofAsset}))
   )`;
 }
 

@@ -4,6 +4,7 @@ import { expect, test } from 'vitest';
 import { attach, download, photo } from '../../../testing/attachments.ts';
 import { companyWithOneAsset } from '../../../testing/companies.ts';
 import { server } from '../../../testing/server-of-this-file.ts';
+import { logService } from '../../../testing/service.ts';
 
 function storedFilesOf(company: { id: string }): Promise<string[]> {
   return fs.readdir(path.join(server.config.filesFolder, company.id));
@@ -39,4 +40,17 @@ test('the next photo takes the place of a removed picture', async () => {
   await admin.call('DELETE', `/attachments/${first.id}`);
 
   expect(await admin.read(asset)).toMatchObject({ pictureId: second.id });
+});
+
+test("a service record's photos go with it, even one that arrives late", async () => {
+  const { admin, asset } = await companyWithOneAsset();
+  const { id: serviceRecordId } = await logService(admin, asset);
+  await attach(admin, { serviceRecordId });
+  expect(await admin.list(`/attachments?assetId=${asset.id}`)).toMatchObject([{ serviceRecordId }]);
+
+  await admin.call('DELETE', `/service-records/${serviceRecordId}`);
+  await attach(admin, { serviceRecordId });
+
+  expect(await admin.list(`/attachments?assetId=${asset.id}`)).toEqual([]);
+  expect(await storedFilesOf(admin.company)).toEqual([]);
 });

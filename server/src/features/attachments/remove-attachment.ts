@@ -1,10 +1,10 @@
 import { canRemoveAttachment } from '@tracking/domain/attachment-access';
 import type { Member } from '@tracking/domain/schemas/member';
-import { writeCompany } from '../../db/write.ts';
+import { writeCompany, type Write } from '../../db/write.ts';
 import { errors } from '../../errors.ts';
-import type { FileServices } from '../../services.ts';
+import type { FileServices, FileStore } from '../../services.ts';
 import { choosePicture } from './choose-picture.ts';
-import { allKeysOf } from './file-keys.ts';
+import { allKeysOf, type FileOwner } from './file-keys.ts';
 import { getVisibleAttachment } from './read-attachments.ts';
 
 const NO_OWNER = {
@@ -24,15 +24,26 @@ export async function removeAttachment(
     const attachment = await getVisibleAttachment(write.db, member, id);
     if (!canRemoveAttachment(member, attachment)) throw errors.forbidden();
 
-    await write.db
-      .updateTable('attachments')
-      .set({ ...NO_OWNER, removedAt: write.now })
-      .where('companyId', '=', write.companyId)
-      .where('id', '=', id)
-      .execute();
+    const marked = await markRemoved(write, { id });
     if (attachment.assetId) await choosePicture(write, attachment.assetId);
-    return attachment;
+    return marked;
   });
+  await deleteFiles(services.files, removed);
+}
 
-  for (const key of allKeysOf(removed)) await services.files.remove(key);
+/** Once the write has committed, hand the result to `deleteFiles`. */
+export function markRemoved(
+  write: Write,
+  which: { id: string } | { serviceRecordId: string },
+): Promise<FileOwner[]> {
+  return write.db
+    .updateTable('attachments')
+    .set({ ...NO_OWNER, removedAt: write.now })
+    .where((eb) => eb.and({ companyId: write.companyId, ...which }))
+    .returning(['companyId', 'id', 'sentHash', 'contentType'])
+    .execute();
+}
+
+export async function deleteFiles(files: FileStore, removed: FileOwner[]): Promise<void> {
+  for (const key of removed.flatMap(allKeysOf)) await files.remove(key);
 }

@@ -94,11 +94,16 @@ async function refuseIfHasFiles(
   locationIds: string[],
 ): Promise<void> {
   const isHere = sql`company_id = ${write.companyId} and location_id = ${anyOf(locationIds)}`;
+  const assetIds = sql`array(select asset_id from placements where ${isHere})`;
   const { rows } = await sql`
     select from attachments
     where company_id = ${write.companyId} and (
       account_id = ${id} or location_id = ${anyOf(locationIds)}
-      or asset_id = any(array(select asset_id from placements where ${isHere}))
+      or asset_id = any(${assetIds})
+      or service_record_id = any(array(
+        select id from service_records
+        where company_id = ${write.companyId} and asset_id = any(${assetIds})
+      ))
     )
     limit 1
   `.execute(write.db);

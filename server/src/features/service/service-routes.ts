@@ -18,13 +18,14 @@ import { writeCompany } from '../../db/write.ts';
 import { errors } from '../../errors.ts';
 import type { Api } from '../../http/api.ts';
 import { readReport } from '../../http/read-report.ts';
-import type { Services } from '../../services.ts';
+import type { FileServices } from '../../services.ts';
+import { deleteFiles, markRemoved } from '../attachments/remove-attachment.ts';
 import { correctRecord, removeRecord } from './correct-record.ts';
 import { listWaiting } from './list-waiting.ts';
 import { getRecord, listRecords } from './read-records.ts';
 import { receiveRecords } from './receive-records.ts';
 
-export function serviceRoutes(api: Api, services: Services): void {
+export function serviceRoutes(api: Api, services: FileServices): void {
   api.get('/service-list', {
     config: { access: 'serviceAssets' },
     schema: {
@@ -103,9 +104,13 @@ export function serviceRoutes(api: Api, services: Services): void {
 
   api.delete('/service-records/:id', {
     config: { access: 'serviceAssets' },
-    schema: { summary: 'Remove a service record', params: idParams },
+    schema: { summary: 'Remove a service record, with its photos', params: idParams },
     handler: async ({ caller, params }, reply) => {
-      await writeCompany(services, caller.member, (write) => removeRecord(write, params.id));
+      const attachments = await writeCompany(services, caller.member, async (write) => {
+        await removeRecord(write, params.id);
+        return markRemoved(write, { serviceRecordId: params.id });
+      });
+      await deleteFiles(services.files, attachments);
       return reply.status(204).send();
     },
   });

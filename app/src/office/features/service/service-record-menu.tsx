@@ -62,7 +62,7 @@ function RemoveDialog({
     >
       <Text>
         Whether {asset.name} {asset.code} works, when it is due and what its service has cost will
-        be worked out without it.
+        be worked out without it. Any photos of it are removed too.
       </Text>
     </Dialog>
   );
