@@ -1,5 +1,5 @@
 import { formatDistance } from './distance.ts';
-import type { Scan, ScanKind } from './schemas/scan.ts';
+import type { Scan, ScanKind, SwapPart } from './schemas/scan.ts';
 
 export const SCAN_KIND_NAMES: Record<ScanKind, string> = {
   confirm: 'Scanned',
@@ -10,6 +10,20 @@ export const SCAN_KIND_NAMES: Record<ScanKind, string> = {
 };
 
 export const MOCKED_POSITION = 'Mocked position';
+
+/** The words before the name of the other asset in a swap. */
+export const SWAP_LABELS: Record<SwapPart['part'], string> = {
+  takenOut: 'Replaced by',
+  putIn: 'Took the place of',
+};
+
+export function nameOtherAsset({ otherAssetName, otherAssetCode }: SwapPart): string {
+  return otherAssetName === null ? otherAssetCode : `${otherAssetName} (${otherAssetCode})`;
+}
+
+export function describeSwap(swap: SwapPart): string {
+  return `${SWAP_LABELS[swap.part]} ${nameOtherAsset(swap)}`;
+}
 
 /** How far off site a scan was made, where the distance that it was stored with does not say so. */
 export function describeOffSite(

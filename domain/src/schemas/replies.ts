@@ -181,6 +181,7 @@ export const repliesSchema = z.object({
     '/locations/:id/pin/undo': namedLocationSchema,
     '/members/:id/invite': sentInviteSchema,
     '/service-records': scanResultsSchema,
+    '/swaps': scanResultsSchema,
     '/tax/filings': filingSchema,
     '/tax/missing': batchResultSchema,
     '/tax/payments': paymentBatchResultSchema,

@@ -89,6 +89,16 @@ export const whereaboutsSchema = z.object({
 });
 export type Whereabouts = z.output<typeof whereaboutsSchema>;
 
+/** What a move was in a swap, and the asset that it was swapped with. */
+const swapPartSchema = z.object({
+  part: z.enum(['takenOut', 'putIn']),
+  /** Null, like the name, once that asset has been erased. */
+  otherAssetId: z.guid().nullable(),
+  otherAssetName: z.string().nullable(),
+  otherAssetCode: z.string(),
+});
+export type SwapPart = z.output<typeof swapPartSchema>;
+
 export const scanSchema = z.object({
   /** The same as `clientId`: a scan keeps the id that the phone gave it. */
   id: z.guid(),
@@ -120,5 +130,6 @@ export const scanSchema = z.object({
   working: z.boolean().nullable(),
   note: z.string().nullable(),
   typed: z.boolean(),
+  swap: swapPartSchema.nullable(),
 });
 export type Scan = z.output<typeof scanSchema>;

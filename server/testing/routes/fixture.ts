@@ -24,6 +24,7 @@ export interface Fixture extends CompanyWithOneAsset {
   inviteToken: string;
   resetToken: string;
   deletedAsset: { id: string };
+  spareAsset: { id: string; code: string };
   deskMove: { id: string };
   /** The last scan of `asset`. */
   scanId: string;
@@ -95,10 +96,12 @@ export async function createFixture(): Promise<Fixture> {
   const field = await addField(company.admin, { type: 'choice', options: ['110 V', '220 V'] });
   const assetPhoto = await attach(company.admin, { assetId: company.asset.id });
   await company.admin.call('POST', '/tax/filings', { year: FILED_YEAR });
+  const spareAsset = await company.admin.addAsset(company.location);
   return {
     ...company,
     asset: await company.admin.read(company.asset),
     deletedAsset,
+    spareAsset,
     deskMove,
     scanId,
     serviceRecord,

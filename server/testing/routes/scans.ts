@@ -1,3 +1,4 @@
+import { swapOf } from '../swaps.ts';
 import { scanOf } from '../values.ts';
 import { page, type RouteCase } from './fixture.ts';
 
@@ -17,6 +18,12 @@ export const scans: Record<string, RouteCase> = {
     access: 'member',
     body: ({ asset, location }) => [
       scanOf(asset, { locationId: location.id, working: false, note: 'Leaks', typed: true }),
+    ],
+  },
+  'POST /swaps': {
+    access: 'moveAssets',
+    body: ({ asset, spareAsset, locationWithMovedPin }) => [
+      swapOf({ broken: asset, replacement: spareAsset, van: locationWithMovedPin }),
     ],
   },
 

@@ -13,6 +13,7 @@ import { nameOf } from '../../db/names.ts';
 import type { DB, Scans } from '../../db/tables.ts';
 import { decodeCursor, toPage } from '../../http/cursor.ts';
 import { placedAssetSql, withPossibleLocations } from '../tracking/locate-scans.ts';
+import { swapPartSql } from './swap-part-sql.ts';
 
 const positionSchema = z.object({ scannedAt: instant, id });
 
@@ -30,6 +31,7 @@ export async function listScans(
       nameOf('assets', companyId, 'scans.assetId').as('assetName'),
       nameOf('members', companyId, 'scans.memberId').as('memberName'),
       placedAssetSql.as('placedAsset'),
+      swapPartSql(companyId).as('swap'),
     ]);
   if (cursor) {
     const last = decodeCursor(cursor, positionSchema);

@@ -1,17 +1,13 @@
 import { canRecord } from '@tracking/domain/permissions';
 import type { Identity } from '@tracking/domain/schemas/auth';
 import { newScanSchema, type NewScan, type ScanResult } from '@tracking/domain/schemas/scan';
-import { z } from 'zod';
-import { anyOf } from '../../db/conditions.ts';
-import { writeCompany, type Write } from '../../db/write.ts';
+import { writeCompany } from '../../db/write.ts';
 import { errors, fieldErrorsOf } from '../../errors.ts';
 import type { Services } from '../../services.ts';
 import { mailFaults } from '../faults/mail-faults.ts';
+import { clientIdOf, findStoredIds } from './batches.ts';
 import { checkMoveDates } from './check-move-dates.ts';
 import { recordScans } from './record-scans.ts';
-
-// The reply must name even an invalid scan, or the phone would keep sending it.
-const namedSchema = z.object({ clientId: z.string() });
 
 /** Answers a batch scan by scan, in its order, and records those that are valid, allowed and new. */
 export async function receiveScans(
@@ -20,15 +16,14 @@ export async function receiveScans(
   batch: unknown[],
 ): Promise<ScanResult[]> {
   const entries = batch.map((input) => ({
-    clientId: namedSchema.safeParse(input).data?.clientId ?? null,
+    clientId: clientIdOf(input),
     parsed: newScanSchema.safeParse(input),
   }));
   const validScans = entries.flatMap(({ parsed }) => parsed.data ?? []);
-  const validIds = validScans.map((scan) => scan.clientId);
 
   return writeCompany(services, member, async (write) => {
     const { company } = write;
-    const knownIds = await findStoredIds(write, validIds);
+    const knownIds = await findStoredIds(write, 'scans', validScans);
     const dateProblems = await checkMoveDates(write, company.timeZone, validScans);
     const accepted: NewScan[] = [];
     const results: ScanResult[] = [];
@@ -58,14 +53,4 @@ export async function receiveScans(
     }
     return results;
   });
-}
-
-async function findStoredIds(write: Write, ids: string[]): Promise<Set<string>> {
-  const stored = await write.db
-    .selectFrom('scans')
-    .select('id')
-    .where('companyId', '=', write.companyId)
-    .where('id', '=', anyOf(ids))
-    .execute();
-  return new Set(stored.map((scan) => scan.id));
 }

@@ -10,13 +10,16 @@ import {
   scanSchema,
   whereaboutsSchema,
 } from '@tracking/domain/schemas/scan';
+import { MAX_SWAPS_PER_BATCH, newSwapSchema, swapBatchSchema } from '@tracking/domain/schemas/swap';
 import { readSnapshot } from '../../db/snapshot.ts';
 import { errors } from '../../errors.ts';
 import type { Api } from '../../http/api.ts';
 import type { Services } from '../../services.ts';
+import { areAllForbidden } from './batches.ts';
 import { listScans } from './list-scans.ts';
 import { getLastSeen } from './read-last-seen.ts';
 import { receiveScans } from './receive-scans.ts';
+import { receiveSwaps } from './receive-swaps.ts';
 
 export function scanRoutes(api: Api, services: Services): void {
   api.get('/scans', {
@@ -57,10 +60,28 @@ export function scanRoutes(api: Api, services: Services): void {
     },
     handler: async ({ caller, body }, reply) => {
       const results = await receiveScans(services, caller, body);
-      const allForbidden =
-        results.length > 0 && results.every((result) => result.error?.code === 'forbidden');
-      if (allForbidden) return reply.status(403).send({ ...errors.forbidden().body, results });
-      return { results };
+      if (!areAllForbidden(results)) return { results };
+      return reply.status(403).send({ ...errors.forbidden().body, results });
+    },
+  });
+
+  api.post('/swaps', {
+    // The handler checks the permission, so that a phone is told which of its swaps are stored.
+    config: {
+      access: 'member',
+      checkedByHandler: { body: newSwapSchema.array().max(MAX_SWAPS_PER_BATCH) },
+    },
+    schema: {
+      summary: 'Send a batch of swaps',
+      description:
+        'Needs the permission to move assets. Both moves of a swap are saved or neither is, and sending one again is safe.',
+      body: swapBatchSchema,
+      response: { 200: scanResultsSchema, 403: errorSchema.extend(scanResultsSchema.shape) },
+    },
+    handler: async ({ caller, body }, reply) => {
+      const results = await receiveSwaps(services, caller.member, body);
+      if (!areAllForbidden(results)) return { results };
+      return reply.status(403).send({ ...errors.forbidden().body, results });
     },
   });
 }

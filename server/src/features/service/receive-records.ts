@@ -2,15 +2,12 @@ import type { Member } from '@tracking/domain/schemas/member';
 import type { ScanResult } from '@tracking/domain/schemas/scan';
 import { newServiceRecordSchema, type NewServiceRecord } from '@tracking/domain/schemas/service';
 import { can } from '@tracking/domain/permissions';
-import { z } from 'zod';
 import { anyOf } from '../../db/conditions.ts';
 import type { Write } from '../../db/write.ts';
 import { errors, fieldErrorsOf } from '../../errors.ts';
+import { clientIdOf, findStoredIds } from '../scans/batches.ts';
 import { selectTrackedAssets } from '../tracking/tracked-assets.ts';
 import { storeRecords } from './store-records.ts';
-
-// The reply must name even an invalid record, or the phone would keep sending it.
-const namedSchema = z.object({ clientId: z.string() });
 
 /** Answers a batch record by record, in its order, and stores those that are valid, allowed and new. */
 export async function receiveRecords(
@@ -19,11 +16,11 @@ export async function receiveRecords(
   batch: unknown[],
 ): Promise<ScanResult[]> {
   const entries = batch.map((input) => ({
-    clientId: namedSchema.safeParse(input).data?.clientId ?? null,
+    clientId: clientIdOf(input),
     parsed: newServiceRecordSchema.safeParse(input),
   }));
   const valid = entries.flatMap(({ parsed }) => parsed.data ?? []);
-  const knownIds = await findStoredIds(write, valid);
+  const knownIds = await findStoredIds(write, 'serviceRecords', valid);
   // A deleted asset counts: the work may have been done before the office wrote it off.
   const assets = await selectTrackedAssets(write)
     .where('id', '=', anyOf(valid.map((record) => record.assetId)))
@@ -52,14 +49,4 @@ export async function receiveRecords(
 
   await storeRecords(write, accepted, assets);
   return results;
-}
-
-async function findStoredIds(write: Write, records: NewServiceRecord[]): Promise<Set<string>> {
-  const stored = await write.db
-    .selectFrom('serviceRecords')
-    .select('id')
-    .where('companyId', '=', write.companyId)
-    .where('id', '=', anyOf(records.map((record) => record.clientId)))
-    .execute();
-  return new Set(stored.map((record) => record.id));
 }

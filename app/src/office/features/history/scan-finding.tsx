@@ -3,14 +3,18 @@ import { formatDistance, pointOf } from '@tracking/domain/distance';
 import {
   describeOffSite,
   MOCKED_POSITION,
+  nameOtherAsset,
   otherVisitLabel,
   SCAN_KIND_NAMES,
   seenAtLabel,
+  SWAP_LABELS,
 } from '@tracking/domain/scan-words';
-import type { Scan } from '@tracking/domain/schemas/scan';
+import type { Scan, SwapPart } from '@tracking/domain/schemas/scan';
 import { isStray, offSiteSpotOf } from '@tracking/domain/whereabouts';
 import type { ReactNode } from 'react';
 import { Muted } from '../../ui/muted.tsx';
+import { assetPath } from '../../ui/paths.ts';
+import { QuietLink } from '../../ui/record-links.tsx';
 import { Tag } from '../../ui/tag.tsx';
 import { SiteLink } from './history-links.tsx';
 import { SeenElsewhere } from './seen-elsewhere.tsx';
@@ -37,6 +41,7 @@ export function ScanFinding({ scan }: { scan: Scan }): ReactNode {
         {typed && <Tag>Code typed</Tag>}
         {working !== null && <Tag>{working ? 'Marked working' : 'Marked non-working'}</Tag>}
       </Group>
+      {scan.swap && <SwappedWith swap={scan.swap} />}
       {offSite && <Text inherit>{offSite}</Text>}
       <SeenElsewhere seenAt={scan.seenAt} spot={offSiteSpotOf(scan)} label={seenAtLabel(scan)} />
       {visitedLocationId !== null && otherVisit && (
@@ -51,6 +56,17 @@ export function ScanFinding({ scan }: { scan: Scan }): ReactNode {
       )}
       {note !== null && <Text inherit>“{note}”</Text>}
     </div>
+  );
+}
+
+function SwappedWith({ swap }: { swap: SwapPart }): ReactNode {
+  const { part, otherAssetId } = swap;
+  const name = nameOtherAsset(swap);
+  return (
+    <Text inherit>
+      {SWAP_LABELS[part]}{' '}
+      {otherAssetId === null ? name : <QuietLink href={assetPath(otherAssetId)}>{name}</QuietLink>}
+    </Text>
   );
 }
 

@@ -6,7 +6,7 @@ import {
 } from '@tracking/domain/change-words';
 import { describeDeletion } from '@tracking/domain/delete-reasons';
 import { FIELD_LABELS } from '@tracking/domain/import/fields';
-import { MOCKED_POSITION, SCAN_KIND_NAMES } from '@tracking/domain/scan-words';
+import { describeSwap, MOCKED_POSITION, SCAN_KIND_NAMES } from '@tracking/domain/scan-words';
 import type {
   ChangeQuery,
   HistoryQuery,
@@ -48,6 +48,7 @@ const SCAN: Column<Scan>[] = [
   text('Seen at location', (scan) => scan.seenAt?.locationName),
   wholeMeters('Off site by', (scan) => scan.offSiteM),
   text('Map', mapLinkOf),
+  text('Swap', (scan) => scan.swap && describeSwap(scan.swap)),
 ];
 
 const STAY: Column<Stay>[] = [

@@ -1,0 +1,77 @@
+import { canRecord } from '@tracking/domain/permissions';
+import type { Member } from '@tracking/domain/schemas/member';
+import type { ScanResult } from '@tracking/domain/schemas/scan';
+import { newSwapSchema, type NewSwap } from '@tracking/domain/schemas/swap';
+import { writeCompany, type Write } from '../../db/write.ts';
+import { errors, fieldErrorsOf } from '../../errors.ts';
+import type { Services } from '../../services.ts';
+import { mailFaults } from '../faults/mail-faults.ts';
+import { clientIdOf, findStoredIds } from './batches.ts';
+import { checkSwaps, movesOf } from './check-swaps.ts';
+import { recordScans } from './record-scans.ts';
+
+/** Answers a batch swap by swap, in its order. Of each, both moves are stored or neither. */
+export async function receiveSwaps(
+  services: Services,
+  member: Member,
+  batch: unknown[],
+): Promise<ScanResult[]> {
+  const entries = batch.map((input) => ({
+    clientId: clientIdOf(input),
+    parsed: newSwapSchema.safeParse(input),
+  }));
+  const valid = entries.flatMap(({ parsed }) => parsed.data ?? []);
+
+  return writeCompany(services, member, async (write) => {
+    const swapIds = await findStoredIds(write, 'swaps', valid);
+    const scanIds = await findStoredIds(write, 'scans', valid.flatMap(movesOf));
+    const problems = await checkSwaps(write, valid);
+    const accepted: NewSwap[] = [];
+    const results: ScanResult[] = [];
+
+    for (const { clientId, parsed } of entries) {
+      if (!parsed.success) {
+        const error = errors.invalid(fieldErrorsOf(parsed.error, 'swap')).body;
+        results.push({ clientId, outcome: 'rejected', error });
+        continue;
+      }
+
+      const swap = parsed.data;
+      if (swapIds.has(swap.clientId)) {
+        results.push({ clientId, outcome: 'duplicate' });
+      } else if (!movesOf(swap).every((move) => canRecord(member, move))) {
+        results.push({ clientId, outcome: 'rejected', error: errors.forbidden().body });
+      } else if (reusesScanId(swap, scanIds)) {
+        const error = errors.conflict('clientId', 'Give each scan of a swap a new id.').body;
+        results.push({ clientId, outcome: 'rejected', error });
+      } else if (problems.has(swap)) {
+        results.push({ clientId, outcome: 'rejected', error: problems.get(swap) });
+      } else {
+        swapIds.add(swap.clientId);
+        scanIds.add(swap.takenOut.clientId).add(swap.putIn.clientId);
+        accepted.push(swap);
+        results.push({ clientId, outcome: 'saved' });
+      }
+    }
+
+    if (accepted.length > 0) await recordSwaps(services, write, accepted);
+    return results;
+  });
+}
+
+function reusesScanId({ takenOut, putIn }: NewSwap, usedIds: Set<string>): boolean {
+  if (takenOut.clientId === putIn.clientId) return true;
+  return usedIds.has(takenOut.clientId) || usedIds.has(putIn.clientId);
+}
+
+async function recordSwaps(services: Services, write: Write, swaps: NewSwap[]): Promise<void> {
+  const brokenIds = await recordScans(write, swaps.flatMap(movesOf), write.company.radiusMeters);
+  const rows = swaps.map(({ clientId, takenOut, putIn }) => ({
+    companyId: write.companyId,
+    id: clientId,
+    takenOutScanId: takenOut.clientId,
+    putInScanId: putIn.clientId,
+  }));
+  await write.db.insertInto('swaps').values(rows).execute();
+  await mailFaults(services, write, brokenIds);
+}
