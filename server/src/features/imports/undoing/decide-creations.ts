@@ -48,7 +48,12 @@ const SPECIAL_CASES: Record<CreatedType, Cases> = {
       ${rowsOf('serviceRecords', 'assetId')}
         and (not imported or (service_records.version > 1 and removed_at is null))
     ) then 'serviced'
-    when exists (${rowsOf('attachments', 'assetId')}) then 'hasFiles'
+    when exists (${rowsOf('attachments', 'assetId')}) or exists (
+      ${rowsOf('serviceRecords', 'assetId')} and exists (
+        select from attachments
+        where company_id = record.company_id and service_record_id = service_records.id
+      )
+    ) then 'hasFiles'
     -- Someone had begun to take the import back by hand.
     when record.delete_reason = 'mistake' then 'remove'
   `,

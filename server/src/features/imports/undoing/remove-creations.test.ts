@@ -7,6 +7,7 @@ import { emptyCompany } from '../../../../testing/companies.ts';
 import { categoryNamed } from '../../../../testing/definitions.ts';
 import { brewerList, importList, undoList, undoPreviewOf } from '../../../../testing/imports.ts';
 import { logService } from '../../../../testing/service.ts';
+import { serviceOf } from '../../../../testing/service.ts';
 import { storedRecordsOf } from '../../../../testing/stored-records.ts';
 import { payAll, reportOf, taxRowsOf } from '../../../../testing/tax.ts';
 import { daysAgo } from '../../../../testing/values.ts';
@@ -56,6 +57,21 @@ test.each([
 
   const { leftovers } = await undoPreviewOf(admin, imported);
   expect(leftovers[0]).toMatchObject({ recordType, reason: 'hasFiles' });
+});
+
+test('an asset is kept if its imported service has got a photo', async () => {
+  const { admin } = await emptyCompany();
+  const list = ['Code,Name,Last serviced', 'UR-1,Urn,2024-01-15'];
+  const imported = await importList(admin, 'assets', list);
+  const [urn] = await admin.list<AssetWithStatus>('/assets');
+  assert(urn);
+  const [maintenance] = await serviceOf(admin, urn);
+  await attach(admin, { serviceRecordId: maintenance?.id });
+
+  await undoList(admin, imported);
+
+  const { leftovers } = await undoPreviewOf(admin, imported);
+  expect(leftovers[0]).toMatchObject({ recordId: urn.id, reason: 'hasFiles' });
 });
 
 test('an asset that was scanned since is kept, with all that it needs', async () => {
