@@ -72,6 +72,7 @@ export function describeAction({ action, recordType, fields }: LoggedChange): st
     correctedLocation: 'Corrected location',
     loggedService: 'Logged service',
     correctedService: 'Corrected service record',
+    removedFile: 'Removed photo or document',
     removedService: 'Removed service record',
   };
   return words[action];

@@ -98,6 +98,7 @@ const FIELDS: Record<string, FieldWords> = {
   iosInstallUrl: { label: 'iPhone install link' },
   androidInstallUrl: { label: 'Android install link' },
   dismissedTag: { label: 'Code' },
+  removedFile: { label: 'File' },
   issuedCodes: { label: 'Codes' },
   filedYear: { label: 'Year' },
   reopenedYear: { label: 'Year' },

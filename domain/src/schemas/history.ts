@@ -101,6 +101,7 @@ const changeActionSchema = z.enum([
   'loggedService',
   'correctedService',
   'removedService',
+  'removedFile',
 ]);
 export type ChangeAction = z.output<typeof changeActionSchema>;
 

@@ -50,5 +50,6 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       where account_id is not null;
 
     alter table assets add picture_id uuid;
+    alter type change_action add value 'removedFile';
   `.execute(db);
 }

@@ -54,3 +54,17 @@ test("a service record's photos go with it, even one that arrives late", async (
   expect(await admin.list(`/attachments?assetId=${asset.id}`)).toEqual([]);
   expect(await storedFilesOf(admin.company)).toEqual([]);
 });
+
+test("the asset's change log says who removed a photo of its service", async () => {
+  const { admin, asset } = await companyWithOneAsset();
+  const { id: serviceRecordId } = await logService(admin, asset);
+  const { id } = await attach(admin, { serviceRecordId, name: 'Seal.jpg' });
+
+  await admin.call('DELETE', `/attachments/${id}`);
+
+  const [last] = await admin.list(`/changes?recordId=${asset.id}`);
+  expect(last).toMatchObject({
+    action: 'removedFile',
+    fields: { removedFile: { to: 'Seal.jpg' } },
+  });
+});

@@ -5,6 +5,7 @@ import { errors } from '../../errors.ts';
 import type { FileServices, FileStore } from '../../services.ts';
 import { choosePicture } from './choose-picture.ts';
 import { allKeysOf, type FileOwner } from './file-keys.ts';
+import { logRemoval } from './log-removal.ts';
 import { getVisibleAttachment } from './read-attachments.ts';
 
 const NO_OWNER = {
@@ -24,6 +25,7 @@ export async function removeAttachment(
     const attachment = await getVisibleAttachment(write.db, member, id);
     if (!canRemoveAttachment(member, attachment)) throw errors.forbidden();
 
+    await logRemoval(write, attachment);
     const marked = await markRemoved(write, { id });
     if (attachment.assetId) await choosePicture(write, attachment.assetId);
     return marked;
