@@ -5,6 +5,7 @@ import { sql } from '../device/sql.ts';
 import { listMatchingAssets } from './cache/browse-assets.ts';
 import { cacheMigrations } from './cache/cache-migrations.ts';
 import { findAssetByCode } from './cache/read-assets.ts';
+import { listNeedingService } from './cache/read-service-list.ts';
 import { migrate } from './migrate.ts';
 import { closeTag, listUnknownTags } from './outbox/unknown-tags.ts';
 import { rebuildKeys } from './rebuild-keys.ts';
@@ -69,4 +70,16 @@ test('an unknown tag that was queued under its old key can still be closed', asy
   await closeTag(phone.session, code);
 
   expect(await listUnknownTags(phone.session)).toEqual([]);
+});
+
+test('the Service list is read from assets that were stored without their service facts', async () => {
+  const session = await updatedWhileOffline(['KT-1', 'KT-2']);
+  await session.device.cacheDb.write([
+    sql`update assets set server_record = json_remove(
+          server_record, '$.fault', '$.installedOn', '$.lastMaintainedAt')`,
+    sql`update assets set server_record = json_set(server_record, '$.working', json('false'))
+        where id = 'KT-2'`,
+  ]);
+
+  expect(await listNeedingService(session, null, 10)).toMatchObject([{ asset: { code: 'KT-2' } }]);
 });

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { serverUrl } from '../../../../../server/testing/call-api.ts';
 import { companyWithOneAsset, emptyCompany } from '../../../../../server/testing/companies.ts';
 import type { Person } from '../../../../../server/testing/person.ts';
@@ -63,7 +63,7 @@ test('signing out says how many scans are unsent, the refused ones included', as
 
   await phone.tap('Sign out');
 
-  expect(phone.questions).toMatchObject([{ message: expect.stringContaining('2 unsent scans') }]);
+  expect(phone.questions).toMatchObject([{ message: expect.stringContaining('2 unsent items') }]);
 });
 
 test('with Scan sounds turned off, a scan only vibrates, also after a restart', async () => {
@@ -88,4 +88,16 @@ test("More says why the last sync failed, beside the app's version", async () =>
 
   expect(await screen.findByText("This phone's storage is full")).toBeVisible();
   expect(screen.getByLabelText('App version: 1.0.0')).toBeVisible();
+});
+
+test('a member asks for a mail when a fault is reported', async () => {
+  const { scanner } = await emptyCompany();
+  await moreTabOf(scanner);
+
+  const choice = await screen.findByLabelText('E-mail me when a fault is reported');
+  await fireEvent(choice, 'valueChange', true);
+
+  await waitFor(async () => {
+    expect(await scanner.get('/me/fault-mail')).toMatchObject({ wantsFaultMail: true });
+  });
 });

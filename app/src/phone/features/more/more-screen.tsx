@@ -42,7 +42,7 @@ export function MoreScreen(): ReactNode {
         </Section>
         <SectionHeading>On this phone</SectionHeading>
         <LinkRow
-          name="Waiting scans"
+          name="Waiting to send"
           value={outboxSummary}
           onPress={() => router.navigate('/outbox')}
         />

@@ -12,7 +12,7 @@ describe('a scan that has failed to go five times', () => {
     await phone.scan(asset);
     const scannedAt = phone.clock.now();
     for (let failures = 1; failures < 5; failures += 1) await phone.refresh();
-    await phone.tap('See waiting scans');
+    await phone.tap('See what is waiting');
     await screen.findByText('Waiting (1)');
     return { admin, phone, scannedAt };
   }
@@ -39,7 +39,7 @@ describe('a scan that has failed to go five times', () => {
 
     await phone.tap('Send now');
 
-    expect(await screen.findByText('All your scans are sent')).toBeVisible();
+    expect(await screen.findByText('All your work is sent')).toBeVisible();
     expect(await admin.allScans()).toHaveLength(1);
   });
 });
@@ -65,7 +65,7 @@ describe('a refused scan', () => {
 
     await phone.tap('Retry');
 
-    expect(await screen.findByText('All your scans are sent')).toBeVisible();
+    expect(await screen.findByText('All your work is sent')).toBeVisible();
     expect(await admin.allScans()).toMatchObject([{ kind: 'move' }]);
   });
 
@@ -74,7 +74,7 @@ describe('a refused scan', () => {
 
     await phone.tap('Discard');
 
-    expect(await screen.findByText('All your scans are sent')).toBeVisible();
+    expect(await screen.findByText('All your work is sent')).toBeVisible();
     expect(phone.questions).toMatchObject([{ title: 'Discard the move of BR-001?' }]);
   });
 

@@ -24,7 +24,7 @@ export function OutboxScreen(): ReactNode {
 
   return (
     <Screen footer={waiting.length > 0 && <SendNowButton />}>
-      <Stack.Screen options={{ title: 'Waiting scans' }} />
+      <Stack.Screen options={{ title: 'Waiting to send' }} />
       <SectionList
         keyboardShouldPersistTaps="handled"
         sections={sections.filter(({ data }) => data.length > 0)}
@@ -52,8 +52,8 @@ export function OutboxScreen(): ReactNode {
           <QueryFallback query={outbox}>
             <EmptyState
               icon={CloudCheck}
-              title="All your scans are sent"
-              message="Scans made with no signal wait here until there is one."
+              title="All your work is sent"
+              message="Scans, service records and photos wait here while there is no signal."
             />
           </QueryFallback>
         }

@@ -15,6 +15,7 @@ import { ListRow } from '../../ui/list-row.tsx';
 import { Text } from '../../ui/text.tsx';
 import { TOUCH_TARGET, usePalette } from '../../ui/theme.ts';
 import { NonWorkingBadge } from '../assets/non-working-badge.tsx';
+import { AssetPicture } from '../photos/asset-picture.tsx';
 import { DueBadge } from './due-badge.tsx';
 import { describeReport } from './fault-words.ts';
 import { useIsDue } from './use-is-due.ts';
@@ -62,6 +63,7 @@ export function WaitingAssetRow({ asset }: { asset: AssetWithStatus }): ReactNod
     <ListRow
       title={asset.name}
       detail={asset.code}
+      picture={<AssetPicture asset={asset} />}
       onPress={() => router.navigate(`/asset/${asset.id}`)}
     >
       <View style={styles.lines}>

@@ -185,7 +185,7 @@ test('a deactivated member is sent to sign-in, which says whose scans are waitin
 
   await phone.showCode('BR-001');
 
-  expect(await screen.findByText('Sam Scanner has 1 scan waiting')).toBeVisible();
+  expect(await screen.findByText('Sam Scanner has 1 item waiting')).toBeVisible();
 });
 
 test('a member whom the server signed out is told that the session has ended', async () => {

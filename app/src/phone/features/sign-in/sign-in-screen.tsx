@@ -38,7 +38,7 @@ export function SignInScreen(): ReactNode {
         <Notice
           key={memberId}
           tone="neutral"
-          title={`${memberName} has ${countOf(unsentCount, 'scan')} waiting`}
+          title={`${memberName} has ${countOf(unsentCount, 'item')} waiting`}
           message="Kept on this phone until they sign in again."
         />
       ))}

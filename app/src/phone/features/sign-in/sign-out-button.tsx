@@ -15,7 +15,7 @@ export function SignOutButton(): ReactNode {
       title: `Sign out ${session.owner.memberName}?`,
       message:
         count > 0
-          ? `${countOf(count, 'unsent scan')} will wait on this phone until you sign in again.`
+          ? `${countOf(count, 'unsent item')} will wait on this phone until you sign in again.`
           : 'You will need a connection to sign in again.',
       confirmLabel: 'Sign out',
     });

@@ -10,7 +10,7 @@ import { Text } from '../../ui/text.tsx';
 
 const TICK_MS = 30_000;
 
-/** One quiet line, such as "Offline. 3 scans waiting. Updated 2 h ago." */
+/** One quiet line, such as "Offline. 3 items waiting. Updated 2 h ago." */
 export function DataStatus(): ReactNode {
   const { clock } = useDevice();
   const [now, setNow] = useState(() => clock.now());
@@ -34,7 +34,7 @@ function describeData(
   else if (activity === 'failed') sentences.push("Can't sync, retrying.");
   else if (updatedAt === null) sentences.push('Downloading your list…');
 
-  if (unsentCount > 0) sentences.push(`${countOf(unsentCount, 'scan')} waiting.`);
+  if (unsentCount > 0) sentences.push(`${countOf(unsentCount, 'item')} waiting.`);
 
   if (updatedAt !== null) sentences.push(`Updated ${formatTimeAgo(updatedAt, now)}.`);
   else if (activity === 'failed') sentences.push('The list is incomplete.');

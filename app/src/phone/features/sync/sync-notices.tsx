@@ -18,17 +18,17 @@ export function SyncNotices(): ReactNode {
     <>
       {versionFailure && <SyncFailureNotice failure={versionFailure} />}
       {rejected.length > 0 && (
-        <Notice tone="red" title={`The server refused ${countOf(rejected.length, 'scan')}`}>
+        <Notice tone="red" title={`The server refused ${countOf(rejected.length, 'item')}`}>
           <Button label="See why" variant="plain" onPress={openOutbox} />
         </Notice>
       )}
       {isSendingStuck && !versionFailure && (
         <Notice
           tone="yellow"
-          title="Some scans not sent"
-          message="They are safe on this phone, which keeps trying."
+          title="Some work not sent"
+          message="It is safe on this phone, which keeps trying."
         >
-          <Button label="See waiting scans" variant="plain" onPress={openOutbox} />
+          <Button label="See what is waiting" variant="plain" onPress={openOutbox} />
         </Notice>
       )}
       {isClockWrong && (
