@@ -3,11 +3,14 @@ import { vi } from 'vitest';
 import type { Clock } from '../../app/src/phone/device/device.ts';
 import type { Sql } from '../../app/src/phone/device/sql.ts';
 import { startAuth, type Auth } from '../../app/src/phone/store/auth.ts';
+import type { TakenPhoto } from '../../app/src/phone/store/outbox/photos.ts';
+import { holdPhoto } from '../../app/src/phone/store/photos/photo-files.ts';
 import { recordScan, type ScanDraft } from '../../app/src/phone/store/record-scan.ts';
 import type { Session } from '../../app/src/phone/store/session.ts';
 import { deliver } from '../../app/testing/deliver.ts';
 import { openNodeSqlite } from '../../app/testing/node-sqlite.ts';
 import { standInDevice } from '../../app/testing/stand-ins/device.ts';
+import { smallJpeg } from '../../app/testing/stand-ins/small-jpeg.ts';
 import { createWorld } from '../../app/testing/stand-ins/world.ts';
 import { createTestClock } from '../../app/testing/test-clock.ts';
 import { TestKeychain } from '../../app/testing/test-keychain.ts';
@@ -54,6 +57,10 @@ export class Phone {
     await vi.waitUntil(() => this.auth.state.getState().status === 'signedOut', 60_000);
     await this.auth.signIn(address, { email: member.email, password: PASSWORD });
     await this.session.refresh();
+  }
+
+  takePhoto(): Promise<TakenPhoto> {
+    return holdPhoto(this.session, smallJpeg());
   }
 
   /** Records a scan, sends it, and gives its id. */

@@ -28,18 +28,21 @@ async function loseADay() {
   const newcomer = await admin.addMember();
   const newcomersPhone = new Phone();
   await newcomersPhone.signIn(newcomer);
+  const photo = await driversPhone.takePhoto();
   const scanIds = {
     backedUp,
-    plain: await driversPhone.scan(brewer),
+    plain: await driversPhone.scan(brewer, { photos: [photo] }),
     ofNewAsset: await driversPhone.scan(newAsset),
     move: await driversPhone.scan(grinder, { kind: 'move', movedToLocationId: newSite.id }),
     byNewcomer: await newcomersPhone.scan(grinder),
   };
   expect(await admin.allScans()).toHaveLength(Object.keys(scanIds).length);
+  await driversPhone.session.photoSender.send();
+  expect(await admin.list(`/attachments?assetId=${brewer.id}`)).toHaveLength(1);
   await server.stop('SIGKILL');
 
   const people = { admin, driver, driversPhone, newcomer, newcomersPhone };
-  return { ...people, backup, site, brewer, grinder, newAsset, scanIds };
+  return { ...people, backup, site, brewer, grinder, newAsset, scanIds, photo };
 }
 
 let lost: Awaited<ReturnType<typeof loseADay>>;
@@ -101,4 +104,12 @@ test("the phone's list is the restored server's", async () => {
   expect(await findAssetByCode(session, lost.grinder.code)).toMatchObject({
     locationId: lost.site.id,
   });
+});
+
+test('a phone puts back the photo that it sent after the backup', async () => {
+  await lost.driversPhone.session.photoSender.send();
+
+  expect(await admin.list(`/attachments?assetId=${lost.brewer.id}`)).toMatchObject([
+    { id: lost.photo.id, scanId: lost.scanIds.plain },
+  ]);
 });

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Field } from '../../ui/field.tsx';
-import { PhotoStrip } from './photo-strip.tsx';
+import { AddPhotoButton } from './add-photo-button.tsx';
+import { PhotoTiles } from './photo-tiles.tsx';
 import type { DraftPhotos } from './use-draft-photos.ts';
 
 export function PhotosField({ photos }: { photos: DraftPhotos }): ReactNode {
@@ -12,7 +13,8 @@ export function PhotosField({ photos }: { photos: DraftPhotos }): ReactNode {
   }));
   return (
     <Field label="Photos (optional)">
-      <PhotoStrip photos={shown} add={photos.add} />
+      <PhotoTiles photos={shown} />
+      <AddPhotoButton add={photos.add} />
     </Field>
   );
 }

@@ -1,14 +1,16 @@
+import type { AttachmentOwner } from '@tracking/domain/schemas/attachment';
 import type { ReactNode } from 'react';
 import { useSession } from '../../hooks/use-session.ts';
 import { addPhotos } from '../../store/photos/own-photos.ts';
 import { holdPhoto, releasePhotos } from '../../store/photos/photo-files.ts';
 import { Section } from '../../ui/section.tsx';
 import { Text } from '../../ui/text.tsx';
-import { PhotoStrip } from './photo-strip.tsx';
-import { useRecordPhotos, type PhotographedRecord } from './use-record-photos.ts';
+import { AddPhotoButton } from './add-photo-button.tsx';
+import { PhotoTiles } from './photo-tiles.tsx';
+import { useRecordPhotos } from './use-record-photos.ts';
 
 /** An asset's photos, with those of its faults and service, or a location's. */
-export function RecordPhotos({ of }: { of: PhotographedRecord }): ReactNode {
+export function RecordPhotos({ of }: { of: AttachmentOwner }): ReactNode {
   const session = useSession();
   const { photos, isPartial } = useRecordPhotos(of);
 
@@ -23,7 +25,8 @@ export function RecordPhotos({ of }: { of: PhotographedRecord }): ReactNode {
 
   return (
     <Section>
-      <PhotoStrip photos={photos} add={add} />
+      <PhotoTiles photos={photos} />
+      <AddPhotoButton add={add} />
       {isPartial && (
         <Text variant="small" muted>
           Photos from others need a connection.

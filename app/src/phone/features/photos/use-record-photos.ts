@@ -13,8 +13,6 @@ import { photoNounOf } from '../../store/photos/photo-noun.ts';
 import type { ShownPhoto } from './photo-viewer.tsx';
 import { fetchPhotos, type ServerPhotos } from './server-photos.ts';
 
-export type PhotographedRecord = Pick<AttachmentOwner, 'assetId' | 'locationId'>;
-
 interface RecordPhotos {
   /** Newest first, so that one just taken is in view. */
   photos: ShownPhoto[];
@@ -22,7 +20,7 @@ interface RecordPhotos {
   isPartial: boolean;
 }
 
-export function useRecordPhotos(of: PhotographedRecord): RecordPhotos {
+export function useRecordPhotos(of: AttachmentOwner): RecordPhotos {
   const session = useSession();
   const member = useSessionState((state) => state.member);
   const updatedAt = useSessionState((state) => state.updatedAt);
@@ -60,8 +58,10 @@ export function useRecordPhotos(of: PhotographedRecord): RecordPhotos {
   return { photos: photos.reverse(), isPartial: server.isError };
 }
 
-function isOf(photo: PhotoItem, { assetId, locationId }: PhotographedRecord): boolean {
-  return assetId === undefined ? photo.of.locationId === locationId : photo.assetId === assetId;
+function isOf(photo: PhotoItem, { assetId, scanId, locationId }: AttachmentOwner): boolean {
+  if (assetId !== undefined) return photo.assetId === assetId;
+  if (scanId !== undefined) return photo.of.scanId === scanId;
+  return photo.of.locationId === locationId;
 }
 
 /** One that was sent before the server was asked, and is not listed, has been removed there. */

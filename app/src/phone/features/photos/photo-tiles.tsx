@@ -1,54 +1,35 @@
-import Camera from 'lucide-react-native/icons/camera';
 import ImageIcon from 'lucide-react-native/icons/image';
 import { useState, type ReactNode } from 'react';
-import { FlatList, Pressable, StyleSheet, View } from 'react-native';
+import { FlatList, Pressable, StyleSheet } from 'react-native';
 import { space } from '../../../common/tokens.ts';
-import { Button, ButtonRow } from '../../ui/button.tsx';
 import { Text } from '../../ui/text.tsx';
 import { usePalette } from '../../ui/theme.ts';
-import { CameraSheet } from './camera-sheet.tsx';
 import { PhotoViewer, type ShownPhoto } from './photo-viewer.tsx';
 import { Thumbnail } from './thumbnail.tsx';
 
-const TILE_SIZE = 80;
+const TILE_SIZE = 72;
 const PROGRESS_WORDS = { waiting: 'Waiting', refused: 'Refused' };
 
-interface PhotoStripProps {
-  photos: ShownPhoto[];
-  add: (jpeg: ArrayBuffer) => Promise<void>;
-}
-
-/** A row of photos that open with a tap, and the button that takes another. */
-export function PhotoStrip({ photos, add }: PhotoStripProps): ReactNode {
-  const [isTaking, setIsTaking] = useState(false);
+/** A row of photos, each of which opens at full size with a tap. */
+export function PhotoTiles({ photos }: { photos: ShownPhoto[] }): ReactNode {
   const [openId, setOpenId] = useState<string | null>(null);
   const open = photos.find(({ id }) => id === openId);
+  if (photos.length === 0) return null;
 
   return (
-    <View style={styles.spaced}>
-      {photos.length > 0 && (
-        <FlatList
-          horizontal
-          data={photos}
-          keyExtractor={({ id }) => id}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.spaced}
-          renderItem={({ item, index }) => (
-            <Tile photo={item} label={`Photo ${index + 1}`} onPress={() => setOpenId(item.id)} />
-          )}
-        />
-      )}
-      <ButtonRow>
-        <Button
-          label="Add photo"
-          icon={Camera}
-          variant="secondary"
-          onPress={() => setIsTaking(true)}
-        />
-      </ButtonRow>
-      {isTaking && <CameraSheet keep={add} onClose={() => setIsTaking(false)} />}
+    <>
+      <FlatList
+        horizontal
+        data={photos}
+        keyExtractor={({ id }) => id}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.row}
+        renderItem={({ item, index }) => (
+          <Tile photo={item} label={`Photo ${index + 1}`} onPress={() => setOpenId(item.id)} />
+        )}
+      />
       {open && <PhotoViewer photo={open} onClose={() => setOpenId(null)} />}
-    </View>
+    </>
   );
 }
 
@@ -80,7 +61,7 @@ function Tile({ photo, label, onPress }: TileProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  spaced: { gap: space.sm },
+  row: { gap: space.sm },
   tile: { alignItems: 'center' },
   pressed: { opacity: 0.7 },
 });
