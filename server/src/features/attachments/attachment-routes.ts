@@ -25,7 +25,10 @@ export function attachmentRoutes(api: Api, services: FileServices): void {
   const { db, files } = services;
 
   // In a scope of its own, so that no other route takes any bytes.
-  api.register(async (uploads: Api) => uploadRoute(uploads, services));
+  api.register((uploads: Api, _options, done) => {
+    uploadRoute(uploads, services);
+    done();
+  });
 
   api.get('/attachments', {
     config: { access: 'member' },

@@ -6,7 +6,7 @@ import { allKeysOf, type FileOwner } from './file-keys.ts';
 const PAGE_SIZE = 1000;
 
 /** A file that neither store has. */
-export interface MissingFile {
+interface MissingFile {
   key: string;
   /** Its attachment's name. */
   name: string;
