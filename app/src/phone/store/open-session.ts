@@ -59,9 +59,11 @@ export async function openSession(
     refreshesRunning += 1;
     state.setState({ activity: 'refreshing' });
     const sendFailure = await catchFailure(send());
+    const isSignalTooWeak = sendFailure?.cause === 'noSignal';
+    if (isSignalTooWeak) session.photoSender.giveWay();
     const downloadFailure = await catchFailure(download());
     // Only a download tells of a restore, after which a photo's scan must go again first.
-    if (downloadFailure === null) void session.photoSender.send();
+    if (downloadFailure === null && !isSignalTooWeak) void session.photoSender.send();
     refreshesRunning -= 1;
     if (refreshesRunning > 0 || session.isClosed) return;
 

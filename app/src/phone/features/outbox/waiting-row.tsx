@@ -18,10 +18,11 @@ export function WaitingRow({ entry }: { entry: OutboxEntry }): ReactNode {
 
 function whyWaiting(
   { sendStatus, attempts, photo }: OutboxEntry,
-  { isOnline, rejected }: SessionState,
+  { isOnline, rejected, syncFailure }: SessionState,
 ): string {
   if (sendStatus === 'locating') return 'Getting its position';
   if (rejected.some(({ id }) => id === photo?.parentId)) return 'Its report was refused';
   if (!isOnline) return 'No connection';
+  if (photo && attempts === 0 && syncFailure !== null) return 'Goes after the next sync';
   return attempts === 0 ? 'Sending' : `Sending failed ${countOf(attempts, 'time')}`;
 }

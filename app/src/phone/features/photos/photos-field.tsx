@@ -1,4 +1,6 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../../common/tokens.ts';
 import { Field } from '../../ui/field.tsx';
 import { AddPhotoButton } from './add-photo-button.tsx';
 import { PhotoTiles } from './photo-tiles.tsx';
@@ -13,8 +15,12 @@ export function PhotosField({ photos }: { photos: DraftPhotos }): ReactNode {
   }));
   return (
     <Field label="Photos (optional)">
-      <PhotoTiles photos={shown} />
-      <AddPhotoButton add={photos.add} />
+      <View style={styles.parts}>
+        <PhotoTiles photos={shown} />
+        <AddPhotoButton add={photos.add} />
+      </View>
     </Field>
   );
 }
+
+const styles = StyleSheet.create({ parts: { gap: space.sm } });

@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { attach } from '../../../../../server/testing/attachments.ts';
 import { companyWithOneAsset } from '../../../../../server/testing/companies.ts';
 import type { Person } from '../../../../../server/testing/person.ts';
+import { handsetOf } from '../../../../testing/handset.ts';
 import { phoneOf, type Phone } from '../../../../testing/phone.tsx';
 import { smallJpeg } from '../../../../testing/stand-ins/small-jpeg.ts';
 
@@ -78,6 +79,20 @@ describe('Mark non-working', () => {
 
     expect(await scanner.list(`/attachments?assetId=${asset.id}`)).toHaveLength(1);
   });
+});
+
+test("a broken machine's card shows the photo that a colleague sent with the fault", async () => {
+  const { admin, scanner, asset } = await companyWithOneAsset();
+  const colleague = await handsetOf(admin);
+  await colleague.reportFault(asset);
+  await colleague.waitForPhotos();
+  const phone = await phoneOf(scanner);
+  await phone.tap('Scan');
+  await phone.showCode(asset.code);
+
+  await phone.tap('Photo 1');
+
+  expect(await screen.findByText(/^Fault photo by /)).toBeVisible();
 });
 
 test("a location's new photo shows as waiting with no signal, also in the outbox", async () => {

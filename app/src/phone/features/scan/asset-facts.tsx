@@ -16,6 +16,7 @@ import { Badge, BadgeRow } from '../../ui/badge.tsx';
 import { Fact } from '../../ui/fact.tsx';
 import { Light } from '../../ui/light.tsx';
 import { Notice } from '../../ui/notice.tsx';
+import { FaultPhotos } from '../photos/fault-photos.tsx';
 import { VERDICT_STYLES } from '../scanner/verdict-styles.ts';
 import { DueBadge } from '../service/due-badge.tsx';
 import { FaultNotice } from '../service/fault-notice.tsx';
@@ -57,6 +58,7 @@ export function AssetFacts({ match, position }: { match: Match; position: Positi
           }
         />
       </View>
+      <FaultPhotos asset={asset} />
       {setsPin && (
         <Notice tone="neutral" title={`Confirming sets the pin of ${site} to where you scanned.`} />
       )}

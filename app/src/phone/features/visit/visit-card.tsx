@@ -18,6 +18,7 @@ import { Light } from '../../ui/light.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { cameraColors } from '../../ui/theme.ts';
 import { AssetPicture } from '../photos/asset-picture.tsx';
+import { FaultPhotos } from '../photos/fault-photos.tsx';
 import { AssetActions } from '../scan/asset-actions.tsx';
 import { Card } from '../scan/card.tsx';
 import { useOutcomes } from '../scanner/use-outcomes.ts';
@@ -119,6 +120,7 @@ function LoadedCard({
           value={lastScannedAt ? formatTimeAgo(lastScannedAt, session.device.clock.now()) : 'Never'}
         />
       </View>
+      <FaultPhotos asset={asset} />
       {scanId === null && (
         <Notice
           tone="neutral"

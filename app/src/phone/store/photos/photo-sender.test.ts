@@ -1,3 +1,4 @@
+import type { InternalAxiosRequestConfig } from 'axios';
 import { companyWithOneAsset } from '../../../../../server/testing/companies.ts';
 import {
   heldReply,
@@ -42,6 +43,22 @@ test('a scan does not wait behind a photo', async () => {
   expect(await scanner.historyOf(asset)).toHaveLength(2);
   upload.release();
   await phone.waitForPhotos();
+});
+
+test('an upload is cut off when a scan gets no reply beside it', async () => {
+  const { phone, asset } = await phoneAtAsset();
+  const upload = Promise.withResolvers<InternalAxiosRequestConfig>();
+  phone.faults.set(UPLOADS, (request) => {
+    upload.resolve(request);
+    return new Promise(() => {});
+  });
+  await phone.reportFault(asset);
+  const { signal } = await upload.promise;
+  phone.faults.set('/scans', lostReply);
+
+  await phone.scan(asset);
+
+  expect(signal?.aborted).toBe(true);
 });
 
 test('a photo waits until its scan is accepted', async () => {

@@ -10,6 +10,8 @@ import { sendPhotoItem } from './send-photo-item.ts';
 export interface PhotoSender {
   /** Sends photos one by one, until none is left or one fails. It never rejects, and retries. */
   send: () => Promise<void>;
+  /** Cuts off the upload, which may be filling a weak signal that a scan needs. It goes again later. */
+  giveWay: () => void;
   stop: Stop;
 }
 
@@ -20,11 +22,13 @@ export function createPhotoSender(
   const refresh = (): void => void getSession().refresh();
   const retry = createBackoff(device.clock, refresh);
   let cancelPause: Stop | null = null;
+  let run = new AbortController();
 
   async function send(): Promise<void> {
     if (cancelPause !== null) return;
+    run = new AbortController();
     try {
-      const sentCount = await sendAll(getSession());
+      const sentCount = await sendAll(getSession(), run.signal);
       retry.reset();
       // An asset may have a new picture.
       if (sentCount > 0) refresh();
@@ -44,26 +48,31 @@ export function createPhotoSender(
   function stop(): void {
     retry.reset();
     cancelPause?.();
+    run.abort();
   }
 
-  return { send: oneAtATime(send), stop };
+  return { send: oneAtATime(send), giveWay: () => run.abort(), stop };
 }
 
-async function sendAll(session: Session): Promise<number> {
+async function sendAll(session: Session, signal: AbortSignal): Promise<number> {
   let sentCount = 0;
   while (!session.isClosed) {
     const item = await readNextPhotoItem(session.device.outboxDb, session.owner);
     if (item === undefined) return sentCount;
-    await sendAndRecord(session, item);
+    await sendAndRecord(session, item, signal);
     sentCount += 1;
   }
   return 0;
 }
 
-async function sendAndRecord(session: Session, item: PhotoItem): Promise<void> {
+async function sendAndRecord(
+  session: Session,
+  item: PhotoItem,
+  signal: AbortSignal,
+): Promise<void> {
   const { outboxDb, clock } = session.device;
   try {
-    const refusal = await sendPhotoItem(session, item);
+    const refusal = await sendPhotoItem(session, item, signal);
     const result = refusal
       ? ({ outcome: 'rejected', error: refusal } as const)
       : ({ outcome: 'saved' } as const);

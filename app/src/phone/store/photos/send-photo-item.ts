@@ -22,9 +22,13 @@ const FINAL_REFUSALS = [
 const FILE_GONE = { code: 'file_gone', message: 'Its file is no longer on this phone.' };
 
 /** Gives the refusal, or null once the server has it. Throws when it should be tried again. */
-export async function sendPhotoItem(session: Session, item: PhotoItem): Promise<ErrorBody | null> {
+export async function sendPhotoItem(
+  session: Session,
+  item: PhotoItem,
+  signal: AbortSignal,
+): Promise<ErrorBody | null> {
   try {
-    return await (item.kind === 'photo' ? upload(session, item) : remove(session, item));
+    return await (item.kind === 'photo' ? upload(session, item, signal) : remove(session, item));
   } catch (error) {
     const failure = failureOf(error);
     if (isFinal(failure, item)) return failure;
@@ -45,7 +49,11 @@ function mayBeCausedByItem(error: unknown): boolean {
   return status === 404 || status === 413 || status === 500;
 }
 
-async function upload(session: Session, item: PhotoItem): Promise<ErrorBody | null> {
+async function upload(
+  session: Session,
+  item: PhotoItem,
+  signal: AbortSignal,
+): Promise<ErrorBody | null> {
   if (!isUnsent(item) && (await isOnServer(session, item.id))) return null;
 
   const jpeg = await session.device.photoFiles.read(item.id);
@@ -54,6 +62,7 @@ async function upload(session: Session, item: PhotoItem): Promise<ErrorBody | nu
     params: { ...item.of, addedAt: item.madeAt },
     headers: { 'Content-Type': 'image/jpeg' },
     timeout: UPLOAD_TIMEOUT_MS,
+    signal,
   });
   attachmentSchema.parse(reply.data);
   return null;
