@@ -1,4 +1,4 @@
-import { Group, VisuallyHidden } from '@mantine/core';
+import { Box, VisuallyHidden } from '@mantine/core';
 import { STATUS_NAMES } from '@tracking/domain/status-names';
 import { describeLight } from '@tracking/domain/light';
 import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
@@ -16,10 +16,9 @@ const SHAPES = { green: Check, yellow: Clock, red: TriangleAlert };
 export function Light({ asset }: { asset: AssetWithStatus }): ReactNode {
   if (asset.working) return <LightTag asset={asset} />;
   return (
-    <Group component="span" display="inline-flex" gap={4} justify="inherit">
-      <NonWorkingTag />
-      <LightTag asset={asset} />
-    </Group>
+    <Box lh="1.5rem">
+      <NonWorkingTag /> <LightTag asset={asset} />
+    </Box>
   );
 }
 
