@@ -1,7 +1,7 @@
 import type { Member } from '@tracking/domain/schemas/member';
 import type { PhoneSetup, PhoneSetupQuery } from '@tracking/domain/schemas/phone-setup';
 import { signInLinkOf } from '@tracking/domain/sign-in-link';
-import bwipjs from 'bwip-js';
+import bwipjs from 'bwip-js/node';
 import type { Services } from '../../services.ts';
 
 // bwip-js draws a module two points wide, so this padding is the quiet zone of four modules.

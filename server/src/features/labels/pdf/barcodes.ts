@@ -1,5 +1,5 @@
 import type { Box } from '@tracking/domain/label-stocks';
-import bwipjs from 'bwip-js';
+import bwipjs from 'bwip-js/node';
 import { DOT, MM } from './units.ts';
 
 // A module is a barcode's smallest square or thinnest bar. A quiet zone is counted in modules.
