@@ -1,12 +1,12 @@
 import { useLayoutEffect } from 'react';
 import { create } from 'zustand';
 
-/** A phone runs one camera view at a time, so the scanner's gives way while this is true. */
-export const useIsTakingPhoto = create(() => false);
+/** A phone runs one camera view at a time, so the screen's gives way while this is true. */
+export const useIsCameraInSheet = create(() => false);
 
-export function useCameraForPhoto(): void {
+export function useCameraInSheet(): void {
   useLayoutEffect(() => {
-    useIsTakingPhoto.setState(true);
-    return () => useIsTakingPhoto.setState(false);
+    useIsCameraInSheet.setState(true);
+    return () => useIsCameraInSheet.setState(false);
   }, []);
 }

@@ -1,7 +1,14 @@
 import { listOf, sql, type Statement } from '../device/sql.ts';
 import { readSurvivors } from './cache/removed-records.ts';
 import { ownedBy, type Owner } from './outbox/owner.ts';
+import { scansWhere } from './outbox/scans.ts';
 import type { Session } from './session.ts';
+
+/** Where a payload names a location: in a scan, or in either move of a swap. */
+const LOCATION_PATHS = ['$', '$.takenOut', '$.putIn'].flatMap((scan) => [
+  `${scan}.visitedLocationId`,
+  `${scan}.movedToLocationId`,
+]);
 
 /**
  * Makes the member's scans and open visit name the survivor of any location that was merged. The
@@ -13,8 +20,8 @@ export async function followMerges({ device, owner }: Session): Promise<void> {
 
   const named = await device.outboxDb.read<{ id: string }>(sql`
     select id from (
-      select payload ->> 'visitedLocationId' as id from outbox where ${ownedBy(owner)}
-      union select payload ->> 'movedToLocationId' from outbox where ${ownedBy(owner)}
+      select payload ->> 'visitedLocationId' as id from ${scansWhere(ownedBy(owner))}
+      union select payload ->> 'movedToLocationId' from ${scansWhere(ownedBy(owner))}
       union select location_id from visits where ${ownedBy(owner)}
     ) where id in ${listOf([...survivors.keys()])}`);
   const statements = named.flatMap(({ id }) => replaceLocation(owner, id, survivors.get(id) ?? id));
@@ -29,7 +36,7 @@ export async function presentLocationId(session: Session, id: string): Promise<s
 }
 
 function replaceLocation(owner: Owner, id: string, survivorId: string): Statement[] {
-  const inScans = ['$.visitedLocationId', '$.movedToLocationId'].map(
+  const inScans = LOCATION_PATHS.map(
     (path) => sql`
       update outbox set payload = json_set(payload, ${path}, ${survivorId})
       where ${ownedBy(owner)} and payload ->> ${path} = ${id}`,

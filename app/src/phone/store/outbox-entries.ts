@@ -6,6 +6,7 @@ import { selectAssetsWithStatus } from './cache/read-assets.ts';
 import { isUnsent, type SendProgress } from './outbox/items.ts';
 import { listUnsynced } from './outbox/read-outbox.ts';
 import { listUnsyncedService } from './outbox/service-records.ts';
+import { listUnsyncedSwaps } from './outbox/swaps.ts';
 import { readPhotoEntries } from './photos/photo-entries.ts';
 import { readOutcomes } from './scan-outcomes.ts';
 import type { Session } from './session.ts';
@@ -30,6 +31,7 @@ export async function readOutbox(
   const entries = [
     ...(await readPhotoEntries(session)),
     ...(await readServiceEntries(session)),
+    ...(await readSwapEntries(session)),
     ...(await readScanEntries(session)),
   ];
   entries.sort((one, other) => Date.parse(other.madeAt) - Date.parse(one.madeAt));
@@ -41,7 +43,7 @@ export async function readOutbox(
 
 async function readScanEntries(session: Session): Promise<OutboxEntry[]> {
   const unsynced = await listUnsynced(session.device.outboxDb, session.owner);
-  const ids = unsynced.map(({ id }) => id);
+  const ids = unsynced.filter(({ kind }) => kind === 'scan').map(({ id }) => id);
   const outcomes = await readOutcomes(session, ids);
   return outcomes.map(({ scan, asset, sendStatus, attempts, rejection }) => ({
     id: scan.id,
@@ -66,6 +68,18 @@ function nounOf({ kind, working }: CapturedScan): string {
     case 'unknown':
       return working === false ? 'Non-working report' : 'Scan';
   }
+}
+
+async function readSwapEntries(session: Session): Promise<OutboxEntry[]> {
+  const unsynced = await listUnsyncedSwaps(session.device.outboxDb, session.owner);
+  return unsynced.map(({ swap: { takenOut, putIn }, ...progress }) => ({
+    ...progress,
+    id: putIn.id,
+    noun: 'Swap',
+    madeAt: putIn.scannedAt,
+    name: `${takenOut.rawCode} for ${putIn.rawCode}`,
+    code: null,
+  }));
 }
 
 async function readServiceEntries(session: Session): Promise<OutboxEntry[]> {

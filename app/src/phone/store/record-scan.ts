@@ -59,10 +59,17 @@ export async function recordScan(
   fixAtReading: Fix | null,
   readAt: Instant = session.device.clock.now(),
 ): Promise<RecordedScan> {
-  const { device } = session;
+  return storeScan(session, draft, timeAndPositionOf(session.device, fixAtReading, readAt));
+}
+
+export function timeAndPositionOf(
+  device: Device,
+  fixAtReading: Fix | null,
+  readAt: Instant,
+): TimeAndPosition {
   const fix = fixAtReading && isFresh(fixAtReading, readAt) ? fixAtReading : null;
   const mayImprove = !isGoodEnough(fix, readAt) && msLeftToLocate(readAt, device.clock.now()) > 0;
-  return storeScan(session, draft, { scannedAt: readAt, fix, mayImprove });
+  return { scannedAt: readAt, fix, mayImprove };
 }
 
 /** Runs the API's schema over the scan, so it is cleaned and filled in as on the server. */
@@ -87,7 +94,15 @@ export async function storeScan(
     ...addPhotoStatements(owner, photos, { scanId: scan.id }),
     ...(service ? addServiceStatements(session, service) : []),
   ]);
+  return showAndSend(session, scan, { fix, mayImprove });
+}
 
+/** What follows once a scan is in the outbox. */
+export async function showAndSend(
+  session: Session,
+  scan: CapturedScan,
+  { fix, mayImprove }: Omit<TimeAndPosition, 'scannedAt'>,
+): Promise<RecordedScan> {
   // The scan is safe now. A cache error must not make it look lost, nor keep it from being sent.
   await session.showChanges().catch(console.error);
   if (mayImprove) return { id: scan.id, locating: locate(session, scan, fix) };

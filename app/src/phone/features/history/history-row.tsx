@@ -2,6 +2,7 @@ import { formatDistance, isGoodFix, pointOf } from '@tracking/domain/distance';
 import { fullPlaceName } from '@tracking/domain/place-name';
 import {
   describeOffSite,
+  describeSwap,
   MOCKED_POSITION,
   otherVisitLabel,
   seenAtLabel,
@@ -51,6 +52,7 @@ export function HistoryRow({ entry, pinNumber }: HistoryRowProps): ReactNode {
       onPress={destination ? () => openDirections(destination) : undefined}
     >
       <View style={styles.lines}>
+        {entry.swap && <Text variant="small">{describeSwap(entry.swap)}</Text>}
         <SeenElsewhere entry={entry} />
         <Text variant="small" muted>
           {byline.filter(Boolean).join(' · ')}

@@ -12,6 +12,7 @@ function scanOnDay(day: number, fields: Partial<HistoryEntry> = {}): HistoryEntr
     mocked: false,
     distanceM: null,
     placedAsset: false,
+    swap: null,
     seenAt: null,
     offSiteM: null,
     locationId: 'front-counter',

@@ -27,6 +27,7 @@ export interface HistoryEntry extends Pick<
   | 'working'
   | 'note'
   | 'typed'
+  | 'swap'
 > {
   isUnsent?: boolean;
 }

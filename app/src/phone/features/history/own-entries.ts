@@ -1,9 +1,12 @@
 import { metersFromPlace } from '@tracking/domain/distance';
 import { attributedLocationId } from '@tracking/domain/scan-attribution';
 import type { Asset } from '@tracking/domain/schemas/asset';
+import type { SwapPart } from '@tracking/domain/schemas/scan';
+import { findAssetById } from '../../store/cache/browse-assets.ts';
 import { findLocation, readSeenAt } from '../../store/cache/read-locations.ts';
 import { isUnsent } from '../../store/outbox/items.ts';
 import { listScansOfAsset, type OutboxScan } from '../../store/outbox/scans.ts';
+import { findSwapOfScan } from '../../store/outbox/swaps.ts';
 import type { Session } from '../../store/session.ts';
 import type { HistoryEntry } from './merge-history.ts';
 
@@ -39,6 +42,22 @@ async function readOwnEntry(
     visitedAccountName: visited?.accountName ?? null,
     distanceM: location && metersFromPlace(scan, location),
     placedAsset: scan.kind === 'move' || scan.id === asset.assignedByScanId,
+    swap: scan.kind === 'move' ? await readSwapPart(session, scan.id) : null,
     isUnsent: isUnsent(stored),
+  };
+}
+
+async function readSwapPart(session: Session, scanId: string): Promise<SwapPart | null> {
+  const swap = await findSwapOfScan(session.device.outboxDb, scanId);
+  if (swap === null) return null;
+
+  const part = swap.putIn.id === scanId ? 'putIn' : 'takenOut';
+  const { assetId, rawCode } = part === 'putIn' ? swap.takenOut : swap.putIn;
+  const other = assetId === null ? null : await findAssetById(session, assetId);
+  return {
+    part,
+    otherAssetId: assetId,
+    otherAssetName: other?.name ?? null,
+    otherAssetCode: other?.code ?? rawCode,
   };
 }

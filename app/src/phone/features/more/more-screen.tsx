@@ -14,6 +14,7 @@ import { Text } from '../../ui/text.tsx';
 import { usePalette } from '../../ui/theme.ts';
 import { ChangePasswordButton } from '../passwords/change-password-button.tsx';
 import { SignOutButton } from '../sign-in/sign-out-button.tsx';
+import { MyVanRow } from '../swap/my-van-row.tsx';
 import { SyncFailureNotice } from '../sync/sync-failure-notice.tsx';
 import { FaultMailSwitch } from './fault-mail-switch.tsx';
 import { SoundSwitch } from './sound-switch.tsx';
@@ -53,6 +54,7 @@ export function MoreScreen(): ReactNode {
             onPress={() => router.navigate('/unknown-tags')}
           />
         )}
+        <MyVanRow />
         <SoundSwitch />
         <FaultMailSwitch />
         <SectionHeading>What you can do</SectionHeading>

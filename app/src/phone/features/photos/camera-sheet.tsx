@@ -9,7 +9,7 @@ import { space } from '../../../common/tokens.ts';
 import { useDevice } from '../../device/device-context.ts';
 import type { Shutter } from '../../device/device.ts';
 import { useAccess } from '../../hooks/use-access.ts';
-import { useCameraForPhoto } from '../../hooks/use-camera-turn.ts';
+import { useCameraInSheet } from '../../hooks/use-camera-turn.ts';
 import { Button } from '../../ui/button.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { Notice } from '../../ui/notice.tsx';
@@ -28,7 +28,7 @@ export function CameraSheet({ keep, onClose }: CameraSheetProps): ReactNode {
   const { camera, openSettings } = useDevice();
   const access = useAccess(camera);
   const [hasFailed, setHasFailed] = useState(false);
-  useCameraForPhoto();
+  useCameraInSheet();
 
   return (
     <Sheet title="New photo" onCancel={onClose}>

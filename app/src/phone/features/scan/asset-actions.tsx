@@ -17,6 +17,7 @@ interface AssetActionsProps {
   /** Null while the position is being found. A move waits for it, to tell if its target is far. */
   origin: MoveOrigin | null;
   canMove: boolean;
+  swapButton: ReactNode;
   /** Says why the last save failed, if it did. */
   failure: ReactNode;
   onMove: (move: Decision) => void;
@@ -29,6 +30,7 @@ export function AssetActions({
   asset,
   origin,
   canMove,
+  swapButton,
   failure,
   onMove,
   onMarkNonWorking,
@@ -59,6 +61,7 @@ export function AssetActions({
             onPress={() => setSheet('move')}
           />
         )}
+        {swapButton}
         {asset.working && (
           <Button
             label="Mark non-working"

@@ -6,6 +6,9 @@ import type { Decision } from '../../store/record-scan.ts';
 import { Button } from '../../ui/button.tsx';
 import { AssetPicture } from '../photos/asset-picture.tsx';
 import { NotSavedNotice } from '../scanner/scanner-notices.tsx';
+import type { Reading } from '../scanner/viewfinder.tsx';
+import type { SavedSwap } from '../swap/scanned-asset.ts';
+import { SwapButton } from '../swap/swap-button.tsx';
 import { AssetActions } from './asset-actions.tsx';
 import { AssetFacts } from './asset-facts.tsx';
 import { Card } from './card.tsx';
@@ -14,18 +17,22 @@ import type { Match } from './use-single-scan.ts';
 
 interface AssetCardProps {
   match: Match;
+  reading: Reading;
   /** Where the sticker was read, wherever the phone is by now. */
   position: Position;
   hasSaveFailed: boolean;
   onDecide: (decision: Decision) => void;
+  onSwapped: (saved: SavedSwap) => void;
   onClose: () => void;
 }
 
 export function AssetCard({
   match,
+  reading,
   position,
   hasSaveFailed,
   onDecide,
+  onSwapped,
   onClose,
 }: AssetCardProps): ReactNode {
   const { asset } = match;
@@ -36,12 +43,22 @@ export function AssetCard({
     onDecide({ kind: 'move', movedToLocationId: location.id });
   }
 
+  const swapButton = (
+    <SwapButton
+      broken={{ asset, reading, fix: position.fix ?? position.mockedFix }}
+      visitedLocationId={null}
+      isLocating={position.isSearching}
+      onSwapped={onSwapped}
+    />
+  );
+
   const actions = (
     <>
       <AssetActions
         asset={asset}
         origin={position.isSearching ? null : origin}
         canMove={canMove}
+        swapButton={swapButton}
         failure={hasSaveFailed && <NotSavedNotice />}
         onMove={onDecide}
         onMarkNonWorking={(report) => onDecide({ kind: 'confirm', working: false, ...report })}

@@ -18,7 +18,7 @@ export function ScanScreen(): ReactNode {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const { cameraAccess, position } = useSensors();
-  const { card, cardPosition, lastScanId, hasSaveFailed, read, keepIgnoring, decide, dismiss } =
+  const { card, cardPosition, lastScanId, hasSaveFailed, read, keepIgnoring, ...onCard } =
     useSingleScan(position);
   const outcomes = useOutcomes(lastScanId === null ? [] : [lastScanId]);
   const lastOutcome = outcomes.data?.find(({ scan }) => scan.id === lastScanId);
@@ -46,14 +46,20 @@ export function ScanScreen(): ReactNode {
       {card?.match && (
         <AssetCard
           match={card.match}
+          reading={card.reading}
           position={cardPosition}
           hasSaveFailed={hasSaveFailed}
-          onDecide={decide}
-          onClose={dismiss}
+          onDecide={onCard.decide}
+          onSwapped={onCard.finishSwap}
+          onClose={onCard.dismiss}
         />
       )}
       {card?.match === null && (
-        <UnknownTagCard code={card.reading.rawCode} outcome={lastOutcome} onClose={dismiss} />
+        <UnknownTagCard
+          code={card.reading.rawCode}
+          outcome={lastOutcome}
+          onClose={onCard.dismiss}
+        />
       )}
     </Screen>
   );

@@ -13,6 +13,7 @@ import { hasFinishedDownload, type SessionState } from '../../store/session.ts';
 import { createIgnoredCodes, DUPLICATE_MS } from '../scanner/ignored-codes.ts';
 import { saveScan } from '../scanner/save-scan.ts';
 import type { Reading } from '../scanner/viewfinder.tsx';
+import type { SavedSwap } from '../swap/scanned-asset.ts';
 import { useStickerPosition } from './use-sticker-position.ts';
 
 // Long enough to turn the camera away from a sticker whose card was closed without saving.
@@ -39,6 +40,7 @@ interface SingleScan {
   /** Keeps an unknown tag from being saved again for as long as it stays in the picture. */
   keepIgnoring: (code: string) => void;
   decide: (decision: Decision) => void;
+  finishSwap: (saved: SavedSwap) => void;
   dismiss: () => void;
 }
 
@@ -120,6 +122,12 @@ export function useSingleScan(position: Position): SingleScan {
     return scanId;
   }
 
+  function finishSwap({ scanId, codes }: SavedSwap): void {
+    for (const code of codes) ignored.add(code, DUPLICATE_MS);
+    setLastScanId(scanId);
+    closeCard(DUPLICATE_MS);
+  }
+
   function keepIgnoring(code: string): void {
     if (unknownCodes.current.has(codeKey(code))) ignored.renew(code);
   }
@@ -149,6 +157,7 @@ export function useSingleScan(position: Position): SingleScan {
     read: (reading) => void read(reading),
     keepIgnoring,
     decide: (decision) => void decide(decision),
+    finishSwap,
     dismiss: () => closeCard(card?.match ? LOOK_AWAY_MS : DUPLICATE_MS),
   };
 }

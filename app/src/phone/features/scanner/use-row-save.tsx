@@ -17,11 +17,11 @@ interface RowSave {
 }
 
 /** Saves one scan that is made by a button of a row or its card, and not by the camera. */
-export function useRowSave(onSaved?: () => void): RowSave {
+export function useRowSave(onSaved?: (scanId: string) => void): RowSave {
   const session = useSession();
   const { save, isBusy, error } = useSaveOnce<RecordedScan>((recorded) => {
     void signalOutcome(session, recorded);
-    onSaved?.();
+    onSaved?.(recorded.id);
   });
   return { save, isBusy, failure: error && <Failure error={error} /> };
 }

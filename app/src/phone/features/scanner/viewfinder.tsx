@@ -8,7 +8,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { radius, space } from '../../../common/tokens.ts';
 import { useDevice } from '../../device/device-context.ts';
 import type { CameraAccess } from '../../device/device.ts';
-import { useIsTakingPhoto } from '../../hooks/use-camera-turn.ts';
+import { useIsCameraInSheet } from '../../hooks/use-camera-turn.ts';
 import { Button, ButtonRow } from '../../ui/button.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { cameraColors } from '../../ui/theme.ts';
@@ -23,9 +23,11 @@ interface ViewfinderProps {
   access: CameraAccess | null;
   onReading: (reading: Reading) => void;
   /** Given every code that the camera sees, also while another is being typed. */
-  onInView: (code: string) => void;
+  onInView?: (code: string) => void;
   /** Hides the frame and the buttons while a card lies over them. */
   isCovered?: boolean;
+  /** It is in a sheet that has taken the camera with `useCameraInSheet`. */
+  isInSheet?: boolean;
   /** Keeps the buttons above the home bar where the picture runs under it. */
   bottomInset?: number;
   /** Shown at the top of the picture. */
@@ -38,18 +40,19 @@ export function Viewfinder({
   onReading,
   onInView,
   isCovered,
+  isInSheet = false,
   bottomInset = 0,
   children,
 }: ViewfinderProps): ReactNode {
   const { camera, openSettings } = useDevice();
   const isFocused = useIsFocused();
-  const isTakingPhoto = useIsTakingPhoto();
+  const hasTurn = useIsCameraInSheet() === isInSheet;
   const [torch, setTorch] = useState(false);
   const [isTyping, setIsTyping] = useState(false);
   const [hasFailed, setHasFailed] = useState(false);
 
   function readFromCamera(rawCode: string): void {
-    onInView(rawCode);
+    onInView?.(rawCode);
     if (!isTyping) onReading({ rawCode, typed: false });
   }
 
@@ -86,7 +89,7 @@ export function Viewfinder({
       {access !== 'denied' && !hasFailed && (
         <View style={[styles.picture, { paddingBottom: bottomInset + space.lg }]}>
           {/* Only one camera preview can run at a time. */}
-          {access === 'granted' && isFocused && !isTakingPhoto && (
+          {access === 'granted' && isFocused && hasTurn && (
             <camera.View
               torch={torch}
               onCode={readFromCamera}

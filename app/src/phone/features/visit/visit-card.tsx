@@ -8,7 +8,7 @@ import { useLocalQuery } from '../../hooks/use-local-query.ts';
 import { useCan, useSession } from '../../hooks/use-session.ts';
 import { findAssetById } from '../../store/cache/browse-assets.ts';
 import { recordFollowUp } from '../../store/follow-up.ts';
-import type { Decision, FaultReport } from '../../store/record-scan.ts';
+import { fixOf, type Decision, type FaultReport } from '../../store/record-scan.ts';
 import { markUnscannedNonWorking } from '../../store/visit/mark-unscanned.ts';
 import type { Visit } from '../../store/visit/open-visit.ts';
 import { BadgeRow } from '../../ui/badge.tsx';
@@ -19,14 +19,18 @@ import { Notice } from '../../ui/notice.tsx';
 import { cameraColors } from '../../ui/theme.ts';
 import { AssetPicture } from '../photos/asset-picture.tsx';
 import { FaultPhotos } from '../photos/fault-photos.tsx';
+import { savedCodesOf } from '../quick-scan/saved-codes.ts';
 import { AssetActions } from '../scan/asset-actions.tsx';
 import { Card } from '../scan/card.tsx';
+import { DUPLICATE_MS } from '../scanner/ignored-codes.ts';
 import { useOutcomes } from '../scanner/use-outcomes.ts';
 import { useRowSave } from '../scanner/use-row-save.tsx';
 import { DueBadge } from '../service/due-badge.tsx';
 import { FaultNotice } from '../service/fault-notice.tsx';
 import { useIsDue } from '../service/use-is-due.ts';
 import { useServiceSave } from '../service/use-service-save.tsx';
+import type { SavedSwap } from '../swap/scanned-asset.ts';
+import { SwapButton } from '../swap/swap-button.tsx';
 
 export interface VisitRow {
   assetId: string;
@@ -82,12 +86,27 @@ function LoadedCard({
     else followUp({ kind: 'quick', working: false, ...report });
   }
 
+  function finishSwap({ codes }: SavedSwap): void {
+    for (const code of codes) savedCodesOf(session, visit).add(code, DUPLICATE_MS);
+    onClose();
+  }
+
+  const swapButton = stored && (
+    <SwapButton
+      broken={{ asset, reading: stored.scan, fix: fixOf(stored.scan) }}
+      visitedLocationId={visit.locationId}
+      isLocating={!isLocated}
+      onSwapped={finishSwap}
+    />
+  );
+
   const actions = (
     <>
       <AssetActions
         asset={asset}
         origin={isLocated ? { position: stored.scan, isOnVisit: true } : null}
         canMove={canMove && scanId !== null}
+        swapButton={swapButton}
         failure={failure ?? service.failure}
         onMove={followUp}
         onMarkNonWorking={markNonWorking}

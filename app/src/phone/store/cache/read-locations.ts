@@ -66,6 +66,19 @@ export async function searchLocations(
   );
 }
 
+/** The company's own locations, vehicles first. */
+export async function searchStorage(
+  session: Session,
+  text: string,
+  limit: number,
+): Promise<NamedLocation[]> {
+  return selectLocations(
+    session,
+    sql`where active and account_id is null and ${locationHasWords(text)}
+        order by locations.record ->> 'isVehicle' desc, locations.name_order limit ${limit}`,
+  );
+}
+
 /** Orders by distance on a flat map, since SQLite may lack trigonometry. With no point, all tie. */
 export function nearestFirst(point: Point | null): Statement {
   if (point === null) return sql`null`;

@@ -25,6 +25,8 @@ interface SavedValues {
   /** Of the last asset created on this phone, to start the next form with. */
   lastTagged: { locationId: string; category: string | null };
   dueList: DueListView;
+  /** The van or storage location that a swap takes a broken asset to. */
+  vanId: string;
   /** Lists were deleted, and their bytes may still be in the file. */
   hasListsToErase: boolean;
 }

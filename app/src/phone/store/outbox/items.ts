@@ -2,10 +2,17 @@ import { toApiScan, type CapturedScan } from '@tracking/domain/captured-scan';
 import type { AttachmentOwner } from '@tracking/domain/schemas/attachment';
 import type { NewServiceRecord } from '@tracking/domain/schemas/service';
 
+/** Its item has the id and the time of `putIn`. */
+export interface Swap {
+  takenOut: CapturedScan;
+  putIn: CapturedScan;
+}
+
 /** What each kind of item holds. Phones store these as JSON, so a changed shape needs a migration. */
 interface Payloads {
   scan: CapturedScan;
   service: NewServiceRecord;
+  swap: Swap;
   /** Its file has the item's id. */
   photo: { of: AttachmentOwner };
   photoRemoval: { of: AttachmentOwner; photoId: string };
@@ -28,6 +35,14 @@ interface BatchRoute<Payload> {
 export const BATCH_ROUTES: { [Kind in BatchKind]: BatchRoute<Payloads[Kind]> } = {
   scan: { path: '/scans', toApi: toApiScan },
   service: { path: '/service-records', toApi: (record) => record },
+  swap: {
+    path: '/swaps',
+    toApi: ({ takenOut, putIn }) => ({
+      clientId: putIn.id,
+      takenOut: toApiScan(takenOut),
+      putIn: toApiScan(putIn),
+    }),
+  },
 };
 
 /** One piece of a member's work, kept on the phone until the server has it. */

@@ -109,4 +109,5 @@ export const outboxMigrations: Migration[] = [
       server_ms integer not null
     )`,
   ],
+  [`create index outbox_swaps on outbox (company_id, member_id) where kind = 'swap'`],
 ];

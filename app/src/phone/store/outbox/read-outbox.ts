@@ -1,5 +1,11 @@
 import { listOf, sql, type Sql } from '../../device/sql.ts';
-import { PHOTO_KINDS, type BatchKind, type OutboxItem, type SendProgress } from './items.ts';
+import {
+  PHOTO_KINDS,
+  type BatchKind,
+  type ItemKind,
+  type OutboxItem,
+  type SendProgress,
+} from './items.ts';
 import { ownedBy, type Owner } from './owner.ts';
 
 export interface OwnerWithUnsent extends Owner {
@@ -14,9 +20,9 @@ export const IS_ABOUT_A_PHOTO = sql`kind in ${listOf([...PHOTO_KINDS])}`;
 export async function listUnsynced(
   db: Sql,
   owner: Owner,
-): Promise<(SendProgress & { id: string })[]> {
+): Promise<(SendProgress & { id: string; kind: ItemKind })[]> {
   return db.read(sql`
-    select id, send_status as sendStatus, attempts, rejection from outbox
+    select id, kind, send_status as sendStatus, attempts, rejection from outbox
     where ${ownedBy(owner)} and ${IS_UNSYNCED}`);
 }
 

@@ -6,6 +6,7 @@ import { listOf, sql, type Sql, type Statement } from '../../device/sql.ts';
 import type { SendProgress } from './items.ts';
 import { ownedBy, type Owner } from './owner.ts';
 import { IS_UNSYNCED } from './read-outbox.ts';
+import { SWAP_MOVES } from './swaps.ts';
 import { addItemStatements, type NewItem } from './write-outbox.ts';
 
 export interface OutboxScan extends SendProgress {
@@ -38,8 +39,11 @@ export async function updateLocatingScan(
   scan: CapturedScan,
   sendStatus: NewItem['sendStatus'],
 ): Promise<void> {
+  const json = JSON.stringify(scan);
   await db.write([
-    sql`update outbox set payload = ${JSON.stringify(scan)}, send_status = ${sendStatus}
+    sql`update outbox
+        set payload = iif(kind = 'swap', json_set(payload, '$.putIn', json(${json})), ${json}),
+            send_status = ${sendStatus}
         where id = ${scan.id} and send_status = 'locating'`,
   ]);
 }
@@ -72,13 +76,23 @@ export async function listScansOfAsset(db: Sql, owner: Owner, asset: Asset): Pro
   return candidates.filter(({ scan }) => assetOf(scan) !== null);
 }
 
+/** The rows of the scans that meet the condition. The two moves of a swap count as scans too. */
+export function scansWhere(condition: Statement): Statement {
+  const columns = sql`rowid as rowid, id, payload, made_at, send_status, attempts, rejection`;
+  return sql`(
+    select ${columns} from outbox where kind = 'scan' and (${condition})
+    union all
+    select ${columns} from ${SWAP_MOVES} where ${condition}
+  )`;
+}
+
 export async function selectScans(
   db: Sql,
   condition: Statement,
   order: Statement = sql`made_at, id`,
 ): Promise<OutboxScan[]> {
   const rows = await db.read<SendProgress & { payload: string }>(sql`
-    select payload, send_status as sendStatus, attempts, rejection from outbox
-    where kind = 'scan' and (${condition}) order by ${order}`);
+    select payload, send_status as sendStatus, attempts, rejection
+    from ${scansWhere(condition)} order by ${order}`);
   return rows.map(({ payload, ...row }) => ({ ...row, scan: JSON.parse(payload) as CapturedScan }));
 }

@@ -3,7 +3,7 @@ import type { Instant } from '@tracking/domain/time';
 import { sql, type Sql } from '../../device/sql.ts';
 import { advanceSavedTime } from '../clock/saved-correction.ts';
 import { ownedBy, type Owner } from '../outbox/owner.ts';
-import { scanItem } from '../outbox/scans.ts';
+import { scanItem, scansWhere } from '../outbox/scans.ts';
 import { addItemStatements } from '../outbox/write-outbox.ts';
 
 /**
@@ -61,8 +61,7 @@ export async function listScansSinceStart(
            payload ->> 'assetId' as assetId, payload ->> 'rawCode' as rawCode,
            payload ->> 'movedToLocationId' as movedToLocationId,
            payload ->> 'visitedLocationId' as visitedLocationId
-    from outbox
-    where ${ownedBy(owner)} and made_at >= ${visit.startedAt}
-      and kind = 'scan' and payload ->> 'kind' <> 'missing'
+    from ${scansWhere(sql`${ownedBy(owner)} and made_at >= ${visit.startedAt}`)}
+    where payload ->> 'kind' <> 'missing'
     order by made_at, rowid`);
 }

@@ -1,0 +1,31 @@
+import { useState, type ReactNode } from 'react';
+import { useCan } from '../../hooks/use-session.ts';
+import { Button } from '../../ui/button.tsx';
+import type { SwapStart } from './scanned-asset.ts';
+import { SwapSheet } from './swap-sheet.tsx';
+
+interface SwapButtonProps extends SwapStart {
+  /** A swap waits for the position, to tell which location the member is at. */
+  isLocating: boolean;
+}
+
+/** Shown for a broken asset that is on loan. */
+export function SwapButton({ isLocating, ...swap }: SwapButtonProps): ReactNode {
+  const canMove = useCan('moveAssets');
+  const [isOpen, setIsOpen] = useState(false);
+  const { working, accountId } = swap.broken.asset;
+  if (!canMove || working || accountId === null) return null;
+
+  return (
+    <>
+      <Button
+        label="Swap"
+        variant="secondary"
+        grows
+        busy={isLocating}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && <SwapSheet {...swap} onCancel={() => setIsOpen(false)} />}
+    </>
+  );
+}
