@@ -1,3 +1,5 @@
+import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
+import type { Location } from '@tracking/domain/schemas/location';
 import { companyWithOneAsset, type CompanyWithOneAsset } from '../../server/testing/companies.ts';
 import { categoryNamed } from '../../server/testing/definitions.ts';
 import type { Person } from '../../server/testing/person.ts';
@@ -20,6 +22,20 @@ export async function companyWithFault(): Promise<CompanyWithTechnician> {
   const report = { working: false, note: 'Leaks at the valve', scannedAt: daysAgo(2) };
   await company.scanner.scan(company.asset, report);
   return company;
+}
+
+interface CompanyWithSpare extends CompanyWithTechnician {
+  van: Location;
+  spare: AssetWithStatus;
+}
+
+/** BR-001 leaks, and Van 2 holds the spare brewer BR-002. */
+export async function companyWithSpare(): Promise<CompanyWithSpare> {
+  const company = await companyWithFault();
+  const { admin } = company;
+  const van = await admin.addLocation({ name: 'Van 2', isVehicle: true, lat: null, lng: null });
+  const spare = await admin.addAsset(van, { code: 'BR-002', name: 'Spare brewer' });
+  return { ...company, van, spare };
 }
 
 /** Brewers are maintained every 90 days, and BR-001 last was 100 days ago. */

@@ -4,8 +4,10 @@ import { lostReply } from '../../../../testing/faults.ts';
 import { phoneOf } from '../../../../testing/phone.tsx';
 import { companyWithTechnician } from '../../../../testing/service.ts';
 
-test('with no signal, a fault with a photo and a repair survive a restart and each arrive once', async () => {
-  const { technician, asset } = await companyWithTechnician();
+test('with no signal, a fault with a photo, a swap and a repair survive a restart and each arrive once', async () => {
+  const { admin, technician, asset, location } = await companyWithTechnician();
+  const van = await admin.addLocation({ name: 'Van 2', isVehicle: true, lat: null, lng: null });
+  const spare = await admin.addAsset(van, { code: 'BR-002' });
   const phone = await phoneOf(technician);
   await phone.goOffline();
   await phone.tap('Scan');
@@ -15,12 +17,20 @@ test('with no signal, a fault with a photo and a repair survive a restart and ea
   await phone.takePhoto();
   await phone.tap('Save as non-working');
   await phone.typeCode('BR-001');
+  await phone.tap('Swap');
+  await phone.showCode('BR-002');
+  await phone.tap('Choose my van or storage');
+  await phone.tap(/Van 2/);
+  await phone.tap('Swap them');
+  await phone.stopsShowing('Swap them');
+  await phone.typeCode('BR-001');
   await phone.tap('Log service');
   await phone.takePhoto();
   await phone.tap('Save as repaired');
 
   await phone.restart();
   phone.faults.set('/service-records', lostReply);
+  phone.faults.set('/swaps', lostReply);
   await phone.goOnline();
   phone.faults.clear();
   await phone.refresh();
@@ -35,6 +45,9 @@ test('with no signal, a fault with a photo and a repair survive a restart and ea
     { scanId: faults[0]?.id },
     { serviceRecordId: repairs[0]?.id },
   ]);
-  expect(await technician.read(asset)).toMatchObject({ working: true });
+  expect(await technician.read(asset)).toMatchObject({ working: true, locationId: van.id });
+  expect(await technician.historyOf(spare)).toMatchObject([
+    { locationId: location.id, swap: { otherAssetId: asset.id } },
+  ]);
   expect(phone.state.unsentCount).toBe(0);
 });
