@@ -74,7 +74,11 @@ export function PhotoViewer({
     <Sheet title="Photo" closeLabel="Done" onCancel={onClose}>
       <Screen footer={footer}>
         {/* Pinching zooms it on iOS. */}
-        <ScrollView maximumZoomScale={4} contentContainerStyle={styles.fill}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          maximumZoomScale={4}
+          contentContainerStyle={styles.fill}
+        >
           <Picture photo={photo} size="file" fit="contain" fallback={notLoaded} />
         </ScrollView>
       </Screen>
