@@ -2,7 +2,13 @@ import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { NEVER_SCANNED } from '../testing/tracking.ts';
 import type { Tracking } from './schemas/tracking.ts';
-import { applyServiceRecord, isServiceDue, isUnderWarranty, serviceDueOn } from './service.ts';
+import {
+  applyServiceRecord,
+  isServiceDue,
+  isUnderWarranty,
+  serviceDueOn,
+  startOfLastTwelveMonths,
+} from './service.ts';
 import { applyMark } from './tracking.ts';
 
 const ON_LOAN = {
@@ -75,4 +81,12 @@ test('marks and service records give the same asset in any order, and twice over
     }),
     { seed: 1 },
   );
+});
+
+test.each([
+  ['2027-01-11', '2026-01-12'],
+  ['2026-12-31', '2026-01-01'],
+  ['2028-02-29', '2027-03-01'],
+])('the twelve months that end on %s begin on %s', (today, start) => {
+  expect(startOfLastTwelveMonths(today)).toBe(start);
 });

@@ -1,6 +1,6 @@
 import type { Asset } from './schemas/asset.ts';
 import type { Category } from './schemas/category.ts';
-import type { NewServiceRecord, ServiceKind } from './schemas/service.ts';
+import type { NewServiceRecord, ServiceCost, ServiceKind } from './schemas/service.ts';
 import type { Tracking } from './schemas/tracking.ts';
 import { addDays, dateIn, type CalendarDate, type Instant } from './time.ts';
 import { applyMark } from './tracking.ts';
@@ -72,4 +72,17 @@ export function isUnderWarranty(
 /** When a non-working asset was reported. One that was added as such has no report. */
 export function brokenSince(asset: Pick<Asset, 'workingSetAt' | 'createdAt'>): Instant {
   return asset.workingSetAt ?? asset.createdAt;
+}
+
+/** Null when work was done and none of it names a cost. */
+export function knownServiceCents(cost: ServiceCost): number | null {
+  const isUnknown = cost.recordCount > 0 && cost.lackingCostCount === cost.recordCount;
+  return isUnknown ? null : cost.costCents;
+}
+
+/** The first day of the twelve months that end today. */
+export function startOfLastTwelveMonths(today: CalendarDate): CalendarDate {
+  const start = new Date(addDays(today, 1));
+  start.setUTCFullYear(start.getUTCFullYear() - 1);
+  return start.toISOString().slice(0, 10);
 }

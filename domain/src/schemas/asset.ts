@@ -166,11 +166,13 @@ export const assetFilterSchema = z.object({
   locationId: id.optional(),
   /** Its name, in any case or spacing. */
   category: text(100).optional(),
-  /** In any case. */
+  /** In any case, like the model. */
+  make: text(100).optional(),
   model: text(100).optional(),
   /** The route of the location that it is assigned to. */
   route: text(100).optional(),
   lacksCategory: queryFlag.optional(),
+  lacksMake: queryFlag.optional(),
   lacksModel: queryFlag.optional(),
   lacksRoute: queryFlag.optional(),
   working: queryFlag.optional(),

@@ -4,7 +4,7 @@ import { calendarDate, id, queryFlag } from './fields.ts';
 import { pageQuery, type PageQuery } from './page.ts';
 
 /** Days in the company's time zone. Both ends count, and either may be open. */
-const dateRange = z.object({ from: calendarDate.optional(), to: calendarDate.optional() });
+export const dateRange = z.object({ from: calendarDate.optional(), to: calendarDate.optional() });
 export type DateRange = z.output<typeof dateRange>;
 
 export const REVERSED_DATES = 'The last day is before the first.';
@@ -13,7 +13,7 @@ export function isReversed({ from, to }: DateRange): boolean {
   return from !== undefined && to !== undefined && to < from;
 }
 
-const datesInOrder = z.refine<DateRange>((dates) => !isReversed(dates), {
+export const datesInOrder = z.refine<DateRange>((dates) => !isReversed(dates), {
   path: ['to'],
   error: REVERSED_DATES,
 });

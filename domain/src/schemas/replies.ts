@@ -40,6 +40,7 @@ import { lookAlikesSchema } from './look-alike.ts';
 import { mapPinsSchema, mapSettingsSchema, mapSightingsSchema } from './map.ts';
 import { listedMemberSchema, memberSchema } from './member.ts';
 import { accountMergePreviewSchema, locationMergePreviewSchema } from './merge.ts';
+import { modelFiguresSchema } from './model-report.ts';
 import { moveDateSchema, moveResultSchema } from './move.ts';
 import { pageOf } from './page.ts';
 import { phoneSetupSchema } from './phone-setup.ts';
@@ -51,11 +52,18 @@ import {
 } from './property-tax.ts';
 import { restoreNoticeSchema } from './restore.ts';
 import { scanResultsSchema, scanSchema, whereaboutsSchema } from './scan.ts';
-import { faultMailSettingsSchema, serviceRecordSchema, waitingAssetSchema } from './service.ts';
+import {
+  faultMailSettingsSchema,
+  listedServiceRecordSchema,
+  serviceCostSchema,
+  serviceRecordSchema,
+  waitingAssetSchema,
+} from './service.ts';
 import { paymentBatchResultSchema, batchResultSchema } from './tax-actions.ts';
 import { differencePageSchema, filingSchema } from './tax-filing.ts';
 import { bookValueSchema, taxReportSchema, taxYearsSchema } from './tax-report.ts';
 import { taxAssetSchema } from './tax.ts';
+import { timelineEntrySchema } from './timeline.ts';
 import {
   locationIdsSchema,
   locationRateSchema,
@@ -82,13 +90,14 @@ const listRepliesSchema = z.object({
   '/import/:id/rows': pageOf(importRowSchema),
   '/kpis/accounts': accountKpisPageSchema,
   '/kpis/idle': idlePageSchema,
+  '/kpis/models': pageOf(modelFiguresSchema),
   '/labels/runs': pageOf(labelRunSchema),
   '/locations': pageOf(namedLocationSchema),
   '/locations/counts': pageOf(countedLocationSchema),
   '/members': pageOf(listedMemberSchema),
   '/scans': pageOf(scanSchema),
   '/service-list': pageOf(waitingAssetSchema),
-  '/service-records': pageOf(serviceRecordSchema),
+  '/service-records': pageOf(listedServiceRecordSchema),
   '/stays': pageOf(staySchema),
   '/tax/assets': pageOf(taxAssetSchema),
   '/tax/differences': differencePageSchema,
@@ -96,6 +105,7 @@ const listRepliesSchema = z.object({
   '/tax/payments': pageOf(paymentSchema),
   '/tax/property/assets': pageOf(propertyAssetSchema),
   '/tax/property/locations': pageOf(propertyLocationSchema),
+  '/timeline': pageOf(timelineEntrySchema),
   '/use-tax-rates': pageOf(locationRateSchema),
 });
 
@@ -140,6 +150,7 @@ export const repliesSchema = z.object({
     '/phone-setup': phoneSetupSchema,
     '/restore-notice': restoreNoticeSchema,
     '/service-records/:id': serviceRecordSchema,
+    '/service-records/cost': serviceCostSchema,
     '/settings': settingsSchema,
     '/tax': taxReportSchema,
     '/tax/book-value': bookValueSchema,

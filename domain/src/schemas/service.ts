@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { assetCents, assetWithStatusSchema } from './asset.ts';
 import { flag, id, instant, optionalText, text, version } from './fields.ts';
+import { dateRange, datesInOrder } from './history.ts';
 import { pageQuery } from './page.ts';
 
 export const MAX_SERVICE_RECORDS_PER_BATCH = 500;
@@ -58,7 +59,34 @@ export const serviceRecordSchema = z.object({
 });
 export type ServiceRecord = z.output<typeof serviceRecordSchema>;
 
-export const serviceRecordQuerySchema = pageQuery.extend({ assetId: id.optional() });
+/** With its machine, and the place to which that was assigned when the work was done. */
+export const listedServiceRecordSchema = serviceRecordSchema.extend({
+  assetName: z.string(),
+  assetCode: z.string(),
+  make: z.string().nullable(),
+  model: z.string().nullable(),
+  locationId: z.guid(),
+  locationName: z.string(),
+  accountId: z.guid().nullable(),
+  accountName: z.string().nullable(),
+});
+export type ListedServiceRecord = z.output<typeof listedServiceRecordSchema>;
+
+/** An account's records are those of work done while the machine was at one of its locations. */
+export const serviceRecordFilterSchema = dateRange
+  .extend({ assetId: id.optional(), accountId: id.optional() })
+  .check(datesInOrder);
+export type ServiceRecordFilter = z.output<typeof serviceRecordFilterSchema>;
+
+export const serviceCostSchema = z.object({
+  recordCount: z.int(),
+  /** How many of the records name no cost, and so are not in the sum. */
+  lackingCostCount: z.int(),
+  costCents: z.int(),
+});
+export type ServiceCost = z.output<typeof serviceCostSchema>;
+
+export const serviceRecordQuerySchema = serviceRecordFilterSchema.safeExtend(pageQuery.shape);
 export type ServiceRecordQuery = z.output<typeof serviceRecordQuerySchema>;
 
 export const serviceListFilterSchema = z.object({

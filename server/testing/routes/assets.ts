@@ -12,6 +12,8 @@ function assetFilter({ account, location }: Fixture): Record<string, string> {
     model: 'CBS-2131',
     route: 'North',
     lacksCategory: 'false',
+    make: 'Bunn',
+    lacksMake: 'false',
     lacksModel: 'false',
     lacksRoute: 'false',
     working: 'true',

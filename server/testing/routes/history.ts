@@ -14,6 +14,10 @@ export const history: Record<string, RouteCase> = {
       assumed: 'false',
     }),
   },
+  'GET /timeline': {
+    access: 'member',
+    query: ({ asset }) => ({ ...page, ...dates, assetId: asset.id, show: 'service' }),
+  },
   'GET /assets/:id/last-seen': { access: 'member', record: ({ asset }) => asset },
   'PUT /moves/:id': {
     access: 'moveAssets',

@@ -6,6 +6,10 @@ export const reports: Record<string, RouteCase> = {
     access: 'administer',
     query: () => ({ ...page, lacksCost: 'true', sort: '-days' }),
   },
+  'GET /kpis/models': {
+    access: 'serviceAssets',
+    query: () => ({ ...page, from: '2020-01-01', to: '2999-12-31', sort: '-cost' }),
+  },
   'GET /kpis/accounts': {
     access: 'member',
     query: () => ({ ...page, q: 'harbor', sort: '-red' }),

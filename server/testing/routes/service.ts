@@ -1,6 +1,8 @@
 import { repairOf } from '../service.ts';
 import { page, type RouteCase } from './fixture.ts';
 
+const dates = { from: '2020-01-01', to: '2999-12-31' };
+
 export const service: Record<string, RouteCase> = {
   'GET /me/fault-mail': { access: 'member' },
   'PUT /me/fault-mail': { access: 'member', body: () => ({ wantsFaultMail: true }) },
@@ -10,7 +12,16 @@ export const service: Record<string, RouteCase> = {
   },
   'GET /service-records': {
     access: 'member',
-    query: ({ asset }) => ({ ...page, assetId: asset.id }),
+    query: ({ account, asset }) => ({
+      ...page,
+      ...dates,
+      assetId: asset.id,
+      accountId: account.id,
+    }),
+  },
+  'GET /service-records/cost': {
+    access: 'seeServiceCost',
+    query: ({ account, asset }) => ({ ...dates, assetId: asset.id, accountId: account.id }),
   },
   'POST /service-records': {
     access: 'serviceAssets',

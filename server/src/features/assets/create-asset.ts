@@ -11,6 +11,7 @@ import { requirePermission } from '../../http/access.ts';
 import { checkExtra } from '../fields/check-extra.ts';
 import { requireActive } from '../tracking/active.ts';
 import { adoptUnknownScans } from '../tracking/adopt-unknown-scans.ts';
+import { addDeskMarks } from '../tracking/desk-marks.ts';
 import { addPlacements } from '../tracking/placements.ts';
 import { assetKeys } from './asset-keys.ts';
 import { matchCategories } from './match-categories.ts';
@@ -67,6 +68,8 @@ export async function insertAssets(
     write,
     assets.map(({ id, locationId }) => ({ assetId: id, locationId, at: null, scanId })),
   );
+  const broken = assets.filter((asset) => asset.working === false);
+  await addDeskMarks(write, broken, null);
   await logCreations(write, 'asset', assets);
 }
 

@@ -14,6 +14,7 @@ import { errors, refuseIfAny } from '../../errors.ts';
 import { requirePermission } from '../../http/access.ts';
 import { checkExtra } from '../fields/check-extra.ts';
 import { adoptUnknownScans } from '../tracking/adopt-unknown-scans.ts';
+import { addDeskMarks } from '../tracking/desk-marks.ts';
 import { reassignAssets } from '../tracking/reassign-assets.ts';
 import { assetKeys } from './asset-keys.ts';
 import { matchCategories } from './match-categories.ts';
@@ -98,6 +99,8 @@ export async function updateAssets(write: Write, given: AssetUpdate[]): Promise<
     )
     .execute();
 
+  const marked = rows.filter((row, index) => row.working !== updates[index]?.before.working);
+  await addDeskMarks(write, marked, write.now);
   await logChanges(
     write,
     updates.map(({ before, changes }) => ({

@@ -32,7 +32,7 @@ export function matchesFilter(companyId: string, filter: Filter): Condition {
 }
 
 function kindConditions(companyId: string, filter: Filter): Condition[] {
-  const { category, model, lacksCategory, lacksModel } = filter;
+  const { category, make, model, lacksCategory, lacksMake, lacksModel } = filter;
   const conditions: Condition[] = [];
   if (category) {
     const named = eb
@@ -43,9 +43,13 @@ function kindConditions(companyId: string, filter: Filter): Condition[] {
       .where('categories.mergedIntoId', 'is', null);
     conditions.push(eb('assets.categoryId', 'in', named));
   }
+  if (make) conditions.push(sql`lower(assets.make) = lower(${make})`);
   if (model) conditions.push(sql`lower(assets.model) = lower(${model})`);
   if (lacksCategory !== undefined) {
     conditions.push(eb('assets.categoryId', lacksCategory ? 'is' : 'is not', null));
+  }
+  if (lacksMake !== undefined) {
+    conditions.push(eb('assets.make', lacksMake ? 'is' : 'is not', null));
   }
   // The index is on the model in lower case.
   if (lacksModel !== undefined) {

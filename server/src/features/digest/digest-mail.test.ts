@@ -2,6 +2,7 @@ import { formatMoney } from '@tracking/domain/money';
 import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
 import { expect, test } from 'vitest';
 import { companyWithOneAsset } from '../../../testing/companies.ts';
+import { categoryNamed } from '../../../testing/definitions.ts';
 import { digestsQueuedFor } from '../../../testing/digests.ts';
 import type { Person } from '../../../testing/person.ts';
 import { server } from '../../../testing/server-of-this-file.ts';
@@ -176,4 +177,29 @@ test('only active members who once scanned, and not for a week, have stopped', a
   const [mail] = await digestsQueuedFor(admin);
 
   expect(mail?.text.match(/.*last scan.*/g)).toEqual(['- Sam Scanner, last scan 8 days ago']);
+});
+
+test('a broken machine is counted, with how long it has waited', async () => {
+  const { admin, asset } = await companyWithOneAsset();
+  await admin.scan(asset, { working: false, scannedAt: server.clock.now() });
+
+  expect(await nextWeeksDigest(admin)).toContain(`1 machine out of order.
+
+- Brewer (BR-001)
+  Harbor Café · Front counter
+  Reported 7 days ago`);
+});
+
+test('a machine that is due for maintenance is counted', async () => {
+  const { admin } = await companyWithOneAsset({ asset: { category: 'Filter' } });
+  const { id } = await categoryNamed(admin, 'Filter');
+  await admin.edit(`/categories/${id}`, { serviceIntervalDays: 5 });
+
+  expect(await nextWeeksDigest(admin)).toContain('DUE FOR MAINTENANCE\n1 machine due.');
+});
+
+test('a company with no service interval reads nothing of service', async () => {
+  const { admin } = await companyWithOneAsset({ asset: { category: 'Filter', working: false } });
+
+  expect(await nextWeeksDigest(admin)).not.toMatch(/service|maintenance/i);
 });

@@ -3,6 +3,7 @@ import { describeLight } from '@tracking/domain/light';
 import { formatMoney } from '@tracking/domain/money';
 import { fullPlaceName } from '@tracking/domain/place-name';
 import type { SightedAsset, Tally, UnknownTag } from '@tracking/domain/schemas/attention';
+import type { WaitingAsset } from '@tracking/domain/schemas/service';
 import { countOf } from '@tracking/domain/text';
 import { wholeDaysBetween } from '@tracking/domain/time';
 import { mapUrlOf } from '@tracking/domain/whereabouts';
@@ -20,7 +21,9 @@ export interface Section extends ShortList<{ lines: string[]; path?: string }> {
 export function sectionsOf(digest: Digest): Section[] {
   const sections = [
     redSection(digest),
+    brokenSection(digest),
     dueSection(digest),
+    maintenanceSection(digest),
     tagSection(digest),
     memberSection(digest),
   ];
@@ -64,6 +67,38 @@ function dueSection({ due }: Digest): Section {
       path: `/locations/${location.id}`,
     })),
     link: { label: 'All assets, longest unscanned first', path: '/equipment?sort=lastSeen' },
+  };
+}
+
+/** It does not speak of service, since a company with no technician gets it too. */
+function brokenSection({ broken }: Digest): Section {
+  return {
+    title: 'NON-WORKING',
+    summary: `${countOf(broken.count, 'machine')} out of order.`,
+    count: broken.count,
+    rows: broken.rows.map((asset) => machineRow(asset, describeWait(asset.daysWaiting))),
+    link: { label: 'All non-working assets', path: '/attention?group=non-working' },
+  };
+}
+
+function describeWait(days: number): string {
+  return days === 0 ? 'Reported today' : `Reported ${countOf(days, 'day')} ago`;
+}
+
+function maintenanceSection({ maintenance }: Digest): Section {
+  return {
+    title: 'DUE FOR MAINTENANCE',
+    summary: `${countOf(maintenance.count, 'machine')} due.`,
+    count: maintenance.count,
+    rows: maintenance.rows.map((asset) => machineRow(asset)),
+    link: { label: 'All that are due', path: '/service?only=due' },
+  };
+}
+
+function machineRow(asset: WaitingAsset, ...details: string[]): Section['rows'][number] {
+  return {
+    lines: [`${inlineName(asset.name)} (${sanitizeCode(asset.code)})`, placeOf(asset), ...details],
+    path: `/equipment/${asset.id}`,
   };
 }
 

@@ -1,5 +1,6 @@
 import type { SightedAsset, Tally, UnknownTag } from '@tracking/domain/schemas/attention';
 import type { Company } from '@tracking/domain/schemas/company';
+import type { WaitingAsset } from '@tracking/domain/schemas/service';
 import type { Instant } from '@tracking/domain/time';
 
 /** How many rows of each list are shown, so that the mail stays short on a phone. */
@@ -33,6 +34,8 @@ export interface Digest {
   redAssetIds: string[];
   newReds: ShortList<SightedAsset> & Tally;
   due: ShortList<DueLocation> & { assetCount: number; overdueCount: number };
+  broken: ShortList<WaitingAsset>;
+  maintenance: ShortList<WaitingAsset>;
   unknownTags: ShortList<UnknownTag>;
   quietMembers: ShortList<QuietMember>;
 }

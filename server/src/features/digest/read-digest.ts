@@ -1,6 +1,6 @@
 import { lightLimits } from '@tracking/domain/light';
 import type { Identity } from '@tracking/domain/schemas/auth';
-import { addDays, type Instant } from '@tracking/domain/time';
+import { addDays, dateIn, type Instant } from '@tracking/domain/time';
 import type { NotNull } from 'kysely';
 import type { Database } from '../../db/database.ts';
 import { readSnapshot } from '../../db/snapshot.ts';
@@ -9,6 +9,7 @@ import { countUnknownTags, listUnknownTags } from '../attention/list-unknown-tag
 import { DAYS_AHEAD, MOST_ROWS, QUIET_DAYS, type Digest } from './digest.ts';
 import { readDue } from './read-due.ts';
 import { readReds } from './read-reds.ts';
+import { readWaitingList } from './read-waiting.ts';
 
 /** Null for a company with no assets. One snapshot makes the figures agree, and locks nothing. */
 export function readDigest(
@@ -22,10 +23,13 @@ export function readDigest(
     const context = { db, member, limits: lightLimits(company, now) };
     const reds = await readReds(context);
     const due = await readDue(context, lightLimits(company, addDays(now, DAYS_AHEAD)));
+    const service = { ...context, company, today: dateIn(company.timeZone, now) };
+    const broken = await readWaitingList(service, 'broken');
+    const maintenance = await readWaitingList(service, 'due');
     const tags = await listUnknownTags(context, { limit: MOST_ROWS });
     const unknownTags = { rows: tags.items, count: await countUnknownTags(db, company.id) };
     const quietMembers = await readQuietMembers(db, company.id, now);
-    return { company, now, ...reds, due, unknownTags, quietMembers };
+    return { company, now, ...reds, due, broken, maintenance, unknownTags, quietMembers };
   });
 }
 

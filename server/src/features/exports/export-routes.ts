@@ -8,8 +8,10 @@ import {
 import { accountKpisQuerySchema, idleQuerySchema } from '@tracking/domain/schemas/kpis';
 import { countedLocationQuerySchema } from '@tracking/domain/schemas/location';
 import { memberQuery } from '@tracking/domain/schemas/member';
+import { modelQuerySchema } from '@tracking/domain/schemas/model-report';
 import { pageQuery } from '@tracking/domain/schemas/page';
-import { serviceListQuerySchema } from '@tracking/domain/schemas/service';
+import { serviceListQuerySchema, serviceRecordQuerySchema } from '@tracking/domain/schemas/service';
+import { timelineQuerySchema } from '@tracking/domain/schemas/timeline';
 import { rateQuerySchema } from '@tracking/domain/schemas/use-tax-rates';
 import type { ZodType } from 'zod';
 import type { Api } from '../../http/api.ts';
@@ -27,7 +29,9 @@ import {
 } from './tables/attention.ts';
 import { changeTable, scanTable, stayTable } from './tables/history.ts';
 import { accountTable, locationTable, rateTable } from './tables/places.ts';
+import { modelTable, serviceRecordTable } from './tables/service-history.ts';
 import { serviceListTable } from './tables/service.ts';
+import { timelineTable } from './tables/timeline.ts';
 import { userTable } from './tables/users.ts';
 import { writeTable } from './write-table.ts';
 
@@ -58,5 +62,8 @@ export function exportRoutes(api: Api, services: Services): void {
   addExport('never-scanned', pageQuery, neverScannedTable);
   addExport('non-working', pageQuery, nonWorkingTable);
   addExport('service-list', serviceListQuerySchema, serviceListTable);
+  addExport('service-records', serviceRecordQuerySchema, serviceRecordTable);
+  addExport('models', modelQuerySchema, modelTable);
+  addExport('timeline', timelineQuerySchema, timelineTable);
   addExport('unknown-tags', pageQuery, unknownTagTable);
 }

@@ -6,6 +6,7 @@ import {
 } from '@tracking/domain/schemas/history';
 import { deskMoveParams, moveDateSchema } from '@tracking/domain/schemas/move';
 import { pageOf } from '@tracking/domain/schemas/page';
+import { timelineEntrySchema, timelineQuerySchema } from '@tracking/domain/schemas/timeline';
 import { readSnapshot } from '../../db/snapshot.ts';
 import { writeCompany } from '../../db/write.ts';
 import type { Api } from '../../http/api.ts';
@@ -13,6 +14,7 @@ import type { Services } from '../../services.ts';
 import { redateMove, removeMove } from './correct-move.ts';
 import { listChanges } from './list-changes.ts';
 import { listStays } from './list-stays.ts';
+import { listTimeline } from './list-timeline.ts';
 
 export function historyRoutes(api: Api, services: Services): void {
   api.get('/stays', {
@@ -24,6 +26,17 @@ export function historyRoutes(api: Api, services: Services): void {
     },
     handler: ({ caller, query }) =>
       readSnapshot(services.db, (db) => listStays(db, caller.company, query)),
+  });
+
+  api.get('/timeline', {
+    config: { access: 'member' },
+    schema: {
+      summary: 'List an asset’s scans, moves, faults, service and photos, the latest first',
+      querystring: timelineQuerySchema,
+      response: { 200: pageOf(timelineEntrySchema) },
+    },
+    handler: ({ caller, query }) =>
+      readSnapshot(services.db, (db) => listTimeline(db, caller, query)),
   });
 
   api.put('/moves/:id', {

@@ -12,7 +12,7 @@ export async function removeAssets(write: Write, ids: string[]): Promise<void> {
   await recordRemovals(write, 'asset', ids);
   await detachScans(write, ids);
 
-  for (const table of ['finds', 'placements', 'serviceRecords'] as const) {
+  for (const table of ['deskMarks', 'finds', 'placements', 'serviceRecords'] as const) {
     await write.db
       .deleteFrom(table)
       .where('companyId', '=', write.companyId)

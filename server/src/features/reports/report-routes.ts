@@ -7,12 +7,15 @@ import {
   idleQuerySchema,
   kpisSchema,
 } from '@tracking/domain/schemas/kpis';
+import { modelFiguresSchema, modelQuerySchema } from '@tracking/domain/schemas/model-report';
+import { pageOf } from '@tracking/domain/schemas/page';
 import type { Api } from '../../http/api.ts';
 import { readReport } from '../../http/read-report.ts';
 import type { Services } from '../../services.ts';
 import { getAccountKpis, listAccountKpis } from './account-kpis.ts';
 import { getCompanyKpis } from './company-kpis.ts';
 import { listIdleAssets } from './idle-assets.ts';
+import { rankModels } from './rank-models.ts';
 
 export function reportRoutes(api: Api, services: Services): void {
   const { clock } = services;
@@ -33,6 +36,17 @@ export function reportRoutes(api: Api, services: Services): void {
     },
     handler: ({ caller, query }, reply) =>
       readReport(services, reply, (db) => listIdleAssets(db, caller.company, clock.now(), query)),
+  });
+
+  api.get('/kpis/models', {
+    config: { access: 'serviceAssets' },
+    schema: {
+      summary: 'Rank makes and models by faults, days out of order and service cost',
+      querystring: modelQuerySchema,
+      response: { 200: pageOf(modelFiguresSchema) },
+    },
+    handler: ({ caller, query }, reply) =>
+      readReport(services, reply, (db) => rankModels(db, caller.company, clock.now(), query)),
   });
 
   api.get('/kpis/accounts', {

@@ -7,6 +7,7 @@ import type { Scan, ScanKind } from '@tracking/domain/schemas/scan';
 import { whereaboutsOf, type NamedKnownLocation } from '@tracking/domain/whereabouts';
 import { sql, type RawBuilder, type Selectable, type SelectQueryBuilder } from 'kysely';
 import { z } from 'zod';
+import { anyOf } from '../../db/conditions.ts';
 import type { Database } from '../../db/database.ts';
 import { isWithinDates } from '../../db/date-range.ts';
 import { nameOf } from '../../db/names.ts';
@@ -21,6 +22,7 @@ export async function listScans(
   db: Database,
   company: Company,
   { cursor, limit, ...filter }: HistoryQuery,
+  onlyIds?: string[],
 ): Promise<Page<Scan>> {
   const companyId = company.id;
   let scans = matchingScans(db, company, filter)
@@ -33,6 +35,7 @@ export async function listScans(
       placedAssetSql.as('placedAsset'),
       swapPartSql(companyId).as('swap'),
     ]);
+  if (onlyIds) scans = scans.where('id', '=', anyOf(onlyIds));
   if (cursor) {
     const last = decodeCursor(cursor, positionSchema);
     scans = scans.where(sql<boolean>`(scanned_at, id) < (${last.scannedAt}, ${last.id})`);

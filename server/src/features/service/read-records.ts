@@ -1,15 +1,22 @@
 import { can } from '@tracking/domain/permissions';
+import type { Identity } from '@tracking/domain/schemas/auth';
 import { id, instant } from '@tracking/domain/schemas/fields';
 import type { Member } from '@tracking/domain/schemas/member';
 import type { Page } from '@tracking/domain/schemas/page';
-import type { ServiceRecord, ServiceRecordQuery } from '@tracking/domain/schemas/service';
+import type {
+  ListedServiceRecord,
+  ServiceRecord,
+  ServiceRecordQuery,
+} from '@tracking/domain/schemas/service';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { z } from 'zod';
+import { anyOf } from '../../db/conditions.ts';
 import type { Database } from '../../db/database.ts';
 import { nameOf } from '../../db/names.ts';
 import type { DB } from '../../db/tables.ts';
 import { errors } from '../../errors.ts';
 import { decodeCursor, toPage } from '../../http/cursor.ts';
+import { locationOfWorkSql, matchingRecords } from './filter-records.ts';
 
 const positionSchema = z.object({ doneAt: instant, id });
 
@@ -36,11 +43,10 @@ export function getRecord(db: Database, member: Member, recordId: string): Promi
 
 export async function listRecords(
   db: Database,
-  member: Member,
-  { assetId, cursor, limit }: ServiceRecordQuery,
-): Promise<Page<ServiceRecord>> {
-  let records = selectRecords(db, member);
-  if (assetId) records = records.where('assetId', '=', assetId);
+  { member, company }: Identity,
+  { cursor, limit, ...filter }: ServiceRecordQuery,
+): Promise<Page<ListedServiceRecord>> {
+  let records = matchingRecords(db, company, filter).select(['id', 'doneAt']);
   if (cursor) {
     const last = decodeCursor(cursor, positionSchema);
     records = records.where(sql<boolean>`(done_at, id) < (${last.doneAt}, ${last.id})`);
@@ -48,8 +54,33 @@ export async function listRecords(
 
   const rows = await records
     .orderBy('doneAt', 'desc')
-    .orderBy('serviceRecords.id', 'desc')
+    .orderBy('id', 'desc')
     .limit(limit + 1)
     .execute();
-  return toPage(rows, limit, (record) => ({ doneAt: record.doneAt, id: record.id }));
+  const page = toPage(rows, limit, (position) => position);
+  const ids = page.items.map((record) => record.id);
+  return { ...page, items: await readListedRecords(db, member, ids) };
+}
+
+/** Newest first. */
+export async function readListedRecords(
+  db: Database,
+  member: Member,
+  ids: string[],
+): Promise<ListedServiceRecord[]> {
+  const { companyId } = member;
+  const records = selectRecords(db, member)
+    .select(locationOfWorkSql(companyId).as('locationId'))
+    .where('id', '=', anyOf(ids));
+
+  const { rows } = await sql<ListedServiceRecord>`
+    select records.*, assets.name as asset_name, code as asset_code, make, model,
+      locations.name as location_name, account_id,
+      ${nameOf('accounts', companyId, 'locations.accountId')} as account_name
+    from ${records} as records
+      join assets on assets.company_id = ${companyId} and assets.id = asset_id
+      join locations on locations.company_id = ${companyId} and locations.id = records.location_id
+    order by done_at desc, records.id desc
+  `.execute(db);
+  return rows;
 }

@@ -3,23 +3,28 @@ import { idParams } from '@tracking/domain/schemas/fields';
 import { pageOf } from '@tracking/domain/schemas/page';
 import { scanResultsSchema } from '@tracking/domain/schemas/scan';
 import {
+  listedServiceRecordSchema,
   MAX_SERVICE_RECORDS_PER_BATCH,
   newServiceRecordSchema,
   serviceBatchSchema,
+  serviceCostSchema,
   serviceListQuerySchema,
   serviceRecordEditSchema,
+  serviceRecordFilterSchema,
   serviceRecordQuerySchema,
   serviceRecordSchema,
   waitingAssetSchema,
 } from '@tracking/domain/schemas/service';
 import { lightLimits } from '@tracking/domain/light';
 import { dateIn } from '@tracking/domain/time';
+import { readSnapshot } from '../../db/snapshot.ts';
 import { writeCompany } from '../../db/write.ts';
 import { errors } from '../../errors.ts';
 import type { Api } from '../../http/api.ts';
 import { readReport } from '../../http/read-report.ts';
 import type { FileServices } from '../../services.ts';
 import { deleteFiles, markRemoved } from '../attachments/remove-attachment.ts';
+import { addUpCost } from './add-up-cost.ts';
 import { correctRecord, removeRecord } from './correct-record.ts';
 import { listWaiting } from './list-waiting.ts';
 import { getRecord, listRecords } from './read-records.ts';
@@ -48,9 +53,21 @@ export function serviceRoutes(api: Api, services: FileServices): void {
     schema: {
       summary: 'List repairs and maintenance, newest first',
       querystring: serviceRecordQuerySchema,
-      response: { 200: pageOf(serviceRecordSchema) },
+      response: { 200: pageOf(listedServiceRecordSchema) },
     },
-    handler: ({ caller, query }) => listRecords(services.db, caller.member, query),
+    handler: ({ caller, query }) =>
+      readSnapshot(services.db, (db) => listRecords(db, caller, query)),
+  });
+
+  api.get('/service-records/cost', {
+    config: { access: 'seeServiceCost' },
+    schema: {
+      summary: 'Add up what repairs and maintenance cost',
+      querystring: serviceRecordFilterSchema,
+      response: { 200: serviceCostSchema },
+    },
+    handler: ({ caller, query }, reply) =>
+      readReport(services, reply, (db) => addUpCost(db, caller.company, query)),
   });
 
   api.post('/service-records', {

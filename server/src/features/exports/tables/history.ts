@@ -25,7 +25,7 @@ import { rowsByIds, rowsByPages } from '../rows.ts';
 import type { ExportContext, Table } from '../table.ts';
 import { ACCOUNT_AND_LOCATION, wholeMeters } from './shared-columns.ts';
 
-const SCAN: Column<Scan>[] = [
+export const SCAN: Column<Scan>[] = [
   time('When', (scan) => scan.scannedAt),
   text(FIELD_LABELS.code, (scan) => scan.rawCode),
   text('Asset', (scan) => scan.assetName),

@@ -6,12 +6,15 @@ import type { ExtraValues } from '@tracking/domain/schemas/extra-field';
 import type { AccountKpis, AccountKpisQuery } from '@tracking/domain/schemas/kpis';
 import type { CountedLocation, CountedLocationQuery } from '@tracking/domain/schemas/location';
 import type { LocationRate, RateQuery } from '@tracking/domain/schemas/use-tax-rates';
+import { knownServiceCents, startOfLastTwelveMonths } from '@tracking/domain/service';
 import { STATUS_NAMES } from '@tracking/domain/status-names';
+import { dateIn } from '@tracking/domain/time';
 import { anyOf } from '../../../db/conditions.ts';
 import { visibleExtra } from '../../fields/read-fields.ts';
 import { listCountedLocations } from '../../locations/list-counted-locations.ts';
 import { listAccountIds } from '../../reports/account-kpis.ts';
 import { readAccountKpis } from '../../reports/read-account-kpis.ts';
+import { addUpCostByAccount } from '../../service/add-up-cost.ts';
 import { listRates } from '../../settings/read-rates.ts';
 import { money, number, text, type Column } from '../columns.ts';
 import { knownSum } from '../known-sum.ts';
@@ -20,7 +23,11 @@ import type { ExportContext, Table } from '../table.ts';
 import { extraColumns, stampColumns } from './record-columns.ts';
 import { fieldColumn, NAME_AND_ADDRESS } from './shared-columns.ts';
 
-type Account = Required<AccountKpis> & { version: number; extra: ExtraValues };
+type Account = Required<AccountKpis> & {
+  version: number;
+  extra: ExtraValues;
+  serviceCostCents: number | null;
+};
 
 const ACCOUNT: Column<Account>[] = [
   text(FIELD_LABELS.accountName, (account) => account.name),
@@ -69,9 +76,13 @@ async function readExportedAccounts(
     .where('id', '=', anyOf(ids))
     .execute();
   const storedById = new Map(stored.map((account) => [account.id, account]));
+  const from = startOfLastTwelveMonths(dateIn(company.timeZone, now));
+  const costs = await addUpCostByAccount(db, company, ids, { from });
   return accounts.flatMap((account) => {
     const rest = storedById.get(account.id);
-    return rest ? { ...account, ...rest } : [];
+    const cost = costs.get(account.id);
+    const serviceCostCents = cost ? knownServiceCents(cost) : 0;
+    return rest ? { ...account, ...rest, serviceCostCents } : [];
   });
 }
 
@@ -102,6 +113,7 @@ function figureColumns(targetPercent: number): Column<Account>[] {
     number('Assets without a cost', (account) => account.lackingCostCount),
     number('Return (%)', (account) => shownReturnPercent(account, targetPercent)),
     money('Revenue lacking', (account) => account.shortfallCents),
+    money('Service cost, last 12 months', (account) => account.serviceCostCents),
   ];
 }
 

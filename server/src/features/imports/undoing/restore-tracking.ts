@@ -2,6 +2,7 @@ import { earliest } from '@tracking/domain/time';
 import { sql } from 'kysely';
 import { anyOf } from '../../../db/conditions.ts';
 import type { Write } from '../../../db/write.ts';
+import { takeBackLastDeskMarks } from '../../tracking/desk-marks.ts';
 import { recomputeService } from '../../tracking/recompute-service.ts';
 import { recomputeTracking } from '../../tracking/recompute-tracking.ts';
 import type { EditDecision } from './edit-decision.ts';
@@ -66,5 +67,6 @@ export async function restoreMarks(write: Write, decisions: AssetDecision[]): Pr
     where assets.company_id = ${write.companyId} and assets.id = earlier.id
   `.execute(write.db);
   const assetIds = marks.map(({ id }) => id);
+  await takeBackLastDeskMarks(write, assetIds);
   await recomputeService(write, assetIds);
 }

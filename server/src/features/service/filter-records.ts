@@ -1,0 +1,50 @@
+import type { Company } from '@tracking/domain/schemas/company';
+import type { ServiceRecordFilter } from '@tracking/domain/schemas/service';
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
+import { anyOf } from '../../db/conditions.ts';
+import type { Database } from '../../db/database.ts';
+import { isWithinDates } from '../../db/date-range.ts';
+import type { DB } from '../../db/tables.ts';
+
+export function matchingRecords(
+  db: Database,
+  company: Company,
+  { assetId, accountId, ...dates }: ServiceRecordFilter,
+): SelectQueryBuilder<DB, 'serviceRecords', object> {
+  let records = db
+    .selectFrom('serviceRecords')
+    .where('serviceRecords.companyId', '=', company.id)
+    .where('serviceRecords.removedAt', 'is', null)
+    .where(isWithinDates('doneAt', dates, company.timeZone));
+  if (assetId) records = records.where('assetId', '=', assetId);
+  if (accountId) records = records.where(wasDoneAtAccounts(company.id, [accountId]));
+  return records;
+}
+
+/** For a row of `service_records`: where its machine was assigned when the work was done. */
+export function locationOfWorkSql(companyId: string): RawBuilder<string> {
+  return sql`(
+    select location_id from placements
+    where placements.company_id = ${companyId} and placements.asset_id = service_records.asset_id
+      and (placed_at is null or placed_at <= done_at)
+    order by placed_at desc nulls last, scan_id desc nulls last, placements.id desc
+    limit 1
+  )`;
+}
+
+/** An asset that was entered by mistake is no part of a customer's history. */
+export function wasDoneAtAccounts(companyId: string, accountIds: string[]): RawBuilder<boolean> {
+  const locationIds = sql`
+    select id from locations where company_id = ${companyId} and account_id = ${anyOf(accountIds)}
+  `;
+  // With the machines that were ever there named first, no other record is read.
+  return sql`(
+    service_records.asset_id in (
+      select asset_id from placements
+        join assets on assets.company_id = ${companyId} and assets.id = asset_id
+      where placements.company_id = ${companyId} and placements.location_id in (${locationIds})
+        and delete_reason is distinct from 'mistake'
+    )
+    and ${locationOfWorkSql(companyId)} in (${locationIds})
+  )`;
+}
