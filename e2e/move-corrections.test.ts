@@ -10,7 +10,7 @@ async function chooseForMove(page: Page, action: string) {
   const depot = await admin.addLocation({ name: 'Depot' });
   const move = { assetIds: [asset.id], locationId: depot.id, movedOn: '2026-03-10' };
   await admin.call('POST', '/assets/move', move);
-  await openAs(page, admin, `/equipment/${asset.id}?tab=history`);
+  await openAs(page, admin, `/equipment/${asset.id}?show=moves`);
 
   await button(page, 'Correct the move of BR-001 to Storage · Depot').click();
   await page.getByRole('menuitem', { name: action }).click();
@@ -22,7 +22,7 @@ async function redate(page: Page, date: string) {
   await button(page, 'Change the date').click();
 }
 
-test('a desk move is redated from History', async ({ page }) => {
+test('a desk move is redated from the timeline', async ({ page }) => {
   await redate(page, '2026-03-20');
 
   await expect(rows(page).first()).toContainText('Mar 20, 2026');
@@ -35,12 +35,12 @@ test('a date before the purchase is refused beside its field', async ({ page }) 
   await expect(field).toHaveAccessibleDescription(/cannot have moved before then/);
 });
 
-test('a desk move is removed from History after a question', async ({ page }) => {
+test('a desk move is removed from the timeline after a question', async ({ page }) => {
   await chooseForMove(page, 'Remove this move');
 
   await button(page, 'Remove the move').click();
 
-  await expect(rows(page)).toHaveText([/Front counter.*Still assigned/]);
+  await expect(rows(page)).toHaveText([/Added.*Front counter/]);
 });
 
 test('axe finds nothing on the question before a move is removed', async ({ page }) => {

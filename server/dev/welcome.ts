@@ -4,6 +4,8 @@ import type { DevSettings } from './settings.ts';
 const DEMO_SIGN_INS = `Sign in to ${COMPANY.name}, the demo company:
   Administrator   ${STAFF.admin.email}
   Field editor    ${STAFF.editor.email}
+  Technician      ${STAFF.technician.email}
+  Driver          ${STAFF.driver.email}
   Scanner only    ${STAFF.scanner.email}
   Password        ${DEMO_PASSWORD}`;
 

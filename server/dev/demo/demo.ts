@@ -1,11 +1,12 @@
 import type { Point } from '@tracking/domain/distance';
 import type { Asset } from '@tracking/domain/schemas/asset';
+import type { Breakdown } from './data/breakdowns.ts';
 import type { Category, Kit } from './data/catalogue.ts';
 import type { SiteKey } from './data/routes.ts';
 import type { DemoClock } from './demo-clock.ts';
 import type { Staff } from './staff.ts';
 
-export type DemoAsset = Pick<Asset, 'id' | 'code' | 'category'>;
+export type DemoAsset = Pick<Asset, 'id' | 'code' | 'category' | 'model'>;
 
 export interface Site {
   key: SiteKey;
@@ -17,6 +18,12 @@ export interface Site {
   assets: DemoAsset[];
 }
 
+interface PlannedRepair {
+  workdaysAgo: number;
+  asset: DemoAsset;
+  breakdown: Breakdown;
+}
+
 /** The demo company, while its year is being played. */
 export interface Demo {
   clock: DemoClock;
@@ -24,6 +31,7 @@ export interface Demo {
   sites: Site[];
   stickersUsed: number;
   voltageFieldId: string;
+  plannedRepairs: PlannedRepair[];
   lastDisposal?: DemoAsset;
 }
 

@@ -3,6 +3,7 @@ import { FINDINGS } from './data/findings.ts';
 import { ROUTES, type Route, type SiteKey } from './data/routes.ts';
 import { assetAt, siteOf, type Demo, type Site } from './demo.ts';
 import { scanAt, sendScans } from './scans.ts';
+import { findFault, isCustomer } from './service-machines.ts';
 import { wholeBetween } from './variation.ts';
 
 /** Four weeks, which is just inside the scan interval of 30 days. */
@@ -27,7 +28,9 @@ export async function driveRounds(demo: Demo, workdaysAgo: number): Promise<void
     const isDue = Number.isInteger(visitsAgo) && visitsAgo >= 0;
     if (!isDue) continue;
 
-    const scans = round.sites.flatMap((key) => visit(demo, siteOf(demo, key), visitsAgo));
+    const scans = round.sites.flatMap((key) =>
+      visit(demo, siteOf(demo, key), visitsAgo, workdaysAgo),
+    );
     await sendScans(demo.staff[round.driver], scans);
   }
 }
@@ -36,20 +39,23 @@ function roundOf(route: Route): Round {
   return { ...route, sites: route.stops.map(([account, name]): SiteKey => `${account}/${name}`) };
 }
 
-function visit(demo: Demo, site: Site, visitsAgo: number): ScanInput[] {
+function visit(demo: Demo, site: Site, visitsAgo: number, workdaysAgo: number): ScanInput[] {
   const minutesOnTheWay = wholeBetween(20, 45, `drive ${visitsAgo} to ${site.key}`);
   demo.clock.pass(minutesOnTheWay * 60);
 
   const findings = FINDINGS.filter(
     (finding) => finding.visitsAgo.includes(visitsAgo) && siteOf(demo, finding.site) === site,
   );
+  // A chance fault and its repair would spoil the story of a site that has findings.
+  const isRoutine = isCustomer(site) && FINDINGS.every((finding) => finding.site !== site.key);
   const scans: ScanInput[] = [];
   for (const asset of site.assets) {
     const finding = findings.find(
       ({ category }) => category === undefined || assetAt(demo, site.key, category) === asset,
     );
     if (finding?.scan === 'skipped') continue;
-    scans.push({ ...scanAt(demo, site, asset.code), ...finding?.scan });
+    const found = isRoutine ? findFault(demo, asset, workdaysAgo) : finding?.scan;
+    scans.push({ ...scanAt(demo, site, asset.code), ...found });
   }
   return scans;
 }

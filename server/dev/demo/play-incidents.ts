@@ -4,6 +4,7 @@ import type { Category } from './data/catalogue.ts';
 import { INCIDENTS, type Incident } from './data/incidents.ts';
 import { assetAt, siteOf, takeAsset, type Demo, type DemoAsset, type Site } from './demo.ts';
 import { scanAt, sendScans } from './scans.ts';
+import { recordOf, sendService } from './service-machines.ts';
 
 const SECONDS_BETWEEN_INCIDENTS = 25 * 60;
 
@@ -16,7 +17,7 @@ export async function playIncidents(demo: Demo, workdaysAgo: number): Promise<vo
 }
 
 async function play(demo: Demo, incident: Incident): Promise<void> {
-  const { admin, editor, scanner } = demo.staff;
+  const { admin, scanner } = demo.staff;
 
   switch (incident.kind) {
     case 'purchase':
@@ -34,9 +35,9 @@ async function play(demo: Demo, incident: Incident): Promise<void> {
       return sendScans(scanner, [{ ...scan, kind: 'unknown' }]);
     }
     case 'repair': {
-      const [site, category] = incident.asset;
-      const scan = scanAt(demo, siteOf(demo, site), assetAt(demo, site, category).code);
-      return sendScans(editor, [{ ...scan, kind: 'confirm', working: true, note: incident.note }]);
+      const { note, costCents } = incident;
+      const work = { kind: 'repair', note, costCents, workingAgain: true } as const;
+      return sendService(demo, [recordOf(demo, assetAt(demo, ...incident.asset), work)]);
     }
     case 'disposal': {
       const asset = takeAsset(demo, ...incident.asset);
@@ -55,7 +56,7 @@ async function purchase(demo: Demo, categories: Category[], site: Site): Promise
 }
 
 async function moveInField(demo: Demo, asset: DemoAsset, to: Site): Promise<void> {
-  await sendScans(demo.staff.editor, [{ ...scanAt(demo, to, asset.code), kind: 'move' }]);
+  await sendScans(demo.staff.driver, [{ ...scanAt(demo, to, asset.code), kind: 'move' }]);
   to.assets.push(asset);
 }
 

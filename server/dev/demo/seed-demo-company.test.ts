@@ -1,6 +1,7 @@
 import type { Account } from '@tracking/domain/schemas/account';
 import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
 import type { Session } from '@tracking/domain/schemas/auth';
+import type { ModelFigures } from '@tracking/domain/schemas/model-report';
 import type { TaxAsset } from '@tracking/domain/schemas/tax';
 import type { TaxReport } from '@tracking/domain/schemas/tax-report';
 import { lightSchema } from '@tracking/domain/schemas/tracking';
@@ -45,6 +46,8 @@ test.each([
     'editor@demo.example',
     { role: 'member', canEdit: true, canAddLocations: true, canModifyAssets: true },
   ],
+  ['technician@demo.example', { canMove: true, canService: true, canModifyAssets: false }],
+  ['driver@demo.example', { canMove: true, canService: false, canModifyAssets: false }],
   [
     'scanner@demo.example',
     { role: 'member', canEdit: false, canAddLocations: false, canModifyAssets: false },
@@ -71,6 +74,24 @@ test('some assets stand idle in storage', () => {
 
 test('some assets are broken', () => {
   expect(assets).toContainEqual(expect.objectContaining({ working: false }));
+});
+
+test.each(['broken', 'due'])('a few machines are %s', async (only) => {
+  const waiting = await admin.list(`/service-list?only=${only}`);
+
+  expect(waiting.length).toBeGreaterThan(1);
+  expect(waiting.length).toBeLessThan(20);
+});
+
+test('the worst model has had several faults, and they cost something', async () => {
+  const [worst] = await admin.list<ModelFigures>('/kpis/models');
+
+  expect(worst?.faultCount).toBeGreaterThan(3);
+  expect(worst?.costCents).toBeGreaterThan(0);
+});
+
+test('some assets have a picture', () => {
+  expect(assets.filter((asset) => asset.pictureId !== null)).not.toEqual([]);
 });
 
 test('an unknown tag is among the latest scans', async () => {

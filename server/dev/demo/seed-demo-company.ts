@@ -7,6 +7,7 @@ import type { Database } from '../../src/db/database.ts';
 import { createCompany } from '../../src/features/companies/create-company.ts';
 import type { Config } from '../../src/startup/config.ts';
 import { addOpeningAssets } from './add-assets.ts';
+import { addPictures } from './add-pictures.ts';
 import { addSites } from './add-sites.ts';
 import { COMPANY, STAFF } from './data/company.ts';
 import { addVoltageField, setUpCategories } from './define-fields.ts';
@@ -16,6 +17,7 @@ import { driveRounds } from './drive-rounds.ts';
 import { eraseCompany } from './erase-company.ts';
 import { keepBooks } from './keep-books.ts';
 import { playIncidents } from './play-incidents.ts';
+import { serviceMachines } from './service-machines.ts';
 import { signUpStaff } from './staff.ts';
 
 const WORKDAYS_IN_A_YEAR = 261;
@@ -80,9 +82,10 @@ async function makeDemoCompany(db: Database, config: Config, now: Instant): Prom
     const staff = await signUpStaff(server, adminLink);
     const voltageFieldId = await addVoltageField(staff.admin);
     const sites = await addSites(staff.admin);
-    const demo = { clock, staff, sites, stickersUsed: 0, voltageFieldId };
+    const demo = { clock, staff, sites, stickersUsed: 0, voltageFieldId, plannedRepairs: [] };
     await addOpeningAssets(demo);
     await playYear(demo);
+    await addPictures(demo);
     await keepBooks(demo, yearOf(dateIn(COMPANY.timeZone, now)) - 1);
     await setUpCategories(staff.admin);
 
@@ -100,5 +103,6 @@ async function playYear(demo: Demo): Promise<void> {
     if (workdaysAgo % WORKDAYS_IN_A_MONTH === 0) await demo.staff.admin.call('GET', '/me');
     await driveRounds(demo, workdaysAgo);
     await playIncidents(demo, workdaysAgo);
+    await serviceMachines(demo, workdaysAgo);
   }
 }

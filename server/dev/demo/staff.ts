@@ -1,4 +1,4 @@
-import type { SentInvite, Session } from '@tracking/domain/schemas/auth';
+import type { Invite, SentInvite, Session } from '@tracking/domain/schemas/auth';
 import type { FastifyInstance } from 'fastify';
 import { DEMO_PASSWORD, STAFF, type StaffRole } from './data/company.ts';
 
@@ -13,19 +13,19 @@ export type Staff = Record<StaffRole, Client>;
 
 export async function signUpStaff(server: FastifyInstance, adminLink: string): Promise<Staff> {
   const admin = await accept(server, adminLink, STAFF.admin.name);
-  const editorInvite = await admin.call<SentInvite>('POST', '/auth/invite', {
-    email: STAFF.editor.email,
-    canEdit: true,
-    canAddLocations: true,
-    canModifyAssets: true,
-  });
-  const scannerInvite = await admin.call<SentInvite>('POST', '/auth/invite', {
-    email: STAFF.scanner.email,
-  });
+
+  async function hire(role: StaffRole, grants: Partial<Invite>): Promise<Client> {
+    const { email, name } = STAFF[role];
+    const { link } = await admin.call<SentInvite>('POST', '/auth/invite', { email, ...grants });
+    return accept(server, link, name);
+  }
+
   return {
     admin,
-    editor: await accept(server, editorInvite.link, STAFF.editor.name),
-    scanner: await accept(server, scannerInvite.link, STAFF.scanner.name),
+    editor: await hire('editor', { canEdit: true, canAddLocations: true, canModifyAssets: true }),
+    technician: await hire('technician', { canMove: true, canService: true }),
+    driver: await hire('driver', { canMove: true }),
+    scanner: await hire('scanner', {}),
   };
 }
 

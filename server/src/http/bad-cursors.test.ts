@@ -18,6 +18,7 @@ const POSITIONS = [
   ['a', id],
   [1, 'a', id],
   [time, 'a', id],
+  [time, 1, id],
   ['a', 'a', 'a', id],
   [1, 'a', 'a', 'a', id],
   { nameOrder: 'a', id },

@@ -43,13 +43,16 @@ export function ExportMenu({ list }: ExportMenuProps): ReactNode {
 interface FormatMenuProps {
   name: ExportName;
   /** The list's filters, its sort, and the year, date or part of the tax report that it is about. */
-  view: { sort?: string } & Pick<ExportQuery, 'year' | 'date' | 'only'>;
+  view: { sort?: string; assetId?: string } & Pick<ExportQuery, 'year' | 'date' | 'only'>;
 }
 
 function FormatMenu({ name, view }: FormatMenuProps): ReactNode {
   const { api } = useSignedIn();
   const today = useToday();
   const { sort, year, date, only, ...filter } = view;
+  // A timeline is always one asset's.
+  const assetId = name === 'timeline' ? view.assetId : undefined;
+  if (assetId) delete filter.assetId;
   const isFiltered = Object.values(filter).some((value) => value !== undefined);
 
   const download = useMutation({
@@ -93,7 +96,13 @@ function FormatMenu({ name, view }: FormatMenuProps): ReactNode {
         <Menu.Dropdown>
           {isFiltered && choices('This list, as filtered', view)}
           {isFiltered && <Menu.Divider />}
-          {choices(`All ${exportTitle(name, only).toLowerCase()}`, { sort, year, date, only })}
+          {choices(`All ${exportTitle(name, only).toLowerCase()}`, {
+            sort,
+            year,
+            date,
+            only,
+            assetId,
+          })}
         </Menu.Dropdown>
       </Menu>
       {download.error && (

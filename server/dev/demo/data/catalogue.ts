@@ -49,10 +49,10 @@ export type Category = keyof typeof CATALOGUE;
 
 export const CATEGORY_SETTINGS: Record<string, Omit<CategoryEdit, 'version'>> = {
   'Espresso machine': { icon: 'coffee', usefulLifeYears: 10 },
-  'Bean-to-cup': { icon: 'vending', usefulLifeYears: 7 },
+  'Bean-to-cup': { icon: 'vending', usefulLifeYears: 7, serviceIntervalDays: 90 },
   Grinder: { icon: 'grinder', usefulLifeYears: 7 },
   Brewer: { icon: 'heater', usefulLifeYears: 7 },
-  'Water system': { icon: 'water', usefulLifeYears: 5 },
+  'Water system': { icon: 'water', usefulLifeYears: 5, serviceIntervalDays: 180 },
   'Cold drinks': { icon: 'drink', usefulLifeYears: 5 },
 };
 

@@ -9,6 +9,8 @@ export const DEMO_PASSWORD = 'demo-coffee-rounds';
 export const STAFF = {
   admin: { email: 'admin@demo.example', name: 'Dana Whitfield' },
   editor: { email: 'editor@demo.example', name: 'Tomás Herrera' },
+  technician: { email: 'technician@demo.example', name: 'Priya Lindqvist' },
+  driver: { email: 'driver@demo.example', name: 'Andre Kowalski' },
   scanner: { email: 'scanner@demo.example', name: 'Mei Okafor' },
 };
 export type StaffRole = keyof typeof STAFF;

@@ -11,7 +11,7 @@ export type Incident =
   | { kind: 'seenElsewhere'; asset: AssetAt; at: SiteKey }
   | { kind: 'unknownTag'; code: string; at: SiteKey }
   | { kind: 'lastDisposalTurnsUp'; at: SiteKey }
-  | { kind: 'repair'; asset: AssetAt; note: string }
+  | { kind: 'repair'; asset: AssetAt; note: string; costCents: number }
   | { kind: 'disposal'; asset: AssetAt; deleteReason: DeleteReason; proceedsCents?: number };
 
 /** What happened besides the regular visits. */
@@ -32,7 +32,15 @@ export const INCIDENTS: [workdaysAgo: number, incident: Incident][] = [
       proceedsCents: 250_000,
     },
   ],
-  [99, { kind: 'repair', asset: ['stitch/East Pine', 'Espresso machine'], note: 'New pump.' }],
+  [
+    99,
+    {
+      kind: 'repair',
+      asset: ['stitch/East Pine', 'Espresso machine'],
+      note: 'New pump.',
+      costCents: 38_500,
+    },
+  ],
   [76, { kind: 'fieldMove', asset: ['marginalia/15th Avenue', 'Grinder'], to: 'gull/Broadway' }],
   [58, { kind: 'purchase', categories: ['Brewer', 'Brewer'], for: 'layover/Breakfast bar' }],
   [37, { kind: 'fieldMove', asset: ['van', 'Grinder'], to: 'soren/Market Street' }],

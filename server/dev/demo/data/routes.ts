@@ -35,7 +35,7 @@ export const VAN = { name: 'Service van', isVehicle: true };
 export const ROUTES: Route[] = [
   {
     name: 'Downtown',
-    driver: 'scanner',
+    driver: 'driver',
     lastDrivenWorkdaysAgo: 1,
     stops: [
       ['gull', 'Pike Street', '214 Pike St', 'Seattle', 47.6096, -122.3384],
@@ -81,7 +81,7 @@ export const ROUTES: Route[] = [
   },
   {
     name: 'Ballard and Fremont',
-    driver: 'scanner',
+    driver: 'driver',
     lastDrivenWorkdaysAgo: 4,
     stops: [
       ['drawbridge', 'Fremont', '3416 Fremont Ave N', 'Seattle', 47.6501, -122.3496],
@@ -132,7 +132,7 @@ export const ROUTES: Route[] = [
   },
   {
     name: 'Bellevue and Issaquah',
-    driver: 'scanner',
+    driver: 'driver',
     lastDrivenWorkdaysAgo: 7,
     stops: [
       ['glasswing', 'Bellevue tower', '520 108th Ave NE', 'Bellevue', 47.6149, -122.196],

@@ -124,7 +124,8 @@ describe('a fault', () => {
 
   test('that an import made is gone once the import is undone', async () => {
     const { admin } = await companyWithBrewer();
-    const imported = await importList(admin, 'assets', ['Code,Working', 'BR-001,No']);
+    const list = ['Code,Name,Working', 'BR-001,Brewer,No'];
+    const imported = await importList(admin, 'assets', list, { updateExisting: true });
     expect(await models(admin)).toMatchObject([{ faultCount: 1 }]);
 
     await undoList(admin, imported);

@@ -8,6 +8,7 @@ import { useIdentity } from '../../store/use-identity.ts';
 import { Money } from '../../ui/money.tsx';
 import { ASSET_LIST_PATH } from '../../ui/paths.ts';
 import { Problem } from '../../ui/problem.tsx';
+import { ServiceCostTile } from '../service/service-cost.tsx';
 import { Return, Shortfall } from './figures.tsx';
 import { LightsTile, Tile, Tiles, ValueTile } from './tiles.tsx';
 
@@ -40,6 +41,7 @@ export function AccountFigures({ accountId }: { accountId: string }): ReactNode 
           </Tile>
         </>
       )}
+      <ServiceCostTile accountId={accountId} />
       <LightsTile lights={account.lights} accountId={accountId} />
     </Tiles>
   );

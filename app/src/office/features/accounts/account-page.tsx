@@ -12,6 +12,7 @@ import { AccountOrLocationTabs } from '../history/account-or-location-tabs.tsx';
 import { ActiveButton } from '../locations/active-button.tsx';
 import { AddLocationButton } from '../locations/add-location-button.tsx';
 import { MergeMenu } from '../merges/merge-menu.tsx';
+import { useServiceTabs } from '../service/account-service.tsx';
 import { AccountFacts } from './account-facts.tsx';
 import { AccountFormDialog } from './account-form-dialog.tsx';
 import { AccountLocations } from './account-locations.tsx';
@@ -29,6 +30,7 @@ export default function AccountPage(): ReactNode {
 function AccountDetails({ account }: { account: Account }): ReactNode {
   const { member } = useIdentity();
   const [isEditing, editing] = useDisclosure();
+  const serviceTabs = useServiceTabs(account.id);
   const locations = <AccountLocations account={account} />;
 
   return (
@@ -51,6 +53,7 @@ function AccountDetails({ account }: { account: Account }): ReactNode {
       <AccountOrLocationTabs
         filter={{ accountId: account.id }}
         ownTabs={[{ name: 'locations', label: 'Locations', content: locations }]}
+        lastTabs={serviceTabs}
       />
       {isEditing && <AccountFormDialog account={account} onClose={editing.close} />}
     </>

@@ -7,6 +7,7 @@ import { Money } from '../../ui/money.tsx';
 import { Muted } from '../../ui/muted.tsx';
 import { Panel } from '../../ui/panel.tsx';
 import { ExtraFacts } from '../extra-fields/extra-facts.tsx';
+import { ServiceCostFact } from '../service/service-cost.tsx';
 import { BookValue } from './book-value.tsx';
 
 const NONE = <Muted>None</Muted>;
@@ -40,6 +41,7 @@ export function AssetDetails({ asset }: { asset: AssetWithStatus }): ReactNode {
             <BookValue asset={asset} />
           </Fact>
         )}
+        <ServiceCostFact assetId={asset.id} />
         {useTaxPaid !== undefined && (
           <Fact label="Use tax">{useTaxPaid ? 'Paid' : 'Not paid'}</Fact>
         )}

@@ -32,6 +32,15 @@ export function AssetFilters({ urlState }: { urlState: UrlState<AssetView> }): R
         onChange={(locationId) => push({ locationId })}
       />
       <CountedFilter by="category" urlState={urlState} />
+      {(view.make ?? view.lacksMake) && (
+        <FilterChip
+          label="Make"
+          isSet
+          onClear={() => push({ make: undefined, lacksMake: undefined })}
+        >
+          <Text truncate>{view.make ? `Make: ${view.make}` : 'No make'}</Text>
+        </FilterChip>
+      )}
       <CountedFilter by="model" urlState={urlState} />
       <CountedFilter by="route" urlState={urlState} />
       {view.code && (

@@ -8,12 +8,14 @@ interface AccountOrLocationTabsProps {
   filter: { accountId: string } | { locationId: string };
   /** Tabs that come before those that accounts and locations share. */
   ownTabs?: RecordTab[];
+  lastTabs?: RecordTab[];
 }
 
 /** The assets, history and scans of an account or a location. */
 export function AccountOrLocationTabs({
   filter,
   ownTabs = [],
+  lastTabs = [],
 }: AccountOrLocationTabsProps): ReactNode {
   return (
     <RecordTabs
@@ -23,6 +25,7 @@ export function AccountOrLocationTabs({
         { name: 'assets', label: 'Assets', content: <AssetTable filter={filter} /> },
         { name: 'history', label: 'History', content: <PlacementHistory of={filter} /> },
         { name: 'scans', label: 'Scans', content: <ScanHistory of={filter} /> },
+        ...lastTabs,
       ]}
     />
   );

@@ -14,7 +14,8 @@ import { DateFilter } from './date-filter.tsx';
 import { useDates } from './history-view.ts';
 
 /** The lists that take `from` and `to`. */
-type DatedRoute = '/changes' | '/scans' | '/stays';
+type DatedRoute =
+  '/changes' | '/kpis/models' | '/scans' | '/service-records' | '/stays' | '/timeline';
 
 interface DatedTableProps<Route extends DatedRoute> extends TableLayout<RowOf<Route>> {
   route: Route;

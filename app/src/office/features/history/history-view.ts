@@ -3,7 +3,7 @@ import type { DateRange } from '@tracking/domain/schemas/history';
 import { z } from 'zod';
 import { useUrlState } from '../../store/use-url-state.ts';
 
-export type HistorySubject = { assetId: string } | { accountId: string } | { locationId: string };
+export type HistorySubject = { accountId: string } | { locationId: string };
 
 export const dateViewSchema = z.object({
   from: calendarDate.optional().catch(undefined),

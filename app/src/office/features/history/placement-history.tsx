@@ -44,7 +44,6 @@ interface StayTableProps {
 function StayTable({ of, onChoose }: StayTableProps): ReactNode {
   const mayMove = can(useIdentity().member, 'moveAssets');
   const assumed = useAssumedFilter();
-  const showsAsset = !('assetId' in of);
   const showsPlace = !('locationId' in of);
   const actions: Column<Stay> = {
     header: 'Actions',
@@ -60,7 +59,7 @@ function StayTable({ of, onChoose }: StayTableProps): ReactNode {
       filter={{ ...of, assumed }}
       notice={<AssumedStaysNotice of={of} />}
       columns={[
-        ...(showsAsset ? [ASSET] : []),
+        ASSET,
         ...(showsPlace ? [PLACE] : []),
         { header: 'From', cell: startOf },
         { header: 'Until', cell: endOf },
@@ -68,10 +67,10 @@ function StayTable({ of, onChoose }: StayTableProps): ReactNode {
       ]}
       narrowColumns={[
         {
-          header: showsAsset ? 'Asset' : 'Assigned to',
+          header: 'Asset',
           cell: (stay) => (
             <Stack gap={2}>
-              {showsAsset && assetOf(stay)}
+              {assetOf(stay)}
               {showsPlace && placeOf(stay)}
             </Stack>
           ),
@@ -84,11 +83,7 @@ function StayTable({ of, onChoose }: StayTableProps): ReactNode {
         <Empty
           icon={MapPin}
           title="No history"
-          description={
-            showsAsset
-              ? 'No asset has been assigned here yet.'
-              : 'An asset that was entered by mistake leaves every report.'
-          }
+          description="No asset has been assigned here yet."
         />
       }
     />

@@ -16,9 +16,8 @@ import { ScanFinding } from './scan-finding.tsx';
 const ASSET: Column<Scan> = { header: 'Asset', cell: assetOf };
 const PLACE: Column<Scan> = { header: 'Assigned to', cell: placeOf };
 
-/** The scans of one asset, or of all assets assigned to or seen at an account or location. */
+/** The scans of all assets assigned to or seen at an account or location. */
 export function ScanHistory({ of }: { of: HistorySubject }): ReactNode {
-  const showsAsset = !('assetId' in of);
   const showsPlace = !('locationId' in of);
 
   return (
@@ -28,7 +27,7 @@ export function ScanHistory({ of }: { of: HistorySubject }): ReactNode {
       filter={of}
       columns={[
         { header: 'When', width: 176, cell: timeOf },
-        ...(showsAsset ? [ASSET] : []),
+        ASSET,
         {
           header: 'Scan',
           cell: (scan) => (
@@ -46,7 +45,7 @@ export function ScanHistory({ of }: { of: HistorySubject }): ReactNode {
           header: 'Scan',
           cell: (scan) => (
             <Stack gap={2}>
-              {showsAsset && assetOf(scan)}
+              {assetOf(scan)}
               <ScanFinding scan={scan} />
               {isStray(scan) ? assignedLocationOf(scan) : showsPlace && placeOf(scan)}
             </Stack>

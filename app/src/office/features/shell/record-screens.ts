@@ -14,5 +14,6 @@ export { default as LabelsPage } from '../labels/labels-page.tsx';
 export { default as LocationListPage } from '../locations/location-list-page.tsx';
 export { default as LocationPage } from '../locations/location-page.tsx';
 export { default as FaultMailPage } from '../service/fault-mail-page.tsx';
+export { default as ModelsPage } from '../service/models-page.tsx';
 export { default as ServicePage } from '../service/service-page.tsx';
 export { default as SettingsPage } from '../settings/settings-page.tsx';
