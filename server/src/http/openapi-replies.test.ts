@@ -64,6 +64,7 @@ describe('in a company with a row in every list', () => {
       year: String(FILED_YEAR),
       date: `${FILED_YEAR}-12-31`,
       accountId: fixture.account.id,
+      ...(route === 'GET /timeline' && { assetId: fixture.asset.id }),
       by: 'route',
       name: 'Harbor Cafe',
     };
