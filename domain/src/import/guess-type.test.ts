@@ -7,6 +7,8 @@ test.each([
   ['Filter changed', ['9/15/2026', '2026-01-03', '-'], 'date'],
   ['Filter changed', ['9/15/2026', 'never'], 'text'],
   ['Rent', ['$40', '€12'], 'text'],
+  ['Run', ['R5', 'R12'], 'text'],
+  ['Hose', ['6 ft', '12 ft'], 'text'],
   ['Plate', ['0412', '7731'], 'text'],
   ['SIM', ['8931440400000000012'], 'text'],
   ['Agreement #', ['77', '78'], 'text'],

@@ -8,8 +8,8 @@ import { currencySignsIn, decimalFormats, parseAmount } from './number-text.ts';
 const HEADS_IDENTIFIERS =
   /#|(?:\b|_)(?:no|nr|num|number|id|code|ref|po|sku|zip|phone|fax|mobile)\.?$/i;
 const CAMEL_CASE = /(\p{Ll})(\p{Lu})/gu;
-/** As a number, it would lose its first zero, or some of its last digits. */
-const ONLY_FIT_AS_TEXT = /^0\d|\d{12}/;
+/** As a number, it would lose its first zero, its last digits, or letters: R5 is no rand. */
+const ONLY_FIT_AS_TEXT = /^0\d|\d{12}|^\p{L}+[ -]?\d+$|^\d+ ?\p{L}+$/u;
 
 /** The type that holds every cell of a column. Never a choice, which would refuse the next value. */
 export function guessType(header: string, cells: Cell[], today: CalendarDate): ExtraField['type'] {
