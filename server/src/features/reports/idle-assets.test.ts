@@ -1,6 +1,8 @@
 import type { IdleAsset } from '@tracking/domain/schemas/kpis';
+import { dateIn } from '@tracking/domain/time';
 import { expect, test } from 'vitest';
 import { companyWithOneAsset, emptyCompany } from '../../../testing/companies.ts';
+import { importList } from '../../../testing/imports.ts';
 import type { Person } from '../../../testing/person.ts';
 import { server } from '../../../testing/server-of-this-file.ts';
 import { daysAgo, metersNorthOf } from '../../../testing/values.ts';
@@ -85,4 +87,13 @@ test('a backdated loan that was taken back on the same date does not count as a 
   await admin.call('POST', '/assets/move', { ...move, locationId: depot.id });
 
   expect(await admin.list('/kpis/idle')).toMatchObject([{ idleSince: spare.createdAt }]);
+});
+
+test('an asset that was never loaned is idle from its install date, if it has one', async () => {
+  const { admin } = await emptyCompany();
+
+  await importList(admin, 'assets', ['Code,Name,Install date', 'KT-1,Urn,2024-03-15']);
+
+  const [asset] = await admin.list<IdleAsset>('/kpis/idle');
+  expect(dateIn(admin.company.timeZone, asset?.idleSince ?? '')).toBe('2024-03-15');
 });

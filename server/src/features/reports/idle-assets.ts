@@ -10,8 +10,11 @@ import { matchesFilter } from '../assets/filter-assets.ts';
 import { statusSql } from '../assets/status-sql.ts';
 import { sumOf } from './account-totals.ts';
 
-/** The end of the asset's last loan, if it had one. A move from shelf to van does not count. */
-function idleSinceSql(companyId: string): RawBuilder<Instant> {
+/**
+ * The end of the asset's last loan or, if it had none, the start of its first stay. A move from
+ * shelf to van does not count.
+ */
+function idleSinceSql({ id: companyId, timeZone }: Company): RawBuilder<Instant> {
   const storageIds = sql`select id from locations where company_id = ${companyId} and account_id is null`;
   return sql`coalesce(
     case when assets.assigned_at is not null then (
@@ -23,6 +26,7 @@ function idleSinceSql(companyId: string): RawBuilder<Instant> {
       -- A placement that another replaced at the same instant never took effect.
       where stays.location_id not in (${storageIds}) and ended_at is distinct from placed_at
     ) end,
+    assets.installed_on::timestamp at time zone ${timeZone},
     assets.created_at
   )`;
 }
@@ -49,7 +53,7 @@ export async function listIdleAssets(
     sumOf('costCents').as('valueCents'),
   ]);
 
-  const idleSince = idleSinceSql(company.id);
+  const idleSince = idleSinceSql(company);
   // Sorts like the days idle, but does not depend on today, so a cursor stays valid tomorrow.
   const idleAge = sql<number>`-date_part('epoch', ${idleSince})`;
   const rank = rankBy(sort.endsWith('days') ? idleAge : sql.ref('costCents'), sort);
