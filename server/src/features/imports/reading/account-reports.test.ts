@@ -86,3 +86,12 @@ test.each([
     ['Lodge', undefined],
   ]);
 });
+
+test('a customer whose name looks like a footer is read when the user says so', async () => {
+  const list = ['Customer,Sales', 'Inn,100', 'Page 1,'];
+
+  expect(await accountsIn(list, { 'accountName:footers:0': 'record' })).toEqual([
+    ['Inn', 100_00],
+    ['Page 1', undefined],
+  ]);
+});

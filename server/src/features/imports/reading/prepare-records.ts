@@ -44,7 +44,7 @@ export function prepareRecords(
 
   if (kind === 'accounts') markCustomerGroups(table, used, askAboutRows);
   markTotals(records, used, askAboutRows);
-  markReportLines(table);
+  markReportLines(table, askAboutRows);
   if (kind === 'assets') markGoneAssets(table, used, askAboutRows);
   return used;
 }
