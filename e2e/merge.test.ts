@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import { companyWithOneAsset } from '../server/testing/companies.ts';
+import { mergeAccount } from '../server/testing/merges.ts';
 import { FAR_AWAY } from '../server/testing/values.ts';
 import { axeFindings } from './support/axe.ts';
 import { button, heading, openAs } from './support/office.ts';
@@ -70,4 +71,13 @@ test('a look-alike of a location is added only after a warning', async ({ page }
   await button(page, 'Add location').click();
 
   await expect(heading(page, 'Front-Counter')).toBeVisible();
+});
+
+test('a link to a merged account opens the one that was kept', async ({ page }) => {
+  const { admin, account } = await companyWithOneAsset();
+  await mergeAccount(admin, account, await admin.addAccount({ name: 'Pier' }));
+
+  await openAs(page, admin, `/accounts/${account.id}`);
+
+  await expect(heading(page, 'Pier')).toBeVisible();
 });

@@ -60,6 +60,11 @@ export const errors = {
   fileMissing: () =>
     new ApiError(404, 'file_missing', 'This file is missing from the server. Add it again.'),
   notFound: (what: string) => new ApiError(404, 'not_found', `There is no such ${what}.`),
+  merged: (what: string, mergedIntoId: string) => {
+    const error = new ApiError(404, 'not_found', `This ${what} was merged into another.`);
+    error.body.mergedIntoId = mergedIntoId;
+    return error;
+  },
   unknownReference: (field: string, what: string) =>
     new ApiError(404, 'not_found', `There is no such ${what}.`, {
       [field]: `There is no such ${what}.`,

@@ -5,6 +5,8 @@ export const errorSchema = z.object({
   /** Fit to show to the user. */
   message: z.string(),
   fields: z.record(z.string(), z.string()).optional(),
+  /** With `not_found`: the record that took the place of a merged account or location. */
+  mergedIntoId: z.guid().optional(),
 });
 export type ErrorBody = z.output<typeof errorSchema>;
 

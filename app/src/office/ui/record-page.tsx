@@ -1,6 +1,6 @@
 import { Button } from '@mantine/core';
 import type { GetRoute, ReplyOf } from '@tracking/domain/schemas/replies';
-import { useLocalSearchParams } from 'expo-router';
+import { Redirect, useLocalSearchParams, usePathname } from 'expo-router';
 import SearchX from 'lucide-react/icons/search-x';
 import type { ReactNode } from 'react';
 import { failureOf } from '../../common/api-failure.ts';
@@ -26,11 +26,15 @@ export function RecordPage<Route extends GetRoute>({
 }: RecordPageProps<Route>): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { data, error } = useApiQuery(route, { id });
+  const path = usePathname();
   if (data) return children(data);
   if (!error) return <Loading />;
 
+  const { code, mergedIntoId } = failureOf(error);
+  if (mergedIntoId) return <Redirect href={path.replace(id, mergedIntoId)} />;
+
   // A mistyped id is refused as invalid.
-  const isMissing = ['not_found', 'invalid'].includes(failureOf(error).code);
+  const isMissing = ['not_found', 'invalid'].includes(code);
   return (
     <>
       <PageHeader title={list.label} />
@@ -38,7 +42,7 @@ export function RecordPage<Route extends GetRoute>({
         <Empty
           icon={SearchX}
           title={`There is no such ${noun}`}
-          description="It may have been merged or deleted, or the link may be cut short."
+          description="It may have been deleted, or the link may be cut short."
         >
           <Button component={Link} href={list.href} variant="default">
             Show all {noun}s

@@ -6,10 +6,10 @@ import { nameOrder } from '@tracking/domain/sort-order';
 import { sql, type Expression, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import type { Database } from '../../db/database.ts';
 import type { DB } from '../../db/tables.ts';
-import { errors } from '../../errors.ts';
 import { decodeCursor, sortKey, toPage } from '../../http/cursor.ts';
 import { visibleExtra } from '../fields/read-fields.ts';
 import { hasWordsWithExtra } from '../fields/search-extra.ts';
+import { missingRecordError } from '../tracking/follow-merges.ts';
 
 /** The accounts of the member's company, with the fields that the member may see. */
 export function selectAccounts(
@@ -25,9 +25,9 @@ export function selectAccounts(
 }
 
 export async function getAccount(db: Database, member: Member, id: string): Promise<Account> {
-  return selectAccounts(db, member)
-    .where('id', '=', id)
-    .executeTakeFirstOrThrow(() => errors.notFound('account'));
+  const account = await selectAccounts(db, member).where('id', '=', id).executeTakeFirst();
+  if (account) return account;
+  throw await missingRecordError({ db, companyId: member.companyId }, 'account', id);
 }
 
 export function accountHasWords(member: Member, query: string): Expression<SqlBool> {

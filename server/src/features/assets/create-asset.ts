@@ -12,6 +12,7 @@ import { checkExtra } from '../fields/check-extra.ts';
 import { requireActive } from '../tracking/active.ts';
 import { adoptUnknownScans } from '../tracking/adopt-unknown-scans.ts';
 import { addDeskMarks } from '../tracking/desk-marks.ts';
+import { presentIdOf } from '../tracking/follow-merges.ts';
 import { addPlacements } from '../tracking/placements.ts';
 import { assetKeys } from './asset-keys.ts';
 import { matchCategories } from './match-categories.ts';
@@ -26,10 +27,15 @@ export async function createAsset(
   const id = await newRecordId(write, { id: chosenId, version });
   if (asset.useTaxPaid) requirePermission(member, 'administer');
   refuseIfAny(checkAssetFigures(asset, dateIn(company.timeZone, write.now)));
-  await requireActive(write, 'location', asset.locationId);
+  const locationId = await presentIdOf(write, asset.locationId);
+  await requireActive(write, 'location', locationId);
   const extra = await checkExtra(write, 'asset', asset.extra);
 
-  await insertAssets(write, [{ id, ...asset, extra }], await placingScanId(write, scanClientId));
+  await insertAssets(
+    write,
+    [{ id, ...asset, locationId, extra }],
+    await placingScanId(write, scanClientId),
+  );
   await adoptUnknownScans(write, id, asset.code, scanClientId ?? unknownScanId);
   return id;
 }

@@ -13,6 +13,7 @@ import { nextVersion, type Write } from '../../db/write.ts';
 import { errors, refuseIfAny } from '../../errors.ts';
 import { requireActive } from '../tracking/active.ts';
 import { adoptUnknownScans } from '../tracking/adopt-unknown-scans.ts';
+import { presentIdOf } from '../tracking/follow-merges.ts';
 import { reassignAssets } from '../tracking/reassign-assets.ts';
 import { closeFinds } from './decide-finds.ts';
 import { getStoredAsset } from './read-assets.ts';
@@ -61,7 +62,8 @@ export async function editDisposal(
 }
 
 /** It goes back to where it was, unless another location is given. */
-export async function restoreAsset(write: Write, id: string, locationId?: string): Promise<void> {
+export async function restoreAsset(write: Write, id: string, chosenId?: string): Promise<void> {
+  const locationId = chosenId && (await presentIdOf(write, chosenId));
   const asset = await getStoredAsset(write, id);
   if (asset.deletedAt === null) return requireAssignedTo(write, asset, locationId);
   await requireFreeCode(write, asset.codeKey);

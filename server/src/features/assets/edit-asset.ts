@@ -15,6 +15,7 @@ import { requirePermission } from '../../http/access.ts';
 import { checkExtra } from '../fields/check-extra.ts';
 import { adoptUnknownScans } from '../tracking/adopt-unknown-scans.ts';
 import { addDeskMarks } from '../tracking/desk-marks.ts';
+import { presentIdOf } from '../tracking/follow-merges.ts';
 import { reassignAssets } from '../tracking/reassign-assets.ts';
 import { assetKeys } from './asset-keys.ts';
 import { matchCategories } from './match-categories.ts';
@@ -42,7 +43,8 @@ export async function editAsset(
   if (edit.useTaxPaid !== undefined) requirePermission(member, 'administer');
   if (unknownScanId !== undefined) requirePermission(member, 'editAssets');
   const extra = await checkExtra(write, 'asset', edit.extra, before.extra);
-  const { locationId, ...changes } = changesOf(before, { ...edit, extra });
+  const presentId = edit.locationId && (await presentIdOf(write, edit.locationId));
+  const { locationId, ...changes } = changesOf(before, { ...edit, locationId: presentId, extra });
 
   if (Object.keys(changes).length > 0) {
     requirePermission(member, 'editAssets');

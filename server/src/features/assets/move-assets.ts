@@ -13,6 +13,7 @@ import { findRecordName } from '../../db/record-names.ts';
 import type { Write } from '../../db/write.ts';
 import { errors } from '../../errors.ts';
 import { deskMoveTime } from '../tracking/desk-move-time.ts';
+import { presentIdOf } from '../tracking/follow-merges.ts';
 import { loadPlacements } from '../tracking/placements.ts';
 import { reassignAssets } from '../tracking/reassign-assets.ts';
 
@@ -27,7 +28,8 @@ export async function moveAssets(
   { timeZone }: Company,
   move: AssetMove,
 ): Promise<MoveResult> {
-  const { locationId, movedOn = dateIn(timeZone, write.now) } = move;
+  const { movedOn = dateIn(timeZone, write.now) } = move;
+  const locationId = await presentIdOf(write, move.locationId);
   const assets = await loadLiveAssets(write, [...new Set(move.assetIds)]);
   const { at, ...day } = deskMoveTime(movedOn, assets, { timeZone, now: write.now });
   const isBackdated = day.dayStart !== null;

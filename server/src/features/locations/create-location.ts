@@ -10,6 +10,7 @@ import { newRecordId } from '../../db/new-record-id.ts';
 import type { Locations } from '../../db/tables.ts';
 import type { Write } from '../../db/write.ts';
 import { requireActive } from '../tracking/active.ts';
+import { presentIdOf } from '../tracking/follow-merges.ts';
 import { addPinChanges } from '../tracking/pin-changes.ts';
 
 /** Every company starts with one storage location, which has only this name. */
@@ -27,8 +28,9 @@ export async function createLocation(
   { id: chosenId, version, ...fields }: NewLocation,
 ): Promise<string> {
   const id = await newRecordId(write, { id: chosenId, version });
-  if (fields.accountId) await requireActive(write, 'account', fields.accountId);
-  await insertLocations(write, [{ id, ...fields }], 'entered');
+  const accountId = fields.accountId && (await presentIdOf(write, fields.accountId));
+  if (accountId) await requireActive(write, 'account', accountId);
+  await insertLocations(write, [{ id, ...fields, accountId }], 'entered');
   return id;
 }
 

@@ -14,8 +14,8 @@ import { z } from 'zod';
 import type { Database } from '../../db/database.ts';
 import { nameOf } from '../../db/names.ts';
 import type { DB } from '../../db/tables.ts';
-import { errors } from '../../errors.ts';
 import { decodeCursor, sortKey, toPage } from '../../http/cursor.ts';
+import { missingRecordError } from '../tracking/follow-merges.ts';
 import { lastPinChange } from '../tracking/pin-changes.ts';
 import { matchesLocationFilter } from './filter-locations.ts';
 
@@ -47,9 +47,9 @@ export async function getLocation(
   member: Member,
   id: string,
 ): Promise<NamedLocation> {
-  return selectNamedLocations(db, member)
-    .where('id', '=', id)
-    .executeTakeFirstOrThrow(() => errors.notFound('location'));
+  const location = await selectNamedLocations(db, member).where('id', '=', id).executeTakeFirst();
+  if (location) return location;
+  throw await missingRecordError({ db, companyId: member.companyId }, 'location', id);
 }
 
 export async function listLocations(

@@ -3,6 +3,7 @@ import { logChanges } from '../../db/change-log.ts';
 import { anyOf } from '../../db/conditions.ts';
 import type { Database } from '../../db/database.ts';
 import type { Write } from '../../db/write.ts';
+import { errors, type ApiError } from '../../errors.ts';
 import { remeasureAssets } from './remeasure.ts';
 
 /** For those of these records that were merged, the id of the one that stands for each now. */
@@ -19,6 +20,24 @@ export async function findSurvivors(
     .$narrowType<{ mergedIntoId: string }>()
     .execute();
   return new Map(merged.map(({ id, mergedIntoId }) => [id, mergedIntoId]));
+}
+
+/** A form or a link from before a merge means the survivor. */
+export async function presentIdOf(
+  scope: { db: Database; companyId: string },
+  id: string,
+): Promise<string> {
+  return (await findSurvivors(scope, [id])).get(id) ?? id;
+}
+
+/** For an account or a location that is not there. It says which record a link should lead to. */
+export async function missingRecordError(
+  scope: { db: Database; companyId: string },
+  noun: 'account' | 'location',
+  id: string,
+): Promise<ApiError> {
+  const survivorId = (await findSurvivors(scope, [id])).get(id);
+  return survivorId ? errors.merged(noun, survivorId) : errors.notFound(noun);
 }
 
 /**
