@@ -136,15 +136,17 @@ const unknownPlaceSchema = z.object({
 });
 export type UnknownPlace = z.output<typeof unknownPlaceSchema>;
 
-/** An unknown account whose name is much like another. */
+/** An unknown account or location whose name is much like another. */
 const lookAlikeNameSchema = z.object({
   /** For `placeMatches`. */
   key: z.string(),
   row: z.int(),
   name: z.string(),
   similarName: z.string(),
-  /** Null when the similar name is in the file, and not the company's. */
+  recordType: z.enum(['account', 'location']),
+  /** The similar record. Both are null when its name is in the file, and not the company's. */
   accountId: z.guid().nullable(),
+  locationId: z.guid().nullable(),
 });
 export type LookAlikeName = z.output<typeof lookAlikeNameSchema>;
 

@@ -14,13 +14,14 @@ import {
 } from './stored-imports.ts';
 import { loadRows, saveRows, type StoredRow } from './stored-rows.ts';
 
+const FILLS_PER_CHUNK = 25;
 const COMMITTED: RowOutcome[] = ['new', 'updated', 'unchanged'];
 
 /** Called before the write begins, so that scans do not wait while long rows are read. */
 export async function loadNextChunk(db: Database, key: ImportKey): Promise<StoredRow[]> {
   const { kind, preview, committedPosition } = await lockImport(db, key);
   const rows = await loadRows(db, key, committedPosition, LIST_KINDS[kind].chunkSize);
-  return upToFewPastMoves(upToFirstPinChange(rows), preview);
+  return upToFewFills(upToFewPastMoves(upToFirstPinChange(rows), preview));
 }
 
 /**
@@ -62,6 +63,12 @@ function upToFewPastMoves(rows: StoredRow[], { choices }: Preview): StoredRow[] 
     ({ content }) => content.isMove && (content.movedOn ?? choices.locationChange === 'corrected'),
   );
   const tooMany = pastMoves[MAX_ASSETS_PER_BACKDATED_MOVE];
+  return tooMany ? rows.slice(0, rows.indexOf(tooMany)) : rows;
+}
+
+/** An account and a location are each edited by several queries. */
+function upToFewFills(rows: StoredRow[]): StoredRow[] {
+  const tooMany = rows.filter(({ content }) => content.fills)[FILLS_PER_CHUNK];
   return tooMany ? rows.slice(0, rows.indexOf(tooMany)) : rows;
 }
 

@@ -2,7 +2,7 @@ import type { ImportKind } from '@tracking/domain/import/fields';
 import type { Write } from '../../db/write.ts';
 import type { ImportContext } from './deciding/context.ts';
 import { decideAccounts, type AccountPlan } from './deciding/decide-accounts.ts';
-import { decideAssets, type AssetPlan } from './deciding/decide-assets.ts';
+import { decideAssets, type AssetRowPlan } from './deciding/decide-assets.ts';
 import { decideLocations, type LocationPlan } from './deciding/decide-locations.ts';
 import type { Decision, ListRow } from './deciding/decision.ts';
 import { storeAssets } from './storing/store-assets.ts';
@@ -16,7 +16,7 @@ interface ListKind<Plan> {
   chunkSize: number;
 }
 
-const assets: ListKind<AssetPlan> = { decide: decideAssets, store: storeAssets, chunkSize: 250 };
+const assets: ListKind<AssetRowPlan> = { decide: decideAssets, store: storeAssets, chunkSize: 250 };
 
 // These chunks are smaller, because existing accounts and locations are updated one by one.
 const accounts: ListKind<AccountPlan> = {

@@ -3,6 +3,7 @@ import { errors } from '../../errors.ts';
 import { noEarlierRows, type ImportContext } from './deciding/context.ts';
 import { skip, type DecidedRow } from './deciding/decision.ts';
 import { findLookAlikeNames } from './deciding/look-alikes.ts';
+import { followMergedPlaces } from './deciding/merged-places.ts';
 import { surveyCustomers } from './deciding/survey-customers.ts';
 import { LIST_KINDS } from './list-kinds.ts';
 import type { List, ParsedRow } from './reading/read-list.ts';
@@ -80,7 +81,8 @@ async function decideBatch(
   skipped: Set<number>,
 ): Promise<DecidedRow[]> {
   const wanted = batch.filter(({ row, isNoRecord }) => !isNoRecord && !skipped.has(row));
-  const decisions = await LIST_KINDS[context.kind].decide(context, wanted);
+  const rows = await followMergedPlaces(context, wanted);
+  const decisions = await LIST_KINDS[context.kind].decide(context, rows);
   const byRowNumber = new Map(decisions.map(({ row }) => [row.row, row]));
   return batch.map((row) => byRowNumber.get(row.row) ?? skip(row, whyNoRecord(row)).row);
 }

@@ -5,6 +5,7 @@ import { logAction } from '../../db/change-log.ts';
 import { nextVersion, type Write } from '../../db/write.ts';
 import { editAccount } from '../accounts/save-account.ts';
 import { editLocation } from '../locations/edit-location.ts';
+import { rememberNames } from '../removals/merged-names.ts';
 import { recordRemovals } from '../removals/record-removals.ts';
 import { continueMerges } from './continue-merges.ts';
 import type { MergePair } from './merge-pairs.ts';
@@ -23,6 +24,10 @@ export async function mergeAccounts(write: Write, pair: MergePair<Account>): Pro
     .execute();
   await editAccount(write, survivor.id, { ...changes, version: survivor.version });
   await startMerge(write, 'account', pair, kept);
+  await rememberNames(write, merged.id, {
+    name: merged.name,
+    customerNumber: merged.customerNumber,
+  });
 }
 
 export async function mergeLocations(write: Write, pair: MergePair<NamedLocation>): Promise<void> {
@@ -30,6 +35,8 @@ export async function mergeLocations(write: Write, pair: MergePair<NamedLocation
   const { changes, kept } = mergeLocationDetails(survivor, merged);
   await editLocation(write, survivor.id, { ...changes, version: survivor.version });
   await startMerge(write, 'location', pair, kept);
+  const { name, address, city, state, postalCode } = merged;
+  await rememberNames(write, merged.id, { name, address, city, state, postalCode });
 }
 
 /**

@@ -1,7 +1,7 @@
 import { Checkbox, Text } from '@mantine/core';
 import type { LookAlikeName } from '@tracking/domain/schemas/import';
 import type { ReactNode } from 'react';
-import { matchOf, setMatch } from './place-matches.ts';
+import { matchOf, setMatch, type MatchTarget } from './place-matches.ts';
 import classes from './preview.module.css';
 import { ShortList } from './short-list.tsx';
 import { Topic } from './topic.tsx';
@@ -12,7 +12,7 @@ export function LookAlikeChoices({ draft }: { draft: Draft }): ReactNode {
   return (
     <Topic title="Similar names">
       <Text size="sm" c="dimmed">
-        Each of these would become an account beside one with almost the same name.
+        Each of these would become an account or a location beside one with almost the same name.
       </Text>
       <ShortList
         things="names"
@@ -32,21 +32,20 @@ function LookAlikeLine({
   lookAlike: LookAlikeName;
   draft: Draft;
 }): ReactNode {
-  const { key, row, name, similarName, accountId } = lookAlike;
-  const target = accountId === null ? { accountName: similarName } : { accountId };
-  // Two rows of a list of accounts cannot both fill in one new account.
-  const canMatch = accountId !== null || draft.upload.kind !== 'accounts';
+  const { key, row, name, similarName, accountId, locationId } = lookAlike;
+  const isInFile = accountId === null && locationId === null;
+  const target = targetOf(lookAlike, draft);
 
   return (
     <li>
       <div className={classes.summary}>
         <Text size="sm">{name}</Text>
         <Text size="xs" c="dimmed">
-          Row {row}. {accountId === null ? 'An earlier row has' : 'You have'} {similarName}.
-          {!canMatch && ' If they are the same, untick one of the rows below.'}
+          Row {row}. {isInFile ? 'An earlier row has' : 'You have'} {similarName}.
+          {!target && ' If they are the same, untick the row below, or correct the file.'}
         </Text>
       </div>
-      {canMatch && (
+      {target && (
         <Checkbox
           label={`Same as ${similarName}`}
           checked={matchOf(draft, key) !== undefined}
@@ -55,4 +54,12 @@ function LookAlikeLine({
       )}
     </li>
   );
+}
+
+/** Null where the two cannot be joined: two rows of a list cannot both fill in one new record. */
+function targetOf(lookAlike: LookAlikeName, { upload: { kind } }: Draft): MatchTarget | null {
+  const { recordType, accountId, locationId, similarName } = lookAlike;
+  if (recordType === 'location') return locationId && kind === 'assets' ? { locationId } : null;
+  if (accountId !== null) return { accountId };
+  return kind === 'accounts' ? null : { accountName: similarName };
 }

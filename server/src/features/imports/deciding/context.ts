@@ -12,6 +12,8 @@ interface EarlierRows {
   unknownPlaces: Map<string, UnknownPlace>;
   /** The first row that names each account that the company lacks, by the place's key. */
   unknownAccounts: Map<string, { name: string; row: number }>;
+  /** The same for locations. The account may be a new one, and is null for storage. */
+  unknownLocations: Map<string, { name: string; row: number; accountId: string | null }>;
   /** The accounts to be created, by `nameKey` and by customer number. */
   newAccounts: Map<string, MatchedAccount>;
   newAccountsByNumber: Map<string, MatchedAccount>;
@@ -36,6 +38,7 @@ export function noEarlierRows(): EarlierRows {
     firstRows: new Map(),
     unknownPlaces: new Map(),
     unknownAccounts: new Map(),
+    unknownLocations: new Map(),
     newAccounts: new Map(),
     newAccountsByNumber: new Map(),
     newLocations: new Map(),

@@ -90,7 +90,7 @@ export function decideAssetUpdate(
   };
   const { accountName, locationName } = stored.place;
   const oldPlace = { accountName, locationName };
-  const note = noteOfKept(context, kept) ?? (hasLaterService ? LATER_SERVICE : undefined);
+  const note = noteOfKept(context, kept) ?? (hasLaterService ? LATER_SERVICE : row.note);
   const shownRow = { ...(move ? withMove(row, move) : row), note };
   const after = { ...before, ...changes, ...(move ? valuesOfPlace(move) : oldPlace) };
 

@@ -32,6 +32,7 @@ import { hasHadCode, holdsOfCode, ownersOf, type EarlierOwner } from './earlier-
 import { loadAssetRecords, type AssetRecords } from './load-asset-records.ts';
 import type { MatchedLocation } from './load-places.ts';
 import { matchLocation } from './match-places.ts';
+import { fillPlaceGaps, showFills, type FillPlan } from './place-gaps.ts';
 import { withSerialWarnings } from './repeated-serials.ts';
 import { holdsOfAddress, withLocation } from './site-details.ts';
 
@@ -47,16 +48,39 @@ interface NewAssetPlan {
 
 export type AssetPlan = NewAssetPlan | AssetUpdatePlan;
 
+/** A row may change its asset, fill gaps in its place, or both. */
+export interface AssetRowPlan {
+  asset?: AssetPlan;
+  place?: FillPlan;
+}
+
 /** A row is matched to an asset by the id that an export gave it or, failing that, by code. */
 export async function decideAssets(
   context: ImportContext,
   rows: ListRow[],
-): Promise<Decision<AssetPlan>[]> {
+): Promise<Decision<AssetRowPlan>[]> {
   const records = await loadAssetRecords(context, rows);
-  const decisions = rows.map((row) =>
-    unlessHeld(context, decideRow(context, records, row), records.removalHoldsOf(row)),
-  );
+  const decisions = rows.map((givenRow): Decision<AssetRowPlan> => {
+    const row = withWholeCode(records, givenRow);
+    const decision = decideRow(context, records, row);
+    const { row: decided, plan: asset } = unlessHeld(
+      context,
+      decision,
+      records.removalHoldsOf(row),
+    );
+    const place = fillPlaceGaps(context, records.places, row, decided);
+    if (place) return { row: showFills(decided, place.fills), plan: { asset, place } };
+    return { row: decided, plan: asset && { asset } };
+  });
   return withSerialWarnings(context, decisions);
+}
+
+/** A spreadsheet makes an exported 000042 too short for a code, but the row still has its id. */
+function withWholeCode({ byId }: AssetRecords, row: ListRow): ListRow {
+  const { code: unread, ...errors } = row.errors;
+  const exported = byId.get(row.values.recordId ?? '')?.asset;
+  if (!unread || !exported || !hasHadCode(exported, unread.cell)) return row;
+  return { ...row, errors, values: { ...row.values, code: exported.code } };
 }
 
 function decideRow(

@@ -21,6 +21,7 @@ import {
 import { loadPlaces, type KnownPlaces, type MatchedAccount } from './load-places.ts';
 import { matchAccount } from './match-account.ts';
 import { loadRemovalHolds } from './since-export.ts';
+import { noteUnknownLocation } from './unknown-places.ts';
 
 export interface NewLocationPlan {
   action: 'create';
@@ -74,6 +75,7 @@ function decideRow(
 
   const location = records.byName.get(siblingKey(account, name));
   if (location) return decideLocationUpdate(context, records, row, location);
+  noteUnknownLocation(context, row, account, name);
   return decideNew(context, row, account, name);
 }
 

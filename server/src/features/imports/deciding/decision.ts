@@ -3,6 +3,7 @@ import type { ImportField } from '@tracking/domain/import/fields';
 import type { Hold, ImportColumn, ImportRow, RowOutcome } from '@tracking/domain/schemas/import';
 import type { ParsedRow } from '../reading/read-list.ts';
 import type { ImportContext } from './context.ts';
+import type { PlaceFills } from './place-gaps.ts';
 
 export type RowValues = ImportRow['values'];
 
@@ -18,6 +19,10 @@ export interface ListRow extends ParsedRow, Remarks {
   describesPlace?: true;
   /** Set by the preview when the row finds its account under another name. */
   hasOtherName?: true;
+  /** Set by the preview when the row is an account or a location that was merged into another. */
+  mergeHold?: Hold;
+  /** Set by the preview: what the row adds to an account and a location that exist. */
+  fills?: PlaceFills;
 }
 
 /** Stored as JSON by the preview. It extends `ListRow` because the commit decides it again. */

@@ -1,9 +1,8 @@
-import type { AddressParts } from '@tracking/domain/address';
 import { nameKey } from '@tracking/domain/text';
 import { anyOf } from '../../../db/conditions.ts';
 import type { ImportContext } from './context.ts';
 import type { ListRow } from './decision.ts';
-import type { SiteDetails } from './site-details.ts';
+import { SITE_FIELDS, type SiteDetails } from './site-details.ts';
 
 export interface MatchedAccount {
   id: string;
@@ -25,7 +24,7 @@ export interface MatchedLocation {
   isNew: boolean;
   /** Null for company storage. */
   account: MatchedAccount | null;
-  storedAddress?: AddressParts;
+  stored?: Record<keyof SiteDetails, string | null>;
   /** From the rows, for a location that this import creates. */
   details?: SiteDetails;
 }
@@ -56,7 +55,7 @@ export async function loadPlaces(context: ImportContext, rows: ListRow[]): Promi
   const locations = await context.db
     .selectFrom('locations')
     .select(['id', 'accountId', 'name', 'nameKey as key', 'active'])
-    .select(['address', 'city', 'state', 'postalCode'])
+    .select(SITE_FIELDS)
     .where('companyId', '=', context.companyId)
     .where((eb) => eb('accountId', 'is', null).or('accountId', '=', accountIds))
     .orderBy('isVehicle')
@@ -66,9 +65,9 @@ export async function loadPlaces(context: ImportContext, rows: ListRow[]): Promi
 
   const storage = new Map<string, MatchedLocation>();
   const locationsById = new Map<string, MatchedLocation>();
-  for (const { id, accountId, name, key, active, ...storedAddress } of locations) {
+  for (const { id, accountId, name, key, active, ...stored } of locations) {
     const account = accountsById.get(accountId ?? '') ?? null;
-    const location = { id, name, active, account, storedAddress, isNew: false };
+    const location = { id, name, active, account, stored, isNew: false };
     (account?.locations ?? storage).set(key, location);
     locationsById.set(id, location);
   }

@@ -42,3 +42,25 @@ test('two spellings in a list make one account once they are matched', async () 
     { accountName: 'Joes Garage' },
   ]);
 });
+
+test.each([
+  ['locations', ['Account,Location', "Pier,Joe's Bar"]],
+  ['assets', ['Code,Name,Account,Location', "KT-1,Urn,Pier,Joe's Bar"]],
+] as const)("a list of %s warns of a name like a location's", async (kind, list) => {
+  const { admin } = await emptyCompany();
+  const account = await admin.addAccount({ name: 'Pier' });
+  const { id } = await admin.addLocation({ accountId: account.id, name: 'Joes Bar' });
+
+  const preview = await previewList(admin, kind, [...list], { createPlaces: true });
+
+  expect(preview.lookAlikes).toMatchObject([{ row: 2, similarName: 'Joes Bar', locationId: id }]);
+});
+
+test('new locations are compared only within their account', async () => {
+  const { admin } = await emptyCompany();
+  const list = ['Account,Location', 'Pier,Joes Bar', "Quay,Joe's Bar", "Pier,Joe's Bar"];
+
+  const preview = await previewList(admin, 'locations', list, { createPlaces: true });
+
+  expect(preview.lookAlikes).toMatchObject([{ row: 4, recordType: 'location', locationId: null }]);
+});

@@ -10,7 +10,7 @@ import { matchAccount, type Match } from './match-account.ts';
 import { checkAddress } from './site-details.ts';
 import { addressOf, findSitesAt } from './sites-by-street.ts';
 import { customerKey } from './survey-customers.ts';
-import { noteUnknownPlace } from './unknown-places.ts';
+import { noteUnknownLocation, noteUnknownPlace } from './unknown-places.ts';
 
 /** For a row that names only an account, when that account has no location yet. */
 const FIRST_LOCATION_NAME = 'Main location';
@@ -31,6 +31,10 @@ export function matchLocation(
   if (account?.active === false) {
     return { problems: { accountName: 'This account is deactivated.' } };
   }
+
+  const name = row.values.locationName;
+  const named = (account?.locations ?? places.storage).get(nameKey(name ?? ''));
+  if (name !== undefined && !named) noteUnknownLocation(context, row, account, name);
 
   const match = matchWithin(context, places, account, row.values);
   return match.found ? { ...match, problems: checkAddress(match.found, row) } : match;

@@ -38,6 +38,15 @@ describe('an export of assets, imported later,', () => {
     ]);
   });
 
+  test('finds an asset whose code the spreadsheet has cut to one digit', async () => {
+    const { admin, asset } = await companyWithOneAsset({ asset: { code: '000005' } });
+    const importWith = await exportNow(admin, 'assets');
+
+    await importWith({ Code: '5', Cost: '250' });
+
+    expect(await admin.read(asset)).toMatchObject({ code: '000005', costCents: 250_00 });
+  });
+
   test('says which newer values it keeps', async () => {
     const { admin, asset } = await companyWithOneAsset();
     const importWith = await exportNow(admin, 'assets');

@@ -103,13 +103,13 @@ export function holdsOfConflicts(context: ImportContext, conflicts: ColumnField[
   return [{ reason: 'conflict', message }];
 }
 
-/** Gives the hold for a row whose exported record has since been merged away or erased. */
+/** Gives the hold for a row whose record has been merged away, or erased since its export. */
 export async function loadRemovalHolds(
   { db, companyId, isPreview }: ImportContext,
   rows: ListRow[],
 ): Promise<(row: ListRow) => Hold[]> {
   const ids = rows.flatMap(({ values }) => values.recordId ?? []);
-  if (!isPreview || ids.length === 0) return () => [];
+  if (!isPreview) return () => [];
   const removed = await db
     .selectFrom('removedRecords')
     .select(['id', 'name', 'mergedIntoId'])
@@ -118,7 +118,8 @@ export async function loadRemovalHolds(
     .execute();
   const byId = new Map(removed.map((record) => [record.id, record]));
 
-  return ({ values }) => {
+  return ({ values, mergeHold }) => {
+    if (mergeHold) return [mergeHold];
     const record = byId.get(values.recordId ?? '');
     if (!record) return [];
     const fate = record.mergedIntoId === null ? 'deleted' : 'merged into another';

@@ -31,10 +31,10 @@ export function checkAddress(location: MatchedLocation, { values }: ListRow): Pr
 
 /** The same for a location that exists. One that the user matched to another name was meant. */
 export function holdsOfAddress(location: MatchedLocation, { values }: ListRow): Hold[] {
-  const { name, storedAddress = {} } = location;
+  const { name, stored = {} } = location;
   const isFoundByName = nameKey(values.locationName ?? '') === nameKey(name);
-  if (!isFoundByName || compareAddresses(storedAddress, values) !== 'different') return [];
-  const message = `${name} is at ${wholeAddress(storedAddress)}, but this row says ${wholeAddress(values)}.`;
+  if (!isFoundByName || compareAddresses(stored, values) !== 'different') return [];
+  const message = `${name} is at ${wholeAddress(stored)}, but this row says ${wholeAddress(values)}.`;
   return [{ reason: 'otherAddress', message }];
 }
 

@@ -2,8 +2,8 @@ import type { AddressParts } from '@tracking/domain/address';
 import { compareAddresses, streetStart } from '@tracking/domain/import/compare-addresses';
 import type { MatchedAccount, MatchedLocation } from './load-places.ts';
 
-export function addressOf({ details, storedAddress }: MatchedLocation): AddressParts {
-  return details ?? storedAddress ?? {};
+export function addressOf({ details, stored }: MatchedLocation): AddressParts {
+  return details ?? stored ?? {};
 }
 
 /** A chain can have thousands of sites, which are too many to compare with each row. */

@@ -33,3 +33,14 @@ export function noteUnknownAccount(
   if (!unknownAccounts.has(key)) unknownAccounts.set(key, { name, row });
   return key;
 }
+
+export function noteUnknownLocation(
+  { unknownLocations }: ImportContext,
+  { row }: ListRow,
+  account: { id: string; name: string } | null,
+  name: string,
+): void {
+  const key = placeKeyOf(account?.name ?? null, name);
+  const accountId = account?.id ?? null;
+  if (!unknownLocations.has(key)) unknownLocations.set(key, { name, row, accountId });
+}

@@ -3,14 +3,19 @@ import type { Write } from '../../../db/write.ts';
 import { insertAssets } from '../../assets/create-asset.ts';
 import { updateAssets } from '../../assets/edit-asset.ts';
 import { adoptScansOfCodes, keysWithUnknownScans } from '../../tracking/adopt-unknown-scans.ts';
-import type { AssetPlan } from '../deciding/decide-assets.ts';
+import type { AssetPlan, AssetRowPlan } from '../deciding/decide-assets.ts';
 import { storeDisposals } from './store-disposals.ts';
+import { storeFills } from './store-fills.ts';
 import { storeMoves } from './store-moves.ts';
 import { storeMatchedLocations } from './store-places.ts';
 import { storeLastServices } from './store-service.ts';
 
 /** Also creates the accounts and locations that they need. */
-export async function storeAssets(write: Write, plans: AssetPlan[]): Promise<void> {
+export async function storeAssets(write: Write, rowPlans: AssetRowPlan[]): Promise<void> {
+  const fills = rowPlans.flatMap(({ place }) => place ?? []);
+  await storeFills(write, fills);
+
+  const plans = rowPlans.flatMap(({ asset }) => asset ?? []);
   const creations = plans.filter((plan) => plan.action === 'create');
   const updates = plans.filter((plan) => plan.action === 'update');
   const moves = updates.flatMap(({ before, move }) =>

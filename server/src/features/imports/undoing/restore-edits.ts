@@ -4,6 +4,7 @@ import { anyOf } from '../../../db/conditions.ts';
 import type { Write } from '../../../db/write.ts';
 import { editAccount } from '../../accounts/save-account.ts';
 import { editLocation } from '../../locations/edit-location.ts';
+import { readVersion } from '../read-version.ts';
 import type { StoredImport } from '../stored-imports.ts';
 import { restoresAnything, type EditDecision } from './edit-decision.ts';
 import { extrasIn, ownValuesIn } from './grouped-values.ts';
@@ -71,20 +72,6 @@ async function restoreLocation(
     .where('locationId', '=', id)
     .where('id', '>', pinChangeId ?? 0)
     .execute();
-}
-
-async function readVersion(
-  { db, companyId }: Write,
-  table: 'accounts' | 'locations',
-  id: string,
-): Promise<number> {
-  const { version } = await db
-    .selectFrom(table)
-    .select('version')
-    .where('companyId', '=', companyId)
-    .where('id', '=', id)
-    .executeTakeFirstOrThrow();
-  return version;
 }
 
 async function keepOnlyLeftValues(

@@ -1,0 +1,94 @@
+import type { AddressParts } from '@tracking/domain/address';
+import { nameKey } from '@tracking/domain/text';
+import { anyOf } from '../../../db/conditions.ts';
+import { listMerged, type KnownAs } from '../../removals/merged-names.ts';
+import type { ImportContext } from './context.ts';
+import type { ListRow } from './decision.ts';
+
+export interface PresentAccount {
+  id: string;
+  name: string;
+  customerNumber: string | null;
+}
+
+export interface PresentLocation extends AddressParts {
+  id: string;
+  accountId: string | null;
+  name: string;
+}
+
+export interface Merge<Survivor> {
+  knownAs: KnownAs;
+  survivor: Survivor;
+}
+
+/** The company's merges, and the records of today that a batch of rows may name instead. */
+export interface Merges {
+  /** By `nameKey`. */
+  accountsByName: Map<string, PresentAccount>;
+  accountsByNumber: Map<string | null, PresentAccount>;
+  accountMergesByName: Map<string, Merge<PresentAccount>>;
+  accountMergesByNumber: Map<string | null | undefined, Merge<PresentAccount>>;
+  /** By the id of an account that had a merge. Storage is under null. */
+  locations: Map<string | null, PresentLocation[]>;
+  locationMerges: Map<string | null, Merge<PresentLocation>[]>;
+}
+
+/** Null for a company that has merged nothing. */
+export async function loadMerges(context: ImportContext, rows: ListRow[]): Promise<Merges | null> {
+  const { db, companyId } = context;
+  const mergedAccounts = await listMerged(context, 'account');
+  const mergedLocations = await listMerged(context, 'location');
+  if (mergedAccounts.length + mergedLocations.length === 0) return null;
+
+  const accountIds = anyOf(mergedAccounts.map(({ survivorId }) => survivorId));
+  const nameKeys = rows.flatMap(({ values }) => values.accountName ?? []).map(nameKey);
+  const numbers = rows.flatMap(({ values }) => values.customerNumber ?? []);
+  const accounts = await db
+    .selectFrom('accounts')
+    .select(['id', 'name', 'customerNumber'])
+    .where('companyId', '=', companyId)
+    .where((eb) =>
+      eb('id', '=', accountIds)
+        .or('nameKey', '=', anyOf(nameKeys))
+        .or('customerNumber', '=', anyOf(numbers)),
+    )
+    .execute();
+
+  const ofCompany = db.selectFrom('locations').where('companyId', '=', companyId);
+  const ownerIds = ofCompany
+    .select('accountId')
+    .where('id', '=', anyOf(mergedLocations.map(({ survivorId }) => survivorId)));
+  const locations = await ofCompany
+    .select(['id', 'accountId', 'name', 'address', 'city', 'state', 'postalCode'])
+    .where((eb) =>
+      eb('accountId', 'is', null).or('accountId', '=', accountIds).or('accountId', 'in', ownerIds),
+    )
+    .execute();
+
+  // Reversed, so that of two merges of one name the later is kept.
+  const accountMerges = withSurvivors(mergedAccounts, accounts).toReversed();
+  const locationMerges = withSurvivors(mergedLocations, locations);
+  return {
+    accountsByName: new Map(accounts.map((account) => [nameKey(account.name), account])),
+    accountsByNumber: new Map(accounts.map((account) => [account.customerNumber, account])),
+    accountMergesByName: new Map(accountMerges.map((each) => [nameKey(each.knownAs.name), each])),
+    accountMergesByNumber: new Map(
+      accountMerges.map((each) => [each.knownAs.customerNumber, each]),
+    ),
+    locations: Map.groupBy(locations, ({ accountId }) => accountId),
+    locationMerges: Map.groupBy(locationMerges, ({ survivor }) => survivor.accountId),
+  };
+}
+
+/** A survivor that has been deleted since stands for nothing. */
+function withSurvivors<Survivor extends { id: string }>(
+  merged: { knownAs: KnownAs; survivorId: string }[],
+  records: Survivor[],
+): Merge<Survivor>[] {
+  const byId = new Map(records.map((record) => [record.id, record]));
+  return merged.flatMap(({ knownAs, survivorId }) => {
+    const survivor = byId.get(survivorId);
+    return survivor ? { knownAs, survivor } : [];
+  });
+}

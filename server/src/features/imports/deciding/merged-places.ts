@@ -1,0 +1,116 @@
+// A list from before a merge still names the record that went, and must not bring it back.
+import { compareAddresses } from '@tracking/domain/import/compare-addresses';
+import type { ImportValues } from '@tracking/domain/import/fields';
+import { nameAfterClash } from '@tracking/domain/merge-names';
+import type { Hold } from '@tracking/domain/schemas/import';
+import { nameKey } from '@tracking/domain/text';
+import type { KnownAs } from '../../removals/merged-names.ts';
+import type { ImportContext } from './context.ts';
+import type { ListRow } from './decision.ts';
+import {
+  loadMerges,
+  type Merge,
+  type Merges,
+  type PresentAccount,
+  type PresentLocation,
+} from './load-merges.ts';
+import { SITE_FIELDS } from './site-details.ts';
+
+/**
+ * Gives each row the survivor's names, which the commit then finds in it. A row that is itself
+ * the merged record would overwrite the survivor's details, so it is marked to be held back.
+ */
+export async function followMergedPlaces(
+  context: ImportContext,
+  rows: ListRow[],
+): Promise<ListRow[]> {
+  const merges = await loadMerges(context, rows);
+  if (merges === null) return rows;
+  return rows.map((row) => {
+    // An export's version tells which of its names are stale.
+    const isExported = row.values.recordId && row.values.recordVersion;
+    return isExported ? row : follow(context, merges, row);
+  });
+}
+
+function follow({ kind }: ImportContext, merges: Merges, givenRow: ListRow): ListRow {
+  const { account, merge } = findAccount(merges, givenRow.values);
+  if (merge && kind === 'accounts') return { ...givenRow, mergeHold: holdOf(merge) };
+  const row = merge ? atAccount(merges, givenRow, merge) : givenRow;
+  if (account === undefined) return row;
+
+  const locationMerge = findLocationMerge(merges, account?.id ?? null, row.values);
+  if (!locationMerge) return row;
+  if (kind === 'locations') return { ...row, mergeHold: holdOf(locationMerge) };
+  return atLocation(row, locationMerge);
+}
+
+/** The account is null for storage, and undefined for one that the company never had. */
+function findAccount(
+  merges: Merges,
+  { accountName, customerNumber }: ImportValues,
+): { account?: PresentAccount | null; merge?: Merge<PresentAccount> } {
+  if (accountName === undefined && customerNumber === undefined) return { account: null };
+  const key = nameKey(accountName ?? '');
+  const numbered = merges.accountsByNumber.get(customerNumber ?? '');
+  const named = merges.accountsByName.get(key);
+  const present = numbered ?? named;
+
+  const mergeOfNumber = numbered
+    ? undefined
+    : merges.accountMergesByNumber.get(customerNumber ?? '');
+  const mergeOfName = named ? undefined : merges.accountMergesByName.get(key);
+  const merge = mergeOfNumber ?? mergeOfName;
+  if (!merge) return { account: present };
+
+  // A new customer may have taken the name or the number since.
+  const isOtherAccount = present && present.id !== merge.survivor.id;
+  const hasOtherNumber =
+    customerNumber && merge.knownAs.customerNumber && !numbered && !mergeOfNumber;
+  if (isOtherAccount || hasOtherNumber) return { account: present };
+  return { account: merge.survivor, merge };
+}
+
+/** A location whose name the survivor had too was renamed by the merge. */
+function atAccount(merges: Merges, row: ListRow, merge: Merge<PresentAccount>): ListRow {
+  const { knownAs, survivor } = merge;
+  const customerNumber = survivor.customerNumber ?? undefined;
+  const values = { ...row.values, accountName: survivor.name, customerNumber };
+
+  const renamed = values.locationName && nameAfterClash(values.locationName, knownAs.name);
+  const mergedSince = (merges.locationMerges.get(survivor.id) ?? []).map((each) => each.knownAs);
+  const sites = [...(merges.locations.get(survivor.id) ?? []), ...mergedSince];
+  if (renamed && sites.some(({ name }) => nameKey(name) === nameKey(renamed))) {
+    values.locationName = renamed;
+  }
+  return { ...row, values, note: describe(merge) };
+}
+
+function findLocationMerge(
+  merges: Merges,
+  accountId: string | null,
+  values: ImportValues,
+): Merge<PresentLocation> | undefined {
+  function isMeant(site: KnownAs): boolean {
+    if (values.locationName !== undefined)
+      return nameKey(site.name) === nameKey(values.locationName);
+    return accountId !== null && compareAddresses(site, values) === 'same';
+  }
+  const merge = merges.locationMerges.get(accountId)?.find(({ knownAs }) => isMeant(knownAs));
+  return merge && merges.locations.get(accountId)?.some(isMeant) ? undefined : merge;
+}
+
+/** The row's address and contact are those of the location that went. */
+function atLocation(row: ListRow, merge: Merge<PresentLocation>): ListRow {
+  const values = { ...row.values, locationName: merge.survivor.name };
+  for (const field of SITE_FIELDS) values[field] = undefined;
+  return { ...row, values, note: describe(merge) };
+}
+
+function holdOf(merge: Merge<{ name: string }>): Hold {
+  return { reason: 'removed', message: describe(merge) };
+}
+
+function describe({ knownAs, survivor }: Merge<{ name: string }>): string {
+  return `${knownAs.name} was merged into ${survivor.name}.`;
+}

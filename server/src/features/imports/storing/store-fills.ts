@@ -1,0 +1,19 @@
+import type { Write } from '../../../db/write.ts';
+import { editAccount } from '../../accounts/save-account.ts';
+import { editLocation } from '../../locations/edit-location.ts';
+import type { FillPlan } from '../deciding/place-gaps.ts';
+import { readVersion } from '../read-version.ts';
+
+export async function storeFills(write: Write, plans: FillPlan[]): Promise<void> {
+  for (const { location, fills } of plans) {
+    const { customerNumber, ...details } = fills;
+    if (customerNumber !== undefined && location.account) {
+      const version = await readVersion(write, 'accounts', location.account.id);
+      await editAccount(write, location.account.id, { customerNumber, version });
+    }
+    if (Object.keys(details).length > 0) {
+      const version = await readVersion(write, 'locations', location.id);
+      await editLocation(write, location.id, { ...details, version });
+    }
+  }
+}

@@ -1,0 +1,40 @@
+import type { AddressParts } from '@tracking/domain/address';
+import type { Database } from '../../db/database.ts';
+import type { Write } from '../../db/write.ts';
+
+/** What a list from before a merge has for the record that went. */
+export interface KnownAs extends AddressParts {
+  name: string;
+  customerNumber?: string | null;
+}
+
+export interface MergedRecord {
+  knownAs: KnownAs;
+  survivorId: string;
+}
+
+/** Call it after `recordRemovals`. */
+export async function rememberNames(write: Write, id: string, knownAs: KnownAs): Promise<void> {
+  await write.db
+    .updateTable('removedRecords')
+    .set({ knownAs: JSON.stringify(knownAs) })
+    .where('companyId', '=', write.companyId)
+    .where('id', '=', id)
+    .execute();
+}
+
+/** The latest first. They are few, since each is merged by hand. */
+export function listMerged(
+  { db, companyId }: { db: Database; companyId: string },
+  recordType: 'account' | 'location',
+): Promise<MergedRecord[]> {
+  return db
+    .selectFrom('removedRecords')
+    .select(['knownAs', 'mergedIntoId as survivorId'])
+    .where('companyId', '=', companyId)
+    .where('recordType', '=', recordType)
+    .where('mergedIntoId', 'is not', null)
+    .orderBy('changeSeq', 'desc')
+    .$castTo<MergedRecord>()
+    .execute();
+}
