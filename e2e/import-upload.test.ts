@@ -1,5 +1,5 @@
 import { expect, type Page } from '@playwright/test';
-import { MAX_IMPORT_BYTES } from '@tracking/domain/schemas/import';
+import { MAX_IMPORT_BYTES } from '@tracking/domain/schemas/import-upload';
 import { companyWithOneAsset, emptyCompany } from '../server/testing/companies.ts';
 import { beginLargeUploads } from '../server/testing/large-uploads.ts';
 import { axeFindings } from './support/axe.ts';

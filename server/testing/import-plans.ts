@@ -1,5 +1,5 @@
 import type { ImportKind } from '@tracking/domain/import/fields';
-import type { ImportChoices } from '@tracking/domain/schemas/import';
+import type { ImportChoices } from '@tracking/domain/schemas/import-choices';
 import { dateBetween } from '@tracking/domain/testing/dates';
 import * as fc from 'fast-check';
 import { emptyCompany } from './companies.ts';

@@ -1,6 +1,7 @@
 import { setTimeout } from 'node:timers/promises';
 import type { ImportKind } from '@tracking/domain/import/fields';
-import type { Import, ImportChoices, ImportRow } from '@tracking/domain/schemas/import';
+import type { Import, ImportRow } from '@tracking/domain/schemas/import';
+import type { ImportChoices } from '@tracking/domain/schemas/import-choices';
 import type { UndoPreview } from '@tracking/domain/schemas/import-undo';
 import type { Person } from './person.ts';
 

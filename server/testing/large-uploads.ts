@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { request, type ClientRequest, type IncomingMessage } from 'node:http';
-import { MAX_IMPORT_BYTES } from '@tracking/domain/schemas/import';
+import { MAX_IMPORT_BYTES } from '@tracking/domain/schemas/import-upload';
 import { serverUrl } from './call-api.ts';
 import type { Person } from './person.ts';
 

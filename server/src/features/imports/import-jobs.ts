@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import type { ImportChoices } from '@tracking/domain/schemas/import';
+import type { ImportChoices } from '@tracking/domain/schemas/import-choices';
 import type { FastifyBaseLogger } from 'fastify';
 import type { PgBoss } from 'pg-boss';
 import { errors } from '../../errors.ts';

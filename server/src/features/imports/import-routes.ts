@@ -2,14 +2,12 @@ import { randomUUID } from 'node:crypto';
 import multipart from '@fastify/multipart';
 import { idParams } from '@tracking/domain/schemas/fields';
 import {
-  importChoicesSchema,
-  importCommitSchema,
   importRowQuerySchema,
   importRowSchema,
   importSchema,
-  importUploadSchema,
-  templateQuerySchema,
 } from '@tracking/domain/schemas/import';
+import { importChoicesSchema, importCommitSchema } from '@tracking/domain/schemas/import-choices';
+import { importUploadSchema, templateQuerySchema } from '@tracking/domain/schemas/import-upload';
 import { pageOf, pageQuery } from '@tracking/domain/schemas/page';
 import { z } from 'zod';
 import { readSnapshot } from '../../db/snapshot.ts';

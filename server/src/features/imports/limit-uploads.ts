@@ -1,4 +1,4 @@
-import { MAX_IMPORT_BYTES } from '@tracking/domain/schemas/import';
+import { MAX_IMPORT_BYTES } from '@tracking/domain/schemas/import-upload';
 import type { FastifyRequest } from 'fastify';
 import { errors } from '../../errors.ts';
 

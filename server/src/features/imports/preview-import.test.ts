@@ -1,4 +1,5 @@
-import { MAX_IMPORT_BYTES, type Import } from '@tracking/domain/schemas/import';
+import type { Import } from '@tracking/domain/schemas/import';
+import { MAX_IMPORT_BYTES } from '@tracking/domain/schemas/import-upload';
 import { expect, test } from 'vitest';
 import { companyWithOneAsset, emptyCompany } from '../../../testing/companies.ts';
 import {

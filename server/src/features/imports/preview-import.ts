@@ -1,4 +1,4 @@
-import type { ImportChoices } from '@tracking/domain/schemas/import';
+import type { ImportChoices } from '@tracking/domain/schemas/import-choices';
 import { dateIn, type Instant } from '@tracking/domain/time';
 import type { Transaction } from 'kysely';
 import { getCompany } from '../../db/read-company.ts';

@@ -1,5 +1,5 @@
 import type { ImportKind } from '@tracking/domain/import/fields';
-import { importUploadSchema, MAX_IMPORT_BYTES } from '@tracking/domain/schemas/import';
+import { importUploadSchema, MAX_IMPORT_BYTES } from '@tracking/domain/schemas/import-upload';
 import { storableText } from '@tracking/domain/text';
 import type { FastifyRequest } from 'fastify';
 import { errors, fieldErrorsOf } from '../../errors.ts';

@@ -1,4 +1,5 @@
-import type { Import, ImportChoices } from '@tracking/domain/schemas/import';
+import type { Import } from '@tracking/domain/schemas/import';
+import type { ImportChoices } from '@tracking/domain/schemas/import-choices';
 import { expect, test } from 'vitest';
 import { emptyCompany } from '../../../testing/companies.ts';
 import { addField } from '../../../testing/definitions.ts';

@@ -1,10 +1,7 @@
 import { valuesByColumn } from '@tracking/domain/import/column-fields';
 import { wholeNumber } from '@tracking/domain/schemas/fields';
-import {
-  MAX_IMPORT_ROWS,
-  type ImportRow,
-  type ImportRowQuery,
-} from '@tracking/domain/schemas/import';
+import type { ImportRow, ImportRowQuery } from '@tracking/domain/schemas/import';
+import { MAX_IMPORT_ROWS } from '@tracking/domain/schemas/import-upload';
 import type { Page } from '@tracking/domain/schemas/page';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../db/database.ts';

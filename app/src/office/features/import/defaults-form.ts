@@ -1,6 +1,6 @@
 import type { ImportKind } from '@tracking/domain/import/fields';
 import { newAssetSchema } from '@tracking/domain/schemas/asset';
-import type { ImportChoices } from '@tracking/domain/schemas/import';
+import type { ImportChoices } from '@tracking/domain/schemas/import-choices';
 import { newLocationSchema } from '@tracking/domain/schemas/location';
 import { parsePercent, percentForEditing } from '@tracking/domain/typed-percent';
 import { z } from 'zod';

@@ -1,6 +1,6 @@
 import { Button, FileButton, Text, ThemeIcon } from '@mantine/core';
 import { useWindowEvent } from '@mantine/hooks';
-import { MAX_IMPORT_BYTES, MAX_IMPORT_ROWS } from '@tracking/domain/schemas/import';
+import { MAX_IMPORT_BYTES, MAX_IMPORT_ROWS } from '@tracking/domain/schemas/import-upload';
 import FileUp from 'lucide-react/icons/file-up';
 import { useRef, useState, type ReactNode } from 'react';
 import { Problem } from '../../ui/problem.tsx';

@@ -1,5 +1,5 @@
 import { Radio, Stack, Text } from '@mantine/core';
-import { ENCODINGS } from '@tracking/domain/schemas/import';
+import { ENCODINGS } from '@tracking/domain/schemas/import-upload';
 import { useState, type ReactNode } from 'react';
 import { Dialog } from '../../ui/dialog.tsx';
 

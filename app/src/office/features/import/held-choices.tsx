@@ -1,5 +1,6 @@
 import { Checkbox, Stack, Text } from '@mantine/core';
-import type { HoldReason, Import } from '@tracking/domain/schemas/import';
+import type { Import } from '@tracking/domain/schemas/import';
+import type { HoldReason } from '@tracking/domain/schemas/import-choices';
 import { countOf } from '@tracking/domain/text';
 import type { ReactNode } from 'react';
 import { Topic } from './topic.tsx';

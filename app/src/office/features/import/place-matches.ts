@@ -1,4 +1,4 @@
-import type { ImportChoices } from '@tracking/domain/schemas/import';
+import type { ImportChoices } from '@tracking/domain/schemas/import-choices';
 import type { Draft } from './use-draft.ts';
 
 type PlaceMatch = ImportChoices['placeMatches'][number];

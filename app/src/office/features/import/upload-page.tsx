@@ -1,5 +1,5 @@
 import { Stack } from '@mantine/core';
-import { importKind } from '@tracking/domain/schemas/import';
+import { importKind } from '@tracking/domain/schemas/import-upload';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 import { useUrlState } from '../../store/use-url-state.ts';

@@ -1,5 +1,6 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import type { Import, ImportChoices } from '@tracking/domain/schemas/import';
+import type { Import } from '@tracking/domain/schemas/import';
+import type { ImportChoices } from '@tracking/domain/schemas/import-choices';
 import { useState } from 'react';
 import { useSignedIn } from '../../store/signed-in.tsx';
 import { errorMessageOf } from './error-message.ts';

@@ -1,5 +1,6 @@
 import type { ListFields } from '@tracking/domain/import/column-fields';
-import type { ImportChoices, ImportColumn, UnknownPlace } from '@tracking/domain/schemas/import';
+import type { ImportColumn, UnknownPlace } from '@tracking/domain/schemas/import';
+import type { ImportChoices } from '@tracking/domain/schemas/import-choices';
 import type { CalendarDate } from '@tracking/domain/time';
 import type { Write } from '../../../db/write.ts';
 import type { MatchedAccount, MatchedLocation } from './load-places.ts';

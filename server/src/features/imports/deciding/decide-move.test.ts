@@ -1,4 +1,4 @@
-import type { ImportChoices } from '@tracking/domain/schemas/import';
+import type { ImportChoices } from '@tracking/domain/schemas/import-choices';
 import { expect, test } from 'vitest';
 import { companyWithOneAsset } from '../../../../testing/companies.ts';
 import { brewerList, importList, previewList } from '../../../../testing/imports.ts';

@@ -1,5 +1,6 @@
 import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
-import type { Import, ImportChoices } from '@tracking/domain/schemas/import';
+import type { Import } from '@tracking/domain/schemas/import';
+import type { ImportChoices } from '@tracking/domain/schemas/import-choices';
 import { expect, test } from 'vitest';
 import { companyWithOneAsset, emptyCompany } from '../../../../testing/companies.ts';
 import { commitList, importList, previewList } from '../../../../testing/imports.ts';

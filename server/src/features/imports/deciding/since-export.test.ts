@@ -1,5 +1,5 @@
 import type { ImportKind } from '@tracking/domain/import/fields';
-import type { ImportChoices } from '@tracking/domain/schemas/import';
+import type { ImportChoices } from '@tracking/domain/schemas/import-choices';
 import Papa from 'papaparse';
 import { describe, expect, test } from 'vitest';
 import { companyWithOneAsset } from '../../../../testing/companies.ts';

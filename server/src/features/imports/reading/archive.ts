@@ -1,5 +1,5 @@
 import { crc32 } from 'node:zlib';
-import { MAX_IMPORT_BYTES } from '@tracking/domain/schemas/import';
+import { MAX_IMPORT_BYTES } from '@tracking/domain/schemas/import-upload';
 import { Parser } from 'htmlparser2';
 import yauzl, { type Entry, type ZipFile } from 'yauzl';
 import { errors, type ApiError } from '../../../errors.ts';

@@ -7,7 +7,7 @@ import {
 } from '@tracking/domain/import/column-fields';
 import { checkValue } from '@tracking/domain/import/field-rules';
 import { FIELD_LABELS, FIELDS_OF, type ImportKind } from '@tracking/domain/import/fields';
-import type { ImportChoices } from '@tracking/domain/schemas/import';
+import type { ImportChoices } from '@tracking/domain/schemas/import-choices';
 import { countOf } from '@tracking/domain/text';
 import { errors } from '../../../errors.ts';
 

@@ -1,4 +1,4 @@
-import { ENCODINGS } from '@tracking/domain/schemas/import';
+import { ENCODINGS } from '@tracking/domain/schemas/import-upload';
 import { errors, type ApiError } from '../../../errors.ts';
 import { rowTooLong } from './file-rows.ts';
 

@@ -1,6 +1,6 @@
 import { textOf, type Cell } from '@tracking/domain/import/cell';
 import { TOP_ROWS } from '@tracking/domain/import/find-header';
-import { MAX_IMPORT_ROWS } from '@tracking/domain/schemas/import';
+import { MAX_IMPORT_ROWS } from '@tracking/domain/schemas/import-upload';
 import { errors, type ApiError } from '../../../errors.ts';
 
 /** Excel can save a sheet's empty rows too, down to its last. */

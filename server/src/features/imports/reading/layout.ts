@@ -6,7 +6,7 @@ import {
   type ListFields,
 } from '@tracking/domain/import/column-fields';
 import { REASON_HEADER, TOP_ROWS } from '@tracking/domain/import/find-header';
-import type { ImportChoices } from '@tracking/domain/schemas/import';
+import type { ImportChoices } from '@tracking/domain/schemas/import-choices';
 import { nameKey } from '@tracking/domain/text';
 import type { FileRow } from './file-rows.ts';
 

@@ -1,7 +1,7 @@
 import type { Ask } from '@tracking/domain/import/column';
 import { labelOf, type ColumnField, type ListFields } from '@tracking/domain/import/column-fields';
 import { readerOf } from '@tracking/domain/import/field-rules';
-import { MAX_IMPORT_ROWS } from '@tracking/domain/schemas/import';
+import { MAX_IMPORT_ROWS } from '@tracking/domain/schemas/import-upload';
 import type { CalendarDate } from '@tracking/domain/time';
 import { errors } from '../../../errors.ts';
 import { markCustomerGroups } from './customer-groups.ts';

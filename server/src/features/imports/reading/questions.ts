@@ -1,6 +1,7 @@
 import type { Ask } from '@tracking/domain/import/column';
 import type { ColumnField } from '@tracking/domain/import/column-fields';
-import type { ImportChoices, Question } from '@tracking/domain/schemas/import';
+import type { Question } from '@tracking/domain/schemas/import';
+import type { ImportChoices } from '@tracking/domain/schemas/import-choices';
 
 type Answers = ImportChoices['answers'];
 

@@ -1,5 +1,5 @@
 import type { ImportKind } from '@tracking/domain/import/fields';
-import { MAX_IMPORT_BYTES } from '@tracking/domain/schemas/import';
+import { MAX_IMPORT_BYTES } from '@tracking/domain/schemas/import-upload';
 import { errors } from '../../../errors.ts';
 import { sheetWithTheList } from './choose-sheet.ts';
 import type { FileRow } from './file-rows.ts';

@@ -1,4 +1,4 @@
-import { MAX_IMPORT_BYTES, MAX_IMPORT_ROWS } from '@tracking/domain/schemas/import';
+import { MAX_IMPORT_BYTES, MAX_IMPORT_ROWS } from '@tracking/domain/schemas/import-upload';
 import { expect, test } from 'vitest';
 import { read, refusalOf } from '../../../../testing/lists.ts';
 import { zipOf } from '../../../../testing/workbooks.ts';

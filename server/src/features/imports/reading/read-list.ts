@@ -1,7 +1,8 @@
 import type { ListFields } from '@tracking/domain/import/column-fields';
 import { TOP_ROWS } from '@tracking/domain/import/find-header';
 import { matchHeaders } from '@tracking/domain/import/match-headers';
-import type { Import, ImportChoices } from '@tracking/domain/schemas/import';
+import type { Import } from '@tracking/domain/schemas/import';
+import type { ImportChoices } from '@tracking/domain/schemas/import-choices';
 import type { CalendarDate } from '@tracking/domain/time';
 import { errors, type ApiError } from '../../../errors.ts';
 import { checkColumns, checkDefaults } from './check-choices.ts';

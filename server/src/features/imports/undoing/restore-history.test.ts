@@ -1,4 +1,4 @@
-import type { ImportChoices } from '@tracking/domain/schemas/import';
+import type { ImportChoices } from '@tracking/domain/schemas/import-choices';
 import { expect, test } from 'vitest';
 import { importList, undoList, undoPreviewOf } from '../../../../testing/imports.ts';
 import type { Person } from '../../../../testing/person.ts';
