@@ -60,9 +60,9 @@ export function AssetSummary({ asset }: { asset: AssetWithStatus }): ReactNode {
           <When name="Last maintained" instant={asset.lastMaintainedAt} />
         ) : null}
         {asset.serviceDueOn !== null && (
-          <Fact
+          <DatedFact
             name={isDue ? 'Maintenance was due' : 'Next maintenance'}
-            value={formatCalendarDate(asset.serviceDueOn)}
+            words={formatCalendarDate(asset.serviceDueOn)}
           />
         )}
       </Section>
@@ -79,7 +79,10 @@ function When({ name, instant }: { name: string; instant: Instant | null }): Rea
     instant === null
       ? 'Never'
       : `${formatTimeAgo(instant, clock.now())} · ${formatExactTime(instant)}`;
+  return <DatedFact name={name} words={words} />;
+}
 
+function DatedFact({ name, words }: { name: string; words: string }): ReactNode {
   return (
     <View accessible aria-label={`${name}: ${words}`}>
       <Text variant="small" muted>

@@ -1,6 +1,6 @@
 import { pageOf } from '@tracking/domain/schemas/page';
 import { serviceRecordSchema, type ServiceRecord } from '@tracking/domain/schemas/service';
-import type { AxiosInstance } from 'axios';
+import type { Instant } from '@tracking/domain/time';
 import { isUnsent } from '../../store/outbox/items.ts';
 import { listServiceOfAsset } from '../../store/outbox/service-records.ts';
 import type { Session } from '../../store/session.ts';
@@ -14,12 +14,23 @@ export interface ServiceEntry extends Pick<
   'id' | 'kind' | 'doneAt' | 'note' | 'costCents' | 'workingAgain' | 'memberName' | 'imported'
 > {
   isUnsent?: boolean;
-  /** For this phone's own copy: the server has had it, and may have removed it since. */
-  isSynced?: boolean;
+}
+
+interface OwnEntry extends ServiceEntry {
+  sentAt: Instant | null;
+}
+
+interface ServerService {
+  records: ServiceEntry[];
+  askedAt: Instant;
 }
 
 /** All of them, since a machine has few beside its scans. */
-export async function fetchService(api: AxiosInstance, assetId: string): Promise<ServiceEntry[]> {
+export async function fetchService(
+  { api, device }: Session,
+  assetId: string,
+): Promise<ServerService> {
+  const askedAt = device.clock.now();
   const records: ServiceEntry[] = [];
   let cursor: string | null = null;
   do {
@@ -29,13 +40,13 @@ export async function fetchService(api: AxiosInstance, assetId: string): Promise
     records.push(...page.items);
     cursor = page.nextCursor;
   } while (cursor !== null);
-  return records;
+  return { records, askedAt };
 }
 
 export async function readOwnService(
   { device, owner }: Session,
   assetId: string,
-): Promise<ServiceEntry[]> {
+): Promise<OwnEntry[]> {
   const stored = await listServiceOfAsset(device.outboxDb, owner, assetId);
   return stored.map(({ record, ...progress }) => ({
     ...record,
@@ -43,16 +54,14 @@ export async function readOwnService(
     memberName: owner.memberName,
     imported: false,
     isUnsent: isUnsent(progress),
-    isSynced: progress.sendStatus === 'synced',
+    sentAt: progress.sentAt,
   }));
 }
 
 /** Each record once. The server's list wins, since the office can correct and remove records. */
-export function mergeService(
-  server: ServiceEntry[] | undefined,
-  own: ServiceEntry[],
-): ServiceEntry[] {
+export function mergeService(server: ServerService | undefined, own: OwnEntry[]): ServiceEntry[] {
   if (server === undefined) return own;
-  const serverIds = new Set(server.map(({ id }) => id));
-  return [...server, ...own.filter(({ id, isSynced }) => !isSynced && !serverIds.has(id))];
+  const serverIds = new Set(server.records.map(({ id }) => id));
+  const sentSince = own.filter(({ sentAt }) => sentAt === null || sentAt >= server.askedAt);
+  return [...server.records, ...sentSince.filter(({ id }) => !serverIds.has(id))];
 }

@@ -45,7 +45,7 @@ export function useHistory(asset: Asset): History {
   );
   const serverService = useQuery({
     queryKey: ['service', asset.id],
-    queryFn: () => fetchService(session.api, asset.id),
+    queryFn: () => fetchService(session, asset.id),
     enabled: isFocused,
   });
   const { refetch } = server;

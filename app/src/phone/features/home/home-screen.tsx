@@ -7,7 +7,7 @@ import { FlatList, RefreshControl, StyleSheet, View } from 'react-native';
 import { space } from '../../../common/tokens.ts';
 import { useLocalQuery } from '../../hooks/use-local-query.ts';
 import { usePullToRefresh } from '../../hooks/use-pull-to-refresh.ts';
-import { useCan, useSession } from '../../hooks/use-session.ts';
+import { useSession } from '../../hooks/use-session.ts';
 import type { LightFilter } from '../../store/cache/light-sql.ts';
 import { readValue, valueStatement, type DueListView } from '../../store/cache/saved-values.ts';
 import { readHome } from '../../store/read-home.ts';
@@ -16,7 +16,6 @@ import { QueryFallback } from '../../ui/query-fallback.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { Text } from '../../ui/text.tsx';
 import { AssetRow } from '../assets/asset-row.tsx';
-import { ServiceLink } from '../service/service-link.tsx';
 import { DataStatus } from '../sync/data-status.tsx';
 import { SyncNotices } from '../sync/sync-notices.tsx';
 import { UnknownTagsNotice } from '../tagging/unknown-tags-notice.tsx';
@@ -40,7 +39,6 @@ export function HomeScreen(): ReactNode {
 
 function Home({ firstView }: { firstView: DueListView }): ReactNode {
   const session = useSession();
-  const mayService = useCan('serviceAssets');
   const { here, near } = useRestingPosition();
   const [filter, setFilter] = useState<LightFilter>('due');
   const [view, setView] = useState(firstView);
@@ -91,7 +89,6 @@ function Home({ firstView }: { firstView: DueListView }): ReactNode {
               <StatusTiles counts={home.data.counts} filter={filter} onFilter={changeFilter} />
             )}
             <VisitOffer here={here} near={near} />
-            {mayService && <ServiceLink />}
             <UnknownTagsNotice />
             <View>
               <Text variant="label" muted role="heading" style={styles.listTitle}>

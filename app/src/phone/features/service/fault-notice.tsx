@@ -9,6 +9,9 @@ import { Text } from '../../ui/text.tsx';
 import { useToneColors } from '../../ui/theme.ts';
 import { describeReport, describeWarranty } from './fault-words.ts';
 
+// A longer note would push the verdict off the card. The history has all of it.
+const NOTE_LINES = 6;
+
 /** What is wrong with a machine, from the phone's own copy. Nothing while it works. */
 export function FaultNotice({ asset }: { asset: Asset }): ReactNode {
   const session = useSession();
@@ -23,7 +26,7 @@ export function FaultNotice({ asset }: { asset: Asset }): ReactNode {
           Non-working
         </Text>
       </View>
-      {asset.fault?.note ? <Text>{asset.fault.note}</Text> : null}
+      {asset.fault?.note ? <Text numberOfLines={NOTE_LINES}>{asset.fault.note}</Text> : null}
       <View>
         <Text variant="small" muted>
           {describeReport(asset, session.device.clock.now())}

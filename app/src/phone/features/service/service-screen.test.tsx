@@ -7,7 +7,7 @@ test('the Service list is one tap from Home, with no signal', async () => {
   const phone = await phoneOf(technician);
   await phone.goOffline();
 
-  await phone.tap('Service: 1 non-working');
+  await phone.tap('Service (1)');
 
   expect(await screen.findByText('Leaks at the valve')).toBeVisible();
   expect(screen.getByRole('button', { name: /^Harbor Café/ })).toBeVisible();

@@ -1,7 +1,7 @@
 import type { Point } from '@tracking/domain/distance';
 import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
 import type { Location, NamedLocation } from '@tracking/domain/schemas/location';
-import { sql } from '../../device/sql.ts';
+import { sql, type Statement } from '../../device/sql.ts';
 import type { Session } from '../session.ts';
 import { selectAssetsWithStatus } from './read-assets.ts';
 import { nearestLocationsWith } from './read-due-list.ts';
@@ -9,24 +9,16 @@ import { isDueCondition } from './service-sql.ts';
 
 const ASSETS = sql`assets indexed by assets_by_service`;
 
-/** A machine that is both counts as broken alone. */
-export interface ServiceCounts {
-  broken: number;
-  due: number;
-}
-
 interface WaitingAtSite {
   site: NamedLocation;
   asset: AssetWithStatus;
 }
 
-export async function countNeedingService(session: Session): Promise<ServiceCounts> {
-  const isDue = await isDueCondition(session);
-  const [counts] = await session.device.cacheDb.read<ServiceCounts>(sql`
-    select count(*) filter (where is_broken) as broken, count(*) filter (where not is_broken) as due
-    from ${ASSETS} where is_broken or ${isDue}`);
-  if (counts === undefined) throw new Error('SQLite gave no counts.');
-  return counts;
+export async function countNeedingService(session: Session): Promise<number> {
+  const [row] = await session.device.cacheDb.read<{ count: number }>(
+    sql`select count(*) as count from ${ASSETS} where ${await needsServiceCondition(session)}`,
+  );
+  return row?.count ?? 0;
 }
 
 /** The machines that are broken or due: the nearest site's first, and there the broken ones. */
@@ -35,7 +27,7 @@ export async function listNeedingService(
   near: Point | null,
   limit: number,
 ): Promise<WaitingAtSite[]> {
-  const needsService = sql`(is_broken or ${await isDueCondition(session)})`;
+  const needsService = await needsServiceCondition(session);
   const atSite = sql`${ASSETS} where location_id = locations.id and ${needsService}`;
   const rows = await session.device.cacheDb.read<{ record: string; accountName: string | null }>(
     sql`select locations.record, accounts.name as accountName
@@ -59,4 +51,8 @@ export async function listNeedingService(
   return sites.flatMap((site) =>
     assets.filter(({ locationId }) => locationId === site.id).map((asset) => ({ site, asset })),
   );
+}
+
+async function needsServiceCondition(session: Session): Promise<Statement> {
+  return sql`(is_broken or ${await isDueCondition(session)})`;
 }

@@ -1,4 +1,5 @@
 import type { NewServiceRecord } from '@tracking/domain/schemas/service';
+import type { Instant } from '@tracking/domain/time';
 import { sql, type Sql, type Statement } from '../../device/sql.ts';
 import type { SendProgress } from './items.ts';
 import { ownedBy, type Owner } from './owner.ts';
@@ -6,6 +7,7 @@ import { IS_UNSYNCED } from './read-outbox.ts';
 
 export interface OutboxService extends SendProgress {
   record: NewServiceRecord;
+  sentAt: Instant | null;
 }
 
 export async function listUnsyncedService(db: Sql, owner: Owner): Promise<OutboxService[]> {
@@ -25,8 +27,8 @@ export async function listServiceOfAsset(
 }
 
 async function selectService(db: Sql, condition: Statement): Promise<OutboxService[]> {
-  const rows = await db.read<SendProgress & { payload: string }>(sql`
-    select payload, send_status as sendStatus, attempts, rejection from outbox
+  const rows = await db.read<Omit<OutboxService, 'record'> & { payload: string }>(sql`
+    select payload, send_status as sendStatus, attempts, rejection, sent_at as sentAt from outbox
     where kind = 'service' and ${condition} order by made_at, id`);
   return rows.map(({ payload, ...progress }) => ({
     ...progress,
