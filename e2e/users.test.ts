@@ -1,3 +1,4 @@
+import { NO_GRANTS } from '@tracking/domain/permissions';
 import { expect, type Page } from '@playwright/test';
 import { companyWithOneAsset, emptyCompany } from '../server/testing/companies.ts';
 import { UNKNOWN_DOMAIN } from '../server/testing/inbox.ts';
@@ -49,6 +50,31 @@ test('an invite gives the role that was chosen, as adjusted', async ({ page }) =
 
   const { member } = await Person.fromInvite(await shownLink(page), 'Nia');
   expect(member).toMatchObject({ canModifyAssets: true, canAddLocations: true, canEdit: false });
+});
+
+test('a technician is invited to move and service, and nothing more', async ({ page }) => {
+  const { admin } = await emptyCompany();
+  await openAs(page, admin, '/users');
+
+  await button(page, 'Invite user').click();
+  await page.getByLabel('E-mail').fill(newEmail());
+  await page.getByRole('radio', { name: 'Technician' }).check();
+  await button(page, 'Send invite').click();
+
+  const { member } = await Person.fromInvite(await shownLink(page), 'Tess');
+  expect(member).toMatchObject({ ...NO_GRANTS, canMove: true, canService: true });
+});
+
+test('Modify assets shows that it includes moving and servicing', async ({ page }) => {
+  const { admin } = await emptyCompany();
+  await openAs(page, admin, '/users');
+
+  await button(page, 'Invite user').click();
+  await page.getByRole('checkbox', { name: 'Modify assets' }).check();
+
+  await expect(page.getByRole('checkbox', { name: 'Move assets' })).toBeChecked();
+  await expect(page.getByRole('checkbox', { name: 'Service assets' })).toBeChecked();
+  await expect(page.getByText('Included in Modify assets')).toHaveCount(2);
 });
 
 test('inviting a member is refused at the address, which stays typed', async ({ page }) => {

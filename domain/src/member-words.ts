@@ -1,3 +1,4 @@
+import { can, NO_GRANTS, type Action, type Grant } from './permissions.ts';
 import type { Grants, ListedMember } from './schemas/member.ts';
 
 export const GRANTS = [
@@ -8,8 +9,16 @@ export const GRANTS = [
   { grant: 'canEdit', label: 'Edit accounts' },
 ] as const;
 
+/** The grants that wider ones include, by the action that each is for. */
+const ACTION_OF: Partial<Record<Grant, Action>> = {
+  canMove: 'moveAssets',
+  canService: 'serviceAssets',
+};
+
 export const ROLE_NAMES = {
   scanner: 'Scanner only',
+  driver: 'Driver',
+  technician: 'Technician',
   editor: 'Field editor',
   administrator: 'Administrator',
 };
@@ -24,5 +33,20 @@ export const STANDING_NAMES: Record<ListedMember['standing'], string> = {
 
 export function kindOfRole(member: Grants): keyof typeof ROLE_NAMES {
   if (member.role === 'admin') return 'administrator';
-  return GRANTS.some(({ grant }) => member[grant]) ? 'editor' : 'scanner';
+  if (member.canModifyAssets || member.canAddLocations || member.canEdit) return 'editor';
+  if (member.canService) return 'technician';
+  return member.canMove ? 'driver' : 'scanner';
+}
+
+/** The label of another grant of the member's that allows all that this one does, if they have one. */
+export function includedIn(member: Grants, grant: Grant): string | null {
+  const action = ACTION_OF[grant];
+  if (action === undefined) return null;
+  const others = GRANTS.filter((other) => other.grant !== grant && member[other.grant]);
+  return others.find((other) => can({ ...NO_GRANTS, [other.grant]: true }, action))?.label ?? null;
+}
+
+/** Whether the member has the grant, by itself or as part of another. */
+export function hasGrant(member: Grants, grant: Grant): boolean {
+  return member.role === 'admin' || member[grant] || includedIn(member, grant) !== null;
 }

@@ -1,7 +1,7 @@
 import type { Grants } from './schemas/member.ts';
 import type { ScanKind } from './schemas/scan.ts';
 
-type Grant = Exclude<keyof Grants, 'role'>;
+export type Grant = Exclude<keyof Grants, 'role'>;
 
 /**
  * Each action, with the grants of which any one allows it. An administrator may do them all.

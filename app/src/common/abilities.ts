@@ -4,7 +4,8 @@ import type { Grants } from '@tracking/domain/schemas/member';
 export const OF_EVERY_MEMBER = 'Scan assets, and report them broken or missing';
 
 const IN_WORDS: { action: Action; words: string }[] = [
-  { action: 'moveAssets', words: 'Move assets' },
+  { action: 'moveAssets', words: 'Move and swap assets' },
+  { action: 'serviceAssets', words: 'Log repairs and maintenance, with their cost' },
   { action: 'editAssets', words: 'Add, edit and delete assets' },
   { action: 'addLocations', words: 'Add locations' },
   { action: 'editLocations', words: 'Edit locations and their pins' },

@@ -12,6 +12,9 @@ import { server } from '../../testing/server-of-this-file.ts';
 /** From the fewest permissions to the most. */
 const MEMBERS: Grants[] = [
   NO_GRANTS,
+  { ...NO_GRANTS, canMove: true },
+  { ...NO_GRANTS, canService: true },
+  { ...NO_GRANTS, canMove: true, canService: true },
   { ...NO_GRANTS, canAddLocations: true },
   { ...NO_GRANTS, canModifyAssets: true },
   { ...NO_GRANTS, canEdit: true },
@@ -47,7 +50,9 @@ describe.each(Object.entries(ROUTES))('%s', (route, { access, record }) => {
   async function statusFor(grants: Grants, fixture: Fixture) {
     const member =
       fixture === shared ? sharedMembers.get(grants) : await fixture.admin.addMember(grants);
-    const { status } = await sendRequest(requestFor(route, fixture), member?.token);
+    // An edit sends back what its form was given, and nobody is given a cost they may not see.
+    const asset = (await member?.read(fixture.asset)) ?? fixture.asset;
+    const { status } = await sendRequest(requestFor(route, { ...fixture, asset }), member?.token);
     return status;
   }
 

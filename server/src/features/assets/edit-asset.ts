@@ -21,6 +21,7 @@ import { assetKeys } from './asset-keys.ts';
 import { matchCategories } from './match-categories.ts';
 import { getStoredAsset } from './read-assets.ts';
 import { checkPaymentNotUndone, paymentYear } from './recorded-payment.ts';
+import { refuseHiddenFields } from './refuse-hidden-fields.ts';
 
 export interface AssetUpdate {
   before: Selectable<Assets>;
@@ -39,8 +40,7 @@ export async function editAsset(
 ): Promise<AssetUpdate['changes']> {
   const before = await getStoredAsset(write, id);
   if (before.deletedAt !== null) throw errors.assetDeleted();
-  // Refused even when unchanged, or the answer would give the hidden value away.
-  if (edit.useTaxPaid !== undefined) requirePermission(member, 'administer');
+  await refuseHiddenFields(write.db, member, edit);
   if (unknownScanId !== undefined) requirePermission(member, 'editAssets');
   const extra = await checkExtra(write, 'asset', edit.extra, before.extra);
   const presentId = edit.locationId && (await presentIdOf(write, edit.locationId));

@@ -105,14 +105,30 @@ test('an account whose assets all lack a cost has no loaned value, and not one o
 test('users have the roles that the office shows', async () => {
   const { admin } = await emptyCompany();
   await admin.addEditor();
+  await admin.addMember({ canMove: true });
+  await admin.addMember({ canMove: true, canService: true });
 
   const rows = await csvRowsAt(admin, '/exports/users');
 
   expect(rows.map((row) => row.Role).toSorted()).toEqual([
     'Administrator',
+    'Driver',
     'Field editor',
     'Scanner only',
+    'Technician',
   ]);
+});
+
+test('a user who modifies assets is exported as moving and servicing them', async () => {
+  const { admin } = await emptyCompany();
+  await admin.addEditor();
+
+  const rows = await csvRowsAt(admin, '/exports/users');
+
+  expect(rows.find((row) => row.Role === 'Field editor')).toMatchObject({
+    'Move assets': 'Yes',
+    'Service assets': 'Yes',
+  });
 });
 
 test("an asset's scans leave out those of others", async () => {

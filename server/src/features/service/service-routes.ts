@@ -23,6 +23,7 @@ import { errors } from '../../errors.ts';
 import type { Api } from '../../http/api.ts';
 import { readReport } from '../../http/read-report.ts';
 import type { FileServices } from '../../services.ts';
+import { areAllForbidden } from '../scans/batches.ts';
 import { deleteFiles, markRemoved } from '../attachments/remove-attachment.ts';
 import { addUpCost } from './add-up-cost.ts';
 import { correctRecord, removeRecord } from './correct-record.ts';
@@ -87,10 +88,8 @@ export function serviceRoutes(api: Api, services: FileServices): void {
       const results = await writeCompany(services, member, (write) =>
         receiveRecords(write, member, body),
       );
-      const allForbidden =
-        results.length > 0 && results.every((result) => result.error?.code === 'forbidden');
-      if (allForbidden) return reply.status(403).send({ ...errors.forbidden().body, results });
-      return { results };
+      if (!areAllForbidden(results)) return { results };
+      return reply.status(403).send({ ...errors.forbidden().body, results });
     },
   });
 

@@ -1,6 +1,6 @@
 import { Checkbox, Fieldset, Radio, Stack } from '@mantine/core';
-import { GRANTS } from '@tracking/domain/member-words';
-import { NO_GRANTS } from '@tracking/domain/permissions';
+import { GRANTS, hasGrant, includedIn } from '@tracking/domain/member-words';
+import { NO_GRANTS, type Grant } from '@tracking/domain/permissions';
 import type { Grants } from '@tracking/domain/schemas/member';
 import type { ReactNode } from 'react';
 import { grantedAbilitiesOf } from '../../../common/abilities.ts';
@@ -19,7 +19,7 @@ export function PermissionFields({ value, onChange }: PermissionFieldsProps): Re
   return (
     <Stack gap="lg">
       <Fieldset legend="Role" variant="unstyled" styles={AS_A_LABEL}>
-        <Stack gap="md">
+        <Stack gap="sm">
           {ROLES.map((role) => (
             <Radio
               key={role.name}
@@ -33,14 +33,14 @@ export function PermissionFields({ value, onChange }: PermissionFieldsProps): Re
         </Stack>
       </Fieldset>
       <Fieldset legend="Besides scanning, they may" variant="unstyled" styles={AS_A_LABEL}>
-        <Stack gap="md">
+        <Stack gap="sm">
           {GRANTS.map(({ grant, label }) => (
             <Checkbox
               key={grant}
               label={label}
-              description={grantedAbilitiesOf({ ...NO_GRANTS, [grant]: true }).join(' · ')}
-              checked={isAdmin || value[grant]}
-              disabled={isAdmin}
+              description={describeGrant(value, grant)}
+              checked={hasGrant(value, grant)}
+              disabled={isAdmin || includedIn(value, grant) !== null}
               onChange={({ target }) => onChange({ ...value, [grant]: target.checked })}
             />
           ))}
@@ -48,4 +48,10 @@ export function PermissionFields({ value, onChange }: PermissionFieldsProps): Re
       </Fieldset>
     </Stack>
   );
+}
+
+function describeGrant(member: Grants, grant: Grant): string {
+  const widerGrant = includedIn(member, grant);
+  if (widerGrant !== null) return `Included in ${widerGrant}`;
+  return grantedAbilitiesOf({ ...NO_GRANTS, [grant]: true }).join(' · ');
 }

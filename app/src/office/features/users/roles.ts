@@ -12,17 +12,22 @@ interface Role {
 
 const SCANNER: Role = { name: ROLE_NAMES.scanner, description: OF_EVERY_MEMBER, grants: NO_GRANTS };
 
+const DRIVER: Role = {
+  name: ROLE_NAMES.driver,
+  description: 'Also move and swap assets, without seeing what they cost',
+  grants: { ...NO_GRANTS, canMove: true },
+};
+
+const TECHNICIAN: Role = {
+  name: ROLE_NAMES.technician,
+  description: 'A driver who also logs repairs and maintenance',
+  grants: { ...NO_GRANTS, canMove: true, canService: true },
+};
+
 const EDITOR: Role = {
   name: ROLE_NAMES.editor,
-  description: 'Scan, and keep the records right, as far as ticked below',
-  grants: {
-    role: 'member',
-    canEdit: true,
-    canAddLocations: true,
-    canModifyAssets: true,
-    canMove: false,
-    canService: false,
-  },
+  description: 'Also see costs, and keep the records right, as far as ticked',
+  grants: { ...NO_GRANTS, canEdit: true, canAddLocations: true, canModifyAssets: true },
 };
 
 const ADMINISTRATOR: Role = {
@@ -31,7 +36,13 @@ const ADMINISTRATOR: Role = {
   grants: { ...NO_GRANTS, role: 'admin' },
 };
 
-const ROLE_BY_KIND = { scanner: SCANNER, editor: EDITOR, administrator: ADMINISTRATOR };
+const ROLE_BY_KIND = {
+  scanner: SCANNER,
+  driver: DRIVER,
+  technician: TECHNICIAN,
+  editor: EDITOR,
+  administrator: ADMINISTRATOR,
+};
 
 export const ROLES = Object.values(ROLE_BY_KIND);
 

@@ -1,5 +1,5 @@
 import { Stack, Text, VisuallyHidden } from '@mantine/core';
-import { GRANTS, STANDING_NAMES } from '@tracking/domain/member-words';
+import { GRANTS, includedIn, STANDING_NAMES } from '@tracking/domain/member-words';
 import type { ListedMember, MailStatus } from '@tracking/domain/schemas/member';
 import type { ReactNode } from 'react';
 import { formatExactTime } from '../../../common/format-time.ts';
@@ -68,11 +68,11 @@ function nameOf({ name, email }: ListedMember): ReactNode {
 }
 
 function roleAndGrantsOf(member: ListedMember): ReactNode {
-  const granted = GRANTS.filter(({ grant }) => member[grant]).map(({ label }) => label);
+  const granted = GRANTS.filter(({ grant }) => member[grant] && !includedIn(member, grant));
   return (
     <div>
       <div>{roleOf(member).name}</div>
-      {member.role !== 'admin' && <Muted>{granted.join(' · ')}</Muted>}
+      {member.role !== 'admin' && <Muted>{granted.map(({ label }) => label).join(' · ')}</Muted>}
     </div>
   );
 }

@@ -35,7 +35,7 @@ test('a scanner is shown nothing that takes a permission', async () => {
 
   await moreTabOf(scanner);
 
-  expect(screen.queryByText('Move assets')).toBeNull();
+  expect(screen.queryByText('Move and swap assets')).toBeNull();
   expect(screen.queryByText('Unknown tags')).toBeNull();
 });
 

@@ -82,7 +82,7 @@ export function SwapReview(props: SwapReviewProps): ReactNode {
         <SectionHeading>Put in</SectionHeading>
         <SwappedAsset asset={replacement.asset} />
         <LinkRow
-          name="Stays at"
+          name="Goes to"
           value={fullPlaceName(site.accountName, site.name)}
           onPress={() => setPicker('site')}
         />
@@ -97,7 +97,7 @@ export function SwapReview(props: SwapReviewProps): ReactNode {
       {picker === 'van' && <VanPicker onClose={() => setPicker(null)} />}
       {picker === 'site' && (
         <LocationPicker
-          title="The replacement stays at"
+          title="The replacement goes to"
           near={pointOf(here)}
           exceptId={van?.id}
           onPick={chooseSite}

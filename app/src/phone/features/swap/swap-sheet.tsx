@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCameraInSheet } from '../../hooks/use-camera-turn.ts';
 import { useSession } from '../../hooks/use-session.ts';
 import { Notice } from '../../ui/notice.tsx';
@@ -14,6 +15,7 @@ import { SwapReview } from './swap-review.tsx';
 /** First the camera, for the replacement's sticker, and then what the swap would do. */
 export function SwapSheet({ onCancel, ...swap }: SwapStart & { onCancel: () => void }): ReactNode {
   const session = useSession();
+  const insets = useSafeAreaInsets();
   const { cameraAccess, position } = useSensors();
   const sticker = useStickerPosition(position);
   const [found, setFound] = useState<Omit<ScannedAsset, 'fix'> | null>(null);
@@ -43,8 +45,13 @@ export function SwapSheet({ onCancel, ...swap }: SwapStart & { onCancel: () => v
           onScanAgain={() => setFound(null)}
         />
       ) : (
-        <Screen>
-          <Viewfinder isInSheet access={cameraAccess} onReading={(reading) => void read(reading)}>
+        <Screen edges={[]}>
+          <Viewfinder
+            isInSheet
+            bottomInset={insets.bottom}
+            access={cameraAccess}
+            onReading={(reading) => void read(reading)}
+          >
             <Notice
               tone="neutral"
               title="Scan the replacement"

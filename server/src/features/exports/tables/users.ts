@@ -1,4 +1,10 @@
-import { GRANTS, kindOfRole, ROLE_NAMES, STANDING_NAMES } from '@tracking/domain/member-words';
+import {
+  GRANTS,
+  hasGrant,
+  kindOfRole,
+  ROLE_NAMES,
+  STANDING_NAMES,
+} from '@tracking/domain/member-words';
 import type { ListedMember, MemberQuery } from '@tracking/domain/schemas/member';
 import { listMembers } from '../../members/list-members.ts';
 import { text, time, yesOrNo, type Column } from '../columns.ts';
@@ -10,7 +16,7 @@ const USER: Column<ListedMember>[] = [
   text('E-mail', (member) => member.email),
   text('Role', (member) => ROLE_NAMES[kindOfRole(member)]),
   ...GRANTS.map(({ grant, label }) =>
-    yesOrNo<ListedMember>(label, (member) => member.role === 'admin' || member[grant]),
+    yesOrNo<ListedMember>(label, (member) => hasGrant(member, grant)),
   ),
   text('Status', (member) => STANDING_NAMES[member.standing]),
   time('Invited until', (member) => member.inviteExpiresAt),
