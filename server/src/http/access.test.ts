@@ -44,7 +44,7 @@ describe.each(Object.entries(ROUTES))('%s', (route, { access, record }) => {
 
   /** A write that gets through needs a company of its own. */
   async function fixtureToUse() {
-    return isWrite ? createFixture() : shared;
+    return isWrite ? createFixture(route) : shared;
   }
 
   async function statusFor(grants: Grants, fixture: Fixture) {

@@ -55,7 +55,7 @@ const routesWithInput = Object.entries(ROUTES)
 
 test.each(routesWithInput)('no bad value makes %s fail with a 500', async (route) => {
   const isWrite = !route.startsWith('GET');
-  let fixture = isWrite ? await createFixture() : shared;
+  let fixture = isWrite ? await createFixture(route) : shared;
   let requests = spoiledRequests(route, fixture);
   const crashes: RouteRequest[] = [];
 
@@ -66,7 +66,7 @@ test.each(routesWithInput)('no bad value makes %s fail with a 500', async (route
 
     // The rest are built anew after an accepted write, or they would be refused early as repeats.
     if (status < 300 && isWrite) {
-      if (ROUTES[route]?.usesUpFixture) fixture = await createFixture();
+      if (ROUTES[route]?.usesUpFixture) fixture = await createFixture(route);
       else if (request.method === 'PUT') fixture = afterSaving(fixture, body);
       requests = spoiledRequests(route, fixture);
     }

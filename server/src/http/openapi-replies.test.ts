@@ -38,7 +38,7 @@ async function fixtureWithRowInEveryList(): Promise<Fixture> {
 }
 
 test.each(writes)('%s answers as documented', async (route) => {
-  const fixture = await createFixture();
+  const fixture = await createFixture(route);
 
   const reply = await sendRequest(requestFor(route, fixture), fixture.admin.token);
 

@@ -62,7 +62,15 @@ export interface RouteCase {
 
 export const FILED_YEAR = 2024;
 
-export async function createFixture(): Promise<Fixture> {
+/** Stands in for a record that the fixture's route does not use. */
+const NOT_MADE = { id: '' };
+
+/**
+ * Imports and photos take longer to make than all the rest, so a fixture that is made for one
+ * route has them only if the route is theirs.
+ */
+export async function createFixture(route?: string): Promise<Fixture> {
+  const needs = (path: string) => route === undefined || route.includes(path);
   const company = await companyWithOneAsset({
     location: { useTaxRate: 8.5 },
     asset: { costCents: 120_000, purchaseDate: '2024-01-15', usefulLifeYears: 5 },
@@ -88,13 +96,19 @@ export async function createFixture(): Promise<Fixture> {
   await company.admin.call('DELETE', `/assets/${deletedAsset.id}`);
   const unusedCategory = await addUnusedCategory(company.admin, company.asset, 'Kettle');
   const category = await categoryNamed(company.admin, 'Urn');
-  const preview = await previewList(company.admin, 'assets', brewerList(1));
-  const imported = await importList(company.admin, 'accounts', ['Account', 'Gull Diner']);
+  const preview = needs('/import/')
+    ? await previewList(company.admin, 'assets', brewerList(1))
+    : NOT_MADE;
+  const imported = needs('/import/:id/undo')
+    ? await importList(company.admin, 'accounts', ['Account', 'Gull Diner'])
+    : NOT_MADE;
   const labelRunId = await writeCompany(server, company.admin.member, (write) =>
     issueRun(write, 'TAG', 2),
   );
   const field = await addField(company.admin, { type: 'choice', options: ['110 V', '220 V'] });
-  const assetPhoto = await attach(company.admin, { assetId: company.asset.id });
+  const assetPhoto = needs('/attachments')
+    ? await attach(company.admin, { assetId: company.asset.id })
+    : NOT_MADE;
   await company.admin.call('POST', '/tax/filings', { year: FILED_YEAR });
   const spareAsset = await company.admin.addAsset(company.location);
   return {

@@ -70,7 +70,7 @@ async function resetPasswordOf(person: Person) {
 const WRITES = Object.keys(ROUTES).filter((route) => !route.startsWith('GET'));
 
 test.each(WRITES)('%s logs all that it changes', async (route) => {
-  const fixture = await createFixture();
+  const fixture = await createFixture(route);
 
   const unlogged = await unloggedBy(fixture.admin, async () => {
     const { status } = await sendRequest(requestFor(route, fixture), fixture.admin.token);
