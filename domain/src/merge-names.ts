@@ -23,9 +23,9 @@ export function renameClashes(
 
   for (const { id, name } of joining) {
     if (!stayingKeys.has(nameKey(name))) continue;
-    let newName = nameAfterClash(name, oldAccountName);
+    let newName = withAccount(name, oldAccountName, '');
     for (let number = 2; takenKeys.has(nameKey(newName)); number += 1) {
-      newName = nameAfterClash(name, oldAccountName, ` ${number}`);
+      newName = withAccount(name, oldAccountName, ` ${number}`);
     }
     takenKeys.add(nameKey(newName));
     newNames.set(id, newName);
@@ -33,7 +33,7 @@ export function renameClashes(
   return newNames;
 }
 
-export function nameAfterClash(name: string, accountName: string, ending = ''): string {
+function withAccount(name: string, accountName: string, ending: string): string {
   const suffix = ` (${cut(accountName, LONGEST_ACCOUNT_PART)})${ending}`;
   return cut(name, LONGEST_NAME - suffix.length) + suffix;
 }

@@ -1,6 +1,7 @@
 import { mergeAccountDetails, mergeLocationDetails } from '@tracking/domain/merge-details';
 import type { Account } from '@tracking/domain/schemas/account';
 import type { NamedLocation } from '@tracking/domain/schemas/location';
+import { nameKey } from '@tracking/domain/text';
 import { logAction } from '../../db/change-log.ts';
 import { nextVersion, type Write } from '../../db/write.ts';
 import { editAccount } from '../accounts/save-account.ts';
@@ -8,6 +9,7 @@ import { editLocation } from '../locations/edit-location.ts';
 import { rememberNames } from '../removals/merged-names.ts';
 import { recordRemovals } from '../removals/record-removals.ts';
 import { continueMerges } from './continue-merges.ts';
+import { listLocationNames } from './location-names.ts';
 import type { MergePair } from './merge-pairs.ts';
 
 const TABLE_OF = { account: 'accounts', location: 'locations' } as const;
@@ -23,11 +25,12 @@ export async function mergeAccounts(write: Write, pair: MergePair<Account>): Pro
     .where('id', '=', merged.id)
     .execute();
   await editAccount(write, survivor.id, { ...changes, version: survivor.version });
+
+  const locations = await listLocationNames(write, merged.id);
+  const sites = locations.map(({ id, name }) => ({ id, key: nameKey(name) }));
   await startMerge(write, 'account', pair, kept);
-  await rememberNames(write, merged.id, {
-    name: merged.name,
-    customerNumber: merged.customerNumber,
-  });
+  const { name, customerNumber } = merged;
+  await rememberNames(write, merged.id, { name, customerNumber, sites });
 }
 
 export async function mergeLocations(write: Write, pair: MergePair<NamedLocation>): Promise<void> {

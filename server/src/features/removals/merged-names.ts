@@ -6,9 +6,12 @@ import type { Write } from '../../db/write.ts';
 export interface KnownAs extends AddressParts {
   name: string;
   customerNumber?: string | null;
+  /** An account's locations, as they were named before the merge. */
+  sites?: { id: string; key: string }[];
 }
 
 export interface MergedRecord {
+  id: string;
   knownAs: KnownAs;
   survivorId: string;
 }
@@ -30,7 +33,7 @@ export function listMerged(
 ): Promise<MergedRecord[]> {
   return db
     .selectFrom('removedRecords')
-    .select(['knownAs', 'mergedIntoId as survivorId'])
+    .select(['id', 'knownAs', 'mergedIntoId as survivorId'])
     .where('companyId', '=', companyId)
     .where('recordType', '=', recordType)
     .where('mergedIntoId', 'is not', null)

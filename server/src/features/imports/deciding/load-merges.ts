@@ -1,7 +1,7 @@
 import type { AddressParts } from '@tracking/domain/address';
 import { nameKey } from '@tracking/domain/text';
 import { anyOf } from '../../../db/conditions.ts';
-import { listMerged, type KnownAs } from '../../removals/merged-names.ts';
+import { listMerged, type KnownAs, type MergedRecord } from '../../removals/merged-names.ts';
 import type { ImportContext } from './context.ts';
 import type { ListRow } from './decision.ts';
 
@@ -18,6 +18,8 @@ export interface PresentLocation extends AddressParts {
 }
 
 export interface Merge<Survivor> {
+  /** Of the record that went. */
+  id: string;
   knownAs: KnownAs;
   survivor: Survivor;
 }
@@ -83,12 +85,12 @@ export async function loadMerges(context: ImportContext, rows: ListRow[]): Promi
 
 /** A survivor that has been deleted since stands for nothing. */
 function withSurvivors<Survivor extends { id: string }>(
-  merged: { knownAs: KnownAs; survivorId: string }[],
+  merged: MergedRecord[],
   records: Survivor[],
 ): Merge<Survivor>[] {
   const byId = new Map(records.map((record) => [record.id, record]));
-  return merged.flatMap(({ knownAs, survivorId }) => {
+  return merged.flatMap(({ id, knownAs, survivorId }) => {
     const survivor = byId.get(survivorId);
-    return survivor ? { knownAs, survivor } : [];
+    return survivor ? { id, knownAs, survivor } : [];
   });
 }

@@ -37,6 +37,17 @@ test('the sheet from before a merge of locations changes nothing', async () => {
   expect(await previewList(admin, 'assets', SHEET, ALL)).toMatchObject({ unchangedRows: 2 });
 });
 
+test('a site is still found when a second merge has renamed it', async () => {
+  const { admin } = await emptyCompany();
+  await importList(admin, 'assets', SHEET, ALL);
+  const [harbor, pier] = (await admin.list('/accounts')) as [Account, Account];
+  const quay = await admin.addAccount({ name: 'Quay' });
+  await mergeAccount(admin, harbor, quay);
+  await mergeAccount(admin, quay, pier);
+
+  expect(await previewList(admin, 'assets', SHEET, ALL)).toMatchObject({ unchangedRows: 2 });
+});
+
 test.each([
   ['name', 'KT-3,Urn,,Harbor,Main,'],
   ['number', 'KT-3,Urn,8,,Main,'],

@@ -1,7 +1,6 @@
 // A list from before a merge still names the record that went, and must not bring it back.
 import { compareAddresses } from '@tracking/domain/import/compare-addresses';
 import type { ImportValues } from '@tracking/domain/import/fields';
-import { nameAfterClash } from '@tracking/domain/merge-names';
 import type { Hold } from '@tracking/domain/schemas/import';
 import { nameKey } from '@tracking/domain/text';
 import type { KnownAs } from '../../removals/merged-names.ts';
@@ -71,19 +70,27 @@ function findAccount(
   return { account: merge.survivor, merge };
 }
 
-/** A location whose name the survivor had too was renamed by the merge. */
 function atAccount(merges: Merges, row: ListRow, merge: Merge<PresentAccount>): ListRow {
-  const { knownAs, survivor } = merge;
-  const customerNumber = survivor.customerNumber ?? undefined;
-  const values = { ...row.values, accountName: survivor.name, customerNumber };
-
-  const renamed = values.locationName && nameAfterClash(values.locationName, knownAs.name);
-  const mergedSince = (merges.locationMerges.get(survivor.id) ?? []).map((each) => each.knownAs);
-  const sites = [...(merges.locations.get(survivor.id) ?? []), ...mergedSince];
-  if (renamed && sites.some(({ name }) => nameKey(name) === nameKey(renamed))) {
-    values.locationName = renamed;
-  }
+  const values = {
+    ...row.values,
+    accountName: merge.survivor.name,
+    customerNumber: merge.survivor.customerNumber ?? undefined,
+    locationName: presentSiteName(merges, merge, row.values) ?? row.values.locationName,
+  };
   return { ...row, values, note: describe(merge) };
+}
+
+/** A merge renames a location whose name the survivor has too. */
+function presentSiteName(
+  { locations, locationMerges }: Merges,
+  { knownAs, survivor }: Merge<PresentAccount>,
+  { locationName = '' }: ImportValues,
+): string | undefined {
+  const wantedKey = nameKey(locationName);
+  const siteId = knownAs.sites?.find(({ key }) => key === wantedKey)?.id;
+  const site = locations.get(survivor.id)?.find(({ id }) => id === siteId);
+  const mergedSince = locationMerges.get(survivor.id)?.find(({ id }) => id === siteId);
+  return site?.name ?? mergedSince?.knownAs.name;
 }
 
 function findLocationMerge(
