@@ -149,22 +149,22 @@ describe('with three scans queued and a server that answers 503', () => {
 
   test('the fifth failure raises the banner', async () => {
     const { phone } = await phoneAfterFailures(4);
-    expect(screen.queryByText('Some work not sent')).toBeNull();
+    expect(screen.queryByText('Some scans not sent')).toBeNull();
 
     await phone.passTime(2 * MINUTE_MS);
 
-    expect(await screen.findByText('Some work not sent')).toBeVisible();
+    expect(await screen.findByText('Some scans not sent')).toBeVisible();
   });
 
   test('after a restart and a recovery exactly three arrive, with nothing touched', async () => {
     const { admin, phone } = await phoneAfterFailures(6);
     await phone.restart();
-    await screen.findByText('Some work not sent');
+    await screen.findByText('Some scans not sent');
 
     phone.faults.clear();
     await phone.passTime(2 * MINUTE_MS);
 
     expect(await admin.allScans()).toHaveLength(3);
-    await phone.stopsShowing('Some work not sent');
+    await phone.stopsShowing('Some scans not sent');
   });
 });

@@ -25,7 +25,7 @@ export function SyncNotices(): ReactNode {
       {isSendingStuck && !versionFailure && (
         <Notice
           tone="yellow"
-          title="Some work not sent"
+          title="Some scans not sent"
           message="It is safe on this phone, which keeps trying."
         >
           <Button label="See what is waiting" variant="plain" onPress={openOutbox} />
