@@ -30,9 +30,10 @@ test(
       ]);
 
     await expect(filesPanel(page).getByRole('alert')).toContainText('Notes.jpg was not added.');
-    await expectToShow(button(page, 'View Front.jpg').locator('img'));
+    const tile = filesPanel(page).getByRole('button', { name: 'View Front.jpg' });
+    await expectToShow(tile.locator('img'));
     expect(await axeFindings(page)).toEqual([]);
-    await button(page, 'View Front.jpg').click();
+    await tile.click();
     await expectToShow(page.getByRole('img', { name: 'Front.jpg' }));
   },
 );

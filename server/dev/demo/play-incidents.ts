@@ -1,9 +1,10 @@
 import type { Asset } from '@tracking/domain/schemas/asset';
+import type { SwapInput } from '@tracking/domain/schemas/swap';
 import { addAsset } from './add-assets.ts';
 import type { Category } from './data/catalogue.ts';
 import { INCIDENTS, type Incident } from './data/incidents.ts';
 import { assetAt, siteOf, takeAsset, type Demo, type DemoAsset, type Site } from './demo.ts';
-import { scanAt, sendScans } from './scans.ts';
+import { scanAt, sendBatch, sendScans } from './scans.ts';
 import { recordOf, sendService } from './service-machines.ts';
 
 const SECONDS_BETWEEN_INCIDENTS = 25 * 60;
@@ -34,6 +35,8 @@ async function play(demo: Demo, incident: Incident): Promise<void> {
       const scan = scanAt(demo, siteOf(demo, incident.at), incident.code);
       return sendScans(scanner, [{ ...scan, kind: 'unknown' }]);
     }
+    case 'swap':
+      return swap(demo, incident);
     case 'repair': {
       const { note, costCents } = incident;
       const work = { kind: 'repair', note, costCents, workingAgain: true } as const;
@@ -58,6 +61,30 @@ async function purchase(demo: Demo, categories: Category[], site: Site): Promise
 async function moveInField(demo: Demo, asset: DemoAsset, to: Site): Promise<void> {
   await sendScans(demo.staff.driver, [{ ...scanAt(demo, to, asset.code), kind: 'move' }]);
   to.assets.push(asset);
+}
+
+/** The technician puts in the van's machine, and repairs the broken one to take its place there. */
+async function swap(demo: Demo, incident: Extract<Incident, { kind: 'swap' }>): Promise<void> {
+  const { technician } = demo.staff;
+  const [key, category] = incident.asset;
+  const [site, van] = [siteOf(demo, key), siteOf(demo, 'van')];
+  const broken = takeAsset(demo, key, category);
+  const replacement = takeAsset(demo, 'van', category);
+
+  const report = { ...scanAt(demo, site, broken.code), working: false, note: incident.fault };
+  await sendScans(technician, [{ ...report, kind: 'confirm' }]);
+  await sendBatch(technician, '/swaps', [
+    {
+      clientId: crypto.randomUUID(),
+      takenOut: { ...scanAt(demo, site, broken.code), kind: 'move', locationId: van.locationId },
+      putIn: { ...scanAt(demo, site, replacement.code), kind: 'move' },
+    } satisfies SwapInput,
+  ]);
+  site.assets.push(replacement);
+  van.assets.push(broken);
+
+  const work = { kind: 'repair', note: incident.repair, workingAgain: true } as const;
+  await sendService(demo, [recordOf(demo, broken, work)]);
 }
 
 async function moveAtDesk({ staff }: Demo, asset: DemoAsset, to: Site): Promise<void> {

@@ -22,8 +22,13 @@ export function scanAt({ clock }: Demo, site: Site, code: string): ScanInput {
   };
 }
 
-export async function sendScans(driver: Client, scans: ScanInput[]): Promise<void> {
-  const { results } = await driver.call<{ results: ScanResult[] }>('POST', '/scans', scans);
+export function sendScans(driver: Client, scans: ScanInput[]): Promise<void> {
+  return sendBatch(driver, '/scans', scans);
+}
+
+/** Sends what a phone's outbox would, and throws unless all of it is saved. */
+export async function sendBatch(person: Client, path: string, items: object[]): Promise<void> {
+  const { results } = await person.call<{ results: ScanResult[] }>('POST', path, items);
   const unsaved = results.find((result) => result.outcome !== 'saved');
-  if (unsaved) throw new Error(`A demo scan was not saved: ${JSON.stringify(unsaved)}`);
+  if (unsaved) throw new Error(`POST ${path} did not save all: ${JSON.stringify(unsaved)}`);
 }

@@ -1,8 +1,9 @@
-import type { ScanInput, ScanResult } from '@tracking/domain/schemas/scan';
+import type { ScanInput } from '@tracking/domain/schemas/scan';
 import type { ServiceRecordInput } from '@tracking/domain/schemas/service';
 import { BREAKDOWNS, MAINTENANCE } from './data/breakdowns.ts';
 import type { Category } from './data/catalogue.ts';
 import type { Demo, DemoAsset, Site } from './demo.ts';
+import { sendBatch } from './scans.ts';
 import { isOneIn, oneOf, wholeBetween } from './variation.ts';
 
 const WORKDAYS_IN_A_WEEK = 5;
@@ -66,12 +67,5 @@ export function recordOf({ clock }: Demo, asset: DemoAsset, work: Work): Service
 }
 
 export async function sendService({ staff }: Demo, records: ServiceRecordInput[]): Promise<void> {
-  if (records.length === 0) return;
-  const { results } = await staff.technician.call<{ results: ScanResult[] }>(
-    'POST',
-    '/service-records',
-    records,
-  );
-  const unsaved = results.find((result) => result.outcome !== 'saved');
-  if (unsaved) throw new Error(`A demo service record was not saved: ${JSON.stringify(unsaved)}`);
+  if (records.length > 0) await sendBatch(staff.technician, '/service-records', records);
 }

@@ -11,6 +11,7 @@ export type Incident =
   | { kind: 'seenElsewhere'; asset: AssetAt; at: SiteKey }
   | { kind: 'unknownTag'; code: string; at: SiteKey }
   | { kind: 'lastDisposalTurnsUp'; at: SiteKey }
+  | { kind: 'swap'; asset: AssetAt; fault: string; repair: string }
   | { kind: 'repair'; asset: AssetAt; note: string; costCents: number }
   | { kind: 'disposal'; asset: AssetAt; deleteReason: DeleteReason; proceedsCents?: number };
 
@@ -43,6 +44,15 @@ export const INCIDENTS: [workdaysAgo: number, incident: Incident][] = [
   ],
   [76, { kind: 'fieldMove', asset: ['marginalia/15th Avenue', 'Grinder'], to: 'gull/Broadway' }],
   [58, { kind: 'purchase', categories: ['Brewer', 'Brewer'], for: 'layover/Breakfast bar' }],
+  [
+    47,
+    {
+      kind: 'swap',
+      asset: ['nonna/Madison Valley', 'Brewer'],
+      fault: 'Leaks from the tank, all over the counter.',
+      repair: 'Replaced the tank at the workshop.',
+    },
+  ],
   [37, { kind: 'fieldMove', asset: ['van', 'Grinder'], to: 'soren/Market Street' }],
   [36, { kind: 'fieldMove', asset: ['warehouse', 'Grinder'], to: 'van' }],
   [32, { kind: 'disposal', asset: ['warehouse', 'Cold drinks'], deleteReason: 'scrapped' }],

@@ -7,6 +7,7 @@ import { companyWithOneAsset } from '../../../testing/companies.ts';
 import { csvRowsAt } from '../../../testing/exported-files.ts';
 import type { Person } from '../../../testing/person.ts';
 import { logService } from '../../../testing/service.ts';
+import { sendSwaps, swapOf } from '../../../testing/swaps.ts';
 import { daysAgo, scanOf } from '../../../testing/values.ts';
 
 const MARKED = 'Marked non-working in a form or a file';
@@ -88,6 +89,17 @@ describe('a machine with a long story', () => {
       { What: 'Scanned', Working: 'No', Note: 'Leaks', By: 'Sam Scanner', 'Code typed': 'No' },
     ]);
   });
+});
+
+test('a swap names the other machine', async () => {
+  const { admin, asset } = await companyWithOneAsset();
+  const van = await admin.addLocation({ name: 'Van' });
+  const replacement = await admin.addAsset(van, { code: 'BR-002' });
+  await sendSwaps(admin, [swapOf({ broken: asset, replacement, van })]);
+
+  const [latest] = await timelineOf(admin, asset);
+
+  expect(latest).toMatchObject({ scan: { swap: { otherAssetCode: 'BR-002' } } });
 });
 
 test('a removed record leaves the timeline', async () => {

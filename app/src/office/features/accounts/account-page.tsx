@@ -1,4 +1,4 @@
-import { Button } from '@mantine/core';
+import { Button, Stack } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { can } from '@tracking/domain/permissions';
 import type { Account } from '@tracking/domain/schemas/account';
@@ -47,8 +47,10 @@ function AccountDetails({ account }: { account: Account }): ReactNode {
         {account.active && <AddLocationButton accountId={account.id} />}
         {can(member, 'editAccounts') && <MergeMenu record={account} />}
       </PageHeader>
-      <AccountFigures accountId={account.id} />
-      <AccountFacts account={account} />
+      <Stack gap="lg">
+        <AccountFigures accountId={account.id} />
+        <AccountFacts account={account} />
+      </Stack>
       <LazyAttachments owner={{ accountId: account.id }} />
       <AccountOrLocationTabs
         filter={{ accountId: account.id }}

@@ -39,7 +39,8 @@ export function ScanFinding({ scan }: { scan: Scan }): ReactNode {
         {mocked && <Tag status="yellow">{MOCKED_POSITION}</Tag>}
         {lowAccuracy && <Tag status="yellow">Low accuracy</Tag>}
         {typed && <Tag>Code typed</Tag>}
-        {working !== null && <Tag>{working ? 'Marked working' : 'Marked non-working'}</Tag>}
+        {working === true && <Tag>Marked working</Tag>}
+        {working === false && <Tag status="red">Marked non-working</Tag>}
       </Group>
       {scan.swap && <SwappedWith swap={scan.swap} />}
       {offSite && <Text inherit>{offSite}</Text>}

@@ -5,7 +5,6 @@
 
 .words {
   min-width: 0;
-  padding-top: 2px;
 }
 
 .icon {
@@ -14,6 +13,7 @@
   place-items: center;
   width: 24px;
   height: 24px;
+  margin-block: -2px;
   border-radius: 50%;
   background: var(--surface-muted);
   color: var(--text-muted);
