@@ -69,7 +69,7 @@ export async function readStays(
   const isWanted = [sql`id = ${anyOf(ids)}`];
   const stays = matchingStays(company, { to }, isWanted, placedAssetIds(company.id, isWanted));
   const { rows } = await withNames(company.id, stays).execute(db);
-  return rows;
+  return rows.map(({ sortedAt, ...stay }) => stay);
 }
 
 /** `assetIds` must name every asset that can have such a stay. It decides only the speed. */

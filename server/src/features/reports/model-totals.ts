@@ -3,7 +3,7 @@ import type { DateRange } from '@tracking/domain/schemas/history';
 import type { Instant } from '@tracking/domain/time';
 import { sql, type RawBuilder } from 'kysely';
 import { endOfDate, isWithinDates, startOfDate } from '../../db/date-range.ts';
-import { faultsSql } from './faults-sql.ts';
+import { outagesSql } from './outages-sql.ts';
 
 type Sql = RawBuilder<unknown>;
 
@@ -53,14 +53,15 @@ function faultsByAssetSql(company: Company, period: DateRange, now: Instant): Sq
   const { timeZone } = company;
   const periodStart = period.from ? startOfDate(period.from, timeZone) : null;
   const periodEnd = period.to ? endOfDate(period.to, timeZone) : null;
+  const beganInPeriod = isWithinDates('beganAt', period, timeZone);
   // `least` and `greatest` pass over nulls.
   const timeOut = sql`least(ended_at, ${periodEnd}) - greatest(began_at, ${periodStart})`;
 
   return sql`(
     select asset_id,
-      count(*) filter (where ${isWithinDates('beganAt', period, timeZone)})::int as faults,
+      count(*) filter (where is_new_fault and ${beganInPeriod})::int as faults,
       sum(greatest(date_part('epoch', ${timeOut}), 0)) as seconds_out
-    from ${faultsSql(company, now)} as faults
+    from ${outagesSql(company, now)} as outages
     group by asset_id
   )`;
 }
