@@ -7,7 +7,7 @@ import { pageQuery } from './page.ts';
 import { scanSchema } from './scan.ts';
 import { listedServiceRecordSchema } from './service.ts';
 
-export const timelineTopicSchema = z.enum(
+const timelineTopicSchema = z.enum(
   ['scans', 'moves', 'service', 'photos'],
   'Choose scans, moves, service or photos.',
 );
