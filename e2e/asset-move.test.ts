@@ -98,3 +98,17 @@ test('axe finds nothing on a bulk move with its locations open', async ({ page }
 
   expect(await axeFindings(page)).toEqual([]);
 });
+
+test('a driver moves an asset, and is shown neither its cost nor Edit', async ({ page }) => {
+  const { admin, asset } = await companyWithOneAsset({ asset: { costCents: 120_000 } });
+  const workshop = await admin.addLocation({ name: 'Workshop' });
+  await openAssetAs(page, await admin.addMember({ canMove: true }), asset);
+
+  await button(page, 'Move').click();
+  await chooseLocation(page, 'New location', 'Workshop');
+  await page.getByRole('dialog').getByRole('button', { name: 'Move' }).click();
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+  expect(await admin.read(asset)).toMatchObject({ locationId: workshop.id });
+  await expect(page.getByRole('main')).not.toContainText(/1,200|Cost|Edit/);
+});

@@ -26,7 +26,10 @@ test('all routes but the public ones ask for the token', () => {
 test.each([
   ['POST /auth/login', 'anyone, with no token'],
   ['GET /assets', 'every member'],
-  ['POST /assets/move', 'administrators, and members with `canModifyAssets` or `canAddLocations`'],
+  [
+    'POST /assets/move',
+    'administrators, and members with `canMove` or `canModifyAssets` or `canAddLocations`',
+  ],
   ['GET /import', 'administrators'],
 ])('%s is said to be for %s', (route, who) => {
   expect(operationOf(route).description).toBe(`Who may call it: ${who}.`);
