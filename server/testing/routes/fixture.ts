@@ -70,7 +70,7 @@ const NOT_MADE = { id: '' };
  * route has them only if the route is theirs.
  */
 export async function createFixture(route?: string): Promise<Fixture> {
-  const needs = (path: string) => route === undefined || route.includes(path);
+  const needs = (path: string): boolean => route === undefined || route.includes(path);
   const company = await companyWithOneAsset({
     location: { useTaxRate: 8.5 },
     asset: { costCents: 120_000, purchaseDate: '2024-01-15', usefulLifeYears: 5 },
