@@ -17,23 +17,26 @@ type IdsOf = (kind: TimelineEvent['kind']) => string[];
 export async function readEntries(
   db: Database,
   { member, company }: Identity,
-  assetId: string,
   events: NamedEvent[],
 ): Promise<TimelineEntry[]> {
   const idsOf: IdsOf = (kind) =>
     events.filter((event) => event.kind === kind).map((event) => event.recordId);
 
-  const scanPage = await listScans(db, company, { limit: events.length }, idsOf('scan'));
-  const scans = byId(scanPage.items);
-  const stays = byId(await readStays(db, company, idsOf('stay'), {}));
-  const records = byId(await readListedRecords(db, member, idsOf('service')));
+  const scans = await readById(idsOf('scan'), async (ids) => {
+    const page = await listScans(db, company, { limit: ids.length }, ids);
+    return page.items;
+  });
+  const stays = await readById(idsOf('stay'), (ids) => readStays(db, company, ids, {}));
+  const records = await readById(idsOf('service'), (ids) => readListedRecords(db, member, ids));
+  const disposals = await readById(idsOf('disposal'), (ids) =>
+    db
+      .selectFrom('assets')
+      .select(['id', 'deleteReason'])
+      .where('companyId', '=', company.id)
+      .where('id', '=', anyOf(ids))
+      .execute(),
+  );
   const files = await readAttachmentsByEntry(db, company.id, idsOf);
-  const asset = await db
-    .selectFrom('assets')
-    .select('deleteReason')
-    .where('companyId', '=', company.id)
-    .where('id', '=', assetId)
-    .executeTakeFirst();
 
   return events.flatMap(({ kind, recordId, at, memberName, working }): TimelineEntry | [] => {
     const id = `${kind}:${recordId}`;
@@ -41,7 +44,7 @@ export async function readEntries(
     const scan = scans.get(recordId);
     const stay = stays.get(recordId);
     const record = records.get(recordId);
-    const deleteReason = asset?.deleteReason;
+    const deleteReason = disposals.get(recordId)?.deleteReason;
 
     if (kind === 'scan' && scan) return { ...entry, kind, scan };
     if (kind === 'stay' && stay) return { ...entry, kind, stay };
@@ -52,7 +55,12 @@ export async function readEntries(
   });
 }
 
-function byId<Row extends { id: string }>(rows: Row[]): Map<string, Row> {
+/** With no ids, nothing is asked of the database. */
+async function readById<Row extends { id: string }>(
+  ids: string[],
+  read: (ids: string[]) => Promise<Row[]>,
+): Promise<Map<string, Row>> {
+  const rows = ids.length === 0 ? [] : await read(ids);
   return new Map(rows.map((row) => [row.id, row]));
 }
 
