@@ -1,6 +1,6 @@
 import { errors } from '../../errors.ts';
 
-const OPEN_PER_COMPANY = 100;
+export const OPEN_PER_COMPANY = 100;
 const RETRY_AFTER_SECONDS = 15;
 
 type WhileOpen = <Result>(companyId: string, work: () => Promise<Result>) => Promise<Result>;
