@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { PDF } from '../server/testing/attachments.ts';
 import { companyWithOneAsset } from '../server/testing/companies.ts';
 import { categoryNamed } from '../server/testing/definitions.ts';
 import { logService, serviceOf } from '../server/testing/service.ts';
@@ -62,6 +63,21 @@ test("maintenance that is logged on a machine's page puts off its due date", asy
   await button(page, 'Save').click();
 
   await expect(fact(page, 'Service due')).not.toContainText('Maintenance due');
+});
+
+test('a document is added to a service record from its menu', { tag: '@axe' }, async ({ page }) => {
+  const { admin, asset } = await companyWithOneAsset();
+  const { id } = await logService(admin, asset);
+  await openAs(page, admin, `/equipment/${asset.id}`);
+  await page.getByRole('button', { name: /^Actions for the repair/ }).click();
+  await page.getByRole('menuitem', { name: 'Photos and documents' }).click();
+  const dialog = page.getByRole('dialog');
+
+  const file = { name: 'Work order.pdf', mimeType: 'application/pdf', buffer: PDF };
+  await dialog.locator('input[type=file]').setInputFiles(file);
+
+  await expect(dialog).toContainText('Work order.pdf');
+  expect(await admin.list(`/attachments?serviceRecordId=${id}`)).toHaveLength(1);
 });
 
 test('any member can ask for mail about faults', { tag: '@axe' }, async ({ page }) => {

@@ -21,6 +21,8 @@ export default function AttachmentsPanel({ owner }: { owner: AttachmentOwner }):
   const [isOver, setIsOver] = useState(false);
   const resetPicker = useRef<() => void>(null);
   const takesPdfs = canAddDocument(member, owner);
+  // A service record's panel opens over its asset's, and must not have the same name.
+  const title = owner.serviceRecordId ? 'Service photos and documents' : 'Photos and documents';
 
   function pick(files: File[]): void {
     add(files);
@@ -62,7 +64,7 @@ export default function AttachmentsPanel({ owner }: { owner: AttachmentOwner }):
       onDragLeave={() => setIsOver(false)}
       onDrop={drop}
     >
-      <Panel title="Photos and documents" action={addButton}>
+      <Panel title={title} action={addButton}>
         <Stack gap="sm">
           {attachments && attachments.length > 0 && <AttachmentTiles attachments={attachments} />}
           <Text size="sm" c="dimmed">

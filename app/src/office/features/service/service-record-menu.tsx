@@ -1,4 +1,4 @@
-import { Text } from '@mantine/core';
+import { Modal, Text } from '@mantine/core';
 import { can } from '@tracking/domain/permissions';
 import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
 import type { ServiceRecord } from '@tracking/domain/schemas/service';
@@ -9,7 +9,9 @@ import type { Api } from '../../store/api.ts';
 import { useIdentity } from '../../store/use-identity.ts';
 import { useSave } from '../../store/use-save.ts';
 import { Dialog } from '../../ui/dialog.tsx';
+import { useFocusReturn } from '../../ui/focus.ts';
 import { RowMenu } from '../../ui/row-menu.tsx';
+import { LazyAttachments } from '../attachments/lazy-attachments.tsx';
 import { ServiceDialog } from './service-dialog.tsx';
 
 interface RecordProps {
@@ -18,6 +20,7 @@ interface RecordProps {
 }
 
 const CORRECT = { label: 'Correct' };
+const FILES = { label: 'Photos and documents' };
 const REMOVE = { label: 'Remove' };
 
 /** Renders nothing for a member who may not service. */
@@ -30,10 +33,31 @@ export function ServiceRecordMenu({ asset, record }: RecordProps): ReactNode {
   if (!can(member, 'serviceAssets')) return null;
   return (
     <>
-      <RowMenu label={`Actions for ${name}`} actions={[CORRECT, REMOVE]} onChoose={setAction} />
+      <RowMenu
+        label={`Actions for ${name}`}
+        actions={[CORRECT, FILES, REMOVE]}
+        onChoose={setAction}
+      />
       {action === CORRECT && <ServiceDialog asset={asset} record={record} onClose={close} />}
+      {action === FILES && <FilesDialog record={record} onClose={close} />}
       {action === REMOVE && <RemoveDialog asset={asset} record={record} onClose={close} />}
     </>
+  );
+}
+
+function FilesDialog({
+  record,
+  onClose,
+}: {
+  record: ServiceRecord;
+  onClose: () => void;
+}): ReactNode {
+  useFocusReturn();
+  const name = useRecordName(record);
+  return (
+    <Modal opened size="lg" title={`Files of ${name}`} onClose={onClose}>
+      <LazyAttachments owner={{ serviceRecordId: record.id }} />
+    </Modal>
   );
 }
 
@@ -62,7 +86,7 @@ function RemoveDialog({
     >
       <Text>
         Whether {asset.name} {asset.code} works, when it is due and what its service has cost will
-        be worked out without it. Any photos of it are removed too.
+        be worked out without it. Its photos and documents are removed too.
       </Text>
     </Dialog>
   );
