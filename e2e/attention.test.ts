@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import { companyWithOneAsset, emptyCompany } from '../server/testing/companies.ts';
+import { serviceOf } from '../server/testing/service.ts';
 import { daysAgo, FAR_AWAY, metersNorthOf, PIN } from '../server/testing/values.ts';
 import { axeFindings } from './support/axe.ts';
 import {
@@ -301,7 +302,7 @@ test('a scanned code is only ever text', async ({ page }) => {
   await expect(rows(page).getByRole('link')).toHaveCount(0);
 });
 
-test('one click marks an asset repaired', async ({ page }) => {
+test('one click logs a repair', async ({ page }) => {
   const { admin, scanner, asset } = await companyWithOneAsset();
   await scanner.scan(asset, { working: false, note: 'Leaks' });
   await openAs(page, admin, '/attention');
@@ -312,7 +313,7 @@ test('one click marks an asset repaired', async ({ page }) => {
     .click();
 
   await expect(heading(page, 'All clear')).toBeVisible();
-  expect(await admin.read(asset)).toMatchObject({ working: true });
+  expect(await serviceOf(admin, asset)).toMatchObject([{ kind: 'repair', workingAgain: true }]);
 });
 
 test('the focus stays in the content when a fixed row leaves', async ({ page }) => {

@@ -15,7 +15,7 @@ const ON_LOAN = {
   accountId: 'cafe',
   deletedAt: null,
   lastMaintainedAt: null,
-  assignedAt: null,
+  arrivedAt: null,
   installedOn: null,
   createdAt: '2025-01-01T12:00:00.000Z',
 };
@@ -24,12 +24,12 @@ const TEN_DAYS = { serviceIntervalDays: 10, serviceIntervalSetAt: '2026-06-01T12
 test.each([
   [
     'its last maintenance, by the day in the time zone',
-    { lastMaintainedAt: '2026-03-02T03:00:00.000Z', assignedAt: '2026-04-01T12:00:00.000Z' },
+    { lastMaintainedAt: '2026-03-02T03:00:00.000Z', arrivedAt: '2026-04-01T12:00:00.000Z' },
     '2026-03-11',
   ],
   [
     'it came to where it is',
-    { assignedAt: '2026-04-01T12:00:00.000Z', installedOn: '2026-02-01' },
+    { arrivedAt: '2026-04-01T12:00:00.000Z', installedOn: '2026-02-01' },
     '2026-04-11',
   ],
   ['its install date', { installedOn: '2026-02-20' }, '2026-03-02'],

@@ -27,7 +27,16 @@ export function applyServiceRecord<T extends Tracking>(asset: T, record: Applied
   return applyMark(maintained, { working: true, at: doneAt, scanId: clientId });
 }
 
-type DueFacts = Pick<Asset, 'lastMaintainedAt' | 'assignedAt' | 'installedOn' | 'createdAt'> & {
+/** A repair must outrank the fault on the screen, even if the device's clock is a little behind. */
+export function timeAfterLastMark(
+  { workingSetAt }: Pick<Tracking, 'workingSetAt'>,
+  now: Instant,
+): Instant {
+  if (workingSetAt === null || workingSetAt < now) return now;
+  return new Date(Date.parse(workingSetAt) + 1).toISOString();
+}
+
+type DueFacts = Pick<Asset, 'lastMaintainedAt' | 'arrivedAt' | 'installedOn' | 'createdAt'> & {
   /** Null in storage. */
   accountId: string | null;
   deletedAt: Instant | null;
@@ -51,7 +60,7 @@ export function serviceDueOn(
 function startOfInterval(asset: DueFacts, intervalSetAt: Instant, timeZone: string): CalendarDate {
   if (asset.lastMaintainedAt !== null) return dateIn(timeZone, asset.lastMaintainedAt);
   // The install date is that of its first stay, so a move takes its place.
-  if (asset.assignedAt !== null) return dateIn(timeZone, asset.assignedAt);
+  if (asset.arrivedAt !== null) return dateIn(timeZone, asset.arrivedAt);
   if (asset.installedOn !== null) return asset.installedOn;
   // A machine that was added after the interval was set is not overdue on its first day.
   return dateIn(timeZone, asset.createdAt > intervalSetAt ? asset.createdAt : intervalSetAt);

@@ -48,6 +48,8 @@ export const assetSchema = trackingSchema.extend({
   warrantyEndsOn: z.iso.date().nullable(),
   /** The day on which its first stay began. */
   installedOn: z.iso.date().nullable(),
+  /** When a move began its present stay. A move to where it already is begins none. */
+  arrivedAt: z.iso.datetime().nullable(),
   /** Of the scan that marked it non-working. Null while it works, and for a mark made in a form. */
   fault: z.object({ reportedBy: z.string().nullable(), note: z.string().nullable() }).nullable(),
   notes: z.string().nullable(),

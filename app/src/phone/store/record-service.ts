@@ -1,6 +1,6 @@
 import type { Asset } from '@tracking/domain/schemas/asset';
 import { newServiceRecordSchema, type ServiceFields } from '@tracking/domain/schemas/service';
-import type { Instant } from '@tracking/domain/time';
+import { timeAfterLastMark } from '@tracking/domain/service';
 import type { Statement } from '../device/sql.ts';
 import { addPhotoStatements, type TakenPhoto } from './outbox/photos.ts';
 import { addItemStatements } from './outbox/write-outbox.ts';
@@ -43,10 +43,4 @@ export function addServiceStatements(
     }),
     ...addPhotoStatements(owner, photos, { serviceRecordId: id }),
   ];
-}
-
-/** A repair must outrank the fault that the phone shows, even if this clock is a little behind. */
-function timeAfterLastMark({ workingSetAt }: ServiceDraft['asset'], now: Instant): Instant {
-  if (workingSetAt === null || workingSetAt < now) return now;
-  return new Date(Date.parse(workingSetAt) + 1).toISOString();
 }

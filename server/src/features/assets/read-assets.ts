@@ -26,7 +26,7 @@ export function selectAssets(db: Database, member: Member): AssetsQuery {
     .select(['assets.id', 'assets.version', 'assets.createdAt', 'formerCodes', 'pictureId'])
     .select(fieldsVisibleTo(member, ASSET_FIELDS).map((field) => `assets.${field}` as const))
     .select(visibleExtra(member).as('extra'))
-    .select(['installedOn', 'deletedAt', 'deleteReason', 'disposedOn'])
+    .select(['installedOn', 'arrivedAt', 'deletedAt', 'deleteReason', 'disposedOn'])
     .select(faultSql(member.companyId).as('fault'))
     .select(trackingColumns)
     .$if(can(member, 'seeCost'), (query) => query.select(['proceedsCents', 'deleteNote']))

@@ -15,7 +15,7 @@ const anyInstant = fc.constantFrom(
 const anyCase = fc.record({
   facts: fc.record({
     lastMaintainedAt: fc.option(anyInstant, { freq: 2 }),
-    assignedAt: fc.option(anyInstant, { freq: 2 }),
+    arrivedAt: fc.option(anyInstant, { freq: 2 }),
     installedOn: fc.constantFrom(null, '2024-02-29'),
     createdAt: anyInstant,
   }),

@@ -2,6 +2,7 @@ import type { Asset } from '@tracking/domain/schemas/asset';
 import type { CalendarDate } from '@tracking/domain/time';
 import { sql, type RawBuilder } from 'kysely';
 import { nameOf } from '../../db/names.ts';
+import { marksSql } from '../reports/outages-sql.ts';
 
 /** For a row of `assets`. */
 export function faultSql(companyId: string): RawBuilder<Asset['fault']> {
@@ -26,8 +27,23 @@ export function endOfIntervalSql(
   timeZone: string | RawBuilder<unknown>,
 ): RawBuilder<CalendarDate | null> {
   return sql`(categories.service_interval_days + coalesce(
-    (coalesce(assets.last_maintained_at, assets.assigned_at) at time zone ${timeZone})::date,
+    (coalesce(assets.last_maintained_at, assets.arrived_at) at time zone ${timeZone})::date,
     assets.installed_on,
     (greatest(assets.created_at, categories.service_interval_set_at) at time zone ${timeZone})::date
   ))`;
+}
+
+/** For a non-working row of `assets`. A second report of the same fault does not move it. */
+export function startOfOpenFaultSql(companyId: string): RawBuilder<unknown> {
+  return sql`coalesce(
+    case when assets.working_set_at is not null then (
+      with marks as (
+        select coalesce(at, assets.created_at) as at, working from ${marksSql(companyId)} as marks
+        where marks.asset_id = assets.id
+      )
+      select min(at) from marks where not working and at >= all (select at from marks where working)
+    ) end,
+    assets.working_set_at,
+    assets.created_at
+  )`;
 }

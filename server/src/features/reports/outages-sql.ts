@@ -43,7 +43,7 @@ export function outagesSql(
 }
 
 /** All that was ever said of whether a machine works: by a scan, a service record or a desk. */
-function marksSql(companyId: string): RawBuilder<unknown> {
+export function marksSql(companyId: string): RawBuilder<unknown> {
   return sql`(
     select asset_id, scanned_at as at, id as client_id, 0::bigint as desk_id, working from scans
     where company_id = ${companyId} and working is not null and kind <> 'missing'

@@ -94,3 +94,52 @@ test('nothing falls due once the interval is taken away', async () => {
 
   expect(await admin.read(asset)).toMatchObject({ serviceDueOn: null });
 });
+
+test('a second report of an open fault does not restart its wait', async () => {
+  const { admin, asset } = await companyWithOneAsset();
+  await admin.scan(asset, { working: false, scannedAt: daysAgo(9) });
+  await logService(admin, asset, { doneAt: daysAgo(8) });
+  await admin.scan(asset, { working: false, scannedAt: daysAgo(5) });
+
+  await admin.scan(asset, { working: false });
+
+  expect(await admin.list('/service-list')).toMatchObject([{ daysWaiting: 5 }]);
+});
+
+describe('a filter that was moved to a café 100 days ago', () => {
+  async function installedFilter() {
+    const company = await companyWithOneAsset({ asset: { category: 'Filter' } });
+    const { admin, account, asset } = company;
+    const cafe = await admin.addLocation({ accountId: account.id });
+    await admin.scan(asset, { kind: 'move', locationId: cafe.id, scannedAt: daysAgo(100) });
+    await setInterval(admin, 90);
+    return { ...company, cafe };
+  }
+
+  test('stays due after a move to that same café', async () => {
+    const { admin, asset, cafe } = await installedFilter();
+
+    await admin.scan(asset, { kind: 'move', locationId: cafe.id });
+
+    expect(await admin.list('/service-list')).toMatchObject([{ daysWaiting: 10 }]);
+  });
+
+  test('counts from its return, even if the move away arrives last', async () => {
+    const { admin, asset, location, cafe } = await installedFilter();
+    await admin.scan(asset, { kind: 'move', locationId: cafe.id, scannedAt: daysAgo(93) });
+
+    await admin.scan(asset, { kind: 'move', locationId: location.id, scannedAt: daysAgo(95) });
+
+    expect(await admin.list('/service-list')).toMatchObject([{ daysWaiting: 3 }]);
+  });
+
+  test('stays due after a move to a duplicate of the café, once the two are merged', async () => {
+    const { admin, account, asset, cafe } = await installedFilter();
+    const duplicate = await admin.addLocation({ accountId: account.id });
+    await admin.scan(asset, { kind: 'move', locationId: duplicate.id });
+
+    await admin.call('POST', `/locations/${duplicate.id}/merge`, { intoId: cafe.id });
+
+    expect(await admin.list('/service-list')).toMatchObject([{ daysWaiting: 10 }]);
+  });
+});

@@ -15,7 +15,7 @@ import { z } from 'zod';
 import type { Database } from '../../db/database.ts';
 import { decodeCursor, toPage } from '../../http/cursor.ts';
 import { readAssets } from '../assets/read-assets.ts';
-import { endOfIntervalSql } from '../assets/service-sql.ts';
+import { endOfIntervalSql, startOfOpenFaultSql } from '../assets/service-sql.ts';
 
 export interface ServiceContext extends Identity {
   db: Database;
@@ -114,7 +114,7 @@ export function waitingSql(
   return sql`(
     select assets.id, assets.location_id, assets.working,
       case when assets.working then ${dueOn}
-        else (coalesce(assets.working_set_at, assets.created_at) at time zone ${timeZone})::date
+        else (${startOfOpenFaultSql(companyId)} at time zone ${timeZone})::date
       end as waiting_since
     from assets left join categories
       on categories.company_id = ${companyId} and categories.id = assets.category_id

@@ -4,7 +4,9 @@ import { anyOf } from '../../db/conditions.ts';
 import type { Database } from '../../db/database.ts';
 import type { Write } from '../../db/write.ts';
 import { errors, type ApiError } from '../../errors.ts';
+import { arrivalOf, loadPlacements } from './placements.ts';
 import { remeasureAssets } from './remeasure.ts';
+import { saveTracking, selectTrackedAssets } from './tracked-assets.ts';
 
 /** For those of these records that were merged, the id of the one that stands for each now. */
 export async function findSurvivors(
@@ -58,6 +60,7 @@ export async function followMerges(write: Write, assetIds: string[]): Promise<bo
   await followNotFoundReports(write, ids);
   await followLastVisits(write, ids);
   await followPresentLocations(write, ids);
+  await joinStays(write, ids);
   await remeasureAssets(write, ids);
   return true;
 }
@@ -102,4 +105,19 @@ async function followPresentLocations(write: Write, assetIds: string[]): Promise
       after: { locationId: survivorId },
     })),
   );
+}
+
+/** A move between two locations that are now one began no stay. */
+async function joinStays(write: Write, assetIds: string[]): Promise<void> {
+  const moved = await selectTrackedAssets(write)
+    .where('id', '=', anyOf(assetIds))
+    .where('arrivedAt', 'is not', null)
+    .execute();
+  const movedIds = moved.map(({ id }) => id);
+  const placements = await loadPlacements(write, movedIds);
+  const updates = moved.map((before) => ({
+    before,
+    after: { ...before, arrivedAt: arrivalOf(placements, before.id) },
+  }));
+  await saveTracking(write, updates);
 }

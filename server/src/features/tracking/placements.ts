@@ -1,6 +1,7 @@
 import type { DatedPlacement, MoveDay } from '@tracking/domain/backdated-move';
 import { metersFromPlace } from '@tracking/domain/distance';
 import { placementInForce } from '@tracking/domain/scan-attribution';
+import type { Instant } from '@tracking/domain/time';
 import {
   applyScan,
   measure,
@@ -110,5 +111,14 @@ export function applyScansAndPlacement(
   // The newest placement wins even over a later `assignedAt`: that move was redated or removed.
   const { locationId, at: assignedAt, scanId: assignedByScanId } = newest;
   const scanned = scans.reduce(applyScan, asset);
-  return measure({ ...scanned, locationId, assignedAt, assignedByScanId }, newest);
+  const arrivedAt = arrivalOf(placements, asset.id);
+  return measure({ ...scanned, locationId, assignedAt, assignedByScanId, arrivedAt }, newest);
+}
+
+/** When the asset's present stay began. Null if it has never been anywhere else. */
+export function arrivalOf(placements: Placements, assetId: string): Instant | null {
+  const oldestFirst = placements.get(assetId) ?? [];
+  const presentId = oldestFirst.at(-1)?.locationId;
+  const lastElsewhere = oldestFirst.findLastIndex(({ locationId }) => locationId !== presentId);
+  return oldestFirst[lastElsewhere + 1]?.at ?? null;
 }

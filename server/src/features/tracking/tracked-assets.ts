@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { Tracking } from '@tracking/domain/schemas/tracking';
+import type { Instant } from '@tracking/domain/time';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { logChanges } from '../../db/change-log.ts';
 import type { DB } from '../../db/tables.ts';
@@ -7,6 +8,7 @@ import type { Write } from '../../db/write.ts';
 
 export interface TrackedAsset extends Tracking {
   id: string;
+  arrivedAt: Instant | null;
 }
 
 export interface TrackingUpdate {
@@ -37,7 +39,7 @@ export const TRACKING_COLUMNS = [
 export function selectTrackedAssets(write: Write): SelectQueryBuilder<DB, 'assets', TrackedAsset> {
   return write.db
     .selectFrom('assets')
-    .select(['assets.id', ...TRACKING_COLUMNS])
+    .select(['assets.id', 'assets.arrivedAt', ...TRACKING_COLUMNS])
     .where('assets.companyId', '=', write.companyId);
 }
 
@@ -54,6 +56,7 @@ export async function saveTracking(write: Write, updates: TrackingUpdate[]): Pro
         else version + 1
       end,
       location_id = new."locationId",
+      arrived_at = new."arrivedAt",
       assigned_at = new."assignedAt",
       assigned_by_scan_id = new."assignedByScanId",
       working = new.working,
@@ -73,7 +76,7 @@ export async function saveTracking(write: Write, updates: TrackingUpdate[]): Pro
     from json_to_recordset(${JSON.stringify(changed.map(({ after }) => after))}) as new (
       id uuid, "locationId" uuid, "assignedAt" timestamptz, "assignedByScanId" uuid,
       working boolean, "workingSetAt" timestamptz, "workingSetByScanId" uuid,
-      "lastMaintainedAt" timestamptz,
+      "arrivedAt" timestamptz, "lastMaintainedAt" timestamptz,
       "lastScanId" uuid, "lastScannedAt" timestamptz,
       "lastLat" float8, "lastLng" float8, "lastAccuracyM" float8, "lastVisitedLocationId" uuid,
       "distanceM" float8, "distanceIsReliable" boolean,

@@ -1,5 +1,7 @@
 import type { NonWorkingAsset } from '@tracking/domain/schemas/attention';
-import type { ReactNode } from 'react';
+import { timeAfterLastMark } from '@tracking/domain/service';
+import { useState, type ReactNode } from 'react';
+import { createId } from '../../../common/record-saver.ts';
 import type { Api } from '../../store/api.ts';
 import { Muted } from '../../ui/muted.tsx';
 import { TimeAgo } from '../../ui/time-ago.tsx';
@@ -19,9 +21,7 @@ export function NonWorkingTable({ total }: { total: number }): ReactNode {
         { header: 'Note', cell: (asset) => asset.note ?? <Muted>None</Muted> },
         VALUE_COLUMN,
       ]}
-      fixes={(asset) => (
-        <OneClickFix fix={(api) => markRepaired(api, asset)}>Mark repaired</OneClickFix>
-      )}
+      fixes={(asset) => <MarkRepaired key={asset.since} asset={asset} />}
       fixesWidth={152}
       whenEmpty="No asset is marked as non-working."
     />
@@ -39,7 +39,19 @@ function sinceOf({ since, reportedBy }: NonWorkingAsset): ReactNode {
   );
 }
 
-async function markRepaired(api: Api, asset: NonWorkingAsset): Promise<string> {
-  await api.put('/assets/:id', { id: asset.id, data: { version: asset.version, working: true } });
-  return `Marked ${asset.name} ${asset.code} as repaired`;
+function MarkRepaired({ asset }: { asset: NonWorkingAsset }): ReactNode {
+  // The same for every try, so that a lost reply makes no second repair.
+  const [clientId] = useState(createId);
+
+  async function logRepair(api: Api): Promise<string> {
+    const doneAt = timeAfterLastMark(asset, new Date().toISOString());
+    const { results } = await api.post('/service-records', {
+      data: [{ clientId, assetId: asset.id, kind: 'repair', doneAt, workingAgain: true }],
+    });
+    const refusal = results[0]?.error;
+    if (refusal) throw new Error(refusal.message);
+    return `Marked ${asset.name} ${asset.code} as repaired`;
+  }
+
+  return <OneClickFix fix={logRepair}>Mark repaired</OneClickFix>;
 }

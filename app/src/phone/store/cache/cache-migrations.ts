@@ -129,7 +129,7 @@ export const cacheMigrations: Migration[] = [
     `alter table assets add column category text as (record ->> 'category')`,
     `alter table assets add column installed_on text as (record ->> 'installedOn')`,
     `alter table assets add column maintained_or_moved_ms integer as (round(1000 * unixepoch(
-      coalesce(record ->> 'lastMaintainedAt', record ->> 'assignedAt'), 'subsec'
+      coalesce(record ->> 'lastMaintainedAt', record ->> 'arrivedAt'), 'subsec'
     )))`,
     `create index assets_by_service on assets (
       location_id, is_broken, category, maintained_or_moved_ms, installed_on, created_ms

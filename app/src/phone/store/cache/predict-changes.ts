@@ -33,7 +33,7 @@ export function predictChanges({ assets, locations }: Records, scans: CapturedSc
     const checked = dropUnknownLocations(captured, (id) => locationsById.has(id));
     const locationId = attributedLocationId(checked, asset);
     const scan = { ...checked, locationId: locationId ?? asset.locationId };
-    scanned.set(asset.id, applyScan(asset, scan));
+    scanned.set(asset.id, withArrival(asset, applyScan(asset, scan)));
 
     if (locationId === null || scan.namedUnknownLocation) continue;
     const location = locationsById.get(locationId);
@@ -50,6 +50,10 @@ export function predictChanges({ assets, locations }: Records, scans: CapturedSc
     return location ? measure(asset, location) : asset;
   });
   return { assets: measured, locations: pinned };
+}
+
+function withArrival(before: Asset, after: Asset): Asset {
+  return after.locationId === before.locationId ? after : { ...after, arrivedAt: after.assignedAt };
 }
 
 function pinFrom(

@@ -39,7 +39,7 @@ test("what SQL finds due agrees with the domain's rule", async () => {
     .map((hours) => addMinutes(midnight, -60 * hours));
   const facts = fc.record({
     lastMaintainedAt: fc.option(instant, { freq: 2 }),
-    assignedAt: fc.option(instant, { freq: 2 }),
+    arrivedAt: fc.option(instant, { freq: 2 }),
     installedOn: fc.option(
       instant.map((time) => time.slice(0, 10)),
       { freq: 2 },
