@@ -5,9 +5,14 @@ import type { Status } from '@tracking/domain/schemas/tracking';
 import { sql } from '../../device/sql.ts';
 import { lightConditions } from '../cache/light-sql.ts';
 import { isDueCondition } from '../cache/service-sql.ts';
+import { ownedBy } from '../outbox/owner.ts';
+import { selectScans } from '../outbox/scans.ts';
 import { readOutcomes, type ScanOutcome } from '../scan-outcomes.ts';
 import type { Session } from '../session.ts';
 import { listScansSinceStart, type SavedVisit, type VisitScan } from './saved-visit.ts';
+
+// Time enough to repair or swap a machine from the Scan screen, and then start the visit.
+const JUST_BEFORE_MS = 30 * 60_000;
 
 /** Only what a row shows, since a warehouse's thousands are read again after every scan. */
 export interface ExpectedAsset extends Pick<
@@ -35,11 +40,12 @@ export async function readChecklist(session: Session, visit: SavedVisit): Promis
   const scans = await listScansSinceStart(session.device.outboxDb, session.owner, visit);
   const expected = await listExpected(session, visit.locationId);
   const { scanIdByAsset, strayScanIds } = groupScans(visit, scans, expected);
+  const justScannedIds = await listScannedJustBefore(session, visit);
 
-  // A colleague may be scanning the next aisle.
   function isFound({ id, status, lastScannedAt }: ExpectedAsset): boolean {
-    const isSeenInPlace = status === 'green' && (lastScannedAt ?? '') > visit.startedAt;
-    return scanIdByAsset.has(id) || isSeenInPlace;
+    // A colleague may be scanning the next aisle.
+    const isSeen = (lastScannedAt ?? '') > visit.startedAt || justScannedIds.has(id);
+    return scanIdByAsset.has(id) || (isSeen && status === 'green');
   }
 
   return {
@@ -48,6 +54,20 @@ export async function readChecklist(session: Session, visit: SavedVisit): Promis
     unexpected: await readOutcomes(session, strayScanIds),
     scanIdByAsset,
   };
+}
+
+/** The scans of an earlier visit do not count, so that a site can be counted again. */
+async function listScannedJustBefore(
+  { device, owner }: Session,
+  visit: SavedVisit,
+): Promise<Set<string | null>> {
+  const since = new Date(Date.parse(visit.startedAt) - JUST_BEFORE_MS).toISOString();
+  const scans = await selectScans(
+    device.outboxDb,
+    sql`${ownedBy(owner)} and made_at between ${since} and ${visit.startedAt}
+        and send_status <> 'rejected' and payload ->> 'visitedLocationId' is null`,
+  );
+  return new Set(scans.map(({ scan }) => scan.assetId));
 }
 
 async function listExpected(session: Session, locationId: string): Promise<ExpectedAsset[]> {
