@@ -77,7 +77,7 @@ async function readSwapEntries(session: Session): Promise<OutboxEntry[]> {
     id: putIn.id,
     noun: 'Swap',
     madeAt: putIn.scannedAt,
-    name: `${takenOut.rawCode} for ${putIn.rawCode}`,
+    name: `${putIn.rawCode} replaces ${takenOut.rawCode}`,
     code: null,
   }));
 }

@@ -47,7 +47,7 @@ test('a swap waits in the outbox as one item', async () => {
   await swap();
 
   const { waiting } = await readOutbox(phone.session);
-  expect(waiting).toMatchObject([{ noun: 'Swap', name: 'BR-001 for BR-002' }]);
+  expect(waiting).toMatchObject([{ noun: 'Swap', name: 'BR-002 replaces BR-001' }]);
 });
 
 test('a refused swap is undone whole on the phone, and kept in the outbox', async () => {

@@ -9,6 +9,7 @@ import { Light } from '../../ui/light.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { Text } from '../../ui/text.tsx';
 import { NonWorkingBadge } from '../assets/non-working-badge.tsx';
+import { SwapNote } from '../swap/swap-note.tsx';
 import { VERDICT_STYLES } from './verdict-styles.ts';
 
 interface OutcomeRowProps {
@@ -31,6 +32,7 @@ export function OutcomeRow({ outcome, onPress }: OutcomeRowProps): ReactNode {
           Was on {formerOwner.name}. {describeFormerOwner(formerOwner)}
         </Text>
       )}
+      {scan.kind === 'move' && verdict !== 'rejected' && <SwapNote scanId={scan.id} />}
       <BadgeRow>
         {asset?.working === false && <NonWorkingBadge />}
         {asset && look.showsLight ? <Light of={asset} /> : <Badge {...look} />}

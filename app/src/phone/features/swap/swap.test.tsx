@@ -39,6 +39,15 @@ test('swapping a broken machine for one from my van takes three taps', async () 
   expect(await admin.read(asset)).toMatchObject({ locationId: van.id });
 });
 
+test('a saved swap says where the broken machine went', async () => {
+  const phone = await phoneWithVan(await companyWithSpare());
+  await startSwap(phone);
+
+  await finishSwap(phone);
+
+  expect(await screen.findByText('Replaces BR-001, now in Van 2')).toBeVisible();
+});
+
 test('a member who only scans is offered no swap', async () => {
   const { scanner } = await companyWithSpare();
   const phone = await phoneOf(scanner);
