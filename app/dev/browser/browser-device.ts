@@ -1,7 +1,7 @@
 import axios from 'axios';
 import { pictures } from '../../src/phone/adapters/pictures.tsx';
 import { systemClock } from '../../src/phone/adapters/system-clock.ts';
-import type { AppBuild, Device, Keychain } from '../../src/phone/device/device.ts';
+import type { AppBuild, Device, Keychain, PictureSource } from '../../src/phone/device/device.ts';
 import { standInDevice } from '../../testing/stand-ins/device.ts';
 import type { World } from '../../testing/stand-ins/world.ts';
 import { openBrowserPhotoFiles } from './browser-photo-files.ts';
@@ -28,5 +28,14 @@ export async function openBrowserDevice(world: World, build: AppBuild): Promise<
     transport: axios.getAdapter('xhr'),
     confirm: ({ title, message }) => Promise.resolve(window.confirm(`${title}\n\n${message}`)),
   });
-  return { ...device, camera: { ...device.camera, PhotoView: DrawnCamera }, pictures };
+  return {
+    ...device,
+    camera: { ...device.camera, PhotoView: DrawnCamera },
+    pictures: { ...pictures, download: fetchPicture },
+  };
+}
+
+/** In a browser, expo-image's prefetch sends no headers. */
+async function fetchPicture({ uri, headers }: PictureSource): Promise<boolean> {
+  return (await fetch(uri, { headers })).ok;
 }

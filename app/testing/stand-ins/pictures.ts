@@ -1,5 +1,5 @@
 import { useLayoutEffect } from 'react';
-import type { Pictures, PictureViewProps } from '../../src/phone/device/device.ts';
+import type { Pictures, PictureSource, PictureViewProps } from '../../src/phone/device/device.ts';
 import type { World } from './world.ts';
 
 export function standInPictures(world: World): Pictures {
@@ -17,10 +17,17 @@ export function standInPictures(world: World): Pictures {
     return null;
   }
 
+  function download({ uri }: PictureSource): Promise<boolean> {
+    const { isOnline, downloadedUris } = world.getState();
+    if (!isOnline) return Promise.resolve(false);
+    world.setState({ downloadedUris: [...downloadedUris, uri], hasCachedPictures: true });
+    return Promise.resolve(true);
+  }
+
   function clearCache(): Promise<void> {
     world.setState({ hasCachedPictures: false });
     return Promise.resolve();
   }
 
-  return { View, clearCache };
+  return { View, download, clearCache };
 }

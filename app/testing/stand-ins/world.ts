@@ -30,6 +30,8 @@ interface Effects {
   /** The props of the camera's view, while one is on screen. */
   runningCamera: CameraViewProps | null;
   shownPictures: PictureViewProps[];
+  /** The pictures that were downloaded before any screen showed them. */
+  downloadedUris: string[];
   hasCachedPictures: boolean;
   openDatePicker: DatePickerProps | null;
   /** Where the map app was last asked to lead. */
@@ -61,6 +63,7 @@ export function createWorld(surroundings: Partial<Surroundings> & { position: Po
     ...surroundings,
     runningCamera: null,
     shownPictures: [],
+    downloadedUris: [],
     hasCachedPictures: false,
     openDatePicker: null,
     directionsTo: null,

@@ -51,7 +51,14 @@ export const assetSchema = trackingSchema.extend({
   /** When a move began its present stay. A move to where it already is begins none. */
   arrivedAt: z.iso.datetime().nullable(),
   /** Of the scan that marked it non-working. Null while it works, and for a mark made in a form. */
-  fault: z.object({ reportedBy: z.string().nullable(), note: z.string().nullable() }).nullable(),
+  fault: z
+    .object({
+      reportedBy: z.string().nullable(),
+      note: z.string().nullable(),
+      /** Oldest first. */
+      photoIds: z.array(z.guid()),
+    })
+    .nullable(),
   notes: z.string().nullable(),
   /** The attachment that is its first photo. */
   pictureId: z.guid().nullable(),

@@ -5,6 +5,7 @@ import type { Pictures, PictureViewProps } from '../device/device.ts';
 
 export const pictures: Pictures = {
   View: PictureView,
+  download: ({ uri, headers }) => Image.prefetch(uri, { cachePolicy: 'disk', headers }),
   async clearCache() {
     await Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]);
   },

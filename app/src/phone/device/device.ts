@@ -102,6 +102,8 @@ export interface PictureViewProps {
 export interface Pictures {
   /** Fills its parent. It keeps what it downloads, and shows that again with no signal. */
   View: ComponentType<PictureViewProps>;
+  /** Keeps a picture for `View` to show later. Gives false if it could not be loaded. */
+  download(source: PictureSource): Promise<boolean>;
   clearCache(): Promise<void>;
 }
 

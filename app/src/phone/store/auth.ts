@@ -28,7 +28,7 @@ export type AuthState =
       ownersWithUnsent: OwnerWithUnsent[];
       endedBy: EndedBy | null;
     }
-  | { status: 'signedIn'; session: Session; token: string };
+  | { status: 'signedIn'; session: Session };
 
 export interface Auth {
   state: StoreApi<AuthState>;
@@ -92,10 +92,9 @@ export function startAuth(phone: Device, defaultServerUrl: string): Auth {
   }
 
   async function signOut(session: Session): Promise<void> {
-    const current = state.getState();
-    if (session.isClosed || current.status !== 'signedIn') return;
+    if (session.isClosed) return;
     session.close();
-    await signOuts.add({ serverUrl: session.serverUrl, token: current.token });
+    await signOuts.add({ serverUrl: session.serverUrl, token: session.token });
     await showSignIn('member').catch(showStorageFailed);
   }
 
@@ -107,12 +106,12 @@ export function startAuth(phone: Device, defaultServerUrl: string): Auth {
   }
 
   async function startSession(saved: SavedSignIn): Promise<void> {
-    const { serverUrl, token, identity } = saved;
+    const { serverUrl, token } = saved;
     const onSignedOut = (): void => void endRefusedSession(session);
     const transport = withProtocolCheck(device.network.transport);
     const api = createApiClient({ serverUrl, token, transport, onSignedOut });
-    const session = await openSession(device, { api, serverUrl, identity });
-    setAuthState({ status: 'signedIn', session, token });
+    const session = await openSession(device, { api, ...saved });
+    setAuthState({ status: 'signedIn', session });
   }
 
   async function showSignIn(endedBy: EndedBy | null): Promise<void> {

@@ -1,4 +1,3 @@
-import type { Identity } from '@tracking/domain/schemas/auth';
 import type { AxiosInstance } from 'axios';
 import { createStore } from 'zustand/vanilla';
 import { createBackoff } from './backoff.ts';
@@ -9,9 +8,11 @@ import { createLatestVersions } from './latest-versions.ts';
 import { oneAtATime } from './one-at-a-time.ts';
 import { ownerOf } from './outbox/owner.ts';
 import { sendOutbox } from './outbox/send-outbox.ts';
+import { downloadFaultPhotos } from './photos/download-fault-photos.ts';
 import { deleteUnusedFiles } from './photos/photo-files.ts';
 import { createPhotoSender } from './photos/photo-sender.ts';
 import { resumeLocating } from './record-scan.ts';
+import type { SavedSignIn } from './saved-sign-in.ts';
 import type { Session, SessionState } from './session.ts';
 import { showChanges } from './show-changes.ts';
 import { syncFailureOf, type SyncFailure } from './sync-failure.ts';
@@ -19,7 +20,7 @@ import { syncFailureOf, type SyncFailure } from './sync-failure.ts';
 /** Starts sending and downloading for a member, and keeps at it until the session is closed. */
 export async function openSession(
   device: CorrectedDevice,
-  { api, serverUrl, identity }: { api: AxiosInstance; serverUrl: string; identity: Identity },
+  { api, serverUrl, token, identity }: SavedSignIn & { api: AxiosInstance },
 ): Promise<Session> {
   const updatedAt = await readValue(device.cacheDb, 'updatedAt');
   const state = createStore<SessionState>(() => ({
@@ -38,11 +39,13 @@ export async function openSession(
     device,
     api,
     serverUrl,
+    token,
     owner: ownerOf(identity),
     state,
     latestVersions: createLatestVersions(),
     photoSender: createPhotoSender(device, () => session),
     heldPhotoIds: new Set(),
+    downloadedPhotoIds: new Set(),
     isClosed: false,
     refresh,
     showChanges: oneAtATime(() => showChanges(session)),
@@ -52,6 +55,7 @@ export async function openSession(
   // Sending and downloading run independently, so that a long first download holds up no scan.
   const send = oneAtATime(() => sendOutbox(session));
   const download = oneAtATime(() => downloadChanges(session));
+  const downloadPhotos = oneAtATime(() => downloadFaultPhotos(session).catch(console.error));
   const retry = createBackoff(device.clock, () => void refresh());
   let refreshesRunning = 0;
 
@@ -63,7 +67,9 @@ export async function openSession(
     if (isSignalTooWeak) session.photoSender.giveWay();
     const downloadFailure = await catchFailure(download());
     // Only a download tells of a restore, after which a photo's scan must go again first.
-    if (downloadFailure === null && !isSignalTooWeak) void session.photoSender.send();
+    if (downloadFailure === null && !isSignalTooWeak) {
+      void session.photoSender.send().then(downloadPhotos);
+    }
     refreshesRunning -= 1;
     if (refreshesRunning > 0 || session.isClosed) return;
 

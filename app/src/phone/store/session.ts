@@ -30,12 +30,15 @@ export interface Session {
   device: CorrectedDevice;
   api: AxiosInstance;
   serverUrl: string;
+  token: string;
   owner: Owner;
   state: StoreApi<SessionState>;
   latestVersions: LatestVersions;
   photoSender: PhotoSender;
   /** The photos that an open screen has taken, and may yet store in the outbox. */
   heldPhotoIds: Set<string>;
+  /** The fault photos that have been downloaded ahead since the session began. */
+  downloadedPhotoIds: Set<string>;
   isClosed: boolean;
   /**
    * Sends, then downloads, then starts on the photos without waiting for them. It never rejects: a

@@ -7,8 +7,14 @@ import { marksSql } from '../reports/outages-sql.ts';
 /** For a row of `assets`. */
 export function faultSql(companyId: string): RawBuilder<Asset['fault']> {
   const reportedBy = nameOf('members', companyId, 'report.memberId');
+  const photoIds = sql`array(
+    select id from attachments
+    where company_id = ${companyId} and scan_id = report.id and content_type <> 'application/pdf'
+    order by added_at, id
+  )`;
   return sql`case when not assets.working then (
-    select json_build_object('reportedBy', ${reportedBy}, 'note', report.note) from scans as report
+    select json_build_object('reportedBy', ${reportedBy}, 'note', report.note, 'photoIds', ${photoIds})
+    from scans as report
     where report.company_id = ${companyId} and report.id = assets.working_set_by_scan_id
   ) end`;
 }

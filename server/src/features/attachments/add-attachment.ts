@@ -6,7 +6,6 @@ import { errors } from '../../errors.ts';
 import { createFairQueue } from '../../http/fair-queue.ts';
 import type { Requester } from '../../http/requester.ts';
 import type { FileServices, FileStore } from '../../services.ts';
-import { choosePicture } from './choose-picture.ts';
 import { allKeysOf, fileKeyOf, thumbnailKeyOf, type FileOwner } from './file-keys.ts';
 import { fileNameOf, isPicture } from './file-types.ts';
 import { findOwner } from './find-owner.ts';
@@ -17,6 +16,7 @@ import {
   type StoredAttachment,
 } from './read-attachments.ts';
 import type { SentFile } from './receive-file.ts';
+import { updateAssetOf } from './update-asset.ts';
 
 // One at a time, since the largest picture takes a core for seconds, and 700 MB.
 const queueFile = createFairQueue({ total: 1, perCompany: 1 });
@@ -93,5 +93,5 @@ async function insertOnce(
     .insertInto('attachments')
     .values({ ...sent, ...place, memberId: member.id, name, bytes, addedAt })
     .execute();
-  if (owner?.assetId) await choosePicture(write, owner.assetId);
+  if (owner) await updateAssetOf(write, owner);
 }

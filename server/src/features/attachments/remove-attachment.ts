@@ -3,10 +3,10 @@ import type { Member } from '@tracking/domain/schemas/member';
 import { writeCompany, type Write } from '../../db/write.ts';
 import { errors } from '../../errors.ts';
 import type { FileServices, FileStore } from '../../services.ts';
-import { choosePicture } from './choose-picture.ts';
 import { allKeysOf, type FileOwner } from './file-keys.ts';
 import { logRemoval } from './log-removal.ts';
 import { getVisibleAttachment } from './read-attachments.ts';
+import { updateAssetOf } from './update-asset.ts';
 
 const NO_OWNER = {
   assetId: null,
@@ -27,7 +27,7 @@ export async function removeAttachment(
 
     await logRemoval(write, attachment);
     const marked = await markRemoved(write, { id });
-    if (attachment.assetId) await choosePicture(write, attachment.assetId);
+    await updateAssetOf(write, attachment);
     return marked;
   });
   await deleteFiles(services.files, removed);

@@ -10,7 +10,11 @@ test('a fault is shown on its asset, with its note and who reported it', async (
 
   await scanner.scan(asset, { working: false, note: 'Leaks' });
 
-  expect((await scanner.read(asset)).fault).toEqual({ reportedBy: 'Sam Scanner', note: 'Leaks' });
+  expect((await scanner.read(asset)).fault).toEqual({
+    reportedBy: 'Sam Scanner',
+    note: 'Leaks',
+    photoIds: [],
+  });
 });
 
 test('a repair makes the asset work again, and ends its fault', async () => {

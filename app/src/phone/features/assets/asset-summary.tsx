@@ -66,7 +66,7 @@ export function AssetSummary({ asset }: { asset: AssetWithStatus }): ReactNode {
           />
         )}
       </Section>
-      <RecordPhotos of={{ assetId: asset.id }} />
+      <RecordPhotos of={{ assetId: asset.id }} fault={asset.fault} />
       <SectionHeading>Details</SectionHeading>
       <Details asset={asset} />
     </>

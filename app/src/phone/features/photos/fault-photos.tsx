@@ -5,11 +5,12 @@ import { useRecordPhotos } from './use-record-photos.ts';
 
 /** The photos that came with a broken machine's report. Nothing while it works. */
 export function FaultPhotos({ asset }: { asset: Asset }): ReactNode {
-  if (asset.working || asset.workingSetByScanId === null) return null;
-  return <ScanPhotos key={asset.workingSetByScanId} scanId={asset.workingSetByScanId} />;
+  const { working, workingSetByScanId: scanId, fault } = asset;
+  if (working || scanId === null) return null;
+  return <ScanPhotos key={scanId} scanId={scanId} fault={fault} />;
 }
 
-function ScanPhotos({ scanId }: { scanId: string }): ReactNode {
-  const { photos } = useRecordPhotos({ scanId });
+function ScanPhotos({ scanId, fault }: { scanId: string; fault: Asset['fault'] }): ReactNode {
+  const { photos } = useRecordPhotos({ scanId }, fault);
   return <PhotoTiles photos={photos} />;
 }

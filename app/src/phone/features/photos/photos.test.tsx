@@ -4,6 +4,7 @@ import { companyWithOneAsset } from '../../../../../server/testing/companies.ts'
 import type { Person } from '../../../../../server/testing/person.ts';
 import { handsetOf } from '../../../../testing/handset.ts';
 import { phoneOf, type Phone } from '../../../../testing/phone.tsx';
+import { companyWithTechnician } from '../../../../testing/service.ts';
 import { smallJpeg } from '../../../../testing/stand-ins/small-jpeg.ts';
 
 function addPhoto(person: Person, asset: { id: string }) {
@@ -93,6 +94,23 @@ test("a broken machine's card shows the photo that a colleague sent with the fau
   await phone.tap('Photo 1');
 
   expect(await screen.findByText(/^Fault photo by /)).toBeVisible();
+});
+
+test("with no signal, a technician's card still shows a colleague's fault photo", async () => {
+  const { scanner, technician, asset } = await companyWithTechnician();
+  const colleague = await handsetOf(scanner);
+  await colleague.reportFault(asset);
+  await colleague.waitForPhotos();
+  const phone = await phoneOf(technician);
+  await phone.goOffline();
+  await phone.tap('Scan');
+  await phone.showCode(asset.code);
+
+  await phone.tap('Photo 1');
+
+  const shownUris = shownSources(phone).map(({ uri }) => uri);
+  expect(shownUris).toEqual(phone.world.getState().downloadedUris);
+  expect(shownUris).toHaveLength(2);
 });
 
 test("a location's new photo shows as waiting with no signal, also in the outbox", async () => {

@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { useDevice } from '../../device/device-context.ts';
 import type { PictureSource, PictureViewProps } from '../../device/device.ts';
-import { useAuthState } from '../../hooks/use-auth.ts';
-import { useSessionState } from '../../hooks/use-session.ts';
+import { useSession, useSessionState } from '../../hooks/use-session.ts';
+import { sourceOnServer, type PictureSize } from '../../store/photos/picture-source.ts';
 
 export interface PictureOf {
   id: string;
@@ -12,7 +12,7 @@ export interface PictureOf {
 
 interface PictureProps {
   photo: PictureOf;
-  size: 'thumbnail' | 'file';
+  size: PictureSize;
   fit: PictureViewProps['fit'];
   /** Shown when it cannot be loaded. */
   fallback?: ReactNode;
@@ -23,10 +23,10 @@ export function Picture({ photo, size, fit, fallback }: PictureProps): ReactNode
   const { pictures } = useDevice();
   const source = useSource(photo, size);
   const updatedAt = useSessionState((state) => state.updatedAt);
-  const attempt = `${source?.uri} ${updatedAt}`;
+  const attempt = `${source.uri} ${updatedAt}`;
   const [failedAttempt, setFailedAttempt] = useState<string | null>(null);
 
-  if (source === null || attempt === failedAttempt) return fallback;
+  if (attempt === failedAttempt) return fallback;
   return (
     <pictures.View
       key={source.uri}
@@ -37,13 +37,8 @@ export function Picture({ photo, size, fit, fallback }: PictureProps): ReactNode
   );
 }
 
-function useSource({ id, isOnPhone }: PictureOf, size: PictureProps['size']): PictureSource | null {
-  const { photoFiles } = useDevice();
-  const auth = useAuthState();
-  if (isOnPhone) return { uri: photoFiles.uriOf(id) };
-  if (auth.status !== 'signedIn') return null;
-  return {
-    uri: `${auth.session.serverUrl}/api/attachments/${id}/${size}`,
-    headers: { Authorization: `Bearer ${auth.token}` },
-  };
+function useSource({ id, isOnPhone }: PictureOf, size: PictureSize): PictureSource {
+  const session = useSession();
+  if (isOnPhone) return { uri: session.device.photoFiles.uriOf(id) };
+  return sourceOnServer(session, id, size);
 }

@@ -1,3 +1,4 @@
+import type { Asset } from '@tracking/domain/schemas/asset';
 import type { AttachmentOwner } from '@tracking/domain/schemas/attachment';
 import type { ReactNode } from 'react';
 import { useSession } from '../../hooks/use-session.ts';
@@ -9,10 +10,16 @@ import { AddPhotoButton } from './add-photo-button.tsx';
 import { PhotoTiles } from './photo-tiles.tsx';
 import { useRecordPhotos } from './use-record-photos.ts';
 
+interface RecordPhotosProps {
+  of: AttachmentOwner;
+  /** Its photos show with no signal too. */
+  fault?: Asset['fault'];
+}
+
 /** An asset's photos, with those of its faults and service, or a location's. */
-export function RecordPhotos({ of }: { of: AttachmentOwner }): ReactNode {
+export function RecordPhotos({ of, fault }: RecordPhotosProps): ReactNode {
   const session = useSession();
-  const { photos, isPartial } = useRecordPhotos(of);
+  const { photos, isPartial } = useRecordPhotos(of, fault);
 
   async function add(jpeg: ArrayBuffer): Promise<void> {
     const taken = [await holdPhoto(session, jpeg)];
@@ -29,7 +36,7 @@ export function RecordPhotos({ of }: { of: AttachmentOwner }): ReactNode {
       <AddPhotoButton add={add} />
       {isPartial && (
         <Text variant="small" muted>
-          Photos from others need a connection.
+          Any other photos need a connection.
         </Text>
       )}
     </Section>

@@ -1,5 +1,6 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { canRemoveAttachment } from '@tracking/domain/attachment-access';
+import type { Asset } from '@tracking/domain/schemas/asset';
 import type { Attachment, AttachmentOwner } from '@tracking/domain/schemas/attachment';
 import type { Instant } from '@tracking/domain/time';
 import { useIsFocused } from 'expo-router';
@@ -20,7 +21,8 @@ interface RecordPhotos {
   isPartial: boolean;
 }
 
-export function useRecordPhotos(of: AttachmentOwner): RecordPhotos {
+/** Until the server answers, the photos of `fault` stand in for its list. */
+export function useRecordPhotos(of: AttachmentOwner, fault?: Asset['fault']): RecordPhotos {
   const session = useSession();
   const member = useSessionState((state) => state.member);
   const updatedAt = useSessionState((state) => state.updatedAt);
@@ -52,10 +54,16 @@ export function useRecordPhotos(of: AttachmentOwner): RecordPhotos {
     };
   }
 
-  const listed = (server.data?.photos ?? []).filter(({ id }) => !removedIds.includes(id));
+  const othersIds = (fault?.photoIds ?? []).filter((id) => !added.some((own) => own.id === id));
+  const listed = server.data ? server.data.photos.map(fromServer) : othersIds.map(fromFault);
+  const kept = listed.filter(({ id }) => !removedIds.includes(id));
   const unlisted = added.filter((photo) => isOf(photo, of) && isNewTo(server.data, photo));
-  const photos = [...listed.map(fromServer), ...unlisted.map(fromPhone)];
+  const photos = [...kept, ...unlisted.map(fromPhone)];
   return { photos: photos.reverse(), isPartial: server.isError };
+}
+
+function fromFault(id: string): ShownPhoto {
+  return { id, isOnPhone: false, caption: 'Fault photo', remove: null };
 }
 
 function isOf(photo: PhotoItem, { assetId, scanId, locationId }: AttachmentOwner): boolean {

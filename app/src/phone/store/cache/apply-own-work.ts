@@ -64,7 +64,9 @@ function withService(asset: Asset, records: NewServiceRecord[]): Asset {
 function withFault(asset: Asset, { scans, memberName }: OwnWork): Asset {
   if (asset.working) return { ...asset, fault: null };
   const report = scans.find(({ id }) => id === asset.workingSetByScanId);
-  return report ? { ...asset, fault: { reportedBy: memberName, note: report.note } } : asset;
+  if (report === undefined) return asset;
+  // The photos of the member's own report are read from the outbox.
+  return { ...asset, fault: { reportedBy: memberName, note: report.note, photoIds: [] } };
 }
 
 /** The locations at about the latitude of any scan. That includes every pin that is near one. */
