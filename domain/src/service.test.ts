@@ -69,13 +69,13 @@ function apply(asset: Tracking, { id, kind, at, working }: Event): Tracking {
   return applyServiceRecord(asset, { clientId: id, kind, doneAt: at, workingAgain: working });
 }
 
-test('marks and service records give the same asset in any order, and twice over', () => {
+test('marks and service records give the same asset in any order, and twice over', async () => {
   const anyDelivery = fc.uniqueArray(anyEvent, { selector: ({ id }) => id }).chain((events) => {
     const twice = [...events, ...events];
     return fc.tuple(fc.constant(events), fc.shuffledSubarray(twice, { minLength: twice.length }));
   });
 
-  fc.assert(
+  await fc.assert(
     fc.property(anyDelivery, ([events, shuffled]) => {
       expect(shuffled.reduce(apply, NEVER_SCANNED)).toEqual(events.reduce(apply, NEVER_SCANNED));
     }),

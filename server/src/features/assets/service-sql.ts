@@ -2,7 +2,7 @@ import type { Asset } from '@tracking/domain/schemas/asset';
 import type { CalendarDate } from '@tracking/domain/time';
 import { sql, type RawBuilder } from 'kysely';
 import { nameOf } from '../../db/names.ts';
-import { marksSql } from '../reports/outages-sql.ts';
+import { marksSql } from '../tracking/marks-sql.ts';
 
 /** For a row of `assets`. */
 export function faultSql(companyId: string): RawBuilder<Asset['fault']> {

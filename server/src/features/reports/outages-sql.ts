@@ -2,6 +2,7 @@ import type { Company } from '@tracking/domain/schemas/company';
 import type { Instant } from '@tracking/domain/time';
 import { sql, type RawBuilder } from 'kysely';
 import { endOfDate } from '../../db/date-range.ts';
+import { marksSql } from '../tracking/marks-sql.ts';
 
 /**
  * A subquery for every stretch of time that a machine was out of order. One begins (`began_at`)
@@ -39,18 +40,5 @@ export function outagesSql(
       offset 0
     )
     select * from outages where began_at <= ended_at
-  )`;
-}
-
-/** All that was ever said of whether a machine works: by a scan, a service record or a desk. */
-export function marksSql(companyId: string): RawBuilder<unknown> {
-  return sql`(
-    select asset_id, scanned_at as at, id as client_id, 0::bigint as desk_id, working from scans
-    where company_id = ${companyId} and working is not null and kind <> 'missing'
-    union all
-    select asset_id, done_at, id, 0::bigint, true from service_records
-    where company_id = ${companyId} and working_again and removed_at is null
-    union all
-    select asset_id, marked_at, null, id, working from desk_marks where company_id = ${companyId}
   )`;
 }
