@@ -3,6 +3,8 @@ import { get, set } from 'react-hook-form';
 
 // A record's extra fields are nested under `extra`. By its path, each is a field like any other.
 
+type FieldValue = string | number | boolean | null | undefined;
+
 interface MayHaveExtra {
   extra?: object;
 }
@@ -12,11 +14,9 @@ export function pathsOf(fields: object): string[] {
   return [...Object.keys(own), ...Object.keys(extra).map(extraFieldPath)];
 }
 
-export function valueAt(
-  fields: object,
-  path: string,
-): string | number | boolean | null | undefined {
-  return get(fields, path) as string | number | boolean | null | undefined;
+export function valueAt(fields: object, path: string): FieldValue {
+  const value: unknown = get(fields, path);
+  return value as FieldValue;
 }
 
 export function pick<Fields extends object>(fields: Fields, paths: string[]): Partial<Fields> {

@@ -84,7 +84,7 @@ export function FieldFormDialog({ field, onClose }: FieldFormDialogProps): React
       )}
       <Checkbox
         label="Show to everyone"
-        description="Otherwise it is hidden from members who only scan, as costs are."
+        description="Otherwise only those who may see costs get it."
         {...form.register('forEveryone')}
       />
     </Dialog>
