@@ -59,14 +59,17 @@ export async function listStayIds(
   return rows.map(({ id }) => id);
 }
 
-/** A stay has the id of the placement that began it. The dates decide which are assumed. */
+/**
+ * A stay has the id of the placement that began it. The dates decide which are assumed.
+ * Placements are indexed by asset, so naming it spares a search through them all.
+ */
 export async function readStays(
   db: Database,
   company: Company,
   ids: string[],
-  { to }: DateRange,
+  { assetId, to }: StayFilter,
 ): Promise<Stay[]> {
-  const isWanted = [sql`id = ${anyOf(ids)}`];
+  const isWanted = [sql`id = ${anyOf(ids)}`, ...subjectConditions(company.id, { assetId })];
   const stays = matchingStays(company, { to }, isWanted, placedAssetIds(company.id, isWanted));
   const { rows } = await withNames(company.id, stays).execute(db);
   return rows.map(({ sortedAt, ...stay }) => stay);

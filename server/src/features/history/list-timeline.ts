@@ -36,5 +36,5 @@ export async function listTimeline(
   `.execute(db);
 
   const page = toPage(rows, limit, ({ at, rank, recordId }) => [at, rank, recordId]);
-  return { ...page, items: await readEntries(db, identity, page.items) };
+  return { ...page, items: await readEntries(db, identity, assetId, page.items) };
 }

@@ -17,6 +17,7 @@ type IdsOf = (kind: TimelineEvent['kind']) => string[];
 export async function readEntries(
   db: Database,
   { member, company }: Identity,
+  assetId: string,
   events: NamedEvent[],
 ): Promise<TimelineEntry[]> {
   const idsOf: IdsOf = (kind) =>
@@ -26,7 +27,7 @@ export async function readEntries(
     const page = await listScans(db, company, { limit: ids.length }, ids);
     return page.items;
   });
-  const stays = await readById(idsOf('stay'), (ids) => readStays(db, company, ids, {}));
+  const stays = await readById(idsOf('stay'), (ids) => readStays(db, company, ids, { assetId }));
   const records = await readById(idsOf('service'), (ids) => readListedRecords(db, member, ids));
   const disposals = await readById(idsOf('disposal'), (ids) =>
     db
