@@ -56,3 +56,14 @@ test('two categories are merged from the settings', { tag: '@axe' }, async ({ pa
 
   await expect(rows(page)).toHaveText([/^BrewerNot set/]);
 });
+
+test("an account's mistyped e-mail is pointed out at its field", async ({ page }) => {
+  const { admin, account } = await companyWithOneAsset();
+  await openAs(page, admin, `/accounts/${account.id}`);
+
+  await button(page, 'Edit').click();
+  await page.getByLabel('E-mail').fill('orders');
+  await button(page, 'Save').click();
+
+  await expect(page.getByLabel('E-mail')).toHaveAccessibleDescription('Enter an e-mail address.');
+});

@@ -1,15 +1,9 @@
-import type { Session } from '@tracking/domain/schemas/auth';
 import type { Scan } from '@tracking/domain/schemas/scan';
-import { DAY_MS } from '@tracking/domain/time';
 import { sql } from 'kysely';
-import { afterAll, expect, test } from 'vitest';
+import { expect, test } from 'vitest';
 import type { Database } from '../src/db/database.ts';
 import { deferredWorkDone } from '../testing/deferred-work-done.ts';
-import { callApi } from '../testing/call-api.ts';
-import { FORMAT_1_SAVED_AT, loadFormat1Database } from '../testing/format-1/load-database.ts';
-import { Person } from '../testing/person.ts';
-import { startServer } from '../testing/start-server.ts';
-import { PASSWORD } from '../testing/values.ts';
+import { startUpgradedServer } from '../testing/format-1/upgraded-server.ts';
 
 /** Adds what the first release stored for a move backdated to the day of the asset's last scan. */
 async function addBackdatedPickup(db: Database): Promise<void> {
@@ -39,19 +33,7 @@ async function addUnfinishedBacklog(db: Database): Promise<void> {
   `.execute(db);
 }
 
-const server = await startServer({
-  async prepare(db) {
-    await loadFormat1Database(db);
-    await addBackdatedPickup(db);
-    await addUnfinishedBacklog(db);
-  },
-  daysAhead: (Date.parse(FORMAT_1_SAVED_AT) - Date.now()) / DAY_MS,
-});
-process.env.TEST_SERVER_URL = server.url;
-afterAll(() => server.stop());
-
-const login = { email: 'admin@example.com', password: PASSWORD };
-const admin = new Person((await callApi<Session>('POST', '/auth/login', { body: login })).body);
+const { server, admin } = await startUpgradedServer([addBackdatedPickup, addUnfinishedBacklog]);
 await deferredWorkDone(server.db, admin.company.id);
 
 test('a machine that a backdated pickup turned red is yellow after the upgrade', async () => {

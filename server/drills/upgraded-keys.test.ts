@@ -1,18 +1,13 @@
 import type { AssetWithStatus, FormerOwner } from '@tracking/domain/schemas/asset';
 import type { UnknownTag } from '@tracking/domain/schemas/attention';
-import type { Session } from '@tracking/domain/schemas/auth';
-import { DAY_MS } from '@tracking/domain/time';
 import { sql } from 'kysely';
-import { afterAll, expect, test } from 'vitest';
+import { expect, test } from 'vitest';
 import type { Database } from '../src/db/database.ts';
 import { assetKeys } from '../src/features/assets/asset-keys.ts';
 import { locationKeys } from '../src/features/locations/create-location.ts';
-import { callApi } from '../testing/call-api.ts';
 import { deferredWorkDone } from '../testing/deferred-work-done.ts';
-import { FORMAT_1_SAVED_AT, loadFormat1Database } from '../testing/format-1/load-database.ts';
-import { Person } from '../testing/person.ts';
-import { startServer } from '../testing/start-server.ts';
-import { PASSWORD } from '../testing/values.ts';
+import { FORMAT_1_SAVED_AT } from '../testing/format-1/load-database.ts';
+import { startUpgradedServer } from '../testing/format-1/upgraded-server.ts';
 
 /** Codes as the first release stored them when they were pasted, by the code that each replaces. */
 const PASTED_CODES = {
@@ -51,19 +46,7 @@ async function addUnknownTags(db: Database): Promise<void> {
   `.execute(db);
 }
 
-const server = await startServer({
-  async prepare(db) {
-    await loadFormat1Database(db);
-    await addPastedCodes(db);
-    await addUnknownTags(db);
-  },
-  daysAhead: (Date.parse(FORMAT_1_SAVED_AT) - Date.now()) / DAY_MS,
-});
-process.env.TEST_SERVER_URL = server.url;
-afterAll(() => server.stop());
-
-const login = { email: 'admin@example.com', password: PASSWORD };
-const admin = new Person((await callApi<Session>('POST', '/auth/login', { body: login })).body);
+const { server, admin } = await startUpgradedServer([addPastedCodes, addUnknownTags]);
 await deferredWorkDone(server.db, admin.company.id);
 
 function listAssets(query: string): Promise<AssetWithStatus[]> {

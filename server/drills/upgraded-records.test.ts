@@ -1,15 +1,9 @@
-import type { Session } from '@tracking/domain/schemas/auth';
 import type { LoggedChange } from '@tracking/domain/schemas/history';
-import { DAY_MS } from '@tracking/domain/time';
 import { sql } from 'kysely';
-import { afterAll, expect, test } from 'vitest';
+import { expect, test } from 'vitest';
 import type { Database } from '../src/db/database.ts';
-import { callApi } from '../testing/call-api.ts';
-import { FORMAT_1_SAVED_AT, loadFormat1Database } from '../testing/format-1/load-database.ts';
+import { startUpgradedServer } from '../testing/format-1/upgraded-server.ts';
 import { rowsOf } from '../testing/imports.ts';
-import { Person } from '../testing/person.ts';
-import { startServer } from '../testing/start-server.ts';
-import { PASSWORD } from '../testing/values.ts';
 
 const PREVIEWED_ID = '51c08c34-c2a6-49b3-97ca-fd2b22b63098';
 const RUNNING_ID = 'e7715c2b-479d-4e24-b22e-02400cdbd762';
@@ -59,20 +53,11 @@ async function logActionsAsEdits(db: Database): Promise<void> {
   `.execute(db);
 }
 
-const server = await startServer({
-  async prepare(db) {
-    await loadFormat1Database(db);
-    await splitPreviewedFile(db);
-    await extendRunningImport(db);
-    await logActionsAsEdits(db);
-  },
-  daysAhead: (Date.parse(FORMAT_1_SAVED_AT) - Date.now()) / DAY_MS,
-});
-process.env.TEST_SERVER_URL = server.url;
-afterAll(() => server.stop());
-
-const login = { email: 'admin@example.com', password: PASSWORD };
-const admin = new Person((await callApi<Session>('POST', '/auth/login', { body: login })).body);
+const { admin } = await startUpgradedServer([
+  splitPreviewedFile,
+  extendRunningImport,
+  logActionsAsEdits,
+]);
 const changes = await admin.listAllPages<LoggedChange>('/changes?limit=200');
 
 test('a file that was stored in slices can be previewed again', async () => {

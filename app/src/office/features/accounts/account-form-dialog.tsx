@@ -9,6 +9,7 @@ import { useSignedIn } from '../../store/signed-in.tsx';
 import { useIdentity } from '../../store/use-identity.ts';
 import { useAnnounceSaved } from '../../store/use-save.ts';
 import { Dialog } from '../../ui/dialog.tsx';
+import { OptionalInput } from '../../ui/optional-input.tsx';
 import { accountPath } from '../../ui/paths.ts';
 import { ExtraInputs } from '../extra-fields/extra-inputs.tsx';
 import { WithExtraFields } from '../extra-fields/with-extra-fields.tsx';
@@ -63,13 +64,7 @@ function AccountForm({
         error={errors.name?.message}
         {...form.register('name')}
       />
-      <TextInput
-        label="Customer number"
-        placeholder="Optional"
-        autoComplete="off"
-        error={errors.customerNumber?.message}
-        {...form.register('customerNumber')}
-      />
+      <OptionalInput form={form} name="customerNumber" label="Customer number" />
       <TextInput
         label={`Annual revenue (${company.currency})`}
         description="What this customer buys in a year. Its return is worked out from this."
@@ -80,30 +75,10 @@ function AccountForm({
         {...form.register('annualRevenueCents')}
       />
       <SimpleGrid cols={{ base: 1, xs: 2 }}>
-        <TextInput
-          label="Contact"
-          placeholder="Optional"
-          autoComplete="off"
-          error={errors.contactName?.message}
-          {...form.register('contactName')}
-        />
-        <TextInput
-          label="Phone"
-          placeholder="Optional"
-          autoComplete="off"
-          type="tel"
-          error={errors.phone?.message}
-          {...form.register('phone')}
-        />
+        <OptionalInput form={form} name="contactName" label="Contact" />
+        <OptionalInput form={form} name="phone" label="Phone" type="tel" />
       </SimpleGrid>
-      <TextInput
-        label="E-mail"
-        placeholder="Optional"
-        autoComplete="off"
-        inputMode="email"
-        error={errors.email?.message}
-        {...form.register('email')}
-      />
+      <OptionalInput form={form} name="email" label="E-mail" inputMode="email" />
       <ExtraInputs form={form} fields={extraFields} />
       <Textarea
         label="Notes"

@@ -4,6 +4,7 @@ import type { ExtraField } from '@tracking/domain/schemas/extra-field';
 import type { ReactNode } from 'react';
 import type { AssetValues } from '../../../common/asset-form.ts';
 import type { RecordForm } from '../../../common/use-record-form.ts';
+import { OptionalInput } from '../../ui/optional-input.tsx';
 import { ExtraInputs } from '../extra-fields/extra-inputs.tsx';
 
 interface DetailFieldsProps {
@@ -20,20 +21,8 @@ export function DetailFields({ form, extraFields }: DetailFieldsProps): ReactNod
         More details
       </Title>
       <SimpleGrid cols={{ base: 1, xs: 3 }}>
-        <TextInput
-          label="Make"
-          placeholder="Optional"
-          autoComplete="off"
-          error={errors.make?.message}
-          {...form.register('make')}
-        />
-        <TextInput
-          label="Model"
-          placeholder="Optional"
-          autoComplete="off"
-          error={errors.model?.message}
-          {...form.register('model')}
-        />
+        <OptionalInput form={form} name="make" label="Make" />
+        <OptionalInput form={form} name="model" label="Model" />
         <TextInput
           type="date"
           label="Warranty end"

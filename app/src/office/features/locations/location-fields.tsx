@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { isVehicle } from '../../../common/location-form.ts';
 import { useIdentity } from '../../store/use-identity.ts';
+import { OptionalInput } from '../../ui/optional-input.tsx';
 import type { OfficeLocationForm } from './office-location-form.ts';
 
 export function LocationFields({ form }: { form: OfficeLocationForm }): ReactNode {
@@ -36,57 +37,14 @@ export function LocationFields({ form }: { form: OfficeLocationForm }): ReactNod
           {...register('isVehicle', { onChange: () => resetField('pin') })}
         />
       )}
-      <TextInput
-        label="Address"
-        placeholder="Optional"
-        autoComplete="off"
-        error={errors.address?.message}
-        {...register('address')}
-      />
+      <OptionalInput form={form} name="address" label="Address" />
       <SimpleGrid cols={2}>
-        <TextInput
-          label="City"
-          placeholder="Optional"
-          autoComplete="off"
-          error={errors.city?.message}
-          {...register('city')}
-        />
-        <TextInput
-          label="County"
-          placeholder="Optional"
-          autoComplete="off"
-          error={errors.county?.message}
-          {...register('county')}
-        />
-        <TextInput
-          label="State"
-          placeholder="Optional"
-          autoComplete="off"
-          error={errors.state?.message}
-          {...register('state')}
-        />
-        <TextInput
-          label="Postal code"
-          placeholder="Optional"
-          autoComplete="off"
-          error={errors.postalCode?.message}
-          {...register('postalCode')}
-        />
-        <TextInput
-          label="Contact"
-          placeholder="Optional"
-          autoComplete="off"
-          error={errors.contactName?.message}
-          {...register('contactName')}
-        />
-        <TextInput
-          label="Phone"
-          placeholder="Optional"
-          autoComplete="off"
-          type="tel"
-          error={errors.phone?.message}
-          {...register('phone')}
-        />
+        <OptionalInput form={form} name="city" label="City" />
+        <OptionalInput form={form} name="county" label="County" />
+        <OptionalInput form={form} name="state" label="State" />
+        <OptionalInput form={form} name="postalCode" label="Postal code" />
+        <OptionalInput form={form} name="contactName" label="Contact" />
+        <OptionalInput form={form} name="phone" label="Phone" type="tel" />
       </SimpleGrid>
       {!hasNoPin && (
         <TextInput
