@@ -16,8 +16,14 @@ const RETRIES = { retryLimit: 180, retryDelay: 5, retryBackoff: true, retryDelay
 // A mail whose process died in mid-send is sent again once it has been silent for this long.
 const HEARTBEAT_SECONDS = 20;
 
-// Each worker sends one mail at a time, so that a failure repeats no other mail.
-const WORKERS = { localConcurrency: 4, batchSize: 1, pollingIntervalSeconds: 1 };
+const WORKERS = {
+  localConcurrency: 4,
+  // Each worker sends one mail at a time, so that a failure repeats no other mail.
+  batchSize: 1,
+  pollingIntervalSeconds: 1,
+  // No pause while more are waiting, or a reset link would wait behind them at four a second.
+  burstWhenBatchFull: true,
+};
 
 interface MailJob {
   sealed: string;

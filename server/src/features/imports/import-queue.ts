@@ -8,7 +8,12 @@ import { updateImport, type ImportKey } from './stored-imports.ts';
 
 // By the heartbeat, another server takes over the job of one that died and stays down.
 const OPTIONS = { retryLimit: 2, retryDelay: 1, heartbeatSeconds: 30, expireInSeconds: 4 * 3600 };
-const WORKERS = { localConcurrency: 2, batchSize: 1, pollingIntervalSeconds: 1 };
+const WORKERS = {
+  localConcurrency: 2,
+  batchSize: 1,
+  pollingIntervalSeconds: 1,
+  burstWhenBatchFull: true,
+};
 
 /** A commit or an undo: long work that is done in many writes, and goes on after a restart. */
 export interface ImportWork {
