@@ -25,6 +25,7 @@ const DEFAULTS: Record<string, unknown> = {
   canEdit: false,
   canMove: false,
   canService: false,
+  canViewReports: false,
   workingAgain: false,
 };
 

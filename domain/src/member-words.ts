@@ -7,6 +7,7 @@ export const GRANTS = [
   { grant: 'canModifyAssets', label: 'Modify assets' },
   { grant: 'canAddLocations', label: 'Add locations' },
   { grant: 'canEdit', label: 'Edit accounts' },
+  { grant: 'canViewReports', label: 'View reports' },
 ] as const;
 
 /** The grants that wider ones include, by the action that each is for. */
@@ -20,6 +21,7 @@ export const ROLE_NAMES = {
   driver: 'Driver',
   technician: 'Technician',
   editor: 'Field editor',
+  bookkeeper: 'Bookkeeper',
   administrator: 'Administrator',
 };
 
@@ -35,7 +37,8 @@ export function kindOfRole(member: Grants): keyof typeof ROLE_NAMES {
   if (member.role === 'admin') return 'administrator';
   if (member.canModifyAssets || member.canAddLocations || member.canEdit) return 'editor';
   if (member.canService) return 'technician';
-  return member.canMove ? 'driver' : 'scanner';
+  if (member.canMove) return 'driver';
+  return member.canViewReports ? 'bookkeeper' : 'scanner';
 }
 
 /** The label of another grant of the member's that allows all that this one does, if they have one. */

@@ -8,15 +8,16 @@ export type Grant = Exclude<keyof Grants, 'role'>;
  * Every member may scan, mark non-working, report not found, and see assets, lights and history.
  */
 const ALLOWED_BY = {
-  seeCost: ['canAddLocations', 'canModifyAssets', 'canEdit'],
+  seeCost: ['canAddLocations', 'canModifyAssets', 'canEdit', 'canViewReports'],
   moveAssets: ['canMove', 'canAddLocations', 'canModifyAssets'],
   serviceAssets: ['canService', 'canModifyAssets'],
-  seeServiceCost: ['canService', 'canAddLocations', 'canModifyAssets', 'canEdit'],
+  seeServiceCost: ['canService', 'canAddLocations', 'canModifyAssets', 'canEdit', 'canViewReports'],
   addLocations: ['canAddLocations'],
   editLocations: ['canAddLocations', 'canEdit'],
   editAssets: ['canModifyAssets'],
   editAccounts: ['canEdit'],
-  seeRevenue: ['canEdit'],
+  seeRevenue: ['canEdit', 'canViewReports'],
+  viewReports: ['canViewReports'],
   administer: [],
 } satisfies Record<string, Grant[]>;
 
@@ -28,6 +29,7 @@ export const NO_GRANTS: Grants = {
   canModifyAssets: false,
   canMove: false,
   canService: false,
+  canViewReports: false,
 };
 
 export type Action = keyof typeof ALLOWED_BY;

@@ -38,7 +38,7 @@ export const ASSET_FIELDS = {
   usefulLifeYears: { label: 'Useful life', kind: 'years' },
   warrantyEndsOn: { label: 'Warranty end', kind: 'date' },
   working: { label: 'Working', kind: 'yesNo' },
-  useTaxPaid: { label: 'Use tax paid', kind: 'yesNo', permission: 'administer' },
+  useTaxPaid: { label: 'Use tax paid', kind: 'yesNo', permission: 'viewReports' },
   notes: { label: 'Notes', kind: 'text' },
 } satisfies Record<Exclude<keyof AssetFields, 'locationId' | 'extra'>, FieldDescription>;
 
@@ -64,7 +64,7 @@ export const LOCATION_FIELDS = {
   lat: { label: 'Latitude', kind: 'degrees' },
   lng: { label: 'Longitude', kind: 'degrees' },
   isVehicle: { label: 'Vehicle', kind: 'yesNo' },
-  useTaxRate: { label: 'Use-tax rate', kind: 'percent', permission: 'administer' },
+  useTaxRate: { label: 'Use-tax rate', kind: 'percent', permission: 'viewReports' },
 } satisfies Record<Exclude<keyof LocationFields, 'name' | 'accountId'>, FieldDescription>;
 
 /** `Object.keys`, with the type of the keys kept. */

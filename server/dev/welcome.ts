@@ -3,6 +3,7 @@ import type { DevSettings } from './settings.ts';
 
 const DEMO_SIGN_INS = `Sign in to ${COMPANY.name}, the demo company:
   Administrator   ${STAFF.admin.email}
+  Bookkeeper      ${STAFF.bookkeeper.email}
   Field editor    ${STAFF.editor.email}
   Technician      ${STAFF.technician.email}
   Driver          ${STAFF.driver.email}

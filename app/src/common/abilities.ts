@@ -12,6 +12,7 @@ const IN_WORDS: { action: Action; words: string }[] = [
   { action: 'editAccounts', words: 'Add and edit accounts' },
   { action: 'seeCost', words: 'See costs and loaned value' },
   { action: 'seeRevenue', words: 'See revenue' },
+  { action: 'viewReports', words: 'Read and export the dashboard and tax reports' },
   { action: 'administer', words: 'Administer the company in the back office' },
 ];
 

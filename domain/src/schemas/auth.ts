@@ -34,6 +34,7 @@ export const inviteSchema = z.object({
   canModifyAssets: flag.default(false),
   canMove: flag.default(false),
   canService: flag.default(false),
+  canViewReports: flag.default(false),
 });
 export type Invite = z.output<typeof inviteSchema>;
 

@@ -1,37 +1,73 @@
 import { z } from 'zod';
+import type { Action } from '../permissions.ts';
 import type { TaxGroup } from './tax.ts';
 
 export const MOST_XLSX_ROWS = 100_000;
 
-/** By the last part of each export's address: the list whose filters it takes, and what it holds. */
+interface Export {
+  /** The list whose filters it takes. */
+  list: string;
+  title: string;
+  access: Action;
+}
+
+/** By the last part of each export's address. */
 export const EXPORTS = {
-  assets: { list: '/assets', title: 'Assets' },
-  accounts: { list: '/kpis/accounts', title: 'Accounts' },
-  locations: { list: '/locations/counts', title: 'Locations' },
-  'idle-assets': { list: '/kpis/idle', title: 'Idle assets' },
-  scans: { list: '/scans', title: 'Scans' },
-  stays: { list: '/stays', title: 'Location history' },
-  users: { list: '/members', title: 'Users' },
-  changes: { list: '/changes', title: 'Changes' },
-  'use-tax-rates': { list: '/use-tax-rates', title: 'Use-tax rates' },
-  'wrong-place': { list: '/attention/wrong-place', title: 'Misplaced assets' },
-  missing: { list: '/attention/missing', title: 'Missing assets' },
-  unconfirmed: { list: '/attention/unconfirmed', title: 'Unconfirmed assets' },
-  'never-scanned': { list: '/attention/never-scanned', title: 'Locations to visit' },
-  'non-working': { list: '/attention/non-working', title: 'Non-working assets' },
-  'service-list': { list: '/service-list', title: 'Machines to service' },
-  'service-records': { list: '/service-records', title: 'Service records' },
-  models: { list: '/kpis/models', title: 'Makes and models' },
-  timeline: { list: '/timeline', title: 'Timeline entries' },
-  'unknown-tags': { list: '/attention/unknown-tags', title: 'Unknown tags' },
-  'tax-assets': { list: '/tax/assets', title: 'Depreciation by asset' },
-  'tax-roll-forward': { list: '/tax', title: 'Roll-forward totals' },
-  'tax-locations': { list: '/tax/locations', title: 'Use tax by location' },
-  'tax-payments': { list: '/tax/payments', title: 'Use-tax payments' },
-  'tax-differences': { list: '/tax/differences', title: 'Differences since filing' },
-  'property-locations': { list: '/tax/property/locations', title: 'Property by location' },
-  'property-assets': { list: '/tax/property/assets', title: 'Property by asset' },
-};
+  assets: { list: '/assets', title: 'Assets', access: 'viewReports' },
+  accounts: { list: '/kpis/accounts', title: 'Accounts', access: 'viewReports' },
+  locations: { list: '/locations/counts', title: 'Locations', access: 'administer' },
+  'idle-assets': { list: '/kpis/idle', title: 'Idle assets', access: 'viewReports' },
+  scans: { list: '/scans', title: 'Scans', access: 'administer' },
+  stays: { list: '/stays', title: 'Location history', access: 'administer' },
+  users: { list: '/members', title: 'Users', access: 'administer' },
+  changes: { list: '/changes', title: 'Changes', access: 'administer' },
+  'use-tax-rates': { list: '/use-tax-rates', title: 'Use-tax rates', access: 'viewReports' },
+  'wrong-place': {
+    list: '/attention/wrong-place',
+    title: 'Misplaced assets',
+    access: 'administer',
+  },
+  missing: { list: '/attention/missing', title: 'Missing assets', access: 'administer' },
+  unconfirmed: {
+    list: '/attention/unconfirmed',
+    title: 'Unconfirmed assets',
+    access: 'administer',
+  },
+  'never-scanned': {
+    list: '/attention/never-scanned',
+    title: 'Locations to visit',
+    access: 'administer',
+  },
+  'non-working': {
+    list: '/attention/non-working',
+    title: 'Non-working assets',
+    access: 'administer',
+  },
+  'service-list': { list: '/service-list', title: 'Machines to service', access: 'administer' },
+  'service-records': { list: '/service-records', title: 'Service records', access: 'administer' },
+  models: { list: '/kpis/models', title: 'Makes and models', access: 'administer' },
+  timeline: { list: '/timeline', title: 'Timeline entries', access: 'administer' },
+  'unknown-tags': { list: '/attention/unknown-tags', title: 'Unknown tags', access: 'administer' },
+  'tax-assets': { list: '/tax/assets', title: 'Depreciation by asset', access: 'viewReports' },
+  'tax-roll-forward': { list: '/tax', title: 'Roll-forward totals', access: 'viewReports' },
+  'tax-locations': { list: '/tax/locations', title: 'Use tax by location', access: 'viewReports' },
+  'tax-payments': { list: '/tax/payments', title: 'Use-tax payments', access: 'viewReports' },
+  'tax-differences': {
+    list: '/tax/differences',
+    title: 'Differences since filing',
+    access: 'viewReports',
+  },
+  'property-locations': {
+    list: '/tax/property/locations',
+    title: 'Property by location',
+    access: 'viewReports',
+  },
+  'property-assets': {
+    list: '/tax/property/assets',
+    title: 'Property by asset',
+    access: 'viewReports',
+  },
+} satisfies Record<string, Export>;
 export type ExportName = keyof typeof EXPORTS;
 
 export const exportOptionsSchema = z.object({

@@ -11,6 +11,7 @@ export const grantsSchema = z.object({
   canModifyAssets: flag,
   canMove: flag,
   canService: flag,
+  canViewReports: flag,
 });
 export type Grants = z.output<typeof grantsSchema>;
 

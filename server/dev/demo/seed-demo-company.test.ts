@@ -47,6 +47,7 @@ test.each([
     { role: 'member', canEdit: true, canAddLocations: true, canModifyAssets: true },
   ],
   ['technician@demo.example', { canMove: true, canService: true, canModifyAssets: false }],
+  ['bookkeeper@demo.example', { role: 'member', canViewReports: true, canEdit: false }],
   ['driver@demo.example', { canMove: true, canService: false, canModifyAssets: false }],
   [
     'scanner@demo.example',

@@ -26,6 +26,7 @@ export async function signUpStaff(server: FastifyInstance, adminLink: string): P
     technician: await hire('technician', { canMove: true, canService: true }),
     driver: await hire('driver', { canMove: true }),
     scanner: await hire('scanner', {}),
+    bookkeeper: await hire('bookkeeper', { canViewReports: true }),
   };
 }
 

@@ -10,6 +10,7 @@ const GRANT_COLUMNS = [
   'canModifyAssets',
   'canMove',
   'canService',
+  'canViewReports',
 ] as const;
 
 /**
@@ -34,6 +35,7 @@ export async function checkAuthor(db: Database, author: Author): Promise<Company
     canModifyAssets,
     canMove,
     canService,
+    canViewReports,
     ...company
   } = await db
     .selectFrom('companies')
@@ -46,7 +48,15 @@ export async function checkAuthor(db: Database, author: Author): Promise<Company
     .executeTakeFirstOrThrow();
   if (author.role === undefined) return company;
 
-  const grantsNow = { role, canEdit, canAddLocations, canModifyAssets, canMove, canService };
+  const grantsNow = {
+    role,
+    canEdit,
+    canAddLocations,
+    canModifyAssets,
+    canMove,
+    canService,
+    canViewReports,
+  };
   if (!active) throw errors.signedOut();
   if (GRANT_COLUMNS.some((grant) => grantsNow[grant] !== author[grant])) {
     throw errors.accessChanged();

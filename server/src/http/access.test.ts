@@ -22,6 +22,14 @@ const MEMBERS: Grants[] = [
   { ...NO_GRANTS, canAddLocations: true, canEdit: true },
   { ...NO_GRANTS, canModifyAssets: true, canEdit: true },
   { ...NO_GRANTS, canAddLocations: true, canModifyAssets: true, canEdit: true },
+  { ...NO_GRANTS, canViewReports: true },
+  {
+    ...NO_GRANTS,
+    canAddLocations: true,
+    canModifyAssets: true,
+    canEdit: true,
+    canViewReports: true,
+  },
   { ...NO_GRANTS, role: 'admin' },
 ];
 

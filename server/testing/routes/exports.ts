@@ -25,12 +25,15 @@ const lists = {
 };
 
 /** An export is asked with the query of its list. */
-function caseOf(list: string): RouteCase {
+function caseOf(list: string, access: RouteCase['access']): RouteCase {
   const listQuery = lists[`GET ${list}`]?.query;
   if (listQuery === undefined) throw new Error(`${list} is no list of the route table.`);
-  return { access: 'administer', query: (fixture) => ({ ...listQuery(fixture), format: 'csv' }) };
+  return { access, query: (fixture) => ({ ...listQuery(fixture), format: 'csv' }) };
 }
 
 export const exportCases: Record<string, RouteCase> = Object.fromEntries(
-  Object.entries(EXPORTS).map(([name, { list }]) => [`GET /exports/${name}`, caseOf(list)]),
+  Object.entries(EXPORTS).map(([name, { list, access }]) => [
+    `GET /exports/${name}`,
+    caseOf(list, access),
+  ]),
 );

@@ -1,9 +1,9 @@
 import { page, type RouteCase } from './fixture.ts';
 
 export const reports: Record<string, RouteCase> = {
-  'GET /kpis': { access: 'administer' },
+  'GET /kpis': { access: 'viewReports' },
   'GET /kpis/idle': {
-    access: 'administer',
+    access: 'viewReports',
     query: () => ({ ...page, lacksCost: 'true', sort: '-days' }),
   },
   'GET /kpis/models': {

@@ -21,9 +21,9 @@ export const settings: Record<string, RouteCase> = {
   'GET /restore-notice': { access: 'administer' },
   'DELETE /restore-notice': { access: 'administer' },
 
-  'GET /use-tax-rates': { access: 'administer', query: () => ({ ...page, ...rateFilter }) },
-  'GET /use-tax-rates/counts': { access: 'administer', query: () => rateFilter },
-  'GET /use-tax-rates/ids': { access: 'administer', query: () => rateFilter },
+  'GET /use-tax-rates': { access: 'viewReports', query: () => ({ ...page, ...rateFilter }) },
+  'GET /use-tax-rates/counts': { access: 'viewReports', query: () => rateFilter },
+  'GET /use-tax-rates/ids': { access: 'viewReports', query: () => rateFilter },
   'PUT /use-tax-rates': {
     access: 'administer',
     body: ({ location }) => ({ locationIds: [location.id], useTaxRate: 8.875 }),

@@ -8,11 +8,11 @@ function propertyQuery({ location }: Fixture): Record<string, string> {
 }
 
 export const tax: Record<string, RouteCase> = {
-  'GET /tax': { access: 'administer', query: () => ({ year }) },
-  'GET /tax/years': { access: 'administer' },
-  'GET /tax/book-value': { access: 'administer' },
+  'GET /tax': { access: 'viewReports', query: () => ({ year }) },
+  'GET /tax/years': { access: 'viewReports' },
+  'GET /tax/book-value': { access: 'viewReports' },
   'GET /tax/assets': {
-    access: 'administer',
+    access: 'viewReports',
     query: ({ location }) => ({
       ...page,
       year,
@@ -24,7 +24,7 @@ export const tax: Record<string, RouteCase> = {
     }),
   },
   'GET /tax/locations': {
-    access: 'administer',
+    access: 'viewReports',
     query: ({ location }) => ({
       ...page,
       year,
@@ -34,13 +34,13 @@ export const tax: Record<string, RouteCase> = {
     }),
   },
   'GET /tax/payments': {
-    access: 'administer',
+    access: 'viewReports',
     query: () => ({ ...page, year, q: 'brewer', paidOn: '2026-01-15' }),
   },
-  'GET /tax/differences': { access: 'administer', query: () => ({ ...page, ...filedYear }) },
-  'GET /tax/property': { access: 'administer', query: () => ({ date: '2026-01-01' }) },
-  'GET /tax/property/locations': { access: 'administer', query: propertyQuery },
-  'GET /tax/property/assets': { access: 'administer', query: propertyQuery },
+  'GET /tax/differences': { access: 'viewReports', query: () => ({ ...page, ...filedYear }) },
+  'GET /tax/property': { access: 'viewReports', query: () => ({ date: '2026-01-01' }) },
+  'GET /tax/property/locations': { access: 'viewReports', query: propertyQuery },
+  'GET /tax/property/assets': { access: 'viewReports', query: propertyQuery },
 
   'POST /tax/payments': {
     access: 'administer',

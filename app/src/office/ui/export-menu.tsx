@@ -35,7 +35,7 @@ interface ExportMenuProps {
 export function ExportMenu({ list }: ExportMenuProps): ReactNode {
   const { member } = useIdentity();
   const name = EXPORT_NAMES.find((candidate) => EXPORTS[candidate].list === list.route);
-  if (name === undefined || !can(member, 'administer')) return null;
+  if (name === undefined || !can(member, EXPORTS[name].access)) return null;
 
   return <FormatMenu name={name} view={list.filter} />;
 }

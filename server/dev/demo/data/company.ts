@@ -12,6 +12,7 @@ export const STAFF = {
   technician: { email: 'technician@demo.example', name: 'Priya Lindqvist' },
   driver: { email: 'driver@demo.example', name: 'Andre Kowalski' },
   scanner: { email: 'scanner@demo.example', name: 'Mei Okafor' },
+  bookkeeper: { email: 'bookkeeper@demo.example', name: 'Ruth Castellano' },
 };
 export type StaffRole = keyof typeof STAFF;
 

@@ -48,6 +48,7 @@ export async function editAsset(
 
   if (Object.keys(changes).length > 0) {
     requirePermission(member, 'editAssets');
+    if (changes.useTaxPaid !== undefined) requirePermission(member, 'administer');
     refuseIfAny(checkAssetFigures({ ...before, ...changes }, dateIn(company.timeZone, write.now)));
     refuseIfAny(checkPaymentNotUndone(changes, await readPaymentYear(write, id)));
     await updateAssets(write, [{ before, changes }]);

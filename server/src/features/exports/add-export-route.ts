@@ -37,7 +37,7 @@ export function addExportRoute<Query>(
   const querySchema = listQuerySchema.and(exportOptionsSchema);
 
   api.get(`/exports/${name}`, {
-    config: { access: 'administer', checkedByHandler: { querystring: querySchema } },
+    config: { access: EXPORTS[name].access, checkedByHandler: { querystring: querySchema } },
     schema: {
       summary: `Export: ${EXPORTS[name].title}`,
       description: `The file holds all pages of GET ${EXPORTS[name].list}: limit and cursor are ignored.`,

@@ -17,6 +17,7 @@ export const MEMBER_COLUMNS = [
   'members.canModifyAssets',
   'members.canMove',
   'members.canService',
+  'members.canViewReports',
   'members.active',
 ] as const;
 

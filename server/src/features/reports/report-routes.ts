@@ -21,14 +21,14 @@ export function reportRoutes(api: Api, services: Services): void {
   const { clock } = services;
 
   api.get('/kpis', {
-    config: { access: 'administer' },
+    config: { access: 'viewReports' },
     schema: { summary: 'Read the dashboard’s figures', response: { 200: kpisSchema } },
     handler: ({ caller }, reply) =>
       readReport(services, reply, (db) => getCompanyKpis(db, caller.company, clock.now())),
   });
 
   api.get('/kpis/idle', {
-    config: { access: 'administer' },
+    config: { access: 'viewReports' },
     schema: {
       summary: 'List idle assets',
       querystring: idleQuerySchema,

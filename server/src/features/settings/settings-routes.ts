@@ -51,7 +51,7 @@ export function settingsRoutes(api: Api, services: Services): void {
   });
 
   api.get('/use-tax-rates', {
-    config: { access: 'administer' },
+    config: { access: 'viewReports' },
     schema: {
       summary: 'List locations with their use-tax rates',
       querystring: rateQuerySchema,
@@ -61,7 +61,7 @@ export function settingsRoutes(api: Api, services: Services): void {
   });
 
   api.get('/use-tax-rates/counts', {
-    config: { access: 'administer' },
+    config: { access: 'viewReports' },
     schema: {
       summary: 'Count locations, and those with no use-tax rate',
       querystring: rateFilterSchema,
@@ -71,7 +71,7 @@ export function settingsRoutes(api: Api, services: Services): void {
   });
 
   api.get('/use-tax-rates/ids', {
-    config: { access: 'administer' },
+    config: { access: 'viewReports' },
     schema: {
       summary: 'List the ids of all locations that match',
       querystring: rateFilterSchema,

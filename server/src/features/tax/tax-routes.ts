@@ -41,7 +41,7 @@ export function taxRoutes(api: Api, services: Services): void {
   const { clock } = services;
 
   api.get('/tax', {
-    config: { access: 'administer' },
+    config: { access: 'viewReports' },
     schema: {
       summary: 'Read or download a year’s tax report',
       produces: [CSV_TYPE, XLSX_TYPE],
@@ -59,7 +59,7 @@ export function taxRoutes(api: Api, services: Services): void {
   });
 
   api.get('/tax/years', {
-    config: { access: 'administer' },
+    config: { access: 'viewReports' },
     schema: {
       summary: 'Read the first tax year and the filings',
       response: { 200: taxYearsSchema },
@@ -69,7 +69,7 @@ export function taxRoutes(api: Api, services: Services): void {
   });
 
   api.get('/tax/book-value', {
-    config: { access: 'administer' },
+    config: { access: 'viewReports' },
     schema: { summary: 'Read today’s book value', response: { 200: bookValueSchema } },
     handler: ({ caller: { company } }, reply) =>
       readReport(services, reply, (db) =>
@@ -78,7 +78,7 @@ export function taxRoutes(api: Api, services: Services): void {
   });
 
   api.get('/tax/assets', {
-    config: { access: 'administer' },
+    config: { access: 'viewReports' },
     schema: {
       summary: 'List each asset’s figures for a year',
       querystring: taxAssetQuerySchema,
@@ -91,7 +91,7 @@ export function taxRoutes(api: Api, services: Services): void {
   });
 
   api.get('/tax/locations', {
-    config: { access: 'administer' },
+    config: { access: 'viewReports' },
     schema: {
       summary: 'List the locations where use tax is due',
       querystring: taxLocationQuerySchema,
@@ -104,7 +104,7 @@ export function taxRoutes(api: Api, services: Services): void {
   });
 
   api.get('/tax/payments', {
-    config: { access: 'administer' },
+    config: { access: 'viewReports' },
     schema: {
       summary: 'List a year’s use-tax payments',
       querystring: paymentQuerySchema,
@@ -115,7 +115,7 @@ export function taxRoutes(api: Api, services: Services): void {
   });
 
   api.get('/tax/differences', {
-    config: { access: 'administer' },
+    config: { access: 'viewReports' },
     schema: {
       summary: 'List what differs from a filed year',
       querystring: differenceQuerySchema,
@@ -126,7 +126,7 @@ export function taxRoutes(api: Api, services: Services): void {
   });
 
   api.get('/tax/property', {
-    config: { access: 'administer' },
+    config: { access: 'viewReports' },
     schema: {
       summary: 'Total the property held on a date',
       querystring: propertyDateSchema,
@@ -137,7 +137,7 @@ export function taxRoutes(api: Api, services: Services): void {
   });
 
   api.get('/tax/property/locations', {
-    config: { access: 'administer' },
+    config: { access: 'viewReports' },
     schema: {
       summary: 'List the property held on a date, by location',
       querystring: propertyQuerySchema,
@@ -148,7 +148,7 @@ export function taxRoutes(api: Api, services: Services): void {
   });
 
   api.get('/tax/property/assets', {
-    config: { access: 'administer' },
+    config: { access: 'viewReports' },
     schema: {
       summary: 'List the assets held on a date',
       querystring: propertyQuerySchema,

@@ -8,10 +8,10 @@ import { LazyPhoneSteps } from '../../ui/lazy-phone-steps.tsx';
 import { Link } from '../../ui/link.tsx';
 import { PageHeader } from '../../ui/page-header.tsx';
 
-/** Shown after an invite is accepted. It points members who are not administrators to the phone. */
+/** Shown after an invite is accepted. It points members who do not work at a desk to the phone. */
 export function Welcome({ session }: { session: Session }): ReactNode {
   const { member, company } = session;
-  if (can(member, 'administer')) return <Redirect href="/" />;
+  if (can(member, 'viewReports')) return <Redirect href="/" />;
 
   return (
     <>

@@ -1,4 +1,5 @@
 import { extraFieldPath } from '@tracking/domain/extra-values';
+import { can } from '@tracking/domain/permissions';
 import { ASSET_FIELDS, fieldNames, fieldsVisibleTo } from '@tracking/domain/record-fields';
 import { sharedFieldsSchema, type SharedFields } from '@tracking/domain/schemas/bulk-assets';
 import type { Identity } from '@tracking/domain/schemas/auth';
@@ -39,9 +40,9 @@ export function editableFieldsFor(
   extraFields: ExtraField[],
 ): EditableField[] {
   const shared: string[] = fieldNames(sharedFieldsSchema.shape);
-  const names = fieldsVisibleTo(member, ASSET_FIELDS).filter((name): name is OwnName =>
-    shared.includes(name),
-  );
+  const names = fieldsVisibleTo(member, ASSET_FIELDS)
+    .filter((name): name is OwnName => shared.includes(name))
+    .filter((name) => name !== 'useTaxPaid' || can(member, 'administer'));
   return [...names.map((name) => ownField(name, company.currency)), ...extraFields.map(extraField)];
 }
 

@@ -1,7 +1,9 @@
 import { SimpleGrid, Stack } from '@mantine/core';
+import { can } from '@tracking/domain/permissions';
 import type { Kpis } from '@tracking/domain/schemas/kpis';
 import type { ReactNode } from 'react';
 import { useApiQuery } from '../../store/use-api-query.ts';
+import { useIdentity } from '../../store/use-identity.ts';
 import { DataTable } from '../../ui/data-table.tsx';
 import { PageHeader } from '../../ui/page-header.tsx';
 import { RefreshButton } from '../../ui/refresh-button.tsx';
@@ -17,6 +19,7 @@ import { UnderPerformers } from './under-performers.tsx';
 
 export default function DashboardPage(): ReactNode {
   const { data: kpis, error, isPending } = useApiQuery('/kpis');
+  const isAdmin = can(useIdentity().member, 'administer');
 
   return (
     <>
@@ -33,8 +36,10 @@ export default function DashboardPage(): ReactNode {
       {error && !kpis && <Failed title="The dashboard did not load" error={error} />}
       {kpis && (
         <Stack gap="lg" pb="xl">
-          <BackupWarning />
-          {(kpis.assetCount === 0 || !kpis.firstSteps.hasScan) && <FirstSteps kpis={kpis} />}
+          {isAdmin && <BackupWarning />}
+          {isAdmin && (kpis.assetCount === 0 || !kpis.firstSteps.hasScan) && (
+            <FirstSteps kpis={kpis} />
+          )}
           {kpis.assetCount > 0 && <Figures kpis={kpis} />}
         </Stack>
       )}

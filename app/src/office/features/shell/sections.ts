@@ -26,14 +26,14 @@ interface Section {
 
 /** The sidebar, from the top. A member starts at the first entry that they may see. */
 const SECTIONS: Section[] = [
-  { label: 'Dashboard', href: '/dashboard', icon: LayoutDashboard, access: 'administer' },
+  { label: 'Dashboard', href: '/dashboard', icon: LayoutDashboard, access: 'viewReports' },
   { label: 'Attention', href: '/attention', icon: Inbox, access: 'administer' },
   { label: 'Assets', href: ASSET_LIST_PATH, icon: Package, access: 'member' },
   { label: 'Service', href: '/service', icon: Wrench, access: 'serviceAssets' },
   { label: 'Accounts', href: '/accounts', icon: Store, access: 'member' },
   { label: 'Locations', href: '/locations', icon: MapPin, access: 'member' },
   { label: 'Map', href: '/map', icon: MapIcon, access: 'member' },
-  { label: 'Tax', href: '/tax', icon: Landmark, access: 'administer' },
+  { label: 'Tax', href: '/tax', icon: Landmark, access: 'viewReports' },
   { label: 'Import', href: '/import', icon: Upload, access: 'administer' },
   { label: 'Labels', href: '/labels', icon: QrCode, access: 'editAssets' },
   { label: 'Users', href: '/users', icon: Users, access: 'administer' },

@@ -30,9 +30,15 @@ const EDITOR: Role = {
   grants: { ...NO_GRANTS, canEdit: true, canAddLocations: true, canModifyAssets: true },
 };
 
+const BOOKKEEPER: Role = {
+  name: ROLE_NAMES.bookkeeper,
+  description: 'Read and export the dashboard, revenue and tax, without changing them',
+  grants: { ...NO_GRANTS, canViewReports: true },
+};
+
 const ADMINISTRATOR: Role = {
   name: ROLE_NAMES.administrator,
-  description: 'Everything, including the dashboard, users and settings',
+  description: 'Everything, including imports, users and settings',
   grants: { ...NO_GRANTS, role: 'admin' },
 };
 
@@ -41,6 +47,7 @@ const ROLE_BY_KIND = {
   driver: DRIVER,
   technician: TECHNICIAN,
   editor: EDITOR,
+  bookkeeper: BOOKKEEPER,
   administrator: ADMINISTRATOR,
 };
 
