@@ -33,6 +33,7 @@ const RECORD_NOUNS: Record<RecordType, string> = {
   asset: 'asset',
   account: 'account',
   location: 'location',
+  route: 'route',
   category: 'category',
   field: 'extra field',
   member: 'user',

@@ -73,6 +73,7 @@ const FIELDS: Record<string, FieldWords> = {
   serviceIntervalDays: { label: 'Service interval', describe: counted('day') },
 
   accountId: { label: 'Account', describe: recordName },
+  driverId: { label: 'Driver', describe: recordName },
   pin: { label: 'Pin' },
   undoneImport: { label: 'Undone import' },
   mergedInto: { label: 'Merged into' },

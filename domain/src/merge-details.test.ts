@@ -4,6 +4,9 @@ import { mergeAccountDetails, mergeLocationDetails } from './merge-details.ts';
 const ACCOUNT = {
   customerNumber: null,
   annualRevenueCents: null,
+  agreementNumber: null,
+  agreementStartsOn: null,
+  agreementEndsOn: null,
   contactName: null,
   phone: null,
   email: null,

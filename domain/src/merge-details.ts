@@ -1,3 +1,4 @@
+import { AGREEMENT_FIELDS, endsBeforeStart } from './agreement.ts';
 import { ACCOUNT_FIELDS, fieldNames, LOCATION_FIELDS } from './record-fields.ts';
 import { MOST_REVENUE_CENTS, type Account } from './schemas/account.ts';
 import type { Location } from './schemas/location.ts';
@@ -22,8 +23,12 @@ export function mergeAccountDetails(
   merged: AccountDetails,
 ): MergedDetails<AccountDetails> {
   const { annualRevenueCents, ...fields } = ACCOUNT_FIELDS;
-  const groups = groupsOf(fieldNames(fields), [['contactName', 'phone', 'email']]);
+  const groups = groupsOf(fieldNames(fields), [
+    ['contactName', 'phone', 'email'],
+    [...AGREEMENT_FIELDS],
+  ]);
   const details = withJoinedNotes(fillGaps(survivor, merged, groups), survivor, merged);
+  if (endsBeforeStart({ ...survivor, ...details.changes })) keepAgreement(details, survivor);
 
   const extraIds = Object.keys(merged.extra);
   const extra = fillGaps(survivor.extra, merged.extra, groupsOf(extraIds, []));
@@ -35,6 +40,15 @@ export function mergeAccountDetails(
     details.changes.annualRevenueCents = Math.min(sum, MOST_REVENUE_CENTS);
   }
   return details;
+}
+
+/** One's start and the other's earlier end belong to two agreements. */
+function keepAgreement(details: MergedDetails<AccountDetails>, survivor: AccountDetails): void {
+  for (const field of AGREEMENT_FIELDS) {
+    if (details.changes[field] === undefined) continue;
+    details.changes[field] = undefined;
+    Object.assign(details.kept, { [field]: survivor[field] });
+  }
 }
 
 /** The survivor's gaps are filled, and the notes are joined. A vehicle takes no pin. */

@@ -49,6 +49,10 @@ export const ACCOUNT_FIELDS = {
   phone: { label: 'Phone', kind: 'identifier' },
   email: { label: 'E-mail', kind: 'text' },
   notes: { label: 'Notes', kind: 'text' },
+  agreementNumber: { label: 'Agreement number', kind: 'identifier' },
+  agreementStartsOn: { label: 'Agreement start', kind: 'date' },
+  agreementEndsOn: { label: 'Agreement end', kind: 'date' },
+  monthlyMinimumCents: { label: 'Monthly minimum', kind: 'money', permission: 'seeRevenue' },
 } satisfies Record<Exclude<keyof AccountFields, 'name' | 'extra'>, FieldDescription>;
 
 export const LOCATION_FIELDS = {

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { extraChangesSchema, extraValuesSchema } from './extra-field.ts';
 import {
+  calendarDate,
   cents,
   chosenIdSchema,
   flag,
@@ -25,6 +26,12 @@ export const accountSchema = z.object({
   extra: extraValuesSchema,
   /** Null when unknown, and absent for a member who may not see revenue. */
   annualRevenueCents: z.int().nullable().optional(),
+  agreementNumber: z.string().nullable(),
+  agreementStartsOn: z.iso.date().nullable(),
+  /** The last day on which the agreement holds. */
+  agreementEndsOn: z.iso.date().nullable(),
+  /** What the customer agreed to buy each month. Absent for a member who may not see revenue. */
+  monthlyMinimumCents: z.int().nullable().optional(),
   active: z.boolean(),
 });
 export type Account = z.output<typeof accountSchema>;
@@ -46,6 +53,10 @@ export const accountFieldsSchema = z.object({
   notes: optionalText(2000).optional(),
   extra: extraChangesSchema.optional(),
   annualRevenueCents: cents(MOST_REVENUE_CENTS).nullable().optional(),
+  agreementNumber: optionalText(64).optional(),
+  agreementStartsOn: calendarDate.nullable().optional(),
+  agreementEndsOn: calendarDate.nullable().optional(),
+  monthlyMinimumCents: cents(MOST_REVENUE_CENTS).nullable().optional(),
 });
 export type AccountFields = z.output<typeof accountFieldsSchema>;
 

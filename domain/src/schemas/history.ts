@@ -63,8 +63,8 @@ export const staySchema = z.object({
 export type Stay = z.output<typeof staySchema>;
 
 export const recordTypeSchema = z.enum(
-  ['asset', 'account', 'location', 'category', 'field', 'member', 'company'],
-  'Choose asset, account, location, category, field, member or company.',
+  ['asset', 'account', 'location', 'route', 'category', 'field', 'member', 'company'],
+  'Choose asset, account, location, route, category, field, member or company.',
 );
 export type RecordType = z.output<typeof recordTypeSchema>;
 

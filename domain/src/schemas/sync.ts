@@ -3,6 +3,7 @@ import { accountSchema } from './account.ts';
 import { assetSchema } from './asset.ts';
 import { identitySchema } from './auth.ts';
 import { categorySchema } from './category.ts';
+import { routeDriverSchema } from './delivery-route.ts';
 import { extraFieldSchema } from './extra-field.ts';
 import { locationSchema } from './location.ts';
 import { pageSize } from './page.ts';
@@ -27,9 +28,10 @@ export type RemovedRecord = z.output<typeof removedRecordSchema>;
 
 /** A record never arrives in an earlier page than the records it refers to. */
 export const syncPageSchema = identitySchema.extend({
-  /** These two lists come whole, or are null when nothing at all has changed. */
+  /** These lists come whole, or are null when nothing at all has changed. */
   categories: z.array(categorySchema).nullable(),
   fields: z.array(extraFieldSchema).nullable(),
+  routeDrivers: z.array(routeDriverSchema).nullable(),
   accounts: z.array(accountSchema),
   locations: z.array(locationSchema),
   /** Those removed since the copy was started, and all that were ever merged. */

@@ -1,3 +1,4 @@
+import { ENDS_BEFORE_START } from '@tracking/domain/agreement';
 import pg from 'pg';
 import { errors, type ApiError } from '../errors.ts';
 
@@ -8,6 +9,7 @@ export const VEHICLE_REFUSALS = {
 
 /** The constraints that a user's input can run into, and what to tell them. */
 const REFUSALS: Record<string, ApiError> = {
+  accounts_agreement_in_order: errors.invalid({ agreementEndsOn: ENDS_BEFORE_START }),
   accounts_unique_name: errors.conflict('name', 'Another account has this name.'),
   accounts_unique_number: errors.conflict('customerNumber', 'Another account has this number.'),
   assets_unique_code: errors.conflict('code', 'Another asset has this code.'),

@@ -19,6 +19,7 @@ export async function findRecordNames(
       (select concat_ws(' · ', ${ownerName}, name) from locations where ${isWanted}),
       (select name from accounts where ${isWanted}),
       (select name from categories where ${isWanted}),
+      (select name from routes where ${isWanted}),
       (select name from extra_fields where ${isWanted}),
       (select coalesce(name, email) from members where ${isWanted}),
       (select name from companies where id = ${companyId} and id = wanted.id),

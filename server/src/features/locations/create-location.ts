@@ -12,6 +12,7 @@ import type { Write } from '../../db/write.ts';
 import { requireActive } from '../tracking/active.ts';
 import { presentIdOf } from '../tracking/follow-merges.ts';
 import { addPinChanges } from '../tracking/pin-changes.ts';
+import { withRouteSpellings } from './route-spellings.ts';
 
 /** Every company starts with one storage location, which has only this name. */
 export const FIRST_STORAGE_NAME = 'Storage';
@@ -36,10 +37,11 @@ export async function createLocation(
 
 export async function insertLocations(
   write: Write,
-  locations: LocationToInsert[],
+  given: LocationToInsert[],
   pinSource: 'entered' | 'imported',
 ): Promise<void> {
-  if (locations.length === 0) return;
+  if (given.length === 0) return;
+  const locations = await withRouteSpellings(write, given);
   const accountIds = locations.flatMap((location) => location.accountId ?? []);
   const accountSearchTexts = await loadAccountSearchTexts(write, accountIds);
   const rows = locations.map((location) => ({

@@ -10,11 +10,12 @@ import { queueStrayUpdate } from '../tracking/mark-strays.ts';
 import { addPinChanges } from '../tracking/pin-changes.ts';
 import { remeasureAssetsAt } from '../tracking/remeasure.ts';
 import { locationKeys } from './create-location.ts';
+import { withRouteSpellings } from './route-spellings.ts';
 
 export async function editLocation(
   write: Write,
   id: string,
-  edit: LocationEdit,
+  given: LocationEdit,
   pinSource: 'entered' | 'imported' = 'entered',
 ): Promise<void> {
   const before = await write.db
@@ -23,6 +24,7 @@ export async function editLocation(
     .where('companyId', '=', write.companyId)
     .where('id', '=', id)
     .executeTakeFirstOrThrow(() => errors.notFound('location'));
+  const [edit = given] = await withRouteSpellings(write, [given]);
   const becomesVehicle = edit.isVehicle === true && !before.isVehicle;
   const changes = changesOf(before, becomesVehicle ? { ...edit, lat: null, lng: null } : edit);
   if (Object.keys(changes).length === 0) return;

@@ -116,7 +116,13 @@ function rankAccounts(
 function visibleTo(member: Grants, all: AccountKpis): AccountKpis {
   if (can(member, 'seeRevenue')) return all;
 
-  const { annualRevenueCents, returnPercent, shortfallCents, ...withoutRevenue } = all;
+  const {
+    annualRevenueCents,
+    monthlyMinimumCents,
+    returnPercent,
+    shortfallCents,
+    ...withoutRevenue
+  } = all;
   if (can(member, 'seeCost')) return withoutRevenue;
 
   const { loanedValueCents, lackingCostCount, ...withoutMoney } = withoutRevenue;

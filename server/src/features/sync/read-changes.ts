@@ -11,6 +11,7 @@ import { selectAssets } from '../assets/read-assets.ts';
 import { listCategories } from '../categories/read-categories.ts';
 import { listVisibleFields } from '../fields/read-fields.ts';
 import { selectLocations } from '../locations/read-locations.ts';
+import { listRouteDrivers } from '../locations/route-drivers.ts';
 import { readRemovals } from './read-removals.ts';
 import { changedAfter, resumeFrom, type Position, type SyncCursor } from './sync-cursor.ts';
 
@@ -51,16 +52,18 @@ export async function readChanges(
       ...NO_ROWS,
       categories: null,
       fields: null,
+      routeDrivers: null,
       cursor: encodeCursor(cursor),
       hasMore: false,
       reset,
     };
   }
 
-  const { rows, positions, categories, fields } = await readSnapshot(db, async (snapshot) => ({
+  const { rows, positions, ...wholeLists } = await readSnapshot(db, async (snapshot) => ({
     ...(await readChangedRows(snapshot, member, cursor, limit)),
     categories: await listCategories({ db: snapshot, companyId: member.companyId }),
     fields: await listVisibleFields(snapshot, member),
+    routeDrivers: await listRouteDrivers(snapshot, member.companyId),
   }));
   const hasMore = Object.values(rows).flat().length === limit;
   const next: SyncCursor = {
@@ -68,7 +71,7 @@ export async function readChanges(
     ...positions,
     completeAt: hasMore ? null : counter.changeSeq,
   };
-  return { ...rows, categories, fields, cursor: encodeCursor(next), hasMore, reset };
+  return { ...rows, ...wholeLists, cursor: encodeCursor(next), hasMore, reset };
 }
 
 /**

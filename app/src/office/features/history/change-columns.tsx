@@ -13,6 +13,7 @@ const PATH_OF: Record<RecordType, (id: string) => string> = {
   asset: assetPath,
   account: accountPath,
   location: locationPath,
+  route: () => '/routes',
   category: () => '/settings?tab=categories',
   field: () => '/settings?tab=fields',
   member: () => '/users',

@@ -23,6 +23,7 @@ const KINDS: { value: RecordType; label: string }[] = [
   { value: 'asset', label: 'Assets' },
   { value: 'account', label: 'Accounts' },
   { value: 'location', label: 'Locations' },
+  { value: 'route', label: 'Routes' },
   { value: 'member', label: 'Users' },
   { value: 'company', label: 'Settings' },
 ];

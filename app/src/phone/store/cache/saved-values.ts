@@ -1,5 +1,6 @@
 import type { Identity } from '@tracking/domain/schemas/auth';
 import type { Category } from '@tracking/domain/schemas/category';
+import type { RouteDriver } from '@tracking/domain/schemas/delivery-route';
 import type { ExtraField } from '@tracking/domain/schemas/extra-field';
 import type { Instant } from '@tracking/domain/time';
 import { sql, type Sql, type Statement } from '../../device/sql.ts';
@@ -17,6 +18,7 @@ interface SavedValues {
   identity: Identity;
   categories: Category[];
   fields: ExtraField[];
+  routeDrivers: RouteDriver[];
   cursor: string;
   /** The version and protocol number of the app that stored the lists and the cursor. */
   downloadedBy: string;

@@ -58,6 +58,7 @@ export async function savePage(
     valueStatement('identity', { member: page.member, company: page.company }),
     ...(page.categories ? [valueStatement('categories', page.categories)] : []),
     ...(page.fields ? [valueStatement('fields', page.fields)] : []),
+    ...(page.routeDrivers ? [valueStatement('routeDrivers', page.routeDrivers)] : []),
     valueStatement('cursor', page.cursor),
     valueStatement('downloadedBy', downloadedBy),
     valueStatement('updatedAt', updatedAt),
