@@ -33,6 +33,7 @@ const SERVER_FEATURE_ORDER = [
   'categories',
   'locations',
   'accounts',
+  'revenue',
   'merges',
   'scans',
   'service',

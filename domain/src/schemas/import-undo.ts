@@ -16,6 +16,7 @@ const keptReason = z.enum([
   'inUse',
   'filed',
   'hasFiles',
+  'hasRevenue',
   'mergedInto',
 ]);
 export type KeptReason = z.output<typeof keptReason>;

@@ -7,6 +7,7 @@ import { copyPlaceSearchText } from '../assets/place-search-text.ts';
 import { handOverAttachments } from '../attachments/hand-over.ts';
 import { locationKeys } from '../locations/create-location.ts';
 import { removeAccounts } from '../removals/remove-accounts.ts';
+import { handOverFigures } from '../revenue/hand-over-figures.ts';
 import { listLocationNames } from './location-names.ts';
 import { replacingId, scanIdsNaming } from './scans-naming.ts';
 
@@ -22,6 +23,7 @@ export async function takeAccountStep(
   if (!(await moveLocations(write, id, survivorId))) return false;
   if (!(await moveScans(write, id, survivorId))) return false;
   await handOverAttachments(write, 'accountId', id, survivorId);
+  await handOverFigures(write, id, survivorId);
   await removeAccounts(write, [id]);
   return true;
 }

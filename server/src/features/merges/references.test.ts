@@ -9,6 +9,8 @@ const HANDLED_TABLES = [
   'locations',
   'pin_changes',
   'placements',
+  'revenue_figures',
+  'revenue_refreshes',
   'scans',
   'use_tax_payments',
 ];

@@ -75,6 +75,8 @@ const SPECIAL_CASES: Record<CreatedType, Cases> = {
     when exists (${rowsOf('locations', 'accountId')} and locations.id <> all(${removedIds}))
       then 'inUse'
     when exists (${rowsOf('attachments', 'accountId')}) then 'hasFiles'
+    when exists (${rowsOf('revenueFigures', 'accountId')}) then 'hasRevenue'
+    when record.kept_until is not null then 'changed'
     when exists (${rowsOf('removedRecords', 'mergedIntoId')}) then 'mergedInto'
   `,
   category: ({ removedIds, recategorizedIds }) => sql`

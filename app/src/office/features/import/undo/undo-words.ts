@@ -18,6 +18,7 @@ export function describeReason({ recordType, field, reason }: Leftover): string 
     inUse: IN_USE[recordType],
     filed: 'A filed tax year has an asset there',
     hasFiles: 'A photo or document has been added to it',
+    hasRevenue: 'It has monthly revenue',
     mergedInto: `Another ${recordType} has been merged into it`,
     taken: `Another ${recordType} has the ${field === 'disposal' ? 'code' : 'earlier value'} now`,
     deleted: 'What it was before has been deleted',

@@ -1,0 +1,39 @@
+import type { Month } from '@tracking/domain/month';
+import type { RevenueFigure } from '@tracking/domain/monthly-revenue';
+import type { Instant } from '@tracking/domain/time';
+import { anyOf } from '../../db/conditions.ts';
+import type { Database } from '../../db/database.ts';
+
+interface Scope {
+  db: Database;
+  companyId: string;
+}
+
+export interface StoredFigure extends RevenueFigure {
+  accountId: string;
+  enteredAt: Instant;
+}
+
+export function readFigures(
+  { db, companyId }: Scope,
+  accountIds: string[],
+): Promise<StoredFigure[]> {
+  return db
+    .selectFrom('revenueFigures')
+    .select(['accountId', 'month', 'cents', 'isTyped', 'enteredAt'])
+    .where('companyId', '=', companyId)
+    .where('accountId', '=', anyOf(accountIds))
+    .execute();
+}
+
+export function readImportedMonths({
+  db,
+  companyId,
+}: Scope): Promise<{ month: Month; enteredAt: Instant }[]> {
+  return db
+    .selectFrom('importedMonths')
+    .select(['month', 'enteredAt'])
+    .where('companyId', '=', companyId)
+    .orderBy('month')
+    .execute();
+}

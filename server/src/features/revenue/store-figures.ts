@@ -1,0 +1,98 @@
+// These writers only mark accounts as due. `refreshDueRevenue` then works out what follows.
+import type { Month } from '@tracking/domain/month';
+import type { RevenueFigure } from '@tracking/domain/monthly-revenue';
+import { dateIn, type Instant } from '@tracking/domain/time';
+import { sql, type RawBuilder } from 'kysely';
+import { anyOf } from '../../db/conditions.ts';
+import type { Write } from '../../db/write.ts';
+
+export interface FigureKey {
+  accountId: string;
+  month: Month;
+}
+
+export interface FigureToStore extends FigureKey, RevenueFigure {
+  /** Now, unless given. */
+  enteredAt?: Instant;
+}
+
+/** Each replaces the account's figure for its month, whether that was typed or imported. */
+export async function storeFigures(write: Write, figures: FigureToStore[]): Promise<void> {
+  if (figures.length === 0) return;
+  await sql`
+    insert into revenue_figures (company_id, account_id, month, cents, is_typed, entered_at)
+    select ${write.companyId}, * from unnest(
+      ${figures.map(({ accountId }) => accountId)}::uuid[],
+      ${figures.map(({ month }) => month)}::text[],
+      ${figures.map(({ cents }) => cents)}::bigint[],
+      ${figures.map(({ isTyped }) => isTyped)}::boolean[],
+      ${figures.map(({ enteredAt }) => enteredAt ?? write.now)}::timestamptz[]
+    )
+    on conflict (company_id, account_id, month) do update
+    set cents = excluded.cents, is_typed = excluded.is_typed, entered_at = excluded.entered_at
+  `.execute(write.db);
+  await markDue(write, accountsOf(figures));
+}
+
+export async function removeFigures(write: Write, keys: FigureKey[]): Promise<void> {
+  if (keys.length === 0) return;
+  await sql`
+    delete from revenue_figures
+    where company_id = ${write.companyId} and (account_id, month) in (
+      select * from unnest(
+        ${keys.map(({ accountId }) => accountId)}::uuid[],
+        ${keys.map(({ month }) => month)}::text[]
+      )
+    )
+  `.execute(write.db);
+  await markDue(write, accountsOf(keys));
+}
+
+/** From here on these months are every account's, and imported figures in them count. */
+export async function storeImportedMonths(
+  write: Write,
+  months: { month: Month; enteredAt?: Instant }[],
+): Promise<void> {
+  if (months.length === 0) return;
+  const { companyId, now } = write;
+  await write.db
+    .insertInto('importedMonths')
+    .values(months.map(({ month, enteredAt = now }) => ({ companyId, month, enteredAt })))
+    .onConflict((conflict) =>
+      conflict
+        .columns(['companyId', 'month'])
+        .doUpdateSet((eb) => ({ enteredAt: eb.ref('excluded.enteredAt') })),
+    )
+    .execute();
+  await markDue(write, accountsWithFigures(write));
+}
+
+/** Their imported figures stop counting. The caller removes those, a part in each write. */
+export async function removeImportedMonths(write: Write, months: Month[]): Promise<void> {
+  if (months.length === 0) return;
+  await write.db
+    .deleteFrom('importedMonths')
+    .where('companyId', '=', write.companyId)
+    .where('month', '=', anyOf(months))
+    .execute();
+  await markDue(write, accountsWithFigures(write));
+}
+
+async function markDue(write: Write, accountIds: RawBuilder<unknown>): Promise<void> {
+  await sql`
+    insert into revenue_refreshes (company_id, account_id, due_on)
+    select ${write.companyId}, id, ${dateIn(write.company.timeZone, write.now)}
+    from (${accountIds}) as due (id)
+    on conflict (company_id, account_id) do update set due_on = excluded.due_on
+    where revenue_refreshes.due_on > excluded.due_on
+  `.execute(write.db);
+}
+
+function accountsOf(keys: FigureKey[]): RawBuilder<unknown> {
+  const ids = new Set(keys.map(({ accountId }) => accountId));
+  return sql`select unnest(${[...ids]}::uuid[])`;
+}
+
+function accountsWithFigures({ companyId }: Write): RawBuilder<unknown> {
+  return sql`select distinct account_id from revenue_figures where company_id = ${companyId}`;
+}
