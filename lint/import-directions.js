@@ -36,6 +36,7 @@ const SERVER_FEATURE_ORDER = [
   'revenue',
   'merges',
   'scans',
+  'receipts',
   'service',
   'history',
   'settings',

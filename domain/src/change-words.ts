@@ -62,6 +62,7 @@ export function describeAction({ action, recordType, fields }: LoggedChange): st
     renewedInvite: 'Renewed invite',
     setPassword: 'Set new password',
     dismissedTag: 'Dismissed unknown tag',
+    voidedReceipt: 'Voided receipt',
     dismissedFind: 'Kept found asset written off',
     dismissedVisit: 'Said that the record is right',
     issuedCodes: 'Made new codes for labels',

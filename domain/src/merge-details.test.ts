@@ -22,6 +22,7 @@ const LOCATION = {
   postalCode: null,
   contactName: null,
   phone: null,
+  email: null,
   route: null,
   notes: null,
   lat: null,

@@ -58,7 +58,7 @@ export function mergeLocationDetails(
 ): MergedDetails<LocationDetails> {
   const groups = groupsOf(fieldNames(LOCATION_FIELDS), [
     ['address', 'city', 'county', 'state', 'postalCode'],
-    ['contactName', 'phone'],
+    ['contactName', 'phone', 'email'],
     // Two locations that differ in being a vehicle clash here, so the pin stays behind.
     survivor.isVehicle ? ['isVehicle', 'lat', 'lng'] : ['lat', 'lng'],
   ]);

@@ -63,6 +63,7 @@ export const LOCATION_FIELDS = {
   postalCode: { label: 'Postal code', kind: 'identifier' },
   contactName: { label: 'Contact', kind: 'text' },
   phone: { label: 'Phone', kind: 'identifier' },
+  email: { label: 'E-mail', kind: 'text' },
   route: { label: 'Route', kind: 'text' },
   notes: { label: 'Notes', kind: 'text' },
   lat: { label: 'Latitude', kind: 'degrees' },

@@ -20,6 +20,8 @@ await runCommand(async () => {
         CategoryIcon: '@tracking/domain/schemas/category',
         ExtraValues: '@tracking/domain/schemas/extra-field',
         FormerCode: '@tracking/domain/schemas/asset',
+        ListedReceipt: '@tracking/domain/schemas/receipt',
+        Signature: '@tracking/domain/schemas/receipt',
       },
       overrides: {
         columns: {
@@ -30,6 +32,8 @@ await runCommand(async () => {
           // It is written as JSON text, since pg would send an array as one of PostgreSQL's own.
           'assets.former_codes': 'ColumnType<FormerCode[], string | undefined, string>',
           'categories.icon': 'Generated<CategoryIcon>',
+          'receipts.counts': "ColumnType<ListedReceipt['counts'], string, never>",
+          'receipts.signature': 'ColumnType<Signature, string, never>',
         },
       },
       outFile: path.join(import.meta.dirname, '../src/db/tables.ts'),

@@ -26,6 +26,7 @@ import { locationRoutes } from './features/locations/location-routes.ts';
 import { mapRoutes } from './features/maps/map-routes.ts';
 import { memberRoutes } from './features/members/member-routes.ts';
 import { mergeRoutes } from './features/merges/merge-routes.ts';
+import { receiptRoutes } from './features/receipts/receipt-routes.ts';
 import { restoreRoutes } from './features/restores/restore-routes.ts';
 import { scanRoutes } from './features/scans/scan-routes.ts';
 import { serviceRoutes } from './features/service/service-routes.ts';
@@ -95,6 +96,7 @@ export async function apiRoutes(api: Api, { services, importJobs, limits }: Part
   scanRoutes(api, services);
   serviceRoutes(api, services);
   attachmentRoutes(api, services);
+  receiptRoutes(api, services);
   syncRoutes(api, services);
   reportRoutes(api, services);
   attentionRoutes(api, services);

@@ -11,6 +11,7 @@ import { maps } from './routes/maps.ts';
 import { merges } from './routes/merges.ts';
 import { people } from './routes/people.ts';
 import { places } from './routes/places.ts';
+import { receipts } from './routes/receipts.ts';
 import { reports } from './routes/reports.ts';
 import { scans } from './routes/scans.ts';
 import { service } from './routes/service.ts';
@@ -30,6 +31,7 @@ export const ROUTES: Record<string, RouteCase> = {
   ...scans,
   ...service,
   ...attachments,
+  ...receipts,
   ...importCases,
   ...exportCases,
   ...labelCases,

@@ -4,6 +4,7 @@ import {
   calendarDate,
   cents,
   chosenIdSchema,
+  contactEmail,
   flag,
   optionalText,
   queryFlag,
@@ -36,12 +37,6 @@ export const accountSchema = z.object({
 });
 export type Account = z.output<typeof accountSchema>;
 
-// Not one strict address: customer lists hold several in a cell, with names between them.
-const email = optionalText(254).refine(
-  (given) => given === null || /\S@\S/.test(given),
-  'Enter an e-mail address.',
-);
-
 export const MOST_REVENUE_CENTS = 1e13;
 
 export const accountFieldsSchema = z.object({
@@ -49,7 +44,7 @@ export const accountFieldsSchema = z.object({
   customerNumber: optionalText(64).optional(),
   contactName: optionalText(200).optional(),
   phone: optionalText(100).optional(),
-  email: email.optional(),
+  email: contactEmail.optional(),
   notes: optionalText(2000).optional(),
   extra: extraChangesSchema.optional(),
   annualRevenueCents: cents(MOST_REVENUE_CENTS).nullable().optional(),

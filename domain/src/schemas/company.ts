@@ -3,6 +3,7 @@ import { CURRENCY_CODES } from '../money.ts';
 import { isTimeZone } from '../time.ts';
 import { numberBetween, optionalText, requiredText, text, version, wholeNumber } from './fields.ts';
 
+export const MAX_TERMS_LENGTH = 20_000;
 const LONGEST_LINK = 2000;
 const NOT_A_LINK = 'Enter a link that starts with https://, with no space or login in it.';
 
@@ -15,6 +16,8 @@ export const companySchema = z.object({
   currency: z.string(),
   timeZone: z.string(),
   targetReturnPercent: z.number(),
+  /** Plain text, which a customer reads before signing a receipt. */
+  loanTerms: z.string().nullable(),
   createdAt: z.iso.datetime(),
 });
 export type Company = z.output<typeof companySchema>;
@@ -45,6 +48,7 @@ const installLink = optionalText(LONGEST_LINK).pipe(webLink(LONGEST_LINK).nullab
 export const settingsFields = companyFields.extend({
   iosInstallUrl: installLink,
   androidInstallUrl: installLink,
+  loanTerms: optionalText(MAX_TERMS_LENGTH),
 });
 
 export const companyEditSchema = settingsFields.partial().extend({ version });

@@ -58,6 +58,12 @@ export function optionalText(maxLength: number): z.ZodType<string | null, string
     .nullable();
 }
 
+// Not one strict address: customer lists hold several in a cell, with names between them.
+export const contactEmail = optionalText(254).refine(
+  (given) => given === null || /\S@\S/.test(given),
+  'Enter an e-mail address.',
+);
+
 export const bothCoordinatesOrNone = z.refine<{ lat?: number | null; lng?: number | null }>(
   ({ lat, lng }) => typeof lat === typeof lng,
   { path: ['lat'], error: 'Give both latitude and longitude, or neither.' },

@@ -88,6 +88,7 @@ const changeActionSchema = z.enum([
   'renewedInvite',
   'setPassword',
   'dismissedTag',
+  'voidedReceipt',
   'dismissedFind',
   'dismissedVisit',
   'issuedCodes',

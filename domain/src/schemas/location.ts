@@ -3,6 +3,7 @@ import { withoutZeroPoint } from '../distance.ts';
 import {
   bothCoordinatesOrNone,
   chosenIdSchema,
+  contactEmail,
   flag,
   id,
   latitude,
@@ -32,6 +33,7 @@ export const locationSchema = z.object({
   postalCode: z.string().nullable(),
   contactName: z.string().nullable(),
   phone: z.string().nullable(),
+  email: z.string().nullable(),
   route: z.string().nullable(),
   notes: z.string().nullable(),
   isVehicle: z.boolean(),
@@ -64,6 +66,7 @@ export const locationFieldsSchema = z.object({
   postalCode: optionalText(20).optional(),
   contactName: optionalText(200).optional(),
   phone: optionalText(100).optional(),
+  email: contactEmail.optional(),
   route: optionalText(100).optional(),
   notes: optionalText(2000).optional(),
   isVehicle: flag.optional(),

@@ -50,6 +50,7 @@ import {
   propertyLocationSchema,
   propertyTotalsSchema,
 } from './property-tax.ts';
+import { listedReceiptSchema, receiptSchema } from './receipt.ts';
 import { restoreNoticeSchema } from './restore.ts';
 import { scanResultsSchema, scanSchema, whereaboutsSchema } from './scan.ts';
 import {
@@ -95,6 +96,7 @@ const listRepliesSchema = z.object({
   '/locations': pageOf(namedLocationSchema),
   '/locations/counts': pageOf(countedLocationSchema),
   '/members': pageOf(listedMemberSchema),
+  '/receipts': pageOf(listedReceiptSchema),
   '/scans': pageOf(scanSchema),
   '/service-list': pageOf(waitingAssetSchema),
   '/service-records': pageOf(listedServiceRecordSchema),
@@ -148,6 +150,7 @@ export const repliesSchema = z.object({
     '/me/digest': digestSettingsSchema,
     '/me/fault-mail': faultMailSettingsSchema,
     '/phone-setup': phoneSetupSchema,
+    '/receipts/:id': receiptSchema,
     '/restore-notice': restoreNoticeSchema,
     '/service-records/:id': serviceRecordSchema,
     '/service-records/cost': serviceCostSchema,
@@ -191,6 +194,7 @@ export const repliesSchema = z.object({
     '/locations/:id/merge': namedLocationSchema,
     '/locations/:id/pin/undo': namedLocationSchema,
     '/members/:id/invite': sentInviteSchema,
+    '/receipts': scanResultsSchema,
     '/service-records': scanResultsSchema,
     '/swaps': scanResultsSchema,
     '/tax/filings': filingSchema,

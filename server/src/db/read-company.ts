@@ -5,7 +5,7 @@ export async function getCompany(db: Database, companyId: string): Promise<Compa
   return db
     .selectFrom('companies')
     .select(['id', 'version', 'name', 'currency', 'timeZone', 'createdAt'])
-    .select(['scanIntervalDays', 'radiusMeters', 'targetReturnPercent'])
+    .select(['scanIntervalDays', 'radiusMeters', 'targetReturnPercent', 'loanTerms'])
     .where('id', '=', companyId)
     .executeTakeFirstOrThrow();
 }

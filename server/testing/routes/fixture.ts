@@ -13,6 +13,7 @@ import { addField, addUnusedCategory, categoryNamed } from '../definitions.ts';
 import { addDeskMove } from '../desk-move.ts';
 import { brewerList, importList, previewList } from '../imports.ts';
 import { Person } from '../person.ts';
+import { signFor } from '../receipts.ts';
 import { resetTokenOf } from '../reset-token.ts';
 import { server } from '../server-of-this-file.ts';
 import { logService } from '../service.ts';
@@ -37,6 +38,7 @@ export interface Fixture extends CompanyWithOneAsset {
   preview: { id: string };
   imported: { id: string };
   labelRunId: string;
+  receipt: { id: string };
   /** Of an edit of many, made to `deletedAsset`. */
   changeIds: string[];
   category: Category;
@@ -102,6 +104,9 @@ export async function createFixture(route?: string): Promise<Fixture> {
   const imported = needs('/import/:id/undo')
     ? await importList(company.admin, 'accounts', ['Account', 'Gull Diner'])
     : NOT_MADE;
+  const receipt = needs('/receipts')
+    ? await signFor(company.scanner, company.location, [company.asset])
+    : NOT_MADE;
   const labelRunId = await writeCompany(server, company.admin.member, (write) =>
     issueRun(write, 'TAG', 2),
   );
@@ -125,6 +130,7 @@ export async function createFixture(route?: string): Promise<Fixture> {
     preview,
     imported,
     labelRunId,
+    receipt,
     changeIds,
     category,
     unusedCategory,

@@ -6,10 +6,12 @@ import { Fact } from './facts.tsx';
 interface Contact {
   contactName: string | null;
   phone: string | null;
+  email: string | null;
 }
 
 /** Only what is known of the contact. */
-export function ContactFacts({ contact: { contactName, phone } }: { contact: Contact }): ReactNode {
+export function ContactFacts({ contact }: { contact: Contact }): ReactNode {
+  const { contactName, phone, email } = contact;
   const url = phone && phoneUrl(phone);
   return (
     <>
@@ -25,6 +27,7 @@ export function ContactFacts({ contact: { contactName, phone } }: { contact: Con
           )}
         </Fact>
       )}
+      {email && <Fact label="E-mail">{email}</Fact>}
     </>
   );
 }

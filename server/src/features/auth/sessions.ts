@@ -47,7 +47,7 @@ export async function findCaller(services: Services, token: string): Promise<Cal
     .select(MEMBER_COLUMNS)
     .select(['expiresAt', 'companies.version as companyVersion', 'companies.name as companyName'])
     .select(['scanIntervalDays', 'radiusMeters', 'currency', 'timeZone', 'targetReturnPercent'])
-    .select('companies.createdAt')
+    .select(['loanTerms', 'companies.createdAt'])
     .where('sessions.id', '=', claims.sessionId)
     .where('sessions.expiresAt', '>', services.clock.now())
     .where('members.authUserId', '=', claims.authUserId)

@@ -26,6 +26,7 @@ const SITE = {
   county: 'Morris',
   state: 'NJ',
   postalCode: '07801',
+  email: 'pier@gull.example',
   contactName: 'Front desk',
   phone: '05550101',
   route: '12.500',

@@ -31,7 +31,16 @@ const USUAL_FIELDS: Record<ImportKind, ImportField[]> = {
     'email',
     'notes',
   ],
-  locations: ['accountName', 'locationName', ...ADDRESS, 'contactName', 'phone', 'route', 'notes'],
+  locations: [
+    'accountName',
+    'locationName',
+    ...ADDRESS,
+    'contactName',
+    'phone',
+    'email',
+    'route',
+    'notes',
+  ],
 };
 
 /** Headers alone, since an example row would sooner or later be imported. */

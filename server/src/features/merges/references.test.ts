@@ -9,6 +9,7 @@ const HANDLED_TABLES = [
   'locations',
   'pin_changes',
   'placements',
+  'receipts',
   'revenue_figures',
   'revenue_refreshes',
   'scans',

@@ -15,7 +15,6 @@ export function AccountFacts({ account }: { account: Account }): ReactNode {
     <Panel title="Details">
       <Facts>
         <ContactFacts contact={account} />
-        {email && <Fact label="E-mail">{email}</Fact>}
         <ExtraFacts recordType="account" record={account} />
         {notes && <Fact label="Notes">{notes}</Fact>}
       </Facts>

@@ -46,6 +46,7 @@ export function LocationFields({ form }: { form: OfficeLocationForm }): ReactNod
         <OptionalInput form={form} name="contactName" label="Contact" />
         <OptionalInput form={form} name="phone" label="Phone" type="tel" />
       </SimpleGrid>
+      <OptionalInput form={form} name="email" label="E-mail" inputMode="email" />
       {!hasNoPin && (
         <TextInput
           label="Pin"

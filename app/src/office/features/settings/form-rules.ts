@@ -29,6 +29,7 @@ export const settingsFormRules: FormRules<SettingsValues, Settings> = {
     targetReturnPercent: settings ? percentForEditing(settings.targetReturnPercent) : '',
     timeZone: settings?.timeZone ?? '',
     currency: settings?.currency ?? '',
+    loanTerms: settings?.loanTerms ?? '',
     iosInstallUrl: settings?.iosInstallUrl ?? '',
     androidInstallUrl: settings?.androidInstallUrl ?? '',
   }),

@@ -33,15 +33,6 @@ export function AccountFields({ control, extraFields }: AccountFieldsProps): Rea
         inputMode="decimal"
       />
       <ContactFields control={control} />
-      <FormField
-        control={control}
-        name="email"
-        label="E-mail"
-        placeholder="Optional"
-        inputMode="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-      />
       <ExtraFields control={control} fields={extraFields} />
       <FormField control={control} name="notes" label="Notes" placeholder="Optional" multiline />
     </>

@@ -22,6 +22,7 @@ export function LocationFacts({ location }: { location: Location }): ReactNode {
       {route !== null && <Fact name="Route" value={route} />}
       {!isVehicle && <PinFact location={location} />}
       <Notes notes={notes} />
+      {location.email ? <Fact name="E-mail" value={location.email} /> : null}
       <ContactFacts contact={location} />
     </>
   );

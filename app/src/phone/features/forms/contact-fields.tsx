@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import type { Control, FieldPathByValue, FieldValues } from 'react-hook-form';
 import { FormField } from '../../ui/text-field.tsx';
 
-type Contact = { contactName: string | null; phone: string | null };
+type Contact = { contactName: string | null; phone: string | null; email: string | null };
 
 export function ContactFields<Values extends Contact>({
   control,
@@ -25,6 +25,15 @@ export function ContactFields<Values extends Contact>({
         label="Phone"
         placeholder="Optional"
         inputMode="tel"
+      />
+      <FormField
+        control={control}
+        name={'email' as Name}
+        label="E-mail"
+        placeholder="Optional"
+        inputMode="email"
+        autoCapitalize="none"
+        autoCorrect={false}
       />
     </>
   );
