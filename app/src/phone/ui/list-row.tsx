@@ -13,6 +13,8 @@ interface ListRowProps {
   picture?: ReactNode;
   /** Goes under the words, such as a light. */
   children?: ReactNode;
+  /** For a list that must show many rows: less padding and a one-line title. Its subtitle is never cut. */
+  dense?: boolean;
   onPress?: () => void;
 }
 
@@ -22,16 +24,21 @@ export function ListRow({
   detail,
   picture,
   children,
+  dense,
   onPress,
 }: ListRowProps): ReactNode {
   const palette = usePalette();
-  const style = [styles.row, { backgroundColor: palette.surface, borderColor: palette.border }];
+  const style = [
+    styles.row,
+    dense && styles.dense,
+    { backgroundColor: palette.surface, borderColor: palette.border },
+  ];
   const content = (
     <>
       {picture}
       <View style={styles.words}>
         <View style={styles.heading}>
-          <Text variant="strong" numberOfLines={2} style={styles.title}>
+          <Text variant="strong" numberOfLines={dense ? 1 : 2} style={styles.title}>
             {title}
           </Text>
           <Text variant="small" muted numberOfLines={1} style={styles.detail}>
@@ -39,7 +46,7 @@ export function ListRow({
           </Text>
         </View>
         {subtitle ? (
-          <Text variant="small" muted numberOfLines={2}>
+          <Text variant="small" muted numberOfLines={dense ? undefined : 2}>
             {subtitle}
           </Text>
         ) : null}
@@ -75,6 +82,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.md,
     borderBottomWidth: StyleSheet.hairlineWidth,
   },
+  dense: { paddingVertical: space.sm },
   words: { flex: 1 },
   heading: { flexDirection: 'row', alignItems: 'baseline', gap: space.md },
   title: { flex: 1 },

@@ -10,11 +10,13 @@ interface AssetRowProps {
   asset: AssetWithStatus;
   /** Where it is assigned, for a list whose heading already says some or all of that. */
   place?: string | null;
+  dense?: boolean;
 }
 
 export function AssetRow({
   asset,
   place = fullPlaceName(asset.accountName, asset.locationName),
+  dense,
 }: AssetRowProps): ReactNode {
   const router = useRouter();
   return (
@@ -22,6 +24,7 @@ export function AssetRow({
       title={asset.name}
       detail={asset.code}
       subtitle={place}
+      dense={dense}
       picture={<AssetPicture asset={asset} />}
       onPress={() => router.navigate(`/asset/${asset.id}`)}
     >

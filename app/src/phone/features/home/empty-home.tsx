@@ -4,7 +4,7 @@ import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import type { ReactNode } from 'react';
 import type { LightFilter } from '../../store/cache/light-sql.ts';
-import type { Home } from '../../store/read-home.ts';
+import type { Home } from '../../store/home/read-home.ts';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { STATUS_ICONS } from '../../ui/light.tsx';
 
@@ -14,8 +14,8 @@ interface EmptyHomeProps {
 }
 
 export function EmptyHome({ home, filter }: EmptyHomeProps): ReactNode {
-  const { isDownloadComplete, counts, view } = home;
-  const onRoute = view.route === null ? '' : ` on ${view.route}`;
+  const { isDownloadComplete, counts, shownRoutes } = home;
+  const onRoute = shownRoutes === null ? '' : ` on ${shownRoutes.join(', ')}`;
 
   if (!isDownloadComplete) {
     return (
@@ -26,7 +26,7 @@ export function EmptyHome({ home, filter }: EmptyHomeProps): ReactNode {
       />
     );
   }
-  if (view.route === null && totalOfLights(counts) === 0) {
+  if (shownRoutes === null && totalOfLights(counts) === 0) {
     return <EmptyState icon={ScanBarcode} title="No assets yet. Scan a sticker to begin." />;
   }
   if (filter === 'due') {

@@ -5,32 +5,36 @@ import Route from 'lucide-react-native/icons/route';
 import { useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { radius, space } from '../../../common/tokens.ts';
-import type { DueListView } from '../../store/cache/saved-values.ts';
-import type { Home } from '../../store/read-home.ts';
+import type { HomeView, RouteChoice } from '../../store/member-choices.ts';
+import type { Home } from '../../store/home/read-home.ts';
 import { Button } from '../../ui/button.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { Text } from '../../ui/text.tsx';
 import { TOUCH_TARGET, usePalette } from '../../ui/theme.ts';
-import { ALL_ROUTES, RoutePicker } from './route-picker.tsx';
+import { ALL_ROUTES, OWN_ROUTES, RoutePicker } from './route-picker.tsx';
 
 interface ListOptionsProps {
+  title: string;
   home: Home;
-  onChange: (view: DueListView) => void;
+  onChange: (view: HomeView) => void;
 }
 
-/** By asset or by location, and which route. A company that uses no routes is offered none. */
-export function ListOptions({ home, onChange }: ListOptionsProps): ReactNode {
-  const { view, routes, lostRoute } = home;
+/** The list's heading: by asset or by location, and which route. With no routes, none is offered. */
+export function ListOptions({ title, home, onChange }: ListOptionsProps): ReactNode {
+  const { view, routes, ownRoutes, shownRoutes, lostRoute } = home;
   const [isPicking, setIsPicking] = useState(false);
 
-  function pick(route: string | null): void {
+  function pick(route: RouteChoice): void {
     setIsPicking(false);
     onChange({ ...view, route });
   }
 
   return (
-    <>
+    <View>
       <View style={styles.chips}>
+        <Text variant="strong" role="heading" style={styles.title}>
+          {title}
+        </Text>
         <Chip
           label="By location"
           icon={view.isByLocation ? Check : MapPin}
@@ -39,9 +43,9 @@ export function ListOptions({ home, onChange }: ListOptionsProps): ReactNode {
         />
         {routes.length > 0 && (
           <Chip
-            label={view.route ?? ALL_ROUTES}
+            label={routesLabel(shownRoutes)}
             icon={Route}
-            isOn={view.route !== null}
+            isOn={shownRoutes !== null}
             onPress={() => setIsPicking(true)}
           />
         )}
@@ -50,21 +54,27 @@ export function ListOptions({ home, onChange }: ListOptionsProps): ReactNode {
         <Notice
           tone="neutral"
           title={`The route ${lostRoute} is gone`}
-          message="No location is on it any more, so all routes are shown."
+          message={`No location is on it any more, so ${ownRoutes.length > 0 ? 'your' : 'all'} routes are shown.`}
         >
-          <Button label="Dismiss" variant="plain" onPress={() => pick(null)} />
+          <Button label="Dismiss" variant="plain" onPress={() => pick('own')} />
         </Notice>
       )}
       {isPicking && (
         <RoutePicker
           routes={routes}
+          ownRoutes={ownRoutes}
           chosen={view.route}
           onPick={pick}
           onCancel={() => setIsPicking(false)}
         />
       )}
-    </>
+    </View>
   );
+}
+
+function routesLabel(shownRoutes: string[] | null): string {
+  const [first = ALL_ROUTES, second] = shownRoutes ?? [];
+  return second === undefined ? first : OWN_ROUTES;
 }
 
 interface ChipProps {
@@ -101,14 +111,15 @@ function Chip({ label, icon: Icon, isOn, onPress }: ChipProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.xs },
+  title: { flexGrow: 1 },
   target: { minHeight: TOUCH_TARGET, maxWidth: '100%', justifyContent: 'center' },
   pressed: { opacity: 0.7 },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs,
-    paddingHorizontal: space.md,
+    paddingHorizontal: space.sm,
     paddingVertical: space.xs,
     borderWidth: 1,
     borderRadius: radius.lg,

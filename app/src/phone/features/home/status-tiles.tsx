@@ -1,13 +1,12 @@
 import type { StatusCounts } from '@tracking/domain/schemas/asset';
 import { statusSchema, type Status } from '@tracking/domain/schemas/tracking';
-import { STATUS_NAMES } from '@tracking/domain/status-names';
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { radius, space } from '../../../common/tokens.ts';
 import type { LightFilter } from '../../store/cache/light-sql.ts';
 import { STATUS_ICONS } from '../../ui/light.tsx';
 import { Text } from '../../ui/text.tsx';
-import { usePalette } from '../../ui/theme.ts';
+import { TOUCH_TARGET, usePalette } from '../../ui/theme.ts';
 
 interface StatusTilesProps {
   counts: StatusCounts;
@@ -50,36 +49,39 @@ function Tile({ status, count, isSelected, onPress }: TileProps): ReactNode {
       aria-label={`${count.toLocaleString()} ${status}`}
       aria-selected={isSelected}
       onPress={onPress}
-      style={({ pressed }) => [
-        styles.tile,
-        {
-          backgroundColor: isSelected || pressed ? soft : palette.surface,
-          borderColor: isSelected ? strong : palette.border,
-        },
-      ]}
+      style={styles.target}
     >
-      <View style={styles.name}>
-        <Icon color={strong} size={16} />
-        <Text variant="label" color={strong}>
-          {STATUS_NAMES[status]}
-        </Text>
-      </View>
-      <Text variant="title">{count.toLocaleString()}</Text>
+      {({ pressed }) => (
+        <View
+          style={[
+            styles.tile,
+            {
+              backgroundColor: isSelected || pressed ? soft : palette.surface,
+              borderColor: isSelected ? strong : palette.border,
+            },
+          ]}
+        >
+          <Icon color={strong} size={16} />
+          <Text variant="strong">{count.toLocaleString()}</Text>
+          <Text variant="small" color={strong}>
+            {status}
+          </Text>
+        </View>
+      )}
     </Pressable>
   );
 }
 
 const styles = StyleSheet.create({
-  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xs },
+  target: { flexGrow: 1, minHeight: TOUCH_TARGET, justifyContent: 'center' },
   tile: {
-    flexGrow: 1,
-    minWidth: '30%',
+    flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: space.xs,
-    paddingHorizontal: space.xs,
-    paddingVertical: space.md,
+    padding: space.xs,
     borderWidth: 1,
     borderRadius: radius.md,
   },
-  name: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
 });

@@ -1,32 +1,51 @@
 import type { Point } from '@tracking/domain/distance';
-import type { NamedLocation } from '@tracking/domain/schemas/location';
+import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { radius, space } from '../../../common/tokens.ts';
-import { Button, ButtonRow } from '../../ui/button.tsx';
+import type { Site } from '../../store/cache/read-sites.ts';
+import { Button } from '../../ui/button.tsx';
+import { ListRow } from '../../ui/list-row.tsx';
 import { Text } from '../../ui/text.tsx';
-import { usePalette } from '../../ui/theme.ts';
-import { LocationRow } from '../locations/location-row.tsx';
-import { siteName } from './site-name.ts';
+import { TOUCH_TARGET, usePalette } from '../../ui/theme.ts';
+import { distanceTo, siteHeading, whichSite } from '../locations/site-words.ts';
 
 // Downtown, ten may be in range. The picker lists the rest in the same order.
-const MOST_SHOWN = 3;
+const MOST_SHOWN = 2;
 
 interface SiteCardProps {
   caption: string;
-  location: NamedLocation;
-  /** Its buttons. */
-  children: ReactNode;
+  site: Site;
+  action: string;
+  onVisit: (site: Site) => void;
+  /** Offers to pick another location. */
+  onElsewhere?: () => void;
 }
 
-export function SiteCard({ caption, location, children }: SiteCardProps): ReactNode {
+export function SiteCard({
+  caption,
+  site,
+  action,
+  onVisit,
+  onElsewhere,
+}: SiteCardProps): ReactNode {
+  const which = whichSite(site);
   return (
-    <Frame caption={caption}>
+    <Frame>
       <View style={styles.site}>
-        <Text variant="strong" numberOfLines={3}>
-          {siteName({ location })}
-        </Text>
-        <ButtonRow>{children}</ButtonRow>
+        <View accessible style={styles.words}>
+          <Text variant="small" muted>
+            {caption}
+          </Text>
+          <Text variant="strong" numberOfLines={1}>
+            {siteHeading(site)}
+          </Text>
+          {which !== null && <Text variant="small">{which}</Text>}
+        </View>
+        <View style={styles.actions}>
+          <Button label={action} grows onPress={() => onVisit(site)} />
+          {onElsewhere && <PickButton label="Elsewhere" onPress={onElsewhere} />}
+        </View>
       </View>
     </Frame>
   );
@@ -34,30 +53,54 @@ export function SiteCard({ caption, location, children }: SiteCardProps): ReactN
 
 interface NearbyCardProps {
   /** Nearest first. */
-  locations: NamedLocation[];
+  sites: Site[];
   from: Point | null;
-  onVisit: (location: NamedLocation) => void;
+  onVisit: (site: Site) => void;
   onMore: () => void;
 }
 
-export function NearbyCard({ locations, from, onVisit, onMore }: NearbyCardProps): ReactNode {
+export function NearbyCard({ sites, from, onVisit, onMore }: NearbyCardProps): ReactNode {
   return (
-    <Frame caption={`Start a visit: ${locations.length} locations near you`}>
-      {locations.slice(0, MOST_SHOWN).map((location) => (
-        <LocationRow key={location.id} location={location} from={from} onPress={onVisit} />
+    <Frame>
+      <View style={styles.caption}>
+        <Text variant="small" muted role="heading" style={styles.words}>
+          Start a visit: {sites.length} locations near you
+        </Text>
+        <PickButton label="More locations" onPress={onMore} />
+      </View>
+      {sites.slice(0, MOST_SHOWN).map((site) => (
+        <ListRow
+          key={site.id}
+          dense
+          title={siteHeading(site)}
+          subtitle={whichSite(site)}
+          detail={distanceTo(site, from)}
+          onPress={() => onVisit(site)}
+        />
       ))}
-      <Button label="More locations" variant="plain" onPress={onMore} />
     </Frame>
   );
 }
 
-function Frame({ caption, children }: { caption: string; children: ReactNode }): ReactNode {
-  const palette = usePalette();
+/** Opens the search for a location. It has no words, which leaves the room to the site's name. */
+function PickButton({ label, onPress }: { label: string; onPress: () => void }): ReactNode {
+  const { accent } = usePalette();
   return (
-    <View style={[styles.frame, { backgroundColor: palette.surface, borderColor: palette.border }]}>
-      <Text variant="small" muted role="heading" style={styles.caption}>
-        {caption}
-      </Text>
+    <Pressable
+      role="button"
+      aria-label={label}
+      onPress={onPress}
+      style={({ pressed }) => [styles.pick, pressed && styles.pressed]}
+    >
+      <Search color={accent} size={20} />
+    </Pressable>
+  );
+}
+
+function Frame({ children }: { children: ReactNode }): ReactNode {
+  const { surface, border } = usePalette();
+  return (
+    <View style={[styles.frame, { backgroundColor: surface, borderColor: border }]}>
       {children}
     </View>
   );
@@ -65,6 +108,24 @@ function Frame({ caption, children }: { caption: string; children: ReactNode }):
 
 const styles = StyleSheet.create({
   frame: { borderWidth: 1, borderRadius: radius.md, overflow: 'hidden' },
-  caption: { paddingHorizontal: space.lg, paddingTop: space.md },
-  site: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.lg },
+  caption: { flexDirection: 'row', alignItems: 'center', paddingLeft: space.lg },
+  // The buttons go under the words when a narrow phone or large text leaves no room beside them.
+  site: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingLeft: space.md,
+    paddingRight: space.xs,
+    paddingVertical: space.sm,
+  },
+  words: { flexGrow: 100, flexShrink: 1, flexBasis: 140 },
+  actions: { flexGrow: 1, flexDirection: 'row' },
+  pick: {
+    width: TOUCH_TARGET,
+    minHeight: TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  pressed: { opacity: 0.7 },
 });

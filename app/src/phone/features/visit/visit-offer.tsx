@@ -6,6 +6,8 @@ import { formatTimeAgo } from '../../../common/format-time.ts';
 import { useDevice } from '../../device/device-context.ts';
 import { useLocalQuery } from '../../hooks/use-local-query.ts';
 import { listLocationsAt } from '../../store/cache/read-locations.ts';
+import { listSites, type Site } from '../../store/cache/read-sites.ts';
+import type { Session } from '../../store/session.ts';
 import { findOpenVisit, type Visit } from '../../store/visit/open-visit.ts';
 import { Button } from '../../ui/button.tsx';
 import { Notice } from '../../ui/notice.tsx';
@@ -21,16 +23,20 @@ interface VisitOfferProps {
   near: Point | null;
 }
 
+interface Offer {
+  saved: Awaited<ReturnType<typeof findOpenVisit>>;
+  savedSite: Site | undefined;
+  /** Nearest first. */
+  inRange: Site[];
+}
+
 /** Offers to resume the open visit, or to start one at a location in range or picked by hand. */
 export function VisitOffer({ here, near }: VisitOfferProps): ReactNode {
   const router = useRouter();
   const { clock } = useDevice();
   const [isPicking, setIsPicking] = useState(false);
-  const { data } = useLocalQuery(['visitOffer', here], async (session) => ({
-    saved: await findOpenVisit(session),
-    inRange: here ? await listLocationsAt(session, here) : [],
-  }));
-  const { saved = null, inRange = [] } = data ?? {};
+  const { data } = useLocalQuery(['visitOffer', here], (session) => readOffer(session, here));
+  const { saved = null, savedSite, inRange = [] } = data ?? {};
   const open = saved?.hasExpired ? null : saved;
   const isAtOpenVisit = inRange.some(({ id }) => id === open?.locationId);
   const offered = isAtOpenVisit ? [] : inRange;
@@ -48,23 +54,26 @@ export function VisitOffer({ here, near }: VisitOfferProps): ReactNode {
   return (
     <>
       {saved?.hasExpired && <ExpiredNotice visit={saved} />}
-      {open && (
+      {open && savedSite && (
         <SiteCard
           caption={`Visit started ${formatTimeAgo(open.startedAt, clock.now())}`}
-          location={open.location}
-        >
-          <Button label="Continue visit" grows onPress={() => visit(open.location)} />
-          {offered.length === 0 && <Button label="Elsewhere" variant="plain" onPress={pick} />}
-        </SiteCard>
+          site={savedSite}
+          action="Continue visit"
+          onVisit={visit}
+          onElsewhere={offered.length === 0 ? pick : undefined}
+        />
       )}
       {nearest && offered.length === 1 && (
-        <SiteCard caption="You are near" location={nearest}>
-          <Button label="Start visit" grows onPress={() => visit(nearest)} />
-          <Button label="Elsewhere" variant="plain" onPress={pick} />
-        </SiteCard>
+        <SiteCard
+          caption="You are near"
+          site={nearest}
+          action="Start visit"
+          onVisit={visit}
+          onElsewhere={pick}
+        />
       )}
       {offered.length > 1 && (
-        <NearbyCard locations={offered} from={near} onVisit={visit} onMore={pick} />
+        <NearbyCard sites={offered} from={near} onVisit={visit} onMore={pick} />
       )}
       {offered.length === 0 && open === null && (
         <Button label="Visit a location" icon={MapPin} variant="secondary" onPress={pick} />
@@ -79,6 +88,17 @@ export function VisitOffer({ here, near }: VisitOfferProps): ReactNode {
       )}
     </>
   );
+}
+
+async function readOffer(session: Session, here: Point | null): Promise<Offer> {
+  const saved = await findOpenVisit(session);
+  const [savedSite] = saved ? await listSites(session, [saved.locationId]) : [];
+  const nearby = here ? await listLocationsAt(session, here) : [];
+  const inRange = await listSites(
+    session,
+    nearby.map(({ id }) => id),
+  );
+  return { saved, savedSite, inRange };
 }
 
 function ExpiredNotice({ visit }: { visit: Visit }): ReactNode {

@@ -31,7 +31,7 @@ export async function listNeedingService(
   const atSite = sql`${ASSETS} where location_id = locations.id and ${needsService}`;
   const rows = await session.device.cacheDb.read<{ record: string; accountName: string | null }>(
     sql`select locations.record, accounts.name as accountName
-        from ${nearestLocationsWith(atSite, { route: null, near }, limit)}`,
+        from ${nearestLocationsWith(atSite, { routes: null, near }, limit)}`,
   );
   const sites = rows.map(({ record, accountName }) => ({
     ...(JSON.parse(record) as Location),

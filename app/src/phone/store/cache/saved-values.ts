@@ -5,12 +5,6 @@ import type { ExtraField } from '@tracking/domain/schemas/extra-field';
 import type { Instant } from '@tracking/domain/time';
 import { sql, type Sql, type Statement } from '../../device/sql.ts';
 
-export interface DueListView {
-  isByLocation: boolean;
-  /** Null is all routes. */
-  route: string | null;
-}
-
 /** The single values that outlive a restart. Sign-out deletes all but the first two. */
 interface SavedValues {
   serverUrl: string;
@@ -26,8 +20,8 @@ interface SavedValues {
   updatedAt: Instant | null;
   /** Of the last asset created on this phone, to start the next form with. */
   lastTagged: { locationId: string; category: string | null };
-  dueList: DueListView;
-  /** The van or storage location that a swap takes a broken asset to. */
+  /** Only read. Earlier versions of the app kept these two here, and not in `member_choices`. */
+  dueList: { isByLocation: boolean; route: string | null };
   vanId: string;
   /** Lists were deleted, and their bytes may still be in the file. */
   hasListsToErase: boolean;

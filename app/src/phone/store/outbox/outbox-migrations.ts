@@ -110,4 +110,13 @@ export const outboxMigrations: Migration[] = [
     )`,
   ],
   [`create index outbox_swaps on outbox (company_id, member_id) where kind = 'swap'`],
+  [
+    `create table member_choices (
+      company_id text not null,
+      member_id text not null,
+      name text not null,
+      value text not null,
+      primary key (company_id, member_id, name)
+    )`,
+  ],
 ];

@@ -32,6 +32,7 @@ export async function reclaimOutboxItems(db: Sql, { company, member }: Identity)
     sql`update outbox set member_id = ${member.id} where ${underFormerId}`,
     sql`update or ignore visits set member_id = ${member.id} where ${underFormerId}`,
     sql`delete from visits where ${underFormerId}`,
+    sql`update or ignore member_choices set member_id = ${member.id} where ${underFormerId}`,
     sql`replace into known_members (company_id, member_id, email)
         values (${company.id}, ${member.id}, ${member.email})`,
   ]);
