@@ -17,7 +17,7 @@ async function openFullDashboard(page: Page) {
   await admin.edit(`/accounts/${account.id}`, { annualRevenueCents: 50_000 });
   await admin.addAsset(await admin.addLocation(), { name: 'Spare', costCents: 30_000 });
   await openAs(page, admin, '/dashboard');
-  await expect(page.getByRole('img', { name: /^Bar chart/ })).toHaveCount(2);
+  await expect(page.getByText('recorded once a day')).toBeVisible();
 }
 
 async function openNewCompany(page: Page) {
@@ -67,12 +67,36 @@ for (const { figure, name, assets } of [
   });
 }
 
-test("a chart's bar leads to its account", async ({ page }) => {
-  await openFullDashboard(page);
+test('the trends go from the first recorded day to the last', async ({ page }) => {
+  const { admin } = await companyWithEachLight();
+  const counts = { assetCount: 4, workingCount: 4, loanedValueCents: 100 };
+  const days = [
+    { ...counts, day: '2026-03-01', greenCount: 1 },
+    { ...counts, day: '2026-09-01', greenCount: 3 },
+  ];
+  await page.route('**/api/kpis/trends', (route) => route.fulfill({ json: { days } }));
 
-  await page.getByRole('img', { name: /^Bar chart of loaned value/ }).click();
+  await openAs(page, admin, '/dashboard');
 
-  await expect(heading(page, 'Harbor Café')).toBeVisible();
+  await expect(
+    page.getByRole('img', { name: 'Share of green went from 25% to 75%' }),
+  ).toBeVisible();
+});
+
+test('a bookkeeper starts at the dashboard, and is offered nothing to set up', async ({ page }) => {
+  const { admin } = await companyWithEachLight();
+
+  await openAs(page, await admin.addMember({ canViewReports: true }), '/');
+
+  await expect(heading(page, 'Dashboard')).toBeVisible();
+  await expect(page.getByRole('navigation').getByRole('link')).toHaveText([
+    'Dashboard',
+    'Assets',
+    'Accounts',
+    'Locations',
+    'Map',
+    'Tax',
+  ]);
 });
 
 test('a first step is ticked off as it is done', async ({ page }) => {

@@ -9,6 +9,7 @@ import type { Database } from './db/database.ts';
 import { startClearExpiredJob } from './features/auth/clear-expired.ts';
 import { startDigestJob } from './features/digest/digest-job.ts';
 import { createImportJobs } from './features/imports/import-jobs.ts';
+import { startSnapshotJob } from './features/reports/snapshot-job.ts';
 import { mailRestoreNotices } from './features/restores/mail-restore-notices.ts';
 import { startRevenueJob } from './features/revenue/revenue-job.ts';
 import { startTrackingJobs } from './features/deferred-work/run-deferred-work.ts';
@@ -73,6 +74,7 @@ export function createServer(parts: Parts): FastifyInstance {
     await startTrackingJobs(jobs, services, server.log);
     await importJobs.start();
     await startDigestJob(jobs, services, server.log);
+    await startSnapshotJob(jobs, services, server.log);
     await startRevenueJob(jobs, services, server.log);
     await startClearExpiredJob(jobs, services, server.log);
     await startAnalyzeJob(jobs, db, server.log);

@@ -73,6 +73,7 @@ import {
 } from './use-tax-rates.ts';
 import { paymentSchema, taxLocationSchema } from './use-tax.ts';
 import { valueCountsSchema } from './value-counts.ts';
+import { trendsSchema } from './trends.ts';
 
 const noContent = z.unknown();
 
@@ -137,6 +138,7 @@ export const repliesSchema = z.object({
     '/import/:id': importSchema,
     '/import/:id/undo': undoPreviewSchema,
     '/kpis': kpisSchema,
+    '/kpis/trends': trendsSchema,
     '/kpis/accounts/:id': accountKpisSchema,
     '/locations/:id': namedLocationSchema,
     '/locations/:id/merge/preview': locationMergePreviewSchema,

@@ -19,6 +19,7 @@ import { keepBooks } from './keep-books.ts';
 import { playIncidents } from './play-incidents.ts';
 import { serviceMachines } from './service-machines.ts';
 import { signUpStaff } from './staff.ts';
+import { takeSnapshots } from './take-snapshots.ts';
 
 const WORKDAYS_IN_A_YEAR = 261;
 const WORKDAYS_IN_A_MONTH = 21;
@@ -84,7 +85,7 @@ async function makeDemoCompany(db: Database, config: Config, now: Instant): Prom
     const sites = await addSites(staff.admin);
     const demo = { clock, staff, sites, stickersUsed: 0, voltageFieldId, plannedRepairs: [] };
     await addOpeningAssets(demo);
-    await playYear(demo);
+    await playYear(db, demo);
     await addPictures(demo);
     await keepBooks(demo, yearOf(dateIn(COMPANY.timeZone, now)) - 1);
     await setUpCategories(staff.admin);
@@ -96,9 +97,11 @@ async function makeDemoCompany(db: Database, config: Config, now: Instant): Prom
   }
 }
 
-async function playYear(demo: Demo): Promise<void> {
+async function playYear(db: Database, demo: Demo): Promise<void> {
   for (let workdaysAgo = WORKDAYS_IN_A_YEAR; workdaysAgo >= 1; workdaysAgo--) {
+    const evening = demo.clock.now();
     demo.clock.startWorkday(workdaysAgo);
+    await takeSnapshots(db, evening, demo.clock.now());
     // The administrator drives no round, and an unused session would expire.
     if (workdaysAgo % WORKDAYS_IN_A_MONTH === 0) await demo.staff.admin.call('GET', '/me');
     await driveRounds(demo, workdaysAgo);

@@ -2,6 +2,7 @@ import { page, type RouteCase } from './fixture.ts';
 
 export const reports: Record<string, RouteCase> = {
   'GET /kpis': { access: 'viewReports' },
+  'GET /kpis/trends': { access: 'viewReports' },
   'GET /kpis/idle': {
     access: 'viewReports',
     query: () => ({ ...page, lacksCost: 'true', sort: '-days' }),

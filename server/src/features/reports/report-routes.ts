@@ -9,11 +9,13 @@ import {
 } from '@tracking/domain/schemas/kpis';
 import { modelFiguresSchema, modelQuerySchema } from '@tracking/domain/schemas/model-report';
 import { pageOf } from '@tracking/domain/schemas/page';
+import { trendsSchema } from '@tracking/domain/schemas/trends';
 import type { Api } from '../../http/api.ts';
 import { readReport } from '../../http/read-report.ts';
 import type { Services } from '../../services.ts';
 import { getAccountKpis, listAccountKpis } from './account-kpis.ts';
 import { getCompanyKpis } from './company-kpis.ts';
+import { readTrends } from './daily-snapshots.ts';
 import { listIdleAssets } from './idle-assets.ts';
 import { rankModels } from './rank-models.ts';
 
@@ -25,6 +27,12 @@ export function reportRoutes(api: Api, services: Services): void {
     schema: { summary: 'Read the dashboard’s figures', response: { 200: kpisSchema } },
     handler: ({ caller }, reply) =>
       readReport(services, reply, (db) => getCompanyKpis(db, caller.company, clock.now())),
+  });
+
+  api.get('/kpis/trends', {
+    config: { access: 'viewReports' },
+    schema: { summary: 'Read the last year’s daily figures', response: { 200: trendsSchema } },
+    handler: ({ caller }) => readTrends(services.db, caller.company, clock.now()),
   });
 
   api.get('/kpis/idle', {

@@ -15,6 +15,7 @@ import { HeadlineFigures } from './headline-figures.tsx';
 import { IDLE_LIST_PATH, idleTable } from './idle-columns.tsx';
 import { IdleTotal } from './idle-total.tsx';
 import { LargestAccounts } from './largest-accounts.tsx';
+import { Trends } from './trends.tsx';
 import { UnderPerformers } from './under-performers.tsx';
 
 export default function DashboardPage(): ReactNode {
@@ -52,6 +53,7 @@ function Figures({ kpis }: { kpis: Kpis }): ReactNode {
   return (
     <>
       <HeadlineFigures kpis={kpis} />
+      <Trends />
       <SimpleGrid cols={{ base: 1, lg: 2 }} spacing="lg">
         <LargestAccounts kpis={kpis} />
         <UnderPerformers kpis={kpis} />

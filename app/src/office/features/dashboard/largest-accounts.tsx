@@ -1,12 +1,8 @@
-import { formatMoney } from '@tracking/domain/money';
 import { formatPercent, roundShortOf } from '@tracking/domain/percent';
 import type { AccountKpis, Kpis } from '@tracking/domain/schemas/kpis';
 import type { ReactNode } from 'react';
-import { useIdentity } from '../../store/use-identity.ts';
 import { DataTable, type Column } from '../../ui/data-table.tsx';
-import { accountPath } from '../../ui/paths.ts';
 import { nameOf, returnOf, valueOf } from '../account-list/account-cells.tsx';
-import { LazyBarChart } from './lazy-bar-chart.tsx';
 import { DashboardPanel } from './dashboard-panel.tsx';
 
 const ACCOUNTS_SHOWN = 8;
@@ -23,7 +19,6 @@ const COLUMNS: Column<AccountKpis>[] = [
 ];
 
 export function LargestAccounts({ kpis }: { kpis: Kpis }): ReactNode {
-  const { currency } = useIdentity().company;
   const withAssets = kpis.accounts.filter((account) => account.assetCount > 0);
   const accounts = withAssets.slice(0, ACCOUNTS_SHOWN);
   if (accounts.length === 0) {
@@ -38,18 +33,6 @@ export function LargestAccounts({ kpis }: { kpis: Kpis }): ReactNode {
   const valued = accounts.filter((account) => account.loanedValueCents > 0);
   return (
     <DashboardPanel {...HEADING} answer={describeShare(valued, kpis.loanedValueCents)}>
-      {valued.length > 0 && (
-        <LazyBarChart
-          summary="Bar chart of loaned value by account. The table below has its figures."
-          bars={valued.map((account) => ({
-            label: account.name,
-            value: account.loanedValueCents,
-            tooltip: `${formatMoney(account.loanedValueCents, currency)} on loan`,
-            href: accountPath(account.id),
-          }))}
-          formatTick={(cents) => formatShortMoney(cents, currency)}
-        />
-      )}
       <DataTable
         label="Largest accounts"
         columns={COLUMNS}
@@ -67,13 +50,4 @@ function describeShare(largest: Kpis['accounts'], loanedValueCents: number): str
   const share = formatPercent(roundShortOf(100, (cents / loanedValueCents) * 100));
   if (largest.length === 1) return `One account holds ${share} of the loaned value.`;
   return `The ${largest.length} largest accounts hold ${share} of the loaned value.`;
-}
-
-function formatShortMoney(cents: number, currency: string): string {
-  return (cents / 100).toLocaleString(undefined, {
-    style: 'currency',
-    currency,
-    notation: 'compact',
-    maximumSignificantDigits: 3,
-  });
 }

@@ -1,15 +1,12 @@
 import { Anchor, Text } from '@mantine/core';
-import { describeReturn } from '@tracking/domain/account-return';
 import { formatPercent } from '@tracking/domain/percent';
 import type { AccountKpis, Kpis } from '@tracking/domain/schemas/kpis';
 import { countOf } from '@tracking/domain/text';
 import type { ReactNode } from 'react';
 import { DataTable, type Column } from '../../ui/data-table.tsx';
 import { Link } from '../../ui/link.tsx';
-import { accountPath } from '../../ui/paths.ts';
 import { nameOf, returnOf, shortfallOf } from '../account-list/account-cells.tsx';
 import { Shortfall } from '../account-list/figures.tsx';
-import { LazyBarChart } from './lazy-bar-chart.tsx';
 import { DashboardPanel } from './dashboard-panel.tsx';
 
 const COLUMNS: Column<AccountKpis>[] = [
@@ -32,25 +29,12 @@ export function UnderPerformers({ kpis }: { kpis: Kpis }): ReactNode {
       }}
     >
       {underPerforming.total > 0 && (
-        <>
-          <LazyBarChart
-            summary={`Bar chart of return by account, against the ${target} target. The table below has its figures.`}
-            bars={underPerforming.items.map((account) => ({
-              label: account.name,
-              value: account.returnPercent,
-              tooltip: `Return: ${describeReturn(account, targetReturnPercent)}`,
-              href: accountPath(account.id),
-            }))}
-            formatTick={formatPercent}
-            target={{ value: targetReturnPercent, label: `Target return ${target}` }}
-          />
-          <DataTable
-            label="Under-performing accounts"
-            columns={COLUMNS}
-            narrowColumns={COLUMNS}
-            rows={underPerforming.items}
-          />
-        </>
+        <DataTable
+          label="Under-performing accounts"
+          columns={COLUMNS}
+          narrowColumns={COLUMNS}
+          rows={underPerforming.items}
+        />
       )}
       {lackingRevenueCount > 0 && (
         <Text size="sm" mt="sm">

@@ -1,0 +1,2 @@
+// The one chunk that holds Chart.js. If two chunks imported it, every page would load it.
+export { LineChart } from './line-chart.tsx';

@@ -1,0 +1,3 @@
+import { lazy } from 'react';
+
+export const LineChart = lazy(async () => ({ default: (await import('./charts.ts')).LineChart }));
