@@ -15,6 +15,8 @@ import { faultMailRoutes } from './features/faults/fault-mail-routes.ts';
 import { fieldRoutes } from './features/fields/field-routes.ts';
 import { reportRoutes } from './features/reports/report-routes.ts';
 import { attentionRoutes } from './features/attention/attention-routes.ts';
+import { dayRoutes } from './features/days/day-routes.ts';
+import { deliveryRouteRoutes } from './features/delivery-routes/delivery-route-routes.ts';
 import { digestRoutes } from './features/digest/digest-routes.ts';
 import { historyRoutes } from './features/history/history-routes.ts';
 import type { ImportJobs } from './features/imports/import-jobs.ts';
@@ -87,6 +89,8 @@ export async function apiRoutes(api: Api, { services, importJobs, limits }: Part
   backupRoutes(api, services);
   accountRoutes(api, services);
   locationRoutes(api, services);
+  deliveryRouteRoutes(api, services);
+  dayRoutes(api, services);
   mergeRoutes(api, services);
   assetListRoutes(api, services);
   assetRoutes(api, services);

@@ -5,6 +5,7 @@ import { attention } from './routes/attention.ts';
 import { definitions } from './routes/definitions.ts';
 import { history } from './routes/history.ts';
 import { importCases } from './routes/imports.ts';
+import { deliveryRoutes } from './routes/delivery-routes.ts';
 import { exportCases } from './routes/exports.ts';
 import { labelCases } from './routes/labels.ts';
 import { maps } from './routes/maps.ts';
@@ -25,6 +26,7 @@ export const ROUTES: Record<string, RouteCase> = {
   ...people,
   ...settings,
   ...places,
+  ...deliveryRoutes,
   ...merges,
   ...assets,
   ...definitions,

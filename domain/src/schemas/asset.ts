@@ -188,6 +188,9 @@ export const assetFilterSchema = z.object({
   placed: z.enum(['loaned', 'storage'], 'Choose loaned or storage.').optional(),
   lacksCost: queryFlag.optional(),
   scanned: queryFlag.optional(),
+  scannedSince: instant.optional(),
+  /** Also gives the assets that were never scanned. */
+  notScannedSince: instant.optional(),
   /** True gives the deleted assets in place of the live ones. */
   deleted: queryFlag.optional(),
   deletedSince: instant.optional(),

@@ -94,6 +94,7 @@ export const locationQuerySchema = pageQuery.extend({
   accountId: id.optional(),
   q: text(200).optional(),
   route: text(100).optional(),
+  lacksRoute: queryFlag.optional(),
   active: queryFlag.optional(),
   storage: queryFlag.optional(),
   /** A vehicle needs no pin, so it is never missing one. */
@@ -108,6 +109,10 @@ export const locationSortSchema = z.templateLiteral(
 export type LocationSort = z.output<typeof locationSortSchema>;
 
 export const countedLocationQuerySchema = locationQuerySchema.extend({
+  /** Whether it holds an asset that is not green. */
+  due: queryFlag.optional(),
+  /** Whether anyone has scanned there within the scan interval. */
+  visited: queryFlag.optional(),
   sort: locationSortSchema.default('account'),
 });
 export type CountedLocationQuery = z.output<typeof countedLocationQuerySchema>;

@@ -28,6 +28,8 @@ import { backupStatusSchema } from './backups.ts';
 import { bulkEditResultSchema, bulkResultSchema, matchingAssetsSchema } from './bulk-assets.ts';
 import { categoryListSchema, categorySchema } from './category.ts';
 import { settingsSchema } from './company.ts';
+import { dayPageSchema, stopSchema } from './day.ts';
+import { deliveryRouteSchema, routeChangedSchema, routeReportSchema } from './delivery-route.ts';
 import { digestSettingsSchema } from './digest.ts';
 import { extraFieldListSchema, extraFieldSchema } from './extra-field.ts';
 import { changeSchema, staySchema } from './history.ts';
@@ -88,6 +90,9 @@ const listRepliesSchema = z.object({
   '/attention/unknown-tags': pageOf(unknownTagSchema),
   '/attention/wrong-place': pageOf(misplacedAssetSchema),
   '/changes': pageOf(changeSchema),
+  '/days': dayPageSchema,
+  '/days/scans': pageOf(scanSchema),
+  '/days/stops': pageOf(stopSchema),
   '/import': pageOf(importSchema),
   '/import/:id/rows': pageOf(importRowSchema),
   '/kpis/accounts': accountKpisPageSchema,
@@ -154,6 +159,8 @@ export const repliesSchema = z.object({
     '/phone-setup': phoneSetupSchema,
     '/receipts/:id': receiptSchema,
     '/restore-notice': restoreNoticeSchema,
+    '/routes': routeReportSchema,
+    '/routes/:id': deliveryRouteSchema,
     '/service-records/:id': serviceRecordSchema,
     '/service-records/cost': serviceCostSchema,
     '/settings': settingsSchema,
@@ -195,6 +202,7 @@ export const repliesSchema = z.object({
     '/locations': namedLocationSchema,
     '/locations/:id/merge': namedLocationSchema,
     '/locations/:id/pin/undo': namedLocationSchema,
+    '/locations/set-route': routeChangedSchema,
     '/members/:id/invite': sentInviteSchema,
     '/receipts': scanResultsSchema,
     '/service-records': scanResultsSchema,
@@ -217,6 +225,7 @@ export const repliesSchema = z.object({
     '/me/fault-mail': faultMailSettingsSchema,
     '/members/:id': memberSchema,
     '/moves/:id': moveDateSchema,
+    '/routes/:id': deliveryRouteSchema,
     '/service-records/:id': serviceRecordSchema,
     '/settings': settingsSchema,
     '/use-tax-rates': ratesChangedSchema,

@@ -24,6 +24,10 @@ const REFUSALS: Record<string, ApiError> = {
   locations_vehicle_is_storage: errors.invalid({ isVehicle: VEHICLE_REFUSALS.hasAccount }),
   locations_vehicle_has_no_pin: errors.invalid({ isVehicle: VEHICLE_REFUSALS.hasPin }),
   logins_email_key: errors.conflict('password', 'This address has just got a login. Try again.'),
+  routes_unique_name: errors.conflict(
+    'name',
+    "Another route has this name. To join the two, put this one's locations on it.",
+  ),
   members_one_active_company: errors.conflict(
     'email',
     'This login is active in another company, whose administrator must deactivate it first.',

@@ -10,6 +10,7 @@ import { issueRun } from '../../src/features/labels/issue-run.ts';
 import { attach } from '../attachments.ts';
 import { companyWithOneAsset, type CompanyWithOneAsset } from '../companies.ts';
 import { addField, addUnusedCategory, categoryNamed } from '../definitions.ts';
+import { routeNamed } from '../delivery-routes.ts';
 import { addDeskMove } from '../desk-move.ts';
 import { brewerList, importList, previewList } from '../imports.ts';
 import { Person } from '../person.ts';
@@ -45,6 +46,7 @@ export interface Fixture extends CompanyWithOneAsset {
   unusedCategory: Category;
   field: ExtraField;
   assetPhoto: { id: string };
+  deliveryRoute: { id: string; version: number };
 }
 
 export interface RouteCase {
@@ -88,6 +90,8 @@ export async function createFixture(route?: string): Promise<Fixture> {
   );
   const unusedAccount = await company.admin.addAccount();
   const unusedLocation = await company.admin.addLocation({ accountId: company.account.id });
+  await company.admin.addLocation({ route: 'North' });
+  const deliveryRoute = await routeNamed(company.admin, 'North');
   const { link, member: invitedMember } = await company.admin.invite();
   const resetToken = await resetTokenOf(company.scanner);
   const deletedAsset = await company.admin.addAsset(company.location, { category: 'Urn' });
@@ -136,6 +140,7 @@ export async function createFixture(route?: string): Promise<Fixture> {
     unusedCategory,
     field,
     assetPhoto,
+    deliveryRoute,
     invitedMember,
     inviteToken: tokenOf(link),
     resetToken,
@@ -163,6 +168,7 @@ export function afterSaving(fixture: Fixture, reply: unknown): Fixture {
     asset: current(asset),
     category: current(category),
     field: current(field),
+    deliveryRoute: current(fixture.deliveryRoute),
     serviceRecord: current(serviceRecord),
   };
 }

@@ -4,6 +4,7 @@ import { page, type RouteCase } from './fixture.ts';
 const locationFilter = {
   q: 'front',
   route: '',
+  lacksRoute: 'true',
   active: 'true',
   storage: 'false',
   lacksPin: 'false',
@@ -28,7 +29,14 @@ export const places: Record<string, RouteCase> = {
   },
   'GET /locations/counts': {
     access: 'member',
-    query: ({ account }) => ({ ...page, ...locationFilter, accountId: account.id, sort: '-red' }),
+    query: ({ account }) => ({
+      ...page,
+      ...locationFilter,
+      accountId: account.id,
+      due: 'false',
+      visited: 'true',
+      sort: '-red',
+    }),
   },
   'GET /locations/routes': { access: 'member' },
   'GET /locations/:id': { access: 'member', record: ({ location }) => location },

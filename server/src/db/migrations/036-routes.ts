@@ -14,10 +14,11 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       driver_id uuid,
       primary key (company_id, id),
       constraint routes_unique_name unique (company_id, name_key),
-      unique (company_id, name),
       foreign key (company_id, driver_id) references members
     );
 
+    create index routes_by_name on routes (company_id, name);
+    create index scans_by_member on scans (company_id, member_id, scanned_at, id);
     create index locations_by_route on locations (company_id, route) where route is not null;
   `.execute(db);
   await joinSpellings(db);

@@ -28,6 +28,10 @@ export function matchesFilter(companyId: string, filter: Filter): Condition {
   if (scanned !== undefined) {
     conditions.push(eb('assets.lastScannedAt', scanned ? 'is not' : 'is', null));
   }
+  if (filter.scannedSince) conditions.push(eb('assets.lastScannedAt', '>=', filter.scannedSince));
+  if (filter.notScannedSince) {
+    conditions.push(sql`(assets.last_scanned_at >= ${filter.notScannedSince}) is not true`);
+  }
   return eb.and(conditions);
 }
 

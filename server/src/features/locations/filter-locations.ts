@@ -11,11 +11,14 @@ const SEARCH_TEXT = sql<string>`locations.search_text || locations.contact_searc
 export function matchesLocationFilter(
   filter: Omit<LocationQuery, keyof PageQuery>,
 ): Expression<SqlBool> {
-  const { accountId, q, route, active, storage, lacksPin } = filter;
+  const { accountId, q, route, lacksRoute, active, storage, lacksPin } = filter;
   const conditions: Expression<SqlBool>[] = [];
   if (accountId) conditions.push(eb('locations.accountId', '=', accountId));
   if (q) conditions.push(hasWords(SEARCH_TEXT, q));
   if (route) conditions.push(eb('locations.route', '=', route));
+  if (lacksRoute !== undefined) {
+    conditions.push(eb('locations.route', lacksRoute ? 'is' : 'is not', null));
+  }
   if (active !== undefined) conditions.push(eb('locations.active', '=', active));
   if (storage !== undefined) {
     conditions.push(eb('locations.accountId', storage ? 'is' : 'is not', null));

@@ -14,6 +14,7 @@ import { decodeCursor, sortKey, toPage } from '../../http/cursor.ts';
 import { selectLightCounts, withLightCounts } from './count-lights.ts';
 import { matchesLocationFilter } from './filter-locations.ts';
 import { selectNamedLocations } from './read-locations.ts';
+import { isStopDue, isStopVisited } from './stops-sql.ts';
 
 interface SortValue {
   value: RawBuilder<string | number>;
@@ -27,7 +28,7 @@ export async function listCountedLocations(
   db: Database,
   member: Member,
   limits: LightLimits,
-  { sort, cursor, limit, ...filter }: CountedLocationQuery,
+  { sort, cursor, limit, due, visited, ...filter }: CountedLocationQuery,
 ): Promise<Page<CountedLocation>> {
   const { value, schema } = sortValueOf(sort);
   const direction = sort.startsWith('-') ? 'desc' : 'asc';
@@ -43,6 +44,10 @@ export async function listCountedLocations(
     .leftJoin(counts.as('counts'), 'counts.locationId', 'locations.id')
     .select(['nameOrder', value.as('sortValue')])
     .where(matchesLocationFilter(filter));
+  if (due !== undefined) locations = locations.where(isStopDue(member.companyId, limits), '=', due);
+  if (visited !== undefined) {
+    locations = locations.where(isStopVisited(member.companyId, limits), '=', visited);
+  }
   if (cursor) {
     const last = decodeCursor(cursor, z.tuple([schema, sortKey, id]));
     const isBeyond = direction === 'asc' ? sql`>` : sql`<`;
