@@ -6,6 +6,7 @@ import {
 } from '@tracking/domain/import/column-fields';
 import { IMPORT_FIELDS } from '@tracking/domain/import/fields';
 import type { ExtraChanges, ExtraValues } from '@tracking/domain/schemas/extra-field';
+import { nameKey } from '@tracking/domain/text';
 import { emptyFieldsOf } from '../reading/empty-cells.ts';
 import type { ImportContext } from './context.ts';
 import type { ListRow, RowValues } from './decision.ts';
@@ -48,6 +49,10 @@ export function changesTo(context: ImportContext, row: ListRow, stored: RowValue
 /** Excel drops the leading zeros of a CSV's numbers, and nobody means that as a change. */
 export function isSameValue(field: string, given: unknown, stored: Value): boolean {
   if (given === stored) return true;
+  // A route keeps its own spelling, whichever way a file writes it.
+  if (field === 'route' && typeof given === 'string' && typeof stored === 'string') {
+    return nameKey(given) === nameKey(stored);
+  }
   const isIdentifier = isOwnField(field) && IMPORT_FIELDS[field].kind === 'identifier';
   return isIdentifier && typeof stored === 'string' && given === withoutLeadingZeros(stored);
 }
