@@ -1,0 +1,120 @@
+import type { Task, TaskWork } from './schemas/task.ts';
+import type { Instant } from './time.ts';
+
+/**
+ * Gives each piece of work to the oldest task that it fits, and returns the tasks, in the order
+ * given, as that leaves them. It starts afresh and goes by the time of the work, so the order in
+ * which work arrived makes no difference.
+ */
+export function countWork<Counted extends Task>(tasks: Counted[], work: TaskWork[]): Counted[] {
+  const tallies = tasks.map((task) => ({ task, counted: [] as TaskWork[] }));
+  const oldestFirst = [...tallies].sort((a, b) => compareTasks(a.task, b.task));
+
+  for (const piece of inOrderOfTime(work)) {
+    const tally = oldestFirst.find(({ task, counted }) => fits(piece, task, counted));
+    tally?.counted.push(piece);
+  }
+  return tallies.map(({ task, counted }) => {
+    const progress = progressOf(task, counted);
+    return { ...task, ...progress, ...outcomeOf({ ...task, ...progress }) };
+  });
+}
+
+export function workKey({ id, action }: Pick<TaskWork, 'id' | 'action'>): string {
+  return `${id} ${action}`;
+}
+
+/** Work that is given twice comes once. */
+function inOrderOfTime(work: TaskWork[]): TaskWork[] {
+  const byKey = new Map(work.map((piece) => [workKey(piece), piece]));
+  return [...byKey.values()].sort((a, b) => compare(a.at + workKey(a), b.at + workKey(b)));
+}
+
+function compareTasks(a: Task, b: Task): number {
+  return compare(a.createdAt + a.id, b.createdAt + b.id);
+}
+
+function compare(a: string, b: string): number {
+  return Number(a > b) - Number(a < b);
+}
+
+function fits(piece: TaskWork, task: Task, counted: TaskWork[]): boolean {
+  const isNamed = task.assetIds.includes(piece.assetId);
+  // A named machine may be taken to the workshop, and repaired there.
+  const countsAnywhere = isNamed && piece.action === 'serviced';
+  if (piece.locationId !== task.locationId && !countsAnywhere) return false;
+  if (!takesWorkAt(task, piece.at)) return false;
+  if (counted.some(({ assetId }) => assetId === piece.assetId)) return false;
+
+  switch (task.kind) {
+    case 'deliver':
+      if (piece.action === 'stayed') return isNamed;
+      return piece.action === 'arrived' && isAskedFor(piece, task, counted);
+    case 'pickUp':
+      return piece.action === 'left' && isAskedFor(piece, task, counted);
+    case 'swap':
+      if (piece.action === 'arrived') return !isNamed && isReplacement(piece, task, counted);
+      return piece.action === 'left' && isAskedFor(piece, task, counted);
+    case 'service':
+      return piece.action === 'serviced' && isAskedFor(piece, task, counted);
+  }
+}
+
+/** One that was marked done keeps the work done until then. One that was cancelled keeps none. */
+function takesWorkAt({ createdAt, closedByHand, closedAt, state }: Task, at: Instant): boolean {
+  if (at < createdAt) return false;
+  if (!closedByHand) return true;
+  return state === 'done' && closedAt !== null && at <= closedAt;
+}
+
+function isAskedFor(piece: TaskWork, task: Task, counted: TaskWork[]): boolean {
+  if (task.count === null) return task.assetIds.includes(piece.assetId);
+  const hasRoom = countOfAction(counted, piece.action) < task.count;
+  return hasRoom && (task.category === null || task.category === piece.category);
+}
+
+/** A grinder that is delivered does not replace a brewer, unless the two were recorded as a swap. */
+function isReplacement(piece: TaskWork, task: Task, counted: TaskWork[]): boolean {
+  if (countOfAction(counted, 'arrived') >= wantedCountOf(task, counted)) return false;
+  if (piece.isReplacement || piece.category === null) return true;
+
+  const replaced = task.count === null ? task.machines : [task];
+  return replaced.some(({ category }) => category === null || category === piece.category);
+}
+
+function progressOf(
+  task: Task,
+  work: TaskWork[],
+): Pick<Task, 'work' | 'doneCount' | 'wantedCount'> {
+  const doneCount =
+    task.kind === 'swap'
+      ? Math.min(countOfAction(work, 'left'), countOfAction(work, 'arrived'))
+      : work.length;
+  return { work, doneCount, wantedCount: wantedCountOf(task, work) };
+}
+
+/** A named machine that has been deleted is no longer waited for. */
+function wantedCountOf({ count, machines }: Task, counted: TaskWork[]): number {
+  if (count !== null) return count;
+  const wanted = machines.filter(
+    ({ id, deletedAt }) => deletedAt === null || counted.some(({ assetId }) => assetId === id),
+  );
+  return wanted.length;
+}
+
+function countOfAction(work: TaskWork[], action: TaskWork['action']): number {
+  return work.filter((piece) => piece.action === action).length;
+}
+
+function outcomeOf(task: Task): Pick<Task, 'state' | 'closedAt'> {
+  if (task.closedByHand) return { state: task.state, closedAt: task.closedAt };
+
+  if (task.wantedCount === 0) {
+    const deletions = task.machines.flatMap(({ deletedAt }) => deletedAt ?? []);
+    return { state: 'cancelled', closedAt: deletions.sort().at(-1) ?? task.createdAt };
+  }
+  if (task.doneCount >= task.wantedCount) {
+    return { state: 'done', closedAt: task.work.at(-1)?.at ?? task.createdAt };
+  }
+  return { state: task.failure === null ? 'open' : 'failed', closedAt: null };
+}

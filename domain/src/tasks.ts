@@ -1,0 +1,16 @@
+import { can } from './permissions.ts';
+import type { Grants } from './schemas/member.ts';
+import type { Task, TaskKind } from './schemas/task.ts';
+import type { CalendarDate } from './time.ts';
+
+export const TASK_KINDS: TaskKind[] = ['deliver', 'pickUp', 'swap', 'service'];
+
+/** A task gives nobody a permission. */
+export function mayDoTask(member: Grants, kind: TaskKind): boolean {
+  return can(member, kind === 'service' ? 'serviceAssets' : 'moveAssets');
+}
+
+/** A failed task waits for the office, so it is not late as well. */
+export function isLate({ state, dueOn }: Pick<Task, 'state' | 'dueOn'>, today: CalendarDate): boolean {
+  return state === 'open' && dueOn !== null && dueOn < today;
+}
