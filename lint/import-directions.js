@@ -24,6 +24,7 @@ const platforms = {
 
 /** A server feature may import only those before it. Features not listed may import any of these. */
 const SERVER_FEATURE_ORDER = [
+  'task-progress',
   'tracking',
   'removals',
   'attachments',
@@ -42,6 +43,7 @@ const SERVER_FEATURE_ORDER = [
   'settings',
   'members',
   'auth',
+  'tasks',
   'attention',
   'reports',
   'exports',

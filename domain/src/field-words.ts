@@ -72,6 +72,12 @@ const FIELDS: Record<string, FieldWords> = {
   workingAgain: { label: 'Working again', describe: either('Yes', 'No') },
   serviceIntervalDays: { label: 'Service interval', describe: counted('day') },
 
+  task: { label: 'Task' },
+  taskPerson: { label: 'Person' },
+  taskDueOn: { label: 'Due on', describe: date },
+  taskNote: { label: 'Note' },
+  failureReason: { label: 'Reason' },
+
   accountId: { label: 'Account', describe: recordName },
   driverId: { label: 'Driver', describe: recordName },
   pin: { label: 'Pin' },

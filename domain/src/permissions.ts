@@ -18,6 +18,7 @@ const ALLOWED_BY = {
   editAccounts: ['canEdit'],
   seeRevenue: ['canEdit', 'canViewReports'],
   viewReports: ['canViewReports'],
+  manageTasks: ['canAddLocations', 'canModifyAssets', 'canEdit'],
   administer: [],
 } satisfies Record<string, Grant[]>;
 

@@ -1,4 +1,4 @@
-import type { Task, TaskWork } from './schemas/task.ts';
+import type { Task, TaskFailure, TaskWork } from './schemas/task.ts';
 import type { Instant } from './time.ts';
 
 /**
@@ -6,7 +6,7 @@ import type { Instant } from './time.ts';
  * given, as that leaves them. It starts afresh and goes by the time of the work, so the order in
  * which work arrived makes no difference.
  */
-export function countWork<Counted extends Task>(tasks: Counted[], work: TaskWork[]): Counted[] {
+export function countWork(tasks: Task[], work: TaskWork[]): Task[] {
   const tallies = tasks.map((task) => ({ task, counted: [] as TaskWork[] }));
   const oldestFirst = [...tallies].sort((a, b) => compareTasks(a.task, b.task));
 
@@ -24,7 +24,7 @@ export function workKey({ id, action }: Pick<TaskWork, 'id' | 'action'>): string
   return `${id} ${action}`;
 }
 
-/** Work that is given twice comes once. */
+/** Of work that is given twice, the last copy is kept. */
 function inOrderOfTime(work: TaskWork[]): TaskWork[] {
   const byKey = new Map(work.map((piece) => [workKey(piece), piece]));
   return [...byKey.values()].sort((a, b) => compare(a.at + workKey(a), b.at + workKey(b)));
@@ -117,4 +117,24 @@ function outcomeOf(task: Task): Pick<Task, 'state' | 'closedAt'> {
     return { state: 'done', closedAt: task.work.at(-1)?.at ?? task.createdAt };
   }
   return { state: task.failure === null ? 'open' : 'failed', closedAt: null };
+}
+
+/**
+ * The server's tasks as a phone's unsent work and failure reports leave them. Work that the server
+ * has counted already counts only once.
+ */
+export function withUnsentWork(
+  tasks: Task[],
+  work: TaskWork[],
+  failures: (TaskFailure & { taskId: string })[],
+): Task[] {
+  const reported = tasks.map((task) => {
+    const reports = failures.filter(({ taskId }) => taskId === task.id);
+    const last = reports.sort((a, b) => compare(a.failedAt, b.failedAt)).at(-1);
+    if (last === undefined) return task;
+    const { taskId, ...failure } = last;
+    return { ...task, failure };
+  });
+  // Where both have a piece of work, the server's time and place hold.
+  return countWork(reported, [...work, ...tasks.flatMap((task) => task.work)]);
 }

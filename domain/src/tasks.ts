@@ -11,6 +11,9 @@ export function mayDoTask(member: Grants, kind: TaskKind): boolean {
 }
 
 /** A failed task waits for the office, so it is not late as well. */
-export function isLate({ state, dueOn }: Pick<Task, 'state' | 'dueOn'>, today: CalendarDate): boolean {
+export function isLate(
+  { state, dueOn }: Pick<Task, 'state' | 'dueOn'>,
+  today: CalendarDate,
+): boolean {
   return state === 'open' && dueOn !== null && dueOn < today;
 }

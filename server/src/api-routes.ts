@@ -34,6 +34,7 @@ import { scanRoutes } from './features/scans/scan-routes.ts';
 import { serviceRoutes } from './features/service/service-routes.ts';
 import { settingsRoutes } from './features/settings/settings-routes.ts';
 import { syncRoutes } from './features/sync/sync-routes.ts';
+import { taskRoutes } from './features/tasks/task-routes.ts';
 import { taxExportRoutes } from './features/tax/exports/tax-export-routes.ts';
 import { taxActionRoutes } from './features/tax/tax-action-routes.ts';
 import { taxRoutes } from './features/tax/tax-routes.ts';
@@ -99,6 +100,7 @@ export async function apiRoutes(api: Api, { services, importJobs, limits }: Part
   fieldRoutes(api, services);
   scanRoutes(api, services);
   serviceRoutes(api, services);
+  taskRoutes(api, services);
   attachmentRoutes(api, services);
   receiptRoutes(api, services);
   syncRoutes(api, services);

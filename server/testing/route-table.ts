@@ -17,6 +17,7 @@ import { reports } from './routes/reports.ts';
 import { scans } from './routes/scans.ts';
 import { service } from './routes/service.ts';
 import { settings } from './routes/settings.ts';
+import { tasks } from './routes/tasks.ts';
 import { tax } from './routes/tax.ts';
 
 /** Every route of the API, who may call it, and a request that an administrator gets through. */
@@ -32,6 +33,7 @@ export const ROUTES: Record<string, RouteCase> = {
   ...definitions,
   ...scans,
   ...service,
+  ...tasks,
   ...attachments,
   ...receipts,
   ...importCases,

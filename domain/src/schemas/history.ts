@@ -103,6 +103,12 @@ const changeActionSchema = z.enum([
   'correctedService',
   'removedService',
   'removedFile',
+  'addedTask',
+  'changedTask',
+  'closedTask',
+  'cancelledTask',
+  'reopenedTask',
+  'failedTask',
 ]);
 export type ChangeAction = z.output<typeof changeActionSchema>;
 

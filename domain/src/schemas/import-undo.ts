@@ -16,6 +16,7 @@ const keptReason = z.enum([
   'inUse',
   'filed',
   'hasFiles',
+  'hasTasks',
   'hasRevenue',
   'mergedInto',
 ]);

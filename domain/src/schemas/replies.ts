@@ -62,6 +62,7 @@ import {
   serviceRecordSchema,
   waitingAssetSchema,
 } from './service.ts';
+import { assigneeListSchema, listedTaskSchema, taskListSchema } from './task.ts';
 import { paymentBatchResultSchema, batchResultSchema } from './tax-actions.ts';
 import { differencePageSchema, filingSchema } from './tax-filing.ts';
 import { bookValueSchema, taxReportSchema, taxYearsSchema } from './tax-report.ts';
@@ -107,6 +108,7 @@ const listRepliesSchema = z.object({
   '/service-list': pageOf(waitingAssetSchema),
   '/service-records': pageOf(listedServiceRecordSchema),
   '/stays': pageOf(staySchema),
+  '/tasks': pageOf(listedTaskSchema),
   '/tax/assets': pageOf(taxAssetSchema),
   '/tax/differences': differencePageSchema,
   '/tax/locations': pageOf(taxLocationSchema),
@@ -163,6 +165,8 @@ export const repliesSchema = z.object({
     '/routes/:id': deliveryRouteSchema,
     '/service-records/:id': serviceRecordSchema,
     '/service-records/cost': serviceCostSchema,
+    '/tasks/:id': listedTaskSchema,
+    '/tasks/assignees': assigneeListSchema,
     '/settings': settingsSchema,
     '/tax': taxReportSchema,
     '/tax/book-value': bookValueSchema,
@@ -174,6 +178,7 @@ export const repliesSchema = z.object({
   POST: z.object({
     '/accounts': accountSchema,
     '/accounts/:id/merge': accountSchema,
+    '/accounts/:id/pickup': taskListSchema,
     '/assets': assetWithStatusSchema,
     '/assets/:id/dismiss-find': noContent,
     '/assets/:id/restore': assetWithStatusSchema,
@@ -206,6 +211,11 @@ export const repliesSchema = z.object({
     '/members/:id/invite': sentInviteSchema,
     '/receipts': scanResultsSchema,
     '/service-records': scanResultsSchema,
+    '/task-failures': scanResultsSchema,
+    '/tasks': listedTaskSchema,
+    '/tasks/:id/cancel': listedTaskSchema,
+    '/tasks/:id/close': listedTaskSchema,
+    '/tasks/:id/reopen': listedTaskSchema,
     '/swaps': scanResultsSchema,
     '/tax/filings': filingSchema,
     '/tax/missing': batchResultSchema,
@@ -228,6 +238,7 @@ export const repliesSchema = z.object({
     '/routes/:id': deliveryRouteSchema,
     '/service-records/:id': serviceRecordSchema,
     '/settings': settingsSchema,
+    '/tasks/:id': listedTaskSchema,
     '/use-tax-rates': ratesChangedSchema,
   }),
   DELETE: z.object({

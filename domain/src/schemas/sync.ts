@@ -7,6 +7,7 @@ import { routeDriverSchema } from './delivery-route.ts';
 import { extraFieldSchema } from './extra-field.ts';
 import { locationSchema } from './location.ts';
 import { pageSize } from './page.ts';
+import { taskSchema } from './task.ts';
 
 /** The usual page is small enough to load on a weak signal within the client's timeout. */
 export const SYNC_PAGE_SIZE = { usual: 1000, largest: 5000 };
@@ -40,6 +41,8 @@ export const syncPageSchema = identitySchema.extend({
   assets: z.array(assetSchema),
   /** Those deleted before the copy was started. Their stickers may still turn up. */
   deletedAssets: z.array(assetSchema),
+  /** The unfinished ones, and those that were closed since the copy was started. */
+  tasks: z.array(taskSchema),
   cursor: z.string(),
   hasMore: z.boolean(),
   /** The client's copy is void: it drops the copy, and this page starts a new one. */

@@ -18,6 +18,7 @@ import { signFor } from '../receipts.ts';
 import { resetTokenOf } from '../reset-token.ts';
 import { server } from '../server-of-this-file.ts';
 import { logService } from '../service.ts';
+import { addTask } from '../tasks.ts';
 import { FAR_AWAY, tokenOf } from '../values.ts';
 
 /** A company with one of each kind of record. */
@@ -47,6 +48,7 @@ export interface Fixture extends CompanyWithOneAsset {
   field: ExtraField;
   assetPhoto: { id: string };
   deliveryRoute: { id: string; version: number };
+  task: { id: string; version: number };
 }
 
 export interface RouteCase {
@@ -120,8 +122,12 @@ export async function createFixture(route?: string): Promise<Fixture> {
     : NOT_MADE;
   await company.admin.call('POST', '/tax/filings', { year: FILED_YEAR });
   const spareAsset = await company.admin.addAsset(company.location);
+  const task = needs('/task')
+    ? await addTask(company.admin, company.location)
+    : { ...NOT_MADE, version: 1 };
   return {
     ...company,
+    task,
     asset: await company.admin.read(company.asset),
     deletedAsset,
     spareAsset,
@@ -170,6 +176,7 @@ export function afterSaving(fixture: Fixture, reply: unknown): Fixture {
     field: current(field),
     deliveryRoute: current(fixture.deliveryRoute),
     serviceRecord: current(serviceRecord),
+    task: current(fixture.task),
   };
 }
 

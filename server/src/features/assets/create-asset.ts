@@ -9,6 +9,7 @@ import type { Write } from '../../db/write.ts';
 import { refuseIfAny } from '../../errors.ts';
 import { requirePermission } from '../../http/access.ts';
 import { checkExtra } from '../fields/check-extra.ts';
+import { recountTasksOfAssets } from '../task-progress/recount-tasks.ts';
 import { requireActive } from '../tracking/active.ts';
 import { adoptUnknownScans } from '../tracking/adopt-unknown-scans.ts';
 import { addDeskMarks } from '../tracking/desk-marks.ts';
@@ -37,6 +38,7 @@ export async function createAsset(
     await placingScanId(write, scanClientId),
   );
   await adoptUnknownScans(write, id, asset.code, scanClientId ?? unknownScanId);
+  if (scanClientId !== undefined) await recountTasksOfAssets(write, [id], write.now);
   return id;
 }
 

@@ -11,6 +11,7 @@ import { nameOf } from '../../db/names.ts';
 import type { Assets, ChangeAction } from '../../db/tables.ts';
 import { nextVersion, type Write } from '../../db/write.ts';
 import { errors, refuseIfAny } from '../../errors.ts';
+import { recountTasksNaming } from '../task-progress/recount-tasks.ts';
 import { requireActive } from '../tracking/active.ts';
 import { adoptUnknownScans } from '../tracking/adopt-unknown-scans.ts';
 import { presentIdOf } from '../tracking/follow-merges.ts';
@@ -144,5 +145,9 @@ export async function saveDeletion(
   await logChanges(
     write,
     assets.map((before) => ({ recordType: 'asset', recordId: before.id, action, before, after })),
+  );
+  await recountTasksNaming(
+    write,
+    assets.map(({ id }) => id),
   );
 }

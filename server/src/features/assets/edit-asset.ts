@@ -13,6 +13,7 @@ import type { Write } from '../../db/write.ts';
 import { errors, refuseIfAny } from '../../errors.ts';
 import { requirePermission } from '../../http/access.ts';
 import { checkExtra } from '../fields/check-extra.ts';
+import { recountTasksOfAssets } from '../task-progress/recount-tasks.ts';
 import { adoptUnknownScans } from '../tracking/adopt-unknown-scans.ts';
 import { addDeskMarks } from '../tracking/desk-marks.ts';
 import { presentIdOf } from '../tracking/follow-merges.ts';
@@ -104,6 +105,11 @@ export async function updateAssets(write: Write, given: AssetUpdate[]): Promise<
 
   const marked = rows.filter((row, index) => row.working !== updates[index]?.before.working);
   await addDeskMarks(write, marked, write.now);
+  const recategorized = updates.filter(
+    ({ before, categoryId }) => categoryId !== before.categoryId,
+  );
+  const recategorizedIds = recategorized.map(({ before }) => before.id);
+  await recountTasksOfAssets(write, recategorizedIds, write.now);
   await logChanges(
     write,
     updates.map(({ before, changes }) => ({

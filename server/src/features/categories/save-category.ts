@@ -4,6 +4,7 @@ import { logAction, logEdit } from '../../db/change-log.ts';
 import { changesOf } from '../../db/edits.ts';
 import { nextVersion, type Write } from '../../db/write.ts';
 import { errors } from '../../errors.ts';
+import { followCategory, releaseCategory } from '../task-progress/follow-records.ts';
 import { updateAssetsOfCategory } from './copy-category-names.ts';
 import { findCategory, getCategory } from './read-categories.ts';
 
@@ -24,7 +25,10 @@ export async function editCategory(write: Write, id: string, edit: CategoryEdit)
     .where('id', '=', id)
     .execute();
   await logEdit(write, 'category', before, changes);
-  if (changes.name !== undefined) await updateAssetsOfCategory(write, id);
+  if (changes.name !== undefined) {
+    await updateAssetsOfCategory(write, id);
+    await followCategory(write, id);
+  }
 }
 
 export async function mergeCategory(write: Write, id: string, intoId: string): Promise<void> {
@@ -42,6 +46,7 @@ export async function mergeCategory(write: Write, id: string, intoId: string): P
     .execute();
   await logAction(write, 'merged', 'category', merged, { mergedInto: survivor.name });
   await updateAssetsOfCategory(write, id);
+  await followCategory(write, id, intoId);
 }
 
 export async function deleteCategory(write: Write, id: string): Promise<void> {
@@ -64,6 +69,7 @@ export async function deleteCategory(write: Write, id: string): Promise<void> {
     throw errors.conflict('id', message);
   }
 
+  await releaseCategory(write, id);
   await write.db
     .deleteFrom('categories')
     .where('companyId', '=', write.companyId)

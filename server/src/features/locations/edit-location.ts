@@ -5,6 +5,7 @@ import { nextVersion, type Write } from '../../db/write.ts';
 import { errors } from '../../errors.ts';
 import { holdsAssets } from '../assets/filter-assets.ts';
 import { copyPlaceSearchText } from '../assets/place-search-text.ts';
+import { cancelTasksAt } from '../task-progress/follow-records.ts';
 import { requireActive, stillHoldsAssets } from '../tracking/active.ts';
 import { queueStrayUpdate } from '../tracking/mark-strays.ts';
 import { addPinChanges } from '../tracking/pin-changes.ts';
@@ -50,6 +51,7 @@ export async function editLocation(
     .where('id', '=', id)
     .execute();
   await logEdit(write, 'location', before, changes);
+  if (changes.active === false) await cancelTasksAt(write, [id]);
   if (keys.ownSearchText !== before.ownSearchText) await copyPlaceSearchText(write, [id]);
 
   const changesPin = 'lat' in changes || 'lng' in changes;

@@ -3,6 +3,7 @@ import { logEdit } from '../../db/change-log.ts';
 import { changesOf } from '../../db/edits.ts';
 import { nextVersion, type Write } from '../../db/write.ts';
 import { errors } from '../../errors.ts';
+import { unassignTasksOf } from '../task-progress/follow-records.ts';
 import { getMember, MEMBER_COLUMNS, selectMembers } from './read-members.ts';
 
 export async function editMember(write: Write, id: string, edit: MemberEdit): Promise<Member> {
@@ -21,7 +22,10 @@ export async function editMember(write: Write, id: string, edit: MemberEdit): Pr
     const field = member.active ? 'role' : 'active';
     throw errors.conflict(field, 'This is the last administrator. Appoint another one first.');
   }
-  if (!member.active) await revokeAccess(write, id);
+  if (!member.active) {
+    await revokeAccess(write, id);
+    await unassignTasksOf(write, id);
+  }
 
   await logEdit(write, 'member', before, changes);
   return member;

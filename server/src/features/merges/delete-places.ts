@@ -28,6 +28,7 @@ export async function takeDeleteStep(write: Write, kind: Kind, id: string): Prom
   await refuseIfBeingMerged(write, kind, [id, ...locationIds]);
   await refuseIfUsed(write, kind, locationIds);
   await refuseIfHasFiles(write, kind, id, locationIds);
+  await refuseIfHasTasks(write, kind, locationIds);
 
   const assetIds = await listNextAssetIds(write, locationIds);
   await removeAssets(write, assetIds);
@@ -115,6 +116,18 @@ async function refuseIfHasFiles(
     'id',
     `This ${kind}, or ${holders}, has photos or documents. Remove them first, or merge it into another ${kind}.`,
   );
+}
+
+async function refuseIfHasTasks(write: Write, kind: Kind, locationIds: string[]): Promise<void> {
+  const task = await write.db
+    .selectFrom('tasks')
+    .select('id')
+    .where('companyId', '=', write.companyId)
+    .where('locationId', '=', anyOf(locationIds))
+    .where('closedAt', 'is', null)
+    .limit(1)
+    .executeTakeFirst();
+  if (task) throw errors.conflict('id', `This ${kind} has an unfinished task. Cancel it first.`);
 }
 
 async function listNextAssetIds(write: Write, locationIds: string[]): Promise<string[]> {

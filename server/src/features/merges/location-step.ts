@@ -3,6 +3,7 @@ import { anyOf } from '../../db/conditions.ts';
 import type { Write } from '../../db/write.ts';
 import { handOverAttachments } from '../attachments/hand-over.ts';
 import { removeLocations } from '../removals/remove-locations.ts';
+import { handOverTasks } from '../task-progress/follow-records.ts';
 import { RECORDS_PER_WRITE } from '../tracking/defer-work.ts';
 import { followLastVisits, followMerges } from '../tracking/follow-merges.ts';
 import { markStrays } from '../tracking/mark-strays.ts';
@@ -21,6 +22,7 @@ export async function takeLocationStep(
   if (!(await movePayments(write, id, survivorId))) return false;
   if (!(await moveScans(write, id, survivorId))) return false;
   await handOverAttachments(write, 'locationId', id, survivorId);
+  await handOverTasks(write, id, survivorId);
   await removeLocations(write, [id]);
   return true;
 }

@@ -13,6 +13,7 @@ const HANDLED_TABLES = [
   'revenue_figures',
   'revenue_refreshes',
   'scans',
+  'tasks',
   'use_tax_payments',
 ];
 

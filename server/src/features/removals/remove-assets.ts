@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { anyOf } from '../../db/conditions.ts';
 import type { Write } from '../../db/write.ts';
+import { removeFromTasks } from '../task-progress/follow-records.ts';
 import { recordRemovals } from './record-removals.ts';
 
 /**
@@ -19,6 +20,7 @@ export async function removeAssets(write: Write, ids: string[]): Promise<void> {
       .where('assetId', '=', anyOf(ids))
       .execute();
   }
+  await removeFromTasks(write, ids);
   await write.db
     .deleteFrom('assets')
     .where('companyId', '=', write.companyId)

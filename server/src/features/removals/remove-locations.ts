@@ -13,11 +13,13 @@ export async function removeLocations(write: Write, ids: string[]): Promise<void
   await recordRemovals(write, 'location', ids);
   await forgetInScans(write, ids);
 
-  await write.db
-    .deleteFrom('pinChanges')
-    .where('companyId', '=', write.companyId)
-    .where('locationId', '=', anyOf(ids))
-    .execute();
+  for (const table of ['pinChanges', 'tasks'] as const) {
+    await write.db
+      .deleteFrom(table)
+      .where('companyId', '=', write.companyId)
+      .where('locationId', '=', anyOf(ids))
+      .execute();
+  }
   await write.db
     .deleteFrom('locations')
     .where('companyId', '=', write.companyId)

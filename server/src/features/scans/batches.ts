@@ -14,7 +14,7 @@ export function clientIdOf(input: unknown): string | null {
 
 export async function findStoredIds(
   write: Write,
-  table: 'scans' | 'swaps' | 'serviceRecords' | 'receipts',
+  table: 'scans' | 'swaps' | 'serviceRecords' | 'taskFailures' | 'receipts',
   items: { clientId: string }[],
 ): Promise<Set<string>> {
   const stored = await write.db

@@ -2,10 +2,14 @@ import { canRecord } from '@tracking/domain/permissions';
 import type { Member } from '@tracking/domain/schemas/member';
 import type { ScanResult } from '@tracking/domain/schemas/scan';
 import { newSwapSchema, type NewSwap } from '@tracking/domain/schemas/swap';
+import { earliest } from '@tracking/domain/time';
+import { sql } from 'kysely';
+import { anyOf } from '../../db/conditions.ts';
 import { writeCompany, type Write } from '../../db/write.ts';
 import { errors, fieldErrorsOf } from '../../errors.ts';
 import type { Services } from '../../services.ts';
 import { mailFaults } from '../faults/mail-faults.ts';
+import { recountTasksAt } from '../task-progress/recount-tasks.ts';
 import { clientIdOf, findStoredIds } from './batches.ts';
 import { checkSwaps, movesOf } from './check-swaps.ts';
 import { recordScans } from './record-scans.ts';
@@ -73,5 +77,12 @@ async function recordSwaps(services: Services, write: Write, swaps: NewSwap[]): 
     putInScanId: putIn.clientId,
   }));
   await write.db.insertInto('swaps').values(rows).execute();
+  // Only now is each machine that was put in known as a replacement.
+  const locationIds = sql<string[]>`array(
+    select moved_to_location_id from scans
+    where company_id = ${write.companyId} and id = ${anyOf(rows.map((row) => row.putInScanId))}
+  )`;
+  const since = earliest([write.now, ...swaps.map(({ putIn }) => putIn.scannedAt)]);
+  await recountTasksAt(write, locationIds, since);
   await mailFaults(services, write, brokenIds);
 }

@@ -3,7 +3,8 @@ import type { DateRange } from '@tracking/domain/schemas/history';
 import type { ServiceCost, ServiceRecordFilter } from '@tracking/domain/schemas/service';
 import { sql } from 'kysely';
 import type { Database } from '../../db/database.ts';
-import { locationOfWorkSql, matchingRecords, wasDoneAtAccounts } from './filter-records.ts';
+import { locationOfWorkSql } from '../../db/location-of-work.ts';
+import { matchingRecords, wasDoneAtAccounts } from './filter-records.ts';
 
 const COST_COLUMNS = [
   sql<number>`count(*)`.as('recordCount'),

@@ -1,5 +1,5 @@
 import type { ServiceRecordEdit } from '@tracking/domain/schemas/service';
-import { dateIn } from '@tracking/domain/time';
+import { dateIn, earliest } from '@tracking/domain/time';
 import type { Selectable, Updateable } from 'kysely';
 import { logAction, logChanges } from '../../db/change-log.ts';
 import { anyOf } from '../../db/conditions.ts';
@@ -7,6 +7,7 @@ import { changesOf } from '../../db/edits.ts';
 import type { ServiceRecords } from '../../db/tables.ts';
 import { nextVersion, type Write } from '../../db/write.ts';
 import { errors } from '../../errors.ts';
+import { recountTasksOfAssets } from '../task-progress/recount-tasks.ts';
 import { recomputeService } from '../tracking/recompute-service.ts';
 import { loggedFields } from './logged-fields.ts';
 
@@ -61,6 +62,8 @@ async function updateRecords(
     .execute();
   const assetIds = records.map((record) => record.assetId);
   await recomputeService(write, assetIds);
+  const times = [...records, changes].flatMap(({ doneAt }) => doneAt ?? []);
+  await recountTasksOfAssets(write, assetIds, earliest([write.now, ...times]));
 }
 
 function getStoredRecord(write: Write, id: string): Promise<StoredRecord> {

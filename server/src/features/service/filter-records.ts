@@ -4,6 +4,7 @@ import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { anyOf } from '../../db/conditions.ts';
 import type { Database } from '../../db/database.ts';
 import { isWithinDates } from '../../db/date-range.ts';
+import { locationOfWorkSql } from '../../db/location-of-work.ts';
 import type { DB } from '../../db/tables.ts';
 
 export function matchingRecords(
@@ -19,17 +20,6 @@ export function matchingRecords(
   if (assetId) records = records.where('assetId', '=', assetId);
   if (accountId) records = records.where(wasDoneAtAccounts(company.id, [accountId]));
   return records;
-}
-
-/** For a row of `service_records`: where its machine was assigned when the work was done. */
-export function locationOfWorkSql(companyId: string): RawBuilder<string> {
-  return sql`(
-    select location_id from placements
-    where placements.company_id = ${companyId} and placements.asset_id = service_records.asset_id
-      and (placed_at is null or placed_at <= done_at)
-    order by placed_at desc nulls last, scan_id desc nulls last, placements.id desc
-    limit 1
-  )`;
 }
 
 /** An asset that was entered by mistake is no part of a customer's history. */

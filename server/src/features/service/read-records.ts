@@ -12,11 +12,12 @@ import { sql, type SelectQueryBuilder } from 'kysely';
 import { z } from 'zod';
 import { anyOf } from '../../db/conditions.ts';
 import type { Database } from '../../db/database.ts';
+import { locationOfWorkSql } from '../../db/location-of-work.ts';
 import { nameOf } from '../../db/names.ts';
 import type { DB } from '../../db/tables.ts';
 import { errors } from '../../errors.ts';
 import { decodeCursor, toPage } from '../../http/cursor.ts';
-import { locationOfWorkSql, matchingRecords } from './filter-records.ts';
+import { matchingRecords } from './filter-records.ts';
 
 const positionSchema = z.object({ doneAt: instant, id });
 

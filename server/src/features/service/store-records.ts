@@ -1,7 +1,9 @@
 import type { NewServiceRecord } from '@tracking/domain/schemas/service';
 import { applyServiceRecord } from '@tracking/domain/service';
+import { earliest } from '@tracking/domain/time';
 import { logChanges } from '../../db/change-log.ts';
 import type { Write } from '../../db/write.ts';
+import { recountTasksOfAssets } from '../task-progress/recount-tasks.ts';
 import { correctedTimes } from '../tracking/corrected-times.ts';
 import { saveTracking, type TrackedAsset } from '../tracking/tracked-assets.ts';
 import { loggedFields } from './logged-fields.ts';
@@ -41,4 +43,6 @@ export async function storeRecords(
     after: (recordsByAsset.get(before.id) ?? []).reduce(applyServiceRecord, before),
   }));
   await saveTracking(write, updates);
+  const since = earliest(records.map((record) => record.doneAt));
+  await recountTasksOfAssets(write, [...recordsByAsset.keys()], since);
 }

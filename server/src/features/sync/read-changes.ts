@@ -12,6 +12,7 @@ import { listCategories } from '../categories/read-categories.ts';
 import { listVisibleFields } from '../fields/read-fields.ts';
 import { selectLocations } from '../locations/read-locations.ts';
 import { listRouteDrivers } from '../locations/route-drivers.ts';
+import { readChangedTasks } from './read-changed-tasks.ts';
 import { readRemovals } from './read-removals.ts';
 import { changedAfter, resumeFrom, type Position, type SyncCursor } from './sync-cursor.ts';
 
@@ -20,9 +21,9 @@ type Changes = Omit<SyncPage, 'member' | 'company' | 'serverTime'>;
 type Table = 'accounts' | 'locations' | 'assets';
 
 interface ChangedRows {
-  rows: Pick<SyncPage, Table | 'removed' | 'deletedAssets'>;
+  rows: Pick<SyncPage, Table | 'removed' | 'deletedAssets' | 'tasks'>;
   /** Where each table's next page starts. */
-  positions: Record<Table | 'removedRecords', Position>;
+  positions: Record<Table | 'removedRecords' | 'tasks', Position>;
 }
 
 const NO_ROWS: ChangedRows['rows'] = {
@@ -31,6 +32,7 @@ const NO_ROWS: ChangedRows['rows'] = {
   removed: [],
   assets: [],
   deletedAssets: [],
+  tasks: [],
 };
 const CHANGE_ORDER = sql`change_seq, id`;
 
@@ -75,7 +77,7 @@ export async function readChanges(
 }
 
 /**
- * A page fills with accounts, then locations, removals and assets. Read from one snapshot, that puts
+ * A page fills with accounts, then locations, removals, assets and tasks. Read from one snapshot, that puts
  * no record in an earlier page than the records it refers to.
  */
 async function readChangedRows(
@@ -101,6 +103,8 @@ async function readChangedRows(
     .orderBy(CHANGE_ORDER)
     .limit(room - removed.length)
     .execute();
+  const roomForTasks = room - removed.length - assets.length;
+  const changedTasks = await readChangedTasks(db, member.companyId, cursor, roomForTasks);
   const rows = { accounts, locations, assets };
 
   async function positionAfter(table: Table): Promise<Position> {
@@ -113,6 +117,7 @@ async function readChangedRows(
     locations: await positionAfter('locations'),
     removedRecords: position,
     assets: await positionAfter('assets'),
+    tasks: changedTasks.position,
   };
   const splitAssets = await separateEarlierDeletions(
     db,
@@ -120,7 +125,10 @@ async function readChangedRows(
     assets,
     cursor.startedAt,
   );
-  return { rows: { accounts, locations, removed, ...splitAssets }, positions };
+  return {
+    rows: { accounts, locations, removed, ...splitAssets, tasks: changedTasks.tasks },
+    positions,
+  };
 }
 
 /** The client never had the assets deleted before its first download, so they are listed apart. */

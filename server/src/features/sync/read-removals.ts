@@ -1,8 +1,6 @@
 import type { RemovedRecord } from '@tracking/domain/schemas/sync';
 import type { Database } from '../../db/database.ts';
-import { changedAfter, type Position, type SyncCursor } from './sync-cursor.ts';
-
-const LAST_ID = 'ffffffff-ffff-ffff-ffff-ffffffffffff';
+import { changedAfter, positionPast, type Position, type SyncCursor } from './sync-cursor.ts';
 
 /**
  * The client never had a record that was removed before its first download. It is still told of a
@@ -26,9 +24,6 @@ export async function readRemovals(
     .execute();
   const removed = rows.map(({ changeSeq, ...record }) => record);
 
-  const { changeSeq, id } = rows.at(-1) ?? from;
-  // Or every later sync would read past the same older removals again.
-  const hasPassedOlder = rows.length < limit && changeSeq <= startedAt;
-  const position = hasPassedOlder ? { changeSeq: startedAt, id: LAST_ID } : { changeSeq, id };
+  const position = positionPast(rows.at(-1) ?? from, startedAt, rows.length < limit);
   return { removed, position };
 }

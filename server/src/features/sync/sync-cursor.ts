@@ -20,10 +20,12 @@ const syncCursorSchema = z.object({
   locations: positionSchema,
   removedRecords: positionSchema,
   assets: positionSchema,
+  tasks: positionSchema,
 });
 export type SyncCursor = z.output<typeof syncCursorSchema>;
 
 const START: Position = { changeSeq: 0, id: '00000000-0000-0000-0000-000000000000' };
+const LAST_ID = 'ffffffff-ffff-ffff-ffff-ffffffffffff';
 
 /** Where to resume. `reset` means that the cursor is no longer valid, so the client starts over. */
 export function resumeFrom(
@@ -41,6 +43,7 @@ export function resumeFrom(
     locations: START,
     removedRecords: START,
     assets: START,
+    tasks: START,
   };
   if (!given) return { cursor: start, reset: false };
 
@@ -49,7 +52,8 @@ export function resumeFrom(
   if (cursor === null) return { cursor: start, reset: true };
 
   // A cursor can be ahead of the counter only if the database was restored to an earlier state.
-  const positions = [cursor.accounts, cursor.locations, cursor.removedRecords, cursor.assets];
+  const { accounts, locations, removedRecords, assets, tasks } = cursor;
+  const positions = [accounts, locations, removedRecords, assets, tasks];
   const latestSeen = Math.max(cursor.startedAt, ...positions.map(({ changeSeq }) => changeSeq));
   const isAhead = latestSeen > counter.changeSeq;
   const reset = cursor.scope !== scope || isAhead;
@@ -58,4 +62,17 @@ export function resumeFrom(
 
 export function changedAfter({ changeSeq, id }: Position): RawBuilder<boolean> {
   return sql`(change_seq, id) > (${changeSeq}, ${id})`;
+}
+
+/**
+ * Where to resume in a table of which a first download leaves rows out. Once it is read to its end,
+ * that is past them all, or every later sync would read past the same rows again.
+ */
+export function positionPast(
+  { changeSeq, id }: Position,
+  startedAt: number,
+  isReadToEnd: boolean,
+): Position {
+  const hasPassedOlder = isReadToEnd && changeSeq <= startedAt;
+  return hasPassedOlder ? { changeSeq: startedAt, id: LAST_ID } : { changeSeq, id };
 }

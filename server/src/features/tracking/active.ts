@@ -1,6 +1,7 @@
 import { logEdit } from '../../db/change-log.ts';
 import { nextVersion, type Write } from '../../db/write.ts';
 import { errors } from '../../errors.ts';
+import { cancelTasksAt } from '../task-progress/follow-records.ts';
 import { queueStrayUpdate } from './mark-strays.ts';
 
 const TABLE_OF = { account: 'accounts', location: 'locations' } as const;
@@ -43,4 +44,5 @@ export async function setActive(
   }
   const changedIds = changed.map(({ id }) => id);
   if (kind === 'location') await queueStrayUpdate(write, changedIds);
+  if (kind === 'location' && !active) await cancelTasksAt(write, changedIds);
 }

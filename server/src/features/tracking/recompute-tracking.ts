@@ -2,6 +2,7 @@ import { earliest, type Instant } from '@tracking/domain/time';
 import { sql } from 'kysely';
 import { anyOf } from '../../db/conditions.ts';
 import type { Write } from '../../db/write.ts';
+import { recountTasksOfAssets } from '../task-progress/recount-tasks.ts';
 import {
   applyScansAndPlacement,
   attributeScans,
@@ -15,7 +16,7 @@ import { saveTracking, selectTrackedAssets, type TrackedAsset } from './tracked-
 
 /**
  * Call this when a move, or adopted scans, changed these assets' history from `since` on.
- * Recomputes each asset's location and last scan, and reassigns its later scans.
+ * Recomputes each asset's location and last scan, reassigns its later scans, and recounts its tasks.
  */
 export async function recomputeTracking(
   write: Write,
@@ -44,6 +45,7 @@ export async function recomputeTracking(
   await reactivateLocationsOf(write, assetIds);
   const retimedDays = retimed.map((move) => move.dayStart);
   await reattributeScansSince(write, assetIds, earliest([since, ...retimedDays]));
+  await recountTasksOfAssets(write, assetIds, since);
 }
 
 /** Corrects data of the first release, which gave a backdated move all the scans of its day. */

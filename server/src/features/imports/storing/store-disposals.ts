@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { logChanges } from '../../../db/change-log.ts';
 import { nextVersion, type Write } from '../../../db/write.ts';
+import { recountTasksNaming } from '../../task-progress/recount-tasks.ts';
 import type { Disposal } from '../deciding/asset-dates.ts';
 
 /** Deletes these live assets, each as of its own checked date. */
@@ -33,5 +34,9 @@ export async function storeDisposals(
       action: 'deleted',
       after: { deletedAt: write.now, ...disposal },
     })),
+  );
+  await recountTasksNaming(
+    write,
+    disposals.map(({ id }) => id),
   );
 }

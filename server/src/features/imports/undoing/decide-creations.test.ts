@@ -22,6 +22,9 @@ test('every table that points to a removable record is one that the undo knows',
     'receipts',
     'scans',
     'service_records',
+    'task_assets',
+    'task_work',
+    'tasks',
     'use_tax_payments',
   ]);
 });

@@ -54,6 +54,7 @@ const SPECIAL_CASES: Record<CreatedType, Cases> = {
         where company_id = record.company_id and service_record_id = service_records.id
       )
     ) then 'hasFiles'
+    when exists (${rowsOf('taskAssets', 'assetId')}) then 'hasTasks'
     -- Someone had begun to take the import back by hand.
     when record.delete_reason = 'mistake' then 'remove'
   `,
@@ -67,6 +68,7 @@ const SPECIAL_CASES: Record<CreatedType, Cases> = {
       or exists (${rowsOf('scans', 'movedToLocationId')}) then 'scanned'
     when exists (${rowsOf('useTaxPayments', 'locationId')}) then 'taxPaid'
     when exists (${rowsOf('attachments', 'locationId')}) then 'hasFiles'
+    when exists (${rowsOf('tasks', 'locationId')}) then 'hasTasks'
     when ${holdsFiledAsset(companyId, removedIds)} then 'filed'
     when exists (${rowsOf('removedRecords', 'mergedIntoId')}) then 'mergedInto'
   `,
@@ -85,6 +87,7 @@ const SPECIAL_CASES: Record<CreatedType, Cases> = {
       ${rowsOf('assets', 'categoryId')}
         and assets.id <> all(${[...removedIds, ...recategorizedIds]})
     ) then 'inUse'
+    when exists (${rowsOf('tasks', 'categoryId')}) then 'hasTasks'
     when exists (${rowsOf('categories', 'mergedIntoId')}) then 'mergedInto'
   `,
 };

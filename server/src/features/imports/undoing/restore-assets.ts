@@ -3,6 +3,7 @@ import { logChanges } from '../../../db/change-log.ts';
 import { anyOf } from '../../../db/conditions.ts';
 import type { Write } from '../../../db/write.ts';
 import { updateAssets, type AssetUpdate } from '../../assets/edit-asset.ts';
+import { recountTasksNaming } from '../../task-progress/recount-tasks.ts';
 import { adoptScansOfCodes } from '../../tracking/adopt-unknown-scans.ts';
 import { reactivateLocationsOf } from '../../tracking/reactivate-locations.ts';
 import type { EditDecision } from './edit-decision.ts';
@@ -70,6 +71,7 @@ async function restoreDisposals(write: Write, decisions: AssetDecision[]): Promi
 
   const returnedIds = rows.filter(({ deletedAt }) => deletedAt === null).map(({ id }) => id);
   await takeBackIntoUse(write, returnedIds);
+  await recountTasksNaming(write, returnedIds);
 }
 
 /** While they were written off, their scans were taken for unknown tags, and listed as finds. */

@@ -17,6 +17,7 @@ export function describeReason({ recordType, field, reason }: Leftover): string 
     taxPaid: 'A use tax payment is recorded',
     inUse: IN_USE[recordType],
     filed: 'A filed tax year has an asset there',
+    hasTasks: 'A task names it',
     hasFiles: 'A photo or document has been added to it',
     hasRevenue: 'It has monthly revenue',
     mergedInto: `Another ${recordType} has been merged into it`,

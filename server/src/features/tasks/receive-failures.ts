@@ -1,0 +1,88 @@
+import type { ScanResult } from '@tracking/domain/schemas/scan';
+import {
+  newTaskFailureSchema,
+  type NewTaskFailure,
+  type Task,
+} from '@tracking/domain/schemas/task';
+import { describeTask } from '@tracking/domain/task-words';
+import { logChanges } from '../../db/change-log.ts';
+import { anyOf } from '../../db/conditions.ts';
+import type { Write } from '../../db/write.ts';
+import { errors, fieldErrorsOf } from '../../errors.ts';
+import { clientIdOf, findStoredIds } from '../scans/batches.ts';
+import { updateTasks } from '../task-progress/follow-records.ts';
+import { readTasks } from '../task-progress/read-tasks.ts';
+import { recountTasksAt } from '../task-progress/recount-tasks.ts';
+import { correctedTimes } from '../tracking/corrected-times.ts';
+
+interface Report {
+  failure: NewTaskFailure;
+  task: Task;
+}
+
+/** Answers a batch report by report. One about a task that is closed by now is stored all the same. */
+export async function receiveFailures(
+  write: Write,
+  memberId: string,
+  batch: unknown[],
+): Promise<ScanResult[]> {
+  const entries = batch.map((input) => ({
+    clientId: clientIdOf(input),
+    parsed: newTaskFailureSchema.safeParse(input),
+  }));
+  const valid = entries.flatMap(({ parsed }) => parsed.data ?? []);
+  const knownIds = await findStoredIds(write, 'taskFailures', valid);
+  const taskIds = valid.map(({ taskId }) => taskId);
+  const tasks = await readTasks(write, taskIds);
+
+  const accepted: Report[] = [];
+  const results: ScanResult[] = [];
+  for (const { clientId, parsed } of entries) {
+    const task = tasks.find(({ id }) => id === parsed.data?.taskId);
+    if (!parsed.success) {
+      const error = errors.invalid(fieldErrorsOf(parsed.error, 'report')).body;
+      results.push({ clientId, outcome: 'rejected', error });
+    } else if (knownIds.has(parsed.data.clientId)) {
+      results.push({ clientId, outcome: 'duplicate' });
+    } else if (task === undefined) {
+      const error = errors.unknownReference('taskId', 'task').body;
+      results.push({ clientId, outcome: 'rejected', error });
+    } else {
+      knownIds.add(parsed.data.clientId);
+      accepted.push({ failure: parsed.data, task });
+      results.push({ clientId, outcome: 'saved' });
+    }
+  }
+
+  if (accepted.length > 0) await storeReports(write, memberId, accepted);
+  return results;
+}
+
+async function storeReports(write: Write, memberId: string, reports: Report[]): Promise<void> {
+  const times = reports.map(({ failure }) => failure.failedAt);
+  const corrected = correctedTimes(times, write.now);
+  const rows = reports.map(({ failure: { clientId, failedAt, ...failure } }) => ({
+    ...failure,
+    companyId: write.companyId,
+    id: clientId,
+    memberId,
+    failedAt: corrected.get(failedAt) ?? failedAt,
+  }));
+  await write.db.insertInto('taskFailures').values(rows).execute();
+  await logChanges(
+    write,
+    reports.map(({ failure, task }) => ({
+      recordType: 'location',
+      recordId: task.locationId,
+      action: 'failedTask',
+      after: { task: describeTask(task), failureReason: failure.reason },
+    })),
+  );
+
+  // A second report changes the reason, but not the state.
+  await updateTasks(write)
+    .where('id', '=', anyOf(reports.map(({ task }) => task.id)))
+    .execute();
+  const locationIds = reports.map(({ task }) => task.locationId);
+  await recountTasksAt(write, locationIds, write.now);
+}
