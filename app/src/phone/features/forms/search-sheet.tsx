@@ -23,7 +23,10 @@ interface SearchSheetProps<Item> {
   row: (item: Item) => ReactElement | null;
   /** A choice that is on offer whatever is typed. */
   firstRow?: ReactElement;
+  footer?: ReactNode;
   onCancel: () => void;
+  /** Sheets that open over this one. */
+  children?: ReactNode;
 }
 
 /** A sheet for choosing one record from the phone's lists. */
@@ -36,7 +39,9 @@ export function SearchSheet<Item extends { id: string }>({
   search,
   row,
   firstRow,
+  footer,
   onCancel,
+  children,
 }: SearchSheetProps<Item>): ReactNode {
   const [text, setText] = useState('');
   const [limit, setLimit] = useState(PAGE_SIZE);
@@ -50,7 +55,7 @@ export function SearchSheet<Item extends { id: string }>({
 
   return (
     <Sheet title={title} onCancel={onCancel}>
-      <Screen>
+      <Screen footer={footer}>
         <View style={styles.search}>
           <SearchField
             label={label}
@@ -73,6 +78,7 @@ export function SearchSheet<Item extends { id: string }>({
           }
         />
       </Screen>
+      {children}
     </Sheet>
   );
 }

@@ -10,21 +10,23 @@ interface LocationPickerProps {
   near: Point | null;
   /** A location that is not on offer. */
   exceptId?: string;
+  footer?: ReactNode;
   onPick: (location: NamedLocation) => void;
   onCancel: () => void;
+  /** Sheets that open over this one. */
+  children?: ReactNode;
 }
 
 export function LocationPicker({
-  title,
   near,
   exceptId,
   onPick,
-  onCancel,
+  ...sheet
 }: LocationPickerProps): ReactNode {
   const here = useFirstPoint(near);
   return (
     <SearchSheet
-      title={title}
+      {...sheet}
       label="Search locations"
       placeholder="Account, location or address"
       noMatch={{
@@ -38,7 +40,6 @@ export function LocationPicker({
           <LocationRow location={location} from={here} onPress={onPick} />
         )
       }
-      onCancel={onCancel}
     />
   );
 }

@@ -1,15 +1,16 @@
-import { pointOf } from '@tracking/domain/distance';
 import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
-import type { NamedLocation } from '@tracking/domain/schemas/location';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Wrench from 'lucide-react-native/icons/wrench';
 import { useState, type ReactNode } from 'react';
-import { useCan, useSession } from '../../hooks/use-session.ts';
+import { useCan } from '../../hooks/use-session.ts';
 import type { Decision, FaultReport } from '../../store/record-scan.ts';
 import type { ServiceDraft } from '../../store/record-service.ts';
-import { Button, ButtonRow } from '../../ui/button.tsx';
-import { LocationPicker } from '../locations/location-picker.tsx';
 import { ServiceSheet } from '../service/service-sheet.tsx';
 import { useIsDue } from '../service/use-is-due.ts';
-import { askAboutMove, type MoveOrigin } from './ask-about-move.ts';
+import type { MoveOrigin } from './ask-about-move.ts';
+import { CardAction, CardActionRow } from './card-action.tsx';
+import { MoveSheet } from './move-sheet.tsx';
 import { NonWorkingSheet } from './non-working-sheet.tsx';
 
 interface AssetActionsProps {
@@ -36,57 +37,41 @@ export function AssetActions({
   onMarkNonWorking,
   onLogService,
 }: AssetActionsProps): ReactNode {
-  const session = useSession();
   const canService = useCan('serviceAssets');
   const needsService = useIsDue(asset) || !asset.working;
   const [sheet, setSheet] = useState<'move' | 'nonWorking' | 'service' | null>(null);
 
-  async function moveTo(location: NamedLocation): Promise<void> {
-    const move = origin && (await askAboutMove(session, origin, location));
-    if (move === null) return;
-    setSheet(null);
-    onMove(move);
-  }
-
   return (
     <>
       {failure}
-      <ButtonRow>
+      <CardActionRow>
         {canMove && (
-          <Button
+          <CardAction
             label="Move"
-            variant="secondary"
-            grows
+            icon={MapPin}
             busy={origin === null}
             onPress={() => setSheet('move')}
           />
         )}
         {swapButton}
         {asset.working && (
-          <Button
+          <CardAction
             label="Mark non-working"
-            variant="secondary"
-            grows
+            icon={CircleAlert}
             onPress={() => setSheet('nonWorking')}
           />
         )}
         {canService && (
-          <Button
+          <CardAction
             label="Log service"
-            variant={needsService ? 'secondary' : 'plain'}
-            grows
+            icon={Wrench}
+            isNeeded={needsService}
             onPress={() => setSheet('service')}
           />
         )}
-      </ButtonRow>
-      {sheet === 'move' && (
-        <LocationPicker
-          title="Move to"
-          near={origin && pointOf(origin.position)}
-          exceptId={asset.locationId}
-          onPick={(location) => void moveTo(location)}
-          onCancel={() => setSheet(null)}
-        />
+      </CardActionRow>
+      {sheet === 'move' && origin && (
+        <MoveSheet asset={asset} origin={origin} onMove={onMove} onClose={() => setSheet(null)} />
       )}
       {sheet === 'nonWorking' && (
         <NonWorkingSheet

@@ -12,7 +12,7 @@ import { SwapButton } from '../swap/swap-button.tsx';
 import { AssetActions } from './asset-actions.tsx';
 import { AssetFacts } from './asset-facts.tsx';
 import { Card } from './card.tsx';
-import { MoveSuggestions } from './move-suggestions.tsx';
+import { MoveSuggestion } from './move-suggestion.tsx';
 import type { Match } from './use-single-scan.ts';
 
 interface AssetCardProps {
@@ -39,10 +39,6 @@ export function AssetCard({
   const canMove = useCan('moveAssets');
   const origin = { position: positionOf(position.fix), isOnVisit: false };
 
-  function moveTo(location: { id: string }): void {
-    onDecide({ kind: 'move', movedToLocationId: location.id });
-  }
-
   const swapButton = (
     <SwapButton
       broken={{ asset, reading, fix: position.fix ?? position.mockedFix }}
@@ -64,6 +60,9 @@ export function AssetCard({
         onMarkNonWorking={(report) => onDecide({ kind: 'confirm', working: false, ...report })}
         onLogService={(service) => onDecide({ kind: 'confirm', service })}
       />
+      {canMove && !position.isSearching && (
+        <MoveSuggestion asset={asset} origin={origin} onMove={onDecide} />
+      )}
       <Button label="Confirm" large onPress={() => onDecide({ kind: 'confirm' })} />
     </>
   );
@@ -77,9 +76,6 @@ export function AssetCard({
       onClose={onClose}
     >
       <AssetFacts match={match} position={position} />
-      {canMove && !position.isSearching && (
-        <MoveSuggestions fix={position.fix} assignedId={asset.locationId} onMove={moveTo} />
-      )}
     </Card>
   );
 }

@@ -12,16 +12,14 @@ import { useSession } from '../../hooks/use-session.ts';
 import { predictChanges } from '../../store/cache/predict-changes.ts';
 import { currentLimits } from '../../store/cache/light-sql.ts';
 import { completeScan } from '../../store/record-scan.ts';
-import { Badge, BadgeRow } from '../../ui/badge.tsx';
 import { Fact } from '../../ui/fact.tsx';
-import { Light } from '../../ui/light.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { FaultPhotos } from '../photos/fault-photos.tsx';
-import { VERDICT_STYLES } from '../scanner/verdict-styles.ts';
 import { DueBadge } from '../service/due-badge.tsx';
 import { FaultNotice } from '../service/fault-notice.tsx';
 import { useIsDue } from '../service/use-is-due.ts';
 import type { Match } from './use-single-scan.ts';
+import { VerdictBanner } from './verdict-banner.tsx';
 
 /** Shows the light that Confirm would give, worked out just as it will be once the scan is saved. */
 export function AssetFacts({ match, position }: { match: Match; position: Position }): ReactNode {
@@ -33,19 +31,14 @@ export function AssetFacts({ match, position }: { match: Match; position: Positi
   const scan = completeScan(session.device, { kind: 'confirm', rawCode: asset.code }, position.fix);
   const changed = predictChanges({ assets: [asset], locations: [location] }, [scan]);
   const [confirmed = asset] = changed.assets;
+  const light = { ...asset, ...confirmed, ...lightOf(confirmed, currentLimits(session)) };
   const setsPin = changed.locations.length > 0;
 
   return (
     <>
+      <VerdictBanner light={position.isSearching ? null : light} />
       <FaultNotice asset={asset} />
-      <BadgeRow>
-        {position.isSearching ? (
-          <Badge {...VERDICT_STYLES.locating} />
-        ) : (
-          <Light of={{ ...asset, ...confirmed, ...lightOf(confirmed, currentLimits(session)) }} />
-        )}
-        {isDue && <DueBadge />}
-      </BadgeRow>
+      {isDue && <DueBadge />}
       <View style={styles.facts}>
         <Fact name="Assigned to" value={site} />
         <Fact name="Distance" value={describeDistance(position.fix, location)} />

@@ -1,6 +1,7 @@
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import { useState, type ReactNode } from 'react';
 import { useCan } from '../../hooks/use-session.ts';
-import { Button } from '../../ui/button.tsx';
+import { CardAction } from '../scan/card-action.tsx';
 import type { SwapStart } from './scanned-asset.ts';
 import { SwapSheet } from './swap-sheet.tsx';
 
@@ -18,10 +19,10 @@ export function SwapButton({ isLocating, ...swap }: SwapButtonProps): ReactNode 
 
   return (
     <>
-      <Button
+      <CardAction
         label="Swap"
-        variant="secondary"
-        grows
+        icon={ArrowLeftRight}
+        isNeeded
         busy={isLocating}
         onPress={() => setIsOpen(true)}
       />

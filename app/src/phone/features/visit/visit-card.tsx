@@ -11,10 +11,8 @@ import { recordFollowUp } from '../../store/follow-up.ts';
 import { fixOf, type Decision, type FaultReport } from '../../store/record-scan.ts';
 import { markUnscannedNonWorking } from '../../store/visit/mark-unscanned.ts';
 import type { Visit } from '../../store/visit/open-visit.ts';
-import { BadgeRow } from '../../ui/badge.tsx';
 import { Button } from '../../ui/button.tsx';
 import { Fact } from '../../ui/fact.tsx';
-import { Light } from '../../ui/light.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { cameraColors } from '../../ui/theme.ts';
 import { AssetPicture } from '../photos/asset-picture.tsx';
@@ -22,6 +20,7 @@ import { FaultPhotos } from '../photos/fault-photos.tsx';
 import { savedCodesOf } from '../quick-scan/saved-codes.ts';
 import { AssetActions } from '../scan/asset-actions.tsx';
 import { Card } from '../scan/card.tsx';
+import { VerdictBanner } from '../scan/verdict-banner.tsx';
 import { DUPLICATE_MS } from '../scanner/ignored-codes.ts';
 import { useOutcomes } from '../scanner/use-outcomes.ts';
 import { useRowSave } from '../scanner/use-row-save.tsx';
@@ -124,14 +123,10 @@ function LoadedCard({
       actions={actions}
       onClose={onClose}
     >
+      {/* Last month's "In place" would read as a claim about today. */}
+      {scanId !== null && <VerdictBanner light={asset} />}
       <FaultNotice asset={asset} />
-      {(scanId !== null || isDue) && (
-        <BadgeRow>
-          {/* Last month's "In place" would read as a claim about today. */}
-          {scanId !== null && <Light of={asset} />}
-          {isDue && <DueBadge />}
-        </BadgeRow>
-      )}
+      {isDue && <DueBadge />}
       <View style={styles.facts}>
         <Fact name="Assigned to" value={fullPlaceName(asset.accountName, asset.locationName)} />
         <Fact

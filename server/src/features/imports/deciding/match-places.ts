@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { wholeAddress } from '@tracking/domain/address';
 import { compareAddresses, hasAddress } from '@tracking/domain/import/compare-addresses';
 import type { ImportValues } from '@tracking/domain/import/fields';
+import { FIRST_LOCATION_NAME } from '@tracking/domain/place-name';
 import { nameKey } from '@tracking/domain/text';
 import type { ImportContext } from './context.ts';
 import type { ListRow } from './decision.ts';
@@ -12,8 +13,6 @@ import { addressOf, findSitesAt } from './sites-by-street.ts';
 import { customerKey } from './survey-customers.ts';
 import { noteUnknownLocation, noteUnknownPlace } from './unknown-places.ts';
 
-/** For a row that names only an account, when that account has no location yet. */
-const FIRST_LOCATION_NAME = 'Main location';
 const LONGEST_NAME = 200;
 
 /** The location that an asset's row assigns it to. */

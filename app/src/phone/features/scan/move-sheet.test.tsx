@@ -1,0 +1,70 @@
+import { screen } from '@testing-library/react-native';
+import { companyWithOneAsset } from '../../../../../server/testing/companies.ts';
+import type { Person } from '../../../../../server/testing/person.ts';
+import { metersNorthOf, PIN } from '../../../../../server/testing/values.ts';
+import { phoneOf } from '../../../../testing/phone.tsx';
+
+const UPTOWN = metersNorthOf(PIN, 5000);
+
+async function movingUptown(person: Person) {
+  const phone = await phoneOf(person);
+  await phone.standAt(UPTOWN);
+  await phone.tap('Scan');
+  await phone.showCode('BR-001');
+  await phone.tap('Move');
+  return phone;
+}
+
+test('installing a stock machine at a new customer takes six taps, and pins the site', async () => {
+  const { admin } = await companyWithOneAsset();
+  const stock = await admin.addAsset(await admin.addLocation({ name: 'Depot' }), {
+    code: 'ES-001',
+  });
+  const phone = await phoneOf(await admin.addEditor());
+  await phone.standAt(UPTOWN);
+
+  await phone.tap('Scan');
+  await phone.showCode('ES-001');
+  await phone.tap('Move');
+  await phone.tap('New account');
+  await phone.type('Account name', 'Alder Bakery');
+  await phone.tap('Save account');
+  await phone.tap('Save location');
+  await phone.tap('Move to Alder Bakery · Main location');
+
+  await screen.findByText('Saved');
+  expect(phone.questions).toEqual([]);
+  const installed = await admin.read(stock);
+  expect(installed).toMatchObject({ accountName: 'Alder Bakery', status: 'green' });
+  expect(await admin.get(`/locations/${installed.locationId}`)).toMatchObject(UPTOWN);
+});
+
+test('a new location of a known account comes back chosen', async () => {
+  const { admin, asset } = await companyWithOneAsset();
+  const phone = await movingUptown(admin);
+
+  await phone.tap('New location');
+  await phone.tap(/^Account/);
+  await phone.tap(/^Harbor Café/);
+  await phone.type('Location name', 'Uptown');
+  await phone.tap('Save location');
+  await phone.stopsShowing('Save location');
+  await phone.tap('Move to Harbor Café · Uptown');
+
+  await screen.findByText('Saved');
+  expect(await admin.read(asset)).toMatchObject({ locationName: 'Uptown' });
+});
+
+test.each([
+  ['only move', { canMove: true }, []],
+  ['add locations', { canAddLocations: true }, ['New location']],
+  ['move, and edit accounts', { canMove: true, canEdit: true }, []],
+])('a member who may %s is offered only what they can save', async (_words, grants, offered) => {
+  const { admin } = await companyWithOneAsset();
+
+  await movingUptown(await admin.addMember(grants));
+
+  await screen.findByLabelText('Search locations');
+  const labels = screen.queryAllByText(/^New (location|account)$/);
+  expect(labels.flatMap((label) => label.children)).toEqual(offered);
+});

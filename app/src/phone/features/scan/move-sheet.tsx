@@ -1,0 +1,80 @@
+import { pointOf } from '@tracking/domain/distance';
+import { fullPlaceName } from '@tracking/domain/place-name';
+import type { Asset } from '@tracking/domain/schemas/asset';
+import type { NamedLocation } from '@tracking/domain/schemas/location';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactNode } from 'react';
+import { useCan, useSession } from '../../hooks/use-session.ts';
+import type { Decision } from '../../store/record-scan.ts';
+import { Button, ButtonRow } from '../../ui/button.tsx';
+import { NewCustomerSheet } from '../location-form/new-customer-sheet.tsx';
+import { NewLocationSheet } from '../location-form/new-location-sheet.tsx';
+import { TagScanContext } from '../location-form/tag-scan-context.ts';
+import { LocationPicker } from '../locations/location-picker.tsx';
+import { askAboutMove, type MoveOrigin } from './ask-about-move.ts';
+
+export interface MoveProps {
+  asset: Asset;
+  origin: MoveOrigin;
+  onMove: (move: Decision) => void;
+}
+
+/** Asks where an asset goes. A location that is added on the way comes back chosen. */
+export function MoveSheet({
+  asset,
+  origin,
+  onMove,
+  onClose,
+}: MoveProps & { onClose: () => void }): ReactNode {
+  const session = useSession();
+  const canAddLocation = useCan('addLocations');
+  const canAddAccount = useCan('editAccounts');
+  const [form, setForm] = useState<'location' | 'account' | null>(null);
+  const [added, setAdded] = useState<NamedLocation | null>(null);
+
+  async function moveTo(location: NamedLocation): Promise<void> {
+    const move = await askAboutMove(session, origin, location);
+    if (move === null) return;
+    onClose();
+    onMove(move);
+  }
+
+  function choose(location: NamedLocation): void {
+    setAdded(location);
+    setForm(null);
+  }
+
+  const addButton = { icon: Plus, variant: 'secondary', grows: true } as const;
+  const footer = added ? (
+    <Button
+      label={`Move to ${fullPlaceName(added.accountName, added.name)}`}
+      large
+      onPress={() => void moveTo(added)}
+    />
+  ) : (
+    <ButtonRow>
+      <Button label="New location" {...addButton} onPress={() => setForm('location')} />
+      {canAddAccount && (
+        <Button label="New account" {...addButton} onPress={() => setForm('account')} />
+      )}
+    </ButtonRow>
+  );
+
+  return (
+    <LocationPicker
+      title="Move to"
+      near={pointOf(origin.position)}
+      exceptId={asset.locationId}
+      footer={canAddLocation && footer}
+      onPick={(location) => void moveTo(location)}
+      onCancel={onClose}
+    >
+      <TagScanContext value={origin.position}>
+        {form === 'location' && (
+          <NewLocationSheet onSaved={choose} onCancel={() => setForm(null)} />
+        )}
+        {form === 'account' && <NewCustomerSheet onSaved={choose} onCancel={() => setForm(null)} />}
+      </TagScanContext>
+    </LocationPicker>
+  );
+}
