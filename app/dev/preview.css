@@ -162,3 +162,10 @@ body > div:not(#root):has([aria-modal]) {
   height: 100%;
   object-fit: cover;
 }
+
+/* On a touch screen, the browser would otherwise take a stroke for scrolling. */
+[aria-label='Signature pad'] {
+  touch-action: none;
+  user-select: none;
+  cursor: crosshair;
+}

@@ -6,11 +6,22 @@ import { wasPlacedByLastScan } from '@tracking/domain/tracking';
 import { sql } from '../device/sql.ts';
 import { ownedBy } from './outbox/owner.ts';
 import { listScansById, selectScans, type OutboxScan } from './outbox/scans.ts';
-import { fixOf, storeScan, type Decision, type RecordedScan } from './record-scan.ts';
+import {
+  fixOf,
+  storeScan,
+  type Decision,
+  type PlannedScan,
+  type RecordedScan,
+} from './record-scan.ts';
 import type { Session } from './session.ts';
 
 /** The asset was changed, or seen elsewhere, after the reading that the decision rests on. */
 export class OutdatedReadingError extends Error {}
+
+export interface ScannedEarlier {
+  asset: Asset;
+  scanId: string;
+}
 
 /**
  * Records a decision about an asset that was scanned earlier, such as a move from its row. The new
@@ -18,9 +29,19 @@ export class OutdatedReadingError extends Error {}
  */
 export async function recordFollowUp(
   session: Session,
-  { asset, scanId }: { asset: Asset; scanId: string },
+  scanned: ScannedEarlier,
   decision: Decision,
 ): Promise<RecordedScan> {
+  const { draft, ...timeAndPosition } = await planFollowUp(session, scanned, decision);
+  return storeScan(session, draft, timeAndPosition);
+}
+
+/** The scan that `recordFollowUp` would store. */
+export async function planFollowUp(
+  session: Session,
+  { asset, scanId }: ScannedEarlier,
+  decision: Decision,
+): Promise<PlannedScan> {
   const { scan, sendStatus } = await getLastScan(session, asset, scanId);
   const scannedAt = timeOfFollowUp(decision, asset, scan);
   if (isOutdated(decision, asset, scannedAt)) throw new OutdatedReadingError();
@@ -32,7 +53,7 @@ export async function recordFollowUp(
   const { rawCode, typed, visitedLocationId } = scan;
   const draft = { assetId: asset.id, rawCode, typed, visitedLocationId, ...decision };
   const mayImprove = sendStatus === 'locating';
-  return storeScan(session, draft, { scannedAt, fix: fixOf(scan), mayImprove });
+  return { draft, scannedAt, fix: fixOf(scan), mayImprove };
 }
 
 /** A scan of what was then an unknown tag names no asset, so it is found by its id. */

@@ -1,10 +1,12 @@
 import type { CapturedScan } from '@tracking/domain/captured-scan';
+import { fullPlaceName } from '@tracking/domain/place-name';
 import { SERVICE_KIND_NAMES } from '@tracking/domain/service';
 import type { Instant } from '@tracking/domain/time';
 import { listOf, sql } from '../device/sql.ts';
 import { selectAssetsWithStatus } from './cache/read-assets.ts';
 import { isUnsent, type SendProgress } from './outbox/items.ts';
 import { listUnsynced } from './outbox/read-outbox.ts';
+import { listUnsyncedReceipts } from './outbox/receipts.ts';
 import { listUnsyncedService } from './outbox/service-records.ts';
 import { listUnsyncedSwaps } from './outbox/swaps.ts';
 import { readPhotoEntries } from './photos/photo-entries.ts';
@@ -30,6 +32,7 @@ export async function readOutbox(
 ): Promise<{ rejected: OutboxEntry[]; waiting: OutboxEntry[] }> {
   const entries = [
     ...(await readPhotoEntries(session)),
+    ...(await readReceiptEntries(session)),
     ...(await readServiceEntries(session)),
     ...(await readSwapEntries(session)),
     ...(await readScanEntries(session)),
@@ -98,4 +101,20 @@ async function readServiceEntries(session: Session): Promise<OutboxEntry[]> {
       code: asset?.code ?? null,
     };
   });
+}
+
+async function readReceiptEntries(session: Session): Promise<OutboxEntry[]> {
+  const unsynced = await listUnsyncedReceipts(session.device.outboxDb, session.owner);
+  return unsynced.map(
+    ({ receipt: { clientId, signedAt, signerName, shownPlace }, ...progress }) => ({
+      ...progress,
+      id: clientId,
+      noun: 'Receipt',
+      madeAt: signedAt,
+      name: shownPlace
+        ? `${signerName}, ${fullPlaceName(shownPlace.accountName, shownPlace.locationName)}`
+        : signerName,
+      code: null,
+    }),
+  );
 }

@@ -9,7 +9,8 @@ import type { Instant } from '@tracking/domain/time';
 import type { Device, Fix } from '../device/device.ts';
 import { isFresh, isGoodEnough, positionOf } from './fixes.ts';
 import { addPhotoStatements, type TakenPhoto } from './outbox/photos.ts';
-import { addScan, listLocatingScans, updateLocatingScan } from './outbox/scans.ts';
+import { addScan, listLocatingScans, scanItem, updateLocatingScan } from './outbox/scans.ts';
+import { addItemStatements } from './outbox/write-outbox.ts';
 import { addServiceStatements, type ServiceDraft } from './record-service.ts';
 import type { Session } from './session.ts';
 import { msLeftToLocate, waitForFix } from './wait-for-fix.ts';
@@ -41,6 +42,10 @@ export interface TimeAndPosition {
   fix: Fix | null;
   /** The wait for a better fix is not over yet. */
   mayImprove: boolean;
+}
+
+export interface PlannedScan extends TimeAndPosition {
+  draft: ScanDraft;
 }
 
 export interface RecordedScan {
@@ -95,6 +100,26 @@ export async function storeScan(
     ...(service ? addServiceStatements(session, service) : []),
   ]);
   return showAndSend(session, scan, { fix, mayImprove });
+}
+
+/** Stores scans of known assets, with no photo or service, together or not at all. */
+export async function storeScans(session: Session, planned: PlannedScan[]): Promise<void> {
+  const { device, owner } = session;
+  const scans = planned.map(({ draft, scannedAt, fix, mayImprove }) => ({
+    scan: completeScan(device, draft, fix, scannedAt),
+    mayImprove,
+  }));
+  await device.outboxDb.write(
+    scans.flatMap(({ scan, mayImprove }) =>
+      addItemStatements(owner, scanItem(scan, mayImprove ? 'locating' : 'waiting')),
+    ),
+  );
+
+  await session.showChanges().catch(console.error);
+  for (const { scan, mayImprove } of scans) {
+    if (mayImprove) void locate(session, scan, fixOf(scan));
+  }
+  void session.refresh();
 }
 
 /** What follows once a scan is in the outbox. */

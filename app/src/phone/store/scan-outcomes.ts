@@ -1,3 +1,4 @@
+import { codeKey } from '@tracking/domain/code';
 import { assetMatcher, claimedLocationId } from '@tracking/domain/scan-attribution';
 import type { Asset, AssetWithStatus } from '@tracking/domain/schemas/asset';
 import type { Status } from '@tracking/domain/schemas/tracking';
@@ -27,6 +28,14 @@ export interface ScanOutcome extends OutboxScan {
   verdict: Verdict;
 }
 
+export interface MatchedOutcome extends ScanOutcome {
+  asset: AssetWithStatus;
+}
+
+export function isMatched(outcome: ScanOutcome): outcome is MatchedOutcome {
+  return outcome.asset !== null;
+}
+
 const VERDICT_OF: Record<Status, Verdict> = {
   green: 'inPlace',
   yellow: 'unconfirmed',
@@ -47,6 +56,19 @@ export async function readOutcomes(session: Session, scanIds: string[]): Promise
     const formerOwner = asset ? null : (formerOwners.get(entry.scan.rawCode) ?? null);
     return { ...entry, asset, formerOwner, verdict: verdictOf(entry, asset, isDownloadComplete) };
   });
+}
+
+/** One outcome for each machine among these scans, however often it was scanned. Newest first. */
+export async function readLatestOutcomes(
+  session: Session,
+  scanIds: string[],
+): Promise<ScanOutcome[]> {
+  const latest = new Map<string, ScanOutcome>();
+  for (const outcome of await readOutcomes(session, scanIds)) {
+    const machine = outcome.asset?.id ?? codeKey(outcome.scan.rawCode);
+    if (!latest.has(machine)) latest.set(machine, outcome);
+  }
+  return [...latest.values()];
 }
 
 function verdictOf(

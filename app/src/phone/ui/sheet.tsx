@@ -10,6 +10,8 @@ interface SheetProps {
   title: string;
   /** For a sheet with nothing to cancel. */
   closeLabel?: string;
+  /** It covers the display and no swipe moves it, for a task done by dragging a finger. */
+  isFullScreen?: boolean;
   /** Called for Cancel, Android's back button and the downward swipe on iOS. */
   onCancel: () => void;
   /** The place to focus a field. On Android, `autoFocus` comes too early to raise the keyboard. */
@@ -22,6 +24,7 @@ interface SheetProps {
 export function Sheet({
   title,
   closeLabel = 'Cancel',
+  isFullScreen = false,
   onCancel,
   onShow,
   children,
@@ -29,12 +32,12 @@ export function Sheet({
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   // On iOS a sheet starts below the status bar. On Android it fills the display.
-  const paddingTop = Platform.OS === 'ios' ? space.xs : insets.top;
+  const paddingTop = Platform.OS === 'ios' && !isFullScreen ? space.xs : insets.top;
 
   return (
     <Modal
       animationType="slide"
-      presentationStyle="pageSheet"
+      presentationStyle={isFullScreen ? 'fullScreen' : 'pageSheet'}
       onRequestClose={onCancel}
       onShow={onShow}
     >

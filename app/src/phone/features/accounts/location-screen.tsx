@@ -1,7 +1,9 @@
+import { totalOfLights } from '@tracking/domain/light';
 import type { NamedLocation } from '@tracking/domain/schemas/location';
 import { Stack, useLocalSearchParams, useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useLocalQuery } from '../../hooks/use-local-query.ts';
+import { useCan } from '../../hooks/use-session.ts';
 import { readLocationTotals, type WithTotals } from '../../store/cache/browse-accounts.ts';
 import { findLocation } from '../../store/cache/read-locations.ts';
 import { ButtonRow } from '../../ui/button.tsx';
@@ -11,6 +13,7 @@ import { Screen } from '../../ui/screen.tsx';
 import { Section, SectionHeading } from '../../ui/section.tsx';
 import { Text } from '../../ui/text.tsx';
 import { AssetList } from '../assets/asset-list.tsx';
+import { CloseLocationButton } from '../locations/close-location-button.tsx';
 import { RecordPhotos } from '../photos/record-photos.tsx';
 import { FormLink } from '../shell/form-link.tsx';
 import { LocationActions } from './location-actions.tsx';
@@ -44,6 +47,7 @@ export function LocationScreen(): ReactNode {
 function LocationSummary({ location }: { location: WithTotals<NamedLocation> }): ReactNode {
   const router = useRouter();
   const { id, name, active, accountId, accountName, totals } = location;
+  const canClose = useCan('editLocations');
 
   return (
     <>
@@ -60,6 +64,11 @@ function LocationSummary({ location }: { location: WithTotals<NamedLocation> }):
           value={accountName}
           onPress={() => router.navigate(`/account/${accountId}`)}
         />
+      )}
+      {totalOfLights(totals) === 0 && active && canClose && (
+        <Section>
+          <CloseLocationButton locationId={id} />
+        </Section>
       )}
       <RecordPhotos of={{ locationId: id }} />
       {active && (

@@ -18,3 +18,20 @@ export async function confirmIfFar(
     confirmLabel: 'Assign anyway',
   });
 }
+
+/** The same for several assets, with one question for them all. */
+export async function confirmIfAnyFar(
+  session: Session,
+  scans: ScanPosition[],
+  location: NamedLocation,
+): Promise<boolean> {
+  const { radiusMeters } = session.state.getState().company;
+  const distances = scans.flatMap((scan) => metersIfFar(scan, location, radiusMeters) ?? []);
+  if (distances.length === 0) return true;
+
+  return session.device.confirm({
+    title: `Assign them to ${fullPlaceName(location.accountName, location.name)}?`,
+    message: `That is up to ${formatDistance(Math.max(...distances))} from where their tags were scanned. Do this only if they are there, or are going there now.`,
+    confirmLabel: 'Assign anyway',
+  });
+}

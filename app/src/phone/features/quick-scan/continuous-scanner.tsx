@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useDevice } from '../../device/device-context.ts';
 import type { Position } from '../../hooks/use-position.ts';
 import type { SavedVisit } from '../../store/visit/saved-visit.ts';
-import { Button } from '../../ui/button.tsx';
+import { Button, ButtonRow } from '../../ui/button.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { NotSavedNotice } from '../scanner/scanner-notices.tsx';
 import { useSensors } from '../scanner/use-sensors.ts';
@@ -21,6 +21,8 @@ interface ContinuousScannerProps {
   visit?: SavedVisit;
   /** Nothing is saved while a card has the user's attention. */
   isPaused?: boolean;
+  /** Goes beside Done. */
+  otherButton?: ReactNode;
   renderList: (state: ScanningState) => ReactNode;
   onDone: (scanIds: string[]) => void;
 }
@@ -29,6 +31,7 @@ interface ContinuousScannerProps {
 export function ContinuousScanner({
   visit,
   isPaused = false,
+  otherButton,
   renderList,
   onDone,
 }: ContinuousScannerProps): ReactNode {
@@ -48,7 +51,10 @@ export function ContinuousScanner({
       footer={
         <>
           {hasSaveFailed && <NotSavedNotice />}
-          <Button label="Done" large onPress={() => onDone(scanIds)} />
+          <ButtonRow>
+            {otherButton}
+            <Button label="Done" large grows onPress={() => onDone(scanIds)} />
+          </ButtonRow>
         </>
       }
     >

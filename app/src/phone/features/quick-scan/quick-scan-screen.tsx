@@ -5,6 +5,7 @@ import { Text } from '../../ui/text.tsx';
 import { LocationNotice } from '../scanner/scanner-notices.tsx';
 import { useLatestOutcomes } from '../scanner/use-outcomes.ts';
 import { ContinuousScanner, type ScanningState } from './continuous-scanner.tsx';
+import { MoveMisplaced } from './move-misplaced.tsx';
 import { OutcomeList } from './outcome-list.tsx';
 import { QuickScanSummary } from './quick-scan-summary.tsx';
 
@@ -34,6 +35,7 @@ function RunningList({ scanIds, position }: ScanningState): ReactNode {
           {countOf(total, 'asset')} scanned
         </Text>
       )}
+      <MoveMisplaced scanIds={scanIds} />
     </OutcomeList>
   );
 }

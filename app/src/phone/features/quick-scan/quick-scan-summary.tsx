@@ -1,12 +1,17 @@
 import { countOf } from '@tracking/domain/text';
-import type { ReactNode } from 'react';
+import Truck from 'lucide-react-native/icons/truck';
+import { useState, type ReactNode } from 'react';
+import { useCan } from '../../hooks/use-session.ts';
+import { isMatched } from '../../store/scan-outcomes.ts';
 import { Badge, BadgeRow } from '../../ui/badge.tsx';
-import { Button } from '../../ui/button.tsx';
+import { Button, ButtonRow } from '../../ui/button.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { Text } from '../../ui/text.tsx';
+import { PickUpSheet } from '../moving/pick-up-sheet.tsx';
 import { useLatestOutcomes } from '../scanner/use-outcomes.ts';
 import { VERDICT_STYLES } from '../scanner/verdict-styles.ts';
 import { DataStatus } from '../sync/data-status.tsx';
+import { MoveMisplaced } from './move-misplaced.tsx';
 import { OutcomeList } from './outcome-list.tsx';
 
 interface QuickScanSummaryProps {
@@ -16,14 +21,32 @@ interface QuickScanSummaryProps {
 
 export function QuickScanSummary({ scanIds, onClose }: QuickScanSummaryProps): ReactNode {
   const outcomes = useLatestOutcomes(scanIds);
+  const canMove = useCan('moveAssets');
+  const [isPickingUp, setIsPickingUp] = useState(false);
+  const matched = outcomes.data?.filter(isMatched) ?? [];
   const total = outcomes.data?.length ?? 0;
   const tallies = Object.entries(VERDICT_STYLES).flatMap(([verdict, look]) => {
     const count = outcomes.data?.filter((outcome) => outcome.verdict === verdict).length ?? 0;
     return count === 0 ? [] : { ...look, label: `${look.label}: ${count}` };
   });
 
+  const footer = (
+    <ButtonRow>
+      {canMove && matched.length > 0 && (
+        <Button
+          label="Pick up"
+          icon={Truck}
+          variant="secondary"
+          grows
+          onPress={() => setIsPickingUp(true)}
+        />
+      )}
+      <Button label="Back to Home" large grows onPress={onClose} />
+    </ButtonRow>
+  );
+
   return (
-    <Screen footer={<Button label="Back to Home" large onPress={onClose} />}>
+    <Screen footer={footer}>
       <OutcomeList outcomes={outcomes}>
         {total > 0 && (
           <Text variant="title" role="heading">
@@ -36,7 +59,16 @@ export function QuickScanSummary({ scanIds, onClose }: QuickScanSummaryProps): R
           ))}
         </BadgeRow>
         <DataStatus />
+        <MoveMisplaced scanIds={scanIds} />
       </OutcomeList>
+      {isPickingUp && (
+        <PickUpSheet
+          scanned={matched}
+          suggestedIds={matched.map(({ asset }) => asset.id)}
+          visitedLocationId={null}
+          onClose={() => setIsPickingUp(false)}
+        />
+      )}
     </Screen>
   );
 }

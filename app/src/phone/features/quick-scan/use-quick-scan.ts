@@ -4,6 +4,7 @@ import { useSession } from '../../hooks/use-session.ts';
 import { findAssetByCode } from '../../store/cache/read-assets.ts';
 import type { ScanDraft } from '../../store/record-scan.ts';
 import type { SavedVisit } from '../../store/visit/saved-visit.ts';
+import { wasPickedUp } from '../../store/visit/was-picked-up.ts';
 import { DUPLICATE_MS } from '../scanner/ignored-codes.ts';
 import { saveScan } from '../scanner/save-scan.ts';
 import type { Reading } from '../scanner/viewfinder.tsx';
@@ -32,6 +33,12 @@ export function useQuickScan(fix: Fix | null, visit?: SavedVisit): QuickScan {
 
     try {
       const asset = await findAssetByCode(session, reading.rawCode);
+      // Its sticker passes the camera on the way out. A scan would say that it is still here.
+      if (visit && asset && (await wasPickedUp(session, visit, asset))) {
+        session.device.vibrate('saved');
+        session.device.announce(`${asset.name} is already picked up`);
+        return;
+      }
       const draft: ScanDraft = { ...reading, kind: 'quick', assetId: asset?.id, visitedLocationId };
       const id = await saveScan(session, draft, fix);
       setScanIds((ids) => [...ids, id]);

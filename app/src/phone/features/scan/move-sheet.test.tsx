@@ -30,7 +30,7 @@ test('installing a stock machine at a new customer takes six taps, and pins the 
   await phone.type('Account name', 'Alder Bakery');
   await phone.tap('Save account');
   await phone.tap('Save location');
-  await phone.tap('Move to Alder Bakery · Main location');
+  await phone.tap('Move it there');
 
   await screen.findByText('Saved');
   expect(phone.questions).toEqual([]);
@@ -48,8 +48,7 @@ test('a new location of a known account comes back chosen', async () => {
   await phone.tap(/^Harbor Café/);
   await phone.type('Location name', 'Uptown');
   await phone.tap('Save location');
-  await phone.stopsShowing('Save location');
-  await phone.tap('Move to Harbor Café · Uptown');
+  await phone.tap('Move it there');
 
   await screen.findByText('Saved');
   expect(await admin.read(asset)).toMatchObject({ locationName: 'Uptown' });

@@ -7,6 +7,7 @@ import { useState, type ReactNode } from 'react';
 import { useCan, useSession } from '../../hooks/use-session.ts';
 import type { Decision } from '../../store/record-scan.ts';
 import { Button, ButtonRow } from '../../ui/button.tsx';
+import { Notice } from '../../ui/notice.tsx';
 import { NewCustomerSheet } from '../location-form/new-customer-sheet.tsx';
 import { NewLocationSheet } from '../location-form/new-location-sheet.tsx';
 import { TagScanContext } from '../location-form/tag-scan-context.ts';
@@ -46,11 +47,14 @@ export function MoveSheet({
 
   const addButton = { icon: Plus, variant: 'secondary', grows: true } as const;
   const footer = added ? (
-    <Button
-      label={`Move to ${fullPlaceName(added.accountName, added.name)}`}
-      large
-      onPress={() => void moveTo(added)}
-    />
+    <>
+      <Notice
+        tone="neutral"
+        title={fullPlaceName(added.accountName, added.name)}
+        message="Added, and chosen for this move."
+      />
+      <Button label="Move it there" large onPress={() => void moveTo(added)} />
+    </>
   ) : (
     <ButtonRow>
       <Button label="New location" {...addButton} onPress={() => setForm('location')} />

@@ -5,6 +5,7 @@ import { radius, space } from '../../../common/tokens.ts';
 import { Screen } from '../../ui/screen.tsx';
 import { Text } from '../../ui/text.tsx';
 import { usePalette } from '../../ui/theme.ts';
+import { InstallSignature } from '../receipts/install-signature.tsx';
 import { OutcomeRow } from '../scanner/outcome-row.tsx';
 import { LocationNotice, NotSavedNotice } from '../scanner/scanner-notices.tsx';
 import { useOutcomes } from '../scanner/use-outcomes.ts';
@@ -41,6 +42,9 @@ export function ScanScreen(): ReactNode {
             </Text>
             <OutcomeRow outcome={lastOutcome} />
           </View>
+        )}
+        {card === null && lastOutcome?.scan.kind === 'move' && (
+          <InstallSignature key={lastScanId} move={lastOutcome.scan} />
         )}
       </Viewfinder>
       {card?.match && (

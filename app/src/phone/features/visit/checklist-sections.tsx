@@ -12,18 +12,18 @@ import { Notice } from '../../ui/notice.tsx';
 import { QueryFallback } from '../../ui/query-fallback.tsx';
 import { Text } from '../../ui/text.tsx';
 import { ScannedRow } from '../quick-scan/scanned-row.tsx';
-import { FoundRow } from './expected-rows.tsx';
+import { FoundRow, PickedUpRow } from './expected-rows.tsx';
 import type { VisitRow } from './visit-card.tsx';
 
 export interface Section {
-  part: 'found' | 'notFound' | 'unexpected';
+  part: 'found' | 'notFound' | 'unexpected' | 'pickedUp';
   title: string;
 }
 
 type Row =
   | { key: string; kind: 'heading'; words: string }
   | { key: string; kind: 'found' | 'notFound'; asset: ExpectedAsset }
-  | { key: string; kind: 'unexpected'; outcome: ScanOutcome };
+  | { key: string; kind: 'unexpected' | 'pickedUp'; outcome: ScanOutcome };
 
 interface ChecklistSectionsProps {
   checklist: UseQueryResult<Checklist>;
@@ -33,6 +33,8 @@ interface ChecklistSectionsProps {
   onOpenRow: (row: VisitRow) => void;
   /** Goes above the rows, and scrolls with them. */
   children: ReactNode;
+  /** Goes under the rows. */
+  footer?: ReactNode;
 }
 
 export function ChecklistSections({
@@ -41,6 +43,7 @@ export function ChecklistSections({
   renderNotFound,
   onOpenRow,
   children,
+  footer,
 }: ChecklistSectionsProps): ReactNode {
   const isDownloadComplete = useSessionState(hasFinishedDownload);
   const { data } = checklist;
@@ -61,7 +64,13 @@ export function ChecklistSections({
     return <ScannedRow outcome={outcome} onPress={() => onOpenRow(row)} />;
   }
 
-  function renderRow(row: Row): ReactElement {
+  function renderPickedUp({ asset, scan }: ScanOutcome): ReactElement | null {
+    if (asset === null) return null;
+    const row = { assetId: asset.id, scanId: scan.id };
+    return <PickedUpRow asset={asset} onPress={() => onOpenRow(row)} />;
+  }
+
+  function renderRow(row: Row): ReactElement | null {
     switch (row.kind) {
       case 'heading':
         return (
@@ -75,6 +84,8 @@ export function ChecklistSections({
         return renderNotFound(row.asset);
       case 'unexpected':
         return renderUnexpected(row.outcome);
+      case 'pickedUp':
+        return renderPickedUp(row.outcome);
     }
   }
 
@@ -96,6 +107,7 @@ export function ChecklistSections({
           )}
         </View>
       }
+      ListFooterComponent={<View style={styles.footer}>{footer}</View>}
       ListEmptyComponent={
         <QueryFallback query={checklist}>
           <EmptyState
@@ -111,7 +123,7 @@ export function ChecklistSections({
 
 function rowsOf(checklist: Checklist, { part, title }: Section): Row[] {
   const rows: Row[] =
-    part === 'unexpected'
+    part === 'unexpected' || part === 'pickedUp'
       ? checklist[part].map((outcome) => ({ key: outcome.scan.id, kind: part, outcome }))
       : checklist[part].map((asset) => ({ key: asset.id, kind: part, asset }));
   if (rows.length === 0) return [];
@@ -123,5 +135,6 @@ function rowsOf(checklist: Checklist, { part, title }: Section): Row[] {
 const styles = StyleSheet.create({
   list: { flex: 1 },
   header: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.sm },
+  footer: { gap: space.sm, padding: space.lg },
   heading: { paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: space.sm },
 });

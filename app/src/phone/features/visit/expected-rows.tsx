@@ -1,8 +1,11 @@
+import { fullPlaceName } from '@tracking/domain/place-name';
+import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
 import type { LucideIcon } from 'lucide-react-native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
+import Truck from 'lucide-react-native/icons/truck';
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { formatTimeAgo } from '../../../common/format-time.ts';
@@ -44,6 +47,29 @@ export function ToFindRow({ asset, onPress }: ExpectedRowProps): ReactNode {
   return (
     <PressableRow label={spoken.join('. ')} onPress={onPress}>
       <Content asset={asset} icon={CircleDashed} color={palette.borderStrong} />
+    </PressableRow>
+  );
+}
+
+export function PickedUpRow({
+  asset: { name, code, accountName, locationName },
+  onPress,
+}: {
+  asset: AssetWithStatus;
+  onPress: () => void;
+}): ReactNode {
+  const palette = usePalette();
+  return (
+    <PressableRow label={`Picked up: ${name}, ${code}`} onPress={onPress}>
+      <Truck color={palette.textMuted} size={24} />
+      <View style={styles.words}>
+        <Text variant="strong" numberOfLines={2}>
+          {name}
+        </Text>
+        <Text variant="small" muted>
+          {code} · Now at {fullPlaceName(accountName, locationName)}
+        </Text>
+      </View>
     </PressableRow>
   );
 }

@@ -5,6 +5,8 @@ import { ContinuousScanner } from '../quick-scan/continuous-scanner.tsx';
 import { LocationNotice } from '../scanner/scanner-notices.tsx';
 import { ChecklistSections, type Section } from './checklist-sections.tsx';
 import { ToFindRow } from './expected-rows.tsx';
+import { MoveUnexpected } from './move-unexpected.tsx';
+import { PickUpButton } from './pick-up-button.tsx';
 import { useChecklist } from './use-checklist.ts';
 import type { VisitRow } from './visit-card.tsx';
 import { VisitProgress } from './visit-progress.tsx';
@@ -13,6 +15,7 @@ const SECTIONS: Section[] = [
   { part: 'unexpected', title: 'Unexpected' },
   { part: 'notFound', title: 'Still to find' },
   { part: 'found', title: 'Found' },
+  { part: 'pickedUp', title: 'Picked up' },
 ];
 
 interface VisitScanningProps {
@@ -36,6 +39,7 @@ export function VisitScanning({
     <ContinuousScanner
       visit={visit}
       isPaused={isPaused}
+      otherButton={<PickUpButton visit={visit} />}
       onDone={onDone}
       renderList={({ position }) => (
         <>
@@ -53,6 +57,7 @@ export function VisitScanning({
           >
             <LocationNotice position={position} />
             {isArriving && notes !== null && <Text variant="small">{notes}</Text>}
+            {checklist.data && <MoveUnexpected visit={visit} checklist={checklist.data} />}
           </ChecklistSections>
         </>
       )}

@@ -10,10 +10,15 @@ import { Button, ButtonRow } from '../../ui/button.tsx';
 import { STATUS_ICONS } from '../../ui/light.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { Text } from '../../ui/text.tsx';
+import { CloseLocationButton } from '../locations/close-location-button.tsx';
+import { SignatureOffer } from '../receipts/signature-offer.tsx';
 import { ChecklistSections, type Section } from './checklist-sections.tsx';
 import { NotEndedNotice, useEndVisit } from './use-end-visit.tsx';
 import { NotFoundRow } from './expected-rows.tsx';
+import { MoveUnexpected } from './move-unexpected.tsx';
 import { NotFoundNote } from './not-found-note.tsx';
+import { PickUpButton } from './pick-up-button.tsx';
+import { SignForEverything, type SignForEverythingProps } from './sign-for-everything.tsx';
 import { useChecklist } from './use-checklist.ts';
 import type { VisitRow } from './visit-card.tsx';
 import { noReportQuestion, reportQuestion } from './visit-questions.ts';
@@ -21,6 +26,7 @@ import { noReportQuestion, reportQuestion } from './visit-questions.ts';
 const SECTIONS: Section[] = [
   { part: 'notFound', title: 'Not found' },
   { part: 'unexpected', title: 'Unexpected' },
+  { part: 'pickedUp', title: 'Picked up' },
   { part: 'found', title: 'Found' },
 ];
 
@@ -93,6 +99,11 @@ export function VisitSummary({
         checklist={checklist}
         sections={SECTIONS}
         onOpenRow={onOpenRow}
+        footer={
+          checklist.data && (
+            <RareActions visit={visit} checklist={checklist.data} missingIds={selectedIds} />
+          )
+        }
         renderNotFound={(asset) => (
           <>
             <NotFoundRow
@@ -111,6 +122,8 @@ export function VisitSummary({
         )}
       >
         {checklist.data && <Tallies {...checklist.data} />}
+        <SignatureOffer site={visit.location} since={visit.startedAt} />
+        {checklist.data && <MoveUnexpected visit={visit} checklist={checklist.data} />}
         {/* The notes may say where else to look. */}
         {notFound.length > 0 && visit.location.notes !== null && (
           <Text variant="small" muted>
@@ -133,6 +146,24 @@ export function VisitSummary({
         )}
       </ChecklistSections>
     </Screen>
+  );
+}
+
+function RareActions(props: SignForEverythingProps): ReactNode {
+  const { visit, checklist } = props;
+  const { found, notFound, unexpected, pickedUp } = checklist;
+  const isAtCustomer = visit.location.accountId !== null;
+  const wasEmptied =
+    pickedUp.length > 0 && found.length + notFound.length + unexpected.length === 0;
+
+  return (
+    <>
+      <ButtonRow>
+        <PickUpButton visit={visit} />
+      </ButtonRow>
+      {isAtCustomer && <SignForEverything {...props} />}
+      {isAtCustomer && wasEmptied && <CloseLocationButton locationId={visit.locationId} />}
+    </>
   );
 }
 

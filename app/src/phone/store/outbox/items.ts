@@ -1,5 +1,6 @@
 import { toApiScan, type CapturedScan } from '@tracking/domain/captured-scan';
 import type { AttachmentOwner } from '@tracking/domain/schemas/attachment';
+import type { NewReceipt } from '@tracking/domain/schemas/receipt';
 import type { NewServiceRecord } from '@tracking/domain/schemas/service';
 
 /** Its item has the id and the time of `putIn`. */
@@ -13,6 +14,7 @@ interface Payloads {
   scan: CapturedScan;
   service: NewServiceRecord;
   swap: Swap;
+  receipt: NewReceipt;
   /** Its file has the item's id. */
   photo: { of: AttachmentOwner };
   photoRemoval: { of: AttachmentOwner; photoId: string };
@@ -30,11 +32,14 @@ interface BatchRoute<Payload> {
   path: string;
   /** The `clientId` must be the item's id. */
   toApi: (payload: Payload) => { clientId: string };
+  /** For large items, fewer than usual. */
+  batchSize?: number;
 }
 
 export const BATCH_ROUTES: { [Kind in BatchKind]: BatchRoute<Payloads[Kind]> } = {
   scan: { path: '/scans', toApi: toApiScan },
   service: { path: '/service-records', toApi: (record) => record },
+  receipt: { path: '/receipts', toApi: (receipt) => receipt, batchSize: 3 },
   swap: {
     path: '/swaps',
     toApi: ({ takenOut, putIn }) => ({

@@ -31,7 +31,8 @@ export async function sendOutbox(session: Session): Promise<void> {
     const [first] = batch;
     if (first === undefined) return;
     try {
-      await sendOrSplit(session, first.kind, batch);
+      const { batchSize = BATCH_SIZE } = BATCH_ROUTES[first.kind];
+      await sendOrSplit(session, first.kind, batch.slice(0, batchSize));
     } catch (error) {
       // The phone tries even when it seems to be offline, since it can be wrong about that.
       // Those failures do not count toward the warning that sending is stuck.

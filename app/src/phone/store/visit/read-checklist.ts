@@ -31,6 +31,8 @@ export interface Checklist {
   notFound: ExpectedAsset[];
   /** The last scan of each unknown tag and of each asset that belongs elsewhere, newest first. */
   unexpected: ScanOutcome[];
+  /** The move of each asset that the member has taken away from here, newest first. */
+  pickedUp: ScanOutcome[];
   /** For each expected asset that this phone has found, its last scan. */
   scanIdByAsset: Map<string, string>;
 }
@@ -39,7 +41,7 @@ export interface Checklist {
 export async function readChecklist(session: Session, visit: SavedVisit): Promise<Checklist> {
   const scans = await listScansSinceStart(session.device.outboxDb, session.owner, visit);
   const expected = await listExpected(session, visit.locationId);
-  const { scanIdByAsset, strayScanIds } = groupScans(visit, scans, expected);
+  const { scanIdByAsset, strayScanIds, pickupScanIds } = groupScans(visit, scans, expected);
   const justScannedIds = await listScannedJustBefore(session, visit);
 
   function isFound({ id, status, lastScannedAt }: ExpectedAsset): boolean {
@@ -52,6 +54,7 @@ export async function readChecklist(session: Session, visit: SavedVisit): Promis
     found: expected.filter(isFound).sort(latestFirst),
     notFound: expected.filter((asset) => !isFound(asset)),
     unexpected: await readOutcomes(session, strayScanIds),
+    pickedUp: await readOutcomes(session, pickupScanIds),
     scanIdByAsset,
   };
 }
@@ -86,27 +89,35 @@ function groupScans(
   visit: SavedVisit,
   scans: VisitScan[],
   expected: ExpectedAsset[],
-): { scanIdByAsset: Map<string, string>; strayScanIds: string[] } {
+): { scanIdByAsset: Map<string, string>; strayScanIds: string[]; pickupScanIds: string[] } {
   const assetOf = assetMatcher(expected);
   // An asset that was made from a scan may have been given another code than the one read.
   const byScan = new Map(expected.map((asset) => [asset.assignedByScanId, asset]));
   const scanIdByAsset = new Map<string, string>();
   const strays = new Map<string, string>();
+  const pickups = new Map<string, string>();
 
   for (const scan of scans) {
     const asset = assetOf(scan) ?? byScan.get(scan.id);
+    const code = codeKey(scan.rawCode);
     const isClaimedHere = claimedLocationId(scan) === visit.locationId;
     if (asset) {
       // The driver may step out to the Scan screen. That counts unless it put the asset elsewhere.
       if (isClaimedHere || asset.status !== 'red') scanIdByAsset.set(asset.id, scan.id);
     } else if (isClaimedHere) {
-      strays.set(codeKey(scan.rawCode), scan.id);
+      strays.set(code, scan.id);
+      pickups.delete(code);
     } else if (scan.movedToLocationId !== null) {
       // It has been picked up, so nothing about it is left to decide.
-      strays.delete(codeKey(scan.rawCode));
+      strays.delete(code);
+      if (scan.visitedLocationId === visit.locationId) pickups.set(code, scan.id);
     }
   }
-  return { scanIdByAsset, strayScanIds: [...strays.values()] };
+  return {
+    scanIdByAsset,
+    strayScanIds: [...strays.values()],
+    pickupScanIds: [...pickups.values()],
+  };
 }
 
 function latestFirst(one: ExpectedAsset, other: ExpectedAsset): number {

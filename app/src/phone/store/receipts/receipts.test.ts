@@ -1,0 +1,130 @@
+import { randomUUID } from 'node:crypto';
+import { MAX_RECEIPT_LINES, MAX_RECEIPTS_PER_BATCH } from '@tracking/domain/schemas/receipt';
+import { receiptFor } from '../../../../../server/testing/receipts.ts';
+import { answering } from '../../../../testing/faults.ts';
+import { handsetOf } from '../../../../testing/handset.ts';
+import { allReceipts, companyWithVan } from '../../../../testing/loans.ts';
+import { readOutbox } from '../outbox-entries.ts';
+import { recordSwap } from '../record-swap.ts';
+import { readHandovers } from './read-handovers.ts';
+import { recordReceipt } from './record-receipt.ts';
+
+async function atTheSite() {
+  const company = await companyWithVan();
+  const { driver, location } = company;
+  const phone = await handsetOf(driver);
+  await phone.goOffline();
+  const since = phone.session.device.clock.now();
+
+  return {
+    ...company,
+    phone,
+    async move(asset: { id: string; code: string }, to: { id: string }) {
+      const move = { movedToLocationId: to.id, visitedLocationId: location.id };
+      await phone.scan(asset, { kind: 'move', ...move });
+    },
+    async unsigned() {
+      const handovers = await readHandovers(phone.session, location.id, since);
+      return handovers.unsigned.map(({ code, action }) => `${code} ${action}`);
+    },
+  };
+}
+
+describe('what is left to sign for', () => {
+  test('is each machine that came or went', async () => {
+    const { asset, urn, van, location, move, unsigned } = await atTheSite();
+
+    await move(urn, location);
+    await move(asset, van);
+
+    expect(await unsigned()).toEqual(['UR-001 delivered', 'BR-001 pickedUp']);
+  });
+
+  test('has both halves of a swap that was made with no visit', async () => {
+    const { asset, urn, van, location, phone, unsigned } = await atTheSite();
+    const sticker = { typed: false, fix: null };
+
+    await recordSwap(phone.session, {
+      broken: { ...sticker, assetId: asset.id, rawCode: asset.code },
+      replacement: { ...sticker, assetId: urn.id, rawCode: urn.code },
+      readAt: phone.session.device.clock.now(),
+      siteId: location.id,
+      vanId: van.id,
+      isOnVisit: false,
+    });
+
+    expect((await unsigned()).sort()).toEqual(['BR-001 pickedUp', 'UR-001 delivered']);
+  });
+
+  test('leaves out a machine that was picked up and put back', async () => {
+    const { asset, van, location, move, unsigned } = await atTheSite();
+
+    await move(asset, van);
+    await move(asset, location);
+
+    expect(await unsigned()).toEqual([]);
+  });
+
+  test('has a machine again that is taken back after its delivery was signed for', async () => {
+    const { urn, van, location, phone, move, unsigned } = await atTheSite();
+    await move(urn, location);
+    await recordReceipt(phone.session, receiptFor(location, [urn]), null);
+    expect(await unsigned()).toEqual([]);
+
+    await move(urn, van);
+
+    expect(await unsigned()).toEqual(['UR-001 pickedUp']);
+  });
+});
+
+test('a receipt that waits is listed in the outbox by its signer and site', async () => {
+  const { asset, location, phone } = await atTheSite();
+  const shownPlace = { accountName: 'Harbor Café', locationName: 'Patio', address: null };
+
+  await recordReceipt(phone.session, receiptFor(location, [asset], { shownPlace }), null);
+
+  expect((await readOutbox(phone.session)).waiting).toMatchObject([
+    { noun: 'Receipt', name: 'Dana Whitfield, Harbor Café · Patio' },
+  ]);
+});
+
+test('more receipts than one request may hold are all sent', async () => {
+  const { asset, location, phone } = await atTheSite();
+  for (let count = 0; count <= MAX_RECEIPTS_PER_BATCH; count += 1) {
+    await recordReceipt(phone.session, receiptFor(location, [asset]), null);
+  }
+
+  await phone.goOnline();
+  await phone.refresh();
+
+  expect(phone.state).toMatchObject({ unsentCount: 0, rejected: [] });
+});
+
+test('more machines than one receipt may name go on two', async () => {
+  const { asset, location, phone } = await atTheSite();
+  const machines = Array.from({ length: MAX_RECEIPT_LINES + 1 }, () => ({
+    ...asset,
+    id: randomUUID(),
+  }));
+
+  await recordReceipt(phone.session, receiptFor(location, machines), null);
+
+  expect(phone.state.unsentCount).toBe(2);
+});
+
+test('a receipt that the server has lost is sent again when it resets the lists, as after a restore', async () => {
+  const { admin, driver, asset, location, phone } = await atTheSite();
+  await recordReceipt(phone.session, receiptFor(location, [asset]), null);
+  const { waiting } = await readOutbox(phone.session);
+  const results = waiting.map(({ id }) => ({ clientId: id, outcome: 'saved' }));
+  phone.faults.set('/receipts', answering({ results }));
+  await phone.goOnline();
+  await phone.refresh();
+  phone.faults.clear();
+  expect(await allReceipts(admin)).toEqual([]);
+
+  await admin.editMember(driver.member, { canEdit: true });
+  await phone.refresh();
+
+  expect(await allReceipts(admin)).toMatchObject([{ id: waiting[0]?.id }]);
+});
