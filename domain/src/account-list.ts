@@ -8,6 +8,9 @@ const NEEDS: Partial<Record<AccountColumn | AccountGroup, Action>> = {
   return: 'seeRevenue',
   shortfall: 'seeRevenue',
   underPerforming: 'seeRevenue',
+  stoppedBuying: 'seeRevenue',
+  belowMinimum: 'seeRevenue',
+  kept: 'seeRevenue',
   lacksRevenue: 'seeRevenue',
 };
 

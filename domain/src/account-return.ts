@@ -33,6 +33,22 @@ interface ReturnFigures {
   lackingCostCount: number;
 }
 
+/** With a year's service cost taken off the revenue. A job with no cost makes it an upper limit. */
+export function returnAfterService(
+  {
+    annualRevenueCents,
+    loanedValueCents,
+    lackingCostCount,
+  }: Earnings & { lackingCostCount: number },
+  service: { costCents: number; lackingCostCount: number },
+): ReturnFigures {
+  const netCents = annualRevenueCents === null ? null : annualRevenueCents - service.costCents;
+  return {
+    returnPercent: returnPercentOf({ annualRevenueCents: netCents, loanedValueCents }),
+    lackingCostCount: lackingCostCount + service.lackingCostCount,
+  };
+}
+
 /** To one decimal. Where costs are unknown it is an upper limit, and so is rounded up. */
 export function shownReturnPercent(
   { returnPercent, lackingCostCount }: ReturnFigures,

@@ -81,6 +81,7 @@ export function describeAction({ action, recordType, fields }: LoggedChange): st
     failedTask: 'Could not do task',
     loggedService: 'Logged service',
     correctedService: 'Corrected service record',
+    typedRevenue: 'Changed a month’s revenue',
     removedFile: 'Removed photo or document',
     removedService: 'Removed service record',
   };

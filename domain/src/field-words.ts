@@ -3,6 +3,7 @@ import { extraFieldIdIn } from './extra-values.ts';
 import { GRANTS } from './member-words.ts';
 import { calendarDateFormat } from './formats.ts';
 import { formatMoney } from './money.ts';
+import { formatMonth } from './month.ts';
 import { formatPercent } from './percent.ts';
 import { ACCOUNT_FIELDS, ASSET_FIELDS, LOCATION_FIELDS, type FieldKind } from './record-fields.ts';
 import type { LoggedChange } from './schemas/history.ts';
@@ -77,6 +78,10 @@ const FIELDS: Record<string, FieldWords> = {
   taskDueOn: { label: 'Due on', describe: date },
   taskNote: { label: 'Note' },
   failureReason: { label: 'Reason' },
+  revenueMonth: { label: 'Month', describe: month },
+  monthRevenueCents: { label: 'Revenue', describe: money, unset: 'No figure' },
+  keptUntil: { label: 'Kept until', describe: date, unset: 'Not kept' },
+  keptNote: { label: 'Why it is kept' },
 
   accountId: { label: 'Account', describe: recordName },
   driverId: { label: 'Driver', describe: recordName },
@@ -180,6 +185,10 @@ function wallClockTime(value: unknown, { locale }: Context): string {
 
 function date(value: unknown, { locale }: Context): string {
   return calendarDateFormat(locale).format(new Date(String(value)));
+}
+
+function month(value: unknown, { locale }: Context): string {
+  return formatMonth(String(value), locale);
 }
 
 function capitalised(value: unknown): string {

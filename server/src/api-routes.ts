@@ -30,6 +30,7 @@ import { memberRoutes } from './features/members/member-routes.ts';
 import { mergeRoutes } from './features/merges/merge-routes.ts';
 import { receiptRoutes } from './features/receipts/receipt-routes.ts';
 import { restoreRoutes } from './features/restores/restore-routes.ts';
+import { revenueRoutes } from './features/revenue/revenue-routes.ts';
 import { scanRoutes } from './features/scans/scan-routes.ts';
 import { serviceRoutes } from './features/service/service-routes.ts';
 import { settingsRoutes } from './features/settings/settings-routes.ts';
@@ -89,6 +90,7 @@ export async function apiRoutes(api: Api, { services, importJobs, limits }: Part
   settingsRoutes(api, services);
   backupRoutes(api, services);
   accountRoutes(api, services);
+  revenueRoutes(api, services);
   locationRoutes(api, services);
   deliveryRouteRoutes(api, services);
   dayRoutes(api, services);

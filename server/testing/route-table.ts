@@ -14,6 +14,7 @@ import { people } from './routes/people.ts';
 import { places } from './routes/places.ts';
 import { receipts } from './routes/receipts.ts';
 import { reports } from './routes/reports.ts';
+import { revenue } from './routes/revenue.ts';
 import { scans } from './routes/scans.ts';
 import { service } from './routes/service.ts';
 import { settings } from './routes/settings.ts';
@@ -41,6 +42,7 @@ export const ROUTES: Record<string, RouteCase> = {
   ...labelCases,
   ...maps,
   ...reports,
+  ...revenue,
   ...attention,
   ...history,
   ...tax,

@@ -1,9 +1,9 @@
-import { newAccountSchema, type Account } from '@tracking/domain/schemas/account';
+import { newAccountSchema, revenueCents, type Account } from '@tracking/domain/schemas/account';
 import type { ExtraField } from '@tracking/domain/schemas/extra-field';
 import { z } from 'zod';
 import { extraFormSchema, typedExtraOf, type TypedExtra } from './extra-form.ts';
 import { lookAlikeWarning } from './look-alike-warning.ts';
-import { moneyText, typedMoney } from './typed-numbers.ts';
+import { moneyText, typedMoney, typedSignedMoney } from './typed-numbers.ts';
 import type { FormRules } from './use-record-form.ts';
 
 const { shape } = newAccountSchema;
@@ -11,7 +11,8 @@ const { shape } = newAccountSchema;
 const ownFields = z.object({
   name: shape.name,
   customerNumber: shape.customerNumber.unwrap(),
-  annualRevenueCents: typedMoney().pipe(shape.annualRevenueCents.unwrap()),
+  // One that comes from months may be negative. It has no input, so it is never changed or sent.
+  annualRevenueCents: typedSignedMoney().pipe(revenueCents.nullable()),
   contactName: shape.contactName.unwrap(),
   phone: shape.phone.unwrap(),
   email: shape.email.unwrap(),

@@ -12,8 +12,21 @@ export function typedMoney(locale?: string): z.ZodType<number | null, string> {
   });
 }
 
+/** Like `typedMoney`, for an amount that credits can make negative. */
+export function typedSignedMoney(locale?: string): z.ZodType<number | null, string> {
+  return z.string().transform((text, context) => {
+    if (text.trim() === '') return null;
+    const unsigned = text.trim().replace(/^[-−]/, '');
+    const amount = parseMoney(unsigned, locale);
+    if ('cents' in amount) return unsigned === text.trim() ? amount.cents : -amount.cents;
+    context.addIssue({ code: 'custom', message: amount.problem });
+    return z.NEVER;
+  });
+}
+
 export function moneyText(cents: number | null | undefined, locale?: string): string {
-  return typeof cents === 'number' ? moneyForEditing(cents, locale) : '';
+  if (typeof cents !== 'number') return '';
+  return (cents < 0 ? '-' : '') + moneyForEditing(Math.abs(cents), locale);
 }
 
 /** Anything but digits becomes NaN, for the field's own rule to refuse in its own words. */

@@ -25,8 +25,10 @@ export const accountSchema = z.object({
   notes: z.string().nullable(),
   /** Only the fields that the member may see. */
   extra: extraValuesSchema,
-  /** Null when unknown, and absent for a member who may not see revenue. */
+  /** The figure in force. Null when unknown, and absent for a member who may not see revenue. */
   annualRevenueCents: z.int().nullable().optional(),
+  /** How many months that comes from: under 12 makes it an estimate. Null when it was typed. */
+  revenueMonthCount: z.int().nullable().optional(),
   agreementNumber: z.string().nullable(),
   agreementStartsOn: z.iso.date().nullable(),
   /** The last day on which the agreement holds. */
@@ -38,6 +40,12 @@ export const accountSchema = z.object({
 export type Account = z.output<typeof accountSchema>;
 
 export const MOST_REVENUE_CENTS = 1e13;
+
+/** Credits can make it negative. */
+export const revenueCents = z
+  .int('Enter an amount in whole cents.')
+  .min(-MOST_REVENUE_CENTS, 'This amount is too large.')
+  .max(MOST_REVENUE_CENTS, 'This amount is too large.');
 
 export const accountFieldsSchema = z.object({
   name: requiredText(200),
@@ -59,7 +67,8 @@ export const newAccountSchema = accountFieldsSchema.extend(chosenIdSchema.shape)
 export type NewAccount = z.output<typeof newAccountSchema>;
 
 export const accountEditSchema = accountFieldsSchema
-  .extend({ active: flag })
+  // A copy of an account may repeat a negative figure that came from its months.
+  .extend({ active: flag, annualRevenueCents: revenueCents.nullable() })
   .partial()
   .extend({ version });
 export type AccountEdit = z.output<typeof accountEditSchema>;

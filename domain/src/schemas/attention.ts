@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { assetWithStatusSchema } from './asset.ts';
 import { id, version } from './fields.ts';
 import { pinChangeSchema } from './pin.ts';
+import { reviewTallySchema } from './revenue.ts';
 import { scannedCode } from './scan.ts';
 
 const tallySchema = z.object({
@@ -27,6 +28,8 @@ export const attentionSummarySchema = progressSchema.extend({
   neverScanned: tallySchema,
   nonWorking: tallySchema,
   unknownTags: z.object({ count: z.int() }),
+  stoppedBuying: reviewTallySchema,
+  belowMinimum: reviewTallySchema,
 });
 export type AttentionSummary = z.output<typeof attentionSummarySchema>;
 export type AttentionGroup = Exclude<keyof AttentionSummary, keyof RollOutProgress>;

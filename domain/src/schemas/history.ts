@@ -84,6 +84,7 @@ const changeActionSchema = z.enum([
   'deleted',
   'restored',
   'merged',
+  'typedRevenue',
   'acceptedInvite',
   'renewedInvite',
   'setPassword',

@@ -14,6 +14,13 @@ export const accountKpisSchema = accountSchema.omit({ version: true, extra: true
   returnPercent: z.number().nullable().optional(),
   /** The revenue that it lacks to meet the target: 0 when it does, and null with no return. */
   shortfallCents: z.int().nullable().optional(),
+  stoppedBuying: z.boolean().optional(),
+  belowMinimum: z.boolean().optional(),
+  /** Of its latest three months. Null while it has fewer. */
+  monthlyAverageCents: z.int().nullable().optional(),
+  /** The day on which a kept account is raised again. Null, like the note, from that day on. */
+  keptUntil: z.iso.date().nullable().optional(),
+  keptNote: z.string().nullable().optional(),
 });
 export type AccountKpis = z.output<typeof accountKpisSchema>;
 
@@ -42,8 +49,8 @@ export const accountSortSchema = z.templateLiteral(
 export type AccountSort = z.output<typeof accountSortSchema>;
 
 export const accountGroupSchema = z.enum(
-  ['underPerforming', 'lacksRevenue', 'deactivated'],
-  'Choose underPerforming, lacksRevenue or deactivated.',
+  ['underPerforming', 'stoppedBuying', 'belowMinimum', 'kept', 'lacksRevenue', 'deactivated'],
+  'Choose underPerforming, stoppedBuying, belowMinimum, kept, lacksRevenue or deactivated.',
 );
 export type AccountGroup = z.output<typeof accountGroupSchema>;
 
@@ -103,8 +110,10 @@ export const kpisSchema = z.object({
   accounts: z.array(accountKpisSchema.required()),
   /** Accounts that hold equipment and cannot be judged, as their revenue is unknown. */
   lackingRevenueCount: z.int(),
+  /** Those that are kept until a date are only in `keptCount`. */
   underPerforming: z.object({
     total: z.int(),
+    keptCount: z.int(),
     shortfallCents: z.int(),
     lackingCostCount: z.int(),
     /** The 8 that lack the most. */

@@ -53,6 +53,7 @@ import {
   propertyTotalsSchema,
 } from './property-tax.ts';
 import { listedReceiptSchema, receiptSchema } from './receipt.ts';
+import { accountRevenueSchema, accountToReviewSchema } from './revenue.ts';
 import { restoreNoticeSchema } from './restore.ts';
 import { scanResultsSchema, scanSchema, whereaboutsSchema } from './scan.ts';
 import {
@@ -84,9 +85,11 @@ const listRepliesSchema = z.object({
   '/accounts': pageOf(accountSchema),
   '/assets': pageOf(assetWithStatusSchema),
   '/attachments': pageOf(attachmentSchema),
+  '/attention/below-minimum': pageOf(accountToReviewSchema),
   '/attention/missing': pageOf(missingAssetSchema),
   '/attention/never-scanned': pageOf(unscannedLocationSchema),
   '/attention/non-working': pageOf(nonWorkingAssetSchema),
+  '/attention/stopped-buying': pageOf(accountToReviewSchema),
   '/attention/unconfirmed': pageOf(sightedAssetSchema),
   '/attention/unknown-tags': pageOf(unknownTagSchema),
   '/attention/wrong-place': pageOf(misplacedAssetSchema),
@@ -128,6 +131,7 @@ export const repliesSchema = z.object({
     ...listRepliesSchema.shape,
     '/accounts/:id': accountSchema,
     '/accounts/:id/merge/preview': accountMergePreviewSchema,
+    '/accounts/:id/revenue': accountRevenueSchema,
     '/accounts/look-alikes': lookAlikesSchema,
     '/assets/:id': assetWithStatusSchema,
     '/assets/:id/evidence': assetEvidenceSchema,
@@ -224,6 +228,8 @@ export const repliesSchema = z.object({
   }),
   PUT: z.object({
     '/accounts/:id': accountSchema,
+    '/accounts/:id/keep': noContent,
+    '/accounts/:id/revenue': accountRevenueSchema,
     '/assets/:id': assetWithStatusSchema,
     '/assets/:id/disposal': assetWithStatusSchema,
     '/attachments/:id': attachmentSchema,
@@ -243,6 +249,7 @@ export const repliesSchema = z.object({
   }),
   DELETE: z.object({
     '/accounts/:id': noContent,
+    '/accounts/:id/keep': noContent,
     '/assets/:id': assetWithStatusSchema,
     '/attachments/:id': noContent,
     '/categories/:id': noContent,

@@ -12,6 +12,7 @@ import type { Api } from '../../http/api.ts';
 import type { Services } from '../../services.ts';
 import { findLookAlikeAccounts } from './look-alike-accounts.ts';
 import { getAccount, listAccounts } from './read-accounts.ts';
+import { checkTypedRevenue } from './revenue-in-force.ts';
 import { createAccount, editAccount } from './save-account.ts';
 
 export function accountRoutes(api: Api, services: Services): void {
@@ -69,7 +70,7 @@ export function accountRoutes(api: Api, services: Services): void {
     },
     handler: ({ caller, params, body }) =>
       writeCompany(services, caller.member, async (write) => {
-        await editAccount(write, params.id, body);
+        await editAccount(write, params.id, await checkTypedRevenue(write, params.id, body));
         return getAccount(write.db, caller.member, params.id);
       }),
   });

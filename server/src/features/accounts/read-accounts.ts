@@ -1,3 +1,4 @@
+import { can } from '@tracking/domain/permissions';
 import { ACCOUNT_FIELDS, fieldsVisibleTo } from '@tracking/domain/record-fields';
 import type { Account, AccountQuery } from '@tracking/domain/schemas/account';
 import type { Member } from '@tracking/domain/schemas/member';
@@ -10,16 +11,21 @@ import { decodeCursor, sortKey, toPage } from '../../http/cursor.ts';
 import { visibleExtra } from '../fields/read-fields.ts';
 import { hasWordsWithExtra } from '../fields/search-extra.ts';
 import { missingRecordError } from '../tracking/follow-merges.ts';
+import { revenueInForce } from './revenue-in-force.ts';
 
 /** The accounts of the member's company, with the fields that the member may see. */
 export function selectAccounts(
   db: Database,
   member: Member,
 ): SelectQueryBuilder<DB, 'accounts', Account> {
+  const fields = fieldsVisibleTo(member, ACCOUNT_FIELDS);
   return db
     .selectFrom('accounts')
     .select(['id', 'version', 'name', 'active'])
-    .select(fieldsVisibleTo(member, ACCOUNT_FIELDS))
+    .select(fields.filter((field) => field !== 'annualRevenueCents'))
+    .$if(can(member, 'seeRevenue'), (accounts) =>
+      accounts.select([revenueInForce.as('annualRevenueCents'), 'revenueMonthCount']),
+    )
     .select(visibleExtra(member).as('extra'))
     .where('companyId', '=', member.companyId);
 }

@@ -13,6 +13,8 @@ import {
 } from '@tracking/domain/schemas/attention';
 import { idParams } from '@tracking/domain/schemas/fields';
 import { pageOf, pageQuery } from '@tracking/domain/schemas/page';
+import { accountToReviewSchema } from '@tracking/domain/schemas/revenue';
+import { dateIn, type CalendarDate } from '@tracking/domain/time';
 import type { Database } from '../../db/database.ts';
 import { writeCompany } from '../../db/write.ts';
 import type { Caller } from '../../http/access.ts';
@@ -23,6 +25,7 @@ import { getAsset } from '../assets/read-assets.ts';
 import type { AttentionContext } from './attention-context.ts';
 import { dismissTag } from './dismiss-tag.ts';
 import { dismissVisit } from './dismiss-visit.ts';
+import { listAccountsToReview } from './list-accounts-to-review.ts';
 import { listNeverScanned } from './list-never-scanned.ts';
 import { listNonWorking } from './list-non-working.ts';
 import { listMissing, listUnconfirmed, listWrongPlace } from './list-sighted-assets.ts';
@@ -37,11 +40,17 @@ export function attentionRoutes(api: Api, services: Services): void {
     return { db, member, limits: lightLimits(company, clock.now()) };
   }
 
+  function todayOf({ company }: Caller): CalendarDate {
+    return dateIn(company.timeZone, clock.now());
+  }
+
   api.get('/attention', {
     config: { access: 'administer' },
     schema: { summary: 'Count what needs attention', response: { 200: attentionSummarySchema } },
     handler: ({ caller }, reply) =>
-      readReport(services, reply, (db) => summariseAttention(contextOf(db, caller))),
+      readReport(services, reply, (db) =>
+        summariseAttention(contextOf(db, caller), todayOf(caller)),
+      ),
   });
 
   api.get('/attention/wrong-place', {
@@ -112,6 +121,32 @@ export function attentionRoutes(api: Api, services: Services): void {
     },
     handler: ({ caller, query }, reply) =>
       readReport(services, reply, (db) => listNonWorking(contextOf(db, caller), query)),
+  });
+
+  api.get('/attention/stopped-buying', {
+    config: { access: 'administer' },
+    schema: {
+      summary: 'List accounts that hold equipment and have stopped buying',
+      querystring: pageQuery,
+      response: { 200: pageOf(accountToReviewSchema) },
+    },
+    handler: ({ caller, query }, reply) =>
+      readReport(services, reply, (db) =>
+        listAccountsToReview(contextOf(db, caller), 'stoppedBuying', todayOf(caller), query),
+      ),
+  });
+
+  api.get('/attention/below-minimum', {
+    config: { access: 'administer' },
+    schema: {
+      summary: 'List accounts that buy less than their monthly minimum',
+      querystring: pageQuery,
+      response: { 200: pageOf(accountToReviewSchema) },
+    },
+    handler: ({ caller, query }, reply) =>
+      readReport(services, reply, (db) =>
+        listAccountsToReview(contextOf(db, caller), 'belowMinimum', todayOf(caller), query),
+      ),
   });
 
   api.get('/attention/unknown-tags', {

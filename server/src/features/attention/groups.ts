@@ -1,9 +1,10 @@
 import type { LightLimits } from '@tracking/domain/light';
 import type { AttentionGroup } from '@tracking/domain/schemas/attention';
+import type { ReviewGroup } from '@tracking/domain/schemas/revenue';
 import { sql, type RawBuilder } from 'kysely';
 import { reasonSql, reassignedSinceLastScan, seenOnVisitElsewhere } from '../assets/status-sql.ts';
 
-export type AssetGroup = Exclude<AttentionGroup, 'unknownTags'>;
+export type AssetGroup = Exclude<AttentionGroup, 'unknownTags' | ReviewGroup>;
 
 /** True for most assets. They are in no group, and this is cheaper than testing each group. */
 export function needsNoAttention(limits: LightLimits): RawBuilder<boolean> {

@@ -10,6 +10,8 @@ const EMPTY_GROUPS = {
   neverScanned: NONE,
   nonWorking: NONE,
   unknownTags: { count: 0 },
+  stoppedBuying: { ...NONE, assetCount: 0, keptCount: 0 },
+  belowMinimum: { ...NONE, assetCount: 0, keptCount: 0 },
 };
 
 test.each([

@@ -1,8 +1,10 @@
 import type { AttentionSummary, Tally } from '@tracking/domain/schemas/attention';
+import type { CalendarDate } from '@tracking/domain/time';
 import { sql } from 'kysely';
 import { matchesFilter } from '../assets/filter-assets.ts';
 import type { AttentionContext } from './attention-context.ts';
 import { isInGroup, needsNoAttention } from './groups.ts';
+import { tallyAccountsToReview } from './list-accounts-to-review.ts';
 import { countUnknownTags } from './list-unknown-tags.ts';
 
 const GROUPS = ['wrongPlace', 'missing', 'unconfirmed', 'neverScanned', 'nonWorking'] as const;
@@ -13,11 +15,11 @@ export const TALLY_COLUMNS = [
   sql<number>`count(*) - count(cost_cents)`.as('unknownCostCount'),
 ];
 
-export async function summariseAttention({
-  db,
-  member,
-  limits,
-}: AttentionContext): Promise<AttentionSummary> {
+export async function summariseAttention(
+  context: AttentionContext,
+  today: CalendarDate,
+): Promise<AttentionSummary> {
+  const { db, member, limits } = context;
   const assets = db.selectFrom('assets').where(matchesFilter(member.companyId, {}));
 
   const progress = await assets
@@ -43,6 +45,7 @@ export async function summariseAttention({
     neverScanned: totalOf(rows.filter((row) => row.neverScanned)),
     nonWorking: totalOf(rows.filter((row) => row.nonWorking)),
     unknownTags: { count: await countUnknownTags(db, member.companyId) },
+    ...(await tallyAccountsToReview(context, today)),
   };
 }
 

@@ -1,8 +1,10 @@
 import { describeWriteOff } from '@tracking/domain/delete-reasons';
 import { describeLight } from '@tracking/domain/light';
 import { formatMoney } from '@tracking/domain/money';
+import { formatMonth } from '@tracking/domain/month';
 import { fullPlaceName } from '@tracking/domain/place-name';
 import type { SightedAsset, Tally, UnknownTag } from '@tracking/domain/schemas/attention';
+import type { AccountToReview, ReviewTally } from '@tracking/domain/schemas/revenue';
 import type { WaitingAsset } from '@tracking/domain/schemas/service';
 import { countOf } from '@tracking/domain/text';
 import { wholeDaysBetween } from '@tracking/domain/time';
@@ -24,6 +26,8 @@ export function sectionsOf(digest: Digest): Section[] {
     brokenSection(digest),
     dueSection(digest),
     maintenanceSection(digest),
+    stoppedBuyingSection(digest),
+    belowMinimumSection(digest),
     tagSection(digest),
     memberSection(digest),
   ];
@@ -100,6 +104,50 @@ function machineRow(asset: WaitingAsset, ...details: string[]): Section['rows'][
     lines: [`${inlineName(asset.name)} (${sanitizeCode(asset.code)})`, placeOf(asset), ...details],
     path: `/equipment/${asset.id}`,
   };
+}
+
+function stoppedBuyingSection({ stoppedBuying, company: { currency } }: Digest): Section {
+  return {
+    title: 'STOPPED BUYING',
+    summary: `${countOf(stoppedBuying.count, 'account')} with ${describeHeld(stoppedBuying, currency)}.`,
+    count: stoppedBuying.count,
+    rows: stoppedBuying.rows.map((account) => {
+      const month = account.lastBoughtIn ? formatMonth(account.lastBoughtIn) : 'an earlier month';
+      return accountRow(account, `Last bought in ${month}`, currency);
+    }),
+    link: { label: 'All that stopped buying', path: '/attention?group=stopped-buying' },
+  };
+}
+
+function belowMinimumSection({ belowMinimum, company: { currency } }: Digest): Section {
+  return {
+    title: 'BELOW MINIMUM',
+    summary: `${countOf(belowMinimum.count, 'account')} with ${describeHeld(belowMinimum, currency)}.`,
+    count: belowMinimum.count,
+    rows: belowMinimum.rows.map((account) => {
+      const average = formatMoney(account.monthlyAverageCents ?? 0, currency);
+      const minimum = formatMoney(account.monthlyMinimumCents ?? 0, currency);
+      return accountRow(account, `Buys ${average} a month, and agreed to ${minimum}`, currency);
+    }),
+    link: { label: 'All below their minimum', path: '/attention?group=below-minimum' },
+  };
+}
+
+function accountRow(
+  account: AccountToReview,
+  reason: string,
+  currency: string,
+): Section['rows'][number] {
+  return {
+    lines: [inlineName(account.name), reason, `Has ${describeHeld(account, currency)}`],
+    path: `/accounts/${account.id}`,
+  };
+}
+
+function describeHeld(held: AccountToReview | ReviewTally, currency: string): string {
+  if (held.assetCount === 0) return 'no equipment';
+  const value = describeValue({ ...held, count: held.assetCount }, currency);
+  return `${countOf(held.assetCount, 'asset')} to recover, ${value}`;
 }
 
 function tagSection({ unknownTags }: Digest): Section {

@@ -1,5 +1,6 @@
 import type { SightedAsset, Tally, UnknownTag } from '@tracking/domain/schemas/attention';
 import type { Company } from '@tracking/domain/schemas/company';
+import type { AccountToReview, ReviewTally } from '@tracking/domain/schemas/revenue';
 import type { WaitingAsset } from '@tracking/domain/schemas/service';
 import type { Instant } from '@tracking/domain/time';
 
@@ -36,6 +37,8 @@ export interface Digest {
   due: ShortList<DueLocation> & { assetCount: number; overdueCount: number };
   broken: ShortList<WaitingAsset>;
   maintenance: ShortList<WaitingAsset>;
+  stoppedBuying: ShortList<AccountToReview> & ReviewTally;
+  belowMinimum: ShortList<AccountToReview> & ReviewTally;
   unknownTags: ShortList<UnknownTag>;
   quietMembers: ShortList<QuietMember>;
 }

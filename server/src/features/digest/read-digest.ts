@@ -9,6 +9,7 @@ import { countUnknownTags, listUnknownTags } from '../attention/list-unknown-tag
 import { DAYS_AHEAD, MOST_ROWS, QUIET_DAYS, type Digest } from './digest.ts';
 import { readDue } from './read-due.ts';
 import { readReds } from './read-reds.ts';
+import { readReview } from './read-review.ts';
 import { readWaitingList } from './read-waiting.ts';
 
 /** Null for a company with no assets. One snapshot makes the figures agree, and locks nothing. */
@@ -26,10 +27,21 @@ export function readDigest(
     const service = { ...context, company, today: dateIn(company.timeZone, now) };
     const broken = await readWaitingList(service, 'broken');
     const maintenance = await readWaitingList(service, 'due');
+    const review = await readReview(context, service.today);
     const tags = await listUnknownTags(context, { limit: MOST_ROWS });
     const unknownTags = { rows: tags.items, count: await countUnknownTags(db, company.id) };
     const quietMembers = await readQuietMembers(db, company.id, now);
-    return { company, now, ...reds, due, broken, maintenance, unknownTags, quietMembers };
+    return {
+      company,
+      now,
+      ...reds,
+      ...review,
+      due,
+      broken,
+      maintenance,
+      unknownTags,
+      quietMembers,
+    };
   });
 }
 

@@ -5,6 +5,7 @@ import type { Database } from '../../db/database.ts';
 import { errors } from '../../errors.ts';
 import { getAccount, selectAccounts } from '../accounts/read-accounts.ts';
 import { getLocation, selectNamedLocations } from '../locations/read-locations.ts';
+import { getAccountRow } from '../revenue/account-row.ts';
 import { findSurvivors } from '../tracking/follow-merges.ts';
 
 export interface MergePair<Record> {
@@ -12,7 +13,7 @@ export interface MergePair<Record> {
   survivor: Record;
 }
 
-/** Two accounts that may be merged. Refuses any others. */
+/** Two accounts that may be merged, each with its typed annual revenue. Refuses any others. */
 export async function getAccountPair(
   db: Database,
   member: Member,
@@ -24,7 +25,15 @@ export async function getAccountPair(
     .where('id', '=', intoId)
     .executeTakeFirstOrThrow(() => errors.unknownReference('intoId', 'account'));
   await checkPair(db, member, 'account', { merged, survivor });
-  return { merged, survivor };
+
+  async function withTypedRevenue(account: Account): Promise<Account> {
+    const { annualRevenueCents } = await getAccountRow(
+      { db, companyId: member.companyId },
+      account.id,
+    );
+    return { ...account, annualRevenueCents };
+  }
+  return { merged: await withTypedRevenue(merged), survivor: await withTypedRevenue(survivor) };
 }
 
 /** Two locations that may be merged. Refuses any others. */

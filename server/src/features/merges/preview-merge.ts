@@ -33,10 +33,14 @@ export async function previewAccountMerge(
   const staying = await listLocationNames(scope, survivor.id);
   const newNames = renameClashes(joining, staying, merged.name);
   const names = await findRecordNames(scope.db, scope.companyId, Object.keys(merged.extra));
+  const details = mergeAccountDetails(survivor, merged);
+  // Their months are added up, and override the sum of the typed figures.
+  const hasMonths = Boolean(merged.revenueMonthCount ?? survivor.revenueMonthCount);
+  if (hasMonths) delete details.changes.annualRevenueCents;
 
   return {
     ...(await countRecords(scope, { accountId: merged.id })),
-    ...describeDetails(pair, mergeAccountDetails(survivor, merged)),
+    ...describeDetails(pair, details),
     names: Object.fromEntries(names),
     locationCount: joining.length,
     renamed: joining.flatMap(({ id, name }) => {

@@ -73,9 +73,30 @@ test("an account's figures add up all its locations, and no other account's", as
 });
 
 const CONTACT = ['contactName', 'phone', 'email', 'notes'];
-const OPEN_TO_ALL = ['id', 'name', 'customerNumber', 'active', 'assetCount', 'lights', ...CONTACT];
+const AGREEMENT = ['agreementNumber', 'agreementStartsOn', 'agreementEndsOn'];
+const OPEN_TO_ALL = [
+  'id',
+  'name',
+  'customerNumber',
+  'active',
+  'assetCount',
+  'lights',
+  ...CONTACT,
+  ...AGREEMENT,
+];
 const COST = ['loanedValueCents', 'lackingCostCount'];
-const REVENUE = ['annualRevenueCents', 'returnPercent', 'shortfallCents'];
+const REVENUE = [
+  'annualRevenueCents',
+  'revenueMonthCount',
+  'returnPercent',
+  'shortfallCents',
+  'monthlyMinimumCents',
+  'monthlyAverageCents',
+  'stoppedBuying',
+  'belowMinimum',
+  'keptUntil',
+  'keptNote',
+];
 
 test.each([
   [{}, OPEN_TO_ALL],

@@ -8,7 +8,7 @@ import type {
   AccountKpisQuery,
 } from '@tracking/domain/schemas/kpis';
 import type { Grants } from '@tracking/domain/schemas/member';
-import type { Instant } from '@tracking/domain/time';
+import { dateIn, type Instant } from '@tracking/domain/time';
 import { sql, type Expression, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../db/database.ts';
 import type { DB } from '../../db/tables.ts';
@@ -16,6 +16,7 @@ import { errors } from '../../errors.ts';
 import { decodeCursor, toPage } from '../../http/cursor.ts';
 import { rankBy, rankCursor } from '../../http/rank.ts';
 import { accountHasWords } from '../accounts/read-accounts.ts';
+import { isKeptOn } from '../revenue/review-sql.ts';
 import { fromAccountTotals, IS_IN_GROUP, totalsByLocation } from './account-totals.ts';
 import { readAccountKpis } from './read-account-kpis.ts';
 import { returnPercentSql } from './return-sql.ts';
@@ -38,7 +39,7 @@ const FIGURES: Record<AccountColumn, Expression<number | null>> = {
   red: sql`red`,
   // Unknown where the account holds assets and none of them has a cost.
   value: sql`case when asset_count = 0 or asset_count > lacking_cost_count then loaned_value_cents end`,
-  revenue: sql`annual_revenue_cents`,
+  revenue: sql`revenue_cents`,
   return: returnPercentSql,
   shortfall: sql`shortfall_cents`,
 };
@@ -104,7 +105,8 @@ function rankAccounts(
     .select(['id', 'nameOrder', rankBy(FIGURES[columnOf(sort)], sort).as('rank')])
     .select(({ fn }) => fn.countAll<number>().over().as('total'));
   if (q) matches = matches.where(accountHasWords(member, q));
-  if (only) matches = matches.where(IS_IN_GROUP[only]);
+  if (only === 'kept') matches = matches.where(isKeptOn(dateIn(company.timeZone, now)));
+  else if (only) matches = matches.where(IS_IN_GROUP[only]);
 
   return db
     .selectFrom(matches.as('matches'))
@@ -118,7 +120,13 @@ function visibleTo(member: Grants, all: AccountKpis): AccountKpis {
 
   const {
     annualRevenueCents,
+    revenueMonthCount,
     monthlyMinimumCents,
+    monthlyAverageCents,
+    stoppedBuying,
+    belowMinimum,
+    keptUntil,
+    keptNote,
     returnPercent,
     shortfallCents,
     ...withoutRevenue

@@ -14,8 +14,10 @@ import {
 import { anyOf } from '../../db/conditions.ts';
 import type { Database } from '../../db/database.ts';
 import type { Accounts, DB } from '../../db/tables.ts';
+import { revenueInForce } from '../accounts/revenue-in-force.ts';
 import { matchesFilter } from '../assets/filter-assets.ts';
 import { statusSql } from '../assets/status-sql.ts';
+import { IS_IN_REVIEW_GROUP } from '../revenue/review-sql.ts';
 import { shortfallCentsSql } from './return-sql.ts';
 
 export const TALLIES = [
@@ -28,13 +30,15 @@ export const TALLIES = [
 
 export type Tallies = Record<(typeof TALLIES)[number], number>;
 
-type AccountTotals = Selectable<Accounts> & Tallies & { shortfallCents: number | null };
+type AccountTotals = Selectable<Accounts> &
+  Tallies & { revenueCents: number | null; shortfallCents: number | null };
 type LocationTotals = Tallies & { locationId: string; nonWorkingCount: number };
 
 /** Conditions on the rows of `fromAccountTotals`. */
-export const IS_IN_GROUP: Record<AccountGroup, Expression<SqlBool>> = {
+export const IS_IN_GROUP: Record<Exclude<AccountGroup, 'kept'>, Expression<SqlBool>> = {
+  ...IS_IN_REVIEW_GROUP,
   underPerforming: sql`shortfall_cents > 0`,
-  lacksRevenue: sql`annual_revenue_cents is null and asset_count > 0`,
+  lacksRevenue: sql`revenue_cents is null and asset_count > 0`,
   deactivated: sql`not active`,
 };
 
@@ -90,6 +94,7 @@ export function fromAccountTotals(
   const tallied = accounts
     .leftJoin(byAccount.as('byAccount'), 'byAccount.accountId', 'accounts.id')
     .selectAll('accounts')
+    .select(revenueInForce.as('revenueCents'))
     .select(TALLIES.map((tally) => sql<number>`coalesce(${sql.ref(tally)}, 0)`.as(tally)));
 
   const totals = db

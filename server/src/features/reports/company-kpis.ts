@@ -1,9 +1,10 @@
 import type { Company } from '@tracking/domain/schemas/company';
 import type { Kpis } from '@tracking/domain/schemas/kpis';
-import type { Instant } from '@tracking/domain/time';
+import { dateIn, type Instant } from '@tracking/domain/time';
 import { sql, type Expression, type RawBuilder } from 'kysely';
 import { jsonBuildObject } from 'kysely/helpers/postgres';
 import type { Database } from '../../db/database.ts';
+import { isKeptOn } from '../revenue/review-sql.ts';
 import {
   fromAccountTotals,
   IS_IN_GROUP,
@@ -28,12 +29,16 @@ export async function getCompanyKpis(db: Database, company: Company, now: Instan
 }
 
 async function readTotals(db: Database, company: Company, now: Instant): Promise<Totals> {
+  const isKept = isKeptOn(dateIn(company.timeZone, now));
+  const isBehind = sql<boolean>`${IS_IN_GROUP.underPerforming} and not ${isKept}`;
+  const isKeptBehind = sql<boolean>`${IS_IN_GROUP.underPerforming} and ${isKept}`;
+
   // One statement, so that the assets are added up only once, for the company and its accounts.
   const row = await db
     .with('placed', () => totalsByLocation(db, company, now))
     .with('valued', (creator) =>
       fromAccountTotals(db, company, creator.selectFrom('placed').selectAll())
-        .select(['id', 'nameOrder', 'active', 'annualRevenueCents'])
+        .select(['id', 'nameOrder', 'active', 'revenueCents', 'keptUntil'])
         .select([...TALLIES, 'shortfallCents']),
     )
     .selectFrom('valued')
@@ -49,12 +54,16 @@ async function readTotals(db: Database, company: Company, now: Instant): Promise
       sumOf('assetCount').as('loanedCount'),
       sumOf('loanedValueCents').as('loanedValueCents'),
       sumOf('lackingCostCount').as('loanedLackingCostCount'),
-      sumOf('shortfallCents').as('shortfallCents'),
+      fn
+        .sum<number | null>(sql`shortfall_cents::float8`)
+        .filterWhere(isBehind)
+        .as('shortfallCents'),
       fn.countAll<number>().filterWhere(IS_IN_GROUP.lacksRevenue).as('lackingRevenueCount'),
-      fn.countAll<number>().filterWhere(IS_IN_GROUP.underPerforming).as('underPerformingCount'),
+      fn.countAll<number>().filterWhere(isBehind).as('underPerformingCount'),
+      fn.countAll<number>().filterWhere(isKeptBehind).as('keptCount'),
       fn
         .sum<number | null>('lackingCostCount')
-        .filterWhere(IS_IN_GROUP.underPerforming)
+        .filterWhere(isBehind)
         .as('underPerformingNoCostCount'),
     ])
     .select((eb) => {
@@ -66,7 +75,7 @@ async function readTotals(db: Database, company: Company, now: Instant): Promise
         .orderBy('nameOrder')
         .limit(LARGEST_ACCOUNTS);
       const furthestBehind = accounts
-        .where(IS_IN_GROUP.underPerforming)
+        .where(isBehind)
         .orderBy('shortfallCents', 'desc')
         .orderBy('nameOrder')
         .limit(SHORT_LIST);
@@ -86,13 +95,14 @@ async function readTotals(db: Database, company: Company, now: Instant): Promise
     loanedValueCents: row.loanedValueCents,
     loanedLackingCostCount: row.loanedLackingCostCount,
     targetReturnPercent: company.targetReturnPercent,
-    accounts: await completeKpis(db, company, row.largest),
+    accounts: await completeKpis(db, company, now, row.largest),
     lackingRevenueCount: row.lackingRevenueCount,
     underPerforming: {
       total: row.underPerformingCount,
-      shortfallCents: row.shortfallCents,
+      keptCount: row.keptCount,
+      shortfallCents: row.shortfallCents ?? 0,
       lackingCostCount: row.underPerformingNoCostCount ?? 0,
-      items: await completeKpis(db, company, row.furthestBehind),
+      items: await completeKpis(db, company, now, row.furthestBehind),
     },
   };
 }

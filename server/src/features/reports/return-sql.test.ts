@@ -7,7 +7,7 @@ import { returnPercentSql, shortfallCentsSql } from './return-sql.ts';
 
 const anyCents = fc.oneof(fc.nat(3), fc.nat(100_000), fc.nat(1e12));
 const anyAccount = fc.record({
-  annualRevenueCents: fc.option(anyCents),
+  annualRevenueCents: fc.option(fc.oneof(anyCents, fc.integer({ min: -100_000, max: -1 }))),
   loanedValueCents: anyCents,
 });
 const anyTarget = fc.oneof(
@@ -21,7 +21,7 @@ test("SQL gives every account the domain's return and shortfall", async () => {
       const { rows } = await sql`
         select ${returnPercentSql} as percent, ${shortfallCentsSql(target)} as shortfall
         from (values (${account.annualRevenueCents}::bigint, ${account.loanedValueCents}::bigint))
-          as account (annual_revenue_cents, loaned_value_cents)
+          as account (revenue_cents, loaned_value_cents)
       `.execute(server.db);
 
       expect(rows).toEqual([

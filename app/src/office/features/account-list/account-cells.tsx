@@ -1,7 +1,9 @@
 import { Group, Text } from '@mantine/core';
+import { isEstimate } from '@tracking/domain/monthly-revenue';
 import type { AccountKpis } from '@tracking/domain/schemas/kpis';
 import type { Status } from '@tracking/domain/schemas/tracking';
 import type { ReactNode } from 'react';
+import { formatCalendarDate } from '../../../common/calendar-date.ts';
 import { hrefOf } from '../../store/use-url-state.ts';
 import { LightCount } from '../../ui/light-count.tsx';
 import { Money } from '../../ui/money.tsx';
@@ -10,7 +12,7 @@ import { QuietLink } from '../../ui/record-links.tsx';
 import { Tag } from '../../ui/tag.tsx';
 import { Return, Shortfall, Value } from './figures.tsx';
 
-export function nameOf({ id, name }: AccountKpis): ReactNode {
+export function nameOf({ id, name }: Pick<AccountKpis, 'id' | 'name'>): ReactNode {
   return (
     <Text inherit fw={500} miw={0}>
       <QuietLink href={accountPath(id)}>{name}</QuietLink>
@@ -27,6 +29,9 @@ export function nameAndNumberOf(account: AccountKpis): ReactNode {
           {account.customerNumber}
         </Text>
       )}
+      {account.stoppedBuying && <Tag>Stopped buying</Tag>}
+      {account.belowMinimum && !account.stoppedBuying && <Tag>Below minimum</Tag>}
+      {account.keptUntil && <Tag>Kept until {formatCalendarDate(account.keptUntil)}</Tag>}
       {!account.active && <Tag>Deactivated</Tag>}
     </Group>
   );
@@ -63,11 +68,22 @@ export function valueOf(account: AccountKpis): ReactNode {
   );
 }
 
-export function revenueOf({ id, annualRevenueCents = null }: AccountKpis): ReactNode {
+export function revenueOf({
+  id,
+  annualRevenueCents = null,
+  revenueMonthCount,
+}: AccountKpis): ReactNode {
   return (
-    <QuietLink href={accountPath(id)}>
-      <Money cents={annualRevenueCents} />
-    </QuietLink>
+    <>
+      <QuietLink href={accountPath(id)}>
+        <Money cents={annualRevenueCents} />
+      </QuietLink>
+      {isEstimate(revenueMonthCount) && (
+        <Text size="xs" c="dimmed">
+          estimate
+        </Text>
+      )}
+    </>
   );
 }
 

@@ -12,6 +12,9 @@ import type { AccountView } from './account-view.ts';
 const GROUPS: { label: string; only?: AccountGroup }[] = [
   { label: 'All' },
   { label: 'Under-performing', only: 'underPerforming' },
+  { label: 'Stopped buying', only: 'stoppedBuying' },
+  { label: 'Below minimum', only: 'belowMinimum' },
+  { label: 'Kept', only: 'kept' },
   { label: 'Revenue unknown', only: 'lacksRevenue' },
   { label: 'Deactivated', only: 'deactivated' },
 ];

@@ -1,4 +1,4 @@
-import { SimpleGrid, Textarea, TextInput } from '@mantine/core';
+import { SimpleGrid, Text, Textarea, TextInput } from '@mantine/core';
 import type { Account } from '@tracking/domain/schemas/account';
 import type { ExtraField } from '@tracking/domain/schemas/extra-field';
 import { router } from 'expo-router';
@@ -65,15 +65,21 @@ function AccountForm({
         {...form.register('name')}
       />
       <OptionalInput form={form} name="customerNumber" label="Customer number" />
-      <TextInput
-        label={`Annual revenue (${company.currency})`}
-        description="What this customer buys in a year. Its return is worked out from this."
-        placeholder="Unknown"
-        inputMode="decimal"
-        autoComplete="off"
-        error={errors.annualRevenueCents?.message}
-        {...form.register('annualRevenueCents')}
-      />
+      {account?.revenueMonthCount ? (
+        <Text size="sm" c="dimmed">
+          Annual revenue comes from this account’s months. Change them on its page.
+        </Text>
+      ) : (
+        <TextInput
+          label={`Annual revenue (${company.currency})`}
+          description="What this customer buys in a year. Its return is worked out from this."
+          placeholder="Unknown"
+          inputMode="decimal"
+          autoComplete="off"
+          error={errors.annualRevenueCents?.message}
+          {...form.register('annualRevenueCents')}
+        />
+      )}
       <SimpleGrid cols={{ base: 1, xs: 2 }}>
         <OptionalInput form={form} name="contactName" label="Contact" />
         <OptionalInput form={form} name="phone" label="Phone" type="tel" />

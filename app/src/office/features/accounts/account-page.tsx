@@ -12,6 +12,8 @@ import { AccountOrLocationTabs } from '../history/account-or-location-tabs.tsx';
 import { ActiveButton } from '../locations/active-button.tsx';
 import { AddLocationButton } from '../locations/add-location-button.tsx';
 import { MergeMenu } from '../merges/merge-menu.tsx';
+import { RevenuePanel } from '../revenue/revenue-panel.tsx';
+import { ReviewNotice } from '../revenue/review-notice.tsx';
 import { useServiceTabs } from '../service/account-service.tsx';
 import { AccountFacts } from './account-facts.tsx';
 import { AccountFormDialog } from './account-form-dialog.tsx';
@@ -49,6 +51,8 @@ function AccountDetails({ account }: { account: Account }): ReactNode {
       </PageHeader>
       <Stack gap="lg">
         <AccountFigures accountId={account.id} />
+        <ReviewNotice accountId={account.id} />
+        <RevenuePanel account={account} />
         <AccountFacts account={account} />
       </Stack>
       <LazyAttachments owner={{ accountId: account.id }} />

@@ -2,6 +2,7 @@ import { Group, Text } from '@mantine/core';
 import { formatDistance } from '@tracking/domain/distance';
 import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
 import type { Sighting, Tally } from '@tracking/domain/schemas/attention';
+import type { AccountToReview, ReviewTally } from '@tracking/domain/schemas/revenue';
 import type { ReactNode } from 'react';
 import { codeOf, nameOf } from '../../ui/asset-cells.tsx';
 import type { Column } from '../../ui/data-table.tsx';
@@ -75,6 +76,12 @@ function whereOf({ place, spot, offSiteM }: Sighting): ReactNode {
       )}
     </>
   );
+}
+
+/** The value of the assets that one or more accounts hold. */
+export function HeldValue({ held }: { held: AccountToReview | ReviewTally }): ReactNode {
+  if (held.assetCount === 0) return <Muted>No equipment</Muted>;
+  return <TallyValue tally={{ ...held, count: held.assetCount }} />;
 }
 
 /** A total value, and how many of its assets have no cost. */

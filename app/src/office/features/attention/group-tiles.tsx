@@ -1,9 +1,9 @@
-import type { AttentionSummary, Tally } from '@tracking/domain/schemas/attention';
+import type { AttentionGroup, AttentionSummary } from '@tracking/domain/schemas/attention';
 import type { ReactNode } from 'react';
 import { hrefOf } from '../../store/use-url-state.ts';
 import { Link } from '../../ui/link.tsx';
 import classes from './attention.module.css';
-import { TallyValue } from './cells.tsx';
+import { HeldValue, TallyValue } from './cells.tsx';
 import { GROUPS, type InboxGroup } from './groups.ts';
 
 interface GroupTilesProps {
@@ -17,9 +17,12 @@ export function hrefOfGroup(group: InboxGroup): string {
 
 /** Each group's count and value, as a link to its rows. */
 export function GroupTiles({ summary, current }: GroupTilesProps): ReactNode {
+  const shown = GROUPS.filter(
+    (group) => !group.isHiddenWhenEmpty || summary[group.key].count > 0 || group === current,
+  );
   return (
     <nav aria-label="Reasons" className={classes.tiles}>
-      {GROUPS.map((group) => (
+      {shown.map((group) => (
         <Link
           key={group.key}
           href={hrefOfGroup(group)}
@@ -34,11 +37,16 @@ export function GroupTiles({ summary, current }: GroupTilesProps): ReactNode {
   );
 }
 
-function Figures({ tally }: { tally: Tally | { count: number } }): ReactNode {
+function Figures({ tally }: { tally: AttentionSummary[AttentionGroup] }): ReactNode {
   return (
     <div className={classes.figures}>
       <div className={classes.count}>{tally.count.toLocaleString()}</div>
-      {'valueCents' in tally && tally.count > 0 && <TallyValue tally={tally} />}
+      {tally.count > 0 && valueOf(tally)}
     </div>
   );
+}
+
+function valueOf(tally: AttentionSummary[AttentionGroup]): ReactNode {
+  if ('keptCount' in tally) return <HeldValue held={tally} />;
+  return 'valueCents' in tally && <TallyValue tally={tally} />;
 }

@@ -3,6 +3,7 @@ import type { ComponentType } from 'react';
 import { MissingTable } from './missing-table.tsx';
 import { NeverScannedTable } from './never-scanned-table.tsx';
 import { NonWorkingTable } from './non-working-table.tsx';
+import { BelowMinimumTable, StoppedBuyingTable } from './review-tables.tsx';
 import { UnconfirmedTable } from './unconfirmed-table.tsx';
 import { UnknownTagsTable } from './unknown-tags-table.tsx';
 import { WrongPlaceTable } from './wrong-place-table.tsx';
@@ -15,6 +16,8 @@ export interface InboxGroup {
   /** What puts a row here, and what its fixes do. */
   explanation: string;
   Table: ComponentType<{ total: number }>;
+  /** For a group of a feature that a company may not use. */
+  isHiddenWhenEmpty?: true;
 }
 
 /** The most urgent first. */
@@ -65,5 +68,23 @@ export const GROUPS: InboxGroup[] = [
     title: 'Non-working',
     explanation: 'Marked as broken and not yet as repaired, with the longest wait first.',
     Table: NonWorkingTable,
+  },
+  {
+    key: 'stoppedBuying',
+    slug: 'stopped-buying',
+    title: 'Stopped buying',
+    explanation:
+      'Customers who bought before, bought nothing in their latest two months, and still have your equipment. Ask for a pickup, or keep one until a date.',
+    Table: StoppedBuyingTable,
+    isHiddenWhenEmpty: true,
+  },
+  {
+    key: 'belowMinimum',
+    slug: 'below-minimum',
+    title: 'Below minimum',
+    explanation:
+      'Customers whose latest three months average less than their agreement’s monthly minimum. Ask for a pickup, or keep one until a date.',
+    Table: BelowMinimumTable,
+    isHiddenWhenEmpty: true,
   },
 ];

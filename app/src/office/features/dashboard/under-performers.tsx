@@ -36,6 +36,13 @@ export function UnderPerformers({ kpis }: { kpis: Kpis }): ReactNode {
           rows={underPerforming.items}
         />
       )}
+      {underPerforming.keptCount > 0 && (
+        <Text size="sm" mt="sm">
+          <Anchor component={Link} href="/accounts?only=kept" inherit>
+            Not counted: {countOf(underPerforming.keptCount, 'account')} kept until a later day
+          </Anchor>
+        </Text>
+      )}
       {lackingRevenueCount > 0 && (
         <Text size="sm" mt="sm">
           <Anchor component={Link} href="/accounts?only=lacksRevenue" inherit>
@@ -48,9 +55,10 @@ export function UnderPerformers({ kpis }: { kpis: Kpis }): ReactNode {
 }
 
 function answerOf(
-  { total, shortfallCents, lackingCostCount }: Kpis['underPerforming'],
+  { total, keptCount, shortfallCents, lackingCostCount }: Kpis['underPerforming'],
   target: string,
 ): ReactNode {
+  if (total === 0 && keptCount > 0) return `Every account below the ${target} target is kept.`;
   if (total === 0) return `No account is known to be below the ${target} target.`;
   return (
     <>

@@ -29,7 +29,7 @@ export function ServiceCostFact({ assetId }: { assetId: string }): ReactNode {
 
 export function ServiceCostTile({ accountId }: { accountId: string }): ReactNode {
   const from = startOfLastTwelveMonths(useToday());
-  const cost = useServiceCost({ accountId, from });
+  const cost = useYearOfService(accountId);
   if (cost === null) return null;
 
   return (
@@ -39,6 +39,10 @@ export function ServiceCostTile({ accountId }: { accountId: string }): ReactNode
       </QuietLink>
     </Tile>
   );
+}
+
+export function useYearOfService(accountId: string): ServiceCost | null {
+  return useServiceCost({ accountId, from: startOfLastTwelveMonths(useToday()) });
 }
 
 /** Null where no work was done, and for a member who may not see what it cost. */

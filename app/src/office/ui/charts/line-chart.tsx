@@ -12,6 +12,7 @@ import type { ReactNode } from 'react';
 import { formatCalendarDate } from '../../../common/calendar-date.ts';
 import type { Palette } from '../../../common/tokens.ts';
 import { ChartCanvas } from './chart-canvas.tsx';
+import { tooltipStyle, valueAxis } from './chart-style.ts';
 
 Chart.register(LineController, LineElement, PointElement, LinearScale, Tooltip);
 
@@ -58,24 +59,11 @@ function configurationOf(
       interaction: { mode: 'nearest', axis: 'x', intersect: false },
       scales: {
         x: { type: 'linear', display: false, bounds: 'data' },
-        y: {
-          border: { display: false },
-          grid: { color: palette.border, drawTicks: false },
-          ticks: {
-            color: palette.textMuted,
-            maxTicksLimit: 4,
-            padding: 6,
-            callback: (value) => formatTick(Number(value)),
-          },
-        },
+        y: valueAxis(palette, formatTick),
       },
       plugins: {
         tooltip: {
-          backgroundColor: palette.text,
-          titleColor: palette.surface,
-          bodyColor: palette.surface,
-          displayColors: false,
-          padding: 8,
+          ...tooltipStyle(palette),
           callbacks: {
             title: (items) => items.map(({ dataIndex }) => dayNames[dataIndex] ?? ''),
             label: ({ parsed }) => formatValue(Number(parsed.y)),

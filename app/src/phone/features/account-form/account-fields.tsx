@@ -10,9 +10,15 @@ import { ExtraFields } from '../forms/extra-fields.tsx';
 interface AccountFieldsProps {
   control: Control<AccountValues, unknown, FieldValues>;
   extraFields: ExtraField[];
+  /** Its annual revenue then comes from its months, and cannot be typed. */
+  hasMonthlyRevenue?: boolean;
 }
 
-export function AccountFields({ control, extraFields }: AccountFieldsProps): ReactNode {
+export function AccountFields({
+  control,
+  extraFields,
+  hasMonthlyRevenue,
+}: AccountFieldsProps): ReactNode {
   const currency = useSessionState(({ company }) => company.currency);
   return (
     <>
@@ -25,13 +31,15 @@ export function AccountFields({ control, extraFields }: AccountFieldsProps): Rea
         autoCapitalize="characters"
         autoCorrect={false}
       />
-      <FormField
-        control={control}
-        name="annualRevenueCents"
-        label={`Annual revenue (${currency})`}
-        placeholder="Unknown"
-        inputMode="decimal"
-      />
+      {!hasMonthlyRevenue && (
+        <FormField
+          control={control}
+          name="annualRevenueCents"
+          label={`Annual revenue (${currency})`}
+          placeholder="Unknown"
+          inputMode="decimal"
+        />
+      )}
       <ContactFields control={control} />
       <ExtraFields control={control} fields={extraFields} />
       <FormField control={control} name="notes" label="Notes" placeholder="Optional" multiline />

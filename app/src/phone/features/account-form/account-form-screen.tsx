@@ -43,7 +43,11 @@ function AccountForm({ opened, extraFields }: InitialData): ReactNode {
 
   return (
     <FormBody form={form} save={save} cacheReply={cacheAccount} onSaved={leave}>
-      <AccountFields control={form.control} extraFields={extraFields} />
+      <AccountFields
+        control={form.control}
+        extraFields={extraFields}
+        hasMonthlyRevenue={Boolean(opened?.revenueMonthCount)}
+      />
     </FormBody>
   );
 }

@@ -1,4 +1,5 @@
 import { formatMoney } from '@tracking/domain/money';
+import { isEstimate } from '@tracking/domain/monthly-revenue';
 import type { Account } from '@tracking/domain/schemas/account';
 import type { Location } from '@tracking/domain/schemas/location';
 import { Stack, useLocalSearchParams } from 'expo-router';
@@ -61,6 +62,9 @@ function AccountFacts({ account, onlySite }: AccountFactsProps): ReactNode {
   const currency = useSessionState(({ company }) => company.currency);
   const { customerNumber, annualRevenueCents = null } = account;
   const hasOwnContact = Boolean(account.contactName ?? account.phone);
+  const revenueName = isEstimate(account.revenueMonthCount)
+    ? 'Annual revenue (estimate)'
+    : 'Annual revenue';
   const revenue =
     annualRevenueCents === null ? 'Not known' : formatMoney(annualRevenueCents, currency);
 
@@ -72,7 +76,7 @@ function AccountFacts({ account, onlySite }: AccountFactsProps): ReactNode {
       {!account.active && <Fact name="Status" value="Inactive" />}
       {customerNumber !== null && <Fact name="Customer number" value={customerNumber} />}
       <ValueFact name="Loaned value" totals={account.totals} />
-      {maySeeRevenue && <Fact name="Annual revenue" value={revenue} />}
+      {maySeeRevenue && <Fact name={revenueName} value={revenue} />}
       <ExtraFacts recordType="account" record={account} />
       <Notes notes={account.notes} />
       {account.email ? <Fact name="E-mail" value={account.email} /> : null}

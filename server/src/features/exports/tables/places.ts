@@ -1,5 +1,6 @@
 import { shownReturnPercent } from '@tracking/domain/account-return';
 import { FIELD_LABELS } from '@tracking/domain/import/fields';
+import { describeMonthCount } from '@tracking/domain/monthly-revenue';
 import { ACCOUNT_FIELDS, fieldNames, LOCATION_FIELDS } from '@tracking/domain/record-fields';
 import type { StatusCounts } from '@tracking/domain/schemas/asset';
 import type { ExtraValues } from '@tracking/domain/schemas/extra-field';
@@ -113,8 +114,13 @@ function figureColumns(targetPercent: number): Column<Account>[] {
     number('Assets without a cost', (account) => account.lackingCostCount),
     number('Return (%)', (account) => shownReturnPercent(account, targetPercent)),
     money('Revenue lacking', (account) => account.shortfallCents),
+    text('Revenue basis', revenueBasisOf),
     money('Service cost, last 12 months', (account) => account.serviceCostCents),
   ];
+}
+
+function revenueBasisOf({ revenueMonthCount }: Account): string | null {
+  return revenueMonthCount === null ? null : describeMonthCount(revenueMonthCount);
 }
 
 function knownValueOf({ assetCount, lackingCostCount, loanedValueCents }: Account): number | null {

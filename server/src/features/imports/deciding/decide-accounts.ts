@@ -22,6 +22,9 @@ import { checkNumberAgainstName, NUMBER_WITHOUT_NAME } from './match-account.ts'
 import { holdsOfConflicts, loadRemovalHolds, meantChanges, noteOfKept } from './since-export.ts';
 import { noteUnknownAccount } from './unknown-places.ts';
 
+const REVENUE_NOT_TAKEN =
+  'The file’s annual revenue is not taken, since this account’s comes from its months.';
+
 export type AccountPlan =
   | { action: 'create'; account: AccountToInsert }
   | { action: 'update'; id: string; edit: AccountEdit };
@@ -60,9 +63,16 @@ function decideRow(
     // One row may reach an account by its number, and another by its name.
     ...checkDuplicate(context, row, 'accountName', account && nameKey(account.name)),
   };
-  const keyedRow = { ...row, placeKey };
-  if (hasProblems(row, problems)) return reject(context, keyedRow, problems);
+  const keyedRow = { ...withoutOverriddenError(row, account), placeKey };
+  if (hasProblems(keyedRow, problems)) return reject(context, keyedRow, problems);
   return account ? decideUpdate(context, records, keyedRow, account) : decideNew(context, keyedRow);
+}
+
+/** The cell is not stored, so an export's negative figure does not reject its row. */
+function withoutOverriddenError(row: ListRow, account: StoredAccount | undefined): ListRow {
+  if (account === undefined || account.summedRevenueCents === null) return row;
+  const { annualRevenueCents, ...errors } = row.errors;
+  return { ...row, errors };
 }
 
 function alreadyExists(found: StoredAccount, named: StoredAccount | undefined): Problems {
@@ -90,10 +100,14 @@ function decideUpdate(
   row: ListRow,
   account: StoredAccount,
 ): Decision<AccountPlan> {
-  const { id, version, name, extra, ...own } = account;
+  const { id, version, name, extra, summedRevenueCents, ...own } = account;
+  own.annualRevenueCents = summedRevenueCents ?? own.annualRevenueCents;
   const before = { accountName: name, ...own, ...extraColumnsOf(context, extra) };
   const since = records.sinceExport.get(row.row);
-  const { changes, kept, conflicts } = meantChanges(changesTo(context, row, before), since);
+  const differing = changesTo(context, row, before);
+  const isOverridden = summedRevenueCents !== null && 'annualRevenueCents' in differing;
+  if (isOverridden) delete differing.annualRevenueCents;
+  const { changes, kept, conflicts } = meantChanges(differing, since);
 
   // A name that only finds the account does not change how it is spelt. One that was edited in
   // an export was meant.
@@ -109,6 +123,7 @@ function decideUpdate(
   const shownRow: ListRow = { ...row, note: noteOfKept(context, kept) };
   if (hasOtherName && since === undefined) shownRow.hasOtherName = true;
   if (hasOtherName && !renames) shownRow.note = `The file calls it ${accountName}.`;
+  if (isOverridden) shownRow.note = `${shownRow.note ?? ''} ${REVENUE_NOT_TAKEN}`.trim();
   const after = { ...before, ...details, accountName: newName };
   const decision = update<AccountPlan>(shownRow, before, after, { action: 'update', id, edit });
   return unlessHeld(context, decision, holdsOfConflicts(context, conflicts));

@@ -7,7 +7,10 @@ import type { ListRow } from './decision.ts';
 import { findIdsWithAssets } from './ids-with-assets.ts';
 import { loadSinceExport, type SinceExport } from './since-export.ts';
 
-export type StoredAccount = Required<Account>;
+export type StoredAccount = Required<Omit<Account, 'revenueMonthCount'>> & {
+  /** What its months give. Unless that is null, it overrides the typed `annualRevenueCents`. */
+  summedRevenueCents: number | null;
+};
 
 /** All that a batch of a list of accounts is decided against. */
 export interface AccountRecords {
@@ -36,6 +39,7 @@ export async function loadAccountRecords(
   const accounts = await context.db
     .selectFrom('accounts')
     .select(['id', 'version', 'name', 'active', 'extra', ...fieldNames(ACCOUNT_FIELDS)])
+    .select('summedRevenueCents')
     .where('companyId', '=', context.companyId)
     .where((eb) =>
       eb('nameKey', '=', anyOf(nameKeys))

@@ -24,6 +24,7 @@ const WORKED_OUT = [
   ['Last seen', 'Deleted'],
   ['Assets', 'Green', 'Yellow', 'Red'],
   ['Loaned value', 'Assets without a cost', 'Return (%)', 'Revenue lacking'],
+  ['Revenue lacking', 'Revenue basis'],
   ['Service cost, last 12 months'],
 ];
 const WITH_TIME_ZONE = /^(Last seen|Deleted) \(.+\)$/;

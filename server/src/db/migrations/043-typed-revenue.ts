@@ -1,0 +1,5 @@
+import { sql, type Kysely } from 'kysely';
+
+export async function up(db: Kysely<unknown>): Promise<void> {
+  await sql`alter type change_action add value 'typedRevenue'`.execute(db);
+}

@@ -1,0 +1,19 @@
+import type { Selectable } from 'kysely';
+import type { Database } from '../../db/database.ts';
+import type { Accounts } from '../../db/tables.ts';
+import { missingRecordError } from '../tracking/follow-merges.ts';
+
+/** The account as it is stored, where `annualRevenueCents` is the typed figure. */
+export async function getAccountRow(
+  scope: { db: Database; companyId: string },
+  id: string,
+): Promise<Selectable<Accounts>> {
+  const account = await scope.db
+    .selectFrom('accounts')
+    .selectAll()
+    .where('companyId', '=', scope.companyId)
+    .where('id', '=', id)
+    .executeTakeFirst();
+  if (account) return account;
+  throw await missingRecordError(scope, 'account', id);
+}

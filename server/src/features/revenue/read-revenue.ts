@@ -1,0 +1,57 @@
+import { monthIn } from '@tracking/domain/month';
+import {
+  countedMonthsOf,
+  isEstimate,
+  monthsOf,
+  summariseRevenue,
+} from '@tracking/domain/monthly-revenue';
+import type { Company } from '@tracking/domain/schemas/company';
+import type { AccountRevenue, RevenueMonth } from '@tracking/domain/schemas/revenue';
+import type { Instant } from '@tracking/domain/time';
+import type { Database } from '../../db/database.ts';
+import { getAccountRow } from './account-row.ts';
+import { readFigures, readImportedMonths, type StoredFigure } from './read-figures.ts';
+
+export async function getAccountRevenue(
+  db: Database,
+  company: Company,
+  now: Instant,
+  accountId: string,
+): Promise<AccountRevenue> {
+  const scope = { db, companyId: company.id };
+  const account = await getAccountRow(scope, accountId);
+  const figures = await readFigures(scope, [accountId]);
+  const imported = await readImportedMonths(scope);
+  const records = {
+    figures,
+    importedMonths: imported.map(({ month }) => month),
+    currentMonth: monthIn(company.timeZone, now),
+  };
+
+  const counted = new Set(countedMonthsOf(records).map(({ month }) => month));
+  const months = monthsOf(records).map(({ month, cents }): RevenueMonth => {
+    const figure = figures.find((each) => each.month === month);
+    const enteredAt = (figure ?? imported.find((each) => each.month === month))?.enteredAt ?? now;
+    return {
+      month,
+      cents,
+      source: sourceOf(figure),
+      isCounted: counted.has(month),
+      wasEnteredEarly: monthIn(company.timeZone, enteredAt) <= month,
+    };
+  });
+  const first = months.findIndex(({ source, isCounted }) => source !== 'none' || isCounted);
+
+  const summary = summariseRevenue(records);
+  return {
+    annualRevenueCents: summary?.annualRevenueCents ?? account.annualRevenueCents,
+    revenueMonthCount: summary?.monthCount ?? null,
+    isEstimate: isEstimate(summary?.monthCount),
+    months: first === -1 ? [] : months.slice(first),
+  };
+}
+
+function sourceOf(figure: StoredFigure | undefined): RevenueMonth['source'] {
+  if (figure === undefined) return 'none';
+  return figure.isTyped ? 'typed' : 'imported';
+}
