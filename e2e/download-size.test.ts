@@ -22,3 +22,7 @@ test('a second visit downloads no JavaScript', async ({ page }) => {
 
   expect(await bytesOfJavaScript(page)).toBe(0);
 });
+
+test('the styles come in one file', async ({ page }) => {
+  await expect(page.locator('link[rel=stylesheet]')).toHaveCount(1);
+});

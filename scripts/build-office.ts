@@ -3,6 +3,7 @@ import { globSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { brotliCompressSync, gzipSync } from 'node:zlib';
 import { EXPO_CLI } from './expo-cli.ts';
+import { joinStylesheets } from './join-stylesheets.ts';
 
 const APP = path.join(import.meta.dirname, '../app');
 
@@ -18,6 +19,8 @@ const { status } = spawnSync(process.execPath, [EXPO_CLI, 'export', '--platform'
   },
 });
 if (status !== 0) process.exit(status ?? 1);
+
+joinStylesheets(path.join(APP, 'dist'));
 
 // The server sends these as they are, so it compresses nothing for each request.
 for (const name of globSync('dist/**/*.{js,css}', { cwd: APP })) {

@@ -1,6 +1,6 @@
-// Making a format takes far longer than using it, which a long export would feel.
+// Making a format takes far longer than using it, which a long export or a table would feel.
 const numberFormats = new Map<string, Intl.NumberFormat>();
-const dateFormats = new Map<string | undefined, Intl.DateTimeFormat>();
+const dateFormats = new Map<string, Intl.DateTimeFormat>();
 
 export function numberFormat(
   locale: string | undefined,
@@ -12,10 +12,17 @@ export function numberFormat(
   return format;
 }
 
+export function dateFormat(
+  locale: string | undefined,
+  options: Intl.DateTimeFormatOptions,
+): Intl.DateTimeFormat {
+  const key = JSON.stringify([locale, options]);
+  const format = dateFormats.get(key) ?? new Intl.DateTimeFormat(locale, options);
+  dateFormats.set(key, format);
+  return format;
+}
+
 /** For a calendar date, which `new Date` takes as midnight in UTC. */
 export function calendarDateFormat(locale: string | undefined): Intl.DateTimeFormat {
-  const options = { dateStyle: 'medium', timeZone: 'UTC' } as const;
-  const format = dateFormats.get(locale) ?? new Intl.DateTimeFormat(locale, options);
-  dateFormats.set(locale, format);
-  return format;
+  return dateFormat(locale, { dateStyle: 'medium', timeZone: 'UTC' });
 }

@@ -24,17 +24,6 @@ export function formatWholeMoney(cents: number, currency: string, locale?: strin
   return format.format(cents / 100);
 }
 
-/** For a chart's axis: "$1.25K". */
-export function formatShortMoney(cents: number, currency: string, locale?: string): string {
-  const format = numberFormat(locale, {
-    style: 'currency',
-    currency,
-    notation: 'compact',
-    maximumSignificantDigits: 3,
-  });
-  return format.format(cents / 100);
-}
-
 export type ParsedMoney = { cents: number } | { problem: string };
 
 const CURRENCY_SIGN = /^(?!¢)\p{Sc}|(?!¢)\p{Sc}$/u;

@@ -1,3 +1,5 @@
+import { dateFormat } from './formats.ts';
+
 /** A moment as `Date.toISOString` writes it. Two of them compare as plain strings. */
 export type Instant = string;
 
@@ -26,9 +28,13 @@ export function yearOf(date: CalendarDate): number {
 }
 
 export function dateIn(timeZone: string, instant: Instant): CalendarDate {
-  const [month, day, year] = new Date(instant)
-    .toLocaleDateString('en-US', { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' })
-    .split('/');
+  const format = dateFormat('en-US', {
+    timeZone,
+    year: 'numeric',
+    month: '2-digit',
+    day: '2-digit',
+  });
+  const [month, day, year] = format.format(new Date(instant)).split('/');
   return `${year}-${month}-${day}`;
 }
 

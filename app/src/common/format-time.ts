@@ -1,3 +1,4 @@
+import { dateFormat } from '@tracking/domain/formats';
 import { countOf } from '@tracking/domain/text';
 import type { Instant } from '@tracking/domain/time';
 
@@ -11,12 +12,7 @@ export function formatTimeAgo(instant: Instant, now: Instant): string {
   return `${countOf(Math.floor(hours / 24), 'day')} ago`;
 }
 
-export function formatExactTime(instant: Instant): string {
-  return new Date(instant).toLocaleString(undefined, {
-    year: 'numeric',
-    month: 'short',
-    day: 'numeric',
-    hour: 'numeric',
-    minute: '2-digit',
-  });
+export function formatExactTime(instant: Instant, timeZone?: string): string {
+  const format = dateFormat(undefined, { timeZone, dateStyle: 'medium', timeStyle: 'short' });
+  return format.format(new Date(instant));
 }

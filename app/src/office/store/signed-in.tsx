@@ -1,3 +1,4 @@
+import { useQuery } from '@tanstack/react-query';
 import type { Session } from '@tracking/domain/schemas/auth';
 import { createContext, use, useState, type ReactNode } from 'react';
 import { createApiClient } from '../../common/api-client.ts';
@@ -5,6 +6,7 @@ import { createApi, type Api } from './api.ts';
 import { QueryCache } from './query-cache.tsx';
 import { ServerUrlContext } from './server.ts';
 import { forgetRefusedSession } from './session.ts';
+import { IdentityContext } from './use-identity.ts';
 
 interface SignedIn {
   session: Session;
@@ -29,9 +31,21 @@ export function SignedInProvider({ session, children }: SignedInProviderProps): 
 
   return (
     <SignedInContext value={signedIn}>
-      <QueryCache>{children}</QueryCache>
+      <QueryCache>
+        <LatestIdentity>{children}</LatestIdentity>
+      </QueryCache>
     </SignedInContext>
   );
+}
+
+/** Until the server has answered, the identity is the one that the sign-in gave. */
+function LatestIdentity({ children }: { children: ReactNode }): ReactNode {
+  const { session, api } = useSignedIn();
+  const latest = useQuery({
+    queryKey: ['me'],
+    queryFn: ({ signal }) => api.get('/me', { signal }),
+  });
+  return <IdentityContext value={latest.data ?? session}>{children}</IdentityContext>;
 }
 
 export function useSignedIn(): SignedIn {

@@ -1,10 +1,11 @@
 import type { Identity } from '@tracking/domain/schemas/auth';
-import { useSignedIn } from './signed-in.tsx';
-import { useApiQuery } from './use-api-query.ts';
+import { createContext, use } from 'react';
+
+export const IdentityContext = createContext<Identity | null>(null);
 
 /** The member and company as they are now: permissions and settings change after sign-in. */
 export function useIdentity(): Identity {
-  const { session } = useSignedIn();
-  const latest = useApiQuery('/me', { refetchOnMount: false });
-  return latest.data ?? session;
+  const identity = use(IdentityContext);
+  if (identity === null) throw new Error('This page belongs under the signed-in layout.');
+  return identity;
 }

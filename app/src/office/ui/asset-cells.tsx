@@ -1,21 +1,17 @@
-import { Text } from '@mantine/core';
 import type { Asset } from '@tracking/domain/schemas/asset';
 import type { ReactNode } from 'react';
+import classes from './cells.module.css';
 import { assetPath } from './paths.ts';
 import { QuietLink } from './record-links.tsx';
 
 export function codeOf({ code }: Pick<Asset, 'code'>): ReactNode {
-  return (
-    <Text ff="monospace" size="xs" lh="inherit" c="dimmed" miw={0}>
-      {code}
-    </Text>
-  );
+  return <div className={classes.code}>{code}</div>;
 }
 
 export function nameOf({ id, name }: Pick<Asset, 'id' | 'name'>): ReactNode {
   return (
-    <Text inherit fw={500} miw={0}>
+    <div className={classes.name}>
       <QuietLink href={assetPath(id)}>{name}</QuietLink>
-    </Text>
+    </div>
   );
 }

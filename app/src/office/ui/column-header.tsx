@@ -1,4 +1,3 @@
-import { Table } from '@mantine/core';
 import ArrowDown from 'lucide-react/icons/arrow-down';
 import ArrowUp from 'lucide-react/icons/arrow-up';
 import type { ReactNode } from 'react';
@@ -18,19 +17,19 @@ export function ColumnHeader({
   defaultSort,
 }: ColumnHeaderProps): ReactNode {
   const { view, hrefWith } = useUrlState(anyViewSchema);
-  const cell = { scope: 'col', w: width, 'data-figure': isFigure };
-  if (sort === undefined) return <Table.Th {...cell}>{headerContent}</Table.Th>;
+  const cell = { scope: 'col', style: { width }, 'data-figure': isFigure };
+  if (sort === undefined) return <th {...cell}>{headerContent}</th>;
 
   const order = orderOf(sort, view.sort ?? defaultSort);
   const descendsNext = order === undefined ? isFigure : order === 'ascending';
   return (
-    <Table.Th {...cell} aria-sort={order}>
+    <th {...cell} aria-sort={order}>
       <Link href={hrefWith({ sort: descendsNext ? `-${sort}` : sort })}>
         {header}
         {order === 'ascending' && <ArrowUp size={12} />}
         {order === 'descending' && <ArrowDown size={12} />}
       </Link>
-    </Table.Th>
+    </th>
   );
 }
 

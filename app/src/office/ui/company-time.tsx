@@ -1,5 +1,7 @@
-import type { Instant } from '@tracking/domain/time';
+import { dateIn, type Instant } from '@tracking/domain/time';
 import type { ReactNode } from 'react';
+import { formatCalendarDate } from '../../common/calendar-date.ts';
+import { formatExactTime } from '../../common/format-time.ts';
 import { useIdentity } from '../store/use-identity.ts';
 
 interface CompanyTimeProps {
@@ -10,17 +12,12 @@ interface CompanyTimeProps {
 /** In the company's time zone, so that a row never seems to lie outside the dates asked for. */
 export function CompanyTime({ instant, dateOnly = false }: CompanyTimeProps): ReactNode {
   const { timeZone } = useIdentity().company;
-  const time = new Date(instant);
-  const date = time.toLocaleString(undefined, { timeZone, dateStyle: 'medium' });
-  const exact = time.toLocaleString(undefined, {
-    timeZone,
-    dateStyle: 'medium',
-    timeStyle: 'short',
-  });
+  const exactTime = formatExactTime(instant, timeZone);
+  if (!dateOnly) return <time dateTime={instant}>{exactTime}</time>;
 
   return (
-    <time dateTime={instant} title={dateOnly ? exact : undefined}>
-      {dateOnly ? date : exact}
+    <time dateTime={instant} title={exactTime}>
+      {formatCalendarDate(dateIn(timeZone, instant))}
     </time>
   );
 }

@@ -1,5 +1,8 @@
 .table {
+  width: 100%;
   table-layout: fixed;
+  border-collapse: collapse;
+  font-size: var(--mantine-font-size-sm);
   font-variant-numeric: tabular-nums;
 }
 
@@ -9,8 +12,15 @@
   transition: opacity 100ms 200ms;
 }
 
-.table thead tr {
-  border: 0;
+.table tbody tr:not(:last-child) {
+  border-bottom: 1px solid var(--border);
+}
+
+.placeholder {
+  height: 10px;
+  margin-block: 5px;
+  border-radius: var(--mantine-radius-sm);
+  background: var(--surface-muted);
 }
 
 .table th {
@@ -22,6 +32,7 @@
   color: var(--text-muted);
   font-size: var(--mantine-font-size-xs);
   font-weight: 500;
+  text-align: start;
 }
 
 /* Short enough for its sideways scrollbar to be in view. */

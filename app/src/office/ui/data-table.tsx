@@ -1,4 +1,3 @@
-import { Skeleton, Table } from '@mantine/core';
 import { useMediaQuery } from '@mantine/hooks';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { ColumnHeader } from './column-header.tsx';
@@ -61,28 +60,28 @@ export function DataTable<Row extends { id: string }>({
   }, [firstId]);
 
   const table = (
-    <Table className={classes.table} aria-label={label} aria-busy={isOutdated || !rows}>
-      <Table.Thead>
-        <Table.Tr>
+    <table className={classes.table} aria-label={label} aria-busy={isOutdated || !rows}>
+      <thead>
+        <tr>
           {columns.map((column, index) => (
             <ColumnHeader key={index} {...column} defaultSort={defaultSort} />
           ))}
-        </Table.Tr>
-      </Table.Thead>
-      <Table.Tbody>
+        </tr>
+      </thead>
+      <tbody>
         {rows === undefined && <SkeletonRows columnCount={columns.length} />}
         {rows?.map((row) => (
-          <Table.Tr key={row.id}>
+          <tr key={row.id}>
             {columns.map(({ cell, isFigure }, index) => (
-              <Table.Td key={index} data-figure={isFigure}>
+              <td key={index} data-figure={isFigure}>
                 {cell(row)}
-              </Table.Td>
+              </td>
             ))}
-          </Table.Tr>
+          </tr>
         ))}
-      </Table.Tbody>
+      </tbody>
       {rows && columns.some(({ total }) => Boolean(total)) && <TotalsRow columns={columns} />}
-    </Table>
+    </table>
   );
   if (minWidth === undefined || !isWide || isPrinting) return table;
   return (
@@ -94,26 +93,26 @@ export function DataTable<Row extends { id: string }>({
 
 function TotalsRow({ columns }: { columns: Column<never>[] }): ReactNode {
   return (
-    <Table.Tfoot>
-      <Table.Tr>
+    <tfoot>
+      <tr>
         {columns.map(({ header, total, isFigure }) => (
-          <Table.Td key={header} data-figure={isFigure}>
+          <td key={header} data-figure={isFigure}>
             {total}
-          </Table.Td>
+          </td>
         ))}
-      </Table.Tr>
-    </Table.Tfoot>
+      </tr>
+    </tfoot>
   );
 }
 
 function SkeletonRows({ columnCount }: { columnCount: number }): ReactNode {
   return Array.from({ length: SKELETON_ROWS }, (_, index) => (
-    <Table.Tr key={index} aria-hidden>
+    <tr key={index} aria-hidden>
       {Array.from({ length: columnCount }, (_, column) => (
-        <Table.Td key={column}>
-          <Skeleton height={10} my={5} />
-        </Table.Td>
+        <td key={column}>
+          <div className={classes.placeholder} />
+        </td>
       ))}
-    </Table.Tr>
+    </tr>
   ));
 }

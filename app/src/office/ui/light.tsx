@@ -1,4 +1,4 @@
-import { Box, VisuallyHidden } from '@mantine/core';
+import { Box } from '@mantine/core';
 import { STATUS_NAMES } from '@tracking/domain/status-names';
 import { describeLight } from '@tracking/domain/light';
 import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
@@ -8,6 +8,7 @@ import Clock from 'lucide-react/icons/clock';
 import TriangleAlert from 'lucide-react/icons/triangle-alert';
 import Wrench from 'lucide-react/icons/wrench';
 import type { ReactNode } from 'react';
+import { Spoken } from './spoken.tsx';
 import { Tag } from './tag.tsx';
 
 const SHAPES = { green: Check, yellow: Clock, red: TriangleAlert };
@@ -36,7 +37,7 @@ export function LightTag({ asset }: { asset: AssetWithStatus }): ReactNode {
   return (
     <Tag status={asset.status} wraps={asset.reason === 'seenElsewhere'}>
       <StatusShape status={asset.status} />
-      <VisuallyHidden>{STATUS_NAMES[asset.status]}: </VisuallyHidden>
+      <Spoken>{STATUS_NAMES[asset.status]}: </Spoken>
       {describeLight(asset)}
     </Tag>
   );

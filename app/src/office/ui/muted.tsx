@@ -1,11 +1,7 @@
-import { Text } from '@mantine/core';
 import type { ReactNode } from 'react';
+import classes from './cells.module.css';
 
 /** Secondary text in a line or cell. */
 export function Muted({ children }: { children: ReactNode }): ReactNode {
-  return (
-    <Text span inherit c="dimmed">
-      {children}
-    </Text>
-  );
+  return <span className={classes.muted}>{children}</span>;
 }

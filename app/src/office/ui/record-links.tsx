@@ -1,7 +1,7 @@
-import { Anchor } from '@mantine/core';
 import { STORAGE } from '@tracking/domain/place-name';
 import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
 import type { ReactNode } from 'react';
+import classes from './cells.module.css';
 import { Link } from './link.tsx';
 import { Muted } from './muted.tsx';
 import { accountPath, locationPath } from './paths.ts';
@@ -14,9 +14,9 @@ type LinkedPlace = Pick<
 /** A link in a table or a list of facts, where a page of blue would be noise. */
 export function QuietLink({ href, children }: { href: string; children: ReactNode }): ReactNode {
   return (
-    <Anchor component={Link} href={href} inherit c="inherit">
+    <Link href={href} className={classes.quietLink}>
       {children}
-    </Anchor>
+    </Link>
   );
 }
 

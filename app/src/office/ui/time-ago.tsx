@@ -1,21 +1,23 @@
-import { Tooltip, VisuallyHidden } from '@mantine/core';
-import { useInterval } from '@mantine/hooks';
 import { MINUTE_MS, type Instant } from '@tracking/domain/time';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
+import { create } from 'zustand';
 import { formatExactTime, formatTimeAgo } from '../../common/format-time.ts';
+import { useIdentity } from '../store/use-identity.ts';
+import { Spoken } from './spoken.tsx';
 
-/** "3 days ago", with the exact time on hover or touch, and read out by screen readers. */
+// One timer for all the times on a page.
+const useNow = create(() => new Date().toISOString());
+setInterval(() => useNow.setState(new Date().toISOString()), MINUTE_MS);
+
+/** "3 days ago", with the exact time on hover, and read out by screen readers. */
 export function TimeAgo({ instant }: { instant: Instant }): ReactNode {
-  const [now, setNow] = useState(() => new Date());
-  useInterval(() => setNow(new Date()), MINUTE_MS, { autoInvoke: true });
-  const exactTime = formatExactTime(instant);
+  const now = useNow();
+  const exactTime = formatExactTime(instant, useIdentity().company.timeZone);
 
   return (
-    <Tooltip label={exactTime} events={{ hover: true, focus: false, touch: true }}>
-      <time dateTime={instant}>
-        {formatTimeAgo(instant, now.toISOString())}
-        <VisuallyHidden>, {exactTime}</VisuallyHidden>
-      </time>
-    </Tooltip>
+    <time dateTime={instant} title={exactTime}>
+      {formatTimeAgo(instant, now)}
+      <Spoken>, {exactTime}</Spoken>
+    </time>
   );
 }

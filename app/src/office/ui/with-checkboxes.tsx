@@ -1,6 +1,6 @@
-import { Checkbox } from '@mantine/core';
 import type { ReactNode } from 'react';
 import type { Selection } from '../store/use-selection.ts';
+import classes from './cells.module.css';
 import type { Column, TableLayout } from './data-table.tsx';
 
 interface Checkboxes<Row> {
@@ -19,13 +19,14 @@ export function withCheckboxes<Row>(
     const hasSome = rows.some(selection.has);
     const hasAll = hasSome && rows.every(selection.has);
     return (
-      <Checkbox
+      <input
+        type="checkbox"
+        className={classes.checkbox}
         aria-label={label}
-        size="xs"
-        radius={4}
-        mt={2}
         checked={hasAll}
-        indeterminate={hasSome && !hasAll}
+        ref={(box) => {
+          if (box) box.indeterminate = hasSome && !hasAll;
+        }}
         onChange={() => selection.set(rows, !hasAll)}
       />
     );

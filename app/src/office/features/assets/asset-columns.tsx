@@ -1,11 +1,13 @@
-import { Box, Group, Stack } from '@mantine/core';
+import { Group, Stack } from '@mantine/core';
 import { describeDeletion } from '@tracking/domain/delete-reasons';
 import { can } from '@tracking/domain/permissions';
 import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
+import type { Category } from '@tracking/domain/schemas/category';
 import type { ExtraField } from '@tracking/domain/schemas/extra-field';
 import type { Grants } from '@tracking/domain/schemas/member';
 import type { ReactNode } from 'react';
 import { codeOf, nameOf } from '../../ui/asset-cells.tsx';
+import cellClasses from '../../ui/cells.module.css';
 import type { Column, TableLayout } from '../../ui/data-table.tsx';
 import { Light } from '../../ui/light.tsx';
 import { Money } from '../../ui/money.tsx';
@@ -24,7 +26,6 @@ const LEAST_WIDTH = 200;
 const LIGHT: AssetColumn = { header: 'Light', sort: 'light', width: 176, cell: lightOf };
 const DELETION: AssetColumn = { header: 'Why deleted', width: 176, cell: lightOf };
 const CODE: AssetColumn = { header: 'Code', sort: 'code', width: 112, cell: codeOf };
-const NAME: AssetColumn = { header: 'Name', sort: 'name', cell: pictureAndNameOf };
 
 const USUAL_COLUMNS: OptionalColumn[] = [
   { id: 'category', header: 'Category', sort: 'category', width: 120, cell: categoryOf },
@@ -45,21 +46,26 @@ export function optionalColumnsFor(member: Grants, extraFields: ExtraField[]): O
 
 export function assetTableOf(
   shown: OptionalColumn[],
-  { areDeleted }: { areDeleted: boolean },
+  { areDeleted, categories }: { areDeleted: boolean; categories: Category[] | undefined },
 ): TableLayout<AssetWithStatus> {
-  const columns = [areDeleted ? DELETION : LIGHT, CODE, NAME, ...shown];
+  const name: AssetColumn = {
+    header: 'Name',
+    sort: 'name',
+    cell: (asset) => pictureAndNameOf(asset, categories),
+  };
+  const columns = [areDeleted ? DELETION : LIGHT, CODE, name, ...shown];
   const widths = columns.map(({ width = LEAST_WIDTH }) => Number(width));
   const mayOverflow = shown.length > USUAL_COLUMNS.length;
   return {
     label: 'Assets',
     columns,
-    narrowColumns: narrowColumnsOf(shown),
+    narrowColumns: narrowColumnsOf(name, shown),
     defaultSort: 'code',
     minWidth: mayOverflow ? widths.reduce((sum, width) => sum + width) : undefined,
   };
 }
 
-function narrowColumnsOf(shown: OptionalColumn[]): AssetColumn[] {
+function narrowColumnsOf(name: AssetColumn, shown: OptionalColumn[]): AssetColumn[] {
   const shows = (id: string): boolean => shown.some((column) => column.id === id);
   const added = shown.filter(({ id }) => !USUAL_COLUMN_IDS.includes(id));
   return [
@@ -68,7 +74,7 @@ function narrowColumnsOf(shown: OptionalColumn[]): AssetColumn[] {
       sort: 'name',
       cell: (asset) => (
         <Stack gap={2}>
-          {pictureAndNameOf(asset)}
+          {name.cell(asset)}
           {shows('place') && <div>{placeOf(asset)}</div>}
           {codeOf(asset)}
           {added.map((column) => labeledCellOf(column, asset))}
@@ -116,15 +122,12 @@ function lightOf(asset: AssetWithStatus): ReactNode {
   );
 }
 
-function pictureAndNameOf(asset: AssetWithStatus): ReactNode {
+function pictureAndNameOf(asset: AssetWithStatus, categories: Category[] | undefined): ReactNode {
   return (
-    <Group gap="sm" wrap="nowrap" align="flex-start">
-      {/* It reaches into the cell's padding, so that the row gets no taller. */}
-      <Box my={-4}>
-        <AssetPicture asset={asset} size={28} />
-      </Box>
-      <Box miw={0}>{nameOf(asset)}</Box>
-    </Group>
+    <div className={cellClasses.withPicture}>
+      <AssetPicture asset={asset} categories={categories} size={28} />
+      {nameOf(asset)}
+    </div>
   );
 }
 

@@ -1,5 +1,6 @@
 import { SimpleGrid } from '@mantine/core';
 import type { ReactNode } from 'react';
+import { useApiQuery } from '../../store/use-api-query.ts';
 import { PageHeader } from '../../ui/page-header.tsx';
 import { ASSET_LIST_PATH } from '../../ui/paths.ts';
 import { RecordPage } from '../../ui/record-page.tsx';
@@ -14,6 +15,7 @@ import { AssetTabs } from './asset-tabs.tsx';
 const ASSETS = { label: 'Assets', href: ASSET_LIST_PATH };
 
 export default function AssetPage(): ReactNode {
+  const categories = useApiQuery('/categories').data?.items;
   return (
     <RecordPage route="/assets/:id" noun="asset" list={ASSETS}>
       {(asset) => (
@@ -22,7 +24,7 @@ export default function AssetPage(): ReactNode {
             title={asset.name}
             description={asset.code}
             parent={ASSETS}
-            picture={<AssetPicture asset={asset} size={72} />}
+            picture={<AssetPicture asset={asset} categories={categories} size={72} />}
           >
             <AssetActions asset={asset} />
           </PageHeader>

@@ -2,6 +2,7 @@ import { can } from '@tracking/domain/permissions';
 import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
 import type { NamedAsset } from '@tracking/domain/schemas/bulk-assets';
 import type { ReactNode } from 'react';
+import { useApiQuery } from '../../store/use-api-query.ts';
 import { useIdentity } from '../../store/use-identity.ts';
 import type { PagedList } from '../../store/use-paged-list.ts';
 import { useSelection } from '../../store/use-selection.ts';
@@ -30,7 +31,8 @@ export function SelectableAssets({
 }: SelectableAssetsProps): ReactNode {
   const { member } = useIdentity();
   const selection = useSelection<NamedAsset>();
-  const layout = assetTableOf(useColumnChoice().shown, { areDeleted });
+  const categories = useApiQuery('/categories').data?.items;
+  const layout = assetTableOf(useColumnChoice().shown, { areDeleted, categories });
   const maySelect = can(member, areDeleted ? 'editAssets' : 'moveAssets');
   if (!maySelect) return <PagedTable {...table} {...layout} />;
 

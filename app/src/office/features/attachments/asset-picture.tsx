@@ -1,6 +1,6 @@
 import type { Asset } from '@tracking/domain/schemas/asset';
+import type { Category } from '@tracking/domain/schemas/category';
 import type { ReactNode } from 'react';
-import { useApiQuery } from '../../store/use-api-query.ts';
 import { ICONS } from '../categories/category-icons.ts';
 import classes from './attachments.module.css';
 import { BlobImage } from './blob-image.tsx';
@@ -8,25 +8,25 @@ import { usePicture } from './use-picture.ts';
 
 interface AssetPictureProps {
   asset: Pick<Asset, 'pictureId' | 'category'>;
+  /** Undefined until they are in. */
+  categories: Category[] | undefined;
   size: number;
 }
 
-// Or each row of a list would ask for the categories again.
-const CATEGORIES_FRESH_MS = 60_000;
-
 /** The asset's first photo, or else its category's icon. It stands beside the asset's name. */
-export function AssetPicture({ asset, size }: AssetPictureProps): ReactNode {
-  const { data: photo } = usePicture(asset.pictureId, 'thumbnail');
-  const categories = useApiQuery('/categories', {
-    enabled: asset.category !== null,
-    staleTime: CATEGORIES_FRESH_MS,
-  });
-  const category = categories.data?.items.find(({ name }) => name === asset.category);
+export function AssetPicture({ asset, categories, size }: AssetPictureProps): ReactNode {
+  const category = categories?.find(({ name }) => name === asset.category);
   const { Icon } = ICONS[category?.icon ?? 'box'];
+  const icon = <Icon size={size / 2} strokeWidth={1.75} />;
 
   return (
     <div className={classes.frame} style={{ width: size, height: size }}>
-      {photo ? <BlobImage blob={photo} alt="" /> : <Icon size={size / 2} strokeWidth={1.75} />}
+      {asset.pictureId === null ? icon : <Thumbnail id={asset.pictureId} fallback={icon} />}
     </div>
   );
+}
+
+function Thumbnail({ id, fallback }: { id: string; fallback: ReactNode }): ReactNode {
+  const { data: photo } = usePicture(id, 'thumbnail');
+  return photo ? <BlobImage blob={photo} alt="" /> : fallback;
 }

@@ -1,5 +1,5 @@
 import { Box, Group, SimpleGrid, Text, Title } from '@mantine/core';
-import { formatShortMoney, formatWholeMoney } from '@tracking/domain/money';
+import { formatWholeMoney } from '@tracking/domain/money';
 import { formatPercent, roundShortOf } from '@tracking/domain/percent';
 import type { DailySnapshot } from '@tracking/domain/schemas/trends';
 import { Suspense, type ReactNode } from 'react';
@@ -7,6 +7,7 @@ import { formatCalendarDate } from '../../../common/calendar-date.ts';
 import { useApiQuery } from '../../store/use-api-query.ts';
 import { useIdentity } from '../../store/use-identity.ts';
 import { LineChart } from '../../ui/charts/lazy-charts.tsx';
+import { formatShortMoney } from '../../ui/charts/short-money.ts';
 import { Panel } from '../../ui/panel.tsx';
 import { Failed } from '../../ui/states.tsx';
 

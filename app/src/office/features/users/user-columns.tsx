@@ -2,7 +2,7 @@ import { Stack, Text, VisuallyHidden } from '@mantine/core';
 import { GRANTS, includedIn, STANDING_NAMES } from '@tracking/domain/member-words';
 import type { ListedMember, MailStatus } from '@tracking/domain/schemas/member';
 import type { ReactNode } from 'react';
-import { formatExactTime } from '../../../common/format-time.ts';
+import { CompanyTime } from '../../ui/company-time.tsx';
 import type { Column, TableLayout } from '../../ui/data-table.tsx';
 import { Muted } from '../../ui/muted.tsx';
 import { Tag } from '../../ui/tag.tsx';
@@ -98,7 +98,9 @@ function standingOf(member: ListedMember): ReactNode {
       {inviteExpiresAt !== null && (
         <Muted>
           {standing === 'invited' ? (
-            `until ${formatExactTime(inviteExpiresAt)}`
+            <>
+              until <CompanyTime instant={inviteExpiresAt} />
+            </>
           ) : (
             <TimeAgo instant={inviteExpiresAt} />
           )}

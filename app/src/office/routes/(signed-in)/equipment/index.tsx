@@ -1,3 +1,2 @@
-import { lazyPage } from '../../../ui/lazy-page.tsx';
-
-export default lazyPage(() => import('../../../features/assets/asset-list-page.tsx'));
+// The page opened most, and a small one, so it comes with the first download.
+export { default } from '../../../features/assets/asset-list-page.tsx';
