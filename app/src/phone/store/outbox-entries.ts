@@ -12,6 +12,7 @@ import { listUnsyncedSwaps } from './outbox/swaps.ts';
 import { readPhotoEntries } from './photos/photo-entries.ts';
 import { readOutcomes } from './scan-outcomes.ts';
 import type { Session } from './session.ts';
+import { readTaskFailureEntries } from './tasks/task-entries.ts';
 
 /** An outbox item of any kind, in the words that a person knows it by. */
 export interface OutboxEntry extends SendProgress {
@@ -35,6 +36,7 @@ export async function readOutbox(
     ...(await readReceiptEntries(session)),
     ...(await readServiceEntries(session)),
     ...(await readSwapEntries(session)),
+    ...(await readTaskFailureEntries(session)),
     ...(await readScanEntries(session)),
   ];
   entries.sort((one, other) => Date.parse(other.madeAt) - Date.parse(one.madeAt));

@@ -7,6 +7,7 @@ import { listUnsyncedScans } from './outbox/scans.ts';
 import { listUnsyncedService } from './outbox/service-records.ts';
 import { closeMatchedTags } from './outbox/unknown-tags.ts';
 import type { Session } from './session.ts';
+import { applyTaskWork } from './tasks/apply-task-work.ts';
 
 const FAILURES_BEFORE_WARNING = 5;
 
@@ -27,6 +28,7 @@ export async function showChanges(session: Session): Promise<void> {
     .filter(({ sendStatus }) => sendStatus !== 'rejected')
     .map(({ record }) => record);
   await applyOwnWork(device.cacheDb, { scans, serviceRecords, memberName: owner.memberName });
+  await applyTaskWork(session, { scans, serviceRecords });
   await closeMatchedTags(device, owner);
 
   const unsynced = await listUnsynced(device.outboxDb, owner);

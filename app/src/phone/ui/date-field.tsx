@@ -9,6 +9,8 @@ import { PickerField } from './picker-field.tsx';
 
 interface DateFieldProps extends FieldProps {
   value: CalendarDate | null;
+  /** Stands for no date. */
+  placeholder?: string;
   min?: CalendarDate | null;
   /** While there is no value, the picker starts here, or else at today. */
   max?: CalendarDate;
@@ -19,6 +21,7 @@ interface DateFieldProps extends FieldProps {
 
 export function DateField({
   value,
+  placeholder = 'Unknown',
   min,
   max,
   onChange,
@@ -38,7 +41,7 @@ export function DateField({
       <PickerField
         {...field}
         value={value && formatCalendarDate(value)}
-        placeholder="Unknown"
+        placeholder={placeholder}
         icon={Calendar}
         action={
           value !== null && onClear && <Button label="Clear" variant="plain" onPress={onClear} />

@@ -20,6 +20,7 @@ import { Text } from '../../ui/text.tsx';
 import { AssetList } from '../assets/asset-list.tsx';
 import { ExtraFacts } from '../assets/extra-facts.tsx';
 import { FormLink } from '../shell/form-link.tsx';
+import { NewTaskLink } from '../task-form/new-task-link.tsx';
 import { AccountLocations, LOCATIONS_SHOWN } from './account-locations.tsx';
 import { ContactFacts } from './contact-facts.tsx';
 import { LocationActions } from './location-actions.tsx';
@@ -43,6 +44,7 @@ export function AccountScreen(): ReactNode {
         <AssetList scope={{ of: 'account', id }}>
           <AccountFacts account={account} onlySite={onlySite || undefined} />
           <AccountLocations account={account} locations={locations} />
+          {first && <NewTaskLink from={{ accountId: id }} />}
           <SectionHeading>Assets</SectionHeading>
         </AssetList>
       ) : (

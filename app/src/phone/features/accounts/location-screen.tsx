@@ -16,6 +16,8 @@ import { AssetList } from '../assets/asset-list.tsx';
 import { CloseLocationButton } from '../locations/close-location-button.tsx';
 import { RecordPhotos } from '../photos/record-photos.tsx';
 import { FormLink } from '../shell/form-link.tsx';
+import { NewTaskLink } from '../task-form/new-task-link.tsx';
+import { SiteTasks } from '../tasks/site-tasks.tsx';
 import { LocationActions } from './location-actions.tsx';
 import { LocationFacts } from './location-facts.tsx';
 import { ValueFact } from './value-fact.tsx';
@@ -55,6 +57,7 @@ function LocationSummary({ location }: { location: WithTotals<NamedLocation> }):
         <Text variant="title" role="heading">
           {name}
         </Text>
+        <SiteTasks locationId={id} />
         <LocationFacts location={location} />
         <ValueFact name={accountId === null ? 'Stored value' : 'Loaned value'} totals={totals} />
       </Section>
@@ -74,6 +77,7 @@ function LocationSummary({ location }: { location: WithTotals<NamedLocation> }):
       {active && (
         <ButtonRow>
           <FormLink label="Add asset" needs="editAssets" href={`/asset-form?locationId=${id}`} />
+          <NewTaskLink from={{ locationId: id }} />
         </ButtonRow>
       )}
     </>

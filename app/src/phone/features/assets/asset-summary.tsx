@@ -23,6 +23,7 @@ import { RecordPhotos } from '../photos/record-photos.tsx';
 import { DueBadge } from '../service/due-badge.tsx';
 import { FaultNotice } from '../service/fault-notice.tsx';
 import { useIsDue } from '../service/use-is-due.ts';
+import { NewTaskLink } from '../task-form/new-task-link.tsx';
 import { ExtraFacts } from './extra-facts.tsx';
 import { LastSeenElsewhere } from './last-seen.tsx';
 
@@ -66,6 +67,7 @@ export function AssetSummary({ asset }: { asset: AssetWithStatus }): ReactNode {
           />
         )}
       </Section>
+      <NewTaskLink from={{ assetId: asset.id }} />
       <RecordPhotos of={{ assetId: asset.id }} fault={asset.fault} />
       <SectionHeading>Details</SectionHeading>
       <Details asset={asset} />

@@ -1,14 +1,10 @@
 import { extraFieldPath } from '@tracking/domain/extra-values';
 import type { ExtraField } from '@tracking/domain/schemas/extra-field';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
-import { FlatList } from 'react-native';
 import type { TypedExtra } from '../../../common/extra-form.ts';
+import { ChoiceField } from '../../ui/choice-field.tsx';
 import { DateField } from '../../ui/date-field.tsx';
-import { ListRow } from '../../ui/list-row.tsx';
-import { PickerField } from '../../ui/picker-field.tsx';
-import { Screen } from '../../ui/screen.tsx';
-import { Sheet } from '../../ui/sheet.tsx';
 import { SIGNED_NUMBER_KEYS, TextField } from '../../ui/text-field.tsx';
 
 interface ControlProps {
@@ -22,8 +18,6 @@ interface ExtraFieldsProps<Values extends FieldValues> {
   control: Control<Values, unknown, FieldValues>;
   fields: ExtraField[];
 }
-
-const NONE = 'None';
 
 const CONTROLS: Record<ExtraField['type'], (props: ControlProps) => ReactNode> = {
   text: TextControl,
@@ -82,40 +76,14 @@ function DateControl({ field, value, error, onChange }: ControlProps): ReactNode
 }
 
 function ChoiceControl({ field, value, error, onChange }: ControlProps): ReactNode {
-  const [isChoosing, setIsChoosing] = useState(false);
-
-  function choose(option: string): void {
-    setIsChoosing(false);
-    onChange(option);
-  }
-
   return (
-    <>
-      <PickerField
-        label={field.name}
-        value={value === '' ? null : value}
-        placeholder={NONE}
-        error={error}
-        onPress={() => setIsChoosing(true)}
-      />
-      {isChoosing && (
-        <Sheet title={field.name} onCancel={() => setIsChoosing(false)}>
-          <Screen>
-            <FlatList
-              keyboardShouldPersistTaps="handled"
-              data={['', ...field.options]}
-              keyExtractor={(option) => option}
-              renderItem={({ item: option }) => (
-                <ListRow
-                  title={option === '' ? NONE : option}
-                  detail={option === value ? 'Chosen' : null}
-                  onPress={() => choose(option)}
-                />
-              )}
-            />
-          </Screen>
-        </Sheet>
-      )}
-    </>
+    <ChoiceField
+      label={field.name}
+      choices={field.options.map((option) => ({ value: option, label: option }))}
+      noneLabel="None"
+      value={value}
+      error={error}
+      onChange={onChange}
+    />
   );
 }

@@ -1,13 +1,12 @@
 import { wholeAddress } from '@tracking/domain/address';
 import type { Point } from '@tracking/domain/distance';
-import { WORST_FIRST } from '@tracking/domain/light';
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import type { DueLocation } from '../../store/cache/read-due-list.ts';
-import { Badge, BadgeRow } from '../../ui/badge.tsx';
-import { STATUS_ICONS } from '../../ui/light.tsx';
+import { BadgeRow } from '../../ui/badge.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { distanceTo, siteHeading, whichSite } from '../locations/site-words.ts';
+import { CountBadges } from './count-badges.tsx';
 
 interface StopRowProps {
   stop: DueLocation;
@@ -29,15 +28,4 @@ export function StopRow({ stop, from }: StopRowProps): ReactNode {
       </BadgeRow>
     </ListRow>
   );
-}
-
-function CountBadges({ counts }: Pick<DueLocation, 'counts'>): ReactNode {
-  return WORST_FIRST.filter((status) => counts[status] > 0).map((status) => (
-    <Badge
-      key={status}
-      tone={status}
-      icon={STATUS_ICONS[status]}
-      label={`${counts[status].toLocaleString()} ${status}`}
-    />
-  ));
 }

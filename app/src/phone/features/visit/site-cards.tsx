@@ -1,13 +1,14 @@
 import type { Point } from '@tracking/domain/distance';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { radius, space } from '../../../common/tokens.ts';
 import type { Site } from '../../store/cache/read-sites.ts';
 import { Button } from '../../ui/button.tsx';
+import { IconButton } from '../../ui/icon-button.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { Text } from '../../ui/text.tsx';
-import { TOUCH_TARGET, usePalette } from '../../ui/theme.ts';
+import { usePalette } from '../../ui/theme.ts';
 import { distanceTo, siteHeading, whichSite } from '../locations/site-words.ts';
 
 // Downtown, ten may be in range. The picker lists the rest in the same order.
@@ -44,7 +45,7 @@ export function SiteCard({
         </View>
         <View style={styles.actions}>
           <Button label={action} grows onPress={() => onVisit(site)} />
-          {onElsewhere && <PickButton label="Elsewhere" onPress={onElsewhere} />}
+          {onElsewhere && <IconButton icon={Search} label="Elsewhere" onPress={onElsewhere} />}
         </View>
       </View>
     </Frame>
@@ -66,7 +67,7 @@ export function NearbyCard({ sites, from, onVisit, onMore }: NearbyCardProps): R
         <Text variant="small" muted role="heading" style={styles.words}>
           Start a visit: {sites.length} locations near you
         </Text>
-        <PickButton label="More locations" onPress={onMore} />
+        <IconButton icon={Search} label="More locations" onPress={onMore} />
       </View>
       {sites.slice(0, MOST_SHOWN).map((site) => (
         <ListRow
@@ -79,21 +80,6 @@ export function NearbyCard({ sites, from, onVisit, onMore }: NearbyCardProps): R
         />
       ))}
     </Frame>
-  );
-}
-
-/** Opens the search for a location. It has no words, which leaves the room to the site's name. */
-function PickButton({ label, onPress }: { label: string; onPress: () => void }): ReactNode {
-  const { accent } = usePalette();
-  return (
-    <Pressable
-      role="button"
-      aria-label={label}
-      onPress={onPress}
-      style={({ pressed }) => [styles.pick, pressed && styles.pressed]}
-    >
-      <Search color={accent} size={20} />
-    </Pressable>
   );
 }
 
@@ -121,11 +107,4 @@ const styles = StyleSheet.create({
   },
   words: { flexGrow: 100, flexShrink: 1, flexBasis: 140 },
   actions: { flexGrow: 1, flexDirection: 'row' },
-  pick: {
-    width: TOUCH_TARGET,
-    minHeight: TOUCH_TARGET,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-  pressed: { opacity: 0.7 },
 });

@@ -3,6 +3,7 @@ import type { Visit } from '../../store/visit/open-visit.ts';
 import { Text } from '../../ui/text.tsx';
 import { ContinuousScanner } from '../quick-scan/continuous-scanner.tsx';
 import { LocationNotice } from '../scanner/scanner-notices.tsx';
+import { SiteTasks } from '../tasks/site-tasks.tsx';
 import { ChecklistSections, type Section } from './checklist-sections.tsx';
 import { ToFindRow } from './expected-rows.tsx';
 import { MoveUnexpected } from './move-unexpected.tsx';
@@ -55,6 +56,7 @@ export function VisitScanning({
             )}
             onOpenRow={onOpenRow}
           >
+            <SiteTasks locationId={visit.locationId} />
             <LocationNotice position={position} />
             {isArriving && notes !== null && <Text variant="small">{notes}</Text>}
             {checklist.data && <MoveUnexpected visit={visit} checklist={checklist.data} />}

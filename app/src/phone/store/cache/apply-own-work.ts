@@ -9,7 +9,7 @@ import { predictChanges } from './predict-changes.ts';
 import { hasIdOrCodeOf } from './read-assets.ts';
 import { METERS_PER_DEGREE } from './read-locations.ts';
 
-type Table = 'assets' | 'locations';
+type Table = 'assets' | 'locations' | 'tasks';
 
 /** What the member has done that the server's records on this phone do not show yet. */
 interface OwnWork {
@@ -83,7 +83,11 @@ async function readLocationsNear(db: Sql, scans: CapturedScan[]): Promise<Locati
   );
 }
 
-async function readServerRecords<T>(db: Sql, table: Table, condition: Statement): Promise<T[]> {
+export async function readServerRecords<T>(
+  db: Sql,
+  table: Table,
+  condition: Statement,
+): Promise<T[]> {
   const rows = await db.read<{ json: string }>(
     sql`select server_record as json from ${rawSql(table)} where ${condition}`,
   );
@@ -91,7 +95,7 @@ async function readServerRecords<T>(db: Sql, table: Table, condition: Statement)
 }
 
 /** Touches only the rows that differ, as a day offline can leave hundreds that do not. */
-function replaceLocalRecords(table: Table, records: { id: string }[]): Statement[] {
+export function replaceLocalRecords(table: Table, records: { id: string }[]): Statement[] {
   const byId = JSON.stringify(Object.fromEntries(records.map((record) => [record.id, record])));
   const name = rawSql(table);
   return [

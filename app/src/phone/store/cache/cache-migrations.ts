@@ -135,4 +135,22 @@ export const cacheMigrations: Migration[] = [
       location_id, is_broken, category, maintained_or_moved_ms, installed_on, created_ms
     )`,
   ],
+  [
+    `create table tasks (
+      id text primary key,
+      server_record text not null,
+      local_record text,
+      record text as (coalesce(local_record, server_record)),
+      kind text as (record ->> 'kind') stored,
+      location_id text as (record ->> 'locationId') stored,
+      assignee_id text as (record ->> 'assigneeId') stored,
+      state text as (record ->> 'state') stored,
+      closed_at text as (record ->> 'closedAt') stored,
+      failed_at text as (record ->> '$.failure.failedAt') stored
+    )`,
+    'create index tasks_by_location on tasks (location_id)',
+    'create index tasks_by_assignee on tasks (assignee_id, location_id)',
+    'create index tasks_by_closing on tasks (closed_at)',
+    'create index tasks_changed_locally on tasks (id) where local_record is not null',
+  ],
 ];

@@ -55,6 +55,14 @@ export async function findAssetByCode(
   return asset ?? null;
 }
 
+/** By name. */
+export async function listAssetsById(session: Session, ids: string[]): Promise<AssetWithStatus[]> {
+  return selectAssetsWithStatus(
+    session,
+    sql`where assets.id in ${listOf(ids)} order by assets.name_order`,
+  );
+}
+
 export async function listScannedAssets(
   session: Session,
   scans: CapturedScan[],

@@ -10,6 +10,7 @@ import { formerCodeStatements } from './former-codes.ts';
 import { removalStatements } from './removed-records.ts';
 import { accountKeys, assetKeys, locationKeys } from './record-keys.ts';
 import { valueStatement } from './saved-values.ts';
+import { taskStatements } from './task-statements.ts';
 
 /** Values by the name of their column. */
 type Row = Record<string, SqlValue>;
@@ -22,6 +23,7 @@ export type Records = Pick<SyncPage, Table>;
 const DELETE_LISTS: Statement[] = [
   sql`delete from merged_records`,
   sql`delete from former_codes`,
+  sql`delete from tasks`,
   sql`delete from assets`,
   sql`delete from locations`,
   sql`delete from accounts`,
@@ -55,6 +57,7 @@ export async function savePage(
     ...(page.reset ? DELETE_LISTS : []),
     ...recordStatements({ ...page, assets: [...page.assets, ...page.deletedAssets] }),
     ...removalStatements(page.removed),
+    ...taskStatements(page),
     valueStatement('identity', { member: page.member, company: page.company }),
     ...(page.categories ? [valueStatement('categories', page.categories)] : []),
     ...(page.fields ? [valueStatement('fields', page.fields)] : []),

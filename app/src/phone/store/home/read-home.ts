@@ -1,17 +1,26 @@
 import type { Point } from '@tracking/domain/distance';
-import type { AssetWithStatus, StatusCounts } from '@tracking/domain/schemas/asset';
+import type { StatusCounts } from '@tracking/domain/schemas/asset';
 import type { LightFilter } from '../cache/light-sql.ts';
 import { countByStatus, listByUrgency } from '../cache/read-assets.ts';
 import {
   countOnRoutes,
   listDueLocations,
   listOnRoutes,
-  type DueLocation,
+  listWithDueCounts,
 } from '../cache/read-due-list.ts';
-import { listSites, type Site } from '../cache/read-sites.ts';
+import { listSites } from '../cache/read-sites.ts';
 import type { HomeView } from '../member-choices.ts';
 import { hasFinishedDownload, type Session } from '../session.ts';
+import { listOwnTasks } from '../tasks/read-tasks.ts';
 import { chooseView, type ShownView } from './choose-view.ts';
+import {
+  arrangeByAsset,
+  arrangeByLocation,
+  type DueAsset,
+  type DueStop,
+  type HomeRow,
+  type TaskAtStop,
+} from './home-rows.ts';
 
 interface HomeRequest {
   filter: LightFilter;
@@ -20,10 +29,6 @@ interface HomeRequest {
   near: Point | null;
   limit: number;
 }
-
-export type HomeRow =
-  | { key: string; kind: 'asset'; asset: AssetWithStatus; site: Site | undefined }
-  | { key: string; kind: 'stop'; stop: DueLocation };
 
 export interface Home extends ShownView {
   isDownloadComplete: boolean;
@@ -40,25 +45,39 @@ export async function readHome(session: Session, request: HomeRequest): Promise<
   const shown = await chooseView(session, request.view);
   const { view, ownRoutes, shownRoutes: routes } = shown;
   const counts = await (routes === null ? countByStatus(session) : countOnRoutes(session, routes));
-  const rows = view.isByLocation
-    ? await listStopRows(session, request, routes)
-    : await listAssetRows(session, request, routes);
+  const tasks = request.filter === 'due' ? await listTaskRows(session, ownRoutes) : [];
+  const isToday = tasks.length > 0 || (ownRoutes.length > 0 && view.isByLocation);
+  const home = { ...shown, isDownloadComplete, isToday, counts };
 
-  return {
-    ...shown,
-    isDownloadComplete,
-    isToday: ownRoutes.length > 0 && view.isByLocation,
-    counts,
-    rows,
-    hasMore: rows.length === request.limit,
-  };
+  const { near, limit } = request;
+  if (view.isByLocation) {
+    const stops = await listStopRows(session, request, routes);
+    return {
+      ...home,
+      rows: arrangeByLocation(tasks, stops, near),
+      hasMore: stops.length === limit,
+    };
+  }
+  const assets = await listAssetRows(session, request, routes);
+  return { ...home, rows: arrangeByAsset(tasks, assets, near), hasMore: assets.length === limit };
+}
+
+async function listTaskRows(session: Session, ownRoutes: string[]): Promise<TaskAtStop[]> {
+  const tasks = await listOwnTasks(session, ownRoutes);
+  const locationIds = tasks.map(({ locationId }) => locationId);
+  const stops = await listWithDueCounts(session, locationIds);
+  const stopsById = new Map(stops.map((stop) => [stop.id, stop]));
+  return tasks.flatMap((task) => {
+    const stop = stopsById.get(task.locationId);
+    return stop ? { key: task.id, kind: 'task', task, stop } : [];
+  });
 }
 
 async function listStopRows(
   session: Session,
   { filter, near, limit }: HomeRequest,
   routes: string[] | null,
-): Promise<HomeRow[]> {
+): Promise<DueStop[]> {
   const stops = await listDueLocations(session, { filter, routes, near }, limit);
   return stops.map((stop) => ({ key: stop.id, kind: 'stop', stop }));
 }
@@ -67,7 +86,7 @@ async function listAssetRows(
   session: Session,
   { filter, limit }: HomeRequest,
   routes: string[] | null,
-): Promise<HomeRow[]> {
+): Promise<DueAsset[]> {
   const assets = await (routes === null
     ? listByUrgency(session, filter, limit)
     : listOnRoutes(session, { filter, routes }, limit));

@@ -2,6 +2,7 @@ import { toApiScan, type CapturedScan } from '@tracking/domain/captured-scan';
 import type { AttachmentOwner } from '@tracking/domain/schemas/attachment';
 import type { NewReceipt } from '@tracking/domain/schemas/receipt';
 import type { NewServiceRecord } from '@tracking/domain/schemas/service';
+import type { NewTaskFailure } from '@tracking/domain/schemas/task';
 
 /** Its item has the id and the time of `putIn`. */
 export interface Swap {
@@ -15,6 +16,7 @@ interface Payloads {
   service: NewServiceRecord;
   swap: Swap;
   receipt: NewReceipt;
+  taskFailure: NewTaskFailure;
   /** Its file has the item's id. */
   photo: { of: AttachmentOwner };
   photoRemoval: { of: AttachmentOwner; photoId: string };
@@ -40,6 +42,7 @@ export const BATCH_ROUTES: { [Kind in BatchKind]: BatchRoute<Payloads[Kind]> } =
   scan: { path: '/scans', toApi: toApiScan },
   service: { path: '/service-records', toApi: (record) => record },
   receipt: { path: '/receipts', toApi: (receipt) => receipt, batchSize: 3 },
+  taskFailure: { path: '/task-failures', toApi: (failure) => failure },
   swap: {
     path: '/swaps',
     toApi: ({ takenOut, putIn }) => ({

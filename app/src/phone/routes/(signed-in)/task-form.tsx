@@ -1,0 +1,1 @@
+export { TaskFormScreen as default } from '../../features/task-form/task-form-screen.tsx';
