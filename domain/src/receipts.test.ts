@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { describeCounts, receiptAddresses } from './receipts.ts';
+import { describeCounts, receiptAddresses, statementFileName } from './receipts.ts';
 
 const ACCOUNT = { email: 'office@gull.example' };
 
@@ -26,4 +26,10 @@ test('addresses are picked out from among names and punctuation', () => {
 
 test('a receipt’s counts leave out the actions that it lacks', () => {
   expect(describeCounts({ delivered: 2, pickedUp: 1, held: 0 })).toBe('2 delivered, 1 picked up');
+});
+
+test('a statement’s file name takes only plain letters and digits from the account’s', () => {
+  expect(statementFileName('Joe’s "Crème"\r\n../茶 24', '2026-03-01')).toBe(
+    'equipment-on-loan-joes-creme-24-2026-03-01.pdf',
+  );
 });

@@ -1,4 +1,5 @@
 import type { ListedReceipt, ReceiptAction } from './schemas/receipt.ts';
+import type { CalendarDate } from './time.ts';
 
 const MOST_ADDRESSES = 5;
 
@@ -37,4 +38,15 @@ export function describeCounts(counts: ListedReceipt['counts']): string {
   return RECEIPT_ACTIONS.filter(({ action }) => counts[action] > 0)
     .map(({ action, label }) => `${counts[action].toLocaleString()} ${label.toLowerCase()}`)
     .join(', ');
+}
+
+export function receiptFileName(id: string): string {
+  return `receipt-${receiptNumber(id)}.pdf`;
+}
+
+/** Only plain letters and digits of the name go in, so it is safe in a header and on any disk. */
+export function statementFileName(accountName: string, date: CalendarDate): string {
+  const unaccented = accountName.normalize('NFD').replace(/[\p{M}'’]/gu, '');
+  const words = unaccented.toLowerCase().match(/[a-z0-9]{1,30}/g) ?? [];
+  return `${['equipment-on-loan', ...words.slice(0, 5), date].join('-')}.pdf`;
 }

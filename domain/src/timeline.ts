@@ -18,6 +18,8 @@ export function titleOfEntry(entry: TimelineEntry): string {
       return `Marked ${entry.working ? 'working' : 'non-working'} in a form or a file`;
     case 'service':
       return SERVICE_KIND_NAMES[entry.record.kind];
+    case 'receipt':
+      return `${entry.receipt.voidedAt ? 'Voided receipt' : 'Receipt'} signed by ${entry.receipt.signerName}`;
     case 'file':
       return entry.attachments[0]?.contentType === 'application/pdf' ? 'Document' : 'Photo';
     case 'disposal':
@@ -29,9 +31,10 @@ export function titleOfEntry(entry: TimelineEntry): string {
 export function placeOfEntry(entry: TimelineEntry): Place | null {
   if (entry.kind === 'stay') return entry.stay;
   if (entry.kind === 'service') return entry.record;
-  if (entry.kind !== 'scan') return null;
+  if (entry.kind !== 'scan' && entry.kind !== 'receipt') return null;
 
-  const { locationId, locationName, accountId, accountName } = entry.scan;
+  const record = entry.kind === 'scan' ? entry.scan : entry.receipt;
+  const { locationId, locationName, accountId, accountName } = record;
   if (locationId === null || locationName === null) return null;
   return { locationId, locationName, accountId, accountName };
 }

@@ -34,6 +34,7 @@ import { revenueRoutes } from './features/revenue/revenue-routes.ts';
 import { scanRoutes } from './features/scans/scan-routes.ts';
 import { serviceRoutes } from './features/service/service-routes.ts';
 import { settingsRoutes } from './features/settings/settings-routes.ts';
+import { statementRoutes } from './features/statements/statement-routes.ts';
 import { syncRoutes } from './features/sync/sync-routes.ts';
 import { taskRoutes } from './features/tasks/task-routes.ts';
 import { taxExportRoutes } from './features/tax/exports/tax-export-routes.ts';
@@ -105,6 +106,7 @@ export async function apiRoutes(api: Api, { services, importJobs, limits }: Part
   taskRoutes(api, services);
   attachmentRoutes(api, services);
   receiptRoutes(api, services);
+  statementRoutes(api, services);
   syncRoutes(api, services);
   reportRoutes(api, services);
   attentionRoutes(api, services);

@@ -10,6 +10,7 @@ import { startClearExpiredJob } from './features/auth/clear-expired.ts';
 import { startDigestJob } from './features/digest/digest-job.ts';
 import { createImportJobs } from './features/imports/import-jobs.ts';
 import { startSnapshotJob } from './features/reports/snapshot-job.ts';
+import { startReceiptMail } from './features/receipts/send-mail.ts';
 import { mailRestoreNotices } from './features/restores/mail-restore-notices.ts';
 import { startRevenueJob } from './features/revenue/revenue-job.ts';
 import { startTrackingJobs } from './features/deferred-work/run-deferred-work.ts';
@@ -70,6 +71,7 @@ export function createServer(parts: Parts): FastifyInstance {
   server.addHook('onReady', async () => {
     await jobs.start();
     await mailQueue?.start();
+    if (mailer) await startReceiptMail(jobs, { db, mailer, log: server.log });
     await mailRestoreNotices(services);
     await startTrackingJobs(jobs, services, server.log);
     await importJobs.start();

@@ -39,6 +39,12 @@ export const errors = {
       'too_many_rows',
       `An Excel export holds up to ${countOf(mostRows, 'row')}, and this list has more. Export it as CSV, or filter it first.`,
     ),
+  tooManyForStatement: (mostAssets: number) =>
+    new ApiError(
+      400,
+      'too_many_rows',
+      `A statement lists up to ${countOf(mostAssets, 'machine')}, and this account has more. Export its assets instead.`,
+    ),
   unreadable: () => new ApiError(400, 'bad_request', 'This request could not be read.'),
   damagedFile: () =>
     new ApiError(

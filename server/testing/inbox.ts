@@ -47,9 +47,15 @@ export async function startInbox({ offersTls = false } = {}): Promise<Inbox> {
       if (!isStalled) done();
     },
     onData(stream, session, done) {
-      void simpleParser(stream).then(({ subject = '', text = '' }) => {
+      void simpleParser(stream).then(({ subject = '', text = '', ...parsed }) => {
+        const files = parsed.attachments.map(({ filename = '', contentType, content }) => ({
+          filename,
+          contentType,
+          content,
+        }));
+        const attachments = files.length > 0 ? files : undefined;
         for (const { address } of session.envelope.rcptTo) {
-          received.push({ to: address, subject, text });
+          received.push({ to: address, subject, text, attachments });
         }
         done();
       });

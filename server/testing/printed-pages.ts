@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { PDFiumLibrary } from '@hyzyla/pdfium';
+import { PDFiumLibrary, type PDFiumPage } from '@hyzyla/pdfium';
 import type { Box } from '@tracking/domain/label-stocks';
 import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
 
@@ -28,8 +28,7 @@ export async function print(pdf: Uint8Array): Promise<[PrintedPage, ...PrintedPa
   const document = await pdfium.loadDocument(pdf);
   const pages: PrintedPage[] = [];
   for (const page of document.pages()) {
-    // PDFium gives this mark in place of a hyphen at the end of a line.
-    const text = page.getText().replaceAll('\ufffe', '-');
+    const text = textOn(page);
     const picture = await page.render({ scale: DPI / 72, render: 'bitmap', colorSpace: 'RGBA' });
     pages.push({ ...picture, text });
   }
@@ -38,6 +37,19 @@ export async function print(pdf: Uint8Array): Promise<[PrintedPage, ...PrintedPa
   const [first, ...others] = pages;
   if (first === undefined) throw new Error('The PDF has no pages.');
   return [first, ...others];
+}
+
+/** Each page's text on one line. It is much quicker than printing. */
+export async function pageTextsOf(pdf: Uint8Array): Promise<string[]> {
+  const document = await pdfium.loadDocument(pdf);
+  const texts = Array.from(document.pages(), (page) => textOn(page).replace(/\s+/g, ' '));
+  document.destroy();
+  return texts;
+}
+
+/** PDFium gives a mark of its own in place of a hyphen at the end of a line. */
+function textOn(page: PDFiumPage): string {
+  return page.getText().replaceAll('\ufffe', '-');
 }
 
 /** The box is in millimetres. */

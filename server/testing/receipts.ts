@@ -58,3 +58,7 @@ export async function signFor(
   await sendReceipts(person, [receipt]);
   return person.get(`/receipts/${receipt.clientId}`);
 }
+
+export async function voidReceipt(admin: Person, { id }: { id: string }): Promise<void> {
+  await admin.call('POST', `/receipts/${id}/void`, { reason: 'Wrong site' });
+}

@@ -188,6 +188,8 @@ export const assetFilterSchema = z.object({
   placed: z.enum(['loaned', 'storage'], 'Choose loaned or storage.').optional(),
   lacksCost: queryFlag.optional(),
   scanned: queryFlag.optional(),
+  /** Among the assets on loan, those whose present stay no receipt is for. */
+  unsigned: queryFlag.optional(),
   scannedSince: instant.optional(),
   /** Also gives the assets that were never scanned. */
   notScannedSince: instant.optional(),

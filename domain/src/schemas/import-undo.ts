@@ -11,6 +11,7 @@ export const undoRequestSchema = z.object({ again: flag.optional() }).nullish();
 const keptReason = z.enum([
   'scanned',
   'serviced',
+  'signedFor',
   'changed',
   'taxPaid',
   'inUse',

@@ -214,6 +214,8 @@ export const repliesSchema = z.object({
     '/locations/set-route': routeChangedSchema,
     '/members/:id/invite': sentInviteSchema,
     '/receipts': scanResultsSchema,
+    '/receipts/:id/mail': listedReceiptSchema,
+    '/receipts/:id/void': listedReceiptSchema,
     '/service-records': scanResultsSchema,
     '/task-failures': scanResultsSchema,
     '/tasks': listedTaskSchema,

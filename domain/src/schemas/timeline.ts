@@ -4,6 +4,7 @@ import { attachmentSchema } from './attachment.ts';
 import { id } from './fields.ts';
 import { dateRange, datesInOrder, staySchema } from './history.ts';
 import { pageQuery } from './page.ts';
+import { listedReceiptSchema } from './receipt.ts';
 import { scanSchema } from './scan.ts';
 import { listedServiceRecordSchema } from './service.ts';
 
@@ -34,6 +35,7 @@ export const timelineEntrySchema = z.discriminatedUnion('kind', [
   /** A form or a file said whether it works. */
   entry.extend({ kind: z.literal('mark'), working: z.boolean() }),
   entry.extend({ kind: z.literal('service'), record: listedServiceRecordSchema }),
+  entry.extend({ kind: z.literal('receipt'), receipt: listedReceiptSchema }),
   /** A photo or a document of the asset itself. */
   entry.extend({ kind: z.literal('file') }),
   entry.extend({

@@ -16,6 +16,8 @@ const RETRIES = { retryLimit: 180, retryDelay: 5, retryBackoff: true, retryDelay
 // A mail whose process died in mid-send is sent again once it has been silent for this long.
 const HEARTBEAT_SECONDS = 20;
 
+export const MAIL_QUEUE_OPTIONS = { ...RETRIES, heartbeatSeconds: HEARTBEAT_SECONDS };
+
 const WORKERS = {
   localConcurrency: 4,
   // Each worker sends one mail at a time, so that a failure repeats no other mail.
@@ -67,7 +69,7 @@ export function createMailQueue(
 
   return {
     async start() {
-      await jobs.createQueue(QUEUE, { ...RETRIES, heartbeatSeconds: HEARTBEAT_SECONDS });
+      await jobs.createQueue(QUEUE, MAIL_QUEUE_OPTIONS);
       await jobs.work<MailJob>(QUEUE, WORKERS, async (batch) => {
         for (const job of batch) await run(job.data);
       });

@@ -16,6 +16,7 @@ function assetFilter({ account, location }: Fixture): Record<string, string> {
     lacksMake: 'false',
     lacksModel: 'false',
     lacksRoute: 'false',
+    unsigned: 'true',
     working: 'true',
     placed: 'loaned',
     deleted: 'false',

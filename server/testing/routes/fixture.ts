@@ -78,7 +78,7 @@ const NOT_MADE = { id: '' };
 export async function createFixture(route?: string): Promise<Fixture> {
   const needs = (path: string): boolean => route === undefined || route.includes(path);
   const company = await companyWithOneAsset({
-    location: { useTaxRate: 8.5 },
+    location: { useTaxRate: 8.5, email: 'counter@example.com' },
     asset: { costCents: 120_000, purchaseDate: '2024-01-15', usefulLifeYears: 5 },
   });
   const deskMove = await addDeskMove(company.admin, company.location);

@@ -19,4 +19,17 @@ export const receipts: Record<string, RouteCase> = {
     }),
   },
   'GET /receipts/:id': { access: 'member', record: ({ receipt }) => receipt },
+  'GET /receipts/:id/pdf': { access: 'member', record: ({ receipt }) => receipt },
+  'POST /receipts/:id/void': {
+    access: 'administer',
+    record: ({ receipt }) => receipt,
+    body: () => ({ reason: 'Signed at the wrong site' }),
+    usesUpFixture: true,
+  },
+  'POST /receipts/:id/mail': { access: 'editLocations', record: ({ receipt }) => receipt },
+  'GET /accounts/:id/statement': {
+    access: 'member',
+    record: ({ account }) => account,
+    query: () => ({ date: '2026-03-01', cost: 'false' }),
+  },
 };

@@ -4,6 +4,13 @@ export const COMPANY = {
   targetReturnPercent: 120,
 };
 
+/** For illustration only. */
+export const LOAN_TERMS = [
+  '1. The equipment listed here remains the property of Rainshadow Coffee Supply. It is lent at no charge for as long as the customer buys its coffee and tea from us.',
+  '2. The customer keeps it at this site, cleans it daily, and does not move, sell or alter it. We service it, and may inspect it during business hours.',
+  '3. The customer is responsible for loss, theft and damage beyond normal wear, and returns the equipment within 10 days of being asked.',
+].join('\n\n');
+
 export const DEMO_PASSWORD = 'demo-coffee-rounds';
 
 export const STAFF = {

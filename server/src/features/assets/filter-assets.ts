@@ -63,11 +63,12 @@ function kindConditions(companyId: string, filter: Filter): Condition[] {
 }
 
 function placeConditions(companyId: string, filter: Filter): Condition[] {
-  const { accountId, locationId, placed, route, lacksRoute } = filter;
+  const { accountId, locationId, placed, route, lacksRoute, unsigned } = filter;
   const locations = eb
     .selectFrom('locations')
     .select('locations.id')
     .where('locations.companyId', '=', companyId);
+  const storage = locations.where('locations.accountId', 'is', null);
 
   const conditions: Condition[] = [];
   if (locationId) conditions.push(eb('assets.locationId', '=', locationId));
@@ -76,8 +77,11 @@ function placeConditions(companyId: string, filter: Filter): Condition[] {
     conditions.push(eb('assets.locationId', 'in', ofAccount));
   }
   if (placed) {
-    const storage = locations.where('locations.accountId', 'is', null);
     conditions.push(eb('assets.locationId', placed === 'storage' ? 'in' : 'not in', storage));
+  }
+  if (unsigned !== undefined) {
+    conditions.push(eb('assets.signedFor', '=', !unsigned));
+    conditions.push(eb('assets.locationId', 'not in', storage));
   }
   if (route) {
     conditions.push(eb('assets.locationId', 'in', locations.where('locations.route', '=', route)));

@@ -1,5 +1,5 @@
-import { sql } from 'kysely';
 import { anyOf } from '../../db/conditions.ts';
+import { lastRestoredAt } from '../../db/last-restored.ts';
 import { nameOf } from '../../db/names.ts';
 import type { Write } from '../../db/write.ts';
 import type { Services } from '../../services.ts';
@@ -23,12 +23,6 @@ export async function mailFaults(
 }
 
 function readFaults({ db, companyId, memberId }: Write, assetIds: string[]): Promise<Fault[]> {
-  // After a restore, phones send their recent reports again. Those were mailed the first time.
-  const lastRestoredAt = sql<string>`(
-    select coalesce(max(changed_at), '-infinity') from changes
-    where company_id = ${companyId} and record_id = ${companyId} and action = 'restored'
-  )`;
-
   return db
     .selectFrom('assets')
     .innerJoin('locations', 'locations.id', 'assets.locationId')
@@ -50,7 +44,7 @@ function readFaults({ db, companyId, memberId }: Write, assetIds: string[]): Pro
     .where('locations.companyId', '=', companyId)
     .where('assets.id', '=', anyOf(assetIds))
     .where('deletedAt', 'is', null)
-    .where('workingSetAt', '>', lastRestoredAt)
+    .where('workingSetAt', '>', lastRestoredAt(companyId))
     .orderBy('workingSetAt')
     .execute();
 }

@@ -14,7 +14,7 @@ import { listChanges } from './list-changes.ts';
 
 /** Columns that follow from others, or from scans, which are a history of their own. */
 const DERIVED =
-  /^(id|companyId|authUserId|version|changeSeq|createdAt|formerCodes|categoryId|pictureId|extraSearch|summedRevenueCents|revenueMonthCount)$|(Key|Order)$|[sS]earchText$|^(last|distance|notFound|assigned|arrived|workingSet|deskWorking)/;
+  /^(id|companyId|authUserId|version|changeSeq|createdAt|formerCodes|categoryId|pictureId|signedFor|extraSearch|summedRevenueCents|revenueMonthCount)$|(Key|Order)$|[sS]earchText$|^(last|distance|notFound|assigned|arrived|workingSet|deskWorking)/;
 
 type Values = Map<string, unknown>;
 

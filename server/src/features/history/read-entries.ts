@@ -4,6 +4,7 @@ import type { TimelineEntry } from '@tracking/domain/schemas/timeline';
 import { anyOf } from '../../db/conditions.ts';
 import type { Database } from '../../db/database.ts';
 import { selectAttachments } from '../attachments/read-attachments.ts';
+import { selectReceipts } from '../receipts/read-receipts.ts';
 import { listScans } from '../scans/list-scans.ts';
 import { readListedRecords } from '../service/read-records.ts';
 import { readStays } from './list-stays.ts';
@@ -29,6 +30,9 @@ export async function readEntries(
   });
   const stays = await readById(idsOf('stay'), (ids) => readStays(db, company, ids, { assetId }));
   const records = await readById(idsOf('service'), (ids) => readListedRecords(db, member, ids));
+  const receipts = await readById(idsOf('receipt'), (ids) =>
+    selectReceipts(db, company.id).where('id', '=', anyOf(ids)).execute(),
+  );
   const disposals = await readById(idsOf('disposal'), (ids) =>
     db
       .selectFrom('assets')
@@ -45,11 +49,13 @@ export async function readEntries(
     const scan = scans.get(recordId);
     const stay = stays.get(recordId);
     const record = records.get(recordId);
+    const receipt = receipts.get(recordId);
     const deleteReason = disposals.get(recordId)?.deleteReason;
 
     if (kind === 'scan' && scan) return { ...entry, kind, scan };
     if (kind === 'stay' && stay) return { ...entry, kind, stay };
     if (kind === 'service' && record) return { ...entry, kind, record };
+    if (kind === 'receipt' && receipt) return { ...entry, kind, receipt };
     if (kind === 'mark' && working !== null) return { ...entry, kind, working };
     if (kind === 'disposal' && deleteReason) return { ...entry, kind, deleteReason };
     return kind === 'file' ? { ...entry, kind } : [];

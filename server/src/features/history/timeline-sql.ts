@@ -47,6 +47,11 @@ export function eventsSql(company: Company, assetId: string, topic?: TimelineTop
       select 'service', id::text, done_at, 4, member_id, null, false
       from service_records where ${ofAsset} and removed_at is null
       union all
+      select 'receipt', id::text, signed_at, 5, member_id, null, false
+      from receipts
+      where company_id = ${company.id}
+        and id = any(array(select receipt_id from receipt_lines where ${ofAsset}))
+      union all
       select 'file', id::text, added_at, 5, member_id, null, false
       from attachments where ${ofAsset}
       union all
@@ -71,7 +76,7 @@ function isAbout(companyId: string, topic: TimelineTopic): Sql {
       return sql`case kind
         when 'scan' then exists (${attachments} and scan_id = record_id::uuid)
         when 'service' then exists (${attachments} and service_record_id = record_id::uuid)
-        else kind = 'file'
+        else kind in ('file', 'receipt')
       end`;
     }
   }

@@ -11,6 +11,7 @@ import { readSnapshot } from '../../db/snapshot.ts';
 import { writeCompany } from '../../db/write.ts';
 import type { Api } from '../../http/api.ts';
 import { requesterOf } from '../../http/requester.ts';
+import { PDF_TYPE } from '../../pdf/pdf-thread.ts';
 import type { Services } from '../../services.ts';
 import { issueRun } from './issue-run.ts';
 import { makePdf } from './pdf/make-pdf.ts';
@@ -18,7 +19,6 @@ import { readAssetLabels } from './read-asset-labels.ts';
 import { getRun, listRuns, readRunLabels } from './read-runs.ts';
 import { findUnusedNumbers } from './unused-numbers.ts';
 
-const PDF_TYPE = 'application/pdf';
 const PDF_HEADERS = {
   'Content-Type': PDF_TYPE,
   'Content-Disposition': 'attachment; filename="labels.pdf"',

@@ -9,18 +9,20 @@ import { locationKeys } from '../locations/create-location.ts';
 import { removeAccounts } from '../removals/remove-accounts.ts';
 import { handOverFigures } from '../revenue/hand-over-figures.ts';
 import { listLocationNames } from './location-names.ts';
+import { moveReceipts } from './move-receipts.ts';
 import { replacingId, scanIdsNaming } from './scans-naming.ts';
 
 // Each takes two queries.
 const LOCATIONS_PER_WRITE = 50;
 
-/** Hands the survivor one write's worth: first locations, then scans. True when done. */
+/** Hands the survivor one write's worth: locations, receipts and scans, in turn. True when done. */
 export async function takeAccountStep(
   write: Write,
   id: string,
   survivorId: string,
 ): Promise<boolean> {
   if (!(await moveLocations(write, id, survivorId))) return false;
+  if (!(await moveReceipts(write, 'accountId', id, survivorId))) return false;
   if (!(await moveScans(write, id, survivorId))) return false;
   await handOverAttachments(write, 'accountId', id, survivorId);
   await handOverFigures(write, id, survivorId);

@@ -27,6 +27,7 @@ export async function takeDeleteStep(write: Write, kind: Kind, id: string): Prom
   const locationIds = locations.map((location) => location.id);
   await refuseIfBeingMerged(write, kind, [id, ...locationIds]);
   await refuseIfUsed(write, kind, locationIds);
+  await refuseIfHasReceipts(write, kind, locationIds);
   await refuseIfHasFiles(write, kind, id, locationIds);
   await refuseIfHasTasks(write, kind, locationIds);
 
@@ -86,6 +87,21 @@ async function refuseIfUsed(write: Write, kind: Kind, locationIds: string[]): Pr
   if (rows[0]?.hasPayments) {
     throw errors.conflict('id', `Use tax was recorded for an asset at this ${kind}. ${wayOut}`);
   }
+}
+
+async function refuseIfHasReceipts(write: Write, kind: Kind, locationIds: string[]): Promise<void> {
+  const receipt = await write.db
+    .selectFrom('receipts')
+    .select('id')
+    .where('companyId', '=', write.companyId)
+    .where('locationId', '=', anyOf(locationIds))
+    .limit(1)
+    .executeTakeFirst();
+  if (receipt === undefined) return;
+  throw errors.conflict(
+    'id',
+    `This ${kind} has a signed receipt, which is kept. Deactivate it, or merge it into another ${kind}.`,
+  );
 }
 
 async function refuseIfHasFiles(

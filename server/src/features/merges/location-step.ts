@@ -7,18 +7,20 @@ import { handOverTasks } from '../task-progress/follow-records.ts';
 import { RECORDS_PER_WRITE } from '../tracking/defer-work.ts';
 import { followLastVisits, followMerges } from '../tracking/follow-merges.ts';
 import { markStrays } from '../tracking/mark-strays.ts';
+import { moveReceipts } from './move-receipts.ts';
 import { replacingId, scanIdsNaming } from './scans-naming.ts';
 
 // Each rewrites a whole asset up to three times, and logs it.
 const PLACEMENTS_PER_WRITE = 200;
 
-/** Hands the survivor one write's worth: first assets, then payments, then scans. True when done. */
+/** Hands the survivor one write's worth: assets, receipts, payments and scans, in turn. True when done. */
 export async function takeLocationStep(
   write: Write,
   id: string,
   survivorId: string,
 ): Promise<boolean> {
   if (!(await moveAssets(write, id))) return false;
+  if (!(await moveReceipts(write, 'locationId', id, survivorId))) return false;
   if (!(await movePayments(write, id, survivorId))) return false;
   if (!(await moveScans(write, id, survivorId))) return false;
   await handOverAttachments(write, 'locationId', id, survivorId);

@@ -52,6 +52,16 @@ export async function listReceipts(
   return toPage(rows, limit, (row) => ({ signedAt: row.signedAt, id: row.id }));
 }
 
+export function getListedReceipt(
+  db: Database,
+  companyId: string,
+  receiptId: string,
+): Promise<ListedReceipt> {
+  return selectReceipts(db, companyId)
+    .where('id', '=', receiptId)
+    .executeTakeFirstOrThrow(() => errors.notFound('receipt'));
+}
+
 export async function getReceipt(
   db: Database,
   companyId: string,

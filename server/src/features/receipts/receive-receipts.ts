@@ -1,48 +1,54 @@
 import type { Member } from '@tracking/domain/schemas/member';
-import { newReceiptSchema } from '@tracking/domain/schemas/receipt';
+import { newReceiptSchema, type NewReceipt } from '@tracking/domain/schemas/receipt';
 import type { ScanResult } from '@tracking/domain/schemas/scan';
-import type { Write } from '../../db/write.ts';
+import { writeCompany, type Write } from '../../db/write.ts';
 import { errors, fieldErrorsOf } from '../../errors.ts';
+import type { Services } from '../../services.ts';
 import { clientIdOf, findStoredIds } from '../scans/batches.ts';
-import { loadSites, placeOf } from './sites.ts';
-import { storeReceipts, type PlacedReceipt } from './store-receipts.ts';
+import { mailNewReceipt } from './queue-mail.ts';
+import { findPlaceOf } from './sites.ts';
+import { storeReceipt } from './store-receipt.ts';
 
-/** Answers a batch receipt by receipt, in its order, and stores those that are valid and new. */
+type Outcome = Omit<ScanResult, 'clientId'>;
+
+/** Answers a batch in its order. A receipt may name many machines, so each has a write of its own. */
 export async function receiveReceipts(
-  write: Write,
+  services: Services,
   member: Member,
   batch: unknown[],
 ): Promise<ScanResult[]> {
-  const entries = batch.map((input) => ({
-    clientId: clientIdOf(input),
-    parsed: newReceiptSchema.safeParse(input),
-  }));
-  const valid = entries.flatMap(({ parsed }) => parsed.data ?? []);
-  const knownIds = await findStoredIds(write, 'receipts', valid);
-  const sites = await loadSites(
-    write,
-    valid.map((receipt) => receipt.locationId),
-  );
-
-  const accepted: PlacedReceipt[] = [];
   const results: ScanResult[] = [];
-  for (const { clientId, parsed } of entries) {
-    const place = parsed.data && placeOf(parsed.data, sites);
-    if (!parsed.success) {
+  for (const input of batch) {
+    const clientId = clientIdOf(input);
+    const parsed = newReceiptSchema.safeParse(input);
+    if (parsed.success) {
+      const outcome = await writeCompany(services, member, (write) =>
+        receiveReceipt(services, write, member, parsed.data),
+      );
+      results.push({ clientId, ...outcome });
+    } else {
       const error = errors.invalid(fieldErrorsOf(parsed.error, 'receipt')).body;
       results.push({ clientId, outcome: 'rejected', error });
-    } else if (knownIds.has(parsed.data.clientId)) {
-      results.push({ clientId, outcome: 'duplicate' });
-    } else if (!place) {
-      const error = errors.unknownReference('locationId', 'location').body;
-      results.push({ clientId, outcome: 'rejected', error });
-    } else {
-      knownIds.add(parsed.data.clientId);
-      accepted.push({ ...parsed.data, place });
-      results.push({ clientId, outcome: 'saved' });
     }
   }
-
-  await storeReceipts(write, member, accepted);
   return results;
+}
+
+async function receiveReceipt(
+  services: Services,
+  write: Write,
+  member: Member,
+  receipt: NewReceipt,
+): Promise<Outcome> {
+  const storedIds = await findStoredIds(write, 'receipts', [receipt]);
+  if (storedIds.size > 0) return { outcome: 'duplicate' };
+
+  const place = await findPlaceOf(write, receipt);
+  if (place === null) {
+    return { outcome: 'rejected', error: errors.unknownReference('locationId', 'location').body };
+  }
+
+  await storeReceipt(write, member, receipt, place);
+  if (receipt.mail) await mailNewReceipt(services, write, receipt, place.mailAddresses);
+  return { outcome: 'saved' };
 }

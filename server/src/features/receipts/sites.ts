@@ -1,7 +1,7 @@
 import { wholeAddress } from '@tracking/domain/address';
 import { receiptAddresses } from '@tracking/domain/receipts';
 import type { NewReceipt, ShownPlace } from '@tracking/domain/schemas/receipt';
-import { anyOf } from '../../db/conditions.ts';
+import { sql } from 'kysely';
 import type { Write } from '../../db/write.ts';
 
 /** What a receipt takes from its location and that location's account. */
@@ -21,58 +21,55 @@ const NO_SITE = {
   mailAddresses: [],
 };
 
-/** By the ids given. A merged location stands for its survivor, and an erased one has only a name. */
-export async function loadSites(write: Write, ids: string[]): Promise<Map<string, Site>> {
-  const removed = await write.db
-    .selectFrom('removedRecords')
-    .select(['id', 'name', 'mergedIntoId'])
-    .where('companyId', '=', write.companyId)
-    .where('id', '=', anyOf(ids))
-    .where('recordType', '=', 'location')
-    .execute();
-  const survivorIds = removed.flatMap((location) => location.mergedIntoId ?? []);
-  const sites = await loadExistingSites(write, [...ids, ...survivorIds]);
-
-  for (const { id, name, mergedIntoId } of removed) {
-    const survivor = mergedIntoId === null ? undefined : sites.get(mergedIntoId);
-    sites.set(id, survivor ?? { ...NO_SITE, locationName: name });
-  }
-  return sites;
+/**
+ * With the names that the signer saw, if the receipt gives them. They are enough by themselves,
+ * since a restore can lose a location without a trace. Null if nothing is known of the place.
+ */
+export async function findPlaceOf(write: Write, receipt: NewReceipt): Promise<Site | null> {
+  const { locationId, shownPlace } = receipt;
+  const site = (await findSite(write, locationId)) ?? (await findErasedSite(write, locationId));
+  return shownPlace ? { ...(site ?? NO_SITE), ...shownPlace } : site;
 }
 
-async function loadExistingSites(write: Write, ids: string[]): Promise<Map<string, Site>> {
-  const locations = await write.db
+/** A merged location stands for its survivor. */
+export async function findSite({ db, companyId }: Write, id: string): Promise<Site | null> {
+  const survivorId = db
+    .selectFrom('removedRecords')
+    .select('mergedIntoId')
+    .where('removedRecords.companyId', '=', companyId)
+    .where('removedRecords.id', '=', id);
+  const location = await db
     .selectFrom('locations')
     .leftJoin('accounts', (join) =>
-      join.on('accounts.companyId', '=', write.companyId).onRef('accounts.id', '=', 'accountId'),
+      join.on('accounts.companyId', '=', companyId).onRef('accounts.id', '=', 'accountId'),
     )
     .select(['locations.id', 'locations.name', 'locations.email'])
     .select(['address', 'city', 'state', 'postalCode', 'agreementNumber'])
     .select(['accountId', 'accounts.name as accountName', 'accounts.email as accountEmail'])
-    .where('locations.companyId', '=', write.companyId)
-    .where('locations.id', '=', anyOf(ids))
-    .execute();
+    .where('locations.companyId', '=', companyId)
+    .where('locations.id', '=', sql<string>`coalesce(${survivorId}, ${id})`)
+    .executeTakeFirst();
+  if (location === undefined) return null;
 
-  const sites = new Map<string, Site>();
-  for (const location of locations) {
-    sites.set(location.id, {
-      locationId: location.id,
-      locationName: location.name,
-      address: wholeAddress(location),
-      accountId: location.accountId,
-      accountName: location.accountName,
-      agreementNumber: location.agreementNumber,
-      mailAddresses: receiptAddresses(location, { email: location.accountEmail }),
-    });
-  }
-  return sites;
+  return {
+    locationId: location.id,
+    locationName: location.name,
+    address: wholeAddress(location),
+    accountId: location.accountId,
+    accountName: location.accountName,
+    agreementNumber: location.agreementNumber,
+    mailAddresses: receiptAddresses(location, { email: location.accountEmail }),
+  };
 }
 
-/**
- * With the names that the signer saw, if the receipt gives them. They are enough by themselves,
- * since a restore can lose a location without a trace. Undefined if nothing is known of the place.
- */
-export function placeOf(receipt: NewReceipt, sites: Map<string, Site>): Site | undefined {
-  const site = sites.get(receipt.locationId);
-  return receipt.shownPlace ? { ...(site ?? NO_SITE), ...receipt.shownPlace } : site;
+/** Only its name is left, which has its account's in it. */
+async function findErasedSite({ db, companyId }: Write, id: string): Promise<Site | null> {
+  const erased = await db
+    .selectFrom('removedRecords')
+    .select('name')
+    .where('companyId', '=', companyId)
+    .where('id', '=', id)
+    .where('recordType', '=', 'location')
+    .executeTakeFirst();
+  return erased ? { ...NO_SITE, locationName: erased.name } : null;
 }

@@ -12,6 +12,7 @@ export async function removeAssets(write: Write, ids: string[]): Promise<void> {
   if (ids.length === 0) return;
   await recordRemovals(write, 'asset', ids);
   await detachScans(write, ids);
+  await detachReceiptLines(write, ids);
 
   for (const table of ['deskMarks', 'finds', 'placements', 'serviceRecords'] as const) {
     await write.db
@@ -25,6 +26,16 @@ export async function removeAssets(write: Write, ids: string[]): Promise<void> {
     .deleteFrom('assets')
     .where('companyId', '=', write.companyId)
     .where('id', '=', anyOf(ids))
+    .execute();
+}
+
+/** A receipt keeps the line as it was signed. */
+async function detachReceiptLines(write: Write, assetIds: string[]): Promise<void> {
+  await write.db
+    .updateTable('receiptLines')
+    .set({ assetId: null })
+    .where('companyId', '=', write.companyId)
+    .where('assetId', '=', anyOf(assetIds))
     .execute();
 }
 

@@ -5,8 +5,8 @@ import { defer } from '../tracking/defer-work.ts';
 import { recordRemovals } from './record-removals.ts';
 
 /**
- * Erases locations for good. No asset, placement or use tax payment may still name one. A scan that
- * does is kept, as if it had named a location that the company never had. The caller logs it.
+ * Erases locations for good. No asset, placement, receipt or use tax payment may still name one. A
+ * scan that does is kept, as if it had named a location that the company never had. The caller logs it.
  */
 export async function removeLocations(write: Write, ids: string[]): Promise<void> {
   if (ids.length === 0) return;

@@ -1,3 +1,4 @@
+import { MAY_HAVE_BEEN_MAILED } from '../receipts/queue-mail.ts';
 import { TRACKING_QUEUE } from '../tracking/defer-work.ts';
 
 /**
@@ -18,6 +19,14 @@ export const AFTER_RESTORE_SQL = `
   do $$ begin
     if to_regclass('pgboss.job') is not null then
       delete from pgboss.job where name <> '${TRACKING_QUEUE}';
+    end if;
+  end $$;
+
+  -- So a receipt whose mail was waiting would wait for ever.
+  do $$ begin
+    if to_regclass('receipts') is not null then
+      update receipts set mail_status = 'notSent', mail_problem = '${MAY_HAVE_BEEN_MAILED}'
+      where mail_status = 'waiting';
     end if;
   end $$;
 

@@ -7,11 +7,13 @@ import CircleCheck from 'lucide-react/icons/circle-check';
 import MapPin from 'lucide-react/icons/map-pin';
 import Paperclip from 'lucide-react/icons/paperclip';
 import ScanBarcode from 'lucide-react/icons/scan-barcode';
+import Signature from 'lucide-react/icons/signature';
 import TriangleAlert from 'lucide-react/icons/triangle-alert';
 import Wrench from 'lucide-react/icons/wrench';
 import type { ReactNode } from 'react';
 import { AttachmentTiles } from '../attachments/attachment-tiles.tsx';
 import { ScanFinding } from '../history/scan-finding.tsx';
+import { ReceiptSummary } from '../receipts/receipt-summary.tsx';
 import { ServiceSummary } from '../service/service-summary.tsx';
 import classes from './timeline.module.css';
 
@@ -24,6 +26,7 @@ const ICONS: Record<Look, LucideIcon> = {
   mark: CircleCheck,
   service: Wrench,
   file: Paperclip,
+  receipt: Signature,
   disposal: Archive,
 };
 
@@ -64,5 +67,6 @@ function lookOf(entry: TimelineEntry): Look {
 function wordsOf(entry: TimelineEntry): ReactNode {
   if (entry.kind === 'scan') return <ScanFinding scan={entry.scan} />;
   if (entry.kind === 'service') return <ServiceSummary record={entry.record} />;
+  if (entry.kind === 'receipt') return <ReceiptSummary receipt={entry.receipt} />;
   return titleOfEntry(entry);
 }

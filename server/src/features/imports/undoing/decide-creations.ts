@@ -44,6 +44,7 @@ const SPECIAL_CASES: Record<CreatedType, Cases> = {
     when ${scanCountOf('asset')} > adopted_scans or exists (${rowsOf('finds', 'assetId')})
       then 'scanned'
     when exists (${rowsOf('useTaxPayments', 'assetId')}) then 'taxPaid'
+    when exists (${rowsOf('receiptLines', 'assetId')}) then 'signedFor'
     when exists (
       ${rowsOf('serviceRecords', 'assetId')}
         and (not imported or (service_records.version > 1 and removed_at is null))
@@ -67,6 +68,7 @@ const SPECIAL_CASES: Record<CreatedType, Cases> = {
     when exists (${rowsOf('scans', 'visitedLocationId')})
       or exists (${rowsOf('scans', 'movedToLocationId')}) then 'scanned'
     when exists (${rowsOf('useTaxPayments', 'locationId')}) then 'taxPaid'
+    when exists (${rowsOf('receipts', 'locationId')}) then 'signedFor'
     when exists (${rowsOf('attachments', 'locationId')}) then 'hasFiles'
     when exists (${rowsOf('tasks', 'locationId')}) then 'hasTasks'
     when ${holdsFiledAsset(companyId, removedIds)} then 'filed'

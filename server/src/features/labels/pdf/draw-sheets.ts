@@ -3,7 +3,7 @@ import { labelAt, labelsPerSheet, STOCKS, type Box } from '@tracking/domain/labe
 import PDFDocument from 'pdfkit';
 import { explainRefusal } from './explain-refusal.ts';
 import { explainUnprintableNames } from './explain-unprintable-names.ts';
-import { registerFonts } from './fonts.ts';
+import { registerFonts } from '../../../pdf/fonts.ts';
 import { layOutLabel, type Layout } from './lay-out-label.ts';
 import type { PrintJob, PrintResult } from './print-job.ts';
 import { drawText } from './text-blocks.ts';

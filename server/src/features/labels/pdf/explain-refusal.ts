@@ -1,7 +1,8 @@
 import { STOCK_IDS, STOCKS } from '@tracking/domain/label-stocks';
 import { SYMBOLOGY_NAMES, type LabelKind } from '@tracking/domain/schemas/label';
 import { isAscii } from './barcodes.ts';
-import { fontHas, printableCode } from './fonts.ts';
+import { fontHas } from '../../../pdf/fonts.ts';
+import { printableCode } from './printable.ts';
 import { layOutLabel, type Content } from './lay-out-label.ts';
 
 const either = new Intl.ListFormat('en', { type: 'disjunction' });

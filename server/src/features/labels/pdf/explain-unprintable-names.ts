@@ -1,5 +1,5 @@
 import { countOf } from '@tracking/domain/text';
-import { printableName } from './fonts.ts';
+import { printableName } from './printable.ts';
 import type { Label } from './print-job.ts';
 
 const MOST_CODES_LISTED = 50;

@@ -1,7 +1,8 @@
 import { STOCKS, type Box, type Stock } from '@tracking/domain/label-stocks';
 import type { LabelKind } from '@tracking/domain/schemas/label';
 import { code128Marks, isAscii, qrMarks } from './barcodes.ts';
-import { fontHas, printableCode, printableName } from './fonts.ts';
+import { fontHas } from '../../../pdf/fonts.ts';
+import { printableCode, printableName } from './printable.ts';
 import type { Label } from './print-job.ts';
 import {
   codeBlock,

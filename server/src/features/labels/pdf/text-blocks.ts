@@ -1,4 +1,4 @@
-import type { FontName } from './fonts.ts';
+import type { FontName } from '../../../pdf/fonts.ts';
 
 const SMALLEST_CODE_SIZE = 6;
 

@@ -13,6 +13,7 @@ export function describeReason({ recordType, field, reason }: Leftover): string 
   const words: Record<Leftover['reason'], string> = {
     scanned: recordType === 'asset' ? 'It has been scanned since' : 'A scan has named it since',
     serviced: 'Service has been logged for it since',
+    signedFor: 'A signed receipt names it',
     changed: field === null ? 'It has been changed since' : 'It has changed again since',
     taxPaid: 'A use tax payment is recorded',
     inUse: IN_USE[recordType],
