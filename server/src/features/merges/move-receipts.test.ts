@@ -1,4 +1,5 @@
 import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
+import type { Location } from '@tracking/domain/schemas/location';
 import { expect, test } from 'vitest';
 import { companyWithOneAsset } from '../../../testing/companies.ts';
 import { brewerList, importList, undoPreviewOf } from '../../../testing/imports.ts';
@@ -51,17 +52,24 @@ test('a receipt keeps the line of a machine that is erased', async () => {
   });
 });
 
-test('undoing an import keeps the machine and the location that a receipt names', async () => {
+test('undoing an import keeps a machine that a receipt names', async () => {
   const { admin, location } = await companyWithOneAsset();
-  const sites = await importList(admin, 'locations', ['Account,Location', 'Gull Diner,Patio']);
-  const brewers = await importList(admin, 'assets', brewerList(1));
-  const [patio = location] = await admin.list<{ id: string }>('/locations?q=Patio');
-  const all = await admin.list<AssetWithStatus>('/assets');
-  await signFor(admin, patio, all);
+  const imported = await importList(admin, 'assets', brewerList(1));
+  await signFor(admin, location, await admin.list<AssetWithStatus>('/assets'));
 
-  const previews = [await undoPreviewOf(admin, sites), await undoPreviewOf(admin, brewers)];
+  const { leftovers } = await undoPreviewOf(admin, imported);
 
-  const kept = previews.flatMap(({ leftovers }) => leftovers);
-  const signed = kept.filter(({ reason }) => reason === 'signedFor');
-  expect(signed.map(({ recordType }) => recordType)).toEqual(['location', 'asset']);
+  expect(leftovers[0]).toMatchObject({ recordType: 'asset', reason: 'signedFor' });
+});
+
+test('undoing an import keeps a location at which a receipt was signed', async () => {
+  const { admin, asset } = await companyWithOneAsset();
+  const imported = await importList(admin, 'locations', ['Account,Location', 'Harbor Café,Patio']);
+  for (const patio of await admin.list<Location>('/locations?q=Patio')) {
+    await signFor(admin, patio, [asset]);
+  }
+
+  const { leftovers } = await undoPreviewOf(admin, imported);
+
+  expect(leftovers).toMatchObject([{ recordType: 'location', reason: 'signedFor' }]);
 });

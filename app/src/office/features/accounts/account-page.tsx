@@ -14,6 +14,7 @@ import { AddLocationButton } from '../locations/add-location-button.tsx';
 import { MergeMenu } from '../merges/merge-menu.tsx';
 import { RevenuePanel } from '../revenue/revenue-panel.tsx';
 import { ReviewNotice } from '../revenue/review-notice.tsx';
+import { StatementButton } from '../receipts/statement-button.tsx';
 import { useServiceTabs } from '../service/account-service.tsx';
 import { AccountFacts } from './account-facts.tsx';
 import { AccountFormDialog } from './account-form-dialog.tsx';
@@ -46,6 +47,7 @@ function AccountDetails({ account }: { account: Account }): ReactNode {
             </Button>
           </>
         )}
+        <StatementButton account={account} />
         {account.active && <AddLocationButton accountId={account.id} />}
         {can(member, 'editAccounts') && <MergeMenu record={account} />}
       </PageHeader>

@@ -25,6 +25,7 @@ export const assetViewSchema = z.object({
   working: z.enum(['true', 'false']).optional().catch(undefined),
   placed: z.enum(['loaned', 'storage']).optional().catch(undefined),
   lacksCost: isOn,
+  unsigned: isOn,
   scanned: z.literal('false').optional().catch(undefined),
   deleted: isOn,
   deletedSince: instant.optional().catch(undefined),

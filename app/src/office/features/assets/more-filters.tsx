@@ -17,6 +17,7 @@ interface Choice {
 
 const CHOICES: Choice[] = [
   { label: 'On loan', field: 'placed', value: 'loaned' },
+  { label: 'Not signed for', field: 'unsigned', value: 'true' },
   { label: 'In storage', field: 'placed', value: 'storage' },
   { label: 'Working', field: 'working', value: 'true' },
   { label: 'Non-working', field: 'working', value: 'false' },

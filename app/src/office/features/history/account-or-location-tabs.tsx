@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { AssetTable } from '../assets/asset-table.tsx';
+import { useReceiptTabs } from '../receipts/receipt-tabs.tsx';
 import { PlacementHistory } from './placement-history.tsx';
 import { RecordTabs, type RecordTab } from './record-tabs.tsx';
 import { ScanHistory } from './scan-history.tsx';
@@ -17,6 +18,7 @@ export function AccountOrLocationTabs({
   ownTabs = [],
   lastTabs = [],
 }: AccountOrLocationTabsProps): ReactNode {
+  const receiptTabs = useReceiptTabs(filter);
   return (
     <RecordTabs
       recordId={'accountId' in filter ? filter.accountId : filter.locationId}
@@ -25,6 +27,7 @@ export function AccountOrLocationTabs({
         { name: 'assets', label: 'Assets', content: <AssetTable filter={filter} /> },
         { name: 'history', label: 'History', content: <PlacementHistory of={filter} /> },
         { name: 'scans', label: 'Scans', content: <ScanHistory of={filter} /> },
+        ...receiptTabs,
         ...lastTabs,
       ]}
     />

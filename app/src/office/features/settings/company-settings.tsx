@@ -4,6 +4,7 @@ import {
   NativeSelect,
   Stack,
   Text,
+  Textarea,
   TextInput,
   type ComboboxItem,
 } from '@mantine/core';
@@ -111,6 +112,15 @@ function SettingsForm({ settings }: { settings: Settings }): ReactNode {
         data={currencyChoices()}
         {...field('currency')}
         disabled={settings.currencyIsFixed}
+      />
+      <Textarea
+        label="Loan terms"
+        description="Plain text that a customer reads before signing for machines. Each receipt keeps the terms that it was signed under."
+        placeholder="Optional"
+        rows={7}
+        resize="vertical"
+        {...field('loanTerms')}
+        classNames={{ root: classes.tallRow }}
       />
       <TextInput
         label="iPhone install link"

@@ -2,7 +2,8 @@
   max-width: 50rem;
 }
 
-.row {
+.row,
+.tallRow {
   padding-block: var(--mantine-spacing-lg);
   border-bottom: 1px solid var(--border);
 }
