@@ -1,4 +1,4 @@
-import { monthIn } from '@tracking/domain/month';
+import { monthIn, monthOf, type Month } from '@tracking/domain/month';
 import {
   countedMonthsOf,
   isEstimate,
@@ -7,7 +7,7 @@ import {
 } from '@tracking/domain/monthly-revenue';
 import type { Company } from '@tracking/domain/schemas/company';
 import type { AccountRevenue, RevenueMonth } from '@tracking/domain/schemas/revenue';
-import type { Instant } from '@tracking/domain/time';
+import { addDays, type Instant } from '@tracking/domain/time';
 import type { Database } from '../../db/database.ts';
 import { getAccountRow } from './account-row.ts';
 import { readFigures, readImportedMonths, type StoredFigure } from './read-figures.ts';
@@ -37,7 +37,7 @@ export async function getAccountRevenue(
       cents,
       source: sourceOf(figure),
       isCounted: counted.has(month),
-      wasEnteredEarly: monthIn(company.timeZone, enteredAt) <= month,
+      wasEnteredEarly: isBeforeEndOf(month, enteredAt, company.timeZone),
     };
   });
   const first = months.findIndex(({ source, isCounted }) => source !== 'none' || isCounted);
@@ -49,6 +49,12 @@ export async function getAccountRevenue(
     isEstimate: isEstimate(summary?.monthCount),
     months: first === -1 ? [] : months.slice(first),
   };
+}
+
+function isBeforeEndOf(month: Month, instant: Instant, timeZone: string): boolean {
+  // Asking the zone is slow, and no zone is a whole day behind UTC.
+  if (monthOf(addDays(instant, -1)) > month) return false;
+  return monthIn(timeZone, instant) <= month;
 }
 
 function sourceOf(figure: StoredFigure | undefined): RevenueMonth['source'] {
