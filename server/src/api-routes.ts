@@ -6,6 +6,7 @@ import { assetRoutes } from './features/assets/asset-routes.ts';
 import { bulkAssetRoutes } from './features/assets/bulk-routes.ts';
 import { assetListRoutes } from './features/assets/list-routes.ts';
 import { attachmentRoutes } from './features/attachments/attachment-routes.ts';
+import { taskGroupRoutes } from './features/attention/task-group-routes.ts';
 import { authRoutes } from './features/auth/auth-routes.ts';
 import { passwordRoutes } from './features/auth/password-routes.ts';
 import { findCaller } from './features/auth/sessions.ts';
@@ -110,6 +111,7 @@ export async function apiRoutes(api: Api, { services, importJobs, limits }: Part
   syncRoutes(api, services);
   reportRoutes(api, services);
   attentionRoutes(api, services);
+  taskGroupRoutes(api, services);
   historyRoutes(api, services);
   importRoutes(api, services, importJobs);
   undoRoutes(api, services, importJobs);

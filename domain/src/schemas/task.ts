@@ -15,7 +15,7 @@ import { pageQuery } from './page.ts';
 export const MAX_ASSETS_PER_TASK = 200;
 export const MAX_TASK_FAILURES_PER_BATCH = 500;
 
-export const taskKindSchema = z.enum(
+const taskKindSchema = z.enum(
   ['deliver', 'pickUp', 'swap', 'service'],
   'Choose deliver, pickUp, swap or service.',
 );
@@ -25,7 +25,7 @@ const taskState = z.enum(['open', 'done', 'failed', 'cancelled']);
 export type TaskState = z.output<typeof taskState>;
 
 /** Who and when. Unlike what a task asks for, these can be changed. */
-export const taskPlanSchema = z.object({
+const taskPlanSchema = z.object({
   assigneeId: id.nullable(),
   dueOn: calendarDate.nullable(),
   note: optionalText(2000),
@@ -36,15 +36,16 @@ export type TaskPlan = z.output<typeof taskPlanSchema>;
 export const taskPlanChangesSchema = taskPlanSchema.partial();
 export type TaskPlanChanges = z.output<typeof taskPlanChangesSchema>;
 
+const namedMachines = z
+  .array(id, 'Give the ids of the assets.')
+  .max(MAX_ASSETS_PER_TASK, `Name at most ${MAX_ASSETS_PER_TASK} machines at a time.`);
+
 export const newTaskSchema = taskPlanChangesSchema
   .extend({
     id: chosenIdSchema.shape.id,
     kind: taskKindSchema,
     locationId: z.guid('Choose a location.').toLowerCase(),
-    assetIds: z
-      .array(id, 'Give the ids of the assets.')
-      .max(MAX_ASSETS_PER_TASK, `Name at most ${MAX_ASSETS_PER_TASK} machines in one task.`)
-      .default([]),
+    assetIds: namedMachines.default([]),
     category: optionalText(100).default(null),
     count: wholeNumber(1, MAX_ASSETS_PER_TASK).nullable().default(null),
   })
@@ -55,6 +56,13 @@ export const newTaskSchema = taskPlanChangesSchema
 /** A task as a client may send it, with the optional fields left out. */
 export type TaskInput = z.input<typeof newTaskSchema>;
 export type NewTask = z.output<typeof newTaskSchema>;
+
+/** Work on machines wherever they are, which a delivery cannot be. */
+export const tasksBySiteSchema = taskPlanChangesSchema.extend({
+  kind: taskKindSchema.exclude(['deliver'], 'Choose pickUp, swap or service.'),
+  assetIds: namedMachines.min(1, 'Choose at least one machine.'),
+});
+export type TasksBySite = z.output<typeof tasksBySiteSchema>;
 
 export const taskEditSchema = taskPlanChangesSchema.extend({ version });
 export type TaskEdit = z.output<typeof taskEditSchema>;

@@ -36,6 +36,12 @@ export const tasks: Record<string, RouteCase> = {
       ...plan(fixture),
     }),
   },
+  'POST /tasks/by-site': {
+    access: 'manageTasks',
+    body: (fixture) => ({ kind: 'service', assetIds: [fixture.asset.id], ...plan(fixture) }),
+  },
+  'GET /attention/failed-tasks': { access: 'administer', query: () => page },
+  'GET /attention/late-tasks': { access: 'administer', query: () => page },
   'POST /accounts/:id/pickup': {
     access: 'manageTasks',
     record: ({ account }) => account,

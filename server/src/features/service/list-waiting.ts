@@ -16,6 +16,7 @@ import type { Database } from '../../db/database.ts';
 import { decodeCursor, toPage } from '../../http/cursor.ts';
 import { readAssets } from '../assets/read-assets.ts';
 import { endOfIntervalSql, startOfOpenFaultSql } from '../assets/service-sql.ts';
+import { readTasksNaming } from '../task-progress/read-tasks.ts';
 
 export interface ServiceContext extends Identity {
   db: Database;
@@ -72,10 +73,13 @@ export async function readWaiting(
   const ids = ranked.map((row) => row.id);
   const assets = await readAssets(db, member, limits, ids);
   const assetsById = new Map(assets.map((asset) => [asset.id, asset]));
+  const tasks = await readTasksNaming({ db, companyId: member.companyId }, ids);
 
   return ranked.flatMap(({ id: assetId, daysWaiting }) => {
     const asset = assetsById.get(assetId);
-    return asset ? { ...asset, daysWaiting, isDue: isServiceDue(asset.serviceDueOn, today) } : [];
+    if (asset === undefined) return [];
+    const isDue = isServiceDue(asset.serviceDueOn, today);
+    return { ...asset, daysWaiting, isDue, task: tasks.get(assetId) ?? null };
   });
 }
 

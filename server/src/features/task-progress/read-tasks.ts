@@ -47,6 +47,26 @@ export async function readTasks(scope: Scope, ids: string[]): Promise<TaskWithNa
   });
 }
 
+/** By the asset's id, the oldest unfinished task that names it. */
+export async function readTasksNaming(
+  { db, companyId }: Scope,
+  assetIds: string[],
+): Promise<Map<string, Pick<Task, 'id' | 'kind' | 'state' | 'dueOn'>>> {
+  const rows = await db
+    .selectFrom('taskAssets')
+    .innerJoin('tasks', 'tasks.id', 'taskAssets.taskId')
+    .distinctOn('assetId')
+    .select(['assetId', 'id', 'kind', 'state', 'dueOn'])
+    .where('taskAssets.companyId', '=', companyId)
+    .where('tasks.companyId', '=', companyId)
+    .where('assetId', '=', anyOf(assetIds))
+    .where('closedAt', 'is', null)
+    .orderBy('assetId')
+    .orderBy('createdAt')
+    .execute();
+  return new Map(rows.map(({ assetId, ...task }) => [assetId, task]));
+}
+
 /** The present name. An asset's own copy lags behind while a large rename or merge runs. */
 export function categoryNameOf(companyId: string, idColumn: string): RawBuilder<string | null> {
   return sql`(

@@ -1,10 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import {
-  MAX_ASSETS_PER_TASK,
-  type NewTask,
-  type TaskPlanChanges,
-} from '@tracking/domain/schemas/task';
-import { sql } from 'kysely';
+import type { NewTask } from '@tracking/domain/schemas/task';
 import { logChanges } from '../../db/change-log.ts';
 import { anyOf } from '../../db/conditions.ts';
 import type { Write } from '../../db/write.ts';
@@ -16,10 +11,7 @@ import { presentIdOf } from '../tracking/follow-merges.ts';
 import { checkAssignee } from './assignees.ts';
 import { taskChange } from './log-tasks.ts';
 
-type CheckedTask = NewTask & { id: string };
-
-const MOST_MACHINES_PER_PICKUP = 5000;
-const MOST_SITES_PER_PICKUP = 500;
+export type CheckedTask = NewTask & { id: string };
 
 export async function createTask(write: Write, given: NewTask): Promise<string> {
   const task = {
@@ -34,62 +26,6 @@ export async function createTask(write: Write, given: NewTask): Promise<string> 
   await checkMachines(write, task);
   await insertTasks(write, [task]);
   return task.id;
-}
-
-/**
- * One pickup for each of the account's sites, naming the machines that are there now. Those that
- * a pickup already names are left out, so asking twice makes no second task.
- */
-export async function pickUpEverything(
-  write: Write,
-  accountId: string,
-  plan: TaskPlanChanges,
-): Promise<string[]> {
-  const presentId = await presentIdOf(write, accountId);
-  await requireActive(write, 'account', presentId);
-  await checkAssignee(write, plan.assigneeId);
-
-  const machines = await listMachinesToPickUp(write, presentId);
-  const bySite = Map.groupBy(machines, ({ locationId }) => locationId);
-  if (machines.length > MOST_MACHINES_PER_PICKUP || bySite.size > MOST_SITES_PER_PICKUP) {
-    throw errors.conflict('id', 'This account is too large for one request. Ask site by site.');
-  }
-
-  const tasks: CheckedTask[] = [];
-  for (const [locationId, atSite] of bySite) {
-    for (let start = 0; start < atSite.length; start += MAX_ASSETS_PER_TASK) {
-      const assetIds = atSite.slice(start, start + MAX_ASSETS_PER_TASK).map(({ id }) => id);
-      const request = {
-        kind: 'pickUp',
-        locationId,
-        assetIds,
-        category: null,
-        count: null,
-      } as const;
-      tasks.push({ id: randomUUID(), ...request, ...plan });
-    }
-  }
-  await insertTasks(write, tasks);
-  return tasks.map(({ id }) => id);
-}
-
-async function listMachinesToPickUp(
-  { db, companyId }: Write,
-  accountId: string,
-): Promise<{ id: string; locationId: string }[]> {
-  const { rows } = await sql<{ id: string; locationId: string }>`
-    select assets.id, assets.location_id
-    from assets join locations on locations.company_id = ${companyId} and locations.id = location_id
-    where assets.company_id = ${companyId} and account_id = ${accountId} and deleted_at is null
-      and not exists (
-        select from task_assets join tasks on tasks.company_id = ${companyId} and tasks.id = task_id
-        where task_assets.company_id = ${companyId} and asset_id = assets.id
-          and tasks.location_id = assets.location_id and kind = 'pickUp' and closed_at is null
-      )
-    order by locations.name_order, assets.code_order
-    limit ${MOST_MACHINES_PER_PICKUP + 1}
-  `.execute(db);
-  return rows;
 }
 
 async function refuseUsedId(write: Write, id: string): Promise<void> {
@@ -123,7 +59,7 @@ async function checkMachines(write: Write, task: CheckedTask): Promise<void> {
   }
 }
 
-async function insertTasks(write: Write, tasks: CheckedTask[]): Promise<void> {
+export async function insertTasks(write: Write, tasks: CheckedTask[]): Promise<void> {
   if (tasks.length === 0) return;
   const { db, companyId } = write;
   const categoryNames = tasks.map(({ category }) => category);

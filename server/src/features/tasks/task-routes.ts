@@ -13,6 +13,7 @@ import {
   taskListSchema,
   taskPlanChangesSchema,
   taskQuerySchema,
+  tasksBySiteSchema,
   type ListedTask,
 } from '@tracking/domain/schemas/task';
 import { readSnapshot } from '../../db/snapshot.ts';
@@ -21,7 +22,8 @@ import type { Api } from '../../http/api.ts';
 import type { Services } from '../../services.ts';
 import { listAssignees } from './assignees.ts';
 import { closeTask, editTask, reopenTask } from './change-task.ts';
-import { createTask, pickUpEverything } from './create-tasks.ts';
+import { createTasksForAssets, pickUpEverything } from './create-by-site.ts';
+import { createTask } from './create-tasks.ts';
 import { getListedTask, listTasks, readListedTasks } from './list-tasks.ts';
 import { receiveFailures } from './receive-failures.ts';
 
@@ -76,14 +78,28 @@ export function taskRoutes(api: Api, services: Services): void {
     schema: {
       summary: 'Ask for a delivery, a pickup, a swap or service',
       body: newTaskSchema,
-      response: { 201: listedTaskSchema },
+      response: oneTask,
     },
-    handler: async ({ caller, body }, reply) => {
-      const task = await writeCompany(services, caller.member, async (write) =>
+    handler: ({ caller, body }) =>
+      writeCompany(services, caller.member, async (write) =>
         getListedTask(write, await createTask(write, body)),
-      );
-      return reply.status(201).send(task);
+      ),
+  });
+
+  api.post('/tasks/by-site', {
+    config: { access: 'manageTasks' },
+    schema: {
+      summary: 'Ask for work on machines wherever they are',
+      description:
+        'Makes a task for each site. A machine that such a task already names is left out.',
+      body: tasksBySiteSchema,
+      response: { 200: taskListSchema },
     },
+    handler: ({ caller, body }) =>
+      writeCompany(services, caller.member, async (write) => {
+        const ids = await createTasksForAssets(write, body);
+        return { items: await readListedTasks(write, ids) };
+      }),
   });
 
   api.post('/accounts/:id/pickup', {

@@ -16,6 +16,8 @@ import { RevenuePanel } from '../revenue/revenue-panel.tsx';
 import { ReviewNotice } from '../revenue/review-notice.tsx';
 import { StatementButton } from '../receipts/statement-button.tsx';
 import { useServiceTabs } from '../service/account-service.tsx';
+import { NewTaskButton } from '../tasks/ask-buttons.tsx';
+import { OpenTasks } from '../tasks/open-tasks.tsx';
 import { AccountFacts } from './account-facts.tsx';
 import { AccountFormDialog } from './account-form-dialog.tsx';
 import { AccountLocations } from './account-locations.tsx';
@@ -48,6 +50,7 @@ function AccountDetails({ account }: { account: Account }): ReactNode {
           </>
         )}
         <StatementButton account={account} />
+        {account.active && <NewTaskButton account={account} label="Pick up everything" />}
         {account.active && <AddLocationButton accountId={account.id} />}
         {can(member, 'editAccounts') && <MergeMenu record={account} />}
       </PageHeader>
@@ -57,6 +60,7 @@ function AccountDetails({ account }: { account: Account }): ReactNode {
         <RevenuePanel account={account} />
         <AccountFacts account={account} />
       </Stack>
+      <OpenTasks accountId={account.id} />
       <LazyAttachments owner={{ accountId: account.id }} />
       <AccountOrLocationTabs
         filter={{ accountId: account.id }}

@@ -1,11 +1,13 @@
 import { Button } from '@mantine/core';
 import { can } from '@tracking/domain/permissions';
 import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
+import type { TaskKind } from '@tracking/domain/schemas/task';
 import { useState, type ReactNode } from 'react';
 import { useIdentity } from '../../store/use-identity.ts';
 import { RefreshButton } from '../../ui/refresh-button.tsx';
 import { PrintLabelsButton } from '../labels/print-labels-button.tsx';
 import { ServiceDialog } from '../service/service-dialog.tsx';
+import { NewTaskButton } from '../tasks/ask-buttons.tsx';
 import { AssetFormDialog } from './asset-form-dialog.tsx';
 import { CorrectDisposalDialog } from './correct-disposal-dialog.tsx';
 import { DeleteAssetDialog } from './delete-asset-dialog.tsx';
@@ -40,6 +42,7 @@ export function AssetActions({ asset }: { asset: AssetWithStatus }): ReactNode {
         </Button>
       )}
       {isLive && <PrintLabelsButton assets={[asset]} />}
+      {isLive && <NewTaskButton assets={[asset]} firstKind={firstKindFor(asset)} />}
       {isLive && can(member, 'moveAssets') && (
         <Button variant="default" size="xs" onClick={() => setDialog('move')}>
           Move
@@ -64,4 +67,9 @@ export function AssetActions({ asset }: { asset: AssetWithStatus }): ReactNode {
       {dialog === 'restore' && <RestoreAssetDialog asset={asset} onClose={close} />}
     </>
   );
+}
+
+function firstKindFor({ accountId, working }: AssetWithStatus): TaskKind {
+  if (!working) return 'service';
+  return accountId === null ? 'deliver' : 'pickUp';
 }

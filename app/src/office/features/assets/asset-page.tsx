@@ -7,6 +7,7 @@ import { RecordPage } from '../../ui/record-page.tsx';
 import { AssetPicture } from '../attachments/asset-picture.tsx';
 import { LazyAttachments } from '../attachments/lazy-attachments.tsx';
 import { FaultBanner } from '../service/fault-banner.tsx';
+import { OpenTasks } from '../tasks/open-tasks.tsx';
 import { AssetActions } from './asset-actions.tsx';
 import { AssetDetails } from './asset-details.tsx';
 import { AssetStatus } from './asset-status.tsx';
@@ -33,6 +34,7 @@ export default function AssetPage(): ReactNode {
             <AssetStatus asset={asset} />
             <AssetDetails asset={asset} />
           </SimpleGrid>
+          <OpenTasks assetId={asset.id} />
           <LazyAttachments owner={{ assetId: asset.id }} />
           <AssetTabs asset={asset} />
         </>

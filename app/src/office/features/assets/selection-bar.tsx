@@ -3,6 +3,7 @@ import { can } from '@tracking/domain/permissions';
 import type { NamedAsset } from '@tracking/domain/schemas/bulk-assets';
 import { MAX_LABELS_PER_PDF } from '@tracking/domain/schemas/label';
 import { MAX_ASSETS_PER_MOVE } from '@tracking/domain/schemas/move';
+import { MAX_ASSETS_PER_TASK } from '@tracking/domain/schemas/task';
 import { useState, type ReactNode } from 'react';
 import { useIdentity } from '../../store/use-identity.ts';
 import type { PagedList } from '../../store/use-paged-list.ts';
@@ -12,6 +13,7 @@ import { EditAssetsDialog } from '../bulk-assets/edit-assets-dialog.tsx';
 import { RestoreAssetsDialog } from '../bulk-assets/restore-assets-dialog.tsx';
 import { SelectAllButton } from '../bulk-assets/select-all-button.tsx';
 import { PrintLabelsButton } from '../labels/print-labels-button.tsx';
+import { NewTaskButton } from '../tasks/ask-buttons.tsx';
 import { MoveAssetsDialog } from './move-assets-dialog.tsx';
 import classes from './selection-bar.module.css';
 
@@ -53,6 +55,7 @@ export function SelectionBar({ selection, list, total, areDeleted }: SelectionBa
         Clear
       </Button>
       {!areDeleted && count <= MAX_LABELS_PER_PDF && <PrintLabelsButton assets={selection.rows} />}
+      {!areDeleted && count <= MAX_ASSETS_PER_TASK && <NewTaskButton assets={selection.rows} />}
       {!areDeleted && can(member, 'editAssets') && (
         <>
           <Button variant="default" size="xs" onClick={() => open('delete')}>

@@ -11,6 +11,8 @@ import { NewAssetButton } from '../assets/new-asset-button.tsx';
 import { LazyAttachments } from '../attachments/lazy-attachments.tsx';
 import { AccountOrLocationTabs } from '../history/account-or-location-tabs.tsx';
 import { MergeMenu } from '../merges/merge-menu.tsx';
+import { NewTaskButton } from '../tasks/ask-buttons.tsx';
+import { OpenTasks } from '../tasks/open-tasks.tsx';
 import { ActiveButton } from './active-button.tsx';
 import { LocationFacts } from './location-facts.tsx';
 import { LocationFormDialog } from './location-form-dialog.tsx';
@@ -49,10 +51,12 @@ function LocationDetails({ location }: { location: NamedLocation }): ReactNode {
             </Button>
           </>
         )}
+        {active && <NewTaskButton location={location} />}
         {active && <NewAssetButton locationId={id} />}
         {can(member, 'editLocations') && <MergeMenu record={location} />}
       </PageHeader>
       <LocationFacts location={location} />
+      <OpenTasks locationId={id} />
       <LazyAttachments owner={{ locationId: id }} />
       <AccountOrLocationTabs filter={{ locationId: id }} />
       {isEditing && <LocationFormDialog location={location} onClose={editing.close} />}

@@ -17,3 +17,4 @@ export { default as FaultMailPage } from '../service/fault-mail-page.tsx';
 export { default as ModelsPage } from '../service/models-page.tsx';
 export { default as ServicePage } from '../service/service-page.tsx';
 export { default as SettingsPage } from '../settings/settings-page.tsx';
+export { default as TasksPage } from '../tasks/tasks-page.tsx';

@@ -1,6 +1,7 @@
 import { can, type Action } from '@tracking/domain/permissions';
 import type { Grants } from '@tracking/domain/schemas/member';
 import type { LucideIcon } from 'lucide-react';
+import ClipboardList from 'lucide-react/icons/clipboard-list';
 import Inbox from 'lucide-react/icons/inbox';
 import Landmark from 'lucide-react/icons/landmark';
 import LayoutDashboard from 'lucide-react/icons/layout-dashboard';
@@ -29,6 +30,7 @@ const SECTIONS: Section[] = [
   { label: 'Dashboard', href: '/dashboard', icon: LayoutDashboard, access: 'viewReports' },
   { label: 'Attention', href: '/attention', icon: Inbox, access: 'administer' },
   { label: 'Assets', href: ASSET_LIST_PATH, icon: Package, access: 'member' },
+  { label: 'Tasks', href: '/tasks', icon: ClipboardList, access: 'manageTasks' },
   { label: 'Service', href: '/service', icon: Wrench, access: 'serviceAssets' },
   { label: 'Accounts', href: '/accounts', icon: Store, access: 'member' },
   { label: 'Locations', href: '/locations', icon: MapPin, access: 'member' },
