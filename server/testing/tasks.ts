@@ -1,5 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import type { ListedTask, NewTaskFailure, TaskInput } from '@tracking/domain/schemas/task';
+import type { ScanResult } from '@tracking/domain/schemas/scan';
+import type {
+  ListedTask,
+  NewTaskFailure,
+  TaskInput,
+  TaskState,
+} from '@tracking/domain/schemas/task';
 import type { Person } from './person.ts';
 
 /** A pickup of any one machine, unless `fields` say otherwise. */
@@ -22,4 +28,18 @@ export function failureOf(
     reason: 'Closed for the day',
     ...fields,
   };
+}
+
+export function readTask(person: Person, task: { id: string }): Promise<ListedTask> {
+  return person.get(`/tasks/${task.id}`);
+}
+
+export async function stateOf(person: Person, task: { id: string }): Promise<TaskState> {
+  const { state } = await readTask(person, task);
+  return state;
+}
+
+export async function sendFailures(person: Person, failures: unknown[]): Promise<ScanResult[]> {
+  const reply = await person.call<{ results: ScanResult[] }>('POST', '/task-failures', failures);
+  return reply.results;
 }

@@ -1,0 +1,250 @@
+import * as fc from 'fast-check';
+import { expect, test } from 'vitest';
+import type { Task, TaskMachine, TaskWork } from './schemas/task.ts';
+import { countWork, withUnsentWork, workKey } from './task-progress.ts';
+import { workOfMove } from './task-work.ts';
+import { TASK_KINDS } from './tasks.ts';
+import { addMinutes } from './time.ts';
+
+function minute(count: number): string {
+  return addMinutes('2026-03-02T12:00:00.000Z', count);
+}
+
+/** A pickup of any one machine at the café, made at minute 0. */
+function taskOf(fields: Partial<Task> = {}): Task {
+  return {
+    id: 'task',
+    version: 1,
+    kind: 'pickUp',
+    locationId: 'cafe',
+    assetIds: [],
+    machines: [],
+    category: null,
+    count: 1,
+    assigneeId: null,
+    assigneeName: null,
+    dueOn: null,
+    note: null,
+    createdAt: minute(0),
+    createdByName: null,
+    state: 'open',
+    closedAt: null,
+    closedByHand: false,
+    failure: null,
+    work: [],
+    doneCount: 0,
+    wantedCount: 1,
+    ...fields,
+  };
+}
+
+function naming(...given: (string | (Partial<TaskMachine> & { id: string }))[]): Partial<Task> {
+  const usual = { name: 'Brewer', code: '', category: 'Brewer', locationId: 'cafe' };
+  const machines = given.map((machine) => ({
+    ...usual,
+    deletedAt: null,
+    ...(typeof machine === 'string' ? { id: machine } : machine),
+  }));
+  return { machines, assetIds: machines.map(({ id }) => id), count: null };
+}
+
+function did(
+  action: TaskWork['action'],
+  assetId: string,
+  at: number,
+  fields: Partial<TaskWork> = {},
+): TaskWork {
+  const usual = { locationId: 'cafe', category: 'Brewer', isReplacement: false };
+  return { id: `${assetId} at ${at}`, action, assetId, at: minute(at), ...usual, ...fields };
+}
+
+function after(fields: Partial<Task>, ...work: TaskWork[]): Task | undefined {
+  return countWork([taskOf(fields)], work)[0];
+}
+
+function statesOf(tasks: Task[]): string[] {
+  return tasks.map(({ state }) => state);
+}
+
+const FAILURE = { failedAt: minute(1), reason: 'Closed', memberName: 'Dee' };
+const GRINDER = { category: 'Grinder' };
+
+test.each([
+  ['deliver', 'arrived'],
+  ['pickUp', 'left'],
+  ['service', 'serviced'],
+] as const)('a task to %s is done when a machine has %s, as of that time', (kind, action) => {
+  expect(after({ kind }, did(action, 'a', 5))).toMatchObject({
+    state: 'done',
+    closedAt: minute(5),
+  });
+});
+
+test.each<[string, Partial<Task>, TaskWork]>([
+  ['done before the task was made', {}, did('left', 'a', -1)],
+  ['at another location', {}, did('left', 'a', 1, { locationId: 'diner' })],
+  ['of another kind', {}, did('arrived', 'a', 1)],
+  ['on another category', GRINDER, did('left', 'a', 1)],
+  ['on a machine that is not named', naming('b'), did('left', 'a', 1)],
+  ['that leaves a machine where it was', { kind: 'deliver' }, did('stayed', 'a', 1)],
+])('work %s does not count', (_, task, work) => {
+  expect(after(task, work)).toMatchObject({ state: 'open', doneCount: 0 });
+});
+
+test('a named machine that the records already have at the site can still be delivered', () => {
+  expect(after({ kind: 'deliver', ...naming('a') }, did('stayed', 'a', 1))?.state).toBe('done');
+});
+
+test('a named machine may be serviced in the workshop', () => {
+  const repair = did('serviced', 'a', 1, { locationId: 'depot' });
+
+  expect(after({ kind: 'service', ...naming('a') }, repair)?.state).toBe('done');
+});
+
+test('a machine that is moved twice counts as one', () => {
+  const task = after({ count: 3 }, did('left', 'a', 1), did('left', 'a', 2));
+
+  expect(task).toMatchObject({ state: 'open', doneCount: 1, wantedCount: 3 });
+});
+
+test('work counts only for the oldest task that it fits', () => {
+  const newer = taskOf({ id: 'newer', createdAt: minute(1) });
+
+  expect(statesOf(countWork([newer, taskOf()], [did('left', 'a', 2)]))).toEqual(['open', 'done']);
+});
+
+test('a move from one customer to the next does a pickup and a delivery', () => {
+  const delivery = taskOf({ id: 'delivery', kind: 'deliver', locationId: 'diner' });
+  const { action, locationId, ...move } = did('left', 'a', 1);
+  const work = workOfMove({ ...move, fromLocationId: 'cafe', toLocationId: 'diner' });
+
+  expect(statesOf(countWork([taskOf(), delivery], work))).toEqual(['done', 'done']);
+});
+
+test.each<[string, TaskWork, string]>([
+  ['another of its category', did('arrived', 'b', 2), 'done'],
+  ['one of another category', did('arrived', 'b', 2, GRINDER), 'open'],
+  ['whatever a swap puts in', did('arrived', 'b', 2, { ...GRINDER, isReplacement: true }), 'done'],
+  ['the same machine again', did('arrived', 'a', 2), 'open'],
+])('after its machine has left, %s leaves a swap as it should', (_, arrival, state) => {
+  expect(after({ kind: 'swap', ...naming('a') }, did('left', 'a', 1), arrival)?.state).toBe(state);
+});
+
+test('a named machine that is deleted is no longer waited for', () => {
+  const task = after(naming('a', { id: 'sold', deletedAt: minute(2) }), did('left', 'a', 1));
+
+  expect(task).toMatchObject({ state: 'done', wantedCount: 1 });
+});
+
+test('a task whose machines are all deleted is cancelled', () => {
+  const task = after(naming({ id: 'sold', deletedAt: minute(2) }));
+
+  expect(task).toMatchObject({ state: 'cancelled', closedAt: minute(2) });
+});
+
+test('a failed task stays failed until the work is finished', () => {
+  const task = { count: 2, failure: FAILURE };
+
+  expect(after(task, did('left', 'a', 2))?.state).toBe('failed');
+  expect(after(task, did('left', 'a', 2), did('left', 'b', 3))?.state).toBe('done');
+});
+
+test.each([
+  ['cancelled', 'done'],
+  ['done', 'open'],
+] as const)('beside an older task that is %s by hand later, work leaves a task %s', (by, state) => {
+  const closed = taskOf({ state: by, closedByHand: true, closedAt: minute(3) });
+  const newer = taskOf({ id: 'newer', createdAt: minute(1) });
+
+  expect(statesOf(countWork([closed, newer], [did('left', 'a', 2)]))).toEqual([by, state]);
+});
+
+test('unsent work adds to what the server has counted, and repeats none of it', () => {
+  const sent = did('left', 'a', 1);
+  const tasks = countWork([taskOf({ count: 3 })], [sent]);
+
+  expect(withUnsentWork(tasks, [sent, did('left', 'b', 2)], [])[0]?.doneCount).toBe(2);
+});
+
+test('an unsent report makes its task failed', () => {
+  const [task] = withUnsentWork([taskOf()], [], [{ ...FAILURE, taskId: 'task' }]);
+
+  expect(task).toMatchObject({ state: 'failed', failure: FAILURE });
+});
+
+const anyAssetId = fc.constantFrom('a', 'b', 'c', 'd');
+const anyLocationId = fc.constantFrom('cafe', 'diner');
+
+const anyTask = fc
+  .tuple(
+    fc.record({
+      kind: fc.constantFrom(...TASK_KINDS),
+      locationId: anyLocationId,
+      createdAt: fc.nat(3).map(minute),
+    }),
+    fc.oneof(
+      fc.uniqueArray(anyAssetId, { minLength: 1 }).map((ids) => naming(...ids)),
+      fc.record({
+        count: fc.integer({ min: 1, max: 2 }),
+        category: fc.constantFrom(null, 'Brewer'),
+      }),
+    ),
+  )
+  .map(([where, what]) => taskOf({ ...where, ...what }));
+
+const anyWork = fc.record({
+  action: fc.constantFrom('arrived', 'left', 'stayed', 'serviced'),
+  at: fc.nat(6).map(minute),
+  locationId: anyLocationId,
+  assetId: anyAssetId,
+  category: fc.constantFrom(null, 'Brewer', 'Grinder'),
+  isReplacement: fc.boolean(),
+});
+
+function withIds<Item>(items: Item[]): (Item & { id: string })[] {
+  return items.map((item, index) => ({ ...item, id: String(index) }));
+}
+
+const anyTasks = fc.array(anyTask, { maxLength: 6 }).map(withIds);
+const anyDaysWork = fc.array(anyWork, { minLength: 4, maxLength: 20, size: 'max' }).map(withIds);
+const RUNS = { seed: 17, numRuns: 300 };
+
+test('work gives the same tasks in any order, and however often it arrives', () => {
+  const arrivals = anyDaysWork.chain((work) => {
+    const twice = [...work, ...work];
+    return fc.tuple(fc.constant(work), fc.shuffledSubarray(twice, { minLength: twice.length }));
+  });
+
+  fc.assert(
+    fc.property(anyTasks, arrivals, (tasks, [work, shuffled]) => {
+      expect(countWork(tasks, shuffled)).toEqual(countWork(tasks, work));
+    }),
+    RUNS,
+  );
+});
+
+test('no work counts twice', () => {
+  fc.assert(
+    fc.property(anyTasks, anyDaysWork, (tasks, work) => {
+      const keys = countWork(tasks, work).flatMap((task) => task.work.map(workKey));
+
+      expect(new Set(keys).size).toBe(keys.length);
+    }),
+    RUNS,
+  );
+});
+
+test('a phone that lays its later work over the tasks sees what the server will', () => {
+  fc.assert(
+    fc.property(anyTasks, anyDaysWork, (tasks, work) => {
+      const synced = countWork(
+        tasks,
+        work.filter(({ at }) => at < minute(3)),
+      );
+      const unsent = work.filter(({ at }) => at >= minute(3));
+
+      expect(withUnsentWork(synced, unsent, [])).toEqual(countWork(tasks, work));
+    }),
+    RUNS,
+  );
+});
