@@ -91,6 +91,13 @@ test('the worst model has had several faults, and they cost something', async ()
   expect(worst?.costCents).toBeGreaterThan(0);
 });
 
+test.each(['state=open', 'late=true', 'state=failed', 'state=done'])(
+  'a task has %s',
+  async (filter) => {
+    expect(await admin.list(`/tasks?${filter}`)).not.toEqual([]);
+  },
+);
+
 test('some assets have a picture', () => {
   expect(assets.filter((asset) => asset.pictureId !== null)).not.toEqual([]);
 });

@@ -9,6 +9,7 @@ import type { Config } from '../../src/startup/config.ts';
 import { addOpeningAssets } from './add-assets.ts';
 import { addPictures } from './add-pictures.ts';
 import { addSites } from './add-sites.ts';
+import { askForTasks } from './ask-for-tasks.ts';
 import { COMPANY, STAFF } from './data/company.ts';
 import { addVoltageField, setUpCategories } from './define-fields.ts';
 import { createDemoClock } from './demo-clock.ts';
@@ -104,6 +105,7 @@ async function playYear(db: Database, demo: Demo): Promise<void> {
     await takeSnapshots(db, evening, demo.clock.now());
     // The administrator drives no round, and an unused session would expire.
     if (workdaysAgo % WORKDAYS_IN_A_MONTH === 0) await demo.staff.admin.call('GET', '/me');
+    await askForTasks(demo, workdaysAgo);
     await driveRounds(demo, workdaysAgo);
     await playIncidents(demo, workdaysAgo);
     await serviceMachines(demo, workdaysAgo);
