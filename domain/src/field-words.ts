@@ -1,3 +1,4 @@
+import { describeRates } from './dated-rates.ts';
 import { DELETE_REASONS } from './delete-reasons.ts';
 import { extraFieldIdIn } from './extra-values.ts';
 import { GRANTS } from './member-words.ts';
@@ -7,6 +8,7 @@ import { formatMonth } from './month.ts';
 import { formatPercent } from './percent.ts';
 import { ACCOUNT_FIELDS, ASSET_FIELDS, LOCATION_FIELDS, type FieldKind } from './record-fields.ts';
 import type { LoggedChange } from './schemas/history.ts';
+import type { DatedRate } from './schemas/location.ts';
 import { countOf } from './text.ts';
 
 export interface Reader {
@@ -47,6 +49,9 @@ const FIELDS: Record<string, FieldWords> = {
   useTaxPaid: { label: 'Use tax', describe: either('Paid', 'Not paid') },
   active: { label: 'Status', describe: either('Active', 'Deactivated') },
 
+  useTaxRates: { label: 'Rates by date', describe: rates },
+  datedRates: { label: 'Use-tax rates with a date', describe: rates },
+
   locationId: { label: 'Assigned to', describe: recordName },
   dismissedVisit: { label: 'Was seen on a visit to' },
   movedTo: { label: 'Backdated move to' },
@@ -58,6 +63,8 @@ const FIELDS: Record<string, FieldWords> = {
   movedOn: { label: 'Date of the move', describe: date },
   useTaxPaidOn: { label: 'Paid on', describe: date },
   useTaxCents: { label: 'Amount paid', describe: money },
+  useTaxSettledOn: { label: 'Use tax settled on', describe: date },
+  useTaxSettledCents: { label: 'Amount settled', describe: money },
   deleteReason: { label: 'Reason', describe: deleteReason },
   disposedOn: { label: 'Disposal date', describe: date },
   proceedsCents: { label: 'Proceeds', describe: money, unset: 'Not given' },
@@ -168,6 +175,10 @@ function money(cents: unknown, { currency, locale }: Context): string {
 
 function percent(value: unknown, { locale }: Context): string {
   return formatPercent(Number(value), locale);
+}
+
+function rates(value: unknown, { locale }: Context): string {
+  return describeRates(value as DatedRate[], locale);
 }
 
 function meters(value: unknown, { locale }: Context): string {

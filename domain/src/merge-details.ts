@@ -1,7 +1,8 @@
 import { AGREEMENT_FIELDS, endsBeforeStart } from './agreement.ts';
+import { describeRates, hasDates } from './dated-rates.ts';
 import { ACCOUNT_FIELDS, fieldNames, LOCATION_FIELDS } from './record-fields.ts';
 import { MOST_REVENUE_CENTS, type Account } from './schemas/account.ts';
-import type { Location } from './schemas/location.ts';
+import type { DatedRate, Location } from './schemas/location.ts';
 import { nameKey } from './text.ts';
 
 const LONGEST_NOTES = 2000;
@@ -15,7 +16,7 @@ export interface MergedDetails<Fields> {
 }
 
 type AccountDetails = Pick<Account, keyof typeof ACCOUNT_FIELDS | 'extra'>;
-type LocationDetails = Pick<Location, keyof typeof LOCATION_FIELDS>;
+type LocationDetails = Pick<Location, keyof typeof LOCATION_FIELDS> & { useTaxRates?: DatedRate[] };
 
 /** The survivor's gaps are filled, the notes are joined, and the revenues are added up. */
 export function mergeAccountDetails(
@@ -62,7 +63,20 @@ export function mergeLocationDetails(
     // Two locations that differ in being a vehicle clash here, so the pin stays behind.
     survivor.isVehicle ? ['isVehicle', 'lat', 'lng'] : ['lat', 'lng'],
   ]);
-  return withJoinedNotes(fillGaps(survivor, merged, groups), survivor, merged);
+  const details = withJoinedNotes(fillGaps(survivor, merged, groups), survivor, merged);
+  return withDatedRates(details, survivor, merged);
+}
+
+/** Rates are never mixed: the survivor takes all the other's if it has none, and else keeps its own. */
+function withDatedRates(
+  { changes, kept }: MergedDetails<LocationDetails>,
+  { useTaxRates: own = [] }: LocationDetails,
+  { useTaxRates: others = [] }: LocationDetails,
+): MergedDetails<LocationDetails> {
+  const differ = others.length > 0 && describeRates(own) !== describeRates(others);
+  if (!differ || !hasDates([...own, ...others])) return { changes, kept };
+  if (own.length === 0) return { changes: { ...changes, useTaxRates: others }, kept };
+  return { changes, kept: { ...kept, useTaxRates: own } };
 }
 
 /** Each field that is in none of the given groups makes a group by itself. */

@@ -1,7 +1,9 @@
 import type { AssetWithStatus, NewAsset } from '@tracking/domain/schemas/asset';
+import type { DatedRate } from '@tracking/domain/schemas/location';
 import type { TaxAsset } from '@tracking/domain/schemas/tax';
 import type { NewPayments, PaymentBatchResult } from '@tracking/domain/schemas/tax-actions';
 import type { TaxReport } from '@tracking/domain/schemas/tax-report';
+import type { RateHistory } from '@tracking/domain/schemas/use-tax-rates';
 import type { CalendarDate } from '@tracking/domain/time';
 import { companyWithOneAsset, type CompanyWithOneAsset } from './companies.ts';
 import type { Person } from './person.ts';
@@ -54,4 +56,19 @@ export function sellOn(
     disposedOn,
     proceedsCents,
   });
+}
+
+/** Without `from`, it corrects the rate in force. */
+export async function setRate(
+  admin: Person,
+  location: { id: string },
+  useTaxRate: number,
+  from?: CalendarDate,
+): Promise<void> {
+  await admin.call('PUT', '/use-tax-rates', { locationIds: [location.id], useTaxRate, from });
+}
+
+export async function ratesOf(admin: Person, location: { id: string }): Promise<DatedRate[]> {
+  const { rates } = await admin.get<RateHistory>(`/locations/${location.id}/use-tax-rates`);
+  return rates;
 }

@@ -37,6 +37,9 @@ const placeMatchSchema = z.object({
   accountName: text(200).min(1, 'Give a name.').optional(),
 });
 
+/** Asked when a file changes a location's use-tax rate. The answer is `correction` or `new`. */
+export const RATE_QUESTION_ID = 'useTaxRate:change';
+
 /** What the user has decided about a file. A change gives a new preview. */
 export const importChoicesSchema = z.object({
   /** Of a workbook. Null takes the first that holds a list. */
@@ -64,6 +67,8 @@ export const importChoicesSchema = z.object({
     .default(null),
   /** The day of the moves whose rows give no later install date. Null is today. */
   movedOn: calendarDate.nullable().default(null),
+  /** The day on which changed use-tax rates start, if they are no correction. Null is today. */
+  ratesFrom: calendarDate.nullish(),
   skipRows: rowNumbers.default([]),
   /** Rows that would be held back are stored if their reasons, or they themselves, are listed. */
   letThrough: z.array(holdReason, 'Give a list of reasons.').max(20).default([]),

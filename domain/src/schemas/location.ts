@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { withoutZeroPoint } from '../distance.ts';
 import {
   bothCoordinatesOrNone,
+  calendarDate,
   chosenIdSchema,
   contactEmail,
   flag,
@@ -41,7 +42,7 @@ export const locationSchema = z.object({
   lng: z.number().nullable(),
   /** Null when it never had a pin, or nothing is known of where its pin came from. */
   lastPinChange: pinChangeSchema.nullable(),
-  /** A percentage. Null when unset, and absent for all but administrators. */
+  /** The percentage in force today. Null when unset, and absent for all but administrators. */
   useTaxRate: z.number().nullable().optional(),
   active: z.boolean(),
 });
@@ -55,6 +56,10 @@ const useTaxRate = numberBetween(0, 100).refine(
   (rate) => Number(rate.toFixed(4)) === rate,
   'Use at most four decimals.',
 );
+
+/** Only a location's first rate may have no date. With one, it still stands for earlier time. */
+export const datedRateSchema = z.object({ from: calendarDate.nullable(), useTaxRate });
+export type DatedRate = z.output<typeof datedRateSchema>;
 
 export const locationFieldsSchema = z.object({
   accountId: id.nullable().optional(),
@@ -83,10 +88,18 @@ export const newLocationSchema = locationFieldsSchema
 export type NewLocation = z.output<typeof newLocationSchema>;
 
 export const locationEditSchema = locationFieldsSchema
-  .extend({ active: flag })
+  .extend({
+    active: flag,
+    /** The day on which `useTaxRate` starts. Without it, the rate in force is corrected. */
+    useTaxRateFrom: calendarDate,
+  })
   .partial()
   .extend({ version })
   .check(bothCoordinatesOrNone)
+  .refine((edit) => edit.useTaxRateFrom === undefined || typeof edit.useTaxRate === 'number', {
+    path: ['useTaxRate'],
+    error: 'Give the rate that starts on this date.',
+  })
   .overwrite(withoutZeroPoint);
 export type LocationEdit = z.output<typeof locationEditSchema>;
 

@@ -1,5 +1,10 @@
 import { z } from 'zod';
 import { calendarDate, id, text } from './fields.ts';
+import {
+  jurisdictionFilterSchema,
+  jurisdictionSchema,
+  subtotalNameSchema,
+} from './jurisdiction.ts';
 import { pageQuery } from './page.ts';
 import { taxAssetSchema } from './tax.ts';
 import { locationWithRateSchema } from './use-tax.ts';
@@ -23,6 +28,12 @@ export type PropertyTotals = z.output<typeof propertyTotalsSchema>;
 export const propertyLocationSchema = locationWithRateSchema.extend(propertyTotalsSchema.shape);
 export type PropertyLocation = z.output<typeof propertyLocationSchema>;
 
+/** Each state is followed by its counties, and each county by its cities. */
+export const propertySubtotalsSchema = z.object({
+  items: z.array(subtotalNameSchema.extend(propertyTotalsSchema.shape)),
+});
+export type PropertySubtotals = z.output<typeof propertySubtotalsSchema>;
+
 export const propertyAssetSchema = taxAssetSchema
   .pick({ id: true, code: true, name: true, category: true, purchaseDate: true, costCents: true })
   .extend({
@@ -31,6 +42,7 @@ export const propertyAssetSchema = taxAssetSchema
     locationName: z.string(),
     accountName: z.string().nullable(),
     address: z.string().nullable(),
+    ...jurisdictionSchema.shape,
     isAssumed: z.boolean(),
   });
 export type PropertyAsset = z.output<typeof propertyAssetSchema>;
@@ -39,6 +51,7 @@ export const propertyDateSchema = z.object({ date: calendarDate });
 
 export const propertyQuerySchema = pageQuery.extend({
   ...propertyDateSchema.shape,
+  ...jurisdictionFilterSchema.shape,
   /** Searches the locations. */
   q: text(200).optional(),
   locationId: id.optional(),

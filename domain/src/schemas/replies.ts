@@ -35,6 +35,7 @@ import { extraFieldListSchema, extraFieldSchema } from './extra-field.ts';
 import { changeSchema, staySchema } from './history.ts';
 import { undoPreviewSchema } from './import-undo.ts';
 import { importRowSchema, importSchema } from './import.ts';
+import { jurisdictionListSchema } from './jurisdiction.ts';
 import { accountKpisPageSchema, accountKpisSchema, idlePageSchema, kpisSchema } from './kpis.ts';
 import { labelRunSchema } from './label.ts';
 import { countedLocationSchema, namedLocationSchema, routeNamesSchema } from './location.ts';
@@ -50,6 +51,7 @@ import { pinPreviewSchema } from './pin.ts';
 import {
   propertyAssetSchema,
   propertyLocationSchema,
+  propertySubtotalsSchema,
   propertyTotalsSchema,
 } from './property-tax.ts';
 import { listedReceiptSchema, receiptSchema } from './receipt.ts';
@@ -73,9 +75,10 @@ import {
   locationIdsSchema,
   locationRateSchema,
   rateCountsSchema,
+  rateHistorySchema,
   ratesChangedSchema,
 } from './use-tax-rates.ts';
-import { paymentSchema, taxLocationSchema } from './use-tax.ts';
+import { paymentSchema, taxLocationSchema, taxSubtotalsSchema } from './use-tax.ts';
 import { valueCountsSchema } from './value-counts.ts';
 import { trendsSchema } from './trends.ts';
 
@@ -177,9 +180,13 @@ export const repliesSchema = z.object({
     '/tax': taxReportSchema,
     '/tax/book-value': bookValueSchema,
     '/tax/property': propertyTotalsSchema,
+    '/tax/property/subtotals': propertySubtotalsSchema,
+    '/tax/subtotals': taxSubtotalsSchema,
     '/tax/years': taxYearsSchema,
     '/use-tax-rates/counts': rateCountsSchema,
     '/use-tax-rates/ids': locationIdsSchema,
+    '/use-tax-rates/jurisdictions': jurisdictionListSchema,
+    '/locations/:id/use-tax-rates': rateHistorySchema,
   }),
   POST: z.object({
     '/accounts': accountSchema,
@@ -251,6 +258,7 @@ export const repliesSchema = z.object({
     '/settings': settingsSchema,
     '/tasks/:id': listedTaskSchema,
     '/use-tax-rates': ratesChangedSchema,
+    '/locations/:id/use-tax-rates': rateHistorySchema,
   }),
   DELETE: z.object({
     '/accounts/:id': noContent,

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { assetCents, usefulLife } from './asset.ts';
 import { calendarDate, flag, id, text } from './fields.ts';
+import { jurisdictionFilterSchema } from './jurisdiction.ts';
 import { taxAssetFilterSchema, taxYear } from './tax.ts';
 import { paymentFilterSchema } from './use-tax.ts';
 
@@ -28,6 +29,7 @@ const actionSchema = z.strictObject({ year: taxYear, ...selectionSchema.shape })
 
 export const newPaymentsSchema = actionSchema
   .extend({
+    ...jurisdictionFilterSchema.shape,
     /** Searches the locations. */
     q: text(200).optional(),
     /** Today, unless given. */

@@ -48,6 +48,7 @@ export const taxAssetSchema = assetSchema
     locationName: z.string(),
     accountId: z.guid().nullable(),
     accountName: z.string().nullable(),
+    /** That location's on the purchase date, or at the year's end when that date is unknown. */
     useTaxRate: z.number().nullable(),
     useTaxPaid: z.boolean(),
     /** What is due: 0 once it is paid. */

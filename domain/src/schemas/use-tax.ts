@@ -1,5 +1,10 @@
 import { z } from 'zod';
 import { calendarDate, id, queryFlag, text } from './fields.ts';
+import {
+  jurisdictionFilterSchema,
+  jurisdictionSchema,
+  subtotalNameSchema,
+} from './jurisdiction.ts';
 import { pageQuery } from './page.ts';
 import { yearQuerySchema } from './tax.ts';
 
@@ -9,6 +14,7 @@ export const locationWithRateSchema = z.object({
   accountId: z.guid().nullable(),
   accountName: z.string().nullable(),
   address: z.string().nullable(),
+  ...jurisdictionSchema.shape,
   useTaxRate: z.number().nullable(),
 });
 export type LocationWithRate = z.output<typeof locationWithRateSchema>;
@@ -31,18 +37,32 @@ export const useTaxTotalsSchema = z.object({
 export type UseTaxTotals = z.output<typeof useTaxTotalsSchema>;
 
 /** A sum is null when no asset there has the figure. */
-export const taxLocationSchema = locationWithRateSchema.extend({
-  ...useTaxTotalsSchema.shape,
+const taxSumsSchema = useTaxTotalsSchema.extend({
   taxableCostCents: z.int().nullable(),
   useTaxCents: z.int().nullable(),
   thisYearCents: z.int().nullable(),
   earlierCents: z.int().nullable(),
   undatedCents: z.int().nullable(),
 });
+export type TaxSums = z.output<typeof taxSumsSchema>;
+
+/** `useTaxRate` is the one that all its assets share, or else that of the year's end. */
+export const taxLocationSchema = locationWithRateSchema.extend({
+  ...taxSumsSchema.shape,
+  /** The same sums for each rate that its assets were bought under, the lowest first. */
+  byRate: z.array(taxSumsSchema.extend({ useTaxRate: z.number().nullable() })),
+});
 export type TaxLocation = z.output<typeof taxLocationSchema>;
+
+/** Each state is followed by its counties, and each county by its cities. */
+export const taxSubtotalsSchema = z.object({
+  items: z.array(subtotalNameSchema.extend(taxSumsSchema.shape)),
+});
+export type TaxSubtotals = z.output<typeof taxSubtotalsSchema>;
 
 export const taxLocationQuerySchema = pageQuery.extend({
   ...yearQuerySchema.shape,
+  ...jurisdictionFilterSchema.shape,
   q: text(200).optional(),
   locationId: id.optional(),
   lacksRate: queryFlag.optional(),

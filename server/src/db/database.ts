@@ -9,12 +9,15 @@ import type { DB } from './tables.ts';
 export type Database = Kysely<DB>;
 
 const { DATE, INT8, NUMERIC, TIMESTAMPTZ } = pg.types.builtins;
+// pg has no name for the types of arrays.
+const DATE_ARRAY: number = 1182;
 
 // Rows come back in the domain's own types. Every bigint that we store fits a number.
 const types = new pg.TypeOverrides();
 types.setTypeParser(INT8, Number);
 types.setTypeParser(NUMERIC, Number);
 types.setTypeParser(DATE, (date) => date);
+types.setTypeParser(DATE_ARRAY, (dates) => dates.match(/[\d-]+/g) ?? []);
 types.setTypeParser(TIMESTAMPTZ, (time) => new Date(time).toISOString());
 
 // pg reads $USER, which services and containers often leave unset.

@@ -1,6 +1,6 @@
 import { page, type RouteCase } from './fixture.ts';
 
-const rateFilter = { q: 'front', unset: 'true' };
+const rateFilter = { q: 'front', unset: 'true', state: 'WA', county: 'King', city: 'Seattle' };
 
 export const settings: Record<string, RouteCase> = {
   'GET /settings': { access: 'administer' },
@@ -26,6 +26,17 @@ export const settings: Record<string, RouteCase> = {
   'GET /use-tax-rates/ids': { access: 'viewReports', query: () => rateFilter },
   'PUT /use-tax-rates': {
     access: 'administer',
-    body: ({ location }) => ({ locationIds: [location.id], useTaxRate: 8.875 }),
+    body: ({ location }) => ({ locationIds: [location.id], useTaxRate: 8.875, from: '2025-07-01' }),
+  },
+  'GET /use-tax-rates/jurisdictions': { access: 'viewReports' },
+  'GET /locations/:id/use-tax-rates': { access: 'viewReports', record: ({ location }) => location },
+  'PUT /locations/:id/use-tax-rates': {
+    access: 'administer',
+    record: ({ location }) => location,
+    body: ({ location }) => ({
+      version: location.version,
+      rates: [{ from: '2025-07-01', useTaxRate: 9 }],
+    }),
+    usesUpFixture: true,
   },
 };

@@ -4,7 +4,7 @@ const year = '2025';
 const filedYear = { year: String(FILED_YEAR) };
 
 function propertyQuery({ location }: Fixture): Record<string, string> {
-  return { ...page, date: '2026-01-01', q: 'front', locationId: location.id };
+  return { ...page, date: '2026-01-01', q: 'front', locationId: location.id, city: '' };
 }
 
 export const tax: Record<string, RouteCase> = {
@@ -31,14 +31,17 @@ export const tax: Record<string, RouteCase> = {
       q: 'front',
       locationId: location.id,
       lacksRate: 'true',
+      state: 'WA',
     }),
   },
+  'GET /tax/subtotals': { access: 'viewReports', query: () => ({ year }) },
   'GET /tax/payments': {
     access: 'viewReports',
     query: () => ({ ...page, year, q: 'brewer', paidOn: '2026-01-15' }),
   },
   'GET /tax/differences': { access: 'viewReports', query: () => ({ ...page, ...filedYear }) },
   'GET /tax/property': { access: 'viewReports', query: () => ({ date: '2026-01-01' }) },
+  'GET /tax/property/subtotals': { access: 'viewReports', query: () => ({ date: '2026-01-01' }) },
   'GET /tax/property/locations': { access: 'viewReports', query: propertyQuery },
   'GET /tax/property/assets': { access: 'viewReports', query: propertyQuery },
 
@@ -48,6 +51,7 @@ export const tax: Record<string, RouteCase> = {
       year: 2025,
       locationIds: [location.id],
       q: 'front',
+      county: '',
       toVendor: true,
     }),
   },

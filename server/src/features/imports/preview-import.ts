@@ -4,6 +4,7 @@ import type { Transaction } from 'kysely';
 import { getCompany } from '../../db/read-company.ts';
 import type { DB } from '../../db/tables.ts';
 import { errors } from '../../errors.ts';
+import { withRateQuestion } from './deciding/rate-question.ts';
 import { dropOldPreviews } from './drop-old-previews.ts';
 import { loadListFields } from './list-fields.ts';
 import { previewRows } from './preview-rows.ts';
@@ -61,8 +62,12 @@ export async function previewImport(
 
   const { columns } = list;
   const settings = { db, companyId, kind, extraFields, timeZone, today, choices, columns };
-  const { counts, findings } = await previewRows(settings, key, { rowCount, readRows });
-  const preview: Preview = { ...list, ...findings, choices, extraFields };
+  const { counts, replacedRateCount, findings } = await previewRows(settings, key, {
+    rowCount,
+    readRows,
+  });
+  const questions = withRateQuestion(list, choices.answers, replacedRateCount);
+  const preview: Preview = { ...list, ...findings, ...questions, choices, extraFields };
   await updateImport(db, key)
     .set({ ...counts, preview: JSON.stringify(preview) })
     .execute();

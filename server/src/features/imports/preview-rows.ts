@@ -4,6 +4,7 @@ import { noEarlierRows, type ImportContext } from './deciding/context.ts';
 import { skip, type DecidedRow } from './deciding/decision.ts';
 import { findLookAlikeNames } from './deciding/look-alikes.ts';
 import { followMergedPlaces } from './deciding/merged-places.ts';
+import { replacesRate } from './deciding/rate-question.ts';
 import { surveyCustomers } from './deciding/survey-customers.ts';
 import { LIST_KINDS } from './list-kinds.ts';
 import type { List, ParsedRow } from './reading/read-list.ts';
@@ -27,6 +28,7 @@ type Rows = Pick<List, 'rowCount' | 'readRows'>;
 
 interface PreviewedRows {
   counts: RowCounts;
+  replacedRateCount: number;
   findings: RowSummary &
     Pick<Preview, 'unknownPlaces' | 'unknownPlaceCount' | 'lookAlikes' | 'lookAlikeCount'>;
 }
@@ -52,11 +54,13 @@ export async function previewRows(
   const counts = noRows();
   const summary = emptySummary();
   let position = 0;
+  let replacedRateCount = 0;
   for (const batch of batchesOf(list)) {
     const rows = await decideBatch(context, batch, skipped);
     for (const row of rows) {
       counts[`${row.outcome}Rows`] += 1;
       addToSummary(summary, row);
+      if (replacesRate(row)) replacedRateCount += 1;
     }
     const stored = rows.map((content, index) => ({ position: position + index + 1, content }));
     await saveRows(db, key, stored);
@@ -71,7 +75,7 @@ export async function previewRows(
     lookAlikes: lookAlikes.slice(0, MAX_LISTED),
     lookAlikeCount: lookAlikes.length,
   };
-  return { counts, findings };
+  return { counts, replacedRateCount, findings };
 }
 
 /** A row that the user leaves out plays no part: it makes no place, and is nobody's duplicate. */

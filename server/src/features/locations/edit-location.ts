@@ -1,4 +1,6 @@
-import type { LocationEdit } from '@tracking/domain/schemas/location';
+import { changeRates, inOrderOfDate } from '@tracking/domain/dated-rates';
+import type { DatedRate, LocationEdit } from '@tracking/domain/schemas/location';
+import { dateIn } from '@tracking/domain/time';
 import { logEdit } from '../../db/change-log.ts';
 import { changesOf } from '../../db/edits.ts';
 import { nextVersion, type Write } from '../../db/write.ts';
@@ -12,11 +14,15 @@ import { addPinChanges } from '../tracking/pin-changes.ts';
 import { remeasureAssetsAt } from '../tracking/remeasure.ts';
 import { locationKeys } from './create-location.ts';
 import { withRouteSpellings } from './route-spellings.ts';
+import { describeRateChange, ratesOf, toStoredRates } from './stored-rates.ts';
+
+/** `rates` replaces all of the location's use-tax rates. */
+type Edit = LocationEdit & { rates?: DatedRate[] };
 
 export async function editLocation(
   write: Write,
   id: string,
-  given: LocationEdit,
+  { useTaxRate, useTaxRateFrom, rates: givenRates, ...given }: Edit,
   pinSource: 'entered' | 'imported' = 'entered',
 ): Promise<void> {
   const before = await write.db
@@ -28,7 +34,14 @@ export async function editLocation(
   const [edit = given] = await withRouteSpellings(write, [given]);
   const becomesVehicle = edit.isVehicle === true && !before.isVehicle;
   const changes = changesOf(before, becomesVehicle ? { ...edit, lat: null, lng: null } : edit);
-  if (Object.keys(changes).length === 0) return;
+
+  const today = dateIn(write.company.timeZone, write.now);
+  let rates = inOrderOfDate(givenRates ?? ratesOf(before));
+  if (useTaxRate !== undefined)
+    rates = changeRates(rates, { useTaxRate, from: useTaxRateFrom }, today);
+  const rateChange = describeRateChange(ratesOf(before), rates, today);
+
+  if (Object.keys(changes).length === 0 && rateChange === null) return;
   const after = { ...before, ...changes };
 
   if (changes.accountId !== undefined) {
@@ -46,11 +59,22 @@ export async function editLocation(
   const keys = locationKeys(after);
   await write.db
     .updateTable('locations')
-    .set({ ...changes, ...keys, version: nextVersion, changeSeq: write.seq })
+    .set({
+      ...changes,
+      ...keys,
+      ...toStoredRates(rates),
+      version: nextVersion,
+      changeSeq: write.seq,
+    })
     .where('companyId', '=', write.companyId)
     .where('id', '=', id)
     .execute();
-  await logEdit(write, 'location', before, changes);
+  await logEdit(
+    write,
+    'location',
+    { ...before, ...rateChange?.before },
+    { ...changes, ...rateChange?.after },
+  );
   if (changes.active === false) await cancelTasksAt(write, [id]);
   if (keys.ownSearchText !== before.ownSearchText) await copyPlaceSearchText(write, [id]);
 

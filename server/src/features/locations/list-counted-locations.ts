@@ -7,6 +7,7 @@ import type {
 } from '@tracking/domain/schemas/location';
 import type { Member } from '@tracking/domain/schemas/member';
 import type { Page } from '@tracking/domain/schemas/page';
+import type { CalendarDate } from '@tracking/domain/time';
 import { sql, type RawBuilder } from 'kysely';
 import { z } from 'zod';
 import type { Database } from '../../db/database.ts';
@@ -29,6 +30,7 @@ export async function listCountedLocations(
   member: Member,
   limits: LightLimits,
   { sort, cursor, limit, due, visited, ...filter }: CountedLocationQuery,
+  today: CalendarDate,
 ): Promise<Page<CountedLocation>> {
   const { value, schema } = sortValueOf(sort);
   const direction = sort.startsWith('-') ? 'desc' : 'asc';
@@ -39,7 +41,7 @@ export async function listCountedLocations(
     .where('companyId', '=', member.companyId);
 
   // PostgreSQL leaves out whichever of the two joins the order does not use.
-  let locations = selectNamedLocations(db, member)
+  let locations = selectNamedLocations(db, member, today)
     .leftJoin(owners.as('owners'), 'owners.ownerId', 'locations.accountId')
     .leftJoin(counts.as('counts'), 'counts.locationId', 'locations.id')
     .select(['nameOrder', value.as('sortValue')])

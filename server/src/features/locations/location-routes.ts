@@ -25,6 +25,7 @@ import { requirePermission } from '../../http/access.ts';
 import type { Api } from '../../http/api.ts';
 import { readReport } from '../../http/read-report.ts';
 import type { Services } from '../../services.ts';
+import { todayFor } from '../../today.ts';
 import { createLocation } from './create-location.ts';
 import { editLocation } from './edit-location.ts';
 import { listCountedLocations } from './list-counted-locations.ts';
@@ -41,7 +42,8 @@ export function locationRoutes(api: Api, services: Services): void {
       querystring: locationQuerySchema,
       response: { 200: pageOf(namedLocationSchema) },
     },
-    handler: ({ caller, query }) => listLocations(services.db, caller.member, query),
+    handler: ({ caller, query }) =>
+      listLocations(services.db, caller.member, query, todayFor(caller, services)),
   });
 
   api.get('/locations/counts', {
@@ -54,7 +56,7 @@ export function locationRoutes(api: Api, services: Services): void {
     handler: ({ caller, query }, reply) => {
       const limits = lightLimits(caller.company, services.clock.now());
       return readReport(services, reply, (db) =>
-        listCountedLocations(db, caller.member, limits, query),
+        listCountedLocations(db, caller.member, limits, query, todayFor(caller, services)),
       );
     },
   });
@@ -86,7 +88,8 @@ export function locationRoutes(api: Api, services: Services): void {
       params: idParams,
       response: { 200: namedLocationSchema },
     },
-    handler: ({ caller, params }) => getLocation(services.db, caller.member, params.id),
+    handler: ({ caller, params }) =>
+      getLocation(services.db, caller.member, params.id, todayFor(caller, services)),
   });
 
   api.post('/locations', {
@@ -101,7 +104,7 @@ export function locationRoutes(api: Api, services: Services): void {
       if (typeof body.useTaxRate === 'number') requirePermission(caller.member, 'administer');
       return writeCompany(services, caller.member, async (write) => {
         const id = await createLocation(write, body);
-        return getLocation(write.db, caller.member, id);
+        return getLocation(write.db, caller.member, id, todayFor(caller, services));
       });
     },
   });
@@ -111,7 +114,7 @@ export function locationRoutes(api: Api, services: Services): void {
     schema: {
       summary: 'Edit a location',
       description:
-        'Null for `lat` and `lng` removes the pin. Only administrators may set `useTaxRate`.',
+        'Null for `lat` and `lng` removes the pin. Only administrators may set `useTaxRate`, which corrects the rate in force unless `useTaxRateFrom` says when it starts.',
       params: idParams,
       body: locationEditSchema,
       response: { 200: namedLocationSchema },
@@ -120,7 +123,7 @@ export function locationRoutes(api: Api, services: Services): void {
       if (body.useTaxRate !== undefined) requirePermission(caller.member, 'administer');
       return writeCompany(services, caller.member, async (write) => {
         await editLocation(write, params.id, body);
-        return getLocation(write.db, caller.member, params.id);
+        return getLocation(write.db, caller.member, params.id, todayFor(caller, services));
       });
     },
   });
@@ -153,7 +156,7 @@ export function locationRoutes(api: Api, services: Services): void {
     handler: ({ caller, params, body }) =>
       writeCompany(services, caller.member, async (write) => {
         await undoPinChange(write, params.id, body.version);
-        return getLocation(write.db, caller.member, params.id);
+        return getLocation(write.db, caller.member, params.id, todayFor(caller, services));
       }),
   });
 }

@@ -1,9 +1,11 @@
 import type { Account } from '@tracking/domain/schemas/account';
-import type { NamedLocation } from '@tracking/domain/schemas/location';
+import type { DatedRate, NamedLocation } from '@tracking/domain/schemas/location';
 import type { Member } from '@tracking/domain/schemas/member';
+import type { CalendarDate } from '@tracking/domain/time';
 import type { Database } from '../../db/database.ts';
 import { errors } from '../../errors.ts';
 import { getAccount, selectAccounts } from '../accounts/read-accounts.ts';
+import { getRateHistory } from '../locations/rate-history.ts';
 import { getLocation, selectNamedLocations } from '../locations/read-locations.ts';
 import { getAccountRow } from '../revenue/account-row.ts';
 import { findSurvivors } from '../tracking/follow-merges.ts';
@@ -12,6 +14,8 @@ export interface MergePair<Record> {
   merged: Record;
   survivor: Record;
 }
+
+export type LocationWithRates = NamedLocation & { useTaxRates: DatedRate[] };
 
 /** Two accounts that may be merged, each with its typed annual revenue. Refuses any others. */
 export async function getAccountPair(
@@ -42,9 +46,10 @@ export async function getLocationPair(
   member: Member,
   id: string,
   intoId: string,
-): Promise<MergePair<NamedLocation>> {
-  const merged = await getLocation(db, member, id);
-  const survivor = await selectNamedLocations(db, member)
+  today: CalendarDate,
+): Promise<MergePair<LocationWithRates>> {
+  const merged = await getLocation(db, member, id, today);
+  const survivor = await selectNamedLocations(db, member, today)
     .where('id', '=', intoId)
     .executeTakeFirstOrThrow(() => errors.unknownReference('intoId', 'location'));
   if (merged.accountId !== survivor.accountId) {
@@ -55,7 +60,12 @@ export async function getLocationPair(
     throw errors.invalid({ intoId });
   }
   await checkPair(db, member, 'location', { merged, survivor });
-  return { merged, survivor };
+
+  async function withRates(location: NamedLocation): Promise<LocationWithRates> {
+    const { rates } = await getRateHistory(db, member.companyId, location.id);
+    return { ...location, useTaxRates: rates };
+  }
+  return { merged: await withRates(merged), survivor: await withRates(survivor) };
 }
 
 async function checkPair(

@@ -12,6 +12,7 @@ import { writeCompany } from '../../db/write.ts';
 import type { Api } from '../../http/api.ts';
 import { readReport } from '../../http/read-report.ts';
 import type { Services } from '../../services.ts';
+import { todayFor } from '../../today.ts';
 import { getAccount } from '../accounts/read-accounts.ts';
 import { getLocation } from '../locations/read-locations.ts';
 import { takeDeleteStep } from './delete-places.ts';
@@ -62,9 +63,11 @@ export function mergeRoutes(api: Api, services: Services): void {
       querystring: mergeSchema,
       response: { 200: locationMergePreviewSchema },
     },
-    handler: ({ caller: { member, company }, params, query }, reply) =>
+    handler: ({ caller, params, query }, reply) =>
       readReport(services, reply, async (db) => {
-        const pair = await getLocationPair(db, member, params.id, query.intoId);
+        const { member, company } = caller;
+        const today = todayFor(caller, services);
+        const pair = await getLocationPair(db, member, params.id, query.intoId, today);
         const limits = lightLimits(company, services.clock.now());
         return previewLocationMerge({ db, companyId: company.id }, pair, limits);
       }),
@@ -79,11 +82,12 @@ export function mergeRoutes(api: Api, services: Services): void {
       body: mergeSchema,
       response: { 200: namedLocationSchema },
     },
-    handler: ({ caller: { member }, params, body }) =>
-      writeCompany(services, member, async (write) => {
-        const pair = await getLocationPair(write.db, member, params.id, body.intoId);
+    handler: ({ caller, params, body }) =>
+      writeCompany(services, caller.member, async (write) => {
+        const today = todayFor(caller, services);
+        const pair = await getLocationPair(write.db, caller.member, params.id, body.intoId, today);
         await mergeLocations(write, pair);
-        return getLocation(write.db, member, body.intoId);
+        return getLocation(write.db, caller.member, body.intoId, today);
       }),
   });
 

@@ -20,7 +20,7 @@ import { matchesFilter } from '../assets/filter-assets.ts';
 import { countByColours } from '../locations/preview-pin.ts';
 import { TRACKING_COLUMNS } from '../tracking/tracked-assets.ts';
 import { listLocationNames } from './location-names.ts';
-import type { MergePair } from './merge-pairs.ts';
+import type { LocationWithRates, MergePair } from './merge-pairs.ts';
 
 type Scope = { db: Database; companyId: string };
 
@@ -52,7 +52,7 @@ export async function previewAccountMerge(
 
 export async function previewLocationMerge(
   scope: Scope,
-  pair: MergePair<NamedLocation>,
+  pair: MergePair<LocationWithRates>,
   limits: LightLimits,
 ): Promise<LocationMergePreview> {
   const { merged, survivor } = pair;

@@ -10,7 +10,7 @@ import { rememberNames } from '../removals/merged-names.ts';
 import { recordRemovals } from '../removals/record-removals.ts';
 import { continueMerges } from './continue-merges.ts';
 import { listLocationNames } from './location-names.ts';
-import type { MergePair } from './merge-pairs.ts';
+import type { LocationWithRates, MergePair } from './merge-pairs.ts';
 
 const TABLE_OF = { account: 'accounts', location: 'locations' } as const;
 
@@ -33,10 +33,14 @@ export async function mergeAccounts(write: Write, pair: MergePair<Account>): Pro
   await rememberNames(write, merged.id, { name, customerNumber, sites });
 }
 
-export async function mergeLocations(write: Write, pair: MergePair<NamedLocation>): Promise<void> {
+export async function mergeLocations(
+  write: Write,
+  pair: MergePair<LocationWithRates>,
+): Promise<void> {
   const { merged, survivor } = pair;
   const { changes, kept } = mergeLocationDetails(survivor, merged);
-  await editLocation(write, survivor.id, { ...changes, version: survivor.version });
+  const { useTaxRates: rates, ...details } = changes;
+  await editLocation(write, survivor.id, { ...details, rates, version: survivor.version });
   await startMerge(write, 'location', pair, kept);
   const { name, address, city, state, postalCode } = merged;
   await rememberNames(write, merged.id, { name, address, city, state, postalCode });

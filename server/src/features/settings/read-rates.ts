@@ -1,3 +1,5 @@
+import { rateOn } from '@tracking/domain/dated-rates';
+import type { JurisdictionList } from '@tracking/domain/schemas/jurisdiction';
 import type { Page } from '@tracking/domain/schemas/page';
 import type {
   LocationIds,
@@ -7,15 +9,18 @@ import type {
   RateQuery,
 } from '@tracking/domain/schemas/use-tax-rates';
 import { nameOrder } from '@tracking/domain/sort-order';
-import { sql, type SelectQueryBuilder } from 'kysely';
+import type { CalendarDate } from '@tracking/domain/time';
+import { sql, type Expression, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import { z } from 'zod';
+import { allOf } from '../../db/conditions.ts';
 import type { Database } from '../../db/database.ts';
 import type { DB } from '../../db/tables.ts';
 import { decodeCursor, sortKey, toPage } from '../../http/cursor.ts';
+import { listJurisdictions, matchesJurisdiction } from '../locations/filter-jurisdiction.ts';
 import { matchesLocationFilter } from '../locations/filter-locations.ts';
+import { hasNoRate, RATE_COLUMNS, ratesOf } from '../locations/stored-rates.ts';
 
 const positionSchema = z.tuple([sortKey, sortKey]);
-const hasNoRate = sql<boolean>`use_tax_rate is null`;
 // Storage has no account, and comes first.
 const accountOrder = sql<string>`coalesce(accounts.name_order, '')`;
 
@@ -24,24 +29,32 @@ export async function listRates(
   db: Database,
   companyId: string,
   { cursor, limit, ...filter }: RateQuery,
+  today: CalendarDate,
 ): Promise<Page<LocationRate>> {
-  let locations = matching(db, companyId, filter).leftJoin('accounts', (join) =>
-    join.on('accounts.companyId', '=', companyId).onRef('accounts.id', '=', 'accountId'),
-  );
+  const isMatch = await matchesRateFilter(db, companyId, filter);
+  let locations = ofCompany(db, companyId)
+    .where(isMatch)
+    .leftJoin('accounts', (join) =>
+      join.on('accounts.companyId', '=', companyId).onRef('accounts.id', '=', 'accountId'),
+    );
   if (cursor) {
     const after = sql.join(decodeCursor(cursor, positionSchema));
     locations = locations.where(sql<boolean>`(${accountOrder}, locations.name_order) > (${after})`);
   }
 
   const rows = await locations
-    .select(['locations.id', 'locations.name', 'locations.active', 'useTaxRate'])
-    .select(['address', 'city', 'state', 'postalCode'])
+    .select(['locations.id', 'locations.name', 'locations.active', ...RATE_COLUMNS])
+    .select(['address', 'city', 'county', 'state', 'postalCode'])
     .select(['accountId', 'accounts.name as accountName'])
     .orderBy(accountOrder)
     .orderBy('locations.nameOrder')
     .limit(limit + 1)
     .execute();
-  return toPage(rows, limit, (row) => [
+  const items = rows.map(({ rateDates, datedRates, ...location }) => {
+    const rates = ratesOf({ ...location, rateDates, datedRates });
+    return { ...location, useTaxRate: rateOn(rates, today), rates };
+  });
+  return toPage(items, limit, (row) => [
     row.accountName === null ? '' : nameOrder(row.accountName),
     nameOrder(row.name),
   ]);
@@ -52,10 +65,11 @@ export async function countRates(
   companyId: string,
   filter: RateFilter,
 ): Promise<RateCounts> {
-  return matching(db, companyId, filter)
+  return ofCompany(db, companyId)
+    .where(await matchesRateFilter(db, companyId, filter))
     .select(({ fn }) => [
       fn.countAll<number>().as('all'),
-      fn.countAll<number>().filterWhere(hasNoRate).as('unset'),
+      fn.countAll<number>().filterWhere(hasNoRate('locations')).as('unset'),
     ])
     .executeTakeFirstOrThrow();
 }
@@ -65,18 +79,32 @@ export async function listMatchingIds(
   companyId: string,
   filter: RateFilter,
 ): Promise<LocationIds> {
-  const locations = await matching(db, companyId, filter).select('id').execute();
+  const locations = await ofCompany(db, companyId)
+    .where(await matchesRateFilter(db, companyId, filter))
+    .select('id')
+    .execute();
   return { locationIds: locations.map(({ id }) => id) };
 }
 
-function matching(
+export async function listRateJurisdictions(
   db: Database,
   companyId: string,
-  { q, unset }: RateFilter,
-): SelectQueryBuilder<DB, 'locations', object> {
-  const locations = db
-    .selectFrom('locations')
-    .where('locations.companyId', '=', companyId)
-    .where(matchesLocationFilter({ q }));
-  return unset ? locations.where(hasNoRate) : locations;
+): Promise<JurisdictionList> {
+  return { items: await listJurisdictions(db, ofCompany(db, companyId).selectAll()) };
+}
+
+function ofCompany(db: Database, companyId: string): SelectQueryBuilder<DB, 'locations', object> {
+  return db.selectFrom('locations').where('locations.companyId', '=', companyId);
+}
+
+async function matchesRateFilter(
+  db: Database,
+  companyId: string,
+  { q, unset, ...jurisdiction }: RateFilter,
+): Promise<Expression<SqlBool>> {
+  return allOf([
+    matchesLocationFilter({ q }),
+    await matchesJurisdiction(db, ofCompany(db, companyId).selectAll(), jurisdiction),
+    ...(unset ? [hasNoRate('locations')] : []),
+  ]);
 }

@@ -1,16 +1,25 @@
+import { changeRates } from '@tracking/domain/dated-rates';
 import type { RateEdit, RatesChanged } from '@tracking/domain/schemas/use-tax-rates';
+import { dateIn } from '@tracking/domain/time';
+import { sql } from 'kysely';
 import { logChanges } from '../../db/change-log.ts';
 import { anyOf } from '../../db/conditions.ts';
-import { nextVersion, type Write } from '../../db/write.ts';
+import type { Write } from '../../db/write.ts';
 import { errors } from '../../errors.ts';
+import {
+  describeRateChange,
+  RATE_COLUMNS,
+  ratesOf,
+  toStoredRates,
+} from '../locations/stored-rates.ts';
 
 export async function setRates(
   write: Write,
-  { locationIds, useTaxRate }: RateEdit,
+  { locationIds, ...change }: RateEdit,
 ): Promise<RatesChanged> {
   const locations = await write.db
     .selectFrom('locations')
-    .select(['id', 'useTaxRate'])
+    .select(['id', ...RATE_COLUMNS])
     .where('companyId', '=', write.companyId)
     .where('id', '=', anyOf(locationIds))
     .execute();
@@ -18,21 +27,32 @@ export async function setRates(
     throw errors.unknownReference('locationIds', 'location');
   }
 
-  const changing = locations.filter((location) => location.useTaxRate !== useTaxRate);
-  await write.db
-    .updateTable('locations')
-    .set({ useTaxRate, version: nextVersion, changeSeq: write.seq })
-    .where('companyId', '=', write.companyId)
-    .where('id', '=', anyOf(changing.map(({ id }) => id)))
-    .execute();
+  const today = dateIn(write.company.timeZone, write.now);
+  const changing = locations.flatMap(({ id, ...stored }) => {
+    const rates = changeRates(ratesOf(stored), change, today);
+    const logged = describeRateChange(ratesOf(stored), rates, today);
+    return logged ? { id, rates, logged } : [];
+  });
+
+  const rows = changing.map(({ id, rates }) => ({ id, ...toStoredRates(rates) }));
+  await sql`
+    update locations set
+      use_tax_rate = given."useTaxRate",
+      rate_dates = given."rateDates",
+      dated_rates = given."datedRates",
+      version = version + 1,
+      change_seq = ${write.seq}
+    from json_to_recordset(${JSON.stringify(rows)})
+      as given (id uuid, "useTaxRate" numeric, "rateDates" date[], "datedRates" numeric[])
+    where locations.company_id = ${write.companyId} and locations.id = given.id
+  `.execute(write.db);
   await logChanges(
     write,
-    changing.map((before) => ({
+    changing.map(({ id, logged }) => ({
       recordType: 'location',
-      recordId: before.id,
+      recordId: id,
       action: 'edited',
-      before,
-      after: { useTaxRate },
+      ...logged,
     })),
   );
   return { changed: changing.length };

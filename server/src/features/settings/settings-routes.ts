@@ -1,4 +1,6 @@
 import { companyEditSchema, settingsSchema } from '@tracking/domain/schemas/company';
+import { idParams } from '@tracking/domain/schemas/fields';
+import { jurisdictionListSchema } from '@tracking/domain/schemas/jurisdiction';
 import { pageOf } from '@tracking/domain/schemas/page';
 import { phoneSetupQuery, phoneSetupSchema } from '@tracking/domain/schemas/phone-setup';
 import {
@@ -7,6 +9,8 @@ import {
   rateCountsSchema,
   rateEditSchema,
   rateFilterSchema,
+  rateHistoryEditSchema,
+  rateHistorySchema,
   rateQuerySchema,
   ratesChangedSchema,
 } from '@tracking/domain/schemas/use-tax-rates';
@@ -15,9 +19,12 @@ import { readSnapshot } from '../../db/snapshot.ts';
 import { writeCompany } from '../../db/write.ts';
 import type { Api } from '../../http/api.ts';
 import type { Services } from '../../services.ts';
+import { todayFor } from '../../today.ts';
+import { editLocation } from '../locations/edit-location.ts';
+import { getRateHistory } from '../locations/rate-history.ts';
 import { editSettings } from './edit-settings.ts';
 import { readPhoneSetup } from './read-phone-setup.ts';
-import { countRates, listMatchingIds, listRates } from './read-rates.ts';
+import { countRates, listMatchingIds, listRateJurisdictions, listRates } from './read-rates.ts';
 import { setRates } from './set-rates.ts';
 
 export function settingsRoutes(api: Api, services: Services): void {
@@ -57,7 +64,10 @@ export function settingsRoutes(api: Api, services: Services): void {
       querystring: rateQuerySchema,
       response: { 200: pageOf(locationRateSchema) },
     },
-    handler: ({ caller, query }) => listRates(db, caller.company.id, query),
+    handler: ({ caller, query }) =>
+      readSnapshot(db, (snapshot) =>
+        listRates(snapshot, caller.company.id, query, todayFor(caller, services)),
+      ),
   });
 
   api.get('/use-tax-rates/counts', {
@@ -67,7 +77,8 @@ export function settingsRoutes(api: Api, services: Services): void {
       querystring: rateFilterSchema,
       response: { 200: rateCountsSchema },
     },
-    handler: ({ caller, query }) => countRates(db, caller.company.id, query),
+    handler: ({ caller, query }) =>
+      readSnapshot(db, (snapshot) => countRates(snapshot, caller.company.id, query)),
   });
 
   api.get('/use-tax-rates/ids', {
@@ -77,13 +88,50 @@ export function settingsRoutes(api: Api, services: Services): void {
       querystring: rateFilterSchema,
       response: { 200: locationIdsSchema },
     },
-    handler: ({ caller, query }) => listMatchingIds(db, caller.company.id, query),
+    handler: ({ caller, query }) =>
+      readSnapshot(db, (snapshot) => listMatchingIds(snapshot, caller.company.id, query)),
+  });
+
+  api.get('/use-tax-rates/jurisdictions', {
+    config: { access: 'viewReports' },
+    schema: {
+      summary: 'List the states, counties and cities that locations are in',
+      response: { 200: jurisdictionListSchema },
+    },
+    handler: ({ caller }) => listRateJurisdictions(db, caller.company.id),
+  });
+
+  api.get('/locations/:id/use-tax-rates', {
+    config: { access: 'viewReports' },
+    schema: {
+      summary: 'Read all of a location’s use-tax rates',
+      params: idParams,
+      response: { 200: rateHistorySchema },
+    },
+    handler: ({ caller, params }) => getRateHistory(db, caller.company.id, params.id),
+  });
+
+  api.put('/locations/:id/use-tax-rates', {
+    config: { access: 'administer' },
+    schema: {
+      summary: 'Replace all of a location’s use-tax rates',
+      params: idParams,
+      body: rateHistoryEditSchema,
+      response: { 200: rateHistorySchema },
+    },
+    handler: ({ caller, params, body }) =>
+      writeCompany(services, caller.member, async (write) => {
+        await editLocation(write, params.id, body);
+        return getRateHistory(write.db, caller.company.id, params.id);
+      }),
   });
 
   api.put('/use-tax-rates', {
     config: { access: 'administer' },
     schema: {
       summary: 'Set the use-tax rate of locations',
+      description:
+        'With `from`, the rate starts on that day. Without it, the rate in force is corrected.',
       body: rateEditSchema,
       response: { 200: ratesChangedSchema },
     },

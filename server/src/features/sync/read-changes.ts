@@ -1,6 +1,7 @@
 import type { Asset } from '@tracking/domain/schemas/asset';
 import type { Member } from '@tracking/domain/schemas/member';
 import type { SyncPage, SyncQuery } from '@tracking/domain/schemas/sync';
+import type { CalendarDate } from '@tracking/domain/time';
 import { sql } from 'kysely';
 import { anyOf } from '../../db/conditions.ts';
 import type { Database } from '../../db/database.ts';
@@ -40,6 +41,7 @@ export async function readChanges(
   db: Database,
   member: Member,
   { cursor: given, limit }: SyncQuery,
+  today: CalendarDate,
 ): Promise<Changes> {
   // Read before the rows, so that they hold at least every write up to this number.
   const counter = await db
@@ -62,7 +64,7 @@ export async function readChanges(
   }
 
   const { rows, positions, ...wholeLists } = await readSnapshot(db, async (snapshot) => ({
-    ...(await readChangedRows(snapshot, member, cursor, limit)),
+    ...(await readChangedRows(snapshot, member, cursor, limit, today)),
     categories: await listCategories({ db: snapshot, companyId: member.companyId }),
     fields: await listVisibleFields(snapshot, member),
     routeDrivers: await listRouteDrivers(snapshot, member.companyId),
@@ -85,13 +87,14 @@ async function readChangedRows(
   member: Member,
   cursor: SyncCursor,
   limit: number,
+  today: CalendarDate,
 ): Promise<ChangedRows> {
   const accounts = await selectAccounts(db, member)
     .where(changedAfter(cursor.accounts))
     .orderBy(CHANGE_ORDER)
     .limit(limit)
     .execute();
-  const locations = await selectLocations(db, member)
+  const locations = await selectLocations(db, member, today)
     .where(changedAfter(cursor.locations))
     .orderBy(CHANGE_ORDER)
     .limit(limit - accounts.length)

@@ -1,4 +1,5 @@
 import { syncPageSchema, syncQuerySchema } from '@tracking/domain/schemas/sync';
+import { dateIn } from '@tracking/domain/time';
 import type { Api } from '../../http/api.ts';
 import type { Services } from '../../services.ts';
 import { readChanges } from './read-changes.ts';
@@ -12,7 +13,7 @@ export function syncRoutes(api: Api, { db, clock }: Services): void {
       response: { 200: syncPageSchema },
     },
     handler: async ({ caller: { member, company }, query }) => {
-      const changes = await readChanges(db, member, query);
+      const changes = await readChanges(db, member, query, dateIn(company.timeZone, clock.now()));
       return { ...changes, member, company, serverTime: clock.now() };
     },
   });

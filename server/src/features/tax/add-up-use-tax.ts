@@ -4,6 +4,7 @@ import { purchaseAgeIn, useTaxOn } from '@tracking/domain/use-tax';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { DB } from '../../db/tables.ts';
 import {
+  assetRate,
   heldWithLocations,
   type Books,
   type HeldAsset,
@@ -13,7 +14,7 @@ import { IS_IN_GROUP } from './filter-held.ts';
 
 /** Unpaid assets that differ only in their cost. */
 export interface UnpaidGroup {
-  useTaxRate: number | null;
+  rate: number | null;
   /** The first day of the year of purchase. */
   boughtIn: CalendarDate | null;
   useTaxPaidByNow: boolean;
@@ -29,10 +30,10 @@ export function selectUnpaid(
 > {
   const boughtIn = sql<CalendarDate | null>`date_trunc('year', purchase_date::timestamp)::date`;
   return heldWithLocations(books)
-    .select(['useTaxRate', 'useTaxPaidByNow', boughtIn.as('boughtIn')])
+    .select([assetRate.as('rate'), 'useTaxPaidByNow', boughtIn.as('boughtIn')])
     .select(sql<(number | null)[]>`json_agg(cost_cents)`.as('costs'))
     .where(IS_IN_GROUP.unpaid)
-    .groupBy(['boughtIn', 'useTaxPaidByNow', 'useTaxRate']);
+    .groupBy(['boughtIn', 'useTaxPaidByNow', 'rate']);
 }
 
 export async function addUpUseTax(books: Books): Promise<UseTaxTotals> {
@@ -53,9 +54,9 @@ export function totalsOf(groups: UnpaidGroup[], year: number): UseTaxTotals {
     stillUnpaidCents: 0,
   };
 
-  for (const { useTaxRate, boughtIn, useTaxPaidByNow, costs } of groups) {
+  for (const { rate, boughtIn, useTaxPaidByNow, costs } of groups) {
     const knownCosts = costs.filter((cost) => cost !== null);
-    const taxes = useTaxRate === null ? [] : knownCosts.map((cost) => useTaxOn(cost, useTaxRate));
+    const taxes = rate === null ? [] : knownCosts.map((cost) => useTaxOn(cost, rate));
     const taxCents = sum(taxes);
 
     totals.assetCount += costs.length;

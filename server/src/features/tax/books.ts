@@ -1,4 +1,5 @@
 import type { Company } from '@tracking/domain/schemas/company';
+import type { JurisdictionFilter } from '@tracking/domain/schemas/jurisdiction';
 import {
   sql,
   type Expression,
@@ -9,6 +10,8 @@ import {
 import { anyOf } from '../../db/conditions.ts';
 import type { Database } from '../../db/database.ts';
 import type { DB, FiledAssets, FiledLocations } from '../../db/tables.ts';
+import { matchesJurisdiction } from '../locations/filter-jurisdiction.ts';
+import { rateOnSql } from '../locations/stored-rates.ts';
 import { locationOn } from './location-on.ts';
 import { isFiled } from './read-filings.ts';
 
@@ -95,7 +98,8 @@ export function filedBooks(db: Database, company: Company, year: number): Books 
 export function currentLocations(companyId: string): RawBuilder<LocationWithAccount> {
   return sql`(
     select locations.company_id, locations.id, locations.name, locations.name_order,
-      locations.search_text, use_tax_rate, account_id, accounts.name as account_name,
+      locations.search_text, account_id, accounts.name as account_name,
+      use_tax_rate, rate_dates, dated_rates, state, county, city,
       -- The whole address, as the domain's wholeAddress writes it.
       nullif(concat_ws(', ', address, city, nullif(concat_ws(' ', state, postal_code), '')), '')
         as address,
@@ -105,6 +109,22 @@ export function currentLocations(companyId: string): RawBuilder<LocationWithAcco
       left join accounts on (accounts.company_id, accounts.id) = (locations.company_id, account_id)
     where locations.company_id = ${companyId}
   )`;
+}
+
+/** The rate for a row of `heldWithLocations`: that of its purchase date, or else of the year's end. */
+export const assetRate: RawBuilder<number | null> = rateOnSql(
+  'location',
+  sql`coalesce(held.purchase_date, make_date(held.year, 12, 31))`,
+);
+
+/** The same books, in which only one state, county or city has locations. */
+export async function onlyJurisdiction<Scope extends Pick<Books, 'db' | 'locations'>>(
+  books: Scope,
+  filter: JurisdictionFilter,
+): Promise<Scope> {
+  const isThere = await matchesJurisdiction(books.db, books.locations, filter);
+  const locations = sql`(select * from ${books.locations} as location where ${isThere})`;
+  return { ...books, locations };
 }
 
 export function onlyAssets(books: Books, ids: string[]): Books {

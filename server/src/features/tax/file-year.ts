@@ -17,8 +17,8 @@ const ASSET_COLUMNS = sql`
   disposed_on, delete_reason, proceeds_cents, use_tax_paid, owed_use_tax
 `;
 const LOCATION_COLUMNS = sql`
-  company_id, id, name, name_order, search_text, address, use_tax_rate,
-  account_id, account_name, account_order
+  company_id, id, name, name_order, search_text, address, state, county, city,
+  use_tax_rate, rate_dates, dated_rates, account_id, account_name, account_order
 `;
 
 /** The copy can take seconds, so the write that makes scans wait begins only after it. */

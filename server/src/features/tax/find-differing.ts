@@ -1,5 +1,5 @@
 import { sql, type Expression, type RawBuilder } from 'kysely';
-import { heldWithLocations, optimizationFence, type Books } from './books.ts';
+import { assetRate, heldWithLocations, optimizationFence, type Books } from './books.ts';
 
 /** A filed year, beside what it would be if it were filed today. */
 export interface Comparison {
@@ -84,7 +84,7 @@ function owedIn(books: Books): Expression<unknown> {
     .leftJoin('removedRecords as merged', (join) =>
       join.on('merged.companyId', '=', books.companyId).onRef('merged.id', '=', 'location.id'),
     )
-    .select(['held.id', 'useTaxRate'])
+    .select(['held.id', assetRate.as('useTaxRate')])
     // A location that has been merged since is the same place as its survivor.
     .select(({ fn }) => fn.coalesce('merged.mergedIntoId', 'location.id').as('locationId'))
     .where('owedUseTax', '=', true);

@@ -1,10 +1,12 @@
 import type { Page } from '@tracking/domain/schemas/page';
 import type { TaxLocationQuery, LocationWithRate } from '@tracking/domain/schemas/use-tax';
+import type { CalendarDate } from '@tracking/domain/time';
 import { sql, type Expression, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import { z } from 'zod';
 import { hasWords } from '../../db/conditions.ts';
 import type { DB } from '../../db/tables.ts';
 import { decodeCursor, sortKey, toPage } from '../../http/cursor.ts';
+import { hasNoRate, rateOnSql } from '../locations/stored-rates.ts';
 import type { Books, LocationWithAccount } from './books.ts';
 
 type LocationListQuery = Omit<TaxLocationQuery, 'year'>;
@@ -14,10 +16,11 @@ const positionSchema = z.tuple([sortKey, sortKey]);
 /** An item with the keys that locations are sorted by. */
 export type WithSortKeys<Item> = Item & Pick<LocationWithAccount, 'accountOrder' | 'nameOrder'>;
 
-/** The locations past the cursor, in the order of their accounts. */
+/** The locations past the cursor, in the order of their accounts, with their rates on that date. */
 export function selectLocationsByAccount(
   { db, locations }: Pick<Books, 'db' | 'locations'>,
   { cursor, ...filter }: Omit<LocationListQuery, 'limit'>,
+  date: CalendarDate,
 ): SelectQueryBuilder<
   DB & { location: LocationWithAccount },
   'location',
@@ -25,7 +28,8 @@ export function selectLocationsByAccount(
 > {
   const matching = db
     .selectFrom(locations.as('location'))
-    .select(['id', 'name', 'accountId', 'accountName', 'address', 'useTaxRate'])
+    .select(['id', 'name', 'accountId', 'accountName', 'address', 'state', 'county', 'city'])
+    .select(rateOnSql('location', date).as('useTaxRate'))
     .select(['accountOrder', 'nameOrder'])
     .where(matchesTaxLocationFilter(filter))
     .orderBy('accountOrder')
@@ -52,6 +56,6 @@ export function matchesTaxLocationFilter({
   const conditions = [sql`true`];
   if (q) conditions.push(hasWords(sql`location.search_text`, q));
   if (locationId) conditions.push(sql`location.id = ${locationId}`);
-  if (lacksRate) conditions.push(sql`location.use_tax_rate is null`);
+  if (lacksRate) conditions.push(hasNoRate('location'));
   return sql`${sql.join(conditions, sql` and `)}`;
 }

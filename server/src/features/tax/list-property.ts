@@ -14,7 +14,7 @@ import { z } from 'zod';
 import { anyOf } from '../../db/conditions.ts';
 import type { Database } from '../../db/database.ts';
 import { decodeCursor, sortKey, toPage } from '../../http/cursor.ts';
-import { currentLocations, optimizationFence } from './books.ts';
+import { currentLocations, onlyJurisdiction, optimizationFence } from './books.ts';
 import { byPurchaseYear, assetsHeldOn, withTotal, type HeldOnDateQuery } from './held-on-date.ts';
 import {
   matchesTaxLocationFilter,
@@ -46,8 +46,9 @@ export async function listPropertyLocations(
 ): Promise<Page<PropertyLocation>> {
   const held = assetsHeldOn(db, company, date);
   const locations = selectLocationsByAccount(
-    { db, locations: currentLocations(company.id) },
+    await onlyJurisdiction({ db, locations: currentLocations(company.id) }, query),
     query,
+    date,
   );
 
   const tried = LOCATIONS_TRIED_PER_ROW * limit;
@@ -85,17 +86,18 @@ export async function listPropertyAssets(
   company: Company,
   { date, cursor, limit, ...filter }: PropertyQuery,
 ): Promise<Page<PropertyAsset>> {
+  const { locations } = await onlyJurisdiction(
+    { db, locations: currentLocations(company.id) },
+    filter,
+  );
   // Without the fences, each moved asset's location would be looked up twice.
   let page = db
     .selectFrom(optimizationFence(assetsHeldOn(db, company, date).selectAll()).as('held'))
-    .innerJoin(
-      optimizationFence(currentLocations(company.id)).as('location'),
-      'location.id',
-      'held.locationId',
-    )
+    .innerJoin(optimizationFence(locations).as('location'), 'location.id', 'held.locationId')
     .select(['held.id', 'code', 'held.name', 'category', 'serial'])
     .select(['purchaseDate', 'costCents', 'isAssumed'])
     .select(['locationId', 'location.name as locationName', 'accountName', 'address'])
+    .select(['state', 'county', 'city'])
     .select(['accountOrder', 'nameOrder', 'codeOrder'])
     .where(matchesTaxLocationFilter(filter))
     .orderBy(ASSET_ORDER)

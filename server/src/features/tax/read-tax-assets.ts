@@ -2,7 +2,7 @@ import { bookYearOf, isDepreciable, type BookFigures } from '@tracking/domain/de
 import { resultOfDisposal } from '@tracking/domain/disposal';
 import type { TaxAsset } from '@tracking/domain/schemas/tax';
 import { useTaxOn } from '@tracking/domain/use-tax';
-import { heldWithLocations, onlyAssets, type Books } from './books.ts';
+import { assetRate, heldWithLocations, onlyAssets, type Books } from './books.ts';
 
 type StoredFields = Omit<TaxAsset, keyof BookFigures | 'gainCents' | 'useTaxCents'>;
 
@@ -22,7 +22,7 @@ export async function readTaxAssets(books: Books, ids: string[]): Promise<TaxAss
     .select(['purchaseDate', 'costCents', 'salvageCents', 'usefulLifeYears'])
     .select(['disposedOn', 'deleteReason', 'proceedsCents'])
     .select(['locationId', 'location.name as locationName', 'accountId', 'accountName'])
-    .select(['useTaxRate', 'useTaxPaid', 'useTaxPaidByNow'])
+    .select([assetRate.as('useTaxRate'), 'useTaxPaid', 'useTaxPaidByNow'])
     .execute();
 
   const byId = new Map(rows.map((row) => [row.id, withFigures(row, books.year)]));

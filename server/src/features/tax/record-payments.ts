@@ -8,8 +8,14 @@ import { dateIn, yearOf } from '@tracking/domain/time';
 import { sql, type SqlBool } from 'kysely';
 import type { Write } from '../../db/write.ts';
 import { errors } from '../../errors.ts';
+import { hasNoRate } from '../locations/stored-rates.ts';
 import { findSurvivors } from '../tracking/follow-merges.ts';
-import { heldWithLocations, openBooks, type HeldWithLocationsQuery } from './books.ts';
+import {
+  heldWithLocations,
+  onlyJurisdiction,
+  openBooks,
+  type HeldWithLocationsQuery,
+} from './books.ts';
 import { refuseWhileFiling } from './filing-lock.ts';
 import { IS_IN_GROUP } from './filter-held.ts';
 import { matchesTaxLocationFilter } from './list-locations.ts';
@@ -17,7 +23,7 @@ import { readTaxAssets } from './read-tax-assets.ts';
 import { matchesSelection, HELD_COLUMNS } from './selection.ts';
 import { setPaid, type StoredPayment } from './set-paid.ts';
 
-const hasAmount = sql<SqlBool>`(held.cost_cents is not null and location.use_tax_rate is not null)`;
+const hasAmount = sql<SqlBool>`(held.cost_cents is not null and not ${hasNoRate('location')})`;
 /** A filed year also lists the assets that an undone import has removed since. */
 const stillExists = sql<SqlBool>`exists (
   select from assets where (company_id, id) = (held.company_id, held.id)
@@ -37,7 +43,7 @@ export async function recordPayments(
 
   await refuseWhileFiling(write);
   const books = await openBooks(write.db, company, year);
-  const unpaid = heldWithLocations(books)
+  const unpaid = heldWithLocations(await onlyJurisdiction(books, request))
     .where(await matchesSelection(write, request, HELD_COLUMNS))
     .where(matchesTaxLocationFilter({ q }))
     .where(IS_IN_GROUP.unpaid)

@@ -1,5 +1,6 @@
 import type { TaxReport } from '@tracking/domain/schemas/tax-report';
 import { sql } from 'kysely';
+import { hasNoRate } from '../locations/stored-rates.ts';
 import { addUpBooks } from './add-up-books.ts';
 import { addUpDisposals } from './add-up-disposals.ts';
 import { selectUnpaid, totalsOf } from './add-up-use-tax.ts';
@@ -40,7 +41,7 @@ async function addUpUnpaid(
 ): Promise<{ useTax: TaxReport['useTax']; locationsWithoutRate: number }> {
   const withoutRate = sql<
     string[] | null
-  >`json_agg(location.id) filter (where use_tax_rate is null)`;
+  >`json_agg(location.id) filter (where ${hasNoRate('location')})`;
   const groups = await selectUnpaid(books).select(withoutRate.as('withoutRate')).execute();
   const locationIds = new Set(groups.flatMap((group) => group.withoutRate ?? []));
   return { useTax: totalsOf(groups, books.year), locationsWithoutRate: locationIds.size };

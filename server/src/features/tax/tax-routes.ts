@@ -4,9 +4,10 @@ import {
   propertyDateSchema,
   propertyLocationSchema,
   propertyQuerySchema,
+  propertySubtotalsSchema,
   propertyTotalsSchema,
 } from '@tracking/domain/schemas/property-tax';
-import { taxAssetQuerySchema, taxAssetSchema } from '@tracking/domain/schemas/tax';
+import { taxAssetQuerySchema, taxAssetSchema, yearQuerySchema } from '@tracking/domain/schemas/tax';
 import { differencePageSchema, differenceQuerySchema } from '@tracking/domain/schemas/tax-filing';
 import {
   bookValueSchema,
@@ -19,6 +20,7 @@ import {
   paymentSchema,
   taxLocationQuerySchema,
   taxLocationSchema,
+  taxSubtotalsSchema,
 } from '@tracking/domain/schemas/use-tax';
 import { dateIn } from '@tracking/domain/time';
 import type { Api } from '../../http/api.ts';
@@ -31,9 +33,10 @@ import { openBooks } from './books.ts';
 import { sendTaxReport } from './exports/send-tax-report.ts';
 import { listDifferences } from './list-differences.ts';
 import { listPayments } from './list-payments.ts';
+import { listPropertySubtotals } from './list-property-subtotals.ts';
 import { getPropertyTotals, listPropertyAssets, listPropertyLocations } from './list-property.ts';
 import { listTaxAssets } from './list-tax-assets.ts';
-import { listTaxLocations } from './list-tax-locations.ts';
+import { listTaxLocations, listTaxSubtotals } from './list-tax-locations.ts';
 import { getTaxYears } from './read-filings.ts';
 import { getTaxReport } from './tax-report.ts';
 
@@ -103,6 +106,19 @@ export function taxRoutes(api: Api, services: Services): void {
       ),
   });
 
+  api.get('/tax/subtotals', {
+    config: { access: 'viewReports' },
+    schema: {
+      summary: 'Add up a year’s use tax by state, county and city',
+      querystring: yearQuerySchema,
+      response: { 200: taxSubtotalsSchema },
+    },
+    handler: ({ caller, query }, reply) =>
+      readReport(services, reply, async (db) =>
+        listTaxSubtotals(await openBooks(db, caller.company, query.year)),
+      ),
+  });
+
   api.get('/tax/payments', {
     config: { access: 'viewReports' },
     schema: {
@@ -134,6 +150,17 @@ export function taxRoutes(api: Api, services: Services): void {
     },
     handler: ({ caller, query }, reply) =>
       readReport(services, reply, (db) => getPropertyTotals(db, caller.company, query.date)),
+  });
+
+  api.get('/tax/property/subtotals', {
+    config: { access: 'viewReports' },
+    schema: {
+      summary: 'Add up the property held on a date by state, county and city',
+      querystring: propertyDateSchema,
+      response: { 200: propertySubtotalsSchema },
+    },
+    handler: ({ caller, query }, reply) =>
+      readReport(services, reply, (db) => listPropertySubtotals(db, caller.company, query.date)),
   });
 
   api.get('/tax/property/locations', {

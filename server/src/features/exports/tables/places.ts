@@ -1,4 +1,5 @@
 import { shownReturnPercent } from '@tracking/domain/account-return';
+import { describeRates, hasDates } from '@tracking/domain/dated-rates';
 import { FIELD_LABELS } from '@tracking/domain/import/fields';
 import { describeMonthCount } from '@tracking/domain/monthly-revenue';
 import { ACCOUNT_FIELDS, fieldNames, LOCATION_FIELDS } from '@tracking/domain/record-fields';
@@ -22,7 +23,7 @@ import { knownSum } from '../known-sum.ts';
 import { rowsAtOnce, rowsByIds } from '../rows.ts';
 import type { ExportContext, Table } from '../table.ts';
 import { extraColumns, stampColumns } from './record-columns.ts';
-import { fieldColumn, NAME_AND_ADDRESS } from './shared-columns.ts';
+import { fieldColumn, JURISDICTION, NAME_AND_ADDRESS } from './shared-columns.ts';
 
 type Account = Required<AccountKpis> & {
   version: number;
@@ -48,6 +49,8 @@ const RATE: Column<LocationRate>[] = [
   ...NAME_AND_ADDRESS,
   fieldColumn('useTaxRate'),
   fieldColumn('active'),
+  ...JURISDICTION,
+  text('Rates by date', ({ rates }) => (hasDates(rates) ? describeRates(rates, 'en-US') : null)),
 ];
 
 export async function accountTable(
@@ -91,19 +94,21 @@ export async function locationTable(
   context: ExportContext,
   query: CountedLocationQuery,
 ): Promise<Table<CountedLocation>> {
-  const { db, member, limits } = context;
+  const { db, member, company, now, limits } = context;
   const rows = await rowsAtOnce((page) =>
-    listCountedLocations(db, member, limits, { ...query, ...page }),
+    listCountedLocations(db, member, limits, { ...query, ...page }, dateIn(company.timeZone, now)),
   );
   const stamp = await stampColumns(context, (row: CountedLocation) => [row.accountName]);
   return { columns: [...LOCATION, ...stamp], rows };
 }
 
 export async function rateTable(
-  { db, company }: ExportContext,
+  { db, company, now }: ExportContext,
   query: RateQuery,
 ): Promise<Table<LocationRate>> {
-  const rows = await rowsAtOnce((page) => listRates(db, company.id, { ...query, ...page }));
+  const rows = await rowsAtOnce((page) =>
+    listRates(db, company.id, { ...query, ...page }, dateIn(company.timeZone, now)),
+  );
   return { columns: RATE, rows };
 }
 

@@ -28,7 +28,9 @@ export async function extraColumns(
 }
 
 /** The id and version by which an import of this file leaves newer work alone. */
-export async function stampColumns<Row extends { id: string; version: number }>(
+export async function stampColumns<
+  Row extends { id: string; version: number; useTaxRate?: number | null },
+>(
   { db, company }: ExportContext,
   placeNamesOf: (row: Row) => (string | null)[],
 ): Promise<Column<Row>[]> {
@@ -37,7 +39,12 @@ export async function stampColumns<Row extends { id: string; version: number }>(
     text(FIELD_LABELS.recordId, ({ id }) => id),
     text(FIELD_LABELS.recordVersion, (row) => {
       const placeHash = hashOfPlace(placeNamesOf(row));
-      return writeStamp({ version: row.version, logPosition, placeHash });
+      return writeStamp({
+        version: row.version,
+        logPosition,
+        placeHash,
+        useTaxRate: row.useTaxRate,
+      });
     }),
   ];
 }

@@ -1,7 +1,9 @@
 import { FIELD_LABELS, IMPORT_FIELDS, type ImportField } from '@tracking/domain/import/fields';
+import { JURISDICTION_LEVELS } from '@tracking/domain/jurisdictions';
 import { describeLight } from '@tracking/domain/light';
 import type { FieldKind } from '@tracking/domain/record-fields';
 import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
+import type { Jurisdiction } from '@tracking/domain/schemas/jurisdiction';
 import { STATUS_NAMES } from '@tracking/domain/status-names';
 import { number, text, type Column, type ColumnType } from '../columns.ts';
 
@@ -52,6 +54,8 @@ export const NAME_AND_ADDRESS: Column<{
   text(FIELD_LABELS.locationName, (location) => location.name),
   fieldColumn('address'),
 ];
+
+export const JURISDICTION: Column<Jurisdiction>[] = JURISDICTION_LEVELS.map(fieldColumn);
 
 export const LIGHT: Column<AssetWithStatus>[] = [
   text('Light', (asset) => STATUS_NAMES[asset.status]),

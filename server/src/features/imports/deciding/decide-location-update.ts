@@ -17,6 +17,7 @@ import {
   type Problems,
 } from './decision.ts';
 import { siblingKey, type LocationRecords, type StoredLocation } from './load-locations.ts';
+import { startOfNewRates } from './rate-question.ts';
 import { holdsOfConflicts, meantChanges, noteOfKept } from './since-export.ts';
 
 export interface LocationUpdatePlan {
@@ -58,7 +59,13 @@ export function decideLocationUpdate(
 
   const accountName = owner?.name ?? null;
   const after = { accountName, ...before, ...details, locationName: newName };
-  const plan: LocationUpdatePlan = { action: 'update', id, edit: { ...fields, version } };
+  const useTaxRateFrom =
+    typeof details.useTaxRate === 'number' ? startOfNewRates(context) : undefined;
+  const plan: LocationUpdatePlan = {
+    action: 'update',
+    id,
+    edit: { ...fields, useTaxRateFrom, version },
+  };
   const shownRow = { ...row, note: noteOfKept(context, kept) };
   const decision = update(shownRow, { accountName, ...before }, after, plan);
   return unlessHeld(context, decision, holdsOfConflicts(context, conflicts));

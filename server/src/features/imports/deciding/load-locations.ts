@@ -2,6 +2,7 @@ import { fieldNames, LOCATION_FIELDS } from '@tracking/domain/record-fields';
 import type { LocationFields } from '@tracking/domain/schemas/location';
 import { nameKey } from '@tracking/domain/text';
 import { anyOf } from '../../../db/conditions.ts';
+import { rateOnSql } from '../../locations/stored-rates.ts';
 import type { ImportContext } from './context.ts';
 import type { ListRow } from './decision.ts';
 import { findIdsWithAssets } from './ids-with-assets.ts';
@@ -35,7 +36,7 @@ export async function loadLocationRecords(
   rows: ListRow[],
   accountIds: string[],
 ): Promise<LocationRecords> {
-  const { db, companyId } = context;
+  const { db, companyId, today } = context;
   const ids = anyOf(rows.flatMap(({ values }) => values.recordId ?? []));
   const nameKeys = anyOf(rows.flatMap(({ values }) => values.locationName ?? []).map(nameKey));
   const ofCompany = db.selectFrom('locations').where('companyId', '=', companyId);
@@ -49,7 +50,9 @@ export async function loadLocationRecords(
     .where('id', '=', ownerIds)
     .execute();
   const found = await ofCompany
-    .select(['id', 'version', 'accountId', 'name', 'active', ...fieldNames(LOCATION_FIELDS)])
+    .select(['id', 'version', 'accountId', 'name', 'active'])
+    .select(fieldNames(LOCATION_FIELDS).filter((field) => field !== 'useTaxRate'))
+    .select(rateOnSql('locations', today).as('useTaxRate'))
     .where((eb) => eb('accountId', 'is', null).or('accountId', '=', ownerIds))
     .where((eb) => eb('nameKey', '=', nameKeys).or('id', '=', ids))
     .execute();

@@ -41,7 +41,7 @@ interface LoggedFields {
 export async function loadSinceExport(
   { db, companyId, kind }: ImportContext,
   rows: ListRow[],
-  records: Map<string, { version: number }>,
+  records: Map<string, { version: number; useTaxRate?: number | null }>,
 ): Promise<Map<number, SinceExport>> {
   const stamped = rows.flatMap(({ row, values: { recordId = '', recordVersion = '' } }) => {
     const record = records.get(recordId);
@@ -60,12 +60,16 @@ export async function loadSinceExport(
   const logByRow = Map.groupBy(logged, ({ row }) => row);
 
   const since = new Map<number, SinceExport>();
-  for (const { row, placeHash, isStale } of stamped) {
+  for (const { row, recordId, placeHash, useTaxRate, isStale } of stamped) {
     const log = logByRow.get(row) ?? [];
     // After a restore from a backup, the log cannot say what changed.
     if (isStale && log.length === 0) continue;
     const hasMoved = log.some(({ fields }) => 'locationId' in fields);
-    since.set(row, { placeHash, hasMoved, exportedValues: earliestValues(kind, log) });
+    const exportedValues = earliestValues(kind, log);
+    if (useTaxRate !== undefined && useTaxRate !== records.get(recordId)?.useTaxRate) {
+      exportedValues.useTaxRate = useTaxRate;
+    }
+    since.set(row, { placeHash, hasMoved, exportedValues });
   }
   return since;
 }

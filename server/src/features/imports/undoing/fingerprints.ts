@@ -23,7 +23,7 @@ const HASHED_COLUMNS: Record<CreatedType, string[]> = {
     ...['categoryId', 'extra', 'installedOn', 'lastMaintainedAt'],
     ...['deleteReason', 'disposedOn', 'proceedsCents', 'deleteNote'],
   ],
-  location: [...fieldNames(LOCATION_FIELDS), 'name', 'active'],
+  location: [...fieldNames(LOCATION_FIELDS), 'name', 'active', 'rateDates', 'datedRates'],
   account: [...fieldNames(ACCOUNT_FIELDS), 'name', 'active', 'extra'],
   category: ['name', 'icon', 'usefulLifeYears', 'serviceIntervalDays'],
 };

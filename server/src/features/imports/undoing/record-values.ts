@@ -7,10 +7,12 @@ import {
   LOCATION_FIELDS,
 } from '@tracking/domain/record-fields';
 import type { ExtraValues } from '@tracking/domain/schemas/extra-field';
+import type { DatedRate } from '@tracking/domain/schemas/location';
 import { sql, type Selectable } from 'kysely';
 import { anyOf } from '../../../db/conditions.ts';
 import type { Database } from '../../../db/database.ts';
 import type { Accounts, Assets, Locations, Placements } from '../../../db/tables.ts';
+import { ratesOf } from '../../locations/stored-rates.ts';
 
 export interface Scope {
   db: Database;
@@ -56,7 +58,11 @@ export type AccountValues = Extras &
 export type LocationValues = Pick<
   Location,
   Exclude<keyof typeof LOCATION_FIELDS, 'lat' | 'lng' | 'isVehicle'> | 'name' | 'active'
-> & { pin: Pick<Location, 'lat' | 'lng' | 'isVehicle'> & { pinChangeId: number | null } };
+> & {
+  pin: Pick<Location, 'lat' | 'lng' | 'isVehicle'> & { pinChangeId: number | null };
+  /** Beside these, `useTaxRate` is the rate that has no date. */
+  datedRates: DatedRate[];
+};
 
 export type Values = Record<string, unknown>;
 export type EditedType = 'asset' | 'account' | 'location';
@@ -152,14 +158,19 @@ async function loadLocationValues(
   const locations = await scope.db
     .selectFrom('locations')
     .select(['id', 'name', 'active', ...fieldNames(LOCATION_FIELDS)])
+    .select(['rateDates', 'datedRates'])
     .select(lastPinChangeId.as('pinChangeId'))
     .where('companyId', '=', scope.companyId)
     .where('id', '=', anyOf(ids))
     .execute();
   return new Map(
-    locations.map(({ id, lat, lng, isVehicle, pinChangeId, ...fields }) => [
+    locations.map(({ id, lat, lng, isVehicle, pinChangeId, rateDates, datedRates, ...fields }) => [
       id,
-      { ...fields, pin: { lat, lng, isVehicle, pinChangeId } },
+      {
+        ...fields,
+        pin: { lat, lng, isVehicle, pinChangeId },
+        datedRates: ratesOf({ useTaxRate: null, rateDates, datedRates }),
+      },
     ]),
   );
 }

@@ -40,8 +40,10 @@ async function restore(
 ): Promise<void> {
   if (recordType === 'asset') return restoreAssets(write, decisions as EditDecision<AssetValues>[]);
 
-  for (const { recordId, restored } of decisions) {
-    if (recordType === 'location') await restoreLocation(write, recordId, restored);
+  for (const decision of decisions) {
+    const { recordId, restored } = decision;
+    if (recordType === 'location')
+      await restoreLocation(write, decision as EditDecision<LocationValues>);
     else await restoreAccount(write, recordId, restored as Partial<AccountValues>);
   }
 }
@@ -57,9 +59,16 @@ async function restoreAccount(
 
 async function restoreLocation(
   write: Write,
-  id: string,
-  { pin, ...fields }: Partial<LocationValues>,
+  { recordId: id, current, restored }: EditDecision<LocationValues>,
 ): Promise<void> {
+  const {
+    pin,
+    useTaxRate = current.useTaxRate,
+    datedRates = current.datedRates,
+    ...details
+  } = restored;
+  const undated = useTaxRate === null ? [] : [{ from: null, useTaxRate }];
+  const fields = { ...details, rates: [...undated, ...datedRates] };
   const version = await readVersion(write, 'locations', id);
   if (pin === undefined) return editLocation(write, id, { ...fields, version });
 
