@@ -40,6 +40,7 @@ import { syncRoutes } from './features/sync/sync-routes.ts';
 import { taskRoutes } from './features/tasks/task-routes.ts';
 import { taxExportRoutes } from './features/tax/exports/tax-export-routes.ts';
 import { taxActionRoutes } from './features/tax/tax-action-routes.ts';
+import { taxBalanceRoutes } from './features/tax/tax-balance-routes.ts';
 import { taxRoutes } from './features/tax/tax-routes.ts';
 import { guardRoutes } from './http/access.ts';
 import { allowEmptyJson, validateWithSchemas, type Api } from './http/api.ts';
@@ -122,4 +123,5 @@ export async function apiRoutes(api: Api, { services, importJobs, limits }: Part
   restoreRoutes(api, services);
   taxRoutes(api, services);
   taxActionRoutes(api, services);
+  taxBalanceRoutes(api, services);
 }

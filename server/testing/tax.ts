@@ -1,7 +1,13 @@
 import type { AssetWithStatus, NewAsset } from '@tracking/domain/schemas/asset';
 import type { DatedRate } from '@tracking/domain/schemas/location';
 import type { TaxAsset } from '@tracking/domain/schemas/tax';
-import type { NewPayments, PaymentBatchResult } from '@tracking/domain/schemas/tax-actions';
+import type {
+  NewPayments,
+  NewSettlements,
+  PaymentBatchResult,
+  SettlementBatchResult,
+} from '@tracking/domain/schemas/tax-actions';
+import type { TaxBalance } from '@tracking/domain/schemas/tax-balance';
 import type { TaxReport } from '@tracking/domain/schemas/tax-report';
 import type { RateHistory } from '@tracking/domain/schemas/use-tax-rates';
 import type { CalendarDate } from '@tracking/domain/time';
@@ -71,4 +77,16 @@ export async function setRate(
 export async function ratesOf(admin: Person, location: { id: string }): Promise<DatedRate[]> {
   const { rates } = await admin.get<RateHistory>(`/locations/${location.id}/use-tax-rates`);
   return rates;
+}
+
+export function balanceOf(admin: Person, year: number): Promise<TaxBalance> {
+  return admin.get(`/tax/balance?year=${year}`);
+}
+
+export function settleAll(
+  admin: Person,
+  year: number,
+  how: Partial<NewSettlements> = {},
+): Promise<SettlementBatchResult> {
+  return admin.call('POST', '/tax/settlements', { year, all: true, ...how });
 }

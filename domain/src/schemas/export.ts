@@ -52,9 +52,24 @@ export const EXPORTS = {
   'tax-roll-forward': { list: '/tax', title: 'Roll-forward totals', access: 'viewReports' },
   'tax-locations': { list: '/tax/locations', title: 'Use tax by location', access: 'viewReports' },
   'tax-payments': { list: '/tax/payments', title: 'Use-tax payments', access: 'viewReports' },
+  'tax-subtotals': {
+    list: '/tax/subtotals',
+    title: 'Use tax by jurisdiction',
+    access: 'viewReports',
+  },
+  'tax-paid-assets': {
+    list: '/tax/paid-assets',
+    title: 'Use tax owed and paid',
+    access: 'viewReports',
+  },
   'tax-differences': {
     list: '/tax/differences',
     title: 'Differences since filing',
+    access: 'viewReports',
+  },
+  'property-subtotals': {
+    list: '/tax/property/subtotals',
+    title: 'Property by jurisdiction',
     access: 'viewReports',
   },
   'property-locations': {

@@ -66,7 +66,12 @@ import {
   waitingAssetSchema,
 } from './service.ts';
 import { assigneeListSchema, listedTaskSchema, taskListSchema } from './task.ts';
-import { paymentBatchResultSchema, batchResultSchema } from './tax-actions.ts';
+import {
+  paymentBatchResultSchema,
+  batchResultSchema,
+  settlementBatchResultSchema,
+} from './tax-actions.ts';
+import { paidAssetSchema, taxBalanceSchema } from './tax-balance.ts';
 import { differencePageSchema, filingSchema } from './tax-filing.ts';
 import { bookValueSchema, taxReportSchema, taxYearsSchema } from './tax-report.ts';
 import { taxAssetSchema } from './tax.ts';
@@ -120,6 +125,7 @@ const listRepliesSchema = z.object({
   '/tax/assets': pageOf(taxAssetSchema),
   '/tax/differences': differencePageSchema,
   '/tax/locations': pageOf(taxLocationSchema),
+  '/tax/paid-assets': pageOf(paidAssetSchema),
   '/tax/payments': pageOf(paymentSchema),
   '/tax/property/assets': pageOf(propertyAssetSchema),
   '/tax/property/locations': pageOf(propertyLocationSchema),
@@ -178,6 +184,7 @@ export const repliesSchema = z.object({
     '/tasks/assignees': assigneeListSchema,
     '/settings': settingsSchema,
     '/tax': taxReportSchema,
+    '/tax/balance': taxBalanceSchema,
     '/tax/book-value': bookValueSchema,
     '/tax/property': propertyTotalsSchema,
     '/tax/property/subtotals': propertySubtotalsSchema,
@@ -237,6 +244,8 @@ export const repliesSchema = z.object({
     '/tax/missing': batchResultSchema,
     '/tax/payments': paymentBatchResultSchema,
     '/tax/payments/undo': batchResultSchema,
+    '/tax/settlements': settlementBatchResultSchema,
+    '/tax/settlements/undo': batchResultSchema,
   }),
   PUT: z.object({
     '/accounts/:id': accountSchema,

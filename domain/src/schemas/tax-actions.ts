@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { assetCents, usefulLife } from './asset.ts';
 import { calendarDate, flag, id, text } from './fields.ts';
 import { jurisdictionFilterSchema } from './jurisdiction.ts';
+import { paidAssetFilterSchema } from './tax-balance.ts';
 import { taxAssetFilterSchema, taxYear } from './tax.ts';
 import { paymentFilterSchema } from './use-tax.ts';
 
@@ -48,6 +49,20 @@ export const paymentUndoSchema = actionSchema
   .check(selectsOneWay);
 export type PaymentUndo = z.output<typeof paymentUndoSchema>;
 
+export const newSettlementsSchema = actionSchema
+  .extend({
+    ...paidAssetFilterSchema.shape,
+    /** Today, unless given. */
+    paidOn: calendarDate.optional(),
+  })
+  .check(selectsOneWay);
+export type NewSettlements = z.output<typeof newSettlementsSchema>;
+
+export const settlementUndoSchema = actionSchema
+  .extend({ settlementId: id.optional() })
+  .check(selectsOneWay);
+export type SettlementUndo = z.output<typeof settlementUndoSchema>;
+
 export const gapFillSchema = actionSchema
   .extend({
     ...taxAssetFilterSchema.shape,
@@ -74,3 +89,7 @@ export const paymentBatchResultSchema = batchResultSchema.extend({
   skippedCount: z.int(),
 });
 export type PaymentBatchResult = z.output<typeof paymentBatchResultSchema>;
+
+/** The amount is that of the shortfalls, less that of the overpayments. */
+export const settlementBatchResultSchema = batchResultSchema.extend({ amountCents: z.int() });
+export type SettlementBatchResult = z.output<typeof settlementBatchResultSchema>;

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { FILED_YEAR, page, type Fixture, type RouteCase } from './fixture.ts';
 
 const year = '2025';
@@ -39,6 +40,11 @@ export const tax: Record<string, RouteCase> = {
     access: 'viewReports',
     query: () => ({ ...page, year, q: 'brewer', paidOn: '2026-01-15' }),
   },
+  'GET /tax/balance': { access: 'viewReports', query: () => ({ year }) },
+  'GET /tax/paid-assets': {
+    access: 'viewReports',
+    query: () => ({ ...page, year, q: 'brewer', only: 'shortfall' }),
+  },
   'GET /tax/differences': { access: 'viewReports', query: () => ({ ...page, ...filedYear }) },
   'GET /tax/property': { access: 'viewReports', query: () => ({ date: '2026-01-01' }) },
   'GET /tax/property/subtotals': { access: 'viewReports', query: () => ({ date: '2026-01-01' }) },
@@ -58,6 +64,20 @@ export const tax: Record<string, RouteCase> = {
   'POST /tax/payments/undo': {
     access: 'administer',
     body: ({ asset }) => ({ year: 2025, assetIds: [asset.id], q: 'brewer', paidOn: '2026-01-15' }),
+  },
+  'POST /tax/settlements': {
+    access: 'administer',
+    body: ({ asset }) => ({
+      year: 2025,
+      assetIds: [asset.id],
+      q: 'brewer',
+      only: 'shortfall',
+      paidOn: '2026-01-15',
+    }),
+  },
+  'POST /tax/settlements/undo': {
+    access: 'administer',
+    body: ({ asset }) => ({ year: 2025, assetIds: [asset.id], settlementId: randomUUID() }),
   },
   'POST /tax/missing': {
     access: 'administer',

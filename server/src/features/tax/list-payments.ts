@@ -1,5 +1,5 @@
 import { id } from '@tracking/domain/schemas/fields';
-import type { Page } from '@tracking/domain/schemas/page';
+import type { Page, PageQuery } from '@tracking/domain/schemas/page';
 import type { TaxReport } from '@tracking/domain/schemas/tax-report';
 import type { Payment, PaymentFilter, PaymentQuery } from '@tracking/domain/schemas/use-tax';
 import { sql, type SelectQueryBuilder } from 'kysely';
@@ -24,12 +24,22 @@ const rank = rankBy(sql`paid_on - date 'epoch'`, '-paidOn');
 const ORDER = sql`${rank}, account_order, location.name_order, code_order, assets.id`;
 const positionSchema = z.tuple([z.number(), sortKey, sortKey, sortKey, id]);
 
-export async function listPayments(
+export function listPayments(
   db: Database,
   companyId: string,
   { year, cursor, limit, ...filter }: PaymentQuery,
 ): Promise<Page<Payment>> {
-  let page = matchingPayments(db, companyId, year, filter)
+  return pageOfPayments(matchingPayments(db, companyId, filter).where('year', '=', year), {
+    cursor,
+    limit,
+  });
+}
+
+export async function pageOfPayments(
+  payments: PaymentsQuery,
+  { cursor, limit }: PageQuery,
+): Promise<Page<Payment>> {
+  let page = payments
     .select(['assets.id', 'code', 'assets.name'])
     .select(['payment.locationId', 'location.name as locationName', 'accountId', 'accountName'])
     .select(['payment.costCents', 'paidOn', 'payment.useTaxRate', 'amountCents'])
@@ -48,8 +58,10 @@ export async function listPayments(
     row.codeOrder,
     row.id,
   ]);
-  const payments = items.map(({ rank, accountOrder, nameOrder, codeOrder, ...payment }) => payment);
-  return { items: payments, nextCursor };
+  return {
+    items: items.map(({ rank, accountOrder, nameOrder, codeOrder, ...payment }) => payment),
+    nextCursor,
+  };
 }
 
 export function addUpPayments(
@@ -72,7 +84,6 @@ export function addUpPayments(
 export function matchingPayments(
   db: Database,
   companyId: string,
-  year: number,
   { q, paidOn }: PaymentFilter,
 ): PaymentsQuery {
   let payments = db
@@ -80,8 +91,7 @@ export function matchingPayments(
     .innerJoin('assets', 'assets.id', 'payment.assetId')
     .innerJoin(currentLocations(companyId).as('location'), 'location.id', 'payment.locationId')
     .where('payment.companyId', '=', companyId)
-    .where('assets.companyId', '=', companyId)
-    .where('year', '=', year);
+    .where('assets.companyId', '=', companyId);
   if (paidOn) payments = payments.where('paidOn', '=', paidOn);
   if (q) {
     const extraText = extraTextWithout(deletedFieldIds(companyId));

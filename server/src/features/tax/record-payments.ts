@@ -4,10 +4,8 @@ import {
   type NewPayments,
   type PaymentBatchResult,
 } from '@tracking/domain/schemas/tax-actions';
-import { dateIn, yearOf } from '@tracking/domain/time';
 import { sql, type SqlBool } from 'kysely';
 import type { Write } from '../../db/write.ts';
-import { errors } from '../../errors.ts';
 import { hasNoRate } from '../locations/stored-rates.ts';
 import { findSurvivors } from '../tracking/follow-merges.ts';
 import {
@@ -19,6 +17,7 @@ import {
 import { refuseWhileFiling } from './filing-lock.ts';
 import { IS_IN_GROUP } from './filter-held.ts';
 import { matchesTaxLocationFilter } from './list-locations.ts';
+import { dateOfPayment } from './payment-date.ts';
 import { readTaxAssets } from './read-tax-assets.ts';
 import { matchesSelection, HELD_COLUMNS } from './selection.ts';
 import { setPaid, type StoredPayment } from './set-paid.ts';
@@ -36,10 +35,8 @@ export async function recordPayments(
   company: Company,
   request: NewPayments,
 ): Promise<PaymentBatchResult> {
-  const today = dateIn(company.timeZone, write.now);
-  const { year, q, toVendor = false, paidOn = today } = request;
-  if (year > yearOf(today)) throw errors.invalid({ year: 'This year has not begun.' });
-  if (paidOn > today) throw errors.invalid({ paidOn: 'The date cannot be in the future.' });
+  const { year, q, toVendor = false } = request;
+  const paidOn = dateOfPayment(write, request);
 
   await refuseWhileFiling(write);
   const books = await openBooks(write.db, company, year);

@@ -10,6 +10,10 @@ interface Columns {
 }
 
 export const HELD_COLUMNS: Columns = { asset: 'held.id', location: 'held.locationId' };
+export const PAYMENT_COLUMNS: Columns = {
+  asset: 'payment.assetId',
+  location: 'payment.locationId',
+};
 
 /** A condition for the chosen rows. An id that the company does not have is refused. */
 export async function matchesSelection(

@@ -3,20 +3,22 @@ import {
   type PaymentUndo,
   type BatchResult,
 } from '@tracking/domain/schemas/tax-actions';
+import { sql } from 'kysely';
 import { anyOf } from '../../db/conditions.ts';
 import type { Write } from '../../db/write.ts';
 import { errors } from '../../errors.ts';
 import { refuseWhileFiling } from './filing-lock.ts';
 import { matchingPayments } from './list-payments.ts';
-import { matchesSelection } from './selection.ts';
+import { matchesSelection, PAYMENT_COLUMNS } from './selection.ts';
 import { setPaid } from './set-paid.ts';
+import { removeSettlements } from './settlements.ts';
 
 export async function undoPayments(write: Write, request: PaymentUndo): Promise<BatchResult> {
   await refuseWhileFiling(write);
-  const columns = { asset: 'payment.assetId', location: 'payment.locationId' };
-  const chosen = await matchingPayments(write.db, write.companyId, request.year, request)
+  const chosen = await matchingPayments(write.db, write.companyId, request)
     .selectAll('payment')
-    .where(await matchesSelection(write, request, columns))
+    .where('year', '=', request.year)
+    .where(await matchesSelection(write, request, PAYMENT_COLUMNS))
     .limit(MAX_ASSETS_PER_BATCH + 1)
     .execute();
 
@@ -24,6 +26,7 @@ export async function undoPayments(write: Write, request: PaymentUndo): Promise<
   const assetIds = payments.map(({ assetId }) => assetId);
   await refuseIfFiledAsPaid(write, request.year, assetIds);
 
+  await removeSettlements(write, sql`asset_id = ${anyOf(assetIds)}`);
   await write.db
     .deleteFrom('useTaxPayments')
     .where('companyId', '=', write.companyId)

@@ -5,16 +5,22 @@ import { rowsOf } from '../../exports/rows.ts';
 import type { ExportContext, Listing } from '../../exports/table.ts';
 import type { Sheet } from '../../exports/xlsx-parts.ts';
 import { listingSheet } from '../../exports/xlsx-sheet.ts';
+import { addUpBalance } from '../add-up-balance.ts';
 import { openBooks } from '../books.ts';
 import { listDifferences } from '../list-differences.ts';
 import { getPropertyTotals } from '../list-property.ts';
 import { getTaxReport } from '../tax-report.ts';
 import { taxAssetListing } from './assets.ts';
 import { differenceListing } from './differences.ts';
-import { propertyAssetListing, propertyLocationListing } from './property.ts';
+import { paidAssetListing } from './paid-assets.ts';
+import {
+  propertyAssetListing,
+  propertyLocationListing,
+  propertySubtotalListing,
+} from './property.ts';
 import { CATEGORY_TOTALS } from './roll-forward.ts';
 import { summarySheet } from './summary.ts';
-import { paymentListing, taxLocationListing } from './use-tax.ts';
+import { paymentListing, taxLocationListing, taxSubtotalListing } from './use-tax.ts';
 
 /** The summary, and then each part just as it downloads by itself. */
 export async function taxSheets(
@@ -23,7 +29,9 @@ export async function taxSheets(
   date: CalendarDate = lastDaySoFar(context, year),
 ): Promise<Sheet[]> {
   const { db, company } = context;
-  const report = await getTaxReport(await openBooks(db, company, year));
+  const books = await openBooks(db, company, year);
+  const report = await getTaxReport(books);
+  const balance = await addUpBalance(books);
   const property = { date, ...(await getPropertyTotals(db, company, date)) };
   const differences =
     report.filing && (await listDifferences(db, company, { year, cursor: undefined, limit: 1 }));
@@ -34,13 +42,16 @@ export async function taxSheets(
   }
 
   const sheets = [
-    summarySheet(context, { report, property, differences }),
+    summarySheet(context, { report, balance, property, differences }),
     partSheet('tax-roll-forward', { columns: CATEGORY_TOTALS, rows: rowsOf(report.categories) }),
     partSheet('tax-assets', await taxAssetListing(context, { year, sort: 'code' })),
     await groupSheet('disposed', 'disposed'),
+    partSheet('tax-subtotals', await taxSubtotalListing(context, { year })),
     partSheet('tax-locations', await taxLocationListing(context, { year })),
     await groupSheet('unpaid', 'code'),
     partSheet('tax-payments', paymentListing(context, { year })),
+    partSheet('tax-paid-assets', await paidAssetListing(context, { year })),
+    partSheet('property-subtotals', await propertySubtotalListing(context, { date })),
     partSheet('property-locations', propertyLocationListing(context, { date })),
     partSheet('property-assets', propertyAssetListing(context, { date })),
     await groupSheet('lacking', 'code'),

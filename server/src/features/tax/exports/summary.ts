@@ -1,6 +1,8 @@
 import type { PropertyTotals } from '@tracking/domain/schemas/property-tax';
+import type { TaxBalance } from '@tracking/domain/schemas/tax-balance';
 import type { DifferencePage } from '@tracking/domain/schemas/tax-filing';
 import type { TaxReport } from '@tracking/domain/schemas/tax-report';
+import { balanceLines } from '@tracking/domain/tax-balance-lines';
 import { dateIn, yearOf, type CalendarDate } from '@tracking/domain/time';
 import { PURCHASE_AGE_WORDS } from '@tracking/domain/use-tax';
 import { knownSum, partlyKnownSum } from '../../exports/known-sum.ts';
@@ -18,6 +20,7 @@ import { heading, inBold, line, type Line } from './summary-lines.ts';
 
 interface Totals {
   report: TaxReport;
+  balance: TaxBalance;
   property: PropertyTotals & { date: CalendarDate };
   /** Null while the year is open. */
   differences: DifferencePage | null;
@@ -28,7 +31,7 @@ const WIDTHS = [44, 18, 18, 20, 18, 18, 18, 20, 26, 23, 18];
 
 export function summarySheet(
   context: ExportContext,
-  { report, property, differences }: Totals,
+  { report, balance, property, differences }: Totals,
 ): Sheet {
   const sections = [
     titleLines(context, report),
@@ -39,6 +42,7 @@ export function summarySheet(
     disposalLines(report),
     taxDueLines(report),
     paymentLines(report),
+    owedAndPaidLines(report, balance),
     propertyLines(property),
     differences ? differenceLines(differences) : [],
   ];
@@ -107,6 +111,19 @@ function paymentLines({ payments }: TaxReport): Line[] {
     line('Assets marked paid', 'number', payments.assetCount),
     line('Of them, paid to the vendor', 'number', payments.toVendorCount),
     inBold(line('Amount paid', 'money', payments.amountCents)),
+  ];
+}
+
+function owedAndPaidLines({ year, filing }: TaxReport, balance: TaxBalance): Line[] {
+  const steps = balanceLines(balance, year, filing !== null).map(({ label, cents, isTotal }) =>
+    isTotal ? inBold(line(label, 'money', cents)) : line(label, 'money', cents),
+  );
+  return [
+    heading('Use tax owed and paid'),
+    ...steps,
+    line('Of it, not yet marked paid', 'money', balance.neverPaidCents),
+    line('Of it, shortfalls', 'money', balance.shortfallCents),
+    line('Of it, overpayments', 'money', 0 - balance.overpaymentCents),
   ];
 }
 

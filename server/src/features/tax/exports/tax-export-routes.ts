@@ -1,6 +1,7 @@
 import type { ExportName } from '@tracking/domain/schemas/export';
-import { propertyQuerySchema } from '@tracking/domain/schemas/property-tax';
+import { propertyDateSchema, propertyQuerySchema } from '@tracking/domain/schemas/property-tax';
 import { taxAssetQuerySchema, yearQuerySchema } from '@tracking/domain/schemas/tax';
+import { paidAssetQuerySchema } from '@tracking/domain/schemas/tax-balance';
 import { differenceQuerySchema } from '@tracking/domain/schemas/tax-filing';
 import { paymentQuerySchema, taxLocationQuerySchema } from '@tracking/domain/schemas/use-tax';
 import type { ZodType } from 'zod';
@@ -11,9 +12,14 @@ import { writeListing } from '../../exports/write-table.ts';
 import type { Listing } from '../../exports/table.ts';
 import { taxAssetListing } from './assets.ts';
 import { differenceListing } from './differences.ts';
-import { propertyAssetListing, propertyLocationListing } from './property.ts';
+import { paidAssetListing } from './paid-assets.ts';
+import {
+  propertyAssetListing,
+  propertyLocationListing,
+  propertySubtotalListing,
+} from './property.ts';
 import { rollForwardListing } from './roll-forward.ts';
-import { paymentListing, taxLocationListing } from './use-tax.ts';
+import { paymentListing, taxLocationListing, taxSubtotalListing } from './use-tax.ts';
 
 export function taxExportRoutes(api: Api, services: Services): void {
   function addTaxExport<Query, Row>(
@@ -30,7 +36,10 @@ export function taxExportRoutes(api: Api, services: Services): void {
   addTaxExport('tax-roll-forward', yearQuerySchema, rollForwardListing);
   addTaxExport('tax-locations', taxLocationQuerySchema, taxLocationListing);
   addTaxExport('tax-payments', paymentQuerySchema, paymentListing);
+  addTaxExport('tax-subtotals', yearQuerySchema, taxSubtotalListing);
+  addTaxExport('tax-paid-assets', paidAssetQuerySchema, paidAssetListing);
   addTaxExport('tax-differences', differenceQuerySchema, differenceListing);
+  addTaxExport('property-subtotals', propertyDateSchema, propertySubtotalListing);
   addTaxExport('property-locations', propertyQuerySchema, propertyLocationListing);
   addTaxExport('property-assets', propertyQuerySchema, propertyAssetListing);
 }

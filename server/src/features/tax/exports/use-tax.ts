@@ -1,37 +1,62 @@
 import { FIELD_LABELS } from '@tracking/domain/import/fields';
 import type { PageQuery } from '@tracking/domain/schemas/page';
+import type { YearQuery } from '@tracking/domain/schemas/tax';
 import type {
   Payment,
   PaymentQuery,
   TaxLocation,
   TaxLocationQuery,
+  TaxSubtotals,
+  TaxSums,
 } from '@tracking/domain/schemas/use-tax';
 import { countOf } from '@tracking/domain/text';
 import { PURCHASE_AGE_WORDS } from '@tracking/domain/use-tax';
 import { date, money, number, text, yesOrNo, type Column } from '../../exports/columns.ts';
-import { rowsByLargePages } from '../../exports/rows.ts';
+import { rowsByLargePages, rowsOf } from '../../exports/rows.ts';
 import type { ExportContext, Listing } from '../../exports/table.ts';
 import {
   CODE_AND_NAME,
+  JURISDICTION,
   NAME_AND_ADDRESS,
   ACCOUNT_AND_LOCATION,
 } from '../../exports/tables/shared-columns.ts';
 import { openBooks } from '../books.ts';
 import { listPayments } from '../list-payments.ts';
-import { listTaxLocations } from '../list-tax-locations.ts';
+import { listTaxLocations, listTaxSubtotals } from '../list-tax-locations.ts';
 import { describeGaps } from './missing-figures.ts';
+import { SUBTOTAL_NAME } from './subtotal-columns.ts';
 
-const LOCATION: Column<TaxLocation>[] = [
-  ...NAME_AND_ADDRESS,
-  number('Assets', (location) => location.assetCount),
-  money('Taxable cost', (location) => location.taxableCostCents),
-  number(FIELD_LABELS.useTaxRate, (location) => location.useTaxRate),
-  money('Use tax due', (location) => location.useTaxCents),
-  money(PURCHASE_AGE_WORDS.thisYear, (location) => location.thisYearCents),
-  money(PURCHASE_AGE_WORDS.earlier, (location) => location.earlierCents),
-  money(PURCHASE_AGE_WORDS.undated, (location) => location.undatedCents),
+/** A location's assets that were bought under one rate. */
+type RateAtLocation = Omit<TaxLocation, 'byRate'>;
+type Subtotal = TaxSubtotals['items'][number];
+
+const ASSETS_AND_COST: Column<TaxSums>[] = [
+  number('Assets', (sums) => sums.assetCount),
+  money('Taxable cost', (sums) => sums.taxableCostCents),
+];
+
+const TAX: Column<TaxSums>[] = [
+  money('Use tax due', (sums) => sums.useTaxCents),
+  money(PURCHASE_AGE_WORDS.thisYear, (sums) => sums.thisYearCents),
+  money(PURCHASE_AGE_WORDS.earlier, (sums) => sums.earlierCents),
+  money(PURCHASE_AGE_WORDS.undated, (sums) => sums.undatedCents),
   money('Unpaid today', unpaidToday),
+];
+
+const LOCATION: Column<RateAtLocation>[] = [
+  ...NAME_AND_ADDRESS,
+  ...ASSETS_AND_COST,
+  number(FIELD_LABELS.useTaxRate, (location) => location.useTaxRate),
+  ...TAX,
   text('Lacking', missingFiguresAt),
+  ...JURISDICTION,
+];
+
+const SUBTOTAL: Column<Subtotal>[] = [
+  ...SUBTOTAL_NAME,
+  ...ASSETS_AND_COST,
+  ...TAX,
+  number('Assets lacking a cost or rate', (sums) => sums.lackingCount),
 ];
 
 const PAYMENT: Column<Payment>[] = [
@@ -47,10 +72,26 @@ const PAYMENT: Column<Payment>[] = [
 export async function taxLocationListing(
   { db, company }: ExportContext,
   query: Omit<TaxLocationQuery, keyof PageQuery>,
-): Promise<Listing<TaxLocation>> {
+): Promise<Listing<RateAtLocation>> {
   const books = await openBooks(db, company, query.year);
-  const rows = rowsByLargePages((page) => listTaxLocations(books, { ...query, ...page }));
+  const rows = rowsByLargePages(async (page) => {
+    const { items, nextCursor } = await listTaxLocations(books, { ...query, ...page });
+    return { items: items.flatMap(ratesAt), nextCursor };
+  });
   return { columns: LOCATION, rows };
+}
+
+/** A row for each rate, so that in every row the tax is the cost times the rate. */
+function ratesAt({ byRate, ...location }: TaxLocation): RateAtLocation[] {
+  return byRate.map((sums) => ({ ...location, ...sums }));
+}
+
+export async function taxSubtotalListing(
+  { db, company }: ExportContext,
+  { year }: YearQuery,
+): Promise<Listing<Subtotal>> {
+  const { items } = await listTaxSubtotals(await openBooks(db, company, year));
+  return { columns: SUBTOTAL, rows: rowsOf(items) };
 }
 
 export function paymentListing(
@@ -61,11 +102,7 @@ export function paymentListing(
   return { columns: PAYMENT, rows };
 }
 
-function unpaidToday({
-  useTaxCents,
-  stillUnpaidCount,
-  stillUnpaidCents,
-}: TaxLocation): number | null {
+function unpaidToday({ useTaxCents, stillUnpaidCount, stillUnpaidCents }: TaxSums): number | null {
   return useTaxCents === null && stillUnpaidCount > 0 ? null : stillUnpaidCents;
 }
 
@@ -73,7 +110,7 @@ function missingFiguresAt({
   useTaxRate,
   lackingCount,
   taxableCostCents,
-}: TaxLocation): string | null {
+}: RateAtLocation): string | null {
   if (useTaxRate === null)
     return describeGaps({ Cost: taxableCostCents === null, 'Use-tax rate': true });
   return lackingCount > 0 ? `Cost of ${countOf(lackingCount, 'asset')}` : null;
