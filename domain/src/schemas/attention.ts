@@ -28,6 +28,8 @@ export const attentionSummarySchema = progressSchema.extend({
   neverScanned: tallySchema,
   nonWorking: tallySchema,
   unknownTags: z.object({ count: z.int() }),
+  failedTasks: z.object({ count: z.int() }),
+  lateTasks: z.object({ count: z.int() }),
   stoppedBuying: reviewTallySchema,
   belowMinimum: reviewTallySchema,
 });

@@ -4,7 +4,10 @@ import type { ReviewGroup } from '@tracking/domain/schemas/revenue';
 import { sql, type RawBuilder } from 'kysely';
 import { reasonSql, reassignedSinceLastScan, seenOnVisitElsewhere } from '../assets/status-sql.ts';
 
-export type AssetGroup = Exclude<AttentionGroup, 'unknownTags' | ReviewGroup>;
+export type AssetGroup = Exclude<
+  AttentionGroup,
+  'unknownTags' | 'failedTasks' | 'lateTasks' | ReviewGroup
+>;
 
 /** True for most assets. They are in no group, and this is cheaper than testing each group. */
 export function needsNoAttention(limits: LightLimits): RawBuilder<boolean> {

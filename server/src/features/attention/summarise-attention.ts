@@ -3,6 +3,7 @@ import type { CalendarDate } from '@tracking/domain/time';
 import { sql } from 'kysely';
 import { matchesFilter } from '../assets/filter-assets.ts';
 import type { AttentionContext } from './attention-context.ts';
+import { countTasks } from './count-tasks.ts';
 import { isInGroup, needsNoAttention } from './groups.ts';
 import { tallyAccountsToReview } from './list-accounts-to-review.ts';
 import { countUnknownTags } from './list-unknown-tags.ts';
@@ -45,6 +46,7 @@ export async function summariseAttention(
     neverScanned: totalOf(rows.filter((row) => row.neverScanned)),
     nonWorking: totalOf(rows.filter((row) => row.nonWorking)),
     unknownTags: { count: await countUnknownTags(db, member.companyId) },
+    ...(await countTasks(context, today)),
     ...(await tallyAccountsToReview(context, today)),
   };
 }

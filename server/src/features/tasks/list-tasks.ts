@@ -16,7 +16,7 @@ import { routeDriverAt } from '../locations/route-drivers.ts';
 import { selectMembers } from '../members/read-members.ts';
 import { readTasks } from '../task-progress/read-tasks.ts';
 
-export interface TaskContext {
+interface TaskContext {
   db: Database;
   company: Company;
   now: Instant;
@@ -54,7 +54,7 @@ export async function listTasks(
   return { ...page, items: await readListedTasks(context, ids) };
 }
 
-export function matchingTasks(
+function matchingTasks(
   { db, company, now }: TaskContext,
   { state, late, kind, personId, accountId, locationId, assetId }: TaskFilter,
 ): SelectQueryBuilder<DB, 'tasks', object> {
@@ -68,7 +68,7 @@ export function matchingTasks(
   if (state && state !== 'unfinished') tasks = tasks.where('state', '=', state);
   if (late !== undefined) {
     const today = dateIn(company.timeZone, now);
-    tasks = tasks.where(sql`(state = 'open' and ${DUE_ON} < ${today})`, '=', late);
+    tasks = tasks.where(isLateSql(today), '=', late);
   }
   if (kind) tasks = tasks.where('kind', '=', kind);
   if (personId) tasks = tasks.where(personIdSql(company.id), '=', personId);
@@ -86,6 +86,11 @@ export function matchingTasks(
     )`);
   }
   return tasks;
+}
+
+/** The domain's `isLate`. */
+export function isLateSql(today: CalendarDate): RawBuilder<boolean> {
+  return sql`(state = 'open' and ${DUE_ON} < ${today})`;
 }
 
 /** Today's driver of a route may not have driven it when a task was closed. */

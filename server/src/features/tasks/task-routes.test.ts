@@ -95,6 +95,10 @@ test('Attention has a late task and a failed one, each in one group', async () =
 
   expect(await admin.list('/attention/late-tasks')).toMatchObject([{ id: late.id }]);
   expect(await admin.list('/attention/failed-tasks')).toMatchObject([{ id: failed.id }]);
+  expect(await admin.get('/attention')).toMatchObject({
+    lateTasks: { count: 1 },
+    failedTasks: { count: 1 },
+  });
 });
 
 test('any member can say why a task could not be done', async () => {

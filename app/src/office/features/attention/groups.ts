@@ -4,6 +4,7 @@ import { MissingTable } from './missing-table.tsx';
 import { NeverScannedTable } from './never-scanned-table.tsx';
 import { NonWorkingTable } from './non-working-table.tsx';
 import { BelowMinimumTable, StoppedBuyingTable } from './review-tables.tsx';
+import { FailedTasksTable, LateTasksTable } from './task-tables.tsx';
 import { UnconfirmedTable } from './unconfirmed-table.tsx';
 import { UnknownTagsTable } from './unknown-tags-table.tsx';
 import { WrongPlaceTable } from './wrong-place-table.tsx';
@@ -68,6 +69,23 @@ export const GROUPS: InboxGroup[] = [
     title: 'Non-working',
     explanation: 'Marked as broken and not yet as repaired, with the longest wait first.',
     Table: NonWorkingTable,
+  },
+  {
+    key: 'failedTasks',
+    slug: 'failed-tasks',
+    title: 'Failed tasks',
+    explanation:
+      'Someone went and could not do these, and said why. Each waits until you ask again or cancel it.',
+    Table: FailedTasksTable,
+    isHiddenWhenEmpty: true,
+  },
+  {
+    key: 'lateTasks',
+    slug: 'late-tasks',
+    title: 'Late tasks',
+    explanation: 'Still open after their date, with the longest overdue first.',
+    Table: LateTasksTable,
+    isHiddenWhenEmpty: true,
   },
   {
     key: 'stoppedBuying',
