@@ -25,7 +25,7 @@ const taskState = z.enum(['open', 'done', 'failed', 'cancelled']);
 export type TaskState = z.output<typeof taskState>;
 
 /** Who and when. Unlike what a task asks for, these can be changed. */
-const taskPlanSchema = z.object({
+export const taskPlanSchema = z.object({
   assigneeId: id.nullable(),
   dueOn: calendarDate.nullable(),
   note: optionalText(2000),
