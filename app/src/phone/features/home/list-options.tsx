@@ -42,12 +42,14 @@ export function ListOptions({ title, home, onChange }: ListOptionsProps): ReactN
           onPress={() => onChange({ ...view, isByLocation: !view.isByLocation })}
         />
         {routes.length > 0 && (
-          <Chip
-            label={routesLabel(shownRoutes)}
-            icon={Route}
-            isOn={shownRoutes !== null}
-            onPress={() => setIsPicking(true)}
-          />
+          <View style={styles.route}>
+            <Chip
+              label={routesLabel(shownRoutes)}
+              icon={Route}
+              isOn={shownRoutes !== null}
+              onPress={() => setIsPicking(true)}
+            />
+          </View>
         )}
       </View>
       {lostRoute !== null && (
@@ -112,7 +114,9 @@ function Chip({ label, icon: Icon, isOn, onPress }: ChipProps): ReactNode {
 
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.xs },
-  title: { flexGrow: 1 },
+  title: { marginRight: space.xs },
+  // A long route name is cut before it takes a line of its own.
+  route: { flexBasis: 96, flexGrow: 1, alignItems: 'flex-start' },
   target: { minHeight: TOUCH_TARGET, maxWidth: '100%', justifyContent: 'center' },
   pressed: { opacity: 0.7 },
   chip: {

@@ -2,9 +2,11 @@ import { wholeAddress } from '@tracking/domain/address';
 import type { Point } from '@tracking/domain/distance';
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import type { DueLocation } from '../../store/cache/read-due-list.ts';
 import { BadgeRow } from '../../ui/badge.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
+import { Text } from '../../ui/text.tsx';
 import { distanceTo, siteHeading, whichSite } from '../locations/site-words.ts';
 import { CountBadges } from './count-badges.tsx';
 
@@ -19,13 +21,18 @@ export function StopRow({ stop, from }: StopRowProps): ReactNode {
     <ListRow
       dense
       title={siteHeading(stop)}
-      subtitle={whichSite(stop) ?? stop.address ?? wholeAddress(stop)}
+      subtitle={whichSite(stop)}
       detail={distanceTo(stop, from)}
       onPress={() => router.navigate(`/location/${stop.id}`)}
     >
       <BadgeRow>
         <CountBadges counts={stop.counts} />
+        <Text variant="small" muted numberOfLines={1} style={styles.address}>
+          {wholeAddress(stop)}
+        </Text>
       </BadgeRow>
     </ListRow>
   );
 }
+
+const styles = StyleSheet.create({ address: { flex: 1, alignSelf: 'center' } });

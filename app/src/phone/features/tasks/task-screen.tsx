@@ -13,7 +13,7 @@ import { SectionHeading } from '../../ui/section.tsx';
 import { DirectionsButton } from '../locations/directions-button.tsx';
 import { FailureSheet } from './failure-sheet.tsx';
 import { MachineRow } from './machine-row.tsx';
-import { TaskSummary } from './task-summary.tsx';
+import { TaskFacts, TaskSummary } from './task-summary.tsx';
 
 export function TaskScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -31,6 +31,7 @@ export function TaskScreen(): ReactNode {
           data={detail.assets}
           renderItem={({ item }) => <MachineRow task={detail.task} asset={item} />}
           {...pullToRefresh}
+          ListFooterComponent={<TaskFacts task={detail.task} />}
           ListHeaderComponent={
             <>
               <TaskSummary detail={detail} />

@@ -10,18 +10,18 @@ import { useSessionState } from '../../hooks/use-session.ts';
 import type { TaskDetail } from '../../store/tasks/read-task-detail.ts';
 import { BadgeRow } from '../../ui/badge.tsx';
 import { Fact } from '../../ui/fact.tsx';
-import { ListRow } from '../../ui/list-row.tsx';
+import { LinkRow } from '../../ui/link-row.tsx';
 import { Notes } from '../../ui/notes.tsx';
 import { Notice } from '../../ui/notice.tsx';
-import { Section } from '../../ui/section.tsx';
+import { Section, SectionHeading } from '../../ui/section.tsx';
 import { Text } from '../../ui/text.tsx';
 import { ContactFacts } from '../accounts/contact-facts.tsx';
-import { siteHeading, whichSite } from '../locations/site-words.ts';
+import { shortSiteName } from '../locations/site-words.ts';
 import { TaskBadges } from './task-badges.tsx';
 
 const HOW_TO: Record<TaskKind, string> = {
   deliver: 'Scan each machine and move it to this site. That closes the task.',
-  pickUp: 'Scan each machine and move it to your van. That closes the task.',
+  pickUp: 'On the visit, scan each machine and tap Pick up. That closes the task.',
   swap: 'Scan the old machine and swap it. That closes the task.',
   service: 'Log service for each machine. That closes the task.',
 };
@@ -29,7 +29,8 @@ const HOW_TO: Record<TaskKind, string> = {
 export function TaskSummary({ detail }: { detail: TaskDetail }): ReactNode {
   const router = useRouter();
   const { task, site, contact } = detail;
-  const where = [whichSite(site), wholeAddress(site)].filter((line) => line !== null);
+  const where = [shortSiteName(site), wholeAddress(site)].filter((line) => line !== null);
+  const hasAccessFacts = Boolean(site.notes ?? contact.contactName ?? contact.phone);
 
   return (
     <>
@@ -43,18 +44,30 @@ export function TaskSummary({ detail }: { detail: TaskDetail }): ReactNode {
         {task.note !== null && <Text selectable>{task.note}</Text>}
         {task.closedAt === null && <NextStep task={task} />}
       </Section>
-      <ListRow
-        dense
-        title={siteHeading(site)}
-        subtitle={where.join('\n')}
+      <LinkRow
+        name="Where"
+        value={where.join('\n')}
         onPress={() => router.navigate(`/location/${site.id}`)}
       />
+      {hasAccessFacts && (
+        <Section>
+          <Notes notes={site.notes} />
+          <ContactFacts contact={contact} />
+        </Section>
+      )}
+    </>
+  );
+}
+
+/** Who asked, whom and by when. */
+export function TaskFacts({ task }: { task: Task }): ReactNode {
+  return (
+    <>
+      <SectionHeading>Details</SectionHeading>
       <Section>
         {task.dueOn !== null && <Fact name="Due" value={formatCalendarDate(task.dueOn)} />}
-        {task.assigneeName !== null && <Fact name="For" value={task.assigneeName} />}
+        <Fact name="For" value={task.assigneeName ?? "The route's driver"} />
         <Fact name="Asked by" value={task.createdByName ?? 'The office'} />
-        <Notes notes={site.notes} />
-        <ContactFacts contact={contact} />
       </Section>
     </>
   );

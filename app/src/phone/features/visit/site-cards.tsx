@@ -105,6 +105,6 @@ const styles = StyleSheet.create({
     paddingRight: space.xs,
     paddingVertical: space.sm,
   },
-  words: { flexGrow: 100, flexShrink: 1, flexBasis: 140 },
+  words: { flexGrow: 100, flexShrink: 1, flexBasis: 108 },
   actions: { flexGrow: 1, flexDirection: 'row' },
 });
