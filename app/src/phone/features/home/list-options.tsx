@@ -116,7 +116,7 @@ const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.xs },
   title: { marginRight: space.xs },
   // A long route name is cut before it takes a line of its own.
-  route: { flexBasis: 96, flexGrow: 1, alignItems: 'flex-start' },
+  route: { flexBasis: 80, flexGrow: 1, alignItems: 'flex-start' },
   target: { minHeight: TOUCH_TARGET, maxWidth: '100%', justifyContent: 'center' },
   pressed: { opacity: 0.7 },
   chip: {

@@ -1,15 +1,15 @@
 import { formatDistance, metersBetween, pointOf, type Point } from '@tracking/domain/distance';
-import { fullPlaceName } from '@tracking/domain/place-name';
+import { fullPlaceName, STORAGE } from '@tracking/domain/place-name';
 import type { Site } from '../../store/cache/read-sites.ts';
 
-/** People know a stop by the customer's name. The company's own storage has only its own. */
+/** People know a stop by the customer's name. */
 export function siteHeading(site: Site): string {
-  return site.accountName ?? site.name;
+  return site.accountName ?? STORAGE;
 }
 
 /** Which of the customer's sites is meant. Null where the heading says it all. */
 export function whichSite(site: Site): string | null {
-  return site.accountName === null || site.isOnlySite ? null : site.name;
+  return site.isOnlySite || site.name === siteHeading(site) ? null : site.name;
 }
 
 /** The heading and the site in one line. */

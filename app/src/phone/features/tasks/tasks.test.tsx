@@ -59,6 +59,18 @@ test('a visit that is started from a task shows it done once the machine is move
   expect(await screen.findByRole('button', { name: /^Pick up Brewer.*Done/ })).toBeVisible();
 });
 
+test('a task that is opened from a visit leads back to it, and opens no second one', async () => {
+  const { driver, location } = await companyWithPickup();
+  const phone = await phoneOf(driver);
+  await phone.follow(`/visit?locationId=${location.id}`);
+  await phone.tap(/^Pick up Brewer/);
+
+  await phone.tap('Continue visit');
+  await phone.goBack();
+
+  expect(await screen.findByRole('heading', { name: 'Today' })).toBeVisible();
+});
+
 test('with no signal, a driver says why a task could not be done', async () => {
   const { driver } = await companyWithPickup();
   const phone = await phoneOf(driver);

@@ -38,7 +38,7 @@ export function SiteCard({
           <Text variant="small" muted>
             {caption}
           </Text>
-          <Text variant="strong" numberOfLines={1}>
+          <Text variant="strong" numberOfLines={which === null ? 2 : 1}>
             {siteHeading(site)}
           </Text>
           {which !== null && <Text variant="small">{which}</Text>}
