@@ -4,6 +4,7 @@ import { driftOf, operationOf } from '../../testing/openapi.ts';
 import { requestFor, sendRequest } from '../../testing/route-requests.ts';
 import { ROUTES } from '../../testing/route-table.ts';
 import { createFixture, FILED_YEAR, type Fixture } from '../../testing/routes/fixture.ts';
+import { addTask, failureOf, sendFailures } from '../../testing/tasks.ts';
 import { metersNorthOf, PIN, scanOf } from '../../testing/values.ts';
 
 const reads = Object.keys(ROUTES).filter((route) => route.startsWith('GET'));
@@ -34,6 +35,8 @@ async function fixtureWithRowInEveryList(): Promise<Fixture> {
   await admin.addAsset(await admin.addLocation({ accountId: null }));
   await admin.addLocation({ accountId: account.id, name: 'Harbor Café' });
   await attach(admin, { accountId: account.id }, PDF);
+  await addTask(admin, fixture.location, { dueOn: '2020-01-01' });
+  await sendFailures(admin, [failureOf(fixture.task)]);
   return fixture;
 }
 
