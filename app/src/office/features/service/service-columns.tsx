@@ -15,17 +15,9 @@ import { Tag } from '../../ui/tag.tsx';
 import { NewTaskButton } from '../tasks/ask-buttons.tsx';
 
 export function serviceTable(onLog: (asset: WaitingAsset) => void): TableLayout<WaitingAsset> {
-  function buttonOf(asset: WaitingAsset): ReactNode {
+  function buttonsOf(asset: WaitingAsset): ReactNode {
     return (
-      <Stack gap={4} align="flex-end">
-        <Button
-          variant="default"
-          size="xs"
-          aria-label={`Log service for ${asset.name} ${asset.code}`}
-          onClick={() => onLog(asset)}
-        >
-          Log service
-        </Button>
+      <Group gap={4} justify="flex-end">
         {asset.task === null && (
           <NewTaskButton
             assets={[asset]}
@@ -34,7 +26,15 @@ export function serviceTable(onLog: (asset: WaitingAsset) => void): TableLayout<
             fullLabel={`New task for ${asset.name} ${asset.code}`}
           />
         )}
-      </Stack>
+        <Button
+          variant="default"
+          size="xs"
+          aria-label={`Log service for ${asset.name} ${asset.code}`}
+          onClick={() => onLog(asset)}
+        >
+          Log service
+        </Button>
+      </Group>
     );
   }
 
@@ -45,7 +45,7 @@ export function serviceTable(onLog: (asset: WaitingAsset) => void): TableLayout<
       { header: 'Site', width: '24%', cell: (asset) => <PlaceLinks place={asset} /> },
       { header: 'Machine', width: '20%', cell: machineOf },
       { header: 'Waiting', width: 96, isFigure: true, cell: waitOf },
-      { header: 'Action', width: 128, isFigure: true, cell: buttonOf },
+      { header: 'Action', width: 220, isFigure: true, cell: buttonsOf },
     ],
     narrowColumns: [
       { header: 'Machine', cell: summaryOf },
@@ -56,7 +56,7 @@ export function serviceTable(onLog: (asset: WaitingAsset) => void): TableLayout<
         cell: (asset) => (
           <Stack gap="xs" align="flex-end">
             {waitOf(asset)}
-            {buttonOf(asset)}
+            {buttonsOf(asset)}
           </Stack>
         ),
       },

@@ -4,6 +4,7 @@ import { describeTask } from '@tracking/domain/task-words';
 import { useState, type ReactNode } from 'react';
 import type { Api } from '../../store/api.ts';
 import { useSave } from '../../store/use-save.ts';
+import { useToday } from '../../store/use-today.ts';
 import { Dialog } from '../../ui/dialog.tsx';
 import { placeName } from '../../ui/place-name.ts';
 import { PlanFields, problemBesidePlan } from './plan-fields.tsx';
@@ -37,6 +38,10 @@ export function EditTaskDialog({ task, onClose }: TaskDialogProps): ReactNode {
 }
 
 export function ReopenTaskDialog({ task, onClose }: TaskDialogProps): ReactNode {
+  const today = useToday();
+  // With its old date, it would be late at once.
+  const dueOn = task.dueOn !== null && task.dueOn < today ? today : task.dueOn;
+
   async function reopen(api: Api, plan: TaskPlan): Promise<string> {
     await api.post('/tasks/:id/reopen', { id: task.id, data: plan });
     return `Asked again: ${describeTask(task)}`;
@@ -44,7 +49,7 @@ export function ReopenTaskDialog({ task, onClose }: TaskDialogProps): ReactNode 
 
   return (
     <PlanDialog
-      task={task}
+      task={{ ...task, dueOn }}
       title="Ask again"
       submitLabel="Ask again"
       send={reopen}

@@ -71,7 +71,7 @@ function MachinesAtLocation({ locationId, choice, onChange }: MachineFieldsProps
       value={choice.assetIds}
       onChange={(assetIds) => onChange({ ...choice, assetIds })}
     >
-      <Stack gap="sm" mt="xs" p={4} mah={200} style={{ overflowY: 'auto' }}>
+      <Stack gap="sm" mt="xs" p={4} mah={182} style={{ overflowY: 'auto' }}>
         {machines.map(({ id, name, code }) => (
           <Checkbox key={id} value={id} label={`${name} ${code}`} />
         ))}
