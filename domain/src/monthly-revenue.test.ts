@@ -117,8 +117,8 @@ function exactFractionOf(slots: Slot[]): { twelveSums: bigint; count: bigint } |
   return { twelveSums: sum * 12n, count: BigInt(kept.length) };
 }
 
-test('annual revenue is within half a cent of the exact fraction, for any months', () => {
-  fc.assert(
+test('annual revenue is within half a cent of the exact fraction, for any months', async () => {
+  await fc.assert(
     fc.property(fc.array(anySlot, { maxLength: 40, size: 'max' }), (slots) => {
       const summary = summariseRevenue(recordsOf(slots));
       const exact = exactFractionOf(slots);

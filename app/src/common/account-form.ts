@@ -3,7 +3,7 @@ import type { ExtraField } from '@tracking/domain/schemas/extra-field';
 import { z } from 'zod';
 import { extraFormSchema, typedExtraOf, type TypedExtra } from './extra-form.ts';
 import { lookAlikeWarning } from './look-alike-warning.ts';
-import { moneyText, typedMoney, typedSignedMoney } from './typed-numbers.ts';
+import { moneyText, typedSignedMoney } from './typed-numbers.ts';
 import type { FormRules } from './use-record-form.ts';
 
 const { shape } = newAccountSchema;

@@ -1,6 +1,7 @@
 import { beforeAll, describe, expect, test } from 'vitest';
 import { attach, PDF } from '../../testing/attachments.ts';
 import { driftOf, operationOf } from '../../testing/openapi.ts';
+import { typeMonths } from '../../testing/revenue.ts';
 import { requestFor, sendRequest } from '../../testing/route-requests.ts';
 import { ROUTES } from '../../testing/route-table.ts';
 import { createFixture, FILED_YEAR, type Fixture } from '../../testing/routes/fixture.ts';
@@ -37,6 +38,8 @@ async function fixtureWithRowInEveryList(): Promise<Fixture> {
   await attach(admin, { accountId: account.id }, PDF);
   await addTask(admin, fixture.location, { dueOn: '2020-01-01' });
   await sendFailures(admin, [failureOf(fixture.task)]);
+  await admin.edit(`/accounts/${account.id}`, { monthlyMinimumCents: 100 });
+  await typeMonths(admin, account, [100, 0, 0]);
   return fixture;
 }
 

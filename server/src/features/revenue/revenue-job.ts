@@ -28,9 +28,10 @@ export async function refreshAllCompanies(services: Parts): Promise<void> {
   const companies = await services.db
     .selectFrom('companies')
     .select('id')
-    .where(({ exists, selectFrom }) =>
-      exists(
-        selectFrom('revenueRefreshes')
+    .where((eb) =>
+      eb.exists(
+        eb
+          .selectFrom('revenueRefreshes')
           .select('accountId')
           .whereRef('companyId', '=', 'companies.id')
           .where('dueOn', '<=', today),

@@ -2,11 +2,12 @@ import { Group, Stack, Text } from '@mantine/core';
 import { STATUS_NAMES } from '@tracking/domain/status-names';
 import { canListAccountsBy } from '@tracking/domain/account-list';
 import { can } from '@tracking/domain/permissions';
-import type { AccountColumn, AccountKpis } from '@tracking/domain/schemas/kpis';
+import type { AccountColumn, AccountGroup, AccountKpis } from '@tracking/domain/schemas/kpis';
 import type { Grants } from '@tracking/domain/schemas/member';
 import { statusSchema } from '@tracking/domain/schemas/tracking';
 import type { ReactNode } from 'react';
 import type { Column, TableLayout } from '../../ui/data-table.tsx';
+import { ReviewButtons } from '../revenue/review-buttons.tsx';
 import {
   assetCountOf,
   lightCountOf,
@@ -45,20 +46,46 @@ const COLUMNS: SortableColumn[] = [
   { header: 'Revenue lacking', sort: 'shortfall', width: '13%', isFigure: true, cell: shortfallOf },
 ];
 
+const BUTTONS: Column<AccountKpis> = { header: 'What to do', width: 256, cell: buttonsOf };
+
+const REVIEW_GROUPS: AccountGroup[] = ['underPerforming', 'stoppedBuying', 'belowMinimum', 'kept'];
+
 export function accountColumnsFor(member: Grants): SortableColumn[] {
   return COLUMNS.filter(({ sort }) => canListAccountsBy(member, sort));
 }
 
-export function accountTableFor(member: Grants): TableLayout<AccountKpis> {
+export function accountTableFor(member: Grants, only?: AccountGroup): TableLayout<AccountKpis> {
+  const isReview = only !== undefined && REVIEW_GROUPS.includes(only) && can(member, 'manageTasks');
+  const columns = accountColumnsFor(member);
+  // A review is about money, so its buttons take the place of the lights.
+  const reviewColumns = [...columns.filter((column) => !LIGHTS.includes(column)), BUTTONS];
+
   return {
     label: 'Accounts',
     defaultSort: 'name',
-    columns: accountColumnsFor(member),
+    columns: isReview ? reviewColumns : columns,
     narrowColumns: [
-      { header: 'Account', cell: nameAndLightsOf },
+      { header: 'Account', cell: isReview ? nameAndButtonsOf : nameAndLightsOf },
       can(member, 'seeCost') ? { header: 'Loaned value', isFigure: true, cell: moneyOf } : ASSETS,
     ],
   };
+}
+
+function buttonsOf(account: AccountKpis): ReactNode {
+  return (
+    <Group gap={6}>
+      <ReviewButtons account={account} />
+    </Group>
+  );
+}
+
+function nameAndButtonsOf(account: AccountKpis): ReactNode {
+  return (
+    <Stack gap="xs">
+      {nameAndNumberOf(account)}
+      {buttonsOf(account)}
+    </Stack>
+  );
 }
 
 function nameAndLightsOf(account: AccountKpis): ReactNode {

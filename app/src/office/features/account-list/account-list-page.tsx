@@ -63,7 +63,7 @@ export default function AccountListPage(): ReactNode {
         <Stack gap="md">
           <AccountFilters urlState={urlState} />
           <PagedTable
-            {...accountTableFor(member)}
+            {...accountTableFor(member, urlState.view.only)}
             list={list}
             total={list.query.data?.total}
             empty={<NoMatch things="accounts" clearHref="/accounts" />}

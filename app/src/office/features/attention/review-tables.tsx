@@ -11,7 +11,7 @@ import { Money } from '../../ui/money.tsx';
 import { ASSET_LIST_PATH } from '../../ui/paths.ts';
 import { QuietLink } from '../../ui/record-links.tsx';
 import { nameOf } from '../account-list/account-cells.tsx';
-import { KeepButton } from '../revenue/keep-button.tsx';
+import { ReviewButtons } from '../revenue/review-buttons.tsx';
 import { HeldValue } from './cells.tsx';
 import { GroupTable } from './group-table.tsx';
 
@@ -86,7 +86,7 @@ export function BelowMinimumTable({ total }: { total: number }): ReactNode {
 }
 
 function fixesOf(account: AccountToReview): ReactNode {
-  return <KeepButton account={account} />;
+  return <ReviewButtons account={account} />;
 }
 
 function KeptLink({ group }: { group: ReviewGroup }): ReactNode {

@@ -23,7 +23,7 @@ export function KeepButton({ account }: KeepProps): ReactNode {
   return (
     <>
       <Button variant="default" size="xs" aria-haspopup="dialog" onClick={dialog.open}>
-        {account.keptUntil ? 'Change…' : 'Keep until…'}
+        Keep until…
       </Button>
       {isOpen && <KeepDialog account={account} onClose={dialog.close} />}
     </>

@@ -1,4 +1,4 @@
-import { Button, Group, Stack, Text } from '@mantine/core';
+import { Button, Group, Text } from '@mantine/core';
 import { formatMoney } from '@tracking/domain/money';
 import { can } from '@tracking/domain/permissions';
 import type { AccountKpis } from '@tracking/domain/schemas/kpis';
@@ -12,6 +12,7 @@ import { recoverLostFocus } from '../../ui/focus.ts';
 import { Notice } from '../../ui/notice.tsx';
 import { Problem } from '../../ui/problem.tsx';
 import { KeepButton } from './keep-button.tsx';
+import { ReviewButtons } from './review-buttons.tsx';
 
 /** Says why an account is up for the owner's review, or until when it is kept. */
 export function ReviewNotice({ accountId }: { accountId: string }): ReactNode {
@@ -20,7 +21,6 @@ export function ReviewNotice({ accountId }: { accountId: string }): ReactNode {
   if (!account) return null;
 
   const reason = reasonOf(account, company.currency);
-  const mayDecide = can(member, 'editAccounts');
   if (account.keptUntil) {
     return (
       <Group gap="sm">
@@ -28,8 +28,12 @@ export function ReviewNotice({ accountId }: { accountId: string }): ReactNode {
           <b>Kept until {formatCalendarDate(account.keptUntil)}.</b> {reason}{' '}
           {account.keptNote && <q>{account.keptNote}</q>}
         </Text>
-        {mayDecide && <KeepButton account={account} />}
-        {mayDecide && <StopKeepingButton account={account} />}
+        {can(member, 'editAccounts') && (
+          <Group gap="sm">
+            <KeepButton account={account} />
+            <StopKeepingButton account={account} />
+          </Group>
+        )}
       </Group>
     );
   }
@@ -37,10 +41,12 @@ export function ReviewNotice({ accountId }: { accountId: string }): ReactNode {
 
   return (
     <Notice>
-      <Stack gap="xs">
+      <Group gap="sm">
         {reason}
-        <Group gap="sm">{mayDecide && <KeepButton account={account} />}</Group>
-      </Stack>
+        <Group gap="sm">
+          <ReviewButtons account={account} />
+        </Group>
+      </Group>
     </Notice>
   );
 }
