@@ -39,7 +39,7 @@ test("a location's row opens the location", async () => {
   const { phone } = await homeWithRoutes();
   await phone.tap('By location');
 
-  await phone.tap(/Site B/);
+  await phone.tap(/^Storage.*Site B/);
 
   expect(await screen.findByText('South brewer')).toBeVisible();
 });
