@@ -72,6 +72,7 @@ export function describeAction({ action, recordType, fields }: LoggedChange): st
     redatedMove: 'Changed date of move',
     removedMove: 'Removed move',
     undidImport: 'Undid import',
+    importedRevenue: 'Imported revenue',
     correctedLocation: 'Corrected location',
     addedTask: 'Added task',
     changedTask: 'Changed task',

@@ -94,6 +94,8 @@ const FIELDS: Record<string, FieldWords> = {
   driverId: { label: 'Driver', describe: recordName },
   pin: { label: 'Pin' },
   undoneImport: { label: 'Undone import' },
+  importedFile: { label: 'File' },
+  importedMonths: { label: 'Months' },
   mergedInto: { label: 'Merged into' },
 
   icon: { label: 'Icon', describe: capitalised },

@@ -18,11 +18,12 @@ export interface ListFields {
   extraFields: ExtraField[];
 }
 
-/** Locations have no extra fields. */
+/** Locations and revenue have no extra fields. */
 export const RECORD_TYPE_OF: Record<ImportKind, ExtraField['recordType'] | null> = {
   assets: 'asset',
   accounts: 'account',
   locations: null,
+  revenue: null,
 };
 
 export function isOwnField(field: string): field is ImportField {

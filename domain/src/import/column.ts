@@ -9,7 +9,7 @@ import type { ColumnField } from './column-fields.ts';
  */
 export type Ask = (
   topic: string,
-  question: Pick<Question, 'message' | 'options'> & { assumed?: string },
+  question: Pick<Question, 'title' | 'message' | 'options'> & { assumed?: string },
 ) => string | null;
 
 /** A column of a file, with everything needed to choose its format. */

@@ -12,15 +12,16 @@ const ORDERS: { id: DateOrder; label: string }[] = [
 
 // Spreadsheets count days from 1900 or from 1904, and the bare count does not say which.
 const DAY_COUNT = /^\d{5}(?:[.,]\d+)?$/;
+const ADVICE = 'Give a real date with its day, month and year, such as 2024-03-26.';
 
-export function dateReader(column: Column): CellReader {
+export function dateReader(column: Column, advice = ADVICE): CellReader {
   const readText = chooseFormat(column, {
     formats: ORDERS.map((order) => ({
       ...order,
       parse: (text) => parseDate(text, order.id, column.today),
     })),
     spell: spellDate,
-    advice: 'Give a real date with its day, month and year, such as 2024-03-26.',
+    advice,
   });
 
   return (cell) => {

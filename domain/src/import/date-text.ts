@@ -33,6 +33,11 @@ export function parseDate(
   return z.regexes.date.test(date) ? date : null;
 }
 
+/** From 1 to 12, for a month's name in lower case, long or short. */
+export function monthNumberOf(name: string): string | undefined {
+  return MONTH_NUMBERS.get(name);
+}
+
 function wordsOf(text: string): string[] {
   return withLatinDigits(text)
     .toLowerCase()

@@ -1,7 +1,7 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 import { extraValueSchema } from '../extra-values.ts';
 import type { FieldKind } from '../record-fields.ts';
-import { accountFieldsSchema } from '../schemas/account.ts';
+import { accountFieldsSchema, MOST_REVENUE_CENTS } from '../schemas/account.ts';
 import { assetDeletionSchema, assetFieldsSchema } from '../schemas/asset.ts';
 import type { ExtraField } from '../schemas/extra-field.ts';
 import { calendarDate, flag, text } from '../schemas/fields.ts';
@@ -14,6 +14,7 @@ import { readDisposalReason } from './disposal-cell.ts';
 import { IMPORT_FIELDS, type ImportField, type ImportKind } from './fields.ts';
 import { moneyReader } from './money-column.ts';
 import { degreesReader, quantityReader, rateReader, yearsReader } from './number-column.ts';
+import { monthOrDateReader, salesReader } from './sales-readers.ts';
 import { choiceReader, readFreeText, readIdentifier, readText } from './text-cell.ts';
 import { yesNoReader } from './yes-no-column.ts';
 
@@ -39,12 +40,28 @@ const SPECIAL_READERS: Partial<Record<ImportField, ColumnReader>> = {
   notes: () => readFreeText,
   deleteNote: () => readFreeText,
   deleteReason: () => readDisposalReason,
+  soldIn: monthOrDateReader,
+  amountCents: salesReader,
+  monthCents: salesReader,
 };
 
 const asset = assetFieldsSchema.shape;
 const account = accountFieldsSchema.shape;
 const location = locationFieldsSchema.shape;
+const TOO_LARGE = 'This amount is too large.';
+const salesCents = z
+  .number()
+  .min(-MOST_REVENUE_CENTS, TOO_LARGE)
+  .max(MOST_REVENUE_CENTS, TOO_LARGE);
 const shared = {
+  soldIn: z.string(),
+  salesYear: z.string(),
+  amountCents: salesCents,
+  monthCents: salesCents,
+  transactionType: z.string(),
+  transactionStatus: z.string(),
+  invoiceNumber: z.string(),
+  currencyCode: z.string(),
   accountName: account.name,
   locationName: location.name,
   active: flag,
@@ -60,6 +77,7 @@ const SCHEMAS: Record<ImportKind, Record<ImportField, FieldSchema>> = {
   assets: { ...shared, ...account, ...location, ...asset },
   accounts: { ...shared, ...asset, ...location, ...account },
   locations: { ...shared, ...asset, ...account, ...location },
+  revenue: { ...shared, ...asset, ...location, ...account },
 };
 
 /** Looks at a whole column, asks what it must, and gives the function that reads its cells. */

@@ -13,14 +13,33 @@ import type { ExtraValues } from '../schemas/extra-field.ts';
 import type { LocationFields } from '../schemas/location.ts';
 import type { CalendarDate } from '../time.ts';
 
-export const IMPORT_KINDS = ['assets', 'accounts', 'locations'] as const;
+/** The lists in which a row is one record. */
+export const RECORD_KINDS = ['assets', 'accounts', 'locations'] as const;
+export type RecordKind = (typeof RECORD_KINDS)[number];
+
+export const IMPORT_KINDS = [...RECORD_KINDS, 'revenue'] as const;
 export type ImportKind = (typeof IMPORT_KINDS)[number];
+
+/** What a revenue file has beside its customers. */
+const SALES_FIELDS = {
+  soldIn: { label: 'Month or date', kind: 'text' },
+  salesYear: { label: 'Year', kind: 'text' },
+  amountCents: { label: 'Amount', kind: 'money' },
+  monthCents: { label: 'Sales in this month', kind: 'money' },
+  transactionType: { label: 'Type', kind: 'text' },
+  transactionStatus: { label: 'Status', kind: 'text' },
+  invoiceNumber: { label: 'Invoice number', kind: 'text' },
+  currencyCode: { label: 'Currency', kind: 'text' },
+} satisfies Record<string, FieldDescription>;
+type SalesField = keyof typeof SALES_FIELDS;
+export type RevenueField = 'accountName' | 'customerNumber' | SalesField;
 
 /** A file refers to accounts and locations by name, where the API uses ids. */
 export const IMPORT_FIELDS = {
   ...ASSET_FIELDS,
   ...ACCOUNT_FIELDS,
   ...LOCATION_FIELDS,
+  ...SALES_FIELDS,
   accountName: { label: 'Account', kind: 'text' },
   locationName: { label: 'Location', kind: 'text' },
   active: { label: 'Active', kind: 'yesNo' },
@@ -40,7 +59,8 @@ export type ImportValues = { [Field in ImportField]?: NonNullable<FieldTypes[Fie
   extra?: ExtraValues;
 };
 
-type FieldTypes = AssetFields &
+type FieldTypes = Record<SalesField, string | number> &
+  AssetFields &
   AccountFields &
   LocationFields & {
     accountName: string;
@@ -90,6 +110,7 @@ export const FIELDS_OF: Record<ImportKind, ImportField[]> = {
     'active',
     ...RECORD_STAMP,
   ],
+  revenue: ['accountName', 'customerNumber', ...fieldNames(SALES_FIELDS)],
 };
 
 const UNITS: Partial<Record<FieldKind, string>> = { years: ' (years)', percent: ' (%)' };

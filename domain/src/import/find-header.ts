@@ -23,9 +23,10 @@ export function findHeader(rows: { cells: Cell[] }[], kind: ImportKind): HeaderR
     const texts = cells.map(textOf);
     return { texts, header: describeRow(texts, index, kind) };
   });
-  // A register may have its sums above its header.
+  // A register may have its sums above its header. Months may be headed in digits, as 2026-10.
   const worded = top.filter(
-    ({ texts }) => !texts.every((text) => text === '' || FIGURE.test(text)),
+    ({ texts, header }) =>
+      header.known > 1 || !texts.every((text) => text === '' || FIGURE.test(text)),
   );
   const candidates = (worded.length > 0 ? worded : top).map(({ header }) => header);
 

@@ -1,15 +1,15 @@
 import { expect, test } from 'vitest';
 import { extraField } from '../../testing/columns.ts';
-import { FIELD_LABELS, FIELDS_OF, IMPORT_KINDS } from './fields.ts';
+import { FIELD_LABELS, FIELDS_OF, RECORD_KINDS } from './fields.ts';
 import { matchHeaders } from './match-headers.ts';
 
-test.each(IMPORT_KINDS)('our own labels match every field of %s', (kind) => {
+test.each(RECORD_KINDS)('our own labels match every field of %s', (kind) => {
   const labels = FIELDS_OF[kind].map((field) => FIELD_LABELS[field]);
 
   expect(matchHeaders(labels, kind)).toEqual(FIELDS_OF[kind]);
 });
 
-test.each(IMPORT_KINDS)("the API's names match every field of %s", (kind) => {
+test.each(RECORD_KINDS)("the API's names match every field of %s", (kind) => {
   expect(matchHeaders(FIELDS_OF[kind], kind)).toEqual(FIELDS_OF[kind]);
 });
 

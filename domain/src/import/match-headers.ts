@@ -2,8 +2,15 @@ import { extraFieldPath } from '../extra-values.ts';
 import type { ExtraField } from '../schemas/extra-field.ts';
 import { nameKey } from '../text.ts';
 import type { ColumnField } from './column-fields.ts';
-import { FIELD_LABELS, FIELDS_OF, type ImportField, type ImportKind } from './fields.ts';
+import {
+  FIELD_LABELS,
+  FIELDS_OF,
+  type ImportField,
+  type ImportKind,
+  type RecordKind,
+} from './fields.ts';
 import { headerKey } from './header-text.ts';
+import { matchRevenueHeaders } from './revenue-headers.ts';
 import { usualNamesOf } from './usual-names.ts';
 
 interface Name {
@@ -18,7 +25,7 @@ interface Context {
 }
 
 /** What a column called just "Name" holds. */
-const NAME_FIELD: Record<ImportKind, ImportField> = {
+const NAME_FIELD: Record<RecordKind, ImportField> = {
   assets: 'name',
   accounts: 'accountName',
   locations: 'locationName',
@@ -39,6 +46,8 @@ export function matchHeaders(
   kind: ImportKind,
   { extraFields = [], emptyColumns = [] }: Context = {},
 ): (ColumnField | null)[] {
+  if (kind === 'revenue') return matchRevenueHeaders(headers, emptyColumns);
+
   // A repeated header counts once: an export may have a "Reason" of ours after the company's own.
   const distinct = headers.map((header, at) => (headers.indexOf(header) === at ? header : ''));
   const spellings = distinct.map(nameKey);
@@ -60,7 +69,7 @@ export function matchHeaders(
   return kind === 'accounts' ? withReportColumns(headers, fields) : fields;
 }
 
-function ownNamesOf(kind: ImportKind): { labels: Name[]; guesses: Name[] } {
+function ownNamesOf(kind: RecordKind): { labels: Name[]; guesses: Name[] } {
   const fields = FIELDS_OF[kind];
   const labels = fields.map((field) => ({ field, key: headerKey(FIELD_LABELS[field]) }));
   const guesses = fields.flatMap((field) =>

@@ -99,6 +99,7 @@ const changeActionSchema = z.enum([
   'redatedMove',
   'removedMove',
   'undidImport',
+  'importedRevenue',
   'correctedLocation',
   'loggedService',
   'correctedService',

@@ -29,6 +29,9 @@ const rowNumbers = z
   .array(wholeNumber(1, 10_000_000), 'Give a list of row numbers.')
   .max(10_000, 'Give at most 10,000 rows.');
 
+export const MAX_PLACE_MATCHES = 1000;
+
+/** In a revenue file, a name with no `accountId` is ignored. */
 const placeMatchSchema = z.object({
   key: text(500),
   accountId: id.optional(),
@@ -75,7 +78,7 @@ export const importChoicesSchema = z.object({
   letThroughRows: rowNumbers.default([]),
   /** Creates the `unknownPlaces` that `placeMatches` does not settle. */
   createPlaces: flag.default(false),
-  placeMatches: z.array(placeMatchSchema).max(1000).default([]),
+  placeMatches: z.array(placeMatchSchema).max(MAX_PLACE_MATCHES).default([]),
 });
 export type ImportChoices = z.output<typeof importChoicesSchema>;
 

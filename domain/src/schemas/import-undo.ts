@@ -56,6 +56,8 @@ export const undoPreviewSchema = z.object({
   leftFieldCount: z.int(),
   /** The first 1,000 kept records and left fields. */
   leftovers: z.array(leftoverSchema),
+  /** Of a revenue import: the months that are taken back, and those imported again since. */
+  months: z.object({ undone: z.array(z.string()), kept: z.array(z.string()) }).optional(),
   /** The imports made after this one that have not been undone. */
   laterImportCount: z.int(),
 });

@@ -17,7 +17,7 @@ export const ENCODINGS: Record<string, string> = {
   gbk: 'Excel on Windows, Chinese',
 };
 
-export const importKind = z.enum(IMPORT_KINDS, 'Choose assets, accounts or locations.');
+export const importKind = z.enum(IMPORT_KINDS, 'Choose assets, accounts, locations or revenue.');
 export const templateQuerySchema = z.object({ kind: importKind });
 export const importUploadSchema = z.object({
   kind: importKind,

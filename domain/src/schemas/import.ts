@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { extraFieldSchema } from './extra-field.ts';
 import { columnField, holdReason, importChoicesSchema } from './import-choices.ts';
+import { revenuePreviewSchema } from './import-revenue.ts';
 import { importKind } from './import-upload.ts';
 import { pageQuery } from './page.ts';
 
@@ -21,6 +22,8 @@ export type LeftOutColumn = z.output<typeof leftOutColumnSchema>;
 const questionSchema = z.object({
   id: z.string(),
   field: columnField,
+  /** What it is about, where that is not the field. */
+  title: z.string().optional(),
   message: z.string(),
   options: z.array(z.object({ value: z.string(), label: z.string() })),
 });
@@ -92,6 +95,10 @@ export const importSchema = z.object({
   moveCount: z.int(),
   /** The rows that `renameAccounts` concerns. */
   otherNameCount: z.int(),
+  /** Only of a revenue file. */
+  revenue: revenuePreviewSchema.optional(),
+  /** Set for a list of accounts that looks like monthly sales, which belong in a revenue import. */
+  looksLikeRevenue: z.boolean().optional(),
   /** New, updated and unchanged rows together. */
   validRows: z.int(),
   updatedRows: z.int(),

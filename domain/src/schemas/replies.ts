@@ -33,6 +33,7 @@ import { deliveryRouteSchema, routeChangedSchema, routeReportSchema } from './de
 import { digestSettingsSchema } from './digest.ts';
 import { extraFieldListSchema, extraFieldSchema } from './extra-field.ts';
 import { changeSchema, staySchema } from './history.ts';
+import { revenueNameSchema } from './import-revenue.ts';
 import { undoPreviewSchema } from './import-undo.ts';
 import { importRowSchema, importSchema } from './import.ts';
 import { jurisdictionListSchema } from './jurisdiction.ts';
@@ -117,6 +118,7 @@ const listRepliesSchema = z.object({
   '/locations/counts': pageOf(countedLocationSchema),
   '/members': pageOf(listedMemberSchema),
   '/receipts': pageOf(listedReceiptSchema),
+  '/revenue-names': pageOf(revenueNameSchema),
   '/scans': pageOf(scanSchema),
   '/service-list': pageOf(waitingAssetSchema),
   '/service-records': pageOf(listedServiceRecordSchema),
@@ -262,6 +264,7 @@ export const repliesSchema = z.object({
     '/me/fault-mail': faultMailSettingsSchema,
     '/members/:id': memberSchema,
     '/moves/:id': moveDateSchema,
+    '/revenue-names/:id': revenueNameSchema,
     '/routes/:id': deliveryRouteSchema,
     '/service-records/:id': serviceRecordSchema,
     '/settings': settingsSchema,
@@ -279,6 +282,7 @@ export const repliesSchema = z.object({
     '/locations/:id': noContent,
     '/moves/:id': noContent,
     '/restore-notice': noContent,
+    '/revenue-names/:id': noContent,
     '/service-records/:id': noContent,
     '/tax/filings': noContent,
   }),

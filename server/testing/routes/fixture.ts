@@ -16,6 +16,7 @@ import { brewerList, importList, previewList } from '../imports.ts';
 import { Person } from '../person.ts';
 import { signFor } from '../receipts.ts';
 import { resetTokenOf } from '../reset-token.ts';
+import { addRevenueName } from '../revenue-imports.ts';
 import { server } from '../server-of-this-file.ts';
 import { logService } from '../service.ts';
 import { addTask } from '../tasks.ts';
@@ -39,6 +40,7 @@ export interface Fixture extends CompanyWithOneAsset {
   /** An import that has not been committed. */
   preview: { id: string };
   imported: { id: string };
+  revenueName: { id: string };
   labelRunId: string;
   receipt: { id: string };
   /** Of an edit of many, made to `deletedAsset`. */
@@ -110,6 +112,7 @@ export async function createFixture(route?: string): Promise<Fixture> {
   const imported = needs('/import/:id/undo')
     ? await importList(company.admin, 'accounts', ['Account', 'Gull Diner'])
     : NOT_MADE;
+  const revenueName = needs('/revenue-names') ? await addRevenueName(company.admin) : NOT_MADE;
   const receipt = needs('/receipts')
     ? await signFor(company.scanner, company.location, [company.asset])
     : NOT_MADE;
@@ -139,6 +142,7 @@ export async function createFixture(route?: string): Promise<Fixture> {
     unusedLocation,
     preview,
     imported,
+    revenueName,
     labelRunId,
     receipt,
     changeIds,

@@ -2,6 +2,7 @@ import { page, type RouteCase } from './fixture.ts';
 
 const ofImport: RouteCase = { access: 'administer', record: ({ preview }) => preview };
 const ofFinishedImport: RouteCase = { access: 'administer', record: ({ imported }) => imported };
+const ofRevenueName: RouteCase = { access: 'administer', record: ({ revenueName }) => revenueName };
 
 export const importCases: Record<string, RouteCase> = {
   'POST /import': {
@@ -42,6 +43,12 @@ export const importCases: Record<string, RouteCase> = {
   'GET /import/:id': ofImport,
   'GET /import/:id/rows': { ...ofImport, query: () => ({ ...page, outcome: 'new' }) },
   'GET /import/:id/rejected': ofImport,
+  'GET /revenue-names': { access: 'administer', query: () => ({ ...page, q: 'inn' }) },
+  'PUT /revenue-names/:id': {
+    ...ofRevenueName,
+    body: ({ account }) => ({ accountId: account.id }),
+  },
+  'DELETE /revenue-names/:id': { ...ofRevenueName, usesUpFixture: true },
   'GET /import/:id/undo': ofFinishedImport,
   'POST /import/:id/undo': { ...ofFinishedImport, body: () => ({ again: false }) },
 };

@@ -1,4 +1,4 @@
-import { FIELD_LABELS, FIELDS_OF, IMPORT_KINDS } from '@tracking/domain/import/fields';
+import { FIELD_LABELS, FIELDS_OF, RECORD_KINDS } from '@tracking/domain/import/fields';
 import { EXPORTS } from '@tracking/domain/schemas/export';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { companyWithOneAsset, emptyCompany } from '../../../testing/companies.ts';
@@ -46,7 +46,7 @@ describe('a file has the rows of its list, in their order', () => {
   });
 });
 
-test.each(IMPORT_KINDS)('%s carry every field that an import takes', async (kind) => {
+test.each(RECORD_KINDS)('%s carry every field that an import takes', async (kind) => {
   const { admin } = await companyWithOneAsset();
 
   const [row = {}] = await csvRowsAt(admin, `/exports/${kind}`);

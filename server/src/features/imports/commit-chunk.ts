@@ -3,7 +3,7 @@ import type { RowOutcome } from '@tracking/domain/schemas/import';
 import type { Database } from '../../db/database.ts';
 import type { Write } from '../../db/write.ts';
 import { decideAgain, type CommitDecision } from './decide-again.ts';
-import { LIST_KINDS } from './list-kinds.ts';
+import { listKindOf } from './list-kinds.ts';
 import {
   lockImport,
   updateImport,
@@ -20,7 +20,7 @@ const COMMITTED: RowOutcome[] = ['new', 'updated', 'unchanged'];
 /** Called before the write begins, so that scans do not wait while long rows are read. */
 export async function loadNextChunk(db: Database, key: ImportKey): Promise<StoredRow[]> {
   const { kind, preview, committedPosition } = await lockImport(db, key);
-  const rows = await loadRows(db, key, committedPosition, LIST_KINDS[kind].chunkSize);
+  const rows = await loadRows(db, key, committedPosition, listKindOf(kind).chunkSize);
   return upToFewFills(upToFewPastMoves(upToFirstPinChange(rows), preview));
 }
 
@@ -39,7 +39,7 @@ export async function commitChunk(
   const chunk = await decideAgain(write, stored, unstored);
 
   const plans = chunk.map(({ plan }) => plan).filter((plan) => plan !== undefined);
-  await LIST_KINDS[stored.kind].store(write, plans);
+  await listKindOf(stored.kind).store(write, plans);
   await saveProgress(write, stored, chunk);
 
   const rowCount = Object.values(rowCountsOf(stored)).reduce((sum, count) => sum + count);

@@ -3,6 +3,7 @@ import type { Database } from '../../db/database.ts';
 import { writeCompany } from '../../db/write.ts';
 import type { Services } from '../../services.ts';
 import { commitChunk, loadNextChunk } from './commit-chunk.ts';
+import { commitRevenue } from './revenue/commit-revenue.ts';
 import { lockImport, updateImport, type ImportKey } from './stored-imports.ts';
 import { saveFirstErrors, type StoredRow } from './stored-rows.ts';
 import { recordChunk } from './undoing/record-chunk.ts';
@@ -21,8 +22,10 @@ export async function commitImport(
   pause: AbortSignal,
 ): Promise<boolean> {
   const { db } = services;
-  const { state, committedBy, newRows } = await lockImport(db, key);
+  const stored = await lockImport(db, key);
+  const { state, kind, committedBy, newRows } = stored;
   if (state !== 'running') return true;
+  if (kind === 'revenue') return commitRevenue(services, stored, pause);
   const author = { companyId: key.companyId, id: committedBy };
 
   for (let chunk = 0; !pause.aborted; chunk++) {

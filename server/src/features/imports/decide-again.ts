@@ -8,7 +8,7 @@ import { listFieldsOf } from '../fields/read-fields.ts';
 import { noEarlierRows, type ImportContext } from './deciding/context.ts';
 import type { DecidedRow, Decision } from './deciding/decision.ts';
 import { surveyCustomers } from './deciding/survey-customers.ts';
-import { LIST_KINDS } from './list-kinds.ts';
+import { listKindOf } from './list-kinds.ts';
 import type { StoredImport } from './stored-imports.ts';
 import type { StoredRow } from './stored-rows.ts';
 
@@ -34,7 +34,7 @@ export async function decideAgain(
     .filter(({ content }) => content.outcome === 'new' || content.outcome === 'updated')
     .map(({ content: { outcome, oldValues, mergedValues, ...row } }) => row);
   const context = await contextOf(write, stored);
-  const decisions = await LIST_KINDS[stored.kind].decide(context, toStore);
+  const decisions = await listKindOf(stored.kind).decide(context, toStore);
 
   const byRowNumber = new Map(decisions.map((decision) => [decision.row.row, decision]));
   const fitsFields = extraValueCheck(context.extraFields);

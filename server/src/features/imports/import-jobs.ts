@@ -8,6 +8,7 @@ import type { Services } from '../../services.ts';
 import { clearOldImports } from './clear-old-imports.ts';
 import { commitImport } from './commit-import.ts';
 import { createImportQueue, type ImportWork } from './import-queue.ts';
+import { checkMonthsToChange } from './revenue/commit-revenue.ts';
 import { lockImport, updateImport, type ImportKey } from './stored-imports.ts';
 import { startUndo, type UndoRequest } from './undoing/start-undo.ts';
 import { undoImport } from './undoing/undo-import.ts';
@@ -59,7 +60,8 @@ export function createImportJobs(
 
     async commit(key, committedBy, shownChoices) {
       await db.transaction().execute(async (transaction) => {
-        const { state, preview } = await lockImport(transaction, key);
+        const stored = await lockImport(transaction, key);
+        const { state, preview } = stored;
         if (state === 'done') return;
         if (['undoing', 'undoFailed', 'undone'].includes(state)) {
           throw errors.conflict('state', 'This import has been undone. Upload the file again.');
@@ -70,6 +72,7 @@ export function createImportJobs(
         if (preview.questions.length > 0) {
           throw errors.conflict('answers', 'Answer the questions about this file first.');
         }
+        await checkMonthsToChange(transaction, stored);
         const committedAt = state === 'preview' ? clock.now() : undefined;
         await updateImport(transaction, key)
           .set({ state: 'running', committedBy, committedAt })

@@ -23,6 +23,7 @@ import { loadListFields } from './list-fields.ts';
 import { createPreviewer } from './previewer.ts';
 import { receiveUpload, UPLOAD_LIMITS } from './receive-upload.ts';
 import { rejectedFile } from './rejected-file.ts';
+import { revenueNameRoutes } from './revenue/name-routes.ts';
 import { getImport, listImports, type ImportKey } from './stored-imports.ts';
 import { listRows } from './stored-rows.ts';
 import { templateOf } from './template.ts';
@@ -32,6 +33,7 @@ export function importRoutes(api: Api, services: Services, jobs: ImportJobs): vo
   const withRoomForUpload = limitUploads();
   const previewer = createPreviewer(config.databaseUrl);
   api.addHook('onClose', () => previewer.stop());
+  revenueNameRoutes(api, services);
 
   // In a scope of its own, so that no other route takes a form.
   api.register(async (forms: Api) => {

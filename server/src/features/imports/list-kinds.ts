@@ -30,4 +30,7 @@ const locations: ListKind<LocationPlan> = {
   chunkSize: 100,
 };
 
-export const LIST_KINDS: Record<ImportKind, ListKind<unknown>> = { assets, accounts, locations };
+export function listKindOf(kind: ImportKind): ListKind<unknown> {
+  if (kind === 'revenue') throw new Error('Revenue is stored by the month, and not by the row.');
+  return { assets, accounts, locations }[kind];
+}

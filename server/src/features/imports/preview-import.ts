@@ -7,10 +7,11 @@ import { errors } from '../../errors.ts';
 import { withRateQuestion } from './deciding/rate-question.ts';
 import { dropOldPreviews } from './drop-old-previews.ts';
 import { loadListFields } from './list-fields.ts';
-import { previewRows } from './preview-rows.ts';
-import { readList } from './reading/read-list.ts';
+import { previewRows, type PreviewedFile } from './preview-rows.ts';
+import { readList, type ReadOptions } from './reading/read-list.ts';
 import type { Upload } from './receive-upload.ts';
 import { loadLayouts, rememberLayout } from './remembered-layouts.ts';
+import { previewRevenue } from './revenue/preview-revenue.ts';
 import {
   loadFile,
   lockImport,
@@ -56,20 +57,35 @@ export async function previewImport(
   const { extraFields } = await loadListFields(db, companyId, kind);
   const layouts = upload ? await loadLayouts(db, stored) : [];
   const options = { kind, extraFields, encoding, choices: asked, layouts, today, currency };
-  const { rowCount, readRows, layout, ...list } = await readList(file, options);
+  const { list, counts, findings } =
+    kind === 'revenue'
+      ? await previewRevenue(db, key, file, options)
+      : await previewRecords(db, key, file, { ...options, timeZone });
+  const { layout, ...described } = list;
   if (!upload) await rememberLayout(db, stored, layout, now);
-  const choices = { ...asked, ...list.choices };
 
-  const { columns } = list;
-  const settings = { db, companyId, kind, extraFields, timeZone, today, choices, columns };
-  const { counts, replacedRateCount, findings } = await previewRows(settings, key, {
-    rowCount,
-    readRows,
-  });
-  const questions = withRateQuestion(list, choices.answers, replacedRateCount);
-  const preview: Preview = { ...list, ...findings, ...questions, choices, extraFields };
+  const choices = { ...asked, ...list.choices };
+  const preview: Preview = { ...described, ...findings, choices, extraFields };
   await updateImport(db, key)
     .set({ ...counts, preview: JSON.stringify(preview) })
     .execute();
   await saveFirstErrors(db, key);
+}
+
+async function previewRecords(
+  db: Transaction<DB>,
+  key: ImportKey,
+  file: Uint8Array,
+  options: ReadOptions & { choices: ImportChoices; timeZone: string },
+): Promise<PreviewedFile> {
+  const { kind, extraFields, timeZone, today } = options;
+  const { companyId } = key;
+  const { rowCount, readRows, ...list } = await readList(file, options);
+  const choices = { ...options.choices, ...list.choices };
+
+  const { columns } = list;
+  const settings = { db, companyId, kind, extraFields, timeZone, today, choices, columns };
+  const { replacedRateCount, ...rows } = await previewRows(settings, key, { rowCount, readRows });
+  const questions = withRateQuestion(list, choices.answers, replacedRateCount);
+  return { list: { ...list, ...questions }, ...rows };
 }

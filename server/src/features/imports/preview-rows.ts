@@ -6,7 +6,8 @@ import { findLookAlikeNames } from './deciding/look-alikes.ts';
 import { followMergedPlaces } from './deciding/merged-places.ts';
 import { replacesRate } from './deciding/rate-question.ts';
 import { surveyCustomers } from './deciding/survey-customers.ts';
-import { LIST_KINDS } from './list-kinds.ts';
+import { listKindOf } from './list-kinds.ts';
+import type { ListDescription } from './reading/open-list.ts';
 import type { List, ParsedRow } from './reading/read-list.ts';
 import { addToSummary, emptySummary, MAX_LISTED, type RowSummary } from './row-summary.ts';
 import type { ImportKey, Preview, RowCounts } from './stored-imports.ts';
@@ -30,7 +31,14 @@ interface PreviewedRows {
   counts: RowCounts;
   replacedRateCount: number;
   findings: RowSummary &
-    Pick<Preview, 'unknownPlaces' | 'unknownPlaceCount' | 'lookAlikes' | 'lookAlikeCount'>;
+    Pick<
+      Preview,
+      'unknownPlaces' | 'unknownPlaceCount' | 'lookAlikes' | 'lookAlikeCount' | 'revenue'
+    >;
+}
+
+export interface PreviewedFile extends Pick<PreviewedRows, 'counts' | 'findings'> {
+  list: ListDescription;
 }
 
 /** Decides each row of the list, and saves them in place of the import's earlier rows. */
@@ -86,7 +94,7 @@ async function decideBatch(
 ): Promise<DecidedRow[]> {
   const wanted = batch.filter(({ row, isNoRecord }) => !isNoRecord && !skipped.has(row));
   const rows = await followMergedPlaces(context, wanted);
-  const decisions = await LIST_KINDS[context.kind].decide(context, rows);
+  const decisions = await listKindOf(context.kind).decide(context, rows);
   const byRowNumber = new Map(decisions.map(({ row }) => [row.row, row]));
   return batch.map((row) => byRowNumber.get(row.row) ?? skip(row, whyNoRecord(row)).row);
 }
@@ -101,7 +109,7 @@ function* batchesOf({ rowCount, readRows }: Rows): Generator<ParsedRow[]> {
   }
 }
 
-function noRows(): RowCounts {
+export function noRows(): RowCounts {
   return {
     newRows: 0,
     updatedRows: 0,

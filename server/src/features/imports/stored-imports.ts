@@ -47,6 +47,8 @@ export type Preview = Pick<
   | 'warningCount'
   | 'moveCount'
   | 'otherNameCount'
+  | 'revenue'
+  | 'looksLikeRevenue'
 >;
 
 export interface StoredImport extends ImportKey, RowCounts {

@@ -1,4 +1,4 @@
-import { IMPORT_KINDS } from '@tracking/domain/import/fields';
+import { IMPORT_KINDS, RECORD_KINDS } from '@tracking/domain/import/fields';
 import { expect, test } from 'vitest';
 import { companyWithOneAsset, emptyCompany } from '../../../testing/companies.ts';
 import { addField } from '../../../testing/definitions.ts';
@@ -24,7 +24,7 @@ test.each(IMPORT_KINDS)('every column of the template for %s is matched', async 
   expect(columns.filter(({ field }) => field === null)).toEqual([]);
 });
 
-test.each(IMPORT_KINDS)(
+test.each(RECORD_KINDS)(
   'no column of our own export of %s is said to be left out',
   async (kind) => {
     const { admin } = await companyWithOneAsset();

@@ -41,6 +41,7 @@ const USUAL_FIELDS: Record<ImportKind, ImportField[]> = {
     'route',
     'notes',
   ],
+  revenue: ['accountName', 'customerNumber', 'soldIn', 'amountCents'],
 };
 
 /** Headers alone, since an example row would sooner or later be imported. */

@@ -19,7 +19,7 @@ export async function handOverFigures(write: Write, id: string, survivorId: stri
   await refreshRevenue(write, [survivorId]);
 }
 
-function addUp(figure: StoredFigure, other: StoredFigure): StoredFigure {
+export function addUp(figure: StoredFigure, other: StoredFigure): StoredFigure {
   const sum = figure.cents + other.cents;
   return {
     ...figure,

@@ -30,7 +30,8 @@ export function ColumnChoices({ draft }: { draft: Draft }): ReactNode {
           </Text>
           {unneeded.length > 0 && (
             <Text size="sm" c="dimmed" mt="xs">
-              Empty, or worked out by us: {unneeded.map(({ header }) => header).join(', ')}
+              {draft.upload.revenue ? 'Not used' : 'Empty, or worked out by us'}:{' '}
+              {unneeded.map(({ header }) => header).join(', ')}
             </Text>
           )}
         </div>
@@ -45,6 +46,7 @@ export function ColumnChoices({ draft }: { draft: Draft }): ReactNode {
 }
 
 function describeMatch(list: ListFields, { header, field }: ImportColumn): string {
+  if (field === 'monthCents') return header;
   if (field === null || nameKey(header) === nameKey(labelOf(list, field))) return header;
   return `${header} as ${labelOf(list, field)}`;
 }
@@ -57,10 +59,10 @@ function ColumnFields({ draft, columns }: { draft: Draft; columns: ImportColumn[
     choices.sheet !== upload.choices.sheet || choices.headerRow !== upload.choices.headerRow;
   const options = fields.map((field) => ({ value: field, label: labelOf(upload, field) }));
 
-  /** A field can have only one column, so its previous column is unassigned. */
+  /** A field's previous column is unassigned. Only months have a column each. */
   function assign(position: number, value: string): void {
     const field = fields.find((candidate) => candidate === value) ?? null;
-    const next = chosen.map((other) => (other === field ? null : other));
+    const next = chosen.map((other) => (other === field && field !== 'monthCents' ? null : other));
     next[position] = field;
     change({ columns: next });
   }

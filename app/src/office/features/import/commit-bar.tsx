@@ -1,5 +1,4 @@
 import { Button, Group, Text } from '@mantine/core';
-import { labelOf } from '@tracking/domain/import/column-fields';
 import type { Import, ImportRow } from '@tracking/domain/schemas/import';
 import { countOf } from '@tracking/domain/text';
 import type { ReactNode } from 'react';
@@ -9,10 +8,11 @@ import { KINDS } from './kinds.ts';
 import classes from './preview.module.css';
 import {
   asksAboutUseTax,
-  countsOf,
   describeOutcomes,
   isColumnMissing,
   hasUnsettledPlaces,
+  storedCountOf,
+  titleOf,
 } from './upload-facts.ts';
 import { useCommit } from './use-commit.ts';
 import type { Draft } from './use-draft.ts';
@@ -25,7 +25,6 @@ interface CommitBarProps {
 export function CommitBar({ draft, rows }: CommitBarProps): ReactNode {
   const { upload } = draft;
   const commit = useCommit(upload);
-  const counts = countsOf(upload);
   const disabledReason = whyPreviewIsStale(draft, rows) ?? whyNotReady(upload);
 
   return (
@@ -42,7 +41,7 @@ export function CommitBar({ draft, rows }: CommitBarProps): ReactNode {
           loading={commit.isPending}
           onClick={commit.start}
         >
-          Import {countOf(counts.new + counts.updated, KINDS[upload.kind].noun)}
+          Import {countOf(storedCountOf(upload), KINDS[upload.kind].noun)}
         </Button>
       </Group>
     </div>
@@ -59,7 +58,7 @@ function whyNotReady(upload: Import): string | null {
     return 'Each asset needs a code. Choose its column under “Columns”, or add one to the file.';
   }
   const [question] = upload.questions;
-  if (question) return `First answer the question about “${labelOf(upload, question.field)}”.`;
+  if (question) return `First answer the question about “${titleOf(upload, question)}”.`;
   if (upload.validRows === 0 && hasUnsettledPlaces(upload)) {
     return 'First create or match the places that you do not have.';
   }

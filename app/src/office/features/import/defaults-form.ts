@@ -34,6 +34,7 @@ export type DefaultableField = keyof typeof typedDefaults.shape;
 
 /** The fields that can have a default. A code or an address differs in every row. */
 export const DEFAULTABLE_FIELDS: Record<ImportKind, DefaultableField[]> = {
+  revenue: [],
   assets: [
     'usefulLifeYears',
     'purchaseDate',

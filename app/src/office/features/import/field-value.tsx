@@ -6,6 +6,7 @@ import {
   type ListFields,
 } from '@tracking/domain/import/column-fields';
 import { IMPORT_FIELDS } from '@tracking/domain/import/fields';
+import { formatMonth, monthOf } from '@tracking/domain/month';
 import type { ImportRow } from '@tracking/domain/schemas/import';
 import type { ReactNode } from 'react';
 import { formatCalendarDate } from '../../../common/calendar-date.ts';
@@ -33,7 +34,12 @@ export function FieldValue({ list, field, value }: FieldValueProps): ReactNode {
   if (typeof value === 'boolean') return value ? 'Yes' : 'No';
   if (field === 'deleteReason')
     return DELETE_REASONS.find((reason) => reason.value === value)?.label;
+  if (field === 'soldIn') return formatMonthOrDate(String(value));
   if (typeof value === 'string') return isDate(list, field) ? formatCalendarDate(value) : value;
   if (isMoney(field)) return <Money cents={value} />;
   return value.toLocaleString(undefined, { maximumFractionDigits: 20 });
+}
+
+function formatMonthOrDate(value: string): string {
+  return monthOf(value) === value ? formatMonth(value) : formatCalendarDate(value);
 }

@@ -53,7 +53,8 @@ function hasEnded({ state }: Import): boolean {
 }
 
 function describeImport(upload: Import): ReactNode {
-  if (upload.state === 'preview') return `A list of ${upload.kind}. Nothing has been stored yet.`;
+  const what = upload.revenue ? 'Revenue by month' : `A list of ${upload.kind}`;
+  if (upload.state === 'preview') return `${what}. Nothing has been stored yet.`;
   if (!hasEnded(upload) || upload.undoableUntil === null) return null;
   return (
     <>

@@ -12,8 +12,9 @@ import { Problem } from '../../ui/problem.tsx';
 import { Tag } from '../../ui/tag.tsx';
 import { KINDS } from './kinds.ts';
 import { errorMessageOf } from './error-message.ts';
+import { MonthTable } from './revenue/month-table.tsx';
 import { RowTable, useRows } from './row-table.tsx';
-import { countsOf, describeOutcomes } from './upload-facts.ts';
+import { countsOf, describeOutcomes, storedCountOf } from './upload-facts.ts';
 
 export function ImportResult({ upload }: { upload: Import }): ReactNode {
   const { noun, listHref, nextSteps } = KINDS[upload.kind];
@@ -24,7 +25,7 @@ export function ImportResult({ upload }: { upload: Import }): ReactNode {
     <>
       <SimpleGrid cols={{ base: 1, md: counts.rejected > 0 ? 2 : 1 }} spacing="lg">
         <Panel
-          title={`Imported ${countOf(counts.new + counts.updated, noun)}`}
+          title={`Imported ${countOf(storedCountOf(upload), noun)}`}
           action={<Tag status="green">Done</Tag>}
         >
           <Text role="status" size="sm" c="dimmed" mb="md">
@@ -43,6 +44,7 @@ export function ImportResult({ upload }: { upload: Import }): ReactNode {
         </Panel>
         {counts.rejected > 0 && <RejectedRows upload={upload} />}
       </SimpleGrid>
+      {upload.revenue && <MonthTable revenue={upload.revenue} />}
       <RowTable upload={upload} rows={rows} />
     </>
   );
@@ -59,7 +61,9 @@ function RejectedRows({ upload }: { upload: Import }): ReactNode {
     <Panel title={`${countOf(upload.rejectedRows, 'row')} rejected`}>
       <Stack gap="md">
         <Text size="sm" c="dimmed">
-          The download gives each row with its reason. Fix them there, and upload it.
+          {upload.revenue
+            ? 'The download gives each row with its reason. Fix them in your file, and import it again.'
+            : 'The download gives each row with its reason. Fix them there, and upload it.'}
         </Text>
         <Group gap="sm">
           <Button

@@ -12,7 +12,7 @@ interface KindChoiceProps {
 export function KindChoice({ kind, onChange }: KindChoiceProps): ReactNode {
   return (
     <Radio.Group label="What is it a list of?" value={kind} onChange={onChange}>
-      <SimpleGrid cols={{ base: 1, sm: 3 }} spacing="sm">
+      <SimpleGrid cols={{ base: 1, sm: 2, lg: 4 }} spacing="sm">
         {IMPORT_KINDS.map((option) => (
           <Radio
             key={option}

@@ -24,7 +24,7 @@ export const KINDS: Record<ImportKind, KindWords> = {
   accounts: {
     label: 'Accounts',
     noun: 'account',
-    advice: 'Your customers by name. Import them again each year to refresh their revenue.',
+    advice: 'Your customers by name, with their contacts and agreements.',
     listHref: '/accounts',
     nextSteps: [{ label: 'Import their locations', href: '/import?kind=locations' }],
   },
@@ -34,5 +34,12 @@ export const KINDS: Record<ImportKind, KindWords> = {
     advice: "Each customer's sites. A location with no account is your own storage.",
     listHref: '/locations',
     nextSteps: [{ label: 'Import their assets', href: '/import?kind=assets' }],
+  },
+  revenue: {
+    label: 'Revenue',
+    noun: 'month',
+    advice: 'Sales by customer and month, or invoices, as your accounting program exports them.',
+    listHref: '/accounts',
+    nextSteps: [{ label: 'Remembered names', href: '/import/names' }],
   },
 };

@@ -1,6 +1,7 @@
 import { NativeSelect, Text, Title } from '@mantine/core';
 import type { Import } from '@tracking/domain/schemas/import';
 import type { ReactNode } from 'react';
+import { Problem } from '../../ui/problem.tsx';
 import { ColumnChoices } from './column-choices.tsx';
 import { CommitBar } from './commit-bar.tsx';
 import { DefaultChoices } from './default-choices.tsx';
@@ -12,6 +13,9 @@ import { PlaceChoices } from './place-choices.tsx';
 import classes from './preview.module.css';
 import { FormatQuestions, UseTaxQuestion } from './questions.tsx';
 import { RememberedChoices } from './remembered-choices.tsx';
+import { LooksLikeRevenue } from './revenue/looks-like-revenue.tsx';
+import { MonthTable } from './revenue/month-table.tsx';
+import { NameChoices } from './revenue/name-choices.tsx';
 import { RowTable, useRows } from './row-table.tsx';
 import { RowWarnings } from './row-warnings.tsx';
 import { Topic } from './topic.tsx';
@@ -22,9 +26,12 @@ import { useDraft, type Draft } from './use-draft.ts';
 export function Preview({ upload }: { upload: Import }): ReactNode {
   const draft = useDraft(upload);
   const rows = useRows(upload);
+  const { revenue } = upload;
 
   return (
     <>
+      {upload.looksLikeRevenue && <LooksLikeRevenue />}
+      <Problem message={revenue?.problem ?? undefined} />
       <div className={classes.topics}>
         {upload.sheets.length > 1 && <SheetChoice draft={draft} />}
         {upload.isRemembered && <RememberedChoices draft={draft} />}
@@ -34,12 +41,14 @@ export function Preview({ upload }: { upload: Import }): ReactNode {
         {asksAboutUseTax(upload) && <UseTaxQuestion draft={draft} />}
         {upload.unknownPlaceCount > 0 && <PlaceChoices draft={draft} />}
         {upload.lookAlikeCount > 0 && <LookAlikeChoices draft={draft} />}
-        <DefaultChoices draft={draft} />
-        <UpdateChoices draft={draft} />
+        {revenue && revenue.nameCount > 0 && <NameChoices draft={draft} revenue={revenue} />}
+        {!revenue && <DefaultChoices draft={draft} />}
+        {!revenue && <UpdateChoices draft={draft} />}
         <MoveChoices draft={draft} />
         {upload.holds.length > 0 && <HeldChoices draft={draft} />}
         {upload.warningCount > 0 && <RowWarnings upload={upload} />}
       </div>
+      {revenue && <MonthTable revenue={revenue} />}
       <section aria-label="Preview">
         <Title order={2} mt="sm" mb="xs">
           Preview, as it will be stored

@@ -1,10 +1,11 @@
-import { Group, Radio } from '@mantine/core';
-import { labelOf } from '@tracking/domain/import/column-fields';
+import { Group, NativeSelect, Radio } from '@mantine/core';
 import type { Question } from '@tracking/domain/schemas/import';
 import type { ReactNode } from 'react';
 import { Topic } from './topic.tsx';
+import { isAboutNames, titleOf } from './upload-facts.ts';
 import type { Draft } from './use-draft.ts';
 
+const MOST_RADIOS = 6;
 const USE_TAX_OPTIONS = [
   { value: 'true', label: 'Yes, already paid' },
   { value: 'false', label: 'No, still owed' },
@@ -12,57 +13,73 @@ const USE_TAX_OPTIONS = [
 
 /** Asks about ambiguous columns. An answered question stays, so the answer can be changed. */
 export function FormatQuestions({ draft }: { draft: Draft }): ReactNode {
-  const { upload, choices, change } = draft;
+  const { upload, choices } = draft;
   const questions = [...upload.questions, ...upload.answeredQuestions];
   questions.sort((one, other) => one.id.localeCompare(other.id));
 
-  return questions.map(({ id, field, message, options }) => (
-    <QuestionTopic
-      key={id}
-      title={labelOf(upload, field)}
-      message={message}
-      options={options}
-      answer={choices.answers[id]}
-      onAnswer={(answer) => change({ answers: { ...choices.answers, [id]: answer } })}
+  return questions
+    .filter((question) => !isAboutNames(question))
+    .map((question) => (
+      <Topic
+        key={question.id}
+        title={titleOf(upload, question)}
+        needsAnswer={choices.answers[question.id] === undefined}
+      >
+        <FileQuestion draft={draft} question={question} />
+      </Topic>
+    ));
+}
+
+export function FileQuestion({ draft, question }: { draft: Draft; question: Question }): ReactNode {
+  const { answers } = draft.choices;
+  return (
+    <Answers
+      message={question.message}
+      options={question.options}
+      answer={answers[question.id]}
+      onAnswer={(answer) => draft.change({ answers: { ...answers, [question.id]: answer } })}
     />
-  ));
+  );
 }
 
 export function UseTaxQuestion({ draft }: { draft: Draft }): ReactNode {
   const { defaults, updateExisting } = draft.choices;
   return (
-    <QuestionTopic
-      title="Use tax"
-      message={`Was use tax already paid on ${updateExisting ? 'the new' : 'these'} assets?`}
-      options={USE_TAX_OPTIONS}
-      answer={defaults.useTaxPaid?.toString()}
-      onAnswer={(answer) => draft.setDefaults({ ...defaults, useTaxPaid: answer === 'true' })}
-    />
+    <Topic title="Use tax" needsAnswer={defaults.useTaxPaid === undefined}>
+      <Answers
+        message={`Was use tax already paid on ${updateExisting ? 'the new' : 'these'} assets?`}
+        options={USE_TAX_OPTIONS}
+        answer={defaults.useTaxPaid?.toString()}
+        onAnswer={(answer) => draft.setDefaults({ ...defaults, useTaxPaid: answer === 'true' })}
+      />
+    </Topic>
   );
 }
 
-interface QuestionTopicProps extends Pick<Question, 'message' | 'options'> {
-  title: string;
+interface AnswersProps extends Pick<Question, 'message' | 'options'> {
   answer: string | undefined;
   onAnswer: (answer: string) => void;
 }
 
-function QuestionTopic({
-  title,
-  message,
-  options,
-  answer,
-  onAnswer,
-}: QuestionTopicProps): ReactNode {
+function Answers({ message, options, answer, onAnswer }: AnswersProps): ReactNode {
+  if (options.length > MOST_RADIOS) {
+    return (
+      <NativeSelect
+        label={message}
+        styles={{ wrapper: { maxWidth: 200 } }}
+        data={[{ value: '', label: 'Choose', disabled: true }, ...options]}
+        value={answer ?? ''}
+        onChange={({ target }) => onAnswer(target.value)}
+      />
+    );
+  }
   return (
-    <Topic title={title} needsAnswer={answer === undefined}>
-      <Radio.Group label={message} value={answer ?? null} onChange={onAnswer}>
-        <Group gap="lg" mt="xs">
-          {options.map(({ value, label }) => (
-            <Radio key={value} value={value} label={label} />
-          ))}
-        </Group>
-      </Radio.Group>
-    </Topic>
+    <Radio.Group label={message} value={answer ?? null} onChange={onAnswer}>
+      <Group gap="lg" mt="xs">
+        {options.map(({ value, label }) => (
+          <Radio key={value} value={value} label={label} />
+        ))}
+      </Group>
+    </Radio.Group>
   );
 }

@@ -29,7 +29,9 @@ export function rowTableFor(
   const fields = columnFieldsOf(upload)
     .filter((field) => !RECORD_STAMP.some((stamp) => stamp === field))
     .filter(
-      (field) => !isColumnMissing(upload, field) || rows.some((row) => showsField(row, field)),
+      (field) =>
+        (!upload.revenue && !isColumnMissing(upload, field)) ||
+        rows.some((row) => showsField(row, field)),
     );
   const fieldColumns = fields.map((field) => ({
     header: labelOf(upload, field),

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { Topic } from './topic.tsx';
 import type { Draft } from './use-draft.ts';
 
-const MATCHED_BY: Record<ImportKind, string> = {
+const MATCHED_BY: Partial<Record<ImportKind, string>> = {
   assets: 'code',
   accounts: 'customer number, or else by name',
   locations: 'account and location name',

@@ -1,5 +1,10 @@
-import type { ColumnField } from '@tracking/domain/import/column-fields';
-import { importRowSchema, type Import, type RowOutcome } from '@tracking/domain/schemas/import';
+import { labelOf, type ColumnField } from '@tracking/domain/import/column-fields';
+import {
+  importRowSchema,
+  type Import,
+  type Question,
+  type RowOutcome,
+} from '@tracking/domain/schemas/import';
 
 export const OUTCOME_NAMES: Record<RowOutcome, string> = {
   new: 'New',
@@ -50,4 +55,20 @@ export function describeOutcomes(upload: Import): string {
 export function headerAt({ columns }: Import, position: number): string {
   const header = columns[position]?.header ?? '';
   return header === '' ? `Column ${position + 1}` : header;
+}
+
+export function titleOf(upload: Import, { title, field }: Question): string {
+  return title ?? labelOf(upload, field);
+}
+
+/** It is shown beside the names that it is about. */
+export function isAboutNames({ id }: Question): boolean {
+  return id.startsWith('accountName:unmatched:');
+}
+
+/** What an import stores: months of revenue, or else new and updated records. */
+export function storedCountOf(upload: Import): number {
+  if (upload.revenue)
+    return upload.revenue.months.filter(({ action }) => action !== 'leaveOut').length;
+  return upload.validRows - upload.unchangedRows;
 }

@@ -1,8 +1,9 @@
-import { Stack } from '@mantine/core';
+import { Anchor, Stack, Text } from '@mantine/core';
 import { importKind } from '@tracking/domain/schemas/import-upload';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 import { useUrlState } from '../../store/use-url-state.ts';
+import { Link } from '../../ui/link.tsx';
 import { PageHeader } from '../../ui/page-header.tsx';
 import { KindChoice } from './kind-choice.tsx';
 import { RecentImports } from './recent-imports.tsx';
@@ -25,6 +26,15 @@ export default function UploadPage(): ReactNode {
         <KindChoice kind={kind} onChange={(chosen) => replace({ kind: chosen })} />
         <Uploader key={kind} kind={kind} />
         <TemplateLink kind={kind} />
+        {kind === 'revenue' && (
+          <Text size="sm" c="dimmed">
+            No account is added or renamed. A name that you match or ignore is kept among the{' '}
+            <Anchor component={Link} href="/import/names" underline="always" inherit>
+              remembered names
+            </Anchor>
+            .
+          </Text>
+        )}
         <RecentImports />
       </Stack>
     </>

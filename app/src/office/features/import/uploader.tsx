@@ -51,7 +51,9 @@ export function Uploader({ kind }: { kind: ImportKind }): ReactNode {
   return (
     <>
       <DropZone
-        prompt={`Drop your list of ${kind} here`}
+        prompt={
+          kind === 'revenue' ? 'Drop your sales report here' : `Drop your list of ${kind} here`
+        }
         refusal={needsEncoding ? undefined : errorMessageOf(upload.error)}
         onFile={send}
       />

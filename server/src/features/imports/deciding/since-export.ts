@@ -13,6 +13,7 @@ const NAME_COLUMNS: Record<ImportKind, ColumnField> = {
   assets: 'name',
   accounts: 'accountName',
   locations: 'locationName',
+  revenue: 'accountName',
 };
 
 /** What became of an exported row's record after the export. */

@@ -26,7 +26,7 @@ export function checkColumns(fields: ColumnFields, width: number, list: ListFiel
       const what = isOwnField(field) ? `"${label}"` : 'such extra field';
       throw errors.invalid({ columns: `A list of ${list.kind} has no ${what}.` });
     }
-    if (fields.indexOf(field) !== index) {
+    if (fields.indexOf(field) !== index && field !== 'monthCents') {
       throw errors.invalid({ columns: `Choose only one column for "${label}".` });
     }
   }

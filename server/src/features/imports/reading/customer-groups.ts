@@ -6,8 +6,8 @@ import { markAsNoRecord, type FileRow } from './file-rows.ts';
 import type { Table, UsedColumn } from './table.ts';
 
 /** A report may round each row to whole dollars after it has added them up. */
-const ROUNDING_PER_ROW = 0.5;
-const TOTAL_OF = /^total (?:for )?(.+)$/;
+export const ROUNDING_PER_ROW = 0.5;
+const TOTAL_OF = /^total (?:for |- )?(.+?)(?: with sub(?:s|-?customers))?$/;
 const LONGEST_NAME = 200;
 
 /** A customer's row, the rows of its sub-customers, and the row "Total" with its name. */
@@ -39,20 +39,31 @@ export function markCustomerGroups(
   const groups = byComma.length > byPoint.length ? byComma : byPoint;
   if (!groups[0]) return;
 
+  const isOneAccount = isGroupOneAccount(groups[0].name, ask);
+  for (const group of groups) {
+    markAsNoRecord(group.total, `This row is the total of "${group.name}".`);
+    if (isOneAccount) countAsOne(group, revenue);
+    else if (!hasFigure(group.head, revenue))
+      markAsNoRecord(group.head, 'This row only heads a group.');
+  }
+}
+
+/** Of "total for birch markets", it is "birch markets". */
+export function totalledKeyOf(key: string): string | undefined {
+  return TOTAL_OF.exec(key)?.[1];
+}
+
+export function isGroupOneAccount(name: string, ask: Ask): boolean {
   const answer = ask('groups', {
-    message: `"${groups[0].name}" has rows under it that add up to a total. What is such a group?`,
+    title: 'Sub-customers',
+    message: `"${name}" has rows under it that add up to a total. What is such a group?`,
     options: [
       { value: 'one', label: 'One account, with the total' },
       { value: 'each', label: 'An account for each row under it' },
     ],
     assumed: 'one',
   });
-  for (const group of groups) {
-    markAsNoRecord(group.total, `This row is the total of "${group.name}".`);
-    if (answer === 'one') countAsOne(group, revenue);
-    else if (!hasFigure(group.head, revenue))
-      markAsNoRecord(group.head, 'This row only heads a group.');
-  }
+  return answer === 'one';
 }
 
 /** A group inside another comes first. */
@@ -66,7 +77,7 @@ function findGroups(records: FileRow[], columns: Columns, mark: DecimalMark): Gr
   for (const record of records) {
     const key = nameKey(nameOf(record, columns));
     const amount = amountOf(record.cells[columns.figure] ?? '', mark);
-    const start = positions.get(TOTAL_OF.exec(key)?.[1] ?? '') ?? open.length;
+    const start = positions.get(totalledKeyOf(key) ?? '') ?? open.length;
     const head = open[start];
     const rowCount = open.length - start;
     const difference = head && amount !== null ? amount - (sum - head.sumBefore) : Infinity;

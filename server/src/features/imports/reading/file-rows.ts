@@ -18,6 +18,8 @@ export interface FileRow {
   /** As a spreadsheet numbers it: from 1, with titles and empty rows counted. */
   row: number;
   cells: Cell[];
+  /** In a text file, the spaces before its first value. */
+  indent?: number;
   /** Why the row as a whole cannot be trusted. */
   problem?: string;
   /** A footer or a part of a total. Left out, since among rejected rows it would pass for a record. */
@@ -35,9 +37,9 @@ export class FileRows {
   private cellCount = 0;
   private characterCount = 0;
 
-  add(row: number, cells: Cell[]): void {
+  add(row: number, cells: Cell[], indent = 0): void {
     if (cells.every((cell) => cell === '')) return;
-    this.rows.push({ row, cells });
+    this.rows.push(indent > 0 ? { row, cells, indent } : { row, cells });
     this.cellCount += cells.length;
     for (const cell of cells) {
       if (typeof cell !== 'string') continue;

@@ -28,10 +28,7 @@ export function prepareRecords(
   if (askAboutRows && !table.isHeaderSure && isRecord(headerRow, askAboutRows)) {
     records.unshift(...titles.splice(0), headerRow);
   }
-  if (records.length > MAX_IMPORT_ROWS) throw tooManyRows();
-  if (records.length === 0) throw errors.invalid({ file: 'This has no rows under its headers.' });
-  fillDittoMarks(records);
-  checkExpandedSize(records, headers.length);
+  fillAndCheckSize(table);
   if (!askAboutRows) return [];
 
   const used = fields.flatMap((field, index) => {
@@ -47,6 +44,14 @@ export function prepareRecords(
   markReportLines(table, askAboutRows);
   if (kind === 'assets') markGoneAssets(table, used, askAboutRows);
   return used;
+}
+
+/** Fills in the ditto marks, and refuses a table that has no rows, or holds too much. */
+export function fillAndCheckSize({ headers, records }: Table): void {
+  if (records.length > MAX_IMPORT_ROWS) throw tooManyRows();
+  if (records.length === 0) throw errors.invalid({ file: 'This has no rows under its headers.' });
+  fillDittoMarks(records);
+  checkExpandedSize(records, headers.length);
 }
 
 /** A list without headers would otherwise lose its first record. */

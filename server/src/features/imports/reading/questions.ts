@@ -6,7 +6,7 @@ import type { ImportChoices } from '@tracking/domain/schemas/import-choices';
 type Answers = ImportChoices['answers'];
 
 /** These are about how a kind of file is written. The others are about some rows of one file. */
-const LASTING_TOPICS = ['format', 'scale', 'currency', 'empty', 'groups'];
+const LASTING_TOPICS = ['format', 'scale', 'currency', 'empty', 'groups', 'credits', 'notSales'];
 
 /** The questions that a file raises, sorted by whether they have an answer. */
 export class Questions {
@@ -27,18 +27,18 @@ export class Questions {
   /** An id names the column's position, so an answer never passes to another column or sheet. */
   about(field: ColumnField, column?: number): Ask {
     const position = column === undefined ? this.sheetIndex : `${this.sheetIndex}:${column}`;
-    return (topic, { message, options, assumed }) => {
+    return (topic, { assumed, ...question }) => {
       const subject = `${field}:${topic}`;
       const id = `${subject}:${position}`;
       const answer = [this.answers[id], this.lasting[subject], assumed].find((given) =>
-        options.some(({ value }) => value === given),
+        question.options.some(({ value }) => value === given),
       );
       if (answer === undefined) {
-        this.open.push({ id, field, message, options });
+        this.open.push({ id, field, ...question });
         return null;
       }
 
-      this.answered.push({ id, field, message, options });
+      this.answered.push({ id, field, ...question });
       this.answers[id] = answer;
       if (LASTING_TOPICS.includes(topic)) this.lasting[subject] = answer;
       return answer;

@@ -1,51 +1,12 @@
-import type { ListFields } from '@tracking/domain/import/column-fields';
-import { TOP_ROWS } from '@tracking/domain/import/find-header';
-import { matchHeaders } from '@tracking/domain/import/match-headers';
-import type { Import } from '@tracking/domain/schemas/import';
-import type { ImportChoices } from '@tracking/domain/schemas/import-choices';
-import type { CalendarDate } from '@tracking/domain/time';
-import { errors, type ApiError } from '../../../errors.ts';
-import { checkColumns, checkDefaults } from './check-choices.ts';
-import { describeColumns, describeTopRows } from './describe-file.ts';
-import { layoutKeyOf, rememberedColumns, rememberedHeaderRow, type Layout } from './layout.ts';
-import { emptyColumnsOf, leftOutColumnsOf } from './left-out-columns.ts';
+import { looksLikeRevenue } from '../revenue/looks-like-revenue.ts';
+import { openList, type ListDescription, type ReadOptions } from './open-list.ts';
 import { prepareRecords } from './prepare-records.ts';
-import { Questions } from './questions.ts';
-import { readFile } from './read-file.ts';
 import { readRecord, type ParsedRow } from './read-record.ts';
-import { tableOf } from './table.ts';
 
-export type { ParsedRow };
+export type { ParsedRow, ReadOptions };
 
-type ReadingChoices = Pick<
-  ImportChoices,
-  'sheet' | 'headerRow' | 'columns' | 'answers' | 'defaults'
->;
-
-export interface ReadOptions extends ListFields {
-  encoding: string;
-  choices: ReadingChoices;
-  /** For a new file: one of these takes the place of the choices, if it has the file's headers. */
-  layouts: Layout[];
-  today: CalendarDate;
-  currency: string;
-}
-
-export interface List extends Pick<
-  Import,
-  | 'sheets'
-  | 'sheet'
-  | 'headerRow'
-  | 'topRows'
-  | 'columns'
-  | 'leftOutColumns'
-  | 'isRemembered'
-  | 'questions'
-  | 'answeredQuestions'
-> {
-  /** Those that it was read by, with what was remembered or assumed. */
-  choices: ReadingChoices;
-  layout: Layout;
+export interface List extends ListDescription {
+  looksLikeRevenue?: true;
   rowCount: number;
   /** Like `slice`, so that a long list can be read one batch at a time. */
   readRows: (start: number, end: number) => ParsedRow[];
@@ -53,63 +14,17 @@ export interface List extends Pick<
 
 /** Turns a CSV, TSV or xlsx file into values, each checked by its field's schema. */
 export async function readList(file: Uint8Array, options: ReadOptions): Promise<List> {
-  const { kind, encoding, layouts, extraFields } = options;
-  const choices = { ...options.choices };
-  const content = await readFile(file, { kind, encoding, sheet: choices.sheet });
-  const { sheets, sheet, rows } = content;
-  const topRows = describeTopRows(rows.slice(0, TOP_ROWS));
-  choices.headerRow ??= rememberedHeaderRow(rows, layouts);
-  const table = tableOf(content, kind, choices.headerRow);
-  if (!table) throw nothingToRead(choices.sheet);
-  const { headers, headerRow, records } = table;
-
-  const key = layoutKeyOf(headerRow);
-  const remembered = layouts.find((layout) => layout.key === key);
-  const emptyColumns = emptyColumnsOf(table);
-  const matched = matchHeaders(headers, kind, { extraFields, emptyColumns });
-  if (remembered) {
-    choices.columns = rememberedColumns(remembered, options, matched, emptyColumns);
-    choices.defaults = remembered.defaults;
-  }
-  const fields = choices.columns ?? matched;
-  checkColumns(fields, headers.length, options);
-  const defaults = checkDefaults(choices.defaults, fields, kind);
-
-  const sheetIndex = sheet === null ? 0 : sheets.indexOf(sheet);
-  const questions = new Questions(sheetIndex, choices.answers, remembered?.answers);
+  const { table, fields, defaults, questions, describe } = await openList(file, options);
+  const { headers, records } = table;
   const usedColumns = prepareRecords(table, fields, questions, options);
 
   return {
-    sheets,
-    sheet,
-    headerRow: headerRow.row,
-    topRows,
-    columns: describeColumns(table, fields),
-    leftOutColumns: leftOutColumnsOf(table, fields, options),
-    isRemembered: remembered !== undefined,
-    questions: questions.open,
-    answeredQuestions: questions.answered,
-    choices: { ...choices, answers: questions.answers },
-    layout: {
-      key,
-      isHeaderChosen: choices.headerRow !== null,
-      columns: choices.columns,
-      emptyColumns,
-      defaults: choices.defaults,
-      answers: questions.lasting,
-    },
+    ...describe(),
+    ...(options.kind === 'accounts' && looksLikeRevenue(table) && { looksLikeRevenue: true }),
     rowCount: records.length,
     readRows: (start, end) =>
       records
         .slice(start, end)
         .map((record) => readRecord(record, headers.length, usedColumns, defaults)),
   };
-}
-
-function nothingToRead(chosenSheet: string | null): ApiError {
-  return chosenSheet === null
-    ? errors.invalid({ file: 'This is empty. Choose a file that holds a list.' })
-    : errors.invalid({
-        sheet: `The sheet "${chosenSheet}" is empty. Choose one that holds a list.`,
-      });
 }

@@ -77,7 +77,7 @@ function splitIntoRows(pieces: Iterable<string>, delimiter: string): Promise<Fil
         lengthSinceRow = 0;
         if (row > ROWS_OF_A_SHEET) throw tooManyRows();
         if (quoteErrors.length > 0) throw unclosedQuote(row);
-        found.add(row, data.map(cellText));
+        found.add(row, data.map(cellText), indentOf(data));
       },
       complete: () => resolve(found.rows),
       error: (error) => {
@@ -97,6 +97,11 @@ function unclosedQuote(row: number): ApiError {
   return errors.invalid({
     file: `Row ${row} has a cell that starts with a quote (") and does not end with one, so the rows after it cannot be told apart. Close or remove the quote.`,
   });
+}
+
+function indentOf(cells: string[]): number {
+  const first = cells.find((cell) => cell.trim() !== '') ?? '';
+  return first.length - first.trimStart().length;
 }
 
 function cellText(cell: string): string {

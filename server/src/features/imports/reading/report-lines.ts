@@ -46,6 +46,7 @@ function areRecords([first, ...others]: FileRow[], ask: Ask): boolean {
       ? `, as ${others.length === 1 ? 'does' : 'do'} ${countOf(others.length, 'more row')}`
       : '';
   const answer = ask('footers', {
+    title: 'Titles and footers',
     message: `Row ${first.row}, "${text}", looks like a title or a footer${likeIt}. What does such a row hold?`,
     options: [
       { value: 'footer', label: 'A title or a footer: leave it out' },
@@ -57,7 +58,7 @@ function areRecords([first, ...others]: FileRow[], ask: Ask): boolean {
 }
 
 /** Null for a row that fills several cells. */
-function onlyTextOf({ cells }: FileRow): string | null {
+export function onlyTextOf({ cells }: FileRow): string | null {
   const first = cells.findIndex((cell) => cell !== '');
   const last = cells.findLastIndex((cell) => cell !== '');
   return first === last ? textOf(cells[first] ?? '') : null;

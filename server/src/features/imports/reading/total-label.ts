@@ -7,9 +7,9 @@ import { plainlyTyped, storableText } from '@tracking/domain/text';
 import type { FileRow } from './file-rows.ts';
 import type { UsedColumn } from './table.ts';
 
-const MENTIONS_TOTAL = /\b(?:sub)?totals?\b/i;
+export const MENTIONS_TOTAL = /\b(?:sub)?totals?\b/i;
 const ONLY_TOTAL = /^[\s\p{P}\p{S}]*totals?[\s\p{P}\p{S}]*$/iu;
-const KIND_OF_TOTAL = /^totals?(?: for |:)|\b(?:sub[- ]?|grand )totals?\b/i;
+export const KIND_OF_TOTAL = /^totals?(?: for |:)|\b(?:sub[- ]?|grand )totals?\b/i;
 /** As Excel names the subtotal of a group: "North Total". */
 const ENDS_IN_TOTAL = /\btotals?:?$/i;
 /** "25" or "25 items" */

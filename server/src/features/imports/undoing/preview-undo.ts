@@ -8,6 +8,7 @@ import {
 import type { Database } from '../../../db/database.ts';
 import { findRecordNames } from '../../../db/record-names.ts';
 import { errors } from '../../../errors.ts';
+import { decideUndoneMonths } from '../revenue/undo-revenue.ts';
 import type { ImportKey } from '../stored-imports.ts';
 import { decideCreations, type CreationDecision } from './decide-creations.ts';
 import { decideEdits } from './decide-edits.ts';
@@ -46,6 +47,7 @@ export async function previewUndo(db: Database, key: ImportKey): Promise<UndoPre
     }
   }
 
+  const months = await decideUndoneMonths(db, key);
   const { removed, restored, leftovers } = tally;
   const keptRecordCount = leftovers.filter(({ field }) => field === null).length;
   return {
@@ -54,6 +56,7 @@ export async function previewUndo(db: Database, key: ImportKey): Promise<UndoPre
     keptRecordCount,
     leftFieldCount: leftovers.length - keptRecordCount,
     leftovers: await withNames(db, key, leftovers.slice(0, MAX_LISTED_LEFTOVERS)),
+    ...(months.undone.length + months.kept.length > 0 && { months }),
     laterImportCount,
   };
 }

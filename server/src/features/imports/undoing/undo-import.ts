@@ -1,6 +1,7 @@
 import { logAction } from '../../../db/change-log.ts';
 import { writeCompany, type Write } from '../../../db/write.ts';
 import type { Services } from '../../../services.ts';
+import { undoRevenue } from '../revenue/undo-revenue.ts';
 import { lockImport, updateImport, type ImportKey } from '../stored-imports.ts';
 import { decideCreations } from './decide-creations.ts';
 import { decideEdits } from './decide-edits.ts';
@@ -19,10 +20,12 @@ export async function undoImport(
   key: ImportKey,
   pause: AbortSignal,
 ): Promise<boolean> {
-  const { state, undoneBy } = await lockImport(services.db, key);
+  const stored = await lockImport(services.db, key);
+  const { state, kind, undoneBy } = stored;
   if (state !== 'undoing') return true;
   const author = { companyId: key.companyId, id: undoneBy };
 
+  if (kind === 'revenue' && !(await undoRevenue(services, stored, pause))) return false;
   for (const step of STEPS) {
     let lastId: string | undefined = BEFORE_FIRST_ID;
     while (lastId !== undefined) {

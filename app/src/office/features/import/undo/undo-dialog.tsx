@@ -1,4 +1,5 @@
 import { List, ScrollArea, Text } from '@mantine/core';
+import { describeMonths } from '@tracking/domain/month-words';
 import type { Import } from '@tracking/domain/schemas/import';
 import type { UndoPreview } from '@tracking/domain/schemas/import-undo';
 import { countOf } from '@tracking/domain/text';
@@ -7,7 +8,7 @@ import { Dialog } from '../../../ui/dialog.tsx';
 import { Notice } from '../../../ui/notice.tsx';
 import { errorMessageOf } from '../error-message.ts';
 import { LeftoverTable } from './leftover-table.tsx';
-import { describeCounts, describeLeftovers, hasWork } from './undo-words.ts';
+import { describeCounts, describeKeptMonths, describeLeftovers, hasWork } from './undo-words.ts';
 import { useUndoPreview } from './use-undo-preview.ts';
 import { useUndo } from './use-undo.ts';
 
@@ -41,6 +42,7 @@ function Effects({ preview }: { preview: UndoPreview }): ReactNode {
   const removed = describeCounts(preview.removed);
   const restored = describeCounts(preview.restored);
   const leftovers = describeLeftovers(preview);
+  const { undone = [], kept = [] } = preview.months ?? {};
 
   return (
     <>
@@ -49,9 +51,17 @@ function Effects({ preview }: { preview: UndoPreview }): ReactNode {
         {removed && <List.Item>Removes for good {removed} that the import added.</List.Item>}
         {restored && <List.Item>Puts back what it changed in {restored}.</List.Item>}
         {leftovers && <List.Item>Leaves {leftovers} alone, as listed below.</List.Item>}
+        {undone.length > 0 && (
+          <List.Item>
+            Puts {describeMonths(undone)} back as before the import. Figures typed since stay.
+          </List.Item>
+        )}
+        {kept.length > 0 && <List.Item>{describeKeptMonths(kept)}</List.Item>}
       </List>
       <Text size="sm" c="dimmed">
-        Phones follow at their next sync. No scan is lost, and a filed tax year keeps what it filed.
+        {preview.months
+          ? 'The names that were matched or ignored in this import are asked about again.'
+          : 'Phones follow at their next sync. No scan is lost, and a filed tax year keeps what it filed.'}
       </Text>
       {leftovers && preview.laterImportCount > 0 && (
         <Notice>

@@ -6,18 +6,20 @@ import { Panel } from '../../../ui/panel.tsx';
 import { Failed } from '../../../ui/states.tsx';
 import { LeftoverTable } from './leftover-table.tsx';
 import { UndoButton } from './undo-button.tsx';
-import { describeLeftovers, describeProgress, hasWork } from './undo-words.ts';
+import { describeKeptMonths, describeLeftovers, describeProgress, hasWork } from './undo-words.ts';
 import { useUndoPreview } from './use-undo-preview.ts';
 
 export function UndoResult({ upload }: { upload: Import }): ReactNode {
   const { data: rest, error } = useUndoPreview(upload.id);
   const canUndoMore = rest !== undefined && hasWork(rest);
+  const keptMonths = rest?.months?.kept ?? [];
 
   return (
     <>
       <Panel title="This import was undone">
         <Text role="status" size="sm" c="dimmed" mb="md">
           {describeProgress(upload)}
+          {keptMonths.length > 0 && ` ${describeKeptMonths(keptMonths)}`}
           {canUndoMore && ' Some of what stayed can now be undone too.'}
         </Text>
         <Group gap="sm">

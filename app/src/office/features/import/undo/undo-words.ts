@@ -1,3 +1,4 @@
+import { describeMonths } from '@tracking/domain/month-words';
 import type { Import } from '@tracking/domain/schemas/import';
 import type { Leftover, UndoPreview } from '@tracking/domain/schemas/import-undo';
 import { countOf } from '@tracking/domain/text';
@@ -51,10 +52,16 @@ export function describeLeftovers({ keptRecordCount, leftFieldCount }: UndoPrevi
   return parts.filter((part) => part !== false).join(' and ');
 }
 
-export function describeProgress({ removedRecords, restoredRecords }: Import): string {
+export function describeProgress({ kind, removedRecords, restoredRecords }: Import): string {
+  if (kind === 'revenue') return `${countOf(restoredRecords, 'month')} taken back.`;
   return `${countOf(removedRecords, 'record')} removed, ${restoredRecords.toLocaleString()} restored.`;
 }
 
-export function hasWork({ removed, restored }: UndoPreview): boolean {
+export function hasWork({ removed, restored, months }: UndoPreview): boolean {
+  if (months) return months.undone.length > 0;
   return Object.values(removed).concat(Object.values(restored)).some(Boolean);
+}
+
+export function describeKeptMonths(months: string[]): string {
+  return `A later import has changed ${describeMonths(months)}, which this undo leaves alone.`;
 }

@@ -1,0 +1,33 @@
+import type { Import } from '@tracking/domain/schemas/import';
+import type { Person } from './person.ts';
+import { server } from './server-of-this-file.ts';
+
+/** Stored directly, which is far quicker than the import that would teach it. */
+export function addRevenueName({ company }: Person): Promise<{ id: string }> {
+  return server.db
+    .insertInto('revenueNames')
+    .values({ companyId: company.id, name: 'Gull Inn', nameKey: 'gull inn' })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+}
+
+/** Gives the first open question this answer, and returns the new preview. */
+export function answer(admin: Person, upload: Import, value: string): Promise<Import> {
+  const [question] = upload.questions;
+  if (!question) throw new Error('The preview has no open question.');
+  const answers = { ...upload.choices.answers, [question.id]: value };
+  return admin.call('PUT', `/import/${upload.id}`, { ...upload.choices, answers });
+}
+
+/** Such as `{ 'Alder 2025-10': 1200 }`, in dollars. */
+export async function storedFigures({ company }: Person): Promise<Record<string, number>> {
+  const figures = await server.db
+    .selectFrom('revenueFigures')
+    .innerJoin('accounts', 'accounts.id', 'revenueFigures.accountId')
+    .select(['name', 'month', 'cents'])
+    .where('revenueFigures.companyId', '=', company.id)
+    .execute();
+  return Object.fromEntries(
+    figures.map(({ name, month, cents }) => [`${name} ${month}`, cents / 100]),
+  );
+}
