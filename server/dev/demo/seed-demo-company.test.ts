@@ -1,7 +1,9 @@
+import { RECEIPT_ACTIONS } from '@tracking/domain/receipts';
 import type { Account } from '@tracking/domain/schemas/account';
 import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
 import type { Session } from '@tracking/domain/schemas/auth';
 import type { ModelFigures } from '@tracking/domain/schemas/model-report';
+import type { ListedReceipt } from '@tracking/domain/schemas/receipt';
 import type { TaxAsset } from '@tracking/domain/schemas/tax';
 import type { TaxReport } from '@tracking/domain/schemas/tax-report';
 import { lightSchema } from '@tracking/domain/schemas/tracking';
@@ -171,4 +173,14 @@ test('seeding again adds nothing', async () => {
   await seed();
 
   expect(await counters.execute()).toEqual(before);
+});
+
+test('customers have signed for deliveries, pickups and what they hold, and one receipt is void', async () => {
+  const receipts = await admin.listAllPages<ListedReceipt>('/receipts?limit=200');
+
+  const actions = RECEIPT_ACTIONS.filter(({ action }) =>
+    receipts.some(({ counts }) => counts[action] > 0),
+  );
+  expect(actions).toEqual(RECEIPT_ACTIONS);
+  expect(receipts.filter(({ voidedAt }) => voidedAt !== null)).toHaveLength(1);
 });

@@ -10,7 +10,7 @@ import { addOpeningAssets } from './add-assets.ts';
 import { addPictures } from './add-pictures.ts';
 import { addSites } from './add-sites.ts';
 import { askForTasks } from './ask-for-tasks.ts';
-import { COMPANY, STAFF } from './data/company.ts';
+import { COMPANY, LOAN_TERMS, STAFF } from './data/company.ts';
 import { addVoltageField, setUpCategories } from './define-fields.ts';
 import { createDemoClock } from './demo-clock.ts';
 import type { Demo } from './demo.ts';
@@ -20,6 +20,7 @@ import { keepBooks } from './keep-books.ts';
 import { playIncidents } from './play-incidents.ts';
 import { serviceMachines } from './service-machines.ts';
 import { signUpStaff } from './staff.ts';
+import { holdingsOf, takeSignatures, voidOneReceipt } from './take-signatures.ts';
 import { takeSnapshots } from './take-snapshots.ts';
 
 const WORKDAYS_IN_A_YEAR = 261;
@@ -87,12 +88,13 @@ async function makeDemoCompany(db: Database, config: Config, now: Instant): Prom
     const demo = { clock, staff, sites, stickersUsed: 0, voltageFieldId, plannedRepairs: [] };
     await addOpeningAssets(demo);
     await playYear(db, demo);
+    await voidOneReceipt(demo);
     await addPictures(demo);
     await keepBooks(demo, yearOf(dateIn(COMPANY.timeZone, now)) - 1);
     await setUpCategories(staff.admin);
 
     const { version } = await staff.admin.call<Company>('GET', '/settings');
-    await staff.admin.call('PUT', '/settings', { version, ...COMPANY });
+    await staff.admin.call('PUT', '/settings', { version, ...COMPANY, loanTerms: LOAN_TERMS });
   } finally {
     await server.close();
   }
@@ -106,8 +108,10 @@ async function playYear(db: Database, demo: Demo): Promise<void> {
     // The administrator drives no round, and an unused session would expire.
     if (workdaysAgo % WORKDAYS_IN_A_MONTH === 0) await demo.staff.admin.call('GET', '/me');
     await askForTasks(demo, workdaysAgo);
+    const holdings = holdingsOf(demo);
     await driveRounds(demo, workdaysAgo);
     await playIncidents(demo, workdaysAgo);
+    await takeSignatures(demo, workdaysAgo, holdings);
     await serviceMachines(demo, workdaysAgo);
   }
 }
