@@ -1,7 +1,9 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { findAssetByCode } from '../../app/src/phone/store/cache/read-assets.ts';
+import { recordReceipt } from '../../app/src/phone/store/receipts/record-receipt.ts';
 import { createAdmin } from '../testing/create-admin.ts';
 import type { Person } from '../testing/person.ts';
+import { receiptFor } from '../testing/receipts.ts';
 import { createHost } from '../testing/restores/host.ts';
 import { Phone } from './phone.ts';
 
@@ -39,6 +41,9 @@ async function loseADay() {
   expect(await admin.allScans()).toHaveLength(Object.keys(scanIds).length);
   await driversPhone.session.photoSender.send();
   expect(await admin.list(`/attachments?assetId=${brewer.id}`)).toHaveLength(1);
+  await recordReceipt(driversPhone.session, receiptFor(site, [brewer]), null);
+  await driversPhone.session.refresh();
+  expect(await admin.list('/receipts')).toHaveLength(1);
   await server.stop('SIGKILL');
 
   const people = { admin, driver, driversPhone, newcomer, newcomersPhone };
@@ -111,5 +116,11 @@ test('a phone puts back the photo that it sent after the backup', async () => {
 
   expect(await admin.list(`/attachments?assetId=${lost.brewer.id}`)).toMatchObject([
     { id: lost.photo.id, scanId: lost.scanIds.plain },
+  ]);
+});
+
+test('a phone puts back the receipt that was signed after the backup, once', async () => {
+  expect(await admin.list('/receipts')).toMatchObject([
+    { locationId: lost.site.id, signerName: 'Dana Whitfield' },
   ]);
 });

@@ -5,7 +5,7 @@ import { countOf } from '@tracking/domain/text';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../../common/tokens.ts';
-import { useCan, useSession } from '../../hooks/use-session.ts';
+import { useSession } from '../../hooks/use-session.ts';
 import type { MatchedOutcome } from '../../store/scan-outcomes.ts';
 import { Button } from '../../ui/button.tsx';
 import { Text } from '../../ui/text.tsx';
@@ -23,11 +23,10 @@ interface MoveAllHereProps {
 
 export function MoveAllHere({ scanned, here, visitedLocationId }: MoveAllHereProps): ReactNode {
   const session = useSession();
-  const canMove = useCan('moveAssets');
   const { move, isBusy, failure } = useMoveScanned({ visitedLocationId });
   const [isChoosing, setIsChoosing] = useState(false);
   const [latest] = scanned;
-  if (!canMove || latest === undefined) return null;
+  if (latest === undefined) return null;
 
   // A move waits for the position, to tell if its target is far.
   const isLocating = scanned.some(({ sendStatus }) => sendStatus === 'locating');

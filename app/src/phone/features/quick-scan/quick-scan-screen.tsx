@@ -28,14 +28,16 @@ function RunningList({ scanIds, position }: ScanningState): ReactNode {
   const outcomes = useLatestOutcomes(scanIds);
   const total = outcomes.data?.length ?? 0;
   return (
-    <OutcomeList outcomes={outcomes}>
-      <LocationNotice position={position} />
-      {total > 0 && (
-        <Text variant="label" muted role="heading">
-          {countOf(total, 'asset')} scanned
-        </Text>
-      )}
+    <>
+      <OutcomeList outcomes={outcomes}>
+        <LocationNotice position={position} />
+        {total > 0 && (
+          <Text variant="label" muted role="heading">
+            {countOf(total, 'asset')} scanned
+          </Text>
+        )}
+      </OutcomeList>
       <MoveMisplaced scanIds={scanIds} />
-    </OutcomeList>
+    </>
   );
 }

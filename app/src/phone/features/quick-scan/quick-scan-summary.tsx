@@ -59,8 +59,8 @@ export function QuickScanSummary({ scanIds, onClose }: QuickScanSummaryProps): R
           ))}
         </BadgeRow>
         <DataStatus />
-        <MoveMisplaced scanIds={scanIds} />
       </OutcomeList>
+      <MoveMisplaced scanIds={scanIds} />
       {isPickingUp && (
         <PickUpSheet
           scanned={matched}

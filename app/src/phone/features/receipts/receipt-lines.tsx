@@ -1,7 +1,7 @@
 import { RECEIPT_ACTIONS } from '@tracking/domain/receipts';
 import type { NewReceiptLine } from '@tracking/domain/schemas/receipt';
 import type { ReactNode } from 'react';
-import { SectionList, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { space } from '../../../common/tokens.ts';
 import { Text } from '../../ui/text.tsx';
 import { usePalette } from '../../ui/theme.ts';
@@ -15,39 +15,42 @@ interface ReceiptLinesProps {
 
 /** What the signer agrees to. Nothing in it is cut short. */
 export function ReceiptLines({ lines, terms, children }: ReceiptLinesProps): ReactNode {
-  const { border } = usePalette();
-  const sections = RECEIPT_ACTIONS.flatMap(({ action, label }) => {
-    const data = lines.filter((line) => line.action === action);
-    return data.length > 0 ? { title: `${label} (${data.length.toLocaleString()})`, data } : [];
-  });
-
   return (
-    <SectionList
+    <ScrollView
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      stickySectionHeadersEnabled={false}
-      sections={sections}
-      keyExtractor={({ assetId }) => assetId}
       contentContainerStyle={styles.content}
-      ListHeaderComponent={<View style={styles.header}>{children}</View>}
-      renderSectionHeader={({ section }) => <Heading words={section.title} />}
-      renderItem={({ item: { name, code, serial } }) => (
-        <View accessible style={[styles.line, { borderColor: border }]}>
+    >
+      <View style={styles.header}>{children}</View>
+      {RECEIPT_ACTIONS.map(({ action, label }) => (
+        <Group key={action} label={label} lines={lines.filter((line) => line.action === action)} />
+      ))}
+      {terms !== null && (
+        <>
+          <Heading words="Loan terms" />
+          <Text variant="small">{terms}</Text>
+        </>
+      )}
+    </ScrollView>
+  );
+}
+
+function Group({ label, lines }: { label: string; lines: NewReceiptLine[] }): ReactNode {
+  const { border } = usePalette();
+  if (lines.length === 0) return null;
+
+  return (
+    <>
+      <Heading words={`${label} (${lines.length.toLocaleString()})`} />
+      {lines.map(({ assetId, name, code, serial }) => (
+        <View key={assetId} accessible style={[styles.line, { borderColor: border }]}>
           <Text variant="strong">{name}</Text>
           <Text variant="small" muted>
             {code} · {serial === null ? 'No serial' : `Serial ${serial}`}
           </Text>
         </View>
-      )}
-      ListFooterComponent={
-        terms === null ? undefined : (
-          <>
-            <Heading words="Loan terms" />
-            <Text variant="small">{terms}</Text>
-          </>
-        )
-      }
-    />
+      ))}
+    </>
   );
 }
 

@@ -2,7 +2,6 @@ import { pointOf } from '@tracking/domain/distance';
 import { fullPlaceName } from '@tracking/domain/place-name';
 import type { Asset } from '@tracking/domain/schemas/asset';
 import type { NamedLocation } from '@tracking/domain/schemas/location';
-import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useCan, useSession } from '../../hooks/use-session.ts';
 import type { Decision } from '../../store/record-scan.ts';
@@ -45,7 +44,6 @@ export function MoveSheet({
     setForm(null);
   }
 
-  const addButton = { icon: Plus, variant: 'secondary', grows: true } as const;
   const footer = added ? (
     <>
       <Notice
@@ -57,9 +55,9 @@ export function MoveSheet({
     </>
   ) : (
     <ButtonRow>
-      <Button label="New location" {...addButton} onPress={() => setForm('location')} />
+      <Button label="New location" variant="secondary" grows onPress={() => setForm('location')} />
       {canAddAccount && (
-        <Button label="New account" {...addButton} onPress={() => setForm('account')} />
+        <Button label="New account" variant="secondary" grows onPress={() => setForm('account')} />
       )}
     </ButtonRow>
   );

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useCan } from '../../hooks/use-session.ts';
 import { isMatched } from '../../store/scan-outcomes.ts';
 import type { Visit } from '../../store/visit/open-visit.ts';
 import type { Checklist } from '../../store/visit/read-checklist.ts';
@@ -12,9 +13,10 @@ export function MoveUnexpected({
   visit: Visit;
   checklist: Checklist;
 }): ReactNode {
+  const canMove = useCan('moveAssets');
   const strays = checklist.unexpected.filter(({ verdict }) => verdict === 'elsewhere');
   // A single one has Move here on its row.
-  if (strays.length < 2) return null;
+  if (!canMove || strays.length < 2) return null;
 
   return (
     <MoveAllHere

@@ -80,16 +80,20 @@ export function VisitSummary({
         <Button label="Abandon" variant="plain" grows onPress={abandon} />
         <Button label="Keep scanning" variant="secondary" grows onPress={onKeepScanning} />
       </ButtonRow>
-      <Button
-        label={
-          selected.length > 0
-            ? `Report ${selected.length.toLocaleString()} not found`
-            : 'Finish visit'
-        }
-        large
-        busy={isEnding || checklist.isPending}
-        onPress={finish}
-      />
+      <ButtonRow>
+        <PickUpButton visit={visit} />
+        <Button
+          label={
+            selected.length > 0
+              ? `Report ${selected.length.toLocaleString()} not found`
+              : 'Finish visit'
+          }
+          large
+          grows
+          busy={isEnding || checklist.isPending}
+          onPress={finish}
+        />
+      </ButtonRow>
     </>
   );
 
@@ -149,20 +153,19 @@ export function VisitSummary({
   );
 }
 
+/** What is seldom done at a customer's site goes under the rows. */
 function RareActions(props: SignForEverythingProps): ReactNode {
   const { visit, checklist } = props;
   const { found, notFound, unexpected, pickedUp } = checklist;
-  const isAtCustomer = visit.location.accountId !== null;
+  if (visit.location.accountId === null) return null;
+
   const wasEmptied =
     pickedUp.length > 0 && found.length + notFound.length + unexpected.length === 0;
 
   return (
     <>
-      <ButtonRow>
-        <PickUpButton visit={visit} />
-      </ButtonRow>
-      {isAtCustomer && <SignForEverything {...props} />}
-      {isAtCustomer && wasEmptied && <CloseLocationButton locationId={visit.locationId} />}
+      <SignForEverything {...props} />
+      {wasEmptied && <CloseLocationButton locationId={visit.locationId} />}
     </>
   );
 }
