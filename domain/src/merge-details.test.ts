@@ -102,3 +102,21 @@ test('a survivor with no pin or rate takes those of the merged location', () => 
 test('a vehicle takes no pin', () => {
   expect(locations({ isVehicle: true }, { lat: 47, lng: -122 }).changes).toEqual({});
 });
+
+test("an account's agreement takes nothing from another agreement", () => {
+  const { changes } = accounts(
+    { agreementNumber: 'A-1' },
+    { agreementNumber: 'A-2', agreementEndsOn: '2026-12-31', monthlyMinimumCents: 400_00 },
+  );
+
+  expect(changes).toEqual({ extra: {} });
+});
+
+test('a merge never makes an agreement end before it starts', () => {
+  const { changes } = accounts(
+    { agreementStartsOn: '2027-01-01' },
+    { agreementEndsOn: '2026-12-31' },
+  );
+
+  expect(changes).toEqual({ extra: {} });
+});

@@ -2,7 +2,7 @@ import * as currencies from 'dinero.js/currencies';
 
 const CODES = new Set<string>(Object.values(currencies).map((currency) => currency.code));
 /** Codes that are also words or names, and so count only in capitals. */
-const WORDS = new Set('all bam bob cop cup gel mad mop pen ron rub sos top try'.split(' '));
+const WORDS = new Set('all bam bob cop cup gel kgs mad mop pen ron rub sos top try'.split(' '));
 const SIGN =
   /^(?:(?!¢)\p{Sc}|(?:[acrs]|us|ca|au|nz|hk|sg|mx|nt|usd|cad|aud)\$|(?:kr|s?fr|rs?|zł|kč|ft|lei)\.?)$/iu;
 

@@ -22,7 +22,8 @@ export async function createField(
   { id: chosenId, version, options = [], ...given }: NewExtraField,
 ): Promise<string> {
   const field = { ...given, options, id: await newRecordId(write, { id: chosenId, version }) };
-  checkField(field);
+  checkName(field);
+  checkOptions(field);
   const others = await listFieldsOf(write, field.recordType);
   if (others.length >= MAX_EXTRA_FIELDS) {
     const message = `There can be ${MAX_EXTRA_FIELDS} extra fields at most. Delete one first.`;
@@ -42,7 +43,9 @@ export async function editField(write: Write, id: string, edit: ExtraFieldEdit):
   const changes = changesOf(before, edit);
   if (Object.keys(changes).length === 0) return;
   const after = { ...before, ...changes };
-  checkField(after);
+  // A field keeps a name that a later release has given to one of the record's own.
+  if ('name' in changes) checkName(after);
+  checkOptions(after);
   await checkChoicesInUse(write, before, after.options);
 
   await write.db
@@ -67,17 +70,15 @@ export async function deleteField(write: Write, id: string): Promise<void> {
   await resetPhones(write);
 }
 
-function checkField({
-  recordType,
-  name,
-  type,
-  options,
-}: Pick<ExtraField, 'recordType' | 'name' | 'type' | 'options'>): void {
+function checkName({ recordType, name }: Pick<ExtraField, 'recordType' | 'name'>): void {
   // A file could not tell two columns of one name apart.
   const ownNames = FIELDS_OF[TABLES[recordType]].map((field) => nameKey(FIELD_LABELS[field]));
   if (ownNames.includes(nameKey(name))) {
     throw errors.conflict('name', 'There is already a field with this name.');
   }
+}
+
+function checkOptions({ type, options }: Pick<ExtraField, 'type' | 'options'>): void {
   if (type === 'choice' && options.length === 0) {
     throw errors.invalid({ options: 'Give at least one choice.' });
   }

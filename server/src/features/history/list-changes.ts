@@ -59,7 +59,7 @@ export function matchingChanges(
 }
 
 function recordIdsIn({ recordId, fields }: StoredChange): string[] {
-  const { accountId, locationId } = fields;
+  const { accountId, locationId, driverId } = fields;
   const extraFieldIds = Object.keys(fields).map(extraFieldIdIn);
   const ids = [
     recordId,
@@ -67,6 +67,8 @@ function recordIdsIn({ recordId, fields }: StoredChange): string[] {
     accountId?.to,
     locationId?.from,
     locationId?.to,
+    driverId?.from,
+    driverId?.to,
     ...extraFieldIds,
   ];
   return ids.filter((id) => typeof id === 'string');

@@ -7,6 +7,7 @@ import { ASSET_FIELDS, fieldNames } from '@tracking/domain/record-fields';
 import type { Hold } from '@tracking/domain/schemas/import';
 import type { CalendarDate } from '@tracking/domain/time';
 import type { AssetToInsert } from '../../assets/create-asset.ts';
+import { fillAgreementGaps, type AgreementPlan } from './agreement-gaps.ts';
 import {
   checkDisposal,
   checkInstallDate,
@@ -48,10 +49,11 @@ interface NewAssetPlan {
 
 export type AssetPlan = NewAssetPlan | AssetUpdatePlan;
 
-/** A row may change its asset, fill gaps in its place, or both. */
+/** A row may change its asset, and fill gaps in its place and in its account's agreement. */
 export interface AssetRowPlan {
   asset?: AssetPlan;
   place?: FillPlan;
+  agreement?: AgreementPlan;
 }
 
 /** A row is matched to an asset by the id that an export gave it or, failing that, by code. */
@@ -69,8 +71,11 @@ export async function decideAssets(
       records.removalHoldsOf(row),
     );
     const place = fillPlaceGaps(context, records.places, row, decided);
-    if (place) return { row: showFills(decided, place.fills), plan: { asset, place } };
-    return { row: decided, plan: asset && { asset } };
+    const { row: checked, plan: agreement } = fillAgreementGaps(context, records.places, row, decided);
+    if (!place && !agreement) return { row: checked, plan: asset && { asset } };
+
+    const shown = showFills(checked, { ...place?.fills, ...agreement?.fills });
+    return { row: { ...shown, fills: place?.fills }, plan: { asset, place, agreement } };
   });
   return withSerialWarnings(context, decisions);
 }

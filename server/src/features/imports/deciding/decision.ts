@@ -2,6 +2,7 @@ import type { ColumnField } from '@tracking/domain/import/column-fields';
 import type { ImportField } from '@tracking/domain/import/fields';
 import type { Hold, ImportColumn, ImportRow, RowOutcome } from '@tracking/domain/schemas/import';
 import type { ParsedRow } from '../reading/read-list.ts';
+import type { AgreementFills } from './agreement-gaps.ts';
 import type { ImportContext } from './context.ts';
 import type { PlaceFills } from './place-gaps.ts';
 
@@ -23,6 +24,8 @@ export interface ListRow extends ParsedRow, Remarks {
   mergeHold?: Hold;
   /** Set by the preview: what the row adds to an account and a location that exist. */
   fills?: PlaceFills;
+  /** Set by the preview: what the row adds to its account's agreement. */
+  agreementFills?: AgreementFills;
 }
 
 /** Stored as JSON by the preview. It extends `ListRow` because the commit decides it again. */

@@ -1,5 +1,7 @@
+import { AGREEMENT_FIELDS } from '@tracking/domain/agreement';
 import { nameKey } from '@tracking/domain/text';
 import { anyOf } from '../../../db/conditions.ts';
+import type { KnownAgreement } from './agreement-gaps.ts';
 import type { ImportContext } from './context.ts';
 import type { ListRow } from './decision.ts';
 import { SITE_FIELDS, type SiteDetails } from './site-details.ts';
@@ -13,6 +15,8 @@ export interface MatchedAccount {
   isNew: boolean;
   /** By `nameKey`. */
   locations: Map<string, MatchedLocation>;
+  /** What is stored, and what earlier rows have added. */
+  agreement?: KnownAgreement;
   /** By `streetStart`. It is made when a row first needs it. */
   sitesByStreet?: Map<string, Set<MatchedLocation>>;
 }
@@ -105,6 +109,7 @@ async function loadAccounts(context: ImportContext, rows: ListRow[]): Promise<Ma
   const accounts = await db
     .selectFrom('accounts')
     .select(['id', 'name', 'customerNumber', 'active'])
+    .select(AGREEMENT_FIELDS)
     .where('companyId', '=', companyId)
     .where((eb) =>
       eb('nameKey', '=', anyOf(nameKeys))
@@ -112,7 +117,9 @@ async function loadAccounts(context: ImportContext, rows: ListRow[]): Promise<Ma
         .or('id', '=', anyOf(matchedIds)),
     )
     .execute();
-  return accounts.map((account) => ({ ...account, isNew: false, locations: new Map() }));
+  return accounts.map(({ id, name, customerNumber, active, ...agreement }) => {
+    return { id, name, customerNumber, active, agreement, isNew: false, locations: new Map() };
+  });
 }
 
 /** The accounts that the user has matched, and those of the locations that they have matched. */

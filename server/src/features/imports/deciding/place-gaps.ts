@@ -4,7 +4,7 @@ import type { ImportValues } from '@tracking/domain/import/fields';
 import { nameKey } from '@tracking/domain/text';
 import type { ImportContext } from './context.ts';
 import type { DecidedRow, ListRow } from './decision.ts';
-import type { KnownPlaces, MatchedLocation } from './load-places.ts';
+import type { KnownPlaces, MatchedAccount, MatchedLocation } from './load-places.ts';
 import { SITE_FIELDS, type SiteDetails } from './site-details.ts';
 import { indexByStreet } from './sites-by-street.ts';
 import { customerKey } from './survey-customers.ts';
@@ -46,8 +46,8 @@ export function fillPlaceGaps(
 }
 
 /** A row that changes only its place is an update too. */
-export function showFills(row: DecidedRow, fills: PlaceFills): DecidedRow {
-  const filled = { ...row, fills, values: { ...row.values, ...fills } };
+export function showFills(row: DecidedRow, fills: Omit<ImportValues, 'extra'>): DecidedRow {
+  const filled = { ...row, values: { ...row.values, ...fills } };
   if (row.outcome === 'new') return filled;
   const empty = Object.fromEntries(Object.keys(fills).map((field) => [field, null]));
   return {
@@ -70,16 +70,13 @@ function findLocation(places: KnownPlaces, row: DecidedRow): MatchedLocation | u
 /** The row's own cells, if they are about this place: an export's row may name an earlier one. */
 function offeredBy(
   { columns, customers }: ImportContext,
-  { values }: ListRow,
+  row: ListRow,
   { account, name }: MatchedLocation,
 ): PlaceFills {
-  const { accountName, customerNumber, locationName } = values;
-  const namesAccount = account
-    ? nameKey(accountName ?? '') === nameKey(account.name) ||
-      customerNumber === account.customerNumber
-    : accountName === undefined && customerNumber === undefined;
-  if (!namesAccount) return {};
+  if (!isRowOfAccount(row, account)) return {};
 
+  const { values } = row;
+  const { locationName } = values;
   const meansSite =
     locationName === undefined
       ? account !== null && !customers.withSeveralSites.has(customerKey(values))
@@ -89,6 +86,16 @@ function offeredBy(
     if (columns.some((column) => column.field === field)) offered[field] = values[field];
   }
   return offered;
+}
+
+/** Null is storage, which a row means by naming no account. */
+export function isRowOfAccount({ values }: ListRow, account: MatchedAccount | null): boolean {
+  const { accountName, customerNumber } = values;
+  if (account === null) return accountName === undefined && customerNumber === undefined;
+  return (
+    nameKey(accountName ?? '') === nameKey(account.name) ||
+    customerNumber === account.customerNumber
+  );
 }
 
 function siteGaps({ stored }: MatchedLocation, offered: SiteDetails): SiteDetails {

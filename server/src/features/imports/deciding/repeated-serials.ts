@@ -33,7 +33,7 @@ export async function withSerialWarnings<Plan>(
     if (!other && firstRow === row.row) return decision;
     const owner = other ? `${other.name} ${other.code}` : `Row ${firstRow}`;
     const serial = `${owner} has the serial ${row.values.serial} too.`;
-    return { ...decision, row: { ...row, warnings: { serial } } };
+    return { ...decision, row: { ...row, warnings: { ...row.warnings, serial } } };
   });
 }
 

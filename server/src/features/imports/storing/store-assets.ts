@@ -5,7 +5,7 @@ import { updateAssets } from '../../assets/edit-asset.ts';
 import { adoptScansOfCodes, keysWithUnknownScans } from '../../tracking/adopt-unknown-scans.ts';
 import type { AssetPlan, AssetRowPlan } from '../deciding/decide-assets.ts';
 import { storeDisposals } from './store-disposals.ts';
-import { storeFills } from './store-fills.ts';
+import { storeAgreements, storeFills } from './store-fills.ts';
 import { storeMoves } from './store-moves.ts';
 import { storeMatchedLocations } from './store-places.ts';
 import { storeLastServices } from './store-service.ts';
@@ -25,6 +25,8 @@ export async function storeAssets(write: Write, rowPlans: AssetRowPlan[]): Promi
     write,
     [...creations, ...moves].map(({ location }) => location),
   );
+  const agreements = rowPlans.flatMap(({ agreement }) => agreement ?? []);
+  await storeAgreements(write, agreements);
 
   const edits = updates.filter(({ changes }) => Object.keys(changes).length > 0);
   await updateAssets(write, edits);

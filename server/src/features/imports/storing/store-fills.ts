@@ -1,6 +1,7 @@
 import type { Write } from '../../../db/write.ts';
 import { editAccount } from '../../accounts/save-account.ts';
 import { editLocation } from '../../locations/edit-location.ts';
+import type { AgreementPlan } from '../deciding/agreement-gaps.ts';
 import type { FillPlan } from '../deciding/place-gaps.ts';
 import { readVersion } from '../read-version.ts';
 
@@ -15,5 +16,13 @@ export async function storeFills(write: Write, plans: FillPlan[]): Promise<void>
       const version = await readVersion(write, 'locations', location.id);
       await editLocation(write, location.id, { ...details, version });
     }
+  }
+}
+
+/** The accounts must exist by now. */
+export async function storeAgreements(write: Write, plans: AgreementPlan[]): Promise<void> {
+  for (const { accountId, fills } of plans) {
+    const version = await readVersion(write, 'accounts', accountId);
+    await editAccount(write, accountId, { ...fills, version });
   }
 }

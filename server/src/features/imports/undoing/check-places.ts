@@ -1,3 +1,4 @@
+import { endsBeforeStart } from '@tracking/domain/agreement';
 import { nameKey } from '@tracking/domain/text';
 import { sql } from 'kysely';
 import { leave, type EditDecision } from './edit-decision.ts';
@@ -27,6 +28,9 @@ export async function checkAccounts(
     }
     if (customerNumber && (await findsAny(others.where('customerNumber', '=', customerNumber)))) {
       leave(decision, ['customerNumber'], 'taken');
+    }
+    if (endsBeforeStart({ ...decision.current, ...decision.restored })) {
+      leave(decision, ['agreementStartsOn', 'agreementEndsOn'], 'conflict');
     }
     if (active === false && (await willHoldAssets(context, 'accountId', decision.recordId))) {
       leave(decision, ['active'], 'holdsAssets');

@@ -1,0 +1,67 @@
+import { AGREEMENT_NOTICE_DAYS } from '@tracking/domain/agreement';
+import type { EndingAgreement } from '@tracking/domain/schemas/agreement';
+import { calendarDate, id } from '@tracking/domain/schemas/fields';
+import type { Page, PageQuery } from '@tracking/domain/schemas/page';
+import { sql, type RawBuilder } from 'kysely';
+import { z } from 'zod';
+import { decodeCursor, toPage } from '../../http/cursor.ts';
+import { selectAccounts } from '../accounts/read-accounts.ts';
+import { matchesFilter } from '../assets/filter-assets.ts';
+import type { AttentionContext } from './attention-context.ts';
+
+const positionSchema = z.object({ endsOn: calendarDate, id });
+
+type Holdings = Pick<EndingAgreement, 'assetCount' | 'valueCents' | 'unknownCostCount'>;
+
+/** The agreements that have ended or soon will, while machines are still there. Earliest first. */
+export async function listEndingAgreements(
+  context: AttentionContext,
+  { cursor, limit }: PageQuery,
+): Promise<Page<EndingAgreement>> {
+  const { db, member } = context;
+  const holdings = sql<Holdings>`(
+    select count(*) as asset_count, coalesce(sum(cost_cents), 0) as value_cents,
+      count(*) - count(cost_cents) as unknown_cost_count
+    from ${assetsOfAccount(member.companyId)}
+  )`;
+  let accounts = selectAccounts(db, member)
+    .crossJoinLateral(holdings.as('holdings'))
+    .selectAll('holdings')
+    .where(needsAttention(context));
+  if (cursor) {
+    const last = decodeCursor(cursor, positionSchema);
+    accounts = accounts.where(sql<boolean>`(agreement_ends_on, id) > (${last.endsOn}, ${last.id})`);
+  }
+
+  const rows = await accounts
+    .orderBy('agreementEndsOn')
+    .orderBy('id')
+    .limit(limit + 1)
+    .$narrowType<{ agreementEndsOn: string }>()
+    .execute();
+  return toPage(rows, limit, (row) => ({ endsOn: row.agreementEndsOn, id: row.id }));
+}
+
+export async function countEndingAgreements(context: AttentionContext): Promise<number> {
+  const { count } = await context.db
+    .selectFrom('accounts')
+    .select(({ fn }) => fn.countAll<number>().as('count'))
+    .where('companyId', '=', context.member.companyId)
+    .where(needsAttention(context))
+    .executeTakeFirstOrThrow();
+  return count;
+}
+
+/** For a row of `accounts`. */
+function needsAttention({ member, today }: AttentionContext): RawBuilder<boolean> {
+  return sql`agreement_ends_on <= ${today}::date + ${sql.lit(AGREEMENT_NOTICE_DAYS)}
+    and (select true from ${assetsOfAccount(member.companyId)} limit 1)`;
+}
+
+/** What follows a `from`, for a row of `accounts`. */
+function assetsOfAccount(companyId: string): RawBuilder<unknown> {
+  return sql`assets where ${matchesFilter(companyId, {})} and location_id = any(array(
+    select locations.id from locations
+    where locations.company_id = ${companyId} and account_id = accounts.id
+  ))`;
+}
