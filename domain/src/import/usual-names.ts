@@ -58,11 +58,11 @@ const USUAL_NAMES: Partial<Record<ImportField, string>> = {
     'site phone, phone number, contact phone, main phone, telephone, telephone number, tel, mobile',
   email: 'e-mail address, contact e-mail, main e-mail',
   agreementNumber:
-    'agreement id, contract number, contract id, loan agreement number, lease number, agreement, contract',
+    'agreement id, contract number, contract id, loan agreement number',
   agreementStartsOn:
-    'agreement start date, agreement starts, agreement date, contract start, contract start date, contract starts, contract date, lease start, lease start date',
+    'agreement start date, agreement starts, agreement date, contract start, contract start date, contract starts, contract date',
   agreementEndsOn:
-    'agreement end date, agreement ends, agreement expiry, agreement expiration, agreement expiration date, agreement expires, contract end, contract end date, contract ends, contract expiry, contract expiry date, contract expiration, contract expiration date, contract expires, lease end, lease end date',
+    'agreement end date, agreement ends, agreement expiry, agreement expiration, agreement expiration date, agreement expires, contract end, contract end date, contract ends, contract expiry, contract expiry date, contract expiration, contract expiration date, contract expires',
   // None with a weight or a count in it, such as "Min Lbs/Month": this is money.
   monthlyMinimumCents:
     'monthly min, monthly minimum purchase, monthly minimum spend, minimum monthly purchase, minimum monthly spend, min monthly purchase, min monthly spend, minimum per month, monthly commitment',

@@ -103,10 +103,8 @@ test('an export with both such columns is imported into the right fields', async
   const { admin, account, fieldId } = await companyWithOwnAgreementField();
   const values = { agreementNumber: 'A-77', extra: { [fieldId]: 'OLD-1' } };
   await admin.edit(`/accounts/${account.id}`, values);
-  const response = await fetch(`${server.url}/api/exports/accounts`, {
-    headers: { authorization: `Bearer ${admin.token}` },
-  });
-  const edited = (await response.text()).replace('A-77', 'A-78').replace('OLD-1', 'OLD-2');
+  const exported = await admin.get<string>('/exports/accounts');
+  const edited = exported.replace('A-77', 'A-78').replace('OLD-1', 'OLD-2');
 
   await importList(admin, 'accounts', [edited], UPDATE);
 

@@ -8,6 +8,7 @@ import { SearchField } from '../../ui/search-field.tsx';
 import type { AssetView } from './asset-view.ts';
 import { CountedFilter } from './counted-filter.tsx';
 import { MoreFilters } from './more-filters.tsx';
+import { ScannedSinceChips } from './scanned-since-chips.tsx';
 
 export function AssetFilters({ urlState }: { urlState: UrlState<AssetView> }): ReactNode {
   const { view, push, replace } = urlState;
@@ -48,6 +49,7 @@ export function AssetFilters({ urlState }: { urlState: UrlState<AssetView> }): R
           <Text truncate>Code: {view.code}</Text>
         </FilterChip>
       )}
+      <ScannedSinceChips urlState={urlState} />
       <MoreFilters urlState={urlState} />
     </Group>
   );

@@ -27,6 +27,8 @@ export const assetViewSchema = z.object({
   lacksCost: isOn,
   unsigned: isOn,
   scanned: z.literal('false').optional().catch(undefined),
+  scannedSince: instant.optional().catch(undefined),
+  notScannedSince: instant.optional().catch(undefined),
   deleted: isOn,
   deletedSince: instant.optional().catch(undefined),
   sort: assetSortSchema.optional().catch(undefined),

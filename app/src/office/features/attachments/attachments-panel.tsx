@@ -14,7 +14,7 @@ import { useAttachments } from './use-attachments.ts';
 const PHOTO_TYPES = ATTACHMENT_TYPES.filter((type) => type.startsWith('image/'));
 
 /** A record's photos and PDFs. More are added by the button, or by dropping them on the panel. */
-export default function AttachmentsPanel({ owner }: { owner: AttachmentOwner }): ReactNode {
+export function AttachmentsPanel({ owner }: { owner: AttachmentOwner }): ReactNode {
   const { member } = useIdentity();
   const { data: attachments, error } = useAttachments(owner);
   const { add, isAdding, problems } = useAddFiles(owner);

@@ -4,7 +4,9 @@ import type { AttachmentOwner } from '@tracking/domain/schemas/attachment';
 import { lazy, Suspense, type ReactNode } from 'react';
 import { useIdentity } from '../../store/use-identity.ts';
 
-const AttachmentsPanel = lazy(() => import('./attachments-panel.tsx'));
+const loadParts = () => import('./attachment-parts.ts');
+const AttachmentsPanel = lazy(async () => ({ default: (await loadParts()).AttachmentsPanel }));
+const DocumentsFact = lazy(async () => ({ default: (await loadParts()).DocumentsFact }));
 
 /** Several pages show the panel, so it would otherwise be loaded with every page. */
 export function LazyAttachments({ owner }: { owner: AttachmentOwner }): ReactNode {
@@ -16,5 +18,16 @@ export function LazyAttachments({ owner }: { owner: AttachmentOwner }): ReactNod
         <AttachmentsPanel key={JSON.stringify(owner)} owner={owner} />
       </Suspense>
     </Box>
+  );
+}
+
+/** Nothing for a member who may not see the record's files: a contract may show prices. */
+export function LazyDocumentsFact({ owner }: { owner: AttachmentOwner }): ReactNode {
+  const { member } = useIdentity();
+  if (!canSeeAttachments(member, owner)) return null;
+  return (
+    <Suspense>
+      <DocumentsFact key={JSON.stringify(owner)} owner={owner} />
+    </Suspense>
   );
 }

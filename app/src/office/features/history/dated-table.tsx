@@ -15,7 +15,7 @@ import { useDates } from './history-view.ts';
 
 /** The lists that take `from` and `to`. */
 type DatedRoute =
-  '/changes' | '/kpis/models' | '/scans' | '/service-records' | '/stays' | '/timeline';
+  '/changes' | '/days' | '/kpis/models' | '/scans' | '/service-records' | '/stays' | '/timeline';
 
 interface DatedTableProps<Route extends DatedRoute> extends TableLayout<RowOf<Route>> {
   route: Route;

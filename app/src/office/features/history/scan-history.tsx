@@ -4,7 +4,7 @@ import { isStray } from '@tracking/domain/whereabouts';
 import ScanBarcode from 'lucide-react/icons/scan-barcode';
 import type { ReactNode } from 'react';
 import { CompanyTime } from '../../ui/company-time.tsx';
-import type { Column } from '../../ui/data-table.tsx';
+import type { Column, TableLayout } from '../../ui/data-table.tsx';
 import { Muted } from '../../ui/muted.tsx';
 import { PlaceLinks } from '../../ui/record-links.tsx';
 import { Empty } from '../../ui/states.tsx';
@@ -18,14 +18,26 @@ const PLACE: Column<Scan> = { header: 'Assigned to', cell: placeOf };
 
 /** The scans of all assets assigned to or seen at an account or location. */
 export function ScanHistory({ of }: { of: HistorySubject }): ReactNode {
-  const showsPlace = !('locationId' in of);
-
   return (
     <DatedTable
-      label="Scans"
+      {...scanTable({ showsPlace: !('locationId' in of) })}
       route="/scans"
       filter={of}
-      columns={[
+      empty={
+        <Empty
+          icon={ScanBarcode}
+          title="No scans yet"
+          description="Each scan made with the phone app shows here."
+        />
+      }
+    />
+  );
+}
+
+export function scanTable({ showsPlace }: { showsPlace: boolean }): TableLayout<Scan> {
+ return {
+ label: 'Scans',
+      columns: [
         { header: 'When', width: 176, cell: timeOf },
         ASSET,
         {
@@ -39,8 +51,8 @@ export function ScanHistory({ of }: { of: HistorySubject }): ReactNode {
         },
         ...(showsPlace ? [PLACE] : []),
         { header: 'By', width: '14%', cell: (scan) => scan.memberName },
-      ]}
-      narrowColumns={[
+      ],
+      narrowColumns: [
         {
           header: 'Scan',
           cell: (scan) => (
@@ -62,16 +74,8 @@ export function ScanHistory({ of }: { of: HistorySubject }): ReactNode {
             </Stack>
           ),
         },
-      ]}
-      empty={
-        <Empty
-          icon={ScanBarcode}
-          title="No scans yet"
-          description="Each scan made with the phone app shows here."
-        />
-      }
-    />
-  );
+      ],
+};
 }
 
 function timeOf({ scannedAt }: Scan): ReactNode {

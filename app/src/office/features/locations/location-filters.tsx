@@ -14,10 +14,25 @@ const FLAGS = [
   { name: 'active', label: 'Status', yes: 'Active', no: 'Deactivated' },
 ] as const;
 
+/** The Routes page links here with these. Each is offered only on a route, or while it is set. */
+const STOP_FLAGS = [
+  { name: 'due', label: 'Scan', yes: 'Due', no: 'Not due' },
+  { name: 'visited', label: 'Visit', yes: 'Visited in time', no: 'Not visited in time' },
+] as const;
+
+/** No route has a blank name. */
+const NO_ROUTE = { value: '', label: 'No route' };
+
 export function LocationFilters({ urlState }: { urlState: UrlState<LocationView> }): ReactNode {
   const { view, push, replace } = urlState;
   const routes = new Set(useApiQuery('/locations/routes').data?.routes);
   if (view.route) routes.add(view.route);
+  const stopFlags = STOP_FLAGS.filter(({ name }) => view.route ?? view[name]);
+
+  function chooseRoute(route: string | undefined): void {
+    if (route === NO_ROUTE.value) push({ route: undefined, lacksRoute: 'true' });
+    else push({ route, lacksRoute: undefined });
+  }
 
   return (
     <Group gap="sm">
@@ -32,15 +47,15 @@ export function LocationFilters({ urlState }: { urlState: UrlState<LocationView>
         value={view.accountId}
         onChange={(accountId) => push({ accountId })}
       />
-      {routes.size > 0 && (
+      {(routes.size > 0 || view.lacksRoute) && (
         <ChoiceFilter
           label="Route"
-          choices={[...routes].map((route) => ({ value: route, label: route }))}
-          value={view.route}
-          onChange={(route) => push({ route })}
+          choices={[...[...routes].map((route) => ({ value: route, label: route })), NO_ROUTE]}
+          value={view.lacksRoute ? NO_ROUTE.value : view.route}
+          onChange={chooseRoute}
         />
       )}
-      {FLAGS.map(({ name, label, yes, no }) => (
+      {[...stopFlags, ...FLAGS].map(({ name, label, yes, no }) => (
         <ChoiceFilter
           key={name}
           label={label}

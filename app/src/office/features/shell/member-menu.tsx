@@ -1,5 +1,6 @@
 import { Avatar, Menu, Text, UnstyledButton, VisuallyHidden } from '@mantine/core';
 import { useMutation } from '@tanstack/react-query';
+import CalendarDays from 'lucide-react/icons/calendar-days';
 import ChevronDown from 'lucide-react/icons/chevron-down';
 import KeyRound from 'lucide-react/icons/key-round';
 import LogOut from 'lucide-react/icons/log-out';
@@ -38,6 +39,9 @@ export function MemberMenu(): ReactNode {
         <Menu.Label>{member.email}</Menu.Label>
         <Menu.Item component={Link} href="/set-up-phone" leftSection={<Smartphone size={14} />}>
           Set up the phone
+        </Menu.Item>
+        <Menu.Item component={Link} href="/days" leftSection={<CalendarDays size={14} />}>
+          My days
         </Menu.Item>
         <Menu.Item component={Link} href="/fault-mail" leftSection={<Mail size={14} />}>
           Mail about faults

@@ -9,6 +9,7 @@ import MapIcon from 'lucide-react/icons/map';
 import MapPin from 'lucide-react/icons/map-pin';
 import Package from 'lucide-react/icons/package';
 import QrCode from 'lucide-react/icons/qr-code';
+import Route from 'lucide-react/icons/route';
 import ScrollText from 'lucide-react/icons/scroll-text';
 import Settings from 'lucide-react/icons/settings';
 import Store from 'lucide-react/icons/store';
@@ -32,6 +33,7 @@ const SECTIONS: Section[] = [
   { label: 'Assets', href: ASSET_LIST_PATH, icon: Package, access: 'member' },
   { label: 'Tasks', href: '/tasks', icon: ClipboardList, access: 'manageTasks' },
   { label: 'Service', href: '/service', icon: Wrench, access: 'serviceAssets' },
+  { label: 'Routes', href: '/routes', icon: Route, access: 'administer' },
   { label: 'Accounts', href: '/accounts', icon: Store, access: 'member' },
   { label: 'Locations', href: '/locations', icon: MapPin, access: 'member' },
   { label: 'Map', href: '/map', icon: MapIcon, access: 'member' },

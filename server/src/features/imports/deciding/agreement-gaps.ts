@@ -1,6 +1,5 @@
 // An asset's row may give its account's agreement. That fills empty fields, and replaces none.
-import { AGREEMENT_FIELDS, ENDS_BEFORE_START, endsBeforeStart } from '@tracking/domain/agreement';
-import type { AgreementField } from '@tracking/domain/agreement';
+import { AGREEMENT_FIELDS, ENDS_BEFORE_START, endsBeforeStart, type AgreementField } from '@tracking/domain/agreement';
 import type { ImportValues } from '@tracking/domain/import/fields';
 import type { Account } from '@tracking/domain/schemas/account';
 import { nameKey } from '@tracking/domain/text';
@@ -14,7 +13,7 @@ export type KnownAgreement = Partial<Pick<Account, AgreementField>>;
 export type AgreementFills = Pick<ImportValues, AgreementField>;
 
 export interface AgreementPlan {
-  accountId: string;
+  account: MatchedAccount;
   fills: AgreementFills;
 }
 
@@ -53,7 +52,7 @@ export function fillAgreementGaps(
 
   // Later rows find these gaps filled.
   account.agreement = agreement;
-  return { row: { ...decided, agreementFills: fills }, plan: { accountId: account.id, fills } };
+  return { row: { ...decided, agreementFills: fills }, plan: { account, fills } };
 }
 
 /** None for an asset in storage, or for an export's row that names an earlier account. */

@@ -19,10 +19,11 @@ export async function storeFills(write: Write, plans: FillPlan[]): Promise<void>
   }
 }
 
-/** The accounts must exist by now. */
+/** A new account needs no edit, because it is created with its agreement. */
 export async function storeAgreements(write: Write, plans: AgreementPlan[]): Promise<void> {
-  for (const { accountId, fills } of plans) {
-    const version = await readVersion(write, 'accounts', accountId);
-    await editAccount(write, accountId, { ...fills, version });
+  for (const { account, fills } of plans) {
+    if (account.isNew) continue;
+    const version = await readVersion(write, 'accounts', account.id);
+    await editAccount(write, account.id, { ...fills, version });
   }
 }

@@ -21,10 +21,11 @@ export async function storeAccounts(write: Write, plans: AccountPlan[]): Promise
 export async function storeLocations(write: Write, plans: LocationPlan[]): Promise<void> {
   const creations = plans.filter((plan) => plan.action === 'create');
   const accounts = new Set(creations.flatMap(({ account }) => (account?.isNew ? account : [])));
-  const newAccounts = [...accounts].map(({ id, name, customerNumber }) => ({
+  const newAccounts = [...accounts].map(({ id, name, customerNumber, agreement }) => ({
     id,
     name,
     customerNumber,
+    ...agreement,
   }));
   await insertAccounts(write, newAccounts);
 
