@@ -30,7 +30,7 @@ export default function LocationListPage(): ReactNode {
   const { member } = useIdentity();
   const selection = useSelection<CountedLocation>();
   const table = locationTable({ showsAccount: true });
-  const checkboxes = { page: list.query.data?.items ?? [], selection, nameOf };
+  const checkboxes = { page: list.query.data?.items ?? [], selection, nameOf: placeName };
 
   return (
     <>
@@ -51,10 +51,6 @@ export default function LocationListPage(): ReactNode {
       {selection.rows.length > 0 && <RouteSelectionBar selection={selection} />}
     </>
   );
-}
-
-function nameOf({ accountName, name }: CountedLocation): string {
-  return placeName({ accountName, locationName: name });
 }
 
 function NoLocations(): ReactNode {
