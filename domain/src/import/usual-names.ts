@@ -57,8 +57,7 @@ const USUAL_NAMES: Partial<Record<ImportField, string>> = {
   phone:
     'site phone, phone number, contact phone, main phone, telephone, telephone number, tel, mobile',
   email: 'e-mail address, contact e-mail, main e-mail',
-  agreementNumber:
-    'agreement id, contract number, contract id, loan agreement number',
+  agreementNumber: 'agreement id, contract number, contract id, loan agreement number',
   agreementStartsOn:
     'agreement start date, agreement starts, agreement date, contract start, contract start date, contract starts, contract date',
   agreementEndsOn:

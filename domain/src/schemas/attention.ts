@@ -30,6 +30,7 @@ export const attentionSummarySchema = progressSchema.extend({
   unknownTags: z.object({ count: z.int() }),
   failedTasks: z.object({ count: z.int() }),
   lateTasks: z.object({ count: z.int() }),
+  endingAgreements: z.object({ count: z.int() }),
   stoppedBuying: reviewTallySchema,
   belowMinimum: reviewTallySchema,
 });

@@ -38,6 +38,11 @@ export const EXPORTS = {
     title: 'Locations to visit',
     access: 'administer',
   },
+  'ending-agreements': {
+    list: '/attention/ending-agreements',
+    title: 'Ending agreements',
+    access: 'administer',
+  },
   'non-working': {
     list: '/attention/non-working',
     title: 'Non-working assets',

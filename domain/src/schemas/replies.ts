@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { accountSchema } from './account.ts';
+import { endingAgreementSchema } from './agreement.ts';
 import {
   assetEvidenceSchema,
   assetWithStatusSchema,
@@ -97,6 +98,7 @@ const listRepliesSchema = z.object({
   '/attention/below-minimum': pageOf(accountToReviewSchema),
   '/attention/failed-tasks': pageOf(listedTaskSchema),
   '/attention/late-tasks': pageOf(listedTaskSchema),
+  '/attention/ending-agreements': pageOf(endingAgreementSchema),
   '/attention/missing': pageOf(missingAssetSchema),
   '/attention/never-scanned': pageOf(unscannedLocationSchema),
   '/attention/non-working': pageOf(nonWorkingAssetSchema),

@@ -115,6 +115,7 @@ test.each([
   ['an asset seen on a visit next door', 'wrong-place', { reason: 'seenElsewhere' }],
   ['a customer with unscanned assets', 'never-scanned', { accountId: expect.anything() }],
   ['a written-off asset to restore', 'unknown-tags', { deletedAsset: expect.anything() }],
+  ['an agreement to renew', 'ending-agreements', { agreementNumber: expect.anything() }],
 ])('the inbox has %s', async (_, group, row) => {
   expect(await admin.list(`/attention/${group}`)).toContainEqual(expect.objectContaining(row));
 });

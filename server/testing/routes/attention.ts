@@ -8,6 +8,7 @@ export const attention: Record<string, RouteCase> = {
     record: ({ asset }) => asset,
     body: ({ asset, scanId }) => ({ version: asset.version, scanId }),
   },
+  'GET /attention/ending-agreements': { access: 'administer', query: () => page },
   'GET /attention/missing': { access: 'administer', query: () => page },
   'GET /attention/unconfirmed': { access: 'administer', query: () => page },
   'GET /attention/never-scanned': { access: 'administer', query: () => page },

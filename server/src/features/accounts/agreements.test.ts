@@ -23,7 +23,9 @@ test('an edit cannot put the end before the stored start', async () => {
     agreementEndsOn: '2025-12-31',
   });
 
-  expect(JSON.stringify(reply.body)).toContain('"agreementEndsOn":"The agreement cannot end before');
+  expect(JSON.stringify(reply.body)).toContain(
+    '"agreementEndsOn":"The agreement cannot end before',
+  );
 });
 
 test.each(['/accounts', '/kpis/accounts', '/sync'])(

@@ -1,4 +1,5 @@
 import { lightLimits } from '@tracking/domain/light';
+import { endingAgreementSchema } from '@tracking/domain/schemas/agreement';
 import { assetWithStatusSchema } from '@tracking/domain/schemas/asset';
 import {
   attentionSummarySchema,
@@ -26,6 +27,7 @@ import type { AttentionContext } from './attention-context.ts';
 import { dismissTag } from './dismiss-tag.ts';
 import { dismissVisit } from './dismiss-visit.ts';
 import { listAccountsToReview } from './list-accounts-to-review.ts';
+import { listEndingAgreements } from './list-ending-agreements.ts';
 import { listNeverScanned } from './list-never-scanned.ts';
 import { listNonWorking } from './list-non-working.ts';
 import { listMissing, listUnconfirmed, listWrongPlace } from './list-sighted-assets.ts';
@@ -146,6 +148,19 @@ export function attentionRoutes(api: Api, services: Services): void {
     handler: ({ caller, query }, reply) =>
       readReport(services, reply, (db) =>
         listAccountsToReview(contextOf(db, caller), 'belowMinimum', todayOf(caller), query),
+      ),
+  });
+
+  api.get('/attention/ending-agreements', {
+    config: { access: 'administer' },
+    schema: {
+      summary: 'List accounts that hold assets under an agreement that has ended or soon will',
+      querystring: pageQuery,
+      response: { 200: pageOf(endingAgreementSchema) },
+    },
+    handler: ({ caller, query }, reply) =>
+      readReport(services, reply, (db) =>
+        listEndingAgreements(contextOf(db, caller), todayOf(caller), query),
       ),
   });
 

@@ -6,7 +6,7 @@ import { reasonSql, reassignedSinceLastScan, seenOnVisitElsewhere } from '../ass
 
 export type AssetGroup = Exclude<
   AttentionGroup,
-  'unknownTags' | 'failedTasks' | 'lateTasks' | ReviewGroup
+  'unknownTags' | 'endingAgreements' | 'failedTasks' | 'lateTasks' | ReviewGroup
 >;
 
 /** True for most assets. They are in no group, and this is cheaper than testing each group. */

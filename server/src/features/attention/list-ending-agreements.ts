@@ -2,6 +2,7 @@ import { AGREEMENT_NOTICE_DAYS } from '@tracking/domain/agreement';
 import type { EndingAgreement } from '@tracking/domain/schemas/agreement';
 import { calendarDate, id } from '@tracking/domain/schemas/fields';
 import type { Page, PageQuery } from '@tracking/domain/schemas/page';
+import type { CalendarDate } from '@tracking/domain/time';
 import { sql, type RawBuilder } from 'kysely';
 import { z } from 'zod';
 import { decodeCursor, toPage } from '../../http/cursor.ts';
@@ -16,6 +17,7 @@ type Holdings = Pick<EndingAgreement, 'assetCount' | 'valueCents' | 'unknownCost
 /** The agreements that have ended or soon will, while machines are still there. Earliest first. */
 export async function listEndingAgreements(
   context: AttentionContext,
+  today: CalendarDate,
   { cursor, limit }: PageQuery,
 ): Promise<Page<EndingAgreement>> {
   const { db, member } = context;
@@ -27,7 +29,7 @@ export async function listEndingAgreements(
   let accounts = selectAccounts(db, member)
     .crossJoinLateral(holdings.as('holdings'))
     .selectAll('holdings')
-    .where(needsAttention(context));
+    .where(needsAttention(context, today));
   if (cursor) {
     const last = decodeCursor(cursor, positionSchema);
     accounts = accounts.where(sql<boolean>`(agreement_ends_on, id) > (${last.endsOn}, ${last.id})`);
@@ -42,18 +44,21 @@ export async function listEndingAgreements(
   return toPage(rows, limit, (row) => ({ endsOn: row.agreementEndsOn, id: row.id }));
 }
 
-export async function countEndingAgreements(context: AttentionContext): Promise<number> {
+export async function countEndingAgreements(
+  context: AttentionContext,
+  today: CalendarDate,
+): Promise<number> {
   const { count } = await context.db
     .selectFrom('accounts')
     .select(({ fn }) => fn.countAll<number>().as('count'))
     .where('companyId', '=', context.member.companyId)
-    .where(needsAttention(context))
+    .where(needsAttention(context, today))
     .executeTakeFirstOrThrow();
   return count;
 }
 
 /** For a row of `accounts`. */
-function needsAttention({ member, today }: AttentionContext): RawBuilder<boolean> {
+function needsAttention({ member }: AttentionContext, today: CalendarDate): RawBuilder<boolean> {
   return sql`agreement_ends_on <= ${today}::date + ${sql.lit(AGREEMENT_NOTICE_DAYS)}
     and (select true from ${assetsOfAccount(member.companyId)} limit 1)`;
 }

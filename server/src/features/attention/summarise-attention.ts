@@ -6,6 +6,7 @@ import type { AttentionContext } from './attention-context.ts';
 import { countTasks } from './count-tasks.ts';
 import { isInGroup, needsNoAttention } from './groups.ts';
 import { tallyAccountsToReview } from './list-accounts-to-review.ts';
+import { countEndingAgreements } from './list-ending-agreements.ts';
 import { countUnknownTags } from './list-unknown-tags.ts';
 
 const GROUPS = ['wrongPlace', 'missing', 'unconfirmed', 'neverScanned', 'nonWorking'] as const;
@@ -47,6 +48,7 @@ export async function summariseAttention(
     nonWorking: totalOf(rows.filter((row) => row.nonWorking)),
     unknownTags: { count: await countUnknownTags(db, member.companyId) },
     ...(await countTasks(context, today)),
+    endingAgreements: { count: await countEndingAgreements(context, today) },
     ...(await tallyAccountsToReview(context, today)),
   };
 }

@@ -18,6 +18,7 @@ import type { Api } from '../../http/api.ts';
 import type { Services } from '../../services.ts';
 import { addExportRoute, type Open } from './add-export-route.ts';
 import type { Table } from './table.ts';
+import { endingAgreementTable } from './tables/agreements.ts';
 import { assetTable, idleTable } from './tables/assets.ts';
 import {
   missingTable,
@@ -59,6 +60,7 @@ export function exportRoutes(api: Api, services: Services): void {
   addExport('wrong-place', pageQuery, wrongPlaceTable);
   addExport('missing', pageQuery, missingTable);
   addExport('unconfirmed', pageQuery, unconfirmedTable);
+  addExport('ending-agreements', pageQuery, endingAgreementTable);
   addExport('never-scanned', pageQuery, neverScannedTable);
   addExport('non-working', pageQuery, nonWorkingTable);
   addExport('service-list', serviceListQuerySchema, serviceListTable);

@@ -7,6 +7,7 @@ import { useIdentity } from '../../store/use-identity.ts';
 import { PageHeader } from '../../ui/page-header.tsx';
 import { RecordPage } from '../../ui/record-page.tsx';
 import { AccountFigures } from '../account-list/account-figures.tsx';
+import { AccountAgreement } from '../agreements/account-agreement.tsx';
 import { LazyAttachments } from '../attachments/lazy-attachments.tsx';
 import { AccountOrLocationTabs } from '../history/account-or-location-tabs.tsx';
 import { ActiveButton } from '../locations/active-button.tsx';
@@ -59,6 +60,7 @@ function AccountDetails({ account }: { account: Account }): ReactNode {
         <ReviewNotice accountId={account.id} />
         <RevenuePanel account={account} />
         <AccountFacts account={account} />
+        <AccountAgreement account={account} />
       </Stack>
       <OpenTasks accountId={account.id} />
       <LazyAttachments owner={{ accountId: account.id }} />

@@ -16,7 +16,12 @@ export function ScannedSinceChips({ urlState }: { urlState: UrlState<AssetView> 
     const since = urlState.view[field];
     if (since === undefined) return null;
     return (
-      <FilterChip key={field} label={label} isSet onClear={() => urlState.push({ [field]: undefined })}>
+      <FilterChip
+        key={field}
+        label={label}
+        isSet
+        onClear={() => urlState.push({ [field]: undefined })}
+      >
         <Text>
           {label} <CompanyTime instant={since} dateOnly />
         </Text>

@@ -1,14 +1,14 @@
-import { Button, Text } from '@mantine/core';
+import { Text } from '@mantine/core';
 import type { EndingAgreement } from '@tracking/domain/schemas/agreement';
 import type { ReactNode } from 'react';
 import { hrefOf } from '../../store/use-url-state.ts';
 import type { Column } from '../../ui/data-table.tsx';
-import { Link } from '../../ui/link.tsx';
 import { Muted } from '../../ui/muted.tsx';
 import { accountPath, ASSET_LIST_PATH } from '../../ui/paths.ts';
 import { QuietLink } from '../../ui/record-links.tsx';
 import { AgreementDialog } from '../agreements/agreement-dialog.tsx';
 import { AgreementEnd } from '../agreements/agreement-end.tsx';
+import { AskForPickupButton } from '../tasks/ask-buttons.tsx';
 import { TallyValue } from './cells.tsx';
 import { DialogFix } from './fix-buttons.tsx';
 import { GroupTable } from './group-table.tsx';
@@ -35,7 +35,11 @@ const COLUMNS: Column<EndingAgreement>[] = [
     header: 'Machines',
     width: 96,
     isFigure: true,
-    cell: ({ assetCount }) => assetCount.toLocaleString(),
+    cell: ({ id, assetCount }) => (
+      <QuietLink href={hrefOf(ASSET_LIST_PATH, { accountId: id })}>
+        {assetCount.toLocaleString()}
+      </QuietLink>
+    ),
   },
   {
     header: 'Value',
@@ -66,14 +70,7 @@ function fixesOf(account: EndingAgreement): ReactNode {
         label="Renew"
         dialog={(close) => <AgreementDialog account={account} onClose={close} />}
       />
-      <Button
-        component={Link}
-        href={hrefOf(ASSET_LIST_PATH, { accountId: account.id })}
-        variant="default"
-        size="xs"
-      >
-        Show machines
-      </Button>
+      <AskForPickupButton account={account} />
     </>
   );
 }

@@ -1,5 +1,6 @@
 import type { AttentionGroup } from '@tracking/domain/schemas/attention';
 import type { ComponentType } from 'react';
+import { EndingAgreementsTable } from './ending-agreements-table.tsx';
 import { MissingTable } from './missing-table.tsx';
 import { NeverScannedTable } from './never-scanned-table.tsx';
 import { NonWorkingTable } from './non-working-table.tsx';
@@ -85,6 +86,15 @@ export const GROUPS: InboxGroup[] = [
     title: 'Late tasks',
     explanation: 'Still open after their date, with the longest overdue first.',
     Table: LateTasksTable,
+    isHiddenWhenEmpty: true,
+  },
+  {
+    key: 'endingAgreements',
+    slug: 'ending-agreements',
+    title: 'Agreements ending',
+    explanation:
+      'Customers who still have your equipment under an agreement that ends within 30 days, or has ended. Renew it, or bring the machines back.',
+    Table: EndingAgreementsTable,
     isHiddenWhenEmpty: true,
   },
   {

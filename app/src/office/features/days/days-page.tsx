@@ -63,13 +63,13 @@ function dayTable(memberId: string | undefined, timeZone: string): TableLayout<D
   };
 
   function countColumn(name: DayCount): Column<Day> {
-  return {
-    header: COUNT_LABELS[name],
-    width: 88,
-    isFigure: true,
-    cell: (day) => <CountLink count={day.counts[name]} href={dayHref(memberId, day.id, name)} />,
-  };
-}
+    return {
+      header: COUNT_LABELS[name],
+      width: 88,
+      isFigure: true,
+      cell: (day) => <CountLink count={day.counts[name]} href={dayHref(memberId, day.id, name)} />,
+    };
+  }
 
   function dateOf(day: Day): ReactNode {
     return (

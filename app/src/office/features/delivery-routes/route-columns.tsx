@@ -48,7 +48,12 @@ export function routeTable(
 
   return {
     label: 'Routes',
-    columns: [{ header: 'Route', cell: nameOf }, { header: 'Driver', cell: driverOf }, ...figures, edit],
+    columns: [
+      { header: 'Route', cell: nameOf },
+      { header: 'Driver', cell: driverOf },
+      ...figures,
+      edit,
+    ],
     narrowColumns: [
       {
         header: 'Route',

@@ -21,7 +21,10 @@ function rulesOf(people: RoutePerson[]): FormRules<z.input<typeof schema>, Deliv
   return {
     endpoint: { path: '/routes' },
     schema,
-    valuesOf: (route) => ({ name: route?.name ?? '', driverId: route?.driverId ?? NO_DRIVER.value }),
+    valuesOf: (route) => ({
+      name: route?.name ?? '',
+      driverId: route?.driverId ?? NO_DRIVER.value,
+    }),
     wordsOf: (route) => ({ driverId: people.find(({ id }) => id === route.driverId)?.name }),
   };
 }

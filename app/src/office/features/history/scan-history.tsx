@@ -35,47 +35,47 @@ export function ScanHistory({ of }: { of: HistorySubject }): ReactNode {
 }
 
 export function scanTable({ showsPlace }: { showsPlace: boolean }): TableLayout<Scan> {
- return {
- label: 'Scans',
-      columns: [
-        { header: 'When', width: 176, cell: timeOf },
-        ASSET,
-        {
-          header: 'Scan',
-          cell: (scan) => (
-            <>
-              <ScanFinding scan={scan} />
-              {!showsPlace && isStray(scan) && assignedLocationOf(scan)}
-            </>
-          ),
-        },
-        ...(showsPlace ? [PLACE] : []),
-        { header: 'By', width: '14%', cell: (scan) => scan.memberName },
-      ],
-      narrowColumns: [
-        {
-          header: 'Scan',
-          cell: (scan) => (
-            <Stack gap={2}>
-              {assetOf(scan)}
-              <ScanFinding scan={scan} />
-              {isStray(scan) ? assignedLocationOf(scan) : showsPlace && placeOf(scan)}
-            </Stack>
-          ),
-        },
-        {
-          header: 'When and by',
-          width: 100,
-          isFigure: true,
-          cell: (scan) => (
-            <Stack gap={2}>
-              {timeOf(scan)}
-              <Muted>{scan.memberName}</Muted>
-            </Stack>
-          ),
-        },
-      ],
-};
+  return {
+    label: 'Scans',
+    columns: [
+      { header: 'When', width: 176, cell: timeOf },
+      ASSET,
+      {
+        header: 'Scan',
+        cell: (scan) => (
+          <>
+            <ScanFinding scan={scan} />
+            {!showsPlace && isStray(scan) && assignedLocationOf(scan)}
+          </>
+        ),
+      },
+      ...(showsPlace ? [PLACE] : []),
+      { header: 'By', width: '14%', cell: (scan) => scan.memberName },
+    ],
+    narrowColumns: [
+      {
+        header: 'Scan',
+        cell: (scan) => (
+          <Stack gap={2}>
+            {assetOf(scan)}
+            <ScanFinding scan={scan} />
+            {isStray(scan) ? assignedLocationOf(scan) : showsPlace && placeOf(scan)}
+          </Stack>
+        ),
+      },
+      {
+        header: 'When and by',
+        width: 100,
+        isFigure: true,
+        cell: (scan) => (
+          <Stack gap={2}>
+            {timeOf(scan)}
+            <Muted>{scan.memberName}</Muted>
+          </Stack>
+        ),
+      },
+    ],
+  };
 }
 
 function timeOf({ scannedAt }: Scan): ReactNode {

@@ -1,4 +1,5 @@
 import { shownReturnPercent } from '@tracking/domain/account-return';
+import { AGREEMENT_FIELDS } from '@tracking/domain/agreement';
 import { describeRates, hasDates } from '@tracking/domain/dated-rates';
 import { FIELD_LABELS } from '@tracking/domain/import/fields';
 import { describeMonthCount } from '@tracking/domain/monthly-revenue';
@@ -31,9 +32,13 @@ type Account = Required<AccountKpis> & {
   serviceCostCents: number | null;
 };
 
+const AGREEMENT = new Set<string>(AGREEMENT_FIELDS);
+
 const ACCOUNT: Column<Account>[] = [
   text(FIELD_LABELS.accountName, (account) => account.name),
-  ...fieldNames(ACCOUNT_FIELDS).map(fieldColumn),
+  ...fieldNames(ACCOUNT_FIELDS)
+    .filter((field) => !AGREEMENT.has(field))
+    .map(fieldColumn),
   fieldColumn('active'),
 ];
 
@@ -62,6 +67,8 @@ export async function accountTable(
   const columns: Column<Account>[] = [
     ...ACCOUNT,
     ...(await extraColumns(context, 'account')),
+    // An older extra field may have one of these names. An import gives it the first such column.
+    ...AGREEMENT_FIELDS.map(fieldColumn),
     ...figureColumns(company.targetReturnPercent),
     ...(await stampColumns(context, () => [])),
   ];

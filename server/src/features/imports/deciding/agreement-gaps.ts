@@ -1,5 +1,10 @@
 // An asset's row may give its account's agreement. That fills empty fields, and replaces none.
-import { AGREEMENT_FIELDS, ENDS_BEFORE_START, endsBeforeStart, type AgreementField } from '@tracking/domain/agreement';
+import {
+  AGREEMENT_FIELDS,
+  ENDS_BEFORE_START,
+  endsBeforeStart,
+  type AgreementField,
+} from '@tracking/domain/agreement';
 import type { ImportValues } from '@tracking/domain/import/fields';
 import type { Account } from '@tracking/domain/schemas/account';
 import { nameKey } from '@tracking/domain/text';

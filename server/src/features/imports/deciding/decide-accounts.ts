@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { ENDS_BEFORE_START, endsBeforeStart } from '@tracking/domain/agreement';
 import type { AccountEdit } from '@tracking/domain/schemas/account';
 import { nameKey } from '@tracking/domain/text';
 import type { AccountToInsert } from '../../accounts/save-account.ts';
@@ -91,6 +92,7 @@ function decideNew(context: ImportContext, row: ListRow): Decision<AccountPlan> 
   if (!context.choices.addNew) {
     return reject(context, row, { accountName: 'There is no account with this name.' });
   }
+  if (endsBeforeStart(details)) return reject(context, row, { agreementEndsOn: ENDS_BEFORE_START });
   return create(row, { action: 'create', account: { id: randomUUID(), name, ...details } });
 }
 
@@ -136,6 +138,7 @@ function checkEdit(records: AccountRecords, account: StoredAccount, edit: Accoun
   const problems: Problems = {};
   if (named !== account) problems.accountName = 'Another account has this name.';
   if (numbered !== account) problems.customerNumber = `This number belongs to ${numbered.name}.`;
+  if (endsBeforeStart({ ...account, ...edit })) problems.agreementEndsOn = ENDS_BEFORE_START;
   if (edit.active === false && records.idsWithAssets.has(account.id)) {
     problems.active = stillHoldsAssets('account');
   }

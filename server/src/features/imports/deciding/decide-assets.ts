@@ -71,7 +71,12 @@ export async function decideAssets(
       records.removalHoldsOf(row),
     );
     const place = fillPlaceGaps(context, records.places, row, decided);
-    const { row: checked, plan: agreement } = fillAgreementGaps(context, records.places, row, decided);
+    const { row: checked, plan: agreement } = fillAgreementGaps(
+      context,
+      records.places,
+      row,
+      decided,
+    );
     if (!place && !agreement) return { row: checked, plan: asset && { asset } };
 
     const shown = showFills(checked, { ...place?.fills, ...agreement?.fills });

@@ -1,4 +1,5 @@
 import { Button } from '@mantine/core';
+import { useDisclosure } from '@mantine/hooks';
 import { AGREEMENT_FIELDS } from '@tracking/domain/agreement';
 import { can } from '@tracking/domain/permissions';
 import type { Account } from '@tracking/domain/schemas/account';
@@ -10,28 +11,32 @@ import { Money } from '../../ui/money.tsx';
 import { Muted } from '../../ui/muted.tsx';
 import { Panel } from '../../ui/panel.tsx';
 import { LazyDocumentsFact } from '../attachments/lazy-attachments.tsx';
+import { AgreementDialog } from './agreement-dialog.tsx';
 import { AgreementEnd } from './agreement-end.tsx';
 
-export function hasAgreement(account: Account): boolean {
-  return AGREEMENT_FIELDS.some((field) => (account[field] ?? null) !== null);
-}
-
-interface AgreementPanelProps {
-  account: Account;
-  onEdit: () => void;
-}
-
-export function AgreementPanel({ account, onEdit }: AgreementPanelProps): ReactNode {
+/** For an account with no agreement, only a button to add one. */
+export function AccountAgreement({ account }: { account: Account }): ReactNode {
   const { member } = useIdentity();
-  const { agreementNumber, agreementStartsOn, agreementEndsOn, monthlyMinimumCents } = account;
-  const editButton = can(member, 'editAccounts') && (
-    <Button variant="default" size="xs" onClick={onEdit}>
-      Change agreement
+  const [isEditing, editing] = useDisclosure();
+  const hasAgreement = AGREEMENT_FIELDS.some((field) => (account[field] ?? null) !== null);
+  const button = can(member, 'editAccounts') && (
+    <Button variant="default" size="xs" w="fit-content" onClick={editing.open}>
+      {hasAgreement ? 'Change agreement' : 'Add agreement'}
     </Button>
   );
 
   return (
-    <Panel title="Agreement" action={editButton}>
+    <>
+      {hasAgreement ? <AgreementPanel account={account} action={button} /> : button}
+      {isEditing && <AgreementDialog account={account} onClose={editing.close} />}
+    </>
+  );
+}
+
+function AgreementPanel({ account, action }: { account: Account; action: ReactNode }): ReactNode {
+  const { agreementNumber, agreementStartsOn, agreementEndsOn, monthlyMinimumCents } = account;
+  return (
+    <Panel title="Agreement" action={action}>
       <Facts>
         {agreementNumber && <Fact label="Number">{agreementNumber}</Fact>}
         {agreementStartsOn && <Fact label="Starts">{formatCalendarDate(agreementStartsOn)}</Fact>}
