@@ -1,3 +1,4 @@
+import { AGREEMENT_FIELDS } from '../agreement.ts';
 import type { DeleteReason } from '../delete-reasons.ts';
 import {
   ACCOUNT_FIELDS,
@@ -101,7 +102,7 @@ const ASSET_COLUMNS = fieldNames(ASSET_FIELDS).flatMap((field) =>
 );
 
 export const FIELDS_OF: Record<ImportKind, ImportField[]> = {
-  assets: [...ASSET_COLUMNS, 'lastServicedOn', ...DISPOSAL, ...RECORD_STAMP],
+  assets: [...ASSET_COLUMNS, 'lastServicedOn', ...AGREEMENT_FIELDS, ...DISPOSAL, ...RECORD_STAMP],
   accounts: ['accountName', ...fieldNames(ACCOUNT_FIELDS), 'active', ...RECORD_STAMP],
   locations: [
     'accountName',

@@ -125,3 +125,19 @@ test('an extra field whose column is empty does not take a later one of the same
 
   expect(matchHeaders(['Reason', 'Reason'], 'assets', context)[1]).toBeNull();
 });
+
+test.each([
+  ['Agreement #', 'agreementNumber'],
+  ['Contract No', 'agreementNumber'],
+  ['Contract End', 'agreementEndsOn'],
+  ['Monthly Minimum ($)', 'monthlyMinimumCents'],
+])('"%s" is the %s', (header, field) => {
+  expect(matchHeaders([header], 'assets')).toEqual([field]);
+});
+
+test.each(['Min Lbs/Month', 'Monthly Minimum (lbs)', 'Monthly minimum kgs'])(
+  '"%s" is a weight, and not the monthly minimum',
+  (header) => {
+    expect(matchHeaders([header], 'accounts')).toEqual([null]);
+  },
+);

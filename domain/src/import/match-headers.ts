@@ -56,7 +56,8 @@ export function matchHeaders(
   const { labels, guesses } = OWN_NAMES[kind];
   const surestFirst = [
     ...find(namesOf(extraFields, nameKey), spellings),
-    ...find(labels, keys),
+    // An extra field may be older than our field of its name, which then takes the second column.
+    ...find(labels, headers.map(headerKey)),
     ...find(namesOf(speltOtherwise, headerKey), keys),
     ...find(guesses, keys),
   ];

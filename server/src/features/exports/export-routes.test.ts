@@ -1,3 +1,4 @@
+import { AGREEMENT_FIELDS } from '@tracking/domain/agreement';
 import { FIELD_LABELS, FIELDS_OF, RECORD_KINDS } from '@tracking/domain/import/fields';
 import { EXPORTS } from '@tracking/domain/schemas/export';
 import { beforeAll, describe, expect, test } from 'vitest';
@@ -53,7 +54,8 @@ test.each(RECORD_KINDS)('%s carry every field that an import takes', async (kind
 
   // An asset's row may describe its place, whose own export carries that. A live one has no disposal.
   const disposal = ['disposedOn', 'deleteReason', 'proceedsCents', 'deleteNote'];
-  const borrowed = kind === 'assets' ? ['customerNumber', ...SITE_FIELDS, ...disposal] : [];
+  const borrowed =
+    kind === 'assets' ? ['customerNumber', ...SITE_FIELDS, ...AGREEMENT_FIELDS, ...disposal] : [];
   const ownFields = FIELDS_OF[kind].filter((field) => !borrowed.includes(field));
   const labels = ownFields.map((field) => FIELD_LABELS[field]);
   expect(Object.keys(row)).toEqual(expect.arrayContaining(labels));
