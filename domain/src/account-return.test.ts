@@ -1,6 +1,11 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { describeReturn, returnPercentOf, shortfallCentsOf } from './account-return.ts';
+import {
+  describeReturn,
+  returnAfterService,
+  returnPercentOf,
+  shortfallCentsOf,
+} from './account-return.ts';
 
 test('the return is the revenue over the loaned value', () => {
   expect(returnPercentOf({ annualRevenueCents: 1_000_000, loanedValueCents: 4_000_000 })).toBe(25);
@@ -57,4 +62,15 @@ test.each([
   ['an upper limit is rounded up', 25.01, 1, 'at most 25.1%'],
 ])('%s', (_, returnPercent, lackingCostCount, words) => {
   expect(describeReturn({ returnPercent, lackingCostCount }, 100, 'en-US')).toBe(words);
+});
+
+test.each([
+  [0, '20%'],
+  [1, 'at most 20%'],
+])('after service cost, with %i jobs lacking a cost, a return of 25%% is %s', (lacking, words) => {
+  const account = { annualRevenueCents: 1000, loanedValueCents: 4000, lackingCostCount: 0 };
+
+  const figures = returnAfterService(account, { costCents: 200, lackingCostCount: lacking });
+
+  expect(describeReturn(figures, 100, 'en-US')).toBe(words);
 });

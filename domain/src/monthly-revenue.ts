@@ -1,6 +1,6 @@
 import { addMonths, type Month } from './month.ts';
 
-export const MONTHS_IN_YEAR = 12;
+const MONTHS_IN_YEAR = 12;
 const MONTHS_WITHOUT_BUYING = 2;
 export const MONTHS_AGAINST_MINIMUM = 3;
 

@@ -161,6 +161,18 @@ test('a merge adds up the two accounts’ months', async () => {
   expect(await admin.get(path)).toMatchObject({ annualRevenueCents: 900 });
 });
 
+test('an account that never held an asset is deleted with its months', async () => {
+  const { admin } = await emptyCompany();
+  const account = await admin.addAccount();
+  await typeMonths(admin, account, [100]);
+
+  await admin.call('DELETE', `/accounts/${account.id}`);
+
+  expect(await admin.attempt('GET', `/accounts/${account.id}/revenue`)).toMatchObject({
+    status: 404,
+  });
+});
+
 test('undoing the import that made an account keeps it once it has months', async () => {
   const { admin } = await emptyCompany();
   const imported = await importList(admin, 'accounts', ['Account', 'Gull Diner']);

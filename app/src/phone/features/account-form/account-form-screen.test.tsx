@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { companyWithOneAsset } from '../../../../../server/testing/companies.ts';
+import { typeMonths } from '../../../../../server/testing/revenue.ts';
 import { unavailable } from '../../../../testing/faults.ts';
 import { phoneOf } from '../../../../testing/phone.tsx';
 
@@ -12,6 +13,19 @@ test("an account's revenue is saved to the cent", async () => {
   await phone.saveForm();
 
   expect(await admin.list('/accounts')).toMatchObject([{ annualRevenueCents: 1_000_010 }]);
+});
+
+test('an account whose revenue comes from months has no field for it', async () => {
+  const { admin, account } = await companyWithOneAsset();
+  await typeMonths(admin, account, [-100]);
+  const phone = await phoneOf(admin);
+  await phone.follow(`/account-form?id=${account.id}`);
+
+  await phone.type('Customer number', 'C-7');
+  expect(screen.queryByLabelText('Annual revenue (USD)')).not.toBeOnTheScreen();
+  await phone.saveForm();
+
+  expect(await admin.list('/accounts')).toMatchObject([{ customerNumber: 'C-7' }]);
 });
 
 test('a new account with a name that is taken is refused', async () => {

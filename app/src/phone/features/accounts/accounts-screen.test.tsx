@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { companyWithOneAsset } from '../../../../../server/testing/companies.ts';
+import { typeMonths } from '../../../../../server/testing/revenue.ts';
 import type { Person } from '../../../../../server/testing/person.ts';
 import { metersNorthOf, PIN } from '../../../../../server/testing/values.ts';
 import { phoneOf, type Phone } from '../../../../testing/phone.tsx';
@@ -76,6 +77,15 @@ test('an account shows its revenue to a member who may see it', async () => {
   await openHarborCafeAs(admin);
 
   expect(await screen.findByLabelText('Annual revenue: $10,000.00')).toBeVisible();
+});
+
+test('revenue from fewer than twelve months is marked as an estimate', async () => {
+  const { admin, account } = await companyWithOneAsset();
+  await typeMonths(admin, account, [10_000]);
+
+  await openHarborCafeAs(admin);
+
+  expect(await screen.findByLabelText('Annual revenue (estimate): $1,200.00')).toBeVisible();
 });
 
 test('an account offers a scanner no revenue and nothing to add or edit', async () => {
