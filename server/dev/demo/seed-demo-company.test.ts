@@ -114,6 +114,8 @@ test.each([
   ['a pin to correct', 'wrong-place', { pinCorrection: expect.anything() }],
   ['an asset seen on a visit next door', 'wrong-place', { reason: 'seenElsewhere' }],
   ['a customer with unscanned assets', 'never-scanned', { accountId: expect.anything() }],
+  ['a customer who stopped buying', 'stopped-buying', { name: 'Tidewrack Oyster House' }],
+  ['a customer below the minimum', 'below-minimum', { name: 'Evergreen Pin Palace' }],
   ['a written-off asset to restore', 'unknown-tags', { deletedAsset: expect.anything() }],
   ['an agreement to renew', 'ending-agreements', { agreementNumber: expect.anything() }],
 ])('the inbox has %s', async (_, group, row) => {

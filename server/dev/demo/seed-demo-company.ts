@@ -9,6 +9,7 @@ import type { Config } from '../../src/startup/config.ts';
 import { addAgreements } from './add-agreements.ts';
 import { addOpeningAssets } from './add-assets.ts';
 import { addPictures } from './add-pictures.ts';
+import { addRevenue } from './add-revenue.ts';
 import { addRouteDrivers } from './add-route-drivers.ts';
 import { addSites } from './add-sites.ts';
 import { askForTasks } from './ask-for-tasks.ts';
@@ -94,6 +95,7 @@ async function makeDemoCompany(db: Database, config: Config, now: Instant): Prom
     await playYear(db, demo);
     await voidOneReceipt(demo);
     await addPictures(demo);
+    await addRevenue(demo);
     await keepBooks(demo, yearOf(dateIn(COMPANY.timeZone, now)) - 1);
     await setUpCategories(staff.admin);
 

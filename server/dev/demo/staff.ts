@@ -41,6 +41,7 @@ function clientOf(server: FastifyInstance, headers: Record<string, string>): Cli
   return {
     async call<Body>(method: Method, path: string, body?: object) {
       const reply = await server.inject({ method, url: `/api${path}`, headers, body });
+      if (reply.statusCode === 204) return undefined as Body;
       if (reply.statusCode !== 200) throw new Error(`${method} ${path} failed: ${reply.body}`);
       return reply.json<Body>();
     },
