@@ -5,9 +5,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { DueLocation } from '../../store/cache/read-due-list.ts';
 import { BadgeRow } from '../../ui/badge.tsx';
-import { ListRow } from '../../ui/list-row.tsx';
 import { Text } from '../../ui/text.tsx';
-import { distanceTo, siteHeading, whichSite } from '../locations/site-words.ts';
+import { SiteRow } from '../locations/site-row.tsx';
 import { CountBadges } from './count-badges.tsx';
 
 interface StopRowProps {
@@ -18,20 +17,14 @@ interface StopRowProps {
 export function StopRow({ stop, from }: StopRowProps): ReactNode {
   const router = useRouter();
   return (
-    <ListRow
-      dense
-      title={siteHeading(stop)}
-      subtitle={whichSite(stop)}
-      detail={distanceTo(stop, from)}
-      onPress={() => router.navigate(`/location/${stop.id}`)}
-    >
+    <SiteRow site={stop} from={from} onPress={() => router.navigate(`/location/${stop.id}`)}>
       <BadgeRow>
         <CountBadges counts={stop.counts} />
         <Text variant="small" muted numberOfLines={1} style={styles.address}>
           {wholeAddress(stop)}
         </Text>
       </BadgeRow>
-    </ListRow>
+    </SiteRow>
   );
 }
 

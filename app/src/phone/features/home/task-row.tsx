@@ -3,8 +3,7 @@ import type { Task } from '@tracking/domain/schemas/task';
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import type { DueLocation } from '../../store/cache/read-due-list.ts';
-import { ListRow } from '../../ui/list-row.tsx';
-import { distanceTo, siteHeading, whichSite } from '../locations/site-words.ts';
+import { SiteRow } from '../locations/site-row.tsx';
 import { TaskLine } from '../tasks/task-line.tsx';
 import { CountBadges } from './count-badges.tsx';
 
@@ -17,16 +16,10 @@ interface TaskRowProps {
 export function TaskRow({ task, stop, from }: TaskRowProps): ReactNode {
   const router = useRouter();
   return (
-    <ListRow
-      dense
-      title={siteHeading(stop)}
-      subtitle={whichSite(stop)}
-      detail={distanceTo(stop, from)}
-      onPress={() => router.navigate(`/task/${task.id}`)}
-    >
+    <SiteRow site={stop} from={from} onPress={() => router.navigate(`/task/${task.id}`)}>
       <TaskLine task={task}>
         {task.state === 'open' && <CountBadges counts={stop.counts} />}
       </TaskLine>
-    </ListRow>
+    </SiteRow>
   );
 }

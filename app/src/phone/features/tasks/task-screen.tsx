@@ -30,6 +30,7 @@ export function TaskScreen(): ReactNode {
         <FlatList
           data={detail.assets}
           renderItem={({ item }) => <MachineRow task={detail.task} asset={item} />}
+          keyboardShouldPersistTaps="handled"
           {...pullToRefresh}
           ListFooterComponent={<TaskFacts task={detail.task} />}
           ListHeaderComponent={

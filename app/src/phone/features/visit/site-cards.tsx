@@ -6,10 +6,10 @@ import { radius, space } from '../../../common/tokens.ts';
 import type { Site } from '../../store/cache/read-sites.ts';
 import { Button } from '../../ui/button.tsx';
 import { IconButton } from '../../ui/icon-button.tsx';
-import { ListRow } from '../../ui/list-row.tsx';
 import { Text } from '../../ui/text.tsx';
 import { usePalette } from '../../ui/theme.ts';
-import { distanceTo, siteHeading, whichSite } from '../locations/site-words.ts';
+import { SiteRow } from '../locations/site-row.tsx';
+import { siteHeading, whichSite } from '../locations/site-words.ts';
 
 // Downtown, ten may be in range. The picker lists the rest in the same order.
 const MOST_SHOWN = 2;
@@ -70,14 +70,7 @@ export function NearbyCard({ sites, from, onVisit, onMore }: NearbyCardProps): R
         <IconButton icon={Search} label="More locations" onPress={onMore} />
       </View>
       {sites.slice(0, MOST_SHOWN).map((site) => (
-        <ListRow
-          key={site.id}
-          dense
-          title={siteHeading(site)}
-          subtitle={whichSite(site)}
-          detail={distanceTo(site, from)}
-          onPress={() => onVisit(site)}
-        />
+        <SiteRow key={site.id} site={site} from={from} onPress={() => onVisit(site)} />
       ))}
     </Frame>
   );
