@@ -111,7 +111,7 @@ test('assets are restored together from the deleted list', async ({ page }) => {
 
 test('a member who may only move assets is offered no other change', async ({ page }) => {
   const { admin } = await companyWithOneAsset();
-  await openAs(page, await admin.addMember({ canAddLocations: true }));
+  await openAs(page, await admin.addMember({ canMove: true }));
 
   await page.getByLabel('Select BR-001').check();
 

@@ -209,13 +209,13 @@ const anyTasks = fc.array(anyTask, { maxLength: 6 }).map(withIds);
 const anyDaysWork = fc.array(anyWork, { minLength: 4, maxLength: 20, size: 'max' }).map(withIds);
 const RUNS = { seed: 17, numRuns: 300 };
 
-test('work gives the same tasks in any order, and however often it arrives', () => {
+test('work gives the same tasks in any order, and however often it arrives', async () => {
   const arrivals = anyDaysWork.chain((work) => {
     const twice = [...work, ...work];
     return fc.tuple(fc.constant(work), fc.shuffledSubarray(twice, { minLength: twice.length }));
   });
 
-  fc.assert(
+  await fc.assert(
     fc.property(anyTasks, arrivals, (tasks, [work, shuffled]) => {
       expect(countWork(tasks, shuffled)).toEqual(countWork(tasks, work));
     }),
@@ -223,8 +223,8 @@ test('work gives the same tasks in any order, and however often it arrives', () 
   );
 });
 
-test('no work counts twice', () => {
-  fc.assert(
+test('no work counts twice', async () => {
+  await fc.assert(
     fc.property(anyTasks, anyDaysWork, (tasks, work) => {
       const keys = countWork(tasks, work).flatMap((task) => task.work.map(workKey));
 
@@ -234,8 +234,8 @@ test('no work counts twice', () => {
   );
 });
 
-test('a phone that lays its later work over the tasks sees what the server will', () => {
-  fc.assert(
+test('a phone that lays its later work over the tasks sees what the server will', async () => {
+  await fc.assert(
     fc.property(anyTasks, anyDaysWork, (tasks, work) => {
       const synced = countWork(
         tasks,

@@ -26,6 +26,7 @@ const POSITIONS = [
   { createdAt: time, id },
   { scannedAt: time, id },
   { doneAt: time, id },
+  { dueOn: '2026-01-15', createdAt: time, id },
   [1, id, 1, id],
   { addedAt: time, id },
   { sortedAt: time, id: 1 },

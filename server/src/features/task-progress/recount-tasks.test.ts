@@ -5,6 +5,7 @@ import { addDays, addMinutes, dateIn } from '@tracking/domain/time';
 import { beforeAll, expect, test } from 'vitest';
 import { emptyCompany } from '../../../testing/companies.ts';
 import { categoryNamed } from '../../../testing/definitions.ts';
+import { importList, undoList } from '../../../testing/imports.ts';
 import type { Person } from '../../../testing/person.ts';
 import { server } from '../../../testing/server-of-this-file.ts';
 import { logService } from '../../../testing/service.ts';
@@ -241,4 +242,16 @@ test('a machine that was entered by mistake is erased from the task that named i
   await admin.call('DELETE', `/locations/${depot.id}`);
 
   expect(await readTask(admin, task)).toMatchObject({ state: 'open', assetIds: [urn.id] });
+});
+
+test('undoing the import whose move closed a task opens it again', async () => {
+  const { site, brewer } = await siteWithBrewer();
+  const task = await addTask(admin, site);
+  const list = ['Code,Location', `${brewer.code},Storage`];
+  const imported = await importList(admin, 'assets', list, { updateExisting: true });
+  expect(await stateOf(admin, task)).toBe('done');
+
+  await undoList(admin, imported);
+
+  expect(await stateOf(admin, task)).toBe('open');
 });

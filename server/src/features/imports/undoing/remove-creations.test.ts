@@ -9,6 +9,7 @@ import { brewerList, importList, undoList, undoPreviewOf } from '../../../../tes
 import { logService } from '../../../../testing/service.ts';
 import { serviceOf } from '../../../../testing/service.ts';
 import { storedRecordsOf } from '../../../../testing/stored-records.ts';
+import { addTask } from '../../../../testing/tasks.ts';
 import { payAll, reportOf, taxRowsOf } from '../../../../testing/tax.ts';
 import { daysAgo } from '../../../../testing/values.ts';
 
@@ -57,6 +58,16 @@ test.each([
 
   const { leftovers } = await undoPreviewOf(admin, imported);
   expect(leftovers[0]).toMatchObject({ recordType, reason: 'hasFiles' });
+});
+
+test('an imported asset that a task names is kept', async () => {
+  const { admin, imported, urn } = await companyWithImportedUrn();
+  await addTask(admin, { id: urn.locationId }, { assetIds: [urn.id] });
+
+  await undoList(admin, imported);
+
+  const { leftovers } = await undoPreviewOf(admin, imported);
+  expect(leftovers[0]).toMatchObject({ recordId: urn.id, reason: 'hasTasks' });
 });
 
 test('an asset is kept if its imported service has got a photo', async () => {
