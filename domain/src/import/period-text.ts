@@ -25,7 +25,7 @@ const UNTIL = ' ?- ?';
 const MONTHS = [
   `${named('month')}[ /-]?${year('year')}`,
   `${year('year')}[ /-]${named('month')}`,
-  `${fullYear('year')}(?:[./-]|[ -]?[mp])${digits('month')}`,
+  `${fullYear('year')}(?:[ ./-]|[ -]?[mp])${digits('month')}`,
   `${fullYear('year')}(?<month>\\d\\d)`,
   `${digits('month')}[./-]${fullYear('year')}`,
   `${digits('month')}/${year('year')}`,

@@ -48,7 +48,9 @@ export function matchRevenueHeaders(headers: string[], emptyColumns: number[]): 
   }
   if (!fields.includes('accountName')) {
     const hasFigures = hasMonthColumns || fields.includes('amountCents');
-    const position = headers[0] === '' && hasFigures ? 0 : keys.indexOf('account');
+    const unheaded = hasFigures ? headers.indexOf('') : -1;
+    const position =
+      unheaded === 0 || !keys.includes('account') ? unheaded : keys.indexOf('account');
     if (position !== -1) fields[position] = 'accountName';
   }
   return fields;
@@ -68,6 +70,6 @@ function monthColumnsOf(headers: string[]): Fields {
 }
 
 /** "Total", or "Jan - Dec 26". */
-function headsTotal(header: string): boolean {
+export function headsTotal(header: string): boolean {
   return /^(?:grand )?totals?$/i.test(header) || (/\d$/.test(header) && findRange(header) !== null);
 }

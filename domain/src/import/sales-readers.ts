@@ -1,5 +1,3 @@
-import type { Month } from '../month.ts';
-import type { CalendarDate } from '../time.ts';
 import { textOf, type Cell } from './cell.ts';
 import type { CellReader, Column } from './column.ts';
 import { dateReader } from './date-column.ts';
@@ -33,7 +31,7 @@ export function withYear(month: Cell, year: Cell): Cell {
   return number && year !== '' ? `${number}/${textOf(year)}` : month;
 }
 
-export function isDate(monthOrDate: Month | CalendarDate): boolean {
+export function isDate(monthOrDate: string): boolean {
   return monthOrDate.length > 'YYYY-MM'.length;
 }
 

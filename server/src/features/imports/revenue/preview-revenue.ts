@@ -101,7 +101,9 @@ function addUp(
 ): MonthFacts['figures'] {
   const months = [
     ...columnPeriods.map(({ from }) => monthOf(from)),
-    ...lines.flatMap(({ role, soldIn }) => (role === 'sale' && soldIn ? monthOf(soldIn) : [])),
+    ...lines.flatMap(({ role, soldIn, whyIgnored }) =>
+      role === 'sale' && soldIn && !whyIgnored ? monthOf(soldIn) : [],
+    ),
   ];
   const figures = new Map([...new Set(months)].map((month) => [month, new Map<string, number>()]));
 

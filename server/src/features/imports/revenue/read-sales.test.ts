@@ -216,3 +216,15 @@ test('an amount that cannot be read names its month', async () => {
 
   expect(errors[0]?.amountCents?.message).toContain('Under Nov 2026');
 });
+
+test('a total beside columns of quarters is refused', async () => {
+  const { problem } = await read(['Customer,Q1 2026,Q2 2026,Total', 'Elm,10,20,30']);
+
+  expect(problem).toContain('more than one month');
+});
+
+test('a file with no column of customers says so', async () => {
+  const { problem } = await read(['Oct 2026,Nov 2026', '10,20']);
+
+  expect(problem).toContain('No column holds the customers');
+});

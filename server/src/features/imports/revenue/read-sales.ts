@@ -72,6 +72,9 @@ function whyUnusable(
   if (!fields.includes('monthCents') && !fields.includes('amountCents')) {
     return 'No column holds the amounts. Choose it under "Columns".';
   }
+  if (!fields.includes('accountName') && !fields.includes('customerNumber')) {
+    return 'No column holds the customers. Choose it under "Columns".';
+  }
   if (hasMonths || stated === null || onlyMonthOf(stated) !== null) return null;
 
   const span =

@@ -1,6 +1,7 @@
 import { textOf } from '@tracking/domain/import/cell';
 import type { ColumnField } from '@tracking/domain/import/column-fields';
 import { periodOfTitles, type ReportPeriod } from '@tracking/domain/import/report-period';
+import { headsTotal } from '@tracking/domain/import/revenue-headers';
 import type { Table } from '../reading/table.ts';
 
 /** What the title lines, or the header of the amounts, say that the file covers. */
@@ -12,5 +13,8 @@ export function statedPeriodOf(
   const lines = titles.map(({ cells }) => cells.map(textOf).join(' ').trim());
   const cells = titles.flatMap((title) => title.cells.filter((cell) => typeof cell === 'string'));
   const amountHeader = headers[fields.indexOf('amountCents')] ?? '';
-  return periodOfTitles([amountHeader, ...lines, ...cells].filter((text) => text !== ''));
+  // A total beside columns of quarters or years is not one month's.
+  const isOneTotal = headsTotal(amountHeader) && !fields.includes('monthCents');
+  const texts = [amountHeader, ...lines, ...cells, ...(isOneTotal ? headers : [])];
+  return periodOfTitles(texts.filter((text) => text !== ''));
 }

@@ -1,4 +1,4 @@
-import { Button, Stack } from '@mantine/core';
+import { Button, Group, Stack } from '@mantine/core';
 import type { RevenueName } from '@tracking/domain/schemas/import-revenue';
 import Link2 from 'lucide-react/icons/link-2';
 import { useState, type ReactNode } from 'react';
@@ -51,12 +51,14 @@ export default function NamesPage(): ReactNode {
         description="Names in your sales reports that are no account’s own, and what imports do with them."
       />
       <Stack gap="md" maw={960}>
-        <SearchField
-          label="Search names"
-          placeholder="Name in the file"
-          value={view.q}
-          onSearch={(q) => replace({ q })}
-        />
+        <Group>
+          <SearchField
+            label="Search names"
+            placeholder="Name in the file"
+            value={view.q}
+            onSearch={(q) => replace({ q })}
+          />
+        </Group>
         <PagedTable
           label="Remembered names"
           columns={columns}
