@@ -4,14 +4,29 @@ import type { ReactNode } from 'react';
 import { ShortList } from './short-list.tsx';
 import { Topic } from './topic.tsx';
 
+const ABOUT_SERIALS = {
+  title: 'Repeated serials',
+  advice: 'These rows are imported. If one is a machine that is listed already, untick it below.',
+  things: 'serials',
+};
+
+const ABOUT_ANYTHING = {
+  title: 'Rows to check',
+  advice: 'These rows are imported. To leave one out, untick it below.',
+  things: 'remarks',
+};
+
 export function RowWarnings({ upload }: { upload: Import }): ReactNode {
+  const areSerials = upload.warnings.every(({ field }) => field === 'serial');
+  const { title, advice, things } = areSerials ? ABOUT_SERIALS : ABOUT_ANYTHING;
+
   return (
-    <Topic title="Repeated serials">
+    <Topic title={title}>
       <Text size="sm" c="dimmed">
-        These rows are imported. If one is a machine that is listed already, untick it below.
+        {advice}
       </Text>
       <ShortList
-        things="serials"
+        things={things}
         total={upload.warningCount}
         lines={upload.warnings.map(({ row, field, message }) => (
           <li key={`${row} ${field}`}>
