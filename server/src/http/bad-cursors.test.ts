@@ -23,6 +23,8 @@ const POSITIONS = [
   [1, 'a', 'a', 'a', id],
   { nameOrder: 'a', id },
   { valueCents: 1, id },
+  '2026-01-15',
+  { endsOn: '2026-01-15', id },
   { createdAt: time, id },
   { scannedAt: time, id },
   { doneAt: time, id },
