@@ -1,5 +1,6 @@
 import { beforeAll, describe, expect, test } from 'vitest';
 import { attach, PDF } from '../../testing/attachments.ts';
+import { addCustomer } from '../../testing/customers.ts';
 import { driftOf, operationOf } from '../../testing/openapi.ts';
 import { typeMonths } from '../../testing/revenue.ts';
 import { requestFor, sendRequest } from '../../testing/route-requests.ts';
@@ -33,6 +34,8 @@ async function fixtureWithRowInEveryList(): Promise<Fixture> {
   await admin.scan(await newAsset(), { at: null, working: false });
   await admin.scan(await newAsset(), { kind: 'missing', locationId: site.id });
   await admin.scan({ code: 'STRANGER' }, { kind: 'unknown' });
+  await admin.scan(await newAsset(), { scannedAt: `${FILED_YEAR}-12-31T12:00:00Z` });
+  await addCustomer(admin, { agreementEndsOn: '2020-12-31', costs: [90_000] });
   await admin.addAsset(await admin.addLocation({ accountId: null }));
   await admin.addLocation({ accountId: account.id, name: 'Harbor Café' });
   await attach(admin, { accountId: account.id }, PDF);
