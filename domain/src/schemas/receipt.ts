@@ -19,7 +19,7 @@ import { pageQuery } from './page.ts';
 
 export const MAX_RECEIPTS_PER_BATCH = 50;
 export const MAX_RECEIPT_LINES = 2000;
-export const MAX_SIGNATURE_POINTS = 20_000;
+const MAX_SIGNATURE_POINTS = 20_000;
 
 /** The pad's width over its height. A PDF draws the signature in a box of the same shape. */
 export const SIGNATURE_ASPECT_RATIO = 2;

@@ -29,6 +29,7 @@ const POSITIONS = [
   { scannedAt: time, id },
   { doneAt: time, id },
   { dueOn: '2026-01-15', createdAt: time, id },
+  { signedAt: time, id },
   [1, id, 1, id],
   { addedAt: time, id },
   { sortedAt: time, id: 1 },

@@ -17,6 +17,7 @@ import { markStrays, markStraysAround } from '../tracking/mark-strays.ts';
 import { reattributeScans } from '../tracking/reattribute-scans.ts';
 import { recomputeBackdatedMoves } from '../tracking/recompute-tracking.ts';
 import { remeasureAssets } from '../tracking/remeasure.ts';
+import { renewSignedFor } from '../tracking/signed-loans.ts';
 
 /** Each reads the records afresh, so jobs may run late, twice or in any order. */
 const TASKS: Record<TrackingTask, (write: Write, ids: string[]) => Promise<void>> = {
@@ -29,6 +30,7 @@ const TASKS: Record<TrackingTask, (write: Write, ids: string[]) => Promise<void>
   copyCategoryNames,
   continueMerges,
   renewPlaceSearchText,
+  renewSignedFor,
 };
 
 const QUEUE_OPTIONS = {

@@ -1,6 +1,6 @@
 import { anyOf } from '../../db/conditions.ts';
 import type { Write } from '../../db/write.ts';
-import { renewSignedFor } from '../tracking/signed-loans.ts';
+import { renewSignedLoans } from '../tracking/signed-loans.ts';
 
 // Each may name many assets.
 const RECEIPTS_PER_WRITE = 50;
@@ -28,6 +28,6 @@ export async function moveReceipts(
     .where('companyId', '=', write.companyId)
     .where('id', '=', anyOf(ids))
     .execute();
-  if (column === 'locationId') await renewSignedFor(write, ids);
+  if (column === 'locationId') await renewSignedLoans(write, ids);
   return ids.length < RECEIPTS_PER_WRITE;
 }

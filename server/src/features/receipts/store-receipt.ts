@@ -3,7 +3,7 @@ import type { ListedReceipt, NewReceipt, NewReceiptLine } from '@tracking/domain
 import { earliest } from '@tracking/domain/time';
 import { sql } from 'kysely';
 import type { Write } from '../../db/write.ts';
-import { renewSignedFor } from '../tracking/signed-loans.ts';
+import { renewSignedLoans } from '../tracking/signed-loans.ts';
 import type { Site } from './sites.ts';
 
 export async function storeReceipt(
@@ -35,7 +35,7 @@ export async function storeReceipt(
     })
     .execute();
   await insertLines(write, id, lines);
-  await renewSignedFor(write, [id]);
+  await renewSignedLoans(write, [id]);
 }
 
 function countByAction(lines: NewReceiptLine[]): ListedReceipt['counts'] {

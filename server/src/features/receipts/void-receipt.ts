@@ -3,7 +3,7 @@ import type { Member } from '@tracking/domain/schemas/member';
 import { logAction } from '../../db/change-log.ts';
 import type { Write } from '../../db/write.ts';
 import { errors } from '../../errors.ts';
-import { renewSignedFor } from '../tracking/signed-loans.ts';
+import { renewSignedLoans } from '../tracking/signed-loans.ts';
 import { getListedReceipt } from './read-receipts.ts';
 
 export async function voidReceipt(
@@ -21,7 +21,7 @@ export async function voidReceipt(
     .where('companyId', '=', write.companyId)
     .where('id', '=', id)
     .execute();
-  await renewSignedFor(write, [id]);
+  await renewSignedLoans(write, [id]);
 
   const details = { receiptNumber: receiptNumber(id), voidReason };
   const recordType = locationId === null ? 'company' : 'location';

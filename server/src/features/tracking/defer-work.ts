@@ -16,6 +16,7 @@ const IDS_PER_JOB = {
   adoptScansOfCodes: 50,
   // Each of these rewrites a whole row, and its entries in the search index.
   copyCategoryNames: 250,
+  renewSignedFor: 250,
   // Each job takes one step of a merge, and queues the next.
   continueMerges: 1,
   renewPlaceSearchText: 500,

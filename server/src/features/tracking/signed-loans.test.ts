@@ -1,9 +1,13 @@
+import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
 import type { Stay } from '@tracking/domain/schemas/history';
 import { expect, test } from 'vitest';
 import { companyWithOneAsset } from '../../../testing/companies.ts';
+import { deferredWorkDone } from '../../../testing/deferred-work-done.ts';
+import { brewerList, importList } from '../../../testing/imports.ts';
 import { companyWithTwoLocations, mergeLocation } from '../../../testing/merges.ts';
 import type { Person } from '../../../testing/person.ts';
 import { signFor, voidReceipt } from '../../../testing/receipts.ts';
+import { server } from '../../../testing/server-of-this-file.ts';
 import { daysAgo } from '../../../testing/values.ts';
 
 async function isUnsigned(person: Person, asset: { code: string }): Promise<boolean> {
@@ -134,4 +138,19 @@ test('a loan stays signed for when its location is merged', async () => {
   await mergeLocation(admin, location, kitchen);
 
   expect(await isUnsigned(admin, asset)).toBe(false);
+});
+
+test('a receipt for more machines than one write takes on signs for them all', async () => {
+  const { admin, location } = await companyWithOneAsset();
+  await importList(admin, 'assets', brewerList(260));
+  const assets = await admin.listAllPages<AssetWithStatus>('/assets?limit=200');
+  const assetIds = assets.map(({ id }) => id);
+  for (const some of [assetIds.slice(0, 200), assetIds.slice(200)]) {
+    await admin.call('POST', '/assets/move', { assetIds: some, locationId: location.id });
+  }
+
+  await signFor(admin, location, assets);
+
+  await deferredWorkDone(server.db, admin.company.id);
+  expect(await admin.listAllPages('/assets?unsigned=false&limit=200')).toHaveLength(261);
 });

@@ -12,7 +12,7 @@ export interface StatementLine extends Pick<ReceiptLine, 'code' | 'name' | 'seri
   costCents: number | null;
 }
 
-export interface StatementSite {
+interface StatementSite {
   name: string;
   address: string | null;
   lines: StatementLine[];
