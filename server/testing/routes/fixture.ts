@@ -159,7 +159,7 @@ export async function createFixture(route?: string): Promise<Fixture> {
 
 /** With the version that a record has just been saved at, so that the next edit is not stale. */
 export function afterSaving(fixture: Fixture, reply: unknown): Fixture {
-  const saved = reply as { id?: string; version?: number };
+  const saved = (reply ?? {}) as { id?: string; version?: number };
   const { admin, scanner, account, location, asset, category, field, serviceRecord } = fixture;
 
   function current<Item extends { id: string }>(item: Item): Item {
