@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { importList } from '../server/testing/imports.ts';
-import { BREWER, companyWithBrewer } from '../server/testing/tax.ts';
+import { BREWER, companyWithBrewer, payAll, setRate, settleAll } from '../server/testing/tax.ts';
+import { axeFindings } from './support/axe.ts';
 import { button, heading, link } from './support/office.ts';
 import { confirm, headline, openTax, rowCells } from './support/tax-page.ts';
 import { test } from './support/test.ts';
@@ -91,4 +92,70 @@ test('a location that was partly paid after filing shows what is left', async ({
   await openTax(page, admin, USE_TAX);
 
   await expect(rowCells(page)).toContainText(['$71.00 still unpaid']);
+});
+
+/** 106.50 was paid on a cost of 1,200.00, which should have been 2,000.00. */
+async function companyWithShortfall() {
+  const company = await companyWithBrewer();
+  await payAll(company.admin, 2024);
+  await company.admin.edit(`/assets/${company.asset.id}`, { costCents: 200_000 });
+  return company;
+}
+
+test('a shortfall is found from the notice and settled', { tag: '@axe' }, async ({ page }) => {
+  const { admin } = await companyWithShortfall();
+  await openTax(page, admin, 'year=2024');
+
+  await link(page, '$71.00 short on 1 asset').click();
+  await expect(rowCells(page)).toContainText(['Now $2,000.00', '$71.00 short']);
+  expect(await axeFindings(page)).toEqual([]);
+  await button(page, 'Settle all').click();
+  await confirm(page, 'Settle');
+
+  await expect(page.getByLabel('Confirmation')).toHaveText('Settled 1 asset: $71.00 paid');
+});
+
+test('a settlement is taken back from another year’s report', async ({ page }) => {
+  const { admin } = await companyWithShortfall();
+  await settleAll(admin, 2025);
+  await openTax(page, admin, 'year=2024&part=payments');
+
+  await button(page, 'Take back the settlement: Brewer BR-001').click();
+  await confirm(page, 'Take back');
+
+  await expect(link(page, '$71.00 short on 1 asset')).toBeVisible();
+});
+
+test('one state is marked paid from the subtotals', { tag: '@axe' }, async ({ page }) => {
+  const { admin } = await companyWithBrewer();
+  await admin.addAsset(await admin.addLocation({ state: 'OR', useTaxRate: 5 }), BREWER);
+  await openTax(page, admin, USE_TAX);
+
+  await link(page, 'By state, county and city').click();
+  await expect(link(page, 'OR')).toBeVisible();
+  expect(await axeFindings(page)).toEqual([]);
+  await button(page, 'Mark paid: the locations in no state').click();
+  await confirm(page, 'Mark paid');
+
+  await expect(headline(page, 'Use tax due')).toHaveText(['$60.00', '1 asset']);
+});
+
+test('a bookkeeper reads each part of the report, and is offered no change', async ({ page }) => {
+  const { admin, location } = await companyWithShortfall();
+  await setRate(admin, location, 9, '2025-07-01');
+  await admin.addAsset(await admin.addLocation({ name: 'Depot' }), { name: 'Urn' });
+  await openTax(page, await admin.addMember({ canViewReports: true }), 'year=2024');
+  const changes = /Mark|Settle|Undo|Take back|Fill in|Reopen|Set rate|Select|Rates by date/;
+
+  for (const [part, shown] of [
+    ['Use tax', 'Depot'],
+    ['Payments', '$71.00 short'],
+    ['Rates', '9% from Jul 1, 2025'],
+    ['What is missing', 'Urn'],
+  ] as const) {
+    await link(page, part).click();
+    await expect(page.locator('tbody')).toContainText(shown);
+    await expect(page.getByRole('button', { name: changes })).toHaveCount(0);
+    await expect(page.getByRole('table').getByRole('checkbox')).toHaveCount(0);
+  }
 });

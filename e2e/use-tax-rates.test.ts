@@ -1,6 +1,8 @@
 import { expect, type Page } from '@playwright/test';
 import { MOST_RATES_AT_ONCE } from '@tracking/domain/schemas/use-tax-rates';
 import { companyWithOneAsset } from '../server/testing/companies.ts';
+import { previewList } from '../server/testing/imports.ts';
+import { companyWithBrewer, ratesOf, setRate } from '../server/testing/tax.ts';
 import { axeFindings } from './support/axe.ts';
 import { button, MARKUP_NAME, openAs, rows } from './support/office.ts';
 import { isolatedTest, test } from './support/test.ts';
@@ -48,6 +50,70 @@ test('a cleared rate reads "No rate", not 0', async ({ page }) => {
   await expect(rows(page)).toContainText(['No rate']);
 });
 
+test('the locations of one city take a new rate from a date', async ({ page }) => {
+  const { admin, location } = await companyWithOneAsset({
+    location: { city: 'Kent', useTaxRate: 6.5 },
+  });
+  await openAs(page, admin, '/settings?tab=rates');
+
+  await button(page, 'City').click();
+  await page.getByRole('menuitem', { name: 'Kent' }).click();
+  await button(page, 'Select all 1').click();
+  await submitRate(page, '7');
+  await page.getByLabel('A new rate from a date').check();
+  await page.getByLabel('Starts on').fill('2025-07-01');
+  await page.keyboard.press('Enter');
+
+  await expect(rows(page)).toContainText(['6.5% before Jul 1, 2025']);
+  expect(await admin.get(`/locations/${location.id}`)).toMatchObject({ useTaxRate: 7 });
+});
+
+test('a location’s form does not save a changed rate until it knows what kind of change it is', async ({
+  page,
+}) => {
+  const { admin, location } = await companyWithBrewer();
+  await openAs(page, admin, `/locations/${location.id}`);
+  await button(page, 'Edit').click();
+  await page.getByLabel('Use-tax rate').fill('9');
+
+  await button(page, 'Save').click();
+  await expect(page.getByText('Choose one of the two.')).toBeVisible();
+  await page.getByLabel('A new rate from a date').check();
+  await page.getByLabel('Starts on').fill('2025-07-01');
+  await button(page, 'Save').click();
+
+  await expect(page.getByText('9% from Jul 1, 2025 (in force)')).toBeVisible();
+});
+
+test('a mistaken rate is removed on the location’s page', { tag: '@axe' }, async ({ page }) => {
+  const { admin, location } = await companyWithBrewer();
+  await setRate(admin, location, 90, '2025-07-01');
+  await openAs(page, admin, `/locations/${location.id}`);
+
+  await page.getByRole('button', { name: 'Rates by date' }).click();
+  await button(page, 'Remove rate 2').click();
+  expect(await axeFindings(page)).toEqual([]);
+  await button(page, 'Save').click();
+
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  expect(await ratesOf(admin, location)).toEqual([{ from: null, useTaxRate: 8.875 }]);
+});
+
+test('an import that changes a rate asks from when', async ({ page }) => {
+  const { admin, location } = await companyWithBrewer();
+  const list = ['Account,Location,Use-tax rate', 'Harbor Café,Front counter,9%'];
+  const { id } = await previewList(admin, 'locations', list, { updateExisting: true });
+  await openAs(page, admin, `/import/${id}`);
+
+  await page.getByLabel('A new rate from a date').check();
+  await page.getByLabel('Starts on').fill('2025-07-01');
+  await button(page, 'Import 1 location').click();
+
+  await expect
+    .poll(() => ratesOf(admin, location))
+    .toContainEqual({ from: '2025-07-01', useTaxRate: 9 });
+});
+
 test.describe('in Germany', () => {
   isolatedTest.use({ locale: 'de-DE' });
 
@@ -55,6 +121,8 @@ test.describe('in Germany', () => {
     await selectOneRate(page);
 
     await submitRate(page, '8,875');
+    await page.getByLabel('A correction').check();
+    await page.keyboard.press('Enter');
 
     await expect(rows(page)).toContainText(['8,8750 %']);
   });

@@ -12,6 +12,7 @@ import { MoveChoices } from './move-choices.tsx';
 import { PlaceChoices } from './place-choices.tsx';
 import classes from './preview.module.css';
 import { FormatQuestions, UseTaxQuestion } from './questions.tsx';
+import { RateChoices } from './rate-choices.tsx';
 import { RememberedChoices } from './remembered-choices.tsx';
 import { LooksLikeRevenue } from './revenue/looks-like-revenue.tsx';
 import { MonthTable } from './revenue/month-table.tsx';
@@ -45,6 +46,7 @@ export function Preview({ upload }: { upload: Import }): ReactNode {
         {!revenue && <DefaultChoices draft={draft} />}
         {!revenue && <UpdateChoices draft={draft} />}
         <MoveChoices draft={draft} />
+        <RateChoices draft={draft} />
         {upload.holds.length > 0 && <HeldChoices draft={draft} />}
         {upload.warningCount > 0 && <RowWarnings upload={upload} />}
       </div>

@@ -1,5 +1,6 @@
 import { Group, NativeSelect, Radio } from '@mantine/core';
 import type { Question } from '@tracking/domain/schemas/import';
+import { RATE_QUESTION_ID } from '@tracking/domain/schemas/import-choices';
 import type { ReactNode } from 'react';
 import { Topic } from './topic.tsx';
 import { isAboutNames, titleOf } from './upload-facts.ts';
@@ -14,7 +15,9 @@ const USE_TAX_OPTIONS = [
 /** Asks about ambiguous columns. An answered question stays, so the answer can be changed. */
 export function FormatQuestions({ draft }: { draft: Draft }): ReactNode {
   const { upload, choices } = draft;
-  const questions = [...upload.questions, ...upload.answeredQuestions];
+  const questions = [...upload.questions, ...upload.answeredQuestions].filter(
+    ({ id }) => id !== RATE_QUESTION_ID,
+  );
   questions.sort((one, other) => one.id.localeCompare(other.id));
 
   return questions

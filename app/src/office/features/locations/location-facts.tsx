@@ -1,6 +1,5 @@
 import { SimpleGrid } from '@mantine/core';
 import { wholeAddress } from '@tracking/domain/address';
-import { formatPercent } from '@tracking/domain/percent';
 import type { NamedLocation } from '@tracking/domain/schemas/location';
 import type { ReactNode } from 'react';
 import { hrefOf } from '../../store/use-url-state.ts';
@@ -10,6 +9,7 @@ import { Muted } from '../../ui/muted.tsx';
 import { Panel } from '../../ui/panel.tsx';
 import { QuietLink } from '../../ui/record-links.tsx';
 import { LocationPin } from './location-pin.tsx';
+import { LocationRates } from './location-rates.tsx';
 
 const NONE = <Muted>None</Muted>;
 
@@ -28,7 +28,11 @@ export function LocationFacts({ location }: { location: NamedLocation }): ReactN
               <LocationPin location={location} />
             )}
           </Fact>
-          {useTaxRate !== undefined && <Fact label="Use-tax rate">{rateOf(useTaxRate)}</Fact>}
+          {useTaxRate !== undefined && (
+            <Fact label="Use-tax rate">
+              <LocationRates location={location} />
+            </Fact>
+          )}
         </Facts>
       </Panel>
       <Panel title="For whoever visits">
@@ -47,9 +51,4 @@ export function LocationFacts({ location }: { location: NamedLocation }): ReactN
 function kindOf({ accountId, isVehicle }: NamedLocation): string {
   if (accountId !== null) return 'Customer site';
   return isVehicle ? 'Company vehicle' : 'Company storage';
-}
-
-function rateOf(rate: number | null): ReactNode {
-  if (rate === null) return <Muted>Not set</Muted>;
-  return formatPercent(rate);
 }

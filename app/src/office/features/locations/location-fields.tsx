@@ -1,11 +1,14 @@
 import { Button, Checkbox, Group, SimpleGrid, Textarea, TextInput } from '@mantine/core';
 import { can } from '@tracking/domain/permissions';
+import { parsePercent } from '@tracking/domain/typed-percent';
 import type { ReactNode } from 'react';
-import { useFormState, useWatch } from 'react-hook-form';
+import { FormProvider, useFormState, useWatch } from 'react-hook-form';
 import { isVehicle } from '../../../common/location-form.ts';
 import { useIdentity } from '../../store/use-identity.ts';
+import { Notice } from '../../ui/notice.tsx';
 import { OptionalInput } from '../../ui/optional-input.tsx';
-import type { OfficeLocationForm } from './office-location-form.ts';
+import { replacesRate, type OfficeLocationForm } from './office-location-form.ts';
+import { RateChangeFields } from './rate-change-fields.tsx';
 
 export function LocationFields({ form }: { form: OfficeLocationForm }): ReactNode {
   const { member } = useIdentity();
@@ -83,6 +86,7 @@ export function LocationFields({ form }: { form: OfficeLocationForm }): ReactNod
           />
         )}
       </Group>
+      <RateQuestion form={form} />
       <Textarea
         label="Notes for whoever visits"
         placeholder="Optional"
@@ -91,5 +95,20 @@ export function LocationFields({ form }: { form: OfficeLocationForm }): ReactNod
         {...register('notes')}
       />
     </>
+  );
+}
+
+function RateQuestion({ form }: { form: OfficeLocationForm }): ReactNode {
+  const [saved, typed] = useWatch({ control: form.control, name: ['savedRate', 'useTaxRate'] });
+  if (saved !== null && typed.trim() === '') {
+    return (
+      <Notice>Saving removes all the use-tax rates of this location, earlier ones too.</Notice>
+    );
+  }
+  if (!replacesRate(saved, parsePercent(typed))) return null;
+  return (
+    <FormProvider {...form}>
+      <RateChangeFields />
+    </FormProvider>
   );
 }

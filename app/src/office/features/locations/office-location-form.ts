@@ -12,6 +12,7 @@ import {
 } from '../../../common/location-form.ts';
 import type { FormRules, RecordForm } from '../../../common/use-record-form.ts';
 import { optionalTypedPercent } from '../../ui/typed-percent.ts';
+import { rateChangeSchema, startOfRate, UNANSWERED } from './rate-change.ts';
 
 const typedPin = z.string().transform((text, context): Point | null => {
   const pin = parsePin(text);
@@ -26,6 +27,9 @@ const typedPin = z.string().transform((text, context): Point | null => {
 const valuesSchema = locationValuesSchema.omit({ lat: true, lng: true }).extend({
   pin: typedPin,
   useTaxRate: optionalTypedPercent.pipe(newLocationSchema.shape.useTaxRate.unwrap()),
+  /** The rate in force, which a typed one is compared with. */
+  savedRate: z.number().nullable(),
+  ...rateChangeSchema.shape,
 });
 type OfficeLocationValues = z.input<typeof valuesSchema>;
 
@@ -37,13 +41,22 @@ export function officeLocationRules(
 ): FormRules<OfficeLocationValues, NamedLocation> {
   return {
     endpoint: locationFormRules.endpoint,
-    schema: valuesSchema.transform(({ pin, useTaxRate, ...values }) => {
+    schema: valuesSchema.transform((typed, context) => {
+      const { pin, useTaxRate, savedRate, rateChange, rateFrom, ...values } = typed;
       const location = withoutHiddenValues({ ...values, lat: null, lng: null, ...pin });
-      return can(member, 'administer') ? { ...location, useTaxRate } : location;
+      if (!can(member, 'administer')) return location;
+      if (!replacesRate(savedRate, useTaxRate)) return { ...location, useTaxRate };
+      const useTaxRateFrom = startOfRate({ rateChange, rateFrom }, context);
+      return { ...location, useTaxRate, useTaxRateFrom };
     }),
     valuesOf,
     warningFor: locationFormRules.warningFor,
   };
+}
+
+/** A first rate needs no question, and neither does clearing one. */
+export function replacesRate(saved: number | null, typed: number | null): boolean {
+  return saved !== null && typed !== null && typed !== saved;
 }
 
 function valuesOf(location: NamedLocation | null): OfficeLocationValues {
@@ -54,5 +67,7 @@ function valuesOf(location: NamedLocation | null): OfficeLocationValues {
     // With every digit, so that saving another field leaves the pin where it is.
     pin: lat === null ? '' : `${lat}, ${lng}`,
     useTaxRate: rate === null ? '' : percentForEditing(rate),
+    savedRate: rate,
+    ...UNANSWERED,
   };
 }

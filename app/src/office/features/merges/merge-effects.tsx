@@ -38,8 +38,8 @@ export function MergeEffects({ name, preview }: MergeEffectsProps): ReactNode {
       ) : (
         <>
           <Text>
-            {records} come over from {name}, with their history. The pin and the use-tax rate of the
-            location that you keep apply to them.
+            {records} come over from {name}, with their history. The pin and the use-tax rates of
+            the location that you keep apply to them.
           </Text>
           <LightChanges changes={preview.lightChanges} />
         </>

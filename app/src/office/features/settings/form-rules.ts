@@ -1,14 +1,9 @@
 import { settingsFields, type Settings } from '@tracking/domain/schemas/company';
-import { rateEditSchema } from '@tracking/domain/schemas/use-tax-rates';
 import { percentForEditing } from '@tracking/domain/typed-percent';
 import { z } from 'zod';
 import { typedWholeNumber } from '../../../common/typed-numbers.ts';
 import type { FormRules } from '../../../common/use-record-form.ts';
 import { typedPercent } from '../../ui/typed-percent.ts';
-
-export const typedRateSchema = z.object({
-  useTaxRate: typedPercent.pipe(rateEditSchema.shape.useTaxRate.unwrap()),
-});
 
 const { shape } = settingsFields;
 

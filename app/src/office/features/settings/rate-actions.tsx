@@ -7,11 +7,17 @@ import type { Selection } from '../../store/use-selection.ts';
 import { Problem } from '../../ui/problem.tsx';
 import { ClearRatesDialog, SetRatesDialog } from './rate-dialogs.tsx';
 
+export interface SelectedRate {
+  id: string;
+  useTaxRate?: number | null;
+}
+
 interface RateActionsProps {
-  filter: object;
+  filter: { unset?: string };
   /** How many locations match the filter, on all pages. */
   total: number | undefined;
-  selection: Selection<{ id: string }>;
+  /** A row that came from "Select all" has only its id. */
+  selection: Selection<SelectedRate>;
 }
 
 /** Use the filter as its `key`, so a late reply to "Select all" is dropped if the filter changed. */
@@ -36,6 +42,7 @@ export function RateActions({ filter, total = 0, selection }: RateActionsProps):
 
   const locationIds = selection.rows.map(({ id }) => id);
   const count = locationIds.length;
+  const mayReplace = !filter.unset && selection.rows.some(({ useTaxRate }) => useTaxRate !== null);
   const dialog = { locationIds, onSaved: finish, onClose: () => setAction(null) };
   return (
     <>
@@ -63,7 +70,7 @@ export function RateActions({ filter, total = 0, selection }: RateActionsProps):
         )}
       </Group>
       {allMatches.error && <Problem message={failureOf(allMatches.error).message} />}
-      {action === 'set' && <SetRatesDialog {...dialog} />}
+      {action === 'set' && <SetRatesDialog {...dialog} mayReplace={mayReplace} />}
       {action === 'clear' && <ClearRatesDialog {...dialog} />}
     </>
   );

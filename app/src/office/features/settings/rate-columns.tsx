@@ -1,3 +1,4 @@
+import { Group } from '@mantine/core';
 import { wholeAddress } from '@tracking/domain/address';
 import type { LocationRate } from '@tracking/domain/schemas/use-tax-rates';
 import type { ReactNode } from 'react';
@@ -5,6 +6,7 @@ import type { Column, TableLayout } from '../../ui/data-table.tsx';
 import { Muted } from '../../ui/muted.tsx';
 import { PlaceLinks } from '../../ui/record-links.tsx';
 import { Tag } from '../../ui/tag.tsx';
+import { EditRatesButton, RatesByDate } from '../locations/location-rates.tsx';
 
 const fourDecimals = new Intl.NumberFormat(undefined, {
   style: 'unit',
@@ -22,7 +24,12 @@ const RATE: Column<LocationRate> = {
 
 export const RATE_TABLE: TableLayout<LocationRate> = {
   label: 'Use-tax rates',
-  columns: [{ header: 'Location', cell: placeOf }, { header: 'Address', cell: addressOf }, RATE],
+  columns: [
+    { header: 'Location', cell: placeOf },
+    { header: 'Address', cell: addressOf },
+    { header: 'Earlier and later rates', width: 320, cell: historyOf },
+    RATE,
+  ],
   narrowColumns: [
     {
       header: 'Location',
@@ -30,6 +37,7 @@ export const RATE_TABLE: TableLayout<LocationRate> = {
         <>
           <div>{placeOf(row)}</div>
           {addressOf(row)}
+          {historyOf(row)}
         </>
       ),
     },
@@ -48,4 +56,16 @@ function placeOf(location: LocationRate): ReactNode {
 
 function addressOf(location: LocationRate): ReactNode {
   return <Muted>{wholeAddress(location)}</Muted>;
+}
+
+function historyOf(location: LocationRate): ReactNode {
+  if (location.rates.length < 2) return null;
+  return (
+    <Group gap="0 sm" justify="space-between" align="flex-start">
+      <div>
+        <RatesByDate rates={location.rates} />
+      </div>
+      <EditRatesButton location={location} />
+    </Group>
+  );
 }

@@ -1,10 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { Text, TextInput } from '@mantine/core';
+import { datedRateSchema } from '@tracking/domain/schemas/location';
 import { countOf } from '@tracking/domain/text';
 import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
+import { FormProvider, useForm } from 'react-hook-form';
+import { z } from 'zod';
 import { Dialog } from '../../ui/dialog.tsx';
-import { typedRateSchema } from './form-rules.ts';
+import { typedPercent } from '../../ui/typed-percent.ts';
+import { RateChangeFields } from '../locations/rate-change-fields.tsx';
+import { rateChangeSchema, startOfRate, UNANSWERED } from '../locations/rate-change.ts';
 import { useSaveRates } from './use-save-rates.ts';
 
 interface RatesDialogProps {
@@ -13,11 +17,29 @@ interface RatesDialogProps {
   onClose: () => void;
 }
 
-export function SetRatesDialog({ locationIds, onSaved, onClose }: RatesDialogProps): ReactNode {
+const typedRateSchema = rateChangeSchema.extend({
+  useTaxRate: typedPercent.pipe(datedRateSchema.shape.useTaxRate),
+});
+
+interface SetRatesDialogProps extends RatesDialogProps {
+  /** Some of the locations may have a rate already, so the dialog asks what the change means. */
+  mayReplace: boolean;
+}
+
+export function SetRatesDialog({
+  locationIds,
+  mayReplace,
+  onSaved,
+  onClose,
+}: SetRatesDialogProps): ReactNode {
   const save = useSaveRates(locationIds, onSaved);
+  const schema = typedRateSchema.transform(({ useTaxRate, ...answer }, context) => ({
+    useTaxRate,
+    from: mayReplace ? startOfRate(answer, context) : undefined,
+  }));
   const form = useForm({
-    resolver: zodResolver(typedRateSchema),
-    defaultValues: { useTaxRate: '' },
+    resolver: zodResolver(schema),
+    defaultValues: { useTaxRate: '', ...UNANSWERED },
   });
 
   return (
@@ -26,7 +48,7 @@ export function SetRatesDialog({ locationIds, onSaved, onClose }: RatesDialogPro
       submitLabel="Set rate"
       isSubmitting={save.isPending}
       problem={save.problem}
-      onSubmit={() => void form.handleSubmit(({ useTaxRate }) => save.run(useTaxRate))()}
+      onSubmit={() => void form.handleSubmit(save.run)()}
       onClose={onClose}
     >
       <TextInput
@@ -38,6 +60,11 @@ export function SetRatesDialog({ locationIds, onSaved, onClose }: RatesDialogPro
         error={form.formState.errors.useTaxRate?.message}
         {...form.register('useTaxRate')}
       />
+      {mayReplace && (
+        <FormProvider {...form}>
+          <RateChangeFields />
+        </FormProvider>
+      )}
       {save.progress && <Text role="status">{save.progress}</Text>}
     </Dialog>
   );
@@ -53,12 +80,12 @@ export function ClearRatesDialog({ locationIds, onSaved, onClose }: RatesDialogP
       isDestructive
       isSubmitting={save.isPending}
       problem={save.problem}
-      onSubmit={() => save.run(null)}
+      onSubmit={() => save.run({ useTaxRate: null })}
       onClose={onClose}
     >
       <Text>
-        With no rate, the use tax on the assets there is unknown. If none is owed, set a rate of 0
-        instead.
+        This removes earlier and future rates too. With no rate, the use tax on the assets there is
+        unknown. If none is owed, set a rate of 0 instead.
       </Text>
       {save.progress && <Text role="status">{save.progress}</Text>}
     </Dialog>

@@ -1,3 +1,4 @@
+import type { RateChange } from '@tracking/domain/dated-rates';
 import { MOST_RATES_AT_ONCE } from '@tracking/domain/schemas/use-tax-rates';
 import { countOf } from '@tracking/domain/text';
 import { useState } from 'react';
@@ -5,8 +6,7 @@ import { useIsMounted } from '../../store/use-is-mounted.ts';
 import { useSave } from '../../store/use-save.ts';
 
 interface SaveRates {
-  /** Null clears the rates. */
-  run: (useTaxRate: number | null) => void;
+  run: (change: RateChange) => void;
   isPending: boolean;
   /** A progress message. Empty until the first batch is saved. */
   progress: string;
@@ -22,13 +22,13 @@ export function useSaveRates(locationIds: string[], onSaved: () => void): SaveRa
   // Cancel closes the dialog, which stops the remaining batches.
   const isOpen = useIsMounted();
 
-  function run(useTaxRate: number | null): void {
+  function run({ useTaxRate, from }: RateChange): void {
     save.run(async (api) => {
       let done = 0;
       while (done < total && isOpen.current) {
         if (done > 0) setProgress(`Saved ${done.toLocaleString()} of ${total.toLocaleString()}.`);
         const part = locationIds.slice(done, done + MOST_RATES_AT_ONCE);
-        await api.put('/use-tax-rates', { data: { locationIds: part, useTaxRate } });
+        await api.put('/use-tax-rates', { data: { locationIds: part, useTaxRate, from } });
         done += part.length;
       }
       return `${useTaxRate === null ? 'Cleared' : 'Set'} the rate of ${countOf(done, 'location')}`;

@@ -19,5 +19,7 @@ export { default as LocationPage } from '../locations/location-page.tsx';
 export { default as FaultMailPage } from '../service/fault-mail-page.tsx';
 export { default as ModelsPage } from '../service/models-page.tsx';
 export { default as ServicePage } from '../service/service-page.tsx';
+export { SetRatesDialog } from '../settings/rate-dialogs.tsx';
+export { RateList } from '../settings/rate-list.tsx';
 export { default as SettingsPage } from '../settings/settings-page.tsx';
 export { default as TasksPage } from '../tasks/tasks-page.tsx';

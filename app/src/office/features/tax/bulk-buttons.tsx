@@ -2,6 +2,7 @@ import { Button, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import barClasses from '../assets/selection-bar.module.css';
 import type { BulkChoice } from './use-bulk-choice.ts';
+import { useCanChange } from './use-can-change.ts';
 
 interface BulkButtonsProps<Row> {
   bulk: BulkChoice<Row>;
@@ -17,6 +18,8 @@ export function BulkButtons<Row>({
   isLoading,
 }: BulkButtonsProps<Row>): ReactNode {
   const count = selection.rows.length;
+  if (!useCanChange()) return null;
+
   return (
     <div data-screen-only>
       <Button variant="default" size="xs" loading={isLoading} onClick={() => choose('all')}>

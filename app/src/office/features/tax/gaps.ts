@@ -20,7 +20,8 @@ export function describeGap({ missing }: TaxReport, gap: Gap): string {
   return `${countOf(missing[gap], noun)} ${lack}`;
 }
 
-export function adviceOnGaps({ year, filing }: TaxReport): string {
+export function adviceOnGaps({ year, filing }: TaxReport, canChange: boolean): string {
+  if (!canChange) return 'An administrator can fill these in.';
   return filing
     ? `${year} is filed, so this list stays as it stood. What you fill in shows under “${PART_NAMES.differences}”.`
     : 'Search for those that share a figure, or select them, and fill them in at once.';

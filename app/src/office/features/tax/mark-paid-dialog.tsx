@@ -1,5 +1,6 @@
 import { Radio, Stack, Text, TextInput } from '@mantine/core';
 import { formatMoney } from '@tracking/domain/money';
+import type { JurisdictionFilter } from '@tracking/domain/schemas/jurisdiction';
 import type { PaymentBatchResult, TaxSelection } from '@tracking/domain/schemas/tax-actions';
 import { countOf } from '@tracking/domain/text';
 import { useState, type ReactNode } from 'react';
@@ -11,7 +12,7 @@ import { useBatchedRequests } from './use-batched-requests.ts';
 interface MarkPaidDialogProps {
   /** What is paid for, such as "3 locations". */
   subject: string;
-  request: TaxSelection & { year: number; q?: string };
+  request: TaxSelection & JurisdictionFilter & { year: number; q?: string };
   /** The total due, if it is known beforehand. */
   dueCents: number | undefined;
   onSaved: () => void;

@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 import { useUrlState } from '../../store/use-url-state.ts';
 import { usePagedList } from '../../store/use-paged-list.ts';
 import { PlaceLinks } from '../../ui/record-links.tsx';
-import { withCheckboxes } from '../../ui/with-checkboxes.tsx';
 import { BulkButtons } from './bulk-buttons.tsx';
 import { assetCell, assetName, dateCell, lifeCell, nameOfAssets } from './cells.tsx';
 import { FillGapDialog } from './fill-gap-dialog.tsx';
@@ -14,6 +13,7 @@ import { ReportList } from './report-list.tsx';
 import { TaxSearch } from './tax-filters.tsx';
 import { taxViewSchema, type AssetGap } from './tax-view.ts';
 import { idsOf, useBulkChoice } from './use-bulk-choice.ts';
+import { useCanChange } from './use-can-change.ts';
 
 const PURCHASE_LAYOUT = reportLayout<TaxAsset>('Assets', {
   first: { header: 'Asset', cell: assetCell },
@@ -38,8 +38,9 @@ export function MissingFigures({ report, gap }: { report: TaxReport; gap: AssetG
   const { q, sort } = useUrlState(taxViewSchema).view;
   const { year } = report;
   const list = usePagedList('/tax/assets', { year, only: gap, q, sort });
+  const canChange = useCanChange();
   const bulk = useBulkChoice<TaxAsset>();
-  const { selection, chosen } = bulk;
+  const { chosen } = bulk;
   const page = list.query.data?.items ?? [];
   const layout = gap === 'lacksProceeds' ? SALES_LAYOUT : PURCHASE_LAYOUT;
 
@@ -47,7 +48,7 @@ export function MissingFigures({ report, gap }: { report: TaxReport; gap: AssetG
     <>
       <ReportList
         title={describeGap(report, gap)}
-        description={adviceOnGaps(report)}
+        description={adviceOnGaps(report, canChange)}
         filters={<TaxSearch placeholder="Name, code or account" />}
         actions={
           <BulkButtons
@@ -57,7 +58,7 @@ export function MissingFigures({ report, gap }: { report: TaxReport; gap: AssetG
           />
         }
         list={list}
-        layout={withCheckboxes(layout, { page, selection, nameOf: assetName })}
+        layout={bulk.selectable(layout, page, assetName)}
         total={q ? undefined : report.missing[gap]}
         empty={{
           title: 'Nothing to fill in',

@@ -6,13 +6,12 @@ import type { ReactNode } from 'react';
 import { failureOf } from '../../../common/api-failure.ts';
 import { useUrlState } from '../../store/use-url-state.ts';
 import { usePagedList } from '../../store/use-paged-list.ts';
+import { lazyPart } from '../../ui/lazy-part.tsx';
 import { Link } from '../../ui/link.tsx';
 import { locationPath } from '../../ui/paths.ts';
 import { placeName } from '../../ui/place-name.ts';
 import { Problem } from '../../ui/problem.tsx';
 import { QuietLink } from '../../ui/record-links.tsx';
-import { withCheckboxes } from '../../ui/with-checkboxes.tsx';
-import { SetRatesDialog } from '../settings/rate-dialogs.tsx';
 import { BulkButtons } from './bulk-buttons.tsx';
 import { fetchRows } from './fetch-rows.ts';
 import { adviceOnGaps, describeGap } from './gaps.ts';
@@ -21,6 +20,11 @@ import { ReportList } from './report-list.tsx';
 import { TaxSearch } from './tax-filters.tsx';
 import { taxViewSchema } from './tax-view.ts';
 import { idsOf, useBulkChoice, type Chosen } from './use-bulk-choice.ts';
+import { useCanChange } from './use-can-change.ts';
+
+const SetRatesDialog = lazyPart(
+  async () => (await import('../shell/record-screens.ts')).SetRatesDialog,
+);
 
 const LAYOUT = reportLayout<TaxLocation>('Locations', {
   first: {
@@ -45,8 +49,9 @@ export function MissingRates({ report }: { report: TaxReport }): ReactNode {
     lacksRate: true,
     q,
   });
+  const canChange = useCanChange();
   const bulk = useBulkChoice<TaxLocation>();
-  const { selection, chosen } = bulk;
+  const { chosen } = bulk;
   const page = list.query.data?.items ?? [];
   const allMatches = useMutation({ mutationFn: () => fetchRows(list) });
 
@@ -61,11 +66,11 @@ export function MissingRates({ report }: { report: TaxReport }): ReactNode {
       {allMatches.error && <Problem message={failureOf(allMatches.error).message} />}
       <ReportList
         title={describeGap(report, 'locationsWithoutRate')}
-        description={adviceOnGaps(report)}
+        description={adviceOnGaps(report, canChange)}
         filters={<TaxSearch placeholder="Location, account or address" />}
         actions={
           report.filing ? (
-            <UnsetRatesLink />
+            canChange && <UnsetRatesLink />
           ) : (
             <BulkButtons
               bulk={{ ...bulk, choose }}
@@ -76,16 +81,16 @@ export function MissingRates({ report }: { report: TaxReport }): ReactNode {
           )
         }
         list={list}
-        layout={
-          report.filing ? LAYOUT : withCheckboxes(LAYOUT, { page, selection, nameOf: placeName })
-        }
+        layout={report.filing ? LAYOUT : bulk.selectable(LAYOUT, page, placeName)}
         total={q ? undefined : report.missing.locationsWithoutRate}
         empty={{
           title: 'Nothing to fill in',
           description: 'Every location where use tax is due has a rate.',
         }}
       />
-      {Array.isArray(chosen) && <SetRatesDialog {...bulk.dialog} locationIds={idsOf(chosen)} />}
+      {Array.isArray(chosen) && (
+        <SetRatesDialog {...bulk.dialog} locationIds={idsOf(chosen)} mayReplace={false} />
+      )}
     </>
   );
 }

@@ -1,91 +1,115 @@
 import { Button } from '@mantine/core';
-import type { TaxReport } from '@tracking/domain/schemas/tax-report';
-import type { Payment } from '@tracking/domain/schemas/use-tax';
-import { countOf } from '@tracking/domain/text';
-import type { ReactNode } from 'react';
-import { useUrlState } from '../../store/use-url-state.ts';
+import type { PaidAsset, TaxBalance } from '@tracking/domain/schemas/tax-balance';
+import { useState, type ReactNode } from 'react';
+import { useApiQuery } from '../../store/use-api-query.ts';
 import { usePagedList } from '../../store/use-paged-list.ts';
-import { Money } from '../../ui/money.tsx';
-import { Muted } from '../../ui/muted.tsx';
-import { PlaceLinks } from '../../ui/record-links.tsx';
-import { withCheckboxes } from '../../ui/with-checkboxes.tsx';
+import { useUrlState } from '../../store/use-url-state.ts';
+import { ChoiceFilter } from '../../ui/choice-filter.tsx';
 import { BulkButtons } from './bulk-buttons.tsx';
-import { assetCell, assetName, dateCell, WithDetail, rateCell } from './cells.tsx';
-import { moneyColumn, reportLayout } from './report-layout.tsx';
+import { assetName } from './cells.tsx';
+import { paymentTable, type PaymentActions } from './payment-columns.tsx';
 import { ReportList } from './report-list.tsx';
+import { SettleDialog, TakeBackDialog, type TakenBack } from './settlement-dialogs.tsx';
 import { TaxSearch } from './tax-filters.tsx';
 import { taxViewSchema } from './tax-view.ts';
 import { UndoPaymentsDialog } from './undo-payments-dialog.tsx';
 import { useBulkChoice } from './use-bulk-choice.ts';
+import { useCanChange } from './use-can-change.ts';
 
-export function PaymentList({ report: { year, payments } }: { report: TaxReport }): ReactNode {
-  const { q } = useUrlState(taxViewSchema).view;
-  const list = usePagedList('/tax/payments', { year, q });
-  const bulk = useBulkChoice<Payment>();
-  const { selection, chosen } = bulk;
-  const page = list.query.data?.items ?? [];
-  const totals = q ? undefined : payments;
+const GROUPS = [
+  { value: 'shortfall' as const, label: 'Shortfalls' },
+  { value: 'overpayment' as const, label: 'Overpayments' },
+];
 
-  const layout = reportLayout<Payment>('Payments', {
-    first: {
-      header: 'Asset',
-      cell: assetCell,
-      total: totals && <WithDetail detail={describeCounts(totals)}>Total</WithDetail>,
-    },
-    details: [
-      { header: 'Location', cell: (payment) => <PlaceLinks place={payment} /> },
-      { header: 'Paid', cell: ({ paidOn }) => (paidOn ? dateCell(paidOn) : 'To the vendor') },
-      moneyColumn('Cost', 'costCents'),
-      { header: 'Rate', isFigure: true, cell: (payment) => payment.paidOn && rateCell(payment) },
-    ],
-    result: {
-      header: 'Amount',
-      isFigure: true,
-      cell: ({ paidOn, amountCents }) =>
-        paidOn ? <Money cents={amountCents} /> : <Muted>On the invoice</Muted>,
-      total: totals && <Money cents={totals.amountCents} />,
-    },
-    action: (payment) => (
-      <Button
-        variant="default"
-        size="compact-xs"
-        aria-label={`Undo: ${assetName(payment)}`}
-        onClick={() => bulk.choose([payment])}
-      >
-        Undo
-      </Button>
-    ),
+export function PaymentList({ year }: { year: number }): ReactNode {
+  const { view, push } = useUrlState(taxViewSchema);
+  const { q, only } = view;
+  const list = usePagedList('/tax/paid-assets', { year, q, only });
+  const balance = useApiQuery('/tax/balance', { params: { year } }).data;
+  const wholeBalance = q || only ? undefined : balance;
+  const canChange = useCanChange();
+  const undoing = useBulkChoice<PaidAsset>();
+  const settling = useBulkChoice<PaidAsset>();
+  // Selected shortfalls or overpayments are settled, and any other selected rows undone.
+  const bulk = only ? settling : undoing;
+  const [takenBack, setTakenBack] = useState<TakenBack | null>(null);
+
+  const actions: PaymentActions = {
+    onUndo: (asset) => undoing.choose([asset]),
+    onSettle: (asset) => settling.choose([asset]),
+    onTakeBack: (asset, settlement) => setTakenBack({ asset, settlement }),
+  };
+  const layout = paymentTable({
+    year,
+    totals: wholeBalance && totalsOfPaid(wholeBalance),
+    actions: canChange ? actions : undefined,
   });
+  const verb = only ? 'Settle' : 'Undo';
 
   return (
     <>
       <ReportList
-        title={`Use tax paid for ${year}`}
-        description="Each payment keeps the cost, rate and location that it was recorded with."
-        filters={<TaxSearch placeholder="Asset, location or account" />}
+        title="Each payment"
+        description="A payment keeps the cost, rate and location that it was recorded with. What its asset owes follows today’s cost and that location’s rates."
+        filters={
+          <>
+            <TaxSearch placeholder="Asset, location or account" />
+            <ChoiceFilter
+              label="Only"
+              choices={GROUPS}
+              value={only}
+              onChange={(group) => push({ only: group })}
+            />
+          </>
+        }
         actions={
-          <BulkButtons
-            bulk={bulk}
-            allLabel={q ? 'Undo all matches' : 'Undo all'}
-            selectedLabel="Undo selected"
-          />
+          <>
+            {canChange && wholeBalance && wholeBalance.settledCount > 1 && (
+              <Button
+                variant="default"
+                size="xs"
+                onClick={() => setTakenBack('all')}
+                data-screen-only
+              >
+                Take back all settlements
+              </Button>
+            )}
+            <BulkButtons
+              bulk={bulk}
+              allLabel={q ? `${verb} all matches` : `${verb} all`}
+              selectedLabel={`${verb} selected`}
+            />
+          </>
         }
         list={list}
-        layout={withCheckboxes(layout, { page, selection, nameOf: assetName })}
-        total={totals?.assetCount}
+        layout={bulk.selectable(layout, list.query.data?.items ?? [], assetName)}
+        total={wholeBalance?.paidAssetCount}
         empty={{
           title: 'No payments yet',
-          description: 'Mark a location paid under Use tax, and its assets are listed here.',
+          description: 'Once a location is marked paid under Use tax, its assets are listed here.',
         }}
       />
-      {chosen && <UndoPaymentsDialog {...bulk.dialog} year={year} q={q} chosen={chosen} />}
+      {undoing.chosen && (
+        <UndoPaymentsDialog {...undoing.dialog} year={year} q={q} chosen={undoing.chosen} />
+      )}
+      {settling.chosen && (
+        <SettleDialog
+          {...settling.dialog}
+          year={year}
+          filter={{ q, only }}
+          chosen={settling.chosen}
+        />
+      )}
+      {takenBack && (
+        <TakeBackDialog year={year} chosen={takenBack} onClose={() => setTakenBack(null)} />
+      )}
     </>
   );
 }
 
-function describeCounts({ assetCount, toVendorCount }: TaxReport['payments']): string {
-  const assets = countOf(assetCount, 'asset');
-  return toVendorCount === 0
-    ? assets
-    : `${assets}, ${toVendorCount.toLocaleString()} paid to the vendor`;
+function totalsOfPaid({ owedCents, neverPaidCents, paidCents }: TaxBalance): {
+  owedCents: number;
+  paidCents: number;
+} {
+  return { owedCents: owedCents - neverPaidCents, paidCents };
 }

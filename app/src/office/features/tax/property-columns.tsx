@@ -3,6 +3,7 @@ import type {
   Holding,
   PropertyAsset,
   PropertyLocation,
+  PropertySubtotals,
   PropertyTotals,
 } from '@tracking/domain/schemas/property-tax';
 import type { ReactNode } from 'react';
@@ -13,6 +14,7 @@ import { Tag } from '../../ui/tag.tsx';
 import { assetCell, dateCell, WithDetail } from './cells.tsx';
 import { PlaceCell } from './place-cell.tsx';
 import { moneyColumn, reportLayout } from './report-layout.tsx';
+import { SubtotalCell } from './subtotal-table.tsx';
 import { describeCoverage } from './sums.tsx';
 import classes from './tax.module.css';
 
@@ -51,6 +53,20 @@ export function propertyLocationTable(
     columns: [place, years, cost],
     narrowColumns: [placeWithYears, cost],
   };
+}
+
+export function propertySubtotalTable(
+  totals: PropertyTotals | undefined,
+): TableLayout<PropertySubtotals['items'][number]> {
+  return reportLayout<PropertySubtotals['items'][number]>('Property', {
+    first: {
+      header: 'State, county and city',
+      cell: (subtotal) => <SubtotalCell subtotal={subtotal} />,
+      total: totals && 'Total',
+    },
+    details: [],
+    result: { header: 'Cost', isFigure: true, cell: costOf, total: totals && costOf(totals) },
+  });
 }
 
 export function propertyAssetTable(totals: PropertyTotals | undefined): TableLayout<PropertyAsset> {

@@ -10,10 +10,16 @@ import { useApiQuery } from '../../store/use-api-query.ts';
 import { usePagedList } from '../../store/use-paged-list.ts';
 import { placeName } from '../../ui/place-name.ts';
 import { Problem } from '../../ui/problem.tsx';
+import { useJurisdiction } from './jurisdiction-view.tsx';
 import { ListingDateField } from './listing-date-field.tsx';
-import { propertyAssetTable, propertyLocationTable } from './property-columns.tsx';
+import {
+  propertyAssetTable,
+  propertyLocationTable,
+  propertySubtotalTable,
+} from './property-columns.tsx';
 import { ReportList } from './report-list.tsx';
-import { AllLocationsLink, TaxSearch } from './tax-filters.tsx';
+import { SubtotalTable } from './subtotal-table.tsx';
+import { AllLocationsLink, LocationFilters } from './tax-filters.tsx';
 import { taxViewSchema, useListingDate } from './tax-view.ts';
 
 const NOTHING_HELD = {
@@ -22,23 +28,21 @@ const NOTHING_HELD = {
 };
 
 export function PropertyListing({ report }: { report: TaxReport }): ReactNode {
-  const { locationId } = useUrlState(taxViewSchema).view;
+  const { locationId, by } = useUrlState(taxViewSchema).view;
   const date = useListingDate(report.year);
   return (
     <>
       <ListingDateField date={date} />
-      {locationId ? (
-        <OneLocation key={locationId} date={date} locationId={locationId} />
-      ) : (
-        <AllLocations date={date} />
-      )}
+      {locationId && <OneLocation key={locationId} date={date} locationId={locationId} />}
+      {!locationId && (by ? <Subtotals date={date} /> : <AllLocations date={date} />)}
     </>
   );
 }
 
 function AllLocations({ date }: { date: CalendarDate }): ReactNode {
   const { q } = useUrlState(taxViewSchema).view;
-  const list = usePagedList('/tax/property/locations', { date, q });
+  const place = useJurisdiction();
+  const list = usePagedList('/tax/property/locations', { date, q, ...place.filter });
   const { data: totals, error } = useApiQuery('/tax/property', {
     params: { date },
   });
@@ -47,14 +51,30 @@ function AllLocations({ date }: { date: CalendarDate }): ReactNode {
     <>
       {error && <Problem message={`The totals did not load. ${failureOf(error).message}`} />}
       <ReportList
-        title={`Property at each location on ${formatCalendarDate(date)}`}
+        title={`Property ${place.name ? `in ${place.name}` : 'at each location'} on ${formatCalendarDate(date)}`}
         description={`What stood there when the day ended, by today’s records, at cost by year of purchase. ${explainAssumed(totals)}`}
-        filters={<TaxSearch placeholder="Location, account or address" />}
+        filters={<LocationFilters />}
         list={list}
-        layout={propertyLocationTable(q ? undefined : totals)}
+        layout={propertyLocationTable(q || place.name ? undefined : totals)}
         empty={NOTHING_HELD}
       />
     </>
+  );
+}
+
+function Subtotals({ date }: { date: CalendarDate }): ReactNode {
+  const query = useApiQuery('/tax/property/subtotals', { params: { date } });
+  const totals = useApiQuery('/tax/property', { params: { date } }).data;
+
+  return (
+    <SubtotalTable
+      title={`Property by state, county and city on ${formatCalendarDate(date)}`}
+      description={`What stood there when the day ended, by today’s records, at cost. The export has a column for each year of purchase. ${explainAssumed(totals)}`}
+      list={{ route: '/tax/property/subtotals', filter: { date } }}
+      query={query}
+      layout={propertySubtotalTable(totals)}
+      empty={NOTHING_HELD}
+    />
   );
 }
 

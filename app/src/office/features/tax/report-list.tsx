@@ -13,6 +13,14 @@ import { PrintButton } from './print-button.tsx';
 import { taxViewSchema } from './tax-view.ts';
 import { usePrintout } from './use-printout.ts';
 
+const NO_FILTER = {
+  q: undefined,
+  state: undefined,
+  county: undefined,
+  city: undefined,
+  only: undefined,
+};
+
 interface ReportListProps<Row> {
   title: string;
   description: ReactNode;
@@ -44,8 +52,9 @@ export function ReportList<Row extends { id: string }>({
   const isPartial = printout.rows
     ? printout.rows.nextCursor !== null
     : list.previousHref !== null || list.nextHref !== null;
-  const noRows = view.q ? (
-    <NoMatch things="rows" clearHref={hrefWith({ q: undefined })} />
+  const isFiltered = Boolean(view.q) || view.state !== undefined || view.only !== undefined;
+  const noRows = isFiltered ? (
+    <NoMatch things="rows" clearHref={hrefWith(NO_FILTER)} />
   ) : (
     <Empty icon={Landmark} {...empty} />
   );

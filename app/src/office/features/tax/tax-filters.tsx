@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useUrlState } from '../../store/use-url-state.ts';
 import { Link } from '../../ui/link.tsx';
 import { SearchField } from '../../ui/search-field.tsx';
+import { SubtotalsLink, useJurisdiction } from './jurisdiction-view.tsx';
 import { taxViewSchema, usePartHref } from './tax-view.ts';
 
 export function TaxSearch({ placeholder }: { placeholder: string }): ReactNode {
@@ -31,5 +32,17 @@ export function AllLocationsLink(): ReactNode {
     >
       All locations
     </Button>
+  );
+}
+
+/** Above a list of locations. */
+export function LocationFilters(): ReactNode {
+  const place = useJurisdiction();
+  return (
+    <>
+      <TaxSearch placeholder="Location, account or address" />
+      <SubtotalsLink />
+      {place.name && <AllLocationsLink />}
+    </>
   );
 }

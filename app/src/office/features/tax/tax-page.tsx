@@ -12,6 +12,7 @@ import { FilingButton } from './filing-button.tsx';
 import { PrintHeading } from './print-heading.tsx';
 import { taxViewSchema } from './tax-view.ts';
 import classes from './tax.module.css';
+import { useCanChange } from './use-can-change.ts';
 import { WorkbookButton } from './workbook-button.tsx';
 import { YearPicker } from './year-picker.tsx';
 import { YearReport } from './year-report.tsx';
@@ -22,6 +23,7 @@ export default function TaxPage(): ReactNode {
   const year = Number(view.year ?? thisYear - 1);
   const isOver = year < thisYear;
   const { data: report, error } = useApiQuery('/tax', { params: { year } });
+  const canChange = useCanChange();
   const status = report && <YearStatus filing={report.filing} isOver={isOver} />;
 
   return (
@@ -29,7 +31,7 @@ export default function TaxPage(): ReactNode {
       <div data-screen-only>
         <PageHeader title="Tax" description={status ?? `The report for ${year}.`}>
           <YearPicker year={year} thisYear={thisYear} />
-          {report && isOver && <FilingButton key={year} report={report} />}
+          {report && isOver && canChange && <FilingButton key={year} report={report} />}
           <WorkbookButton year={year} />
         </PageHeader>
       </div>

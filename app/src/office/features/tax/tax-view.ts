@@ -4,6 +4,7 @@ import {
   taxAssetSortSchema,
   yearQuerySchema,
 } from '@tracking/domain/schemas/tax';
+import { paidAssetFilterSchema } from '@tracking/domain/schemas/tax-balance';
 import { yearOf, type CalendarDate } from '@tracking/domain/time';
 import { z } from 'zod';
 import { hrefOf, useUrlState } from '../../store/use-url-state.ts';
@@ -17,6 +18,7 @@ export const PART_NAMES = {
   'use-tax': 'Use tax',
   payments: 'Payments',
   property: 'Property tax',
+  rates: 'Rates',
   differences: 'Since filing',
   missing: 'What is missing',
 };
@@ -32,6 +34,8 @@ export const gapSchema = z.enum([
 export type Gap = z.output<typeof gapSchema>;
 export type AssetGap = Exclude<Gap, 'locationsWithoutRate'>;
 
+const placeParam = z.string().max(100).optional().catch(undefined);
+
 export const taxViewSchema = z.object({
   year: z
     .string()
@@ -45,6 +49,12 @@ export const taxViewSchema = z.object({
   q: z.string().max(MAX_SEARCH_LENGTH).optional().catch(undefined),
   category: taxAssetFilterSchema.shape.category.catch(undefined),
   locationId: z.guid().optional().catch(undefined),
+  /** Use tax and property are listed by location, unless this asks for their subtotals. */
+  by: z.literal('jurisdiction').optional().catch(undefined),
+  state: placeParam,
+  county: placeParam,
+  city: placeParam,
+  only: paidAssetFilterSchema.shape.only.catch(undefined),
   sort: taxAssetSortSchema.optional().catch(undefined),
 });
 export type TaxView = z.output<typeof taxViewSchema>;

@@ -40,6 +40,39 @@
   text-align: end;
 }
 
+.subtotals tr:has([data-level='state']) {
+  background: var(--mantine-color-default-hover);
+  font-weight: 600;
+}
+
+.subtotals tr:has([data-level='county']) {
+  font-weight: 500;
+}
+
+.statement {
+  max-width: 36rem;
+  margin: 0;
+  font-size: var(--mantine-font-size-sm);
+}
+
+.statement > div {
+  display: flex;
+  justify-content: space-between;
+  gap: var(--mantine-spacing-md);
+  padding-block: var(--mantine-spacing-xs);
+}
+
+.statement > [data-total='true'] {
+  border-top: 1px solid var(--border);
+  font-weight: 600;
+}
+
+.statement dd {
+  margin: 0;
+  white-space: nowrap;
+  font-variant-numeric: tabular-nums;
+}
+
 .purchaseYear {
   display: grid;
   grid-template-columns: 4rem 11rem 8rem;

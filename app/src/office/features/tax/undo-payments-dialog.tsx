@@ -1,5 +1,5 @@
 import { Text } from '@mantine/core';
-import type { Payment } from '@tracking/domain/schemas/use-tax';
+import type { PaidAsset } from '@tracking/domain/schemas/tax-balance';
 import { countOf } from '@tracking/domain/text';
 import type { ReactNode } from 'react';
 import { Dialog } from '../../ui/dialog.tsx';
@@ -10,7 +10,7 @@ import { useBatchedRequests } from './use-batched-requests.ts';
 interface UndoPaymentsDialogProps {
   year: number;
   q: string | undefined;
-  chosen: Chosen<Payment>;
+  chosen: Chosen<PaidAsset>;
   onSaved: () => void;
   onClose: () => void;
 }
@@ -24,6 +24,7 @@ export function UndoPaymentsDialog({
 }: UndoPaymentsDialogProps): ReactNode {
   const requests = useBatchedRequests('/tax/payments/undo', onSaved);
   const all = q ? `all payments for ${year} that match “${q}”` : `all payments for ${year}`;
+  const mayHaveOtherYears = chosen === 'all' || chosen.some((asset) => asset.year !== year);
 
   function undo(): void {
     const which = chosen === 'all' ? { all: true, q } : { assetIds: idsOf(chosen) };
@@ -40,7 +41,11 @@ export function UndoPaymentsDialog({
       onSubmit={undo}
       onClose={onClose}
     >
-      <Text>The recorded date and amount are removed, and the use tax is due again.</Text>
+      <Text>
+        The recorded date and amount are removed, with any settlements, and the use tax is due
+        again.
+      </Text>
+      {mayHaveOtherYears && <Text>A payment from another year’s report stays. Undo it there.</Text>}
       {requests.progress && <Text role="status">{requests.progress}</Text>}
     </Dialog>
   );

@@ -4,7 +4,6 @@ import { useApiQuery } from '../../store/use-api-query.ts';
 import { usePagedList } from '../../store/use-paged-list.ts';
 import { Money } from '../../ui/money.tsx';
 import { placeName } from '../../ui/place-name.ts';
-import { withCheckboxes } from '../../ui/with-checkboxes.tsx';
 import { BulkButtons } from './bulk-buttons.tsx';
 import { assetCell, assetName, dateCell, nameOfAssets, rateCell } from './cells.tsx';
 import { MarkPaidDialog } from './mark-paid-dialog.tsx';
@@ -28,7 +27,7 @@ export function UnpaidAssets({
   const location = found.data?.items[0];
   const name = location ? placeName(location) : 'this location';
   const bulk = useBulkChoice<TaxAsset>();
-  const { selection, chosen } = bulk;
+  const { chosen } = bulk;
   const page = list.query.data?.items ?? [];
 
   const layout = reportLayout<TaxAsset>('Use tax per asset', {
@@ -71,7 +70,7 @@ export function UnpaidAssets({
           )
         }
         list={list}
-        layout={withCheckboxes(layout, { page, selection, nameOf: assetName })}
+        layout={bulk.selectable(layout, page, assetName)}
         total={location?.assetCount}
         empty={{
           title: 'No use tax is due here',

@@ -6,36 +6,37 @@ import { useUrlState } from '../../store/use-url-state.ts';
 import { usePagedList } from '../../store/use-paged-list.ts';
 import { Money } from '../../ui/money.tsx';
 import { placeName } from '../../ui/place-name.ts';
-import { withCheckboxes } from '../../ui/with-checkboxes.tsx';
 import { BulkButtons } from './bulk-buttons.tsx';
+import { useJurisdiction } from './jurisdiction-view.tsx';
 import { MarkPaidDialog } from './mark-paid-dialog.tsx';
 import { ReportList } from './report-list.tsx';
-import { TaxSearch } from './tax-filters.tsx';
+import { LocationFilters } from './tax-filters.tsx';
 import { taxViewSchema } from './tax-view.ts';
-import { unpaidLocationTable } from './unpaid-location-columns.tsx';
+import { noTaxDueIn, unpaidLocationTable } from './unpaid-location-columns.tsx';
 import { idsOf, useBulkChoice } from './use-bulk-choice.ts';
 
 export function UnpaidLocations({ report: { year, useTax } }: { report: TaxReport }): ReactNode {
   const { q } = useUrlState(taxViewSchema).view;
-  const list = usePagedList('/tax/locations', { year, q });
+  const place = useJurisdiction();
+  const list = usePagedList('/tax/locations', { year, q, ...place.filter });
   const bulk = useBulkChoice<TaxLocation>();
-  const { selection, chosen } = bulk;
+  const { chosen } = bulk;
   const page = list.query.data?.items ?? [];
-  const totals = q ? undefined : useTax;
-  const layout = unpaidLocationTable({
-    year,
-    totals,
-    hasUndated: useTax.undatedCents > 0,
-    onPay: (location) => bulk.choose([location]),
-  });
+  const totals = q || place.name ? undefined : useTax;
+  const layout = unpaidLocationTable(
+    { year, totals, hasUndated: useTax.undatedCents > 0 },
+    (location) => bulk.choose([location]),
+  );
+  const locations = place.name ? `all locations in ${place.name}` : 'all locations';
 
   return (
     <>
       <ReportList
-        title="Use tax per location"
+        title={place.name ? `Use tax in ${place.name}` : 'Use tax per location'}
         description={
           <>
-            Cost times the location’s rate, rounded for each asset whose tax is unpaid.
+            Cost times the location’s rate on the purchase date, rounded for each asset whose tax is
+            unpaid.
             {useTax.stillUnpaidCount < useTax.assetCount && (
               <>
                 {' '}
@@ -44,32 +45,25 @@ export function UnpaidLocations({ report: { year, useTax } }: { report: TaxRepor
             )}
           </>
         }
-        filters={<TaxSearch placeholder="Location, account or address" />}
+        filters={<LocationFilters />}
         actions={
           useTax.stillUnpaidCount > 0 && (
             <BulkButtons
               bulk={bulk}
-              allLabel={q ? 'Mark all matches paid' : 'Mark all paid'}
+              allLabel={q || place.name ? 'Mark all matches paid' : 'Mark all paid'}
               selectedLabel="Mark selected paid"
             />
           )
         }
         list={list}
-        layout={
-          useTax.stillUnpaidCount > 0
-            ? withCheckboxes(layout, { page, selection, nameOf: placeName })
-            : layout
-        }
-        empty={{
-          title: 'No use tax is due',
-          description: `No asset that was held in ${year} has unpaid use tax.`,
-        }}
+        layout={useTax.stillUnpaidCount > 0 ? bulk.selectable(layout, page, placeName) : layout}
+        empty={noTaxDueIn(year)}
       />
       {chosen === 'all' && (
         <MarkPaidDialog
           {...bulk.dialog}
-          subject={q ? `all locations that match “${q}”` : 'all locations'}
-          request={{ year, q, all: true }}
+          subject={q ? `${locations} that match “${q}”` : locations}
+          request={{ year, q, ...place.filter, all: true }}
           dueCents={totals?.stillUnpaidCents}
         />
       )}

@@ -6,7 +6,12 @@ import { useState } from 'react';
 import { useIsMounted } from '../../store/use-is-mounted.ts';
 import { useSave } from '../../store/use-save.ts';
 
-type BatchedRoute = '/tax/missing' | '/tax/payments' | '/tax/payments/undo';
+type BatchedRoute =
+  | '/tax/missing'
+  | '/tax/payments'
+  | '/tax/payments/undo'
+  | '/tax/settlements'
+  | '/tax/settlements/undo';
 
 interface BatchedRequests<Reply> {
   /** `describe` returns the confirmation message. */

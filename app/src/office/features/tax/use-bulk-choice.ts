@@ -2,7 +2,10 @@ import { useDidUpdate } from '@mantine/hooks';
 import { useState } from 'react';
 import { useUrlState } from '../../store/use-url-state.ts';
 import { useSelection, type Selection } from '../../store/use-selection.ts';
+import type { TableLayout } from '../../ui/data-table.tsx';
+import { withCheckboxes } from '../../ui/with-checkboxes.tsx';
 import { taxViewSchema } from './tax-view.ts';
+import { useCanChange } from './use-can-change.ts';
 
 /** Some rows, or all that match on every page. */
 export type Chosen<Row> = Row[] | 'all';
@@ -13,14 +16,21 @@ export interface BulkChoice<Row> {
   chosen: Chosen<Row> | null;
   choose: (chosen: Chosen<Row>) => void;
   dialog: { onSaved: () => void; onClose: () => void };
+  /** Adds the boxes that select rows, for a member who may act on them. */
+  selectable: (
+    layout: TableLayout<Row>,
+    page: Row[],
+    nameOf: (row: Row) => string,
+  ) => TableLayout<Row>;
 }
 
 export function useBulkChoice<Row extends { id: string }>(): BulkChoice<Row> {
-  const { q } = useUrlState(taxViewSchema).view;
+  const canChange = useCanChange();
+  const { q, state, county, city, only } = useUrlState(taxViewSchema).view;
   const selection = useSelection<Row>();
   const [chosen, setChosen] = useState<Chosen<Row> | null>(null);
   // A new search drops the selection, so that nothing is done to rows that it has hidden.
-  useDidUpdate(selection.clear, [q]);
+  useDidUpdate(selection.clear, [q, state, county, city, only]);
 
   function finish(): void {
     setChosen(null);
@@ -32,6 +42,8 @@ export function useBulkChoice<Row extends { id: string }>(): BulkChoice<Row> {
     chosen,
     choose: setChosen,
     dialog: { onSaved: finish, onClose: () => setChosen(null) },
+    selectable: (layout, page, nameOf) =>
+      canChange ? withCheckboxes(layout, { page, selection, nameOf }) : layout,
   };
 }
 

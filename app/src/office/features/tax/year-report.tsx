@@ -1,7 +1,10 @@
 import type { TaxReport } from '@tracking/domain/schemas/tax-report';
 import type { ComponentType, ReactNode } from 'react';
 import { useUrlState } from '../../store/use-url-state.ts';
+import { lazyPart } from '../../ui/lazy-part.tsx';
 import { LinkTabs } from '../../ui/link-tabs.tsx';
+import { Loading } from '../../ui/states.tsx';
+import { BalanceStatement } from './balance-statement.tsx';
 import { DepreciationList } from './depreciation-list.tsx';
 import { DifferenceList } from './difference-list.tsx';
 import { DifferencesNotice } from './differences-notice.tsx';
@@ -17,14 +20,22 @@ import { TaxFigures } from './tax-figures.tsx';
 import { PART_NAMES, taxViewSchema, usePartHref, type Part } from './tax-view.ts';
 import { UnpaidAssets } from './unpaid-assets.tsx';
 import { UnpaidLocations } from './unpaid-locations.tsx';
+import { UnpaidSubtotals } from './unpaid-subtotals.tsx';
+import { UnsettledNotice } from './unsettled-notice.tsx';
+
+const RateList = lazyPart(
+  async () => (await import('../shell/record-screens.ts')).RateList,
+  <Loading />,
+);
 
 const PARTS: Record<Part, ComponentType<{ report: TaxReport }>> = {
   'roll-forward': RollForward,
   depreciation: DepreciationList,
   disposals: DisposalList,
   'use-tax': UseTaxPart,
-  payments: PaymentList,
+  payments: PaymentsPart,
   property: PropertyListing,
+  rates: RatesPart,
   differences: DifferenceList,
   missing: MissingPart,
 };
@@ -44,6 +55,7 @@ export function YearReport({ report }: { report: TaxReport }): ReactNode {
   return (
     <>
       {report.filing && <DifferencesNotice year={report.year} />}
+      <UnsettledNotice year={report.year} />
       <MissingNotice report={report} />
       {report.totals.assetCount > 0 && <TaxFigures report={report} />}
       <div data-screen-only>
@@ -61,9 +73,23 @@ function hasPart(report: TaxReport, part: Part): boolean {
 }
 
 function UseTaxPart({ report }: { report: TaxReport }): ReactNode {
-  const { locationId } = useUrlState(taxViewSchema).view;
-  if (!locationId) return <UnpaidLocations report={report} />;
-  return <UnpaidAssets key={locationId} year={report.year} locationId={locationId} />;
+  const { locationId, by } = useUrlState(taxViewSchema).view;
+  if (locationId)
+    return <UnpaidAssets key={locationId} year={report.year} locationId={locationId} />;
+  return by ? <UnpaidSubtotals report={report} /> : <UnpaidLocations report={report} />;
+}
+
+function PaymentsPart({ report }: { report: TaxReport }): ReactNode {
+  return (
+    <>
+      <BalanceStatement report={report} />
+      <PaymentList year={report.year} />
+    </>
+  );
+}
+
+function RatesPart(): ReactNode {
+  return <RateList />;
 }
 
 function MissingPart({ report }: { report: TaxReport }): ReactNode {

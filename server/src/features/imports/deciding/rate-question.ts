@@ -6,8 +6,8 @@ import type { ImportContext } from './context.ts';
 import type { DecidedRow } from './decision.ts';
 
 const OPTIONS = [
-  { value: 'correction', label: 'A correction' },
   { value: 'new', label: 'A new rate from a date' },
+  { value: 'correction', label: 'A correction' },
 ];
 
 interface Questions {

@@ -1,0 +1,44 @@
+import { Radio, Stack, TextInput } from '@mantine/core';
+import type { ReactNode } from 'react';
+import { useController, useFormContext } from 'react-hook-form';
+import type { RateChangeValues } from './rate-change.ts';
+
+/** Asks whether a changed rate is a correction or a new one. It needs a `FormProvider` around it. */
+export function RateChangeFields(): ReactNode {
+  const { control } = useFormContext<RateChangeValues>();
+  const kind = useController({ control, name: 'rateChange' });
+  const from = useController({ control, name: 'rateFrom' });
+
+  return (
+    <>
+      <Radio.Group
+        label="What kind of change is it?"
+        value={kind.field.value}
+        error={kind.fieldState.error?.message}
+        onChange={kind.field.onChange}
+      >
+        <Stack gap="sm" my="xs">
+          <Radio
+            ref={kind.field.ref}
+            value="new"
+            label="A new rate from a date"
+            description="Assets that were bought before that day keep the earlier rate."
+          />
+          <Radio
+            value="correction"
+            label="A correction"
+            description="The rate in force was wrong. This changes every year that used it and is not filed."
+          />
+        </Stack>
+      </Radio.Group>
+      {kind.field.value === 'new' && (
+        <TextInput
+          type="date"
+          label="Starts on"
+          error={from.fieldState.error?.message}
+          {...from.field}
+        />
+      )}
+    </>
+  );
+}
