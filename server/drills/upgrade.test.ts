@@ -14,7 +14,7 @@ import { FORMAT_1_SAVED_AT, loadFormat1Database } from '../testing/format-1/load
 import { commitList } from '../testing/imports.ts';
 import { Person } from '../testing/person.ts';
 import { startServer } from '../testing/start-server.ts';
-import { reportOf } from '../testing/tax.ts';
+import { balanceOf, reportOf } from '../testing/tax.ts';
 import { PASSWORD } from '../testing/values.ts';
 import { Phone } from './phone.ts';
 
@@ -70,6 +70,15 @@ test('a filed year keeps its figures and payments', async () => {
     depreciationCents: 48_000,
     payments: { amountCents: 21_300 },
     filing: { bookValueCents: 192_000 },
+  });
+});
+
+test('a filed year’s payments still cover what it owed', async () => {
+  expect(await balanceOf(admin, 2024)).toMatchObject({
+    reportedCents: 21_300,
+    owedCents: 21_300,
+    paidCents: 21_300,
+    unpaidCents: 0,
   });
 });
 

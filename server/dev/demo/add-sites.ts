@@ -2,7 +2,7 @@ import type { Account, NewAccount } from '@tracking/domain/schemas/account';
 import type { Location, NewLocation } from '@tracking/domain/schemas/location';
 import type { Page } from '@tracking/domain/schemas/page';
 import { ACCOUNTS } from './data/accounts.ts';
-import { USE_TAX_RATES } from './data/company.ts';
+import { SNOHOMISH_CITIES, USE_TAX_RATES } from './data/company.ts';
 import { ROUTES, VAN, VISIT_NOTES, WAREHOUSE, type SiteKey } from './data/routes.ts';
 import type { Site } from './demo.ts';
 import type { Client } from './staff.ts';
@@ -63,6 +63,7 @@ async function addCustomerSites(admin: Client, accountIds: Map<string, string>):
         name,
         address: street,
         city,
+        county: SNOHOMISH_CITIES.includes(city) ? 'Snohomish' : 'King',
         state: 'WA',
         route: route.name,
         notes: VISIT_NOTES[key],

@@ -4,6 +4,7 @@ import type { TaxAsset } from '@tracking/domain/schemas/tax';
 import type { NewPayments } from '@tracking/domain/schemas/tax-actions';
 import type { TaxLocation } from '@tracking/domain/schemas/use-tax';
 import { addAsset } from './add-assets.ts';
+import { payTooLittle, raiseRateMidYear } from './change-rates.ts';
 import { RETIREMENTS } from './data/retirements.ts';
 import { siteOf, type Demo } from './demo.ts';
 import type { Client } from './staff.ts';
@@ -15,6 +16,8 @@ const FORGOTTEN_FREIGHT_CENTS = 48_500;
 export async function keepBooks(demo: Demo, lastYear: number): Promise<void> {
   const { admin } = demo.staff;
   await enterRetirements(demo, lastYear);
+  await raiseRateMidYear(admin, lastYear);
+  await payTooLittle(admin, lastYear);
   await paySomeUseTax(admin, lastYear);
   await admin.call('POST', '/tax/filings', { year: lastYear - 1 });
   await correctFiledCost(admin, lastYear - 1);

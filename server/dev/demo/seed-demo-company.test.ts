@@ -159,6 +159,16 @@ test.each<[string, (report: TaxReport) => number]>([
   expect(figureOf(report)).toBeGreaterThan(0);
 });
 
+test('a rate changed in the middle of last year', async () => {
+  const [location] = await admin.list('/use-tax-rates?city=Seattle');
+
+  expect(location).toMatchObject({ rates: [{ from: null }, { from: `${lastYear}-07-01` }] });
+});
+
+test('one payment of last year has fallen short', async () => {
+  expect(await admin.list(`/tax/paid-assets?year=${lastYear}&only=shortfall`)).toHaveLength(1);
+});
+
 test('the year before last is filed, with one correction since', async () => {
   expect(await admin.list(`/tax/differences?year=${lastYear - 1}`)).toHaveLength(1);
 });

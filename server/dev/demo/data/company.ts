@@ -41,3 +41,6 @@ export const USE_TAX_RATES = {
   Tukwila: 10.2,
 };
 export type City = keyof typeof USE_TAX_RATES;
+
+/** The other cities are in King County. */
+export const SNOHOMISH_CITIES: City[] = ['Edmonds', 'Lynnwood'];

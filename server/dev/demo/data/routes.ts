@@ -24,6 +24,7 @@ export const WAREHOUSE = {
   name: 'SoDo warehouse',
   address: '3420 4th Ave S',
   city: 'Seattle',
+  county: 'King',
   state: 'WA',
   notes: 'Returns go on the rack by door 2 until they have been cleaned and tested.',
   lat: 47.5728,

@@ -55,7 +55,7 @@ export function PaymentList({ year }: { year: number }): ReactNode {
           <>
             <TaxSearch placeholder="Asset, location or account" />
             <ChoiceFilter
-              label="Only"
+              label="Difference"
               choices={GROUPS}
               value={only}
               onChange={(group) => push({ only: group })}

@@ -71,7 +71,7 @@ export function SubtotalCell({ subtotal }: { subtotal: SubtotalName }): ReactNod
       <RowsLink href={hrefOfPart(part, filterOfSubtotal(subtotal))}>
         {nameOfSubtotal(subtotal)}
       </RowsLink>{' '}
-      {subtotal[level] !== null && <Muted>{level}</Muted>}
+      {subtotal[level] !== null && <Muted>({level})</Muted>}
     </div>
   );
 }

@@ -40,7 +40,7 @@ export function summarySheet(
     openingGapLines(report),
     categoryLines(report),
     disposalLines(report),
-    taxDueLines(report),
+    taxDueLines(report, balance),
     paymentLines(report),
     owedAndPaidLines(report, balance),
     propertyLines(property),
@@ -90,7 +90,9 @@ function missingLines({ missing }: TaxReport): Line[] {
   ];
 }
 
-function taxDueLines({ useTax }: TaxReport): Line[] {
+function taxDueLines({ useTax }: TaxReport, balance: TaxBalance): Line[] {
+  const unsettledCents = balance.shortfallCents - balance.overpaymentCents;
+  const unsettled = line('Plus shortfalls less overpayments (see below)', 'money', unsettledCents);
   const unpaidCents = useTax.stillUnpaidCount > 0 ? knownSum(useTax.stillUnpaidCents, useTax) : 0;
   return [
     heading('Use tax'),
@@ -102,6 +104,7 @@ function taxDueLines({ useTax }: TaxReport): Line[] {
     line(PURCHASE_AGE_WORDS.undated, 'money', knownSum(useTax.undatedCents, useTax)),
     inBold(line('Use tax due', 'money', knownSum(useTax.useTaxCents, useTax))),
     line('Unpaid today', 'money', unpaidCents),
+    ...(unsettledCents === 0 ? [] : [unsettled]),
   ];
 }
 
