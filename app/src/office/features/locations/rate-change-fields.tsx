@@ -8,18 +8,19 @@ export function RateChangeFields(): ReactNode {
   const { control } = useFormContext<RateChangeValues>();
   const kind = useController({ control, name: 'rateChange' });
   const from = useController({ control, name: 'rateFrom' });
+  const { ref, value, onChange } = kind.field;
 
   return (
     <>
       <Radio.Group
         label="What kind of change is it?"
-        value={kind.field.value}
+        value={value}
         error={kind.fieldState.error?.message}
-        onChange={kind.field.onChange}
+        onChange={onChange}
       >
         <Stack gap="sm" my="xs">
           <Radio
-            ref={kind.field.ref}
+            ref={ref}
             value="new"
             label="A new rate from a date"
             description="Assets that were bought before that day keep the earlier rate."
@@ -31,7 +32,7 @@ export function RateChangeFields(): ReactNode {
           />
         </Stack>
       </Radio.Group>
-      {kind.field.value === 'new' && (
+      {value === 'new' && (
         <TextInput
           type="date"
           label="Starts on"

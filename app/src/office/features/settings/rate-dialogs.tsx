@@ -4,7 +4,6 @@ import { datedRateSchema } from '@tracking/domain/schemas/location';
 import { countOf } from '@tracking/domain/text';
 import type { ReactNode } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
-import { z } from 'zod';
 import { Dialog } from '../../ui/dialog.tsx';
 import { typedPercent } from '../../ui/typed-percent.ts';
 import { RateChangeFields } from '../locations/rate-change-fields.tsx';
