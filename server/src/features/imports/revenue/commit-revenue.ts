@@ -16,6 +16,9 @@ import { readMonthState, selectMonths, type MonthPlan, type MonthState } from '.
 import { loadPresentAccounts } from './present-accounts.ts';
 import { rememberNames } from './revenue-names.ts';
 
+/** With fewer rows than this, even a bad query plan is quick. */
+const MANY_ROWS = 500;
+
 /** Without the rest of its month, a few customers' figures would make all the others 0. */
 export async function checkMonthsToChange(db: Database, stored: StoredImport): Promise<void> {
   const toChange = (stored.preview.revenue?.months ?? []).filter(
@@ -47,11 +50,18 @@ export async function commitRevenue(
     await writeCompany(services, author, (write) =>
       commitMonth(write, stored, month, committedRows),
     );
+    const isAnalyzeDue = index === 0 || index === months.length - 1;
+    if (isAnalyzeDue && stored.newRows >= MANY_ROWS) await analyzeFigures(services.db);
   }
   await rememberNames(services.db, stored);
   await refreshCompanyRevenue(services, stored.companyId);
   await writeCompany(services, author, (write) => finish(write, stored));
   return true;
+}
+
+/** While its statistics say that a company has few figures, PostgreSQL reads them all to find one. */
+async function analyzeFigures(db: Database): Promise<void> {
+  await sql`analyze revenue_figures, revenue_refreshes`.execute(db);
 }
 
 async function commitMonth(
