@@ -163,6 +163,91 @@ body > div:not(#root):has([aria-modal]) {
   object-fit: cover;
 }
 
+/* Brushed steel. The padding centers the sticker in the app's frame, above its buttons. */
+.drawn-scanner {
+  position: absolute;
+  inset: 0;
+  display: grid;
+  place-items: center;
+  padding-bottom: 64px;
+  background:
+    repeating-linear-gradient(0deg, #ffffff08 0 1px, transparent 1px 3px),
+    linear-gradient(105deg, #23272e, #4d555f 45%, #2a2f37);
+  color: #fff;
+
+  &[data-lit='true'] {
+    filter: brightness(1.5);
+  }
+
+  p {
+    display: grid;
+    margin: 0;
+    font-size: 13px;
+    text-align: center;
+  }
+}
+
+.drawn-sticker {
+  max-width: 60%;
+  padding: 8px 14px 2px;
+  border-radius: 6px;
+  background: #f6f4ee;
+  color: #14181f;
+  font: 600 13px/1.6 monospace;
+  text-align: center;
+  overflow-wrap: anywhere;
+  rotate: -2deg;
+
+  &::before {
+    content: '';
+    display: block;
+    min-width: 130px;
+    height: 32px;
+    background:
+      repeating-linear-gradient(90deg, #14181f 0 2px, transparent 2px 7px),
+      repeating-linear-gradient(90deg, #14181f 0 3px, transparent 3px 11px);
+  }
+}
+
+.drawn-date-picker {
+  display: grid;
+  grid-template-columns: 1fr 1fr;
+  gap: 8px;
+  padding: 12px;
+  border: 1px dashed var(--border-strong);
+  border-radius: 10px;
+  color: var(--muted);
+
+  label {
+    display: grid;
+    grid-column: span 2;
+    gap: 4px;
+  }
+
+  input,
+  button {
+    height: 44px;
+    padding: 0 12px;
+    border: 0;
+    border-radius: 10px;
+    background: var(--surface);
+    color: var(--text);
+    font: inherit;
+  }
+
+  button {
+    background: var(--accent-soft);
+    color: var(--accent);
+    font-weight: 600;
+    cursor: pointer;
+  }
+}
+
+/* A browser's switch has a teal thumb, which no phone's has. */
+div:has(+ input[role='switch']) {
+  background-color: #fff !important;
+}
+
 /* On a touch screen, the browser would otherwise take a stroke for scrolling. */
 [aria-label='Signature pad'] {
   touch-action: none;

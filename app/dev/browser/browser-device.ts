@@ -7,6 +7,8 @@ import type { World } from '../../testing/stand-ins/world.ts';
 import { openBrowserPhotoFiles } from './browser-photo-files.ts';
 import { openBrowserSqlite } from './browser-sqlite.ts';
 import { DrawnCamera } from './drawn-camera.tsx';
+import { DrawnDatePicker } from './drawn-date-picker.tsx';
+import { withDrawnPicture } from './drawn-scanner.tsx';
 
 const keychain: Keychain = {
   readToken: () => Promise.resolve(localStorage.getItem('token')),
@@ -30,7 +32,12 @@ export async function openBrowserDevice(world: World, build: AppBuild): Promise<
   });
   return {
     ...device,
-    camera: { ...device.camera, PhotoView: DrawnCamera },
+    camera: {
+      ...device.camera,
+      View: withDrawnPicture(device.camera.View),
+      PhotoView: DrawnCamera,
+    },
+    DatePicker: DrawnDatePicker,
     pictures: { ...pictures, download: fetchPicture },
   };
 }
