@@ -5,7 +5,6 @@ import { useSession } from '../../hooks/use-session.ts';
 import { endVisit, type NotFoundNotes } from '../../store/visit/end-visit.ts';
 import type { Visit } from '../../store/visit/open-visit.ts';
 import { Notice } from '../../ui/notice.tsx';
-import { abandonQuestion } from './visit-questions.ts';
 
 interface Ending {
   /** The visit stays open unless the user agrees to this. */
@@ -16,7 +15,6 @@ interface Ending {
 
 interface EndVisit {
   end: (ending: Ending) => void;
-  abandon: () => void;
   isEnding: boolean;
   hasFailed: boolean;
 }
@@ -31,12 +29,7 @@ export function useEndVisit(visit: Visit, onEnded?: () => void): EndVisit {
     },
   });
 
-  return {
-    end: mutate,
-    abandon: () => mutate({ ask: abandonQuestion(visit) }),
-    isEnding: isPending,
-    hasFailed: isError,
-  };
+  return { end: mutate, isEnding: isPending, hasFailed: isError };
 }
 
 export function NotEndedNotice(): ReactNode {

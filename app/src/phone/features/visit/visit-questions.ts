@@ -25,10 +25,10 @@ export function noReportQuestion(notFound: ExpectedAsset[]): Question {
   };
 }
 
-export function abandonQuestion(visit: Visit): Question {
+export function endEarlyQuestion(visit: Visit): Question {
   return {
-    title: `Abandon the visit to ${siteName(visit)}?`,
+    title: `End the visit to ${siteName(visit)}?`,
     message: 'Your scans stay saved. Nothing is reported as not found.',
-    confirmLabel: 'Abandon',
+    confirmLabel: 'End visit',
   };
 }

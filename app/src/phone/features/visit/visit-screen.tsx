@@ -13,6 +13,7 @@ import { siteName } from './site-name.ts';
 import { NotEndedNotice, useEndVisit } from './use-end-visit.tsx';
 import { useEnterVisit } from './use-enter-visit.ts';
 import { VisitCard, type VisitRow } from './visit-card.tsx';
+import { endEarlyQuestion } from './visit-questions.ts';
 import { VisitScanning } from './visit-scanning.tsx';
 import { VisitSummary } from './visit-summary.tsx';
 
@@ -24,7 +25,7 @@ export function VisitScreen(): ReactNode {
     <>
       <Stack.Screen options={{ title: visit && isHere ? siteName(visit) : 'Visit' }} />
       {visit && isHere && <OpenVisit key={visit.startedAt} visit={visit} />}
-      {visit && !isHere && <VisitElsewhere visit={visit} onAbandoned={enter} />}
+      {visit && !isHere && <VisitElsewhere visit={visit} onEnded={enter} />}
       {!visit && (
         <Screen scrolls>
           {visit === undefined && !hasFailed && <ActivityIndicator aria-label="Loading" />}
@@ -90,20 +91,20 @@ function OpenVisit({ visit }: { visit: Visit }): ReactNode {
 
 interface VisitElsewhereProps {
   visit: Visit;
-  onAbandoned: () => void;
+  onEnded: () => void;
 }
 
-function VisitElsewhere({ visit, onAbandoned }: VisitElsewhereProps): ReactNode {
+function VisitElsewhere({ visit, onEnded }: VisitElsewhereProps): ReactNode {
   const router = useRouter();
-  const { abandon, isEnding, hasFailed } = useEndVisit(visit, onAbandoned);
+  const { end, isEnding, hasFailed } = useEndVisit(visit, onEnded);
   const footer = (
     <>
       {hasFailed && <NotEndedNotice />}
       <Button
-        label="Abandon it and start here"
+        label="End it and start here"
         variant="secondary"
         busy={isEnding}
-        onPress={abandon}
+        onPress={() => end({ ask: endEarlyQuestion(visit) })}
       />
       <Button
         label="Continue that visit"

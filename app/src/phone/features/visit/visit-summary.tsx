@@ -49,7 +49,7 @@ export function VisitSummary({
   onEnded,
 }: VisitSummaryProps): ReactNode {
   const checklist = useChecklist(visit);
-  const { end, abandon, isEnding, hasFailed } = useEndVisit(visit, onEnded);
+  const { end, isEnding, hasFailed } = useEndVisit(visit, onEnded);
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>(new Set());
   const notFound = checklist.data?.notFound ?? [];
   const selected = notFound.filter(({ id }) => selectedIds.has(id));
@@ -77,23 +77,19 @@ export function VisitSummary({
     <>
       {hasFailed && <NotEndedNotice />}
       <ButtonRow>
-        <Button label="Abandon" variant="plain" grows onPress={abandon} />
         <Button label="Keep scanning" variant="secondary" grows onPress={onKeepScanning} />
-      </ButtonRow>
-      <ButtonRow>
         <PickUpButton visit={visit} />
-        <Button
-          label={
-            selected.length > 0
-              ? `Report ${selected.length.toLocaleString()} not found`
-              : 'Finish visit'
-          }
-          large
-          grows
-          busy={isEnding || checklist.isPending}
-          onPress={finish}
-        />
       </ButtonRow>
+      <Button
+        label={
+          selected.length > 0
+            ? `Report ${selected.length.toLocaleString()} not found`
+            : 'Finish visit'
+        }
+        large
+        busy={isEnding || checklist.isPending}
+        onPress={finish}
+      />
     </>
   );
 
