@@ -12,7 +12,7 @@ export function formatTimeAgo(instant: Instant, now: Instant): string {
   return `${countOf(Math.floor(hours / 24), 'day')} ago`;
 }
 
-export function formatExactTime(instant: Instant, timeZone?: string): string {
+export function formatExactTime(instant: Instant, timeZone: string): string {
   const format = dateFormat(undefined, { timeZone, dateStyle: 'medium', timeStyle: 'short' });
   return format.format(new Date(instant));
 }

@@ -1,8 +1,9 @@
 import type { CalendarDate } from '@tracking/domain/time';
 import Calendar from 'lucide-react-native/icons/calendar';
 import { useState, type ReactNode } from 'react';
-import { calendarDateOf, formatCalendarDate } from '../../common/calendar-date.ts';
+import { formatCalendarDate } from '../../common/calendar-date.ts';
 import { useDevice } from '../device/device-context.ts';
+import { useToday } from '../hooks/use-today.ts';
 import { Button } from './button.tsx';
 import type { FieldProps } from './field.tsx';
 import { PickerField } from './picker-field.tsx';
@@ -28,7 +29,8 @@ export function DateField({
   onClear,
   ...field
 }: DateFieldProps): ReactNode {
-  const { DatePicker, clock } = useDevice();
+  const { DatePicker } = useDevice();
+  const today = useToday();
   const [isPicking, setIsPicking] = useState(false);
 
   function pick(date: CalendarDate): void {
@@ -50,7 +52,7 @@ export function DateField({
       />
       {isPicking && (
         <DatePicker
-          initial={value ?? max ?? calendarDateOf(new Date(clock.now()))}
+          initial={value ?? max ?? today}
           min={min}
           max={max}
           onPick={pick}

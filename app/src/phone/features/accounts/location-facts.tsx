@@ -3,7 +3,7 @@ import { pointOf } from '@tracking/domain/distance';
 import { describePinSource } from '@tracking/domain/pin-words';
 import type { Location } from '@tracking/domain/schemas/location';
 import type { ReactNode } from 'react';
-import { formatExactTime } from '../../../common/format-time.ts';
+import { useExactTime } from '../../hooks/use-exact-time.ts';
 import { Fact } from '../../ui/fact.tsx';
 import { Notes } from '../../ui/notes.tsx';
 import { Text } from '../../ui/text.tsx';
@@ -32,10 +32,11 @@ export function LocationFacts({ location }: { location: Location }): ReactNode {
 type CachedPin = Pick<Location, 'lat' | 'lng'> & Partial<Pick<Location, 'lastPinChange'>>;
 
 function PinFact({ location }: { location: CachedPin }): ReactNode {
+  const exactTime = useExactTime();
   const change = location.lastPinChange;
   if (pointOf(location) === null) return <Fact name="Pin" value="Set by the first scan here" />;
   if (change === undefined) return null;
 
-  const when = change ? `, ${formatExactTime(change.changedAt)}` : '';
+  const when = change ? `, ${exactTime(change.changedAt)}` : '';
   return <Fact name="Pin" value={describePinSource(change) + when} />;
 }

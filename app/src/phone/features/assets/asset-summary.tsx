@@ -7,9 +7,10 @@ import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatCalendarDate } from '../../../common/calendar-date.ts';
-import { formatExactTime, formatTimeAgo } from '../../../common/format-time.ts';
+import { formatTimeAgo } from '../../../common/format-time.ts';
 import { space } from '../../../common/tokens.ts';
 import { useDevice } from '../../device/device-context.ts';
+import { useExactTime } from '../../hooks/use-exact-time.ts';
 import { useCan, useSessionState } from '../../hooks/use-session.ts';
 import { BadgeRow } from '../../ui/badge.tsx';
 import { Fact } from '../../ui/fact.tsx';
@@ -77,10 +78,9 @@ export function AssetSummary({ asset }: { asset: AssetWithStatus }): ReactNode {
 
 function When({ name, instant }: { name: string; instant: Instant | null }): ReactNode {
   const { clock } = useDevice();
+  const exactTime = useExactTime();
   const words =
-    instant === null
-      ? 'Never'
-      : `${formatTimeAgo(instant, clock.now())} · ${formatExactTime(instant)}`;
+    instant === null ? 'Never' : `${formatTimeAgo(instant, clock.now())} · ${exactTime(instant)}`;
   return <DatedFact name={name} words={words} />;
 }
 

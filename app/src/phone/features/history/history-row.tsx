@@ -15,9 +15,10 @@ import Navigation from 'lucide-react-native/icons/navigation';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatExactTime, formatTimeAgo } from '../../../common/format-time.ts';
+import { formatTimeAgo } from '../../../common/format-time.ts';
 import { space } from '../../../common/tokens.ts';
 import { useDevice } from '../../device/device-context.ts';
+import { useExactTime } from '../../hooks/use-exact-time.ts';
 import { Badge, BadgeRow } from '../../ui/badge.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { Text } from '../../ui/text.tsx';
@@ -32,6 +33,7 @@ interface HistoryRowProps {
 
 export function HistoryRow({ entry, pinNumber }: HistoryRowProps): ReactNode {
   const { clock, openDirections } = useDevice();
+  const exactTime = useExactTime();
   const { kind, scannedAt, memberName, locationName, accountName, working, note } = entry;
   const isLowAccuracy =
     kind !== 'missing' && pointOf(entry) !== null && !isGoodFix(entry.accuracyM);
@@ -42,7 +44,7 @@ export function HistoryRow({ entry, pinNumber }: HistoryRowProps): ReactNode {
     name: 'Where it was scanned',
     address: null,
   };
-  const byline = [memberName, formatExactTime(scannedAt), pinNumber && `Pin ${pinNumber}`];
+  const byline = [memberName, exactTime(scannedAt), pinNumber && `Pin ${pinNumber}`];
 
   return (
     <ListRow

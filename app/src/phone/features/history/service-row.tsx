@@ -4,9 +4,10 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatExactTime, formatTimeAgo } from '../../../common/format-time.ts';
+import { formatTimeAgo } from '../../../common/format-time.ts';
 import { space } from '../../../common/tokens.ts';
 import { useDevice } from '../../device/device-context.ts';
+import { useExactTime } from '../../hooks/use-exact-time.ts';
 import { useSessionState } from '../../hooks/use-session.ts';
 import { Badge, BadgeRow } from '../../ui/badge.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
@@ -15,11 +16,12 @@ import type { ServiceEntry } from './service-entries.ts';
 
 export function ServiceRow({ entry }: { entry: ServiceEntry }): ReactNode {
   const { clock } = useDevice();
+  const exactTime = useExactTime();
   const currency = useSessionState(({ company }) => company.currency);
   const { kind, doneAt, note, costCents = null } = entry;
   const byline = [
     entry.imported ? 'From an import' : entry.memberName,
-    formatExactTime(doneAt),
+    exactTime(doneAt),
     costCents !== null && `Cost ${formatMoney(costCents, currency)}`,
   ];
 

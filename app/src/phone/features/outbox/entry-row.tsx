@@ -1,6 +1,6 @@
 import ImageIcon from 'lucide-react-native/icons/image';
 import type { ReactNode } from 'react';
-import { formatExactTime } from '../../../common/format-time.ts';
+import { useExactTime } from '../../hooks/use-exact-time.ts';
 import type { OutboxEntry } from '../../store/outbox-entries.ts';
 import { ListRow } from '../../ui/list-row.tsx';
 import { Thumbnail } from '../photos/thumbnail.tsx';
@@ -12,6 +12,7 @@ interface EntryRowProps {
 }
 
 export function EntryRow({ entry, children }: EntryRowProps): ReactNode {
+  const exactTime = useExactTime();
   const { id, name, code, noun, madeAt, photo } = entry;
   const picture = photo && <Thumbnail photo={{ id, isOnPhone: true }} icon={ImageIcon} size={48} />;
   return (
@@ -19,7 +20,7 @@ export function EntryRow({ entry, children }: EntryRowProps): ReactNode {
       title={name}
       detail={code}
       picture={picture}
-      subtitle={`${noun} · ${formatExactTime(madeAt)}`}
+      subtitle={`${noun} · ${exactTime(madeAt)}`}
     >
       {children}
     </ListRow>

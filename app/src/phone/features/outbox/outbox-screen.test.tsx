@@ -21,7 +21,8 @@ describe('a scan that has failed to go five times', () => {
     const { scannedAt } = await openFromHome();
 
     expect(screen.getByText('Brewer')).toBeVisible();
-    expect(screen.getByText(`Scan · ${formatExactTime(scannedAt)}`)).toBeVisible();
+    const when = formatExactTime(scannedAt, phone.state.company.timeZone);
+    expect(screen.getByText(`Scan · ${when}`)).toBeVisible();
     expect(screen.getByText('Sending failed 5 times')).toBeVisible();
   });
 

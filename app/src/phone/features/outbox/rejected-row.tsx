@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatExactTime } from '../../../common/format-time.ts';
+import { useExactTime } from '../../hooks/use-exact-time.ts';
 import { useSession } from '../../hooks/use-session.ts';
 import { discardRejected, retryRejected } from '../../store/outbox/rejected-items.ts';
 import type { OutboxEntry } from '../../store/outbox-entries.ts';
@@ -14,6 +14,7 @@ import { EntryRow } from './entry-row.tsx';
 export function RejectedRow({ entry }: { entry: OutboxEntry }): ReactNode {
   const { id, noun, name, code, madeAt, rejection } = entry;
   const session = useSession();
+  const exactTime = useExactTime();
   const { surface, border, status } = usePalette();
   const retry = useMutation({ mutationFn: () => retryRejected(session, id) });
   const discard = useMutation({ mutationFn: confirmDiscard });
@@ -22,7 +23,7 @@ export function RejectedRow({ entry }: { entry: OutboxEntry }): ReactNode {
     const photosGo = entry.photo ? '' : ' Any photos taken with it go too.';
     const isAgreed = await session.device.confirm({
       title: `Discard the ${noun.toLowerCase()} of ${code ?? name}?`,
-      message: `It was made on ${formatExactTime(madeAt)}, and cannot be brought back.${photosGo}`,
+      message: `It was made on ${exactTime(madeAt)}, and cannot be brought back.${photosGo}`,
       confirmLabel: 'Discard',
     });
     if (isAgreed) await discardRejected(session, id);

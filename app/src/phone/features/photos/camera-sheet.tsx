@@ -101,7 +101,7 @@ function RunningCamera({
           onFailure={onFailure}
         />
         <Button
-          label={torch ? 'Torch off' : 'Torch'}
+          label={torch ? 'Light off' : 'Flashlight'}
           icon={torch ? FlashlightOff : Flashlight}
           variant="overlay"
           onPress={() => setTorch(!torch)}

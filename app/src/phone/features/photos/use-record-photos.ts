@@ -2,9 +2,8 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { canRemoveAttachment } from '@tracking/domain/attachment-access';
 import type { Asset } from '@tracking/domain/schemas/asset';
 import type { Attachment, AttachmentOwner } from '@tracking/domain/schemas/attachment';
-import type { Instant } from '@tracking/domain/time';
 import { useIsFocused } from 'expo-router';
-import { formatExactTime } from '../../../common/format-time.ts';
+import { useExactTime } from '../../hooks/use-exact-time.ts';
 import { useLocalQuery } from '../../hooks/use-local-query.ts';
 import { useSession, useSessionState } from '../../hooks/use-session.ts';
 import { isUnsent } from '../../store/outbox/items.ts';
@@ -24,6 +23,7 @@ interface RecordPhotos {
 /** Until the server answers, the photos of `fault` stand in for its list. */
 export function useRecordPhotos(of: AttachmentOwner, fault?: Asset['fault']): RecordPhotos {
   const session = useSession();
+  const exactTime = useExactTime();
   const member = useSessionState((state) => state.member);
   const updatedAt = useSessionState((state) => state.updatedAt);
   const { added = [], removedIds = [] } = useLocalQuery(['own-photos'], readOwnPhotos).data ?? {};
@@ -39,7 +39,7 @@ export function useRecordPhotos(of: AttachmentOwner, fault?: Asset['fault']): Re
     return {
       id: photo.id,
       isOnPhone: added.some(({ id }) => id === photo.id),
-      caption: captionOf(photoNounOf(photo), photo.memberName, photo.addedAt),
+      caption: captionOf(photoNounOf(photo), photo.memberName, exactTime(photo.addedAt)),
       remove: mayRemove ? () => removePhoto(session, photo.id, of) : null,
     };
   }
@@ -48,7 +48,7 @@ export function useRecordPhotos(of: AttachmentOwner, fault?: Asset['fault']): Re
     return {
       id: photo.id,
       isOnPhone: true,
-      caption: captionOf(photoNounOf(photo.of), session.owner.memberName, photo.madeAt),
+      caption: captionOf(photoNounOf(photo.of), session.owner.memberName, exactTime(photo.madeAt)),
       progress: progressOf(photo),
       remove: () => removePhoto(session, photo.id, of),
     };
@@ -84,7 +84,7 @@ function progressOf(photo: PhotoItem): ShownPhoto['progress'] {
   return isUnsent(photo) ? 'waiting' : undefined;
 }
 
-function captionOf(noun: string, memberName: string | null, takenAt: Instant): string {
+function captionOf(noun: string, memberName: string | null, when: string): string {
   const by = memberName === null ? '' : ` by ${memberName}`;
-  return `${noun}${by} · ${formatExactTime(takenAt)}`;
+  return `${noun}${by} · ${when}`;
 }

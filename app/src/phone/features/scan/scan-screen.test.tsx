@@ -99,10 +99,10 @@ test('a code typed by hand is marked as typed', async () => {
   expect(await admin.historyOf(asset)).toMatchObject([{ typed: true }]);
 });
 
-test('Torch turns on the light', async () => {
+test('Flashlight turns on the light', async () => {
   const { phone } = await scanning();
 
-  await phone.tap('Torch');
+  await phone.tap('Flashlight');
 
   expect(phone.world.getState().runningCamera).toMatchObject({ torch: true });
 });

@@ -34,7 +34,7 @@ interface ViewfinderProps {
   children?: ReactNode;
 }
 
-/** The ways to give a code: the camera with its torch, or typing, which works without a camera. */
+/** The ways to give a code: the camera with its flashlight, or typing, which works without a camera. */
 export function Viewfinder({
   access,
   onReading,
@@ -104,7 +104,7 @@ export function Viewfinder({
               </View>
               <ButtonRow>
                 <Button
-                  label={torch ? 'Torch off' : 'Torch'}
+                  label={torch ? 'Light off' : 'Flashlight'}
                   icon={torch ? FlashlightOff : Flashlight}
                   variant="overlay"
                   grows

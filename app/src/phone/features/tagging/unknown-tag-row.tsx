@@ -4,8 +4,8 @@ import { fullPlaceName } from '@tracking/domain/place-name';
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatExactTime } from '../../../common/format-time.ts';
 import { space } from '../../../common/tokens.ts';
+import { useExactTime } from '../../hooks/use-exact-time.ts';
 import { useLocalQuery } from '../../hooks/use-local-query.ts';
 import { useSession } from '../../hooks/use-session.ts';
 import { listLocationsAt } from '../../store/cache/read-locations.ts';
@@ -19,6 +19,7 @@ export function UnknownTagRow({ scan }: { scan: CapturedScan }): ReactNode {
   const palette = usePalette();
   const router = useRouter();
   const session = useSession();
+  const exactTime = useExactTime();
   const point = isGoodFix(scan.accuracyM) ? pointOf(scan) : null;
   const { data: [nearest] = [] } = useLocalQuery(['locationsAt', point], async () =>
     point ? listLocationsAt(session, point) : [],
@@ -44,7 +45,7 @@ export function UnknownTagRow({ scan }: { scan: CapturedScan }): ReactNode {
           {scan.rawCode}
         </Text>
         <Text variant="small" muted>
-          Scanned {formatExactTime(scan.scannedAt)}
+          Scanned {exactTime(scan.scannedAt)}
         </Text>
         {nearest && (
           <Text variant="small" muted numberOfLines={2}>

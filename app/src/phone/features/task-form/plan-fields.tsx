@@ -3,10 +3,10 @@ import { assigneeListSchema } from '@tracking/domain/schemas/task';
 import { useEffect, type ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useSession, useSessionState } from '../../hooks/use-session.ts';
+import { useToday } from '../../hooks/use-today.ts';
 import { ChoiceField } from '../../ui/choice-field.tsx';
 import { DateField } from '../../ui/date-field.tsx';
 import { FormField } from '../../ui/text-field.tsx';
-import { useToday } from '../tasks/use-today.ts';
 import type { TaskControl } from './task-form-rules.ts';
 
 const MAY_NOT = 'Their permissions do not let them record this work.';

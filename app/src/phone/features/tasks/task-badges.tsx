@@ -8,8 +8,8 @@ import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import type { ReactNode } from 'react';
 import { localNoonOf } from '../../../common/calendar-date.ts';
+import { useToday } from '../../hooks/use-today.ts';
 import { Badge } from '../../ui/badge.tsx';
-import { useToday } from './use-today.ts';
 
 /** How a task stands. An open one with no date and no progress has no badge. */
 export function TaskBadges({ task }: { task: Task }): ReactNode {

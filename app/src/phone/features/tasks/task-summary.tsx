@@ -5,7 +5,7 @@ import { mayDoTask } from '@tracking/domain/tasks';
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { formatCalendarDate } from '../../../common/calendar-date.ts';
-import { formatExactTime } from '../../../common/format-time.ts';
+import { useExactTime } from '../../hooks/use-exact-time.ts';
 import { useSessionState } from '../../hooks/use-session.ts';
 import type { TaskDetail } from '../../store/tasks/read-task-detail.ts';
 import { BadgeRow } from '../../ui/badge.tsx';
@@ -74,6 +74,7 @@ export function TaskFacts({ task }: { task: Task }): ReactNode {
 }
 
 function NextStep({ task }: { task: Task }): ReactNode {
+  const exactTime = useExactTime();
   const mayDoIt = useSessionState(({ member }) => mayDoTask(member, task.kind));
   const { failure } = task;
 
@@ -82,7 +83,7 @@ function NextStep({ task }: { task: Task }): ReactNode {
       {failure && (
         <Notice
           tone="yellow"
-          title={`${failure.memberName ?? 'Someone'}, ${formatExactTime(failure.failedAt)}`}
+          title={`${failure.memberName ?? 'Someone'}, ${exactTime(failure.failedAt)}`}
           message={failure.reason}
         />
       )}

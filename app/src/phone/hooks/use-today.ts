@@ -1,5 +1,5 @@
 import { dateIn, type CalendarDate } from '@tracking/domain/time';
-import { useSession, useSessionState } from '../../hooks/use-session.ts';
+import { useSession, useSessionState } from './use-session.ts';
 
 /** Today's date in the company's time zone. */
 export function useToday(): CalendarDate {
