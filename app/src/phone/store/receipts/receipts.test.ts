@@ -19,11 +19,11 @@ async function atTheSite() {
   return {
     ...company,
     phone,
-    async move(asset: { id: string; code: string }, to: { id: string }) {
+    move: async (asset: { id: string; code: string }, to: { id: string }) => {
       const move = { movedToLocationId: to.id, visitedLocationId: location.id };
       await phone.scan(asset, { kind: 'move', ...move });
     },
-    async unsigned() {
+    unsigned: async () => {
       const handovers = await readHandovers(phone.session, location.id, since);
       return handovers.unsigned.map(({ code, action }) => `${code} ${action}`);
     },
