@@ -1,4 +1,6 @@
+import { describeRates } from '@tracking/domain/dated-rates';
 import type { LoggedChange } from '@tracking/domain/schemas/history';
+import type { DatedRate } from '@tracking/domain/schemas/location';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { callApi } from '../../../testing/call-api.ts';
@@ -10,6 +12,7 @@ import { ROUTES } from '../../../testing/route-table.ts';
 import { createFixture } from '../../../testing/routes/fixture.ts';
 import { server } from '../../../testing/server-of-this-file.ts';
 import { metersNorthOf, NEW_PASSWORD, PASSWORD, PIN } from '../../../testing/values.ts';
+import { ratesOf, type StoredRates } from '../locations/stored-rates.ts';
 import { listChanges } from './list-changes.ts';
 
 /** Columns that follow from others, or from scans, which are a history of their own. */
@@ -30,11 +33,30 @@ async function storedValues(companyId: string): Promise<Values> {
     for (const { extra = {}, ...record } of (await query.execute(server.db)).rows) {
       for (const [id, value] of Object.entries(extra))
         values.set(`${record.id} extra.${id}`, value);
-      const fields = Object.entries(record).filter(([field]) => !DERIVED.test(field));
+      const fields = Object.entries(withRatesAsLogged(record)).filter(
+        ([field]) => !DERIVED.test(field),
+      );
       for (const [field, value] of fields) values.set(`${record.id} ${field}`, value);
     }
   }
   return values;
+}
+
+/** A location's three columns of rates are logged as one list. */
+function withRatesAsLogged(record: object): object {
+  if (!('rateDates' in record)) return record;
+  const { useTaxRate, rateDates, datedRates, ...others } = record as StoredRates;
+  return { ...others, useTaxRates: describeRates(ratesOf({ useTaxRate, rateDates, datedRates })) };
+}
+
+/** Where no rate has a date, the log has only the one rate. */
+function loggedRates(
+  { useTaxRates, useTaxRate }: LoggedChange['fields'],
+  side: 'from' | 'to',
+): string {
+  if (useTaxRates) return describeRates(useTaxRates[side] as DatedRate[]);
+  const rate = useTaxRate?.[side];
+  return describeRates(typeof rate === 'number' ? [{ from: null, useTaxRate: rate }] : []);
 }
 
 /** Runs the write, and gives what it stored that the log does not tell. */
@@ -49,10 +71,13 @@ async function unloggedBy(admin: Person, write: () => Promise<unknown>): Promise
     const [recordId, field = ''] = key.split(' ');
     const changes = log.filter((change) => change.recordId === recordId);
     if (!before.has(key)) return changes.some(({ action }) => action === 'created');
-    return changes.some(
-      ({ fields }) =>
-        fields[field]?.from === before.get(key) && fields[field]?.to === after.get(key),
-    );
+    return changes.some(({ fields }) => {
+      const logged =
+        field === 'useTaxRates'
+          ? { from: loggedRates(fields, 'from'), to: loggedRates(fields, 'to') }
+          : fields[field];
+      return logged?.from === before.get(key) && logged?.to === after.get(key);
+    });
   }
   return [...after.keys()].filter((key) => after.get(key) !== before.get(key) && !isLogged(key));
 }
