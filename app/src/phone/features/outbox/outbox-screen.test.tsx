@@ -18,7 +18,7 @@ describe('a scan that has failed to go five times', () => {
   }
 
   test('says what it is, when it was made and why it waits', async () => {
-    const { scannedAt } = await openFromHome();
+    const { phone, scannedAt } = await openFromHome();
 
     expect(screen.getByText('Brewer')).toBeVisible();
     const when = formatExactTime(scannedAt, phone.state.company.timeZone);
