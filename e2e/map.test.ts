@@ -10,7 +10,7 @@ const COUNTER = 'Harbor Café · Front counter';
 async function dragPin(page: Page, name: string) {
   await button(page, name).hover();
   await page.mouse.down();
-  await page.mouse.move(1300, 400, { steps: 5 });
+  await page.mouse.move(1080, 400, { steps: 5 });
   await page.mouse.up();
 }
 
@@ -166,10 +166,20 @@ test('a missing pin is placed from pasted coordinates', async ({ page }) => {
   expect(await admin.list('/locations')).toMatchObject([PIN]);
 });
 
-test('without a token, the page says what to set', async ({ page }) => {
+test('a pin carries the name of its customer', async ({ page }) => {
   const { admin } = await companyWithOneAsset();
 
   await openAs(page, admin, '/map');
 
-  await expect(page.getByText('To see streets, set MAPBOX_TOKEN')).toBeVisible();
+  await expect(button(page, `${COUNTER}: yellow`)).toHaveText('Harbor Café');
+});
+
+test('the locations in view are listed, worst first', async ({ page }) => {
+  const { admin } = await companyWithEachLight();
+  await admin.addLocation({ name: 'Far away', lat: 10, lng: 10 });
+
+  await openAs(page, admin, `/map?at=${PIN.lat},${PIN.lng},12`);
+
+  const list = page.getByRole('region', { name: 'Locations in view' });
+  await expect(list.getByRole('link')).toHaveText([/^Red/, /^Yellow/, /^Green/]);
 });

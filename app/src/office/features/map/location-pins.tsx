@@ -7,7 +7,7 @@ import { StatusShape } from '../../ui/light.tsx';
 import { placeName } from '../../ui/place-name.ts';
 import { ClusteredMarkers } from './clustered-markers.tsx';
 import classes from './marks.module.css';
-import { pinsWith, worstStatusOf } from './pins.ts';
+import { pinsWith, shortNameOf, worstFirst } from './pins.ts';
 
 interface LocationPinsProps {
   pins: Pin[];
@@ -28,7 +28,8 @@ export function LocationPins({ pins, ...handlers }: LocationPinsProps): ReactNod
 }
 
 function pinButton(pins: Pin[]): ReactNode {
-  const status = worstStatusOf(pins);
+  const [worst] = worstFirst(pins);
+  const status = worst?.status ?? undefined;
   const worstCount = pinsWith(status, pins).length;
   const label = labelOf(pins, status, worstCount);
 
@@ -41,13 +42,10 @@ function pinButton(pins: Pin[]): ReactNode {
       data-status={status}
     >
       {status && <StatusShape status={status} />}
-      {pins.length > 1 && (
-        <span>
-          {worstCount.toLocaleString()}
-          {/* Without this, a red cluster marked 30 would read as thirty red locations. */}
-          {worstCount < pins.length && <small>/{pins.length.toLocaleString()}</small>}
-        </span>
-      )}
+      <span className={classes.name}>
+        <span>{worst && shortNameOf(worst)}</span>
+        {pins.length > 1 && <small>and {(pins.length - 1).toLocaleString()} more</small>}
+      </span>
     </button>
   );
 }

@@ -51,6 +51,36 @@
   color: var(--accent);
 }
 
+.places {
+  margin: 0;
+  padding: 0;
+  list-style: none;
+}
+
+.places a {
+  position: relative;
+  display: grid;
+  grid-template-columns: 1.25rem 1fr;
+  padding: 6px var(--mantine-spacing-sm);
+  border-radius: var(--mantine-radius-sm);
+  color: inherit;
+  font-size: var(--mantine-font-size-sm);
+  text-decoration: none;
+  outline-offset: -2px;
+}
+
+.places svg {
+  vertical-align: -2px;
+}
+
+.places a:hover {
+  background: var(--background);
+}
+
+.places a[aria-current='true'] {
+  background: var(--accent-soft);
+}
+
 .card {
   position: absolute;
   inset: var(--mantine-spacing-md) var(--mantine-spacing-md) auto;

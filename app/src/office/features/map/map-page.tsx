@@ -1,4 +1,4 @@
-import { Button, Code, Text } from '@mantine/core';
+import { Button, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useUrlState } from '../../store/use-url-state.ts';
 import { useApiQuery } from '../../store/use-api-query.ts';
@@ -12,6 +12,7 @@ import { MapFilters } from './map-filters.tsx';
 import classes from './map-page.module.css';
 import { mapViewSchema, NOTHING_CHOSEN } from './map-view.ts';
 import { MapboxTiles } from './mapbox-tiles.tsx';
+import { PlacesInView } from './places-in-view.tsx';
 
 export default function MapPage(): ReactNode {
   const { hrefWith } = useUrlState(mapViewSchema);
@@ -48,18 +49,14 @@ function CompanyMap(): ReactNode {
   return (
     <div className={classes.body}>
       <MapFilters {...locations.data} />
-      <LeafletMap label="Map of locations">
+      <LeafletMap label="Map of locations" beside={<PlacesInView pins={locations.data.pins} />}>
         {mapboxToken !== null && <MapboxTiles token={mapboxToken} />}
         <MapContents pins={locations.data.pins} sightings={misplaced.data.sightings} />
       </LeafletMap>
       <Text size="xs" c="dimmed">
-        A pin shows the worst light at its location, and 2/9 means that 2 of 9 locations have it. A
-        line leads to where a misplaced asset was seen.{' '}
-        {mapboxToken === null && (
-          <span>
-            To see streets, set <Code>MAPBOX_TOKEN</Code> on the server to a public Mapbox token.
-          </span>
-        )}
+        A pin shows the worst light at its location, or in its group. A line leads to where a
+        misplaced asset was seen.
+        {mapboxToken === null && ' Whoever runs your server can turn on streets.'}
       </Text>
     </div>
   );

@@ -1,5 +1,6 @@
 /* Each light has an outline of its own as well: round, rounded and square. */
 .pin {
+  position: relative;
   display: flex;
   align-items: center;
   justify-content: center;
@@ -11,22 +12,39 @@
   background: var(--surface);
   box-shadow: 0 1px 3px rgb(0 0 0 / 25%);
   color: var(--text-muted);
-  font-size: var(--mantine-font-size-xs);
-  font-variant-numeric: tabular-nums;
-  font-weight: 600;
   cursor: pointer;
 }
 
-.pin span {
-  padding-inline: 3px;
+/* It takes no clicks, so that a long name never covers another mark. */
+.name {
+  position: absolute;
+  top: calc(100% + 3px);
+  display: grid;
+  width: max-content;
+  max-width: 100px;
+  padding-inline: 4px;
+  border-radius: 3px;
+  background: var(--surface);
+  color: var(--text);
+  font-size: 0.6875rem;
+  font-weight: 500;
+  line-height: 1.3;
+  pointer-events: none;
 }
 
-.pin small {
-  font-size: 0.6875rem;
+.name span {
+  overflow: hidden;
+  text-overflow: ellipsis;
+  white-space: nowrap;
+}
+
+.name small {
+  color: var(--text-muted);
+  font-size: inherit;
   font-weight: 400;
 }
 
-.pin:empty::before {
+.pin:not([data-status])::before {
   content: '';
   width: 8px;
   border-top: 2px solid;

@@ -1,10 +1,12 @@
 import type { Point } from '@tracking/domain/distance';
 import type { LatLngBounds } from 'leaflet';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import Supercluster from 'supercluster';
-import { MAX_ZOOM, useMap, useMapEvent } from './leaflet/leaflet-map.tsx';
+import { MAX_ZOOM } from './leaflet/leaflet-map.tsx';
+import { useAreaInView } from './leaflet/use-area-in-view.ts';
 
-const CLUSTER_RADIUS_PX = 68;
+// Wide enough that the names under two pins do not overlap.
+const CLUSTER_RADIUS_PX = 104;
 const WORLD_AT_ZOOM_0_PX = 256;
 
 export interface MapItem extends Point {
@@ -23,10 +25,7 @@ type Index<Item> = Supercluster<{ item: Item }, object>;
 
 /** The items in view, grouped so that the page holds a few hundred marks however many there are. */
 export function useClusters<Item extends MapItem>(items: Item[]): Cluster<Item>[] {
-  const map = useMap();
-  const [inView, setInView] = useState({ bounds: map.getBounds(), zoom: map.getZoom() });
-  useMapEvent('moveend', () => setInView({ bounds: map.getBounds(), zoom: map.getZoom() }));
-
+  const inView = useAreaInView();
   const index = useMemo(() => indexOf(items), [items]);
   return useMemo(() => clustersIn(index, inView.bounds.pad(0.1), inView.zoom), [index, inView]);
 }

@@ -1,6 +1,24 @@
+.layout {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr);
+  gap: var(--mantine-spacing-md);
+}
+
+@media (width >= 62em) {
+  .layout {
+    flex: 1;
+    grid-template-columns: minmax(0, 1fr) 17rem;
+  }
+
+  /* As tall as the map, however much it holds. */
+  .beside {
+    contain: size;
+    overflow-y: auto;
+  }
+}
+
 .frame {
   position: relative;
-  flex: 1;
   min-height: 22rem;
   overflow: hidden;
   border: 1px solid var(--border);

@@ -7,6 +7,7 @@ import {
   useCallback,
   useEffect,
   useEffectEvent,
+  useLayoutEffect,
   useState,
   type ReactNode,
 } from 'react';
@@ -16,8 +17,15 @@ export const MAX_ZOOM = 18;
 
 const MapContext = createContext<Map | null>(null);
 
+interface LeafletMapProps {
+  label: string;
+  /** Stands next to the map, and may use it. */
+  beside: ReactNode;
+  children: ReactNode;
+}
+
 /** Leaflet only pans and zooms. React renders all text, so a name is never parsed as HTML. */
-export function LeafletMap({ label, children }: { label: string; children: ReactNode }): ReactNode {
+export function LeafletMap({ label, beside, children }: LeafletMapProps): ReactNode {
   const [map, setMap] = useState<Map | null>(null);
 
   const attach = useCallback((element: HTMLDivElement) => {
@@ -38,10 +46,16 @@ export function LeafletMap({ label, children }: { label: string; children: React
   }, []);
 
   return (
-    <div className={classes.frame}>
-      <div ref={attach} role="region" aria-label={label} className={classes.ground} />
-      {map && <MapContext value={map}>{children}</MapContext>}
-    </div>
+    <MapContext value={map}>
+      <div className={classes.layout}>
+        <div className={classes.frame}>
+          {' '}
+          <div ref={attach} role="region" aria-label={label} className={classes.ground} />
+          {map && children}
+        </div>
+        <div className={classes.beside}>{map && beside}</div>
+      </div>
+    </MapContext>
   );
 }
 
@@ -72,7 +86,8 @@ export function useMap(): Map {
 export function useMapEvent(type: 'movestart' | 'moveend', handler: () => void): void {
   const map = useMap();
   const handle = useEffectEvent(handler);
-  useEffect(() => {
+  // A layout effect, so that it already listens when another part's effect first moves the map.
+  useLayoutEffect(() => {
     const listener = (): void => handle();
     map.on(type, listener);
     return () => void map.off(type, listener);
