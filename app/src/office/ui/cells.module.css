@@ -1,4 +1,4 @@
-/* What tables repeat in every row is plain HTML: Mantine's components take ten times as long to draw. */
+/* What tables repeat in every row is plain HTML: Mantine's components take several times as long to draw. */
 
 .muted {
   color: var(--text-muted);
