@@ -16,11 +16,14 @@ const USUAL_NAMES: Partial<Record<RevenueField, string>> = {
   salesYear: 'year',
   amountCents:
     'line amount, net amount, amount (net), net sales, net, invoice net, subtotal, amount, sales, revenue, income, sales amount, total sales, total revenue, monthly sales, monthly revenue, turnover, sum of amount, invoice amount, total amount, invoice total, total, grand total, gross, gross amount, value',
-  transactionType: 'transaction type, document type, type, source',
+  transactionType: 'transaction type, document type, type, tp, source',
   transactionStatus: 'status, invoice status',
   invoiceNumber: 'invoice number, invoice, document number, num, number',
   currencyCode: 'currency, currency code',
 };
+
+const FIGURE_FIELDS: RevenueField[] = ['monthCents', 'amountCents'];
+const BESIDE_MONTH_COLUMNS: RevenueField[] = ['accountName', 'customerNumber', 'transactionType'];
 
 const KEYS = Object.entries(USUAL_NAMES).map(([name, names]) => {
   const field = name as RevenueField;
@@ -36,7 +39,7 @@ export function matchRevenueHeaders(headers: string[], emptyColumns: number[]): 
   const hasMonthColumns = fields.includes('monthCents');
 
   for (const { field, keys: wanted } of KEYS) {
-    if (hasMonthColumns && !['accountName', 'customerNumber'].includes(field)) continue;
+    if (hasMonthColumns && !BESIDE_MONTH_COLUMNS.includes(field)) continue;
     const positions = wanted.map((key) => keys.indexOf(key)).filter((at) => fields[at] === null);
     const position = positions.find((at) => !emptyColumns.includes(at)) ?? positions[0];
     if (position !== undefined) fields[position] = field;
@@ -47,8 +50,9 @@ export function matchRevenueHeaders(headers: string[], emptyColumns: number[]): 
     if (total !== -1) fields[total] = 'amountCents';
   }
   if (!fields.includes('accountName')) {
-    const hasFigures = hasMonthColumns || fields.includes('amountCents');
-    const unheaded = hasFigures ? headers.indexOf('') : -1;
+    // Names stand left of their figures. Otherwise the title "December 2026," would be a header.
+    const firstFigure = fields.findIndex((field) => field && FIGURE_FIELDS.includes(field));
+    const unheaded = headers.slice(0, Math.max(firstFigure, 0)).indexOf('');
     const position =
       unheaded === 0 || !keys.includes('account') ? unheaded : keys.indexOf('account');
     if (position !== -1) fields[position] = 'accountName';

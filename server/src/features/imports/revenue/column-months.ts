@@ -70,3 +70,12 @@ function monthsFrom(first: Month, numbers: number[]): Month[] {
   }
   return months;
 }
+
+/** Columns of days, or of a quantity and an amount, would otherwise be read as years apart. */
+export function repeatsMonthWithoutYear(headers: string[]): boolean {
+  const months = headers.map(monthOrRefusal);
+  return months.some((month, index) => {
+    const previous = months[index - 1];
+    return typeof month === 'number' && previous !== undefined && numberOf(previous) === month;
+  });
+}

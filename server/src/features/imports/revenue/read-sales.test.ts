@@ -112,7 +112,7 @@ test('a customer whose name starts with Total is a customer', async () => {
 });
 
 test("one total is for the title's month", async () => {
-  const { sums } = await read(['Sales by Customer', 'November 2026', ',Total', 'Elm,10']);
+  const { sums } = await read(['Sales by Customer,', 'November 2026,', ',Total', 'Elm,10']);
 
   expect(sums).toEqual({ 'Elm 2026-11': 10 });
 });
@@ -197,6 +197,38 @@ test('a credit note with no sign is subtracted, and a payment is no sale', async
   ]);
 
   expect(sums).toEqual({ 'Elm 2026-10': 70 });
+});
+
+test.each(['Receivable Overpayment', 'Customer Receipt', 'Deposit', 'Payable Credit Note'])(
+  'a row of the type %s is no sale',
+  async (type) => {
+    const { sums } = await read(['Type,Date,Name,Amount', `${type},2026-10-22,Elm,70`]);
+
+    expect(sums).toEqual({});
+  },
+);
+
+test('a refund with no sign is subtracted, also beside credit memos that have one', async () => {
+  const { sums } = await read([
+    'Type,Date,Name,Amount',
+    'Credit Memo,2026-10-21,Elm,-30',
+    'Refund Receipt,2026-10-22,Elm,5',
+  ]);
+
+  expect(sums).toEqual({ 'Elm 2026-10': -35 });
+});
+
+test("a contact's expenses are left out of its months", async () => {
+  const { sums } = await read(['Contact,Type,Oct 2026', 'Elm,Income,100', 'Elm,Expense,7']);
+
+  expect(sums).toEqual({ 'Elm 2026-10': 100 });
+});
+
+test.each([
+  ['for the same month', [',2026-10-01,2026-10-02,2026-10-03', 'Elm,1,2,3']],
+  ['hold quantities', [',Oct 2026,,Nov 2026,', 'Customer,Qty,Amount,Qty,Amount', 'Elm,1,9,2,18']],
+])('columns are refused that are no monthly amounts: %s', async (reason, file) => {
+  expect((await read(file)).problem).toContain(reason);
 });
 
 test('dates that read two ways raise a question', async () => {

@@ -1,3 +1,4 @@
+import { textOf } from '@tracking/domain/import/cell';
 import { wholeMonth, type Period } from '@tracking/domain/import/period-text';
 import {
   dateOfFooter,
@@ -9,7 +10,7 @@ import type { CalendarDate } from '@tracking/domain/time';
 import type { OpenList, ReadOptions } from '../reading/open-list.ts';
 import { fillAndCheckSize } from '../reading/prepare-records.ts';
 import { markReportLines, onlyTextOf } from '../reading/report-lines.ts';
-import { periodsOfColumns } from './column-months.ts';
+import { periodsOfColumns, repeatsMonthWithoutYear } from './column-months.ts';
 import { findTotals } from './find-totals.ts';
 import { nameCustomers } from './name-customers.ts';
 import { readLines, type AmountColumn } from './read-lines.ts';
@@ -18,6 +19,7 @@ import { sortTransactions } from './sort-transactions.ts';
 import { statedPeriodOf } from './stated-period.ts';
 
 const MONTHS_OFFERED = 36;
+const QUANTITY = /^(?:qty|quantity|units|count)$/i;
 
 export interface Sales {
   lines: SalesLine[];
@@ -43,11 +45,12 @@ export function readSales(list: OpenList, options: ReadOptions): Sales {
   const hasDates = !hasMonthColumns && fields.includes('soldIn');
   const amountField = hasMonthColumns ? 'monthCents' : 'amountCents';
   const indexes = [...fields.keys()].filter((index) => fields[index] === amountField);
-  const problem = whyUnusable(list, hasMonthColumns || hasDates, stated);
+  const headers = indexes.map((index) => table.headers[index] ?? '');
+  let problem = whyUnusable(list, hasMonthColumns || hasDates, stated);
+  if (hasMonthColumns) problem ??= whyNotMonthlyAmounts(list, indexes, headers);
 
   let columnPeriods: Period[] = [];
-  if (hasMonthColumns) {
-    const headers = indexes.map((index) => table.headers[index] ?? '');
+  if (hasMonthColumns && problem === null) {
     columnPeriods = periodsOfColumns(headers, { stated, today, ask: questions.about('soldIn') });
   } else if (!hasDates && problem === null) {
     const month = askForMonth(list, stated, today);
@@ -82,6 +85,21 @@ function whyUnusable(
       ? 'more than one month'
       : [stated.from, stated.to].map((day) => formatMonth(monthOf(day), 'en-US')).join(' to ');
   return `These totals cover ${span}, so they cannot be stored as one month. Run the report again with a column for each month.`;
+}
+
+function whyNotMonthlyAmounts(
+  { table }: OpenList,
+  indexes: number[],
+  headers: string[],
+): string | null {
+  if (repeatsMonthWithoutYear(headers)) {
+    return 'Several columns are for the same month. Run the report again with one column for each month.';
+  }
+  const secondHeaders = indexes.map((index) => textOf(table.records[0]?.cells[index] ?? ''));
+  if (secondHeaders.some((header) => QUANTITY.test(header))) {
+    return 'The columns under the months hold quantities. Run the report again with amounts alone.';
+  }
+  return null;
 }
 
 function askForMonth(

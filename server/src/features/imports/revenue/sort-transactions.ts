@@ -5,11 +5,15 @@ import type { OpenList } from '../reading/open-list.ts';
 import { sumOf, type SalesLine } from './sales-line.ts';
 
 // The two-letter types are Sage's: a sales credit, a receipt, and a payment on account.
-const CREDIT =
-  /^(?:(?:sales |customer )?credit(?: (?:memo|note))?|(?:cash )?refund(?: receipt)?|return|sc)$/i;
-const NO_SALE =
-  /^(?:(?:customer |sales |bill )?(?:over|pre)?payment|estimate|quote|(?:sales|purchase) order|pro ?forma.*|bill|expense|delayed (?:charge|credit)|time charge|s[rap])$/i;
-const NOT_ISSUED = /^(?:void(?:ed)?|draft|deleted|cancell?ed|(?:awaiting|pending) approval)$/i;
+const CREDIT = /\bcredit(?: memo| note)?$|^(?:(?:cash )?refund(?: receipt)?|return|sc)$/i;
+const NO_SALE = [
+  /payment\b|\b(?:deposit|check|cheque|transfer)$/i,
+  /^(?:(?:customer )?receipt|customer refund|s[rap])$/i,
+  /\b(?:estimate|quote|sales order|pro ?forma|delayed|time charge)\b/i,
+  /\b(?:bill|expenses?|payable|purchase|supplier|vendor)\b/i,
+];
+const NOT_ISSUED =
+  /^(?:void(?:ed)?|draft|submitted|deleted|cancell?ed|(?:awaiting|pending) approval)$/i;
 const CURRENCY_CODE = /^[A-Z]{3}$/;
 const LONGEST_WORD = 50;
 
@@ -30,11 +34,9 @@ function wordsUnder({ fields }: OpenList, field: RevenueField): (line: SalesLine
 function ignoreOthers(list: OpenList, sales: SalesLine[]): void {
   const typeOf = wordsUnder(list, 'transactionType');
   const statusOf = wordsUnder(list, 'transactionStatus');
-  const wordOf = (line: SalesLine): string =>
-    NO_SALE.test(typeOf(line)) ? typeOf(line) : statusOf(line);
-  const others = sales.filter(
-    (line) => NO_SALE.test(typeOf(line)) || NOT_ISSUED.test(statusOf(line)),
-  );
+  const isNoSale = (line: SalesLine): boolean => NO_SALE.some((words) => words.test(typeOf(line)));
+  const wordOf = (line: SalesLine): string => (isNoSale(line) ? typeOf(line) : statusOf(line));
+  const others = sales.filter((line) => isNoSale(line) || NOT_ISSUED.test(statusOf(line)));
   if (others.length === 0) return;
 
   const words = [...new Set(others.map(wordOf))].slice(0, 5).join('", "');
@@ -82,9 +84,13 @@ function countInvoicesOnce(list: OpenList, sales: SalesLine[]): void {
 /** Some programs list a credit as a positive amount, and leave the sign to its type. */
 function subtractCredits(list: OpenList, sales: SalesLine[]): void {
   const typeOf = wordsUnder(list, 'transactionType');
-  const credits = sales.filter((line) => CREDIT.test(typeOf(line)));
+  const allCredits = sales.filter((line) => CREDIT.test(typeOf(line)) && !line.whyIgnored);
+  // One file may give its credit memos a sign, and its refunds none.
+  const credits = [...Map.groupBy(allCredits, typeOf).values()]
+    .filter((ofType) => ofType.every(({ amounts }) => sumOf(amounts) >= 0))
+    .flat();
   const [first] = credits;
-  if (!first || credits.some(({ amounts }) => sumOf(amounts) < 0)) return;
+  if (!first) return;
 
   const answer = list.questions.about('transactionType')('credits', {
     title: 'Credits',
