@@ -34,7 +34,7 @@ export interface RevenueSummary {
 }
 
 /** The account's months, oldest first. An imported month with no figure for it is 0. */
-export function monthsOf({ figures, importedMonths }: RevenueRecords): MonthAmount[] {
+function monthsOf({ figures, importedMonths }: RevenueRecords): MonthAmount[] {
   const typedMonths = figures.filter(({ isTyped }) => isTyped).map(({ month }) => month);
   const centsByMonth = new Map(figures.map(({ month, cents }) => [month, cents]));
   const months = [...new Set([...importedMonths, ...typedMonths])].sort();

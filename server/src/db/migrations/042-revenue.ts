@@ -2,11 +2,10 @@ import { sql, type Kysely } from 'kysely';
 
 export async function up(db: Kysely<unknown>): Promise<void> {
   await sql`
-    -- The months that were imported for the whole company. A month is written 2026-10.
+    -- The finished months that were imported for the whole company. A month is written 2026-10.
     create table imported_months (
       company_id uuid not null references companies,
       month text collate "C" not null,
-      entered_at timestamptz not null,
       primary key (company_id, month)
     );
 

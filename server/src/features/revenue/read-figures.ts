@@ -26,14 +26,12 @@ export function readFigures(
     .execute();
 }
 
-export function readImportedMonths({
-  db,
-  companyId,
-}: Scope): Promise<{ month: Month; enteredAt: Instant }[]> {
-  return db
+export async function readImportedMonths({ db, companyId }: Scope): Promise<Month[]> {
+  const rows = await db
     .selectFrom('importedMonths')
-    .select(['month', 'enteredAt'])
+    .select('month')
     .where('companyId', '=', companyId)
     .orderBy('month')
     .execute();
+  return rows.map(({ month }) => month);
 }

@@ -1,10 +1,5 @@
 import { monthIn, monthOf, type Month } from '@tracking/domain/month';
-import {
-  countedMonthsOf,
-  isEstimate,
-  monthsOf,
-  summariseRevenue,
-} from '@tracking/domain/monthly-revenue';
+import { countedMonthsOf, isEstimate, summariseRevenue } from '@tracking/domain/monthly-revenue';
 import type { Company } from '@tracking/domain/schemas/company';
 import type { AccountRevenue, RevenueMonth } from '@tracking/domain/schemas/revenue';
 import { addDays, type Instant } from '@tracking/domain/time';
@@ -21,23 +16,25 @@ export async function getAccountRevenue(
   const scope = { db, companyId: company.id };
   const account = await getAccountRow(scope, accountId);
   const figures = await readFigures(scope, [accountId]);
-  const imported = await readImportedMonths(scope);
+  const importedMonths = await readImportedMonths(scope);
   const records = {
     figures,
-    importedMonths: imported.map(({ month }) => month),
+    importedMonths,
     currentMonth: monthIn(company.timeZone, now),
   };
 
   const counted = new Set(countedMonthsOf(records).map(({ month }) => month));
-  const months = monthsOf(records).map(({ month, cents }): RevenueMonth => {
+  const shown = [...new Set([...importedMonths, ...figures.map(({ month }) => month)])].sort();
+  const months = shown.map((month): RevenueMonth => {
     const figure = figures.find((each) => each.month === month);
-    const enteredAt = (figure ?? imported.find((each) => each.month === month))?.enteredAt ?? now;
     return {
       month,
-      cents,
+      cents: figure?.cents ?? 0,
       source: sourceOf(figure),
       isCounted: counted.has(month),
-      wasEnteredEarly: isBeforeEndOf(month, enteredAt, company.timeZone),
+      wasEnteredEarly: figure?.isTyped
+        ? isBeforeEndOf(month, figure.enteredAt, company.timeZone)
+        : !importedMonths.includes(month),
     };
   });
   const first = months.findIndex(({ source, isCounted }) => source !== 'none' || isCounted);

@@ -43,7 +43,7 @@ async function readRecords(
   write: Write,
   accountIds: string[],
 ): Promise<Map<string, RevenueRecords>> {
-  const importedMonths = (await readImportedMonths(write)).map(({ month }) => month);
+  const importedMonths = await readImportedMonths(write);
   const currentMonth = monthIn(write.company.timeZone, write.now);
   const figures = await write.db
     .selectFrom('revenueFigures')
@@ -106,7 +106,7 @@ async function storeSummaries(
   `.execute(write.db);
 }
 
-/** An account with an unfinished month is due again when the current month ends. */
+/** An account for which the current month was typed is due again when that ends. */
 async function planNextRefresh(write: Write, records: Map<string, RevenueRecords>): Promise<void> {
   const { companyId, company, now } = write;
   await write.db
@@ -122,8 +122,6 @@ async function planNextRefresh(write: Write, records: Map<string, RevenueRecords
   if (waiting.length > 0) await write.db.insertInto('revenueRefreshes').values(waiting).execute();
 }
 
-function hasUnfinishedMonth({ figures, importedMonths, currentMonth }: RevenueRecords): boolean {
-  if (figures.length === 0) return false;
-  const months = [...importedMonths, ...figures.map(({ month }) => month)];
-  return months.some((month) => month >= currentMonth);
+function hasUnfinishedMonth({ figures, currentMonth }: RevenueRecords): boolean {
+  return figures.some(({ month, isTyped }) => isTyped && month >= currentMonth);
 }

@@ -3,7 +3,6 @@ import type { Month } from '@tracking/domain/month';
 import type { RevenueFigure } from '@tracking/domain/monthly-revenue';
 import { dateIn, type Instant } from '@tracking/domain/time';
 import { sql, type RawBuilder } from 'kysely';
-import { anyOf } from '../../db/conditions.ts';
 import type { Write } from '../../db/write.ts';
 
 export interface FigureKey {
@@ -48,32 +47,21 @@ export async function removeFigures(write: Write, keys: FigureKey[]): Promise<vo
   await markDue(write, accountsOf(keys));
 }
 
-/** From here on these months are every account's, and imported figures in them count. */
-export async function storeImportedMonths(
-  write: Write,
-  months: { month: Month; enteredAt?: Instant }[],
-): Promise<void> {
-  if (months.length === 0) return;
-  const { companyId, now } = write;
+/** From here on the month is every account's, and imported figures in it count. */
+export async function storeImportedMonth(write: Write, month: Month): Promise<void> {
   await write.db
     .insertInto('importedMonths')
-    .values(months.map(({ month, enteredAt = now }) => ({ companyId, month, enteredAt })))
-    .onConflict((conflict) =>
-      conflict
-        .columns(['companyId', 'month'])
-        .doUpdateSet((eb) => ({ enteredAt: eb.ref('excluded.enteredAt') })),
-    )
+    .values({ companyId: write.companyId, month })
+    .onConflict((conflict) => conflict.doNothing())
     .execute();
   await markDue(write, accountsWithFigures(write));
 }
 
-/** Their imported figures stop counting. The caller removes those, a part in each write. */
-export async function removeImportedMonths(write: Write, months: Month[]): Promise<void> {
-  if (months.length === 0) return;
+export async function removeImportedMonth(write: Write, month: Month): Promise<void> {
   await write.db
     .deleteFrom('importedMonths')
     .where('companyId', '=', write.companyId)
-    .where('month', '=', anyOf(months))
+    .where('month', '=', month)
     .execute();
   await markDue(write, accountsWithFigures(write));
 }

@@ -23,7 +23,8 @@ export function MonthsTable({ months, onEdit }: MonthsTableProps): ReactNode {
 
   function describe({ month, source, isCounted }: RevenueMonth): string {
     if (isCounted) return SOURCES[source];
-    return `${SOURCES[source]}, ${month < currentMonth ? 'not counted' : 'counts once it has ended'}`;
+    const willCount = source === 'typed' && month >= currentMonth;
+    return `${SOURCES[source]}, ${willCount ? 'counts once it has ended' : 'not counted'}`;
   }
 
   const columns: Column<RevenueMonth>[] = [

@@ -1,6 +1,6 @@
 import { Button, Group, Skeleton, Stack, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
-import { formatMonth, type Month } from '@tracking/domain/month';
+import { formatMonth, monthOf, type Month } from '@tracking/domain/month';
 import { can } from '@tracking/domain/permissions';
 import type { Account } from '@tracking/domain/schemas/account';
 import type { RevenueMonth } from '@tracking/domain/schemas/revenue';
@@ -8,6 +8,7 @@ import { useState, type ReactNode } from 'react';
 import { failureOf } from '../../../common/api-failure.ts';
 import { useApiQuery } from '../../store/use-api-query.ts';
 import { useIdentity } from '../../store/use-identity.ts';
+import { useToday } from '../../store/use-today.ts';
 import { Notice } from '../../ui/notice.tsx';
 import { Panel } from '../../ui/panel.tsx';
 import { Problem } from '../../ui/problem.tsx';
@@ -81,7 +82,10 @@ export function RevenuePanel({ account }: { account: Account }): ReactNode {
 }
 
 function EarlyMonthsNotice({ months }: { months: RevenueMonth[] }): ReactNode {
-  const early = months.filter(({ isCounted, wasEnteredEarly }) => isCounted && wasEnteredEarly);
+  const currentMonth = monthOf(useToday());
+  const early = months.filter(
+    ({ month, wasEnteredEarly }) => wasEnteredEarly && month < currentMonth,
+  );
   if (early.length === 0) return null;
   return (
     <Notice>

@@ -9,7 +9,7 @@ import type { Services } from '../../../services.ts';
 import { addUp } from '../../revenue/hand-over-figures.ts';
 import { readImportedMonths } from '../../revenue/read-figures.ts';
 import { refreshCompanyRevenue } from '../../revenue/revenue-job.ts';
-import { removeFigures, storeFigures, storeImportedMonths } from '../../revenue/store-figures.ts';
+import { removeFigures, storeFigures, storeImportedMonth } from '../../revenue/store-figures.ts';
 import { lockImport, updateImport, type ImportKey, type StoredImport } from '../stored-imports.ts';
 import { byPresentAccount } from './follow-merges.ts';
 import { readMonthState, selectMonths, type MonthPlan, type MonthState } from './planned-months.ts';
@@ -26,7 +26,7 @@ export async function checkMonthsToChange(db: Database, stored: StoredImport): P
   );
   if (toChange.length === 0) return;
   const imported = await readImportedMonths({ db, companyId: stored.companyId });
-  const gone = toChange.find(({ month }) => !imported.some((other) => other.month === month));
+  const gone = toChange.find(({ month }) => !imported.includes(month));
   if (!gone) return;
   const name = formatMonth(gone.month, 'en-US');
   throw errors.conflict(
@@ -94,7 +94,7 @@ async function commitMonth(
 async function storeMonth(
   write: Write,
   month: Month,
-  { action, figures, keptIds }: MonthPlan,
+  { action, figures, keptIds, isUnfinished }: MonthPlan,
   before: MonthState,
 ): Promise<void> {
   const entry = { month, isTyped: false, enteredAt: write.now };
@@ -113,7 +113,7 @@ async function storeMonth(
     await removeFigures(write, lacking);
   }
   await storeFigures(write, [...byAccount.values()]);
-  if (action !== 'change') await storeImportedMonths(write, [{ month }]);
+  if (action !== 'change' && !isUnfinished) await storeImportedMonth(write, month);
 }
 
 async function finish(write: Write, key: ImportKey): Promise<void> {

@@ -121,7 +121,10 @@ function optionsFor(run: Run): (Question['options'][number] & { value: MonthActi
   const it = months.length === 1 ? 'it' : 'them';
   const leaveOut = { value: 'leaveOut', label: `Leave ${it} out` } as const;
   if (topic === 'unfinished') {
-    return [leaveOut, { value: 'replace', label: 'Import it now, and again when it is over' }];
+    return [
+      leaveOut,
+      { value: 'replace', label: 'Show it now, and count it once I import it whole' },
+    ];
   }
   if (!isImported) {
     return [leaveOut, { value: 'replace', label: `Nothing is missing: import ${it}` }];

@@ -34,7 +34,10 @@ export async function createCustomerFinder(
     const parent = parentName ? byName.get(nameKey(parentName)) : undefined;
     // An account that is called "Birch Markets:North Store" is meant to be apart from its parent.
     const isApart = name.includes(':') && own;
-    const found = isApart ? (numbered ?? own) : (parent ?? numbered ?? own);
+    // Ignoring a group does not ignore the accounts that are listed under it.
+    const ownAccount = [numbered, own].find((customer) => customer?.account);
+    const byParent = parent?.account ? parent : (ownAccount ?? parent);
+    const found = isApart ? (numbered ?? own) : (byParent ?? own);
     if (found && !found.unknown) return found;
 
     const askedName = found && found === own ? name : (parentName ?? name);

@@ -1,3 +1,4 @@
+import { monthIn } from '@tracking/domain/month';
 import type { Account } from '@tracking/domain/schemas/account';
 import type { Import } from '@tracking/domain/schemas/import';
 import type { RevenueName } from '@tracking/domain/schemas/import-revenue';
@@ -15,6 +16,7 @@ import type { Person } from '../../../../testing/person.ts';
 import { answer, storedFigures } from '../../../../testing/revenue-imports.ts';
 import { server } from '../../../../testing/server-of-this-file.ts';
 import { writeCompany } from '../../../db/write.ts';
+import { getAccountRevenue } from '../../revenue/read-revenue.ts';
 import { storeFigures } from '../../revenue/store-figures.ts';
 
 const REPORT = [
@@ -74,6 +76,47 @@ test("the preview ties what is imported, ignored and rejected to the file's tota
     { importedCents: 100, ignoredCents: 200, rejectedCents: 400, fileCents: 700 },
     { importedCents: 100, ignoredCents: 0, rejectedCents: 0, fileCents: 900 },
   ]);
+});
+
+test.each([
+  ['leaveOut', {}],
+  ['rows', { 'Ash 2025-10': 100 }],
+])("rows that do not add up to the file's total are asked about: %s", async (reply, figures) => {
+  const { admin } = await company();
+
+  await importWith(admin, october('Ash,100', 'TOTAL,90'), reply);
+
+  expect(await storedFigures(admin)).toEqual(figures);
+});
+
+test('a total that differs only by rounding to whole dollars raises no question', async () => {
+  const { admin } = await company();
+  const list = october('Ash,1', 'Elm,1', 'TOTAL,3');
+
+  expect((await previewList(admin, 'revenue', list)).questions).toEqual([]);
+});
+
+test('a month that was imported before its end does not count after it', async () => {
+  const { admin, ash } = await company();
+  await importOctober(admin, 'Ash,100');
+  const currentMonth = monthIn('UTC', server.clock.now());
+  await importWith(admin, [`Customer,${currentMonth}`, 'Ash,1'], 'replace');
+
+  const later = '2099-01-01T00:00:00.000Z';
+  const revenue = await getAccountRevenue(server.db, admin.company, later, ash.id);
+
+  expect(revenue.annualRevenueCents).toBe(120_000);
+  expect(revenue.months.at(-1)).toMatchObject({ isCounted: false, wasEnteredEarly: true });
+});
+
+test('ignoring a group does not ignore an account that is listed under it', async () => {
+  const { admin } = await company();
+  const list = october('Oak Group,', '   Ash,5', '   Yew,2', 'Total Oak Group,7');
+  await importWith(admin, list, 'ignore');
+
+  await importList(admin, 'revenue', list);
+
+  expect(await storedFigures(admin)).toEqual({ 'Ash 2025-10': 5 });
 });
 
 test('a total of several months stores nothing', async () => {

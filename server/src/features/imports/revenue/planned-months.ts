@@ -1,10 +1,9 @@
 import type { Month } from '@tracking/domain/month';
 import type { MonthAction } from '@tracking/domain/schemas/import-revenue';
-import type { Instant } from '@tracking/domain/time';
 import type { SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../../db/database.ts';
 import type { DB } from '../../../db/tables.ts';
-import type { StoredFigure } from '../../revenue/read-figures.ts';
+import { readImportedMonths, type StoredFigure } from '../../revenue/read-figures.ts';
 import type { ImportKey } from '../stored-imports.ts';
 import type { Scope } from './present-accounts.ts';
 
@@ -14,12 +13,13 @@ export interface MonthPlan {
   figures: [accountId: string, cents: number][];
   /** These accounts have a rejected row, so having no figure in the file does not mean 0. */
   keptIds: string[];
+  /** Its figures are shown, but it is no imported month: it would be 0 for all who buy later in it. */
+  isUnfinished: boolean;
 }
 
 /** All that the company has for a month. */
 export interface MonthState {
-  /** Null unless it was imported for the whole company. */
-  importedAt: Instant | null;
+  isImported: boolean;
   figures: StoredFigure[];
 }
 
@@ -55,17 +55,12 @@ export function selectMonths(
 }
 
 export async function readMonthState({ db, companyId }: Scope, month: Month): Promise<MonthState> {
-  const imported = await db
-    .selectFrom('importedMonths')
-    .select('enteredAt')
-    .where('companyId', '=', companyId)
-    .where('month', '=', month)
-    .executeTakeFirst();
+  const importedMonths = await readImportedMonths({ db, companyId });
   const figures = await db
     .selectFrom('revenueFigures')
     .select(['accountId', 'month', 'cents', 'isTyped', 'enteredAt'])
     .where('companyId', '=', companyId)
     .where('month', '=', month)
     .execute();
-  return { importedAt: imported?.enteredAt ?? null, figures };
+  return { isImported: importedMonths.includes(month), figures };
 }

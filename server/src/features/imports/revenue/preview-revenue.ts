@@ -20,7 +20,7 @@ import { readSales, type Sales } from './read-sales.ts';
 import { saveNamesToRemember } from './revenue-names.ts';
 import { isRejected, type SalesLine } from './sales-line.ts';
 import { loadStoredMonths, NOTHING_STORED } from './stored-months.ts';
-import { TieOut } from './tie-out.ts';
+import { mayTrustRows, TieOut } from './tie-out.ts';
 import { settleNames } from './unmatched-names.ts';
 
 const BATCH_SIZE = 2000;
@@ -62,6 +62,9 @@ export async function previewRevenue(
     isFileRead: list.questions.open.length === 0,
   };
   const actions = decideMonths(facts, list.questions.about('soldIn'));
+  if (!mayTrustRows(sales.lines, options.currency, list.questions.about('amountCents'))) {
+    for (const month of actions.keys()) actions.set(month, 'leaveOut');
+  }
 
   const nameColumn = list.fields.indexOf('accountName');
   const context = { customers, actions, skipRows, areNamesSettled: !isOpen, nameColumn };
@@ -96,9 +99,10 @@ function customersOf(
 
 /** By month and account. Every month that the file speaks of is there, if only with no figures. */
 function addUp(
-  { lines, columnPeriods }: Sales,
+  { lines, columnPeriods, problem }: Sales,
   customers: Map<SalesLine, Customer>,
 ): MonthFacts['figures'] {
+  if (problem) return new Map();
   const months = [
     ...columnPeriods.map(({ from }) => monthOf(from)),
     ...lines.flatMap(({ role, soldIn, whyIgnored }) =>
@@ -149,7 +153,7 @@ async function saveLines(
 }
 
 function plansOf(
-  { figures }: MonthFacts,
+  { figures, currentMonth }: MonthFacts,
   actions: Map<Month, MonthAction>,
   customers: Map<SalesLine, Customer>,
 ): Map<Month, MonthPlan> {
@@ -158,7 +162,8 @@ function plansOf(
   const plans = new Map<Month, MonthPlan>();
   for (const [month, action] of actions) {
     if (action === 'leaveOut') continue;
-    plans.set(month, { action, figures: [...(figures.get(month) ?? [])], keptIds });
+    const isUnfinished = month === currentMonth;
+    plans.set(month, { action, figures: [...(figures.get(month) ?? [])], keptIds, isUnfinished });
   }
   return plans;
 }

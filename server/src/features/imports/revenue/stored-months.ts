@@ -40,7 +40,7 @@ export async function loadStoredMonths(
     .execute();
 
   const stored = new Map(rows.map(({ month, ...row }) => [month, { ...row, isImported: false }]));
-  for (const { month } of await readImportedMonths(scope)) {
+  for (const month of await readImportedMonths(scope)) {
     stored.set(month, { ...NOTHING_STORED, ...stored.get(month), isImported: true });
   }
   return stored;

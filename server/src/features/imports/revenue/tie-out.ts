@@ -1,5 +1,8 @@
+import type { Ask } from '@tracking/domain/import/column';
+import { formatMoney } from '@tracking/domain/money';
 import type { Month } from '@tracking/domain/month';
 import type { Tie } from '@tracking/domain/schemas/import-revenue';
+import { ROUNDING_PER_ROW } from '../reading/customer-groups.ts';
 import { sumOf, type Amount, type SalesLine } from './sales-line.ts';
 
 export type Share = 'importedCents' | 'ignoredCents' | 'rejectedCents';
@@ -35,6 +38,34 @@ export class TieOut {
     this.byMonth.set(month, tie);
     return tie;
   }
+}
+
+/**
+ * Rows that do not add up to the file's own total have probably been misread, so the user is asked.
+ * An amount that cannot be read already explains a difference.
+ */
+export function mayTrustRows(lines: SalesLine[], currency: string, ask: Ask): boolean {
+  const { fileCents } = new TieOut(lines).total;
+  const sales = lines.filter(({ role }) => role === 'sale');
+  const hasUnreadAmount = sales.some(({ errors }) => errors.amountCents ?? errors.row);
+  if (fileCents === null || hasUnreadAmount) return true;
+
+  const amounts = sales.flatMap((line) => line.amounts);
+  const rowCents = sumOf(amounts);
+  const unitCents =
+    amounts.every(({ cents }) => cents % 100 === 0) && fileCents % 100 === 0 ? 100 : 1;
+  if (Math.abs(rowCents - fileCents) <= amounts.length * ROUNDING_PER_ROW * unitCents) return true;
+
+  const [rows, file] = [rowCents, fileCents].map((cents) => formatMoney(cents, currency));
+  const answer = ask('total', {
+    title: 'The file’s total',
+    message: `The rows add up to ${rows}, but the file’s own total is ${file}. Look for a subtotal that was taken for a customer, or a credit that was taken for a sale.`,
+    options: [
+      { value: 'leaveOut', label: 'Import nothing' },
+      { value: 'rows', label: 'The rows are right: import them' },
+    ],
+  });
+  return answer === 'rows';
 }
 
 function emptyTie(): Tie {

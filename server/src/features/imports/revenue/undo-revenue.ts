@@ -5,12 +5,7 @@ import type { Database } from '../../../db/database.ts';
 import { writeCompany, type Write } from '../../../db/write.ts';
 import type { Services } from '../../../services.ts';
 import { refreshCompanyRevenue } from '../../revenue/revenue-job.ts';
-import {
-  removeFigures,
-  removeImportedMonths,
-  storeFigures,
-  storeImportedMonths,
-} from '../../revenue/store-figures.ts';
+import { removeFigures, removeImportedMonth, storeFigures } from '../../revenue/store-figures.ts';
 import { lockImport, updateImport, type ImportKey, type StoredImport } from '../stored-imports.ts';
 import { byPresentAccount } from './follow-merges.ts';
 import { readMonthState, selectMonths, type MonthState } from './planned-months.ts';
@@ -88,6 +83,5 @@ async function restoreMonth(write: Write, month: Month, before: MonthState): Pro
   await removeFigures(write, added);
   await storeFigures(write, returning);
 
-  if (before.importedAt === null) await removeImportedMonths(write, [month]);
-  else await storeImportedMonths(write, [{ month, enteredAt: before.importedAt }]);
+  if (!before.isImported) await removeImportedMonth(write, month);
 }
