@@ -113,6 +113,25 @@ test('work counts only for the oldest task that it fits', () => {
   expect(statesOf(countWork([newer, taskOf()], [did('left', 'a', 2)]))).toEqual(['open', 'done']);
 });
 
+test('a task for any machine passes on one that a newer task names, once it has another', () => {
+  const named = taskOf({ id: 'newer', createdAt: minute(1), ...naming('a') });
+
+  const tasks = countWork([taskOf(), named], [did('left', 'a', 2), did('left', 'b', 3)]);
+
+  expect(tasks).toMatchObject([
+    { state: 'done', work: [{ assetId: 'b' }] },
+    { state: 'done', work: [{ assetId: 'a' }] },
+  ]);
+});
+
+test('a swap passes on a replacement that a newer delivery names, once it has another', () => {
+  const swap = taskOf({ kind: 'swap', ...naming('old') });
+  const delivery = taskOf({ id: 'newer', kind: 'deliver', createdAt: minute(1), ...naming('a') });
+  const work = [did('arrived', 'a', 2), did('left', 'old', 3), did('arrived', 'b', 4)];
+
+  expect(statesOf(countWork([swap, delivery], work))).toEqual(['done', 'done']);
+});
+
 test('a move from one customer to the next does a pickup and a delivery', () => {
   const delivery = taskOf({ id: 'delivery', kind: 'deliver', locationId: 'diner' });
   const { action, locationId, ...move } = did('left', 'a', 1);

@@ -1,23 +1,56 @@
 import type { Task, TaskFailure, TaskWork } from './schemas/task.ts';
 import type { Instant } from './time.ts';
 
+interface Tally {
+  task: Task;
+  counted: TaskWork[];
+}
+
 /**
  * Gives each piece of work to the oldest task that it fits, and returns the tasks, in the order
  * given, as that leaves them. It starts afresh and goes by the time of the work, so the order in
  * which work arrived makes no difference.
  */
 export function countWork(tasks: Task[], work: TaskWork[]): Task[] {
-  const tallies = tasks.map((task) => ({ task, counted: [] as TaskWork[] }));
+  const tallies = tasks.map((task): Tally => ({ task, counted: [] }));
   const oldestFirst = [...tallies].sort((a, b) => compareTasks(a.task, b.task));
 
   for (const piece of inOrderOfTime(work)) {
     const tally = oldestFirst.find(({ task, counted }) => fits(piece, task, counted));
-    tally?.counted.push(piece);
+    if (tally) tally.counted.push(piece);
+    else exchangeForNamedWork(piece, oldestFirst);
   }
   return tallies.map(({ task, counted }) => {
     const progress = progressOf(task, counted);
     return { ...task, ...progress, ...outcomeOf({ ...task, ...progress }) };
   });
+}
+
+/**
+ * A task that takes any machine may have taken one that a newer task names, and that task could then
+ * never be done. So it passes that work on, once spare work does as well in its place.
+ */
+function exchangeForNamedWork(spare: TaskWork, tallies: Tally[]): void {
+  const atSite = tallies.filter(({ task }) => task.locationId === spare.locationId);
+  for (const giver of atSite.filter(({ task }) => takesAnyMachine(task))) {
+    for (const taken of giver.counted.filter(({ action }) => action === spare.action)) {
+      const receiver = atSite.find(
+        ({ task, counted }) => task.assetIds.includes(taken.assetId) && fits(taken, task, counted),
+      );
+      if (receiver === undefined) continue;
+      const kept = giver.counted.filter((piece) => piece !== taken);
+      if (!fits(spare, giver.task, kept)) continue;
+
+      giver.counted = [...kept, spare];
+      receiver.counted = inOrderOfTime([...receiver.counted, taken]);
+      return;
+    }
+  }
+}
+
+/** A swap names only the machines that go out. */
+export function takesAnyMachine({ count, kind }: Task): boolean {
+  return count !== null || kind === 'swap';
 }
 
 export function workKey({ id, action }: Pick<TaskWork, 'id' | 'action'>): string {

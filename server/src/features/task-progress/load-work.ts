@@ -1,5 +1,5 @@
 import type { Task, TaskWork } from '@tracking/domain/schemas/task';
-import { workKey } from '@tracking/domain/task-progress';
+import { takesAnyMachine, workKey } from '@tracking/domain/task-progress';
 import { workOfMove, type MachineMove } from '@tracking/domain/task-work';
 import { earliest, type Instant } from '@tracking/domain/time';
 import { sql, type RawBuilder } from 'kysely';
@@ -100,7 +100,7 @@ async function loadService(write: Write, tasks: Task[]): Promise<MemberWork[]> {
 /** Those that the tasks name and, where any machine will do, all that were ever at the location. */
 function machineIdsSql(companyId: string, tasks: Task[]): RawBuilder<string[]> {
   const namedIds = tasks.flatMap(({ assetIds }) => assetIds);
-  const takingAny = tasks.filter(({ count, kind }) => count !== null || kind === 'swap');
+  const takingAny = tasks.filter(takesAnyMachine);
   return sql`${namedIds}::uuid[] || array(
     select asset_id from placements
     where company_id = ${companyId} and location_id = ${anyOf(takingAny.map((task) => task.locationId))}

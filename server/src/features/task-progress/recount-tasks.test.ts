@@ -94,6 +94,17 @@ test('work that closed one task is not counted again for the next', async () => 
   expect(await readTask(admin, newer)).toMatchObject({ state: 'open', doneCount: 1 });
 });
 
+test('a task that is done passes on a machine that a newer task names, when another leaves', async () => {
+  const { site, brewer } = await siteWithBrewer();
+  const older = await addOldTask(site);
+  const newer = await addOldTask(site, { assetIds: [brewer.id] }, 3);
+  await move(brewer, van, addDays(newer.createdAt, 1));
+
+  await move(await admin.addAsset(site), van);
+
+  expect([await stateOf(admin, older), await stateOf(admin, newer)]).toEqual(['done', 'done']);
+});
+
 test('work that arrives after its task was cancelled is stored, and leaves it so', async () => {
   const { site, brewer } = await siteWithBrewer();
   const task = await addOldTask(site);

@@ -80,7 +80,7 @@ export async function recountTasksAt(
   if (rows.length === 0) return;
 
   const ids = rows.map(({ id }) => id);
-  const before = await readTasks(write, ids);
+  const before = await readTasks(write, [...ids, ...(await findRivals(write, ids))]);
   const work = await loadWork(write, before);
   const summaries = new Set(before.map(summaryOf));
   const changed = countWork(before, work).filter((task) => !summaries.has(summaryOf(task)));
@@ -88,6 +88,21 @@ export async function recountTasksAt(
 
   await saveStates(write, changed);
   await saveWork(write, changed, work);
+}
+
+/** Other tasks that took the work on a machine that one of these names, and may yet pass it on. */
+async function findRivals({ db, companyId }: Write, taskIds: string[]): Promise<string[]> {
+  const { rows } = await sql<{ taskId: string }>`
+    select distinct work.task_id
+    from task_assets as named
+      join tasks on tasks.company_id = ${companyId} and tasks.id = named.task_id
+      join task_work as work on work.company_id = ${companyId} and work.asset_id = named.asset_id
+      join tasks as rival on rival.company_id = ${companyId} and rival.id = work.task_id
+    where named.company_id = ${companyId} and named.task_id = ${anyOf(taskIds)}
+      and rival.location_id = tasks.location_id and work.at >= tasks.created_at
+      and not rival.id = ${anyOf(taskIds)}
+  `.execute(db);
+  return rows.map(({ taskId }) => taskId);
 }
 
 function wasUnfinishedAt(time: Instant): RawBuilder<boolean> {
