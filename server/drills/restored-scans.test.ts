@@ -1,10 +1,12 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { findAssetByCode } from '../../app/src/phone/store/cache/read-assets.ts';
 import { recordReceipt } from '../../app/src/phone/store/receipts/record-receipt.ts';
+import { recordTaskFailure } from '../../app/src/phone/store/tasks/record-task-failure.ts';
 import { createAdmin } from '../testing/create-admin.ts';
 import type { Person } from '../testing/person.ts';
-import { receiptFor } from '../testing/receipts.ts';
+import { receiptFor, signFor } from '../testing/receipts.ts';
 import { createHost } from '../testing/restores/host.ts';
+import { addTask, readTask } from '../testing/tasks.ts';
 import { Phone } from './phone.ts';
 
 const cleanUp = new AsyncDisposableStack();
@@ -19,6 +21,12 @@ async function loseADay() {
   const site = await admin.addLocation();
   const brewer = await admin.addAsset(site);
   const grinder = await admin.addAsset(site);
+  const diner = await admin.addLocation({ email: 'pat@diner.example' });
+  const urn = await admin.addAsset(diner);
+  const pickup = await addTask(admin, diner, { assetIds: [urn.id] });
+  const delivery = await addTask(admin, diner, { kind: 'deliver' });
+  host.inbox.isDown = true;
+  const unmailed = await signFor(admin, diner, [urn], { mail: true });
   const driversPhone = new Phone();
   await driversPhone.signIn(driver);
   const backedUp = await driversPhone.scan(grinder);
@@ -36,18 +44,21 @@ async function loseADay() {
     plain: await driversPhone.scan(brewer, { photos: [photo] }),
     ofNewAsset: await driversPhone.scan(newAsset),
     move: await driversPhone.scan(grinder, { kind: 'move', movedToLocationId: newSite.id }),
+    pickup: await driversPhone.scan(urn, { kind: 'move', movedToLocationId: site.id }),
     byNewcomer: await newcomersPhone.scan(grinder),
   };
   expect(await admin.allScans()).toHaveLength(Object.keys(scanIds).length);
   await driversPhone.session.photoSender.send();
   expect(await admin.list(`/attachments?assetId=${brewer.id}`)).toHaveLength(1);
   await recordReceipt(driversPhone.session, receiptFor(site, [brewer]), null);
+  await recordTaskFailure(driversPhone.session, delivery.id, 'Closed for the day');
   await driversPhone.session.refresh();
-  expect(await admin.list('/receipts')).toHaveLength(1);
+  expect(await admin.list(`/receipts?locationId=${site.id}`)).toHaveLength(1);
   await server.stop('SIGKILL');
 
   const people = { admin, driver, driversPhone, newcomer, newcomersPhone };
-  return { ...people, backup, site, brewer, grinder, newAsset, scanIds, photo };
+  const loans = { pickup, delivery, unmailed };
+  return { ...people, ...loans, backup, site, brewer, grinder, newAsset, scanIds, photo };
 }
 
 let lost: Awaited<ReturnType<typeof loseADay>>;
@@ -120,7 +131,29 @@ test('a phone puts back the photo that it sent after the backup', async () => {
 });
 
 test('a phone puts back the receipt that was signed after the backup, once', async () => {
-  expect(await admin.list('/receipts')).toMatchObject([
+  expect(await admin.list(`/receipts?locationId=${lost.site.id}`)).toMatchObject([
     { locationId: lost.site.id, signerName: 'Dana Whitfield' },
   ]);
+});
+
+test('a receipt whose mail was waiting at the backup says that it is not sent', async () => {
+  expect(lost.unmailed.mailStatus).toBe('waiting');
+  expect(await admin.get(`/receipts/${lost.unmailed.id}`)).toMatchObject({
+    mailStatus: 'notSent',
+    mailProblem: expect.stringContaining('restored from a backup'),
+  });
+});
+
+test('a task that was done after the backup is done again', async () => {
+  expect(await readTask(admin, lost.pickup)).toMatchObject({
+    state: 'done',
+    work: [{ id: lost.scanIds.pickup }],
+  });
+});
+
+test('a task that could not be done after the backup says so again', async () => {
+  expect(await readTask(admin, lost.delivery)).toMatchObject({
+    state: 'failed',
+    failure: { reason: 'Closed for the day' },
+  });
 });
