@@ -14,6 +14,7 @@ import {
   type RecordedScan,
 } from './record-scan.ts';
 import type { Session } from './session.ts';
+import { listTasksAt } from './tasks/read-tasks.ts';
 
 /** The asset was changed, or seen elsewhere, after the reading that the decision rests on. */
 export class OutdatedReadingError extends Error {}
@@ -53,7 +54,37 @@ export async function planFollowUp(
   const { rawCode, typed, visitedLocationId } = scan;
   const draft = { assetId: asset.id, rawCode, typed, visitedLocationId, ...decision };
   const mayImprove = sendStatus === 'locating';
-  return { draft, scannedAt, fix: fixOf(scan), mayImprove };
+  const time = await notBeforeTasks(session, decision, asset, scannedAt);
+  return { draft, scannedAt: time, fix: fixOf(scan), mayImprove };
+}
+
+/**
+ * A task may be asked for between the reading and the move, and only later work counts for it. So
+ * the move is dated no earlier than the unfinished tasks at either of its ends.
+ */
+async function notBeforeTasks(
+  session: Session,
+  { movedToLocationId }: Decision,
+  asset: Asset,
+  scannedAt: Instant,
+): Promise<Instant> {
+  // An old reading must not overrule someone's later sighting.
+  const wasSeenSince = (asset.lastScannedAt ?? '') > scannedAt;
+  if (!movedToLocationId || wasSeenSince) return scannedAt;
+
+  const tasks = [
+    ...(await listTasksAt(session, asset.locationId)),
+    ...(await listTasksAt(session, movedToLocationId)),
+  ];
+  const newer = tasks.filter(
+    ({ closedAt, createdAt }) => closedAt === null && createdAt > scannedAt,
+  );
+  return (
+    newer
+      .map(({ createdAt }) => createdAt)
+      .sort()
+      .at(-1) ?? scannedAt
+  );
 }
 
 /** A scan of what was then an unknown tag names no asset, so it is found by its id. */
