@@ -25,6 +25,17 @@ test('Use my position corrects the pin, and leaves the unseen tax rate alone', a
   expect(saved).toMatchObject({ ...UPTOWN, useTaxRate: 8.875 });
 });
 
+test('an e-mail address for receipts is saved with the location', async () => {
+  const { admin, location, phone } = await editingFromUptown();
+
+  await fireEvent.changeText(screen.getByLabelText('E-mail'), 'pat@harbor.example');
+  await phone.saveForm();
+
+  expect(await admin.get(`/locations/${location.id}`)).toMatchObject({
+    email: 'pat@harbor.example',
+  });
+});
+
 test('Use my position says how far it moves the pin', async () => {
   const { phone } = await editingFromUptown();
 
