@@ -3,8 +3,10 @@ import { FIELD_LABELS, FIELDS_OF, RECORD_KINDS } from '@tracking/domain/import/f
 import { EXPORTS } from '@tracking/domain/schemas/export';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { companyWithOneAsset, emptyCompany } from '../../../testing/companies.ts';
+import { setDriver } from '../../../testing/delivery-routes.ts';
 import { csvRowsAt } from '../../../testing/exported-files.ts';
 import type { Person } from '../../../testing/person.ts';
+import { addTask } from '../../../testing/tasks.ts';
 import { metersNorthOf } from '../../../testing/values.ts';
 import { SITE_FIELDS } from '../imports/deciding/site-details.ts';
 
@@ -166,6 +168,26 @@ test('a change is told in the words of the change log', async () => {
     Record: 'Brewer (BR-001)',
     Details: 'Cost: $1,200.00 → $1,350.00',
   });
+});
+
+test('a task says what was asked, and who did it', async () => {
+  const { admin, location, asset } = await companyWithOneAsset();
+  await addTask(admin, location, { assetIds: [asset.id] });
+  await addTask(admin, location, { kind: 'service' });
+  await admin.scan(asset, { kind: 'move', locationId: (await admin.addLocation()).id });
+
+  expect(await csvRowsAt(admin, '/exports/tasks?state=done')).toMatchObject([
+    { Task: 'Pick up Brewer', 'Machines named': 'BR-001', 'Closed by': 'Ada Admin' },
+  ]);
+});
+
+test('a route has its driver and its figures', async () => {
+  const { admin, scanner } = await companyWithOneAsset({ location: { route: 'North' } });
+  await setDriver(admin, 'North', scanner);
+
+  expect(await csvRowsAt(admin, '/exports/routes')).toMatchObject([
+    { Route: 'North', Driver: 'Sam Scanner', Stops: '1', Due: '1', 'Scanned in time': '0' },
+  ]);
 });
 
 describe("Attention's lists", () => {

@@ -54,7 +54,7 @@ export async function listTasks(
   return { ...page, items: await readListedTasks(context, ids) };
 }
 
-function matchingTasks(
+export function matchingTasks(
   { db, company, now }: TaskContext,
   { state, late, kind, personId, accountId, locationId, assetId }: TaskFilter,
 ): SelectQueryBuilder<DB, 'tasks', object> {

@@ -7,6 +7,7 @@ import { useApiQuery } from '../../store/use-api-query.ts';
 import { useIdentity } from '../../store/use-identity.ts';
 import { hrefOf } from '../../store/use-url-state.ts';
 import { DataTable } from '../../ui/data-table.tsx';
+import { ExportMenu } from '../../ui/export-menu.tsx';
 import { Link } from '../../ui/link.tsx';
 import { PageHeader } from '../../ui/page-header.tsx';
 import { RefreshButton } from '../../ui/refresh-button.tsx';
@@ -32,6 +33,7 @@ export default function RoutesPage(): ReactNode {
             {countOf(report.unroutedCount, 'location')} on no route
           </Button>
         )}
+        {hasRoutes && <ExportMenu list={{ route: '/routes', filter: {} }} />}
         <RefreshButton />
       </PageHeader>
       {report && (hasRoutes ? <RouteList report={report} /> : <NoRoutes />)}
