@@ -64,7 +64,7 @@ test('the Tasks page says what closed a task', { tag: '@axe' }, async ({ page })
 
 test('a failed task is asked for again from Attention', async ({ page }) => {
   const { admin, scanner, location } = await companyWithOneAsset();
-  const task = await addTask(admin, location);
+  const task = await addTask(admin, location, { assigneeId: scanner.member.id });
   await sendFailures(scanner, [failureOf(task, { reason: 'Locked' })]);
   await openAs(page, admin, '/attention?group=failed-tasks');
   await expect(rows(page)).toHaveText([/“Locked”Sam Scanner/]);

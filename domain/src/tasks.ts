@@ -10,6 +10,19 @@ export function mayDoTask(member: Grants, kind: TaskKind): boolean {
   return can(member, kind === 'service' ? 'serviceAssets' : 'moveAssets');
 }
 
+/**
+ * A report takes a task off its person's day, so it is only for that person and for those who could
+ * have done the work in their place.
+ */
+export function mayReportFailure(
+  member: Grants & { id: string },
+  { kind, assigneeId }: Pick<Task, 'kind' | 'assigneeId'>,
+  { drivesItsRoute }: { drivesItsRoute: boolean },
+): boolean {
+  const isOwn = assigneeId === null ? drivesItsRoute : assigneeId === member.id;
+  return isOwn || mayDoTask(member, kind);
+}
+
 /** A failed task waits for the office, so it is not late as well. */
 export function isLate(
   { state, dueOn }: Pick<Task, 'state' | 'dueOn'>,

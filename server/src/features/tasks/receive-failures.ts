@@ -1,3 +1,4 @@
+import type { Member } from '@tracking/domain/schemas/member';
 import type { ScanResult } from '@tracking/domain/schemas/scan';
 import {
   newTaskFailureSchema,
@@ -5,10 +6,12 @@ import {
   type Task,
 } from '@tracking/domain/schemas/task';
 import { describeTask } from '@tracking/domain/task-words';
+import { mayReportFailure } from '@tracking/domain/tasks';
 import { logChanges } from '../../db/change-log.ts';
 import { anyOf } from '../../db/conditions.ts';
 import type { Write } from '../../db/write.ts';
 import { errors, fieldErrorsOf } from '../../errors.ts';
+import { routeDriverAt } from '../locations/route-drivers.ts';
 import { clientIdOf, findStoredIds } from '../scans/batches.ts';
 import { updateTasks } from '../task-progress/follow-records.ts';
 import { readTasks } from '../task-progress/read-tasks.ts';
@@ -23,7 +26,7 @@ interface Report {
 /** Answers a batch report by report. One about a task that is closed by now is stored all the same. */
 export async function receiveFailures(
   write: Write,
-  memberId: string,
+  member: Member,
   batch: unknown[],
 ): Promise<ScanResult[]> {
   const entries = batch.map((input) => ({
@@ -34,6 +37,7 @@ export async function receiveFailures(
   const knownIds = await findStoredIds(write, 'taskFailures', valid);
   const taskIds = valid.map(({ taskId }) => taskId);
   const tasks = await readTasks(write, taskIds);
+  const onOwnRoutes = await findOnRoutesOf(write, member, taskIds);
 
   const accepted: Report[] = [];
   const results: ScanResult[] = [];
@@ -47,6 +51,8 @@ export async function receiveFailures(
     } else if (task === undefined) {
       const error = errors.unknownReference('taskId', 'task').body;
       results.push({ clientId, outcome: 'rejected', error });
+    } else if (!mayReportFailure(member, task, { drivesItsRoute: onOwnRoutes.has(task.id) })) {
+      results.push({ clientId, outcome: 'rejected', error: errors.forbidden().body });
     } else {
       knownIds.add(parsed.data.clientId);
       accepted.push({ failure: parsed.data, task });
@@ -54,8 +60,20 @@ export async function receiveFailures(
     }
   }
 
-  if (accepted.length > 0) await storeReports(write, memberId, accepted);
+  if (accepted.length > 0) await storeReports(write, member.id, accepted);
   return results;
+}
+
+/** Those of the tasks that are on a route that the member drives. */
+async function findOnRoutesOf(write: Write, member: Member, ids: string[]): Promise<Set<string>> {
+  const tasks = await write.db
+    .selectFrom('tasks')
+    .select('id')
+    .where('companyId', '=', write.companyId)
+    .where('id', '=', anyOf(ids))
+    .where(routeDriverAt(write.companyId, 'tasks.locationId'), '=', member.id)
+    .execute();
+  return new Set(tasks.map(({ id }) => id));
 }
 
 async function storeReports(write: Write, memberId: string, reports: Report[]): Promise<void> {

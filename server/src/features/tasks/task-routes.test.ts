@@ -5,6 +5,7 @@ import type { ListedTask } from '@tracking/domain/schemas/task';
 import { addMinutes } from '@tracking/domain/time';
 import { expect, test } from 'vitest';
 import { companyWithOneAsset } from '../../../testing/companies.ts';
+import { setDriver } from '../../../testing/delivery-routes.ts';
 import { addTask, failureOf, readTask, sendFailures, stateOf } from '../../../testing/tasks.ts';
 
 async function companyWithTask() {
@@ -101,8 +102,9 @@ test('Attention has a late task and a failed one, each in one group', async () =
   });
 });
 
-test('any member can say why a task could not be done', async () => {
-  const { admin, scanner, task } = await companyWithTask();
+test('its person can say why a task could not be done, even with no permission to do it', async () => {
+  const { admin, scanner, location } = await companyWithOneAsset();
+  const task = await addTask(admin, location, { assigneeId: scanner.member.id });
 
   await sendFailures(scanner, [failureOf(task, { reason: 'Locked' })]);
 
@@ -112,33 +114,50 @@ test('any member can say why a task could not be done', async () => {
   });
 });
 
+test('the driver of its route can say why a task that names nobody could not be done', async () => {
+  const { admin, scanner, location } = await companyWithOneAsset({ location: { route: 'North' } });
+  await setDriver(admin, 'North', scanner);
+  const task = await addTask(admin, location);
+
+  expect(await sendFailures(scanner, [failureOf(task)])).toMatchObject([{ outcome: 'saved' }]);
+});
+
+test("a bookkeeper cannot fail someone else's task", async () => {
+  const { admin, task } = await companyWithTask();
+  const bookkeeper = await admin.addMember({ canViewReports: true });
+
+  const results = await sendFailures(bookkeeper, [failureOf(task)]);
+
+  expect(results).toMatchObject([{ outcome: 'rejected', error: { code: 'forbidden' } }]);
+});
+
 test('each report of a batch is answered by itself', async () => {
-  const { scanner, task } = await companyWithTask();
+  const { admin, task } = await companyWithTask();
   const report = failureOf(task);
   const bad = [failureOf(task, { reason: ' ' }), failureOf({ id: randomUUID() })];
 
-  const results = await sendFailures(scanner, [...bad, report, report]);
+  const results = await sendFailures(admin, [...bad, report, report]);
 
   const outcomes = results.map(({ outcome }) => outcome);
   expect(outcomes).toEqual(['rejected', 'rejected', 'saved', 'duplicate']);
 });
 
 test('a report from before the office asked again does not fail the task again', async () => {
-  const { admin, scanner, task } = await companyWithTask();
+  const { admin, task } = await companyWithTask();
   const failedAt = addMinutes(task.createdAt, -1);
-  await sendFailures(scanner, [failureOf(task, { failedAt })]);
+  await sendFailures(admin, [failureOf(task, { failedAt })]);
   await admin.call('POST', `/tasks/${task.id}/reopen`, { dueOn: '2999-01-01' });
 
-  await sendFailures(scanner, [failureOf(task, { failedAt })]);
+  await sendFailures(admin, [failureOf(task, { failedAt })]);
 
   expect(await readTask(admin, task)).toMatchObject({ state: 'open', dueOn: '2999-01-01' });
 });
 
 test('a report does not reopen a task that was cancelled meanwhile', async () => {
-  const { admin, scanner, task } = await companyWithTask();
+  const { admin, task } = await companyWithTask();
   await admin.call('POST', `/tasks/${task.id}/cancel`);
 
-  expect(await sendFailures(scanner, [failureOf(task)])).toMatchObject([{ outcome: 'saved' }]);
+  expect(await sendFailures(admin, [failureOf(task)])).toMatchObject([{ outcome: 'saved' }]);
 
   expect(await stateOf(admin, task)).toBe('cancelled');
 });

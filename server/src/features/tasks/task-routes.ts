@@ -169,7 +169,7 @@ export function taskRoutes(api: Api, services: Services): void {
     },
     handler: async ({ caller: { member }, body }) => ({
       results: await writeCompany(services, member, (write) =>
-        receiveFailures(write, member.id, body),
+        receiveFailures(write, member, body),
       ),
     }),
   });

@@ -55,11 +55,11 @@ interface TaskActionsProps {
 
 function TaskActions({ detail, onReport }: TaskActionsProps): ReactNode {
   const router = useRouter();
-  const { task, site, isBeingVisited } = detail;
+  const { task, site, isBeingVisited, mayReport } = detail;
 
   return (
     <>
-      {task.closedAt === null && (
+      {task.closedAt === null && mayReport && (
         <Button label="Could not do it" variant="plain" onPress={() => onReport(task)} />
       )}
       <ButtonRow>
