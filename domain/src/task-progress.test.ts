@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import type { Task, TaskMachine, TaskWork } from './schemas/task.ts';
 import { countWork, withUnsentWork, workKey } from './task-progress.ts';
-import { workOfMove } from './task-work.ts';
+import { workOfMove, type RecordedWork } from './task-work.ts';
 import { TASK_KINDS } from './tasks.ts';
 import { addMinutes } from './time.ts';
 
@@ -52,8 +52,8 @@ function did(
   action: TaskWork['action'],
   assetId: string,
   at: number,
-  fields: Partial<TaskWork> = {},
-): TaskWork {
+  fields: Partial<RecordedWork> = {},
+): RecordedWork {
   const usual = { locationId: 'cafe', category: 'Brewer', isReplacement: false };
   return { id: `${assetId} at ${at}`, action, assetId, at: minute(at), ...usual, ...fields };
 }
@@ -67,6 +67,7 @@ function statesOf(tasks: Task[]): string[] {
 }
 
 const FAILURE = { failedAt: minute(1), reason: 'Closed', memberName: 'Dee' };
+const ON_VISIT = { isOnVisit: true };
 const GRINDER = { category: 'Grinder' };
 
 test.each([
@@ -107,6 +108,33 @@ test('a machine that is moved twice counts as one', () => {
   expect(task).toMatchObject({ state: 'open', doneCount: 1, wantedCount: 3 });
 });
 
+test.each<[string, RecordedWork, string]>([
+  ['at once, on a visit', did('arrived', 'a', 5, ON_VISIT), 'open'],
+  ['hours later', did('arrived', 'a', 300, ON_VISIT), 'done'],
+  ['on no visit', did('arrived', 'a', 5), 'done'],
+])('a machine that is put back %s leaves its pickup as it should', (_, putBack, state) => {
+  expect(after(naming('a'), did('left', 'a', 1), putBack)?.state).toBe(state);
+});
+
+test('a pickup of any one machine is done when two are picked up and the first is put back', () => {
+  const work = [did('left', 'a', 1), did('left', 'b', 2), did('arrived', 'a', 3, ON_VISIT)];
+
+  expect(after({}, ...work)).toMatchObject({ state: 'done', work: [{ assetId: 'b' }] });
+});
+
+test('a delivery that is taken away again on the visit is still to do', () => {
+  const work = [did('arrived', 'a', 1), did('left', 'a', 5, ON_VISIT)];
+
+  expect(after({ kind: 'deliver' }, ...work)?.state).toBe('open');
+});
+
+test('a pickup that was asked for does not take back the delivery before it', () => {
+  const delivery = taskOf({ id: 'delivery', kind: 'deliver' });
+  const work = [did('arrived', 'a', 1), did('left', 'a', 5, ON_VISIT)];
+
+  expect(statesOf(countWork([delivery, taskOf()], work))).toEqual(['done', 'done']);
+});
+
 test('work counts only for the oldest task that it fits', () => {
   const newer = taskOf({ id: 'newer', createdAt: minute(1) });
 
@@ -135,7 +163,8 @@ test('a swap passes on a replacement that a newer delivery names, once it has an
 test('a move from one customer to the next does a pickup and a delivery', () => {
   const delivery = taskOf({ id: 'delivery', kind: 'deliver', locationId: 'diner' });
   const { action, locationId, ...move } = did('left', 'a', 1);
-  const work = workOfMove({ ...move, fromLocationId: 'cafe', toLocationId: 'diner' });
+  const places = { fromLocationId: 'cafe', toLocationId: 'diner', visitedLocationId: null };
+  const work = workOfMove({ ...move, ...places });
 
   expect(statesOf(countWork([taskOf(), delivery], work))).toEqual(['done', 'done']);
 });
@@ -218,6 +247,7 @@ const anyWork = fc.record({
   assetId: anyAssetId,
   category: fc.constantFrom(null, 'Brewer', 'Grinder'),
   isReplacement: fc.boolean(),
+  isOnVisit: fc.boolean(),
 });
 
 function withIds<Item>(items: Item[]): (Item & { id: string })[] {
@@ -255,7 +285,9 @@ test('no work counts twice', async () => {
 
 test('a phone that lays its later work over the tasks sees what the server will', async () => {
   await fc.assert(
-    fc.property(anyTasks, anyDaysWork, (tasks, work) => {
+    fc.property(anyTasks, anyDaysWork, (tasks, given) => {
+      // Only the server knows what spare work can stand in for a move that is taken back.
+      const work = given.map((piece) => ({ ...piece, isOnVisit: false }));
       const synced = countWork(
         tasks,
         work.filter(({ at }) => at < minute(3)),

@@ -1,5 +1,9 @@
 import type { Task, TaskFailure, TaskWork } from './schemas/task.ts';
-import type { Instant } from './time.ts';
+import type { RecordedWork } from './task-work.ts';
+import { addMinutes, type Instant } from './time.ts';
+
+/** How long after a move a member who is still on site can take it back. */
+export const MINUTES_TO_TAKE_BACK = 120;
 
 interface Tally {
   task: Task;
@@ -11,19 +15,46 @@ interface Tally {
  * given, as that leaves them. It starts afresh and goes by the time of the work, so the order in
  * which work arrived makes no difference.
  */
-export function countWork(tasks: Task[], work: TaskWork[]): Task[] {
-  const tallies = tasks.map((task): Tally => ({ task, counted: [] }));
-  const oldestFirst = [...tallies].sort((a, b) => compareTasks(a.task, b.task));
-
-  for (const piece of inOrderOfTime(work)) {
-    const tally = oldestFirst.find(({ task, counted }) => fits(piece, task, counted));
-    if (tally) tally.counted.push(piece);
-    else exchangeForNamedWork(piece, oldestFirst);
-  }
-  return tallies.map(({ task, counted }) => {
+export function countWork(tasks: Task[], work: RecordedWork[]): Task[] {
+  return tallyWork(tasks, inOrderOfTime(work)).map(({ task, counted }) => {
     const progress = progressOf(task, counted);
     return { ...task, ...progress, ...outcomeOf({ ...task, ...progress }) };
   });
+}
+
+function tallyWork(tasks: Task[], work: RecordedWork[]): Tally[] {
+  const tallies = tasks.map((task): Tally => ({ task, counted: [] }));
+  const oldestFirst = [...tallies].sort((a, b) => compareTasks(a.task, b.task));
+
+  for (const piece of work) {
+    const tally = oldestFirst.find(({ task, counted }) => fits(piece, task, counted));
+    if (tally) {
+      tally.counted.push(piece);
+      continue;
+    }
+    const takenBack = findTakenBack(piece, oldestFirst);
+    if (takenBack) {
+      // Other work may count in its place, so the count starts again without the two.
+      const rest = work.filter((other) => other !== piece && other !== takenBack);
+      return tallyWork(tasks, rest);
+    }
+    exchangeForNamedWork(piece, oldestFirst);
+  }
+  return tallies;
+}
+
+/** The pickup of a machine that is now put back on the visit, or the other way round. */
+function findTakenBack(spare: RecordedWork, tallies: Tally[]): TaskWork | undefined {
+  if (!spare.isOnVisit) return undefined;
+  const since = addMinutes(spare.at, -MINUTES_TO_TAKE_BACK);
+
+  return tallies
+    .flatMap(({ counted }) => counted)
+    .find(({ assetId, locationId, action, at }) => {
+      if (assetId !== spare.assetId || locationId !== spare.locationId || at < since) return false;
+      if (action === 'left') return spare.action === 'arrived';
+      return action !== 'serviced' && spare.action === 'left';
+    });
 }
 
 /**
@@ -58,7 +89,7 @@ export function workKey({ id, action }: Pick<TaskWork, 'id' | 'action'>): string
 }
 
 /** Of work that is given twice, the last copy is kept. */
-function inOrderOfTime(work: TaskWork[]): TaskWork[] {
+function inOrderOfTime(work: RecordedWork[]): RecordedWork[] {
   const byKey = new Map(work.map((piece) => [workKey(piece), piece]));
   return [...byKey.values()].sort((a, b) => compare(a.at + workKey(a), b.at + workKey(b)));
 }
@@ -158,7 +189,7 @@ function outcomeOf(task: Task): Pick<Task, 'state' | 'closedAt'> {
  */
 export function withUnsentWork(
   tasks: Task[],
-  work: TaskWork[],
+  work: RecordedWork[],
   failures: (TaskFailure & { taskId: string })[],
 ): Task[] {
   const reported = tasks.map((task) => {

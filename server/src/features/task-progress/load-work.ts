@@ -1,6 +1,6 @@
-import type { Task, TaskWork } from '@tracking/domain/schemas/task';
+import type { Task } from '@tracking/domain/schemas/task';
 import { takesAnyMachine, workKey } from '@tracking/domain/task-progress';
-import { workOfMove, type MachineMove } from '@tracking/domain/task-work';
+import { workOfMove, type MachineMove, type RecordedWork } from '@tracking/domain/task-work';
 import { earliest, type Instant } from '@tracking/domain/time';
 import { sql, type RawBuilder } from 'kysely';
 import { anyOf } from '../../db/conditions.ts';
@@ -12,7 +12,7 @@ interface ByMember {
   memberId: string | null;
 }
 
-export type MemberWork = TaskWork & ByMember;
+export type MemberWork = RecordedWork & ByMember;
 
 /** The work that might fit these tasks, but for that which counts for some other task. */
 export async function loadWork(write: Write, tasks: Task[]): Promise<MemberWork[]> {
@@ -55,7 +55,7 @@ async function loadMoves(write: Write, tasks: Task[]): Promise<MemberWork[]> {
     )
     select * from (
       select coalesce(scan_id::text, history.id::text) as id, history.asset_id, scans.member_id,
-        from_location_id, history.location_id as to_location_id,
+        from_location_id, history.location_id as to_location_id, scans.visited_location_id,
         ${categoryNameOf(companyId, 'assets.categoryId')} as category,
         coalesce(
           -- A backdated move knows only its day, and counts for a task made on that day.

@@ -1,20 +1,22 @@
 import type { Task } from '@tracking/domain/schemas/task';
-import { countWork, workKey } from '@tracking/domain/task-progress';
-import { earliest, type Instant } from '@tracking/domain/time';
+import { countWork, MINUTES_TO_TAKE_BACK, workKey } from '@tracking/domain/task-progress';
+import { addMinutes, earliest, type Instant } from '@tracking/domain/time';
 import { sql, type RawBuilder } from 'kysely';
 import { anyOf } from '../../db/conditions.ts';
 import type { Write } from '../../db/write.ts';
 import { loadWork, type MemberWork } from './load-work.ts';
 import { readTasks } from './read-tasks.ts';
 
-/** Call this when these assets' moves or service records changed from `since` on. */
+/** Call this when these assets' moves or service records changed from `changedAt` on. */
 export async function recountTasksOfAssets(
   write: Write,
   assetIds: string[],
-  since: Instant,
+  changedAt: Instant,
 ): Promise<void> {
   if (assetIds.length === 0) return;
   const { db, companyId } = write;
+  // A move may take back the one that has just closed a task.
+  const since = addMinutes(changedAt, -MINUTES_TO_TAKE_BACK);
   // A company that uses no tasks pays only for this query.
   const anyTask = await db
     .selectFrom('tasks')

@@ -3,6 +3,7 @@ import type { Asset } from '@tracking/domain/schemas/asset';
 import type { NewServiceRecord } from '@tracking/domain/schemas/service';
 import type { Task, TaskWork } from '@tracking/domain/schemas/task';
 import { withUnsentWork } from '@tracking/domain/task-progress';
+import type { RecordedWork } from '@tracking/domain/task-work';
 import { listOf, sql, type Sql } from '../../device/sql.ts';
 import { readServerRecords, replaceLocalRecords } from '../cache/apply-own-work.ts';
 import { hasIdOrCodeOf } from '../cache/read-assets.ts';
@@ -40,7 +41,7 @@ export async function applyTaskWork(session: Session, ownWork: OwnWork): Promise
 async function readTaskWork(
   { device, owner }: Session,
   { scans, serviceRecords }: OwnWork,
-): Promise<TaskWork[]> {
+): Promise<RecordedWork[]> {
   const moves = scans.filter(({ kind }) => kind === 'move');
   if (moves.length === 0 && serviceRecords.length === 0) return [];
 

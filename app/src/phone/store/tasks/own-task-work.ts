@@ -2,8 +2,7 @@ import type { CapturedScan } from '@tracking/domain/captured-scan';
 import { assetMatcher } from '@tracking/domain/scan-attribution';
 import type { Asset } from '@tracking/domain/schemas/asset';
 import type { NewServiceRecord } from '@tracking/domain/schemas/service';
-import type { TaskWork } from '@tracking/domain/schemas/task';
-import { workOfMove } from '@tracking/domain/task-work';
+import { workOfMove, type RecordedWork } from '@tracking/domain/task-work';
 import type { Instant } from '@tracking/domain/time';
 import { currentPlacement, isAfter, momentOf } from '@tracking/domain/tracking';
 
@@ -16,9 +15,9 @@ export interface UnsyncedWork {
 }
 
 /** The member's work in the terms that tasks count. `assets` are as the server last sent them. */
-export function taskWorkOf(assets: Asset[], unsynced: UnsyncedWork): TaskWork[] {
+export function taskWorkOf(assets: Asset[], unsynced: UnsyncedWork): RecordedWork[] {
   const assetOf = assetMatcher(assets);
-  const work: TaskWork[] = [];
+  const work: RecordedWork[] = [];
 
   function locationAt(asset: Asset, at: Instant): string {
     const lastMove = work.findLast(
@@ -41,6 +40,7 @@ export function taskWorkOf(assets: Asset[], unsynced: UnsyncedWork): TaskWork[] 
         isReplacement: unsynced.replacementIds.includes(move.id),
         fromLocationId: locationAt(asset, move.scannedAt),
         toLocationId: move.movedToLocationId,
+        visitedLocationId: move.visitedLocationId,
       }),
     );
   }

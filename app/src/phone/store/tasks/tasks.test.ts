@@ -100,6 +100,21 @@ describe('with no signal', () => {
   });
 });
 
+test('a pickup that the server has counted opens again when its machine is put back', async () => {
+  const { phone, asset, location, van, move, onPhone, onServer } = await phoneWithTask();
+  await move(asset, van);
+  await phone.goOnline();
+  await phone.goOffline();
+  phone.clock.skip(60_000);
+
+  const here = { movedToLocationId: location.id, visitedLocationId: location.id };
+  await phone.scan(asset, { kind: 'move', ...here });
+
+  expect(await onPhone()).toMatchObject({ state: 'open' });
+  await phone.goOnline();
+  expect(await onServer()).toMatchObject({ state: 'open', work: [] });
+});
+
 test('a task opens again when the server refuses the move that did it', async () => {
   const { admin, technician, phone, move, onPhone, asset, van } = await phoneWithTask();
   await move(asset, van);
