@@ -12,6 +12,8 @@ interface BadgeProps {
   spokenLabel?: string;
   /** Filled with its colour, to stand out from the badges beside it. */
   solid?: boolean;
+  /** Has no fill, for good news in a list, where trouble should stand out. */
+  quiet?: boolean;
 }
 
 export function Badge({
@@ -20,13 +22,18 @@ export function Badge({
   label,
   spokenLabel = label,
   solid,
+  quiet,
 }: BadgeProps): ReactNode {
   const { strong, soft } = useToneColors(tone);
   const { surface } = usePalette();
   const color = solid ? surface : strong;
   const backgroundColor = solid ? strong : soft;
   return (
-    <View accessible aria-label={spokenLabel} style={[styles.badge, { backgroundColor }]}>
+    <View
+      accessible
+      aria-label={spokenLabel}
+      style={[styles.badge, quiet ? styles.quiet : { backgroundColor }]}
+    >
       <Icon color={color} size={16} />
       <Text variant="label" color={color} style={styles.label}>
         {label}
@@ -50,6 +57,7 @@ const styles = StyleSheet.create({
     paddingVertical: 2,
     borderRadius: radius.sm,
   },
+  quiet: { paddingHorizontal: 0 },
   label: { flexShrink: 1 },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
 });

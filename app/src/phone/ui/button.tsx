@@ -9,7 +9,7 @@ interface ButtonProps {
   label: string;
   onPress: () => void;
   /** `overlay` is for use on top of the camera's picture. */
-  variant?: 'primary' | 'secondary' | 'plain' | 'overlay';
+  variant?: 'primary' | 'secondary' | 'plain' | 'destructive' | 'overlay';
   icon?: LucideIcon;
   large?: boolean;
   /** Takes its share of a `ButtonRow`. */
@@ -32,6 +32,7 @@ export function Button({
     primary: { backgroundColor: palette.accent, color: palette.onAccent },
     secondary: { backgroundColor: palette.accentSoft, color: palette.accent },
     plain: { backgroundColor: 'transparent', color: palette.accent },
+    destructive: { backgroundColor: palette.status.red.strong, color: palette.onAccent },
     overlay: { backgroundColor: cameraColors.control, color: cameraColors.text },
   }[variant];
 

@@ -22,6 +22,7 @@ export function Light({ of }: { of: DescribedLight }): ReactNode {
       tone={of.status}
       icon={STATUS_ICONS[of.status]}
       label={reason}
+      quiet={of.status === 'green'}
       spokenLabel={`${STATUS_NAMES[of.status]}: ${reason}`}
     />
   );

@@ -3,17 +3,19 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { space } from '../../common/tokens.ts';
 import { Text } from './text.tsx';
 import { TOUCH_TARGET, usePalette } from './theme.ts';
+import { useRoomForWords } from './use-room-for-words.ts';
 
 interface ListRowProps {
   title: string;
+  /** Never cut, since its end may be what tells two rows apart. */
   subtitle?: string | null;
-  /** A short fact at the right, such as a code or a distance. */
+  /** A short fact at the right, such as a code. It goes under the title sooner than be cut. */
   detail?: string | null;
   /** Goes before the words. */
   picture?: ReactNode;
   /** Goes under the words, such as a light. */
   children?: ReactNode;
-  /** For a list that must show many rows: less padding and a one-line title. Its subtitle is never cut. */
+  /** For a list that must show many rows: less padding and a one-line title. */
   dense?: boolean;
   onPress?: () => void;
 }
@@ -28,6 +30,7 @@ export function ListRow({
   onPress,
 }: ListRowProps): ReactNode {
   const palette = usePalette();
+  const titleRoom = useRoomForWords(150);
   const style = [
     styles.row,
     dense && styles.dense,
@@ -38,15 +41,17 @@ export function ListRow({
       {picture}
       <View style={styles.words}>
         <View style={styles.heading}>
-          <Text variant="strong" numberOfLines={dense ? 1 : 2} style={styles.title}>
+          <Text variant="strong" numberOfLines={dense ? 1 : 2} style={titleRoom}>
             {title}
           </Text>
-          <Text variant="small" muted numberOfLines={1} style={styles.detail}>
-            {detail}
-          </Text>
+          {detail ? (
+            <Text variant="small" muted style={styles.detail}>
+              {detail}
+            </Text>
+          ) : null}
         </View>
         {subtitle ? (
-          <Text variant="small" muted numberOfLines={dense ? undefined : 2}>
+          <Text variant="small" muted>
             {subtitle}
           </Text>
         ) : null}
@@ -84,8 +89,7 @@ const styles = StyleSheet.create({
   },
   dense: { paddingVertical: space.sm },
   words: { flex: 1 },
-  heading: { flexDirection: 'row', alignItems: 'baseline', gap: space.md },
-  title: { flex: 1 },
-  detail: { maxWidth: '40%', fontVariant: ['tabular-nums'] },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.md },
+  detail: { maxWidth: '100%', fontVariant: ['tabular-nums'] },
   extra: { marginTop: space.xs },
 });

@@ -2,11 +2,18 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from './text.tsx';
 
-export function Notes({ notes }: { notes: string | null }): ReactNode {
+interface NotesProps {
+  title?: string;
+  notes: string | null;
+}
+
+export function Notes({ title = 'Notes', notes }: NotesProps): ReactNode {
   if (!notes) return null;
   return (
     <View accessible>
-      <Text muted>Notes</Text>
+      <Text variant="small" muted>
+        {title}
+      </Text>
       <Text selectable>{notes}</Text>
     </View>
   );

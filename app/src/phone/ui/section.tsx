@@ -20,6 +20,6 @@ export function SectionHeading({ children }: { children: string }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  section: { gap: space.sm, padding: space.lg, borderBottomWidth: StyleSheet.hairlineWidth },
-  heading: { paddingHorizontal: space.lg, paddingTop: space.xl, paddingBottom: space.sm },
+  section: { gap: space.md, padding: space.lg, borderBottomWidth: StyleSheet.hairlineWidth },
+  heading: { paddingHorizontal: space.lg, paddingTop: space.lg, paddingBottom: space.sm },
 });

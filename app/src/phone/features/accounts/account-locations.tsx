@@ -7,8 +7,7 @@ import { Button, ButtonRow } from '../../ui/button.tsx';
 import { Section, SectionHeading } from '../../ui/section.tsx';
 import { Text } from '../../ui/text.tsx';
 import { FormLink } from '../shell/form-link.tsx';
-import { TotalsRow } from './totals-row.tsx';
-import { LocationFacts } from './location-facts.tsx';
+import { LocationTotalsRow } from './location-totals-row.tsx';
 
 // A chain has hundreds, which would bury its assets. The rest are on a screen of their own.
 export const LOCATIONS_SHOWN = 4;
@@ -19,55 +18,36 @@ interface AccountLocationsProps {
   locations: WithTotals<Location>[];
 }
 
-/** Most accounts have one location, so that one is shown in full. */
 export function AccountLocations({ account, locations }: AccountLocationsProps): ReactNode {
   const router = useRouter();
-  const accountId = account.id;
-  const only = locations.length === 1 ? locations[0] : undefined;
 
   return (
     <>
-      <SectionHeading>{only ? 'Location' : 'Locations'}</SectionHeading>
+      <SectionHeading>{locations.length === 1 ? 'Location' : 'Locations'}</SectionHeading>
       {locations.length === 0 && (
         <Section>
           <Text muted>No locations yet. Equipment is always assigned to one.</Text>
+          {account.active && (
+            <FormLink
+              label="Add location"
+              needs="addLocations"
+              href={`/location-form?accountId=${account.id}`}
+            />
+          )}
         </Section>
       )}
-      {only ? (
-        <Section>
-          <Text variant="strong">{only.name}</Text>
-          <LocationFacts location={only} />
-        </Section>
-      ) : (
-        locations
-          .slice(0, LOCATIONS_SHOWN)
-          .map((location) => (
-            <TotalsRow key={location.id} record={location} href={`/location/${location.id}`} />
-          ))
-      )}
-      <ButtonRow>
-        {locations.length > LOCATIONS_SHOWN && (
+      {locations.slice(0, LOCATIONS_SHOWN).map((location) => (
+        <LocationTotalsRow key={location.id} location={location} />
+      ))}
+      {locations.length > LOCATIONS_SHOWN && (
+        <ButtonRow>
           <Button
             label="All locations"
             variant="plain"
-            onPress={() => router.navigate(`/locations?accountId=${accountId}`)}
+            onPress={() => router.navigate(`/locations?accountId=${account.id}`)}
           />
-        )}
-        {only && (
-          <FormLink
-            label="Edit location"
-            needs="editLocations"
-            href={`/location-form?id=${only.id}`}
-          />
-        )}
-        {account.active && (
-          <FormLink
-            label="Add location"
-            needs="addLocations"
-            href={`/location-form?accountId=${accountId}`}
-          />
-        )}
-      </ButtonRow>
+        </ButtonRow>
+      )}
     </>
   );
 }

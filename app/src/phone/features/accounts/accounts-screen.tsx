@@ -1,5 +1,6 @@
 import Search from 'lucide-react-native/icons/search';
 import Store from 'lucide-react-native/icons/store';
+import Warehouse from 'lucide-react-native/icons/warehouse';
 import { useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { space } from '../../../common/tokens.ts';
@@ -9,6 +10,7 @@ import { usePullToRefresh } from '../../hooks/use-pull-to-refresh.ts';
 import { useCan, useSessionState } from '../../hooks/use-session.ts';
 import { listAccounts, readStorageTotals } from '../../store/cache/browse-accounts.ts';
 import { hasFinishedDownload } from '../../store/session.ts';
+import { Avatar } from '../../ui/avatar.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { NotDownloaded } from '../../ui/not-downloaded.tsx';
 import { QueryFallback } from '../../ui/query-fallback.tsx';
@@ -30,7 +32,13 @@ export function AccountsScreen(): ReactNode {
     <Screen edges={[]}>
       <FlatList
         data={accounts.query.data}
-        renderItem={({ item }) => <TotalsRow record={item} href={`/account/${item.id}`} />}
+        renderItem={({ item }) => (
+          <TotalsRow
+            record={item}
+            picture={<Avatar of={item.name} />}
+            href={`/account/${item.id}`}
+          />
+        )}
         onEndReached={accounts.showMore}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
@@ -50,6 +58,8 @@ export function AccountsScreen(): ReactNode {
             {inStorage && !isSearching && (
               <TotalsRow
                 record={{ name: 'Company storage', active: true, totals: inStorage }}
+                picture={<Avatar of={Warehouse} />}
+                isStorage
                 href="/locations"
               />
             )}

@@ -24,6 +24,7 @@ export function LightCounts({ counts }: { counts: StatusCounts }): ReactNode {
           tone={status}
           icon={STATUS_ICONS[status]}
           label={counts[status].toLocaleString()}
+          quiet={status === 'green'}
           spokenLabel={`${counts[status].toLocaleString()} ${status}`}
         />
       ))}

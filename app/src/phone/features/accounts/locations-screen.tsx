@@ -11,7 +11,7 @@ import { QueryFallback } from '../../ui/query-fallback.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { SearchField } from '../../ui/search-field.tsx';
 import { FormLink } from '../shell/form-link.tsx';
-import { TotalsRow } from './totals-row.tsx';
+import { LocationTotalsRow } from './location-totals-row.tsx';
 
 /** All of an account's locations or, with no account, the company's storage. */
 export function LocationsScreen(): ReactNode {
@@ -41,7 +41,7 @@ export function LocationsScreen(): ReactNode {
       </View>
       <FlatList
         data={locations.query.data}
-        renderItem={({ item }) => <TotalsRow record={item} href={`/location/${item.id}`} />}
+        renderItem={({ item }) => <LocationTotalsRow location={item} />}
         onEndReached={locations.showMore}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"

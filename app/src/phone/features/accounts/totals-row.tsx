@@ -11,11 +11,14 @@ import { useValueWords } from './use-value-words.ts';
 
 interface TotalsRowProps {
   record: AddressParts & { name: string; active: boolean; totals: AssetTotals };
+  picture: ReactNode;
+  /** Its assets are not on loan. */
+  isStorage?: boolean;
   href: Href;
 }
 
 /** An account or a location, with the lights and the value of the assets that it holds. */
-export function TotalsRow({ record, href }: TotalsRowProps): ReactNode {
+export function TotalsRow({ record, picture, isStorage, href }: TotalsRowProps): ReactNode {
   const router = useRouter();
   const value = useValueWords(record.totals);
 
@@ -24,11 +27,16 @@ export function TotalsRow({ record, href }: TotalsRowProps): ReactNode {
       title={record.name}
       subtitle={wholeAddress(record)}
       detail={record.active ? null : 'Inactive'}
+      picture={picture}
       onPress={() => router.navigate(href)}
     >
       <View style={styles.totals}>
         <LightCounts counts={record.totals} />
-        {value && <Text style={styles.figure}>{value.amount}</Text>}
+        {value?.amount ? (
+          <Text variant="small" muted style={styles.figure}>
+            <Text variant="label">{value.amount}</Text> {isStorage ? 'in stock' : 'on loan'}
+          </Text>
+        ) : null}
       </View>
       {value?.gap ? (
         <Text variant="small" muted style={styles.figure}>

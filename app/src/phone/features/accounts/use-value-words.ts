@@ -1,10 +1,11 @@
-import { formatMoney } from '@tracking/domain/money';
+import { formatWholeMoney } from '@tracking/domain/money';
 import { countOf } from '@tracking/domain/text';
 import { useCan, useSessionState } from '../../hooks/use-session.ts';
 import type { AssetTotals } from '../../store/cache/browse-accounts.ts';
 
 interface ValueWords {
-  amount: string;
+  /** Null when no asset has a cost. */
+  amount: string | null;
   /** What the amount leaves out, if anything. */
   gap: string | null;
 }
@@ -18,7 +19,7 @@ export function useValueWords(totals: AssetTotals): ValueWords | null {
   if (!maySeeCost || assetCount === 0) return null;
 
   return {
-    amount: withoutCost === assetCount ? 'Not known' : formatMoney(costCents, currency),
+    amount: withoutCost === assetCount ? null : formatWholeMoney(costCents, currency),
     gap: withoutCost === 0 ? null : `No cost for ${countOf(withoutCost, 'asset')}`,
   };
 }

@@ -1,3 +1,4 @@
+import { totalOfLights } from '@tracking/domain/light';
 import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
 import type { Status } from '@tracking/domain/schemas/tracking';
 import { useRef, useState, type ReactNode } from 'react';
@@ -17,14 +18,19 @@ import { AssetRow } from './asset-row.tsx';
 import { LightFilter } from './light-filter.tsx';
 import { NoAssets } from './no-assets.tsx';
 
+// A list as short as this is read sooner than searched.
+const MOST_WITHOUT_SEARCH = 8;
+
 interface AssetListProps {
   scope: AssetScope;
+  /** The rows leave out their place, which the screen already names. */
+  isOnePlace?: boolean;
   /** Goes above the search field, and scrolls with the list. */
   children: ReactNode;
 }
 
 /** The assets of the company, an account or a location, with a search and a filter by light. */
-export function AssetList({ scope, children }: AssetListProps): ReactNode {
+export function AssetList({ scope, isOnePlace, children }: AssetListProps): ReactNode {
   const list = useRef<FlatList<AssetWithStatus>>(null);
   const [searchTop, setSearchTop] = useState(0);
   const [text, setText] = useState('');
@@ -36,6 +42,11 @@ export function AssetList({ scope, children }: AssetListProps): ReactNode {
   const { data: counts } = useLocalQuery(['asset-counts', scope, text], (session) =>
     countMatchingAssets(session, { scope, text }),
   );
+
+  const isLong = counts !== undefined && totalOfLights(counts) > MOST_WITHOUT_SEARCH;
+  // Remembered, since the counts shrink as a search narrows the list.
+  const [hasSearch, setHasSearch] = useState(scope.of === 'company');
+  if (isLong && !hasSearch) setHasSearch(true);
 
   function makeRoomForResults(): void {
     list.current?.scrollToOffset({ offset: Math.max(0, searchTop - space.md) });
@@ -50,7 +61,9 @@ export function AssetList({ scope, children }: AssetListProps): ReactNode {
     <FlatList
       ref={list}
       data={assets.query.data}
-      renderItem={({ item }) => <AssetRow asset={item} place={placeWithin(scope, item)} />}
+      renderItem={({ item }) => (
+        <AssetRow asset={item} place={isOnePlace ? null : placeWithin(scope, item)} />
+      )}
       onEndReached={assets.showMore}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
@@ -59,19 +72,21 @@ export function AssetList({ scope, children }: AssetListProps): ReactNode {
       ListHeaderComponent={
         <>
           {children}
-          <View
-            style={styles.controls}
-            onLayout={({ nativeEvent }) => setSearchTop(nativeEvent.layout.y)}
-          >
-            <SearchField
-              label="Search assets"
-              placeholder="Name, code, serial or account"
-              value={text}
-              onChangeText={setText}
-              onFocus={makeRoomForResults}
-            />
-            {counts && <LightFilter counts={counts} selected={status} onSelect={setStatus} />}
-          </View>
+          {hasSearch && (
+            <View
+              style={styles.controls}
+              onLayout={({ nativeEvent }) => setSearchTop(nativeEvent.layout.y)}
+            >
+              <SearchField
+                label="Search assets"
+                placeholder="Name, code, serial or account"
+                value={text}
+                onChangeText={setText}
+                onFocus={makeRoomForResults}
+              />
+              {counts && <LightFilter counts={counts} selected={status} onSelect={setStatus} />}
+            </View>
+          )}
         </>
       }
       ListEmptyComponent={
@@ -83,9 +98,8 @@ export function AssetList({ scope, children }: AssetListProps): ReactNode {
   );
 }
 
-/** A row leaves out the account or location that the list's heading already names. */
-function placeWithin(scope: AssetScope, asset: AssetWithStatus): string | null | undefined {
-  if (scope.of === 'location') return null;
+/** A row leaves out the account that the list's heading already names. */
+function placeWithin(scope: AssetScope, asset: AssetWithStatus): string | undefined {
   return scope.of === 'account' ? asset.locationName : undefined;
 }
 

@@ -1,8 +1,8 @@
-import { fullPlaceName } from '@tracking/domain/place-name';
 import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ListRow } from '../../ui/list-row.tsx';
+import { placeName } from '../locations/site-words.ts';
 import { AssetPicture } from '../photos/asset-picture.tsx';
 import { AssetBadges } from './asset-badges.tsx';
 
@@ -15,7 +15,7 @@ interface AssetRowProps {
 
 export function AssetRow({
   asset,
-  place = fullPlaceName(asset.accountName, asset.locationName),
+  place = placeName(asset.accountName, asset.locationName),
   dense,
 }: AssetRowProps): ReactNode {
   const router = useRouter();

@@ -14,6 +14,7 @@ async function openBrewerAs(person: Person): Promise<Phone> {
 
 async function startDeleting(person: Person, reason: string): Promise<Phone> {
   const phone = await openBrewerAs(person);
+  await phone.tap('More actions');
   await phone.tap('Delete');
   await fireEvent.press(await screen.findByRole('radio', { name: reason }));
   return phone;
@@ -29,6 +30,16 @@ test('an asset last scanned 45 days ago is yellow', async () => {
   expect(screen.getByLabelText(/^Last seen: 45 days ago/)).toBeVisible();
 });
 
+test("a scan's time is shown in the company's zone", async () => {
+  const { admin, asset } = await companyWithOneAsset();
+  await admin.edit('/settings', { timeZone: 'Asia/Kathmandu' });
+  await admin.scan(asset, { scannedAt: `${daysAgo(3).slice(0, 10)}T10:00:00.000Z` });
+
+  await openBrewerAs(admin);
+
+  expect(screen.getByLabelText(/^Last seen: .* 3:45\sPM$/)).toBeVisible();
+});
+
 test('a scanner has no Edit or Delete, and the server refuses an edit', async () => {
   const { scanner, asset } = await companyWithOneAsset();
 
@@ -37,7 +48,7 @@ test('a scanner has no Edit or Delete, and the server refuses an edit', async ()
   const reply = await scanner.attempt('PUT', `/assets/${asset.id}`, edit);
 
   expect(screen.queryByRole('button', { name: 'Edit' })).not.toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: 'Delete' })).not.toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'More actions' })).not.toBeOnTheScreen();
   expect(reply.status).toBe(403);
 });
 

@@ -84,6 +84,7 @@ export function DeleteAssetSheet({ asset, onDeleted, onCancel }: DeleteAssetShee
       )}
       <Button
         label={isReplacing ? 'Replace with mine' : 'Delete asset'}
+        variant="destructive"
         large
         busy={deletion.isPending}
         onPress={() => void handleSubmit(confirmAndDelete)()}

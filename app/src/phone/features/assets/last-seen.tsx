@@ -1,5 +1,4 @@
 import { formatDistance } from '@tracking/domain/distance';
-import { fullPlaceName } from '@tracking/domain/place-name';
 import type { Asset } from '@tracking/domain/schemas/asset';
 import { lastScanOf, offSiteSpotOf } from '@tracking/domain/whereabouts';
 import Navigation from 'lucide-react-native/icons/navigation';
@@ -9,6 +8,7 @@ import { useLocalQuery } from '../../hooks/use-local-query.ts';
 import { readSeenAt } from '../../store/cache/read-locations.ts';
 import { Button } from '../../ui/button.tsx';
 import { Text } from '../../ui/text.tsx';
+import { placeName } from '../locations/site-words.ts';
 
 /** Where an asset was last seen and the way there, if that is not where it is assigned. */
 export function LastSeenElsewhere({ asset }: { asset: Asset }): ReactNode {
@@ -24,7 +24,7 @@ export function LastSeenElsewhere({ asset }: { asset: Asset }): ReactNode {
   return (
     <>
       {seenAt && (
-        <Text variant="strong">At {fullPlaceName(seenAt.accountName, seenAt.locationName)}</Text>
+        <Text variant="strong">At {placeName(seenAt.accountName, seenAt.locationName)}</Text>
       )}
       {offSiteM !== null && (
         <Text variant="small" muted>

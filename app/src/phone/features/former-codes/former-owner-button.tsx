@@ -1,6 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
 import { describeFormerOwner } from '@tracking/domain/former-codes';
-import { fullPlaceName } from '@tracking/domain/place-name';
 import type { Asset } from '@tracking/domain/schemas/asset';
 import type { NamedLocation } from '@tracking/domain/schemas/location';
 import { useRouter } from 'expo-router';
@@ -12,6 +11,7 @@ import { restoreAsset } from '../../store/delete-asset.ts';
 import { Button } from '../../ui/button.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { LocationPicker } from '../locations/location-picker.tsx';
+import { placeName } from '../locations/site-words.ts';
 
 interface FormerOwnerButtonProps {
   asset: Asset;
@@ -55,7 +55,7 @@ function RestoreButton({ asset, onRestored }: FormerOwnerButtonProps): ReactNode
   function askToRestore({ accountName, name }: NamedLocation): Promise<boolean> {
     return session.device.confirm({
       title: `Restore ${asset.name} (${asset.code})?`,
-      message: `${describeFormerOwner(asset)} It goes back to ${fullPlaceName(accountName, name)}.`,
+      message: `${describeFormerOwner(asset)} It goes back to ${placeName(accountName, name)}.`,
       confirmLabel: 'Restore',
       declineLabel: 'Not now',
     });

@@ -31,7 +31,11 @@ export function HistoryList({ asset, children }: HistoryListProps): ReactNode {
         'doneAt' in item ? (
           <ServiceRow entry={item} />
         ) : (
-          <HistoryRow entry={item} pinNumber={pinNumbers.get(item.id)} />
+          <HistoryRow
+            entry={item}
+            assignedLocationId={asset.locationId}
+            pinNumber={pinNumbers.get(item.id)}
+          />
         )
       }
       onEndReached={history.rest === 'more' ? history.loadRest : undefined}

@@ -1,5 +1,4 @@
 import { formatDistance, isGoodFix, pointOf } from '@tracking/domain/distance';
-import { fullPlaceName } from '@tracking/domain/place-name';
 import {
   describeOffSite,
   describeSwap,
@@ -11,7 +10,11 @@ import { offSiteSpotOf } from '@tracking/domain/whereabouts';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import LocateOff from 'lucide-react-native/icons/locate-off';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import Navigation from 'lucide-react-native/icons/navigation';
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import SearchX from 'lucide-react-native/icons/search-x';
+import Truck from 'lucide-react-native/icons/truck';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -19,26 +22,36 @@ import { formatTimeAgo } from '../../../common/format-time.ts';
 import { space } from '../../../common/tokens.ts';
 import { useDevice } from '../../device/device-context.ts';
 import { useExactTime } from '../../hooks/use-exact-time.ts';
+import { Avatar } from '../../ui/avatar.tsx';
 import { Badge, BadgeRow } from '../../ui/badge.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { Text } from '../../ui/text.tsx';
 import { usePalette } from '../../ui/theme.ts';
+import { placeName } from '../locations/site-words.ts';
 import type { HistoryEntry } from './merge-history.ts';
 
 interface HistoryRowProps {
   entry: HistoryEntry;
+  /** Where the asset is assigned now. Ordinary scans there do not repeat its name. */
+  assignedLocationId: string;
   /** The label of its pin, while it is on the map. */
   pinNumber?: number;
 }
 
-export function HistoryRow({ entry, pinNumber }: HistoryRowProps): ReactNode {
+export function HistoryRow({ entry, assignedLocationId, pinNumber }: HistoryRowProps): ReactNode {
   const { clock, openDirections } = useDevice();
   const exactTime = useExactTime();
   const { kind, scannedAt, memberName, locationName, accountName, working, note } = entry;
   const isLowAccuracy =
     kind !== 'missing' && pointOf(entry) !== null && !isGoodFix(entry.accuracyM);
-  const site = locationName && fullPlaceName(accountName, locationName);
+  const site = locationName && placeName(accountName, locationName);
   const offSitePoint = offSiteSpotOf(entry);
+  const namesSite =
+    kind === 'move' ||
+    entry.placedAsset ||
+    offSitePoint !== null ||
+    entry.locationId !== assignedLocationId;
+  const siteWords = site && (offSitePoint ? `Assigned to ${site}` : site);
   const destination = offSitePoint && {
     ...offSitePoint,
     name: 'Where it was scanned',
@@ -50,7 +63,8 @@ export function HistoryRow({ entry, pinNumber }: HistoryRowProps): ReactNode {
     <ListRow
       title={describeEntry(entry)}
       detail={formatTimeAgo(scannedAt, clock.now())}
-      subtitle={site && (offSitePoint ? `Assigned to ${site}` : site)}
+      subtitle={namesSite ? siteWords : null}
+      picture={<EventAvatar entry={entry} />}
       onPress={destination ? () => openDirections(destination) : undefined}
     >
       <View style={styles.lines}>
@@ -79,6 +93,13 @@ export function HistoryRow({ entry, pinNumber }: HistoryRowProps): ReactNode {
   );
 }
 
+function EventAvatar({ entry }: { entry: HistoryEntry }): ReactNode {
+  if (entry.kind === 'missing') return <Avatar of={SearchX} tone="red" size="small" />;
+  if (entry.kind === 'move') return <Avatar of={Truck} size="small" />;
+  if (offSiteSpotOf(entry)) return <Avatar of={MapPinOff} tone="red" size="small" />;
+  return <Avatar of={ScanLine} size="small" />;
+}
+
 function SeenElsewhere({ entry }: { entry: HistoryEntry }): ReactNode {
   const { seenAt, visitedAccountName, visitedLocationName } = entry;
   const offSite = describeOffSite(entry);
@@ -89,12 +110,12 @@ function SeenElsewhere({ entry }: { entry: HistoryEntry }): ReactNode {
       {offSite !== null && <Text variant="small">{offSite}</Text>}
       {seenAt !== null && (
         <Text variant="small">
-          {seenAtLabel(entry)} {fullPlaceName(seenAt.accountName, seenAt.locationName)}
+          {seenAtLabel(entry)} {placeName(seenAt.accountName, seenAt.locationName)}
         </Text>
       )}
       {otherVisit !== null && visitedLocationName !== null && (
         <Text variant="small" muted>
-          {otherVisit} {fullPlaceName(visitedAccountName, visitedLocationName)}
+          {otherVisit} {placeName(visitedAccountName, visitedLocationName)}
         </Text>
       )}
     </>

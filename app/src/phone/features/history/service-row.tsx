@@ -9,6 +9,7 @@ import { space } from '../../../common/tokens.ts';
 import { useDevice } from '../../device/device-context.ts';
 import { useExactTime } from '../../hooks/use-exact-time.ts';
 import { useSessionState } from '../../hooks/use-session.ts';
+import { Avatar } from '../../ui/avatar.tsx';
 import { Badge, BadgeRow } from '../../ui/badge.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { Text } from '../../ui/text.tsx';
@@ -26,7 +27,11 @@ export function ServiceRow({ entry }: { entry: ServiceEntry }): ReactNode {
   ];
 
   return (
-    <ListRow title={SERVICE_KIND_NAMES[kind]} detail={formatTimeAgo(doneAt, clock.now())}>
+    <ListRow
+      title={SERVICE_KIND_NAMES[kind]}
+      detail={formatTimeAgo(doneAt, clock.now())}
+      picture={<Avatar of={Wrench} size="small" />}
+    >
       <View style={styles.lines}>
         <Text variant="small" muted>
           {byline.filter(Boolean).join(' · ')}

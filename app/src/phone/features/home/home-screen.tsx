@@ -14,11 +14,11 @@ import { readHome, type Home } from '../../store/home/read-home.ts';
 import { Button, ButtonRow } from '../../ui/button.tsx';
 import { QueryFallback } from '../../ui/query-fallback.tsx';
 import { Screen } from '../../ui/screen.tsx';
-import { DataStatus } from '../sync/data-status.tsx';
 import { SyncNotices } from '../sync/sync-notices.tsx';
 import { UnknownTagsNotice } from '../tagging/unknown-tags-notice.tsx';
 import { VisitOffer } from '../visit/visit-offer.tsx';
 import { EmptyHome } from './empty-home.tsx';
+import { HomeHeading } from './home-heading.tsx';
 import { HomeListRow } from './home-list-row.tsx';
 import { ListOptions } from './list-options.tsx';
 import { StatusTiles } from './status-tiles.tsx';
@@ -54,7 +54,7 @@ export function HomeScreen(): ReactNode {
   }
 
   return (
-    <Screen edges={[]} footer={<ScanButtons />}>
+    <Screen edges={['top']} footer={<ScanButtons />}>
       <FlatList
         data={home?.rows}
         renderItem={({ item }) => <HomeListRow row={item} from={near} />}
@@ -66,7 +66,7 @@ export function HomeScreen(): ReactNode {
         ListHeaderComponent={
           <View style={styles.header}>
             <View style={styles.notices}>
-              <DataStatus />
+              <HomeHeading />
               <SyncNotices />
               <UnknownTagsNotice />
               <VisitOffer here={here} near={near} />
@@ -102,11 +102,10 @@ function ScanButtons(): ReactNode {
         label="Quick scan"
         icon={Zap}
         variant="secondary"
-        large
         grows
         onPress={() => router.navigate('/quick-scan')}
       />
-      <Button label="Scan" icon={ScanLine} large grows onPress={() => router.navigate('/scan')} />
+      <Button label="Scan" icon={ScanLine} grows onPress={() => router.navigate('/scan')} />
     </ButtonRow>
   );
 }

@@ -1,7 +1,7 @@
 import { formatDistance, metersIfFar, type ScanPosition } from '@tracking/domain/distance';
-import { fullPlaceName } from '@tracking/domain/place-name';
 import type { NamedLocation } from '@tracking/domain/schemas/location';
 import type { Session } from '../../store/session.ts';
+import { placeName } from './site-words.ts';
 
 /** Asks before a scan places an asset far from where it was made. True to go ahead. */
 export async function confirmIfFar(
@@ -13,7 +13,7 @@ export async function confirmIfFar(
   if (distanceM === null) return true;
 
   return session.device.confirm({
-    title: `Assign it to ${fullPlaceName(location.accountName, location.name)}?`,
+    title: `Assign it to ${placeName(location.accountName, location.name)}?`,
     message: `That is ${formatDistance(distanceM)} from where the tag was scanned. Do this only if the asset is there, or is going there now.`,
     confirmLabel: 'Assign anyway',
   });
@@ -30,7 +30,7 @@ export async function confirmIfAnyFar(
   if (distances.length === 0) return true;
 
   return session.device.confirm({
-    title: `Assign them to ${fullPlaceName(location.accountName, location.name)}?`,
+    title: `Assign them to ${placeName(location.accountName, location.name)}?`,
     message: `That is up to ${formatDistance(Math.max(...distances))} from where their tags were scanned. Do this only if they are there, or are going there now.`,
     confirmLabel: 'Assign anyway',
   });

@@ -1,9 +1,10 @@
 import { wholeAddress } from '@tracking/domain/address';
 import { formatDistance, metersBetween, pointOf, type Point } from '@tracking/domain/distance';
-import { fullPlaceName } from '@tracking/domain/place-name';
 import type { NamedLocation } from '@tracking/domain/schemas/location';
 import type { ReactNode } from 'react';
 import { ListRow } from '../../ui/list-row.tsx';
+import { SiteAvatar } from './site-avatar.tsx';
+import { titleAndLineOf } from './site-words.ts';
 
 interface LocationRowProps {
   location: NamedLocation;
@@ -13,10 +14,14 @@ interface LocationRowProps {
 
 export function LocationRow({ location, from, onPress }: LocationRowProps): ReactNode {
   const pin = pointOf(location);
+  const [title, which] = titleAndLineOf(location);
+  const lines = [which, wholeAddress(location)];
   return (
     <ListRow
-      title={fullPlaceName(location.accountName, location.name)}
-      subtitle={wholeAddress(location)}
+      dense
+      picture={<SiteAvatar site={location} />}
+      title={title}
+      subtitle={lines.filter((line) => line !== null).join('\n')}
       detail={from && pin && formatDistance(metersBetween(from, pin))}
       onPress={() => onPress(location)}
     />

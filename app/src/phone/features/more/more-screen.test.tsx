@@ -7,7 +7,7 @@ import { phoneOf } from '../../../../testing/phone.tsx';
 async function moreTabOf(person: Person) {
   const phone = await phoneOf(person);
   await phone.openTab('More');
-  await screen.findByText('What you can do');
+  await phone.tap('What you can do');
   return phone;
 }
 

@@ -6,8 +6,11 @@ import { abilitiesOf } from '../../../common/abilities.ts';
 import { space } from '../../../common/tokens.ts';
 import { useCan, useSession, useSessionState } from '../../hooks/use-session.ts';
 import type { SessionState } from '../../store/session.ts';
-import { Fact } from '../../ui/fact.tsx';
+import { Avatar } from '../../ui/avatar.tsx';
+import { Figure, FigureGrid } from '../../ui/figure.tsx';
+import { FoldedSection } from '../../ui/folded-section.tsx';
 import { LinkRow } from '../../ui/link-row.tsx';
+import { RecordHeading } from '../../ui/record-heading.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { Section, SectionHeading } from '../../ui/section.tsx';
 import { Text } from '../../ui/text.tsx';
@@ -27,18 +30,17 @@ export function MoreScreen(): ReactNode {
   const outboxSummary = useSessionState(describeOutbox);
   const syncFailure = useSessionState((state) => state.syncFailure);
   const canTag = useCan('editAssets');
+  const name = member.name ?? member.email;
 
   return (
     <Screen edges={[]}>
       <ScrollView keyboardShouldPersistTaps="handled">
         <Section>
-          <View accessible>
-            <Text variant="title">{member.name}</Text>
-            <Text muted>{member.email}</Text>
-          </View>
-          <Fact name="Company" value={company.name} />
-          <Fact name="Server" value={new URL(serverUrl).host} />
-          <Fact name="App version" value={device.build.version} />
+          <RecordHeading
+            picture={<Avatar of={name} size="card" />}
+            title={name}
+            lines={[member.email]}
+          />
           {syncFailure && <SyncFailureNotice failure={syncFailure} />}
         </Section>
         <SectionHeading>On this phone</SectionHeading>
@@ -57,8 +59,17 @@ export function MoreScreen(): ReactNode {
         <MyVanRow />
         <SoundSwitch />
         <FaultMailSwitch />
-        <SectionHeading>What you can do</SectionHeading>
-        <Checklist lines={abilitiesOf(member)} />
+        <SectionHeading>About</SectionHeading>
+        <FoldedSection title="What you can do">
+          <Checklist lines={abilitiesOf(member)} />
+        </FoldedSection>
+        <Section>
+          <FigureGrid>
+            <Figure name="Company" value={company.name} />
+            <Figure name="Server" value={new URL(serverUrl).host} />
+            <Figure name="App version" value={device.build.version} />
+          </FigureGrid>
+        </Section>
         <View style={styles.signOut}>
           <ChangePasswordButton />
           <SignOutButton />

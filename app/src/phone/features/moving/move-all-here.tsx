@@ -1,5 +1,4 @@
 import { pointOf } from '@tracking/domain/distance';
-import { fullPlaceName } from '@tracking/domain/place-name';
 import type { NamedLocation } from '@tracking/domain/schemas/location';
 import { countOf } from '@tracking/domain/text';
 import { useState, type ReactNode } from 'react';
@@ -11,6 +10,7 @@ import { Button } from '../../ui/button.tsx';
 import { Text } from '../../ui/text.tsx';
 import { confirmIfAnyFar } from '../locations/confirm-if-far.ts';
 import { LocationPicker } from '../locations/location-picker.tsx';
+import { placeName } from '../locations/site-words.ts';
 import { useMoveScanned } from './use-move-scanned.tsx';
 
 interface MoveAllHereProps {
@@ -45,7 +45,7 @@ export function MoveAllHere({ scanned, here, visitedLocationId }: MoveAllHerePro
       <View style={styles.row}>
         <Text variant="small" style={styles.words}>
           {here
-            ? `${count} not assigned to ${fullPlaceName(here.accountName, here.name)}`
+            ? `${count} not assigned to ${placeName(here.accountName, here.name)}`
             : `${count} not assigned to any location near you`}
         </Text>
         <Button

@@ -1,4 +1,3 @@
-import { fullPlaceName } from '@tracking/domain/place-name';
 import type { NamedLocation } from '@tracking/domain/schemas/location';
 import { countOf } from '@tracking/domain/text';
 import { useMutation } from '@tanstack/react-query';
@@ -7,6 +6,7 @@ import { useSession } from '../../hooks/use-session.ts';
 import { moveScanned } from '../../store/move-scanned.ts';
 import type { MatchedOutcome } from '../../store/scan-outcomes.ts';
 import { Notice } from '../../ui/notice.tsx';
+import { placeName } from '../locations/site-words.ts';
 
 interface MoveScannedOptions {
   /** Where the member stands, if they are on a visit. */
@@ -47,7 +47,7 @@ export function useMoveScanned({ visitedLocationId, onMoved }: MoveScannedOption
     );
     const movedCount = scanned.length - outdated.length;
     if (movedCount > 0) {
-      const place = fullPlaceName(target.accountName, target.name);
+      const place = placeName(target.accountName, target.name);
       session.device.vibrate('saved');
       session.device.announce(`Moved ${countOf(movedCount, 'asset')} to ${place}`);
     }

@@ -118,6 +118,7 @@ test("a location's new photo shows as waiting with no signal, also in the outbox
   const phone = await phoneOf(scanner);
   await phone.goOffline();
   await phone.follow(`/location/${location.id}`);
+  await phone.tap('Details and photos');
 
   await phone.takePhoto();
 

@@ -1,6 +1,5 @@
 import type { CapturedScan } from '@tracking/domain/captured-scan';
 import { isGoodFix } from '@tracking/domain/distance';
-import { fullPlaceName } from '@tracking/domain/place-name';
 import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
 import { isReassignedSinceLastScan } from '@tracking/domain/tracking';
 import type { ReactNode } from 'react';
@@ -8,6 +7,7 @@ import { useSession } from '../../hooks/use-session.ts';
 import { recordFollowUp } from '../../store/follow-up.ts';
 import { Button } from '../../ui/button.tsx';
 import { Text } from '../../ui/text.tsx';
+import { placeName } from '../locations/site-words.ts';
 import { useRowSave } from '../scanner/use-row-save.tsx';
 
 /** Whether the scan had a good fix, and its asset is unconfirmed only because a pin is missing. */
@@ -39,7 +39,7 @@ export function ConfirmSite({
       </Text>
       {failure}
       <Button
-        label={`I am at ${fullPlaceName(asset.accountName, asset.locationName)}`}
+        label={`I am at ${placeName(asset.accountName, asset.locationName)}`}
         variant="secondary"
         busy={isBusy}
         onPress={confirm}

@@ -1,11 +1,11 @@
 import { pointOf, type Point, type ScanPosition } from '@tracking/domain/distance';
 import { isNearAnyPin, missingPinFrom } from '@tracking/domain/pins';
-import { fullPlaceName } from '@tracking/domain/place-name';
 import type { NamedLocation } from '@tracking/domain/schemas/location';
 import { listLocationsAt } from '../../store/cache/read-locations.ts';
 import type { Decision } from '../../store/record-scan.ts';
 import type { Session } from '../../store/session.ts';
 import { confirmIfFar } from '../locations/confirm-if-far.ts';
+import { placeName } from '../locations/site-words.ts';
 
 export interface MoveOrigin {
   /** Where the sticker was read. */
@@ -35,7 +35,7 @@ async function standsAt(session: Session, point: Point, target: NamedLocation): 
   if (isPickup) return false;
 
   return session.device.confirm({
-    title: `Did you scan it at ${fullPlaceName(target.accountName, target.name)}?`,
+    title: `Did you scan it at ${placeName(target.accountName, target.name)}?`,
     message: 'That location has no pin yet. The asset is moved either way.',
     confirmLabel: 'Yes, set its pin',
     declineLabel: 'No, somewhere else',

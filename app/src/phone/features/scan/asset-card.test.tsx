@@ -43,10 +43,12 @@ test('Mark non-working travels as a scan, with its note', async () => {
   ]);
 });
 
-test('Mark non-working needs no note', async () => {
+test('reporting a fault takes three taps from Home, and needs no note', async () => {
   const { scanner, asset } = await companyWithOneAsset();
-  const phone = await cardOpenedUptown(scanner);
+  const phone = await phoneOf(scanner);
 
+  await phone.tap('Scan');
+  await phone.showCode('BR-001');
   await phone.tap('Mark non-working');
   await phone.tap('Save as non-working');
 
@@ -105,7 +107,7 @@ test('where several locations are in range, one button opens them in a sheet, ne
 
   await phone.tap('Move to one of 2 nearby');
 
-  expect((await shopsInOrder()).slice(0, 2)).toEqual(['Storage · Tea shop', 'Storage · Book shop']);
+  expect((await shopsInOrder()).slice(0, 2)).toEqual(['Tea shop', 'Book shop']);
 });
 
 test('the picker lists the nearest first, and a location with no pin last', async () => {
@@ -117,11 +119,7 @@ test('the picker lists the nearest first, and a location with no pin last', asyn
 
   await phone.tap('Move');
 
-  expect(await shopsInOrder()).toEqual([
-    'Storage · Tea shop',
-    'Storage · Book shop',
-    'Storage · Airport shop',
-  ]);
+  expect(await shopsInOrder()).toEqual(['Tea shop', 'Book shop', 'Airport shop']);
 });
 
 test("with no signal, a location can be found by its account's name and moved to", async () => {
@@ -132,10 +130,10 @@ test("with no signal, a location can be found by its account's name and moved to
   const phone = await cardOpenedUptown(admin);
   await phone.goOffline();
   await phone.tap('Move');
-  await screen.findByText('Storage · Tea shop');
+  await screen.findByText('Tea shop');
 
   await phone.type('Search locations', "joe's cafe");
-  await phone.stopsShowing('Storage · Tea shop');
+  await phone.stopsShowing('Tea shop');
   await phone.tap(/Patio/);
   await phone.goOnline();
 
@@ -158,7 +156,7 @@ describe('after reading the sticker in place and driving uptown', () => {
   test.each([
     ['Confirm', ['Confirm']],
     ['Mark non-working', ['Mark non-working', 'Save as non-working']],
-    ['Move', ['Move', /^Storage · Uptown shop/]],
+    ['Move', ['Move', /^Uptown shop/]],
   ])('%s saves where and when the sticker was read', async (_name, buttons) => {
     const { phone, reading } = await drivenOff();
 

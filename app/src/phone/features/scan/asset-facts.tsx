@@ -1,6 +1,5 @@
 import { formatDistance, isGoodFix, metersFromPlace } from '@tracking/domain/distance';
 import { lightOf } from '@tracking/domain/light';
-import { fullPlaceName } from '@tracking/domain/place-name';
 import type { NamedLocation } from '@tracking/domain/schemas/location';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -14,6 +13,7 @@ import { currentLimits } from '../../store/cache/light-sql.ts';
 import { completeScan } from '../../store/record-scan.ts';
 import { Fact } from '../../ui/fact.tsx';
 import { Notice } from '../../ui/notice.tsx';
+import { placeName } from '../locations/site-words.ts';
 import { FaultPhotos } from '../photos/fault-photos.tsx';
 import { DueBadge } from '../service/due-badge.tsx';
 import { FaultNotice } from '../service/fault-notice.tsx';
@@ -26,7 +26,7 @@ export function AssetFacts({ match, position }: { match: Match; position: Positi
   const session = useSession();
   const { asset, location } = match;
   const isDue = useIsDue(asset);
-  const site = fullPlaceName(location.accountName, location.name);
+  const site = placeName(location.accountName, location.name);
 
   const scan = completeScan(session.device, { kind: 'confirm', rawCode: asset.code }, position.fix);
   const changed = predictChanges({ assets: [asset], locations: [location] }, [scan]);

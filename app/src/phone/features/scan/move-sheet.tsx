@@ -1,5 +1,4 @@
 import { pointOf } from '@tracking/domain/distance';
-import { fullPlaceName } from '@tracking/domain/place-name';
 import type { Asset } from '@tracking/domain/schemas/asset';
 import type { NamedLocation } from '@tracking/domain/schemas/location';
 import { useState, type ReactNode } from 'react';
@@ -11,6 +10,7 @@ import { NewCustomerSheet } from '../location-form/new-customer-sheet.tsx';
 import { NewLocationSheet } from '../location-form/new-location-sheet.tsx';
 import { TagScanContext } from '../location-form/tag-scan-context.ts';
 import { LocationPicker } from '../locations/location-picker.tsx';
+import { placeName } from '../locations/site-words.ts';
 import { askAboutMove, type MoveOrigin } from './ask-about-move.ts';
 
 export interface MoveProps {
@@ -48,7 +48,7 @@ export function MoveSheet({
     <>
       <Notice
         tone="neutral"
-        title={fullPlaceName(added.accountName, added.name)}
+        title={placeName(added.accountName, added.name)}
         message="Added, and chosen for this move."
       />
       <Button label="Move it there" large onPress={() => void moveTo(added)} />

@@ -1,9 +1,9 @@
 import { isGoodFix, pointOf } from '@tracking/domain/distance';
-import { fullPlaceName } from '@tracking/domain/place-name';
 import { useState, type ReactNode } from 'react';
 import { useLocalQuery } from '../../hooks/use-local-query.ts';
 import { listLocationsAt } from '../../store/cache/read-locations.ts';
 import { Button } from '../../ui/button.tsx';
+import { placeName } from '../locations/site-words.ts';
 import { MoveSheet, type MoveProps } from './move-sheet.tsx';
 
 /**
@@ -24,7 +24,7 @@ export function MoveSuggestion({ asset, origin, onMove }: MoveProps): ReactNode 
     <>
       {isSuggested && others.length === 1 && (
         <Button
-          label={`Move to ${fullPlaceName(nearest.accountName, nearest.name)}`}
+          label={`Move to ${placeName(nearest.accountName, nearest.name)}`}
           variant="secondary"
           onPress={() => onMove({ kind: 'move', movedToLocationId: nearest.id })}
         />

@@ -1,5 +1,5 @@
 import { describeFormerOwner } from '@tracking/domain/former-codes';
-import { fullPlaceName } from '@tracking/domain/place-name';
+import Tag from 'lucide-react-native/icons/tag';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { space } from '../../../common/tokens.ts';
@@ -9,6 +9,9 @@ import { Light } from '../../ui/light.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { Text } from '../../ui/text.tsx';
 import { NonWorkingBadge } from '../assets/non-working-badge.tsx';
+import { placeName } from '../locations/site-words.ts';
+import { AssetPicture } from '../photos/asset-picture.tsx';
+import { Thumbnail } from '../photos/thumbnail.tsx';
 import { SwapNote } from '../swap/swap-note.tsx';
 import { VERDICT_STYLES } from './verdict-styles.ts';
 
@@ -24,7 +27,10 @@ export function OutcomeRow({ outcome, onPress }: OutcomeRowProps): ReactNode {
     <ListRow
       title={asset?.name ?? scan.rawCode}
       detail={asset?.code}
-      subtitle={asset && fullPlaceName(asset.accountName, asset.locationName)}
+      subtitle={asset && placeName(asset.accountName, asset.locationName)}
+      picture={
+        asset ? <AssetPicture asset={asset} /> : <Thumbnail photo={null} icon={Tag} size={48} />
+      }
       onPress={onPress}
     >
       {formerOwner && (

@@ -1,6 +1,5 @@
 import { wholeAddress } from '@tracking/domain/address';
 import { formatDistance, metersBetween, pointOf, type Point } from '@tracking/domain/distance';
-import { fullPlaceName } from '@tracking/domain/place-name';
 import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
 import type { NamedLocation } from '@tracking/domain/schemas/location';
 import { useRouter } from 'expo-router';
@@ -15,6 +14,7 @@ import { ListRow } from '../../ui/list-row.tsx';
 import { Text } from '../../ui/text.tsx';
 import { TOUCH_TARGET, usePalette } from '../../ui/theme.ts';
 import { NonWorkingBadge } from '../assets/non-working-badge.tsx';
+import { placeName } from '../locations/site-words.ts';
 import { AssetPicture } from '../photos/asset-picture.tsx';
 import { DueBadge } from './due-badge.tsx';
 import { describeReport } from './fault-words.ts';
@@ -40,7 +40,7 @@ export function SiteHeading({ site, from }: SiteHeadingProps): ReactNode {
       style={({ pressed }) => [styles.site, pressed && { backgroundColor: palette.surfaceMuted }]}
     >
       <View style={styles.siteWords}>
-        <Text variant="label">{fullPlaceName(site.accountName, site.name)}</Text>
+        <Text variant="label">{placeName(site.accountName, site.name)}</Text>
         {whereabouts !== '' && (
           <Text variant="small" muted numberOfLines={1}>
             {whereabouts}

@@ -6,17 +6,13 @@ import Package from 'lucide-react-native/icons/package';
 import Store from 'lucide-react-native/icons/store';
 import type { ReactNode } from 'react';
 import { usePalette } from '../../ui/theme.ts';
-import { ServiceLink } from '../service/service-link.tsx';
 import { FormLink } from './form-link.tsx';
 
 export function TabsLayout(): ReactNode {
   const palette = usePalette();
   return (
     <Tabs screenOptions={{ tabBarInactiveTintColor: palette.textMuted }}>
-      <Tabs.Screen
-        name="index"
-        options={{ ...tab('Home', House), headerRight: () => <ServiceLink /> }}
-      />
+      <Tabs.Screen name="index" options={{ ...tab('Home', House), headerShown: false }} />
       <Tabs.Screen
         name="accounts"
         options={{

@@ -1,9 +1,9 @@
-import { fullPlaceName } from '@tracking/domain/place-name';
 import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../../common/tokens.ts';
 import { Notice } from '../../ui/notice.tsx';
+import { placeName } from '../locations/site-words.ts';
 
 interface ReplacementWarningsProps {
   asset: AssetWithStatus;
@@ -35,7 +35,7 @@ export function ReplacementWarnings({ asset, siteId }: ReplacementWarningsProps)
       {!isHereAlready && accountId !== null && (
         <Notice
           tone="yellow"
-          title={`${code} is on loan to ${fullPlaceName(accountName, locationName)}`}
+          title={`${code} is on loan to ${placeName(accountName, locationName)}`}
           message="The swap ends that loan."
         />
       )}

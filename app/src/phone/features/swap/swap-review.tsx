@@ -1,5 +1,4 @@
 import { pointOf } from '@tracking/domain/distance';
-import { fullPlaceName } from '@tracking/domain/place-name';
 import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
 import type { NamedLocation } from '@tracking/domain/schemas/location';
 import type { Instant } from '@tracking/domain/time';
@@ -18,6 +17,7 @@ import { Screen } from '../../ui/screen.tsx';
 import { SectionHeading } from '../../ui/section.tsx';
 import { confirmIfFar } from '../locations/confirm-if-far.ts';
 import { LocationPicker } from '../locations/location-picker.tsx';
+import { placeName } from '../locations/site-words.ts';
 import { AssetPicture } from '../photos/asset-picture.tsx';
 import { useRowSave } from '../scanner/use-row-save.tsx';
 import { findSite } from './find-site.ts';
@@ -83,7 +83,7 @@ export function SwapReview(props: SwapReviewProps): ReactNode {
         <SwappedAsset asset={replacement.asset} />
         <LinkRow
           name="Goes to"
-          value={fullPlaceName(site.accountName, site.name)}
+          value={placeName(site.accountName, site.name)}
           onPress={() => setPicker('site')}
         />
         <SectionHeading>Take out</SectionHeading>
@@ -113,7 +113,7 @@ function SwappedAsset({ asset }: { asset: AssetWithStatus }): ReactNode {
     <ListRow
       title={asset.name}
       detail={asset.code}
-      subtitle={`From ${fullPlaceName(asset.accountName, asset.locationName)}`}
+      subtitle={`From ${placeName(asset.accountName, asset.locationName)}`}
       picture={<AssetPicture asset={asset} />}
     />
   );

@@ -1,9 +1,9 @@
-import { fullPlaceName } from '@tracking/domain/place-name';
 import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
 import type { ExtraField } from '@tracking/domain/schemas/extra-field';
 import { describeAssetValue } from '../../../common/asset-form.ts';
 import { fieldNoun } from '../../../common/clash-words.ts';
 import type { Question } from '../../device/device.ts';
+import { placeName } from '../locations/site-words.ts';
 
 /** Names all that attaching changes, given the asset before and after, and the fields to be saved. */
 export function attachQuestion(
@@ -12,7 +12,7 @@ export function attachQuestion(
   fields: string[],
   extraFields: ExtraField[],
 ): Question {
-  const site = fullPlaceName(after.accountName, after.locationName);
+  const site = placeName(after.accountName, after.locationName);
   const isMoved = after.locationId !== before.locationId;
   const otherFields = fields.filter((field) => field !== 'code' && field !== 'locationId');
 

@@ -1,4 +1,3 @@
-import { fullPlaceName } from '@tracking/domain/place-name';
 import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
 import Tag from 'lucide-react-native/icons/tag';
 import { useState, type ReactNode } from 'react';
@@ -10,6 +9,7 @@ import { ListRow } from '../../ui/list-row.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { Text } from '../../ui/text.tsx';
 import { SearchSheet } from '../forms/search-sheet.tsx';
+import { placeName } from '../locations/site-words.ts';
 import { useAttachTag, type AttachProps } from './use-attach-tag.ts';
 
 export function AttachToExisting(props: AttachProps): ReactNode {
@@ -53,7 +53,7 @@ export function AttachToExisting(props: AttachProps): ReactNode {
             <ListRow
               title={asset.name}
               detail={asset.code}
-              subtitle={fullPlaceName(asset.accountName, asset.locationName)}
+              subtitle={placeName(asset.accountName, asset.locationName)}
               onPress={() => void pick(asset)}
             >
               {asset.serial !== null && (

@@ -1,10 +1,10 @@
-import { fullPlaceName } from '@tracking/domain/place-name';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useLocalQuery } from '../../hooks/use-local-query.ts';
 import { listBySerial } from '../../store/cache/browse-assets.ts';
 import { Button } from '../../ui/button.tsx';
 import { Notice } from '../../ui/notice.tsx';
+import { placeName } from '../locations/site-words.ts';
 import { useAttachTag, type AttachProps } from './use-attach-tag.ts';
 
 /** Points out assets that have the typed serial, so that no imported machine is entered twice. */
@@ -23,7 +23,7 @@ export function SerialMatches(props: AttachProps): ReactNode {
           key={asset.id}
           tone="neutral"
           title={`${asset.name} already has this serial`}
-          message={`${asset.code}, assigned to ${fullPlaceName(asset.accountName, asset.locationName)}`}
+          message={`${asset.code}, assigned to ${placeName(asset.accountName, asset.locationName)}`}
         >
           {hasTag && (
             <Button

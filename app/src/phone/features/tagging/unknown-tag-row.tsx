@@ -1,6 +1,5 @@
 import type { CapturedScan } from '@tracking/domain/captured-scan';
 import { isGoodFix, pointOf } from '@tracking/domain/distance';
-import { fullPlaceName } from '@tracking/domain/place-name';
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -14,6 +13,7 @@ import { Button, ButtonRow } from '../../ui/button.tsx';
 import { Text } from '../../ui/text.tsx';
 import { usePalette } from '../../ui/theme.ts';
 import { FormerOwnerNotice } from '../former-codes/former-owner-notice.tsx';
+import { placeName } from '../locations/site-words.ts';
 
 export function UnknownTagRow({ scan }: { scan: CapturedScan }): ReactNode {
   const palette = usePalette();
@@ -49,7 +49,7 @@ export function UnknownTagRow({ scan }: { scan: CapturedScan }): ReactNode {
         </Text>
         {nearest && (
           <Text variant="small" muted numberOfLines={2}>
-            Near {fullPlaceName(nearest.accountName, nearest.name)}
+            Near {placeName(nearest.accountName, nearest.name)}
           </Text>
         )}
       </View>

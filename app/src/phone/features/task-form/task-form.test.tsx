@@ -8,6 +8,7 @@ async function formFrom(record: 'account' | 'location' | 'asset') {
   const company = await companyWithOneAsset({ asset: { category: 'Brewers' } });
   const phone = await phoneOf(company.admin);
   await phone.follow(`/${record}/${company[record].id}`);
+  await phone.tap('More actions');
   await phone.tap('New task');
   const listTasks = () => company.admin.list<ListedTask>('/tasks');
   return { ...company, phone, listTasks };

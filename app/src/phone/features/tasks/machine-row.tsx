@@ -1,4 +1,3 @@
-import { fullPlaceName } from '@tracking/domain/place-name';
 import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
 import type { Task, TaskWork } from '@tracking/domain/schemas/task';
 import { useRouter } from 'expo-router';
@@ -6,6 +5,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { Badge } from '../../ui/badge.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
+import { placeName } from '../locations/site-words.ts';
 import { AssetPicture } from '../photos/asset-picture.tsx';
 
 const ACTION_WORDS: Record<TaskWork['action'], string> = {
@@ -21,7 +21,7 @@ export function MachineRow({ task, asset }: { task: Task; asset: AssetWithStatus
   const work = task.work.find(({ assetId }) => assetId === asset.id);
   const lines = [asset.code];
   if (asset.locationId !== task.locationId) {
-    lines.push(`Now at ${fullPlaceName(asset.accountName, asset.locationName)}`);
+    lines.push(`Now at ${placeName(asset.accountName, asset.locationName)}`);
   }
 
   return (

@@ -9,7 +9,7 @@ import { useExactTime } from '../../hooks/use-exact-time.ts';
 import { useSessionState } from '../../hooks/use-session.ts';
 import type { TaskDetail } from '../../store/tasks/read-task-detail.ts';
 import { BadgeRow } from '../../ui/badge.tsx';
-import { Fact } from '../../ui/fact.tsx';
+import { Figure, FigureGrid } from '../../ui/figure.tsx';
 import { LinkRow } from '../../ui/link-row.tsx';
 import { Notes } from '../../ui/notes.tsx';
 import { Notice } from '../../ui/notice.tsx';
@@ -65,9 +65,11 @@ export function TaskFacts({ task }: { task: Task }): ReactNode {
     <>
       <SectionHeading>Details</SectionHeading>
       <Section>
-        {task.dueOn !== null && <Fact name="Due" value={formatCalendarDate(task.dueOn)} />}
-        <Fact name="For" value={task.assigneeName ?? "The route's driver"} />
-        <Fact name="Asked by" value={task.createdByName ?? 'The office'} />
+        <FigureGrid>
+          {task.dueOn !== null && <Figure name="Due" value={formatCalendarDate(task.dueOn)} />}
+          <Figure name="For" value={task.assigneeName ?? "The route's driver"} />
+          <Figure name="Asked by" value={task.createdByName ?? 'The office'} />
+        </FigureGrid>
       </Section>
     </>
   );

@@ -1,4 +1,3 @@
-import { fullPlaceName } from '@tracking/domain/place-name';
 import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
 import type { LucideIcon } from 'lucide-react-native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -16,6 +15,7 @@ import { Badge, BadgeRow } from '../../ui/badge.tsx';
 import { Text } from '../../ui/text.tsx';
 import { TOUCH_TARGET, usePalette } from '../../ui/theme.ts';
 import { NonWorkingBadge } from '../assets/non-working-badge.tsx';
+import { placeName } from '../locations/site-words.ts';
 import { VERDICT_STYLES } from '../scanner/verdict-styles.ts';
 import { DueBadge, MAINTENANCE_DUE } from '../service/due-badge.tsx';
 
@@ -67,7 +67,7 @@ export function PickedUpRow({
           {name}
         </Text>
         <Text variant="small" muted>
-          {code} · Now at {fullPlaceName(accountName, locationName)}
+          {code} · Now at {placeName(accountName, locationName)}
         </Text>
       </View>
     </PressableRow>

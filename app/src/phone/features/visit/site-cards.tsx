@@ -8,6 +8,7 @@ import { Button } from '../../ui/button.tsx';
 import { IconButton } from '../../ui/icon-button.tsx';
 import { Text } from '../../ui/text.tsx';
 import { usePalette } from '../../ui/theme.ts';
+import { useRoomForWords } from '../../ui/use-room-for-words.ts';
 import { SiteRow } from '../locations/site-row.tsx';
 import { siteHeading, whichSite } from '../locations/site-words.ts';
 
@@ -31,10 +32,11 @@ export function SiteCard({
   onElsewhere,
 }: SiteCardProps): ReactNode {
   const which = whichSite(site);
+  const room = useRoomForWords(108);
   return (
     <Frame>
       <View style={styles.site}>
-        <View accessible style={styles.words}>
+        <View accessible style={[room, styles.words]}>
           <Text variant="small" muted>
             {caption}
           </Text>
@@ -98,6 +100,6 @@ const styles = StyleSheet.create({
     paddingRight: space.xs,
     paddingVertical: space.sm,
   },
-  words: { flexGrow: 100, flexShrink: 1, flexBasis: 108 },
+  words: { flexGrow: 100, flexShrink: 1 },
   actions: { flexGrow: 1, flexDirection: 'row' },
 });

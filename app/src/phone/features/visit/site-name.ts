@@ -1,6 +1,6 @@
-import { fullPlaceName } from '@tracking/domain/place-name';
 import type { NamedLocation } from '@tracking/domain/schemas/location';
+import { placeName } from '../locations/site-words.ts';
 
 export function siteName({ location }: { location: NamedLocation }): string {
-  return fullPlaceName(location.accountName, location.name);
+  return placeName(location.accountName, location.name);
 }

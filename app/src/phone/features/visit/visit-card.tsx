@@ -1,4 +1,3 @@
-import { fullPlaceName } from '@tracking/domain/place-name';
 import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
@@ -15,6 +14,7 @@ import { Button } from '../../ui/button.tsx';
 import { Fact } from '../../ui/fact.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { cameraColors } from '../../ui/theme.ts';
+import { placeName } from '../locations/site-words.ts';
 import { AssetPicture } from '../photos/asset-picture.tsx';
 import { FaultPhotos } from '../photos/fault-photos.tsx';
 import { savedCodesOf } from '../quick-scan/saved-codes.ts';
@@ -128,7 +128,7 @@ function LoadedCard({
       <FaultNotice asset={asset} />
       {isDue && <DueBadge />}
       <View style={styles.facts}>
-        <Fact name="Assigned to" value={fullPlaceName(asset.accountName, asset.locationName)} />
+        <Fact name="Assigned to" value={placeName(asset.accountName, asset.locationName)} />
         <Fact
           name="Last seen"
           value={lastScannedAt ? formatTimeAgo(lastScannedAt, session.device.clock.now()) : 'Never'}

@@ -25,7 +25,6 @@ interface VisitOfferProps {
 
 interface Offer {
   saved: Awaited<ReturnType<typeof findOpenVisit>>;
-  savedSite: Site | undefined;
   /** Nearest first. */
   inRange: Site[];
 }
@@ -36,7 +35,7 @@ export function VisitOffer({ here, near }: VisitOfferProps): ReactNode {
   const { clock } = useDevice();
   const [isPicking, setIsPicking] = useState(false);
   const { data } = useLocalQuery(['visitOffer', here], (session) => readOffer(session, here));
-  const { saved = null, savedSite, inRange = [] } = data ?? {};
+  const { saved = null, inRange = [] } = data ?? {};
   const open = saved?.hasExpired ? null : saved;
   const isAtOpenVisit = inRange.some(({ id }) => id === open?.locationId);
   const offered = isAtOpenVisit ? [] : inRange;
@@ -54,10 +53,10 @@ export function VisitOffer({ here, near }: VisitOfferProps): ReactNode {
   return (
     <>
       {saved?.hasExpired && <ExpiredNotice visit={saved} />}
-      {open && savedSite && (
+      {open && (
         <SiteCard
           caption={`Visit started ${formatTimeAgo(open.startedAt, clock.now())}`}
-          site={savedSite}
+          site={open.location}
           action="Continue visit"
           onVisit={visit}
           onElsewhere={offered.length === 0 ? pick : undefined}
@@ -92,13 +91,12 @@ export function VisitOffer({ here, near }: VisitOfferProps): ReactNode {
 
 async function readOffer(session: Session, here: Point | null): Promise<Offer> {
   const saved = await findOpenVisit(session);
-  const [savedSite] = saved ? await listSites(session, [saved.locationId]) : [];
   const nearby = here ? await listLocationsAt(session, here) : [];
   const inRange = await listSites(
     session,
     nearby.map(({ id }) => id),
   );
-  return { saved, savedSite, inRange };
+  return { saved, inRange };
 }
 
 function ExpiredNotice({ visit }: { visit: Visit }): ReactNode {

@@ -24,7 +24,7 @@ export function VisitProgress({ found, notFound, unexpected }: Checklist): React
           </Text>
         )}
         {unexpected.length === 0 && latest && (
-          <Text variant="small" muted numberOfLines={1} style={styles.aside}>
+          <Text variant="small" muted numberOfLines={1} ellipsizeMode="head" style={styles.aside}>
             Last: {latest.code}
           </Text>
         )}

@@ -9,6 +9,7 @@ import type { Visit } from '../../store/visit/open-visit.ts';
 import { Button } from '../../ui/button.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { Screen } from '../../ui/screen.tsx';
+import { siteHeading } from '../locations/site-words.ts';
 import { siteName } from './site-name.ts';
 import { NotEndedNotice, useEndVisit } from './use-end-visit.tsx';
 import { useEnterVisit } from './use-enter-visit.ts';
@@ -16,6 +17,7 @@ import { VisitCard, type VisitRow } from './visit-card.tsx';
 import { endEarlyQuestion } from './visit-questions.ts';
 import { VisitScanning } from './visit-scanning.tsx';
 import { VisitSummary } from './visit-summary.tsx';
+import { WhichSite } from './which-site.tsx';
 
 export function VisitScreen(): ReactNode {
   const { locationId = '' } = useLocalSearchParams<{ locationId?: string }>();
@@ -23,7 +25,7 @@ export function VisitScreen(): ReactNode {
 
   return (
     <>
-      <Stack.Screen options={{ title: visit && isHere ? siteName(visit) : 'Visit' }} />
+      <Stack.Screen options={{ title: visit && isHere ? siteHeading(visit.location) : 'Visit' }} />
       {visit && isHere && <OpenVisit key={visit.startedAt} visit={visit} />}
       {visit && !isHere && <VisitElsewhere visit={visit} onEnded={enter} />}
       {!visit && (
@@ -60,6 +62,7 @@ function OpenVisit({ visit }: { visit: Visit }): ReactNode {
 
   return (
     <>
+      <WhichSite site={visit.location} />
       {isDone ? (
         <VisitSummary
           visit={visit}

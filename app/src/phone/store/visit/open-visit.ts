@@ -1,7 +1,7 @@
 import { claimedLocationId } from '@tracking/domain/scan-attribution';
-import type { NamedLocation } from '@tracking/domain/schemas/location';
 import { addDays, type Instant } from '@tracking/domain/time';
 import { findLocation } from '../cache/read-locations.ts';
+import { listSites, type Site } from '../cache/read-sites.ts';
 import { followMerges } from '../follow-merges.ts';
 import type { Session } from '../session.ts';
 import { listScansSinceStart, readVisit, saveVisit, type SavedVisit } from './saved-visit.ts';
@@ -10,7 +10,7 @@ import { listScansSinceStart, readVisit, saveVisit, type SavedVisit } from './sa
 const EXPIRES_AFTER_IDLE_DAYS = 3;
 
 export interface Visit extends SavedVisit {
-  location: NamedLocation;
+  location: Site;
   lastScannedAt: Instant | null;
   /** Its scans are too old to say what is there now, so it can't be resumed or report any asset. */
   hasExpired: boolean;
@@ -20,8 +20,9 @@ export async function findOpenVisit(session: Session): Promise<Visit | null> {
   const { device, owner } = session;
   await followMerges(session);
   const saved = await readVisit(device.outboxDb, owner);
-  const location = saved && (await findLocation(session, saved.locationId));
-  if (saved === null || location === null) return null;
+  if (saved === null) return null;
+  const [location] = await listSites(session, [saved.locationId]);
+  if (location === undefined) return null;
 
   const scans = await listScansSinceStart(device.outboxDb, owner, saved);
   const lastScanHere = scans.findLast((scan) => claimedLocationId(scan) === saved.locationId);
