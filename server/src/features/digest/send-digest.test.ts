@@ -22,7 +22,7 @@ test('a digest that was missed is mailed when a server starts', async ({ onTestF
   await restarted.ready();
 
   await expect
-    .poll(() => server.inbox.mailTo(admin.member.email), { timeout: 20_000 })
+    .poll(() => server.inbox.mailTo(admin.member.email))
     .toMatchObject([{ subject: 'Weekly digest for Cascade Coffee: no new reds' }]);
 });
 

@@ -1,4 +1,4 @@
-import { expect, test, vi } from 'vitest';
+import { expect, test } from 'vitest';
 import { companyWithOneAsset, type CompanyWithOneAsset } from '../../../testing/companies.ts';
 import type { Person } from '../../../testing/person.ts';
 import { server } from '../../../testing/server-of-this-file.ts';
@@ -105,7 +105,5 @@ test('a fault that is entered in the office is mailed too', async () => {
   await admin.edit(`/assets/${asset.id}`, { working: false });
 
   const subjects = () => server.inbox.mailTo(admin.member.email).map((mail) => mail.subject);
-  await vi.waitFor(() => expect(subjects()).toContainEqual(expect.stringMatching(/^Non-working/)), {
-    timeout: 15_000,
-  });
+  await expect.poll(subjects).toContainEqual(expect.stringMatching(/^Non-working/));
 });

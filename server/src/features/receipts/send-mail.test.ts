@@ -11,13 +11,10 @@ import { daysAgo, newEmail } from '../../../testing/values.ts';
 import { logAction } from '../../db/change-log.ts';
 import { writeCompany } from '../../db/write.ts';
 
-// The first PDF waits for its thread to start.
-const PATIENCE = { timeout: 25_000 };
-
 /** Gives the receipt once its mail has gone, or has been given up. */
 async function afterMailing(person: Person, { id }: { id: string }): Promise<Receipt> {
   const read = (): Promise<Receipt> => person.get(`/receipts/${id}`);
-  await expect.poll(read, PATIENCE).not.toMatchObject({ mailStatus: 'waiting' });
+  await expect.poll(read).not.toMatchObject({ mailStatus: 'waiting' });
   return read();
 }
 

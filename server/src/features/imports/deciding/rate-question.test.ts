@@ -1,7 +1,7 @@
 import { RATE_QUESTION_ID } from '@tracking/domain/schemas/import-choices';
 import { addDays, dateIn } from '@tracking/domain/time';
 import Papa from 'papaparse';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { companyWithOneAsset } from '../../../../testing/companies.ts';
 import { csvRowsAt } from '../../../../testing/exported-files.ts';
 import { importList, previewList, undoList } from '../../../../testing/imports.ts';
@@ -74,10 +74,7 @@ test('an export from before a rate came into force does not bring the old one ba
   const { admin, location } = await companyWithBrewer();
   await setRate(admin, location, 10, dateIn('UTC', addDays(server.clock.now(), 2)));
   const file = Papa.unparse(await csvRowsAt(admin, '/exports/locations'));
-  server.clock.daysAhead += 2;
-  onTestFinished(() => {
-    server.clock.daysAhead -= 2;
-  });
+  server.clock.daysAhead = 2;
 
   const preview = await previewList(admin, 'locations', [file], UPDATE);
 
