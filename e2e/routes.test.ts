@@ -1,12 +1,8 @@
 import { expect } from '@playwright/test';
 import { companyWithOneAsset } from '../server/testing/companies.ts';
-import { routeNamed, setDriver } from '../server/testing/delivery-routes.ts';
+import { companyOnNorth, routeNamed, setDriver } from '../server/testing/delivery-routes.ts';
 import { button, link, openAs, rows } from './support/office.ts';
 import { test } from './support/test.ts';
-
-function companyOnNorth() {
-  return companyWithOneAsset({ location: { route: 'North' } });
-}
 
 test('with no routes, the page leads to making the first', { tag: '@axe' }, async ({ page }) => {
   const { admin } = await companyWithOneAsset();

@@ -1,5 +1,10 @@
 import type { RouteFigures } from '@tracking/domain/schemas/delivery-route';
+import { companyWithOneAsset, type CompanyWithOneAsset } from './companies.ts';
 import type { Person } from './person.ts';
+
+export function companyOnNorth(): Promise<CompanyWithOneAsset> {
+  return companyWithOneAsset({ location: { route: 'North' } });
+}
 
 export async function routeNamed(admin: Person, name: string): Promise<RouteFigures> {
   const routes = await admin.list<RouteFigures>('/routes');

@@ -1,4 +1,7 @@
+import type { Account } from '@tracking/domain/schemas/account';
 import type { Import } from '@tracking/domain/schemas/import';
+import { emptyCompany } from './companies.ts';
+import { commitList, importList, previewList } from './imports.ts';
 import type { Person } from './person.ts';
 import { server } from './server-of-this-file.ts';
 
@@ -30,4 +33,30 @@ export async function storedFigures({ company }: Person): Promise<Record<string,
   return Object.fromEntries(
     figures.map(({ name, month, cents }) => [`${name} ${month}`, cents / 100]),
   );
+}
+
+export async function companyWithThreeAccounts(): Promise<{
+  admin: Person;
+  ash: Account;
+  elm: Account;
+  fir: Account;
+}> {
+  const { admin } = await emptyCompany();
+  const ash = await admin.addAccount({ name: 'Ash' });
+  const elm = await admin.addAccount({ name: 'Elm' });
+  const fir = await admin.addAccount({ name: 'Fir', customerNumber: 'C-3' });
+  return { admin, ash, elm, fir };
+}
+
+export function october(...rows: string[]): string[] {
+  return ['Customer,Oct 2025', ...rows];
+}
+
+export function importOctober(admin: Person, ...rows: string[]): Promise<Import> {
+  return importList(admin, 'revenue', october(...rows));
+}
+
+/** Imports a revenue file whose one question gets this reply. */
+export async function importWith(admin: Person, list: string[], reply: string): Promise<Import> {
+  return commitList(admin, await answer(admin, await previewList(admin, 'revenue', list), reply));
 }

@@ -1,14 +1,9 @@
 import type { LoggedChange } from '@tracking/domain/schemas/history';
 import type { SyncPage } from '@tracking/domain/schemas/sync';
 import { expect, test } from 'vitest';
-import { companyWithOneAsset } from '../../../testing/companies.ts';
-import { routeNamed, setDriver } from '../../../testing/delivery-routes.ts';
+import { companyOnNorth, routeNamed, setDriver } from '../../../testing/delivery-routes.ts';
 import { importList } from '../../../testing/imports.ts';
 import type { Person } from '../../../testing/person.ts';
-
-function companyOnNorth() {
-  return companyWithOneAsset({ location: { route: 'North' } });
-}
 
 async function rename(admin: Person, from: string, name: string) {
   const { id, version } = await routeNamed(admin, from);

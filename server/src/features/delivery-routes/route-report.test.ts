@@ -1,12 +1,8 @@
 import type { RouteReport } from '@tracking/domain/schemas/delivery-route';
 import { expect, test } from 'vitest';
 import { companyWithOneAsset } from '../../../testing/companies.ts';
-import { routeNamed } from '../../../testing/delivery-routes.ts';
+import { companyOnNorth, routeNamed } from '../../../testing/delivery-routes.ts';
 import { daysAgo, FAR_AWAY, metersNorthOf, PIN } from '../../../testing/values.ts';
-
-function companyOnNorth() {
-  return companyWithOneAsset({ location: { route: 'North' } });
-}
 
 /** One stop is green, one is overdue, and at one a machine of two was passed over. */
 async function routeOfThreeStops() {

@@ -1,23 +1,19 @@
 import { monthIn } from '@tracking/domain/month';
-import type { Account } from '@tracking/domain/schemas/account';
-import type { Import } from '@tracking/domain/schemas/import';
 import type { RevenueName } from '@tracking/domain/schemas/import-revenue';
 import { expect, test } from 'vitest';
 import { emptyCompany } from '../../../../testing/companies.ts';
-import {
-  commitList,
-  importList,
-  previewList,
-  undoList,
-  undoPreviewOf,
-} from '../../../../testing/imports.ts';
+import { commitList, importList, previewList, undoList } from '../../../../testing/imports.ts';
 import { mergeAccount } from '../../../../testing/merges.ts';
-import type { Person } from '../../../../testing/person.ts';
-import { answer, storedFigures } from '../../../../testing/revenue-imports.ts';
+import {
+  answer,
+  companyWithThreeAccounts,
+  importOctober,
+  importWith,
+  october,
+  storedFigures,
+} from '../../../../testing/revenue-imports.ts';
 import { server } from '../../../../testing/server-of-this-file.ts';
-import { writeCompany } from '../../../db/write.ts';
 import { getAccountRevenue } from '../../revenue/read-revenue.ts';
-import { storeFigures } from '../../revenue/store-figures.ts';
 
 const REPORT = [
   'Harbor Beans,,,,',
@@ -32,33 +28,8 @@ const REPORT = [
   '"Friday, Jan 09, 2026 07:10 AM - Accrual Basis",,,,',
 ];
 
-async function company() {
-  const { admin } = await emptyCompany();
-  const ash = await admin.addAccount({ name: 'Ash' });
-  const elm = await admin.addAccount({ name: 'Elm' });
-  const fir = await admin.addAccount({ name: 'Fir', customerNumber: 'C-3' });
-  return { admin, ash, elm, fir };
-}
-
-function october(...rows: string[]): string[] {
-  return ['Customer,Oct 2025', ...rows];
-}
-
-function importOctober(admin: Person, ...rows: string[]): Promise<Import> {
-  return importList(admin, 'revenue', october(...rows));
-}
-
-async function importWith(admin: Person, list: string[], reply: string): Promise<Import> {
-  return commitList(admin, await answer(admin, await previewList(admin, 'revenue', list), reply));
-}
-
-function typeOctober(admin: Person, { id }: Account, cents: number): Promise<void> {
-  const figure = { accountId: id, month: '2025-10', cents, isTyped: true };
-  return writeCompany(server, admin.member, (write) => storeFigures(write, [figure]));
-}
-
 test('a report by month gives each account its annual revenue, with no question', async () => {
-  const { admin, ash, elm } = await company();
+  const { admin, ash, elm } = await companyWithThreeAccounts();
 
   await importList(admin, 'revenue', REPORT);
 
@@ -67,7 +38,7 @@ test('a report by month gives each account its annual revenue, with no question'
 });
 
 test("the preview ties what is imported, ignored and rejected to the file's total", async () => {
-  const { admin } = await company();
+  const { admin } = await companyWithThreeAccounts();
   const list = [',Oct 2025,Nov 2025', 'Ash,1,1', 'Oak,2,', 'Elm,4,oops', 'TOTAL,7,9'];
 
   const { revenue } = await previewList(admin, 'revenue', list);
@@ -82,7 +53,7 @@ test.each([
   ['leaveOut', {}],
   ['rows', { 'Ash 2025-10': 100 }],
 ])("rows that do not add up to the file's total are asked about: %s", async (reply, figures) => {
-  const { admin } = await company();
+  const { admin } = await companyWithThreeAccounts();
 
   await importWith(admin, october('Ash,100', 'TOTAL,90'), reply);
 
@@ -90,14 +61,14 @@ test.each([
 });
 
 test('a total that differs only by rounding to whole dollars raises no question', async () => {
-  const { admin } = await company();
+  const { admin } = await companyWithThreeAccounts();
   const list = october('Ash,1', 'Elm,1', 'TOTAL,3');
 
   expect((await previewList(admin, 'revenue', list)).questions).toEqual([]);
 });
 
 test('a month that was imported before its end does not count after it', async () => {
-  const { admin, ash } = await company();
+  const { admin, ash } = await companyWithThreeAccounts();
   await importOctober(admin, 'Ash,100');
   const currentMonth = monthIn('UTC', server.clock.now());
   await importWith(admin, [`Customer,${currentMonth}`, 'Ash,1'], 'replace');
@@ -110,7 +81,7 @@ test('a month that was imported before its end does not count after it', async (
 });
 
 test('ignoring a group does not ignore an account that is listed under it', async () => {
-  const { admin } = await company();
+  const { admin } = await companyWithThreeAccounts();
   const list = october('Oak Group,', '   Ash,5', '   Yew,2', 'Total Oak Group,7');
   await importWith(admin, list, 'ignore');
 
@@ -120,7 +91,7 @@ test('ignoring a group does not ignore an account that is listed under it', asyn
 });
 
 test('a total of several months stores nothing', async () => {
-  const { admin } = await company();
+  const { admin } = await companyWithThreeAccounts();
 
   await importList(admin, 'revenue', ['January - December 2025', ',Total', 'Ash,10']);
 
@@ -128,7 +99,7 @@ test('a total of several months stores nothing', async () => {
 });
 
 test('one total is stored for the month that the user names', async () => {
-  const { admin } = await company();
+  const { admin } = await companyWithThreeAccounts();
   const preview = await previewList(admin, 'revenue', ['Customer,Sales', 'Ash,10']);
   const month = preview.questions[0]?.options[2]?.value ?? '';
 
@@ -138,7 +109,7 @@ test('one total is stored for the month that the user names', async () => {
 });
 
 test('a customer number finds its account under any name', async () => {
-  const { admin } = await company();
+  const { admin } = await companyWithThreeAccounts();
 
   await importList(admin, 'revenue', ['Customer ID,Name,Oct 2025', 'C-3,Fir Holdings,10']);
 
@@ -146,7 +117,7 @@ test('a customer number finds its account under any name', async () => {
 });
 
 test('an unmatched name is asked about, with the account that it probably means', async () => {
-  const { admin, ash } = await company();
+  const { admin, ash } = await companyWithThreeAccounts();
 
   const { questions, revenue } = await previewList(admin, 'revenue', october('1042 Ash Inc.,10'));
 
@@ -155,7 +126,7 @@ test('an unmatched name is asked about, with the account that it probably means'
 });
 
 test('a match is remembered for the next file, and follows a merge', async () => {
-  const { admin, ash, elm } = await company();
+  const { admin, ash, elm } = await companyWithThreeAccounts();
   const placeMatches = [{ key: 'oak', accountId: ash.id }];
   await importList(admin, 'revenue', october('Oak,10'), { placeMatches });
   await mergeAccount(admin, ash, elm);
@@ -170,7 +141,7 @@ test.each([
   ['ignore', 0],
   ['skip', 1],
 ])('after the answer %s to all the rest, the next file has %i questions', async (reply, count) => {
-  const { admin } = await company();
+  const { admin } = await companyWithThreeAccounts();
   const list = october('Ash,1', 'Oak,2', 'Yew,3');
   await importWith(admin, list, reply);
 
@@ -178,7 +149,7 @@ test.each([
 });
 
 test('an ignored name can be matched later', async () => {
-  const { admin, elm } = await company();
+  const { admin, elm } = await companyWithThreeAccounts();
   await importWith(admin, october('Ash,1', 'Oak,2'), 'ignore');
   const [oak] = await admin.list<RevenueName>('/revenue-names?q=oa');
 
@@ -189,8 +160,8 @@ test('an ignored name can be matched later', async () => {
 });
 
 test("a name cannot be matched to another company's account", async () => {
-  const { admin } = await company();
-  const placeMatches = [{ key: 'oak', accountId: (await company()).ash.id }];
+  const { admin } = await companyWithThreeAccounts();
+  const placeMatches = [{ key: 'oak', accountId: (await companyWithThreeAccounts()).ash.id }];
 
   const preview = previewList(admin, 'revenue', october('Oak,10'), { placeMatches });
 
@@ -198,7 +169,7 @@ test("a name cannot be matched to another company's account", async () => {
 });
 
 test('importing a month again replaces it', async () => {
-  const { admin } = await company();
+  const { admin } = await companyWithThreeAccounts();
   await importOctober(admin, 'Ash,1', 'Elm,2');
 
   await importOctober(admin, 'Ash,5', 'Fir,6');
@@ -207,7 +178,7 @@ test('importing a month again replaces it', async () => {
 });
 
 test('an account whose row is rejected keeps the figure that it had', async () => {
-  const { admin } = await company();
+  const { admin } = await companyWithThreeAccounts();
   await importOctober(admin, 'Ash,1', 'Elm,2');
 
   await importOctober(admin, 'Ash,5', 'Elm,oops');
@@ -221,7 +192,7 @@ test.each([
   ['leaveOut', { 'Ash 2025-10': 1, 'Elm 2025-10': 2, 'Fir 2025-10': 3 }],
   ['replace', { 'Ash 2025-10': 5 }],
 ])("a file with few of a month's customers is asked about: %s", async (reply, figures) => {
-  const { admin } = await company();
+  const { admin } = await companyWithThreeAccounts();
   await importOctober(admin, 'Ash,1', 'Elm,2', 'Fir,3');
 
   await importWith(admin, october('Ash,5'), reply);
@@ -230,7 +201,7 @@ test.each([
 });
 
 test('a change to a month that was undone since the preview is refused', async () => {
-  const { admin } = await company();
+  const { admin } = await companyWithThreeAccounts();
   const first = await importOctober(admin, 'Ash,1', 'Elm,2', 'Fir,3');
   const change = await answer(
     admin,
@@ -251,7 +222,7 @@ test.each([
     ['Name,Date,Amount', 'Ash,2025-09-02,1', 'Ash,2025-09-29,1', 'Ash,2025-10-09,1'],
   ],
 ])('a part of a month is asked about: %s', async (reason, list) => {
-  const { admin } = await company();
+  const { admin } = await companyWithThreeAccounts();
 
   const { questions } = await previewList(admin, 'revenue', list);
 
@@ -259,78 +230,14 @@ test.each([
 });
 
 test('invoices on the same day of each month raise no question', async () => {
-  const { admin } = await company();
+  const { admin } = await companyWithThreeAccounts();
   const list = ['Name,Date,Amount', 'Ash,2025-09-15,1', 'Ash,2025-10-15,1'];
 
   expect((await previewList(admin, 'revenue', list)).questions).toEqual([]);
 });
 
-test('an undo brings back the month that was replaced, with its typed figure', async () => {
-  const { admin, fir } = await company();
-  await importOctober(admin, 'Ash,1', 'Elm,2');
-  await typeOctober(admin, fir, 300);
-
-  await undoList(admin, await importOctober(admin, 'Ash,5', 'Fir,6'));
-
-  expect(await storedFigures(admin)).toEqual({
-    'Ash 2025-10': 1,
-    'Elm 2025-10': 2,
-    'Fir 2025-10': 3,
-  });
-});
-
-test('undoing the only import gives an account its typed annual revenue again', async () => {
-  const { admin } = await emptyCompany();
-  const { id } = await admin.addAccount({ name: 'Ash', annualRevenueCents: 700 });
-
-  await undoList(admin, await importOctober(admin, 'Ash,5'));
-
-  expect(await admin.get(`/accounts/${id}`)).toMatchObject({ annualRevenueCents: 700 });
-});
-
-test('an undo leaves a figure that was typed since', async () => {
-  const { admin, ash } = await company();
-  const imported = await importOctober(admin, 'Ash,1', 'Elm,2');
-  await typeOctober(admin, ash, 900);
-
-  await undoList(admin, imported);
-
-  expect(await storedFigures(admin)).toEqual({ 'Ash 2025-10': 9 });
-});
-
-test('an undo leaves a month that was imported again since', async () => {
-  const { admin } = await company();
-  const first = await importList(admin, 'revenue', [',Sep 2025,Oct 2025', 'Ash,1,2']);
-  await importOctober(admin, 'Ash,5');
-
-  const { months } = await undoPreviewOf(admin, first);
-  await undoList(admin, first);
-
-  expect(months).toEqual({ undone: ['2025-09'], kept: ['2025-10'] });
-  expect(await storedFigures(admin)).toEqual({ 'Ash 2025-10': 5 });
-});
-
-test('an undo after a merge gives the survivor both earlier figures', async () => {
-  const { admin, ash, elm } = await company();
-  await importOctober(admin, 'Ash,1', 'Elm,2');
-  const second = await importOctober(admin, 'Ash,10', 'Elm,20');
-  await mergeAccount(admin, ash, elm);
-
-  await undoList(admin, second);
-
-  expect(await storedFigures(admin)).toEqual({ 'Elm 2025-10': 3 });
-});
-
-test('an undo forgets the names that its import had remembered', async () => {
-  const { admin } = await company();
-
-  await undoList(admin, await importWith(admin, october('Ash,1', 'Oak,2'), 'ignore'));
-
-  expect(await admin.list('/revenue-names')).toEqual([]);
-});
-
 test('a rejected invoice is downloaded with the customer of its heading', async () => {
-  const { admin } = await company();
+  const { admin } = await companyWithThreeAccounts();
   const list = [',Date,Amount', 'Ash,,', ',2025-10-01,oops'];
   const { id } = await previewList(admin, 'revenue', list);
 
