@@ -2,7 +2,7 @@ import type { Asset } from './schemas/asset.ts';
 import type { Category } from './schemas/category.ts';
 import type { NewServiceRecord, ServiceCost, ServiceKind } from './schemas/service.ts';
 import type { Tracking } from './schemas/tracking.ts';
-import { addDays, dateIn, type CalendarDate, type Instant } from './time.ts';
+import { addCalendarDays, addDays, dateIn, type CalendarDate, type Instant } from './time.ts';
 import { applyMark } from './tracking.ts';
 
 export const SERVICE_KIND_NAMES: Record<ServiceKind, string> = {
@@ -54,7 +54,7 @@ export function serviceDueOn(
   if (!category?.serviceIntervalDays || !category.serviceIntervalSetAt) return null;
 
   const start = startOfInterval(asset, category.serviceIntervalSetAt, timeZone);
-  return addDays(start, category.serviceIntervalDays).slice(0, 10);
+  return addCalendarDays(start, category.serviceIntervalDays);
 }
 
 function startOfInterval(asset: DueFacts, intervalSetAt: Instant, timeZone: string): CalendarDate {

@@ -15,6 +15,10 @@ export function addDays(instant: Instant, days: number): Instant {
   return new Date(Date.parse(instant) + days * DAY_MS).toISOString();
 }
 
+export function addCalendarDays(date: CalendarDate, days: number): CalendarDate {
+  return addDays(date, days).slice(0, 10);
+}
+
 export function addMinutes(instant: Instant, minutes: number): Instant {
   return new Date(Date.parse(instant) + minutes * MINUTE_MS).toISOString();
 }

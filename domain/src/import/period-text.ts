@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { withLatinDigits } from '../money.ts';
 import { addMonths, firstDayOf, monthOf, type Month } from '../month.ts';
 import { plainlyTyped } from '../text.ts';
-import { addDays, type CalendarDate } from '../time.ts';
+import { addCalendarDays, type CalendarDate } from '../time.ts';
 import { monthNumberOf } from './date-text.ts';
 
 /** Both days are part of it. */
@@ -52,7 +52,7 @@ export function wholeMonth(month: Month): Period {
 }
 
 export function lastDayOf(month: Month): CalendarDate {
-  return addDays(firstDayOf(addMonths(month, 1)), -1).slice(0, 10);
+  return addCalendarDays(firstDayOf(addMonths(month, 1)), -1);
 }
 
 export function isWithinOneMonth({ from, to }: Period): boolean {

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { buffer } from 'node:stream/consumers';
 import type { Account, AccountEdit } from '@tracking/domain/schemas/account';
 import type { Page } from '@tracking/domain/schemas/page';
-import { addDays, type CalendarDate } from '@tracking/domain/time';
+import { addCalendarDays, type CalendarDate } from '@tracking/domain/time';
 import PDFDocument from 'pdfkit';
 import { ACCOUNTS, type AccountKey } from './data/accounts.ts';
 import { COMPANY } from './data/company.ts';
@@ -37,8 +37,8 @@ export async function addAgreements(admin: Client, today: CalendarDate): Promise
     const saved = await admin.call<Account>('PUT', `/accounts/${account.id}`, {
       version: account.version,
       agreementNumber: `EL-${FIRST_NUMBER + index}`,
-      agreementStartsOn: addDays(today, daysLeft - TERM_DAYS + 1).slice(0, 10),
-      agreementEndsOn: addDays(today, daysLeft).slice(0, 10),
+      agreementStartsOn: addCalendarDays(today, daysLeft - TERM_DAYS + 1),
+      agreementEndsOn: addCalendarDays(today, daysLeft),
       monthlyMinimumCents: monthlyMinimumOf(key),
     } satisfies AccountEdit);
     if (WITH_DOCUMENT.includes(key)) await attachDocument(admin, saved);

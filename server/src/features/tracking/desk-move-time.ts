@@ -2,7 +2,7 @@ import { checkMoveDate } from '@tracking/domain/asset-figures';
 import type { MoveDay } from '@tracking/domain/backdated-move';
 import type { Asset } from '@tracking/domain/schemas/asset';
 import {
-  addDays,
+  addCalendarDays,
   dateIn,
   startOfDayIn,
   type CalendarDate,
@@ -34,6 +34,6 @@ export function deskMoveTime(
     if (problem !== null) throw errors.invalid({ movedOn: problem });
   }
   const dayStart = startOfDayIn(timeZone, movedOn);
-  const nextDay = dateIn('UTC', addDays(movedOn, 1));
+  const nextDay = addCalendarDays(movedOn, 1);
   return { at: dayStart, dayStart, dayEnd: startOfDayIn(timeZone, nextDay) };
 }

@@ -7,7 +7,7 @@ import {
   type ServiceRecord,
 } from '@tracking/domain/schemas/service';
 import {
-  addDays,
+  addCalendarDays,
   dateIn,
   startOfDayIn,
   type CalendarDate,
@@ -59,6 +59,6 @@ export function serviceValues(
  */
 function timeOfWork(date: CalendarDate, { record, timeZone }: FormContext): Instant {
   if (record && dateIn(timeZone, record.doneAt) === date) return record.doneAt;
-  const nextDay = startOfDayIn(timeZone, addDays(date, 1).slice(0, 10));
+  const nextDay = startOfDayIn(timeZone, addCalendarDays(date, 1));
   return new Date(Date.parse(nextDay) - 1).toISOString();
 }

@@ -1,4 +1,4 @@
-import { addDays, dateIn, startOfDayIn, type CalendarDate } from '@tracking/domain/time';
+import { addCalendarDays, dateIn, startOfDayIn, type CalendarDate } from '@tracking/domain/time';
 import { sql, type Statement } from '../../device/sql.ts';
 import type { Session } from '../session.ts';
 import { listCategories } from './read-definitions.ts';
@@ -21,7 +21,7 @@ export async function isDueCondition(session: Session): Promise<Statement> {
   for (const { name, serviceIntervalDays, serviceIntervalSetAt } of await listCategories(session)) {
     if (!serviceIntervalDays || !serviceIntervalSetAt) continue;
     // An interval that began on this day, or later, is still running.
-    const day = addDays(today, 1 - serviceIntervalDays).slice(0, 10);
+    const day = addCalendarDays(today, 1 - serviceIntervalDays);
     const dayMs = startOfDayMs(timeZone, day);
     branches = sql`${branches} when ${name} then coalesce(
       maintained_or_moved_ms < ${dayMs},
