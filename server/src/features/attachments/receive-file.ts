@@ -1,10 +1,10 @@
-import { createHash, randomUUID } from 'node:crypto';
-import fs, { type FileHandle } from 'node:fs/promises';
+import { createHash } from 'node:crypto';
+import type { FileHandle } from 'node:fs/promises';
 import os from 'node:os';
-import path from 'node:path';
 import type { Readable } from 'node:stream';
 import { MAX_ATTACHMENT_BYTES, type AttachmentType } from '@tracking/domain/schemas/attachment';
 import { errors } from '../../errors.ts';
+import { openNamelessFile } from '../../nameless-file.ts';
 import { TELLING_BYTES, typeOf } from './file-types.ts';
 
 export interface SentFile {
@@ -29,14 +29,6 @@ export async function withSentFile<Result>(
     body.resume();
     await spool.close();
   }
-}
-
-/** The system frees it when it is closed, even by a crash. */
-async function openNamelessFile(): Promise<FileHandle> {
-  const file = path.join(os.tmpdir(), `upload-${randomUUID()}`);
-  const handle = await fs.open(file, 'wx+', 0o600);
-  await fs.rm(file);
-  return handle;
 }
 
 /** Gives the body's hash. */

@@ -1,9 +1,7 @@
-import { randomUUID } from 'node:crypto';
 import { addAbortListener } from 'node:events';
-import fs, { type FileHandle } from 'node:fs/promises';
-import os from 'node:os';
-import path from 'node:path';
+import type { FileHandle } from 'node:fs/promises';
 import { setTimeout } from 'node:timers/promises';
+import { openNamelessFile } from '../../nameless-file.ts';
 import type { Chunks } from './send-file.ts';
 
 const READ_BYTES = 256 * 1024;
@@ -25,14 +23,6 @@ export async function spool(chunks: Chunks, done: AbortSignal): Promise<Spool> {
 
   const written = file.writeFile(chunks, { signal: done });
   return { chunks: readWhileWritten(file, written), written };
-}
-
-/** Without a name, nobody else can open it, and a killed process leaves nothing behind. */
-async function openNamelessFile(): Promise<FileHandle> {
-  const name = path.join(os.tmpdir(), `tracking-export-${randomUUID()}`);
-  const file = await fs.open(name, 'wx+', 0o600);
-  await fs.rm(name);
-  return file;
 }
 
 async function* readWhileWritten(file: FileHandle, written: Promise<void>): Chunks {
