@@ -8,6 +8,12 @@ import type { DB } from './tables.ts';
 
 export type Database = Kysely<DB>;
 
+/** One company's part of the database. A `Write` is one too. */
+export interface CompanyScope {
+  db: Database;
+  companyId: string;
+}
+
 const { DATE, INT8, NUMERIC, TIMESTAMPTZ } = pg.types.builtins;
 // pg has no name for the types of arrays.
 const DATE_ARRAY: number = 1182;

@@ -1,6 +1,6 @@
 import { STORAGE } from '@tracking/domain/place-name';
 import { sql } from 'kysely';
-import type { Database } from './database.ts';
+import type { CompanyScope, Database } from './database.ts';
 import { nameOf } from './names.ts';
 
 /** By id, a name that tells each of these records from all others, whichever kind it is. */
@@ -36,7 +36,7 @@ export async function findRecordNames(
 }
 
 export async function findRecordName(
-  { db, companyId }: { db: Database; companyId: string },
+  { db, companyId }: CompanyScope,
   id: string,
 ): Promise<string | undefined> {
   const names = await findRecordNames(db, companyId, [id]);

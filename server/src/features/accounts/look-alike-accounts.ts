@@ -1,11 +1,11 @@
 import { lookAlikeKey, looksAlike } from '@tracking/domain/look-alike';
 import type { LookAlike } from '@tracking/domain/schemas/look-alike';
 import { anyOf } from '../../db/conditions.ts';
-import type { Database } from '../../db/database.ts';
+import type { CompanyScope } from '../../db/database.ts';
 
 /** For each name in turn, the accounts that look like it. One with the same name is left out. */
 export async function findLookAlikeAccounts(
-  { db, companyId }: { db: Database; companyId: string },
+  { db, companyId }: CompanyScope,
   names: string[],
 ): Promise<LookAlike[][]> {
   const accounts = await db

@@ -1,16 +1,14 @@
 import type { Category } from '@tracking/domain/schemas/category';
 import { compareNames } from '@tracking/domain/sort-order';
 import type { SelectQueryBuilder } from 'kysely';
-import type { Database } from '../../db/database.ts';
+import type { CompanyScope } from '../../db/database.ts';
 import type { DB } from '../../db/tables.ts';
 import { errors } from '../../errors.ts';
-
-type Scope = { db: Database; companyId: string };
 
 function selectCategories({
   db,
   companyId,
-}: Scope): SelectQueryBuilder<DB, 'categories', Category> {
+}: CompanyScope): SelectQueryBuilder<DB, 'categories', Category> {
   return db
     .selectFrom('categories')
     .select(['id', 'version', 'name', 'icon', 'usefulLifeYears'])
@@ -19,16 +17,16 @@ function selectCategories({
     .where('mergedIntoId', 'is', null);
 }
 
-export async function listCategories(scope: Scope): Promise<Category[]> {
+export async function listCategories(scope: CompanyScope): Promise<Category[]> {
   const categories = await selectCategories(scope).execute();
   return categories.toSorted((one, other) => compareNames(one.name, other.name));
 }
 
-export function findCategory(scope: Scope, id: string): Promise<Category | undefined> {
+export function findCategory(scope: CompanyScope, id: string): Promise<Category | undefined> {
   return selectCategories(scope).where('id', '=', id).executeTakeFirst();
 }
 
-export async function getCategory(scope: Scope, id: string): Promise<Category> {
+export async function getCategory(scope: CompanyScope, id: string): Promise<Category> {
   const category = await findCategory(scope, id);
   if (category === undefined) throw errors.notFound('category');
   return category;

@@ -2,14 +2,15 @@ import { can } from '@tracking/domain/permissions';
 import type { ExtraField, ExtraValues } from '@tracking/domain/schemas/extra-field';
 import type { Member } from '@tracking/domain/schemas/member';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
-import type { Database } from '../../db/database.ts';
+import type { CompanyScope, Database } from '../../db/database.ts';
 import type { DB } from '../../db/tables.ts';
 import { errors } from '../../errors.ts';
 
-type Scope = { db: Database; companyId: string };
-
 /** In the order in which they were added. */
-function selectFields({ db, companyId }: Scope): SelectQueryBuilder<DB, 'extraFields', ExtraField> {
+function selectFields({
+  db,
+  companyId,
+}: CompanyScope): SelectQueryBuilder<DB, 'extraFields', ExtraField> {
   return db
     .selectFrom('extraFields')
     .select(['id', 'version', 'recordType', 'name', 'type', 'forEveryone', 'options'])
@@ -18,14 +19,14 @@ function selectFields({ db, companyId }: Scope): SelectQueryBuilder<DB, 'extraFi
     .orderBy('position');
 }
 
-export function getField(scope: Scope, id: string): Promise<ExtraField> {
+export function getField(scope: CompanyScope, id: string): Promise<ExtraField> {
   return selectFields(scope)
     .where('id', '=', id)
     .executeTakeFirstOrThrow(() => errors.notFound('field'));
 }
 
 export function listFieldsOf(
-  scope: Scope,
+  scope: CompanyScope,
   recordType: ExtraField['recordType'],
 ): Promise<ExtraField[]> {
   return selectFields(scope).where('recordType', '=', recordType).execute();

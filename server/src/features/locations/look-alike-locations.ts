@@ -1,7 +1,7 @@
 import { lookAlikeKey, looksAlike } from '@tracking/domain/look-alike';
 import type { LookAlike } from '@tracking/domain/schemas/look-alike';
 import { anyOf } from '../../db/conditions.ts';
-import type { Database } from '../../db/database.ts';
+import type { CompanyScope } from '../../db/database.ts';
 
 interface LocationName {
   /** Null for storage. */
@@ -11,7 +11,7 @@ interface LocationName {
 
 /** For each name in turn, the locations of its account that look like it, but differ. */
 export async function findLookAlikeLocations(
-  { db, companyId }: { db: Database; companyId: string },
+  { db, companyId }: CompanyScope,
   names: LocationName[],
 ): Promise<LookAlike[][]> {
   const keys = new Set(names.map(({ name }) => lookAlikeKey(name)));

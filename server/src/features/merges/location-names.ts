@@ -1,8 +1,8 @@
 import type { Location } from '@tracking/domain/schemas/location';
-import type { Database } from '../../db/database.ts';
+import type { CompanyScope } from '../../db/database.ts';
 
 export function listLocationNames(
-  { db, companyId }: { db: Database; companyId: string },
+  { db, companyId }: CompanyScope,
   accountId: string,
 ): Promise<Pick<Location, 'id' | 'name'>[]> {
   return db

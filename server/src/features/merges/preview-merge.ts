@@ -14,7 +14,7 @@ import type {
 } from '@tracking/domain/schemas/merge';
 import { measure } from '@tracking/domain/tracking';
 import { differences } from '../../db/change-log.ts';
-import type { Database } from '../../db/database.ts';
+import type { CompanyScope } from '../../db/database.ts';
 import { findRecordNames } from '../../db/record-names.ts';
 import { matchesFilter } from '../assets/filter-assets.ts';
 import { countByColours } from '../locations/preview-pin.ts';
@@ -22,10 +22,8 @@ import { TRACKING_COLUMNS } from '../tracking/tracked-assets.ts';
 import { listLocationNames } from './location-names.ts';
 import type { LocationWithRates, MergePair } from './merge-pairs.ts';
 
-type Scope = { db: Database; companyId: string };
-
 export async function previewAccountMerge(
-  scope: Scope,
+  scope: CompanyScope,
   pair: MergePair<Account>,
 ): Promise<AccountMergePreview> {
   const { merged, survivor } = pair;
@@ -51,7 +49,7 @@ export async function previewAccountMerge(
 }
 
 export async function previewLocationMerge(
-  scope: Scope,
+  scope: CompanyScope,
   pair: MergePair<LocationWithRates>,
   limits: LightLimits,
 ): Promise<LocationMergePreview> {
@@ -75,7 +73,7 @@ function describeDetails(
 }
 
 async function countRecords(
-  { db, companyId }: Scope,
+  { db, companyId }: CompanyScope,
   owner: { accountId: string } | { locationId: string },
 ): Promise<Pick<MergePreview, 'assetCount' | 'scanCount'>> {
   const { assetCount } = await db
@@ -93,7 +91,7 @@ async function countRecords(
 
 /** The assets of both locations count, since the survivor may take a pin and the visits. */
 async function countLightChanges(
-  { db, companyId }: Scope,
+  { db, companyId }: CompanyScope,
   mergedId: string,
   survivor: NamedLocation,
   limits: LightLimits,

@@ -1,7 +1,7 @@
 import type { ListedReceipt, NewReceipt } from '@tracking/domain/schemas/receipt';
 import { sql } from 'kysely';
 import { fromKysely } from 'pg-boss';
-import type { Database } from '../../db/database.ts';
+import type { CompanyScope } from '../../db/database.ts';
 import { lastRestoredAt } from '../../db/last-restored.ts';
 import type { Write } from '../../db/write.ts';
 import { errors } from '../../errors.ts';
@@ -72,7 +72,7 @@ async function queueMail(write: Write, receiptId: string, addresses: string[]): 
 }
 
 export async function noteMail(
-  { db, companyId }: { db: Database; companyId: string },
+  { db, companyId }: CompanyScope,
   receiptId: string,
   state: MailState,
 ): Promise<void> {

@@ -1,5 +1,5 @@
 import type { AddressParts } from '@tracking/domain/address';
-import type { Database } from '../../db/database.ts';
+import type { CompanyScope } from '../../db/database.ts';
 import type { Write } from '../../db/write.ts';
 
 /** What a list from before a merge has for the record that went. */
@@ -28,7 +28,7 @@ export async function rememberNames(write: Write, id: string, knownAs: KnownAs):
 
 /** The latest first. They are few, since each is merged by hand. */
 export function listMerged(
-  { db, companyId }: { db: Database; companyId: string },
+  { db, companyId }: CompanyScope,
   recordType: 'account' | 'location',
 ): Promise<MergedRecord[]> {
   return db

@@ -1,11 +1,11 @@
 import type { Selectable } from 'kysely';
-import type { Database } from '../../db/database.ts';
+import type { CompanyScope } from '../../db/database.ts';
 import type { Accounts } from '../../db/tables.ts';
 import { missingRecordError } from '../tracking/follow-merges.ts';
 
 /** The account as it is stored, where `annualRevenueCents` is the typed figure. */
 export async function getAccountRow(
-  scope: { db: Database; companyId: string },
+  scope: CompanyScope,
   id: string,
 ): Promise<Selectable<Accounts>> {
   const account = await scope.db

@@ -1,20 +1,15 @@
 import type { ListedTask, Task, TaskFailure, TaskMachine } from '@tracking/domain/schemas/task';
 import { sql, type RawBuilder } from 'kysely';
 import { anyOf } from '../../db/conditions.ts';
-import type { Database } from '../../db/database.ts';
+import type { CompanyScope } from '../../db/database.ts';
 import { nameOf } from '../../db/names.ts';
-
-interface Scope {
-  db: Database;
-  companyId: string;
-}
 
 type TaskWithNamedWork = Omit<Task, 'work'> & Pick<ListedTask, 'work'>;
 
 type NamedWork = Omit<ListedTask['work'][number], 'locationId'>;
 
 /** In the order of the ids. */
-export async function readTasks(scope: Scope, ids: string[]): Promise<TaskWithNamedWork[]> {
+export async function readTasks(scope: CompanyScope, ids: string[]): Promise<TaskWithNamedWork[]> {
   if (ids.length === 0) return [];
   const { db, companyId } = scope;
   const tasks = await db
@@ -49,7 +44,7 @@ export async function readTasks(scope: Scope, ids: string[]): Promise<TaskWithNa
 
 /** By the asset's id, the oldest unfinished task that names it. */
 export async function readTasksNaming(
-  { db, companyId }: Scope,
+  { db, companyId }: CompanyScope,
   assetIds: string[],
 ): Promise<Map<string, Pick<Task, 'id' | 'kind' | 'state' | 'dueOn'>>> {
   const rows = await db
@@ -77,7 +72,7 @@ export function categoryNameOf(companyId: string, idColumn: string): RawBuilder<
 }
 
 async function readMachines(
-  { db, companyId }: Scope,
+  { db, companyId }: CompanyScope,
   taskIds: string[],
 ): Promise<Map<string, TaskMachine[]>> {
   const rows = await db
@@ -94,7 +89,7 @@ async function readMachines(
 }
 
 async function readWork(
-  { db, companyId }: Scope,
+  { db, companyId }: CompanyScope,
   taskIds: string[],
 ): Promise<Map<string, NamedWork[]>> {
   const rows = await db
@@ -113,7 +108,7 @@ async function readWork(
 }
 
 async function readLastFailures(
-  { db, companyId }: Scope,
+  { db, companyId }: CompanyScope,
   taskIds: string[],
 ): Promise<Map<string, TaskFailure>> {
   const rows = await db

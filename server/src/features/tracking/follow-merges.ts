@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { logChanges } from '../../db/change-log.ts';
 import { anyOf } from '../../db/conditions.ts';
-import type { Database } from '../../db/database.ts';
+import type { CompanyScope } from '../../db/database.ts';
 import type { Write } from '../../db/write.ts';
 import { errors, type ApiError } from '../../errors.ts';
 import { arrivalOf, loadPlacements } from './placements.ts';
@@ -10,7 +10,7 @@ import { saveTracking, selectTrackedAssets } from './tracked-assets.ts';
 
 /** For those of these records that were merged, the id of the one that stands for each now. */
 export async function findSurvivors(
-  { db, companyId }: { db: Database; companyId: string },
+  { db, companyId }: CompanyScope,
   ids: string[],
 ): Promise<Map<string, string>> {
   const merged = await db
@@ -25,16 +25,13 @@ export async function findSurvivors(
 }
 
 /** A form or a link from before a merge means the survivor. */
-export async function presentIdOf(
-  scope: { db: Database; companyId: string },
-  id: string,
-): Promise<string> {
+export async function presentIdOf(scope: CompanyScope, id: string): Promise<string> {
   return (await findSurvivors(scope, [id])).get(id) ?? id;
 }
 
 /** For an account or a location that is not there. It says which record a link should lead to. */
 export async function missingRecordError(
-  scope: { db: Database; companyId: string },
+  scope: CompanyScope,
   noun: 'account' | 'location',
   id: string,
 ): Promise<ApiError> {

@@ -1,10 +1,10 @@
 import { EARTH_RADIUS_M, type Point } from '@tracking/domain/distance';
 import { sql, type Expression, type NotNull, type RawBuilder } from 'kysely';
-import type { Database } from '../../db/database.ts';
+import type { CompanyScope } from '../../db/database.ts';
 
 /** The company's pins that are nearest to a point, however far that is. */
 export async function listNearestPins(
-  { db, companyId }: { db: Database; companyId: string },
+  { db, companyId }: CompanyScope,
   { lat, lng }: Point,
   limit: number,
 ): Promise<Point[]> {

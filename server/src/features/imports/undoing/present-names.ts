@@ -1,7 +1,8 @@
 import { anyOf } from '../../../db/conditions.ts';
+import type { CompanyScope } from '../../../db/database.ts';
 import { findSurvivors } from '../../tracking/follow-merges.ts';
 import { placementsIn } from './grouped-values.ts';
-import type { AssetValues, Scope, Values } from './record-values.ts';
+import type { AssetValues, Values } from './record-values.ts';
 
 type SomeValues = Values & Partial<Pick<AssetValues, 'category' | 'locationId'>>;
 
@@ -11,7 +12,7 @@ type SomeValues = Values & Partial<Pick<AssetValues, 'category' | 'locationId'>>
  * replaced.
  */
 export async function loadPresentNames(
-  scope: Scope,
+  scope: CompanyScope,
   all: SomeValues[],
 ): Promise<(values: SomeValues) => SomeValues> {
   const survivors = await findSurvivors(scope, all.flatMap(locationIdsIn));
@@ -39,7 +40,7 @@ export function locationIdsIn(values: SomeValues): string[] {
 }
 
 async function loadCategoryNames(
-  { db, companyId }: Scope,
+  { db, companyId }: CompanyScope,
   ids: string[],
 ): Promise<Map<string | undefined, string>> {
   const categories = await db

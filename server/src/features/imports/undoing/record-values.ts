@@ -10,14 +10,9 @@ import type { ExtraValues } from '@tracking/domain/schemas/extra-field';
 import type { DatedRate } from '@tracking/domain/schemas/location';
 import { sql, type Selectable } from 'kysely';
 import { anyOf } from '../../../db/conditions.ts';
-import type { Database } from '../../../db/database.ts';
+import type { CompanyScope } from '../../../db/database.ts';
 import type { Accounts, Assets, Locations, Placements } from '../../../db/tables.ts';
 import { ratesOf } from '../../locations/stored-rates.ts';
-
-export interface Scope {
-  db: Database;
-  companyId: string;
-}
 
 type Asset = Selectable<Assets>;
 type Location = Selectable<Locations>;
@@ -67,7 +62,7 @@ export type LocationValues = Pick<
 export type Values = Record<string, unknown>;
 export type EditedType = 'asset' | 'account' | 'location';
 
-type Loader = (scope: Scope, ids: string[]) => Promise<Map<string, Values>>;
+type Loader = (scope: CompanyScope, ids: string[]) => Promise<Map<string, Values>>;
 
 /** Each gives the values by the record's id. A record that does not exist is left out. */
 export const LOAD_VALUES: Record<EditedType, Loader> = {
@@ -76,7 +71,10 @@ export const LOAD_VALUES: Record<EditedType, Loader> = {
   location: loadLocationValues,
 };
 
-async function loadAssetValues(scope: Scope, ids: string[]): Promise<Map<string, AssetValues>> {
+async function loadAssetValues(
+  scope: CompanyScope,
+  ids: string[],
+): Promise<Map<string, AssetValues>> {
   const assets = await loadAssetRows(scope, ids);
   const placements = await scope.db
     .selectFrom('placements')
@@ -104,7 +102,7 @@ async function loadAssetValues(scope: Scope, ids: string[]): Promise<Map<string,
   );
 }
 
-export function loadAssetRows({ db, companyId }: Scope, ids: string[]): Promise<Asset[]> {
+export function loadAssetRows({ db, companyId }: CompanyScope, ids: string[]): Promise<Asset[]> {
   return db
     .selectFrom('assets')
     .selectAll()
@@ -135,7 +133,10 @@ function assetValues(
   return values;
 }
 
-async function loadAccountValues(scope: Scope, ids: string[]): Promise<Map<string, AccountValues>> {
+async function loadAccountValues(
+  scope: CompanyScope,
+  ids: string[],
+): Promise<Map<string, AccountValues>> {
   const accounts = await scope.db
     .selectFrom('accounts')
     .select(['id', 'name', 'active', 'extra', ...fieldNames(ACCOUNT_FIELDS)])
@@ -148,7 +149,7 @@ async function loadAccountValues(scope: Scope, ids: string[]): Promise<Map<strin
 }
 
 async function loadLocationValues(
-  scope: Scope,
+  scope: CompanyScope,
   ids: string[],
 ): Promise<Map<string, LocationValues>> {
   const lastPinChangeId = sql<number | null>`(

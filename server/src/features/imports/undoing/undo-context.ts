@@ -1,5 +1,5 @@
 import { sql, type RawBuilder } from 'kysely';
-import type { Scope } from './record-values.ts';
+import type { CompanyScope } from '../../../db/database.ts';
 
 /**
  * What a preview's earlier steps would have done. It is empty in the undo itself, whose earlier
@@ -15,7 +15,7 @@ export interface Foreseen {
   reactivatedIds: string[];
 }
 
-export interface UndoContext extends Scope {
+export interface UndoContext extends CompanyScope {
   importId: string;
   foreseen: Foreseen;
 }
