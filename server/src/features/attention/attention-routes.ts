@@ -15,13 +15,13 @@ import {
 import { idParams } from '@tracking/domain/schemas/fields';
 import { pageOf, pageQuery } from '@tracking/domain/schemas/page';
 import { accountToReviewSchema } from '@tracking/domain/schemas/revenue';
-import { dateIn, type CalendarDate } from '@tracking/domain/time';
 import type { Database } from '../../db/database.ts';
 import { writeCompany } from '../../db/write.ts';
 import type { Caller } from '../../http/access.ts';
 import type { Api } from '../../http/api.ts';
 import { readReport } from '../../http/read-report.ts';
 import type { Services } from '../../services.ts';
+import { todayFor } from '../../today.ts';
 import { getAsset } from '../assets/read-assets.ts';
 import type { AttentionContext } from './attention-context.ts';
 import { dismissTag } from './dismiss-tag.ts';
@@ -42,16 +42,12 @@ export function attentionRoutes(api: Api, services: Services): void {
     return { db, member, limits: lightLimits(company, clock.now()) };
   }
 
-  function todayOf({ company }: Caller): CalendarDate {
-    return dateIn(company.timeZone, clock.now());
-  }
-
   api.get('/attention', {
     config: { access: 'administer' },
     schema: { summary: 'Count what needs attention', response: { 200: attentionSummarySchema } },
     handler: ({ caller }, reply) =>
       readReport(services, reply, (db) =>
-        summariseAttention(contextOf(db, caller), todayOf(caller)),
+        summariseAttention(contextOf(db, caller), todayFor(caller, services)),
       ),
   });
 
@@ -134,7 +130,12 @@ export function attentionRoutes(api: Api, services: Services): void {
     },
     handler: ({ caller, query }, reply) =>
       readReport(services, reply, (db) =>
-        listAccountsToReview(contextOf(db, caller), 'stoppedBuying', todayOf(caller), query),
+        listAccountsToReview(
+          contextOf(db, caller),
+          'stoppedBuying',
+          todayFor(caller, services),
+          query,
+        ),
       ),
   });
 
@@ -147,7 +148,12 @@ export function attentionRoutes(api: Api, services: Services): void {
     },
     handler: ({ caller, query }, reply) =>
       readReport(services, reply, (db) =>
-        listAccountsToReview(contextOf(db, caller), 'belowMinimum', todayOf(caller), query),
+        listAccountsToReview(
+          contextOf(db, caller),
+          'belowMinimum',
+          todayFor(caller, services),
+          query,
+        ),
       ),
   });
 
@@ -160,7 +166,7 @@ export function attentionRoutes(api: Api, services: Services): void {
     },
     handler: ({ caller, query }, reply) =>
       readReport(services, reply, (db) =>
-        listEndingAgreements(contextOf(db, caller), todayOf(caller), query),
+        listEndingAgreements(contextOf(db, caller), todayFor(caller, services), query),
       ),
   });
 

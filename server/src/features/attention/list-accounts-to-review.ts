@@ -5,7 +5,6 @@ import type { CalendarDate } from '@tracking/domain/time';
 import { sql, type RawBuilder } from 'kysely';
 import { decodeCursor, toPage } from '../../http/cursor.ts';
 import { rankBy, rankCursor } from '../../http/rank.ts';
-import { matchesFilter } from '../assets/filter-assets.ts';
 import {
   IS_IN_REVIEW_GROUP,
   isBelowMinimum,
@@ -13,6 +12,7 @@ import {
   monthlyAverageCents,
 } from '../revenue/review-sql.ts';
 import type { AttentionContext } from './attention-context.ts';
+import { holdingsOfAccount } from './holdings-sql.ts';
 
 const mostValueFirst = rankBy(sql`value_cents`, '-value');
 
@@ -76,15 +76,7 @@ export async function tallyAccountsToReview(
 /** The few accounts whose months give cause, each with the totals of its assets. */
 function candidatesOf(companyId: string): RawBuilder<unknown> {
   return sql`(
-    select * from accounts, lateral (
-      select count(*) as asset_count,
-        coalesce(sum(cost_cents), 0)::bigint as value_cents,
-        count(*) - count(cost_cents) as unknown_cost_count
-      from assets
-      where ${matchesFilter(companyId, {})} and location_id = any(array(
-        select id from locations where company_id = ${companyId} and account_id = accounts.id
-      ))
-    ) as held
+    select * from accounts, lateral ${holdingsOfAccount(companyId)} as held
     where company_id = ${companyId} and (has_stopped_buying or ${isBelowMinimum})
   ) as candidates`;
 }

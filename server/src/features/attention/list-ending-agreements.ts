@@ -7,12 +7,10 @@ import { sql, type RawBuilder } from 'kysely';
 import { z } from 'zod';
 import { decodeCursor, toPage } from '../../http/cursor.ts';
 import { selectAccounts } from '../accounts/read-accounts.ts';
-import { matchesFilter } from '../assets/filter-assets.ts';
 import type { AttentionContext } from './attention-context.ts';
+import { holdingsOfAccount, holdsAnyAsset } from './holdings-sql.ts';
 
 const positionSchema = z.object({ endsOn: calendarDate, id });
-
-type Holdings = Pick<EndingAgreement, 'assetCount' | 'valueCents' | 'unknownCostCount'>;
 
 /** The agreements that have ended or soon will, while machines are still there. Earliest first. */
 export async function listEndingAgreements(
@@ -21,13 +19,8 @@ export async function listEndingAgreements(
   { cursor, limit }: PageQuery,
 ): Promise<Page<EndingAgreement>> {
   const { db, member } = context;
-  const holdings = sql<Holdings>`(
-    select count(*) as asset_count, coalesce(sum(cost_cents), 0) as value_cents,
-      count(*) - count(cost_cents) as unknown_cost_count
-    from ${assetsOfAccount(member.companyId)}
-  )`;
   let accounts = selectAccounts(db, member)
-    .crossJoinLateral(holdings.as('holdings'))
+    .crossJoinLateral(holdingsOfAccount(member.companyId).as('holdings'))
     .selectAll('holdings')
     .where(needsAttention(context, today));
   if (cursor) {
@@ -60,13 +53,5 @@ export async function countEndingAgreements(
 /** For a row of `accounts`. */
 function needsAttention({ member }: AttentionContext, today: CalendarDate): RawBuilder<boolean> {
   return sql`agreement_ends_on <= ${today}::date + ${sql.lit(AGREEMENT_NOTICE_DAYS)}
-    and (select true from ${assetsOfAccount(member.companyId)} limit 1)`;
-}
-
-/** What follows a `from`, for a row of `accounts`. */
-function assetsOfAccount(companyId: string): RawBuilder<unknown> {
-  return sql`assets where ${matchesFilter(companyId, {})} and location_id = any(array(
-    select locations.id from locations
-    where locations.company_id = ${companyId} and account_id = accounts.id
-  ))`;
+    and ${holdsAnyAsset(member.companyId)}`;
 }

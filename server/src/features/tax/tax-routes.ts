@@ -22,10 +22,10 @@ import {
   taxLocationSchema,
   taxSubtotalsSchema,
 } from '@tracking/domain/schemas/use-tax';
-import { dateIn } from '@tracking/domain/time';
 import type { Api } from '../../http/api.ts';
 import { readReport } from '../../http/read-report.ts';
 import type { Services } from '../../services.ts';
+import { todayFor } from '../../today.ts';
 import { CSV_TYPE } from '../exports/csv.ts';
 import { XLSX_TYPE } from '../exports/xlsx-parts.ts';
 import { getBookValue } from './add-up-books.ts';
@@ -41,8 +41,6 @@ import { getTaxYears } from './read-filings.ts';
 import { getTaxReport } from './tax-report.ts';
 
 export function taxRoutes(api: Api, services: Services): void {
-  const { clock } = services;
-
   api.get('/tax', {
     config: { access: 'viewReports' },
     schema: {
@@ -74,9 +72,9 @@ export function taxRoutes(api: Api, services: Services): void {
   api.get('/tax/book-value', {
     config: { access: 'viewReports' },
     schema: { summary: 'Read today’s book value', response: { 200: bookValueSchema } },
-    handler: ({ caller: { company } }, reply) =>
+    handler: ({ caller }, reply) =>
       readReport(services, reply, (db) =>
-        getBookValue(db, company, dateIn(company.timeZone, clock.now())),
+        getBookValue(db, caller.company, todayFor(caller, services)),
       ),
   });
 
