@@ -2,9 +2,9 @@ import type { Member } from '@tracking/domain/schemas/member';
 import { newReceiptSchema, type NewReceipt } from '@tracking/domain/schemas/receipt';
 import type { ScanResult } from '@tracking/domain/schemas/scan';
 import { writeCompany, type Write } from '../../db/write.ts';
-import { errors, fieldErrorsOf } from '../../errors.ts';
+import { errors } from '../../errors.ts';
 import type { Services } from '../../services.ts';
-import { clientIdOf, findStoredIds } from '../scans/batches.ts';
+import { findStoredIds, parseBatch } from '../scans/batches.ts';
 import { mailNewReceipt } from './queue-mail.ts';
 import { findPlaceOf } from './sites.ts';
 import { storeReceipt } from './store-receipt.ts';
@@ -18,18 +18,15 @@ export async function receiveReceipts(
   batch: unknown[],
 ): Promise<ScanResult[]> {
   const results: ScanResult[] = [];
-  for (const input of batch) {
-    const clientId = clientIdOf(input);
-    const parsed = newReceiptSchema.safeParse(input);
-    if (parsed.success) {
-      const outcome = await writeCompany(services, member, (write) =>
-        receiveReceipt(services, write, member, parsed.data),
-      );
-      results.push({ clientId, ...outcome });
-    } else {
-      const error = errors.invalid(fieldErrorsOf(parsed.error, 'receipt')).body;
+  for (const { clientId, item, error } of parseBatch(batch, newReceiptSchema, 'receipt')) {
+    if (error) {
       results.push({ clientId, outcome: 'rejected', error });
+      continue;
     }
+    const outcome = await writeCompany(services, member, (write) =>
+      receiveReceipt(services, write, member, item),
+    );
+    results.push({ clientId, ...outcome });
   }
   return results;
 }
