@@ -15,6 +15,7 @@ interface Export {
 export const EXPORTS = {
   assets: { list: '/assets', title: 'Assets', access: 'viewReports' },
   accounts: { list: '/kpis/accounts', title: 'Accounts', access: 'viewReports' },
+  revenue: { list: '/kpis/accounts', title: 'Revenue by month', access: 'viewReports' },
   locations: { list: '/locations/counts', title: 'Locations', access: 'administer' },
   'idle-assets': { list: '/kpis/idle', title: 'Idle assets', access: 'viewReports' },
   scans: { list: '/scans', title: 'Scans', access: 'administer' },

@@ -56,14 +56,14 @@ function FormatMenu({ name, view }: FormatMenuProps): ReactNode {
   const isFiltered = Object.values(filter).some((value) => value !== undefined);
 
   const download = useMutation({
-    async mutationFn(params: ExportQuery) {
-      const { fileName } = nameExport(name, params, today);
-      await downloadFile(api, fileName, { url: `/exports/${name}`, params });
+    async mutationFn({ file, params }: { file: ExportName; params: ExportQuery }) {
+      const { fileName } = nameExport(file, params, today);
+      await downloadFile(api, fileName, { url: `/exports/${file}`, params });
       showConfirmation(`Exported ${fileName}`);
     },
   });
 
-  function choices(rows: string, params: object): ReactNode {
+  function choices(rows: string, params: object, file = name): ReactNode {
     return (
       <>
         <Menu.Label>{rows}</Menu.Label>
@@ -72,7 +72,7 @@ function FormatMenu({ name, view }: FormatMenuProps): ReactNode {
             key={format}
             aria-label={`${rows}: ${label}`}
             disabled={download.isPending}
-            onClick={() => download.mutate({ ...params, format })}
+            onClick={() => download.mutate({ file, params: { ...params, format } })}
           >
             {label}
           </Menu.Item>
@@ -103,6 +103,7 @@ function FormatMenu({ name, view }: FormatMenuProps): ReactNode {
             only,
             assetId,
           })}
+          {name === 'accounts' && choices(EXPORTS.revenue.title, view, 'revenue')}
         </Menu.Dropdown>
       </Menu>
       {download.error && (

@@ -32,6 +32,7 @@ import {
 import { changeTable, scanTable, stayTable } from './tables/history.ts';
 import { accountTable, locationTable, rateTable } from './tables/places.ts';
 import { routeTable } from './tables/routes.ts';
+import { revenueTable } from './tables/revenue.ts';
 import { modelTable, serviceRecordTable } from './tables/service-history.ts';
 import { serviceListTable } from './tables/service.ts';
 import { taskTable } from './tables/tasks.ts';
@@ -54,6 +55,7 @@ export function exportRoutes(api: Api, services: Services): void {
   addExport('assets', assetQuerySchema, assetTable);
   addExport('idle-assets', idleQuerySchema, idleTable);
   addExport('accounts', accountKpisQuerySchema, accountTable);
+  addExport('revenue', accountKpisQuerySchema, revenueTable);
   addExport('locations', countedLocationQuerySchema, locationTable);
   addExport('use-tax-rates', rateQuerySchema, rateTable);
   addExport('scans', historyQuerySchema, scanTable);
