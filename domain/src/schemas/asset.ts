@@ -203,7 +203,7 @@ export type AssetFilter = z.output<typeof assetFilterSchema>;
 export const listFilterSchema = assetFilterSchema.extend({ status: statusSchema.optional() });
 export type ListFilter = z.output<typeof listFilterSchema>;
 
-const SORT_FIELDS = ['code', 'name', 'category', 'light', 'lastSeen', 'cost'] as const;
+const SORT_FIELDS = ['code', 'name', 'category', 'location', 'light', 'lastSeen', 'cost'] as const;
 export type AssetSortField = (typeof SORT_FIELDS)[number];
 
 export const assetSortSchema = z.enum(

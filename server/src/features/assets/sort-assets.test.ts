@@ -41,6 +41,31 @@ test.each([
   expect(assets.map(({ code }) => code).join(' ')).toBe(expected);
 });
 
+test('the pages of sort=location keep two locations of one name apart', async () => {
+  const { admin } = await emptyCompany();
+  const sites = [];
+  for (const name of ['Lobby', 'Lobby', 'Éclair bar']) {
+    sites.push(await admin.addLocation({ name, accountId: (await admin.addAccount()).id }));
+  }
+  for (const site of [...sites, ...sites]) await admin.addAsset(site);
+
+  const assets = await admin.listAllPages<AssetWithStatus>('/assets?limit=1&sort=location');
+
+  const [first, second] = sites
+    .slice(0, 2)
+    .map(({ id }) => id)
+    .toSorted();
+  const bar = sites[2]?.id;
+  expect(assets.map(({ locationId }) => locationId)).toEqual([
+    bar,
+    bar,
+    first,
+    first,
+    second,
+    second,
+  ]);
+});
+
 test('deleted assets that had the same code are each listed once', async () => {
   const { admin, asset, location } = await companyWithOneAsset();
   await admin.call('DELETE', `/assets/${asset.id}`);

@@ -1,7 +1,7 @@
 import type { LightLimits } from '@tracking/domain/light';
 import type { AssetSort, AssetSortField, AssetWithStatus } from '@tracking/domain/schemas/asset';
 import { id, instant, wholeNumber } from '@tracking/domain/schemas/fields';
-import { codeOrder, textOrder } from '@tracking/domain/sort-order';
+import { codeOrder, nameOrder, textOrder } from '@tracking/domain/sort-order';
 import { sql, type RawBuilder } from 'kysely';
 import { z, type ZodType } from 'zod';
 import { decodeCursor, sortKey } from '../../http/cursor.ts';
@@ -74,6 +74,15 @@ function sortValues(limits: LightLimits): Record<AssetSortField, SortValue> {
     category: {
       inSql: sql`category_order`,
       of: ({ category }) => (category ? textOrder(category) : null),
+      schema: sortKey,
+    },
+    // The id keeps two locations of one name apart.
+    location: {
+      inSql: sql`(
+        select site.name_order || chr(9) || site.id::text from locations site
+        where site.company_id = assets.company_id and site.id = assets.location_id
+      )`,
+      of: ({ locationName, locationId }) => `${nameOrder(locationName)}\t${locationId}`,
       schema: sortKey,
     },
     light: {
