@@ -90,3 +90,11 @@ test('an address that is no page leads back to the start', async ({ page }) => {
 test("a monitor's HEAD request finds the office", async ({ request }) => {
   expect((await request.head('/')).status()).toBe(200);
 });
+
+test('the sidebar counts what needs attention, on any page', async ({ page }) => {
+  const { admin } = await companyWithOneAsset();
+
+  await openAs(page, admin, '/settings');
+
+  await expect(link(page, 'Attention')).toHaveAccessibleDescription('1');
+});

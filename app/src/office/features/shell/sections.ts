@@ -26,30 +26,64 @@ interface Section {
   access: 'member' | Action;
 }
 
-/** The sidebar, from the top. A member starts at the first entry that they may see. */
-const SECTIONS: Section[] = [
-  { label: 'Dashboard', href: '/dashboard', icon: LayoutDashboard, access: 'viewReports' },
-  { label: 'Attention', href: '/attention', icon: Inbox, access: 'administer' },
-  { label: 'Assets', href: ASSET_LIST_PATH, icon: Package, access: 'member' },
-  { label: 'Tasks', href: '/tasks', icon: ClipboardList, access: 'manageTasks' },
-  { label: 'Service', href: '/service', icon: Wrench, access: 'serviceAssets' },
-  { label: 'Routes', href: '/routes', icon: Route, access: 'administer' },
-  { label: 'Accounts', href: '/accounts', icon: Store, access: 'member' },
-  { label: 'Locations', href: '/locations', icon: MapPin, access: 'member' },
-  { label: 'Map', href: '/map', icon: MapIcon, access: 'member' },
-  { label: 'Tax', href: '/tax', icon: Landmark, access: 'viewReports' },
-  { label: 'Import', href: '/import', icon: Upload, access: 'administer' },
-  { label: 'Labels', href: '/labels', icon: QrCode, access: 'editAssets' },
-  { label: 'Users', href: '/users', icon: Users, access: 'administer' },
-  { label: 'Change log', href: '/changes', icon: ScrollText, access: 'administer' },
-  { label: 'Settings', href: '/settings', icon: Settings, access: 'administer' },
+interface SectionGroup {
+  title: string;
+  sections: Section[];
+}
+
+export const ATTENTION_PATH = '/attention';
+
+/** The sidebar, from the top. */
+const GROUPS: SectionGroup[] = [
+  {
+    title: 'Daily work',
+    sections: [
+      { label: 'Dashboard', href: '/dashboard', icon: LayoutDashboard, access: 'viewReports' },
+      { label: 'Attention', href: ATTENTION_PATH, icon: Inbox, access: 'administer' },
+      { label: 'Tasks', href: '/tasks', icon: ClipboardList, access: 'manageTasks' },
+      { label: 'Service', href: '/service', icon: Wrench, access: 'serviceAssets' },
+      { label: 'Routes', href: '/routes', icon: Route, access: 'administer' },
+    ],
+  },
+  {
+    title: 'Records',
+    sections: [
+      { label: 'Assets', href: ASSET_LIST_PATH, icon: Package, access: 'member' },
+      { label: 'Accounts', href: '/accounts', icon: Store, access: 'member' },
+      { label: 'Locations', href: '/locations', icon: MapPin, access: 'member' },
+      { label: 'Map', href: '/map', icon: MapIcon, access: 'member' },
+    ],
+  },
+  {
+    title: 'Money',
+    sections: [{ label: 'Tax', href: '/tax', icon: Landmark, access: 'viewReports' }],
+  },
+  {
+    title: 'Setup',
+    sections: [
+      { label: 'Import', href: '/import', icon: Upload, access: 'administer' },
+      { label: 'Labels', href: '/labels', icon: QrCode, access: 'editAssets' },
+      { label: 'Users', href: '/users', icon: Users, access: 'administer' },
+      { label: 'Change log', href: '/changes', icon: ScrollText, access: 'administer' },
+      { label: 'Settings', href: '/settings', icon: Settings, access: 'administer' },
+    ],
+  },
 ];
 
-export function sectionsFor(member: Grants): Section[] {
-  return SECTIONS.filter(({ access }) => access === 'member' || can(member, access));
+function maySee(member: Grants, { access }: Section): boolean {
+  return access === 'member' || can(member, access);
+}
+
+export function sectionGroupsFor(member: Grants): SectionGroup[] {
+  const groups = GROUPS.map(({ title, sections }) => ({
+    title,
+    sections: sections.filter((section) => maySee(member, section)),
+  }));
+  return groups.filter(({ sections }) => sections.length > 0);
 }
 
 export function mayOpen(member: Grants, pathname: string): boolean {
-  const section = SECTIONS.find(({ href }) => pathname.startsWith(href));
-  return section === undefined || sectionsFor(member).includes(section);
+  const sections = GROUPS.flatMap((group) => group.sections);
+  const section = sections.find(({ href }) => pathname.startsWith(href));
+  return section === undefined || maySee(member, section);
 }

@@ -33,18 +33,53 @@
   padding-inline: var(--mantine-spacing-xs);
 }
 
+.group {
+  margin-bottom: var(--mantine-spacing-md);
+}
+
+.groupTitle {
+  padding: var(--mantine-spacing-xs) var(--mantine-spacing-sm);
+  color: var(--text-muted);
+  font-size: var(--mantine-font-size-xs);
+}
+
+.entry {
+  position: relative;
+}
+
+.count {
+  position: absolute;
+  inset: 50% var(--mantine-spacing-sm) auto auto;
+  padding-inline: 6px;
+  border-radius: 1rem;
+  background: var(--border);
+  font-size: var(--mantine-font-size-xs);
+  font-variant-numeric: tabular-nums;
+  font-weight: 600;
+  transform: translateY(-50%);
+  pointer-events: none;
+}
+
+.count:empty {
+  display: none;
+}
+
 .section {
   display: flex;
   align-items: center;
   gap: var(--mantine-spacing-md);
-  height: 2rem;
-  margin-bottom: 2px;
+  height: 1.875rem;
+  margin-bottom: 1px;
   padding-inline: var(--mantine-spacing-sm);
   border-radius: var(--mantine-radius-sm);
-  color: var(--text-muted);
+  color: var(--text);
   font-size: var(--mantine-font-size-sm);
   font-weight: 500;
   text-decoration: none;
+}
+
+.section:not([aria-current]) svg {
+  color: var(--text-muted);
 }
 
 .section:hover,

@@ -1,9 +1,10 @@
+import { can } from '@tracking/domain/permissions';
 import { Redirect } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useIdentity } from '../../store/use-identity.ts';
-import { sectionsFor } from './sections.ts';
+import { ASSET_LIST_PATH } from '../../ui/paths.ts';
 
 export function StartPage(): ReactNode {
-  const [first] = sectionsFor(useIdentity().member);
-  return first && <Redirect href={first.href} />;
+  const { member } = useIdentity();
+  return <Redirect href={can(member, 'viewReports') ? '/dashboard' : ASSET_LIST_PATH} />;
 }
