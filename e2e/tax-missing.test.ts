@@ -11,7 +11,7 @@ test('a total to which no asset can add is unknown, not 0', async ({ page }) => 
 
   await expect(headline(page, 'Depreciation in 2024')).toHaveText([
     'Unknown',
-    'Lacks 1 of 1 asset',
+    '1 of 1 asset missing figures',
   ]);
   await expect(page.getByRole('cell', { name: '$0.00' })).toHaveCount(0);
 });
@@ -31,7 +31,7 @@ test('a missing life is filled in for all that match the search, and no others',
 
   await expect(headline(page, 'Depreciation in 2024')).toHaveText([
     '$240.00',
-    'Lacks 1 of 2 assets',
+    '1 of 2 assets missing figures',
   ]);
 });
 
@@ -45,7 +45,10 @@ test('a missing cost is filled in for the selected asset', async ({ page }) => {
   await page.getByLabel('Cost of each').fill('1,200.00');
   await confirm(page, 'Fill in');
 
-  await expect(headline(page, 'Closing book value')).toHaveText(['$960.00', 'Lacks 1 of 2 assets']);
+  await expect(headline(page, 'Closing book value')).toHaveText([
+    '$960.00',
+    '1 of 2 assets missing figures',
+  ]);
 });
 
 test('a missing rate is filled in without changing the rates that are set', async ({ page }) => {

@@ -70,7 +70,7 @@ async function backUpFiles({ db, files, backedUpFiles, config, log }: BackupPart
   if (copied > 0) log.info(`Added ${countOf(copied, 'new file')} to the backup folder`);
   if (missing.length > 0) {
     log.error(
-      `${config.filesFolder} lacks ${countOf(missing.length, 'file')}, such as ${missing[0]?.key}`,
+      `${config.filesFolder} is missing ${countOf(missing.length, 'file')}, such as ${missing[0]?.key}`,
     );
   }
 }

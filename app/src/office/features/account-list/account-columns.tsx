@@ -43,7 +43,7 @@ const COLUMNS: SortableColumn[] = [
   { header: 'Loaned value', sort: 'value', width: '12%', isFigure: true, cell: valueOf },
   { header: 'Annual revenue', sort: 'revenue', width: '12%', isFigure: true, cell: revenueOf },
   { header: 'Return', sort: 'return', width: '11%', isFigure: true, cell: returnOf },
-  { header: 'Revenue lacking', sort: 'shortfall', width: '13%', isFigure: true, cell: shortfallOf },
+  { header: 'Short of target', sort: 'shortfall', width: '13%', isFigure: true, cell: shortfallOf },
 ];
 
 const BUTTONS: Column<AccountKpis> = { header: 'What to do', width: 256, cell: buttonsOf };
@@ -109,7 +109,7 @@ function moneyOf(account: AccountKpis): ReactNode {
         <Text component="div" size="xs" lh="inherit" c="dimmed">
           <div>Revenue {revenueOf(account)}</div>
           <div>Return {returnOf(account)}</div>
-          {Boolean(account.shortfallCents) && <div>Lacks {shortfallOf(account)}</div>}
+          {Boolean(account.shortfallCents) && <div>Short by {shortfallOf(account)}</div>}
         </Text>
       )}
     </>

@@ -36,7 +36,7 @@ export function DefaultsDialog({ draft, fields, onClose }: DefaultsDialogProps):
 
   return (
     <Dialog
-      title="Defaults for columns that the file lacks"
+      title="Defaults for missing columns"
       submitLabel="Apply defaults"
       size="lg"
       isSubmitting={draft.isChanging}

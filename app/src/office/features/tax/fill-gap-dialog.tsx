@@ -87,7 +87,7 @@ export function FillGapDialog({
     >
       <TextInput
         {...input}
-        description="It goes only to assets that lack one, and counts in every year."
+        description="It goes only to assets that are missing one, and counts in every year."
         autoComplete="off"
         data-autofocus
         error={form.formState.errors.figure?.message ?? refusal}

@@ -62,7 +62,7 @@ export function MissingFigures({ report, gap }: { report: TaxReport; gap: AssetG
         total={q ? undefined : report.missing[gap]}
         empty={{
           title: 'Nothing to fill in',
-          description: `No asset of ${year} lacks this figure.`,
+          description: `No asset of ${year} is missing this figure.`,
         }}
       />
       {chosen === 'all' && (

@@ -17,7 +17,8 @@ export function Sum({ cents, of }: { cents: number | null; of: Coverage }): Reac
 
 export function describeCoverage({ assetCount, lackingCount }: Coverage): string {
   const assets = countOf(assetCount, 'asset');
-  return lackingCount === 0 ? assets : `Lacks ${lackingCount.toLocaleString()} of ${assets}`;
+  if (lackingCount === 0) return assets;
+  return `${lackingCount.toLocaleString()} of ${assets} missing figures`;
 }
 
 /** A sum's label, with the number of assets that it includes or leaves out. */

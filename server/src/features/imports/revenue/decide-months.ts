@@ -83,7 +83,7 @@ function whyFewCustomers(facts: MonthFacts, month: Month): string | null {
   const { buyerIds } = storedIn(facts, month);
   const missingCount = buyerIds.filter((id) => !facts.namedIds.has(id)).length;
   if (missingCount > buyerIds.length / 2) {
-    return `${has}, and lacks ${missingCount.toLocaleString()} of the ${buyerIds.length.toLocaleString()} that you have for it.`;
+    return `${has}, and is missing ${missingCount.toLocaleString()} of the ${buyerIds.length.toLocaleString()} that you have for it.`;
   }
   if (count === 0) return `${has}.`;
 

@@ -103,7 +103,7 @@ test('a control character in a code is left out, as it is when codes are matched
 
 test('Code 128 refuses a letter that it lacks, and points to QR', async () => {
   expect(await draw({ code: 'ŁÓDŹ-1', symbology: 'code128' })).toEqual({
-    refusal: 'ŁÓDŹ-1 holds “Ł”, which Code 128 lacks. Choose QR code.',
+    refusal: 'ŁÓDŹ-1 holds “Ł”, which Code 128 cannot print. Choose QR code.',
   });
 });
 

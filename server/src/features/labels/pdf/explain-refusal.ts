@@ -20,7 +20,7 @@ export function explainRefusal(doc: PDFKit.PDFDocument, content: Content, kind: 
   const suggestion = suggestAlternative(doc, content, kind);
   const foreign = characters.find((character) => !isAscii(character));
   if (kind.symbology === 'code128' && foreign !== undefined) {
-    return `${code} holds “${foreign}”, which Code 128 lacks. ${suggestion}`;
+    return `${code} holds “${foreign}”, which Code 128 cannot print. ${suggestion}`;
   }
   return `${code} is too long to scan as ${SYMBOLOGY_NAMES[kind.symbology]} on ${STOCKS[kind.stock].name}. ${suggestion}`;
 }

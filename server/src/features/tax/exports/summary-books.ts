@@ -12,7 +12,7 @@ export function rollForwardLines({ totals }: TaxReport): Line[] {
     line('Less depreciation', 'money', knownSum(totals.depreciationCents, totals)),
     line('Less disposals', 'money', knownSum(totals.disposalsCents, totals)),
     inBold(line('Closing book value', 'money', knownSum(totals.bookValueCents, totals))),
-    line('Assets left out for lack of a figure', 'number', totals.lackingCount),
+    line('Assets left out for a missing figure', 'number', totals.lackingCount),
   ];
 }
 

@@ -81,12 +81,12 @@ function titleLines({ company, now }: ExportContext, { year, filing }: TaxReport
 function missingLines({ missing }: TaxReport): Line[] {
   return [
     heading('What is missing'),
-    line('Assets lacking any figure', 'number', missing.lacking),
-    line('Assets lacking a cost', 'number', missing.lacksCost),
-    line('Assets lacking a purchase date', 'number', missing.lacksDate),
-    line('Assets lacking a useful life', 'number', missing.lacksLife),
-    line('Sales lacking their proceeds', 'number', missing.lacksProceeds),
-    line('Locations lacking a use-tax rate', 'number', missing.locationsWithoutRate),
+    line('Assets missing any figure', 'number', missing.lacking),
+    line('Assets missing a cost', 'number', missing.lacksCost),
+    line('Assets missing a purchase date', 'number', missing.lacksDate),
+    line('Assets missing a useful life', 'number', missing.lacksLife),
+    line('Sales missing their proceeds', 'number', missing.lacksProceeds),
+    line('Locations missing a use-tax rate', 'number', missing.locationsWithoutRate),
   ];
 }
 
@@ -97,7 +97,7 @@ function taxDueLines({ useTax }: TaxReport, balance: TaxBalance): Line[] {
   return [
     heading('Use tax'),
     line('Assets with use tax due', 'number', useTax.assetCount),
-    line('Left out for lack of a cost or rate', 'number', useTax.lackingCount),
+    line('Left out for a missing cost or rate', 'number', useTax.lackingCount),
     line('Taxable cost', 'money', partlyKnownSum(useTax.taxableCostCents, useTax)),
     line(PURCHASE_AGE_WORDS.thisYear, 'money', knownSum(useTax.thisYearCents, useTax)),
     line(PURCHASE_AGE_WORDS.earlier, 'money', knownSum(useTax.earlierCents, useTax)),

@@ -155,7 +155,7 @@ test('a company whose assets all lack their figures has no totals, and not total
   expect(await summaryAt(admin, 'year=2024')).toMatchObject({
     'Closing book value': null,
     'Use tax due': null,
-    'Assets lacking a cost': 1,
+    'Assets missing a cost': 1,
   });
 });
 
