@@ -3,7 +3,7 @@ import type { AssetDeletion } from '@tracking/domain/schemas/asset';
 import { companyWithOneAsset } from '../server/testing/companies.ts';
 import { openAssetAs, panel } from './support/asset-page.ts';
 import { axeFindings } from './support/axe.ts';
-import { button, fact, openAs } from './support/office.ts';
+import { button, chooseAction, fact, openAs } from './support/office.ts';
 import { test } from './support/test.ts';
 
 const FIGURES = { purchaseDate: '2025-01-10', costCents: 120_000, usefulLifeYears: 2 };
@@ -24,7 +24,7 @@ async function openDisposal(page: Page, deletion: AssetDeletion) {
 
 async function startCorrectingSale(page: Page) {
   const company = await openDisposal(page, { deleteReason: 'sold' });
-  await button(page, 'Correct disposal').click();
+  await chooseAction(page, 'Correct disposal');
   await expect(page.getByLabel('Proceeds')).toBeVisible();
   return company;
 }
@@ -33,7 +33,7 @@ test('a sale for more than the book value shows its gain', async ({ page }) => {
   const { admin, asset } = await companyWithOneAsset({ asset: FIGURES });
   await openAssetAs(page, admin, asset);
 
-  await button(page, 'Delete').click();
+  await chooseAction(page, 'Delete');
   await page.getByLabel('Why is it being deleted?').selectOption('Sold');
   await page.getByLabel('Disposal date').fill('2025-06-30');
   await page.getByLabel('Proceeds').fill('1,000.50');
@@ -78,7 +78,7 @@ test("a correction keeps someone else's that was made meanwhile", async ({ page 
 test("a write-off's note is shown, and can be corrected", async ({ page }) => {
   await openDisposal(page, { deleteReason: 'stolen', deleteNote: 'Police report 114' });
 
-  await button(page, 'Correct disposal').click();
+  await chooseAction(page, 'Correct disposal');
   await page.getByRole('textbox', { name: 'Note' }).fill('Police report 141');
   await button(page, 'Save').click();
 
@@ -89,7 +89,7 @@ test("a write-off's note is shown, and can be corrected", async ({ page }) => {
 async function sellTooLate(page: Page) {
   const { admin, asset } = await companyWithOneAsset();
   await openAssetAs(page, await admin.addEditor(), asset);
-  await button(page, 'Delete').click();
+  await chooseAction(page, 'Delete');
   await page.getByLabel('Why is it being deleted?').selectOption('Sold');
   await page.getByLabel('Proceeds').fill('850');
   await admin.call('DELETE', `/assets/${asset.id}`, { deleteReason: 'lost' });
@@ -147,7 +147,7 @@ test('a member who may only scan sees no figure of a disposal, and cannot correc
   await openAssetAs(page, scanner, asset);
 
   await expect(panel(page, 'Status')).not.toContainText(/Proceeds|\$/);
-  await expect(button(page, 'Correct disposal')).toBeHidden();
+  await expect(page.getByRole('button', { name: /^More actions/ })).toBeHidden();
 });
 
 test('axe finds nothing on a refused correction of a disposal', async ({ page }) => {

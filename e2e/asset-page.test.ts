@@ -3,7 +3,7 @@ import { companyWithOneAsset } from '../server/testing/companies.ts';
 import { daysAgo, metersNorthOf } from '../server/testing/values.ts';
 import { chooseLocation, openAssetAs, panel } from './support/asset-page.ts';
 import { axeFindings } from './support/axe.ts';
-import { button, link, MARKUP_NAME, openAs, rows } from './support/office.ts';
+import { button, chooseAction, link, MARKUP_NAME, openAs, rows } from './support/office.ts';
 import { test } from './support/test.ts';
 
 async function openMisplacedAsset(page: Page) {
@@ -56,7 +56,7 @@ test(
     const { admin, asset } = await companyWithOneAsset({ asset: { name: MARKUP_NAME } });
     await openAssetAs(page, admin, asset);
 
-    await button(page, 'Delete').click();
+    await chooseAction(page, 'Delete');
 
     await expect(page.getByRole('heading', { name: MARKUP_NAME })).toHaveCount(2);
   },

@@ -7,7 +7,7 @@ import { openAssetAs } from './support/asset-page.ts';
 import { axeFindings } from './support/axe.ts';
 import { companyWithAssets, companyWithEachLight } from './support/companies.ts';
 import { commit, sayUseTaxWasPaid, uploadAs } from './support/import-page.ts';
-import { button, link, MARKUP_NAME, openAs, rows } from './support/office.ts';
+import { button, chooseAction, link, MARKUP_NAME, openAs, rows } from './support/office.ts';
 import { test } from './support/test.ts';
 
 async function downloadSheet(page: Page, buttonName = 'Download PDF') {
@@ -28,7 +28,7 @@ async function openWithRun(page: Page) {
 async function tryLongCodeAsCode128(page: Page) {
   const { admin, asset } = await companyWithOneAsset({ asset: { code: MARKUP_NAME } });
   await openAssetAs(page, admin, asset);
-  await button(page, 'Print label').click();
+  await chooseAction(page, 'Print label');
   await page.getByLabel('Code 128').check();
   await button(page, 'Download PDF').click();
   await expect(page.getByRole('alert')).toContainText(`${MARKUP_NAME} is too long to scan`);
@@ -37,7 +37,7 @@ async function tryLongCodeAsCode128(page: Page) {
 async function tryJapaneseName(page: Page) {
   const { admin, asset } = await companyWithOneAsset({ asset: { name: '珈琲機' } });
   await openAssetAs(page, admin, asset);
-  await button(page, 'Print label').click();
+  await chooseAction(page, 'Print label');
   await button(page, 'Download PDF').click();
   await expect(page.getByText('would be left off 1 label: BR-001.')).toBeVisible();
 }
@@ -156,7 +156,7 @@ test('a member who may move assets but not edit them is offered no labels', asyn
   await openAssetAs(page, await admin.addMember({ canAddLocations: true }), asset);
 
   await expect(button(page, 'Move')).toBeVisible();
-  await expect(button(page, 'Print label')).toBeHidden();
+  await expect(page.getByRole('button', { name: /^More actions/ })).toBeHidden();
 });
 
 test('axe finds nothing on the labels page', async ({ page }) => {

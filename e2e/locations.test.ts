@@ -3,7 +3,16 @@ import { companyWithOneAsset } from '../server/testing/companies.ts';
 import { FAR_AWAY, PIN } from '../server/testing/values.ts';
 import { axeFindings } from './support/axe.ts';
 import { companyWithEachLight } from './support/companies.ts';
-import { button, fact, heading, link, openAs, PHONE_WINDOW, rows } from './support/office.ts';
+import {
+  button,
+  chooseAction,
+  fact,
+  heading,
+  link,
+  openAs,
+  PHONE_WINDOW,
+  rows,
+} from './support/office.ts';
 import { test } from './support/test.ts';
 
 async function openLocation(page: Page) {
@@ -157,7 +166,7 @@ test(
   async ({ page }) => {
     await openLocation(page);
 
-    await button(page, 'Deactivate').click();
+    await chooseAction(page, 'Deactivate');
     await button(page, 'Deactivate location').click();
 
     await expect(page.getByRole('alert')).toContainText('still holds assets');

@@ -3,13 +3,8 @@ import { companyWithOneAsset } from '../server/testing/companies.ts';
 import { mergeAccount } from '../server/testing/merges.ts';
 import { FAR_AWAY } from '../server/testing/values.ts';
 import { axeFindings } from './support/axe.ts';
-import { button, heading, openAs } from './support/office.ts';
+import { button, chooseAction, heading, openAs } from './support/office.ts';
 import { test } from './support/test.ts';
-
-async function chooseAction(page: Page, name: string) {
-  await page.getByRole('button', { name: /^More actions/ }).click();
-  await page.getByRole('menuitem', { name }).click();
-}
 
 async function chooseSurvivor(page: Page, name: string) {
   await chooseAction(page, 'Merge into another…');

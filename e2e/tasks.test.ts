@@ -1,16 +1,18 @@
 import { expect } from '@playwright/test';
 import { companyWithOneAsset } from '../server/testing/companies.ts';
 import { addTask, failureOf, readTask, sendFailures } from '../server/testing/tasks.ts';
-import { button, link, openAs, rows } from './support/office.ts';
+import { button, chooseAction, link, openAs, rows } from './support/office.ts';
 import { test } from './support/test.ts';
 
 test('a pickup of everything shows on the account’s page', { tag: '@axe' }, async ({ page }) => {
   const { admin, account } = await companyWithOneAsset();
   await openAs(page, admin, `/accounts/${account.id}`);
 
-  await button(page, 'Pick up everything').click();
+  await chooseAction(page, 'Pick up everything');
   await page.getByLabel('Person').selectOption('Sam Scanner');
-  await expect(page.getByText('Sam Scanner lacks the permission to move machines.')).toBeVisible();
+  await expect(
+    page.getByText('Sam Scanner does not have permission to move machines.'),
+  ).toBeVisible();
   await button(page, 'Ask for the pickup').click();
 
   await expect(page.getByRole('region', { name: 'Open tasks' })).toContainText(

@@ -44,7 +44,7 @@ test("an account's service cost links to its records", { tag: '@axe' }, async ({
   const { admin, account } = await companyWithRepair();
   await openAs(page, admin, `/accounts/${account.id}`);
 
-  await fact(page, 'Service cost, last 12 months').getByRole('link', { name: '$85.00' }).click();
+  await fact(page, 'Service cost, last 12 months').getByRole('link', { name: '$85' }).click();
 
   await expect(rows(page)).toHaveText([/BR-001.*New seal/]);
 });

@@ -68,3 +68,9 @@ export function rows(page: Page): Locator {
 export function fact(page: Page, label: string): Locator {
   return page.locator(`dt:text-is("${label}") + dd`);
 }
+
+/** From the menu beside the title of a record's page. */
+export async function chooseAction(page: Page, name: string): Promise<void> {
+  await page.getByRole('button', { name: /^More actions/ }).click();
+  await page.getByRole('menuitem', { name }).click();
+}

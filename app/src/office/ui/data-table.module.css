@@ -69,6 +69,24 @@
   vertical-align: top;
 }
 
+.table .groupHeading th {
+  position: static;
+  padding-inline: var(--mantine-spacing-sm);
+  background: var(--background);
+  box-shadow: none;
+  font-size: inherit;
+  font-weight: 400;
+}
+
+.table .groupHeading a {
+  color: var(--text);
+  font-weight: 600;
+}
+
+.table .groupHeading a:hover {
+  text-decoration: underline;
+}
+
 .table [data-figure='true'] {
   text-align: end;
 }

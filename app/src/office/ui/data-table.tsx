@@ -31,6 +31,8 @@ export interface TableLayout<Row> {
   defaultSort?: string;
   /** For more wide columns than a window may hold. Below this width, the table scrolls sideways. */
   minWidth?: number;
+  /** For rows that come sorted into groups, each of which gets a heading. */
+  groups?: { idOf: (row: Row) => string; headingOf: (row: Row) => ReactNode };
 }
 
 interface DataTableProps<Row> extends TableLayout<Row> {
@@ -46,6 +48,7 @@ export function DataTable<Row extends { id: string }>({
   narrowColumns,
   defaultSort,
   minWidth,
+  groups,
   rows,
   isOutdated = false,
 }: DataTableProps<Row>): ReactNode {
@@ -68,18 +71,31 @@ export function DataTable<Row extends { id: string }>({
           ))}
         </tr>
       </thead>
-      <tbody>
-        {rows === undefined && <SkeletonRows columnCount={columns.length} />}
-        {rows?.map((row) => (
-          <tr key={row.id}>
-            {columns.map(({ cell, isFigure }, index) => (
-              <td key={index} data-figure={isFigure}>
-                {cell(row)}
-              </td>
-            ))}
-          </tr>
-        ))}
-      </tbody>
+      {rows === undefined && (
+        <tbody>
+          <SkeletonRows columnCount={columns.length} />
+        </tbody>
+      )}
+      {[...Map.groupBy(rows ?? [], (row) => groups?.idOf(row) ?? 'all')].map(([id, group]) => (
+        <tbody key={id}>
+          {groups && group[0] && (
+            <tr className={classes.groupHeading}>
+              <th scope="rowgroup" colSpan={columns.length}>
+                {groups.headingOf(group[0])}
+              </th>
+            </tr>
+          )}
+          {group.map((row) => (
+            <tr key={row.id}>
+              {columns.map(({ cell, isFigure }, index) => (
+                <td key={index} data-figure={isFigure}>
+                  {cell(row)}
+                </td>
+              ))}
+            </tr>
+          ))}
+        </tbody>
+      ))}
       {rows && columns.some(({ total }) => Boolean(total)) && <TotalsRow columns={columns} />}
     </table>
   );

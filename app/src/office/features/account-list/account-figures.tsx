@@ -35,7 +35,7 @@ export function AccountFigures({ accountId }: { accountId: string }): ReactNode 
       {account.annualRevenueCents !== undefined && (
         <>
           <Tile label="Annual revenue" note={revenueNoteOf(account)}>
-            <Money cents={account.annualRevenueCents} />
+            <Money cents={account.annualRevenueCents} isHeadline />
           </Tile>
           <Tile label="Return" note={<ReturnNote account={account} />}>
             <Return account={account} />
@@ -79,8 +79,8 @@ function shortfallNoteOf({ shortfallCents, lackingCostCount }: AccountKpis): Rea
   if (!shortfallCents) return null;
   return (
     <>
-      Short of the target by{' '}
-      <Shortfall cents={shortfallCents} lackingCostCount={lackingCostCount} />
+      Short of target by{' '}
+      <Shortfall cents={shortfallCents} lackingCostCount={lackingCostCount} isHeadline />
     </>
   );
 }

@@ -10,10 +10,19 @@ export interface Valuation {
   lackingCostCount: number;
 }
 
+interface ValueProps extends Valuation {
+  isHeadline?: boolean;
+}
+
 /** The total cost of some assets. If none has a cost, it shows as unknown and not as 0. */
-export function Value({ valueCents, assetCount, lackingCostCount }: Valuation): ReactNode {
+export function Value({
+  valueCents,
+  assetCount,
+  lackingCostCount,
+  isHeadline,
+}: ValueProps): ReactNode {
   const isUnknown = assetCount > 0 && lackingCostCount === assetCount;
-  return <Money cents={isUnknown ? null : valueCents} />;
+  return <Money cents={isUnknown ? null : valueCents} isHeadline={isHeadline} />;
 }
 
 export function Return({ account }: { account: AccountKpis }): ReactNode {
@@ -25,14 +34,15 @@ export function Return({ account }: { account: AccountKpis }): ReactNode {
 interface ShortfallProps {
   cents: number;
   lackingCostCount?: number;
+  isHeadline?: boolean;
 }
 
 /** Each unknown cost can only add to the revenue that is needed. */
-export function Shortfall({ cents, lackingCostCount = 0 }: ShortfallProps): ReactNode {
+export function Shortfall({ cents, lackingCostCount = 0, isHeadline }: ShortfallProps): ReactNode {
   return (
     <>
       {lackingCostCount > 0 && 'at least '}
-      <Money cents={cents} />
+      <Money cents={cents} isHeadline={isHeadline} />
     </>
   );
 }

@@ -59,7 +59,7 @@ export function ValueTile({ label, path, filter = {}, ...valuation }: ValueTileP
   return (
     <Tile label={label} note={note}>
       <QuietLink href={hrefOf(path, filter)}>
-        <Value {...valuation} />
+        <Value {...valuation} isHeadline />
       </QuietLink>
     </Tile>
   );

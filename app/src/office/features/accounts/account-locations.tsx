@@ -17,13 +17,17 @@ export function AccountLocations({ account }: { account: Account }): ReactNode {
     <PagedTable
       {...locationTable({ showsAccount: false })}
       list={list}
-      empty={
-        <Empty
-          icon={MapPin}
-          title="No locations yet"
-          description="Equipment is lent to a location, so this account needs one for each of its sites."
-        />
-      }
+      empty={<NoLocationsYet />}
+    />
+  );
+}
+
+export function NoLocationsYet(): ReactNode {
+  return (
+    <Empty
+      icon={MapPin}
+      title="No locations yet"
+      description="Equipment is loaned to a location, so this account needs one for each of its sites."
     />
   );
 }

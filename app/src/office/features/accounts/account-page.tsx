@@ -5,23 +5,23 @@ import type { Account } from '@tracking/domain/schemas/account';
 import type { ReactNode } from 'react';
 import { useIdentity } from '../../store/use-identity.ts';
 import { PageHeader } from '../../ui/page-header.tsx';
+import { RecordColumns } from '../../ui/record-columns.tsx';
 import { RecordPage } from '../../ui/record-page.tsx';
 import { AccountFigures } from '../account-list/account-figures.tsx';
 import { AccountAgreement } from '../agreements/account-agreement.tsx';
 import { LazyAttachments } from '../attachments/lazy-attachments.tsx';
 import { AccountOrLocationTabs } from '../history/account-or-location-tabs.tsx';
-import { ActiveButton } from '../locations/active-button.tsx';
 import { AddLocationButton } from '../locations/add-location-button.tsx';
-import { MergeMenu } from '../merges/merge-menu.tsx';
+import { RecordMenu } from '../locations/record-menu.tsx';
 import { RevenuePanel } from '../revenue/revenue-panel.tsx';
 import { ReviewNotice } from '../revenue/review-notice.tsx';
 import { StatementButton } from '../receipts/statement-button.tsx';
 import { useServiceTabs } from '../service/account-service.tsx';
-import { NewTaskButton } from '../tasks/ask-buttons.tsx';
 import { OpenTasks } from '../tasks/open-tasks.tsx';
 import { AccountFacts } from './account-facts.tsx';
 import { AccountFormDialog } from './account-form-dialog.tsx';
 import { AccountLocations } from './account-locations.tsx';
+import { AccountMachines } from './account-machines.tsx';
 
 const ACCOUNTS = { label: 'Accounts', href: '/accounts' };
 
@@ -42,35 +42,44 @@ function AccountDetails({ account }: { account: Account }): ReactNode {
   return (
     <>
       <PageHeader title={account.name} parent={ACCOUNTS} description={descriptionOf(account)}>
-        {can(member, 'editAccounts') && (
-          <>
-            <ActiveButton kind="account" record={account} />
-            <Button variant="default" size="xs" onClick={editing.open}>
-              Edit
-            </Button>
-          </>
-        )}
         <StatementButton account={account} />
-        {account.active && <NewTaskButton account={account} label="Pick up everything" />}
+        {can(member, 'editAccounts') && (
+          <Button variant="default" size="xs" onClick={editing.open}>
+            Edit
+          </Button>
+        )}
         {account.active && <AddLocationButton accountId={account.id} />}
-        {can(member, 'editAccounts') && <MergeMenu record={account} />}
+        <RecordMenu record={account} />
       </PageHeader>
       <Stack gap="lg">
         <AccountFigures accountId={account.id} />
         <ReviewNotice accountId={account.id} />
-        <RevenuePanel account={account} />
-        <AccountFacts account={account} />
-        <AccountAgreement account={account} />
+        <AccountOrLocationTabs
+          filter={{ accountId: account.id }}
+          overview={<Overview account={account} />}
+          ownTabs={[{ name: 'locations', label: 'Locations', content: locations }]}
+          lastTabs={serviceTabs}
+        />
       </Stack>
-      <OpenTasks accountId={account.id} />
-      <LazyAttachments owner={{ accountId: account.id }} />
-      <AccountOrLocationTabs
-        filter={{ accountId: account.id }}
-        ownTabs={[{ name: 'locations', label: 'Locations', content: locations }]}
-        lastTabs={serviceTabs}
-      />
       {isEditing && <AccountFormDialog account={account} onClose={editing.close} />}
     </>
+  );
+}
+
+function Overview({ account }: { account: Account }): ReactNode {
+  const side = (
+    <>
+      <AccountFacts account={account} />
+      <RevenuePanel account={account} />
+      <AccountAgreement account={account} />
+      <LazyAttachments owner={{ accountId: account.id }} />
+    </>
+  );
+  return (
+    <RecordColumns side={side}>
+      <OpenTasks accountId={account.id} />
+      <AccountMachines account={account} />
+    </RecordColumns>
   );
 }
 

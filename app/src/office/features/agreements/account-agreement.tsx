@@ -1,4 +1,3 @@
-import { Button } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { AGREEMENT_FIELDS } from '@tracking/domain/agreement';
 import { can } from '@tracking/domain/permissions';
@@ -10,6 +9,7 @@ import { Fact, Facts } from '../../ui/facts.tsx';
 import { Money } from '../../ui/money.tsx';
 import { Muted } from '../../ui/muted.tsx';
 import { Panel } from '../../ui/panel.tsx';
+import { TextButton } from '../../ui/text-button.tsx';
 import { LazyDocumentsFact } from '../attachments/lazy-attachments.tsx';
 import { AgreementDialog } from './agreement-dialog.tsx';
 import { AgreementEnd } from './agreement-end.tsx';
@@ -20,9 +20,9 @@ export function AccountAgreement({ account }: { account: Account }): ReactNode {
   const [isEditing, editing] = useDisclosure();
   const hasAgreement = AGREEMENT_FIELDS.some((field) => (account[field] ?? null) !== null);
   const button = can(member, 'editAccounts') && (
-    <Button variant="default" size="xs" w="fit-content" onClick={editing.open}>
+    <TextButton onClick={editing.open}>
       {hasAgreement ? 'Change agreement' : 'Add agreement'}
-    </Button>
+    </TextButton>
   );
 
   return (

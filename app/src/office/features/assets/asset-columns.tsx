@@ -44,9 +44,16 @@ export function optionalColumnsFor(member: Grants, extraFields: ExtraField[]): O
   return [...usual, ...others];
 }
 
+interface AssetTableOptions {
+  areDeleted: boolean;
+  categories: Category[] | undefined;
+  /** Of assets that are sorted by location. */
+  groups: TableLayout<AssetWithStatus>['groups'];
+}
+
 export function assetTableOf(
   shown: OptionalColumn[],
-  { areDeleted, categories }: { areDeleted: boolean; categories: Category[] | undefined },
+  { areDeleted, categories, groups }: AssetTableOptions,
 ): TableLayout<AssetWithStatus> {
   const name: AssetColumn = {
     header: 'Name',
@@ -60,7 +67,8 @@ export function assetTableOf(
     label: 'Assets',
     columns,
     narrowColumns: narrowColumnsOf(name, shown),
-    defaultSort: 'code',
+    groups,
+    defaultSort: groups ? 'location' : 'code',
     minWidth: mayOverflow ? widths.reduce((sum, width) => sum + width) : undefined,
   };
 }

@@ -3,12 +3,12 @@ import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
 import type { ReactNode } from 'react';
 import { RecordTabs, type RecordTab } from '../history/record-tabs.tsx';
 import { useReceiptTabs } from '../receipts/receipt-tabs.tsx';
-import { Timeline } from '../timeline/timeline.tsx';
+import { AssetOverview } from './asset-overview.tsx';
 import { DepreciationSchedule } from './depreciation-schedule.tsx';
 
 export function AssetTabs({ asset }: { asset: AssetWithStatus }): ReactNode {
   const tabs: RecordTab[] = [
-    { name: 'timeline', label: 'Timeline', content: <Timeline asset={asset} /> },
+    { name: 'timeline', label: 'Overview', content: <AssetOverview asset={asset} /> },
   ];
   tabs.push(...useReceiptTabs({ assetId: asset.id }));
   // The server omits the cost for some members, so they get no depreciation schedule.

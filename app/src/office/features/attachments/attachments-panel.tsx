@@ -1,11 +1,12 @@
-import { Button, FileButton, Stack, Text } from '@mantine/core';
+import { FileButton, Stack, Text, Title } from '@mantine/core';
 import { canAddDocument, canAddPhoto } from '@tracking/domain/attachment-access';
 import { ATTACHMENT_TYPES, type AttachmentOwner } from '@tracking/domain/schemas/attachment';
 import { useRef, useState, type DragEvent, type ReactNode } from 'react';
 import { failureOf } from '../../../common/api-failure.ts';
 import { useIdentity } from '../../store/use-identity.ts';
-import { Panel } from '../../ui/panel.tsx';
+import { Muted } from '../../ui/muted.tsx';
 import { Problem } from '../../ui/problem.tsx';
+import { TextButton } from '../../ui/text-button.tsx';
 import { AttachmentTiles } from './attachment-tiles.tsx';
 import classes from './attachments.module.css';
 import { useAddFiles } from './use-add-files.ts';
@@ -41,44 +42,51 @@ export function AttachmentsPanel({ owner }: { owner: AttachmentOwner }): ReactNo
     add([...event.dataTransfer.files]);
   }
 
+  const addLabel = takesPdfs ? 'Add photos or PDFs' : 'Add photos';
   const addButton = canAddPhoto(member, owner) && (
     <FileButton
       multiple
+      disabled={isAdding}
       accept={(takesPdfs ? ATTACHMENT_TYPES : PHOTO_TYPES).join()}
       resetRef={resetPicker}
       onChange={pick}
     >
-      {(props) => (
-        <Button {...props} variant="default" size="xs" loading={isAdding}>
-          {takesPdfs ? 'Add photos or PDFs' : 'Add photos'}
-        </Button>
-      )}
+      {(props) => <TextButton {...props}>{isAdding ? 'Adding…' : addLabel}</TextButton>}
     </FileButton>
   );
 
+  const hasFiles = attachments !== undefined && attachments.length > 0;
+  // A service record's dialog would otherwise be blank.
+  if (!hasFiles && !addButton && !error) return owner.serviceRecordId && <Muted>No files</Muted>;
+
   return (
-    <div
+    <section
+      aria-label={title}
       className={classes.dropArea}
       data-over={isOver}
       onDragOver={hover}
       onDragLeave={() => setIsOver(false)}
       onDrop={drop}
     >
-      <Panel title={title} action={addButton}>
-        <Stack gap="sm">
-          {attachments && attachments.length > 0 && <AttachmentTiles attachments={attachments} />}
-          <Text size="sm" c="dimmed">
-            Drop files here to add them.{' '}
-            {owner.accountId
-              ? 'Only those who may see revenue can open them.'
-              : 'Everyone in the company can open them.'}
-          </Text>
-          {error && <Problem message={`The files did not load. ${failureOf(error).message}`} />}
-          {problems.map((problem, index) => (
-            <Problem key={index} message={problem} />
-          ))}
-        </Stack>
-      </Panel>
-    </div>
+      <Stack gap="sm">
+        {hasFiles && <Title order={2}>{title}</Title>}
+        {hasFiles && <AttachmentTiles attachments={attachments} />}
+        {addButton && (
+          <div>
+            {addButton}
+            <Text size="xs" c="dimmed">
+              Or drop them here.{' '}
+              {owner.accountId
+                ? 'Only those who may see revenue can open them.'
+                : 'Everyone in the company can open them.'}
+            </Text>
+          </div>
+        )}
+        {error && <Problem message={`The files did not load. ${failureOf(error).message}`} />}
+        {problems.map((problem, index) => (
+          <Problem key={index} message={problem} />
+        ))}
+      </Stack>
+    </section>
   );
 }

@@ -25,7 +25,7 @@
 }
 
 .tile {
-  width: 8rem;
+  width: 7.25rem;
 }
 
 .tile .frame {

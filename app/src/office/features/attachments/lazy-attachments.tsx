@@ -1,4 +1,3 @@
-import { Box } from '@mantine/core';
 import { canSeeAttachments } from '@tracking/domain/attachment-access';
 import type { AttachmentOwner } from '@tracking/domain/schemas/attachment';
 import { lazy, Suspense, type ReactNode } from 'react';
@@ -13,11 +12,9 @@ export function LazyAttachments({ owner }: { owner: AttachmentOwner }): ReactNod
   const { member } = useIdentity();
   if (!canSeeAttachments(member, owner)) return null;
   return (
-    <Box mt="lg">
-      <Suspense>
-        <AttachmentsPanel key={JSON.stringify(owner)} owner={owner} />
-      </Suspense>
-    </Box>
+    <Suspense>
+      <AttachmentsPanel key={JSON.stringify(owner)} owner={owner} />
+    </Suspense>
   );
 }
 

@@ -40,7 +40,7 @@ export function BookValueTile(): ReactNode {
 
   const { bookValueCents, assetCount, lackingCount } = data;
   const note =
-    lackingCount > 0 ? `Lacks figures for ${countOf(lackingCount, 'asset')}` : 'After depreciation';
+    lackingCount > 0 ? `${countOf(lackingCount, 'asset')} missing figures` : 'After depreciation';
   return (
     <Tile label={LABEL} note={<QuietLink href={href}>{note}</QuietLink>}>
       <QuietLink href={href}>
@@ -48,6 +48,7 @@ export function BookValueTile(): ReactNode {
           valueCents={bookValueCents}
           assetCount={assetCount}
           lackingCostCount={lackingCount}
+          isHeadline
         />
       </QuietLink>
     </Tile>

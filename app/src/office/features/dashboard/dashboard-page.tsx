@@ -1,20 +1,19 @@
-import { SimpleGrid, Stack } from '@mantine/core';
+import { Stack } from '@mantine/core';
 import { can } from '@tracking/domain/permissions';
 import type { Kpis } from '@tracking/domain/schemas/kpis';
 import type { ReactNode } from 'react';
 import { useApiQuery } from '../../store/use-api-query.ts';
 import { useIdentity } from '../../store/use-identity.ts';
-import { DataTable } from '../../ui/data-table.tsx';
 import { PageHeader } from '../../ui/page-header.tsx';
 import { RefreshButton } from '../../ui/refresh-button.tsx';
 import { Failed, Loading } from '../../ui/states.tsx';
 import { BackupWarning } from './backup-warning.tsx';
-import { DashboardPanel } from './dashboard-panel.tsx';
+import classes from './dashboard.module.css';
 import { FirstSteps } from './first-steps.tsx';
 import { HeadlineFigures } from './headline-figures.tsx';
-import { IDLE_LIST_PATH, idleTable } from './idle-columns.tsx';
-import { IdleTotal } from './idle-total.tsx';
+import { IdleAssets } from './idle-assets.tsx';
 import { LargestAccounts } from './largest-accounts.tsx';
+import { ToDos } from './to-dos.tsx';
 import { Trends } from './trends.tsx';
 import { UnderPerformers } from './under-performers.tsx';
 
@@ -48,23 +47,18 @@ export default function DashboardPage(): ReactNode {
   );
 }
 
+/** The slower panels have requests of their own, so the figures do not wait for them. */
 function Figures({ kpis }: { kpis: Kpis }): ReactNode {
-  const { idle } = kpis;
   return (
     <>
       <HeadlineFigures kpis={kpis} />
+      <ToDos />
       <Trends />
-      <SimpleGrid cols={{ base: 1, lg: 2 }} spacing="lg">
+      <div className={classes.accounts}>
         <LargestAccounts kpis={kpis} />
         <UnderPerformers kpis={kpis} />
-      </SimpleGrid>
-      <DashboardPanel
-        title="Idle assets"
-        answer={<IdleTotal idle={idle} />}
-        list={{ things: 'idle assets', href: IDLE_LIST_PATH }}
-      >
-        {idle.total > 0 && <DataTable {...idleTable({ isSortable: false })} rows={idle.items} />}
-      </DashboardPanel>
+      </div>
+      <IdleAssets idle={kpis.idle} />
     </>
   );
 }

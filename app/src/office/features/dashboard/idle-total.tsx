@@ -12,7 +12,7 @@ export function IdleTotal({ idle }: { idle: IdlePage }): ReactNode {
 
   return (
     <>
-      {assets} in storage, worth <Money cents={valueCents} />
+      {assets} in storage, worth <Money cents={valueCents} isHeadline />
       {lackingCostCount > 0 && `, not counting ${lackingCostCount.toLocaleString()} without a cost`}
       .
     </>

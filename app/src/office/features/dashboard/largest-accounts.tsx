@@ -14,8 +14,8 @@ const HEADING = {
 
 const COLUMNS: Column<AccountKpis>[] = [
   { header: 'Account', cell: nameOf },
-  { header: 'Loaned value', width: '32%', isFigure: true, cell: valueOf },
-  { header: 'Return', width: '24%', isFigure: true, cell: returnOf },
+  { header: 'Loaned value', width: 112, isFigure: true, cell: valueOf },
+  { header: 'Return', width: '26%', isFigure: true, cell: returnOf },
 ];
 
 export function LargestAccounts({ kpis }: { kpis: Kpis }): ReactNode {

@@ -9,6 +9,8 @@ import { useIdentity } from '../../store/use-identity.ts';
 import { LineChart } from '../../ui/charts/lazy-charts.tsx';
 import { formatShortMoney } from '../../ui/charts/short-money.ts';
 import { Panel } from '../../ui/panel.tsx';
+import { ASSET_LIST_PATH } from '../../ui/paths.ts';
+import { QuietLink } from '../../ui/record-links.tsx';
 import { Failed } from '../../ui/states.tsx';
 
 const CHART_HEIGHT = 110;
@@ -30,6 +32,7 @@ export function Trends(): ReactNode {
         <SimpleGrid cols={{ base: 1, md: 3 }} spacing="xl">
           <Trend
             title="Loaned value"
+            href={`${ASSET_LIST_PATH}?placed=loaned`}
             days={days}
             valueOf={(day) => day.loanedValueCents}
             formatValue={(cents) => formatWholeMoney(cents, currency)}
@@ -37,6 +40,7 @@ export function Trends(): ReactNode {
           />
           <Trend
             title="Share of green"
+            href={`${ASSET_LIST_PATH}?status=green`}
             days={days}
             valueOf={(day) => percentOf(day.greenCount, day.assetCount)}
             formatValue={formatPercent}
@@ -44,6 +48,7 @@ export function Trends(): ReactNode {
           />
           <Trend
             title="Working ratio"
+            href={`${ASSET_LIST_PATH}?working=false`}
             days={days}
             valueOf={(day) => percentOf(day.workingCount, day.assetCount)}
             formatValue={formatPercent}
@@ -57,13 +62,15 @@ export function Trends(): ReactNode {
 
 interface TrendProps {
   title: string;
+  /** The assets behind today's figure. */
+  href: string;
   days: DailySnapshot[];
   valueOf: (day: DailySnapshot) => number;
   formatValue: (value: number) => string;
   formatTick: (value: number) => string;
 }
 
-function Trend({ title, days, valueOf, formatValue, formatTick }: TrendProps): ReactNode {
+function Trend({ title, href, days, valueOf, formatValue, formatTick }: TrendProps): ReactNode {
   const points = days.map((snapshot) => ({ day: snapshot.day, value: valueOf(snapshot) }));
   const first = points.at(0);
   const last = points.at(-1);
@@ -75,7 +82,7 @@ function Trend({ title, days, valueOf, formatValue, formatTick }: TrendProps): R
       <Group justify="space-between" gap="xs">
         <Title order={3}>{title}</Title>
         <Text size="sm" c="dimmed">
-          {change}
+          <QuietLink href={href}>{change}</QuietLink>
         </Text>
       </Group>
       <Box h={CHART_HEIGHT} my={4}>

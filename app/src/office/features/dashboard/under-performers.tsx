@@ -1,22 +1,44 @@
 import { Anchor, Text } from '@mantine/core';
 import { formatPercent } from '@tracking/domain/percent';
+import { can } from '@tracking/domain/permissions';
 import type { AccountKpis, Kpis } from '@tracking/domain/schemas/kpis';
 import { countOf } from '@tracking/domain/text';
 import type { ReactNode } from 'react';
+import { useIdentity } from '../../store/use-identity.ts';
 import { DataTable, type Column } from '../../ui/data-table.tsx';
 import { Link } from '../../ui/link.tsx';
 import { nameOf, returnOf, shortfallOf } from '../account-list/account-cells.tsx';
 import { Shortfall } from '../account-list/figures.tsx';
+import { AskForPickupButton } from '../tasks/ask-buttons.tsx';
 import { DashboardPanel } from './dashboard-panel.tsx';
 
-const COLUMNS: Column<AccountKpis>[] = [
-  { header: 'Account', cell: nameOf },
-  { header: 'Return', width: '24%', isFigure: true, cell: returnOf },
-  { header: 'Revenue lacking', width: '31%', isFigure: true, cell: shortfallOf },
+const NAME: Column<AccountKpis> = { header: 'Account', cell: nameOf };
+
+const FIGURES: Column<AccountKpis>[] = [
+  { header: 'Return', width: 80, isFigure: true, cell: returnOf },
+  { header: 'Short of target', width: 112, isFigure: true, cell: shortfallOf },
 ];
+
+const NEXT_STEP: Column<AccountKpis> = {
+  header: 'Next step',
+  width: 144,
+  isFigure: true,
+  cell: pickupOf,
+};
+
+const NAME_AND_NEXT_STEP: Column<AccountKpis> = {
+  header: 'Account',
+  cell: (account) => (
+    <>
+      {nameOf(account)}
+      {pickupOf(account)}
+    </>
+  ),
+};
 
 export function UnderPerformers({ kpis }: { kpis: Kpis }): ReactNode {
   const { underPerforming, targetReturnPercent, lackingRevenueCount } = kpis;
+  const mayAsk = can(useIdentity().member, 'manageTasks');
   const target = formatPercent(targetReturnPercent);
 
   return (
@@ -31,8 +53,8 @@ export function UnderPerformers({ kpis }: { kpis: Kpis }): ReactNode {
       {underPerforming.total > 0 && (
         <DataTable
           label="Under-performing accounts"
-          columns={COLUMNS}
-          narrowColumns={COLUMNS}
+          columns={mayAsk ? [NAME, ...FIGURES, NEXT_STEP] : [NAME, ...FIGURES]}
+          narrowColumns={[NAME_AND_NEXT_STEP, ...FIGURES]}
           rows={underPerforming.items}
         />
       )}
@@ -54,6 +76,10 @@ export function UnderPerformers({ kpis }: { kpis: Kpis }): ReactNode {
   );
 }
 
+function pickupOf(account: AccountKpis): ReactNode {
+  return <AskForPickupButton account={account} variant="link" />;
+}
+
 function answerOf(
   { total, keptCount, shortfallCents, lackingCostCount }: Kpis['underPerforming'],
   target: string,
@@ -62,9 +88,9 @@ function answerOf(
   if (total === 0) return `No account is known to be below the ${target} target.`;
   return (
     <>
-      {countOf(total, 'account')} {total === 1 ? 'lacks' : 'lack'}{' '}
-      <Shortfall cents={shortfallCents} lackingCostCount={lackingCostCount} /> of annual revenue to
-      meet the {target} target.
+      {countOf(total, 'account')} {total === 1 ? 'is' : 'are'}{' '}
+      <Shortfall cents={shortfallCents} lackingCostCount={lackingCostCount} isHeadline /> a year
+      short of the {target} target.
     </>
   );
 }

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { AssetTable } from '../assets/asset-table.tsx';
 import { useReceiptTabs } from '../receipts/receipt-tabs.tsx';
 import { PlacementHistory } from './placement-history.tsx';
 import { RecordTabs, type RecordTab } from './record-tabs.tsx';
@@ -7,14 +6,16 @@ import { ScanHistory } from './scan-history.tsx';
 
 interface AccountOrLocationTabsProps {
   filter: { accountId: string } | { locationId: string };
-  /** Tabs that come before those that accounts and locations share. */
+  overview: ReactNode;
+  /** Tabs that follow the overview. */
   ownTabs?: RecordTab[];
   lastTabs?: RecordTab[];
 }
 
-/** The assets, history and scans of an account or a location. */
+/** The overview, history and scans of an account or a location. */
 export function AccountOrLocationTabs({
   filter,
+  overview,
   ownTabs = [],
   lastTabs = [],
 }: AccountOrLocationTabsProps): ReactNode {
@@ -23,8 +24,8 @@ export function AccountOrLocationTabs({
     <RecordTabs
       recordId={'accountId' in filter ? filter.accountId : filter.locationId}
       tabs={[
+        { name: 'assets', label: 'Overview', content: overview },
         ...ownTabs,
-        { name: 'assets', label: 'Assets', content: <AssetTable filter={filter} /> },
         { name: 'history', label: 'History', content: <PlacementHistory of={filter} /> },
         { name: 'scans', label: 'Scans', content: <ScanHistory of={filter} /> },
         ...receiptTabs,

@@ -1,4 +1,5 @@
 import { Button, Group, Text, TextInput } from '@mantine/core';
+import { dateFormat } from '@tracking/domain/formats';
 import { calendarDate } from '@tracking/domain/schemas/fields';
 import type { CalendarDate } from '@tracking/domain/time';
 import { useState, type ReactNode } from 'react';
@@ -28,10 +29,16 @@ export function DateFilter(): ReactNode {
         </Button>
       )}
       <Text size="xs" c="dimmed" ml={{ sm: 'auto' }}>
-        Times in {company.timeZone.replaceAll('_', ' ')}
+        Times in {zoneNameOf(company.timeZone)}
       </Text>
     </Group>
   );
+}
+
+/** "Pacific Time" for America/Los_Angeles. */
+function zoneNameOf(timeZone: string): string {
+  const parts = dateFormat(undefined, { timeZone, timeZoneName: 'longGeneric' }).formatToParts();
+  return parts.find(({ type }) => type === 'timeZoneName')?.value ?? timeZone;
 }
 
 interface DateFieldProps {

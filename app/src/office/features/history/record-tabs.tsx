@@ -23,7 +23,7 @@ interface RecordTabsProps {
   tabs: RecordTab[];
 }
 
-/** The lower half of a record's page. An administrator gets its change log as a last tab. */
+/** A record's overview, and its longer lists. An administrator gets its change log as a last tab. */
 export function RecordTabs({ recordId, tabs }: RecordTabsProps): ReactNode {
   const { member } = useIdentity();
   const { view, hrefWith } = useUrlState(viewSchema);
@@ -33,7 +33,7 @@ export function RecordTabs({ recordId, tabs }: RecordTabsProps): ReactNode {
   const current = shown.find(({ name }) => name === view.tab) ?? shown[0];
 
   return (
-    <Stack gap="md" mt="xl">
+    <Stack gap="lg">
       <LinkTabs
         label="About this record"
         tabs={shown.map((tab) => ({

@@ -33,7 +33,7 @@ export function PrintLabelsButton({ assets }: PrintLabelsProps): ReactNode {
   );
 }
 
-function PrintLabelsDialog({
+export function PrintLabelsDialog({
   assets,
   onClose,
 }: PrintLabelsProps & { onClose: () => void }): ReactNode {

@@ -1,4 +1,3 @@
-import { SimpleGrid } from '@mantine/core';
 import { wholeAddress } from '@tracking/domain/address';
 import type { NamedLocation } from '@tracking/domain/schemas/location';
 import type { ReactNode } from 'react';
@@ -16,35 +15,29 @@ const NONE = <Muted>None</Muted>;
 export function LocationFacts({ location }: { location: NamedLocation }): ReactNode {
   const { county, route, notes, useTaxRate } = location;
   return (
-    <SimpleGrid cols={{ base: 1, md: 2 }} spacing="lg">
-      <Panel title={kindOf(location)}>
-        <Facts>
-          <Fact label="Address">{wholeAddress(location) ?? NONE}</Fact>
-          {county && <Fact label="County">{county}</Fact>}
-          <Fact label="Pin">
-            {location.isVehicle ? (
-              <Muted>A vehicle needs none.</Muted>
-            ) : (
-              <LocationPin location={location} />
-            )}
-          </Fact>
-          {useTaxRate !== undefined && (
-            <Fact label="Use-tax rate">
-              <LocationRates location={location} />
-            </Fact>
+    <Panel title={kindOf(location)}>
+      <Facts>
+        <Fact label="Address">{wholeAddress(location) ?? NONE}</Fact>
+        {county && <Fact label="County">{county}</Fact>}
+        <Fact label="Route">
+          {route ? <QuietLink href={hrefOf('/locations', { route })}>{route}</QuietLink> : NONE}
+        </Fact>
+        <ContactFacts contact={location} />
+        {notes && <Fact label="Notes">{notes}</Fact>}
+        <Fact label="Pin">
+          {location.isVehicle ? (
+            <Muted>A vehicle needs none.</Muted>
+          ) : (
+            <LocationPin location={location} />
           )}
-        </Facts>
-      </Panel>
-      <Panel title="For whoever visits">
-        <Facts>
-          <Fact label="Route">
-            {route ? <QuietLink href={hrefOf('/locations', { route })}>{route}</QuietLink> : NONE}
+        </Fact>
+        {useTaxRate !== undefined && (
+          <Fact label="Use-tax rate">
+            <LocationRates location={location} />
           </Fact>
-          <ContactFacts contact={location} />
-          <Fact label="Notes">{notes ?? NONE}</Fact>
-        </Facts>
-      </Panel>
-    </SimpleGrid>
+        )}
+      </Facts>
+    </Panel>
   );
 }
 

@@ -6,16 +6,17 @@ import type { ReactNode } from 'react';
 import { useIdentity } from '../../store/use-identity.ts';
 import { PageHeader } from '../../ui/page-header.tsx';
 import { accountPath } from '../../ui/paths.ts';
+import { RecordColumns } from '../../ui/record-columns.tsx';
 import { RecordPage } from '../../ui/record-page.tsx';
+import { AssetTable } from '../assets/asset-table.tsx';
 import { NewAssetButton } from '../assets/new-asset-button.tsx';
 import { LazyAttachments } from '../attachments/lazy-attachments.tsx';
 import { AccountOrLocationTabs } from '../history/account-or-location-tabs.tsx';
-import { MergeMenu } from '../merges/merge-menu.tsx';
 import { NewTaskButton } from '../tasks/ask-buttons.tsx';
 import { OpenTasks } from '../tasks/open-tasks.tsx';
-import { ActiveButton } from './active-button.tsx';
 import { LocationFacts } from './location-facts.tsx';
 import { LocationFormDialog } from './location-form-dialog.tsx';
+import { RecordMenu } from './record-menu.tsx';
 
 const LOCATIONS = { label: 'Locations', href: '/locations' };
 
@@ -43,23 +44,36 @@ function LocationDetails({ location }: { location: NamedLocation }): ReactNode {
         }
         description={!active && 'Deactivated. Its history is kept.'}
       >
-        {can(member, 'editLocations') && (
-          <>
-            <ActiveButton kind="location" record={location} />
-            <Button variant="default" size="xs" onClick={editing.open}>
-              Edit
-            </Button>
-          </>
-        )}
         {active && <NewTaskButton location={location} />}
+        {can(member, 'editLocations') && (
+          <Button variant="default" size="xs" onClick={editing.open}>
+            Edit
+          </Button>
+        )}
         {active && <NewAssetButton locationId={id} />}
-        {can(member, 'editLocations') && <MergeMenu record={location} />}
+        <RecordMenu record={location} />
       </PageHeader>
-      <LocationFacts location={location} />
-      <OpenTasks locationId={id} />
-      <LazyAttachments owner={{ locationId: id }} />
-      <AccountOrLocationTabs filter={{ locationId: id }} />
+      <AccountOrLocationTabs
+        filter={{ locationId: id }}
+        overview={<Overview location={location} />}
+      />
       {isEditing && <LocationFormDialog location={location} onClose={editing.close} />}
     </>
+  );
+}
+
+function Overview({ location }: { location: NamedLocation }): ReactNode {
+  const owner = { locationId: location.id };
+  const side = (
+    <>
+      <LocationFacts location={location} />
+      <LazyAttachments owner={owner} />
+    </>
+  );
+  return (
+    <RecordColumns side={side}>
+      <OpenTasks {...owner} />
+      <AssetTable filter={owner} />
+    </RecordColumns>
   );
 }

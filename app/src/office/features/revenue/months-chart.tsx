@@ -7,7 +7,7 @@ import { Suspense, type ReactNode } from 'react';
 import { useIdentity } from '../../store/use-identity.ts';
 import { ColumnChart } from '../../ui/charts/lazy-charts.tsx';
 
-export const CHART_HEIGHT = 160;
+export const CHART_HEIGHT = 128;
 const FEWEST_MONTHS = 12;
 const MOST_MONTHS = 36;
 

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useToday } from '../../store/use-today.ts';
 import { DataTable, type Column } from '../../ui/data-table.tsx';
 import { Money } from '../../ui/money.tsx';
+import { Muted } from '../../ui/muted.tsx';
 
 const SOURCES: Record<RevenueMonth['source'], string> = {
   typed: 'Typed',
@@ -28,14 +29,21 @@ export function MonthsTable({ months, onEdit }: MonthsTableProps): ReactNode {
   }
 
   const columns: Column<RevenueMonth>[] = [
-    { header: 'Month', cell: ({ month }) => formatMonth(month) },
-    { header: 'Source', cell: describe },
-    { header: 'Revenue', isFigure: true, cell: ({ cents }) => <Money cents={cents} /> },
+    {
+      header: 'Month',
+      cell: (figure) => (
+        <>
+          <div>{formatMonth(figure.month)}</div>
+          <Muted>{describe(figure)}</Muted>
+        </>
+      ),
+    },
+    { header: 'Revenue', width: 104, isFigure: true, cell: ({ cents }) => <Money cents={cents} /> },
   ];
   if (onEdit) {
     columns.push({
       header: 'Change',
-      width: 80,
+      width: 60,
       isFigure: true,
       cell: ({ month }) => (
         <Button

@@ -1,4 +1,4 @@
-import { Button, Group, Skeleton, Stack, Text } from '@mantine/core';
+import { Group, Skeleton, Stack, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { formatMonth, monthOf, type Month } from '@tracking/domain/month';
 import { can } from '@tracking/domain/permissions';
@@ -12,6 +12,7 @@ import { useToday } from '../../store/use-today.ts';
 import { Notice } from '../../ui/notice.tsx';
 import { Panel } from '../../ui/panel.tsx';
 import { Problem } from '../../ui/problem.tsx';
+import { TextButton } from '../../ui/text-button.tsx';
 import { MonthDialog } from './month-dialog.tsx';
 import { CHART_HEIGHT, MonthsChart } from './months-chart.tsx';
 import { MonthsTable } from './months-table.tsx';
@@ -33,15 +34,15 @@ export function RevenuePanel({ account }: { account: Account }): ReactNode {
   const mayEdit = can(member, 'editAccounts');
   if (months.length === 0 && !mayEdit) return null;
   const typeButton = mayEdit && (
-    <Button variant="default" size="xs" aria-haspopup="dialog" onClick={() => setEditing({})}>
-      Type a month’s revenue…
-    </Button>
+    <TextButton aria-haspopup="dialog" onClick={() => setEditing({})}>
+      Enter a month’s revenue…
+    </TextButton>
   );
   const actions = (
-    <Group gap="sm">
-      <Button variant="default" size="xs" aria-expanded={isTableShown} onClick={table.toggle}>
+    <Group gap="0 16px">
+      <TextButton aria-expanded={isTableShown} onClick={table.toggle}>
         {isTableShown ? 'Hide the table' : 'Show as a table'}
-      </Button>
+      </TextButton>
       {typeButton}
     </Group>
   );
@@ -51,7 +52,7 @@ export function RevenuePanel({ account }: { account: Account }): ReactNode {
       {months.length === 0 ? (
         typeButton
       ) : (
-        <Panel title="Revenue by month" action={actions}>
+        <Panel title="Revenue by month">
           <Stack gap="sm">
             <MonthsChart months={months} />
             {months.some(({ isCounted }) => !isCounted) && (
@@ -60,6 +61,7 @@ export function RevenuePanel({ account }: { account: Account }): ReactNode {
               </Text>
             )}
             <EarlyMonthsNotice months={months} />
+            {actions}
             {isTableShown && (
               <MonthsTable
                 months={months}

@@ -35,7 +35,7 @@ export function ServiceCostTile({ accountId }: { accountId: string }): ReactNode
   return (
     <Tile label="Service cost, last 12 months" note={describeRecords(cost)}>
       <QuietLink href={hrefOf(accountPath(accountId), { tab: 'service', from })}>
-        <Money cents={knownServiceCents(cost)} />
+        <Money cents={knownServiceCents(cost)} isHeadline />
       </QuietLink>
     </Tile>
   );

@@ -1,4 +1,4 @@
-import { Button } from '@mantine/core';
+import { Anchor, Button } from '@mantine/core';
 import { can } from '@tracking/domain/permissions';
 import type { TaskKind } from '@tracking/domain/schemas/task';
 import { useState, type ReactNode } from 'react';
@@ -11,7 +11,8 @@ interface NewTaskButtonProps extends TaskOrigin {
   label?: string;
   /** Tells the buttons of a table's rows apart for screen readers. It starts with the label. */
   fullLabel?: string;
-  variant?: 'default' | 'filled' | 'subtle';
+  /** A link makes its table row no taller than a line of text. */
+  variant?: 'default' | 'filled' | 'subtle' | 'link';
 }
 
 /** Renders nothing for a member who may not ask for tasks. */
@@ -26,21 +27,28 @@ export function NewTaskButton({
   const [opened, setOpened] = useState<typeof start | null>(null);
 
   if (!can(member, 'manageTasks')) return null;
+  const opener = { 'aria-label': fullLabel, onClick: () => setOpened(start), children: label };
   return (
     <>
-      <Button variant={variant} size="xs" aria-label={fullLabel} onClick={() => setOpened(start)}>
-        {label}
-      </Button>
+      {variant === 'link' ? (
+        <Anchor component="button" type="button" inherit {...opener} />
+      ) : (
+        <Button variant={variant} size="xs" {...opener} />
+      )}
       {opened && <NewTaskDialog {...opened} onClose={() => setOpened(null)} />}
     </>
   );
 }
 
+type AskForPickupButtonProps = Required<Pick<TaskOrigin, 'account'>> &
+  Pick<NewTaskButtonProps, 'variant'>;
+
 /** For an account's row in a table. */
-export function AskForPickupButton({ account }: Required<Pick<TaskOrigin, 'account'>>): ReactNode {
+export function AskForPickupButton({ account, variant }: AskForPickupButtonProps): ReactNode {
   return (
     <NewTaskButton
       account={account}
+      variant={variant}
       label="Ask for a pickup"
       fullLabel={`Ask for a pickup at ${account.name}`}
     />

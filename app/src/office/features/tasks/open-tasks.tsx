@@ -1,10 +1,10 @@
-import { Box, Text } from '@mantine/core';
+import { Text } from '@mantine/core';
 import type { TaskFilter } from '@tracking/domain/schemas/task';
 import type { ReactNode } from 'react';
 import { useApiQuery } from '../../store/use-api-query.ts';
 import { DataTable } from '../../ui/data-table.tsx';
 import { Panel } from '../../ui/panel.tsx';
-import { TASK_TABLE } from './task-table.tsx';
+import { openTaskTable } from './task-table.tsx';
 
 const TASKS_SHOWN = 10;
 
@@ -17,15 +17,13 @@ export function OpenTasks(owner: Owner): ReactNode {
 
   if (!data || data.items.length === 0) return null;
   return (
-    <Box mt="lg">
-      <Panel title="Open tasks">
-        <DataTable {...TASK_TABLE} label="Open tasks" rows={data.items} />
-        {data.nextCursor !== null && (
-          <Text size="sm" c="dimmed" mt="sm">
-            These are the first {TASKS_SHOWN}. The Tasks page has them all.
-          </Text>
-        )}
-      </Panel>
-    </Box>
+    <Panel title="Open tasks">
+      <DataTable {...openTaskTable({ showsSite: !owner.locationId })} rows={data.items} />
+      {data.nextCursor !== null && (
+        <Text size="sm" c="dimmed" mt="sm">
+          These are the first {TASKS_SHOWN}. The Tasks page has them all.
+        </Text>
+      )}
+    </Panel>
   );
 }

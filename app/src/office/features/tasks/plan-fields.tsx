@@ -66,5 +66,5 @@ export function problemBesidePlan(failure: ErrorBody | undefined): string | unde
 }
 
 export function lackOfPermission(name: string, kind: TaskKind): string {
-  return `${name} lacks the permission to ${kind === 'service' ? 'log service' : 'move machines'}.`;
+  return `${name} does not have permission to ${kind === 'service' ? 'log service' : 'move machines'}.`;
 }

@@ -33,13 +33,36 @@ export const TASK_TABLE: TableLayout<ListedTask> = {
   narrowColumns: [{ header: 'Task', cell: summaryOf }, MENU_COLUMN],
 };
 
-function summaryOf(task: ListedTask): ReactNode {
+/** For a record's page, where the table has less room. */
+export function openTaskTable({ showsSite }: { showsSite: boolean }): TableLayout<ListedTask> {
+  return {
+    ...TASK_TABLE,
+    label: 'Open tasks',
+    columns: [
+      { header: 'Task', cell: showsSite ? requestAndSiteOf : requestOf },
+      { header: 'Person', width: '22%', cell: personOf },
+      DUE_COLUMN,
+      { header: 'State', width: '17%', cell: stateOf },
+      MENU_COLUMN,
+    ],
+  };
+}
+
+function requestAndSiteOf(task: ListedTask): ReactNode {
   return (
     <Stack gap={4}>
       {requestOf(task)}
       <div>
         <PlaceLinks place={task} />
       </div>
+    </Stack>
+  );
+}
+
+function summaryOf(task: ListedTask): ReactNode {
+  return (
+    <Stack gap={4}>
+      {requestAndSiteOf(task)}
       {personOf(task)}
       {task.dueOn !== null && <div>Due {dueOf(task)}</div>}
       {stateOf(task)}

@@ -54,10 +54,9 @@ export function Timeline({ asset }: { asset: AssetWithStatus }): ReactNode {
         route="/timeline"
         filter={{ assetId: asset.id, show: topic?.value }}
         columns={[
-          { header: 'When', width: 176, cell: timeOf },
           { header: 'What happened', cell: (entry) => <EntryStory entry={entry} /> },
-          { header: 'Assigned to', width: '26%', cell: placeOf },
-          { header: 'By', width: '13%', cell: (entry) => entry.memberName },
+          { header: 'Assigned to', width: '28%', cell: placeOf },
+          { header: 'When', width: 176, cell: timeAndPersonOf },
           actions,
         ]}
         narrowColumns={[{ header: 'What happened', cell: summaryOf }, actions]}
@@ -93,6 +92,15 @@ function summaryOf(entry: TimelineEntry): ReactNode {
         </Muted>
       </Stack>
     </EntryStory>
+  );
+}
+
+function timeAndPersonOf(entry: TimelineEntry): ReactNode {
+  return (
+    <>
+      <div>{timeOf(entry)}</div>
+      <Muted>{entry.memberName}</Muted>
+    </>
   );
 }
 

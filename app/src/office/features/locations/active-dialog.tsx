@@ -1,5 +1,4 @@
-import { Button, Text } from '@mantine/core';
-import { useDisclosure } from '@mantine/hooks';
+import { Text } from '@mantine/core';
 import type { Account } from '@tracking/domain/schemas/account';
 import type { Location } from '@tracking/domain/schemas/location';
 import { useState, type ReactNode } from 'react';
@@ -20,29 +19,14 @@ const CONSEQUENCES = {
   },
 };
 
-interface ActiveButtonProps {
+interface ActiveDialogProps {
   kind: 'account' | 'location';
   record: Account | Location;
+  onClose: () => void;
 }
 
 /** Deactivates an active record and reactivates a deactivated one, after asking. */
-export function ActiveButton({ kind, record }: ActiveButtonProps): ReactNode {
-  const [isAsking, question] = useDisclosure();
-  return (
-    <>
-      <Button variant="default" size="xs" onClick={question.open}>
-        {record.active ? 'Deactivate' : 'Reactivate'}
-      </Button>
-      {isAsking && <ActiveDialog kind={kind} record={record} onClose={question.close} />}
-    </>
-  );
-}
-
-function ActiveDialog({
-  kind,
-  record,
-  onClose,
-}: ActiveButtonProps & { onClose: () => void }): ReactNode {
+export function ActiveDialog({ kind, record, onClose }: ActiveDialogProps): ReactNode {
   const save = useSave(onClose);
   // Fixed when the dialog opens, so a refetch of the record cannot reverse the question.
   const [active] = useState(!record.active);
