@@ -63,8 +63,11 @@ function findTakenBack(spare: RecordedWork, tallies: Tally[]): TaskWork | undefi
  */
 function exchangeForNamedWork(spare: TaskWork, tallies: Tally[]): void {
   const atSite = tallies.filter(({ task }) => task.locationId === spare.locationId);
+  const namedIds = new Set(atSite.flatMap(({ task }) => task.assetIds));
+
   for (const giver of atSite.filter(({ task }) => takesAnyMachine(task))) {
-    for (const taken of giver.counted.filter(({ action }) => action === spare.action)) {
+    for (const taken of giver.counted) {
+      if (taken.action !== spare.action || !namedIds.has(taken.assetId)) continue;
       const receiver = atSite.find(
         ({ task, counted }) => task.assetIds.includes(taken.assetId) && fits(taken, task, counted),
       );
