@@ -45,6 +45,7 @@ const SERVER_FEATURE_ORDER = [
   'auth',
   'tasks',
   'attention',
+  'delivery-routes',
   'reports',
   'exports',
 ];
