@@ -1,8 +1,9 @@
 import { checkMoveDate } from '@tracking/domain/asset-figures';
+import { fromApiScan } from '@tracking/domain/captured-scan';
 import type { NewScan } from '@tracking/domain/schemas/scan';
 import { dateIn } from '@tracking/domain/time';
 import type { Write } from '../../db/write.ts';
-import { resolveScans } from './resolve-scans.ts';
+import { matchAssets } from './resolve-scans.ts';
 
 /**
  * Finds the moves that are dated before their asset was bought, as a phone with a reset clock
@@ -17,7 +18,7 @@ export async function checkMoveDates(
   const moves = newScans.filter((scan) => scan.kind === 'move');
   if (moves.length === 0) return problems;
 
-  const { scans, assets } = await resolveScans(write, moves);
+  const { scans, assets } = await matchAssets(write, moves.map(fromApiScan));
   for (const scan of scans) {
     const asset = assets.find(({ id }) => id === scan.assetId);
     const problem = asset && checkMoveDate(asset, dateIn(timeZone, scan.scannedAt));

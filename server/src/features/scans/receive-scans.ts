@@ -22,9 +22,8 @@ export async function receiveScans(
   const validScans = entries.flatMap(({ parsed }) => parsed.data ?? []);
 
   return writeCompany(services, member, async (write) => {
-    const { company } = write;
     const knownIds = await findStoredIds(write, 'scans', validScans);
-    const dateProblems = await checkMoveDates(write, company.timeZone, validScans);
+    const dateProblems = await checkMoveDates(write, write.company.timeZone, validScans);
     const accepted: NewScan[] = [];
     const results: ScanResult[] = [];
 
@@ -48,7 +47,7 @@ export async function receiveScans(
     }
 
     if (accepted.length > 0) {
-      const brokenIds = await recordScans(write, accepted, company.radiusMeters);
+      const brokenIds = await recordScans(write, accepted);
       await mailFaults(services, write, brokenIds);
     }
     return results;

@@ -69,7 +69,7 @@ function reusesScanId({ takenOut, putIn }: NewSwap, usedIds: Set<string>): boole
 }
 
 async function recordSwaps(services: Services, write: Write, swaps: NewSwap[]): Promise<void> {
-  const brokenIds = await recordScans(write, swaps.flatMap(movesOf), write.company.radiusMeters);
+  const brokenIds = await recordScans(write, swaps.flatMap(movesOf));
   const rows = swaps.map(({ clientId, takenOut, putIn }) => ({
     companyId: write.companyId,
     id: clientId,

@@ -3,12 +3,13 @@ import type { NewScan } from '@tracking/domain/schemas/scan';
 import { earliest, type Instant } from '@tracking/domain/time';
 import type { Write } from '../../db/write.ts';
 import { followMerges } from '../tracking/follow-merges.ts';
-import { markStrays } from '../tracking/mark-strays.ts';
+import { strayMarksOf, type StrayMark } from '../tracking/mark-strays.ts';
 import {
   addPlacements,
   applyScansAndPlacement,
   attributeScans,
   loadPlacements,
+  placementAt,
   placementsMadeBy,
   type Attribution,
   type Placements,
@@ -40,7 +41,6 @@ interface ChangedMove {
 export async function recordScans(
   write: Write,
   newScans: NewScan[],
-  radiusMeters: number,
 ): Promise<string[]> {
   const { scans, assets } = await resolveAfterMerges(write, newScans);
   const assetScans = scans.filter(hasAsset);
@@ -49,10 +49,10 @@ export async function recordScans(
   // Moves and pins come first, because they decide how each scan is attributed and measured.
   const { placements, changedMoves } = await saveMovesAndPins(write, assetScans);
   const attributed = attributeScans(placements, assetScans);
+  const strayMarks = await findStrays(write, attributed, placements);
 
-  await insertScans(write, [...attributed, ...unknownTags]);
+  await insertScans(write, [...attributed, ...unknownTags], strayMarks);
   await saveMemberLastScan(write, scans);
-  await markStrays(write, idsOfPossibleStrays(attributed, radiusMeters));
   const updates = await applyToAssets(write, assets, attributed, placements);
   await recordFinds(write, scans, assets);
   await recomputeMovedAssets(write, changedMoves);
@@ -113,13 +113,23 @@ async function saveMemberLastScan(write: Write, scans: CheckedScan[]): Promise<v
     .execute();
 }
 
-/** Nearly every scan is at its own location, and needs no search for another. */
-function idsOfPossibleStrays(scans: (AssetScan & Attribution)[], radiusMeters: number): string[] {
+function findStrays(
+  write: Write,
+  scans: (AssetScan & Attribution)[],
+  placements: Placements,
+): Promise<StrayMark[]> {
+  // Nearly every scan is at its own location, and needs no search for another.
   const possibleStrays = scans.filter(({ distanceM, locationId, visitedLocationId }) => {
     if (visitedLocationId !== null && visitedLocationId !== locationId) return true;
-    return distanceM === null || distanceM > radiusMeters;
+    return distanceM === null || distanceM > write.company.radiusMeters;
   });
-  return possibleStrays.map(({ id }) => id);
+  return strayMarksOf(
+    write,
+    possibleStrays.map((scan) => ({
+      ...scan,
+      placedAsset: placementAt(placements, scan).scanId === scan.id,
+    })),
+  );
 }
 
 async function applyToAssets(

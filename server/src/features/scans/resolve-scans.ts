@@ -7,10 +7,10 @@ import {
 } from '@tracking/domain/scan-attribution';
 import type { Asset } from '@tracking/domain/schemas/asset';
 import type { NewScan } from '@tracking/domain/schemas/scan';
+import { sql } from 'kysely';
 import { anyOf } from '../../db/conditions.ts';
 import type { Write } from '../../db/write.ts';
 import { correctedTimes } from '../tracking/corrected-times.ts';
-import { findSurvivors } from '../tracking/follow-merges.ts';
 import { selectTrackedAssets, type TrackedAsset } from '../tracking/tracked-assets.ts';
 
 interface Candidate
@@ -20,14 +20,25 @@ interface Candidate
   codeKey: string;
 }
 
+interface Matches<Scan> {
+  scans: Scan[];
+  assets: Candidate[];
+}
+
 /** Matches each scan to the company's records. An asset or location that it lacks becomes null. */
 export async function resolveScans(
   write: Write,
   newScans: NewScan[],
-): Promise<{ scans: CheckedScan[]; assets: Candidate[] }> {
-  const captured = await withSurvivors(write, newScans.map(fromApiScan));
+): Promise<Matches<CheckedScan>> {
+  return matchAssets(write, await matchLocations(write, newScans.map(fromApiScan)));
+}
+
+/** Also corrects each scan's time, since that decides whether a deleted asset matches. */
+export async function matchAssets<Scan extends CapturedScan>(
+  write: Write,
+  captured: Scan[],
+): Promise<Matches<Scan>> {
   const assetOf = assetMatcher(await findCandidates(write, captured));
-  const locationIds = await findLocationIds(write, captured);
   const times = captured.map((scan) => scan.scannedAt);
   const corrected = correctedTimes(times, write.now);
 
@@ -36,9 +47,7 @@ export async function resolveScans(
     const scannedAt = corrected.get(scan.scannedAt) ?? scan.scannedAt;
     const asset = assetOf({ ...scan, scannedAt });
     if (asset) assets.add(asset);
-
-    const checked = dropUnknownLocations(scan, (id) => locationIds.has(id));
-    return { ...checked, scannedAt, assetId: asset?.id ?? null };
+    return { ...scan, scannedAt, assetId: asset?.id ?? null };
   });
   return { scans, assets: [...assets] };
 }
@@ -58,35 +67,38 @@ async function findCandidates(write: Write, scans: CapturedScan[]): Promise<Cand
     .execute();
 }
 
-/** A phone may name a location that was merged while it was offline. */
-async function withSurvivors(write: Write, scans: CapturedScan[]): Promise<CapturedScan[]> {
-  const ids = locationIdsIn(scans);
-  if (ids.length === 0) return scans;
-
-  const survivors = await findSurvivors(write, ids);
-  const survivorOf = (id: string | null): string | null => survivors.get(id ?? '') ?? id;
-  return scans.map((scan) => ({
-    ...scan,
-    movedToLocationId: survivorOf(scan.movedToLocationId),
-    visitedLocationId: survivorOf(scan.visitedLocationId),
-  }));
-}
-
-function locationIdsIn(scans: CapturedScan[]): string[] {
-  return scans
+async function matchLocations(write: Write, scans: CapturedScan[]): Promise<CheckedScan[]> {
+  const namedIds = scans
     .flatMap((scan) => [scan.movedToLocationId, scan.visitedLocationId])
     .filter((id) => id !== null);
+  const presentIds = await findPresentLocationIds(write, namedIds);
+  const knownIds = new Set(presentIds.values());
+  const presentIdOf = (id: string | null): string | null => presentIds.get(id ?? '') ?? id;
+
+  return scans.map((scan) => {
+    const movedToLocationId = presentIdOf(scan.movedToLocationId);
+    const visitedLocationId = presentIdOf(scan.visitedLocationId);
+    const followed = { ...scan, movedToLocationId, visitedLocationId };
+    return dropUnknownLocations(followed, (id) => knownIds.has(id));
+  });
 }
 
-async function findLocationIds(write: Write, scans: CapturedScan[]): Promise<Set<string>> {
-  const ids = locationIdsIn(scans);
-  if (ids.length === 0) return new Set();
-
-  const locations = await write.db
-    .selectFrom('locations')
-    .select('id')
-    .where('companyId', '=', write.companyId)
-    .where('id', '=', anyOf(ids))
-    .execute();
-  return new Set(locations.map((location) => location.id));
+/**
+ * For each id that stands for a location, the id of that location now. The two differ when a phone
+ * names one that was merged while it was offline.
+ */
+async function findPresentLocationIds(
+  { db, companyId }: Write,
+  ids: string[],
+): Promise<Map<string, string>> {
+  if (ids.length === 0) return new Map();
+  const { rows } = await sql<{ namedId: string; id: string }>`
+    select named_id, locations.id
+    from unnest(${[...new Set(ids)]}::uuid[]) as named_id
+      left join removed_records as removed
+        on removed.company_id = ${companyId} and removed.id = named_id
+      join locations
+        on locations.company_id = ${companyId} and locations.id = coalesce(merged_into_id, named_id)
+  `.execute(db);
+  return new Map(rows.map(({ namedId, id }) => [namedId, id]));
 }

@@ -1,8 +1,8 @@
 import { EARTH_RADIUS_M, pointOf } from '@tracking/domain/distance';
-import { seenAt } from '@tracking/domain/seen-at';
+import type { Scan } from '@tracking/domain/schemas/scan';
+import { seenAt, type LocatedScan } from '@tracking/domain/seen-at';
 import { sql } from 'kysely';
 import { anyOf } from '../../db/conditions.ts';
-import { getCompany } from '../../db/read-company.ts';
 import type { Write } from '../../db/write.ts';
 import { defer, deferTheRest } from './defer-work.ts';
 import { placedAssetSql, withPossibleLocations } from './locate-scans.ts';
@@ -11,21 +11,44 @@ import { distanceToPin } from './nearest-pins.ts';
 /** Widens the SQL search by 1%, so that rounding misses no scan. `markStrays` then decides exactly. */
 const MARGIN = 1.01;
 
-interface StrayMark {
+export interface StrayMark {
   id: string;
-  locationId: string | null;
-  accountId: string | null;
+  strayLocationId: string | null;
+  strayAccountId: string | null;
   /** It has a position and is not at its own location, so a later pin nearby could match it. */
   mayBeStray: boolean;
 }
 
+interface ScanToMark extends LocatedScan, Pick<Scan, 'id' | 'kind' | 'accountId'> {
+  /** It is a move, or the scan that tagged its asset. */
+  placedAsset: boolean;
+}
+
 /**
- * A stray is a scan made at another location than its asset's. This stores that location and its
- * account on the scan, so that an index can list a customer's strays.
+ * A stray is a scan made at another location than its asset's. That location and its account are
+ * stored on the scan, so that an index can list a customer's strays.
  */
+export async function strayMarksOf(write: Write, scans: ScanToMark[]): Promise<StrayMark[]> {
+  const located = await withPossibleLocations(write.db, write.company, scans);
+  return located.map(({ scan, locations }) => {
+    const location = seenAt(scan, locations, write.company.radiusMeters);
+    if (scan.kind === 'missing' || scan.placedAsset || location?.id === scan.locationId) {
+      return { id: scan.id, strayLocationId: null, strayAccountId: null, mayBeStray: false };
+    }
+    const accountId = location?.accountId ?? null;
+    return {
+      id: scan.id,
+      strayLocationId: location?.id ?? null,
+      // An account lists the scans of its own assets already.
+      strayAccountId: accountId === scan.accountId ? null : accountId,
+      mayBeStray: pointOf(scan) !== null,
+    };
+  });
+}
+
+/** Renews the marks of stored scans. */
 export async function markStrays(write: Write, scanIds: string[]): Promise<void> {
   if (scanIds.length === 0) return;
-  const company = await getCompany(write.db, write.companyId);
   const scans = await write.db
     .selectFrom('scans')
     .select(['id', 'kind', 'lat', 'lng', 'accuracyM', 'mocked'])
@@ -33,23 +56,7 @@ export async function markStrays(write: Write, scanIds: string[]): Promise<void>
     .where('companyId', '=', write.companyId)
     .where('id', '=', anyOf(scanIds))
     .execute();
-
-  const located = await withPossibleLocations(write.db, company, scans);
-  const marks = located.map(({ scan, locations }): StrayMark => {
-    const location = seenAt(scan, locations, company.radiusMeters);
-    if (scan.kind === 'missing' || scan.placedAsset || location?.id === scan.locationId) {
-      return { id: scan.id, locationId: null, accountId: null, mayBeStray: false };
-    }
-    const accountId = location?.accountId ?? null;
-    return {
-      id: scan.id,
-      locationId: location?.id ?? null,
-      // An account lists the scans of its own assets already.
-      accountId: accountId === scan.accountId ? null : accountId,
-      mayBeStray: pointOf(scan) !== null,
-    };
-  });
-  await saveMarks(write, marks);
+  await saveMarks(write, await strayMarksOf(write, scans));
 }
 
 /**
@@ -69,7 +76,7 @@ export async function queueStrayUpdate(write: Write, locationIds: string[]): Pro
 
 /** Marks again each scan that a change to these locations, or to the radius, may have affected. */
 export async function markStraysAround(write: Write, locationIds: string[]): Promise<void> {
-  const { radiusMeters } = await getCompany(write.db, write.companyId);
+  const { radiusMeters } = write.company;
   // In Earth radii, as the distance is.
   const innerRadius = radiusMeters / EARTH_RADIUS_M / MARGIN;
   const outerRadius = (radiusMeters / EARTH_RADIUS_M) * MARGIN;
@@ -104,13 +111,13 @@ export async function markStraysAround(write: Write, locationIds: string[]): Pro
 async function saveMarks(write: Write, marks: StrayMark[]): Promise<void> {
   await sql`
     update scans set
-      stray_location_id = new."locationId",
-      stray_account_id = new."accountId",
+      stray_location_id = new."strayLocationId",
+      stray_account_id = new."strayAccountId",
       may_be_stray = new."mayBeStray"
     from json_to_recordset(${JSON.stringify(marks)})
-      as new (id uuid, "locationId" uuid, "accountId" uuid, "mayBeStray" boolean)
+      as new (id uuid, "strayLocationId" uuid, "strayAccountId" uuid, "mayBeStray" boolean)
     where scans.company_id = ${write.companyId} and scans.id = new.id
       and (stray_location_id, stray_account_id, may_be_stray)
-        is distinct from (new."locationId", new."accountId", new."mayBeStray")
+        is distinct from (new."strayLocationId", new."strayAccountId", new."mayBeStray")
   `.execute(write.db);
 }

@@ -1,7 +1,6 @@
 import { timeOfMove } from '@tracking/domain/backdated-move';
 import type { Instant } from '@tracking/domain/time';
 import { sql } from 'kysely';
-import { getCompany } from '../../db/read-company.ts';
 import type { Write } from '../../db/write.ts';
 import type { LocatedPlacement, Placements, ScanOfAsset } from './placements.ts';
 import { selectScansOfAssets } from './reattribute-scans.ts';
@@ -22,7 +21,7 @@ export async function retimeMoves(
   const moves = backdated.filter((move) => move.dayEnd > since);
   if (moves.length === 0) return [];
 
-  const { radiusMeters } = await getCompany(write.db, write.companyId);
+  const { radiusMeters } = write.company;
   const scans = [...arrivingScans, ...(await loadScansOfDays(write, moves))];
   const scansByAsset = Map.groupBy(scans, (scan) => scan.assetId);
 
