@@ -10,6 +10,12 @@ interface Tally {
   counted: TaskWork[];
 }
 
+/** A site can have thousands of tasks, so work is not tried on each. The lists go oldest first. */
+interface TallyIndex {
+  byNamedAsset: Map<string, Tally[]>;
+  takingAnyByLocation: Map<string, Tally[]>;
+}
+
 /**
  * Gives each piece of work to the oldest task that it fits, and returns the tasks, in the order
  * given, as that leaves them. It starts afresh and goes by the time of the work, so the order in
@@ -24,23 +30,51 @@ export function countWork(tasks: Task[], work: RecordedWork[]): Task[] {
 
 function tallyWork(tasks: Task[], work: RecordedWork[]): Tally[] {
   const tallies = tasks.map((task): Tally => ({ task, counted: [] }));
-  const oldestFirst = [...tallies].sort((a, b) => compareTasks(a.task, b.task));
+  const index = indexTallies(tallies);
 
   for (const piece of work) {
-    const tally = oldestFirst.find(({ task, counted }) => fits(piece, task, counted));
+    const candidates = candidatesFor(piece, index);
+    const tally = candidates.find(({ task, counted }) => fits(piece, task, counted));
     if (tally) {
       tally.counted.push(piece);
       continue;
     }
-    const takenBack = findTakenBack(piece, oldestFirst);
+    const takenBack = findTakenBack(piece, candidates);
     if (takenBack) {
       // Other work may count in its place, so the count starts again without the two.
       const rest = work.filter((other) => other !== piece && other !== takenBack);
       return tallyWork(tasks, rest);
     }
-    exchangeForNamedWork(piece, oldestFirst);
+    exchangeForNamedWork(piece, index);
   }
   return tallies;
+}
+
+function indexTallies(tallies: Tally[]): TallyIndex {
+  const index: TallyIndex = { byNamedAsset: new Map(), takingAnyByLocation: new Map() };
+  for (const tally of oldestFirst(tallies)) {
+    const { task } = tally;
+    for (const assetId of task.assetIds) addTo(index.byNamedAsset, assetId, tally);
+    if (takesAnyMachine(task)) addTo(index.takingAnyByLocation, task.locationId, tally);
+  }
+  return index;
+}
+
+function addTo(lists: Map<string, Tally[]>, key: string, tally: Tally): void {
+  const list = lists.get(key) ?? [];
+  list.push(tally);
+  lists.set(key, list);
+}
+
+/** The only tasks that this work might fit, the oldest first. */
+function candidatesFor({ assetId, locationId }: TaskWork, index: TallyIndex): Tally[] {
+  const naming = index.byNamedAsset.get(assetId);
+  const takingAny = index.takingAnyByLocation.get(locationId) ?? [];
+  return naming ? oldestFirst([...naming, ...takingAny]) : takingAny;
+}
+
+function oldestFirst(tallies: Tally[]): Tally[] {
+  return [...tallies].sort((a, b) => compareTasks(a.task, b.task));
 }
 
 /** The pickup of a machine that is now put back on the visit, or the other way round. */
@@ -61,15 +95,12 @@ function findTakenBack(spare: RecordedWork, tallies: Tally[]): TaskWork | undefi
  * A task that takes any machine may have taken one that a newer task names, and that task could then
  * never be done. So it passes that work on, once spare work does as well in its place.
  */
-function exchangeForNamedWork(spare: TaskWork, tallies: Tally[]): void {
-  const atSite = tallies.filter(({ task }) => task.locationId === spare.locationId);
-  const namedIds = new Set(atSite.flatMap(({ task }) => task.assetIds));
-
-  for (const giver of atSite.filter(({ task }) => takesAnyMachine(task))) {
-    for (const taken of giver.counted) {
-      if (taken.action !== spare.action || !namedIds.has(taken.assetId)) continue;
-      const receiver = atSite.find(
-        ({ task, counted }) => task.assetIds.includes(taken.assetId) && fits(taken, task, counted),
+function exchangeForNamedWork(spare: TaskWork, index: TallyIndex): void {
+  for (const giver of index.takingAnyByLocation.get(spare.locationId) ?? []) {
+    for (const taken of giver.counted.filter(({ action }) => action === spare.action)) {
+      const naming = index.byNamedAsset.get(taken.assetId) ?? [];
+      const receiver = naming.find(
+        ({ task, counted }) => task.locationId === spare.locationId && fits(taken, task, counted),
       );
       if (receiver === undefined) continue;
       const kept = giver.counted.filter((piece) => piece !== taken);

@@ -7,7 +7,7 @@ import { changesOf } from '../../db/edits.ts';
 import type { ServiceRecords } from '../../db/tables.ts';
 import { nextVersion, type Write } from '../../db/write.ts';
 import { errors } from '../../errors.ts';
-import { recountTasksOfAssets } from '../task-progress/recount-tasks.ts';
+import { recountServiceTasks } from '../task-progress/recount-tasks.ts';
 import { recomputeService } from '../tracking/recompute-service.ts';
 import { loggedFields } from './logged-fields.ts';
 
@@ -63,7 +63,7 @@ async function updateRecords(
   const assetIds = records.map((record) => record.assetId);
   await recomputeService(write, assetIds);
   const times = [...records, changes].flatMap(({ doneAt }) => doneAt ?? []);
-  await recountTasksOfAssets(write, assetIds, earliest([write.now, ...times]));
+  await recountServiceTasks(write, assetIds, earliest([write.now, ...times]));
 }
 
 function getStoredRecord(write: Write, id: string): Promise<StoredRecord> {

@@ -3,7 +3,7 @@ import { applyServiceRecord } from '@tracking/domain/service';
 import { earliest } from '@tracking/domain/time';
 import { logChanges } from '../../db/change-log.ts';
 import type { Write } from '../../db/write.ts';
-import { recountTasksOfAssets } from '../task-progress/recount-tasks.ts';
+import { recountServiceTasks } from '../task-progress/recount-tasks.ts';
 import { correctedTimes } from '../tracking/corrected-times.ts';
 import { saveTracking, type TrackedAsset } from '../tracking/tracked-assets.ts';
 import { loggedFields } from './logged-fields.ts';
@@ -44,5 +44,5 @@ export async function storeRecords(
   }));
   await saveTracking(write, updates);
   const since = earliest(records.map((record) => record.doneAt));
-  await recountTasksOfAssets(write, [...recordsByAsset.keys()], since);
+  await recountServiceTasks(write, [...recordsByAsset.keys()], since);
 }

@@ -1,34 +1,39 @@
 import type { Task } from '@tracking/domain/schemas/task';
 import { countWork, MINUTES_TO_TAKE_BACK, workKey } from '@tracking/domain/task-progress';
 import { addMinutes, earliest, type Instant } from '@tracking/domain/time';
-import { sql, type RawBuilder } from 'kysely';
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { anyOf } from '../../db/conditions.ts';
+import type { DB } from '../../db/tables.ts';
 import type { Write } from '../../db/write.ts';
 import { loadWork, type MemberWork } from './load-work.ts';
 import { readTasks } from './read-tasks.ts';
 
-/** Call this when these assets' moves or service records changed from `changedAt` on. */
+/** Call this when these assets' moves changed from `changedAt` on. */
 export async function recountTasksOfAssets(
   write: Write,
   assetIds: string[],
   changedAt: Instant,
 ): Promise<void> {
   if (assetIds.length === 0) return;
-  const { db, companyId } = write;
   // A move may take back the one that has just closed a task.
   const since = addMinutes(changedAt, -MINUTES_TO_TAKE_BACK);
-  // A company that uses no tasks pays only for this query.
-  const anyTask = await db
-    .selectFrom('tasks')
-    .select('id')
-    .where('companyId', '=', companyId)
-    .where(wasUnfinishedAt(since))
-    .limit(1)
-    .executeTakeFirst();
-  if (anyTask === undefined) return;
+  await recountTasksAt(write, locationsOfAssets(write, assetIds), since);
+}
 
+/** Call this when these assets' service records changed from `since` on. */
+export async function recountServiceTasks(
+  write: Write,
+  assetIds: string[],
+  since: Instant,
+): Promise<void> {
+  const tasks = selectTasksAt(write, locationsOfAssets(write, assetIds), since);
+  await recountTasks(write, await tasks.where('kind', '=', 'service').execute());
+}
+
+/** Where these assets have been, and where a task names or has counted one of them. */
+function locationsOfAssets({ companyId }: Write, assetIds: string[]): RawBuilder<string[]> {
   const isOfAssets = sql`company_id = ${companyId} and asset_id = ${anyOf(assetIds)}`;
-  const locationIds = sql<string[]>`array(
+  return sql`array(
     select location_id from placements where ${isOfAssets}
     union
     select location_id from tasks where company_id = ${companyId} and id = any(array(
@@ -37,7 +42,6 @@ export async function recountTasksOfAssets(
       select task_id from task_work where ${isOfAssets}
     ))
   )`;
-  await recountTasksAt(write, locationIds, since);
 }
 
 /** Call this when these assets were deleted or restored, which changes what a task waits for. */
@@ -72,16 +76,26 @@ export async function recountTasksAt(
   locationIds: string[] | RawBuilder<string[]>,
   since: Instant,
 ): Promise<void> {
-  const rows = await write.db
+  await recountTasks(write, await selectTasksAt(write, locationIds, since).execute());
+}
+
+/** A company that uses no tasks pays only for this query. */
+function selectTasksAt(
+  write: Write,
+  locationIds: string[] | RawBuilder<string[]>,
+  unfinishedAt: Instant,
+): SelectQueryBuilder<DB, 'tasks', { id: string }> {
+  return write.db
     .selectFrom('tasks')
     .select('id')
     .where('companyId', '=', write.companyId)
     .where('locationId', '=', sql<string>`any(${locationIds})`)
-    .where(wasUnfinishedAt(since))
-    .execute();
-  if (rows.length === 0) return;
+    .where((eb) => eb('closedAt', 'is', null).or('closedAt', '>=', unfinishedAt));
+}
 
-  const ids = rows.map(({ id }) => id);
+async function recountTasks(write: Write, tasks: { id: string }[]): Promise<void> {
+  if (tasks.length === 0) return;
+  const ids = tasks.map(({ id }) => id);
   const before = await readTasks(write, [...ids, ...(await findRivals(write, ids))]);
   const work = await loadWork(write, before);
   const summaries = new Set(before.map(summaryOf));
@@ -105,10 +119,6 @@ async function findRivals({ db, companyId }: Write, taskIds: string[]): Promise<
       and not rival.id = ${anyOf(taskIds)}
   `.execute(db);
   return rows.map(({ taskId }) => taskId);
-}
-
-function wasUnfinishedAt(time: Instant): RawBuilder<boolean> {
-  return sql`(closed_at is null or closed_at >= ${time})`;
 }
 
 /** All that a recount can change. */
