@@ -3,7 +3,7 @@ import type { AssetFilter, StatusCounts } from '@tracking/domain/schemas/asset';
 import type { Member } from '@tracking/domain/schemas/member';
 import type { Database } from '../../db/database.ts';
 import { listedAssets } from './listed-assets.ts';
-import { statusSql } from './status-sql.ts';
+import { hasStatus } from './status-sql.ts';
 
 export async function countByStatus(
   db: Database,
@@ -14,8 +14,8 @@ export async function countByStatus(
   const { all, green, red } = await listedAssets(db, member, limits, filter)
     .select(({ fn }) => [
       fn.countAll<number>().as('all'),
-      fn.countAll<number>().filterWhere(statusSql(limits), '=', 'green').as('green'),
-      fn.countAll<number>().filterWhere(statusSql(limits), '=', 'red').as('red'),
+      fn.countAll<number>().filterWhere(hasStatus(limits, 'green')).as('green'),
+      fn.countAll<number>().filterWhere(hasStatus(limits, 'red')).as('red'),
     ])
     .executeTakeFirstOrThrow();
   return { green, yellow: all - green - red, red };

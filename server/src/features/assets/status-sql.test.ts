@@ -4,7 +4,7 @@ import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { companyWithOneAsset } from '../../../testing/companies.ts';
 import { server } from '../../../testing/server-of-this-file.ts';
-import { reasonSql, statusSql } from './status-sql.ts';
+import { hasStatus, reasonSql, statusSql } from './status-sql.ts';
 
 const NOW = '2026-06-01T12:00:00.000Z';
 
@@ -14,14 +14,16 @@ test("SQL gives every asset the colour of the domain's light", async () => {
 
   await fc.assert(
     fc.asyncProperty(anyLightFacts(NOW, asset.locationId), async (facts) => {
-      const { status } = await server.db
+      const inSql = await server.db
         .updateTable('assets')
         .set(facts)
         .where('id', '=', asset.id)
         .returning(statusSql(limits).as('status'))
+        .returning([hasStatus(limits, 'green').as('isGreen'), hasStatus(limits, 'red').as('isRed')])
         .executeTakeFirstOrThrow();
 
-      expect(status).toBe(lightOf({ ...asset, ...facts }, limits).status);
+      const { status } = lightOf({ ...asset, ...facts }, limits);
+      expect(inSql).toEqual({ status, isGreen: status === 'green', isRed: status === 'red' });
     }),
     { seed: 1, numRuns: 500 },
   );

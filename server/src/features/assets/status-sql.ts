@@ -34,12 +34,22 @@ function rulesOf(limits: LightLimits): Rule[] {
   ];
 }
 
-/** The light's colour, for filtering and counting. */
+/** The light's colour, for filtering and sorting. */
 export function statusSql(limits: LightLimits): RawBuilder<Status> {
   const cases = rulesOf(limits).map(
     ([reason, fits]) => sql`when ${fits} then ${sql.lit(STATUS_OF[reason])}`,
   );
   return sql`case ${sql.join(cases, sql` `)} else 'yellow' end`;
+}
+
+/** Quicker than comparing `statusSql`, since it stops at the last rule that gives this colour. */
+export function hasStatus(limits: LightLimits, status: 'green' | 'red'): RawBuilder<boolean> {
+  const rules = rulesOf(limits);
+  const last = rules.findLastIndex(([reason]) => STATUS_OF[reason] === status);
+  const cases = rules
+    .slice(0, last + 1)
+    .map(([reason, fits]) => sql`when ${fits} then ${sql.lit(STATUS_OF[reason] === status)}`);
+  return sql`case ${sql.join(cases, sql` `)} else false end`;
 }
 
 export function reasonSql(limits: LightLimits): RawBuilder<LightReason> {

@@ -16,7 +16,7 @@ import type { Database } from '../../db/database.ts';
 import type { Accounts, DB } from '../../db/tables.ts';
 import { revenueInForce } from '../accounts/revenue-in-force.ts';
 import { matchesFilter } from '../assets/filter-assets.ts';
-import { statusSql } from '../assets/status-sql.ts';
+import { hasStatus } from '../assets/status-sql.ts';
 import { IS_IN_REVIEW_GROUP } from '../revenue/review-sql.ts';
 import { shortfallCentsSql } from './return-sql.ts';
 
@@ -54,14 +54,14 @@ export function totalsByLocation(
     assets = assets.where('locationId', 'in', locationsOf(db, company, accountIds).select('id'));
   }
 
-  const status = statusSql(lightLimits(company, now));
+  const limits = lightLimits(company, now);
   return assets
     .groupBy('locationId')
     .select(({ fn }) => [
       'locationId',
       fn.countAll<number>().as('assetCount'),
-      fn.countAll<number>().filterWhere(status, '=', 'green').as('green'),
-      fn.countAll<number>().filterWhere(status, '=', 'red').as('red'),
+      fn.countAll<number>().filterWhere(hasStatus(limits, 'green')).as('green'),
+      fn.countAll<number>().filterWhere(hasStatus(limits, 'red')).as('red'),
       fn.countAll<number>().filterWhere('working', 'is', false).as('nonWorkingCount'),
       fn.countAll<number>().filterWhere('costCents', 'is', null).as('lackingCostCount'),
       sumOf('costCents').as('loanedValueCents'),
