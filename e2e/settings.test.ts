@@ -46,6 +46,19 @@ test('a setting can be saved and then put back', async ({ page }) => {
   await expect.poll(() => admin.get('/settings')).toMatchObject({ radiusMeters: 300 });
 });
 
+test('with miles, the radius is typed in feet and stored in metres', async ({ page }) => {
+  const admin = await openSettings(page);
+  await page.getByLabel('Distances').selectOption('Miles and feet');
+  await expect(page.getByLabel('Radius')).toHaveValue('985');
+
+  await page.getByLabel('Radius').fill('1000');
+  await button(page, 'Save settings').click();
+
+  await expect(page.getByText('Settings saved')).toBeVisible();
+  await expect(page.getByLabel('Radius')).toHaveValue('1000');
+  expect(await admin.get('/settings')).toMatchObject({ distanceUnit: 'mi', radiusMeters: 305 });
+});
+
 test('leaving with unsaved settings asks first, and staying keeps them', async ({ page }) => {
   await openSettings(page);
   await page.getByLabel('Radius').fill('150');

@@ -3,7 +3,7 @@ import { describeChange } from './change-words.ts';
 import type { LoggedChange } from './schemas/history.ts';
 
 function linesOf(fields: LoggedChange['fields'], change: Partial<LoggedChange> = {}) {
-  const reader = { currency: 'USD', locale: 'en-US' };
+  const reader = { currency: 'USD', distanceUnit: 'km', locale: 'en-US' } as const;
   return describeChange({ action: 'edited', names: {}, fields, ...change }, reader);
 }
 

@@ -1,4 +1,4 @@
-import { formatDistance, metersBetween, type Point } from './distance.ts';
+import { formatDistance, metersBetween, type DistanceUnit, type Point } from './distance.ts';
 import { describeValue, FIELD_ORDER, wordsFor, type Reader } from './field-words.ts';
 import { formatPin } from './pin-text.ts';
 import type { ChangeAction, LoggedChange, RecordType } from './schemas/history.ts';
@@ -95,7 +95,7 @@ export function describeChange(
 ): ChangeLine[] {
   // `deletedAt` would only repeat the time of the change.
   const { deletedAt, lat, lng, ...fields } = change.fields;
-  if (lat || lng) fields.pin = pinChange(lat, lng);
+  if (lat || lng) fields.pin = pinChange(lat, lng, reader.distanceUnit);
   const context = { ...reader, names: change.names };
   const lines: ChangeLine[] = [];
 
@@ -120,10 +120,14 @@ export function changeLineText({ label, from, to }: ChangeLine): string {
 }
 
 /** Latitude and longitude read as one pin, with how far it moved. */
-function pinChange(lat: FieldChange | undefined, lng: FieldChange | undefined): FieldChange {
+function pinChange(
+  lat: FieldChange | undefined,
+  lng: FieldChange | undefined,
+  unit: DistanceUnit,
+): FieldChange {
   const from = loggedPoint(lat?.from, lng?.from);
   const to = loggedPoint(lat?.to, lng?.to);
-  const howFar = from && to ? ` (moved ${formatDistance(metersBetween(from, to))})` : '';
+  const howFar = from && to ? ` (moved ${formatDistance(metersBetween(from, to), unit)})` : '';
   return { from: from && formatPin(from), to: to && formatPin(to) + howFar };
 }
 

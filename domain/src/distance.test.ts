@@ -1,5 +1,13 @@
 import { expect, test } from 'vitest';
-import { isGoodFix, metersBetween, metersFromPlace, metersIfFar } from './distance.ts';
+import {
+  formatDistance,
+  isGoodFix,
+  metersBetween,
+  metersFromPlace,
+  metersIfFar,
+  radiusInShortUnit,
+  wholeMetersOfFeet,
+} from './distance.ts';
 
 test.each([
   [{ lat: 45.7597, lng: 4.8422 }, { lat: 48.8567, lng: 2.3508 }, 392_217.26],
@@ -45,4 +53,26 @@ test.each([
   );
 
   expect(distanceM && Math.round(distanceM)).toBe(expected);
+});
+
+test.each([
+  [40, 'km', /^40 m$/],
+  [999.6, 'km', /^1[.,]0 km$/],
+  [40, 'mi', /^131 ft$/],
+  [305, 'mi', /^0[.,]2 mi$/],
+  [16_093, 'mi', /^10[.,]0 mi$/],
+] as const)('%d metres read in %s as %s', (distanceM, unit, words) => {
+  expect(formatDistance(distanceM, unit)).toMatch(words);
+});
+
+test.each([50, 325, 500, 1000, 5280])('a radius typed as %d feet reads back the same', (feet) => {
+  expect(radiusInShortUnit(wholeMetersOfFeet(feet), 'mi')).toBe(feet);
+});
+
+test('a radius that is shown in feet and saved again keeps its metres', () => {
+  const radii = Array.from({ length: 2000 }, (_, index) => index + 1);
+
+  const savedAgain = radii.map((radius) => wholeMetersOfFeet(radiusInShortUnit(radius, 'mi')));
+
+  expect(savedAgain).toEqual(radii);
 });

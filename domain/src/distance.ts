@@ -21,11 +21,22 @@ export interface Place extends MaybePoint {
   isVehicle: boolean;
 }
 
+/** What people read and type: kilometres and metres, or miles and feet. The API is in metres. */
+export type DistanceUnit = 'km' | 'mi';
+
+export const DISTANCE_UNIT_NAMES: Record<DistanceUnit, string> = {
+  km: 'Kilometers and meters',
+  mi: 'Miles and feet',
+};
+
 export const EARTH_RADIUS_M = 6_371_008.8;
 export const GOOD_FIX_M = 100;
 
-const meters = new Intl.NumberFormat(undefined, { maximumFractionDigits: 0 });
-const kilometers = new Intl.NumberFormat(undefined, {
+const METERS_PER_FOOT = 0.3048;
+const METERS_PER_MILE = 1609.344;
+
+const whole = new Intl.NumberFormat(undefined, { maximumFractionDigits: 0 });
+const tenths = new Intl.NumberFormat(undefined, {
   minimumFractionDigits: 1,
   maximumFractionDigits: 1,
 });
@@ -73,9 +84,39 @@ export function metersIfFar(scan: ScanPosition, place: Place, radiusMeters: numb
   return distanceM !== null && distanceM > radiusMeters + marginM ? distanceM : null;
 }
 
-export function formatDistance(distanceM: number): string {
-  if (Math.round(distanceM) < 1000) return `${meters.format(distanceM)} m`;
-  return `${kilometers.format(distanceM / 1000)} km`;
+export function formatDistance(distanceM: number, unit: DistanceUnit): string {
+  const short = inShortUnit(distanceM, unit);
+  if (short < 1000) return `${whole.format(short)} ${shortUnitOf(unit)}`;
+  if (unit === 'mi') return `${tenths.format(distanceM / METERS_PER_MILE)} mi`;
+  return `${tenths.format(distanceM / 1000)} km`;
+}
+
+export function shortUnitOf(unit: DistanceUnit): 'ft' | 'm' {
+  return unit === 'mi' ? 'ft' : 'm';
+}
+
+/** In whole feet or whole metres. */
+export function inShortUnit(distanceM: number, unit: DistanceUnit): number {
+  return Math.round(unit === 'mi' ? distanceM / METERS_PER_FOOT : distanceM);
+}
+
+export function wholeMetersOfFeet(feet: number): number {
+  return Math.round(feet * METERS_PER_FOOT);
+}
+
+/**
+ * The radius is stored in whole metres, which about three numbers of feet share. This gives the
+ * roundest of them, so that a typed 1,000 ft does not come back as 1,001.
+ */
+export function radiusInShortUnit(radiusMeters: number, unit: DistanceUnit): number {
+  if (unit !== 'mi') return radiusMeters;
+  const feet = inShortUnit(radiusMeters, unit);
+  const roundFeet = Math.round(feet / 5) * 5;
+  return wholeMetersOfFeet(roundFeet) === radiusMeters ? roundFeet : feet;
+}
+
+export function formatRadius(radiusMeters: number, unit: DistanceUnit, locale?: string): string {
+  return `${radiusInShortUnit(radiusMeters, unit).toLocaleString(locale)} ${shortUnitOf(unit)}`;
 }
 
 function radians(degrees: number): number {

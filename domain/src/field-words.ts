@@ -1,5 +1,6 @@
 import { describeRates } from './dated-rates.ts';
 import { DELETE_REASONS } from './delete-reasons.ts';
+import { DISTANCE_UNIT_NAMES, formatRadius, type DistanceUnit } from './distance.ts';
 import { extraFieldIdIn } from './extra-values.ts';
 import { GRANTS } from './member-words.ts';
 import { calendarDateFormat } from './formats.ts';
@@ -13,6 +14,7 @@ import { countOf } from './text.ts';
 
 export interface Reader {
   currency: string;
+  distanceUnit: DistanceUnit;
   /** Without one, the device's own is used. */
   locale?: string;
 }
@@ -112,7 +114,11 @@ const FIELDS: Record<string, FieldWords> = {
   password: { label: 'Password', describe: capitalised },
 
   scanIntervalDays: { label: 'Scan interval', describe: counted('day') },
-  radiusMeters: { label: 'Radius', describe: meters },
+  radiusMeters: { label: 'Radius', describe: radius },
+  distanceUnit: {
+    label: 'Distances',
+    describe: (unit) => DISTANCE_UNIT_NAMES[unit as DistanceUnit],
+  },
   targetReturnPercent: { label: 'Target return', describe: percent },
   timeZone: { label: 'Time zone', describe: (zone) => String(zone).replace(/_/g, ' ') },
   currency: { label: 'Currency' },
@@ -183,8 +189,8 @@ function rates(value: unknown, { locale }: Context): string {
   return describeRates(value as DatedRate[], locale);
 }
 
-function meters(value: unknown, { locale }: Context): string {
-  return `${Number(value).toLocaleString(locale)} m`;
+function radius(meters: unknown, { distanceUnit, locale }: Context): string {
+  return formatRadius(Number(meters), distanceUnit, locale);
 }
 
 /** It was logged in the company's zone, so no zone may shift it again. */

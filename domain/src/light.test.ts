@@ -25,7 +25,7 @@ function daysAgo(days: number) {
 function shown(facts: Partial<Tracking>, now = NOW) {
   const asset = { ...IN_PLACE, ...facts };
   const light = lightOf(asset, lightLimits(SETTINGS, now));
-  return `${light.status}: ${describeLight({ ...asset, ...light, seenOnVisitTo: 'Hotel' })}`;
+  return `${light.status}: ${describeLight({ ...asset, ...light, seenOnVisitTo: 'Hotel' }, 'km')}`;
 }
 
 test.each<[string, Partial<Tracking>, string]>([
@@ -39,7 +39,7 @@ test.each<[string, Partial<Tracking>, string]>([
     { ...NEVER_SCANNED, notFoundAt: NOW },
     'red: Not found on a visit',
   ],
-  ['seen 1 km away', { distanceM: 1000 }, `red: Seen ${formatDistance(1000)} away`],
+  ['seen 1 km away', { distanceM: 1000 }, `red: Seen ${formatDistance(1000, 'km')} away`],
   [
     'seen elsewhere long ago',
     { distanceM: 400, lastScannedAt: daysAgo(90) },

@@ -1,4 +1,4 @@
-import { formatDistance, worstUsableAccuracyM } from './distance.ts';
+import { formatDistance, worstUsableAccuracyM, type DistanceUnit } from './distance.ts';
 import type { AssetWithStatus } from './schemas/asset.ts';
 import type { Light, LightReason, Status, Tracking } from './schemas/tracking.ts';
 import { countOf } from './text.ts';
@@ -57,14 +57,14 @@ export function totalOfLights(counts: Record<Status, number>): number {
 }
 
 /** The light's reason, in the words that every screen shows. */
-export function describeLight(asset: DescribedLight): string {
+export function describeLight(asset: DescribedLight, unit: DistanceUnit): string {
   switch (asset.reason) {
     case 'notFound':
       return 'Not found on a visit';
     case 'neverScanned':
       return 'Never scanned';
     case 'wrongPlace':
-      return `Seen ${formatDistance(asset.distanceM ?? 0)} away`;
+      return `Seen ${formatDistance(asset.distanceM ?? 0, unit)} away`;
     case 'longOverdue':
     case 'overdue':
       return asset.daysOverdue === 0 ? 'Due now' : `${countOf(asset.daysOverdue, 'day')} overdue`;

@@ -1,4 +1,4 @@
-import { formatDistance } from './distance.ts';
+import { formatDistance, type DistanceUnit } from './distance.ts';
 import type { Scan, ScanKind, SwapPart } from './schemas/scan.ts';
 
 export const SCAN_KIND_NAMES: Record<ScanKind, string> = {
@@ -28,11 +28,12 @@ export function describeSwap(swap: SwapPart): string {
 /** How far off site a scan was made, where the distance that it was stored with does not say so. */
 export function describeOffSite(
   scan: Pick<Scan, 'distanceM' | 'offSiteM' | 'placedAsset'>,
+  unit: DistanceUnit,
 ): string | null {
   if (scan.offSiteM === null) return null;
-  const distance = formatDistance(scan.offSiteM);
+  const distance = formatDistance(scan.offSiteM, unit);
   if (scan.placedAsset) return `Recorded from ${distance} away`;
-  const hasSamePin = scan.distanceM !== null && formatDistance(scan.distanceM) === distance;
+  const hasSamePin = scan.distanceM !== null && formatDistance(scan.distanceM, unit) === distance;
   return hasSamePin ? null : `${distance} from today’s pin`;
 }
 

@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import type { TaxAsset } from './schemas/tax.ts';
 import { describeDifference } from './tax-difference-words.ts';
 
-const READER = { currency: 'USD', locale: 'en-US' };
+const READER = { currency: 'USD', distanceUnit: 'km', locale: 'en-US' } as const;
 const BREWER = {
   costCents: 120_000,
   usefulLifeYears: null,

@@ -18,6 +18,7 @@ await runCommand(async () => {
       typeMapping: { date: 'string', timestamptz: 'string', int8: 'number', numeric: 'number' },
       customImports: {
         CategoryIcon: '@tracking/domain/schemas/category',
+        DistanceUnit: '@tracking/domain/distance',
         ExtraValues: '@tracking/domain/schemas/extra-field',
         FormerCode: '@tracking/domain/schemas/asset',
         ListedReceipt: '@tracking/domain/schemas/receipt',
@@ -32,6 +33,7 @@ await runCommand(async () => {
           // It is written as JSON text, since pg would send an array as one of PostgreSQL's own.
           'assets.former_codes': 'ColumnType<FormerCode[], string | undefined, string>',
           'categories.icon': 'Generated<CategoryIcon>',
+          'companies.distance_unit': 'Generated<DistanceUnit>',
           'receipts.counts': "ColumnType<ListedReceipt['counts'], string, never>",
           'receipts.signature': 'ColumnType<Signature, string, never>',
         },

@@ -1,4 +1,10 @@
-import { formatDistance, metersBetween, pointOf, type MaybePoint } from '@tracking/domain/distance';
+import {
+  formatDistance,
+  metersBetween,
+  pointOf,
+  type DistanceUnit,
+  type MaybePoint,
+} from '@tracking/domain/distance';
 import { newLocationSchema, type NamedLocation } from '@tracking/domain/schemas/location';
 import type { Control, FieldValues } from 'react-hook-form';
 import { z } from 'zod';
@@ -50,18 +56,25 @@ export const locationFormRules: FormRules<LocationValues, NamedLocation> = {
     lng: location?.lng ?? null,
   }),
   warningFor: (api, fields, opened) => lookAlikeWarning(api, 'location', fields, opened),
-  wordsOf: (location, mine) => {
-    const pin = describeTheirPin(location, mine);
-    return { lat: pin, lng: pin };
-  },
 };
 
-function describeTheirPin(theirs: MaybePoint, mine: MaybePoint): string | null {
+/** For a location that exists, whose pin someone else may have moved meanwhile. */
+export function locationEditRules(unit: DistanceUnit): FormRules<LocationValues, NamedLocation> {
+  return {
+    ...locationFormRules,
+    wordsOf: (location, mine) => {
+      const pin = describeTheirPin(location, mine, unit);
+      return { lat: pin, lng: pin };
+    },
+  };
+}
+
+function describeTheirPin(theirs: MaybePoint, mine: MaybePoint, unit: DistanceUnit): string | null {
   const theirPin = pointOf(theirs);
   const myPin = pointOf(mine);
   if (theirPin === null) return null;
   if (myPin === null) return 'a new spot';
-  return `a spot ${formatDistance(metersBetween(theirPin, myPin))} from yours`;
+  return `a spot ${formatDistance(metersBetween(theirPin, myPin), unit)} from yours`;
 }
 
 export function isVehicle(values: Pick<LocationValues, 'accountId' | 'isVehicle'>): boolean {

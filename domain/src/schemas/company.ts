@@ -7,12 +7,15 @@ export const MAX_TERMS_LENGTH = 20_000;
 const LONGEST_LINK = 2000;
 const NOT_A_LINK = 'Enter a link that starts with https://, with no space or login in it.';
 
+const distanceUnit = z.enum(['km', 'mi'], 'Choose km or mi.');
+
 export const companySchema = z.object({
   id: z.guid(),
   version: z.int(),
   name: z.string(),
   scanIntervalDays: z.int(),
   radiusMeters: z.int(),
+  distanceUnit,
   currency: z.string(),
   timeZone: z.string(),
   targetReturnPercent: z.number(),
@@ -38,6 +41,7 @@ export const companyFields = z.object({
   name: requiredText(200),
   scanIntervalDays: wholeNumber(1, 3650),
   radiusMeters: wholeNumber(1, 100_000),
+  distanceUnit,
   currency: z.enum(CURRENCY_CODES, 'Choose a currency that has cents, such as USD or EUR.'),
   timeZone: requiredText(100).refine(isTimeZone, 'Choose a time zone such as America/Chicago.'),
   targetReturnPercent: numberBetween(0, 100_000),

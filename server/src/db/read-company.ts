@@ -4,7 +4,7 @@ import type { Database } from './database.ts';
 export async function getCompany(db: Database, companyId: string): Promise<Company> {
   return db
     .selectFrom('companies')
-    .select(['id', 'version', 'name', 'currency', 'timeZone', 'createdAt'])
+    .select(['id', 'version', 'name', 'currency', 'timeZone', 'distanceUnit', 'createdAt'])
     .select(['scanIntervalDays', 'radiusMeters', 'targetReturnPercent', 'loanTerms'])
     .where('id', '=', companyId)
     .executeTakeFirstOrThrow();

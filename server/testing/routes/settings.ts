@@ -9,6 +9,7 @@ export const settings: Record<string, RouteCase> = {
     body: ({ admin }) => ({
       ...admin.company,
       radiusMeters: 100,
+      distanceUnit: 'mi',
       iosInstallUrl: 'https://apps.example.com/assets',
     }),
   },

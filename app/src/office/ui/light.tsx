@@ -8,6 +8,7 @@ import Clock from 'lucide-react/icons/clock';
 import TriangleAlert from 'lucide-react/icons/triangle-alert';
 import Wrench from 'lucide-react/icons/wrench';
 import type { ReactNode } from 'react';
+import { useIdentity } from '../store/use-identity.ts';
 import { Spoken } from './spoken.tsx';
 import { Tag } from './tag.tsx';
 
@@ -34,11 +35,12 @@ export function NonWorkingTag({ count }: { count?: number }): ReactNode {
 
 /** Shows a colour, a shape and the reason in words, so it never relies on colour alone. */
 export function LightTag({ asset }: { asset: AssetWithStatus }): ReactNode {
+  const { distanceUnit } = useIdentity().company;
   return (
     <Tag status={asset.status} wraps={asset.reason === 'seenElsewhere'}>
       <StatusShape status={asset.status} />
       <Spoken>{STATUS_NAMES[asset.status]}: </Spoken>
-      {describeLight(asset)}
+      {describeLight(asset, distanceUnit)}
     </Tag>
   );
 }

@@ -1,3 +1,4 @@
+import type { DistanceUnit } from '@tracking/domain/distance';
 import { can, type Action } from '@tracking/domain/permissions';
 import { createContext, use } from 'react';
 import { useStore } from 'zustand';
@@ -17,4 +18,8 @@ export function useSessionState<T>(select: (state: SessionState) => T): T {
 
 export function useCan(action: Action): boolean {
   return useSessionState(({ member }) => can(member, action));
+}
+
+export function useDistanceUnit(): DistanceUnit {
+  return useSessionState(({ company }) => company.distanceUnit);
 }

@@ -6,6 +6,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
+import { useDistanceUnit } from '../hooks/use-session.ts';
 import { Badge } from './badge.tsx';
 
 export const STATUS_ICONS: Record<Status, LucideIcon> = {
@@ -16,7 +17,8 @@ export const STATUS_ICONS: Record<Status, LucideIcon> = {
 
 /** A colour, a shape and the reason in words. */
 export function Light({ of }: { of: DescribedLight }): ReactNode {
-  const reason = describeLight(of);
+  const distanceUnit = useDistanceUnit();
+  const reason = describeLight(of, distanceUnit);
   return (
     <Badge
       tone={of.status}

@@ -1,8 +1,9 @@
 export const COMPANY = {
   name: 'Rainshadow Coffee Supply',
   timeZone: 'America/Los_Angeles',
+  distanceUnit: 'mi',
   targetReturnPercent: 120,
-};
+} as const;
 
 /** For illustration only. */
 export const LOAN_TERMS = [

@@ -47,7 +47,7 @@ export async function findCaller(services: Services, token: string): Promise<Cal
     .select(MEMBER_COLUMNS)
     .select(['expiresAt', 'companies.version as companyVersion', 'companies.name as companyName'])
     .select(['scanIntervalDays', 'radiusMeters', 'currency', 'timeZone', 'targetReturnPercent'])
-    .select(['loanTerms', 'companies.createdAt'])
+    .select(['distanceUnit', 'loanTerms', 'companies.createdAt'])
     .where('sessions.id', '=', claims.sessionId)
     .where('sessions.expiresAt', '>', services.clock.now())
     .where('members.authUserId', '=', claims.authUserId)

@@ -34,7 +34,7 @@ export function sectionsOf(digest: Digest): Section[] {
   return sections.filter(({ count }) => count > 0);
 }
 
-function redSection({ newReds, company: { currency } }: Digest): Section {
+function redSection({ newReds, company: { currency, distanceUnit } }: Digest): Section {
   return {
     title: 'NEWLY RED',
     summary: `${countOf(newReds.count, 'asset')}, ${describeValue(newReds, currency)}.`,
@@ -43,7 +43,7 @@ function redSection({ newReds, company: { currency } }: Digest): Section {
       lines: [
         `${inlineName(asset.name)} (${sanitizeCode(asset.code)})`,
         placeOf(asset),
-        `${describeLight(asset)}, ${costCents === null ? 'cost unknown' : formatMoney(costCents, currency)}`,
+        `${describeLight(asset, distanceUnit)}, ${costCents === null ? 'cost unknown' : formatMoney(costCents, currency)}`,
         ...offSiteLines(asset),
       ],
       path: `/equipment/${asset.id}`,

@@ -257,3 +257,13 @@ describe("Attention's lists", () => {
     expect(rows).toMatchObject([{ Code: 'NEW-01', Scans: '2' }]);
   });
 });
+
+test('a company that uses miles gets its distances in miles and feet', async () => {
+  const { admin, asset, location } = await companyWithOneAsset();
+  await admin.scan(asset, { at: metersNorthOf(location, 3219) });
+  await admin.edit('/settings', { distanceUnit: 'mi' });
+
+  const [row] = await csvRowsAt(admin, '/exports/wrong-place');
+
+  expect(row).toMatchObject({ Reason: 'Seen 2.0 mi away', 'Off site by (ft)': '10561' });
+});

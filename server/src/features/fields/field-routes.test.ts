@@ -116,7 +116,7 @@ test('the change log names an extra field', async () => {
   await admin.edit(`/assets/${asset.id}`, { extra: { [voltage.id]: '220 V' } });
 
   const changes = await admin.list<LoggedChange>(`/changes?recordId=${asset.id}&limit=1`);
-  const lines = changes.flatMap((change) => describeChange(change, { currency: 'USD' }));
+  const lines = changes.flatMap((change) => describeChange(change, admin.company));
   expect(lines.map(changeLineText)).toEqual(['Voltage: 110 V → 220 V']);
 });
 

@@ -65,7 +65,10 @@ export function receiptRoutes(api: Api, services: Services): void {
     schema: { summary: 'Print a receipt', produces: [PDF_TYPE], params: idParams },
     handler: async ({ caller: { company }, params: { id } }, reply) => {
       const receipt = await readSnapshot(services.db, (db) => getReceipt(db, company.id, id));
-      return sendDocument(reply, receiptFileName(id), { receipt });
+      return sendDocument(reply, receiptFileName(id), {
+        receipt,
+        distanceUnit: company.distanceUnit,
+      });
     },
   });
 

@@ -1,6 +1,7 @@
 import type { FastifyBaseLogger } from 'fastify';
 import type { PgBoss } from 'pg-boss';
 import type { Database } from '../../db/database.ts';
+import { getCompany } from '../../db/read-company.ts';
 import { failedDelivery } from '../../jobs/invite-delivery.ts';
 import { MAIL_QUEUE_OPTIONS } from '../../jobs/mail-queue.ts';
 import type { Mailer } from '../../services.ts';
@@ -34,7 +35,8 @@ async function sendMail(
   // The office may have asked again while this job waited, and that job may have come first.
   if (mailStatus !== 'waiting' || mailTo === null) return;
 
-  const pdf = await makeDocument({ companyId, signal }, { receipt });
+  const { distanceUnit } = await getCompany(db, companyId);
+  const pdf = await makeDocument({ companyId, signal }, { receipt, distanceUnit });
   const scope = { db, companyId };
   try {
     await mailer.send({ to: mailTo, ...receiptMail(receipt, pdf) });

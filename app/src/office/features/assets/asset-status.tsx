@@ -1,6 +1,6 @@
 import { Anchor } from '@mantine/core';
 import { describeDeletion } from '@tracking/domain/delete-reasons';
-import { formatDistance, isGoodFix } from '@tracking/domain/distance';
+import { formatDistance, isGoodFix, type DistanceUnit } from '@tracking/domain/distance';
 import type { AssetEvidence, AssetWithStatus } from '@tracking/domain/schemas/asset';
 import type { Instant } from '@tracking/domain/time';
 import { lastScanOf, offSiteSpotOf } from '@tracking/domain/whereabouts';
@@ -82,6 +82,7 @@ function Report({ at, reporter }: ReportProps): ReactNode {
 }
 
 function LastSeenPlace({ asset }: { asset: AssetWithStatus }): ReactNode {
+  const { distanceUnit } = useIdentity().company;
   const { data: whereabouts } = useApiQuery('/assets/:id/last-seen', { id: asset.id });
   // The light treats a move or a new tag as 0 m away, so show the measured distance.
   const distanceM = whereabouts?.offSiteM ?? asset.distanceM;
@@ -95,14 +96,17 @@ function LastSeenPlace({ asset }: { asset: AssetWithStatus }): ReactNode {
           spot={offSiteSpotOf({ ...lastScanOf(asset), ...whereabouts })}
         />
       )}
-      <FactNote>{describeDistance({ ...asset, distanceM })}</FactNote>
+      <FactNote>{describeDistance({ ...asset, distanceM }, distanceUnit)}</FactNote>
     </>
   );
 }
 
-function describeDistance({ lastLat, lastAccuracyM, distanceM }: AssetWithStatus): string {
+function describeDistance(
+  { lastLat, lastAccuracyM, distanceM }: AssetWithStatus,
+  unit: DistanceUnit,
+): string {
   if (lastLat === null) return 'With no position';
   if (distanceM === null) return 'Its location has no pin to measure from';
-  const distance = `${formatDistance(distanceM)} from where it is assigned`;
+  const distance = `${formatDistance(distanceM, unit)} from where it is assigned`;
   return isGoodFix(lastAccuracyM) ? distance : `${distance}, with low accuracy`;
 }

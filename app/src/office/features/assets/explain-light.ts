@@ -1,11 +1,11 @@
-import { formatDistance } from '@tracking/domain/distance';
+import { formatRadius } from '@tracking/domain/distance';
 import type { Company } from '@tracking/domain/schemas/company';
 import type { LightReason } from '@tracking/domain/schemas/tracking';
 import { countOf } from '@tracking/domain/text';
 
 /** The rule behind a light's reason, with the company's own limits. */
 export function explainLight(reason: LightReason, company: Company): string {
-  const radius = formatDistance(company.radiusMeters);
+  const radius = formatRadius(company.radiusMeters, company.distanceUnit);
   const interval = countOf(company.scanIntervalDays, 'day');
 
   switch (reason) {

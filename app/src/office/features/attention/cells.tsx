@@ -1,9 +1,10 @@
 import { Group, Text } from '@mantine/core';
-import { formatDistance } from '@tracking/domain/distance';
+import { formatDistance, type DistanceUnit } from '@tracking/domain/distance';
 import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
 import type { Sighting, Tally } from '@tracking/domain/schemas/attention';
 import type { AccountToReview, ReviewTally } from '@tracking/domain/schemas/revenue';
 import type { ReactNode } from 'react';
+import { useIdentity } from '../../store/use-identity.ts';
 import { codeOf, nameOf } from '../../ui/asset-cells.tsx';
 import type { Column } from '../../ui/data-table.tsx';
 import { LightTag, NonWorkingTag } from '../../ui/light.tsx';
@@ -43,13 +44,14 @@ function AssetCell({ asset }: { asset: AssetWithStatus }): ReactNode {
 
 /** Where, when and by whom. */
 export function SightingCell({ sighting }: { sighting: Sighting | null }): ReactNode {
+  const { distanceUnit } = useIdentity().company;
   if (sighting === null) return <Muted>Never</Muted>;
   const { place, spot, offSiteM, scannedAt, memberName, lowAccuracy } = sighting;
   const needsMap = place === null || offSiteM !== null;
 
   return (
     <>
-      <div>{whereOf(sighting)}</div>
+      <div>{whereOf(sighting, distanceUnit)}</div>
       <Text inherit c="dimmed">
         <TimeAgo instant={scannedAt} /> by {memberName}
         {place?.visited && ', on a visit there'}
@@ -60,9 +62,9 @@ export function SightingCell({ sighting }: { sighting: Sighting | null }): React
   );
 }
 
-function whereOf({ place, spot, offSiteM }: Sighting): ReactNode {
+function whereOf({ place, spot, offSiteM }: Sighting, unit: DistanceUnit): ReactNode {
   if (place === null) {
-    if (offSiteM !== null) return `${formatDistance(offSiteM)} from where it was assigned`;
+    if (offSiteM !== null) return `${formatDistance(offSiteM, unit)} from where it was assigned`;
     return spot ? 'At no known location' : <Muted>Place unknown</Muted>;
   }
 
@@ -71,7 +73,7 @@ function whereOf({ place, spot, offSiteM }: Sighting): ReactNode {
       <PlaceLinks place={place} />
       {place.distanceM !== null && (
         <Text span inherit c="dimmed" textWrap="nowrap">
-          , {formatDistance(place.distanceM)}
+          , {formatDistance(place.distanceM, unit)}
         </Text>
       )}
     </>

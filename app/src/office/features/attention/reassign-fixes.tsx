@@ -5,6 +5,7 @@ import type { NearbyPlace, SightedAsset } from '@tracking/domain/schemas/attenti
 import { isReassignedSinceLastScan } from '@tracking/domain/tracking';
 import { useState, type ReactNode } from 'react';
 import type { Api } from '../../store/api.ts';
+import { useIdentity } from '../../store/use-identity.ts';
 import { placeName } from '../../ui/place-name.ts';
 import { MoveAssetsDialog } from '../assets/move-assets-dialog.tsx';
 import { DialogFix, SuggestedFix } from './fix-buttons.tsx';
@@ -60,6 +61,8 @@ export function ReassignFixes({
 }
 
 function ReassignTo({ asset, place }: { asset: AssetWithStatus; place: NearbyPlace }): ReactNode {
+  const { distanceUnit } = useIdentity().company;
+
   async function reassign(api: Api): Promise<string> {
     await api.put('/assets/:id', {
       id: asset.id,
@@ -71,7 +74,7 @@ function ReassignTo({ asset, place }: { asset: AssetWithStatus; place: NearbyPla
   return (
     <SuggestedFix
       fix={reassign}
-      rightSection={place.distanceM !== null && formatDistance(place.distanceM)}
+      rightSection={place.distanceM !== null && formatDistance(place.distanceM, distanceUnit)}
     >
       Reassign to {placeName(place)}
     </SuggestedFix>

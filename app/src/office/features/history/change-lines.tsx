@@ -11,9 +11,9 @@ export function ChangeLines({
 }: {
   change: Pick<LoggedChange, 'action' | 'fields' | 'names'>;
 }): ReactNode {
-  const { currency } = useIdentity().company;
+  const { company } = useIdentity();
 
-  return describeChange(change, { currency }).map(({ label, from, to }) => (
+  return describeChange(change, company).map(({ label, from, to }) => (
     <div key={label}>
       <Muted>{label}: </Muted>
       {from !== undefined && (

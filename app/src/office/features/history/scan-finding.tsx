@@ -1,5 +1,5 @@
 import { Group, Text } from '@mantine/core';
-import { formatDistance, pointOf } from '@tracking/domain/distance';
+import { formatDistance, pointOf, type DistanceUnit } from '@tracking/domain/distance';
 import {
   describeOffSite,
   MOCKED_POSITION,
@@ -12,6 +12,7 @@ import {
 import type { Scan, SwapPart } from '@tracking/domain/schemas/scan';
 import { isStray, offSiteSpotOf } from '@tracking/domain/whereabouts';
 import type { ReactNode } from 'react';
+import { useIdentity } from '../../store/use-identity.ts';
 import { Muted } from '../../ui/muted.tsx';
 import { assetPath } from '../../ui/paths.ts';
 import { QuietLink } from '../../ui/record-links.tsx';
@@ -21,10 +22,11 @@ import { SeenElsewhere } from './seen-elsewhere.tsx';
 
 /** What one scan found, in words. */
 export function ScanFinding({ scan }: { scan: Scan }): ReactNode {
+  const { distanceUnit } = useIdentity().company;
   const { kind, lowAccuracy, mocked, typed, working, note, visitedLocationId } = scan;
   const isVisitHere = visitedLocationId !== null && visitedLocationId === scan.locationId;
-  const distance = distanceOf(scan);
-  const offSite = describeOffSite(scan);
+  const distance = distanceOf(scan, distanceUnit);
+  const offSite = describeOffSite(scan, distanceUnit);
   const otherVisit = otherVisitLabel(scan);
 
   return (
@@ -71,10 +73,10 @@ function SwappedWith({ swap }: { swap: SwapPart }): ReactNode {
   );
 }
 
-function distanceOf(scan: Scan): string | null {
+function distanceOf(scan: Scan, unit: DistanceUnit): string | null {
   const { kind, distanceM } = scan;
   // A move or a new tag stores a distance of 0, which is not a measurement.
   if (kind === 'missing' || scan.placedAsset) return null;
   if (pointOf(scan) === null) return 'no position';
-  return distanceM === null ? 'no pin to measure from' : `${formatDistance(distanceM)} away`;
+  return distanceM === null ? 'no pin to measure from' : `${formatDistance(distanceM, unit)} away`;
 }

@@ -31,6 +31,7 @@ export function LocationPin({ location }: { location: NamedLocation }): ReactNod
 }
 
 function PresentPin({ location, pin }: { location: NamedLocation; pin: Point }): ReactNode {
+  const { distanceUnit } = useIdentity().company;
   const change = location.lastPinChange;
   return (
     <div>
@@ -52,7 +53,8 @@ function PresentPin({ location, pin }: { location: NamedLocation; pin: Point }):
       </Text>
       {change?.earlierPin && (
         <Text inherit c="dimmed">
-          Moved {formatDistance(metersBetween(change.earlierPin, pin))} from the earlier pin
+          Moved {formatDistance(metersBetween(change.earlierPin, pin), distanceUnit)} from the
+          earlier pin
         </Text>
       )}
       {change?.scan && (

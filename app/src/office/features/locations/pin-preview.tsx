@@ -5,6 +5,7 @@ import type { PinPreview } from '@tracking/domain/schemas/pin';
 import { countOf } from '@tracking/domain/text';
 import type { ReactNode } from 'react';
 import { useApiQuery } from '../../store/use-api-query.ts';
+import { useIdentity } from '../../store/use-identity.ts';
 import { LightTag, StatusShape } from '../../ui/light.tsx';
 import { Muted } from '../../ui/muted.tsx';
 
@@ -24,13 +25,14 @@ export function usePinPreview(
 }
 
 export function PinEffects({ preview }: { preview: PinPreview }): ReactNode {
+  const { distanceUnit } = useIdentity().company;
   const { lightChanges, otherLocation } = preview;
   return (
     <Stack gap="xs">
       <LightChanges changes={lightChanges} />
       {otherLocation && (
         <Text inherit>
-          That spot is {formatDistance(otherLocation.distanceM)} from the pin of{' '}
+          That spot is {formatDistance(otherLocation.distanceM, distanceUnit)} from the pin of{' '}
           {otherLocation.name}. If the assets have moved there, reassign them instead.
         </Text>
       )}

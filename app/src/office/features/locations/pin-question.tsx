@@ -2,6 +2,7 @@ import { Stack, Text } from '@mantine/core';
 import { formatDistance, type Point } from '@tracking/domain/distance';
 import type { ReactNode } from 'react';
 import { failureOf } from '../../../common/api-failure.ts';
+import { useIdentity } from '../../store/use-identity.ts';
 import { Dialog } from '../../ui/dialog.tsx';
 import { ChangedAssets, PinEffects, usePinPreview } from './pin-preview.tsx';
 
@@ -32,6 +33,7 @@ export function PinQuestion({
   onSubmit,
   onClose,
 }: PinQuestionProps): ReactNode {
+  const { distanceUnit } = useIdentity().company;
   const { data: preview, error, refetch } = usePinPreview(locationId, pin, !isSubmitting);
   const isLoading = !preview && !error;
 
@@ -49,7 +51,7 @@ export function PinQuestion({
         {preview && (
           <>
             {preview.distanceM !== null && (
-              <Text>The pin will move {formatDistance(preview.distanceM)}.</Text>
+              <Text>The pin will move {formatDistance(preview.distanceM, distanceUnit)}.</Text>
             )}
             <PinEffects preview={preview} />
             <ChangedAssets preview={preview} />

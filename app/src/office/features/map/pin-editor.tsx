@@ -11,6 +11,7 @@ import Move from 'lucide-react/icons/move';
 import { useEffect, useState, type ReactNode, type SyntheticEvent } from 'react';
 import { failureOf } from '../../../common/api-failure.ts';
 import { useApiQuery } from '../../store/use-api-query.ts';
+import { useIdentity } from '../../store/use-identity.ts';
 import { useSave } from '../../store/use-save.ts';
 import { placeName } from '../../ui/place-name.ts';
 import { Problem } from '../../ui/problem.tsx';
@@ -43,6 +44,7 @@ export function PinEditor({
   onChange,
   onClose,
 }: PinEditorProps): ReactNode {
+  const { distanceUnit } = useIdentity().company;
   const map = useMap();
   const { data: location, error, refetch } = useApiQuery('/locations/:id', { id: locationId });
   const save = useSave(onClose);
@@ -127,7 +129,7 @@ export function PinEditor({
         <Problem message={save.failure?.code === 'stale_edit' ? STALE : save.failure?.message} />
         <Group gap="sm">
           <Text size="sm" flex={1}>
-            {movesM !== null && `Moves ${formatDistance(movesM)}`}
+            {movesM !== null && `Moves ${formatDistance(movesM, distanceUnit)}`}
           </Text>
           <Button variant="default" size="xs" onClick={onClose}>
             Cancel

@@ -17,12 +17,9 @@ interface MergeEffectsProps {
 }
 
 export function MergeEffects({ name, preview }: MergeEffectsProps): ReactNode {
-  const { currency } = useIdentity().company;
+  const { company } = useIdentity();
   const { changes, names } = preview;
-  const dropped = describeChange(
-    { action: 'edited', fields: preview.dropped, names },
-    { currency },
-  );
+  const dropped = describeChange({ action: 'edited', fields: preview.dropped, names }, company);
   const records = `${countOf(preview.assetCount, 'asset')} and ${countOf(preview.scanCount, 'scan')}`;
 
   return (

@@ -8,8 +8,9 @@ import {
   TextInput,
   type ComboboxItem,
 } from '@mantine/core';
+import { DISTANCE_UNIT_NAMES } from '@tracking/domain/distance';
 import { CURRENCY_CODES } from '@tracking/domain/money';
-import type { Settings } from '@tracking/domain/schemas/company';
+import { settingsFields, type Settings } from '@tracking/domain/schemas/company';
 import type { ReactNode } from 'react';
 import { useWatch, type UseFormRegisterReturn } from 'react-hook-form';
 import { useRecordForm } from '../../../common/use-record-form.ts';
@@ -20,7 +21,7 @@ import { AskBeforeLeaving } from '../../ui/ask-before-leaving.tsx';
 import { Problem } from '../../ui/problem.tsx';
 import { Failed, Loading } from '../../ui/states.tsx';
 import { useScrollToMarkedField } from '../../ui/use-scroll-to-marked-field.ts';
-import { settingsFormRules, type SettingsValues } from './form-rules.ts';
+import { convertTypedRadius, settingsFormRules, type SettingsValues } from './form-rules.ts';
 import classes from './settings.module.css';
 
 const ROW = {
@@ -29,6 +30,11 @@ const ROW = {
   section: classes.unit,
   error: classes.error,
 };
+
+const UNIT_CHOICES = Object.entries(DISTANCE_UNIT_NAMES).map(([value, label]) => ({
+  value,
+  label,
+}));
 
 export function CompanySettings(): ReactNode {
   // The form reads its record once, so that must not be an old copy from the cache.
@@ -43,11 +49,19 @@ function SettingsForm({ settings }: { settings: Settings }): ReactNode {
   const { form, save } = useRecordForm(settingsFormRules, { api: api.http, opened: settings });
   const { errors, isDirty, isSubmitting } = form.formState;
   const timeZone = useWatch({ control: form.control, name: 'timeZone' });
+  const distanceUnit = useWatch({ control: form.control, name: 'distanceUnit' });
   const formRef = useScrollToMarkedField(errors.root?.message);
 
   async function finish(saved: Settings): Promise<void> {
     form.reset(settingsFormRules.valuesOf(saved));
     await announceSaved('Settings saved');
+  }
+
+  function changeUnit(value: string): void {
+    const unit = settingsFields.shape.distanceUnit.parse(value);
+    const radius = convertTypedRadius(form.getValues('radiusMeters'), distanceUnit, unit);
+    form.setValue('distanceUnit', unit, { shouldDirty: true });
+    form.setValue('radiusMeters', radius, { shouldDirty: true });
   }
 
   function field(
@@ -80,11 +94,19 @@ function SettingsForm({ settings }: { settings: Settings }): ReactNode {
         rightSectionWidth={56}
         {...field('scanIntervalDays')}
       />
+      <NativeSelect
+        label="Distances"
+        description="How they are shown in the office, on phones, in mail and in exports."
+        data={UNIT_CHOICES}
+        value={distanceUnit}
+        {...field('distanceUnit')}
+        onChange={({ target }) => changeUnit(target.value)}
+      />
       <TextInput
         label="Radius"
         description="An asset turns red when it is scanned farther than this from its location’s pin."
         inputMode="numeric"
-        rightSection="metres"
+        rightSection={distanceUnit === 'mi' ? 'feet' : 'meters'}
         rightSectionWidth={68}
         {...field('radiusMeters')}
       />

@@ -2,6 +2,7 @@ import {
   formatDistance,
   metersFromPlace,
   pointOf,
+  type DistanceUnit,
   type ScanPosition,
 } from '@tracking/domain/distance';
 import { missingPinFrom } from '@tracking/domain/pins';
@@ -12,7 +13,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import type { AssetControl } from '../../../common/asset-form.ts';
 import { useLocalQuery } from '../../hooks/use-local-query.ts';
-import { useCan, useSession } from '../../hooks/use-session.ts';
+import { useCan, useDistanceUnit, useSession } from '../../hooks/use-session.ts';
 import { findLocation } from '../../store/cache/read-locations.ts';
 import { Button, ButtonRow } from '../../ui/button.tsx';
 import { PickerField } from '../../ui/picker-field.tsx';
@@ -34,6 +35,7 @@ export function LocationField({
   isFromScan,
   last,
 }: LocationFieldProps): ReactNode {
+  const distanceUnit = useDistanceUnit();
   const canAddLocation = useCan('addLocations');
   const { field, fieldState } = useController({ control, name: 'locationId' });
   const chosen = useLocation(field.value);
@@ -50,7 +52,7 @@ export function LocationField({
         label="Location"
         value={chosen && fullPlaceName(chosen.accountName, chosen.name)}
         placeholder={field.value === '' ? 'Choose' : 'Chosen, name still loading'}
-        hint={chosen ? describePosition(position, chosen, isFromScan) : undefined}
+        hint={chosen ? describePosition(position, chosen, isFromScan, distanceUnit) : undefined}
         error={fieldState.error?.message}
         onPress={() => setSheet('pick')}
       />
@@ -107,11 +109,12 @@ function describePosition(
   position: ScanPosition,
   location: NamedLocation,
   isFromScan: boolean,
+  unit: DistanceUnit,
 ): string | undefined {
   if (isFromScan && missingPinFrom(position, location)) {
     return 'Saving sets its pin to where the tag was scanned.';
   }
   const distanceM = metersFromPlace(position, location);
   if (distanceM === null || location.isVehicle) return undefined;
-  return `${formatDistance(distanceM)} from ${isFromScan ? 'where the tag was scanned' : 'you'}.`;
+  return `${formatDistance(distanceM, unit)} from ${isFromScan ? 'where the tag was scanned' : 'you'}.`;
 }

@@ -5,6 +5,7 @@ import Navigation from 'lucide-react-native/icons/navigation';
 import type { ReactNode } from 'react';
 import { useDevice } from '../../device/device-context.ts';
 import { useLocalQuery } from '../../hooks/use-local-query.ts';
+import { useDistanceUnit } from '../../hooks/use-session.ts';
 import { readSeenAt } from '../../store/cache/read-locations.ts';
 import { Button } from '../../ui/button.tsx';
 import { Text } from '../../ui/text.tsx';
@@ -12,6 +13,7 @@ import { placeName } from '../locations/site-words.ts';
 
 /** Where an asset was last seen and the way there, if that is not where it is assigned. */
 export function LastSeenElsewhere({ asset }: { asset: Asset }): ReactNode {
+  const distanceUnit = useDistanceUnit();
   const { openDirections } = useDevice();
   const scan = lastScanOf(asset);
   const { data: sighting } = useLocalQuery(['sighting', scan], (session) =>
@@ -28,7 +30,7 @@ export function LastSeenElsewhere({ asset }: { asset: Asset }): ReactNode {
       )}
       {offSiteM !== null && (
         <Text variant="small" muted>
-          {formatDistance(offSiteM)} from where it is assigned
+          {formatDistance(offSiteM, distanceUnit)} from where it is assigned
         </Text>
       )}
       {offSitePoint && (

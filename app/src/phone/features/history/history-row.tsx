@@ -1,4 +1,4 @@
-import { formatDistance, isGoodFix, pointOf } from '@tracking/domain/distance';
+import { formatDistance, isGoodFix, pointOf, type DistanceUnit } from '@tracking/domain/distance';
 import {
   describeOffSite,
   describeSwap,
@@ -22,6 +22,7 @@ import { formatTimeAgo } from '../../../common/format-time.ts';
 import { space } from '../../../common/tokens.ts';
 import { useDevice } from '../../device/device-context.ts';
 import { useExactTime } from '../../hooks/use-exact-time.ts';
+import { useDistanceUnit } from '../../hooks/use-session.ts';
 import { Avatar } from '../../ui/avatar.tsx';
 import { Badge, BadgeRow } from '../../ui/badge.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
@@ -41,6 +42,7 @@ interface HistoryRowProps {
 export function HistoryRow({ entry, assignedLocationId, pinNumber }: HistoryRowProps): ReactNode {
   const { clock, openDirections } = useDevice();
   const exactTime = useExactTime();
+  const distanceUnit = useDistanceUnit();
   const { kind, scannedAt, memberName, locationName, accountName, working, note } = entry;
   const isLowAccuracy =
     kind !== 'missing' && pointOf(entry) !== null && !isGoodFix(entry.accuracyM);
@@ -61,7 +63,7 @@ export function HistoryRow({ entry, assignedLocationId, pinNumber }: HistoryRowP
 
   return (
     <ListRow
-      title={describeEntry(entry)}
+      title={describeEntry(entry, distanceUnit)}
       detail={formatTimeAgo(scannedAt, clock.now())}
       subtitle={namesSite ? siteWords : null}
       picture={<EventAvatar entry={entry} />}
@@ -101,8 +103,9 @@ function EventAvatar({ entry }: { entry: HistoryEntry }): ReactNode {
 }
 
 function SeenElsewhere({ entry }: { entry: HistoryEntry }): ReactNode {
+  const distanceUnit = useDistanceUnit();
   const { seenAt, visitedAccountName, visitedLocationName } = entry;
-  const offSite = describeOffSite(entry);
+  const offSite = describeOffSite(entry, distanceUnit);
   const otherVisit = otherVisitLabel(entry);
 
   return (
@@ -135,7 +138,7 @@ function DirectionsHint(): ReactNode {
   );
 }
 
-function describeEntry(entry: HistoryEntry): string {
+function describeEntry(entry: HistoryEntry, unit: DistanceUnit): string {
   switch (entry.kind) {
     case 'missing':
       return 'Reported not found';
@@ -144,16 +147,16 @@ function describeEntry(entry: HistoryEntry): string {
     case 'confirm':
     case 'quick':
     case 'unknown':
-      return describeSighting(entry);
+      return describeSighting(entry, unit);
   }
 }
 
-function describeSighting(entry: HistoryEntry): string {
+function describeSighting(entry: HistoryEntry, unit: DistanceUnit): string {
   const { distanceM } = entry;
   if (pointOf(entry) === null) return 'Scanned, no position';
   // A new tag's distance is 0 by definition, so it is not shown.
   if (distanceM === null || entry.placedAsset) return 'Scanned';
-  return `Scanned ${formatDistance(distanceM)} away`;
+  return `Scanned ${formatDistance(distanceM, unit)} away`;
 }
 
 const styles = StyleSheet.create({

@@ -1,9 +1,9 @@
 import type { NamedLocation } from '@tracking/domain/schemas/location';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { locationFormRules } from '../../../common/location-form.ts';
+import { locationEditRules } from '../../../common/location-form.ts';
 import { useRecordForm } from '../../../common/use-record-form.ts';
-import { useSession } from '../../hooks/use-session.ts';
+import { useDistanceUnit, useSession } from '../../hooks/use-session.ts';
 import { findAccount } from '../../store/cache/browse-accounts.ts';
 import { findLocation } from '../../store/cache/read-locations.ts';
 import { cacheLocation } from '../../store/cache-replies.ts';
@@ -46,7 +46,8 @@ export function LocationFormScreen(): ReactNode {
 function LocationForm({ opened, account }: InitialData): ReactNode {
   const { api } = useSession();
   const prefilled = { accountId: account.id };
-  const { form, save } = useRecordForm(locationFormRules, { api, opened, prefilled });
+  const rules = locationEditRules(useDistanceUnit());
+  const { form, save } = useRecordForm(rules, { api, opened, prefilled });
   const leave = useLeaveGuard(form.formState.isDirty);
 
   return (

@@ -3,6 +3,7 @@ import {
   isGoodFix,
   metersBetween,
   pointOf,
+  type DistanceUnit,
   type Point,
 } from '@tracking/domain/distance';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
@@ -12,6 +13,7 @@ import type { LocationControl } from '../../../common/location-form.ts';
 import { useDevice } from '../../device/device-context.ts';
 import type { Fix } from '../../device/device.ts';
 import { usePosition } from '../../hooks/use-position.ts';
+import { useDistanceUnit } from '../../hooks/use-session.ts';
 import { isFresh } from '../../store/fixes.ts';
 import { Button } from '../../ui/button.tsx';
 import { Field } from '../../ui/field.tsx';
@@ -19,6 +21,7 @@ import { LocationNotice } from '../scanner/scanner-notices.tsx';
 
 /** Every light at a location is measured from its pin, so only a good, fresh fix may set it. */
 export function PinField({ control }: { control: LocationControl }): ReactNode {
+  const distanceUnit = useDistanceUnit();
   const { clock, announce } = useDevice();
   const position = usePosition();
   const { fix } = position;
@@ -56,7 +59,11 @@ export function PinField({ control }: { control: LocationControl }): ReactNode {
     <>
       <Field
         label="Pin"
-        hint={isChanged ? describeChange(oldPin, pin) : describePin(pin, fix)}
+        hint={
+          isChanged
+            ? describeChange(oldPin, pin, distanceUnit)
+            : describePin(pin, fix, distanceUnit)
+        }
         error={problem ?? lat.fieldState.error?.message}
       >
         <Button
@@ -72,15 +79,15 @@ export function PinField({ control }: { control: LocationControl }): ReactNode {
   );
 }
 
-function describePin(pin: Point | null, fix: Fix | null): string {
+function describePin(pin: Point | null, fix: Fix | null, unit: DistanceUnit): string {
   if (pin === null) return 'No pin yet. Without one, the first scan here sets it.';
   if (fix === null) return 'This location has a pin.';
-  return `The pin is ${formatDistance(metersBetween(fix, pin))} from you.`;
+  return `The pin is ${formatDistance(metersBetween(fix, pin), unit)} from you.`;
 }
 
-function describeChange(oldPin: Point | null, pin: Point | null): string {
+function describeChange(oldPin: Point | null, pin: Point | null, unit: DistanceUnit): string {
   if (pin === null)
     return 'Saving removes the pin. Its assets are unconfirmed until it has one again.';
   if (oldPin === null) return 'Set to your position.';
-  return `Saving moves the pin ${formatDistance(metersBetween(oldPin, pin))}, to your position.`;
+  return `Saving moves the pin ${formatDistance(metersBetween(oldPin, pin), unit)}, to your position.`;
 }

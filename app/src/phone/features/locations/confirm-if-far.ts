@@ -9,12 +9,13 @@ export async function confirmIfFar(
   scan: ScanPosition,
   location: NamedLocation,
 ): Promise<boolean> {
-  const distanceM = metersIfFar(scan, location, session.state.getState().company.radiusMeters);
+  const { radiusMeters, distanceUnit } = session.state.getState().company;
+  const distanceM = metersIfFar(scan, location, radiusMeters);
   if (distanceM === null) return true;
 
   return session.device.confirm({
     title: `Assign it to ${placeName(location.accountName, location.name)}?`,
-    message: `That is ${formatDistance(distanceM)} from where the tag was scanned. Do this only if the asset is there, or is going there now.`,
+    message: `That is ${formatDistance(distanceM, distanceUnit)} from where the tag was scanned. Do this only if the asset is there, or is going there now.`,
     confirmLabel: 'Assign anyway',
   });
 }
@@ -25,13 +26,13 @@ export async function confirmIfAnyFar(
   scans: ScanPosition[],
   location: NamedLocation,
 ): Promise<boolean> {
-  const { radiusMeters } = session.state.getState().company;
+  const { radiusMeters, distanceUnit } = session.state.getState().company;
   const distances = scans.flatMap((scan) => metersIfFar(scan, location, radiusMeters) ?? []);
   if (distances.length === 0) return true;
 
   return session.device.confirm({
     title: `Assign them to ${placeName(location.accountName, location.name)}?`,
-    message: `That is up to ${formatDistance(Math.max(...distances))} from where their tags were scanned. Do this only if they are there, or are going there now.`,
+    message: `That is up to ${formatDistance(Math.max(...distances), distanceUnit)} from where their tags were scanned. Do this only if they are there, or are going there now.`,
     confirmLabel: 'Assign anyway',
   });
 }

@@ -2,6 +2,7 @@ import { wholeAddress } from '@tracking/domain/address';
 import { formatDistance, metersBetween, pointOf, type Point } from '@tracking/domain/distance';
 import type { NamedLocation } from '@tracking/domain/schemas/location';
 import type { ReactNode } from 'react';
+import { useDistanceUnit } from '../../hooks/use-session.ts';
 import { ListRow } from '../../ui/list-row.tsx';
 import { SiteAvatar } from './site-avatar.tsx';
 import { titleAndLineOf } from './site-words.ts';
@@ -13,6 +14,7 @@ interface LocationRowProps {
 }
 
 export function LocationRow({ location, from, onPress }: LocationRowProps): ReactNode {
+  const distanceUnit = useDistanceUnit();
   const pin = pointOf(location);
   const [title, which] = titleAndLineOf(location);
   const lines = [which, wholeAddress(location)];
@@ -22,7 +24,7 @@ export function LocationRow({ location, from, onPress }: LocationRowProps): Reac
       picture={<SiteAvatar site={location} />}
       title={title}
       subtitle={lines.filter((line) => line !== null).join('\n')}
-      detail={from && pin && formatDistance(metersBetween(from, pin))}
+      detail={from && pin && formatDistance(metersBetween(from, pin), distanceUnit)}
       onPress={() => onPress(location)}
     />
   );

@@ -1,4 +1,10 @@
-import { formatDistance, metersBetween, pointOf, type Point } from '@tracking/domain/distance';
+import {
+  formatDistance,
+  metersBetween,
+  pointOf,
+  type DistanceUnit,
+  type Point,
+} from '@tracking/domain/distance';
 import { FIRST_LOCATION_NAME, fullPlaceName, STORAGE } from '@tracking/domain/place-name';
 import type { NamedLocation } from '@tracking/domain/schemas/location';
 import type { Site } from '../../store/cache/read-sites.ts';
@@ -30,7 +36,7 @@ export function shortSiteName(site: Site): string {
   return site.isOnlySite ? siteHeading(site) : fullPlaceName(site.accountName, site.name);
 }
 
-export function distanceTo(site: Site, from: Point | null): string | null {
+export function distanceTo(site: Site, from: Point | null, unit: DistanceUnit): string | null {
   const pin = pointOf(site);
-  return from && pin && formatDistance(metersBetween(from, pin));
+  return from && pin && formatDistance(metersBetween(from, pin), unit);
 }

@@ -1,4 +1,9 @@
-import { formatDistance, isGoodFix, metersFromPlace } from '@tracking/domain/distance';
+import {
+  formatDistance,
+  isGoodFix,
+  metersFromPlace,
+  type DistanceUnit,
+} from '@tracking/domain/distance';
 import { lightOf } from '@tracking/domain/light';
 import type { NamedLocation } from '@tracking/domain/schemas/location';
 import type { ReactNode } from 'react';
@@ -7,7 +12,7 @@ import { formatTimeAgo } from '../../../common/format-time.ts';
 import { space } from '../../../common/tokens.ts';
 import type { Fix } from '../../device/device.ts';
 import type { Position } from '../../hooks/use-position.ts';
-import { useSession } from '../../hooks/use-session.ts';
+import { useDistanceUnit, useSession } from '../../hooks/use-session.ts';
 import { predictChanges } from '../../store/cache/predict-changes.ts';
 import { currentLimits } from '../../store/cache/light-sql.ts';
 import { completeScan } from '../../store/record-scan.ts';
@@ -23,6 +28,7 @@ import { VerdictBanner } from './verdict-banner.tsx';
 
 /** Shows the light that Confirm would give, worked out just as it will be once the scan is saved. */
 export function AssetFacts({ match, position }: { match: Match; position: Position }): ReactNode {
+  const distanceUnit = useDistanceUnit();
   const session = useSession();
   const { asset, location } = match;
   const isDue = useIsDue(asset);
@@ -41,7 +47,7 @@ export function AssetFacts({ match, position }: { match: Match; position: Positi
       {isDue && <DueBadge />}
       <View style={styles.facts}>
         <Fact name="Assigned to" value={site} />
-        <Fact name="Distance" value={describeDistance(position.fix, location)} />
+        <Fact name="Distance" value={describeDistance(position.fix, location, distanceUnit)} />
         <Fact
           name="Last seen"
           value={
@@ -59,11 +65,11 @@ export function AssetFacts({ match, position }: { match: Match; position: Positi
   );
 }
 
-function describeDistance(fix: Fix | null, location: NamedLocation): string {
+function describeDistance(fix: Fix | null, location: NamedLocation, unit: DistanceUnit): string {
   if (fix === null) return 'Not known';
   const distanceM = metersFromPlace(fix, location);
   if (distanceM === null) return 'No pin yet';
-  const distance = formatDistance(distanceM);
+  const distance = formatDistance(distanceM, unit);
   return isGoodFix(fix.accuracyM) ? distance : `About ${distance}, low accuracy`;
 }
 

@@ -3,6 +3,7 @@ import { STATUS_NAMES } from '@tracking/domain/status-names';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, space } from '../../../common/tokens.ts';
+import { useDistanceUnit } from '../../hooks/use-session.ts';
 import { STATUS_ICONS } from '../../ui/light.tsx';
 import { Text } from '../../ui/text.tsx';
 import { useToneColors } from '../../ui/theme.ts';
@@ -10,10 +11,11 @@ import { VERDICT_STYLES } from '../scanner/verdict-styles.ts';
 
 /** A light, large enough to read at arm's length. Null while the position is being found. */
 export function VerdictBanner({ light }: { light: DescribedLight | null }): ReactNode {
+  const distanceUnit = useDistanceUnit();
   const { locating } = VERDICT_STYLES;
   const { strong, soft } = useToneColors(light?.status ?? locating.tone);
   const Icon = light ? STATUS_ICONS[light.status] : locating.icon;
-  const words = light ? describeLight(light) : locating.label;
+  const words = light ? describeLight(light, distanceUnit) : locating.label;
 
   return (
     <View

@@ -1,3 +1,4 @@
+import type { DistanceUnit } from '@tracking/domain/distance';
 import { describeFormerOwner } from '@tracking/domain/former-codes';
 import { describeLight } from '@tracking/domain/light';
 import type { Instant } from '@tracking/domain/time';
@@ -45,14 +46,14 @@ async function signal(session: Session, outcome: ScanOutcome): Promise<void> {
   const { device } = session;
   const feedback = FEEDBACK[outcome.verdict] ?? 'saved';
   device.vibrate(feedback);
-  device.announce(describeOutcome(outcome));
+  device.announce(describeOutcome(outcome, session.state.getState().company.distanceUnit));
   if (await readIsSoundOn(session)) device.playSound(feedback);
 }
 
-function describeOutcome({ asset, formerOwner, verdict }: ScanOutcome): string {
+function describeOutcome({ asset, formerOwner, verdict }: ScanOutcome, unit: DistanceUnit): string {
   if (formerOwner) return `Was on ${formerOwner.name}. ${describeFormerOwner(formerOwner)}`;
   const { label, showsLight } = VERDICT_STYLES[verdict];
   if (asset === null) return label;
   const fault = asset.working ? '' : 'Non-working. ';
-  return `Saved ${asset.name}. ${fault}${showsLight ? describeLight(asset) : label}`;
+  return `Saved ${asset.name}. ${fault}${showsLight ? describeLight(asset, unit) : label}`;
 }

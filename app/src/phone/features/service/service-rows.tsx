@@ -9,6 +9,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { formatCalendarDate } from '../../../common/calendar-date.ts';
 import { space } from '../../../common/tokens.ts';
 import { useDevice } from '../../device/device-context.ts';
+import { useDistanceUnit } from '../../hooks/use-session.ts';
 import { BadgeRow } from '../../ui/badge.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { Text } from '../../ui/text.tsx';
@@ -27,10 +28,11 @@ interface SiteHeadingProps {
 
 /** Opens the site, which has the directions and whom to call. */
 export function SiteHeading({ site, from }: SiteHeadingProps): ReactNode {
+  const distanceUnit = useDistanceUnit();
   const router = useRouter();
   const palette = usePalette();
   const pin = pointOf(site);
-  const distance = from && pin && formatDistance(metersBetween(from, pin));
+  const distance = from && pin && formatDistance(metersBetween(from, pin), distanceUnit);
   const whereabouts = [distance, wholeAddress(site)].filter(Boolean).join(' · ');
 
   return (

@@ -12,7 +12,12 @@ import { money, number, text, time, type Column } from '../columns.ts';
 import { rowsAtOnce, rowsByIds } from '../rows.ts';
 import type { ExportContext, Table } from '../table.ts';
 import { extraColumns, stampColumns } from './record-columns.ts';
-import { CODE_AND_NAME, fieldColumn, LIGHT, ACCOUNT_AND_LOCATION } from './shared-columns.ts';
+import {
+  CODE_AND_NAME,
+  fieldColumn,
+  lightColumns,
+  ACCOUNT_AND_LOCATION,
+} from './shared-columns.ts';
 
 type ExportedAsset = AssetWithStatus & { lastServicedOn: CalendarDate | null };
 
@@ -53,7 +58,7 @@ export async function assetTable(
     fieldColumn('lastServicedOn'),
     ...(await extraColumns(context, 'asset')),
     time('Last seen', (asset) => asset.lastScannedAt),
-    ...(query.deleted ? DELETION : LIGHT),
+    ...(query.deleted ? DELETION : lightColumns(context.company.distanceUnit)),
     ...(await stampColumns(context, (row: ExportedAsset) => [row.accountName, row.locationName])),
   ];
   return { columns, rows: rowsByIds(allIds, (ids) => readExportedAssets(context, ids)) };

@@ -1,4 +1,5 @@
 import { describeDeletion } from '@tracking/domain/delete-reasons';
+import type { DistanceUnit } from '@tracking/domain/distance';
 import { FIELD_LABELS } from '@tracking/domain/import/fields';
 import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
 import type {
@@ -23,38 +24,48 @@ import { listUnknownTags } from '../../attention/list-unknown-tags.ts';
 import { idsOfGroup, type RankedGroup } from '../../attention/page-of-group.ts';
 import { money, number, text, time, type Column } from '../columns.ts';
 import { rowsAtOnce, rowsByIds, type Rows } from '../rows.ts';
-import type { Table } from '../table.ts';
-import { CODE_AND_NAME, LIGHT, ACCOUNT_AND_LOCATION, wholeMeters } from './shared-columns.ts';
+import type { ExportContext, Table } from '../table.ts';
+import { CODE_AND_NAME, distance, lightColumns, ACCOUNT_AND_LOCATION } from './shared-columns.ts';
 
-const ASSET: Column<AssetWithStatus>[] = [
-  ...CODE_AND_NAME,
-  ...LIGHT,
-  ...ACCOUNT_AND_LOCATION,
-  money('Value', (asset) => asset.costCents),
-];
+function assetColumns(unit: DistanceUnit): Column<AssetWithStatus>[] {
+  return [
+    ...CODE_AND_NAME,
+    ...lightColumns(unit),
+    ...ACCOUNT_AND_LOCATION,
+    money('Value', (asset) => asset.costCents),
+  ];
+}
 
-const WRONG_PLACE: Column<SightedAsset>[] = [...ASSET, ...sightingColumns('Last seen')];
+function wrongPlaceColumns(unit: DistanceUnit): Column<SightedAsset>[] {
+  return [...assetColumns(unit), ...sightingColumns('Last seen', unit)];
+}
 
-const MISSING: Column<MissingAsset>[] = [
-  ...ASSET,
-  ...sightingColumns('Last seen'),
-  time('Reported not found', (asset) => asset.notFoundAt),
-  text('Reported by', (asset) => asset.notFoundReport?.memberName),
-  text('Note', (asset) => asset.notFoundReport?.note),
-];
+function missingColumns(unit: DistanceUnit): Column<MissingAsset>[] {
+  return [
+    ...assetColumns(unit),
+    ...sightingColumns('Last seen', unit),
+    time('Reported not found', (asset) => asset.notFoundAt),
+    text('Reported by', (asset) => asset.notFoundReport?.memberName),
+    text('Note', (asset) => asset.notFoundReport?.note),
+  ];
+}
 
-const UNCONFIRMED: Column<SightedAsset>[] = [
-  ...ASSET,
-  time('Last scan', (asset) => asset.lastScannedAt),
-  ...sightingColumns('Last good position'),
-];
+function unconfirmedColumns(unit: DistanceUnit): Column<SightedAsset>[] {
+  return [
+    ...assetColumns(unit),
+    time('Last scan', (asset) => asset.lastScannedAt),
+    ...sightingColumns('Last good position', unit),
+  ];
+}
 
-const NON_WORKING: Column<NonWorkingAsset>[] = [
-  ...ASSET,
-  time('Since', (asset) => asset.since),
-  text('Reported by', (asset) => asset.reportedBy),
-  text('Note', (asset) => asset.note),
-];
+function nonWorkingColumns(unit: DistanceUnit): Column<NonWorkingAsset>[] {
+  return [
+    ...assetColumns(unit),
+    time('Since', (asset) => asset.since),
+    text('Reported by', (asset) => asset.reportedBy),
+    text('Note', (asset) => asset.note),
+  ];
+}
 
 const NEVER_SCANNED: Column<UnscannedLocation>[] = [
   ...ACCOUNT_AND_LOCATION,
@@ -68,35 +79,47 @@ const NEVER_SCANNED: Column<UnscannedLocation>[] = [
   number('Without a cost', (location) => location.unknownCostCount),
 ];
 
-const UNKNOWN_TAG: Column<UnknownTag>[] = [
-  text(FIELD_LABELS.code, (tag) => tag.code),
-  number('Scans', (tag) => tag.scanCount),
-  ...sightingColumns('Last seen'),
-  text('Was on', (tag) => (tag.deletedAsset ?? tag.relabeledAsset)?.name),
-  text(
-    'Deleted as',
-    ({ deletedAsset }) => deletedAsset?.deleteReason && describeDeletion(deletedAsset.deleteReason),
-  ),
-  text('New code', (tag) => tag.relabeledAsset?.code),
-];
-
-export async function wrongPlaceTable(context: AttentionContext): Promise<Table<SightedAsset>> {
-  return { columns: WRONG_PLACE, rows: await rowsOfGroup(context, 'wrongPlace', addLastSightings) };
+function unknownTagColumns(unit: DistanceUnit): Column<UnknownTag>[] {
+  return [
+    text(FIELD_LABELS.code, (tag) => tag.code),
+    number('Scans', (tag) => tag.scanCount),
+    ...sightingColumns('Last seen', unit),
+    text('Was on', (tag) => (tag.deletedAsset ?? tag.relabeledAsset)?.name),
+    text(
+      'Deleted as',
+      ({ deletedAsset }) =>
+        deletedAsset?.deleteReason && describeDeletion(deletedAsset.deleteReason),
+    ),
+    text('New code', (tag) => tag.relabeledAsset?.code),
+  ];
 }
 
-export async function missingTable(context: AttentionContext): Promise<Table<MissingAsset>> {
-  return { columns: MISSING, rows: await rowsOfGroup(context, 'missing', addSightingsAndReports) };
-}
-
-export async function unconfirmedTable(context: AttentionContext): Promise<Table<SightedAsset>> {
+export async function wrongPlaceTable(context: ExportContext): Promise<Table<SightedAsset>> {
   return {
-    columns: UNCONFIRMED,
+    columns: wrongPlaceColumns(context.company.distanceUnit),
+    rows: await rowsOfGroup(context, 'wrongPlace', addLastSightings),
+  };
+}
+
+export async function missingTable(context: ExportContext): Promise<Table<MissingAsset>> {
+  return {
+    columns: missingColumns(context.company.distanceUnit),
+    rows: await rowsOfGroup(context, 'missing', addSightingsAndReports),
+  };
+}
+
+export async function unconfirmedTable(context: ExportContext): Promise<Table<SightedAsset>> {
+  return {
+    columns: unconfirmedColumns(context.company.distanceUnit),
     rows: await rowsOfGroup(context, 'unconfirmed', addLastGoodSightings),
   };
 }
 
-export async function nonWorkingTable(context: AttentionContext): Promise<Table<NonWorkingAsset>> {
-  return { columns: NON_WORKING, rows: await rowsOfGroup(context, 'nonWorking', addReports) };
+export async function nonWorkingTable(context: ExportContext): Promise<Table<NonWorkingAsset>> {
+  return {
+    columns: nonWorkingColumns(context.company.distanceUnit),
+    rows: await rowsOfGroup(context, 'nonWorking', addReports),
+  };
 }
 
 export async function neverScannedTable(
@@ -108,8 +131,11 @@ export async function neverScannedTable(
   };
 }
 
-export async function unknownTagTable(context: AttentionContext): Promise<Table<UnknownTag>> {
-  return { columns: UNKNOWN_TAG, rows: await rowsAtOnce((page) => listUnknownTags(context, page)) };
+export async function unknownTagTable(context: ExportContext): Promise<Table<UnknownTag>> {
+  return {
+    columns: unknownTagColumns(context.company.distanceUnit),
+    rows: await rowsAtOnce((page) => listUnknownTags(context, page)),
+  };
 }
 
 async function rowsOfGroup<Row extends AssetWithStatus>(
@@ -123,14 +149,17 @@ async function rowsOfGroup<Row extends AssetWithStatus>(
   });
 }
 
-function sightingColumns(whenHeader: string): Column<{ sighting: Sighting | null }>[] {
+function sightingColumns(
+  whenHeader: string,
+  unit: DistanceUnit,
+): Column<{ sighting: Sighting | null }>[] {
   return [
     time(whenHeader, ({ sighting }) => sighting?.scannedAt),
     text('Seen by', ({ sighting }) => sighting?.memberName),
     text('Seen near account', ({ sighting }) => sighting?.place?.accountName),
     text('Seen near location', ({ sighting }) => sighting?.place?.locationName),
-    wholeMeters('Distance from there', ({ sighting }) => sighting?.place?.distanceM),
-    wholeMeters('Off site by', ({ sighting }) => sighting?.offSiteM),
+    distance('Distance from there', unit, ({ sighting }) => sighting?.place?.distanceM),
+    distance('Off site by', unit, ({ sighting }) => sighting?.offSiteM),
     text('Map', ({ sighting }) => sighting?.spot && mapUrlOf(sighting.spot)),
   ];
 }

@@ -5,6 +5,8 @@ import {
   describeChange,
 } from '@tracking/domain/change-words';
 import { describeDeletion } from '@tracking/domain/delete-reasons';
+import type { DistanceUnit } from '@tracking/domain/distance';
+import type { Reader } from '@tracking/domain/field-words';
 import { FIELD_LABELS } from '@tracking/domain/import/fields';
 import { describeSwap, MOCKED_POSITION, SCAN_KIND_NAMES } from '@tracking/domain/scan-words';
 import type {
@@ -23,33 +25,35 @@ import { listScans, matchingScans } from '../../scans/list-scans.ts';
 import { date, number, text, time, yesOrNo, type Column } from '../columns.ts';
 import { rowsByIds, rowsByPages } from '../rows.ts';
 import type { ExportContext, Table } from '../table.ts';
-import { ACCOUNT_AND_LOCATION, wholeMeters } from './shared-columns.ts';
+import { ACCOUNT_AND_LOCATION, distance } from './shared-columns.ts';
 
-export const SCAN: Column<Scan>[] = [
-  time('When', (scan) => scan.scannedAt),
-  text(FIELD_LABELS.code, (scan) => scan.rawCode),
-  text('Asset', (scan) => scan.assetName),
-  text('Scan', (scan) => SCAN_KIND_NAMES[scan.kind]),
-  ...ACCOUNT_AND_LOCATION,
-  text('By', (scan) => scan.memberName),
-  wholeMeters('Distance', (scan) => scan.distanceM),
-  number(FIELD_LABELS.lat, (scan) => scan.lat),
-  number(FIELD_LABELS.lng, (scan) => scan.lng),
-  wholeMeters('Accuracy', (scan) => scan.accuracyM),
-  yesOrNo('Low accuracy', (scan) => (scan.lat === null ? null : scan.lowAccuracy)),
-  yesOrNo('Code typed', (scan) => scan.typed),
-  yesOrNo(FIELD_LABELS.working, (scan) => scan.working),
-  text('Account visited', (scan) => scan.visitedAccountName),
-  text('Location visited', (scan) => scan.visitedLocationName),
-  text('Note', (scan) => scan.note),
-  yesOrNo(MOCKED_POSITION, (scan) => (scan.lat === null ? null : scan.mocked)),
-  yesOrNo('Stray', (scan) => (scan.assetId === null ? null : isStray(scan))),
-  text('Seen at account', (scan) => scan.seenAt?.accountName),
-  text('Seen at location', (scan) => scan.seenAt?.locationName),
-  wholeMeters('Off site by', (scan) => scan.offSiteM),
-  text('Map', mapLinkOf),
-  text('Swap', (scan) => scan.swap && describeSwap(scan.swap)),
-];
+export function scanColumns(unit: DistanceUnit): Column<Scan>[] {
+  return [
+    time('When', (scan) => scan.scannedAt),
+    text(FIELD_LABELS.code, (scan) => scan.rawCode),
+    text('Asset', (scan) => scan.assetName),
+    text('Scan', (scan) => SCAN_KIND_NAMES[scan.kind]),
+    ...ACCOUNT_AND_LOCATION,
+    text('By', (scan) => scan.memberName),
+    distance('Distance', unit, (scan) => scan.distanceM),
+    number(FIELD_LABELS.lat, (scan) => scan.lat),
+    number(FIELD_LABELS.lng, (scan) => scan.lng),
+    distance('Accuracy', unit, (scan) => scan.accuracyM),
+    yesOrNo('Low accuracy', (scan) => (scan.lat === null ? null : scan.lowAccuracy)),
+    yesOrNo('Code typed', (scan) => scan.typed),
+    yesOrNo(FIELD_LABELS.working, (scan) => scan.working),
+    text('Account visited', (scan) => scan.visitedAccountName),
+    text('Location visited', (scan) => scan.visitedLocationName),
+    text('Note', (scan) => scan.note),
+    yesOrNo(MOCKED_POSITION, (scan) => (scan.lat === null ? null : scan.mocked)),
+    yesOrNo('Stray', (scan) => (scan.assetId === null ? null : isStray(scan))),
+    text('Seen at account', (scan) => scan.seenAt?.accountName),
+    text('Seen at location', (scan) => scan.seenAt?.locationName),
+    distance('Off site by', unit, (scan) => scan.offSiteM),
+    text('Map', mapLinkOf),
+    text('Swap', (scan) => scan.swap && describeSwap(scan.swap)),
+  ];
+}
 
 const STAY: Column<Stay>[] = [
   text(FIELD_LABELS.code, (stay) => stay.assetCode),
@@ -67,7 +71,7 @@ const STAY: Column<Stay>[] = [
 
 export function scanTable({ db, company }: ExportContext, query: HistoryQuery): Table<Scan> {
   return {
-    columns: SCAN,
+    columns: scanColumns(company.distanceUnit),
     rows: rowsByPages(matchingScans(db, company, query), (page) =>
       listScans(db, company, { ...query, ...page }),
     ),
@@ -92,7 +96,7 @@ export function changeTable(
       text('Who', authorOf),
       text('What', describeAction),
       text('Record', (change) => change.names[change.recordId]),
-      text('Details', (change) => detailsOf(change, company.currency)),
+      text('Details', (change) => detailsOf(change, company)),
     ],
     rows: rowsByPages(matchingChanges(db, company, query), (page) =>
       listChanges(db, company, { ...query, ...page }),
@@ -110,6 +114,8 @@ function endOf({ movedOutAt, deleteReason }: Stay): string {
   return deleteReason === null ? 'Still assigned' : describeDeletion(deleteReason);
 }
 
-function detailsOf(change: LoggedChange, currency: string): string {
-  return describeChange(change, { currency, locale: 'en-US' }).map(changeLineText).join('; ');
+function detailsOf(change: LoggedChange, reader: Reader): string {
+  return describeChange(change, { ...reader, locale: 'en-US' })
+    .map(changeLineText)
+    .join('; ');
 }

@@ -1,3 +1,4 @@
+import { inShortUnit, shortUnitOf, type DistanceUnit } from '@tracking/domain/distance';
 import { FIELD_LABELS, IMPORT_FIELDS, type ImportField } from '@tracking/domain/import/fields';
 import { JURISDICTION_LEVELS } from '@tracking/domain/jurisdictions';
 import { describeLight } from '@tracking/domain/light';
@@ -57,17 +58,21 @@ export const NAME_AND_ADDRESS: Column<{
 
 export const JURISDICTION: Column<Jurisdiction>[] = JURISDICTION_LEVELS.map(fieldColumn);
 
-export const LIGHT: Column<AssetWithStatus>[] = [
-  text('Light', (asset) => STATUS_NAMES[asset.status]),
-  text('Reason', describeLight),
-];
+export function lightColumns(unit: DistanceUnit): Column<AssetWithStatus>[] {
+  return [
+    text('Light', (asset) => STATUS_NAMES[asset.status]),
+    text('Reason', (asset) => describeLight(asset, unit)),
+  ];
+}
 
-export function wholeMeters<Row>(
+/** In whole metres or whole feet, as its header says. */
+export function distance<Row>(
   header: string,
-  read: (row: Row) => number | null | undefined,
+  unit: DistanceUnit,
+  readMeters: (row: Row) => number | null | undefined,
 ): Column<Row> {
-  return number(`${header} (m)`, (row) => {
-    const meters = read(row) ?? null;
-    return meters === null ? null : Math.round(meters);
+  return number(`${header} (${shortUnitOf(unit)})`, (row) => {
+    const meters = readMeters(row) ?? null;
+    return meters === null ? null : inShortUnit(meters, unit);
   });
 }

@@ -1,3 +1,4 @@
+import type { DistanceUnit } from '@tracking/domain/distance';
 import { FIELD_LABELS } from '@tracking/domain/import/fields';
 import type { TimelineEntry, TimelineQuery } from '@tracking/domain/schemas/timeline';
 import { placeOfEntry, titleOfEntry, workingOfEntry } from '@tracking/domain/timeline';
@@ -5,7 +6,7 @@ import { listTimeline } from '../../history/list-timeline.ts';
 import { money, text, time, yesOrNo, type Column } from '../columns.ts';
 import { rowsAtOnce } from '../rows.ts';
 import type { ExportContext, Table } from '../table.ts';
-import { SCAN } from './history.ts';
+import { scanColumns } from './history.ts';
 
 const ENTRY: Column<TimelineEntry>[] = [
   time('When', (entry) => entry.at),
@@ -22,12 +23,14 @@ const ENTRY: Column<TimelineEntry>[] = [
 const SAID_ALREADY = ['Scan', 'Asset', ...ENTRY.map(({ header }) => header)];
 
 /** The rest of what the export of scans holds, such as the position. */
-const SCAN_DETAILS: Column<TimelineEntry>[] = SCAN.filter(
-  ({ header }) => !SAID_ALREADY.includes(header),
-).map((column) => ({
-  ...column,
-  read: (entry) => (entry.kind === 'scan' ? column.read(entry.scan) : null),
-}));
+function scanDetails(unit: DistanceUnit): Column<TimelineEntry>[] {
+  return scanColumns(unit)
+    .filter(({ header }) => !SAID_ALREADY.includes(header))
+    .map((column) => ({
+      ...column,
+      read: (entry) => (entry.kind === 'scan' ? column.read(entry.scan) : null),
+    }));
+}
 
 export async function timelineTable(
   { db, member, company }: ExportContext,
@@ -36,7 +39,7 @@ export async function timelineTable(
   const rows = await rowsAtOnce((page) =>
     listTimeline(db, { member, company }, { ...query, ...page }),
   );
-  return { columns: [...ENTRY, ...SCAN_DETAILS], rows };
+  return { columns: [...ENTRY, ...scanDetails(company.distanceUnit)], rows };
 }
 
 function noteOf(entry: TimelineEntry): string | null {

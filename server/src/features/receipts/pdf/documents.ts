@@ -1,3 +1,4 @@
+import type { DistanceUnit } from '@tracking/domain/distance';
 import type { ReceiptLine, Receipt } from '@tracking/domain/schemas/receipt';
 import type { CalendarDate, Instant } from '@tracking/domain/time';
 
@@ -32,4 +33,5 @@ export interface Statement {
   sites: StatementSite[];
 }
 
-export type DocumentJob = { receipt: Receipt } | { statement: Statement };
+export type DocumentJob =
+  { receipt: Receipt; distanceUnit: DistanceUnit } | { statement: Statement };

@@ -41,7 +41,7 @@ const RECEIPT: Receipt = {
 };
 
 async function pagesOf(changes: Partial<Receipt> = {}): Promise<string[]> {
-  return pageTextsOf(await drawReceipt({ ...RECEIPT, ...changes }));
+  return pageTextsOf(await drawReceipt({ ...RECEIPT, ...changes }, 'km'));
 }
 
 test('a receipt says who signed for what, where, when and on which terms', async () => {
@@ -59,8 +59,8 @@ test('the signature is drawn', async () => {
     [1, 1],
   ];
 
-  const [withDot] = await print(await drawReceipt(RECEIPT));
-  const [withLine] = await print(await drawReceipt({ ...RECEIPT, signature: [line] }));
+  const [withDot] = await print(await drawReceipt(RECEIPT, 'km'));
+  const [withLine] = await print(await drawReceipt({ ...RECEIPT, signature: [line] }, 'km'));
 
   expect(darkDotsOn(withLine)).toBeGreaterThan(darkDotsOn(withDot) + 1000);
 });

@@ -1,3 +1,4 @@
+import { formatDistance, type DistanceUnit } from '@tracking/domain/distance';
 import { formatPin } from '@tracking/domain/pin-text';
 import { describeCounts, RECEIPT_ACTIONS, receiptNumber } from '@tracking/domain/receipts';
 import type { Receipt, ReceiptLine } from '@tracking/domain/schemas/receipt';
@@ -19,7 +20,7 @@ const COLUMNS: Column<ReceiptLine>[] = [
   { header: 'Serial number', share: 26.5, cell: (line) => line.serial ?? '–' },
 ];
 
-export function drawReceipt(receipt: Receipt): Promise<Buffer> {
+export function drawReceipt(receipt: Receipt, unit: DistanceUnit): Promise<Buffer> {
   const { companyName } = receipt;
   const number = receiptNumber(receipt.id);
   const dates = datesIn(receipt.timeZone);
@@ -30,7 +31,7 @@ export function drawReceipt(receipt: Receipt): Promise<Buffer> {
   drawParties(paper, receipt, dates);
   drawLines(paper, receipt.lines);
   if (receipt.terms !== null) drawTerms(paper, receipt.terms);
-  drawSigning(paper, receipt, dates);
+  drawSigning(paper, receipt, dates, unit);
 
   const footer = `Receipt ${number} · ${receipt.accountName ?? receipt.locationName} · ${companyName}`;
   if (receipt.voidedAt === null) return paper.finish(footer);
@@ -85,7 +86,7 @@ function drawTerms(paper: Paper, terms: string): void {
 }
 
 /** The signature on the left, and who took it and where on the right. It is never split. */
-function drawSigning(paper: Paper, receipt: Receipt, dates: Dates): void {
+function drawSigning(paper: Paper, receipt: Receipt, dates: Dates, unit: DistanceUnit): void {
   const { signerName, signedAt, voidedAt } = receipt;
   const left = { left: PAGE.left, width: SIGNATURE_WIDTH };
   const right = { left: PAGE.right - SIGNATURE_WIDTH, width: SIGNATURE_WIDTH };
@@ -104,7 +105,7 @@ function drawSigning(paper: Paper, receipt: Receipt, dates: Dates): void {
     paper.y,
   );
   let rightTop = paper.y + 8;
-  for (const [label, value] of circumstancesOf(receipt)) {
+  for (const [label, value] of circumstancesOf(receipt, unit)) {
     rightTop += paper.write(label, STYLES.label, right, rightTop);
     rightTop += paper.write(value, STYLES.body, right, rightTop) + 8;
   }
@@ -117,16 +118,19 @@ function drawSigning(paper: Paper, receipt: Receipt, dates: Dates): void {
   paper.y += paper.write(when, STYLES.muted, left, paper.y);
 }
 
-function circumstancesOf(receipt: Receipt): [label: string, value: string][] {
+function circumstancesOf(receipt: Receipt, unit: DistanceUnit): [label: string, value: string][] {
   return [
     ['Driver', receipt.memberName],
-    ['Position when signed', positionOf(receipt)],
+    ['Position when signed', positionOf(receipt, unit)],
     ['Receipt ID', receipt.id],
   ];
 }
 
-function positionOf({ lat, lng, accuracyM }: Receipt): string {
+function positionOf({ lat, lng, accuracyM }: Receipt, unit: DistanceUnit): string {
   if (lat === null || lng === null) return 'Not recorded';
-  const accuracy = accuracyM === null || accuracyM < 0 ? '' : ` (within ${Math.ceil(accuracyM)} m)`;
+  const accuracy =
+    accuracyM === null || accuracyM < 0
+      ? ''
+      : ` (within ${formatDistance(Math.ceil(accuracyM), unit)})`;
   return formatPin({ lat, lng }) + accuracy;
 }

@@ -1,3 +1,4 @@
+import type { Company } from '@tracking/domain/schemas/company';
 import type { YearQuery } from '@tracking/domain/schemas/tax';
 import type { Difference, Effect } from '@tracking/domain/schemas/tax-filing';
 import { describeDifference } from '@tracking/domain/tax-difference-words';
@@ -25,13 +26,13 @@ export async function differenceListing(
   const differing = await findDifferingAssets(comparison);
   const allIds = differing.map(({ id }) => id);
   return {
-    columns: differenceColumns(company.currency),
+    columns: differenceColumns(company),
     rows: rowsByIds(allIds, (ids) => readDifferences(comparison, ids), IDS_PER_READ),
   };
 }
 
-function differenceColumns(currency: string): Column<Difference>[] {
-  const reader = { currency, locale: 'en-US' };
+function differenceColumns(company: Company): Column<Difference>[] {
+  const reader = { ...company, locale: 'en-US' };
   return [
     ...CODE_AND_NAME,
     text('What changed', (difference) => describeDifference(difference, reader).join('; ')),

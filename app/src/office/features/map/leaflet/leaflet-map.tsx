@@ -11,6 +11,7 @@ import {
   useState,
   type ReactNode,
 } from 'react';
+import { useIdentity } from '../../../store/use-identity.ts';
 import classes from './leaflet-map.module.css';
 
 export const MAX_ZOOM = 18;
@@ -49,8 +50,8 @@ export function LeafletMap({ label, beside, children }: LeafletMapProps): ReactN
     <MapContext value={map}>
       <div className={classes.layout}>
         <div className={classes.frame}>
-          {' '}
           <div ref={attach} role="region" aria-label={label} className={classes.ground} />
+          {map && <ScaleBar />}
           {map && children}
         </div>
         <div className={classes.beside}>{map && beside}</div>
@@ -73,8 +74,18 @@ function mapIn(element: HTMLElement): Map {
     attributionControl: false,
   });
   control.zoom({ position: 'bottomright' }).addTo(map);
-  control.scale({ imperial: false, maxWidth: 80 }).addTo(map);
   return map;
+}
+
+function ScaleBar(): null {
+  const map = useMap();
+  const isInMiles = useIdentity().company.distanceUnit === 'mi';
+
+  useEffect(() => {
+    const bar = control.scale({ imperial: isInMiles, metric: !isInMiles, maxWidth: 80 }).addTo(map);
+    return () => void bar.remove();
+  }, [map, isInMiles]);
+  return null;
 }
 
 export function useMap(): Map {
