@@ -5,21 +5,16 @@ import { createSmtpMailer } from '../src/adapters/smtp-mailer.ts';
 import { systemClock } from '../src/adapters/system-clock.ts';
 import { createServer } from '../src/create-server.ts';
 import type { Database } from '../src/db/database.ts';
-import type { Mailer } from '../src/services.ts';
+import { createPrintingMailer } from './printing-mailer.ts';
 import type { DevSettings } from './settings.ts';
-
-const printingMailer: Mailer = {
-  send({ to, subject, text }) {
-    console.log(`\nMail to ${to}: ${subject}\n\n${text}\n`);
-    return Promise.resolve();
-  },
-};
 
 /** The real API, open to the pages of the two bundlers. It prints mail that it cannot send. */
 export function createDevServer(db: Database, settings: DevSettings): FastifyInstance {
   const { config, office, preview } = settings;
   const mailer =
-    config.smtpUrl === null ? printingMailer : createSmtpMailer(config.smtpUrl, config.mailFrom);
+    config.smtpUrl === null
+      ? createPrintingMailer(console.log)
+      : createSmtpMailer(config.smtpUrl, config.mailFrom);
   const files = createFolderStore(config.filesFolder);
   const server = createServer({ db, mailer, files, clock: systemClock, config, logLevel: 'error' });
   allowOrigins(server, [office.origin, preview.origin]);
