@@ -40,6 +40,8 @@ const chosenAssetsSchema = z.object({
   accountId: id.optional(),
   locationId: id.optional(),
   allAssets: z.boolean('Give true or false.').optional(),
+  /** Which PDF, counted from 1, of an account, a location or a company that fills several. */
+  part: wholeNumber(1, 10_000).optional(),
 });
 export type ChosenAssets = z.output<typeof chosenAssetsSchema>;
 

@@ -7,6 +7,7 @@ import { companyWithOneAsset, emptyCompany } from '../../../testing/companies.ts
 import type { Person } from '../../../testing/person.ts';
 import { codesOn, cutOut, print } from '../../../testing/printed-pages.ts';
 import { server } from '../../../testing/server-of-this-file.ts';
+import { readAssetLabels } from './read-asset-labels.ts';
 
 const QR_SHEET = { stock: 'avery-5160', symbology: 'qr' };
 
@@ -109,7 +110,7 @@ test('a location with no assets gets a refusal, not a blank page', async () => {
   expect(reply.body.fields).toEqual({ locationId: 'Van holds no assets.' });
 });
 
-test('a location with more assets than a PDF holds is refused with the limit', async () => {
+async function companyThatFillsTwoPdfs() {
   const { admin, location } = await companyWithOneAsset();
   await sql`
     insert into assets (company_id, location_id, change_seq, created_at, code, code_key, name,
@@ -118,10 +119,33 @@ test('a location with more assets than a PDF holds is refused with the limit', a
       '', '', ''
     from generate_series(1, ${MAX_LABELS_PER_PDF}::integer) as n
   `.execute(server.db);
+  return { admin, location };
+}
+
+test('a location with more assets than a PDF holds is refused with the limit', async () => {
+  const { admin, location } = await companyThatFillsTwoPdfs();
 
   const reply = await attemptLabels(admin, { locationId: location.id });
 
   expect(reply.body.fields?.locationId).toContain('A PDF holds at most 1,000 labels');
+});
+
+test('the parts of a large company hold each asset once', async () => {
+  const { company } = (await companyThatFillsTwoPdfs()).admin;
+
+  const first = await readAssetLabels(server.db, company.id, { allAssets: true, part: 1 });
+  const second = await readAssetLabels(server.db, company.id, { allAssets: true, part: 2 });
+
+  expect([first.length, second.length]).toEqual([MAX_LABELS_PER_PDF, 1]);
+  expect(first).not.toContainEqual(second[0]);
+});
+
+test('a part beyond the last is refused', async () => {
+  const { admin } = await companyWithOneAsset();
+
+  const reply = await attemptLabels(admin, { allAssets: true, part: 2 });
+
+  expect(reply.body.fields).toEqual({ part: 'Your company does not hold that many assets.' });
 });
 
 test("another company's assets, account and location are not found", async () => {

@@ -19,11 +19,11 @@ const WHOLE_COMPANY: Group = { field: 'allAssets', name: 'Your company', filter:
 export async function readAssetLabels(
   db: Database,
   companyId: string,
-  { assetIds = [], accountId, locationId, allAssets }: ChosenAssets,
+  { assetIds = [], accountId, locationId, allAssets, part }: ChosenAssets,
 ): Promise<Label[]> {
-  if (allAssets) return readGroup(db, companyId, WHOLE_COMPANY);
-  if (accountId) return readHeldAssets(db, companyId, 'account', accountId);
-  if (locationId) return readHeldAssets(db, companyId, 'location', locationId);
+  if (allAssets) return readGroup(db, companyId, WHOLE_COMPANY, part);
+  if (accountId) return readHeldAssets(db, companyId, 'account', accountId, part);
+  if (locationId) return readHeldAssets(db, companyId, 'location', locationId, part);
   return readListedAssets(db, companyId, assetIds);
 }
 
@@ -49,6 +49,7 @@ async function readHeldAssets(
   companyId: string,
   kind: 'account' | 'location',
   id: string,
+  part: number | undefined,
 ): Promise<Label[]> {
   const field = `${kind}Id`;
   const { name } = await db
@@ -58,27 +59,35 @@ async function readHeldAssets(
     .where('id', '=', id)
     .executeTakeFirstOrThrow(() => errors.unknownReference(field, kind));
 
-  return readGroup(db, companyId, { field, name, filter: { [field]: id } });
+  return readGroup(db, companyId, { field, name, filter: { [field]: id } }, part);
 }
 
 async function readGroup(
   db: Database,
   companyId: string,
   { field, name, filter }: Group,
+  part: number | undefined,
 ): Promise<Label[]> {
+  const offset = ((part ?? 1) - 1) * MAX_LABELS_PER_PDF;
   const assets = await db
     .selectFrom('assets')
     .select(['code', 'name'])
     .where(matchesFilter(companyId, filter))
     .orderBy('codeOrder')
+    .orderBy('id')
+    .offset(offset)
     .limit(MAX_LABELS_PER_PDF + 1)
     .execute();
+  if (assets.length === 0 && offset > 0) {
+    throw errors.invalid({ part: `${name} does not hold that many assets.` });
+  }
   if (assets.length === 0) throw errors.invalid({ [field]: `${name} holds no assets.` });
-  if (assets.length > MAX_LABELS_PER_PDF) {
+  // Whoever names no part expects them all, and must not get only the first.
+  if (part === undefined && assets.length > MAX_LABELS_PER_PDF) {
     const limit = countOf(MAX_LABELS_PER_PDF, 'label');
     throw errors.invalid({
-      [field]: `${name} has too many assets. A PDF holds at most ${limit}. Select some in the asset list, and print those.`,
+      [field]: `${name} has too many assets. A PDF holds at most ${limit}. Print them in parts.`,
     });
   }
-  return assets;
+  return assets.slice(0, MAX_LABELS_PER_PDF);
 }

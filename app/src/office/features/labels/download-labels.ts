@@ -6,7 +6,8 @@ import { downloadFile } from '../../store/download-file.ts';
 const CONFIRMATION = 'Labels downloaded. Print them at 100%.';
 
 export async function downloadAssetLabels(api: Api, data: AssetLabels): Promise<string> {
-  await downloadFile(api, 'labels.pdf', { method: 'POST', url: '/labels', data });
+  const name = data.part === undefined ? 'labels.pdf' : `labels-part-${data.part}.pdf`;
+  await downloadFile(api, name, { method: 'POST', url: '/labels', data });
   return CONFIRMATION;
 }
 
