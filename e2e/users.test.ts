@@ -248,3 +248,14 @@ test('axe finds nothing on the question before deactivating', async ({ page }) =
 
   expect(await axeFindings(page)).toEqual([]);
 });
+
+test('a mistyped name is corrected', async ({ page }) => {
+  const { admin } = await emptyCompany();
+  await openAs(page, admin, '/users');
+
+  await choose(page, 'Sam Scanner', 'Change name');
+  await page.getByRole('textbox', { name: 'Name' }).fill('Samir Scanner');
+  await button(page, 'Save').click();
+
+  await expect(rowOf(page, 'Samir Scanner')).toBeVisible();
+});

@@ -10,6 +10,7 @@ import {
   DeactivateDialog,
   PermissionsDialog,
   ReactivateDialog,
+  RenameDialog,
 } from './member-dialogs.tsx';
 import { RenewInviteDialog } from './renew-invite-dialog.tsx';
 
@@ -41,6 +42,12 @@ const ACTIONS: MemberAction[] = [
     offeredFor: ['active', 'deactivated', 'invited', 'inviteExpired'],
     isOfferedForCurrentUser: true,
     Dialog: PermissionsDialog,
+  },
+  {
+    label: 'Change name',
+    offeredFor: ['active', 'deactivated'],
+    isOfferedForCurrentUser: true,
+    Dialog: RenameDialog,
   },
   { label: 'Cancel invite', offeredFor: ['invited', 'inviteExpired'], Dialog: CancelInviteDialog },
   { label: 'Deactivate', offeredFor: ['active'], Dialog: DeactivateDialog },

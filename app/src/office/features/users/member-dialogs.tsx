@@ -1,4 +1,4 @@
-import { Text } from '@mantine/core';
+import { Text, TextInput } from '@mantine/core';
 import { grantsSchema, type Member, type MemberEdit } from '@tracking/domain/schemas/member';
 import { useState, type ReactNode } from 'react';
 import { useIdentity } from '../../store/use-identity.ts';
@@ -34,6 +34,29 @@ export function PermissionsDialog({ member, onClose }: MemberDialogProps): React
           You will lose this page. Only another administrator can give it back.
         </Text>
       )}
+    </EditDialog>
+  );
+}
+
+export function RenameDialog({ member, onClose }: MemberDialogProps): ReactNode {
+  const [name, setName] = useState(member.name ?? '');
+
+  return (
+    <EditDialog
+      member={member}
+      changes={{ name }}
+      title={`Change the name of ${member.name}`}
+      submitLabel="Save"
+      confirmation={`Renamed ${member.name} to ${name.trim()}`}
+      onClose={onClose}
+    >
+      <TextInput
+        label="Name"
+        autoComplete="off"
+        data-autofocus
+        value={name}
+        onChange={({ target }) => setName(target.value)}
+      />
     </EditDialog>
   );
 }
@@ -114,7 +137,7 @@ function EditDialog({ member, changes, confirmation, ...dialog }: EditDialogProp
       {...dialog}
       isDestructive={changes.active === false}
       isSubmitting={isPending}
-      problem={failure?.code === 'stale_edit' ? STALE : failure?.message}
+      problem={failure?.code === 'stale_edit' ? STALE : (failure?.fields?.name ?? failure?.message)}
       onSubmit={save}
     />
   );
