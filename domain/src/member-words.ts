@@ -53,3 +53,9 @@ export function includedIn(member: Grants, grant: Grant): string | null {
 export function hasGrant(member: Grants, grant: Grant): boolean {
   return member.role === 'admin' || member[grant] || includedIn(member, grant) !== null;
 }
+
+/** The labels of the permissions of which any one allows the action. None, if it takes an administrator. */
+export function permissionsAllowing(action: Action): string[] {
+  const enough = GRANTS.filter(({ grant }) => can({ ...NO_GRANTS, [grant]: true }, action));
+  return enough.map(({ label }) => label);
+}

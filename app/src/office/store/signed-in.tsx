@@ -1,4 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
 import type { Session } from '@tracking/domain/schemas/auth';
 import { createContext, use, useState, type ReactNode } from 'react';
 import { createApiClient } from '../../common/api-client.ts';
@@ -7,6 +6,7 @@ import { QueryCache } from './query-cache.tsx';
 import { ServerUrlContext } from './server.ts';
 import { forgetRefusedSession } from './session.ts';
 import { IdentityContext } from './use-identity.ts';
+import { useLatestIdentity } from './use-latest-identity.ts';
 
 interface SignedIn {
   session: Session;
@@ -41,11 +41,8 @@ export function SignedInProvider({ session, children }: SignedInProviderProps): 
 /** Until the server has answered, the identity is the one that the sign-in gave. */
 function LatestIdentity({ children }: { children: ReactNode }): ReactNode {
   const { session, api } = useSignedIn();
-  const latest = useQuery({
-    queryKey: ['me'],
-    queryFn: ({ signal }) => api.get('/me', { signal }),
-  });
-  return <IdentityContext value={latest.data ?? session}>{children}</IdentityContext>;
+  const identity = useLatestIdentity(api, session);
+  return <IdentityContext value={identity}>{children}</IdentityContext>;
 }
 
 export function useSignedIn(): SignedIn {

@@ -82,8 +82,9 @@ export function sectionGroupsFor(member: Grants): SectionGroup[] {
   return groups.filter(({ sections }) => sections.length > 0);
 }
 
-export function mayOpen(member: Grants, pathname: string): boolean {
+/** What the member would have to be allowed to open this page. Null if they may open it. */
+export function missingAccess(member: Grants, pathname: string): Action | null {
   const sections = GROUPS.flatMap((group) => group.sections);
-  const section = sections.find(({ href }) => pathname.startsWith(href));
-  return section === undefined || maySee(member, section);
+  const access = sections.find(({ href }) => pathname.startsWith(href))?.access ?? 'member';
+  return access === 'member' || can(member, access) ? null : access;
 }

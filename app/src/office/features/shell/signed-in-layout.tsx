@@ -4,10 +4,10 @@ import { useSessionStore } from '../../store/session.ts';
 import { SignedInProvider } from '../../store/signed-in.tsx';
 import { hrefOf } from '../../store/use-url-state.ts';
 import { useIdentity } from '../../store/use-identity.ts';
-import { PageHeader } from '../../ui/page-header.tsx';
 import { Confirmation } from './confirmation.tsx';
+import { NotAllowed } from './not-allowed.tsx';
 import { PageRouter } from './page-router.ts';
-import { mayOpen } from './sections.ts';
+import { missingAccess } from './sections.ts';
 import { Shell } from './shell.tsx';
 
 export function SignedInLayout(): ReactNode {
@@ -29,11 +29,8 @@ export function SignedInLayout(): ReactNode {
 function CurrentPage(): ReactNode {
   const { member } = useIdentity();
   const pathname = usePathname();
-  if (!mayOpen(member, pathname)) {
-    return (
-      <PageHeader title="Not allowed" description="Only an administrator can open this page." />
-    );
-  }
+  const missing = missingAccess(member, pathname);
+  if (missing !== null) return <NotAllowed action={missing} />;
   // Keyed, so that one record's page never keeps the state of another's.
   return <Slot key={pathname} />;
 }
