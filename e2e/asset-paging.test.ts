@@ -1,4 +1,5 @@
 import { expect, type Page } from '@playwright/test';
+import { chooseLocation } from './support/asset-page.ts';
 import { companyWithAssets } from './support/companies.ts';
 import { button, link, openAs, rows } from './support/office.ts';
 import { test } from './support/test.ts';
@@ -49,6 +50,20 @@ test('a search starts again from the first page', async ({ page }) => {
   await page.getByLabel('Search this list').fill('BR-001');
 
   await expect(rows(page)).toHaveText([/BR-001/]);
+});
+
+test('moving all of the last page away shows the page before it', async ({ page }) => {
+  const { admin, location } = await companyWithAssets(51);
+  await admin.addLocation({ name: 'Workshop' });
+  await openAs(page, admin, `/equipment?locationId=${location.id}`);
+  await link(page, 'Next').click();
+  await page.getByLabel('Select BR-051').check();
+
+  await button(page, 'Move selected').click();
+  await chooseLocation(page, 'New location', 'Workshop');
+  await button(page, 'Move').click();
+
+  await expect(page.getByText('1–50 of 50')).toBeVisible();
 });
 
 test('a link with a broken cursor offers the first page', async ({ page }) => {

@@ -1,6 +1,7 @@
 import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
 import type { Page, PageQuery } from '@tracking/domain/schemas/page';
 import type { ListRoute, ReplyOf, RowOf } from '@tracking/domain/schemas/replies';
+import { useEffect, useEffectEvent } from 'react';
 import { useSignedIn } from './signed-in.tsx';
 import { anyViewSchema, useUrlState } from './use-url-state.ts';
 import { useApiQuery } from './use-api-query.ts';
@@ -30,7 +31,7 @@ export function usePagedList<Route extends ListRoute>(
   id?: string,
 ): PagedList<RowOf<Route>, ReplyOf<Route>> {
   const { api } = useSignedIn();
-  const { view, hrefWith } = useUrlState(anyViewSchema);
+  const { view, hrefWith, replace } = useUrlState(anyViewSchema);
   // The API pages only forwards. To go back, the URL keeps the cursor of each page passed.
   const cursors = [view.after ?? []].flat();
   const query = useApiQuery(route, {
@@ -38,6 +39,16 @@ export function usePagedList<Route extends ListRoute>(
     params: { ...filter, limit: PAGE_SIZE, cursor: cursors.at(-1) },
     placeholderData: keepPreviousData,
   });
+
+  // Moving or deleting all the rows of the last page leaves nothing on it.
+  const isPastTheEnd =
+    cursors.length > 0 && query.isSuccess && !query.isFetching && query.data.items.length === 0;
+  const stepBack = useEffectEvent(() => {
+    replace({ after: cursors.length > 1 ? cursors.slice(0, -1) : undefined });
+  });
+  useEffect(() => {
+    if (isPastTheEnd) stepBack();
+  }, [isPastTheEnd, cursors.length]);
 
   function nextHref(): string | null {
     if (!query.data?.nextCursor) return null;

@@ -33,8 +33,8 @@ export function PagedTable<Row extends { id: string }>({
     if (failureOf(error).fields?.cursor) return <NoSuchPage firstHref={list.firstHref} />;
     return <Failed title={`${layout.label} did not load`} error={error} />;
   }
-  if (!data || (hasNoRows && isPlaceholderData)) return <DataTable {...layout} rows={undefined} />;
-  if (hasNoRows) return list.isEmpty ? empty : <NoSuchPage firstHref={list.firstHref} />;
+  if (list.isEmpty) return empty;
+  if (!data || hasNoRows) return <DataTable {...layout} rows={undefined} />;
 
   return (
     <div>
@@ -52,7 +52,7 @@ function NoSuchPage({ firstHref }: { firstHref: string }): ReactNode {
     <Empty
       icon={ListEnd}
       title="Nothing on this page"
-      description="The list has changed, or the link was cut short."
+      description="The link is out of date, or was cut short."
     >
       <Button component={Link} href={firstHref} variant="default">
         Go to the first page
