@@ -412,3 +412,15 @@ test('axe finds nothing on dismissing a tag', async ({ page }) => {
 
   expect(await axeFindings(page)).toEqual([]);
 });
+
+test('coming back opens the group that is the most urgent now', async ({ page }) => {
+  const { admin, scanner, asset } = await companyWithOneAsset();
+  await openAs(page, admin, '/attention');
+  await expect(heading(page, 'Never scanned')).toBeVisible();
+  await link(page, 'Users').click();
+  await scanner.scan(asset, { at: FAR_AWAY });
+
+  await page.getByRole('link', { name: /^Attention/ }).click();
+
+  await expect(heading(page, 'Wrong place')).toBeVisible();
+});

@@ -10,29 +10,36 @@ import { RefreshButton } from '../../ui/refresh-button.tsx';
 import { Failed, Loading } from '../../ui/states.tsx';
 import { AllClear } from './all-clear.tsx';
 import { GroupTiles, hrefOfGroup } from './group-tiles.tsx';
-import { GROUPS } from './groups.ts';
+import { GROUPS, type InboxGroup } from './groups.ts';
 import { RollOut } from './roll-out.tsx';
 
 const viewSchema = z.object({ group: z.string().optional().catch(undefined) });
 
 export default function AttentionPage(): ReactNode {
-  const { data: summary, error } = useApiQuery('/attention');
+  const { data, error, isFetchedAfterMount } = useApiQuery('/attention');
+  const { view } = useUrlState(viewSchema);
+  const group = GROUPS.find(({ slug }) => slug === view.group);
+  // Counts left from an earlier visit could choose a group that is no longer the most urgent.
+  const summary = group || isFetchedAfterMount ? data : undefined;
 
   return (
     <>
       <PageHeader title="Attention">
         <RefreshButton />
       </PageHeader>
-      {summary && <Inbox summary={summary} error={error} />}
+      {summary && <Inbox summary={summary} group={group} error={error} />}
       {!summary && (error ? <Failed title="Attention did not load" error={error} /> : <Loading />)}
     </>
   );
 }
 
-function Inbox({ summary, error }: { summary: AttentionSummary; error: Error | null }): ReactNode {
-  const { view } = useUrlState(viewSchema);
-  const group = GROUPS.find(({ slug }) => slug === view.group);
+interface InboxProps {
+  summary: AttentionSummary;
+  group: InboxGroup | undefined;
+  error: Error | null;
+}
 
+function Inbox({ summary, group, error }: InboxProps): ReactNode {
   if (group === undefined) {
     // Put the group in the URL, so that fixing its last row does not switch to another group.
     const mostUrgent = GROUPS.find(({ key }) => summary[key].count > 0);
