@@ -1,4 +1,5 @@
 import { Button, Group, Modal, Stack, Text } from '@mantine/core';
+import { usePreventRemove } from 'expo-router';
 import { useState, type ReactNode, type SyntheticEvent } from 'react';
 import { useFocusReturn } from './focus.ts';
 import { Problem } from './problem.tsx';
@@ -35,11 +36,14 @@ export function Dialog({
   useFocusReturn();
   const formRef = useScrollToMarkedField(problem);
   const [hasInput, setHasInput] = useState(false);
-  const [isAsking, setIsAsking] = useState(false);
+  const [question, setQuestion] = useState<{ discard: () => void } | null>(null);
+
+  // Back and a reload ask too. A save may itself lead to another page, so it is let through.
+  usePreventRemove(hasInput && !isSubmitting, ({ repeat }) => setQuestion({ discard: repeat }));
 
   /** A second Escape cancels the discard question, so repeated presses lose no input. */
   function askToClose(): void {
-    if (hasInput) setIsAsking(!isAsking);
+    if (hasInput) setQuestion(question ? null : { discard: onClose });
     else onClose();
   }
 
@@ -68,8 +72,8 @@ export function Dialog({
         <Stack gap="md">
           {children}
           <Problem message={problem} />
-          {isAsking ? (
-            <DiscardQuestion onKeep={() => setIsAsking(false)} onDiscard={onClose} />
+          {question ? (
+            <DiscardQuestion onKeep={() => setQuestion(null)} onDiscard={question.discard} />
           ) : (
             <Group justify="flex-end" gap="sm" mt="sm">
               <Button variant="default" onClick={onClose}>
