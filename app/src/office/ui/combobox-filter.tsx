@@ -9,7 +9,7 @@ interface ComboboxFilterProps {
   chosenName: string | undefined;
   onChange: (value: string | undefined) => void;
   /** The search field and the options. They are mounted only while the dropdown is open. */
-  children: (onListChange: () => void) => ReactNode;
+  children: ReactNode;
 }
 
 /** A filter whose choices are searched. */
@@ -58,7 +58,7 @@ export function ComboboxFilter({
           if (key === 'Tab') combobox.closeDropdown();
         }}
       >
-        {children(combobox.resetSelectedOption)}
+        {children}
       </Combobox.Dropdown>
     </Combobox>
   );

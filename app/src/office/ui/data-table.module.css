@@ -40,6 +40,7 @@
   position: relative;
   max-height: max(24rem, 100dvh - 19rem);
   overflow: auto;
+  scroll-padding-top: 2.5rem;
   /* Some systems hide scrollbars, so a shadow says that more columns follow. At the end, it is covered. */
   background:
     linear-gradient(var(--surface) 0 0) right / 1rem 100% no-repeat local,

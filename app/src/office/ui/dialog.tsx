@@ -1,6 +1,7 @@
 import { Button, Group, Modal, Stack, Text } from '@mantine/core';
 import { usePreventRemove } from 'expo-router';
 import { useState, type ReactNode, type SyntheticEvent } from 'react';
+import { BusyButton } from './busy-button.tsx';
 import { useFocusReturn } from './focus.ts';
 import { Problem } from './problem.tsx';
 import { useScrollToMarkedField } from './use-scroll-to-marked-field.ts';
@@ -79,13 +80,13 @@ export function Dialog({
               <Button variant="default" onClick={onClose}>
                 {cancelLabel}
               </Button>
-              <Button
+              <BusyButton
                 type="submit"
                 loading={isSubmitting}
                 bg={isDestructive ? 'var(--red)' : undefined}
               >
                 {submitLabel}
-              </Button>
+              </BusyButton>
             </Group>
           )}
         </Stack>

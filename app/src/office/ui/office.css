@@ -9,6 +9,14 @@ a:focus-visible {
   outline-offset: 2px;
 }
 
+/*
+ * The browser would count a control under a sticky bar as in view. This must not hold while the
+ * focus is in one of those bars, or the page would scroll to get it out from under itself.
+ */
+:root:has(main :focus-visible:not(th *, [data-sticky] *)) {
+  scroll-padding-block: 6.5rem var(--bottom-bars-height, 4rem);
+}
+
 h1 {
   letter-spacing: -0.01em;
 }

@@ -39,7 +39,7 @@ export function PagedTable<Row extends { id: string }>({
   return (
     <div>
       <DataTable {...layout} rows={data.items} isOutdated={isPlaceholderData} />
-      <div className={classes.footer}>
+      <div className={classes.footer} data-sticky>
         <Pager list={list} rowCount={data.items.length} total={total} />
         <ExportMenu list={list} />
       </div>

@@ -22,7 +22,7 @@ export function RecordFilter<Route extends RecordRoute>({
 
   return (
     <ComboboxFilter label={label} chosenName={isSet ? chosenName : undefined} onChange={onChange}>
-      {(onListChange) => <RecordOptions {...source} onListChange={onListChange} />}
+      <RecordOptions {...source} />
     </ComboboxFilter>
   );
 }

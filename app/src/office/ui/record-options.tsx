@@ -3,12 +3,13 @@ import { useDebouncedValue } from '@mantine/hooks';
 import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
 import type { Page } from '@tracking/domain/schemas/page';
 import type { RowOf } from '@tracking/domain/schemas/replies';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { failureOf } from '../../common/api-failure.ts';
 import { useApiQuery } from '../store/use-api-query.ts';
 import classes from './filters.module.css';
 import { OptionsNote } from './options-note.tsx';
 import { MAX_SEARCH_LENGTH, SEARCH_DEBOUNCE_MS } from './search-field.tsx';
+import { useOnlyMatch } from './use-only-match.ts';
 
 const OPTIONS_SHOWN = 8;
 
@@ -26,10 +27,6 @@ export interface RecordSource<Route extends RecordRoute> {
   detailOf: (item: RowOf<Route>) => ReactNode;
 }
 
-interface RecordOptionsProps<Route extends RecordRoute> extends RecordSource<Route> {
-  onListChange: () => void;
-}
-
 /** The inside of a combobox's dropdown: a search field, and the server's first few matches. */
 export function RecordOptions<Route extends RecordRoute>({
   label,
@@ -37,8 +34,7 @@ export function RecordOptions<Route extends RecordRoute>({
   params,
   exceptId,
   detailOf,
-  onListChange,
-}: RecordOptionsProps<Route>): ReactNode {
+}: RecordSource<Route>): ReactNode {
   const [text, setText] = useState('');
   const [q] = useDebouncedValue(text, SEARCH_DEBOUNCE_MS);
   const matches = useApiQuery(route, {
@@ -46,7 +42,8 @@ export function RecordOptions<Route extends RecordRoute>({
     placeholderData: keepPreviousData,
   });
   const items = matches.data?.items.filter(({ id }) => id !== exceptId);
-  useEffect(onListChange, [onListChange, matches.data]);
+  const isUpToDate = q === text && !matches.isPlaceholderData;
+  const handleKey = useOnlyMatch(text, isUpToDate ? items?.map(({ id }) => id) : undefined);
 
   const prompt = `Search ${label.toLowerCase()}s`;
   const note = noteOn(matches, items);
@@ -58,6 +55,7 @@ export function RecordOptions<Route extends RecordRoute>({
         maxLength={MAX_SEARCH_LENGTH}
         value={text}
         onChange={({ target }) => setText(target.value)}
+        onKeyDown={handleKey}
       />
       <Combobox.Options aria-label={`${label}s`}>
         {items?.map((item) => (

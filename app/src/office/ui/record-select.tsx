@@ -83,7 +83,7 @@ export function RecordSelect<Route extends RecordRoute>({
         </InputBase>
       </Combobox.Target>
       <Combobox.Dropdown style={{ overflow: 'hidden auto' }} onKeyDown={handleDropdownKey}>
-        <RecordOptions {...source} onListChange={combobox.resetSelectedOption} />
+        <RecordOptions {...source} />
       </Combobox.Dropdown>
     </Combobox>
   );

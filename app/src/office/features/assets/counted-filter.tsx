@@ -6,13 +6,14 @@ import {
   type ValueCounts,
 } from '@tracking/domain/schemas/value-counts';
 import { matchesSearch, searchTextOf } from '@tracking/domain/search';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { failureOf } from '../../../common/api-failure.ts';
 import { useApiQuery } from '../../store/use-api-query.ts';
 import type { UrlState } from '../../store/use-url-state.ts';
 import { ComboboxFilter } from '../../ui/combobox-filter.tsx';
 import classes from '../../ui/filters.module.css';
 import { OptionsNote } from '../../ui/options-note.tsx';
+import { useOnlyMatch } from '../../ui/use-only-match.ts';
 import type { AssetView } from './asset-view.ts';
 
 const WORDS = {
@@ -44,7 +45,7 @@ export function CountedFilter({ by, urlState: { view, push } }: CountedFilterPro
       chosenName={view[lacks] ? 'None' : view[by]}
       onChange={choose}
     >
-      {(onListChange) => <CountedOptions by={by} view={view} onListChange={onListChange} />}
+      <CountedOptions by={by} view={view} />
     </ComboboxFilter>
   );
 }
@@ -52,17 +53,16 @@ export function CountedFilter({ by, urlState: { view, push } }: CountedFilterPro
 interface CountedOptionsProps {
   by: CountedField;
   view: AssetView;
-  onListChange: () => void;
 }
 
-function CountedOptions({ by, view, onListChange }: CountedOptionsProps): ReactNode {
+function CountedOptions({ by, view }: CountedOptionsProps): ReactNode {
   const [text, setText] = useState('');
   const counts = useApiQuery('/assets/value-counts', { params: { ...view, sort: undefined, by } });
-  useEffect(onListChange, [onListChange, counts.data, text]);
 
   const options = (counts.data?.items ?? [])
     .map(({ value, count }) => ({ value: value ?? NO_VALUE, name: value ?? `No ${by}`, count }))
     .filter(({ name }) => matchesSearch(searchTextOf([name]), text));
+  const handleKey = useOnlyMatch(text, counts.data && options.map(({ value }) => value));
   const prompt = `Search ${WORDS[by].plural}`;
   const note = noteOn(counts, options.length);
 
@@ -73,6 +73,7 @@ function CountedOptions({ by, view, onListChange }: CountedOptionsProps): ReactN
         placeholder={prompt}
         value={text}
         onChange={({ target }) => setText(target.value)}
+        onKeyDown={handleKey}
       />
       <Combobox.Options aria-label={WORDS[by].label} className={classes.longList}>
         {options.map(({ value, name, count }) => (

@@ -1,4 +1,4 @@
-import { Button, Text } from '@mantine/core';
+import { Button } from '@mantine/core';
 import { can } from '@tracking/domain/permissions';
 import type { NamedAsset } from '@tracking/domain/schemas/bulk-assets';
 import { MAX_LABELS_PER_PDF } from '@tracking/domain/schemas/label';
@@ -8,6 +8,7 @@ import { useState, type ReactNode } from 'react';
 import { useIdentity } from '../../store/use-identity.ts';
 import type { PagedList } from '../../store/use-paged-list.ts';
 import type { Selection } from '../../store/use-selection.ts';
+import { SelectionFrame } from '../../ui/selection-frame.tsx';
 import { DeleteAssetsDialog } from '../bulk-assets/delete-assets-dialog.tsx';
 import { EditAssetsDialog } from '../bulk-assets/edit-assets-dialog.tsx';
 import { RestoreAssetsDialog } from '../bulk-assets/restore-assets-dialog.tsx';
@@ -15,7 +16,6 @@ import { SelectAllButton } from '../bulk-assets/select-all-button.tsx';
 import { PrintLabelsButton } from '../labels/print-labels-button.tsx';
 import { NewTaskButton } from '../tasks/ask-buttons.tsx';
 import { MoveAssetsDialog } from './move-assets-dialog.tsx';
-import classes from './selection-bar.module.css';
 
 type Action = 'edit' | 'delete' | 'move' | 'restore';
 
@@ -46,10 +46,9 @@ export function SelectionBar({ selection, list, total, areDeleted }: SelectionBa
   }
 
   return (
-    <section aria-label="Selection" className={classes.bar}>
-      <Text role="status" size="sm" fw={500} px="sm">
-        {count.toLocaleString()} selected{!areDeleted && limitPassedBy(count)}
-      </Text>
+    <SelectionFrame
+      status={`${count.toLocaleString()} selected${areDeleted ? '' : limitPassedBy(count)}`}
+    >
       <SelectAllButton selection={selection} list={list} total={total} />
       <Button variant="default" size="xs" onClick={selection.clear}>
         Clear
@@ -76,7 +75,7 @@ export function SelectionBar({ selection, list, total, areDeleted }: SelectionBa
         </Button>
       )}
       {opened && dialogOf(opened.action, opened.assets)}
-    </section>
+    </SelectionFrame>
   );
 }
 

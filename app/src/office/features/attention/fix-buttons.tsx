@@ -3,6 +3,7 @@ import type { ErrorBody } from '@tracking/domain/schemas/error';
 import { useState, type MouseEvent, type ReactNode } from 'react';
 import type { Api } from '../../store/api.ts';
 import { useSave } from '../../store/use-save.ts';
+import { BusyButton } from '../../ui/busy-button.tsx';
 import { recoverLostFocus } from '../../ui/focus.ts';
 import { Problem } from '../../ui/problem.tsx';
 import classes from './attention.module.css';
@@ -24,7 +25,7 @@ export function OneClickFix({ fix, ...button }: OneClickFixProps): ReactNode {
 
   return (
     <>
-      <Button variant="light" size="xs" {...button} loading={isPending} onClick={press} />
+      <BusyButton variant="light" size="xs" {...button} loading={isPending} onClick={press} />
       <Problem message={failure && explainFailure(failure)} />
     </>
   );

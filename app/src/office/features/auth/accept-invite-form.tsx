@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { Anchor, Button, Checkbox, PasswordInput, Stack, TextInput } from '@mantine/core';
+import { Anchor, Checkbox, PasswordInput, Stack, TextInput } from '@mantine/core';
 import {
   acceptanceSchema,
   NEW_PASSWORD_HINT,
@@ -12,6 +12,7 @@ import { useForm } from 'react-hook-form';
 import { failureOf } from '../../../common/api-failure.ts';
 import { showFailure } from '../../../common/form-errors.ts';
 import { usePublicApi } from '../../store/server.ts';
+import { BusyButton } from '../../ui/busy-button.tsx';
 import { Link } from '../../ui/link.tsx';
 import { PageHeader } from '../../ui/page-header.tsx';
 import { Problem } from '../../ui/problem.tsx';
@@ -87,9 +88,9 @@ export function AcceptInviteForm({ token, invite, onAccepted }: AcceptInviteForm
             {...form.register('leaveOtherCompany')}
           />
         )}
-        <Button type="submit" loading={isSubmitting}>
+        <BusyButton type="submit" loading={isSubmitting}>
           Accept invite
-        </Button>
+        </BusyButton>
         {invite.hasLogin && (
           <Anchor component={Link} href="/forgot-password" size="sm">
             Forgot your password?

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { Anchor, Button, Group, PasswordInput, Stack, TextInput } from '@mantine/core';
+import { Anchor, Group, PasswordInput, Stack, TextInput } from '@mantine/core';
 import {
   NEW_PASSWORD_HINT,
   passwordChangeSchema,
@@ -10,6 +10,7 @@ import { useForm } from 'react-hook-form';
 import { showFailure } from '../../../common/form-errors.ts';
 import { showConfirmation } from '../../store/confirmation.ts';
 import { useSignedIn } from '../../store/signed-in.tsx';
+import { BusyButton } from '../../ui/busy-button.tsx';
 import { Link } from '../../ui/link.tsx';
 import { PageHeader } from '../../ui/page-header.tsx';
 import { Problem } from '../../ui/problem.tsx';
@@ -61,9 +62,9 @@ export default function ChangePasswordPage(): ReactNode {
         />
         <Problem message={errors.root?.message} />
         <Group justify="space-between">
-          <Button type="submit" loading={isSubmitting}>
+          <BusyButton type="submit" loading={isSubmitting}>
             Change password
-          </Button>
+          </BusyButton>
           <Anchor component={Link} href="/forgot-password" size="sm">
             Forgot your password?
           </Anchor>

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { Anchor, Button, Stack, TextInput } from '@mantine/core';
+import { Anchor, Stack, TextInput } from '@mantine/core';
 import {
   resetRequestSchema,
   type ResetRequest,
@@ -9,6 +9,7 @@ import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { showFailure } from '../../../common/form-errors.ts';
 import { usePublicApi } from '../../store/server.ts';
+import { BusyButton } from '../../ui/busy-button.tsx';
 import { CardPage } from '../../ui/card-page.tsx';
 import { Link } from '../../ui/link.tsx';
 import { PageHeader } from '../../ui/page-header.tsx';
@@ -69,9 +70,9 @@ function RequestForm({ onReply }: { onReply: (reply: ResetRequestReply) => void 
           {...form.register('email')}
         />
         <Problem message={errors.root?.message} />
-        <Button type="submit" loading={isSubmitting}>
+        <BusyButton type="submit" loading={isSubmitting}>
           Send link
-        </Button>
+        </BusyButton>
       </Stack>
     </form>
   );

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { Button, PasswordInput, Stack, TextInput } from '@mantine/core';
+import { PasswordInput, Stack, TextInput } from '@mantine/core';
 import {
   NEW_PASSWORD_HINT,
   passwordResetSchema,
@@ -9,6 +9,7 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { showFailure } from '../../../common/form-errors.ts';
 import { usePublicApi } from '../../store/server.ts';
+import { BusyButton } from '../../ui/busy-button.tsx';
 import { PageHeader } from '../../ui/page-header.tsx';
 import { Problem } from '../../ui/problem.tsx';
 
@@ -49,9 +50,9 @@ export function ResetPasswordForm({ token, email, onReset }: ResetPasswordFormPr
           {...form.register('password')}
         />
         <Problem message={errors.root?.message} />
-        <Button type="submit" loading={isSubmitting}>
+        <BusyButton type="submit" loading={isSubmitting}>
           Set password
-        </Button>
+        </BusyButton>
       </Stack>
     </form>
   );

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { Anchor, Button, PasswordInput, Stack, Text, TextInput } from '@mantine/core';
+import { Anchor, PasswordInput, Stack, Text, TextInput } from '@mantine/core';
 import { loginSchema, type Login } from '@tracking/domain/schemas/auth';
 import { Redirect } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -10,6 +10,7 @@ import { showFailure } from '../../../common/form-errors.ts';
 import { usePublicApi } from '../../store/server.ts';
 import { storeSession, useSessionStore } from '../../store/session.ts';
 import { useUrlState } from '../../store/use-url-state.ts';
+import { BusyButton } from '../../ui/busy-button.tsx';
 import { CardPage } from '../../ui/card-page.tsx';
 import { Link } from '../../ui/link.tsx';
 import { PageHeader } from '../../ui/page-header.tsx';
@@ -81,9 +82,9 @@ function SignInForm(): ReactNode {
           {...form.register('password')}
         />
         <Problem message={errors.root?.message} />
-        <Button type="submit" loading={isSubmitting}>
+        <BusyButton type="submit" loading={isSubmitting}>
           Sign in
-        </Button>
+        </BusyButton>
       </Stack>
     </form>
   );

@@ -1,4 +1,3 @@
-import { Button } from '@mantine/core';
 import { useMutation } from '@tanstack/react-query';
 import type { NamedAsset } from '@tracking/domain/schemas/bulk-assets';
 import type { ReactNode } from 'react';
@@ -6,6 +5,7 @@ import { failureOf } from '../../../common/api-failure.ts';
 import { useSignedIn } from '../../store/signed-in.tsx';
 import type { PagedList } from '../../store/use-paged-list.ts';
 import type { Selection } from '../../store/use-selection.ts';
+import { BusyButton } from '../../ui/busy-button.tsx';
 import { Problem } from '../../ui/problem.tsx';
 
 interface SelectAllButtonProps {
@@ -30,9 +30,9 @@ export function SelectAllButton({ selection, list, total }: SelectAllButtonProps
   if (total === undefined || hasAll) return null;
   return (
     <>
-      <Button variant="subtle" size="xs" loading={isPending} onClick={selectAll}>
+      <BusyButton variant="subtle" size="xs" loading={isPending} onClick={selectAll}>
         Select all {total.toLocaleString()}
-      </Button>
+      </BusyButton>
       <Problem message={error ? failureOf(error).message : undefined} />
     </>
   );

@@ -1,4 +1,4 @@
-import { Button, Text, TextInput } from '@mantine/core';
+import { Button, TextInput } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { countOf } from '@tracking/domain/text';
 import { useId, useState, type ReactNode } from 'react';
@@ -7,17 +7,14 @@ import { useApiQuery } from '../../store/use-api-query.ts';
 import { useSave } from '../../store/use-save.ts';
 import type { Selection } from '../../store/use-selection.ts';
 import { Dialog } from '../../ui/dialog.tsx';
-import classes from '../assets/selection-bar.module.css';
+import { SelectionFrame } from '../../ui/selection-frame.tsx';
 
 type SelectedLocations = Pick<Selection<{ id: string }>, 'rows' | 'clear'>;
 
 export function RouteSelectionBar({ selection }: { selection: SelectedLocations }): ReactNode {
   const [isOpen, dialog] = useDisclosure();
   return (
-    <section aria-label="Selection" className={classes.bar}>
-      <Text role="status" size="sm" fw={500} px="sm">
-        {selection.rows.length.toLocaleString()} selected
-      </Text>
+    <SelectionFrame status={`${selection.rows.length.toLocaleString()} selected`}>
       <Button variant="default" size="xs" onClick={selection.clear}>
         Clear
       </Button>
@@ -25,7 +22,7 @@ export function RouteSelectionBar({ selection }: { selection: SelectedLocations 
         Put on a route
       </Button>
       {isOpen && <SetRouteDialog selection={selection} onClose={dialog.close} />}
-    </section>
+    </SelectionFrame>
   );
 }
 

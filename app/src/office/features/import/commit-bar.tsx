@@ -1,8 +1,9 @@
-import { Button, Group, Text } from '@mantine/core';
+import { Group, Text } from '@mantine/core';
 import type { Import, ImportRow } from '@tracking/domain/schemas/import';
 import { countOf } from '@tracking/domain/text';
 import type { ReactNode } from 'react';
 import type { PagedList } from '../../store/use-paged-list.ts';
+import { BusyButton } from '../../ui/busy-button.tsx';
 import { Problem } from '../../ui/problem.tsx';
 import { KINDS } from './kinds.ts';
 import classes from './preview.module.css';
@@ -28,21 +29,21 @@ export function CommitBar({ draft, rows }: CommitBarProps): ReactNode {
   const disabledReason = whyPreviewIsStale(draft, rows) ?? whyNotReady(upload);
 
   return (
-    <div className={classes.commitBar}>
+    <div className={classes.commitBar} data-sticky>
       <Problem message={draft.problem && `That change was not made. ${draft.problem}`} />
       <Problem message={commit.problem} />
       <Group justify="space-between" wrap="nowrap">
         <Text role="status" size="sm">
           {disabledReason ?? describeOutcomes(upload)}
         </Text>
-        <Button
+        <BusyButton
           flex="none"
           disabled={disabledReason !== null}
           loading={commit.isPending}
           onClick={commit.start}
         >
           Import {countOf(storedCountOf(upload), KINDS[upload.kind].noun)}
-        </Button>
+        </BusyButton>
       </Group>
     </div>
   );

@@ -1,7 +1,8 @@
-import { Button, Progress, Stack, Text } from '@mantine/core';
+import { Progress, Stack, Text } from '@mantine/core';
 import type { Import } from '@tracking/domain/schemas/import';
 import { countOf } from '@tracking/domain/text';
 import type { ReactNode } from 'react';
+import { BusyButton } from '../../ui/busy-button.tsx';
 import { Panel } from '../../ui/panel.tsx';
 import { Problem } from '../../ui/problem.tsx';
 import { useCommit } from './use-commit.ts';
@@ -30,9 +31,9 @@ export function ImportProgress({ upload }: { upload: Import }): ReactNode {
         {!isRunning && (
           <>
             <Problem message={commit.problem ?? upload.failure ?? undefined} />
-            <Button loading={commit.isPending} onClick={commit.start}>
+            <BusyButton loading={commit.isPending} onClick={commit.start}>
               Resume the import
-            </Button>
+            </BusyButton>
           </>
         )}
       </Stack>

@@ -6,6 +6,7 @@ import Download from 'lucide-react/icons/download';
 import type { ReactNode } from 'react';
 import { downloadFile } from '../../store/download-file.ts';
 import { useSignedIn } from '../../store/signed-in.tsx';
+import { BusyButton } from '../../ui/busy-button.tsx';
 import { Link } from '../../ui/link.tsx';
 import { Panel } from '../../ui/panel.tsx';
 import { Problem } from '../../ui/problem.tsx';
@@ -66,14 +67,14 @@ function RejectedRows({ upload }: { upload: Import }): ReactNode {
             : 'The download gives each row with its reason. Fix them there, and upload it.'}
         </Text>
         <Group gap="sm">
-          <Button
+          <BusyButton
             variant="default"
             leftSection={<Download size={14} />}
             loading={download.isPending}
             onClick={() => download.mutate()}
           >
             Download rejected rows
-          </Button>
+          </BusyButton>
           <Button component={Link} href={`/import?kind=${upload.kind}`} variant="default">
             Upload the fixed file
           </Button>

@@ -92,6 +92,10 @@
   background: var(--background);
 }
 
+:root:has(.commitBar) {
+  --bottom-bars-height: 10rem;
+}
+
 @media (width < 62em) {
   .topic {
     grid-template-columns: minmax(0, 1fr);

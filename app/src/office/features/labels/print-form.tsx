@@ -1,5 +1,6 @@
-import { Button, Group, Stack, Text } from '@mantine/core';
+import { Group, Stack, Text } from '@mantine/core';
 import type { ReactNode, SyntheticEvent } from 'react';
+import { BusyButton } from '../../ui/busy-button.tsx';
 import { Problem } from '../../ui/problem.tsx';
 
 interface PrintFormProps {
@@ -33,9 +34,9 @@ export function PrintForm({
         {children}
         <Problem message={problem} />
         <Group>
-          <Button type="submit" loading={isSubmitting}>
+          <BusyButton type="submit" loading={isSubmitting}>
             {submitLabel}
-          </Button>
+          </BusyButton>
         </Group>
       </Stack>
     </form>

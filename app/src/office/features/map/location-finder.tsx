@@ -51,11 +51,7 @@ export function LocationFinder({
         </Button>
       </Combobox.Target>
       <Combobox.Dropdown>
-        <RecordOptions
-          {...LOCATION_SOURCE}
-          params={{ active: true, lacksPin }}
-          onListChange={combobox.resetSelectedOption}
-        />
+        <RecordOptions {...LOCATION_SOURCE} params={{ active: true, lacksPin }} />
       </Combobox.Dropdown>
     </Combobox>
   );

@@ -13,6 +13,7 @@ import { failureOf } from '../../../common/api-failure.ts';
 import { useApiQuery } from '../../store/use-api-query.ts';
 import { useIdentity } from '../../store/use-identity.ts';
 import { useSave } from '../../store/use-save.ts';
+import { BusyButton } from '../../ui/busy-button.tsx';
 import { placeName } from '../../ui/place-name.ts';
 import { Problem } from '../../ui/problem.tsx';
 import { PinEffects, usePinPreview } from '../locations/pin-preview.tsx';
@@ -134,14 +135,14 @@ export function PinEditor({
           <Button variant="default" size="xs" onClick={onClose}>
             Cancel
           </Button>
-          <Button
+          <BusyButton
             type="submit"
             size="xs"
             autoFocus={point !== null}
             loading={save.isPending || preview.isLoading}
           >
             {preview.error ? 'Retry' : 'Save pin'}
-          </Button>
+          </BusyButton>
         </Group>
       </Stack>
     </MapCard>

@@ -1,4 +1,4 @@
-import { Button, Group, Text } from '@mantine/core';
+import { Group, Text } from '@mantine/core';
 import { formatMoney } from '@tracking/domain/money';
 import { can } from '@tracking/domain/permissions';
 import type { AccountKpis } from '@tracking/domain/schemas/kpis';
@@ -8,6 +8,7 @@ import type { Api } from '../../store/api.ts';
 import { useApiQuery } from '../../store/use-api-query.ts';
 import { useIdentity } from '../../store/use-identity.ts';
 import { useSave } from '../../store/use-save.ts';
+import { BusyButton } from '../../ui/busy-button.tsx';
 import { recoverLostFocus } from '../../ui/focus.ts';
 import { Notice } from '../../ui/notice.tsx';
 import { Problem } from '../../ui/problem.tsx';
@@ -74,9 +75,9 @@ function StopKeepingButton({ account }: { account: AccountKpis }): ReactNode {
 
   return (
     <>
-      <Button variant="default" size="xs" loading={isPending} onClick={() => run(stopKeeping)}>
+      <BusyButton variant="default" size="xs" loading={isPending} onClick={() => run(stopKeeping)}>
         Stop keeping
-      </Button>
+      </BusyButton>
       <Problem message={failure?.message} />
     </>
   );

@@ -1,5 +1,4 @@
 import {
-  Button,
   Group,
   NativeSelect,
   Stack,
@@ -18,6 +17,7 @@ import { useSignedIn } from '../../store/signed-in.tsx';
 import { useApiQuery } from '../../store/use-api-query.ts';
 import { useAnnounceSaved } from '../../store/use-save.ts';
 import { AskBeforeLeaving } from '../../ui/ask-before-leaving.tsx';
+import { BusyButton } from '../../ui/busy-button.tsx';
 import { Problem } from '../../ui/problem.tsx';
 import { Failed, Loading } from '../../ui/states.tsx';
 import { useScrollToMarkedField } from '../../ui/use-scroll-to-marked-field.ts';
@@ -161,9 +161,9 @@ function SettingsForm({ settings }: { settings: Settings }): ReactNode {
       <Stack gap="md" py="lg">
         <Problem message={errors.root?.message} />
         <Group gap="md">
-          <Button type="submit" loading={isSubmitting}>
+          <BusyButton type="submit" loading={isSubmitting}>
             Save settings
-          </Button>
+          </BusyButton>
           {isDirty && (
             <Text size="sm" c="dimmed">
               Your changes are not saved yet.

@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { failureOf } from '../../../common/api-failure.ts';
 import { useSignedIn } from '../../store/signed-in.tsx';
 import type { Selection } from '../../store/use-selection.ts';
+import { BusyButton } from '../../ui/busy-button.tsx';
 import { Problem } from '../../ui/problem.tsx';
 import { ClearRatesDialog, SetRatesDialog } from './rate-dialogs.tsx';
 
@@ -64,9 +65,9 @@ export function RateActions({ filter, total = 0, selection }: RateActionsProps):
           </>
         )}
         {count < total && (
-          <Button size="xs" variant="subtle" loading={allMatches.isPending} onClick={selectAll}>
+          <BusyButton size="xs" variant="subtle" loading={allMatches.isPending} onClick={selectAll}>
             Select all {total.toLocaleString()}
-          </Button>
+          </BusyButton>
         )}
       </Group>
       {allMatches.error && <Problem message={failureOf(allMatches.error).message} />}

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useApiQuery } from '../../store/use-api-query.ts';
 import { useIdentity } from '../../store/use-identity.ts';
 import { useSave } from '../../store/use-save.ts';
+import { BusyButton } from '../../ui/busy-button.tsx';
 import { CompanyTime } from '../../ui/company-time.tsx';
 import { Link } from '../../ui/link.tsx';
 import { Problem } from '../../ui/problem.tsx';
@@ -43,9 +44,9 @@ export function RestoreBanner({ onDismissed }: { onDismissed: () => void }): Rea
           <Button component={Link} href="/users" variant="default">
             Check users
           </Button>
-          <Button variant="default" loading={save.isPending} onClick={dismiss}>
+          <BusyButton variant="default" loading={save.isPending} onClick={dismiss}>
             Dismiss notice
-          </Button>
+          </BusyButton>
         </Group>
       </Stack>
     </section>

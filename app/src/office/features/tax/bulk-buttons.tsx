@@ -1,6 +1,7 @@
-import { Button, Text } from '@mantine/core';
+import { Button } from '@mantine/core';
 import type { ReactNode } from 'react';
-import barClasses from '../assets/selection-bar.module.css';
+import { BusyButton } from '../../ui/busy-button.tsx';
+import { SelectionFrame } from '../../ui/selection-frame.tsx';
 import type { BulkChoice } from './use-bulk-choice.ts';
 import { useCanChange } from './use-can-change.ts';
 
@@ -22,21 +23,18 @@ export function BulkButtons<Row>({
 
   return (
     <div data-screen-only>
-      <Button variant="default" size="xs" loading={isLoading} onClick={() => choose('all')}>
+      <BusyButton variant="default" size="xs" loading={isLoading} onClick={() => choose('all')}>
         {allLabel}
-      </Button>
+      </BusyButton>
       {count > 0 && (
-        <section aria-label="Selection" className={barClasses.bar}>
-          <Text role="status" size="sm" fw={500} px="sm">
-            {count.toLocaleString()} selected
-          </Text>
+        <SelectionFrame status={`${count.toLocaleString()} selected`}>
           <Button variant="default" size="xs" onClick={selection.clear}>
             Clear
           </Button>
           <Button size="xs" onClick={() => choose(selection.rows)}>
             {selectedLabel}
           </Button>
-        </section>
+        </SelectionFrame>
       )}
     </div>
   );

@@ -1,6 +1,6 @@
-import { Button } from '@mantine/core';
 import Printer from 'lucide-react/icons/printer';
 import type { ReactNode } from 'react';
+import { BusyButton } from '../../ui/busy-button.tsx';
 
 export function PrintButton({
   isLoading,
@@ -10,7 +10,7 @@ export function PrintButton({
   onClick: () => void;
 }): ReactNode {
   return (
-    <Button
+    <BusyButton
       variant="default"
       size="xs"
       leftSection={<Printer size={13} />}
@@ -18,6 +18,6 @@ export function PrintButton({
       onClick={onClick}
     >
       Print
-    </Button>
+    </BusyButton>
   );
 }

@@ -1,4 +1,3 @@
-import { Button } from '@mantine/core';
 import { useMutation } from '@tanstack/react-query';
 import { exportFileName, TAX_REPORT_TITLE } from '@tracking/domain/schemas/export';
 import Download from 'lucide-react/icons/download';
@@ -7,6 +6,7 @@ import { failureOf } from '../../../common/api-failure.ts';
 import { showConfirmation } from '../../store/confirmation.ts';
 import { downloadFile } from '../../store/download-file.ts';
 import { useSignedIn } from '../../store/signed-in.tsx';
+import { BusyButton } from '../../ui/busy-button.tsx';
 import { Problem } from '../../ui/problem.tsx';
 import { useListingDate } from './tax-view.ts';
 
@@ -23,13 +23,13 @@ export function WorkbookButton({ year }: { year: number }): ReactNode {
 
   return (
     <>
-      <Button
+      <BusyButton
         leftSection={<Download size={14} />}
         loading={download.isPending}
         onClick={() => download.mutate()}
       >
         Download workbook
-      </Button>
+      </BusyButton>
       {download.error && (
         <Problem message={`Nothing was downloaded. ${failureOf(download.error).message}`} />
       )}

@@ -1,6 +1,7 @@
-import { Button, Loader, Stack, Text } from '@mantine/core';
+import { Loader, Stack, Text } from '@mantine/core';
 import type { Import } from '@tracking/domain/schemas/import';
 import type { ReactNode } from 'react';
+import { BusyButton } from '../../../ui/busy-button.tsx';
 import { Panel } from '../../../ui/panel.tsx';
 import { Problem } from '../../../ui/problem.tsx';
 import { describeProgress } from './undo-words.ts';
@@ -22,9 +23,9 @@ export function UndoProgress({ upload }: { upload: Import }): ReactNode {
       <Stack gap="md" align="flex-start">
         <Text size="sm">{describeProgress(upload)} It can go on from there.</Text>
         <Problem message={undo.problem ?? upload.failure ?? undefined} />
-        <Button loading={undo.isPending} onClick={undo.start}>
+        <BusyButton loading={undo.isPending} onClick={undo.start}>
           Resume the undo
-        </Button>
+        </BusyButton>
       </Stack>
     </Panel>
   );

@@ -28,3 +28,33 @@
     text-align: center;
   }
 }
+
+:root:has(.bar) {
+  --bottom-bars-height: 8rem;
+}
+
+@media (width < 62em) {
+  :root:has(.bar) {
+    --bottom-bars-height: 14rem;
+  }
+}
+
+/* Room to scroll the last rows out from under it. */
+main:has(.bar) {
+  padding-bottom: var(--bottom-bars-height);
+}
+
+.hint {
+  display: none;
+  position: absolute;
+  bottom: calc(100% + 4px);
+  padding: 2px var(--mantine-spacing-sm);
+  border-radius: var(--mantine-radius-sm);
+  background: var(--text);
+  color: var(--surface);
+  font-size: var(--mantine-font-size-xs);
+}
+
+:root:has(table [type='checkbox']:focus-visible) .hint {
+  display: block;
+}
