@@ -1,5 +1,6 @@
-import { Burger, Button, Drawer } from '@mantine/core';
+import { ActionIcon, Button, Drawer } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
+import MenuIcon from 'lucide-react/icons/menu';
 import { useRef, type ReactNode } from 'react';
 import { FindBox } from './find-box.tsx';
 import { LoadFailureBanner } from './load-failure-banner.tsx';
@@ -36,7 +37,17 @@ export function Shell({ children }: { children: ReactNode }): ReactNode {
 
       <div className={classes.content}>
         <header className={classes.topBar}>
-          <Burger aria-label="Open the menu" size="sm" hiddenFrom="sm" onClick={drawer.open} />
+          <ActionIcon
+            aria-label="Open the menu"
+            variant="subtle"
+            color="var(--text)"
+            size={48}
+            mx={-12}
+            hiddenFrom="sm"
+            onClick={drawer.open}
+          >
+            <MenuIcon size={22} />
+          </ActionIcon>
           <FindBox />
           <MemberMenu />
         </header>
