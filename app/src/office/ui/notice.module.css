@@ -19,6 +19,27 @@
   text-underline-offset: 3px;
 }
 
+.notice[data-quiet='true'] {
+  background: var(--background);
+}
+
+.notice[data-quiet='true'] > svg {
+  color: var(--text-muted);
+}
+
+.notices {
+  border-radius: var(--mantine-radius-sm);
+  background: var(--yellow-soft);
+}
+
+.notices:empty {
+  display: none;
+}
+
+.notices .notice + .notice {
+  padding-top: 0;
+}
+
 @media print {
   .notice {
     padding-block: 0;

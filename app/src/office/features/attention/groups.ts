@@ -37,7 +37,7 @@ export const GROUPS: InboxGroup[] = [
     slug: 'missing',
     title: 'Not found and long overdue',
     explanation:
-      'Not found on a visit, or unscanned for over twice the interval. Reassigning corrects the record, but the asset stays red until it is scanned.',
+      'Not found on a visit, or unscanned for more than twice the scan interval. Reassigning corrects the record, but the asset stays red until it is scanned.',
     Table: MissingTable,
   },
   {
@@ -45,7 +45,7 @@ export const GROUPS: InboxGroup[] = [
     slug: 'unconfirmed',
     title: 'Unconfirmed',
     explanation:
-      'The last scan had no position or a poor one, or the location has no pin to compare it with. A new scan on site, with a good position, confirms it.',
+      'The last scan had no GPS position or a poor one, or the location has no pin to compare it with. A new scan on site, with a good position, confirms it.',
     Table: UnconfirmedTable,
   },
   {

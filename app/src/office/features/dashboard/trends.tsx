@@ -14,6 +14,7 @@ import { QuietLink } from '../../ui/record-links.tsx';
 import { Failed } from '../../ui/states.tsx';
 
 const CHART_HEIGHT = 110;
+const LOW_PERCENT = 90;
 
 export function Trends(): ReactNode {
   const { currency } = useIdentity().company;
@@ -45,6 +46,7 @@ export function Trends(): ReactNode {
             valueOf={(day) => percentOf(day.greenCount, day.assetCount)}
             formatValue={formatPercent}
             formatTick={formatPercent}
+            suggestedMin={LOW_PERCENT}
           />
           <Trend
             title="Working ratio"
@@ -53,6 +55,7 @@ export function Trends(): ReactNode {
             valueOf={(day) => percentOf(day.workingCount, day.assetCount)}
             formatValue={formatPercent}
             formatTick={formatPercent}
+            suggestedMin={LOW_PERCENT}
           />
         </SimpleGrid>
       )}
@@ -68,9 +71,10 @@ interface TrendProps {
   valueOf: (day: DailySnapshot) => number;
   formatValue: (value: number) => string;
   formatTick: (value: number) => string;
+  suggestedMin?: number;
 }
 
-function Trend({ title, href, days, valueOf, formatValue, formatTick }: TrendProps): ReactNode {
+function Trend({ title, href, days, valueOf, formatValue, ...axis }: TrendProps): ReactNode {
   const points = days.map((snapshot) => ({ day: snapshot.day, value: valueOf(snapshot) }));
   const first = points.at(0);
   const last = points.at(-1);
@@ -91,7 +95,7 @@ function Trend({ title, href, days, valueOf, formatValue, formatTick }: TrendPro
             summary={`Line chart: ${title} went from ${change}.`}
             points={points}
             formatValue={formatValue}
-            formatTick={formatTick}
+            {...axis}
           />
         </Suspense>
       </Box>

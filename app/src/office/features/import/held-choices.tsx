@@ -33,7 +33,7 @@ export function HeldChoices({ draft }: { draft: Draft }): ReactNode {
     <Topic title="Held back">
       <Stack gap="sm">
         <Text size="sm" c="dimmed">
-          Your records may know better than these rows, so they are not imported unless you tick
+          Your records may know better than these rows, so they are not imported unless you check
           them, here or one by one below.
         </Text>
         {draft.upload.holds.map((hold) => (

@@ -67,7 +67,7 @@ function MachinesAtLocation({ locationId, choice, onChange }: MachineFieldsProps
   return (
     <Checkbox.Group
       label="Machines"
-      description="Tick none to ask for a number of them instead."
+      description="Select none to ask for a number of them instead."
       value={choice.assetIds}
       onChange={(assetIds) => onChange({ ...choice, assetIds })}
     >

@@ -64,7 +64,7 @@ function OpeningGap({ report }: { report: TaxReport }): ReactNode {
   const gapCents = totals.openingCents - filed.bookValueCents;
 
   return (
-    <Notice>
+    <Notice isQuiet>
       {filed.year} was filed with a closing book value of <Money cents={filed.bookValueCents} />.
       Corrections make this year open <Money cents={Math.abs(gapCents)} />{' '}
       {gapCents > 0 ? 'higher' : 'lower'}, at <Money cents={totals.openingCents} />.{' '}

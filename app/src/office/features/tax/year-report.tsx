@@ -3,6 +3,7 @@ import type { ComponentType, ReactNode } from 'react';
 import { useUrlState } from '../../store/use-url-state.ts';
 import { lazyPart } from '../../ui/lazy-part.tsx';
 import { LinkTabs } from '../../ui/link-tabs.tsx';
+import { Notices } from '../../ui/notice.tsx';
 import { Loading } from '../../ui/states.tsx';
 import { BalanceStatement } from './balance-statement.tsx';
 import { DepreciationList } from './depreciation-list.tsx';
@@ -54,10 +55,12 @@ export function YearReport({ report }: { report: TaxReport }): ReactNode {
 
   return (
     <>
-      {report.filing && <DifferencesNotice year={report.year} />}
-      <UnsettledNotice year={report.year} />
-      <MissingNotice report={report} />
       {report.totals.assetCount > 0 && <TaxFigures report={report} />}
+      <Notices>
+        {report.filing && <DifferencesNotice year={report.year} />}
+        <UnsettledNotice year={report.year} />
+        <MissingNotice report={report} />
+      </Notices>
       <div data-screen-only>
         <LinkTabs label="Parts of the report" tabs={tabs} />
       </div>

@@ -26,7 +26,7 @@ const TECHNICIAN: Role = {
 
 const EDITOR: Role = {
   name: ROLE_NAMES.editor,
-  description: 'Also see costs, and keep the records right, as far as ticked',
+  description: 'Also see costs, and keep the records right, as far as checked',
   grants: { ...NO_GRANTS, canEdit: true, canAddLocations: true, canModifyAssets: true },
 };
 

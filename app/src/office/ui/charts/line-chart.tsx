@@ -22,6 +22,8 @@ interface LineChartProps {
   points: { day: CalendarDate; value: number }[];
   formatValue: (value: number) => string;
   formatTick: (value: number) => string;
+  /** The axis reaches at least this low, so that a small wobble looks small. */
+  suggestedMin?: number;
 }
 
 export function LineChart(props: LineChartProps): ReactNode {
@@ -31,7 +33,7 @@ export function LineChart(props: LineChartProps): ReactNode {
 }
 
 function configurationOf(
-  { points, formatValue, formatTick }: LineChartProps,
+  { points, formatValue, formatTick, suggestedMin }: LineChartProps,
   palette: Palette,
 ): ChartConfiguration {
   const data = points.map(({ day, value }) => ({ x: Date.parse(day), y: value }));
@@ -59,7 +61,7 @@ function configurationOf(
       interaction: { mode: 'nearest', axis: 'x', intersect: false },
       scales: {
         x: { type: 'linear', display: false, bounds: 'data' },
-        y: valueAxis(palette, formatTick),
+        y: { ...valueAxis(palette, formatTick), suggestedMin },
       },
       plugins: {
         tooltip: {
