@@ -80,20 +80,31 @@ function whereOf({ place, spot, offSiteM }: Sighting, unit: DistanceUnit): React
   );
 }
 
+interface HeldValueProps {
+  held: AccountToReview | ReviewTally;
+  isHeadline?: boolean;
+}
+
 /** The value of the assets that one or more accounts hold. */
-export function HeldValue({ held }: { held: AccountToReview | ReviewTally }): ReactNode {
+export function HeldValue({ held, isHeadline }: HeldValueProps): ReactNode {
   if (held.assetCount === 0) return <Muted>No equipment</Muted>;
-  return <TallyValue tally={{ ...held, count: held.assetCount }} />;
+  return <TallyValue tally={{ ...held, count: held.assetCount }} isHeadline={isHeadline} />;
 }
 
 /** A total value, and how many of its assets have no cost. */
-export function TallyValue({ tally }: { tally: Tally }): ReactNode {
+export function TallyValue({
+  tally,
+  isHeadline,
+}: {
+  tally: Tally;
+  isHeadline?: boolean;
+}): ReactNode {
   const { count, valueCents, unknownCostCount } = tally;
   if (unknownCostCount === count) return <Muted>Value unknown</Muted>;
 
   return (
     <div>
-      <Money cents={valueCents} />
+      <Money cents={valueCents} isHeadline={isHeadline} />
       {unknownCostCount > 0 && (
         <Text size="xs" c="dimmed">
           {unknownCostCount.toLocaleString()} without a cost

@@ -47,6 +47,6 @@ function Figures({ tally }: { tally: AttentionSummary[AttentionGroup] }): ReactN
 }
 
 function valueOf(tally: AttentionSummary[AttentionGroup]): ReactNode {
-  if ('keptCount' in tally) return <HeldValue held={tally} />;
-  return 'valueCents' in tally && <TallyValue tally={tally} />;
+  if ('keptCount' in tally) return <HeldValue held={tally} isHeadline />;
+  return 'valueCents' in tally && <TallyValue tally={tally} isHeadline />;
 }

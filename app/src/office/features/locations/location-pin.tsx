@@ -1,7 +1,6 @@
 import { Anchor, Stack, Text } from '@mantine/core';
 import { formatDistance, metersBetween, pointOf, type Point } from '@tracking/domain/distance';
 import { can } from '@tracking/domain/permissions';
-import { formatPin } from '@tracking/domain/pin-text';
 import { describePinSource } from '@tracking/domain/pin-words';
 import type { NamedLocation } from '@tracking/domain/schemas/location';
 import type { PinChange } from '@tracking/domain/schemas/pin';
@@ -35,14 +34,9 @@ function PresentPin({ location, pin }: { location: NamedLocation; pin: Point }):
   const change = location.lastPinChange;
   return (
     <div>
-      <div>
-        <Anchor component={Link} href={hrefOf('/map', { locationId: location.id })} inherit mr="sm">
-          Show on the map
-        </Anchor>{' '}
-        <Text span inherit c="dimmed" display="inline-block">
-          {formatPin(pin)}
-        </Text>
-      </div>
+      <Anchor component={Link} href={hrefOf('/map', { locationId: location.id })} inherit>
+        Show on the map
+      </Anchor>
       <Text inherit c="dimmed">
         {describePinSource(change)}
         {change && (
