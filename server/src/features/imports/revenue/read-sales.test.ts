@@ -218,6 +218,12 @@ test('a refund with no sign is subtracted, also beside credit memos that have on
   expect(sums).toEqual({ 'Elm 2026-10': -35 });
 });
 
+test('a customer on credit terms keeps the sign of its months', async () => {
+  const { sums } = await read(['Customer,Type,Oct 2026', 'Elm,Credit,100']);
+
+  expect(sums).toEqual({ 'Elm 2026-10': 100 });
+});
+
 test("a contact's expenses are left out of its months", async () => {
   const { sums } = await read(['Contact,Type,Oct 2026', 'Elm,Income,100', 'Elm,Expense,7']);
 

@@ -22,7 +22,8 @@ export function sortTransactions(list: OpenList, lines: SalesLine[], currency: s
   const sales = lines.filter(({ role }) => role === 'sale');
   ignoreOthers(list, sales);
   countInvoicesOnce(list, sales);
-  subtractCredits(list, sales);
+  // Beside columns of months, the type "Credit" is a customer's terms, and sums have their signs.
+  if (!list.fields.includes('monthCents')) subtractCredits(list, sales);
   checkCurrencies(list, sales, currency);
 }
 
