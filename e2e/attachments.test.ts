@@ -75,3 +75,13 @@ test("a location's photo is removed after a question", async ({ page }) => {
   await expect(page.getByText('Removed Door.jpg')).toBeVisible();
   await expect(filesPanel(page).getByRole('listitem')).toHaveCount(0);
 });
+
+test('a bookkeeper sees an asset’s photos, and is not offered to add any', async ({ page }) => {
+  const { admin, asset } = await companyWithOneAsset();
+  await attach(admin, { assetId: asset.id });
+
+  await openAssetAs(page, await admin.addMember({ canViewReports: true }), asset);
+
+  await expect(filesPanel(page)).toBeVisible();
+  await expect(button(page, 'Add photos')).toHaveCount(0);
+});

@@ -83,3 +83,12 @@ test('axe finds nothing on the Export menu', async ({ page }) => {
 
   expect(await axeFindings(page)).toEqual([]);
 });
+
+test('the accounts also export their revenue by month', async ({ page }) => {
+  const { admin } = await companyWithEachLight();
+  await openAs(page, admin, '/accounts');
+
+  const download = await exportAs(page, 'Revenue by month: CSV file');
+
+  expect(download.suggestedFilename()).toMatch(/^revenue-by-month-/);
+});

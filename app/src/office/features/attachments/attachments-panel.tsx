@@ -1,5 +1,6 @@
 import { FileButton, Stack, Text, Title } from '@mantine/core';
 import { canAddDocument, canAddPhoto } from '@tracking/domain/attachment-access';
+import { kindOfRole } from '@tracking/domain/member-words';
 import { ATTACHMENT_TYPES, type AttachmentOwner } from '@tracking/domain/schemas/attachment';
 import { useRef, useState, type DragEvent, type ReactNode } from 'react';
 import { failureOf } from '../../../common/api-failure.ts';
@@ -21,6 +22,8 @@ export function AttachmentsPanel({ owner }: { owner: AttachmentOwner }): ReactNo
   const { add, isAdding, problems } = useAddFiles(owner);
   const [isOver, setIsOver] = useState(false);
   const resetPicker = useRef<() => void>(null);
+  // Any member may send a photo with a scan, but the office offers a bookkeeper no change.
+  const mayAdd = canAddPhoto(member, owner) && kindOfRole(member) !== 'bookkeeper';
   const takesPdfs = canAddDocument(member, owner);
   // A service record's panel opens over its asset's, and must not have the same name.
   const title = owner.serviceRecordId ? 'Service photos and documents' : 'Photos and documents';
@@ -33,17 +36,17 @@ export function AttachmentsPanel({ owner }: { owner: AttachmentOwner }): ReactNo
 
   function hover(event: DragEvent): void {
     event.preventDefault();
-    setIsOver(true);
+    setIsOver(mayAdd);
   }
 
   function drop(event: DragEvent): void {
     event.preventDefault();
     setIsOver(false);
-    add([...event.dataTransfer.files]);
+    if (mayAdd) add([...event.dataTransfer.files]);
   }
 
   const addLabel = takesPdfs ? 'Add photos or PDFs' : 'Add photos';
-  const addButton = canAddPhoto(member, owner) && (
+  const addButton = mayAdd && (
     <FileButton
       multiple
       disabled={isAdding}
