@@ -23,6 +23,7 @@ async function previewReport(page: Page) {
 }
 
 async function settleNamesAndImport(page: Page) {
+  await page.getByLabel('The rows are right: import them').check();
   await button(page, 'Same as Pike Bakery').click();
   await page.getByLabel('Ignore them, in later files too').check();
   await commit(page, '2 months');
