@@ -38,10 +38,7 @@ interface ChangedMove {
  * Stores scans that the company does not have yet, and applies them to their assets. Gives the ids
  * of the assets that worked until now, and no longer do.
  */
-export async function recordScans(
-  write: Write,
-  newScans: NewScan[],
-): Promise<string[]> {
+export async function recordScans(write: Write, newScans: NewScan[]): Promise<string[]> {
   const { scans, assets } = await resolveAfterMerges(write, newScans);
   const assetScans = scans.filter(hasAsset);
   const unknownTags = scans.filter((scan) => !hasAsset(scan));

@@ -23,13 +23,14 @@ export async function readTasks(scope: CompanyScope, ids: string[]): Promise<Tas
     ])
     .where('companyId', '=', companyId)
     .where('id', '=', anyOf(ids))
-    .orderBy(sql`array_position(${ids}::uuid[], id)`)
     .execute();
   const machinesByTask = await readMachines(scope, ids);
   const workByTask = await readWork(scope, ids);
   const failures = await readLastFailures(scope, ids);
 
-  return tasks.map((task) => {
+  const tasksById = new Map(tasks.map((task) => [task.id, task]));
+  const inOrder = ids.flatMap((id) => tasksById.get(id) ?? []);
+  return inOrder.map((task) => {
     const machines = machinesByTask.get(task.id) ?? [];
     const work = workByTask.get(task.id) ?? [];
     return {
