@@ -49,12 +49,13 @@ export async function removeFigures(write: Write, keys: FigureKey[]): Promise<vo
 
 /** From here on the month is every account's, and imported figures in it count. */
 export async function storeImportedMonth(write: Write, month: Month): Promise<void> {
-  await write.db
+  const added = await write.db
     .insertInto('importedMonths')
     .values({ companyId: write.companyId, month })
     .onConflict((conflict) => conflict.doNothing())
-    .execute();
-  await markDue(write, accountsWithFigures(write));
+    .returning('month')
+    .executeTakeFirst();
+  if (added) await markDue(write, allAccounts(write));
 }
 
 export async function removeImportedMonth(write: Write, month: Month): Promise<void> {
@@ -63,16 +64,20 @@ export async function removeImportedMonth(write: Write, month: Month): Promise<v
     .where('companyId', '=', write.companyId)
     .where('month', '=', month)
     .execute();
-  await markDue(write, accountsWithFigures(write));
+  await markDue(write, allAccounts(write));
 }
 
 async function markDue(write: Write, accountIds: RawBuilder<unknown>): Promise<void> {
+  const today = dateIn(write.company.timeZone, write.now);
+  // After an import's first month nearly all are due, and a conflict would still lock each row.
+  const dueAlready = sql`
+    select account_id from revenue_refreshes
+    where company_id = ${write.companyId} and due_on <= ${today}
+  `;
   await sql`
     insert into revenue_refreshes (company_id, account_id, due_on)
-    select ${write.companyId}, id, ${dateIn(write.company.timeZone, write.now)}
-    from (${accountIds}) as due (id)
+    select ${write.companyId}, id, ${today} from (${accountIds} except ${dueAlready}) as due (id)
     on conflict (company_id, account_id) do update set due_on = excluded.due_on
-    where revenue_refreshes.due_on > excluded.due_on
   `.execute(write.db);
 }
 
@@ -81,6 +86,6 @@ function accountsOf(keys: FigureKey[]): RawBuilder<unknown> {
   return sql`select unnest(${[...ids]}::uuid[])`;
 }
 
-function accountsWithFigures({ companyId }: Write): RawBuilder<unknown> {
-  return sql`select distinct account_id from revenue_figures where company_id = ${companyId}`;
+function allAccounts({ companyId }: Write): RawBuilder<unknown> {
+  return sql`select id from accounts where company_id = ${companyId}`;
 }
