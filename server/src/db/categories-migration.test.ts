@@ -9,6 +9,7 @@ import { findDifferingAssets } from '../features/tax/find-differing.ts';
 import { openDatabase } from './database.ts';
 import { migrate } from './migrate.ts';
 import { getCompany } from './read-company.ts';
+import { readSnapshot } from './snapshot.ts';
 
 const SPELLINGS = { STRAY: 'bean  to cup', VAGUE: 'Bean to cup', ROUGH: 'Bean to cup' };
 
@@ -33,7 +34,9 @@ const company = await getCompany(db, companyId);
 const comparison = { filed: filedBooks(db, company, 2024), now: currentBooks(db, company, 2024) };
 
 test("the first release's spellings become one category, named by the commonest", async () => {
-  const { categories } = await addUpBooks(comparison.now);
+  const { categories } = await readSnapshot(db, (snapshot) =>
+    addUpBooks(currentBooks(snapshot, company, 2024)),
+  );
 
   expect(await listCategories({ db, companyId })).toMatchObject([{ name: 'Bean to cup' }]);
   expect(categories).toMatchObject([
@@ -43,7 +46,9 @@ test("the first release's spellings become one category, named by the commonest"
 });
 
 test('a filed year keeps the spellings that it filed', async () => {
-  const { categories } = await addUpBooks(comparison.filed);
+  const { categories } = await readSnapshot(db, (snapshot) =>
+    addUpBooks(filedBooks(snapshot, company, 2024)),
+  );
 
   expect(categories.map(({ category }) => category)).toContain('bean  to cup');
 });

@@ -4,6 +4,7 @@ import type { BookTotals, BookValue, TaxReport } from '@tracking/domain/schemas/
 import { yearOf, type CalendarDate } from '@tracking/domain/time';
 import { compareNames } from '@tracking/domain/sort-order';
 import type { Database } from '../../db/database.ts';
+import { readInBatches } from '../../db/read-in-batches.ts';
 import { currentBooks, type Books, type HeldAsset } from './books.ts';
 import { sumFields } from './sum-fields.ts';
 
@@ -32,13 +33,15 @@ const ZERO_TOTALS: BookTotals = {
 };
 
 export async function addUpBooks(books: Books): Promise<Pick<TaxReport, 'totals' | 'categories'>> {
-  const assets = await books.held.select(['category', ...FIGURES]).execute();
+  const assets = books.held.select(['category', ...FIGURES]);
 
   const byCategory = new Map<string | null, BookTotals>();
-  for (const asset of assets) {
-    const totals = byCategory.get(asset.category) ?? { ...ZERO_TOTALS };
-    byCategory.set(asset.category, totals);
-    addAsset(totals, asset, books.year);
+  for await (const batch of readInBatches(books.db, assets)) {
+    for (const asset of batch) {
+      const totals = byCategory.get(asset.category) ?? { ...ZERO_TOTALS };
+      byCategory.set(asset.category, totals);
+      addAsset(totals, asset, books.year);
+    }
   }
 
   const categories = [...byCategory].map(([category, totals]) => ({ category, ...totals }));
@@ -51,13 +54,15 @@ export async function getBookValue(
   today: CalendarDate,
 ): Promise<BookValue> {
   const { held } = currentBooks(db, company, yearOf(today));
-  const assets = await held.select(FIGURES).where('disposedOn', 'is', null).execute();
+  const assets = held.select(FIGURES).where('disposedOn', 'is', null);
 
   const total = { bookValueCents: 0, assetCount: 0, lackingCount: 0 };
-  for (const asset of assets) {
-    total.assetCount += 1;
-    if (isDepreciable(asset)) total.bookValueCents += bookValueOn(asset, today);
-    else total.lackingCount += 1;
+  for await (const batch of readInBatches(db, assets)) {
+    for (const asset of batch) {
+      total.assetCount += 1;
+      if (isDepreciable(asset)) total.bookValueCents += bookValueOn(asset, today);
+      else total.lackingCount += 1;
+    }
   }
   return total;
 }
