@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { id, optionalText, requiredText, version } from './fields.ts';
 
-const MAX_LOCATIONS_PER_ROUTE_CHANGE = 1000;
+export const MAX_LOCATIONS_PER_ROUTE_CHANGE = 1000;
 
 export const deliveryRouteSchema = z.object({
   id: z.guid(),
