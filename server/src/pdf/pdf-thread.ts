@@ -8,6 +8,9 @@ export const PDF_TYPE = 'application/pdf';
 // The worker is slow to start, so it waits a little for the next PDF before it frees its memory.
 const KEEP_WORKER_MS = 10_000;
 
+// Reading the fonts makes much short-lived garbage. By default the thread would grow by 100 MB.
+const RESOURCE_LIMITS = { maxYoungGenerationSizeMb: 16 };
+
 type PdfThread<Job, Result> = (requester: Requester, job: Job) => Promise<Result>;
 
 /**
@@ -21,7 +24,7 @@ export function createPdfThread<Job, Result>(workerFile: URL): PdfThread<Job, Re
 
   async function run(job: Job, signal: AbortSignal): Promise<Result> {
     clearTimeout(idleTimer);
-    worker ??= new Worker(workerFile);
+    worker ??= new Worker(workerFile, { resourceLimits: RESOURCE_LIMITS });
     // An idle worker must not keep a stopping server alive.
     worker.unref();
     try {
