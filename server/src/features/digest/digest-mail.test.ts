@@ -6,6 +6,7 @@ import { categoryNamed } from '../../../testing/definitions.ts';
 import { digestsQueuedFor } from '../../../testing/digests.ts';
 import type { Person } from '../../../testing/person.ts';
 import { server } from '../../../testing/server-of-this-file.ts';
+import { addTask, failureOf, sendFailures } from '../../../testing/tasks.ts';
 import { daysAgo, metersNorthOf, PIN } from '../../../testing/values.ts';
 
 async function nextWeeksDigest(admin: Person) {
@@ -202,4 +203,21 @@ test('a company with no service interval reads nothing of service', async () => 
   const { admin } = await companyWithOneAsset({ asset: { category: 'Filter', working: false } });
 
   expect(await nextWeeksDigest(admin)).not.toMatch(/service|maintenance/i);
+});
+
+test('a late task comes with its place and its date', async () => {
+  const { admin, location, asset } = await companyWithOneAsset();
+  await addTask(admin, location, { assetIds: [asset.id], dueOn: '2020-01-31' });
+
+  expect(await nextWeeksDigest(admin)).toContain(`- Pick up Brewer
+  Harbor Café · Front counter
+  Due on 2020-01-31`);
+});
+
+test('a failed task has its reason on one line', async () => {
+  const { admin, location } = await companyWithOneAsset();
+  const task = await addTask(admin, location);
+  await sendFailures(admin, [failureOf(task, { reason: 'Locked.\nNo key' })]);
+
+  expect(await nextWeeksDigest(admin)).toContain('"Locked. No key"');
 });

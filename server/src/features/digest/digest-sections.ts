@@ -6,11 +6,13 @@ import { fullPlaceName } from '@tracking/domain/place-name';
 import type { SightedAsset, Tally, UnknownTag } from '@tracking/domain/schemas/attention';
 import type { AccountToReview, ReviewTally } from '@tracking/domain/schemas/revenue';
 import type { WaitingAsset } from '@tracking/domain/schemas/service';
+import type { ListedTask } from '@tracking/domain/schemas/task';
+import { describeTask } from '@tracking/domain/task-words';
 import { countOf } from '@tracking/domain/text';
 import { wholeDaysBetween } from '@tracking/domain/time';
 import { mapUrlOf } from '@tracking/domain/whereabouts';
 import { DAYS_AHEAD, QUIET_DAYS, type Digest, type DueLocation, type ShortList } from './digest.ts';
-import { sanitizeCode, inlineName } from '../../jobs/mail-text.ts';
+import { sanitizeCode, inlineName, inlineNote } from '../../jobs/mail-text.ts';
 
 /** Each `path` is a page of the back office. */
 export interface Section extends ShortList<{ lines: string[]; path?: string }> {
@@ -24,6 +26,8 @@ export function sectionsOf(digest: Digest): Section[] {
   const sections = [
     redSection(digest),
     brokenSection(digest),
+    failedTaskSection(digest),
+    lateTaskSection(digest),
     dueSection(digest),
     maintenanceSection(digest),
     stoppedBuyingSection(digest),
@@ -103,6 +107,33 @@ function machineRow(asset: WaitingAsset, ...details: string[]): Section['rows'][
   return {
     lines: [`${inlineName(asset.name)} (${sanitizeCode(asset.code)})`, placeOf(asset), ...details],
     path: `/equipment/${asset.id}`,
+  };
+}
+
+function failedTaskSection({ failedTasks: { rows, count } }: Digest): Section {
+  return {
+    title: 'FAILED TASKS',
+    summary: `${countOf(count, 'task')} could not be done.`,
+    count,
+    rows: rows.map((task) => taskRow(task, `"${inlineNote(task.failure?.reason ?? '')}"`)),
+    link: { label: 'All failed tasks', path: '/attention?group=failed-tasks' },
+  };
+}
+
+function lateTaskSection({ lateTasks: { rows, count } }: Digest): Section {
+  return {
+    title: 'LATE TASKS',
+    summary: `${countOf(count, 'task')} overdue.`,
+    count,
+    rows: rows.map((task) => taskRow(task, `Due on ${task.dueOn}`)),
+    link: { label: 'All late tasks', path: '/attention?group=late-tasks' },
+  };
+}
+
+function taskRow(task: ListedTask, detail: string): Section['rows'][number] {
+  return {
+    lines: [inlineName(describeTask(task)), placeOf(task), detail],
+    path: `/locations/${task.locationId}`,
   };
 }
 

@@ -2,6 +2,7 @@ import type { SightedAsset, Tally, UnknownTag } from '@tracking/domain/schemas/a
 import type { Company } from '@tracking/domain/schemas/company';
 import type { AccountToReview, ReviewTally } from '@tracking/domain/schemas/revenue';
 import type { WaitingAsset } from '@tracking/domain/schemas/service';
+import type { ListedTask } from '@tracking/domain/schemas/task';
 import type { Instant } from '@tracking/domain/time';
 
 /** How many rows of each list are shown, so that the mail stays short on a phone. */
@@ -37,6 +38,8 @@ export interface Digest {
   due: ShortList<DueLocation> & { assetCount: number; overdueCount: number };
   broken: ShortList<WaitingAsset>;
   maintenance: ShortList<WaitingAsset>;
+  failedTasks: ShortList<ListedTask>;
+  lateTasks: ShortList<ListedTask>;
   stoppedBuying: ShortList<AccountToReview> & ReviewTally;
   belowMinimum: ShortList<AccountToReview> & ReviewTally;
   unknownTags: ShortList<UnknownTag>;

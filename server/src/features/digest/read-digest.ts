@@ -10,6 +10,7 @@ import { DAYS_AHEAD, MOST_ROWS, QUIET_DAYS, type Digest } from './digest.ts';
 import { readDue } from './read-due.ts';
 import { readReds } from './read-reds.ts';
 import { readReview } from './read-review.ts';
+import { readStuckTasks } from './read-stuck-tasks.ts';
 import { readWaitingList } from './read-waiting.ts';
 
 /** Null for a company with no assets. One snapshot makes the figures agree, and locks nothing. */
@@ -27,6 +28,7 @@ export function readDigest(
     const service = { ...context, company, today: dateIn(company.timeZone, now) };
     const broken = await readWaitingList(service, 'broken');
     const maintenance = await readWaitingList(service, 'due');
+    const tasks = await readStuckTasks(context, company, now);
     const review = await readReview(context, service.today);
     const tags = await listUnknownTags(context, { limit: MOST_ROWS });
     const unknownTags = { rows: tags.items, count: await countUnknownTags(db, company.id) };
@@ -35,6 +37,7 @@ export function readDigest(
       company,
       now,
       ...reds,
+      ...tasks,
       ...review,
       due,
       broken,
