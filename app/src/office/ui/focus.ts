@@ -11,8 +11,13 @@ export function useFocusReturn(): void {
   }, [opener]);
 }
 
+/** For a button that leaves the page once it has done its work. */
+export function useFocusRecovery(): void {
+  useEffect(() => recoverLostFocus, []);
+}
+
 /** Removing the focused button loses the focus, which sends a screen reader back to the top. */
-export function recoverLostFocus(): void {
+function recoverLostFocus(): void {
   if (document.activeElement !== document.body) return;
   document.querySelector('main')?.focus({ preventScroll: true });
 }

@@ -4,7 +4,7 @@ import { useState, type MouseEvent, type ReactNode } from 'react';
 import type { Api } from '../../store/api.ts';
 import { useSave } from '../../store/use-save.ts';
 import { BusyButton } from '../../ui/busy-button.tsx';
-import { recoverLostFocus } from '../../ui/focus.ts';
+import { useFocusRecovery } from '../../ui/focus.ts';
 import { Problem } from '../../ui/problem.tsx';
 import classes from './attention.module.css';
 
@@ -15,7 +15,8 @@ interface OneClickFixProps extends ButtonProps {
 
 /** A fix that needs no choice. */
 export function OneClickFix({ fix, ...button }: OneClickFixProps): ReactNode {
-  const { run, isPending, failure } = useSave(recoverLostFocus);
+  const { run, isPending, failure } = useSave();
+  useFocusRecovery();
 
   function press(event: MouseEvent): void {
     // A fixed row leaves at once, so the second half of a double click would fix the next one.

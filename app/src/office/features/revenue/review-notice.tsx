@@ -9,7 +9,7 @@ import { useApiQuery } from '../../store/use-api-query.ts';
 import { useIdentity } from '../../store/use-identity.ts';
 import { useSave } from '../../store/use-save.ts';
 import { BusyButton } from '../../ui/busy-button.tsx';
-import { recoverLostFocus } from '../../ui/focus.ts';
+import { useFocusRecovery } from '../../ui/focus.ts';
 import { Notice } from '../../ui/notice.tsx';
 import { Problem } from '../../ui/problem.tsx';
 import { KeepButton } from './keep-button.tsx';
@@ -66,7 +66,8 @@ function reasonOf(account: AccountKpis, currency: string): string | null {
 }
 
 function StopKeepingButton({ account }: { account: AccountKpis }): ReactNode {
-  const { run, isPending, failure } = useSave(recoverLostFocus);
+  const { run, isPending, failure } = useSave();
+  useFocusRecovery();
 
   async function stopKeeping(api: Api): Promise<string> {
     await api.delete('/accounts/:id/keep', { id: account.id });
