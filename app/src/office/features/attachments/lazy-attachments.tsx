@@ -3,9 +3,12 @@ import type { AttachmentOwner } from '@tracking/domain/schemas/attachment';
 import { lazy, Suspense, type ReactNode } from 'react';
 import { useIdentity } from '../../store/use-identity.ts';
 
-const loadParts = () => import('./attachment-parts.ts');
-const AttachmentsPanel = lazy(async () => ({ default: (await loadParts()).AttachmentsPanel }));
-const DocumentsFact = lazy(async () => ({ default: (await loadParts()).DocumentsFact }));
+const AttachmentsPanel = lazy(async () => ({
+  default: (await import('./attachment-parts.ts')).AttachmentsPanel,
+}));
+const DocumentsFact = lazy(async () => ({
+  default: (await import('./attachment-parts.ts')).DocumentsFact,
+}));
 
 /** Several pages show the panel, so it would otherwise be loaded with every page. */
 export function LazyAttachments({ owner }: { owner: AttachmentOwner }): ReactNode {
