@@ -63,6 +63,8 @@ test.each([
   ['Model No.', 'model'],
   ['Cust #', 'customerNumber'],
   ['Zip', 'postalCode'],
+  ['Ship To Address', 'address'],
+  ['Shipping City', 'city'],
   ['Date Bought', 'purchaseDate'],
   ['Amount Paid', 'costCents'],
   ['Date installed', 'installedOn'],

@@ -66,10 +66,11 @@ const USUAL_NAMES: Partial<Record<ImportField, string>> = {
   monthlyMinimumCents:
     'monthly min, monthly minimum purchase, monthly minimum spend, minimum monthly purchase, minimum monthly spend, min monthly purchase, min monthly spend, minimum per month, monthly commitment',
   locationName: 'site, site name, branch, store, store name',
-  address: 'site address, street address, full address, address 1, address line 1, street',
-  city: 'site city, town, town/city, suburb',
-  state: 'site state, ST, province, state/province',
-  postalCode: 'site zip, zip, zip code, postcode, zip/postal code',
+  address:
+    'site address, street address, full address, address 1, address line 1, street, ship-to address, ship-to street, shipping address, shipping street, delivery address, service address',
+  city: 'site city, town, town/city, suburb, ship-to city, shipping city',
+  state: 'site state, ST, province, state/province, ship-to state, shipping state',
+  postalCode: 'site zip, zip, zip code, postcode, zip/postal code, ship-to zip, shipping zip',
   route: 'route name, route number, rt, rte',
   notes: 'note, asset notes, comments, comment, remarks, instructions, description',
   lat: 'GPS latitude',
