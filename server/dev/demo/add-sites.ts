@@ -44,12 +44,21 @@ async function addAccounts(admin: Client): Promise<Map<string, string>> {
       contactName: oneOf(CONTACTS, key),
       // Numbers from 555-0100 to 555-0199 are kept for fiction.
       phone: `(206) 555-0${100 + ids.size}`,
-      email: `orders@${key}.example`,
+      email: `orders@${domainOf(name)}`,
       annualRevenueCents: revenueDollars === null ? null : revenueDollars * 100,
     } satisfies NewAccount);
     ids.set(key, account.id);
   }
   return ids;
+}
+
+function domainOf(name: string): string {
+  const words = name
+    .normalize('NFD')
+    .toLowerCase()
+    .replace(/[^a-z ]/g, '')
+    .split(/ +/);
+  return `${words.slice(0, 2).join('')}.example`;
 }
 
 async function addCustomerSites(admin: Client, accountIds: Map<string, string>): Promise<Site[]> {
