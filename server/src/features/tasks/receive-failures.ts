@@ -10,9 +10,9 @@ import { mayReportFailure } from '@tracking/domain/tasks';
 import { logChanges } from '../../db/change-log.ts';
 import { anyOf } from '../../db/conditions.ts';
 import type { Write } from '../../db/write.ts';
-import { errors, fieldErrorsOf } from '../../errors.ts';
+import { errors } from '../../errors.ts';
 import { routeDriverAt } from '../locations/route-drivers.ts';
-import { clientIdOf, findStoredIds } from '../scans/batches.ts';
+import { answerBatch, findStoredIds, parseBatch, validItemsOf } from '../scans/batches.ts';
 import { updateTasks } from '../task-progress/follow-records.ts';
 import { readTasks } from '../task-progress/read-tasks.ts';
 import { recountTasksAt } from '../task-progress/recount-tasks.ts';
@@ -29,38 +29,26 @@ export async function receiveFailures(
   member: Member,
   batch: unknown[],
 ): Promise<ScanResult[]> {
-  const entries = batch.map((input) => ({
-    clientId: clientIdOf(input),
-    parsed: newTaskFailureSchema.safeParse(input),
-  }));
-  const valid = entries.flatMap(({ parsed }) => parsed.data ?? []);
-  const knownIds = await findStoredIds(write, 'taskFailures', valid);
+  const entries = parseBatch(batch, newTaskFailureSchema, 'report');
+  const valid = validItemsOf(entries);
+  const storedIds = await findStoredIds(write, 'taskFailures', valid);
   const taskIds = valid.map(({ taskId }) => taskId);
   const tasks = await readTasks(write, taskIds);
+  const tasksById = new Map(tasks.map((task) => [task.id, task]));
   const onOwnRoutes = await findOnRoutesOf(write, member, taskIds);
 
-  const accepted: Report[] = [];
-  const results: ScanResult[] = [];
-  for (const { clientId, parsed } of entries) {
-    const task = tasks.find(({ id }) => id === parsed.data?.taskId);
-    if (!parsed.success) {
-      const error = errors.invalid(fieldErrorsOf(parsed.error, 'report')).body;
-      results.push({ clientId, outcome: 'rejected', error });
-    } else if (knownIds.has(parsed.data.clientId)) {
-      results.push({ clientId, outcome: 'duplicate' });
-    } else if (task === undefined) {
-      const error = errors.unknownReference('taskId', 'task').body;
-      results.push({ clientId, outcome: 'rejected', error });
-    } else if (!mayReportFailure(member, task, { drivesItsRoute: onOwnRoutes.has(task.id) })) {
-      results.push({ clientId, outcome: 'rejected', error: errors.forbidden().body });
-    } else {
-      knownIds.add(parsed.data.clientId);
-      accepted.push({ failure: parsed.data, task });
-      results.push({ clientId, outcome: 'saved' });
-    }
-  }
+  const { results, accepted } = answerBatch(entries, storedIds, ({ taskId }) => {
+    const task = tasksById.get(taskId);
+    if (task === undefined) return errors.unknownReference('taskId', 'task').body;
+    const drivesItsRoute = onOwnRoutes.has(taskId);
+    return mayReportFailure(member, task, { drivesItsRoute }) ? null : errors.forbidden().body;
+  });
 
-  if (accepted.length > 0) await storeReports(write, member.id, accepted);
+  const reports = accepted.flatMap((failure) => {
+    const task = tasksById.get(failure.taskId);
+    return task ? { failure, task } : [];
+  });
+  if (reports.length > 0) await storeReports(write, member.id, reports);
   return results;
 }
 
