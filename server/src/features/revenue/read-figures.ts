@@ -2,12 +2,7 @@ import type { Month } from '@tracking/domain/month';
 import type { RevenueFigure } from '@tracking/domain/monthly-revenue';
 import type { Instant } from '@tracking/domain/time';
 import { anyOf } from '../../db/conditions.ts';
-import type { Database } from '../../db/database.ts';
-
-interface Scope {
-  db: Database;
-  companyId: string;
-}
+import type { CompanyScope } from '../../db/database.ts';
 
 export interface StoredFigure extends RevenueFigure {
   accountId: string;
@@ -15,7 +10,7 @@ export interface StoredFigure extends RevenueFigure {
 }
 
 export function readFigures(
-  { db, companyId }: Scope,
+  { db, companyId }: CompanyScope,
   accountIds: string[],
 ): Promise<StoredFigure[]> {
   return db
@@ -26,7 +21,7 @@ export function readFigures(
     .execute();
 }
 
-export async function readImportedMonths({ db, companyId }: Scope): Promise<Month[]> {
+export async function readImportedMonths({ db, companyId }: CompanyScope): Promise<Month[]> {
   const rows = await db
     .selectFrom('importedMonths')
     .select('month')

@@ -1,7 +1,8 @@
 import type { ImportChoices } from '@tracking/domain/schemas/import-choices';
 import { nameKey } from '@tracking/domain/text';
+import type { CompanyScope } from '../../../db/database.ts';
 import { errors } from '../../../errors.ts';
-import type { NamedAccount, PresentAccounts, Scope } from './present-accounts.ts';
+import type { NamedAccount, PresentAccounts } from './present-accounts.ts';
 import type { SalesLine } from './sales-line.ts';
 
 /** With no account, the name is ignored if it `isSettled`, and else still to be asked about. */
@@ -16,7 +17,7 @@ export type FindCustomer = (line: SalesLine) => Customer;
 
 /** An account's own name comes before one that was remembered, which may be older than it. */
 export async function createCustomerFinder(
-  scope: Scope,
+  scope: CompanyScope,
   present: PresentAccounts,
   matches: ImportChoices['placeMatches'],
 ): Promise<FindCustomer> {
@@ -52,7 +53,7 @@ export async function createCustomerFinder(
 }
 
 async function loadKnownCustomers(
-  { db, companyId }: Scope,
+  { db, companyId }: CompanyScope,
   { byId, accounts, merged }: PresentAccounts,
 ): Promise<Record<'byName' | 'byNumber', Map<string, Customer>>> {
   const byName = new Map<string, Customer>();

@@ -1,11 +1,10 @@
 import type { Month } from '@tracking/domain/month';
 import type { MonthAction } from '@tracking/domain/schemas/import-revenue';
 import type { SelectQueryBuilder } from 'kysely';
-import type { Database } from '../../../db/database.ts';
+import type { CompanyScope, Database } from '../../../db/database.ts';
 import type { DB } from '../../../db/tables.ts';
 import { readImportedMonths, type StoredFigure } from '../../revenue/read-figures.ts';
 import type { ImportKey } from '../stored-imports.ts';
-import type { Scope } from './present-accounts.ts';
 
 /** What the preview has decided for one month. */
 export interface MonthPlan {
@@ -54,7 +53,10 @@ export function selectMonths(
     .orderBy('month');
 }
 
-export async function readMonthState({ db, companyId }: Scope, month: Month): Promise<MonthState> {
+export async function readMonthState(
+  { db, companyId }: CompanyScope,
+  month: Month,
+): Promise<MonthState> {
   const importedMonths = await readImportedMonths({ db, companyId });
   const figures = await db
     .selectFrom('revenueFigures')

@@ -1,10 +1,5 @@
-import type { Database } from '../../../db/database.ts';
+import type { CompanyScope } from '../../../db/database.ts';
 import { listMerged, type MergedRecord } from '../../removals/merged-names.ts';
-
-export interface Scope {
-  db: Database;
-  companyId: string;
-}
 
 export interface NamedAccount {
   id: string;
@@ -20,7 +15,7 @@ export interface PresentAccounts {
   merged: MergedRecord[];
 }
 
-export async function loadPresentAccounts(scope: Scope): Promise<PresentAccounts> {
+export async function loadPresentAccounts(scope: CompanyScope): Promise<PresentAccounts> {
   const stored = await scope.db
     .selectFrom('accounts')
     .select(['id', 'name', 'customerNumber'])

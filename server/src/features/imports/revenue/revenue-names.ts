@@ -4,12 +4,11 @@ import type { RevenueName, RevenueNameQuery } from '@tracking/domain/schemas/imp
 import type { Page } from '@tracking/domain/schemas/page';
 import { nameKey } from '@tracking/domain/text';
 import { sql, type SelectQueryBuilder } from 'kysely';
-import type { Database } from '../../../db/database.ts';
+import type { CompanyScope, Database } from '../../../db/database.ts';
 import type { DB } from '../../../db/tables.ts';
 import { errors } from '../../../errors.ts';
 import { decodeCursor, sortKey, toPage } from '../../../http/cursor.ts';
 import type { ImportKey } from '../stored-imports.ts';
-import type { Scope } from './present-accounts.ts';
 import type { NameToRemember } from './unmatched-names.ts';
 
 export async function saveNamesToRemember(
@@ -51,7 +50,7 @@ export async function forgetNamesOf(db: Database, { companyId, id }: ImportKey):
 }
 
 export async function listRevenueNames(
-  scope: Scope,
+  scope: CompanyScope,
   { q, cursor, limit }: RevenueNameQuery,
 ): Promise<Page<RevenueName>> {
   let names = selectNames(scope).select(sql<string>`names.name_key`.as('key'));
@@ -68,7 +67,7 @@ export async function listRevenueNames(
 
 /** Null ignores the name. The months that are already imported stay as they are. */
 export async function changeRevenueName(
-  scope: Scope,
+  scope: CompanyScope,
   id: string,
   accountId: string | null,
 ): Promise<RevenueName> {
@@ -86,7 +85,10 @@ export async function changeRevenueName(
   return { ...name, accountId, accountName };
 }
 
-export async function forgetRevenueName({ db, companyId }: Scope, id: string): Promise<void> {
+export async function forgetRevenueName(
+  { db, companyId }: CompanyScope,
+  id: string,
+): Promise<void> {
   await db
     .deleteFrom('revenueNames')
     .where('companyId', '=', companyId)
@@ -96,7 +98,7 @@ export async function forgetRevenueName({ db, companyId }: Scope, id: string): P
 }
 
 /** A name whose account has been erased is as good as forgotten. */
-function selectNames({ db, companyId }: Scope): SelectQueryBuilder<DB, never, RevenueName> {
+function selectNames({ db, companyId }: CompanyScope): SelectQueryBuilder<DB, never, RevenueName> {
   const presentId = sql<string>`coalesce((
     select merged_into_id from removed_records
     where (company_id, id) = (names.company_id, names.account_id)
@@ -111,7 +113,7 @@ function selectNames({ db, companyId }: Scope): SelectQueryBuilder<DB, never, Re
     .where((eb) => eb('names.accountId', 'is', null).or('accounts.id', 'is not', null));
 }
 
-async function nameOfAccount({ db, companyId }: Scope, id: string): Promise<string> {
+async function nameOfAccount({ db, companyId }: CompanyScope, id: string): Promise<string> {
   const { name } = await db
     .selectFrom('accounts')
     .select('name')

@@ -1,8 +1,8 @@
 import type { Month } from '@tracking/domain/month';
 import { sql, type RawBuilder } from 'kysely';
 import { anyOf } from '../../../db/conditions.ts';
+import type { CompanyScope } from '../../../db/database.ts';
 import { readImportedMonths } from '../../revenue/read-figures.ts';
-import type { Scope } from './present-accounts.ts';
 
 /** What the company has for a month before the import. */
 export interface StoredMonth {
@@ -21,7 +21,7 @@ export const NOTHING_STORED: StoredMonth = {
 };
 
 export async function loadStoredMonths(
-  scope: Scope,
+  scope: CompanyScope,
   months: Month[],
 ): Promise<Map<Month, StoredMonth>> {
   const idsWhere = (condition: string): RawBuilder<string[]> =>
