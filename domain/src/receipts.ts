@@ -33,6 +33,12 @@ export function receiptNumber(id: string): string {
   return id.slice(-8).toUpperCase();
 }
 
+export function countByAction(lines: { action: ReceiptAction }[]): ListedReceipt['counts'] {
+  const counts = { delivered: 0, pickedUp: 0, held: 0 };
+  for (const { action } of lines) counts[action] += 1;
+  return counts;
+}
+
 /** As "2 delivered, 1 picked up". */
 export function describeCounts(counts: ListedReceipt['counts']): string {
   return RECEIPT_ACTIONS.filter(({ action }) => counts[action] > 0)

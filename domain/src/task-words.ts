@@ -1,4 +1,4 @@
-import type { Task, TaskKind } from './schemas/task.ts';
+import type { Task, TaskKind, TaskWork } from './schemas/task.ts';
 import { countOf } from './text.ts';
 
 export const TASK_NOUNS: Record<TaskKind, string> = {
@@ -6,6 +6,14 @@ export const TASK_NOUNS: Record<TaskKind, string> = {
   pickUp: 'Pickup',
   swap: 'Swap',
   service: 'Service',
+};
+
+/** What was done to a machine. One that stayed was moved to where it already was. */
+export const WORK_WORDS: Record<TaskWork['action'], string> = {
+  arrived: 'Delivered',
+  stayed: 'Delivered',
+  left: 'Picked up',
+  serviced: 'Serviced',
 };
 
 const TASK_VERBS: Record<TaskKind, string> = {

@@ -1,5 +1,6 @@
+import { countByAction } from '@tracking/domain/receipts';
 import type { Member } from '@tracking/domain/schemas/member';
-import type { ListedReceipt, NewReceipt, NewReceiptLine } from '@tracking/domain/schemas/receipt';
+import type { NewReceipt, NewReceiptLine } from '@tracking/domain/schemas/receipt';
 import { earliest } from '@tracking/domain/time';
 import { sql } from 'kysely';
 import type { Write } from '../../db/write.ts';
@@ -36,12 +37,6 @@ export async function storeReceipt(
     .execute();
   await insertLines(write, id, lines);
   await renewSignedLoans(write, [id]);
-}
-
-function countByAction(lines: NewReceiptLine[]): ListedReceipt['counts'] {
-  const counts = { delivered: 0, pickedUp: 0, held: 0 };
-  for (const { action } of lines) counts[action] += 1;
-  return counts;
 }
 
 /** A line whose asset is gone keeps its words, and points to nothing. */

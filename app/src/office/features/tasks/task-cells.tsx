@@ -1,6 +1,6 @@
 import { Anchor, Group, Stack, Text } from '@mantine/core';
 import type { ListedTask, TaskMachine } from '@tracking/domain/schemas/task';
-import { describeProgress, describeTask } from '@tracking/domain/task-words';
+import { describeProgress, describeTask, WORK_WORDS } from '@tracking/domain/task-words';
 import { useState, type ReactNode } from 'react';
 import { formatCalendarDate } from '../../../common/calendar-date.ts';
 import { CompanyTime } from '../../ui/company-time.tsx';
@@ -11,13 +11,6 @@ import { Tag } from '../../ui/tag.tsx';
 import { lackOfPermission } from './plan-fields.tsx';
 
 const MACHINES_SHOWN = 4;
-
-const WORK_WORDS: Record<ListedTask['work'][number]['action'], string> = {
-  arrived: 'delivered',
-  stayed: 'delivered',
-  left: 'picked up',
-  serviced: 'serviced',
-};
 
 interface MachineLine {
   assetId: string;
@@ -43,7 +36,7 @@ function machineLinesOf(task: ListedTask): MachineLine[] {
   const done = task.work.map(({ assetId, assetCode, action }) => ({
     assetId,
     code: assetCode,
-    news: WORK_WORDS[action],
+    news: WORK_WORDS[action].toLowerCase(),
   }));
   const waiting = task.machines.filter(({ id }) => !done.some(({ assetId }) => assetId === id));
   return [

@@ -1,6 +1,5 @@
-import { describeCounts } from '@tracking/domain/receipts';
+import { countByAction, describeCounts } from '@tracking/domain/receipts';
 import type { NamedLocation } from '@tracking/domain/schemas/location';
-import type { NewReceiptLine } from '@tracking/domain/schemas/receipt';
 import type { Instant } from '@tracking/domain/time';
 import SignatureIcon from 'lucide-react-native/icons/signature';
 import { useState, type ReactNode } from 'react';
@@ -36,13 +35,13 @@ export function SignatureOffer({ site, since }: SignatureOfferProps): ReactNode 
         <Notice
           tone="green"
           title={`Signed by ${latest.signerName}`}
-          message={describe(latest.lines)}
+          message={describeCounts(countByAction(latest.lines))}
         />
       )}
       {unsigned.length > 0 && (
         <View style={[styles.offer, { backgroundColor: surface }]}>
           <Text variant="label" style={styles.words}>
-            {describe(unsigned)}
+            {describeCounts(countByAction(unsigned))}
           </Text>
           <Button
             label="Get signature"
@@ -57,12 +56,6 @@ export function SignatureOffer({ site, since }: SignatureOfferProps): ReactNode 
       )}
     </>
   );
-}
-
-function describe(lines: NewReceiptLine[]): string {
-  const counts = { delivered: 0, pickedUp: 0, held: 0 };
-  for (const { action } of lines) counts[action] += 1;
-  return describeCounts(counts);
 }
 
 const styles = StyleSheet.create({

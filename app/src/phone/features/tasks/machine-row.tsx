@@ -1,5 +1,6 @@
 import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
-import type { Task, TaskWork } from '@tracking/domain/schemas/task';
+import type { Task } from '@tracking/domain/schemas/task';
+import { WORK_WORDS } from '@tracking/domain/task-words';
 import { useRouter } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
@@ -7,13 +8,6 @@ import { Badge } from '../../ui/badge.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { placeName } from '../locations/site-words.ts';
 import { AssetPicture } from '../photos/asset-picture.tsx';
-
-const ACTION_WORDS: Record<TaskWork['action'], string> = {
-  arrived: 'Delivered',
-  stayed: 'Delivered',
-  left: 'Picked up',
-  serviced: 'Serviced',
-};
 
 /** A machine of a task: what has been done to it, and where it is if that is somewhere else. */
 export function MachineRow({ task, asset }: { task: Task; asset: AssetWithStatus }): ReactNode {
@@ -32,7 +26,7 @@ export function MachineRow({ task, asset }: { task: Task; asset: AssetWithStatus
       picture={<AssetPicture asset={asset} />}
       onPress={() => router.navigate(`/asset/${asset.id}`)}
     >
-      {work && <Badge tone="green" icon={CircleCheck} label={ACTION_WORDS[work.action]} />}
+      {work && <Badge tone="green" icon={CircleCheck} label={WORK_WORDS[work.action]} />}
     </ListRow>
   );
 }
