@@ -1,4 +1,5 @@
 import { addMonths, type Month } from './month.ts';
+import { countOf } from './text.ts';
 
 const MONTHS_IN_YEAR = 12;
 const MONTHS_WITHOUT_BUYING = 2;
@@ -68,7 +69,7 @@ export function isEstimate(monthCount: number | null | undefined): boolean {
 
 /** Where a worked-out annual revenue comes from, in the words that every screen shows. */
 export function describeMonthCount(monthCount: number): string {
-  const months = monthCount === 1 ? '1 month' : `${monthCount} months`;
+  const months = countOf(monthCount, 'month');
   return isEstimate(monthCount) ? `Estimate from ${months}` : `From ${months}`;
 }
 

@@ -21,7 +21,8 @@ export async function setRoute(write: Write, given: RouteChange): Promise<number
     throw errors.unknownReference('locationIds', 'location');
   }
 
-  const [{ route } = given] = await withRouteSpellings(write, [given]);
+  const [spelt] = await withRouteSpellings(write, [given]);
+  const { route } = spelt ?? given;
   const changing = locations.filter((location) => location.route !== route);
   await storeRouteName(write, changing, route);
   return changing.length;

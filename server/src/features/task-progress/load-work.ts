@@ -16,16 +16,11 @@ export type MemberWork = RecordedWork & ByMember;
 
 /** The work that might fit these tasks, but for that which counts for some other task. */
 export async function loadWork(write: Write, tasks: Task[]): Promise<MemberWork[]> {
-  const work = [
-    ...(await loadMoves(
-      write,
-      tasks.filter(({ kind }) => kind !== 'service'),
-    )),
-    ...(await loadService(
-      write,
-      tasks.filter(({ kind }) => kind === 'service'),
-    )),
-  ];
+  const moveTasks = tasks.filter(({ kind }) => kind !== 'service');
+  const serviceTasks = tasks.filter(({ kind }) => kind === 'service');
+  const moves = await loadMoves(write, moveTasks);
+  const service = await loadService(write, serviceTasks);
+  const work = [...moves, ...service];
   if (work.length === 0) return [];
 
   const counted = await write.db

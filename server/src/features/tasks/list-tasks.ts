@@ -35,7 +35,7 @@ export async function listTasks(
   const last = cursor ? decodeCursor(cursor, positionSchema) : undefined;
   let tasks = matchingTasks(context, filter).select([DUE_ON.as('dueOn'), 'createdAt', 'id']);
 
-  if (filter.late || ['open', 'failed', 'unfinished'].includes(filter.state ?? '')) {
+  if (isOnlyUnfinished(filter)) {
     const order = sql`${DUE_ON}, created_at, id`;
     tasks = tasks.orderBy(order);
     if (last) {
@@ -54,6 +54,10 @@ export async function listTasks(
   return { ...page, items: await readListedTasks(context, ids) };
 }
 
+function isOnlyUnfinished({ state, late }: TaskFilter): boolean {
+  return late === true || state === 'open' || state === 'failed' || state === 'unfinished';
+}
+
 export function matchingTasks(
   { db, company, now }: TaskContext,
   { state, late, kind, personId, accountId, locationId, assetId }: TaskFilter,
@@ -62,9 +66,7 @@ export function matchingTasks(
   let tasks = db.selectFrom('tasks').where('companyId', '=', company.id);
 
   // The index is on the time of closing.
-  if (late || state === 'open' || state === 'failed' || state === 'unfinished') {
-    tasks = tasks.where('closedAt', 'is', null);
-  }
+  if (isOnlyUnfinished({ state, late })) tasks = tasks.where('closedAt', 'is', null);
   if (state && state !== 'unfinished') tasks = tasks.where('state', '=', state);
   if (late !== undefined) {
     const today = dateIn(company.timeZone, now);

@@ -17,35 +17,35 @@ export function addUpBalance(books: Books): Promise<TaxBalance> {
   return db
     .selectFrom(balanceRows(books).as('balance'))
     .select([
-      sumOf(sql`reported_cents`, all).as('reportedCents'),
-      sumOf(sql`reported_cents`, sql`is_paid and not ${hasAmount}`).as('withoutAmountCents'),
-      sumOf(change, sql`${hasAmount} and not (${isEarlier})`).as('changedCents'),
-      sumOf(sql`owed_cents`, isEarlier).as('earlierYearsCents'),
-      sumOf(sql`owed_cents`, all).as('owedCents'),
+      sumWhere(sql`reported_cents`, all).as('reportedCents'),
+      sumWhere(sql`reported_cents`, sql`is_paid and not ${hasAmount}`).as('withoutAmountCents'),
+      sumWhere(change, sql`${hasAmount} and not (${isEarlier})`).as('changedCents'),
+      sumWhere(sql`owed_cents`, isEarlier).as('earlierYearsCents'),
+      sumWhere(sql`owed_cents`, all).as('owedCents'),
 
-      sumOf(sql`payment_cents`, sql`payment_year = ${year}`).as('paidHereCents'),
-      sumOf(sql`payment_cents`, sql`payment_year <> ${year}`).as('paidElsewhereCents'),
-      sumOf(sql`settled_cents`, all).as('settledCents'),
-      sumOf(sql`paid_cents`, all).as('paidCents'),
+      sumWhere(sql`payment_cents`, sql`payment_year = ${year}`).as('paidHereCents'),
+      sumWhere(sql`payment_cents`, sql`payment_year <> ${year}`).as('paidElsewhereCents'),
+      sumWhere(sql`settled_cents`, all).as('settledCents'),
+      sumWhere(sql`paid_cents`, all).as('paidCents'),
 
-      sumOf(unpaid, all).as('unpaidCents'),
-      sumOf(unpaid, sql`not is_paid`).as('neverPaidCents'),
-      sumOf(unpaid, isShort).as('shortfallCents'),
-      sumOf(sql`paid_cents - owed_cents`, isOverpaid).as('overpaymentCents'),
+      sumWhere(unpaid, all).as('unpaidCents'),
+      sumWhere(unpaid, sql`not is_paid`).as('neverPaidCents'),
+      sumWhere(unpaid, isShort).as('shortfallCents'),
+      sumWhere(sql`paid_cents - owed_cents`, isOverpaid).as('overpaymentCents'),
 
-      countOf(isShort).as('shortfallCount'),
-      countOf(isOverpaid).as('overpaymentCount'),
-      countOf(sql`not is_paid and reported_cents is null`).as('lackingCount'),
-      countOf(sql`payment_year is not null`).as('paidAssetCount'),
-      countOf(sql`is_settled_this_year`).as('settledCount'),
+      countWhere(isShort).as('shortfallCount'),
+      countWhere(isOverpaid).as('overpaymentCount'),
+      countWhere(sql`not is_paid and reported_cents is null`).as('lackingCount'),
+      countWhere(sql`payment_year is not null`).as('paidAssetCount'),
+      countWhere(sql`is_settled_this_year`).as('settledCount'),
     ])
     .executeTakeFirstOrThrow();
 }
 
-function sumOf(cents: RawBuilder<unknown>, condition: RawBuilder<unknown>): RawBuilder<number> {
+function sumWhere(cents: RawBuilder<unknown>, condition: RawBuilder<unknown>): RawBuilder<number> {
   return sql`coalesce(sum(${cents}) filter (where ${condition}), 0)`;
 }
 
-function countOf(condition: RawBuilder<unknown>): RawBuilder<number> {
+function countWhere(condition: RawBuilder<unknown>): RawBuilder<number> {
   return sql`count(*) filter (where ${condition})`;
 }

@@ -109,8 +109,8 @@ async function storeMonth(
   }
   if (action === 'replace') {
     const staying = new Set([...byAccount.keys(), ...keptIds]);
-    const lacking = before.figures.filter((old) => !old.isTyped && !staying.has(old.accountId));
-    await removeFigures(write, lacking);
+    const notInFile = before.figures.filter((old) => !old.isTyped && !staying.has(old.accountId));
+    await removeFigures(write, notInFile);
   }
   await storeFigures(write, [...byAccount.values()]);
   if (action !== 'change' && !isUnfinished) await storeImportedMonth(write, month);

@@ -67,35 +67,53 @@ function isUnnamedTotal(line: SalesLine, sum: number): boolean {
   return isBare && sumOf(line.amounts) * 2 === sum;
 }
 
+/** A line and those indented under it. */
+interface IndentedGroup {
+  head: SalesLine;
+  /** The sum of the lines under it. */
+  partsCents: number;
+  /** The position of its last line. Undefined while it has none under it. */
+  end?: number;
+}
+
 /** With no total under them, a customer's row may itself be the sum of those indented under it. */
 function findIndentedGroups(lines: SalesLine[], groupEnds: GroupEnds): void {
-  const open: { line: SalesLine; partsCents: number; end?: number }[] = [];
+  // The outermost first.
+  const open: IndentedGroup[] = [];
 
-  function closeDownTo(depth: number): void {
-    for (
-      let last = open.at(-1);
-      last && last.line.depth + LEAST_INDENT > depth;
-      last = open.at(-1)
-    ) {
-      const { line, partsCents, end } = last;
+  /** A line at this depth ends every group that it is not indented under. */
+  function closeGroupsFor(depth: number): void {
+    let innermost = open.at(-1);
+    while (innermost && depth < innermost.head.depth + LEAST_INDENT) {
       open.pop();
-      if (end !== undefined && !groupEnds.has(line)) {
-        groupEnds.set(line, end);
-        if (partsCents !== 0 && partsCents === sumOf(line.amounts)) line.role = 'subtotal';
-      }
       const parent = open.at(-1);
-      if (!parent) continue;
-      parent.partsCents += partsCents + (line.role === 'sale' ? sumOf(line.amounts) : 0);
-      parent.end = end ?? parent.end;
+      closeGroup(innermost, parent, groupEnds);
+      innermost = parent;
     }
   }
 
   for (const [position, line] of lines.entries()) {
     if (line.role !== 'sale') continue;
-    closeDownTo(line.depth);
+    closeGroupsFor(line.depth);
     const parent = open.at(-1);
     if (parent) parent.end = position;
-    open.push({ line, partsCents: 0 });
+    open.push({ head: line, partsCents: 0 });
   }
-  closeDownTo(-Infinity);
+  closeGroupsFor(-Infinity);
+}
+
+function closeGroup(
+  { head, partsCents, end }: IndentedGroup,
+  parent: IndentedGroup | undefined,
+  groupEnds: GroupEnds,
+): void {
+  if (end !== undefined && !groupEnds.has(head)) {
+    groupEnds.set(head, end);
+    if (partsCents !== 0 && partsCents === sumOf(head.amounts)) head.role = 'subtotal';
+  }
+  if (parent === undefined) return;
+
+  const ownCents = head.role === 'sale' ? sumOf(head.amounts) : 0;
+  parent.partsCents += partsCents + ownCents;
+  parent.end = end ?? parent.end;
 }

@@ -10,12 +10,12 @@ import type { CalendarDate } from '@tracking/domain/time';
 import type { OpenList, ReadOptions } from '../reading/open-list.ts';
 import { fillAndCheckSize } from '../reading/prepare-records.ts';
 import { markReportLines, onlyTextOf } from '../reading/report-lines.ts';
+import { classifyTransactions } from './classify-transactions.ts';
 import { periodsOfColumns, repeatsMonthWithoutYear } from './column-months.ts';
 import { findTotals } from './find-totals.ts';
 import { nameCustomers } from './name-customers.ts';
 import { readLines, type AmountColumn } from './read-lines.ts';
 import type { SalesLine } from './sales-line.ts';
-import { sortTransactions } from './sort-transactions.ts';
 import { statedPeriodOf } from './stated-period.ts';
 
 const MONTHS_OFFERED = 36;
@@ -63,7 +63,7 @@ export function readSales(list: OpenList, options: ReadOptions): Sales {
 
   const lines = readLines(list, options, columns);
   nameCustomers(lines, findTotals(lines, hasDates), hasDates, askAboutRows);
-  sortTransactions(list, lines, currency);
+  classifyTransactions(list, lines, currency);
   return { lines, problem, columnPeriods, stated, printedOn: printedOnOf(lines, today) };
 }
 

@@ -18,7 +18,7 @@ const CURRENCY_CODE = /^[A-Z]{3}$/;
 const LONGEST_WORD = 50;
 
 /** In a list of transactions, finds those that are no revenue, and those that reduce it. */
-export function sortTransactions(list: OpenList, lines: SalesLine[], currency: string): void {
+export function classifyTransactions(list: OpenList, lines: SalesLine[], currency: string): void {
   const sales = lines.filter(({ role }) => role === 'sale');
   ignoreOthers(list, sales);
   countInvoicesOnce(list, sales);
