@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { useLocalQuery } from '../../hooks/use-local-query.ts';
 import { useSession } from '../../hooks/use-session.ts';
 import { readIsSoundOn, saveIsSoundOn } from '../../store/sound-setting.ts';
-import { Notice } from '../../ui/notice.tsx';
 import { Section } from '../../ui/section.tsx';
 import { SwitchRow } from '../../ui/switch-row.tsx';
+import { WriteFailedNotice } from '../../ui/write-failed-notice.tsx';
 
 export function SoundSwitch(): ReactNode {
   const session = useSession();
@@ -18,13 +18,7 @@ export function SoundSwitch(): ReactNode {
   return (
     <Section>
       <SwitchRow label="Scan sounds" value={chosen ?? saved} onChange={save.mutate} />
-      {save.isError && (
-        <Notice
-          tone="red"
-          title="That setting was not saved"
-          message="Check that the phone has free space, then try again."
-        />
-      )}
+      {save.isError && <WriteFailedNotice title="That setting was not saved" />}
     </Section>
   );
 }

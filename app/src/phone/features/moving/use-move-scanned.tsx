@@ -6,6 +6,7 @@ import { useSession } from '../../hooks/use-session.ts';
 import { moveScanned } from '../../store/move-scanned.ts';
 import type { MatchedOutcome } from '../../store/scan-outcomes.ts';
 import { Notice } from '../../ui/notice.tsx';
+import { WriteFailedNotice } from '../../ui/write-failed-notice.tsx';
 import { placeName } from '../locations/site-words.ts';
 
 interface MoveScannedOptions {
@@ -66,13 +67,7 @@ export function useMoveScanned({ visitedLocationId, onMoved }: MoveScannedOption
 
 function Failure({ isError, skipped }: { isError: boolean; skipped: string[] }): ReactNode {
   if (isError) {
-    return (
-      <Notice
-        tone="red"
-        title="Nothing was moved"
-        message="Check that the phone has free space, then try again."
-      />
-    );
+    return <WriteFailedNotice title="Nothing was moved" />;
   }
   if (skipped.length === 0) return null;
   return (

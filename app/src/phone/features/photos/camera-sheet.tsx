@@ -12,10 +12,10 @@ import { useAccess } from '../../hooks/use-access.ts';
 import { useCameraInSheet } from '../../hooks/use-camera-turn.ts';
 import { Button } from '../../ui/button.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
-import { Notice } from '../../ui/notice.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { Sheet } from '../../ui/sheet.tsx';
 import { cameraColors } from '../../ui/theme.ts';
+import { WriteFailedNotice } from '../../ui/write-failed-notice.tsx';
 
 interface CameraSheetProps {
   /** If this fails, the sheet stays open and says so. */
@@ -82,13 +82,7 @@ function RunningCamera({
   const isBusy = ready === null || photo.isPending;
   const footer = (
     <>
-      {photo.isError && (
-        <Notice
-          tone="red"
-          title="The photo was not saved"
-          message="Check that the phone has free space, then try again."
-        />
-      )}
+      {photo.isError && <WriteFailedNotice title="The photo was not saved" />}
       <Button label="Take photo" icon={Camera} large busy={isBusy} onPress={take} />
     </>
   );

@@ -6,10 +6,10 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { useDevice } from '../../device/device-context.ts';
 import { Button } from '../../ui/button.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
-import { Notice } from '../../ui/notice.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { Sheet } from '../../ui/sheet.tsx';
 import { Text } from '../../ui/text.tsx';
+import { WriteFailedNotice } from '../../ui/write-failed-notice.tsx';
 import { Picture, type PictureOf } from './picture.tsx';
 
 export interface ShownPhoto extends PictureOf {
@@ -42,13 +42,7 @@ export function PhotoViewer({
 
   const footer = (
     <>
-      {removal.isError && (
-        <Notice
-          tone="red"
-          title="The photo was not removed"
-          message="Check that the phone has free space, then try again."
-        />
-      )}
+      {removal.isError && <WriteFailedNotice title="The photo was not removed" />}
       <Text variant="small" muted>
         {photo.caption}
       </Text>

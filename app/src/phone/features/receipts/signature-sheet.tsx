@@ -26,6 +26,7 @@ import { Sheet } from '../../ui/sheet.tsx';
 import { SwitchRow } from '../../ui/switch-row.tsx';
 import { FormField } from '../../ui/text-field.tsx';
 import { Text } from '../../ui/text.tsx';
+import { WriteFailedNotice } from '../../ui/write-failed-notice.tsx';
 import { ReceiptLines } from './receipt-lines.tsx';
 import { SignaturePad } from './signature-pad.tsx';
 import { hasLine, thinned } from './strokes.ts';
@@ -94,13 +95,7 @@ export function SignatureSheet({ onClose, ...opened }: SignatureSheetProps): Rea
 
   const footer = (
     <>
-      {error && (
-        <Notice
-          tone="red"
-          title="The receipt was not saved"
-          message="Check that the phone has free space, then try again."
-        />
-      )}
+      {error && <WriteFailedNotice title="The receipt was not saved" />}
       {lacksSignature && <Notice tone="red" title="Sign in the box first." />}
       <SignaturePad strokes={strokes} onChange={setStrokes} hasError={lacksSignature} />
       <ButtonRow>

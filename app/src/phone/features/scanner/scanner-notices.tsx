@@ -3,6 +3,7 @@ import { useDevice } from '../../device/device-context.ts';
 import type { Position } from '../../hooks/use-position.ts';
 import { Button } from '../../ui/button.tsx';
 import { Notice } from '../../ui/notice.tsx';
+import { WriteFailedNotice } from '../../ui/write-failed-notice.tsx';
 
 const WITHOUT_POSITION = 'Scans are saved with no position, so their light is yellow.';
 
@@ -49,11 +50,5 @@ export function LocationNotice({ position }: { position: Position }): ReactNode 
 }
 
 export function NotSavedNotice(): ReactNode {
-  return (
-    <Notice
-      tone="red"
-      title="That scan was not saved"
-      message="Check that the phone has free space, then try again."
-    />
-  );
+  return <WriteFailedNotice title="That scan was not saved" />;
 }

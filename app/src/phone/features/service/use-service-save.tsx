@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useSaveOnce } from '../../hooks/use-save-once.ts';
 import { useSession } from '../../hooks/use-session.ts';
 import { recordService, type ServiceDraft } from '../../store/record-service.ts';
-import { Notice } from '../../ui/notice.tsx';
+import { WriteFailedNotice } from '../../ui/write-failed-notice.tsx';
 
 interface ServiceSave {
   save: (draft: ServiceDraft) => void;
@@ -21,12 +21,6 @@ export function useServiceSave(onSaved: () => void): ServiceSave {
 
   return {
     save: (draft) => save(() => recordService(session, draft)),
-    failure: error && (
-      <Notice
-        tone="red"
-        title="That record was not saved"
-        message="Check that the phone has free space, then try again."
-      />
-    ),
+    failure: error && <WriteFailedNotice title="That record was not saved" />,
   };
 }

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useSession } from '../../hooks/use-session.ts';
 import { searchStorage } from '../../store/cache/read-locations.ts';
 import { saveMyVan } from '../../store/my-van.ts';
-import { Notice } from '../../ui/notice.tsx';
+import { WriteFailedNotice } from '../../ui/write-failed-notice.tsx';
 import { SearchSheet } from '../forms/search-sheet.tsx';
 import { LocationRow } from '../locations/location-row.tsx';
 
@@ -14,13 +14,7 @@ export function VanPicker({ onClose }: { onClose: () => void }): ReactNode {
     mutationFn: ({ id }: { id: string }) => saveMyVan(session, id),
     onSuccess: onClose,
   });
-  const failure = (
-    <Notice
-      tone="red"
-      title="That choice was not saved"
-      message="Check that the phone has free space, then try again."
-    />
-  );
+  const failure = <WriteFailedNotice title="That choice was not saved" />;
 
   return (
     <SearchSheet

@@ -7,11 +7,11 @@ import { useSaveOnce } from '../../hooks/use-save-once.ts';
 import { useSession } from '../../hooks/use-session.ts';
 import { recordTaskFailure } from '../../store/tasks/record-task-failure.ts';
 import { Button, ButtonRow } from '../../ui/button.tsx';
-import { Notice } from '../../ui/notice.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { Sheet } from '../../ui/sheet.tsx';
 import { FormField } from '../../ui/text-field.tsx';
 import { Text } from '../../ui/text.tsx';
+import { WriteFailedNotice } from '../../ui/write-failed-notice.tsx';
 import { DISCARD_QUESTION } from '../forms/discard-question.ts';
 
 const USUAL_REASONS = [
@@ -46,13 +46,7 @@ export function FailureSheet({ task, onClose }: { task: Task; onClose: () => voi
 
   const footer = (
     <>
-      {error && (
-        <Notice
-          tone="red"
-          title="That report was not saved"
-          message="Check that the phone has free space, then try again."
-        />
-      )}
+      {error && <WriteFailedNotice title="That report was not saved" />}
       <Button label="Tell the office" large busy={isBusy} onPress={() => void submit()} />
     </>
   );
