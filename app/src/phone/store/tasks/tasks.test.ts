@@ -1,5 +1,5 @@
 import type { ListedTask, Task, TaskInput } from '@tracking/domain/schemas/task';
-import { DAY_MS } from '@tracking/domain/time';
+import { DAY_MS, MINUTE_MS } from '@tracking/domain/time';
 import { mergeLocation } from '../../../../../server/testing/merges.ts';
 import { addTask } from '../../../../../server/testing/tasks.ts';
 import { lostReply } from '../../../../testing/faults.ts';
@@ -128,6 +128,8 @@ test('a task opens again when the server refuses the move that did it', async ()
 test('a move that the server has counted does not count for a second task too', async () => {
   const { admin, phone, move, onPhone, asset, van, location } = await phoneWithTask();
   const second = await addTask(admin, location);
+  // The phone's clock stands still, and only a move made after the second task could count for it.
+  phone.clock.skip(10 * MINUTE_MS);
   await move(asset, van);
   phone.faults.set('/scans', lostReply);
 
