@@ -29,7 +29,7 @@ export function parseBatch<Item>(
 }
 
 /** The reply must name even an invalid item, or the phone would keep sending it. */
-export function clientIdOf(input: unknown): string | null {
+function clientIdOf(input: unknown): string | null {
   return namedSchema.safeParse(input).data?.clientId ?? null;
 }
 

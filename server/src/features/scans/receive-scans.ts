@@ -1,11 +1,11 @@
 import { canRecord } from '@tracking/domain/permissions';
 import type { Identity } from '@tracking/domain/schemas/auth';
-import { newScanSchema, type NewScan, type ScanResult } from '@tracking/domain/schemas/scan';
+import { newScanSchema, type ScanResult } from '@tracking/domain/schemas/scan';
 import { writeCompany } from '../../db/write.ts';
-import { errors, fieldErrorsOf } from '../../errors.ts';
+import { errors } from '../../errors.ts';
 import type { Services } from '../../services.ts';
 import { mailFaults } from '../faults/mail-faults.ts';
-import { clientIdOf, findStoredIds } from './batches.ts';
+import { answerBatch, findStoredIds, parseBatch, validItemsOf } from './batches.ts';
 import { checkMoveDates } from './check-move-dates.ts';
 import { recordScans } from './record-scans.ts';
 
@@ -15,36 +15,18 @@ export async function receiveScans(
   { member }: Identity,
   batch: unknown[],
 ): Promise<ScanResult[]> {
-  const entries = batch.map((input) => ({
-    clientId: clientIdOf(input),
-    parsed: newScanSchema.safeParse(input),
-  }));
-  const validScans = entries.flatMap(({ parsed }) => parsed.data ?? []);
+  const entries = parseBatch(batch, newScanSchema, 'scan');
+  const validScans = validItemsOf(entries);
 
   return writeCompany(services, member, async (write) => {
-    const knownIds = await findStoredIds(write, 'scans', validScans);
+    const storedIds = await findStoredIds(write, 'scans', validScans);
     const dateProblems = await checkMoveDates(write, write.company.timeZone, validScans);
-    const accepted: NewScan[] = [];
-    const results: ScanResult[] = [];
 
-    for (const { clientId, parsed } of entries) {
-      const dateProblem = parsed.data && dateProblems.get(parsed.data.clientId);
-      if (!parsed.success) {
-        const error = errors.invalid(fieldErrorsOf(parsed.error, 'scan')).body;
-        results.push({ clientId, outcome: 'rejected', error });
-      } else if (knownIds.has(parsed.data.clientId)) {
-        results.push({ clientId, outcome: 'duplicate' });
-      } else if (!canRecord(member, parsed.data)) {
-        results.push({ clientId, outcome: 'rejected', error: errors.forbidden().body });
-      } else if (dateProblem !== undefined) {
-        const error = errors.invalid({ scannedAt: dateProblem }).body;
-        results.push({ clientId, outcome: 'rejected', error });
-      } else {
-        knownIds.add(parsed.data.clientId);
-        accepted.push(parsed.data);
-        results.push({ clientId, outcome: 'saved' });
-      }
-    }
+    const { results, accepted } = answerBatch(entries, storedIds, (scan) => {
+      if (!canRecord(member, scan)) return errors.forbidden().body;
+      const dateProblem = dateProblems.get(scan.clientId);
+      return dateProblem === undefined ? null : errors.invalid({ scannedAt: dateProblem }).body;
+    });
 
     if (accepted.length > 0) {
       const brokenIds = await recordScans(write, accepted);

@@ -6,11 +6,11 @@ import { earliest } from '@tracking/domain/time';
 import { sql } from 'kysely';
 import { anyOf } from '../../db/conditions.ts';
 import { writeCompany, type Write } from '../../db/write.ts';
-import { errors, fieldErrorsOf } from '../../errors.ts';
+import { errors } from '../../errors.ts';
 import type { Services } from '../../services.ts';
 import { mailFaults } from '../faults/mail-faults.ts';
 import { recountTasksAt } from '../task-progress/recount-tasks.ts';
-import { clientIdOf, findStoredIds } from './batches.ts';
+import { answerBatch, findStoredIds, parseBatch, validItemsOf } from './batches.ts';
 import { checkSwaps, movesOf } from './check-swaps.ts';
 import { recordScans } from './record-scans.ts';
 
@@ -20,43 +20,26 @@ export async function receiveSwaps(
   member: Member,
   batch: unknown[],
 ): Promise<ScanResult[]> {
-  const entries = batch.map((input) => ({
-    clientId: clientIdOf(input),
-    parsed: newSwapSchema.safeParse(input),
-  }));
-  const valid = entries.flatMap(({ parsed }) => parsed.data ?? []);
+  const entries = parseBatch(batch, newSwapSchema, 'swap');
+  const valid = validItemsOf(entries);
 
   return writeCompany(services, member, async (write) => {
     const swapIds = await findStoredIds(write, 'swaps', valid);
     const scanIds = await findStoredIds(write, 'scans', valid.flatMap(movesOf));
     const problems = await checkSwaps(write, valid);
-    const accepted: NewSwap[] = [];
-    const results: ScanResult[] = [];
 
-    for (const { clientId, parsed } of entries) {
-      if (!parsed.success) {
-        const error = errors.invalid(fieldErrorsOf(parsed.error, 'swap')).body;
-        results.push({ clientId, outcome: 'rejected', error });
-        continue;
+    const { results, accepted } = answerBatch(entries, swapIds, (swap) => {
+      if (!movesOf(swap).every((move) => canRecord(member, move))) return errors.forbidden().body;
+      if (reusesScanId(swap, scanIds)) {
+        return errors.conflict('clientId', 'Give each scan of a swap a new id.').body;
       }
+      const problem = problems.get(swap);
+      if (problem) return problem;
 
-      const swap = parsed.data;
-      if (swapIds.has(swap.clientId)) {
-        results.push({ clientId, outcome: 'duplicate' });
-      } else if (!movesOf(swap).every((move) => canRecord(member, move))) {
-        results.push({ clientId, outcome: 'rejected', error: errors.forbidden().body });
-      } else if (reusesScanId(swap, scanIds)) {
-        const error = errors.conflict('clientId', 'Give each scan of a swap a new id.').body;
-        results.push({ clientId, outcome: 'rejected', error });
-      } else if (problems.has(swap)) {
-        results.push({ clientId, outcome: 'rejected', error: problems.get(swap) });
-      } else {
-        swapIds.add(swap.clientId);
-        scanIds.add(swap.takenOut.clientId).add(swap.putIn.clientId);
-        accepted.push(swap);
-        results.push({ clientId, outcome: 'saved' });
-      }
-    }
+      // It is accepted, so no later swap of the batch may use the ids of its scans.
+      scanIds.add(swap.takenOut.clientId).add(swap.putIn.clientId);
+      return null;
+    });
 
     if (accepted.length > 0) await recordSwaps(services, write, accepted);
     return results;
