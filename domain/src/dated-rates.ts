@@ -1,4 +1,4 @@
-import { calendarDateFormat } from './formats.ts';
+import { formatDate } from './formats.ts';
 import { formatPercent } from './percent.ts';
 import type { DatedRate } from './schemas/location.ts';
 import type { CalendarDate } from './time.ts';
@@ -54,5 +54,5 @@ export function describeRates(rates: DatedRate[], locale?: string): string {
 export function describeRate({ from, useTaxRate }: DatedRate, locale?: string): string {
   const percent = formatPercent(useTaxRate, locale);
   if (from === null) return percent;
-  return `${percent} from ${calendarDateFormat(locale).format(new Date(from))}`;
+  return `${percent} from ${formatDate(from, locale)}`;
 }

@@ -1,4 +1,4 @@
-import { calendarDateFormat } from './formats.ts';
+import { formatDate } from './formats.ts';
 import type { Asset } from './schemas/asset.ts';
 import type { CalendarDate } from './time.ts';
 
@@ -32,7 +32,7 @@ export function describeWriteOff(
   locale?: string,
 ): string {
   if (disposedOn === null) return WHAT_HAPPENED[reason];
-  return `${WHAT_HAPPENED[reason]} on ${calendarDateFormat(locale).format(new Date(disposedOn))}`;
+  return `${WHAT_HAPPENED[reason]} on ${formatDate(disposedOn, locale)}`;
 }
 
 /** What became of a deleted asset. "Other" would say nothing by itself. */

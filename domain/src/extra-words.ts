@@ -1,4 +1,4 @@
-import { calendarDateFormat, numberFormat } from './formats.ts';
+import { formatDate, numberFormat } from './formats.ts';
 import type { ExtraField, ExtraValues } from './schemas/extra-field.ts';
 
 interface ExtraFact {
@@ -20,7 +20,7 @@ export function describeExtra(
 }
 
 function wordsOf(type: ExtraField['type'], value: string | number, locale?: string): string {
-  if (type === 'date') return calendarDateFormat(locale).format(new Date(value));
+  if (type === 'date') return formatDate(String(value), locale);
   return typeof value === 'number' ? plainNumber(value, locale) : value;
 }
 

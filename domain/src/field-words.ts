@@ -3,7 +3,7 @@ import { DELETE_REASONS } from './delete-reasons.ts';
 import { DISTANCE_UNIT_NAMES, formatRadius, type DistanceUnit } from './distance.ts';
 import { extraFieldIdIn } from './extra-values.ts';
 import { GRANTS } from './member-words.ts';
-import { calendarDateFormat } from './formats.ts';
+import { formatDate } from './formats.ts';
 import { formatMoney } from './money.ts';
 import { formatMonth } from './month.ts';
 import { formatPercent } from './percent.ts';
@@ -203,7 +203,7 @@ function wallClockTime(value: unknown, { locale }: Context): string {
 }
 
 function date(value: unknown, { locale }: Context): string {
-  return calendarDateFormat(locale).format(new Date(String(value)));
+  return formatDate(String(value), locale);
 }
 
 function month(value: unknown, { locale }: Context): string {

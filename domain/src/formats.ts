@@ -22,7 +22,7 @@ export function dateFormat(
   return format;
 }
 
-/** For a calendar date, which `new Date` takes as midnight in UTC. */
-export function calendarDateFormat(locale: string | undefined): Intl.DateTimeFormat {
-  return dateFormat(locale, { dateStyle: 'medium', timeZone: 'UTC' });
+/** A calendar date as "Jul 1, 2026". `new Date` takes it as midnight in UTC, so it is shown in UTC. */
+export function formatDate(date: string, locale?: string): string {
+  return dateFormat(locale, { dateStyle: 'medium', timeZone: 'UTC' }).format(new Date(date));
 }

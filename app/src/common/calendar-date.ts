@@ -1,4 +1,4 @@
-import { calendarDateFormat } from '@tracking/domain/formats';
+import { formatDate } from '@tracking/domain/formats';
 import type { CalendarDate } from '@tracking/domain/time';
 
 /** For controls that take a `Date`. Noon, because a change of the clocks can skip a midnight. */
@@ -15,5 +15,5 @@ export function calendarDateOf(local: Date): CalendarDate {
 }
 
 export function formatCalendarDate(date: CalendarDate): string {
-  return calendarDateFormat(undefined).format(new Date(date));
+  return formatDate(date);
 }

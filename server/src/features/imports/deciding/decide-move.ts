@@ -1,4 +1,4 @@
-import { calendarDateFormat } from '@tracking/domain/formats';
+import { formatDate } from '@tracking/domain/formats';
 import { compareAddresses } from '@tracking/domain/import/compare-addresses';
 import type { ImportValues } from '@tracking/domain/import/fields';
 import { fullPlaceName } from '@tracking/domain/place-name';
@@ -116,7 +116,7 @@ function checkMove(context: ImportContext, stored: StoredAsset, move: Move): Pro
   }
   const arrivedOn = move.movedOn && arrivalDate(context, stored);
   if (move.movedOn && arrivedOn && move.movedOn <= arrivedOn) {
-    const day = calendarDateFormat(undefined).format(new Date(arrivedOn));
+    const day = formatDate(arrivedOn);
     return { locationName: `It has been at its location since ${day}. A move must be later.` };
   }
   return {};

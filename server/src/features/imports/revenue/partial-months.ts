@@ -1,6 +1,6 @@
 import { lastDayOf, type Period } from '@tracking/domain/import/period-text';
 import { isDate } from '@tracking/domain/import/sales-readers';
-import { calendarDateFormat } from '@tracking/domain/formats';
+import { formatDate } from '@tracking/domain/formats';
 import { firstDayOf, monthOf, type Month } from '@tracking/domain/month';
 import type { CalendarDate } from '@tracking/domain/time';
 import type { Sales } from './read-sales.ts';
@@ -68,5 +68,5 @@ function dayOf(date: CalendarDate): number {
 }
 
 function spell(date: CalendarDate): string {
-  return calendarDateFormat('en-US').format(new Date(date));
+  return formatDate(date, 'en-US');
 }

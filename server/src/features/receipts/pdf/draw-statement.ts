@@ -1,4 +1,4 @@
-import { calendarDateFormat } from '@tracking/domain/formats';
+import { formatDate } from '@tracking/domain/formats';
 import { formatMoney } from '@tracking/domain/money';
 import { countOf } from '@tracking/domain/text';
 import { dateIn } from '@tracking/domain/time';
@@ -12,7 +12,7 @@ const TITLE = 'Equipment on loan';
 
 export function drawStatement(statement: Statement): Promise<Buffer> {
   const { companyName, accountName, sites, currency, madeAt } = statement;
-  const day = calendarDateFormat(LOCALE).format(new Date(statement.date));
+  const day = formatDate(statement.date, LOCALE);
   const dates = datesIn(statement.timeZone);
   const paper = new Paper(`${TITLE}, ${day}`, companyName);
   const allLines = sites.flatMap((site) => site.lines);
