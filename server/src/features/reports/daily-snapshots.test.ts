@@ -10,27 +10,35 @@ async function daysOf(admin: Person) {
   return (await admin.get<Trends>('/kpis/trends')).days;
 }
 
+/** The server's own job may take today's at any moment. */
+function tomorrow() {
+  return addDays(server.clock.now(), 1);
+}
+
 test('a snapshot holds the figures that the dashboard showed', async () => {
   const { admin, asset } = await companyWithOneAsset({ asset: { costCents: 100 } });
   await admin.scan(asset);
   await admin.addAsset(await admin.addLocation(), { costCents: 20, working: false });
 
-  await takeDailySnapshot(server.db, admin.company, server.clock.now());
+  await takeDailySnapshot(server.db, admin.company, tomorrow());
 
-  expect(await daysOf(admin)).toMatchObject([
-    { assetCount: 2, greenCount: 1, workingCount: 1, loanedValueCents: 100 },
-  ]);
+  expect((await daysOf(admin)).at(-1)).toMatchObject({
+    assetCount: 2,
+    greenCount: 1,
+    workingCount: 1,
+    loanedValueCents: 100,
+  });
 });
 
 test('a day keeps its first snapshot', async () => {
   const { admin, location } = await companyWithOneAsset();
-  const now = server.clock.now();
+  const now = tomorrow();
   await takeDailySnapshot(server.db, admin.company, now);
   await admin.addAsset(location);
 
   await takeDailySnapshot(server.db, admin.company, now);
 
-  expect(await daysOf(admin)).toMatchObject([{ assetCount: 1 }]);
+  expect((await daysOf(admin)).at(-1)).toMatchObject({ assetCount: 1 });
 });
 
 test('a company with no assets gets none', async () => {
