@@ -33,6 +33,18 @@ test('all locations with no rate take one, beyond a page and a call', async ({ p
   expect(await admin.get(`/locations/${location.id}`)).toMatchObject({ useTaxRate: 0 });
 });
 
+test("a city's first rate is set without asking what it replaces", async ({ page }) => {
+  const { admin, location } = await companyWithOneAsset({
+    location: { city: 'Kent', useTaxRate: null },
+  });
+  await openAs(page, admin, '/settings?tab=rates&city=Kent');
+
+  await button(page, 'Select all 1').click();
+  await submitRate(page, '7');
+
+  await expect.poll(() => ratesOf(admin, location)).toEqual([{ from: null, useTaxRate: 7 }]);
+});
+
 test('a new search drops the selection of rates', async ({ page }) => {
   await selectOneRate(page);
 

@@ -17,12 +17,19 @@ interface RateActionsProps {
   filter: { unset?: string };
   /** How many locations match the filter, on all pages. */
   total: number | undefined;
+  /** None of those has a rate, so there is nothing to replace. */
+  noneHasRate: boolean;
   /** A row that came from "Select all" has only its id. */
   selection: Selection<SelectedRate>;
 }
 
 /** Use the filter as its `key`, so a late reply to "Select all" is dropped if the filter changed. */
-export function RateActions({ filter, total = 0, selection }: RateActionsProps): ReactNode {
+export function RateActions({
+  filter,
+  total = 0,
+  noneHasRate,
+  selection,
+}: RateActionsProps): ReactNode {
   const { api } = useSignedIn();
   const [action, setAction] = useState<'set' | 'clear' | null>(null);
   const allMatches = useMutation({
@@ -43,7 +50,7 @@ export function RateActions({ filter, total = 0, selection }: RateActionsProps):
 
   const locationIds = selection.rows.map(({ id }) => id);
   const count = locationIds.length;
-  const mayReplace = !filter.unset && selection.rows.some(({ useTaxRate }) => useTaxRate !== null);
+  const mayReplace = !noneHasRate && selection.rows.some(({ useTaxRate }) => useTaxRate !== null);
   const dialog = { locationIds, onSaved: finish, onClose: () => setAction(null) };
   return (
     <>

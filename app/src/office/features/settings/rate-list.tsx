@@ -51,6 +51,7 @@ export function RateList(): ReactNode {
     placeholderData: keepPreviousData,
   });
   const total = counts.isPlaceholderData ? undefined : counts.data?.all;
+  const noneHasRate = unset !== undefined || (total !== undefined && counts.data?.unset === total);
 
   const page = list.query.data?.items ?? [];
   const selection = useSelection<SelectedRate>();
@@ -84,6 +85,7 @@ export function RateList(): ReactNode {
           key={JSON.stringify(filter)}
           filter={filter}
           total={total}
+          noneHasRate={noneHasRate}
           selection={selection}
         />
       )}
