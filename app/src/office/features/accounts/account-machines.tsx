@@ -39,8 +39,10 @@ export function AccountMachines({ account }: { account: Account }): ReactNode {
   );
 }
 
-function describeSite({ address, route, counts }: CountedLocation): string {
-  const parts = [countOf(totalOfLights(counts), 'asset'), address, route && `${route} route`];
+function describeSite({ name, address, route, counts }: CountedLocation): string {
+  // An import names a site by its street, which need not be said twice.
+  const street = address === name ? null : address;
+  const parts = [countOf(totalOfLights(counts), 'asset'), street, route && `${route} route`];
   return parts.filter(Boolean).join(' · ');
 }
 
