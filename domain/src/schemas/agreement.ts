@@ -8,5 +8,6 @@ export const endingAgreementSchema = accountSchema.extend({
   /** The sum of the costs that are known. */
   valueCents: z.int(),
   unknownCostCount: z.int(),
+  hasUnfinishedPickup: z.boolean(),
 });
 export type EndingAgreement = z.output<typeof endingAgreementSchema>;

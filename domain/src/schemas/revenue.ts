@@ -53,6 +53,7 @@ export const accountToReviewSchema = z.object({
   /** Of its latest three months. Null while it has fewer. */
   monthlyAverageCents: z.int().nullable(),
   monthlyMinimumCents: z.int().nullable(),
+  hasUnfinishedPickup: z.boolean(),
 });
 export type AccountToReview = z.output<typeof accountToReviewSchema>;
 

@@ -22,6 +22,21 @@ export function holdsAnyAsset(companyId: string): RawBuilder<boolean | null> {
   return sql`(select true from assets where ${isAtAccount(companyId)} limit 1)`;
 }
 
+/** Whether a pickup at one of the account's locations is still to be done. */
+export function hasUnfinishedPickup(
+  companyId: string,
+  accountIdColumn: string,
+): RawBuilder<boolean> {
+  return sql`exists (
+    select from tasks
+    where tasks.company_id = ${companyId} and kind = 'pickUp' and closed_at is null
+      and location_id = any(array(
+        select locations.id from locations
+        where locations.company_id = ${companyId} and account_id = ${sql.ref(accountIdColumn)}
+      ))
+  )`;
+}
+
 function isAtAccount(companyId: string): RawBuilder<boolean> {
   return sql`${matchesFilter(companyId, {})} and location_id = any(array(
     select locations.id from locations

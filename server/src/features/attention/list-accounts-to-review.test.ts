@@ -72,6 +72,21 @@ describe('among customers who buy, fade and stop', () => {
   });
 });
 
+test.each(['stopped-buying', 'ending-agreements'])(
+  'a row of %s says whether a pickup has been asked for',
+  async (group) => {
+    const { admin } = await emptyCompany();
+    const lapsed = { costs: [100], agreementEndsOn: '2024-01-31' };
+    const asked = await addBuyer(admin, { ...lapsed, name: 'Asked' }, [100, 0, 0]);
+    await addBuyer(admin, { ...lapsed, name: 'Waiting' }, [100, 0, 0]);
+
+    await admin.call('POST', `/accounts/${asked.id}/pickup`, {});
+
+    const rows = await admin.list<AccountToReview>(`/attention/${group}`);
+    expect(rows.filter((row) => row.hasUnfinishedPickup)).toMatchObject([{ name: 'Asked' }]);
+  },
+);
+
 describe('an account that is kept', () => {
   async function keptAccount() {
     const { admin } = await emptyCompany();

@@ -12,7 +12,7 @@ import {
   monthlyAverageCents,
 } from '../revenue/review-sql.ts';
 import type { AttentionContext } from './attention-context.ts';
-import { holdingsOfAccount } from './holdings-sql.ts';
+import { hasUnfinishedPickup, holdingsOfAccount } from './holdings-sql.ts';
 
 const mostValueFirst = rankBy(sql`value_cents`, '-value');
 
@@ -31,7 +31,7 @@ export async function listAccountsToReview(
       select max(month) from revenue_figures
       where company_id = ${companyId} and account_id = page.id
         and cents > 0 and month < ${monthOf(today)}
-    ) as last_bought_in
+    ) as last_bought_in, ${hasUnfinishedPickup(companyId, 'page.id')} as has_unfinished_pickup
     from (
       select id, name, name_order, asset_count, value_cents, unknown_cost_count,
         monthly_minimum_cents, ${monthlyAverageCents} as monthly_average_cents,

@@ -8,7 +8,7 @@ import { z } from 'zod';
 import { decodeCursor, toPage } from '../../http/cursor.ts';
 import { selectAccounts } from '../accounts/read-accounts.ts';
 import type { AttentionContext } from './attention-context.ts';
-import { holdingsOfAccount, holdsAnyAsset } from './holdings-sql.ts';
+import { hasUnfinishedPickup, holdingsOfAccount, holdsAnyAsset } from './holdings-sql.ts';
 
 const positionSchema = z.object({ endsOn: calendarDate, id });
 
@@ -22,6 +22,7 @@ export async function listEndingAgreements(
   let accounts = selectAccounts(db, member)
     .crossJoinLateral(holdingsOfAccount(member.companyId).as('holdings'))
     .selectAll('holdings')
+    .select(hasUnfinishedPickup(member.companyId, 'accounts.id').as('hasUnfinishedPickup'))
     .where(needsAttention(context, today));
   if (cursor) {
     const last = decodeCursor(cursor, positionSchema);

@@ -6,6 +6,7 @@ import type { Column } from '../../ui/data-table.tsx';
 import { Muted } from '../../ui/muted.tsx';
 import { accountPath, ASSET_LIST_PATH } from '../../ui/paths.ts';
 import { QuietLink } from '../../ui/record-links.tsx';
+import { Tag } from '../../ui/tag.tsx';
 import { AgreementDialog } from '../agreements/agreement-dialog.tsx';
 import { AgreementEnd } from '../agreements/agreement-end.tsx';
 import { AskForPickupButton } from '../tasks/ask-buttons.tsx';
@@ -16,12 +17,17 @@ import { GroupTable } from './group-table.tsx';
 const COLUMNS: Column<EndingAgreement>[] = [
   {
     header: 'Account',
-    cell: ({ id, name, contactName, phone }) => (
+    cell: ({ id, name, contactName, phone, hasUnfinishedPickup }) => (
       <>
         <Text inherit fw={500}>
           <QuietLink href={accountPath(id)}>{name}</QuietLink>
         </Text>
         <Muted>{[contactName, phone].filter(Boolean).join(' · ')}</Muted>
+        {hasUnfinishedPickup && (
+          <div>
+            <Tag>Pickup asked for</Tag>
+          </div>
+        )}
       </>
     ),
   },

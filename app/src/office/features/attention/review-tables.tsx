@@ -10,6 +10,7 @@ import { Link } from '../../ui/link.tsx';
 import { Money } from '../../ui/money.tsx';
 import { ASSET_LIST_PATH } from '../../ui/paths.ts';
 import { QuietLink } from '../../ui/record-links.tsx';
+import { Tag } from '../../ui/tag.tsx';
 import { nameOf } from '../account-list/account-cells.tsx';
 import { ReviewButtons } from '../revenue/review-buttons.tsx';
 import { HeldValue } from './cells.tsx';
@@ -18,7 +19,15 @@ import { GroupTable } from './group-table.tsx';
 const FIGURE = { width: 140, isFigure: true };
 const FIXES_WIDTH = 280;
 
-const ACCOUNT: Column<AccountToReview> = { header: 'Account', cell: nameOf };
+const ACCOUNT: Column<AccountToReview> = {
+  header: 'Account',
+  cell: (account) => (
+    <>
+      {nameOf(account)}
+      {account.hasUnfinishedPickup && <Tag>Pickup asked for</Tag>}
+    </>
+  ),
+};
 
 const HELD: Column<AccountToReview>[] = [
   {
