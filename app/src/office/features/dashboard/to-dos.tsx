@@ -41,7 +41,7 @@ function AccountToDos(): ReactNode {
   return (
     <ToDoList
       toDos={[stopped.toDo, below.toDo]}
-      allClear="No account has stopped buying or is below its minimum."
+      allClear="Accounts show here when their monthly sales stop, or fall below their minimum."
     />
   );
 }
