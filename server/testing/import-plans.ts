@@ -1,5 +1,5 @@
 import type { ImportKind } from '@tracking/domain/import/fields';
-import type { ImportChoices } from '@tracking/domain/schemas/import-choices';
+import { RATE_QUESTION_ID, type ImportChoices } from '@tracking/domain/schemas/import-choices';
 import { dateBetween } from '@tracking/domain/testing/dates';
 import * as fc from 'fast-check';
 import { emptyCompany } from './companies.ts';
@@ -95,6 +95,8 @@ const anyLocationList = anyList('Account,Location', PLACES, {
 });
 
 const anyChoices = fc.record<Partial<ImportChoices>>({
+  answers: fc.record({ [RATE_QUESTION_ID]: fc.constantFrom('correction', 'new') }),
+  ratesFrom: fc.constant('2024-07-01'),
   updateExisting: fc.constant(true),
   createPlaces: fc.constant(true),
   clearEmpty: fc.boolean(),

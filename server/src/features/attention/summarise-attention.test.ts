@@ -10,6 +10,9 @@ const EMPTY_GROUPS = {
   neverScanned: NONE,
   nonWorking: NONE,
   unknownTags: { count: 0 },
+  lateTasks: { count: 0 },
+  failedTasks: { count: 0 },
+  endingAgreements: { count: 0 },
   stoppedBuying: { ...NONE, assetCount: 0, keptCount: 0 },
   belowMinimum: { ...NONE, assetCount: 0, keptCount: 0 },
 };

@@ -7,7 +7,9 @@ test('an empty list is a byte-order mark and the header', async () => {
 
   const file = await admin.get('/exports/use-tax-rates?q=nowhere');
 
-  expect(file).toBe('\uFEFFAccount,Location,Address,Use-tax rate (%),Active\r\n');
+  expect(file).toBe(
+    '\uFEFFAccount,Location,Address,Use-tax rate (%),Active,State,County,City,Rates by date\r\n',
+  );
 });
 
 test('money is exact to the cent', async () => {
