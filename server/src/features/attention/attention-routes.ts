@@ -13,8 +13,10 @@ import {
   visitDismissalSchema,
 } from '@tracking/domain/schemas/attention';
 import { idParams } from '@tracking/domain/schemas/fields';
-import { pageOf, pageQuery } from '@tracking/domain/schemas/page';
+import { pageOf, pageQuery, type Page, type PageQuery } from '@tracking/domain/schemas/page';
 import { accountToReviewSchema } from '@tracking/domain/schemas/revenue';
+import type { CalendarDate } from '@tracking/domain/time';
+import type { ZodType } from 'zod';
 import type { Database } from '../../db/database.ts';
 import { writeCompany } from '../../db/write.ts';
 import type { Caller } from '../../http/access.ts';
@@ -34,12 +36,30 @@ import { listMissing, listUnconfirmed, listWrongPlace } from './list-sighted-ass
 import { listUnknownTags } from './list-unknown-tags.ts';
 import { summariseAttention } from './summarise-attention.ts';
 
+interface Group<Row> {
+  summary: string;
+  rowSchema: ZodType<Row>;
+  list: (context: AttentionContext, page: PageQuery, today: CalendarDate) => Promise<Page<Row>>;
+}
+
 /** Every fix but dismissing a tag or a visit is an ordinary change of an asset or a location. */
 export function attentionRoutes(api: Api, services: Services): void {
   const { clock } = services;
 
   function contextOf(db: Database, { member, company }: Caller): AttentionContext {
     return { db, member, limits: lightLimits(company, clock.now()) };
+  }
+
+  function addGroup<Row>(name: string, { summary, rowSchema, list }: Group<Row>): void {
+    const pageSchema: ZodType = pageOf(rowSchema);
+    api.get(`/attention/${name}`, {
+      config: { access: 'administer' },
+      schema: { summary, querystring: pageQuery, response: { 200: pageSchema } },
+      handler: ({ caller, query }, reply) =>
+        readReport(services, reply, (db) =>
+          list(contextOf(db, caller), query, todayFor(caller, services)),
+        ),
+    });
   }
 
   api.get('/attention', {
@@ -51,15 +71,50 @@ export function attentionRoutes(api: Api, services: Services): void {
       ),
   });
 
-  api.get('/attention/wrong-place', {
-    config: { access: 'administer' },
-    schema: {
-      summary: 'List assets seen in the wrong place',
-      querystring: pageQuery,
-      response: { 200: pageOf(misplacedAssetSchema) },
-    },
-    handler: ({ caller, query }, reply) =>
-      readReport(services, reply, (db) => listWrongPlace(contextOf(db, caller), query)),
+  addGroup('wrong-place', {
+    summary: 'List assets seen in the wrong place',
+    rowSchema: misplacedAssetSchema,
+    list: listWrongPlace,
+  });
+  addGroup('missing', {
+    summary: 'List assets that were not found or are long overdue',
+    rowSchema: missingAssetSchema,
+    list: listMissing,
+  });
+  addGroup('unconfirmed', {
+    summary: 'List assets whose last scan had no good position',
+    rowSchema: sightedAssetSchema,
+    list: listUnconfirmed,
+  });
+  addGroup('never-scanned', {
+    summary: 'List locations with assets that were never scanned',
+    rowSchema: unscannedLocationSchema,
+    list: listNeverScanned,
+  });
+  addGroup('non-working', {
+    summary: 'List non-working assets',
+    rowSchema: nonWorkingAssetSchema,
+    list: listNonWorking,
+  });
+  addGroup('stopped-buying', {
+    summary: 'List accounts that hold equipment and have stopped buying',
+    rowSchema: accountToReviewSchema,
+    list: (context, page, today) => listAccountsToReview(context, 'stoppedBuying', today, page),
+  });
+  addGroup('below-minimum', {
+    summary: 'List accounts that buy less than their monthly minimum',
+    rowSchema: accountToReviewSchema,
+    list: (context, page, today) => listAccountsToReview(context, 'belowMinimum', today, page),
+  });
+  addGroup('ending-agreements', {
+    summary: 'List accounts that hold assets under an agreement that has ended or soon will',
+    rowSchema: endingAgreementSchema,
+    list: (context, page, today) => listEndingAgreements(context, today, page),
+  });
+  addGroup('unknown-tags', {
+    summary: 'List scanned codes that no asset has',
+    rowSchema: unknownTagSchema,
+    list: listUnknownTags,
   });
 
   api.post('/attention/wrong-place/:id/dismiss-visit', {
@@ -75,110 +130,6 @@ export function attentionRoutes(api: Api, services: Services): void {
         await dismissVisit(write, params.id, body);
         return getAsset(write.db, member, lightLimits(company, write.now), params.id);
       }),
-  });
-
-  api.get('/attention/missing', {
-    config: { access: 'administer' },
-    schema: {
-      summary: 'List assets that were not found or are long overdue',
-      querystring: pageQuery,
-      response: { 200: pageOf(missingAssetSchema) },
-    },
-    handler: ({ caller, query }, reply) =>
-      readReport(services, reply, (db) => listMissing(contextOf(db, caller), query)),
-  });
-
-  api.get('/attention/unconfirmed', {
-    config: { access: 'administer' },
-    schema: {
-      summary: 'List assets whose last scan had no good position',
-      querystring: pageQuery,
-      response: { 200: pageOf(sightedAssetSchema) },
-    },
-    handler: ({ caller, query }, reply) =>
-      readReport(services, reply, (db) => listUnconfirmed(contextOf(db, caller), query)),
-  });
-
-  api.get('/attention/never-scanned', {
-    config: { access: 'administer' },
-    schema: {
-      summary: 'List locations with assets that were never scanned',
-      querystring: pageQuery,
-      response: { 200: pageOf(unscannedLocationSchema) },
-    },
-    handler: ({ caller, query }, reply) =>
-      readReport(services, reply, (db) => listNeverScanned(contextOf(db, caller), query)),
-  });
-
-  api.get('/attention/non-working', {
-    config: { access: 'administer' },
-    schema: {
-      summary: 'List non-working assets',
-      querystring: pageQuery,
-      response: { 200: pageOf(nonWorkingAssetSchema) },
-    },
-    handler: ({ caller, query }, reply) =>
-      readReport(services, reply, (db) => listNonWorking(contextOf(db, caller), query)),
-  });
-
-  api.get('/attention/stopped-buying', {
-    config: { access: 'administer' },
-    schema: {
-      summary: 'List accounts that hold equipment and have stopped buying',
-      querystring: pageQuery,
-      response: { 200: pageOf(accountToReviewSchema) },
-    },
-    handler: ({ caller, query }, reply) =>
-      readReport(services, reply, (db) =>
-        listAccountsToReview(
-          contextOf(db, caller),
-          'stoppedBuying',
-          todayFor(caller, services),
-          query,
-        ),
-      ),
-  });
-
-  api.get('/attention/below-minimum', {
-    config: { access: 'administer' },
-    schema: {
-      summary: 'List accounts that buy less than their monthly minimum',
-      querystring: pageQuery,
-      response: { 200: pageOf(accountToReviewSchema) },
-    },
-    handler: ({ caller, query }, reply) =>
-      readReport(services, reply, (db) =>
-        listAccountsToReview(
-          contextOf(db, caller),
-          'belowMinimum',
-          todayFor(caller, services),
-          query,
-        ),
-      ),
-  });
-
-  api.get('/attention/ending-agreements', {
-    config: { access: 'administer' },
-    schema: {
-      summary: 'List accounts that hold assets under an agreement that has ended or soon will',
-      querystring: pageQuery,
-      response: { 200: pageOf(endingAgreementSchema) },
-    },
-    handler: ({ caller, query }, reply) =>
-      readReport(services, reply, (db) =>
-        listEndingAgreements(contextOf(db, caller), todayFor(caller, services), query),
-      ),
-  });
-
-  api.get('/attention/unknown-tags', {
-    config: { access: 'administer' },
-    schema: {
-      summary: 'List scanned codes that no asset has',
-      querystring: pageQuery,
-      response: { 200: pageOf(unknownTagSchema) },
-    },
-    handler: ({ caller, query }, reply) =>
-      readReport(services, reply, (db) => listUnknownTags(contextOf(db, caller), query)),
   });
 
   api.post('/attention/unknown-tags/dismiss', {
