@@ -125,7 +125,7 @@ function figureColumns(targetPercent: number): Column<Account>[] {
     money('Loaned value', knownValueOf),
     number('Assets without a cost', (account) => account.lackingCostCount),
     number('Return (%)', (account) => shownReturnPercent(account, targetPercent)),
-    money('Revenue lacking', (account) => account.shortfallCents),
+    money('Short of target', (account) => account.shortfallCents),
     text('Revenue basis', revenueBasisOf),
     money('Service cost, last 12 months', (account) => account.serviceCostCents),
   ];

@@ -57,3 +57,14 @@ test('a left-out column is offered under a name that no other field has', async 
 
   expect(leftOutColumns.map(({ name }) => name)).toEqual(['Address 2', 'Address 3', 'Column 5']);
 });
+
+test.each(['Short of target', 'Revenue lacking'])(
+  'the shortfall that an export of accounts calls "%s" is not offered as an extra field',
+  async (header) => {
+    const file = `Account,${header},Revenue basis\nPier,10.00,Typed`;
+
+    const { leftOutColumns } = await read(file, { kind: 'accounts' });
+
+    expect(leftOutColumns).toEqual([]);
+  },
+);

@@ -23,6 +23,9 @@ const WORKED_OUT = [
   ['Last seen', 'Light', 'Reason'],
   ['Last seen', 'Deleted'],
   ['Assets', 'Green', 'Yellow', 'Red'],
+  ['Loaned value', 'Assets without a cost', 'Return (%)', 'Short of target'],
+  ['Short of target', 'Revenue basis'],
+  // Earlier releases called the shortfall this.
   ['Loaned value', 'Assets without a cost', 'Return (%)', 'Revenue lacking'],
   ['Revenue lacking', 'Revenue basis'],
   ['Service cost, last 12 months'],

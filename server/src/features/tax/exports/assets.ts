@@ -43,7 +43,7 @@ const DEPRECIATED: Column<TaxAsset>[] = [
   DISPOSAL_DATE,
   ...USE_TAX,
   yesOrNo(FIELD_LABELS.useTaxPaid, (asset) => asset.useTaxPaid),
-  text('Lacking', (asset) => describeGaps(allGaps(asset))),
+  text('Missing', (asset) => describeGaps(allGaps(asset))),
 ];
 
 const DISPOSED: Column<TaxAsset>[] = [
@@ -55,14 +55,14 @@ const DISPOSED: Column<TaxAsset>[] = [
   PROCEEDS,
   money('Gain or loss', (asset) => asset.gainCents),
   ...ACCOUNT_AND_LOCATION,
-  text('Lacking', (asset) => describeGaps(bookGaps(asset))),
+  text('Missing', (asset) => describeGaps(bookGaps(asset))),
 ];
 
 const UNPAID: Column<TaxAsset>[] = [
   ...PURCHASE,
   ...USE_TAX,
   money('Unpaid today', (asset) => (asset.useTaxPaidByNow ? 0 : asset.useTaxCents)),
-  text('Lacking', (asset) => describeGaps(taxGaps(asset))),
+  text('Missing', (asset) => describeGaps(taxGaps(asset))),
 ];
 
 const MISSING_FIGURES: Column<TaxAsset>[] = [
@@ -71,7 +71,7 @@ const MISSING_FIGURES: Column<TaxAsset>[] = [
   DISPOSAL_DATE,
   PROCEEDS,
   ...ACCOUNT_AND_LOCATION,
-  text('Lacking', (asset) => describeGaps(bookGaps(asset))),
+  text('Missing', (asset) => describeGaps(bookGaps(asset))),
 ];
 
 const COLUMNS_OF: Record<TaxGroup, Column<TaxAsset>[]> = {

@@ -40,7 +40,7 @@ describe('an open year', () => {
       'Purchase date': '2024-12-31',
       Depreciation: '20.00',
       'Closing book value': '1180.00',
-      Lacking: '',
+      Missing: '',
     });
   });
 
@@ -81,14 +81,14 @@ describe('an open year', () => {
   test('a category whose assets all lack their figures has no totals, and not totals of 0', async () => {
     const [first] = await csvRowsAt(admin, `/exports/tax-roll-forward?${YEAR}`);
 
-    expect(first).toMatchObject({ Cost: '', Depreciation: '', 'Assets lacking figures': '1' });
+    expect(first).toMatchObject({ Cost: '', Depreciation: '', 'Assets missing figures': '1' });
   });
 
   test.each([
     ['NO-FIGURES', 'Depreciation', 'Cost; Purchase date; Useful life'],
     ['NO-RATE', 'Use tax due', 'Use-tax rate'],
   ])('%s has an empty %s, and says what it lacks', async (code, header, lacking) => {
-    expect(await rowOf(code)).toMatchObject({ [header]: '', Lacking: lacking });
+    expect(await rowOf(code)).toMatchObject({ [header]: '', Missing: lacking });
   });
 
   test('a loss is a plain negative number', async () => {

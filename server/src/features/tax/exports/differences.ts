@@ -41,7 +41,7 @@ function differenceColumns(company: Company): Column<Difference>[] {
       money(`${label} now`, ({ now }) => now?.[figure]),
       money(`${label} difference`, ({ effect }) => effect[figure]),
     ]),
-    text('Lacking as filed', ({ filed }) => filed && describeGaps(allGaps(filed))),
-    text('Lacking now', ({ now }) => now && describeGaps(allGaps(now))),
+    text('Missing as filed', ({ filed }) => filed && describeGaps(allGaps(filed))),
+    text('Missing now', ({ now }) => now && describeGaps(allGaps(now))),
   ];
 }

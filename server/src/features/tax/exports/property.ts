@@ -39,7 +39,7 @@ const YEAR_AT_LOCATION: Column<YearAtLocation>[] = [
   money(FIELD_LABELS.costCents, (holding) => holding.costCents),
   number('Assets without a cost', (holding) => holding.lackingCostCount),
   number('Assets assumed here', (holding) => holding.assumedCount),
-  text('Lacking', ({ lackingCostCount, year }) =>
+  text('Missing', ({ lackingCostCount, year }) =>
     describeGaps({ Cost: lackingCostCount > 0, 'Purchase date': year === null }),
   ),
   ...JURISDICTION,
@@ -54,7 +54,7 @@ const ASSET: Column<PropertyAsset>[] = [
   date(FIELD_LABELS.purchaseDate, (asset) => asset.purchaseDate),
   money(FIELD_LABELS.costCents, (asset) => asset.costCents),
   yesOrNo('Location assumed', (asset) => asset.isAssumed),
-  text('Lacking', (asset) => describeGaps(purchaseGaps(asset))),
+  text('Missing', (asset) => describeGaps(purchaseGaps(asset))),
   ...JURISDICTION,
 ];
 

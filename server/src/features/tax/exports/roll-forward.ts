@@ -28,7 +28,7 @@ export const CATEGORY_TOTALS: Column<CategoryTotals>[] = [
   ...BOOK_FIGURES.map(([label, figure]) =>
     money<BookTotals>(label, (totals) => knownSum(totals[figure], totals)),
   ),
-  number('Assets lacking figures', (totals) => totals.lackingCount),
+  number('Assets missing figures', (totals) => totals.lackingCount),
   money('Their known cost', (totals) => totals.lackingCostCents || null),
 ];
 

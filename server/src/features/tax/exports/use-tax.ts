@@ -48,7 +48,7 @@ const LOCATION: Column<RateAtLocation>[] = [
   ...ASSETS_AND_COST,
   number(FIELD_LABELS.useTaxRate, (location) => location.useTaxRate),
   ...TAX,
-  text('Lacking', missingFiguresAt),
+  text('Missing', missingFiguresAt),
   ...JURISDICTION,
 ];
 
@@ -56,7 +56,7 @@ const SUBTOTAL: Column<Subtotal>[] = [
   ...SUBTOTAL_NAME,
   ...ASSETS_AND_COST,
   ...TAX,
-  number('Assets lacking a cost or rate', (sums) => sums.lackingCount),
+  number('Assets missing a cost or rate', (sums) => sums.lackingCount),
 ];
 
 const PAYMENT: Column<Payment>[] = [

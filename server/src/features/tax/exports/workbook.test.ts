@@ -110,8 +110,8 @@ describe('a year whose cost was corrected after it was filed', () => {
 
   test('an unknown figure is an empty cell, and its row says what it lacks', async () => {
     expect(await rowsOfSheet(workbook, 'Missing figures')).toMatchObject([
-      { Code: 'NO-FIGURES', Cost: null, Lacking: 'Cost; Purchase date; Useful life' },
-      { Code: 'NO-PROCEEDS', Proceeds: null, Lacking: 'Proceeds' },
+      { Code: 'NO-FIGURES', Cost: null, Missing: 'Cost; Purchase date; Useful life' },
+      { Code: 'NO-PROCEEDS', Proceeds: null, Missing: 'Proceeds' },
     ]);
   });
 
