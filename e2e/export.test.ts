@@ -42,6 +42,16 @@ test('a filtered list also exports in full', async ({ page }) => {
   expect(await linesUnderHeader(download)).toHaveLength(3);
 });
 
+test('a tab of the accounts is a filter, which the export of all leaves out', async ({ page }) => {
+  const { admin } = await companyWithEachLight();
+  await admin.addAccount({ name: 'Pier' });
+  await openAs(page, admin, '/accounts?only=lacksRevenue');
+
+  const download = await exportAs(page, 'All accounts: CSV file');
+
+  expect(await linesUnderHeader(download)).toHaveLength(2);
+});
+
 for (const [address, fileName] of Object.entries({
   '/accounts': 'accounts',
   '/locations': 'locations',

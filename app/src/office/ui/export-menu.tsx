@@ -40,20 +40,24 @@ export function ExportMenu({ list }: ExportMenuProps): ReactNode {
   return <FormatMenu name={name} view={list.filter} />;
 }
 
-interface FormatMenuProps {
-  name: ExportName;
-  /** The list's filters, its sort, and the year, date or part of the tax report that it is about. */
-  view: { sort?: string; assetId?: string } & Pick<ExportQuery, 'year' | 'date' | 'only'>;
+/** The list's filters, its sort, and the year, date or part of the tax report that it is about. */
+type View = { sort?: string; assetId?: string } & Pick<ExportQuery, 'year' | 'date' | 'only'>;
+
+/** The view without its filters. */
+function wholeListOf(name: ExportName, { sort, year, date, only, assetId }: View): View {
+  // A timeline is always one asset's, and each group of a year's assets is a table of its own.
+  if (name === 'timeline') return { sort, assetId };
+  if (name === 'tax-assets') return { sort, year, only };
+  return { sort, year, date };
 }
 
-function FormatMenu({ name, view }: FormatMenuProps): ReactNode {
+function FormatMenu({ name, view }: { name: ExportName; view: View }): ReactNode {
   const { api } = useSignedIn();
   const today = useToday();
-  const { sort, year, date, only, ...filter } = view;
-  // A timeline is always one asset's.
-  const assetId = name === 'timeline' ? view.assetId : undefined;
-  if (assetId) delete filter.assetId;
-  const isFiltered = Object.values(filter).some((value) => value !== undefined);
+  const whole = wholeListOf(name, view);
+  const isFiltered = Object.entries(view).some(
+    ([key, value]) => value !== undefined && !(key in whole),
+  );
 
   const download = useMutation({
     async mutationFn({ file, params }: { file: ExportName; params: ExportQuery }) {
@@ -96,13 +100,7 @@ function FormatMenu({ name, view }: FormatMenuProps): ReactNode {
         <Menu.Dropdown>
           {isFiltered && choices('This list, as filtered', view)}
           {isFiltered && <Menu.Divider />}
-          {choices(`All ${exportTitle(name, only).toLowerCase()}`, {
-            sort,
-            year,
-            date,
-            only,
-            assetId,
-          })}
+          {choices(`All ${exportTitle(name, whole.only).toLowerCase()}`, whole)}
           {name === 'accounts' && choices(EXPORTS.revenue.title, view, 'revenue')}
         </Menu.Dropdown>
       </Menu>
