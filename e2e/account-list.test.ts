@@ -30,6 +30,17 @@ test('the under-performing filter keeps the accounts below the target', async ({
   await expect(rows(page)).toHaveText([/Birch.*50%\$1\.00/]);
 });
 
+test('a filter that the company has no use for is not offered', async ({ page }) => {
+  const { admin } = await companyWithTwoAccounts();
+  await admin.addAccount({ monthlyMinimumCents: 100 });
+
+  await openAs(page, admin, '/accounts');
+
+  await expect(
+    page.getByRole('navigation', { name: 'Filter the accounts' }).getByRole('link'),
+  ).toHaveText(['All', 'Under-performing', 'Below minimum', 'Revenue unknown', 'Deactivated']);
+});
+
 test('in a narrow window the accounts are sorted from a list', async ({ page }) => {
   const { admin } = await companyWithTwoAccounts();
   await page.setViewportSize(PHONE_WINDOW);

@@ -14,3 +14,7 @@ export async function typeMonths(
     await person.call('PUT', `/accounts/${account.id}/revenue`, { month, cents });
   }
 }
+
+export async function keepAccount(person: Person, account: { id: string }): Promise<void> {
+  await person.call('PUT', `/accounts/${account.id}/keep`, { until: '2999-01-01' });
+}

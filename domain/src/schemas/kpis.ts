@@ -1,13 +1,14 @@
 import { z } from 'zod';
 import { accountSchema } from './account.ts';
 import { statusCountsSchema } from './asset.ts';
-import { text } from './fields.ts';
+import { queryFlag, text } from './fields.ts';
 import { pageQuery } from './page.ts';
 
 /** An account and what it holds. A figure that the member may not see is absent. */
 export const accountKpisSchema = accountSchema.omit({ version: true, extra: true }).extend({
   assetCount: z.int(),
   lights: statusCountsSchema,
+  hasUnfinishedPickup: z.boolean(),
   loanedValueCents: z.int().optional(),
   /** How many of its assets have no known cost, and so are not in the value. */
   lackingCostCount: z.int().optional(),
@@ -54,9 +55,18 @@ export const accountGroupSchema = z.enum(
 );
 export type AccountGroup = z.output<typeof accountGroupSchema>;
 
+/** Whether any account has the monthly sales, the minimum or the date that each group goes by. */
+export const groupsInUseSchema = z.object({
+  stoppedBuying: z.boolean(),
+  belowMinimum: z.boolean(),
+  kept: z.boolean(),
+});
+export type GroupsInUse = z.output<typeof groupsInUseSchema>;
+
 export const accountKpisQuerySchema = pageQuery.extend({
   q: text(200).optional(),
   only: accountGroupSchema.optional(),
+  kept: queryFlag.optional().describe('Whether it is kept until a later day. Narrows `only`.'),
   sort: accountSortSchema.default('name'),
 });
 export type AccountKpisQuery = z.output<typeof accountKpisQuerySchema>;

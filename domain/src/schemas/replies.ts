@@ -38,7 +38,13 @@ import { revenueNameSchema } from './import-revenue.ts';
 import { undoPreviewSchema } from './import-undo.ts';
 import { importRowSchema, importSchema } from './import.ts';
 import { jurisdictionListSchema } from './jurisdiction.ts';
-import { accountKpisPageSchema, accountKpisSchema, idlePageSchema, kpisSchema } from './kpis.ts';
+import {
+  accountKpisPageSchema,
+  accountKpisSchema,
+  groupsInUseSchema,
+  idlePageSchema,
+  kpisSchema,
+} from './kpis.ts';
 import { labelRunSchema } from './label.ts';
 import { countedLocationSchema, namedLocationSchema, routeNamesSchema } from './location.ts';
 import { lookAlikesSchema } from './look-alike.ts';
@@ -165,6 +171,7 @@ export const repliesSchema = z.object({
     '/import/:id/undo': undoPreviewSchema,
     '/kpis': kpisSchema,
     '/kpis/trends': trendsSchema,
+    '/kpis/account-groups': groupsInUseSchema,
     '/kpis/accounts/:id': accountKpisSchema,
     '/locations/:id': namedLocationSchema,
     '/locations/:id/merge/preview': locationMergePreviewSchema,

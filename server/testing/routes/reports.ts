@@ -15,5 +15,6 @@ export const reports: Record<string, RouteCase> = {
     access: 'member',
     query: () => ({ ...page, q: 'harbor', sort: '-red' }),
   },
+  'GET /kpis/account-groups': { access: 'seeRevenue' },
   'GET /kpis/accounts/:id': { access: 'member', record: ({ account }) => account },
 };

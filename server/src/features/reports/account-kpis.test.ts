@@ -3,6 +3,8 @@ import { beforeAll, describe, expect, test } from 'vitest';
 import { companyWithOneAsset, emptyCompany } from '../../../testing/companies.ts';
 import { addCustomer } from '../../../testing/customers.ts';
 import type { Person } from '../../../testing/person.ts';
+import { keepAccount, typeMonths } from '../../../testing/revenue.ts';
+import { addTask } from '../../../testing/tasks.ts';
 import { metersNorthOf } from '../../../testing/values.ts';
 
 async function namesListed(person: Person, query: string) {
@@ -81,6 +83,7 @@ const OPEN_TO_ALL = [
   'active',
   'assetCount',
   'lights',
+  'hasUnfinishedPickup',
   ...CONTACT,
   ...AGREEMENT,
 ];
@@ -127,4 +130,63 @@ test.each([
   const member = await admin.addMember(grants);
 
   expect(await member.attempt('GET', `/kpis/accounts?${query}`)).toMatchObject({ status: 403 });
+});
+
+test.each([
+  ['true', 'Alder'],
+  ['false', 'Birch'],
+])('kept=%s narrows a group to %s', async (kept, names) => {
+  const { admin } = await emptyCompany();
+  const behind = { annualRevenueCents: 1, costs: [100] };
+  await keepAccount(admin, await addCustomer(admin, { name: 'Alder', ...behind }));
+  await addCustomer(admin, { name: 'Birch', ...behind });
+  await keepAccount(admin, await addCustomer(admin, { name: 'Cedar', costs: [] }));
+
+  expect(await namesListed(admin, `only=underPerforming&kept=${kept}`)).toBe(names);
+});
+
+test('only a member who sees revenue may ask which accounts are kept', async () => {
+  const { scanner } = await companyWithOneAsset();
+
+  expect(await scanner.attempt('GET', '/kpis/accounts?kept=true')).toMatchObject({ status: 403 });
+});
+
+test('an account says that a pickup has been asked for', async () => {
+  const { admin, location } = await companyWithOneAsset();
+  await admin.addAccount({ name: 'Pier' });
+
+  await addTask(admin, location);
+
+  expect(await admin.list('/kpis/accounts')).toMatchObject([
+    { name: 'Harbor Café', hasUnfinishedPickup: true },
+    { name: 'Pier', hasUnfinishedPickup: false },
+  ]);
+});
+
+describe('the groups in use', () => {
+  const NONE = { stoppedBuying: false, belowMinimum: false, kept: false };
+
+  test('monthly sales bring in the accounts that stopped buying', async () => {
+    const { admin, account } = await companyWithOneAsset();
+
+    await typeMonths(admin, account, [100]);
+
+    expect(await admin.get('/kpis/account-groups')).toEqual({ ...NONE, stoppedBuying: true });
+  });
+
+  test('a minimum brings in those below it', async () => {
+    const { admin, account } = await companyWithOneAsset();
+
+    await admin.edit(`/accounts/${account.id}`, { monthlyMinimumCents: 100 });
+
+    expect(await admin.get('/kpis/account-groups')).toEqual({ ...NONE, belowMinimum: true });
+  });
+
+  test('keeping an account brings in the kept ones', async () => {
+    const { admin, account } = await companyWithOneAsset();
+
+    await keepAccount(admin, account);
+
+    expect(await admin.get('/kpis/account-groups')).toEqual({ ...NONE, kept: true });
+  });
 });

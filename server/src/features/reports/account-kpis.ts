@@ -21,7 +21,7 @@ import { fromAccountTotals, IS_IN_GROUP, totalsByLocation } from './account-tota
 import { readAccountKpis } from './read-account-kpis.ts';
 import { returnPercentSql } from './return-sql.ts';
 
-type AccountView = Pick<AccountKpisQuery, 'q' | 'only' | 'sort'>;
+type AccountView = Pick<AccountKpisQuery, 'q' | 'only' | 'kept' | 'sort'>;
 
 interface RankedAccount {
   id: string;
@@ -60,12 +60,15 @@ export async function listAccountKpis(
   db: Database,
   { member, company }: Identity,
   now: Instant,
-  { q, only, sort, cursor, limit }: AccountKpisQuery,
+  { q, only, kept, sort, cursor, limit }: AccountKpisQuery,
 ): Promise<AccountKpisPage> {
   if (!canListAccountsBy(member, columnOf(sort))) throw errors.forbidden();
   if (only && !canListAccountsBy(member, only)) throw errors.forbidden();
+  if (kept !== undefined && !canListAccountsBy(member, 'kept')) throw errors.forbidden();
 
-  let accounts = rankAccounts(db, { member, company }, now, { q, only, sort }).limit(limit + 1);
+  let accounts = rankAccounts(db, { member, company }, now, { q, only, kept, sort }).limit(
+    limit + 1,
+  );
   if (cursor) {
     const [rank, nameOrder] = decodeCursor(cursor, rankCursor);
     accounts = accounts.where((eb) =>
@@ -99,14 +102,15 @@ function rankAccounts(
   db: Database,
   { member, company }: Identity,
   now: Instant,
-  { q, only, sort }: AccountView,
+  { q, only, kept, sort }: AccountView,
 ): SelectQueryBuilder<DB & { matches: RankedAccount }, 'matches', RankedAccount> {
   let matches = fromAccountTotals(db, company, totalsByLocation(db, company, now))
     .select(['id', 'nameOrder', rankBy(FIGURES[columnOf(sort)], sort).as('rank')])
     .select(({ fn }) => fn.countAll<number>().over().as('total'));
   if (q) matches = matches.where(accountHasWords(member, q));
-  if (only === 'kept') matches = matches.where(isKeptOn(dateIn(company.timeZone, now)));
-  else if (only) matches = matches.where(IS_IN_GROUP[only]);
+  const isKept = isKeptOn(dateIn(company.timeZone, now));
+  if (only) matches = matches.where(only === 'kept' ? isKept : IS_IN_GROUP[only]);
+  if (kept !== undefined) matches = matches.where(isKept, '=', kept);
 
   return db
     .selectFrom(matches.as('matches'))

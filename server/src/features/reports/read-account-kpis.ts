@@ -7,6 +7,7 @@ import { sql } from 'kysely';
 import { anyOf } from '../../db/conditions.ts';
 import type { Database } from '../../db/database.ts';
 import { revenueInForce } from '../accounts/revenue-in-force.ts';
+import { hasUnfinishedPickup } from '../attention/holdings-sql.ts';
 import { isBelowMinimum, isKeptOn, monthlyAverageCents } from '../revenue/review-sql.ts';
 import { fromAccountTotals, TALLIES, totalsByLocation, type Tallies } from './account-totals.ts';
 
@@ -43,6 +44,7 @@ export async function completeKpis(
       monthlyAverageCents.as('monthlyAverageCents'),
       isBelowMinimum.as('belowMinimum'),
       isKeptOn(dateIn(company.timeZone, now)).as('isKept'),
+      hasUnfinishedPickup(company.id, 'accounts.id').as('hasUnfinishedPickup'),
     ])
     .where('companyId', '=', company.id)
     .where('id', '=', anyOf(tallied.map(({ id }) => id)))

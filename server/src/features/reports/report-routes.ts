@@ -3,6 +3,7 @@ import {
   accountKpisPageSchema,
   accountKpisQuerySchema,
   accountKpisSchema,
+  groupsInUseSchema,
   idlePageSchema,
   idleQuerySchema,
   kpisSchema,
@@ -16,6 +17,7 @@ import type { Services } from '../../services.ts';
 import { getAccountKpis, listAccountKpis } from './account-kpis.ts';
 import { getCompanyKpis } from './company-kpis.ts';
 import { readTrends } from './daily-snapshots.ts';
+import { readGroupsInUse } from './groups-in-use.ts';
 import { listIdleAssets } from './idle-assets.ts';
 import { rankModels } from './rank-models.ts';
 
@@ -66,6 +68,15 @@ export function reportRoutes(api: Api, services: Services): void {
     },
     handler: ({ caller, query }, reply) =>
       readReport(services, reply, (db) => listAccountKpis(db, caller, clock.now(), query)),
+  });
+
+  api.get('/kpis/account-groups', {
+    config: { access: 'seeRevenue' },
+    schema: {
+      summary: 'Tell which of the review’s groups of accounts the company has a use for',
+      response: { 200: groupsInUseSchema },
+    },
+    handler: ({ caller }) => readGroupsInUse(services.db, caller.company.id),
   });
 
   api.get('/kpis/accounts/:id', {

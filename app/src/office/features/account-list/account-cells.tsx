@@ -32,9 +32,14 @@ export function nameAndNumberOf(account: AccountKpis): ReactNode {
       {account.stoppedBuying && <Tag>Stopped buying</Tag>}
       {account.belowMinimum && !account.stoppedBuying && <Tag>Below minimum</Tag>}
       {account.keptUntil && <Tag>Kept until {formatCalendarDate(account.keptUntil)}</Tag>}
+      {pickupMarkOf(account)}
       {!account.active && <Tag>Deactivated</Tag>}
     </Group>
   );
+}
+
+export function pickupMarkOf(account: Pick<AccountKpis, 'hasUnfinishedPickup'>): ReactNode {
+  return account.hasUnfinishedPickup && <Tag>Pickup asked for</Tag>;
 }
 
 export function assetCountOf(account: AccountKpis): ReactNode {

@@ -1,9 +1,12 @@
 import { Group, NativeSelect } from '@mantine/core';
 import { canListAccountsBy } from '@tracking/domain/account-list';
+import { can } from '@tracking/domain/permissions';
 import { accountSortSchema, type AccountGroup } from '@tracking/domain/schemas/kpis';
 import type { ReactNode } from 'react';
 import type { UrlState } from '../../store/use-url-state.ts';
+import { useApiQuery } from '../../store/use-api-query.ts';
 import { useIdentity } from '../../store/use-identity.ts';
+import { FilterChip } from '../../ui/filter-chip.tsx';
 import { LinkTabs } from '../../ui/link-tabs.tsx';
 import { SearchField } from '../../ui/search-field.tsx';
 import { accountColumnsFor } from './account-columns.tsx';
@@ -22,8 +25,17 @@ const GROUPS: { label: string; only?: AccountGroup }[] = [
 export function AccountFilters({ urlState }: { urlState: UrlState<AccountView> }): ReactNode {
   const { member } = useIdentity();
   const { view, hrefWith, push, replace } = urlState;
+  const inUse = useApiQuery('/kpis/account-groups', { enabled: can(member, 'seeRevenue') }).data;
 
-  const groups = GROUPS.filter(({ only }) => !only || canListAccountsBy(member, only));
+  function isOffered(only: AccountGroup | undefined): boolean {
+    if (only === undefined || only === view.only) return true;
+    if (only === 'stoppedBuying' || only === 'belowMinimum' || only === 'kept') {
+      return inUse?.[only] ?? false;
+    }
+    return canListAccountsBy(member, only);
+  }
+
+  const groups = GROUPS.filter(({ only }) => isOffered(only));
   const sorts = accountColumnsFor(member).flatMap(({ header, sort, isFigure }) => [
     { value: sort, label: `${header}, ${isFigure ? 'lowest first' : 'A to Z'}` },
     { value: `-${sort}`, label: `${header}, ${isFigure ? 'highest first' : 'Z to A'}` },
@@ -35,7 +47,7 @@ export function AccountFilters({ urlState }: { urlState: UrlState<AccountView> }
         label="Filter the accounts"
         tabs={groups.map(({ label, only }) => ({
           label,
-          href: hrefWith({ only }),
+          href: hrefWith({ only, kept: undefined }),
           isCurrent: only === view.only,
         }))}
       />
@@ -46,6 +58,11 @@ export function AccountFilters({ urlState }: { urlState: UrlState<AccountView> }
           value={view.q}
           onSearch={(q) => replace({ q })}
         />
+        {view.kept && (
+          <FilterChip label="Kept" isSet onClear={() => push({ kept: undefined })}>
+            <span>{view.kept === 'true' ? 'Only kept accounts' : 'Without kept accounts'}</span>
+          </FilterChip>
+        )}
         {/* A narrow table has too few headers to sort by. */}
         <NativeSelect
           aria-label="Sort by"

@@ -25,7 +25,8 @@ export default function AccountListPage(): ReactNode {
   const [isAdding, form] = useDisclosure();
 
   const mayAdd = can(member, 'editAccounts');
-  const companyHasNoAccounts = list.isEmpty && !urlState.view.q && !urlState.view.only;
+  const { q, only, kept } = urlState.view;
+  const companyHasNoAccounts = list.isEmpty && !q && !only && !kept;
   const target = formatPercent(company.targetReturnPercent);
 
   return (
@@ -63,7 +64,7 @@ export default function AccountListPage(): ReactNode {
         <Stack gap="md">
           <AccountFilters urlState={urlState} />
           <PagedTable
-            {...accountTableFor(member, urlState.view.only)}
+            {...accountTableFor(member, only)}
             list={list}
             total={list.query.data?.total}
             empty={<NoMatch things="accounts" clearHref="/accounts" />}

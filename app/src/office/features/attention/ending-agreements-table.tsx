@@ -6,7 +6,7 @@ import type { Column } from '../../ui/data-table.tsx';
 import { Muted } from '../../ui/muted.tsx';
 import { accountPath, ASSET_LIST_PATH } from '../../ui/paths.ts';
 import { QuietLink } from '../../ui/record-links.tsx';
-import { Tag } from '../../ui/tag.tsx';
+import { pickupMarkOf } from '../account-list/account-cells.tsx';
 import { AgreementDialog } from '../agreements/agreement-dialog.tsx';
 import { AgreementEnd } from '../agreements/agreement-end.tsx';
 import { AskForPickupButton } from '../tasks/ask-buttons.tsx';
@@ -23,11 +23,7 @@ const COLUMNS: Column<EndingAgreement>[] = [
           <QuietLink href={accountPath(id)}>{name}</QuietLink>
         </Text>
         <Muted>{[contactName, phone].filter(Boolean).join(' · ')}</Muted>
-        {hasUnfinishedPickup && (
-          <div>
-            <Tag>Pickup asked for</Tag>
-          </div>
-        )}
+        <div>{pickupMarkOf({ hasUnfinishedPickup })}</div>
       </>
     ),
   },

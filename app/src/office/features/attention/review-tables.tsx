@@ -10,8 +10,7 @@ import { Link } from '../../ui/link.tsx';
 import { Money } from '../../ui/money.tsx';
 import { ASSET_LIST_PATH } from '../../ui/paths.ts';
 import { QuietLink } from '../../ui/record-links.tsx';
-import { Tag } from '../../ui/tag.tsx';
-import { nameOf } from '../account-list/account-cells.tsx';
+import { nameOf, pickupMarkOf } from '../account-list/account-cells.tsx';
 import { ReviewButtons } from '../revenue/review-buttons.tsx';
 import { HeldValue } from './cells.tsx';
 import { GroupTable } from './group-table.tsx';
@@ -24,7 +23,7 @@ const ACCOUNT: Column<AccountToReview> = {
   cell: (account) => (
     <>
       {nameOf(account)}
-      {account.hasUnfinishedPickup && <Tag>Pickup asked for</Tag>}
+      {pickupMarkOf(account)}
     </>
   ),
 };
@@ -103,7 +102,7 @@ function KeptLink({ group }: { group: ReviewGroup }): ReactNode {
   if (!keptCount) return null;
   return (
     <Text size="sm">
-      <Anchor component={Link} href={hrefOf('/accounts', { only: group })} inherit>
+      <Anchor component={Link} href={hrefOf('/accounts', { only: group, kept: 'true' })} inherit>
         Not listed: {countOf(keptCount, 'account')} kept until a later day
       </Anchor>
     </Text>

@@ -47,8 +47,9 @@ function AccountToDos(): ReactNode {
 }
 
 function useAccountToDo(group: ReviewGroup): { toDo: ToDo | undefined; error: Error | null } {
-  const { data, error } = useApiQuery('/kpis/accounts', { params: { only: group, limit: 1 } });
-  const href = hrefOf('/accounts', { only: group });
+  const filter = { only: group, kept: 'false' };
+  const { data, error } = useApiQuery('/kpis/accounts', { params: { ...filter, limit: 1 } });
+  const href = hrefOf('/accounts', filter);
   return { toDo: data && { group, count: data.total, href }, error };
 }
 

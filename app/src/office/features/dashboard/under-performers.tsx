@@ -1,4 +1,4 @@
-import { Anchor, Text } from '@mantine/core';
+import { Anchor, Group, Text } from '@mantine/core';
 import { formatPercent } from '@tracking/domain/percent';
 import { can } from '@tracking/domain/permissions';
 import type { AccountKpis, Kpis } from '@tracking/domain/schemas/kpis';
@@ -7,12 +7,12 @@ import type { ReactNode } from 'react';
 import { useIdentity } from '../../store/use-identity.ts';
 import { DataTable, type Column } from '../../ui/data-table.tsx';
 import { Link } from '../../ui/link.tsx';
-import { nameOf, returnOf, shortfallOf } from '../account-list/account-cells.tsx';
+import { nameOf, pickupMarkOf, returnOf, shortfallOf } from '../account-list/account-cells.tsx';
 import { Shortfall } from '../account-list/figures.tsx';
 import { AskForPickupButton } from '../tasks/ask-buttons.tsx';
 import { DashboardPanel } from './dashboard-panel.tsx';
 
-const NAME: Column<AccountKpis> = { header: 'Account', cell: nameOf };
+const NAME: Column<AccountKpis> = { header: 'Account', cell: nameAndMarkOf };
 
 const FIGURES: Column<AccountKpis>[] = [
   { header: 'Return', width: 80, isFigure: true, cell: returnOf },
@@ -30,7 +30,7 @@ const NAME_AND_NEXT_STEP: Column<AccountKpis> = {
   header: 'Account',
   cell: (account) => (
     <>
-      {nameOf(account)}
+      {nameAndMarkOf(account)}
       {pickupOf(account)}
     </>
   ),
@@ -47,7 +47,7 @@ export function UnderPerformers({ kpis }: { kpis: Kpis }): ReactNode {
       answer={answerOf(underPerforming, target)}
       list={{
         things: 'under-performing accounts',
-        href: '/accounts?only=underPerforming&sort=-shortfall',
+        href: '/accounts?only=underPerforming&kept=false&sort=-shortfall',
       }}
     >
       {underPerforming.total > 0 && (
@@ -60,7 +60,7 @@ export function UnderPerformers({ kpis }: { kpis: Kpis }): ReactNode {
       )}
       {underPerforming.keptCount > 0 && (
         <Text size="sm" mt="sm">
-          <Anchor component={Link} href="/accounts?only=kept" inherit>
+          <Anchor component={Link} href="/accounts?only=underPerforming&kept=true" inherit>
             Not counted: {countOf(underPerforming.keptCount, 'account')} kept until a later day
           </Anchor>
         </Text>
@@ -73,6 +73,15 @@ export function UnderPerformers({ kpis }: { kpis: Kpis }): ReactNode {
         </Text>
       )}
     </DashboardPanel>
+  );
+}
+
+function nameAndMarkOf(account: AccountKpis): ReactNode {
+  return (
+    <Group gap="0 8px">
+      {nameOf(account)}
+      {pickupMarkOf(account)}
+    </Group>
   );
 }
 
