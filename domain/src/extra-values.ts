@@ -22,6 +22,14 @@ export function extraValueSchema({
   return z.preprocess((given) => (given === '' ? null : given), schema.nullable());
 }
 
+/** For values that were read earlier: their field may be gone, or have lost a choice. */
+export function createExtraValueCheck(
+  fields: ExtraField[],
+): (id: string, value: unknown) => boolean {
+  const schemas = new Map(fields.map((field) => [field.id, extraValueSchema(field)]));
+  return (id, value) => schemas.get(id)?.safeParse(value).success ?? false;
+}
+
 /** Takes a choice in any case or spacing, and gives it as the list spells it. */
 function choiceOf(options: string[]): z.ZodType<string> {
   const message = 'Choose one from the list.';

@@ -11,12 +11,22 @@ interface NumberCell {
   shownDecimals: number;
 }
 
+interface DateCell {
+  type: 'date';
+  text: CalendarDate;
+}
+
 /** A text file holds only text. A workbook also knows which cells are numbers and dates. */
 export type Cell =
-  | string
-  | NumberCell
-  | { type: 'date'; text: CalendarDate }
-  | { type: 'unreadable'; text: string; problem: string };
+  string | NumberCell | DateCell | { type: 'unreadable'; text: string; problem: string };
+
+export function isNumberCell(cell: Cell): cell is NumberCell {
+  return typeof cell !== 'string' && cell.type === 'number';
+}
+
+export function isDateCell(cell: Cell): cell is DateCell {
+  return typeof cell !== 'string' && cell.type === 'date';
+}
 
 export function textOf(cell: Cell): string {
   return typeof cell === 'string' ? cell : cell.text;

@@ -18,8 +18,8 @@ interface FormatChoice<Value> {
 export type TextReader<Value> = (text: string) => { value: Value } | { problem: string };
 
 /**
- * Decides one format for a whole column: the one that reads all that any of them can read. Where
- * none does, or several do and give different values, the user is asked.
+ * Decides one format for a whole column: the one that fits every readable cell. If none does, or
+ * several do and give different values, the user is asked.
  */
 export function chooseFormat<Value>(
   column: Column,
@@ -64,13 +64,13 @@ function askAboutMixture<Value>(
   formats: Format<Value>[],
   texts: string[],
 ): Format<Value> | undefined {
-  const plainTexts = texts.filter(
+  const unambiguous = texts.filter(
     (text) => formats.filter((format) => fits(format, text)).length === 1,
   );
   const answer = column.ask('format', {
     message: `"${column.label}" is written in more than one way. Which is right? Rows that do not fit it will be rejected.`,
     options: formats.flatMap((format) => {
-      const example = [...plainTexts, ...texts].find((text) => fits(format, text));
+      const example = [...unambiguous, ...texts].find((text) => fits(format, text));
       return example ? { value: format.id, label: `${format.label}, as in ${example}` } : [];
     }),
   });

@@ -1,5 +1,5 @@
 import type { CalendarDate } from '../time.ts';
-import { textOf } from './cell.ts';
+import { isDateCell, textOf } from './cell.ts';
 import { chooseFormat } from './choose-format.ts';
 import { meansUnknown, type CellReader, type Column } from './column.ts';
 import { parseDate, type DateOrder } from './date-text.ts';
@@ -25,7 +25,7 @@ export function dateReader(column: Column, advice = ADVICE): CellReader {
   });
 
   return (cell) => {
-    if (typeof cell !== 'string' && cell.type === 'date') return { value: cell.text };
+    if (isDateCell(cell)) return { value: cell.text };
     const text = textOf(cell);
     if (meansUnknown(text)) return null;
     if (DAY_COUNT.test(text)) {

@@ -77,11 +77,8 @@ type FieldTypes = Record<SalesField, string | number> &
     recordVersion: string;
   };
 
-/** In a list of assets, these follow the serial. The contact and the phone are the location's. */
-const WHEREABOUTS: ImportField[] = [
-  'accountName',
-  'customerNumber',
-  'locationName',
+/** What an asset's row can say about its location, besides the name. */
+export const SITE_FIELDS = [
   'address',
   'city',
   'county',
@@ -90,6 +87,14 @@ const WHEREABOUTS: ImportField[] = [
   'contactName',
   'phone',
   'route',
+] as const;
+
+/** In a list of assets, these follow the serial. */
+const WHEREABOUTS: ImportField[] = [
+  'accountName',
+  'customerNumber',
+  'locationName',
+  ...SITE_FIELDS,
   'installedOn',
 ];
 const DISPOSAL: ImportField[] = ['disposedOn', 'deleteReason', 'proceedsCents', 'deleteNote'];

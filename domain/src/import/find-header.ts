@@ -23,18 +23,18 @@ export function findHeader(rows: { cells: Cell[] }[], kind: ImportKind): HeaderR
     const texts = cells.map(textOf);
     return { texts, header: describeRow(texts, index, kind) };
   });
-  // A register may have its sums above its header. Months may be headed in digits, as 2026-10.
-  const worded = top.filter(
+  // A row of only figures is a row of sums above the header, unless they are months, as 2026-10.
+  const withWords = top.filter(
     ({ texts, header }) =>
       header.known > 1 || !texts.every((text) => text === '' || FIGURE.test(text)),
   );
-  const candidates = (worded.length > 0 ? worded : top).map(({ header }) => header);
+  const candidates = (withWords.length > 0 ? withWords : top).map(({ header }) => header);
 
   const [likeliest] = [...candidates].sort(likeliestFirst);
   if (!likeliest) return null;
   if (likeliest.known > 1) return likeliest;
 
-  // One known word may be a record's own, such as the category "Equipment".
+  // A single known word may be a value in a record, such as the category "Equipment".
   const isUnderTitles = candidates
     .filter(({ index }) => index < likeliest.index)
     .every(({ filled }) => filled === 1 || filled < likeliest.filled);

@@ -52,19 +52,19 @@ export function matchHeaders(
   const distinct = headers.map((header, at) => (headers.indexOf(header) === at ? header : ''));
   const spellings = distinct.map(nameKey);
   const keys = distinct.map(headerKey);
-  const speltOtherwise = extraFields.filter(({ name }) => !spellings.includes(nameKey(name)));
+  const withoutExactHeader = extraFields.filter(({ name }) => !spellings.includes(nameKey(name)));
   const { labels, guesses } = OWN_NAMES[kind];
-  const surestFirst = [
+  const bestFirst = [
     ...find(namesOf(extraFields, nameKey), spellings),
-    // An extra field may be older than our field of its name, which then takes the second column.
+    // If an extra field has the name of a built-in one, the built-in one gets the second column.
     ...find(labels, headers.map(headerKey)),
-    ...find(namesOf(speltOtherwise, headerKey), keys),
+    ...find(namesOf(withoutExactHeader, headerKey), keys),
     ...find(guesses, keys),
   ];
-  const filled = surestFirst.filter(({ position }) => !emptyColumns.includes(position));
+  const filled = bestFirst.filter(({ position }) => !emptyColumns.includes(position));
 
   const fields: (ColumnField | null)[] = headers.map(() => null);
-  for (const { field, position } of [...filled, ...surestFirst]) {
+  for (const { field, position } of [...filled, ...bestFirst]) {
     if (!fields.includes(field)) fields[position] ??= field;
   }
   return kind === 'accounts' ? withReportColumns(headers, fields) : fields;

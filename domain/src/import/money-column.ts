@@ -1,11 +1,12 @@
-import { textOf, roundTo15Digits, type Cell } from './cell.ts';
+import type { Question } from '../schemas/import.ts';
+import { isNumberCell, roundTo15Digits, textOf, type Cell } from './cell.ts';
 import { chooseFormat } from './choose-format.ts';
 import { meansUnknown, type CellReader, type Column, type Reading } from './column.ts';
 import { signsOf } from './currency-signs.ts';
 import { currencyOfHeader, headerKey } from './header-text.ts';
 import { currencySignsIn, decimalFormats, parseAmount, signsAmong } from './number-text.ts';
 
-/** Less than this is what a spreadsheet's subtraction leaves behind. */
+/** Anything smaller is floating-point noise from a spreadsheet's formula. */
 const SMALLEST_PART_OF_A_CENT = 0.0001;
 
 export function moneyReader(column: Column): CellReader {
@@ -25,7 +26,7 @@ export function moneyReader(column: Column): CellReader {
     );
     if (refused) return { problem: `This is in ${refused}. Give it in ${column.currency}.` };
 
-    if (typeof cell !== 'string' && cell.type === 'number') {
+    if (isNumberCell(cell)) {
       const cents = roundTo15Digits(cell.value * centsPerUnit);
       // A formula's 33.333… that is shown as 33.33 is 33.33 to whoever keeps the list.
       const isShownToTheCent = centsPerUnit === 100 && cell.shownDecimals === 2;
@@ -53,12 +54,16 @@ function refusedCurrencySigns(column: Column, headerSign: string | null): string
 
   const answer = column.ask('currency', {
     message: `"${label}" has amounts in ${foreignSigns.join(' and ')}, but your company counts in ${currency}. Nothing is converted.`,
-    options: [
-      { value: 'keep', label: `Take the same figures as ${currency}` },
-      { value: 'reject', label: 'Reject those rows' },
-    ],
+    options: otherCurrencyOptions(currency),
   });
   return answer === 'reject' ? foreignSigns : [];
+}
+
+export function otherCurrencyOptions(ownCurrency: string): Question['options'] {
+  return [
+    { value: 'keep', label: `Take the same figures as ${ownCurrency}` },
+    { value: 'reject', label: 'Reject those rows' },
+  ];
 }
 
 function signsIn(cell: Cell): string[] {

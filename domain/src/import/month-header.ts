@@ -6,7 +6,7 @@ import {
   isWithinOneMonth,
   lastDayOf,
   parseMonth,
-  simplified,
+  simplifyPeriod,
   wholeMonth,
   type Period,
 } from './period-text.ts';
@@ -18,7 +18,7 @@ const FILLER_WORDS = /\b(?:net|total|sales|revenue|income|amount|actuals?)\b|[()
 /** "Oct", or what a spreadsheet makes of "Oct 1" when it takes that for a date: "1-Oct". */
 const WITHOUT_YEAR = /^(?:0?1[ -])?m(\d\d?)$/;
 const ISO_DATE = /^\d{4}-(\d\d)-\d\d$/;
-/** It only settles the century of a year in two digits. */
+/** Stands in for today, so that a two-digit year is read as 20xx. */
 const SOME_DAY_THIS_CENTURY = '2050-01-01';
 
 /** The month whose sales a column with this header holds. */
@@ -27,7 +27,7 @@ export function monthOfHeader(header: string): MonthHeader | null {
     .replace(currencyOfHeader(header) ?? '', '')
     .replace(FILLER_WORDS, ' ')
     .trim();
-  const [, withoutYear] = WITHOUT_YEAR.exec(simplified(text)) ?? [];
+  const [, withoutYear] = WITHOUT_YEAR.exec(simplifyPeriod(text)) ?? [];
   if (withoutYear && Number(withoutYear) <= 12) return Number(withoutYear);
 
   const month = parseMonth(text) ?? monthOfFirstOrLastDay(text);
@@ -41,7 +41,7 @@ export function monthOfHeader(header: string): MonthHeader | null {
   return range && isWithinOneMonth(range) ? range : null;
 }
 
-/** As a header, a month's first or last day stands for it. That also tells its day from its month. */
+/** A header of 10/1/2026 or 31/10/2026 means October: only one reading is a first or last day. */
 function monthOfFirstOrLastDay(text: string): string | null {
   const dates = (['month-first', 'day-first'] as const).flatMap(
     (order) => parseDate(text, order, SOME_DAY_THIS_CENTURY) ?? [],

@@ -1,4 +1,4 @@
-import { textOf, roundTo15Digits } from './cell.ts';
+import { isNumberCell, roundTo15Digits, textOf } from './cell.ts';
 import { chooseFormat, type TextReader } from './choose-format.ts';
 import { meansUnknown, UNANSWERED, type CellReader, type Column, type Reading } from './column.ts';
 import { decimalFormats, parseAmount, parsePlainNumber } from './number-text.ts';
@@ -59,7 +59,7 @@ function numberReader(column: Column, unit: RegExp, advice: string): CellReader 
 
 function readingNumbersWith(readText: TextReader<number>): CellReader {
   return (cell) => {
-    if (typeof cell !== 'string' && cell.type === 'number') return { value: cell.value };
+    if (isNumberCell(cell)) return { value: cell.value };
     const text = textOf(cell);
     return meansUnknown(text) ? null : readText(text);
   };

@@ -15,7 +15,7 @@ type Parts = Partial<Record<string, string>>;
 
 const LONGEST_TEXT = 200;
 
-// The patterns are matched against `simplified` text, in which a month's name is written `m10`.
+// The patterns are matched after `simplifyPeriod`, which writes October as `m10`.
 const year = (name: string): string => `(?<${name}>(?:20)?\\d\\d)`;
 const fullYear = (name: string): string => `(?<${name}>20\\d\\d)`;
 const named = (name: string): string => `m(?<${name}>\\d\\d?)`;
@@ -34,7 +34,7 @@ const MONTHS = [
 const END_MONTH_FIRST = `${named('toMonth')} ${digits('toDay')} ${year('toYear')}`;
 const END_DAY_FIRST = `${digits('toDay')} ${named('toMonth')} ${year('toYear')}`;
 
-/** Those that one text can both fit differ only in whether the day or the month comes first. */
+/** A text fits two of these only when it is unclear whether its day or its month comes first. */
 const RANGES = [
   `${named('month')} ${digits('day')}(?: ${year('year')})?${UNTIL}${END_MONTH_FIRST}`,
   `${digits('day')}(?: ${named('month')}(?: ${year('year')})?)?${UNTIL}${END_DAY_FIRST}`,
@@ -60,7 +60,7 @@ export function isWithinOneMonth({ from, to }: Period): boolean {
 }
 
 /** In lower case and without commas, with `m10` for October and a dash for "to". */
-export function simplified(text: string): string {
+export function simplifyPeriod(text: string): string {
   return plainlyTyped(withLatinDigits(text.slice(0, LONGEST_TEXT)))
     .toLowerCase()
     .replace(/(\d)(?:st|nd|rd|th)\b/g, '$1')
@@ -75,7 +75,7 @@ export function simplified(text: string): string {
 
 /** A month with its year and nothing else, such as "Oct 26", "2026-10" or "10/2026". */
 export function parseMonth(text: string): Month | null {
-  const plain = simplified(text);
+  const plain = simplifyPeriod(text);
   const parts = MONTHS.map((pattern) => pattern.exec(plain)?.groups).find(Boolean);
   const date = parts && dateOf(parts.year, parts.month, '1');
   return date ? monthOf(date) : null;
@@ -83,7 +83,7 @@ export function parseMonth(text: string): Month | null {
 
 /** The range of dates that a text mentions, such as "October - December 2026" or "Dec 1-15, 26". */
 export function findRange(text: string): Period | null {
-  const plain = simplified(text);
+  const plain = simplifyPeriod(text);
   const readings = RANGES.flatMap((pattern) => periodOf(pattern.exec(plain)?.groups) ?? []);
   // Of 12/01 - 12/12, the reading that starts on a month's first day is what a report covers.
   const fromTheFirst = readings.filter(({ from }) => from.endsWith('-01'));
@@ -104,7 +104,7 @@ function numericRange(order: string[]): string {
   return `${start.join('[./-]')}${UNTIL}${end.join('[./-]')}`;
 }
 
-/** Each end takes from the other what it does not say itself. */
+/** A month or a year that only one end of the range gives holds for both. */
 function periodOf(parts: Parts | undefined): Period | null {
   if (!parts) return null;
   const { day = '1', toDay, toYear } = parts;
@@ -120,6 +120,7 @@ function periodOf(parts: Parts | undefined): Period | null {
 }
 
 function dateOf(yearText = '', month = '', day = ''): CalendarDate | null {
-  const date = `${yearText.padStart(4, '20')}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`;
+  const wholeYear = yearText.length === 2 ? `20${yearText}` : yearText;
+  const date = `${wholeYear}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`;
   return z.regexes.date.test(date) ? date : null;
 }

@@ -5,7 +5,7 @@ import {
   findRange,
   isWithinOneMonth,
   parseMonth,
-  simplified,
+  simplifyPeriod,
   wholeMonth,
   type Period,
 } from './period-text.ts';
@@ -46,7 +46,7 @@ export function onlyMonthOf(period: ReportPeriod | null): Month | null {
 function periodOfTitle(title: string): ReportPeriod | null {
   const range = findRange(title);
   if (range) return range;
-  const plain = simplified(title);
+  const plain = simplifyPeriod(title);
   if (SEVERAL_MONTHS.some((words) => words.test(plain))) return 'several';
 
   const [, number, year] = MONTH_ENDED.exec(plain) ?? MONTH_AND_YEAR.exec(plain) ?? [];

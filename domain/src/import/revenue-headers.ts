@@ -46,15 +46,15 @@ export function matchRevenueHeaders(headers: string[], emptyColumns: number[]): 
   }
 
   if (!fields.includes('amountCents')) {
-    const total = headers.findLastIndex((header, at) => !fields[at] && headsTotal(header));
+    const total = headers.findLastIndex((header, at) => !fields[at] && isTotalHeader(header));
     if (total !== -1) fields[total] = 'amountCents';
   }
   if (!fields.includes('accountName')) {
     // Names stand left of their figures. Otherwise the title "December 2026," would be a header.
     const firstFigure = fields.findIndex((field) => field && FIGURE_FIELDS.includes(field));
     const unheaded = headers.slice(0, Math.max(firstFigure, 0)).indexOf('');
-    const position =
-      unheaded === 0 || !keys.includes('account') ? unheaded : keys.indexOf('account');
+    const accountColumn = keys.indexOf('account');
+    const position = unheaded === 0 || accountColumn === -1 ? unheaded : accountColumn;
     if (position !== -1) fields[position] = 'accountName';
   }
   return fields;
@@ -74,6 +74,6 @@ function monthColumnsOf(headers: string[]): Fields {
 }
 
 /** "Total", or "Jan - Dec 26". */
-export function headsTotal(header: string): boolean {
+export function isTotalHeader(header: string): boolean {
   return /^(?:grand )?totals?$/i.test(header) || (/\d$/.test(header) && findRange(header) !== null);
 }

@@ -1,5 +1,5 @@
 import { nameKey } from '../text.ts';
-import { textOf, type Cell } from './cell.ts';
+import { isDateCell, isNumberCell, textOf, type Cell } from './cell.ts';
 import { isPlaceholder, meansUnknown, type CellReader, type Reading } from './column.ts';
 
 const SCIENTIFIC = /^\d(?:[.,]\d+e\+?|e\+)\d+$/i;
@@ -12,7 +12,7 @@ const MADE_A_DATE = { problem: `A spreadsheet has turned this into a date. ${REM
 
 export function readText(cell: Cell): Reading {
   if (isPlaceholder(textOf(cell))) return null;
-  if (typeof cell !== 'string' && cell.type === 'date') return MADE_A_DATE;
+  if (isDateCell(cell)) return MADE_A_DATE;
   return { value: textOf(cell) };
 }
 
@@ -30,8 +30,7 @@ export function choiceReader(options: string[]): CellReader {
 /** A code, a serial or a customer number, of which every digit counts. */
 export function readIdentifier(cell: Cell): Reading {
   if (meansUnknown(textOf(cell))) return null;
-  const isCutNumber =
-    typeof cell !== 'string' && cell.type === 'number' && cell.value >= SMALLEST_CUT_NUMBER;
+  const isCutNumber = isNumberCell(cell) && cell.value >= SMALLEST_CUT_NUMBER;
   if (isCutNumber || SCIENTIFIC.test(textOf(cell))) {
     return { problem: `A spreadsheet has shortened this number and lost digits. ${REMEDY}` };
   }

@@ -1,6 +1,7 @@
 import { extraFieldPath } from '@tracking/domain/extra-values';
 import type { ExtraChanges } from '@tracking/domain/schemas/extra-field';
 import type { LoggedChange } from '@tracking/domain/schemas/history';
+import type { Database } from './database.ts';
 import type { ChangeAction, RecordType } from './tables.ts';
 import type { Write } from './write.ts';
 
@@ -76,4 +77,16 @@ function valuesByField({ extra = {}, ...own }: { extra?: ExtraChanges }): Map<st
   const values = new Map<string, unknown>(Object.entries(own));
   for (const [id, value] of Object.entries(extra)) values.set(extraFieldPath(id), value);
   return values;
+}
+
+/** The id of the company's last logged change, or 0. */
+export async function readLogPosition(db: Database, companyId: string): Promise<number> {
+  const lastChange = await db
+    .selectFrom('changes')
+    .select('id')
+    .where('companyId', '=', companyId)
+    .orderBy('id', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  return lastChange?.id ?? 0;
 }

@@ -1,5 +1,5 @@
 import { AGREEMENT_FIELDS } from '@tracking/domain/agreement';
-import { FIELD_LABELS, FIELDS_OF, RECORD_KINDS } from '@tracking/domain/import/fields';
+import { FIELD_LABELS, FIELDS_OF, RECORD_KINDS, SITE_FIELDS } from '@tracking/domain/import/fields';
 import { EXPORTS } from '@tracking/domain/schemas/export';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { companyWithOneAsset, emptyCompany } from '../../../testing/companies.ts';
@@ -8,7 +8,6 @@ import { csvRowsAt } from '../../../testing/exported-files.ts';
 import type { Person } from '../../../testing/person.ts';
 import { addTask } from '../../../testing/tasks.ts';
 import { metersNorthOf } from '../../../testing/values.ts';
-import { SITE_FIELDS } from '../imports/deciding/site-details.ts';
 
 describe('a file has the rows of its list, in their order', () => {
   let admin: Person;

@@ -1,6 +1,5 @@
 import { hash } from 'node:crypto';
 import { nameKey } from '@tracking/domain/text';
-import type { Database } from '../../db/database.ts';
 
 const WRITTEN = /^v(\d{1,9})-(\d{1,15})-([0-9a-f]{8})(?:-r(\d{1,3}(?:\.\d{1,4})?))?$/i;
 
@@ -35,15 +34,4 @@ export function readStamp(text: string): RecordStamp | null {
 
 export function hashOfPlace(names: (string | null | undefined)[]): string {
   return hash('sha1', JSON.stringify(names.map((name) => nameKey(name ?? '')))).slice(0, 8);
-}
-
-export async function readLogPosition(db: Database, companyId: string): Promise<number> {
-  const lastChange = await db
-    .selectFrom('changes')
-    .select('id')
-    .where('companyId', '=', companyId)
-    .orderBy('id', 'desc')
-    .limit(1)
-    .executeTakeFirst();
-  return lastChange?.id ?? 0;
 }

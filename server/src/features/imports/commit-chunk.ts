@@ -1,27 +1,32 @@
 import { MAX_ASSETS_PER_BACKDATED_MOVE } from '@tracking/domain/schemas/move';
-import type { RowOutcome } from '@tracking/domain/schemas/import';
 import type { Database } from '../../db/database.ts';
 import type { Write } from '../../db/write.ts';
 import { decideAgain, type CommitDecision } from './decide-again.ts';
+import { isAccepted, type DecidedRow } from './deciding/decision.ts';
 import { listKindOf } from './list-kinds.ts';
 import {
   lockImport,
   updateImport,
   type ImportKey,
-  type Preview,
   type RowCounts,
   type StoredImport,
 } from './stored-imports.ts';
 import { loadRows, saveRows, type StoredRow } from './stored-rows.ts';
 
 const FILLS_PER_CHUNK = 25;
-const COMMITTED: RowOutcome[] = ['new', 'updated', 'unchanged'];
 
 /** Called before the write begins, so that scans do not wait while long rows are read. */
 export async function loadNextChunk(db: Database, key: ImportKey): Promise<StoredRow[]> {
   const { kind, preview, committedPosition } = await lockImport(db, key);
   const rows = await loadRows(db, key, committedPosition, listKindOf(kind).chunkSize);
-  return upToFewFills(upToFewPastMoves(upToFirstPinChange(rows), preview));
+  const isCorrection = preview.choices.locationChange === 'corrected';
+
+  // Scans wait while a chunk is stored, so it ends early when it has many slow rows.
+  let chunk = upToFirstPinChange(rows);
+  // A move in the past, or a correction, reassigns the asset's later scans.
+  chunk = withAtMost(chunk, MAX_ASSETS_PER_BACKDATED_MOVE, (row) => isPastMove(row, isCorrection));
+  // Filling a gap in an account or a location takes several queries.
+  return withAtMost(chunk, FILLS_PER_CHUNK, (row) => row.fills !== undefined);
 }
 
 /**
@@ -46,10 +51,7 @@ export async function commitChunk(
   return stored.committedPosition + chunk.length < rowCount;
 }
 
-/**
- * Changing a pin recomputes the distance of every asset at that location. Scans wait while a chunk
- * is stored, so a chunk ends at its first such row.
- */
+/** Changing a pin recomputes the distance of every asset at that location. */
 function upToFirstPinChange(rows: StoredRow[]): StoredRow[] {
   const index = rows.findIndex(({ content: { oldValues = {} } }) =>
     ['lat', 'lng', 'isVehicle'].some((field) => field in oldValues),
@@ -57,19 +59,18 @@ function upToFirstPinChange(rows: StoredRow[]): StoredRow[] {
   return index === -1 ? rows : rows.slice(0, index + 1);
 }
 
-/** A move in the past, or a correction, reassigns the asset's scans since. */
-function upToFewPastMoves(rows: StoredRow[], { choices }: Preview): StoredRow[] {
-  const pastMoves = rows.filter(
-    ({ content }) => content.isMove && (content.movedOn ?? choices.locationChange === 'corrected'),
-  );
-  const tooMany = pastMoves[MAX_ASSETS_PER_BACKDATED_MOVE];
-  return tooMany ? rows.slice(0, rows.indexOf(tooMany)) : rows;
+function isPastMove({ isMove, movedOn }: DecidedRow, isCorrection: boolean): boolean {
+  return isMove === true && (isCorrection || Boolean(movedOn));
 }
 
-/** An account and a location are each edited by several queries. */
-function upToFewFills(rows: StoredRow[]): StoredRow[] {
-  const tooMany = rows.filter(({ content }) => content.fills)[FILLS_PER_CHUNK];
-  return tooMany ? rows.slice(0, rows.indexOf(tooMany)) : rows;
+/** Ends the chunk just before it would have more than `limit` slow rows. */
+function withAtMost(
+  rows: StoredRow[],
+  limit: number,
+  isSlow: (row: DecidedRow) => boolean,
+): StoredRow[] {
+  const firstOverLimit = rows.filter(({ content }) => isSlow(content))[limit];
+  return firstOverLimit ? rows.slice(0, rows.indexOf(firstOverLimit)) : rows;
 }
 
 async function saveProgress(
@@ -83,7 +84,7 @@ async function saveProgress(
   for (const { previewed, row } of chunk) {
     counts[`${previewed.content.outcome}Rows`] -= 1;
     counts[`${row.outcome}Rows`] += 1;
-    if (COMMITTED.includes(row.outcome)) counts.committedRows += 1;
+    if (isAccepted(row)) counts.committedRows += 1;
 
     // An updated record's other values may differ from the preview's, too.
     if (row.outcome !== previewed.content.outcome || row.outcome === 'updated') {

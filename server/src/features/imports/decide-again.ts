@@ -1,13 +1,11 @@
-import { extraValueSchema } from '@tracking/domain/extra-values';
-import { RECORD_TYPE_OF } from '@tracking/domain/import/column-fields';
-import type { ExtraField } from '@tracking/domain/schemas/extra-field';
+import { createExtraValueCheck } from '@tracking/domain/extra-values';
 import { dateIn } from '@tracking/domain/time';
 import { getCompany } from '../../db/read-company.ts';
 import type { Write } from '../../db/write.ts';
-import { listFieldsOf } from '../fields/read-fields.ts';
 import { noEarlierRows, type ImportContext } from './deciding/context.ts';
 import type { DecidedRow, Decision } from './deciding/decision.ts';
 import { surveyCustomers } from './deciding/survey-customers.ts';
+import { loadListFields } from './list-fields.ts';
 import { listKindOf } from './list-kinds.ts';
 import type { StoredImport } from './stored-imports.ts';
 import type { StoredRow } from './stored-rows.ts';
@@ -37,12 +35,15 @@ export async function decideAgain(
   const decisions = await listKindOf(stored.kind).decide(context, toStore);
 
   const byRowNumber = new Map(decisions.map((decision) => [decision.row.row, decision]));
-  const fitsFields = extraValueCheck(context.extraFields);
+  const isStillValid = createExtraValueCheck(context.extraFields);
   return rows.map((previewed) => {
     const { content } = previewed;
     const decision = byRowNumber.get(content.row);
     if (!decision) return { previewed, row: content };
-    if (!fitsFields(content)) return { previewed, row: rejected(content, FIELD_CHANGED_SINCE) };
+    const extraValues = Object.entries(content.values.extra ?? {});
+    if (!extraValues.every(([id, value]) => isStillValid(id, value))) {
+      return { previewed, row: rejected(content, FIELD_CHANGED_SINCE) };
+    }
     if (decision.plan !== undefined && exceedsPreview(content, decision.row)) {
       return { previewed, row: rejected(content, CHANGED_SINCE) };
     }
@@ -53,12 +54,12 @@ export async function decideAgain(
 async function contextOf(write: Write, { kind, preview }: StoredImport): Promise<ImportContext> {
   const { db, companyId, now } = write;
   const { timeZone } = await getCompany(db, companyId);
-  const recordType = RECORD_TYPE_OF[kind];
+  const { extraFields } = await loadListFields(db, companyId, kind);
   return {
     db,
     companyId,
     kind,
-    extraFields: recordType ? await listFieldsOf(write, recordType) : [],
+    extraFields,
     timeZone,
     today: dateIn(timeZone, now),
     choices: preview.choices,
@@ -68,13 +69,6 @@ async function contextOf(write: Write, { kind, preview }: StoredImport): Promise
     isPreview: false,
     ...noEarlierRows(),
   };
-}
-
-/** A field may have been deleted, or have lost a choice. */
-function extraValueCheck(fields: ExtraField[]): (row: DecidedRow) => boolean {
-  const schemas = new Map(fields.map((field) => [field.id, extraValueSchema(field)]));
-  return ({ values: { extra = {} } }) =>
-    Object.entries(extra).every(([id, value]) => schemas.get(id)?.safeParse(value).success);
 }
 
 /** Whether it adds a record, or overwrites a value, that the preview did not show. */

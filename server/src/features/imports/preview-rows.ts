@@ -10,7 +10,7 @@ import { listKindOf } from './list-kinds.ts';
 import type { ListDescription } from './reading/open-list.ts';
 import type { List, ParsedRow } from './reading/read-list.ts';
 import { addToSummary, emptySummary, MAX_LISTED, type RowSummary } from './row-summary.ts';
-import type { ImportKey, Preview, RowCounts } from './stored-imports.ts';
+import { noRows, type ImportKey, type Preview, type RowCounts } from './stored-imports.ts';
 import { deleteRows, saveRows } from './stored-rows.ts';
 
 const BATCH_SIZE = 2000;
@@ -107,15 +107,4 @@ function* batchesOf({ rowCount, readRows }: Rows): Generator<ParsedRow[]> {
   for (let start = 0; start < rowCount; start += BATCH_SIZE) {
     yield readRows(start, start + BATCH_SIZE);
   }
-}
-
-export function noRows(): RowCounts {
-  return {
-    newRows: 0,
-    updatedRows: 0,
-    unchangedRows: 0,
-    heldRows: 0,
-    skippedRows: 0,
-    rejectedRows: 0,
-  };
 }

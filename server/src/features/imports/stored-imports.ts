@@ -10,6 +10,8 @@ import type { Database } from '../../db/database.ts';
 import type { DB } from '../../db/tables.ts';
 import { errors } from '../../errors.ts';
 import { decodeCursor, toPage } from '../../http/cursor.ts';
+import type { ListDescription } from './reading/open-list.ts';
+import type { RowSummary } from './row-summary.ts';
 
 const FAILURES: Partial<Record<Import['state'], string>> = {
   failed: 'Something went wrong on the server. The rows stored so far are kept.',
@@ -25,31 +27,10 @@ export interface ImportKey {
 
 export type RowCounts = Record<`${RowOutcome}Rows`, number>;
 
-export type Preview = Pick<
-  Import,
-  | 'choices'
-  | 'sheets'
-  | 'sheet'
-  | 'headerRow'
-  | 'topRows'
-  | 'columns'
-  | 'leftOutColumns'
-  | 'isRemembered'
-  | 'extraFields'
-  | 'questions'
-  | 'answeredQuestions'
-  | 'unknownPlaces'
-  | 'unknownPlaceCount'
-  | 'lookAlikes'
-  | 'lookAlikeCount'
-  | 'holds'
-  | 'warnings'
-  | 'warningCount'
-  | 'moveCount'
-  | 'otherNameCount'
-  | 'revenue'
-  | 'looksLikeRevenue'
->;
+export type Preview = Omit<ListDescription, 'choices' | 'layout'> &
+  RowSummary &
+  Pick<Import, 'unknownPlaces' | 'unknownPlaceCount' | 'lookAlikes' | 'lookAlikeCount'> &
+  Pick<Import, 'choices' | 'extraFields' | 'revenue' | 'looksLikeRevenue'>;
 
 export interface StoredImport extends ImportKey, RowCounts {
   kind: ImportKind;
@@ -68,6 +49,17 @@ export interface StoredImport extends ImportKey, RowCounts {
 }
 
 const firstErrors = sql<Import['errors']>`first_errors`.as('errors');
+
+export function noRows(): RowCounts {
+  return {
+    newRows: 0,
+    updatedRows: 0,
+    unchangedRows: 0,
+    heldRows: 0,
+    skippedRows: 0,
+    rejectedRows: 0,
+  };
+}
 
 function selectImports(
   db: Database,

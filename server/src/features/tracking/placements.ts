@@ -122,3 +122,6 @@ export function arrivalOf(placements: Placements, assetId: string): Instant | nu
   const lastElsewhere = oldestFirst.findLastIndex(({ locationId }) => locationId !== presentId);
   return oldestFirst[lastElsewhere + 1]?.at ?? null;
 }
+
+/** A first placement has no time, and stands for all earlier time. */
+export const START_OF_TIME: Instant = new Date(0).toISOString();

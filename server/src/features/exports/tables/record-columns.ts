@@ -1,8 +1,9 @@
 import { FIELD_LABELS } from '@tracking/domain/import/fields';
 import type { ExtraField, ExtraValues } from '@tracking/domain/schemas/extra-field';
+import { readLogPosition } from '../../../db/change-log.ts';
 import { listVisibleFields } from '../../fields/read-fields.ts';
 import { text, type Column, type ColumnType } from '../columns.ts';
-import { hashOfPlace, readLogPosition, writeStamp } from '../record-stamp.ts';
+import { hashOfPlace, writeStamp } from '../record-stamp.ts';
 import type { ExportContext } from '../table.ts';
 
 const COLUMN_TYPES: Record<ExtraField['type'], ColumnType> = {

@@ -10,7 +10,7 @@ import type { Account } from '@tracking/domain/schemas/account';
 import { nameKey } from '@tracking/domain/text';
 import { isSameValue } from './changes.ts';
 import type { ImportContext } from './context.ts';
-import type { DecidedRow, ListRow } from './decision.ts';
+import { isAccepted, type DecidedRow, type ListRow } from './decision.ts';
 import type { KnownPlaces, MatchedAccount } from './load-places.ts';
 import { isRowOfAccount } from './place-gaps.ts';
 
@@ -33,8 +33,7 @@ export function fillAgreementGaps(
   const offered: AgreementFills = context.isPreview ? given.values : (given.agreementFills ?? {});
   const fields = AGREEMENT_FIELDS.filter((field) => offered[field] !== undefined);
   const [firstField] = fields;
-  const isStored = ['new', 'updated', 'unchanged'].includes(decided.outcome);
-  if (firstField === undefined || !isStored) return { row: decided };
+  if (firstField === undefined || !isAccepted(decided)) return { row: decided };
 
   const account = findAccount(context, places, given, decided);
   if (!account) return { row: warn(decided, firstField, 'An agreement needs its account.') };
@@ -71,8 +70,8 @@ function findAccount(
   const key = nameKey(String(accountName ?? ''));
   const account = places.accounts.get(key) ?? context.newAccounts.get(key);
   const isPlacedByRow = decided.outcome === 'new' || decided.isMove === true;
-  const isMeant = !context.isPreview || isPlacedByRow || isRowOfAccount(given, account ?? null);
-  return isMeant ? account : undefined;
+  if (!context.isPreview || isPlacedByRow) return account;
+  return isRowOfAccount(given, account ?? null) ? account : undefined;
 }
 
 function warn(row: DecidedRow, field: AgreementField, reason: string): DecidedRow {

@@ -20,7 +20,8 @@ import {
 } from './decision.ts';
 import { loadAccountRecords, type AccountRecords, type StoredAccount } from './load-accounts.ts';
 import { checkNumberAgainstName, NUMBER_WITHOUT_NAME } from './match-account.ts';
-import { holdsOfConflicts, loadRemovalHolds, meantChanges, noteOfKept } from './since-export.ts';
+import { loadRemovalHolds } from './removal-holds.ts';
+import { holdsOfConflicts, intendedChanges, noteOfKept } from './since-export.ts';
 import { noteUnknownAccount } from './unknown-places.ts';
 
 const REVENUE_NOT_TAKEN =
@@ -109,7 +110,7 @@ function decideUpdate(
   const differing = changesTo(context, row, before);
   const isOverridden = summedRevenueCents !== null && 'annualRevenueCents' in differing;
   if (isOverridden) delete differing.annualRevenueCents;
-  const { changes, kept, conflicts } = meantChanges(differing, since);
+  const { changes, kept, conflicts } = intendedChanges(differing, since);
 
   // A name that only finds the account does not change how it is spelt. One that was edited in
   // an export was meant.

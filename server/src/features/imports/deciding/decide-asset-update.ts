@@ -26,7 +26,7 @@ import {
 } from './decision.ts';
 import type { AssetRecords } from './load-asset-records.ts';
 import type { StoredAsset } from './load-assets.ts';
-import { holdsOfConflicts, meantChanges, noteOfKept, type SinceExport } from './since-export.ts';
+import { holdsOfConflicts, intendedChanges, noteOfKept, type SinceExport } from './since-export.ts';
 import { withLocation } from './site-details.ts';
 
 const UPDATED_FIELDS = [
@@ -62,7 +62,7 @@ export function decideAssetUpdate(
 
   // The row's code only finds the asset. It does not change how the stored code is spelt.
   const { code, ...differences } = changesTo(context, row, before);
-  const { changes, kept, conflicts } = meantChanges(differences, since);
+  const { changes, kept, conflicts } = intendedChanges(differences, since);
   const { move, ...moving } = changes.disposedOn
     ? {}
     : decideMove(context, records.places, row, stored, since);
@@ -120,7 +120,7 @@ function valuesOfPlace({ location }: Move): RowValues {
   return { accountName: account?.name ?? null, locationName: name, ...details };
 }
 
-/** The install date of a machine that has moved may be the day of a move, which has its record. */
+/** Whether the row's install date is that of the first stay, and not the day of a later move. */
 function isOfFirstStay(
   { timeZone }: ImportContext,
   { values: { installedOn = '' } }: ListRow,

@@ -62,38 +62,40 @@ export async function decideAssets(
   rows: ListRow[],
 ): Promise<Decision<AssetRowPlan>[]> {
   const records = await loadAssetRecords(context, rows);
-  const decisions = rows.map((givenRow): Decision<AssetRowPlan> => {
-    const row = withWholeCode(records, givenRow);
-    const decision = decideRow(context, records, row);
-    const { row: decided, plan: asset } = unlessHeld(
-      context,
-      decision,
-      records.removalHoldsOf(row),
-    );
-    const place = fillPlaceGaps(context, records.places, row, decided);
-    const { row: checked, plan: agreement } = fillAgreementGaps(
-      context,
-      records.places,
-      row,
-      decided,
-    );
-    if (!place && !agreement) return { row: checked, plan: asset && { asset } };
-
-    const shown = showFills(checked, { ...place?.fills, ...agreement?.fills });
-    return { row: { ...shown, fills: place?.fills }, plan: { asset, place, agreement } };
-  });
+  const decisions = rows.map((row) => decideRow(context, records, withExportedCode(records, row)));
   return withSerialWarnings(context, decisions);
 }
 
-/** A spreadsheet makes an exported 000042 too short for a code, but the row still has its id. */
-function withWholeCode({ byId }: AssetRecords, row: ListRow): ListRow {
+function decideRow(
+  context: ImportContext,
+  records: AssetRecords,
+  row: ListRow,
+): Decision<AssetRowPlan> {
+  const { places } = records;
+  const removalHolds = records.removalHoldsOf(row);
+  const asset = unlessHeld(context, decideAsset(context, records, row), removalHolds);
+  const place = fillPlaceGaps(context, places, row, asset.row);
+  const agreement = fillAgreementGaps(context, places, row, asset.row);
+  if (!place && !agreement.plan) {
+    return { row: agreement.row, plan: asset.plan && { asset: asset.plan } };
+  }
+
+  const shown = showFills(agreement.row, { ...place?.fills, ...agreement.plan?.fills });
+  return {
+    row: { ...shown, fills: place?.fills },
+    plan: { asset: asset.plan, place, agreement: agreement.plan },
+  };
+}
+
+/** A spreadsheet turns an exported 000042 into 42, which is too short. The row's id finds it. */
+function withExportedCode({ byId }: AssetRecords, row: ListRow): ListRow {
   const { code: unread, ...errors } = row.errors;
   const exported = byId.get(row.values.recordId ?? '')?.asset;
   if (!unread || !exported || !hasHadCode(exported, unread.cell)) return row;
   return { ...row, errors, values: { ...row.values, code: exported.code } };
 }
 
-function decideRow(
+function decideAsset(
   context: ImportContext,
   records: AssetRecords,
   row: ListRow,

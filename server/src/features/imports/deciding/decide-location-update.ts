@@ -18,7 +18,7 @@ import {
 } from './decision.ts';
 import { siblingKey, type LocationRecords, type StoredLocation } from './load-locations.ts';
 import { startOfNewRates } from './rate-question.ts';
-import { holdsOfConflicts, meantChanges, noteOfKept } from './since-export.ts';
+import { holdsOfConflicts, intendedChanges, noteOfKept } from './since-export.ts';
 
 export interface LocationUpdatePlan {
   action: 'update';
@@ -41,7 +41,7 @@ export function decideLocationUpdate(
 
   const before = { locationName: name, ...own };
   const since = records.sinceExport.get(row.row);
-  const { changes, kept, conflicts } = meantChanges(changesTo(context, row, before), since);
+  const { changes, kept, conflicts } = intendedChanges(changesTo(context, row, before), since);
   // A name that only finds the location does not change it. One that was edited in an export does.
   const { locationName, ...details } = changes;
   const newName = since && typeof locationName === 'string' ? locationName : name;

@@ -20,7 +20,7 @@ import {
 } from './load-locations.ts';
 import { loadPlaces, type KnownPlaces, type MatchedAccount } from './load-places.ts';
 import { matchAccount } from './match-account.ts';
-import { loadRemovalHolds } from './since-export.ts';
+import { loadRemovalHolds } from './removal-holds.ts';
 import { noteUnknownLocation } from './unknown-places.ts';
 
 export interface NewLocationPlan {

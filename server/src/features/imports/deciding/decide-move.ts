@@ -58,7 +58,7 @@ export function decideMove(
 
   // An export's version, or a later install date, shows that the row knows of the last move.
   const scanHolds = since === undefined && ownDate === null ? holdsOfScan(stored) : [];
-  // A row that is only out of date needs no fixing, whatever was said of the file's real moves.
+  // A held row is probably just out of date, so the move's date is not checked against it.
   const moveProblems = isHeld(context, row, scanHolds) ? {} : checkMove(context, stored, move);
   return {
     move,

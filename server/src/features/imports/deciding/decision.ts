@@ -43,6 +43,11 @@ export interface Decision<Plan> {
   plan?: Plan;
 }
 
+/** Whether the row is neither rejected, held back nor left out. */
+export function isAccepted({ outcome }: DecidedRow): boolean {
+  return outcome === 'new' || outcome === 'updated' || outcome === 'unchanged';
+}
+
 /** The first row of the file with this value, which may be the row itself. */
 export function firstRowWith(
   { firstRows }: ImportContext,

@@ -60,9 +60,9 @@ export function holdsOfCode(owners: EarlierOwners, code: string): Hold[] {
     return [{ reason, message: `${owner.name} had this code. ${describeFormerOwner(owner)}` }];
   }
 
-  const [twin] = candidates;
-  if (!twin) return [];
-  const message = `${twin.name} ${twin.code} has or had this code, but for its leading zeros.`;
+  const [nearMatch] = candidates;
+  if (!nearMatch) return [];
+  const message = `${nearMatch.name} ${nearMatch.code} has or had this code, but for its leading zeros.`;
   return [{ reason: 'leadingZeros', message }];
 }
 

@@ -5,8 +5,9 @@ import type { ListRow } from './decision.ts';
 import { loadEarlierOwners, type EarlierOwners } from './earlier-codes.ts';
 import { loadAssets, type StoredAsset } from './load-assets.ts';
 import { loadPlaces, type KnownPlaces } from './load-places.ts';
+import { loadRemovalHolds } from './removal-holds.ts';
 import { loadRowCategories, type RowCategory } from './row-categories.ts';
-import { loadRemovalHolds, loadSinceExport, type SinceExport } from './since-export.ts';
+import { loadSinceExport, type SinceExport } from './since-export.ts';
 
 /** All that a batch of rows is decided against, so that no row needs a query of its own. */
 export interface AssetRecords {
@@ -35,15 +36,16 @@ export async function loadAssetRecords(
   const live = stored.filter(({ asset }) => asset.deletedAt === null);
   const byCode = new Map(live.map((found) => [found.asset.codeKey, found]));
 
-  // A commit needs them only so that it stores no disposed asset twice.
-  const keysToTrace = coded
+  // A preview warns of a new code that an asset once had. A commit needs earlier owners only for
+  // disposals, so that it stores none twice.
+  const keysToLookUp = coded
     .filter(({ key, disposedOn }) => disposedOn ?? (context.isPreview && !byCode.has(key)))
     .map(({ key }) => key);
   const versions = new Map(live.map(({ asset }) => [asset.id, asset]));
   return {
     byId: new Map(stored.map((found) => [found.asset.id, found])),
     byCode,
-    earlierOwners: await loadEarlierOwners(context, keysToTrace),
+    earlierOwners: await loadEarlierOwners(context, keysToLookUp),
     sinceExport: await loadSinceExport(context, rows, versions),
     places: await loadPlaces(context, rows),
     categoryOf: await loadRowCategories(context, rows),

@@ -5,13 +5,13 @@ import { listMerged, type KnownAs, type MergedRecord } from '../../removals/merg
 import type { ImportContext } from './context.ts';
 import type { ListRow } from './decision.ts';
 
-export interface PresentAccount {
+export interface NamedAccount {
   id: string;
   name: string;
   customerNumber: string | null;
 }
 
-export interface PresentLocation extends AddressParts {
+export interface CurrentLocation extends AddressParts {
   id: string;
   accountId: string | null;
   name: string;
@@ -27,13 +27,13 @@ export interface Merge<Survivor> {
 /** The company's merges, and the records of today that a batch of rows may name instead. */
 export interface Merges {
   /** By `nameKey`. */
-  accountsByName: Map<string, PresentAccount>;
-  accountsByNumber: Map<string | null, PresentAccount>;
-  accountMergesByName: Map<string, Merge<PresentAccount>>;
-  accountMergesByNumber: Map<string | null | undefined, Merge<PresentAccount>>;
+  accountsByName: Map<string, NamedAccount>;
+  accountsByNumber: Map<string | null, NamedAccount>;
+  accountMergesByName: Map<string, Merge<NamedAccount>>;
+  accountMergesByNumber: Map<string | null | undefined, Merge<NamedAccount>>;
   /** By the id of an account that had a merge. Storage is under null. */
-  locations: Map<string | null, PresentLocation[]>;
-  locationMerges: Map<string | null, Merge<PresentLocation>[]>;
+  locations: Map<string | null, CurrentLocation[]>;
+  locationMerges: Map<string | null, Merge<CurrentLocation>[]>;
 }
 
 /** Null for a company that has merged nothing. */
@@ -83,7 +83,7 @@ export async function loadMerges(context: ImportContext, rows: ListRow[]): Promi
   };
 }
 
-/** A survivor that has been deleted since stands for nothing. */
+/** Leaves out a merge whose survivor has been deleted since. */
 function withSurvivors<Survivor extends { id: string }>(
   merged: MergedRecord[],
   records: Survivor[],

@@ -1,10 +1,11 @@
 import { AGREEMENT_FIELDS } from '@tracking/domain/agreement';
+import { SITE_FIELDS } from '@tracking/domain/import/fields';
 import { nameKey } from '@tracking/domain/text';
 import { anyOf } from '../../../db/conditions.ts';
 import type { KnownAgreement } from './agreement-gaps.ts';
 import type { ImportContext } from './context.ts';
 import type { ListRow } from './decision.ts';
-import { SITE_FIELDS, type SiteDetails } from './site-details.ts';
+import type { SiteDetails } from './site-details.ts';
 
 export interface MatchedAccount {
   id: string;
@@ -75,7 +76,7 @@ export async function loadPlaces(context: ImportContext, rows: ListRow[]): Promi
     (account?.locations ?? storage).set(key, location);
     locationsById.set(id, location);
   }
-  // Those that earlier batches planned pass to this batch's copy of their account.
+  // Each batch loads the accounts afresh, so add the locations that earlier batches planned.
   for (const account of [null, ...accounts]) {
     for (const location of context.newLocations.get(account?.id ?? null) ?? []) {
       location.account = account;

@@ -34,7 +34,10 @@ function pairUp(
   return unknown.flatMap<LookAlikeName>(({ key, row, name, accountId }, index) => {
     const entry = { key, row, name, recordType, accountId: null, locationId: null };
     const record = recordsLike[index]?.[0];
-    if (record) return { ...entry, similarName: record.name, [`${recordType}Id`]: record.id };
+    if (record) {
+      const id = recordType === 'account' ? { accountId: record.id } : { locationId: record.id };
+      return { ...entry, ...id, similarName: record.name };
+    }
 
     const likeness = `${accountId} ${lookAlikeKey(name)}`;
     const similarName = firstNames.get(likeness);

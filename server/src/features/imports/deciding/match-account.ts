@@ -11,7 +11,7 @@ export interface Match<Found> {
   problems?: Problems;
 }
 
-type NamedAccount = Pick<MatchedAccount, 'name' | 'customerNumber'>;
+type NameAndNumber = Pick<MatchedAccount, 'name' | 'customerNumber'>;
 
 export const NUMBER_WITHOUT_NAME = 'No account has this customer number. Give a name to add one.';
 
@@ -46,8 +46,8 @@ export function matchAccount(
 /** A row must not have the number of one account and the name of another. */
 export function checkNumberAgainstName(
   number: string | undefined,
-  numbered: NamedAccount | undefined,
-  named: NamedAccount | undefined,
+  numbered: NameAndNumber | undefined,
+  named: NameAndNumber | undefined,
 ): Problems {
   if (numbered && named && numbered !== named) {
     return {

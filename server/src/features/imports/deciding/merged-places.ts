@@ -1,6 +1,6 @@
 // A list from before a merge still names the record that went, and must not bring it back.
 import { compareAddresses } from '@tracking/domain/import/compare-addresses';
-import type { ImportValues } from '@tracking/domain/import/fields';
+import { SITE_FIELDS, type ImportValues } from '@tracking/domain/import/fields';
 import type { Hold } from '@tracking/domain/schemas/import';
 import { nameKey } from '@tracking/domain/text';
 import type { KnownAs } from '../../removals/merged-names.ts';
@@ -10,10 +10,9 @@ import {
   loadMerges,
   type Merge,
   type Merges,
-  type PresentAccount,
-  type PresentLocation,
+  type NamedAccount,
+  type CurrentLocation,
 } from './load-merges.ts';
-import { SITE_FIELDS } from './site-details.ts';
 
 /**
  * Gives each row the survivor's names, which the commit then finds in it. A row that is itself
@@ -48,42 +47,42 @@ function follow({ kind }: ImportContext, merges: Merges, givenRow: ListRow): Lis
 function findAccount(
   merges: Merges,
   { accountName, customerNumber }: ImportValues,
-): { account?: PresentAccount | null; merge?: Merge<PresentAccount> } {
+): { account?: NamedAccount | null; merge?: Merge<NamedAccount> } {
   if (accountName === undefined && customerNumber === undefined) return { account: null };
   const key = nameKey(accountName ?? '');
   const numbered = merges.accountsByNumber.get(customerNumber ?? '');
   const named = merges.accountsByName.get(key);
-  const present = numbered ?? named;
+  const current = numbered ?? named;
 
   const mergeOfNumber = numbered
     ? undefined
     : merges.accountMergesByNumber.get(customerNumber ?? '');
   const mergeOfName = named ? undefined : merges.accountMergesByName.get(key);
   const merge = mergeOfNumber ?? mergeOfName;
-  if (!merge) return { account: present };
+  if (!merge) return { account: current };
 
   // A new customer may have taken the name or the number since.
-  const isOtherAccount = present && present.id !== merge.survivor.id;
+  const isOtherAccount = current && current.id !== merge.survivor.id;
   const hasOtherNumber =
     customerNumber && merge.knownAs.customerNumber && !numbered && !mergeOfNumber;
-  if (isOtherAccount || hasOtherNumber) return { account: present };
+  if (isOtherAccount || hasOtherNumber) return { account: current };
   return { account: merge.survivor, merge };
 }
 
-function atAccount(merges: Merges, row: ListRow, merge: Merge<PresentAccount>): ListRow {
+function atAccount(merges: Merges, row: ListRow, merge: Merge<NamedAccount>): ListRow {
   const values = {
     ...row.values,
     accountName: merge.survivor.name,
     customerNumber: merge.survivor.customerNumber ?? undefined,
-    locationName: presentSiteName(merges, merge, row.values) ?? row.values.locationName,
+    locationName: currentSiteName(merges, merge, row.values) ?? row.values.locationName,
   };
   return { ...row, values, note: describe(merge) };
 }
 
 /** A merge renames a location whose name the survivor has too. */
-function presentSiteName(
+function currentSiteName(
   { locations, locationMerges }: Merges,
-  { knownAs, survivor }: Merge<PresentAccount>,
+  { knownAs, survivor }: Merge<NamedAccount>,
   { locationName = '' }: ImportValues,
 ): string | undefined {
   const wantedKey = nameKey(locationName);
@@ -97,18 +96,21 @@ function findLocationMerge(
   merges: Merges,
   accountId: string | null,
   values: ImportValues,
-): Merge<PresentLocation> | undefined {
-  function isMeant(site: KnownAs): boolean {
-    if (values.locationName !== undefined)
+): Merge<CurrentLocation> | undefined {
+  function isNamedByRow(site: KnownAs): boolean {
+    if (values.locationName !== undefined) {
       return nameKey(site.name) === nameKey(values.locationName);
+    }
     return accountId !== null && compareAddresses(site, values) === 'same';
   }
-  const merge = merges.locationMerges.get(accountId)?.find(({ knownAs }) => isMeant(knownAs));
-  return merge && merges.locations.get(accountId)?.some(isMeant) ? undefined : merge;
+  const merge = merges.locationMerges.get(accountId)?.find(({ knownAs }) => isNamedByRow(knownAs));
+  // A location that exists may have taken the name or the address since.
+  const isTaken = merge && merges.locations.get(accountId)?.some(isNamedByRow);
+  return isTaken ? undefined : merge;
 }
 
 /** The row's address and contact are those of the location that went. */
-function atLocation(row: ListRow, merge: Merge<PresentLocation>): ListRow {
+function atLocation(row: ListRow, merge: Merge<CurrentLocation>): ListRow {
   const values = { ...row.values, locationName: merge.survivor.name };
   for (const field of SITE_FIELDS) values[field] = undefined;
   return { ...row, values, note: describe(merge) };

@@ -1,11 +1,11 @@
 // A flat sheet also fills the empty fields of accounts and locations that exist. It replaces none.
 import { compareAddresses } from '@tracking/domain/import/compare-addresses';
-import type { ImportValues } from '@tracking/domain/import/fields';
+import { SITE_FIELDS, type ImportValues } from '@tracking/domain/import/fields';
 import { nameKey } from '@tracking/domain/text';
 import type { ImportContext } from './context.ts';
-import type { DecidedRow, ListRow } from './decision.ts';
+import { isAccepted, type DecidedRow, type ListRow } from './decision.ts';
 import type { KnownPlaces, MatchedAccount, MatchedLocation } from './load-places.ts';
-import { SITE_FIELDS, type SiteDetails } from './site-details.ts';
+import type { SiteDetails } from './site-details.ts';
 import { indexByStreet } from './sites-by-street.ts';
 import { customerKey } from './survey-customers.ts';
 
@@ -59,7 +59,7 @@ export function showFills(row: DecidedRow, fills: Omit<ImportValues, 'extra'>): 
 }
 
 function findLocation(places: KnownPlaces, row: DecidedRow): MatchedLocation | undefined {
-  if (!['new', 'updated', 'unchanged'].includes(row.outcome)) return undefined;
+  if (!isAccepted(row)) return undefined;
   const { accountName, locationName } = row.mergedValues ?? row.values;
   const siblings = accountName
     ? places.accounts.get(nameKey(String(accountName)))?.locations

@@ -3,7 +3,6 @@ import type { ImportKind } from '@tracking/domain/import/fields';
 import type { Hold } from '@tracking/domain/schemas/import';
 import { fieldNames } from '@tracking/domain/record-fields';
 import { sql } from 'kysely';
-import { anyOf } from '../../../db/conditions.ts';
 import { readStamp } from '../../exports/record-stamp.ts';
 import { isSameValue } from './changes.ts';
 import type { ImportContext } from './context.ts';
@@ -25,7 +24,7 @@ export interface SinceExport {
 }
 
 /** The changes that someone made in the file, apart from its stale cells. */
-export interface MeantChanges {
+export interface IntendedChanges {
   changes: RowValues;
   /** Changed in the records only. They stay as they are now. */
   kept: ColumnField[];
@@ -83,18 +82,21 @@ function earliestValues(kind: ImportKind, log: LoggedFields[]): RowValues {
   );
 }
 
-export function meantChanges(differences: RowValues, since: SinceExport | undefined): MeantChanges {
-  const meant: MeantChanges = { changes: {}, kept: [], conflicts: [] };
+export function intendedChanges(
+  differences: RowValues,
+  since: SinceExport | undefined,
+): IntendedChanges {
+  const intended: IntendedChanges = { changes: {}, kept: [], conflicts: [] };
   for (const field of fieldNames<ColumnField>(differences as Record<ColumnField, unknown>)) {
     const exported = since?.exportedValues[field];
     if (exported !== undefined && isSameValue(field, differences[field], exported)) {
-      meant.kept.push(field);
+      intended.kept.push(field);
     } else {
-      meant.changes[field] = differences[field];
-      if (exported !== undefined) meant.conflicts.push(field);
+      intended.changes[field] = differences[field];
+      if (exported !== undefined) intended.conflicts.push(field);
     }
   }
-  return meant;
+  return intended;
 }
 
 export function noteOfKept(context: ImportContext, kept: ColumnField[]): string | undefined {
@@ -106,30 +108,6 @@ export function holdsOfConflicts(context: ImportContext, conflicts: ColumnField[
   if (conflicts.length === 0) return [];
   const message = `Changed in the file, and also here since the export: ${labelsOf(context, conflicts)}.`;
   return [{ reason: 'conflict', message }];
-}
-
-/** Gives the hold for a row whose record has been merged away, or erased since its export. */
-export async function loadRemovalHolds(
-  { db, companyId, isPreview }: ImportContext,
-  rows: ListRow[],
-): Promise<(row: ListRow) => Hold[]> {
-  const ids = rows.flatMap(({ values }) => values.recordId ?? []);
-  if (!isPreview) return () => [];
-  const removed = await db
-    .selectFrom('removedRecords')
-    .select(['id', 'name', 'mergedIntoId'])
-    .where('companyId', '=', companyId)
-    .where('id', '=', anyOf(ids))
-    .execute();
-  const byId = new Map(removed.map((record) => [record.id, record]));
-
-  return ({ values, mergeHold }) => {
-    if (mergeHold) return [mergeHold];
-    const record = byId.get(values.recordId ?? '');
-    if (!record) return [];
-    const fate = record.mergedIntoId === null ? 'deleted' : 'merged into another';
-    return [{ reason: 'removed', message: `${record.name} was ${fate} after the export.` }];
-  };
 }
 
 function labelsOf(context: ImportContext, fields: ColumnField[]): string {

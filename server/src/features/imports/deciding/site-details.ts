@@ -1,23 +1,12 @@
 import { wholeAddress } from '@tracking/domain/address';
 import { compareAddresses } from '@tracking/domain/import/compare-addresses';
-import type { ImportValues } from '@tracking/domain/import/fields';
+import { SITE_FIELDS, type ImportValues } from '@tracking/domain/import/fields';
 import type { Hold } from '@tracking/domain/schemas/import';
 import { nameKey } from '@tracking/domain/text';
 import type { ListRow, Problems } from './decision.ts';
 import type { MatchedLocation } from './load-places.ts';
 import { indexByStreet } from './sites-by-street.ts';
 
-/** What an asset's row can say about its location, besides the name. */
-export const SITE_FIELDS = [
-  'address',
-  'city',
-  'county',
-  'state',
-  'postalCode',
-  'contactName',
-  'phone',
-  'route',
-] as const;
 export type SiteDetails = Pick<ImportValues, (typeof SITE_FIELDS)[number]>;
 
 /** Two addresses may be two sites, whose assets must not be measured against one pin. */
@@ -29,7 +18,7 @@ export function checkAddress(location: MatchedLocation, { values }: ListRow): Pr
   };
 }
 
-/** The same for a location that exists. One that the user matched to another name was meant. */
+/** The same check for a location that exists, unless the user matched the row to it by hand. */
 export function holdsOfAddress(location: MatchedLocation, { values }: ListRow): Hold[] {
   const { name, stored = {} } = location;
   const isFoundByName = nameKey(values.locationName ?? '') === nameKey(name);

@@ -22,8 +22,16 @@ export interface FileRow {
   indent?: number;
   /** Why the row as a whole cannot be trusted. */
   problem?: string;
-  /** A footer or a part of a total. Left out, since among rejected rows it would pass for a record. */
+  /**
+   * A footer or a part of a total. It is left out and not rejected, because in the file of rejected
+   * rows it would look like a record.
+   */
   isNoRecord?: true;
+}
+
+/** Empty past the row's end, and for the -1 of a column that the file lacks. */
+export function textAt({ cells }: FileRow, index: number): string {
+  return textOf(cells[index] ?? '');
 }
 
 export function markAsNoRecord(row: FileRow, problem: string): void {

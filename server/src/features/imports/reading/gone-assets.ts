@@ -1,10 +1,9 @@
-import { textOf } from '@tracking/domain/import/cell';
 import { meansUnknown, type Ask } from '@tracking/domain/import/column';
 import { isOwnField } from '@tracking/domain/import/column-fields';
 import { disposalReasonIn } from '@tracking/domain/import/disposal-cell';
 import { headerKey } from '@tracking/domain/import/header-text';
 import { countOf, plainlyTyped } from '@tracking/domain/text';
-import type { FileRow } from './file-rows.ts';
+import { textAt } from './file-rows.ts';
 import type { Table, UsedColumn } from './table.ts';
 
 const STATUS_HEADER = /^(?:asset|equipment|machine)?status$/;
@@ -24,9 +23,9 @@ export function markGoneAssets({ headers, records }: Table, used: UsedColumn[], 
   const [first, ...others] = gone;
   if (!first) return;
 
-  const likeIt = others.length > 0 ? `, like ${countOf(others.length, 'more row')}` : '';
+  const andOthers = others.length > 0 ? `, like ${countOf(others.length, 'more row')}` : '';
   const answer = ask('gone', {
-    message: `Row ${first.row} says "${plainlyTyped(textAt(first, status))}" and has no disposal date${likeIt}. What should become of such a row?`,
+    message: `Row ${first.row} says "${plainlyTyped(textAt(first, status))}" and has no disposal date${andOthers}. What should become of such a row?`,
     options: [
       { value: 'reject', label: 'Reject it, to be given its date' },
       { value: 'keep', label: 'Import it as an asset that you still have' },
@@ -38,8 +37,4 @@ export function markGoneAssets({ headers, records }: Table, used: UsedColumn[], 
 
 function saysGone(status: string): boolean {
   return !/^other$/i.test(status) && disposalReasonIn(status) !== undefined;
-}
-
-function textAt({ cells }: FileRow, index: number): string {
-  return textOf(cells[index] ?? '');
 }

@@ -28,7 +28,7 @@ export function layoutKeyOf({ cells }: FileRow): string {
   return createHash('sha256').update(JSON.stringify(names)).digest('hex');
 }
 
-/** The row that holds headers whose row the user had to choose last time. */
+/** Finds the header row that the user picked by hand in an earlier file with the same headers. */
 export function rememberedHeaderRow(rows: FileRow[], layouts: Layout[]): number | null {
   const keys = layouts.filter(({ isHeaderChosen }) => isHeaderChosen).map(({ key }) => key);
   if (keys.length === 0) return null;

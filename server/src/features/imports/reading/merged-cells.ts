@@ -1,4 +1,4 @@
-import type { Cell } from '@tracking/domain/import/cell';
+import { isNumberCell, type Cell } from '@tracking/domain/import/cell';
 import { columnIndexOf, rowNumberOf } from './cell-address.ts';
 import type { FileRow } from './file-rows.ts';
 
@@ -25,7 +25,7 @@ export function fillMergedCells(rows: FileRow[], ranges: string[]): void {
 }
 
 function repeated(cell: Cell): Cell {
-  if (typeof cell === 'string' || cell.type !== 'number') return cell;
+  if (!isNumberCell(cell)) return cell;
   const problem =
     'This number is merged over several rows, and may be their total. Give each its own.';
   return { type: 'unreadable', text: cell.text, problem };

@@ -98,7 +98,7 @@ export async function openList(file: Uint8Array, options: ReadOptions): Promise<
       columns: choices.columns,
       emptyColumns,
       defaults: choices.defaults,
-      answers: questions.lasting,
+      answers: questions.toRemember,
     },
   });
   return { table, fields, defaults, questions, describe };

@@ -6,7 +6,7 @@ import type { ImportChoices } from '@tracking/domain/schemas/import-choices';
 type Answers = ImportChoices['answers'];
 
 /** These are about how a kind of file is written. The others are about some rows of one file. */
-const LASTING_TOPICS = ['format', 'scale', 'currency', 'empty', 'groups', 'credits', 'notSales'];
+const REMEMBERED_TOPICS = ['format', 'scale', 'currency', 'empty', 'groups', 'credits', 'notSales'];
 
 /** The questions that a file raises, sorted by whether they have an answer. */
 export class Questions {
@@ -15,13 +15,13 @@ export class Questions {
   /** The user's, with those that were remembered or assumed. */
   readonly answers: Answers;
   /** Those to remember for the next file, by field and topic. */
-  readonly lasting: Answers;
+  readonly toRemember: Answers;
   private readonly sheetIndex: number;
 
   constructor(sheetIndex: number, answers: Answers, remembered: Answers = {}) {
     this.sheetIndex = sheetIndex;
     this.answers = { ...answers };
-    this.lasting = { ...remembered };
+    this.toRemember = { ...remembered };
   }
 
   /** An id names the column's position, so an answer never passes to another column or sheet. */
@@ -30,7 +30,7 @@ export class Questions {
     return (topic, { assumed, ...question }) => {
       const subject = `${field}:${topic}`;
       const id = `${subject}:${position}`;
-      const answer = [this.answers[id], this.lasting[subject], assumed].find((given) =>
+      const answer = [this.answers[id], this.toRemember[subject], assumed].find((given) =>
         question.options.some(({ value }) => value === given),
       );
       if (answer === undefined) {
@@ -40,7 +40,7 @@ export class Questions {
 
       this.answered.push({ id, field, ...question });
       this.answers[id] = answer;
-      if (LASTING_TOPICS.includes(topic)) this.lasting[subject] = answer;
+      if (REMEMBERED_TOPICS.includes(topic)) this.toRemember[subject] = answer;
       return answer;
     };
   }

@@ -42,8 +42,9 @@ export async function readFile(
 
   const start = String.fromCharCode(...file.subarray(0, 8));
   const other = OTHER_FILES.find(({ starts }) => starts.some((bytes) => start.startsWith(bytes)));
-  if (other)
+  if (other) {
     throw errors.invalid({ file: `This is ${other.what}. Save the list as .xlsx or CSV.` });
+  }
   if (!start.startsWith(ZIP_START)) {
     return { sheets: [], sheet: null, ...(await readTextFile(file, encoding, kind)) };
   }

@@ -8,15 +8,12 @@ import type { Defaults } from './check-choices.ts';
 import type { FileRow } from './file-rows.ts';
 import type { UsedColumn } from './table.ts';
 
-export interface ParsedRow {
-  row: number;
+export interface ParsedRow extends Pick<FileRow, 'row' | 'isNoRecord'> {
   /** As the file has them: one for each column, and then any that the row has too many. */
   cells: string[];
   values: ImportValues;
   /** By field. A problem with the row as a whole is under `row`. */
   errors: ImportRow['errors'];
-  /** A footer or a part of a total. Left out, since among rejected rows it would pass for a record. */
-  isNoRecord?: true;
 }
 
 export function readRecord(
@@ -38,10 +35,12 @@ export function readRecord(
   for (const { index, field, read } of usedColumns) {
     const reading = read(ownCells[index] ?? '');
     if (reading === null) continue;
-    const extraId = extraFieldIdIn(field);
-    if ('problem' in reading)
+    if ('problem' in reading) {
       problems[field] = { cell: cells[index] ?? '', message: reading.problem };
-    else if (extraId === null) values[field] = reading.value;
+      continue;
+    }
+    const extraId = extraFieldIdIn(field);
+    if (extraId === null) values[field] = reading.value;
     else extra[extraId] = reading.value;
   }
   if (Object.keys(extra).length > 0) values.extra = extra;

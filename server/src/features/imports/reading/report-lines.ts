@@ -20,13 +20,13 @@ const LONGEST_QUOTE = 80;
 export function markReportLines({ headers, titles, records }: Table, ask: Ask): void {
   const titleTexts = new Set(titles.map(onlyTextOf));
   const lastFull = records.findLastIndex((record) => onlyTextOf(record) === null);
-  const endsInTotal = records[lastFull]?.cells.some((cell) => GRAND_TOTAL.test(textOf(cell)));
+  const endsInTotal = isGrandTotal(records[lastFull]);
 
   const lines = records.filter((record, index) => {
     const text = onlyTextOf(record);
     if (text === null || record.problem) return false;
     const isRepeatedTitle = headers.length > 1 && titleTexts.has(text);
-    const isUnderTotal = endsInTotal && records[lastFull]?.problem && index > lastFull;
+    const isUnderTotal = endsInTotal && index > lastFull;
     const isFooter = FOOTER_WORDS.some((words) => words.test(text.slice(0, LONGEST_FOOTER)));
     return isRepeatedTitle || isUnderTotal || isFooter;
   });
@@ -37,17 +37,23 @@ export function markReportLines({ headers, titles, records }: Table, ask: Ask): 
   }
 }
 
+/** A customer may be called "Total", so the row must have been marked as a total already. */
+function isGrandTotal(record: FileRow | undefined): boolean {
+  if (record?.problem === undefined) return false;
+  return record.cells.some((cell) => GRAND_TOTAL.test(textOf(cell)));
+}
+
 /** A customer may be called "Page 1". */
 function areRecords([first, ...others]: FileRow[], ask: Ask): boolean {
   if (!first) return false;
   const text = onlyTextOf(first)?.slice(0, LONGEST_QUOTE).toWellFormed();
-  const likeIt =
+  const andOthers =
     others.length > 0
       ? `, as ${others.length === 1 ? 'does' : 'do'} ${countOf(others.length, 'more row')}`
       : '';
   const answer = ask('footers', {
     title: 'Titles and footers',
-    message: `Row ${first.row}, "${text}", looks like a title or a footer${likeIt}. What does such a row hold?`,
+    message: `Row ${first.row}, "${text}", looks like a title or a footer${andOthers}. What does such a row hold?`,
     options: [
       { value: 'footer', label: 'A title or a footer: leave it out' },
       { value: 'record', label: 'A record to import' },

@@ -5,7 +5,7 @@ import type { ImportKind } from '@tracking/domain/import/fields';
 import { findHeader } from '@tracking/domain/import/find-header';
 import { matchHeaders } from '@tracking/domain/import/match-headers';
 import { errors } from '../../../errors.ts';
-import type { FileRow } from './file-rows.ts';
+import { textAt, type FileRow } from './file-rows.ts';
 import type { FileContent } from './read-file.ts';
 import { markShiftedRows } from './shifted-rows.ts';
 
@@ -43,9 +43,9 @@ export function tableOf(
 
   const titles = rows.slice(0, header.index);
   const records = rows.slice(header.index + 1);
-  const soundRows = [headerRow, ...records].filter((row) => !row.problem);
-  const width = soundRows.reduce((widest, row) => Math.max(widest, widthOf(row)), 0);
-  const headers = Array.from({ length: width }, (_, index) => textOf(headerRow.cells[index] ?? ''));
+  const validRows = [headerRow, ...records].filter((row) => !row.problem);
+  const width = validRows.reduce((widest, row) => Math.max(widest, widthOf(row)), 0);
+  const headers = Array.from({ length: width }, (_, index) => textAt(headerRow, index));
 
   for (const record of records) {
     const repeatsHeaders = headers.every((name, index) => name === (record.cells[index] ?? ''));

@@ -7,6 +7,9 @@ import { plainlyTyped, storableText } from '@tracking/domain/text';
 import type { FileRow } from './file-rows.ts';
 import type { UsedColumn } from './table.ts';
 
+/** A report may round each row to whole dollars after it has added them up. */
+export const ROUNDING_PER_ROW = 0.5;
+
 export const MENTIONS_TOTAL = /\b(?:sub)?totals?\b/i;
 const ONLY_TOTAL = /^[\s\p{P}\p{S}]*totals?[\s\p{P}\p{S}]*$/iu;
 export const KIND_OF_TOTAL = /^totals?(?: for |:)|\b(?:sub[- ]?|grand )totals?\b/i;

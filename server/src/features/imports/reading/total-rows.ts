@@ -2,10 +2,8 @@ import type { Ask } from '@tracking/domain/import/column';
 import { countOf } from '@tracking/domain/text';
 import { markAsNoRecord, type FileRow } from './file-rows.ts';
 import type { UsedColumn } from './table.ts';
-import { totalLabelOf } from './total-label.ts';
+import { ROUNDING_PER_ROW, totalLabelOf } from './total-label.ts';
 
-/** A report may round each row to whole dollars after it has added them up. */
-const ROUNDING_CENTS_PER_ROW = 50;
 const PROBLEM = 'This row looks like a total of other rows.';
 
 interface Sum {
@@ -54,14 +52,14 @@ function centsOf(record: FileRow, column: UsedColumn | undefined): number {
 }
 
 function addsUp(cents: number, sum: Sum): boolean {
-  return cents > 0 && Math.abs(cents - sum.cents) <= sum.rowCount * ROUNDING_CENTS_PER_ROW;
+  return cents > 0 && Math.abs(cents - sum.cents) <= sum.rowCount * ROUNDING_PER_ROW * 100;
 }
 
 function areRecords([first, ...others]: DoubtfulRow[], ask: Ask): boolean {
   if (!first) return false;
-  const likeIt = others.length > 0 ? `, and so may ${countOf(others.length, 'more row')}` : '';
+  const andOthers = others.length > 0 ? `, and so may ${countOf(others.length, 'more row')}` : '';
   const answer = ask('totals', {
-    message: `Row ${first.record.row}, "${first.label}", may be a total of the rows above it${likeIt}. What does such a row hold?`,
+    message: `Row ${first.record.row}, "${first.label}", may be a total of the rows above it${andOthers}. What does such a row hold?`,
     options: [
       { value: 'total', label: 'A total: leave it out' },
       { value: 'record', label: 'A record to import' },

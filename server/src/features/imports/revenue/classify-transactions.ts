@@ -1,6 +1,7 @@
-import { textOf } from '@tracking/domain/import/cell';
 import type { RevenueField } from '@tracking/domain/import/fields';
+import { otherCurrencyOptions } from '@tracking/domain/import/money-column';
 import { storableText } from '@tracking/domain/text';
+import { textAt } from '../reading/file-rows.ts';
 import type { OpenList } from '../reading/open-list.ts';
 import { sumOf, type SalesLine } from './sales-line.ts';
 
@@ -27,14 +28,14 @@ export function classifyTransactions(list: OpenList, lines: SalesLine[], currenc
   checkCurrencies(list, sales, currency);
 }
 
-function wordsUnder({ fields }: OpenList, field: RevenueField): (line: SalesLine) => string {
+function textUnder({ fields }: OpenList, field: RevenueField): (line: SalesLine) => string {
   const index = fields.indexOf(field);
-  return ({ record }) => storableText(textOf(record.cells[index] ?? '').slice(0, LONGEST_WORD));
+  return ({ record }) => storableText(textAt(record, index).slice(0, LONGEST_WORD));
 }
 
 function ignoreOthers(list: OpenList, sales: SalesLine[]): void {
-  const typeOf = wordsUnder(list, 'transactionType');
-  const statusOf = wordsUnder(list, 'transactionStatus');
+  const typeOf = textUnder(list, 'transactionType');
+  const statusOf = textUnder(list, 'transactionStatus');
   const isNoSale = (line: SalesLine): boolean => NO_SALE.some((words) => words.test(typeOf(line)));
   const wordOf = (line: SalesLine): string => (isNoSale(line) ? typeOf(line) : statusOf(line));
   const others = sales.filter((line) => isNoSale(line) || NOT_ISSUED.test(statusOf(line)));
@@ -57,8 +58,8 @@ function ignoreOthers(list: OpenList, sales: SalesLine[]): void {
 /** A list of invoice lines may repeat the invoice's total beside each of them. */
 function countInvoicesOnce(list: OpenList, sales: SalesLine[]): void {
   if (!list.fields.includes('invoiceNumber')) return;
-  const numberOf = wordsUnder(list, 'invoiceNumber');
-  const typeOf = wordsUnder(list, 'transactionType');
+  const numberOf = textUnder(list, 'invoiceNumber');
+  const typeOf = textUnder(list, 'transactionType');
   const numbered = sales.filter((line) => numberOf(line) !== '' && !line.whyIgnored);
   const invoices = Map.groupBy(numbered, (line) =>
     [numberOf(line), typeOf(line), line.name, line.soldIn].join('\n'),
@@ -84,7 +85,7 @@ function countInvoicesOnce(list: OpenList, sales: SalesLine[]): void {
 
 /** Some programs list a credit as a positive amount, and leave the sign to its type. */
 function subtractCredits(list: OpenList, sales: SalesLine[]): void {
-  const typeOf = wordsUnder(list, 'transactionType');
+  const typeOf = textUnder(list, 'transactionType');
   const allCredits = sales.filter((line) => CREDIT.test(typeOf(line)) && !line.whyIgnored);
   // One file may give its credit memos a sign, and its refunds none.
   const credits = [...Map.groupBy(allCredits, typeOf).values()]
@@ -107,7 +108,7 @@ function subtractCredits(list: OpenList, sales: SalesLine[]): void {
 }
 
 function checkCurrencies(list: OpenList, sales: SalesLine[], currency: string): void {
-  const codeOf = wordsUnder(list, 'currencyCode');
+  const codeOf = textUnder(list, 'currencyCode');
   const foreign = sales.filter(
     (line) => CURRENCY_CODE.test(codeOf(line)) && codeOf(line) !== currency,
   );
@@ -116,10 +117,7 @@ function checkCurrencies(list: OpenList, sales: SalesLine[], currency: string): 
 
   const answer = list.questions.about('currencyCode')('currency', {
     message: `Row ${first.record.row} is in ${codeOf(first)}, but your company counts in ${currency}. Nothing is converted.`,
-    options: [
-      { value: 'keep', label: `Take the same figures as ${currency}` },
-      { value: 'reject', label: 'Reject those rows' },
-    ],
+    options: otherCurrencyOptions(currency),
   });
   if (answer !== 'reject') return;
   for (const line of foreign) {

@@ -11,10 +11,10 @@ import { readImportedMonths } from '../../revenue/read-figures.ts';
 import { refreshCompanyRevenue } from '../../revenue/revenue-job.ts';
 import { removeFigures, storeFigures, storeImportedMonth } from '../../revenue/store-figures.ts';
 import { lockImport, updateImport, type ImportKey, type StoredImport } from '../stored-imports.ts';
-import { byPresentAccount } from './follow-merges.ts';
+import { loadCurrentAccounts } from './current-accounts.ts';
+import { byCurrentAccount } from './figures-by-account.ts';
 import { readMonthState, selectMonths, type MonthPlan, type MonthState } from './planned-months.ts';
-import { loadPresentAccounts } from './present-accounts.ts';
-import { rememberNames } from './revenue-names.ts';
+import { rememberRevenueNames } from './revenue-names.ts';
 
 /** With fewer rows than this, even a bad query plan is quick. */
 const MANY_ROWS = 500;
@@ -53,7 +53,7 @@ export async function commitRevenue(
     const isAnalyzeDue = index === 0 || index === months.length - 1;
     if (isAnalyzeDue && stored.newRows >= MANY_ROWS) await analyzeFigures(services.db);
   }
-  await rememberNames(services.db, stored);
+  await rememberRevenueNames(services.db, stored);
   await refreshCompanyRevenue(services, stored.companyId);
   await writeCompany(services, author, (write) => finish(write, stored));
   return true;
@@ -99,7 +99,7 @@ async function storeMonth(
 ): Promise<void> {
   const entry = { month, isTyped: false, enteredAt: write.now };
   const given = figures.map(([accountId, cents]) => ({ ...entry, accountId, cents }));
-  const byAccount = byPresentAccount(given, await loadPresentAccounts(write));
+  const byAccount = byCurrentAccount(given, await loadCurrentAccounts(write));
 
   if (action === 'add') {
     for (const old of before.figures) {

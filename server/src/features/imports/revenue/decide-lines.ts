@@ -76,7 +76,7 @@ function outcomeOf(line: SalesLine, context: LineContext): { outcome: RowOutcome
   return { outcome: 'new', note: hasOwnName ? undefined : `"${name}" in the file.` };
 }
 
-/** Alone among the rejected rows, a row must name the customer that its heading gave it. */
+/** The file of rejected rows has no headings, so each row is given its heading's customer. */
 function cellsOf({ record, name, parentName }: SalesLine, nameColumn: number): string[] {
   const cells = record.cells.map((cell) => storableText(textOf(cell)));
   const hasParentApart = parentName !== undefined && !name.startsWith(parentName);

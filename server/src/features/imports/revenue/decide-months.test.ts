@@ -18,7 +18,7 @@ function decide(customerCounts: Record<string, number>) {
     namedIds: new Set<string>(),
     stored: new Map(),
     currentMonth: '2027-01',
-    whyPart: () => null,
+    whyPartial: () => null,
     isFileOfRejectedRows: false,
     isFileRead: true,
   };

@@ -18,7 +18,7 @@ export interface MonthFacts {
   namedIds: Set<string>;
   stored: Map<Month, StoredMonth>;
   currentMonth: Month;
-  whyPart: (month: Month) => string | null;
+  whyPartial: (month: Month) => string | null;
   isFileOfRejectedRows: boolean;
   /** Until its other questions are answered, the file's customers cannot be counted. */
   isFileRead: boolean;
@@ -69,8 +69,8 @@ function storedIn({ stored }: MonthFacts, month: Month): StoredMonth {
 
 function doubtAbout(facts: MonthFacts, month: Month): Doubt | null {
   if (month === facts.currentMonth) return { topic: 'unfinished', reason: 'It is not over yet.' };
-  const whyPart = facts.whyPart(month);
-  if (whyPart) return { topic: 'days', reason: whyPart };
+  const whyPartial = facts.whyPartial(month);
+  if (whyPartial) return { topic: 'days', reason: whyPartial };
   const whyFew = facts.isFileRead ? whyFewCustomers(facts, month) : null;
   return whyFew ? { topic: 'customers', reason: whyFew } : null;
 }

@@ -1,46 +1,45 @@
 import { nameKey } from '@tracking/domain/text';
-import { ROUNDING_PER_ROW, totalledKeyOf } from '../reading/customer-groups.ts';
-import { KIND_OF_TOTAL, MENTIONS_TOTAL } from '../reading/total-label.ts';
-import { sumOf, type SalesLine } from './sales-line.ts';
+import { groupKeyOfTotal } from '../reading/customer-groups.ts';
+import { KIND_OF_TOTAL, MENTIONS_TOTAL, ROUNDING_PER_ROW } from '../reading/total-label.ts';
+import { findIndentedGroups } from './indented-groups.ts';
+import { sumOf, type GroupEnds, type SalesLine } from './sales-line.ts';
 
 const GRAND_TOTAL = /^\W*(?:(?:grand|report|overall) )?totals?(?: (?:sales|revenue|income))?\W*$/i;
 const TOTAL_AFTER_NAME = /^(.+?) (?:- )?(?:sub)?totals?:?$/;
-const LEAST_INDENT = 2;
-
-/** For each line that heads a group, the position of the group's last line. */
-export type GroupEnds = Map<SalesLine, number>;
 
 /** Marks the lines that only add up others, and finds the groups that those close. */
 export function findTotals(lines: SalesLine[], hasDates: boolean): GroupEnds {
   const groupEnds: GroupEnds = new Map();
   const heads = new Map<string, { line: SalesLine; position: number; sumBefore: number }>();
   // The latest lines of one customer, such as "Birch:North" and "Birch:South".
-  let run = { key: '', cents: 0 };
+  let sameParent = { key: '', cents: 0 };
   let sum = 0;
   let previous: SalesLine | undefined;
 
   for (const [position, line] of lines.entries()) {
     if (line.role !== 'sale') continue;
     const key = nameKey(line.name);
-    const totalled = totalledKeyOf(key) ?? TOTAL_AFTER_NAME.exec(key)?.[1];
-    const head = totalled === undefined ? undefined : heads.get(totalled);
+    const groupKey = groupKeyOfTotal(key) ?? TOTAL_AFTER_NAME.exec(key)?.[1];
+    const head = groupKey === undefined ? undefined : heads.get(groupKey);
     const cents = sumOf(line.amounts);
     const lacksDate = hasDates && line.soldIn === undefined;
 
+    const closesGroup =
+      head && closes(head.line, cents - (sum - head.sumBefore), position - head.position);
+    const addsUpSiblings = groupKey === sameParent.key && cents === sameParent.cents;
+
     if (GRAND_TOTAL.test(line.name)) {
       line.role = 'total';
-    } else if (
-      head &&
-      closes(head.line, cents - (sum - head.sumBefore), position - head.position)
-    ) {
+    } else if (closesGroup) {
       line.role = 'subtotal';
       groupEnds.set(head.line, position);
-    } else if (isSubtotal(line, lacksDate) || (totalled === run.key && cents === run.cents)) {
+    } else if (isSubtotal(line, lacksDate) || addsUpSiblings) {
       line.role = 'subtotal';
     } else {
       if (key !== '') heads.set(key, { line, position, sumBefore: sum });
-      const topKey = key.split(':')[0]?.trim() ?? '';
-      run = { key: topKey, cents: topKey === run.key ? run.cents + cents : cents };
+      const parentKey = key.split(':')[0]?.trim() ?? '';
+      if (parentKey !== sameParent.key) sameParent = { key: parentKey, cents: 0 };
+      sameParent.cents += cents;
       sum += cents;
       if (line.amounts.length > 0) previous = line;
     }
@@ -65,55 +64,4 @@ function isSubtotal({ name }: SalesLine, lacksDate: boolean): boolean {
 function isUnnamedTotal(line: SalesLine, sum: number): boolean {
   const isBare = line.name === '' && !line.customerNumber && !line.soldIn;
   return isBare && sumOf(line.amounts) * 2 === sum;
-}
-
-/** A line and those indented under it. */
-interface IndentedGroup {
-  head: SalesLine;
-  /** The sum of the lines under it. */
-  partsCents: number;
-  /** The position of its last line. Undefined while it has none under it. */
-  end?: number;
-}
-
-/** With no total under them, a customer's row may itself be the sum of those indented under it. */
-function findIndentedGroups(lines: SalesLine[], groupEnds: GroupEnds): void {
-  // The outermost first.
-  const open: IndentedGroup[] = [];
-
-  /** A line at this depth ends every group that it is not indented under. */
-  function closeGroupsFor(depth: number): void {
-    let innermost = open.at(-1);
-    while (innermost && depth < innermost.head.depth + LEAST_INDENT) {
-      open.pop();
-      const parent = open.at(-1);
-      closeGroup(innermost, parent, groupEnds);
-      innermost = parent;
-    }
-  }
-
-  for (const [position, line] of lines.entries()) {
-    if (line.role !== 'sale') continue;
-    closeGroupsFor(line.depth);
-    const parent = open.at(-1);
-    if (parent) parent.end = position;
-    open.push({ head: line, partsCents: 0 });
-  }
-  closeGroupsFor(-Infinity);
-}
-
-function closeGroup(
-  { head, partsCents, end }: IndentedGroup,
-  parent: IndentedGroup | undefined,
-  groupEnds: GroupEnds,
-): void {
-  if (end !== undefined && !groupEnds.has(head)) {
-    groupEnds.set(head, end);
-    if (partsCents !== 0 && partsCents === sumOf(head.amounts)) head.role = 'subtotal';
-  }
-  if (parent === undefined) return;
-
-  const ownCents = head.role === 'sale' ? sumOf(head.amounts) : 0;
-  parent.partsCents += partsCents + ownCents;
-  parent.end = end ?? parent.end;
 }

@@ -9,7 +9,7 @@ import type { Sales } from './read-sales.ts';
 const QUIET_DAYS = 7;
 
 /** Why the file seems to hold only some days of a month, or null if it does not. */
-export function createPartFinder(sales: Sales): (month: Month) => string | null {
+export function createPartialMonthCheck(sales: Sales): (month: Month) => string | null {
   const { stated, printedOn, columnPeriods, lines } = sales;
   const statedPeriod = stated === 'several' ? null : stated;
   const dates = lines.flatMap(({ role, soldIn }) =>
@@ -24,7 +24,7 @@ export function createPartFinder(sales: Sales): (month: Month) => string | null 
     const ofColumns = starts[0] && { from: starts[0], to: ends.at(-1) ?? starts[0] };
 
     for (const period of [ofColumns, statedPeriod]) {
-      const reason = period && whyPeriodIsPart(month, period);
+      const reason = period && whyPeriodIsPartial(month, period);
       if (reason) return reason;
     }
     if (printedOn && monthOf(printedOn) === month && printedOn < lastDayOf(month)) {
@@ -32,18 +32,18 @@ export function createPartFinder(sales: Sales): (month: Month) => string | null 
     }
     const isStated =
       statedPeriod && statedPeriod.from <= firstDayOf(month) && statedPeriod.to >= lastDayOf(month);
-    return isStated ? null : whyDatesArePart(month, invoiceDates);
+    return isStated ? null : whyDatesArePartial(month, invoiceDates);
   };
 }
 
-function whyPeriodIsPart(month: Month, { from, to }: Period): string | null {
+function whyPeriodIsPartial(month: Month, { from, to }: Period): string | null {
   if (monthOf(to) === month && to < lastDayOf(month)) return `The report ends on ${spell(to)}.`;
   const startsLate = monthOf(from) === month && from > firstDayOf(month);
   return startsLate ? `The report starts on ${spell(from)}.` : null;
 }
 
 /** Judged by the file's other months, since some companies bill on the same few days of each. */
-function whyDatesArePart(month: Month, dates: CalendarDate[]): string | null {
+function whyDatesArePartial(month: Month, dates: CalendarDate[]): string | null {
   const first = dates[0];
   const last = dates.at(-1);
   if (!first || !last) return null;

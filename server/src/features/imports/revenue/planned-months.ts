@@ -12,7 +12,7 @@ export interface MonthPlan {
   figures: [accountId: string, cents: number][];
   /** These accounts have a rejected row, so having no figure in the file does not mean 0. */
   keptIds: string[];
-  /** Its figures are shown, but it is no imported month: it would be 0 for all who buy later in it. */
+  /** The month is not over. Its figures show, but do not count: later buyers would count as 0. */
   isUnfinished: boolean;
 }
 

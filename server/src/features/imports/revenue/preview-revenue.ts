@@ -5,17 +5,17 @@ import type { ImportChoices } from '@tracking/domain/schemas/import-choices';
 import type { MonthAction, PreviewedMonth } from '@tracking/domain/schemas/import-revenue';
 import type { Database } from '../../../db/database.ts';
 import { errors } from '../../../errors.ts';
-import { noRows, type PreviewedFile } from '../preview-rows.ts';
+import type { PreviewedFile } from '../preview-rows.ts';
 import { openList, type ReadOptions } from '../reading/open-list.ts';
 import { emptySummary } from '../row-summary.ts';
-import type { ImportKey, RowCounts } from '../stored-imports.ts';
+import { noRows, type ImportKey, type RowCounts } from '../stored-imports.ts';
 import { deleteRows, saveRows } from '../stored-rows.ts';
+import { loadCurrentAccounts } from './current-accounts.ts';
 import { decideLine, shareOf, type LineContext } from './decide-lines.ts';
 import { buyerCountOf, decideMonths, type MonthFacts } from './decide-months.ts';
 import { createCustomerFinder, type Customer, type FindCustomer } from './find-accounts.ts';
-import { createPartFinder } from './partial-months.ts';
+import { createPartialMonthCheck } from './partial-months.ts';
 import { savePlans, type MonthPlan } from './planned-months.ts';
-import { loadPresentAccounts } from './present-accounts.ts';
 import { readSales, type Sales } from './read-sales.ts';
 import { saveNamesToRemember } from './revenue-names.ts';
 import { isRejected, type SalesLine } from './sales-line.ts';
@@ -38,17 +38,17 @@ export async function previewRevenue(
   const sales = readSales(list, options);
   const skipRows = new Set(options.choices.skipRows);
 
-  const present = await loadPresentAccounts(scope);
-  const findCustomer = await createCustomerFinder(scope, present, options.choices.placeMatches);
+  const current = await loadCurrentAccounts(scope);
+  const findCustomer = await createCustomerFinder(scope, current, options.choices.placeMatches);
   const customers = customersOf(sales, skipRows, findCustomer);
-  const sound = new Map([...customers].filter(([line]) => !isRejected(line)));
+  const valid = new Map([...customers].filter(([line]) => !isRejected(line)));
   const { isOpen, toRemember, ...names } = settleNames(
-    sound,
-    present.accounts,
+    valid,
+    current.accounts,
     list.questions.about('accountName'),
   );
 
-  const figures = addUp(sales, sound);
+  const figures = addUp(sales, valid);
   const around = [...figures.keys()].flatMap((month) =>
     [-1, 0, 1].map((step) => addMonths(month, step)),
   );
@@ -57,7 +57,7 @@ export async function previewRevenue(
     namedIds: accountIdsOf([...customers.values()]),
     stored: await loadStoredMonths(scope, around),
     currentMonth: monthOf(options.today),
-    whyPart: createPartFinder(sales),
+    whyPartial: createPartialMonthCheck(sales),
     isFileOfRejectedRows: list.table.headers.includes(REASON_HEADER),
     isFileRead: list.questions.open.length === 0,
   };

@@ -70,7 +70,7 @@ export function readLines(
     const rowTotal = readAmount(record.cells[totalIndex] ?? '');
     if (rowTotal && 'value' in rowTotal) line.rowTotalCents = Number(rowTotal.value);
 
-    if (line.name === '' && line.soldIn === undefined) line.name = wordsElsewhere(line);
+    if (line.name === '' && line.soldIn === undefined) line.name = labelInOtherColumn(line);
     return line;
   });
 }
@@ -111,8 +111,8 @@ function fieldReader(
 
 /** One format holds for all the columns of amounts, so it is asked for at most once. */
 function amountReader(list: OpenList, options: ReadOptions, columns: AmountColumn[]): CellReader {
-  const sound = list.table.records.filter(({ problem }) => !problem);
-  const cells = sound.flatMap((record) => columns.map(({ index }) => record.cells[index] ?? ''));
+  const valid = list.table.records.filter(({ problem }) => !problem);
+  const cells = valid.flatMap((record) => columns.map(({ index }) => record.cells[index] ?? ''));
   return columnReader(list, options, 'amountCents', columns[0]?.index ?? -1, cells);
 }
 
@@ -150,7 +150,7 @@ function addError(line: SalesLine, field: RevenueField, cell: Cell, message: str
 }
 
 /** A heading or a total is often in a report's first column, whatever that column holds. */
-function wordsElsewhere({ record }: SalesLine): string {
+function labelInOtherColumn({ record }: SalesLine): string {
   const filled = record.cells.filter((cell) => cell !== '');
   const [first] = filled;
   if (typeof first !== 'string' || !/\p{L}/u.test(first)) return '';

@@ -31,7 +31,10 @@ export async function saveNamesToRemember(
   `.execute(db);
 }
 
-export async function rememberNames(db: Database, { companyId, id }: ImportKey): Promise<void> {
+export async function rememberRevenueNames(
+  db: Database,
+  { companyId, id }: ImportKey,
+): Promise<void> {
   await sql`
     insert into revenue_names (company_id, import_id, name_key, name, account_id)
     select company_id, import_id, name_key, name, account_id from import_names
@@ -99,14 +102,14 @@ export async function forgetRevenueName(
 
 /** A name whose account has been erased is as good as forgotten. */
 function selectNames({ db, companyId }: CompanyScope): SelectQueryBuilder<DB, never, RevenueName> {
-  const presentId = sql<string>`coalesce((
+  const currentId = sql<string>`coalesce((
     select merged_into_id from removed_records
     where (company_id, id) = (names.company_id, names.account_id)
   ), names.account_id)`;
   return db
     .selectFrom('revenueNames as names')
     .leftJoin('accounts', (join) =>
-      join.onRef('accounts.companyId', '=', 'names.companyId').on('accounts.id', '=', presentId),
+      join.onRef('accounts.companyId', '=', 'names.companyId').on('accounts.id', '=', currentId),
     )
     .select(['names.id', 'names.name', 'accounts.id as accountId', 'accounts.name as accountName'])
     .where('names.companyId', '=', companyId)

@@ -30,6 +30,9 @@ export interface SalesLine {
   errors: ImportRow['errors'];
 }
 
+/** For each line that heads a group, the position of the group's last line. */
+export type GroupEnds = Map<SalesLine, number>;
+
 export function sumOf(amounts: Amount[]): number {
   return amounts.reduce((sum, { cents }) => sum + cents, 0);
 }

@@ -1,5 +1,5 @@
 import { lookAlikeKey } from '@tracking/domain/look-alike';
-import type { NamedAccount } from './present-accounts.ts';
+import type { NamedAccount } from '../deciding/load-merges.ts';
 
 /** Some programs put the customer's number before its name. */
 const LEADING_NUMBER = /^\S*\d\S*\s+(?:-\s+)?/;

@@ -2,7 +2,7 @@ import type { Ask } from '@tracking/domain/import/column';
 import { formatMoney } from '@tracking/domain/money';
 import type { Month } from '@tracking/domain/month';
 import type { Tie } from '@tracking/domain/schemas/import-revenue';
-import { ROUNDING_PER_ROW } from '../reading/customer-groups.ts';
+import { ROUNDING_PER_ROW } from '../reading/total-label.ts';
 import { sumOf, type Amount, type SalesLine } from './sales-line.ts';
 
 export type Share = 'importedCents' | 'ignoredCents' | 'rejectedCents';

@@ -7,9 +7,9 @@ import type { Services } from '../../../services.ts';
 import { refreshCompanyRevenue } from '../../revenue/revenue-job.ts';
 import { removeFigures, removeImportedMonth, storeFigures } from '../../revenue/store-figures.ts';
 import { lockImport, updateImport, type ImportKey, type StoredImport } from '../stored-imports.ts';
-import { byPresentAccount } from './follow-merges.ts';
+import { loadCurrentAccounts } from './current-accounts.ts';
+import { byCurrentAccount } from './figures-by-account.ts';
 import { readMonthState, selectMonths, type MonthState } from './planned-months.ts';
-import { loadPresentAccounts } from './present-accounts.ts';
 import { forgetNamesOf } from './revenue-names.ts';
 
 /** The one path that says which months are taken back, in the preview and in the undo. */
@@ -71,7 +71,7 @@ async function undoLatestMonth(write: Write, key: ImportKey): Promise<boolean> {
 
 /** A typed figure that is there now stays, and one that has been cleared since does not return. */
 async function restoreMonth(write: Write, month: Month, before: MonthState): Promise<void> {
-  const earlier = byPresentAccount(before.figures, await loadPresentAccounts(write));
+  const earlier = byCurrentAccount(before.figures, await loadCurrentAccounts(write));
   const { figures } = await readMonthState(write, month);
   const present = new Map(figures.map((figure) => [figure.accountId, figure]));
 

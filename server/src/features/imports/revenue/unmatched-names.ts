@@ -1,9 +1,9 @@
 import type { Ask } from '@tracking/domain/import/column';
 import type { RevenuePreview, UnmatchedName } from '@tracking/domain/schemas/import-revenue';
 import { countOf } from '@tracking/domain/text';
+import type { NamedAccount } from '../deciding/load-merges.ts';
 import { MAX_LISTED } from '../row-summary.ts';
 import type { Customer } from './find-accounts.ts';
-import type { NamedAccount } from './present-accounts.ts';
 import { sumOf, type SalesLine } from './sales-line.ts';
 import { createSuggester } from './suggest-accounts.ts';
 
@@ -71,7 +71,7 @@ function askAboutRest(example: string, count: number, ask: Ask): string | null {
   });
 }
 
-/** Those with a suggestion come first, and an answer moves none. */
+/** Names with a suggestion come first. The order stays the same while the user settles them. */
 function listed(entries: Entry[], accounts: NamedAccount[]): UnmatchedName[] {
   const suggest = createSuggester(accounts);
   const all = entries.map((entry) => ({ ...entry, like: suggest(entry.name) }));

@@ -1,3 +1,4 @@
+import type { Instant } from '@tracking/domain/time';
 import { sql } from 'kysely';
 import { logChanges } from '../../../db/change-log.ts';
 import { nextVersion, type Write } from '../../../db/write.ts';
@@ -10,21 +11,10 @@ export async function storeDisposals(
   disposals: (Disposal & { id: string })[],
 ): Promise<void> {
   if (disposals.length === 0) return;
-  await sql`
-    update assets set
-      deleted_at = ${write.now},
-      delete_reason = new."deleteReason",
-      disposed_on = new."disposedOn",
-      proceeds_cents = new."proceedsCents",
-      delete_note = new."deleteNote",
-      version = ${nextVersion},
-      change_seq = ${write.seq}
-    from json_to_recordset(${JSON.stringify(disposals)}) as new (
-      id uuid, "deleteReason" delete_reason, "disposedOn" date,
-      "proceedsCents" bigint, "deleteNote" text
-    )
-    where assets.company_id = ${write.companyId} and assets.id = new.id
-  `.execute(write.db);
+  await updateDisposals(
+    write,
+    disposals.map((disposal) => ({ ...disposal, deletedAt: write.now })),
+  );
 
   await logChanges(
     write,
@@ -39,4 +29,26 @@ export async function storeDisposals(
     write,
     disposals.map(({ id }) => id),
   );
+}
+
+/** Also brings an asset back, if all its fields are null. The caller logs it. */
+export async function updateDisposals(
+  write: Write,
+  disposals: (Disposal & { id: string; deletedAt: Instant | null })[],
+): Promise<void> {
+  await sql`
+    update assets set
+      deleted_at = new."deletedAt",
+      delete_reason = new."deleteReason",
+      disposed_on = new."disposedOn",
+      proceeds_cents = new."proceedsCents",
+      delete_note = new."deleteNote",
+      version = ${nextVersion},
+      change_seq = ${write.seq}
+    from json_to_recordset(${JSON.stringify(disposals)}) as new (
+      id uuid, "deletedAt" timestamptz, "deleteReason" delete_reason, "disposedOn" date,
+      "proceedsCents" bigint, "deleteNote" text
+    )
+    where assets.company_id = ${write.companyId} and assets.id = new.id
+  `.execute(write.db);
 }

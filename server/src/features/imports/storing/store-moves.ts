@@ -1,15 +1,13 @@
 import { fullPlaceName } from '@tracking/domain/place-name';
-import { dateIn, earliest, type Instant } from '@tracking/domain/time';
+import { dateIn, earliest } from '@tracking/domain/time';
 import { sql } from 'kysely';
 import { logChanges, type Change } from '../../../db/change-log.ts';
 import { getCompany } from '../../../db/read-company.ts';
 import type { Write } from '../../../db/write.ts';
 import { deskMoveTime } from '../../tracking/desk-move-time.ts';
-import { addPlacements, loadPlacements } from '../../tracking/placements.ts';
+import { addPlacements, loadPlacements, START_OF_TIME } from '../../tracking/placements.ts';
 import { recomputeTracking } from '../../tracking/recompute-tracking.ts';
 import type { Move } from '../deciding/decide-move.ts';
-
-const START_OF_TIME: Instant = new Date(0).toISOString();
 
 type AssetMove = Move & { assetId: string };
 
@@ -67,7 +65,8 @@ async function correctStays(write: Write, corrections: AssetMove[]): Promise<voi
 function changesOfHistory({ assetId, location, isCorrection, movedOn }: AssetMove): Change[] {
   const asset = { recordType: 'asset', recordId: assetId } as const;
   const place = fullPlaceName(location.account?.name ?? null, location.name);
-  if (isCorrection)
+  if (isCorrection) {
     return [{ ...asset, action: 'correctedLocation', after: { correctedTo: place } }];
+  }
   return movedOn ? [{ ...asset, action: 'backdatedMove', after: { movedTo: place, movedOn } }] : [];
 }

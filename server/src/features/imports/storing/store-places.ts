@@ -1,3 +1,4 @@
+import { SITE_FIELDS } from '@tracking/domain/import/fields';
 import { anyOf } from '../../../db/conditions.ts';
 import type { Write } from '../../../db/write.ts';
 import { editAccount, insertAccounts } from '../../accounts/save-account.ts';
@@ -6,7 +7,7 @@ import { editLocation } from '../../locations/edit-location.ts';
 import type { AccountPlan } from '../deciding/decide-accounts.ts';
 import type { LocationPlan, NewLocationPlan } from '../deciding/decide-locations.ts';
 import type { MatchedLocation } from '../deciding/load-places.ts';
-import { SITE_FIELDS, type SiteDetails } from '../deciding/site-details.ts';
+import type { SiteDetails } from '../deciding/site-details.ts';
 
 export async function storeAccounts(write: Write, plans: AccountPlan[]): Promise<void> {
   const newAccounts = plans.flatMap((plan) => (plan.action === 'create' ? plan.account : []));

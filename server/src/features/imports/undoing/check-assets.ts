@@ -1,8 +1,8 @@
 import { codeKey } from '@tracking/domain/code';
 import { anyOf } from '../../../db/conditions.ts';
+import { locationIdsIn } from './current-names.ts';
 import { leave, type EditDecision } from './edit-decision.ts';
 import { isPlacement, placementsIn } from './grouped-values.ts';
-import { locationIdsIn } from './present-names.ts';
 import type { AssetValues } from './record-values.ts';
 import { isNotRemoved, type UndoContext } from './undo-context.ts';
 
@@ -63,7 +63,7 @@ async function checkPayments(
 
 /** A disposal freed the asset's code, and another asset may have it now. */
 async function checkCodes(
-  { db, companyId, foreseen }: UndoContext,
+  { db, companyId, simulated }: UndoContext,
   decisions: AssetDecision[],
 ): Promise<void> {
   const returning = decisions.filter(({ restored }) => restored.disposal?.deletedAt === null);
@@ -74,7 +74,7 @@ async function checkCodes(
     .where('companyId', '=', companyId)
     .where('codeKey', '=', anyOf(returning.map(({ current }) => codeKey(current.code))))
     .where('deletedAt', 'is', null)
-    .where(isNotRemoved(foreseen))
+    .where(isNotRemoved(simulated))
     .execute();
   const taken = new Set(owners.map((owner) => owner.codeKey));
 

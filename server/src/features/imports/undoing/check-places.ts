@@ -13,7 +13,7 @@ export async function checkAccounts(
   context: UndoContext,
   decisions: EditDecision<AccountValues>[],
 ): Promise<void> {
-  const { db, companyId, foreseen } = context;
+  const { db, companyId, simulated } = context;
   for (const decision of decisions) {
     const { name, customerNumber, active } = decision.restored;
     const others = db
@@ -21,7 +21,7 @@ export async function checkAccounts(
       .select('id')
       .where('companyId', '=', companyId)
       .where('id', '!=', decision.recordId)
-      .where(isNotRemoved(foreseen));
+      .where(isNotRemoved(simulated));
 
     if (name && (await findsAny(others.where('nameKey', '=', nameKey(name))))) {
       leave(decision, ['name'], 'taken');
@@ -58,7 +58,7 @@ export async function checkLocations(
 }
 
 function isLocationNameTaken(
-  { db, companyId, foreseen }: UndoContext,
+  { db, companyId, simulated }: UndoContext,
   id: string,
   name: string,
 ): Promise<boolean> {
@@ -71,12 +71,12 @@ function isLocationNameTaken(
       .where('nameKey', '=', nameKey(name))
       .where(sql<boolean>`account_id is not distinct from ${accountId}`)
       .where('id', '!=', id)
-      .where(isNotRemoved(foreseen)),
+      .where(isNotRemoved(simulated)),
   );
 }
 
 function willHoldAssets(
-  { db, companyId, foreseen }: UndoContext,
+  { db, companyId, simulated }: UndoContext,
   column: 'id' | 'accountId',
   id: string,
 ): Promise<boolean> {
@@ -92,12 +92,12 @@ function willHoldAssets(
       .where('companyId', '=', companyId)
       .where('locationId', 'in', locationIds)
       .where('deletedAt', 'is', null)
-      .where(isNotRemoved(foreseen)),
+      .where(isNotRemoved(simulated)),
   );
 }
 
 async function staysInDeactivatedAccount(
-  { db, companyId, foreseen }: UndoContext,
+  { db, companyId, simulated }: UndoContext,
   locationId: string,
 ): Promise<boolean> {
   const account = await db
@@ -109,7 +109,7 @@ async function staysInDeactivatedAccount(
     .where('locations.id', '=', locationId)
     .where('accounts.active', '=', false)
     .executeTakeFirst();
-  return account !== undefined && !foreseen.reactivatedIds.includes(account.id);
+  return account !== undefined && !simulated.reactivatedIds.includes(account.id);
 }
 
 async function findsAny(query: Query): Promise<boolean> {

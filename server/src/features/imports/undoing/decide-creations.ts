@@ -1,7 +1,7 @@
 import type { KeptReason } from '@tracking/domain/schemas/import-undo';
 import { sql, type RawBuilder } from 'kysely';
 import { fingerprintOf, scanCountOf, TABLE_OF, type CreatedType } from './fingerprints.ts';
-import type { Foreseen, Slice, UndoContext } from './undo-context.ts';
+import type { Simulated, Slice, UndoContext } from './undo-context.ts';
 
 export interface CreationDecision {
   recordId: string;
@@ -11,14 +11,14 @@ export interface CreationDecision {
 
 /** The one path that says what becomes of a created record, in the preview and in the undo. */
 export async function decideCreations(
-  { db, companyId, importId, foreseen }: UndoContext,
+  { db, companyId, importId, simulated }: UndoContext,
   recordType: CreatedType,
   { afterId, limit }: Slice,
 ): Promise<CreationDecision[]> {
   const { rows } = await sql<CreationDecision>`
     select record_id, coalesce((
       select case
-        ${SPECIAL_CASES[recordType](foreseen, companyId)}
+        ${SPECIAL_CASES[recordType](simulated, companyId)}
         when fingerprint <> ${fingerprintOf(recordType)} then 'changed'
         else 'remove'
       end
@@ -36,7 +36,7 @@ export async function decideCreations(
   return rows;
 }
 
-type Cases = (foreseen: Foreseen, companyId: string) => RawBuilder<unknown>;
+type Cases = (simulated: Simulated, companyId: string) => RawBuilder<unknown>;
 
 /** The first that holds decides. */
 const SPECIAL_CASES: Record<CreatedType, Cases> = {

@@ -1,12 +1,12 @@
 import { isDeepStrictEqual } from 'node:util';
-import { extraFieldPath, extraValueSchema } from '@tracking/domain/extra-values';
+import { createExtraValueCheck, extraFieldPath } from '@tracking/domain/extra-values';
 import { listFieldsOf } from '../../fields/read-fields.ts';
 import { findSurvivors } from '../../tracking/follow-merges.ts';
 import { checkAssets } from './check-assets.ts';
 import { checkAccounts, checkLocations } from './check-places.ts';
+import { loadCurrentNames } from './current-names.ts';
 import { leave, type EditDecision } from './edit-decision.ts';
 import { extrasIn } from './grouped-values.ts';
-import { loadPresentNames } from './present-names.ts';
 import {
   LOAD_VALUES,
   type AccountValues,
@@ -36,11 +36,14 @@ export async function decideEdits(
   for (const id of (await findSurvivors(context, ids)).keys()) records.delete(id);
 
   const recorded = edits.flatMap(({ before, after }) => [before, after]);
-  const asNow = await loadPresentNames(context, [...recorded, ...records.values()]);
+  const withCurrentNames = await loadCurrentNames(context, [...recorded, ...records.values()]);
   const decisions = edits.map(({ recordId, before, after }): EditDecision => {
     const current = records.get(recordId);
     if (current === undefined) return { recordId, current: {}, restored: {}, left: new Map() };
-    return compare({ recordId, before: asNow(before), after: asNow(after) }, asNow(current));
+    return compare(
+      { recordId, before: withCurrentNames(before), after: withCurrentNames(after) },
+      withCurrentNames(current),
+    );
   });
 
   await check(context, recordType, decisions);
@@ -96,12 +99,10 @@ async function checkExtras(
   recordType: 'asset' | 'account',
   decisions: EditDecision[],
 ): Promise<void> {
-  const fields = await listFieldsOf(context, recordType);
-  const schemas = new Map(fields.map((field) => [field.id, extraValueSchema(field)]));
+  const isStillValid = createExtraValueCheck(await listFieldsOf(context, recordType));
   for (const decision of decisions) {
     for (const [id, value] of Object.entries(extrasIn(decision.restored))) {
-      const isAllowed = schemas.get(id)?.safeParse(value).success;
-      if (!isAllowed) leave(decision, [extraFieldPath(id)], 'deleted');
+      if (!isStillValid(id, value)) leave(decision, [extraFieldPath(id)], 'deleted');
     }
   }
 }

@@ -35,7 +35,7 @@ const stays = sql`(
   from placements where ${ofThisAsset}
 )`;
 
-/** For a row named `record`. Empty columns are skipped, so a new column changes no hash. */
+/** For a row named `record`. Null columns are skipped, so adding a column changes no hash. */
 export function fingerprintOf(recordType: CreatedType): RawBuilder<string> {
   const parts = HASHED_COLUMNS[recordType].map(
     (column) => sql`${sql.lit(column)} || quote_literal(${sql.ref(`record.${column}`)})`,

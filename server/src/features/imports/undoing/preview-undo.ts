@@ -17,12 +17,12 @@ import type { CreatedType } from './fingerprints.ts';
 import { isPlacement, placementsIn } from './grouped-values.ts';
 import type { EditedType } from './record-values.ts';
 import { STEPS } from './steps.ts';
-import { BEFORE_FIRST_ID, nothingForeseen, type Foreseen, type Slice } from './undo-context.ts';
+import { BEFORE_FIRST_ID, nothingSimulated, type Simulated, type Slice } from './undo-context.ts';
 
 const RECORDS_PER_QUERY = 2000;
 
 interface Tally extends Pick<UndoPreview, 'removed' | 'restored'> {
-  foreseen: Foreseen;
+  simulated: Simulated;
   leftovers: Omit<Leftover, 'name' | 'fieldLabel'>[];
 }
 
@@ -32,10 +32,10 @@ export async function previewUndo(db: Database, key: ImportKey): Promise<UndoPre
   const tally: Tally = {
     removed: { asset: 0, location: 0, account: 0, category: 0 },
     restored: { asset: 0, location: 0, account: 0 },
-    foreseen: nothingForeseen(),
+    simulated: nothingSimulated(),
     leftovers: [],
   };
-  const context = { db, companyId: key.companyId, importId: key.id, foreseen: tally.foreseen };
+  const context = { db, companyId: key.companyId, importId: key.id, simulated: tally.simulated };
 
   for (const { action, recordType } of STEPS) {
     if (action === 'remove') {
@@ -76,7 +76,7 @@ function addCreation(tally: Tally, recordType: CreatedType, decision: CreationDe
   const { recordId, outcome } = decision;
   if (outcome === 'remove') {
     tally.removed[recordType] += 1;
-    tally.foreseen.removedIds.push(recordId);
+    tally.simulated.removedIds.push(recordId);
   } else if (outcome !== 'gone') {
     tally.leftovers.push({ recordType, recordId, field: null, reason: outcome });
   }
@@ -84,18 +84,19 @@ function addCreation(tally: Tally, recordType: CreatedType, decision: CreationDe
 
 function addEdit(tally: Tally, recordType: EditedType, decision: EditDecision): void {
   const { recordId, restored, left } = decision;
-  const { foreseen } = tally;
+  const { simulated } = tally;
   if (restoresAnything(decision)) tally.restored[recordType] += 1;
-  foreseen.placementIds.push(...placementsIn(restored).map(({ id }) => id));
-  if ('category' in restored) foreseen.recategorizedIds.push(recordId);
-  if (restored.active === true) foreseen.reactivatedIds.push(recordId);
+  simulated.placementIds.push(...placementsIn(restored).map(({ id }) => id));
+  if ('category' in restored) simulated.recategorizedIds.push(recordId);
+  if (restored.active === true) simulated.reactivatedIds.push(recordId);
 
   // To the reader, an asset's placements are all its location.
   const shown = new Map(
     left.entries().map(([field, reason]) => [isPlacement(field) ? 'locationId' : field, reason]),
   );
-  for (const [field, reason] of shown)
+  for (const [field, reason] of shown) {
     tally.leftovers.push({ recordType, recordId, field, reason });
+  }
 }
 
 async function withNames(

@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { fieldNames } from '@tracking/domain/record-fields';
 import { sql } from 'kysely';
+import { readLogPosition } from '../../../db/change-log.ts';
 import { anyOf } from '../../../db/conditions.ts';
 import type { Database } from '../../../db/database.ts';
 import type { RecordType } from '../../../db/tables.ts';
@@ -22,14 +23,15 @@ interface LoggedRecord {
 }
 
 /**
- * Runs `store`, and keeps what an undo must know of each record that it logged. Nothing is asked
- * of `store` but the log, so a new kind of write can be undone without being taught how.
+ * Runs `store`, and keeps what an undo must know of each record that it logged. It reads only the
+ * change log, so a new kind of write needs no code of its own to be undone.
  */
 export async function recordChunk<Result>(
   recording: Recording,
   store: () => Promise<Result>,
 ): Promise<Result> {
-  const lastChangeId = await readLastChangeId(recording.write);
+  const { db, companyId } = recording.write;
+  const lastChangeId = await readLogPosition(db, companyId);
   const result = await store();
   const logged = await listLoggedSince(recording.write, lastChangeId);
 
@@ -46,15 +48,6 @@ export async function recordChunk<Result>(
     await recordEdits(recording, recordType, others);
   }
   return result;
-}
-
-async function readLastChangeId({ db, companyId }: Write): Promise<number> {
-  const { id } = await db
-    .selectFrom('changes')
-    .select(({ fn }) => fn.max<number | null>('id').as('id'))
-    .where('companyId', '=', companyId)
-    .executeTakeFirstOrThrow();
-  return id ?? 0;
 }
 
 function listLoggedSince({ db, companyId }: Write, changeId: number): Promise<LoggedRecord[]> {

@@ -1,4 +1,3 @@
-import { sql } from 'kysely';
 import { logChanges } from '../../../db/change-log.ts';
 import { anyOf } from '../../../db/conditions.ts';
 import type { Write } from '../../../db/write.ts';
@@ -6,6 +5,7 @@ import { updateAssets, type AssetUpdate } from '../../assets/edit-asset.ts';
 import { recountTasksNaming } from '../../task-progress/recount-tasks.ts';
 import { adoptScansOfCodes } from '../../tracking/adopt-unknown-scans.ts';
 import { reactivateLocationsOf } from '../../tracking/reactivate-locations.ts';
+import { updateDisposals } from '../storing/store-disposals.ts';
 import type { EditDecision } from './edit-decision.ts';
 import { extrasIn, ownValuesIn } from './grouped-values.ts';
 import { loadAssetRows, type AssetValues } from './record-values.ts';
@@ -48,18 +48,7 @@ async function restoreDisposals(write: Write, decisions: AssetDecision[]): Promi
   if (disposals.length === 0) return;
 
   const rows = disposals.map(({ recordId, after }) => ({ id: recordId, ...after }));
-  await sql`
-    update assets set
-      version = version + 1, change_seq = ${write.seq},
-      deleted_at = new."deletedAt", delete_reason = new."deleteReason",
-      disposed_on = new."disposedOn", proceeds_cents = new."proceedsCents",
-      delete_note = new."deleteNote"
-    from json_to_recordset(${JSON.stringify(rows)}) as new (
-      id uuid, "deletedAt" timestamptz, "deleteReason" delete_reason, "disposedOn" date,
-      "proceedsCents" bigint, "deleteNote" text
-    )
-    where assets.company_id = ${write.companyId} and assets.id = new.id
-  `.execute(write.db);
+  await updateDisposals(write, rows);
   await logChanges(
     write,
     disposals.map((disposal) => ({

@@ -42,9 +42,9 @@ async function restore(
 
   for (const decision of decisions) {
     const { recordId, restored } = decision;
-    if (recordType === 'location')
+    if (recordType === 'location') {
       await restoreLocation(write, decision as EditDecision<LocationValues>);
-    else await restoreAccount(write, recordId, restored as Partial<AccountValues>);
+    } else await restoreAccount(write, recordId, restored as Partial<AccountValues>);
   }
 }
 
@@ -74,7 +74,7 @@ async function restoreLocation(
 
   const { pinChangeId, ...position } = pin;
   await editLocation(write, id, { ...fields, ...position, version });
-  // The earlier pin is again said to come from whoever set it.
+  // The pin's history again ends with whoever set the earlier pin.
   await write.db
     .deleteFrom('pinChanges')
     .where('companyId', '=', write.companyId)

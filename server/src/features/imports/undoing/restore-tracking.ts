@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import { anyOf } from '../../../db/conditions.ts';
 import type { Write } from '../../../db/write.ts';
 import { takeBackLastDeskMarks } from '../../tracking/desk-marks.ts';
+import { START_OF_TIME } from '../../tracking/placements.ts';
 import { recomputeService } from '../../tracking/recompute-service.ts';
 import { recomputeTracking } from '../../tracking/recompute-tracking.ts';
 import type { EditDecision } from './edit-decision.ts';
@@ -10,9 +11,6 @@ import { placementsIn } from './grouped-values.ts';
 import type { AssetValues } from './record-values.ts';
 
 type AssetDecision = EditDecision<AssetValues>;
-
-/** A first placement has no time, and stands for all earlier time. */
-const START_OF_TIME = new Date(0).toISOString();
 
 /** Takes the import's moves out of the history, and puts back the stays that it corrected. */
 export async function restorePlacements(write: Write, decisions: AssetDecision[]): Promise<void> {
@@ -52,7 +50,7 @@ export async function restorePlacements(write: Write, decisions: AssetDecision[]
   await recomputeTracking(write, assetIds, earliest(times));
 }
 
-/** A mark or a repair from a phone that arrived late, and lost to the import's, counts after all. */
+/** Recomputes the working mark: a late scan or repair that the import overruled now counts. */
 export async function restoreMarks(write: Write, decisions: AssetDecision[]): Promise<void> {
   const marks = decisions.flatMap(({ recordId, restored }) =>
     restored.working ? { id: recordId, ...restored.working } : [],

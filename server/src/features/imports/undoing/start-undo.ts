@@ -20,8 +20,9 @@ export async function startUndo(
   const { state, committedAt } = await lockImport(db, key);
   if (state === 'undoing' || (state === 'undone' && !again)) return false;
   if (state === 'preview') throw refusal('Nothing of this file has been imported.');
-  if (state === 'running')
+  if (state === 'running') {
     throw refusal('This import is still running. Undo it when it has ended.');
+  }
   if (committedAt === null) throw refusal('This import was made before imports could be undone.');
   if (now > addDays(committedAt, UNDO_DAYS)) {
     throw refusal(`An import can be undone for ${UNDO_DAYS} days, and this one is older.`);

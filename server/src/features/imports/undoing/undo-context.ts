@@ -2,10 +2,10 @@ import { sql, type RawBuilder } from 'kysely';
 import type { CompanyScope } from '../../../db/database.ts';
 
 /**
- * What a preview's earlier steps would have done. It is empty in the undo itself, whose earlier
- * steps are in the database.
+ * A preview changes nothing, so it notes here what its earlier steps would have done. In the real
+ * undo this is empty, because those steps are in the database.
  */
-export interface Foreseen {
+export interface Simulated {
   removedIds: string[];
   /** The placements that are deleted, or put back to another location. */
   placementIds: number[];
@@ -17,7 +17,7 @@ export interface Foreseen {
 
 export interface UndoContext extends CompanyScope {
   importId: string;
-  foreseen: Foreseen;
+  simulated: Simulated;
 }
 
 /** Records are taken in the order of their ids. */
@@ -28,11 +28,11 @@ export interface Slice {
 
 export const BEFORE_FIRST_ID = '00000000-0000-0000-0000-000000000000';
 
-export function nothingForeseen(): Foreseen {
+export function nothingSimulated(): Simulated {
   return { removedIds: [], placementIds: [], recategorizedIds: [], reactivatedIds: [] };
 }
 
 /** For a query of one table of records. */
-export function isNotRemoved({ removedIds }: Foreseen): RawBuilder<boolean> {
+export function isNotRemoved({ removedIds }: Simulated): RawBuilder<boolean> {
   return sql`id <> all(${removedIds})`;
 }

@@ -9,7 +9,7 @@ import type { EditDecision } from './edit-decision.ts';
 import { removeCreations } from './remove-creations.ts';
 import { restoreEdits } from './restore-edits.ts';
 import { STEPS, type Step } from './steps.ts';
-import { BEFORE_FIRST_ID, nothingForeseen } from './undo-context.ts';
+import { BEFORE_FIRST_ID, nothingSimulated } from './undo-context.ts';
 
 /**
  * Takes back what is left of an import, and says whether it got to the end. It may be run again
@@ -47,7 +47,7 @@ async function undoSome(
 ): Promise<string | undefined> {
   const stored = await lockImport(write.db, key);
   if (stored.state !== 'undoing') return undefined;
-  const context = { ...write, importId: key.id, foreseen: nothingForeseen() };
+  const context = { ...write, importId: key.id, simulated: nothingSimulated() };
   const slice = { afterId, limit: step.recordsPerWrite };
 
   if (step.action === 'remove') {

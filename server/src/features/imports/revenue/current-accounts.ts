@@ -1,13 +1,8 @@
 import type { CompanyScope } from '../../../db/database.ts';
 import { listMerged, type MergedRecord } from '../../removals/merged-names.ts';
+import type { NamedAccount } from '../deciding/load-merges.ts';
 
-export interface NamedAccount {
-  id: string;
-  name: string;
-  customerNumber: string | null;
-}
-
-export interface PresentAccounts {
+export interface CurrentAccounts {
   /** The id of a merged account gives its survivor, and that of an erased one gives nothing. */
   byId: Map<string, NamedAccount>;
   accounts: NamedAccount[];
@@ -15,7 +10,7 @@ export interface PresentAccounts {
   merged: MergedRecord[];
 }
 
-export async function loadPresentAccounts(scope: CompanyScope): Promise<PresentAccounts> {
+export async function loadCurrentAccounts(scope: CompanyScope): Promise<CurrentAccounts> {
   const stored = await scope.db
     .selectFrom('accounts')
     .select(['id', 'name', 'customerNumber'])

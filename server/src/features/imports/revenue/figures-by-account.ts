@@ -1,11 +1,11 @@
 import { addUp } from '../../revenue/hand-over-figures.ts';
 import type { StoredFigure } from '../../revenue/read-figures.ts';
-import type { PresentAccounts } from './present-accounts.ts';
+import type { CurrentAccounts } from './current-accounts.ts';
 
-/** One month's figures by today's accounts. Those merged since add up, and those erased go. */
-export function byPresentAccount(
+/** One month's figures by today's accounts. Merged accounts add up, and erased ones are dropped. */
+export function byCurrentAccount(
   figures: StoredFigure[],
-  { byId }: PresentAccounts,
+  { byId }: CurrentAccounts,
 ): Map<string, StoredFigure> {
   const sums = new Map<string, StoredFigure>();
   for (const figure of figures) {

@@ -11,7 +11,7 @@ type SomeValues = Values & Partial<Pick<AssetValues, 'category' | 'locationId'>>
  * rename since the import then counts as no change, and nothing is restored to a record that it
  * replaced.
  */
-export async function loadPresentNames(
+export async function loadCurrentNames(
   scope: CompanyScope,
   all: SomeValues[],
 ): Promise<(values: SomeValues) => SomeValues> {
