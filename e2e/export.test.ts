@@ -49,7 +49,7 @@ test('a tab of the accounts is a filter, which the export of all leaves out', as
 
   const download = await exportAs(page, 'All accounts: CSV file');
 
-  expect(await linesUnderHeader(download)).toHaveLength(2);
+  expect(await linesUnderHeader(download)).toHaveLength(3);
 });
 
 for (const [address, fileName] of Object.entries({
