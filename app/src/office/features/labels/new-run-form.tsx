@@ -21,20 +21,31 @@ import { usePrintOptions } from './use-print-options.ts';
 const NOT_DOWNLOADED =
   'The codes were made, but their PDF did not arrive. Use “Download again” in the list below.';
 
-export function NewRunForm(): ReactNode {
+/** What was typed in place of the defaults. */
+export interface RunDraft {
+  prefix?: string;
+  count?: string;
+  /** No codes have been made since the last change. */
+  isUnused: boolean;
+}
+
+interface NewRunFormProps {
+  draft: RunDraft;
+  onChange: (changes: RunDraft) => void;
+}
+
+export function NewRunForm({ draft, onChange }: NewRunFormProps): ReactNode {
   const { company } = useIdentity();
   const cache = useQueryClient();
   const print = usePrintOptions();
   const { run, isPending, failure } = useSave();
   const lastRuns = useApiQuery('/labels/runs', { params: { limit: 1 } });
-  const [typedPrefix, setTypedPrefix] = useState<string>();
-  const [typedCount, setTypedCount] = useState<string>();
   const [wasIssued, setWasIssued] = useState(false);
 
   // The defaults are the last run's prefix, and enough labels to fill the sheet.
   const { stock, symbology, firstPosition } = print.options;
-  const prefix = typedPrefix ?? lastRuns.data?.items[0]?.prefix ?? suggestPrefix(company.name);
-  const count = typedCount ?? String(labelsPerSheet(STOCKS[stock]) - firstPosition + 1);
+  const prefix = draft.prefix ?? lastRuns.data?.items[0]?.prefix ?? suggestPrefix(company.name);
+  const count = draft.count ?? String(labelsPerSheet(STOCKS[stock]) - firstPosition + 1);
   const validPrefix = newLabelRunSchema.shape.prefix.safeParse(prefix).data;
   const validCount = newLabelRunSchema.shape.count.safeParse(Number(count)).data;
 
@@ -43,6 +54,7 @@ export function NewRunForm(): ReactNode {
     const wanted = { prefix, count: Number(count), stock, symbology, unprintableNames };
     const issued = await api.post('/labels/runs', { data: wanted });
     setWasIssued(true);
+    onChange({ isUnused: false });
     void cache.invalidateQueries({ queryKey: ['labels'] });
     return downloadRun(api, issued, { ...print.options, unprintableNames });
   }
@@ -66,7 +78,7 @@ export function NewRunForm(): ReactNode {
             spellCheck={false}
             value={prefix}
             error={failure?.fields?.prefix}
-            onChange={({ target }) => setTypedPrefix(target.value)}
+            onChange={({ target }) => onChange({ prefix: target.value, isUnused: true })}
           />
           <TextInput
             label="How many"
@@ -74,7 +86,9 @@ export function NewRunForm(): ReactNode {
             inputMode="numeric"
             value={count}
             error={failure?.fields?.count}
-            onChange={({ target }) => setTypedCount(target.value.replace(/\D/g, ''))}
+            onChange={({ target }) =>
+              onChange({ count: target.value.replace(/\D/g, ''), isUnused: true })
+            }
           />
         </Group>
       </PrintFields>

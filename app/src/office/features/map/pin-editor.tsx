@@ -13,6 +13,7 @@ import { failureOf } from '../../../common/api-failure.ts';
 import { useApiQuery } from '../../store/use-api-query.ts';
 import { useIdentity } from '../../store/use-identity.ts';
 import { useSave } from '../../store/use-save.ts';
+import { AskBeforeLeaving } from '../../ui/ask-before-leaving.tsx';
 import { BusyButton } from '../../ui/busy-button.tsx';
 import { placeName } from '../../ui/place-name.ts';
 import { Problem } from '../../ui/problem.tsx';
@@ -80,6 +81,7 @@ export function PinEditor({
 
   if (!location) return <NotLoaded thing="location" error={error} onClose={onClose} />;
   const { version } = location;
+  const hasChanges = point === null ? typed.text !== '' : movesM !== 0;
 
   function submit(event: SyntheticEvent): void {
     event.preventDefault();
@@ -145,6 +147,7 @@ export function PinEditor({
           </BusyButton>
         </Group>
       </Stack>
+      {hasChanges && <AskBeforeLeaving />}
     </MapCard>
   );
 }
