@@ -3,8 +3,8 @@ import { MAX_ASSETS_PER_BULK_CHANGE } from '@tracking/domain/schemas/bulk-assets
 import { companyWithOneAsset } from '../server/testing/companies.ts';
 import { addField } from '../server/testing/definitions.ts';
 import { brewerList, importList } from '../server/testing/imports.ts';
-import { companyWithEachLight } from './support/companies.ts';
-import { button, heading, openAs, rows } from './support/office.ts';
+import { companyWithAssets, companyWithEachLight } from './support/companies.ts';
+import { button, heading, openAs, PHONE_WINDOW, rows } from './support/office.ts';
 import { test } from './support/test.ts';
 
 async function editPage(page: Page, field: string): Promise<void> {
@@ -117,4 +117,24 @@ test('a member who may only move assets is offered no other change', async ({ pa
 
   const buttons = page.getByRole('region', { name: 'Selection' }).getByRole('button');
   await expect(buttons).toHaveText(['Clear', 'Move selected']);
+});
+
+test('the selection’s bar does not cover the box that brought it up', async ({ page }) => {
+  const { admin } = await companyWithAssets(30);
+  await page.setViewportSize(PHONE_WINDOW);
+  await openAs(page, admin);
+  const box = rows(page).nth(15).getByRole('checkbox');
+  await box.evaluate((input) => {
+    window.scrollBy(0, input.getBoundingClientRect().bottom - window.innerHeight + 80);
+  });
+
+  await box.click();
+
+  const bar = page.getByRole('region', { name: 'Selection' });
+  await expect
+    .poll(async () => {
+      const [barArea, boxArea] = await Promise.all([bar.boundingBox(), box.boundingBox()]);
+      return barArea && boxArea && barArea.y - boxArea.y - boxArea.height;
+    })
+    .toBeGreaterThan(0);
 });

@@ -1,7 +1,10 @@
 import { Text } from '@mantine/core';
 import { useWindowEvent } from '@mantine/hooks';
-import { useRef, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import classes from './selection-frame.module.css';
+
+/** Leaves room for the keyboard's hint above the bar. */
+const GAP_PX = 32;
 
 interface SelectionFrameProps {
   /** Such as "3 selected". */
@@ -14,6 +17,10 @@ interface SelectionFrameProps {
 export function SelectionFrame({ status, children }: SelectionFrameProps): ReactNode {
   const bar = useRef<HTMLElement>(null);
   const leftCheckbox = useRef<HTMLElement>(null);
+
+  useEffect(() => {
+    if (bar.current) uncoverTickedBox(bar.current);
+  }, []);
 
   useWindowEvent('keydown', (event) => {
     const { key, target } = event;
@@ -37,4 +44,14 @@ export function SelectionFrame({ status, children }: SelectionFrameProps): React
       {children}
     </section>
   );
+}
+
+/** The bar appears with the first tick, which may be just where it floats. */
+function uncoverTickedBox(bar: HTMLElement): void {
+  const box = document.querySelector('tbody [type=checkbox]:checked')?.getBoundingClientRect();
+  if (box === undefined) return;
+
+  const { top, right, bottom, left } = bar.getBoundingClientRect();
+  const isCovered = box.bottom > top && box.top < bottom && box.right > left && box.left < right;
+  if (isCovered) window.scrollBy({ top: box.bottom - top + GAP_PX });
 }
