@@ -3,13 +3,9 @@ import { calendarDate } from '@tracking/domain/schemas/fields';
 import { RATE_QUESTION_ID } from '@tracking/domain/schemas/import-choices';
 import { useState, type ReactNode } from 'react';
 import { useToday } from '../../store/use-today.ts';
+import { RATE_CHANGE_EFFECTS } from '../locations/rate-change-words.ts';
 import { Topic } from './topic.tsx';
 import type { Draft } from './use-draft.ts';
-
-const DESCRIPTIONS: Record<string, string> = {
-  new: 'Assets that were bought before that day keep the earlier rate.',
-  correction: 'The rate in force was wrong. This changes every year that used it and is not filed.',
-};
 
 /** Asks whether the use-tax rates that a file changes are corrections, or start on a date. */
 export function RateChoices({ draft }: { draft: Draft }): ReactNode {
@@ -31,7 +27,12 @@ export function RateChoices({ draft }: { draft: Draft }): ReactNode {
       <Radio.Group label={question.message} value={answer ?? null} onChange={choose}>
         <Stack gap="sm" mt="xs">
           {question.options.map(({ value, label }) => (
-            <Radio key={value} value={value} label={label} description={DESCRIPTIONS[value]} />
+            <Radio
+              key={value}
+              value={value}
+              label={label}
+              description={RATE_CHANGE_EFFECTS[value]}
+            />
           ))}
         </Stack>
       </Radio.Group>

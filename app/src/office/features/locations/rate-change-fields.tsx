@@ -1,6 +1,7 @@
 import { Radio, Stack, TextInput } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
+import { RATE_CHANGE_EFFECTS } from './rate-change-words.ts';
 import type { RateChangeValues } from './rate-change.ts';
 
 /** Asks whether a changed rate is a correction or a new one. It needs a `FormProvider` around it. */
@@ -23,12 +24,12 @@ export function RateChangeFields(): ReactNode {
             ref={ref}
             value="new"
             label="A new rate from a date"
-            description="Assets that were bought before that day keep the earlier rate."
+            description={RATE_CHANGE_EFFECTS.new}
           />
           <Radio
             value="correction"
             label="A correction"
-            description="The rate in force was wrong. This changes every year that used it and is not filed."
+            description={RATE_CHANGE_EFFECTS.correction}
           />
         </Stack>
       </Radio.Group>
