@@ -76,3 +76,14 @@ test('axe finds nothing on the question before an asset is restored', async ({ p
 
   expect(await axeFindings(page)).toEqual([]);
 });
+
+test('Refresh shows a scan that was made while the page was open', async ({ page }) => {
+  const { admin, scanner, asset } = await companyWithOneAsset();
+  await openAssetAs(page, admin, asset);
+  await expect(rows(page)).toHaveCount(1);
+  await scanner.scan(asset);
+
+  await button(page, 'Refresh').click();
+
+  await expect(rows(page).first()).toContainText('Sam Scanner');
+});

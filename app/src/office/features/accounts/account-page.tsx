@@ -7,6 +7,7 @@ import { useIdentity } from '../../store/use-identity.ts';
 import { PageHeader } from '../../ui/page-header.tsx';
 import { RecordColumns } from '../../ui/record-columns.tsx';
 import { RecordPage } from '../../ui/record-page.tsx';
+import { RefreshButton } from '../../ui/refresh-button.tsx';
 import { AccountFigures } from '../account-list/account-figures.tsx';
 import { AccountAgreement } from '../agreements/account-agreement.tsx';
 import { LazyAttachments } from '../attachments/lazy-attachments.tsx';
@@ -42,6 +43,7 @@ function AccountDetails({ account }: { account: Account }): ReactNode {
   return (
     <>
       <PageHeader title={account.name} parent={ACCOUNTS} description={descriptionOf(account)}>
+        <RefreshButton />
         <StatementButton account={account} />
         {can(member, 'editAccounts') && (
           <Button variant="default" size="xs" onClick={editing.open}>

@@ -3,6 +3,7 @@ import { useApiQuery } from '../../store/use-api-query.ts';
 import { PageHeader } from '../../ui/page-header.tsx';
 import { ASSET_LIST_PATH } from '../../ui/paths.ts';
 import { RecordPage } from '../../ui/record-page.tsx';
+import { RefreshButton } from '../../ui/refresh-button.tsx';
 import { AssetPicture } from '../attachments/asset-picture.tsx';
 import { FaultBanner } from '../service/fault-banner.tsx';
 import { AssetActions } from './asset-actions.tsx';
@@ -22,6 +23,7 @@ export default function AssetPage(): ReactNode {
             parent={ASSETS}
             picture={<AssetPicture asset={asset} categories={categories} size={72} />}
           >
+            <RefreshButton />
             <AssetActions asset={asset} />
           </PageHeader>
           <FaultBanner asset={asset} />

@@ -8,6 +8,7 @@ import { PageHeader } from '../../ui/page-header.tsx';
 import { accountPath } from '../../ui/paths.ts';
 import { RecordColumns } from '../../ui/record-columns.tsx';
 import { RecordPage } from '../../ui/record-page.tsx';
+import { RefreshButton } from '../../ui/refresh-button.tsx';
 import { AssetTable } from '../assets/asset-table.tsx';
 import { NewAssetButton } from '../assets/new-asset-button.tsx';
 import { LazyAttachments } from '../attachments/lazy-attachments.tsx';
@@ -44,6 +45,7 @@ function LocationDetails({ location }: { location: NamedLocation }): ReactNode {
         }
         description={!active && 'Deactivated. Its history is kept.'}
       >
+        <RefreshButton />
         {active && <NewTaskButton location={location} />}
         {can(member, 'editLocations') && (
           <Button variant="default" size="xs" onClick={editing.open}>
