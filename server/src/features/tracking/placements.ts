@@ -14,10 +14,11 @@ import { anyOf } from '../../db/conditions.ts';
 import type { Write } from '../../db/write.ts';
 import type { TrackedAsset } from './tracked-assets.ts';
 
-/** A placement, with what attributing a scan needs to know about its location. */
+/** A placement, with what scans and moves need to know about its location. */
 export interface LocatedPlacement extends DatedPlacement {
   assetId: string;
   accountId: string | null;
+  active: boolean;
 }
 
 /** Each asset's placements, oldest first, by the asset's id. */
@@ -61,7 +62,7 @@ export async function loadPlacements(write: Write, assetIds: string[]): Promise<
     .innerJoin('locations', 'locations.id', 'placements.locationId')
     .select(['placements.id', 'assetId', 'locationId', 'scanId'])
     .select(['placedAt as at', 'dayStart', 'dayEnd'])
-    .select(['accountId', 'lat', 'lng', 'isVehicle'])
+    .select(['accountId', 'lat', 'lng', 'isVehicle', 'active'])
     .where('placements.companyId', '=', write.companyId)
     .where('locations.companyId', '=', write.companyId)
     .where('assetId', '=', anyOf(assetIds))

@@ -9,36 +9,50 @@ import {
   attributeToLocation,
   loadPlacements,
   type Attribution,
+  type Placements,
   type ScanOfAsset,
 } from './placements.ts';
 
-/** Attributes these assets' scans from `since` on to where they now belong, the newest first. */
+type StoredScan = ScanOfAsset & { oldLocationId: string | null };
+
+/** Attributes the placed assets' scans from `since` on to where they now belong, the newest first. */
 export async function reattributeScansSince(
   write: Write,
-  assetIds: string[],
+  placements: Placements,
   since: Instant,
 ): Promise<void> {
   const scans = await write.db
     .selectFrom('scans')
     .select('id')
     .where('companyId', '=', write.companyId)
-    .where('assetId', '=', anyOf(assetIds))
+    .where('assetId', '=', anyOf([...placements.keys()]))
     .where('scannedAt', '>=', since)
     .orderBy('scannedAt', 'desc')
     .execute();
-  await reattributeScans(write, await deferTheRest(write, 'reattributeScans', scans));
+  const ids = await deferTheRest(write, 'reattributeScans', scans);
+  await attributeAfresh(write, await loadScans(write, ids), placements);
 }
 
 export async function reattributeScans(write: Write, ids: string[]): Promise<void> {
-  if (ids.length === 0) return;
-  const stored = await selectScansOfAssets(write)
+  const scans = await loadScans(write, ids);
+  const assetIds = [...new Set(scans.map((scan) => scan.assetId))];
+  await attributeAfresh(write, scans, await loadPlacements(write, assetIds));
+}
+
+async function loadScans(write: Write, ids: string[]): Promise<StoredScan[]> {
+  if (ids.length === 0) return [];
+  return selectScansOfAssets(write)
     .select('scans.locationId as oldLocationId')
     .where('scans.id', '=', anyOf(ids))
     .execute();
-  const assetIds = [...new Set(stored.map((scan) => scan.assetId))];
-  const placements = await loadPlacements(write, assetIds);
+}
 
-  const changed = stored.flatMap((scan) => {
+async function attributeAfresh(
+  write: Write,
+  scans: StoredScan[],
+  placements: Placements,
+): Promise<void> {
+  const changed = scans.flatMap((scan) => {
     const attribution = attributeToLocation(placements, scan);
     return attribution.locationId === scan.oldLocationId ? [] : { id: scan.id, ...attribution };
   });

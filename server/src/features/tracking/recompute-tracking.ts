@@ -24,7 +24,10 @@ export async function recomputeTracking(
   since: Instant,
   adoptedScans: ScanOfAsset[] = [],
 ): Promise<void> {
-  const assets = await selectTrackedAssets(write).where('id', '=', anyOf(assetIds)).execute();
+  const assets = await selectTrackedAssets(write)
+    .select('deletedAt')
+    .where('id', '=', anyOf(assetIds))
+    .execute();
   let placements = await loadPlacements(write, assetIds);
   const retimed = await retimeMoves(write, placements, since);
   if (retimed.length > 0) placements = await loadPlacements(write, assetIds);
@@ -42,9 +45,9 @@ export async function recomputeTracking(
     };
   });
   await saveTracking(write, updates);
-  await reactivateLocationsOf(write, assetIds);
+  await reactivateLocationsOf(write, assets, placements);
   const retimedDays = retimed.map((move) => move.dayStart);
-  await reattributeScansSince(write, assetIds, earliest([since, ...retimedDays]));
+  await reattributeScansSince(write, placements, earliest([since, ...retimedDays]));
   await recountTasksOfAssets(write, assetIds, since);
 }
 
