@@ -135,6 +135,8 @@ async function saveStates(write: Write, tasks: Task[]): Promise<void> {
       id uuid, state task_state, "closedAt" timestamptz, "doneCount" int, "wantedCount" int
     )
     where company_id = ${write.companyId} and tasks.id = new.id
+      -- For the index, as in saveTracking.
+      and tasks.id = ${anyOf(tasks.map(({ id }) => id))}
   `.execute(write.db);
 }
 

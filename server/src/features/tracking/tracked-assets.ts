@@ -3,6 +3,7 @@ import type { Tracking } from '@tracking/domain/schemas/tracking';
 import type { Instant } from '@tracking/domain/time';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { logChanges } from '../../db/change-log.ts';
+import { anyOf } from '../../db/conditions.ts';
 import type { DB } from '../../db/tables.ts';
 import type { Write } from '../../db/write.ts';
 
@@ -83,6 +84,8 @@ export async function saveTracking(write: Write, updates: TrackingUpdate[]): Pro
       "notFoundAt" timestamptz, "notFoundScanId" uuid
     )
     where assets.company_id = ${write.companyId} and assets.id = new.id
+      -- PostgreSQL cannot tell how few rows the JSON has, and would read all of a small table.
+      and assets.id = ${anyOf(changed.map(({ after }) => after.id))}
   `.execute(write.db);
 
   await logChanges(
