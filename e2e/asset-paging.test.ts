@@ -11,6 +11,25 @@ async function openSecondPage(page: Page, assetCount: number) {
   await expect(rows(page).first()).toContainText('BR-051');
 }
 
+test('a page goes on to draw the rows that are out of view', async ({ page }) => {
+  const { admin } = await companyWithAssets(51);
+
+  await openAs(page, admin);
+
+  await expect(rows(page)).toHaveCount(50);
+});
+
+test('a page asks for its rows once', async ({ page }) => {
+  const { admin } = await companyWithAssets(1);
+  const paths: string[] = [];
+  page.on('request', (request) => paths.push(new URL(request.url()).pathname));
+
+  await openAs(page, admin);
+
+  await expect(rows(page)).toHaveCount(1);
+  expect(paths.filter((path) => path === '/api/assets')).toHaveLength(1);
+});
+
 test('the last page says where it is in the list, and has no Next', async ({ page }) => {
   await openSecondPage(page, 52);
 

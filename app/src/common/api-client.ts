@@ -29,6 +29,8 @@ export function createApiClient({
     baseURL: `${serverUrl}/api`,
     timeout: TIMEOUT_MS,
     adapter: transport,
+    // The API uses no cookies, and a request would wait while axios looked for one.
+    withXSRFToken: false,
     headers: token === undefined ? {} : { Authorization: `Bearer ${token}` },
   });
   client.interceptors.response.use(requireJson, (error: unknown) => {

@@ -12,9 +12,11 @@ import { showConfirmation } from './confirmation.ts';
  */
 export function useLatestIdentity(api: Api, atSignIn: Identity): Identity {
   const pathname = usePathname();
-  const { data: identity = atSignIn, refetch } = useQuery({
+  const { data: identity, refetch } = useQuery({
     queryKey: ['me'],
     queryFn: ({ signal }) => api.get('/me', { signal }),
+    // An equal reply then keeps this object, so the whole page is not drawn again for it.
+    initialData: { member: atSignIn.member, company: atSignIn.company },
   });
   const knownVersion = identity.member.version;
 

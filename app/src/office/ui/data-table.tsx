@@ -1,10 +1,11 @@
 import { useMediaQuery } from '@mantine/hooks';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, useRef, type ReactNode } from 'react';
 import { ColumnHeader } from './column-header.tsx';
 import classes from './data-table.module.css';
 import { useIsPrinting } from './use-is-printing.ts';
 
 const SKELETON_ROWS = 8;
+const ROWS_IN_A_WINDOW = 20;
 
 export interface Column<Row> {
   header: string;
@@ -56,6 +57,10 @@ export function DataTable<Row extends { id: string }>({
   const isPrinting = useIsPrinting();
   const columns = isWide || isPrinting ? wideColumns : narrowColumns;
 
+  // When the first rows come in, those in view are painted before the rest are drawn.
+  const hasPaintedRows = useDeferredValue(rows !== undefined);
+  const drawnRows = hasPaintedRows ? rows : rows?.slice(0, ROWS_IN_A_WINDOW);
+
   const scroller = useRef<HTMLDivElement>(null);
   const firstId = rows?.[0]?.id;
   useEffect(() => {
@@ -76,7 +81,7 @@ export function DataTable<Row extends { id: string }>({
           <SkeletonRows columnCount={columns.length} />
         </tbody>
       )}
-      {[...Map.groupBy(rows ?? [], (row) => groups?.idOf(row) ?? 'all')].map(([id, group]) => (
+      {[...Map.groupBy(drawnRows ?? [], (row) => groups?.idOf(row) ?? 'all')].map(([id, group]) => (
         <tbody key={id}>
           {groups && group[0] && (
             <tr className={classes.groupHeading}>

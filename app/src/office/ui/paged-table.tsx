@@ -34,15 +34,17 @@ export function PagedTable<Row extends { id: string }>({
     return <Failed title={`${layout.label} did not load`} error={error} />;
   }
   if (list.isEmpty) return empty;
-  if (!data || hasNoRows) return <DataTable {...layout} rows={undefined} />;
 
+  const rows = hasNoRows ? undefined : data?.items;
   return (
     <div>
-      <DataTable {...layout} rows={data.items} isOutdated={isPlaceholderData} />
-      <div className={classes.footer} data-sticky>
-        <Pager list={list} rowCount={data.items.length} total={total} />
-        <ExportMenu list={list} />
-      </div>
+      <DataTable {...layout} rows={rows} isOutdated={isPlaceholderData} />
+      {rows && (
+        <div className={classes.footer} data-sticky>
+          <Pager list={list} rowCount={rows.length} total={total} />
+          <ExportMenu list={list} />
+        </div>
+      )}
     </div>
   );
 }

@@ -16,12 +16,13 @@ export function usePageScroll(): void {
   useLayoutEffect(() => {
     const leftAt = returnedTo.current === pathname ? positions.get(pathname) : undefined;
     returnedTo.current = undefined;
-    window.scrollTo(0, leftAt ?? 0);
+    // The first page is at its top already, and scrolling would make the browser lay it out twice.
+    if (positions.size > 0) window.scrollTo(0, leftAt ?? 0);
+    positions.set(pathname, leftAt ?? 0);
 
     function remember(): void {
       positions.set(pathname, window.scrollY);
     }
-    remember();
     window.addEventListener('scroll', remember);
     return () => window.removeEventListener('scroll', remember);
   }, [pathname, positions]);
