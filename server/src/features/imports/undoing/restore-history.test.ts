@@ -24,6 +24,16 @@ test('an asset that the import sold comes back, with the scans of its sticker si
   expect(await admin.read(asset)).toMatchObject({ deletedAt: null, status: 'green' });
 });
 
+test('a location that was deactivated since is active again once its sold asset is back', async () => {
+  const { admin, location } = await companyWithBrewer();
+  const imported = await update(admin, SALE);
+  await admin.edit(`/locations/${location.id}`, { active: false });
+
+  await undoList(admin, imported);
+
+  expect(await admin.get(`/locations/${location.id}`)).toMatchObject({ active: true });
+});
+
 test('a sale is left if another asset has taken the code', async () => {
   const { admin, asset, location } = await companyWithBrewer();
   const imported = await update(admin, SALE);
