@@ -24,10 +24,7 @@ export async function recomputeTracking(
   since: Instant,
   adoptedScans: ScanOfAsset[] = [],
 ): Promise<void> {
-  const assets = await selectTrackedAssets(write)
-    .select('deletedAt')
-    .where('id', '=', anyOf(assetIds))
-    .execute();
+  const assets = await selectTrackedAssets(write).where('id', '=', anyOf(assetIds)).execute();
   let placements = await loadPlacements(write, assetIds);
   const retimed = await retimeMoves(write, placements, since);
   if (retimed.length > 0) placements = await loadPlacements(write, assetIds);
@@ -45,7 +42,8 @@ export async function recomputeTracking(
     };
   });
   await saveTracking(write, updates);
-  await reactivateLocationsOf(write, assets, placements);
+  const atDeactivated = assetIds.filter((id) => placements.get(id)?.at(-1)?.active === false);
+  await reactivateLocationsOf(write, atDeactivated);
   const retimedDays = retimed.map((move) => move.dayStart);
   await reattributeScansSince(write, placements, earliest([since, ...retimedDays]));
   await recountTasksOfAssets(write, assetIds, since);
