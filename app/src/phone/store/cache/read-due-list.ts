@@ -27,7 +27,10 @@ export async function listRoutes({ device }: Session): Promise<string[]> {
 }
 
 export async function countOnRoutes(session: Session, routes: string[]): Promise<StatusCounts> {
-  return countLights(session, sql`assets where ${isOnRoutes(routes)}`);
+  return countLights(
+    session,
+    sql`assets indexed by assets_by_location where ${isOnRoutes(routes)}`,
+  );
 }
 
 /** Red first, then the longest overdue. */
