@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { codeKey, plainCode } from '../code.ts';
+import { assetSortSchema } from './asset-sort.ts';
 import { extraChangesSchema, extraValuesSchema } from './extra-field.ts';
 import {
   calendarDate,
@@ -202,15 +203,6 @@ export type AssetFilter = z.output<typeof assetFilterSchema>;
 /** Every filter of the list. */
 export const listFilterSchema = assetFilterSchema.extend({ status: statusSchema.optional() });
 export type ListFilter = z.output<typeof listFilterSchema>;
-
-const SORT_FIELDS = ['code', 'name', 'category', 'location', 'light', 'lastSeen', 'cost'] as const;
-export type AssetSortField = (typeof SORT_FIELDS)[number];
-
-export const assetSortSchema = z.enum(
-  SORT_FIELDS.flatMap((field) => [field, `-${field}`] as const),
-  `Choose one of ${SORT_FIELDS.join(', ')}, with a leading - for descending.`,
-);
-export type AssetSort = z.output<typeof assetSortSchema>;
 
 export const assetQuerySchema = pageQuery.extend({
   ...listFilterSchema.shape,

@@ -1,14 +1,6 @@
 import { z } from 'zod';
 import { listFilterSchema } from './asset.ts';
 
-/** The fields that assets are counted by, each with the filter for those that have no value. */
-export const LACKS_FILTER_OF = {
-  category: 'lacksCategory',
-  model: 'lacksModel',
-  route: 'lacksRoute',
-} as const;
-export type CountedField = keyof typeof LACKS_FILTER_OF;
-
 export const MAX_COUNTED_VALUES = 1000;
 
 export const valueCountQuerySchema = listFilterSchema.extend({

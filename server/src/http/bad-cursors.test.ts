@@ -1,4 +1,4 @@
-import { assetSortSchema } from '@tracking/domain/schemas/asset';
+import { assetSortSchema } from '@tracking/domain/schemas/asset-sort';
 import { expect, test } from 'vitest';
 import { spoil } from '../../testing/bad-values.ts';
 import { requestFor, sendRequest } from '../../testing/route-requests.ts';

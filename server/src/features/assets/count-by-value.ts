@@ -1,7 +1,7 @@
 import type { LightLimits } from '@tracking/domain/light';
 import type { Member } from '@tracking/domain/schemas/member';
+import { LACKS_FILTER_OF } from '@tracking/domain/counted-fields';
 import {
-  LACKS_FILTER_OF,
   MAX_COUNTED_VALUES,
   type ValueCount,
   type ValueCountQuery,

@@ -1,5 +1,6 @@
 import type { LightLimits } from '@tracking/domain/light';
-import type { AssetSort, AssetSortField, AssetWithStatus } from '@tracking/domain/schemas/asset';
+import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
+import type { AssetSort, AssetSortField } from '@tracking/domain/schemas/asset-sort';
 import { id, instant, wholeNumber } from '@tracking/domain/schemas/fields';
 import { codeOrder, nameOrder, textOrder } from '@tracking/domain/sort-order';
 import { sql, type RawBuilder } from 'kysely';

@@ -1,16 +1,18 @@
 import { Group, Text } from '@mantine/core';
-import type { ReactNode } from 'react';
-import type { UrlState } from '../../store/use-url-state.ts';
+import { memo, type ReactNode } from 'react';
+import { useUrlState } from '../../store/use-url-state.ts';
 import { FilterChip } from '../../ui/filter-chip.tsx';
 import { RecordFilter } from '../../ui/record-filter.tsx';
 import { ACCOUNT_SOURCE, LOCATION_SOURCE } from '../../ui/record-sources.ts';
 import { SearchField } from '../../ui/search-field.tsx';
-import type { AssetView } from './asset-view.ts';
+import { assetViewSchema } from './asset-view.ts';
 import { CountedFilter } from './counted-filter.tsx';
 import { MoreFilters } from './more-filters.tsx';
 import { ScannedSinceChips } from './scanned-since-chips.tsx';
 
-export function AssetFilters({ urlState }: { urlState: UrlState<AssetView> }): ReactNode {
+/** Memoised, so that the rows do not wait for the filters to be drawn again. */
+export const AssetFilters = memo(function AssetFilters(): ReactNode {
+  const urlState = useUrlState(assetViewSchema);
   const { view, push, replace } = urlState;
 
   return (
@@ -53,4 +55,4 @@ export function AssetFilters({ urlState }: { urlState: UrlState<AssetView> }): R
       <MoreFilters urlState={urlState} />
     </Group>
   );
-}
+});

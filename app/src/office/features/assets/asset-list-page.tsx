@@ -43,7 +43,7 @@ export default function AssetListPage(): ReactNode {
       ) : (
         <Stack gap="md">
           {showsLights && <LightFilter urlState={urlState} counts={counts.data} />}
-          <AssetFilters urlState={urlState} />
+          <AssetFilters />
           <SelectableAssets
             // Live and deleted assets are never selected together.
             key={filter.deleted}

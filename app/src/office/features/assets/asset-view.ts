@@ -1,4 +1,4 @@
-import { assetSortSchema } from '@tracking/domain/schemas/asset';
+import { assetSortSchema } from '@tracking/domain/schemas/asset-sort';
 import { id, instant, requiredText } from '@tracking/domain/schemas/fields';
 import { statusSchema } from '@tracking/domain/schemas/tracking';
 import { z } from 'zod';

@@ -1,10 +1,7 @@
 import { Combobox, Group, Text } from '@mantine/core';
 import type { UseQueryResult } from '@tanstack/react-query';
-import {
-  LACKS_FILTER_OF,
-  type CountedField,
-  type ValueCounts,
-} from '@tracking/domain/schemas/value-counts';
+import { LACKS_FILTER_OF, type CountedField } from '@tracking/domain/counted-fields';
+import type { ValueCounts } from '@tracking/domain/schemas/value-counts';
 import { matchesSearch, searchTextOf } from '@tracking/domain/search';
 import { useState, type ReactNode } from 'react';
 import { failureOf } from '../../../common/api-failure.ts';
