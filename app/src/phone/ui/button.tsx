@@ -1,32 +1,18 @@
-import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { ActivityIndicator, Pressable, StyleSheet, View } from 'react-native';
-import { radius, space } from '../../common/tokens.ts';
-import { Text } from './text.tsx';
-import { cameraColors, TOUCH_TARGET, usePalette } from './theme.ts';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../common/tokens.ts';
+import { BaseButton, type BaseButtonProps } from './base-button.tsx';
+import { cameraColors, usePalette } from './theme.ts';
 
-interface ButtonProps {
-  label: string;
-  onPress: () => void;
+interface ButtonProps extends BaseButtonProps {
   /** `overlay` is for use on top of the camera's picture. */
   variant?: 'primary' | 'secondary' | 'plain' | 'destructive' | 'overlay';
-  icon?: LucideIcon;
   large?: boolean;
   /** Takes its share of a `ButtonRow`. */
   grows?: boolean;
-  /** Shows a spinner and ignores taps. */
-  busy?: boolean;
 }
 
-export function Button({
-  label,
-  onPress,
-  variant = 'primary',
-  icon: Icon,
-  large,
-  grows,
-  busy = false,
-}: ButtonProps): ReactNode {
+export function Button({ variant = 'primary', large, grows, ...button }: ButtonProps): ReactNode {
   const palette = usePalette();
   const { backgroundColor, color } = {
     primary: { backgroundColor: palette.accent, color: palette.onAccent },
@@ -37,26 +23,12 @@ export function Button({
   }[variant];
 
   return (
-    <Pressable
-      role="button"
-      aria-label={label}
-      aria-busy={busy}
-      disabled={busy}
-      onPress={() => onPress()}
-      style={({ pressed }) => [
-        styles.button,
-        { backgroundColor },
-        large && styles.large,
-        grows && styles.grows,
-        pressed && styles.pressed,
-      ]}
-    >
-      {busy && <ActivityIndicator color={color} />}
-      {Icon && !busy && <Icon color={color} size={20} />}
-      <Text variant="strong" color={color} style={styles.label}>
-        {label}
-      </Text>
-    </Pressable>
+    <BaseButton
+      {...button}
+      color={color}
+      textVariant="strong"
+      style={[styles.button, { backgroundColor }, large && styles.large, grows && styles.grows]}
+    />
   );
 }
 
@@ -66,21 +38,8 @@ export function ButtonRow({ children }: { children: ReactNode }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  button: {
-    minHeight: TOUCH_TARGET,
-    minWidth: TOUCH_TARGET,
-    maxWidth: '100%',
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: space.sm,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.sm,
-    borderRadius: radius.md,
-  },
+  button: { flexDirection: 'row', gap: space.sm, paddingHorizontal: space.lg },
   large: { minHeight: 56 },
   grows: { flexGrow: 1 },
-  pressed: { opacity: 0.7 },
-  label: { flexShrink: 1, textAlign: 'center' },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
 });

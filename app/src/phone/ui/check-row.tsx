@@ -1,10 +1,8 @@
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
-import { space } from '../../common/tokens.ts';
-import { Text } from './text.tsx';
-import { TOUCH_TARGET, usePalette } from './theme.ts';
+import { IconRow } from './icon-row.tsx';
+import { usePalette } from './theme.ts';
 
 interface CheckRowProps {
   title: string;
@@ -15,42 +13,16 @@ interface CheckRowProps {
 
 /** A list row that is one large check box. */
 export function CheckRow({ title, subtitle, isChecked, onToggle }: CheckRowProps): ReactNode {
-  const { surface, surfaceMuted, border, borderStrong, accent } = usePalette();
-  const Icon = isChecked ? SquareCheck : Square;
-
+  const { borderStrong, accent } = usePalette();
   return (
-    <Pressable
-      role="checkbox"
-      aria-label={`${title}, ${subtitle}`}
-      aria-checked={isChecked}
+    <IconRow
+      icon={isChecked ? SquareCheck : Square}
+      iconColor={isChecked ? accent : borderStrong}
+      title={title}
+      subtitle={subtitle}
+      spokenLabel={`${title}, ${subtitle}`}
+      isChecked={isChecked}
       onPress={onToggle}
-      style={({ pressed }) => [
-        styles.row,
-        { backgroundColor: pressed ? surfaceMuted : surface, borderColor: border },
-      ]}
-    >
-      <Icon color={isChecked ? accent : borderStrong} size={24} />
-      <View style={styles.words}>
-        <Text variant="strong" numberOfLines={2}>
-          {title}
-        </Text>
-        <Text variant="small" muted>
-          {subtitle}
-        </Text>
-      </View>
-    </Pressable>
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    minHeight: TOUCH_TARGET,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.sm,
-    borderBottomWidth: StyleSheet.hairlineWidth,
-  },
-  words: { flex: 1 },
-});
