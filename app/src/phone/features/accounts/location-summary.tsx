@@ -1,4 +1,3 @@
-import { wholeAddress } from '@tracking/domain/address';
 import { pointOf } from '@tracking/domain/distance';
 import { totalOfLights } from '@tracking/domain/light';
 import { describePinSource } from '@tracking/domain/pin-words';
@@ -16,7 +15,7 @@ import { RecordHeading } from '../../ui/record-heading.tsx';
 import { Section } from '../../ui/section.tsx';
 import { CloseLocationButton } from '../locations/close-location-button.tsx';
 import { SiteAvatar } from '../locations/site-avatar.tsx';
-import { titleAndLineOf } from '../locations/site-words.ts';
+import { addressUnder, titleAndLineOf } from '../locations/site-words.ts';
 import { RecordPhotos } from '../photos/record-photos.tsx';
 import { SiteTasks } from '../tasks/site-tasks.tsx';
 import { ContactFacts } from './contact-facts.tsx';
@@ -34,7 +33,7 @@ export function LocationSummary({ site }: { site: WithTotals<NamedLocation> }): 
         <RecordHeading
           picture={<SiteAvatar site={site} size="card" />}
           title={title}
-          lines={[which, wholeAddress(site), active ? null : 'Inactive']}
+          lines={[which, addressUnder(site.name, site), active ? null : 'Inactive']}
         />
         <SiteTasks locationId={id} />
         <Notes notes={site.notes} />

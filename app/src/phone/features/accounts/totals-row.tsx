@@ -1,4 +1,4 @@
-import { wholeAddress, type AddressParts } from '@tracking/domain/address';
+import type { AddressParts } from '@tracking/domain/address';
 import { useRouter, type Href } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -6,6 +6,7 @@ import { space } from '../../../common/tokens.ts';
 import type { AssetTotals } from '../../store/cache/browse-accounts.ts';
 import { ListRow } from '../../ui/list-row.tsx';
 import { Text } from '../../ui/text.tsx';
+import { addressUnder } from '../locations/site-words.ts';
 import { LightCounts } from './light-counts.tsx';
 import { useValueWords } from './use-value-words.ts';
 
@@ -25,7 +26,7 @@ export function TotalsRow({ record, picture, isStorage, href }: TotalsRowProps):
   return (
     <ListRow
       title={record.name}
-      subtitle={wholeAddress(record)}
+      subtitle={addressUnder(record.name, record)}
       detail={record.active ? null : 'Inactive'}
       picture={picture}
       onPress={() => router.navigate(href)}

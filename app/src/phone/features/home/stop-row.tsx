@@ -1,4 +1,3 @@
-import { wholeAddress } from '@tracking/domain/address';
 import type { Point } from '@tracking/domain/distance';
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -7,6 +6,7 @@ import type { DueLocation } from '../../store/cache/read-due-list.ts';
 import { BadgeRow } from '../../ui/badge.tsx';
 import { Text } from '../../ui/text.tsx';
 import { SiteRow } from '../locations/site-row.tsx';
+import { addressUnder, whichSite } from '../locations/site-words.ts';
 import { CountBadges } from './count-badges.tsx';
 
 interface StopRowProps {
@@ -21,7 +21,7 @@ export function StopRow({ stop, from }: StopRowProps): ReactNode {
       <BadgeRow>
         <CountBadges counts={stop.counts} />
         <Text variant="small" muted numberOfLines={1} style={styles.address}>
-          {wholeAddress(stop)}
+          {addressUnder(whichSite(stop), stop)}
         </Text>
       </BadgeRow>
     </SiteRow>

@@ -1,11 +1,10 @@
-import { wholeAddress } from '@tracking/domain/address';
 import { formatDistance, metersBetween, pointOf, type Point } from '@tracking/domain/distance';
 import type { NamedLocation } from '@tracking/domain/schemas/location';
 import type { ReactNode } from 'react';
 import { useDistanceUnit } from '../../hooks/use-session.ts';
 import { ListRow } from '../../ui/list-row.tsx';
 import { SiteAvatar } from './site-avatar.tsx';
-import { titleAndLineOf } from './site-words.ts';
+import { addressUnder, titleAndLineOf } from './site-words.ts';
 
 interface LocationRowProps {
   location: NamedLocation;
@@ -17,7 +16,7 @@ export function LocationRow({ location, from, onPress }: LocationRowProps): Reac
   const distanceUnit = useDistanceUnit();
   const pin = pointOf(location);
   const [title, which] = titleAndLineOf(location);
-  const lines = [which, wholeAddress(location)];
+  const lines = [which, addressUnder(location.name, location)];
   return (
     <ListRow
       dense

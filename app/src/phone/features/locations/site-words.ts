@@ -1,3 +1,4 @@
+import { wholeAddress, type AddressParts } from '@tracking/domain/address';
 import {
   formatDistance,
   metersBetween,
@@ -34,6 +35,13 @@ export function titleAndLineOf({ accountName, name }: NamedLocation): [string, s
 /** The heading and the site in one line. */
 export function shortSiteName(site: Site): string {
   return site.isOnlySite ? siteHeading(site) : fullPlaceName(site.accountName, site.name);
+}
+
+/** An address without what the name above it says already. An import names a site by its street. */
+export function addressUnder(name: string | null, place: AddressParts): string | null {
+  const whole = wholeAddress(place);
+  if (name === whole) return null;
+  return name === place.address ? wholeAddress({ ...place, address: null }) : whole;
 }
 
 export function distanceTo(site: Site, from: Point | null, unit: DistanceUnit): string | null {

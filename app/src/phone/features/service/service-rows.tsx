@@ -1,4 +1,3 @@
-import { wholeAddress } from '@tracking/domain/address';
 import { formatDistance, metersBetween, pointOf, type Point } from '@tracking/domain/distance';
 import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
 import type { NamedLocation } from '@tracking/domain/schemas/location';
@@ -15,7 +14,7 @@ import { ListRow } from '../../ui/list-row.tsx';
 import { Text } from '../../ui/text.tsx';
 import { TOUCH_TARGET, usePalette } from '../../ui/theme.ts';
 import { NonWorkingBadge } from '../assets/non-working-badge.tsx';
-import { placeName } from '../locations/site-words.ts';
+import { addressUnder, placeName } from '../locations/site-words.ts';
 import { AssetPicture } from '../photos/asset-picture.tsx';
 import { DueBadge } from './due-badge.tsx';
 import { describeReport } from './fault-words.ts';
@@ -33,7 +32,7 @@ export function SiteHeading({ site, from }: SiteHeadingProps): ReactNode {
   const palette = usePalette();
   const pin = pointOf(site);
   const distance = from && pin && formatDistance(metersBetween(from, pin), distanceUnit);
-  const whereabouts = [distance, wholeAddress(site)].filter(Boolean).join(' · ');
+  const whereabouts = [distance, addressUnder(site.name, site)].filter(Boolean).join(' · ');
 
   return (
     <Pressable

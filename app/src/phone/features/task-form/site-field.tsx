@@ -1,4 +1,3 @@
-import { wholeAddress } from '@tracking/domain/address';
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useLocalQuery } from '../../hooks/use-local-query.ts';
@@ -8,7 +7,7 @@ import { ListRow } from '../../ui/list-row.tsx';
 import { PickerField } from '../../ui/picker-field.tsx';
 import { SearchSheet } from '../forms/search-sheet.tsx';
 import { LocationPicker } from '../locations/location-picker.tsx';
-import { shortSiteName } from '../locations/site-words.ts';
+import { addressUnder, shortSiteName } from '../locations/site-words.ts';
 import type { TaskControl } from './task-form-rules.ts';
 
 const LABEL = 'Where';
@@ -59,7 +58,7 @@ export function SiteField({ control, accountId }: SiteFieldProps): ReactNode {
             location.active ? (
               <ListRow
                 title={location.name}
-                subtitle={wholeAddress(location)}
+                subtitle={addressUnder(location.name, location)}
                 onPress={() => choose(location)}
               />
             ) : null

@@ -1,4 +1,3 @@
-import { wholeAddress } from '@tracking/domain/address';
 import type { Task, TaskKind } from '@tracking/domain/schemas/task';
 import { describeTask } from '@tracking/domain/task-words';
 import { mayDoTask } from '@tracking/domain/tasks';
@@ -16,7 +15,7 @@ import { Notice } from '../../ui/notice.tsx';
 import { Section, SectionHeading } from '../../ui/section.tsx';
 import { Text } from '../../ui/text.tsx';
 import { ContactFacts } from '../accounts/contact-facts.tsx';
-import { shortSiteName } from '../locations/site-words.ts';
+import { addressUnder, shortSiteName, whichSite } from '../locations/site-words.ts';
 import { TaskBadges } from './task-badges.tsx';
 
 const HOW_TO: Record<TaskKind, string> = {
@@ -29,7 +28,8 @@ const HOW_TO: Record<TaskKind, string> = {
 export function TaskSummary({ detail }: { detail: TaskDetail }): ReactNode {
   const router = useRouter();
   const { task, site, contact } = detail;
-  const where = [shortSiteName(site), wholeAddress(site)].filter((line) => line !== null);
+  const address = addressUnder(whichSite(site), site);
+  const where = [shortSiteName(site), address].filter((line) => line !== null);
   const hasAccessFacts = Boolean(site.notes ?? contact.contactName ?? contact.phone);
 
   return (
