@@ -176,7 +176,7 @@ test('when the image fails, the list stands alone', async () => {
   await fireEvent(await screen.findByLabelText(MAP), 'error');
 
   expect(screen.queryByLabelText(MAP)).not.toBeOnTheScreen();
-  expect(screen.getByText('Scanned 0 m away')).toBeVisible();
+  expect(screen.getByText('Scanned')).toBeVisible();
 });
 
 test('with no token, the list stands alone', async () => {
@@ -184,6 +184,6 @@ test('with no token, the list stands alone', async () => {
 
   await openBrewer(phone);
 
-  expect(await screen.findByText('Scanned 0 m away')).toBeVisible();
+  expect(await screen.findByText('Scanned')).toBeVisible();
   expect(screen.queryByLabelText(MAP)).not.toBeOnTheScreen();
 });

@@ -154,8 +154,8 @@ function describeEntry(entry: HistoryEntry, unit: DistanceUnit): string {
 function describeSighting(entry: HistoryEntry, unit: DistanceUnit): string {
   const { distanceM } = entry;
   if (pointOf(entry) === null) return 'Scanned, no position';
-  // A new tag's distance is 0 by definition, so it is not shown.
-  if (distanceM === null || entry.placedAsset) return 'Scanned';
+  // The distance of a new tag, or of a machine in a van, is 0 by definition.
+  if (distanceM === null || distanceM === 0 || entry.placedAsset) return 'Scanned';
   return `Scanned ${formatDistance(distanceM, unit)} away`;
 }
 

@@ -47,7 +47,9 @@ export function AssetFacts({ match, position }: { match: Match; position: Positi
       {isDue && <DueBadge />}
       <View style={styles.facts}>
         <Fact name="Assigned to" value={site} />
-        <Fact name="Distance" value={describeDistance(position.fix, location, distanceUnit)} />
+        {!location.isVehicle && (
+          <Fact name="Distance" value={describeDistance(position.fix, location, distanceUnit)} />
+        )}
         <Fact
           name="Last seen"
           value={

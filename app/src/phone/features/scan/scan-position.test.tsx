@@ -102,3 +102,15 @@ test('Confirm keeps a mocked position, with its mark', async () => {
 
   expect(await admin.allScans()).toMatchObject([{ ...PIN, mocked: true }]);
 });
+
+test('a machine in a van has no distance, since a van has no pin', async () => {
+  const { admin, phone } = await scanning();
+  const van = await admin.addLocation({ name: 'Van 2', isVehicle: true, ...NO_PIN });
+  await admin.addAsset(van, { code: 'UR-001' });
+  await phone.refresh();
+
+  await phone.showCode('UR-001');
+
+  await screen.findByLabelText('Assigned to: Storage · Van 2');
+  expect(screen.queryByLabelText(/^Distance/)).toBeNull();
+});
