@@ -34,7 +34,7 @@ export function VisitScanning({
 }: VisitScanningProps): ReactNode {
   const checklist = useChecklist(visit);
   const { notes } = visit.location;
-  const isArriving = checklist.data?.found.length === 0;
+  const isArriving = checklist.data?.found.length === 0 && checklist.data.pickedUp.length === 0;
 
   return (
     <ContinuousScanner

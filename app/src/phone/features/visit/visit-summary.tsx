@@ -1,13 +1,10 @@
-import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../../common/tokens.ts';
 import type { NotFoundNotes } from '../../store/visit/end-visit.ts';
 import type { Visit } from '../../store/visit/open-visit.ts';
-import type { Checklist } from '../../store/visit/read-checklist.ts';
-import { Badge, BadgeRow } from '../../ui/badge.tsx';
+import { wasEmptied } from '../../store/visit/read-checklist.ts';
 import { Button, ButtonRow } from '../../ui/button.tsx';
-import { STATUS_ICONS } from '../../ui/light.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { Text } from '../../ui/text.tsx';
 import { CloseLocationButton } from '../locations/close-location-button.tsx';
@@ -22,6 +19,7 @@ import { SignForEverything, type SignForEverythingProps } from './sign-for-every
 import { useChecklist } from './use-checklist.ts';
 import type { VisitRow } from './visit-card.tsx';
 import { noReportQuestion, reportQuestion } from './visit-questions.ts';
+import { VisitTallies } from './visit-tallies.tsx';
 
 const SECTIONS: Section[] = [
   { part: 'notFound', title: 'Not found' },
@@ -121,7 +119,7 @@ export function VisitSummary({
           </>
         )}
       >
-        {checklist.data && <Tallies {...checklist.data} />}
+        {checklist.data && <VisitTallies checklist={checklist.data} />}
         <SignatureOffer site={visit.location} since={visit.startedAt} />
         {checklist.data && <MoveUnexpected visit={visit} checklist={checklist.data} />}
         {/* The notes may say where else to look. */}
@@ -152,46 +150,17 @@ export function VisitSummary({
 /** What is seldom done at a customer's site goes under the rows. */
 function RareActions(props: SignForEverythingProps): ReactNode {
   const { visit, checklist } = props;
-  const { found, notFound, unexpected, pickedUp } = checklist;
   if (visit.location.accountId === null) return null;
-
-  const wasEmptied =
-    pickedUp.length > 0 && found.length + notFound.length + unexpected.length === 0;
 
   return (
     <>
       <SignForEverything {...props} />
-      {wasEmptied && <CloseLocationButton locationId={visit.locationId} />}
+      {wasEmptied(checklist) && <CloseLocationButton locationId={visit.locationId} />}
     </>
   );
 }
 
-function Tallies({ found, notFound, unexpected }: Checklist): ReactNode {
-  return (
-    <View style={styles.tallies}>
-      <BadgeRow>
-        <Badge
-          tone="green"
-          icon={STATUS_ICONS.green}
-          label={`${found.length.toLocaleString()} found`}
-        />
-        <Badge
-          tone={notFound.length > 0 ? 'red' : 'neutral'}
-          icon={STATUS_ICONS.red}
-          label={`${notFound.length.toLocaleString()} not found`}
-        />
-        <Badge
-          tone="neutral"
-          icon={CircleQuestionMark}
-          label={`${unexpected.length.toLocaleString()} unexpected`}
-        />
-      </BadgeRow>
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
-  tallies: { marginTop: space.sm },
   prompt: { flexDirection: 'row', alignItems: 'center', marginRight: -space.sm },
   promptWords: { flex: 1 },
 });

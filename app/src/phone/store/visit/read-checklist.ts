@@ -59,6 +59,11 @@ export async function readChecklist(session: Session, visit: SavedVisit): Promis
   };
 }
 
+/** Whether the member has picked up all that was here. */
+export function wasEmptied({ found, notFound, unexpected, pickedUp }: Checklist): boolean {
+  return pickedUp.length > 0 && found.length + notFound.length + unexpected.length === 0;
+}
+
 /** The scans of an earlier visit do not count, so that a site can be counted again. */
 async function listScannedJustBefore(
   { device, owner }: Session,
