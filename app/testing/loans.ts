@@ -5,7 +5,7 @@ import type { ListedReceipt, Receipt } from '@tracking/domain/schemas/receipt';
 import { companyWithOneAsset, type CompanyWithOneAsset } from '../../server/testing/companies.ts';
 import type { Person } from '../../server/testing/person.ts';
 
-interface CompanyWithVan extends CompanyWithOneAsset {
+export interface CompanyWithVan extends CompanyWithOneAsset {
   driver: Person;
   grinder: AssetWithStatus;
   van: Location;

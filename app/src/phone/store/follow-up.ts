@@ -12,6 +12,7 @@ import {
   type Decision,
   type PlannedScan,
   type RecordedScan,
+  type ScanDraft,
 } from './record-scan.ts';
 import type { Session } from './session.ts';
 import { listTasksAt } from './tasks/read-tasks.ts';
@@ -52,7 +53,9 @@ export async function planFollowUp(
   }
 
   const { rawCode, typed, visitedLocationId } = scan;
-  const draft = { assetId: asset.id, rawCode, typed, visitedLocationId, ...decision };
+  const draft: ScanDraft = { assetId: asset.id, rawCode, typed, visitedLocationId, ...decision };
+  // A receipt's words depend on where the machine came from.
+  if (decision.kind === 'move') draft.shownLocationId = asset.locationId;
   const mayImprove = sendStatus === 'locating';
   const time = await notBeforeTasks(session, decision, asset, scannedAt);
   return { draft, scannedAt: time, fix: fixOf(scan), mayImprove };

@@ -1,28 +1,22 @@
 import type { CapturedScan } from '@tracking/domain/captured-scan';
-import { assetMatcher } from '@tracking/domain/scan-attribution';
 import type { Asset } from '@tracking/domain/schemas/asset';
 import type { NewReceipt, NewReceiptLine, ReceiptAction } from '@tracking/domain/schemas/receipt';
 import type { Instant } from '@tracking/domain/time';
 import { sql } from '../../device/sql.ts';
-import { listScannedAssets, selectAssetsWithStatus } from '../cache/read-assets.ts';
+import { selectAssetsWithStatus } from '../cache/read-assets.ts';
+import { findLocation } from '../cache/read-locations.ts';
 import { readSurvivors } from '../cache/removed-records.ts';
-import { ownedBy } from '../outbox/owner.ts';
 import { listReceiptsSince } from '../outbox/receipts.ts';
-import { selectScans } from '../outbox/scans.ts';
 import { findSwapOfScan } from '../outbox/swaps.ts';
 import type { Session } from '../session.ts';
+import { listTasksAt } from '../tasks/read-tasks.ts';
+import { listCrossings } from './list-crossings.ts';
 
 export interface Handovers {
-  /** What the member has delivered or picked up, and nobody has signed for. Oldest first. */
+  /** What the member has moved to or from the site, and nobody has signed for. Oldest first. */
   unsigned: NewReceiptLine[];
   /** Oldest first. */
   receipts: NewReceipt[];
-}
-
-interface Crossing {
-  asset: Asset;
-  wasThere: boolean;
-  isThere: boolean;
 }
 
 /**
@@ -37,15 +31,35 @@ export async function readHandovers(
   const receipts = await listReceiptsAt(session, siteId, since);
   const signedLines = receipts.flatMap(({ lines }) => lines);
   const lastSigned = new Map(signedLines.map(({ assetId, action }) => [assetId, action]));
+  const taskWork = (await listTasksAt(session, siteId)).flatMap(({ work }) => work);
+  const askedForMoveIds = new Set(taskWork.map(({ id }) => id));
 
   const unsigned: NewReceiptLine[] = [];
-  for (const { asset, wasThere, isThere } of await listCrossings(session, siteId, since)) {
+  for (const crossing of await listCrossings(session, siteId, since)) {
+    const { asset, wasThere, isThere, lastMove } = crossing;
+    const wasAskedFor = askedForMoveIds.has(lastMove.id);
     const signed = lastSigned.get(asset.id);
-    const isThereOnPaper = signed === undefined ? wasThere : signed !== 'pickedUp';
-    if (isThere !== isThereOnPaper)
-      unsigned.push(lineOf(asset, isThere ? 'delivered' : 'pickedUp'));
+    // A machine that a task had taken away was there, even if its record had to be corrected first.
+    const wasThereAtFirst = wasThere || (wasAskedFor && !isThere);
+    const isThereOnPaper = signed === undefined ? wasThereAtFirst : signed !== 'pickedUp';
+    if (isThere === isThereOnPaper) continue;
+
+    if (isThere) {
+      // Any other move may only correct a record. "On site" is true either way.
+      const isDelivery = wasAskedFor || (await wasCarriedIn(session, lastMove));
+      unsigned.push(lineOf(asset, isDelivery ? 'delivered' : 'held'));
+    } else {
+      unsigned.push(lineOf(asset, 'pickedUp'));
+    }
   }
   return { unsigned, receipts };
+}
+
+/** Whether the move took its machine out of a van, or put it in as a swap's replacement. */
+async function wasCarriedIn(session: Session, move: CapturedScan): Promise<boolean> {
+  const origin = move.shownLocationId ? await findLocation(session, move.shownLocationId) : null;
+  if (origin?.isVehicle) return true;
+  return (await findSwapOfScan(session.device.outboxDb, move.id)) !== null;
 }
 
 /** A line for each machine that is assigned to the site and not reported missing, by name. */
@@ -71,39 +85,4 @@ async function listReceiptsAt(
   const receipts = await listReceiptsSince(device.outboxDb, owner, since);
   const survivors = await readSurvivors(device.cacheDb);
   return receipts.filter(({ locationId }) => (survivors.get(locationId) ?? locationId) === siteId);
-}
-
-/** Each asset that was moved to or from the site, with where it was first and where it is last. */
-async function listCrossings(
-  session: Session,
-  siteId: string,
-  since: Instant,
-): Promise<Crossing[]> {
-  const stored = await selectScans(
-    session.device.outboxDb,
-    sql`${ownedBy(session.owner)} and made_at >= ${since}
-        and send_status <> 'rejected' and payload ->> 'kind' = 'move'`,
-  );
-  const moves = stored.map(({ scan }) => scan);
-  const assetOf = assetMatcher(await listScannedAssets(session, moves));
-  const crossings = new Map<string, Crossing>();
-
-  for (const move of moves) {
-    const asset = assetOf(move);
-    if (asset === null) continue;
-    const earlier = crossings.get(asset.id);
-    const isThere = move.movedToLocationId === siteId;
-    if (earlier || isThere || (await originOf(session, move)) === siteId) {
-      crossings.set(asset.id, { asset, wasThere: earlier?.wasThere ?? !isThere, isThere });
-    }
-  }
-  return [...crossings.values()];
-}
-
-/** Where a move took its asset from, as far as the move itself or its swap can tell. */
-async function originOf({ device }: Session, move: CapturedScan): Promise<string | null> {
-  const named = move.visitedLocationId ?? move.shownLocationId;
-  if (named) return named;
-  const swap = await findSwapOfScan(device.outboxDb, move.id);
-  return swap?.takenOut.id === move.id ? swap.putIn.movedToLocationId : null;
 }

@@ -1,16 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import { MAX_RECEIPT_LINES, MAX_RECEIPTS_PER_BATCH } from '@tracking/domain/schemas/receipt';
 import { receiptFor } from '../../../../../server/testing/receipts.ts';
+import { addTask } from '../../../../../server/testing/tasks.ts';
 import { answering } from '../../../../testing/faults.ts';
 import { handsetOf } from '../../../../testing/handset.ts';
-import { allReceipts, companyWithVan } from '../../../../testing/loans.ts';
+import { allReceipts, companyWithVan, type CompanyWithVan } from '../../../../testing/loans.ts';
 import { readOutbox } from '../outbox-entries.ts';
 import { recordSwap } from '../record-swap.ts';
 import { readHandovers } from './read-handovers.ts';
 import { recordReceipt } from './record-receipt.ts';
 
-async function atTheSite() {
-  const company = await companyWithVan();
+async function atTheSite(prepared?: CompanyWithVan) {
+  const company = prepared ?? (await companyWithVan());
   const { driver, location } = company;
   const phone = await handsetOf(driver);
   await phone.goOffline();
@@ -20,7 +21,8 @@ async function atTheSite() {
     ...company,
     phone,
     move: async (asset: { id: string; code: string }, to: { id: string }) => {
-      const move = { movedToLocationId: to.id, visitedLocationId: location.id };
+      const shownLocationId = (await phone.read(asset))?.locationId;
+      const move = { movedToLocationId: to.id, visitedLocationId: location.id, shownLocationId };
       await phone.scan(asset, { kind: 'move', ...move });
     },
     unsigned: async () => {
@@ -74,6 +76,39 @@ describe('what is left to sign for', () => {
     await move(urn, van);
 
     expect(await unsigned()).toEqual(['UR-001 pickedUp']);
+  });
+});
+
+describe('a machine that is recorded at the depot and moved to the site', () => {
+  async function withKettleAtDepot(taskKind?: 'deliver' | 'pickUp') {
+    const company = await companyWithVan();
+    const { admin, location } = company;
+    const depot = await admin.addLocation({ name: 'Depot' });
+    const kettle = await admin.addAsset(depot, { code: 'KE-001' });
+    if (taskKind) await addTask(admin, location, { kind: taskKind, count: 1 });
+    const site = await atTheSite(company);
+    await site.move(kettle, location);
+    return { ...site, kettle };
+  }
+
+  test('is signed for as on site, since the move may only correct its record', async () => {
+    const { unsigned } = await withKettleAtDepot();
+
+    expect(await unsigned()).toEqual(['KE-001 held']);
+  });
+
+  test('is delivered if a task asked for it', async () => {
+    const { unsigned } = await withKettleAtDepot('deliver');
+
+    expect(await unsigned()).toEqual(['KE-001 delivered']);
+  });
+
+  test('is picked up if it is then taken away for a task', async () => {
+    const { kettle, van, move, unsigned } = await withKettleAtDepot('pickUp');
+
+    await move(kettle, van);
+
+    expect(await unsigned()).toEqual(['KE-001 pickedUp']);
   });
 });
 

@@ -1,6 +1,6 @@
 import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
 import type { Task } from '@tracking/domain/schemas/task';
-import { readHandovers } from '../receipts/read-handovers.ts';
+import { listCrossings } from '../receipts/list-crossings.ts';
 import { isMatched, readOutcomes, type MatchedOutcome } from '../scan-outcomes.ts';
 import type { Session } from '../session.ts';
 import { listTasksAt } from '../tasks/read-tasks.ts';
@@ -27,16 +27,15 @@ export async function readPickable(session: Session, visit: SavedVisit): Promise
   return { scanned, suggestedIds: suggested.map(({ id }) => id) };
 }
 
-/** Leaves out what was delivered on this visit, and company stock, which is probably about to be. */
+/** Leaves out what was moved here on this visit, and company stock, which is probably about to be. */
 async function withoutDeliveries(
   session: Session,
   { locationId, startedAt }: SavedVisit,
   assets: AssetWithStatus[],
 ): Promise<AssetWithStatus[]> {
-  const { unsigned, receipts } = await readHandovers(session, locationId, startedAt);
-  const handovers = [...unsigned, ...receipts.flatMap(({ lines }) => lines)];
-  const delivered = handovers.filter(({ action }) => action === 'delivered');
-  const deliveredIds = new Set(delivered.map(({ assetId }) => assetId));
+  const crossings = await listCrossings(session, locationId, startedAt);
+  const arrivals = crossings.filter(({ wasThere, isThere }) => isThere && !wasThere);
+  const deliveredIds = new Set(arrivals.map(({ asset }) => asset.id));
 
   return assets.filter((asset) => {
     const isStock = asset.accountId === null && asset.locationId !== locationId;
