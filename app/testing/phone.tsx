@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
 import { join } from 'node:path';
 import type { Person } from '../../server/testing/person.ts';
+import { DOUBLE_TAP_MS } from '../src/phone/hooks/use-double-tap-guard.ts';
 import { PhoneApp } from '../src/phone/phone-app.tsx';
 import { Handset } from './handset.ts';
 import { showToCamera } from './stand-ins/camera.ts';
@@ -30,6 +31,11 @@ export class Phone extends Handset {
   async tap(name: string | RegExp): Promise<void> {
     await fireEvent.press(await screen.findByRole('button', { name }));
     await this.catchUp();
+  }
+
+  /** Waits long enough that the next tap is not taken for the second of a double tap. */
+  async pause(): Promise<void> {
+    await this.passTime(DOUBLE_TAP_MS);
   }
 
   /** iOS calls a tab a button, and adds its position to its name. */

@@ -1,3 +1,4 @@
+import type { Instant } from '@tracking/domain/time';
 import { sql } from '../device/sql.ts';
 import { ownedBy } from './outbox/owner.ts';
 import type { Session } from './session.ts';
@@ -10,11 +11,20 @@ export interface HomeView {
   route: RouteChoice;
 }
 
+export interface LastVisit {
+  locationId: string;
+  /** What changed hands from this time on can be signed for. */
+  handoversSince: Instant;
+  endedAt: Instant;
+}
+
 /** What a member has chosen on this phone. It is in the outbox's file, so it outlives a sign-out. */
 interface Choices {
   homeView: HomeView;
   /** The van or storage location that the member takes machines to. */
   vanId: string;
+  /** The visit that was finished last. Null once its offer of a signature is dismissed. */
+  lastVisit: LastVisit | null;
 }
 
 export async function readChoice<Name extends keyof Choices>(

@@ -17,6 +17,7 @@ import { CloseLocationButton } from '../locations/close-location-button.tsx';
 import { SiteAvatar } from '../locations/site-avatar.tsx';
 import { addressUnder, titleAndLineOf } from '../locations/site-words.ts';
 import { RecordPhotos } from '../photos/record-photos.tsx';
+import { LastVisitSignature } from '../receipts/last-visit-signature.tsx';
 import { SiteTasks } from '../tasks/site-tasks.tsx';
 import { ContactFacts } from './contact-facts.tsx';
 import { ValueFigure } from './value-figure.tsx';
@@ -35,6 +36,7 @@ export function LocationSummary({ site }: { site: WithTotals<NamedLocation> }): 
           title={title}
           lines={[which, addressUnder(site.name, site), active ? null : 'Inactive']}
         />
+        <LastVisitSignature onlyAt={id} />
         <SiteTasks locationId={id} />
         <Notes notes={site.notes} />
         <ContactFacts contact={site} />

@@ -14,6 +14,7 @@ import { readHome, type Home } from '../../store/home/read-home.ts';
 import { Button, ButtonRow } from '../../ui/button.tsx';
 import { QueryFallback } from '../../ui/query-fallback.tsx';
 import { Screen } from '../../ui/screen.tsx';
+import { LastVisitSignature } from '../receipts/last-visit-signature.tsx';
 import { SyncNotices } from '../sync/sync-notices.tsx';
 import { UnknownTagsNotice } from '../tagging/unknown-tags-notice.tsx';
 import { VisitOffer } from '../visit/visit-offer.tsx';
@@ -69,6 +70,7 @@ export function HomeScreen(): ReactNode {
               <HomeHeading />
               <SyncNotices />
               <UnknownTagsNotice />
+              <LastVisitSignature />
               <VisitOffer here={here} near={near} />
             </View>
             {home && (

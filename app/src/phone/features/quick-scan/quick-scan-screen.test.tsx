@@ -172,6 +172,7 @@ describe('after one scan in place, one 1 km away and one unknown tag', () => {
     const phone = await mixedScans();
 
     await phone.tap('Done');
+    await phone.pause();
     await phone.tap('Back to Home');
 
     expect(await screen.findByRole('button', { name: '1 green' })).toBeVisible();

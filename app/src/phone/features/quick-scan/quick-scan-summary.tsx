@@ -1,6 +1,7 @@
 import { countOf } from '@tracking/domain/text';
 import Truck from 'lucide-react-native/icons/truck';
 import { useState, type ReactNode } from 'react';
+import { useDoubleTapGuard } from '../../hooks/use-double-tap-guard.ts';
 import { useCan } from '../../hooks/use-session.ts';
 import { isMatched } from '../../store/scan-outcomes.ts';
 import { Badge, BadgeRow } from '../../ui/badge.tsx';
@@ -22,6 +23,7 @@ interface QuickScanSummaryProps {
 export function QuickScanSummary({ scanIds, onClose }: QuickScanSummaryProps): ReactNode {
   const outcomes = useLatestOutcomes(scanIds);
   const canMove = useCan('moveAssets');
+  const isDoubleTap = useDoubleTapGuard();
   const [isPickingUp, setIsPickingUp] = useState(false);
   const matched = outcomes.data?.filter(isMatched) ?? [];
   const total = outcomes.data?.length ?? 0;
@@ -29,6 +31,11 @@ export function QuickScanSummary({ scanIds, onClose }: QuickScanSummaryProps): R
     const count = outcomes.data?.filter((outcome) => outcome.verdict === verdict).length ?? 0;
     return count === 0 ? [] : { ...look, label: `${look.label}: ${count}` };
   });
+
+  function close(): void {
+    // The button is where Done was a moment ago.
+    if (!isDoubleTap()) onClose();
+  }
 
   const footer = (
     <ButtonRow>
@@ -41,7 +48,7 @@ export function QuickScanSummary({ scanIds, onClose }: QuickScanSummaryProps): R
           onPress={() => setIsPickingUp(true)}
         />
       )}
-      <Button label="Back to Home" large grows onPress={onClose} />
+      <Button label="Back to Home" large grows onPress={close} />
     </ButtonRow>
   );
 

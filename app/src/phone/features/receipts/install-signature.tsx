@@ -2,10 +2,8 @@ import type { CapturedScan } from '@tracking/domain/captured-scan';
 import type { ReactNode } from 'react';
 import { useLocalQuery } from '../../hooks/use-local-query.ts';
 import { findLocation } from '../../store/cache/read-locations.ts';
+import { SAME_STOP_MS } from '../../store/receipts/read-handovers.ts';
 import { SignatureOffer } from './signature-offer.tsx';
-
-// Machines that are installed one after another go on one receipt.
-const SAME_STOP_MS = 60 * 60_000;
 
 /** Offers a receipt after a move or a swap that was made from the scan card, with no visit. */
 export function InstallSignature({ move }: { move: CapturedScan }): ReactNode {

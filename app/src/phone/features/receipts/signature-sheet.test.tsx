@@ -117,6 +117,7 @@ test('a delivery is still offered for signing after a restart, and skipping it c
   await phone.tap('Continue visit');
   await phone.tap('Done');
   await screen.findByText('1 delivered');
+  await phone.pause();
 
   await phone.tap('Finish visit');
 

@@ -20,11 +20,14 @@ export function SignForEverything({
   missingIds,
 }: SignForEverythingProps): ReactNode {
   const [isSigning, setIsSigning] = useState(false);
-  const { locationId, startedAt } = visit;
-  const { data } = useLocalQuery(['everythingHere', locationId, startedAt], async (session) => ({
-    held: await listHeldLines(session, locationId),
-    handovers: await readHandovers(session, locationId, startedAt),
-  }));
+  const { locationId, handoversSince } = visit;
+  const { data } = useLocalQuery(
+    ['everythingHere', locationId, handoversSince],
+    async (session) => ({
+      held: await listHeldLines(session, locationId),
+      handovers: await readHandovers(session, locationId, handoversSince),
+    }),
+  );
   if (data === undefined) return null;
 
   const { unsigned } = data.handovers;

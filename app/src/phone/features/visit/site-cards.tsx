@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, space } from '../../../common/tokens.ts';
 import type { Site } from '../../store/cache/read-sites.ts';
-import { Button } from '../../ui/button.tsx';
 import { IconButton } from '../../ui/icon-button.tsx';
 import { Text } from '../../ui/text.tsx';
 import { usePalette } from '../../ui/theme.ts';
@@ -18,19 +17,11 @@ const MOST_SHOWN = 2;
 interface SiteCardProps {
   caption: string;
   site: Site;
-  action: string;
-  onVisit: (site: Site) => void;
-  /** Offers to pick another location. */
-  onElsewhere?: () => void;
+  /** Its buttons. */
+  children: ReactNode;
 }
 
-export function SiteCard({
-  caption,
-  site,
-  action,
-  onVisit,
-  onElsewhere,
-}: SiteCardProps): ReactNode {
+export function SiteCard({ caption, site, children }: SiteCardProps): ReactNode {
   const which = whichSite(site);
   const room = useRoomForWords(108);
   return (
@@ -45,10 +36,7 @@ export function SiteCard({
           </Text>
           {which !== null && <Text variant="small">{which}</Text>}
         </View>
-        <View style={styles.actions}>
-          <Button label={action} grows onPress={() => onVisit(site)} />
-          {onElsewhere && <IconButton icon={Search} label="Elsewhere" onPress={onElsewhere} />}
-        </View>
+        <View style={styles.actions}>{children}</View>
       </View>
     </Frame>
   );

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import type { Question } from '../../device/device.ts';
 import { useSession } from '../../hooks/use-session.ts';
 import { endVisit, type NotFoundNotes } from '../../store/visit/end-visit.ts';
+import { rememberLastVisit } from '../../store/visit/last-visit.ts';
 import type { Visit } from '../../store/visit/open-visit.ts';
 import { Notice } from '../../ui/notice.tsx';
 
@@ -24,6 +25,7 @@ export function useEndVisit(visit: Visit, onEnded?: () => void): EndVisit {
   const { mutate, isPending, isError } = useMutation({
     async mutationFn({ ask, missingIds, notes }: Ending) {
       if (ask && !(await session.device.confirm(ask))) return;
+      if (!visit.hasExpired) await rememberLastVisit(session, visit);
       await endVisit(session, visit, missingIds, notes);
       onEnded?.();
     },

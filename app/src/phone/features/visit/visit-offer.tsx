@@ -1,6 +1,7 @@
 import type { Point } from '@tracking/domain/distance';
 import { useRouter } from 'expo-router';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactNode } from 'react';
 import { formatTimeAgo } from '../../../common/format-time.ts';
 import { useDevice } from '../../device/device-context.ts';
@@ -10,6 +11,7 @@ import { listSites, type Site } from '../../store/cache/read-sites.ts';
 import type { Session } from '../../store/session.ts';
 import { findOpenVisit, type Visit } from '../../store/visit/open-visit.ts';
 import { Button } from '../../ui/button.tsx';
+import { IconButton } from '../../ui/icon-button.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { LocationPicker } from '../locations/location-picker.tsx';
 import { NearbyCard, SiteCard } from './site-cards.tsx';
@@ -50,6 +52,8 @@ export function VisitOffer({ here, near }: VisitOfferProps): ReactNode {
     setIsPicking(true);
   }
 
+  const elsewhereButton = <IconButton icon={Search} label="Elsewhere" onPress={pick} />;
+
   return (
     <>
       {saved?.hasExpired && <ExpiredNotice visit={saved} />}
@@ -57,19 +61,16 @@ export function VisitOffer({ here, near }: VisitOfferProps): ReactNode {
         <SiteCard
           caption={`Visit started ${formatTimeAgo(open.startedAt, clock.now())}`}
           site={open.location}
-          action="Continue visit"
-          onVisit={visit}
-          onElsewhere={offered.length === 0 ? pick : undefined}
-        />
+        >
+          <Button label="Continue visit" grows onPress={() => visit(open.location)} />
+          {offered.length === 0 && elsewhereButton}
+        </SiteCard>
       )}
       {nearest && offered.length === 1 && (
-        <SiteCard
-          caption="You are near"
-          site={nearest}
-          action="Start visit"
-          onVisit={visit}
-          onElsewhere={pick}
-        />
+        <SiteCard caption="You are near" site={nearest}>
+          <Button label="Start visit" grows onPress={() => visit(nearest)} />
+          {elsewhereButton}
+        </SiteCard>
       )}
       {offered.length > 1 && (
         <NearbyCard sites={offered} from={near} onVisit={visit} onMore={pick} />

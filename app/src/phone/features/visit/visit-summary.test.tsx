@@ -56,11 +56,21 @@ describe('after Done, with nothing scanned', () => {
 
   test('nothing is reported by default', async () => {
     const { phone } = await atSummary();
+    await phone.pause();
 
     await phone.tap('Finish visit');
 
     expect(await screen.findByRole('button', { name: 'Start visit' })).toBeVisible();
     expect(phone.state.unsentCount).toBe(0);
+  });
+
+  test('a double tap on Done does not go on to finish the visit', async () => {
+    const { phone } = await atSummary();
+
+    await phone.tap('Finish visit');
+
+    expect(phone.questions).toEqual([]);
+    expect(screen.getByText('2 not found')).toBeVisible();
   });
 
   test('nothing is reported when the driver thinks better of it', async () => {

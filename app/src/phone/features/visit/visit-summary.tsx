@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../../common/tokens.ts';
+import { useDoubleTapGuard } from '../../hooks/use-double-tap-guard.ts';
 import type { NotFoundNotes } from '../../store/visit/end-visit.ts';
 import type { Visit } from '../../store/visit/open-visit.ts';
 import { wasEmptied } from '../../store/visit/read-checklist.ts';
@@ -48,6 +49,7 @@ export function VisitSummary({
 }: VisitSummaryProps): ReactNode {
   const checklist = useChecklist(visit);
   const { end, isEnding, hasFailed } = useEndVisit(visit, onEnded);
+  const isDoubleTap = useDoubleTapGuard();
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>(new Set());
   const notFound = checklist.data?.notFound ?? [];
   const selected = notFound.filter(({ id }) => selectedIds.has(id));
@@ -65,10 +67,13 @@ export function VisitSummary({
   }
 
   function finish(): void {
-    const report = { missingIds: selectedIds, notes };
-    if (selected.length > 0) end({ ask: reportQuestion(visit, selected), ...report });
-    else if (notFound.length > 0) end({ ask: noReportQuestion(notFound) });
-    else end({});
+    // The button is where Done was a moment ago.
+    if (isDoubleTap()) return;
+    end(notFound.length > 0 ? { ask: noReportQuestion(notFound) } : {});
+  }
+
+  function report(): void {
+    end({ ask: reportQuestion(visit, selected), missingIds: selectedIds, notes });
   }
 
   const footer = (
@@ -86,7 +91,7 @@ export function VisitSummary({
         }
         large
         busy={isEnding || checklist.isPending}
-        onPress={finish}
+        onPress={selected.length > 0 ? report : finish}
       />
     </>
   );
@@ -120,7 +125,7 @@ export function VisitSummary({
         )}
       >
         {checklist.data && <VisitTallies checklist={checklist.data} />}
-        <SignatureOffer site={visit.location} since={visit.startedAt} />
+        <SignatureOffer site={visit.location} since={visit.handoversSince} />
         {checklist.data && <MoveUnexpected visit={visit} checklist={checklist.data} />}
         {/* The notes may say where else to look. */}
         {notFound.length > 0 && visit.location.notes !== null && (

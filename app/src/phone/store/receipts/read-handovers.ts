@@ -12,6 +12,9 @@ import type { Session } from '../session.ts';
 import { listTasksAt } from '../tasks/read-tasks.ts';
 import { listCrossings } from './list-crossings.ts';
 
+/** Work at a site that is no further apart than this goes on one receipt. */
+export const SAME_STOP_MS = 60 * 60_000;
+
 export interface Handovers {
   /** What the member has moved to or from the site, and nobody has signed for. Oldest first. */
   unsigned: NewReceiptLine[];
