@@ -39,6 +39,9 @@ export function Screen({
   const bottom = edges.includes('bottom') ? insets.bottom : 0;
   const tabBarHeight = use(BottomTabBarHeightContext) ?? 0;
   const underKeyboard = edges.includes('bottom') ? bottom : tabBarHeight;
+  // Above a tab bar, the two bars would otherwise leave a small phone little room.
+  const margin = tabBarHeight > 0 ? space.sm : space.md;
+  const footerPadding = { paddingTop: margin, paddingBottom: bottom + margin };
   const footerColors = { backgroundColor: palette.surface, borderColor: palette.border };
 
   return (
@@ -62,9 +65,7 @@ export function Screen({
         <View style={styles.fill}>{children}</View>
       )}
       {footer ? (
-        <View style={[styles.footer, footerColors, { paddingBottom: bottom + space.md }]}>
-          {footer}
-        </View>
+        <View style={[styles.footer, footerColors, footerPadding]}>{footer}</View>
       ) : (
         <View style={{ height: bottom }} />
       )}
@@ -78,7 +79,6 @@ const styles = StyleSheet.create({
   footer: {
     gap: space.sm,
     paddingHorizontal: space.lg,
-    paddingTop: space.md,
     borderTopWidth: StyleSheet.hairlineWidth,
   },
 });

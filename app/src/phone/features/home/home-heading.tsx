@@ -19,7 +19,7 @@ export function HomeHeading(): ReactNode {
 
   return (
     <View style={styles.heading}>
-      <View style={room}>
+      <View style={[room, styles.words]}>
         <Text variant="title" role="heading">
           {day}
         </Text>
@@ -33,4 +33,6 @@ export function HomeHeading(): ReactNode {
 const styles = StyleSheet.create({
   // The link has its own padding, and so may reach the display's edge.
   heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', marginRight: -space.lg },
+  // The status goes under the date when it is too long to stand beside it.
+  words: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.sm },
 });

@@ -114,6 +114,6 @@ function ScanButtons(): ReactNode {
 
 const styles = StyleSheet.create({
   list: { flexGrow: 1 },
-  header: { paddingHorizontal: space.lg, paddingTop: space.sm },
+  header: { paddingHorizontal: space.lg, paddingTop: space.xs },
   notices: { gap: space.sm },
 });

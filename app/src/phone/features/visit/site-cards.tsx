@@ -86,7 +86,7 @@ const styles = StyleSheet.create({
     gap: space.xs,
     paddingLeft: space.md,
     paddingRight: space.xs,
-    paddingVertical: space.sm,
+    paddingVertical: space.xs,
   },
   words: { flexGrow: 100, flexShrink: 1 },
   actions: { flexGrow: 1, flexDirection: 'row' },
