@@ -13,7 +13,7 @@ import { cameraColors } from '../../ui/theme.ts';
 import { detailsOfCode } from './sign-in-link.ts';
 
 const WHERE_IT_IS =
-  'It shows in the browser when you accept your invite, and under Set up the phone.';
+  'Yours shows when you accept your invite, and in the back office under Set up the phone.';
 const OR_TYPE = 'Or cancel, and type the server address and your e-mail.';
 
 interface SetupCodeSheetProps {

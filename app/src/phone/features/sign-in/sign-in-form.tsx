@@ -2,12 +2,14 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { SignInDetails } from '@tracking/domain/sign-in-link';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import { failureOf } from '../../../common/api-failure.ts';
 import { showFailure } from '../../../common/form-errors.ts';
 import { useDevice } from '../../device/device-context.ts';
 import { useAuth } from '../../hooks/use-auth.ts';
 import { Button } from '../../ui/button.tsx';
 import { Notice } from '../../ui/notice.tsx';
+import { Screen } from '../../ui/screen.tsx';
 import { FormField } from '../../ui/text-field.tsx';
 import { ForgotPasswordButton } from '../passwords/forgot-password-button.tsx';
 import { ServerNotice } from './server-notice.tsx';
@@ -20,9 +22,11 @@ const UNREACHABLE_ADVICE =
 interface SignInFormProps {
   initial: SignInDetails;
   isNewServer: boolean;
+  /** Goes above the fields. */
+  children: ReactNode;
 }
 
-export function SignInForm({ initial, isNewServer }: SignInFormProps): ReactNode {
+export function SignInForm({ initial, isNewServer, children }: SignInFormProps): ReactNode {
   const { signIn } = useAuth();
   const { build } = useDevice();
   const schema = build.allowsPlainHttp ? signInSchema : httpsSignInSchema;
@@ -41,11 +45,27 @@ export function SignInForm({ initial, isNewServer }: SignInFormProps): ReactNode
       if (failureOf(error).code !== 'unreachable') return showFailure(form, error);
       form.setError('root', { type: 'unreachable', message: "Can't reach sign-in, retry" });
       setEditsServer(true);
+      // The advice is too long to share a small display with the keyboard.
+      Keyboard.dismiss();
     }
   });
 
-  return (
+  const footer = (
     <>
+      {errors.root?.message !== undefined && (
+        <Notice
+          tone="red"
+          title={errors.root.message}
+          message={errors.root.type === 'unreachable' ? UNREACHABLE_ADVICE : null}
+        />
+      )}
+      <Button label="Sign in" large busy={isSubmitting} onPress={() => void submit()} />
+    </>
+  );
+
+  return (
+    <Screen scrolls edges={['top', 'bottom']} footer={footer}>
+      {children}
       {initialServer.success && !editsServer ? (
         <ServerNotice
           serverUrl={initialServer.data}
@@ -87,15 +107,7 @@ export function SignInForm({ initial, isNewServer }: SignInFormProps): ReactNode
         returnKeyType="go"
         onSubmitEditing={() => void submit()}
       />
-      {errors.root?.message !== undefined && (
-        <Notice
-          tone="red"
-          title={errors.root.message}
-          message={errors.root.type === 'unreachable' ? UNREACHABLE_ADVICE : null}
-        />
-      )}
-      <Button label="Sign in" large busy={isSubmitting} onPress={() => void submit()} />
       <ForgotPasswordButton form={form} />
-    </>
+    </Screen>
   );
 }

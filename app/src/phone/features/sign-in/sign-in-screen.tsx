@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { radius, space } from '../../../common/tokens.ts';
 import { useAuthState } from '../../hooks/use-auth.ts';
 import { Notice } from '../../ui/notice.tsx';
-import { Screen } from '../../ui/screen.tsx';
 import { Text } from '../../ui/text.tsx';
 import { usePalette } from '../../ui/theme.ts';
 import { SetupCodeButton } from './setup-code-button.tsx';
@@ -20,19 +19,26 @@ export function SignInScreen(): ReactNode {
   const initial = given.details ?? { serverUrl: auth.serverUrl, email: '' };
 
   return (
-    <Screen scrolls edges={['top', 'bottom']}>
-      <View style={[styles.mark, { backgroundColor: palette.accent }]}>
-        <ScanBarcode color={palette.onAccent} size={28} />
-      </View>
-      <View>
-        <Text variant="title" role="heading">
-          Asset Tracking
-        </Text>
-        <Text muted>
-          {auth.endedBy === 'server'
-            ? 'Your session has ended. Sign in to continue.'
-            : 'Sign in to scan your equipment.'}
-        </Text>
+    // Keyed, so that a password typed for one server is never left for another.
+    <SignInForm
+      key={given.count}
+      initial={initial}
+      isNewServer={initial.serverUrl !== auth.serverUrl}
+    >
+      <View style={styles.heading}>
+        <View style={[styles.mark, { backgroundColor: palette.accent }]}>
+          <ScanBarcode color={palette.onAccent} size={28} />
+        </View>
+        <View style={styles.words}>
+          <Text variant="title" role="heading">
+            Asset Tracking
+          </Text>
+          <Text muted>
+            {auth.endedBy === 'server'
+              ? 'Your session has ended. Sign in to continue.'
+              : 'Sign in to scan your equipment.'}
+          </Text>
+        </View>
       </View>
       {auth.ownersWithUnsent.map(({ memberId, memberName, unsentCount }) => (
         <Notice
@@ -43,21 +49,12 @@ export function SignInScreen(): ReactNode {
         />
       ))}
       <SetupCodeButton onRead={given.take} />
-      {/* Keyed, so that a password typed for one server is never left for another. */}
-      <SignInForm
-        key={given.count}
-        initial={initial}
-        isNewServer={initial.serverUrl !== auth.serverUrl}
-      />
-    </Screen>
+    </SignInForm>
   );
 }
 
 const styles = StyleSheet.create({
-  mark: {
-    alignSelf: 'flex-start',
-    marginTop: space.lg,
-    padding: space.md,
-    borderRadius: radius.lg,
-  },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  mark: { padding: space.sm, borderRadius: radius.md },
+  words: { flex: 1 },
 });
