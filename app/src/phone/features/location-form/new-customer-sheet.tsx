@@ -5,6 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { accountFormRules } from '../../../common/account-form.ts';
 import { locationFormRules } from '../../../common/location-form.ts';
 import { useRecordForm } from '../../../common/use-record-form.ts';
+import type { Question } from '../../device/device.ts';
 import { useSession } from '../../hooks/use-session.ts';
 import { cacheAccount, cacheLocation } from '../../store/cache-replies.ts';
 import { Sheet } from '../../ui/sheet.tsx';
@@ -35,7 +36,7 @@ export function NewCustomerSheet({ onSaved, onCancel }: NewCustomerSheetProps): 
     opened: null,
     prefilled: { name: FIRST_LOCATION_NAME, ...scannedPoint },
   });
-  const { isDirty } = account ? siteForm.form.formState : accountForm.form.formState;
+  const { isDirty } = accountForm.form.formState;
 
   function goOnToSite(saved: Account): void {
     siteForm.form.setValue('accountId', saved.id);
@@ -43,11 +44,17 @@ export function NewCustomerSheet({ onSaved, onCancel }: NewCustomerSheetProps): 
   }
 
   async function cancel(): Promise<void> {
-    if (!isDirty || (await device.confirm(DISCARD_QUESTION))) onCancel();
+    const question = account ? noSiteQuestion(account) : DISCARD_QUESTION;
+    const isUntouched = account === null && !isDirty;
+    if (isUntouched || (await device.confirm(question))) onCancel();
   }
 
   return (
-    <Sheet title={account ? 'New location' : 'New account'} onCancel={() => void cancel()}>
+    <Sheet
+      title={account ? 'New location' : 'New account'}
+      onCancel={() => void cancel()}
+      onShow={() => accountForm.form.setFocus('name')}
+    >
       {account === null && (
         <FormBody
           {...accountForm}
@@ -55,6 +62,7 @@ export function NewCustomerSheet({ onSaved, onCancel }: NewCustomerSheetProps): 
           cacheReply={cacheAccount}
           onSaved={goOnToSite}
         >
+          <Text muted>Only the name is needed. The site comes next.</Text>
           <AccountFields control={accountForm.form.control} extraFields={[]} />
         </FormBody>
       )}
@@ -76,4 +84,12 @@ export function NewCustomerSheet({ onSaved, onCancel }: NewCustomerSheetProps): 
       )}
     </Sheet>
   );
+}
+
+function noSiteQuestion({ name }: Account): Question {
+  return {
+    title: 'Leave without a location?',
+    message: `${name} stays saved. To add its site later, tap New location and choose it.`,
+    confirmLabel: 'Leave',
+  };
 }

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { companyWithOneAsset } from '../../../../../server/testing/companies.ts';
 import type { Person } from '../../../../../server/testing/person.ts';
 import { metersNorthOf, PIN } from '../../../../../server/testing/values.ts';
@@ -37,6 +37,20 @@ test('installing a stock machine at a new customer takes six taps, and pins the 
   const installed = await admin.read(stock);
   expect(installed).toMatchObject({ accountName: 'Alder Bakery', status: 'green' });
   expect(await admin.get(`/locations/${installed.locationId}`)).toMatchObject(UPTOWN);
+});
+
+test('leaving a new customer before its site is saved says that the account stays', async () => {
+  const { admin } = await companyWithOneAsset();
+  const phone = await movingUptown(admin);
+  await phone.tap('New account');
+  await phone.type('Account name', 'Alder Bakery');
+  await phone.tap('Save account');
+  await screen.findByText('Save location');
+
+  const [, innerCancel] = screen.getAllByRole('button', { name: 'Cancel' });
+  await fireEvent.press(innerCancel!);
+
+  expect(phone.questions).toMatchObject([{ title: 'Leave without a location?' }]);
 });
 
 test('a new location of a known account comes back chosen', async () => {
