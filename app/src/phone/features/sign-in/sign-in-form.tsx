@@ -7,6 +7,7 @@ import { failureOf } from '../../../common/api-failure.ts';
 import { showFailure } from '../../../common/form-errors.ts';
 import { useDevice } from '../../device/device-context.ts';
 import { useAuth } from '../../hooks/use-auth.ts';
+import { useIsKeyboardOpen } from '../../hooks/use-is-keyboard-open.ts';
 import { Button } from '../../ui/button.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { Screen } from '../../ui/screen.tsx';
@@ -37,6 +38,9 @@ export function SignInForm({ initial, isNewServer, children }: SignInFormProps):
     defaultValues: { ...initial, password: '' },
   });
   const { errors, isSubmitting } = form.formState;
+  const isKeyboardOpen = useIsKeyboardOpen();
+  // It is too long to share a small display with the keyboard.
+  const showsAdvice = errors.root?.type === 'unreachable' && !isKeyboardOpen;
 
   const submit = form.handleSubmit(async ({ serverUrl, ...login }) => {
     try {
@@ -45,7 +49,6 @@ export function SignInForm({ initial, isNewServer, children }: SignInFormProps):
       if (failureOf(error).code !== 'unreachable') return showFailure(form, error);
       form.setError('root', { type: 'unreachable', message: "Can't reach sign-in, retry" });
       setEditsServer(true);
-      // The advice is too long to share a small display with the keyboard.
       Keyboard.dismiss();
     }
   });
@@ -56,7 +59,7 @@ export function SignInForm({ initial, isNewServer, children }: SignInFormProps):
         <Notice
           tone="red"
           title={errors.root.message}
-          message={errors.root.type === 'unreachable' ? UNREACHABLE_ADVICE : null}
+          message={showsAdvice ? UNREACHABLE_ADVICE : null}
         />
       )}
       <Button label="Sign in" large busy={isSubmitting} onPress={() => void submit()} />
