@@ -2,6 +2,7 @@ import type { Instant } from '@tracking/domain/time';
 import { sql } from '../device/sql.ts';
 import { ownedBy } from './outbox/owner.ts';
 import type { Session } from './session.ts';
+import type { SavedVisit } from './visit/saved-visit.ts';
 
 /** `own` is the routes that the member drives, or all routes for a member who drives none. */
 export type RouteChoice = 'own' | 'all' | { name: string };
@@ -11,10 +12,7 @@ export interface HomeView {
   route: RouteChoice;
 }
 
-export interface LastVisit {
-  locationId: string;
-  /** What changed hands from this time on can be signed for. */
-  handoversSince: Instant;
+export interface LastVisit extends SavedVisit {
   endedAt: Instant;
 }
 

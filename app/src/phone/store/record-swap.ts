@@ -16,6 +16,8 @@ export interface ReadSticker {
   rawCode: string;
   typed: boolean;
   fix: Fix | null;
+  /** Where the phone showed the asset as assigned. */
+  shownLocationId?: string;
 }
 
 export interface SwapDraft {
@@ -35,9 +37,18 @@ export async function recordSwap(session: Session, draft: SwapDraft): Promise<Re
   const { broken, replacement, readAt, siteId, vanId, isOnVisit } = draft;
   const { fix, mayImprove } = timeAndPositionOf(device, replacement.fix, readAt);
 
-  function moveOf({ assetId, rawCode, typed }: ReadSticker, movedToLocationId: string): ScanDraft {
+  function moveOf(sticker: ReadSticker, movedToLocationId: string): ScanDraft {
+    const { assetId, rawCode, typed, shownLocationId } = sticker;
     const visitedLocationId = isOnVisit ? siteId : null;
-    return { kind: 'move', assetId, rawCode, typed, movedToLocationId, visitedLocationId };
+    return {
+      kind: 'move',
+      assetId,
+      rawCode,
+      typed,
+      movedToLocationId,
+      visitedLocationId,
+      shownLocationId,
+    };
   }
 
   const takenOut = completeScan(device, moveOf(broken, vanId), broken.fix, readAt);

@@ -2,7 +2,7 @@ import type { CapturedScan } from '@tracking/domain/captured-scan';
 import type { ReactNode } from 'react';
 import { useLocalQuery } from '../../hooks/use-local-query.ts';
 import { findLocation } from '../../store/cache/read-locations.ts';
-import { SAME_STOP_MS } from '../../store/receipts/read-handovers.ts';
+import { startOfStop } from '../../store/receipts/read-handovers.ts';
 import { SignatureOffer } from './signature-offer.tsx';
 
 /** Offers a receipt after a move or a swap that was made from the scan card, with no visit. */
@@ -11,6 +11,5 @@ export function InstallSignature({ move }: { move: CapturedScan }): ReactNode {
   const { data: site } = useLocalQuery(['installSite', siteId], async (session) =>
     siteId === null ? null : findLocation(session, siteId),
   );
-  const since = new Date(Date.parse(move.scannedAt) - SAME_STOP_MS).toISOString();
-  return site && <SignatureOffer site={site} since={since} />;
+  return site && <SignatureOffer site={site} since={startOfStop(move.scannedAt)} />;
 }

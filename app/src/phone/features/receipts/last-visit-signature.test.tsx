@@ -30,7 +30,7 @@ test('a pickup can still be signed for on Home after the visit is finished', asy
   await phone.type("Signer's name", 'Dana Whitfield');
   await drawOnPad();
   await phone.tap('Save receipt');
-  await phone.stopsShowing('1 picked up');
+  await phone.stopsShowing('To sign: 1 picked up');
   await phone.goOnline();
 
   expect(await allReceipts(admin)).toMatchObject([
@@ -45,7 +45,7 @@ test('a new visit to the site offers it too', async () => {
   await phone.tap('Done');
 
   await screen.findByText('Finish visit');
-  expect(await screen.findByText('1 picked up')).toBeVisible();
+  expect(await screen.findByText('To sign: 1 picked up')).toBeVisible();
 });
 
 test('the offer can be dismissed', async () => {

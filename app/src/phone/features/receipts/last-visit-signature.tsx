@@ -1,16 +1,16 @@
-import { countByAction, describeCounts } from '@tracking/domain/receipts';
 import type { NewReceiptLine } from '@tracking/domain/schemas/receipt';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { useLocalQuery } from '../../hooks/use-local-query.ts';
 import { useSession } from '../../hooks/use-session.ts';
 import { listSites, type Site } from '../../store/cache/read-sites.ts';
-import { readHandovers } from '../../store/receipts/read-handovers.ts';
+import { readHandovers, startOfStop } from '../../store/receipts/read-handovers.ts';
 import type { Session } from '../../store/session.ts';
 import { findLastVisit, forgetLastVisit } from '../../store/visit/last-visit.ts';
 import { Button } from '../../ui/button.tsx';
 import { IconButton } from '../../ui/icon-button.tsx';
 import { SiteCard } from '../visit/site-cards.tsx';
+import { describeUnsigned } from './signature-offer.tsx';
 import { SignatureSheet } from './signature-sheet.tsx';
 
 interface Unsigned {
@@ -33,7 +33,7 @@ export function LastVisitSignature({ onlyAt }: { onlyAt?: string }): ReactNode {
   return (
     <>
       {isOffered && (
-        <SiteCard caption={describeCounts(countByAction(unsigned.lines))} site={unsigned.site}>
+        <SiteCard caption={describeUnsigned(unsigned.lines)} site={unsigned.site}>
           <Button
             label="Get signature"
             variant="secondary"
@@ -49,11 +49,11 @@ export function LastVisitSignature({ onlyAt }: { onlyAt?: string }): ReactNode {
 }
 
 async function readUnsigned(session: Session): Promise<Unsigned | null> {
-  const last = await findLastVisit(session, session.device.clock.now());
+  const last = await findLastVisit(session);
   if (last === null) return null;
   const [site] = await listSites(session, [last.locationId]);
   if (site === undefined || site.accountId === null) return null;
 
-  const { unsigned } = await readHandovers(session, site.id, last.handoversSince);
+  const { unsigned } = await readHandovers(session, site.id, startOfStop(last.startedAt));
   return unsigned.length > 0 ? { site, lines: unsigned } : null;
 }

@@ -1,5 +1,6 @@
 import { countByAction, describeCounts } from '@tracking/domain/receipts';
 import type { NamedLocation } from '@tracking/domain/schemas/location';
+import type { NewReceiptLine } from '@tracking/domain/schemas/receipt';
 import type { Instant } from '@tracking/domain/time';
 import SignatureIcon from 'lucide-react-native/icons/signature';
 import { useState, type ReactNode } from 'react';
@@ -41,7 +42,7 @@ export function SignatureOffer({ site, since }: SignatureOfferProps): ReactNode 
       {unsigned.length > 0 && (
         <View style={[styles.offer, { backgroundColor: surface }]}>
           <Text variant="label" style={styles.words}>
-            {describeCounts(countByAction(unsigned))}
+            {describeUnsigned(unsigned)}
           </Text>
           <Button
             label="Get signature"
@@ -56,6 +57,10 @@ export function SignatureOffer({ site, since }: SignatureOfferProps): ReactNode 
       )}
     </>
   );
+}
+
+export function describeUnsigned(lines: NewReceiptLine[]): string {
+  return `To sign: ${describeCounts(countByAction(lines))}`;
 }
 
 const styles = StyleSheet.create({

@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { PIN } from '../../../../../server/testing/values.ts';
 import { allReceipts, companyWithVan, drawOnPad } from '../../../../testing/loans.ts';
 import { phoneOf, type Phone } from '../../../../testing/phone.tsx';
+import { visiting } from '../../../../testing/visits.ts';
 import { listUnsyncedReceipts } from '../../store/outbox/receipts.ts';
 
 /** The driver has installed the urn from its scan card, and has tapped Get signature. */
@@ -116,11 +117,39 @@ test('a delivery is still offered for signing after a restart, and skipping it c
   await phone.restart();
   await phone.tap('Continue visit');
   await phone.tap('Done');
-  await screen.findByText('1 delivered');
+  await screen.findByText('To sign: 1 delivered');
   await phone.pause();
 
   await phone.tap('Finish visit');
 
   await phone.stopsShowing('Finish visit');
   expect(phone.questions).toEqual([]);
+});
+
+test("a machine that was installed just before a visit is on the visit's receipt", async () => {
+  const { driver } = await companyWithVan();
+  const phone = await phoneOf(driver);
+  await phone.tap('Scan');
+  await phone.showCode('UR-001');
+  await phone.tap('Move to Harbor Café · Front counter');
+  await screen.findByText('Saved');
+  await phone.goBack();
+  await phone.passTime(60_000);
+
+  await phone.tap('Start visit');
+  await phone.tap('Done');
+
+  expect(await screen.findByText('To sign: 1 delivered')).toBeVisible();
+});
+
+test('Move here for a machine that is recorded at the depot is not signed for as a delivery', async () => {
+  const { phone } = await visiting('admin');
+  await phone.showCode('UR-001');
+  await phone.tap('Move here');
+  await screen.findByText('1 of 3 found');
+  await phone.tap('Done');
+
+  await phone.tap('Get signature');
+
+  expect(await screen.findByText('On site (1)')).toBeVisible();
 });

@@ -120,5 +120,11 @@ function SwappedAsset({ asset }: { asset: AssetWithStatus }): ReactNode {
 }
 
 function stickerOf({ asset, reading, fix }: ScannedAsset): ReadSticker {
-  return { assetId: asset.id, rawCode: reading.rawCode, typed: reading.typed, fix };
+  return {
+    assetId: asset.id,
+    shownLocationId: asset.locationId,
+    rawCode: reading.rawCode,
+    typed: reading.typed,
+    fix,
+  };
 }

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useLocalQuery } from '../../hooks/use-local-query.ts';
-import { listHeldLines, readHandovers } from '../../store/receipts/read-handovers.ts';
+import { listHeldLines, readHandovers, startOfStop } from '../../store/receipts/read-handovers.ts';
 import type { Visit } from '../../store/visit/open-visit.ts';
 import type { Checklist } from '../../store/visit/read-checklist.ts';
 import { Button } from '../../ui/button.tsx';
@@ -20,14 +20,11 @@ export function SignForEverything({
   missingIds,
 }: SignForEverythingProps): ReactNode {
   const [isSigning, setIsSigning] = useState(false);
-  const { locationId, handoversSince } = visit;
-  const { data } = useLocalQuery(
-    ['everythingHere', locationId, handoversSince],
-    async (session) => ({
-      held: await listHeldLines(session, locationId),
-      handovers: await readHandovers(session, locationId, handoversSince),
-    }),
-  );
+  const { locationId, startedAt } = visit;
+  const { data } = useLocalQuery(['everythingHere', locationId, startedAt], async (session) => ({
+    held: await listHeldLines(session, locationId),
+    handovers: await readHandovers(session, locationId, startOfStop(startedAt)),
+  }));
   if (data === undefined) return null;
 
   const { unsigned } = data.handovers;

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../../common/tokens.ts';
 import { useDoubleTapGuard } from '../../hooks/use-double-tap-guard.ts';
+import { startOfStop } from '../../store/receipts/read-handovers.ts';
 import type { NotFoundNotes } from '../../store/visit/end-visit.ts';
 import type { Visit } from '../../store/visit/open-visit.ts';
 import { wasEmptied } from '../../store/visit/read-checklist.ts';
@@ -125,7 +126,7 @@ export function VisitSummary({
         )}
       >
         {checklist.data && <VisitTallies checklist={checklist.data} />}
-        <SignatureOffer site={visit.location} since={visit.handoversSince} />
+        <SignatureOffer site={visit.location} since={startOfStop(visit.startedAt)} />
         {checklist.data && <MoveUnexpected visit={visit} checklist={checklist.data} />}
         {/* The notes may say where else to look. */}
         {notFound.length > 0 && visit.location.notes !== null && (

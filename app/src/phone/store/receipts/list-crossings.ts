@@ -1,9 +1,11 @@
 import type { CapturedScan } from '@tracking/domain/captured-scan';
+import { metersIfFar } from '@tracking/domain/distance';
 import { assetMatcher } from '@tracking/domain/scan-attribution';
 import type { Asset } from '@tracking/domain/schemas/asset';
 import type { Instant } from '@tracking/domain/time';
 import { sql } from '../../device/sql.ts';
 import { listScannedAssets } from '../cache/read-assets.ts';
+import { findLocation } from '../cache/read-locations.ts';
 import { ownedBy } from '../outbox/owner.ts';
 import { selectScans } from '../outbox/scans.ts';
 import { findSwapOfScan } from '../outbox/swaps.ts';
@@ -36,7 +38,7 @@ export async function listCrossings(
     if (asset === null) continue;
     const earlier = crossings.get(asset.id);
     const isThere = move.movedToLocationId === siteId;
-    if (earlier || isThere || (await originOf(session, move)) === siteId) {
+    if (earlier || isThere || (await wasTakenFrom(session, move, siteId))) {
       const wasThere = earlier?.wasThere ?? !isThere;
       crossings.set(asset.id, { asset, wasThere, isThere, lastMove: move });
     }
@@ -44,10 +46,20 @@ export async function listCrossings(
   return [...crossings.values()];
 }
 
-/** Where a move took its asset from, as far as the move itself or its swap can tell. */
-async function originOf({ device }: Session, move: CapturedScan): Promise<string | null> {
-  const named = move.visitedLocationId ?? move.shownLocationId;
-  if (named) return named;
-  const swap = await findSwapOfScan(device.outboxDb, move.id);
-  return swap?.takenOut.id === move.id ? swap.putIn.movedToLocationId : null;
+async function wasTakenFrom(
+  session: Session,
+  move: CapturedScan,
+  siteId: string,
+): Promise<boolean> {
+  if (move.visitedLocationId !== null) return move.visitedLocationId === siteId;
+  const swap = await findSwapOfScan(session.device.outboxDb, move.id);
+  if (swap !== null) return swap.takenOut.id === move.id && swap.putIn.movedToLocationId === siteId;
+  if (move.shownLocationId !== siteId || move.movedToLocationId === null) return false;
+
+  // A machine that turned up far away, or at another customer's, only had its record corrected.
+  const site = await findLocation(session, siteId);
+  const target = await findLocation(session, move.movedToLocationId);
+  const { radiusMeters } = session.state.getState().company;
+  const wasAtSite = site !== null && metersIfFar(move, site, radiusMeters) === null;
+  return wasAtSite && target?.accountId === null;
 }

@@ -22,6 +22,11 @@ export interface Handovers {
   receipts: NewReceipt[];
 }
 
+/** From when a receipt looks back. A visit's also has what was installed just before it. */
+export function startOfStop(workStartedAt: Instant): Instant {
+  return new Date(Date.parse(workStartedAt) - SAME_STOP_MS).toISOString();
+}
+
 /**
  * What has changed hands at a site since a time. It is worked out from the moves and receipts in
  * the outbox, so a restart loses nothing. A machine that was picked up and put back is left out.
@@ -60,7 +65,9 @@ export async function readHandovers(
 
 /** Whether the move took its machine out of a van, or put it in as a swap's replacement. */
 async function wasCarriedIn(session: Session, move: CapturedScan): Promise<boolean> {
-  const origin = move.shownLocationId ? await findLocation(session, move.shownLocationId) : null;
+  const { shownLocationId, movedToLocationId } = move;
+  if (shownLocationId === movedToLocationId) return false;
+  const origin = shownLocationId ? await findLocation(session, shownLocationId) : null;
   if (origin?.isVehicle) return true;
   return (await findSwapOfScan(session.device.outboxDb, move.id)) !== null;
 }

@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import type { Asset } from '@tracking/domain/schemas/asset';
 import { MAX_RECEIPT_LINES, MAX_RECEIPTS_PER_BATCH } from '@tracking/domain/schemas/receipt';
 import { receiptFor } from '../../../../../server/testing/receipts.ts';
 import { addTask } from '../../../../../server/testing/tasks.ts';
+import { metersNorthOf, PIN } from '../../../../../server/testing/values.ts';
 import { answering } from '../../../../testing/faults.ts';
 import { handsetOf } from '../../../../testing/handset.ts';
 import { allReceipts, companyWithVan, type CompanyWithVan } from '../../../../testing/loans.ts';
@@ -12,7 +14,7 @@ import { recordReceipt } from './record-receipt.ts';
 
 async function atTheSite(prepared?: CompanyWithVan) {
   const company = prepared ?? (await companyWithVan());
-  const { driver, location } = company;
+  const { driver, location, asset: brewer, van } = company;
   const phone = await handsetOf(driver);
   await phone.goOffline();
   const since = phone.session.device.clock.now();
@@ -24,6 +26,17 @@ async function atTheSite(prepared?: CompanyWithVan) {
       const shownLocationId = (await phone.read(asset))?.locationId;
       const move = { movedToLocationId: to.id, visitedLocationId: location.id, shownLocationId };
       await phone.scan(asset, { kind: 'move', ...move });
+    },
+    swapBrewerFor: async ({ id, code, locationId }: Asset) => {
+      const sticker = { typed: false, fix: null };
+      await recordSwap(phone.session, {
+        broken: { ...sticker, assetId: brewer.id, rawCode: brewer.code },
+        replacement: { ...sticker, assetId: id, rawCode: code, shownLocationId: locationId },
+        readAt: phone.session.device.clock.now(),
+        siteId: location.id,
+        vanId: van.id,
+        isOnVisit: false,
+      });
     },
     unsigned: async () => {
       const handovers = await readHandovers(phone.session, location.id, since);
@@ -43,19 +56,19 @@ describe('what is left to sign for', () => {
   });
 
   test('has both halves of a swap that was made with no visit', async () => {
-    const { asset, urn, van, location, phone, unsigned } = await atTheSite();
-    const sticker = { typed: false, fix: null };
+    const { urn, swapBrewerFor, unsigned } = await atTheSite();
 
-    await recordSwap(phone.session, {
-      broken: { ...sticker, assetId: asset.id, rawCode: asset.code },
-      replacement: { ...sticker, assetId: urn.id, rawCode: urn.code },
-      readAt: phone.session.device.clock.now(),
-      siteId: location.id,
-      vanId: van.id,
-      isOnVisit: false,
-    });
+    await swapBrewerFor(urn);
 
     expect((await unsigned()).sort()).toEqual(['BR-001 pickedUp', 'UR-001 delivered']);
+  });
+
+  test('has no delivery for a replacement that was at the site already', async () => {
+    const { grinder, swapBrewerFor, unsigned } = await atTheSite();
+
+    await swapBrewerFor(grinder);
+
+    expect((await unsigned()).sort()).toEqual(['BR-001 pickedUp', 'GR-001 held']);
   });
 
   test('leaves out a machine that was picked up and put back', async () => {
@@ -109,6 +122,49 @@ describe('a machine that is recorded at the depot and moved to the site', () => 
     await move(kettle, van);
 
     expect(await unsigned()).toEqual(['KE-001 pickedUp']);
+  });
+});
+
+describe("a site's machine that is moved away with no visit", () => {
+  test('is picked up if it went from the site to a van', async () => {
+    const { asset, location, van, phone, unsigned } = await atTheSite();
+
+    await phone.scan(asset, {
+      kind: 'move',
+      shownLocationId: location.id,
+      movedToLocationId: van.id,
+    });
+
+    expect(await unsigned()).toEqual(['BR-001 pickedUp']);
+  });
+
+  test('is not picked up if it turned up far away', async () => {
+    const { asset, location, van, phone, unsigned } = await atTheSite();
+    const at = metersNorthOf(PIN, 5000);
+
+    await phone.scan(asset, {
+      kind: 'move',
+      shownLocationId: location.id,
+      movedToLocationId: van.id,
+      at,
+    });
+
+    expect(await unsigned()).toEqual([]);
+  });
+
+  test('is not picked up if it turned up at the customer next door', async () => {
+    const company = await companyWithVan();
+    const { admin, asset, location } = company;
+    const nextDoor = await admin.addLocation({ accountId: (await admin.addAccount()).id });
+    const { phone, unsigned } = await atTheSite(company);
+
+    await phone.scan(asset, {
+      kind: 'move',
+      shownLocationId: location.id,
+      movedToLocationId: nextDoor.id,
+    });
+
+    expect(await unsigned()).toEqual([]);
   });
 });
 

@@ -4,7 +4,6 @@ import { findLocation } from '../cache/read-locations.ts';
 import { listSites, type Site } from '../cache/read-sites.ts';
 import { followMerges } from '../follow-merges.ts';
 import type { Session } from '../session.ts';
-import { findLastVisit } from './last-visit.ts';
 import { listScansSinceStart, readVisit, saveVisit, type SavedVisit } from './saved-visit.ts';
 
 // Long enough for a stocktake to rest over a weekend.
@@ -13,8 +12,6 @@ const EXPIRES_AFTER_IDLE_DAYS = 3;
 export interface Visit extends SavedVisit {
   location: Site;
   lastScannedAt: Instant | null;
-  /** Its start, or that of a visit here that was finished just before it. */
-  handoversSince: Instant;
   /** Its scans are too old to say what is there now, so it can't be resumed or report any asset. */
   hasExpired: boolean;
 }
@@ -31,11 +28,7 @@ export async function findOpenVisit(session: Session): Promise<Visit | null> {
   const lastScanHere = scans.findLast((scan) => claimedLocationId(scan) === saved.locationId);
   const lastScannedAt = lastScanHere?.scannedAt ?? null;
   const expiresAt = addDays(lastScannedAt ?? saved.startedAt, EXPIRES_AFTER_IDLE_DAYS);
-  const hasExpired = device.clock.now() > expiresAt;
-  const last = await findLastVisit(session, saved.startedAt);
-  const handoversSince =
-    last?.locationId === saved.locationId ? last.handoversSince : saved.startedAt;
-  return { ...saved, location, lastScannedAt, handoversSince, hasExpired };
+  return { ...saved, location, lastScannedAt, hasExpired: device.clock.now() > expiresAt };
 }
 
 /**
