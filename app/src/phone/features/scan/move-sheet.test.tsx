@@ -47,8 +47,9 @@ test('leaving a new customer before its site is saved says that the account stay
   await phone.tap('Save account');
   await screen.findByText('Save location');
 
-  const [, innerCancel] = screen.getAllByRole('button', { name: 'Cancel' });
-  await fireEvent.press(innerCancel!);
+  const [, topSheetCancel] = screen.getAllByRole('button', { name: 'Cancel' });
+  if (topSheetCancel === undefined) throw new Error('The second sheet has no Cancel.');
+  await fireEvent.press(topSheetCancel);
 
   expect(phone.questions).toMatchObject([{ title: 'Leave without a location?' }]);
 });
