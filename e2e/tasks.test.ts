@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import { companyWithOneAsset } from '../server/testing/companies.ts';
+import { setDriver } from '../server/testing/delivery-routes.ts';
 import { addTask, failureOf, readTask, sendFailures } from '../server/testing/tasks.ts';
 import { button, chooseAction, link, openAs, rows } from './support/office.ts';
 import { test } from './support/test.ts';
@@ -88,3 +89,59 @@ test('a row of the Service list shows the task that was asked for from it', asyn
 
   await expect(rows(page)).toHaveText([/Service task open/]);
 });
+
+test('a task that would be on nobody’s list is warned of, until it has a person', async ({
+  page,
+}) => {
+  const { admin, account } = await companyWithOneAsset({ location: { route: 'North' } });
+  await openAs(page, admin, `/accounts/${account.id}`);
+  const warning = page.getByText('No route’s driver goes to this site');
+
+  await chooseAction(page, 'Pick up everything');
+  await expect(warning).toBeVisible();
+  await page.getByLabel('Person').selectOption('Ada Admin');
+
+  await expect(warning).toBeHidden();
+});
+
+test('service that is left to a driver who may not log it is warned of', async ({ page }) => {
+  const { admin, scanner } = await companyWithOneAsset({
+    location: { route: 'North' },
+    asset: { working: false },
+  });
+  await setDriver(admin, 'North', scanner);
+  await openAs(page, admin, '/attention?group=non-working');
+
+  await button(page, 'Send a technician…').click();
+
+  await expect(
+    page.getByText('Sam Scanner does not have permission to log service.'),
+  ).toBeVisible();
+});
+
+test('a non-working asset’s row in Attention shows that a technician was sent', async ({
+  page,
+}) => {
+  const { admin } = await companyWithOneAsset({ asset: { working: false } });
+  await openAs(page, admin, '/attention?group=non-working');
+
+  await button(page, 'Send a technician…').click();
+  await button(page, 'Add task').click();
+
+  await expect(rows(page)).toHaveText([/Service task open/]);
+});
+
+test(
+  'a missing asset’s row shows the search that was asked for',
+  { tag: '@axe' },
+  async ({ page }) => {
+    const { admin, scanner, asset, location } = await companyWithOneAsset();
+    await scanner.scan(asset, { kind: 'missing', locationId: location.id });
+    await openAs(page, admin, '/attention');
+
+    await button(page, 'Ask for a search…').click();
+    await button(page, 'Add task').click();
+
+    await expect(rows(page)).toHaveText([/Search task open/]);
+  },
+);

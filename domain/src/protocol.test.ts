@@ -31,6 +31,7 @@ const DOWNLOADED = z.object({
 const FINGERPRINTS: Record<number, string> = {
   2: '772293010a0a',
   3: 'a92b3fc913b6',
+  4: '84ef9aacc6f7',
 };
 
 /** A line for each leaf, with no array index, so that the order of fields does not count. */

@@ -102,6 +102,18 @@ test('a named machine may be serviced in the workshop', () => {
   expect(after({ kind: 'service', ...naming('a') }, repair)?.state).toBe('done');
 });
 
+test('a search is done when its machine is seen anywhere', () => {
+  const sighting = did('seen', 'a', 1, { locationId: 'depot' });
+
+  expect(after({ kind: 'search', ...naming('a') }, sighting)?.state).toBe('done');
+});
+
+test('a machine that is found and then taken away stays found', () => {
+  const work = [did('seen', 'a', 1), did('left', 'a', 2, ON_VISIT)];
+
+  expect(after({ kind: 'search', ...naming('a') }, ...work)?.state).toBe('done');
+});
+
 test('a machine that is moved twice counts as one', () => {
   const task = after({ count: 3 }, did('left', 'a', 1), did('left', 'a', 2));
 
@@ -241,7 +253,7 @@ const anyTask = fc
   .map(([where, what]) => taskOf({ ...where, ...what }));
 
 const anyWork = fc.record({
-  action: fc.constantFrom('arrived', 'left', 'stayed', 'serviced'),
+  action: fc.constantFrom('arrived', 'left', 'stayed', 'serviced', 'seen'),
   at: fc.nat(6).map(minute),
   locationId: anyLocationId,
   assetId: anyAssetId,

@@ -87,7 +87,7 @@ function findTakenBack(spare: RecordedWork, tallies: Tally[]): TaskWork | undefi
     .find(({ assetId, locationId, action, at }) => {
       if (assetId !== spare.assetId || locationId !== spare.locationId || at < since) return false;
       if (action === 'left') return spare.action === 'arrived';
-      return action !== 'serviced' && spare.action === 'left';
+      return (action === 'arrived' || action === 'stayed') && spare.action === 'left';
     });
 }
 
@@ -138,8 +138,8 @@ function compare(a: string, b: string): number {
 
 function fits(piece: TaskWork, task: Task, counted: TaskWork[]): boolean {
   const isNamed = task.assetIds.includes(piece.assetId);
-  // A named machine may be taken to the workshop, and repaired there.
-  const countsAnywhere = isNamed && piece.action === 'serviced';
+  // A named machine may be taken to the workshop, and repaired there. A lost one may be anywhere.
+  const countsAnywhere = isNamed && (piece.action === 'serviced' || piece.action === 'seen');
   if (piece.locationId !== task.locationId && !countsAnywhere) return false;
   if (!takesWorkAt(task, piece.at)) return false;
   if (counted.some(({ assetId }) => assetId === piece.assetId)) return false;
@@ -155,6 +155,8 @@ function fits(piece: TaskWork, task: Task, counted: TaskWork[]): boolean {
       return piece.action === 'left' && isAskedFor(piece, task, counted);
     case 'service':
       return piece.action === 'serviced' && isAskedFor(piece, task, counted);
+    case 'search':
+      return piece.action === 'seen' && isNamed;
   }
 }
 

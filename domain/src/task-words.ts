@@ -6,6 +6,7 @@ export const TASK_NOUNS: Record<TaskKind, string> = {
   pickUp: 'Pickup',
   swap: 'Swap',
   service: 'Service',
+  search: 'Search',
 };
 
 /** What was done to a machine. One that stayed was moved to where it already was. */
@@ -14,6 +15,7 @@ export const WORK_WORDS: Record<TaskWork['action'], string> = {
   stayed: 'Delivered',
   left: 'Picked up',
   serviced: 'Serviced',
+  seen: 'Found',
 };
 
 const TASK_VERBS: Record<TaskKind, string> = {
@@ -21,6 +23,7 @@ const TASK_VERBS: Record<TaskKind, string> = {
   pickUp: 'Pick up',
   swap: 'Swap',
   service: 'Service',
+  search: 'Look for',
 };
 
 type Request = Pick<Task, 'kind' | 'machines' | 'category' | 'count'>;

@@ -3,10 +3,14 @@ import type { Grants } from './schemas/member.ts';
 import type { Task, TaskKind } from './schemas/task.ts';
 import type { CalendarDate } from './time.ts';
 
-export const TASK_KINDS: TaskKind[] = ['deliver', 'pickUp', 'swap', 'service'];
+/** These can ask for a number of machines at a site. A search always names its own. */
+export const KINDS_FOR_ANY_MACHINE: TaskKind[] = ['deliver', 'pickUp', 'swap', 'service'];
+
+export const TASK_KINDS: TaskKind[] = [...KINDS_FOR_ANY_MACHINE, 'search'];
 
 /** A task gives nobody a permission. */
 export function mayDoTask(member: Grants, kind: TaskKind): boolean {
+  if (kind === 'search') return true;
   return can(member, kind === 'service' ? 'serviceAssets' : 'moveAssets');
 }
 

@@ -4,6 +4,7 @@ import { id, version } from './fields.ts';
 import { pinChangeSchema } from './pin.ts';
 import { reviewTallySchema } from './revenue.ts';
 import { scannedCode } from './scan.ts';
+import { openTaskSchema } from './task.ts';
 
 const tallySchema = z.object({
   count: z.int(),
@@ -101,6 +102,8 @@ export const missingAssetSchema = sightedAssetSchema.extend({
   notFoundReport: z
     .object({ memberName: z.string().nullable(), note: z.string().nullable() })
     .nullable(),
+  /** An unfinished search for it. */
+  task: openTaskSchema.nullable(),
 });
 export type MissingAsset = z.output<typeof missingAssetSchema>;
 
@@ -109,6 +112,8 @@ export const nonWorkingAssetSchema = assetWithStatusSchema.extend({
   /** Null, like the note, when it was marked in a form and not by a scan. */
   reportedBy: z.string().nullable(),
   note: z.string().nullable(),
+  /** The oldest unfinished task to service it, swap it or pick it up. */
+  task: openTaskSchema.nullable(),
 });
 export type NonWorkingAsset = z.output<typeof nonWorkingAssetSchema>;
 

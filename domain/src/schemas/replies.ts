@@ -73,7 +73,12 @@ import {
   serviceRecordSchema,
   waitingAssetSchema,
 } from './service.ts';
-import { assigneeListSchema, listedTaskSchema, taskListSchema } from './task.ts';
+import {
+  assigneeListSchema,
+  listedTaskSchema,
+  sitesByDriverSchema,
+  taskListSchema,
+} from './task.ts';
 import {
   paymentBatchResultSchema,
   batchResultSchema,
@@ -250,6 +255,7 @@ export const repliesSchema = z.object({
     '/tasks/:id/close': listedTaskSchema,
     '/tasks/:id/reopen': listedTaskSchema,
     '/tasks/by-site': taskListSchema,
+    '/tasks/drivers': sitesByDriverSchema,
     '/swaps': scanResultsSchema,
     '/tax/filings': filingSchema,
     '/tax/missing': batchResultSchema,

@@ -3,7 +3,7 @@ import { assetCents, assetWithStatusSchema } from './asset.ts';
 import { flag, id, instant, optionalText, text, version } from './fields.ts';
 import { dateRange, datesInOrder } from './history.ts';
 import { pageQuery } from './page.ts';
-import { taskSchema } from './task.ts';
+import { openTaskSchema } from './task.ts';
 
 export const MAX_SERVICE_RECORDS_PER_BATCH = 500;
 
@@ -105,7 +105,7 @@ export const waitingAssetSchema = assetWithStatusSchema.extend({
   /** Calendar days since its fault was reported or, if it works, since it fell due. */
   daysWaiting: z.int(),
   /** The oldest unfinished task that names it. */
-  task: taskSchema.pick({ id: true, kind: true, state: true, dueOn: true }).nullable(),
+  task: openTaskSchema.nullable(),
 });
 export type WaitingAsset = z.output<typeof waitingAssetSchema>;
 

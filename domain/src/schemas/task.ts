@@ -16,8 +16,8 @@ export const MAX_ASSETS_PER_TASK = 200;
 export const MAX_TASK_FAILURES_PER_BATCH = 500;
 
 const taskKindSchema = z.enum(
-  ['deliver', 'pickUp', 'swap', 'service'],
-  'Choose deliver, pickUp, swap or service.',
+  ['deliver', 'pickUp', 'swap', 'service', 'search'],
+  'Choose deliver, pickUp, swap, service or search.',
 );
 export type TaskKind = z.output<typeof taskKindSchema>;
 
@@ -52,6 +52,10 @@ export const newTaskSchema = taskPlanChangesSchema
   .refine((task) => task.assetIds.length === 0 || (task.category ?? task.count) === null, {
     path: ['assetIds'],
     error: 'Name the machines, or give a category and a count, but not both.',
+  })
+  .refine((task) => task.kind !== 'search' || task.assetIds.length > 0, {
+    path: ['assetIds'],
+    error: 'Name the machines to look for.',
   });
 /** A task as a client may send it, with the optional fields left out. */
 export type TaskInput = z.input<typeof newTaskSchema>;
@@ -59,7 +63,7 @@ export type NewTask = z.output<typeof newTaskSchema>;
 
 /** Work on machines wherever they are, which a delivery cannot be. */
 export const tasksBySiteSchema = taskPlanChangesSchema.extend({
-  kind: taskKindSchema.exclude(['deliver'], 'Choose pickUp, swap or service.'),
+  kind: taskKindSchema.exclude(['deliver'], 'Choose pickUp, swap, service or search.'),
   assetIds: namedMachines.min(1, 'Choose at least one machine.'),
 });
 export type TasksBySite = z.output<typeof tasksBySiteSchema>;
@@ -72,7 +76,7 @@ const taskWorkSchema = z.object({
   /** That of its scan or service record. A desk move has a number. */
   id: z.string(),
   /** A machine `stayed` if it was moved to where it already was. */
-  action: z.enum(['arrived', 'left', 'stayed', 'serviced']),
+  action: z.enum(['arrived', 'left', 'stayed', 'serviced', 'seen']),
   at: z.iso.datetime(),
   locationId: z.guid(),
   assetId: z.guid(),
@@ -131,6 +135,10 @@ export const taskSchema = z.object({
   wantedCount: z.int(),
 });
 export type Task = z.output<typeof taskSchema>;
+
+/** Enough for a machine's row to say that something has been asked. */
+export const openTaskSchema = taskSchema.pick({ id: true, kind: true, state: true, dueOn: true });
+export type OpenTask = z.output<typeof openTaskSchema>;
 
 export const listedTaskSchema = taskSchema.extend({
   locationName: z.string(),
@@ -201,3 +209,18 @@ const assigneeSchema = z.object({
 export type Assignee = z.output<typeof assigneeSchema>;
 
 export const assigneeListSchema = z.object({ items: z.array(assigneeSchema) });
+
+/** Where tasks would be made: at a location, or where an account's machines or these ones are. */
+export const taskSitesSchema = z
+  .object({ locationId: id, accountId: id, assetIds: namedMachines })
+  .partial();
+export type TaskSites = z.output<typeof taskSitesSchema>;
+
+const sitesOfDriverSchema = z.object({
+  /** Null for the sites that have no route, or one with no driver. */
+  driverId: z.guid().nullable(),
+  siteCount: z.int(),
+});
+export type SitesOfDriver = z.output<typeof sitesOfDriverSchema>;
+
+export const sitesByDriverSchema = z.object({ items: z.array(sitesOfDriverSchema) });

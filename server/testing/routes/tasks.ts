@@ -23,6 +23,14 @@ export const tasks: Record<string, RouteCase> = {
     }),
   },
   'GET /tasks/assignees': { access: 'manageTasks' },
+  'POST /tasks/drivers': {
+    access: 'manageTasks',
+    body: ({ location, account, asset }) => ({
+      locationId: location.id,
+      accountId: account.id,
+      assetIds: [asset.id],
+    }),
+  },
   'GET /tasks/:id': { access: 'member', record },
   'POST /tasks': {
     access: 'manageTasks',

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { companyWithOneAsset } from '../../../testing/companies.ts';
+import { addTask } from '../../../testing/tasks.ts';
 import { daysAgo } from '../../../testing/values.ts';
 
 test('a broken asset keeps the time, name and note of its report through later scans', async () => {
@@ -32,4 +33,13 @@ test('the asset that has been broken longest comes first', async () => {
     { code: 'UR-001' },
     { code: 'BR-001' },
   ]);
+});
+
+test('a broken asset shows the task that would mend it, and not an older search', async () => {
+  const { admin, location, asset } = await companyWithOneAsset({ asset: { working: false } });
+  await addTask(admin, location, { kind: 'search', assetIds: [asset.id] });
+
+  await addTask(admin, location, { kind: 'swap', assetIds: [asset.id] });
+
+  expect(await admin.list('/attention/non-working')).toMatchObject([{ task: { kind: 'swap' } }]);
 });

@@ -7,6 +7,7 @@ import type {
 } from '@tracking/domain/schemas/attention';
 import type { Page, PageQuery } from '@tracking/domain/schemas/page';
 import { anyOf } from '../../db/conditions.ts';
+import { readTasksNaming } from '../task-progress/read-tasks.ts';
 import type { AttentionContext } from './attention-context.ts';
 import { pageOfGroup } from './page-of-group.ts';
 import { readReports } from './read-reports.ts';
@@ -59,10 +60,14 @@ export async function addSightingsAndReports(
 ): Promise<MissingAsset[]> {
   const reportIds = assets.map((asset) => asset.notFoundScanId);
   const reports = await readReports(context, reportIds);
+  const scope = { db: context.db, companyId: context.member.companyId };
+  const assetIds = assets.map((asset) => asset.id);
+  const searches = await readTasksNaming(scope, assetIds, ['search']);
   const sighted = await addLastSightings(context, assets);
   return sighted.map((asset) => ({
     ...asset,
     notFoundReport: reports.get(asset.notFoundScanId) ?? null,
+    task: searches.get(asset.id) ?? null,
   }));
 }
 

@@ -2,6 +2,7 @@ import type { CheckedScan } from '@tracking/domain/scan-attribution';
 import type { NewScan } from '@tracking/domain/schemas/scan';
 import { earliest, type Instant } from '@tracking/domain/time';
 import type { Write } from '../../db/write.ts';
+import { recountSearches } from '../task-progress/recount-tasks.ts';
 import { followMerges } from '../tracking/follow-merges.ts';
 import { strayMarksOf, type StrayMark } from '../tracking/mark-strays.ts';
 import {
@@ -53,6 +54,7 @@ export async function recordScans(write: Write, newScans: NewScan[]): Promise<st
   const updates = await applyToAssets(write, assets, attributed, placements);
   await recordFinds(write, scans, assets);
   await recomputeMovedAssets(write, changedMoves);
+  await closeSearches(write, assetScans);
   return updates.flatMap(({ before, after }) => (before.working && !after.working ? after.id : []));
 }
 
@@ -149,6 +151,12 @@ async function recomputeMovedAssets(write: Write, moves: ChangedMove[]): Promise
   if (moves.length === 0) return;
   const assetIds = moves.map((move) => move.assetId);
   await recomputeTracking(write, assetIds, earliest(moves.map((move) => move.since)));
+}
+
+async function closeSearches(write: Write, scans: AssetScan[]): Promise<void> {
+  if (scans.length === 0) return;
+  const assetIds = scans.map((scan) => scan.assetId);
+  await recountSearches(write, assetIds, earliest(scans.map((scan) => scan.scannedAt)));
 }
 
 function hasAsset(scan: CheckedScan): scan is AssetScan {

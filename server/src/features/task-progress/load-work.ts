@@ -16,11 +16,13 @@ export type MemberWork = RecordedWork & ByMember;
 
 /** The work that might fit these tasks, but for that which counts for some other task. */
 export async function loadWork(write: Write, tasks: Task[]): Promise<MemberWork[]> {
-  const moveTasks = tasks.filter(({ kind }) => kind !== 'service');
+  const moveTasks = tasks.filter(({ kind }) => kind !== 'service' && kind !== 'search');
   const serviceTasks = tasks.filter(({ kind }) => kind === 'service');
+  const searches = tasks.filter(({ kind }) => kind === 'search');
   const moves = await loadMoves(write, moveTasks);
   const service = await loadService(write, serviceTasks);
-  const work = [...moves, ...service];
+  const sightings = await loadSightings(write, searches);
+  const work = [...moves, ...service, ...sightings];
   if (work.length === 0) return [];
 
   const counted = await write.db
@@ -88,6 +90,20 @@ async function loadService(write: Write, tasks: Task[]): Promise<MemberWork[]> {
     where service_records.company_id = ${companyId}
       and asset_id = any(${machineIdsSql(companyId, tasks)})
       and done_at >= ${startOf(tasks)} and removed_at is null
+  `.execute(write.db);
+  return rows;
+}
+
+async function loadSightings(write: Write, searches: Task[]): Promise<MemberWork[]> {
+  if (searches.length === 0) return [];
+  const { companyId } = write;
+  const { rows } = await sql<MemberWork>`
+    select scans.id, 'seen' as action, scanned_at as at, asset_id, member_id, assets.location_id,
+      false as is_replacement, ${categoryNameOf(companyId, 'assets.categoryId')} as category
+    from scans join assets on assets.company_id = ${companyId} and assets.id = asset_id
+    where scans.company_id = ${companyId}
+      and asset_id = ${anyOf(searches.flatMap(({ assetIds }) => assetIds))}
+      and scanned_at >= ${startOf(searches)} and kind <> 'missing'
   `.execute(write.db);
   return rows;
 }

@@ -1,4 +1,12 @@
-import type { ListedTask, Task, TaskFailure, TaskMachine } from '@tracking/domain/schemas/task';
+import type {
+  ListedTask,
+  OpenTask,
+  Task,
+  TaskFailure,
+  TaskKind,
+  TaskMachine,
+} from '@tracking/domain/schemas/task';
+import { TASK_KINDS } from '@tracking/domain/tasks';
 import { sql, type RawBuilder } from 'kysely';
 import { anyOf } from '../../db/conditions.ts';
 import type { CompanyScope } from '../../db/database.ts';
@@ -43,11 +51,12 @@ export async function readTasks(scope: CompanyScope, ids: string[]): Promise<Tas
   });
 }
 
-/** By the asset's id, the oldest unfinished task that names it. */
+/** By the asset's id, the oldest unfinished task of these kinds that names it. */
 export async function readTasksNaming(
   { db, companyId }: CompanyScope,
   assetIds: string[],
-): Promise<Map<string, Pick<Task, 'id' | 'kind' | 'state' | 'dueOn'>>> {
+  kinds: TaskKind[] = TASK_KINDS,
+): Promise<Map<string, OpenTask>> {
   const rows = await db
     .selectFrom('taskAssets')
     .innerJoin('tasks', 'tasks.id', 'taskAssets.taskId')
@@ -56,6 +65,7 @@ export async function readTasksNaming(
     .where('taskAssets.companyId', '=', companyId)
     .where('tasks.companyId', '=', companyId)
     .where('assetId', '=', anyOf(assetIds))
+    .where('kind', 'in', kinds)
     .where('closedAt', 'is', null)
     .orderBy('assetId')
     .orderBy('createdAt')

@@ -30,6 +30,26 @@ export async function recountServiceTasks(
   await recountTasks(write, await tasks.where('kind', '=', 'service').execute());
 }
 
+/** Call this when these assets were scanned from `since` on. */
+export async function recountSearches(
+  write: Write,
+  assetIds: string[],
+  since: Instant,
+): Promise<void> {
+  const searches = await write.db
+    .selectFrom('taskAssets')
+    .innerJoin('tasks', 'tasks.id', 'taskAssets.taskId')
+    .select('id')
+    .distinct()
+    .where('taskAssets.companyId', '=', write.companyId)
+    .where('tasks.companyId', '=', write.companyId)
+    .where('assetId', '=', anyOf(assetIds))
+    .where('kind', '=', 'search')
+    .where((eb) => eb('closedAt', 'is', null).or('closedAt', '>=', since))
+    .execute();
+  await recountTasks(write, searches);
+}
+
 /** Where these assets have been, and where a task names or has counted one of them. */
 function locationsOfAssets({ companyId }: Write, assetIds: string[]): RawBuilder<string[]> {
   const isOfAssets = sql`company_id = ${companyId} and asset_id = ${anyOf(assetIds)}`;

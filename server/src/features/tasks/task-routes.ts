@@ -8,12 +8,14 @@ import {
   MAX_TASK_FAILURES_PER_BATCH,
   newTaskFailureSchema,
   newTaskSchema,
+  sitesByDriverSchema,
   taskEditSchema,
   taskFailureBatchSchema,
   taskListSchema,
   taskPlanChangesSchema,
   taskQuerySchema,
   tasksBySiteSchema,
+  taskSitesSchema,
   type ListedTask,
 } from '@tracking/domain/schemas/task';
 import { readSnapshot } from '../../db/snapshot.ts';
@@ -26,6 +28,7 @@ import { createTasksForAssets, pickUpEverything } from './create-by-site.ts';
 import { createTask } from './create-tasks.ts';
 import { getListedTask, listTasks, readListedTasks } from './list-tasks.ts';
 import { receiveFailures } from './receive-failures.ts';
+import { countSitesByDriver } from './sites-by-driver.ts';
 
 export function taskRoutes(api: Api, services: Services): void {
   const oneTask = { 200: listedTaskSchema };
@@ -64,6 +67,19 @@ export function taskRoutes(api: Api, services: Services): void {
     handler: async ({ caller }) => ({ items: await listAssignees(services.db, caller.company.id) }),
   });
 
+  api.post('/tasks/drivers', {
+    config: { access: 'manageTasks' },
+    schema: {
+      summary: 'Tell which drivers would get the tasks at some sites',
+      description: 'Changes nothing. It is a POST because many ids do not fit in an address.',
+      body: taskSitesSchema,
+      response: { 200: sitesByDriverSchema },
+    },
+    handler: async ({ caller, body }) => ({
+      items: await countSitesByDriver({ db: services.db, companyId: caller.company.id }, body),
+    }),
+  });
+
   api.get('/tasks/:id', {
     config: { access: 'member' },
     schema: { summary: 'Read a task', params: idParams, response: oneTask },
@@ -76,7 +92,7 @@ export function taskRoutes(api: Api, services: Services): void {
   api.post('/tasks', {
     config: { access: 'manageTasks' },
     schema: {
-      summary: 'Ask for a delivery, a pickup, a swap or service',
+      summary: 'Ask for a delivery, a pickup, a swap, service or a search',
       body: newTaskSchema,
       response: oneTask,
     },

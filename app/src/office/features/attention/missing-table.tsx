@@ -7,6 +7,7 @@ import { ASSET_COLUMNS, SightingCell, VALUE_COLUMN } from './cells.tsx';
 import { DialogFix } from './fix-buttons.tsx';
 import { GroupTable } from './group-table.tsx';
 import { candidatesIfSeenElsewhere, ReassignFixes } from './reassign-fixes.tsx';
+import { TaskFix } from './task-fix.tsx';
 
 export function MissingTable({ total }: { total: number }): ReactNode {
   return (
@@ -51,6 +52,7 @@ function fixesOf(asset: MissingAsset): ReactNode {
           Reassigned <TimeAgo instant={asset.assignedAt} />. Stays red until it is scanned.
         </Text>
       )}
+      <TaskFix label="Ask for a search" kind="search" asset={asset} />
       <ReassignFixes asset={asset} places={candidatesIfSeenElsewhere(asset)} />
       <DialogFix
         label="Write off"

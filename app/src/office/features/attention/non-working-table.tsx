@@ -8,6 +8,7 @@ import { TimeAgo } from '../../ui/time-ago.tsx';
 import { ASSET_COLUMNS, VALUE_COLUMN } from './cells.tsx';
 import { OneClickFix } from './fix-buttons.tsx';
 import { GroupTable } from './group-table.tsx';
+import { TaskFix } from './task-fix.tsx';
 
 export function NonWorkingTable({ total }: { total: number }): ReactNode {
   return (
@@ -21,8 +22,8 @@ export function NonWorkingTable({ total }: { total: number }): ReactNode {
         { header: 'Note', cell: (asset) => asset.note ?? <Muted>None</Muted> },
         VALUE_COLUMN,
       ]}
-      fixes={(asset) => <MarkRepaired key={asset.since} asset={asset} />}
-      fixesWidth={152}
+      fixes={fixesOf}
+      fixesWidth={284}
       whenEmpty="No asset is marked as non-working."
     />
   );
@@ -35,6 +36,15 @@ function sinceOf({ since, reportedBy }: NonWorkingAsset): ReactNode {
         <TimeAgo instant={since} />
       </div>
       {reportedBy && <Muted>by {reportedBy}</Muted>}
+    </>
+  );
+}
+
+function fixesOf(asset: NonWorkingAsset): ReactNode {
+  return (
+    <>
+      <TaskFix label="Send a technician" kind="service" asset={asset} />
+      <MarkRepaired key={asset.since} asset={asset} />
     </>
   );
 }

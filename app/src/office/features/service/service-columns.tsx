@@ -1,7 +1,6 @@
 import { Button, Group, Stack, Text } from '@mantine/core';
 import type { WaitingAsset } from '@tracking/domain/schemas/service';
 import { isUnderWarranty } from '@tracking/domain/service';
-import { TASK_NOUNS } from '@tracking/domain/task-words';
 import { countOf } from '@tracking/domain/text';
 import type { ReactNode } from 'react';
 import { formatCalendarDate } from '../../../common/calendar-date.ts';
@@ -13,6 +12,7 @@ import { Muted } from '../../ui/muted.tsx';
 import { PlaceLinks } from '../../ui/record-links.tsx';
 import { Tag } from '../../ui/tag.tsx';
 import { NewTaskButton } from '../tasks/ask-buttons.tsx';
+import { OpenTaskTag } from '../tasks/open-task-tag.tsx';
 
 export function serviceTable(onLog: (asset: WaitingAsset) => void): TableLayout<WaitingAsset> {
   function buttonsOf(asset: WaitingAsset): ReactNode {
@@ -74,18 +74,13 @@ function Needs({ asset }: { asset: WaitingAsset }): ReactNode {
         {!working && <NonWorkingTag />}
         {isDue && <Tag status="yellow">Maintenance due</Tag>}
         {!working && isUnderWarranty(asset, today) && <Tag>Under warranty</Tag>}
-        {asset.task && <Tag>{describeOpenTask(asset.task)}</Tag>}
+        {asset.task && <OpenTaskTag task={asset.task} />}
       </Group>
       {fault?.note && <Text inherit>“{fault.note}”</Text>}
       {fault?.reportedBy && <Muted>Reported by {fault.reportedBy}</Muted>}
       {working && serviceDueOn && <Muted>Since {formatCalendarDate(serviceDueOn)}</Muted>}
     </Stack>
   );
-}
-
-function describeOpenTask({ kind, state, dueOn }: NonNullable<WaitingAsset['task']>): string {
-  if (state === 'failed') return `${TASK_NOUNS[kind]} task failed`;
-  return `${TASK_NOUNS[kind]} task ${dueOn ? `due ${formatCalendarDate(dueOn)}` : 'open'}`;
 }
 
 function machineOf(asset: WaitingAsset): ReactNode {

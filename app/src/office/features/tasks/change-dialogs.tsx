@@ -78,7 +78,13 @@ function PlanDialog({ task, send, onClose, ...dialog }: PlanDialogProps): ReactN
       onClose={onClose}
     >
       <Text size="sm">{nameOfTask(task)}</Text>
-      <PlanFields kind={task.kind} plan={plan} failure={save.failure} onChange={setPlan} />
+      <PlanFields
+        kind={task.kind}
+        sites={{ locationId: task.locationId }}
+        plan={plan}
+        failure={save.failure}
+        onChange={setPlan}
+      />
     </Dialog>
   );
 }

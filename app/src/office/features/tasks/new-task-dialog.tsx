@@ -1,7 +1,7 @@
 import { NativeSelect, Text } from '@mantine/core';
-import type { TaskKind } from '@tracking/domain/schemas/task';
+import type { TaskKind, TaskSites } from '@tracking/domain/schemas/task';
 import { TASK_NOUNS } from '@tracking/domain/task-words';
-import { TASK_KINDS } from '@tracking/domain/tasks';
+import { KINDS_FOR_ANY_MACHINE, TASK_KINDS } from '@tracking/domain/tasks';
 import { useState, type ReactNode } from 'react';
 import { createId } from '../../../common/record-saver.ts';
 import { useSave } from '../../store/use-save.ts';
@@ -13,6 +13,9 @@ import { NO_PLAN, PlanFields, problemBesidePlan } from './plan-fields.tsx';
 import { sendTask, type TaskOrigin, type TaskValues } from './send-task.ts';
 
 export const KIND_CHOICES = TASK_KINDS.map((kind) => ({ value: kind, label: TASK_NOUNS[kind] }));
+const ANY_MACHINE_CHOICES = KIND_CHOICES.filter(({ value }) =>
+  KINDS_FOR_ANY_MACHINE.includes(value),
+);
 
 interface NewTaskDialogProps extends TaskOrigin {
   firstKind?: TaskKind;
@@ -34,7 +37,7 @@ export function NewTaskDialog({
     plan: NO_PLAN,
   }));
   const { kind, locationId, machines, plan } = values;
-  // A pickup, a swap or service of given machines is wherever they are.
+  // Any task for given machines but a delivery is wherever they are.
   const asksWhere = assets ? kind === 'deliver' : !account && !location;
 
   /** The machines that were ticked are not those of another location, or of a delivery. */
@@ -58,7 +61,7 @@ export function NewTaskDialog({
       ) : (
         <NativeSelect
           label="Ask for"
-          data={KIND_CHOICES}
+          data={assets ? KIND_CHOICES : ANY_MACHINE_CHOICES}
           data-autofocus
           value={kind}
           onChange={({ target }) => changeWhatOrWhere({ kind: target.value as TaskKind })}
@@ -82,12 +85,19 @@ export function NewTaskDialog({
       )}
       <PlanFields
         kind={kind}
+        sites={sitesOf(origin, values)}
         plan={plan}
         failure={save.failure}
         onChange={(changed) => setValues({ ...values, plan: changed })}
       />
     </Dialog>
   );
+}
+
+function sitesOf({ account, assets }: TaskOrigin, { kind, locationId }: TaskValues): TaskSites {
+  if (account) return { accountId: account.id };
+  if (assets && kind !== 'deliver') return { assetIds: assets.map(({ id }) => id) };
+  return { locationId: locationId ?? undefined };
 }
 
 function titleOf({ account, location, assets }: TaskOrigin): string {

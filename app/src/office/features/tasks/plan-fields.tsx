@@ -1,20 +1,26 @@
 import { NativeSelect, SimpleGrid, Textarea, TextInput } from '@mantine/core';
+import { useQuery } from '@tanstack/react-query';
 import type { ErrorBody } from '@tracking/domain/schemas/error';
-import type { TaskKind, TaskPlan } from '@tracking/domain/schemas/task';
+import type { TaskKind, TaskPlan, TaskSites } from '@tracking/domain/schemas/task';
 import type { ReactNode } from 'react';
+import { useSignedIn } from '../../store/signed-in.tsx';
 import { useApiQuery } from '../../store/use-api-query.ts';
+import { Notice } from '../../ui/notice.tsx';
+import { warnOfDrivers, warnOfPerson } from './person-warning.ts';
 
 export const NO_PLAN: TaskPlan = { assigneeId: null, dueOn: null, note: null };
 
 interface PlanFieldsProps {
   kind: TaskKind;
+  sites: TaskSites;
   plan: TaskPlan;
   failure: ErrorBody | undefined;
   onChange: (plan: TaskPlan) => void;
 }
 
 /** Who is to do a task, by when, and what they should know. */
-export function PlanFields({ kind, plan, failure, onChange }: PlanFieldsProps): ReactNode {
+export function PlanFields({ kind, sites, plan, failure, onChange }: PlanFieldsProps): ReactNode {
+  const { api } = useSignedIn();
   const { data, isError } = useApiQuery('/tasks/assignees');
   const people = data?.items ?? [];
   const chosen = people.find(({ id }) => id === plan.assigneeId);
@@ -24,6 +30,15 @@ export function PlanFields({ kind, plan, failure, onChange }: PlanFieldsProps): 
   ];
   if (plan.assigneeId && !chosen) options.push({ value: plan.assigneeId, label: '…' });
 
+  const drivers = useQuery({
+    queryKey: ['tasks', 'drivers', sites],
+    queryFn: ({ signal }) => api.post('/tasks/drivers', { data: sites, signal }),
+  });
+  const warning =
+    plan.assigneeId === null
+      ? warnOfDrivers(drivers.data?.items ?? [], people, kind)
+      : chosen && warnOfPerson(chosen, kind);
+
   return (
     <>
       <SimpleGrid cols={{ base: 1, xs: 2 }}>
@@ -32,10 +47,6 @@ export function PlanFields({ kind, plan, failure, onChange }: PlanFieldsProps): 
           data={options}
           value={plan.assigneeId ?? ''}
           error={failure?.fields?.assigneeId ?? (isError && 'The people did not load.')}
-          description={
-            chosen && !chosen.kinds.includes(kind) && lackOfPermission(chosen.name, kind)
-          }
-          inputWrapperOrder={['label', 'input', 'description', 'error']}
           onChange={({ target }) => onChange({ ...plan, assigneeId: target.value || null })}
         />
         <TextInput
@@ -46,6 +57,7 @@ export function PlanFields({ kind, plan, failure, onChange }: PlanFieldsProps): 
           onChange={({ target }) => onChange({ ...plan, dueOn: target.value || null })}
         />
       </SimpleGrid>
+      {warning && <Notice>{warning}</Notice>}
       <Textarea
         label="Note"
         placeholder="Optional"
@@ -63,8 +75,4 @@ export function problemBesidePlan(failure: ErrorBody | undefined): string | unde
   const fields = Object.entries(failure?.fields ?? {});
   if (fields.length === 0) return failure?.message;
   return fields.find(([field]) => !(field in NO_PLAN))?.[1];
-}
-
-export function lackOfPermission(name: string, kind: TaskKind): string {
-  return `${name} does not have permission to ${kind === 'service' ? 'log service' : 'move machines'}.`;
 }

@@ -8,7 +8,7 @@ import { Muted } from '../../ui/muted.tsx';
 import { assetPath } from '../../ui/paths.ts';
 import { QuietLink } from '../../ui/record-links.tsx';
 import { Tag } from '../../ui/tag.tsx';
-import { lackOfPermission } from './plan-fields.tsx';
+import { lackOfPermission } from './person-warning.ts';
 
 const MACHINES_SHOWN = 4;
 

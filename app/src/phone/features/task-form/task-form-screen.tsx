@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { Task } from '@tracking/domain/schemas/task';
 import { describeTask, TASK_NOUNS } from '@tracking/domain/task-words';
-import { TASK_KINDS } from '@tracking/domain/tasks';
+import { KINDS_FOR_ANY_MACHINE } from '@tracking/domain/tasks';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
@@ -18,7 +18,7 @@ import { PlanFields } from './plan-fields.tsx';
 import { SiteField } from './site-field.tsx';
 import { requestOf, taskFormSchema, type TaskFields } from './task-form-rules.ts';
 
-const KINDS = TASK_KINDS.map((value) => ({ value, label: TASK_NOUNS[value] }));
+const KINDS = KINDS_FOR_ANY_MACHINE.map((value) => ({ value, label: TASK_NOUNS[value] }));
 
 export function TaskFormScreen(): ReactNode {
   const params = useLocalSearchParams<TaskFormParams>();

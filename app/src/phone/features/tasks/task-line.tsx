@@ -4,6 +4,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import PackageMinus from 'lucide-react-native/icons/package-minus';
 import PackagePlus from 'lucide-react-native/icons/package-plus';
+import Search from 'lucide-react-native/icons/search';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -17,6 +18,7 @@ const ICONS: Record<TaskKind, LucideIcon> = {
   pickUp: PackageMinus,
   swap: ArrowLeftRight,
   service: Wrench,
+  search: Search,
 };
 
 interface TaskLineProps {

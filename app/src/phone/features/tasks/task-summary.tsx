@@ -23,6 +23,7 @@ const HOW_TO: Record<TaskKind, string> = {
   pickUp: 'On the visit, scan each machine and tap Pick up. That closes the task.',
   swap: 'Scan the old machine and swap it. That closes the task.',
   service: 'Log service for each machine. That closes the task.',
+  search: 'Scan each machine, wherever you find it. That closes the task.',
 };
 
 export function TaskSummary({ detail }: { detail: TaskDetail }): ReactNode {

@@ -84,3 +84,17 @@ test('with no signal, a driver says why a task could not be done', async () => {
   await phone.stopsShowing('Tell the office');
   expect(await screen.findByText('The site was closed')).toBeVisible();
 });
+
+test('a scanner who is asked to look for a machine closes the search by scanning it', async () => {
+  const { admin, scanner, location, asset } = await companyWithOneAsset();
+  const search = { kind: 'search' as const, assetIds: [asset.id], assigneeId: scanner.member.id };
+  await addTask(admin, location, search);
+  const phone = await phoneOf(scanner);
+  await phone.goOffline();
+  await phone.tap(/Look for Brewer/);
+  await phone.tap('Start visit');
+
+  await phone.scan(asset);
+
+  expect(await screen.findByRole('button', { name: /^Look for Brewer.*Done/ })).toBeVisible();
+});

@@ -10,7 +10,7 @@ import { hasIdOrCodeOf } from '../cache/read-assets.ts';
 import { listUnsyncedSwaps } from '../outbox/swaps.ts';
 import { listUnsyncedTaskFailures } from '../outbox/task-failures.ts';
 import type { Session } from '../session.ts';
-import { taskWorkOf } from './own-task-work.ts';
+import { sightingsFor, taskWorkOf } from './own-task-work.ts';
 
 /** What the member has done that the server's records on this phone do not show yet. */
 interface OwnWork {
@@ -24,7 +24,10 @@ interface OwnWork {
  */
 export async function applyTaskWork(session: Session, ownWork: OwnWork): Promise<void> {
   const { device, owner } = session;
-  const work = await readTaskWork(session, ownWork);
+  const work = [
+    ...(await readTaskWork(session, ownWork)),
+    ...(await readSightings(device.cacheDb, ownWork.scans)),
+  ];
   const failures = (await listUnsyncedTaskFailures(device.outboxDb, owner))
     .filter(({ sendStatus }) => sendStatus !== 'rejected')
     .map(({ failure: { taskId, failedAt, reason } }) => ({
@@ -54,6 +57,13 @@ async function readTaskWork(
   const swaps = await listUnsyncedSwaps(device.outboxDb, owner);
   const replacementIds = swaps.map(({ swap }) => swap.putIn.id);
   return taskWorkOf(assets, { moves, replacementIds, serviceRecords });
+}
+
+async function readSightings(db: Sql, scans: CapturedScan[]): Promise<RecordedWork[]> {
+  if (scans.length === 0) return [];
+  // The state that the phone shows may come from these very scans, so the server's is read.
+  const isOpenSearch = sql`kind = 'search' and server_record ->> 'closedAt' is null`;
+  return sightingsFor(await readServerRecords<Task>(db, 'tasks', isOpenSearch), scans);
 }
 
 /** Closed tasks are among them, so that work which the server gave to one counts for no other. */

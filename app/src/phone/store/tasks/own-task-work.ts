@@ -2,6 +2,7 @@ import type { CapturedScan } from '@tracking/domain/captured-scan';
 import { assetMatcher } from '@tracking/domain/scan-attribution';
 import type { Asset } from '@tracking/domain/schemas/asset';
 import type { NewServiceRecord } from '@tracking/domain/schemas/service';
+import type { Task } from '@tracking/domain/schemas/task';
 import { workOfMove, type RecordedWork } from '@tracking/domain/task-work';
 import type { Instant } from '@tracking/domain/time';
 import { currentPlacement, isAfter, momentOf } from '@tracking/domain/tracking';
@@ -59,4 +60,18 @@ export function taskWorkOf(assets: Asset[], unsynced: UnsyncedWork): RecordedWor
     });
   }
   return work;
+}
+
+/** The member's scans of the machines that these searches look for. */
+export function sightingsFor(searches: Task[], scans: CapturedScan[]): RecordedWork[] {
+  const sought = searches.flatMap(({ machines, locationId }) =>
+    machines.map(({ id, category }) => ({ assetId: id, category, locationId })),
+  );
+  const soughtById = new Map(sought.map((machine) => [machine.assetId, machine]));
+
+  return scans.flatMap(({ id, kind, assetId, scannedAt }): RecordedWork[] => {
+    const machine = assetId === null ? undefined : soughtById.get(assetId);
+    if (machine === undefined || kind === 'missing') return [];
+    return [{ ...machine, id, action: 'seen', at: scannedAt, isReplacement: false }];
+  });
 }
