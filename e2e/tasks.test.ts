@@ -95,7 +95,7 @@ test('a task that would be on nobody’s list is warned of, until it has a perso
 }) => {
   const { admin, account } = await companyWithOneAsset({ location: { route: 'North' } });
   await openAs(page, admin, `/accounts/${account.id}`);
-  const warning = page.getByText('No route’s driver goes to this site');
+  const warning = page.getByText('No driver has this site on their route');
 
   await chooseAction(page, 'Pick up everything');
   await expect(warning).toBeVisible();

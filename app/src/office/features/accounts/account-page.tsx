@@ -43,7 +43,7 @@ function AccountDetails({ account }: { account: Account }): ReactNode {
   return (
     <>
       <PageHeader title={account.name} parent={ACCOUNTS} description={descriptionOf(account)}>
-        <RefreshButton />
+        <RefreshButton visibleFrom="sm" />
         <StatementButton account={account} />
         {can(member, 'editAccounts') && (
           <Button variant="default" size="xs" onClick={editing.open}>

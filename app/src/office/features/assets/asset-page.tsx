@@ -23,7 +23,7 @@ export default function AssetPage(): ReactNode {
             parent={ASSETS}
             picture={<AssetPicture asset={asset} categories={categories} size={72} />}
           >
-            <RefreshButton />
+            <RefreshButton visibleFrom="sm" />
             <AssetActions asset={asset} />
           </PageHeader>
           <FaultBanner asset={asset} />

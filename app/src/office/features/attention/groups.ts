@@ -37,7 +37,7 @@ export const GROUPS: InboxGroup[] = [
     slug: 'missing',
     title: 'Not found and long overdue',
     explanation:
-      'Not found on a visit, or unscanned for more than twice the scan interval. A search puts one on someone’s phone. Reassigning corrects the record, but the asset stays red until it is scanned.',
+      'Not found on a visit, or unscanned for more than twice the scan interval. Ask for a search to have someone look. Reassigning corrects the record, but the asset stays red until it is scanned.',
     Table: MissingTable,
   },
   {

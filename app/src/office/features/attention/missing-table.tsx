@@ -21,7 +21,7 @@ export function MissingTable({ total }: { total: number }): ReactNode {
         VALUE_COLUMN,
       ]}
       fixes={fixesOf}
-      fixesWidth="21%"
+      fixesWidth="23%"
       whenEmpty="No asset is reported not found, or long overdue."
     />
   );

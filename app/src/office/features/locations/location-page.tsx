@@ -45,7 +45,7 @@ function LocationDetails({ location }: { location: NamedLocation }): ReactNode {
         }
         description={!active && 'Deactivated. Its history is kept.'}
       >
-        <RefreshButton />
+        <RefreshButton visibleFrom="sm" />
         {active && <NewTaskButton location={location} />}
         {can(member, 'editLocations') && (
           <Button variant="default" size="xs" onClick={editing.open}>

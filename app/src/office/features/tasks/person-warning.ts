@@ -19,7 +19,7 @@ export function warnOfDrivers(
   if (undriven) {
     const total = sites.reduce((sum, { siteCount }) => sum + siteCount, 0);
     const where = total === 1 ? 'this site' : `${undriven.siteCount} of the ${total} sites`;
-    return `No route’s driver goes to ${where}, so the task there would be on nobody’s list. Choose a person.`;
+    return `No driver has ${where} on their route, so nobody would get the task there. Choose a person.`;
   }
 
   const drivers = people.filter(({ id }) => sites.some(({ driverId }) => driverId === id));
