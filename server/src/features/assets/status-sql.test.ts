@@ -4,7 +4,7 @@ import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { companyWithOneAsset } from '../../../testing/companies.ts';
 import { server } from '../../../testing/server-of-this-file.ts';
-import { hasStatus, reasonSql, statusSql } from './status-sql.ts';
+import { hasReason, hasStatus, reasonSql, statusSql } from './status-sql.ts';
 
 const NOW = '2026-06-01T12:00:00.000Z';
 
@@ -45,5 +45,29 @@ test("SQL gives every asset the reason of the domain's light", async () => {
       expect(reason).toBe(lightOf({ ...asset, ...facts }, limits).reason);
     }),
     { seed: 1, numRuns: 1000 },
+  );
+});
+
+test("SQL tells whether the domain's light has one of some reasons", async () => {
+  const { admin, asset } = await companyWithOneAsset();
+  const limits = lightLimits(admin.company, NOW);
+  const anyReasons = fc.subarray(
+    ['notFound', 'neverScanned', 'wrongPlace', 'longOverdue', 'overdue', 'inPlace'] as const,
+    { minLength: 1 },
+  );
+
+  await fc.assert(
+    fc.asyncProperty(anyLightFacts(NOW, asset.locationId), anyReasons, async (facts, reasons) => {
+      const { hasOne } = await server.db
+        .updateTable('assets')
+        .set(facts)
+        .where('id', '=', asset.id)
+        .returning(hasReason(limits, reasons).as('hasOne'))
+        .executeTakeFirstOrThrow();
+
+      const { reason } = lightOf({ ...asset, ...facts }, limits);
+      expect(hasOne).toBe(reasons.some((wanted) => wanted === reason));
+    }),
+    { seed: 1, numRuns: 500 },
   );
 });

@@ -3,7 +3,9 @@ import { STATUS_OF, type LightLimits } from '@tracking/domain/light';
 import type { LightReason, Status } from '@tracking/domain/schemas/tracking';
 import { sql, type RawBuilder } from 'kysely';
 
-type Rule = [reason: LightReason, fits: RawBuilder<boolean>];
+/** The two that are left are told apart only by `reasonSql`. */
+type RuledReason = Exclude<LightReason, 'notConfirmed' | 'lowAccuracy'>;
+type Rule = [reason: RuledReason, fits: RawBuilder<boolean>];
 
 /** For an asset that has been scanned. */
 export const reassignedSinceLastScan = sql<boolean>`((assigned_at > last_scanned_at) is true)`;
@@ -42,13 +44,22 @@ export function statusSql(limits: LightLimits): RawBuilder<Status> {
   return sql`case ${sql.join(cases, sql` `)} else 'yellow' end`;
 }
 
-/** Quicker than comparing `statusSql`, since it stops at the last rule that gives this colour. */
+/** Quicker than comparing `statusSql`. */
 export function hasStatus(limits: LightLimits, status: 'green' | 'red'): RawBuilder<boolean> {
+  const reasons = rulesOf(limits).map(([reason]) => reason);
+  return hasReason(
+    limits,
+    reasons.filter((reason) => STATUS_OF[reason] === status),
+  );
+}
+
+/** Quicker than comparing `reasonSql`, since it stops at the last rule that gives one of these. */
+export function hasReason(limits: LightLimits, reasons: RuledReason[]): RawBuilder<boolean> {
   const rules = rulesOf(limits);
-  const last = rules.findLastIndex(([reason]) => STATUS_OF[reason] === status);
+  const last = rules.findLastIndex(([reason]) => reasons.includes(reason));
   const cases = rules
     .slice(0, last + 1)
-    .map(([reason, fits]) => sql`when ${fits} then ${sql.lit(STATUS_OF[reason] === status)}`);
+    .map(([reason, fits]) => sql`when ${fits} then ${sql.lit(reasons.includes(reason))}`);
   return sql`case ${sql.join(cases, sql` `)} else false end`;
 }
 

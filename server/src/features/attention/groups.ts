@@ -2,7 +2,12 @@ import type { LightLimits } from '@tracking/domain/light';
 import type { AttentionGroup } from '@tracking/domain/schemas/attention';
 import type { ReviewGroup } from '@tracking/domain/schemas/revenue';
 import { sql, type RawBuilder } from 'kysely';
-import { reasonSql, reassignedSinceLastScan, seenOnVisitElsewhere } from '../assets/status-sql.ts';
+import {
+  hasReason,
+  reasonSql,
+  reassignedSinceLastScan,
+  seenOnVisitElsewhere,
+} from '../assets/status-sql.ts';
 
 export type AssetGroup = Exclude<
   AttentionGroup,
@@ -12,29 +17,28 @@ export type AssetGroup = Exclude<
 /** True for most assets. They are in no group, and this is cheaper than testing each group. */
 export function needsNoAttention(limits: LightLimits): RawBuilder<boolean> {
   return sql`(
-    ${reasonSql(limits)} in ('inPlace', 'overdue') and assets.working and not ${seenOnVisitElsewhere}
+    ${hasReason(limits, ['inPlace', 'overdue'])} and assets.working and not ${seenOnVisitElsewhere}
   )`;
 }
 
 /** Whether an asset is in the group. The counts and the lists both ask here. */
 export function isInGroup(group: AssetGroup, limits: LightLimits): RawBuilder<boolean> {
-  const reason = reasonSql(limits);
   switch (group) {
     case 'wrongPlace':
-      return sql`(${reason} = 'wrongPlace' or ${seenOnVisitElsewhere})`;
+      return sql`(${hasReason(limits, ['wrongPlace'])} or ${seenOnVisitElsewhere})`;
     case 'missing':
-      return sql`(${reason} in ('notFound', 'longOverdue'))`;
+      return hasReason(limits, ['notFound', 'longOverdue']);
     case 'unconfirmed':
       // Where there is no pin, a scan that sets none reads "Not confirmed here yet". So does a
       // reassignment, which the office already knows of.
-      return sql`case ${reason}
+      return sql`case ${reasonSql(limits)}
         when 'noPosition' then true
         when 'lowAccuracy' then true
         when 'notConfirmed' then not ${reassignedSinceLastScan}
         else false
       end`;
     case 'neverScanned':
-      return sql`(${reason} = 'neverScanned')`;
+      return hasReason(limits, ['neverScanned']);
     case 'nonWorking':
       return sql`(not assets.working)`;
   }

@@ -68,6 +68,14 @@ test("the roll-out's progress is the assets that were scanned at least once", as
   });
 });
 
+test("an asset that was only ever reported not found is no part of the roll-out's progress", async () => {
+  const { admin, scanner, asset } = await companyWithOneAsset();
+
+  await scanner.scan(asset, { kind: 'missing', locationId: asset.locationId });
+
+  expect(await admin.get('/attention')).toMatchObject({ assetCount: 1, scannedCount: 0 });
+});
+
 test('an unknown tag counts once, however often it was scanned', async () => {
   const { admin, scanner } = await emptyCompany();
 

@@ -24,23 +24,27 @@ export async function summariseAttention(
   const { db, member, limits } = context;
   const assets = db.selectFrom('assets').where(matchesFilter(member.companyId, {}));
 
-  const progress = await assets
-    .select(({ fn }) => [
-      fn.countAll<number>().as('assetCount'),
-      fn.count<number>('lastScannedAt').as('scannedCount'),
-    ])
+  const { assetCount } = await assets
+    .select(({ fn }) => fn.countAll<number>().as('assetCount'))
     .executeTakeFirstOrThrow();
 
   // One pass gives a row for each combination of groups that occurs.
   const rows = await assets
     .select(GROUPS.map((group) => isInGroup(group, limits).as(group)))
     .select(TALLY_COLUMNS)
+    .select(({ fn }) =>
+      fn.countAll<number>().filterWhere('lastScannedAt', 'is', null).as('unscannedCount'),
+    )
     .where((eb) => eb.not(needsNoAttention(limits)))
     .groupBy(GROUPS)
     .execute();
 
+  // An asset that nobody has scanned is always in a group.
+  const unscannedCount = rows.reduce((sum, row) => sum + row.unscannedCount, 0);
+
   return {
-    ...progress,
+    assetCount,
+    scannedCount: assetCount - unscannedCount,
     wrongPlace: totalOf(rows.filter((row) => row.wrongPlace)),
     missing: totalOf(rows.filter((row) => row.missing)),
     unconfirmed: totalOf(rows.filter((row) => row.unconfirmed)),
