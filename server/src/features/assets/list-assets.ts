@@ -11,7 +11,7 @@ import { matchesFilter } from './filter-assets.ts';
 import { listedAssets } from './listed-assets.ts';
 import { fetchWithStatus, selectAssets } from './read-assets.ts';
 import { assetHasWords, findFirstMatches } from './search-assets.ts';
-import { orderOf } from './sort-assets.ts';
+import { firstIdsOfFew, orderOf, sortableBy } from './sort-assets.ts';
 import { statusSql } from './status-sql.ts';
 
 export async function listAssets(
@@ -29,13 +29,20 @@ export async function listAssets(
   const conditions = [matchesFilter(member.companyId, filter)];
   if (status) conditions.push(sql`${statusSql(limits)} = ${status}`);
   if (cursor) conditions.push(order.comesAfter(cursor));
-  const listed = db.selectFrom('assets').where(allOf(conditions));
+  const listed = sortableBy(sort, member.companyId, db.selectFrom('assets')).where(
+    allOf(conditions),
+  );
 
-  let page = selectAssets(db, member).orderBy(order.orderBy).limit(count);
+  let page = sortableBy(sort, member.companyId, selectAssets(db, member))
+    .orderBy(order.orderBy)
+    .limit(count);
   if (q) {
     const matches = assetHasWords(member, q);
     const ids = await findFirstMatches(db, listed, { matches, order, count });
     page = page.where('assets.id', '=', anyOf(ids));
+  } else if (filter.route) {
+    // A route holds a small share of the assets, so a page of them lies far along any index.
+    page = page.where(sql<boolean>`assets.id in ${firstIdsOfFew(listed, order, count)}`);
   } else if (order.isIndexed) {
     page = page.where(allOf(conditions));
   } else {
@@ -54,7 +61,7 @@ export async function listAssetIds(
   limits: LightLimits,
   { sort, ...filter }: Omit<AssetQuery, keyof PageQuery>,
 ): Promise<string[]> {
-  const rows = await listedAssets(db, member, limits, filter)
+  const rows = await sortableBy(sort, member.companyId, listedAssets(db, member, limits, filter))
     .select('id')
     .orderBy(orderOf(sort, limits, filter).orderBy)
     .execute();

@@ -3,7 +3,7 @@ import { sql, type Expression, type SelectQueryBuilder, type SqlBool } from 'kys
 import type { Database } from '../../db/database.ts';
 import type { DB } from '../../db/tables.ts';
 import { hasWordsWithExtra } from '../fields/search-extra.ts';
-import type { AssetOrder } from './sort-assets.ts';
+import { firstIdsOfFew, type AssetOrder } from './sort-assets.ts';
 
 type AssetsQuery = SelectQueryBuilder<DB, 'assets', object>;
 
@@ -24,18 +24,12 @@ export async function findFirstMatches(
   assets: AssetsQuery,
   { matches, order, count }: { matches: Expression<SqlBool>; order: AssetOrder; count: number },
 ): Promise<string[]> {
-  async function firstOf(
-    source: Expression<unknown>,
-    condition: Expression<SqlBool>,
-  ): Promise<string[]> {
+  async function firstAmongNext(assetCount: number): Promise<string[]> {
+    const next = assets.selectAll().orderBy(order.orderBy).limit(assetCount);
     const { rows } = await sql<{ id: string }>`
-      select id from ${source} as assets where ${condition} order by ${order.orderBy} limit ${count}
+      select id from ${next} as assets where ${matches} order by ${order.orderBy} limit ${count}
     `.execute(db);
     return rows.map(({ id }) => id);
-  }
-
-  function firstAmongNext(assetCount: number): Promise<string[]> {
-    return firstOf(assets.selectAll().orderBy(order.orderBy).limit(assetCount), matches);
   }
 
   if (order.isIndexed) {
@@ -44,6 +38,6 @@ export async function findFirstMatches(
     if (ids.length < count && expected > count) ids = await firstAmongNext(ASSETS_TRIED.atMost);
     if (ids.length === count) return ids;
   }
-  // `offset 0` makes PostgreSQL find all matches before it sorts them.
-  return firstOf(sql`(${assets.selectAll().where(matches)} offset 0)`, sql`true`);
+  const { rows } = await firstIdsOfFew(assets.where(matches), order, count).execute(db);
+  return rows.map(({ id }) => id);
 }

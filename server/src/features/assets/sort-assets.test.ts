@@ -66,6 +66,25 @@ test('the pages of sort=location keep two locations of one name apart', async ()
   ]);
 });
 
+test.each([
+  ['location', 'BBB DDD AAA CCC'],
+  ['-location', 'AAA CCC BBB DDD'],
+  ['-location&q=brewer', 'AAA CCC BBB DDD'],
+  ['-location&route=North', 'AAA CCC BBB DDD'],
+  ['-code&route=North', 'DDD CCC BBB AAA'],
+])('over two locations, the pages of sort=%s give %s', async (sort, expected) => {
+  const { admin } = await emptyCompany();
+  const { id: accountId } = await admin.addAccount();
+  const lobby = await admin.addLocation({ name: 'Lobby', accountId, route: 'North' });
+  const bar = await admin.addLocation({ name: 'Bar', accountId, route: 'North' });
+  for (const code of ['CCC', 'AAA']) await admin.addAsset(lobby, { code });
+  for (const code of ['DDD', 'BBB']) await admin.addAsset(bar, { code });
+
+  const assets = await admin.listAllPages<AssetWithStatus>(`/assets?limit=1&sort=${sort}`);
+
+  expect(assets.map(({ code }) => code).join(' ')).toBe(expected);
+});
+
 test('deleted assets that had the same code are each listed once', async () => {
   const { admin, asset, location } = await companyWithOneAsset();
   await admin.call('DELETE', `/assets/${asset.id}`);
