@@ -41,31 +41,39 @@ async function readTotals(db: Database, company: Company, now: Instant): Promise
         .select(['id', 'nameOrder', 'active', 'revenueCents', 'keptUntil'])
         .select([...TALLIES, 'shortfallCents']),
     )
-    .selectFrom('valued')
-    .select([
-      sumOfAll('assetCount').as('assetCount'),
-      sumOfAll('green').as('green'),
-      sumOfAll('red').as('red'),
-      sumOfAll('nonWorkingCount').as('nonWorkingCount'),
-      sumOfAll('lackingCostCount').as('lackingCostCount'),
-      sumOfAll('loanedValueCents').as('totalValueCents'),
-    ])
-    .select(({ fn }) => [
-      sumOf('assetCount').as('loanedCount'),
-      sumOf('loanedValueCents').as('loanedValueCents'),
-      sumOf('lackingCostCount').as('loanedLackingCostCount'),
-      fn
-        .sum<number | null>(sql`shortfall_cents::float8`)
-        .filterWhere(isBehind)
-        .as('shortfallCents'),
-      fn.countAll<number>().filterWhere(IS_IN_GROUP.lacksRevenue).as('lackingRevenueCount'),
-      fn.countAll<number>().filterWhere(isBehind).as('underPerformingCount'),
-      fn.countAll<number>().filterWhere(isKeptBehind).as('keptCount'),
-      fn
-        .sum<number | null>('lackingCostCount')
-        .filterWhere(isBehind)
-        .as('underPerformingNoCostCount'),
-    ])
+    .with('accountFigures', (creator) =>
+      creator.selectFrom('valued').select(({ fn }) => [
+        sumOf('assetCount').as('loanedCount'),
+        sumOf('loanedValueCents').as('loanedValueCents'),
+        sumOf('lackingCostCount').as('loanedLackingCostCount'),
+        fn
+          .sum<number | null>(sql`shortfall_cents::float8`)
+          .filterWhere(isBehind)
+          .as('shortfallCents'),
+        fn.countAll<number>().filterWhere(IS_IN_GROUP.lacksRevenue).as('lackingRevenueCount'),
+        fn.countAll<number>().filterWhere(isBehind).as('underPerformingCount'),
+        fn.countAll<number>().filterWhere(isKeptBehind).as('keptCount'),
+        fn
+          .sum<number | null>('lackingCostCount')
+          .filterWhere(isBehind)
+          .as('underPerformingNoCostCount'),
+      ]),
+    )
+    // Over every location, at an account or not.
+    .with('companyFigures', (creator) =>
+      creator
+        .selectFrom('placed')
+        .select([
+          sumOf('assetCount').as('assetCount'),
+          sumOf('green').as('green'),
+          sumOf('red').as('red'),
+          sumOf('nonWorkingCount').as('nonWorkingCount'),
+          sumOf('lackingCostCount').as('lackingCostCount'),
+          sumOf('loanedValueCents').as('totalValueCents'),
+        ]),
+    )
+    .selectFrom(['companyFigures', 'accountFigures'])
+    .selectAll()
     .select((eb) => {
       const accounts = eb.selectFrom('valued').select(['id', ...TALLIES]);
       const largest = accounts
@@ -111,11 +119,6 @@ function arrayOf(accounts: Expression<TalliedAccount>): RawBuilder<TalliedAccoun
   // Named one by one, since the keys of a JSON value are not turned into camel case.
   const fields = Object.fromEntries(['id', ...TALLIES].map((name) => [name, sql.ref(name)]));
   return sql`array(select ${jsonBuildObject(fields)} from ${accounts} as account)`;
-}
-
-/** Over every location, at an account or not. */
-function sumOfAll(column: string): RawBuilder<number> {
-  return sql`(select ${sumOf(column)} from placed)`;
 }
 
 async function readFirstSteps(db: Database, companyId: string): Promise<Kpis['firstSteps']> {
