@@ -70,7 +70,8 @@ export async function readStays(
   { assetId, to }: StayFilter,
 ): Promise<Stay[]> {
   const isWanted = [sql`id = ${anyOf(ids)}`, ...subjectConditions(company.id, { assetId })];
-  const stays = matchingStays(company, { to }, isWanted, placedAssetIds(company.id, isWanted));
+  const assetIds = assetId ? sql`${assetId}` : placedAssetIds(company.id, isWanted);
+  const stays = matchingStays(company, { to }, isWanted, assetIds);
   const { rows } = await withNames(company.id, stays).execute(db);
   return rows.map(({ sortedAt, ...stay }) => stay);
 }

@@ -21,7 +21,7 @@ function installedAtSql({ id, timeZone }: Company): RawBuilder<unknown> {
 /** A subquery for every placement, with what is known of the stay that it may begin. */
 export function startsSql(company: Company): RawBuilder<unknown> {
   return sql`(
-    select placements.id, asset_id, placements.location_id, placed_at, purchase_date,
+    select placements.id, asset_id, placements.location_id, placed_at, scan_id, purchase_date,
       coalesce(placed_at, installed_at) as moved_in_at,
       coalesce(placed_at, installed_at, first_known_at) as sorted_at
     from placements left join lateral (

@@ -33,11 +33,8 @@ export function eventsSql(company: Company, assetId: string, topic?: TimelineTop
       -- A move made on a phone is among the scans already.
       select 'stay', starts.id::text, sorted_at, (starts.placed_at is not null)::int, null, null, true
       from ${startsSql(company)} as starts
-      where asset_id = ${assetId}
+      where asset_id = ${assetId} and (placed_at is null or scan_id is null)
         and id in (select id from ${staysSql(company, sql`${assetId}`)} as stays)
-        and id in (
-          select id from placements where ${ofAsset} and (placed_at is null or scan_id is null)
-        )
       union all
       select 'mark', id::text,
         coalesce(marked_at, (select created_at from assets where ${isTheAsset})),
