@@ -4,19 +4,9 @@ import type { BookTotals, BookValue, TaxReport } from '@tracking/domain/schemas/
 import { yearOf, type CalendarDate } from '@tracking/domain/time';
 import { compareNames } from '@tracking/domain/sort-order';
 import type { Database } from '../../db/database.ts';
-import { readInBatches } from '../../db/read-in-batches.ts';
-import { currentBooks, type Books, type HeldAsset } from './books.ts';
+import { currentBooks, type Books } from './books.ts';
+import { readFigures, type Figures } from './read-figures.ts';
 import { sumFields } from './sum-fields.ts';
-
-const FIGURES = [
-  'costCents',
-  'salvageCents',
-  'usefulLifeYears',
-  'purchaseDate',
-  'disposedOn',
-] as const;
-
-type Figures = Pick<HeldAsset, (typeof FIGURES)[number]>;
 
 const ZERO_TOTALS: BookTotals = {
   assetCount: 0,
@@ -33,15 +23,11 @@ const ZERO_TOTALS: BookTotals = {
 };
 
 export async function addUpBooks(books: Books): Promise<Pick<TaxReport, 'totals' | 'categories'>> {
-  const assets = books.held.select(['category', ...FIGURES]);
-
   const byCategory = new Map<string | null, BookTotals>();
-  for await (const batch of readInBatches(books.db, assets)) {
-    for (const asset of batch) {
-      const totals = byCategory.get(asset.category) ?? { ...ZERO_TOTALS };
-      byCategory.set(asset.category, totals);
-      addAsset(totals, asset, books.year);
-    }
+  for (const asset of await readFigures(books.held)) {
+    const totals = byCategory.get(asset.category) ?? { ...ZERO_TOTALS };
+    byCategory.set(asset.category, totals);
+    addAsset(totals, asset, books.year);
   }
 
   const categories = [...byCategory].map(([category, totals]) => ({ category, ...totals }));
@@ -54,15 +40,12 @@ export async function getBookValue(
   today: CalendarDate,
 ): Promise<BookValue> {
   const { held } = currentBooks(db, company, yearOf(today));
-  const assets = held.select(FIGURES).where('disposedOn', 'is', null);
 
   const total = { bookValueCents: 0, assetCount: 0, lackingCount: 0 };
-  for await (const batch of readInBatches(db, assets)) {
-    for (const asset of batch) {
-      total.assetCount += 1;
-      if (isDepreciable(asset)) total.bookValueCents += bookValueOn(asset, today);
-      else total.lackingCount += 1;
-    }
+  for (const asset of await readFigures(held.where('disposedOn', 'is', null))) {
+    total.assetCount += 1;
+    if (isDepreciable(asset)) total.bookValueCents += bookValueOn(asset, today);
+    else total.lackingCount += 1;
   }
   return total;
 }

@@ -16,8 +16,9 @@ export interface BalanceRow {
   isReported: boolean;
   reportedCents: number | null;
   isPaid: boolean;
-  /** These three are null without a payment. */
+  /** These four are null without a payment. */
   paymentYear: number | null;
+  isMistake: boolean | null;
   costNowCents: number | null;
   rateNow: number | null;
   /** Null also for a payment to the vendor. */
@@ -27,6 +28,8 @@ export interface BalanceRow {
   owedCents: number;
   paidCents: number;
 }
+
+type PaidRow = Pick<BalanceRow, 'id' | 'owedCents' | 'paidCents'>;
 
 /**
  * The tax is owed once, so a paid asset has one balance, whichever year shows it. A year shows the
@@ -45,7 +48,7 @@ export function balanceRows(books: Books, ids?: string[]): RawBuilder<BalanceRow
       reported.id is not null as is_reported,
       reported.cents as reported_cents,
       paid.id is not null or use_tax_paid_by_now as is_paid,
-      paid.year as payment_year, cost_now_cents, rate_now, payment_cents,
+      payment_year, is_mistake, cost_now_cents, rate_now, payment_cents,
       coalesce(settled_cents, 0) as settled_cents,
       coalesce(${year} = any(settled_years), false) as is_settled_this_year,
       coalesce(owed_cents, case when not use_tax_paid_by_now then reported.cents end, 0)
@@ -53,9 +56,28 @@ export function balanceRows(books: Books, ids?: string[]): RawBuilder<BalanceRow
       coalesce(paid_cents, 0) as paid_cents
     from ${optimizationFence(reported)} as reported
       full join ${optimizationFence(paidAssets(books, ids))} as paid using (id)
-    where reported.id is not null
-      or paid.year = ${year}
-      or (paid.year < ${year} and (owed_cents <> paid_cents or ${year} <= any(settled_years)))
+    where reported.id is not null or ${isShownForPayment(year)}
+  )`;
+}
+
+/** Those of `balanceRows` that have a payment. It is quicker, since it needs no reported tax. */
+export function paidRows(books: Books, ids?: string[]): RawBuilder<PaidRow> {
+  const reported = books.held
+    .select('held.id')
+    .where('held.id', '=', sql.ref<string>('paid.id'))
+    .where('owedUseTax', '=', true);
+
+  return sql`(
+    select id, owed_cents, paid_cents from ${optimizationFence(paidAssets(books, ids))} as paid
+    where ${isShownForPayment(books.year)} or exists ${reported}
+  )`;
+}
+
+/** For a row of `paidAssets`: whether the year shows it even if it owed no tax in that year. */
+function isShownForPayment(year: number): RawBuilder<boolean> {
+  return sql`(
+    payment_year = ${year}
+    or (payment_year < ${year} and (owed_cents <> paid_cents or ${year} <= any(settled_years)))
   )`;
 }
 
@@ -64,16 +86,18 @@ function paidAssets({ companyId }: Books, ids: string[] | undefined): RawBuilder
   const date = sql`coalesce(assets.purchase_date, make_date(payment.year, 12, 31))`;
   const rateNow = rateOnSql('locations', date);
   const isWanted = ids ? sql`payment.asset_id = ${anyOf(ids)}` : sql`true`;
+  const isMistake = sql`(assets.delete_reason = 'mistake') is true`;
   const paidCents = sql`coalesce(payment.amount_cents, 0) + coalesce(settled.cents, 0)`;
 
   return sql`(
-    select assets.id, payment.year, payment.amount_cents as payment_cents,
+    select assets.id, payment.year as payment_year, payment.amount_cents as payment_cents,
+      ${isMistake} as is_mistake,
       assets.cost_cents as cost_now_cents, ${rateNow} as rate_now,
       settled.cents as settled_cents, settled.years as settled_years,
       ${paidCents} as paid_cents,
       case
         -- The vendor's invoice had whatever tax there was.
-        when payment.paid_on is null or assets.delete_reason = 'mistake' then 0
+        when payment.paid_on is null or ${isMistake} then 0
         else coalesce(${taxOn(sql`assets.cost_cents`, rateNow)}, ${paidCents})
       end as owed_cents
     from use_tax_payments as payment

@@ -37,6 +37,9 @@ export async function listDifferences(
   const comparison = await openComparison(db, company, year);
   const differing = await findDifferingAssets(comparison);
   const page = toPage(pastCursor(differing, cursor), limit, (row) => [row.codeOrder, row.id]);
+  if (differing.length === 0) {
+    return { items: [], nextCursor: null, total: 0, effect: effectOf(null, null) };
+  }
 
   const allIds = differing.map((row) => row.id);
   const pageIds = page.items.map((row) => row.id);

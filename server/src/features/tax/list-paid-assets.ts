@@ -8,16 +8,15 @@ import type {
 import type { Payment } from '@tracking/domain/schemas/use-tax';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import { anyOf } from '../../db/conditions.ts';
-import { balanceRows } from './balance-rows.ts';
+import { balanceRows, paidRows } from './balance-rows.ts';
 import type { Books } from './books.ts';
 import { matchingPayments, pageOfPayments } from './list-payments.ts';
 
-/** A condition on `balanceRows`. Without `only`, it finds every row that has a payment. */
+/** A condition on `paidRows`. */
 export function isInPaidGroup(only: PaidAssetFilter['only']): RawBuilder<SqlBool> {
-  const hasPayment = sql<SqlBool>`payment_year is not null`;
-  if (only === 'shortfall') return sql`${hasPayment} and owed_cents > paid_cents`;
-  if (only === 'overpayment') return sql`${hasPayment} and owed_cents < paid_cents`;
-  return hasPayment;
+  if (only === 'shortfall') return sql`owed_cents > paid_cents`;
+  if (only === 'overpayment') return sql`owed_cents < paid_cents`;
+  return sql`true`;
 }
 
 /** Every payment behind the year's balance, in whichever year's report it was recorded. */
@@ -27,10 +26,12 @@ export async function listPaidAssets(
 ): Promise<Page<PaidAsset>> {
   const { db, companyId } = books;
   const inYear = db
-    .selectFrom(balanceRows(books).as('balance'))
+    .selectFrom(paidRows(books).as('balance'))
     .select('id')
     .where(isInPaidGroup(only));
-  const matching = matchingPayments(db, companyId, { q }).where('payment.assetId', 'in', inYear);
+  // With `in`, PostgreSQL may search all of these again for each payment.
+  const isInYear = sql<boolean>`payment.asset_id = any(array${inYear})`;
+  const matching = matchingPayments(db, companyId, { q }).where(isInYear);
   const { items: payments, nextCursor } = await pageOfPayments(matching, { cursor, limit });
 
   const ids = payments.map(({ id }) => id);
@@ -48,16 +49,12 @@ export async function listPaidAssets(
 type Balance = Omit<PaidAsset, keyof Payment | 'settlements'>;
 
 async function readBalances(books: Books, ids: string[]): Promise<Map<string, Balance>> {
-  const isMistake = sql<boolean>`exists (
-    select from assets
-    where company_id = ${books.companyId} and id = balance.id and delete_reason = 'mistake'
-  )`;
   const rows = await books.db
     .selectFrom(balanceRows(books, ids).as('balance'))
     .select(['id', 'paymentYear as year', 'reportedCents', 'costNowCents', 'rateNow'])
-    .select(['owedCents', 'paidCents', isMistake.as('isMistake')])
+    .select(['owedCents', 'paidCents', 'isMistake'])
     .select(sql<number>`owed_cents - paid_cents`.as('unpaidCents'))
-    .$narrowType<{ year: number }>()
+    .$narrowType<{ year: number; isMistake: boolean }>()
     .execute();
   return new Map(rows.map(({ id, ...balance }) => [id, balance]));
 }

@@ -10,7 +10,7 @@ import { logChanges } from '../../db/change-log.ts';
 import { anyOf } from '../../db/conditions.ts';
 import type { UseTaxSettlements } from '../../db/tables.ts';
 import type { Write } from '../../db/write.ts';
-import { balanceRows } from './balance-rows.ts';
+import { paidRows } from './balance-rows.ts';
 import { openBooks } from './books.ts';
 import { isInPaidGroup } from './list-paid-assets.ts';
 import { matchingPayments } from './list-payments.ts';
@@ -33,7 +33,7 @@ export async function recordSettlements(
     .where(await matchesSelection(write, request, PAYMENT_COLUMNS));
   const books = await openBooks(db, write.company, year);
   const unsettled = await db
-    .selectFrom(balanceRows(books, assetIds).as('balance'))
+    .selectFrom(paidRows(books, assetIds).as('balance'))
     .select(['id as assetId', sql<number>`owed_cents - paid_cents`.as('amountCents')])
     .where(isInPaidGroup(only))
     .whereRef('owedCents', '<>', 'paidCents')
