@@ -69,10 +69,14 @@ export function marksOf(locale: string | undefined): { group: string; decimal: s
   return { group, decimal };
 }
 
-/** Arabic and Persian number pads type digits and marks of their own. */
+/** The full-width forms of `, - . /` and of the ten digits. */
+const FULL_WIDTH_DIGITS_AND_MARKS = /[\uff0c-\uff19]/g;
+
+/** Arabic, Persian, Japanese and Chinese keyboards type digits and marks of their own. */
 export function withLatinDigits(text: string): string {
-  // Both runs of ten digits start at a multiple of 16.
+  // Both Arabic runs of ten digits start at a multiple of 16.
   return text
+    .replace(FULL_WIDTH_DIGITS_AND_MARKS, (character) => character.normalize('NFKC'))
     .replace(/[\u0660-\u0669\u06f0-\u06f9]/g, (digit) => String(digit.charCodeAt(0) % 16))
     .replace(/\u066b/g, '.')
     .replace(/\u066c/g, ',');
