@@ -31,6 +31,7 @@ const leftReason = z.enum([
   'deleted',
   'conflict',
   'holdsAssets',
+  'hasFiles',
   'accountDeactivated',
 ]);
 export type LeftReason = z.output<typeof leftReason>;

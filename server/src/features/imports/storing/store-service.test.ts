@@ -1,5 +1,6 @@
 import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
 import { expect, test } from 'vitest';
+import { attach, PDF } from '../../../../testing/attachments.ts';
 import { companyWithOneAsset, emptyCompany } from '../../../../testing/companies.ts';
 import { csvRowsAt } from '../../../../testing/exported-files.ts';
 import { importList, rowsOf, undoList, undoPreviewOf } from '../../../../testing/imports.ts';
@@ -86,6 +87,20 @@ test('an undo takes the date back', async () => {
 
   expect(await serviceOf(admin, asset)).toEqual([]);
   expect(await admin.read(asset)).toMatchObject({ lastMaintainedAt: null });
+});
+
+test('an undo leaves imported maintenance that has been given a document since', async () => {
+  const { admin, asset } = await companyWithOneAsset();
+  const imported = await importList(admin, 'assets', LIST, UPDATE);
+  const [record] = await serviceOf(admin, asset);
+  await attach(admin, { serviceRecordId: record?.id }, PDF);
+
+  await undoList(admin, imported);
+
+  expect(await serviceOf(admin, asset)).toEqual([record]);
+  expect(await undoPreviewOf(admin, imported)).toMatchObject({
+    leftovers: [{ fieldLabel: 'Last serviced', reason: 'hasFiles' }],
+  });
 });
 
 test('an undo removes a new asset whose only service came with it', async () => {

@@ -4,6 +4,7 @@ import { locationIdsIn } from './current-names.ts';
 import { leave, type EditDecision } from './edit-decision.ts';
 import { isPlacement, placementsIn } from './grouped-values.ts';
 import type { AssetValues } from './record-values.ts';
+import { addedServiceIdsOf } from './restore-service.ts';
 import { isNotRemoved, type UndoContext } from './undo-context.ts';
 
 type AssetDecision = EditDecision<AssetValues>;
@@ -12,6 +13,7 @@ export async function checkAssets(context: UndoContext, decisions: AssetDecision
   await checkPlacements(context, decisions);
   await checkPayments(context, decisions);
   await checkCodes(context, decisions);
+  await checkServiceFiles(context, decisions);
   decisions.forEach(checkFigures);
 }
 
@@ -80,6 +82,27 @@ async function checkCodes(
 
   for (const decision of returning) {
     if (taken.has(codeKey(decision.current.code))) leave(decision, ['disposal'], 'taken');
+  }
+}
+
+/** Imported maintenance that has been given a photo or an invoice since is someone's work. */
+async function checkServiceFiles(
+  { db, companyId }: UndoContext,
+  decisions: AssetDecision[],
+): Promise<void> {
+  const recordIds = decisions.flatMap(addedServiceIdsOf);
+  if (recordIds.length === 0) return;
+  const attachments = await db
+    .selectFrom('attachments')
+    .select('serviceRecordId')
+    .where('companyId', '=', companyId)
+    .where('serviceRecordId', '=', anyOf(recordIds))
+    .execute();
+  const idsWithFiles = new Set(attachments.map(({ serviceRecordId }) => serviceRecordId));
+
+  for (const decision of decisions) {
+    const hasFiles = addedServiceIdsOf(decision).some((id) => idsWithFiles.has(id));
+    if (hasFiles) leave(decision, ['lastServicedOn'], 'hasFiles');
   }
 }
 

@@ -9,12 +9,7 @@ export async function restoreService(
   write: Write,
   decisions: EditDecision<AssetValues>[],
 ): Promise<void> {
-  const addedIds = decisions.flatMap(({ current, restored: { lastServicedOn: earlier } }) => {
-    if (earlier === undefined) return [];
-    return current.lastServicedOn
-      .map((record) => record.id)
-      .filter((id) => !earlier.some((record) => record.id === id));
-  });
+  const addedIds = decisions.flatMap(addedServiceIdsOf);
   if (addedIds.length === 0) return;
 
   const records = await write.db
@@ -24,4 +19,11 @@ export async function restoreService(
     .where('id', '=', anyOf(addedIds))
     .execute();
   await removeRecords(write, records);
+}
+
+/** The records that the import added to this asset, if its undo is to take them back. */
+export function addedServiceIdsOf({ current, restored }: EditDecision<AssetValues>): string[] {
+  if (restored.lastServicedOn === undefined) return [];
+  const earlierIds = restored.lastServicedOn.map(({ id }) => id);
+  return current.lastServicedOn.map(({ id }) => id).filter((id) => !earlierIds.includes(id));
 }
