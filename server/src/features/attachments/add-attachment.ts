@@ -81,17 +81,17 @@ async function insertOnce(
   bytes: number,
   query: NewAttachment,
 ): Promise<void> {
-  const twin = await findStoredAttachment(write.db, write.companyId, sent.id);
-  if (twin !== undefined) return checkRepeat(member, twin, sent);
+  const earlier = await findStoredAttachment(write.db, write.companyId, sent.id);
+  if (earlier !== undefined) return checkRepeat(member, earlier, sent);
 
   const owner = await findOwner(write.db, write.companyId, query);
-  // A late photo of a removed record is taken as removed with it, so that its phone is done.
-  const place = owner ?? { removedAt: write.now };
+  // A photo of a record that has been removed is stored as removed, so its phone stops sending it.
+  const ownerColumns = owner ?? { removedAt: write.now };
   const name = fileNameOf(query.name, sent.contentType);
   const addedAt = query.addedAt && query.addedAt < write.now ? query.addedAt : write.now;
   await write.db
     .insertInto('attachments')
-    .values({ ...sent, ...place, memberId: member.id, name, bytes, addedAt })
+    .values({ ...sent, ...ownerColumns, memberId: member.id, name, bytes, addedAt })
     .execute();
   if (owner) await updateAssetOf(write, owner);
 }

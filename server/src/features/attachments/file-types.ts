@@ -17,7 +17,7 @@ const FILE_TYPES: Record<AttachmentType, FileType> = {
 const HEIC_START = /^.{4}ftyp(hei|hev|mif1|msf1)/s;
 
 /** How much of a file `typeOf` needs. */
-export const TELLING_BYTES = 16;
+export const SIGNATURE_BYTES = 16;
 
 export function typeOf(firstBytes: Buffer): AttachmentType {
   const start = firstBytes.toString('latin1');
@@ -40,6 +40,6 @@ export function fileNameOf(givenName: string | undefined, type: AttachmentType):
   const lastPart = givenName?.split(/[/\\]/).at(-1) ?? '';
   const visible = lastPart.replace(/[\p{Cc}\p{Bidi_Control}]/gu, '');
   const name = visible || (isPicture(type) ? 'Photo' : 'Document');
-  const endsRightly = FILE_TYPES[type].extensions.some((end) => name.toLowerCase().endsWith(end));
-  return endsRightly ? name : name + extensionOf(type);
+  const hasExtension = FILE_TYPES[type].extensions.some((end) => name.toLowerCase().endsWith(end));
+  return hasExtension ? name : name + extensionOf(type);
 }

@@ -35,7 +35,7 @@ function startProcess(): ChildProcess {
   return fork(new URL('./draw-picture.ts', import.meta.url), {
     serialization: 'advanced',
     execArgv: [],
-    // Or glibc keeps what was freed apart for each thread, and the process grows with each picture.
+    // Without these, glibc keeps freed memory for each thread, and the process keeps growing.
     env: { ...process.env, MALLOC_ARENA_MAX: '1', MALLOC_MMAP_THRESHOLD_: '131072' },
   });
 }

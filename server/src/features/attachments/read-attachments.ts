@@ -27,7 +27,7 @@ export function selectAttachments(
     .where('companyId', '=', companyId);
 }
 
-/** Oldest first. A removed attachment has no owner, so no list holds it. */
+/** Oldest first. A removed attachment has no owner, so it is in no list. */
 export async function listAttachments(
   db: Database,
   member: Member,
@@ -36,7 +36,7 @@ export async function listAttachments(
   if (!canSeeAttachments(member, otherOwner)) throw errors.forbidden();
 
   let attachments = selectAttachments(db, member.companyId).where((eb) =>
-    assetId ? showsAsset(member.companyId, assetId) : eb.and(otherOwner),
+    assetId ? isOfAsset(member.companyId, assetId) : eb.and(otherOwner),
   );
   if (cursor) {
     const last = decodeCursor(cursor, positionSchema);
@@ -52,7 +52,7 @@ export async function listAttachments(
 }
 
 /** The asset's own, and those of its faults and service. With `any(array(…))`, each uses an index. */
-function showsAsset(companyId: string, assetId: string): RawBuilder<boolean> {
+function isOfAsset(companyId: string, assetId: string): RawBuilder<boolean> {
   const ofAsset = sql`company_id = ${companyId} and asset_id = ${assetId}`;
   return sql`(
     asset_id = ${assetId}

@@ -5,7 +5,7 @@ import type { Readable } from 'node:stream';
 import { MAX_ATTACHMENT_BYTES, type AttachmentType } from '@tracking/domain/schemas/attachment';
 import { errors } from '../../errors.ts';
 import { openNamelessFile } from '../../nameless-file.ts';
-import { TELLING_BYTES, typeOf } from './file-types.ts';
+import { SIGNATURE_BYTES, typeOf } from './file-types.ts';
 
 export interface SentFile {
   contentType: AttachmentType;
@@ -22,10 +22,10 @@ export async function withSentFile<Result>(
   const spool = await openNamelessFile();
   try {
     const sentHash = await spoolBody(body, spool);
-    const { buffer: start } = await spool.read(Buffer.alloc(TELLING_BYTES), { position: 0 });
+    const { buffer: start } = await spool.read(Buffer.alloc(SIGNATURE_BYTES), { position: 0 });
     return await work({ contentType: typeOf(start), sentHash, read: () => spool.readFile() });
   } finally {
-    // A client that is still sending gets its refusal only if the rest is taken.
+    // A client that is still sending sees our error reply only if we read the rest of its body.
     body.resume();
     await spool.close();
   }
@@ -38,7 +38,7 @@ async function spoolBody(body: Readable, spool: FileHandle): Promise<string> {
   for await (const chunk of chunksOf(body)) {
     if (position + chunk.length > MAX_ATTACHMENT_BYTES) throw errors.attachmentTooLarge();
     hash.update(chunk);
-    // Writing at a position leaves the file's own at its start, for `readFile`.
+    // With an explicit position the file's cursor stays at 0, which is where `readFile` starts.
     const { bytesWritten } = await spool.write(chunk, { position });
     if (bytesWritten < chunk.length) throw new Error(`There is no room left in ${os.tmpdir()}.`);
     position += bytesWritten;

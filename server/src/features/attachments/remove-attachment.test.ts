@@ -42,17 +42,27 @@ test('the next photo takes the place of a removed picture', async () => {
   expect(await admin.read(asset)).toMatchObject({ pictureId: second.id });
 });
 
-test("a service record's photos go with it, even one that arrives late", async () => {
+test("a service record's photos go with it", async () => {
   const { admin, asset } = await companyWithOneAsset();
   const { id: serviceRecordId } = await logService(admin, asset);
   await attach(admin, { serviceRecordId });
   expect(await admin.list(`/attachments?assetId=${asset.id}`)).toMatchObject([{ serviceRecordId }]);
 
   await admin.call('DELETE', `/service-records/${serviceRecordId}`);
-  await attach(admin, { serviceRecordId });
 
   expect(await admin.list(`/attachments?assetId=${asset.id}`)).toEqual([]);
   expect(await storedFilesOf(admin.company)).toEqual([]);
+});
+
+test('a photo that arrives after its service record was removed is taken, and not kept', async () => {
+  const { admin, asset } = await companyWithOneAsset();
+  const { id: serviceRecordId } = await logService(admin, asset);
+  await admin.call('DELETE', `/service-records/${serviceRecordId}`);
+
+  const late = await attach(admin, { serviceRecordId });
+
+  expect(late).toMatchObject({ bytes: 0, removedAt: expect.any(String) });
+  expect(await admin.list(`/attachments?assetId=${asset.id}`)).toEqual([]);
 });
 
 test("the asset's change log says who removed a photo of its service", async () => {

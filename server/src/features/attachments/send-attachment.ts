@@ -24,7 +24,7 @@ export async function sendAttachment(
   if (file === null) throw errors.fileMissing();
 
   if (size === 'whole') reply.header('Content-Disposition', contentDisposition(name));
-  // A file never changes. But an account's stay off the disk of a shared computer.
+  // A file never changes, so browsers may cache it. An account's may name prices, and is not cached.
   if (accountId === null) {
     reply.headers({ 'Cache-Control': `private, max-age=${DAY_IN_SECONDS}`, Vary: 'Authorization' });
   }

@@ -11,11 +11,10 @@ import { logAction, logCreations, logEdit } from '../../db/change-log.ts';
 import { anyOf } from '../../db/conditions.ts';
 import { changesOf } from '../../db/edits.ts';
 import { newRecordId } from '../../db/new-record-id.ts';
+import { TABLE_OF } from '../../db/record-tables.ts';
 import { nextVersion, type Write } from '../../db/write.ts';
 import { errors } from '../../errors.ts';
 import { getField, listFieldsOf } from './read-fields.ts';
-
-const TABLES = { asset: 'assets', account: 'accounts' } as const;
 
 export async function createField(
   write: Write,
@@ -72,7 +71,7 @@ export async function deleteField(write: Write, id: string): Promise<void> {
 
 function checkName({ recordType, name }: Pick<ExtraField, 'recordType' | 'name'>): void {
   // A file could not tell two columns of one name apart.
-  const ownNames = FIELDS_OF[TABLES[recordType]].map((field) => nameKey(FIELD_LABELS[field]));
+  const ownNames = FIELDS_OF[TABLE_OF[recordType]].map((field) => nameKey(FIELD_LABELS[field]));
   if (ownNames.includes(nameKey(name))) {
     throw errors.conflict('name', 'There is already a field with this name.');
   }
@@ -92,7 +91,7 @@ async function checkChoicesInUse(write: Write, field: ExtraField, kept: string[]
   if (dropped.length === 0) return;
   const choice = sql<string>`extra ->> ${field.id}`;
   const inUse = await write.db
-    .selectFrom(TABLES[field.recordType])
+    .selectFrom(TABLE_OF[field.recordType])
     .select(choice.as('choice'))
     .where('companyId', '=', write.companyId)
     .where(choice, '=', anyOf(dropped))
@@ -100,7 +99,7 @@ async function checkChoicesInUse(write: Write, field: ExtraField, kept: string[]
     .limit(1)
     .executeTakeFirst();
   if (inUse) {
-    const message = `"${inUse.choice}" is in use. Change the ${TABLES[field.recordType]} that have it first.`;
+    const message = `"${inUse.choice}" is in use. Change the ${TABLE_OF[field.recordType]} that have it first.`;
     throw errors.conflict('options', message);
   }
 }

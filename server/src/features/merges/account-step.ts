@@ -10,7 +10,7 @@ import { removeAccounts } from '../removals/remove-accounts.ts';
 import { handOverFigures } from '../revenue/hand-over-figures.ts';
 import { listLocationNames } from './location-names.ts';
 import { moveReceipts } from './move-receipts.ts';
-import { replacingId, scanIdsNaming } from './scans-naming.ts';
+import { replacingId, nextScansNaming } from './scans-naming.ts';
 
 // Each takes two queries.
 const LOCATIONS_PER_WRITE = 50;
@@ -83,7 +83,10 @@ async function giveToAccount(
 
 /** True when it has left none behind. */
 async function moveScans(write: Write, id: string, survivorId: string): Promise<boolean> {
-  const { scanIds, areAll } = await scanIdsNaming(write, id, ['accountId', 'strayAccountId']);
+  const { scanIds, isLastBatch } = await nextScansNaming(write, id, [
+    'accountId',
+    'strayAccountId',
+  ]);
   const accountId = replacingId('accountId', id, survivorId);
   const strayAccountId = replacingId('strayAccountId', id, survivorId);
   await write.db
@@ -93,5 +96,5 @@ async function moveScans(write: Write, id: string, survivorId: string): Promise<
     .where('companyId', '=', write.companyId)
     .where('id', '=', anyOf(scanIds))
     .execute();
-  return areAll;
+  return isLastBatch;
 }

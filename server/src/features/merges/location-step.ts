@@ -8,7 +8,7 @@ import { RECORDS_PER_WRITE } from '../tracking/defer-work.ts';
 import { followLastVisits, followMerges } from '../tracking/follow-merges.ts';
 import { markStrays } from '../tracking/mark-strays.ts';
 import { moveReceipts } from './move-receipts.ts';
-import { replacingId, scanIdsNaming } from './scans-naming.ts';
+import { replacingId, nextScansNaming } from './scans-naming.ts';
 
 // Each rewrites a whole asset up to three times, and logs it.
 const PLACEMENTS_PER_WRITE = 200;
@@ -69,7 +69,7 @@ async function moveScans(write: Write, id: string, survivorId: string): Promise<
     'movedToLocationId',
     'strayLocationId',
   ] as const;
-  const { scanIds, areAll } = await scanIdsNaming(write, id, columns);
+  const { scanIds, isLastBatch } = await nextScansNaming(write, id, columns);
 
   const scans = await write.db
     .updateTable('scans')
@@ -93,5 +93,5 @@ async function moveScans(write: Write, id: string, survivorId: string): Promise<
     write,
     ofAssets.map((scan) => scan.id),
   );
-  return areAll;
+  return isLastBatch;
 }

@@ -115,11 +115,16 @@ test('storage is merged into other storage', async () => {
   expect(await admin.read(asset)).toMatchObject({ locationId: depot.id });
 });
 
-test('a location is not merged into itself, or into one of another owner', async () => {
+test('a location is not merged into itself', async () => {
+  const { admin, location } = await companyWithOneAsset();
+
+  await expect(mergeLocation(admin, location, location)).rejects.toThrow('Choose another');
+});
+
+test('a location is not merged into one of another owner', async () => {
   const { admin, location } = await companyWithOneAsset();
   const depot = await admin.addLocation();
 
-  await expect(mergeLocation(admin, location, location)).rejects.toThrow('Choose another');
   await expect(mergeLocation(admin, location, depot)).rejects.toThrow('of the same account');
 });
 

@@ -89,7 +89,7 @@ async function countRecords(
   return { assetCount, scanCount };
 }
 
-/** The assets of both locations count, since the survivor may take a pin and the visits. */
+/** Both locations' assets count: the survivor may take the other's pin, and its visits. */
 async function countLightChanges(
   { db, companyId }: CompanyScope,
   mergedId: string,

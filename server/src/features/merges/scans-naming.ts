@@ -6,11 +6,11 @@ import type { Write } from '../../db/write.ts';
 const SCANS_PER_WRITE = 500;
 
 /** One write's worth of the scans that have this id in any of these columns. */
-export async function scanIdsNaming(
+export async function nextScansNaming(
   write: Write,
   id: string,
   columns: readonly (keyof Scans)[],
-): Promise<{ scanIds: string[]; areAll: boolean }> {
+): Promise<{ scanIds: string[]; isLastBatch: boolean }> {
   const scanIds = new Set<string>();
   // A query for each column reads only as much of its index as it needs.
   for (const column of columns) {
@@ -23,10 +23,10 @@ export async function scanIdsNaming(
       .execute();
     for (const scan of scans) scanIds.add(scan.id);
     if (scanIds.size >= SCANS_PER_WRITE) {
-      return { scanIds: [...scanIds].slice(0, SCANS_PER_WRITE), areAll: false };
+      return { scanIds: [...scanIds].slice(0, SCANS_PER_WRITE), isLastBatch: false };
     }
   }
-  return { scanIds: [...scanIds], areAll: true };
+  return { scanIds: [...scanIds], isLastBatch: true };
 }
 
 /** The column's value, but the survivor's id where it holds the merged record's. */

@@ -3,6 +3,7 @@ import type { Account } from '@tracking/domain/schemas/account';
 import type { NamedLocation } from '@tracking/domain/schemas/location';
 import { nameKey } from '@tracking/domain/text';
 import { logAction } from '../../db/change-log.ts';
+import { TABLE_OF } from '../../db/record-tables.ts';
 import { nextVersion, type Write } from '../../db/write.ts';
 import { editAccount } from '../accounts/save-account.ts';
 import { editLocation } from '../locations/edit-location.ts';
@@ -11,8 +12,6 @@ import { recordRemovals } from '../removals/record-removals.ts';
 import { continueMerges } from './continue-merges.ts';
 import { listLocationNames } from './location-names.ts';
 import type { LocationWithRates, MergePair } from './merge-pairs.ts';
-
-const TABLE_OF = { account: 'accounts', location: 'locations' } as const;
 
 export async function mergeAccounts(write: Write, pair: MergePair<Account>): Promise<void> {
   const { merged, survivor } = pair;
@@ -61,7 +60,7 @@ async function startMerge(
     ...keptDetails,
   });
   await recordRemovals(write, recordType, [merged.id], survivor.id);
-  // Those merged into this one earlier follow it, so that one step always reaches the survivor.
+  // Records that were merged into this one now point to the survivor, so lookups need no chain.
   await write.db
     .updateTable('removedRecords')
     .set({ mergedIntoId: survivor.id, changeSeq: write.seq })

@@ -2,10 +2,9 @@ import { STORAGE } from '@tracking/domain/place-name';
 import { sql } from 'kysely';
 import { anyOf } from '../../db/conditions.ts';
 import { nameOf } from '../../db/names.ts';
+import { TABLE_OF } from '../../db/record-tables.ts';
 import type { RemovedType } from '../../db/tables.ts';
 import type { Write } from '../../db/write.ts';
-
-const TABLE_OF = { account: 'accounts', location: 'locations', asset: 'assets' };
 
 /**
  * Tells phones to drop these records, and keeps their names for the change log. Call it while they

@@ -62,8 +62,9 @@ async function updateRecords(
     .execute();
   const assetIds = records.map((record) => record.assetId);
   await recomputeService(write, assetIds);
-  const times = [...records, changes].flatMap(({ doneAt }) => doneAt ?? []);
-  await recountServiceTasks(write, assetIds, earliest([write.now, ...times]));
+  const oldTimes = records.map((record) => record.doneAt);
+  const since = earliest([write.now, changes.doneAt ?? write.now, ...oldTimes]);
+  await recountServiceTasks(write, assetIds, since);
 }
 
 function getStoredRecord(write: Write, id: string): Promise<StoredRecord> {

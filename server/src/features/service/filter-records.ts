@@ -27,7 +27,7 @@ export function wasDoneAtAccounts(companyId: string, accountIds: string[]): RawB
   const locationIds = sql`
     select id from locations where company_id = ${companyId} and account_id = ${anyOf(accountIds)}
   `;
-  // With the machines that were ever there named first, no other record is read.
+  // Narrowing to the machines that were ever there spares working out every record's location.
   return sql`(
     service_records.asset_id in (
       select asset_id from placements

@@ -8,7 +8,10 @@ import type { Person } from '../../../testing/person.ts';
 import { logService } from '../../../testing/service.ts';
 import { daysAgo } from '../../../testing/values.ts';
 
-async function setInterval(admin: Person, serviceIntervalDays: number | null): Promise<Category> {
+async function setServiceInterval(
+  admin: Person,
+  serviceIntervalDays: number | null,
+): Promise<Category> {
   const { id } = await categoryNamed(admin, 'Filter');
   return admin.edit(`/categories/${id}`, { serviceIntervalDays });
 }
@@ -46,7 +49,7 @@ describe('a company with broken and due machines', () => {
     }
     const scrapped = await admin.addAsset(cafe, { working: false });
     await admin.call('DELETE', `/assets/${scrapped.id}`);
-    await setInterval(admin, 90);
+    await setServiceInterval(admin, 90);
   });
 
   test('has them site by site, from the site with the oldest fault', async () => {
@@ -81,16 +84,16 @@ describe('a company with broken and due machines', () => {
 
 test('another length of interval keeps the day from which it counts', async () => {
   const { admin } = await companyWithOneAsset({ asset: { category: 'Filter' } });
-  const { serviceIntervalSetAt } = await setInterval(admin, 90);
+  const { serviceIntervalSetAt } = await setServiceInterval(admin, 90);
 
-  expect(await setInterval(admin, 60)).toMatchObject({ serviceIntervalSetAt });
+  expect(await setServiceInterval(admin, 60)).toMatchObject({ serviceIntervalSetAt });
 });
 
 test('nothing falls due once the interval is taken away', async () => {
   const { admin, asset } = await companyWithOneAsset({ asset: { category: 'Filter' } });
-  await setInterval(admin, 90);
+  await setServiceInterval(admin, 90);
 
-  await setInterval(admin, null);
+  await setServiceInterval(admin, null);
 
   expect(await admin.read(asset)).toMatchObject({ serviceDueOn: null });
 });
@@ -112,7 +115,7 @@ describe('a filter that was moved to a café 100 days ago', () => {
     const { admin, account, asset } = company;
     const cafe = await admin.addLocation({ accountId: account.id });
     await admin.scan(asset, { kind: 'move', locationId: cafe.id, scannedAt: daysAgo(100) });
-    await setInterval(admin, 90);
+    await setServiceInterval(admin, 90);
     return { ...company, cafe };
   }
 

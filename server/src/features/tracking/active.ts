@@ -1,10 +1,9 @@
 import { logEdit } from '../../db/change-log.ts';
+import { TABLE_OF } from '../../db/record-tables.ts';
 import { nextVersion, type Write } from '../../db/write.ts';
 import { errors } from '../../errors.ts';
 import { cancelTasksAt } from '../task-progress/follow-records.ts';
 import { queueStrayUpdate } from './mark-strays.ts';
-
-const TABLE_OF = { account: 'accounts', location: 'locations' } as const;
 
 /** Refuses an account or a location that does not exist or is deactivated. */
 export async function requireActive(

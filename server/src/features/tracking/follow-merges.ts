@@ -104,7 +104,7 @@ async function followPresentLocations(write: Write, assetIds: string[]): Promise
   );
 }
 
-/** A move between two locations that are now one began no stay. */
+/** A move between two locations that are now one no longer counts as an arrival. */
 async function joinStays(write: Write, assetIds: string[]): Promise<void> {
   const moved = await selectTrackedAssets(write)
     .where('id', '=', anyOf(assetIds))

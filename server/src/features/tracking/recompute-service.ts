@@ -40,7 +40,7 @@ export async function recomputeService(write: Write, assetIds: string[]): Promis
   await logLostMaintenance(write, updates);
 }
 
-/** An earlier export still has the date. By the version and the log, an import knows it is stale. */
+/** An earlier export still has the date. The new version and log entry tell an import it is stale. */
 async function logLostMaintenance(write: Write, updates: TrackingUpdate[]): Promise<void> {
   const lost = updates.filter(
     ({ before, after }) => (after.lastMaintainedAt ?? '') < (before.lastMaintainedAt ?? ''),

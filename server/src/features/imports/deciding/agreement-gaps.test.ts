@@ -58,14 +58,23 @@ test.each([
   expect(preview).toMatchObject({ errors: [], warningCount: 1 });
 });
 
-test("an unchanged asset's row fills its account's agreement, until that is undone", async () => {
+const BREWER_WITH_AGREEMENT = [HEADER, 'BR-001,Brewer,Harbor Café,A-77,,,'];
+
+test("an unchanged asset's row fills its account's agreement", async () => {
   const { admin, account } = await companyWithOneAsset();
-  const list = [HEADER, 'BR-001,Brewer,Harbor Café,A-77,,,'];
 
-  const done = await importList(admin, 'assets', list, UPDATE);
+  await importList(admin, 'assets', BREWER_WITH_AGREEMENT, UPDATE);
+
   expect(await admin.get(`/accounts/${account.id}`)).toMatchObject({ agreementNumber: 'A-77' });
+});
 
-  await undoList(admin, done);
+test('an undo empties the agreement that the import filled', async () => {
+  const { admin, account } = await companyWithOneAsset();
+  const done = await importList(admin, 'assets', BREWER_WITH_AGREEMENT, UPDATE);
+
+  const undone = await undoList(admin, done);
+
+  expect(undone.restoredRecords).toBe(1);
   expect(await admin.get(`/accounts/${account.id}`)).toMatchObject({ agreementNumber: null });
 });
 

@@ -125,13 +125,23 @@ test('an unmatched name is asked about, with the account that it probably means'
   expect(revenue?.names).toMatchObject([{ name: '1042 Ash Inc.', suggestion: { id: ash.id } }]);
 });
 
-test('a match is remembered for the next file, and follows a merge', async () => {
+test('a match is remembered for the next file', async () => {
+  const { admin, ash } = await companyWithThreeAccounts();
+  const placeMatches = [{ key: 'oak', accountId: ash.id }];
+  await importList(admin, 'revenue', october('Oak,10'), { placeMatches });
+
+  await importList(admin, 'revenue', ['Customer,Nov 2025', 'OAK,1']);
+
+  expect(await storedFigures(admin)).toEqual({ 'Ash 2025-10': 10, 'Ash 2025-11': 1 });
+});
+
+test("a merged account's own name and its remembered one count for the survivor", async () => {
   const { admin, ash, elm } = await companyWithThreeAccounts();
   const placeMatches = [{ key: 'oak', accountId: ash.id }];
   await importList(admin, 'revenue', october('Oak,10'), { placeMatches });
   await mergeAccount(admin, ash, elm);
 
-  await importList(admin, 'revenue', ['Customer,Nov 2025', 'OAK,1', 'Ash,2', 'Elm,4']);
+  await importList(admin, 'revenue', ['Customer,Nov 2025', 'Oak,1', 'Ash,2', 'Elm,4']);
 
   expect(await storedFigures(admin)).toEqual({ 'Elm 2025-10': 10, 'Elm 2025-11': 7 });
   expect(await admin.list('/revenue-names')).toMatchObject([{ name: 'Oak', accountName: 'Elm' }]);

@@ -1,6 +1,7 @@
 import type { KeptReason } from '@tracking/domain/schemas/import-undo';
 import { sql, type RawBuilder } from 'kysely';
-import { fingerprintOf, scanCountOf, TABLE_OF, type CreatedType } from './fingerprints.ts';
+import { TABLE_OF } from '../../../db/record-tables.ts';
+import { fingerprintOf, scanCountOf, type CreatedType } from './fingerprints.ts';
 import type { Simulated, Slice, UndoContext } from './undo-context.ts';
 
 export interface CreationDecision {

@@ -7,13 +7,7 @@ import {
   LOCATION_FIELDS,
 } from '@tracking/domain/record-fields';
 import { sql, type RawBuilder } from 'kysely';
-
-export const TABLE_OF = {
-  asset: 'assets',
-  location: 'locations',
-  account: 'accounts',
-  category: 'categories',
-} as const;
+import { TABLE_OF } from '../../../db/record-tables.ts';
 
 export type CreatedType = keyof typeof TABLE_OF;
 

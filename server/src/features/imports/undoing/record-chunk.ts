@@ -4,9 +4,10 @@ import { sql } from 'kysely';
 import { readLogPosition } from '../../../db/change-log.ts';
 import { anyOf } from '../../../db/conditions.ts';
 import type { Database } from '../../../db/database.ts';
+import { TABLE_OF } from '../../../db/record-tables.ts';
 import type { RecordType } from '../../../db/tables.ts';
 import type { Write } from '../../../db/write.ts';
-import { fingerprintOf, scanCountOf, TABLE_OF, type CreatedType } from './fingerprints.ts';
+import { fingerprintOf, scanCountOf, type CreatedType } from './fingerprints.ts';
 import { LOAD_VALUES, type EditedType, type Values } from './record-values.ts';
 
 interface Recording {

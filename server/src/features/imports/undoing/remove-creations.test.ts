@@ -1,11 +1,13 @@
 import type { Account } from '@tracking/domain/schemas/account';
 import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
+import type { Location } from '@tracking/domain/schemas/location';
 import type { SyncPage } from '@tracking/domain/schemas/sync';
 import { assert, expect, test } from 'vitest';
 import { attach } from '../../../../testing/attachments.ts';
-import { emptyCompany } from '../../../../testing/companies.ts';
+import { companyWithOneAsset, emptyCompany } from '../../../../testing/companies.ts';
 import { categoryNamed } from '../../../../testing/definitions.ts';
 import { brewerList, importList, undoList, undoPreviewOf } from '../../../../testing/imports.ts';
+import { signFor } from '../../../../testing/receipts.ts';
 import { logService } from '../../../../testing/service.ts';
 import { serviceOf } from '../../../../testing/service.ts';
 import { storedRecordsOf } from '../../../../testing/stored-records.ts';
@@ -227,4 +229,26 @@ test('no payment is recorded for a removed asset of a filed year', async () => {
   await undoList(admin, imported);
 
   expect(await payAll(admin, 2024, { toVendor: true })).toMatchObject({ changedCount: 0 });
+});
+
+test('undoing an import keeps a machine that a receipt names', async () => {
+  const { admin, location } = await companyWithOneAsset();
+  const imported = await importList(admin, 'assets', brewerList(1));
+  await signFor(admin, location, await admin.list<AssetWithStatus>('/assets'));
+
+  const { leftovers } = await undoPreviewOf(admin, imported);
+
+  expect(leftovers[0]).toMatchObject({ recordType: 'asset', reason: 'signedFor' });
+});
+
+test('undoing an import keeps a location at which a receipt was signed', async () => {
+  const { admin, asset } = await companyWithOneAsset();
+  const imported = await importList(admin, 'locations', ['Account,Location', 'Harbor Café,Patio']);
+  for (const patio of await admin.list<Location>('/locations?q=Patio')) {
+    await signFor(admin, patio, [asset]);
+  }
+
+  const { leftovers } = await undoPreviewOf(admin, imported);
+
+  expect(leftovers).toMatchObject([{ recordType: 'location', reason: 'signedFor' }]);
 });

@@ -1,0 +1,6 @@
+export const TABLE_OF = {
+  asset: 'assets',
+  location: 'locations',
+  account: 'accounts',
+  category: 'categories',
+} as const;
