@@ -6,7 +6,7 @@ import { showConfirmation } from './confirmation.ts';
 import { useSignedIn } from './signed-in.tsx';
 
 /** Sends a change, and returns the confirmation message, such as "Moved 3 assets". */
-type Change = (api: Api) => Promise<string>;
+export type Change = (api: Api) => Promise<string>;
 
 interface Save {
   run: (change: Change) => void;

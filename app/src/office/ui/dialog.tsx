@@ -6,7 +6,7 @@ import { useFocusReturn } from './focus.ts';
 import { Problem } from './problem.tsx';
 import { useScrollToMarkedField } from './use-scroll-to-marked-field.ts';
 
-interface DialogProps {
+export interface DialogProps {
   /** Names its object: "Delete Brewer BR-001?" */
   title: string;
   submitLabel: string;

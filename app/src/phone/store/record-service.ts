@@ -2,6 +2,7 @@ import type { Asset } from '@tracking/domain/schemas/asset';
 import { newServiceRecordSchema, type ServiceFields } from '@tracking/domain/schemas/service';
 import { timeAfterLastMark } from '@tracking/domain/service';
 import type { Statement } from '../device/sql.ts';
+import { commitToOutbox } from './commit-to-outbox.ts';
 import { addPhotoStatements, type TakenPhoto } from './outbox/photos.ts';
 import { addItemStatements } from './outbox/write-outbox.ts';
 import type { Session } from './session.ts';
@@ -14,10 +15,7 @@ export interface ServiceDraft extends Omit<ServiceFields, 'doneAt'> {
 
 /** Commits a service record to the outbox, online or not. */
 export async function recordService(session: Session, draft: ServiceDraft): Promise<void> {
-  await session.device.outboxDb.write(addServiceStatements(session, draft));
-  // The record is safe now. A cache error must not make it look lost.
-  await session.showChanges().catch(console.error);
-  void session.refresh();
+  await commitToOutbox(session, addServiceStatements(session, draft));
 }
 
 /** The caller commits these, with the scan that led to the record if there is one. */

@@ -2,8 +2,7 @@ import { Text } from '@mantine/core';
 import type { Attachment } from '@tracking/domain/schemas/attachment';
 import type { ReactNode } from 'react';
 import type { Api } from '../../store/api.ts';
-import { useSave } from '../../store/use-save.ts';
-import { Dialog } from '../../ui/dialog.tsx';
+import { ConfirmDialog } from '../../ui/confirm-dialog.tsx';
 
 interface RemoveProps {
   attachment: Attachment;
@@ -12,7 +11,6 @@ interface RemoveProps {
 
 export function RemoveAttachmentDialog({ attachment, onClose }: RemoveProps): ReactNode {
   const { id, name } = attachment;
-  const { run, isPending, failure } = useSave(onClose);
 
   async function remove(api: Api): Promise<string> {
     await api.delete('/attachments/:id', { id });
@@ -20,16 +18,14 @@ export function RemoveAttachmentDialog({ attachment, onClose }: RemoveProps): Re
   }
 
   return (
-    <Dialog
+    <ConfirmDialog
       title={`Remove ${name}?`}
       submitLabel="Remove"
       isDestructive
-      isSubmitting={isPending}
-      problem={failure?.message}
-      onSubmit={() => run(remove)}
+      onConfirm={remove}
       onClose={onClose}
     >
       <Text>It is removed for everyone. This cannot be undone.</Text>
-    </Dialog>
+    </ConfirmDialog>
   );
 }

@@ -2,8 +2,7 @@ import { Text } from '@mantine/core';
 import { shortCode } from '@tracking/domain/code';
 import type { ReactNode } from 'react';
 import type { Api } from '../../store/api.ts';
-import { useSave } from '../../store/use-save.ts';
-import { Dialog } from '../../ui/dialog.tsx';
+import { ConfirmDialog } from '../../ui/confirm-dialog.tsx';
 
 interface DismissTagDialogProps {
   code: string;
@@ -11,27 +10,23 @@ interface DismissTagDialogProps {
 }
 
 export function DismissTagDialog({ code, onClose }: DismissTagDialogProps): ReactNode {
-  const { run, isPending, failure } = useSave(onClose);
-
   async function dismiss(api: Api): Promise<string> {
     await api.post('/attention/unknown-tags/dismiss', { data: { code } });
     return `Dismissed ${shortCode(code)}`;
   }
 
   return (
-    <Dialog
+    <ConfirmDialog
       title={`Dismiss ${shortCode(code)}?`}
       submitLabel="Dismiss for good"
       isDestructive
-      isSubmitting={isPending}
-      problem={failure?.message}
-      onSubmit={() => run(dismiss)}
+      onConfirm={dismiss}
       onClose={onClose}
     >
       <Text>
         This code will never be listed here again, however often it is scanned. Its scans are kept,
         and an asset can still be given the code.
       </Text>
-    </Dialog>
+    </ConfirmDialog>
   );
 }

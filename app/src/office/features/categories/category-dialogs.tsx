@@ -1,7 +1,9 @@
 import { NativeSelect, Text } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
+import type { Api } from '../../store/api.ts';
 import { useApiQuery } from '../../store/use-api-query.ts';
 import { useSave } from '../../store/use-save.ts';
+import { ConfirmDialog } from '../../ui/confirm-dialog.tsx';
 import { Dialog } from '../../ui/dialog.tsx';
 import type { CategoryDialogProps } from './category-form-dialog.tsx';
 
@@ -54,26 +56,20 @@ export function MergeCategoryDialog({ category, onClose }: CategoryDialogProps):
 }
 
 export function DeleteCategoryDialog({ category, onClose }: CategoryDialogProps): ReactNode {
-  const save = useSave(onClose);
-
-  function remove(): void {
-    save.run(async (api) => {
-      await api.delete('/categories/:id', { id: category.id });
-      return `Deleted ${category.name}`;
-    });
+  async function remove(api: Api): Promise<string> {
+    await api.delete('/categories/:id', { id: category.id });
+    return `Deleted ${category.name}`;
   }
 
   return (
-    <Dialog
+    <ConfirmDialog
       title={`Delete ${category.name}?`}
       submitLabel="Delete category"
       isDestructive
-      isSubmitting={save.isPending}
-      problem={save.failure?.message}
-      onSubmit={remove}
+      onConfirm={remove}
       onClose={onClose}
     >
       <Text>A category can be deleted only when no asset has it.</Text>
-    </Dialog>
+    </ConfirmDialog>
   );
 }

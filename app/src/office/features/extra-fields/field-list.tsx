@@ -2,10 +2,10 @@ import { Button, Group, Text } from '@mantine/core';
 import type { ExtraField } from '@tracking/domain/schemas/extra-field';
 import ListPlus from 'lucide-react/icons/list-plus';
 import { useState, type ComponentType, type ReactNode } from 'react';
+import type { Api } from '../../store/api.ts';
 import { useApiQuery } from '../../store/use-api-query.ts';
-import { useSave } from '../../store/use-save.ts';
+import { ConfirmDialog } from '../../ui/confirm-dialog.tsx';
 import { DataTable, type Column } from '../../ui/data-table.tsx';
-import { Dialog } from '../../ui/dialog.tsx';
 import { RowMenu } from '../../ui/row-menu.tsx';
 import { Empty, Failed } from '../../ui/states.tsx';
 import { FieldFormDialog } from './field-form-dialog.tsx';
@@ -87,29 +87,23 @@ export function FieldList(): ReactNode {
 }
 
 function DeleteFieldDialog({ field, onClose }: FieldDialogProps): ReactNode {
-  const save = useSave(onClose);
-
-  function remove(): void {
-    save.run(async (api) => {
-      await api.delete('/fields/:id', { id: field.id });
-      return `Deleted ${field.name}`;
-    });
+  async function remove(api: Api): Promise<string> {
+    await api.delete('/fields/:id', { id: field.id });
+    return `Deleted ${field.name}`;
   }
 
   return (
-    <Dialog
+    <ConfirmDialog
       title={`Delete ${field.name}?`}
       submitLabel="Delete field"
       isDestructive
-      isSubmitting={save.isPending}
-      problem={save.failure?.message}
-      onSubmit={remove}
+      onConfirm={remove}
       onClose={onClose}
     >
       <Text>
         Its values go from every {field.recordType}. This cannot be undone, so export the list first
         if you may want them.
       </Text>
-    </Dialog>
+    </ConfirmDialog>
   );
 }

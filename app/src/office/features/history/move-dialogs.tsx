@@ -7,6 +7,7 @@ import type { Api } from '../../store/api.ts';
 import { useIdentity } from '../../store/use-identity.ts';
 import { useSave } from '../../store/use-save.ts';
 import { useToday } from '../../store/use-today.ts';
+import { ConfirmDialog } from '../../ui/confirm-dialog.tsx';
 import { Dialog } from '../../ui/dialog.tsx';
 import { placeName } from '../../ui/place-name.ts';
 
@@ -58,7 +59,6 @@ export function RedateMoveDialog({ stay, onClose }: MoveDialogProps): ReactNode 
 
 export function RemoveMoveDialog({ stay, onClose }: MoveDialogProps): ReactNode {
   const movedOn = useMoveDate(stay);
-  const save = useSave(onClose);
 
   async function remove(api: Api): Promise<string> {
     await api.delete('/moves/:id', { id: stay.deskMoveId });
@@ -66,13 +66,11 @@ export function RemoveMoveDialog({ stay, onClose }: MoveDialogProps): ReactNode 
   }
 
   return (
-    <Dialog
+    <ConfirmDialog
       title={`Remove this move of ${assetOf(stay)}?`}
       submitLabel="Remove the move"
       isDestructive
-      isSubmitting={save.isPending}
-      problem={save.failure?.message}
-      onSubmit={() => save.run(remove)}
+      onConfirm={remove}
       onClose={onClose}
     >
       <Text>
@@ -80,7 +78,7 @@ export function RemoveMoveDialog({ stay, onClose }: MoveDialogProps): ReactNode 
         {formatCalendarDate(movedOn)}, and stayed where it was. Its scans, light and tax figures
         follow.
       </Text>
-    </Dialog>
+    </ConfirmDialog>
   );
 }
 

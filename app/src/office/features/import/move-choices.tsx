@@ -1,8 +1,8 @@
-import { Radio, Stack, TextInput } from '@mantine/core';
-import { calendarDate } from '@tracking/domain/schemas/fields';
+import { Radio, Stack } from '@mantine/core';
 import { countOf } from '@tracking/domain/text';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useToday } from '../../store/use-today.ts';
+import { DateChoice } from './date-choice.tsx';
 import { Topic } from './topic.tsx';
 import { isColumnMissing } from './upload-facts.ts';
 import type { Draft } from './use-draft.ts';
@@ -47,28 +47,14 @@ export function MoveChoices({ draft }: { draft: Draft }): ReactNode {
 
 function MoveDate({ draft }: { draft: Draft }): ReactNode {
   const today = useToday();
-  // While a date is being typed, the field passes through values that are no day of a move.
-  const [typed, setTyped] = useState<string | null>(null);
   const hasOwnDates = !isColumnMissing(draft.upload, 'installedOn');
-
-  function type(date: string): void {
-    const isUsable = calendarDate.safeParse(date).success && date <= today;
-    setTyped(isUsable ? null : date);
-    if (isUsable) draft.change({ movedOn: date });
-  }
-
   return (
-    <TextInput
-      type="date"
+    <DateChoice
       label="Moved on"
       description={hasOwnDates ? 'A row with a new install date moves on that day.' : undefined}
-      mt="md"
-      maw={320}
+      value={draft.choices.movedOn ?? today}
       max={today}
-      value={typed ?? draft.choices.movedOn ?? today}
-      error={typed !== null && typed > today ? 'The date cannot be in the future.' : undefined}
-      onChange={({ target }) => type(target.value)}
-      onBlur={() => setTyped(null)}
+      onChoose={(movedOn) => draft.change({ movedOn })}
     />
   );
 }

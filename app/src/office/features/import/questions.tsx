@@ -3,7 +3,7 @@ import type { Question } from '@tracking/domain/schemas/import';
 import { RATE_QUESTION_ID } from '@tracking/domain/schemas/import-choices';
 import type { ReactNode } from 'react';
 import { Topic } from './topic.tsx';
-import { isAboutNames, titleOf } from './upload-facts.ts';
+import { allQuestionsOf, isAboutNames, titleOf } from './upload-facts.ts';
 import type { Draft } from './use-draft.ts';
 
 const MOST_RADIOS = 6;
@@ -15,22 +15,21 @@ const USE_TAX_OPTIONS = [
 /** Asks about ambiguous columns. An answered question stays, so the answer can be changed. */
 export function FormatQuestions({ draft }: { draft: Draft }): ReactNode {
   const { upload, choices } = draft;
-  const questions = [...upload.questions, ...upload.answeredQuestions].filter(
-    ({ id }) => id !== RATE_QUESTION_ID,
+  // Those about rates and names are shown in topics of their own.
+  const questions = allQuestionsOf(upload).filter(
+    (question) => question.id !== RATE_QUESTION_ID && !isAboutNames(question),
   );
   questions.sort((one, other) => one.id.localeCompare(other.id));
 
-  return questions
-    .filter((question) => !isAboutNames(question))
-    .map((question) => (
-      <Topic
-        key={question.id}
-        title={titleOf(upload, question)}
-        needsAnswer={choices.answers[question.id] === undefined}
-      >
-        <FileQuestion draft={draft} question={question} />
-      </Topic>
-    ));
+  return questions.map((question) => (
+    <Topic
+      key={question.id}
+      title={titleOf(upload, question)}
+      needsAnswer={choices.answers[question.id] === undefined}
+    >
+      <FileQuestion draft={draft} question={question} />
+    </Topic>
+  ));
 }
 
 export function FileQuestion({ draft, question }: { draft: Draft; question: Question }): ReactNode {

@@ -1,19 +1,18 @@
-import { Radio, Stack, TextInput } from '@mantine/core';
-import { calendarDate } from '@tracking/domain/schemas/fields';
+import { Radio, Stack } from '@mantine/core';
 import { RATE_QUESTION_ID } from '@tracking/domain/schemas/import-choices';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useToday } from '../../store/use-today.ts';
 import { RATE_CHANGE_EFFECTS } from '../locations/rate-change-words.ts';
+import { DateChoice } from './date-choice.tsx';
 import { Topic } from './topic.tsx';
+import { allQuestionsOf } from './upload-facts.ts';
 import type { Draft } from './use-draft.ts';
 
 /** Asks whether the use-tax rates that a file changes are corrections, or start on a date. */
 export function RateChoices({ draft }: { draft: Draft }): ReactNode {
   const { upload, choices, change } = draft;
   const today = useToday();
-  const question = [...upload.questions, ...upload.answeredQuestions].find(
-    ({ id }) => id === RATE_QUESTION_ID,
-  );
+  const question = allQuestionsOf(upload).find(({ id }) => id === RATE_QUESTION_ID);
   if (!question) return null;
 
   const answer = choices.answers[RATE_QUESTION_ID];
@@ -36,31 +35,13 @@ export function RateChoices({ draft }: { draft: Draft }): ReactNode {
           ))}
         </Stack>
       </Radio.Group>
-      {answer === 'new' && <StartDate draft={draft} />}
+      {answer === 'new' && (
+        <DateChoice
+          label="Starts on"
+          value={choices.ratesFrom ?? today}
+          onChoose={(ratesFrom) => change({ ratesFrom })}
+        />
+      )}
     </Topic>
-  );
-}
-
-function StartDate({ draft }: { draft: Draft }): ReactNode {
-  const today = useToday();
-  // While a date is being typed, the field passes through values that are no date.
-  const [typed, setTyped] = useState<string | null>(null);
-
-  function type(date: string): void {
-    const isUsable = calendarDate.safeParse(date).success;
-    setTyped(isUsable ? null : date);
-    if (isUsable) draft.change({ ratesFrom: date });
-  }
-
-  return (
-    <TextInput
-      type="date"
-      label="Starts on"
-      mt="md"
-      maw={320}
-      value={typed ?? draft.choices.ratesFrom ?? today}
-      onChange={({ target }) => type(target.value)}
-      onBlur={() => setTyped(null)}
-    />
   );
 }

@@ -26,13 +26,7 @@ export function rowTableFor(
   rows: ImportRow[],
   draft?: Draft,
 ): TableLayout<ImportRow> {
-  const fields = columnFieldsOf(upload)
-    .filter((field) => !RECORD_STAMP.some((stamp) => stamp === field))
-    .filter(
-      (field) =>
-        (!upload.revenue && !isColumnMissing(upload, field)) ||
-        rows.some((row) => showsField(row, field)),
-    );
+  const fields = columnFieldsOf(upload).filter((field) => hasColumn(upload, rows, field));
   const fieldColumns = fields.map((field) => ({
     header: labelOf(upload, field),
     isFigure: isMoney(field) || rows.some(({ values }) => typeof values[field] === 'number'),
@@ -59,6 +53,13 @@ export function rowTableFor(
       ...trailing,
     ],
   };
+}
+
+/** A field is shown if the file has it, or if a row gets it from elsewhere, such as a default. */
+function hasColumn(upload: Import, rows: ImportRow[], field: ColumnField): boolean {
+  if (RECORD_STAMP.some((stamp) => stamp === field)) return false;
+  if (!upload.revenue && !isColumnMissing(upload, field)) return true;
+  return rows.some((row) => showsField(row, field));
 }
 
 function includeColumn(draft: Draft): Column<ImportRow> {

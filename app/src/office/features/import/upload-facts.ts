@@ -57,6 +57,11 @@ export function headerAt({ columns }: Import, position: number): string {
   return header === '' ? `Column ${position + 1}` : header;
 }
 
+/** Open or answered. */
+export function allQuestionsOf({ questions, answeredQuestions }: Import): Question[] {
+  return [...questions, ...answeredQuestions];
+}
+
 export function titleOf(upload: Import, { title, field }: Question): string {
   return title ?? labelOf(upload, field);
 }

@@ -6,6 +6,7 @@ import { useState, type ReactNode } from 'react';
 import type { Api } from '../../store/api.ts';
 import { useIdentity } from '../../store/use-identity.ts';
 import { useSave } from '../../store/use-save.ts';
+import { ConfirmDialog } from '../../ui/confirm-dialog.tsx';
 import { Dialog } from '../../ui/dialog.tsx';
 import { RowMenu } from '../../ui/row-menu.tsx';
 
@@ -39,27 +40,23 @@ export function ReceiptMenu({ receipt }: { receipt: ListedReceipt }): ReactNode 
 }
 
 function MailDialog({ receipt, onClose }: ReceiptDialogProps): ReactNode {
-  const save = useSave(onClose);
-
   async function mail(api: Api): Promise<string> {
     const { mailTo } = await api.post('/receipts/:id/mail', { id: receipt.id });
     return `Mailing ${nameOf(receipt)} to ${mailTo}`;
   }
 
   return (
-    <Dialog
+    <ConfirmDialog
       title={`Mail ${nameOf(receipt)}?`}
       submitLabel="Mail it"
-      isSubmitting={save.isPending}
-      problem={save.failure?.message}
-      onSubmit={() => save.run(mail)}
+      onConfirm={mail}
       onClose={onClose}
     >
       <Text>
         The PDF goes to the e-mail address of {receipt.locationName}, or else to its account’s.
         {receipt.mailStatus === 'sent' && ` It was mailed to ${receipt.mailTo} before.`}
       </Text>
-    </Dialog>
+    </ConfirmDialog>
   );
 }
 

@@ -1,10 +1,9 @@
 import { Stack, Text, Title } from '@mantine/core';
 import type { Asset } from '@tracking/domain/schemas/asset';
-import { brokenSince, isUnderWarranty } from '@tracking/domain/service';
-import type { CalendarDate } from '@tracking/domain/time';
+import { brokenSince } from '@tracking/domain/service';
 import Wrench from 'lucide-react/icons/wrench';
 import type { ReactNode } from 'react';
-import { formatCalendarDate } from '../../../common/calendar-date.ts';
+import { describeWarranty } from '../../../common/warranty-words.ts';
 import { useToday } from '../../store/use-today.ts';
 import { TimeAgo } from '../../ui/time-ago.tsx';
 import classes from './fault-banner.module.css';
@@ -30,10 +29,4 @@ export function FaultBanner({ asset }: { asset: Asset }): ReactNode {
       </Stack>
     </section>
   );
-}
-
-function describeWarranty(asset: Asset, today: CalendarDate): string {
-  if (asset.warrantyEndsOn === null) return 'No warranty on record';
-  const end = formatCalendarDate(asset.warrantyEndsOn);
-  return isUnderWarranty(asset, today) ? `Under warranty until ${end}` : `Warranty ended ${end}`;
 }

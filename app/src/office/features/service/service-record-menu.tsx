@@ -7,8 +7,7 @@ import { useState, type ReactNode } from 'react';
 import { formatCalendarDate } from '../../../common/calendar-date.ts';
 import type { Api } from '../../store/api.ts';
 import { useIdentity } from '../../store/use-identity.ts';
-import { useSave } from '../../store/use-save.ts';
-import { Dialog } from '../../ui/dialog.tsx';
+import { ConfirmDialog } from '../../ui/confirm-dialog.tsx';
 import { useFocusReturn } from '../../ui/focus.ts';
 import { RowMenu } from '../../ui/row-menu.tsx';
 import { LazyAttachments } from '../attachments/lazy-attachments.tsx';
@@ -67,7 +66,6 @@ function RemoveDialog({
   onClose,
 }: RecordProps & { onClose: () => void }): ReactNode {
   const name = useRecordName(record);
-  const save = useSave(onClose);
 
   async function remove(api: Api): Promise<string> {
     await api.delete('/service-records/:id', { id: record.id });
@@ -75,20 +73,18 @@ function RemoveDialog({
   }
 
   return (
-    <Dialog
+    <ConfirmDialog
       title={`Remove ${name}?`}
       submitLabel="Remove"
       isDestructive
-      isSubmitting={save.isPending}
-      problem={save.failure?.message}
-      onSubmit={() => save.run(remove)}
+      onConfirm={remove}
       onClose={onClose}
     >
       <Text>
         Whether {asset.name} {asset.code} works, when it is due and what its service has cost will
         be worked out without it. Its photos and documents are removed too.
       </Text>
-    </Dialog>
+    </ConfirmDialog>
   );
 }
 

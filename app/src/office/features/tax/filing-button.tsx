@@ -1,8 +1,8 @@
 import { Button, Text } from '@mantine/core';
 import type { TaxReport } from '@tracking/domain/schemas/tax-report';
 import { useState, type ReactNode } from 'react';
-import { useSave } from '../../store/use-save.ts';
-import { Dialog } from '../../ui/dialog.tsx';
+import type { Api } from '../../store/api.ts';
+import { ConfirmDialog } from '../../ui/confirm-dialog.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { describeGap, gapsOf } from './gaps.ts';
 
@@ -31,23 +31,18 @@ const NO_TIMEOUT = { timeout: 0 };
 
 function FileDialog({ report, onClose }: FilingDialogProps): ReactNode {
   const { year } = report;
-  const save = useSave(onClose);
   const gaps = gapsOf(report).map((gap) => describeGap(report, gap));
 
-  function file(): void {
-    save.run(async (api) => {
-      await api.post('/tax/filings', { data: { year }, ...NO_TIMEOUT });
-      return `Marked ${year} as filed`;
-    });
+  async function file(api: Api): Promise<string> {
+    await api.post('/tax/filings', { data: { year }, ...NO_TIMEOUT });
+    return `Marked ${year} as filed`;
   }
 
   return (
-    <Dialog
+    <ConfirmDialog
       title={`Mark ${year} as filed?`}
       submitLabel="Mark as filed"
-      isSubmitting={save.isPending}
-      problem={save.failure?.message}
-      onSubmit={file}
+      onConfirm={file}
       onClose={onClose}
     >
       <Text>
@@ -56,34 +51,28 @@ function FileDialog({ report, onClose }: FilingDialogProps): ReactNode {
         office, and you can reopen the year.
       </Text>
       {gaps.length > 0 && <Notice>It would be kept with {gaps.join(', ')}.</Notice>}
-    </Dialog>
+    </ConfirmDialog>
   );
 }
 
 function ReopenDialog({ report: { year }, onClose }: FilingDialogProps): ReactNode {
-  const save = useSave(onClose);
-
-  function reopen(): void {
-    save.run(async (api) => {
-      await api.delete('/tax/filings', { params: { year }, ...NO_TIMEOUT });
-      return `Reopened ${year}`;
-    });
+  async function reopen(api: Api): Promise<string> {
+    await api.delete('/tax/filings', { params: { year }, ...NO_TIMEOUT });
+    return `Reopened ${year}`;
   }
 
   return (
-    <Dialog
+    <ConfirmDialog
       title={`Reopen ${year}?`}
       submitLabel="Reopen"
       isDestructive
-      isSubmitting={save.isPending}
-      problem={save.failure?.message}
-      onSubmit={reopen}
+      onConfirm={reopen}
       onClose={onClose}
     >
       <Text>
         The figures as filed and the list of differences are discarded for good, and {year} follows
         today’s records again. Payments stay. To keep a copy, download the workbook first.
       </Text>
-    </Dialog>
+    </ConfirmDialog>
   );
 }

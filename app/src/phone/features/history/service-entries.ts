@@ -1,12 +1,9 @@
-import { pageOf } from '@tracking/domain/schemas/page';
 import { serviceRecordSchema, type ServiceRecord } from '@tracking/domain/schemas/service';
 import type { Instant } from '@tracking/domain/time';
+import { fetchAllPages } from '../../store/fetch-all-pages.ts';
 import { isUnsent } from '../../store/outbox/items.ts';
 import { listServiceOfAsset } from '../../store/outbox/service-records.ts';
 import type { Session } from '../../store/session.ts';
-
-const PAGE_SIZE = 200;
-const servicePageSchema = pageOf(serviceRecordSchema);
 
 /** What the history shows of a service record, whether from the server or from this phone. */
 export interface ServiceEntry extends Pick<
@@ -26,20 +23,14 @@ interface ServerService {
 }
 
 /** All of them, since a machine has few beside its scans. */
-export async function fetchService(
-  { api, device }: Session,
-  assetId: string,
-): Promise<ServerService> {
-  const askedAt = device.clock.now();
-  const records: ServiceEntry[] = [];
-  let cursor: string | null = null;
-  do {
-    const params: object = { assetId, cursor, limit: PAGE_SIZE };
-    const reply = await api.get<unknown>('/service-records', { params });
-    const page = servicePageSchema.parse(reply.data);
-    records.push(...page.items);
-    cursor = page.nextCursor;
-  } while (cursor !== null);
+export async function fetchService(session: Session, assetId: string): Promise<ServerService> {
+  const askedAt = session.device.clock.now();
+  const records = await fetchAllPages(
+    session,
+    '/service-records',
+    { assetId },
+    serviceRecordSchema,
+  );
   return { records, askedAt };
 }
 

@@ -3,12 +3,9 @@ import {
   type Attachment,
   type AttachmentOwner,
 } from '@tracking/domain/schemas/attachment';
-import { pageOf } from '@tracking/domain/schemas/page';
 import type { Instant } from '@tracking/domain/time';
+import { fetchAllPages } from '../../store/fetch-all-pages.ts';
 import type { Session } from '../../store/session.ts';
-
-const PAGE_SIZE = 200;
-const pageSchema = pageOf(attachmentSchema);
 
 export interface ServerPhotos {
   /** Oldest first. */
@@ -16,19 +13,9 @@ export interface ServerPhotos {
   askedAt: Instant;
 }
 
-export async function fetchPhotos(
-  { api, device }: Session,
-  of: AttachmentOwner,
-): Promise<ServerPhotos> {
-  const askedAt = device.clock.now();
-  const attachments: Attachment[] = [];
-  let cursor: string | null = null;
-  do {
-    const params: object = { ...of, cursor, limit: PAGE_SIZE };
-    const page = pageSchema.parse((await api.get<unknown>('/attachments', { params })).data);
-    attachments.push(...page.items);
-    cursor = page.nextCursor;
-  } while (cursor !== null);
+export async function fetchPhotos(session: Session, of: AttachmentOwner): Promise<ServerPhotos> {
+  const askedAt = session.device.clock.now();
+  const attachments = await fetchAllPages(session, '/attachments', of, attachmentSchema);
 
   const photos = attachments.filter(({ contentType }) => contentType !== 'application/pdf');
   return { photos, askedAt };

@@ -57,7 +57,7 @@ export function useRecordPhotos(of: AttachmentOwner, fault?: Asset['fault']): Re
   const othersIds = (fault?.photoIds ?? []).filter((id) => !added.some((own) => own.id === id));
   const listed = server.data ? server.data.photos.map(fromServer) : othersIds.map(fromFault);
   const kept = listed.filter(({ id }) => !removedIds.includes(id));
-  const unlisted = added.filter((photo) => isOf(photo, of) && isNewTo(server.data, photo));
+  const unlisted = added.filter((photo) => isOf(photo, of) && isNewerThan(server.data, photo));
   const photos = [...kept, ...unlisted.map(fromPhone)];
   return { photos: photos.reverse(), isPartial: server.isError };
 }
@@ -72,8 +72,8 @@ function isOf(photo: PhotoItem, { assetId, scanId, locationId }: AttachmentOwner
   return photo.of.locationId === locationId;
 }
 
-/** One that was sent before the server was asked, and is not listed, has been removed there. */
-function isNewTo(server: ServerPhotos | undefined, { id, sentAt }: PhotoItem): boolean {
+/** An unlisted photo that was sent before the server was asked is not new: it has been removed. */
+function isNewerThan(server: ServerPhotos | undefined, { id, sentAt }: PhotoItem): boolean {
   if (server === undefined) return true;
   if (server.photos.some((listed) => listed.id === id)) return false;
   return sentAt === null || sentAt >= server.askedAt;

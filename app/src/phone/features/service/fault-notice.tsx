@@ -3,11 +3,12 @@ import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, space } from '../../../common/tokens.ts';
+import { describeWarranty } from '../../../common/warranty-words.ts';
 import { useSession } from '../../hooks/use-session.ts';
 import { todayOf } from '../../store/cache/service-sql.ts';
 import { Text } from '../../ui/text.tsx';
 import { useToneColors } from '../../ui/theme.ts';
-import { describeReport, describeWarranty } from './fault-words.ts';
+import { describeReport } from './fault-words.ts';
 
 // A longer note would push the verdict off the card. The history has all of it.
 const NOTE_LINES = 6;

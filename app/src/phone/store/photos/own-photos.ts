@@ -1,5 +1,6 @@
 import type { AttachmentOwner } from '@tracking/domain/schemas/attachment';
-import { sql, type Statement } from '../../device/sql.ts';
+import { sql } from '../../device/sql.ts';
+import { commitToOutbox } from '../commit-to-outbox.ts';
 import {
   addPhotoStatements,
   listPhotoItems,
@@ -34,7 +35,8 @@ export async function addPhotos(
   photos: TakenPhoto[],
   of: AttachmentOwner,
 ): Promise<void> {
-  if (photos.length > 0) await commit(session, addPhotoStatements(session.owner, photos, of));
+  if (photos.length > 0)
+    await commitToOutbox(session, addPhotoStatements(session.owner, photos, of));
 }
 
 /** The server is told even of one that still waits, since its upload may have got through. */
@@ -44,7 +46,7 @@ export async function removePhoto(
   of: AttachmentOwner,
 ): Promise<void> {
   const { device, owner } = session;
-  await commit(session, [
+  await commitToOutbox(session, [
     sql`delete from outbox where id = ${photoId} and kind = 'photo'`,
     ...addItemStatements(owner, {
       id: device.newId(),
@@ -55,11 +57,4 @@ export async function removePhoto(
     }),
   ]);
   await deleteUnusedFiles(session);
-}
-
-async function commit(session: Session, statements: Statement[]): Promise<void> {
-  await session.device.outboxDb.write(statements);
-  // It is safe now. A cache error must not make it look lost.
-  await session.showChanges().catch(console.error);
-  void session.refresh();
 }

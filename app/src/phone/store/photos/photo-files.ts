@@ -28,7 +28,7 @@ export async function deleteUnusedFiles(session: Session): Promise<void> {
     // A photo is held, then stored in the outbox, then released. Read in this order, none is missed.
     const fileIds = await photoFiles.listIds();
     const unheldIds = fileIds.filter((id) => !session.heldPhotoIds.has(id));
-    // Whoever signed in next may hold some.
+    // After a sign-out, the next member's open form may hold some of them.
     if (session.isClosed || unheldIds.length === 0) return;
     const storedIds = new Set(await listAllPhotoIds(outboxDb));
 

@@ -88,5 +88,6 @@ async function sendAndRecord(
 /** How long a busy server has asked to be left alone. Zero if it has not. */
 function retryAfterMs(error: unknown): number {
   if (!isAxiosError(error)) return 0;
-  return Number(error.response?.headers['retry-after']) * 1000 || 0;
+  const seconds = Number(error.response?.headers['retry-after']);
+  return Number.isNaN(seconds) ? 0 : seconds * 1000;
 }

@@ -42,7 +42,7 @@ function isFinal({ code }: ErrorBody, item: PhotoItem): boolean {
   return code === 'not_found' ? item.failuresAlone > 0 : FINAL_REFUSALS.includes(code);
 }
 
-/** A 413 that is not final is a proxy's, whose limit can be raised. */
+/** A 413 that gets this far is a proxy's. Its limit can be raised, so the photo is kept. */
 function mayBeCausedByItem(error: unknown): boolean {
   if (!isAxiosError(error)) return true;
   const status = error.response?.status;

@@ -4,6 +4,7 @@ import {
   type ReceiptInput,
 } from '@tracking/domain/schemas/receipt';
 import type { Fix } from '../../device/device.ts';
+import { commitToOutbox } from '../commit-to-outbox.ts';
 import { positionOf } from '../fixes.ts';
 import { addItemStatements } from '../outbox/write-outbox.ts';
 import type { Session } from '../session.ts';
@@ -38,9 +39,5 @@ export async function recordReceipt(
       }),
     );
   }
-  await device.outboxDb.write(statements);
-
-  // The receipt is safe now. A cache error must not make it look lost.
-  await session.showChanges().catch(console.error);
-  void session.refresh();
+  await commitToOutbox(session, statements);
 }

@@ -1,4 +1,5 @@
 import { newTaskFailureSchema } from '@tracking/domain/schemas/task';
+import { commitToOutbox } from '../commit-to-outbox.ts';
 import { addItemStatements } from '../outbox/write-outbox.ts';
 import type { Session } from '../session.ts';
 
@@ -12,10 +13,8 @@ export async function recordTaskFailure(
   const id = device.newId();
   const madeAt = device.clock.now();
   const payload = newTaskFailureSchema.parse({ clientId: id, taskId, failedAt: madeAt, reason });
-  await device.outboxDb.write(
+  await commitToOutbox(
+    session,
     addItemStatements(owner, { id, kind: 'taskFailure', payload, madeAt, sendStatus: 'waiting' }),
   );
-  // The report is safe now. A cache error must not make it look lost.
-  await session.showChanges().catch(console.error);
-  void session.refresh();
 }

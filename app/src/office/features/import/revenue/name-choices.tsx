@@ -11,7 +11,7 @@ import classes from '../preview.module.css';
 import { FileQuestion } from '../questions.tsx';
 import { ShortList } from '../short-list.tsx';
 import { Topic } from '../topic.tsx';
-import { isAboutNames } from '../upload-facts.ts';
+import { allQuestionsOf, isAboutNames } from '../upload-facts.ts';
 import type { Draft } from '../use-draft.ts';
 
 interface NameChoicesProps {
@@ -21,7 +21,7 @@ interface NameChoicesProps {
 
 export function NameChoices({ draft, revenue }: NameChoicesProps): ReactNode {
   const { upload, choices, change } = draft;
-  const question = [...upload.questions, ...upload.answeredQuestions].find(isAboutNames);
+  const question = allQuestionsOf(upload).find(isAboutNames);
   const suggested = revenue.names
     .filter(({ key }) => matchOf(draft, key) === undefined)
     .flatMap(({ key, suggestion }) => (suggestion ? { key, accountId: suggestion.id } : []))

@@ -59,7 +59,7 @@ export function describeProgress({ kind, removedRecords, restoredRecords }: Impo
 
 export function hasWork({ removed, restored, months }: UndoPreview): boolean {
   if (months) return months.undone.length > 0;
-  return Object.values(removed).concat(Object.values(restored)).some(Boolean);
+  return [...Object.values(removed), ...Object.values(restored)].some((count) => count > 0);
 }
 
 export function describeKeptMonths(months: string[]): string {

@@ -2,7 +2,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { UndoPreview } from '@tracking/domain/schemas/import-undo';
 import { useSignedIn } from '../../../store/signed-in.tsx';
 
-/** That of a large import can take longer than the usual timeout, and an old one would mislead. */
+/** It has no timeout, since a large import's is slow, and no cache, since an old one misleads. */
 export function useUndoPreview(id: string): UseQueryResult<UndoPreview> {
   const { api } = useSignedIn();
   return useQuery({
