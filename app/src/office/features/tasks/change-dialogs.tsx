@@ -5,6 +5,7 @@ import { useState, type ReactNode } from 'react';
 import type { Api } from '../../store/api.ts';
 import { useSave } from '../../store/use-save.ts';
 import { useToday } from '../../store/use-today.ts';
+import { ConfirmDialog } from '../../ui/confirm-dialog.tsx';
 import { Dialog } from '../../ui/dialog.tsx';
 import { placeName } from '../../ui/place-name.ts';
 import { PlanFields, problemBesidePlan } from './plan-fields.tsx';
@@ -90,52 +91,44 @@ function PlanDialog({ task, send, onClose, ...dialog }: PlanDialogProps): ReactN
 }
 
 export function CancelTaskDialog({ task, onClose }: TaskDialogProps): ReactNode {
-  const save = useSave(onClose);
-
   async function cancel(api: Api): Promise<string> {
     await api.post('/tasks/:id/cancel', { id: task.id });
     return `Cancelled task: ${describeTask(task)}`;
   }
 
   return (
-    <Dialog
+    <ConfirmDialog
       title={`Cancel “${nameOfTask(task)}”?`}
       submitLabel="Cancel task"
       cancelLabel="Keep task"
       isDestructive
-      isSubmitting={save.isPending}
-      problem={save.failure?.message}
-      onSubmit={() => save.run(cancel)}
+      onConfirm={cancel}
       onClose={onClose}
     >
       <Text>
         It leaves each phone at its next sync. Work that is done meanwhile is still stored.
       </Text>
-    </Dialog>
+    </ConfirmDialog>
   );
 }
 
 export function CloseTaskDialog({ task, onClose }: TaskDialogProps): ReactNode {
-  const save = useSave(onClose);
-
   async function markDone(api: Api): Promise<string> {
     await api.post('/tasks/:id/close', { id: task.id });
     return `Marked as done: ${describeTask(task)}`;
   }
 
   return (
-    <Dialog
+    <ConfirmDialog
       title={`Mark “${nameOfTask(task)}” as done?`}
       submitLabel="Mark as done"
-      isSubmitting={save.isPending}
-      problem={save.failure?.message}
-      onSubmit={() => save.run(markDone)}
+      onConfirm={markDone}
       onClose={onClose}
     >
       <Text>
         This moves no machine and logs no service. If you record that work instead, it closes the
         task by itself.
       </Text>
-    </Dialog>
+    </ConfirmDialog>
   );
 }

@@ -10,7 +10,8 @@ import { countNeedingService, listNeedingService } from './read-service-list.ts'
 import { todayOf } from './service-sql.ts';
 import { savePage } from './write-cache.ts';
 
-test('the nearest site comes first, and at a site the broken machines do', async () => {
+/** Downtown has a due brewer and a broken urn, and the kiosk uptown a broken machine. */
+async function phoneWithTwoSites() {
   const { admin, technician, account, location } = await companyWithDueAsset();
   const uptown = metersNorthOf(PIN, 5000);
   const kiosk = await admin.addLocation({ accountId: account.id, ...uptown });
@@ -18,12 +19,23 @@ test('the nearest site comes first, and at a site the broken machines do', async
   await admin.addAsset(location, { code: 'FINE', category: 'Brewers' });
   await admin.addAsset(kiosk, { code: 'KT-001', working: false });
   const { session } = await handsetOf(technician);
+  return { session, uptown };
+}
 
-  const fromUptown = await listNeedingService(session, uptown, 10);
-  const firstFromDowntown = await listNeedingService(session, PIN, 1);
+test('the nearest site comes first, and at a site the broken machines do', async () => {
+  const { session, uptown } = await phoneWithTwoSites();
 
-  expect(fromUptown.map(({ asset }) => asset.code)).toEqual(['KT-001', 'UR-001', 'BR-001']);
-  expect(firstFromDowntown.map(({ asset }) => asset.code)).toEqual(['UR-001']);
+  const listed = await listNeedingService(session, uptown, 10);
+
+  expect(listed.map(({ asset }) => asset.code)).toEqual(['KT-001', 'UR-001', 'BR-001']);
+});
+
+test('a list that is cut short keeps the first machine of the nearest site', async () => {
+  const { session } = await phoneWithTwoSites();
+
+  const listed = await listNeedingService(session, PIN, 1);
+
+  expect(listed.map(({ asset }) => asset.code)).toEqual(['UR-001']);
 });
 
 test("what SQL finds due agrees with the domain's rule", async () => {
