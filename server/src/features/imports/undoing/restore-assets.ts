@@ -4,7 +4,6 @@ import type { Write } from '../../../db/write.ts';
 import { updateAssets, type AssetUpdate } from '../../assets/edit-asset.ts';
 import { recountTasksNaming } from '../../task-progress/recount-tasks.ts';
 import { adoptScansOfCodes } from '../../tracking/adopt-unknown-scans.ts';
-import { loadPlacements } from '../../tracking/placements.ts';
 import { reactivateLocationsOf } from '../../tracking/reactivate-locations.ts';
 import { updateDisposals } from '../storing/store-disposals.ts';
 import type { EditDecision } from './edit-decision.ts';
@@ -72,6 +71,5 @@ async function takeBackIntoUse(write: Write, assetIds: string[]): Promise<void> 
     .where('assetId', '=', anyOf(assetIds))
     .execute();
   await adoptScansOfCodes(write, assetIds);
-  const liveAssets = assetIds.map((id) => ({ id, deletedAt: null }));
-  await reactivateLocationsOf(write, liveAssets, await loadPlacements(write, assetIds));
+  await reactivateLocationsOf(write, assetIds);
 }
