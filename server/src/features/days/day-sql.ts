@@ -5,6 +5,7 @@ import { sql, type Expression, type RawBuilder } from 'kysely';
 import type { Database } from '../../db/database.ts';
 import { endOfDate, startOfDate } from '../../db/date-range.ts';
 import { HAS_GOOD_FIX, stopOfScan } from '../locations/stops-sql.ts';
+import { isNearPin } from '../tracking/nearest-pins.ts';
 
 /** Whose days are being read. */
 export interface DayContext {
@@ -50,8 +51,12 @@ export function isOfDay(context: DayContext, date: DateValue): RawBuilder<boolea
     and scanned_at >= ${startOfDate(date, timeZone)} and scanned_at < ${endOfDate(date, timeZone)}`;
 }
 
-/** The member's scans of one day, each with its `stop_id` and whether it `begins_stop`. */
+/**
+ * The member's scans of one day, each with its `stop_id` and whether it `begins_stop`. An unknown
+ * tag names a location only on a visit, so any other would only split the stop that it was read at.
+ */
 export function scansOfDay(context: DayContext, date: DateValue): RawBuilder<unknown> {
+  const { radiusMeters } = context.company;
   return sql`(
     select *,
       stop_id is distinct from lag(stop_id) over in_order
@@ -59,9 +64,37 @@ export function scansOfDay(context: DayContext, date: DateValue): RawBuilder<unk
         as begins_stop
     from (
       select id, scanned_at, asset_id, kind, typed, mocked, lat, accuracy_m,
-        ${stopOfScan(context.company.radiusMeters)} as stop_id
-      from scans where ${isOfDay(context, date)}
+        case
+          when asset_id is null then visited_location_id
+          when kind = 'move' and account_id is null and visited_location_id is null
+            then coalesce(${siteTakenFrom(radiusMeters)}, location_id)
+          else ${stopOfScan(radiusMeters)}
+        end as stop_id
+      from scans
+      where ${isOfDay(context, date)} and (asset_id is not null or visited_location_id is not null)
     ) as scans
     window in_order as (order by scanned_at, id)
+  )`;
+}
+
+/**
+ * For a move in `scans` to a van or storage: the customer's site that the machine left, which is
+ * where the member stood. It is null if the position shows that they were somewhere else.
+ */
+function siteTakenFrom(radiusMeters: number): RawBuilder<string | null> {
+  return sql`(
+    select locations.id from locations
+    where locations.company_id = scans.company_id and locations.account_id is not null
+      and locations.id = (
+        select location_id from placements
+        where (company_id, asset_id) = (scans.company_id, scans.asset_id)
+          and (placed_at is null or placed_at < scans.scanned_at)
+        order by placed_at desc nulls last, scan_id desc nulls last, placements.id desc
+        limit 1
+      )
+      and (
+        scans.lat is null or locations.lat is null
+        or ${isNearPin('scans.lat', 'scans.lng', radiusMeters)}
+      )
   )`;
 }

@@ -103,6 +103,45 @@ test('a stop is where the person stood, and not where the machine is assigned', 
   ]);
 });
 
+test('a pickup is part of the stop at the customer, wherever the machine goes', async () => {
+  const { admin, asset, location } = await companyInNewYork();
+  const van = await admin.addLocation({ accountId: null, isVehicle: true, lat: null, lng: null });
+
+  await admin.scan(asset, { ...at('14:00'), kind: 'move', locationId: van.id, at: location });
+
+  expect(await admin.list(`/days/stops?date=${DATE}`)).toMatchObject([{ locationId: location.id }]);
+});
+
+test("a customer's machine that is booked in at the depot is a stop at the depot", async () => {
+  const { admin, asset } = await companyInNewYork();
+  const depot = await admin.addLocation({ ...FAR_AWAY, accountId: null });
+
+  await admin.scan(asset, { ...at('14:00'), kind: 'move', locationId: depot.id, at: depot });
+
+  expect(await admin.list(`/days/stops?date=${DATE}`)).toMatchObject([{ locationId: depot.id }]);
+});
+
+test.each([
+  ['on a visit', true],
+  ['in a quick scan', false],
+])('an unknown tag %s does not split the stop', async (_, isVisit) => {
+  const { scanner, asset, location } = await companyInNewYork();
+  const visit = isVisit ? { visitedLocationId: location.id } : {};
+  await scanner.scan(asset, at('14:00'));
+  await scanner.scan({ code: 'NEW-001' }, { ...at('14:01'), ...visit, at: location });
+  await scanner.scan(asset, at('14:02'));
+
+  expect(await scanner.list('/days')).toMatchObject([{ stopCount: 1 }]);
+});
+
+test('a day of nothing but unknown tags is listed, with no stop', async () => {
+  const { scanner } = await companyInNewYork();
+
+  await scanner.scan({ code: 'NEW-001' }, at('14:00'));
+
+  expect(await scanner.list('/days')).toMatchObject([{ id: DATE, stopCount: 0 }]);
+});
+
 test("an administrator reads another person's days, apart from their own", async () => {
   const { admin, scanner, asset } = await companyInNewYork();
   await scanner.scan(asset, at('15:00'));

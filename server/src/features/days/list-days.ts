@@ -4,7 +4,7 @@ import { sql, type RawBuilder } from 'kysely';
 import { isWithinDates, startOfDate } from '../../db/date-range.ts';
 import { decodeCursor, toPage } from '../../http/cursor.ts';
 import { getMember } from '../members/read-members.ts';
-import { isByMember, scansOfDay, WORK_COLUMNS, type DayContext } from './day-sql.ts';
+import { isByMember, isOfDay, scansOfDay, WORK_COLUMNS, type DayContext } from './day-sql.ts';
 
 /** The days on which the member scanned, newest first. */
 export async function listDays(
@@ -33,8 +33,10 @@ export async function listDays(
       from days where day is not null and number <= ${limit}
     )
     select day as id, work.* from days cross join lateral (
-      select ${WORK_COLUMNS}, count(*) filter (where begins_stop) as stop_count
-      from ${scansOfDay(context, sql`day`)} as scans
+      select ${WORK_COLUMNS},
+        (select count(*) from ${scansOfDay(context, sql`day`)} as scans where begins_stop)
+          as stop_count
+      from scans where ${isOfDay(context, sql`day`)}
     ) as work
     where day is not null
     order by day desc
