@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { iconForCategory } from '@tracking/domain/category-icon';
 import type { Category } from '@tracking/domain/schemas/category';
 import { nameKey } from '@tracking/domain/text';
 import { logCreations } from '../../db/change-log.ts';
@@ -51,6 +52,7 @@ async function insertCategories(write: Write, categories: MatchedCategory[]): Pr
     ...category,
     companyId: write.companyId,
     nameKey: nameKey(category.name),
+    icon: iconForCategory(category.name),
   }));
   await write.db.insertInto('categories').values(rows).execute();
   await logCreations(write, 'category', categories);

@@ -24,7 +24,7 @@ test('a name in another case or spacing is the same category', async () => {
   const second = await admin.addAsset(location, { category: 'BEAN  TO CUP' });
 
   expect(second.category).toBe('Bean to cup');
-  expect(await admin.list('/categories')).toMatchObject([{ name: 'Bean to cup', icon: 'box' }]);
+  expect(await admin.list('/categories')).toMatchObject([{ name: 'Bean to cup', icon: 'vending' }]);
 });
 
 test('an edit to a new name makes the category', async () => {
