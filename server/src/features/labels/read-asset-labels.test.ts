@@ -68,6 +68,14 @@ test("a label says whose property it is, with the code and the asset's name", as
   expect(text).toMatch(/^Property of\s+Cascade Coffee\s+BR-001\s+Brewer$/);
 });
 
+test.each(['qr', 'code128'] as const)('a %s label has the serial', async (symbology) => {
+  const { admin, asset } = await companyWithOneAsset({ asset: { serial: 'BU4849563' } });
+
+  const [{ text }] = await printLabels(admin, { assetIds: [asset.id], symbology });
+
+  expect(text).toContain('S/N BU4849563');
+});
+
 test("an account's labels cover all its locations, and no deleted or stored asset", async () => {
   const { admin, account } = await companyWithOneAsset();
   const kitchen = await admin.addLocation({ accountId: account.id });

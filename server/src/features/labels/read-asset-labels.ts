@@ -30,7 +30,7 @@ export async function readAssetLabels(
 async function readListedAssets(db: Database, companyId: string, ids: string[]): Promise<Label[]> {
   const assets = await db
     .selectFrom('assets')
-    .select(['code', 'name', 'deletedAt'])
+    .select(['code', 'name', 'serial', 'deletedAt'])
     .where('companyId', '=', companyId)
     .where('id', '=', anyOf(ids))
     .orderBy('codeOrder')
@@ -71,7 +71,7 @@ async function readGroup(
   const offset = ((part ?? 1) - 1) * MAX_LABELS_PER_PDF;
   const assets = await db
     .selectFrom('assets')
-    .select(['code', 'name'])
+    .select(['code', 'name', 'serial'])
     .where(matchesFilter(companyId, filter))
     .orderBy('codeOrder')
     .orderBy('id')

@@ -25,6 +25,9 @@ export interface Content extends Label {
   owner: string;
 }
 
+/** What the font can show of a label's content. A part that it lacks is empty. */
+type Printed = Record<keyof Content, string>;
+
 /** In points from the label's top left corner. */
 export interface Layout {
   marks: Box[];
@@ -37,9 +40,11 @@ export function layOutLabel(
   content: Content,
   { stock, symbology }: LabelKind,
 ): Layout | null {
-  const printed = {
+  const serial = printableName(content.serial ?? '');
+  const printed: Printed = {
     code: printableCode(content.code),
     name: printableName(content.name ?? ''),
+    serial: serial && `S/N ${serial}`,
     owner: printableName(content.owner),
   };
   if (!Array.from(printed.code).every(fontHas)) return null;
@@ -59,7 +64,7 @@ function printableAreaOf({ firstLabel, unprintableEnd = 0 }: Stock): Box {
 }
 
 /** The QR code on the left, and the words beside it. */
-function layOutQr(doc: PDFKit.PDFDocument, content: Required<Content>, area: Box): Layout | null {
+function layOutQr(doc: PDFKit.PDFDocument, content: Printed, area: Box): Layout | null {
   const side = Math.min(area.height, area.width * QR_SHARE_OF_WIDTH);
   const top = area.top + (area.height - side) / 2;
   const marks = qrMarks(content.code, { left: area.left, top, width: side, height: side });
@@ -73,11 +78,14 @@ function layOutQr(doc: PDFKit.PDFDocument, content: Required<Content>, area: Box
   const code = codeBlock(doc, content.code, codeStyleFor(style));
   const codeIsLong = code.size < style.size;
   const maxLines = codeIsLong ? 1 : 2;
+  // The serial takes the name's second line, where there is one.
+  const serial = codeIsLong ? '' : content.serial;
   const blocks = [
     nameBlock(doc, content.owner && 'Property of', style, 1),
     nameBlock(doc, content.owner, { ...style, font: 'bold' }, maxLines),
     code,
-    nameBlock(doc, content.name, style, maxLines),
+    nameBlock(doc, content.name, style, serial ? 1 : maxLines),
+    nameBlock(doc, serial, style, 1),
   ];
 
   const spareHeight = area.height - heightOf(blocks);
@@ -85,17 +93,18 @@ function layOutQr(doc: PDFKit.PDFDocument, content: Required<Content>, area: Box
   return { marks, texts: stack(blocks, area.top + spareHeight / 2) };
 }
 
-/** The owner above the bars, and the code and the name below them. */
+/** The owner above the bars, and the code, the serial and the name below them. */
 function layOutCode128(
   doc: PDFKit.PDFDocument,
-  { code, name, owner }: Required<Content>,
+  { code, name, serial, owner }: Printed,
   area: Box,
 ): Layout | null {
   if (!isAscii(code)) return null;
 
   const style = nameStyleFor(area);
   const above = [nameBlock(doc, owner && `Property of ${owner}`, style, 1)];
-  const below = [codeBlock(doc, code, codeStyleFor(style)), nameBlock(doc, name, style, 1)];
+  const caption = [serial, name].filter((part) => part !== '').join(' · ');
+  const below = [codeBlock(doc, code, codeStyleFor(style)), nameBlock(doc, caption, style, 1)];
   const marks = code128Marks(code, {
     ...area,
     top: area.top + heightOf(above) + GAP_AROUND_BARS,

@@ -4,6 +4,8 @@ export interface Label {
   code: string;
   /** The asset's name. A new code has none. */
   name?: string;
+  /** Tells whoever sticks the label on which of two like machines it is for. */
+  serial?: string | null;
 }
 
 export interface PrintJob {
