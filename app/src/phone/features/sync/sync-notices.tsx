@@ -26,7 +26,7 @@ export function SyncNotices(): ReactNode {
         <Notice
           tone="yellow"
           title="Some scans not sent"
-          message="It is safe on this phone, which keeps trying."
+          message="Your work is safe on this phone, which keeps trying."
         >
           <Button label="See what is waiting" variant="plain" onPress={openOutbox} />
         </Notice>
