@@ -41,3 +41,14 @@ test('a second tap on Use code does not report the typo', async () => {
 
   expect(await admin.allScans()).toEqual([]);
 });
+
+test('a machine with no sticker is scanned by its serial', async () => {
+  const { admin, scanner, asset } = await companyWithOneAsset({ asset: { serial: 'BU-4849563' } });
+  const phone = await phoneOf(scanner);
+  await phone.tap('Quick scan');
+
+  await phone.typeCode('bu4849563');
+  await phone.tap('Use BR-001');
+
+  expect(await admin.allScans()).toMatchObject([{ assetId: asset.id, typed: true }]);
+});

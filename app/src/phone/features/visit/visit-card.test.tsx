@@ -76,6 +76,16 @@ test('does not call an unscanned asset in place because of an earlier scan', asy
   expect(screen.queryByLabelText('Green: In place')).toBeNull();
 });
 
+test('the card gives the serial, by which a machine with no sticker is known', async () => {
+  const { admin, grinder, phone } = await visiting();
+  await admin.edit(`/assets/${grinder.id}`, { serial: 'BU5001597' });
+  await phone.goOnline();
+
+  await phone.tap('To find: Grinder, GR-001');
+
+  expect(await screen.findByLabelText('Serial: BU5001597')).toBeOnTheScreen();
+});
+
 test('offers neither Confirm nor Move for an unscanned asset', async () => {
   const { phone } = await visiting('admin');
 

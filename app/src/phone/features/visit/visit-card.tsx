@@ -129,6 +129,7 @@ function LoadedCard({
       {isDue && <DueBadge />}
       <View style={styles.facts}>
         <Fact name="Assigned to" value={placeName(asset.accountName, asset.locationName)} />
+        {asset.serial !== null && <Fact name="Serial" value={asset.serial} />}
         <Fact
           name="Last seen"
           value={lastScannedAt ? formatTimeAgo(lastScannedAt, session.device.clock.now()) : 'Never'}
