@@ -18,6 +18,20 @@ test('columns that would be left out are kept as extra fields', async ({ page })
   expect(Object.values(asset?.extra ?? {})).toEqual(expect.arrayContaining([230, '2025-09-15']));
 });
 
+test("a status column that was left out is imported as Working, in the company's words", async ({
+  page,
+}) => {
+  const { admin } = await emptyCompany();
+  await uploadAs(page, admin, 'assets', 'Code,Name,Status\nBR-001,Urn,Needs repair');
+  await sayUseTaxWasPaid(page);
+
+  await page.getByLabel('Import as').selectOption('Working');
+  await page.getByRole('radio', { name: 'Non-working' }).check();
+  await commit(page, '1 asset');
+
+  expect(await admin.list('/assets')).toMatchObject([{ working: false }]);
+});
+
 test('another row can be chosen as the header', async ({ page }) => {
   const { admin } = await emptyCompany();
   await uploadAs(page, admin, 'assets', 'Tag,Item,Make\nCode,Name,\nBR-001,Urn,');

@@ -56,6 +56,23 @@ test.each([
   expect(readColumn('working', ['x', ''], { answer }).values).toEqual([true, value]);
 });
 
+test.each([
+  [undefined, UNANSWERED],
+  ['yes', true],
+  ['no', false],
+])("a company's own word in a status column follows the answer %s", (answer, value) => {
+  const { values } = readColumn('working', ['Broken', 'In the shop'], { header: 'Status', answer });
+
+  expect(values).toEqual([false, value]);
+});
+
+test('a status that says the machine is gone is flagged, and not asked about', () => {
+  expect(readColumn('working', ['Sold'], { header: 'Status' })).toEqual({
+    values: [{ problem: expect.stringContaining('disposal date') }],
+    questions: [],
+  });
+});
+
 test('an x beside ticks is not taken as a yes', () => {
   expect(readColumn('working', ['✓', 'X']).values).toEqual([true, { problem: 'Give yes or no.' }]);
 });

@@ -20,7 +20,7 @@ test.each(['Serial', 'Serial No', 'serial number', ' SERIAL_NO. ', 'Serial #', '
   },
 );
 
-test.each(['Cost ($)', 'Cost (USD)', 'Price in EUR', 'cost_cents'])(
+test.each(['Cost ($)', 'Cost (USD)', 'Price in EUR', 'cost_cents', 'Orig. Cost'])(
   '"%s" is the cost',
   (header) => {
     expect(matchHeaders([header], 'assets')).toEqual(['costCents']);

@@ -22,16 +22,16 @@ const CODE_NAMES = [
  */
 const USUAL_NAMES: Partial<Record<ImportField, string>> = {
   code: CODE_NAMES.join(', '),
-  name: 'asset name, equipment name, machine name, item name, product name, asset, equipment, machine, item, title, asset description, equipment description, machine description, item description, asset text, description',
+  name: 'asset name, equipment name, machine name, item name, product name, asset, equipment, machine, item, title, asset description, equipment description, machine description, item description, asset text, description, desc',
   category:
     'asset category, category name, asset type, equipment type, machine type, asset class, type',
   make: 'manufacturer, brand, maker, mfr, mfg',
   model: 'model name, model number, machine model, equipment model',
   serial: 'serial number, S/N, machine serial, manufacturer serial number',
   purchaseDate:
-    'date of purchase, date purchased, purchased, purchased on, acquisition date, date acquired, acquired, acquired on, date bought, bought, bought on, capitalized on, capitalised on',
+    'date of purchase, date purchased, purchased, purchased on, acquisition date, date acquired, acquired, acquired on, date bought, bought, bought on, capitalized on, capitalised on, purch date, acq date, date acq',
   costCents:
-    'purchase cost, purchase price, acquisition cost, acquisition value, original cost, asset cost, unit cost, machine price, price paid, amount paid, cost basis, gross value, price',
+    'purchase cost, purchase price, acquisition cost, acquisition value, original cost, orig cost, acq cost, purch cost, purch price, historical cost, asset cost, equipment cost, machine cost, unit cost, machine price, price paid, amount paid, cost basis, gross value, price',
   salvageCents: 'salvage, residual value, book residual value, scrap value',
   usefulLifeYears:
     'useful life, useful life (yrs), life (years), life (yrs), life in years, effective life, book effective life, life, useful life (months), life (months)',
@@ -49,7 +49,7 @@ const USUAL_NAMES: Partial<Record<ImportField, string>> = {
   proceedsCents: 'disposal proceeds, sale proceeds',
   deleteNote: 'deletion note',
   accountName:
-    'customer, customer name, cust name, client, client name, company name, business name, company, customer full name',
+    'customer, customer name, cust name, cust, acct name, client, client name, company name, business name, company, customer full name',
   customerNumber:
     'cust number, account number, acct number, client number, customer id, cust id, client id, customer code, account code',
   annualRevenueCents: 'revenue, yearly revenue, annual sales, total sales, sales, turnover',
@@ -67,7 +67,7 @@ const USUAL_NAMES: Partial<Record<ImportField, string>> = {
     'monthly min, monthly minimum purchase, monthly minimum spend, minimum monthly purchase, minimum monthly spend, min monthly purchase, min monthly spend, minimum per month, monthly commitment',
   locationName: 'site, site name, branch, store, store name',
   address:
-    'site address, street address, full address, address 1, address line 1, street, ship-to address, ship-to street, shipping address, shipping street, delivery address, service address',
+    'site address, street address, addr, full address, address 1, address line 1, street, ship-to address, ship-to street, shipping address, shipping street, delivery address, service address',
   city: 'site city, town, town/city, suburb, ship-to city, shipping city',
   state: 'site state, ST, province, state/province, ship-to state, shipping state',
   postalCode: 'site zip, zip, zip code, postcode, zip/postal code, ship-to zip, shipping zip',

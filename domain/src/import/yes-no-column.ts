@@ -1,6 +1,8 @@
+import { plainlyTyped, storableText } from '../text.ts';
 import { textOf } from './cell.ts';
 import { meansUnknown, UNANSWERED, type CellReader, type Column, type Reading } from './column.ts';
 import type { ColumnField } from './column-fields.ts';
+import { disposalReasonIn } from './disposal-cell.ts';
 
 const TICKS = ['x', '✓', '✔', '☑'];
 // With the words that Excel saves for TRUE and FALSE in other languages.
@@ -16,6 +18,11 @@ const WORDS_OF: Partial<Record<ColumnField, { yes: string[]; no: string[] }>> = 
   active: { yes: ['active', 'open'], no: ['deactivated', 'inactive', 'not active', 'closed'] },
 };
 
+/** Under these a company writes its own words, such as "In stock" or "Needs repair". */
+const STATUS_HEADER = /status|condition/i;
+const MOST_STATUSES = 12;
+const LONGEST_QUOTE = 60;
+
 export function yesNoReader(column: Column): CellReader {
   const ownWords = WORDS_OF[column.field] ?? { yes: [], no: [] };
   const yes = new Set([...YES, ...TICKS, ...ownWords.yes]);
@@ -29,12 +36,16 @@ export function yesNoReader(column: Column): CellReader {
     !words.some((word) => no.has(word));
   const whenEmpty = marksOnlyYes && words.includes('') ? askAboutEmptyCells(column) : null;
 
+  const otherWords = words.filter((word) => !meansUnknown(word) && !yes.has(word) && !no.has(word));
+  const statuses = askAboutStatuses(column, otherWords);
+
   return (cell) => {
     const word = textOf(cell).toLowerCase();
     if (word === '') return whenEmpty;
     if (meansUnknown(word)) return null;
     if (yes.has(word)) return { value: true };
-    return no.has(word) ? { value: false } : { problem: 'Give yes or no.' };
+    if (no.has(word)) return { value: false };
+    return statuses.get(word) ?? { problem: 'Give yes or no.' };
   };
 }
 
@@ -48,4 +59,31 @@ function askAboutEmptyCells(column: Column): Reading {
   });
   if (answer === null) return UNANSWERED;
   return answer === 'no' ? { value: false } : null;
+}
+
+function askAboutStatuses(column: Column, words: string[]): Map<string, Reading> {
+  const statuses = new Map<string, Reading>();
+  const isStatusColumn = column.field === 'working' && STATUS_HEADER.test(column.header);
+  if (!isStatusColumn || words.length > MOST_STATUSES) return statuses;
+
+  for (const [index, word] of words.entries()) {
+    statuses.set(word, askIfWorking(column, word, index));
+  }
+  return statuses;
+}
+
+function askIfWorking(column: Column, word: string, index: number): Reading {
+  // Either answer would bring a machine that was sold back into the books.
+  if (disposalReasonIn(word)) {
+    return { problem: 'This asset is gone. Give its disposal date, and empty this cell.' };
+  }
+  const quoted = storableText(plainlyTyped(word).slice(0, LONGEST_QUOTE));
+  const answer = column.ask(`status${index}`, {
+    message: `Some rows say "${quoted}". Do those machines work?`,
+    options: [
+      { value: 'yes', label: 'Working' },
+      { value: 'no', label: 'Non-working' },
+    ],
+  });
+  return answer === null ? UNANSWERED : { value: answer === 'yes' };
 }

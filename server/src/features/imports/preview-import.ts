@@ -35,7 +35,7 @@ export interface PreviewRequest {
  */
 export async function previewImport(
   db: Transaction<DB>,
-  { key, choices: asked, now, upload }: PreviewRequest,
+  { key, choices: given, now, upload }: PreviewRequest,
 ): Promise<void> {
   const { companyId } = key;
   if (upload) {
@@ -56,6 +56,9 @@ export async function previewImport(
   const { kind, encoding } = stored;
   const { extraFields } = await loadListFields(db, companyId, kind);
   const layouts = upload ? await loadLayouts(db, stored) : [];
+  // A company with no accounts has nothing to match a name to, so its first list creates them.
+  const isFirstList = upload && kind !== 'revenue' && !(await hasAccounts(db, companyId));
+  const asked = isFirstList ? { ...given, createPlaces: true } : given;
   const options = { kind, extraFields, encoding, choices: asked, layouts, today, currency };
   const { list, counts, findings } =
     kind === 'revenue'
@@ -70,6 +73,16 @@ export async function previewImport(
     .set({ ...counts, preview: JSON.stringify(preview) })
     .execute();
   await saveFirstErrors(db, key);
+}
+
+async function hasAccounts(db: Transaction<DB>, companyId: string): Promise<boolean> {
+  const account = await db
+    .selectFrom('accounts')
+    .select('id')
+    .where('companyId', '=', companyId)
+    .limit(1)
+    .executeTakeFirst();
+  return account !== undefined;
 }
 
 async function previewRecords(

@@ -4,6 +4,7 @@ import { columnFieldsOf, labelOf, type ListFields } from '@tracking/domain/impor
 import type { ImportColumn } from '@tracking/domain/schemas/import';
 import { countOf, nameKey } from '@tracking/domain/text';
 import type { ReactNode } from 'react';
+import { assignColumn, chosenFieldsOf } from './assign-column.ts';
 import { HeaderChoice } from './header-choice.tsx';
 import classes from './preview.module.css';
 import { Topic } from './topic.tsx';
@@ -52,20 +53,12 @@ function describeMatch(list: ListFields, { header, field }: ImportColumn): strin
 }
 
 function ColumnFields({ draft, columns }: { draft: Draft; columns: ImportColumn[] }): ReactNode {
-  const { upload, choices, change } = draft;
+  const { upload, choices } = draft;
   const fields = columnFieldsOf(upload);
-  const chosen = choices.columns ?? columns.map(({ field }) => field);
+  const chosen = chosenFieldsOf(draft);
   const isOtherTable =
     choices.sheet !== upload.choices.sheet || choices.headerRow !== upload.choices.headerRow;
   const options = fields.map((field) => ({ value: field, label: labelOf(upload, field) }));
-
-  /** A field's previous column is unassigned. Only months have a column each. */
-  function assign(position: number, value: string): void {
-    const field = fields.find((candidate) => candidate === value) ?? null;
-    const next = chosen.map((other) => (other === field && field !== 'monthCents' ? null : other));
-    next[position] = field;
-    change({ columns: next });
-  }
 
   return (
     <div className={classes.columns}>
@@ -79,7 +72,7 @@ function ColumnFields({ draft, columns }: { draft: Draft; columns: ImportColumn[
           data={[{ value: '', label: 'Not used' }, ...options]}
           value={chosen[position] ?? ''}
           disabled={isOtherTable}
-          onChange={({ target }) => assign(position, target.value)}
+          onChange={({ target }) => assignColumn(draft, position, target.value)}
         />
       ))}
     </div>

@@ -1,13 +1,15 @@
-import { Button, Group, Text } from '@mantine/core';
-import { RECORD_TYPE_OF } from '@tracking/domain/import/column-fields';
+import { Button, Group, NativeSelect, Text } from '@mantine/core';
+import { columnFieldsOf, labelOf, RECORD_TYPE_OF } from '@tracking/domain/import/column-fields';
+import { RECORD_STAMP } from '@tracking/domain/import/fields';
 import type { ExtraField } from '@tracking/domain/schemas/extra-field';
 import { countOf } from '@tracking/domain/text';
 import type { ReactNode } from 'react';
 import { Problem } from '../../ui/problem.tsx';
+import { assignColumn } from './assign-column.ts';
 import { errorMessageOf } from './error-message.ts';
 import classes from './preview.module.css';
 import { Topic } from './topic.tsx';
-import { headerAt } from './upload-facts.ts';
+import { headerAt, isColumnMissing } from './upload-facts.ts';
 import type { Draft } from './use-draft.ts';
 import { useKeepColumns } from './use-keep-columns.ts';
 
@@ -46,6 +48,10 @@ function KeepColumns({ draft, recordType }: KeepColumnsProps): ReactNode {
   const leftOut = upload.leftOutColumns;
   const keep = useKeepColumns(draft, recordType);
   const isBusy = keep.isPending || draft.isChanging;
+  const freeFields = columnFieldsOf(upload)
+    .filter((field) => isColumnMissing(upload, field))
+    .filter((field) => !RECORD_STAMP.some((stamp) => stamp === field))
+    .map((field) => ({ value: field, label: labelOf(upload, field) }));
 
   return (
     <>
@@ -77,6 +83,14 @@ function KeepColumns({ draft, recordType }: KeepColumnsProps): ReactNode {
                 {TYPE_NAMES[column.type]}: {upload.columns[column.position]?.examples.join(' · ')}
               </Text>
             </div>
+            <NativeSelect
+              aria-label="Import as"
+              size="xs"
+              w={150}
+              data={[{ value: '', label: 'Import as…' }, ...freeFields]}
+              value={draft.choices.columns?.[column.position] ?? ''}
+              onChange={({ target }) => assignColumn(draft, column.position, target.value)}
+            />
             <Button
               variant="default"
               size="xs"

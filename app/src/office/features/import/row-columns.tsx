@@ -1,4 +1,4 @@
-import { VisuallyHidden } from '@mantine/core';
+import { Text, VisuallyHidden } from '@mantine/core';
 import { columnFieldsOf, labelOf, type ColumnField } from '@tracking/domain/import/column-fields';
 import { RECORD_STAMP } from '@tracking/domain/import/fields';
 import type { Import, ImportRow } from '@tracking/domain/schemas/import';
@@ -40,7 +40,16 @@ export function rowTableFor(
     label: 'Rows',
     columns: [
       ...leading,
-      { header: 'Outcome', width: 96, cell: (row) => <OutcomeCell row={row} /> },
+      {
+        header: 'Outcome',
+        width: 96,
+        cell: (row) => (
+          <>
+            <OutcomeCell row={row} />
+            <FaultyColumns upload={upload} row={row} fields={fields} />
+          </>
+        ),
+      },
       ...fieldColumns,
       ...trailing,
     ],
@@ -98,9 +107,21 @@ function hasValueOrError({ values, errors }: ImportRow, field: ColumnField): boo
 interface RowProps {
   upload: Import;
   row: ImportRow;
+  fields: ColumnField[];
 }
 
-function StackedCells({ upload, row, fields }: RowProps & { fields: ColumnField[] }): ReactNode {
+/** In a wide file, the cell at fault can be far out of view. */
+function FaultyColumns({ upload, row, fields }: RowProps): ReactNode {
+  const faulty = fields.filter((field) => field in row.errors);
+  if (faulty.length === 0) return null;
+  return (
+    <Text size="xs" c="var(--red)" mt="xs" miw={110}>
+      See {faulty.map((field) => labelOf(upload, field)).join(', ')}
+    </Text>
+  );
+}
+
+function StackedCells({ upload, row, fields }: RowProps): ReactNode {
   return (
     <Facts>
       <Fact label="Outcome">

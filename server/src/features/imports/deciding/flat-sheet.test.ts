@@ -16,6 +16,14 @@ async function placesOfUrns(admin: Person) {
   return assets.map(({ accountName, locationName }) => `${accountName} / ${locationName}`);
 }
 
+test("a company's first list creates its places without being asked to", async () => {
+  const { admin } = await emptyCompany();
+
+  const preview = await previewList(admin, 'assets', urns('Account', 'Alder Bakery'));
+
+  expect(preview).toMatchObject({ validRows: 1, choices: { createPlaces: true } });
+});
+
 test('a flat sheet gives a new customer its number, and its site an address and a contact', async () => {
   const { admin } = await emptyCompany();
   const list = urns(

@@ -127,7 +127,7 @@ test('a matched location moves an asset, even from a location of the same name',
 });
 
 test("a match to another company's location settles nothing", async () => {
-  const { admin } = await emptyCompany();
+  const { admin } = await companyWithOneAsset();
   const { location } = await companyWithOneAsset();
   const preview = await previewList(admin, 'assets', urnsAt(',Depot'));
 
