@@ -1,6 +1,7 @@
 import { extraFieldPath } from '@tracking/domain/extra-values';
 import type { ExtraChanges } from '@tracking/domain/schemas/extra-field';
 import type { LoggedChange } from '@tracking/domain/schemas/history';
+import { sql } from 'kysely';
 import type { Database } from './database.ts';
 import type { ChangeAction, RecordType } from './tables.ts';
 import type { Write } from './write.ts';
@@ -47,13 +48,18 @@ export async function logAction(
 }
 
 export async function logChanges(write: Write, changes: Change[]): Promise<void> {
-  const { companyId, memberId, now: changedAt } = write;
   const rows = changes.flatMap(({ before = {}, after, ...change }) => {
     const fields = differences(before, after);
     if (Object.keys(fields).length === 0) return [];
-    return { companyId, memberId, changedAt, ...change, fields: JSON.stringify(fields) };
+    return { ...change, fields };
   });
-  if (rows.length > 0) await write.db.insertInto('changes').values(rows).execute();
+  if (rows.length === 0) return;
+  await sql`
+    insert into changes (company_id, member_id, changed_at, record_type, record_id, action, fields)
+    select ${write.companyId}, ${write.memberId}, ${write.now}, batch.*
+    from json_to_recordset(${JSON.stringify(rows)})
+      as batch ("recordType" record_type, "recordId" uuid, action change_action, fields jsonb)
+  `.execute(write.db);
 }
 
 /** The fields of `after` that differ from `before`, as the log stores them. */

@@ -41,11 +41,12 @@ export async function recordSettlements(
     .limit(MAX_ASSETS_PER_BATCH + 1)
     .execute();
 
-  const settlements = unsettled
-    .slice(0, MAX_ASSETS_PER_BATCH)
-    .map((row) => ({ ...row, companyId, year, paidOn }));
-  if (settlements.length > 0)
-    await db.insertInto('useTaxSettlements').values(settlements).execute();
+  const settlements = unsettled.slice(0, MAX_ASSETS_PER_BATCH).map((row) => ({ ...row, paidOn }));
+  await sql`
+    insert into use_tax_settlements (company_id, year, asset_id, paid_on, amount_cents)
+    select ${companyId}, ${year}, batch.* from json_to_recordset(${JSON.stringify(settlements)})
+      as batch ("assetId" uuid, "paidOn" date, "amountCents" bigint)
+  `.execute(db);
   await logSettlements(write, settlements, 'made');
   return {
     changedCount: settlements.length,
