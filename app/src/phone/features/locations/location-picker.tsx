@@ -10,6 +10,8 @@ interface LocationPickerProps {
   near: Point | null;
   /** A location that is not on offer. */
   exceptId?: string;
+  /** A location that heads the list, whatever is typed. */
+  first?: NamedLocation | null;
   footer?: ReactNode;
   onPick: (location: NamedLocation) => void;
   onCancel: () => void;
@@ -20,6 +22,7 @@ interface LocationPickerProps {
 export function LocationPicker({
   near,
   exceptId,
+  first,
   onPick,
   ...sheet
 }: LocationPickerProps): ReactNode {
@@ -35,8 +38,13 @@ export function LocationPicker({
       }}
       queryKey={['locationPicker', here]}
       search={(session, text, limit) => searchLocations(session, { text, near: here, limit })}
+      firstRow={
+        first && first.id !== exceptId ? (
+          <LocationRow location={first} from={here} onPress={onPick} />
+        ) : undefined
+      }
       row={(location) =>
-        location.id === exceptId ? null : (
+        location.id === exceptId || location.id === first?.id ? null : (
           <LocationRow location={location} from={here} onPress={onPick} />
         )
       }

@@ -3,7 +3,9 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Wrench from 'lucide-react-native/icons/wrench';
 import { useState, type ReactNode } from 'react';
+import { useLocalQuery } from '../../hooks/use-local-query.ts';
 import { useCan } from '../../hooks/use-session.ts';
+import { readMyVan } from '../../store/my-van.ts';
 import type { Decision, FaultReport } from '../../store/record-scan.ts';
 import type { ServiceDraft } from '../../store/record-service.ts';
 import { ServiceSheet } from '../service/service-sheet.tsx';
@@ -39,6 +41,7 @@ export function AssetActions({
 }: AssetActionsProps): ReactNode {
   const canService = useCan('serviceAssets');
   const needsService = useIsDue(asset) || !asset.working;
+  const { data: van } = useLocalQuery(['pickUpVan'], readMyVan);
   const [sheet, setSheet] = useState<'move' | 'nonWorking' | 'service' | null>(null);
 
   return (
@@ -71,7 +74,13 @@ export function AssetActions({
         )}
       </CardActionRow>
       {sheet === 'move' && origin && (
-        <MoveSheet asset={asset} origin={origin} onMove={onMove} onClose={() => setSheet(null)} />
+        <MoveSheet
+          asset={asset}
+          origin={origin}
+          van={van}
+          onMove={onMove}
+          onClose={() => setSheet(null)}
+        />
       )}
       {sheet === 'nonWorking' && (
         <NonWorkingSheet

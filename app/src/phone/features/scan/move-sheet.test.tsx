@@ -1,8 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { companyWithOneAsset } from '../../../../../server/testing/companies.ts';
 import type { Person } from '../../../../../server/testing/person.ts';
 import { metersNorthOf, PIN } from '../../../../../server/testing/values.ts';
+import { companyWithVan } from '../../../../testing/loans.ts';
 import { phoneOf } from '../../../../testing/phone.tsx';
+import { saveMyVan } from '../../store/my-van.ts';
 
 const UPTOWN = metersNorthOf(PIN, 5000);
 
@@ -52,6 +54,19 @@ test('leaving a new customer before its site is saved says that the account stay
   await fireEvent.press(topSheetCancel);
 
   expect(phone.questions).toMatchObject([{ title: 'Leave without a location?' }]);
+});
+
+test("the member's van comes first, before the nearest site", async () => {
+  const { admin, driver, van } = await companyWithVan();
+  await admin.addLocation({ name: 'Depot', ...UPTOWN });
+  const phone = await movingUptown(driver);
+
+  await saveMyVan(phone.session, van.id);
+
+  await waitFor(() => {
+    const names = screen.getAllByText(/^(Van 2|Depot)$/).flatMap((name) => name.children);
+    expect(names).toEqual(['Van 2', 'Depot']);
+  });
 });
 
 test('a new location of a known account comes back chosen', async () => {

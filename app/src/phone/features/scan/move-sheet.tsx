@@ -19,13 +19,14 @@ export interface MoveProps {
   onMove: (move: Decision) => void;
 }
 
+interface MoveSheetProps extends MoveProps {
+  /** It heads the list. Having no pin, it would otherwise come after every site. */
+  van?: NamedLocation | null;
+  onClose: () => void;
+}
+
 /** Asks where an asset goes. A location that is added on the way comes back chosen. */
-export function MoveSheet({
-  asset,
-  origin,
-  onMove,
-  onClose,
-}: MoveProps & { onClose: () => void }): ReactNode {
+export function MoveSheet({ asset, origin, onMove, van, onClose }: MoveSheetProps): ReactNode {
   const session = useSession();
   const canAddLocation = useCan('addLocations');
   const canAddAccount = useCan('editAccounts');
@@ -67,6 +68,7 @@ export function MoveSheet({
       title="Move to"
       near={pointOf(origin.position)}
       exceptId={asset.locationId}
+      first={van}
       footer={canAddLocation && footer}
       onPick={(location) => void moveTo(location)}
       onCancel={onClose}
