@@ -1,5 +1,5 @@
 import type { FieldErrors } from './schemas/error.ts';
-import type { CalendarDate } from './time.ts';
+import { NOT_IN_THE_FUTURE, type CalendarDate } from './time.ts';
 
 interface Figures {
   costCents?: number | null;
@@ -25,7 +25,7 @@ export function checkDisposalDate(
   purchaseDate: CalendarDate | null,
   today: CalendarDate,
 ): FieldErrors {
-  if (disposedOn > today) return { disposedOn: 'The date cannot be in the future.' };
+  if (disposedOn > today) return { disposedOn: NOT_IN_THE_FUTURE };
   if (purchaseDate !== null && disposedOn < purchaseDate) {
     return { disposedOn: 'The date cannot be before the purchase date.' };
   }

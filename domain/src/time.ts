@@ -6,6 +6,8 @@ export type Instant = string;
 /** A calendar date, `YYYY-MM-DD`. It passes through no time zone. */
 export type CalendarDate = string;
 
+export const NOT_IN_THE_FUTURE = 'The date cannot be in the future.';
+
 export const MINUTE_MS = 60 * 1000;
 export const DAY_MS = 24 * 60 * MINUTE_MS;
 const QUARTER_HOUR_MS = 15 * MINUTE_MS;

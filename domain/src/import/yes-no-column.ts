@@ -66,19 +66,17 @@ function askAboutStatuses(column: Column, words: string[]): Map<string, Reading>
   const isStatusColumn = column.field === 'working' && STATUS_HEADER.test(column.header);
   if (!isStatusColumn || words.length > MOST_STATUSES) return statuses;
 
-  for (const [index, word] of words.entries()) {
-    statuses.set(word, askIfWorking(column, word, index));
-  }
+  for (const word of words) statuses.set(word, askIfWorking(column, word));
   return statuses;
 }
 
-function askIfWorking(column: Column, word: string, index: number): Reading {
+function askIfWorking(column: Column, word: string): Reading {
   // Either answer would bring a machine that was sold back into the books.
   if (disposalReasonIn(word)) {
     return { problem: 'This asset is gone. Give its disposal date, and empty this cell.' };
   }
   const quoted = storableText(plainlyTyped(word).slice(0, LONGEST_QUOTE));
-  const answer = column.ask(`status${index}`, {
+  const answer = column.ask(`status ${quoted}`, {
     message: `Some rows say "${quoted}". Do those machines work?`,
     options: [
       { value: 'yes', label: 'Working' },

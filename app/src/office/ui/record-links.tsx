@@ -1,4 +1,4 @@
-import { STORAGE } from '@tracking/domain/place-name';
+import { FIRST_LOCATION_NAME, STORAGE } from '@tracking/domain/place-name';
 import type { AssetWithStatus } from '@tracking/domain/schemas/asset';
 import type { ReactNode } from 'react';
 import classes from './cells.module.css';
@@ -31,9 +31,12 @@ export function PlaceLinks({ place }: { place: LinkedPlace }): ReactNode {
     );
   }
 
+  const account = <QuietLink href={accountPath(accountId)}>{accountName}</QuietLink>;
+  // Nobody calls a site by the name that it got for want of another.
+  if (locationName === FIRST_LOCATION_NAME) return account;
   return (
     <>
-      <QuietLink href={accountPath(accountId)}>{accountName}</QuietLink>{' '}
+      {account}{' '}
       <Muted>
         · <QuietLink href={locationPath(locationId)}>{locationName}</QuietLink>
       </Muted>

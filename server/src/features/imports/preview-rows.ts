@@ -1,4 +1,5 @@
 import type { ImportColumn } from '@tracking/domain/schemas/import';
+import { NOT_IN_THE_FUTURE } from '@tracking/domain/time';
 import { errors } from '../../errors.ts';
 import { noEarlierRows, type ImportContext } from './deciding/context.ts';
 import { skip, type DecidedRow } from './deciding/decision.ts';
@@ -49,7 +50,7 @@ export async function previewRows(
 ): Promise<PreviewedRows> {
   const { db, kind, columns, choices, today } = settings;
   if (choices.movedOn !== null && choices.movedOn > today) {
-    throw errors.invalid({ movedOn: 'The date cannot be in the future.' });
+    throw errors.invalid({ movedOn: NOT_IN_THE_FUTURE });
   }
   const skipped = new Set(choices.skipRows);
   const needsSurvey =

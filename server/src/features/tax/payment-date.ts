@@ -1,4 +1,4 @@
-import { dateIn, yearOf, type CalendarDate } from '@tracking/domain/time';
+import { dateIn, NOT_IN_THE_FUTURE, yearOf, type CalendarDate } from '@tracking/domain/time';
 import type { Write } from '../../db/write.ts';
 import { errors } from '../../errors.ts';
 
@@ -9,7 +9,6 @@ export function dateOfPayment(
 ): CalendarDate {
   const today = dateIn(company.timeZone, now);
   if (year > yearOf(today)) throw errors.invalid({ year: 'This year has not begun.' });
-  if (paidOn && paidOn > today)
-    throw errors.invalid({ paidOn: 'The date cannot be in the future.' });
+  if (paidOn && paidOn > today) throw errors.invalid({ paidOn: NOT_IN_THE_FUTURE });
   return paidOn ?? today;
 }

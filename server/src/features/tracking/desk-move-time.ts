@@ -4,6 +4,7 @@ import type { Asset } from '@tracking/domain/schemas/asset';
 import {
   addCalendarDays,
   dateIn,
+  NOT_IN_THE_FUTURE,
   startOfDayIn,
   type CalendarDate,
   type Instant,
@@ -26,7 +27,7 @@ export function deskMoveTime(
   { timeZone, now }: Today,
 ): DeskMoveTime {
   const today = dateIn(timeZone, now);
-  if (movedOn > today) throw errors.invalid({ movedOn: 'The date cannot be in the future.' });
+  if (movedOn > today) throw errors.invalid({ movedOn: NOT_IN_THE_FUTURE });
   if (movedOn === today) return { at: now, dayStart: null, dayEnd: null };
 
   for (const asset of assets) {

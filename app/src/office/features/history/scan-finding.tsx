@@ -75,8 +75,9 @@ function SwappedWith({ swap }: { swap: SwapPart }): ReactNode {
 
 function distanceOf(scan: Scan, unit: DistanceUnit): string | null {
   const { kind, distanceM } = scan;
-  // A move or a new tag stores a distance of 0, which is not a measurement.
   if (kind === 'missing' || scan.placedAsset) return null;
   if (pointOf(scan) === null) return 'no position';
+  // A scan in a van, or the one that set the pin, stores a 0 that is not a measurement.
+  if (distanceM === 0) return null;
   return distanceM === null ? 'no pin to measure from' : `${formatDistance(distanceM, unit)} away`;
 }

@@ -1,6 +1,6 @@
 import { TextInput } from '@mantine/core';
 import { calendarDate } from '@tracking/domain/schemas/fields';
-import type { CalendarDate } from '@tracking/domain/time';
+import { NOT_IN_THE_FUTURE, type CalendarDate } from '@tracking/domain/time';
 import { useState, type ReactNode } from 'react';
 
 interface DateChoiceProps {
@@ -34,7 +34,7 @@ export function DateChoice({ value, max, onChoose, ...words }: DateChoiceProps):
       maw={320}
       max={max}
       value={typed ?? value}
-      error={typed !== null && isTooLate(typed) ? 'The date cannot be in the future.' : undefined}
+      error={typed !== null && isTooLate(typed) ? NOT_IN_THE_FUTURE : undefined}
       onChange={({ target }) => type(target.value)}
       onBlur={() => setTyped(null)}
     />

@@ -9,6 +9,7 @@ import {
 import {
   addCalendarDays,
   dateIn,
+  NOT_IN_THE_FUTURE,
   startOfDayIn,
   type CalendarDate,
   type Instant,
@@ -34,7 +35,7 @@ interface FormContext {
 export function serviceFormSchema(context: FormContext): z.ZodType<ServiceFields, ServiceValues> {
   return serviceFieldsSchema.extend({
     doneAt: calendarDate
-      .refine((date) => date <= context.today, 'The date cannot be in the future.')
+      .refine((date) => date <= context.today, NOT_IN_THE_FUTURE)
       .transform((date) => timeOfWork(date, context)),
     costCents: typedMoney().pipe(serviceFieldsSchema.shape.costCents),
   });

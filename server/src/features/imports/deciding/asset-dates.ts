@@ -1,6 +1,6 @@
 import { checkDisposalDate } from '@tracking/domain/asset-figures';
 import type { Asset } from '@tracking/domain/schemas/asset';
-import type { CalendarDate } from '@tracking/domain/time';
+import { NOT_IN_THE_FUTURE, type CalendarDate } from '@tracking/domain/time';
 import type { Problems } from './decision.ts';
 
 type DisposalFields = Pick<Asset, 'disposedOn' | 'deleteReason' | 'proceedsCents' | 'deleteNote'>;
@@ -21,7 +21,7 @@ export function disposalOf(values: Partial<DisposalFields>): Disposal | null {
 export function checkInstallDate(dates: Dates, today: CalendarDate): Problems {
   const { installedOn, purchaseDate, disposedOn } = dates;
   if (!installedOn) return {};
-  if (installedOn > today) return { installedOn: 'The date cannot be in the future.' };
+  if (installedOn > today) return { installedOn: NOT_IN_THE_FUTURE };
   if (purchaseDate && installedOn < purchaseDate) {
     return { installedOn: 'The date cannot be before the purchase date.' };
   }
@@ -36,7 +36,7 @@ export function checkServiceDate(
   today: CalendarDate,
 ): Problems {
   const isAhead = Boolean(lastServicedOn && lastServicedOn > today);
-  return isAhead ? { lastServicedOn: 'The date cannot be in the future.' } : {};
+  return isAhead ? { lastServicedOn: NOT_IN_THE_FUTURE } : {};
 }
 
 export function checkDisposal(dates: Dates, today: CalendarDate): Problems {
