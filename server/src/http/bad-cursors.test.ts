@@ -31,6 +31,7 @@ const POSITIONS = [
   { dueOn: '2026-01-15', createdAt: time, id },
   { signedAt: time, id },
   [1, id, 1, id],
+  ['a', id, 'a', id],
   { addedAt: time, id },
   { sortedAt: time, id: 1 },
 ];
