@@ -26,6 +26,7 @@ module.exports = {
     project('ios', ['**/*.test.{ts,tsx}']),
     project('android', [
       '**/{sign-in,home,scan,quick-scan}-screen.test.tsx',
+      '**/scan-{codes,permissions,position}.test.tsx',
       '**/asset-form.test.tsx',
     ]),
   ],
